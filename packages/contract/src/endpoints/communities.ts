@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../endpoint';
+import { centsField, createRequiredTextField, idField, timeZoneField } from '../fields';
+import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../rules/billing';
+import { LIMITS } from '../rules/limits';
+import { userSchema } from './auth';
+
+const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
+const GRACE_PERIOD_MESSAGE = `Enter 0 to ${MAX_GRACE_PERIOD_DAYS} days.`;
+
+export const dueDayField = v.pipe(
+  v.number(DUE_DAY_MESSAGE),
+  v.integer(DUE_DAY_MESSAGE),
+  v.minValue(1, DUE_DAY_MESSAGE),
+  v.maxValue(MAX_DUE_DAY, DUE_DAY_MESSAGE),
+);
+
+export const gracePeriodDaysField = v.pipe(
+  v.number(GRACE_PERIOD_MESSAGE),
+  v.integer(GRACE_PERIOD_MESSAGE),
+  v.minValue(0, GRACE_PERIOD_MESSAGE),
+  v.maxValue(MAX_GRACE_PERIOD_DAYS, GRACE_PERIOD_MESSAGE),
+);
+
+export const roleSchema = v.picklist(['resident', 'board']);
+export type Role = v.InferOutput<typeof roleSchema>;
+
+const membershipSchema = v.object({
+  id: v.string(),
+  communityId: v.string(),
+  communityName: v.string(),
+  timeZone: v.string(),
+  today: v.string(),
+  role: roleSchema,
+  isFounder: v.boolean(),
+  status: v.picklist(['pending', 'active']),
+  units: v.array(v.object({ id: v.string(), label: v.string() })),
+});
+export type Membership = v.InferOutput<typeof membershipSchema>;
+
+const communitySchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  timeZone: v.string(),
+  currency: v.string(),
+  mailingAddress: v.string(),
+  checkInstructions: v.string(),
+  dueDay: v.number(),
+  billingPeriodMonths: v.number(),
+  nextDueDate: v.string(),
+  lateFeeCents: v.number(),
+  gracePeriodDays: v.number(),
+  inviteCode: v.string(),
+});
+export type Community = v.InferOutput<typeof communitySchema>;
+
+export const communityEndpoints = defineEndpoints({
+  getMe: {
+    method: 'GET',
+    url: '/me',
+    access: 'user',
+    response: v.object({ user: userSchema, memberships: v.array(membershipSchema) }),
+  },
+  createCommunity: {
+    method: 'POST',
+    url: '/communities',
+    access: 'user',
+    request: v.object({
+      id: v.optional(idField),
+      name: createRequiredTextField(LIMITS.titleLength, "Enter your community's name."),
+      timeZone: timeZoneField,
+      dueDay: dueDayField,
+      lateFeeCents: centsField,
+      gracePeriodDays: v.optional(gracePeriodDaysField, DEFAULT_GRACE_PERIOD_DAYS),
+    }),
+    response: communitySchema,
+  },
+  getCommunity: {
+    method: 'GET',
+    url: '/communities/:communityId',
+    access: 'board',
+    response: communitySchema,
+  },
+});

@@ -1,0 +1,54 @@
+import { announcementEndpoints } from './announcements';
+import { auditLogEndpoints } from './audit-log';
+import { authEndpoints } from './auth';
+import { autopayEndpoints } from './autopay';
+import { communityEndpoints } from './communities';
+import { dailyReportEndpoints } from './daily-reports';
+import { dashboardEndpoints } from './dashboards';
+import { documentEndpoints } from './documents';
+import { duesEndpoints } from './dues';
+import { eventEndpoints } from './events';
+import { exportEndpoints } from './exports';
+import { joinRequestEndpoints } from './join-requests';
+import { ledgerEndpoints } from './ledger';
+import { meetingEndpoints } from './meetings';
+import { memberEndpoints } from './members';
+import { noticeEndpoints } from './notices';
+import { notificationEndpoints } from './notifications';
+import { paymentEndpoints } from './payments';
+import { reminderEndpoints } from './reminders';
+import { requestEndpoints } from './requests';
+import { rosterImportEndpoints } from './roster-import';
+import { statementEndpoints } from './statements';
+import { unitTransferEndpoints } from './unit-transfers';
+import { unitEndpoints } from './units';
+import { violationEndpoints } from './violations';
+
+/** Every endpoint of the API, by operation name. */
+export const endpoints = {
+  ...announcementEndpoints,
+  ...auditLogEndpoints,
+  ...authEndpoints,
+  ...autopayEndpoints,
+  ...communityEndpoints,
+  ...dailyReportEndpoints,
+  ...dashboardEndpoints,
+  ...documentEndpoints,
+  ...duesEndpoints,
+  ...eventEndpoints,
+  ...exportEndpoints,
+  ...joinRequestEndpoints,
+  ...ledgerEndpoints,
+  ...meetingEndpoints,
+  ...memberEndpoints,
+  ...noticeEndpoints,
+  ...notificationEndpoints,
+  ...paymentEndpoints,
+  ...reminderEndpoints,
+  ...requestEndpoints,
+  ...rosterImportEndpoints,
+  ...statementEndpoints,
+  ...unitTransferEndpoints,
+  ...unitEndpoints,
+  ...violationEndpoints,
+};

@@ -1,0 +1,132 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../endpoint';
+import { centsField, createRequiredTextField, idField, positiveCentsField } from '../fields';
+import { createPageEntries, pageFields } from '../pagination';
+import { CHARGE_TYPES, LEDGER_ENTRY_KINDS, PAYMENT_METHODS } from '../rules/ledger-entries';
+import { LIMITS } from '../rules/limits';
+
+export const reasonField = createRequiredTextField(LIMITS.titleLength, 'Give a reason.');
+
+export const chargeIdsField = v.pipe(
+  v.array(idField),
+  v.maxLength(LIMITS.selectedChargeCount, `Choose at most ${LIMITS.selectedChargeCount} charges.`),
+);
+
+export const ledgerEntrySchema = v.object({
+  id: v.string(),
+  unitId: v.string(),
+  ownershipId: v.string(),
+  kind: v.picklist(LEDGER_ENTRY_KINDS),
+  /** `other` for every kind but `charge`. */
+  type: v.picklist(CHARGE_TYPES),
+  status: v.picklist(['open', 'paid', 'void']),
+  title: v.string(),
+  memo: v.string(),
+  amountCents: v.number(),
+  /** The unpaid part of a charge, or the unallocated part of a payment or credit. */
+  outstandingCents: v.number(),
+  reversedCents: v.number(),
+  /** The date that orders the ledger. */
+  postedOn: v.string(),
+  dueDate: v.nullable(v.string()),
+  paymentRef: v.nullable(v.string()),
+  paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)),
+  paymentDetail: v.nullable(v.string()),
+  receiptNumber: v.nullable(v.number()),
+  violationId: v.nullable(v.string()),
+});
+export type LedgerEntry = v.InferOutput<typeof ledgerEntrySchema>;
+
+const ledgerItemSchema = v.object({ ...ledgerEntrySchema.entries, runningBalanceCents: v.number() });
+export type LedgerItem = v.InferOutput<typeof ledgerItemSchema>;
+
+const ledgerSchema = v.object({
+  ...createPageEntries(ledgerItemSchema),
+  ownershipId: v.string(),
+  unitLabel: v.string(),
+  ownerNames: v.array(v.string()),
+  closedOn: v.nullable(v.string()),
+  balanceCents: v.number(),
+  today: v.string(),
+});
+export type Ledger = v.InferOutput<typeof ledgerSchema>;
+
+const ledgerEntryDetailSchema = v.object({
+  ...ledgerItemSchema.entries,
+  unitLabel: v.string(),
+  createdAt: v.string(),
+  /** Null for an entry that a job or the processor created. */
+  authorName: v.nullable(v.string()),
+  voiding: v.nullable(v.object({ voidedAt: v.string(), authorName: v.string(), reason: v.string() })),
+  /** The charges that this entry paid, or the entries that paid this charge. */
+  allocations: v.array(v.object({ entry: ledgerEntrySchema, amountCents: v.number() })),
+});
+export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
+
+export const openChargeSchema = v.object({ ...ledgerEntrySchema.entries, dueDate: v.string() });
+export type OpenCharge = v.InferOutput<typeof openChargeSchema>;
+
+export const overdueAccountSchema = v.object({
+  ownershipId: v.string(),
+  unitId: v.string(),
+  unitLabel: v.string(),
+  ownerNames: v.array(v.string()),
+  isFormerOwner: v.boolean(),
+  overdueCents: v.number(),
+  daysOverdue: v.number(),
+});
+export type OverdueAccount = v.InferOutput<typeof overdueAccountSchema>;
+
+export const monthlyCollectionSchema = v.object({
+  monthStart: v.string(),
+  billedCents: v.number(),
+  collectedCents: v.number(),
+});
+export type MonthlyCollection = v.InferOutput<typeof monthlyCollectionSchema>;
+
+export const ledgerEndpoints = defineEndpoints({
+  getLedger: {
+    method: 'GET',
+    url: '/communities/:communityId/units/:unitId/ledger',
+    access: 'member',
+    request: v.object({ ...pageFields, ownershipId: v.optional(idField) }),
+    response: ledgerSchema,
+  },
+  getLedgerEntry: {
+    method: 'GET',
+    url: '/communities/:communityId/ledger-entries/:entryId',
+    access: 'member',
+    response: ledgerEntryDetailSchema,
+  },
+  createCredit: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/credits',
+    access: 'board',
+    request: v.object({
+      id: v.optional(idField),
+      ownershipId: v.optional(idField),
+      amountCents: positiveCentsField,
+      reason: reasonField,
+    }),
+    response: ledgerEntrySchema,
+  },
+  voidLedgerEntry: {
+    method: 'POST',
+    url: '/communities/:communityId/ledger-entries/:entryId/void',
+    access: 'board',
+    request: v.object({ reason: reasonField }),
+    response: ledgerEntrySchema,
+  },
+  reversePayment: {
+    method: 'POST',
+    url: '/communities/:communityId/ledger-entries/:entryId/reverse',
+    access: 'board',
+    request: v.object({
+      id: v.optional(idField),
+      reason: reasonField,
+      amountCents: v.optional(positiveCentsField),
+      bankFeeCents: v.nullish(centsField, 0),
+    }),
+    response: ledgerEntrySchema,
+  },
+});

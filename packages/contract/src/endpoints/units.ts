@@ -1,0 +1,151 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../endpoint';
+import {
+  centsField,
+  createNullableField,
+  createRequiredTextField,
+  createTextField,
+  emailField,
+  idField,
+  personNameField,
+} from '../fields';
+import { createPageEntries, pageFields } from '../pagination';
+import { LIMITS } from '../rules/limits';
+
+export const UNIT_LIMIT_MESSAGE = `A community can have at most ${LIMITS.unitCount.toLocaleString('en-US')} units.`;
+
+export const UNIT_FILTERS = ['all', 'overdue', 'paid_up', 'credit'] as const;
+export type UnitFilter = (typeof UNIT_FILTERS)[number];
+
+const addressField = createNullableField(createTextField(LIMITS.addressLength));
+
+export const unitFields = {
+  label: createRequiredTextField(LIMITS.titleLength, 'Enter a unit number or address.'),
+  duesCents: centsField,
+  streetAddress: v.optional(addressField),
+};
+
+export const residentFields = {
+  name: personNameField,
+  email: v.optional(createNullableField(emailField)),
+  phone: v.optional(createNullableField(createTextField(LIMITS.phoneLength))),
+  mailingAddress: v.optional(addressField),
+};
+
+const newUnitSchema = v.object({ id: v.optional(idField), ...unitFields });
+
+const residentSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  email: v.nullable(v.string()),
+  phone: v.nullable(v.string()),
+  mailingAddress: v.nullable(v.string()),
+  /** Null until the resident joins the app. */
+  membershipId: v.nullable(v.string()),
+});
+export type Resident = v.InferOutput<typeof residentSchema>;
+
+const unitSchema = v.object({
+  id: v.string(),
+  ownershipId: v.string(),
+  label: v.string(),
+  streetAddress: v.nullable(v.string()),
+  duesCents: v.number(),
+  balanceCents: v.number(),
+  /** The age of the oldest overdue charge; 0 when nothing is overdue. */
+  daysOverdue: v.number(),
+  lastPaidOn: v.nullable(v.string()),
+  residents: v.array(residentSchema),
+});
+export type Unit = v.InferOutput<typeof unitSchema>;
+
+const unitSummarySchema = v.object({
+  overdueCents: v.number(),
+  counts: v.object(v.entriesFromList(UNIT_FILTERS, v.number())),
+});
+export type UnitSummary = v.InferOutput<typeof unitSummarySchema>;
+
+const formerOwnershipSchema = v.object({
+  id: v.string(),
+  closedOn: v.string(),
+  ownerNames: v.array(v.string()),
+  balanceCents: v.number(),
+});
+export type FormerOwnership = v.InferOutput<typeof formerOwnershipSchema>;
+
+const unitDetailSchema = v.object({
+  ...unitSchema.entries,
+  formerOwnerships: v.array(formerOwnershipSchema),
+});
+export type UnitDetail = v.InferOutput<typeof unitDetailSchema>;
+
+export const unitEndpoints = defineEndpoints({
+  listUnits: {
+    method: 'GET',
+    url: '/communities/:communityId/units',
+    access: 'board',
+    request: v.object({
+      ...pageFields,
+      search: v.optional(createTextField(LIMITS.titleLength), ''),
+      filter: v.optional(v.picklist(UNIT_FILTERS), 'all'),
+      sort: v.optional(v.picklist(['label', 'overdue']), 'label'),
+    }),
+    response: v.object({ ...createPageEntries(unitSchema), summary: unitSummarySchema }),
+  },
+  getUnit: {
+    method: 'GET',
+    url: '/communities/:communityId/units/:unitId',
+    access: 'board',
+    response: unitDetailSchema,
+  },
+  createUnit: {
+    method: 'POST',
+    url: '/communities/:communityId/units',
+    access: 'board',
+    request: newUnitSchema,
+    response: unitSchema,
+  },
+  createUnits: {
+    method: 'POST',
+    url: '/communities/:communityId/unit-batches',
+    access: 'board',
+    request: v.object({
+      units: v.pipe(
+        v.array(newUnitSchema),
+        v.nonEmpty('Enter at least one unit.'),
+        v.maxLength(LIMITS.unitCount, UNIT_LIMIT_MESSAGE),
+      ),
+    }),
+  },
+  updateUnit: {
+    method: 'PATCH',
+    url: '/communities/:communityId/units/:unitId',
+    access: 'board',
+    request: v.partial(v.object(unitFields)),
+    response: unitSchema,
+  },
+  createResident: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/residents',
+    access: 'board',
+    request: v.object({ id: v.optional(idField), ...residentFields }),
+    response: residentSchema,
+  },
+  updateResident: {
+    method: 'PATCH',
+    url: '/communities/:communityId/residents/:residentId',
+    access: 'board',
+    request: v.object(residentFields),
+    response: residentSchema,
+  },
+  deleteResident: {
+    method: 'DELETE',
+    url: '/communities/:communityId/residents/:residentId',
+    access: 'board',
+  },
+  linkMyUnit: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/link',
+    access: 'board',
+  },
+});

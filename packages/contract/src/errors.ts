@@ -1,0 +1,11 @@
+import * as v from 'valibot';
+
+export const errorBodySchema = v.object({
+  code: v.string(),
+  message: v.string(),
+  /** Messages by the dotted path of the request field, such as `buyer.email`. */
+  fieldErrors: v.optional(v.record(v.string(), v.string())),
+});
+export type ErrorBody = v.InferOutput<typeof errorBodySchema>;
+
+export const NO_ACCESS_MESSAGE = "You don't have access.";

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { isCalendarDate, isTimeZone } from './rules/calendar-dates';
+import { LIMITS } from './rules/limits';
+import { formatCents } from './rules/money';
+
+// These schemas validate requests. Their messages appear under form fields.
+
+export const idField = v.pipe(v.string('Choose one.'), v.uuid('Choose one.'), v.toLowerCase());
+
+/** Text that may be empty. PostgreSQL cannot store NUL or an unpaired surrogate. */
+export function createTextField(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string('Enter some text.'),
+    v.trim(),
+    v.maxLength(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`),
+    v.check((text) => !/[\0\uD800-\uDFFF]/u.test(text), "This has a character that can't be saved."),
+  );
+}
+
+export function createRequiredTextField(maxLength: number, emptyMessage: string): v.GenericSchema<string> {
+  return v.pipe(v.string(emptyMessage), createTextField(maxLength), v.nonEmpty(emptyMessage));
+}
+
+/** Validates with `field`, except that null and blank text become null. */
+export function createNullableField(field: v.GenericSchema<string>): v.GenericSchema<string | null> {
+  return v.pipe(
+    v.nullable(v.string('Enter some text.')),
+    v.transform((text) => (text?.trim() ? text : null)),
+    v.nullable(field),
+  );
+}
+
+export const personNameField = createRequiredTextField(LIMITS.titleLength, 'Enter a name.');
+
+export const emailField = v.pipe(
+  createRequiredTextField(LIMITS.emailLength, 'Enter an e-mail address.'),
+  v.toLowerCase(),
+  v.rfcEmail('Enter an e-mail address like name@example.com.'),
+  v.regex(/@.+\./, 'Enter an e-mail address like name@example.com.'),
+);
+
+export const calendarDateField = v.pipe(
+  v.string('Choose a date.'),
+  v.check(isCalendarDate, 'Choose a date between 1970 and 2199.'),
+);
+
+/** An ISO 8601 instant with any offset, normalized to UTC. */
+export const instantField = v.pipe(
+  v.string('Choose a date and time.'),
+  v.isoTimestamp('Choose a date and time.'),
+  v.check(
+    (text) => isCalendarDate(text.slice(0, 'YYYY-MM-DD'.length)) && !Number.isNaN(Date.parse(text)),
+    'Choose a date between 1970 and 2199.',
+  ),
+  v.transform((text) => new Date(text).toISOString()),
+);
+
+export const timeZoneField = v.pipe(
+  v.string('Choose a time zone.'),
+  v.check(isTimeZone, 'Choose a time zone.'),
+);
+
+/** Integer cents from zero to the amount limit. */
+export const centsField = v.pipe(
+  v.number('Enter an amount, like 200.00.'),
+  v.integer('Enter an amount in whole cents.'),
+  v.minValue(0, "The amount can't be negative."),
+  v.maxValue(LIMITS.amountCents, `The most you can enter is ${formatCents(LIMITS.amountCents)}.`),
+);
+
+export const positiveCentsField = v.pipe(centsField, v.minValue(1, 'Enter an amount above $0.00.'));

@@ -1,0 +1,79 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
+import type { TimeOfDay } from './times-of-day';
+
+/** `YYYY-MM-DD`, without a time zone. Values compare correctly as strings. */
+export type CalendarDate = string;
+
+/** ISO 8601 in UTC. */
+export type Instant = string;
+
+const CALENDAR_DATE_PATTERN = /^(19[7-9]\d|2[01]\d\d)-\d\d-\d\d$/;
+
+export function isCalendarDate(text: string): boolean {
+  return CALENDAR_DATE_PATTERN.test(text) && isValid(parseISO(text));
+}
+
+/** Accepts IANA names only: PostgreSQL reads the sign of an offset such as `+05:00` in reverse. */
+export function isTimeZone(name: string): boolean {
+  return /^(UTC|[A-Za-z]+(\/[A-Za-z_-]+)+)$/.test(name) && isValid(new TZDate(0, name));
+}
+
+/** Returns midnight of `date` in the runtime's time zone. */
+export function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function toCalendarDate(date: Date): CalendarDate {
+  return formatISO(date, { representation: 'date' });
+}
+
+/** Returns the date that a wall calendar in `timeZone` shows at `instant`. */
+export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
+  return toCalendarDate(new TZDate(instant, timeZone));
+}
+
+/** Returns the instant at which clocks in `timeZone` show `time` on `date`. */
+export function getZonedInstant(date: CalendarDate, time: TimeOfDay, timeZone: string): Instant {
+  const day = parseISO(date);
+  const [hours = 0, minutes = 0] = time.split(':').map(Number);
+  const zonedDate = new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes, timeZone);
+  return new Date(zonedDate.getTime()).toISOString();
+}
+
+export function addSecondsToInstant(instant: Instant, secondCount: number): Instant {
+  return addSeconds(instant, secondCount).toISOString();
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseISO(date), dayCount));
+}
+
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(parseISO(date), monthCount));
+}
+
+export function setDayOfMonth(date: CalendarDate, dayOfMonth: number): CalendarDate {
+  return toCalendarDate(setDate(parseISO(date), dayOfMonth));
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return setDayOfMonth(date, 1);
+}
+
+/** The result is negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
+}

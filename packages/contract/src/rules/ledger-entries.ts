@@ -1,0 +1,73 @@
+import { formatBillingPeriod } from './billing';
+import type { CalendarDate } from './calendar-dates';
+
+export const LEDGER_ENTRY_KINDS = ['charge', 'payment', 'credit', 'reversal'] as const;
+export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
+
+/** In the order in which money pays charges that are already due. */
+export const CHARGE_TYPES = ['dues', 'late_fee', 'other', 'fine'] as const;
+export type ChargeType = (typeof CHARGE_TYPES)[number];
+
+export const OFFLINE_PAYMENT_METHODS = ['check', 'cash', 'other'] as const;
+export const PAYMENT_METHODS = [...OFFLINE_PAYMENT_METHODS, 'card', 'bank'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+const CHARGE_TITLES: Record<ChargeType, string> = {
+  dues: 'Dues',
+  late_fee: 'Late fee',
+  other: 'Charge',
+  fine: 'Fine',
+};
+
+const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  check: 'Check',
+  cash: 'Cash',
+  other: 'Other',
+  card: 'Card',
+  bank: 'Bank account',
+};
+
+interface TitleFields {
+  kind: LedgerEntryKind;
+  type: ChargeType;
+  memo: string;
+  isOpeningBalance: boolean;
+  paymentMethod: PaymentMethod | null;
+  periodStart: CalendarDate | null;
+  periodEnd: CalendarDate | null;
+}
+
+function getChargeTitle({ type, memo, periodStart, periodEnd }: TitleFields): string {
+  if (periodStart !== null && periodEnd !== null) {
+    return `${formatBillingPeriod({ periodStart, periodEnd })} dues`;
+  }
+  return type === 'other' && memo !== '' ? memo : CHARGE_TITLES[type];
+}
+
+/** Returns the name of `entry` on screens, statements and receipts. */
+export function getLedgerEntryTitle(entry: TitleFields): string {
+  if (entry.isOpeningBalance) {
+    return 'Opening balance';
+  }
+  switch (entry.kind) {
+    case 'charge':
+      return getChargeTitle(entry);
+    case 'payment':
+      return 'Payment';
+    case 'credit':
+      return 'Credit';
+    case 'reversal':
+      return entry.paymentMethod === 'check' ? 'Returned check' : 'Payment returned';
+  }
+}
+
+/** Formats `Check 1042`, `Visa 4242` or `Cash`. `paymentDetail` is a check number or the processor's label. */
+export function formatPaymentMethod(
+  paymentMethod: PaymentMethod,
+  paymentDetail: string | null = null,
+): string {
+  if (paymentDetail === null) {
+    return PAYMENT_METHOD_LABELS[paymentMethod];
+  }
+  return paymentMethod === 'check' ? `Check ${paymentDetail}` : paymentDetail;
+}

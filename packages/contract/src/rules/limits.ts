@@ -1,0 +1,18 @@
+export const LIMITS = {
+  fileBytes: 26_214_400,
+  requestPhotoCount: 5,
+  violationPhotoCount: 10,
+  photoEdgePixels: 1600,
+  imagePixels: 100_000_000,
+  unitCount: 10_000,
+  rosterRowCount: 20_000,
+  rosterFileBytes: 5_242_880,
+  amountCents: 99_999_999,
+  titleLength: 200,
+  addressLength: 500,
+  phoneLength: 50,
+  emailLength: 254,
+  descriptionLength: 10_000,
+  minutesLength: 100_000,
+  selectedChargeCount: 1000,
+} as const;

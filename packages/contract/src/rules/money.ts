@@ -1,0 +1,38 @@
+const CENTS_PER_DOLLAR = 100;
+const AMOUNT_PATTERN = /^\$?\s*(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
+
+const currencyFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
+
+/** Parses typed dollars such as `1,250.00` or `$210.5` without floating point. Returns null for other text. */
+export function parseCents(text: string): number | null {
+  const [, dollars = '', cents = ''] = AMOUNT_PATTERN.exec(text.trim()) ?? [];
+  if (dollars === '' && cents === '') {
+    return null;
+  }
+  return Number(dollars.replaceAll(',', '')) * CENTS_PER_DOLLAR + Number(cents.padEnd(2, '0'));
+}
+
+/** Formats 125000 as `$1,250.00`. */
+export function formatCents(cents: number): string {
+  const sign = cents < 0 ? '−' : '';
+  return sign + currencyFormat.format(Math.abs(cents) / CENTS_PER_DOLLAR);
+}
+
+/** Formats a headline figure: 285000 is `$2,850`, and 285050 keeps its cents. */
+export function formatCentsCompact(cents: number): string {
+  return formatCents(cents).replace(/\.00$/, '');
+}
+
+/** Formats `cents` as the initial text of an amount field, which draws its own dollar sign. */
+export function formatCentsForInput(cents: number): string {
+  return formatCents(cents).replace('$', '');
+}
+
+/** Formats a negative `balanceCents` as `$75.50 credit`. */
+export function formatBalance(balanceCents: number): string {
+  return balanceCents < 0 ? `${formatCents(-balanceCents)} credit` : formatCents(balanceCents);
+}
+
+export function sumCents(amountsCents: number[]): number {
+  return amountsCents.reduce((totalCents, amountCents) => totalCents + amountCents, 0);
+}
