@@ -1,0 +1,62 @@
+import { createDiskFileStore } from '../src/adapters/disk-file-store';
+import type { Context, Settings } from '../src/context';
+import { workers } from '../src/jobs/workers';
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../src/modules/auth';
+import type { Storage } from '../src/storage';
+import { createAdjustableClock, type AdjustableClock } from './fakes/adjustable-clock';
+import { createFakePaymentProcessor, type FakePaymentProcessor } from './fakes/fake-payment-processor';
+import { createRecordingMailer, type RecordingMailer } from './fakes/recording-mailer';
+import { createRecordingPushSender, type RecordingPushSender } from './fakes/recording-push-sender';
+
+export interface DevContext extends Context {
+  clock: AdjustableClock;
+  mailer: RecordingMailer;
+  pushSender: RecordingPushSender;
+  paymentProcessor: FakePaymentProcessor;
+}
+
+interface DevContextOptions {
+  storage: Storage;
+  logger: Context['logger'];
+  mediaDirectory: string;
+  settings?: Partial<Settings>;
+}
+
+const DEV_SETTINGS: Settings = {
+  publicUrl: 'http://localhost:3000',
+  tokenSecret: 'development-secret-that-protects-no-real-data',
+  accessTokenLifetimeSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
+  attemptsPerAddress: 1_000_000,
+  trustedProxies: [],
+};
+
+export function createDevContext({
+  storage,
+  logger,
+  mediaDirectory,
+  settings,
+}: DevContextOptions): DevContext {
+  const clock = createAdjustableClock();
+  return {
+    settings: { ...DEV_SETTINGS, ...settings },
+    logger,
+    database: storage.database,
+    jobQueue: storage.jobQueue,
+    clock,
+    mailer: createRecordingMailer(),
+    pushSender: createRecordingPushSender(),
+    paymentProcessor: createFakePaymentProcessor(clock),
+    fileStore: createDiskFileStore(mediaDirectory),
+  };
+}
+
+/** Runs queued jobs, and the jobs that they enqueue, until every queue is empty. */
+export async function drainQueues(context: Context): Promise<void> {
+  let processedCount: number;
+  do {
+    processedCount = 0;
+    for (const worker of workers) {
+      processedCount += await worker.processBatch(context);
+    }
+  } while (processedCount > 0);
+}

@@ -1,0 +1,51 @@
+import { readFile } from 'node:fs/promises';
+import { instantField } from '@hoa/contract';
+import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
+import { NotFoundError } from '../../src/errors';
+import { parseRequest } from '../../src/http/validation';
+import { scheduledJobs } from '../../src/jobs/schedule';
+import type { DevContext } from '../context';
+import { describeDemo } from '../seed';
+import { registerPaymentControlRoutes } from './payment-routes';
+
+export function registerControlRoutes(app: FastifyInstance, context: DevContext): void {
+  app.get('/dev', async (_request, reply) =>
+    reply.type('text/html; charset=utf-8').send(await readFile(new URL('page.html', import.meta.url))),
+  );
+
+  app.get('/dev/status', async () => ({
+    now: context.clock.getNow(),
+    jobNames: [...scheduledJobs.keys()],
+    demo: await describeDemo(context.database),
+  }));
+
+  app.put('/dev/clock', (request) => {
+    const { now } = parseRequest(v.object({ now: instantField }), request.body);
+    context.clock.runFrom(now);
+    return { now };
+  });
+
+  app.post<{ Params: { jobName: string } }>('/dev/jobs/:jobName', async (request) => {
+    const runJob = scheduledJobs.get(request.params.jobName);
+    if (runJob === undefined) {
+      throw new NotFoundError();
+    }
+    await runJob(context);
+    return { jobName: request.params.jobName };
+  });
+
+  app.get('/dev/emails', () => ({
+    items: context.mailer.sentEmails.map(({ to, subject, text, html, attachments = [] }) => ({
+      to,
+      subject,
+      text,
+      html,
+      attachmentNames: attachments.map((attachment) => attachment.fileName),
+    })),
+  }));
+
+  app.get('/dev/pushes', () => ({ items: context.pushSender.sentMessages }));
+
+  registerPaymentControlRoutes(app, context);
+}

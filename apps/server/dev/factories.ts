@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import {
+  endpoints,
+  type EndpointInput,
+  type EndpointResponse,
+  type LedgerEntry,
+  type Session,
+  type Unit,
+} from '@hoa/contract';
+import { hash as hashPassword } from 'argon2';
+import { once } from 'es-toolkit';
+import { createSession, insertUser } from '../src/modules/auth';
+import { activateMembership, linkMemberToOwnership } from '../src/modules/communities';
+import { createApiClient, type ApiClient, type Transport } from './api-client';
+import type { DevContext } from './context';
+
+// Data builders for the seed, the server tests, the end-to-end tests and the benchmark.
+
+export const FACTORY_PASSWORD = 'maple-court';
+
+/** Long enough that moving the clock never expires the token of a factory user. */
+const FACTORY_TOKEN_LIFETIME_SECONDS = 50 * 365 * 24 * 60 * 60;
+
+const getFactoryPasswordHash = once(() => hashPassword(FACTORY_PASSWORD));
+
+export interface ServerHandle {
+  context: DevContext;
+  transport: Transport;
+}
+
+export type UserHandle = ApiClient & Session;
+
+export interface CommunityHandle {
+  server: ServerHandle;
+  id: string;
+  inviteCode: string;
+  /** The founder. */
+  board: UserHandle;
+}
+
+export interface UnitHandle extends Unit {
+  community: CommunityHandle;
+}
+
+interface UserFields {
+  name?: string;
+  email?: string;
+  isEmailVerified?: boolean;
+}
+
+export async function createUser(
+  { context, transport }: ServerHandle,
+  fields: UserFields = {},
+): Promise<UserHandle> {
+  const { name = 'Dana Reyes', email = `${randomUUID()}@example.com`, isEmailVerified = true } = fields;
+  const createdAt = context.clock.getNow();
+  const emailVerifiedAt = isEmailVerified ? createdAt : null;
+  const passwordHash = await getFactoryPasswordHash();
+  const settings = { ...context.settings, accessTokenLifetimeSeconds: FACTORY_TOKEN_LIFETIME_SECONDS };
+  const session = await context.database.transaction().execute(async (transaction) => {
+    const userId = await insertUser(transaction, { name, email, passwordHash, emailVerifiedAt, createdAt });
+    return createSession(transaction, { ...context, settings }, userId);
+  });
+  return { ...session, ...createApiClient(transport, session) };
+}
+
+/** Returns `user` with a client that supplies `communityId` to every call. */
+export function scopeToCommunity(server: ServerHandle, user: UserHandle, communityId: string): UserHandle {
+  return { ...user, ...createApiClient(server.transport, { accessToken: user.accessToken, communityId }) };
+}
+
+export async function createCommunity(
+  server: ServerHandle,
+  {
+    founder,
+    ...fields
+  }: Partial<EndpointInput<typeof endpoints.createCommunity>> & { founder?: UserFields } = {},
+): Promise<CommunityHandle> {
+  const user = await createUser(server, { name: 'Grace Kim', ...founder });
+  const { id, inviteCode } = await user.call(endpoints.createCommunity, {
+    name: 'Maple Court',
+    timeZone: 'America/New_York',
+    dueDay: 1,
+    lateFeeCents: 2500,
+    ...fields,
+  });
+  return { server, id, inviteCode, board: scopeToCommunity(server, user, id) };
+}
+
+export async function createUnit(
+  community: CommunityHandle,
+  fields: Partial<EndpointInput<typeof endpoints.createUnit>> = {},
+): Promise<UnitHandle> {
+  const unit = await community.board.call(endpoints.createUnit, { label: '4B', duesCents: 20000, ...fields });
+  return { ...unit, community };
+}
+
+/** Creates a user who is an active member and a resident of `unit`. */
+export async function createResident(
+  unit: UnitHandle,
+  fields: UserFields = {},
+): Promise<UserHandle & { membershipId: string }> {
+  const { server, id: communityId } = unit.community;
+  const account = await createUser(server, fields);
+  const identity = { communityId, userId: account.user.id, now: server.context.clock.getNow() };
+  return server.context.database.transaction().execute(async (transaction) => {
+    const membershipId = await activateMembership(transaction, identity);
+    await linkMemberToOwnership(transaction, { ...identity, membershipId }, unit.ownershipId);
+    return { ...scopeToCommunity(server, account, communityId), membershipId };
+  });
+}
+
+export function createCharge(
+  unit: UnitHandle,
+  fields: Partial<EndpointInput<typeof endpoints.createCharge>> = {},
+): Promise<LedgerEntry> {
+  return unit.community.board.call(endpoints.createCharge, {
+    unitId: unit.id,
+    type: 'dues',
+    amountCents: 20000,
+    dueDate: '2027-03-01',
+    ...fields,
+  });
+}
+
+export function recordCheck(
+  unit: UnitHandle,
+  fields: Partial<EndpointInput<typeof endpoints.recordOfflinePayment>> & {
+    amountCents: number;
+    receivedOn: string;
+  },
+): Promise<EndpointResponse<typeof endpoints.recordOfflinePayment>> {
+  return unit.community.board.call(endpoints.recordOfflinePayment, {
+    unitId: unit.id,
+    paymentMethod: 'check',
+    ...fields,
+  });
+}
+
+export function getLedger(unit: UnitHandle): Promise<EndpointResponse<typeof endpoints.getLedger>> {
+  return unit.community.board.call(endpoints.getLedger, { unitId: unit.id });
+}
+
+export async function getBalanceCents(unit: UnitHandle): Promise<number> {
+  return (await getLedger(unit)).balanceCents;
+}

@@ -1,0 +1,7 @@
+export interface RecordingPushSender {
+  sentMessages: object[];
+}
+
+export function createRecordingPushSender(): RecordingPushSender {
+  return { sentMessages: [] };
+}

@@ -1,0 +1,5 @@
+import type { Demo } from './demo';
+
+export function seedDailyReports(_demo: Demo): Promise<void> {
+  return Promise.resolve();
+}

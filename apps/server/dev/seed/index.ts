@@ -1,0 +1,82 @@
+import { formatInviteCode } from '@hoa/contract';
+import type { Database } from '../../src/db/connection';
+import { drainQueues } from '../context';
+import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
+import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, type Demo } from './demo';
+import { seedLedgerHistory } from './ledger-history';
+import { seedAnnouncements } from './announcements';
+import { seedDailyReports } from './daily-reports';
+import { seedDocuments } from './documents';
+import { seedEvents } from './events';
+import { seedMeetings } from './meetings';
+import { seedMembers } from './members';
+import { seedPayments } from './payments';
+import { seedRequests } from './requests';
+import { seedUnitTransfers } from './unit-transfers';
+import { seedViolations } from './violations';
+
+const SEED_STEPS = [
+  seedLedgerHistory,
+  seedPayments,
+  seedRequests,
+  seedViolations,
+  seedDocuments,
+  seedEvents,
+  seedAnnouncements,
+  seedMembers,
+  seedUnitTransfers,
+  seedMeetings,
+  seedDailyReports,
+];
+
+/** Writes the demo community through the API, moving the clock through its history, up to the current time. */
+export async function seedDemo(server: ServerHandle): Promise<Demo> {
+  const { context } = server;
+  const demo = await createDemo(server);
+  for (const runStep of SEED_STEPS) {
+    context.clock.freezeAt(demo.now);
+    await runStep(demo);
+    await drainQueues(context);
+  }
+  context.mailer.sentEmails.length = 0;
+  context.pushSender.sentMessages.length = 0;
+  context.clock.runFrom(demo.now);
+  return demo;
+}
+
+/** Returns the demo sign-ins and invite code, or nothing when the database has no demo. */
+export async function describeDemo(database: Database): Promise<{ label: string; value: string }[]> {
+  const community = await database
+    .selectFrom('communities')
+    .innerJoin('users', 'users.id', 'communities.createdBy')
+    .select('inviteCode')
+    .where('users.email', '=', BOARD_EMAIL)
+    .orderBy('communities.createdAt')
+    .executeTakeFirst();
+  if (community === undefined) {
+    return [];
+  }
+  return [
+    { label: 'Board member', value: BOARD_EMAIL },
+    { label: 'Resident', value: RESIDENT_EMAIL },
+    { label: 'Password', value: FACTORY_PASSWORD },
+    {
+      label: `Invite code (Unit ${EMPTY_UNIT_LABEL} is empty)`,
+      value: formatInviteCode(community.inviteCode),
+    },
+  ];
+}
+
+export async function seedDemoOnce(server: ServerHandle): Promise<void> {
+  const { database, clock } = server.context;
+  const demoUser = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', 'in', [BOARD_EMAIL, RESIDENT_EMAIL])
+    .executeTakeFirst();
+  if (demoUser === undefined) {
+    console.log('Seeding the demo community...');
+    await seedDemo(server);
+    clock.runFrom(new Date().toISOString());
+  }
+}

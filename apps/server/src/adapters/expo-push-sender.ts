@@ -1,0 +1,5 @@
+import type { PushSender } from '../interfaces/push-sender';
+
+export function createExpoPushSender(_options: { accessToken?: string }): PushSender {
+  return {};
+}

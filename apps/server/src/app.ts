@@ -1,0 +1,39 @@
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@hoa/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import type { Context } from './context';
+import { NotFoundError } from './errors';
+import { handleError } from './http/error-handler';
+import { registerOpenApi } from './http/openapi';
+import { routes } from './routes';
+
+const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
+const MAX_UPLOAD_FIELD_COUNT = 20;
+
+export async function createApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.logger,
+    trustProxy: context.settings.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new NotFoundError();
+  });
+  app.decorateRequest('caller');
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.fileBytes, files: 1, fields: MAX_UPLOAD_FIELD_COUNT },
+  });
+  await registerOpenApi(app);
+
+  app.get('/health', async () => {
+    await sql`select 1`.execute(context.database);
+    return { status: 'ok' };
+  });
+  for (const registerRoute of routes) {
+    registerRoute(app, context);
+  }
+  return app;
+}

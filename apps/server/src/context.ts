@@ -1,0 +1,58 @@
+import type { CalendarDate, Instant, Role } from '@hoa/contract';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Database } from './db/connection';
+import type { Clock } from './interfaces/clock';
+import type { FileStore } from './interfaces/file-store';
+import type { Mailer } from './interfaces/mailer';
+import type { PaymentProcessor } from './interfaces/payment-processor';
+import type { PushSender } from './interfaces/push-sender';
+import type { JobQueue } from './jobs/job-queue';
+
+export interface Settings {
+  /** The origin of this server in e-mailed links, without a trailing slash. */
+  publicUrl: string;
+  tokenSecret: string;
+  accessTokenLifetimeSeconds: number;
+  /** Attempts that one IP address may make at each rate-limited action per window. */
+  attemptsPerAddress: number;
+  /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+}
+
+/** Everything that an entry point constructs and passes to `createApp`. */
+export interface Context {
+  settings: Settings;
+  logger: FastifyBaseLogger;
+  database: Database;
+  jobQueue: JobQueue;
+  clock: Clock;
+  mailer: Mailer;
+  pushSender: PushSender;
+  paymentProcessor: PaymentProcessor;
+  fileStore: FileStore;
+}
+
+/** The author and time of a change in one community. `userId` is null for a job. */
+export interface Actor {
+  communityId: string;
+  userId: string | null;
+  now: Instant;
+  /** The date at `now` in the community's time zone. */
+  today: CalendarDate;
+}
+
+export interface AuthenticatedUser {
+  userId: string;
+  sessionId: string;
+}
+
+/** The caller of a `member` or `board` endpoint. */
+export interface Member extends Actor, AuthenticatedUser {
+  userId: string;
+  membershipId: string;
+  role: Role;
+  communityName: string;
+  timeZone: string;
+  /** The open ownerships on which the caller is a resident. */
+  ownershipIds: string[];
+}

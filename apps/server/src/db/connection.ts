@@ -1,0 +1,49 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction as KyselyTransaction } from 'kysely';
+import pg from 'pg';
+import { ConfigurationError } from '../errors';
+import { enablePreparedStatements } from './prepared-statements';
+import type { DB } from './schema';
+
+export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 20_000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+  const typeParsers = new pg.TypeOverrides();
+  typeParsers.setTypeParser(DATE, (text) => text);
+  typeParsers.setTypeParser(INT8, Number);
+  typeParsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+  return typeParsers;
+}
+
+export function createUnreachableDatabaseError(cause: NodeJS.ErrnoException): ConfigurationError {
+  return new ConfigurationError(
+    `Cannot connect to PostgreSQL at DATABASE_URL: ${cause.message || cause.code}`,
+  );
+}
+
+/** Rows have camelCase keys, dates as `CalendarDate`, timestamps as `Instant` and bigints as numbers. */
+export async function connectDatabase(databaseUrl: string, logger: FastifyBaseLogger): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  });
+  // Without these listeners, a connection that the database closes would end the process.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  await pool.query('select 1').catch((error: Error) => {
+    throw createUnreachableDatabaseError(error);
+  });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
+}

@@ -1,0 +1,48 @@
+import { NO_ACCESS_MESSAGE } from '@hoa/contract';
+
+/** A refusal whose `message` is shown to the user. */
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+    readonly fieldErrors?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export class ValidationError extends HttpError {
+  constructor(fieldErrors: Record<string, string>) {
+    super(400, 'invalid_input', Object.values(fieldErrors)[0] ?? 'Check what you entered.', fieldErrors);
+  }
+}
+
+export class UnauthorizedError extends HttpError {
+  constructor(code = 'session_expired', message = 'Your session has expired. Sign in again.') {
+    super(401, code, message);
+  }
+}
+
+export class ForbiddenError extends HttpError {
+  constructor() {
+    super(403, 'forbidden', NO_ACCESS_MESSAGE);
+  }
+}
+
+/** Also the answer for a record that the caller may not see, so that its existence is not revealed. */
+export class NotFoundError extends HttpError {
+  constructor() {
+    super(404, 'not_found', "We couldn't find that.");
+  }
+}
+
+export class ConflictError extends HttpError {
+  /** With `fieldName`, a form shows `message` under that field. */
+  constructor(code: string, message: string, fieldName?: string) {
+    super(409, code, message, fieldName === undefined ? undefined : { [fieldName]: message });
+  }
+}
+
+/** A startup failure that the operator fixes by changing a setting. It is printed without a stack trace. */
+export class ConfigurationError extends Error {}

@@ -1,0 +1,47 @@
+import type { Access } from '@hoa/contract';
+import type { FastifyRequest } from 'fastify';
+import type { AuthenticatedUser, Context, Member } from '../context';
+import { ForbiddenError } from '../errors';
+import { getSessionUser, verifyAccessToken } from '../modules/auth';
+import { findMember } from '../modules/communities';
+import { parsePathParameters } from './validation';
+
+export interface CallerByAccess {
+  public: object;
+  user: { user: AuthenticatedUser };
+  member: { member: Member };
+  board: { member: Member };
+}
+
+/** Reads the session and membership on every request, so that sign-out, removal and demotion apply at once. */
+export async function authorizeRequest(
+  context: Context,
+  access: Access,
+  request: FastifyRequest,
+): Promise<CallerByAccess[Access]> {
+  if (access === 'public') {
+    return {};
+  }
+  const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  const sessionId = await verifyAccessToken(context, accessToken);
+  if (access === 'user') {
+    return { user: await getSessionUser(context.database, sessionId) };
+  }
+
+  const { communityId } = parsePathParameters(request.params);
+  if (communityId === undefined) {
+    throw new Error(
+      `Endpoint has no :communityId parameter: access=${access}, url=${request.routeOptions.url}`,
+    );
+  }
+  const member = await findMember(context.database, { sessionId, communityId, now: context.clock.getNow() });
+  if (member === undefined) {
+    // A revoked session must answer 401, not 403, so that the app signs out.
+    await getSessionUser(context.database, sessionId);
+    throw new ForbiddenError();
+  }
+  if (access === 'board' && member.role !== 'board') {
+    throw new ForbiddenError();
+  }
+  return { member };
+}

@@ -1,0 +1,26 @@
+import type { ErrorBody } from '@hoa/contract';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { HttpError } from '../errors';
+
+/** Fastify's own messages echo received values, so only their status code is kept. */
+function toHttpError(error: FastifyError): HttpError {
+  if (error instanceof HttpError) {
+    return error;
+  }
+  if (error.statusCode === 413) {
+    return new HttpError(413, 'too_large', 'That is too large to send.');
+  }
+  if (String(error.code).startsWith('FST_') && error.statusCode !== undefined && error.statusCode < 500) {
+    return new HttpError(error.statusCode, 'malformed_request', "We couldn't read that request.");
+  }
+  return new HttpError(500, 'server_error', 'Something went wrong on our side. Try again.');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message, fieldErrors } = toHttpError(error);
+  if (statusCode >= 500) {
+    request.log.error({ err: error }, 'Request failed');
+  }
+  const body: ErrorBody = { code, message, fieldErrors };
+  void reply.status(statusCode).type('application/json').send(body);
+}

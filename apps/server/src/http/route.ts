@@ -1,0 +1,73 @@
+import type { Endpoint, EndpointRequest, EndpointResponse, PathParameters } from '@hoa/contract';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as v from 'valibot';
+import type { Context } from '../context';
+import { authorizeRequest, type CallerByAccess } from './access';
+import { readUpload, sendFile, type FileResponse, type UploadedFile } from './file-transfer';
+import { parsePathParameters, parseRequest } from './validation';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+/** Registers one or more URLs. A page or webhook outside the contract implements this type directly. */
+export type Route = (app: FastifyInstance, context: Context) => void;
+
+type HandlerArguments<Target extends Endpoint> = CallerByAccess[Target['access']] & {
+  params: PathParameters<Target>;
+  input: EndpointRequest<Target>;
+  file: Target['isUpload'] extends true ? UploadedFile : undefined;
+  ipAddress: string;
+};
+
+type Handler<Target extends Endpoint> = (
+  context: Context,
+  handlerArguments: HandlerArguments<Target>,
+) => Promise<Target['response'] extends 'file' ? FileResponse : EndpointResponse<Target>>;
+
+async function readHandlerArguments(endpoint: Endpoint, request: FastifyRequest): Promise<object> {
+  const params = parsePathParameters(request.params);
+  const { fields, file } = endpoint.isUpload
+    ? await readUpload(request)
+    : { fields: endpoint.method === 'GET' ? request.query : request.body, file: undefined };
+  const input = endpoint.request && parseRequest(endpoint.request, fields);
+  return { ...request.getDecorator<object>('caller'), params, input, file, ipAddress: request.ip };
+}
+
+function sendResult(endpoint: Endpoint, reply: FastifyReply, result: unknown): FastifyReply {
+  if (endpoint.response === undefined) {
+    return reply.status(204).send();
+  }
+  if (endpoint.response === 'file') {
+    return sendFile(reply, result as FileResponse);
+  }
+  // Parsing drops every property that the contract does not declare.
+  return reply.header('cache-control', 'no-store').send(v.parse(endpoint.response, result));
+}
+
+/**
+ * Binds `handler` to a contract endpoint. Access is checked before the body is read.
+ * TypeScript cannot narrow a conditional type from a value, so this file asserts the two that `endpoint` decides.
+ */
+export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: Handler<Target>): Route {
+  return (app, context) => {
+    app.route({
+      method: endpoint.method,
+      url: endpoint.url,
+      config: { endpoint },
+      async onRequest(request) {
+        request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request));
+      },
+      async handler(request, reply) {
+        const handlerArguments = await readHandlerArguments(endpoint, request);
+        return sendResult(
+          endpoint,
+          reply,
+          await handler(context, handlerArguments as HandlerArguments<Target>),
+        );
+      },
+    });
+  };
+}

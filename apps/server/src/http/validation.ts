@@ -1,0 +1,42 @@
+import { idField } from '@hoa/contract';
+import * as v from 'valibot';
+import { NotFoundError, ValidationError } from '../errors';
+
+const MAX_FIELD_ERROR_COUNT = 50;
+
+const pathParametersSchema = v.record(v.string(), v.pipe(v.string(), v.excludes('\0')));
+
+/** Replaces valibot's default messages, which echo the received value. */
+function getDefaultMessage(issue: v.BaseIssue<unknown>): string {
+  return issue.input === undefined ? 'This is required.' : "This isn't valid.";
+}
+
+export function parseRequest<Schema extends v.GenericSchema>(
+  schema: Schema,
+  input: unknown,
+): v.InferOutput<Schema> {
+  const result = v.safeParse(schema, input ?? {}, { message: getDefaultMessage, abortPipeEarly: true });
+  if (result.success) {
+    return result.output;
+  }
+  const issues = result.issues.slice(0, MAX_FIELD_ERROR_COUNT);
+  throw new ValidationError(
+    Object.fromEntries(issues.map((issue) => [v.getDotPath(issue) ?? 'root', issue.message])),
+  );
+}
+
+/** A path parameter whose name ends in `Id` must be a UUID; any other value identifies no record. */
+export function parsePathParameters(input: unknown): Record<string, string> {
+  if (!v.is(pathParametersSchema, input)) {
+    throw new NotFoundError();
+  }
+  const parameters = { ...input };
+  for (const name of Object.keys(parameters).filter((name) => name.endsWith('Id'))) {
+    const result = v.safeParse(idField, parameters[name]);
+    if (!result.success) {
+      throw new NotFoundError();
+    }
+    parameters[name] = result.output;
+  }
+  return parameters;
+}

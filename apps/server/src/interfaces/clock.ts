@@ -1,0 +1,5 @@
+import type { Instant } from '@hoa/contract';
+
+export interface Clock {
+  getNow(): Instant;
+}

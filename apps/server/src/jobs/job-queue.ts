@@ -1,0 +1,103 @@
+import type { FastifyBaseLogger } from 'fastify';
+import { fromKysely, PgBoss } from 'pg-boss';
+import type { Context } from '../context';
+import type { Database } from '../db/connection';
+
+export type JobQueue = PgBoss;
+
+const POOL_SIZE = 3;
+const WORKER_CONCURRENCY = 2;
+const BATCH_SIZE = 10;
+
+/** With backoff capped at an hour, 80 retries span about three days of an outage. */
+const QUEUE_OPTIONS = {
+  notify: true,
+  heartbeatSeconds: 30,
+  retryLimit: 80,
+  retryDelay: 2,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+};
+
+export interface Worker {
+  queueName: string;
+  /** Processes jobs in the background until the job queue stops. */
+  start(context: Context): Promise<void>;
+  /** Processes one batch at once, delayed jobs included, and returns its size. A handler's error propagates. */
+  processBatch(context: Context): Promise<number>;
+}
+
+export interface Queue<Payload> extends Worker {
+  /** The jobs commit or roll back with `transaction`. Payloads are kept for 7 days: put no token in them. */
+  enqueue(
+    transaction: Database,
+    jobQueue: JobQueue,
+    payloads: Payload[],
+    delaySeconds?: number,
+  ): Promise<void>;
+}
+
+/** A job whose handler throws is retried, so `handleJob` must be safe to repeat. */
+export function defineQueue<Payload extends object>(
+  queueName: string,
+  handleJob: (context: Context, payload: Payload) => Promise<void>,
+): Queue<Payload> {
+  return {
+    queueName,
+
+    async enqueue(transaction, jobQueue, payloads, delaySeconds) {
+      if (payloads.length > 0) {
+        const jobs = payloads.map((data) => ({ data, startAfter: delaySeconds }));
+        await jobQueue.insert(queueName, jobs, { db: fromKysely(transaction) });
+      }
+    },
+
+    async start(context) {
+      const options = {
+        batchSize: BATCH_SIZE,
+        burstWhenBatchFull: true,
+        perJobResults: true,
+        localConcurrency: WORKER_CONCURRENCY,
+      } as const;
+      await context.jobQueue.work<Payload, unknown, typeof options>(queueName, options, (jobs) =>
+        Promise.all(
+          jobs.map(async ({ id, data }) => {
+            try {
+              await handleJob(context, data);
+              return { id, status: 'completed' as const };
+            } catch (error) {
+              context.logger.warn({ err: error, queueName, jobId: id }, 'Queued job failed');
+              return { id, status: 'failed' as const };
+            }
+          }),
+        ),
+      );
+    },
+
+    async processBatch(context) {
+      const jobs = await context.jobQueue.fetch<Payload>(queueName, {
+        batchSize: BATCH_SIZE,
+        ignoreStartAfter: true,
+      });
+      for (const job of jobs) {
+        await handleJob(context, job.data);
+        await context.jobQueue.complete(queueName, job.id);
+      }
+      return jobs.length;
+    },
+  };
+}
+
+export async function startJobQueue(
+  databaseUrl: string,
+  queueNames: string[],
+  logger: FastifyBaseLogger,
+): Promise<JobQueue> {
+  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, useListenNotify: true });
+  jobQueue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
+  await jobQueue.start();
+  for (const queueName of queueNames) {
+    await jobQueue.createQueue(queueName, QUEUE_OPTIONS);
+  }
+  return jobQueue;
+}

@@ -1,0 +1,51 @@
+import type { Context } from '../context';
+import { deleteExpiredTokens } from '../modules/auth';
+import { runAutopayJob } from '../modules/autopay';
+import { runDailyReportJob } from '../modules/daily-reports';
+import { runDuesJob, runLateFeeJob } from '../modules/dues';
+import { deleteOrphanedFiles } from '../modules/files';
+import { runPaymentReconciliationJob } from '../modules/payments';
+import { runReminderJob } from '../modules/reminders';
+import { runRequestClosingJob } from '../modules/requests';
+
+const SCHEDULER_QUEUE_NAME = 'scheduler';
+const EVERY_FIVE_MINUTES = '*/5 * * * *';
+
+/**
+ * In execution order: payments are recorded before late fees are assessed, and the daily report sees both.
+ * Each job processes everything that is due at `context.clock` and is idempotent.
+ */
+export const scheduledJobs = new Map<string, (context: Context) => Promise<void>>([
+  ['payment-reconciliation', runPaymentReconciliationJob],
+  ['dues', runDuesJob],
+  ['autopay', runAutopayJob],
+  ['late-fees', runLateFeeJob],
+  ['reminders', runReminderJob],
+  ['request-closing', runRequestClosingJob],
+  ['daily-reports', runDailyReportJob],
+  ['expired-tokens', deleteExpiredTokens],
+  ['orphaned-files', deleteOrphanedFiles],
+]);
+
+export async function runScheduledJobs(context: Context): Promise<void> {
+  for (const [jobName, runJob] of scheduledJobs) {
+    try {
+      await runJob(context);
+    } catch (error) {
+      context.logger.error({ err: error, jobName }, 'Scheduled job failed');
+    }
+  }
+}
+
+/** The `stately` policy allows one running and one waiting tick across all processes. */
+export async function startScheduler(context: Context): Promise<void> {
+  const { jobQueue } = context;
+  await jobQueue.createQueue(SCHEDULER_QUEUE_NAME, {
+    policy: 'stately',
+    heartbeatSeconds: 30,
+    retryLimit: 0,
+  });
+  await jobQueue.schedule(SCHEDULER_QUEUE_NAME, EVERY_FIVE_MINUTES);
+  await jobQueue.send(SCHEDULER_QUEUE_NAME);
+  await jobQueue.work(SCHEDULER_QUEUE_NAME, () => runScheduledJobs(context));
+}

@@ -1,0 +1,11 @@
+import type { Context } from '../context';
+import { notificationWorkers } from '../modules/notifications';
+import type { Worker } from './job-queue';
+
+export const workers: Worker[] = [...notificationWorkers];
+
+export async function startWorkers(context: Context): Promise<void> {
+  for (const worker of workers) {
+    await worker.start(context);
+  }
+}

@@ -1,0 +1,2 @@
+export { recordAuditEvent } from './queries';
+export { auditLogRoutes } from './routes';

@@ -1,0 +1,96 @@
+import { addSecondsToInstant, type Session } from '@hoa/contract';
+import type { AuthenticatedUser, Context } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { UnauthorizedError } from '../../errors';
+import { generateToken, hashToken, signToken, verifySignedToken } from './tokens';
+import { getUser } from './users';
+
+export const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
+const REFRESH_TOKEN_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
+/** A rotated refresh token stays valid this long, so that a client whose response was lost can retry. */
+const ROTATION_GRACE_SECONDS = 2 * 60;
+const ACCESS_TOKEN_PURPOSE = 'access';
+
+async function issueTokens(
+  transaction: Transaction,
+  context: Context,
+  user: AuthenticatedUser,
+): Promise<Session> {
+  const refreshToken = generateToken();
+  await transaction
+    .insertInto('refreshTokens')
+    .values({
+      tokenHash: hashToken(refreshToken),
+      sessionId: user.sessionId,
+      expiresAt: addSecondsToInstant(context.clock.getNow(), REFRESH_TOKEN_LIFETIME_SECONDS),
+    })
+    .execute();
+  const accessToken = await signToken(context, {
+    purpose: ACCESS_TOKEN_PURPOSE,
+    subject: user.sessionId,
+    lifetimeSeconds: context.settings.accessTokenLifetimeSeconds,
+  });
+  return { accessToken, refreshToken, user: await getUser(transaction, user.userId) };
+}
+
+export async function createSession(
+  transaction: Transaction,
+  context: Context,
+  userId: string,
+): Promise<Session> {
+  const session = await transaction
+    .insertInto('sessions')
+    .values({ userId, createdAt: context.clock.getNow() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return issueTokens(transaction, context, { userId, sessionId: session.id });
+}
+
+export function refreshSession(context: Context, refreshToken: string): Promise<Session> {
+  const now = context.clock.getNow();
+  const graceStart = addSecondsToInstant(now, -ROTATION_GRACE_SECONDS);
+  return context.database.transaction().execute(async (transaction) => {
+    const user = await transaction
+      .selectFrom('refreshTokens')
+      .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
+      .select(['sessionId', 'userId'])
+      .where('tokenHash', '=', hashToken(refreshToken))
+      .where('expiresAt', '>', now)
+      .where((builder) => builder('rotatedAt', 'is', null).or('rotatedAt', '>', graceStart))
+      .forNoKeyUpdate('sessions')
+      .executeTakeFirstOrThrow(() => new UnauthorizedError());
+    await transaction
+      .updateTable('refreshTokens')
+      .set({ rotatedAt: now })
+      .where('sessionId', '=', user.sessionId)
+      .where('rotatedAt', 'is', null)
+      .execute();
+    return issueTokens(transaction, context, user);
+  });
+}
+
+export async function revokeSession(database: Database, refreshToken: string): Promise<void> {
+  await database
+    .deleteFrom('sessions')
+    .using('refreshTokens')
+    .whereRef('sessions.id', '=', 'refreshTokens.sessionId')
+    .where('refreshTokens.tokenHash', '=', hashToken(refreshToken))
+    .execute();
+}
+
+/** Returns the session id in `accessToken`. The caller must check that the session still exists. */
+export async function verifyAccessToken(context: Context, accessToken: string): Promise<string> {
+  const sessionId = await verifySignedToken(context, ACCESS_TOKEN_PURPOSE, accessToken);
+  if (sessionId === undefined) {
+    throw new UnauthorizedError();
+  }
+  return sessionId;
+}
+
+export function getSessionUser(database: Database, sessionId: string): Promise<AuthenticatedUser> {
+  return database
+    .selectFrom('sessions')
+    .select(['id as sessionId', 'userId'])
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new UnauthorizedError());
+}

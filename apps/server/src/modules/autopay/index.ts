@@ -1,0 +1,2 @@
+export { autopayRoutes } from './routes';
+export { runAutopayJob } from './autopay-job';

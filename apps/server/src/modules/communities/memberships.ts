@@ -1,0 +1,87 @@
+import { getCalendarDate, type Instant, type Membership } from '@hoa/contract';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+
+/** The open ownerships that the enclosing query's `memberships` row reaches through its resident rows. */
+const ownershipIdsOfMembership = sql<string[]>`array(
+  select distinct ownerships.id from residents
+  join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
+  where residents.membership_id = memberships.id
+)`;
+
+interface MemberLookup {
+  sessionId: string;
+  communityId: string;
+  now: Instant;
+}
+
+export async function findMember(
+  database: Database,
+  { sessionId, communityId, now }: MemberLookup,
+): Promise<Member | undefined> {
+  const row = await database
+    .selectFrom('sessions')
+    .innerJoin('memberships', 'memberships.userId', 'sessions.userId')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .select([
+      'memberships.id as membershipId',
+      'memberships.userId',
+      'memberships.role',
+      'communities.name as communityName',
+      'communities.timeZone',
+      ownershipIdsOfMembership.as('ownershipIds'),
+    ])
+    .where('sessions.id', '=', sessionId)
+    .where('memberships.communityId', '=', communityId)
+    .where('memberships.status', '=', 'active')
+    .executeTakeFirst();
+  return row && { ...row, sessionId, communityId, now, today: getCalendarDate(now, row.timeZone) };
+}
+
+export async function listMemberships(
+  database: Database,
+  userId: string,
+  now: Instant,
+): Promise<Membership[]> {
+  const units = database
+    .selectFrom('ownerships as linked')
+    .innerJoin('units', 'units.id', 'linked.unitId')
+    .select(['units.id', 'units.label'])
+    .where('linked.id', '=', sql<string>`any(${ownershipIdsOfMembership})`)
+    .orderBy('units.label');
+  const rows = await database
+    .selectFrom('memberships')
+    .innerJoin('communities', 'communities.id', 'memberships.communityId')
+    .select([
+      'memberships.id',
+      'communityId',
+      'name as communityName',
+      'timeZone',
+      'role',
+      'isFounder',
+      'status',
+    ])
+    .select(jsonArrayFrom(units).as('units'))
+    .where('userId', '=', userId)
+    .where('status', '!=', 'removed')
+    .$narrowType<{ status: Membership['status'] }>()
+    .orderBy('memberships.createdAt')
+    .execute();
+  return rows.map((row) => ({ ...row, today: getCalendarDate(now, row.timeZone) }));
+}
+
+/** Creates or activates the membership of `userId` and returns its id. An existing membership keeps its role. */
+export async function activateMembership(
+  transaction: Transaction,
+  { communityId, userId, now }: { communityId: string; userId: string; now: Instant },
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('memberships')
+    .values({ communityId, userId, role: 'resident', status: 'active', createdAt: now })
+    .onConflict((conflict) => conflict.columns(['userId', 'communityId']).doUpdateSet({ status: 'active' }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+import { formatUnitName, type EndpointRequest, type endpoints, type Resident } from '@hoa/contract';
+import { expressionBuilder, sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Actor, Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { insertRows } from '../../db/insert-rows';
+import type { DB } from '../../db/schema';
+import { ConflictError, NotFoundError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
+import { getUser } from '../auth';
+import { lockOwnership } from './ownerships';
+
+type NewResident = EndpointRequest<typeof endpoints.createResident>;
+
+const RESIDENT_COLUMNS = ['id', 'name', 'email', 'phone', 'mailingAddress', 'membershipId'] as const;
+
+/** The residents of the ownership in `ownershipIdColumn`, in the order in which they were added. */
+export function selectResidents(ownershipIdColumn: string): RawBuilder<Resident[]> {
+  return jsonArrayFrom(
+    expressionBuilder<DB>()
+      .selectFrom('residents')
+      .select(RESIDENT_COLUMNS)
+      .where('residents.ownershipId', '=', sql.ref<string>(ownershipIdColumn))
+      .orderBy('residents.sequenceNumber'),
+  );
+}
+
+export function selectOwnerNames(ownershipIdColumn: string): RawBuilder<string[]> {
+  return sql`array(
+    select residents.name from residents
+    where residents.ownership_id = ${sql.ref(ownershipIdColumn)}
+    order by residents.sequence_number
+  )`;
+}
+
+function getResident(database: Database, communityId: string, residentId: string): Promise<Resident> {
+  return database
+    .selectFrom('residents')
+    .select(RESIDENT_COLUMNS)
+    .where('communityId', '=', communityId)
+    .where('id', '=', residentId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+export function insertResidents(
+  transaction: Transaction,
+  actor: Actor,
+  residents: (NewResident & { ownershipId: string })[],
+): Promise<void> {
+  const rows = residents.map(({ id = randomUUID(), ownershipId, name, email, phone, mailingAddress }) => ({
+    id,
+    communityId: actor.communityId,
+    ownershipId,
+    name,
+    email,
+    phone,
+    mailingAddress,
+    createdBy: actor.userId,
+  }));
+  return insertRows(transaction, 'residents', rows);
+}
+
+export function createResident(
+  database: Database,
+  member: Member,
+  unitId: string,
+  input: NewResident,
+): Promise<Resident> {
+  const id = input.id ?? randomUUID();
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'residents', input.id))) {
+      const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
+      await insertResidents(transaction, member, [{ ...input, id, ownershipId }]);
+      await recordAuditEvent(
+        transaction,
+        member,
+        'members',
+        `Added ${input.name} to ${formatUnitName(unitLabel)}`,
+      );
+    }
+    return getResident(transaction, member.communityId, id);
+  });
+}
+
+export function updateResident(
+  database: Database,
+  member: Member,
+  residentId: string,
+  changes: EndpointRequest<typeof endpoints.updateResident>,
+): Promise<Resident> {
+  return database.transaction().execute(async (transaction) => {
+    const resident = await getResident(transaction, member.communityId, residentId);
+    await transaction.updateTable('residents').set(changes).where('id', '=', residentId).execute();
+    await recordAuditEvent(transaction, member, 'members', `Changed the contact details of ${resident.name}`);
+    return getResident(transaction, member.communityId, residentId);
+  });
+}
+
+export function deleteResident(database: Database, member: Member, residentId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const resident = await getResident(transaction, member.communityId, residentId);
+    if (resident.membershipId !== null && resident.membershipId !== member.membershipId) {
+      throw new ConflictError(
+        'resident_is_member',
+        `${resident.name} is on the app. Remove them under Members first.`,
+      );
+    }
+    await transaction.deleteFrom('residents').where('id', '=', residentId).execute();
+    await recordAuditEvent(transaction, member, 'members', `Took ${resident.name} off the roster`);
+  });
+}
+
+/**
+ * Gives a membership access to `ownershipId` through the resident rows that have the user's e-mail address,
+ * or through a new row with the user's name. The caller decides whether the user is entitled to it.
+ */
+export async function linkMemberToOwnership(
+  transaction: Transaction,
+  { communityId, userId, membershipId }: Pick<Member, 'communityId' | 'userId' | 'membershipId'>,
+  ownershipId: string,
+): Promise<void> {
+  const { name, email } = await getUser(transaction, userId);
+  const linkedResidents = await transaction
+    .updateTable('residents')
+    .set({ membershipId, removedAt: null })
+    .where('ownershipId', '=', ownershipId)
+    .where((builder) =>
+      builder.or([
+        builder('membershipId', '=', membershipId),
+        builder('membershipId', 'is', null).and('email', '=', email),
+      ]),
+    )
+    .returning('id')
+    .execute();
+  if (linkedResidents.length === 0) {
+    await transaction
+      .insertInto('residents')
+      .values({ communityId, ownershipId, membershipId, name, email })
+      .execute();
+  }
+}
+
+export function linkMyUnit(database: Database, member: Member, unitId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
+    await linkMemberToOwnership(transaction, member, ownershipId);
+    await recordAuditEvent(
+      transaction,
+      member,
+      'members',
+      `Linked ${formatUnitName(unitLabel)} as their own home`,
+    );
+  });
+}

@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import {
+  formatCents,
+  formatCount,
+  formatUnitName,
+  LIMITS,
+  UNIT_LIMIT_MESSAGE,
+  type EndpointRequest,
+  type endpoints,
+} from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Actor, Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { insertRows } from '../../db/insert-rows';
+import { ConflictError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
+import { lockCommunity } from './communities';
+import { getOwnership } from './ownerships';
+
+type NewUnit = EndpointRequest<typeof endpoints.createUnit>;
+
+/** Throws when one of `labels` repeats another or the label of an existing unit, ignoring case. */
+async function assertLabelsAvailable(
+  transaction: Transaction,
+  communityId: string,
+  labels: string[],
+  ignoredUnitId: string | null,
+): Promise<void> {
+  const { rows } = await sql<{ label: string }>`
+    select min(candidate.label) as label
+    from unnest(${labels}::text[]) as candidate (label)
+    left join units on units.community_id = ${communityId}
+      and lower(units.label) = lower(candidate.label collate natural_order)
+      and units.id is distinct from ${ignoredUnitId}
+    group by lower(candidate.label collate natural_order)
+    having count(*) > 1 or count(units.id) > 0
+    limit 1
+  `.execute(transaction);
+  const [duplicate] = rows;
+  if (duplicate !== undefined) {
+    throw new ConflictError(
+      'label_in_use',
+      `${formatUnitName(duplicate.label)} is already on the list.`,
+      'label',
+    );
+  }
+}
+
+/** Inserts `units`, each with an open ownership, and returns them with both ids. */
+export async function insertUnits<Unit extends NewUnit>(
+  transaction: Transaction,
+  actor: Actor,
+  units: Unit[],
+): Promise<(Unit & { unitId: string; ownershipId: string })[]> {
+  const { communityId, today } = actor;
+  await lockCommunity(transaction, communityId);
+  const { unitCount } = await transaction
+    .selectFrom('units')
+    .select(({ fn }) => fn.countAll<number>().as('unitCount'))
+    .where('communityId', '=', communityId)
+    .executeTakeFirstOrThrow();
+  if (unitCount + units.length > LIMITS.unitCount) {
+    throw new ConflictError('too_many_units', UNIT_LIMIT_MESSAGE);
+  }
+  const labels = units.map((unit) => unit.label);
+  await assertLabelsAvailable(transaction, communityId, labels, null);
+
+  const newUnits = units.map((unit) => ({
+    ...unit,
+    unitId: unit.id ?? randomUUID(),
+    ownershipId: randomUUID(),
+  }));
+  const unitRows = newUnits.map(({ unitId, label, streetAddress, duesCents }) => ({
+    id: unitId,
+    communityId,
+    label,
+    streetAddress,
+    duesCents,
+    addedOn: today,
+    createdBy: actor.userId,
+  }));
+  const ownershipRows = newUnits.map(({ unitId, ownershipId }) => ({
+    id: ownershipId,
+    communityId,
+    unitId,
+    openedOn: today,
+  }));
+  await insertRows(transaction, 'units', unitRows);
+  await insertRows(transaction, 'ownerships', ownershipRows);
+  return newUnits;
+}
+
+export function createUnits(database: Database, member: Member, units: NewUnit[]): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    // The batch is atomic, so its first id identifies a repeat of the whole.
+    const [firstUnit] = units;
+    if (firstUnit === undefined || (await isRepeatedCreate(transaction, member, 'units', firstUnit.id))) {
+      return;
+    }
+    await insertUnits(transaction, member, units);
+    const description =
+      units.length === 1 ? formatUnitName(firstUnit.label) : formatCount(units.length, 'unit');
+    await recordAuditEvent(transaction, member, 'settings', `Added ${description}`);
+  });
+}
+
+export async function updateUnit(
+  transaction: Transaction,
+  member: Member,
+  unitId: string,
+  changes: EndpointRequest<typeof endpoints.updateUnit>,
+): Promise<void> {
+  await lockCommunity(transaction, member.communityId);
+  const previous = await getOwnership(transaction, member, { unitId });
+  const { label = previous.unitLabel, duesCents = previous.duesCents, streetAddress } = changes;
+  await assertLabelsAvailable(transaction, member.communityId, [label], unitId);
+  await transaction
+    .updateTable('units')
+    .set({ label, duesCents, streetAddress })
+    .where('id', '=', unitId)
+    .execute();
+
+  if (label !== previous.unitLabel) {
+    await recordAuditEvent(
+      transaction,
+      member,
+      'settings',
+      `Renamed ${formatUnitName(previous.unitLabel)} to ${label}`,
+    );
+  }
+  if (duesCents !== previous.duesCents) {
+    const amounts = `from ${formatCents(previous.duesCents)} to ${formatCents(duesCents)}`;
+    await recordAuditEvent(
+      transaction,
+      member,
+      'money',
+      `Changed the dues of ${formatUnitName(label)} ${amounts}`,
+    );
+  }
+}

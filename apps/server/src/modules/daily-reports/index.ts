@@ -1,0 +1,2 @@
+export { dailyReportRoutes } from './routes';
+export { runDailyReportJob } from './daily-report-job';

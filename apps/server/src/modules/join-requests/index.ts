@@ -1,0 +1,1 @@
+export { joinRequestRoutes } from './routes';

@@ -1,0 +1,122 @@
+import { planAllocations } from '@hoa/contract';
+import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Actor } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import { insertRows } from '../../db/insert-rows';
+import { hasOutstandingAmount, listOpenCharges } from './entries';
+
+interface Allocation {
+  sourceEntryId: string;
+  chargeId: string;
+  amountCents: number;
+}
+
+/** A payment or credit with an unallocated amount. */
+interface AllocationSource {
+  id: string;
+  ownershipId: string;
+  outstandingCents: number;
+  selectedChargeIds?: string[];
+}
+
+/** Adds `sign` times the amount of each allocation to the outstanding amount of both of its entries. */
+async function adjustOutstandingAmounts(
+  transaction: Transaction,
+  allocations: Allocation[],
+  sign: 1 | -1,
+): Promise<void> {
+  const entryIds = allocations.flatMap(({ sourceEntryId, chargeId }) => [sourceEntryId, chargeId]);
+  const changesCents = allocations.flatMap(({ amountCents }) => [sign * amountCents, sign * amountCents]);
+  await sql`
+    update ledger_entries set outstanding_cents = outstanding_cents + totals.change_cents
+    from (
+      select entry_id, sum(change_cents) as change_cents
+      from unnest(${entryIds}::uuid[], ${changesCents}::integer[]) as changes (entry_id, change_cents)
+      group by entry_id
+    ) as totals
+    where ledger_entries.id = totals.entry_id
+  `.execute(transaction);
+}
+
+/** Allocates each of `sources`, in order, to the open charges of its ownership. */
+export async function allocateSources(
+  transaction: Transaction,
+  actor: Actor,
+  sources: AllocationSource[],
+): Promise<void> {
+  const ownershipIds = sources.map((source) => source.ownershipId);
+  const openCharges = await listOpenCharges(transaction, ownershipIds);
+  const chargesByOwnership = groupBy(openCharges, (charge) => charge.ownershipId);
+
+  const allocations: Allocation[] = [];
+  for (const source of sources) {
+    const plan = planAllocations({
+      amountCents: source.outstandingCents,
+      charges: chargesByOwnership[source.ownershipId] ?? [],
+      selectedChargeIds: source.selectedChargeIds,
+      today: actor.today,
+    });
+    for (const { charge, amountCents } of plan) {
+      charge.outstandingCents -= amountCents;
+      allocations.push({ sourceEntryId: source.id, chargeId: charge.id, amountCents });
+    }
+  }
+  if (allocations.length > 0) {
+    const rows = allocations.map((allocation) => ({ ...allocation, communityId: actor.communityId }));
+    await insertRows(transaction, 'allocations', rows);
+    await adjustOutstandingAmounts(transaction, allocations, -1);
+  }
+}
+
+/** Restores the invariant that no ownership has both an open charge and unallocated money. */
+export async function allocateOpenCredits(
+  transaction: Transaction,
+  actor: Actor,
+  ownershipIds: string[],
+): Promise<void> {
+  const sources = await transaction
+    .selectFrom('ledgerEntries')
+    .select(['id', 'ownershipId', 'outstandingCents'])
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .where(hasOutstandingAmount)
+    .where('kind', '!=', 'charge')
+    .orderBy('sequenceNumber')
+    .execute();
+  if (sources.length > 0) {
+    await allocateSources(transaction, actor, sources);
+  }
+}
+
+/** Undoes `amountCents` of the allocations from or to `entryId`, newest first. */
+export async function releaseAllocations(
+  transaction: Transaction,
+  entryId: string,
+  amountCents: number,
+): Promise<void> {
+  const allocations = await transaction
+    .selectFrom('allocations')
+    .selectAll()
+    .where((builder) => builder.or({ sourceEntryId: entryId, chargeId: entryId }))
+    .orderBy('id', 'desc')
+    .execute();
+
+  const releases: Allocation[] = [];
+  let remainingCents = amountCents;
+  for (const allocation of allocations) {
+    const releasedCents = Math.min(remainingCents, allocation.amountCents);
+    if (releasedCents === allocation.amountCents) {
+      await transaction.deleteFrom('allocations').where('id', '=', allocation.id).execute();
+    } else if (releasedCents > 0) {
+      await transaction
+        .updateTable('allocations')
+        .set({ amountCents: allocation.amountCents - releasedCents })
+        .where('id', '=', allocation.id)
+        .execute();
+    }
+    releases.push({ ...allocation, amountCents: releasedCents });
+    remainingCents -= releasedCents;
+  }
+  await adjustOutstandingAmounts(transaction, releases, 1);
+}

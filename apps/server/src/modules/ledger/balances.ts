@@ -1,0 +1,140 @@
+import {
+  addCalendarDays,
+  getMonthStart,
+  type CalendarDate,
+  type MonthlyCollection,
+  type OverdueAccount,
+} from '@hoa/contract';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../context';
+import type { Database } from '../../db/connection';
+import type { DB } from '../../db/schema';
+import { selectOwnerNames } from '../communities';
+import { hasOutstandingAmount } from './entries';
+
+type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
+
+interface AccountBalance {
+  ownershipId: string;
+  balanceCents: number;
+  /** The age of the oldest overdue charge; 0 when nothing is overdue. */
+  daysOverdue: number;
+}
+
+/** Open charges less unallocated money. This equals the sum of all entries, and reads only the open ones. */
+const balanceOfOpenEntries = sql<number>`
+  sum(case when ledger_entries.kind = 'charge' then outstanding_cents else -outstanding_cents end)
+`;
+
+function selectDaysOverdue(today: CalendarDate): RawBuilder<number> {
+  return sql`greatest(${today}::date - min(due_date), 0)`;
+}
+
+export function selectBalanceCents(ownershipId: Expression<string>): RawBuilder<number> {
+  return sql`(
+    select coalesce(${balanceOfOpenEntries}, 0) from ledger_entries
+    where ledger_entries.ownership_id = ${ownershipId} and ${hasOutstandingAmount}
+  )`;
+}
+
+export async function getBalanceCents(database: Database, ownershipId: string): Promise<number> {
+  const { balanceCents } = await database
+    .selectNoFrom(selectBalanceCents(sql.val(ownershipId)).as('balanceCents'))
+    .executeTakeFirstOrThrow();
+  return balanceCents;
+}
+
+/** Has one row for each ownership, open or closed, whose balance is not zero. */
+export function selectAccountBalances(
+  database: Database,
+  { communityId, today }: CommunityDate,
+): SelectQueryBuilder<DB, 'ledgerEntries', AccountBalance> {
+  return database
+    .selectFrom('ledgerEntries')
+    .select([
+      'ownershipId',
+      balanceOfOpenEntries.as('balanceCents'),
+      selectDaysOverdue(today).as('daysOverdue'),
+    ])
+    .where('communityId', '=', communityId)
+    .where(hasOutstandingAmount)
+    .groupBy('ownershipId');
+}
+
+/** The definition of "overdue". "Over 30 days" is `minDaysOverdue` 31. */
+export function selectOverdueCharges(
+  database: Database,
+  { communityId, today }: CommunityDate,
+  minDaysOverdue = 1,
+): SelectQueryBuilder<DB, 'ledgerEntries', object> {
+  return database
+    .selectFrom('ledgerEntries')
+    .where('ledgerEntries.communityId', '=', communityId)
+    .where(hasOutstandingAmount)
+    .where('ledgerEntries.dueDate', '<=', addCalendarDays(today, -minDaysOverdue));
+}
+
+/** Groups overdue charges by ownership, former owners included, longest overdue first. */
+export function listOverdueAccounts(
+  database: Database,
+  communityDate: CommunityDate,
+  { minDaysOverdue, limit }: { minDaysOverdue: number; limit?: number },
+): Promise<OverdueAccount[]> {
+  const accounts = selectOverdueCharges(database, communityDate, minDaysOverdue)
+    .select(['ownershipId', selectDaysOverdue(communityDate.today).as('daysOverdue')])
+    .select(({ fn }) => fn.sum<number>('outstandingCents').as('overdueCents'))
+    .groupBy('ownershipId')
+    .orderBy('daysOverdue', 'desc')
+    .orderBy('overdueCents', 'desc')
+    .orderBy('ownershipId')
+    .limit(limit ?? null);
+  return database
+    .selectFrom(accounts.as('accounts'))
+    .innerJoin('ownerships', 'ownerships.id', 'accounts.ownershipId')
+    .innerJoin('units', 'units.id', 'ownerships.unitId')
+    .select(['ownershipId', 'unitId', 'label as unitLabel', 'overdueCents', 'daysOverdue'])
+    .select([
+      selectOwnerNames('ownerships.id').as('ownerNames'),
+      sql<boolean>`closed_on is not null`.as('isFormerOwner'),
+    ])
+    .orderBy('daysOverdue', 'desc')
+    .orderBy('overdueCents', 'desc')
+    .orderBy('label')
+    .execute();
+}
+
+export function getOverdueTotals(
+  database: Database,
+  communityDate: CommunityDate,
+): Promise<{ accountCount: number; overdueCents: number }> {
+  return selectOverdueCharges(database, communityDate)
+    .select([
+      sql<number>`count(distinct ownership_id)`.as('accountCount'),
+      sql<number>`coalesce(sum(outstanding_cents), 0)`.as('overdueCents'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** For the last `monthCount` months, oldest first: charges by due date, and payments less reversals. */
+export async function listMonthlyCollections(
+  database: Database,
+  { communityId, today }: CommunityDate,
+  monthCount: number,
+): Promise<MonthlyCollection[]> {
+  const { rows } = await sql<MonthlyCollection>`
+    select month_start,
+      (select coalesce(sum(balance_change_cents), 0) from ledger_entries
+        where community_id = ${communityId} and kind = 'charge'
+          and due_date >= month_start and due_date < month_end) as billed_cents,
+      (select coalesce(-sum(balance_change_cents), 0) from ledger_entries
+        where community_id = ${communityId} and kind in ('payment', 'reversal')
+          and posted_on >= month_start and posted_on < month_end) as collected_cents
+    from (
+      select (${getMonthStart(today)}::date - make_interval(months => age))::date as month_start,
+        (${getMonthStart(today)}::date - make_interval(months => age - 1))::date as month_end
+      from generate_series(0, ${sql.lit(monthCount - 1)}) as age
+    ) as months
+    order by month_start
+  `.execute(database);
+  return rows;
+}

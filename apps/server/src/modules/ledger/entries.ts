@@ -1,0 +1,67 @@
+import { getLedgerEntryTitle, type LedgerEntry, type OpenCharge } from '@hoa/contract';
+import { sql, type NotNull, type Selectable, type SqlBool } from 'kysely';
+import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import type { LedgerEntries } from '../../db/schema';
+import { NotFoundError } from '../../errors';
+
+export const LEDGER_ENTRY_COLUMNS = [
+  'id',
+  'unitId',
+  'ownershipId',
+  'kind',
+  'type',
+  'status',
+  'memo',
+  'amountCents',
+  'outstandingCents',
+  'reversedCents',
+  'postedOn',
+  'isOpeningBalance',
+  'dueDate',
+  'periodStart',
+  'periodEnd',
+  'violationId',
+  'paymentRef',
+  'paymentMethod',
+  'paymentDetail',
+  'receiptNumber',
+] as const;
+
+type LedgerEntryRow = Pick<Selectable<LedgerEntries>, (typeof LEDGER_ENTRY_COLUMNS)[number]>;
+
+/** A literal, not a parameter, so that a prepared statement can use the partial indexes on open entries. */
+export const hasOutstandingAmount = sql<SqlBool>`ledger_entries.outstanding_cents > 0`;
+
+export function toLedgerEntry<Row extends LedgerEntryRow>(row: Row): Row & { title: string } {
+  return { ...row, title: getLedgerEntryTitle(row) };
+}
+
+export async function getLedgerEntry(
+  database: Database,
+  communityId: string,
+  entryId: string,
+): Promise<LedgerEntry> {
+  const row = await database
+    .selectFrom('ledgerEntries')
+    .select(LEDGER_ENTRY_COLUMNS)
+    .where('communityId', '=', communityId)
+    .where('id', '=', entryId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  return toLedgerEntry(row);
+}
+
+/** Returns the open charges of `ownershipIds`, earliest due date first. */
+export async function listOpenCharges(database: Database, ownershipIds: string[]): Promise<OpenCharge[]> {
+  const rows = await database
+    .selectFrom('ledgerEntries')
+    .select(LEDGER_ENTRY_COLUMNS)
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .where(hasOutstandingAmount)
+    .where('kind', '=', 'charge')
+    .$narrowType<{ dueDate: NotNull }>()
+    .orderBy('dueDate')
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(toLedgerEntry);
+}

@@ -1,0 +1,113 @@
+import {
+  calendarDateField,
+  type LedgerEntryDetail,
+  type LedgerItem,
+  type Page,
+  type PageRequest,
+} from '@hoa/contract';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import * as v from 'valibot';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
+import { NotFoundError } from '../../errors';
+import { selectAuthorName } from '../auth';
+import { getOwnership } from '../communities';
+import { selectBalanceCents } from './balances';
+import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
+
+const positionSchema = v.object({ postedOn: calendarDateField, sequenceNumber: sequenceNumberKey });
+type LedgerPosition = v.InferOutput<typeof positionSchema>;
+
+const END_OF_LEDGER: LedgerPosition = { postedOn: 'infinity', sequenceNumber: 0 };
+
+/** The balance just before `position`. It is derived from the current balance, so older entries are not read. */
+function selectBalanceBefore(ownershipId: string, position: LedgerPosition): RawBuilder<number> {
+  return sql`${selectBalanceCents(sql.val(ownershipId))} - (
+    select coalesce(sum(balance_change_cents), 0) from ledger_entries
+    where ownership_id = ${ownershipId}
+      and (posted_on, sequence_number) >= (${position.postedOn}, ${position.sequenceNumber})
+  )`;
+}
+
+/** Returns entries newest first, each with the balance after it. */
+export async function listLedgerItems(
+  database: Database,
+  ownershipId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<LedgerItem>> {
+  const position = decodeCursor(positionSchema, cursor) ?? END_OF_LEDGER;
+  const rows = await database
+    .selectFrom('ledgerEntries')
+    .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber', 'balanceChangeCents'])
+    .select(selectBalanceBefore(ownershipId, position).as('pageBalanceCents'))
+    .where('ownershipId', '=', ownershipId)
+    .where(sql<SqlBool>`(posted_on, sequence_number) < (${position.postedOn}, ${position.sequenceNumber})`)
+    .orderBy('postedOn', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit + 1)
+    .execute();
+
+  let newerChangesCents = 0;
+  const items = rows.map((row) => {
+    const runningBalanceCents = row.pageBalanceCents - newerChangesCents;
+    newerChangesCents += row.balanceChangeCents;
+    return { ...toLedgerEntry(row), runningBalanceCents };
+  });
+  return createPage(items, limit, ({ postedOn, sequenceNumber }) => ({ postedOn, sequenceNumber }));
+}
+
+async function listAllocatedEntries(
+  database: Database,
+  entryId: string,
+): Promise<LedgerEntryDetail['allocations']> {
+  const totals = database
+    .selectFrom('allocations')
+    .select(
+      sql<string>`case when charge_id = ${entryId} then source_entry_id else charge_id end`.as('entryId'),
+    )
+    .select(({ fn }) => fn.sum<number>('amountCents').as('allocatedCents'))
+    .where((builder) => builder.or({ sourceEntryId: entryId, chargeId: entryId }))
+    .groupBy('entryId');
+  const rows = await database
+    .selectFrom('ledgerEntries')
+    .innerJoin(totals.as('totals'), 'totals.entryId', 'ledgerEntries.id')
+    .select([...LEDGER_ENTRY_COLUMNS, 'allocatedCents'])
+    .orderBy('postedOn')
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map((row) => ({ entry: toLedgerEntry(row), amountCents: row.allocatedCents }));
+}
+
+export async function getLedgerEntryDetail(
+  database: Database,
+  member: Member,
+  entryId: string,
+): Promise<LedgerEntryDetail> {
+  const row = await database
+    .selectFrom('ledgerEntries')
+    .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber', 'balanceChangeCents'])
+    .select(['isAutomatic', 'createdAt', 'voidedAt', 'voidReason'])
+    .select([
+      selectAuthorName('createdBy').as('createdByName'),
+      selectAuthorName('voidedBy').as('voidedByName'),
+    ])
+    .where('communityId', '=', member.communityId)
+    .where('id', '=', entryId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  const { unitLabel } = await getOwnership(database, member, row);
+  const { previousBalanceCents } = await database
+    .selectNoFrom(selectBalanceBefore(row.ownershipId, row).as('previousBalanceCents'))
+    .executeTakeFirstOrThrow();
+  return {
+    ...toLedgerEntry(row),
+    unitLabel,
+    runningBalanceCents: previousBalanceCents + row.balanceChangeCents,
+    authorName: row.isAutomatic ? null : row.createdByName,
+    voiding:
+      row.voidedAt === null
+        ? null
+        : { voidedAt: row.voidedAt, authorName: row.voidedByName, reason: row.voidReason },
+    allocations: await listAllocatedEntries(database, entryId),
+  };
+}

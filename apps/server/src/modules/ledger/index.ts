@@ -1,0 +1,14 @@
+export {
+  getBalanceCents,
+  getOverdueTotals,
+  listMonthlyCollections,
+  listOverdueAccounts,
+  selectAccountBalances,
+  selectBalanceCents,
+  selectOverdueCharges,
+} from './balances';
+export { reversePayment, voidLedgerEntry } from './corrections';
+export { getLedgerEntry, LEDGER_ENTRY_COLUMNS, listOpenCharges, toLedgerEntry } from './entries';
+export { getLedgerEntryDetail, listLedgerItems } from './history';
+export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
+export { ledgerRoutes } from './routes';

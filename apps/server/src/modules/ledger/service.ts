@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  formatCents,
+  formatUnitName,
+  type EndpointRequest,
+  type endpoints,
+  type LedgerEntry,
+} from '@hoa/contract';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { ConflictError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
+import { lockOwnership } from '../communities';
+import { reversePayment, voidLedgerEntry } from './corrections';
+import { getLedgerEntry } from './entries';
+import { postCharges, postCredits } from './posting';
+
+export function createCredit(
+  database: Database,
+  member: Member,
+  unitId: string,
+  input: EndpointRequest<typeof endpoints.createCredit>,
+): Promise<LedgerEntry> {
+  const { id = randomUUID(), amountCents, reason } = input;
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id))) {
+      const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
+      await postCredits(transaction, member, [
+        { id, ...ownership, amountCents, memo: reason, postedOn: member.today },
+      ]);
+      const summary = `Gave ${formatUnitName(ownership.unitLabel)} a ${formatCents(amountCents)} credit: ${reason}`;
+      await recordAuditEvent(transaction, member, 'money', summary);
+    }
+    return getLedgerEntry(transaction, member.communityId, id);
+  });
+}
+
+export function voidEntryManually(
+  database: Database,
+  member: Member,
+  entryId: string,
+  reason: string,
+): Promise<LedgerEntry> {
+  return database.transaction().execute(async (transaction) => {
+    const entry = await getLedgerEntry(transaction, member.communityId, entryId);
+    const { unitLabel } = await lockOwnership(transaction, member, entry);
+    await voidLedgerEntry(transaction, member, { entryId, reason });
+    const description = `${entry.title} (${formatCents(entry.amountCents)}) for ${formatUnitName(unitLabel)}`;
+    await recordAuditEvent(transaction, member, 'money', `Voided ${description}: ${reason}`);
+    return getLedgerEntry(transaction, member.communityId, entryId);
+  });
+}
+
+export function reverseOfflinePayment(
+  database: Database,
+  member: Member,
+  paymentId: string,
+  input: EndpointRequest<typeof endpoints.reversePayment>,
+): Promise<LedgerEntry> {
+  const { id = randomUUID(), reason, amountCents, bankFeeCents } = input;
+  return database.transaction().execute(async (transaction) => {
+    if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
+      return getLedgerEntry(transaction, member.communityId, id);
+    }
+    const payment = await getLedgerEntry(transaction, member.communityId, paymentId);
+    if (payment.paymentRef !== null) {
+      throw new ConflictError('online_payment_not_reversible', 'Refund this payment instead.');
+    }
+    const ownership = await lockOwnership(transaction, member, payment);
+    const reversal = await reversePayment(transaction, member, { id, paymentId, amountCents, reason });
+    if (bankFeeCents > 0) {
+      await postCharges(transaction, member, [
+        { ...ownership, type: 'other', amountCents: bankFeeCents, dueDate: member.today, memo: 'Bank fee' },
+      ]);
+    }
+    const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(ownership.unitLabel)}`;
+    await recordAuditEvent(transaction, member, 'money', `Reversed ${description}: ${reason}`);
+    return reversal;
+  });
+}

@@ -1,0 +1,3 @@
+export { notificationRoutes } from './routes';
+export type { Audience, Notification } from './notification';
+export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';

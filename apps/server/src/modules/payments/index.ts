@@ -1,0 +1,2 @@
+export { paymentRoutes } from './routes';
+export { runPaymentReconciliationJob } from './reconciliation-job';

@@ -1,0 +1,2 @@
+export { reminderRoutes } from './routes';
+export { runReminderJob } from './reminder-job';

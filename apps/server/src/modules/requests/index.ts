@@ -1,0 +1,2 @@
+export { requestRoutes } from './routes';
+export { runRequestClosingJob } from './closing-job';

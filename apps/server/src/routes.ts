@@ -1,0 +1,55 @@
+import { appLinkRoute } from './http/app-link-page';
+import type { Route } from './http/route';
+import { announcementRoutes } from './modules/announcements';
+import { auditLogRoutes } from './modules/audit-log';
+import { authRoutes } from './modules/auth';
+import { autopayRoutes } from './modules/autopay';
+import { communityRoutes, unitRoutes } from './modules/communities';
+import { dailyReportRoutes } from './modules/daily-reports';
+import { dashboardRoutes } from './modules/dashboards';
+import { documentRoutes } from './modules/documents';
+import { duesRoutes } from './modules/dues';
+import { eventRoutes } from './modules/events';
+import { exportRoutes } from './modules/exports';
+import { joinRequestRoutes } from './modules/join-requests';
+import { ledgerRoutes } from './modules/ledger';
+import { meetingRoutes } from './modules/meetings';
+import { memberRemovalRoutes } from './modules/member-removal';
+import { notificationRoutes } from './modules/notifications';
+import { paymentRoutes } from './modules/payments';
+import { reminderRoutes } from './modules/reminders';
+import { requestRoutes } from './modules/requests';
+import { rosterImportRoutes } from './modules/roster-import';
+import { statementRoutes } from './modules/statements';
+import { unitAccountRoutes } from './modules/unit-accounts';
+import { unitTransferRoutes } from './modules/unit-transfers';
+import { violationRoutes } from './modules/violations';
+
+export const routes: Route[] = [
+  appLinkRoute,
+  ...announcementRoutes,
+  ...auditLogRoutes,
+  ...authRoutes,
+  ...autopayRoutes,
+  ...communityRoutes,
+  ...dailyReportRoutes,
+  ...dashboardRoutes,
+  ...documentRoutes,
+  ...duesRoutes,
+  ...eventRoutes,
+  ...exportRoutes,
+  ...joinRequestRoutes,
+  ...ledgerRoutes,
+  ...meetingRoutes,
+  ...memberRemovalRoutes,
+  ...notificationRoutes,
+  ...paymentRoutes,
+  ...reminderRoutes,
+  ...requestRoutes,
+  ...rosterImportRoutes,
+  ...statementRoutes,
+  ...unitRoutes,
+  ...unitAccountRoutes,
+  ...unitTransferRoutes,
+  ...violationRoutes,
+];

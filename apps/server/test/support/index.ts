@@ -1,0 +1,2 @@
+export * from '../../dev/factories';
+export * from './server';
