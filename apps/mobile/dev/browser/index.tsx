@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { App } from '../../src/App';
+import { createBrowserServices, getPreviewApiUrl } from '../fakes/browser/browser-services';
+import { isPhoneSized, PhoneFrame } from '../fakes/browser/PhoneFrame';
+import { createFakePaymentSheet } from '../fakes/fake-payment-sheet';
+
+const { paymentSheet, PaymentSheetHost } = createFakePaymentSheet(getPreviewApiUrl());
+const services = createBrowserServices(paymentSheet);
+
+function Preview(): ReactNode {
+  return (
+    <>
+      <App services={services} />
+      <PaymentSheetHost />
+    </>
+  );
+}
+
+registerRootComponent(isPhoneSized() ? Preview : PhoneFrame);

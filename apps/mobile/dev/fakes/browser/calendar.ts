@@ -1,0 +1,5 @@
+import type { Calendar } from '../../../src/interfaces/calendar';
+
+export function createBrowserCalendar(): Calendar {
+  return {};
+}

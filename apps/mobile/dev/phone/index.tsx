@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { createDeviceServices } from '../../src/adapters/device-services';
+import { App } from '../../src/App';
+import { createFakePaymentSheet } from '../fakes/fake-payment-sheet';
+
+// The dev API runs on the computer that serves this bundle.
+const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${metroHost}:3000`;
+const { paymentSheet, PaymentSheetHost } = createFakePaymentSheet(apiUrl);
+const services = { ...createDeviceServices(apiUrl), paymentSheet };
+
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <PaymentSheetHost />
+  </>
+));

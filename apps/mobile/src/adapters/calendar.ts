@@ -1,0 +1,5 @@
+import type { Calendar } from '../interfaces/calendar';
+
+export function createCalendar(): Calendar {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '../interfaces/document-picker';
+
+export function createDocumentPicker(): DocumentPicker {
+  return {};
+}

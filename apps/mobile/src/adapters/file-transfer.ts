@@ -1,0 +1,5 @@
+import type { FileTransfer } from '../interfaces/file-transfer';
+
+export function createFileTransfer(): FileTransfer {
+  return { clearDownloads: () => Promise.resolve() };
+}

@@ -1,0 +1,5 @@
+import type { OutboxFiles } from '../interfaces/outbox-files';
+
+export function createOutboxFiles(): OutboxFiles {
+  return {};
+}

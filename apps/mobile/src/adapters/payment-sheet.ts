@@ -1,0 +1,5 @@
+import type { PaymentSheet } from '../interfaces/payment-sheet';
+
+export function createPaymentSheet(): PaymentSheet {
+  return {};
+}

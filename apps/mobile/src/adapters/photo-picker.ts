@@ -1,0 +1,5 @@
+import type { PhotoPicker } from '../interfaces/photo-picker';
+
+export function createPhotoPicker(): PhotoPicker {
+  return {};
+}

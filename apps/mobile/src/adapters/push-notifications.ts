@@ -1,0 +1,5 @@
+import type { PushNotifications } from '../interfaces/push-notifications';
+
+export function createPushNotifications(): PushNotifications {
+  return {};
+}

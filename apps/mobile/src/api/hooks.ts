@@ -1,0 +1,113 @@
+import {
+  buildHttpRequest,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type HttpRequest,
+} from '@hoa/contract';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { use, useCallback } from 'react';
+import { MembershipContext, useUserSession } from '../session/contexts';
+import { cache } from './cache';
+import { invalidateQueries } from './invalidation';
+import { useQueryState, type Query } from './query-state';
+import { useAppDispatch } from './store';
+
+// The cache stores every response as unknown. These hooks assert the type that `endpoint` declares.
+
+/** `communityId` defaults to the selected community. */
+export type HookInput<Target extends Endpoint> = Omit<EndpointInput<Target>, 'communityId'> & {
+  communityId?: string;
+};
+
+/** `data` holds the pages loaded so far. */
+export type PagedQuery<Page> = Query<[Page, ...Page[]]> & {
+  loadNextPage: () => void;
+  isLoadingNextPage: boolean;
+};
+
+function useRequestBuilder(endpoint: Endpoint): (input: object) => HttpRequest {
+  const communityId = use(MembershipContext)?.communityId;
+  return useCallback(
+    (input) =>
+      buildHttpRequest(endpoint, endpoint.url.includes(':communityId') ? { communityId, ...input } : input),
+    [communityId, endpoint],
+  );
+}
+
+/** Returns the cached response at once and refreshes it. With `input` null, nothing is requested. */
+export function useEndpointQuery<Target extends Endpoint>(
+  endpoint: Target,
+  input: HookInput<Target> | null,
+): Query<EndpointResponse<Target>> {
+  const buildRequest = useRequestBuilder(endpoint);
+  const result = cache.useGetResourceQuery(input === null ? skipToken : buildRequest(input).path);
+  return useQueryState(result) as Query<EndpointResponse<Target>>;
+}
+
+/** Like `useEndpointQuery`, for a list endpoint. */
+export function useEndpointPages<Target extends Endpoint>(
+  endpoint: Target,
+  input: HookInput<Target>,
+): PagedQuery<EndpointResponse<Target>> {
+  const buildRequest = useRequestBuilder(endpoint);
+  const result = cache.useGetPagesInfiniteQuery(buildRequest(input).path);
+  const query = useQueryState<unknown[]>({ ...result, currentData: result.currentData?.pages });
+
+  function loadNextPage(): void {
+    if (result.hasNextPage) {
+      // A call during a refresh resolves with that refresh and fetches nothing, so it is repeated afterwards.
+      void result
+        .fetchNextPage()
+        .then(() => (result.isFetching && !result.isFetchingNextPage ? result.fetchNextPage() : undefined));
+    }
+  }
+
+  return { ...query, loadNextPage, isLoadingNextPage: result.isFetchingNextPage } as PagedQuery<
+    EndpointResponse<Target>
+  >;
+}
+
+type CallEndpoint<Target extends Endpoint> = (input: HookInput<Target>) => Promise<EndpointResponse<Target>>;
+
+/** Returns a function that calls `endpoint` without touching the cache. It throws an `ApiError` on failure. */
+export function useEndpointCall<Target extends Endpoint>(endpoint: Target): CallEndpoint<Target> {
+  const { sendRequest } = useUserSession();
+  const buildRequest = useRequestBuilder(endpoint);
+  return useCallback((input) => sendRequest(buildRequest(input)), [buildRequest, sendRequest]);
+}
+
+/** Like `useEndpointCall`, and then refreshes every mounted query: a write can commit although its call fails. */
+export function useEndpointMutation<Target extends Endpoint>(endpoint: Target): CallEndpoint<Target> {
+  const callEndpoint = useEndpointCall(endpoint);
+  const dispatch = useAppDispatch();
+  return useCallback(
+    (input) => callEndpoint(input).finally(() => dispatch(invalidateQueries())),
+    [callEndpoint, dispatch],
+  );
+}
+
+type UpdateCache<Target extends Endpoint> = (
+  input: HookInput<Target>,
+  getUpdatedResponse: (response: EndpointResponse<Target>) => EndpointResponse<Target>,
+) => () => void;
+
+/** For optimistic updates: edits the cached response (each page of a list) and returns a function that undoes it. */
+export function useCacheUpdate<Target extends Endpoint>(endpoint: Target): UpdateCache<Target> {
+  const buildRequest = useRequestBuilder(endpoint);
+  const dispatch = useAppDispatch();
+  return (input, getUpdatedResponse) => {
+    const { path } = buildRequest(input);
+    const updateData = getUpdatedResponse as <Data>(data: Data) => Data;
+    const patches = [
+      dispatch(cache.util.updateQueryData('getResource', path, updateData)),
+      dispatch(
+        cache.util.updateQueryData('getPages', path, (data) => ({
+          ...data,
+          pages: data.pages.map(updateData),
+        })),
+      ),
+    ];
+    return () => patches.forEach((patch) => patch.undo());
+  };
+}

@@ -1,0 +1,10 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** A counter. Every mounted query refetches when it changes: after a write, a push, a reconnect or a foreground. */
+export const invalidationSlice = createSlice({
+  name: 'invalidationCount',
+  initialState: 0,
+  reducers: { invalidateQueries: (count) => count + 1 },
+});
+
+export const { invalidateQueries } = invalidationSlice.actions;

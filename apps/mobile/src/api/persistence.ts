@@ -1,0 +1,61 @@
+import * as v from 'valibot';
+import type { KeyValueStorage } from '../interfaces/storage';
+import { CACHE_RETENTION_SECONDS, getErrorStatus, type cache } from './cache';
+
+/** Increment when a response changes shape: screens would otherwise render entries in the old shape. */
+const CACHE_FORMAT_VERSION = 1;
+const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;
+const MAX_PERSISTED_PAGE_COUNT = 4;
+
+export const PERSISTED_SLICE_NAMES = ['cache', 'selection'];
+
+export type CacheState = ReturnType<typeof cache.reducer>;
+
+const pagedDataSchema = v.object({ pages: v.array(v.unknown()), pageParams: v.array(v.unknown()) });
+
+export function getStoragePrefix(userId: string): string {
+  return `store.v${CACHE_FORMAT_VERSION}.${userId}.`;
+}
+
+export function clearPersistedState(storage: KeyValueStorage, userId: string): void {
+  for (const sliceName of PERSISTED_SLICE_NAMES) {
+    storage.removeItem(getStoragePrefix(userId) + sliceName);
+  }
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!v.is(pagedDataSchema, data)) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
+
+/** Keeps the most recent successful responses within the retention and size limits, except those since denied. */
+export function serializeCache(state: CacheState, nowMs: number): string {
+  const oldestTimeMs = nowMs - CACHE_RETENTION_SECONDS * 1000;
+  const entries = Object.entries(state.queries)
+    .map(([key, entry]) => ({ key, entry, savedAtMs: entry?.fulfilledTimeStamp ?? 0 }))
+    .filter(({ savedAtMs }) => savedAtMs > oldestTimeMs)
+    .filter(({ entry }) => getErrorStatus(entry?.error) !== 403 && getErrorStatus(entry?.error) !== 404)
+    .sort((first, second) => second.savedAtMs - first.savedAtMs);
+
+  const queries: Record<string, unknown> = {};
+  let characterCount = 0;
+  for (const { key, entry } of entries) {
+    const persistedEntry = {
+      ...entry,
+      status: 'fulfilled',
+      error: undefined,
+      data: truncatePages(entry?.data),
+    };
+    const entryLength = JSON.stringify(persistedEntry).length;
+    if (characterCount + entryLength <= MAX_PERSISTED_CHARACTER_COUNT) {
+      queries[key] = persistedEntry;
+      characterCount += entryLength;
+    }
+  }
+  return JSON.stringify({ ...state, queries, provided: { tags: {}, keys: {} }, subscriptions: {} });
+}

@@ -1,0 +1,91 @@
+import {
+  formatDate,
+  formatTimeOfDay,
+  parseCalendarDate,
+  parseTimeOfDay,
+  toCalendarDate,
+  toTimeOfDay,
+  type CalendarDate,
+} from '@hoa/contract';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useServices } from '../../services';
+import { Field, PickerButton, type ControlledFieldProps } from '../../ui';
+
+const MODES = {
+  date: {
+    icon: CalendarIcon,
+    parseValue: parseCalendarDate,
+    toValue: toCalendarDate,
+    formatValue: (date: CalendarDate) => formatDate(date, 'long'),
+  },
+  time: { icon: Clock, parseValue: parseTimeOfDay, toValue: toTimeOfDay, formatValue: formatTimeOfDay },
+};
+
+interface DateFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values, string> {
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+}
+
+function PickerField<Values extends FieldValues>({
+  mode,
+  control,
+  name,
+  label,
+  hint,
+  minimumDate,
+  maximumDate,
+}: DateFieldProps<Values> & { mode: keyof typeof MODES }): ReactNode {
+  const { DateTimePicker } = useServices();
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
+  const [isOpen, setIsOpen] = useState(false);
+  const { icon, parseValue, toValue, formatValue } = MODES[mode];
+
+  function togglePicker(): void {
+    // A picker always shows a selection and reports only changes, so an empty field takes that selection.
+    if (!value) {
+      onChange(minimumDate ?? toValue(new Date()));
+    }
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} focusRef={ref}>
+      <PickerButton
+        label={label}
+        valueText={value ? formatValue(value) : undefined}
+        placeholder={`Choose a ${mode}`}
+        icon={icon}
+        isOpen={isOpen}
+        isInvalid={fieldState.invalid}
+        onPress={togglePicker}
+      />
+      {isOpen && (
+        <DateTimePicker
+          mode={mode}
+          label={label}
+          value={parseValue(value)}
+          minimumDate={minimumDate === undefined ? undefined : parseCalendarDate(minimumDate)}
+          maximumDate={maximumDate === undefined ? undefined : parseCalendarDate(maximumDate)}
+          onChange={(date) => onChange(toValue(date))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** Edits a `CalendarDate` with the native picker. */
+export function DateField<Values extends FieldValues>(props: DateFieldProps<Values>): ReactNode {
+  return <PickerField mode="date" {...props} />;
+}
+
+/** Edits a `TimeOfDay` with the native picker. */
+export function TimeField<Values extends FieldValues>(
+  props: ControlledFieldProps<Values, string>,
+): ReactNode {
+  return <PickerField mode="time" {...props} />;
+}

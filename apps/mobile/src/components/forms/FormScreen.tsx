@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { Banner, Button, Footnote, ScrollScreen, type ButtonProps } from '../../ui';
+import { useDiscardConfirmation } from './use-discard-confirmation';
+import type { SubmitForm } from './use-submit-form';
+
+interface FormProps<Input extends FieldValues, Output> {
+  form: SubmitForm<Input, Output>;
+}
+
+/** Shows a submission error that belongs to no field. */
+export function FormError<Input extends FieldValues, Output>({ form }: FormProps<Input, Output>): ReactNode {
+  const message = useFormState({ control: form.control }).errors.root?.message;
+  return message === undefined ? null : <Banner tone="danger" title={message} />;
+}
+
+export function SubmitButton<Input extends FieldValues, Output>({
+  form,
+  ...buttonProps
+}: FormProps<Input, Output> & Omit<ButtonProps, 'onPress'>): ReactNode {
+  const { isSubmitting } = useFormState({ control: form.control });
+  return <Button onPress={form.submit} isLoading={isSubmitting} {...buttonProps} />;
+}
+
+interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<Input, Output> {
+  submitLabel: string;
+  submitVariant?: 'primary' | 'danger';
+  /** Disables the submit button and says why. */
+  disabledReason?: string;
+  children: ReactNode;
+}
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  submitLabel,
+  submitVariant,
+  disabledReason,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
+  const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  useDiscardConfirmation(Object.keys(dirtyFields).length > 0 && !isSubmitting && !isSubmitSuccessful);
+  const footer = (
+    <>
+      <FormError form={form} />
+      {disabledReason !== undefined && <Footnote align="center">{disabledReason}</Footnote>}
+      <SubmitButton
+        form={form}
+        label={submitLabel}
+        variant={submitVariant}
+        isDisabled={disabledReason !== undefined}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen gap="lg" footer={footer}>
+      {children}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useRef } from 'react';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+import type * as v from 'valibot';
+import { ApiError, getErrorMessage } from '../../api/errors';
+import { useServices } from '../../services';
+
+interface SubmitFormOptions<Input extends FieldValues, Output> {
+  /** Usually an endpoint's `request`, so that the form and the server apply the same rules. */
+  schema: v.GenericSchema<Input, Output>;
+  /** Give every visible field a value: a server error appears under a field only if the field has one. */
+  defaultValues?: DefaultValues<NoInfer<Input>>;
+  /** Use instead of `defaultValues` for data from a query: unedited fields follow it when the cache refreshes. */
+  values?: NoInfer<Input>;
+  onSubmit: (values: Output) => Promise<void>;
+}
+
+export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+  /** Validates and calls `onSubmit`. It does nothing while a submission is in progress. */
+  submit: () => void;
+};
+
+/** An error thrown by `onSubmit` appears under its field or in `FormError`. The typed values are kept. */
+export function useSubmitForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  values,
+  onSubmit,
+}: SubmitFormOptions<Input, Output>): SubmitForm<Input, Output> {
+  const { haptics } = useServices();
+  const isLocked = useRef(false);
+  const form = useForm<Input, unknown, Output>({
+    resolver: valibotResolver(schema),
+    defaultValues,
+    values,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+
+  function reportFailure(message: string): void {
+    haptics.playFeedback('error');
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  function isFieldName(name: string): name is Path<Input> {
+    return get(form.getValues(), name) !== undefined;
+  }
+
+  function showSubmitError(error: unknown): void {
+    const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
+    const fieldNames = Object.keys(fieldErrors).filter(isFieldName);
+    fieldNames.forEach((name, index) =>
+      form.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),
+    );
+    if (fieldNames.length === 0) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+    reportFailure(getErrorMessage(error));
+  }
+
+  async function submitOnce(): Promise<void> {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    const validateAndSubmit = form.handleSubmit(
+      (output) => onSubmit(output).catch(showSubmitError),
+      () => reportFailure('Check the highlighted fields.'),
+    );
+    await validateAndSubmit();
+    isLocked.current = false;
+  }
+
+  return { ...form, submit: () => void submitOnce() };
+}

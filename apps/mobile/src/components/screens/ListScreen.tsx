@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { PagedQuery } from '../../api/hooks';
+import { hasData } from '../../api/query-state';
+import { Screen, SkeletonRows, spacing, useColors, useContentPadding, VStack } from '../../ui';
+import { buildListCells, ListCellView } from './ListCell';
+import { OfflineBanner } from './OfflineBanner';
+import { QueryFallback } from './QueryFallback';
+import { useScreenRefresh } from './use-screen-refresh';
+
+interface ListScreenProps<Page extends { items: { id: string }[] }> {
+  query: PagedQuery<Page>;
+  /** Completes "Couldn't load …", such as "requests". */
+  subject: string;
+  /** Shown in every state: the title, search and filters. */
+  header?: ReactNode;
+  /** Shown above the rows once the first page has loaded. */
+  renderSummary?: (firstPage: Page) => ReactNode;
+  renderItem: (item: Page['items'][number]) => ReactNode;
+  /** Consecutive items with the same title form a section. */
+  getSectionTitle?: (item: Page['items'][number]) => string;
+  /** `rows` joins the items of a section on one surface; with `cards`, each item draws its own. */
+  layout?: 'rows' | 'cards';
+  emptyState: ReactNode;
+  skeleton?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A virtualized, paged list that shows `query` in each of its states. */
+export function ListScreen<Page extends { items: { id: string }[] }>({
+  query,
+  subject,
+  header,
+  renderSummary,
+  renderItem,
+  getSectionTitle,
+  layout = 'rows',
+  emptyState,
+  skeleton = <SkeletonRows />,
+  footer,
+}: ListScreenProps<Page>): ReactNode {
+  const colors = useColors();
+  const contentPadding = useContentPadding();
+  const refreshControl = useScreenRefresh(query, subject);
+  const items = query.data?.flatMap((page) => page.items) ?? [];
+
+  return (
+    <Screen footer={footer}>
+      <FlashList
+        data={buildListCells(items, getSectionTitle)}
+        keyExtractor={(cell) => cell.item.id}
+        renderItem={({ item: cell }) => (
+          <ListCellView cell={cell} layout={layout}>
+            {renderItem(cell.item)}
+          </ListCellView>
+        )}
+        ListHeaderComponent={
+          <VStack gap="md" style={styles.header}>
+            {header}
+            {hasData(query) ? (
+              <>
+                <OfflineBanner savedAtMs={query.savedAtMs} />
+                {renderSummary?.(query.data[0])}
+                {items.length === 0 && emptyState}
+              </>
+            ) : (
+              <QueryFallback query={query} subject={subject} skeleton={skeleton} />
+            )}
+          </VStack>
+        }
+        ListFooterComponent={
+          query.isLoadingNextPage ? (
+            <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
+          ) : null
+        }
+        onEndReached={query.loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        contentContainerStyle={contentPadding}
+        // A refresh must show new rows at the top, not keep the old first row in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+import { useFeedback } from './use-feedback';
+
+interface AsyncAction<Arguments extends unknown[]> {
+  run: (...actionArguments: Arguments) => void;
+  isRunning: boolean;
+}
+
+/** Runs `performAction` for a control outside a form. A second tap does nothing; a failure shows a toast. */
+export function useAction<Arguments extends unknown[]>(
+  performAction: (...actionArguments: Arguments) => Promise<unknown>,
+): AsyncAction<Arguments> {
+  const { showError } = useFeedback();
+  const [isRunning, setIsRunning] = useState(false);
+  // Two taps can arrive before the state update renders.
+  const isLocked = useRef(false);
+
+  function runAction(...actionArguments: Arguments): void {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    setIsRunning(true);
+    performAction(...actionArguments)
+      .catch((error: unknown) => showError(error, () => runAction(...actionArguments)))
+      .finally(() => {
+        isLocked.current = false;
+        setIsRunning(false);
+      });
+  }
+
+  return { run: runAction, isRunning };
+}

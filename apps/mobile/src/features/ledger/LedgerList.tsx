@@ -1,0 +1,40 @@
+import { formatDate, type Ledger } from '@hoa/contract';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import type { PagedQuery } from '../../api/hooks';
+import { ListScreen } from '../../components/screens/ListScreen';
+import { EmptyState, SkeletonBlock, SkeletonRows } from '../../ui';
+import { LedgerRow } from './LedgerRow';
+
+const SUMMARY_HEIGHT = 132;
+
+interface LedgerListProps {
+  query: PagedQuery<Ledger>;
+  header?: ReactNode;
+  renderSummary: (ledger: Ledger) => ReactNode;
+  footer?: ReactNode;
+}
+
+export function LedgerList(props: LedgerListProps): ReactNode {
+  return (
+    <ListScreen
+      {...props}
+      subject="the ledger"
+      getSectionTitle={(entry) => formatDate(entry.postedOn, 'monthYear')}
+      renderItem={(entry) => <LedgerRow entry={entry} />}
+      emptyState={
+        <EmptyState
+          icon={Receipt}
+          title="No charges or payments yet."
+          message="Dues will show up here when they are posted."
+        />
+      }
+      skeleton={
+        <>
+          <SkeletonBlock height={SUMMARY_HEIGHT} />
+          <SkeletonRows />
+        </>
+      }
+    />
+  );
+}

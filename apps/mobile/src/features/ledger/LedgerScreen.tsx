@@ -1,0 +1,53 @@
+import { endpoints, formatDate, formatUnitName, type Ledger } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { formatOwnerNames } from '../../components/UnitRow';
+import type { ScreenProps } from '../../navigation/stack';
+import { useMembership } from '../../session/contexts';
+import { Badge, Button, ButtonRow, TitleBlock } from '../../ui';
+import { BalanceSummary } from './BalanceSummary';
+import { LedgerList } from './LedgerList';
+
+function BoardActions({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ButtonRow>
+      {ledger.closedOn === null && (
+        <Button
+          label="Add charge"
+          variant="secondary"
+          onPress={() => navigation.navigate('AddCharge', { unitId })}
+        />
+      )}
+      <Button
+        label="Record payment"
+        onPress={() => navigation.navigate('RecordPayment', { unitId, ownershipId: ledger.ownershipId })}
+      />
+    </ButtonRow>
+  );
+}
+
+export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
+  const { unitId, ownershipId } = route.params;
+  const isBoard = useMembership().role === 'board';
+  const query = useEndpointPages(endpoints.getLedger, { unitId, ownershipId });
+  return (
+    <LedgerList
+      query={query}
+      renderSummary={(ledger) => (
+        <>
+          <TitleBlock
+            title={formatUnitName(ledger.unitLabel)}
+            subtitle={formatOwnerNames(ledger.ownerNames)}
+            badge={
+              ledger.closedOn !== null && <Badge label={`Sold ${formatDate(ledger.closedOn, 'medium')}`} />
+            }
+          />
+          <BalanceSummary unitId={unitId} ledger={ledger} />
+        </>
+      )}
+      footer={isBoard && query.data && <BoardActions unitId={unitId} ledger={query.data[0]} />}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { endpoints, formatUnitName } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
+import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { NoUnitState } from '../../components/NoUnitState';
+import { useMembership } from '../../session/contexts';
+import { Button, ScrollScreen, TabHeader } from '../../ui';
+import { BalanceSummary } from './BalanceSummary';
+import { LedgerList } from './LedgerList';
+
+function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactNode {
+  const navigation = useNavigation();
+  const query = useEndpointPages(endpoints.getLedger, { unitId });
+  const statementButton = (
+    <Button
+      label="Statement"
+      icon={FileDown}
+      variant="surface"
+      shape="pill"
+      onPress={() => navigation.navigate('Statement', { unitId })}
+    />
+  );
+  return (
+    <LedgerList
+      query={query}
+      header={<TabHeader caption={formatUnitName(label)} title="Dues" action={statementButton} />}
+      renderSummary={(ledger) => <BalanceSummary unitId={unitId} ledger={ledger} />}
+    />
+  );
+}
+
+export function MyDuesScreen(): ReactNode {
+  const { unit, communityName } = useMembership();
+  if (unit === undefined) {
+    return (
+      <ScrollScreen>
+        <TabHeader caption={communityName} title="Dues" />
+        <NoUnitState />
+      </ScrollScreen>
+    );
+  }
+  return <OwnLedger unitId={unit.id} label={unit.label} />;
+}

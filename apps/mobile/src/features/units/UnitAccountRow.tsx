@@ -1,0 +1,29 @@
+import { formatRecentDate, type CalendarDate, type Unit } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
+import { useMembership } from '../../session/contexts';
+
+function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.residents.every((resident) => resident.membershipId === null)) {
+    return 'Not on the app yet';
+  }
+  return unit.lastPaidOn === null
+    ? 'No payments yet'
+    : `Last paid ${formatRecentDate(unit.lastPaidOn, today)}`;
+}
+
+export function UnitAccountRow({ unit }: { unit: Unit }): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useMembership();
+  return (
+    <UnitRow
+      label={unit.label}
+      ownerNames={unit.residents.map((resident) => resident.name)}
+      detail={describeActivity(unit, today)}
+      tone={getOverdueTone(unit.daysOverdue)}
+      trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
+      onPress={() => navigation.navigate('Ledger', { unitId: unit.id })}
+    />
+  );
+}

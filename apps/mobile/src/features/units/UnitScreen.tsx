@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function UnitScreen(): ReactNode {
+  return null;
+}

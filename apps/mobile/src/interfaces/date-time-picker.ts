@@ -1,0 +1,10 @@
+/** The picker is mounted while it is open. Dates are wall-clock values in the device's time zone. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onChange: (value: Date) => void;
+  onClose: () => void;
+}

@@ -1,0 +1,4 @@
+export interface FileTransfer {
+  /** Deletes every downloaded file and cached image. */
+  clearDownloads(): Promise<void>;
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  playFeedback(type: 'success' | 'error'): void;
+}

@@ -1,0 +1,108 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Flag from 'lucide-react-native/icons/flag';
+import House from 'lucide-react-native/icons/house';
+import Menu from 'lucide-react-native/icons/menu';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BoardDashboardScreen } from '../features/dashboards/BoardDashboardScreen';
+import { ResidentDashboardScreen } from '../features/dashboards/ResidentDashboardScreen';
+import { EventsTabScreen } from '../features/events/EventsTabScreen';
+import { MyDuesScreen } from '../features/ledger/MyDuesScreen';
+import { MoreScreen } from '../features/more/MoreScreen';
+import { RequestsScreen } from '../features/requests/RequestsScreen';
+import { UnitsScreen } from '../features/units/UnitsScreen';
+import { ViolationsScreen } from '../features/violations/ViolationsScreen';
+import { useMembership } from '../session/contexts';
+import { Icon, sizes, spacing, Text, useColors, type IconGlyph } from '../ui';
+import type { TabRoutes } from './stack';
+import { useNotifications } from './use-notifications';
+
+const TAB_BAR_HEIGHT = 58;
+/** Five labels must fit side by side. iOS shows a larger one on a long press. */
+const MAX_LABEL_FONT_SCALE = 1.1;
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function getTabOptions(title: string, icon: IconGlyph): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon glyph={icon} size={sizes.largeIcon} color={focused ? 'primary' : 'textMuted'} />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant="tab"
+        color={focused ? 'primary' : 'textMuted'}
+        weight={focused ? 'bold' : 'medium'}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        style={styles.label}
+      >
+        {title}
+      </Text>
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isBoard = useMembership().role === 'board';
+  useNotifications();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {isBoard ? (
+        <>
+          <Tabs.Screen
+            name="TodayTab"
+            component={BoardDashboardScreen}
+            options={getTabOptions('Today', Sunrise)}
+          />
+          <Tabs.Screen name="UnitsTab" component={UnitsScreen} options={getTabOptions('Dues', Wallet)} />
+        </>
+      ) : (
+        <>
+          <Tabs.Screen
+            name="HomeTab"
+            component={ResidentDashboardScreen}
+            options={getTabOptions('Home', House)}
+          />
+          <Tabs.Screen name="MyDuesTab" component={MyDuesScreen} options={getTabOptions('Dues', Wallet)} />
+        </>
+      )}
+      <Tabs.Screen
+        name="RequestsTab"
+        component={RequestsScreen}
+        options={getTabOptions('Requests', Wrench)}
+      />
+      {isBoard ? (
+        <Tabs.Screen
+          name="ViolationsTab"
+          component={ViolationsScreen}
+          options={getTabOptions('Violations', Flag)}
+        />
+      ) : (
+        <Tabs.Screen
+          name="EventsTab"
+          component={EventsTabScreen}
+          options={getTabOptions('Events', Calendar)}
+        />
+      )}
+      <Tabs.Screen name="MoreTab" component={MoreScreen} options={getTabOptions('More', Menu)} />
+    </Tabs.Navigator>
+  );
+}
+
+// The negative margin lets "Violations" use the item's padding on a 320-point screen.
+const styles = StyleSheet.create({ label: { marginHorizontal: -spacing.sm } });

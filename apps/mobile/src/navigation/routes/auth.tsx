@@ -1,0 +1,15 @@
+import { SignInScreen } from '../../features/auth/SignInScreen';
+import { SignUpScreen } from '../../features/auth/SignUpScreen';
+import { Stack } from '../stack';
+
+export type AuthRoutes = {
+  SignIn: undefined;
+  SignUp: undefined;
+};
+
+export const authScreens = (
+  <>
+    <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false, title: 'Sign in' }} />
+    <Stack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Create an account' }} />
+  </>
+);

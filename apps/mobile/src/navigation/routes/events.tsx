@@ -1,0 +1,19 @@
+import { EventScreen } from '../../features/events/EventScreen';
+import { EventEditorScreen } from '../../features/events/EventEditorScreen';
+import { EventsScreen } from '../../features/events/EventsScreen';
+import { getFormOptions } from '../form-options';
+import { Stack } from '../stack';
+
+export type EventRoutes = {
+  Events: undefined;
+  Event: { eventId: string };
+  EventEditor: { eventId: string } | undefined;
+};
+
+export const eventScreens = (
+  <>
+    <Stack.Screen name="Events" component={EventsScreen} options={{ title: 'Events' }} />
+    <Stack.Screen name="Event" component={EventScreen} options={{ title: 'Event' }} />
+    <Stack.Screen name="EventEditor" component={EventEditorScreen} options={getFormOptions('Event')} />
+  </>
+);

@@ -1,0 +1,70 @@
+import { activityScreens, type ActivityRoutes } from './activity';
+import { announcementScreens, type AnnouncementRoutes } from './announcements';
+import { billingScreens, type BillingRoutes } from './billing';
+import { communityScreens, type CommunityRoutes } from './community';
+import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
+import { dashboardScreens, type DashboardRoutes } from './dashboards';
+import { documentScreens, type DocumentRoutes } from './documents';
+import { eventScreens, type EventRoutes } from './events';
+import { ledgerScreens, type LedgerRoutes } from './ledger';
+import { meetingScreens, type MeetingRoutes } from './meetings';
+import { memberScreens, type MemberRoutes } from './members';
+import { noticeScreens, type NoticeRoutes } from './notices';
+import { notificationScreens, type NotificationRoutes } from './notifications';
+import { paymentScreens, type PaymentRoutes } from './payments';
+import { reminderScreens, type ReminderRoutes } from './reminders';
+import { reportScreens, type ReportRoutes } from './reports';
+import { requestScreens, type RequestRoutes } from './requests';
+import { rosterImportScreens, type RosterImportRoutes } from './roster-import';
+import { unitTransferScreens, type UnitTransferRoutes } from './unit-transfers';
+import { unitScreens, type UnitRoutes } from './units';
+import { violationScreens, type ViolationRoutes } from './violations';
+
+export type MembershipRoutes = ActivityRoutes &
+  AnnouncementRoutes &
+  BillingRoutes &
+  CommunityRoutes &
+  DailyReportRoutes &
+  DashboardRoutes &
+  DocumentRoutes &
+  EventRoutes &
+  LedgerRoutes &
+  MeetingRoutes &
+  MemberRoutes &
+  NoticeRoutes &
+  NotificationRoutes &
+  PaymentRoutes &
+  ReminderRoutes &
+  ReportRoutes &
+  RequestRoutes &
+  RosterImportRoutes &
+  UnitTransferRoutes &
+  UnitRoutes &
+  ViolationRoutes;
+
+/** The screens that need an active membership. */
+export const membershipScreens = (
+  <>
+    {activityScreens}
+    {announcementScreens}
+    {billingScreens}
+    {communityScreens}
+    {dailyReportScreens}
+    {dashboardScreens}
+    {documentScreens}
+    {eventScreens}
+    {ledgerScreens}
+    {meetingScreens}
+    {memberScreens}
+    {noticeScreens}
+    {notificationScreens}
+    {paymentScreens}
+    {reminderScreens}
+    {reportScreens}
+    {requestScreens}
+    {rosterImportScreens}
+    {unitTransferScreens}
+    {unitScreens}
+    {violationScreens}
+  </>
+);

@@ -1,0 +1,29 @@
+import { AutopayScreen } from '../../features/payments/AutopayScreen';
+import { OnlinePaymentsScreen } from '../../features/payments/OnlinePaymentsScreen';
+import { PayScreen } from '../../features/payments/PayScreen';
+import { ReceiptScreen } from '../../features/payments/ReceiptScreen';
+import { RefundScreen } from '../../features/payments/RefundScreen';
+import { getFormOptions } from '../form-options';
+import { Stack } from '../stack';
+
+export type PaymentRoutes = {
+  Pay: { unitId: string };
+  Receipt: { entryId: string };
+  Refund: { entryId: string };
+  OnlinePayments: undefined;
+  Autopay: { unitId: string };
+};
+
+export const paymentScreens = (
+  <>
+    <Stack.Screen name="Pay" component={PayScreen} options={getFormOptions('Pay')} />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
+    <Stack.Screen name="Refund" component={RefundScreen} options={getFormOptions('Refund')} />
+    <Stack.Screen
+      name="OnlinePayments"
+      component={OnlinePaymentsScreen}
+      options={{ title: 'Online payments' }}
+    />
+    <Stack.Screen name="Autopay" component={AutopayScreen} options={{ title: 'Autopay' }} />
+  </>
+);

@@ -1,0 +1,12 @@
+import { RemindersScreen } from '../../features/reminders/RemindersScreen';
+import { Stack } from '../stack';
+
+export type ReminderRoutes = {
+  Reminders: undefined;
+};
+
+export const reminderScreens = (
+  <>
+    <Stack.Screen name="Reminders" component={RemindersScreen} options={{ title: 'Reminders' }} />
+  </>
+);

@@ -1,0 +1,16 @@
+import { ReportsScreen } from '../../features/reports/ReportsScreen';
+import { StatementScreen } from '../../features/reports/StatementScreen';
+import { getFormOptions } from '../form-options';
+import { Stack } from '../stack';
+
+export type ReportRoutes = {
+  Reports: undefined;
+  Statement: { unitId: string; ownershipId?: string };
+};
+
+export const reportScreens = (
+  <>
+    <Stack.Screen name="Reports" component={ReportsScreen} options={{ title: 'Reports' }} />
+    <Stack.Screen name="Statement" component={StatementScreen} options={getFormOptions('Statement')} />
+  </>
+);

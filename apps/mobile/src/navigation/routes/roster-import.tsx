@@ -1,0 +1,17 @@
+import { RosterImportScreen } from '../../features/roster-import/RosterImportScreen';
+import { getFormOptions } from '../form-options';
+import { Stack } from '../stack';
+
+export type RosterImportRoutes = {
+  RosterImport: undefined;
+};
+
+export const rosterImportScreens = (
+  <>
+    <Stack.Screen
+      name="RosterImport"
+      component={RosterImportScreen}
+      options={getFormOptions('Import a spreadsheet')}
+    />
+  </>
+);

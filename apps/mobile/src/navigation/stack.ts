@@ -1,0 +1,34 @@
+import type { UnitFilter } from '@hoa/contract';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MembershipRoutes } from './routes';
+import type { AccountRoutes } from './routes/account';
+import type { AuthRoutes } from './routes/auth';
+
+export type TabRoutes = {
+  HomeTab: undefined;
+  TodayTab: undefined;
+  MyDuesTab: undefined;
+  UnitsTab: { filter: UnitFilter } | undefined;
+  RequestsTab: undefined;
+  EventsTab: undefined;
+  ViolationsTab: undefined;
+  MoreTab: undefined;
+};
+
+export type StackRoutes = AuthRoutes &
+  AccountRoutes &
+  MembershipRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+export const navigationRef = createNavigationContainerRef<StackRoutes>();

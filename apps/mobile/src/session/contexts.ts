@@ -1,0 +1,37 @@
+import type { Membership, User } from '@hoa/contract';
+import { createContext } from 'react';
+import { useRequiredContext } from '../ui';
+import type { SessionManager } from './session-manager';
+import type { UserSession } from './user-session';
+
+export interface Account {
+  user: User;
+  memberships: Membership[];
+}
+
+export interface CurrentMembership extends Membership {
+  /** The selected one of the user's own `units`. A board member may have none. */
+  unit: Membership['units'][number] | undefined;
+}
+
+export const SessionManagerContext = createContext<SessionManager | null>(null);
+export const UserSessionContext = createContext<UserSession | null>(null);
+export const AccountContext = createContext<Account | null>(null);
+export const MembershipContext = createContext<CurrentMembership | null>(null);
+
+export function useSessionManager(): SessionManager {
+  return useRequiredContext(SessionManagerContext, 'SessionManagerContext');
+}
+
+export function useUserSession(): UserSession {
+  return useRequiredContext(UserSessionContext, 'UserSessionContext');
+}
+
+export function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+/** Returns the active membership in the selected community. */
+export function useMembership(): CurrentMembership {
+  return useRequiredContext(MembershipContext, 'MembershipContext');
+}

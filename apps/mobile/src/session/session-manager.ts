@@ -1,0 +1,104 @@
+import { endpoints, sessionSchema, type Session } from '@hoa/contract';
+import * as v from 'valibot';
+import { callPublicEndpoint } from '../api/http';
+import { clearPersistedState } from '../api/persistence';
+import type { Services } from '../interfaces/services';
+import { createObservable } from '../observable';
+import { SESSION_STORAGE_KEY } from './storage-key';
+import { createUserSession, type UserSession } from './user-session';
+
+const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
+
+type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signed_out'; hasExpired: boolean }
+  | { status: 'signed_in'; session: UserSession };
+
+export interface SessionManager {
+  getState: () => SessionState;
+  subscribe: (onChange: () => void) => () => void;
+  restoreSession: () => Promise<void>;
+  /** Takes the response of any sign-in endpoint. */
+  startSession: (tokens: Session) => Promise<void>;
+  signOut: () => Promise<void>;
+  isCurrentSession: (session: UserSession) => boolean;
+}
+
+export function createSessionManager(services: Services): SessionManager {
+  const { secureStorage } = services;
+  const state = createObservable<SessionState>({ status: 'restoring' });
+
+  function getCurrentSession(): UserSession | undefined {
+    const currentState = state.getValue();
+    return currentState.status === 'signed_in' ? currentState.session : undefined;
+  }
+
+  function isCurrentSession(session: UserSession): boolean {
+    return session === getCurrentSession();
+  }
+
+  async function saveTokens(session: UserSession): Promise<void> {
+    if (isCurrentSession(session)) {
+      await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session.getTokens()));
+    }
+  }
+
+  async function endSession(session: UserSession, hasExpired: boolean): Promise<void> {
+    if (isCurrentSession(session)) {
+      state.setValue({ status: 'signed_out', hasExpired });
+      clearPersistedState(services.keyValueStorage, session.userId);
+      await secureStorage.removeItem(SESSION_STORAGE_KEY);
+      await services.fileTransfer.clearDownloads();
+    }
+  }
+
+  function activateSession(tokens: Session): UserSession {
+    const session: UserSession = createUserSession(services, tokens, {
+      onRefresh: () => saveTokens(session),
+      onExpire: () => endSession(session, true),
+    });
+    state.setValue({ status: 'signed_in', session });
+    return session;
+  }
+
+  async function restoreSession(): Promise<void> {
+    // The keystore rejects reads of an entry whose key the system has invalidated.
+    const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
+    const result = v.safeParse(storedSessionSchema, storedSession);
+    if (result.success) {
+      activateSession(result.output);
+    } else {
+      state.setValue({ status: 'signed_out', hasExpired: false });
+    }
+  }
+
+  async function signOut(): Promise<void> {
+    const session = getCurrentSession();
+    if (session !== undefined) {
+      const { refreshToken } = session.getTokens();
+      // Signing out must work offline. The server's copy of the token then expires by itself.
+      void callPublicEndpoint(services, endpoints.signOut, { refreshToken }).catch(() => undefined);
+      await endSession(session, false);
+    }
+  }
+
+  async function startSession(tokens: Session): Promise<void> {
+    const currentSession = getCurrentSession();
+    if (currentSession?.userId === tokens.user.id) {
+      currentSession.replaceTokens(tokens);
+      await saveTokens(currentSession);
+    } else {
+      await signOut();
+      await saveTokens(activateSession(tokens));
+    }
+  }
+
+  return {
+    getState: state.getValue,
+    subscribe: state.subscribe,
+    restoreSession,
+    startSession,
+    signOut,
+    isCurrentSession,
+  };
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconGlyph } from './Icon';
+import { HStack } from './Stack';
+import { Text } from './Text';
+import { sizes, spacing } from './tokens';
+
+interface FootnoteProps {
+  children: ReactNode;
+  icon?: IconGlyph;
+  align?: 'center';
+}
+
+/** Explanatory small print outside a card, such as the reason that an action is disabled. */
+export function Footnote({ children, icon, align }: FootnoteProps): ReactNode {
+  return (
+    <HStack gap="sm" justify={align} style={styles.footnote}>
+      {icon && <Icon glyph={icon} size={sizes.smallIcon} />}
+      <Text variant="caption" color="textMuted" align={icon ? undefined : align}>
+        {children}
+      </Text>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ footnote: { paddingHorizontal: spacing.xs } });

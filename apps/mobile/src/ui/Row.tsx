@@ -1,0 +1,83 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { sizes, spacing, type ColorName } from './tokens';
+import { Touchable } from './Touchable';
+
+/** `trailing` moves to its own line when it would leave the text less than this. */
+const MIN_TEXT_WIDTH = 100;
+
+export interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
+  title: string;
+  titleColor?: ColorName;
+  /** A string, or a fragment of strings and `<Text variant="caption">`. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`. Pass null for none. */
+  trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  onPress,
+  trailing = onPress && <Icon glyph={ChevronRight} />,
+  children,
+  ...accessibilityProps
+}: RowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+          <Text weight="medium" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+  if (onPress === undefined) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

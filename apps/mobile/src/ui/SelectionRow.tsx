@@ -1,0 +1,46 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Row, type RowProps } from './Row';
+import { createThemedStyles } from './theme';
+import { radii, sizes } from './tokens';
+
+export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, isChecked && styles.checkedMark]}>
+      {isChecked && <Icon glyph={Check} color="onPrimary" size={sizes.smallIcon} />}
+    </View>
+  );
+}
+
+interface SelectionRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'trailing'> {
+  role: 'checkbox' | 'radio';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function SelectionRow({ isSelected, trailing = null, ...props }: SelectionRowProps): ReactNode {
+  return (
+    <Row
+      aria-checked={isSelected}
+      leading={<CheckMark isChecked={isSelected} />}
+      trailing={trailing}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  mark: {
+    width: sizes.largeIcon,
+    height: sizes.largeIcon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: sizes.selectedBorder,
+    borderColor: colors.inputBorder,
+  },
+  checkedMark: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,93 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { HStack } from './Stack';
+import { Text } from './Text';
+import { TextButton, type Action } from './TextButton';
+import { createThemedStyles } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { useRequiredContext } from './use-required-context';
+
+const DURATION_MS = 5000;
+const DURATION_WITH_ACTION_MS = 10_000;
+
+interface Toast {
+  message: string;
+  action?: Action;
+}
+
+type SetToast = Dispatch<SetStateAction<Toast | null>>;
+
+const ToastContext = createContext<Toast | null>(null);
+const SetToastContext = createContext<SetToast | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    if (toast === null) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <SetToastContext value={setToast}>
+      <ToastContext value={toast}>{children}</ToastContext>
+    </SetToastContext>
+  );
+}
+
+export function useSetToast(): SetToast {
+  return useRequiredContext(SetToastContext, 'ToastProvider');
+}
+
+/** Rendered by the focused screen, so that the toast sits above its footer and inside a native modal. */
+export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode {
+  const styles = useStyles();
+  const toast = use(ToastContext);
+  const setToast = useSetToast();
+  if (toast === null) {
+    return null;
+  }
+  const { message, action } = toast;
+
+  function runAction(): void {
+    setToast(null);
+    action?.onPress();
+  }
+
+  return (
+    <HStack
+      role="status"
+      gap="lg"
+      style={[styles.toast, { bottom: bottomInset + spacing.md, pointerEvents: action ? 'auto' : 'none' }]}
+    >
+      <Text color="onHero" style={styles.message}>
+        {message}
+      </Text>
+      {action && <TextButton label={action.label} variant="body" color="accent" onPress={runAction} />}
+    </HStack>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.toast,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,103 @@
+import { useImperativeHandle, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
+import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
+import { View, type ViewStyle } from 'react-native';
+import { useScrollIntoView } from '../ScrollScreen';
+import { HStack } from '../Stack';
+import { Text } from '../Text';
+import { createThemedStyles } from '../theme';
+import { radii, sizes, spacing } from '../tokens';
+
+/** The props of an input that edits the form value at `name`, which must have the type `Value`. */
+export interface ControlledFieldProps<Values extends FieldValues, Value> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPathByValue<Values, Value | null | undefined>;
+  label: string;
+  hint?: string;
+}
+
+interface FieldProps {
+  label: string;
+  /** Shown at the right of the label, such as "2 of 5". */
+  labelDetail?: string;
+  hint?: string;
+  errorMessage?: string;
+  /** Takes react-hook-form's `field.ref` for an input without a keyboard: an error scrolls it into view. */
+  focusRef?: Ref<{ focus(): void }>;
+  children: ReactNode;
+}
+
+export function Field({ label, labelDetail, hint, errorMessage, focusRef, children }: FieldProps): ReactNode {
+  const styles = useStyles();
+  const container = useRef<ComponentRef<typeof View>>(null);
+  const scrollIntoView = useScrollIntoView();
+  useImperativeHandle(focusRef, () => ({
+    focus: () => container.current && scrollIntoView?.(container.current),
+  }));
+
+  return (
+    <View ref={container} collapsable={false} style={styles.field}>
+      <HStack gap="md" justify="space-between" style={styles.text}>
+        <Text variant="caption" weight="semibold">
+          {label}
+        </Text>
+        {labelDetail !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {labelDetail}
+          </Text>
+        )}
+      </HStack>
+      {children}
+      {errorMessage !== undefined && (
+        <Text role="alert" variant="caption" weight="medium" color="danger" style={styles.text}>
+          {errorMessage}
+        </Text>
+      )}
+      {errorMessage === undefined && hint !== undefined && (
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Returns the style of an input's box. A thicker border takes its width from the padding, so text does not move. */
+export function useInputBoxStyle({
+  isActive,
+  isInvalid,
+}: {
+  isActive: boolean;
+  isInvalid: boolean;
+}): ViewStyle {
+  const styles = useStyles();
+  return {
+    ...styles.box,
+    ...((isActive || isInvalid) && styles.activeBox),
+    ...(isInvalid && styles.invalidBox),
+  };
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: spacing.sm },
+  text: { paddingHorizontal: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md + sizes.border,
+    paddingVertical: sizes.border,
+    borderRadius: radii.control,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  activeBox: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 0,
+    borderWidth: sizes.selectedBorder,
+    borderColor: colors.primary,
+  },
+  invalidBox: { borderColor: colors.danger },
+}));

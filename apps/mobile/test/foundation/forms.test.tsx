@@ -1,0 +1,90 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildLedgerEntry,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  TODAY,
+  UNIT_ID,
+} from '../support';
+
+async function openChargeForm() {
+  const device = createDevice({ role: 'board' });
+  device.server.setResponse(endpoints.getDuesProposal, {
+    unitLabel: '4B',
+    duesCents: 20000,
+    dueDate: '2027-04-01',
+    today: TODAY,
+  });
+  device.server.setResponse(endpoints.createCharge, buildLedgerEntry());
+  await launchApp(device, 'AddCharge', { unitId: UNIT_ID });
+  return device;
+}
+
+test('sends a typed amount as cents', async () => {
+  const { server } = await openChargeForm();
+  await fillField('Amount', '1,250.00');
+
+  await pressButton('Post charge');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createCharge)).toMatchObject([{ amountCents: 125000 }]);
+});
+
+test('sends nothing and keeps the text when an amount does not parse', async () => {
+  const { server } = await openChargeForm();
+  await fillField('Amount', '12,5');
+
+  await pressButton('Post charge');
+
+  expect(await screen.findByText('Enter an amount, like 200.00.')).toBeVisible();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12,5');
+  expect(server.getRequests(endpoints.createCharge)).toEqual([]);
+});
+
+test("shows the server's field error", async () => {
+  const { server } = await openChargeForm();
+  server.setError(endpoints.createCharge, 409, { fieldErrors: { dueDate: 'April dues are already posted' } });
+
+  await pressButton('Post charge');
+
+  expect(await screen.findByText('April dues are already posted')).toBeVisible();
+});
+
+test('ignores a second tap while submitting', async () => {
+  const { server } = await openChargeForm();
+  server.setResponse(endpoints.createCharge, () => new Promise(() => undefined));
+  await pressButton('Post charge');
+
+  await pressButton('Post charge');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createCharge)).toHaveLength(1);
+});
+
+test('repeats the same id after a lost response', async () => {
+  const { server } = await openChargeForm();
+  server.setNetworkError(endpoints.createCharge);
+  await pressButton('Post charge');
+  await screen.findByText(/Couldn't connect/);
+
+  await pressButton('Post charge');
+
+  await flushPendingWork();
+  const [firstRequest, secondRequest] = server.getRequests(endpoints.createCharge);
+  expect(secondRequest.id).toBe(firstRequest.id);
+});
+
+test('keeps an edited form open when the user declines to discard it', async () => {
+  const { services } = await openChargeForm();
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await fillField('Memo', 'Pool key');
+
+  await pressButton('Cancel');
+
+  await flushPendingWork();
+  expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Pool key');
+});

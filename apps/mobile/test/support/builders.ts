@@ -1,0 +1,90 @@
+export const COMMUNITY_ID = '00000000-0000-4000-8000-0000000000c1';
+export const UNIT_ID = '00000000-0000-4000-8000-0000000000a1';
+export const OWNERSHIP_ID = '00000000-0000-4000-8000-0000000000b1';
+export const TODAY = '2027-03-10';
+
+export function buildSession(userFields = {}) {
+  const user = {
+    id: 'user-1',
+    name: 'Dana Reyes',
+    email: 'dana@example.com',
+    isEmailVerified: true,
+    hasPassword: true,
+    ...userFields,
+  };
+  return { accessToken: `access-${user.id}`, refreshToken: `refresh-${user.id}`, user };
+}
+
+export function buildMembership(fields = {}) {
+  return {
+    id: 'membership-1',
+    communityId: COMMUNITY_ID,
+    communityName: 'Maple Court',
+    timeZone: 'America/New_York',
+    today: TODAY,
+    role: 'resident',
+    isFounder: false,
+    status: 'active',
+    units: [{ id: UNIT_ID, label: '4B' }],
+    ...fields,
+  };
+}
+
+export function buildPage(items, fields = {}) {
+  return { items, nextCursor: null, ...fields };
+}
+
+export function buildUnit(fields = {}) {
+  return {
+    id: UNIT_ID,
+    ownershipId: OWNERSHIP_ID,
+    label: '4B',
+    streetAddress: null,
+    duesCents: 20000,
+    balanceCents: 0,
+    daysOverdue: 0,
+    lastPaidOn: null,
+    residents: [
+      {
+        id: 'resident-1',
+        name: 'Dana Reyes',
+        email: 'dana@example.com',
+        phone: null,
+        mailingAddress: null,
+        membershipId: 'membership-1',
+      },
+    ],
+    formerOwnerships: [],
+    ...fields,
+  };
+}
+
+export function buildUnitPage(units) {
+  const counts = { all: units.length, overdue: 0, paid_up: units.length, credit: 0 };
+  return buildPage(units, { summary: { overdueCents: 0, counts } });
+}
+
+export function buildLedgerEntry(fields = {}) {
+  return {
+    id: '00000000-0000-4000-8000-0000000000e1',
+    unitId: UNIT_ID,
+    ownershipId: OWNERSHIP_ID,
+    kind: 'charge',
+    type: 'dues',
+    status: 'open',
+    title: 'March dues',
+    memo: '',
+    amountCents: 20000,
+    outstandingCents: 20000,
+    reversedCents: 0,
+    runningBalanceCents: 20000,
+    postedOn: '2027-03-01',
+    dueDate: '2027-03-01',
+    paymentRef: null,
+    paymentMethod: null,
+    paymentDetail: null,
+    receiptNumber: null,
+    violationId: null,
+    ...fields,
+  };
+}

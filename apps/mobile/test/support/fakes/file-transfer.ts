@@ -1,0 +1,3 @@
+export function createFakeFileTransfer() {
+  return { clearDownloads: () => Promise.resolve() };
+}

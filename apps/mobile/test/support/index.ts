@@ -1,0 +1,3 @@
+export * from './app';
+export * from './builders';
+export { ErrorResponse } from './fake-server';

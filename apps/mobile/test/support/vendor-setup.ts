@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Debounces, toasts and the cache's retention use timers. Testing Library advances them while it waits.
+jest.useFakeTimers({ now: new Date('2027-03-10T17:00:00Z'), doNotFake: ['queueMicrotask', 'nextTick'] });
+configure({ asyncUtilTimeout: 3000 });
