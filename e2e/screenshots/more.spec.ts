@@ -1,0 +1,19 @@
+import { expect, getText, openTab } from '../support';
+import { captureScreen, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+
+async function captureMoreTab(page, state) {
+  await openTab(page, 'More');
+  await expect(getText(page, 'Documents')).toBeVisible();
+  await captureScreen(page, 'MoreTab', state);
+}
+
+test('MoreTab for the board', async ({ openApp, demo }) =>
+  captureMoreTab(await openApp(demo.community.board), 'board'));
+
+test('MoreTab for a resident', async ({ openApp, demo }) =>
+  captureMoreTab(await openApp(demo.getOwner('4B')), 'resident'));
+
+test('MoreTab with extreme content', async ({ openApp, server }) => {
+  const { community } = await createExtremeCommunity(server);
+  await captureMoreTab(await openApp(community.board, NARROW_PHONE), 'extreme');
+});

@@ -1,0 +1,34 @@
+/** Screens lower in the stack stay in the DOM, so text and label locators must skip hidden elements. */
+export function getText(page, text) {
+  return page.getByText(text).filter({ visible: true }).first();
+}
+
+export function getField(page, label) {
+  return page.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+/** A string `name` must equal the button's whole name. Use a regular expression for a row. */
+export function tapButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export function chooseOption(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Opens a bottom tab, a filter chip or a segment. */
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function fillFields(page, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await getField(page, label).fill(value);
+  }
+}
+
+/** `value` is `YYYY-MM-DD` for a date field and `HH:mm` for a time field. */
+export async function pickDateTime(page, label, value) {
+  await tapButton(page, new RegExp(`^${label},`));
+  await getField(page, label).fill(value);
+}

@@ -1,0 +1,78 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test as baseTest } from '@playwright/test';
+import sirv from 'sirv';
+import { SESSION_STORAGE_KEY } from '../../apps/mobile/src/session/storage-key';
+import { createTemporaryDatabase, dropDatabase } from '../../apps/server/dev/databases';
+import { REPOSITORY_DIRECTORY } from '../../apps/server/dev/environment';
+import { createDevServer } from '../../apps/server/dev/server';
+import { startWorkers } from '../../apps/server/src/jobs/workers';
+
+export const START_TIME = '2027-03-10T14:41:00.000Z';
+
+const PREVIEW_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dev/browser/dist');
+
+function buildLocalStorage(apiUrl, account) {
+  const entries = [{ name: 'apiUrl', value: apiUrl }];
+  if (account !== undefined) {
+    const { accessToken, refreshToken, user } = account;
+    entries.push({ name: SESSION_STORAGE_KEY, value: JSON.stringify({ accessToken, refreshToken, user }) });
+  }
+  return entries;
+}
+
+/** Each worker has its own database, dev server and static server, on free ports. */
+export const test = baseTest.extend({
+  previewUrl: [
+    async ({}, provide) => {
+      const staticServer = createServer(sirv(PREVIEW_DIRECTORY)).listen(0, '127.0.0.1');
+      await once(staticServer, 'listening');
+      await provide(`http://127.0.0.1:${staticServer.address().port}`);
+      staticServer.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  workerServer: [
+    async ({}, provide) => {
+      const databaseUrl = await createTemporaryDatabase();
+      const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
+      const server = await createDevServer({ databaseUrl, mediaDirectory });
+      await server.listen({ host: '127.0.0.1', port: 0 });
+      await startWorkers(server.context);
+      await provide(server);
+      await server.stop();
+      await dropDatabase(databaseUrl);
+      await rm(mediaDirectory, { recursive: true });
+    },
+    { scope: 'worker' },
+  ],
+
+  /** The dev server, with its clock running from `START_TIME`. Pass it to the factories. */
+  async server({ workerServer }, provide) {
+    workerServer.context.clock.runFrom(START_TIME);
+    await provide(workerServer);
+  },
+
+  /** Opens the app on a new phone, signed in as `account` if it is given, and returns its page. */
+  async openApp({ browser, previewUrl, server }, provide) {
+    const browserContexts = [];
+    await provide(async (account, { beforeLoad, ...contextOptions } = {}) => {
+      const localStorage = buildLocalStorage(server.context.settings.publicUrl, account);
+      const storageState = { cookies: [], origins: [{ origin: previewUrl, localStorage }] };
+      const browserContext = await browser.newContext({ storageState, ...contextOptions });
+      browserContexts.push(browserContext);
+      await browserContext.clock.setSystemTime(server.context.clock.getNow());
+      const page = await browserContext.newPage();
+      page.on('dialog', (dialog) => dialog.accept());
+      page.on('pageerror', (error) => baseTest.expect.soft(error).toBeUndefined());
+      await beforeLoad?.(page);
+      await page.goto(previewUrl);
+      return page;
+    });
+    await Promise.all(browserContexts.map((browserContext) => browserContext.close()));
+  },
+});
