@@ -25,7 +25,7 @@ export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { RowValue } from './RowValue';
 export { Screen, useContentPadding } from './Screen';
-export { ScrollScreen } from './ScrollScreen';
+export { ScrollScreen, useScrollIntoView } from './ScrollScreen';
 export { SearchField } from './SearchField';
 export { Section, SectionHeader } from './Section';
 export { SegmentedControl } from './SegmentedControl';
