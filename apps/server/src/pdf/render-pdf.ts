@@ -1,0 +1,51 @@
+import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import type { Instant } from '@hoa/contract';
+import PDFDocument from 'pdfkit';
+import { layOutBlock } from './blocks';
+import { drawBoxes } from './boxes';
+import type { Letter } from './letter';
+import { drawFooter, layOutLetterhead } from './letterhead';
+import { paginateBoxes } from './pagination';
+import type { Document } from './text';
+import { PAGE } from './theme';
+
+export const PDF_CONTENT_TYPE = 'application/pdf';
+
+interface PdfInput {
+  /** Shown by PDF viewers in place of the file name. */
+  title: string;
+  createdAt: Instant;
+  letters: Letter[];
+}
+
+function drawLetter(document: Document, letter: Letter): void {
+  const pages = paginateBoxes([
+    ...layOutLetterhead(document, letter.sender),
+    ...letter.blocks.flatMap((block) => layOutBlock(document, block)),
+  ]);
+  for (const [pageIndex, boxes] of pages.entries()) {
+    document.addPage({ size: [PAGE.width, PAGE.height], margin: 0 });
+    drawBoxes(boxes, PAGE.top);
+    drawFooter(document, letter.footer, `Page ${pageIndex + 1} of ${pages.length}`);
+  }
+}
+
+export async function renderPdf({ title, createdAt, letters }: PdfInput): Promise<Buffer> {
+  const document = new PDFDocument({
+    autoFirstPage: false,
+    // An empty name keeps pdfkit from loading Helvetica, which no letter uses.
+    font: '',
+    lang: 'en-US',
+    displayTitle: true,
+    info: { Title: title, CreationDate: new Date(createdAt) },
+  });
+  const content = buffer(document);
+  for (const letter of letters) {
+    drawLetter(document, letter);
+    // Drawing is synchronous; other requests run between the letters of a long file.
+    await setImmediate();
+  }
+  document.end();
+  return content;
+}

@@ -1,0 +1,66 @@
+import { range } from 'es-toolkit';
+import { getDocumentProxy } from 'unpdf';
+import { expect, test } from 'vitest';
+import { renderPdf } from '../../src/pdf';
+import { extractPdfPages, extractPdfText } from '../support/pdf';
+
+function renderLetters(...blockLists) {
+  const sender = { name: 'Maple Court', address: 'PO Box 12' };
+  const letters = blockLists.map((blocks) => ({ sender, footer: 'Footer', blocks }));
+  return renderPdf({ title: 'Letter', createdAt: '2027-03-10T17:00:00.000Z', letters });
+}
+
+function renderParagraph(text) {
+  return renderLetters([{ type: 'paragraph', text }]);
+}
+
+function buildTable(rowCount) {
+  return {
+    type: 'table',
+    columns: [{ label: 'Description' }, { label: 'Amount', width: 80, align: 'right' }],
+    rows: range(rowCount).map((index) => [`Entry ${index}`, '$1.00']),
+  };
+}
+
+test('uses US Letter pages', async () => {
+  const document = await getDocumentProxy(new Uint8Array(await renderParagraph('Hello')));
+
+  expect((await document.getPage(1)).view).toEqual([0, 0, 612, 792]);
+});
+
+test.each(['Trần Thị Hường', 'Łucja Dvořák', 'Ольга Ζωή', '王秀英', '김민준', 'さくら', 'Łucja 王 김'])(
+  'keeps every letter of %s',
+  async (name) => {
+    expect(await extractPdfText(await renderParagraph(name))).toContain(name);
+  },
+);
+
+test('keeps every word of a paragraph that spans pages', async () => {
+  const words = range(2000).map((index) => `word${index}`);
+
+  const text = await extractPdfText(await renderParagraph(words.join(' ')));
+
+  expect(text.match(/word\d+/g)).toEqual(words);
+});
+
+test('wraps a word that is wider than the page', async () => {
+  const text = await extractPdfText(await renderParagraph('W'.repeat(500)));
+
+  expect(text.match(/W/g)).toHaveLength(500);
+});
+
+test('repeats the header of a table on each page', async () => {
+  const pages = await extractPdfPages(await renderLetters([buildTable(70)]));
+
+  expect(pages.map((page) => page.match(/Description Amount/g).length)).toEqual([1, 1, 1]);
+});
+
+test('numbers the pages of each letter separately', async () => {
+  const pages = await extractPdfPages(await renderLetters([buildTable(40)], [buildTable(1)]));
+
+  expect(pages.map((page) => page.match(/Page \d of \d/)[0])).toEqual([
+    'Page 1 of 2',
+    'Page 2 of 2',
+    'Page 1 of 1',
+  ]);
+});
