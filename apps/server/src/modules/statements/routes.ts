@@ -1,3 +1,22 @@
-import type { Route } from '../../http/route';
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../http/route';
+import { getAgingReport } from './aging-report';
+import { getPaymentReport } from './payment-report';
+import { createAgingCsv, createPaymentCsv } from './report-files';
+import { getStatement } from './statements';
 
-export const statementRoutes: Route[] = [];
+export const statementRoutes: Route[] = [
+  defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
+    getStatement(database, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
+    getAgingReport(database, member, input),
+  ),
+  defineRoute(endpoints.downloadAgingReport, ({ database }, { member }) => createAgingCsv(database, member)),
+  defineRoute(endpoints.getPaymentReport, ({ database }, { member, input }) =>
+    getPaymentReport(database, member, input),
+  ),
+  defineRoute(endpoints.downloadPaymentReport, ({ database }, { member, input }) =>
+    createPaymentCsv(database, member, input),
+  ),
+];

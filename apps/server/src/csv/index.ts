@@ -1,0 +1,1 @@
+export { createCsvResponse, toDollars, writeCsv, type CsvColumn } from './write-csv';

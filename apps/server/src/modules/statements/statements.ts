@@ -1,0 +1,112 @@
+import type { CalendarDate, Resident, Statement, StatementLine, StatementRequest } from '@hoa/contract';
+import { partition, sumBy } from 'es-toolkit';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import type { DB } from '../../db/schema';
+import { getOwnership, selectResidents } from '../communities';
+import { LEDGER_ENTRY_COLUMNS, selectAccountBalances, selectBalanceCents, toLedgerEntry } from '../ledger';
+import { resolveDateRange } from './date-range';
+
+export interface AddressedStatement extends Statement {
+  ownershipId: string;
+  /** The first owner's mailing address that is known, or else the unit's street address. */
+  mailingAddress: string | null;
+}
+
+interface AccountActivity {
+  ownershipId: string;
+  unitLabel: string;
+  streetAddress: string | null;
+  closedOn: CalendarDate | null;
+  residents: Resident[];
+  startDate: CalendarDate;
+  openingBalanceCents: number;
+  entries: (Parameters<typeof toLedgerEntry>[0] & { balanceChangeCents: number })[];
+}
+
+/** One SQL statement reads the balance and the entries, so a concurrent payment cannot make them disagree. */
+function selectAccountActivity(
+  database: Database,
+  startDate: Expression<CalendarDate>,
+  endDate: CalendarDate,
+): SelectQueryBuilder<DB, 'ownerships' | 'units', AccountActivity> {
+  const entriesSinceStart = database
+    .selectFrom('ledgerEntries')
+    .where('ledgerEntries.ownershipId', '=', sql.ref<string>('ownerships.id'))
+    .where('postedOn', '>=', startDate);
+  const changeSinceStart = entriesSinceStart.select(sql`coalesce(sum(balance_change_cents), 0)`.as('cents'));
+  const entries = entriesSinceStart
+    .select([...LEDGER_ENTRY_COLUMNS, 'balanceChangeCents'])
+    .where('postedOn', '<=', endDate)
+    .where('voidedAt', 'is', null)
+    .orderBy('postedOn')
+    .orderBy('sequenceNumber');
+  return database
+    .selectFrom('ownerships')
+    .innerJoin('units', 'units.id', 'ownerships.unitId')
+    .select(['ownerships.id as ownershipId', 'label as unitLabel', 'streetAddress', 'closedOn'])
+    .select([
+      selectResidents('ownerships.id').as('residents'),
+      sql<CalendarDate>`${startDate}`.as('startDate'),
+      sql<number>`${selectBalanceCents(sql.ref('ownerships.id'))} - ${changeSinceStart}`.as(
+        'openingBalanceCents',
+      ),
+      jsonArrayFrom(entries).as('entries'),
+    ]);
+}
+
+function buildStatement(activity: AccountActivity, endDate: CalendarDate): AddressedStatement {
+  const { residents, streetAddress, entries, ...account } = activity;
+  let runningBalanceCents = account.openingBalanceCents;
+  const lines = entries.map((entry): StatementLine => {
+    runningBalanceCents += entry.balanceChangeCents;
+    return { ...toLedgerEntry(entry), runningBalanceCents };
+  });
+  const [increases, decreases] = partition(lines, (line) => line.balanceChangeCents > 0);
+  return {
+    ...account,
+    ownerNames: residents.map((resident) => resident.name),
+    mailingAddress: residents.find((resident) => resident.mailingAddress)?.mailingAddress ?? streetAddress,
+    endDate,
+    chargedCents: sumBy(increases, (line) => line.amountCents),
+    paidCents: sumBy(decreases, (line) => line.amountCents),
+    closingBalanceCents: runningBalanceCents,
+    lines,
+  };
+}
+
+export async function getStatement(
+  database: Database,
+  member: Member,
+  unitId: string,
+  request: StatementRequest,
+): Promise<AddressedStatement> {
+  const { ownershipId } = await getOwnership(database, member, { unitId, ownershipId: request.ownershipId });
+  const { startDate, endDate } = resolveDateRange(request, member.today);
+  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate)
+    .where('ownerships.id', '=', ownershipId)
+    .executeTakeFirstOrThrow();
+  const firstDate = request.startDate ?? activity.entries[0]?.postedOn ?? endDate;
+  return buildStatement({ ...activity, startDate: firstDate }, endDate);
+}
+
+/** Each statement starts with the month of the account's oldest unpaid charge, so it explains the whole balance. */
+export async function listOwingStatements(database: Database, member: Member): Promise<AddressedStatement[]> {
+  const startDate = sql<CalendarDate>`(
+    select date_trunc('month', min(posted_on))::date from ledger_entries
+    where ownership_id = ownerships.id and outstanding_cents > 0
+  )`;
+  const activities = await selectAccountActivity(database, startDate, member.today)
+    .innerJoin(
+      selectAccountBalances(database, member).as('balances'),
+      'balances.ownershipId',
+      'ownerships.id',
+    )
+    .where('balances.balanceCents', '>', 0)
+    .orderBy('label')
+    .orderBy('closedOn', 'desc')
+    .execute();
+  return activities.map((activity) => buildStatement(activity, member.today));
+}
