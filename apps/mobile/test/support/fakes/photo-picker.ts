@@ -1,3 +1,3 @@
 export function createFakePhotoPicker() {
-  return {};
+  return { pickPhotos: jest.fn(async () => ({ status: 'picked', uris: ['file:///cache/photo.jpg'] })) };
 }
