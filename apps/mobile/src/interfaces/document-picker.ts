@@ -1,1 +1,13 @@
-export type DocumentPicker = object;
+/** `document` is a PDF or an image; `spreadsheet` is CSV or XLSX. */
+export type DocumentKind = 'document' | 'spreadsheet';
+
+export interface PickedDocument {
+  uri: string;
+  name: string;
+  sizeBytes: number;
+}
+
+export interface DocumentPicker {
+  /** Opens the system's file picker. Resolves to null when the user cancels. */
+  pickDocument(kind: DocumentKind): Promise<PickedDocument | null>;
+}

@@ -1,4 +1,33 @@
+export interface UploadRequest {
+  url: string;
+  accessToken: string;
+  fields: Record<string, string>;
+  fileUri: string;
+  /** Receives the share sent so far, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface DownloadTarget {
+  url: string;
+  fileName: string;
+}
+
+export interface DownloadedFile {
+  uri: string;
+  name: string;
+}
+
+/** A failed transfer throws an `ApiError`, so that `runWithAccessToken` can refresh an expired token. */
 export interface FileTransfer {
+  /** Posts `fields` and then the file as `multipart/form-data`, and returns the response text. */
+  uploadFile(request: UploadRequest): Promise<string>;
+  downloadFile(target: DownloadTarget, accessToken: string): Promise<DownloadedFile>;
+  /** Returns the copy that an earlier `downloadFile` left on this device, if any. */
+  findDownload(target: DownloadTarget): Promise<DownloadedFile | null>;
+  /** Opens the system's viewer. */
+  previewFile(file: DownloadedFile): Promise<void>;
+  /** Opens the system's share sheet, which also saves and prints. */
+  shareFile(file: DownloadedFile): Promise<void>;
   /** Deletes every downloaded file and cached image. */
   clearDownloads(): Promise<void>;
 }

@@ -1,5 +1,62 @@
-import type { FileTransfer } from '../../../src/interfaces/file-transfer';
+import { createNetworkError, createResponseError } from '../../../src/api/errors';
+import { createDownloadError, createMissingFileError } from '../../../src/components/files/transfer-errors';
+import type { DownloadedFile, FileTransfer, UploadRequest } from '../../../src/interfaces/file-transfer';
+
+async function buildForm({ fields, fileUri }: UploadRequest): Promise<FormData> {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    form.append(name, value);
+  }
+  const fileResponse = await fetch(fileUri).catch(() => Promise.reject(createMissingFileError()));
+  form.append('file', await fileResponse.blob());
+  return form;
+}
+
+/** Uses XMLHttpRequest because `fetch` reports no upload progress. `fileUri` is a `blob:` or `data:` URL. */
+async function uploadFile(upload: UploadRequest): Promise<string> {
+  const form = await buildForm(upload);
+  const request = new XMLHttpRequest();
+  await new Promise((resolve, reject) => {
+    request.open('POST', upload.url);
+    request.setRequestHeader('authorization', `Bearer ${upload.accessToken}`);
+    request.upload.onprogress = ({ loaded, total }) => upload.onProgress?.(loaded / total);
+    request.onload = resolve;
+    request.onerror = () => reject(createNetworkError());
+    request.send(form);
+  });
+  if (request.status >= 300) {
+    throw createResponseError(request.status, request.responseText);
+  }
+  return request.responseText;
+}
+
+/** Stands in for both the viewer and the share sheet. */
+function saveFile({ uri, name }: DownloadedFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return Promise.resolve();
+}
 
 export function createBrowserFileTransfer(): FileTransfer {
-  return { clearDownloads: () => Promise.resolve() };
+  const downloadsByUrl = new Map<string, DownloadedFile>();
+  return {
+    uploadFile,
+    async downloadFile({ url, fileName }, accessToken) {
+      const headers = { authorization: `Bearer ${accessToken}` };
+      const response = await fetch(url, { headers }).catch(() => Promise.reject(createNetworkError()));
+      if (!response.ok) {
+        throw createDownloadError(response.status);
+      }
+      const file = { uri: URL.createObjectURL(await response.blob()), name: fileName };
+      downloadsByUrl.set(url, file);
+      return file;
+    },
+    findDownload: ({ url }) => Promise.resolve(downloadsByUrl.get(url) ?? null),
+    previewFile: saveFile,
+    shareFile: saveFile,
+    clearDownloads() {
+      downloadsByUrl.forEach(({ uri }) => URL.revokeObjectURL(uri));
+      downloadsByUrl.clear();
+      return Promise.resolve();
+    },
+  };
 }

@@ -1,3 +1,4 @@
+/** The user cancels, unless a test calls `pickDocument.mockResolvedValue({ uri, name, sizeBytes })`. */
 export function createFakeDocumentPicker() {
-  return {};
+  return { pickDocument: jest.fn(async () => null) };
 }

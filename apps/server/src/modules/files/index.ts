@@ -1,1 +1,12 @@
 export { deleteOrphanedFiles } from './cleanup';
+export {
+  insertFile,
+  openDownload,
+  openPhotoDownload,
+  readFileBytes,
+  releaseFiles,
+  storeFile,
+  writeFile,
+  type StoredFile,
+} from './storage';
+export { readDocumentUpload, readPhotoUpload } from './uploads';

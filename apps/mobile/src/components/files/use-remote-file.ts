@@ -1,0 +1,60 @@
+import { buildFileName } from '@hoa/contract';
+import { createNetworkError, isRetryableError } from '../../api/errors';
+import type { DownloadedFile } from '../../interfaces/file-transfer';
+import { useServices } from '../../services';
+import { useSessionManager, useUserSession } from '../../session/contexts';
+import { useAction } from '../use-action';
+
+export interface RemoteFile {
+  /** A path on the server: a `url` or `pdfUrl` from a response, or the `path` from `buildHttpRequest`. */
+  url: string;
+  /** Names the file in the viewer and the share sheet. It may hold any text. */
+  title: string;
+  extension: string;
+  /** True when the content at `url` never changes, so that an earlier download can be used offline. */
+  isImmutable?: boolean;
+}
+
+type FileAction = ReturnType<typeof useAction<[RemoteFile]>>;
+
+function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
+  const { apiUrl, fileTransfer, networkMonitor } = useServices();
+  const sessionManager = useSessionManager();
+  const session = useUserSession();
+
+  async function getLocalCopy({ url, title, extension, isImmutable }: RemoteFile): Promise<DownloadedFile> {
+    const target = { url: apiUrl + url, fileName: buildFileName(title, extension) };
+    try {
+      if (!networkMonitor.isOnline()) {
+        throw createNetworkError();
+      }
+      return await session.runWithAccessToken((accessToken) =>
+        fileTransfer.downloadFile(target, accessToken),
+      );
+    } catch (error) {
+      const earlierCopy = isImmutable && isRetryableError(error) && (await fileTransfer.findDownload(target));
+      if (!earlierCopy) {
+        throw error;
+      }
+      return earlierCopy;
+    }
+  }
+
+  return useAction(async (file: RemoteFile) => {
+    const localCopy = await getLocalCopy(file);
+    // The user may have signed out during the download.
+    if (sessionManager.isCurrentSession(session)) {
+      await fileTransfer[methodName](localCopy);
+    }
+  });
+}
+
+/** `run` downloads a file and opens it in the system's viewer. A failure shows a toast. */
+export function useOpenFile(): FileAction {
+  return useFileAction('previewFile');
+}
+
+/** `run` downloads a file and opens the share sheet, which also saves and prints. A failure shows a toast. */
+export function useShareFile(): FileAction {
+  return useFileAction('shareFile');
+}
