@@ -1,29 +1,30 @@
-import escapeHtml from 'escape-html';
 import type { Email } from '../interfaces/mailer';
+import type { EmailContent } from './email-content';
+import { renderHtmlPart } from './html-part';
 
-/** All values are plain text; the layout escapes them. */
-export interface EmailContent {
-  subject: string;
-  heading: string;
-  paragraphs: string[];
-  /** A value set in large type, such as an amount or a code. */
-  highlight?: string;
-  details?: { label: string; value: string }[];
-  action?: { label: string; url: string };
+export type { EmailContent };
+
+function renderTextPart(senderName: string, content: EmailContent): string {
+  const { heading, highlight, paragraphs, details, action, unsubscribe } = content;
+  return [
+    heading,
+    highlight,
+    ...paragraphs,
+    details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+    action && `${action.label}: ${action.url}`,
+    `-- \n${senderName}`,
+    unsubscribe && `${unsubscribe.label}: ${unsubscribe.url}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 export function renderEmail(senderName: string, content: EmailContent): Omit<Email, 'to'> {
-  const lines = [
-    content.heading,
-    content.highlight,
-    ...content.paragraphs,
-    ...(content.details ?? []).map(({ label, value }) => `${label}: ${value}`),
-    content.action && `${content.action.label}: ${content.action.url}`,
-    senderName,
-  ].filter((line) => line !== undefined);
   return {
+    senderName,
     subject: content.subject,
-    text: lines.join('\n\n'),
-    html: lines.map((line) => `<p>${escapeHtml(line)}</p>`).join(''),
+    text: renderTextPart(senderName, content),
+    html: renderHtmlPart(senderName, content),
+    unsubscribeUrl: content.unsubscribe?.url,
   };
 }

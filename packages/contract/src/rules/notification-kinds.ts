@@ -18,3 +18,68 @@ export const NOTIFICATION_KINDS = [
   'invitation', // community
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const NOTIFICATION_CHANNELS = ['push', 'email'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
+/** `opt_out` is on until the recipient turns it off; `opt_in` is off until they turn it on. */
+type DeliveryRule = 'always' | 'opt_out' | 'opt_in' | 'never';
+
+interface NotificationPolicy extends Record<NotificationChannel, DeliveryRule> {
+  isBoardOnly?: true;
+}
+
+/** Decides who in a notification's audience receives it on each channel. */
+export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy> = {
+  notice: { push: 'opt_out', email: 'always' },
+  notice_response: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
+  request: { push: 'opt_out', email: 'never' },
+  new_request: { push: 'opt_out', email: 'never', isBoardOnly: true },
+  comment: { push: 'opt_out', email: 'never' },
+  daily_report: { push: 'opt_out', email: 'opt_in', isBoardOnly: true },
+  join: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
+  join_decision: { push: 'always', email: 'always' },
+  dues: { push: 'opt_out', email: 'opt_out' },
+  reminder: { push: 'opt_out', email: 'opt_out' },
+  receipt: { push: 'opt_out', email: 'always' },
+  payment_problem: { push: 'opt_out', email: 'always' },
+  autopay: { push: 'opt_out', email: 'always' },
+  announcement: { push: 'opt_out', email: 'opt_out' },
+  event: { push: 'opt_out', email: 'opt_out' },
+  invitation: { push: 'never', email: 'always' },
+};
+
+/** Plural noun phrases: each is the title of a toggle, and completes "Unsubscribe from". */
+export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
+  notice: 'Notices',
+  notice_response: 'Responses to notices',
+  request: 'Request updates',
+  new_request: 'New requests',
+  comment: 'Comments on requests',
+  daily_report: 'Daily reports',
+  join: 'New members',
+  join_decision: 'Your requests to join',
+  dues: 'New dues',
+  reminder: 'Payment reminders',
+  receipt: 'Receipts',
+  payment_problem: 'Payment problems',
+  autopay: 'Autopay changes',
+  announcement: 'Announcements',
+  event: 'Event changes',
+  invitation: 'Invitations',
+};
+
+export function isNotificationOptional(kind: NotificationKind, channel: NotificationChannel): boolean {
+  const rule = NOTIFICATION_POLICIES[kind][channel];
+  return rule === 'opt_out' || rule === 'opt_in';
+}
+
+/** `preference` is the recipient's stored choice, or undefined when they have made none. */
+export function isNotificationEnabled(
+  kind: NotificationKind,
+  channel: NotificationChannel,
+  preference: boolean | undefined,
+): boolean {
+  const rule = NOTIFICATION_POLICIES[kind][channel];
+  return isNotificationOptional(kind, channel) ? (preference ?? rule === 'opt_out') : rule === 'always';
+}

@@ -1,3 +1,3 @@
-export { notificationRoutes } from './routes';
 export type { Audience, Notification } from './notification';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
+export { notificationRoutes } from './routes';

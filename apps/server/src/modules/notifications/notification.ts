@@ -6,12 +6,18 @@ export type Audience =
   | { type: 'board' }
   | { type: 'community' }
   | { type: 'ownership'; ownershipId: string }
+  | { type: 'ownerships'; ownershipIds: string[] }
   | { type: 'residents'; residentIds: string[] }
   | { type: 'users'; userIds: string[] };
 
+/** Without an `action`, a recipient who is on the app gets a link that opens the record. */
+export interface NotificationEmail extends Omit<EmailContent, 'unsubscribe'> {
+  attachments?: { fileName: string; filePath: string }[];
+}
+
 export interface Notification {
   communityId: string;
-  /** Decides which preferences apply and who in `audience` gets the e-mail. */
+  /** Its row in `NOTIFICATION_POLICIES` decides who in `audience` gets the push and the e-mail. */
   kind: NotificationKind;
   refId: string;
   audience: Audience;
@@ -19,6 +25,5 @@ export interface Notification {
   excludedUserId?: string | null;
   /** Shown on a lock screen: it must hold no amount owed and no violation details. */
   push?: { title: string; body: string };
-  /** Without an `action`, the e-mail gets a link that opens the record in the app. */
-  email?: EmailContent & { attachments?: { fileName: string; filePath: string }[] };
+  email?: NotificationEmail;
 }

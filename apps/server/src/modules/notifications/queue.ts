@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/connection';
 import { defineQueue, type JobQueue, type Worker } from '../../jobs/job-queue';
+import { dispatchNotification, type NotificationJob } from './dispatch';
+import { emailQueue } from './email-delivery';
 import type { Notification } from './notification';
+import { pushQueue, pushReceiptQueue } from './push-delivery';
 
-const notificationQueue = defineQueue<Notification>('notifications', () => Promise.resolve());
+const notificationQueue = defineQueue<NotificationJob>('notifications', dispatchNotification);
 
-export const notificationWorkers: Worker[] = [notificationQueue];
+export const notificationWorkers: Worker[] = [notificationQueue, pushQueue, emailQueue, pushReceiptQueue];
 
 /** Queues delivery in `transaction`: a rolled-back change sends nothing, and a failed send loses no change. */
 export function enqueueNotifications(
@@ -12,7 +16,8 @@ export function enqueueNotifications(
   jobQueue: JobQueue,
   notifications: Notification[],
 ): Promise<void> {
-  return notificationQueue.enqueue(transaction, jobQueue, notifications);
+  const jobs = notifications.map((notification) => ({ ...notification, id: randomUUID() }));
+  return notificationQueue.enqueue(transaction, jobQueue, jobs);
 }
 
 export function enqueueNotification(

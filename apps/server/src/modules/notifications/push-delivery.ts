@@ -1,0 +1,76 @@
+import type { Context } from '../../context';
+import type { PushFailure, PushMessage } from '../../interfaces/push-sender';
+import { defineQueue } from '../../jobs/job-queue';
+import { deleteDeviceToken, listDeviceTokens } from './device-tokens';
+
+type PushContent = Omit<PushMessage, 'to'>;
+
+interface PushJob {
+  content: PushContent;
+  deviceTokenIds: string[];
+  /** How many times the push service has deferred this message to these devices. */
+  deferralCount: number;
+}
+
+interface ReceiptJob extends Omit<PushJob, 'deviceTokenIds'> {
+  acceptedPushes: { deviceTokenId: string; receiptId: string }[];
+}
+
+const RECEIPT_DELAY_SECONDS = 15 * 60;
+const FIRST_DEFERRAL_DELAY_SECONDS = 30;
+const MAX_DEFERRAL_COUNT = 8;
+
+export const pushQueue = defineQueue<PushJob>('pushes', sendPushBatch);
+export const pushReceiptQueue = defineQueue<ReceiptJob>('push-receipts', checkPushReceipts);
+
+async function handlePushFailure(
+  { database, jobQueue, logger }: Context,
+  { content, deferralCount }: PushJob | ReceiptJob,
+  deviceTokenId: string,
+  failure: PushFailure,
+): Promise<void> {
+  if (failure.status === 'unregistered') {
+    await deleteDeviceToken(database, deviceTokenId);
+  } else if (failure.status === 'deferred' && deferralCount < MAX_DEFERRAL_COUNT) {
+    const retryJob = { content, deviceTokenIds: [deviceTokenId], deferralCount: deferralCount + 1 };
+    await pushQueue.enqueue(
+      database,
+      jobQueue,
+      [retryJob],
+      FIRST_DEFERRAL_DELAY_SECONDS * 2 ** deferralCount,
+    );
+  } else {
+    logger.warn({ ...failure, deviceTokenId }, 'Push was not delivered');
+  }
+}
+
+async function sendPushBatch(context: Context, job: PushJob): Promise<void> {
+  const { database, jobQueue, pushSender } = context;
+  const { content, deferralCount } = job;
+  const deviceTokens = await listDeviceTokens(database, job.deviceTokenIds);
+  const tickets = await pushSender.sendPushes(deviceTokens.map(({ token }) => ({ to: token, ...content })));
+
+  const acceptedPushes: ReceiptJob['acceptedPushes'] = [];
+  for (const { id: deviceTokenId, token } of deviceTokens) {
+    const ticket = tickets.get(token);
+    if (ticket?.status === 'accepted') {
+      acceptedPushes.push({ deviceTokenId, receiptId: ticket.receiptId });
+    } else if (ticket !== undefined) {
+      await handlePushFailure(context, job, deviceTokenId, ticket);
+    }
+  }
+  if (acceptedPushes.length > 0) {
+    const receiptJob = { content, deferralCount, acceptedPushes };
+    await pushReceiptQueue.enqueue(database, jobQueue, [receiptJob], RECEIPT_DELAY_SECONDS);
+  }
+}
+
+async function checkPushReceipts(context: Context, job: ReceiptJob): Promise<void> {
+  const receipts = await context.pushSender.getReceipts(job.acceptedPushes.map((push) => push.receiptId));
+  for (const { deviceTokenId, receiptId } of job.acceptedPushes) {
+    const receipt = receipts.get(receiptId);
+    if (receipt !== undefined && receipt.status !== 'delivered') {
+      await handlePushFailure(context, job, deviceTokenId, receipt);
+    }
+  }
+}
