@@ -12,12 +12,18 @@ export const BILLING_PERIOD_MONTHS = [1, 3, 6, 12] as const;
 export const MAX_DUE_DAY = 28;
 export const DEFAULT_GRACE_PERIOD_DAYS = 15;
 export const MAX_GRACE_PERIOD_DAYS = 90;
+export const BASIS_POINTS_PER_WHOLE = 10_000;
 
 const MONTHS_PER_YEAR = 12;
 
 export interface BillingSchedule {
   nextDueDate: CalendarDate;
   billingPeriodMonths: number;
+}
+
+/** After a change of `dueDay`, `nextDueDate` can fall on the previous due day once more. */
+export interface DueSchedule extends BillingSchedule {
+  dueDay: number;
 }
 
 /** Whole months, from `periodStart` up to but not including `periodEnd`. */
@@ -38,6 +44,76 @@ export function getBillingPeriod(schedule: BillingSchedule, date: CalendarDate):
   const periodIndex = Math.floor(countMonthsBetween(nextDueDate, date) / billingPeriodMonths);
   const periodStart = addCalendarMonths(getMonthStart(nextDueDate), periodIndex * billingPeriodMonths);
   return { periodStart, periodEnd: addCalendarMonths(periodStart, billingPeriodMonths) };
+}
+
+/** Returns the due date of the period that contains `date`. */
+export function getScheduledDueDate(schedule: DueSchedule, date: CalendarDate): CalendarDate {
+  const { periodStart } = getBillingPeriod(schedule, date);
+  return periodStart === getMonthStart(schedule.nextDueDate)
+    ? schedule.nextDueDate
+    : setDayOfMonth(periodStart, schedule.dueDay);
+}
+
+/** Returns the due date of the period after the one that contains `dueDate`. */
+export function getFollowingDueDate(schedule: DueSchedule, dueDate: CalendarDate): CalendarDate {
+  return getScheduledDueDate(schedule, addCalendarMonths(dueDate, schedule.billingPeriodMonths));
+}
+
+/** Returns the value that `schedule.nextDueDate` has once the dues job has run on `today`. */
+export function getUpcomingDueDate(schedule: DueSchedule, today: CalendarDate): CalendarDate {
+  let dueDate = schedule.nextDueDate;
+  while (dueDate <= today) {
+    dueDate = getFollowingDueDate(schedule, dueDate);
+  }
+  return dueDate;
+}
+
+/**
+ * Moves `nextDueDate` to `dueDay` of its own month, so that no month is repeated or skipped, or of
+ * `firstDueMonth` if that is given. When that day has already come, `nextDueDate` stays: dues are never backdated.
+ */
+export function getRescheduledDueDate(
+  nextDueDate: CalendarDate,
+  { dueDay, firstDueMonth = nextDueDate }: { dueDay: number; firstDueMonth?: CalendarDate },
+  today: CalendarDate,
+): CalendarDate {
+  const dueDate = setDayOfMonth(firstDueMonth, dueDay);
+  return dueDate > today ? dueDate : nextDueDate;
+}
+
+export function isDateInPeriod(date: CalendarDate, { periodStart, periodEnd }: BillingPeriod): boolean {
+  return periodStart <= date && date < periodEnd;
+}
+
+/** Returns the parts of `period` that none of `billedPeriods` covers. Each of those must overlap `period`. */
+export function listUnbilledPeriods(period: BillingPeriod, billedPeriods: BillingPeriod[]): BillingPeriod[] {
+  const sortedPeriods = [...billedPeriods].sort((first, second) =>
+    first.periodStart.localeCompare(second.periodStart),
+  );
+  const gaps: BillingPeriod[] = [];
+  let { periodStart } = period;
+  for (const billedPeriod of sortedPeriods) {
+    gaps.push({ periodStart, periodEnd: billedPeriod.periodStart });
+    if (billedPeriod.periodEnd > periodStart) {
+      periodStart = billedPeriod.periodEnd;
+    }
+  }
+  gaps.push({ periodStart, periodEnd: period.periodEnd });
+  return gaps.filter((gap) => gap.periodStart < gap.periodEnd);
+}
+
+/** Converts dues for `fromMonthCount` months to dues for `toMonthCount` months, to the nearest cent. */
+export function prorateDuesCents(duesCents: number, fromMonthCount: number, toMonthCount: number): number {
+  return Math.round((duesCents * toMonthCount) / fromMonthCount);
+}
+
+/** A basis point is a hundredth of a percent. */
+export type DuesChange = { type: 'amount'; duesCents: number } | { type: 'increase'; basisPoints: number };
+
+export function applyDuesChange(duesCents: number, change: DuesChange): number {
+  return change.type === 'amount'
+    ? change.duesCents
+    : duesCents + Math.round((duesCents * change.basisPoints) / BASIS_POINTS_PER_WHOLE);
 }
 
 /** Formats a period as `March`, `Jan–Mar`, `2027` or `2027–2028`. */

@@ -43,6 +43,8 @@ const SCRIPT = `
     voided_by uuid references users on delete set null,
     voided_at timestamptz check (voided_at is null or outstanding_cents = 0),
     void_reason text not null default '',
+    -- For a late fee, the payment that turned out to have arrived in time.
+    timely_payment_id uuid,
 
     status ledger_entry_status not null generated always as (
       case
@@ -63,6 +65,7 @@ const SCRIPT = `
     foreign key (community_id, unit_id) references units (community_id, id),
     foreign key (community_id, ownership_id) references ownerships (community_id, id),
     foreign key (community_id, dues_charge_id) references ledger_entries (community_id, id),
+    foreign key (community_id, timely_payment_id) references ledger_entries (community_id, id),
     foreign key (community_id, reversed_payment_id) references ledger_entries (community_id, id)
   );
 
@@ -87,6 +90,12 @@ const SCRIPT = `
     include (balance_change_cents) where kind = 'charge';
   create index ledger_entries_collected_index on ledger_entries (community_id, posted_on)
     include (balance_change_cents) where kind in ('payment', 'reversal');
+  create index ledger_entries_late_fee_date_index on ledger_entries (community_id, late_fee_date)
+    where outstanding_cents > 0 and late_fee_date is not null;
+  create index on ledger_entries (reversed_payment_id) where reversed_payment_id is not null;
+  create index on ledger_entries (timely_payment_id) where timely_payment_id is not null;
+  create index on ledger_entries (created_by) where created_by is not null;
+  create index on ledger_entries (voided_by) where voided_by is not null;
 
   create table allocations (
     id bigint generated always as identity primary key,

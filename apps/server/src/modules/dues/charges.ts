@@ -1,64 +1,76 @@
 import { randomUUID } from 'node:crypto';
 import {
-  addCalendarMonths,
   formatBillingPeriod,
   formatCents,
   formatUnitName,
   getBillingPeriod,
-  setDayOfMonth,
+  getFollowingDueDate,
+  getScheduledDueDate,
+  isDateInPeriod,
+  listUnbilledPeriods,
   type BillingPeriod,
+  type Community,
   type EndpointRequest,
   type EndpointResponse,
   type endpoints,
   type LedgerEntry,
 } from '@hoa/contract';
-import type { Member } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Context, Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { getCommunity, getOwnership, lockOwnership } from '../communities';
 import { getLedgerEntry, postCharges, type NewCharge } from '../ledger';
+import { notifyOfCharges } from './charge-notifications';
 import { buildDuesCharge, listDuesInPeriod } from './posting';
 
-async function isPeriodBilled(database: Database, unitId: string, period: BillingPeriod): Promise<boolean> {
+/** Returns the months around `dueDate`, within its billing period, for which the unit has only void dues or none. */
+async function findUnbilledPeriod(
+  database: Database,
+  community: Community,
+  { unitId, dueDate }: Pick<NewCharge, 'unitId' | 'dueDate'>,
+): Promise<BillingPeriod | undefined> {
+  const period = getBillingPeriod(community, dueDate);
   const charges = await listDuesInPeriod(database, [unitId], period);
-  return charges.some((charge) => charge.status !== 'void');
+  const billedPeriods = charges.filter((charge) => charge.status !== 'void');
+  return listUnbilledPeriods(period, billedPeriods).find((gap) => isDateInPeriod(dueDate, gap));
 }
 
 async function buildManualDuesCharge(
-  database: Database,
+  transaction: Transaction,
   communityId: string,
   charge: NewCharge,
 ): Promise<NewCharge> {
-  const community = await getCommunity(database, communityId);
-  const period = getBillingPeriod(community, charge.dueDate);
-  if (await isPeriodBilled(database, charge.unitId, period)) {
-    throw new ConflictError(
-      'dues_already_posted',
-      `${formatBillingPeriod(period)} dues are already posted`,
-      'dueDate',
-    );
+  const community = await getCommunity(transaction, communityId);
+  const period = await findUnbilledPeriod(transaction, community, charge);
+  if (period === undefined) {
+    const periodName = formatBillingPeriod(getBillingPeriod(community, charge.dueDate));
+    throw new ConflictError('dues_already_posted', `${periodName} dues are already posted`, 'dueDate');
   }
-  return buildDuesCharge(community, charge);
+  return buildDuesCharge(community, { ...charge, period });
 }
 
 export function createCharge(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   unitId: string,
   input: EndpointRequest<typeof endpoints.createCharge>,
 ): Promise<LedgerEntry> {
   const id = input.id ?? randomUUID();
+  const isDues = input.type === 'dues';
   return database.transaction().execute(async (transaction) => {
     if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
       return getLedgerEntry(transaction, member.communityId, id);
     }
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
     const fields = { ...input, id, unitId, ownershipId };
-    const charge =
-      input.type === 'dues' ? await buildManualDuesCharge(transaction, member.communityId, fields) : fields;
+    const charge = isDues ? await buildManualDuesCharge(transaction, member.communityId, fields) : fields;
     await postCharges(transaction, member, [charge]);
+    // Dues with a past date are bookkeeping, not a new bill.
+    if (isDues && input.dueDate >= member.today) {
+      await notifyOfCharges(transaction, jobQueue, member, [id]);
+    }
 
     const entry = await getLedgerEntry(transaction, member.communityId, id);
     const summary = `Charged ${formatUnitName(unitLabel)} ${formatCents(entry.amountCents)}: ${entry.title}`;
@@ -76,9 +88,9 @@ export async function getDuesProposal(
   const { today } = member;
   const { unitLabel, duesCents } = await getOwnership(database, member, { unitId });
   const community = await getCommunity(database, member.communityId);
-  let dueDate = setDayOfMonth(getBillingPeriod(community, today).periodStart, community.dueDay);
-  while (dueDate < today || (await isPeriodBilled(database, unitId, getBillingPeriod(community, dueDate)))) {
-    dueDate = addCalendarMonths(dueDate, community.billingPeriodMonths);
+  let dueDate = getScheduledDueDate(community, today);
+  while (dueDate < today || !(await findUnbilledPeriod(database, community, { unitId, dueDate }))) {
+    dueDate = getFollowingDueDate(community, dueDate);
   }
   return { unitLabel, duesCents, dueDate, today };
 }

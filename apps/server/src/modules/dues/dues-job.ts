@@ -1,13 +1,40 @@
-import { addCalendarMonths } from '@hoa/contract';
+import {
+  formatBillingPeriod,
+  formatCents,
+  formatCount,
+  getBillingPeriod,
+  getFollowingDueDate,
+  sumCents,
+  type BillingPeriod,
+} from '@hoa/contract';
 import type { Actor, Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { selectCommunityDate } from '../../db/expressions';
+import type { JobQueue } from '../../jobs/job-queue';
 import { runForCommunities } from '../../jobs/run-for-communities';
+import { recordAuditEvent } from '../audit-log';
 import { listOpenOwnerships, lockCommunity, lockOwnerships, setNextDueDate } from '../communities';
+import type { NewCharge } from '../ledger';
+import { notifyOfCharges } from './charge-notifications';
 import { postDuesForPeriod } from './posting';
 
-async function postScheduledDues(transaction: Transaction, actor: Actor): Promise<void> {
+function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
+  const unitCount = new Set(charges.map((charge) => charge.unitId)).size;
+  const total = formatCents(sumCents(charges.map((charge) => charge.amountCents)));
+  return `Posted ${formatBillingPeriod(period)} dues to ${formatCount(unitCount, 'unit')}: ${total}`;
+}
+
+/** Posts dues for every due date up to today, so that a run after downtime catches up. */
+export async function postScheduledDues(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+): Promise<void> {
+  // A sale holds the community lock too, so no ownership closes after it is listed here.
   const community = await lockCommunity(transaction, actor.communityId);
+  if (community.nextDueDate > actor.today) {
+    return;
+  }
   const openOwnerships = await listOpenOwnerships(transaction, actor.communityId);
   const ownershipIds = openOwnerships.map((ownership) => ownership.ownershipId);
   await lockOwnerships(transaction, ownershipIds);
@@ -15,21 +42,31 @@ async function postScheduledDues(transaction: Transaction, actor: Actor): Promis
   let dueDate = community.nextDueDate;
   while (dueDate <= actor.today) {
     const ownerships = openOwnerships.filter((ownership) => ownership.unitAddedOn < dueDate);
-    await postDuesForPeriod(transaction, actor, { community, ownerships, dueDate });
-    dueDate = addCalendarMonths(dueDate, community.billingPeriodMonths);
+    const charges = await postDuesForPeriod(transaction, actor, { community, ownerships, dueDate });
+    if (charges.length > 0) {
+      const summary = describeDuesRun(getBillingPeriod(community, dueDate), charges);
+      await recordAuditEvent(transaction, actor, 'money', summary);
+      await notifyOfCharges(
+        transaction,
+        jobQueue,
+        actor,
+        charges.map((charge) => charge.id),
+      );
+    }
+    dueDate = getFollowingDueDate(community, dueDate);
   }
   await setNextDueDate(transaction, actor.communityId, dueDate);
 }
 
-/** Posts dues for every due date up to today, so that a run after downtime catches up. */
 export async function runDuesJob(context: Context): Promise<void> {
-  const communities = await context.database
+  const { database, jobQueue, clock } = context;
+  const communities = await database
     .selectFrom('communities')
     .select(['id', 'timeZone'])
     .where('archivedAt', 'is', null)
-    .where('nextDueDate', '<=', selectCommunityDate(context.clock.getNow()))
+    .where('nextDueDate', '<=', selectCommunityDate(clock.getNow()))
     .execute();
   await runForCommunities(context, communities, (actor) =>
-    context.database.transaction().execute((transaction) => postScheduledDues(transaction, actor)),
+    database.transaction().execute((transaction) => postScheduledDues(transaction, jobQueue, actor)),
   );
 }

@@ -1,4 +1,5 @@
-export { runDuesJob } from './dues-job';
+export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
-export { buildDuesCharge, postDuesForPeriod } from './posting';
+export { selectDuesIncurringLateFee } from './late-fees';
+export { buildDuesCharge, listDuesInPeriod, postDuesForPeriod, restartGracePeriod } from './posting';
 export { duesRoutes } from './routes';

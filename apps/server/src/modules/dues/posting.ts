@@ -1,10 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import {
+  countDaysBetween,
+  countMonthsBetween,
   getBillingPeriod,
   getLateFeeDate,
+  isDateInPeriod,
+  listUnbilledPeriods,
+  prorateDuesCents,
+  setDayOfMonth,
   type BillingPeriod,
   type CalendarDate,
   type Community,
 } from '@hoa/contract';
+import { groupBy } from 'es-toolkit';
+import type { NotNull } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
@@ -12,18 +21,39 @@ import type { LedgerEntryStatus } from '../../db/schema';
 import type { Ownership } from '../communities';
 import { postCharges, type NewCharge } from '../ledger';
 
-/** Adds the billing period and the community's current late-fee terms to `charge`. */
-export function buildDuesCharge(community: Community, charge: Omit<NewCharge, 'type'>): NewCharge {
+type DuesCharge = NewCharge & { id: string };
+type BillableOwnership = Pick<Ownership, 'ownershipId' | 'unitId' | 'duesCents'>;
+
+interface DuesRun {
+  community: Community;
+  /** The caller must hold the lock of each. */
+  ownerships: BillableOwnership[];
+  dueDate: CalendarDate;
+}
+
+/** Adds the community's current late-fee terms to `charge`. Its period defaults to the one of its due date. */
+export function buildDuesCharge(community: Community, charge: Omit<NewCharge, 'type'>): DuesCharge {
   const lateFee = {
     amountCents: community.lateFeeCents,
     date: getLateFeeDate(charge.dueDate, community.gracePeriodDays),
   };
   return {
     ...charge,
+    id: charge.id ?? randomUUID(),
     type: 'dues',
-    period: getBillingPeriod(community, charge.dueDate),
+    period: charge.period ?? getBillingPeriod(community, charge.dueDate),
     lateFee: lateFee.amountCents > 0 ? lateFee : undefined,
   };
+}
+
+/** Returns terms under which dues that are first posted `today`, after `dueDate`, still get a full grace period. */
+export function restartGracePeriod(
+  community: Community,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): Community {
+  const daysPastDue = Math.max(0, countDaysBetween(dueDate, today));
+  return { ...community, gracePeriodDays: community.gracePeriodDays + daysPastDue };
 }
 
 /** Returns the dues charges of `unitIds`, void ones included, whose period overlaps `period`. */
@@ -31,37 +61,49 @@ export function listDuesInPeriod(
   database: Database,
   unitIds: string[],
   period: BillingPeriod,
-): Promise<{ unitId: string; status: LedgerEntryStatus }[]> {
+): Promise<(BillingPeriod & { unitId: string; status: LedgerEntryStatus })[]> {
   return database
     .selectFrom('ledgerEntries')
-    .select(['unitId', 'status'])
+    .select(['unitId', 'status', 'periodStart', 'periodEnd'])
     .where(isAnyOf('unitId', unitIds))
     .where('periodEnd', '>', period.periodStart)
     .where('periodStart', '<', period.periodEnd)
+    .$narrowType<{ periodStart: NotNull; periodEnd: NotNull }>()
     .execute();
 }
 
-interface DuesRun {
-  community: Community;
-  /** The caller must hold the lock of each. */
-  ownerships: Pick<Ownership, 'ownershipId' | 'unitId' | 'duesCents'>[];
-  dueDate: CalendarDate;
+/** `period` is shorter than the community's when some months were billed by hand before the period was lengthened. */
+function buildScheduledCharge(
+  { community, dueDate }: DuesRun,
+  { unitId, ownershipId, duesCents }: BillableOwnership,
+  period: BillingPeriod,
+): DuesCharge {
+  const monthCount = countMonthsBetween(period.periodStart, period.periodEnd);
+  return buildDuesCharge(community, {
+    unitId,
+    ownershipId,
+    period,
+    amountCents: prorateDuesCents(duesCents, community.billingPeriodMonths, monthCount),
+    dueDate: isDateInPeriod(dueDate, period) ? dueDate : setDayOfMonth(period.periodStart, community.dueDay),
+  });
 }
 
-/** Charges each unit that has dues and no dues charge, even a void one, for the period. Returns the new charges. */
+/** Charges each unit for the months of the period that have no dues charge, even a void one. Returns the new charges. */
 export async function postDuesForPeriod(
   transaction: Transaction,
   actor: Actor,
-  { community, ownerships, dueDate }: DuesRun,
-): Promise<NewCharge[]> {
-  const unitIds = ownerships.map((ownership) => ownership.unitId);
-  const existingDues = await listDuesInPeriod(transaction, unitIds, getBillingPeriod(community, dueDate));
-  const billedUnitIds = new Set(existingDues.map((charge) => charge.unitId));
-  const charges = ownerships
-    .filter(({ unitId, duesCents }) => duesCents > 0 && !billedUnitIds.has(unitId))
-    .map(({ unitId, ownershipId, duesCents }) =>
-      buildDuesCharge(community, { unitId, ownershipId, amountCents: duesCents, dueDate }),
-    );
+  run: DuesRun,
+): Promise<DuesCharge[]> {
+  const period = getBillingPeriod(run.community, run.dueDate);
+  const unitIds = run.ownerships.map((ownership) => ownership.unitId);
+  const duesByUnit = groupBy(await listDuesInPeriod(transaction, unitIds, period), (dues) => dues.unitId);
+  const charges = run.ownerships
+    .flatMap((ownership) =>
+      listUnbilledPeriods(period, duesByUnit[ownership.unitId] ?? []).map((unbilledPeriod) =>
+        buildScheduledCharge(run, ownership, unbilledPeriod),
+      ),
+    )
+    .filter((charge) => charge.amountCents > 0);
   await postCharges(transaction, actor, charges);
   return charges;
 }

@@ -4,8 +4,8 @@ import { createCharge, getDuesProposal } from './charges';
 import { recordOfflinePayment } from './offline-payments';
 
 export const duesRoutes: Route[] = [
-  defineRoute(endpoints.createCharge, ({ database }, { member, params, input }) =>
-    createCharge(database, member, params.unitId, input),
+  defineRoute(endpoints.createCharge, (context, { member, params, input }) =>
+    createCharge(context, member, params.unitId, input),
   ),
   defineRoute(endpoints.getDuesProposal, ({ database }, { member, params }) =>
     getDuesProposal(database, member, params.unitId),

@@ -18,6 +18,13 @@ interface NewReversal {
   paymentRef?: string;
 }
 
+interface Voiding {
+  entryId: string;
+  reason: string;
+  /** For a late fee, the payment that turned out to have arrived in time. */
+  timelyPaymentId?: string;
+}
+
 function assertVoidable(entry: LedgerEntry): void {
   if (entry.status === 'void') {
     throw new ConflictError('already_void', 'This entry is already void.');
@@ -39,14 +46,20 @@ function assertVoidable(entry: LedgerEntry): void {
 export async function voidLedgerEntry(
   transaction: Transaction,
   actor: Actor,
-  { entryId, reason }: { entryId: string; reason: string },
+  { entryId, reason, timelyPaymentId }: Voiding,
 ): Promise<void> {
   const entry = await getLedgerEntry(transaction, actor.communityId, entryId);
   assertVoidable(entry);
   await releaseAllocations(transaction, entryId, entry.amountCents - entry.outstandingCents);
   await transaction
     .updateTable('ledgerEntries')
-    .set({ outstandingCents: 0, voidedAt: actor.now, voidedBy: actor.userId, voidReason: reason })
+    .set({
+      outstandingCents: 0,
+      voidedAt: actor.now,
+      voidedBy: actor.userId,
+      voidReason: reason,
+      timelyPaymentId,
+    })
     .where('id', '=', entryId)
     .execute();
   await allocateOpenCredits(transaction, actor, [entry.ownershipId]);

@@ -8,7 +8,13 @@ export {
   selectOverdueCharges,
 } from './balances';
 export { reversePayment, voidLedgerEntry } from './corrections';
-export { getLedgerEntry, LEDGER_ENTRY_COLUMNS, listOpenCharges, toLedgerEntry } from './entries';
+export {
+  getLedgerEntry,
+  hasOutstandingAmount,
+  LEDGER_ENTRY_COLUMNS,
+  listOpenCharges,
+  toLedgerEntry,
+} from './entries';
 export { getLedgerEntryDetail, listLedgerItems } from './history';
 export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
 export { ledgerRoutes } from './routes';

@@ -1,0 +1,66 @@
+import { formatBalance, formatCents, formatDate, formatUnitName, type OpenCharge } from '@hoa/contract';
+import { sql, type NotNull } from 'kysely';
+import type { Actor } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import type { JobQueue } from '../../jobs/job-queue';
+import { LEDGER_ENTRY_COLUMNS, selectBalanceCents, toLedgerEntry } from '../ledger';
+import { enqueueNotifications, type Notification } from '../notifications';
+
+interface PostedCharge extends OpenCharge {
+  unitLabel: string;
+  balanceCents: number;
+}
+
+function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): Notification {
+  const unitName = formatUnitName(charge.unitLabel);
+  const isCovered = charge.outstandingCents === 0;
+  const status = isCovered ? 'covered by your credit' : `due ${formatDate(charge.dueDate, 'short')}`;
+  return {
+    communityId,
+    kind: 'dues',
+    refId: charge.unitId,
+    audience: { type: 'ownership', ownershipId: charge.ownershipId },
+    push: {
+      // The title of any other charge is the board's memo, which may name an amount.
+      title: charge.type === 'dues' ? `${charge.title} are posted` : 'You have a new charge',
+      body: `${unitName}: ${status}.`,
+    },
+    email: {
+      subject: `${charge.title} for ${unitName}`,
+      heading: charge.title,
+      highlight: formatCents(charge.amountCents),
+      paragraphs: [
+        isCovered
+          ? 'The credit on your account covers this, so there is nothing to pay.'
+          : 'This is now on your account. You can pay in the app, or the way you usually do.',
+      ],
+      details: [
+        { label: 'Home', value: unitName },
+        { label: 'Due', value: formatDate(charge.dueDate, 'long') },
+        { label: 'Your balance', value: formatBalance(charge.balanceCents) },
+      ],
+    },
+  };
+}
+
+/** Tells the residents who owe each of `chargeIds` that it was posted. */
+export async function notifyOfCharges(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  chargeIds: string[],
+): Promise<void> {
+  const rows = await transaction
+    .selectFrom('ledgerEntries as charges')
+    .select(LEDGER_ENTRY_COLUMNS)
+    .select([
+      sql<string>`(select label from units where units.id = charges.unit_id)`.as('unitLabel'),
+      selectBalanceCents(sql.ref('charges.ownershipId')).as('balanceCents'),
+    ])
+    .where(isAnyOf('id', chargeIds))
+    .$narrowType<{ dueDate: NotNull }>()
+    .execute();
+  const notifications = rows.map((row) => buildChargeNotification(actor, toLedgerEntry(row)));
+  await enqueueNotifications(transaction, jobQueue, notifications);
+}
