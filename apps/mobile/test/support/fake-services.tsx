@@ -37,12 +37,13 @@ function createFakeLinks() {
 
 export function createFakeServices(server) {
   const connectivity = createObservable(true);
+  const fetch = (url, options) =>
+    connectivity.getValue()
+      ? server.fetch(url, options)
+      : Promise.reject(new TypeError('Network request failed'));
   return {
     apiUrl: 'https://hoa.example.com',
-    fetch: (url, options) =>
-      connectivity.getValue()
-        ? server.fetch(url, options)
-        : Promise.reject(new TypeError('Network request failed')),
+    fetch,
     generateId: randomUUID,
     hideSplashScreen: jest.fn(),
     secureStorage: wrapAsSecureStorage(createMemoryStorage()),
@@ -60,7 +61,7 @@ export function createFakeServices(server) {
     photoPicker: createFakePhotoPicker(),
     outboxFiles: createFakeOutboxFiles(),
     documentPicker: createFakeDocumentPicker(),
-    fileTransfer: createFakeFileTransfer(),
+    fileTransfer: createFakeFileTransfer(fetch),
     pushNotifications: createFakePushNotifications(),
     calendar: createFakeCalendar(),
   };

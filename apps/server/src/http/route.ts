@@ -3,7 +3,13 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Context } from '../context';
 import { authorizeRequest, type CallerByAccess } from './access';
-import { readUpload, sendFile, type FileResponse, type UploadedFile } from './file-transfer';
+import {
+  discardUnreadUpload,
+  readUpload,
+  sendFile,
+  type FileResponse,
+  type UploadedFile,
+} from './file-transfer';
 import { parsePathParameters, parseRequest } from './validation';
 
 declare module 'fastify' {
@@ -59,6 +65,12 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
       config: { endpoint },
       async onRequest(request) {
         request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request));
+      },
+      onResponse(request, _reply, done) {
+        if (endpoint.isUpload) {
+          discardUnreadUpload(request);
+        }
+        done();
       },
       async handler(request, reply) {
         const handlerArguments = await readHandlerArguments(endpoint, request);
