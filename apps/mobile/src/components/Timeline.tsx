@@ -56,7 +56,14 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
       {steps.map((step, index) => {
         const hasNextStep = index < steps.length - 1;
         return (
-          <HStack key={step.key} accessible role="listitem" aria-label={describeStep(step)} gap="md" align="stretch">
+          <HStack
+            key={step.key}
+            accessible
+            role="listitem"
+            aria-label={describeStep(step)}
+            gap="md"
+            align="stretch"
+          >
             <VStack align="center">
               <StepMarker step={step} />
               {hasNextStep && <View style={styles.connector} />}

@@ -27,7 +27,12 @@ beforeAll(async () => {
 test('iOS has usage texts only for what the app uses', async () => {
   const keys = await findMatches('ios/HOABoard/Info.plist', /<key>(\w+UsageDescription)<\/key>/g);
 
-  expect(keys).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(keys).toEqual([
+    'NSCameraUsageDescription',
+    // Expo adds this for debug builds, with a build phase that removes it from release builds.
+    'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 test('Android requests only the permissions that the app uses', async () => {

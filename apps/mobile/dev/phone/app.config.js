@@ -1,0 +1,11 @@
+const productionConfig = require('../../app.json');
+
+// The production configuration under other identifiers, so that both builds can be installed on one phone.
+const { expo } = JSON.parse(JSON.stringify(productionConfig).replaceAll('./assets/', '../../assets/'));
+
+module.exports = {
+  ...expo,
+  name: `${expo.name} Dev`,
+  ios: { ...expo.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
+  android: { ...expo.android, package: `${expo.android.package}.dev` },
+};

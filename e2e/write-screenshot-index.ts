@@ -1,0 +1,54 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { REPOSITORY_DIRECTORY } from '../apps/server/dev/environment';
+
+const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
+const NAVIGATION_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/src/navigation');
+
+async function listRouteNames() {
+  const fileNames = await readdir(NAVIGATION_DIRECTORY, { recursive: true });
+  const sources = await Promise.all(
+    fileNames
+      .filter((fileName) => fileName.endsWith('.tsx'))
+      .map((fileName) => readFile(path.join(NAVIGATION_DIRECTORY, fileName), 'utf8')),
+  );
+  const matches = sources.join('\n').matchAll(/\.Screen\s+name="(\w+)"/g);
+  return [...new Set([...matches].map((match) => match[1]))].sort();
+}
+
+function renderRoute({ routeName, fileNames }) {
+  const figures = fileNames.map((fileName) => {
+    const caption = path.parse(fileName).name.split('--').slice(1).join(', ');
+    return `<figure><img src="${fileName}" alt="" loading="lazy"><figcaption>${caption}</figcaption></figure>`;
+  });
+  return `<h2>${routeName}</h2><section>${figures.join('')}</section>`;
+}
+
+const screenshotNames = await readdir(SCREENSHOT_DIRECTORY);
+const routes = (await listRouteNames()).map((routeName) => ({
+  routeName,
+  fileNames: screenshotNames.filter((fileName) => fileName.startsWith(`${routeName}--`)),
+}));
+
+await writeFile(
+  path.join(SCREENSHOT_DIRECTORY, 'index.html'),
+  `<!doctype html>
+  <title>HOA Board screens</title>
+  <style>
+    body { margin: 24px; background: #dde2de; font-family: system-ui, sans-serif; }
+    section { display: flex; flex-wrap: wrap; gap: 16px; }
+    figure { margin: 0; }
+    img { width: 260px; min-height: 552px; border-radius: 18px; }
+  </style>
+  <h1>HOA Board screens</h1>
+  ${routes.map(renderRoute).join('\n')}`,
+);
+console.log(`Wrote screenshots/index.html with ${routes.length} routes.`);
+
+const missingRouteNames = routes
+  .filter(({ fileNames }) => fileNames.length === 0)
+  .map(({ routeName }) => routeName);
+if (missingRouteNames.length > 0) {
+  console.error(`Routes without a screenshot: ${missingRouteNames.join(', ')}`);
+  process.exitCode = 1;
+}
