@@ -1,3 +1,31 @@
-import type { Route } from '../../http/route';
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../http/route';
+import { getOnboardingStatus } from './accounts';
+import { getCheckout } from './checkout';
+import { createOnboardingUrl, onboardingPagesRoute } from './onboarding';
+import { refundPayment } from './refunds';
+import { confirmPayment, createPaymentSession } from './sessions';
+import { webhookRoute } from './webhook';
 
-export const paymentRoutes: Route[] = [];
+export const paymentRoutes: Route[] = [
+  defineRoute(endpoints.getCheckout, (context, { member, params }) =>
+    getCheckout(context, member, params.unitId),
+  ),
+  defineRoute(endpoints.createPayment, (context, { member, params, input }) =>
+    createPaymentSession(context, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.confirmPayment, (context, { member, params }) =>
+    confirmPayment(context, member, params.paymentRef),
+  ),
+  defineRoute(endpoints.refundPayment, (context, { member, params, input }) =>
+    refundPayment(context, member, params.entryId, input),
+  ),
+  defineRoute(endpoints.getPaymentAccount, async (context, { member }) => ({
+    status: await getOnboardingStatus(context, member.communityId),
+  })),
+  defineRoute(endpoints.createOnboardingLink, async (context, { member }) => ({
+    onboardingUrl: await createOnboardingUrl(context, member),
+  })),
+  onboardingPagesRoute,
+  webhookRoute,
+];

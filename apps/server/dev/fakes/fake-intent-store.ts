@@ -1,0 +1,71 @@
+import type { Instant } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../src/db/connection';
+import { NotFoundError } from '../../src/errors';
+import type { ProcessorReversal } from '../../src/interfaces/payment-processor';
+
+const CREATE_TABLE = sql`do $$ begin
+  perform pg_advisory_xact_lock(hashtext('fake_processor'));
+  create schema if not exists fake_processor;
+  create table if not exists fake_processor.intents (ref text primary key, intent jsonb not null);
+end $$`;
+
+/** A payment, or with `amountCents` 0 an autopay setup. */
+export interface FakeIntent {
+  amountCents: number;
+  isCanceled: boolean;
+  confirmation: { testNumber: string; confirmedAt: Instant } | null;
+  reversals: ProcessorReversal[];
+}
+
+export interface FakeIntentStore {
+  insertIntent(ref: string, amountCents: number): Promise<void>;
+  getIntent(ref: string): Promise<FakeIntent>;
+  /** Applies the changes that `getChanges` returns, atomically, and returns the result. */
+  updateIntent(ref: string, getChanges: (intent: FakeIntent) => Partial<FakeIntent>): Promise<FakeIntent>;
+}
+
+/** Keeps intents in a schema of their own, so that they outlive a restart of the dev server as a processor's would. */
+export function createFakeIntentStore(database: Database): FakeIntentStore {
+  let hasTable = false;
+
+  async function createTableOnce(): Promise<void> {
+    if (!hasTable) {
+      await CREATE_TABLE.execute(database);
+      hasTable = true;
+    }
+  }
+
+  async function getIntent(ref: string): Promise<FakeIntent> {
+    await createTableOnce();
+    const { rows } = await sql<{ intent: FakeIntent }>`
+      select intent from fake_processor.intents where ref = ${ref}
+    `.execute(database);
+    if (rows[0] === undefined) {
+      throw new NotFoundError();
+    }
+    return rows[0].intent;
+  }
+
+  const updateIntent: FakeIntentStore['updateIntent'] = async (ref, getChanges) => {
+    const intent = await getIntent(ref);
+    const updatedIntent = { ...intent, ...getChanges(intent) };
+    const { rows } = await sql`
+      update fake_processor.intents set intent = ${JSON.stringify(updatedIntent)}
+      where ref = ${ref} and intent = ${JSON.stringify(intent)} returning ref
+    `.execute(database);
+    return rows.length > 0 ? updatedIntent : updateIntent(ref, getChanges);
+  };
+
+  return {
+    getIntent,
+    updateIntent,
+    async insertIntent(ref, amountCents) {
+      await createTableOnce();
+      const intent: FakeIntent = { amountCents, isCanceled: false, confirmation: null, reversals: [] };
+      await sql`insert into fake_processor.intents values (${ref}, ${JSON.stringify(intent)})`.execute(
+        database,
+      );
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { sortBy } from 'es-toolkit';
+import type Stripe from 'stripe';
+import type { ProcessorReversal, ReversalOperations } from '../../interfaces/payment-processor';
+import { throwProcessorError } from './errors';
+
+const PAGE_SIZE = 100;
+const MAX_LIST_LENGTH = 10_000;
+
+function toReversal(source: Stripe.Refund | Stripe.Dispute): ProcessorReversal {
+  const reversal = { reversalRef: source.id, type: source.object, amountCents: source.amount };
+  if (source.object === 'dispute') {
+    return { ...reversal, isReinstated: source.balance_transactions.some(({ amount }) => amount > 0) };
+  }
+  return {
+    ...reversal,
+    isReinstated: source.status === 'failed' || source.status === 'canceled',
+    idempotencyKey: source.metadata?.idempotency_key,
+  };
+}
+
+/** An inquiry is a dispute object too, but withdraws no money. */
+function hasWithdrawnFunds(dispute: Stripe.Dispute): boolean {
+  return dispute.balance_transactions.some(({ amount }) => amount < 0);
+}
+
+export function createReversalOperations(stripe: Stripe): ReversalOperations {
+  return {
+    async createRefund({ accountRef, paymentRef }, { amountCents, idempotencyKey }) {
+      await stripe.refunds
+        .create(
+          { payment_intent: paymentRef, amount: amountCents, metadata: { idempotency_key: idempotencyKey } },
+          { stripeAccount: accountRef, idempotencyKey },
+        )
+        .catch(throwProcessorError);
+    },
+
+    async listReversals({ accountRef, paymentRef }) {
+      const filter = { payment_intent: paymentRef, limit: PAGE_SIZE };
+      const options = { stripeAccount: accountRef };
+      const [refunds, disputes] = await Promise.all([
+        stripe.refunds.list(filter, options).autoPagingToArray({ limit: MAX_LIST_LENGTH }),
+        stripe.disputes.list(filter, options).autoPagingToArray({ limit: MAX_LIST_LENGTH }),
+      ]);
+      return sortBy([...refunds, ...disputes.filter(hasWithdrawnFunds)], ['created']).map(toReversal);
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { APP_URL_SCHEME } from '@hoa/contract';
+import * as v from 'valibot';
+import type { Context, Member } from '../../context';
+import { sendHtmlPage } from '../../http/html-page';
+import type { Route } from '../../http/route';
+import { parseRequest } from '../../http/validation';
+import { recordAuditEvent } from '../audit-log';
+import { getUser, signToken, verifySignedToken } from '../auth';
+import { findMember, lockCommunity } from '../communities';
+import { findAccount } from './accounts';
+
+const RETURN_PATH = '/payment-onboarding/return';
+const REFRESH_PATH = '/payment-onboarding/refresh';
+const TOKEN_PURPOSE = 'payment-onboarding';
+const TOKEN_LIFETIME_SECONDS = 3600;
+const OPEN_APP_ACTION = { label: 'Open the app', url: `${APP_URL_SCHEME}://` };
+
+/** When two board members start at once, the first account to be stored wins and the other stays empty. */
+async function createAccount({ database, paymentProcessor }: Context, member: Member): Promise<string> {
+  const { communityId, communityName } = member;
+  const { email } = await getUser(database, member.userId);
+  const accountRef = await paymentProcessor.createAccount({ name: communityName, contactEmail: email });
+  return database.transaction().execute(async (transaction) => {
+    await lockCommunity(transaction, communityId);
+    const storedAccount = await findAccount(transaction, { communityId });
+    if (storedAccount !== undefined) {
+      return storedAccount.accountRef;
+    }
+    await transaction
+      .insertInto('paymentAccounts')
+      .values({ communityId, accountRef, status: 'incomplete' })
+      .execute();
+    return accountRef;
+  });
+}
+
+export async function createOnboardingUrl(context: Context, member: Member): Promise<string> {
+  const { database, paymentProcessor, settings } = context;
+  const account = await findAccount(database, { communityId: member.communityId });
+  const token = await signToken(context, {
+    purpose: TOKEN_PURPOSE,
+    subject: `${member.communityId}:${member.sessionId}`,
+    lifetimeSeconds: TOKEN_LIFETIME_SECONDS,
+  });
+  const onboardingUrl = await paymentProcessor.createOnboardingUrl({
+    accountRef: account?.accountRef ?? (await createAccount(context, member)),
+    returnUrl: `${settings.publicUrl}${RETURN_PATH}`,
+    refreshUrl: `${settings.publicUrl}${REFRESH_PATH}?token=${token}`,
+  });
+  await database
+    .transaction()
+    .execute((transaction) =>
+      recordAuditEvent(transaction, member, 'settings', 'Opened the bank setup for online payments'),
+    );
+  return onboardingUrl;
+}
+
+async function findTokenMember(context: Context, token: string): Promise<Member | undefined> {
+  const subject = await verifySignedToken(context, TOKEN_PURPOSE, token);
+  const [communityId, sessionId] = subject?.split(':') ?? [];
+  if (communityId === undefined || sessionId === undefined) {
+    return undefined;
+  }
+  return findMember(context.database, { communityId, sessionId, now: context.clock.getNow() });
+}
+
+/** The processor sends the browser to these pages: at the end of onboarding, and from a used or expired link. */
+export const onboardingPagesRoute: Route = (app, context) => {
+  app.get(RETURN_PATH, (_request, reply) =>
+    sendHtmlPage(reply, {
+      heading: 'Back to HOA Board',
+      message: 'Open the app to see whether online payments are ready.',
+      action: OPEN_APP_ACTION,
+    }),
+  );
+
+  app.get(REFRESH_PATH, async (request, reply) => {
+    const { token } = parseRequest(v.object({ token: v.string() }), request.query);
+    const member = await findTokenMember(context, token);
+    if (member?.role === 'board') {
+      return reply.redirect(await createOnboardingUrl(context, member));
+    }
+    return sendHtmlPage(reply.status(403), {
+      heading: 'This link has expired',
+      message: 'Open Online payments in the app to pick up where you left off.',
+      action: OPEN_APP_ACTION,
+    });
+  });
+};

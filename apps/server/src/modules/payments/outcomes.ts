@@ -1,0 +1,104 @@
+import { addSecondsToInstant, formatCents, formatUnitName, type Instant } from '@hoa/contract';
+import type { Actor, Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import type { MethodDescription } from '../../interfaces/payment-processor';
+import type { JobQueue } from '../../jobs/job-queue';
+import { recordAuditEvent } from '../audit-log';
+import { lockOwnerships } from '../communities';
+import { postPayment } from '../ledger';
+import { createProcessorActor, getAttempt, type Attempt } from './attempts';
+import { enqueueFailureNotifications } from './notifications';
+import { enqueueReceipt } from './receipts';
+
+const SECONDS_PER_HOUR = 3600;
+const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
+const REVERSAL_POLL_INTERVAL_SECONDS = 7 * SECONDS_PER_DAY;
+/** A bank can return a debit for 60 days after it settles. */
+const REVERSAL_POLL_DURATION_SECONDS = 70 * SECONDS_PER_DAY;
+
+type Outcome =
+  | { status: 'processing' | 'canceled' }
+  | { status: 'failed'; message: string }
+  | ({ status: 'succeeded' } & MethodDescription);
+
+export function getNextReconcileTime(
+  { status, createdAt }: Pick<Attempt, 'status' | 'createdAt'>,
+  now: Instant,
+): Instant | null {
+  switch (status) {
+    case 'unconfirmed':
+      return now;
+    case 'processing':
+      return addSecondsToInstant(now, SECONDS_PER_HOUR);
+    case 'succeeded':
+      return now < addSecondsToInstant(createdAt, REVERSAL_POLL_DURATION_SECONDS)
+        ? addSecondsToInstant(now, REVERSAL_POLL_INTERVAL_SECONDS)
+        : null;
+    case 'canceled':
+    case 'failed':
+      return null;
+  }
+}
+
+async function postOnlinePayment(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  payment: Attempt & MethodDescription,
+): Promise<void> {
+  const { unitId, ownershipId, amountCents, paymentRef, paymentMethod, paymentDetail } = payment;
+  const entryId = await postPayment(transaction, actor, {
+    unitId,
+    ownershipId,
+    amountCents,
+    paymentRef,
+    paymentMethod,
+    paymentDetail,
+    memo: payment.autopayChargeId === null ? '' : 'Autopay',
+    receivedOn: actor.today,
+    selectedChargeIds: payment.chargeIds,
+  });
+  const summary = `Received ${formatCents(amountCents)} online from ${formatUnitName(payment.unitLabel)}`;
+  await recordAuditEvent(transaction, actor, 'money', summary);
+  await enqueueReceipt(transaction, jobQueue, actor, entryId);
+}
+
+/** Captured money is recorded from any status. Every other outcome applies only to an active attempt. */
+async function advanceStatus(
+  transaction: Transaction,
+  attempt: Attempt,
+  outcome: Outcome,
+  now: Instant,
+): Promise<boolean> {
+  const { status } = outcome;
+  const row = await transaction
+    .updateTable('paymentAttempts')
+    .set({
+      status,
+      failureMessage: status === 'failed' ? outcome.message : null,
+      reconcileAt: getNextReconcileTime({ ...attempt, status }, now),
+    })
+    .where('id', '=', attempt.id)
+    .where('status', '!=', status)
+    .$if(status !== 'succeeded', (query) => query.where('status', 'in', ['unconfirmed', 'processing']))
+    .returning('id')
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Stores `outcome` with its ledger entry and notifications. A repeated or outdated outcome changes nothing. */
+export function recordOutcome(context: Context, attempt: Attempt, outcome: Outcome): Promise<Attempt> {
+  const { database, jobQueue, clock } = context;
+  const actor = createProcessorActor(attempt, clock.getNow());
+  return database.transaction().execute(async (transaction) => {
+    await lockOwnerships(transaction, [attempt.ownershipId]);
+    const isAdvanced = await advanceStatus(transaction, attempt, outcome, actor.now);
+    if (isAdvanced && outcome.status === 'succeeded') {
+      await postOnlinePayment(transaction, jobQueue, actor, { ...attempt, ...outcome });
+    }
+    if (isAdvanced && outcome.status === 'failed') {
+      await enqueueFailureNotifications(transaction, jobQueue, attempt, outcome.message);
+    }
+    return getAttempt(transaction, attempt.communityId, attempt.paymentRef);
+  });
+}

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { formatCents, type EndpointRequest, type endpoints, type LedgerEntry } from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { ConflictError } from '../../errors';
+import { ProcessorRejectionError } from '../../interfaces/payment-processor';
+import { lockOwnerships } from '../communities';
+import { getLedgerEntry } from '../ledger';
+import { getAttempt, type Attempt } from './attempts';
+import { getProcessorRef } from './entry-refs';
+import { listPaidCharges } from './receipts';
+import { findPendingRefundRequest } from './refund-requests';
+import { reconcileReversals } from './reversals';
+
+type RefundInput = EndpointRequest<typeof endpoints.refundPayment>;
+
+async function assertRefundable(
+  transaction: Transaction,
+  payment: LedgerEntry,
+  { amountCents, voidChargeIds }: RefundInput,
+): Promise<void> {
+  const refundableCents = payment.amountCents - payment.reversedCents;
+  if (refundableCents === 0) {
+    throw new ConflictError('already_reversed', 'This payment was already refunded or returned.');
+  }
+  if (amountCents > refundableCents) {
+    const message = `The most you can refund is ${formatCents(refundableCents)}.`;
+    throw new ConflictError('refund_exceeds_payment', message, 'amountCents');
+  }
+  if (payment.paymentMethod === 'bank' && amountCents < refundableCents) {
+    throw new ConflictError(
+      'partial_bank_refund',
+      'A bank payment can only be refunded in full.',
+      'amountCents',
+    );
+  }
+  const paidChargeIds = (await listPaidCharges(transaction, payment.id)).map((charge) => charge.id);
+  if (!voidChargeIds.every((chargeId) => paidChargeIds.includes(chargeId))) {
+    throw new ConflictError('charges_changed', 'You can only void charges that this payment paid.');
+  }
+}
+
+/**
+ * Records the reversals of `attempt`, then sends its refund request if that is still pending. The order matters:
+ * a crashed run may have sent the request with an idempotency key that has since expired.
+ */
+export async function reconcileRefunds(context: Context, attempt: Attempt): Promise<void> {
+  const { database, logger, paymentProcessor } = context;
+  await reconcileReversals(context, attempt);
+  const request = await findPendingRefundRequest(database, attempt.paymentRef);
+  if (request === undefined) {
+    return;
+  }
+  try {
+    await paymentProcessor.createRefund(attempt, request);
+  } catch (error) {
+    if (!(error instanceof ProcessorRejectionError)) {
+      throw error;
+    }
+    logger.warn({ err: error, paymentRef: attempt.paymentRef }, 'Processor rejected a refund');
+    await database.deleteFrom('refundRequests').where('id', '=', request.id).execute();
+    throw new ConflictError(
+      'refund_rejected',
+      "Stripe couldn't refund this payment, and no money moved. Check the payment in your Stripe dashboard.",
+    );
+  }
+  await reconcileReversals(context, attempt);
+}
+
+/** Commits the request before calling the processor, so that the reconciliation job finishes it after a crash. */
+export async function refundPayment(
+  context: Context,
+  member: Member,
+  entryId: string,
+  input: RefundInput,
+): Promise<LedgerEntry> {
+  const { database } = context;
+  const { communityId, userId } = member;
+  const entry = await getLedgerEntry(database, communityId, entryId);
+  if (entry.kind !== 'payment' || entry.paymentRef === null) {
+    throw new ConflictError('not_refundable', 'Only an online payment can be refunded.');
+  }
+  const paymentRef = getProcessorRef(entry.paymentRef);
+  const attempt = await getAttempt(database, communityId, paymentRef);
+  await database.transaction().execute(async (transaction) => {
+    if (await isRepeatedCreate(transaction, member, 'refundRequests', input.id)) {
+      return;
+    }
+    await lockOwnerships(transaction, [entry.ownershipId]);
+    if (await findPendingRefundRequest(transaction, paymentRef)) {
+      throw new ConflictError('refund_pending', 'A refund of this payment is already on its way.');
+    }
+    await assertRefundable(transaction, await getLedgerEntry(transaction, communityId, entryId), input);
+    await transaction
+      .insertInto('refundRequests')
+      .values({ ...input, id: input.id ?? randomUUID(), communityId, paymentRef, createdBy: userId })
+      .execute();
+  });
+  await reconcileRefunds(context, attempt);
+  return getLedgerEntry(database, communityId, entryId);
+}

@@ -1,0 +1,139 @@
+import { formatCents, formatUnitName, sumCents, type LedgerEntry } from '@hoa/contract';
+import type { Actor, Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import type { ProcessorReversal } from '../../interfaces/payment-processor';
+import type { JobQueue } from '../../jobs/job-queue';
+import { recordAuditEvent } from '../audit-log';
+import { lockOwnerships } from '../communities';
+import { LEDGER_ENTRY_COLUMNS, postPayment, reversePayment, toLedgerEntry } from '../ledger';
+import { createProcessorActor, type Attempt } from './attempts';
+import { deriveEntryRef } from './entry-refs';
+import {
+  enqueueReinstatementNotifications,
+  enqueueReversalNotifications,
+  REINSTATEMENT_TITLES,
+} from './notifications';
+import { completeRefundRequest } from './refund-requests';
+
+const DEFAULT_REASONS = { refund: 'Refunded in Stripe', dispute: 'Taken back by the bank' };
+const AUDIT_VERBS = { refund: 'Refunded', dispute: 'Reversed' };
+
+interface ReversalScope {
+  transaction: Transaction;
+  jobQueue: JobQueue;
+  actor: Actor;
+  attempt: Attempt;
+  /** The references of the entries that can hold this payment's money: the original, and each reinstatement. */
+  paymentRefs: string[];
+}
+
+async function listEntriesByRef(transaction: Transaction, entryRefs: string[]): Promise<LedgerEntry[]> {
+  const rows = await transaction
+    .selectFrom('ledgerEntries')
+    .select(LEDGER_ENTRY_COLUMNS)
+    .where(isAnyOf('paymentRef', entryRefs))
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(toLedgerEntry);
+}
+
+async function isRecorded(transaction: Transaction, entryRef: string): Promise<boolean> {
+  return (await listEntriesByRef(transaction, [entryRef])).length > 0;
+}
+
+/** Returns the amount reversed, which is less than a dispute's when part of the payment was already refunded. */
+async function postReversalEntries(
+  { transaction, actor, paymentRefs }: ReversalScope,
+  { reversalRef, amountCents: totalCents }: ProcessorReversal,
+  reason: string,
+): Promise<number> {
+  let postedCents = 0;
+  for (const payment of await listEntriesByRef(transaction, paymentRefs)) {
+    const amountCents = Math.min(totalCents - postedCents, payment.amountCents - payment.reversedCents);
+    if (amountCents > 0) {
+      const paymentRef = postedCents === 0 ? reversalRef : deriveEntryRef(reversalRef, payment.id);
+      await reversePayment(transaction, actor, { paymentId: payment.id, amountCents, reason, paymentRef });
+      postedCents += amountCents;
+    }
+  }
+  return postedCents;
+}
+
+async function recordReversal(scope: ReversalScope, reversal: ProcessorReversal): Promise<void> {
+  const { transaction, jobQueue, attempt } = scope;
+  if (await isRecorded(transaction, reversal.reversalRef)) {
+    return;
+  }
+  const request = await completeRefundRequest(transaction, scope.actor, attempt, reversal.idempotencyKey);
+  const actor = { ...scope.actor, userId: request?.createdBy ?? null };
+  const reason = request?.reason ?? DEFAULT_REASONS[reversal.type];
+  const amountCents = await postReversalEntries({ ...scope, actor }, reversal, reason);
+  if (amountCents > 0) {
+    const description = `${formatCents(amountCents)} paid by ${formatUnitName(attempt.unitLabel)}`;
+    await recordAuditEvent(
+      transaction,
+      actor,
+      'money',
+      `${AUDIT_VERBS[reversal.type]} ${description}: ${reason}`,
+    );
+    await enqueueReversalNotifications(transaction, jobQueue, attempt, {
+      ...reversal,
+      authorId: actor.userId,
+    });
+  }
+}
+
+async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReversal): Promise<void> {
+  const { transaction, jobQueue, actor, attempt } = scope;
+  const paymentRef = deriveEntryRef(attempt.paymentRef, reversal.reversalRef);
+  const payments = await listEntriesByRef(transaction, scope.paymentRefs);
+  const reversalEntries = await listEntriesByRef(transaction, [
+    reversal.reversalRef,
+    ...payments.map((payment) => deriveEntryRef(reversal.reversalRef, payment.id)),
+  ]);
+  const [firstEntry] = reversalEntries;
+  if (firstEntry === undefined || payments.some((payment) => payment.paymentRef === paymentRef)) {
+    return;
+  }
+  const amountCents = sumCents(reversalEntries.map((entry) => entry.amountCents));
+  const memo = REINSTATEMENT_TITLES[reversal.type];
+  await postPayment(transaction, actor, {
+    unitId: attempt.unitId,
+    ownershipId: attempt.ownershipId,
+    amountCents,
+    memo,
+    paymentRef,
+    paymentMethod: firstEntry.paymentMethod ?? 'other',
+    paymentDetail: firstEntry.paymentDetail,
+    receivedOn: actor.today,
+    selectedChargeIds: attempt.chargeIds,
+  });
+  const summary = `Restored ${formatCents(amountCents)} paid by ${formatUnitName(attempt.unitLabel)}: ${memo}`;
+  await recordAuditEvent(transaction, actor, 'money', summary);
+  await enqueueReinstatementNotifications(transaction, jobQueue, attempt, { ...reversal, amountCents });
+}
+
+/** Records each refund and dispute of a succeeded `attempt` that the ledger does not have yet. */
+export async function reconcileReversals(context: Context, attempt: Attempt): Promise<void> {
+  const { database, jobQueue, clock, paymentProcessor } = context;
+  const reversals = await paymentProcessor.listReversals(attempt);
+  if (reversals.length === 0) {
+    return;
+  }
+  const actor = createProcessorActor(attempt, clock.getNow());
+  const paymentRefs = [
+    attempt.paymentRef,
+    ...reversals.map(({ reversalRef }) => deriveEntryRef(attempt.paymentRef, reversalRef)),
+  ];
+  await database.transaction().execute(async (transaction) => {
+    await lockOwnerships(transaction, [attempt.ownershipId]);
+    const scope = { transaction, jobQueue, actor, attempt, paymentRefs };
+    for (const reversal of reversals) {
+      await recordReversal(scope, reversal);
+      if (reversal.isReinstated) {
+        await recordReinstatement(scope, reversal);
+      }
+    }
+  });
+}

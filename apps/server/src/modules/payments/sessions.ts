@@ -1,0 +1,95 @@
+import {
+  formatUnitName,
+  PAYMENT_PENDING_MESSAGE,
+  type PaymentOutcome,
+  type PaymentSession,
+} from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import { createIdConflictError } from '../../db/idempotency';
+import { ConflictError } from '../../errors';
+import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../communities';
+import { getActiveAccountRef } from './accounts';
+import { findActiveAttempt, getAttempt, insertAttempt, selectAttempts } from './attempts';
+import { getPaymentCents, type PaymentRequest } from './checkout';
+import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
+
+function createPendingError(): ConflictError {
+  return new ConflictError('payment_pending', PAYMENT_PENDING_MESSAGE);
+}
+
+async function findRepeatedSession(
+  { database, paymentProcessor }: Context,
+  member: Member,
+  id: string | undefined,
+): Promise<PaymentSession | undefined> {
+  const attempt =
+    id && (await selectAttempts(database).where('paymentAttempts.id', '=', id).executeTakeFirst());
+  if (!attempt) {
+    return undefined;
+  }
+  if (attempt.communityId !== member.communityId || attempt.createdBy !== member.userId) {
+    throw createIdConflictError();
+  }
+  const clientSecret = await paymentProcessor.getClientSecret(attempt);
+  return { ...attempt, clientSecret, publishableKey: paymentProcessor.publishableKey };
+}
+
+/**
+ * The client secret leaves the server only after the attempt is committed. A payment that a crash or a lost race
+ * leaves at the processor without a row can therefore never be confirmed.
+ */
+export async function createPaymentSession(
+  context: Context,
+  member: Member,
+  unitId: string,
+  request: PaymentRequest,
+): Promise<PaymentSession> {
+  const { database, paymentProcessor } = context;
+  const { ownershipId, unitLabel } = await getOwnership(database, member, { unitId });
+  const accountRef = await getActiveAccountRef(context, member.communityId);
+  // Read before the check for a repeat, so that a concurrent repeat never cancels its own attempt.
+  const activeAttempt = await findActiveAttempt(database, ownershipId);
+  const repeatedSession = await findRepeatedSession(context, member, request.id);
+  if (repeatedSession !== undefined) {
+    return repeatedSession;
+  }
+  if (activeAttempt !== undefined && !(await cancelAttempt(context, activeAttempt))) {
+    throw createPendingError();
+  }
+
+  const amountCents = await getPaymentCents(database, ownershipId, request);
+  const description = `Payment for ${formatUnitName(unitLabel)}`;
+  const payment = await paymentProcessor.createPayment({ accountRef, amountCents, description });
+  const attempt = { ...request, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
+  const isInserted = await database.transaction().execute(async (transaction) => {
+    await lockOwnerships(transaction, [ownershipId]);
+    // Validates again, because another payment may have been recorded during the processor call.
+    await getPaymentCents(transaction, ownershipId, attempt);
+    return insertAttempt(transaction, member, { ...attempt, status: 'unconfirmed' });
+  });
+
+  const session = isInserted
+    ? { ...payment, accountRef, amountCents, publishableKey: paymentProcessor.publishableKey }
+    : await findRepeatedSession(context, member, request.id);
+  if (session === undefined) {
+    throw createPendingError();
+  }
+  return session;
+}
+
+export async function confirmPayment(
+  context: Context,
+  member: Member,
+  paymentRef: string,
+): Promise<PaymentOutcome> {
+  const attempt = await getAttempt(context.database, member.communityId, paymentRef);
+  assertOwnershipAccess(member, attempt.ownershipId);
+  const { status, entryId, failureMessage } = await reconcilePayment(context, attempt);
+  if (entryId !== null) {
+    return { status: 'succeeded', entryId };
+  }
+  if (failureMessage !== null || status === 'canceled') {
+    return { status: 'failed', message: failureMessage ?? CANCELED_MESSAGE };
+  }
+  return { status: 'pending', message: PAYMENT_PENDING_MESSAGE, isProcessing: status === 'processing' };
+}
