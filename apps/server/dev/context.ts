@@ -45,7 +45,7 @@ export function createDevContext({
     clock,
     mailer: createRecordingMailer(),
     pushSender: createRecordingPushSender(),
-    paymentProcessor: createFakePaymentProcessor(clock),
+    paymentProcessor: createFakePaymentProcessor(clock, storage.database),
     fileStore: createDiskFileStore(mediaDirectory),
   };
 }
