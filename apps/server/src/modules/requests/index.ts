@@ -1,2 +1,3 @@
-export { requestRoutes } from './routes';
 export { runRequestClosingJob } from './closing-job';
+export { countOpenRequests, listOpenRequests } from './open-requests';
+export { requestRoutes } from './routes';

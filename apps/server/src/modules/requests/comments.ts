@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointRequest, endpoints, RequestComment } from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
+import { enqueueNotification } from '../notifications';
+import { lockRequest } from './access';
+import { getAudience } from './audience';
+import { selectComments } from './detail';
+
+/** A closed request still takes comments, because one may have been queued before it closed. */
+export function createComment(
+  { database, jobQueue }: Context,
+  member: Member,
+  requestId: string,
+  input: EndpointRequest<typeof endpoints.createRequestComment>,
+): Promise<RequestComment> {
+  const { communityId, userId, now } = member;
+  const { id = randomUUID(), text } = input;
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'requestComments', input.id))) {
+      const request = await lockRequest(transaction, member, requestId);
+      const isFromBoard = member.role === 'board';
+      await transaction
+        .insertInto('requestComments')
+        .values({ id, communityId, requestId, text, isFromBoard, createdBy: userId, createdAt: now })
+        .execute();
+      await transaction.updateTable('requests').set({ updatedAt: now }).where('id', '=', requestId).execute();
+      await enqueueNotification(transaction, jobQueue, {
+        communityId,
+        kind: 'comment',
+        refId: requestId,
+        audience: getAudience(member, request),
+        excludedUserId: userId,
+        push: { title: 'New comment', body: request.title },
+      });
+    }
+    return selectComments(transaction, member)
+      .where('id', '=', id)
+      .where('requestId', '=', requestId)
+      .executeTakeFirstOrThrow(() => createIdConflictError());
+  });
+}

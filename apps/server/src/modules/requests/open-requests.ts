@@ -1,0 +1,52 @@
+import { OPEN_REQUEST_STATUSES, type Instant, type OpenRequestCounts, type RequestSummary } from '@hoa/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import type { DB } from '../../db/schema';
+import { hasStatus } from './access';
+import { selectSummaries } from './summaries';
+
+interface OpenRequestFilter {
+  communityId: string;
+  /** Without it, the whole community's requests match, common areas included. */
+  ownershipIds?: string[];
+  createdBefore?: Instant;
+  createdSince?: Instant;
+}
+
+function filterOpenRequests<Row>(
+  requests: SelectQueryBuilder<DB, 'requests', Row>,
+  { communityId, ownershipIds, createdBefore, createdSince }: OpenRequestFilter,
+): SelectQueryBuilder<DB, 'requests', Row> {
+  let query = requests.where('communityId', '=', communityId).where(hasStatus(OPEN_REQUEST_STATUSES));
+  if (ownershipIds !== undefined) {
+    query = query.where(isAnyOf('ownershipId', ownershipIds));
+  }
+  if (createdBefore !== undefined) {
+    query = query.where('createdAt', '<', createdBefore);
+  }
+  if (createdSince !== undefined) {
+    query = query.where('createdAt', '>=', createdSince);
+  }
+  return query;
+}
+
+/** Returns the matching open requests, newest first. It checks no access. */
+export function listOpenRequests(
+  database: Database,
+  filter: OpenRequestFilter & { limit?: number },
+): Promise<RequestSummary[]> {
+  return filterOpenRequests(selectSummaries(database), filter)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(filter.limit ?? null)
+    .execute();
+}
+
+export function countOpenRequests(database: Database, filter: OpenRequestFilter): Promise<OpenRequestCounts> {
+  return filterOpenRequests(database.selectFrom('requests'), filter)
+    .select(({ fn }) => [
+      fn.countAll<number>().filterWhere(hasStatus(['submitted'])).as('submitted'),
+      fn.countAll<number>().filterWhere(hasStatus(['in_progress'])).as('inProgress'),
+    ])
+    .executeTakeFirstOrThrow();
+}
