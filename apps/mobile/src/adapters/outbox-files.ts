@@ -9,7 +9,6 @@ export function createOutboxFiles(): OutboxFiles {
       directory.create({ idempotent: true });
       await new File(sourceUri).copy(new File(directory, fileName), { overwrite: true });
     },
-    hasFile: (fileName) => new File(directory, fileName).exists,
     getFileUri: (fileName) => new File(directory, fileName).uri,
     deleteFile(fileName) {
       const file = new File(directory, fileName);

@@ -2,7 +2,6 @@
 export interface OutboxFiles {
   /** Copies the file at `sourceUri`, replacing any file with `fileName`. */
   saveFile(sourceUri: string, fileName: string): Promise<void>;
-  hasFile(fileName: string): boolean;
   /** Do not store the result: iOS moves the app's directories on an update. */
   getFileUri(fileName: string): string;
   /** Does nothing when the file is missing. */

@@ -3,7 +3,6 @@ export function createFakeOutboxFiles() {
   return {
     fileNames,
     saveFile: jest.fn(async (_sourceUri, fileName) => void fileNames.add(fileName)),
-    hasFile: (fileName) => fileNames.has(fileName),
     getFileUri: (fileName) => `file:///documents/outbox/${fileName}`,
     deleteFile: (fileName) => void fileNames.delete(fileName),
   };

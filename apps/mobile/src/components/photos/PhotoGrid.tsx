@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HStack, spacing } from '../../ui';
+import type { Photo } from './photo';
+import { PhotoTile } from './PhotoTile';
+import { PhotoViewer } from './PhotoViewer';
+
+const TILES_BY_COLUMN_COUNT = {
+  1: { width: '100%', aspectRatio: 16 / 9 },
+  2: { width: '50%', aspectRatio: 3 / 2 },
+  3: { width: '33.3%', aspectRatio: 1 },
+} as const;
+
+export interface PhotoGridProps {
+  photos: Photo[];
+  onRemove?: (photo: Photo) => void;
+  onRetry?: (photo: Photo) => void;
+}
+
+/** Fills every row where `photoCount` allows it. */
+function getColumnCount(photoCount: number): 1 | 2 | 3 {
+  if (photoCount === 1) {
+    return 1;
+  }
+  return photoCount === 2 || photoCount === 4 ? 2 : 3;
+}
+
+/** Thumbnails that open a full-screen viewer. It renders nothing without photos. */
+export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactNode {
+  const [openIndex, setOpenIndex] = useState<number>();
+  if (photos.length === 0) {
+    return null;
+  }
+  // An editable grid keeps its tiles in place while photos are added and removed.
+  const { width, aspectRatio } = TILES_BY_COLUMN_COUNT[onRemove ? 3 : getColumnCount(photos.length)];
+  return (
+    <HStack canWrap style={styles.grid}>
+      {photos.map((photo, index) => (
+        <View key={photo.id} style={[styles.cell, { width }]}>
+          <PhotoTile
+            photo={photo}
+            name={`photo ${index + 1}`}
+            aspectRatio={aspectRatio}
+            onOpen={() => setOpenIndex(index)}
+            onRemove={onRemove}
+            onRetry={onRetry}
+          />
+        </View>
+      ))}
+      {openIndex !== undefined && (
+        <PhotoViewer photos={photos} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />
+      )}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ grid: { margin: -spacing.xs }, cell: { padding: spacing.xs } });

@@ -1,0 +1,61 @@
+import Clock from 'lucide-react-native/icons/clock';
+import RemoveIcon from 'lucide-react-native/icons/x';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge, createThemedStyles, Icon, ProgressBar, radii, sizes, spacing, Touchable } from '../../ui';
+import { isStoredPhoto, type Photo } from './photo';
+import { PhotoImage } from './PhotoImage';
+
+interface PhotoTileProps {
+  photo: Photo;
+  /** Completes the labels of the tile's buttons, such as "photo 2". */
+  name: string;
+  aspectRatio: number;
+  onOpen: () => void;
+  onRemove?: (photo: Photo) => void;
+  onRetry?: (photo: Photo) => void;
+}
+
+export function PhotoTile({ photo, name, aspectRatio, onOpen, onRemove, onRetry }: PhotoTileProps): ReactNode {
+  const styles = useStyles();
+  const upload = isStoredPhoto(photo) ? undefined : photo.upload;
+  return (
+    <View>
+      <Touchable aria-label={`Open ${name}`} onPress={onOpen} style={[styles.image, { aspectRatio }]}>
+        <PhotoImage photo={photo} size="thumbnail" />
+      </Touchable>
+      {upload?.status === 'queued' && (
+        <View style={[styles.overlay, styles.badge]}>
+          <Badge label="Queued" icon={Clock} />
+        </View>
+      )}
+      {upload?.status === 'uploading' && (
+        <View style={[styles.overlay, styles.progress]}>
+          <ProgressBar label={`Sending ${name}`} fraction={upload.fraction} />
+        </View>
+      )}
+      {upload?.status === 'failed' && onRetry && (
+        <Touchable aria-label={`Retry ${name}`} onPress={() => onRetry(photo)} style={[styles.overlay, styles.badge]}>
+          <Badge label="Retry" icon={RotateCw} tone="danger" />
+        </Touchable>
+      )}
+      {upload?.status !== 'uploading' && onRemove && (
+        <Touchable aria-label={`Remove ${name}`} onPress={() => onRemove(photo)} style={styles.removeButton}>
+          <View style={styles.removeIcon}>
+            <Icon glyph={RemoveIcon} color="onHero" size={sizes.smallIcon} />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  image: { borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
+  overlay: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.sm },
+  badge: { alignItems: 'center', justifyContent: 'flex-end' },
+  progress: { marginHorizontal: spacing.xs, padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
+  removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
+  removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.toast },
+}));

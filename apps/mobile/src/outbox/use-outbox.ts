@@ -1,0 +1,51 @@
+import { createContext, useSyncExternalStore } from 'react';
+import { useRequiredContext } from '../ui';
+import type { OutboxItem } from './items';
+import type { OutboxSender, SenderState } from './outbox-sender';
+import type { OutboxStore } from './outbox-store';
+
+export interface Outbox {
+  store: OutboxStore;
+  sender: OutboxSender;
+}
+
+interface OutboxActions {
+  enqueueItems: (items: OutboxItem[]) => void;
+  retryItem: (itemId: string) => void;
+  /** Discarding a request also discards its photos and comments. */
+  discardItem: (itemId: string) => void;
+  discardAllItems: () => void;
+}
+
+export const OutboxContext = createContext<Outbox | null>(null);
+
+function useOutbox(): Outbox {
+  return useRequiredContext(OutboxContext, 'OutboxProvider');
+}
+
+/** Returns the user's unsent items in every community, oldest first. */
+export function useOutboxItems(): OutboxItem[] {
+  const { store } = useOutbox();
+  return useSyncExternalStore(store.subscribe, store.getItems);
+}
+
+export function useSenderState(): SenderState {
+  const { sender } = useOutbox();
+  return useSyncExternalStore(sender.subscribe, sender.getState);
+}
+
+export function useOutboxActions(): OutboxActions {
+  const { store, sender } = useOutbox();
+  return {
+    enqueueItems(items) {
+      store.addItems(items);
+      sender.flush();
+    },
+    retryItem(itemId) {
+      store.setRejection(itemId, undefined);
+      sender.flush();
+    },
+    discardItem: (itemId) => store.removeItems((item) => item.id === itemId || item.requestId === itemId),
+    discardAllItems: () => store.removeItems(() => true),
+  };
+}
