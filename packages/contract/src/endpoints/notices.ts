@@ -1,3 +1,160 @@
+import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
+import { calendarDateField, createRequiredTextField, createTextField, idField } from '../fields';
+import { createPageEntries, pageFields } from '../pagination';
+import { LIMITS } from '../rules/limits';
+import { MAILING_METHODS, VIOLATION_STATUSES } from '../rules/violations';
 
-export const noticeEndpoints = defineEndpoints({});
+export const violationPhotoSchema = v.object({ id: v.string(), url: v.string(), thumbnailUrl: v.string() });
+export type ViolationPhoto = v.InferOutput<typeof violationPhotoSchema>;
+
+export const violationPhotoRequest = v.object({
+  variant: v.optional(v.picklist(['full', 'thumbnail']), 'full'),
+});
+
+export const noticeSummarySchema = v.object({
+  id: v.string(),
+  number: v.number(),
+  violationId: v.string(),
+  violationStatus: v.picklist(VIOLATION_STATUSES),
+  unitLabel: v.string(),
+  category: v.string(),
+  issuedOn: v.string(),
+  issuedAt: v.string(),
+  cureBy: v.string(),
+  pdfUrl: v.string(),
+  acknowledgedAt: v.nullable(v.string()),
+  /** The notice has reached nobody: not by e-mail, in the app or by mail. */
+  needsMailing: v.boolean(),
+});
+export type NoticeSummary = v.InferOutput<typeof noticeSummarySchema>;
+
+/** A notice to one of the caller's own units. */
+export const receivedNoticeSchema = v.object({ ...noticeSummarySchema.entries, isUnread: v.boolean() });
+export type ReceivedNotice = v.InferOutput<typeof receivedNoticeSchema>;
+
+const noticeContentSchema = v.object({
+  category: v.string(),
+  observedOn: v.string(),
+  cureBy: v.string(),
+  recipients: v.array(v.object({ name: v.string(), isOnApp: v.boolean(), hasEmail: v.boolean() })),
+  /** The body of the letter, as the screen and the PDF both show it. */
+  sections: v.array(v.object({ heading: v.string(), text: v.string(), quote: v.optional(v.string()) })),
+});
+export type NoticeContent = v.InferOutput<typeof noticeContentSchema>;
+
+const noticePreviewSchema = v.object({
+  ...noticeContentSchema.entries,
+  unitLabel: v.string(),
+  photos: v.array(violationPhotoSchema),
+  pdfUrl: v.string(),
+});
+export type NoticePreview = v.InferOutput<typeof noticePreviewSchema>;
+
+export const noticeResponseSchema = v.object({
+  id: v.string(),
+  text: v.string(),
+  authorName: v.string(),
+  createdAt: v.string(),
+});
+export type NoticeResponse = v.InferOutput<typeof noticeResponseSchema>;
+
+const noticeMailingSchema = v.object({
+  id: v.string(),
+  mailedOn: v.string(),
+  method: v.picklist(MAILING_METHODS),
+  trackingNumber: v.string(),
+});
+export type NoticeMailing = v.InferOutput<typeof noticeMailingSchema>;
+
+const noticeSchema = v.object({
+  ...receivedNoticeSchema.entries,
+  ...noticePreviewSchema.entries,
+  /** False for a board member who reads a notice to someone else. */
+  isRecipient: v.boolean(),
+  authorName: v.string(),
+  responses: v.array(noticeResponseSchema),
+  mailings: v.array(noticeMailingSchema),
+});
+export type Notice = v.InferOutput<typeof noticeSchema>;
+
+export const noticeEndpoints = defineEndpoints({
+  getNoticePreview: {
+    method: 'GET',
+    url: '/communities/:communityId/violations/:violationId/notice-preview',
+    access: 'board',
+    response: noticePreviewSchema,
+  },
+  downloadNoticePreview: {
+    method: 'GET',
+    url: '/communities/:communityId/violations/:violationId/notice-preview/pdf',
+    access: 'board',
+    response: 'file',
+  },
+  issueNotice: {
+    method: 'POST',
+    url: '/communities/:communityId/violations/:violationId/notices',
+    access: 'board',
+    request: v.object({ id: v.optional(idField) }),
+    response: noticeSummarySchema,
+  },
+  listNotices: {
+    method: 'GET',
+    url: '/communities/:communityId/notices',
+    access: 'member',
+    request: v.object(pageFields),
+    response: v.object(createPageEntries(receivedNoticeSchema)),
+  },
+  getNotice: {
+    method: 'GET',
+    url: '/communities/:communityId/notices/:noticeId',
+    access: 'member',
+    response: noticeSchema,
+  },
+  downloadNotice: {
+    method: 'GET',
+    url: '/communities/:communityId/notices/:noticeId/pdf',
+    access: 'member',
+    response: 'file',
+  },
+  downloadNoticePhoto: {
+    method: 'GET',
+    url: '/communities/:communityId/notices/:noticeId/photos/:photoId',
+    access: 'member',
+    request: violationPhotoRequest,
+    response: 'file',
+  },
+  markNoticeRead: {
+    method: 'POST',
+    url: '/communities/:communityId/notices/:noticeId/read',
+    access: 'member',
+  },
+  acknowledgeNotice: {
+    method: 'POST',
+    url: '/communities/:communityId/notices/:noticeId/acknowledge',
+    access: 'member',
+    response: noticeSummarySchema,
+  },
+  createNoticeResponse: {
+    method: 'POST',
+    url: '/communities/:communityId/notices/:noticeId/responses',
+    access: 'member',
+    request: v.object({
+      id: v.optional(idField),
+      text: createRequiredTextField(LIMITS.descriptionLength, 'Write your response.'),
+    }),
+    response: noticeResponseSchema,
+  },
+  recordNoticeMailing: {
+    method: 'POST',
+    url: '/communities/:communityId/notices/:noticeId/mailings',
+    access: 'board',
+    request: v.object({
+      id: v.optional(idField),
+      mailedOn: calendarDateField,
+      method: v.picklist(MAILING_METHODS, 'Choose how it was sent.'),
+      trackingNumber: v.optional(createTextField(LIMITS.titleLength), ''),
+    }),
+    response: noticeMailingSchema,
+  },
+});
