@@ -38,6 +38,7 @@ const noticeContentSchema = v.object({
   observedOn: v.string(),
   cureBy: v.string(),
   recipients: v.array(v.object({ name: v.string(), isOnApp: v.boolean(), hasEmail: v.boolean() })),
+  mailingAddress: v.nullable(v.string()),
   /** The body of the letter, as the screen and the PDF both show it. */
   sections: v.array(v.object({ heading: v.string(), text: v.string(), quote: v.optional(v.string()) })),
 });
@@ -103,7 +104,7 @@ export const noticeEndpoints = defineEndpoints({
     url: '/communities/:communityId/notices',
     access: 'member',
     request: v.object(pageFields),
-    response: v.object(createPageEntries(receivedNoticeSchema)),
+    response: v.object({ ...createPageEntries(receivedNoticeSchema) }),
   },
   getNotice: {
     method: 'GET',

@@ -175,7 +175,7 @@ export const violationEndpoints = defineEndpoints({
     url: '/communities/:communityId/saved-rules',
     access: 'board',
     request: v.object(pageFields),
-    response: v.object(createPageEntries(savedRuleSchema)),
+    response: v.object({ ...createPageEntries(savedRuleSchema) }),
   },
   createSavedRule: {
     method: 'POST',

@@ -81,3 +81,8 @@ export function getNoticeErrors(
   }
   return errors;
 }
+
+/** False when a notice to `recipients` has to be mailed. */
+export function isDeliverableOnline(recipients: { isOnApp: boolean; hasEmail: boolean }[]): boolean {
+  return recipients.some(({ isOnApp, hasEmail }) => isOnApp || hasEmail);
+}

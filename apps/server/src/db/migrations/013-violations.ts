@@ -76,11 +76,12 @@ const SCRIPT = `
     violation_id uuid not null,
     ownership_id uuid not null,
     number integer not null,
-    -- These five columns and the file are the letter as it was issued. They never change.
+    -- These six columns and the file are the letter as it was issued. They never change.
     category text not null,
     observed_on date not null,
     cure_by date not null,
     recipients jsonb not null,
+    mailing_address text,
     sections jsonb not null,
     file_id uuid not null,
     issued_on date not null,

@@ -1,1 +1,3 @@
+export { countViolations, listCureDeadlines, listViolationsAwaitingAction } from './violation-lists';
+export { listNoticesToMail, listUnreadNotices } from './notice-lists';
 export { violationRoutes } from './routes';

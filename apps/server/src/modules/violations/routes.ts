@@ -1,3 +1,52 @@
-import type { Route } from '../../http/route';
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../http/route';
+import { noticeRoutes } from './notice-routes';
+import { addViolationFine, setViolationStatus } from './outcomes';
+import { deleteViolationPhoto, downloadViolationPhoto, uploadViolationPhoto } from './photos';
+import { createSavedRule, deleteSavedRule, listSavedRules, updateSavedRule } from './saved-rules';
+import { getViolation } from './violation-detail';
+import { createViolation, updateViolation } from './violation-editing';
+import { listViolations } from './violation-lists';
 
-export const violationRoutes: Route[] = [];
+export const violationRoutes: Route[] = [
+  defineRoute(endpoints.listViolations, ({ database }, { member, input }) =>
+    listViolations(database, member, input),
+  ),
+  defineRoute(endpoints.createViolation, ({ database }, { member, input }) =>
+    createViolation(database, member, input),
+  ),
+  defineRoute(endpoints.getViolation, ({ database }, { member, params }) =>
+    getViolation(database, member, params.violationId),
+  ),
+  defineRoute(endpoints.updateViolation, ({ database }, { member, params, input }) =>
+    updateViolation(database, member, params.violationId, input),
+  ),
+  defineRoute(endpoints.setViolationStatus, ({ database }, { member, params, input }) =>
+    setViolationStatus(database, member, params.violationId, input),
+  ),
+  defineRoute(endpoints.addViolationFine, ({ database }, { member, params, input }) =>
+    addViolationFine(database, member, params.violationId, input.amountCents),
+  ),
+  defineRoute(endpoints.uploadViolationPhoto, (context, { member, params, input, file }) =>
+    uploadViolationPhoto(context, member, params.violationId, { ...input, file }),
+  ),
+  defineRoute(endpoints.downloadViolationPhoto, (context, { params, input }) =>
+    downloadViolationPhoto(context, params, input),
+  ),
+  defineRoute(endpoints.deleteViolationPhoto, ({ database }, { member, params }) =>
+    deleteViolationPhoto(database, member, params.violationId, params.photoId),
+  ),
+  defineRoute(endpoints.listSavedRules, ({ database }, { member, input }) =>
+    listSavedRules(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.createSavedRule, ({ database }, { member, input }) =>
+    createSavedRule(database, member, input),
+  ),
+  defineRoute(endpoints.updateSavedRule, ({ database }, { member, params, input }) =>
+    updateSavedRule(database, member.communityId, params.ruleId, input),
+  ),
+  defineRoute(endpoints.deleteSavedRule, ({ database }, { member, params }) =>
+    deleteSavedRule(database, member.communityId, params.ruleId),
+  ),
+  ...noticeRoutes,
+];

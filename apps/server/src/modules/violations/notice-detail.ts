@@ -1,0 +1,49 @@
+import { endpoints, type Notice, type NoticeContent } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { selectAuthorName } from '../auth';
+import { getAccessibleNotice } from './notice-access';
+import { addPdfUrl, selectIsUnread } from './notice-lists';
+import { listNoticeMailings } from './notice-mailings';
+import { listNoticeResponses } from './notice-responses';
+import { buildPhoto } from './photos';
+
+/** The files of the photos of the enclosing query's `notices` row, in order. */
+export const photoFileIdsOfNotice = sql<string[]>`array(
+  select file_id from notice_photos where notice_id = notices.id order by position
+)`;
+
+export async function getNotice(database: Database, member: Member, noticeId: string): Promise<Notice> {
+  const notice = await getAccessibleNotice(database, member, noticeId);
+  const contentQuery = database
+    .selectFrom('notices')
+    .select([
+      'observedOn',
+      'recipients',
+      'mailingAddress',
+      'sections',
+      photoFileIdsOfNotice.as('photoIds'),
+      selectAuthorName('notices.createdBy').as('authorName'),
+      selectIsUnread(member.userId).as('isUnread'),
+    ])
+    .where('id', '=', noticeId)
+    .$narrowType<Pick<NoticeContent, 'recipients' | 'sections'>>();
+  const [content, responses, mailings] = await Promise.all([
+    contentQuery.executeTakeFirstOrThrow(),
+    listNoticeResponses(database, 'notices.id', noticeId),
+    listNoticeMailings(database, noticeId),
+  ]);
+  const isRecipient = member.ownershipIds.includes(notice.ownershipId);
+  return {
+    ...addPdfUrl(notice),
+    ...content,
+    isRecipient,
+    isUnread: isRecipient && content.isUnread,
+    photos: content.photoIds.map((photoId) =>
+      buildPhoto(endpoints.downloadNoticePhoto, { communityId: member.communityId, noticeId, photoId }),
+    ),
+    responses,
+    mailings,
+  };
+}

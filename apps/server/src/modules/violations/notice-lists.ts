@@ -1,0 +1,95 @@
+import {
+  buildHttpRequest,
+  endpoints,
+  type NoticeSummary,
+  type Page,
+  type PageRequest,
+  type ReceivedNotice,
+} from '@hoa/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
+import type { DB } from '../../db/schema';
+import { isOpen } from './violation-lists';
+
+export interface NoticeRow extends Omit<NoticeSummary, 'pdfUrl'> {
+  communityId: string;
+  ownershipId: string;
+  fileId: string;
+}
+
+type NoticeQuery<Row> = SelectQueryBuilder<DB, 'notices' | 'violations' | 'units', Row>;
+
+/** A notice whose violation is cured or closed no longer has to reach anyone. */
+const needsMailing = sql<boolean>`(notices.needs_mailing and ${isOpen})`;
+
+export function selectNotices(database: Database, communityId: string): NoticeQuery<NoticeRow> {
+  return database
+    .selectFrom('notices')
+    .innerJoin('violations', 'violations.id', 'notices.violationId')
+    .innerJoin('units', 'units.id', 'violations.unitId')
+    .select(['notices.id', 'notices.communityId', 'notices.ownershipId', 'fileId', 'violationId', 'number'])
+    .select(['notices.category', 'notices.cureBy', 'issuedOn', 'notices.createdAt as issuedAt'])
+    .select(['status as violationStatus', 'label as unitLabel', 'acknowledgedAt'])
+    .select(needsMailing.as('needsMailing'))
+    .where('notices.communityId', '=', communityId);
+}
+
+export function selectIsUnread(userId: string): RawBuilder<boolean> {
+  return sql`not exists (select from notice_reads where user_id = ${userId} and notice_id = notices.id)`;
+}
+
+export function addPdfUrl<Row extends NoticeRow>(row: Row): Row & { pdfUrl: string } {
+  const parameters = { communityId: row.communityId, noticeId: row.id };
+  return { ...row, pdfUrl: buildHttpRequest(endpoints.downloadNotice, parameters).path };
+}
+
+function selectReceivedNotices(
+  database: Database,
+  member: Member,
+): NoticeQuery<NoticeRow & { isUnread: boolean }> {
+  return selectNotices(database, member.communityId)
+    .select(selectIsUnread(member.userId).as('isUnread'))
+    .where(isAnyOf('notices.ownershipId', member.ownershipIds))
+    .orderBy('number', 'desc');
+}
+
+export async function listReceivedNotices(
+  database: Database,
+  member: Member,
+  { cursor, limit }: PageRequest,
+): Promise<Page<ReceivedNotice>> {
+  const lastNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await selectReceivedNotices(database, member)
+    .where('number', '<', sql<number>`${lastNumber}::bigint`)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows.map(addPdfUrl), limit, (row) => row.number);
+}
+
+/** Returns the notices to the units of `member` that they have not opened, newest first. */
+export async function listUnreadNotices(database: Database, member: Member): Promise<ReceivedNotice[]> {
+  const rows = await selectReceivedNotices(database, member).where(selectIsUnread(member.userId)).execute();
+  return rows.map(addPdfUrl);
+}
+
+/** Returns the notices that have reached nobody, oldest first. */
+export async function listNoticesToMail(database: Database, communityId: string): Promise<NoticeSummary[]> {
+  const rows = await selectNotices(database, communityId).where(needsMailing).orderBy('number').execute();
+  return rows.map(addPdfUrl);
+}
+
+/** Returns the newest notice first. */
+export async function listNoticesOfViolation(
+  database: Database,
+  communityId: string,
+  violationId: string,
+): Promise<NoticeSummary[]> {
+  const rows = await selectNotices(database, communityId)
+    .where('violationId', '=', violationId)
+    .orderBy('number', 'desc')
+    .execute();
+  return rows.map(addPdfUrl);
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import {
+  formatDate,
+  formatUnitName,
+  MAILING_METHOD_LABELS,
+  type EndpointRequest,
+  type endpoints,
+  type NoticeMailing,
+} from '@hoa/contract';
+import { compact } from 'es-toolkit';
+import type { Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { ValidationError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
+import { recordViolationEvent } from './history';
+import { getAccessibleNotice } from './notice-access';
+import type { NoticeRow } from './notice-lists';
+
+export function listNoticeMailings(database: Database, noticeId: string): Promise<NoticeMailing[]> {
+  return database
+    .selectFrom('noticeMailings')
+    .selectAll()
+    .where('noticeId', '=', noticeId)
+    .orderBy('mailedOn')
+    .execute();
+}
+
+export async function markNoticeDelivered(transaction: Transaction, noticeId: string): Promise<void> {
+  await transaction.updateTable('notices').set({ needsMailing: false }).where('id', '=', noticeId).execute();
+}
+
+async function insertMailing(
+  transaction: Transaction,
+  member: Member,
+  notice: NoticeRow,
+  mailing: NoticeMailing,
+): Promise<void> {
+  const { mailedOn, method, trackingNumber } = mailing;
+  if (mailedOn < notice.issuedOn || mailedOn > member.today) {
+    const message = `Choose a date from ${formatDate(notice.issuedOn, 'long')} to today.`;
+    throw new ValidationError({ mailedOn: message });
+  }
+  await transaction
+    .insertInto('noticeMailings')
+    .values({ ...mailing, communityId: member.communityId, noticeId: notice.id, createdBy: member.userId })
+    .execute();
+  await markNoticeDelivered(transaction, notice.id);
+
+  const delivery = `${MAILING_METHOD_LABELS[method]} on ${formatDate(mailedOn, 'medium')}`;
+  const detail = compact([`Notice ${notice.number}`, delivery, trackingNumber]).join(' · ');
+  await recordViolationEvent(transaction, member, {
+    violationId: notice.violationId,
+    kind: 'mailed',
+    detail,
+  });
+  const summary = `Mailed notice ${notice.number} to ${formatUnitName(notice.unitLabel)}: ${delivery}`;
+  await recordAuditEvent(transaction, member, 'notices', summary);
+}
+
+export function recordNoticeMailing(
+  database: Database,
+  member: Member,
+  noticeId: string,
+  input: EndpointRequest<typeof endpoints.recordNoticeMailing>,
+): Promise<NoticeMailing> {
+  const id = input.id ?? randomUUID();
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'noticeMailings', input.id))) {
+      const notice = await getAccessibleNotice(transaction, member, noticeId);
+      await insertMailing(transaction, member, notice, { ...input, id });
+    }
+    return transaction
+      .selectFrom('noticeMailings')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+  });
+}

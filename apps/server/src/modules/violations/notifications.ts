@@ -1,0 +1,52 @@
+import { formatDate, formatUnitName, type NoticeResponse } from '@hoa/contract';
+import type { Member } from '../../context';
+import type { Notification } from '../notifications';
+import type { NoticeRow } from './notice-lists';
+
+export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPath: string): Notification {
+  const unitName = formatUnitName(notice.unitLabel);
+  return {
+    communityId: issuer.communityId,
+    kind: 'notice',
+    refId: notice.id,
+    audience: { type: 'ownership', ownershipId: notice.ownershipId },
+    push: { title: issuer.communityName, body: 'You have a new notice from the board.' },
+    email: {
+      subject: `A notice from ${issuer.communityName}`,
+      heading: `A notice about ${unitName}`,
+      paragraphs: [
+        'The board has sent you the attached letter. It explains what was observed, which rule applies and what to do.',
+        'The notice is not a fine. The letter also says how to respond or request a hearing.',
+      ],
+      details: [
+        { label: 'About', value: notice.category },
+        { label: 'Fix by', value: formatDate(notice.cureBy, 'long') },
+      ],
+      attachments: [{ fileName: `Notice ${notice.number}.pdf`, filePath: pdfPath }],
+    },
+  };
+}
+
+export function buildResponseNotification(
+  author: Member,
+  notice: NoticeRow,
+  response: NoticeResponse,
+): Notification {
+  return {
+    communityId: author.communityId,
+    kind: 'notice_response',
+    refId: notice.violationId,
+    audience: { type: 'board' },
+    excludedUserId: author.userId,
+    push: { title: author.communityName, body: 'An owner responded to a notice.' },
+    email: {
+      subject: `A response to notice ${notice.number}`,
+      heading: `${response.authorName} responded`,
+      paragraphs: [response.text],
+      details: [
+        { label: 'Home', value: formatUnitName(notice.unitLabel) },
+        { label: 'About', value: notice.category },
+      ],
+    },
+  };
+}

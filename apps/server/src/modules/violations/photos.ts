@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildHttpRequest,
+  endpoints,
+  LIMITS,
+  type Endpoint,
+  type EndpointRequest,
+  type PathParameters,
+  type ViolationPhoto,
+} from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
+import { ConflictError, NotFoundError } from '../../errors';
+import type { FileResponse, UploadedFile } from '../../http/file-transfer';
+import { openPhotoDownload, readPhotoUpload, releaseFiles, storeFile } from '../files';
+import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
+
+export function buildPhoto<Target extends Endpoint>(
+  downloadEndpoint: Target,
+  parameters: PathParameters<Target> & { photoId: string },
+): ViolationPhoto {
+  return {
+    id: parameters.photoId,
+    url: buildHttpRequest(downloadEndpoint, parameters).path,
+    thumbnailUrl: buildHttpRequest(downloadEndpoint, { ...parameters, variant: 'thumbnail' }).path,
+  };
+}
+
+export function buildViolationPhoto({ communityId, id }: ViolationRecord, photoId: string): ViolationPhoto {
+  return buildPhoto(endpoints.downloadViolationPhoto, { communityId, violationId: id, photoId });
+}
+
+export async function uploadViolationPhoto(
+  { database, fileStore }: Context,
+  member: Member,
+  violationId: string,
+  input: { id?: string; file: UploadedFile },
+): Promise<ViolationPhoto> {
+  const { communityId } = member;
+  const id = input.id ?? randomUUID();
+  const photo = await readPhotoUpload(input.file);
+  return database.transaction().execute(async (transaction) => {
+    const isRepeat = await isRepeatedCreate(transaction, member, 'violationPhotos', input.id);
+    const violation = await lockViolation(transaction, communityId, violationId);
+    if (isRepeat) {
+      if (!violation.photos.some((storedPhoto) => storedPhoto.id === id)) {
+        throw createIdConflictError();
+      }
+      return buildViolationPhoto(violation, id);
+    }
+    assertViolationOpen(violation);
+    if (violation.photos.length >= LIMITS.violationPhotoCount) {
+      const message = `A violation can have at most ${LIMITS.violationPhotoCount} photos.`;
+      throw new ConflictError('too_many_photos', message);
+    }
+    const file = await storeFile(transaction, fileStore, member, 'violations', photo);
+    await transaction
+      .insertInto('violationPhotos')
+      .values({ id, communityId, violationId, fileId: file.id, createdBy: member.userId })
+      .execute();
+    return buildViolationPhoto(violation, id);
+  });
+}
+
+/** A notice that shows the photo keeps its file. */
+export function deleteViolationPhoto(
+  database: Database,
+  member: Member,
+  violationId: string,
+  photoId: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    assertViolationOpen(await lockViolation(transaction, member.communityId, violationId));
+    const deletedPhotos = await transaction
+      .deleteFrom('violationPhotos')
+      .where((builder) => builder.and({ violationId, id: photoId }))
+      .returning('fileId')
+      .execute();
+    const fileIds = deletedPhotos.map((photo) => photo.fileId);
+    await releaseFiles(transaction, member, fileIds);
+  });
+}
+
+export async function downloadViolationPhoto(
+  { database, fileStore }: Context,
+  { communityId, violationId, photoId }: PathParameters<typeof endpoints.downloadViolationPhoto>,
+  { variant }: EndpointRequest<typeof endpoints.downloadViolationPhoto>,
+): Promise<FileResponse> {
+  const file = await database
+    .selectFrom('violationPhotos')
+    .innerJoin('files', 'files.id', 'violationPhotos.fileId')
+    .select(['path', 'thumbnailPath'])
+    .where('violationPhotos.communityId', '=', communityId)
+    .where('violationId', '=', violationId)
+    .where('violationPhotos.id', '=', photoId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  return openPhotoDownload(fileStore, file, variant);
+}

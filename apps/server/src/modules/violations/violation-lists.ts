@@ -1,0 +1,138 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  type CureDeadline,
+  type EndpointRequest,
+  type EndpointResponse,
+  type endpoints,
+  type ViolationCounts,
+  type ViolationFilter,
+  type ViolationSummary,
+} from '@hoa/contract';
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Actor } from '../../context';
+import type { Database } from '../../db/connection';
+import { containsText } from '../../db/expressions';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
+import type { DB } from '../../db/schema';
+
+type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
+type SummaryQuery = SelectQueryBuilder<
+  DB,
+  'violations' | 'units',
+  ViolationSummary & { sequenceNumber: number }
+>;
+
+// The statuses are literals, so that a prepared statement can use the partial index of open violations.
+export const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
+const isDraft = sql<boolean>`violations.status = 'draft'`;
+const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+
+function selectNeedsMailing(communityId: string): RawBuilder<boolean> {
+  return sql`(${isOpen} and violations.id in (
+    select violation_id from notices where notices.community_id = ${communityId} and needs_mailing
+  ))`;
+}
+
+function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
+  return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate})`;
+}
+
+function selectMatchesFilter(
+  filter: ViolationFilter,
+  { communityId, today }: CommunityDate,
+): RawBuilder<boolean> {
+  switch (filter) {
+    case 'awaiting_action': {
+      const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
+      return sql`(${isOpen} and (${isDraft} or ${isPastCureDate} or ${selectNeedsMailing(communityId)}))`;
+    }
+    case 'noticed':
+      return isAwaitingCure;
+    case 'draft':
+      return isDraft;
+    case 'done':
+      return sql`not ${isOpen}`;
+  }
+}
+
+function selectMatchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${containsText('units.label', search)} or ${containsText('violations.category', search)}
+    or violations.ownership_id in (
+      select ownership_id from residents
+      where residents.community_id = ${communityId} and ${containsText('residents.name', search)}
+    )
+  )`;
+}
+
+export function selectViolationSummaries(database: Database, communityId: string): SummaryQuery {
+  return database
+    .selectFrom('violations')
+    .innerJoin('units', 'units.id', 'violations.unitId')
+    .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn', 'cureBy', 'unitId'])
+    .select(['label as unitLabel', selectNeedsMailing(communityId).as('needsMailing')])
+    .where('violations.communityId', '=', communityId);
+}
+
+export function countViolations(database: Database, scope: CommunityDate): Promise<ViolationCounts> {
+  const selectCount = (filter: ViolationFilter): RawBuilder<number> =>
+    sql`count(*) filter (where ${selectMatchesFilter(filter, scope)})`;
+  return database
+    .selectFrom('violations')
+    .select([
+      selectCount('awaiting_action').as('awaitingAction'),
+      selectCount('noticed').as('noticed'),
+      selectCount('draft').as('draft'),
+    ])
+    .where('communityId', '=', scope.communityId)
+    .where(isOpen)
+    .executeTakeFirstOrThrow();
+}
+
+export async function listViolations(
+  database: Database,
+  scope: CommunityDate,
+  { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listViolations>,
+): Promise<EndpointResponse<typeof endpoints.listViolations>> {
+  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
+  let query = selectViolationSummaries(database, scope.communityId)
+    .where('sequenceNumber', '<', lastSequenceNumber)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit + 1);
+  if (filter !== undefined) {
+    query = query.where(selectMatchesFilter(filter, scope));
+  }
+  if (search !== '') {
+    query = query.where(selectMatchesSearch(scope.communityId, search));
+  }
+  const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);
+  return { ...createPage(rows, limit, (row) => row.sequenceNumber), counts };
+}
+
+/** Returns drafts, violations past their cure date and those with a notice to mail, oldest first. */
+export function listViolationsAwaitingAction(
+  database: Database,
+  scope: CommunityDate,
+  limit: number,
+): Promise<ViolationSummary[]> {
+  return selectViolationSummaries(database, scope.communityId)
+    .where(selectMatchesFilter('awaiting_action', scope))
+    .orderBy('sequenceNumber')
+    .limit(limit)
+    .execute();
+}
+
+/** Returns the unmet cure deadlines on or before `lastCureDate`, earliest first. Yesterday gives the passed ones. */
+export function listCureDeadlines(
+  database: Database,
+  communityId: string,
+  lastCureDate: CalendarDate,
+): Promise<CureDeadline[]> {
+  return selectViolationSummaries(database, communityId)
+    .where(selectIsCureDue(lastCureDate))
+    .$narrowType<{ cureBy: NotNull }>()
+    .orderBy('cureBy')
+    .orderBy('sequenceNumber')
+    .execute();
+}
