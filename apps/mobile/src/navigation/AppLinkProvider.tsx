@@ -1,28 +1,50 @@
 import { parseAppLink, type AppLink } from '@hoa/contract';
-import { createContext, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { createObservable, type Observable } from '../observable';
 import { useServices } from '../services';
 import { useRequiredContext } from '../ui';
 
 type LinkOfType<Type> = Extract<AppLink, { type: Type }>;
+type PendingLinks = Observable<AppLink[]>;
 
-const PendingLinkContext = createContext<Observable<AppLink | null> | null>(null);
+const PendingLinksContext = createContext<PendingLinks | null>(null);
 
-/** Holds the latest opened link until a mounted `useAppLink` takes it, so a link survives a cold start or sign-in. */
+function usePendingLinks(): PendingLinks {
+  return useRequiredContext(PendingLinksContext, 'AppLinkProvider');
+}
+
+/** Replaces only a link of the same type, so that an invitation outlasts a sign-in link. */
+function addLink(pendingLinks: PendingLinks, link: AppLink | null): void {
+  if (link !== null) {
+    pendingLinks.setValue([...pendingLinks.getValue().filter(({ type }) => type !== link.type), link]);
+  }
+}
+
+/** Holds each opened link until a mounted `useAppLink` takes it, so a link survives a cold start or sign-in. */
 export function AppLinkProvider({ children }: { children: ReactNode }): ReactNode {
   const { links } = useServices();
-  const [pendingLink] = useState(() => createObservable<AppLink | null>(null));
-  useEffect(() => links.subscribe((url) => pendingLink.setValue(parseAppLink(url))), [links, pendingLink]);
-  return <PendingLinkContext value={pendingLink}>{children}</PendingLinkContext>;
+  const [pendingLinks] = useState(() => createObservable<AppLink[]>([]));
+  useEffect(() => links.subscribe((url) => addLink(pendingLinks, parseAppLink(url))), [links, pendingLinks]);
+  return <PendingLinksContext value={pendingLinks}>{children}</PendingLinksContext>;
 }
 
 /** Returns a function that handles a link as if the user had opened it. */
 export function useOpenAppLink(): (link: AppLink) => void {
-  return useRequiredContext(PendingLinkContext, 'AppLinkProvider').setValue;
+  const pendingLinks = usePendingLinks();
+  return useCallback((link) => addLink(pendingLinks, link), [pendingLinks]);
 }
 
-function isLinkOfType<Type>(link: AppLink | null, type: Type): link is LinkOfType<Type> {
-  return link?.type === type;
+export function useHasPendingLink(type: AppLink['type']): boolean {
+  const { subscribe, getValue } = usePendingLinks();
+  return useSyncExternalStore(subscribe, () => getValue().some((link) => link.type === type));
 }
 
 /** Calls `onOpen` once for each opened link of `type`. */
@@ -30,16 +52,17 @@ export function useAppLink<Type extends AppLink['type']>(
   type: Type,
   onOpen: (link: LinkOfType<Type>) => void,
 ): void {
-  const pendingLink = useRequiredContext(PendingLinkContext, 'AppLinkProvider');
+  const pendingLinks = usePendingLinks();
   const takeLink = useEffectEvent(() => {
-    const link = pendingLink.getValue();
-    if (isLinkOfType(link, type)) {
-      pendingLink.setValue(null);
+    const links = pendingLinks.getValue();
+    const link = links.find((candidate): candidate is LinkOfType<Type> => candidate.type === type);
+    if (link !== undefined) {
+      pendingLinks.setValue(links.filter((candidate) => candidate !== link));
       onOpen(link);
     }
   });
   useEffect(() => {
     takeLink();
-    return pendingLink.subscribe(() => takeLink());
-  }, [pendingLink]);
+    return pendingLinks.subscribe(() => takeLink());
+  }, [pendingLinks]);
 }

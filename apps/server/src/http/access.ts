@@ -7,7 +7,8 @@ import { findMember } from '../modules/communities';
 import { parsePathParameters } from './validation';
 
 export interface CallerByAccess {
-  public: object;
+  /** `accessToken` is not verified. */
+  public: { accessToken: string | undefined };
   user: { user: AuthenticatedUser };
   member: { member: Member };
   board: { member: Member };
@@ -19,11 +20,11 @@ export async function authorizeRequest(
   access: Access,
   request: FastifyRequest,
 ): Promise<CallerByAccess[Access]> {
+  const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
   if (access === 'public') {
-    return {};
+    return { accessToken };
   }
-  const accessToken = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  const sessionId = await verifyAccessToken(context, accessToken);
+  const sessionId = await verifyAccessToken(context, accessToken ?? '');
   if (access === 'user') {
     return { user: await getSessionUser(context.database, sessionId) };
   }
