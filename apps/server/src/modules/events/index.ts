@@ -1,1 +1,3 @@
+export { listUpcomingEvents } from './queries';
 export { eventRoutes } from './routes';
+export { deleteRsvpsOfUser } from './rsvps';

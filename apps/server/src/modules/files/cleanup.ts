@@ -1,10 +1,10 @@
-import type { Instant } from '@hoa/contract';
+import { addSecondsToInstant, type Instant } from '@hoa/contract';
 import pg from 'pg';
 import type { Context } from '../../context';
 import { isAnyOf } from '../../db/expressions';
 
 /** Far longer than any upload, download or transaction that could still be using a file. */
-const GRACE_PERIOD_MS = 24 * 60 * 60 * 1000;
+const GRACE_PERIOD_SECONDS = 24 * 60 * 60;
 const FOREIGN_KEY_VIOLATION = '23503';
 
 /** Confirms each pending file whose row has committed, and deletes the others that were started before `cutoff`. */
@@ -60,7 +60,7 @@ async function deleteReleasedFiles(context: Context, cutoff: Instant): Promise<v
 
 /** With nothing to do, this reads one empty directory and runs two indexed queries. */
 export async function deleteOrphanedFiles(context: Context): Promise<void> {
-  const cutoff = new Date(Date.parse(context.clock.getNow()) - GRACE_PERIOD_MS).toISOString();
+  const cutoff = addSecondsToInstant(context.clock.getNow(), -GRACE_PERIOD_SECONDS);
   await resolvePendingFiles(context, cutoff);
   await deleteReleasedFiles(context, cutoff);
 }

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { formatCount, type CommunityEvent, type EventDetail, type EventRequest } from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { ConflictError } from '../../errors';
+import { notifyAttendees } from './notifications';
+import { getEvent, lockEvent } from './queries';
+import { assertEventStatus } from './statuses';
+
+const FIELDS_THAT_NOTIFY = ['start', 'end', 'location'] as const;
+
+export function createEvent(database: Database, member: Member, input: EventRequest): Promise<EventDetail> {
+  const { id = randomUUID(), start: startsAt, end: endsAt, published = true, ...fields } = input;
+  const { communityId, userId: createdBy, now: createdAt } = member;
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'events', input.id))) {
+      await transaction
+        .insertInto('events')
+        .values({ ...fields, id, startsAt, endsAt, published, communityId, createdBy, createdAt })
+        .execute();
+    }
+    return getEvent(transaction, member, id);
+  });
+}
+
+function assertAttendeesAreKept(
+  { attendeeCount }: CommunityEvent,
+  { capacity, published }: EventRequest,
+): void {
+  const attendance = `${formatCount(attendeeCount, 'person is', 'people are')} already going`;
+  if (capacity !== null && capacity < attendeeCount) {
+    throw new ConflictError('capacity_too_low', `${attendance}, so the limit can't be lower.`, 'capacity');
+  }
+  if (published === false && attendeeCount > 0) {
+    throw new ConflictError('event_has_attendees', `${attendance}. Cancel the event instead.`, 'published');
+  }
+}
+
+export function updateEvent(
+  { database, jobQueue }: Context,
+  member: Member,
+  eventId: string,
+  input: EventRequest,
+): Promise<EventDetail> {
+  const { title, start: startsAt, end: endsAt, location, description, capacity, published } = input;
+  return database.transaction().execute(async (transaction) => {
+    const previousEvent = await lockEvent(transaction, member, eventId);
+    assertEventStatus(previousEvent, ['draft', 'scheduled', 'ended']);
+    assertAttendeesAreKept(previousEvent, input);
+    await transaction
+      .updateTable('events')
+      .set({ title, startsAt, endsAt, location, description, capacity, published })
+      .where('id', '=', eventId)
+      .execute();
+    const event = await getEvent(transaction, member, eventId);
+    if (
+      event.status === 'scheduled' &&
+      FIELDS_THAT_NOTIFY.some((name) => event[name] !== previousEvent[name])
+    ) {
+      await notifyAttendees(transaction, jobQueue, member, event);
+    }
+    return event;
+  });
+}
+
+export function publishEvent(database: Database, member: Member, eventId: string): Promise<EventDetail> {
+  return database.transaction().execute(async (transaction) => {
+    const event = await lockEvent(transaction, member, eventId);
+    if (event.end <= member.now) {
+      throw new ConflictError('event_ended', "This event's date has passed. Edit it to choose a new one.");
+    }
+    await transaction.updateTable('events').set({ published: true }).where('id', '=', eventId).execute();
+    return getEvent(transaction, member, eventId);
+  });
+}
+
+export function cancelEvent(
+  { database, jobQueue }: Context,
+  member: Member,
+  eventId: string,
+): Promise<EventDetail> {
+  return database.transaction().execute(async (transaction) => {
+    const event = await lockEvent(transaction, member, eventId);
+    if (event.status === 'canceled') {
+      return event;
+    }
+    assertEventStatus(event, ['scheduled']);
+    await transaction
+      .updateTable('events')
+      .set({ canceledAt: member.now })
+      .where('id', '=', eventId)
+      .execute();
+    const canceledEvent: EventDetail = { ...event, status: 'canceled' };
+    await notifyAttendees(transaction, jobQueue, member, canceledEvent);
+    return canceledEvent;
+  });
+}
+
+export function deleteEvent(database: Database, member: Member, eventId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    assertEventStatus(await lockEvent(transaction, member, eventId), ['draft', 'canceled', 'ended']);
+    await transaction.deleteFrom('events').where('id', '=', eventId).execute();
+  });
+}
