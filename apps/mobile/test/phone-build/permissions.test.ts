@@ -28,6 +28,7 @@ test('iOS has usage texts only for what the app uses', async () => {
   const keys = await findMatches('ios/HOABoard/Info.plist', /<key>(\w+UsageDescription)<\/key>/g);
 
   expect(keys).toEqual([
+    'NSCalendarsUsageDescription',
     'NSCameraUsageDescription',
     // Expo adds this for debug builds, with a build phase that removes it from release builds.
     'NSLocalNetworkUsageDescription',
