@@ -44,6 +44,8 @@ export function buildUnit(fields = {}) {
     balanceCents: 0,
     daysOverdue: 0,
     lastPaidOn: null,
+    isAutopayEnrolled: false,
+    billingPeriodMonths: 1,
     residents: [
       {
         id: 'resident-1',
@@ -85,6 +87,26 @@ export function buildLedgerEntry(fields = {}) {
     paymentDetail: null,
     receiptNumber: null,
     violationId: null,
+    unitLabel: '4B',
+    createdAt: '2027-03-01T05:05:00.000Z',
+    authorName: null,
+    voiding: null,
+    allocations: [],
+    relatedEntries: [],
     ...fields,
   };
+}
+
+export function buildLedger(fields = {}) {
+  return buildPage([buildLedgerEntry()], {
+    ownershipId: OWNERSHIP_ID,
+    unitLabel: '4B',
+    ownerNames: ['Dana Reyes'],
+    closedOn: null,
+    balanceCents: 20000,
+    processingPaymentCents: 0,
+    isAutopayEnrolled: false,
+    today: TODAY,
+    ...fields,
+  });
 }

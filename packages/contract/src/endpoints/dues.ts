@@ -2,16 +2,82 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
   calendarDateField,
+  centsField,
   createNullableField,
+  createRequiredTextField,
   createTextField,
   idField,
   positiveCentsField,
 } from '../fields';
+import { BASIS_POINTS_PER_WHOLE, BILLING_PERIOD_MONTHS } from '../rules/billing';
 import { CHARGE_TYPES, OFFLINE_PAYMENT_METHODS } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
-import { chargeIdsField, ledgerEntrySchema } from './ledger';
+import { dueDayField, gracePeriodDaysField } from './communities';
+import { chargeIdsField, ledgerEntrySchema, openChargeSchema } from './ledger';
+import { UNIT_LIMIT_MESSAGE } from './units';
 
 const CHECK_NUMBER_LENGTH = 30;
+const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
+const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
+
+export const NO_UNITS_SELECTED_MESSAGE = 'Choose at least one unit.';
+
+const unitSelectionSchema = v.variant('type', [
+  v.object({ type: v.literal('all') }),
+  v.object({ type: v.literal('dues'), duesCents: centsField }),
+  v.object({
+    type: v.literal('units'),
+    unitIds: v.pipe(v.array(idField), v.maxLength(LIMITS.unitCount, UNIT_LIMIT_MESSAGE)),
+  }),
+]);
+export type UnitSelection = v.InferOutput<typeof unitSelectionSchema>;
+
+export const duesChangeSchema = v.variant('type', [
+  v.object({ type: v.literal('amount'), duesCents: centsField }),
+  v.object({
+    type: v.literal('increase'),
+    basisPoints: v.pipe(
+      v.number(INCREASE_MESSAGE),
+      v.integer(INCREASE_MESSAGE),
+      v.minValue(1, INCREASE_MESSAGE),
+      v.maxValue(BASIS_POINTS_PER_WHOLE, INCREASE_MESSAGE),
+    ),
+  }),
+]);
+
+const bulkOperationFields = { id: v.optional(idField), selection: unitSelectionSchema };
+const bulkResultSchema = v.object({ unitCount: v.number() });
+export type BulkResult = v.InferOutput<typeof bulkResultSchema>;
+
+const duesGroupSchema = v.object({ duesCents: v.number(), unitCount: v.number() });
+export type DuesGroup = v.InferOutput<typeof duesGroupSchema>;
+
+const billingSettingsSchema = v.object({
+  dueDay: v.number(),
+  billingPeriodMonths: v.number(),
+  nextDueDate: v.string(),
+  lateFeeCents: v.number(),
+  gracePeriodDays: v.number(),
+  /** Until dues are posted, the board can choose the month in which billing starts. */
+  hasPostedDues: v.boolean(),
+  /** The units counted by their dues, largest group first. */
+  duesGroups: v.array(duesGroupSchema),
+  today: v.string(),
+});
+export type BillingSettings = v.InferOutput<typeof billingSettingsSchema>;
+
+const offlinePaymentProposalSchema = v.object({
+  ownershipId: v.string(),
+  unitLabel: v.string(),
+  ownerNames: v.array(v.string()),
+  balanceCents: v.number(),
+  processingPaymentCents: v.number(),
+  /** The balance, or one period's dues when nothing is owed. */
+  amountCents: v.number(),
+  openCharges: v.array(openChargeSchema),
+  today: v.string(),
+});
+export type OfflinePaymentProposal = v.InferOutput<typeof offlinePaymentProposalSchema>;
 
 export const duesEndpoints = defineEndpoints({
   createCharge: {
@@ -38,6 +104,13 @@ export const duesEndpoints = defineEndpoints({
       today: v.string(),
     }),
   },
+  getOfflinePaymentProposal: {
+    method: 'GET',
+    url: '/communities/:communityId/units/:unitId/offline-payment-proposal',
+    access: 'board',
+    request: v.object({ ownershipId: v.optional(idField) }),
+    response: offlinePaymentProposalSchema,
+  },
   recordOfflinePayment: {
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/offline-payments',
@@ -53,5 +126,46 @@ export const duesEndpoints = defineEndpoints({
       chargeIds: v.optional(chargeIdsField, []),
     }),
     response: v.object({ ...ledgerEntrySchema.entries, voidedLateFeeCents: v.number() }),
+  },
+  getBillingSettings: {
+    method: 'GET',
+    url: '/communities/:communityId/billing-settings',
+    access: 'board',
+    response: billingSettingsSchema,
+  },
+  updateBillingSettings: {
+    method: 'PUT',
+    url: '/communities/:communityId/billing-settings',
+    access: 'board',
+    request: v.object({
+      dueDay: dueDayField,
+      billingPeriodMonths: v.pipe(v.number(PERIOD_MESSAGE), v.values(BILLING_PERIOD_MONTHS, PERIOD_MESSAGE)),
+      lateFeeCents: centsField,
+      gracePeriodDays: gracePeriodDaysField,
+      /** Whether a change of period converts each unit's dues, so that a year costs the same. */
+      shouldProrateDues: v.optional(v.boolean(), true),
+      /** Any date in the month in which billing starts. */
+      firstDueMonth: v.optional(calendarDateField),
+    }),
+    response: billingSettingsSchema,
+  },
+  createBulkDuesChange: {
+    method: 'POST',
+    url: '/communities/:communityId/bulk-dues-changes',
+    access: 'board',
+    request: v.object({ ...bulkOperationFields, change: duesChangeSchema }),
+    response: bulkResultSchema,
+  },
+  createBulkCharge: {
+    method: 'POST',
+    url: '/communities/:communityId/bulk-charges',
+    access: 'board',
+    request: v.object({
+      ...bulkOperationFields,
+      memo: createRequiredTextField(LIMITS.titleLength, 'Say what the charge is for.'),
+      amountCents: positiveCentsField,
+      dueDate: calendarDateField,
+    }),
+    response: bulkResultSchema,
   },
 });

@@ -47,6 +47,9 @@ const ledgerSchema = v.object({
   ownerNames: v.array(v.string()),
   closedOn: v.nullable(v.string()),
   balanceCents: v.number(),
+  /** A bank payment that has not cleared, and so is not in the balance. */
+  processingPaymentCents: v.number(),
+  isAutopayEnrolled: v.boolean(),
   today: v.string(),
 });
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
@@ -60,6 +63,8 @@ const ledgerEntryDetailSchema = v.object({
   voiding: v.nullable(v.object({ voidedAt: v.string(), authorName: v.string(), reason: v.string() })),
   /** The charges that this entry paid, or the entries that paid this charge. */
   allocations: v.array(v.object({ entry: ledgerEntrySchema, amountCents: v.number() })),
+  /** The late fee of dues, the reversals of a payment, or the other side of either. */
+  relatedEntries: v.array(ledgerEntrySchema),
 });
 export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
 
@@ -114,7 +119,7 @@ export const ledgerEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/ledger-entries/:entryId/void',
     access: 'board',
-    request: v.object({ reason: reasonField }),
+    request: v.object({ reason: reasonField, shouldVoidLateFee: v.optional(v.boolean(), false) }),
     response: ledgerEntrySchema,
   },
   reversePayment: {

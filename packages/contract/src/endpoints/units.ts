@@ -55,6 +55,7 @@ const unitSchema = v.object({
   /** The age of the oldest overdue charge; 0 when nothing is overdue. */
   daysOverdue: v.number(),
   lastPaidOn: v.nullable(v.string()),
+  isAutopayEnrolled: v.boolean(),
   residents: v.array(residentSchema),
 });
 export type Unit = v.InferOutput<typeof unitSchema>;
@@ -75,6 +76,7 @@ export type FormerOwnership = v.InferOutput<typeof formerOwnershipSchema>;
 
 const unitDetailSchema = v.object({
   ...unitSchema.entries,
+  billingPeriodMonths: v.number(),
   formerOwnerships: v.array(formerOwnershipSchema),
 });
 export type UnitDetail = v.InferOutput<typeof unitDetailSchema>;

@@ -61,6 +61,10 @@ export function getLedgerEntryTitle(entry: TitleFields): string {
   }
 }
 
+export function isWaivableFee(entry: { type: ChargeType; status: string }): boolean {
+  return entry.type === 'late_fee' && entry.status !== 'void';
+}
+
 /** Formats `Check 1042`, `Visa 4242` or `Cash`. `paymentDetail` is a check number or the processor's label. */
 export function formatPaymentMethod(
   paymentMethod: PaymentMethod,

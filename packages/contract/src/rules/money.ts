@@ -1,4 +1,5 @@
 const CENTS_PER_DOLLAR = 100;
+const BASIS_POINTS_PER_PERCENT = 100;
 const AMOUNT_PATTERN = /^\$?\s*(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
 
 const currencyFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
@@ -35,4 +36,14 @@ export function formatBalance(balanceCents: number): string {
 
 export function sumCents(amountsCents: number[]): number {
   return amountsCents.reduce((totalCents, amountCents) => totalCents + amountCents, 0);
+}
+
+/** Parses a typed percentage such as `3.5` or `5%` to basis points, which are to a percent as cents are to a dollar. */
+export function parseBasisPoints(text: string): number | null {
+  return text.includes('$') ? null : parseCents(text.replace(/%\s*$/, ''));
+}
+
+/** Formats 350 as `3.5%`. */
+export function formatPercentage(basisPoints: number): string {
+  return `${basisPoints / BASIS_POINTS_PER_PERCENT}%`;
 }

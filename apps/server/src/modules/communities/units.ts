@@ -11,7 +11,8 @@ import {
 import { sql } from 'kysely';
 import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { isRepeatedCreate } from '../../db/idempotency';
+import { isAnyOf } from '../../db/expressions';
+import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
@@ -44,6 +45,18 @@ async function assertLabelsAvailable(
       `${formatUnitName(duplicate.label)} is already on the list.`,
       'label',
     );
+  }
+}
+
+async function assertIdsAvailable(transaction: Transaction, units: NewUnit[]): Promise<void> {
+  const ids = units.flatMap((unit) => unit.id ?? []);
+  const existingUnits = await transaction
+    .selectFrom('units')
+    .select('id')
+    .where(isAnyOf('id', ids))
+    .execute();
+  if (existingUnits.length > 0 || new Set(ids).size < ids.length) {
+    throw createIdConflictError();
   }
 }
 
@@ -98,6 +111,7 @@ export function createUnits(database: Database, member: Member, units: NewUnit[]
     if (firstUnit === undefined || (await isRepeatedCreate(transaction, member, 'units', firstUnit.id))) {
       return;
     }
+    await assertIdsAvailable(transaction, units);
     await insertUnits(transaction, member, units);
     const description =
       units.length === 1 ? formatUnitName(firstUnit.label) : formatCount(units.length, 'unit');

@@ -1,3 +1,4 @@
+export { runBulkOperation } from './bulk-operations';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
 export { selectDuesIncurringLateFee } from './late-fees';

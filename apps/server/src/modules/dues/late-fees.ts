@@ -4,6 +4,7 @@ import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import type { DB } from '../../db/schema';
 import { hasOutstandingAmount, voidLedgerEntry } from '../ledger';
+import { selectProcessingPaymentCents } from '../payments';
 
 /** A void fee counts, so a waived fee does not return. */
 const hasLateFee = sql<SqlBool>`exists (
@@ -29,7 +30,8 @@ export function selectDuesIncurringLateFee(
     .where(hasOutstandingAmount)
     .where('ledgerEntries.lateFeeDate', '<=', byDate)
     .where(({ not }) => not(hasLateFee))
-    .where(({ not }) => not(isSmallRemainder));
+    .where(({ not }) => not(isSmallRemainder))
+    .where(selectProcessingPaymentCents('ledgerEntries.ownershipId'), '=', 0);
 }
 
 /** Finds a fee on dues that `paymentId` helped to pay in full, with money that all arrived within the grace period. */

@@ -6,37 +6,69 @@ import {
   type EndpointResponse,
   type endpoints,
 } from '@hoa/contract';
-import type { Member } from '../../context';
+import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from '../communities';
 import { getLedgerEntry, postPayment } from '../ledger';
+import { enqueueReceipt } from '../payments';
+import { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './late-fees';
+
+/** A charge that was paid or voided since the form loaded is accepted: the money moves on to the next one. */
+async function assertOwnCharges(database: Database, ownershipId: string, chargeIds: string[]): Promise<void> {
+  if (chargeIds.length === 0) {
+    return;
+  }
+  const charges = await database
+    .selectFrom('ledgerEntries')
+    .select('id')
+    .where(isAnyOf('id', chargeIds))
+    .where('ownershipId', '=', ownershipId)
+    .where('kind', '=', 'charge')
+    .execute();
+  if (charges.length < new Set(chargeIds).size) {
+    throw new ValidationError({ chargeIds: "One of those charges isn't on this ledger." });
+  }
+}
+
+function describePayment(unitLabel: string, amountCents: number, voidedLateFeeCents: number): string {
+  const summary = `Recorded a ${formatCents(amountCents)} payment from ${formatUnitName(unitLabel)}`;
+  return voidedLateFeeCents > 0
+    ? `${summary}, which arrived on time and voided ${formatCents(voidedLateFeeCents)} in late fees`
+    : summary;
+}
 
 export async function recordOfflinePayment(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   unitId: string,
   input: EndpointRequest<typeof endpoints.recordOfflinePayment>,
 ): Promise<EndpointResponse<typeof endpoints.recordOfflinePayment>> {
-  if (input.receivedOn > member.today) {
+  const { id = randomUUID(), receivedOn, amountCents, chargeIds } = input;
+  if (receivedOn > member.today) {
     throw new ValidationError({ receivedOn: "The date received can't be in the future." });
   }
-  const id = input.id ?? randomUUID();
   return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id))) {
-      const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
-      await postPayment(transaction, member, {
-        ...input,
-        ...ownership,
-        id,
-        paymentDetail: input.paymentMethod === 'check' ? input.checkNumber : null,
-        selectedChargeIds: input.chargeIds,
-      });
-      const summary = `Recorded a ${formatCents(input.amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;
-      await recordAuditEvent(transaction, member, 'money', summary);
+    if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
+      const entry = await getLedgerEntry(transaction, member.communityId, id);
+      return { ...entry, voidedLateFeeCents: await getVoidedLateFeeCents(transaction, id) };
     }
-    return { ...(await getLedgerEntry(transaction, member.communityId, id)), voidedLateFeeCents: 0 };
+    const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
+    await assertOwnCharges(transaction, ownership.ownershipId, chargeIds);
+    await postPayment(transaction, member, {
+      ...input,
+      ...ownership,
+      id,
+      paymentDetail: input.paymentMethod === 'check' ? input.checkNumber : null,
+      selectedChargeIds: chargeIds,
+    });
+    const voidedLateFeeCents = await voidLateFeesForTimelyPayment(transaction, member, { id, receivedOn });
+    await enqueueReceipt(transaction, jobQueue, member, id);
+    const summary = describePayment(ownership.unitLabel, amountCents, voidedLateFeeCents);
+    await recordAuditEvent(transaction, member, 'money', summary);
+    return { ...(await getLedgerEntry(transaction, member.communityId, id)), voidedLateFeeCents };
   });
 }

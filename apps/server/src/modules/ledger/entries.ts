@@ -51,6 +51,20 @@ export async function getLedgerEntry(
   return toLedgerEntry(row);
 }
 
+/** Returns the late fee of dues and the reversals of a payment, or for those the dues or the payment. */
+export async function listRelatedEntries(database: Database, entryId: string): Promise<LedgerEntry[]> {
+  const parentId = sql<string>`(
+    select coalesce(dues_charge_id, reversed_payment_id) from ledger_entries where id = ${entryId}
+  )`;
+  const rows = await database
+    .selectFrom('ledgerEntries')
+    .select(LEDGER_ENTRY_COLUMNS)
+    .where((builder) => builder.or({ duesChargeId: entryId, reversedPaymentId: entryId, id: parentId }))
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(toLedgerEntry);
+}
+
 /** Returns the open charges of `ownershipIds`, earliest due date first. */
 export async function listOpenCharges(database: Database, ownershipIds: string[]): Promise<OpenCharge[]> {
   const rows = await database

@@ -14,7 +14,7 @@ import { NotFoundError } from '../../errors';
 import { selectAuthorName } from '../auth';
 import { getOwnership } from '../communities';
 import { selectBalanceCents } from './balances';
-import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
+import { LEDGER_ENTRY_COLUMNS, listRelatedEntries, toLedgerEntry } from './entries';
 
 const positionSchema = v.object({ postedOn: calendarDateField, sequenceNumber: sequenceNumberKey });
 type LedgerPosition = v.InferOutput<typeof positionSchema>;
@@ -96,9 +96,13 @@ export async function getLedgerEntryDetail(
     .where('id', '=', entryId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const { unitLabel } = await getOwnership(database, member, row);
-  const { previousBalanceCents } = await database
-    .selectNoFrom(selectBalanceBefore(row.ownershipId, row).as('previousBalanceCents'))
-    .executeTakeFirstOrThrow();
+  const [{ previousBalanceCents }, allocations, relatedEntries] = await Promise.all([
+    database
+      .selectNoFrom(selectBalanceBefore(row.ownershipId, row).as('previousBalanceCents'))
+      .executeTakeFirstOrThrow(),
+    listAllocatedEntries(database, entryId),
+    listRelatedEntries(database, entryId),
+  ]);
   return {
     ...toLedgerEntry(row),
     unitLabel,
@@ -108,6 +112,7 @@ export async function getLedgerEntryDetail(
       row.voidedAt === null
         ? null
         : { voidedAt: row.voidedAt, authorName: row.voidedByName, reason: row.voidReason },
-    allocations: await listAllocatedEntries(database, entryId),
+    allocations,
+    relatedEntries,
   };
 }

@@ -11,7 +11,7 @@ export const ledgerRoutes: Route[] = [
     createCredit(database, member, params.unitId, input),
   ),
   defineRoute(endpoints.voidLedgerEntry, ({ database }, { member, params, input }) =>
-    voidEntryManually(database, member, params.entryId, input.reason),
+    voidEntryManually(database, member, params.entryId, input),
   ),
   defineRoute(endpoints.reversePayment, ({ database }, { member, params, input }) =>
     reverseOfflinePayment(database, member, params.entryId, input),

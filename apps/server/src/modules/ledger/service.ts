@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   formatCents,
   formatUnitName,
+  isWaivableFee,
   type EndpointRequest,
   type endpoints,
   type LedgerEntry,
@@ -13,7 +14,7 @@ import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from '../communities';
 import { reversePayment, voidLedgerEntry } from './corrections';
-import { getLedgerEntry } from './entries';
+import { getLedgerEntry, listRelatedEntries } from './entries';
 import { postCharges, postCredits } from './posting';
 
 export function createCredit(
@@ -40,14 +41,17 @@ export function voidEntryManually(
   database: Database,
   member: Member,
   entryId: string,
-  reason: string,
+  { reason, shouldVoidLateFee }: EndpointRequest<typeof endpoints.voidLedgerEntry>,
 ): Promise<LedgerEntry> {
   return database.transaction().execute(async (transaction) => {
     const entry = await getLedgerEntry(transaction, member.communityId, entryId);
     const { unitLabel } = await lockOwnership(transaction, member, entry);
-    await voidLedgerEntry(transaction, member, { entryId, reason });
-    const description = `${entry.title} (${formatCents(entry.amountCents)}) for ${formatUnitName(unitLabel)}`;
-    await recordAuditEvent(transaction, member, 'money', `Voided ${description}: ${reason}`);
+    const relatedEntries = shouldVoidLateFee ? await listRelatedEntries(transaction, entryId) : [];
+    for (const { id, title, amountCents } of [entry, ...relatedEntries.filter(isWaivableFee)]) {
+      await voidLedgerEntry(transaction, member, { entryId: id, reason });
+      const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
+      await recordAuditEvent(transaction, member, 'money', `Voided ${description}: ${reason}`);
+    }
     return getLedgerEntry(transaction, member.communityId, entryId);
   });
 }

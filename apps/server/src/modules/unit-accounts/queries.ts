@@ -2,13 +2,12 @@ import {
   unitFields,
   type EndpointRequest,
   type endpoints,
-  type FormerOwnership,
   type Page,
   type Unit,
   type UnitFilter,
   type UnitSummary,
 } from '@hoa/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder, type NotNull, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import * as v from 'valibot';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
@@ -16,10 +15,15 @@ import { containsText } from '../../db/expressions';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
-import { selectOwnerNames, selectResidents } from '../communities';
-import { selectAccountBalances, selectBalanceCents } from '../ledger';
+import { selectIsAutopayEnrolled } from '../autopay';
+import { selectResidents } from '../communities';
+import { selectAccountBalances } from '../ledger';
 
-type UnitQuery = SelectQueryBuilder<DB, 'units', Omit<Unit, 'residents' | 'lastPaidOn'>>;
+type UnitQuery = SelectQueryBuilder<
+  DB,
+  'units',
+  Omit<Unit, 'residents' | 'lastPaidOn' | 'isAutopayEnrolled'>
+>;
 
 const balanceCents = sql<number>`coalesce(balances.balance_cents, 0)`;
 const daysOverdue = sql<number>`coalesce(balances.days_overdue, 0)`;
@@ -53,6 +57,7 @@ function selectUnitsWithResidents(database: Database, member: Member): SelectQue
   return selectUnits(database, member).select([
     selectResidents('ownerships.id').as('residents'),
     lastPaidOn.as('lastPaidOn'),
+    selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'),
   ]);
 }
 
@@ -110,31 +115,4 @@ export function getUnit(database: Database, member: Member, unitId: string): Pro
   return selectUnitsWithResidents(database, member)
     .where('units.id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
-}
-
-const accountOverviewColumns = [
-  selectOwnerNames('ownerships.id').as('ownerNames'),
-  selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'),
-] as const;
-
-export function getAccountOverview(
-  database: Database,
-  ownershipId: string,
-): Promise<{ ownerNames: string[]; balanceCents: number }> {
-  return database
-    .selectFrom('ownerships')
-    .select(accountOverviewColumns)
-    .where('id', '=', ownershipId)
-    .executeTakeFirstOrThrow();
-}
-
-export function listFormerOwnerships(database: Database, unitId: string): Promise<FormerOwnership[]> {
-  return database
-    .selectFrom('ownerships')
-    .select(['id', 'closedOn', ...accountOverviewColumns])
-    .where('unitId', '=', unitId)
-    .where('closedOn', 'is not', null)
-    .$narrowType<{ closedOn: NotNull }>()
-    .orderBy('closedOn', 'desc')
-    .execute();
 }

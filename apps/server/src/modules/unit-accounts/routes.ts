@@ -1,6 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { createUnit, editUnit, getLedger, getUnitDetail, listUnitsWithSummary } from './service';
+import { getLedger, getOfflinePaymentProposal } from './accounts';
+import { changeBillingSettings, getBillingSettings } from './billing-settings';
+import { createBulkDuesChange } from './bulk-dues';
+import { createUnit, editUnit, getUnitDetail, listUnitsWithSummary } from './service';
 
 export const unitAccountRoutes: Route[] = [
   defineRoute(endpoints.listUnits, ({ database }, { member, input }) =>
@@ -10,10 +13,22 @@ export const unitAccountRoutes: Route[] = [
     getUnitDetail(database, member, params.unitId),
   ),
   defineRoute(endpoints.createUnit, ({ database }, { member, input }) => createUnit(database, member, input)),
-  defineRoute(endpoints.updateUnit, ({ database }, { member, params, input }) =>
-    editUnit(database, member, params.unitId, input),
+  defineRoute(endpoints.updateUnit, (context, { member, params, input }) =>
+    editUnit(context, member, params.unitId, input),
   ),
   defineRoute(endpoints.getLedger, ({ database }, { member, params, input }) =>
     getLedger(database, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.getOfflinePaymentProposal, ({ database }, { member, params, input }) =>
+    getOfflinePaymentProposal(database, member, params.unitId, input.ownershipId),
+  ),
+  defineRoute(endpoints.getBillingSettings, ({ database }, { member }) =>
+    getBillingSettings(database, member),
+  ),
+  defineRoute(endpoints.updateBillingSettings, (context, { member, input }) =>
+    changeBillingSettings(context, member, input),
+  ),
+  defineRoute(endpoints.createBulkDuesChange, (context, { member, input }) =>
+    createBulkDuesChange(context, member, input),
   ),
 ];

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointRequest, EndpointResponse, endpoints, Ledger, Unit, UnitDetail } from '@hoa/contract';
-import type { Member } from '../../context';
+import type { EndpointRequest, EndpointResponse, endpoints, Unit, UnitDetail } from '@hoa/contract';
+import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { ForbiddenError } from '../../errors';
-import { createUnits, getOwnership, updateUnit } from '../communities';
-import { getOverdueTotals, listLedgerItems } from '../ledger';
-import { countUnitsByFilter, getAccountOverview, getUnit, listFormerOwnerships, listUnits } from './queries';
+import { notifyAutopayDuesChanges } from '../autopay';
+import { createUnits, getCommunity, updateUnit } from '../communities';
+import { getOverdueTotals } from '../ledger';
+import { listFormerOwnerships } from './accounts';
+import { countUnitsByFilter, getUnit, listUnits } from './queries';
 
 export async function listUnitsWithSummary(
   database: Database,
@@ -22,7 +23,11 @@ export async function listUnitsWithSummary(
 
 export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
   const unit = await getUnit(database, member, unitId);
-  return { ...unit, formerOwnerships: await listFormerOwnerships(database, unit.id) };
+  const [{ billingPeriodMonths }, formerOwnerships] = await Promise.all([
+    getCommunity(database, member.communityId),
+    listFormerOwnerships(database, unit.id),
+  ]);
+  return { ...unit, billingPeriodMonths, formerOwnerships };
 }
 
 export async function createUnit(
@@ -36,30 +41,14 @@ export async function createUnit(
 }
 
 export function editUnit(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   unitId: string,
   changes: EndpointRequest<typeof endpoints.updateUnit>,
 ): Promise<Unit> {
   return database.transaction().execute(async (transaction) => {
     await updateUnit(transaction, member, unitId, changes);
+    await notifyAutopayDuesChanges(transaction, jobQueue, member);
     return getUnit(transaction, member, unitId);
   });
-}
-
-export async function getLedger(
-  database: Database,
-  member: Member,
-  unitId: string,
-  input: EndpointRequest<typeof endpoints.getLedger>,
-): Promise<Ledger> {
-  if (input.ownershipId !== undefined && member.role !== 'board') {
-    throw new ForbiddenError();
-  }
-  const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
-  const [page, overview] = await Promise.all([
-    listLedgerItems(database, ownership.ownershipId, input),
-    getAccountOverview(database, ownership.ownershipId),
-  ]);
-  return { ...page, ...ownership, ...overview, today: member.today };
 }
