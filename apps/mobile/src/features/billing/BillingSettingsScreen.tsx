@@ -1,5 +1,141 @@
+import {
+  addCalendarMonths,
+  countMonthsBetween,
+  endpoints,
+  formatDate,
+  getMonthStart,
+  MAX_DUE_DAY,
+  type BillingSettings,
+  type CalendarDate,
+} from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { ChoiceField, NumberField, type ChoiceOption } from '../../ui';
+import { BillingSummary, type BillingChange } from './BillingSummary';
+import { ReviewStep } from './ReviewStep';
+import { useReviewedForm } from './use-reviewed-form';
+
+const PERIOD_OPTIONS: ChoiceOption<number>[] = [
+  { value: 1, label: 'Monthly' },
+  { value: 3, label: 'Quarterly' },
+  { value: 6, label: 'Twice a year' },
+  { value: 12, label: 'Yearly' },
+];
+
+const PRORATION_OPTIONS: ChoiceOption<boolean>[] = [
+  { value: true, label: 'Same per year' },
+  { value: false, label: 'Same per bill' },
+];
+
+const MIN_MONTH_OPTION_COUNT = 3;
+
+/** Covers a whole period, so that any alignment of the periods can be chosen. */
+function listMonthOptions(
+  { today, nextDueDate }: BillingSettings,
+  periodMonths: number,
+  dueDay: number,
+): ChoiceOption<CalendarDate>[] {
+  const scheduledOffset = countMonthsBetween(today, nextDueDate);
+  const canStartThisMonth = scheduledOffset === 0 || dueDay > Number(formatDate(today, 'day'));
+  const firstOffset = canStartThisMonth ? 0 : 1;
+  const monthCount = Math.max(MIN_MONTH_OPTION_COUNT, periodMonths, scheduledOffset - firstOffset + 1);
+  return Array.from({ length: monthCount }, (_, index) => {
+    const value = addCalendarMonths(getMonthStart(today), firstOffset + index);
+    return { value, label: `${formatDate(value, 'shortMonth')} ${formatDate(value, 'year')}` };
+  });
+}
+
+function BillingSettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
+  const updateBillingSettings = useEndpointMutation(endpoints.updateBillingSettings);
+  const { dueDay, billingPeriodMonths, lateFeeCents, gracePeriodDays } = settings;
+  const firstDueMonth = settings.hasPostedDues ? undefined : getMonthStart(settings.nextDueDate);
+  const { form, reviewedValues, resumeEditing } = useReviewedForm({
+    schema: endpoints.updateBillingSettings.request,
+    values: {
+      dueDay,
+      billingPeriodMonths,
+      lateFeeCents,
+      gracePeriodDays,
+      firstDueMonth,
+      shouldProrateDues: true,
+    },
+  });
+  const { control } = form;
+  const [newPeriodMonths, newDueDay] = useWatch({ control, name: ['billingPeriodMonths', 'dueDay'] });
+
+  async function saveSettings(change: BillingChange): Promise<string> {
+    const { nextDueDate } = await updateBillingSettings(change);
+    return `Saved. The next dues are due ${formatDate(nextDueDate, 'long')}.`;
+  }
+
+  if (reviewedValues !== undefined) {
+    return (
+      <ReviewStep
+        confirmLabel="Save changes"
+        onConfirm={() => saveSettings(reviewedValues)}
+        onEdit={resumeEditing}
+      >
+        <BillingSummary settings={settings} change={reviewedValues} />
+      </ReviewStep>
+    );
+  }
+  return (
+    <FormScreen form={form} submitLabel="Review changes">
+      <ChoiceField
+        control={control}
+        name="billingPeriodMonths"
+        label="How often are dues billed?"
+        options={PERIOD_OPTIONS}
+      />
+      {newPeriodMonths !== billingPeriodMonths && settings.duesGroups.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="shouldProrateDues"
+          label="What does each unit pay?"
+          hint="You'll see the amounts before anything is saved."
+          options={PRORATION_OPTIONS}
+        />
+      )}
+      <NumberField
+        control={control}
+        name="dueDay"
+        label="Due day"
+        hint={`The day of the month, from 1 to ${MAX_DUE_DAY}.`}
+      />
+      {!settings.hasPostedDues && (
+        <ChoiceField
+          control={control}
+          name="firstDueMonth"
+          label="When does billing start?"
+          options={listMonthOptions(settings, newPeriodMonths, newDueDay)}
+          columnCount={3}
+        />
+      )}
+      <AmountField
+        control={control}
+        name="lateFeeCents"
+        label="Late fee"
+        hint="Added once to dues that are paid late. Enter 0 for no fee."
+      />
+      <NumberField
+        control={control}
+        name="gracePeriodDays"
+        label="Grace period in days"
+        hint="How long after the due date a payment still counts as on time."
+      />
+    </FormScreen>
+  );
+}
 
 export function BillingSettingsScreen(): ReactNode {
-  return null;
+  const query = useEndpointQuery(endpoints.getBillingSettings, {});
+  return (
+    <QueryGate query={query} subject="the billing settings">
+      {(settings) => <BillingSettingsForm settings={settings} />}
+    </QueryGate>
+  );
 }

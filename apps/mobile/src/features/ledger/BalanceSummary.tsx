@@ -1,17 +1,28 @@
 import { formatCents, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
-import { Button, Card, HStack, Text, VStack } from '../../ui';
+import {
+  Button,
+  Card,
+  HStack,
+  Icon,
+  RowGroup,
+  sizes,
+  spacing,
+  Text,
+  TextButton,
+  VStack,
+  type Action,
+} from '../../ui';
+import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
-/** The balance of a ledger, with Pay when it is the user's own. */
-export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
-  const navigation = useNavigation();
+function Balance({ balanceCents, onPay }: { balanceCents: number; onPay?: () => void }): ReactNode {
   const isOnline = useIsOnline();
-  const isOwnLedger = useMembership().units.some((unit) => unit.id === unitId) && ledger.closedOn === null;
-  const isPayable = isOwnLedger && ledger.balanceCents > 0;
-  const hasCredit = ledger.balanceCents < 0;
+  const hasCredit = balanceCents < 0;
   return (
     <Card>
       <HStack gap="md" justify="space-between" canWrap>
@@ -20,14 +31,12 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
             {hasCredit ? 'Credit' : 'Balance'}
           </Text>
           <Text variant="largeTitle" color={hasCredit ? 'primary' : 'text'}>
-            {formatCents(Math.abs(ledger.balanceCents))}
+            {formatCents(Math.abs(balanceCents))}
           </Text>
         </VStack>
-        {isPayable && (
-          <Button label="Pay" isDisabled={!isOnline} onPress={() => navigation.navigate('Pay', { unitId })} />
-        )}
+        {onPay && <Button label="Pay" isDisabled={!isOnline} onPress={onPay} />}
       </HStack>
-      {isPayable && !isOnline && (
+      {onPay && !isOnline && (
         <Text variant="caption" color="textMuted">
           Connect to the internet to pay.
         </Text>
@@ -35,3 +44,44 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
     </Card>
   );
 }
+
+function AutopayRow({ isEnrolled, action }: { isEnrolled: boolean; action?: Action }): ReactNode {
+  return (
+    <HStack gap="md" style={styles.autopayRow}>
+      <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />
+      <Text style={styles.autopayStatus}>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
+      {action && <TextButton {...action} align="right" />}
+    </HStack>
+  );
+}
+
+/** The balance of a ledger, with Pay and autopay when it is the user's own. */
+export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
+  const navigation = useNavigation();
+  const { balanceCents, processingPaymentCents, isAutopayEnrolled } = ledger;
+  const isOwnLedger = useMembership().units.some((unit) => unit.id === unitId) && ledger.closedOn === null;
+  const isPayable = isOwnLedger && balanceCents > 0 && processingPaymentCents === 0;
+  const autopayAction = {
+    label: isAutopayEnrolled ? 'Manage' : 'Set up',
+    onPress: () => navigation.navigate('Autopay', { unitId }),
+  };
+  return (
+    <>
+      <RowGroup>
+        <Balance
+          balanceCents={balanceCents}
+          onPay={isPayable ? () => navigation.navigate('Pay', { unitId }) : undefined}
+        />
+        {(isOwnLedger || isAutopayEnrolled) && (
+          <AutopayRow isEnrolled={isAutopayEnrolled} action={isOwnLedger ? autopayAction : undefined} />
+        )}
+      </RowGroup>
+      <ProcessingPaymentBanner amountCents={processingPaymentCents} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  autopayRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
+  autopayStatus: { flex: 1 },
+});

@@ -1,44 +1,8 @@
-import {
-  formatBalance,
-  formatCents,
-  formatDate,
-  formatPaymentMethod,
-  type ChargeType,
-  type LedgerItem,
-} from '@hoa/contract';
+import { formatBalance, formatCents, formatDate, formatPaymentMethod, type LedgerItem } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import Flag from 'lucide-react-native/icons/flag';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Receipt from 'lucide-react-native/icons/receipt';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { IconTile, Row, RowValue, Text, type IconGlyph } from '../../ui';
-
-const CHARGE_ICONS: Record<ChargeType, IconGlyph> = {
-  dues: Receipt,
-  late_fee: Clock,
-  fine: Flag,
-  other: Receipt,
-};
-
-function EntryTile({ entry }: { entry: LedgerItem }): ReactNode {
-  if (entry.status === 'void') {
-    return <IconTile icon={Ban} />;
-  }
-  switch (entry.kind) {
-    case 'charge':
-      return <IconTile icon={CHARGE_ICONS[entry.type]} />;
-    case 'payment':
-      return <IconTile icon={Check} tone="primary" />;
-    case 'credit':
-      return <IconTile icon={HandCoins} tone="primary" />;
-    case 'reversal':
-      return <IconTile icon={Undo2} tone="danger" />;
-  }
-}
+import { Row, RowValue, Text } from '../../ui';
+import { EntryTile } from './EntryTile';
 
 function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
   const date = formatDate(entry.dueDate ?? entry.postedOn, 'short');

@@ -7,6 +7,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { Badge, Button, ButtonRow, TitleBlock } from '../../ui';
 import { BalanceSummary } from './BalanceSummary';
+import { LedgerLinks } from './LedgerLinks';
 import { LedgerList } from './LedgerList';
 
 function BoardActions({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
@@ -45,6 +46,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
             }
           />
           <BalanceSummary unitId={unitId} ledger={ledger} />
+          <LedgerLinks unitId={unitId} ownershipId={ownershipId} ledger={ledger} />
         </>
       )}
       footer={isBoard && query.data && <BoardActions unitId={unitId} ledger={query.data[0]} />}

@@ -1,5 +1,42 @@
-import type { ReactNode } from 'react';
+import { endpoints } from '@hoa/contract';
+import { useState, type ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { OfflinePaymentForm, type RecordedPayment } from './OfflinePaymentForm';
+import { PayerList } from './PayerList';
 
-export function RecordPaymentScreen(): ReactNode {
-  return null;
+/** Opened for one unit, it closes after saving. Opened for none, it returns to the units for the next payment. */
+export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPayment'>): ReactNode {
+  const isBatch = route.params === undefined;
+  const [payer, setPayer] = useState(route.params);
+  const [payments, setPayments] = useState<RecordedPayment[]>([]);
+  const query = useEndpointQuery(endpoints.getOfflinePaymentProposal, payer ?? null);
+
+  function continueBatch(payment: RecordedPayment): void {
+    setPayments((previousPayments) => [...previousPayments, payment]);
+    setPayer(undefined);
+  }
+
+  if (payer === undefined) {
+    return (
+      <PayerList
+        payments={payments}
+        onSelect={(unit) => setPayer({ unitId: unit.id, ownershipId: unit.ownershipId })}
+      />
+    );
+  }
+  return (
+    <QueryGate query={query} subject="this unit">
+      {(proposal) => (
+        <OfflinePaymentForm
+          unitId={payer.unitId}
+          proposal={proposal}
+          receivedOn={payments.at(-1)?.postedOn}
+          onRecorded={isBatch ? continueBatch : () => navigation.goBack()}
+          onChangeUnit={isBatch ? () => setPayer(undefined) : undefined}
+        />
+      )}
+    </QueryGate>
+  );
 }

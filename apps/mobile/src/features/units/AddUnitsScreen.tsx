@@ -1,5 +1,72 @@
-import type { ReactNode } from 'react';
+import { endpoints, formatUnitName } from '@hoa/contract';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useState, type ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { IconTile, Row, RowGroup, SegmentedControl } from '../../ui';
+import { UnitFields } from './UnitFields';
+import { UnitListFields } from './UnitListFields';
+import { useUnitListForm } from './use-unit-list-form';
 
-export function AddUnitsScreen(): ReactNode {
-  return null;
+const MODE_OPTIONS = [
+  { value: 'single', label: 'One unit' },
+  { value: 'list', label: 'A list' },
+] as const;
+
+/** Holds both forms, so that switching between them keeps what was typed. */
+export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNode {
+  const [mode, setMode] = useState<'single' | 'list'>('single');
+  const { showSuccess } = useFeedback();
+  const createUnit = useEndpointMutation(endpoints.createUnit);
+  const id = useCreateId();
+
+  function handleAdded(description: string): void {
+    showSuccess(`${description} added`);
+    navigation.goBack();
+  }
+
+  const listForm = useUnitListForm(handleAdded);
+  const singleForm = useSubmitForm({
+    schema: endpoints.createUnit.request,
+    defaultValues: { label: '', duesCents: undefined, streetAddress: '' },
+    async onSubmit(values) {
+      const unit = await createUnit({ ...values, id });
+      handleAdded(formatUnitName(unit.label));
+    },
+  });
+
+  const modeControl = <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />;
+  const importLink = (
+    <RowGroup>
+      <Row
+        leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
+        title="Import a spreadsheet"
+        subtitle="With owners and balances"
+        onPress={() => navigation.replace('RosterImport')}
+      />
+    </RowGroup>
+  );
+  if (mode === 'list') {
+    return (
+      <FormScreen key={mode} form={listForm} submitLabel="Add these units">
+        {modeControl}
+        <UnitListFields form={listForm} />
+        {importLink}
+      </FormScreen>
+    );
+  }
+  return (
+    <FormScreen key={mode} form={singleForm} submitLabel="Add unit">
+      {modeControl}
+      <UnitFields
+        form={singleForm}
+        duesHint="Billing starts on the next due date. Nothing is charged today."
+      />
+      {importLink}
+    </FormScreen>
+  );
 }

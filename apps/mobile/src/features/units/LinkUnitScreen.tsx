@@ -1,5 +1,49 @@
-import type { ReactNode } from 'react';
+import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { useState, type ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { OnlineButton } from '../../components/OnlineButton';
+import { formatOwnerNames } from '../../components/UnitRow';
+import { UnitSearchScreen } from '../../components/UnitSearchScreen';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { SelectionRow, TitleBlock } from '../../ui';
 
-export function LinkUnitScreen(): ReactNode {
-  return null;
+export function LinkUnitScreen({ navigation }: ScreenProps<'LinkUnit'>): ReactNode {
+  const [selectedUnit, setSelectedUnit] = useState<Unit>();
+  const { showSuccess } = useFeedback();
+  const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
+  const linking = useAction(async (unit: Unit) => {
+    await linkMyUnit({ unitId: unit.id });
+    showSuccess(`${formatUnitName(unit.label)} is linked to your account`);
+    navigation.goBack();
+  });
+
+  return (
+    <UnitSearchScreen
+      sort="label"
+      header={
+        <TitleBlock title="Which home is yours?" subtitle="You'll get its bills and can pay them here." />
+      }
+      renderUnit={(unit) => (
+        <SelectionRow
+          role="radio"
+          title={formatUnitName(unit.label)}
+          subtitle={formatOwnerNames(unit.residents.map((resident) => resident.name))}
+          isSelected={unit.id === selectedUnit?.id}
+          onPress={() => setSelectedUnit(unit)}
+        />
+      )}
+      footer={
+        selectedUnit && (
+          <OnlineButton
+            label={`Link ${formatUnitName(selectedUnit.label)}`}
+            offlineReason="Connect to the internet to link your unit."
+            isLoading={linking.isRunning}
+            onPress={() => linking.run(selectedUnit)}
+          />
+        )
+      }
+    />
+  );
 }

@@ -5,6 +5,9 @@ import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
 import { useMembership } from '../../session/contexts';
 
 function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.isAutopayEnrolled) {
+    return 'Autopay';
+  }
   if (unit.residents.every((resident) => resident.membershipId === null)) {
     return 'Not on the app yet';
   }

@@ -1,5 +1,80 @@
+import {
+  endpoints,
+  formatBillingFrequency,
+  formatCents,
+  formatUnitName,
+  type UnitDetail,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import { getOverdueTone, UnitBalance } from '../../components/UnitRow';
+import type { ScreenProps } from '../../navigation/stack';
+import { DetailRow, HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
+import { OwnershipSection } from './OwnershipSection';
+import { ResidentCard } from './ResidentCard';
 
-export function UnitScreen(): ReactNode {
-  return null;
+function describeDues({ duesCents, billingPeriodMonths }: UnitDetail): string {
+  return duesCents > 0 ? `${formatCents(duesCents)} ${formatBillingFrequency(billingPeriodMonths)}` : 'None';
+}
+
+function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
+  const navigation = useNavigation();
+  const openEditor = (residentId?: string): void =>
+    navigation.navigate('ResidentEditor', { unitId: unit.id, residentId });
+
+  if (unit.residents.length === 0) {
+    return (
+      <Section title="Residents">
+        <RowGroup>
+          <Row
+            leading={<IconTile icon={UserPlus} tone="primary" />}
+            title="Add a resident"
+            subtitle="Nobody gets this unit's bills yet"
+            onPress={openEditor}
+          />
+        </RowGroup>
+      </Section>
+    );
+  }
+  return (
+    <Section title="Residents" action={{ label: 'Add a resident', onPress: openEditor }}>
+      {unit.residents.map((resident) => (
+        <ResidentCard key={resident.id} resident={resident} onEdit={() => openEditor(resident.id)} />
+      ))}
+    </Section>
+  );
+}
+
+export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNode {
+  const { unitId } = route.params;
+  const query = useEndpointQuery(endpoints.getUnit, { unitId });
+  return (
+    <QueryScreen query={query} subject="this unit">
+      {(unit) => (
+        <>
+          <HeaderRight>
+            <HeaderButton label="Edit" onPress={() => navigation.navigate('UnitEditor', { unitId })} />
+          </HeaderRight>
+          <TitleBlock title={formatUnitName(unit.label)} subtitle={unit.streetAddress ?? undefined} />
+          <RowGroup>
+            <Row
+              leading={<IconTile icon={Wallet} tone={getOverdueTone(unit.daysOverdue)} />}
+              title="Ledger"
+              subtitle="Charges and payments"
+              trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
+              onPress={() => navigation.navigate('Ledger', { unitId }, { pop: true })}
+            />
+            <DetailRow label="Dues" value={describeDues(unit)} />
+            <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
+          </RowGroup>
+          <ResidentSection unit={unit} />
+          <OwnershipSection unit={unit} />
+        </>
+      )}
+    </QueryScreen>
+  );
 }

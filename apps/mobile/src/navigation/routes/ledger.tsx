@@ -1,7 +1,10 @@
 import { AddChargeScreen } from '../../features/ledger/AddChargeScreen';
-import { LedgerScreen } from '../../features/ledger/LedgerScreen';
+import { AddCreditScreen } from '../../features/ledger/AddCreditScreen';
 import { LedgerEntryScreen } from '../../features/ledger/LedgerEntryScreen';
+import { LedgerScreen } from '../../features/ledger/LedgerScreen';
 import { RecordPaymentScreen } from '../../features/ledger/RecordPaymentScreen';
+import { ReversePaymentScreen } from '../../features/ledger/ReversePaymentScreen';
+import { VoidEntryScreen } from '../../features/ledger/VoidEntryScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
@@ -9,7 +12,10 @@ export type LedgerRoutes = {
   Ledger: { unitId: string; ownershipId?: string };
   LedgerEntry: { entryId: string };
   AddCharge: { unitId: string };
+  AddCredit: { unitId: string; ownershipId?: string };
   RecordPayment: { unitId: string; ownershipId?: string } | undefined;
+  ReversePayment: { entryId: string };
+  VoidEntry: { entryId: string };
 };
 
 export const ledgerScreens = (
@@ -17,10 +23,17 @@ export const ledgerScreens = (
     <Stack.Screen name="Ledger" component={LedgerScreen} options={{ title: 'Ledger' }} />
     <Stack.Screen name="LedgerEntry" component={LedgerEntryScreen} options={{ title: 'Details' }} />
     <Stack.Screen name="AddCharge" component={AddChargeScreen} options={getFormOptions('Add a charge')} />
+    <Stack.Screen name="AddCredit" component={AddCreditScreen} options={getFormOptions('Add a credit')} />
     <Stack.Screen
       name="RecordPayment"
       component={RecordPaymentScreen}
       options={getFormOptions('Record a payment')}
     />
+    <Stack.Screen
+      name="ReversePayment"
+      component={ReversePaymentScreen}
+      options={getFormOptions('Record a return')}
+    />
+    <Stack.Screen name="VoidEntry" component={VoidEntryScreen} options={getFormOptions('Correction')} />
   </>
 );

@@ -1,5 +1,7 @@
 import { AddUnitsScreen } from '../../features/units/AddUnitsScreen';
 import { LinkUnitScreen } from '../../features/units/LinkUnitScreen';
+import { ResidentEditorScreen } from '../../features/units/ResidentEditorScreen';
+import { UnitEditorScreen } from '../../features/units/UnitEditorScreen';
 import { UnitScreen } from '../../features/units/UnitScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -7,6 +9,8 @@ import { Stack } from '../stack';
 export type UnitRoutes = {
   AddUnits: undefined;
   Unit: { unitId: string };
+  UnitEditor: { unitId: string };
+  ResidentEditor: { unitId: string; residentId?: string };
   LinkUnit: undefined;
 };
 
@@ -14,6 +18,12 @@ export const unitScreens = (
   <>
     <Stack.Screen name="AddUnits" component={AddUnitsScreen} options={getFormOptions('Add units')} />
     <Stack.Screen name="Unit" component={UnitScreen} options={{ title: 'Unit' }} />
+    <Stack.Screen name="UnitEditor" component={UnitEditorScreen} options={getFormOptions('Edit unit')} />
+    <Stack.Screen
+      name="ResidentEditor"
+      component={ResidentEditorScreen}
+      options={({ route }) => getFormOptions(route.params.residentId ? 'Edit resident' : 'Add a resident')}
+    />
     <Stack.Screen name="LinkUnit" component={LinkUnitScreen} options={getFormOptions('Link my unit')} />
   </>
 );

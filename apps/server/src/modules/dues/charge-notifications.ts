@@ -12,6 +12,15 @@ interface PostedCharge extends OpenCharge {
   balanceCents: number;
 }
 
+function describeNextStep({ type, outstandingCents }: PostedCharge): string {
+  if (outstandingCents === 0) {
+    return 'The credit on your account covers this, so there is nothing to pay.';
+  }
+  return type === 'dues'
+    ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
+    : 'This is now on your account. Pay in the app or the way you usually do.';
+}
+
 function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): Notification {
   const unitName = formatUnitName(charge.unitLabel);
   const isCovered = charge.outstandingCents === 0;
@@ -30,11 +39,7 @@ function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): 
       subject: `${charge.title} for ${unitName}`,
       heading: charge.title,
       highlight: formatCents(charge.amountCents),
-      paragraphs: [
-        isCovered
-          ? 'The credit on your account covers this, so there is nothing to pay.'
-          : 'This is now on your account. You can pay in the app, or the way you usually do.',
-      ],
+      paragraphs: [describeNextStep(charge)],
       details: [
         { label: 'Home', value: unitName },
         { label: 'Due', value: formatDate(charge.dueDate, 'long') },

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
+import { OnlineButton } from '../../components/OnlineButton';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { ScrollScreen, TextButton } from '../../ui';
+
+interface ReviewStepProps {
+  confirmLabel: string;
+  /** Saves the change and returns the success message. */
+  onConfirm: () => Promise<string>;
+  onEdit: () => void;
+  children: ReactNode;
+}
+
+/** The second step of a billing form: it shows the result of the change and saves nothing until confirmed. */
+export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: ReviewStepProps): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const [isSaved, setIsSaved] = useState(false);
+  const saving = useAction(async () => {
+    showSuccess(await onConfirm());
+    setIsSaved(true);
+    navigation.goBack();
+  });
+  useDiscardConfirmation(!saving.isRunning && !isSaved);
+
+  const footer = (
+    <>
+      <OnlineButton
+        label={confirmLabel}
+        offlineReason="Connect to the internet to save this."
+        isLoading={saving.isRunning}
+        onPress={saving.run}
+      />
+      <TextButton label="Go back and edit" variant="body" onPress={onEdit} />
+    </>
+  );
+  return <ScrollScreen footer={footer}>{children}</ScrollScreen>;
+}

@@ -1,0 +1,70 @@
+import { endpoints, formatCents, formatUnitName, type OfflinePaymentProposal } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { formatOwnerNames } from '../../components/UnitRow';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { TextField, TitleBlock } from '../../ui';
+import { AllocationPreview } from './AllocationPreview';
+
+function AddCreditForm({
+  unitId,
+  proposal,
+}: {
+  unitId: string;
+  proposal: OfflinePaymentProposal;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const createCredit = useEndpointMutation(endpoints.createCredit);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: endpoints.createCredit.request,
+    defaultValues: { amountCents: undefined, reason: '' },
+    async onSubmit(values) {
+      const credit = await createCredit({ ...values, id, unitId, ownershipId: proposal.ownershipId });
+      showSuccess(`Credit added: ${formatCents(credit.amountCents)}`);
+      navigation.goBack();
+    },
+  });
+  const amountCents = useWatch({ control: form.control, name: 'amountCents' });
+  return (
+    <FormScreen form={form} submitLabel="Post credit">
+      <TitleBlock
+        title={formatUnitName(proposal.unitLabel)}
+        subtitle={formatOwnerNames(proposal.ownerNames)}
+      />
+      <AmountField
+        control={form.control}
+        name="amountCents"
+        label="Amount"
+        hint="A credit lowers the balance without any money coming in."
+        onNext={() => form.setFocus('reason')}
+      />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="Paid for the gate repair"
+        hint="The owner sees this on their ledger."
+      />
+      {amountCents > 0 && <AllocationPreview proposal={proposal} typedCents={amountCents} />}
+    </FormScreen>
+  );
+}
+
+export function AddCreditScreen({ route }: ScreenProps<'AddCredit'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getOfflinePaymentProposal, route.params);
+  return (
+    <QueryGate query={query} subject="this unit">
+      {(proposal) => <AddCreditForm unitId={route.params.unitId} proposal={proposal} />}
+    </QueryGate>
+  );
+}

@@ -1,0 +1,78 @@
+import type { LedgerEntry } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { useMembership } from '../../session/contexts';
+import { IconTile, Row, RowGroup, type MenuAction } from '../../ui';
+import { getVoidLabel } from './void-label';
+
+function useEntryActions(entry: LedgerEntry): MenuAction[] {
+  const { navigate } = useNavigation();
+  const isBoard = useMembership().role === 'board';
+  const { id: entryId, violationId } = entry;
+  const isPayment = entry.kind === 'payment' && entry.status !== 'void';
+  const isOnlinePayment = entry.paymentRef !== null;
+  const isReversible = isBoard && isPayment && entry.reversedCents < entry.amountCents;
+  const isVoidable =
+    isBoard &&
+    entry.status !== 'void' &&
+    entry.kind !== 'reversal' &&
+    !isOnlinePayment &&
+    entry.reversedCents === 0;
+
+  const actions: MenuAction[] = [];
+  if (isPayment) {
+    actions.push({
+      label: 'View receipt',
+      icon: ReceiptText,
+      onPress: () => navigate('Receipt', { entryId }),
+    });
+  }
+  if (isBoard && violationId !== null) {
+    actions.push({
+      label: 'View violation',
+      icon: Flag,
+      onPress: () => navigate('Violation', { violationId }),
+    });
+  }
+  if (isReversible && isOnlinePayment) {
+    actions.push({ label: 'Refund', icon: Undo2, onPress: () => navigate('Refund', { entryId }) });
+  }
+  if (isReversible && !isOnlinePayment) {
+    const label = entry.paymentMethod === 'check' ? 'The check was returned' : 'The money was returned';
+    actions.push({ label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) });
+  }
+  if (isVoidable) {
+    const label = getVoidLabel(entry);
+    actions.push({
+      label,
+      icon: Ban,
+      isDestructive: true,
+      onPress: () => navigate('VoidEntry', { entryId }),
+    });
+  }
+  return actions;
+}
+
+export function EntryActions({ entry }: { entry: LedgerEntry }): ReactNode {
+  const actions = useEntryActions(entry);
+  if (actions.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {actions.map(({ label, icon, isDestructive, onPress }) => (
+        <Row
+          key={label}
+          leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
+          title={label}
+          titleColor={isDestructive ? 'danger' : 'text'}
+          onPress={onPress}
+        />
+      ))}
+    </RowGroup>
+  );
+}

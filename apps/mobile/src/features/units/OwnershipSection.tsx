@@ -1,0 +1,40 @@
+import { formatBalance, formatDate, type FormerOwnership, type UnitDetail } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { formatOwnerNames } from '../../components/UnitRow';
+import { IconTile, Row, RowGroup, Section } from '../../ui';
+
+function describeFormerOwnership({ closedOn, balanceCents }: FormerOwnership): string {
+  const sale = `Sold ${formatDate(closedOn, 'medium')}`;
+  if (balanceCents === 0) {
+    return `${sale} · settled`;
+  }
+  return `${sale} · ${balanceCents > 0 ? 'owes' : 'has'} ${formatBalance(balanceCents)}`;
+}
+
+export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Section title="Change of owner">
+      <RowGroup>
+        <Row
+          leading={<IconTile icon={KeyRound} />}
+          title="Record a sale"
+          subtitle="The buyer starts a fresh ledger"
+          onPress={() => navigation.navigate('SellUnit', { unitId: unit.id })}
+        />
+        {unit.formerOwnerships.map((ownership) => (
+          <Row
+            key={ownership.id}
+            leading={<IconTile icon={UserRound} tone={ownership.balanceCents > 0 ? 'warning' : 'neutral'} />}
+            title={formatOwnerNames(ownership.ownerNames)}
+            subtitle={describeFormerOwnership(ownership)}
+            onPress={() => navigation.navigate('Ledger', { unitId: unit.id, ownershipId: ownership.id })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

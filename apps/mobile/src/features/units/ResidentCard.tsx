@@ -1,0 +1,54 @@
+import type { Resident } from '@hoa/contract';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../components/use-action';
+import { useServices } from '../../services';
+import { Avatar, Icon, Row, RowGroup, spacing, Text, Touchable, type IconGlyph } from '../../ui';
+
+function ContactLink({ icon, text, url }: { icon: IconGlyph; text: string; url: string }): ReactNode {
+  const { links } = useServices();
+  const opening = useAction(() => links.openUrl(url));
+  return (
+    <Touchable role="link" onPress={opening.run} style={styles.contact}>
+      <Icon glyph={icon} />
+      <Text color="primary">{text}</Text>
+    </Touchable>
+  );
+}
+
+export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit: () => void }): ReactNode {
+  const { name, email, phone, mailingAddress } = resident;
+  const isOnApp = resident.membershipId !== null;
+  return (
+    <RowGroup>
+      <Row
+        leading={<Avatar name={name} tone={isOnApp ? 'primary' : 'neutral'} />}
+        title={name}
+        subtitle={isOnApp ? 'On the app' : 'Not on the app yet'}
+        onPress={onEdit}
+      />
+      {email !== null && <ContactLink icon={Mail} text={email} url={`mailto:${encodeURIComponent(email)}`} />}
+      {phone !== null && <ContactLink icon={Phone} text={phone} url={`tel:${encodeURIComponent(phone)}`} />}
+      {mailingAddress !== null && (
+        <View style={styles.contact}>
+          <Icon glyph={MapPin} />
+          <Text>{mailingAddress}</Text>
+        </View>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  contact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

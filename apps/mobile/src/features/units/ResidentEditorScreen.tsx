@@ -1,0 +1,89 @@
+import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import { useLastDefined } from '../../components/use-last-defined';
+import type { ScreenProps } from '../../navigation/stack';
+import { EmailField, TextField, TitleBlock } from '../../ui';
+import { DeleteResidentButton } from './DeleteResidentButton';
+
+const BLANK_RESIDENT = { name: '', email: '', phone: '', mailingAddress: '' };
+
+function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | undefined }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const createResident = useEndpointMutation(endpoints.createResident);
+  const updateResident = useEndpointMutation(endpoints.updateResident);
+  const id = useCreateId();
+  // After a deletion the unit refreshes while this form is still closing.
+  const resident = useLastDefined(unit.residents.find((candidate) => candidate.id === residentId));
+  const { name, email, phone, mailingAddress } = resident ?? BLANK_RESIDENT;
+  const unitName = formatUnitName(unit.label);
+  const form = useSubmitForm({
+    schema: endpoints.updateResident.request,
+    values: { name, email, phone, mailingAddress },
+    async onSubmit(values) {
+      if (residentId === undefined) {
+        await createResident({ ...values, id, unitId: unit.id });
+      } else {
+        await updateResident({ ...values, residentId });
+      }
+      showSuccess(`${values.name} saved`);
+      navigation.goBack();
+    },
+  });
+  const { control, setFocus } = form;
+  return (
+    <FormScreen form={form} submitLabel="Save">
+      <TitleBlock title={unitName} />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        autoCapitalize="words"
+        onNext={() => setFocus('email')}
+      />
+      <EmailField
+        control={control}
+        name="email"
+        label="E-mail"
+        hint="Bills and notices go here. With it they can join the app without waiting for approval."
+        isOptional
+        onNext={() => setFocus('phone')}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label="Phone"
+        inputMode="tel"
+        isOptional
+        onNext={() => setFocus('mailingAddress')}
+      />
+      <TextField
+        control={control}
+        name="mailingAddress"
+        label="Mailing address"
+        hint="Only if their mail goes somewhere else."
+        autoCapitalize="words"
+        isOptional
+        multiline
+      />
+      {resident && <DeleteResidentButton resident={resident} unitName={unitName} />}
+    </FormScreen>
+  );
+}
+
+export function ResidentEditorScreen({ route }: ScreenProps<'ResidentEditor'>): ReactNode {
+  const { unitId, residentId } = route.params;
+  const query = useEndpointQuery(endpoints.getUnit, { unitId });
+  return (
+    <QueryGate query={query} subject="this unit">
+      {(unit) => <ResidentForm unit={unit} residentId={residentId} />}
+    </QueryGate>
+  );
+}

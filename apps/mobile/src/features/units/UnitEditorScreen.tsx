@@ -1,0 +1,42 @@
+import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { UnitFields } from './UnitFields';
+
+function UnitForm({ unit }: { unit: Unit }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const updateUnit = useEndpointMutation(endpoints.updateUnit);
+  const form = useSubmitForm({
+    schema: endpoints.createUnit.request,
+    values: { label: unit.label, duesCents: unit.duesCents, streetAddress: unit.streetAddress },
+    async onSubmit(values) {
+      await updateUnit({ ...values, unitId: unit.id });
+      showSuccess(`${formatUnitName(values.label)} saved`);
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save">
+      <UnitFields
+        form={form}
+        duesHint="A new amount starts with the next dues. Posted dues stay as they are."
+      />
+    </FormScreen>
+  );
+}
+
+export function UnitEditorScreen({ route }: ScreenProps<'UnitEditor'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getUnit, route.params);
+  return (
+    <QueryGate query={query} subject="this unit">
+      {(unit) => <UnitForm unit={unit} />}
+    </QueryGate>
+  );
+}
