@@ -2,7 +2,9 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { emailField, personNameField } from '../fields';
 
-const MIN_PASSWORD_LENGTH = 8;
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
+export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
 const passwordField = v.pipe(
@@ -16,6 +18,20 @@ export const newPasswordField = v.pipe(
   v.minLength(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`),
   passwordField,
 );
+
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`;
+
+export const signInCodeField = v.pipe(
+  v.string(CODE_MESSAGE),
+  v.transform((text) => text.replace(/[\s-]/g, '')),
+  v.digits(CODE_MESSAGE),
+  v.length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE),
+);
+
+/** The name of an account that a sign-in link created, until its user enters one. */
+export function getDefaultUserName(email: string): string {
+  return email.slice(0, email.indexOf('@'));
+}
 
 export const userSchema = v.object({
   id: v.string(),
@@ -47,6 +63,33 @@ export const authEndpoints = defineEndpoints({
     access: 'public',
     request: v.object({ email: emailField, password: passwordField }),
     response: sessionSchema,
+  },
+  requestSignInLink: {
+    method: 'POST',
+    url: '/auth/link/request',
+    access: 'public',
+    request: v.object({ email: emailField }),
+  },
+  /** A signed-in caller sends their bearer token, so that a first verification keeps their password and sessions. */
+  verifySignInLink: {
+    method: 'POST',
+    url: '/auth/link/verify',
+    access: 'public',
+    request: v.union([v.object({ token: v.string() }), v.object({ email: emailField, code: signInCodeField })], CODE_MESSAGE),
+    response: sessionSchema,
+  },
+  updateMe: {
+    method: 'PATCH',
+    url: '/me',
+    access: 'user',
+    request: v.object({ name: personNameField }),
+    response: userSchema,
+  },
+  setPassword: {
+    method: 'PUT',
+    url: '/me/password',
+    access: 'user',
+    request: v.object({ currentPassword: v.optional(v.string(), ''), password: newPasswordField }),
   },
   refreshSession: {
     method: 'POST',

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { centsField, createRequiredTextField, idField, timeZoneField } from '../fields';
+import { centsField, createRequiredTextField, createTextField, idField, timeZoneField } from '../fields';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../rules/billing';
 import { LIMITS } from '../rules/limits';
 import { userSchema } from './auth';
@@ -22,6 +22,8 @@ export const gracePeriodDaysField = v.pipe(
   v.maxValue(MAX_GRACE_PERIOD_DAYS, GRACE_PERIOD_MESSAGE),
 );
 
+const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
+
 export const roleSchema = v.picklist(['resident', 'board']);
 export type Role = v.InferOutput<typeof roleSchema>;
 
@@ -35,6 +37,8 @@ const membershipSchema = v.object({
   isFounder: v.boolean(),
   status: v.picklist(['pending', 'active']),
   units: v.array(v.object({ id: v.string(), label: v.string() })),
+  /** The units that the user asked to join and the board has yet to approve. */
+  joinRequests: v.optional(v.array(v.object({ id: v.string(), unitLabel: v.string() })), []),
 });
 export type Membership = v.InferOutput<typeof membershipSchema>;
 
@@ -59,7 +63,12 @@ export const communityEndpoints = defineEndpoints({
     method: 'GET',
     url: '/me',
     access: 'user',
-    response: v.object({ user: userSchema, memberships: v.array(membershipSchema) }),
+    response: v.object({
+      user: userSchema,
+      memberships: v.array(membershipSchema),
+      /** True while this session may set a password without the current one. */
+      canResetPassword: v.optional(v.boolean(), false),
+    }),
   },
   createCommunity: {
     method: 'POST',
@@ -67,7 +76,7 @@ export const communityEndpoints = defineEndpoints({
     access: 'user',
     request: v.object({
       id: v.optional(idField),
-      name: createRequiredTextField(LIMITS.titleLength, "Enter your community's name."),
+      name: communityNameField,
       timeZone: timeZoneField,
       dueDay: dueDayField,
       lateFeeCents: centsField,
@@ -78,6 +87,26 @@ export const communityEndpoints = defineEndpoints({
   getCommunity: {
     method: 'GET',
     url: '/communities/:communityId',
+    access: 'board',
+    response: communitySchema,
+  },
+  updateCommunity: {
+    method: 'PATCH',
+    url: '/communities/:communityId',
+    access: 'board',
+    request: v.partial(
+      v.object({
+        name: communityNameField,
+        mailingAddress: createTextField(LIMITS.addressLength),
+        timeZone: timeZoneField,
+        checkInstructions: createTextField(LIMITS.descriptionLength),
+      }),
+    ),
+    response: communitySchema,
+  },
+  rotateInviteCode: {
+    method: 'POST',
+    url: '/communities/:communityId/invite-code',
     access: 'board',
     response: communitySchema,
   },

@@ -1,3 +1,98 @@
+import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
+import { createTextField, idField } from '../fields';
+import { createPageEntries, pageFields } from '../pagination';
+import { LIMITS } from '../rules/limits';
+import { roleSchema } from './communities';
 
-export const memberEndpoints = defineEndpoints({});
+export const PERSON_FILTERS = ['all', 'board', 'on_app', 'not_on_app'] as const;
+export type PersonFilter = (typeof PERSON_FILTERS)[number];
+
+const communityMemberSchema = v.object({
+  id: v.string(),
+  userId: v.string(),
+  name: v.string(),
+  role: roleSchema,
+  isFounder: v.boolean(),
+});
+export type CommunityMember = v.InferOutput<typeof communityMemberSchema>;
+
+/** A resident of a unit, or a member who has no unit. `id` is that of the resident or of the membership. */
+const personSchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  email: v.nullable(v.string()),
+  phone: v.nullable(v.string()),
+  unit: v.nullable(v.object({ id: v.string(), label: v.string() })),
+  /** Null for a resident who is not on the app. */
+  member: v.nullable(communityMemberSchema),
+  isInvitable: v.boolean(),
+  invitedAt: v.nullable(v.string()),
+});
+export type Person = v.InferOutput<typeof personSchema>;
+
+const memberSummarySchema = v.object({
+  inviteCode: v.string(),
+  joinRequestCount: v.number(),
+  /** The number of e-mails that `sendInvitations` sends without `residentIds`. */
+  invitableCount: v.number(),
+  counts: v.object(v.entriesFromList(PERSON_FILTERS, v.number())),
+});
+export type MemberSummary = v.InferOutput<typeof memberSummarySchema>;
+
+export const memberEndpoints = defineEndpoints({
+  listMembers: {
+    method: 'GET',
+    url: '/communities/:communityId/members',
+    access: 'board',
+    request: v.object({ ...pageFields, role: v.optional(roleSchema) }),
+    response: v.object(createPageEntries(communityMemberSchema)),
+  },
+  updateMember: {
+    method: 'PATCH',
+    url: '/communities/:communityId/members/:membershipId',
+    access: 'board',
+    request: v.object({ role: roleSchema }),
+    response: communityMemberSchema,
+  },
+  /** The board removes anyone. Any member leaves by removing their own membership. */
+  removeMember: {
+    method: 'DELETE',
+    url: '/communities/:communityId/members/:membershipId',
+    access: 'member',
+  },
+  listPeople: {
+    method: 'GET',
+    url: '/communities/:communityId/people',
+    access: 'board',
+    request: v.object({
+      ...pageFields,
+      search: v.optional(createTextField(LIMITS.titleLength), ''),
+      filter: v.optional(v.picklist(PERSON_FILTERS), 'all'),
+    }),
+    response: v.object(createPageEntries(personSchema)),
+  },
+  getPerson: {
+    method: 'GET',
+    url: '/communities/:communityId/people/:personId',
+    access: 'board',
+    response: personSchema,
+  },
+  getMemberSummary: {
+    method: 'GET',
+    url: '/communities/:communityId/member-summary',
+    access: 'board',
+    response: memberSummarySchema,
+  },
+  /** Without `residentIds`, invites every resident who has an e-mail address and is not on the app. */
+  sendInvitations: {
+    method: 'POST',
+    url: '/communities/:communityId/invitations',
+    access: 'board',
+    request: v.object({
+      residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.rosterRowCount))),
+    }),
+    response: v.object({ sentCount: v.number() }),
+  },
+  deleteAccount: { method: 'DELETE', url: '/me', access: 'user' },
+});

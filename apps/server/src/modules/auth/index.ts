@@ -1,6 +1,8 @@
 export { deleteExpiredTokens } from './cleanup';
+export { verifySignInLink } from './email-verification';
+export { canResetPassword } from './password-changes';
 export { ATTEMPTS_PER_ADDRESS, limitAttempts, limitAttemptsByAddress } from './rate-limits';
 export { authRoutes } from './routes';
 export { ACCESS_TOKEN_LIFETIME_SECONDS, createSession, getSessionUser, verifyAccessToken } from './sessions';
 export { signToken, verifySignedToken } from './tokens';
-export { getUser, insertUser, selectAuthorName } from './users';
+export { deleteUser, getUser, insertUser, lockUser, selectAuthorName } from './users';

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { UnauthorizedError } from '../../errors';
 import { limitAttempts, limitAttemptsByAddress, resetAttempts } from './rate-limits';
 import { createSession } from './sessions';
-import { insertUser } from './users';
+import { insertUser, lockUser } from './users';
 
 const SIGN_IN_ATTEMPTS_PER_EMAIL = 10;
 
@@ -35,6 +35,10 @@ async function isPasswordCorrect(passwordHash: string | null, password: string):
   return verifyPassword(passwordHash, password);
 }
 
+function createCredentialsError(): UnauthorizedError {
+  return new UnauthorizedError('invalid_credentials', "That e-mail and password don't match.");
+}
+
 export async function signIn(
   context: Context,
   { email, password }: EndpointRequest<typeof endpoints.signIn>,
@@ -49,9 +53,13 @@ export async function signIn(
     .where('email', '=', email)
     .executeTakeFirst();
   if (!(await isPasswordCorrect(user?.passwordHash ?? null, password)) || user === undefined) {
-    throw new UnauthorizedError('invalid_credentials', "That e-mail and password don't match.");
+    throw createCredentialsError();
   }
   return context.database.transaction().execute(async (transaction) => {
+    // The password may have been revoked while it was being verified.
+    if ((await lockUser(transaction, user.id)).passwordHash !== user.passwordHash) {
+      throw createCredentialsError();
+    }
     await resetAttempts(transaction, rateLimitKey);
     return createSession(transaction, context, user.id);
   });

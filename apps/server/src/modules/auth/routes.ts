@@ -1,11 +1,19 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
+import { setPassword } from './password-changes';
 import { signIn, signUp } from './passwords';
 import { refreshSession, revokeSession } from './sessions';
+import { sendSignInLink } from './sign-in-links';
+import { renameUser } from './users';
 
 export const authRoutes: Route[] = [
   defineRoute(endpoints.signUp, (context, { input, ipAddress }) => signUp(context, input, ipAddress)),
   defineRoute(endpoints.signIn, (context, { input, ipAddress }) => signIn(context, input, ipAddress)),
+  defineRoute(endpoints.requestSignInLink, (context, { input, ipAddress }) =>
+    sendSignInLink(context, input.email, ipAddress),
+  ),
   defineRoute(endpoints.refreshSession, (context, { input }) => refreshSession(context, input.refreshToken)),
   defineRoute(endpoints.signOut, (context, { input }) => revokeSession(context.database, input.refreshToken)),
+  defineRoute(endpoints.updateMe, ({ database }, { user, input }) => renameUser(database, user.userId, input.name)),
+  defineRoute(endpoints.setPassword, (context, { user, input }) => setPassword(context, user, input)),
 ];

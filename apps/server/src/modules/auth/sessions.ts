@@ -1,4 +1,4 @@
-import { addSecondsToInstant, type Session } from '@hoa/contract';
+import { addSecondsToInstant, type Instant, type Session } from '@hoa/contract';
 import type { AuthenticatedUser, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { UnauthorizedError } from '../../errors';
@@ -11,7 +11,7 @@ const REFRESH_TOKEN_LIFETIME_SECONDS = 90 * 24 * 60 * 60;
 const ROTATION_GRACE_SECONDS = 2 * 60;
 const ACCESS_TOKEN_PURPOSE = 'access';
 
-async function issueTokens(
+export async function issueTokens(
   transaction: Transaction,
   context: Context,
   user: AuthenticatedUser,
@@ -33,17 +33,16 @@ async function issueTokens(
   return { accessToken, refreshToken, user: await getUser(transaction, user.userId) };
 }
 
-export async function createSession(
-  transaction: Transaction,
-  context: Context,
-  userId: string,
-): Promise<Session> {
-  const session = await transaction
+export function insertSession(transaction: Transaction, userId: string, now: Instant): Promise<AuthenticatedUser> {
+  return transaction
     .insertInto('sessions')
-    .values({ userId, createdAt: context.clock.getNow() })
-    .returning('id')
+    .values({ userId, createdAt: now })
+    .returning(['id as sessionId', 'userId'])
     .executeTakeFirstOrThrow();
-  return issueTokens(transaction, context, { userId, sessionId: session.id });
+}
+
+export async function createSession(transaction: Transaction, context: Context, userId: string): Promise<Session> {
+  return issueTokens(transaction, context, await insertSession(transaction, userId, context.clock.getNow()));
 }
 
 export function refreshSession(context: Context, refreshToken: string): Promise<Session> {

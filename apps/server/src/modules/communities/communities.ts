@@ -10,11 +10,12 @@ import {
   type endpoints,
 } from '@hoa/contract';
 import { sql } from 'kysely';
-import type { AuthenticatedUser, Context } from '../../context';
+import type { Actor, AuthenticatedUser, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { createIdConflictError } from '../../db/idempotency';
+import { assertTimeZoneSupported } from './time-zones';
 
-function generateInviteCode(): string {
+export function generateInviteCode(): string {
   const pickCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));
   return Array.from({ length: INVITE_CODE_LENGTH }, pickCharacter).join('');
 }
@@ -45,6 +46,7 @@ export function createCommunity(
   const createdAt = clock.getNow();
   const nextDueDate = getFirstDueDateAfter(getCalendarDate(createdAt, settings.timeZone), settings.dueDay);
   return database.transaction().execute(async (transaction) => {
+    await assertTimeZoneSupported(transaction, settings.timeZone);
     const community = await transaction
       .insertInto('communities')
       .values({
@@ -79,6 +81,12 @@ function getFoundedCommunity(database: Database, communityId: string, userId: st
       builder.and({ communityId, userId, isFounder: true, role: 'board', status: 'active' }),
     )
     .executeTakeFirstOrThrow(createIdConflictError);
+}
+
+/** Stops billing and the invite code, and ends the memberships that are still pending. */
+export async function archiveCommunity(transaction: Transaction, { communityId, now }: Actor): Promise<void> {
+  await transaction.updateTable('communities').set({ archivedAt: now }).where('id', '=', communityId).execute();
+  await transaction.updateTable('memberships').set({ status: 'removed' }).where('communityId', '=', communityId).execute();
 }
 
 export async function setNextDueDate(

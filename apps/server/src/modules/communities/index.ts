@@ -1,5 +1,7 @@
-export { getCommunity, getNextNumber, lockCommunity, setNextDueDate } from './communities';
-export { activateMembership, findMember } from './memberships';
+export { archiveCommunity, getCommunity, getNextNumber, lockCommunity, setNextDueDate } from './communities';
+export { countInvitableEmails, markResidentsInvited } from './invitees';
+export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
+export { activateMembership, deactivateMembership, findMember, requestMembership } from './memberships';
 export {
   assertOwnershipAccess,
   getOwnership,
@@ -8,7 +10,9 @@ export {
   lockOwnerships,
   type Ownership,
 } from './ownerships';
-export { insertResidents, linkMemberToOwnership, selectOwnerNames, selectResidents } from './residents';
+export { countPeople } from './people';
+export { linkApprovedMember, linkMemberToOwnership, unlinkResidents } from './resident-links';
+export { insertResidents, selectOwnerNames, selectResidents } from './residents';
 export { communityRoutes } from './routes';
 export { unitRoutes } from './unit-routes';
 export * from './units';

@@ -51,6 +51,12 @@ export async function listMemberships(
     .select(['units.id', 'units.label'])
     .where('linked.id', '=', sql<string>`any(${ownershipIdsOfMembership})`)
     .orderBy('units.label');
+  const joinRequests = database
+    .selectFrom('joinRequests')
+    .innerJoin('units', 'units.id', 'joinRequests.unitId')
+    .select(['joinRequests.id', 'units.label as unitLabel'])
+    .where('membershipId', '=', sql.ref<string>('memberships.id'))
+    .orderBy('joinRequests.sequenceNumber');
   const rows = await database
     .selectFrom('memberships')
     .innerJoin('communities', 'communities.id', 'memberships.communityId')
@@ -63,7 +69,7 @@ export async function listMemberships(
       'isFounder',
       'status',
     ])
-    .select(jsonArrayFrom(units).as('units'))
+    .select([jsonArrayFrom(units).as('units'), jsonArrayFrom(joinRequests).as('joinRequests')])
     .where('userId', '=', userId)
     .where('status', '!=', 'removed')
     .$narrowType<{ status: Membership['status'] }>()
@@ -72,10 +78,16 @@ export async function listMemberships(
   return rows.map((row) => ({ ...row, today: getCalendarDate(now, row.timeZone) }));
 }
 
+interface NewMembership {
+  communityId: string;
+  userId: string;
+  now: Instant;
+}
+
 /** Creates or activates the membership of `userId` and returns its id. An existing membership keeps its role. */
 export async function activateMembership(
   transaction: Transaction,
-  { communityId, userId, now }: { communityId: string; userId: string; now: Instant },
+  { communityId, userId, now }: NewMembership,
 ): Promise<string> {
   const { id } = await transaction
     .insertInto('memberships')
@@ -84,4 +96,31 @@ export async function activateMembership(
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+/** Creates or reopens the membership of `userId` as pending, unless it is active, and returns its id. */
+export async function requestMembership(
+  transaction: Transaction,
+  { communityId, userId, now }: NewMembership,
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto('memberships')
+    .values({ communityId, userId, role: 'resident', status: 'pending', createdAt: now })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'communityId']).doUpdateSet({
+        status: sql`case when memberships.status = 'active' then memberships.status else excluded.status end`,
+      }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Also resets the role, so that a former board member who joins again is a resident. */
+export async function deactivateMembership(transaction: Transaction, membershipId: string): Promise<void> {
+  await transaction
+    .updateTable('memberships')
+    .set({ status: 'removed', role: 'resident' })
+    .where('id', '=', membershipId)
+    .execute();
 }

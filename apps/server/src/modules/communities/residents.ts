@@ -9,8 +9,8 @@ import { insertRows } from '../../db/insert-rows';
 import type { DB } from '../../db/schema';
 import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
-import { getUser } from '../auth';
 import { lockOwnership } from './ownerships';
+import { linkApprovedMember } from './resident-links';
 
 type NewResident = EndpointRequest<typeof endpoints.createResident>;
 
@@ -100,6 +100,14 @@ export function updateResident(
 
 export function deleteResident(database: Database, member: Member, residentId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
+    // The flag keeps the unit from counting as never used, which would let anyone with the invite code join it.
+    // Setting it first also takes the ownership lock, so that the resident cannot join in between.
+    await transaction
+      .updateTable('ownerships')
+      .set({ hasDeletedResident: true })
+      .where('communityId', '=', member.communityId)
+      .where('id', '=', transaction.selectFrom('residents').select('ownershipId').where('id', '=', residentId))
+      .execute();
     const resident = await getResident(transaction, member.communityId, residentId);
     if (resident.membershipId !== null && resident.membershipId !== member.membershipId) {
       throw new ConflictError(
@@ -112,45 +120,12 @@ export function deleteResident(database: Database, member: Member, residentId: s
   });
 }
 
-/**
- * Gives a membership access to `ownershipId` through the resident rows that have the user's e-mail address,
- * or through a new row with the user's name. The caller decides whether the user is entitled to it.
- */
-export async function linkMemberToOwnership(
-  transaction: Transaction,
-  { communityId, userId, membershipId }: Pick<Member, 'communityId' | 'userId' | 'membershipId'>,
-  ownershipId: string,
-): Promise<void> {
-  const { name, email } = await getUser(transaction, userId);
-  const linkedResidents = await transaction
-    .updateTable('residents')
-    .set({ membershipId, removedAt: null })
-    .where('ownershipId', '=', ownershipId)
-    .where((builder) =>
-      builder.or([
-        builder('membershipId', '=', membershipId),
-        builder('membershipId', 'is', null).and('email', '=', email),
-      ]),
-    )
-    .returning('id')
-    .execute();
-  if (linkedResidents.length === 0) {
-    await transaction
-      .insertInto('residents')
-      .values({ communityId, ownershipId, membershipId, name, email })
-      .execute();
-  }
-}
-
 export function linkMyUnit(database: Database, member: Member, unitId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
-    await linkMemberToOwnership(transaction, member, ownershipId);
-    await recordAuditEvent(
-      transaction,
-      member,
-      'members',
-      `Linked ${formatUnitName(unitLabel)} as their own home`,
-    );
+    await linkApprovedMember(transaction, member, ownershipId);
+    const summary = `Linked ${formatUnitName(unitLabel)} as their own home`;
+    await recordAuditEvent(transaction, member, 'members', summary);
   });
 }
+

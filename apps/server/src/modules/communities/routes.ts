@@ -1,16 +1,36 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { getUser } from '../auth';
+import { canResetPassword, getUser } from '../auth';
 import { createCommunity, getCommunity } from './communities';
+import { changeRole, listMembers } from './members';
 import { listMemberships } from './memberships';
+import { getPerson, listPeople } from './people';
+import { rotateInviteCode, updateCommunity } from './settings';
 
 export const communityRoutes: Route[] = [
   defineRoute(endpoints.getMe, async ({ database, clock }, { user }) => ({
     user: await getUser(database, user.userId),
     memberships: await listMemberships(database, user.userId, clock.getNow()),
+    canResetPassword: await canResetPassword(database, user.sessionId, clock.getNow()),
   })),
   defineRoute(endpoints.createCommunity, (context, { user, input }) => createCommunity(context, user, input)),
   defineRoute(endpoints.getCommunity, ({ database }, { member }) =>
     getCommunity(database, member.communityId),
+  ),
+  defineRoute(endpoints.updateCommunity, ({ database }, { member, input }) =>
+    updateCommunity(database, member, input),
+  ),
+  defineRoute(endpoints.rotateInviteCode, ({ database }, { member }) => rotateInviteCode(database, member)),
+  defineRoute(endpoints.listMembers, ({ database }, { member, input }) =>
+    listMembers(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.updateMember, ({ database }, { member, params, input }) =>
+    changeRole(database, member, params.membershipId, input.role),
+  ),
+  defineRoute(endpoints.listPeople, ({ database }, { member, input }) =>
+    listPeople(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.getPerson, ({ database }, { member, params }) =>
+    getPerson(database, member.communityId, params.personId),
   ),
 ];

@@ -1,0 +1,38 @@
+import { sql, type SqlBool } from 'kysely';
+import type { Actor } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
+
+/** A condition on joined `residents` and `ownerships` rows. */
+export const isInvitable = sql<SqlBool>`(
+  residents.email is not null and residents.membership_id is null and residents.removed_at is null
+  and ownerships.closed_on is null
+)`;
+
+export async function countInvitableEmails(database: Database, communityId: string): Promise<number> {
+  const { emailCount } = await database
+    .selectFrom('residents')
+    .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
+    .select(({ fn }) => fn.count<number>('email').distinct().as('emailCount'))
+    .where('residents.communityId', '=', communityId)
+    .where(isInvitable)
+    .executeTakeFirstOrThrow();
+  return emailCount;
+}
+
+/** Marks and returns the invitable residents among `residentIds`, or all of them when it is undefined. */
+export function markResidentsInvited(
+  transaction: Transaction,
+  { communityId, now }: Actor,
+  residentIds: string[] | undefined,
+): Promise<{ id: string; email: string | null }[]> {
+  const query = transaction
+    .updateTable('residents')
+    .from('ownerships')
+    .set({ invitedAt: now })
+    .whereRef('ownerships.id', '=', 'residents.ownershipId')
+    .where('residents.communityId', '=', communityId)
+    .where(isInvitable)
+    .returning(['residents.id', 'residents.email']);
+  return (residentIds === undefined ? query : query.where(isAnyOf('residents.id', residentIds))).execute();
+}

@@ -1,0 +1,57 @@
+import { formatUnitName } from '@hoa/contract';
+import type { Context, Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { NotFoundError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
+import { activateMembership, linkApprovedMember, lockCommunity, lockOwnerships } from '../communities';
+import { enqueueNotification } from '../notifications';
+import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
+import { buildApprovedNotification, buildDeclinedNotification } from './notifications';
+import { deleteJoinRequest, selectJoinRequestKeys } from './queries';
+import { deleteRemoval } from './removals';
+
+/** Deletes the request and returns what it asked for. Of two concurrent decisions, the second throws. */
+async function takeJoinRequest(transaction: Transaction, member: Member, joinRequestId: string): Promise<JoinAttempt> {
+  const key = await selectJoinRequestKeys(transaction)
+    .where('joinRequests.communityId', '=', member.communityId)
+    .where('joinRequests.id', '=', joinRequestId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  const attempt = await lockJoinAttempt(transaction, key, member.now);
+  await deleteJoinRequest(transaction, joinRequestId);
+  return attempt;
+}
+
+function describeAttempt({ user, unitLabel }: JoinAttempt): string {
+  return `${user.name}'s request to join ${formatUnitName(unitLabel)}`;
+}
+
+export function approveJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    const attempt = await takeJoinRequest(transaction, member, joinRequestId);
+    await lockOwnerships(transaction, [attempt.ownershipId]);
+    const membershipId = await activateMembership(transaction, attempt);
+    await linkApprovedMember(transaction, { ...attempt, membershipId }, attempt.ownershipId);
+    await deleteRemoval(transaction, attempt);
+    await recordAuditEvent(transaction, member, 'members', `Approved ${describeAttempt(attempt)}`);
+    await enqueueNotification(transaction, context.jobQueue, buildApprovedNotification(attempt));
+  });
+}
+
+export function declineJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
+    const attempt = await takeJoinRequest(transaction, member, joinRequestId);
+    await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
+    await enqueueNotification(transaction, context.jobQueue, buildDeclinedNotification(attempt));
+  });
+}
+
+export function cancelJoinRequest(database: Database, userId: string, joinRequestId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { communityId } = await selectJoinRequestKeys(transaction)
+      .where('userId', '=', userId)
+      .where('joinRequests.id', '=', joinRequestId)
+      .executeTakeFirstOrThrow(() => new NotFoundError());
+    await lockCommunity(transaction, communityId);
+    await deleteJoinRequest(transaction, joinRequestId);
+  });
+}
