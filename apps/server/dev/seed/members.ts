@@ -1,5 +1,26 @@
+import { endpoints } from '@hoa/contract';
+import { createUser } from '../factories';
 import type { Demo } from './demo';
 
-export function seedMembers(_demo: Demo): Promise<void> {
-  return Promise.resolve();
+const BOARD_UNIT_LABELS = ['2B', '3B'];
+
+export async function seedMembers(demo: Demo): Promise<void> {
+  const { board, inviteCode } = demo.community;
+  demo.setClockDaysAgo(3);
+  await board.call(endpoints.updateCommunity, {
+    mailingAddress: 'PO Box 4127\nColumbus, OH 43215',
+    checkInstructions:
+      'Make your check out to Maple Court HOA and write your unit on the memo line. Mail it, or leave it in the locked box in the clubhouse.',
+  });
+
+  const boardUserIds = BOARD_UNIT_LABELS.map((label) => demo.getOwner(label).user.id);
+  const { items: members } = await board.call(endpoints.listMembers);
+  for (const { id } of members.filter(({ userId }) => boardUserIds.includes(userId))) {
+    await board.call(endpoints.updateMember, { membershipId: id, role: 'board' });
+  }
+
+  // The roster has no address for this owner, so his join waits for the board.
+  demo.setClockDaysAgo(1, '18:20');
+  const applicant = await createUser(demo.server, { name: 'Walter Boyd', email: 'walter.boyd@example.com' });
+  await applicant.call(endpoints.joinCommunity, { inviteCode, unitId: demo.getUnit('9D').id });
 }

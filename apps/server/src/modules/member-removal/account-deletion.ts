@@ -1,0 +1,56 @@
+import { getCalendarDate, type Instant } from '@hoa/contract';
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { recordAuditEvent } from '../audit-log';
+import { deleteUser, lockUser } from '../auth';
+import {
+  archiveCommunity,
+  assertBoardRemains,
+  getActiveMember,
+  lockCommunity,
+  selectActiveMembers,
+} from '../communities';
+import { deleteJoinRequestsOf } from '../join-requests';
+import { endMembership } from './removal';
+
+/** Archives the community when `membership` is its only one. */
+async function endMembershipOfDeletedUser(
+  transaction: Transaction,
+  membership: { id: string; communityId: string; userId: string },
+  now: Instant,
+): Promise<void> {
+  const { communityId, userId } = membership;
+  const community = await lockCommunity(transaction, communityId);
+  const actor = { communityId, userId, now, today: getCalendarDate(now, community.timeZone) };
+  const member = await getActiveMember(transaction, communityId, membership.id);
+  const otherMember = await selectActiveMembers(transaction, communityId)
+    .where('userId', '!=', userId)
+    .limit(1)
+    .executeTakeFirst();
+  if (otherMember === undefined) {
+    await deleteJoinRequestsOf(transaction, { communityId });
+    await archiveCommunity(transaction, actor);
+  } else {
+    await assertBoardRemains(transaction, community, member);
+  }
+  await endMembership(transaction, actor, member);
+  await recordAuditEvent(transaction, actor, 'members', 'Deleted their account');
+}
+
+export function deleteAccount({ database, clock }: Context, userId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    // Locking communities in id order prevents a deadlock between two deletions.
+    const memberships = await transaction
+      .selectFrom('memberships')
+      .select(['id', 'communityId', 'userId'])
+      .where('userId', '=', userId)
+      .where('status', '=', 'active')
+      .orderBy('communityId')
+      .execute();
+    for (const membership of memberships) {
+      await endMembershipOfDeletedUser(transaction, membership, clock.getNow());
+    }
+    await deleteUser(transaction, userId);
+  });
+}
