@@ -38,7 +38,7 @@ export const joinRequestEndpoints = defineEndpoints({
     url: '/communities/:communityId/join-requests',
     access: 'board',
     request: v.object(pageFields),
-    response: v.object(createPageEntries(joinRequestSchema)),
+    response: v.object({ ...createPageEntries(joinRequestSchema) }),
   },
   approveJoinRequest: {
     method: 'POST',

@@ -46,7 +46,7 @@ export const memberEndpoints = defineEndpoints({
     url: '/communities/:communityId/members',
     access: 'board',
     request: v.object({ ...pageFields, role: v.optional(roleSchema) }),
-    response: v.object(createPageEntries(communityMemberSchema)),
+    response: v.object({ ...createPageEntries(communityMemberSchema) }),
   },
   updateMember: {
     method: 'PATCH',
@@ -70,7 +70,7 @@ export const memberEndpoints = defineEndpoints({
       search: v.optional(createTextField(LIMITS.titleLength), ''),
       filter: v.optional(v.picklist(PERSON_FILTERS), 'all'),
     }),
-    response: v.object(createPageEntries(personSchema)),
+    response: v.object({ ...createPageEntries(personSchema) }),
   },
   getPerson: {
     method: 'GET',

@@ -10,6 +10,8 @@ const hasUnitHistory = sql<boolean>`(
   or exists (select from ownerships as sold where sold.unit_id = ownerships.unit_id and sold.closed_on is not null)
   or exists (select from residents where ownership_id = ownerships.id)
   or exists (select from ledger_entries where ownership_id = ownerships.id)
+  or exists (select from requests where ownership_id = ownerships.id)
+  or exists (select from violations where ownership_id = ownerships.id)
 )`;
 
 async function listOwnershipIdsByEmail(
