@@ -75,7 +75,10 @@ export const authEndpoints = defineEndpoints({
     method: 'POST',
     url: '/auth/link/verify',
     access: 'public',
-    request: v.union([v.object({ token: v.string() }), v.object({ email: emailField, code: signInCodeField })], CODE_MESSAGE),
+    request: v.union(
+      [v.object({ token: v.string() }), v.object({ email: emailField, code: signInCodeField })],
+      CODE_MESSAGE,
+    ),
     response: sessionSchema,
   },
   updateMe: {

@@ -62,7 +62,8 @@ export async function verifySignInLink(
   const now = context.clock.getNow();
   return context.database.transaction().execute(async (transaction) => {
     const userId = await verifyUser(transaction, { email, now, signedInUserId: signedInUser?.userId });
-    const user = signedInUser?.userId === userId ? signedInUser : await insertSession(transaction, userId, now);
+    const user =
+      signedInUser?.userId === userId ? signedInUser : await insertSession(transaction, userId, now);
     await transaction
       .updateTable('sessions')
       .set({ passwordResetExpiresAt: addSecondsToInstant(now, PASSWORD_RESET_LIFETIME_SECONDS) })

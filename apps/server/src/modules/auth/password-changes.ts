@@ -9,7 +9,11 @@ import { lockUser } from './users';
 const PASSWORD_CHANGES_PER_USER = 10;
 
 /** True while a recent link sign-in lets the session set a password without the current one. */
-export async function canResetPassword(database: Database, sessionId: string, now: Instant): Promise<boolean> {
+export async function canResetPassword(
+  database: Database,
+  sessionId: string,
+  now: Instant,
+): Promise<boolean> {
   const { passwordResetExpiresAt } = await database
     .selectFrom('sessions')
     .select('passwordResetExpiresAt')
@@ -34,7 +38,11 @@ export async function setPassword(
       throw new ValidationError({ currentPassword: "That isn't your current password." });
     }
     await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await transaction.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', sessionId).execute();
+    await transaction
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('id', '!=', sessionId)
+      .execute();
     await transaction
       .updateTable('sessions')
       .set({ passwordResetExpiresAt: null })

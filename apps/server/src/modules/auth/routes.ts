@@ -14,6 +14,8 @@ export const authRoutes: Route[] = [
   ),
   defineRoute(endpoints.refreshSession, (context, { input }) => refreshSession(context, input.refreshToken)),
   defineRoute(endpoints.signOut, (context, { input }) => revokeSession(context.database, input.refreshToken)),
-  defineRoute(endpoints.updateMe, ({ database }, { user, input }) => renameUser(database, user.userId, input.name)),
+  defineRoute(endpoints.updateMe, ({ database }, { user, input }) =>
+    renameUser(database, user.userId, input.name),
+  ),
   defineRoute(endpoints.setPassword, (context, { user, input }) => setPassword(context, user, input)),
 ];

@@ -33,7 +33,11 @@ export async function issueTokens(
   return { accessToken, refreshToken, user: await getUser(transaction, user.userId) };
 }
 
-export function insertSession(transaction: Transaction, userId: string, now: Instant): Promise<AuthenticatedUser> {
+export function insertSession(
+  transaction: Transaction,
+  userId: string,
+  now: Instant,
+): Promise<AuthenticatedUser> {
   return transaction
     .insertInto('sessions')
     .values({ userId, createdAt: now })
@@ -41,7 +45,11 @@ export function insertSession(transaction: Transaction, userId: string, now: Ins
     .executeTakeFirstOrThrow();
 }
 
-export async function createSession(transaction: Transaction, context: Context, userId: string): Promise<Session> {
+export async function createSession(
+  transaction: Transaction,
+  context: Context,
+  userId: string,
+): Promise<Session> {
   return issueTokens(transaction, context, await insertSession(transaction, userId, context.clock.getNow()));
 }
 

@@ -45,7 +45,10 @@ export async function sendSignInLink(context: Context, email: string, ipAddress:
       `Type this code into the app, or open the link on your phone. Either works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`,
       "If you didn't ask for this, you can ignore it. Never give the code to anyone.",
     ],
-    action: { label: 'Sign in', url: context.settings.publicUrl + getAppLinkPath({ type: 'sign-in', token }) },
+    action: {
+      label: 'Sign in',
+      url: context.settings.publicUrl + getAppLinkPath({ type: 'sign-in', token }),
+    },
   });
   // Sent directly, because the job queue would store the token.
   await context.mailer.sendEmail({ to: email, ...content }).catch((error: unknown) => {
@@ -62,7 +65,8 @@ export async function consumeLinkToken({ database, clock }: Context, token: stri
     .where('expiresAt', '>', clock.getNow())
     .returning('email')
     .executeTakeFirstOrThrow(
-      () => new HttpError(400, 'invalid_link', 'That link has expired or was already used. Ask for a new one.'),
+      () =>
+        new HttpError(400, 'invalid_link', 'That link has expired or was already used. Ask for a new one.'),
     );
   return email;
 }
@@ -82,7 +86,11 @@ export async function consumeLinkCode(context: Context, email: string, code: str
     }
     if (link.codeHash !== hashCode(context, email, code)) {
       const wrongCodeCount = link.wrongCodeCount + 1;
-      await transaction.updateTable('signInLinks').set({ wrongCodeCount }).where('email', '=', email).execute();
+      await transaction
+        .updateTable('signInLinks')
+        .set({ wrongCodeCount })
+        .where('email', '=', email)
+        .execute();
       return "That code isn't right. Check the newest e-mail.";
     }
     await transaction.deleteFrom('signInLinks').where('email', '=', email).execute();

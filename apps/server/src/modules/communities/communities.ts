@@ -85,8 +85,16 @@ function getFoundedCommunity(database: Database, communityId: string, userId: st
 
 /** Stops billing and the invite code, and ends the memberships that are still pending. */
 export async function archiveCommunity(transaction: Transaction, { communityId, now }: Actor): Promise<void> {
-  await transaction.updateTable('communities').set({ archivedAt: now }).where('id', '=', communityId).execute();
-  await transaction.updateTable('memberships').set({ status: 'removed' }).where('communityId', '=', communityId).execute();
+  await transaction
+    .updateTable('communities')
+    .set({ archivedAt: now })
+    .where('id', '=', communityId)
+    .execute();
+  await transaction
+    .updateTable('memberships')
+    .set({ status: 'removed' })
+    .where('communityId', '=', communityId)
+    .execute();
 }
 
 export async function setNextDueDate(

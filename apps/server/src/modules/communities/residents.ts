@@ -106,7 +106,11 @@ export function deleteResident(database: Database, member: Member, residentId: s
       .updateTable('ownerships')
       .set({ hasDeletedResident: true })
       .where('communityId', '=', member.communityId)
-      .where('id', '=', transaction.selectFrom('residents').select('ownershipId').where('id', '=', residentId))
+      .where(
+        'id',
+        '=',
+        transaction.selectFrom('residents').select('ownershipId').where('id', '=', residentId),
+      )
       .execute();
     const resident = await getResident(transaction, member.communityId, residentId);
     if (resident.membershipId !== null && resident.membershipId !== member.membershipId) {
@@ -128,4 +132,3 @@ export function linkMyUnit(database: Database, member: Member, unitId: string): 
     await recordAuditEvent(transaction, member, 'members', summary);
   });
 }
-

@@ -11,7 +11,11 @@ import { deleteJoinRequest, selectJoinRequestKeys } from './queries';
 import { deleteRemoval } from './removals';
 
 /** Deletes the request and returns what it asked for. Of two concurrent decisions, the second throws. */
-async function takeJoinRequest(transaction: Transaction, member: Member, joinRequestId: string): Promise<JoinAttempt> {
+async function takeJoinRequest(
+  transaction: Transaction,
+  member: Member,
+  joinRequestId: string,
+): Promise<JoinAttempt> {
   const key = await selectJoinRequestKeys(transaction)
     .where('joinRequests.communityId', '=', member.communityId)
     .where('joinRequests.id', '=', joinRequestId)

@@ -31,7 +31,10 @@ async function listOwnershipIdsByEmail(
 }
 
 /** Returns the ownerships that `attempt` links without approval. It is empty when the board must decide. */
-export async function listEligibleOwnershipIds(transaction: Transaction, attempt: JoinAttempt): Promise<string[]> {
+export async function listEligibleOwnershipIds(
+  transaction: Transaction,
+  attempt: JoinAttempt,
+): Promise<string[]> {
   const { communityId, user, ownershipId } = attempt;
   const matchingIds = user.isEmailVerified ? await listOwnershipIdsByEmail(transaction, attempt) : [];
   await lockOwnerships(transaction, [ownershipId, ...matchingIds]);

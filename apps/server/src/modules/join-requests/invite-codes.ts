@@ -24,7 +24,8 @@ export async function getInvitingCommunity(
     .where('inviteCode', '=', normalizeInviteCode(inviteCode))
     .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(
-      () => new HttpError(404, 'unknown_invite_code', UNKNOWN_CODE_MESSAGE, { inviteCode: UNKNOWN_CODE_MESSAGE }),
+      () =>
+        new HttpError(404, 'unknown_invite_code', UNKNOWN_CODE_MESSAGE, { inviteCode: UNKNOWN_CODE_MESSAGE }),
     );
 }
 

@@ -31,5 +31,13 @@ export async function lockJoinAttempt(
     .where('closedOn', 'is', null)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const user = await getUser(transaction, userId);
-  return { ...ownership, communityId, communityName, userId, user, now, today: getCalendarDate(now, timeZone) };
+  return {
+    ...ownership,
+    communityId,
+    communityName,
+    userId,
+    user,
+    now,
+    today: getCalendarDate(now, timeZone),
+  };
 }

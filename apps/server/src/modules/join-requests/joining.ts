@@ -23,7 +23,11 @@ async function hasJoined(transaction: Transaction, { userId, ownershipId }: Join
 }
 
 /** Returns false, and changes nothing, when `attempt` needs the board's approval. */
-async function joinIfEligible(transaction: Transaction, jobQueue: JobQueue, attempt: JoinAttempt): Promise<boolean> {
+async function joinIfEligible(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  attempt: JoinAttempt,
+): Promise<boolean> {
   if (await hasJoined(transaction, attempt)) {
     return true;
   }
@@ -41,7 +45,11 @@ async function joinIfEligible(transaction: Transaction, jobQueue: JobQueue, atte
   return true;
 }
 
-async function requestApproval(transaction: Transaction, jobQueue: JobQueue, attempt: JoinAttempt): Promise<void> {
+async function requestApproval(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  attempt: JoinAttempt,
+): Promise<void> {
   const { communityId, unitId, now } = attempt;
   const membershipId = await requestMembership(transaction, attempt);
   const newRequest = await transaction

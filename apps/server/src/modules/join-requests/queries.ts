@@ -84,7 +84,10 @@ export async function deleteJoinRequest(transaction: Transaction, joinRequestId:
 }
 
 /** Deletes the requests of `membershipId` for the units that it now reaches. */
-export async function deleteFulfilledJoinRequests(transaction: Transaction, membershipId: string): Promise<void> {
+export async function deleteFulfilledJoinRequests(
+  transaction: Transaction,
+  membershipId: string,
+): Promise<void> {
   await transaction
     .deleteFrom('joinRequests')
     .using(['residents', 'ownerships'])

@@ -11,14 +11,20 @@ function selectEmailHash(userId: string | RawBuilder<string>): RawBuilder<Buffer
 }
 
 /** True when the board removed an account with this user's address and has not approved it since. */
-export function selectWasRemoved(communityId: string, userId: string | RawBuilder<string>): RawBuilder<boolean> {
+export function selectWasRemoved(
+  communityId: string,
+  userId: string | RawBuilder<string>,
+): RawBuilder<boolean> {
   return sql`exists (
     select from member_removals where community_id = ${communityId} and email_hash = ${selectEmailHash(userId)}
   )`;
 }
 
 /** Makes every later join with this user's address wait for the board. */
-export async function recordRemoval(transaction: Transaction, { communityId, userId }: MemberKey): Promise<void> {
+export async function recordRemoval(
+  transaction: Transaction,
+  { communityId, userId }: MemberKey,
+): Promise<void> {
   await transaction
     .insertInto('memberRemovals')
     .values({ communityId, emailHash: selectEmailHash(userId) })
@@ -26,7 +32,10 @@ export async function recordRemoval(transaction: Transaction, { communityId, use
     .execute();
 }
 
-export async function deleteRemoval(transaction: Transaction, { communityId, userId }: MemberKey): Promise<void> {
+export async function deleteRemoval(
+  transaction: Transaction,
+  { communityId, userId }: MemberKey,
+): Promise<void> {
   await transaction
     .deleteFrom('memberRemovals')
     .where('communityId', '=', communityId)

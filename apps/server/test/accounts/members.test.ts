@@ -1,0 +1,92 @@
+import { endpoints } from '@hoa/contract';
+import { expect, test } from 'vitest';
+import { createCommunity, createResident, createUnit } from '../support';
+import { addToRoster, createCommunityWithUnit } from './support';
+
+/** Grace Kim is on the board without a unit, Dana Reyes is on the app in 4B, and Tom Ortiz of 12A is not. */
+async function createRoster() {
+  const fixture = await createCommunityWithUnit();
+  const resident = await createResident(fixture.unit, { name: 'Dana Reyes', email: 'dana@example.com' });
+  const secondUnit = await createUnit(fixture.community, { label: '12A' });
+  const owner = await addToRoster(secondUnit, { name: 'Tom Ortiz', email: 'ortiz.family@example.com' });
+  return { ...fixture, resident, owner };
+}
+
+function getNames(page) {
+  return page.items.map((item) => item.name);
+}
+
+test.each([
+  [{}, ['Grace Kim', 'Dana Reyes', 'Tom Ortiz']],
+  [{ filter: 'board' }, ['Grace Kim']],
+  [{ filter: 'on_app' }, ['Grace Kim', 'Dana Reyes']],
+  [{ filter: 'not_on_app' }, ['Tom Ortiz']],
+  [{ search: 'unit 4b' }, ['Dana Reyes']],
+  [{ search: 'TOM' }, ['Tom Ortiz']],
+  [{ search: 'family@' }, ['Tom Ortiz']],
+  [{ search: '%' }, []],
+])('lists people for %j', async (input, expectedNames) => {
+  const { board } = await createRoster();
+
+  expect(getNames(await board.call(endpoints.listPeople, input))).toEqual(expectedNames);
+});
+
+test.each([
+  ['listPeople', 2, ['Tom Ortiz']],
+  ['listMembers', 1, ['Grace Kim']],
+])('%s continues after a page of %i', async (endpointName, limit, expectedNames) => {
+  const { board } = await createRoster();
+  const { nextCursor } = await board.call(endpoints[endpointName], { limit });
+
+  expect(getNames(await board.call(endpoints[endpointName], { cursor: nextCursor }))).toEqual(expectedNames);
+});
+
+test('the summary counts people by filter', async () => {
+  const { board } = await createRoster();
+
+  expect(await board.call(endpoints.getMemberSummary)).toMatchObject({
+    counts: { all: 3, board: 1, on_app: 2, not_on_app: 1 },
+    invitableCount: 1,
+  });
+});
+
+test('a person shows when they were invited', async () => {
+  const { board, owner } = await createRoster();
+  await board.call(endpoints.sendInvitations);
+
+  const person = await board.call(endpoints.getPerson, { personId: owner.id });
+
+  expect(person).toMatchObject({
+    unit: { label: '12A' },
+    member: null,
+    invitedAt: '2027-03-10T17:00:00.000Z',
+  });
+});
+
+test.each([
+  'listMembers',
+  'listPeople',
+  'getPerson',
+  'getMemberSummary',
+  'listJoinRequests',
+  'updateMember',
+  'sendInvitations',
+  'rotateInviteCode',
+  'updateCommunity',
+])('%s refuses a resident', async (endpointName) => {
+  const { resident, owner } = await createRoster();
+  const input = { personId: owner.id, membershipId: resident.membershipId, role: 'board' };
+
+  expect(await resident.send(endpoints[endpointName], input)).toMatchObject({ statusCode: 403 });
+});
+
+test.each(['getPerson', 'updateMember', 'removeMember'])(
+  '%s finds nobody in another community',
+  async (endpointName) => {
+    const { server, resident, owner } = await createRoster();
+    const { board } = await createCommunity(server);
+    const input = { personId: owner.id, membershipId: resident.membershipId, role: 'board' };
+
+    expect(await board.send(endpoints[endpointName], input)).toMatchObject({ statusCode: 404 });
+  },
+);

@@ -1,0 +1,137 @@
+import { endpoints, getAppLinkPath } from '@hoa/contract';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { deleteExpiredTokens } from '../../src/modules/auth';
+import { createTestServer, createUser, setClock } from '../support';
+import { EMAIL, getSortedStatusCodes, requestSignInLink } from './support';
+
+async function createServerWithLink() {
+  const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
+  await createUser(server, { email: EMAIL });
+  return { server, ...(await requestSignInLink(server, EMAIL)) };
+}
+
+function verifyToken(server, token) {
+  return server.anonymous.send(endpoints.verifySignInLink, { token });
+}
+
+function verifyCode(server, code, email = EMAIL) {
+  return server.anonymous.send(endpoints.verifySignInLink, { email, code });
+}
+
+function sendWrongCodes(server, correctCode, attemptCount) {
+  const wrongCode = correctCode === '000000' ? '111111' : '000000';
+  return Promise.all(range(attemptCount).map(() => verifyCode(server, wrongCode)));
+}
+
+function listStoredLinks(server) {
+  return server.context.database.selectFrom('signInLinks').selectAll().execute();
+}
+
+test('a link that a mail scanner opened signs in once', async () => {
+  const { server, token } = await createServerWithLink();
+  const url = getAppLinkPath({ type: 'sign-in', token });
+  await server.app.inject({ method: 'HEAD', url });
+  await server.app.inject({ method: 'GET', url });
+  setClock(server, '2027-03-10T17:02:00Z');
+
+  expect(await verifyToken(server, token)).toMatchObject({ body: { user: { email: EMAIL } } });
+  expect(await verifyToken(server, token)).toMatchObject({ body: { code: 'invalid_link' } });
+});
+
+test('a code signs in when it is typed with a space', async () => {
+  const { server, code } = await createServerWithLink();
+
+  expect(await verifyCode(server, `${code.slice(0, 3)} ${code.slice(3)}`)).toMatchObject({ statusCode: 200 });
+});
+
+test('the link and its code, used concurrently, sign in once', async () => {
+  const { server, token, code } = await createServerWithLink();
+
+  const responses = await Promise.all([verifyToken(server, token), verifyCode(server, code)]);
+
+  expect(getSortedStatusCodes(responses)).toEqual([200, 400]);
+});
+
+test('the link and its code expire after 15 minutes', async () => {
+  const { server, token, code } = await createServerWithLink();
+  setClock(server, '2027-03-10T17:15:00Z');
+
+  expect(await verifyToken(server, token)).toMatchObject({ body: { code: 'invalid_link' } });
+  expect(await verifyCode(server, code)).toMatchObject({ body: { code: 'invalid_code' } });
+});
+
+test.each([
+  [4, 200],
+  [5, 400],
+])('after %i wrong codes the correct one answers %i', async (attemptCount, statusCode) => {
+  const { server, code } = await createServerWithLink();
+  await sendWrongCodes(server, code, attemptCount);
+
+  expect(await verifyCode(server, code)).toMatchObject({ statusCode });
+});
+
+test('wrong codes leave the link valid', async () => {
+  const { server, token, code } = await createServerWithLink();
+  await sendWrongCodes(server, code, 5);
+
+  expect(await verifyToken(server, token)).toMatchObject({ statusCode: 200 });
+});
+
+test('a code is valid only for its address', async () => {
+  const { server, code } = await createServerWithLink();
+
+  expect(await verifyCode(server, code, 'sam@example.com')).toMatchObject({ body: { code: 'invalid_code' } });
+});
+
+test('a new link replaces the previous one', async () => {
+  const { server, token } = await createServerWithLink();
+
+  await requestSignInLink(server, EMAIL);
+
+  expect(await verifyToken(server, token)).toMatchObject({ body: { code: 'invalid_link' } });
+});
+
+test('neither the token nor the code is stored', async () => {
+  const { server, token, code } = await createServerWithLink();
+
+  const [link] = await listStoredLinks(server);
+
+  expect(Object.values(link)).not.toContain(token);
+  expect(Object.values(link)).not.toContain(code);
+});
+
+test.each([EMAIL, 'nobody@example.com'])('requesting a link for %s answers 204', async (email) => {
+  const { server } = await createServerWithLink();
+
+  expect(await server.anonymous.send(endpoints.requestSignInLink, { email })).toMatchObject({
+    statusCode: 204,
+  });
+});
+
+test('an address gets at most five links in 15 minutes', async () => {
+  const server = await createTestServer();
+
+  await Promise.all(range(6).map(() => server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL })));
+
+  expect(server.context.mailer.sentEmails).toHaveLength(5);
+});
+
+test('an SMTP failure is reported to the user', async () => {
+  const server = await createTestServer({
+    mailer: { sendEmail: () => Promise.reject(new Error('ECONNREFUSED')) },
+  });
+
+  const response = await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL });
+
+  expect(response).toMatchObject({ statusCode: 503, body: { code: 'email_unavailable' } });
+});
+
+test('the cleanup job deletes an expired link', async () => {
+  const { server } = await createServerWithLink();
+  setClock(server, '2027-03-10T17:15:00Z');
+
+  await deleteExpiredTokens(server.context);
+
+  expect(await listStoredLinks(server)).toEqual([]);
+});
