@@ -1,3 +1,4 @@
+import { ANDROID_CHANNEL_ID } from '@hoa/contract';
 import { partition, withTimeout, zip } from 'es-toolkit';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import * as v from 'valibot';
@@ -17,6 +18,7 @@ interface ExpoOptions {
 type TicketEntry = [token: string, ticket: PushTicket];
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+const DELIVERY_OPTIONS = { sound: 'default', priority: 'high', channelId: ANDROID_CHANNEL_ID } as const;
 
 /** Expo refuses a whole request whose tokens belong to several projects, and lists the tokens of each. */
 const mixedProjectsErrorSchema = v.object({
@@ -59,9 +61,7 @@ async function requestTickets(options: ExpoOptions, messages: PushMessage[]): Pr
     return [];
   }
   const tickets = await callExpo(options, (client) =>
-    client.sendPushNotificationsAsync(
-      messages.map((message) => ({ ...message, sound: 'default', priority: 'high' })),
-    ),
+    client.sendPushNotificationsAsync(messages.map((message) => ({ ...message, ...DELIVERY_OPTIONS }))),
   );
   return zip(messages, tickets).map(([message, ticket]) => [message.to, toTicket(ticket)]);
 }

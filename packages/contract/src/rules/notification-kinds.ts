@@ -19,6 +19,22 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** The app creates this Android channel, and the server names it in every push. */
+export const ANDROID_CHANNEL_ID = 'default';
+
+/** Why nobody in a unit gets a notification. */
+export const UNREACHABLE_REASONS = ['no_address', 'unsubscribed'] as const;
+export type UnreachableReason = (typeof UNREACHABLE_REASONS)[number];
+
+export const UNREACHABLE_REASON_LABELS: Record<UnreachableReason, string> = {
+  no_address: 'No e-mail address',
+  unsubscribed: 'Unsubscribed',
+};
+
+export function isUnreachableReason(status: string): status is UnreachableReason {
+  return UNREACHABLE_REASONS.some((reason) => reason === status);
+}
+
 export const NOTIFICATION_CHANNELS = ['push', 'email'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 

@@ -1,1 +1,3 @@
+export { announcementWorkers } from './delivery';
+export { listDashboardAnnouncements } from './queries';
 export { announcementRoutes } from './routes';

@@ -45,21 +45,23 @@ async function enqueuePushes(
   jobQueue: JobQueue,
   { kind, refId, communityId, push }: Notification,
   recipients: Recipient[],
-): Promise<void> {
+): Promise<number> {
   if (push === undefined) {
-    return;
+    return 0;
   }
   const content = {
     title: truncate(push.title, { length: MAX_PUSH_TEXT_LENGTH }),
     body: truncate(push.body, { length: MAX_PUSH_TEXT_LENGTH }),
     data: { kind, refId, communityId },
   };
-  const batches = chunk(
-    uniq(recipients.flatMap((recipient) => recipient.deviceTokenIds)),
-    MAX_PUSH_BATCH_SIZE,
-  );
-  const jobs = batches.map((deviceTokenIds) => ({ content, deviceTokenIds, deferralCount: 0 }));
+  const deviceTokenIds = uniq(recipients.flatMap((recipient) => recipient.deviceTokenIds));
+  const jobs = chunk(deviceTokenIds, MAX_PUSH_BATCH_SIZE).map((batch) => ({
+    content,
+    deviceTokenIds: batch,
+    deferralCount: 0,
+  }));
   await pushQueue.enqueue(transaction, jobQueue, jobs);
+  return deviceTokenIds.length;
 }
 
 async function enqueueEmails(
@@ -67,9 +69,9 @@ async function enqueueEmails(
   jobQueue: JobQueue,
   { kind, refId, communityId, email }: Notification,
   recipients: Recipient[],
-): Promise<void> {
+): Promise<number> {
   if (email === undefined) {
-    return;
+    return 0;
   }
   const community = await getCommunity(transaction, communityId);
   const sharedFields = {
@@ -82,16 +84,28 @@ async function enqueueEmails(
   for (const batch of chunk(jobs, EMAIL_JOBS_PER_INSERT)) {
     await emailQueue.enqueue(transaction, jobQueue, batch);
   }
+  return jobs.length;
 }
 
 /** Fans out into one job per e-mail address and per batch of devices, so that a retry repeats only what failed. */
+export async function enqueueDeliveries(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  notification: Notification,
+  recipients: Recipient[],
+): Promise<{ deviceCount: number; emailCount: number }> {
+  return {
+    deviceCount: await enqueuePushes(transaction, jobQueue, notification, recipients),
+    emailCount: await enqueueEmails(transaction, jobQueue, notification, recipients),
+  };
+}
+
 export async function dispatchNotification(context: Context, notification: NotificationJob): Promise<void> {
   const { database, jobQueue, clock } = context;
   await database.transaction().execute(async (transaction) => {
     if (await recordDispatch(transaction, notification.id, clock.getNow())) {
       const recipients = await listRecipients(transaction, notification);
-      await enqueuePushes(transaction, jobQueue, notification, recipients);
-      await enqueueEmails(transaction, jobQueue, notification, recipients);
+      await enqueueDeliveries(transaction, jobQueue, notification, recipients);
     }
   });
   await deleteExpiredDispatches(database, clock.getNow());

@@ -1,9 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import { getAppLinkPath, isNotificationOptional, type PushData } from '@hoa/contract';
 import type { Context } from '../../context';
 import { renderEmail, type EmailContent } from '../../email/render-email';
 import { EmailRejectedError, type Email } from '../../interfaces/mailer';
 import { defineQueue } from '../../jobs/job-queue';
+import { readFileBytes } from '../files';
 import type { NotificationEmail } from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
@@ -33,7 +33,7 @@ function readAttachments(
   return Promise.all(
     attachments.map(async ({ fileName, filePath }) => ({
       fileName,
-      content: await buffer(await fileStore.openFile(filePath)),
+      content: await readFileBytes(fileStore, filePath),
     })),
   );
 }

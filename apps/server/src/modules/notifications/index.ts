@@ -1,3 +1,6 @@
+export { enqueueDeliveries } from './dispatch';
 export type { Audience, Notification } from './notification';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
+export { findUnreachableOwnerships } from './reachability';
+export { listRecipients, type Recipient } from './recipients';
 export { notificationRoutes } from './routes';

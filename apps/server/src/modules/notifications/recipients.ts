@@ -4,7 +4,7 @@ import { isAnyOf } from '../../db/expressions';
 import type { Notification } from './notification';
 import { loadPreferenceCheck } from './preferences';
 
-export type RecipientQuery = Pick<Notification, 'communityId' | 'kind' | 'audience' | 'excludedUserId'>;
+type RecipientQuery = Pick<Notification, 'communityId' | 'kind' | 'audience' | 'excludedUserId'>;
 
 /** A resident row, or a member who is addressed directly. A person with several units is several contacts. */
 interface Contact {
@@ -26,6 +26,7 @@ export interface EmailRecipient {
 export interface Recipient {
   ownershipId: string | null;
   userId: string | null;
+  hasAddress: boolean;
   deviceTokenIds: string[];
   email: EmailRecipient | null;
 }
@@ -101,12 +102,13 @@ export async function listRecipients(database: Database, query: RecipientQuery):
 
   return contacts.map(({ ownershipId, userId, email, subscriberEmail, deviceTokenIds }) => {
     if (email === null || subscriberEmail === null) {
-      return { ownershipId, userId, deviceTokenIds: [], email: null };
+      return { ownershipId, userId, hasAddress: false, deviceTokenIds: [], email: null };
     }
     const emailRecipient = { to: email, subscriberEmail, isOnApp: userId !== null };
     return {
       ownershipId,
       userId,
+      hasAddress: true,
       deviceTokenIds: isEnabled(subscriberEmail, query.kind, 'push') ? deviceTokenIds : [],
       email: isEnabled(subscriberEmail, query.kind, 'email') ? emailRecipient : null,
     };

@@ -1,5 +1,71 @@
-import type { Context } from '../../context';
+import type { CalendarDate, Instant } from '@hoa/contract';
+import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Actor, Context } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { selectCommunityDate } from '../../db/expressions';
+import type { DB } from '../../db/schema';
+import { runForCommunities } from '../../jobs/run-for-communities';
+import { selectDuesIncurringLateFee } from '../dues';
+import { enqueueNotifications } from '../notifications';
+import { buildLateFeeReminder, getPayee, type UnpaidDues } from './notifications';
+import { findUnreachableAccounts, recordLateFeeReminders, recordReminders } from './queries';
 
-export function runReminderJob(_context: Context): Promise<void> {
-  return Promise.resolve();
+const LEAD_DAY_COUNT = 5;
+/** In the community's time zone, so that no phone rings at midnight. */
+const EARLIEST_SEND_TIME = '09:00';
+
+const hasNoReminder = sql<SqlBool>`not exists (
+  select from late_fee_reminders where late_fee_reminders.dues_charge_id = ledger_entries.id
+)`;
+
+function selectDuesNeedingReminder(
+  database: Database,
+  now: Instant,
+): SelectQueryBuilder<DB, 'ledgerEntries' | 'communities', object> {
+  const today = selectCommunityDate(now);
+  const localTime = sql<string>`(${now}::timestamptz at time zone communities.time_zone)::time`;
+  return selectDuesIncurringLateFee(database, sql<CalendarDate>`${today} + ${sql.lit(LEAD_DAY_COUNT)}`)
+    .where('ledgerEntries.lateFeeDate', '>', today)
+    .where(localTime, '>=', EARLIEST_SEND_TIME)
+    .where(hasNoReminder);
+}
+
+function listDuesNeedingReminder(database: Database, { communityId, now }: Actor): Promise<UnpaidDues[]> {
+  return selectDuesNeedingReminder(database, now)
+    .innerJoin('units', 'units.id', 'ledgerEntries.unitId')
+    .select(['ledgerEntries.id', 'unitId', 'label as unitLabel', 'ownershipId', 'outstandingCents'])
+    .select(['ledgerEntries.lateFeeCents', 'lateFeeDate', 'periodStart', 'periodEnd'])
+    .where('ledgerEntries.communityId', '=', communityId)
+    .$narrowType<{ lateFeeCents: NotNull; lateFeeDate: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
+    .execute();
+}
+
+/** Returns the dues that this run must send a reminder for. A concurrent run gets none of them. */
+async function claimUnpaidDues(transaction: Transaction, actor: Actor): Promise<UnpaidDues[]> {
+  const candidates = await listDuesNeedingReminder(transaction, actor);
+  const candidateIds = candidates.map((dues) => dues.id);
+  const claimedIds = await recordLateFeeReminders(transaction, actor, candidateIds);
+  return candidates.filter((dues) => claimedIds.has(dues.id));
+}
+
+async function sendLateFeeReminders(context: Context, actor: Actor): Promise<void> {
+  const payee = await getPayee(context, actor.communityId);
+  await context.database.transaction().execute(async (transaction) => {
+    const unpaidDues = await claimUnpaidDues(transaction, actor);
+    const ownershipIds = unpaidDues.map((dues) => dues.ownershipId);
+    const unreachableReasons = await findUnreachableAccounts(transaction, actor, ownershipIds);
+    const reachableIds = ownershipIds.filter((ownershipId) => !unreachableReasons.has(ownershipId));
+    await recordReminders(transaction, actor, reachableIds);
+    const reminders = unpaidDues.map((dues) => buildLateFeeReminder(payee, dues));
+    await enqueueNotifications(transaction, context.jobQueue, reminders);
+  });
+}
+
+/** Reminds once per dues charge. After downtime it catches up, as long as the fee can still be avoided. */
+export async function runReminderJob(context: Context): Promise<void> {
+  const communities = await selectDuesNeedingReminder(context.database, context.clock.getNow())
+    .select(['communities.id', 'communities.timeZone'])
+    .distinct()
+    .execute();
+  await runForCommunities(context, communities, (actor) => sendLateFeeReminders(context, actor));
 }

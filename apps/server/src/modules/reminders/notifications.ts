@@ -1,0 +1,98 @@
+import {
+  addCalendarDays,
+  formatBillingPeriod,
+  formatCents,
+  formatCount,
+  formatDate,
+  formatUnitName,
+  type BillingPeriod,
+  type CalendarDate,
+  type OverdueAccount,
+} from '@hoa/contract';
+import { compact } from 'es-toolkit';
+import type { Context } from '../../context';
+import { getCommunity } from '../communities';
+import type { Notification } from '../notifications';
+import { acceptsOnlinePayments } from '../payments';
+
+interface Payee {
+  communityId: string;
+  /** Paragraphs that say how to pay. */
+  paymentInstructions: string[];
+}
+
+export interface UnpaidDues extends BillingPeriod {
+  id: string;
+  unitId: string;
+  unitLabel: string;
+  ownershipId: string;
+  outstandingCents: number;
+  lateFeeCents: number;
+  lateFeeDate: CalendarDate;
+}
+
+const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing more to do.";
+
+export async function getPayee(context: Context, communityId: string): Promise<Payee> {
+  const { checkInstructions } = await getCommunity(context.database, communityId);
+  const canPayOnline = await acceptsOnlinePayments(context, communityId);
+  const paymentInstructions = compact([
+    canPayOnline && 'You can pay by card or bank account in the HOA Board app.',
+    checkInstructions !== '' && `To pay by check:\n${checkInstructions}`,
+  ]);
+  return { communityId, paymentInstructions };
+}
+
+export function buildOverdueReminder(payee: Payee, account: OverdueAccount): Notification {
+  const unitName = formatUnitName(account.unitLabel);
+  return {
+    communityId: payee.communityId,
+    kind: 'reminder',
+    refId: account.unitId,
+    audience: { type: 'ownership', ownershipId: account.ownershipId },
+    push: { title: 'A reminder from your board', body: `Please check your dues for ${unitName}.` },
+    email: {
+      subject: `A payment reminder for ${unitName}`,
+      heading: 'A payment is overdue',
+      highlight: formatCents(account.overdueCents),
+      paragraphs: [
+        'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
+        ...payee.paymentInstructions,
+        ALREADY_PAID_TEXT,
+      ],
+      details: [
+        { label: 'Home', value: unitName },
+        { label: 'Oldest charge', value: `${formatCount(account.daysOverdue, 'day')} late` },
+      ],
+    },
+  };
+}
+
+export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notification {
+  const unitName = formatUnitName(dues.unitLabel);
+  const duesName = `${formatBillingPeriod(dues)} dues`;
+  const lastOnTimeDate = addCalendarDays(dues.lateFeeDate, -1);
+  const deadlineText = `by ${formatDate(lastOnTimeDate, 'short')} to avoid a late fee`;
+  return {
+    communityId: payee.communityId,
+    kind: 'reminder',
+    refId: dues.unitId,
+    audience: { type: 'ownership', ownershipId: dues.ownershipId },
+    push: { title: `${duesName} for ${unitName}`, body: `Pay ${deadlineText}.` },
+    email: {
+      subject: `Reminder: ${duesName} for ${unitName}`,
+      heading: `Pay ${deadlineText}`,
+      highlight: formatCents(dues.outstandingCents),
+      paragraphs: [
+        `This is what's left to pay on your ${duesName}.`,
+        ...payee.paymentInstructions,
+        ALREADY_PAID_TEXT,
+      ],
+      details: [
+        { label: 'Home', value: unitName },
+        { label: 'Pay by', value: formatDate(lastOnTimeDate, 'long') },
+        { label: 'Late fee after that', value: formatCents(dues.lateFeeCents) },
+      ],
+    },
+  };
+}
