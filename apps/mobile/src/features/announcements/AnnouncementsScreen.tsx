@@ -1,5 +1,46 @@
+import { endpoints, formatInstant } from '@hoa/contract';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { AnnouncementRow } from '../../components/AnnouncementRow';
+import { ListScreen } from '../../components/screens/ListScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { useMembership } from '../../session/contexts';
+import { EmptyState, HeaderRight, IconButton } from '../../ui';
 
-export function AnnouncementsScreen(): ReactNode {
-  return null;
+export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>): ReactNode {
+  const { role, timeZone } = useMembership();
+  const isBoard = role === 'board';
+  const query = useEndpointPages(endpoints.listAnnouncements, {});
+  const openForm = (): void => navigation.navigate('NewAnnouncement');
+  return (
+    <>
+      {isBoard && (
+        <HeaderRight>
+          <IconButton icon={Plus} label="New announcement" onPress={openForm} />
+        </HeaderRight>
+      )}
+      <ListScreen
+        query={query}
+        subject="announcements"
+        renderItem={(announcement) => <AnnouncementRow announcement={announcement} />}
+        getSectionTitle={({ pinnedUntil, createdAt }) =>
+          pinnedUntil === null ? formatInstant(createdAt, timeZone, 'monthYear') : 'Pinned'
+        }
+        emptyState={
+          <EmptyState
+            icon={Megaphone}
+            title="No announcements yet."
+            message={
+              isBoard
+                ? 'Reach every owner at once, on their phone and by e-mail.'
+                : 'News from your board will show up here.'
+            }
+            action={isBoard ? { label: 'Write one', icon: Plus, onPress: openForm } : undefined}
+          />
+        }
+      />
+    </>
+  );
 }

@@ -1,5 +1,30 @@
+import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { AnnouncementForm, type AnnouncementValues } from './AnnouncementForm';
 
-export function NewAnnouncementScreen(): ReactNode {
-  return null;
+const EMPTY_VALUES: AnnouncementValues = { title: '', text: '', pinnedUntil: null };
+
+export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnouncement'>): ReactNode {
+  const { showSuccess } = useFeedback();
+  const createAnnouncement = useEndpointMutation(endpoints.createAnnouncement);
+  const id = useCreateId();
+
+  async function postAnnouncement(values: AnnouncementValues): Promise<void> {
+    await createAnnouncement({ ...values, id });
+    showSuccess('Announcement posted');
+    navigation.replace('Announcement', { announcementId: id });
+  }
+
+  return (
+    <AnnouncementForm
+      values={EMPTY_VALUES}
+      note="Everyone on the app is notified, and each address on the roster gets its own e-mail."
+      submitLabel="Send to everyone"
+      onSubmit={postAnnouncement}
+    />
+  );
 }

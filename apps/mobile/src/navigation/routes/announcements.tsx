@@ -1,6 +1,8 @@
 import { AnnouncementScreen } from '../../features/announcements/AnnouncementScreen';
 import { AnnouncementsScreen } from '../../features/announcements/AnnouncementsScreen';
+import { EditAnnouncementScreen } from '../../features/announcements/EditAnnouncementScreen';
 import { NewAnnouncementScreen } from '../../features/announcements/NewAnnouncementScreen';
+import { UnreachedUnitsScreen } from '../../features/announcements/UnreachedUnitsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
@@ -8,6 +10,8 @@ export type AnnouncementRoutes = {
   Announcements: undefined;
   Announcement: { announcementId: string };
   NewAnnouncement: undefined;
+  EditAnnouncement: { announcementId: string };
+  UnreachedUnits: { announcementId: string };
 };
 
 export const announcementScreens = (
@@ -19,5 +23,11 @@ export const announcementScreens = (
       component={NewAnnouncementScreen}
       options={getFormOptions('New announcement')}
     />
+    <Stack.Screen
+      name="EditAnnouncement"
+      component={EditAnnouncementScreen}
+      options={getFormOptions('Edit announcement')}
+    />
+    <Stack.Screen name="UnreachedUnits" component={UnreachedUnitsScreen} options={{ title: 'Not reached' }} />
   </>
 );

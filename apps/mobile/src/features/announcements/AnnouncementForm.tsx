@@ -1,0 +1,72 @@
+import { addCalendarDays, endpoints, type EndpointRequest } from '@hoa/contract';
+import Pin from 'lucide-react-native/icons/pin';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { DateField } from '../../components/forms/DateField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
+
+const DEFAULT_PIN_DAY_COUNT = 7;
+
+export type AnnouncementValues = EndpointRequest<typeof endpoints.updateAnnouncement>;
+
+interface AnnouncementFormProps {
+  values: AnnouncementValues;
+  /** Says who is notified. */
+  note: string;
+  submitLabel: string;
+  onSubmit: (values: AnnouncementValues) => Promise<void>;
+}
+
+export function AnnouncementForm({ values, note, submitLabel, onSubmit }: AnnouncementFormProps): ReactNode {
+  const { today } = useMembership();
+  const isOnline = useIsOnline();
+  const form = useSubmitForm({ schema: endpoints.updateAnnouncement.request, values, onSubmit });
+  const { control } = form;
+  const { value: pinnedUntil, onChange: setPinnedUntil } = useController({
+    control,
+    name: 'pinnedUntil',
+  }).field;
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={submitLabel}
+      disabledReason={
+        isOnline ? undefined : "You're offline. Keep writing, and finish when you're back online."
+      }
+    >
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What's it about?"
+        onNext={() => form.setFocus('text')}
+      />
+      <TextField
+        control={control}
+        name="text"
+        label="Message"
+        placeholder="What should your neighbors know?"
+        multiline
+      />
+      <RowGroup>
+        <SwitchRow
+          leading={<IconTile icon={Pin} tone="warning" />}
+          title="Pin to the top"
+          subtitle="Stays on everyone's Home"
+          value={pinnedUntil !== null}
+          onChange={(isPinned) =>
+            setPinnedUntil(isPinned ? addCalendarDays(today, DEFAULT_PIN_DAY_COUNT) : null)
+          }
+        />
+      </RowGroup>
+      {pinnedUntil !== null && (
+        <DateField control={control} name="pinnedUntil" label="Pinned until" minimumDate={today} />
+      )}
+      <Footnote>{note}</Footnote>
+    </FormScreen>
+  );
+}

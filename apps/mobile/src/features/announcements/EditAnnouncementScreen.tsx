@@ -1,0 +1,33 @@
+import { endpoints } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { AnnouncementForm, type AnnouncementValues } from './AnnouncementForm';
+
+export function EditAnnouncementScreen({ navigation, route }: ScreenProps<'EditAnnouncement'>): ReactNode {
+  const { announcementId } = route.params;
+  const { showSuccess } = useFeedback();
+  const query = useEndpointQuery(endpoints.getAnnouncement, { announcementId });
+  const updateAnnouncement = useEndpointMutation(endpoints.updateAnnouncement);
+
+  async function saveAnnouncement(values: AnnouncementValues): Promise<void> {
+    await updateAnnouncement({ ...values, announcementId });
+    showSuccess('Announcement saved');
+    navigation.goBack();
+  }
+
+  return (
+    <QueryGate query={query} subject="this announcement">
+      {({ title, text, pinnedUntil }) => (
+        <AnnouncementForm
+          values={{ title, text, pinnedUntil }}
+          note="Changes show in the app. Nobody is notified or e-mailed again."
+          submitLabel="Save changes"
+          onSubmit={saveAnnouncement}
+        />
+      )}
+    </QueryGate>
+  );
+}

@@ -1,0 +1,70 @@
+import { endpoints, NO_ACCESS_MESSAGE, type PushData } from '@hoa/contract';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useEndpointCall } from '../../api/hooks';
+import { invalidateQueries } from '../../api/invalidation';
+import { useAppDispatch } from '../../api/store';
+import { useFeedback } from '../../components/use-feedback';
+import { useAppLink, useOpenAppLink } from '../../navigation/AppLinkProvider';
+import { useAccount, useMembership, type Account } from '../../session/contexts';
+import { setSelection } from '../../session/selection';
+import { useSetToast } from '../../ui';
+import { getRecordRoute } from './record-routes';
+
+function isActiveMember({ memberships }: Account, communityId: string): boolean {
+  return memberships.some(
+    (membership) => membership.communityId === communityId && membership.status === 'active',
+  );
+}
+
+/** Opens the record of a tapped push or e-mail link. Call it from the first screen of a community's stack. */
+export function useRecordLinks(): void {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const account = useAccount();
+  const currentCommunityId = useMembership().communityId;
+  const fetchAccount = useEndpointCall(endpoints.getMe);
+  const openAppLink = useOpenAppLink();
+  const setToast = useSetToast();
+  const { showError } = useFeedback();
+  const deferredRecord = useRef<PushData>(null);
+
+  /** Replaces the open screens, so that the record never covers a modal. An edited form asks before it closes. */
+  function openRecord(record: PushData): void {
+    const recordRoute = getRecordRoute(record);
+    navigation.dispatch((state) => {
+      const routes = [...state.routes.slice(0, 1), ...(recordRoute ? [recordRoute] : [])];
+      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
+    });
+  }
+
+  async function switchCommunity(record: PushData): Promise<void> {
+    const { communityId } = record;
+    // The cached account can predate the board's approval.
+    if (isActiveMember(account, communityId) || isActiveMember(await fetchAccount({}), communityId)) {
+      deferredRecord.current = record;
+      dispatch(setSelection({ communityId }));
+      dispatch(invalidateQueries());
+    } else {
+      setToast({ message: NO_ACCESS_MESSAGE });
+    }
+  }
+
+  useAppLink('record', (record) => {
+    if (record.communityId === currentCommunityId) {
+      openRecord(record);
+    } else {
+      switchCommunity(record).catch(showError);
+    }
+  });
+
+  // Switching community replaces the stack. This hands the link to the instance of this hook in the new one.
+  useEffect(
+    () => () => {
+      if (deferredRecord.current !== null) {
+        openAppLink({ ...deferredRecord.current, type: 'record' });
+      }
+    },
+    [openAppLink],
+  );
+}

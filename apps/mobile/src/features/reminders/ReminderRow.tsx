@@ -1,0 +1,84 @@
+import {
+  endpoints,
+  formatCents,
+  formatCount,
+  formatRecentDate,
+  formatUnitName,
+  isUnreachableReason,
+  UNREACHABLE_REASON_LABELS,
+  type CalendarDate,
+  type ReminderAccount,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { getOverdueTone, UnitRow } from '../../components/UnitRow';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { Badge, Button } from '../../ui';
+
+function describeLastReminder(lastRemindedOn: CalendarDate | null, today: CalendarDate): string {
+  if (lastRemindedOn === null) {
+    return 'Not reminded yet';
+  }
+  return `Reminded ${lastRemindedOn === today ? 'today' : formatRecentDate(lastRemindedOn, today)}`;
+}
+
+function describeAccount(account: ReminderAccount, today: CalendarDate): string {
+  const { status, overdueCents, daysOverdue, isFormerOwner, lastRemindedOn } = account;
+  const lines = [
+    isFormerOwner && 'Former owner',
+    `${formatCents(overdueCents)} · ${formatCount(daysOverdue, 'day')} late`,
+    isUnreachableReason(status)
+      ? UNREACHABLE_REASON_LABELS[status]
+      : describeLastReminder(lastRemindedOn, today),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const remindUnit = useEndpointMutation(endpoints.remindUnit);
+  const sendReminder = useAction(async () => {
+    await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
+    showSuccess(`Reminded ${formatUnitName(account.unitLabel)}`);
+  });
+  return (
+    <Button
+      label="Remind"
+      variant="secondary"
+      shape="pill"
+      isDisabled={!isOnline}
+      isLoading={sendReminder.isRunning}
+      onPress={sendReminder.run}
+    />
+  );
+}
+
+export function ReminderRow({ account }: { account: ReminderAccount }): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useMembership();
+  const rowProps = {
+    label: account.unitLabel,
+    ownerNames: account.ownerNames,
+    detail: describeAccount(account, today),
+    tone: getOverdueTone(account.daysOverdue),
+  };
+  switch (account.status) {
+    case 'ready':
+      return <UnitRow {...rowProps} trailing={<RemindButton account={account} />} />;
+    case 'reminded_today':
+      return <UnitRow {...rowProps} trailing={<Badge label="Sent" icon={Check} />} />;
+    case 'payment_processing':
+      return <UnitRow {...rowProps} trailing={<Badge label="Paying" tone="info" />} />;
+    case 'no_address':
+    case 'unsubscribed':
+      return (
+        <UnitRow {...rowProps} onPress={() => navigation.navigate('Unit', { unitId: account.unitId })} />
+      );
+  }
+}
