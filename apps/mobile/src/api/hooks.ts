@@ -89,7 +89,7 @@ export function useEndpointMutation<Target extends Endpoint>(endpoint: Target): 
 
 type UpdateCache<Target extends Endpoint> = (
   input: HookInput<Target>,
-  getUpdatedResponse: (response: EndpointResponse<Target>) => EndpointResponse<Target>,
+  getUpdatedResponse: (response: EndpointResponse<Target>, pageIndex: number) => EndpointResponse<Target>,
 ) => () => void;
 
 /** For optimistic updates: edits the cached response (each page of a list) and returns a function that undoes it. */
@@ -98,9 +98,9 @@ export function useCacheUpdate<Target extends Endpoint>(endpoint: Target): Updat
   const dispatch = useAppDispatch();
   return (input, getUpdatedResponse) => {
     const { path } = buildRequest(input);
-    const updateData = getUpdatedResponse as <Data>(data: Data) => Data;
+    const updateData = getUpdatedResponse as <Data>(data: Data, pageIndex: number) => Data;
     const patches = [
-      dispatch(cache.util.updateQueryData('getResource', path, updateData)),
+      dispatch(cache.util.updateQueryData('getResource', path, (data) => updateData(data, 0))),
       dispatch(
         cache.util.updateQueryData('getPages', path, (data) => ({
           ...data,

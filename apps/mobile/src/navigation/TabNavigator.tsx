@@ -14,13 +14,13 @@ import { ResidentDashboardScreen } from '../features/dashboards/ResidentDashboar
 import { EventsTabScreen } from '../features/events/EventsTabScreen';
 import { MyDuesScreen } from '../features/ledger/MyDuesScreen';
 import { MoreScreen } from '../features/more/MoreScreen';
+import { useRecordLinks } from '../features/notifications/use-record-links';
 import { RequestsScreen } from '../features/requests/RequestsScreen';
 import { UnitsScreen } from '../features/units/UnitsScreen';
 import { ViolationsScreen } from '../features/violations/ViolationsScreen';
 import { useMembership } from '../session/contexts';
 import { Icon, sizes, spacing, Text, useColors, type IconGlyph } from '../ui';
 import type { TabRoutes } from './stack';
-import { useNotifications } from './use-notifications';
 
 const TAB_BAR_HEIGHT = 58;
 /** Five labels must fit side by side. iOS shows a larger one on a long press. */
@@ -53,7 +53,7 @@ export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isBoard = useMembership().role === 'board';
-  useNotifications();
+  useRecordLinks();
   return (
     <Tabs.Navigator
       screenOptions={{

@@ -12,19 +12,27 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof ICON_COLORS;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain' }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.base, variant === 'filled' && styles.filled]}
+      style={[styles.base, variant === 'filled' && !isDisabled && styles.filled]}
     >
       <Icon
         glyph={icon}
-        color={ICON_COLORS[variant]}
+        color={isDisabled ? 'inputBorder' : ICON_COLORS[variant]}
         size={variant === 'muted' ? sizes.icon : sizes.largeIcon}
       />
     </Touchable>

@@ -1,8 +1,9 @@
 import type { Context } from '../context';
+import { announcementWorkers } from '../modules/announcements';
 import { notificationWorkers } from '../modules/notifications';
 import type { Worker } from './job-queue';
 
-export const workers: Worker[] = [...notificationWorkers];
+export const workers: Worker[] = [...announcementWorkers, ...notificationWorkers];
 
 export async function startWorkers(context: Context): Promise<void> {
   for (const worker of workers) {
