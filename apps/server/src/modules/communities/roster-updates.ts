@@ -1,1 +1,38 @@
-export {};
+import type { Resident } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Transaction } from '../../db/connection';
+
+interface UnitDetails {
+  unitId: string;
+  streetAddress: string | null;
+  duesCents: number;
+}
+
+/** Updates any number of `units` with one statement. The caller holds the community lock. */
+export async function updateUnitDetails(transaction: Transaction, units: UnitDetails[]): Promise<void> {
+  await sql`
+    update units set street_address = changes.street_address, dues_cents = changes.dues_cents
+    from unnest(
+      ${units.map((unit) => unit.unitId)}::uuid[],
+      ${units.map((unit) => unit.streetAddress)}::text[],
+      ${units.map((unit) => unit.duesCents)}::integer[]
+    ) as changes (id, street_address, dues_cents)
+    where units.id = changes.id
+  `.execute(transaction);
+}
+
+/** Updates the name and contact details of any number of `residents` with one statement. */
+export async function updateResidentDetails(transaction: Transaction, residents: Resident[]): Promise<void> {
+  await sql`
+    update residents
+    set name = changes.name, email = changes.email, phone = changes.phone, mailing_address = changes.mailing_address
+    from unnest(
+      ${residents.map((resident) => resident.id)}::uuid[],
+      ${residents.map((resident) => resident.name)}::text[],
+      ${residents.map((resident) => resident.email)}::text[],
+      ${residents.map((resident) => resident.phone)}::text[],
+      ${residents.map((resident) => resident.mailingAddress)}::text[]
+    ) as changes (id, name, email, phone, mailing_address)
+    where residents.id = changes.id
+  `.execute(transaction);
+}

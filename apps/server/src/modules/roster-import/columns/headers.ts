@@ -1,0 +1,87 @@
+import { deburr } from 'es-toolkit';
+import type { Cell } from '../spreadsheet/sheet';
+
+const MAX_HEADER_LENGTH = 60;
+
+// Patterns match a header's letters only, so "Owner E-mail 2", "owner_email" and "OwnerEmail" are alike.
+
+const PERSON = '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household';
+const PERSON_QUALIFIER = `${PERSON}|primary|secondary|first|second|third|additional|other|alt|alternate|joint|current|main`;
+const CONTACT_QUALIFIER = `${PERSON_QUALIFIER}|home|work|personal|preferred|best|day|daytime|evening`;
+const NUMBER = 'numbers?|num|nbr|nr|no|id';
+const SITE = 'property|unit|home|house|lot|site|situs|physical|full';
+const MAILING = `mailing|mail|billing|postal|offsite|${PERSON}`;
+const PERIOD = 'monthly|quarterly|semiannual|annual|yearly';
+const MONEY_QUALIFIER = `${PERIOD}|per|month|mo|quarter|qtr|year|yr|amount|amt|total|current|usd|dollars|in`;
+
+/** Matches a header that has one of `keywords` and otherwise only `qualifiers`. */
+function createPattern(keywords: string, qualifiers: string): RegExp {
+  return new RegExp(`^(${qualifiers})*(${keywords})(${keywords}|${qualifiers})*$`);
+}
+
+/** The first match wins. Whole-header patterns keep "Unit type" and "Tenant e-mail" from matching. */
+const HEADER_PATTERNS = [
+  ['unit', createPattern('units?|lots?|apt|apartment|suite|condo|townhome|villa|home|space|label', `${NUMBER}|name|code`)],
+  ['building', createPattern('building|bldg|block|tower', `${NUMBER}|name`)],
+  ['account', createPattern('account|acct|parcel|property|residence', NUMBER)],
+  ['house_number', new RegExp(`^(house|(house|street|st)(${NUMBER}))$`)],
+  ['email', createPattern('emails?', `${CONTACT_QUALIFIER}|address|addresses|addr|id`)],
+  ['phone', createPattern('phones?|telephone|tel|mobile|cell', `${CONTACT_QUALIFIER}|${NUMBER}`)],
+  ['street_address', createPattern('address|addr|street|location', `${SITE}|name|line`)],
+  ['mailing_address', createPattern('address|addr|street|mailing', `${MAILING}|line|ifdifferent`)],
+  ['locality', createPattern('city|town|state|st$', `${SITE}|${MAILING}|zip|code`)],
+  ['zip_code', createPattern('zip|postalcode|postcode', `${SITE}|${MAILING}|code`)],
+  ['first_name', createPattern('firstnames?|givenname|fname|first$', PERSON_QUALIFIER)],
+  ['last_name', createPattern('lastnames?|familyname|surname|lname|last$', PERSON_QUALIFIER)],
+  ['owner_name', createPattern(`${PERSON}|names?`, `${PERSON_QUALIFIER}|full|legal|display|of|record|last|and`)],
+  ['status', createPattern('status|type|role', `${PERSON}|ownership`)],
+  ['credit', createPattern('credits?|prepaid|prepayment', `${MONEY_QUALIFIER}|balance`)],
+  ['balance', /balance(?!date|note)|^(open|opening|beg|current|curr|acct)?bal(due|fwd|asof.*)?$/],
+  ['arrears', createPattern('owed|owes|owing|outstanding|arrears|unpaid|overdue|(past|amount|amt|total)due', `${MONEY_QUALIFIER}|dues|asof.*`)],
+  ['dues', /^(?!.*(paid|special|date|status|note|frequency|increase|late|last|prior|ytd|received|method|type)).*(dues|assessment)/],
+  ['dues', createPattern(`fees?|rate|commoncharges?|maintenance|${PERIOD}`, `${MONEY_QUALIFIER}|hoa|condo|association|regular|charge|payment|due`)],
+] as const;
+
+export type HeaderKind = (typeof HEADER_PATTERNS)[number][0];
+
+const PERIOD_PATTERNS = [
+  { monthCount: 6, pattern: /semiannual|biannual|halfyear/ },
+  { monthCount: 3, pattern: /quarter|qtr/ },
+  { monthCount: 1, pattern: /month|^mo|mo$/ },
+  { monthCount: 12, pattern: /annual|year|yr/ },
+];
+
+export function getHeaderLetters(header: string): string {
+  return deburr(header)
+    .toLowerCase()
+    .replace(/#(?! ?\d)/g, 'number')
+    .replace(/[^a-z]/g, '');
+}
+
+export function getHeaderKind(header: string): HeaderKind | null {
+  if (header.length > MAX_HEADER_LENGTH || header.includes('@')) {
+    return null;
+  }
+  const letters = getHeaderLetters(header);
+  return HEADER_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
+}
+
+/** Measures how much `cells` look like a header row. */
+export function countHeaderKinds(cells: Cell[]): number {
+  return new Set(cells.flatMap((cell) => getHeaderKind(String(cell)) ?? [])).size;
+}
+
+/** Returns the billing period that a header such as "Annual dues" names. */
+export function getHeaderPeriodMonths(header: string): number | null {
+  const letters = getHeaderLetters(header);
+  return PERIOD_PATTERNS.find(({ pattern }) => pattern.test(letters))?.monthCount ?? null;
+}
+
+/** Returns 2 for "Owner 2 e-mail" and "Co-owner", and 1 for a header that names no particular owner. */
+export function getHeaderOwnerNumber(header: string): number {
+  const digit = /(?<!\d)[1-9](?!\d)/.exec(header)?.[0];
+  if (digit !== undefined) {
+    return Number(digit);
+  }
+  return /coowner|spouse|partner|second|additional|joint/.test(getHeaderLetters(header)) ? 2 : 1;
+}

@@ -1,0 +1,37 @@
+import { isTotalRow } from '../rows/skipped-rows';
+import { joinCellTexts, listFilledTexts, type SheetRow } from '../spreadsheet/sheet';
+import { filterByKind, type Column, type Table } from './table';
+
+/** Below 1, so that a few mistyped or missing values become row errors instead of changing every label. */
+const MIN_DISTINCT_FRACTION = 0.9;
+
+function countDistinctLabels(rows: SheetRow[], columns: Column[]): number {
+  const labeledRows = rows.filter((row) => joinCellTexts(row, columns.slice(0, 1)) !== '');
+  return new Set(labeledRows.map((row) => joinCellTexts(row, columns).toLowerCase())).size;
+}
+
+function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Column[] | undefined {
+  const homeCount = Math.max(1, ...candidates.map((columns) => countDistinctLabels(rows, columns)));
+  return candidates.find((columns) => countDistinctLabels(rows, columns) >= homeCount * MIN_DISTINCT_FRACTION);
+}
+
+/** Returns the simplest set of columns whose values tell the homes apart, or none. */
+export function proposeLabelColumns({ columns, rows }: Table): Column[] {
+  const units = filterByKind(columns, 'unit').map((column) => [column]);
+  const accounts = filterByKind(columns, 'account').map((column) => [column]);
+  const building = filterByKind(columns, 'building');
+  const houseNumber = filterByKind(columns, 'house_number');
+  const streetLines = filterByKind(columns, 'street_address');
+  const address = [...houseNumber, ...streetLines.slice(0, 1)];
+  const candidates = [
+    ...units,
+    ...units.map((unit) => [...building, ...unit]),
+    address,
+    ...units.map((unit) => [...address, ...unit]),
+    ...(units.length === 0 ? [[...houseNumber, ...streetLines]] : []),
+  ];
+
+  const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
+  const sampleRows = dataRows.length > 0 ? dataRows : rows;
+  return findDistinguishingColumns(sampleRows, candidates) ?? findDistinguishingColumns(sampleRows, accounts) ?? [];
+}

@@ -1,0 +1,90 @@
+import { formatCount, formatNames, type RosterField } from '@hoa/contract';
+import { ValidationError } from '../../../errors';
+import { quoteText } from '../spreadsheet/sheet';
+import { getHeaderLetters, getHeaderPeriodMonths } from './headers';
+import { proposeLabelColumns } from './label-columns';
+import { filterByField, filterByKind, type Column, type MappedColumn, type Table } from './table';
+
+const AMOUNT_FIELDS = ['dues', 'balance', 'credit'] as const;
+
+/** A city, state or ZIP code continues the nearest address on its left. */
+function proposeLocalityField(column: Column, columns: Column[]): RosterField {
+  const address = filterByKind(columns.slice(0, column.index), 'street_address', 'mailing_address').at(-1);
+  const isMailing = address?.kind === 'mailing_address' || /mail|billing/i.test(column.header);
+  return isMailing ? 'mailing_address' : 'street_address';
+}
+
+/** Prefers the community's billing period, then a header that names no period. */
+function isBestDuesColumn(column: Column, columns: Column[], billingPeriodMonths: number): boolean {
+  const getRank = ({ header }: Column): number => [null, billingPeriodMonths].indexOf(getHeaderPeriodMonths(header));
+  return filterByKind(columns, 'dues').every((other) => getRank(other) <= getRank(column));
+}
+
+/** Beside an owner column, a resident is a renter, who must not get access to the owner's ledger. */
+function isRenterColumn(column: Column, columns: Column[]): boolean {
+  const isAboutOwner = ({ header }: Column): boolean => /owner/i.test(header);
+  const isAboutResident = getHeaderLetters(column.header).includes('resident') && !isAboutOwner(column);
+  return isAboutResident && filterByKind(columns, 'owner_name', 'last_name').some(isAboutOwner);
+}
+
+function proposeField(column: Column, columns: Column[], billingPeriodMonths: number): RosterField {
+  switch (column.kind) {
+    case null:
+    case 'unit':
+    case 'building':
+    case 'account':
+      return 'ignored';
+    case 'house_number':
+      return 'street_address';
+    case 'locality':
+    case 'zip_code':
+      return proposeLocalityField(column, columns);
+    case 'arrears':
+      return filterByKind(columns, 'balance').length === 0 ? 'balance' : 'ignored';
+    case 'dues':
+      return isBestDuesColumn(column, columns, billingPeriodMonths) ? 'dues' : 'ignored';
+    default:
+      return isRenterColumn(column, columns) ? 'ignored' : column.kind;
+  }
+}
+
+export function proposeMapping(table: Table, billingPeriodMonths: number): MappedColumn[] {
+  const labelColumns = proposeLabelColumns(table);
+  return table.columns.map((column) => ({
+    ...column,
+    field: labelColumns.includes(column) ? 'label' : proposeField(column, table.columns, billingPeriodMonths),
+  }));
+}
+
+export function applyMapping(table: Table, columnFields: RosterField[]): MappedColumn[] {
+  if (columnFields.length !== table.columns.length) {
+    throw new ValidationError({ columnFields: "The file's columns have changed. Choose the file again." });
+  }
+  return table.columns.map((column) => ({ ...column, field: columnFields[column.index] ?? 'ignored' }));
+}
+
+function formatPeriod(monthCount: number): string {
+  return monthCount === 1 ? 'month' : formatCount(monthCount, 'month');
+}
+
+export function listMappingErrors(columns: MappedColumn[], billingPeriodMonths: number): string[] {
+  const messages: string[] = [];
+  if (filterByField(columns, 'label').length === 0) {
+    messages.push("Choose the column that has each home's unit number or address.");
+  }
+  for (const field of AMOUNT_FIELDS) {
+    const headers = filterByField(columns, field).map((column) => quoteText(column.header));
+    if (headers.length > 1) {
+      messages.push(`${formatNames(headers)} could each be the ${field}. Import only one of these columns.`);
+    }
+  }
+  for (const { header } of filterByField(columns, 'dues')) {
+    const periodMonths = getHeaderPeriodMonths(header) ?? billingPeriodMonths;
+    if (periodMonths !== billingPeriodMonths) {
+      messages.push(
+        `${quoteText(header)} is due every ${formatPeriod(periodMonths)}, but your community bills every ${formatPeriod(billingPeriodMonths)}. Change the billing period first, or leave this column out.`,
+      );
+    }
+  }
+  return messages;
+}

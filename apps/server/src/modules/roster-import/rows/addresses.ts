@@ -1,0 +1,32 @@
+import { unitFields } from '@hoa/contract';
+import { filterByKind, type Column } from '../columns/table';
+import { getCellText } from '../spreadsheet/sheet';
+import { isBlankText, validateText, type RowContext } from './row-context';
+
+const ZIP_CODE_LENGTH = 5;
+const SAME_ADDRESS_PATTERN = /^same( as .*)?$/i;
+
+function formatAddressPart(row: RowContext, column: Column, previousColumn: Column | undefined): string {
+  const cellText = getCellText(row, column).replace(/,? ?\n\s*/g, ', ');
+  // A spreadsheet stores 03833 as the number 3833.
+  const isShortZipCode = column.kind === 'zip_code' && /^\d{3,4}$/.test(cellText);
+  const text = isShortZipCode ? cellText.padStart(ZIP_CODE_LENGTH, '0') : cellText;
+  if (previousColumn === undefined) {
+    return text;
+  }
+  return column.kind === 'zip_code' || previousColumn.kind === 'house_number' ? ` ${text}` : `, ${text}`;
+}
+
+/** Joins `columns` as "10 Alder Lane, Exeter, NH 03833". Returns null when they name no street. */
+export function readAddress(row: RowContext, columns: Column[]): string | null {
+  const filledColumns = columns.filter((column) => {
+    const text = getCellText(row, column);
+    return !isBlankText(text) && !SAME_ADDRESS_PATTERN.test(text);
+  });
+  if (filterByKind(filledColumns, 'house_number', 'locality', 'zip_code').length === filledColumns.length) {
+    return null;
+  }
+  const address = filledColumns.map((column, index) => formatAddressPart(row, column, filledColumns[index - 1])).join('');
+  validateText(row, unitFields.streetAddress, address);
+  return address;
+}

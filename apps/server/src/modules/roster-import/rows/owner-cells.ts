@@ -1,0 +1,47 @@
+import { isBlankText } from './row-context';
+
+const NO_VALUE_PATTERN = /^\(?(vacant|unknown|unsold|tbd|\?+|no (owner|e-?mail|phone))\)?$/i;
+const CONJUNCTION_PATTERN = / (?:and|or|&|\+) | ?\/ ?/i;
+const ORGANIZATION_PATTERN = /\b(trust|trustees?|estate|llc|llp|lp|inc|corp|co|company|ltd|bank|properties|holdings|partners|sons|associates|c\/o)\b/i;
+
+function splitList(text: string, separator: RegExp): string[] {
+  const items = isBlankText(text) ? [] : text.split(separator).map((item) => item.trim());
+  return items.filter((item) => !isBlankText(item) && !NO_VALUE_PATTERN.test(item));
+}
+
+function isFullName(name: string): boolean {
+  return name.includes(' ');
+}
+
+/** "Tom & Ana Ortiz" stays one name, unless each of the two has an e-mail address. */
+function splitCouple(text: string, emailCount: number): string[] {
+  const names = splitList(text, CONJUNCTION_PATTERN);
+  const areSeparatePeople = names.length > 1 && (names.every(isFullName) || names.length === emailCount);
+  if (!areSeparatePeople || ORGANIZATION_PATTERN.test(text)) {
+    return [text];
+  }
+  const surname = names.at(-1)?.split(' ').slice(1).at(-1);
+  return names.map((name) => (isFullName(name) || surname === undefined ? name : `${name} ${surname}`));
+}
+
+/** A comma never separates names, because "Peña, Luis" is one person. */
+export function splitNames(text: string, emailCount: number): string[] {
+  const names = splitList(text, /[;\n]/);
+  return names.flatMap((name) => splitCouple(name, names.length === 1 ? emailCount : 0));
+}
+
+/** Text that is not an address is returned too, so that validation reports it. */
+export function splitEmails(text: string): string[] {
+  return splitList(text.toLowerCase(), /[,;|\n]/)
+    .flatMap((item) => splitList(item, CONJUNCTION_PATTERN))
+    .map((item) => item.replace(/^[^<@]*<([^>]*)>$/, '$1').replace(/^mailto:/, ''))
+    .flatMap((item) => {
+      const words = item.split(' ');
+      return words.every((word) => word.includes('@')) ? words : [item];
+    });
+}
+
+/** Drops a caption such as "Mobile:". */
+export function splitPhones(text: string): string[] {
+  return splitList(text, /[;|\n]|,(?! ?(?:x|ext))| (?:\/|or) /i).map((item) => item.replace(/^[a-z ]+: ?/i, ''));
+}

@@ -1,0 +1,71 @@
+import { isCalendarDate, unitFields, type RosterResident } from '@hoa/contract';
+import type { RowLayout } from '../columns/layout';
+import { joinCellTexts, quoteText } from '../spreadsheet/sheet';
+import { readAddress } from './addresses';
+import { readAmountCents } from './amounts';
+import { readOwners } from './owners';
+import { isBlankText, validateText, type RowContext } from './row-context';
+
+/** A unit as the file describes it. Null stands for a blank cell or a missing column. */
+export interface FileUnit {
+  rowNumber: number;
+  label: string;
+  streetAddress: string | null;
+  duesCents: number | null;
+  balanceCents: number | null;
+  residents: RosterResident[];
+}
+
+/** An unquoted comma, as in 1,250.00, splits a CSV cell in two and moves the later cells to the right. */
+function hasSplitCell(row: RowContext, layout: RowLayout): boolean {
+  return row.cells.length > layout.maxCellCount || row.cells.slice(layout.columnCount).some((cell) => cell !== '');
+}
+
+function readLabel(row: RowContext, layout: RowLayout): string | null {
+  const label = joinCellTexts(row, layout.label);
+  if (isBlankText(label)) {
+    row.errors.push('This row has no unit. Add its unit number or address, or delete the row.');
+    return null;
+  }
+  if (isCalendarDate(label)) {
+    row.errors.push(`The unit ${quoteText(label)} was saved as a date. Format the column as text and type it again.`);
+  }
+  validateText(row, unitFields.label, label);
+  return label;
+}
+
+function readDuesCents(row: RowContext, layout: RowLayout): number | null {
+  const duesCents = readAmountCents(row, layout.dues);
+  if (duesCents !== null && duesCents < 0) {
+    row.errors.push("Dues can't be negative. Put a credit in the balance column.");
+  }
+  return duesCents;
+}
+
+function readBalanceCents(row: RowContext, layout: RowLayout): number | null {
+  const balanceCents = readAmountCents(row, layout.balance);
+  const creditCents = Math.abs(readAmountCents(row, layout.credit) ?? 0);
+  if (creditCents === 0) {
+    return balanceCents;
+  }
+  if (balanceCents && balanceCents !== -creditCents) {
+    row.errors.push('This row has both a balance and a credit. Keep one amount, or leave the credit column out.');
+  }
+  return -creditCents;
+}
+
+/** Returns null, after recording an error, for a row that cannot be assigned to a unit. */
+export function readUnit(row: RowContext, layout: RowLayout): FileUnit | null {
+  if (hasSplitCell(row, layout)) {
+    row.errors.push('This row has more cells than there are column names. Put quotation marks around a value that has a comma.');
+    return null;
+  }
+  const label = readLabel(row, layout);
+  const values = {
+    streetAddress: readAddress(row, layout.streetAddress),
+    residents: readOwners(row, layout.owners),
+    duesCents: readDuesCents(row, layout),
+    balanceCents: readBalanceCents(row, layout),
+  };
+  return label === null ? null : { rowNumber: row.rowNumber, label, ...values };
+}
