@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { connectBank, enrollInAutopay } from '../../dev/payment-factories';
+import { selectIsAutopayEnrolled } from '../../src/modules/autopay';
 import {
   createCharge,
   createCommunity,
@@ -146,6 +148,18 @@ test("ends the seller's access to the unit", async () => {
   await sendSale(unit);
 
   expect((await seller.send(endpoints.getLedger, { unitId: unit.id })).statusCode).toBe(403);
+});
+
+test("ends the seller's autopay", async () => {
+  const unit = await createUnitForSale();
+  await connectBank(unit.community);
+  await enrollInAutopay(unit, await createResident(unit));
+
+  await sendSale(unit);
+
+  const { database } = unit.community.server.context;
+  const enrolledOwnerships = database.selectFrom('ownerships').select('id').where(selectIsAutopayEnrolled('ownerships.id'));
+  expect(await enrolledOwnerships.execute()).toEqual([]);
 });
 
 test('refuses a closing date in the future', async () => {

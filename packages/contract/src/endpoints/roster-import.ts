@@ -5,9 +5,6 @@ import { addCalendarMonths, type CalendarDate } from '../rules/calendar-dates';
 
 const MAX_BALANCE_AGE_MONTHS = 24;
 
-export const ROSTER_FILE_SIZE_MESSAGE =
-  'A spreadsheet can be at most 5 MB. Remove pictures and other sheets, or save it as CSV.';
-
 /** What a column of a roster file can be imported as. */
 export const ROSTER_FIELDS = [
   'ignored',

@@ -1,3 +1,7 @@
+import type { CalendarDate } from './calendar-dates';
+import { formatDate } from './date-formats';
+import { formatUnitName } from './text';
+
 export const AGING_BUCKET_NAMES = [
   'currentCents',
   'days1To30Cents',
@@ -21,3 +25,20 @@ export const AGING_BUCKETS: Record<AgingBucketName, AgingBucket> = {
   days61To90Cents: { label: '61–90 days', minDaysOverdue: 61, maxDaysOverdue: 90 },
   over90DaysCents: { label: '91+ days', minDaysOverdue: 91, maxDaysOverdue: null },
 };
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/** Formats `Jan 1 – Mar 10, 2027`, with both years when they differ. */
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const isOneYear = formatDate(startDate, 'year') === formatDate(endDate, 'year');
+  return `${formatDate(startDate, isOneYear ? 'short' : 'medium')} – ${formatDate(endDate, 'medium')}`;
+}
+
+/** Returns the name of a statement's PDF file, without the extension. */
+export function getStatementTitle({ unitLabel, endDate }: { unitLabel: string; endDate: CalendarDate }): string {
+  return `Statement ${endDate} ${formatUnitName(unitLabel)}`;
+}

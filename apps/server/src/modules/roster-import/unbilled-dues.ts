@@ -1,4 +1,4 @@
-import { addCalendarMonths, getBillingPeriod, setDayOfMonth, type CalendarDate, type Community, type RosterPreview } from '@hoa/contract';
+import { getBillingPeriod, getFollowingDueDate, getScheduledDueDate, type CalendarDate, type Community, type RosterPreview } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -15,10 +15,10 @@ interface UnbilledDuesInput<Unit> {
 /** Returns the scheduled due dates after `asOfDate`, up to and including `today`. */
 function listDueDatesSince(community: Community, asOfDate: CalendarDate, today: CalendarDate): CalendarDate[] {
   const dueDates: CalendarDate[] = [];
-  let dueDate = setDayOfMonth(getBillingPeriod(community, asOfDate).periodStart, community.dueDay);
+  let dueDate = getScheduledDueDate(community, asOfDate);
   while (dueDate <= today) {
     dueDates.push(dueDate);
-    dueDate = addCalendarMonths(dueDate, community.billingPeriodMonths);
+    dueDate = getFollowingDueDate(community, dueDate);
   }
   return dueDates.filter((date) => date > asOfDate);
 }

@@ -45,7 +45,7 @@ function sumBucketCents(bucketName: AgingBucketName, today: CalendarDate): RawBu
 }
 
 /** Has one row for each ownership, open or closed, whose balance is not zero. */
-export function selectAgedBalances(
+function selectAgedBalances(
   database: Database,
   member: Member,
 ): SelectQueryBuilder<DB, 'ledgerEntries', AgedBalance> {

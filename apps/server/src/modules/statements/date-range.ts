@@ -1,13 +1,8 @@
-import type { CalendarDate, DateRangeRequest } from '@hoa/contract';
+import type { CalendarDate, DateRange, DateRangeRequest } from '@hoa/contract';
 import { ValidationError } from '../../errors';
 
 /** The earliest date that a request can contain, so no entry precedes it. */
 const EARLIEST_DATE = '1970-01-01';
-
-export interface DateRange {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
-}
 
 export function resolveDateRange(request: DateRangeRequest, today: CalendarDate): DateRange {
   const { startDate = EARLIEST_DATE, endDate = today } = request;

@@ -3,12 +3,17 @@ import { defineRoute, type Route } from '../../http/route';
 import { getAgingReport } from './aging-report';
 import { getPaymentReport } from './payment-report';
 import { createAgingCsv, createPaymentCsv } from './report-files';
+import { createOwingStatementsPdf, createStatementPdf } from './statement-files';
 import { getStatement } from './statements';
 
 export const statementRoutes: Route[] = [
   defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
     getStatement(database, member, params.unitId, input),
   ),
+  defineRoute(endpoints.downloadStatement, ({ database }, { member, params, input }) =>
+    createStatementPdf(database, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.downloadOwingStatements, ({ database }, { member }) => createOwingStatementsPdf(database, member)),
   defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
     getAgingReport(database, member, input),
   ),

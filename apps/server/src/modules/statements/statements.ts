@@ -10,13 +10,11 @@ import { LEDGER_ENTRY_COLUMNS, selectAccountBalances, selectBalanceCents, toLedg
 import { resolveDateRange } from './date-range';
 
 export interface AddressedStatement extends Statement {
-  ownershipId: string;
   /** The first owner's mailing address that is known, or else the unit's street address. */
   mailingAddress: string | null;
 }
 
 interface AccountActivity {
-  ownershipId: string;
   unitLabel: string;
   streetAddress: string | null;
   closedOn: CalendarDate | null;
@@ -46,7 +44,7 @@ function selectAccountActivity(
   return database
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .select(['ownerships.id as ownershipId', 'label as unitLabel', 'streetAddress', 'closedOn'])
+    .select(['label as unitLabel', 'streetAddress', 'closedOn'])
     .select([
       selectResidents('ownerships.id').as('residents'),
       sql<CalendarDate>`${startDate}`.as('startDate'),

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countDaysBetween,
   formatDate,
   formatUnitName,
   type CalendarDate,
@@ -16,6 +15,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
+import { endAutopayOfOwnership } from '../autopay';
 import {
   findLastClosingDate,
   getOwnership,
@@ -25,7 +25,7 @@ import {
   replaceOwnership,
   type Ownership,
 } from '../communities';
-import { buildDuesCharge } from '../dues';
+import { buildDuesCharge, restartGracePeriod } from '../dues';
 import { getBalanceCents, postCharges, voidLedgerEntry } from '../ledger';
 import { getUnitTransfer, listDuesAfterClosing } from './queries';
 
@@ -37,11 +37,6 @@ interface Sale {
 }
 
 const VOID_REASON = 'Fell due after the unit was sold';
-
-function restartGracePeriod(community: Community, dueDate: CalendarDate, today: CalendarDate): Community {
-  const daysPastDue = Math.max(0, countDaysBetween(dueDate, today));
-  return { ...community, gracePeriodDays: community.gracePeriodDays + daysPastDue };
-}
 
 async function assertSellable(
   transaction: Transaction,
@@ -73,7 +68,7 @@ async function moveDuesToBuyer(transaction: Transaction, member: Member, sale: S
   const buyerCharges = movedDues.map(({ amountCents, memo, dueDate, periodStart, periodEnd }) => {
     const charge = { unitId: seller.unitId, ownershipId: buyerOwnershipId, amountCents, memo, dueDate };
     const terms = restartGracePeriod(community, dueDate, member.today);
-    return { ...buildDuesCharge(terms, charge), period: { periodStart, periodEnd } };
+    return buildDuesCharge(terms, { ...charge, period: { periodStart, periodEnd } });
   });
   await postCharges(transaction, member, buyerCharges);
 }
@@ -93,6 +88,7 @@ export function transferUnit(
     const seller = await lockOwnership(transaction, member, { unitId, ownershipId: input.sellerOwnershipId });
     await assertSellable(transaction, member, seller, closingDate);
 
+    await endAutopayOfOwnership(transaction, seller.ownershipId);
     const buyerOwnershipId = await replaceOwnership(transaction, seller.ownershipId, closingDate);
     await insertResidents(transaction, member, [{ ...buyer, ownershipId: buyerOwnershipId }]);
     await moveDuesToBuyer(transaction, member, { community, seller, buyerOwnershipId, closingDate });

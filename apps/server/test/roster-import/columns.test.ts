@@ -1,0 +1,74 @@
+import { describe, expect, test } from 'vitest';
+import { listLabels, matchRowMessage, parseLines } from './support';
+
+const HEADERS_BY_FIELD = {
+  owner_name: ['OWNER(S)', 'Homeowner', 'owner_name', 'Co-Owner', 'Name (Last, First)', 'Owner #2'],
+  first_name: ['First Name', 'First', 'Owner1FirstName'],
+  last_name: ['Surname', 'Last'],
+  email: ['E-mail', 'Email Address', 'Spouse email'],
+  phone: ['Phone #', 'Cell', 'Home Phone'],
+  street_address: ['Address', 'Property Address'],
+  mailing_address: ['Mailing Address', 'Owner address', 'Billing City'],
+  dues: ['2027 Monthly Dues ($)', 'HOA Fee', 'Assessment'],
+  balance: ['Balance as of 12/31/2026', 'Amount Due', 'Dues owed', 'Past due'],
+  credit: ['Prepaid', 'Credit balance'],
+  ignored: ['Unit Type', 'Tenant Email', 'Email opt-in', 'Late Fee', 'Special Assessment', 'Dues Paid', 'Due Date'],
+};
+
+test.each(Object.entries(HEADERS_BY_FIELD).flatMap(([field, headers]) => headers.map((header) => [header, field])))(
+  'maps %j to %s',
+  (header, expectedField) => {
+    expect(parseLines([`Lot No.,"${header}"`, '1,']).columns[1].field).toBe(expectedField);
+  },
+);
+
+test('ignores a resident column beside an owner column', () => {
+  const roster = parseLines(['Unit,Owner,Resident,Resident Email', '1,Ana Silva,Bo Lund,bo@example.com']);
+
+  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+});
+
+test('applies a manual mapping to unknown headers', () => {
+  const roster = parseLines(['Casa,Cuota', '7,200'], { columnFields: ['label', 'dues'] });
+
+  expect(roster.units).toMatchObject([{ label: '7', duesCents: 20000 }]);
+});
+
+describe('label', () => {
+  test.each([
+    ['the unit', ['Address,Unit', '5 Elm St,1', '7 Elm St,2'], ['1', '2']],
+    ['the address without units', ['Account,Address', '81,5 Elm St', '82,7 Elm St'], ['5 Elm St', '7 Elm St']],
+    ['the address when units are blank', ['Unit,Address,Dues', ',5 Elm St,1', ',7 Elm St,1'], ['5 Elm St', '7 Elm St']],
+    ['the house number and street', ['House #,Street', '5,Elm St', '5,Oak St'], ['5 Elm St', '5 Oak St']],
+    ['the building and unit', ['Unit,Bldg', '1,A', '1,B'], ['A 1', 'B 1']],
+    ['the address and unit', ['Unit,Address', 'A,5 Elm', 'B,5 Elm', 'A,7 Elm'], ['5 Elm A', '5 Elm B', '7 Elm A']],
+    ['the account as a last resort', ['Account #,Dues', '81,200'], ['81']],
+  ])('is %s', (_source, lines, expectedLabels) => {
+    expect(listLabels(parseLines(lines))).toEqual(expectedLabels);
+  });
+
+  test('must be chosen when no column tells homes apart', () => {
+    expect(parseLines(['Owner,Dues', 'Ana Silva,200']).errors).toEqual([matchRowMessage(1, 'Choose the column')]);
+  });
+});
+
+describe('dues', () => {
+  test.each([
+    [1, 10000],
+    [3, 30000],
+    [6, 60000],
+    [12, 120000],
+  ])('come from the column for a period of %i months', (billingPeriodMonths, expectedCents) => {
+    const lines = ['Unit,Annual Dues,Semi-annual Dues,Quarterly Dues,Monthly Dues', '1,1200,600,300,100'];
+
+    expect(parseLines(lines, { billingPeriodMonths }).units[0].duesCents).toBe(expectedCents);
+  });
+
+  test('are not taken from a column for another period', () => {
+    expect(parseLines(['Unit,Annual Dues', '1,1200']).errors).toEqual([matchRowMessage(1, 'bills every month')]);
+  });
+
+  test('must be chosen between equally likely columns', () => {
+    expect(parseLines(['Unit,2026 Dues,2027 Dues', '1,190,200']).errors).toEqual([matchRowMessage(1, '“2026 Dues” and “2027 Dues”')]);
+  });
+});

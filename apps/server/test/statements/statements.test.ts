@@ -1,0 +1,163 @@
+import { endpoints } from '@hoa/contract';
+import { describe, expect, test } from 'vitest';
+import { createCharge, createCommunity, createResident, createTestServer, createUnit, recordCheck } from '../support';
+import { extractPdfPages, extractPdfText } from '../support/pdf';
+
+async function createTestUnit(fields) {
+  return createUnit(await createCommunity(await createTestServer({ now: '2027-03-10T17:00:00Z' })), fields);
+}
+
+function getStatement(unit, fields) {
+  return unit.community.board.call(endpoints.getStatement, { unitId: unit.id, ...fields });
+}
+
+async function getStatementText(unit, fields) {
+  const response = await unit.community.board.send(endpoints.downloadStatement, { unitId: unit.id, ...fields });
+  return extractPdfText(response.bytes);
+}
+
+function sellUnit(unit) {
+  return unit.community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-05', buyer: { name: 'Ines Duarte' } });
+}
+
+test('carries earlier entries forward and omits later ones', async () => {
+  const unit = await createTestUnit();
+  await createCharge(unit, { amountCents: 10000, dueDate: '2027-01-31' });
+  await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
+  await recordCheck(unit, { amountCents: 5000, receivedOn: '2027-02-28' });
+  await createCharge(unit, { amountCents: 40000, dueDate: '2027-03-01' });
+
+  expect(await getStatement(unit, { startDate: '2027-02-01', endDate: '2027-02-28' })).toMatchObject({
+    openingBalanceCents: 10000,
+    chargedCents: 20000,
+    paidCents: 5000,
+    closingBalanceCents: 25000,
+    lines: [{ runningBalanceCents: 30000 }, { runningBalanceCents: 25000 }],
+  });
+});
+
+test('runs from the first entry to today by default', async () => {
+  const unit = await createTestUnit();
+  await createCharge(unit, { dueDate: '2026-11-01' });
+
+  expect(await getStatement(unit)).toMatchObject({ startDate: '2026-11-01', endDate: '2027-03-10' });
+});
+
+test('omits a void entry', async () => {
+  const unit = await createTestUnit();
+  const charge = await createCharge(unit);
+  await unit.community.board.call(endpoints.voidLedgerEntry, { entryId: charge.id, reason: 'Typo' });
+
+  expect(await getStatement(unit)).toMatchObject({ lines: [], closingBalanceCents: 0 });
+});
+
+describe('PDF', () => {
+  test('lists a payment with its method and the balance after it', async () => {
+    const unit = await createTestUnit();
+    await createCharge(unit, { amountCents: 20000 });
+    await recordCheck(unit, { amountCents: 15000, receivedOn: '2027-03-04', checkNumber: '1042' });
+
+    expect(await getStatementText(unit)).toContain('Mar 4, 2027 Payment · Check 1042 $150.00 $50.00');
+  });
+
+  test("is addressed to the owner's mailing address", async () => {
+    const unit = await createTestUnit({ streetAddress: '40 Maple Court' });
+    await unit.community.board.call(endpoints.createResident, { unitId: unit.id, name: 'Łucja Dvořák', mailingAddress: '12 Cañada Way' });
+
+    expect(await getStatementText(unit)).toContain('Łucja Dvořák 12 Cañada Way');
+  });
+
+  test.each([
+    { endDate: '2027-03-10', isPaymentRequested: true },
+    { endDate: '2027-03-09', isPaymentRequested: false },
+  ])('asks for payment only if it reaches today: $endDate', async ({ endDate, isPaymentRequested }) => {
+    const unit = await createTestUnit();
+    await createCharge(unit);
+
+    expect((await getStatementText(unit, { endDate })).includes('How to pay')).toBe(isPaymentRequested);
+  });
+
+  test('is a final statement for a former owner', async () => {
+    const unit = await createTestUnit();
+    await createCharge(unit, { amountCents: 20000 });
+    await sellUnit(unit);
+
+    expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toMatch(/Final statement.*\$200\.00/);
+  });
+});
+
+describe('statements of all who owe', () => {
+  test('has one letter for each account with a positive balance, in label order', async () => {
+    const paidUpUnit = await createTestUnit({ label: '1' });
+    const { community } = paidUpUnit;
+    await recordCheck(await createUnit(community, { label: '2' }), { amountCents: 100, receivedOn: '2027-03-01' });
+    await createCharge(await createUnit(community, { label: '10' }));
+    const soldUnit = await createUnit(community, { label: '9' });
+    await createCharge(soldUnit);
+    await sellUnit(soldUnit);
+
+    const response = await community.board.send(endpoints.downloadOwingStatements);
+
+    expect(await extractPdfPages(response.bytes)).toEqual([
+      expect.stringContaining('Final statement · Unit 9'),
+      expect.stringContaining('Statement · Unit 10'),
+    ]);
+  });
+
+  test('starts with the month of the oldest unpaid charge', async () => {
+    const unit = await createTestUnit();
+    await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-15' });
+    await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-15' });
+    await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-01-20' });
+
+    const response = await unit.community.board.send(endpoints.downloadOwingStatements);
+
+    expect(await extractPdfText(response.bytes)).toContain('Feb 1, 2027 Starting balance $0.00');
+  });
+
+  test('says so when nobody owes', async () => {
+    const { community } = await createTestUnit();
+
+    expect((await community.board.send(endpoints.downloadOwingStatements)).body.code).toBe('nothing_owed');
+  });
+
+  test('refuses a resident', async () => {
+    const resident = await createResident(await createTestUnit());
+
+    expect((await resident.send(endpoints.downloadOwingStatements)).statusCode).toBe(403);
+  });
+});
+
+describe.each(['getStatement', 'downloadStatement'])('%s', (endpointName) => {
+  async function getStatusCode(user, unit, ownershipId) {
+    return (await user.send(endpoints[endpointName], { unitId: unit.id, ownershipId })).statusCode;
+  }
+
+  test('admits the owner', async () => {
+    const unit = await createTestUnit();
+
+    expect(await getStatusCode(await createResident(unit), unit)).toBe(200);
+  });
+
+  test('refuses a neighbor', async () => {
+    const unit = await createTestUnit();
+    const neighbor = await createResident(await createUnit(unit.community, { label: '7A' }));
+
+    expect(await getStatusCode(neighbor, unit)).toBe(403);
+  });
+
+  test("refuses the buyer the seller's account", async () => {
+    const unit = await createTestUnit();
+    const { buyerOwnershipId, sellerOwnershipId } = await sellUnit(unit);
+    const buyer = await createResident({ ...unit, ownershipId: buyerOwnershipId });
+
+    expect(await getStatusCode(buyer, unit, sellerOwnershipId)).toBe(403);
+  });
+
+  test("refuses another community's board", async () => {
+    const unit = await createTestUnit();
+    const otherCommunity = await createCommunity(unit.community.server);
+
+    expect(await getStatusCode(otherCommunity.board, unit)).toBe(404);
+  });
+});
