@@ -22,13 +22,34 @@ test.each([
   expect(parseAmountCents(cell)).toBe(expectedCents);
 });
 
-test.each(['($75.50)', '$ (75.50)', '-75.5', '-$75.50', '$-75.50', '−75,50', '75.50-', '75.50 CR', '$75.50 credit', 'Credit 75.50', -75.5])(
-  'reads %j as a credit',
-  (cell) => {
-    expect(parseAmountCents(cell)).toBe(-7550);
-  },
-);
+test.each([
+  '($75.50)',
+  '$ (75.50)',
+  '-75.5',
+  '-$75.50',
+  '$-75.50',
+  '−75,50',
+  '75.50-',
+  '75.50 CR',
+  '$75.50 credit',
+  'Credit 75.50',
+  -75.5,
+])('reads %j as a credit', (cell) => {
+  expect(parseAmountCents(cell)).toBe(-7550);
+});
 
-test.each(['1.250', '12,34,5', '1250,000', '20 0', '1e3', '€200', '200/mo', '(75.50', 'paid', '#REF!', '2027-01-01'])('refuses %j', (cell) => {
+test.each([
+  '1.250',
+  '12,34,5',
+  '1250,000',
+  '20 0',
+  '1e3',
+  '€200',
+  '200/mo',
+  '(75.50',
+  'paid',
+  '#REF!',
+  '2027-01-01',
+])('refuses %j', (cell) => {
   expect(parseAmountCents(cell)).toBeNull();
 });

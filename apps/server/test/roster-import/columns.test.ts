@@ -12,15 +12,22 @@ const HEADERS_BY_FIELD = {
   dues: ['2027 Monthly Dues ($)', 'HOA Fee', 'Assessment'],
   balance: ['Balance as of 12/31/2026', 'Amount Due', 'Dues owed', 'Past due'],
   credit: ['Prepaid', 'Credit balance'],
-  ignored: ['Unit Type', 'Tenant Email', 'Email opt-in', 'Late Fee', 'Special Assessment', 'Dues Paid', 'Due Date'],
+  ignored: [
+    'Unit Type',
+    'Tenant Email',
+    'Email opt-in',
+    'Late Fee',
+    'Special Assessment',
+    'Dues Paid',
+    'Due Date',
+  ],
 };
 
-test.each(Object.entries(HEADERS_BY_FIELD).flatMap(([field, headers]) => headers.map((header) => [header, field])))(
-  'maps %j to %s',
-  (header, expectedField) => {
-    expect(parseLines([`Lot No.,"${header}"`, '1,']).columns[1].field).toBe(expectedField);
-  },
-);
+test.each(
+  Object.entries(HEADERS_BY_FIELD).flatMap(([field, headers]) => headers.map((header) => [header, field])),
+)('maps %j to %s', (header, expectedField) => {
+  expect(parseLines([`Lot No.,"${header}"`, '1,']).columns[1].field).toBe(expectedField);
+});
 
 test('ignores a resident column beside an owner column', () => {
   const roster = parseLines(['Unit,Owner,Resident,Resident Email', '1,Ana Silva,Bo Lund,bo@example.com']);
@@ -37,18 +44,32 @@ test('applies a manual mapping to unknown headers', () => {
 describe('label', () => {
   test.each([
     ['the unit', ['Address,Unit', '5 Elm St,1', '7 Elm St,2'], ['1', '2']],
-    ['the address without units', ['Account,Address', '81,5 Elm St', '82,7 Elm St'], ['5 Elm St', '7 Elm St']],
-    ['the address when units are blank', ['Unit,Address,Dues', ',5 Elm St,1', ',7 Elm St,1'], ['5 Elm St', '7 Elm St']],
+    [
+      'the address without units',
+      ['Account,Address', '81,5 Elm St', '82,7 Elm St'],
+      ['5 Elm St', '7 Elm St'],
+    ],
+    [
+      'the address when units are blank',
+      ['Unit,Address,Dues', ',5 Elm St,1', ',7 Elm St,1'],
+      ['5 Elm St', '7 Elm St'],
+    ],
     ['the house number and street', ['House #,Street', '5,Elm St', '5,Oak St'], ['5 Elm St', '5 Oak St']],
     ['the building and unit', ['Unit,Bldg', '1,A', '1,B'], ['A 1', 'B 1']],
-    ['the address and unit', ['Unit,Address', 'A,5 Elm', 'B,5 Elm', 'A,7 Elm'], ['5 Elm A', '5 Elm B', '7 Elm A']],
+    [
+      'the address and unit',
+      ['Unit,Address', 'A,5 Elm', 'B,5 Elm', 'A,7 Elm'],
+      ['5 Elm A', '5 Elm B', '7 Elm A'],
+    ],
     ['the account as a last resort', ['Account #,Dues', '81,200'], ['81']],
   ])('is %s', (_source, lines, expectedLabels) => {
     expect(listLabels(parseLines(lines))).toEqual(expectedLabels);
   });
 
   test('must be chosen when no column tells homes apart', () => {
-    expect(parseLines(['Owner,Dues', 'Ana Silva,200']).errors).toEqual([matchRowMessage(1, 'Choose the column')]);
+    expect(parseLines(['Owner,Dues', 'Ana Silva,200']).errors).toEqual([
+      matchRowMessage(1, 'Choose the column'),
+    ]);
   });
 });
 
@@ -65,10 +86,14 @@ describe('dues', () => {
   });
 
   test('are not taken from a column for another period', () => {
-    expect(parseLines(['Unit,Annual Dues', '1,1200']).errors).toEqual([matchRowMessage(1, 'bills every month')]);
+    expect(parseLines(['Unit,Annual Dues', '1,1200']).errors).toEqual([
+      matchRowMessage(1, 'bills every month'),
+    ]);
   });
 
   test('must be chosen between equally likely columns', () => {
-    expect(parseLines(['Unit,2026 Dues,2027 Dues', '1,190,200']).errors).toEqual([matchRowMessage(1, '“2026 Dues” and “2027 Dues”')]);
+    expect(parseLines(['Unit,2026 Dues,2027 Dues', '1,190,200']).errors).toEqual([
+      matchRowMessage(1, '“2026 Dues” and “2027 Dues”'),
+    ]);
   });
 });

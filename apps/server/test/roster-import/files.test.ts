@@ -56,7 +56,9 @@ describe('XLSX', () => {
   const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
   function createWorkbook(rowsBySheetName) {
-    return writeExcelFile(Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+    return writeExcelFile(
+      Object.entries(rowsBySheetName).map(([sheet, data]) => ({ sheet, data })),
+    ).toBuffer();
   }
 
   async function createWorkbookWithRow(rowXml) {
@@ -72,11 +74,19 @@ describe('XLSX', () => {
   test('reads numeric cells', async () => {
     const workbook = await createWorkbook({ Owners: [HEADER, [101, 'Ana Silva', 2000 / 12, -75.5]] });
 
-    expect((await parseWorkbook(workbook)).units).toMatchObject([{ label: '101', duesCents: 16667, balanceCents: -7550 }]);
+    expect((await parseWorkbook(workbook)).units).toMatchObject([
+      { label: '101', duesCents: 16667, balanceCents: -7550 },
+    ]);
   });
 
   test('finds the roster behind another sheet', async () => {
-    const workbook = await createWorkbook({ Budget: [['Item', 'Cost'], ['Pool', 900]], List: [HEADER, ['1A']] });
+    const workbook = await createWorkbook({
+      Budget: [
+        ['Item', 'Cost'],
+        ['Pool', 900],
+      ],
+      List: [HEADER, ['1A']],
+    });
 
     expect(listLabels(await parseWorkbook(workbook))).toEqual(['1A']);
   });
@@ -84,7 +94,11 @@ describe('XLSX', () => {
   test('asks which of two similar sheets to import', async () => {
     const workbook = await createWorkbook({ North: [HEADER, ['1A']], South: [HEADER, ['2A']] });
 
-    expect(await parseWorkbook(workbook)).toMatchObject({ sheetName: null, units: [], errors: [matchRowMessage(1, 'Choose the sheet')] });
+    expect(await parseWorkbook(workbook)).toMatchObject({
+      sheetName: null,
+      units: [],
+      errors: [matchRowMessage(1, 'Choose the sheet')],
+    });
   });
 
   test('reads the chosen sheet', async () => {
@@ -100,7 +114,9 @@ describe('XLSX', () => {
   });
 
   test('reports a broken formula instead of reading it as blank', async () => {
-    const workbook = await createWorkbookWithRow('<row r="2"><c r="A2"><v>1</v></c><c r="D2" t="e"><v>#REF!</v></c></row>');
+    const workbook = await createWorkbookWithRow(
+      '<row r="2"><c r="A2"><v>1</v></c><c r="D2" t="e"><v>#REF!</v></c></row>',
+    );
 
     expect((await parseWorkbook(workbook)).errors).toEqual([matchRowMessage(2, '“#REF!” under Balance')]);
   });

@@ -1,8 +1,17 @@
 import { endpoints, LIMITS } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { connectBank, enrollInAutopay } from '../../dev/payment-factories';
-import { createCharge, createCommunity, createResident, createTestServer, createUnit, getLedger, getSentEmails, runJob } from '../support';
+import { enrollInAutopay } from '../../dev/payment-factories';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createTestServer,
+  createUnit,
+  getLedger,
+  getSentEmails,
+  runJob,
+} from '../support';
 import { matchRowMessage } from './support';
 
 const HEADER = 'Unit,Owner,Email,Dues,Balance';
@@ -33,7 +42,12 @@ test('creates units with their owners, dues and balances', async () => {
   await importLines(community, ['1,Ana Silva,ana@x.org,200,"$1,250.00"', '2,,,210.5,($75.50)']);
 
   expect(await listUnits(community)).toMatchObject([
-    { label: '1', duesCents: 20000, balanceCents: 125000, residents: [{ name: 'Ana Silva', email: 'ana@x.org' }] },
+    {
+      label: '1',
+      duesCents: 20000,
+      balanceCents: 125000,
+      residents: [{ name: 'Ana Silva', email: 'ana@x.org' }],
+    },
     { label: '2', duesCents: 21050, balanceCents: -7550, residents: [] },
   ]);
 });
@@ -41,7 +55,14 @@ test('creates units with their owners, dues and balances', async () => {
 test('previews the totals', async () => {
   const { totals } = await previewLines(await createTestCommunity(), ['1,Ana,,200,90', '2,,,150,-40']);
 
-  expect(totals).toEqual({ unitCount: 2, newUnitCount: 2, residentCount: 1, duesCents: 35000, owedCents: 9000, creditCents: 4000 });
+  expect(totals).toEqual({
+    unitCount: 2,
+    newUnitCount: 2,
+    residentCount: 1,
+    duesCents: 35000,
+    owedCents: 9000,
+    creditCents: 4000,
+  });
 });
 
 test('imports nothing when one row has an error', async () => {
@@ -100,7 +121,9 @@ describe('a repeated import', () => {
 
     await importLines(community, ['1a,Ana Silva,ana@x.org,210,0']);
 
-    expect(await listUnits(community)).toMatchObject([{ label: '1A', duesCents: 21000, residents: [{ name: 'Ana Silva' }] }]);
+    expect(await listUnits(community)).toMatchObject([
+      { label: '1A', duesCents: 21000, residents: [{ name: 'Ana Silva' }] },
+    ]);
   });
 
   test('erases nothing for a blank cell', async () => {
@@ -109,7 +132,9 @@ describe('a repeated import', () => {
 
     await importLines(community, ['1,Ana,,,']);
 
-    expect(await listUnits(community)).toMatchObject([{ duesCents: 20000, residents: [{ email: 'ana@x.org' }] }]);
+    expect(await listUnits(community)).toMatchObject([
+      { duesCents: 20000, residents: [{ email: 'ana@x.org' }] },
+    ]);
   });
 
   test('posts no second opening balance', async () => {
@@ -139,7 +164,10 @@ describe('a repeated import', () => {
 
     const preview = await previewLines(community, ['1,,,200,200'], { asOfDate: '2027-03-01' });
 
-    expect(preview).toMatchObject({ totals: { owedCents: 0 }, warnings: [matchRowMessage(2, 'counted twice')] });
+    expect(preview).toMatchObject({
+      totals: { owedCents: 0 },
+      warnings: [matchRowMessage(2, 'counted twice')],
+    });
   });
 
   test('keeps the e-mail address of an owner who has joined', async () => {
@@ -154,7 +182,11 @@ describe('a repeated import', () => {
   test('skips a sold unit', async () => {
     const community = await createTestCommunity();
     const unit = await createUnit(community, { label: '1' });
-    await community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-10', buyer: { name: 'Ines' } });
+    await community.board.call(endpoints.transferUnit, {
+      unitId: unit.id,
+      closingDate: '2027-03-10',
+      buyer: { name: 'Ines' },
+    });
 
     const preview = await previewLines(community, ['1,Ana,ana@x.org,200,90']);
 
@@ -164,12 +196,13 @@ describe('a repeated import', () => {
   test('tells an owner on autopay that the dues changed', async () => {
     const community = await createTestCommunity();
     const unit = await createUnit(community, { label: '1', duesCents: 20000 });
-    await connectBank(community);
     await enrollInAutopay(unit, await createResident(unit));
 
     await importLines(community, ['1,,,210,0']);
 
-    expect((await getSentEmails(community.server)).map((email) => email.text)).toContainEqual(expect.stringContaining('$210.00'));
+    expect((await getSentEmails(community.server)).map((email) => email.text)).toContainEqual(
+      expect.stringContaining('$210.00'),
+    );
   });
 });
 
@@ -189,12 +222,15 @@ describe('limits', () => {
     expect(response).toMatchObject({ statusCode: 413, body: { message: expect.stringContaining('5 MB') } });
   });
 
-  test.each([{ asOfDate: '2027-03-11' }, { asOfDate: '2025-03-09' }, { columnFields: 'label' }, { columnFields: 'label,,,,' }, { sheetName: 'Missing' }])(
-    'refuses %j',
-    async (options) => {
-      expect((await importLines(await createTestCommunity(), ['1,Ana,,200,0'], options)).statusCode).toBe(400);
-    },
-  );
+  test.each([
+    { asOfDate: '2027-03-11' },
+    { asOfDate: '2025-03-09' },
+    { columnFields: 'label' },
+    { columnFields: 'label,,,,' },
+    { sheetName: 'Missing' },
+  ])('refuses %j', async (options) => {
+    expect((await importLines(await createTestCommunity(), ['1,Ana,,200,0'], options)).statusCode).toBe(400);
+  });
 });
 
 test.each(['previewRosterImport', 'importRoster'])('%s refuses a resident', async (endpointName) => {

@@ -13,17 +13,26 @@ describe('owners', () => {
     ['one cell', ['Unit,Owners,Emails', '1,Ana Silva; Bo Silva,Ana <ana@x.org>; mailto:bo@x.org']],
     ['one cell with one surname', ['Unit,Owners,Emails', '1,Ana & Bo Silva,ana@x.org bo@x.org']],
   ])('reads two owners in %s', (_layout, lines) => {
-    expect(parseOwners(lines)).toEqual([['Ana Silva', 'ana@x.org'], ['Bo Silva', 'bo@x.org']]);
+    expect(parseOwners(lines)).toEqual([
+      ['Ana Silva', 'ana@x.org'],
+      ['Bo Silva', 'bo@x.org'],
+    ]);
   });
 
-  test.each(['Silva, Ana', 'Ana & Bo Silva', 'Ana Silva and Bo Lund Trust'])('keeps %j as one name', (name) => {
-    expect(parseOwners(['Unit,Owner', `1,"${name}"`])).toEqual([[name, null]]);
-  });
+  test.each(['Silva, Ana', 'Ana & Bo Silva', 'Ana Silva and Bo Lund Trust'])(
+    'keeps %j as one name',
+    (name) => {
+      expect(parseOwners(['Unit,Owner', `1,"${name}"`])).toEqual([[name, null]]);
+    },
+  );
 
   test('keeps both owners who share an e-mail address', () => {
     const owners = parseOwners(['Unit,Owner,Email', '1,Ana,home@x.org', '1,Bo,home@x.org']);
 
-    expect(owners).toEqual([['Ana', 'home@x.org'], ['Bo', 'home@x.org']]);
+    expect(owners).toEqual([
+      ['Ana', 'home@x.org'],
+      ['Bo', 'home@x.org'],
+    ]);
   });
 
   test('lists a repeated owner once', () => {
@@ -55,8 +64,17 @@ describe('addresses', () => {
     ]);
 
     expect(roster.units).toMatchObject([
-      { streetAddress: '5 Elm St, Dover, NH 03820', residents: [{ mailingAddress: 'PO Box 9, Tampa, FL 33601' }] },
+      {
+        streetAddress: '5 Elm St, Dover, NH 03820',
+        residents: [{ mailingAddress: 'PO Box 9, Tampa, FL 33601' }],
+      },
     ]);
+  });
+
+  test('puts the parts of an address in postal order', () => {
+    const roster = parseLines(['Zip,State,City,Street,House #', '03820,NH,Dover,Elm St,5']);
+
+    expect(roster.units).toMatchObject([{ label: '5 Elm St', streetAddress: '5 Elm St, Dover, NH 03820' }]);
   });
 
   test('reads "same" as no mailing address', () => {
@@ -84,11 +102,14 @@ describe('skipped rows', () => {
     ['2,Bo Lund,200,Former', 'A past owner'],
     ['1,Bo Lund,200,Tenant', 'A renter'],
     ['Updated 1/2/2027 by Ana,,,', 'A heading or note'],
-    ['---,---,---,---', 'A divider'],
+    ['---,---,---,---', 'Nothing to import'],
   ])('skips %j', (line, expectedText) => {
     const roster = parseLines(['Unit,Owner,Dues,Status', '1,Ana Silva,200,Current', line]);
 
-    expect(roster).toMatchObject({ units: [{ label: '1' }], skippedRows: [matchRowMessage(3, expectedText)] });
+    expect(roster).toMatchObject({
+      units: [{ label: '1' }],
+      skippedRows: [matchRowMessage(3, expectedText)],
+    });
   });
 
   test.each(['2,Bo Lund,200,Past due', '2,Total Homes LLC,200,', '2,,,'])('keeps %j', (line) => {
@@ -112,7 +133,13 @@ describe('errors', () => {
   });
 
   test('reports a unit number that repeats under another heading', () => {
-    const roster = parseLines(['Unit,Owner', 'North building,', '1,Ana Silva', 'South building,', '1,Bo Lund']);
+    const roster = parseLines([
+      'Unit,Owner',
+      'North building,',
+      '1,Ana Silva',
+      'South building,',
+      '1,Bo Lund',
+    ]);
 
     expect(roster.errors).toEqual([matchRowMessage(5, 'under another heading')]);
   });

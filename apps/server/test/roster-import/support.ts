@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { parseRoster } from '../../src/modules/roster-import/parse-roster';
 import { readCsvSheet } from '../../src/modules/roster-import/spreadsheet/read-csv';
 

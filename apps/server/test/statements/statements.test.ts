@@ -1,6 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import { createCharge, createCommunity, createResident, createTestServer, createUnit, recordCheck } from '../support';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createTestServer,
+  createUnit,
+  recordCheck,
+} from '../support';
 import { extractPdfPages, extractPdfText } from '../support/pdf';
 
 async function createTestUnit(fields) {
@@ -12,12 +19,19 @@ function getStatement(unit, fields) {
 }
 
 async function getStatementText(unit, fields) {
-  const response = await unit.community.board.send(endpoints.downloadStatement, { unitId: unit.id, ...fields });
+  const response = await unit.community.board.send(endpoints.downloadStatement, {
+    unitId: unit.id,
+    ...fields,
+  });
   return extractPdfText(response.bytes);
 }
 
 function sellUnit(unit) {
-  return unit.community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-05', buyer: { name: 'Ines Duarte' } });
+  return unit.community.board.call(endpoints.transferUnit, {
+    unitId: unit.id,
+    closingDate: '2027-03-05',
+    buyer: { name: 'Ines Duarte' },
+  });
 }
 
 test('carries earlier entries forward and omits later ones', async () => {
@@ -62,7 +76,11 @@ describe('PDF', () => {
 
   test("is addressed to the owner's mailing address", async () => {
     const unit = await createTestUnit({ streetAddress: '40 Maple Court' });
-    await unit.community.board.call(endpoints.createResident, { unitId: unit.id, name: 'Łucja Dvořák', mailingAddress: '12 Cañada Way' });
+    await unit.community.board.call(endpoints.createResident, {
+      unitId: unit.id,
+      name: 'Łucja Dvořák',
+      mailingAddress: '12 Cañada Way',
+    });
 
     expect(await getStatementText(unit)).toContain('Łucja Dvořák 12 Cañada Way');
   });
@@ -82,7 +100,9 @@ describe('PDF', () => {
     await createCharge(unit, { amountCents: 20000 });
     await sellUnit(unit);
 
-    expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toMatch(/Final statement.*\$200\.00/);
+    expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toMatch(
+      /Final statement.*\$200\.00/,
+    );
   });
 });
 
@@ -90,7 +110,10 @@ describe('statements of all who owe', () => {
   test('has one letter for each account with a positive balance, in label order', async () => {
     const paidUpUnit = await createTestUnit({ label: '1' });
     const { community } = paidUpUnit;
-    await recordCheck(await createUnit(community, { label: '2' }), { amountCents: 100, receivedOn: '2027-03-01' });
+    await recordCheck(await createUnit(community, { label: '2' }), {
+      amountCents: 100,
+      receivedOn: '2027-03-01',
+    });
     await createCharge(await createUnit(community, { label: '10' }));
     const soldUnit = await createUnit(community, { label: '9' });
     await createCharge(soldUnit);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { connectBank, enrollInAutopay } from '../../dev/payment-factories';
+import { enrollInAutopay } from '../../dev/payment-factories';
 import { selectIsAutopayEnrolled } from '../../src/modules/autopay';
 import {
   createCharge,
@@ -152,13 +152,15 @@ test("ends the seller's access to the unit", async () => {
 
 test("ends the seller's autopay", async () => {
   const unit = await createUnitForSale();
-  await connectBank(unit.community);
   await enrollInAutopay(unit, await createResident(unit));
 
   await sendSale(unit);
 
   const { database } = unit.community.server.context;
-  const enrolledOwnerships = database.selectFrom('ownerships').select('id').where(selectIsAutopayEnrolled('ownerships.id'));
+  const enrolledOwnerships = database
+    .selectFrom('ownerships')
+    .select('id')
+    .where(selectIsAutopayEnrolled('ownerships.id'));
   expect(await enrolledOwnerships.execute()).toEqual([]);
 });
 

@@ -39,6 +39,12 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
 }
 
 /** Returns the name of a statement's PDF file, without the extension. */
-export function getStatementTitle({ unitLabel, endDate }: { unitLabel: string; endDate: CalendarDate }): string {
+export function getStatementTitle({
+  unitLabel,
+  endDate,
+}: {
+  unitLabel: string;
+  endDate: CalendarDate;
+}): string {
   return `Statement ${endDate} ${formatUnitName(unitLabel)}`;
 }

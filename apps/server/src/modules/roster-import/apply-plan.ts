@@ -13,7 +13,8 @@ async function saveUnits(transaction: Transaction, actor: Actor, units: PlannedU
     unit.existing ? { ...unit, unitId: unit.existing.unitId, ownershipId: unit.existing.ownershipId } : [],
   );
   const changedUnits = matchedUnits.filter(
-    ({ existing, duesCents, streetAddress }) => duesCents !== existing?.duesCents || streetAddress !== existing.streetAddress,
+    ({ existing, duesCents, streetAddress }) =>
+      duesCents !== existing?.duesCents || streetAddress !== existing.streetAddress,
   );
   const newUnits = units.filter((unit) => unit.isNew);
   await updateUnitDetails(transaction, changedUnits);
@@ -29,19 +30,38 @@ async function saveResidents(transaction: Transaction, actor: Actor, units: Save
   await insertResidents(transaction, actor, addedResidents);
 }
 
-async function postOpeningBalances(transaction: Transaction, actor: Actor, units: SavedUnit[], asOfDate: CalendarDate): Promise<void> {
+async function postOpeningBalances(
+  transaction: Transaction,
+  actor: Actor,
+  units: SavedUnit[],
+  asOfDate: CalendarDate,
+): Promise<void> {
   const entries = units
     .filter((unit) => unit.shouldPostBalance)
-    .map(({ unitId, ownershipId, openingBalanceCents }) => ({ unitId, ownershipId, amountCents: openingBalanceCents, isOpeningBalance: true }));
+    .map(({ unitId, ownershipId, openingBalanceCents }) => ({
+      unitId,
+      ownershipId,
+      amountCents: openingBalanceCents,
+      isOpeningBalance: true,
+    }));
   const [positiveEntries, negativeEntries] = partition(entries, (entry) => entry.amountCents > 0);
   const charges = positiveEntries.map((entry) => ({ ...entry, type: 'other' as const, dueDate: asOfDate }));
-  const credits = negativeEntries.map((entry) => ({ ...entry, amountCents: -entry.amountCents, postedOn: asOfDate }));
+  const credits = negativeEntries.map((entry) => ({
+    ...entry,
+    amountCents: -entry.amountCents,
+    postedOn: asOfDate,
+  }));
   await postCharges(transaction, actor, charges);
   await postCredits(transaction, actor, credits);
 }
 
 /** Runs a fixed number of statements. The caller holds the locks of the community and of the matched ownerships. */
-export async function applyPlan(transaction: Transaction, actor: Actor, units: PlannedUnit[], asOfDate: CalendarDate): Promise<SavedUnit[]> {
+export async function applyPlan(
+  transaction: Transaction,
+  actor: Actor,
+  units: PlannedUnit[],
+  asOfDate: CalendarDate,
+): Promise<SavedUnit[]> {
   const savedUnits = await saveUnits(transaction, actor, units);
   await saveResidents(transaction, actor, savedUnits);
   await postOpeningBalances(transaction, actor, savedUnits, asOfDate);

@@ -10,9 +10,12 @@ export interface ResidentChanges {
 
 type IsMatch = (existing: Resident, imported: RosterResident) => boolean;
 
-const hasSameName: IsMatch = (existing, imported) => existing.name.toLowerCase() === imported.name.toLowerCase();
-const hasSameEmail: IsMatch = (existing, imported) => imported.email !== null && existing.email === imported.email;
-const hasSameNameAndEmail: IsMatch = (existing, imported) => hasSameName(existing, imported) && hasSameEmail(existing, imported);
+const hasSameName: IsMatch = (existing, imported) =>
+  existing.name.toLowerCase() === imported.name.toLowerCase();
+const hasSameEmail: IsMatch = (existing, imported) =>
+  imported.email !== null && existing.email === imported.email;
+const hasSameNameAndEmail: IsMatch = (existing, imported) =>
+  hasSameName(existing, imported) && hasSameEmail(existing, imported);
 
 /** A blank cell erases nothing, and someone who has joined the app keeps their name and e-mail address. */
 function mergeResident(existing: Resident, imported: RosterResident): Resident {
@@ -27,7 +30,10 @@ function mergeResident(existing: Resident, imported: RosterResident): Resident {
 }
 
 /** Names are compared before addresses, because a couple can share an e-mail address. */
-export function matchResidents(existingResidents: Resident[], importedResidents: RosterResident[]): ResidentChanges {
+export function matchResidents(
+  existingResidents: Resident[],
+  importedResidents: RosterResident[],
+): ResidentChanges {
   const unlisted = new Set(existingResidents);
   const added = new Set(importedResidents);
   const updated: Resident[] = [];

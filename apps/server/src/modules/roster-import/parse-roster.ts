@@ -7,7 +7,8 @@ import { getCellText, joinCellTexts, truncateText, type Sheet } from './spreadsh
 
 const AMBIGUOUS_SHEET_MESSAGE = 'More than one sheet looks like an owner list. Choose the sheet to import.';
 
-type ParsedRoster = FileRoster & Pick<RosterPreview, 'sheetNames' | 'sheetName' | 'headerRowNumber' | 'columns'>;
+type ParsedRoster = FileRoster &
+  Pick<RosterPreview, 'sheetNames' | 'sheetName' | 'headerRowNumber' | 'columns'>;
 
 function describeColumn(table: Table, column: MappedColumn): RosterColumn {
   const sampleRow = table.rows.find((row) => getCellText(row, column) !== '');
@@ -16,14 +17,23 @@ function describeColumn(table: Table, column: MappedColumn): RosterColumn {
 }
 
 /** Finds the table, maps its columns and reads its rows. No row is read while the sheet or mapping is unclear. */
-export function parseRoster(sheets: Sheet[], options: RosterOptions, billingPeriodMonths: number): ParsedRoster {
+export function parseRoster(
+  sheets: Sheet[],
+  options: RosterOptions,
+  billingPeriodMonths: number,
+): ParsedRoster {
   const { table, sheetNames, isAmbiguous } = selectTable(sheets, options.sheetName);
   const columns =
-    options.columnFields === undefined ? proposeMapping(table, billingPeriodMonths) : applyMapping(table, options.columnFields);
+    options.columnFields === undefined
+      ? proposeMapping(table, billingPeriodMonths)
+      : applyMapping(table, options.columnFields);
   const headerRowNumber = table.headerRow.rowNumber;
   const messages = isAmbiguous ? [AMBIGUOUS_SHEET_MESSAGE] : listMappingErrors(columns, billingPeriodMonths);
   const errors = messages.map((message) => ({ rowNumber: headerRowNumber, message }));
-  const roster = errors.length > 0 ? { units: [], errors, warnings: [], skippedRows: [] } : readRows(table, buildRowLayout(table, columns));
+  const roster =
+    errors.length > 0
+      ? { units: [], errors, warnings: [], skippedRows: [] }
+      : readRows(table, buildRowLayout(table, columns));
   return {
     ...roster,
     sheetNames,

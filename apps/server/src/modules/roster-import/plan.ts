@@ -45,16 +45,24 @@ function planUnit(unit: FileUnit, existing: ExistingUnit | undefined, asOfDate: 
   const unitName = formatUnitName(unit.label);
   const duesCents = unit.duesCents ?? existing?.duesCents ?? 0;
   const residentChanges = matchResidents(existing?.residents ?? [], unit.residents);
-  const isBalanceNew = unit.balanceCents !== null && unit.balanceCents !== (existing?.openingBalanceCents ?? 0);
+  const isBalanceNew =
+    unit.balanceCents !== null && unit.balanceCents !== (existing?.openingBalanceCents ?? 0);
   const balanceConflict = isBalanceNew && existing ? getBalanceConflict(existing, asOfDate) : null;
 
   const warnings = balanceConflict === null ? [] : [balanceConflict];
   if (existing && existing.duesCents !== duesCents) {
-    warnings.push(`The dues of ${unitName} change from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)}.`);
+    warnings.push(
+      `The dues of ${unitName} change from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)}.`,
+    );
+  }
+  if (!existing && unit.duesCents === null) {
+    warnings.push(`${unitName} has no dues, so it isn't billed until you set them.`);
   }
   if (residentChanges.added.length > 0) {
     for (const { name } of residentChanges.unlisted) {
-      warnings.push(`${name} isn't in the file but stays on ${unitName}. If the home was sold, record the sale instead.`);
+      warnings.push(
+        `${name} isn't in the file but stays on ${unitName}. If the home was sold, record the sale instead.`,
+      );
     }
   }
   return {
@@ -73,7 +81,9 @@ function planUnit(unit: FileUnit, existing: ExistingUnit | undefined, asOfDate: 
 }
 
 function calculateTotals(units: PlannedUnit[]): RosterTotals {
-  const balancesCents = units.filter((unit) => unit.shouldPostBalance).map((unit) => unit.openingBalanceCents);
+  const balancesCents = units
+    .filter((unit) => unit.shouldPostBalance)
+    .map((unit) => unit.openingBalanceCents);
   return {
     unitCount: units.length,
     newUnitCount: units.filter((unit) => unit.isNew).length,
@@ -89,9 +99,14 @@ function sortByRow(messages: RowMessage[]): RowMessage[] {
 }
 
 /** Decides what importing `roster` would change. The preview shows this plan and the import applies it. */
-export function planImport(roster: FileRoster, existingUnits: ExistingUnit[], asOfDate: CalendarDate): ImportPlan {
+export function planImport(
+  roster: FileRoster,
+  existingUnits: ExistingUnit[],
+  asOfDate: CalendarDate,
+): ImportPlan {
   const existingByLabel = new Map(existingUnits.map((unit) => [unit.label.toLowerCase(), unit]));
-  const findExisting = (unit: FileUnit): ExistingUnit | undefined => existingByLabel.get(unit.label.toLowerCase());
+  const findExisting = (unit: FileUnit): ExistingUnit | undefined =>
+    existingByLabel.get(unit.label.toLowerCase());
   const [soldUnits, unsoldUnits] = partition(roster.units, (unit) => findExisting(unit)?.isSold === true);
   const units = unsoldUnits.map((unit) => planUnit(unit, findExisting(unit), asOfDate));
 
@@ -99,9 +114,13 @@ export function planImport(roster: FileRoster, existingUnits: ExistingUnit[], as
     rowNumber,
     message: `${formatUnitName(label)} has been sold, so the file may list its former owner.`,
   }));
-  const unitWarnings = units.flatMap(({ rowNumber, warnings }) => warnings.map((message) => ({ rowNumber, message })));
+  const unitWarnings = units.flatMap(({ rowNumber, warnings }) =>
+    warnings.map((message) => ({ rowNumber, message })),
+  );
   const firstExcessUnit = units.filter((unit) => unit.isNew)[LIMITS.unitCount - existingUnits.length];
-  const limitErrors = firstExcessUnit ? [{ rowNumber: firstExcessUnit.rowNumber, message: UNIT_LIMIT_MESSAGE }] : [];
+  const limitErrors = firstExcessUnit
+    ? [{ rowNumber: firstExcessUnit.rowNumber, message: UNIT_LIMIT_MESSAGE }]
+    : [];
   return {
     units,
     totals: calculateTotals(units),

@@ -6,5 +6,7 @@ export const rosterImportRoutes: Route[] = [
   defineRoute(endpoints.previewRosterImport, ({ database }, { member, file, input }) =>
     previewRosterImport(database, member, file, input),
   ),
-  defineRoute(endpoints.importRoster, (context, { member, file, input }) => importRoster(context, member, file, input)),
+  defineRoute(endpoints.importRoster, (context, { member, file, input }) =>
+    importRoster(context, member, file, input),
+  ),
 ];

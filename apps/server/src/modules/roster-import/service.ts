@@ -28,7 +28,9 @@ import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
 function resolveAsOfDate({ today }: Member, { asOfDate = today }: RosterOptions): CalendarDate {
   const earliestDate = getEarliestAsOfDate(today);
   if (asOfDate < earliestDate || asOfDate > today) {
-    throw new ValidationError({ asOfDate: `Choose a date from ${formatDate(earliestDate, 'long')} to today.` });
+    throw new ValidationError({
+      asOfDate: `Choose a date from ${formatDate(earliestDate, 'long')} to today.`,
+    });
   }
   return asOfDate;
 }
@@ -55,12 +57,16 @@ export async function previewRosterImport(
   file: UploadedFile,
   options: RosterOptions,
 ): Promise<RosterPreview> {
-  const sheets = await readSheets(file.stream);
+  const sheets = await readSheets(file);
   const asOfDate = resolveAsOfDate(member, options);
   const community = await getCommunity(database, member.communityId);
   const roster = parseRoster(sheets, options, community.billingPeriodMonths);
   const plan = planImport(roster, await listExistingUnits(database, member.communityId), asOfDate);
-  const unbilledDues = await previewUnbilledDues(database, member, { community, units: plan.units, asOfDate });
+  const unbilledDues = await previewUnbilledDues(database, member, {
+    community,
+    units: plan.units,
+    asOfDate,
+  });
   return { ...roster, ...plan, unbilledDues };
 }
 
@@ -70,7 +76,7 @@ export async function importRoster(
   file: UploadedFile,
   options: EndpointRequest<typeof endpoints.importRoster>,
 ): Promise<RosterImportResult> {
-  const sheets = await readSheets(file.stream);
+  const sheets = await readSheets(file);
   const asOfDate = resolveAsOfDate(member, options);
   return database.transaction().execute(async (transaction) => {
     const community = await lockCommunity(transaction, member.communityId);
@@ -83,7 +89,9 @@ export async function importRoster(
 
     const units = await applyPlan(transaction, member, plan.units, asOfDate);
     const postedDuesCents =
-      options.unbilledDuesAction === 'post' ? await postUnbilledDues(transaction, member, { community, units, asOfDate }) : 0;
+      options.unbilledDuesAction === 'post'
+        ? await postUnbilledDues(transaction, member, { community, units, asOfDate })
+        : 0;
     if (units.some(({ existing, duesCents }) => existing && existing.duesCents !== duesCents)) {
       await notifyAutopayDuesChanges(transaction, jobQueue, member);
     }

@@ -1,4 +1,11 @@
-import { getBillingPeriod, getFollowingDueDate, getScheduledDueDate, type CalendarDate, type Community, type RosterPreview } from '@hoa/contract';
+import {
+  getBillingPeriod,
+  getFollowingDueDate,
+  getScheduledDueDate,
+  type CalendarDate,
+  type Community,
+  type RosterPreview,
+} from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -13,7 +20,11 @@ interface UnbilledDuesInput<Unit> {
 }
 
 /** Returns the scheduled due dates after `asOfDate`, up to and including `today`. */
-function listDueDatesSince(community: Community, asOfDate: CalendarDate, today: CalendarDate): CalendarDate[] {
+function listDueDatesSince(
+  community: Community,
+  asOfDate: CalendarDate,
+  today: CalendarDate,
+): CalendarDate[] {
   const dueDates: CalendarDate[] = [];
   let dueDate = getScheduledDueDate(community, asOfDate);
   while (dueDate <= today) {
@@ -32,7 +43,11 @@ export async function previewUnbilledDues(
   const dueDates: CalendarDate[] = [];
   let totalCents = 0;
   for (const dueDate of listDueDatesSince(community, asOfDate, actor.today)) {
-    const postedDues = await listDuesInPeriod(database, existingUnitIds, getBillingPeriod(community, dueDate));
+    const postedDues = await listDuesInPeriod(
+      database,
+      existingUnitIds,
+      getBillingPeriod(community, dueDate),
+    );
     const billedUnitIds = new Set(postedDues.map((dues) => dues.unitId));
     const unbilledUnits = units.filter(({ existing }) => !existing || !billedUnitIds.has(existing.unitId));
     const periodCents = sumBy(unbilledUnits, (unit) => unit.duesCents);
@@ -53,7 +68,11 @@ export async function postUnbilledDues(
   let totalCents = 0;
   for (const dueDate of listDueDatesSince(community, asOfDate, actor.today)) {
     const terms = restartGracePeriod(community, dueDate, actor.today);
-    const charges = await postDuesForPeriod(transaction, actor, { community: terms, ownerships: units, dueDate });
+    const charges = await postDuesForPeriod(transaction, actor, {
+      community: terms,
+      ownerships: units,
+      dueDate,
+    });
     totalCents += sumBy(charges, (charge) => charge.amountCents);
   }
   return totalCents;

@@ -13,7 +13,9 @@ export const statementRoutes: Route[] = [
   defineRoute(endpoints.downloadStatement, ({ database }, { member, params, input }) =>
     createStatementPdf(database, member, params.unitId, input),
   ),
-  defineRoute(endpoints.downloadOwingStatements, ({ database }, { member }) => createOwingStatementsPdf(database, member)),
+  defineRoute(endpoints.downloadOwingStatements, ({ database }, { member }) =>
+    createOwingStatementsPdf(database, member),
+  ),
   defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
     getAgingReport(database, member, input),
   ),

@@ -8,14 +8,24 @@ import { getCommunity } from '../communities';
 import { buildStatementLetter } from './statement-letter';
 import { getStatement, listOwingStatements, type AddressedStatement } from './statements';
 
-async function renderStatements(database: Database, member: Member, title: string, statements: AddressedStatement[]): Promise<FileResponse> {
+async function renderStatements(
+  database: Database,
+  member: Member,
+  title: string,
+  statements: AddressedStatement[],
+): Promise<FileResponse> {
   const community = await getCommunity(database, member.communityId);
   const letters = statements.map((statement) => buildStatementLetter(statement, community, member.today));
   const content = await renderPdf({ title, createdAt: member.now, letters });
   return { content, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }
 
-export async function createStatementPdf(database: Database, member: Member, unitId: string, request: StatementRequest): Promise<FileResponse> {
+export async function createStatementPdf(
+  database: Database,
+  member: Member,
+  unitId: string,
+  request: StatementRequest,
+): Promise<FileResponse> {
   const statement = await getStatement(database, member, unitId, request);
   return renderStatements(database, member, getStatementTitle(statement), [statement]);
 }

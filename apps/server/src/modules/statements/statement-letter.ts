@@ -32,7 +32,13 @@ function describeLine(line: StatementLine): string {
 }
 
 function buildActivityTable(statement: Statement): Block {
-  const openingRow = [formatDate(statement.startDate, 'medium'), 'Starting balance', '', '', formatBalance(statement.openingBalanceCents)];
+  const openingRow = [
+    formatDate(statement.startDate, 'medium'),
+    'Starting balance',
+    '',
+    '',
+    formatBalance(statement.openingBalanceCents),
+  ];
   const lineRows = statement.lines.map((line) => [
     formatDate(line.postedOn, 'medium'),
     describeLine(line),
@@ -40,29 +46,51 @@ function buildActivityTable(statement: Statement): Block {
     line.balanceChangeCents < 0 ? formatCents(line.amountCents) : '',
     formatBalance(line.runningBalanceCents),
   ]);
-  const totalRow = ['', 'Total', formatCents(statement.chargedCents), formatCents(statement.paidCents), formatBalance(statement.closingBalanceCents)];
+  const totalRow = [
+    '',
+    'Total',
+    formatCents(statement.chargedCents),
+    formatCents(statement.paidCents),
+    formatBalance(statement.closingBalanceCents),
+  ];
   return { type: 'table', columns: COLUMNS, rows: [openingRow, ...lineRows], totalRow };
 }
 
-function buildPaymentInstructions({ closingBalanceCents, closedOn }: Statement, community: Community): Block[] {
+function buildPaymentInstructions(
+  { closingBalanceCents, closedOn }: Statement,
+  community: Community,
+): Block[] {
   if (closingBalanceCents === 0) {
     return [{ type: 'paragraph', text: 'Your account is paid in full. Thank you.' }];
   }
   if (closingBalanceCents < 0) {
-    const creditUse = closedOn === null ? 'It will go toward your next charges.' : 'Contact the board about a refund.';
+    const creditUse =
+      closedOn === null ? 'It will go toward your next charges.' : 'Contact the board about a refund.';
     return [{ type: 'paragraph', text: `You have a credit, so there is nothing to pay. ${creditUse}` }];
   }
-  const checkInstructions = community.checkInstructions || `Make it payable to ${community.name}, with your unit on the memo line.`;
-  const appDetails = closedOn === null ? [{ label: 'In the app', value: 'Open HOA Board and tap Pay to see your options.' }] : [];
+  const checkInstructions =
+    community.checkInstructions || `Make it payable to ${community.name}, with your unit on the memo line.`;
+  const appDetails =
+    closedOn === null
+      ? [{ label: 'In the app', value: 'Open HOA Board and tap Pay to see your options.' }]
+      : [];
   return [
     { type: 'heading', text: 'How to pay' },
     { type: 'details', details: [{ label: 'By check', value: checkInstructions }, ...appDetails] },
-    { type: 'paragraph', style: 'caption', text: 'If you have paid since this statement was made, thank you. Contact the board with any questions.' },
+    {
+      type: 'paragraph',
+      style: 'caption',
+      text: 'If you have paid since this statement was made, thank you. Contact the board with any questions.',
+    },
   ];
 }
 
 /** Only a statement that reaches `today` asks for payment, since an earlier balance may have been paid. */
-export function buildStatementLetter(statement: AddressedStatement, community: Community, today: CalendarDate): Letter {
+export function buildStatementLetter(
+  statement: AddressedStatement,
+  community: Community,
+  today: CalendarDate,
+): Letter {
   const { closedOn, closingBalanceCents } = statement;
   const unitName = formatUnitName(statement.unitLabel);
   const isCurrent = statement.endDate >= today;
@@ -75,7 +103,11 @@ export function buildStatementLetter(statement: AddressedStatement, community: C
       {
         type: 'address',
         lines: [formatNames(statement.ownerNames) || 'Owner', statement.mailingAddress ?? unitName],
-        details: [{ label: 'Date', value: formatDate(today, 'long') }, { label: 'Unit', value: statement.unitLabel }, ...saleDetails],
+        details: [
+          { label: 'Date', value: formatDate(today, 'long') },
+          { label: 'Unit', value: statement.unitLabel },
+          ...saleDetails,
+        ],
       },
       { type: 'title', text: title, subtitle: formatDateRange(statement) },
       {
@@ -84,7 +116,10 @@ export function buildStatementLetter(statement: AddressedStatement, community: C
           { label: 'Starting balance', value: formatBalance(statement.openingBalanceCents) },
           { label: 'Charges', value: formatCents(statement.chargedCents) },
           { label: 'Payments and credits', value: formatCents(statement.paidCents) },
-          { label: isCurrent && closingBalanceCents > 0 ? 'Amount due' : 'Ending balance', value: formatBalance(closingBalanceCents) },
+          {
+            label: isCurrent && closingBalanceCents > 0 ? 'Amount due' : 'Ending balance',
+            value: formatBalance(closingBalanceCents),
+          },
         ],
       },
       buildActivityTable(statement),

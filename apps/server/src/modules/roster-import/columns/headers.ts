@@ -5,7 +5,8 @@ const MAX_HEADER_LENGTH = 60;
 
 // Patterns match a header's letters only, so "Owner E-mail 2", "owner_email" and "OwnerEmail" are alike.
 
-const PERSON = '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household';
+const PERSON =
+  '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household';
 const PERSON_QUALIFIER = `${PERSON}|primary|secondary|first|second|third|additional|other|alt|alternate|joint|current|main`;
 const CONTACT_QUALIFIER = `${PERSON_QUALIFIER}|home|work|personal|preferred|best|day|daytime|evening`;
 const NUMBER = 'numbers?|num|nbr|nr|no|id';
@@ -21,7 +22,13 @@ function createPattern(keywords: string, qualifiers: string): RegExp {
 
 /** The first match wins. Whole-header patterns keep "Unit type" and "Tenant e-mail" from matching. */
 const HEADER_PATTERNS = [
-  ['unit', createPattern('units?|lots?|apt|apartment|suite|condo|townhome|villa|home|space|label', `${NUMBER}|name|code`)],
+  [
+    'unit',
+    createPattern(
+      'units?|lots?|apt|apartment|suite|condo|townhome|villa|home|space|label',
+      `${NUMBER}|name|code`,
+    ),
+  ],
   ['building', createPattern('building|bldg|block|tower', `${NUMBER}|name`)],
   ['account', createPattern('account|acct|parcel|property|residence', NUMBER)],
   ['house_number', new RegExp(`^(house|(house|street|st)(${NUMBER}))$`)],
@@ -29,17 +36,36 @@ const HEADER_PATTERNS = [
   ['phone', createPattern('phones?|telephone|tel|mobile|cell', `${CONTACT_QUALIFIER}|${NUMBER}`)],
   ['street_address', createPattern('address|addr|street|location', `${SITE}|name|line`)],
   ['mailing_address', createPattern('address|addr|street|mailing', `${MAILING}|line|ifdifferent`)],
-  ['locality', createPattern('city|town|state|st$', `${SITE}|${MAILING}|zip|code`)],
+  ['city', createPattern('city|town', `${SITE}|${MAILING}|state|st|zip|code`)],
+  ['state', createPattern('state|st$', `${SITE}|${MAILING}|zip|code`)],
   ['zip_code', createPattern('zip|postalcode|postcode', `${SITE}|${MAILING}|code`)],
   ['first_name', createPattern('firstnames?|givenname|fname|first$', PERSON_QUALIFIER)],
   ['last_name', createPattern('lastnames?|familyname|surname|lname|last$', PERSON_QUALIFIER)],
-  ['owner_name', createPattern(`${PERSON}|names?`, `${PERSON_QUALIFIER}|full|legal|display|of|record|last|and`)],
+  [
+    'owner_name',
+    createPattern(`${PERSON}|names?`, `${PERSON_QUALIFIER}|full|legal|display|of|record|last|and`),
+  ],
   ['status', createPattern('status|type|role', `${PERSON}|ownership`)],
   ['credit', createPattern('credits?|prepaid|prepayment', `${MONEY_QUALIFIER}|balance`)],
   ['balance', /balance(?!date|note)|^(open|opening|beg|current|curr|acct)?bal(due|fwd|asof.*)?$/],
-  ['arrears', createPattern('owed|owes|owing|outstanding|arrears|unpaid|overdue|(past|amount|amt|total)due', `${MONEY_QUALIFIER}|dues|asof.*`)],
-  ['dues', /^(?!.*(paid|special|date|status|note|frequency|increase|late|last|prior|ytd|received|method|type)).*(dues|assessment)/],
-  ['dues', createPattern(`fees?|rate|commoncharges?|maintenance|${PERIOD}`, `${MONEY_QUALIFIER}|hoa|condo|association|regular|charge|payment|due`)],
+  [
+    'arrears',
+    createPattern(
+      'owed|owes|owing|outstanding|arrears|unpaid|overdue|(past|amount|amt|total)due',
+      `${MONEY_QUALIFIER}|dues|asof.*`,
+    ),
+  ],
+  [
+    'dues',
+    /^(?!.*(paid|special|date|status|note|frequency|increase|late|last|prior|ytd|received|method|type)).*(dues|assessment)/,
+  ],
+  [
+    'dues',
+    createPattern(
+      `fees?|rate|commoncharges?|maintenance|${PERIOD}`,
+      `${MONEY_QUALIFIER}|hoa|condo|association|regular|charge|payment|due`,
+    ),
+  ],
 ] as const;
 
 export type HeaderKind = (typeof HEADER_PATTERNS)[number][0];

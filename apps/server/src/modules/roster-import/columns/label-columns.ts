@@ -12,7 +12,9 @@ function countDistinctLabels(rows: SheetRow[], columns: Column[]): number {
 
 function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Column[] | undefined {
   const homeCount = Math.max(1, ...candidates.map((columns) => countDistinctLabels(rows, columns)));
-  return candidates.find((columns) => countDistinctLabels(rows, columns) >= homeCount * MIN_DISTINCT_FRACTION);
+  return candidates.find(
+    (columns) => countDistinctLabels(rows, columns) >= homeCount * MIN_DISTINCT_FRACTION,
+  );
 }
 
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
@@ -33,5 +35,7 @@ export function proposeLabelColumns({ columns, rows }: Table): Column[] {
 
   const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
   const sampleRows = dataRows.length > 0 ? dataRows : rows;
-  return findDistinguishingColumns(sampleRows, candidates) ?? findDistinguishingColumns(sampleRows, accounts) ?? [];
+  return (
+    findDistinguishingColumns(sampleRows, candidates) ?? findDistinguishingColumns(sampleRows, accounts) ?? []
+  );
 }

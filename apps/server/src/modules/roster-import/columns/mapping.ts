@@ -7,16 +7,18 @@ import { filterByField, filterByKind, type Column, type MappedColumn, type Table
 
 const AMOUNT_FIELDS = ['dues', 'balance', 'credit'] as const;
 
-/** A city, state or ZIP code continues the nearest address on its left. */
+/** A city, state or ZIP code continues the nearest address on its left, or else the first address. */
 function proposeLocalityField(column: Column, columns: Column[]): RosterField {
-  const address = filterByKind(columns.slice(0, column.index), 'street_address', 'mailing_address').at(-1);
+  const addresses = filterByKind(columns, 'street_address', 'mailing_address');
+  const address = addresses.findLast(({ index }) => index < column.index) ?? addresses[0];
   const isMailing = address?.kind === 'mailing_address' || /mail|billing/i.test(column.header);
   return isMailing ? 'mailing_address' : 'street_address';
 }
 
 /** Prefers the community's billing period, then a header that names no period. */
 function isBestDuesColumn(column: Column, columns: Column[], billingPeriodMonths: number): boolean {
-  const getRank = ({ header }: Column): number => [null, billingPeriodMonths].indexOf(getHeaderPeriodMonths(header));
+  const getRank = ({ header }: Column): number =>
+    [null, billingPeriodMonths].indexOf(getHeaderPeriodMonths(header));
   return filterByKind(columns, 'dues').every((other) => getRank(other) <= getRank(column));
 }
 
@@ -36,7 +38,8 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
       return 'ignored';
     case 'house_number':
       return 'street_address';
-    case 'locality':
+    case 'city':
+    case 'state':
     case 'zip_code':
       return proposeLocalityField(column, columns);
     case 'arrears':

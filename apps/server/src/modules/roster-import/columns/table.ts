@@ -1,6 +1,15 @@
 import { LIMITS, type RosterField } from '@hoa/contract';
 import { maxBy } from 'es-toolkit';
-import { createFileError, HEADER_SEARCH_ROW_COUNT, joinCellTexts, listFilledTexts, ROW_LIMIT_MESSAGE, truncateText, type Sheet, type SheetRow } from '../spreadsheet/sheet';
+import {
+  createFileError,
+  HEADER_SEARCH_ROW_COUNT,
+  joinCellTexts,
+  listFilledTexts,
+  ROW_LIMIT_MESSAGE,
+  truncateText,
+  type Sheet,
+  type SheetRow,
+} from '../spreadsheet/sheet';
 import { countHeaderKinds, getHeaderKind, type HeaderKind } from './headers';
 
 const ROSTER_SHEET_NAME_PATTERN = /^(current )?(home ?owner|owner|roster|resident|member|directory|unit)/i;
@@ -44,14 +53,17 @@ export function filterByField(columns: MappedColumn[], field: RosterField): Mapp
 /** Without two known headers, takes the first of the widest rows, unless it holds data. */
 function findHeaderRow(sheet: Sheet): SheetRow | undefined {
   const topRows = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const rankedRows = topRows.toSorted((first, second) => countHeaderKinds(second.cells) - countHeaderKinds(first.cells));
+  const rankedRows = topRows.toSorted(
+    (first, second) => countHeaderKinds(second.cells) - countHeaderKinds(first.cells),
+  );
   const [bestRow] = rankedRows;
   if (bestRow === undefined || countHeaderKinds(bestRow.cells) > 1) {
     return bestRow;
   }
   const textRows = rankedRows.filter((row) => !/[\d@]/.test(row.cells.join('')));
   const widestRow = maxBy(textRows, (row) => listFilledTexts(row).length);
-  const isTitle = widestRow && topRows.some((row) => listFilledTexts(row).length > 2 * listFilledTexts(widestRow).length);
+  const isTitle =
+    widestRow && topRows.some((row) => listFilledTexts(row).length > 2 * listFilledTexts(widestRow).length);
   return isTitle ? undefined : widestRow;
 }
 
@@ -80,12 +92,18 @@ function listLikelyRosters(tables: Table[]): Table[] {
 export function selectTable(sheets: Sheet[], sheetName: string | undefined): TableSelection {
   const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []);
   const [table, ...alternatives] =
-    sheetName === undefined ? listLikelyRosters(tables) : tables.filter((candidate) => candidate.sheetName === sheetName);
+    sheetName === undefined
+      ? listLikelyRosters(tables)
+      : tables.filter((candidate) => candidate.sheetName === sheetName);
   if (table === undefined) {
     throw createFileError(NO_TABLE_MESSAGE);
   }
   if (table.rows.length > LIMITS.rosterRowCount) {
     throw createFileError(ROW_LIMIT_MESSAGE);
   }
-  return { table, sheetNames: tables.map((candidate) => candidate.sheetName), isAmbiguous: alternatives.length > 0 };
+  return {
+    table,
+    sheetNames: tables.map((candidate) => candidate.sheetName),
+    isAmbiguous: alternatives.length > 0,
+  };
 }

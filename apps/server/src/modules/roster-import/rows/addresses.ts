@@ -1,8 +1,10 @@
 import { unitFields } from '@hoa/contract';
+import { difference } from 'es-toolkit';
 import { filterByKind, type Column } from '../columns/table';
 import { getCellText } from '../spreadsheet/sheet';
 import { isBlankText, validateText, type RowContext } from './row-context';
 
+const LOCALITY_KINDS = ['city', 'state', 'zip_code'] as const;
 const ZIP_CODE_LENGTH = 5;
 const SAME_ADDRESS_PATTERN = /^same( as .*)?$/i;
 
@@ -23,10 +25,16 @@ export function readAddress(row: RowContext, columns: Column[]): string | null {
     const text = getCellText(row, column);
     return !isBlankText(text) && !SAME_ADDRESS_PATTERN.test(text);
   });
-  if (filterByKind(filledColumns, 'house_number', 'locality', 'zip_code').length === filledColumns.length) {
+  const localityColumns = LOCALITY_KINDS.flatMap((kind) => filterByKind(filledColumns, kind));
+  const numberColumns = filterByKind(filledColumns, 'house_number');
+  const streetColumns = difference(filledColumns, [...numberColumns, ...localityColumns]);
+  if (streetColumns.length === 0) {
     return null;
   }
-  const address = filledColumns.map((column, index) => formatAddressPart(row, column, filledColumns[index - 1])).join('');
+  const orderedColumns = [...numberColumns, ...streetColumns, ...localityColumns];
+  const address = orderedColumns
+    .map((column, index) => formatAddressPart(row, column, orderedColumns[index - 1]))
+    .join('');
   validateText(row, unitFields.streetAddress, address);
   return address;
 }

@@ -1,8 +1,9 @@
 import { isBlankText } from './row-context';
 
 const NO_VALUE_PATTERN = /^\(?(vacant|unknown|unsold|tbd|\?+|no (owner|e-?mail|phone))\)?$/i;
-const CONJUNCTION_PATTERN = / (?:and|or|&|\+) | ?\/ ?/i;
-const ORGANIZATION_PATTERN = /\b(trust|trustees?|estate|llc|llp|lp|inc|corp|co|company|ltd|bank|properties|holdings|partners|sons|associates|c\/o)\b/i;
+const CONJUNCTION_PATTERN = / (?:and|or|&|\+) |(?<=[\p{L}. ])\//iu;
+const ORGANIZATION_PATTERN =
+  /\b(trust|trustees?|estate|llc|llp|lp|inc|corp|co|company|ltd|bank|properties|holdings|partners|sons|associates|c\/o)\b/i;
 
 function splitList(text: string, separator: RegExp): string[] {
   const items = isBlankText(text) ? [] : text.split(separator).map((item) => item.trim());
@@ -43,5 +44,7 @@ export function splitEmails(text: string): string[] {
 
 /** Drops a caption such as "Mobile:". */
 export function splitPhones(text: string): string[] {
-  return splitList(text, /[;|\n]|,(?! ?(?:x|ext))| (?:\/|or) /i).map((item) => item.replace(/^[a-z ]+: ?/i, ''));
+  return splitList(text, /[;|\n]|,(?! ?(?:x|ext))| (?:\/|or) /i).map((item) =>
+    item.replace(/^[a-z ]+: ?/i, ''),
+  );
 }

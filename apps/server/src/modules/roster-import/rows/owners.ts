@@ -23,7 +23,11 @@ function readOwnerCells(row: RowContext, columns: OwnerColumns): OwnerCells {
   const firstName = getText(columns.first_name);
   const lastName = getText(columns.last_name);
   // Beside "Last name", a "Name" column can hold either the first name or the whole name.
-  const nameParts = [fullName.includes(firstName) ? '' : firstName, fullName, fullName.includes(lastName) ? '' : lastName];
+  const nameParts = [
+    fullName.includes(firstName) ? '' : firstName,
+    fullName,
+    fullName.includes(lastName) ? '' : lastName,
+  ];
   return {
     nameText: nameParts.filter(Boolean).join(' '),
     emails: splitEmails(getText(columns.email)),
@@ -45,14 +49,27 @@ function mergeUnnamedGroups([firstGroup, ...otherGroups]: OwnerCells[]): OwnerCe
 }
 
 /** Pairs names with contact details by position. An owner with only an e-mail address is listed under it. */
-function buildResidents(row: RowContext, { nameText, emails, phones, mailingAddress }: OwnerCells): RosterResident[] {
+function buildResidents(
+  row: RowContext,
+  { nameText, emails, phones, mailingAddress }: OwnerCells,
+): RosterResident[] {
   const writtenNames = splitNames(nameText, emails.length);
   const names = writtenNames.length > 0 ? writtenNames : emails;
+  if (writtenNames.length < names.length) {
+    row.warnings.push('An owner has no name here, so their e-mail address stands in for it.');
+  }
   const extraValues = [...emails.slice(names.length), ...phones.slice(names.length)];
   if (extraValues.length > 0) {
-    row.warnings.push(`${quoteText(extraValues.join(', '))} is left out. Each owner has one e-mail address and one phone number.`);
+    row.warnings.push(
+      `${quoteText(extraValues.join(', '))} is left out. Each owner has one e-mail address and one phone number.`,
+    );
   }
-  return names.map((name, index) => ({ name, email: emails[index] ?? null, phone: phones[index] ?? null, mailingAddress }));
+  return names.map((name, index) => ({
+    name,
+    email: emails[index] ?? null,
+    phone: phones[index] ?? null,
+    mailingAddress,
+  }));
 }
 
 export function readOwners(row: RowContext, ownerColumns: OwnerColumns[]): RosterResident[] {

@@ -31,7 +31,10 @@ function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit): FileUn
       );
     }
   }
-  const residents = uniqBy([...unit.residents, ...addition.residents], ({ name, email }) => `${name.toLowerCase()} ${email}`);
+  const residents = uniqBy(
+    [...unit.residents, ...addition.residents],
+    ({ name, email }) => `${name.toLowerCase()} ${email}`,
+  );
   if (residents.length > MAX_OWNER_COUNT) {
     row.errors.push(OWNER_LIMIT_MESSAGE);
     return unit;
@@ -56,7 +59,9 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
     const labelKey = unit.label.toLowerCase();
     const earlierUnit = unitsByLabel.get(labelKey);
     if (earlierUnit !== undefined && earlierUnit.rowNumber < headingRowNumber) {
-      row.errors.push(`Row ${earlierUnit.rowNumber} has the same unit under another heading. Give each home its own unit number.`);
+      row.errors.push(
+        `Row ${earlierUnit.rowNumber} has the same unit under another heading. Give each home its own unit number.`,
+      );
     }
     unitsByLabel.set(labelKey, earlierUnit === undefined ? unit : mergeUnits(row, earlierUnit, unit));
   }
@@ -68,7 +73,10 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
       skippedRows.push({ rowNumber, message: skipReason });
     } else if (noteRows.has(sheetRow)) {
       headingRowNumber = rowNumber;
-      skippedRows.push({ rowNumber, message: `A heading or note: ${quoteText(listFilledTexts(sheetRow).join())}` });
+      skippedRows.push({
+        rowNumber,
+        message: `A heading or note: ${quoteText(listFilledTexts(sheetRow).join())}`,
+      });
     } else {
       const row = { ...sheetRow, errors: [], warnings: [] };
       const unit = readUnit(row, layout);
@@ -81,5 +89,10 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
 
   const listMessages = (key: 'errors' | 'warnings'): RowMessage[] =>
     unitRows.flatMap((row) => row[key].map((message) => ({ rowNumber: row.rowNumber, message })));
-  return { units: [...unitsByLabel.values()], errors: listMessages('errors'), warnings: listMessages('warnings'), skippedRows };
+  return {
+    units: [...unitsByLabel.values()],
+    errors: listMessages('errors'),
+    warnings: listMessages('warnings'),
+    skippedRows,
+  };
 }

@@ -18,7 +18,9 @@ export interface FileUnit {
 
 /** An unquoted comma, as in 1,250.00, splits a CSV cell in two and moves the later cells to the right. */
 function hasSplitCell(row: RowContext, layout: RowLayout): boolean {
-  return row.cells.length > layout.maxCellCount || row.cells.slice(layout.columnCount).some((cell) => cell !== '');
+  return (
+    row.cells.length > layout.maxCellCount || row.cells.slice(layout.columnCount).some((cell) => cell !== '')
+  );
 }
 
 function readLabel(row: RowContext, layout: RowLayout): string | null {
@@ -28,7 +30,9 @@ function readLabel(row: RowContext, layout: RowLayout): string | null {
     return null;
   }
   if (isCalendarDate(label)) {
-    row.errors.push(`The unit ${quoteText(label)} was saved as a date. Format the column as text and type it again.`);
+    row.errors.push(
+      `The unit ${quoteText(label)} was saved as a date. Format the column as text and type it again.`,
+    );
   }
   validateText(row, unitFields.label, label);
   return label;
@@ -49,7 +53,9 @@ function readBalanceCents(row: RowContext, layout: RowLayout): number | null {
     return balanceCents;
   }
   if (balanceCents && balanceCents !== -creditCents) {
-    row.errors.push('This row has both a balance and a credit. Keep one amount, or leave the credit column out.');
+    row.errors.push(
+      'This row has both a balance and a credit. Keep one amount, or leave the credit column out.',
+    );
   }
   return -creditCents;
 }
@@ -57,7 +63,9 @@ function readBalanceCents(row: RowContext, layout: RowLayout): number | null {
 /** Returns null, after recording an error, for a row that cannot be assigned to a unit. */
 export function readUnit(row: RowContext, layout: RowLayout): FileUnit | null {
   if (hasSplitCell(row, layout)) {
-    row.errors.push('This row has more cells than there are column names. Put quotation marks around a value that has a comma.');
+    row.errors.push(
+      'This row has more cells than there are column names. Put quotation marks around a value that has a comma.',
+    );
     return null;
   }
   const label = readLabel(row, layout);

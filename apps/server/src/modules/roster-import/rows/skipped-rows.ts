@@ -5,7 +5,8 @@ import { getCellText, joinCellTexts, listFilledTexts, type SheetRow } from '../s
 
 const TOTAL_CELL_PATTERN = /^((grand |sub-? ?)?totals?|sum):?$/i;
 const TOTAL_WORD_PATTERN = /\b(sub)?totals?\b/i;
-const PAST_OWNER_PATTERN = /^(past|former|previous|prior|ex|inactive|sold|moved( out)?)([ -]?(home ?owner|owner|resident|member))?$/i;
+const PAST_OWNER_PATTERN =
+  /^(past|former|previous|prior|ex|inactive|sold|moved( out)?)([ -]?(home ?owner|owner|resident|member))?$/i;
 const RENTER_PATTERN = /^(tenant|renter)$/i;
 
 export function isTotalRow(row: SheetRow): boolean {
@@ -38,7 +39,7 @@ export function findNoteRows({ rows }: Table, layout: RowLayout): Set<SheetRow> 
 export function getSkipReason(row: SheetRow, { headerRow }: Table, layout: RowLayout): string | null {
   const label = joinCellTexts(row, layout.label);
   const statuses = layout.status.map((column) => getCellText(row, column));
-  if (isTotalRow(row) || TOTAL_WORD_PATTERN.test(label || (listFilledTexts(row)[0] ?? ''))) {
+  if (isTotalRow(row) || TOTAL_WORD_PATTERN.test(label || row.cells.join(' '))) {
     return 'A total, not a home.';
   }
   if (label !== '' && label === joinCellTexts(headerRow, layout.label)) {
@@ -50,5 +51,5 @@ export function getSkipReason(row: SheetRow, { headerRow }: Table, layout: RowLa
   if (statuses.some((status) => RENTER_PATTERN.test(status))) {
     return 'A renter, not an owner.';
   }
-  return /[\p{L}\p{N}]/u.test(row.cells.join('')) ? null : 'A divider, not a home.';
+  return /[\p{L}\p{N}]/u.test(joinCellTexts(row, layout.imported)) ? null : 'Nothing to import.';
 }

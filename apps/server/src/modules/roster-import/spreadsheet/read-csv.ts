@@ -3,7 +3,14 @@ import { LIMITS } from '@hoa/contract';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { countHeaderKinds } from '../columns/headers';
-import { createFileError, createSheetRow, HEADER_SEARCH_ROW_COUNT, ROW_LIMIT_MESSAGE, type Sheet, type SheetRow } from './sheet';
+import {
+  createFileError,
+  createSheetRow,
+  HEADER_SEARCH_ROW_COUNT,
+  ROW_LIMIT_MESSAGE,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'] as const;
 const SAMPLE_LENGTH = 20_000;
@@ -14,7 +21,8 @@ const ENCODING_MESSAGE =
 /** Papa Parse guesses from row lengths, which title rows distort, so a delimiter that reveals headers wins. */
 function detectDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  const guessedDelimiter = Papa.parse(sample, { delimitersToGuess: [...DELIMITERS], skipEmptyLines: true }).meta.delimiter;
+  const guessedDelimiter = Papa.parse(sample, { delimitersToGuess: [...DELIMITERS], skipEmptyLines: true })
+    .meta.delimiter;
   return maxBy([guessedDelimiter, ...DELIMITERS], (delimiter) =>
     Math.max(0, ...Papa.parse<string[]>(sample, { delimiter }).data.map(countHeaderKinds)),
   );

@@ -10,6 +10,8 @@ const MAX_GRID_CELL_COUNT = 2_000_000;
 /** An empty row takes about as much memory as this many cells. */
 const ROW_OVERHEAD_CELL_COUNT = 10;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+/** The `r` attribute of a row (`7`) or cell (`B7`). Any other value matches with no groups. */
+const POSITION_PATTERN = /(?<!xmlns)[\s:]r\s*=\s*["'](?:([A-Z]*)(\d+)["'])?/g;
 
 const TOO_LARGE_MESSAGE =
   'This workbook is too large to open: over 32 MB unpacked, or over 2 million cells. Copy the owner list into a new workbook, or save it as CSV.';
@@ -44,7 +46,7 @@ function getColumnNumber(letters: string): number {
 function countGridCells(sheetXml: string): number {
   let rowCount = 0;
   let columnCount = 0;
-  for (const [, letters, digits] of sheetXml.matchAll(/[\s:]r\s*=\s*["'](?:([A-Z]*)(\d+)["'])?/g)) {
+  for (const [, letters, digits] of sheetXml.matchAll(POSITION_PATTERN)) {
     if (letters === undefined) {
       throw createFileError(UNREADABLE_MESSAGE);
     }

@@ -33,6 +33,7 @@ function cleanText(text: string): string {
   return text
     .normalize()
     .replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '')
+    .replace(/(?!\n)\p{Cc}/gu, ' ')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(/^="(.*)"$|^'(?=[\d=+@-])/, '$1');
@@ -41,7 +42,9 @@ function cleanText(text: string): string {
 /** Returns null for an empty row. */
 export function createSheetRow(rowNumber: number, values: Cell[]): SheetRow | null {
   if (values.findLastIndex((value) => value !== '') >= MAX_COLUMN_COUNT) {
-    throw createFileError(`Row ${rowNumber} has more than ${MAX_COLUMN_COUNT} columns. Remove the ones you don't need.`);
+    throw createFileError(
+      `Row ${rowNumber} has more than ${MAX_COLUMN_COUNT} columns. Remove the ones you don't need.`,
+    );
   }
   const cells = values
     .slice(0, MAX_COLUMN_COUNT)
