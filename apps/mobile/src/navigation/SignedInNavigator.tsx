@@ -1,48 +1,53 @@
 import { endpoints } from '@hoa/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useEndpointQuery } from '../api/hooks';
+import { invalidateQueries } from '../api/invalidation';
 import { hasData } from '../api/query-state';
-import { useAppSelector } from '../api/store';
+import { useAppDispatch, useAppSelector } from '../api/store';
 import { AccountLoadingScreen } from '../features/auth/AccountLoadingScreen';
-import { AccountContext, MembershipContext, type Account } from '../session/contexts';
+import { useSignInLink } from '../features/auth/use-sign-in-link';
+import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
+import { useAppLink } from './AppLinkProvider';
 import { membershipScreens } from './routes';
-import { accountScreens, onboardingScreens } from './routes/account';
-import { Stack } from './stack';
+import { accountScreens, finishAccountScreen, onboardingScreens } from './routes/account';
+import { navigationRef, Stack } from './stack';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
 /** The `key` closes every open screen when the community or the user's role in it changes. */
-function AccountNavigator({ account }: { account: Account }): ReactNode {
+function AccountNavigator(): ReactNode {
+  const account = useAccount();
   const selection = useAppSelector((state) => state.selection);
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
+  useAppLink('join', ({ inviteCode }) => navigationRef.navigate('JoinCommunity', { inviteCode }));
   return (
-    <AccountContext value={account}>
-      <MembershipContext value={membership}>
-        <StackNavigator key={membership && `${membership.communityId}:${membership.role}`}>
-          {membership === null ? (
-            onboardingScreens
-          ) : (
-            <>
-              <Stack.Screen
-                name="Tabs"
-                component={TabNavigator}
-                options={{ headerShown: false, title: 'Home' }}
-              />
-              {membershipScreens}
-            </>
-          )}
-          {accountScreens}
-        </StackNavigator>
-      </MembershipContext>
-    </AccountContext>
+    <MembershipContext value={membership}>
+      <StackNavigator key={membership && `${membership.communityId}:${membership.role}`}>
+        {membership === null ? (
+          onboardingScreens
+        ) : (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
+            {membershipScreens}
+          </>
+        )}
+        {accountScreens}
+      </StackNavigator>
+    </MembershipContext>
   );
 }
 
 export function SignedInNavigator(): ReactNode {
+  const dispatch = useAppDispatch();
   const query = useEndpointQuery(endpoints.getMe, {});
+  useSignInLink(() => dispatch(invalidateQueries()));
   if (hasData(query)) {
-    return <AccountNavigator account={query.data} />;
+    return (
+      <AccountContext value={query.data}>
+        {query.data.user.hasPassword ? <AccountNavigator /> : <StackNavigator>{finishAccountScreen}</StackNavigator>}
+      </AccountContext>
+    );
   }
   return (
     <StackNavigator>

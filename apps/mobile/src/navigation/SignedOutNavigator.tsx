@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useSignInLink } from '../features/auth/use-sign-in-link';
 import { authScreens } from './routes/auth';
 import { StackNavigator } from './StackNavigator';
 
 export function SignedOutNavigator(): ReactNode {
+  useSignInLink();
   return <StackNavigator>{authScreens}</StackNavigator>;
 }

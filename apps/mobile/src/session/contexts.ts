@@ -1,13 +1,10 @@
-import type { Membership, User } from '@hoa/contract';
+import type { EndpointResponse, endpoints, Membership } from '@hoa/contract';
 import { createContext } from 'react';
 import { useRequiredContext } from '../ui';
 import type { SessionManager } from './session-manager';
 import type { UserSession } from './user-session';
 
-export interface Account {
-  user: User;
-  memberships: Membership[];
-}
+export type Account = EndpointResponse<typeof endpoints.getMe>;
 
 export interface CurrentMembership extends Membership {
   /** The selected one of the user's own `units`. A board member may have none. */

@@ -9,9 +9,12 @@ import { createUserSession, type UserSession } from './user-session';
 
 const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
 
+/** Absent when the user chose to sign out or was never signed in. */
+type SignOutReason = 'expired' | 'account_deleted';
+
 type SessionState =
   | { status: 'restoring' }
-  | { status: 'signed_out'; hasExpired: boolean }
+  | { status: 'signed_out'; reason?: SignOutReason }
   | { status: 'signed_in'; session: UserSession };
 
 export interface SessionManager {
@@ -20,7 +23,8 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   /** Takes the response of any sign-in endpoint. */
   startSession: (tokens: Session) => Promise<void>;
-  signOut: () => Promise<void>;
+  signOut: (reason?: SignOutReason) => Promise<void>;
+  getCurrentSession: () => UserSession | undefined;
   isCurrentSession: (session: UserSession) => boolean;
 }
 
@@ -43,9 +47,9 @@ export function createSessionManager(services: Services): SessionManager {
     }
   }
 
-  async function endSession(session: UserSession, hasExpired: boolean): Promise<void> {
+  async function endSession(session: UserSession, reason?: SignOutReason): Promise<void> {
     if (isCurrentSession(session)) {
-      state.setValue({ status: 'signed_out', hasExpired });
+      state.setValue({ status: 'signed_out', reason });
       clearPersistedState(services.keyValueStorage, session.userId);
       await secureStorage.removeItem(SESSION_STORAGE_KEY);
       await services.fileTransfer.clearDownloads();
@@ -55,7 +59,7 @@ export function createSessionManager(services: Services): SessionManager {
   function activateSession(tokens: Session): UserSession {
     const session: UserSession = createUserSession(services, tokens, {
       onRefresh: () => saveTokens(session),
-      onExpire: () => endSession(session, true),
+      onExpire: () => endSession(session, 'expired'),
     });
     state.setValue({ status: 'signed_in', session });
     return session;
@@ -68,17 +72,17 @@ export function createSessionManager(services: Services): SessionManager {
     if (result.success) {
       activateSession(result.output);
     } else {
-      state.setValue({ status: 'signed_out', hasExpired: false });
+      state.setValue({ status: 'signed_out' });
     }
   }
 
-  async function signOut(): Promise<void> {
+  async function signOut(reason?: SignOutReason): Promise<void> {
     const session = getCurrentSession();
     if (session !== undefined) {
       const { refreshToken } = session.getTokens();
       // Signing out must work offline. The server's copy of the token then expires by itself.
       void callPublicEndpoint(services, endpoints.signOut, { refreshToken }).catch(() => undefined);
-      await endSession(session, false);
+      await endSession(session, reason);
     }
   }
 
@@ -99,6 +103,7 @@ export function createSessionManager(services: Services): SessionManager {
     restoreSession,
     startSession,
     signOut,
+    getCurrentSession,
     isCurrentSession,
   };
 }

@@ -4,8 +4,10 @@ import { emailField, personNameField } from '../fields';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
-export const MIN_PASSWORD_LENGTH = 8;
+
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
+export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
 const passwordField = v.pipe(
   v.string('Enter your password.'),

@@ -1,14 +1,14 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { QueryFallback } from '../../components/screens/QueryFallback';
-import { useSessionManager } from '../../session/contexts';
+import { useSignOut } from '../../outbox/use-sign-out';
 import { ScrollScreen, TabHeader, TextButton } from '../../ui';
 
 /** Shown after sign-in until the user's memberships have loaded for the first time. */
 export function AccountLoadingScreen({
   query,
 }: Pick<ComponentProps<typeof QueryFallback>, 'query'>): ReactNode {
-  const { signOut } = useSessionManager();
+  const signOut = useSignOut();
   return (
     <ScrollScreen>
       <TabHeader caption="HOA Board" title="Welcome" />

@@ -4,9 +4,7 @@ import { View } from 'react-native';
 import { FormError, SubmitButton } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../navigation/stack';
-import { useSessionManager } from '../../session/contexts';
 import {
-  Banner,
   createThemedStyles,
   EmailField,
   HousesMotif,
@@ -19,13 +17,14 @@ import {
   TextButton,
   VStack,
 } from '../../ui';
+import { SignInBanners } from './SignInBanners';
+import { SignInLinkButton } from './SignInLinkButton';
 import { useSignIn } from './use-sign-in';
 
 const MOTIF_WIDTH = 270;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();
-  const sessionState = useSessionManager().getState();
   const form = useSubmitForm({
     schema: endpoints.signIn.request,
     defaultValues: { email: '', password: '' },
@@ -42,13 +41,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         </Text>
         <Text color="textMuted">Dues, requests and news from your HOA, all in one place.</Text>
       </VStack>
-      {sessionState.status === 'signed_out' && sessionState.hasExpired && (
-        <Banner
-          tone="info"
-          title="You were signed out."
-          message="Sign in again to pick up where you left off."
-        />
-      )}
+      <SignInBanners />
       <EmailField
         control={form.control}
         name="email"
@@ -64,7 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onSubmitEditing={form.submit}
       />
       <FormError form={form} />
-      <SubmitButton form={form} label="Sign in" />
+      <VStack gap="md"><SubmitButton form={form} label="Sign in" /><SignInLinkButton form={form} /></VStack>
       <HStack gap="xs" justify="center" canWrap>
         <Text color="textMuted">New here?</Text>
         <TextButton label="Create an account" variant="body" onPress={() => navigation.navigate('SignUp')} />

@@ -1,8 +1,8 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, NEW_PASSWORD_HINT } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { EmailField, PasswordField, TextField } from '../../ui';
+import { EmailField, PasswordField, TextField, TitleBlock } from '../../ui';
 import { useSignIn } from './use-sign-in';
 
 export function SignUpScreen(): ReactNode {
@@ -13,6 +13,7 @@ export function SignUpScreen(): ReactNode {
   });
   return (
     <FormScreen form={form} submitLabel="Create account">
+      <TitleBlock title="First, about you" subtitle="Next you can join your community or set up a new one." />
       <TextField
         control={form.control}
         name="name"
@@ -33,7 +34,7 @@ export function SignUpScreen(): ReactNode {
         control={form.control}
         name="password"
         label="Password"
-        hint="At least 8 characters."
+        hint={NEW_PASSWORD_HINT}
         autoComplete="new-password"
         onSubmitEditing={form.submit}
       />

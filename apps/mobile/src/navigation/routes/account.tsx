@@ -1,15 +1,38 @@
+import { ChangePasswordScreen } from '../../features/auth/ChangePasswordScreen';
+import { FinishAccountScreen } from '../../features/auth/FinishAccountScreen';
+import { VerifyEmailScreen } from '../../features/auth/VerifyEmailScreen';
+import { CreateCommunityScreen } from '../../features/onboarding/CreateCommunityScreen';
 import { JoinCommunityScreen } from '../../features/onboarding/JoinCommunityScreen';
 import { JoinOrCreateScreen } from '../../features/onboarding/JoinOrCreateScreen';
+import { PendingJoinsScreen } from '../../features/onboarding/PendingJoinsScreen';
+import { DeleteAccountScreen } from '../../features/settings/DeleteAccountScreen';
+import { EditNameScreen } from '../../features/settings/EditNameScreen';
 import { SettingsScreen } from '../../features/settings/SettingsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type AccountRoutes = {
   AccountLoading: undefined;
+  FinishAccount: undefined;
   JoinOrCreate: undefined;
   JoinCommunity: { inviteCode: string } | undefined;
+  CreateCommunity: undefined;
+  PendingJoins: undefined;
   Settings: undefined;
+  EditName: undefined;
+  ChangePassword: undefined;
+  VerifyEmail: undefined;
+  DeleteAccount: undefined;
 };
+
+/** For a signed-in user without a password. */
+export const finishAccountScreen = (
+  <Stack.Screen
+    name="FinishAccount"
+    component={FinishAccountScreen}
+    options={{ headerShown: false, title: 'Choose a password' }}
+  />
+);
 
 /** For a signed-in user without an active membership. */
 export const onboardingScreens = (
@@ -23,11 +46,13 @@ export const onboardingScreens = (
 /** For every signed-in user. */
 export const accountScreens = (
   <>
-    <Stack.Screen
-      name="JoinCommunity"
-      component={JoinCommunityScreen}
-      options={getFormOptions('Join a community')}
-    />
+    <Stack.Screen name="JoinCommunity" component={JoinCommunityScreen} options={getFormOptions('Join')} />
+    <Stack.Screen name="CreateCommunity" component={CreateCommunityScreen} options={getFormOptions('New community')} />
+    <Stack.Screen name="PendingJoins" component={PendingJoinsScreen} options={{ title: 'Requests to join' }} />
     <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
+    <Stack.Screen name="EditName" component={EditNameScreen} options={getFormOptions('Name')} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={getFormOptions('Password')} />
+    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} options={getFormOptions('Verify e-mail')} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} options={getFormOptions('Delete account')} />
   </>
 );

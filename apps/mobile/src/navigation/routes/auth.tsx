@@ -1,15 +1,18 @@
+import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
 import { SignInScreen } from '../../features/auth/SignInScreen';
 import { SignUpScreen } from '../../features/auth/SignUpScreen';
 import { Stack } from '../stack';
 
 export type AuthRoutes = {
   SignIn: undefined;
+  SignInCode: { email: string };
   SignUp: undefined;
 };
 
 export const authScreens = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} options={{ headerShown: false, title: 'Sign in' }} />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} options={{ title: 'Sign in' }} />
     <Stack.Screen name="SignUp" component={SignUpScreen} options={{ title: 'Create an account' }} />
   </>
 );

@@ -1,12 +1,16 @@
+import { CommunityEditorScreen } from '../../features/community/CommunityEditorScreen';
 import { CommunityScreen } from '../../features/community/CommunityScreen';
+import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type CommunityRoutes = {
   Community: undefined;
+  CommunityEditor: undefined;
 };
 
 export const communityScreens = (
   <>
     <Stack.Screen name="Community" component={CommunityScreen} options={{ title: 'Community' }} />
+    <Stack.Screen name="CommunityEditor" component={CommunityEditorScreen} options={getFormOptions('Edit community')} />
   </>
 );

@@ -11,6 +11,7 @@ import {
   lockCommunity,
   unlinkResidents,
 } from '../communities';
+import { deleteRsvpsOfUser } from '../events';
 import { deleteJoinRequestsOf, recordRemoval } from '../join-requests';
 
 /** Ends the member's access, autopay, RSVPs and e-mails. Their resident rows and their units' debt stay. */
@@ -20,6 +21,7 @@ export async function endMembership(
   { id: membershipId, userId }: CommunityMember,
 ): Promise<void> {
   await endAutopayOfUser(transaction, { userId, communityId });
+  await deleteRsvpsOfUser(transaction, communityId, userId);
   await unlinkResidents(transaction, membershipId, now);
   await deleteJoinRequestsOf(transaction, { membershipId });
   await deactivateMembership(transaction, membershipId);

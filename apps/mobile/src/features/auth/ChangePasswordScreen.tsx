@@ -1,0 +1,71 @@
+import { endpoints, NEW_PASSWORD_HINT } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
+import { invalidateQueries } from '../../api/invalidation';
+import { useAppDispatch } from '../../api/store';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useAccount } from '../../session/contexts';
+import { Button, PasswordField, TitleBlock } from '../../ui';
+import { EmailCodeForm } from './EmailCodeForm';
+
+function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
+  const navigation = useNavigation();
+  const { user, canResetPassword } = useAccount();
+  const { showSuccess } = useFeedback();
+  const setPassword = useEndpointMutation(endpoints.setPassword);
+  const requestSignInLink = useEndpointCall(endpoints.requestSignInLink);
+  const codeRequest = useAction(() => requestSignInLink({ email: user.email }).then(onCodeSent));
+  const form = useSubmitForm({
+    schema: endpoints.setPassword.request,
+    defaultValues: { currentPassword: '', password: '' },
+    async onSubmit(values) {
+      await setPassword(values);
+      showSuccess('Password changed.');
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save password">
+      <TitleBlock title="Choose a new password" subtitle="This signs you out on your other devices." />
+      {!canResetPassword && (
+        <PasswordField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          autoComplete="current-password"
+          onNext={() => form.setFocus('password')}
+        />
+      )}
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={NEW_PASSWORD_HINT}
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      {!canResetPassword && (
+        <Button
+          label="I forgot my password"
+          variant="secondary"
+          isLoading={codeRequest.isRunning}
+          onPress={codeRequest.run}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function ChangePasswordScreen(): ReactNode {
+  const { user, canResetPassword } = useAccount();
+  const dispatch = useAppDispatch();
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  if (isCodeSent && !canResetPassword) {
+    return <EmailCodeForm email={user.email} submitLabel="Continue" onVerified={() => dispatch(invalidateQueries())} />;
+  }
+  return <PasswordForm onCodeSent={() => setIsCodeSent(true)} />;
+}

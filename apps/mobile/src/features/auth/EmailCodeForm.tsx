@@ -1,0 +1,68 @@
+import { endpoints, SIGN_IN_CODE_LENGTH, SIGN_IN_LINK_LIFETIME_MINUTES, signInCodeField } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { callPublicEndpoint } from '../../api/http';
+import { CodeField } from '../../components/forms/CodeField';
+import { FormError, SubmitButton } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
+import { useSessionManager } from '../../session/contexts';
+import { Button, ScrollScreen, TitleBlock } from '../../ui';
+import { useLinkVerification } from './use-link-verification';
+
+const codeFormSchema = v.object({ code: signInCodeField });
+
+interface EmailCodeFormProps {
+  /** The address to which a code has been sent. */
+  email: string;
+  submitLabel: string;
+  onVerified?: () => void;
+  children?: ReactNode;
+}
+
+export function EmailCodeForm({ email, submitLabel, onVerified, children }: EmailCodeFormProps): ReactNode {
+  const services = useServices();
+  const { startSession } = useSessionManager();
+  const { showSuccess } = useFeedback();
+  const verifyLink = useLinkVerification();
+  const form = useSubmitForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    async onSubmit({ code }) {
+      await startSession(await verifyLink({ email, code }));
+      onVerified?.();
+    },
+  });
+  const resending = useAction(async () => {
+    await callPublicEndpoint(services, endpoints.requestSignInLink, { email });
+    form.resetField('code');
+    showSuccess('Sent. Use the code in the newest e-mail.');
+  });
+  const footer = (
+    <>
+      <FormError form={form} />
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+  return (
+    <ScrollScreen gap="lg" footer={footer}>
+      <TitleBlock
+        title="Check your e-mail"
+        subtitle={`We sent a link and a code to ${email}. Open the link on this phone, or type the code here.`}
+      />
+      <CodeField
+        control={form.control}
+        name="code"
+        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
+        hint={`It works for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes. Check your spam folder too.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        onSubmitEditing={form.submit}
+      />
+      <Button label="Send a new code" variant="secondary" isLoading={resending.isRunning} onPress={resending.run} />
+      {children}
+    </ScrollScreen>
+  );
+}

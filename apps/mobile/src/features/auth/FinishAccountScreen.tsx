@@ -1,0 +1,59 @@
+import { endpoints, getDefaultUserName, NEW_PASSWORD_HINT, newPasswordField, personNameField } from '@hoa/contract';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
+import { useSignOut } from '../../outbox/use-sign-out';
+import { useAccount } from '../../session/contexts';
+import { Banner, PasswordField, TabHeader, TextButton, TextField } from '../../ui';
+
+const formSchema = v.object({ name: personNameField, password: newPasswordField });
+
+/** Follows a link sign-in that created the account or revoked its password. In neither case is the name trusted. */
+export function FinishAccountScreen(): ReactNode {
+  const { user } = useAccount();
+  const signOut = useSignOut();
+  const { showSuccess } = useFeedback();
+  const updateMe = useEndpointCall(endpoints.updateMe);
+  const setPassword = useEndpointMutation(endpoints.setPassword);
+  const form = useSubmitForm({
+    schema: formSchema,
+    defaultValues: { name: user.name === getDefaultUserName(user.email) ? '' : user.name, password: '' },
+    async onSubmit({ name, password }) {
+      await updateMe({ name });
+      await setPassword({ password });
+      showSuccess('Password saved.');
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save and continue">
+      <TabHeader caption={user.email} title="Choose a password" />
+      <Banner
+        tone="primary"
+        icon={MailCheck}
+        title="Your e-mail address is verified."
+        message="To keep the account yours alone, any password from before no longer works."
+      />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+        onNext={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={NEW_PASSWORD_HINT}
+        autoComplete="new-password"
+        onSubmitEditing={form.submit}
+      />
+      <TextButton label="Sign out" variant="body" onPress={() => void signOut()} />
+    </FormScreen>
+  );
+}

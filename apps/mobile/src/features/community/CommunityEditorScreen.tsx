@@ -1,0 +1,69 @@
+import { endpoints, type Community } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TimeZoneField } from '../../components/forms/TimeZoneField';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import { TextField } from '../../ui';
+
+function CommunityForm({ community }: { community: Community }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const updateCommunity = useEndpointMutation(endpoints.updateCommunity);
+  const { name, mailingAddress, timeZone, checkInstructions } = community;
+  const form = useSubmitForm({
+    schema: endpoints.updateCommunity.request,
+    values: { name, mailingAddress, timeZone, checkInstructions },
+    async onSubmit(values) {
+      await updateCommunity(values);
+      showSuccess('Changes saved.');
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save changes">
+      <TextField
+        control={form.control}
+        name="name"
+        label="Community name"
+        autoCapitalize="words"
+        onNext={() => form.setFocus('mailingAddress')}
+      />
+      <TextField
+        control={form.control}
+        name="mailingAddress"
+        label="Mailing address"
+        hint="Printed on notices and statements."
+        autoCapitalize="words"
+        multiline
+        isOptional
+      />
+      <TimeZoneField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        hint="Due dates and the daily report follow it."
+      />
+      <TextField
+        control={form.control}
+        name="checkInstructions"
+        label="How to pay by check"
+        hint="Say who to make it out to and where to send it."
+        multiline
+        isOptional
+      />
+    </FormScreen>
+  );
+}
+
+export function CommunityEditorScreen(): ReactNode {
+  const query = useEndpointQuery(endpoints.getCommunity, {});
+  return (
+    <QueryGate query={query} subject="the community's settings">
+      {(community) => <CommunityForm community={community} />}
+    </QueryGate>
+  );
+}

@@ -1,0 +1,97 @@
+import { endpoints, formatCount, formatInviteCode } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { ActionRow } from '../../components/ActionRow';
+import { DashboardSkeleton } from '../../components/DashboardSkeleton';
+import { InviteCard } from '../../components/InviteCard';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
+import { Button, Card, RowGroup, Text } from '../../ui';
+import { SendInvitationsButton } from './SendInvitationsButton';
+
+function EmailInvitations({ invitableCount }: { invitableCount: number }): ReactNode {
+  const navigation = useNavigation();
+  const invitations = formatCount(invitableCount, 'invitation');
+  if (invitableCount === 0) {
+    return (
+      <>
+        <Text color="textMuted">Nobody is left to e-mail. Add owners with their addresses to invite them here.</Text>
+        <Button
+          label="Import an owner list"
+          icon={FileSpreadsheet}
+          variant="secondary"
+          onPress={() => navigation.navigate('RosterImport')}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Text color="textMuted">Owners who verify the address that you have on file get in without waiting for you.</Text>
+      <SendInvitationsButton
+        label={`E-mail ${invitations}`}
+        variant="secondary"
+        confirmation={{
+          title: `Send ${invitations}?`,
+          message: 'Everyone who has an e-mail address and is not on the app gets the invite code.',
+          confirmLabel: 'Send',
+        }}
+      />
+    </>
+  );
+}
+
+function RotateCodeRow({ inviteCode }: { inviteCode: string }): ReactNode {
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const rotateInviteCode = useEndpointMutation(endpoints.rotateInviteCode);
+
+  async function confirmRotation(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Get a new invite code?',
+      message: `${formatInviteCode(inviteCode)} stops working, also in invitations that were sent. Everyone who has joined stays.`,
+      confirmLabel: 'Get a new code',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      const community = await rotateInviteCode({});
+      showSuccess(`The new code is ${formatInviteCode(community.inviteCode)}.`);
+    }
+  }
+
+  return (
+    <ActionRow
+      icon={RefreshCw}
+      tone="neutral"
+      title="Get a new code"
+      subtitle="If this one reached the wrong people"
+      onPress={confirmRotation}
+    />
+  );
+}
+
+export function InviteScreen(): ReactNode {
+  const query = useEndpointQuery(endpoints.getMemberSummary, {});
+  return (
+    <QueryScreen query={query} subject="the invite code" skeleton={<DashboardSkeleton />}>
+      {({ inviteCode, invitableCount }) => (
+        <>
+          <InviteCard inviteCode={inviteCode} />
+          <Card>
+            <Text role="heading" variant="heading">
+              Invite by e-mail
+            </Text>
+            <EmailInvitations invitableCount={invitableCount} />
+          </Card>
+          <RowGroup>
+            <RotateCodeRow inviteCode={inviteCode} />
+          </RowGroup>
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { endpoints, formatUnitName, type JoinRequest } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useRelativeTime } from '../../components/relative-time';
+import { formatOwnerNames } from '../../components/UnitRow';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
+import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup } from '../../ui';
+
+function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
+  const { id: joinRequestId, name, unitLabel } = joinRequest;
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
+  const declineJoinRequest = useEndpointMutation(endpoints.declineJoinRequest);
+  const approving = useAction(async () => {
+    await approveJoinRequest({ joinRequestId });
+    showSuccess(`${name} joined ${formatUnitName(unitLabel)}.`);
+  });
+  const declining = useAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Decline ${name}?`,
+      message: `We'll tell them that their request for ${formatUnitName(unitLabel)} wasn't approved.`,
+      confirmLabel: 'Decline',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await declineJoinRequest({ joinRequestId });
+      showSuccess('Request declined.');
+    }
+  });
+  return (
+    <ButtonRow>
+      <Button label="Decline" variant="neutral" isLoading={declining.isRunning} onPress={declining.run} />
+      <Button label="Approve" isLoading={approving.isRunning} onPress={approving.run} />
+    </ButtonRow>
+  );
+}
+
+export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
+  const { name, email, isEmailVerified, wasRemoved, unitLabel, ownerNames, createdAt } = joinRequest;
+  const formatRelativeTime = useRelativeTime();
+  return (
+    <RowGroup>
+      <Row leading={<Avatar name={name} />} title={name} subtitle={`Asked ${formatRelativeTime(createdAt)}`} />
+      <DetailRow label="Wants to join" value={formatUnitName(unitLabel)} />
+      <DetailRow label="Owner on file" value={formatOwnerNames(ownerNames)} />
+      <DetailRow label="E-mail" value={email} />
+      <Card>
+        {wasRemoved && <Banner tone="danger" title="The board removed this person before." />}
+        {!isEmailVerified && (
+          <Banner tone="warning" title="This e-mail isn't verified." message="Check with the owner before you approve." />
+        )}
+        <DecisionButtons joinRequest={joinRequest} />
+      </Card>
+    </RowGroup>
+  );
+}

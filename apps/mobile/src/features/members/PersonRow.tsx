@@ -1,0 +1,29 @@
+import type { Person } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { UnitRow } from '../../components/UnitRow';
+import { useMembership } from '../../session/contexts';
+import { Avatar, Badge, Row } from '../../ui';
+import { describeAppStatus } from './person-status';
+
+export function PersonRow({ person }: { person: Person }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const { id, name, unit, member } = person;
+  const rowProps = {
+    trailing: member?.role === 'board' ? <Badge label="Board" tone="info" /> : undefined,
+    onPress: () => navigation.navigate('Person', { personId: id }),
+  };
+  if (unit === null) {
+    return <Row leading={<Avatar name={name} />} title={name} subtitle="No unit linked" {...rowProps} />;
+  }
+  return (
+    <UnitRow
+      label={unit.label}
+      ownerNames={[name]}
+      detail={describeAppStatus(person, timeZone)}
+      tone={member === null ? 'neutral' : 'primary'}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { endpoints, formatCount } from '@hoa/contract';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { OnlineButton } from '../../components/OnlineButton';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import type { Confirmation } from '../../interfaces/dialogs';
+import { useServices } from '../../services';
+import type { ButtonProps } from '../../ui';
+
+interface SendInvitationsButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+  /** Omit to invite everyone who is not on the app. */
+  residentIds?: string[];
+  confirmation?: Confirmation;
+}
+
+export function SendInvitationsButton({
+  residentIds,
+  confirmation,
+  ...buttonProps
+}: SendInvitationsButtonProps): ReactNode {
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
+  const sending = useAction(async () => {
+    if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
+      const { sentCount } = await sendInvitations({ residentIds });
+      showSuccess(`${formatCount(sentCount, 'invitation')} sent.`);
+    }
+  });
+  return (
+    <OnlineButton
+      icon={Send}
+      offlineReason="Connect to the internet to send invitations."
+      isLoading={sending.isRunning}
+      onPress={sending.run}
+      {...buttonProps}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { DEFAULT_GRACE_PERIOD_DAYS, endpoints } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useAppDispatch } from '../../api/store';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TimeZoneField } from '../../components/forms/TimeZoneField';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { getDeviceTimeZone } from '../../components/time-zones';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { setSelection } from '../../session/selection';
+import { DetailRow, RowGroup, TextField, TitleBlock } from '../../ui';
+import { DueDayField } from './DueDayField';
+
+const PROPOSED_LATE_FEE_CENTS = 2500;
+
+export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommunity'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useFeedback();
+  const createCommunity = useEndpointMutation(endpoints.createCommunity);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: endpoints.createCommunity.request,
+    defaultValues: { name: '', timeZone: getDeviceTimeZone(), dueDay: 1, lateFeeCents: PROPOSED_LATE_FEE_CENTS },
+    async onSubmit(values) {
+      const community = await createCommunity({ ...values, id });
+      showSuccess(`${community.name} is ready.`);
+      navigation.goBack();
+      dispatch(setSelection({ communityId: community.id }));
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Create community">
+      <TitleBlock title="Set up your association" subtitle="You'll be its founder and first board member." />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Community name"
+        placeholder="Like Oak Ridge HOA"
+        autoCapitalize="words"
+      />
+      <TimeZoneField control={form.control} name="timeZone" label="Time zone" />
+      <DueDayField control={form.control} name="dueDay" label="Due day" />
+      <AmountField
+        control={form.control}
+        name="lateFeeCents"
+        label="Late fee"
+        hint={`Added when dues are over ${DEFAULT_GRACE_PERIOD_DAYS} days late. Enter 0 for no fee.`}
+      />
+      <RowGroup>
+        <DetailRow label="Currency" value="US dollars (USD)" />
+      </RowGroup>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import { endpoints, formatUnitName } from '@hoa/contract';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useEffect, type ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useAction } from '../../components/use-action';
+import { useEmailVerification } from '../../components/use-email-verification';
+import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
+import { useAccount } from '../../session/contexts';
+import { listPendingJoins, type PendingJoin } from '../../session/pending-joins';
+import { Button, Card, HeroCard, IconTile, Row, RowGroup, Text, TextButton, VStack } from '../../ui';
+
+/** The phone cannot receive pushes yet: the app asks for that permission after joining. */
+const POLL_INTERVAL_MS = 15_000;
+
+function PendingJoinRow({ id, communityName, unitLabel }: PendingJoin): ReactNode {
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const cancelJoinRequest = useEndpointMutation(endpoints.cancelJoinRequest);
+  const cancellation = useAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Cancel your request for ${formatUnitName(unitLabel)}?`,
+      message: 'You can ask again with the invite code.',
+      confirmLabel: 'Cancel request',
+      cancelLabel: 'Keep waiting',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await cancelJoinRequest({ joinRequestId: id });
+      showSuccess('Request canceled.');
+    }
+  });
+  return (
+    <Row
+      leading={<IconTile icon={Hourglass} tone="warning" />}
+      title={formatUnitName(unitLabel)}
+      subtitle={communityName}
+      trailing={<TextButton label="Cancel request" color="danger" onPress={cancellation.run} />}
+    />
+  );
+}
+
+function VerificationOffer({ email }: { email: string }): ReactNode {
+  const verification = useAction(useEmailVerification());
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        Skip the wait
+      </Text>
+      <Text color="textMuted">If the board has {email} on file for your home, verifying it lets you in now.</Text>
+      <Button label="Verify my e-mail" icon={MailCheck} isLoading={verification.isRunning} onPress={verification.run} />
+    </Card>
+  );
+}
+
+/** The content of the waiting screen. */
+export function PendingJoins(): ReactNode {
+  const account = useAccount();
+  const { refresh } = useEndpointQuery(endpoints.getMe, {});
+  useEffect(() => {
+    const timer = setInterval(() => void refresh(), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [refresh]);
+
+  return (
+    <>
+      <HeroCard hasMotif={false}>
+        <VStack gap="xs">
+          <Text role="heading" variant="title" color="onHero">
+            Waiting for the board
+          </Text>
+          <Text color="onHeroMuted">
+            To keep each home private, a board member confirms who lives there. We will e-mail you their answer.
+          </Text>
+        </VStack>
+      </HeroCard>
+      <RowGroup>
+        {listPendingJoins(account).map((pendingJoin) => (
+          <PendingJoinRow key={pendingJoin.id} {...pendingJoin} />
+        ))}
+      </RowGroup>
+      {!account.user.isEmailVerified && <VerificationOffer email={account.user.email} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { formatUnitName, type Invite } from '@hoa/contract';
+import { FlashList } from '@shopify/flash-list';
+import House from 'lucide-react-native/icons/house';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { OnlineButton } from '../../components/OnlineButton';
+import { buildListCells, ListCellView } from '../../components/screens/ListCell';
+import { NoMatches } from '../../components/screens/NoMatches';
+import { useAction } from '../../components/use-action';
+import {
+  EmptyState,
+  Screen,
+  ScrollScreen,
+  SearchField,
+  SelectionRow,
+  spacing,
+  TitleBlock,
+  useContentPadding,
+  VStack,
+} from '../../ui';
+import type { AcceptedInvite } from './InviteCodeForm';
+import { useJoinUnit } from './use-join-unit';
+
+export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
+  const contentPadding = useContentPadding();
+  const [search, setSearch] = useState('');
+  const [selectedUnit, setSelectedUnit] = useState<Invite['units'][number]>();
+  const joining = useAction(useJoinUnit(invite));
+  const units = invite.units.filter(({ label }) => formatUnitName(label).toLowerCase().includes(search.toLowerCase()));
+
+  if (invite.units.length === 0) {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon={House}
+          title={`${invite.communityName} has no units yet.`}
+          message="Ask your board to add yours, then use the same code again."
+        />
+      </ScrollScreen>
+    );
+  }
+
+  const footer = (
+    <OnlineButton
+      label={selectedUnit ? `Join ${formatUnitName(selectedUnit.label)}` : 'Choose your unit'}
+      offlineReason="Connect to the internet to join."
+      isDisabled={selectedUnit === undefined}
+      isLoading={joining.isRunning}
+      onPress={() => selectedUnit && joining.run(selectedUnit.id)}
+    />
+  );
+  return (
+    <Screen footer={footer}>
+      <FlashList
+        data={buildListCells(units)}
+        keyExtractor={(cell) => cell.item.id}
+        renderItem={({ item: cell }) => (
+          <ListCellView cell={cell} layout="rows">
+            <SelectionRow
+              role="radio"
+              title={formatUnitName(cell.item.label)}
+              isSelected={cell.item.id === selectedUnit?.id}
+              onPress={() => setSelectedUnit(cell.item)}
+            />
+          </ListCellView>
+        )}
+        ListHeaderComponent={
+          <VStack gap="md" style={styles.header}>
+            <TitleBlock title="Which home is yours?" subtitle={invite.communityName} />
+            <SearchField label="Search units" onSearch={setSearch} />
+            {units.length === 0 && <NoMatches search={search} />}
+          </VStack>
+        }
+        contentContainerStyle={contentPadding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -1,0 +1,73 @@
+import { endpoints, FORMER_MEMBER_NAME } from '@hoa/contract';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useEndpointCall } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useOutboxActions } from '../../outbox/use-outbox';
+import { useIsOnline, useServices } from '../../services';
+import { useAccount, useSessionManager } from '../../session/contexts';
+import { Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
+
+const emptyFormSchema = v.object({});
+
+export function DeleteAccountScreen(): ReactNode {
+  const { dialogs } = useServices();
+  const { user, memberships } = useAccount();
+  const { signOut } = useSessionManager();
+  const { discardAllItems } = useOutboxActions();
+  const isOnline = useIsOnline();
+  const deleteAccount = useEndpointCall(endpoints.deleteAccount);
+  const form = useSubmitForm({
+    schema: emptyFormSchema,
+    async onSubmit() {
+      const isConfirmed = await dialogs.requestConfirmation({
+        title: `Delete ${user.email}?`,
+        message: `This can't be undone. Your balance, ledger entries and notices stay, with you shown as “${FORMER_MEMBER_NAME}”.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await deleteAccount({});
+        discardAllItems();
+        await signOut('account_deleted');
+      }
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Delete my account"
+      submitVariant="danger"
+      disabledReason={isOnline ? undefined : 'Connect to the internet to delete your account.'}
+    >
+      <TitleBlock title="This can't be undone" subtitle={user.email} />
+      <Section title="What ends">
+        <RowGroup>
+          <Row leading={<IconTile icon={UserRoundX} tone="danger" />} title="Your sign-in and access" subtitle="In every community, on every device" />
+          <Row leading={<IconTile icon={BellOff} tone="danger" />} title="Autopay, RSVPs and e-mails" subtitle="You'll need to pay dues another way" />
+        </RowGroup>
+      </Section>
+      <Section title="What stays">
+        <RowGroup>
+          <Row leading={<IconTile icon={Wallet} />} title="Your home's balance" subtitle="And your details on the owner list" />
+          <Row
+            leading={<IconTile icon={FileText} />}
+            title="Payments, notices and requests"
+            subtitle={`With the author shown as “${FORMER_MEMBER_NAME}”`}
+          />
+        </RowGroup>
+      </Section>
+      {memberships.some(({ role }) => role === 'board') && (
+        <Footnote>
+          If you are the last board member, promote someone first. If you are the only member, the community is
+          archived: its billing and invite code stop.
+        </Footnote>
+      )}
+    </FormScreen>
+  );
+}

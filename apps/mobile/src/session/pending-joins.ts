@@ -1,0 +1,14 @@
+import type { Account } from './contexts';
+
+export interface PendingJoin {
+  id: string;
+  communityName: string;
+  unitLabel: string;
+}
+
+/** Lists the user's requests that wait for a board, in every community. */
+export function listPendingJoins({ memberships }: Account): PendingJoin[] {
+  return memberships.flatMap(({ communityName, joinRequests }) =>
+    joinRequests.map((joinRequest) => ({ ...joinRequest, communityName })),
+  );
+}
