@@ -6,6 +6,7 @@ import { hasData } from '../api/query-state';
 import { useAppDispatch, useAppSelector } from '../api/store';
 import { AccountLoadingScreen } from '../features/auth/AccountLoadingScreen';
 import { useSignInLink } from '../features/auth/use-sign-in-link';
+import { usePushNotifications } from '../features/notifications/use-push-notifications';
 import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
 import { useAppLink } from './AppLinkProvider';
@@ -20,6 +21,7 @@ function AccountNavigator(): ReactNode {
   const account = useAccount();
   const selection = useAppSelector((state) => state.selection);
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
+  usePushNotifications(account);
   useAppLink('join', ({ inviteCode }) => navigationRef.navigate('JoinCommunity', { inviteCode }));
   return (
     <MembershipContext value={membership}>
@@ -28,7 +30,11 @@ function AccountNavigator(): ReactNode {
           onboardingScreens
         ) : (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabNavigator}
+              options={{ headerShown: false, title: 'Home' }}
+            />
             {membershipScreens}
           </>
         )}
@@ -45,7 +51,11 @@ export function SignedInNavigator(): ReactNode {
   if (hasData(query)) {
     return (
       <AccountContext value={query.data}>
-        {query.data.user.hasPassword ? <AccountNavigator /> : <StackNavigator>{finishAccountScreen}</StackNavigator>}
+        {query.data.user.hasPassword ? (
+          <AccountNavigator />
+        ) : (
+          <StackNavigator>{finishAccountScreen}</StackNavigator>
+        )}
       </AccountContext>
     );
   }

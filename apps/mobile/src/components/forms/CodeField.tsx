@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing, TextField, textVariants } from '../../ui';
 
 /** An input in large type, for a code that the user copies from elsewhere. */
-export function CodeField<Values extends FieldValues>(props: ComponentProps<typeof TextField<Values>>): ReactNode {
+export function CodeField<Values extends FieldValues>(
+  props: ComponentProps<typeof TextField<Values>>,
+): ReactNode {
   return <TextField autoCapitalize="characters" autoCorrect={false} style={styles.input} {...props} />;
 }
 

@@ -5,7 +5,13 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Field, PickerButton, RowGroup, SelectionRow, Text, type ControlledFieldProps } from '../../ui';
 import { formatTimeZone, getDeviceTimeZone, TIME_ZONE_NAMES } from '../time-zones';
 
-function TimeZoneList({ value, onSelect }: { value: string; onSelect: (timeZone: string) => void }): ReactNode {
+function TimeZoneList({
+  value,
+  onSelect,
+}: {
+  value: string;
+  onSelect: (timeZone: string) => void;
+}): ReactNode {
   const [now] = useState(() => new Date().toISOString());
   const timeZones = new Set([...TIME_ZONE_NAMES.keys(), getDeviceTimeZone(), value].filter(isTimeZone));
   return (

@@ -65,7 +65,13 @@ export function ChangePasswordScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const [isCodeSent, setIsCodeSent] = useState(false);
   if (isCodeSent && !canResetPassword) {
-    return <EmailCodeForm email={user.email} submitLabel="Continue" onVerified={() => dispatch(invalidateQueries())} />;
+    return (
+      <EmailCodeForm
+        email={user.email}
+        submitLabel="Continue"
+        onVerified={() => dispatch(invalidateQueries())}
+      />
+    );
   }
   return <PasswordForm onCodeSent={() => setIsCodeSent(true)} />;
 }

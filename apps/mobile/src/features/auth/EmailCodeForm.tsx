@@ -1,4 +1,9 @@
-import { endpoints, SIGN_IN_CODE_LENGTH, SIGN_IN_LINK_LIFETIME_MINUTES, signInCodeField } from '@hoa/contract';
+import {
+  endpoints,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_LINK_LIFETIME_MINUTES,
+  signInCodeField,
+} from '@hoa/contract';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { callPublicEndpoint } from '../../api/http';
@@ -61,7 +66,12 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
         autoComplete="one-time-code"
         onSubmitEditing={form.submit}
       />
-      <Button label="Send a new code" variant="secondary" isLoading={resending.isRunning} onPress={resending.run} />
+      <Button
+        label="Send a new code"
+        variant="secondary"
+        isLoading={resending.isRunning}
+        onPress={resending.run}
+      />
       {children}
     </ScrollScreen>
   );

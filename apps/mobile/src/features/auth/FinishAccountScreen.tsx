@@ -1,4 +1,10 @@
-import { endpoints, getDefaultUserName, NEW_PASSWORD_HINT, newPasswordField, personNameField } from '@hoa/contract';
+import {
+  endpoints,
+  getDefaultUserName,
+  NEW_PASSWORD_HINT,
+  newPasswordField,
+  personNameField,
+} from '@hoa/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';

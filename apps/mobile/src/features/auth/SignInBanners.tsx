@@ -13,9 +13,15 @@ export function SignInBanners(): ReactNode {
   return (
     <>
       {reason === 'expired' && (
-        <Banner tone="info" title="You were signed out." message="Sign in again to pick up where you left off." />
+        <Banner
+          tone="info"
+          title="You were signed out."
+          message="Sign in again to pick up where you left off."
+        />
       )}
-      {reason === 'account_deleted' && <Banner tone="primary" icon={CircleCheck} title="Your account was deleted." />}
+      {reason === 'account_deleted' && (
+        <Banner tone="primary" icon={CircleCheck} title="Your account was deleted." />
+      )}
       {hasInvitation && (
         <Banner
           tone="info"

@@ -7,7 +7,9 @@ import { EmailCodeForm } from './EmailCodeForm';
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNode {
   return (
     <EmailCodeForm email={route.params.email} submitLabel="Sign in">
-      <Footnote icon={KeyRound}>Forgot your password? Sign in this way, then choose a new one in Settings.</Footnote>
+      <Footnote icon={KeyRound}>
+        Forgot your password? Sign in this way, then choose a new one in Settings.
+      </Footnote>
     </EmailCodeForm>
   );
 }

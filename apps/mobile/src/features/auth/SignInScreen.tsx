@@ -57,7 +57,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         onSubmitEditing={form.submit}
       />
       <FormError form={form} />
-      <VStack gap="md"><SubmitButton form={form} label="Sign in" /><SignInLinkButton form={form} /></VStack>
+      <VStack gap="md">
+        <SubmitButton form={form} label="Sign in" />
+        <SignInLinkButton form={form} />
+      </VStack>
       <HStack gap="xs" justify="center" canWrap>
         <Text color="textMuted">New here?</Text>
         <TextButton label="Create an account" variant="body" onPress={() => navigation.navigate('SignUp')} />

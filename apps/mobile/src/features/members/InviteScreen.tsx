@@ -19,7 +19,9 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
   if (invitableCount === 0) {
     return (
       <>
-        <Text color="textMuted">Nobody is left to e-mail. Add owners with their addresses to invite them here.</Text>
+        <Text color="textMuted">
+          Nobody is left to e-mail. Add owners with their addresses to invite them here.
+        </Text>
         <Button
           label="Import an owner list"
           icon={FileSpreadsheet}
@@ -31,7 +33,9 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
   }
   return (
     <>
-      <Text color="textMuted">Owners who verify the address that you have on file get in without waiting for you.</Text>
+      <Text color="textMuted">
+        Owners who verify the address that you have on file get in without waiting for you.
+      </Text>
       <SendInvitationsButton
         label={`E-mail ${invitations}`}
         variant="secondary"

@@ -43,14 +43,22 @@ export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): 
   const formatRelativeTime = useRelativeTime();
   return (
     <RowGroup>
-      <Row leading={<Avatar name={name} />} title={name} subtitle={`Asked ${formatRelativeTime(createdAt)}`} />
+      <Row
+        leading={<Avatar name={name} />}
+        title={name}
+        subtitle={`Asked ${formatRelativeTime(createdAt)}`}
+      />
       <DetailRow label="Wants to join" value={formatUnitName(unitLabel)} />
       <DetailRow label="Owner on file" value={formatOwnerNames(ownerNames)} />
       <DetailRow label="E-mail" value={email} />
       <Card>
         {wasRemoved && <Banner tone="danger" title="The board removed this person before." />}
         {!isEmailVerified && (
-          <Banner tone="warning" title="This e-mail isn't verified." message="Check with the owner before you approve." />
+          <Banner
+            tone="warning"
+            title="This e-mail isn't verified."
+            message="Check with the owner before you approve."
+          />
         )}
         <DecisionButtons joinRequest={joinRequest} />
       </Card>

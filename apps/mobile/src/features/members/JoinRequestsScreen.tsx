@@ -16,7 +16,9 @@ export function JoinRequestsScreen({ navigation }: ScreenProps<'JoinRequests'>):
       layout="cards"
       skeleton={<SkeletonRows rowCount={3} />}
       renderSummary={({ items }) =>
-        items.length > 0 && <Footnote>Whoever you approve can see the balance, requests and notices of that home.</Footnote>
+        items.length > 0 && (
+          <Footnote>Whoever you approve can see the balance, requests and notices of that home.</Footnote>
+        )
       }
       renderItem={(joinRequest) => <JoinRequestCard key={joinRequest.id} joinRequest={joinRequest} />}
       emptyState={

@@ -48,7 +48,8 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Remove ${name}?`,
-      message: 'Their access, autopay, RSVPs and e-mails end now. They stay on the owner list and still owe any balance.',
+      message:
+        'Their access, autopay, RSVPs and e-mails end now. They stay on the owner list and still owe any balance.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });
@@ -73,7 +74,12 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
           <ActionRow icon={ShieldCheck} tone="info" title="Promote to the board" onPress={confirmPromotion} />
         )}
         {!isCurrentUser && (
-          <ActionRow icon={UserRoundMinus} tone="danger" title="Remove from the community" onPress={confirmRemoval} />
+          <ActionRow
+            icon={UserRoundMinus}
+            tone="danger"
+            title="Remove from the community"
+            onPress={confirmRemoval}
+          />
         )}
       </RowGroup>
     </Section>

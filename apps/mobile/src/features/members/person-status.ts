@@ -4,5 +4,7 @@ export function describeAppStatus({ member, invitedAt, isInvitable }: Person, ti
   if (member !== null) {
     return 'On the app';
   }
-  return isInvitable && invitedAt !== null ? `Invited ${formatInstant(invitedAt, timeZone, 'short')}` : 'Not on the app';
+  return isInvitable && invitedAt !== null
+    ? `Invited ${formatInstant(invitedAt, timeZone, 'short')}`
+    : 'Not on the app';
 }

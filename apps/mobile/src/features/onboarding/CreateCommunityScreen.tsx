@@ -23,7 +23,12 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
   const id = useCreateId();
   const form = useSubmitForm({
     schema: endpoints.createCommunity.request,
-    defaultValues: { name: '', timeZone: getDeviceTimeZone(), dueDay: 1, lateFeeCents: PROPOSED_LATE_FEE_CENTS },
+    defaultValues: {
+      name: '',
+      timeZone: getDeviceTimeZone(),
+      dueDay: 1,
+      lateFeeCents: PROPOSED_LATE_FEE_CENTS,
+    },
     async onSubmit(values) {
       const community = await createCommunity({ ...values, id });
       showSuccess(`${community.name} is ready.`);

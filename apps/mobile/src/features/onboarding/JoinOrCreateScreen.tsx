@@ -9,7 +9,19 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccount } from '../../session/contexts';
 import { listPendingJoins } from '../../session/pending-joins';
-import { Button, HeroCard, HousesMotif, IconButton, IconTile, Row, RowGroup, Section, TabHeader, Text, VStack } from '../../ui';
+import {
+  Button,
+  HeroCard,
+  HousesMotif,
+  IconButton,
+  IconTile,
+  Row,
+  RowGroup,
+  Section,
+  TabHeader,
+  Text,
+  VStack,
+} from '../../ui';
 import { PendingJoins } from './PendingJoins';
 
 const MOTIF_WIDTH = 220;
@@ -25,7 +37,9 @@ function JoinCard(): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           Join your neighbors
         </Text>
-        <Text color="onHeroMuted">Use the code from your board to see your dues, requests and community news.</Text>
+        <Text color="onHeroMuted">
+          Use the code from your board to see your dues, requests and community news.
+        </Text>
       </VStack>
       <Button
         label="Enter an invite code"

@@ -48,8 +48,15 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
       <Text role="heading" variant="heading">
         Skip the wait
       </Text>
-      <Text color="textMuted">If the board has {email} on file for your home, verifying it lets you in now.</Text>
-      <Button label="Verify my e-mail" icon={MailCheck} isLoading={verification.isRunning} onPress={verification.run} />
+      <Text color="textMuted">
+        If the board has {email} on file for your home, verifying it lets you in now.
+      </Text>
+      <Button
+        label="Verify my e-mail"
+        icon={MailCheck}
+        isLoading={verification.isRunning}
+        onPress={verification.run}
+      />
     </Card>
   );
 }
@@ -71,7 +78,8 @@ export function PendingJoins(): ReactNode {
             Waiting for the board
           </Text>
           <Text color="onHeroMuted">
-            To keep each home private, a board member confirms who lives there. We will e-mail you their answer.
+            To keep each home private, a board member confirms who lives there. We will e-mail you their
+            answer.
           </Text>
         </VStack>
       </HeroCard>

@@ -26,7 +26,9 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
   const [search, setSearch] = useState('');
   const [selectedUnit, setSelectedUnit] = useState<Invite['units'][number]>();
   const joining = useAction(useJoinUnit(invite));
-  const units = invite.units.filter(({ label }) => formatUnitName(label).toLowerCase().includes(search.toLowerCase()));
+  const units = invite.units.filter(({ label }) =>
+    formatUnitName(label).toLowerCase().includes(search.toLowerCase()),
+  );
 
   if (invite.units.length === 0) {
     return (

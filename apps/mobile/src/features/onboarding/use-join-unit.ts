@@ -10,7 +10,10 @@ import { setSelection } from '../../session/selection';
 import type { AcceptedInvite } from './InviteCodeForm';
 
 /** Returns a function that joins a unit and leaves the form, for the dashboard or the waiting screen. */
-export function useJoinUnit({ inviteCode, communityName }: AcceptedInvite): (unitId: string) => Promise<void> {
+export function useJoinUnit({
+  inviteCode,
+  communityName,
+}: AcceptedInvite): (unitId: string) => Promise<void> {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();

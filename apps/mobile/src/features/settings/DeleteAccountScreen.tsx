@@ -48,13 +48,25 @@ export function DeleteAccountScreen(): ReactNode {
       <TitleBlock title="This can't be undone" subtitle={user.email} />
       <Section title="What ends">
         <RowGroup>
-          <Row leading={<IconTile icon={UserRoundX} tone="danger" />} title="Your sign-in and access" subtitle="In every community, on every device" />
-          <Row leading={<IconTile icon={BellOff} tone="danger" />} title="Autopay, RSVPs and e-mails" subtitle="You'll need to pay dues another way" />
+          <Row
+            leading={<IconTile icon={UserRoundX} tone="danger" />}
+            title="Your sign-in and access"
+            subtitle="In every community, on every device"
+          />
+          <Row
+            leading={<IconTile icon={BellOff} tone="danger" />}
+            title="Autopay, RSVPs and e-mails"
+            subtitle="You'll need to pay dues another way"
+          />
         </RowGroup>
       </Section>
       <Section title="What stays">
         <RowGroup>
-          <Row leading={<IconTile icon={Wallet} />} title="Your home's balance" subtitle="And your details on the owner list" />
+          <Row
+            leading={<IconTile icon={Wallet} />}
+            title="Your home's balance"
+            subtitle="And your details on the owner list"
+          />
           <Row
             leading={<IconTile icon={FileText} />}
             title="Payments, notices and requests"
@@ -64,8 +76,8 @@ export function DeleteAccountScreen(): ReactNode {
       </Section>
       {memberships.some(({ role }) => role === 'board') && (
         <Footnote>
-          If you are the last board member, promote someone first. If you are the only member, the community is
-          archived: its billing and invite code stop.
+          If you are the last board member, promote someone first. If you are the only member, the community
+          is archived: its billing and invite code stop.
         </Footnote>
       )}
     </FormScreen>

@@ -16,7 +16,8 @@ export function LeaveCommunityRow(): ReactNode {
   async function leaveCommunity(): Promise<void> {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Leave ${communityName}?`,
-      message: 'Your access, autopay, RSVPs and e-mails end. You stay on the owner list and still owe any balance.',
+      message:
+        'Your access, autopay, RSVPs and e-mails end. You stay on the owner list and still owe any balance.',
       confirmLabel: 'Leave',
       isDestructive: true,
     });
@@ -26,5 +27,7 @@ export function LeaveCommunityRow(): ReactNode {
     }
   }
 
-  return <ActionRow icon={DoorOpen} tone="danger" title={`Leave ${communityName}`} onPress={leaveCommunity} />;
+  return (
+    <ActionRow icon={DoorOpen} tone="danger" title={`Leave ${communityName}`} onPress={leaveCommunity} />
+  );
 }

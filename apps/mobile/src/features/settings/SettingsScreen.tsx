@@ -25,7 +25,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <HomesSection />
           <Section title="Account">
             <RowGroup>
-              <Row leading={<IconTile icon={LogOut} />} title="Sign out" trailing={null} onPress={signOut.run} />
+              <Row
+                leading={<IconTile icon={LogOut} />}
+                title="Sign out"
+                trailing={null}
+                onPress={signOut.run}
+              />
               {hasMembership && <LeaveCommunityRow />}
               <Row
                 leading={<IconTile icon={Trash2} tone="danger" />}

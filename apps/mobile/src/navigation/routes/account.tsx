@@ -47,12 +47,32 @@ export const onboardingScreens = (
 export const accountScreens = (
   <>
     <Stack.Screen name="JoinCommunity" component={JoinCommunityScreen} options={getFormOptions('Join')} />
-    <Stack.Screen name="CreateCommunity" component={CreateCommunityScreen} options={getFormOptions('New community')} />
-    <Stack.Screen name="PendingJoins" component={PendingJoinsScreen} options={{ title: 'Requests to join' }} />
+    <Stack.Screen
+      name="CreateCommunity"
+      component={CreateCommunityScreen}
+      options={getFormOptions('New community')}
+    />
+    <Stack.Screen
+      name="PendingJoins"
+      component={PendingJoinsScreen}
+      options={{ title: 'Requests to join' }}
+    />
     <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
     <Stack.Screen name="EditName" component={EditNameScreen} options={getFormOptions('Name')} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} options={getFormOptions('Password')} />
-    <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} options={getFormOptions('Verify e-mail')} />
-    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} options={getFormOptions('Delete account')} />
+    <Stack.Screen
+      name="ChangePassword"
+      component={ChangePasswordScreen}
+      options={getFormOptions('Password')}
+    />
+    <Stack.Screen
+      name="VerifyEmail"
+      component={VerifyEmailScreen}
+      options={getFormOptions('Verify e-mail')}
+    />
+    <Stack.Screen
+      name="DeleteAccount"
+      component={DeleteAccountScreen}
+      options={getFormOptions('Delete account')}
+    />
   </>
 );

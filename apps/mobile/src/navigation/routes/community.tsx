@@ -11,6 +11,10 @@ export type CommunityRoutes = {
 export const communityScreens = (
   <>
     <Stack.Screen name="Community" component={CommunityScreen} options={{ title: 'Community' }} />
-    <Stack.Screen name="CommunityEditor" component={CommunityEditorScreen} options={getFormOptions('Edit community')} />
+    <Stack.Screen
+      name="CommunityEditor"
+      component={CommunityEditorScreen}
+      options={getFormOptions('Edit community')}
+    />
   </>
 );
