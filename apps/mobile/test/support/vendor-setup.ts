@@ -1,3 +1,5 @@
+// TZDate copies the methods of `Date.prototype` when it loads, so it must load before the fake `Date` is installed.
+import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
