@@ -1,5 +1,91 @@
+import { endpoints, getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { useEndpointQuery } from '../../api/hooks';
+import { DateField } from '../../components/forms/DateField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { UnitField } from '../../components/forms/UnitField';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { Banner, RowGroup, SwitchRow, TextField } from '../../ui';
+import { EditorPhotoField } from './EditorPhotoField';
+import { RULE_INPUTS } from './rule-inputs';
+import { SavedRulePicker } from './SavedRulePicker';
+import { useViolationForm } from './use-violation-form';
 
-export function ViolationEditorScreen(): ReactNode {
-  return null;
+function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
+  const { today } = useMembership();
+  const isOnline = useIsOnline();
+  const form = useViolationForm(violation);
+  const { control } = form;
+  const latestNotice = violation?.notices[0];
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={violation ? 'Save changes' : 'Save and review'}
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save this.'}
+    >
+      {latestNotice ? (
+        <Banner
+          tone="neutral"
+          icon={Lock}
+          title={`Notice ${latestNotice.number} stays as it was issued.`}
+          message="The owner sees these changes only if you issue another."
+        />
+      ) : (
+        <UnitField control={control} name="unitId" label="Unit" />
+      )}
+      <SavedRulePicker form={form} />
+      <TextField control={control} {...RULE_INPUTS.category} />
+      <EditorPhotoField control={control} storedPhotos={violation?.photos ?? []} />
+      <TextField
+        control={control}
+        name="description"
+        label="What did you see?"
+        placeholder="The owner reads this in the notice"
+        multiline
+        isOptional
+      />
+      <DateField control={control} name="observedOn" label="Observed" maximumDate={today} />
+      <DateField
+        control={control}
+        name="cureBy"
+        label="Fix by"
+        hint={`A notice has to allow at least ${MIN_CURE_DAYS} days.`}
+        minimumDate={latestNotice?.cureBy ?? getEarliestCureDate(today)}
+      />
+      <TextField control={control} {...RULE_INPUTS.bylawRef} onNext={() => form.setFocus('ruleText')} />
+      <TextField control={control} {...RULE_INPUTS.ruleText} />
+      <TextField control={control} {...RULE_INPUTS.correctiveAction} />
+      <Controller
+        control={control}
+        name="shouldSaveRule"
+        render={({ field }) => (
+          <RowGroup>
+            <SwitchRow
+              title="Save this rule for next time"
+              subtitle="Replaces a saved rule of the same category"
+              value={field.value ?? false}
+              onChange={field.onChange}
+            />
+          </RowGroup>
+        )}
+      />
+    </FormScreen>
+  );
+}
+
+export function ViolationEditorScreen({ route }: ScreenProps<'ViolationEditor'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getViolation, route.params ?? null);
+  if (route.params === undefined) {
+    return <ViolationEditor />;
+  }
+  return (
+    <QueryGate query={query} subject="this violation">
+      {(violation) => <ViolationEditor violation={violation} />}
+    </QueryGate>
+  );
 }

@@ -1,15 +1,30 @@
+import { NoticeResponseScreen } from '../../features/notices/NoticeResponseScreen';
 import { NoticeScreen } from '../../features/notices/NoticeScreen';
 import { NoticesScreen } from '../../features/notices/NoticesScreen';
+import { RecordMailingScreen } from '../../features/notices/RecordMailingScreen';
+import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type NoticeRoutes = {
   Notices: undefined;
   Notice: { noticeId: string };
+  NoticeResponse: { noticeId: string };
+  RecordMailing: { noticeId: string };
 };
 
 export const noticeScreens = (
   <>
     <Stack.Screen name="Notices" component={NoticesScreen} options={{ title: 'Notices' }} />
     <Stack.Screen name="Notice" component={NoticeScreen} options={{ title: 'Notice' }} />
+    <Stack.Screen
+      name="NoticeResponse"
+      component={NoticeResponseScreen}
+      options={getFormOptions('Respond')}
+    />
+    <Stack.Screen
+      name="RecordMailing"
+      component={RecordMailingScreen}
+      options={getFormOptions('Record a mailing')}
+    />
   </>
 );

@@ -1,11 +1,24 @@
-import { ViolationScreen } from '../../features/violations/ViolationScreen';
+import type { SavedRule, ViolationOutcome } from '@hoa/contract';
+import type { LocalPhoto } from '../../components/photos/photo';
+import { AddFineScreen } from '../../features/violations/AddFineScreen';
+import { NoticePreviewScreen } from '../../features/violations/NoticePreviewScreen';
+import { SavedRuleEditorScreen } from '../../features/violations/SavedRuleEditorScreen';
+import { SavedRulesScreen } from '../../features/violations/SavedRulesScreen';
 import { ViolationEditorScreen } from '../../features/violations/ViolationEditorScreen';
+import { OUTCOME_TEXTS, ViolationOutcomeScreen } from '../../features/violations/ViolationOutcomeScreen';
+import { ViolationScreen } from '../../features/violations/ViolationScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type ViolationRoutes = {
-  Violation: { violationId: string };
+  /** The editor passes `newPhotos`, which this screen uploads with progress and retry. */
+  Violation: { violationId: string; newPhotos?: LocalPhoto[] };
   ViolationEditor: { violationId: string } | undefined;
+  ViolationOutcome: { violationId: string; outcome: ViolationOutcome };
+  AddFine: { violationId: string };
+  NoticePreview: { violationId: string };
+  SavedRules: undefined;
+  SavedRuleEditor: { rule: SavedRule } | undefined;
 };
 
 export const violationScreens = (
@@ -14,7 +27,20 @@ export const violationScreens = (
     <Stack.Screen
       name="ViolationEditor"
       component={ViolationEditorScreen}
-      options={getFormOptions('Violation')}
+      options={({ route }) => getFormOptions(route.params ? 'Edit violation' : 'Log a violation')}
+    />
+    <Stack.Screen
+      name="ViolationOutcome"
+      component={ViolationOutcomeScreen}
+      options={({ route }) => getFormOptions(OUTCOME_TEXTS[route.params.outcome].action)}
+    />
+    <Stack.Screen name="AddFine" component={AddFineScreen} options={getFormOptions('Add a fine')} />
+    <Stack.Screen name="NoticePreview" component={NoticePreviewScreen} options={{ title: 'Preview' }} />
+    <Stack.Screen name="SavedRules" component={SavedRulesScreen} options={{ title: 'Saved rules' }} />
+    <Stack.Screen
+      name="SavedRuleEditor"
+      component={SavedRuleEditorScreen}
+      options={({ route }) => getFormOptions(route.params ? 'Edit rule' : 'New rule')}
     />
   </>
 );

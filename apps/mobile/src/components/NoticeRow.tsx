@@ -1,0 +1,35 @@
+import { formatRecentDate, formatUnitName, isViolationOpen, type NoticeSummary } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
+import { useMembership } from '../session/contexts';
+import { Badge, IconTile, Row } from '../ui';
+import { getNoticeBadge } from './violation-appearance';
+
+interface NoticeRowProps {
+  notice: NoticeSummary & { isUnread?: boolean };
+  /** For a row among other kinds of record. The category then moves to the subtitle. */
+  title?: string;
+}
+
+export function NoticeRow({ notice, title }: NoticeRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { role, units, today } = useMembership();
+  const badge = getNoticeBadge(notice);
+  const details = [
+    (role === 'board' || units.length > 1) && formatUnitName(notice.unitLabel),
+    title !== undefined && notice.category,
+    isViolationOpen(notice.violationStatus)
+      ? `Fix by ${formatRecentDate(notice.cureBy, today)}`
+      : `Issued ${formatRecentDate(notice.issuedOn, today)}`,
+  ];
+  return (
+    <Row
+      title={title ?? notice.category}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={<IconTile icon={Mail} tone={badge?.tone} />}
+      trailing={badge && <Badge {...badge} />}
+      onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { formatDate, MAILING_METHOD_LABELS, type NoticeContent, type NoticeMailing } from '@hoa/contract';
+import Mailbox from 'lucide-react-native/icons/mailbox';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { Avatar, IconTile, Row, RowGroup } from '../../ui';
+
+function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][number]): string {
+  if (isOnApp) {
+    return hasEmail ? 'In the app and by e-mail' : 'In the app';
+  }
+  return hasEmail ? 'By e-mail' : 'No e-mail, and not on the app';
+}
+
+interface NoticeDeliveryProps {
+  recipients: NoticeContent['recipients'];
+  mailings?: NoticeMailing[];
+}
+
+/** Who gets a notice, and how. */
+export function NoticeDelivery({ recipients, mailings = [] }: NoticeDeliveryProps): ReactNode {
+  return (
+    <RowGroup>
+      {recipients.length === 0 && <Row title="No owner listed" leading={<IconTile icon={UserRound} />} />}
+      {recipients.map((recipient, index) => (
+        <Row
+          key={index}
+          title={recipient.name}
+          subtitle={describeChannels(recipient)}
+          leading={<Avatar name={recipient.name} />}
+        />
+      ))}
+      {mailings.map(({ id, method, mailedOn, trackingNumber }) => (
+        <Row
+          key={id}
+          title={MAILING_METHOD_LABELS[method]}
+          subtitle={[formatDate(mailedOn, 'medium'), trackingNumber].filter(Boolean).join(' · ')}
+          leading={<IconTile icon={Mailbox} tone="primary" />}
+        />
+      ))}
+    </RowGroup>
+  );
+}

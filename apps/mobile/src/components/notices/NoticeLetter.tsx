@@ -1,0 +1,39 @@
+import { formatDate, type NoticePreview } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { Card, createThemedStyles, DetailRow, RowGroup, sizes, spacing, Text, VStack } from '../../ui';
+import { PhotoGrid } from '../photos/PhotoGrid';
+
+/** The photos and wording of a notice, as its PDF has them. */
+export function NoticeLetter({ notice }: { notice: NoticePreview }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <PhotoGrid photos={notice.photos} />
+      <RowGroup>
+        <DetailRow label="Fix by" value={formatDate(notice.cureBy, 'long')} />
+      </RowGroup>
+      <Card style={styles.letter}>
+        {notice.sections.map(({ heading, text, quote }) => (
+          <VStack key={heading} gap="xs">
+            <Text role="heading" variant="caption" weight="semibold" color="primary">
+              {heading}
+            </Text>
+            <Text selectable>{text}</Text>
+            {quote ? (
+              <VStack style={styles.quote}>
+                <Text selectable color="textMuted">
+                  {quote}
+                </Text>
+              </VStack>
+            ) : null}
+          </VStack>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  letter: { gap: spacing.lg },
+  quote: { paddingLeft: spacing.md, borderLeftWidth: sizes.selectedBorder, borderLeftColor: colors.border },
+}));

@@ -1,0 +1,53 @@
+import { endpoints, formatInstant, type Notice } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useMembership } from '../../session/contexts';
+import { Button, ButtonRow, Footnote } from '../../ui';
+
+function RecipientActions({ notice }: { notice: Notice }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const { showSuccess } = useFeedback();
+  const { id: noticeId, acknowledgedAt } = notice;
+  const acknowledgeNotice = useEndpointMutation(endpoints.acknowledgeNotice);
+  const acknowledgment = useAction(async () => {
+    await acknowledgeNotice({ noticeId });
+    showSuccess('The board can see that you received this.');
+  });
+  return (
+    <>
+      <Footnote align="center">
+        {acknowledgedAt === null
+          ? 'Acknowledging means you got it, not that you agree.'
+          : `Acknowledged on ${formatInstant(acknowledgedAt, timeZone, 'medium')}. You can still disagree.`}
+      </Footnote>
+      <ButtonRow>
+        <Button
+          label="Respond"
+          variant="secondary"
+          onPress={() => navigation.navigate('NoticeResponse', { noticeId })}
+        />
+        {acknowledgedAt === null && (
+          <Button label="Acknowledge" isLoading={acknowledgment.isRunning} onPress={acknowledgment.run} />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+export function NoticeFooter({ notice }: { notice: Notice }): ReactNode {
+  const navigation = useNavigation();
+  if (notice.isRecipient) {
+    return <RecipientActions notice={notice} />;
+  }
+  return (
+    <Button
+      label="Record a mailing"
+      variant={notice.needsMailing ? 'primary' : 'secondary'}
+      onPress={() => navigation.navigate('RecordMailing', { noticeId: notice.id })}
+    />
+  );
+}

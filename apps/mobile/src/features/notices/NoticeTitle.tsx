@@ -1,0 +1,20 @@
+import { formatDate, formatUnitName, type Notice } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { getNoticeBadge } from '../../components/violation-appearance';
+import { Badge, TitleBlock } from '../../ui';
+
+export function NoticeTitle({ notice }: { notice: Notice }): ReactNode {
+  const badge = getNoticeBadge(notice);
+  const details = [
+    `Notice ${notice.number}`,
+    formatUnitName(notice.unitLabel),
+    formatDate(notice.issuedOn, 'medium'),
+  ];
+  return (
+    <TitleBlock
+      title={notice.category}
+      subtitle={details.join(' · ')}
+      badge={badge && <Badge {...badge} />}
+    />
+  );
+}

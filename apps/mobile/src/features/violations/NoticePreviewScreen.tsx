@@ -1,0 +1,75 @@
+import { endpoints, formatUnitName, isDeliverableOnline, type NoticePreview } from '@hoa/contract';
+import FileText from 'lucide-react-native/icons/file-text';
+import Lock from 'lucide-react-native/icons/lock';
+import Mailbox from 'lucide-react-native/icons/mailbox';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useOpenFile } from '../../components/files/use-remote-file';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
+import { NoticeLetter } from '../../components/notices/NoticeLetter';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { Badge, Banner, Button, Footnote, TitleBlock } from '../../ui';
+import { IssueNoticeButton } from './IssueNoticeButton';
+
+function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
+  const opening = useOpenFile();
+  return (
+    <>
+      <TitleBlock
+        title={preview.category}
+        subtitle={`Notice to ${formatUnitName(preview.unitLabel)}`}
+        badge={<Badge label="Not issued yet" />}
+      />
+      {!isDeliverableOnline(preview.recipients) && (
+        <Banner
+          tone="warning"
+          icon={Mailbox}
+          title="You'll need to mail this one."
+          message="Once it's issued, print the PDF and record the mailing."
+        />
+      )}
+      <NoticeDelivery recipients={preview.recipients} />
+      <NoticeLetter notice={preview} />
+      <Button
+        label="Preview the PDF"
+        icon={FileText}
+        variant="secondary"
+        isLoading={opening.isRunning}
+        onPress={() => opening.run({ url: preview.pdfUrl, title: 'Notice preview', extension: 'pdf' })}
+      />
+      <Footnote icon={Lock} align="center">
+        A notice cannot be changed once it is issued.
+      </Footnote>
+    </>
+  );
+}
+
+export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePreview'>): ReactNode {
+  const { violationId } = route.params;
+  const { showSuccess } = useFeedback();
+  const query = useEndpointQuery(endpoints.getNoticePreview, { violationId });
+  const issueNotice = useEndpointMutation(endpoints.issueNotice);
+  const id = useCreateId();
+  const issuing = useAction(async () => {
+    const notice = await issueNotice({ id, violationId });
+    showSuccess(`Notice ${notice.number} ${notice.needsMailing ? 'is ready to mail' : 'is on its way'}.`);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+  return (
+    <QueryScreen
+      query={query}
+      subject="the preview"
+      renderFooter={() => (
+        <IssueNoticeButton label="Issue this notice" isLoading={issuing.isRunning} onPress={issuing.run} />
+      )}
+    >
+      {(preview) => <PreviewContent preview={preview} />}
+    </QueryScreen>
+  );
+}

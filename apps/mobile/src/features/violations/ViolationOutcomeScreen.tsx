@@ -1,0 +1,78 @@
+import { endpoints, type Violation, type ViolationOutcome } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { Banner, TextField } from '../../ui';
+import { FineField } from './FineField';
+import { ViolationTitle } from './ViolationTitle';
+
+export const OUTCOME_TEXTS: Record<
+  ViolationOutcome,
+  Record<'action' | 'title' | 'message' | 'result', string>
+> = {
+  cured: {
+    action: 'Mark as fixed',
+    title: 'This ends the violation.',
+    message: 'The owner will see their notice marked as fixed.',
+    result: 'Marked as fixed.',
+  },
+  escalated: {
+    action: 'Escalate',
+    title: 'Check your bylaws before you fine.',
+    message: 'They may call for a hearing first. You can add the fine later.',
+    result: 'Violation escalated.',
+  },
+  closed: {
+    action: 'Close violation',
+    title: "A closed violation can't be reopened.",
+    message: 'Its history, notices and any fine stay on record.',
+    result: 'Violation closed.',
+  },
+};
+
+function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: ViolationOutcome }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const setStatus = useEndpointMutation(endpoints.setViolationStatus);
+  const { action, title, message, result } = OUTCOME_TEXTS[outcome];
+  const form = useSubmitForm({
+    schema: endpoints.setViolationStatus.request,
+    defaultValues: { status: outcome, note: '', fineCents: null },
+    async onSubmit(values) {
+      await setStatus({ ...values, violationId: violation.id });
+      showSuccess(result);
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel={action}>
+      <ViolationTitle violation={violation} />
+      <Banner tone="neutral" icon={Info} title={title} message={message} />
+      {outcome === 'escalated' && <FineField control={form.control} name="fineCents" isOptional />}
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note"
+        hint="Only the board sees this."
+        multiline
+        isOptional
+      />
+    </FormScreen>
+  );
+}
+
+export function ViolationOutcomeScreen({ route }: ScreenProps<'ViolationOutcome'>): ReactNode {
+  const { violationId, outcome } = route.params;
+  const query = useEndpointQuery(endpoints.getViolation, { violationId });
+  return (
+    <QueryGate query={query} subject="this violation">
+      {(violation) => <OutcomeForm violation={violation} outcome={outcome} />}
+    </QueryGate>
+  );
+}

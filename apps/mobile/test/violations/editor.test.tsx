@@ -1,0 +1,101 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildPage,
+  buildUnit,
+  buildUnitPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+import { buildViolation, PHOTO, RULE_FIELDS } from './builders';
+
+const RULE = { id: 'rule-1', ...RULE_FIELDS };
+
+async function openBoardScreen(routeName, params) {
+  const device = createDevice({ role: 'board' });
+  const { server } = device;
+  server.setResponse(endpoints.listUnits, buildUnitPage([buildUnit()]));
+  server.setResponse(endpoints.listSavedRules, buildPage([RULE]));
+  server.setResponse(endpoints.createSavedRule, RULE);
+  server.setResponse(endpoints.deleteSavedRule);
+  server.setResponse(endpoints.createViolation, buildViolation());
+  server.setResponse(endpoints.updateViolation, buildViolation());
+  server.setResponse(endpoints.getViolation, buildViolation());
+  server.setResponse(endpoints.uploadViolationPhoto, PHOTO);
+  server.setResponse(endpoints.deleteViolationPhoto);
+  await launchApp(device, routeName, params);
+  return device;
+}
+
+test('logs a violation from a saved rule, with a cure date 30 days out', async () => {
+  const { server } = await openBoardScreen('ViolationEditor');
+  await pressButton(/Dana Reyes/);
+  await pressButton('Trash bins');
+
+  await pressButton('Save and review');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createViolation)).toMatchObject([
+    { ...RULE_FIELDS, unitId: UNIT_ID, cureBy: '2027-04-09' },
+  ]);
+});
+
+test('uploads a photo from the editor to the saved violation', async () => {
+  const { server } = await openBoardScreen('ViolationEditor');
+  await pressButton(/Dana Reyes/);
+  await fillField('Category', 'Parking');
+  await pressButton('Take photo');
+
+  await pressButton('Save and review');
+
+  await flushPendingWork();
+  const [{ id: violationId }] = server.getRequests(endpoints.createViolation);
+  expect(server.getRequests(endpoints.uploadViolationPhoto)).toMatchObject([{ violationId }]);
+});
+
+test('asks for a unit and a category', async () => {
+  await openBoardScreen('ViolationEditor');
+
+  await pressButton('Save and review');
+
+  expect(await screen.findByText('Choose a unit.')).toBeVisible();
+  expect(screen.getByText('Enter a category, like Trash bins.')).toBeVisible();
+});
+
+test.each([
+  ['Save changes', [{ photoId: PHOTO.id }]],
+  ['Cancel', []],
+])('applies the removal of a photo only on saving: %s', async (buttonName, expectedRequests) => {
+  const { server } = await openBoardScreen('ViolationEditor', { violationId: 'violation-1' });
+  await pressButton('Remove photo 1');
+
+  await pressButton(buttonName);
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.deleteViolationPhoto)).toMatchObject(expectedRequests);
+});
+
+test('adds a saved rule', async () => {
+  const { server } = await openBoardScreen('SavedRules');
+  await pressButton('Add a rule');
+  await fillField('Category', 'Parking');
+
+  await pressButton('Save rule');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createSavedRule)).toMatchObject([{ category: 'Parking' }]);
+});
+
+test('deletes a saved rule', async () => {
+  const { server } = await openBoardScreen('SavedRules');
+  await pressButton(/Trash bins/);
+
+  await pressButton('Delete rule');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.deleteSavedRule)).toMatchObject([{ ruleId: RULE.id }]);
+});

@@ -1,0 +1,112 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  setOnline,
+} from '../support';
+import { buildNotice, buildViolation } from './builders';
+
+async function openViolation(fields) {
+  const device = createDevice({ role: 'board' });
+  const violation = buildViolation(fields);
+  device.server.setResponse(endpoints.getViolation, violation);
+  device.server.setResponse(endpoints.setViolationStatus, violation);
+  device.server.setResponse(endpoints.addViolationFine, violation);
+  device.server.setResponse(endpoints.getNoticePreview, buildNotice());
+  device.server.setResponse(endpoints.issueNotice, buildNotice());
+  await launchApp(device, 'Violation', { violationId: violation.id });
+  await flushPendingWork();
+  return device;
+}
+
+test('lists the violations of the chosen filter', async () => {
+  const device = createDevice({ role: 'board' });
+  const counts = { awaitingAction: 0, noticed: 0, draft: 0 };
+  device.server.setResponse(endpoints.listViolations, ({ filter }) =>
+    buildPage(filter === 'done' ? [buildViolation({ status: 'cured' })] : [], { counts }),
+  );
+  await launchApp(device, 'Tabs', { screen: 'ViolationsTab' });
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Done' }));
+
+  expect(await screen.findByRole('button', { name: /Trash bins/ })).toHaveTextContent(/Fixed/);
+});
+
+test('lists what an incomplete draft lacks, the photo first', async () => {
+  await openViolation({ photos: [], bylawRef: '' });
+
+  await pressButton('Issue notice');
+
+  const [firstAlert, secondAlert] = screen.getAllByRole('alert');
+  expect(firstAlert).toHaveTextContent('Add at least one photo.');
+  expect(secondAlert).toHaveTextContent('Add the bylaw reference.');
+});
+
+test('issues the notice from its preview', async () => {
+  await openViolation();
+  await pressButton('Issue notice');
+
+  await pressButton('Issue this notice');
+
+  expect(await screen.findByText('Notice 12 is on its way.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Issue notice', 'Connect to the internet to issue a notice.'],
+  ['Take photo', 'Connect to the internet to add photos.'],
+])('disables "%s" offline and says why', async (name, reason) => {
+  const device = await openViolation();
+
+  await setOnline(device, false);
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+  expect(screen.getByText(reason)).toBeVisible();
+});
+
+test('holds the notice back while a photo has failed to upload', async () => {
+  const { server } = await openViolation();
+  server.setNetworkError(endpoints.uploadViolationPhoto);
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: 'Retry photo 2' });
+
+  await pressButton('Issue notice');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.getNoticePreview)).toEqual([]);
+});
+
+test('offers no escalation on the cure date', async () => {
+  await openViolation({ status: 'noticed', cureBy: '2027-03-10' });
+
+  expect(screen.getByRole('button', { name: 'Mark as fixed' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
+});
+
+test('escalates with a fine after the cure date', async () => {
+  const { server } = await openViolation({ status: 'noticed', cureBy: '2027-03-09' });
+  await pressButton('Escalate');
+  await fillField('Fine', '50');
+
+  await pressButton('Escalate');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.setViolationStatus)).toMatchObject([
+    { status: 'escalated', fineCents: 5000 },
+  ]);
+});
+
+test('adds a fine to an escalated violation', async () => {
+  const { server } = await openViolation({ status: 'escalated' });
+  await pressButton('Add a fine');
+  await fillField('Fine', '75.50');
+
+  await pressButton('Post fine');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.addViolationFine)).toMatchObject([{ amountCents: 7550 }]);
+});

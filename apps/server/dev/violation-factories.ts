@@ -1,0 +1,45 @@
+import {
+  addCalendarDays,
+  endpoints,
+  getCalendarDate,
+  PROPOSED_CURE_DAYS,
+  type EndpointInput,
+  type NoticeSummary,
+  type Violation,
+} from '@hoa/contract';
+import { once } from 'es-toolkit';
+import sharp from 'sharp';
+import type { UnitHandle } from './factories';
+
+export type ViolationFields = Partial<EndpointInput<typeof endpoints.createViolation>> & { photos?: File[] };
+
+const getDefaultPhoto = once(async () => {
+  const image = sharp({ create: { width: 80, height: 60, channels: 3, background: 'green' } });
+  return new File([new Uint8Array(await image.jpeg().toBuffer())], 'photo.jpg');
+});
+
+/** Creates a draft that has everything a notice needs, unless `fields` take something away. */
+export async function createViolation(
+  unit: UnitHandle,
+  { photos, ...fields }: ViolationFields = {},
+): Promise<Violation> {
+  const { board, server } = unit.community;
+  const today = getCalendarDate(server.context.clock.getNow(), 'UTC');
+  const { id: violationId } = await board.call(endpoints.createViolation, {
+    unitId: unit.id,
+    category: 'Trash bins',
+    bylawRef: 'Bylaws § 7.3',
+    cureBy: addCalendarDays(today, PROPOSED_CURE_DAYS),
+    ...fields,
+  });
+  for (const file of photos ?? [await getDefaultPhoto()]) {
+    await board.call(endpoints.uploadViolationPhoto, { violationId, file });
+  }
+  return board.call(endpoints.getViolation, { violationId });
+}
+
+/** Creates a violation and issues its first notice. */
+export async function createNotice(unit: UnitHandle, fields: ViolationFields = {}): Promise<NoticeSummary> {
+  const violation = await createViolation(unit, fields);
+  return unit.community.board.call(endpoints.issueNotice, { violationId: violation.id });
+}

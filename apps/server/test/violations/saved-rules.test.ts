@@ -1,0 +1,68 @@
+import { endpoints } from '@hoa/contract';
+import { expect, test } from 'vitest';
+import { createCommunity, createHousehold, createViolation } from './support';
+
+test('pages saved rules in alphabetical order', async () => {
+  const { board } = await createHousehold();
+  for (const category of ['Trash', 'lawn', 'Fence']) {
+    await board.call(endpoints.createSavedRule, { category });
+  }
+  const { nextCursor } = await board.call(endpoints.listSavedRules, { limit: 1 });
+
+  const { items } = await board.call(endpoints.listSavedRules, { cursor: nextCursor });
+
+  expect(items.map((rule) => rule.category)).toEqual(['lawn', 'Trash']);
+});
+
+test('refuses a second rule with the same category in another case', async () => {
+  const { board } = await createHousehold();
+  await board.call(endpoints.createSavedRule, { category: 'Trash' });
+
+  const { body } = await board.send(endpoints.createSavedRule, { category: 'TRASH' });
+
+  expect(body.fieldErrors).toEqual({ category: 'A saved rule already has this category.' });
+});
+
+test('replaces the saved rule of a category with the one typed into a violation', async () => {
+  const { board, unit } = await createHousehold();
+  await board.call(endpoints.createSavedRule, { category: 'trash', bylawRef: '§ 1' });
+
+  await createViolation(unit, { category: 'Trash', bylawRef: '§ 2', shouldSaveRule: true });
+
+  expect((await board.call(endpoints.listSavedRules)).items).toMatchObject([
+    { category: 'Trash', bylawRef: '§ 2' },
+  ]);
+});
+
+test('updates a rule', async () => {
+  const { board } = await createHousehold();
+  const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
+
+  await board.call(endpoints.updateSavedRule, { ruleId, category: 'Bins' });
+
+  expect((await board.call(endpoints.listSavedRules)).items).toMatchObject([
+    { id: ruleId, category: 'Bins' },
+  ]);
+});
+
+test('deletes a rule', async () => {
+  const { board } = await createHousehold();
+  const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
+
+  await board.call(endpoints.deleteSavedRule, { ruleId });
+
+  expect((await board.call(endpoints.listSavedRules)).items).toEqual([]);
+});
+
+test.each(['updateSavedRule', 'deleteSavedRule'])(
+  "%s does not reach another community's rule",
+  async (name) => {
+    const { server, board } = await createHousehold();
+    const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
+    const otherCommunity = await createCommunity(server);
+
+    const { statusCode } = await otherCommunity.board.send(endpoints[name], { ruleId, category: 'Bins' });
+
+    expect(statusCode).toBe(404);
+  },
+);
