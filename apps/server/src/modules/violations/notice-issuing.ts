@@ -21,7 +21,7 @@ import { recordViolationEvent } from './history';
 import { getAccessibleNotice } from './notice-access';
 import { photoFileIdsOfNotice } from './notice-detail';
 import { buildNoticeDraft, type NoticeDraft } from './notice-draft';
-import { addPdfUrl, type NoticeRow } from './notice-lists';
+import { addPdfUrl } from './notice-lists';
 import { renderNoticePdf } from './notice-pdf';
 import { buildNoticeNotification } from './notifications';
 import { lockViolation } from './violation-record';
@@ -88,14 +88,16 @@ async function insertNotice(
 async function markViolationNoticed(
   transaction: Transaction,
   member: Member,
-  { violationId, number, cureBy, unitLabel, category }: NoticeRow,
+  { violation, content }: NoticeDraft,
+  number: number,
 ): Promise<void> {
+  const { id: violationId, unitLabel, category } = violation;
   await transaction
     .updateTable('violations')
     .set({ status: 'noticed' })
     .where((builder) => builder.and({ id: violationId, status: 'draft' }))
     .execute();
-  const detail = `Notice ${number}, fix by ${formatDate(cureBy, 'medium')}`;
+  const detail = `Notice ${number}, fix by ${formatDate(content.cureBy, 'medium')}`;
   await recordViolationEvent(transaction, member, { violationId, kind: 'noticed', detail });
   const summary = `Issued notice ${number} to ${formatUnitName(unitLabel)}: ${category}`;
   await recordAuditEvent(transaction, member, 'notices', summary);
@@ -126,8 +128,8 @@ export async function issueNotice(
       contentType: PDF_CONTENT_TYPE,
     });
     await insertNotice(transaction, member, draft, { id, number, fileId: file.id });
+    await markViolationNoticed(transaction, member, draft, number);
     const notice = await getAccessibleNotice(transaction, member, id);
-    await markViolationNoticed(transaction, member, notice);
     await enqueueNotification(transaction, jobQueue, buildNoticeNotification(member, notice, file.path));
     return notice;
   });
