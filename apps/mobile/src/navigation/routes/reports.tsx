@@ -1,6 +1,5 @@
 import { ReportsScreen } from '../../features/reports/ReportsScreen';
 import { StatementScreen } from '../../features/reports/StatementScreen';
-import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type ReportRoutes = {
@@ -11,6 +10,6 @@ export type ReportRoutes = {
 export const reportScreens = (
   <>
     <Stack.Screen name="Reports" component={ReportsScreen} options={{ title: 'Reports' }} />
-    <Stack.Screen name="Statement" component={StatementScreen} options={getFormOptions('Statement')} />
+    <Stack.Screen name="Statement" component={StatementScreen} options={{ title: 'Statement' }} />
   </>
 );

@@ -55,9 +55,6 @@ function planUnit(unit: FileUnit, existing: ExistingUnit | undefined, asOfDate: 
       `The dues of ${unitName} change from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)}.`,
     );
   }
-  if (!existing && unit.duesCents === null) {
-    warnings.push(`${unitName} has no dues, so it isn't billed until you set them.`);
-  }
   if (residentChanges.added.length > 0) {
     for (const { name } of residentChanges.unlisted) {
       warnings.push(

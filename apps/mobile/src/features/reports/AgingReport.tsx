@@ -1,0 +1,72 @@
+import { AGING_BUCKET_NAMES, AGING_BUCKETS, endpoints, formatCents, type AgingAccount, type AgingBucketName } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { useEndpointPath } from '../../components/files/use-endpoint-path';
+import { ListScreen } from '../../components/screens/ListScreen';
+import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
+import { useMembership } from '../../session/contexts';
+import { EmptyState } from '../../ui';
+import { AgingSummary } from './AgingSummary';
+import { OwingStatementsRow } from './OwingStatementsRow';
+import { ReportSkeleton } from './ReportSkeleton';
+import { ShareCsvButton } from './ShareCsvButton';
+
+function findOldestBucket(account: AgingAccount): AgingBucketName | undefined {
+  return AGING_BUCKET_NAMES.filter((name) => account[name] > 0).pop();
+}
+
+function getSectionTitle(account: AgingAccount): string {
+  const bucketName = findOldestBucket(account);
+  if (bucketName === undefined) {
+    return 'Paid ahead';
+  }
+  return bucketName === 'currentCents' ? 'Not late yet' : `${AGING_BUCKETS[bucketName].label} late`;
+}
+
+function describeAccount(account: AgingAccount): string {
+  const bucketName = findOldestBucket(account);
+  const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
+  const details = [account.isFormerOwner && 'Former owner', hasNewerCharges && `${formatCents(account[bucketName])} is this late`];
+  return details.filter(Boolean).join(' · ');
+}
+
+function AccountRow({ account }: { account: AgingAccount }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <UnitRow
+      label={account.unitLabel}
+      ownerNames={account.ownerNames}
+      detail={describeAccount(account)}
+      tone={getOverdueTone(account.daysOverdue)}
+      trailing={<UnitBalance balanceCents={account.balanceCents} daysOverdue={account.daysOverdue} />}
+      onPress={() => navigation.navigate('Ledger', { unitId: account.unitId, ownershipId: account.isFormerOwner ? account.id : undefined })}
+    />
+  );
+}
+
+export function AgingReport({ header }: { header: ReactNode }): ReactNode {
+  const { today } = useMembership();
+  const query = useEndpointPages(endpoints.getAgingReport, {});
+  const csvUrl = useEndpointPath(endpoints.downloadAgingReport, {});
+  const hasAccounts = query.data !== undefined && query.data[0].items.length > 0;
+  return (
+    <ListScreen
+      query={query}
+      subject="the report"
+      header={header}
+      skeleton={<ReportSkeleton />}
+      renderSummary={({ totals }) => (
+        <>
+          {hasAccounts && <AgingSummary totals={totals} />}
+          {totals.owingAccountCount > 0 && <OwingStatementsRow accountCount={totals.owingAccountCount} />}
+        </>
+      )}
+      getSectionTitle={getSectionTitle}
+      renderItem={(account) => <AccountRow account={account} />}
+      emptyState={<EmptyState icon={CircleCheck} title="Everyone is paid up." message="Unpaid charges will show up here, sorted by how late they are." />}
+      footer={hasAccounts && <ShareCsvButton url={csvUrl} title={`Aging ${today}`} />}
+    />
+  );
+}

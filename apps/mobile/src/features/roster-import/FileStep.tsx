@@ -1,0 +1,28 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import Eye from 'lucide-react-native/icons/eye';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { ReactNode } from 'react';
+import { IconTile, Row, RowGroup, ScrollScreen } from '../../ui';
+import { ExampleSheet } from './ExampleSheet';
+import { StepFooter } from './StepFooter';
+import { StepHeader } from './StepHeader';
+import type { PreviewRequest } from './use-roster-draft';
+
+interface FileStepProps {
+  request: PreviewRequest;
+  onChooseFile: () => void;
+}
+
+export function FileStep({ request, onChooseFile }: FileStepProps): ReactNode {
+  return (
+    <ScrollScreen gap="lg" footer={<StepFooter request={request} label="Choose a file" onPress={onChooseFile} />}>
+      <StepHeader stepNumber={1} title="Bring in your owner list" subtitle="Use the spreadsheet you already keep." />
+      <ExampleSheet />
+      <RowGroup>
+        <Row leading={<IconTile icon={FileSpreadsheet} tone="primary" />} title="Excel or CSV" subtitle="Google Sheets and Numbers export both." />
+        <Row leading={<IconTile icon={Columns3} tone="primary" />} title="Any columns, in any order" subtitle="Each home just needs a unit or an address." />
+        <Row leading={<IconTile icon={Eye} tone="primary" />} title="You check it first" subtitle="Nothing is saved or sent until you say so." />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

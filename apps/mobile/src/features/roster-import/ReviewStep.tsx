@@ -1,0 +1,101 @@
+import { calendarDateField, endpoints, formatCount, formatNames, getEarliestAsOfDate, type CalendarDate, type RosterImportResult, type RosterPreview } from '@hoa/contract';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointUpload } from '../../components/files/use-endpoint-upload';
+import { DateField } from '../../components/forms/DateField';
+import { FormError } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useMembership } from '../../session/contexts';
+import { Screen, TextButton, type Action } from '../../ui';
+import { ImportTotals } from './ImportTotals';
+import { PreviewList } from './PreviewList';
+import { StepFooter } from './StepFooter';
+import { StepHeader } from './StepHeader';
+import { UnbilledDuesSwitch } from './UnbilledDuesSwitch';
+import type { PreviewRequest, RosterDraft } from './use-roster-draft';
+
+const reviewSchema = v.object({ asOfDate: calendarDateField });
+
+interface ReviewStepProps {
+  draft: RosterDraft;
+  request: PreviewRequest;
+  onChangeAsOfDate: (asOfDate: CalendarDate) => void;
+  onChooseFile: () => void;
+  onEditColumns: () => void;
+  onImported: (result: RosterImportResult) => void;
+}
+
+function describePreview({ errors, units, warnings, skippedRows }: RosterPreview): { title: string; subtitle: string } {
+  if (errors.length > 0) {
+    return { title: `${formatCount(errors.length, 'thing')} to fix first`, subtitle: 'Nothing was imported. Fix your spreadsheet, then choose it again.' };
+  }
+  if (units.length === 0) {
+    return { title: 'Nothing to import', subtitle: 'Every row was skipped.' };
+  }
+  const notes = [
+    ...(warnings.length > 0 ? [`${formatCount(warnings.length, 'thing')} to check`] : []),
+    ...(skippedRows.length > 0 ? [formatCount(skippedRows.length, 'skipped row')] : []),
+  ];
+  return { title: 'Ready to import', subtitle: notes.length > 0 ? `See ${formatNames(notes)} below.` : 'Compare the totals with your spreadsheet.' };
+}
+
+export function ReviewStep({ draft: { file, options, preview }, request, onChangeAsOfDate, onChooseFile, onEditColumns, onImported }: ReviewStepProps): ReactNode {
+  const { today } = useMembership();
+  const importRoster = useEndpointUpload(endpoints.importRoster);
+  const [shouldPostDues, setShouldPostDues] = useState(true);
+  const hasUnbilledDues = preview.unbilledDues.totalCents > 0;
+  const form = useSubmitForm({
+    schema: reviewSchema,
+    defaultValues: { asOfDate: options.asOfDate },
+    async onSubmit() {
+      const unbilledDuesAction = hasUnbilledDues && shouldPostDues ? 'post' : 'skip';
+      onImported(await importRoster({ ...options, unbilledDuesAction }, { fileUri: file.uri }));
+    },
+  });
+  const { isSubmitting } = useFormState({ control: form.control });
+  const asOfDate = useWatch({ control: form.control, name: 'asOfDate' });
+  const isPreviewStale = asOfDate !== options.asOfDate;
+  const refreshStalePreview = useEffectEvent(() => isPreviewStale && onChangeAsOfDate(asOfDate));
+  useEffect(() => void refreshStalePreview(), [asOfDate]);
+  const isImportable = preview.errors.length === 0 && preview.units.length > 0;
+
+  function getPrimaryAction(): Action {
+    if (!isImportable) {
+      return { label: 'Choose the file again', onPress: onChooseFile };
+    }
+    if (isPreviewStale) {
+      return { label: 'Update totals', onPress: () => onChangeAsOfDate(asOfDate) };
+    }
+    return { label: `Import ${formatCount(preview.units.length, 'unit')}`, onPress: form.submit };
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      <StepFooter request={request} isLoading={isSubmitting} {...getPrimaryAction()} />
+      <TextButton label="Back to columns" onPress={onEditColumns} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <PreviewList preview={preview}>
+        <StepHeader stepNumber={3} {...describePreview(preview)} />
+        {isImportable && (
+          <>
+            <ImportTotals totals={preview.totals} />
+            <DateField
+              control={form.control}
+              name="asOfDate"
+              label="Balances as of"
+              hint="The last day that your spreadsheet includes."
+              minimumDate={getEarliestAsOfDate(today)}
+              maximumDate={today}
+            />
+            {hasUnbilledDues && <UnbilledDuesSwitch unbilledDues={preview.unbilledDues} value={shouldPostDues} onChange={setShouldPostDues} />}
+          </>
+        )}
+      </PreviewList>
+    </Screen>
+  );
+}
