@@ -94,6 +94,12 @@ describe('balances', () => {
   });
 });
 
+test('warns about blank dues when other units have dues', () => {
+  const roster = parseLines(['Unit,Owner,Dues', '1,Ana,200', '2,Bo,n/a']);
+
+  expect(roster.warnings).toEqual([matchRowMessage(3, 'has no dues')]);
+});
+
 describe('skipped rows', () => {
   test.each([
     ['Grand Total:,,200,', 'A total'],

@@ -1,4 +1,11 @@
-import { AGING_BUCKET_NAMES, AGING_BUCKETS, endpoints, formatCents, type AgingAccount, type AgingBucketName } from '@hoa/contract';
+import {
+  AGING_BUCKET_NAMES,
+  AGING_BUCKETS,
+  endpoints,
+  formatCents,
+  type AgingAccount,
+  type AgingBucketName,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -28,7 +35,10 @@ function getSectionTitle(account: AgingAccount): string {
 function describeAccount(account: AgingAccount): string {
   const bucketName = findOldestBucket(account);
   const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
-  const details = [account.isFormerOwner && 'Former owner', hasNewerCharges && `${formatCents(account[bucketName])} is this late`];
+  const details = [
+    account.isFormerOwner && 'Former owner',
+    hasNewerCharges && `${formatCents(account[bucketName])} is this late`,
+  ];
   return details.filter(Boolean).join(' · ');
 }
 
@@ -41,7 +51,12 @@ function AccountRow({ account }: { account: AgingAccount }): ReactNode {
       detail={describeAccount(account)}
       tone={getOverdueTone(account.daysOverdue)}
       trailing={<UnitBalance balanceCents={account.balanceCents} daysOverdue={account.daysOverdue} />}
-      onPress={() => navigation.navigate('Ledger', { unitId: account.unitId, ownershipId: account.isFormerOwner ? account.id : undefined })}
+      onPress={() =>
+        navigation.navigate('Ledger', {
+          unitId: account.unitId,
+          ownershipId: account.isFormerOwner ? account.id : undefined,
+        })
+      }
     />
   );
 }
@@ -65,7 +80,13 @@ export function AgingReport({ header }: { header: ReactNode }): ReactNode {
       )}
       getSectionTitle={getSectionTitle}
       renderItem={(account) => <AccountRow account={account} />}
-      emptyState={<EmptyState icon={CircleCheck} title="Everyone is paid up." message="Unpaid charges will show up here, sorted by how late they are." />}
+      emptyState={
+        <EmptyState
+          icon={CircleCheck}
+          title="Everyone is paid up."
+          message="Unpaid charges will show up here, sorted by how late they are."
+        />
+      }
       footer={hasAccounts && <ShareCsvButton url={csvUrl} title={`Aging ${today}`} />}
     />
   );

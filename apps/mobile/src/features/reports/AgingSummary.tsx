@@ -1,4 +1,11 @@
-import { AGING_BUCKET_NAMES, AGING_BUCKETS, formatCents, formatCount, type AgingBucketName, type AgingTotals } from '@hoa/contract';
+import {
+  AGING_BUCKET_NAMES,
+  AGING_BUCKETS,
+  formatCents,
+  formatCount,
+  type AgingBucketName,
+  type AgingTotals,
+} from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, HStack, radii, spacing, Text, useColors, type ColorName } from '../../ui';
@@ -26,7 +33,11 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
       <ReportTotal
         label="Owed today"
         amountCents={totals.balanceCents + totals.creditCents}
-        caption={totals.creditCents > 0 ? `${accountCount} · others paid ${formatCents(totals.creditCents)} ahead` : accountCount}
+        caption={
+          totals.creditCents > 0
+            ? `${accountCount} · others paid ${formatCents(totals.creditCents)} ahead`
+            : accountCount
+        }
       />
       <HStack aria-hidden gap="xs" style={styles.bar}>
         {owedBuckets.map(({ label, amountCents, backgroundColor }) => (
@@ -39,7 +50,11 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
             <View style={[styles.mark, { backgroundColor }]} />
             <Text color="textMuted">{label}</Text>
           </HStack>
-          <Text isTabular weight={amountCents > 0 ? 'semibold' : 'regular'} color={amountCents > 0 ? 'text' : 'textMuted'}>
+          <Text
+            isTabular
+            weight={amountCents > 0 ? 'semibold' : 'regular'}
+            color={amountCents > 0 ? 'text' : 'textMuted'}
+          >
             {formatCents(amountCents)}
           </Text>
         </HStack>

@@ -19,8 +19,14 @@ export function OwingStatementsRow({ accountCount }: { accountCount: number }): 
       <Row
         leading={<IconTile icon={Printer} tone={isOnline ? 'primary' : 'neutral'} />}
         title="Print statements"
-        subtitle={isOnline ? `One PDF with ${formatCount(accountCount, 'letter')} to mail` : 'Connect to the internet to print.'}
-        trailing={isRunning ? <ActivityIndicator aria-label="Preparing" color={colors.textMuted} /> : undefined}
+        subtitle={
+          isOnline
+            ? `One PDF with ${formatCount(accountCount, 'letter')} to mail`
+            : 'Connect to the internet to print.'
+        }
+        trailing={
+          isRunning ? <ActivityIndicator aria-label="Preparing" color={colors.textMuted} /> : undefined
+        }
         onPress={isOnline ? () => run({ url, title: `Statements ${today}`, extension: 'pdf' }) : undefined}
       />
     </RowGroup>

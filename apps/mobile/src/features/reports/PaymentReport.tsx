@@ -22,7 +22,13 @@ function PaymentRow({ payment }: { payment: ReceivedPayment }): ReactNode {
       label={payment.unitLabel}
       ownerNames={payment.ownerNames}
       detail={formatPaymentMethod(payment.paymentMethod, payment.paymentDetail)}
-      trailing={<RowValue value={formatCents(payment.receivedCents)} color={isReversal ? 'danger' : 'text'} caption={isReversal ? 'returned' : undefined} />}
+      trailing={
+        <RowValue
+          value={formatCents(payment.receivedCents)}
+          color={isReversal ? 'danger' : 'text'}
+          caption={isReversal ? 'returned' : undefined}
+        />
+      }
       onPress={() => navigation.navigate('LedgerEntry', { entryId: payment.id })}
     />
   );
@@ -43,14 +49,26 @@ export function PaymentReport({ header }: { header: ReactNode }): ReactNode {
       header={
         <>
           {header}
-          <PeriodPicker period={period} names={['this_month', 'last_month', 'this_year', 'last_year', 'custom']} />
+          <PeriodPicker
+            period={period}
+            names={['this_month', 'last_month', 'this_year', 'last_year', 'custom']}
+          />
         </>
       }
       skeleton={<ReportSkeleton />}
-      renderSummary={({ methodTotals }) => <PaymentSummary methodTotals={methodTotals} filter={methodFilter} onChangeFilter={setMethodFilter} />}
+      renderSummary={({ methodTotals }) => (
+        <PaymentSummary methodTotals={methodTotals} filter={methodFilter} onChangeFilter={setMethodFilter} />
+      )}
       getSectionTitle={(payment) => formatDate(payment.postedOn, 'long')}
       renderItem={(payment) => <PaymentRow payment={payment} />}
-      emptyState={<EmptyState icon={Banknote} tone="neutral" title="No payments on these dates." message="Choose other dates to see more." />}
+      emptyState={
+        <EmptyState
+          icon={Banknote}
+          tone="neutral"
+          title="No payments on these dates."
+          message="Choose other dates to see more."
+        />
+      }
       footer={hasPayments && <ShareCsvButton url={csvUrl} title={`Payments ${request.endDate ?? today}`} />}
     />
   );

@@ -1,4 +1,11 @@
-import { formatCents, formatCount, formatPaymentMethod, sumCents, type PaymentMethod, type PaymentMethodTotal } from '@hoa/contract';
+import {
+  formatCents,
+  formatCount,
+  formatPaymentMethod,
+  sumCents,
+  type PaymentMethod,
+  type PaymentMethodTotal,
+} from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { Card, DetailRow, FilterChips, RowGroup } from '../../ui';
 import { ReportTotal } from './ReportTotal';
@@ -21,21 +28,34 @@ function describePayments(methodTotals: PaymentMethodTotal[]): string {
 export function PaymentSummary({ methodTotals, filter, onChangeFilter }: PaymentSummaryProps): ReactNode {
   // The selected method stays an option in a period that has no payment by it.
   const filters = new Set<MethodFilter>(['all', ...methodTotals.map((total) => total.paymentMethod), filter]);
-  const options = [...filters].map((value) => ({ value, label: value === 'all' ? 'All methods' : formatPaymentMethod(value) }));
+  const options = [...filters].map((value) => ({
+    value,
+    label: value === 'all' ? 'All methods' : formatPaymentMethod(value),
+  }));
   const receivedCents = sumCents(methodTotals.map((total) => total.receivedCents));
   return (
     <>
       {methodTotals.length > 0 && (
         <RowGroup>
           <Card>
-            <ReportTotal label="Received" amountCents={receivedCents} caption={describePayments(methodTotals)} />
+            <ReportTotal
+              label="Received"
+              amountCents={receivedCents}
+              caption={describePayments(methodTotals)}
+            />
           </Card>
           {methodTotals.map((total) => (
-            <DetailRow key={total.paymentMethod} label={formatPaymentMethod(total.paymentMethod)} value={formatCents(total.receivedCents)} />
+            <DetailRow
+              key={total.paymentMethod}
+              label={formatPaymentMethod(total.paymentMethod)}
+              value={formatCents(total.receivedCents)}
+            />
           ))}
         </RowGroup>
       )}
-      {(methodTotals.length > 1 || filter !== 'all') && <FilterChips options={options} value={filter} onChange={onChangeFilter} />}
+      {(methodTotals.length > 1 || filter !== 'all') && (
+        <FilterChips options={options} value={filter} onChange={onChangeFilter} />
+      )}
     </>
   );
 }

@@ -23,7 +23,13 @@ export function PeriodPicker({ period, names }: { period: Period; names: PeriodN
       {period.name === 'custom' && (
         <>
           <DateField control={control} name="startDate" label="From" maximumDate={range.endDate} />
-          <DateField control={control} name="endDate" label="Through" minimumDate={range.startDate} maximumDate={today} />
+          <DateField
+            control={control}
+            name="endDate"
+            label="Through"
+            minimumDate={range.startDate}
+            maximumDate={today}
+          />
         </>
       )}
     </>

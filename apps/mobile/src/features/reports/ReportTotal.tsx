@@ -11,9 +11,13 @@ interface ReportTotalProps {
 export function ReportTotal({ label, amountCents, caption }: ReportTotalProps): ReactNode {
   return (
     <VStack accessible>
-      <Text variant="caption" color="textMuted">{label}</Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
       <Text variant="largeTitle">{formatCents(amountCents)}</Text>
-      <Text variant="caption" color="textMuted">{caption}</Text>
+      <Text variant="caption" color="textMuted">
+        {caption}
+      </Text>
     </VStack>
   );
 }

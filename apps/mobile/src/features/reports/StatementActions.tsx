@@ -18,10 +18,25 @@ export function StatementActions({ request, title }: StatementActionsProps): Rea
   const file = { url: useEndpointPath(endpoints.downloadStatement, request), title, extension: 'pdf' };
   return (
     <>
-      {!isOnline && <Footnote icon={CloudOff} align="center">Connect to the internet to get the PDF.</Footnote>}
+      {!isOnline && (
+        <Footnote icon={CloudOff} align="center">
+          Connect to the internet to get the PDF.
+        </Footnote>
+      )}
       <ButtonRow>
-        <Button label="Share or print" variant="secondary" isDisabled={!isOnline} isLoading={shareFile.isRunning} onPress={() => shareFile.run(file)} />
-        <Button label="Open PDF" isDisabled={!isOnline} isLoading={openFile.isRunning} onPress={() => openFile.run(file)} />
+        <Button
+          label="Share or print"
+          variant="secondary"
+          isDisabled={!isOnline}
+          isLoading={shareFile.isRunning}
+          onPress={() => shareFile.run(file)}
+        />
+        <Button
+          label="Open PDF"
+          isDisabled={!isOnline}
+          isLoading={openFile.isRunning}
+          onPress={() => openFile.run(file)}
+        />
       </ButtonRow>
     </>
   );

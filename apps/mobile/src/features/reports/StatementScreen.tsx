@@ -1,4 +1,14 @@
-import { endpoints, formatBalance, formatCents, formatCount, formatDate, formatDateRange, formatUnitName, getStatementTitle, type Statement } from '@hoa/contract';
+import {
+  endpoints,
+  formatBalance,
+  formatCents,
+  formatCount,
+  formatDate,
+  formatDateRange,
+  formatUnitName,
+  getStatementTitle,
+  type Statement,
+} from '@hoa/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
@@ -49,8 +59,14 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
     <QueryScreen
       query={query}
       subject="the statement"
-      header={query.status !== 'forbidden' && <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />}
-      renderFooter={(statement) => <StatementActions request={request} title={getStatementTitle(statement)} />}
+      header={
+        query.status !== 'forbidden' && (
+          <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />
+        )
+      }
+      renderFooter={(statement) => (
+        <StatementActions request={request} title={getStatementTitle(statement)} />
+      )}
     >
       {(statement) => <StatementSummary statement={statement} />}
     </QueryScreen>

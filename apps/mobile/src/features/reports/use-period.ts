@@ -1,4 +1,11 @@
-import { addCalendarDays, getMonthStart, type CalendarDate, type DateRange, type DateRangeRequest, formatDate } from '@hoa/contract';
+import {
+  addCalendarDays,
+  getMonthStart,
+  type CalendarDate,
+  type DateRange,
+  type DateRangeRequest,
+  formatDate,
+} from '@hoa/contract';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useMembership } from '../../session/contexts';
@@ -41,7 +48,14 @@ function getPresetRange(name: Exclude<PeriodName, 'custom'>, today: CalendarDate
 export function usePeriod(initialName: PeriodName): Period {
   const { today } = useMembership();
   const [name, setName] = useState(initialName);
-  const { control } = useForm<DateRange>({ defaultValues: { startDate: getYearStart(today), endDate: today } });
+  const { control } = useForm<DateRange>({
+    defaultValues: { startDate: getYearStart(today), endDate: today },
+  });
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
-  return { name, setName, control, range: name === 'custom' ? { startDate, endDate } : getPresetRange(name, today) };
+  return {
+    name,
+    setName,
+    control,
+    range: name === 'custom' ? { startDate, endDate } : getPresetRange(name, today),
+  };
 }

@@ -33,7 +33,13 @@ function FieldPicker({ column, onChange }: ColumnRowProps): ReactNode {
   const { control, getValues } = useForm({ defaultValues: { field: column.field } });
   return (
     <View style={styles.picker}>
-      <ChoiceField control={control} name="field" label="What is in this column?" options={FIELD_OPTIONS} onSelect={() => onChange(getValues('field'))} />
+      <ChoiceField
+        control={control}
+        name="field"
+        label="What is in this column?"
+        options={FIELD_OPTIONS}
+        onSelect={() => onChange(getValues('field'))}
+      />
     </View>
   );
 }
@@ -54,7 +60,10 @@ export function ColumnRow({ column, onChange }: ColumnRowProps): ReactNode {
         subtitle={column.sampleValue || 'Empty'}
         trailing={
           <HStack gap="xs">
-            <Badge label={FIELD_LABELS[column.field]} tone={column.field === 'ignored' ? 'neutral' : 'primary'} />
+            <Badge
+              label={FIELD_LABELS[column.field]}
+              tone={column.field === 'ignored' ? 'neutral' : 'primary'}
+            />
             <Icon glyph={isOpen ? ChevronUp : ChevronDown} />
           </HStack>
         }

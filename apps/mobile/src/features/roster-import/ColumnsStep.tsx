@@ -20,7 +20,15 @@ interface ColumnsStepProps {
   onContinue: (fields: RosterField[]) => void;
 }
 
-export function ColumnsStep({ draft: { file, preview }, request, fieldChoices, onChangeFieldChoices, onChooseFile, onChooseSheet, onContinue }: ColumnsStepProps): ReactNode {
+export function ColumnsStep({
+  draft: { file, preview },
+  request,
+  fieldChoices,
+  onChangeFieldChoices,
+  onChooseFile,
+  onChooseSheet,
+  onContinue,
+}: ColumnsStepProps): ReactNode {
   const columns = preview.columns.map((column, index) => {
     const key = `${index} ${column.header}`;
     const field = fieldChoices[key] ?? column.field;
@@ -31,7 +39,12 @@ export function ColumnsStep({ draft: { file, preview }, request, fieldChoices, o
   const footer = (
     <>
       {mappingError !== undefined && <Banner tone="warning" title={mappingError} />}
-      <StepFooter request={request} label="Continue" isDisabled={!hasSheet} onPress={() => onContinue(columns.map((column) => column.field))} />
+      <StepFooter
+        request={request}
+        label="Continue"
+        isDisabled={!hasSheet}
+        onPress={() => onContinue(columns.map((column) => column.field))}
+      />
     </>
   );
 
@@ -42,7 +55,9 @@ export function ColumnsStep({ draft: { file, preview }, request, fieldChoices, o
         <Row
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={file.name}
-          subtitle={hasSheet && `${formatCount(columns.length, 'column')}, named in row ${preview.headerRowNumber}`}
+          subtitle={
+            hasSheet && `${formatCount(columns.length, 'column')}, named in row ${preview.headerRowNumber}`
+          }
           trailing={<TextButton label="Change" onPress={onChooseFile} />}
         />
       </RowGroup>
@@ -50,7 +65,13 @@ export function ColumnsStep({ draft: { file, preview }, request, fieldChoices, o
         <Section title="Sheet">
           <RowGroup>
             {preview.sheetNames.map((name) => (
-              <SelectionRow key={name} role="radio" title={name} isSelected={name === preview.sheetName} onPress={() => onChooseSheet(name)} />
+              <SelectionRow
+                key={name}
+                role="radio"
+                title={name}
+                isSelected={name === preview.sheetName}
+                onPress={() => onChooseSheet(name)}
+              />
             ))}
           </RowGroup>
         </Section>
@@ -58,7 +79,11 @@ export function ColumnsStep({ draft: { file, preview }, request, fieldChoices, o
       {hasSheet && (
         <RowGroup>
           {columns.map((column) => (
-            <ColumnRow key={column.key} column={column} onChange={(field) => onChangeFieldChoices({ ...fieldChoices, [column.key]: field })} />
+            <ColumnRow
+              key={column.key}
+              column={column}
+              onChange={(field) => onChangeFieldChoices({ ...fieldChoices, [column.key]: field })}
+            />
           ))}
         </RowGroup>
       )}

@@ -13,12 +13,21 @@ const EXAMPLE_COLUMNS = [
 export function ExampleSheet(): ReactNode {
   return (
     <HeroCard hasMotif={false}>
-      <HStack accessible role="img" aria-label="A spreadsheet with the columns Unit, Owner, Dues and Balance" justify="space-between">
+      <HStack
+        accessible
+        role="img"
+        aria-label="A spreadsheet with the columns Unit, Owner, Dues and Balance"
+        justify="space-between"
+      >
         {EXAMPLE_COLUMNS.map(({ header, values, align }) => (
           <VStack key={header} gap="sm" align={align} style={styles.column}>
-            <Text weight="semibold" color="accent" maxFontSizeMultiplier={1}>{header}</Text>
+            <Text weight="semibold" color="accent" maxFontSizeMultiplier={1}>
+              {header}
+            </Text>
             {values.map((value) => (
-              <Text key={value} color="onHeroMuted" isTabular maxFontSizeMultiplier={1}>{value}</Text>
+              <Text key={value} color="onHeroMuted" isTabular maxFontSizeMultiplier={1}>
+                {value}
+              </Text>
             ))}
           </VStack>
         ))}

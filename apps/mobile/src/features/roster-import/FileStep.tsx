@@ -15,13 +15,32 @@ interface FileStepProps {
 
 export function FileStep({ request, onChooseFile }: FileStepProps): ReactNode {
   return (
-    <ScrollScreen gap="lg" footer={<StepFooter request={request} label="Choose a file" onPress={onChooseFile} />}>
-      <StepHeader stepNumber={1} title="Bring in your owner list" subtitle="Use the spreadsheet you already keep." />
+    <ScrollScreen
+      gap="lg"
+      footer={<StepFooter request={request} label="Choose a file" onPress={onChooseFile} />}
+    >
+      <StepHeader
+        stepNumber={1}
+        title="Bring in your owner list"
+        subtitle="Use the spreadsheet you already keep."
+      />
       <ExampleSheet />
       <RowGroup>
-        <Row leading={<IconTile icon={FileSpreadsheet} tone="primary" />} title="Excel or CSV" subtitle="Google Sheets and Numbers export both." />
-        <Row leading={<IconTile icon={Columns3} tone="primary" />} title="Any columns, in any order" subtitle="Each home just needs a unit or an address." />
-        <Row leading={<IconTile icon={Eye} tone="primary" />} title="You check it first" subtitle="Nothing is saved or sent until you say so." />
+        <Row
+          leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
+          title="Excel or CSV"
+          subtitle="Google Sheets and Numbers export both."
+        />
+        <Row
+          leading={<IconTile icon={Columns3} tone="primary" />}
+          title="Any columns, in any order"
+          subtitle="Each home just needs a unit or an address."
+        />
+        <Row
+          leading={<IconTile icon={Eye} tone="primary" />}
+          title="You check it first"
+          subtitle="Nothing is saved or sent until you say so."
+        />
       </RowGroup>
     </ScrollScreen>
   );

@@ -6,7 +6,10 @@ import { InvitationOffer } from './InvitationOffer';
 
 export function ImportResult({ result }: { result: RosterImportResult }): ReactNode {
   return (
-    <FormResultScreen title={`${formatCount(result.unitCount, 'unit')} imported`} message="You'll find them under Dues.">
+    <FormResultScreen
+      title={`${formatCount(result.unitCount, 'unit')} imported`}
+      message="You'll find them under Dues."
+    >
       <InvitationOffer />
       <ImportTotals totals={result} postedDuesCents={result.postedDuesCents} />
     </FormResultScreen>

@@ -2,16 +2,26 @@ import { formatCents, type RosterTotals } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { DetailRow, RowGroup } from '../../ui';
 
-export function ImportTotals({ totals, postedDuesCents = 0 }: { totals: RosterTotals; postedDuesCents?: number }): ReactNode {
+export function ImportTotals({
+  totals,
+  postedDuesCents = 0,
+}: {
+  totals: RosterTotals;
+  postedDuesCents?: number;
+}): ReactNode {
   const matchedUnitCount = totals.unitCount - totals.newUnitCount;
   return (
     <RowGroup>
       <DetailRow label="New units" value={totals.newUnitCount.toLocaleString('en-US')} />
-      {matchedUnitCount > 0 && <DetailRow label="Units you already have" value={matchedUnitCount.toLocaleString('en-US')} />}
+      {matchedUnitCount > 0 && (
+        <DetailRow label="Units you already have" value={matchedUnitCount.toLocaleString('en-US')} />
+      )}
       <DetailRow label="Owners" value={totals.residentCount.toLocaleString('en-US')} />
       <DetailRow label="Dues each period" value={formatCents(totals.duesCents)} />
       <DetailRow label="Opening balances" value={formatCents(totals.owedCents)} />
-      {totals.creditCents > 0 && <DetailRow label="Opening credits" value={formatCents(-totals.creditCents)} />}
+      {totals.creditCents > 0 && (
+        <DetailRow label="Opening credits" value={formatCents(-totals.creditCents)} />
+      )}
       {postedDuesCents > 0 && <DetailRow label="Past dues posted" value={formatCents(postedDuesCents)} />}
     </RowGroup>
   );

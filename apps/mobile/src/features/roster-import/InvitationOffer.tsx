@@ -14,7 +14,14 @@ export function InvitationOffer(): ReactNode {
   const { run, isRunning } = useAction(async () => setSentCount((await sendInvitations({})).sentCount));
 
   if (sentCount !== undefined) {
-    return <Banner tone="primary" icon={MailCheck} title={`${formatCount(sentCount, 'invitation')} sent`} message="You'll hear when someone joins." />;
+    return (
+      <Banner
+        tone="primary"
+        icon={MailCheck}
+        title={`${formatCount(sentCount, 'invitation')} sent`}
+        message="You'll hear when someone joins."
+      />
+    );
   }
   return (
     <>
@@ -28,7 +35,9 @@ export function InvitationOffer(): ReactNode {
           onPress={run}
         />
       )}
-      <Footnote align="center">Owners who join see their own balance. You can invite them any time under Members.</Footnote>
+      <Footnote align="center">
+        Owners who join see their own balance. You can invite them any time under Members.
+      </Footnote>
     </>
   );
 }

@@ -1,4 +1,10 @@
-import { formatBalance, formatCents, type RosterPreview, type RosterUnit, type RowMessage } from '@hoa/contract';
+import {
+  formatBalance,
+  formatCents,
+  type RosterPreview,
+  type RosterUnit,
+  type RowMessage,
+} from '@hoa/contract';
 import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -12,7 +18,12 @@ import { FilterChips, IconTile, Row, RowValue, spacing, useContentPadding, VStac
 const LIST_NAMES = ['errors', 'units', 'warnings', 'skippedRows'] as const;
 type ListName = (typeof LIST_NAMES)[number];
 
-const LIST_LABELS: Record<ListName, string> = { errors: 'To fix', units: 'Units', warnings: 'To check', skippedRows: 'Skipped' };
+const LIST_LABELS: Record<ListName, string> = {
+  errors: 'To fix',
+  units: 'Units',
+  warnings: 'To check',
+  skippedRows: 'Skipped',
+};
 
 const MESSAGE_TILES: Partial<Record<ListName, ReactNode>> = {
   errors: <IconTile icon={CircleAlert} tone="danger" />,
@@ -27,19 +38,31 @@ function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
     <UnitRow
       label={unit.label}
       ownerNames={unit.residents.map((resident) => resident.name)}
-      detail={[!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail].filter(Boolean).join(' · ')}
+      detail={[!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" />}
     />
   );
 }
 
 /** The rows of `preview`, one list at a time, under `children`. */
-export function PreviewList({ preview, children }: { preview: RosterPreview; children: ReactNode }): ReactNode {
+export function PreviewList({
+  preview,
+  children,
+}: {
+  preview: RosterPreview;
+  children: ReactNode;
+}): ReactNode {
   const contentPadding = useContentPadding();
   const [selectedName, setSelectedName] = useState<ListName>();
   const listNames = LIST_NAMES.filter((name) => preview[name].length > 0);
   const listName = listNames.find((name) => name === selectedName) ?? listNames[0] ?? 'units';
-  const options = listNames.map((value) => ({ value, label: LIST_LABELS[value], count: preview[value].length }));
+  const options = listNames.map((value) => ({
+    value,
+    label: LIST_LABELS[value],
+    count: preview[value].length,
+  }));
   return (
     <FlashList
       data={buildListCells<RosterUnit | RowMessage>(preview[listName])}
@@ -49,7 +72,11 @@ export function PreviewList({ preview, children }: { preview: RosterPreview; chi
           {'label' in cell.item ? (
             <ImportedUnitRow unit={cell.item} />
           ) : (
-            <Row leading={MESSAGE_TILES[listName]} title={`Row ${cell.item.rowNumber}`} subtitle={cell.item.message} />
+            <Row
+              leading={MESSAGE_TILES[listName]}
+              title={`Row ${cell.item.rowNumber}`}
+              subtitle={cell.item.message}
+            />
           )}
         </ListCellView>
       )}

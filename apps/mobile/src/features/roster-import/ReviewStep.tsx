@@ -1,4 +1,13 @@
-import { calendarDateField, endpoints, formatCount, formatNames, getEarliestAsOfDate, type CalendarDate, type RosterImportResult, type RosterPreview } from '@hoa/contract';
+import {
+  calendarDateField,
+  endpoints,
+  formatCount,
+  formatNames,
+  getEarliestAsOfDate,
+  type CalendarDate,
+  type RosterImportResult,
+  type RosterPreview,
+} from '@hoa/contract';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -26,9 +35,15 @@ interface ReviewStepProps {
   onImported: (result: RosterImportResult) => void;
 }
 
-function describePreview({ errors, units, warnings, skippedRows }: RosterPreview): { title: string; subtitle: string } {
+function describePreview({ errors, units, warnings, skippedRows }: RosterPreview): {
+  title: string;
+  subtitle: string;
+} {
   if (errors.length > 0) {
-    return { title: `${formatCount(errors.length, 'thing')} to fix first`, subtitle: 'Nothing was imported. Fix your spreadsheet, then choose it again.' };
+    return {
+      title: `${formatCount(errors.length, 'thing')} to fix first`,
+      subtitle: 'Nothing was imported. Fix your spreadsheet, then choose it again.',
+    };
   }
   if (units.length === 0) {
     return { title: 'Nothing to import', subtitle: 'Every row was skipped.' };
@@ -37,10 +52,21 @@ function describePreview({ errors, units, warnings, skippedRows }: RosterPreview
     ...(warnings.length > 0 ? [`${formatCount(warnings.length, 'thing')} to check`] : []),
     ...(skippedRows.length > 0 ? [formatCount(skippedRows.length, 'skipped row')] : []),
   ];
-  return { title: 'Ready to import', subtitle: notes.length > 0 ? `See ${formatNames(notes)} below.` : 'Compare the totals with your spreadsheet.' };
+  return {
+    title: 'Ready to import',
+    subtitle:
+      notes.length > 0 ? `See ${formatNames(notes)} below.` : 'Compare the totals with your spreadsheet.',
+  };
 }
 
-export function ReviewStep({ draft: { file, options, preview }, request, onChangeAsOfDate, onChooseFile, onEditColumns, onImported }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  draft: { file, options, preview },
+  request,
+  onChangeAsOfDate,
+  onChooseFile,
+  onEditColumns,
+  onImported,
+}: ReviewStepProps): ReactNode {
   const { today } = useMembership();
   const importRoster = useEndpointUpload(endpoints.importRoster);
   const [shouldPostDues, setShouldPostDues] = useState(true);
@@ -92,7 +118,13 @@ export function ReviewStep({ draft: { file, options, preview }, request, onChang
               minimumDate={getEarliestAsOfDate(today)}
               maximumDate={today}
             />
-            {hasUnbilledDues && <UnbilledDuesSwitch unbilledDues={preview.unbilledDues} value={shouldPostDues} onChange={setShouldPostDues} />}
+            {hasUnbilledDues && (
+              <UnbilledDuesSwitch
+                unbilledDues={preview.unbilledDues}
+                value={shouldPostDues}
+                onChange={setShouldPostDues}
+              />
+            )}
           </>
         )}
       </PreviewList>

@@ -10,9 +10,14 @@ interface UnbilledDuesSwitchProps {
   onChange: (value: boolean) => void;
 }
 
-export function UnbilledDuesSwitch({ unbilledDues: { dueDates, totalCents }, ...switchProps }: UnbilledDuesSwitchProps): ReactNode {
+export function UnbilledDuesSwitch({
+  unbilledDues: { dueDates, totalCents },
+  ...switchProps
+}: UnbilledDuesSwitchProps): ReactNode {
   const dates =
-    dueDates.length > MAX_LISTED_DATE_COUNT ? formatCount(dueDates.length, 'due date') : formatNames(dueDates.map((date) => formatDate(date, 'short')));
+    dueDates.length > MAX_LISTED_DATE_COUNT
+      ? formatCount(dueDates.length, 'due date')
+      : formatNames(dueDates.map((date) => formatDate(date, 'short')));
   return (
     <RowGroup>
       <SwitchRow

@@ -37,7 +37,10 @@ export function useRosterDraft(): RosterDraftState {
   async function loadPreview(file: PickedDocument, options: PreviewOptions): Promise<RosterPreview | null> {
     latestOptions.current = options;
     if (file.sizeBytes > LIMITS.rosterFileBytes) {
-      setRequest({ status: 'failed', message: `${formatFileTooLargeMessage(LIMITS.rosterFileBytes)} Save just the owner list as CSV.` });
+      setRequest({
+        status: 'failed',
+        message: `${formatFileTooLargeMessage(LIMITS.rosterFileBytes)} Save just the owner list as CSV.`,
+      });
       return null;
     }
     setRequest({ status: 'loading' });

@@ -35,19 +35,49 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
         confirmLabel: 'Record sale',
         isDestructive: true,
       });
-      if (isConfirmed) {
-        const transfer = await transferUnit({ ...values, id, unitId: unit.id, sellerOwnershipId: unit.ownershipId });
-        onRecorded({ ...transfer, unitId: unit.id, unitLabel: unit.label, buyerName: values.buyer.name });
+      if (!isConfirmed) {
+        // Marks the submission as unsuccessful, so that leaving still asks before discarding.
+        form.setError('root', { type: 'canceled' });
+        return;
       }
+      const transfer = await transferUnit({
+        ...values,
+        id,
+        unitId: unit.id,
+        sellerOwnershipId: unit.ownershipId,
+      });
+      onRecorded({ ...transfer, unitId: unit.id, unitLabel: unit.label, buyerName: values.buyer.name });
     },
   });
   const closingDate = useWatch({ control: form.control, name: 'closingDate' });
 
   return (
-    <FormScreen form={form} submitLabel="Record sale" disabledReason={isOnline ? undefined : 'Connect to the internet to record a sale.'}>
-      <TitleBlock title={formatUnitName(unit.label)} subtitle={sellerNames.length > 0 ? `Sold by ${formatOwnerNames(sellerNames)}` : undefined} />
-      <TextField control={form.control} name="buyer.name" label="Buyer's name" autoCapitalize="words" autoComplete="off" autoCorrect={false} />
-      <EmailField control={form.control} name="buyer.email" label="Buyer's e-mail" hint="With it, they can join without waiting for approval." autoComplete="off" isOptional />
+    <FormScreen
+      form={form}
+      submitLabel="Record sale"
+      disabledReason={isOnline ? undefined : 'Connect to the internet to record a sale.'}
+    >
+      <TitleBlock
+        title={formatUnitName(unit.label)}
+        subtitle={sellerNames.length > 0 ? `Sold by ${formatOwnerNames(sellerNames)}` : undefined}
+      />
+      <TextField
+        control={form.control}
+        name="buyer.name"
+        label="Buyer's name"
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        onNext={() => form.setFocus('buyer.email')}
+      />
+      <EmailField
+        control={form.control}
+        name="buyer.email"
+        label="Buyer's e-mail"
+        hint="With it, they can join without waiting for approval."
+        autoComplete="off"
+        isOptional
+      />
       <DateField control={form.control} name="closingDate" label="Closing date" maximumDate={today} />
       <SalePreview unitId={unit.id} closingDate={closingDate} />
     </FormScreen>

@@ -15,11 +15,15 @@ export function SalePreview(sale: { unitId: string; closingDate: CalendarDate })
       {preview && (
         <RowGroup>
           <DetailRow label="Moves to the buyer" value={formatCents(preview.movedDuesCents)} />
-          {preview.voidedLateFeeCents > 0 && <DetailRow label="Late fees canceled" value={formatCents(preview.voidedLateFeeCents)} />}
+          {preview.voidedLateFeeCents > 0 && (
+            <DetailRow label="Late fees canceled" value={formatCents(preview.voidedLateFeeCents)} />
+          )}
           <DetailRow label="Stays with the seller" value={formatBalance(preview.sellerBalanceCents)} />
         </RowGroup>
       )}
-      <Footnote>Dues that fell due after closing move to the buyer. Everything else stays with the seller.</Footnote>
+      <Footnote>
+        Dues that fell due after closing move to the buyer. Everything else stays with the seller.
+      </Footnote>
     </VStack>
   );
 }

@@ -16,7 +16,10 @@ export interface RecordedSale extends UnitTransfer {
 export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
   const { run, isRunning } = useOpenFile();
   const unitName = formatUnitName(sale.unitLabel);
-  const url = useEndpointPath(endpoints.downloadStatement, { unitId: sale.unitId, ownershipId: sale.sellerOwnershipId });
+  const url = useEndpointPath(endpoints.downloadStatement, {
+    unitId: sale.unitId,
+    ownershipId: sale.sellerOwnershipId,
+  });
   return (
     <FormResultScreen title="Sale recorded" message={`${sale.buyerName} now owns ${unitName}.`}>
       <RowGroup>
@@ -31,7 +34,9 @@ export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
         isLoading={isRunning}
         onPress={() => run({ url, title: `Final statement ${unitName}`, extension: 'pdf' })}
       />
-      <Footnote align="center">{"The seller's ledger stays on the unit's page, where you can still record their payments."}</Footnote>
+      <Footnote align="center">
+        {"The seller's ledger stays on the unit's page, where you can still record their payments."}
+      </Footnote>
     </FormResultScreen>
   );
 }

@@ -48,6 +48,12 @@ function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit): FileUn
   };
 }
 
+function listBlankDuesWarnings(units: FileUnit[]): RowMessage[] {
+  const blankUnits = units.filter((unit) => unit.duesCents === null);
+  const message = "This row has no dues. A new unit isn't billed until you set them.";
+  return blankUnits.length < units.length ? blankUnits.map(({ rowNumber }) => ({ rowNumber, message })) : [];
+}
+
 export function readRows(table: Table, layout: RowLayout): FileRoster {
   const noteRows = findNoteRows(table, layout);
   const unitsByLabel = new Map<string, FileUnit>();
@@ -87,12 +93,13 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
     }
   }
 
+  const units = [...unitsByLabel.values()];
   const listMessages = (key: 'errors' | 'warnings'): RowMessage[] =>
     unitRows.flatMap((row) => row[key].map((message) => ({ rowNumber: row.rowNumber, message })));
   return {
-    units: [...unitsByLabel.values()],
+    units,
     errors: listMessages('errors'),
-    warnings: listMessages('warnings'),
+    warnings: [...listMessages('warnings'), ...listBlankDuesWarnings(units)],
     skippedRows,
   };
 }

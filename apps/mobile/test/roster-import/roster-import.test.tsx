@@ -1,0 +1,180 @@
+import { endpoints, PERSON_FILTERS } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createDevice, flushPendingWork, launchApp, pickDate, pressButton, setOnline } from '../support';
+
+const TOTALS = {
+  unitCount: 1,
+  newUnitCount: 1,
+  residentCount: 0,
+  duesCents: 20000,
+  owedCents: 0,
+  creditCents: 7550,
+};
+
+function buildPreview(fields = {}) {
+  return {
+    sheetNames: [''],
+    sheetName: '',
+    headerRowNumber: 1,
+    columns: [
+      { header: 'Lot', sampleValue: '1A', field: 'label' },
+      { header: 'Carried over', sampleValue: '($75.50)', field: 'ignored' },
+    ],
+    units: [
+      {
+        label: '1A',
+        isNew: true,
+        streetAddress: null,
+        duesCents: 20000,
+        openingBalanceCents: -7550,
+        shouldPostBalance: true,
+        residents: [],
+      },
+    ],
+    totals: TOTALS,
+    unbilledDues: { dueDates: [], totalCents: 0 },
+    errors: [],
+    warnings: [],
+    skippedRows: [],
+    ...fields,
+  };
+}
+
+async function openImport({ preview = buildPreview(), sizeBytes = 900 } = {}) {
+  const device = createDevice({ role: 'board' });
+  const counts = Object.fromEntries(PERSON_FILTERS.map((filter) => [filter, 0]));
+  device.services.documentPicker.pickDocument.mockResolvedValue({
+    uri: 'file:///owners',
+    name: 'Owners.csv',
+    sizeBytes,
+  });
+  device.server.setResponse(endpoints.previewRosterImport, preview);
+  device.server.setResponse(endpoints.importRoster, { ...TOTALS, postedDuesCents: 0 });
+  device.server.setResponse(endpoints.getMemberSummary, {
+    inviteCode: 'K7MP4XQD',
+    joinRequestCount: 0,
+    invitableCount: 2,
+    counts,
+  });
+  device.server.setResponse(endpoints.sendInvitations, { sentCount: 2 });
+  await launchApp(device, 'RosterImport');
+  return device;
+}
+
+async function openReview(preview) {
+  const device = await openImport({ preview });
+  await pressButton('Choose a file');
+  await pressButton('Continue');
+  await flushPendingWork();
+  return device;
+}
+
+test('refuses a file over 5 MB without sending it', async () => {
+  const { server } = await openImport({ sizeBytes: 5_242_881 });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/The limit is 5 MB/)).toBeVisible();
+  expect(server.getRequests(endpoints.previewRosterImport)).toEqual([]);
+});
+
+test("shows why the server couldn't read a file", async () => {
+  const { server } = await openImport();
+  server.setError(endpoints.previewRosterImport, 400, { message: 'Save it as CSV UTF-8.' });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('Save it as CSV UTF-8.')).toBeVisible();
+});
+
+test('disables choosing a file offline', async () => {
+  await setOnline(await openImport(), false);
+
+  expect(screen.getByRole('button', { name: 'Choose a file' })).toBeDisabled();
+});
+
+test('imports with a changed mapping', async () => {
+  const { server } = await openImport();
+  await pressButton('Choose a file');
+  await pressButton(/Carried over/);
+  await fireEvent.press(screen.getByRole('radio', { name: 'Balance' }));
+  await pressButton('Continue');
+
+  await pressButton('Import 1 unit');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.importRoster)).toMatchObject([{ columnFields: 'label,balance' }]);
+});
+
+test('previews the sheet that the user chooses', async () => {
+  const { server } = await openImport({
+    preview: buildPreview({ sheetNames: ['North', 'South'], sheetName: null }),
+  });
+  await pressButton('Choose a file');
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'South' }));
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.previewRosterImport).at(-1)).toMatchObject({ sheetName: 'South' });
+});
+
+test('lists errors by row and offers no import', async () => {
+  await openReview(buildPreview({ errors: [{ rowNumber: 5, message: 'This row has no unit.' }] }));
+
+  expect(screen.getByText('Row 5')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
+});
+
+test('lists skipped rows', async () => {
+  await openReview(buildPreview({ skippedRows: [{ rowNumber: 9, message: 'A past owner.' }] }));
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'Skipped 1' }));
+
+  expect(await screen.findByText('A past owner.')).toBeOnTheScreen();
+});
+
+test.each([
+  { isSwitchOn: true, expectedAction: 'post' },
+  { isSwitchOn: false, expectedAction: 'skip' },
+])(
+  'sends $expectedAction for the dues since an earlier as-of date',
+  async ({ isSwitchOn, expectedAction }) => {
+    const { server } = await openReview();
+    server.setResponse(
+      endpoints.previewRosterImport,
+      buildPreview({ unbilledDues: { dueDates: ['2027-03-01'], totalCents: 20000 } }),
+    );
+    await pickDate('Balances as of', new Date(2027, 1, 28));
+    await fireEvent(
+      await screen.findByRole('switch', { name: 'Post dues since then' }),
+      'valueChange',
+      isSwitchOn,
+    );
+
+    await pressButton('Import 1 unit');
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.importRoster)).toMatchObject([
+      { asOfDate: '2027-02-28', unbilledDuesAction: expectedAction },
+    ]);
+  },
+);
+
+test('offers no import while the preview is for another as-of date', async () => {
+  const { server } = await openReview();
+  server.setNetworkError(endpoints.previewRosterImport);
+
+  await pickDate('Balances as of', new Date(2027, 1, 28));
+
+  await flushPendingWork();
+  expect(screen.getByRole('button', { name: 'Update totals' })).toBeEnabled();
+});
+
+test('sends invitations on request after the import', async () => {
+  await openReview();
+  await pressButton('Import 1 unit');
+
+  await pressButton('E-mail 2 invitations');
+
+  expect(await screen.findByText('2 invitations sent')).toBeVisible();
+});
