@@ -1,5 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
+import { payOnline } from '../../dev/payment-factories';
 import {
   createCharge,
   createCommunity,
@@ -38,6 +40,14 @@ test('continues the running balance on the next page', async () => {
   });
 
   expect(secondPage).toMatchObject({ items: [{ runningBalanceCents: 10000 }], nextCursor: null });
+});
+
+test('reports a processing bank payment apart from the balance', async () => {
+  const unit = await createUnit(await createCommunity(await createTestServer()));
+  await createCharge(unit, { amountCents: 20000 });
+  await payOnline(unit, await createResident(unit), { testNumber: TEST_NUMBERS.approvedBank });
+
+  expect(await getLedger(unit)).toMatchObject({ balanceCents: 20000, processingPaymentCents: 20000 });
 });
 
 test("refuses a resident a neighbor's ledger", async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,6 +22,11 @@ export function DuesMenu(): ReactNode {
         { label: 'Remind overdue units', icon: BellRing, onPress: () => navigation.navigate('Reminders') },
         { label: 'Charge many units', icon: Receipt, onPress: () => navigation.navigate('BulkCharge') },
         { label: 'Change dues', icon: Pencil, onPress: () => navigation.navigate('BulkDues') },
+        {
+          label: 'Due dates and late fees',
+          icon: CalendarClock,
+          onPress: () => navigation.navigate('BillingSettings'),
+        },
         { label: 'Add units', icon: HousePlus, onPress: () => navigation.navigate('AddUnits') },
         {
           label: 'Import a spreadsheet',
