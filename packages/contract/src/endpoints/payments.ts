@@ -70,6 +70,12 @@ export const paymentEndpoints = defineEndpoints({
     access: 'member',
     response: paymentOutcomeSchema,
   },
+  getReceiptPdf: {
+    method: 'GET',
+    url: '/communities/:communityId/ledger-entries/:entryId/receipt',
+    access: 'member',
+    response: 'file',
+  },
   refundPayment: {
     method: 'POST',
     url: '/communities/:communityId/ledger-entries/:entryId/refunds',

@@ -1,5 +1,8 @@
+import type { LedgerEntry, LedgerEntryDetail } from '../endpoints/ledger';
+import { formatDate, formatInstant } from './date-formats';
+import { formatPaymentMethod } from './ledger-entries';
 import { LIMITS } from './limits';
-import { formatCents } from './money';
+import { formatBalance, formatCents, sumCents } from './money';
 import { formatUnitName } from './text';
 
 export const MIN_ONLINE_PAYMENT_CENTS = 100;
@@ -17,9 +20,63 @@ export function getPaymentAmountError(amountCents: number, openCents: number): s
   return amountCents > maxCents ? `The most you can pay is ${formatCents(maxCents)}.` : null;
 }
 
-/** Describes what a payment was for. A payment that paid no charge is credit. */
-export function formatPaidCharges(chargeTitles: string[]): string {
-  return chargeTitles.length === 0 ? 'Credit toward future dues' : [...new Set(chargeTitles)].join(', ');
+export function sumOutstandingCents(charges: { outstandingCents: number }[]): number {
+  return sumCents(charges.map((charge) => charge.outstandingCents));
+}
+
+/** Returns 0 for any entry but an online payment. */
+export function getRefundableCents(entry: LedgerEntry): number {
+  return entry.kind === 'payment' && entry.paymentRef !== null ? entry.amountCents - entry.reversedCents : 0;
+}
+
+interface ReceiptDetail {
+  label: string;
+  value: string;
+}
+
+interface ReceiptFields extends Pick<LedgerEntry, 'paymentMethod' | 'paymentDetail' | 'receiptNumber'> {
+  paidCharges: { title: string }[];
+  dateText: string;
+  balanceCents: number;
+}
+
+/** The rows of a receipt in an e-mail. */
+export function listReceiptDetails(receipt: ReceiptFields): ReceiptDetail[] {
+  const chargeTitles = [...new Set(receipt.paidCharges.map((charge) => charge.title))];
+  return [
+    { label: 'For', value: chargeTitles.join(', ') || 'Payment on account' },
+    { label: 'Method', value: formatPaymentMethod(receipt.paymentMethod ?? 'other', receipt.paymentDetail) },
+    { label: 'Date', value: receipt.dateText },
+    { label: 'Receipt', value: `No. ${receipt.receiptNumber}` },
+    { label: 'Balance', value: formatBalance(receipt.balanceCents) },
+  ];
+}
+
+/** The rows of a receipt on screen and in its PDF. A recorded check has a date but no time. */
+export function listEntryReceiptDetails(
+  payment: LedgerEntryDetail,
+  { communityName, timeZone }: { communityName: string; timeZone: string },
+): ReceiptDetail[] {
+  const details = listReceiptDetails({
+    ...payment,
+    paidCharges: payment.allocations.map((allocation) => allocation.entry),
+    dateText:
+      payment.paymentRef === null
+        ? formatDate(payment.postedOn, 'medium')
+        : formatInstant(payment.createdAt, timeZone, 'dateTime'),
+    balanceCents: payment.runningBalanceCents,
+  });
+  return [{ label: 'Paid to', value: communityName }, ...details];
+}
+
+/** Returns what a receipt must add when `payment` no longer stands in full, or null. */
+export function getReceiptWarning(payment: LedgerEntry): string | null {
+  if (payment.status === 'void') {
+    return 'This payment no longer counts toward the balance.';
+  }
+  return payment.reversedCents > 0
+    ? `${formatCents(payment.reversedCents)} of this payment was refunded or returned.`
+    : null;
 }
 
 interface DuesSchedule {

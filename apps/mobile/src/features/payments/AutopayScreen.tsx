@@ -1,5 +1,87 @@
+import { endpoints, formatCents, type Autopay } from '@hoa/contract';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { OnlineButton } from '../../components/OnlineButton';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { Banner, Button, Card, EmptyState, Section, Text } from '../../ui';
+import { AutopayDetails } from './AutopayDetails';
+import { AutopayTerms } from './AutopayTerms';
+import { useAutopayActions } from './use-autopay-actions';
 
-export function AutopayScreen(): ReactNode {
-  return null;
+function getUnavailableReason({ acceptsOnlinePayments, canEnroll }: Autopay): string | null {
+  if (!canEnroll) {
+    return 'Only someone who owns or lives in this home can turn it on.';
+  }
+  return acceptsOnlinePayments ? null : 'You can turn it on once your board sets up online payments.';
+}
+
+export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): ReactNode {
+  const { unitId } = route.params;
+  const query = useEndpointQuery(endpoints.getAutopay, { unitId });
+  const { saveMethod, turnOff, declineMessage } = useAutopayActions(unitId);
+
+  function renderFooter(autopay: Autopay): ReactNode {
+    return (
+      getUnavailableReason(autopay) === null && (
+        <>
+          {declineMessage !== null && (
+            <Banner tone="danger" title={declineMessage} message="Try another card or bank account." />
+          )}
+          <OnlineButton
+            label={autopay.enrollment === null ? 'Agree and continue' : 'Change payment method'}
+            variant={autopay.enrollment === null ? 'primary' : 'secondary'}
+            offlineReason="Connect to the internet to change autopay."
+            isLoading={saveMethod.isRunning}
+            onPress={() => saveMethod.run(autopay)}
+          />
+        </>
+      )
+    );
+  }
+
+  function renderContent(autopay: Autopay): ReactNode {
+    const { enrollment, excludedCents, canEnroll } = autopay;
+    const unavailableReason = getUnavailableReason(autopay);
+    if (enrollment === null && unavailableReason !== null) {
+      return <EmptyState icon={Repeat} tone="neutral" title="Autopay is off" message={unavailableReason} />;
+    }
+    return (
+      <>
+        {enrollment === null ? (
+          <AutopayTerms autopay={autopay} />
+        ) : (
+          <AutopayDetails autopay={autopay} enrollment={enrollment} />
+        )}
+        {canEnroll && excludedCents > 0 && (
+          <Banner
+            tone="warning"
+            title={`You still owe ${formatCents(excludedCents)}`}
+            message="Autopay won't pay this amount."
+            action={{ label: 'Pay now', onPress: () => navigation.navigate('Pay', { unitId }) }}
+          />
+        )}
+        <Section title={enrollment === null ? 'What you agree to' : 'The agreement'}>
+          <Card>
+            <Text variant="caption">{(enrollment ?? autopay).consentText}</Text>
+          </Card>
+        </Section>
+        {enrollment !== null && (
+          <Button
+            label="Turn off autopay"
+            variant="danger"
+            isLoading={turnOff.isRunning}
+            onPress={() => turnOff.run(autopay)}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <QueryScreen query={query} subject="autopay" renderFooter={renderFooter}>
+      {renderContent}
+    </QueryScreen>
+  );
 }

@@ -1,5 +1,59 @@
+import { endpoints, type Checkout } from '@hoa/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { hasData } from '../../api/query-state';
+import { OfflineBanner } from '../../components/screens/OfflineBanner';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { EmptyState, ScrollScreen } from '../../ui';
+import { AmountSkeleton } from './AmountSkeleton';
+import { CheckInstructions } from './CheckInstructions';
+import { DoneButton } from './DoneButton';
+import { PayForm } from './PayForm';
+import { PendingPayment } from './PendingPayment';
+import { usePaymentFlow } from './use-payment-flow';
 
-export function PayScreen(): ReactNode {
-  return null;
+export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
+  const { unitId } = route.params;
+  const query = useEndpointQuery(endpoints.getCheckout, { unitId });
+  const flow = usePaymentFlow(unitId);
+  const { status } = flow.state;
+  const offlineBanner = hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />;
+
+  /** Returns what to show when no payment can be started, or null when one can. */
+  function renderNotice(checkout: Checkout): ReactNode {
+    if (checkout.processingCents > 0) {
+      return <PendingPayment reason="processing" checkout={checkout} />;
+    }
+    if (status !== 'idle' && status !== 'declined') {
+      return <PendingPayment reason={status} checkout={checkout} />;
+    }
+    if (checkout.charges.length === 0) {
+      return (
+        <EmptyState
+          icon={CircleCheck}
+          title="You're all paid up"
+          message="There is nothing to pay right now."
+        />
+      );
+    }
+    return checkout.acceptsOnlinePayments ? null : <CheckInstructions checkout={checkout} />;
+  }
+
+  return (
+    <QueryGate query={query} subject="your charges" skeleton={<AmountSkeleton />}>
+      {(checkout) => {
+        const notice = renderNotice(checkout);
+        return notice === null ? (
+          <PayForm checkout={checkout} flow={flow} header={offlineBanner} />
+        ) : (
+          <ScrollScreen footer={<DoneButton />}>
+            {offlineBanner}
+            {notice}
+          </ScrollScreen>
+        );
+      }}
+    </QueryGate>
+  );
 }

@@ -1,5 +1,134 @@
+import {
+  endpoints,
+  formatCents,
+  formatDate,
+  formatPaymentMethod,
+  formatUnitName,
+  getRefundableCents,
+  type LedgerEntryDetail,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline, useServices } from '../../services';
+import {
+  EmptyState,
+  Footnote,
+  RowGroup,
+  RowValue,
+  ScrollScreen,
+  Section,
+  SelectionRow,
+  TextField,
+  TitleBlock,
+} from '../../ui';
+import { DoneButton } from './DoneButton';
+import { useToggledIds } from './use-toggled-ids';
 
-export function RefundScreen(): ReactNode {
-  return null;
+function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const isOnline = useIsOnline();
+  const refundPayment = useEndpointMutation(endpoints.refundPayment);
+  const id = useCreateId();
+  const [voidChargeIds, toggleCharge] = useToggledIds();
+  const method = formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail);
+  const refundableCents = getRefundableCents(payment);
+  const isBankPayment = payment.paymentMethod === 'bank';
+  const form = useSubmitForm({
+    schema: endpoints.refundPayment.request,
+    values: { amountCents: refundableCents, reason: '' },
+    async onSubmit(values) {
+      const amount = formatCents(values.amountCents);
+      const isConfirmed = await dialogs.requestConfirmation({
+        title: `Refund ${amount}?`,
+        message: `It goes from the association's account back to ${method}. This can't be undone.`,
+        confirmLabel: 'Refund',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await refundPayment({ ...values, id, voidChargeIds, entryId: payment.id });
+        showSuccess(`${amount} refunded to ${method}`);
+        navigation.goBack();
+      }
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Send refund"
+      disabledReason={isOnline ? undefined : 'Connect to the internet to send a refund.'}
+    >
+      <TitleBlock
+        title={formatUnitName(payment.unitLabel)}
+        subtitle={`Paid ${formatCents(payment.amountCents)} on ${formatDate(payment.postedOn, 'medium')} with ${method}.`}
+      />
+      <AmountField
+        control={form.control}
+        name="amountCents"
+        label="Amount"
+        readOnly={isBankPayment}
+        hint={
+          isBankPayment
+            ? 'A bank payment can only be refunded in full.'
+            : `Up to ${formatCents(refundableCents)}.`
+        }
+      />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="The owner sees this on their ledger."
+      />
+      {payment.allocations.length > 0 && (
+        <Section title="Void the charge too?">
+          <RowGroup>
+            {payment.allocations.map(({ entry }) => (
+              <SelectionRow
+                key={entry.id}
+                role="checkbox"
+                title={entry.title}
+                trailing={<RowValue value={formatCents(entry.amountCents)} />}
+                isSelected={voidChargeIds.includes(entry.id)}
+                onPress={() => toggleCharge(entry.id)}
+              />
+            ))}
+          </RowGroup>
+          <Footnote>
+            Void a charge that was a mistake. Otherwise the owner owes the refunded amount again.
+          </Footnote>
+        </Section>
+      )}
+    </FormScreen>
+  );
+}
+
+export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
+  return (
+    <QueryGate query={query} subject="this payment">
+      {(payment) =>
+        getRefundableCents(payment) > 0 ? (
+          <RefundForm payment={payment} />
+        ) : (
+          <ScrollScreen footer={<DoneButton />}>
+            <EmptyState
+              icon={Undo}
+              title="Nothing left to refund"
+              message="This payment was already refunded or returned."
+            />
+          </ScrollScreen>
+        )
+      }
+    </QueryGate>
+  );
 }

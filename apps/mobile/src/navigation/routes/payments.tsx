@@ -1,3 +1,4 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { AutopayScreen } from '../../features/payments/AutopayScreen';
 import { OnlinePaymentsScreen } from '../../features/payments/OnlinePaymentsScreen';
 import { PayScreen } from '../../features/payments/PayScreen';
@@ -8,16 +9,27 @@ import { Stack } from '../stack';
 
 export type PaymentRoutes = {
   Pay: { unitId: string };
-  Receipt: { entryId: string };
+  /** `isJustPaid` shows the receipt as the result of the Pay screen. */
+  Receipt: { entryId: string; isJustPaid?: boolean };
   Refund: { entryId: string };
   OnlinePayments: undefined;
   Autopay: { unitId: string };
 };
 
+const RESULT_OPTIONS: NativeStackNavigationOptions = {
+  title: '',
+  headerBackVisible: false,
+  headerLeft: () => null,
+};
+
 export const paymentScreens = (
   <>
     <Stack.Screen name="Pay" component={PayScreen} options={getFormOptions('Pay')} />
-    <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
+    <Stack.Screen
+      name="Receipt"
+      component={ReceiptScreen}
+      options={({ route }) => (route.params.isJustPaid ? RESULT_OPTIONS : { title: 'Receipt' })}
+    />
     <Stack.Screen name="Refund" component={RefundScreen} options={getFormOptions('Refund')} />
     <Stack.Screen
       name="OnlinePayments"

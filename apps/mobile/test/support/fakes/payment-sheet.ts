@@ -1,3 +1,3 @@
 export function createFakePaymentSheet() {
-  return {};
+  return { presentSheet: jest.fn(async () => ({ status: 'completed' })) };
 }

@@ -1,10 +1,9 @@
 import {
   getPaymentAmountError,
-  sumCents,
+  sumOutstandingCents,
   type Checkout,
   type EndpointRequest,
   type endpoints,
-  type OpenCharge,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
@@ -33,10 +32,6 @@ export async function getCheckout(context: Context, member: Member, unitId: stri
     charges: await listOpenCharges(database, [ownershipId]),
     acceptsOnlinePayments: await acceptsOnlinePayments(context, member.communityId),
   };
-}
-
-function sumOutstandingCents(charges: OpenCharge[]): number {
-  return sumCents(charges.map((charge) => charge.outstandingCents));
 }
 
 /** Returns the amount to charge for `request`, and throws when the ledger does not allow it. */

@@ -1,12 +1,4 @@
-import {
-  formatBalance,
-  formatCents,
-  formatDate,
-  formatPaidCharges,
-  formatPaymentMethod,
-  formatUnitName,
-  type LedgerEntry,
-} from '@hoa/contract';
+import { formatCents, formatDate, formatUnitName, listReceiptDetails, type LedgerEntry } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -43,7 +35,7 @@ export async function enqueueReceipt(
     .select(['label', selectBalanceCents(sql.ref('payment.ownershipId')).as('balanceCents')])
     .where('payment.id', '=', entryId)
     .executeTakeFirstOrThrow();
-  const charges = await listPaidCharges(transaction, entryId);
+  const paidCharges = await listPaidCharges(transaction, entryId);
   const amount = formatCents(payment.amountCents);
   await enqueueNotification(transaction, jobQueue, {
     communityId: actor.communityId,
@@ -56,16 +48,11 @@ export async function enqueueReceipt(
       heading: 'Payment received',
       highlight: amount,
       paragraphs: [`Thank you. This is your receipt for ${formatUnitName(payment.label)}.`],
-      details: [
-        { label: 'For', value: formatPaidCharges(charges.map((charge) => charge.title)) },
-        {
-          label: 'Method',
-          value: formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail),
-        },
-        { label: 'Date', value: formatDate(payment.postedOn, 'medium') },
-        { label: 'Receipt', value: `No. ${payment.receiptNumber}` },
-        { label: 'Balance', value: formatBalance(payment.balanceCents) },
-      ],
+      details: listReceiptDetails({
+        ...payment,
+        paidCharges,
+        dateText: formatDate(payment.postedOn, 'medium'),
+      }),
     },
   });
 }

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { formatCents, type EndpointRequest, type endpoints, type LedgerEntry } from '@hoa/contract';
+import {
+  formatCents,
+  getRefundableCents,
+  type EndpointRequest,
+  type endpoints,
+  type LedgerEntry,
+} from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
@@ -20,7 +26,7 @@ async function assertRefundable(
   payment: LedgerEntry,
   { amountCents, voidChargeIds }: RefundInput,
 ): Promise<void> {
-  const refundableCents = payment.amountCents - payment.reversedCents;
+  const refundableCents = getRefundableCents(payment);
   if (refundableCents === 0) {
     throw new ConflictError('already_reversed', 'This payment was already refunded or returned.');
   }

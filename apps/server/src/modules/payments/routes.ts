@@ -3,6 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { getOnboardingStatus } from './accounts';
 import { getCheckout } from './checkout';
 import { createOnboardingUrl, onboardingPagesRoute } from './onboarding';
+import { renderReceiptPdf } from './receipt-pdf';
 import { refundPayment } from './refunds';
 import { confirmPayment, createPaymentSession } from './sessions';
 import { webhookRoute } from './webhook';
@@ -16,6 +17,9 @@ export const paymentRoutes: Route[] = [
   ),
   defineRoute(endpoints.confirmPayment, (context, { member, params }) =>
     confirmPayment(context, member, params.paymentRef),
+  ),
+  defineRoute(endpoints.getReceiptPdf, ({ database }, { member, params }) =>
+    renderReceiptPdf(database, member, params.entryId),
   ),
   defineRoute(endpoints.refundPayment, (context, { member, params, input }) =>
     refundPayment(context, member, params.entryId, input),

@@ -1,0 +1,133 @@
+import {
+  centsField,
+  formatCents,
+  getPaymentAmountError,
+  sumOutstandingCents,
+  type Checkout,
+} from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormError } from '../../components/forms/FormScreen';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { OnlineButton } from '../../components/OnlineButton';
+import { useMembership } from '../../session/contexts';
+import {
+  Banner,
+  DetailRow,
+  DisplayText,
+  Footnote,
+  RowGroup,
+  ScrollScreen,
+  Section,
+  spacing,
+  Text,
+  TextButton,
+  VStack,
+} from '../../ui';
+import { OpenChargeRow } from './OpenChargeRow';
+import type { PaymentFlow } from './use-payment-flow';
+import { useToggledIds } from './use-toggled-ids';
+
+interface PayFormProps {
+  checkout: Checkout;
+  flow: PaymentFlow;
+  header: ReactNode;
+}
+
+function createAmountSchema(openCents: number): v.GenericSchema<{ amountCents: number }> {
+  const isPayable = v.check(
+    (amountCents: number) => getPaymentAmountError(amountCents, openCents) === null,
+    ({ input }) => getPaymentAmountError(input, openCents) ?? '',
+  );
+  return v.object({ amountCents: v.pipe(centsField, isPayable) });
+}
+
+export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
+  const { communityName } = useMembership();
+  const [deselectedIds, toggleCharge] = useToggledIds();
+  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
+  const selectedCents = sumOutstandingCents(selectedCharges);
+  const openCents = sumOutstandingCents(checkout.charges);
+  const form = useSubmitForm({
+    schema: createAmountSchema(openCents),
+    defaultValues: { amountCents: selectedCents },
+    onSubmit: (values) => flow.startPayment({ ...values, chargeIds: selectedCharges.map(({ id }) => id) }),
+  });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  // The field holds null for blank text and NaN for text that does not parse.
+  const typedCents = useWatch({ control: form.control, name: 'amountCents' }) || 0;
+  const amountCents = isAmountTyped ? typedCents : selectedCents;
+  const totalError = isAmountTyped ? undefined : errors.amountCents?.message;
+
+  function toggleAmountField(): void {
+    form.clearErrors();
+    form.setValue('amountCents', selectedCents);
+    setIsAmountTyped(!isAmountTyped);
+  }
+
+  function submitPayment(): void {
+    if (!isAmountTyped) {
+      form.setValue('amountCents', selectedCents);
+    }
+    form.submit();
+  }
+
+  const footer = (
+    <>
+      <FormError form={form} />
+      {totalError !== undefined && <Banner tone="danger" title={totalError} />}
+      <OnlineButton
+        label={
+          amountCents > 0 || isAmountTyped ? `Pay ${formatCents(amountCents)}` : 'Choose a charge to pay'
+        }
+        offlineReason="Connect to the internet to pay."
+        isDisabled={amountCents === 0 && !isAmountTyped}
+        isLoading={isSubmitting}
+        onPress={submitPayment}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      {header}
+      <VStack style={{ paddingTop: spacing.md }}>
+        <Text color="textMuted" align="center">
+          To {communityName}
+        </Text>
+        <DisplayText align="center">{formatCents(amountCents)}</DisplayText>
+        <TextButton
+          label={isAmountTyped ? 'Pay the total instead' : 'Pay a different amount'}
+          onPress={toggleAmountField}
+        />
+      </VStack>
+      {isAmountTyped && <AmountField control={form.control} name="amountCents" label="Amount" autoFocus />}
+      {flow.state.status === 'declined' && (
+        <Banner tone="danger" title={flow.state.message} message="You were not charged. Try another card." />
+      )}
+      <Section title="Open charges">
+        <RowGroup>
+          {checkout.charges.map((charge) => (
+            <OpenChargeRow
+              key={charge.id}
+              charge={charge}
+              today={checkout.today}
+              isSelected={!deselectedIds.includes(charge.id)}
+              onPress={() => toggleCharge(charge.id)}
+            />
+          ))}
+          <DetailRow label="Total" value={formatCents(selectedCents)} isTotal />
+        </RowGroup>
+      </Section>
+      <RowGroup>
+        <DetailRow label="Balance after paying" value={formatCents(Math.max(0, openCents - amountCents))} />
+      </RowGroup>
+      <Footnote icon={Lock} align="center">
+        Your board never sees your card number.
+      </Footnote>
+    </ScrollScreen>
+  );
+}
