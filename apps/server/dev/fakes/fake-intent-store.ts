@@ -69,20 +69,3 @@ export function createFakeIntentStore(database: Database): FakeIntentStore {
     },
   };
 }
-
-export function createMemoryIntentStore(): FakeIntentStore {
-  const intents = new Map<string, FakeIntent>();
-  const getIntent: FakeIntentStore['getIntent'] = (ref) => {
-    const intent = intents.get(ref);
-    return intent ? Promise.resolve(intent) : Promise.reject(new NotFoundError());
-  };
-  return {
-    getIntent,
-    updateIntent: (ref, getChanges) =>
-      getIntent(ref).then((intent) => Object.assign(intent, getChanges(intent))),
-    insertIntent(ref, amountCents) {
-      intents.set(ref, { amountCents, isCanceled: false, confirmation: null, reversals: [] });
-      return Promise.resolve();
-    },
-  };
-}

@@ -10,7 +10,7 @@ import {
   type SetupState,
 } from '../../src/interfaces/payment-processor';
 import { getFakePaymentState, getFakeSetupState, listFakeReversals } from './fake-intent-states';
-import { createFakeIntentStore, createMemoryIntentStore, type FakeIntent } from './fake-intent-store';
+import { createFakeIntentStore, type FakeIntent } from './fake-intent-store';
 
 const SETUP_PREFIX = 'setup_';
 
@@ -39,8 +39,8 @@ function addRefund(
 }
 
 /** An intent's client secret is its reference. The fake sends no webhooks: the reconciliation job reads its outcomes. */
-export function createFakePaymentProcessor(clock: Clock, database?: Database): FakePaymentProcessor {
-  const store = database ? createFakeIntentStore(database) : createMemoryIntentStore();
+export function createFakePaymentProcessor(clock: Clock, database: Database): FakePaymentProcessor {
+  const store = createFakeIntentStore(database);
   const getState = (intent: FakeIntent): PaymentState => getFakePaymentState(intent, clock.getNow());
 
   function updateOpenIntent(ref: string, changes: Partial<FakeIntent>): Promise<FakeIntent> {

@@ -21,6 +21,13 @@ import { reconcileReversals } from './reversals';
 
 type RefundInput = EndpointRequest<typeof endpoints.refundPayment>;
 
+function createPendingError(): ConflictError {
+  return new ConflictError(
+    'refund_pending',
+    "A refund of this payment is waiting for Stripe. We'll keep trying, so don't repay it another way.",
+  );
+}
+
 async function assertRefundable(
   transaction: Transaction,
   payment: LedgerEntry,
@@ -95,7 +102,7 @@ export async function refundPayment(
     }
     await lockOwnerships(transaction, [entry.ownershipId]);
     if (await findPendingRefundRequest(transaction, paymentRef)) {
-      throw new ConflictError('refund_pending', 'A refund of this payment is already on its way.');
+      throw createPendingError();
     }
     await assertRefundable(transaction, await getLedgerEntry(transaction, communityId, entryId), input);
     await transaction
@@ -103,6 +110,14 @@ export async function refundPayment(
       .values({ ...input, id: input.id ?? randomUUID(), communityId, paymentRef, createdBy: userId })
       .execute();
   });
-  await reconcileRefunds(context, attempt);
+  try {
+    await reconcileRefunds(context, attempt);
+  } catch (error) {
+    if (error instanceof ConflictError) {
+      throw error;
+    }
+    context.logger.error({ err: error, paymentRef }, 'Refund left to the reconciliation job');
+    throw createPendingError();
+  }
   return getLedgerEntry(database, communityId, entryId);
 }

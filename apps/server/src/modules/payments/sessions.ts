@@ -7,6 +7,7 @@ import {
 import type { Context, Member } from '../../context';
 import { createIdConflictError } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
+import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../communities';
 import { getActiveAccountRef } from './accounts';
 import { findActiveAttempt, getAttempt, insertAttempt, selectAttempts } from './attempts';
@@ -15,6 +16,15 @@ import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliat
 
 function createPendingError(): ConflictError {
   return new ConflictError('payment_pending', PAYMENT_PENDING_MESSAGE);
+}
+
+function explainRejection(error: unknown): never {
+  throw error instanceof ProcessorRejectionError
+    ? new ConflictError(
+        'online_payments_unavailable',
+        "Online payments aren't working right now. Tell your board.",
+      )
+    : error;
 }
 
 async function findRepeatedSession(
@@ -59,7 +69,9 @@ export async function createPaymentSession(
 
   const amountCents = await getPaymentCents(database, ownershipId, request);
   const description = `Payment for ${formatUnitName(unitLabel)}`;
-  const payment = await paymentProcessor.createPayment({ accountRef, amountCents, description });
+  const payment = await paymentProcessor
+    .createPayment({ accountRef, amountCents, description })
+    .catch(explainRejection);
   const attempt = { ...request, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
   const isInserted = await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [ownershipId]);

@@ -1,0 +1,83 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createDevice, fillField, flushPendingWork, launchApp, pressButton } from '../support';
+import { buildPayment, DUES, PAYMENT_ID } from './builders';
+
+async function openPayment(routeName, { role = 'board', ...paymentFields } = {}) {
+  const device = createDevice({ role });
+  device.server.setResponse(endpoints.getLedgerEntry, buildPayment(paymentFields));
+  device.server.setResponse(endpoints.refundPayment, buildPayment({ reversedCents: 20000 }));
+  await launchApp(device, routeName, { entryId: PAYMENT_ID });
+  await flushPendingWork();
+  return device;
+}
+
+describe('Receipt', () => {
+  test("shows the time of an online payment in the community's time zone", async () => {
+    await openPayment('Receipt', { createdAt: '2027-03-10T14:41:00.000Z' });
+
+    expect(screen.getByText('Mar 10, 2027, 9:41 AM')).toBeVisible();
+  });
+
+  test('shows the date on which a check was received', async () => {
+    await openPayment('Receipt', { paymentRef: null, paymentMethod: 'check', postedOn: '2027-03-03' });
+
+    expect(screen.getByText('Mar 3, 2027')).toBeVisible();
+  });
+
+  test('says how much was refunded', async () => {
+    await openPayment('Receipt', { reversedCents: 5000 });
+
+    expect(screen.getByText('$50.00 of this payment was refunded or returned.')).toBeVisible();
+  });
+
+  test('shares a PDF', async () => {
+    const { services } = await openPayment('Receipt');
+
+    await pressButton('Share receipt');
+
+    await flushPendingWork();
+    expect(services.fileTransfer.shareFile).toHaveBeenCalledWith(
+      expect.objectContaining({ name: 'Receipt 1187.pdf' }),
+    );
+  });
+
+  test('offers a resident no refund', async () => {
+    await openPayment('Receipt', { role: 'resident' });
+
+    expect(screen.getByText('No. 1187')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Refund' })).toBeNull();
+  });
+});
+
+describe('Refund', () => {
+  test('sends the full amount and the charges to void', async () => {
+    const { server } = await openPayment('Refund');
+    await fillField('Reason', 'Billed twice');
+    await fireEvent.press(screen.getByRole('checkbox', { name: /March dues/ }));
+
+    await pressButton('Send refund');
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.refundPayment)).toMatchObject([
+      { amountCents: 20000, reason: 'Billed twice', voidChargeIds: [DUES.id] },
+    ]);
+  });
+
+  test('sends nothing unless it is confirmed', async () => {
+    const { server, services } = await openPayment('Refund');
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await fillField('Reason', 'Billed twice');
+
+    await pressButton('Send refund');
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.refundPayment)).toEqual([]);
+  });
+
+  test('has no form for a payment that was refunded in full', async () => {
+    await openPayment('Refund', { reversedCents: 20000 });
+
+    expect(screen.getByText('Nothing left to refund')).toBeVisible();
+  });
+});

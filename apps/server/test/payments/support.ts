@@ -1,0 +1,80 @@
+import { endpoints } from '@hoa/contract';
+import { onTestFinished } from 'vitest';
+import { createStripePaymentProcessor } from '../../src/adapters/stripe';
+import { createLogger } from '../../src/logger';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createTestServer,
+  createUnit,
+  getLedger,
+  getSentEmails,
+} from '../support';
+import { buildWebhookRequest, startStripeServer } from '../support/stripe';
+
+export * from '../../dev/fakes/test-payment-methods';
+export * from '../../dev/payment-factories';
+export * from '../support';
+
+export const BOARD_EMAIL = 'grace@example.com';
+export const OWNER_EMAIL = 'dana@example.com';
+
+/** On March 10, Unit 4B owes $200.00 of March dues. */
+export async function createOwingUnit(serverOptions) {
+  const server = await createTestServer(serverOptions);
+  const community = await createCommunity(server, { founder: { email: BOARD_EMAIL } });
+  const unit = await createUnit(community, { label: '4B', duesCents: 20000 });
+  const resident = await createResident(unit, { email: OWNER_EMAIL });
+  const charge = await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  return { server, community, board: community.board, unit, resident, charge };
+}
+
+/** Like `createOwingUnit`, with the real Stripe adapter and a community that has not started onboarding. */
+export async function createUnconnectedStripeUnit() {
+  const stripe = await startStripeServer();
+  onTestFinished(stripe.close);
+  const paymentProcessor = createStripePaymentProcessor(stripe.processorOptions);
+  const fixture = await createOwingUnit({ paymentProcessor, logger: createLogger('silent') });
+  const { server, resident, unit } = fixture;
+  return {
+    ...fixture,
+    stripe,
+    async deliverEvents(events = stripe.events) {
+      for (const event of [...events]) {
+        await server.transport(buildWebhookRequest(event));
+      }
+    },
+    startPayment: async () =>
+      (await resident.call(endpoints.createPayment, { unitId: unit.id, chargeIds: [] })).paymentRef,
+  };
+}
+
+export async function createStripeUnit() {
+  const fixture = await createUnconnectedStripeUnit();
+  await fixture.board.call(endpoints.createOnboardingLink);
+  const accountRef = fixture.stripe.listObjects('v2.core.account')[0].id;
+  fixture.stripe.setCapabilityStatus(accountRef, 'active');
+  await fixture.board.call(endpoints.getPaymentAccount);
+  return { ...fixture, accountRef };
+}
+
+export async function createPaidStripeUnit() {
+  const fixture = await createStripeUnit();
+  const paymentRef = await fixture.startPayment();
+  fixture.stripe.confirmPayment(paymentRef);
+  const { entryId } = await fixture.resident.call(endpoints.confirmPayment, { paymentRef });
+  return { ...fixture, paymentRef, entryId };
+}
+
+export async function listEntries(unit, kind) {
+  return (await getLedger(unit)).items.filter((entry) => entry.kind === kind);
+}
+
+export async function listEmails(server, subjectText) {
+  return (await getSentEmails(server)).filter((email) => email.subject.includes(subjectText));
+}
+
+export async function listRecipients(server, subjectText) {
+  return (await listEmails(server, subjectText)).map((email) => email.to).sort();
+}

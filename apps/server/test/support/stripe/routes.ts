@@ -1,0 +1,69 @@
+import { StripeErrorResponse } from './state';
+
+/** Returns a handler for each Stripe endpoint that the adapter calls. Form fields keep their bracketed names. */
+export function createStripeRoutes(state) {
+  function getObject({ id, account }) {
+    const object = state.objects.get(id);
+    if (object === undefined || object.account !== account) {
+      throw new StripeErrorResponse(404, { code: 'resource_missing' });
+    }
+    return object;
+  }
+
+  function createIntent(prefix, { account, fields }, intentFields) {
+    const customer = fields.customer && getObject({ id: fields.customer, account }).id;
+    const intent = state.createObject(prefix, {
+      account,
+      customer,
+      status: 'requires_payment_method',
+      ...intentFields,
+    });
+    return Object.assign(intent, { client_secret: `${intent.id}_secret` });
+  }
+
+  function listByPayment(type, { fields, account }) {
+    const { id } = getObject({ id: fields.payment_intent, account });
+    const data = state.listObjects(type).filter((object) => object.payment_intent === id);
+    return { object: 'list', has_more: false, data: data.reverse() };
+  }
+
+  return {
+    'POST /v2/core/accounts': () =>
+      state.setCapabilityStatus(state.createObject('acct', { object: 'v2.core.account' }).id, 'restricted'),
+    'GET /v2/core/accounts/:id': getObject,
+    'POST /v2/core/account_links': ({ fields }) => {
+      const link = state.createObject('link', { object: 'v2.core.account_link', use_case: fields.use_case });
+      return Object.assign(link, { url: `https://connect.stripe.example/${link.id}` });
+    },
+    'POST /v1/customers': ({ account }) => state.createObject('cus', { object: 'customer', account }),
+    'POST /v1/setup_intents': (request) =>
+      createIntent('seti', request, { object: 'setup_intent', payment_method: null, last_setup_error: null }),
+    'GET /v1/setup_intents/:id': getObject,
+    'POST /v1/payment_intents': (request) =>
+      createIntent('pi', request, {
+        object: 'payment_intent',
+        amount: Number(request.fields.amount),
+        latest_charge: null,
+        last_payment_error: null,
+      }),
+    'GET /v1/payment_intents/:id': getObject,
+    'POST /v1/payment_intents/:id/cancel': (request) => state.cancelPayment(getObject(request).id),
+    'POST /v1/payment_intents/:id/confirm': (request) => {
+      const method = getObject({ ...request, id: request.fields.payment_method });
+      if (method.customer !== getObject(request).customer) {
+        throw new StripeErrorResponse(400, { code: 'payment_method_unexpected_state' });
+      }
+      const intent = state.confirmPayment(request.id, method.testNumber);
+      if (intent.last_payment_error !== null) {
+        throw new StripeErrorResponse(402, { ...intent.last_payment_error, payment_intent: intent });
+      }
+      return intent;
+    },
+    'POST /v1/refunds': ({ fields, account }) =>
+      state.createRefund(getObject({ id: fields.payment_intent, account }).id, Number(fields.amount), {
+        idempotency_key: fields['metadata[idempotency_key]'],
+      }),
+    'GET /v1/refunds': (request) => listByPayment('refund', request),
+    'GET /v1/disputes': (request) => listByPayment('dispute', request),
+  };
+}

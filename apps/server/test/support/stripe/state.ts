@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { describeTestNumber, TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
+
+const CARD_ERROR = { type: 'card_error', code: 'card_declined', message: 'Your card was declined.' };
+const BANK_ERROR = {
+  type: 'card_error',
+  code: 'insufficient_funds',
+  message: 'The account has insufficient funds.',
+};
+const DECLINED_NUMBERS = [TEST_NUMBERS.declinedCard, TEST_NUMBERS.unchargeableCard];
+
+export class StripeErrorResponse extends Error {
+  constructor(statusCode, fields) {
+    super(fields.code);
+    this.statusCode = statusCode;
+    this.body = { error: { type: 'invalid_request_error', message: fields.code, ...fields } };
+  }
+}
+
+function buildMethodDetails(testNumber) {
+  const last4 = testNumber.slice(-4);
+  return describeTestNumber(testNumber).paymentMethod === 'card'
+    ? { type: 'card', card: { brand: 'visa', last4 } }
+    : { type: 'us_bank_account', us_bank_account: { bank_name: 'STRIPE TEST BANK', last4 } };
+}
+
+function assertOpen(intent) {
+  if (intent.status !== 'requires_payment_method') {
+    throw new StripeErrorResponse(400, { code: 'payment_intent_unexpected_state' });
+  }
+}
+
+/** Stripe's objects and their transitions. Each transition appends a webhook event to `events`. */
+export function createStripeState() {
+  const objects = new Map();
+  const events = [];
+
+  const listObjects = (type) => [...objects.values()].filter(({ object }) => object === type);
+
+  function createObject(prefix, fields) {
+    const id = `${prefix}_${randomUUID().replaceAll('-', '')}`;
+    objects.set(id, { id, created: objects.size, ...fields });
+    return objects.get(id);
+  }
+
+  function updateObject(id, eventType, changes = {}) {
+    const object = Object.assign(objects.get(id), changes);
+    const data = { object: structuredClone(object) };
+    events.push({
+      id: `evt_${events.length}`,
+      type: eventType,
+      account: object.account ?? id,
+      livemode: false,
+      data,
+    });
+    return object;
+  }
+
+  function failPayment(paymentRef, error) {
+    const changes = { status: 'requires_payment_method', last_payment_error: error };
+    return updateObject(paymentRef, 'payment_intent.payment_failed', changes);
+  }
+
+  function advancePayment(paymentRef, status) {
+    return updateObject(paymentRef, `payment_intent.${status}`, { status, last_payment_error: null });
+  }
+
+  return {
+    objects,
+    events,
+    createObject,
+    listObjects,
+    listCapturedPayments: () => listObjects('payment_intent').filter(({ status }) => status === 'succeeded'),
+
+    setCapabilityStatus: (accountRef, status) =>
+      updateObject(accountRef, 'account.updated', {
+        configuration: { merchant: { capabilities: { card_payments: { status } } } },
+      }),
+
+    /** Does what the payment sheet does. */
+    confirmPayment(paymentRef, testNumber = TEST_NUMBERS.approvedCard) {
+      const intent = objects.get(paymentRef);
+      assertOpen(intent);
+      const details = buildMethodDetails(testNumber);
+      intent.latest_charge = createObject('ch', { object: 'charge', payment_method_details: details }).id;
+      if (DECLINED_NUMBERS.includes(testNumber)) {
+        return failPayment(paymentRef, CARD_ERROR);
+      }
+      return advancePayment(paymentRef, details.type === 'card' ? 'succeeded' : 'processing');
+    },
+    settleBankDebit: (paymentRef) => advancePayment(paymentRef, 'succeeded'),
+    failBankDebit: (paymentRef) => failPayment(paymentRef, BANK_ERROR),
+    cancelPayment(paymentRef) {
+      assertOpen(objects.get(paymentRef));
+      return advancePayment(paymentRef, 'canceled');
+    },
+
+    confirmSetup(setupRef, testNumber = TEST_NUMBERS.approvedCard) {
+      const { account, customer } = objects.get(setupRef);
+      const fields = {
+        object: 'payment_method',
+        account,
+        customer,
+        testNumber,
+        ...buildMethodDetails(testNumber),
+      };
+      const method = createObject('pm', fields);
+      return updateObject(setupRef, 'setup_intent.succeeded', {
+        status: 'succeeded',
+        payment_method: method.id,
+      });
+    },
+
+    createRefund(paymentRef, amount, metadata = {}) {
+      const intent = objects.get(paymentRef);
+      const refundedAmount = listObjects('refund')
+        .filter((refund) => refund.payment_intent === paymentRef && refund.status !== 'failed')
+        .reduce((total, refund) => total + refund.amount, 0);
+      if (intent.status !== 'succeeded' || refundedAmount + amount > intent.amount) {
+        throw new StripeErrorResponse(400, { code: 'charge_already_refunded' });
+      }
+      const fields = {
+        account: intent.account,
+        payment_intent: paymentRef,
+        amount,
+        metadata,
+        status: 'succeeded',
+      };
+      return updateObject(createObject('re', { object: 'refund', ...fields }).id, 'refund.created');
+    },
+    failRefund: (refundRef) => updateObject(refundRef, 'refund.failed', { status: 'failed' }),
+
+    createDispute(paymentRef, { isInquiry = false } = {}) {
+      const { account, amount } = objects.get(paymentRef);
+      const dispute = createObject('du', { object: 'dispute', account, amount, payment_intent: paymentRef });
+      const changes = { balance_transactions: isInquiry ? [] : [{ amount: -amount }] };
+      return updateObject(dispute.id, 'charge.dispute.created', changes);
+    },
+    winDispute(disputeRef) {
+      const { amount } = objects.get(disputeRef);
+      const changes = { balance_transactions: [{ amount: -amount }, { amount }] };
+      return updateObject(disputeRef, 'charge.dispute.funds_reinstated', changes);
+    },
+  };
+}
