@@ -4,7 +4,6 @@ import {
   formatCents,
   formatUnitName,
   getReceiptWarning,
-  getRefundableCents,
   listEntryReceiptDetails,
   type LedgerEntryDetail,
 } from '@hoa/contract';
@@ -17,7 +16,7 @@ import { useShareFile } from '../../components/files/use-remote-file';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Button, DetailRow, HeaderRight, IconButton, RowGroup } from '../../ui';
+import { DetailRow, HeaderRight, IconButton, RowGroup } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
 import { DoneButton } from './DoneButton';
 import { StatusHeader } from './StatusHeader';
@@ -45,7 +44,7 @@ function ReceiptHeader({
   );
 }
 
-export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { entryId, isJustPaid = false } = route.params;
   const membership = useMembership();
   const shareFile = useShareFile();
@@ -59,29 +58,12 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
     shareFile.run({ url: path, title: `Receipt ${receiptNumber}`, extension: 'pdf' });
   }
 
-  function renderFooter(payment: LedgerEntryDetail): ReactNode {
-    if (isJustPaid) {
-      return <DoneButton />;
-    }
-    const canRefund = membership.role === 'board' && getRefundableCents(payment) > 0;
-    return (
-      canRefund && (
-        <Button
-          label="Refund"
-          icon={Undo}
-          variant="secondary"
-          onPress={() => navigation.navigate('Refund', { entryId })}
-        />
-      )
-    );
-  }
-
   return (
     <QueryScreen
       query={query}
       subject="this receipt"
       skeleton={<AmountSkeleton />}
-      renderFooter={renderFooter}
+      renderFooter={() => isJustPaid && <DoneButton />}
     >
       {(payment) => (
         <>

@@ -1,4 +1,3 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { AutopayScreen } from '../../features/payments/AutopayScreen';
 import { OnlinePaymentsScreen } from '../../features/payments/OnlinePaymentsScreen';
 import { PayScreen } from '../../features/payments/PayScreen';
@@ -16,19 +15,13 @@ export type PaymentRoutes = {
   Autopay: { unitId: string };
 };
 
-const RESULT_OPTIONS: NativeStackNavigationOptions = {
-  title: '',
-  headerBackVisible: false,
-  headerLeft: () => null,
-};
-
 export const paymentScreens = (
   <>
     <Stack.Screen name="Pay" component={PayScreen} options={getFormOptions('Pay')} />
     <Stack.Screen
       name="Receipt"
       component={ReceiptScreen}
-      options={({ route }) => (route.params.isJustPaid ? RESULT_OPTIONS : { title: 'Receipt' })}
+      options={({ route }) => ({ title: route.params.isJustPaid ? '' : 'Receipt' })}
     />
     <Stack.Screen name="Refund" component={RefundScreen} options={getFormOptions('Refund')} />
     <Stack.Screen
