@@ -1,5 +1,19 @@
+import { endpoints } from '@hoa/contract';
+import { renderPdf } from '../../src/pdf';
 import type { Demo } from './demo';
+import { DEMO_DOCUMENTS } from './document-contents';
 
-export function seedDocuments(_demo: Demo): Promise<void> {
-  return Promise.resolve();
+const SENDER = { name: 'Maple Court', address: '40 Maple Court, Columbus, OH 43215' };
+
+export async function seedDocuments(demo: Demo): Promise<void> {
+  for (const { title, category, visibility, daysAgo, blocks } of DEMO_DOCUMENTS) {
+    demo.setClockDaysAgo(daysAgo);
+    const pdf = await renderPdf({
+      title,
+      createdAt: demo.server.context.clock.getNow(),
+      letters: [{ sender: SENDER, footer: title, blocks: [{ type: 'title', text: title }, ...blocks] }],
+    });
+    const file = new File([new Uint8Array(pdf)], `${title}.pdf`);
+    await demo.community.board.call(endpoints.uploadDocument, { title, category, visibility, file });
+  }
 }

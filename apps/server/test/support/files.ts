@@ -2,19 +2,14 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
+export { createPdfFile } from '../../dev/sample-files';
+
 export function createImage({ width = 800, height = 600, background = 'green' } = {}) {
   return sharp({ create: { width, height, channels: 4, background } });
 }
 
 export async function createPhotoFile(imageOptions = {}) {
   return new File([await createImage(imageOptions).jpeg().toBuffer()], 'photo.jpg');
-}
-
-/** Returns a file of `sizeBytes` that starts like a PDF. */
-export function createPdfFile(sizeBytes = 1000) {
-  const bytes = Buffer.alloc(sizeBytes, 'content ');
-  bytes.write('%PDF-1.7\n');
-  return new File([bytes], 'document.pdf');
 }
 
 /** Returns the sorted paths of all files under `communities/`, partial ones included. */

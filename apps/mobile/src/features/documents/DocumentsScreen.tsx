@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { DocumentList } from './DocumentList';
 
 export function DocumentsScreen(): ReactNode {
-  return null;
+  return <DocumentList />;
 }

@@ -1,5 +1,84 @@
+import { endpoints, type EventDetail } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { ChoiceField, Footnote, NumberField, TextField, type ChoiceOption } from '../../ui';
+import { eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
+import { EventTimeFields } from './EventTimeFields';
 
-export function EventEditorScreen(): ReactNode {
-  return null;
+const PUBLISHED_OPTIONS: ChoiceOption<boolean>[] = [
+  { value: true, label: 'Published', icon: Users },
+  { value: false, label: 'Draft', icon: Lock },
+];
+
+function describeSave(wasPublished = false, isPublished = true): { submitLabel: string; successMessage: string } {
+  if (!isPublished) {
+    return { submitLabel: 'Save draft', successMessage: 'Draft saved.' };
+  }
+  return wasPublished
+    ? { submitLabel: 'Save changes', successMessage: 'Changes saved.' }
+    : { submitLabel: 'Publish event', successMessage: 'Event published.' };
+}
+
+function EventForm({ event }: { event?: EventDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone, today } = useMembership();
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const createEvent = useEndpointMutation(endpoints.createEvent);
+  const updateEvent = useEndpointMutation(endpoints.updateEvent);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: eventFormSchema,
+    values: event ? toFormValues(event, timeZone) : NEW_EVENT_VALUES,
+    async onSubmit(values) {
+      const request = toEventRequest(values, timeZone);
+      await (event ? updateEvent({ ...request, eventId: event.id }) : createEvent({ ...request, id }));
+      showSuccess(describeSave(event?.published, values.published).successMessage);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const isPublished = useWatch({ control, name: 'published' });
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={describeSave(event?.published, isPublished).submitLabel}
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save this event.'}
+    >
+      {event?.status === 'scheduled' && event.attendeeCount > 0 && (
+        <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>
+      )}
+      <TextField control={control} name="title" label="Event name" placeholder="Spring clean-up" />
+      <EventTimeFields control={control} minimumDate={event ? undefined : today} />
+      <TextField control={control} name="location" label="Where is it?" isOptional onNext={() => form.setFocus('description')} />
+      <TextField control={control} name="description" label="Details" placeholder="What to expect and what to bring" multiline isOptional />
+      <NumberField control={control} name="capacity" label="How many can come?" hint="Leave it empty for no limit." isOptional />
+      <ChoiceField control={control} name="published" label="Status" hint="Only the board sees a draft." options={PUBLISHED_OPTIONS} />
+    </FormScreen>
+  );
+}
+
+export function EventEditorScreen({ route }: ScreenProps<'EventEditor'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getEvent, route.params ?? null);
+  if (route.params === undefined) {
+    return <EventForm />;
+  }
+  return (
+    <QueryGate query={query} subject="this event">
+      {(event) => <EventForm event={event} />}
+    </QueryGate>
+  );
 }

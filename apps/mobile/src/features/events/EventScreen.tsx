@@ -1,5 +1,59 @@
+import { endpoints, type EventDetail } from '@hoa/contract';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { EventStatusBadge } from '../../components/EventStatusBadge';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { useMembership } from '../../session/contexts';
+import { Banner, Card, Footnote, HeaderRight, Section, Text, TitleBlock } from '../../ui';
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { EventDetails } from './EventDetails';
+import { EventMenu } from './EventMenu';
+import { PublishEventButton } from './PublishEventButton';
+import { RsvpButtons } from './RsvpButtons';
 
-export function EventScreen(): ReactNode {
-  return null;
+function renderPrimaryAction(event: EventDetail): ReactNode {
+  if (event.status === 'draft') {
+    return <PublishEventButton eventId={event.id} />;
+  }
+  return event.status === 'scheduled' && <RsvpButtons event={event} />;
+}
+
+export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
+  const isBoard = useMembership().role === 'board';
+  const query = useEndpointQuery(endpoints.getEvent, { eventId: route.params.eventId });
+  return (
+    <QueryScreen query={query} subject="this event" renderFooter={renderPrimaryAction}>
+      {(event) => (
+        <>
+          {isBoard && (
+            <HeaderRight>
+              <EventMenu event={event} />
+            </HeaderRight>
+          )}
+          <TitleBlock title={event.title} badge={<EventStatusBadge status={event.status} />} />
+          {event.status === 'canceled' && (
+            <Banner
+              tone="danger"
+              icon={CalendarOff}
+              title="The board canceled this event."
+              message="If it's in your calendar, remove it there too."
+            />
+          )}
+          {event.status === 'draft' && <Footnote icon={Lock}>Only the board sees it until you publish.</Footnote>}
+          <EventDetails event={event} />
+          {event.status === 'scheduled' && <AddToCalendarButton event={event} />}
+          {event.description !== '' && (
+            <Section title="About this event">
+              <Card>
+                <Text selectable>{event.description}</Text>
+              </Card>
+            </Section>
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
 }

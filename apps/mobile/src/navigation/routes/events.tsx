@@ -1,5 +1,6 @@
-import { EventScreen } from '../../features/events/EventScreen';
 import { EventEditorScreen } from '../../features/events/EventEditorScreen';
+import { EventRsvpsScreen } from '../../features/events/EventRsvpsScreen';
+import { EventScreen } from '../../features/events/EventScreen';
 import { EventsScreen } from '../../features/events/EventsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -7,6 +8,7 @@ import { Stack } from '../stack';
 export type EventRoutes = {
   Events: undefined;
   Event: { eventId: string };
+  EventRsvps: { eventId: string };
   EventEditor: { eventId: string } | undefined;
 };
 
@@ -14,6 +16,11 @@ export const eventScreens = (
   <>
     <Stack.Screen name="Events" component={EventsScreen} options={{ title: 'Events' }} />
     <Stack.Screen name="Event" component={EventScreen} options={{ title: 'Event' }} />
-    <Stack.Screen name="EventEditor" component={EventEditorScreen} options={getFormOptions('Event')} />
+    <Stack.Screen name="EventRsvps" component={EventRsvpsScreen} options={{ title: "Who's going" }} />
+    <Stack.Screen
+      name="EventEditor"
+      component={EventEditorScreen}
+      options={({ route }) => getFormOptions(route.params ? 'Edit event' : 'New event')}
+    />
   </>
 );

@@ -1,3 +1,3 @@
 export function createFakeCalendar() {
-  return {};
+  return { addEntry: jest.fn(async () => 'saved') };
 }

@@ -1,0 +1,42 @@
+import type { CommunityDocument } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeFile, isPdf } from '../../components/DocumentRow';
+import { AuthenticatedImage } from '../../components/files/AuthenticatedImage';
+import { Card, createThemedStyles, Icon, radii, sizes, spacing, Text, VStack } from '../../ui';
+import { CATEGORY_ICONS } from './options';
+
+export function DocumentCover({ document }: { document: CommunityDocument }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      {isPdf(document) ? (
+        <View style={styles.tile}>
+          <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
+        </View>
+      ) : (
+        <AuthenticatedImage url={document.url} label={`Preview of ${document.title}`} contentFit="contain" style={styles.image} />
+      )}
+      <VStack gap="xs">
+        <Text role="heading" variant="title" align="center">
+          {document.title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {describeFile(document)}
+        </Text>
+      </VStack>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: spacing.lg, paddingBottom: spacing.xxl },
+  tile: {
+    alignSelf: 'center',
+    marginTop: spacing.md,
+    padding: spacing.xxl,
+    borderRadius: radii.hero,
+    backgroundColor: colors.primarySoft,
+  },
+  image: { aspectRatio: '4/3', borderRadius: radii.tile, backgroundColor: colors.surfaceMuted },
+}));

@@ -1,0 +1,51 @@
+import { DOCUMENT_CATEGORY_LABELS, endpoints, formatInstant } from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../api/hooks';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { useMembership } from '../../session/contexts';
+import { DetailRow, Footnote, HeaderRight, RowGroup, SkeletonBlock } from '../../ui';
+import { DocumentButtons } from './DocumentButtons';
+import { DocumentCover } from './DocumentCover';
+import { DocumentMenu } from './DocumentMenu';
+import { VISIBILITY_LABELS } from './options';
+
+const SKELETON_CARD_HEIGHT = 200;
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
+  const { role, timeZone } = useMembership();
+  const isBoard = role === 'board';
+  const query = useEndpointQuery(endpoints.getDocument, { documentId: route.params.documentId });
+  return (
+    <QueryScreen
+      query={query}
+      subject="this document"
+      skeleton={
+        <>
+          <SkeletonBlock height={SKELETON_CARD_HEIGHT} />
+          <SkeletonBlock height={SKELETON_CARD_HEIGHT} />
+        </>
+      }
+      renderFooter={(document) => <DocumentButtons document={document} />}
+    >
+      {(document) => (
+        <>
+          {isBoard && !document.isReadOnly && (
+            <HeaderRight>
+              <DocumentMenu document={document} />
+            </HeaderRight>
+          )}
+          <DocumentCover document={document} />
+          <RowGroup>
+            <DetailRow label="Folder" value={DOCUMENT_CATEGORY_LABELS[document.category]} />
+            <DetailRow label="Who can see it" value={VISIBILITY_LABELS[document.visibility]} />
+            <DetailRow label="Added" value={formatInstant(document.createdAt, timeZone, 'medium')} />
+            <DetailRow label="Added by" value={document.authorName} />
+          </RowGroup>
+          {isBoard && document.isReadOnly && <Footnote icon={Lock}>Published minutes are read-only.</Footnote>}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

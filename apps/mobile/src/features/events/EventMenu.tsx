@@ -1,0 +1,64 @@
+import { endpoints, formatCount, type CommunityEvent, type EventStatus } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
+import { ActionMenu, type MenuAction } from '../../ui';
+
+export function EventMenu({ event }: { event: CommunityEvent }): ReactNode {
+  const { id: eventId, title, attendeeCount } = event;
+  const navigation = useNavigation();
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const cancelEvent = useEndpointMutation(endpoints.cancelEvent);
+  const deleteEvent = useEndpointMutation(endpoints.deleteEvent);
+
+  const cancellation = useAction(async () => {
+    const consequence =
+      attendeeCount === 0
+        ? 'Nobody has signed up yet.'
+        : `We'll tell the ${formatCount(attendeeCount, 'person who is', 'people who are')} going.`;
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Cancel “${title}”?`,
+      message: `${consequence} This can't be undone.`,
+      confirmLabel: 'Cancel event',
+      cancelLabel: 'Keep event',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await cancelEvent({ eventId });
+      showSuccess('Event canceled.');
+    }
+  });
+
+  const deletion = useAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Delete “${title}”?`,
+      message: "The event and its answers will be removed for everyone. This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteEvent({ eventId });
+      showSuccess('Event deleted.');
+      navigation.goBack();
+    }
+  });
+
+  const editAction = { label: 'Edit event', icon: Pencil, onPress: () => navigation.navigate('EventEditor', { eventId }) };
+  const cancelAction = { label: 'Cancel event', icon: CalendarOff, isDestructive: true, onPress: cancellation.run };
+  const deleteAction = { label: 'Delete event', icon: Trash, isDestructive: true, onPress: deletion.run };
+  const actionsByStatus: Record<EventStatus, MenuAction[]> = {
+    draft: [editAction, deleteAction],
+    scheduled: [editAction, cancelAction],
+    canceled: [deleteAction],
+    ended: [editAction, deleteAction],
+  };
+  return <ActionMenu icon={Ellipsis} label="Manage event" actions={actionsByStatus[event.status]} />;
+}

@@ -1,0 +1,28 @@
+import { endpoints, formatNames, formatUnitName } from '@hoa/contract';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { ListScreen } from '../../components/screens/ListScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { Avatar, EmptyState, Row, TitleBlock } from '../../ui';
+import { describeAttendance } from './AttendanceMeter';
+
+export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNode {
+  const query = useEndpointPages(endpoints.listRsvps, { eventId: route.params.eventId });
+  return (
+    <ListScreen
+      query={query}
+      subject="who's going"
+      renderSummary={({ event }) => <TitleBlock title={event.title} subtitle={describeAttendance(event)} />}
+      getSectionTitle={({ answer }) => (answer === 'yes' ? 'Going' : "Can't go")}
+      renderItem={({ name, unitLabels, answer }) => (
+        <Row
+          title={name}
+          subtitle={formatNames(unitLabels.map(formatUnitName))}
+          leading={<Avatar name={name} tone={answer === 'yes' ? 'primary' : 'neutral'} />}
+        />
+      )}
+      emptyState={<EmptyState icon={Users} title="No answers yet." message="Neighbors show up here as they reply." />}
+    />
+  );
+}

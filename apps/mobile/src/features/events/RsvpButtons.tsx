@@ -1,0 +1,44 @@
+import { canAttendEvent, EVENT_FULL_MESSAGE, type CommunityEvent } from '@hoa/contract';
+import Check from 'lucide-react-native/icons/check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../services';
+import { Button, ButtonRow, Footnote, VStack, type ButtonProps } from '../../ui';
+import { useRsvp } from './use-rsvp';
+
+/** The label tells the chosen answer too, for screen readers and for a disabled button. */
+const APPEARANCES = {
+  yes: { label: "I'll go", variant: 'secondary' },
+  chosenYes: { label: 'Going', variant: 'primary', icon: Check },
+  no: { label: "Can't go", variant: 'neutral' },
+  chosenNo: { label: 'Not going', variant: 'danger' },
+} satisfies Record<string, Omit<ButtonProps, 'onPress'>>;
+
+export function RsvpButtons({ event }: { event: CommunityEvent }): ReactNode {
+  const isOnline = useIsOnline();
+  const sendAnswer = useRsvp(event);
+  if (!canAttendEvent(event)) {
+    return <Button label={EVENT_FULL_MESSAGE} isDisabled onPress={() => sendAnswer('yes')} />;
+  }
+  return (
+    <VStack gap="sm">
+      <ButtonRow>
+        <Button
+          {...(event.myAnswer === 'yes' ? APPEARANCES.chosenYes : APPEARANCES.yes)}
+          isDisabled={!isOnline}
+          onPress={() => sendAnswer('yes')}
+        />
+        <Button
+          {...(event.myAnswer === 'no' ? APPEARANCES.chosenNo : APPEARANCES.no)}
+          isDisabled={!isOnline}
+          onPress={() => sendAnswer('no')}
+        />
+      </ButtonRow>
+      {!isOnline && (
+        <Footnote icon={CloudOff} align="center">
+          Connect to the internet to answer.
+        </Footnote>
+      )}
+    </VStack>
+  );
+}

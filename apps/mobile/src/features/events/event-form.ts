@@ -1,0 +1,72 @@
+import {
+  calendarDateField,
+  EVENT_END_MESSAGE,
+  eventFields,
+  formatInstant,
+  getCalendarDate,
+  getZonedInstant,
+  isSingleDayEvent,
+  type EventDetail,
+  type EventRequest,
+} from '@hoa/contract';
+import * as v from 'valibot';
+
+/** Dates and times are wall-clock values in the community's time zone. `endDate` counts only if `isMultiDay`. */
+export const eventFormSchema = v.pipe(
+  v.object({
+    ...eventFields,
+    startDate: calendarDateField,
+    startTime: v.string(),
+    isMultiDay: v.boolean(),
+    endDate: v.string(),
+    endTime: v.string(),
+  }),
+  v.forward(
+    v.check(({ isMultiDay, startDate, endDate }) => !isMultiDay || endDate > startDate, 'Choose a day after it starts.'),
+    ['endDate'],
+  ),
+  v.forward(
+    v.check(({ isMultiDay, startTime, endTime }) => isMultiDay || endTime > startTime, EVENT_END_MESSAGE),
+    ['endTime'],
+  ),
+);
+export type EventFormInput = v.InferInput<typeof eventFormSchema>;
+export type EventFormOutput = v.InferOutput<typeof eventFormSchema>;
+
+export const NEW_EVENT_VALUES: EventFormInput = {
+  title: '',
+  startDate: '',
+  startTime: '18:00',
+  isMultiDay: false,
+  endDate: '',
+  endTime: '20:00',
+  location: '',
+  description: '',
+  capacity: null,
+  published: true,
+};
+
+export function toFormValues(event: EventDetail, timeZone: string): EventFormInput {
+  const { title, location, description, capacity, published } = event;
+  return {
+    title,
+    startDate: getCalendarDate(event.start, timeZone),
+    startTime: formatInstant(event.start, timeZone, 'timeOfDay'),
+    isMultiDay: !isSingleDayEvent(event, timeZone),
+    endDate: getCalendarDate(event.end, timeZone),
+    endTime: formatInstant(event.end, timeZone, 'timeOfDay'),
+    location,
+    description,
+    capacity,
+    published,
+  };
+}
+
+export function toEventRequest(values: EventFormOutput, timeZone: string): EventRequest {
+  const { startDate, startTime, isMultiDay, endDate, endTime, ...fields } = values;
+  return {
+    ...fields,
+    start: getZonedInstant(startDate, startTime, timeZone),
+    end: getZonedInstant(isMultiDay ? endDate : startDate, endTime, timeZone),
+  };
+}
