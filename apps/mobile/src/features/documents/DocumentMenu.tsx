@@ -9,6 +9,7 @@ import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { ActionMenu } from '../../ui';
+import { useUploadActions } from './uploads';
 
 export function DocumentMenu({ document }: { document: CommunityDocument }): ReactNode {
   const { id: documentId, title } = document;
@@ -16,6 +17,7 @@ export function DocumentMenu({ document }: { document: CommunityDocument }): Rea
   const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const deleteDocument = useEndpointMutation(endpoints.deleteDocument);
+  const { removeUpload } = useUploadActions();
   const deletion = useAction(async () => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Delete “${title}”?`,
@@ -25,6 +27,8 @@ export function DocumentMenu({ document }: { document: CommunityDocument }): Rea
     });
     if (isConfirmed) {
       await deleteDocument({ documentId });
+      // An upload whose response was lost is hidden only while its document is listed.
+      removeUpload(documentId);
       showSuccess(`“${title}” deleted.`);
       navigation.goBack();
     }

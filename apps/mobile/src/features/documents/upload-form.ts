@@ -1,10 +1,12 @@
 import { documentFields, formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import * as v from 'valibot';
 
+const pickedFileSchema = v.object({ uri: v.string(), name: v.string(), sizeBytes: v.number() }, 'Choose a file.');
+
 export const uploadFormSchema = v.object({
   file: v.pipe(
-    v.nullable(v.object({ uri: v.string(), name: v.string(), sizeBytes: v.number() })),
-    v.object({ uri: v.string(), sizeBytes: v.number() }, 'Choose a file.'),
+    v.nullable(pickedFileSchema),
+    pickedFileSchema,
     v.check(({ sizeBytes }) => sizeBytes <= LIMITS.fileBytes, formatFileTooLargeMessage(LIMITS.fileBytes)),
   ),
   ...documentFields,

@@ -15,7 +15,7 @@ import * as v from 'valibot';
 export const eventFormSchema = v.pipe(
   v.object({
     ...eventFields,
-    startDate: calendarDateField,
+    startDate: v.pipe(v.string(), v.nonEmpty('Choose a date.'), calendarDateField),
     startTime: v.string(),
     isMultiDay: v.boolean(),
     endDate: v.string(),

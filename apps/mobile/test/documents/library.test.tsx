@@ -1,0 +1,136 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createDownloadError } from '../../src/components/files/transfer-errors';
+import { buildPage, buildSession, chooseMenuAction, fillField, flushPendingWork, launchApp, openScreen, pressButton, setOnline } from '../support';
+import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from './support';
+
+async function openDocument(role, fields) {
+  const device = createDeviceWithDocument(role, fields);
+  await launchApp(device, 'Document', { documentId: DOCUMENT_ID });
+  return device;
+}
+
+async function pressAndWait(name) {
+  await pressButton(name);
+  await flushPendingWork();
+}
+
+test("lists a document with its type, size and date in the community's time zone", async () => {
+  await launchApp(createDeviceWithDocument('resident'), 'Documents');
+
+  expect(await screen.findByRole('button', { name: /Pool rules/ })).toHaveTextContent(/PDF · 84 KB · Feb 19/);
+});
+
+test('offers a resident no upload', async () => {
+  await launchApp(createDeviceWithDocument('resident'), 'Documents');
+
+  await screen.findByRole('button', { name: /Pool rules/ });
+  expect(screen.queryByRole('button', { name: 'Upload a document' })).toBeNull();
+});
+
+test('opens a category from its card', async () => {
+  const device = createDeviceWithDocument('resident');
+  await launchApp(device, 'Documents');
+
+  await pressAndWait(/Bylaws/);
+
+  expect(device.server.getRequests(endpoints.listDocuments).at(-1)).toMatchObject({ category: 'bylaws' });
+});
+
+test('says when a search matches nothing', async () => {
+  const device = createDeviceWithDocument('resident');
+  device.server.setResponse(endpoints.listDocuments, ({ search }) => buildPage(search ? [] : [buildDocument()]));
+  await launchApp(device, 'Documents');
+
+  await fillField('Search documents', 'budget');
+
+  expect(await screen.findByText('Nothing matches “budget”.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Open', 'previewFile'],
+  ['Save or share', 'shareFile'],
+])('%s passes the download to %s under its title', async (buttonName, methodName) => {
+  const { services } = await openDocument('resident');
+
+  await pressAndWait(buttonName);
+
+  expect(services.fileTransfer[methodName]).toHaveBeenCalledWith({ uri: services.apiUrl + buildDocument().url, name: 'Pool rules.pdf' });
+});
+
+test('downloads again with a refreshed token after a 401', async () => {
+  const { server, services } = await openDocument('resident');
+  server.setResponse(endpoints.refreshSession, { ...buildSession(), accessToken: 'refreshed' });
+  services.fileTransfer.downloadFile.mockRejectedValueOnce(createDownloadError(401));
+
+  await pressAndWait('Open');
+
+  expect(services.fileTransfer.downloadFile).toHaveBeenLastCalledWith(expect.anything(), 'refreshed');
+});
+
+test('reopens an earlier download offline', async () => {
+  const device = await openDocument('resident');
+  await pressAndWait('Open');
+  await setOnline(device, false);
+
+  await pressAndWait('Open');
+
+  expect(device.services.fileTransfer.previewFile).toHaveBeenCalledTimes(2);
+});
+
+test('does not reopen an earlier download that the server now refuses', async () => {
+  const { services } = await openDocument('resident');
+  await pressAndWait('Open');
+  services.fileTransfer.downloadFile.mockRejectedValue(createDownloadError(404));
+
+  await pressButton('Open');
+
+  expect(await screen.findByText('This file is no longer available.')).toBeOnTheScreen();
+  expect(services.fileTransfer.previewFile).toHaveBeenCalledTimes(1);
+});
+
+test('reloads a failed image with a refreshed token under the same cache key', async () => {
+  const { server } = await openDocument('resident', { contentType: 'image/jpeg' });
+  const frame = await screen.findByRole('img', { name: 'Preview of Pool rules' });
+  server.setError(endpoints.getMe, 401);
+  server.setResponse(endpoints.refreshSession, { ...buildSession(), accessToken: 'refreshed' });
+
+  await fireEvent(frame.children[0], 'error', { nativeEvent: { error: 'Download failed' } });
+
+  await flushPendingWork();
+  expect(frame.children[0].props.source).toMatchObject([{ cacheKey: buildDocument().url, headers: { authorization: 'Bearer refreshed' } }]);
+});
+
+test('saves the edited title, category and visibility', async () => {
+  const { server } = await openDocument('board');
+  server.setResponse(endpoints.updateDocument, buildDocument());
+  await openScreen('EditDocument', { documentId: DOCUMENT_ID });
+  await fillField('Title', 'Old pool rules');
+  await fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Board only' }));
+
+  await pressAndWait('Save changes');
+
+  expect(server.getRequests(endpoints.updateDocument)).toMatchObject([{ title: 'Old pool rules', category: 'other', visibility: 'board' }]);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with the confirmation answered %s, sends %i delete requests', async (isConfirmed, requestCount) => {
+  const { server, services } = await openDocument('board');
+  server.setResponse(endpoints.deleteDocument, undefined);
+  services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+  await chooseMenuAction('Manage document', 'Delete document');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.deleteDocument)).toHaveLength(requestCount);
+});
+
+test('offers no menu for published minutes', async () => {
+  await openDocument('board', { isReadOnly: true });
+
+  expect(await screen.findByText('Published minutes are read-only.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Manage document' })).toBeNull();
+});

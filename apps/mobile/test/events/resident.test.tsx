@@ -1,0 +1,99 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushPendingWork, pressButton, setOnline } from '../support';
+import { buildEvent, EVENT_ID, launchWithEvent } from './support';
+
+const waitForever = () => new Promise(() => undefined);
+
+test.each([
+  ['2027-03-13T17:00:00.000Z', 'Sat 9:00 AM to noon · Clubhouse'],
+  ['2027-03-14T03:00:00.000Z', 'Sat 9:00 AM to 10:00 PM · Clubhouse'],
+  ['2027-03-14T19:00:00.000Z', 'Sat 9:00 AM to Sun, Mar 14, 3:00 PM · Clubhouse'],
+])("shows an event that ends at %s in the community's time zone", async (end, expectedText) => {
+  await launchWithEvent('resident', 'EventsTab', { start: '2027-03-13T14:00:00.000Z', end });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('switches to past events', async () => {
+  await launchWithEvent('resident', 'EventsTab');
+
+  await fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+
+  expect(await screen.findByText('No past events.')).toBeOnTheScreen();
+});
+
+test.each(['EventsTab', 'Event'])('%s shows a yes before the server responds', async (routeName) => {
+  const { server } = await launchWithEvent('resident', routeName, { attendeeCount: 17, capacity: 30 });
+  server.setResponse(endpoints.setRsvp, waitForever);
+  await flushPendingWork();
+
+  await pressButton("I'll go");
+
+  expect(await screen.findByRole('button', { name: 'Going' })).toBeOnTheScreen();
+  expect(screen.getByText('18 of 30 going')).toBeOnTheScreen();
+});
+
+test('takes a yes back when the event has filled meanwhile', async () => {
+  const { server } = await launchWithEvent('resident', 'EventsTab');
+  await flushPendingWork();
+  server.setError(endpoints.setRsvp, 409, { code: 'event_full', message: 'Event full' });
+  server.setResponse(endpoints.listEvents, waitForever);
+
+  await pressButton("I'll go");
+
+  expect(await screen.findByText('Event full')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Going' })).toBeNull();
+});
+
+test('offers no answer to a full event', async () => {
+  await launchWithEvent('resident', 'EventsTab', { attendeeCount: 10, capacity: 10 });
+
+  expect(await screen.findByRole('button', { name: 'Event full' })).toBeDisabled();
+});
+
+test('lets an attendee leave a full event', async () => {
+  const { server } = await launchWithEvent('resident', 'Event', { attendeeCount: 10, capacity: 10, myAnswer: 'yes' });
+  server.setResponse(endpoints.setRsvp, buildEvent());
+
+  await pressButton("Can't go");
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.setRsvp)).toMatchObject([{ eventId: EVENT_ID, answer: 'no' }]);
+});
+
+test('disables answering offline and says why', async () => {
+  const device = await launchWithEvent('resident', 'Event');
+  await flushPendingWork();
+
+  await setOnline(device, false);
+
+  expect(screen.getByRole('button', { name: "I'll go" })).toBeDisabled();
+  expect(screen.getByText('Connect to the internet to answer.')).toBeOnTheScreen();
+});
+
+test('offers no answer to a canceled event', async () => {
+  await launchWithEvent('resident', 'Event', { status: 'canceled' });
+
+  expect(await screen.findByText('The board canceled this event.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: "I'll go" })).toBeNull();
+});
+
+test('adds the event to the calendar', async () => {
+  const { services } = await launchWithEvent('resident', 'Event');
+
+  await pressButton('Add to calendar');
+
+  expect(await screen.findByText('Added to your calendar.')).toBeOnTheScreen();
+  expect(services.calendar.addEntry).toHaveBeenCalledWith(buildEvent());
+});
+
+test('links to Settings when calendar access is denied', async () => {
+  const { services } = await launchWithEvent('resident', 'Event');
+  services.calendar.addEntry.mockResolvedValue('denied');
+  await pressButton('Add to calendar');
+
+  await pressButton('Open Settings');
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+});

@@ -1,0 +1,181 @@
+import { endpoints } from '@hoa/contract';
+import { expect, test } from 'vitest';
+import { createMinutesDocument, hasBylaws, listRecentDocuments } from '../../src/modules/documents';
+import { createCommunity, createResident, createTestServer, createUnit } from '../support';
+import { buildUpload, listTitles, uploadDocument } from './support';
+
+async function createFixture() {
+  const server = await createTestServer();
+  const community = await createCommunity(server);
+  const resident = await createResident(await createUnit(community));
+  return { server, community, board: community.board, resident, database: server.context.database };
+}
+
+function publishMinutes({ server, id, board }) {
+  const { database, fileStore, clock } = server.context;
+  const actor = { communityId: id, userId: board.user.id, now: clock.getNow() };
+  return createMinutesDocument(database, fileStore, actor, { title: 'March minutes', pdf: Buffer.from('%PDF-1.7') });
+}
+
+test('pages through documents newest first', async () => {
+  const { community, board } = await createFixture();
+  for (const title of ['First', 'Second', 'Third']) {
+    await uploadDocument(community, { title });
+  }
+
+  const { items, nextCursor } = await board.call(endpoints.listDocuments, { limit: 2 });
+
+  expect(items.map(({ title }) => title)).toEqual(['Third', 'Second']);
+  expect(await listTitles(board, { cursor: nextCursor })).toEqual(['First']);
+});
+
+test('lists one category', async () => {
+  const { community, board } = await createFixture();
+  await uploadDocument(community, { title: 'Bylaws', category: 'bylaws' });
+  await uploadDocument(community, { title: 'Budget', category: 'financial' });
+
+  expect(await listTitles(board, { category: 'financial' })).toEqual(['Budget']);
+});
+
+test.each([
+  ['BUDG', ['2027 budget']],
+  ['budget  2027', ['2027 budget']],
+  ['%', ['5% increase']],
+  ['_', []],
+  ['\\', []],
+])('searching for %j finds %j', async (search, expectedTitles) => {
+  const { community, board } = await createFixture();
+  await uploadDocument(community, { title: '2027 budget' });
+  await uploadDocument(community, { title: '5% increase' });
+
+  expect(await listTitles(board, { search })).toEqual(expectedTitles);
+});
+
+test("leaves board-only documents out of a resident's list", async () => {
+  const { community, resident } = await createFixture();
+  await uploadDocument(community, { title: 'Budget', visibility: 'all' });
+  await uploadDocument(community, { title: 'Roof bids', visibility: 'board' });
+
+  expect(await listTitles(resident)).toEqual(['Budget']);
+});
+
+test("leaves board-only documents out of a resident's counts", async () => {
+  const { community, resident } = await createFixture();
+  await uploadDocument(community, { category: 'financial', visibility: 'all' });
+  await uploadDocument(community, { category: 'financial', visibility: 'board' });
+
+  expect((await resident.call(endpoints.listDocuments)).categories).toEqual([
+    { category: 'bylaws', documentCount: 0 },
+    { category: 'minutes', documentCount: 0 },
+    { category: 'financial', documentCount: 1 },
+    { category: 'other', documentCount: 0 },
+  ]);
+});
+
+test('lists the most recent documents that a resident may see', async () => {
+  const { community, database } = await createFixture();
+  await uploadDocument(community, { title: 'Bylaws' });
+  await uploadDocument(community, { title: 'Budget' });
+  await uploadDocument(community, { title: 'Roof bids', visibility: 'board' });
+
+  const documents = await listRecentDocuments(database, { communityId: community.id, role: 'resident' }, 1);
+
+  expect(documents).toMatchObject([{ title: 'Budget' }]);
+});
+
+test('lets a resident download a shared document', async () => {
+  const { community, resident } = await createFixture();
+  const document = await uploadDocument(community, { visibility: 'all' });
+
+  expect(await resident.download(document.url)).toMatchObject({ statusCode: 200, headers: { 'content-type': 'application/pdf' } });
+});
+
+test.each(['getDocument', 'downloadDocument'])('refuses a resident %s once it is board-only', async (name) => {
+  const { community, board, resident } = await createFixture();
+  const { id: documentId } = await uploadDocument(community, { visibility: 'all' });
+
+  await board.call(endpoints.updateDocument, { documentId, visibility: 'board' });
+
+  expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(404);
+});
+
+test('refuses an upload by a resident', async () => {
+  const { resident } = await createFixture();
+
+  expect((await resident.send(endpoints.uploadDocument, buildUpload())).statusCode).toBe(403);
+});
+
+test.each(['updateDocument', 'deleteDocument'])('refuses %s by a resident', async (name) => {
+  const { community, resident } = await createFixture();
+  const { id: documentId } = await uploadDocument(community);
+
+  expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(403);
+});
+
+test.each(['getDocument', 'downloadDocument', 'updateDocument', 'deleteDocument'])("refuses %s by another community's board", async (name) => {
+  const { server, community } = await createFixture();
+  const { id: documentId } = await uploadDocument(community);
+  const otherCommunity = await createCommunity(server);
+
+  expect((await otherCommunity.board.send(endpoints[name], { documentId })).statusCode).toBe(404);
+});
+
+test('keeps a document board-only when it moves out of Financial', async () => {
+  const { community, board } = await createFixture();
+  const { id: documentId } = await uploadDocument(community, { category: 'financial' });
+
+  const document = await board.call(endpoints.updateDocument, { documentId, category: 'other' });
+
+  expect(document).toMatchObject({ category: 'other', visibility: 'board' });
+});
+
+test('stops serving a deleted document', async () => {
+  const { community, board } = await createFixture();
+  const document = await uploadDocument(community);
+
+  await board.call(endpoints.deleteDocument, { documentId: document.id });
+
+  expect((await board.download(document.url)).statusCode).toBe(404);
+});
+
+test('records each change in the audit log', async () => {
+  const { community, board, database } = await createFixture();
+  const { id: documentId } = await uploadDocument(community, { title: 'Bids', category: 'financial' });
+  await board.call(endpoints.updateDocument, { documentId, title: 'Roof bids', category: 'other', visibility: 'all' });
+  await board.call(endpoints.deleteDocument, { documentId });
+
+  const events = await database.selectFrom('auditEvents').select('summary').where('category', '=', 'documents').orderBy('id').execute();
+
+  expect(events.map(({ summary }) => summary)).toEqual([
+    'Added “Bids” to Financial for the board only',
+    'Renamed “Bids” to “Roof bids”',
+    'Moved “Roof bids” to Other',
+    'Made “Roof bids” visible to everyone',
+    'Deleted “Roof bids” from Other',
+  ]);
+});
+
+test('shows published minutes to residents', async () => {
+  const { community, resident } = await createFixture();
+
+  await publishMinutes(community);
+
+  expect(await listTitles(resident, { category: 'minutes' })).toEqual(['March minutes']);
+});
+
+test.each(['updateDocument', 'deleteDocument'])('refuses %s for published minutes', async (name) => {
+  const { community, board } = await createFixture();
+  const documentId = await publishMinutes(community);
+
+  expect((await board.send(endpoints[name], { documentId })).body.code).toBe('document_read_only');
+});
+
+test.each([
+  ['bylaws', true],
+  ['other', false],
+])('with a document in %s, hasBylaws is %s', async (category, expectedResult) => {
+  const { community, database } = await createFixture();
+  await uploadDocument(community, { category });
+
+  expect(await hasBylaws(database, community.id)).toBe(expectedResult);
+});

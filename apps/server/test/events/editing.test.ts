@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { endpoints } from '@hoa/contract';
+import { expect, test } from 'vitest';
+import { createCommunity } from '../support';
+import { answerYes, buildEvent, createEventId, createFixture } from './support';
+
+const BOARD_ENDPOINT_NAMES = ['updateEvent', 'publishEvent', 'cancelEvent', 'deleteEvent', 'listRsvps'];
+
+test('publishes a new event by default', async () => {
+  const { board } = await createFixture();
+
+  const event = await board.call(endpoints.createEvent, buildEvent());
+
+  expect(event).toMatchObject({ published: true, status: 'scheduled', capacity: null, attendeeCount: 0 });
+});
+
+test('creates one event when the request is sent twice at once', async () => {
+  const { board } = await createFixture();
+  const id = randomUUID();
+
+  await Promise.all([createEventId(board, { id }), createEventId(board, { id })]);
+
+  expect((await board.call(endpoints.listEvents)).items).toMatchObject([{ id }]);
+});
+
+test.each([
+  [{ title: ' ' }, 'title'],
+  [{ start: '2027-02-31T14:00:00Z' }, 'start'],
+  [{ start: '2027-03-13T17:00:00Z', end: '2027-03-13T12:00:00-05:00' }, 'end'],
+  [{ capacity: 0 }, 'capacity'],
+  [{ capacity: 2.5 }, 'capacity'],
+  [{ capacity: 1e12 }, 'capacity'],
+])('refuses an event with %o', async (fields, fieldName) => {
+  const { board } = await createFixture();
+
+  const { body } = await board.send(endpoints.createEvent, buildEvent(fields));
+
+  expect(Object.keys(body.fieldErrors)).toEqual([fieldName]);
+});
+
+test.each(['getEvent', 'setRsvp'])('hides a draft from a resident who calls %s', async (name) => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board, { published: false });
+
+  expect((await resident.send(endpoints[name], { eventId, answer: 'yes' })).statusCode).toBe(404);
+});
+
+test('shows a draft to residents once it is published', async () => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board, { published: false });
+
+  await board.call(endpoints.publishEvent, { eventId });
+
+  expect(await resident.call(endpoints.getEvent, { eventId })).toMatchObject({ status: 'scheduled' });
+});
+
+test('keeps an edited draft unpublished', async () => {
+  const { board } = await createFixture();
+  const eventId = await createEventId(board, { published: false });
+
+  const event = await board.call(endpoints.updateEvent, buildEvent({ eventId, title: 'Picnic' }));
+
+  expect(event).toMatchObject({ title: 'Picnic', status: 'draft' });
+});
+
+test.each([
+  [{ capacity: 1 }, "2 people are already going, so the limit can't be lower."],
+  [{ published: false }, '2 people are already going. Cancel the event instead.'],
+])('refuses the change %o, which would drop attendees', async (fields, message) => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board);
+  await answerYes([board, resident], eventId);
+
+  const response = await board.send(endpoints.updateEvent, buildEvent({ eventId, ...fields }));
+
+  expect(response).toMatchObject({ statusCode: 409, body: { message } });
+});
+
+test('refuses to edit a canceled event', async () => {
+  const { board } = await createFixture();
+  const eventId = await createEventId(board);
+  await board.call(endpoints.cancelEvent, { eventId });
+
+  expect((await board.send(endpoints.updateEvent, buildEvent({ eventId }))).body.code).toBe('event_canceled');
+});
+
+test('refuses to delete a scheduled event', async () => {
+  const { board } = await createFixture();
+  const eventId = await createEventId(board);
+
+  expect((await board.send(endpoints.deleteEvent, { eventId })).body.code).toBe('event_scheduled');
+});
+
+test('deletes a draft', async () => {
+  const { board } = await createFixture();
+  const eventId = await createEventId(board, { published: false });
+
+  await board.call(endpoints.deleteEvent, { eventId });
+
+  expect((await board.call(endpoints.listEvents)).items).toEqual([]);
+});
+
+test.each(['createEvent', ...BOARD_ENDPOINT_NAMES])('refuses %s by a resident', async (name) => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board);
+
+  expect((await resident.send(endpoints[name], buildEvent({ eventId }))).statusCode).toBe(403);
+});
+
+test.each(['getEvent', 'setRsvp', ...BOARD_ENDPOINT_NAMES])("refuses %s by another community's board", async (name) => {
+  const { server, board } = await createFixture();
+  const eventId = await createEventId(board);
+  const otherCommunity = await createCommunity(server);
+
+  const response = await otherCommunity.board.send(endpoints[name], buildEvent({ eventId, answer: 'yes' }));
+
+  expect(response.statusCode).toBe(404);
+});

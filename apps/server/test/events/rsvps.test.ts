@@ -1,0 +1,97 @@
+import { endpoints } from '@hoa/contract';
+import { expect, test } from 'vitest';
+import { deleteRsvpsOfUser } from '../../src/modules/events';
+import { setClock } from '../support';
+import { answerYes, createEventId, createFixture, createResidents } from './support';
+
+test('shows each member only their own answer', async () => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board);
+
+  await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' });
+
+  expect(await resident.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 1, myAnswer: 'yes' });
+  expect(await board.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 1, myAnswer: null });
+});
+
+test('refuses a yes beyond the capacity with "Event full"', async () => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board, { capacity: 1 });
+  await answerYes([board], eventId);
+
+  const response = await resident.send(endpoints.setRsvp, { eventId, answer: 'yes' });
+
+  expect(response).toMatchObject({ statusCode: 409, body: { code: 'event_full', message: 'Event full' } });
+});
+
+test('accepts a repeated yes from the member who filled the event', async () => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board, { capacity: 1 });
+  await answerYes([resident], eventId);
+
+  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({ attendeeCount: 1 });
+});
+
+test('admits exactly the capacity when answers arrive concurrently', async () => {
+  const { board, unit } = await createFixture();
+  const eventId = await createEventId(board, { capacity: 3 });
+
+  const responses = await answerYes(await createResidents(unit, 12), eventId);
+
+  expect(responses.filter(({ statusCode }) => statusCode === 200)).toHaveLength(3);
+  expect(await board.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 3 });
+});
+
+test('gives the place of someone who leaves a full event to the next yes', async () => {
+  const { board, unit, resident } = await createFixture();
+  const eventId = await createEventId(board, { capacity: 10 });
+  const attendees = await createResidents(unit, 10);
+  await answerYes(attendees, eventId);
+
+  const event = await attendees[0].call(endpoints.setRsvp, { eventId, answer: 'no' });
+
+  expect(event.attendeeCount).toBe(9);
+  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({ attendeeCount: 10 });
+});
+
+test('refuses an answer once the event has ended', async () => {
+  const { server, board, resident } = await createFixture();
+  const eventId = await createEventId(board, { end: '2027-03-13T17:00:00Z' });
+  setClock(server, '2027-03-13T17:00:00Z');
+
+  expect((await resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })).body.code).toBe('event_ended');
+});
+
+test('refuses an answer to a canceled event', async () => {
+  const { board, resident } = await createFixture();
+  const eventId = await createEventId(board);
+  await board.call(endpoints.cancelEvent, { eventId });
+
+  expect((await resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })).body.code).toBe('event_canceled');
+});
+
+test('pages through those going, then those not going, by name', async () => {
+  const { board, unit, resident } = await createFixture();
+  const eventId = await createEventId(board);
+  await (await createResident(unit, { name: 'Ana Ortiz' })).call(endpoints.setRsvp, { eventId, answer: 'no' });
+  await answerYes([board, resident], eventId);
+
+  const firstPage = await board.call(endpoints.listRsvps, { eventId, limit: 1 });
+  const secondPage = await board.call(endpoints.listRsvps, { eventId, cursor: firstPage.nextCursor });
+
+  expect([...firstPage.items, ...secondPage.items]).toMatchObject([
+    { name: 'Dana Reyes', unitLabels: ['4B'], answer: 'yes' },
+    { name: 'Grace Kim', unitLabels: [], answer: 'yes' },
+    { name: 'Ana Ortiz', unitLabels: ['4B'], answer: 'no' },
+  ]);
+});
+
+test("deletes a departing member's answers and nobody else's", async () => {
+  const { database, community, board, resident } = await createFixture();
+  const eventId = await createEventId(board);
+  await answerYes([board, resident], eventId);
+
+  await deleteRsvpsOfUser(database, community.id, resident.user.id);
+
+  expect((await board.call(endpoints.listRsvps, { eventId })).items).toMatchObject([{ name: 'Grace Kim' }]);
+});

@@ -1,0 +1,119 @@
+import { endpoints } from '@hoa/contract';
+import { createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, pickDateTime, tapButton } from '../support';
+import { captureQueryStates, captureScreen, createExtremeCommunity, interceptEndpoint, NARROW_PHONE, test } from '../support/screenshots';
+
+const EXTREME_EVENT = {
+  title: 'Annual North Willow Creek Homeowners Appreciation Weekend Gala',
+  location: 'The pavilion behind 1428 North Willow Creek Drive',
+  start: '2028-09-22T22:30:00Z',
+  end: '2028-09-25T02:30:00Z',
+  capacity: 10_000,
+};
+
+async function openBoardEvents(page) {
+  await openTab(page, 'More');
+  await tapButton(page, /^Events/);
+}
+
+async function openResidentEvent(page) {
+  await openTab(page, 'Events');
+  await tapButton(page, /Grounds clean-up/);
+}
+
+async function openRsvps(page) {
+  await openBoardEvents(page);
+  await tapButton(page, /Grounds clean-up/);
+  await tapButton(page, /of 30 going/);
+}
+
+test('EventsTab', ({ openApp, demo }) =>
+  captureQueryStates({ openApp, account: demo.getOwner('4B'), routeName: 'EventsTab', endpoint: endpoints.listEvents, navigate: (page) => openTab(page, 'Events'), expectedText: 'Event full' }));
+
+test('Events', ({ openApp, demo }) =>
+  captureQueryStates({ openApp, account: demo.community.board, routeName: 'Events', endpoint: endpoints.listEvents, navigate: openBoardEvents, expectedText: '24 of 24 going' }));
+
+test('Event', ({ openApp, demo }) =>
+  captureQueryStates({ openApp, account: demo.getOwner('4B'), routeName: 'Event', endpoint: endpoints.getEvent, navigate: openResidentEvent, expectedText: 'About this event' }));
+
+test('EventRsvps', ({ openApp, demo }) =>
+  captureQueryStates({ openApp, account: demo.community.board, routeName: 'EventRsvps', endpoint: endpoints.listRsvps, navigate: openRsvps, expectedText: 'Alice Thornton' }));
+
+test('Event that was canceled', async ({ openApp, demo }) => {
+  const page = await openApp(demo.getOwner('4B'));
+  await openTab(page, 'Events');
+  await openTab(page, 'Past');
+  await expect(getText(page, 'Potluck dinner')).toBeVisible();
+  await captureScreen(page, 'EventsTab', 'past');
+  await tapButton(page, /Movie night/);
+  await expect(getText(page, 'The board canceled this event.')).toBeVisible();
+  await captureScreen(page, 'Event', 'canceled');
+});
+
+test('Event that is a draft', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openBoardEvents(page);
+  await tapButton(page, /Neighborhood picnic/);
+  await expect(getText(page, 'About this event')).toBeVisible();
+  await captureScreen(page, 'Event', 'draft');
+});
+
+test('EventsTab when empty', async ({ openApp, server }) => {
+  const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
+  await openTab(page, 'Events');
+  await expect(getText(page, 'Nothing is planned yet.')).toBeVisible();
+  await captureScreen(page, 'EventsTab', 'empty');
+});
+
+test('EventEditor for the first event', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openBoardEvents(page);
+  await expect(getText(page, 'Nothing is planned yet.')).toBeVisible();
+  await captureScreen(page, 'Events', 'empty');
+  await tapButton(page, 'Plan an event');
+  await captureScreen(page, 'EventEditor');
+  await tapButton(page, 'Publish event');
+  await expect(getText(page, 'Give the event a name.')).toBeVisible();
+  await captureScreen(page, 'EventEditor', 'invalid');
+  await fillFields(page, { 'Event name': 'Meet the board' });
+  await pickDateTime(page, 'Date', '2027-03-18');
+  await tapButton(page, 'Publish event');
+  await expect(getText(page, 'Nobody has signed up yet')).toBeVisible();
+  await captureScreen(page, 'Events', 'success');
+  await tapButton(page, /Meet the board/);
+  await tapButton(page, /Nobody has signed up yet/);
+  await expect(getText(page, 'No answers yet.')).toBeVisible();
+  await captureScreen(page, 'EventRsvps', 'empty');
+});
+
+test('EventEditor while submitting', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openBoardEvents(page);
+  await tapButton(page, /Grounds clean-up/);
+  await tapButton(page, 'Manage event');
+  await tapButton(page, 'Edit event');
+  await fillFields(page, { 'How many can come?': '40' });
+  await interceptEndpoint(page, endpoints.updateEvent, 'pending');
+  await tapButton(page, 'Save changes');
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeDisabled();
+  await captureScreen(page, 'EventEditor', 'submitting');
+});
+
+test('Events with extreme content', async ({ openApp, server }) => {
+  const { community, resident } = await createExtremeCommunity(server);
+  const { id: eventId } = await community.board.call(endpoints.createEvent, EXTREME_EVENT);
+  await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' });
+  await community.board.call(endpoints.setRsvp, { eventId, answer: 'no' });
+  const residentPage = await openApp(resident, NARROW_PHONE);
+  await openTab(residentPage, 'Events');
+  await expect(getText(residentPage, '1 of 10,000 going')).toBeVisible();
+  await captureScreen(residentPage, 'EventsTab', 'extreme');
+
+  const boardPage = await openApp(community.board, NARROW_PHONE);
+  await openBoardEvents(boardPage);
+  await tapButton(boardPage, /Weekend Gala/);
+  await expect(getText(boardPage, '9,999 spots left')).toBeVisible();
+  await captureScreen(boardPage, 'Event', 'extreme');
+  await tapButton(boardPage, /1 of 10,000 going/);
+  await expect(boardPage.getByRole('heading', { name: "Can't go" })).toBeVisible();
+  await captureScreen(boardPage, 'EventRsvps', 'extreme');
+});
