@@ -83,7 +83,7 @@ test('Document', ({ openApp, demo }) =>
 
 test('Document that is an image', async ({ openApp, server }) => {
   const { board } = await createCommunity(server);
-  await board.call(endpoints.uploadDocument, { title: 'Where bins go', category: 'other', file: await renderDemoPhoto('SCENE') });
+  await board.call(endpoints.uploadDocument, { title: 'Where bins go', category: 'other', file: await renderDemoPhoto('bins') });
   const page = await openApp(board);
   await openDocuments(page);
   await tapButton(page, /^Where bins go/);

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { deleteRsvpsOfUser } from '../../src/modules/events';
-import { setClock } from '../support';
+import { createResident, setClock } from '../support';
 import { answerYes, createEventId, createFixture, createResidents } from './support';
 
 test('shows each member only their own answer', async () => {
