@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDownloadError } from '../../src/components/files/transfer-errors';
-import { buildPage, buildSession, chooseMenuAction, fillField, flushPendingWork, launchApp, openScreen, pressButton, setOnline } from '../support';
+import { buildPage, buildSession, fillField, flushPendingWork, launchApp, openScreen, pressButton, setOnline } from '../support';
+import { chooseMenuAction } from '../support/menus';
 import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from './support';
 
 async function openDocument(role, fields) {

@@ -1,6 +1,7 @@
 import { endpoints, parseCalendarDate, parseTimeOfDay } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildPage, chooseMenuAction, fillField, flushPendingWork, pickDate, pressButton } from '../support';
+import { buildPage, fillField, flushPendingWork, pickDate, pressButton } from '../support';
+import { chooseMenuAction } from '../support/menus';
 import { buildEvent, EVENT_ID, launchWithEvent } from './support';
 
 async function startEventOn(date) {
