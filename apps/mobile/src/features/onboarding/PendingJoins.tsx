@@ -11,7 +11,7 @@ import { useAccount } from '../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../session/pending-joins';
 import { Button, Card, HeroCard, IconTile, Row, RowGroup, Text, TextButton, VStack } from '../../ui';
 
-/** The phone cannot receive pushes yet: the app asks for that permission after joining. */
+/** The board's answer also arrives as a push, but the user may have declined those. */
 const POLL_INTERVAL_MS = 15_000;
 
 function PendingJoinRow({ id, communityName, unitLabel }: PendingJoin): ReactNode {

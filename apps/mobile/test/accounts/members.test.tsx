@@ -1,0 +1,167 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+import { buildCommunity } from './support';
+
+const MEMBER = {
+  id: 'membership-2',
+  userId: 'user-2',
+  name: 'Sam Okafor',
+  role: 'resident',
+  isFounder: false,
+};
+const PERSON = {
+  id: 'resident-2',
+  name: 'Sam Okafor',
+  email: 'sam@example.com',
+  phone: '614-555-0105',
+  unit: { id: UNIT_ID, label: '2B' },
+  member: MEMBER,
+  isInvitable: false,
+  invitedAt: null,
+};
+const SUMMARY = {
+  inviteCode: 'K7MP4XQD',
+  joinRequestCount: 1,
+  invitableCount: 3,
+  counts: { all: 4, board: 1, on_app: 1, not_on_app: 3 },
+};
+const JOIN_REQUEST = {
+  id: 'join-request-1',
+  name: 'Walter Boyd',
+  email: 'walter@example.com',
+  isEmailVerified: false,
+  wasRemoved: false,
+  unitId: UNIT_ID,
+  unitLabel: '9D',
+  ownerNames: [],
+  createdAt: '2027-03-09T17:00:00Z',
+};
+
+async function launchAt(routeName, personFields) {
+  const device = createDevice({ role: 'board' });
+  const { server } = device;
+  server.setResponse(endpoints.listPeople, ({ search }) => buildPage(search === '' ? [PERSON] : []));
+  server.setResponse(endpoints.getPerson, { ...PERSON, ...personFields });
+  server.setResponse(endpoints.getMemberSummary, SUMMARY);
+  server.setResponse(endpoints.listJoinRequests, buildPage([JOIN_REQUEST]));
+  await launchApp(device, routeName, routeName === 'Person' ? { personId: PERSON.id } : undefined);
+  return device;
+}
+
+describe('Members', () => {
+  test('opens a person', async () => {
+    await launchAt('Members');
+
+    await pressButton(/Sam Okafor/);
+
+    expect(await screen.findByRole('heading', { name: 'Sam Okafor' })).toBeVisible();
+  });
+
+  test('says when a search matches nobody', async () => {
+    await launchAt('Members');
+
+    await fillField('Name, unit or e-mail', 'Zed');
+
+    expect(await screen.findByText('Nothing matches “Zed”.')).toBeVisible();
+  });
+
+  test('opens the join requests, which flag an unverified address', async () => {
+    await launchAt('Members');
+
+    await pressButton(/1 join request/);
+
+    expect(await screen.findByText("This e-mail isn't verified.")).toBeVisible();
+  });
+});
+
+describe('a person', () => {
+  test('is called with one tap', async () => {
+    const { services } = await launchAt('Person');
+
+    await pressButton(/^Call/);
+
+    expect(services.links.openUrl).toHaveBeenCalledWith('tel:614-555-0105');
+  });
+
+  test.each([
+    ['resident', 'Promote to the board', 'board'],
+    ['board', 'Take off the board', 'resident'],
+  ])('with the role %s changes it through "%s"', async (role, buttonName, expectedRole) => {
+    const { server } = await launchAt('Person', { member: { ...MEMBER, role } });
+    server.setResponse(endpoints.updateMember, MEMBER);
+
+    await pressButton(buttonName);
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.updateMember)).toMatchObject([
+      { membershipId: MEMBER.id, role: expectedRole },
+    ]);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with isConfirmed=%s is removed %i times', async (isConfirmed, requestCount) => {
+    const { server, services } = await launchAt('Person');
+    server.setResponse(endpoints.removeMember);
+    services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+    await pressButton('Remove from the community');
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.removeMember)).toHaveLength(requestCount);
+  });
+
+  test('who is not on the app is invited alone', async () => {
+    const { server } = await launchAt('Person', { member: null, isInvitable: true });
+    server.setResponse(endpoints.sendInvitations, { sentCount: 1 });
+
+    await pressButton('E-mail an invitation');
+
+    await screen.findByText('1 invitation sent.');
+    expect(server.getRequests(endpoints.sendInvitations)).toMatchObject([{ residentIds: [PERSON.id] }]);
+  });
+});
+
+describe('Invite', () => {
+  test('e-mails everyone who is not on the app', async () => {
+    const { server } = await launchAt('Invite');
+    server.setResponse(endpoints.sendInvitations, { sentCount: 3 });
+
+    await pressButton('E-mail 3 invitations');
+
+    expect(await screen.findByText('3 invitations sent.')).toBeVisible();
+  });
+
+  test('rotates the code', async () => {
+    const { server } = await launchAt('Invite');
+    server.setResponse(endpoints.rotateInviteCode, buildCommunity({ inviteCode: 'ABCD2345' }));
+
+    await pressButton(/Get a new code/);
+
+    expect(await screen.findByText('The new code is ABCD 2345.')).toBeVisible();
+  });
+});
+
+test.each([
+  ['Approve', 'approveJoinRequest'],
+  ['Decline', 'declineJoinRequest'],
+])('"%s" takes a join request off the list', async (buttonName, endpointName) => {
+  const { server } = await launchAt('JoinRequests');
+  server.setResponse(endpoints[endpointName], () =>
+    server.setResponse(endpoints.listJoinRequests, buildPage([])),
+  );
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText('Nobody is waiting to join.')).toBeVisible();
+});

@@ -1,0 +1,160 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildMembership,
+  buildSession,
+  fillField,
+  launchApp,
+  pressButton,
+  restartApp,
+  setOnline,
+  UNIT_ID,
+} from '../support';
+import { buildCommunity, chooseOption, createSignedInDevice, setAccount } from './support';
+
+async function launchAt(routeName, account) {
+  const device = createSignedInDevice(account);
+  device.server.setResponse(endpoints.getCommunity, buildCommunity());
+  await launchApp(device, routeName);
+  return device;
+}
+
+describe('Settings', () => {
+  test('is reachable without a membership', async () => {
+    await launchAt('JoinOrCreate', { memberships: [] });
+
+    await pressButton('Settings');
+
+    expect(await screen.findByRole('button', { name: 'Delete account' })).toBeVisible();
+  });
+
+  test('shows a changed name', async () => {
+    const device = await launchAt('Settings');
+    device.server.setResponse(endpoints.updateMe, (user) => {
+      setAccount(device, { user });
+      return buildSession(user).user;
+    });
+    await pressButton(/Dana Reyes/);
+    await fillField('Your name', 'Dana Park');
+
+    await pressButton('Save name');
+
+    expect(await screen.findByRole('button', { name: /Dana Park/ })).toBeVisible();
+  });
+
+  test('switches the community', async () => {
+    const otherMembership = buildMembership({
+      communityId: 'community-2',
+      communityName: 'Oak Ridge',
+      units: [{ id: 'unit-2', label: '12' }],
+    });
+    await launchAt('Settings', { memberships: [buildMembership(), otherMembership] });
+
+    await chooseOption(/Oak Ridge/);
+
+    expect(await screen.findByText('Oak Ridge · Unit 12')).toBeVisible();
+  });
+
+  test('keeps the selected unit after a restart', async () => {
+    const units = [
+      { id: UNIT_ID, label: '4B' },
+      { id: 'unit-2', label: '7A' },
+    ];
+    const device = await launchAt('Settings', { memberships: [buildMembership({ units })] });
+    await chooseOption(/Unit 7A/);
+
+    await restartApp(device);
+
+    expect(await screen.findByText('Maple Court · Unit 7A')).toBeVisible();
+  });
+
+  test('leaving the only community opens Join or Create', async () => {
+    const device = await launchAt('Settings');
+    device.server.setResponse(endpoints.removeMember, () => setAccount(device, { memberships: [] }));
+
+    await pressButton('Leave Maple Court');
+
+    expect(await screen.findByRole('heading', { name: 'Join your neighbors' })).toBeVisible();
+  });
+});
+
+describe('changing the password', () => {
+  test('sends the current and the new one', async () => {
+    const { server } = await launchAt('ChangePassword');
+    server.setResponse(endpoints.setPassword);
+    await fillField('Current password', 'maple-court');
+    await fillField('New password', 'a new password');
+
+    await pressButton('Save password');
+
+    await screen.findByText('Password changed.');
+    expect(server.getRequests(endpoints.setPassword)).toEqual([
+      { currentPassword: 'maple-court', password: 'a new password' },
+    ]);
+  });
+
+  test('takes an e-mailed code instead of a forgotten one', async () => {
+    const device = await launchAt('ChangePassword');
+    device.server.setResponse(endpoints.requestSignInLink);
+    device.server.setResponse(endpoints.verifySignInLink, buildSession());
+    await pressButton('I forgot my password');
+    await fillField('6-digit code', '123456');
+    setAccount(device, { canResetPassword: true });
+
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('New password')).toBeVisible();
+    expect(screen.queryByLabelText('Current password')).toBeNull();
+  });
+});
+
+describe('deleting the account', () => {
+  test('returns to Sign in', async () => {
+    const { server } = await launchAt('DeleteAccount');
+    server.setResponse(endpoints.deleteAccount);
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Your account was deleted.')).toBeVisible();
+  });
+
+  test("shows the server's refusal", async () => {
+    const { server } = await launchAt('DeleteAccount');
+    server.setError(endpoints.deleteAccount, 409, { message: 'Promote someone else to the board first.' });
+
+    await pressButton('Delete my account');
+
+    expect(await screen.findByText('Promote someone else to the board first.')).toBeVisible();
+  });
+
+  test('is disabled offline', async () => {
+    const device = await launchAt('DeleteAccount');
+
+    await setOnline(device, false);
+
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+});
+
+describe('Community', () => {
+  const boardAccount = { memberships: [buildMembership({ role: 'board' })] };
+
+  test('shows the billing settings in their rows', async () => {
+    await launchAt('Community', boardAccount);
+
+    expect(await screen.findByRole('button', { name: /Monthly on the 1st/ })).toBeVisible();
+    expect(screen.getByRole('button', { name: /\$25.00 after 15 grace days/ })).toBeVisible();
+  });
+
+  test('saves an edited mailing address', async () => {
+    const { server } = await launchAt('Community', boardAccount);
+    server.setResponse(endpoints.updateCommunity, buildCommunity());
+    await pressButton(/Mailing address/);
+    await fillField('Mailing address', 'PO Box 4127');
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved.');
+    expect(server.getRequests(endpoints.updateCommunity)).toMatchObject([{ mailingAddress: 'PO Box 4127' }]);
+  });
+});

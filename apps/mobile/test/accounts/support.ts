@@ -1,0 +1,52 @@
+import { endpoints, getAppSchemeUrl } from '@hoa/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildMembership,
+  buildSession,
+  COMMUNITY_ID,
+  createDevice,
+  fillField,
+  pressButton,
+} from '../support';
+
+export function setAccount({ server }, { user, memberships = [buildMembership()], ...fields } = {}) {
+  server.setResponse(endpoints.getMe, { user: buildSession(user).user, memberships, ...fields });
+}
+
+export function createSignedInDevice(account) {
+  const device = createDevice({ role: 'resident' });
+  setAccount(device, account);
+  return device;
+}
+
+export function buildCommunity(fields) {
+  return {
+    id: COMMUNITY_ID,
+    name: 'Maple Court',
+    timeZone: 'America/New_York',
+    currency: 'USD',
+    mailingAddress: '',
+    checkInstructions: '',
+    dueDay: 1,
+    billingPeriodMonths: 1,
+    nextDueDate: '2027-04-01',
+    lateFeeCents: 2500,
+    gracePeriodDays: 15,
+    inviteCode: 'K7MP4XQD',
+    ...fields,
+  };
+}
+
+export function openLink({ services }, link) {
+  return act(() => services.links.setOpenedUrl(getAppSchemeUrl(link)));
+}
+
+export async function chooseOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function submitSignIn() {
+  await fillField('E-mail', 'dana@example.com');
+  await fillField('Password', 'maple-court');
+  await pressButton('Sign in');
+}

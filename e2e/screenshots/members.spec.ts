@@ -1,0 +1,80 @@
+import { endpoints } from '@hoa/contract';
+import { createCommunity, createUser, fillFields, tapButton } from '../support';
+import { captureWithText, openFromMore, requestToJoin } from '../support/accounts';
+import {
+  captureQueryStates,
+  createExtremeCommunity,
+  LONG_NAME,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
+
+const QUERY_SCREENS = [
+  { routeName: 'Members', endpoint: endpoints.listPeople, buttonNames: [], expectedText: '1 join request' },
+  {
+    routeName: 'Person',
+    endpoint: endpoints.getPerson,
+    buttonNames: [/Luis Peña/],
+    expectedText: 'Promote to the board',
+  },
+  {
+    routeName: 'JoinRequests',
+    endpoint: endpoints.listJoinRequests,
+    buttonNames: [/join request/],
+    expectedText: 'Approve',
+  },
+];
+
+for (const { buttonNames, ...screen } of QUERY_SCREENS) {
+  test(screen.routeName, ({ openApp, demo }) =>
+    captureQueryStates({
+      ...screen,
+      openApp,
+      account: demo.community.board,
+      navigate: (page) => openFromMore(page, 'Members', ...buttonNames),
+    }),
+  );
+}
+
+test('Members with a search, and a Person who is not on the app', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openFromMore(page, 'Members');
+  await fillFields(page, { 'Name, unit or e-mail': 'Zed' });
+  await captureWithText(page, 'Nothing matches', 'Members', 'empty');
+  await tapButton(page, 'Clear search');
+  await tapButton(page, /Harriet Lowell/);
+  await captureWithText(page, 'E-mail an invitation', 'Person', 'not-on-app');
+});
+
+test('Invite', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openFromMore(page, 'Members', /Invite neighbors/);
+  await captureWithText(page, 'Share invite', 'Invite');
+  await page.context().setOffline(true);
+  await captureWithText(page, 'Offline', 'Invite', 'offline');
+});
+
+test('Invite in a new community', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openFromMore(page, 'Members', /Invite neighbors/);
+  await captureWithText(page, 'Import an owner list', 'Invite', 'empty');
+});
+
+test('Members and Person with extreme content', async ({ openApp, server }) => {
+  const { community } = await createExtremeCommunity(server);
+  const page = await openApp(community.board, NARROW_PHONE);
+  await openFromMore(page, 'Members');
+  await captureWithText(page, 'Invite neighbors', 'Members', 'extreme');
+  await tapButton(page, /1428 North/);
+  await captureWithText(page, 'Edit contact details', 'Person', 'extreme');
+});
+
+test('JoinRequests with extreme content, then empty', async ({ openApp, server }) => {
+  const { community, unit } = await createExtremeCommunity(server);
+  await requestToJoin(await createUser(server, { name: LONG_NAME, isEmailVerified: false }), unit);
+  const page = await openApp(community.board, NARROW_PHONE);
+  await openFromMore(page, 'Members', /join request/);
+  await captureWithText(page, 'Owner on file', 'JoinRequests', 'extreme');
+  await tapButton(page, 'Approve');
+  await captureWithText(page, 'Nobody is waiting', 'JoinRequests', 'empty');
+});

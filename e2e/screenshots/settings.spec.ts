@@ -1,0 +1,79 @@
+import { endpoints } from '@hoa/contract';
+import { createCommunity, createResident, createUnit, fillFields, tapButton } from '../support';
+import { captureSubmitting, captureWithText, openFromMore, requestToJoin } from '../support/accounts';
+import { captureQueryStates, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+
+test('Settings, EditName and ChangePassword', async ({ openApp, demo }) => {
+  const page = await openApp(demo.getOwner('4B'));
+  await openFromMore(page, /^Settings/);
+  await captureWithText(page, 'My homes', 'Settings');
+  await tapButton(page, /Dana Reyes/);
+  await captureWithText(page, 'Save name', 'EditName');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Password');
+  await captureWithText(page, 'Current password', 'ChangePassword');
+  await fillFields(page, { 'Current password': 'incorrect', 'New password': 'a new password' });
+  await tapButton(page, 'Save password');
+  await captureWithText(page, "That isn't your current password.", 'ChangePassword', 'invalid');
+});
+
+test('Settings with several homes, and PendingJoins', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  const resident = await createResident(await createUnit(community), { email: 'dana.reyes@example.com' });
+  const occupiedUnit = await createUnit(await createCommunity(server, { name: 'Oak Ridge' }), {
+    label: '12',
+  });
+  await createResident(occupiedUnit);
+  await requestToJoin(resident, await createUnit(community, { label: '7A' }));
+  await requestToJoin(resident, occupiedUnit);
+  const page = await openApp(resident);
+  await openFromMore(page, /^Settings/);
+  await captureWithText(page, 'My homes', 'Settings', 'several-homes');
+  await tapButton(page, /1 request to join/);
+  await captureWithText(page, 'Cancel request', 'PendingJoins');
+  await tapButton(page, 'Cancel request');
+  await captureWithText(page, 'Nothing is waiting.', 'PendingJoins', 'empty');
+});
+
+test('DeleteAccount', async ({ openApp, server }) => {
+  const community = await createCommunity(server, { founder: { email: 'grace.kim@example.com' } });
+  await createResident(await createUnit(community));
+  const page = await openApp(community.board);
+  await openFromMore(page, /^Settings/, 'Delete account');
+  await captureWithText(page, 'What stays', 'DeleteAccount');
+  await tapButton(page, 'Delete my account');
+  await captureWithText(page, 'needs at least one board member', 'DeleteAccount', 'error');
+});
+
+test('Community', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'Community',
+    endpoint: endpoints.getCommunity,
+    navigate: (page) => openFromMore(page, 'Community'),
+    expectedText: 'On for cards',
+  }));
+
+test('CommunityEditor', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openFromMore(page, 'Community', 'Edit');
+  await captureWithText(page, 'Save changes', 'CommunityEditor');
+  await fillFields(page, { 'Community name': '' });
+  await tapButton(page, 'Save changes');
+  await captureWithText(page, "Enter your community's name.", 'CommunityEditor', 'invalid');
+  await fillFields(page, { 'Community name': 'Maple Court HOA' });
+  await captureSubmitting(page, 'CommunityEditor', endpoints.updateCommunity, 'Save changes');
+});
+
+for (const [routeName, expectedText] of [
+  ['Settings', 'My homes'],
+  ['Community', 'Time zone'],
+]) {
+  test(`${routeName} with extreme content`, async ({ openApp, server }) => {
+    const { community } = await createExtremeCommunity(server);
+    const page = await openApp(community.board, NARROW_PHONE);
+    await openFromMore(page, new RegExp(`^${routeName}`));
+    await captureWithText(page, expectedText, routeName, 'extreme');
+  });
+}
