@@ -1,4 +1,4 @@
-import { REQUEST_CATEGORIES } from '@hoa/contract';
+import { formatCount, formatNames, REQUEST_CATEGORIES } from '@hoa/contract';
 import * as v from 'valibot';
 
 const commonEntries = {
@@ -39,3 +39,10 @@ export function findNextItem(items: OutboxItem[]): OutboxItem | undefined {
   const rejectedIds = items.filter(isRejected).map((item) => item.id);
   return items.find((item) => !rejectedIds.includes(item.id) && !rejectedIds.includes(item.requestId));
 }
+
+/** Formats "1 request and 2 photos". */
+export function describeItems(items: OutboxItem[]): string {
+  const types = [...new Set(items.map((item) => item.type))];
+  return formatNames(types.map((type) => formatCount(items.filter((item) => item.type === type).length, type)));
+}
+

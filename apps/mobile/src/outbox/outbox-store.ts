@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { Services } from '../interfaces/services';
 import { createObservable } from '../observable';
 import { outboxItemSchema, type OutboxItem } from './items';
+import { mergeById } from './merge-by-id';
 
 /** A release that increments this must move the items of the previous key: they exist nowhere else. */
 const OUTBOX_FORMAT_VERSION = 1;
@@ -34,7 +35,7 @@ export function createOutboxStore({ keyValueStorage, outboxFiles }: Services, us
   return {
     getItems: items.getValue,
     subscribe: items.subscribe,
-    addItems: (newItems) => saveItems([...items.getValue(), ...newItems]),
+    addItems: (newItems) => saveItems(mergeById(items.getValue(), newItems)),
     setRejection: (itemId, rejectionMessage) =>
       saveItems(items.getValue().map((item) => (item.id === itemId ? { ...item, rejectionMessage } : item))),
     removeItems(shouldRemove) {

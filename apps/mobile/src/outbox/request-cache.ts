@@ -2,6 +2,7 @@ import { buildHttpRequest, endpoints, type RequestComment, type RequestDetail, t
 import * as v from 'valibot';
 import { cache } from '../api/cache';
 import type { useAppDispatch } from '../api/store';
+import { mergeById } from './merge-by-id';
 
 // A confirmed record enters the cache before its item leaves the outbox, so it is never missing from a screen.
 // Each update first awaits the fetch in flight, whose response may predate the record and would overwrite it.
@@ -11,11 +12,6 @@ export type Dispatch = ReturnType<typeof useAppDispatch>;
 interface RequestKey {
   communityId: string;
   requestId: string;
-}
-
-/** Returns `records`, followed by those of `newRecords` whose id is not among them. */
-export function mergeById<Entry extends { id: string }>(records: Entry[], newRecords: Entry[]): Entry[] {
-  return [...records, ...newRecords.filter(({ id }) => !records.some((record) => record.id === id))];
 }
 
 export async function cacheRequest(dispatch: Dispatch, key: RequestKey, request: RequestDetail): Promise<void> {

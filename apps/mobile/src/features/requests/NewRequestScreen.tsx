@@ -1,5 +1,80 @@
+import { LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { NoUnitState } from '../../components/NoUnitState';
+import { PhotoField } from '../../components/photos/PhotoField';
+import { REQUEST_CATEGORY_ICONS } from '../../components/request-appearance';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useServices } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { ChoiceField, ScrollScreen, TextField } from '../../ui';
+import { NO_UNIT_CHOICE, requestFormSchema, type RequestForm } from './request-form';
+import { RequestUnitFields } from './RequestUnitFields';
+import { useRequestQueue } from './use-request-queue';
 
-export function NewRequestScreen(): ReactNode {
-  return null;
+const CATEGORY_OPTIONS = REQUEST_CATEGORIES.map((value) => ({
+  value,
+  label: REQUEST_CATEGORY_LABELS[value],
+  icon: REQUEST_CATEGORY_ICONS[value],
+}));
+
+function RequestPhotoField({ form }: { form: RequestForm }): ReactNode {
+  const { value: photos, onChange } = useController({ control: form.control, name: 'photos' }).field;
+  return (
+    <PhotoField
+      photos={photos}
+      maxCount={LIMITS.requestPhotoCount}
+      deniedHint="You can still send this without photos."
+      onAdd={(newPhotos) => onChange([...photos, ...newPhotos])}
+      onRemove={({ id }) => onChange(photos.filter((photo) => photo.id !== id))}
+    />
+  );
+}
+
+function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void }): ReactNode {
+  const { networkMonitor } = useServices();
+  const { role, unit } = useMembership();
+  const { showSuccess } = useFeedback();
+  const { enqueueRequest } = useRequestQueue();
+  const id = useCreateId();
+  const unitId = role === 'resident' && unit ? unit.id : null;
+  const form = useSubmitForm({
+    schema: requestFormSchema,
+    defaultValues: { unitId, unitChoice: unitId ?? NO_UNIT_CHOICE, title: '', location: '', description: '', photos: [] },
+    async onSubmit(values) {
+      await enqueueRequest({ ...values, id }, values.photos);
+      if (!networkMonitor.isOnline()) {
+        showSuccess("Saved. It sends when you're back online.");
+      }
+      onQueued(id);
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen form={form} submitLabel="Send request">
+      <TextField control={control} name="title" label="What needs fixing?" />
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <RequestUnitFields form={form} />
+      <TextField control={control} name="location" label="Where is it?" isOptional onNext={() => form.setFocus('description')} />
+      <TextField control={control} name="description" label="Details" placeholder="Anything that helps the board fix it" multiline isOptional />
+      <RequestPhotoField form={form} />
+    </FormScreen>
+  );
+}
+
+export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>): ReactNode {
+  const { role, unit } = useMembership();
+  if (role === 'resident' && unit === undefined) {
+    return (
+      <ScrollScreen>
+        <NoUnitState />
+      </ScrollScreen>
+    );
+  }
+  return <NewRequestForm onQueued={(requestId) => navigation.replace('Request', { requestId })} />;
 }

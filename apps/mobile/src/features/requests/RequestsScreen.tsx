@@ -1,5 +1,68 @@
-import type { ReactNode } from 'react';
+import { formatUnitName, MAX_REQUEST_FILTER_COUNT, REQUEST_FILTERS, type RequestFilter } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { hasData } from '../../api/query-state';
+import { ListScreen } from '../../components/screens/ListScreen';
+import { NoMatches } from '../../components/screens/NoMatches';
+import { useOutboxItems } from '../../outbox/use-outbox';
+import { useIsOnline } from '../../services';
+import { useMembership, type CurrentMembership } from '../../session/contexts';
+import { FilterChips, IconButton, RowGroup, SearchField, TabHeader } from '../../ui';
+import { NoRequests } from './NoRequests';
+import { RejectedItems } from './RejectedItems';
+import { RequestListRow } from './RequestListRow';
+import { useRequestList } from './use-request-list';
+
+const FILTER_LABELS: Record<RequestFilter, string> = { open: 'Open', resolved: 'Resolved', closed: 'Closed' };
+
+function formatFilterLabel(filter: RequestFilter, count: number | undefined): string {
+  const countText = count !== undefined && count >= MAX_REQUEST_FILTER_COUNT ? `${MAX_REQUEST_FILTER_COUNT - 1}+` : count;
+  return countText === undefined ? FILTER_LABELS[filter] : `${FILTER_LABELS[filter]} ${countText}`;
+}
+
+function getCaption({ role, unit, units, communityName }: CurrentMembership): string {
+  return role === 'resident' && unit && units.length === 1 ? formatUnitName(unit.label) : communityName;
+}
 
 export function RequestsScreen(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const isOnline = useIsOnline();
+  const outboxItems = useOutboxItems();
+  const [filter, setFilter] = useState<RequestFilter>('open');
+  const [search, setSearch] = useState('');
+  const { query, queuedRequests, counts } = useRequestList(filter, search);
+  const isSearching = search !== '';
+  const hasNoRequests = REQUEST_FILTERS.every((value) => counts?.[value] === 0);
+  const filterOptions = REQUEST_FILTERS.map((value) => ({ value, label: formatFilterLabel(value, counts?.[value]) }));
+
+  const header = (
+    <>
+      <TabHeader
+        caption={getCaption(membership)}
+        title="Requests"
+        action={<IconButton icon={Plus} label="New request" variant="filled" onPress={() => navigation.navigate('NewRequest')} />}
+      />
+      {(isSearching || (isOnline && !hasNoRequests)) && <SearchField label="Search requests" onSearch={setSearch} />}
+      {!isSearching && !hasNoRequests && <FilterChips options={filterOptions} value={filter} onChange={setFilter} />}
+      <RejectedItems items={outboxItems} />
+      {!hasData(query) && queuedRequests.length > 0 && (
+        <RowGroup>
+          {queuedRequests.map((request) => (
+            <RequestListRow key={request.id} request={request} />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+  return (
+    <ListScreen
+      query={query}
+      subject="the requests"
+      header={header}
+      renderItem={(request) => <RequestListRow request={request} />}
+      emptyState={isSearching ? <NoMatches search={search} /> : <NoRequests filter={filter} />}
+    />
+  );
 }

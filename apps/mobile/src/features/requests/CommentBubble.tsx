@@ -1,0 +1,33 @@
+import type { RequestComment } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRelativeTime } from '../../components/relative-time';
+import type { OutboxItem } from '../../outbox/items';
+import { Avatar, Card, HStack, spacing, Text } from '../../ui';
+import { getQueuedBadge } from './queued-requests';
+
+interface CommentBubbleProps {
+  comment: RequestComment;
+  unsentItem: OutboxItem | undefined;
+}
+
+export function CommentBubble({ comment, unsentItem }: CommentBubbleProps): ReactNode {
+  const formatTime = useRelativeTime();
+  const timeText = unsentItem ? getQueuedBadge(unsentItem).label : formatTime(comment.createdAt);
+  return (
+    <HStack accessible gap="sm" align="flex-start">
+      <Avatar name={comment.authorName} tone={comment.isFromBoard ? 'info' : 'primary'} />
+      <Card style={styles.bubble}>
+        <Text variant="caption" color="textMuted">
+          <Text variant="caption" weight="semibold">
+            {comment.isMine ? 'You' : comment.authorName}
+          </Text>
+          {comment.isFromBoard && ' · Board'} · {timeText}
+        </Text>
+        <Text selectable>{comment.text}</Text>
+      </Card>
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({ bubble: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md } });

@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useAction } from '../../components/use-action';
+import { isRejected, type OutboxItem } from '../../outbox/items';
+import { useOutboxActions } from '../../outbox/use-outbox';
+import { useServices } from '../../services';
+import { Button, ButtonRow, Card, createThemedStyles, HStack, Icon, Text, VStack } from '../../ui';
+
+const COMMENT_PREVIEW_LINE_COUNT = 3;
+
+function getItemName({ type, requestTitle }: OutboxItem): string {
+  return type === 'request' ? `“${requestTitle}”` : `Your ${type} on “${requestTitle}”`;
+}
+
+function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
+  const styles = useStyles();
+  const { dialogs } = useServices();
+  const { retryItem, discardItem } = useOutboxActions();
+  const discarding = useAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Discard this ${item.type}?`,
+      message: `${getItemName(item)} will be deleted from this phone and won't be sent.`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardItem(item.id);
+    }
+  });
+
+  return (
+    <Card style={styles.card}>
+      <HStack accessible role="alert" gap="md" align="flex-start">
+        <Icon glyph={CircleAlert} color="danger" />
+        <VStack flex={1} gap="xs">
+          <Text weight="semibold" color="danger">{`${getItemName(item)} wasn't sent.`}</Text>
+          <Text variant="caption">{item.rejectionMessage}</Text>
+          {item.type === 'comment' && (
+            <Text selectable variant="caption" color="textMuted" numberOfLines={COMMENT_PREVIEW_LINE_COUNT}>
+              “{item.text}”
+            </Text>
+          )}
+        </VStack>
+      </HStack>
+      <ButtonRow>
+        <Button label="Retry" icon={RotateCw} shape="pill" variant="surface" onPress={() => retryItem(item.id)} />
+        <Button label="Discard" shape="pill" variant="surface" onPress={discarding.run} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+/** Shows those of `items` that the server rejected, each with the reason, Retry and Discard. */
+export function RejectedItems({ items }: { items: OutboxItem[] }): ReactNode {
+  return items.filter(isRejected).map((item) => <RejectedItemCard key={item.id} item={item} />);
+}
+
+const useStyles = createThemedStyles((colors) => ({ card: { backgroundColor: colors.dangerSoft } }));

@@ -1,0 +1,54 @@
+import type { RequestDetail } from '@hoa/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { isRejected, type OutboxItem, type RequestItem } from '../../outbox/items';
+import { useOutboxItems, useSenderState } from '../../outbox/use-outbox';
+import { useIsOnline } from '../../services';
+import type { BadgeProps } from '../../ui';
+
+/** Presents `item` like a request from the server, so that the same components show both. */
+export function buildQueuedRequest(item: RequestItem): RequestDetail {
+  const { id, unitId, category, location, description, queuedAt } = item;
+  return {
+    id,
+    unitId,
+    category,
+    location,
+    description,
+    title: item.requestTitle,
+    status: 'submitted',
+    isMine: true,
+    createdAt: queuedAt,
+    updatedAt: queuedAt,
+    unitLabel: null,
+    assignee: null,
+    closesAt: null,
+    photos: [],
+    timeline: [],
+    comments: [],
+  };
+}
+
+/** Returns the unsent photos and comments of a request, and the request itself while it is queued. */
+export function useUnsentItems(requestId: string): OutboxItem[] {
+  return useOutboxItems().filter((item) => item.requestId === requestId);
+}
+
+export function getQueuedBadge(item: OutboxItem): BadgeProps {
+  return isRejected(item)
+    ? { label: 'Not sent', tone: 'danger', icon: CircleAlert }
+    : { label: 'Queued', tone: 'neutral', icon: Clock };
+}
+
+/** Says what `item` is waiting for. */
+export function useQueuedDetail(item: OutboxItem): string {
+  const isOnline = useIsOnline();
+  const { status } = useSenderState();
+  if (isRejected(item)) {
+    return 'Retry or discard it';
+  }
+  if (!isOnline) {
+    return 'Sends when online';
+  }
+  return status === 'sending' ? 'Sending…' : 'Trying again soon';
+}
