@@ -6,9 +6,9 @@ import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
 
 const TILES_BY_COLUMN_COUNT = {
-  1: { width: '100%', aspectRatio: 16 / 9 },
-  2: { width: '50%', aspectRatio: 3 / 2 },
-  3: { width: '33.3%', aspectRatio: 1 },
+  1: { width: '100%', aspectRatio: 16 / 9, size: 'full' },
+  2: { width: '50%', aspectRatio: 3 / 2, size: 'thumbnail' },
+  3: { width: '33.3%', aspectRatio: 1, size: 'thumbnail' },
 } as const;
 
 export interface PhotoGridProps {
@@ -32,7 +32,7 @@ export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactN
     return null;
   }
   // An editable grid keeps its tiles in place while photos are added and removed.
-  const { width, aspectRatio } = TILES_BY_COLUMN_COUNT[onRemove ? 3 : getColumnCount(photos.length)];
+  const { width, aspectRatio, size } = TILES_BY_COLUMN_COUNT[onRemove ? 3 : getColumnCount(photos.length)];
   return (
     <HStack canWrap style={styles.grid}>
       {photos.map((photo, index) => (
@@ -40,7 +40,7 @@ export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactN
           <PhotoTile
             photo={photo}
             name={`photo ${index + 1}`}
-            aspectRatio={aspectRatio}
+            aspectRatio={aspectRatio} size={size}
             onOpen={() => setOpenIndex(index)}
             onRemove={onRemove}
             onRetry={onRetry}

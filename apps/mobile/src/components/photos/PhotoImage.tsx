@@ -1,12 +1,17 @@
-import { Image } from 'expo-image';
+import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AuthenticatedImage } from '../files/AuthenticatedImage';
 import { isStoredPhoto, type Photo } from './photo';
 
+interface PhotoImageProps {
+  photo: Photo;
+  size: 'thumbnail' | 'full';
+  contentFit: ImageContentFit;
+}
+
 /** Fills its parent. The cached thumbnail stays under a `full` photo, so it shows at once and offline. */
-export function PhotoImage({ photo, size }: { photo: Photo; size: 'thumbnail' | 'full' }): ReactNode {
-  const contentFit = size === 'full' ? 'contain' : 'cover';
+export function PhotoImage({ photo, size, contentFit }: PhotoImageProps): ReactNode {
   if (!isStoredPhoto(photo)) {
     return (
       <Image

@@ -3,7 +3,7 @@ import RemoveIcon from 'lucide-react-native/icons/x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, createThemedStyles, Icon, ProgressBar, radii, sizes, spacing, Touchable } from '../../ui';
+import { Badge, createThemedStyles, HStack, Icon, ProgressBar, radii, sizes, spacing, Text, Touchable, VStack } from '../../ui';
 import { isStoredPhoto, type Photo } from './photo';
 import { PhotoImage } from './PhotoImage';
 
@@ -12,18 +12,19 @@ interface PhotoTileProps {
   /** Completes the labels of the tile's buttons, such as "photo 2". */
   name: string;
   aspectRatio: number;
+  size: 'thumbnail' | 'full';
   onOpen: () => void;
   onRemove?: (photo: Photo) => void;
   onRetry?: (photo: Photo) => void;
 }
 
-export function PhotoTile({ photo, name, aspectRatio, onOpen, onRemove, onRetry }: PhotoTileProps): ReactNode {
+export function PhotoTile({ photo, name, aspectRatio, size, onOpen, onRemove, onRetry }: PhotoTileProps): ReactNode {
   const styles = useStyles();
   const upload = isStoredPhoto(photo) ? undefined : photo.upload;
   return (
     <View>
       <Touchable aria-label={`Open ${name}`} onPress={onOpen} style={[styles.image, { aspectRatio }]}>
-        <PhotoImage photo={photo} size="thumbnail" />
+        <PhotoImage photo={photo} size={size} contentFit="cover" />
       </Touchable>
       {upload?.status === 'queued' && (
         <View style={[styles.overlay, styles.badge]}>
@@ -31,9 +32,10 @@ export function PhotoTile({ photo, name, aspectRatio, onOpen, onRemove, onRetry 
         </View>
       )}
       {upload?.status === 'uploading' && (
-        <View style={[styles.overlay, styles.progress]}>
-          <ProgressBar label={`Sending ${name}`} fraction={upload.fraction} />
-        </View>
+        <HStack gap="sm" style={[styles.overlay, styles.progress]}>
+<VStack flex={1}><ProgressBar label={`Sending ${name}`} fraction={upload.fraction} /></VStack>
+<Text aria-hidden variant="badge" color="textMuted" isTabular>{Math.round(upload.fraction * 100)}%</Text>
+</HStack>
       )}
       {upload?.status === 'failed' && onRetry && (
         <Touchable aria-label={`Retry ${name}`} onPress={() => onRetry(photo)} style={[styles.overlay, styles.badge]}>
@@ -55,7 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
   image: { borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   overlay: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.sm },
   badge: { alignItems: 'center', justifyContent: 'flex-end' },
-  progress: { marginHorizontal: spacing.xs, padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
+  progress: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
   removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.toast },
 }));

@@ -58,7 +58,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
           renderItem={({ item: photo }) => (
             <ZoomableView isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-              <PhotoImage photo={photo} size="full" />
+              <PhotoImage photo={photo} size="full" contentFit="contain" />
             </ZoomableView>
           )}
         />

@@ -37,7 +37,7 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Already reported. A repair is booked for Thursday."
+        placeholder="Which request does it repeat?"
         hint="Whoever reported it sees this."
         multiline
       />

@@ -8,6 +8,7 @@ import { NoUnitState } from '../../components/NoUnitState';
 import { PhotoField } from '../../components/photos/PhotoField';
 import { REQUEST_CATEGORY_ICONS } from '../../components/request-appearance';
 import { useFeedback } from '../../components/use-feedback';
+import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
@@ -40,6 +41,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   const { role, unit } = useMembership();
   const { showSuccess } = useFeedback();
   const { enqueueRequest } = useRequestQueue();
+  const isNarrowScreen = useIsNarrowScreen();
   const id = useCreateId();
   const unitId = role === 'resident' && unit ? unit.id : null;
   const form = useSubmitForm({
@@ -58,7 +60,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   return (
     <FormScreen form={form} submitLabel="Send request">
       <TextField control={control} name="title" label="What needs fixing?" />
-      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} columnCount={isNarrowScreen ? 1 : 2} />
       <RequestUnitFields form={form} />
       <TextField control={control} name="location" label="Where is it?" isOptional onNext={() => form.setFocus('description')} />
       <TextField control={control} name="description" label="Details" placeholder="Anything that helps the board fix it" multiline isOptional />

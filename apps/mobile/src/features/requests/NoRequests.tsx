@@ -10,7 +10,7 @@ import { EmptyState } from '../../ui';
 
 const OPEN_MESSAGES_BY_ROLE = {
   board: "When a neighbor reports a problem, you'll see it here.",
-  resident: 'See a leak or a light that is out? Tell the board.',
+  resident: 'Something broken? Tell the board.',
 };
 
 export function NoRequests({ filter }: { filter: RequestFilter }): ReactNode {

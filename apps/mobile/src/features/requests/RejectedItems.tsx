@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
@@ -15,6 +16,8 @@ function getItemName({ type, requestTitle }: OutboxItem): string {
 
 function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
   const styles = useStyles();
+  const navigation = useNavigation();
+  const isOnDetailScreen = useRoute().name === 'Request';
   const { dialogs } = useServices();
   const { retryItem, discardItem } = useOutboxActions();
   const discarding = useAction(async () => {
@@ -24,9 +27,13 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) {
-      discardItem(item.id);
+    if (!isConfirmed) {
+      return;
     }
+    if (item.type === 'request' && isOnDetailScreen) {
+      navigation.goBack();
+    }
+    discardItem(item.id);
   });
 
   return (

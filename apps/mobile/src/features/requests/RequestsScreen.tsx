@@ -17,8 +17,11 @@ import { useRequestList } from './use-request-list';
 const FILTER_LABELS: Record<RequestFilter, string> = { open: 'Open', resolved: 'Resolved', closed: 'Closed' };
 
 function formatFilterLabel(filter: RequestFilter, count: number | undefined): string {
-  const countText = count !== undefined && count >= MAX_REQUEST_FILTER_COUNT ? `${MAX_REQUEST_FILTER_COUNT - 1}+` : count;
-  return countText === undefined ? FILTER_LABELS[filter] : `${FILTER_LABELS[filter]} ${countText}`;
+  const label = FILTER_LABELS[filter];
+  if (count === undefined) {
+    return label;
+  }
+  return count < MAX_REQUEST_FILTER_COUNT ? `${label} ${count}` : `${label} ${MAX_REQUEST_FILTER_COUNT - 1}+`;
 }
 
 function getCaption({ role, unit, units, communityName }: CurrentMembership): string {
