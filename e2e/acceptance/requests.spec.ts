@@ -30,6 +30,8 @@ test('check 7: the resident sees each status of a request with two photos', asyn
 
   await expect(getText(boardPage, 'Marked as resolved.')).toBeVisible();
   await page.reload();
+  await openTab(page, 'Requests');
+  await openTab(page, 'Resolved 1');
   await openRequest(page, 'Sprinkler leak');
   await expect(page.getByRole('listitem')).toHaveText([/^Submitted.*by you/, /^In progress.*by Grace Kim/, /^Resolved.*by Grace Kim/]);
   await expect(page.getByRole('button', { name: 'Open photo' })).toHaveCount(2);

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { chooseOption, createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, tapButton } from '../support';
 import { choosePhotos } from '../support/photos';
-import { fillRequestForm, leaveRequest } from '../support/requests';
+import { fillRequestForm, leaveRequest, openRequest } from '../support/requests';
 import { captureQueryStates, captureScreen, interceptEndpoint, test } from '../support/screenshots';
 
 async function openRequestsTab(openApp, account) {
@@ -34,6 +34,9 @@ test('RequestsTab with a search that matches nothing', async ({ openApp, demo })
 
 test('a request queued offline', async ({ openApp, demo }) => {
   const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  // The preview downloads the back arrow at its first use.
+  await openRequest(page, 'Sprinkler leak');
+  await leaveRequest(page);
   await page.context().setOffline(true);
   await fillRequestForm(page, 'Hallway light is out');
   await choosePhotos(page, ['hallway-light']);

@@ -1,0 +1,151 @@
+import { endpoints } from '@hoa/contract';
+import { act, screen } from '@testing-library/react-native';
+import { fillField, flushPendingWork, launchApp, pressButton, restartApp, setOnline } from '../support';
+import { buildPhoto, buildRequest, buildStatusChange, createRequestDevice, REQUEST_ID, serveRequests, submitComment } from './support';
+
+const RESOLVED_FIELDS = { status: 'resolved', closesAt: '2027-03-24T15:00:00.000Z' };
+
+async function openRequest(role, fields = {}) {
+  const device = createRequestDevice({ role, requests: [buildRequest({ isMine: role === 'resident', ...fields })] });
+  await launchApp(device, 'Request', { requestId: REQUEST_ID });
+  await flushPendingWork();
+  return device;
+}
+
+async function selectMenuAction(name) {
+  await pressButton('Request options');
+  const menu = screen.container.queryAll((element) => element.type === 'Modal')[0];
+  const { onDismiss } = menu.props;
+  await pressButton(name);
+  // iOS runs the action when the menu has been dismissed.
+  await act(() => onDismiss());
+  await flushPendingWork();
+}
+
+test('shows each status change with its time, author and contractor', async () => {
+  const start = buildStatusChange({ event: 'start', status: 'in_progress', authorName: 'Grace Kim', isMine: false });
+
+  await openRequest('resident', { status: 'in_progress', assignee: 'Oakline', timeline: [buildStatusChange(), start] });
+
+  expect(screen.getAllByRole('listitem').map((step) => step.props['aria-label'])).toEqual([
+    'Submitted, Mar 10, 10:00 AM · by you',
+    'In progress, Mar 10, 10:00 AM · by Grace Kim\nOakline assigned',
+    'Resolved, not yet',
+  ]);
+});
+
+test('shows an opened request offline after a restart', async () => {
+  const device = await openRequest('resident');
+  await setOnline(device, false);
+
+  await restartApp(device, 'Request', { requestId: REQUEST_ID });
+
+  expect(await screen.findByRole('heading', { name: 'Sprinkler leak' })).toBeVisible();
+});
+
+test.each([
+  ['board', 'Start work', 'in_progress', {}],
+  ['board', 'Mark resolved', 'resolved', { status: 'in_progress' }],
+  ['resident', 'Yes, close it', 'closed', RESOLVED_FIELDS],
+  ['resident', 'No, reopen', 'in_progress', RESOLVED_FIELDS],
+])('lets the %s press "%s" to set %s', async (role, buttonName, status, fields) => {
+  const { requests } = await openRequest(role, fields);
+
+  await pressButton(buttonName);
+
+  await flushPendingWork();
+  expect(requests).toMatchObject([{ status }]);
+});
+
+test('disables a status change offline and says why', async () => {
+  await setOnline(await openRequest('board'), false);
+
+  expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
+  expect(screen.getByText('Connect to change the status.')).toBeVisible();
+});
+
+test.each([
+  [true, 'closed'],
+  [false, 'submitted'],
+])('with the confirmation answered %s, withdrawing leaves the request %s', async (isConfirmed, status) => {
+  const { services, requests } = await openRequest('resident');
+  services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+  await selectMenuAction('Withdraw request');
+
+  expect(requests).toMatchObject([{ status }]);
+});
+
+test('closes a duplicate with its reason', async () => {
+  const { requests } = await openRequest('board');
+  await selectMenuAction('Close as a duplicate');
+  await fillField('Reason', 'Reported on Monday');
+
+  await pressButton('Close as a duplicate');
+
+  await flushPendingWork();
+  expect(requests).toMatchObject([{ status: 'closed', reason: 'Reported on Monday' }]);
+});
+
+test('assigns a suggested contractor', async () => {
+  const { server, requests } = await openRequest('board');
+  server.setResponse(endpoints.listRequestAssignees, { names: ['Hartley Plumbing', 'Oakline Fence'] });
+  await pressButton(/Assign a contractor/);
+  await pressButton('Oakline Fence');
+
+  await pressButton('Save');
+
+  await flushPendingWork();
+  expect(requests).toMatchObject([{ assignee: 'Oakline Fence' }]);
+});
+
+test('shows a comment before the server answers', async () => {
+  const { server } = await openRequest('resident');
+  server.setResponse(endpoints.createRequestComment, () => new Promise(() => undefined));
+
+  await submitComment('Any news?');
+
+  expect(screen.getByText('Any news?')).toBeVisible();
+  expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
+});
+
+test('names the limit of a comment that is too long', async () => {
+  await openRequest('resident');
+
+  await fillField('Add a comment', 'x'.repeat(10_001));
+
+  expect(screen.getByText('Use at most 10,000 characters.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Send comment' })).toBeDisabled();
+});
+
+test('opens the viewer at the tapped photo', async () => {
+  await openRequest('resident', { photos: [buildPhoto('first'), buildPhoto('second')] });
+
+  await pressButton('Open photo 2');
+
+  expect(screen.getByText('2 of 2')).toBeVisible();
+});
+
+test('shows the progress of a photo upload', async () => {
+  const { server } = await openRequest('resident');
+  server.setResponse(endpoints.uploadRequestPhoto, () => new Promise(() => undefined));
+  await selectMenuAction('Add photos');
+
+  await pressButton('Take photo');
+
+  expect(await screen.findByRole('progressbar', { name: 'Sending photo 1' })).toHaveAccessibilityValue({ now: 50 });
+});
+
+test('sends a failed photo again on Retry', async () => {
+  const device = await openRequest('resident');
+  device.server.setError(endpoints.uploadRequestPhoto, 422);
+  await selectMenuAction('Add photos');
+  await pressButton('Take photo');
+  await flushPendingWork();
+  serveRequests(device);
+
+  await pressButton('Retry photo 1');
+
+  await flushPendingWork();
+  expect(device.requests[0].photos).toHaveLength(1);
+});

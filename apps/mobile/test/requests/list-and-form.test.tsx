@@ -1,0 +1,136 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { formatRelativeTime } from '../../src/components/relative-time';
+import { buildUnit, buildUnitPage, fillField, flushPendingWork, launchApp, pressButton, UNIT_ID } from '../support';
+import { buildRequest, buildRequestPage, createRequestDevice, fillRequestForm, openRequestsTab, submitRequest } from './support';
+
+const OTHER_UNIT_ID = '00000000-0000-4000-8000-0000000000a2';
+
+async function launchDevice(options) {
+  const device = createRequestDevice(options);
+  await launchApp(device);
+  return device;
+}
+
+async function sendForm() {
+  await pressButton('Send request');
+  await flushPendingWork();
+}
+
+describe('the list', () => {
+  test('shows the board the unit, age and status of a request', async () => {
+    await launchDevice({ role: 'board', requests: [buildRequest({ status: 'in_progress' })] });
+
+    await openRequestsTab();
+
+    expect(screen.getByRole('button', { name: /Sprinkler leak/ })).toHaveTextContent(/Unit 4B · 2 hours ago.*In progress/);
+  });
+
+  test('requests the chosen filter', async () => {
+    const { server } = await launchDevice({ requests: [buildRequest()] });
+    await openRequestsTab();
+
+    await fireEvent.press(screen.getByRole('tab', { name: 'Closed 0' }));
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.listRequests).at(-1).filter).toBe('closed');
+  });
+
+  test('says when a search matches nothing', async () => {
+    const { server } = await launchDevice({ requests: [buildRequest()] });
+    await openRequestsTab();
+    server.setResponse(endpoints.listRequests, { ...buildRequestPage([buildRequest()]), items: [] });
+
+    await fillField('Search requests', 'elevator');
+
+    expect(await screen.findByText('Nothing matches “elevator”.')).toBeVisible();
+  });
+
+  test.each([
+    ['2027-03-10T17:00:30Z', 'just now'],
+    ['2027-03-10T16:59:00Z', '1 minute ago'],
+    ['2027-03-09T17:00:01Z', '23 hours ago'],
+    ['2027-03-09T05:00:00Z', 'yesterday'],
+    ['2027-03-09T04:59:00Z', '2 days ago'],
+    ['2027-03-03T17:00:00Z', 'Mar 3'],
+  ])('formats %s as "%s" at noon on March 10 in New York', (instant, expectedText) => {
+    expect(formatRelativeTime(instant, '2027-03-10T17:00:00Z', 'America/New_York')).toBe(expectedText);
+  });
+});
+
+describe('the form', () => {
+  test('names what is missing', async () => {
+    await launchApp(createRequestDevice(), 'NewRequest');
+
+    await sendForm();
+
+    expect(screen.getByText('Say what needs fixing.')).toBeVisible();
+    expect(screen.getByText('Choose a category.')).toBeVisible();
+  });
+
+  test.each([
+    ['resident', UNIT_ID],
+    ['board', null],
+  ])('sends the default unit of the %s role', async (role, unitId) => {
+    const { requests } = await launchDevice({ role });
+
+    await submitRequest({ title: 'Hallway light' });
+
+    expect(await screen.findByText('Your request was sent.')).toBeVisible();
+    expect(requests).toMatchObject([{ title: 'Hallway light', category: 'common_area', unitId }]);
+  });
+
+  test('lets the board choose any unit', async () => {
+    const { server, requests } = await launchDevice({ role: 'board' });
+    server.setResponse(endpoints.listUnits, buildUnitPage([buildUnit({ id: OTHER_UNIT_ID, label: '7A' })]));
+    await fillRequestForm();
+    await fireEvent.press(screen.getByRole('radio', { name: 'Another' }));
+    await pressButton(/7A/);
+
+    await sendForm();
+
+    expect(requests).toMatchObject([{ unitId: OTHER_UNIT_ID }]);
+  });
+
+  test('links to Settings and still sends when the camera is denied', async () => {
+    const { services, requests } = await launchDevice();
+    services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+    await fillRequestForm();
+    await pressButton('Take photo');
+    await pressButton('Open Settings');
+
+    await sendForm();
+
+    expect(services.links.openSettings).toHaveBeenCalled();
+    expect(requests).toHaveLength(1);
+  });
+
+  test('offers no sixth photo', async () => {
+    await launchDevice();
+
+    await fillRequestForm({ photoCount: 5 });
+
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  });
+
+  test('does not send a removed photo', async () => {
+    const { requests } = await launchDevice();
+    await fillRequestForm({ photoCount: 2 });
+    await pressButton('Remove photo 1');
+
+    await sendForm();
+
+    expect(requests[0].photos).toHaveLength(1);
+  });
+
+  test('stays open and queues nothing when a photo cannot be saved', async () => {
+    const { services, requests } = await launchDevice();
+    services.outboxFiles.saveFile.mockRejectedValue(new Error('No space left on device'));
+    await fillRequestForm({ title: 'Hallway light', photoCount: 1 });
+
+    await sendForm();
+
+    expect(screen.getByLabelText('What needs fixing?')).toHaveDisplayValue('Hallway light');
+    expect(requests).toEqual([]);
+  });
+});
