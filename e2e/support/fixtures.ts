@@ -24,6 +24,17 @@ function buildLocalStorage(apiUrl, account) {
   return entries;
 }
 
+/** Playwright's own clock breaks subclasses of `Date`, which makes `TZDate` ignore its time zone. */
+function shiftBrowserClock(offsetMs) {
+  const NativeDate = Date;
+  const getNowMs = () => NativeDate.now() + offsetMs;
+  globalThis.Date = new Proxy(NativeDate, {
+    construct: (target, values, newTarget) =>
+      Reflect.construct(target, values.length > 0 ? values : [getNowMs()], newTarget),
+    get: (target, key) => (key === 'now' ? getNowMs : target[key]),
+  });
+}
+
 /** Each worker has its own database, dev server and static server, on free ports. */
 export const test = baseTest.extend({
   previewUrl: [
@@ -65,7 +76,10 @@ export const test = baseTest.extend({
       const storageState = { cookies: [], origins: [{ origin: previewUrl, localStorage }] };
       const browserContext = await browser.newContext({ storageState, ...contextOptions });
       browserContexts.push(browserContext);
-      await browserContext.clock.setSystemTime(server.context.clock.getNow());
+      await browserContext.addInitScript(
+        shiftBrowserClock,
+        Date.parse(server.context.clock.getNow()) - Date.now(),
+      );
       const page = await browserContext.newPage();
       page.on('dialog', (dialog) => dialog.accept());
       page.on('pageerror', (error) => baseTest.expect.soft(error).toBeUndefined());

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { darkColors, lightColors } from '../../apps/mobile/src/ui/tokens';
 import { REPOSITORY_DIRECTORY } from '../../apps/server/dev/environment';
 import { createCharge, createCommunity, createResident, createUnit } from '../../apps/server/dev/factories';
 import { seedDemo } from '../../apps/server/dev/seed';
@@ -47,12 +48,18 @@ async function expectNoSeriousViolations(page) {
   expect.soft(descriptions).toEqual([]);
 }
 
+function isBackgroundRendered(hexColor) {
+  const { style } = document.createElement('div');
+  style.backgroundColor = hexColor;
+  return [...document.querySelectorAll('div')].some(
+    (element) => element.style.backgroundColor === style.backgroundColor,
+  );
+}
+
 async function saveScreenshots(page, routeName, state) {
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, colors] of Object.entries({ dark: darkColors, light: lightColors })) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(
-      () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
+    await page.waitForFunction(isBackgroundRendered, colors.background);
     const filePath = path.join(SCREENSHOT_DIRECTORY, `${routeName}--${state}--${colorScheme}.png`);
     await page.screenshot({ path: filePath, animations: 'disabled' });
   }
