@@ -1,5 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, tapButton, test } from '../support';
+import {
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openTab,
+  tapButton,
+  test,
+} from '../support';
 import { choosePhotos } from '../support/photos';
 import { fillRequestForm, leaveRequest, openRequest } from '../support/requests';
 
@@ -33,7 +43,11 @@ test('check 7: the resident sees each status of a request with two photos', asyn
   await openTab(page, 'Requests');
   await openTab(page, 'Resolved 1');
   await openRequest(page, 'Sprinkler leak');
-  await expect(page.getByRole('listitem')).toHaveText([/^Submitted.*by you/, /^In progress.*by Grace Kim/, /^Resolved.*by Grace Kim/]);
+  await expect(page.getByRole('listitem')).toHaveText([
+    /^Submitted.*by you/,
+    /^In progress.*by Grace Kim/,
+    /^Resolved.*by Grace Kim/,
+  ]);
   await expect(page.getByRole('button', { name: 'Open photo' })).toHaveCount(2);
 });
 

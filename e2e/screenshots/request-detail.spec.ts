@@ -87,11 +87,17 @@ test('CloseDuplicate', async ({ openApp, demo }) => {
 
 test('request screens with extreme content', async ({ openApp, server }) => {
   const { community, resident } = await createExtremeCommunity(server);
-  const { id: requestId } = await resident.call(endpoints.createRequest, { title: LONG_TITLE, category: 'common_area' });
+  const { id: requestId } = await resident.call(endpoints.createRequest, {
+    title: LONG_TITLE,
+    category: 'common_area',
+  });
   for (const sceneName of ['bins', 'lawn', 'trailer', 'branch', 'fence']) {
     await resident.call(endpoints.uploadRequestPhoto, { requestId, file: await renderDemoPhoto(sceneName) });
   }
-  await resident.call(endpoints.createRequestComment, { requestId, text: `https://example.com/${'x'.repeat(60)}` });
+  await resident.call(endpoints.createRequestComment, {
+    requestId,
+    text: `https://example.com/${'x'.repeat(60)}`,
+  });
   await community.board.call(endpoints.assignRequest, { requestId, assignee: LONG_NAME });
   const page = await openApp(community.board, NARROW_PHONE);
   await openRequest(page, LONG_TITLE);

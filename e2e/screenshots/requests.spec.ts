@@ -1,5 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { chooseOption, createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, tapButton } from '../support';
+import {
+  chooseOption,
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openTab,
+  tapButton,
+} from '../support';
 import { choosePhotos } from '../support/photos';
 import { fillRequestForm, leaveRequest, openRequest } from '../support/requests';
 import { captureQueryStates, captureScreen, interceptEndpoint, test } from '../support/screenshots';

@@ -36,7 +36,11 @@ function useDefaultSubtitle({ status, unitLabel, createdAt, updatedAt }: Request
     : `${unitName} · ${formatTime(updatedAt)}`;
 }
 
-export function RequestRow({ request, subtitle, badge = getRequestStatusBadge(request.status) }: RequestRowProps): ReactNode {
+export function RequestRow({
+  request,
+  subtitle,
+  badge = getRequestStatusBadge(request.status),
+}: RequestRowProps): ReactNode {
   const navigation = useNavigation();
   const isNarrowScreen = useIsNarrowScreen();
   const defaultSubtitle = useDefaultSubtitle(request);

@@ -33,7 +33,10 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
   useEffect(() => {
     const { sender } = outbox;
     const unsubscribeFromNetwork = networkMonitor.subscribe(sender.flush);
-    const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && sender.flush());
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && sender.flush(),
+    );
     sender.start();
     return () => {
       sender.stop();

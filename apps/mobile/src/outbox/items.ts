@@ -43,6 +43,7 @@ export function findNextItem(items: OutboxItem[]): OutboxItem | undefined {
 /** Formats "1 request and 2 photos". */
 export function describeItems(items: OutboxItem[]): string {
   const types = [...new Set(items.map((item) => item.type))];
-  return formatNames(types.map((type) => formatCount(items.filter((item) => item.type === type).length, type)));
+  return formatNames(
+    types.map((type) => formatCount(items.filter((item) => item.type === type).length, type)),
+  );
 }
-

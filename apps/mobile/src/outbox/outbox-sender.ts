@@ -26,10 +26,16 @@ export interface OutboxSender {
 
 /** Any other failure, such as a captive portal's redirect or HTML page, says nothing about the item. */
 function isClientError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status !== null && error.status >= 400 && !isRetryableError(error);
+  return (
+    error instanceof ApiError && error.status !== null && error.status >= 400 && !isRetryableError(error)
+  );
 }
 
-export function createOutboxSender(store: OutboxStore, sendItem: SendItem, isOnline: () => boolean): OutboxSender {
+export function createOutboxSender(
+  store: OutboxStore,
+  sendItem: SendItem,
+  isOnline: () => boolean,
+): OutboxSender {
   const state = createObservable<SenderState>({ status: 'idle' });
   let isStarted = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;

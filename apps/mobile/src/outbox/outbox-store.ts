@@ -21,7 +21,9 @@ export interface OutboxStore {
 
 export function createOutboxStore({ keyValueStorage, outboxFiles }: Services, userId: string): OutboxStore {
   const storageKey = `outbox.v${OUTBOX_FORMAT_VERSION}.${userId}`;
-  const items = createObservable<OutboxItem[]>(v.parse(storedItemsSchema, keyValueStorage.getItem(storageKey)));
+  const items = createObservable<OutboxItem[]>(
+    v.parse(storedItemsSchema, keyValueStorage.getItem(storageKey)),
+  );
 
   function saveItems(newItems: OutboxItem[]): void {
     if (newItems.length === 0) {
@@ -41,7 +43,9 @@ export function createOutboxStore({ keyValueStorage, outboxFiles }: Services, us
     removeItems(shouldRemove) {
       const removedItems = items.getValue().filter(shouldRemove);
       saveItems(items.getValue().filter((item) => !shouldRemove(item)));
-      removedItems.filter((item) => item.type === 'photo').forEach((item) => outboxFiles.deleteFile(item.fileName));
+      removedItems
+        .filter((item) => item.type === 'photo')
+        .forEach((item) => outboxFiles.deleteFile(item.fileName));
     },
   };
 }

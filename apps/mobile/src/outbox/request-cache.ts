@@ -1,4 +1,10 @@
-import { buildHttpRequest, endpoints, type RequestComment, type RequestDetail, type RequestPhoto } from '@hoa/contract';
+import {
+  buildHttpRequest,
+  endpoints,
+  type RequestComment,
+  type RequestDetail,
+  type RequestPhoto,
+} from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
 import type { useAppDispatch } from '../api/store';
@@ -14,14 +20,24 @@ interface RequestKey {
   requestId: string;
 }
 
-export async function cacheRequest(dispatch: Dispatch, key: RequestKey, request: RequestDetail): Promise<void> {
-  const { path: listPath } = buildHttpRequest(endpoints.listRequests, { communityId: key.communityId, filter: 'open' });
+export async function cacheRequest(
+  dispatch: Dispatch,
+  key: RequestKey,
+  request: RequestDetail,
+): Promise<void> {
+  const { path: listPath } = buildHttpRequest(endpoints.listRequests, {
+    communityId: key.communityId,
+    filter: 'open',
+  });
   const { path: detailPath } = buildHttpRequest(endpoints.getRequest, key);
   await dispatch(cache.util.getRunningQueryThunk('getPages', listPath));
   dispatch(cache.util.upsertQueryEntries([{ endpointName: 'getResource', arg: detailPath, value: request }]));
   dispatch(
     cache.util.updateQueryData('getPages', listPath, ({ pages: [firstPage] }) => {
-      if (v.is(endpoints.listRequests.response, firstPage) && !firstPage.items.some(({ id }) => id === request.id)) {
+      if (
+        v.is(endpoints.listRequests.response, firstPage) &&
+        !firstPage.items.some(({ id }) => id === request.id)
+      ) {
         firstPage.items.unshift(request);
         firstPage.counts.open += 1;
       }

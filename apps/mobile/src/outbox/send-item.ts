@@ -30,12 +30,16 @@ export async function sendItem(
     case 'photo': {
       const source = { fileUri: services.outboxFiles.getFileUri(item.fileName), onProgress };
       const body = await uploadFile(services, session, endpoints.uploadRequestPhoto, { ...key, id }, source);
-      return cacheAttachments(dispatch, key, { photos: [v.parse(endpoints.uploadRequestPhoto.response, body)] });
+      return cacheAttachments(dispatch, key, {
+        photos: [v.parse(endpoints.uploadRequestPhoto.response, body)],
+      });
     }
     case 'comment': {
       const input = { ...key, id, text: item.text };
       const body = await session.sendRequest(buildHttpRequest(endpoints.createRequestComment, input));
-      return cacheAttachments(dispatch, key, { comments: [v.parse(endpoints.createRequestComment.response, body)] });
+      return cacheAttachments(dispatch, key, {
+        comments: [v.parse(endpoints.createRequestComment.response, body)],
+      });
     }
   }
 }

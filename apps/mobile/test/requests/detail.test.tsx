@@ -1,31 +1,47 @@
 import { endpoints } from '@hoa/contract';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, flushPendingWork, launchApp, pressButton, restartApp, setOnline } from '../support';
-import { buildPhoto, buildRequest, buildStatusChange, createRequestDevice, REQUEST_ID, serveRequests, submitComment } from './support';
+import { chooseMenuAction } from '../support/menus';
+import {
+  buildPhoto,
+  buildRequest,
+  buildStatusChange,
+  createRequestDevice,
+  REQUEST_ID,
+  serveRequests,
+  submitComment,
+} from './support';
 
 const RESOLVED_FIELDS = { status: 'resolved', closesAt: '2027-03-24T15:00:00.000Z' };
 
 async function openRequest(role, fields = {}) {
-  const device = createRequestDevice({ role, requests: [buildRequest({ isMine: role === 'resident', ...fields })] });
+  const device = createRequestDevice({
+    role,
+    requests: [buildRequest({ isMine: role === 'resident', ...fields })],
+  });
   await launchApp(device, 'Request', { requestId: REQUEST_ID });
   await flushPendingWork();
   return device;
 }
 
 async function selectMenuAction(name) {
-  await pressButton('Request options');
-  const menu = screen.container.queryAll((element) => element.type === 'Modal')[0];
-  const { onDismiss } = menu.props;
-  await pressButton(name);
-  // iOS runs the action when the menu has been dismissed.
-  await act(() => onDismiss());
+  await chooseMenuAction('Request options', name);
   await flushPendingWork();
 }
 
 test('shows each status change with its time, author and contractor', async () => {
-  const start = buildStatusChange({ event: 'start', status: 'in_progress', authorName: 'Grace Kim', isMine: false });
+  const start = buildStatusChange({
+    event: 'start',
+    status: 'in_progress',
+    authorName: 'Grace Kim',
+    isMine: false,
+  });
 
-  await openRequest('resident', { status: 'in_progress', assignee: 'Oakline', timeline: [buildStatusChange(), start] });
+  await openRequest('resident', {
+    status: 'in_progress',
+    assignee: 'Oakline',
+    timeline: [buildStatusChange(), start],
+  });
 
   expect(screen.getAllByRole('listitem').map((step) => step.props['aria-label'])).toEqual([
     'Submitted, Mar 10, 10:00 AM · by you',
@@ -133,7 +149,9 @@ test('shows the progress of a photo upload', async () => {
 
   await pressButton('Take photo');
 
-  expect(await screen.findByRole('progressbar', { name: 'Sending photo 1' })).toHaveAccessibilityValue({ now: 50 });
+  expect(await screen.findByRole('progressbar', { name: 'Sending photo 1' })).toHaveAccessibilityValue({
+    now: 50,
+  });
 });
 
 test('sends a failed photo again on Retry', async () => {

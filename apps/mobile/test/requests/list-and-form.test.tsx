@@ -1,8 +1,23 @@
 import { endpoints } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { formatRelativeTime } from '../../src/components/relative-time';
-import { buildUnit, buildUnitPage, fillField, flushPendingWork, launchApp, pressButton, UNIT_ID } from '../support';
-import { buildRequest, buildRequestPage, createRequestDevice, fillRequestForm, openRequestsTab, submitRequest } from './support';
+import {
+  buildUnit,
+  buildUnitPage,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+import {
+  buildRequest,
+  buildRequestPage,
+  createRequestDevice,
+  fillRequestForm,
+  openRequestsTab,
+  submitRequest,
+} from './support';
 
 const OTHER_UNIT_ID = '00000000-0000-4000-8000-0000000000a2';
 
@@ -23,7 +38,9 @@ describe('the list', () => {
 
     await openRequestsTab();
 
-    expect(screen.getByRole('button', { name: /Sprinkler leak/ })).toHaveTextContent(/Unit 4B · 2 hours ago.*In progress/);
+    expect(screen.getByRole('button', { name: /Sprinkler leak/ })).toHaveTextContent(
+      /Unit 4B · 2 hours ago.*In progress/,
+    );
   });
 
   test('requests the chosen filter', async () => {

@@ -1,7 +1,27 @@
 import { endpoints } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
-import { buildMembership, buildSession, fillField, flushPendingWork, launchApp, openScreen, pressButton, restartApp, setOnline } from '../support';
-import { buildRequest, buildRequestPage, createRequestDevice, listOutboxKeys, openRequestsTab, serveRequests, submitComment, submitRequest } from './support';
+import { AppState } from 'react-native';
+import {
+  buildMembership,
+  buildSession,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  openScreen,
+  pressButton,
+  restartApp,
+  setOnline,
+} from '../support';
+import {
+  buildRequest,
+  buildRequestPage,
+  createRequestDevice,
+  listOutboxKeys,
+  openRequestsTab,
+  serveRequests,
+  submitComment,
+  submitRequest,
+} from './support';
 
 const RETRY_DELAY_MS = 2000;
 
@@ -43,7 +63,9 @@ test('lists a queued request although no list was ever loaded', async () => {
 
   await openRequestsTab();
 
-  expect(screen.getByRole('button', { name: /Hallway light/ })).toHaveTextContent(/Sends when online.*Queued/);
+  expect(screen.getByRole('button', { name: /Hallway light/ })).toHaveTextContent(
+    /Sends when online.*Queued/,
+  );
 });
 
 test('sends one request and one comment after a response is lost', async () => {
@@ -72,6 +94,28 @@ test('sends both photos from the documents directory after two restarts', async 
   const upload = { requestId: device.requests[0].id, fileUri: expect.stringContaining('/documents/') };
   expect(device.server.getRequests(endpoints.uploadRequestPhoto)).toMatchObject([upload, upload]);
   expect(device.services.outboxFiles.fileNames.size).toBe(0);
+});
+
+test('sends at launch', async () => {
+  const device = await queueRequestOffline();
+  await screen.unmount();
+  await setOnline(device, true);
+
+  await launchApp(device);
+
+  expect(device.requests).toHaveLength(1);
+});
+
+test('sends on a return to the foreground, without waiting for the retry delay', async () => {
+  AppState.addEventListener.mockClear();
+  const device = await queueRequestOffline();
+  device.server.setError(endpoints.createRequest, 503);
+  await reconnect(device);
+  serveRequests(device);
+
+  await act(() => AppState.addEventListener.mock.calls.forEach(([, onChange]) => onChange('active')));
+
+  expect(device.requests).toHaveLength(1);
 });
 
 test('keeps a confirmed request listed when an older list response arrives and the refetch hangs', async () => {
@@ -159,15 +203,18 @@ describe('a rejected request', () => {
 test.each([
   ['keeps', false, 1],
   ['discards', true, 0],
-])('signing out %s unsent items when the answer to its question is %s', async (_verb, isConfirmed, expectedKeyCount) => {
-  const device = await queueRequestOffline({ photoCount: 2 });
-  const { requestConfirmation } = device.services.dialogs;
-  requestConfirmation.mockResolvedValue(isConfirmed);
-  await openScreen('Settings');
+])(
+  'signing out %s unsent items when the answer to its question is %s',
+  async (_verb, isConfirmed, expectedKeyCount) => {
+    const device = await queueRequestOffline({ photoCount: 2 });
+    const { requestConfirmation } = device.services.dialogs;
+    requestConfirmation.mockResolvedValue(isConfirmed);
+    await openScreen('Settings');
 
-  await pressButton('Sign out');
+    await pressButton('Sign out');
 
-  await flushPendingWork();
-  expect(requestConfirmation.mock.lastCall[0].message).toContain('1 request and 2 photos');
-  expect(listOutboxKeys(device)).toHaveLength(expectedKeyCount);
-});
+    await flushPendingWork();
+    expect(requestConfirmation.mock.lastCall[0].message).toContain('1 request and 2 photos');
+    expect(listOutboxKeys(device)).toHaveLength(expectedKeyCount);
+  },
+);

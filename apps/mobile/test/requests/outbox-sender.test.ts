@@ -7,7 +7,16 @@ import { createFakeServices } from '../support/fake-services';
 const COMMON_FIELDS = { communityId: 'community', requestTitle: 'Leak', queuedAt: '2027-03-10T17:00:00Z' };
 
 function buildRequestItem(id) {
-  return { ...COMMON_FIELDS, type: 'request', id, requestId: id, unitId: null, category: 'other', location: '', description: '' };
+  return {
+    ...COMMON_FIELDS,
+    type: 'request',
+    id,
+    requestId: id,
+    unitId: null,
+    category: 'other',
+    location: '',
+    description: '',
+  };
 }
 
 function buildCommentItem(id, requestId) {
@@ -20,7 +29,13 @@ function createOutbox(items) {
   store.addItems(items);
   const sendItem = jest.fn(async () => undefined);
   const sender = createOutboxSender(store, sendItem, services.networkMonitor.isOnline);
-  return { services, store, sender, sendItem, getSentIds: () => sendItem.mock.calls.map(([item]) => item.id) };
+  return {
+    services,
+    store,
+    sender,
+    sendItem,
+    getSentIds: () => sendItem.mock.calls.map(([item]) => item.id),
+  };
 }
 
 async function runSender(sender, durationMs) {
@@ -30,7 +45,10 @@ async function runSender(sender, durationMs) {
 }
 
 test('waits for one item before it sends the next', async () => {
-  const { sender, sendItem, getSentIds } = createOutbox([buildRequestItem('first'), buildRequestItem('second')]);
+  const { sender, sendItem, getSentIds } = createOutbox([
+    buildRequestItem('first'),
+    buildRequestItem('second'),
+  ]);
   sendItem.mockReturnValueOnce(new Promise(() => undefined));
   sender.start();
 
@@ -47,7 +65,10 @@ test.each([
   ['status 503', createResponseError(503, '')],
   ["a captive portal's page", new SyntaxError('Unexpected token <')],
 ])('retries in order after %s', async (_name, error) => {
-  const { sender, sendItem, getSentIds } = createOutbox([buildRequestItem('first'), buildRequestItem('second')]);
+  const { sender, sendItem, getSentIds } = createOutbox([
+    buildRequestItem('first'),
+    buildRequestItem('second'),
+  ]);
   sendItem.mockRejectedValueOnce(error);
 
   await runSender(sender, 2000);

@@ -1,13 +1,29 @@
 import { endpoints } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildPage, createDevice, fillField, flushPendingWork, openScreen, pressButton, UNIT_ID } from '../support';
+import {
+  buildPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  openScreen,
+  pressButton,
+  UNIT_ID,
+} from '../support';
 
 export const REQUEST_ID = '00000000-0000-4000-8000-0000000000d1';
 
 const CREATED_AT = '2027-03-10T15:00:00.000Z';
 
 export function buildStatusChange(fields = {}) {
-  return { event: 'submit', status: 'submitted', reason: '', authorName: 'Dana Reyes', isMine: true, createdAt: CREATED_AT, ...fields };
+  return {
+    event: 'submit',
+    status: 'submitted',
+    reason: '',
+    authorName: 'Dana Reyes',
+    isMine: true,
+    createdAt: CREATED_AT,
+    ...fields,
+  };
 }
 
 export function buildRequest(fields = {}) {
@@ -53,8 +69,12 @@ export function serveRequests({ server, requests }) {
   server.setResponse(endpoints.listRequests, () => buildRequestPage(requests));
   server.setResponse(endpoints.getRequest, findRequest);
   server.setResponse(endpoints.createRequest, (input) => addOnce(requests, buildRequest(input)));
-  server.setResponse(endpoints.uploadRequestPhoto, (input) => addOnce(findRequest(input).photos, buildPhoto(input.id)));
-  server.setResponse(endpoints.createRequestComment, (input) => addOnce(findRequest(input).comments, { ...input, ...authorship }));
+  server.setResponse(endpoints.uploadRequestPhoto, (input) =>
+    addOnce(findRequest(input).photos, buildPhoto(input.id)),
+  );
+  server.setResponse(endpoints.createRequestComment, (input) =>
+    addOnce(findRequest(input).comments, { ...input, ...authorship }),
+  );
   server.setResponse(endpoints.changeRequestStatus, (input) => Object.assign(findRequest(input), input));
   server.setResponse(endpoints.assignRequest, (input) => Object.assign(findRequest(input), input));
 }

@@ -90,7 +90,9 @@ export const DEMO_REQUESTS: DemoRequest[] = [
     category: 'common_area',
     location: 'Pool',
     description: "It doesn't click shut anymore.",
-    steps: [{ daysAgo: 5, status: 'closed', reason: 'A neighbor reported this too. We are getting a quote.' }],
+    steps: [
+      { daysAgo: 5, status: 'closed', reason: 'A neighbor reported this too. We are getting a quote.' },
+    ],
   },
   {
     unitLabel: '4B',

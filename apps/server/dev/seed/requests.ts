@@ -5,7 +5,11 @@ import type { Demo } from './demo';
 import { renderDemoPhoto } from './photos';
 import { DEMO_REQUESTS, type DemoRequest, type DemoRequestStep } from './request-data';
 
-async function applyStep(user: UserHandle, requestId: string, { assignee, status, reason, comment }: DemoRequestStep): Promise<void> {
+async function applyStep(
+  user: UserHandle,
+  requestId: string,
+  { assignee, status, reason, comment }: DemoRequestStep,
+): Promise<void> {
   if (assignee !== undefined) {
     await user.call(endpoints.assignRequest, { requestId, assignee });
   }

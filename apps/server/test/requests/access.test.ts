@@ -2,20 +2,32 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createCommunity, createResident, createUnit } from '../support';
 import { createPhotoFile } from '../support/files';
-import { buildRequestInput, createHousehold, createHouseholdWithRequest, createRequest, listTitles, sendStatus } from './support';
+import {
+  buildRequestInput,
+  createHousehold,
+  createHouseholdWithRequest,
+  createRequest,
+  listTitles,
+  sendStatus,
+} from './support';
 
 function sellUnit({ board, unit }) {
-  return board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-10', buyer: { name: 'Lee Park' } });
+  return board.call(endpoints.transferUnit, {
+    unitId: unit.id,
+    closingDate: '2027-03-10',
+    buyer: { name: 'Lee Park' },
+  });
 }
 
 const OUTSIDER_FACTORIES = {
   'a neighbor': async ({ community }) => createResident(await createUnit(community, { label: '7A' })),
   "another community's board": async ({ server }) => (await createCommunity(server)).board,
   'the seller': (household) => sellUnit(household).then(() => household.resident),
-  'the buyer': (household) => sellUnit(household).then(async () => {
-    const unit = await household.board.call(endpoints.getUnit, { unitId: household.unit.id });
-    return createResident({ ...unit, community: household.community });
-  }),
+  'the buyer': (household) =>
+    sellUnit(household).then(async () => {
+      const unit = await household.board.call(endpoints.getUnit, { unitId: household.unit.id });
+      return createResident({ ...unit, community: household.community });
+    }),
 };
 
 test.each(Object.entries(OUTSIDER_FACTORIES))('hides a request from %s', async (_name, createOutsider) => {

@@ -15,7 +15,13 @@ async function createThreeRequests() {
   await board.call(endpoints.assignRequest, { requestId: fence.id, assignee: 'Oakline' });
   setClock(server, '2027-03-09T17:00:00Z');
   const gate = await createRequest(board, { title: 'Gate', description: 'Stuck 50% open' });
-  return { ...household, database: server.context.database, communityId: household.community.id, fence, gate };
+  return {
+    ...household,
+    database: server.context.database,
+    communityId: household.community.id,
+    fence,
+    gate,
+  };
 }
 
 describe('the request list', () => {

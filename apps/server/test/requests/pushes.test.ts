@@ -18,7 +18,9 @@ test('pushes a new request to the board once, although it is sent twice', async 
 
   await createRequest(resident, { id, title: 'Pool gate' });
 
-  expect(await getSentPushes(server)).toMatchObject([{ to: 'board-token', body: 'Pool gate', data: { kind: 'new_request', refId: id } }]);
+  expect(await getSentPushes(server)).toMatchObject([
+    { to: 'board-token', body: 'Pool gate', data: { kind: 'new_request', refId: id } },
+  ]);
 });
 
 test.each([
@@ -30,7 +32,9 @@ test.each([
 
   await sendStatus(household[role], requestId, status);
 
-  expect(await getSentPushes(server)).toMatchObject([{ to, title, data: { kind: 'request', refId: requestId } }]);
+  expect(await getSentPushes(server)).toMatchObject([
+    { to, title, data: { kind: 'request', refId: requestId } },
+  ]);
 });
 
 test.each([
@@ -42,5 +46,7 @@ test.each([
 
   await household[role].call(endpoints.createRequestComment, { requestId, text: 'The door code is 4417.' });
 
-  expect(await getSentPushes(server)).toMatchObject([{ to, title: 'New comment', body: 'Sprinkler leak', data: { kind: 'comment' } }]);
+  expect(await getSentPushes(server)).toMatchObject([
+    { to, title: 'New comment', body: 'Sprinkler leak', data: { kind: 'comment' } },
+  ]);
 });

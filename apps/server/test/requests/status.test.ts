@@ -62,7 +62,10 @@ describe('a status change', () => {
   test('is recorded once when it is sent twice concurrently', async () => {
     const { board, requestId, getRequest } = await createHouseholdWithRequest();
 
-    const responses = await Promise.all([sendStatus(board, requestId, 'in_progress'), sendStatus(board, requestId, 'in_progress')]);
+    const responses = await Promise.all([
+      sendStatus(board, requestId, 'in_progress'),
+      sendStatus(board, requestId, 'in_progress'),
+    ]);
 
     expect(responses).toMatchObject([{ statusCode: 200 }, { statusCode: 200 }]);
     expect(await listEvents(getRequest)).toEqual(['submit', 'start']);
@@ -87,11 +90,14 @@ describe('a resolved request', () => {
     await Promise.all([runJob(server, 'request-closing'), runJob(server, 'request-closing')]);
 
     const { timeline } = await getRequest();
-    expect(timeline.filter(({ status }) => status === 'closed')).toMatchObject([{ event: 'expire', authorName: null }]);
+    expect(timeline.filter(({ status }) => status === 'closed')).toMatchObject([
+      { event: 'expire', authorName: null },
+    ]);
   });
 
   test('counts its 14 days from the latest resolution', async () => {
-    const { server, board, resident, requestId, getRequest } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+    const { server, board, resident, requestId, getRequest } =
+      await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
     setClock(server, '2027-03-20T17:00:00Z');
     await sendStatus(resident, requestId, 'in_progress');
     await sendStatus(board, requestId, 'resolved');
@@ -103,7 +109,10 @@ describe('a resolved request', () => {
 
   test('stays resolved in an archived community', async () => {
     const { server, getRequest } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
-    await server.context.database.updateTable('communities').set({ archivedAt: '2027-03-11T00:00:00Z' }).execute();
+    await server.context.database
+      .updateTable('communities')
+      .set({ archivedAt: '2027-03-11T00:00:00Z' })
+      .execute();
 
     await runJob(server, 'request-closing', '2027-04-01T00:00:00Z');
 

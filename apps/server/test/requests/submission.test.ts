@@ -4,7 +4,13 @@ import { describe, expect, test } from 'vitest';
 import { linkMemberToOwnership } from '../../src/modules/communities';
 import { createUnit } from '../support';
 import { createPhotoFile, listStoredFiles } from '../support/files';
-import { buildRequestInput, createHousehold, createHouseholdWithRequest, createRequest, listTitles } from './support';
+import {
+  buildRequestInput,
+  createHousehold,
+  createHouseholdWithRequest,
+  createRequest,
+  listTitles,
+} from './support';
 
 describe('a new request', () => {
   test("belongs to the resident's only unit by default", async () => {
@@ -16,7 +22,11 @@ describe('a new request', () => {
   test('needs a unit from a resident who has two', async () => {
     const { server, community, resident } = await createHousehold();
     const { ownershipId } = await createUnit(community, { label: '7A' });
-    const member = { communityId: community.id, userId: resident.user.id, membershipId: resident.membershipId };
+    const member = {
+      communityId: community.id,
+      userId: resident.user.id,
+      membershipId: resident.membershipId,
+    };
     await linkMemberToOwnership(server.context.database, member, ownershipId);
 
     const response = await resident.send(endpoints.createRequest, buildRequestInput());
@@ -115,7 +125,9 @@ describe('a photo', () => {
     const { resident, requestId } = await createHouseholdWithRequest();
     const input = { requestId, file: await createPhotoFile() };
 
-    const responses = await Promise.all(Array.from({ length: 6 }, () => resident.send(endpoints.uploadRequestPhoto, input)));
+    const responses = await Promise.all(
+      Array.from({ length: 6 }, () => resident.send(endpoints.uploadRequestPhoto, input)),
+    );
 
     expect(responses.filter(({ statusCode }) => statusCode !== 200)).toMatchObject([
       { body: { message: 'A request can have up to 5 photos.' } },
@@ -124,7 +136,10 @@ describe('a photo', () => {
 
   test('has a thumbnail that is smaller than the photo', async () => {
     const { resident, requestId } = await createHouseholdWithRequest();
-    const photo = await resident.call(endpoints.uploadRequestPhoto, { requestId, file: await createPhotoFile() });
+    const photo = await resident.call(endpoints.uploadRequestPhoto, {
+      requestId,
+      file: await createPhotoFile(),
+    });
 
     const thumbnail = await resident.download(photo.thumbnailUrl);
 
@@ -135,7 +150,10 @@ describe('a photo', () => {
   test('that is no image is refused and leaves no file', async () => {
     const { server, resident, requestId } = await createHouseholdWithRequest();
 
-    const response = await resident.send(endpoints.uploadRequestPhoto, { requestId, file: new File(['text'], 'photo.jpg') });
+    const response = await resident.send(endpoints.uploadRequestPhoto, {
+      requestId,
+      file: new File(['text'], 'photo.jpg'),
+    });
 
     expect(response.statusCode).toBe(415);
     expect(await listStoredFiles(server)).toEqual([]);

@@ -28,6 +28,10 @@ export function PermissionNotice({ source, hint }: { source: PhotoSource; hint: 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  notice: { paddingHorizontal: spacing.md, borderRadius: radii.control, backgroundColor: colors.surfaceMuted },
+  notice: {
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
   text: { paddingTop: spacing.md },
 }));

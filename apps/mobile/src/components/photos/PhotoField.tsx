@@ -8,7 +8,14 @@ interface PhotoFieldProps extends PhotoGridProps, Omit<PhotoPromptProps, 'remain
   focusRef?: Ref<{ focus(): void }>;
 }
 
-export function PhotoField({ photos, maxCount, onRemove, onRetry, focusRef, ...promptProps }: PhotoFieldProps): ReactNode {
+export function PhotoField({
+  photos,
+  maxCount,
+  onRemove,
+  onRetry,
+  focusRef,
+  ...promptProps
+}: PhotoFieldProps): ReactNode {
   const remainingCount = maxCount - photos.length;
   return (
     <Field label="Photos" labelDetail={`${photos.length} of ${maxCount}`} focusRef={focusRef}>

@@ -40,7 +40,8 @@ export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactN
           <PhotoTile
             photo={photo}
             name={`photo ${index + 1}`}
-            aspectRatio={aspectRatio} size={size}
+            aspectRatio={aspectRatio}
+            size={size}
             onOpen={() => setOpenIndex(index)}
             onRemove={onRemove}
             onRetry={onRetry}

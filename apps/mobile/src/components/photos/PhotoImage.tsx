@@ -26,7 +26,9 @@ export function PhotoImage({ photo, size, contentFit }: PhotoImageProps): ReactN
   return (
     <>
       <AuthenticatedImage url={photo.thumbnailUrl} contentFit={contentFit} style={StyleSheet.absoluteFill} />
-      {size === 'full' && <AuthenticatedImage url={photo.url} contentFit={contentFit} style={StyleSheet.absoluteFill} />}
+      {size === 'full' && (
+        <AuthenticatedImage url={photo.url} contentFit={contentFit} style={StyleSheet.absoluteFill} />
+      )}
     </>
   );
 }

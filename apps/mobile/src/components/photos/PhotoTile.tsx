@@ -3,7 +3,19 @@ import RemoveIcon from 'lucide-react-native/icons/x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge, createThemedStyles, HStack, Icon, ProgressBar, radii, sizes, spacing, Text, Touchable, VStack } from '../../ui';
+import {
+  Badge,
+  createThemedStyles,
+  HStack,
+  Icon,
+  ProgressBar,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  VStack,
+} from '../../ui';
 import { isStoredPhoto, type Photo } from './photo';
 import { PhotoImage } from './PhotoImage';
 
@@ -18,7 +30,15 @@ interface PhotoTileProps {
   onRetry?: (photo: Photo) => void;
 }
 
-export function PhotoTile({ photo, name, aspectRatio, size, onOpen, onRemove, onRetry }: PhotoTileProps): ReactNode {
+export function PhotoTile({
+  photo,
+  name,
+  aspectRatio,
+  size,
+  onOpen,
+  onRemove,
+  onRetry,
+}: PhotoTileProps): ReactNode {
   const styles = useStyles();
   const upload = isStoredPhoto(photo) ? undefined : photo.upload;
   return (
@@ -33,12 +53,20 @@ export function PhotoTile({ photo, name, aspectRatio, size, onOpen, onRemove, on
       )}
       {upload?.status === 'uploading' && (
         <HStack gap="sm" style={[styles.overlay, styles.progress]}>
-<VStack flex={1}><ProgressBar label={`Sending ${name}`} fraction={upload.fraction} /></VStack>
-<Text aria-hidden variant="badge" color="textMuted" isTabular>{Math.round(upload.fraction * 100)}%</Text>
-</HStack>
+          <VStack flex={1}>
+            <ProgressBar label={`Sending ${name}`} fraction={upload.fraction} />
+          </VStack>
+          <Text aria-hidden variant="badge" color="textMuted" isTabular>
+            {Math.round(upload.fraction * 100)}%
+          </Text>
+        </HStack>
       )}
       {upload?.status === 'failed' && onRetry && (
-        <Touchable aria-label={`Retry ${name}`} onPress={() => onRetry(photo)} style={[styles.overlay, styles.badge]}>
+        <Touchable
+          aria-label={`Retry ${name}`}
+          onPress={() => onRetry(photo)}
+          style={[styles.overlay, styles.badge]}
+        >
           <Badge label="Retry" icon={RotateCw} tone="danger" />
         </Touchable>
       )}
@@ -57,7 +85,13 @@ const useStyles = createThemedStyles((colors) => ({
   image: { borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.surfaceMuted },
   overlay: { position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.sm },
   badge: { alignItems: 'center', justifyContent: 'flex-end' },
-  progress: { marginHorizontal: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.full, backgroundColor: colors.surface },
+  progress: {
+    marginHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.surface,
+  },
   removeButton: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
   removeIcon: { padding: spacing.xs, borderRadius: radii.full, backgroundColor: colors.toast },
 }));

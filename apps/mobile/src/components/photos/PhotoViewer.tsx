@@ -6,7 +6,18 @@ import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { darkColors, HStack, Icon, radii, sizes, spacing, Text, Touchable, type Action, type IconGlyph } from '../../ui';
+import {
+  darkColors,
+  HStack,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  type Action,
+  type IconGlyph,
+} from '../../ui';
 import type { Photo } from './photo';
 import { PhotoImage } from './PhotoImage';
 import { ZoomableView } from './ZoomableView';
@@ -37,11 +48,20 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const [isZoomed, setIsZoomed] = useState(false);
 
   function turnPage(step: 1 | -1): void {
-    pager.current?.scrollToIndex({ index: (pageIndex + step + photos.length) % photos.length, animated: false });
+    pager.current?.scrollToIndex({
+      index: (pageIndex + step + photos.length) % photos.length,
+      animated: false,
+    });
   }
 
   return (
-    <Modal aria-label="Photos" statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      aria-label="Photos"
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.viewer}>
         <StatusBar style="light" />
         <FlatList
@@ -66,7 +86,10 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           <ViewerButton icon={CloseIcon} label="Close photo" onPress={onClose} />
         </View>
         {photos.length > 1 && !isZoomed && (
-          <HStack gap="sm" style={[styles.controls, styles.centered, { bottom: insets.bottom + spacing.xxl }]}>
+          <HStack
+            gap="sm"
+            style={[styles.controls, styles.centered, { bottom: insets.bottom + spacing.xxl }]}
+          >
             <ViewerButton icon={ChevronLeft} label="Previous photo" onPress={() => turnPage(-1)} />
             <Text aria-live="polite" color="onHero" weight="semibold" isTabular>
               {pageIndex + 1} of {photos.length}

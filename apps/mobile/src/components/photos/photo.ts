@@ -6,9 +6,7 @@ export interface StoredPhoto {
 }
 
 export type PhotoUpload =
-  | { status: 'queued' }
-  | { status: 'uploading'; fraction: number }
-  | { status: 'failed' };
+  { status: 'queued' } | { status: 'uploading'; fraction: number } | { status: 'failed' };
 
 /** A photo on the phone. The server stores it under the same `id`. */
 export interface LocalPhoto {

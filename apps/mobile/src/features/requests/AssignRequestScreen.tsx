@@ -15,7 +15,13 @@ const SUGGESTION_COUNT = 6;
 type Assignment = { assignee: string | null };
 
 /** Lists earlier contractors, narrowed to the typed text once the user has changed it. */
-function AssigneeSuggestions({ form, savedName }: { form: SubmitForm<Assignment, Assignment>; savedName: string }): ReactNode {
+function AssigneeSuggestions({
+  form,
+  savedName,
+}: {
+  form: SubmitForm<Assignment, Assignment>;
+  savedName: string;
+}): ReactNode {
   const names = useEndpointQuery(endpoints.listRequestAssignees, {}).data?.names ?? [];
   const typedName = useWatch({ control: form.control, name: 'assignee' }) ?? '';
   const search = typedName === savedName ? '' : typedName.trim().toLowerCase();
@@ -56,7 +62,11 @@ export function AssignRequestScreen({ navigation, route }: ScreenProps<'AssignRe
     },
   });
   return (
-    <FormScreen form={form} submitLabel="Save" disabledReason={isOnline ? undefined : 'Connect to assign a contractor.'}>
+    <FormScreen
+      form={form}
+      submitLabel="Save"
+      disabledReason={isOnline ? undefined : 'Connect to assign a contractor.'}
+    >
       <TitleBlock title={title} subtitle="The name appears on the request. The contractor isn't contacted." />
       <TextField
         control={form.control}

@@ -32,7 +32,10 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
       submitVariant="danger"
       disabledReason={isOnline ? undefined : 'Connect to close this request.'}
     >
-      <TitleBlock title={title} subtitle="Close this when another request covers the same problem. It can't be reopened." />
+      <TitleBlock
+        title={title}
+        subtitle="Close this when another request covers the same problem. It can't be reopened."
+      />
       <TextField
         control={form.control}
         name="reason"

@@ -6,7 +6,17 @@ import * as v from 'valibot';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
-import { createThemedStyles, HStack, Icon, radii, sizes, spacing, Text, TextInput, Touchable } from '../../ui';
+import {
+  createThemedStyles,
+  HStack,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  TextInput,
+  Touchable,
+} from '../../ui';
 import { useRequestQueue } from './use-request-queue';
 
 /** Owns its text, so a keystroke does not render the rest of the screen. */

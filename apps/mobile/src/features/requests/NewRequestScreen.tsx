@@ -46,7 +46,14 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   const unitId = role === 'resident' && unit ? unit.id : null;
   const form = useSubmitForm({
     schema: requestFormSchema,
-    defaultValues: { unitId, unitChoice: unitId ?? NO_UNIT_CHOICE, title: '', location: '', description: '', photos: [] },
+    defaultValues: {
+      unitId,
+      unitChoice: unitId ?? NO_UNIT_CHOICE,
+      title: '',
+      location: '',
+      description: '',
+      photos: [],
+    },
     async onSubmit(values) {
       await enqueueRequest({ ...values, id }, values.photos);
       if (!networkMonitor.isOnline()) {
@@ -60,10 +67,29 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   return (
     <FormScreen form={form} submitLabel="Send request">
       <TextField control={control} name="title" label="What needs fixing?" />
-      <ChoiceField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} columnCount={isNarrowScreen ? 1 : 2} />
+      <ChoiceField
+        control={control}
+        name="category"
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        columnCount={isNarrowScreen ? 1 : 2}
+      />
       <RequestUnitFields form={form} />
-      <TextField control={control} name="location" label="Where is it?" isOptional onNext={() => form.setFocus('description')} />
-      <TextField control={control} name="description" label="Details" placeholder="Anything that helps the board fix it" multiline isOptional />
+      <TextField
+        control={control}
+        name="location"
+        label="Where is it?"
+        isOptional
+        onNext={() => form.setFocus('description')}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Details"
+        placeholder="Anything that helps the board fix it"
+        multiline
+        isOptional
+      />
       <RequestPhotoField form={form} />
     </FormScreen>
   );

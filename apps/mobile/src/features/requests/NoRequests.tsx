@@ -36,6 +36,13 @@ export function NoRequests({ filter }: { filter: RequestFilter }): ReactNode {
         />
       );
     case 'closed':
-      return <EmptyState icon={Archive} tone="neutral" title="No closed requests." message="Finished and withdrawn requests are kept here." />;
+      return (
+        <EmptyState
+          icon={Archive}
+          tone="neutral"
+          title="No closed requests."
+          message="Finished and withdrawn requests are kept here."
+        />
+      );
   }
 }

@@ -51,7 +51,13 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
         </VStack>
       </HStack>
       <ButtonRow>
-        <Button label="Retry" icon={RotateCw} shape="pill" variant="surface" onPress={() => retryItem(item.id)} />
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          shape="pill"
+          variant="surface"
+          onPress={() => retryItem(item.id)}
+        />
         <Button label="Discard" shape="pill" variant="surface" onPress={discarding.run} />
       </ButtonRow>
     </Card>

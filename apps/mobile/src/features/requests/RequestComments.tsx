@@ -38,7 +38,11 @@ export function RequestComments({ request }: { request: RequestDetail }): ReactN
     <Section title="Comments">
       {comments.length === 0 && <Footnote>No comments yet. Ask a question or add a detail.</Footnote>}
       {comments.map((comment) => (
-        <CommentBubble key={comment.id} comment={comment} unsentItem={unsentItems.find(({ id }) => id === comment.id)} />
+        <CommentBubble
+          key={comment.id}
+          comment={comment}
+          unsentItem={unsentItems.find(({ id }) => id === comment.id)}
+        />
       ))}
       <ScrollAnchor count={unsentItems.length} />
     </Section>

@@ -16,5 +16,10 @@ export function RequestListRow({ request }: { request: RequestSummary }): ReactN
     return <QueuedRequestRow request={request} item={requestItem} />;
   }
   const queuedItems = unsentItems.filter((item) => !isRejected(item));
-  return <RequestRow request={request} subtitle={queuedItems.length > 0 ? `${describeItems(queuedItems)} queued` : undefined} />;
+  return (
+    <RequestRow
+      request={request}
+      subtitle={queuedItems.length > 0 ? `${describeItems(queuedItems)} queued` : undefined}
+    />
+  );
 }

@@ -33,7 +33,12 @@ export function RequestMenu({ request, onAddPhotos }: RequestMenuProps): ReactNo
     });
   }
   if (withdrawing) {
-    actions.push({ label: 'Withdraw request', icon: Undo2, isDestructive: true, onPress: withdrawing.onPress });
+    actions.push({
+      label: 'Withdraw request',
+      icon: Undo2,
+      isDestructive: true,
+      onPress: withdrawing.onPress,
+    });
   }
   if (actions.length === 0) {
     return null;

@@ -18,7 +18,9 @@ function getUpload(item: PhotoItem, senderState: SenderState, isOnline: boolean)
   if (!isOnline || senderState.status === 'idle' || senderState.itemId !== item.id) {
     return { status: 'queued' };
   }
-  return senderState.status === 'sending' ? { status: 'uploading', fraction: senderState.fraction } : { status: 'failed' };
+  return senderState.status === 'sending'
+    ? { status: 'uploading', fraction: senderState.fraction }
+    : { status: 'failed' };
 }
 
 interface RequestPhotosProps {
@@ -45,7 +47,10 @@ export function RequestPhotos({ request, isAddingPhotos }: RequestPhotosProps): 
     <>
       <PhotoGrid photos={photos} onRetry={(photo) => retryItem(photo.id)} />
       {isAddingPhotos && remainingCount > 0 && (
-        <PhotoPrompt remainingCount={remainingCount} onAdd={(newPhotos) => enqueuePhotos(request, newPhotos)} />
+        <PhotoPrompt
+          remainingCount={remainingCount}
+          onAdd={(newPhotos) => enqueuePhotos(request, newPhotos)}
+        />
       )}
     </>
   );

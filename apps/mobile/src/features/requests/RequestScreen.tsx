@@ -24,7 +24,12 @@ function useRequest(requestId: string): Query<RequestDetail> {
   if (queuedItem === undefined) {
     return query;
   }
-  return { ...query, status: 'ready', data: buildQueuedRequest(queuedItem), savedAtMs: Date.parse(queuedItem.queuedAt) };
+  return {
+    ...query,
+    status: 'ready',
+    data: buildQueuedRequest(queuedItem),
+    savedAtMs: Date.parse(queuedItem.queuedAt),
+  };
 }
 
 function RequestContent({ request }: { request: RequestDetail }): ReactNode {
@@ -64,7 +69,12 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
   const query = useRequest(requestId);
   // A push about another request changes the params of this screen; the `key` keeps a draft comment from following.
   return (
-    <QueryScreen key={requestId} query={query} subject="this request" renderFooter={(request) => <CommentComposer request={request} />}>
+    <QueryScreen
+      key={requestId}
+      query={query}
+      subject="this request"
+      renderFooter={(request) => <CommentComposer request={request} />}
+    >
       {(request) => <RequestContent request={request} />}
     </QueryScreen>
   );

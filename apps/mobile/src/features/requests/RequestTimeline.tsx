@@ -40,10 +40,17 @@ const UPCOMING_STATUSES: Record<RequestStatus | 'queued', RequestStatus[]> = {
 };
 
 function buildUpcomingSteps(currentStatus: RequestStatus | 'queued'): TimelineStep[] {
-  return UPCOMING_STATUSES[currentStatus].map((status) => ({ key: status, title: REQUEST_STATUS_LABELS[status], isUpcoming: true }));
+  return UPCOMING_STATUSES[currentStatus].map((status) => ({
+    key: status,
+    title: REQUEST_STATUS_LABELS[status],
+    isUpcoming: true,
+  }));
 }
 
-function describeAuthorship({ createdAt, authorName, isMine }: RequestStatusChange, { timeZone, today }: Membership): string {
+function describeAuthorship(
+  { createdAt, authorName, isMine }: RequestStatusChange,
+  { timeZone, today }: Membership,
+): string {
   const date = formatRecentDate(getCalendarDate(createdAt, timeZone), today);
   const dateTime = `${date}, ${formatInstant(createdAt, timeZone, 'time')}`;
   return authorName === null ? dateTime : `${dateTime} · by ${isMine ? 'you' : authorName}`;

@@ -20,7 +20,8 @@ export function RequestUnitFields({ form }: { form: RequestForm }): ReactNode {
   const unitChoice = useWatch({ control: form.control, name: 'unitChoice' });
   const ownOptions = units.map((unit) => ({ value: unit.id, label: formatUnitName(unit.label) }));
   const otherOption = { value: OTHER_UNIT_CHOICE, label: units.length > 0 ? 'Another' : 'A unit' };
-  const options = role === 'board' ? [{ value: NO_UNIT_CHOICE, label: 'No unit' }, ...ownOptions, otherOption] : ownOptions;
+  const options =
+    role === 'board' ? [{ value: NO_UNIT_CHOICE, label: 'No unit' }, ...ownOptions, otherOption] : ownOptions;
   if (options.length === 1) {
     return null;
   }

@@ -38,17 +38,31 @@ export function RequestsScreen(): ReactNode {
   const { query, queuedRequests, counts } = useRequestList(filter, search);
   const isSearching = search !== '';
   const hasNoRequests = REQUEST_FILTERS.every((value) => counts?.[value] === 0);
-  const filterOptions = REQUEST_FILTERS.map((value) => ({ value, label: formatFilterLabel(value, counts?.[value]) }));
+  const filterOptions = REQUEST_FILTERS.map((value) => ({
+    value,
+    label: formatFilterLabel(value, counts?.[value]),
+  }));
 
   const header = (
     <>
       <TabHeader
         caption={getCaption(membership)}
         title="Requests"
-        action={<IconButton icon={Plus} label="New request" variant="filled" onPress={() => navigation.navigate('NewRequest')} />}
+        action={
+          <IconButton
+            icon={Plus}
+            label="New request"
+            variant="filled"
+            onPress={() => navigation.navigate('NewRequest')}
+          />
+        }
       />
-      {(isSearching || (isOnline && !hasNoRequests)) && <SearchField label="Search requests" onSearch={setSearch} />}
-      {!isSearching && !hasNoRequests && <FilterChips options={filterOptions} value={filter} onChange={setFilter} />}
+      {(isSearching || (isOnline && !hasNoRequests)) && (
+        <SearchField label="Search requests" onSearch={setSearch} />
+      )}
+      {!isSearching && !hasNoRequests && (
+        <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+      )}
       <RejectedItems items={outboxItems} />
       {!hasData(query) && queuedRequests.length > 0 && (
         <RowGroup>

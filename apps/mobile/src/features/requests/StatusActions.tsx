@@ -28,7 +28,12 @@ function ResolvedActions({ request, closesAt }: { request: RequestDetail; closes
         If you do nothing, this request closes on {closingDate}.
       </Text>
       <ButtonRow>
-        <Button label="No, reopen" variant="secondary" isDisabled={!isOnline || confirming.isLoading} {...reopening} />
+        <Button
+          label="No, reopen"
+          variant="secondary"
+          isDisabled={!isOnline || confirming.isLoading}
+          {...reopening}
+        />
         <Button label="Yes, close it" isDisabled={!isOnline || reopening.isLoading} {...confirming} />
       </ButtonRow>
       {!isOnline && <Footnote icon={CloudOff}>{OFFLINE_REASON}</Footnote>}
@@ -42,8 +47,12 @@ export function StatusActions({ request }: { request: RequestDetail }): ReactNod
   const resolving = useStatusChange(request, 'resolve');
   return (
     <>
-      {starting && <OnlineButton label="Start work" icon={Wrench} offlineReason={OFFLINE_REASON} {...starting} />}
-      {resolving && <OnlineButton label="Mark resolved" icon={Check} offlineReason={OFFLINE_REASON} {...resolving} />}
+      {starting && (
+        <OnlineButton label="Start work" icon={Wrench} offlineReason={OFFLINE_REASON} {...starting} />
+      )}
+      {resolving && (
+        <OnlineButton label="Mark resolved" icon={Check} offlineReason={OFFLINE_REASON} {...resolving} />
+      )}
       {request.closesAt !== null && <ResolvedActions request={request} closesAt={request.closesAt} />}
     </>
   );

@@ -12,4 +12,7 @@ export const requestFormSchema = v.object({
   photos: v.array(v.object({ id: v.string(), uri: v.string() })),
 });
 
-export type RequestForm = SubmitForm<v.InferInput<typeof requestFormSchema>, v.InferOutput<typeof requestFormSchema>>;
+export type RequestForm = SubmitForm<
+  v.InferInput<typeof requestFormSchema>,
+  v.InferOutput<typeof requestFormSchema>
+>;

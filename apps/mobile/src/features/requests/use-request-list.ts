@@ -21,7 +21,9 @@ export function useRequestList(filter: RequestFilter, search: string): RequestLi
   // After a lost response, a request is both in the outbox and in the server's list.
   const unlistedRequests = useOutboxItems()
     .filter((item) => item.type === 'request')
-    .filter((item) => item.communityId === communityId && !query.data?.[0].items.some(({ id }) => id === item.id))
+    .filter(
+      (item) => item.communityId === communityId && !query.data?.[0].items.some(({ id }) => id === item.id),
+    )
     .map(buildQueuedRequest)
     .reverse();
   const counts = serverCounts && { ...serverCounts, open: serverCounts.open + unlistedRequests.length };

@@ -43,7 +43,10 @@ function getConfirmation(event: RequestEvent, title: string): Confirmation | und
 }
 
 /** Returns the transition by which the user may apply `event` to `request`, if there is one. */
-export function usePermittedTransition(request: RequestDetail, event: RequestEvent): RequestTransition | undefined {
+export function usePermittedTransition(
+  request: RequestDetail,
+  event: RequestEvent,
+): RequestTransition | undefined {
   const caller = { isBoard: useMembership().role === 'board', isCreator: request.isMine };
   const transitions = REQUEST_STATUSES.map((status) => findRequestTransition(request.status, status, caller));
   return transitions.find((transition) => transition?.event === event);

@@ -16,7 +16,15 @@ export const requestScreens = (
   <>
     <Stack.Screen name="Request" component={RequestScreen} options={{ title: 'Request' }} />
     <Stack.Screen name="NewRequest" component={NewRequestScreen} options={getFormOptions('New request')} />
-    <Stack.Screen name="AssignRequest" component={AssignRequestScreen} options={getFormOptions('Contractor')} />
-    <Stack.Screen name="CloseDuplicate" component={CloseDuplicateScreen} options={getFormOptions('Duplicate')} />
+    <Stack.Screen
+      name="AssignRequest"
+      component={AssignRequestScreen}
+      options={getFormOptions('Contractor')}
+    />
+    <Stack.Screen
+      name="CloseDuplicate"
+      component={CloseDuplicateScreen}
+      options={getFormOptions('Duplicate')}
+    />
   </>
 );

@@ -22,7 +22,11 @@ export function hasStatus(statuses: readonly RequestStatus[]): RawBuilder<SqlBoo
 }
 
 /** Throws unless the request exists and `member` may see it. */
-export function lockRequest(transaction: Transaction, member: Member, requestId: string): Promise<RequestRecord> {
+export function lockRequest(
+  transaction: Transaction,
+  member: Member,
+  requestId: string,
+): Promise<RequestRecord> {
   return transaction
     .selectFrom('requests')
     .selectAll()

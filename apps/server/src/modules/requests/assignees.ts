@@ -20,7 +20,11 @@ export function assignRequest(
     if (!OPEN_REQUEST_STATUSES.includes(status)) {
       throw new ConflictError('request_not_open', 'This request is no longer open.');
     }
-    await transaction.updateTable('requests').set({ assignee, updatedAt: member.now }).where('id', '=', requestId).execute();
+    await transaction
+      .updateTable('requests')
+      .set({ assignee, updatedAt: member.now })
+      .where('id', '=', requestId)
+      .execute();
     return getRequestDetail(transaction, member, requestId);
   });
 }

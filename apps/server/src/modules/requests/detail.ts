@@ -12,7 +12,9 @@ import { selectSummaries } from './summaries';
 
 /** Inside JSON, PostgreSQL writes a timestamp with an offset and the driver's parser does not run. */
 const createdAt = sql<Instant>`to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as('createdAt');
-const unitId = sql<string | null>`(select unit_id from ownerships where id = requests.ownership_id)`.as('unitId');
+const unitId = sql<string | null>`(select unit_id from ownerships where id = requests.ownership_id)`.as(
+  'unitId',
+);
 const belongsToRequest = sql<boolean>`request_id = requests.id`;
 
 function selectIsMine(member: Member): AliasedRawBuilder<boolean, 'isMine'> {
@@ -29,7 +31,11 @@ export function selectComments(
     .select(selectAuthorName('requestComments.createdBy').as('authorName'));
 }
 
-export async function getRequestDetail(database: Database, member: Member, requestId: string): Promise<RequestDetail> {
+export async function getRequestDetail(
+  database: Database,
+  member: Member,
+  requestId: string,
+): Promise<RequestDetail> {
   const authorName = selectAuthorName('requestStatusChanges.createdBy');
   const timeline = database
     .selectFrom('requestStatusChanges')

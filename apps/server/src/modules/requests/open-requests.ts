@@ -1,4 +1,9 @@
-import { OPEN_REQUEST_STATUSES, type Instant, type OpenRequestCounts, type RequestSummary } from '@hoa/contract';
+import {
+  OPEN_REQUEST_STATUSES,
+  type Instant,
+  type OpenRequestCounts,
+  type RequestSummary,
+} from '@hoa/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
@@ -45,8 +50,14 @@ export function listOpenRequests(
 export function countOpenRequests(database: Database, filter: OpenRequestFilter): Promise<OpenRequestCounts> {
   return filterOpenRequests(database.selectFrom('requests'), filter)
     .select(({ fn }) => [
-      fn.countAll<number>().filterWhere(hasStatus(['submitted'])).as('submitted'),
-      fn.countAll<number>().filterWhere(hasStatus(['in_progress'])).as('inProgress'),
+      fn
+        .countAll<number>()
+        .filterWhere(hasStatus(['submitted']))
+        .as('submitted'),
+      fn
+        .countAll<number>()
+        .filterWhere(hasStatus(['in_progress']))
+        .as('inProgress'),
     ])
     .executeTakeFirstOrThrow();
 }

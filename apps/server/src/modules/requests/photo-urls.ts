@@ -20,5 +20,8 @@ export function addPhotoUrls<Row extends { id: string; photoIds: string[] }>(
   communityId: string,
   row: Row,
 ): Row & { photos: RequestPhoto[] } {
-  return { ...row, photos: row.photoIds.map((photoId) => buildPhoto({ communityId, requestId: row.id, photoId })) };
+  return {
+    ...row,
+    photos: row.photoIds.map((photoId) => buildPhoto({ communityId, requestId: row.id, photoId })),
+  };
 }

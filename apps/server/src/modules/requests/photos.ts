@@ -10,7 +10,11 @@ import { isVisibleTo, lockRequest } from './access';
 import { buildPhoto, type PhotoKey } from './photo-urls';
 
 async function listPhotoIds(transaction: Transaction, requestId: string): Promise<string[]> {
-  const rows = await transaction.selectFrom('requestPhotos').select('id').where('requestId', '=', requestId).execute();
+  const rows = await transaction
+    .selectFrom('requestPhotos')
+    .select('id')
+    .where('requestId', '=', requestId)
+    .execute();
   return rows.map((row) => row.id);
 }
 
@@ -35,7 +39,10 @@ export async function addPhoto(
       throw createIdConflictError();
     }
     if (photoIds.length >= LIMITS.requestPhotoCount) {
-      throw new ConflictError('too_many_photos', `A request can have up to ${LIMITS.requestPhotoCount} photos.`);
+      throw new ConflictError(
+        'too_many_photos',
+        `A request can have up to ${LIMITS.requestPhotoCount} photos.`,
+      );
     }
     const file = await storeFile(transaction, fileStore, member, 'requests', photo);
     await transaction

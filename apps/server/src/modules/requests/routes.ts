@@ -9,7 +9,9 @@ import { changeRequestStatus } from './status';
 import { createRequest } from './submission';
 
 export const requestRoutes: Route[] = [
-  defineRoute(endpoints.listRequests, ({ database }, { member, input }) => listRequests(database, member, input)),
+  defineRoute(endpoints.listRequests, ({ database }, { member, input }) =>
+    listRequests(database, member, input),
+  ),
   defineRoute(endpoints.createRequest, (context, { member, input }) => createRequest(context, member, input)),
   defineRoute(endpoints.getRequest, ({ database }, { member, params }) =>
     getRequestDetail(database, member, params.requestId),

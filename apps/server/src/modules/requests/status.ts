@@ -64,7 +64,11 @@ function createTransitionError(from: RequestStatus, to: RequestStatus): Error {
   );
 }
 
-function getPermittedEvent(member: Member, request: RequestRecord, { status, reason }: StatusInput): RequestEvent {
+function getPermittedEvent(
+  member: Member,
+  request: RequestRecord,
+  { status, reason }: StatusInput,
+): RequestEvent {
   const caller = { isBoard: member.role === 'board', isCreator: request.createdBy === member.userId };
   const event = findRequestTransition(request.status, status, caller)?.event;
   if (event === undefined) {

@@ -43,14 +43,21 @@ async function insertRequest(
   const submission = { communityId, status: 'submitted', createdBy: userId, createdAt: now } as const;
   await transaction
     .with('insertedRequest', (creator) =>
-      creator.insertInto('requests').values({ ...fields, ...submission, ownershipId, updatedAt: now }).returning('id'),
+      creator
+        .insertInto('requests')
+        .values({ ...fields, ...submission, ownershipId, updatedAt: now })
+        .returning('id'),
     )
     .insertInto('requestStatusChanges')
     .values({ ...submission, requestId: fields.id, event: 'submit' })
     .execute();
 }
 
-export function createRequest({ database, jobQueue }: Context, member: Member, input: NewRequest): Promise<RequestDetail> {
+export function createRequest(
+  { database, jobQueue }: Context,
+  member: Member,
+  input: NewRequest,
+): Promise<RequestDetail> {
   const id = input.id ?? randomUUID();
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'requests', input.id))) {
