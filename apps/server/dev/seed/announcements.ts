@@ -1,5 +1,45 @@
+import { addCalendarDays, endpoints, formatDate } from '@hoa/contract';
 import type { Demo } from './demo';
 
-export function seedAnnouncements(_demo: Demo): Promise<void> {
-  return Promise.resolve();
+const EARLIER_ANNOUNCEMENTS = [
+  {
+    ageDays: 58,
+    title: "This year's budget is approved",
+    text: 'Dues stay the same for another year. We are putting more into the reserve fund, so that the roofs can be replaced without a special assessment.\n\nThank you to everyone who came and asked questions.',
+  },
+  {
+    ageDays: 24,
+    title: 'Recycling pickup moves to Thursdays',
+    text: 'The city has changed our route. Please put blue bins out on Wednesday evening and bring them in by Thursday night. Trash day is the same.',
+  },
+  {
+    ageDays: 5,
+    title: 'Keys found by the mailboxes',
+    text: 'Three keys on a red lanyard. If they are yours, knock on 1A any evening after 6.',
+  },
+];
+const REPAVING_NOTICE_AGE_DAYS = 2;
+const DAYS_UNTIL_REPAVING = 6;
+const REMINDER_AGE_DAYS = 5;
+const REMINDED_UNIT_LABELS = ['12C', '7A'];
+
+export async function seedAnnouncements(demo: Demo): Promise<void> {
+  const { board } = demo.community;
+  for (const { ageDays, ...wording } of EARLIER_ANNOUNCEMENTS) {
+    demo.setClockDaysAgo(ageDays, '17:20');
+    await board.call(endpoints.createAnnouncement, wording);
+  }
+
+  const repavingDate = addCalendarDays(demo.today, DAYS_UNTIL_REPAVING);
+  demo.setClockDaysAgo(REPAVING_NOTICE_AGE_DAYS, '09:15');
+  await board.call(endpoints.createAnnouncement, {
+    title: `North lot repaving on ${formatDate(repavingDate, 'short')}`,
+    text: 'Please move your car out of the north lot by 7 AM that day. The lot reopens the next morning.\n\nYou can park along Maple Court or behind the clubhouse. If you will be away, leave a key with a neighbor.',
+    pinnedUntil: repavingDate,
+  });
+
+  demo.setClockDaysAgo(REMINDER_AGE_DAYS);
+  for (const label of REMINDED_UNIT_LABELS) {
+    await board.call(endpoints.remindUnit, { unitId: demo.getUnit(label).id });
+  }
 }

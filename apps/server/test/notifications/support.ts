@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { sql } from 'kysely';
 import { enqueueNotification, notificationWorkers } from '../../src/modules/notifications';
 import {
   createCommunity,
@@ -51,4 +52,9 @@ export async function getEmailedAddresses(server) {
 
 export async function getPushedTokens(server) {
   return (await getSentPushes(server)).map((push) => push.to).sort();
+}
+
+/** Returns a completed job of `queueName` to the queue, as when a process dies before acknowledging it. */
+export function requeueCompletedJobs(server, queueName) {
+  return sql`update pgboss.job set state = 'retry' where name = ${queueName}`.execute(server.context.database);
 }

@@ -1,0 +1,117 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
+import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+
+const DANA_TOKEN = 'ExponentPushToken[dana]';
+const TOM_TOKEN = 'ExponentPushToken[tom]';
+
+/** Takes `{ url, headers, body }` and returns `{ statusCode, body }`. */
+const handleRequest = vi.fn();
+let httpServer;
+let createExpoPushSender;
+
+beforeAll(async () => {
+  httpServer = createServer(async (request, response) => {
+    const { url, headers } = request;
+    const stream = headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request;
+    const { statusCode = 200, body } = await handleRequest({ url, headers, body: await json(stream) });
+    response.writeHead(statusCode).end(JSON.stringify(body));
+  }).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  // The SDK reads this variable when it is imported.
+  vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${httpServer.address().port}`);
+  ({ createExpoPushSender } = await import('../../src/adapters/expo-push-sender'));
+});
+
+beforeEach(() => {
+  handleRequest.mockReset();
+});
+
+afterAll(() => {
+  httpServer.close();
+  httpServer.closeAllConnections();
+});
+
+function buildMessage(to) {
+  return { to, title: 'New notice', body: 'Open it.', data: { kind: 'notice', refId: 'notice-1', communityId: 'community-1' } };
+}
+
+function acceptMessages({ body: messages }) {
+  return { body: { data: messages.map(({ to }) => ({ status: 'ok', id: `receipt:${to}` })) } };
+}
+
+function buildError(errorCode) {
+  return { status: 'error', message: `Failed for ${DANA_TOKEN}`, details: { error: errorCode } };
+}
+
+test('sends a message with the access token and the Android channel', async () => {
+  handleRequest.mockImplementation(acceptMessages);
+
+  await createExpoPushSender({ accessToken: 'secret' }).sendPushes([buildMessage(DANA_TOKEN)]);
+
+  expect(handleRequest.mock.calls[0][0]).toMatchObject({
+    url: '/--/api/v2/push/send',
+    headers: { authorization: 'Bearer secret' },
+    body: [{ ...buildMessage(DANA_TOKEN), channelId: 'default' }],
+  });
+});
+
+test('matches each ticket of a full batch to its token', async () => {
+  handleRequest.mockImplementation(acceptMessages);
+  const tokens = Array.from({ length: 100 }, (_, index) => `ExponentPushToken[${index}]`);
+
+  const tickets = await createExpoPushSender({}).sendPushes(tokens.map(buildMessage));
+
+  expect([...tickets]).toEqual(tokens.map((token) => [token, { status: 'accepted', receiptId: `receipt:${token}` }]));
+});
+
+test.each([
+  ['DeviceNotRegistered', { status: 'unregistered' }],
+  ['MessageRateExceeded', { status: 'deferred' }],
+  ['InvalidCredentials', { status: 'rejected', errorCode: 'InvalidCredentials' }],
+])('maps a ticket with %s', async (errorCode, expectedTicket) => {
+  handleRequest.mockReturnValue({ body: { data: [buildError(errorCode)] } });
+
+  const tickets = await createExpoPushSender({}).sendPushes([buildMessage(DANA_TOKEN)]);
+
+  expect(tickets.get(DANA_TOKEN)).toEqual(expectedTicket);
+});
+
+test('reports a malformed token as unregistered without sending it', async () => {
+  const tickets = await createExpoPushSender({}).sendPushes([buildMessage('malformed')]);
+
+  expect(tickets.get('malformed')).toEqual({ status: 'unregistered' });
+  expect(handleRequest).not.toHaveBeenCalled();
+});
+
+test('splits a batch whose tokens belong to several projects', async () => {
+  const details = { '@hoa/release': [DANA_TOKEN], '@hoa/preview': [TOM_TOKEN] };
+  const errors = [{ code: 'PUSH_TOO_MANY_EXPERIENCE_IDS', message: 'Mixed projects', details }];
+  handleRequest.mockReturnValueOnce({ statusCode: 400, body: { errors } }).mockImplementation(acceptMessages);
+
+  const tickets = await createExpoPushSender({}).sendPushes([DANA_TOKEN, TOM_TOKEN].map(buildMessage));
+
+  expect([...tickets.values()].map(({ status }) => status)).toEqual(['accepted', 'accepted']);
+});
+
+test('throws when the service fails', async () => {
+  handleRequest.mockReturnValue({ statusCode: 503, body: 'Unavailable' });
+
+  await expect(createExpoPushSender({}).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toMatchObject({ statusCode: 503 });
+});
+
+test('times out when the service does not respond', async () => {
+  handleRequest.mockReturnValue(new Promise(() => undefined));
+
+  await expect(createExpoPushSender({ timeoutMs: 300 }).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toThrow(/timed out/);
+});
+
+test('maps the receipts that are available', async () => {
+  handleRequest.mockReturnValue({ body: { data: { first: { status: 'ok' }, second: buildError('DeviceNotRegistered') } } });
+
+  const receipts = await createExpoPushSender({}).getReceipts(['first', 'second', 'third']);
+
+  expect(Object.fromEntries(receipts)).toEqual({ first: { status: 'delivered' }, second: { status: 'unregistered' } });
+});
