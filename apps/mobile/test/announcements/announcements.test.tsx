@@ -1,0 +1,124 @@
+import { endpoints } from '@hoa/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildPage, createDevice, fillField, flushPendingWork, launchApp, pressButton, setOnline } from '../support';
+import { buildAnnouncement, buildDelivery, buildUnreachedUnit } from './builders';
+
+const ROUTE_PARAMS = { announcementId: 'announcement-1' };
+
+function createAnnouncementDevice(role, fields) {
+  const device = createDevice({ role });
+  const announcement = buildAnnouncement(fields);
+  device.server.setResponse(endpoints.listAnnouncements, buildPage([announcement]));
+  device.server.setResponse(endpoints.getAnnouncement, announcement);
+  device.server.setResponse(endpoints.createAnnouncement, announcement);
+  device.server.setResponse(endpoints.updateAnnouncement, announcement);
+  device.server.setResponse(endpoints.deleteAnnouncement, undefined);
+  return device;
+}
+
+async function openFilledForm() {
+  const device = createAnnouncementDevice('board');
+  await launchApp(device, 'NewAnnouncement');
+  await fillField('Title', 'Pool opens');
+  await fillField('Message', 'Bring a towel.');
+  return device;
+}
+
+async function setPinned(isPinned) {
+  await fireEvent(await screen.findByRole('switch', { name: 'Pin to the top' }), 'valueChange', isPinned);
+}
+
+test('opens an announcement from the list', async () => {
+  await launchApp(createAnnouncementDevice('resident', { pinnedUntil: '2027-03-20' }), 'Announcements');
+
+  await pressButton(/Pool opens Saturday/);
+
+  expect(await screen.findByText('Pinned until Mar 20')).toBeVisible();
+});
+
+test.each([
+  ['Announcements', 'New announcement'],
+  ['Announcement', 'Manage announcement'],
+])('%s has no "%s" button for a resident', async (routeName, name) => {
+  await launchApp(createAnnouncementDevice('resident'), routeName, ROUTE_PARAMS);
+
+  await screen.findByText('Pool opens Saturday');
+
+  expect(screen.queryByRole('button', { name })).toBeNull();
+});
+
+test('posts an announcement pinned for a week', async () => {
+  const { server } = await openFilledForm();
+  await setPinned(true);
+
+  await pressButton('Send to everyone');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createAnnouncement)).toMatchObject([
+    { title: 'Pool opens', text: 'Bring a towel.', pinnedUntil: '2027-03-17' },
+  ]);
+});
+
+test('asks for a message', async () => {
+  await openFilledForm();
+  await fillField('Message', ' ');
+
+  await pressButton('Send to everyone');
+
+  expect(await screen.findByText('Write your message.')).toBeVisible();
+});
+
+test('disables sending while offline', async () => {
+  const device = await openFilledForm();
+
+  await setOnline(device, false);
+
+  expect(screen.getByRole('button', { name: 'Send to everyone' })).toBeDisabled();
+});
+
+test('shows how many it went to once the worker has sent it', async () => {
+  const { server } = await openFilledForm();
+  await pressButton('Send to everyone');
+  await screen.findByText('Sending now');
+  server.setResponse(endpoints.getAnnouncement, buildAnnouncement({ delivery: buildDelivery({ emailCount: 57 }) }));
+
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+
+  expect(await screen.findByText('57 addresses')).toBeVisible();
+});
+
+test('lists all units that were not reached', async () => {
+  const delivery = buildDelivery({ unreachedUnitCount: 4, unreachedUnits: [buildUnreachedUnit()] });
+  const device = createAnnouncementDevice('board', { delivery });
+  device.server.setResponse(endpoints.listUnreachedUnits, buildPage([buildUnreachedUnit({ ownerNames: ['Ruth Adler'] })]));
+  await launchApp(device, 'Announcement', ROUTE_PARAMS);
+
+  await pressButton('See all');
+
+  expect(await screen.findByRole('button', { name: /Ruth Adler.*No e-mail address/ })).toBeOnTheScreen();
+});
+
+test('unpins an announcement', async () => {
+  const device = createAnnouncementDevice('board', { pinnedUntil: '2027-03-20' });
+  await launchApp(device, 'EditAnnouncement', ROUTE_PARAMS);
+  await setPinned(false);
+
+  await pressButton('Save changes');
+
+  await flushPendingWork();
+  expect(device.server.getRequests(endpoints.updateAnnouncement)).toMatchObject([{ ...ROUTE_PARAMS, pinnedUntil: null }]);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('when the deletion is confirmed is %s, sends %i requests', async (isConfirmed, expectedCount) => {
+  const device = createAnnouncementDevice('board', { delivery: buildDelivery() });
+  device.services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+  await launchApp(device, 'Announcement', ROUTE_PARAMS);
+
+  await chooseMenuAction('Manage announcement', 'Delete');
+
+  await flushPendingWork();
+  expect(device.server.getRequests(endpoints.deleteAnnouncement)).toHaveLength(expectedCount);
+});

@@ -1,0 +1,21 @@
+export function buildAnnouncement(fields = {}) {
+  return {
+    id: 'announcement-1',
+    title: 'Pool opens Saturday',
+    text: 'Bring a towel.',
+    pinnedUntil: null,
+    authorName: 'Grace Kim',
+    createdAt: '2027-03-08T14:00:00.000Z',
+    editedAt: null,
+    delivery: null,
+    ...fields,
+  };
+}
+
+export function buildDelivery(fields = {}) {
+  return { emailCount: 57, deviceCount: 31, unreachedUnitCount: 0, unreachedUnits: [], ...fields };
+}
+
+export function buildUnreachedUnit(fields = {}) {
+  return { id: 'unit-9d', label: '9D', ownerNames: ['Walter Boyd'], reason: 'no_address', ...fields };
+}

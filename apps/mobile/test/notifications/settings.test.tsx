@@ -1,0 +1,74 @@
+import { endpoints, isNotificationOptional, NOTIFICATION_KINDS } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createDevice, flushPendingWork, launchApp, pressButton } from '../support';
+
+const DUES_PUSH = { kind: 'dues', channel: 'push', isEnabled: true };
+
+async function openSettings({ preferences = [DUES_PUSH], permission = 'granted' } = {}) {
+  const device = createDevice({ role: 'board' });
+  device.services.dialogs.requestConfirmation.mockResolvedValue(false);
+  device.services.pushNotifications.setPermission(permission);
+  device.server.setResponse(endpoints.getNotificationPreferences, { preferences });
+  device.server.setResponse(endpoints.setNotificationPreference, () => new Promise(() => undefined));
+  await launchApp(device, 'NotificationSettings');
+  return device;
+}
+
+async function setSwitch(name, value) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await flushPendingWork();
+}
+
+test('has a switch for every optional push', async () => {
+  const kinds = NOTIFICATION_KINDS.filter((kind) => isNotificationOptional(kind, 'push'));
+
+  await openSettings({ preferences: kinds.map((kind) => ({ ...DUES_PUSH, kind })) });
+
+  expect(await screen.findAllByRole('switch')).toHaveLength(kinds.length);
+});
+
+test('saves a choice for the selected channel', async () => {
+  const reportEmail = { kind: 'daily_report', channel: 'email', isEnabled: false };
+  const { server } = await openSettings({ preferences: [DUES_PUSH, reportEmail] });
+  await fireEvent.press(await screen.findByRole('tab', { name: 'By e-mail' }));
+
+  await setSwitch('Daily reports', true);
+
+  expect(server.getRequests(endpoints.setNotificationPreference)).toMatchObject([{ ...reportEmail, isEnabled: true }]);
+});
+
+test('moves the switch before the server responds', async () => {
+  await openSettings();
+
+  await setSwitch('New dues', false);
+
+  expect(screen.getByRole('switch', { name: 'New dues' })).not.toBeChecked();
+});
+
+test('moves the switch back when saving fails', async () => {
+  const { server } = await openSettings();
+  await screen.findByRole('switch');
+  server.setNetworkError(endpoints.getNotificationPreferences);
+  server.setNetworkError(endpoints.setNotificationPreference);
+
+  await setSwitch('New dues', false);
+
+  expect(screen.getByRole('switch', { name: 'New dues' })).toBeChecked();
+});
+
+test('links to the system settings when notifications are blocked', async () => {
+  const { services } = await openSettings({ permission: 'blocked' });
+
+  await pressButton('Open Settings');
+
+  expect(services.links.openSettings).toHaveBeenCalled();
+});
+
+test('hides the warning once the user allows notifications', async () => {
+  await openSettings({ permission: 'requestable' });
+
+  await pressButton('Turn on');
+
+  await flushPendingWork();
+  expect(screen.queryByText('Notifications are off on this phone.')).toBeNull();
+});

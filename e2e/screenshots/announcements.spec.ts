@@ -1,0 +1,141 @@
+import { endpoints } from '@hoa/contract';
+import { createCommunity, createUnit, expect, fillFields, getText, openTab, tapButton } from '../support';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  interceptEndpoint,
+  LONG_NAME,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
+
+const TITLE = 'Water off on Thursday morning';
+const TEXT = 'The city is replacing a valve. Water will be off from 9 to 11 AM in all buildings.';
+
+async function openList(page) {
+  await openTab(page, 'More');
+  await tapButton(page, /^Announcements/);
+}
+
+async function openAnnouncement(page, title = /^North lot repaving/) {
+  await openList(page);
+  await tapButton(page, title);
+}
+
+async function openForm(page) {
+  await openList(page);
+  await tapButton(page, 'New announcement');
+  await expect(getText(page, 'Pin to the top')).toBeVisible();
+}
+
+async function submitForm(page) {
+  await fillFields(page, { Title: TITLE, Message: TEXT });
+  await page.getByRole('switch', { name: 'Pin to the top' }).click();
+  await tapButton(page, 'Send to everyone');
+}
+
+async function createUnitsWithoutEmail(community) {
+  for (const [index, name] of ['Walter Boyd', 'Ruth Adler', 'Sam Okafor', 'Luis Peña', LONG_NAME].entries()) {
+    const unit = await createUnit(community, { label: `${index + 1}A` });
+    await community.board.call(endpoints.createResident, { unitId: unit.id, name });
+  }
+}
+
+test('Announcements', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.getOwner('4B'),
+    routeName: 'Announcements',
+    endpoint: endpoints.listAnnouncements,
+    navigate: openList,
+    expectedText: 'Recycling pickup',
+  }));
+
+test('Announcements when empty', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openList(page);
+  await expect(getText(page, 'No announcements yet.')).toBeVisible();
+  await captureScreen(page, 'Announcements', 'empty');
+});
+
+test('Announcement', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'Announcement',
+    endpoint: endpoints.getAnnouncement,
+    navigate: openAnnouncement,
+    expectedText: 'Sent to',
+  }));
+
+test('Announcements and Announcement with extreme content', async ({ openApp, server }) => {
+  const { community, resident } = await createExtremeCommunity(server);
+  const title = `A farewell reception for ${LONG_NAME} at 1428 North Willow Creek Drive`;
+  await community.board.call(endpoints.createAnnouncement, { title, text: `${TEXT}\n\n`.repeat(20), pinnedUntil: '2027-12-31' });
+  const page = await openApp(resident, NARROW_PHONE);
+  await openList(page);
+  await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
+  await captureScreen(page, 'Announcements', 'extreme');
+  await tapButton(page, /^A farewell/);
+  await expect(getText(page, 'Pinned until')).toBeVisible();
+  await captureScreen(page, 'Announcement', 'extreme');
+});
+
+test('NewAnnouncement', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openForm(page);
+  await captureScreen(page, 'NewAnnouncement');
+  await tapButton(page, 'Send to everyone');
+  await expect(getText(page, 'Give it a title.')).toBeVisible();
+  await captureScreen(page, 'NewAnnouncement', 'invalid');
+  await fillFields(page, { Title: TITLE, Message: TEXT });
+  await page.context().setOffline(true);
+  await captureScreen(page, 'NewAnnouncement', 'offline');
+});
+
+test('NewAnnouncement while submitting', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openForm(page);
+  await interceptEndpoint(page, endpoints.createAnnouncement, 'pending');
+  await submitForm(page);
+  await expect(page.getByRole('button', { name: 'Send to everyone' })).toBeDisabled();
+  await captureScreen(page, 'NewAnnouncement', 'submitting');
+});
+
+test('NewAnnouncement after sending', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await createUnitsWithoutEmail(community);
+  const page = await openApp(community.board);
+  await openForm(page);
+  await submitForm(page);
+  await expect(getText(page, 'Pinned until Mar 17')).toBeVisible();
+  await captureScreen(page, 'NewAnnouncement', 'success');
+});
+
+test('EditAnnouncement', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openAnnouncement(page);
+  await tapButton(page, 'Manage announcement');
+  await captureScreen(page, 'Announcement', 'menu');
+  await tapButton(page, 'Edit or unpin');
+  await expect(getText(page, 'Save changes')).toBeVisible();
+  await captureScreen(page, 'EditAnnouncement');
+});
+
+test('UnreachedUnits', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await createUnitsWithoutEmail(community);
+  await community.board.call(endpoints.createAnnouncement, { title: TITLE, text: TEXT });
+  await captureQueryStates({
+    openApp,
+    account: community.board,
+    routeName: 'UnreachedUnits',
+    endpoint: endpoints.listUnreachedUnits,
+    async navigate(page) {
+      await openAnnouncement(page, /^Water off/);
+      await tapButton(page, 'See all');
+    },
+    expectedText: LONG_NAME,
+  });
+});

@@ -1,0 +1,75 @@
+import { endpoints } from '@hoa/contract';
+import { createCharge, createCommunity, createResident, createUnit, expect, getText, openTab, tapButton } from '../support';
+import { captureQueryStates, captureScreen, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+
+async function openSettings(page) {
+  await openTab(page, 'More');
+  await tapButton(page, /^Settings/);
+  await tapButton(page, /^Notifications/);
+}
+
+async function showEmail(page, server, account, subjectText) {
+  const findEmail = () =>
+    server.context.mailer.sentEmails.find(({ to, subject }) => to === account.user.email && subject.includes(subjectText));
+  await expect.poll(findEmail).toBeDefined();
+  await page.setContent(findEmail().html);
+}
+
+test('NotificationSettings', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.getOwner('4B'),
+    routeName: 'NotificationSettings',
+    endpoint: endpoints.getNotificationPreferences,
+    navigate: openSettings,
+    expectedText: 'Payment reminders',
+  }));
+
+test("NotificationSettings for a board member's e-mails", async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await openSettings(page);
+  await openTab(page, 'By e-mail');
+  await captureScreen(page, 'NotificationSettings', 'email');
+});
+
+test('NotificationSettings with extreme content', async ({ openApp, server }) => {
+  const { resident } = await createExtremeCommunity(server);
+  const page = await openApp(resident, NARROW_PHONE);
+  await openSettings(page);
+  await openTab(page, 'By e-mail');
+  await captureScreen(page, 'NotificationSettings', 'extreme');
+});
+
+test('reminder e-mail and its unsubscribe pages', async ({ page, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  const resident = await createResident(unit);
+  await createCharge(unit);
+  await unit.community.board.call(endpoints.remindUnit, { unitId: unit.id });
+  await showEmail(page, server, resident, 'reminder');
+  await captureScreen(page, 'Email', 'reminder');
+  await page.getByRole('link', { name: /^Unsubscribe/ }).click();
+  await expect(getText(page, 'Stop these e-mails?')).toBeVisible();
+  await captureScreen(page, 'Unsubscribe');
+  await tapButton(page, 'Unsubscribe');
+  await expect(getText(page, "You're unsubscribed")).toBeVisible();
+  await captureScreen(page, 'Unsubscribe', 'success');
+});
+
+test('announcement e-mail on a wide screen', async ({ page, server }) => {
+  const { board } = await createCommunity(server);
+  await board.call(endpoints.createAnnouncement, {
+    title: 'Water off on Thursday morning',
+    text: 'The city is replacing a valve. Water will be off from 9 to 11 AM in all buildings.\n\nRun a cold tap for a minute when it comes back.',
+  });
+  await page.setViewportSize({ width: 720, height: 600 });
+  await showEmail(page, server, board, 'Water off');
+  await captureScreen(page, 'Email', 'announcement');
+});
+
+test('e-mail with extreme content', async ({ page, server }) => {
+  const { community, unit, resident } = await createExtremeCommunity(server);
+  await community.board.call(endpoints.remindUnit, { unitId: unit.id });
+  await page.setViewportSize(NARROW_PHONE.viewport);
+  await showEmail(page, server, resident, 'reminder');
+  await captureScreen(page, 'Email', 'extreme');
+});
