@@ -1,5 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, tapButton, test } from '../support';
+import {
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openTab,
+  tapButton,
+  test,
+} from '../support';
 
 async function openAnnouncements(page) {
   await openTab(page, 'More');
@@ -7,7 +17,10 @@ async function openAnnouncements(page) {
   await expect(getText(page, 'No announcements yet.')).toBeVisible();
 }
 
-test("an announcement that the board posts appears on a resident's open screen", async ({ server, openApp }) => {
+test("an announcement that the board posts appears on a resident's open screen", async ({
+  server,
+  openApp,
+}) => {
   const community = await createCommunity(server);
   const residentPage = await openApp(await createResident(await createUnit(community)));
   await openAnnouncements(residentPage);

@@ -72,7 +72,11 @@ test('Announcement', ({ openApp, demo }) =>
 test('Announcements and Announcement with extreme content', async ({ openApp, server }) => {
   const { community, resident } = await createExtremeCommunity(server);
   const title = `A farewell reception for ${LONG_NAME} at 1428 North Willow Creek Drive`;
-  await community.board.call(endpoints.createAnnouncement, { title, text: `${TEXT}\n\n`.repeat(20), pinnedUntil: '2027-12-31' });
+  await community.board.call(endpoints.createAnnouncement, {
+    title,
+    text: `${TEXT}\n\n`.repeat(20),
+    pinnedUntil: '2027-12-31',
+  });
   const page = await openApp(resident, NARROW_PHONE);
   await openList(page);
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();

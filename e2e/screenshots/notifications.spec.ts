@@ -1,6 +1,21 @@
 import { endpoints } from '@hoa/contract';
-import { createCharge, createCommunity, createResident, createUnit, expect, getText, openTab, tapButton } from '../support';
-import { captureQueryStates, captureScreen, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  getText,
+  openTab,
+  tapButton,
+} from '../support';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 async function openSettings(page) {
   await openTab(page, 'More');
@@ -10,7 +25,9 @@ async function openSettings(page) {
 
 async function showEmail(page, server, account, subjectText) {
   const findEmail = () =>
-    server.context.mailer.sentEmails.find(({ to, subject }) => to === account.user.email && subject.includes(subjectText));
+    server.context.mailer.sentEmails.find(
+      ({ to, subject }) => to === account.user.email && subject.includes(subjectText),
+    );
   await expect.poll(findEmail).toBeDefined();
   await page.setContent(findEmail().html);
 }

@@ -1,6 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { createCharge, createCommunity, createUnit, expect, getText, openTab, tapButton } from '../support';
-import { captureQueryStates, captureScreen, createExtremeCommunity, interceptEndpoint, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  interceptEndpoint,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 const OVERDUE_OWNERS = [
   { label: '7A', dueDate: '2027-02-01', name: 'Tom Ortiz', email: 'tom@example.com' },

@@ -1,6 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildPage, createDevice, fillField, flushPendingWork, launchApp, pressButton, setOnline } from '../support';
+import {
+  buildPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  setOnline,
+} from '../support';
+import { chooseMenuAction } from '../support/menus';
 import { buildAnnouncement, buildDelivery, buildUnreachedUnit } from './builders';
 
 const ROUTE_PARAMS = { announcementId: 'announcement-1' };
@@ -80,7 +89,10 @@ test('shows how many it went to once the worker has sent it', async () => {
   const { server } = await openFilledForm();
   await pressButton('Send to everyone');
   await screen.findByText('Sending now');
-  server.setResponse(endpoints.getAnnouncement, buildAnnouncement({ delivery: buildDelivery({ emailCount: 57 }) }));
+  server.setResponse(
+    endpoints.getAnnouncement,
+    buildAnnouncement({ delivery: buildDelivery({ emailCount: 57 }) }),
+  );
 
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
@@ -90,7 +102,10 @@ test('shows how many it went to once the worker has sent it', async () => {
 test('lists all units that were not reached', async () => {
   const delivery = buildDelivery({ unreachedUnitCount: 4, unreachedUnits: [buildUnreachedUnit()] });
   const device = createAnnouncementDevice('board', { delivery });
-  device.server.setResponse(endpoints.listUnreachedUnits, buildPage([buildUnreachedUnit({ ownerNames: ['Ruth Adler'] })]));
+  device.server.setResponse(
+    endpoints.listUnreachedUnits,
+    buildPage([buildUnreachedUnit({ ownerNames: ['Ruth Adler'] })]),
+  );
   await launchApp(device, 'Announcement', ROUTE_PARAMS);
 
   await pressButton('See all');
@@ -106,13 +121,15 @@ test('unpins an announcement', async () => {
   await pressButton('Save changes');
 
   await flushPendingWork();
-  expect(device.server.getRequests(endpoints.updateAnnouncement)).toMatchObject([{ ...ROUTE_PARAMS, pinnedUntil: null }]);
+  expect(device.server.getRequests(endpoints.updateAnnouncement)).toMatchObject([
+    { ...ROUTE_PARAMS, pinnedUntil: null },
+  ]);
 });
 
 test.each([
   [true, 1],
   [false, 0],
-])('when the deletion is confirmed is %s, sends %i requests', async (isConfirmed, expectedCount) => {
+])('a confirmation result of %s sends %i delete requests', async (isConfirmed, expectedCount) => {
   const device = createAnnouncementDevice('board', { delivery: buildDelivery() });
   device.services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
   await launchApp(device, 'Announcement', ROUTE_PARAMS);

@@ -28,7 +28,10 @@ function createPushDevice({ role = 'resident', permission = 'granted', ...member
 }
 
 function addOtherMembership({ server }) {
-  const memberships = [buildMembership(), buildMembership({ id: 'membership-2', communityId: OTHER_COMMUNITY_ID })];
+  const memberships = [
+    buildMembership(),
+    buildMembership({ id: 'membership-2', communityId: OTHER_COMMUNITY_ID }),
+  ];
   server.setResponse(endpoints.getMe, { user: buildSession().user, memberships });
 }
 
@@ -38,14 +41,17 @@ async function tapPush(device, data) {
 }
 
 describe('registration', () => {
-  test.each(['active', 'pending'])('registers the token of a member who is %s and allows notifications', async (status) => {
-    const device = createPushDevice({ permission: 'requestable', status });
+  test.each(['active', 'pending'])(
+    'registers the token of a member who is %s and allows notifications',
+    async (status) => {
+      const device = createPushDevice({ permission: 'requestable', status });
 
-    await launchApp(device);
-    await flushPendingWork();
+      await launchApp(device);
+      await flushPendingWork();
 
-    expect(device.server.getRequests(endpoints.registerDeviceToken)).toEqual([{ token: DEVICE_TOKEN }]);
-  });
+      expect(device.server.getRequests(endpoints.registerDeviceToken)).toEqual([{ token: DEVICE_TOKEN }]);
+    },
+  );
 
   test('does not ask for permission before the user has joined', async () => {
     const device = createPushDevice({ permission: 'requestable' });
@@ -96,7 +102,10 @@ test('refreshes the open screen when a push arrives', async () => {
   device.server.setResponse(endpoints.listAnnouncements, buildPage([]));
   await launchApp(device, 'Announcements');
   await screen.findByText('No announcements yet.');
-  device.server.setResponse(endpoints.listAnnouncements, buildPage([buildAnnouncement({ title: 'Pool opens' })]));
+  device.server.setResponse(
+    endpoints.listAnnouncements,
+    buildPage([buildAnnouncement({ title: 'Pool opens' })]),
+  );
 
   await act(() => device.services.pushNotifications.receivePush());
 

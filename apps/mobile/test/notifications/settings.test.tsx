@@ -34,7 +34,9 @@ test('saves a choice for the selected channel', async () => {
 
   await setSwitch('Daily reports', true);
 
-  expect(server.getRequests(endpoints.setNotificationPreference)).toMatchObject([{ ...reportEmail, isEnabled: true }]);
+  expect(server.getRequests(endpoints.setNotificationPreference)).toMatchObject([
+    { ...reportEmail, isEnabled: true },
+  ]);
 });
 
 test('moves the switch before the server responds', async () => {

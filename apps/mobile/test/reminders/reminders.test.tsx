@@ -1,6 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { buildPage, createDevice, flushPendingWork, launchApp, OWNERSHIP_ID, pressButton, setOnline, UNIT_ID } from '../support';
+import {
+  buildPage,
+  createDevice,
+  flushPendingWork,
+  launchApp,
+  OWNERSHIP_ID,
+  pressButton,
+  setOnline,
+  UNIT_ID,
+} from '../support';
 
 async function openReminders(accountFields = {}) {
   const account = {
@@ -50,7 +59,9 @@ test('reminds one unit', async () => {
   await pressButton('Remind');
 
   await screen.findByText('Reminded Unit 4B');
-  expect(server.getRequests(endpoints.remindUnit)).toMatchObject([{ unitId: UNIT_ID, ownershipId: OWNERSHIP_ID }]);
+  expect(server.getRequests(endpoints.remindUnit)).toMatchObject([
+    { unitId: UNIT_ID, ownershipId: OWNERSHIP_ID },
+  ]);
 });
 
 test('reminds all units', async () => {

@@ -21,8 +21,8 @@ function renderText(text: string): string {
 }
 
 function renderHighlight(highlight: string): string {
-  return `<p style="margin:20px 0;padding:20px;border-radius:14px;background:${COLORS.primarySoft};color:${COLORS.hero};
-    font-size:36px;line-height:44px;font-weight:700;text-align:center">${renderText(highlight)}</p>`;
+  return `<p style="margin:20px 0;padding:20px 8px;border-radius:14px;background:${COLORS.primarySoft};color:${COLORS.hero};
+    font-size:32px;line-height:40px;font-weight:700;text-align:center">${renderText(highlight)}</p>`;
 }
 
 function renderParagraph(paragraph: string): string {

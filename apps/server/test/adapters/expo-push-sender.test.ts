@@ -35,7 +35,12 @@ afterAll(() => {
 });
 
 function buildMessage(to) {
-  return { to, title: 'New notice', body: 'Open it.', data: { kind: 'notice', refId: 'notice-1', communityId: 'community-1' } };
+  return {
+    to,
+    title: 'New notice',
+    body: 'Open it.',
+    data: { kind: 'notice', refId: 'notice-1', communityId: 'community-1' },
+  };
 }
 
 function acceptMessages({ body: messages }) {
@@ -64,7 +69,9 @@ test('matches each ticket of a full batch to its token', async () => {
 
   const tickets = await createExpoPushSender({}).sendPushes(tokens.map(buildMessage));
 
-  expect([...tickets]).toEqual(tokens.map((token) => [token, { status: 'accepted', receiptId: `receipt:${token}` }]));
+  expect([...tickets]).toEqual(
+    tokens.map((token) => [token, { status: 'accepted', receiptId: `receipt:${token}` }]),
+  );
 });
 
 test.each([
@@ -99,19 +106,28 @@ test('splits a batch whose tokens belong to several projects', async () => {
 test('throws when the service fails', async () => {
   handleRequest.mockReturnValue({ statusCode: 503, body: 'Unavailable' });
 
-  await expect(createExpoPushSender({}).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toMatchObject({ statusCode: 503 });
+  await expect(createExpoPushSender({}).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toMatchObject({
+    statusCode: 503,
+  });
 });
 
 test('times out when the service does not respond', async () => {
   handleRequest.mockReturnValue(new Promise(() => undefined));
 
-  await expect(createExpoPushSender({ timeoutMs: 300 }).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toThrow(/timed out/);
+  await expect(
+    createExpoPushSender({ timeoutMs: 300 }).sendPushes([buildMessage(DANA_TOKEN)]),
+  ).rejects.toThrow(/timed out/);
 });
 
 test('maps the receipts that are available', async () => {
-  handleRequest.mockReturnValue({ body: { data: { first: { status: 'ok' }, second: buildError('DeviceNotRegistered') } } });
+  handleRequest.mockReturnValue({
+    body: { data: { first: { status: 'ok' }, second: buildError('DeviceNotRegistered') } },
+  });
 
   const receipts = await createExpoPushSender({}).getReceipts(['first', 'second', 'third']);
 
-  expect(Object.fromEntries(receipts)).toEqual({ first: { status: 'delivered' }, second: { status: 'unregistered' } });
+  expect(Object.fromEntries(receipts)).toEqual({
+    first: { status: 'delivered' },
+    second: { status: 'unregistered' },
+  });
 });

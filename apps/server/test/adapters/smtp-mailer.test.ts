@@ -47,7 +47,9 @@ test('sends a plain-text part and an HTML part', async () => {
 
   await mailer.sendEmail(EMAIL);
 
-  expect(messages).toMatchObject([{ recipients: [EMAIL.to], subject: EMAIL.subject, text: EMAIL.text, html: EMAIL.html }]);
+  expect(messages).toMatchObject([
+    { recipients: [EMAIL.to], subject: EMAIL.subject, text: EMAIL.text, html: EMAIL.html },
+  ]);
 });
 
 test("sends from the configured address under the community's name", async () => {
@@ -64,7 +66,9 @@ test('sends an attachment', async () => {
 
   await mailer.sendEmail({ ...EMAIL, attachments: [{ fileName: 'Notice 1.pdf', content }] });
 
-  expect(messages[0].attachments).toMatchObject([{ filename: 'Notice 1.pdf', contentType: 'application/pdf', content }]);
+  expect(messages[0].attachments).toMatchObject([
+    { filename: 'Notice 1.pdf', contentType: 'application/pdf', content },
+  ]);
 });
 
 test('adds the one-click unsubscribe headers', async () => {
@@ -74,7 +78,10 @@ test('adds the one-click unsubscribe headers', async () => {
   await mailer.sendEmail({ ...EMAIL, unsubscribeUrl });
 
   expect(messages[0].headerLines.map(({ line }) => line)).toEqual(
-    expect.arrayContaining([`List-Unsubscribe: <${unsubscribeUrl}>`, 'List-Unsubscribe-Post: List-Unsubscribe=One-Click']),
+    expect.arrayContaining([
+      `List-Unsubscribe: <${unsubscribeUrl}>`,
+      'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    ]),
   );
 });
 

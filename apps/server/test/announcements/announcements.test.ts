@@ -61,7 +61,11 @@ test.each([
   const community = await createCommunity(await createTestServer());
   const { id } = await postAnnouncement(community);
 
-  const announcement = await community.board.call(endpoints.updateAnnouncement, { ...WORDING, ...changes, announcementId: id });
+  const announcement = await community.board.call(endpoints.updateAnnouncement, {
+    ...WORDING,
+    ...changes,
+    announcementId: id,
+  });
 
   expect(announcement).toMatchObject({ ...changes, editedAt });
 });
@@ -109,7 +113,10 @@ test.each(['getAnnouncement', 'updateAnnouncement', 'deleteAnnouncement', 'listU
     const { id } = await postAnnouncement(await createCommunity(server));
     const otherCommunity = await createCommunity(server);
 
-    const response = await otherCommunity.board.send(endpoints[endpointName], { ...WORDING, announcementId: id });
+    const response = await otherCommunity.board.send(endpoints[endpointName], {
+      ...WORDING,
+      announcementId: id,
+    });
 
     expect(response.statusCode).toBe(404);
   },

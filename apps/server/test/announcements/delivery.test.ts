@@ -25,7 +25,11 @@ test('sends a separate e-mail to each address', async () => {
 
   await postAnnouncement(community);
 
-  expect(await getEmailedAddresses(server)).toEqual(['dana@example.com', 'grace@example.com', 'tom@example.com']);
+  expect(await getEmailedAddresses(server)).toEqual([
+    'dana@example.com',
+    'grace@example.com',
+    'tom@example.com',
+  ]);
 });
 
 test('puts the message and an unsubscribe link in the e-mail', async () => {
@@ -34,7 +38,10 @@ test('puts the message and an unsubscribe link in the e-mail', async () => {
   await postAnnouncement(community, { title: 'Pool opens', text: 'Bring a towel.' });
 
   const [email] = await getSentEmails(server);
-  expect(email).toMatchObject({ subject: 'Pool opens', text: expect.stringMatching(/Bring a towel.*\/unsubscribe\?token=/s) });
+  expect(email).toMatchObject({
+    subject: 'Pool opens',
+    text: expect.stringMatching(/Bring a towel.*\/unsubscribe\?token=/s),
+  });
 });
 
 test('pushes to everyone but the author', async () => {
@@ -43,7 +50,9 @@ test('pushes to everyone but the author', async () => {
 
   const { id } = await postAnnouncement(community);
 
-  expect(await getSentPushes(server)).toMatchObject([{ to: DANA_TOKEN, data: { kind: 'announcement', refId: id } }]);
+  expect(await getSentPushes(server)).toMatchObject([
+    { to: DANA_TOKEN, data: { kind: 'announcement', refId: id } },
+  ]);
 });
 
 test('sends once for two concurrent posts with one id', async () => {
@@ -68,7 +77,11 @@ test('sends nothing again after an edit', async () => {
   const { server, community } = await createNotifiedResident();
   const { id } = await deliverAnnouncement(community);
 
-  await community.board.call(endpoints.updateAnnouncement, { ...WORDING, announcementId: id, text: 'Sunday.' });
+  await community.board.call(endpoints.updateAnnouncement, {
+    ...WORDING,
+    announcementId: id,
+    text: 'Sunday.',
+  });
 
   expect(await getPushedTokens(server)).toEqual([DANA_TOKEN]);
 });
@@ -106,7 +119,11 @@ test('shows the board the units that have no address', async () => {
 test('shows the board a unit that has unsubscribed', async () => {
   const { community } = await createNotifiedResident();
   const owner = await createResident(await createUnit(community, { label: '7A' }));
-  await owner.call(endpoints.setNotificationPreference, { kind: 'announcement', channel: 'email', isEnabled: false });
+  await owner.call(endpoints.setNotificationPreference, {
+    kind: 'announcement',
+    channel: 'email',
+    isEnabled: false,
+  });
 
   const { delivery } = await deliverAnnouncement(community);
 
@@ -120,7 +137,10 @@ test('pages the unreached units in natural order', async () => {
   const { id: announcementId } = await deliverAnnouncement(community);
   const firstPage = await community.board.call(endpoints.listUnreachedUnits, { announcementId, limit: 1 });
 
-  const secondPage = await community.board.call(endpoints.listUnreachedUnits, { announcementId, cursor: firstPage.nextCursor });
+  const secondPage = await community.board.call(endpoints.listUnreachedUnits, {
+    announcementId,
+    cursor: firstPage.nextCursor,
+  });
 
   expect(secondPage).toMatchObject({ items: [{ label: '10' }], nextCursor: null });
 });

@@ -162,7 +162,9 @@ test('attaches a stored file', async () => {
   await writeFile(path.join(server.mediaDirectory, 'notice.pdf'), '%PDF-1.7');
   const attachments = [{ fileName: 'Notice 1.pdf', filePath: 'notice.pdf' }];
 
-  await enqueueTestNotification(community, { email: { subject: 'Notice', heading: 'Notice', paragraphs: [], attachments } });
+  await enqueueTestNotification(community, {
+    email: { subject: 'Notice', heading: 'Notice', paragraphs: [], attachments },
+  });
 
   const [email] = await getSentEmails(server);
   expect(email.attachments).toEqual([{ fileName: 'Notice 1.pdf', content: Buffer.from('%PDF-1.7') }]);

@@ -83,7 +83,11 @@ test('does not e-mail the daily report by default', async () => {
 
 test('e-mails the daily report to a board member who turned it on', async () => {
   const { server, community } = await createNotifiedResident();
-  await community.board.call(endpoints.setNotificationPreference, { kind: 'daily_report', channel: 'email', isEnabled: true });
+  await community.board.call(endpoints.setNotificationPreference, {
+    kind: 'daily_report',
+    channel: 'email',
+    isEnabled: true,
+  });
 
   await enqueueTestNotification(community, { kind: 'daily_report', audience: { type: 'board' } });
 
@@ -96,7 +100,9 @@ test('lists a saved choice', async () => {
 
   const { preferences } = await resident.call(endpoints.getNotificationPreferences);
 
-  expect(preferences.filter(({ isEnabled }) => !isEnabled)).toEqual([{ kind: 'dues', channel: 'push', isEnabled: false }]);
+  expect(preferences.filter(({ isEnabled }) => !isEnabled)).toEqual([
+    { kind: 'dues', channel: 'push', isEnabled: false },
+  ]);
 });
 
 test("omits the board's kinds from a resident's list", async () => {

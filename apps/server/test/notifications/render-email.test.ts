@@ -45,7 +45,11 @@ test('escapes markup in every value of the HTML part', () => {
 });
 
 test("keeps a paragraph's line breaks in the HTML part", () => {
-  const { html } = renderEmail('Maple Court', { subject: 'Pool', heading: 'Pool', paragraphs: ['Open\r\n9 to 5'] });
+  const { html } = renderEmail('Maple Court', {
+    subject: 'Pool',
+    heading: 'Pool',
+    paragraphs: ['Open\r\n9 to 5'],
+  });
 
   expect(html).toContain('Open<br>9 to 5');
 });

@@ -56,5 +56,7 @@ export async function getPushedTokens(server) {
 
 /** Returns a completed job of `queueName` to the queue, as when a process dies before acknowledging it. */
 export function requeueCompletedJobs(server, queueName) {
-  return sql`update pgboss.job set state = 'retry' where name = ${queueName}`.execute(server.context.database);
+  return sql`update pgboss.job set state = 'retry' where name = ${queueName}`.execute(
+    server.context.database,
+  );
 }

@@ -1,7 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createResident, getSentEmails, setClock } from '../support';
-import { addRosterOwner, createNotifiedResident, enqueueTestNotification, getEmailedAddresses } from './support';
+import {
+  addRosterOwner,
+  createNotifiedResident,
+  enqueueTestNotification,
+  getEmailedAddresses,
+} from './support';
 
 /** Sends an announcement to tom@example.com, who is not on the app, and returns its unsubscribe URL. */
 async function createUnsubscribeUrl() {
@@ -40,7 +45,10 @@ test.each([
 
   await postForm(server, url, payload);
 
-  expect(await listAddressesOfNext(community, 'announcement')).toEqual(['dana@example.com', 'grace@example.com']);
+  expect(await listAddressesOfNext(community, 'announcement')).toEqual([
+    'dana@example.com',
+    'grace@example.com',
+  ]);
 });
 
 test('accepts a one-click request as multipart form data', async () => {
@@ -89,13 +97,16 @@ test('shows the unsubscription in the settings of an owner who joins later', asy
   expect(preferences).toContainEqual({ kind: 'announcement', channel: 'email', isEnabled: false });
 });
 
-test.each(['', '?token=abc', '?token=a&token=b'])('answers the query "%s" with an error page', async (query) => {
-  const { server } = await createNotifiedResident();
+test.each(['', '?token=abc', '?token=a&token=b'])(
+  'answers the query "%s" with an error page',
+  async (query) => {
+    const { server } = await createNotifiedResident();
 
-  const response = await postForm(server, `/unsubscribe${query}`);
+    const response = await postForm(server, `/unsubscribe${query}`);
 
-  expect(response).toMatchObject({ statusCode: 400, body: expect.stringContaining('This link') });
-});
+    expect(response).toMatchObject({ statusCode: 400, body: expect.stringContaining('This link') });
+  },
+);
 
 test('refuses a token that was signed for another purpose', async () => {
   const { server, resident } = await createNotifiedResident();

@@ -23,12 +23,17 @@ test('reminds one unit of its overdue amount', async () => {
 
   await community.board.call(endpoints.remindUnit, { unitId: unit.id });
 
-  expect(await getReminderEmails(server)).toMatchObject([{ to: 'dana@example.com', text: expect.stringContaining('$200.00') }]);
+  expect(await getReminderEmails(server)).toMatchObject([
+    { to: 'dana@example.com', text: expect.stringContaining('$200.00') },
+  ]);
 });
 
 test('includes the instructions for paying by check', async () => {
   const { server, community, unit } = await createOverdueResident();
-  await server.context.database.updateTable('communities').set({ checkInstructions: 'Mail it to PO Box 7.' }).execute();
+  await server.context.database
+    .updateTable('communities')
+    .set({ checkInstructions: 'Mail it to PO Box 7.' })
+    .execute();
 
   await community.board.call(endpoints.remindUnit, { unitId: unit.id });
 
@@ -102,7 +107,11 @@ test('refuses to remind a unit that has unsubscribed', async () => {
   const { community } = await createOverdueResident();
   const unit = await createOverdueUnit(community, '9D', null);
   const owner = await createResident(unit);
-  await owner.call(endpoints.setNotificationPreference, { kind: 'reminder', channel: 'email', isEnabled: false });
+  await owner.call(endpoints.setNotificationPreference, {
+    kind: 'reminder',
+    channel: 'email',
+    isEnabled: false,
+  });
 
   const response = await community.board.send(endpoints.remindUnit, { unitId: unit.id });
 
@@ -132,18 +141,23 @@ test('lists unreachable units on the last page', async () => {
   await createOverdueUnit(community, '9D', null);
   const firstPage = await community.board.call(endpoints.listReminderAccounts, { limit: 1 });
 
-  const secondPage = await community.board.call(endpoints.listReminderAccounts, { cursor: firstPage.nextCursor });
+  const secondPage = await community.board.call(endpoints.listReminderAccounts, {
+    cursor: firstPage.nextCursor,
+  });
 
   expect(secondPage).toMatchObject({ items: [{ unitLabel: '9D', status: 'no_address' }], nextCursor: null });
 });
 
-test.each(['listReminderAccounts', 'remindAllUnits', 'remindUnit'])('refuses a resident %s', async (endpointName) => {
-  const { unit, resident } = await createOverdueResident();
+test.each(['listReminderAccounts', 'remindAllUnits', 'remindUnit'])(
+  'refuses a resident %s',
+  async (endpointName) => {
+    const { unit, resident } = await createOverdueResident();
 
-  const response = await resident.send(endpoints[endpointName], { unitId: unit.id });
+    const response = await resident.send(endpoints[endpointName], { unitId: unit.id });
 
-  expect(response.statusCode).toBe(403);
-});
+    expect(response.statusCode).toBe(403);
+  },
+);
 
 test("does not find another community's unit", async () => {
   const { server, unit } = await createOverdueResident();

@@ -49,7 +49,11 @@ test('pushes the deadline without an amount', async () => {
   await runJob(server, 'reminders', REMINDER_TIME);
 
   expect(await getSentPushes(server)).toMatchObject([
-    { title: 'March dues for Unit 4B', body: 'Pay by Mar 16 to avoid a late fee.', data: { kind: 'reminder', refId: unit.id } },
+    {
+      title: 'March dues for Unit 4B',
+      body: 'Pay by Mar 16 to avoid a late fee.',
+      data: { kind: 'reminder', refId: unit.id },
+    },
   ]);
 });
 
@@ -76,7 +80,10 @@ test('skips a unit whose bank payment is processing', async () => {
 
 test('skips an archived community', async () => {
   const { server } = await createOverdueResident();
-  await server.context.database.updateTable('communities').set({ archivedAt: '2027-03-10T17:00:00Z' }).execute();
+  await server.context.database
+    .updateTable('communities')
+    .set({ archivedAt: '2027-03-10T17:00:00Z' })
+    .execute();
 
   await runJob(server, 'reminders', REMINDER_TIME);
 

@@ -8,5 +8,7 @@ export async function createOverdueResident() {
 }
 
 export async function getReminderEmails(server) {
-  return (await getSentEmails(server)).filter((email) => email.text.includes('Unsubscribe from payment reminders'));
+  return (await getSentEmails(server)).filter((email) =>
+    email.text.includes('Unsubscribe from payment reminders'),
+  );
 }

@@ -10,6 +10,7 @@ import { useMembership } from '../../session/contexts';
 import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
 
 const DEFAULT_PIN_DAY_COUNT = 7;
+const MESSAGE_ROW_COUNT = 8;
 
 export type AnnouncementValues = EndpointRequest<typeof endpoints.updateAnnouncement>;
 
@@ -51,6 +52,7 @@ export function AnnouncementForm({ values, note, submitLabel, onSubmit }: Announ
         label="Message"
         placeholder="What should your neighbors know?"
         multiline
+        rows={MESSAGE_ROW_COUNT}
       />
       <RowGroup>
         <SwitchRow

@@ -22,7 +22,7 @@ export function DeliveryReport({ announcementId, delivery }: DeliveryReportProps
       <Section title="Sent to">
         <RowGroup>
           <DetailRow label="By e-mail" value={formatCount(emailCount, 'address', 'addresses')} />
-          <DetailRow label="By notification" value={formatCount(deviceCount, 'phone')} />
+          {deviceCount > 0 && <DetailRow label="By notification" value={formatCount(deviceCount, 'phone')} />}
         </RowGroup>
         {unreachedUnitCount === 0 && <Footnote icon={CircleCheck}>It went to every unit.</Footnote>}
       </Section>

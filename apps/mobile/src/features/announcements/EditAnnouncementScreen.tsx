@@ -23,7 +23,7 @@ export function EditAnnouncementScreen({ navigation, route }: ScreenProps<'EditA
       {({ title, text, pinnedUntil }) => (
         <AnnouncementForm
           values={{ title, text, pinnedUntil }}
-          note="Changes show in the app. Nobody is notified or e-mailed again."
+          note="Changes show in the app. Nothing is sent again."
           submitLabel="Save changes"
           onSubmit={saveAnnouncement}
         />

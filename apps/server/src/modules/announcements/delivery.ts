@@ -42,7 +42,11 @@ function buildNotification(announcement: OutgoingAnnouncement): Notification {
     refId: id,
     audience: { type: 'community' },
     push: { title: communityName, body: title },
-    email: { subject: title, heading: title, paragraphs: [text, `Posted by ${authorName} for the board.`] },
+    email: {
+      subject: title,
+      heading: title,
+      paragraphs: [...text.split(/\n\s*\n/), `Posted by ${authorName} for the board.`],
+    },
   };
 }
 
