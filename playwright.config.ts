@@ -24,6 +24,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true, use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true, use: { deviceScaleFactor: 1.5 } },
   ],
 });
