@@ -1,15 +1,16 @@
 import type { CommunityEvent } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { EventRow } from '../../components/EventRow';
-import { Card, spacing, VStack } from '../../ui';
+import { createThemedStyles, radii, spacing, VStack } from '../../ui';
 import { AttendanceMeter } from './AttendanceMeter';
 import { RsvpButtons } from './RsvpButtons';
 
 export function EventCard({ event }: { event: CommunityEvent }): ReactNode {
+  const styles = useStyles();
   const isScheduled = event.status === 'scheduled';
   return (
-    <Card style={styles.card}>
+    <View style={styles.card}>
       <EventRow event={event} variant="cardHeader" />
       {(isScheduled || event.status === 'ended') && (
         <VStack gap="md" style={styles.attendance}>
@@ -18,11 +19,11 @@ export function EventCard({ event }: { event: CommunityEvent }): ReactNode {
           {isScheduled && <RsvpButtons key={event.id} event={event} />}
         </VStack>
       )}
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingVertical: spacing.xs, borderRadius: radii.card, backgroundColor: colors.surface },
   attendance: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-});
+}));
