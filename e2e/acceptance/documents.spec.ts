@@ -1,5 +1,14 @@
 import { stat } from 'node:fs/promises';
-import { chooseOption, createCommunity, createResident, createUnit, expect, getText, tapButton, test } from '../support';
+import {
+  chooseOption,
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  getText,
+  tapButton,
+  test,
+} from '../support';
 import { choosePdf, openDocuments } from '../support/documents';
 
 test('a resident opens the bylaws that the board uploaded', async ({ server, openApp }) => {
@@ -15,7 +24,10 @@ test('a resident opens the bylaws that the board uploaded', async ({ server, ope
   await openDocuments(residentPage);
   await tapButton(residentPage, /^House rules/);
 
-  const [download] = await Promise.all([residentPage.waitForEvent('download'), tapButton(residentPage, 'Open')]);
+  const [download] = await Promise.all([
+    residentPage.waitForEvent('download'),
+    tapButton(residentPage, 'Open'),
+  ]);
 
   expect(download.suggestedFilename()).toBe('House rules.pdf');
   expect((await stat(await download.path())).size).toBe(300_000);

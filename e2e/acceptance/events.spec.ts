@@ -1,4 +1,15 @@
-import { createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, pickDateTime, tapButton, test } from '../support';
+import {
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openTab,
+  pickDateTime,
+  tapButton,
+  test,
+} from '../support';
 
 test('an event is full for a neighbor once a resident takes its last spot', async ({ server, openApp }) => {
   const community = await createCommunity(server);

@@ -3,7 +3,14 @@ import { createPdfFile } from '../../apps/server/dev/sample-files';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { chooseOption, createCommunity, expect, fillFields, getText, tapButton } from '../support';
 import { choosePdf, openDocuments } from '../support/documents';
-import { captureQueryStates, captureScreen, createExtremeCommunity, interceptEndpoint, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  interceptEndpoint,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 const LONG_TITLE = 'Amended and Restated Declaration of Covenants, Conditions and Restrictions';
 
@@ -31,7 +38,14 @@ async function uploadPdf(page, name) {
 }
 
 test('Documents', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.community.board, routeName: 'Documents', endpoint: endpoints.listDocuments, navigate: openDocuments, expectedText: 'Roof bids' }));
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'Documents',
+    endpoint: endpoints.listDocuments,
+    navigate: openDocuments,
+    expectedText: 'Roof bids',
+  }));
 
 test('Documents with uploads', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
@@ -79,11 +93,22 @@ test('DocumentCategory', ({ openApp, demo }) =>
   }));
 
 test('Document', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.community.board, routeName: 'Document', endpoint: endpoints.getDocument, navigate: openRoofBids, expectedText: 'Added by' }));
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'Document',
+    endpoint: endpoints.getDocument,
+    navigate: openRoofBids,
+    expectedText: 'Added by',
+  }));
 
 test('Document that is an image', async ({ openApp, server }) => {
   const { board } = await createCommunity(server);
-  await board.call(endpoints.uploadDocument, { title: 'Where bins go', category: 'other', file: await renderDemoPhoto('bins') });
+  await board.call(endpoints.uploadDocument, {
+    title: 'Where bins go',
+    category: 'other',
+    file: await renderDemoPhoto('bins'),
+  });
   const page = await openApp(board);
   await openDocuments(page);
   await tapButton(page, /^Where bins go/);
@@ -123,7 +148,11 @@ test('EditDocument', async ({ openApp, demo }) => {
 
 test('Documents with extreme content', async ({ openApp, server }) => {
   const { board } = (await createExtremeCommunity(server)).community;
-  await board.call(endpoints.uploadDocument, { title: LONG_TITLE, category: 'financial', file: createPdfFile(12_900_000) });
+  await board.call(endpoints.uploadDocument, {
+    title: LONG_TITLE,
+    category: 'financial',
+    file: createPdfFile(12_900_000),
+  });
   const page = await openApp(board, NARROW_PHONE);
   await openDocuments(page);
   await tapButton(page, /^Amended/);

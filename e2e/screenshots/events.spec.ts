@@ -1,6 +1,23 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createResident, createUnit, expect, fillFields, getText, openTab, pickDateTime, tapButton } from '../support';
-import { captureQueryStates, captureScreen, createExtremeCommunity, interceptEndpoint, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openTab,
+  pickDateTime,
+  tapButton,
+} from '../support';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  interceptEndpoint,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 const EXTREME_EVENT = {
   title: 'Annual North Willow Creek Homeowners Appreciation Weekend Gala',
@@ -27,16 +44,44 @@ async function openRsvps(page) {
 }
 
 test('EventsTab', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.getOwner('4B'), routeName: 'EventsTab', endpoint: endpoints.listEvents, navigate: (page) => openTab(page, 'Events'), expectedText: 'Event full' }));
+  captureQueryStates({
+    openApp,
+    account: demo.getOwner('4B'),
+    routeName: 'EventsTab',
+    endpoint: endpoints.listEvents,
+    navigate: (page) => openTab(page, 'Events'),
+    expectedText: 'Event full',
+  }));
 
 test('Events', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.community.board, routeName: 'Events', endpoint: endpoints.listEvents, navigate: openBoardEvents, expectedText: '24 of 24 going' }));
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'Events',
+    endpoint: endpoints.listEvents,
+    navigate: openBoardEvents,
+    expectedText: '24 of 24 going',
+  }));
 
 test('Event', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.getOwner('4B'), routeName: 'Event', endpoint: endpoints.getEvent, navigate: openResidentEvent, expectedText: 'About this event' }));
+  captureQueryStates({
+    openApp,
+    account: demo.getOwner('4B'),
+    routeName: 'Event',
+    endpoint: endpoints.getEvent,
+    navigate: openResidentEvent,
+    expectedText: 'About this event',
+  }));
 
 test('EventRsvps', ({ openApp, demo }) =>
-  captureQueryStates({ openApp, account: demo.community.board, routeName: 'EventRsvps', endpoint: endpoints.listRsvps, navigate: openRsvps, expectedText: 'Alice Thornton' }));
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'EventRsvps',
+    endpoint: endpoints.listRsvps,
+    navigate: openRsvps,
+    expectedText: 'Alice Thornton',
+  }));
 
 test('Event that was canceled', async ({ openApp, demo }) => {
   const page = await openApp(demo.getOwner('4B'));

@@ -1,12 +1,18 @@
 // The newer `addEventWithForm` needs calendar access on every system; this function needs it only on iOS 16.
-import { createEventInCalendarAsync, requestCalendarPermissionsAsync, CalendarDialogResultActions } from 'expo-calendar/legacy';
+import {
+  createEventInCalendarAsync,
+  requestCalendarPermissionsAsync,
+  CalendarDialogResultActions,
+} from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import type { Calendar } from '../interfaces/calendar';
 
 const FIRST_IOS_VERSION_WITHOUT_PERMISSION = 17;
 
 function isPermissionRequired(): boolean {
-  return Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION;
+  return (
+    Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION
+  );
 }
 
 export function createCalendar(): Calendar {

@@ -14,7 +14,13 @@ export function DateTile({ instant, tone }: { instant: Instant; tone: Tone }): R
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Text variant="tab" weight="bold" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.month}>
+      <Text
+        variant="tab"
+        weight="bold"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.month}
+      >
         {formatInstant(instant, timeZone, 'shortMonth')}
       </Text>
       <Text variant="heading" weight="bold" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -1,9 +1,4 @@
-import {
-  formatFileSize,
-  formatRecentDate,
-  getCalendarDate,
-  type CommunityDocument,
-} from '@hoa/contract';
+import { formatFileSize, formatRecentDate, getCalendarDate, type CommunityDocument } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';

@@ -1,7 +1,16 @@
 import { endpoints } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDownloadError } from '../../src/components/files/transfer-errors';
-import { buildPage, buildSession, fillField, flushPendingWork, launchApp, openScreen, pressButton, setOnline } from '../support';
+import {
+  buildPage,
+  buildSession,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  openScreen,
+  pressButton,
+  setOnline,
+} from '../support';
 import { chooseMenuAction } from '../support/menus';
 import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from './support';
 
@@ -40,7 +49,9 @@ test('opens a category from its card', async () => {
 
 test('says when a search matches nothing', async () => {
   const device = createDeviceWithDocument('resident');
-  device.server.setResponse(endpoints.listDocuments, ({ search }) => buildPage(search ? [] : [buildDocument()]));
+  device.server.setResponse(endpoints.listDocuments, ({ search }) =>
+    buildPage(search ? [] : [buildDocument()]),
+  );
   await launchApp(device, 'Documents');
 
   await fillField('Search documents', 'budget');
@@ -56,7 +67,10 @@ test.each([
 
   await pressAndWait(buttonName);
 
-  expect(services.fileTransfer[methodName]).toHaveBeenCalledWith({ uri: services.apiUrl + buildDocument().url, name: 'Pool rules.pdf' });
+  expect(services.fileTransfer[methodName]).toHaveBeenCalledWith({
+    uri: services.apiUrl + buildDocument().url,
+    name: 'Pool rules.pdf',
+  });
 });
 
 test('downloads again with a refreshed token after a 401', async () => {
@@ -99,7 +113,9 @@ test('reloads a failed image with a refreshed token under the same cache key', a
   await fireEvent(frame.children[0], 'error', { nativeEvent: { error: 'Download failed' } });
 
   await flushPendingWork();
-  expect(frame.children[0].props.source).toMatchObject([{ cacheKey: buildDocument().url, headers: { authorization: 'Bearer refreshed' } }]);
+  expect(frame.children[0].props.source).toMatchObject([
+    { cacheKey: buildDocument().url, headers: { authorization: 'Bearer refreshed' } },
+  ]);
 });
 
 test('saves the edited title, category and visibility', async () => {
@@ -112,7 +128,9 @@ test('saves the edited title, category and visibility', async () => {
 
   await pressAndWait('Save changes');
 
-  expect(server.getRequests(endpoints.updateDocument)).toMatchObject([{ title: 'Old pool rules', category: 'other', visibility: 'board' }]);
+  expect(server.getRequests(endpoints.updateDocument)).toMatchObject([
+    { title: 'Old pool rules', category: 'other', visibility: 'board' },
+  ]);
 });
 
 test.each([

@@ -1,7 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/stack';
-import { buildPage, fillField, flushPendingWork, launchApp, openScreen, pressButton, setOnline } from '../support';
+import {
+  buildPage,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  openScreen,
+  pressButton,
+  setOnline,
+} from '../support';
 import { buildDocument, createDeviceWithDocument } from './support';
 
 const PICKED_FILE = { uri: 'file:///cache/upload', name: 'Reserve_study.pdf', sizeBytes: 3_000_000 };
@@ -91,7 +99,9 @@ test('shows the progress of a running upload in the list', async () => {
 
   await uploadToFinancial(device);
 
-  expect(screen.getByRole('progressbar', { name: 'Uploading Reserve study' })).toHaveAccessibilityValue({ now: 50 });
+  expect(screen.getByRole('progressbar', { name: 'Uploading Reserve study' })).toHaveAccessibilityValue({
+    now: 50,
+  });
 });
 
 test('lists a finished upload without waiting for a refresh', async () => {

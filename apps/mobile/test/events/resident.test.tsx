@@ -53,7 +53,11 @@ test('offers no answer to a full event', async () => {
 });
 
 test('lets an attendee leave a full event', async () => {
-  const { server } = await launchWithEvent('resident', 'Event', { attendeeCount: 10, capacity: 10, myAnswer: 'yes' });
+  const { server } = await launchWithEvent('resident', 'Event', {
+    attendeeCount: 10,
+    capacity: 10,
+    myAnswer: 'yes',
+  });
   server.setResponse(endpoints.setRsvp, buildEvent());
 
   await pressButton("Can't go");

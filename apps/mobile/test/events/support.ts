@@ -24,7 +24,9 @@ export function buildEvent(fields = {}) {
 export async function launchWithEvent(role, routeName, fields = {}) {
   const device = createDevice({ role, timeZone: 'America/New_York' });
   device.server.setResponse(endpoints.getEvent, buildEvent(fields));
-  device.server.setResponse(endpoints.listEvents, ({ period }) => buildPage(period === 'upcoming' ? [buildEvent(fields)] : []));
+  device.server.setResponse(endpoints.listEvents, ({ period }) =>
+    buildPage(period === 'upcoming' ? [buildEvent(fields)] : []),
+  );
   await launchApp(device, routeName, { eventId: EVENT_ID });
   return device;
 }

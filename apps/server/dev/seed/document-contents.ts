@@ -17,7 +17,12 @@ function buildSections(textsByHeading: Record<string, string>): Block[] {
 }
 
 function buildAmountTable(label: string, amountsByName: Record<string, string>, totalRow?: string[]): Block {
-  return { type: 'table', columns: [{ label }, { label: 'Amount', align: 'right' }], rows: Object.entries(amountsByName), totalRow };
+  return {
+    type: 'table',
+    columns: [{ label }, { label: 'Amount', align: 'right' }],
+    rows: Object.entries(amountsByName),
+    totalRow,
+  };
 }
 
 export const DEMO_DOCUMENTS: DemoDocument[] = [
@@ -27,11 +32,14 @@ export const DEMO_DOCUMENTS: DemoDocument[] = [
     visibility: 'all',
     daysAgo: 210,
     blocks: buildSections({
-      'Article 1. Purpose': 'The association maintains the common property of Maple Court for all of its owners.',
+      'Article 1. Purpose':
+        'The association maintains the common property of Maple Court for all of its owners.',
       'Article 2. Members': 'Every owner of a unit is a member. Each unit has one vote.',
-      'Article 3. The board': 'Members elect the board at the annual meeting. Its members serve two years, unpaid.',
+      'Article 3. The board':
+        'Members elect the board at the annual meeting. Its members serve two years, unpaid.',
       'Article 4. Dues': 'Dues are payable on the first of each month. A late fee applies after 15 days.',
-      'Article 5. Exteriors': 'Owners keep fences, doors and patios in good repair, and ask before changing them.',
+      'Article 5. Exteriors':
+        'Owners keep fences, doors and patios in good repair, and ask before changing them.',
       'Article 6. Parking': 'Each unit has two spaces. Trailers and boats may stay for at most 48 hours.',
       'Article 7. Common areas': 'Bins go out the evening before pickup and come in by the evening after.',
     }),

@@ -45,7 +45,8 @@ const DEMO_EVENTS: DemoEvent[] = [
     fields: {
       title: 'Pancake breakfast',
       location: 'Pool deck',
-      description: 'Frank and Rosa are at the griddle again. Seating is limited, so tell us if your plans change.',
+      description:
+        'Frank and Rosa are at the griddle again. Seating is limited, so tell us if your plans change.',
       capacity: 24,
     },
     dayOffset: 14,
@@ -56,7 +57,8 @@ const DEMO_EVENTS: DemoEvent[] = [
     fields: {
       title: 'Garage sale',
       location: 'Visitor lot',
-      description: 'Set up a table from 7:30. The board puts up the signs and arranges a charity pickup for what is left.',
+      description:
+        'Set up a table from 7:30. The board puts up the signs and arranges a charity pickup for what is left.',
     },
     dayOffset: 21,
     times: ['08:00', '14:00'],
@@ -94,10 +96,16 @@ function getNextSaturday(today: CalendarDate): CalendarDate {
   return addCalendarDays(today, SATURDAY - parseCalendarDate(today).getDay() || DAYS_PER_WEEK);
 }
 
-async function seedRsvps(demo: Demo, eventId: string, { neighborCount, isResidentGoing }: DemoEvent): Promise<void> {
+async function seedRsvps(
+  demo: Demo,
+  eventId: string,
+  { neighborCount, isResidentGoing }: DemoEvent,
+): Promise<void> {
   const neighbors = DEMO_HOUSEHOLDS.filter(({ label, isOnApp }) => isOnApp && label !== RESIDENT_UNIT_LABEL);
   for (const [index, { label }] of neighbors.slice(0, neighborCount + DECLINING_NEIGHBOR_COUNT).entries()) {
-    await demo.getOwner(label).call(endpoints.setRsvp, { eventId, answer: index < neighborCount ? 'yes' : 'no' });
+    await demo
+      .getOwner(label)
+      .call(endpoints.setRsvp, { eventId, answer: index < neighborCount ? 'yes' : 'no' });
   }
   if (isResidentGoing) {
     await demo.getOwner(RESIDENT_UNIT_LABEL).call(endpoints.setRsvp, { eventId, answer: 'yes' });

@@ -14,7 +14,10 @@ async function createFixture() {
 function publishMinutes({ server, id, board }) {
   const { database, fileStore, clock } = server.context;
   const actor = { communityId: id, userId: board.user.id, now: clock.getNow() };
-  return createMinutesDocument(database, fileStore, actor, { title: 'March minutes', pdf: Buffer.from('%PDF-1.7') });
+  return createMinutesDocument(database, fileStore, actor, {
+    title: 'March minutes',
+    pdf: Buffer.from('%PDF-1.7'),
+  });
 }
 
 test('pages through documents newest first', async () => {
@@ -87,17 +90,23 @@ test('lets a resident download a shared document', async () => {
   const { community, resident } = await createFixture();
   const document = await uploadDocument(community, { visibility: 'all' });
 
-  expect(await resident.download(document.url)).toMatchObject({ statusCode: 200, headers: { 'content-type': 'application/pdf' } });
+  expect(await resident.download(document.url)).toMatchObject({
+    statusCode: 200,
+    headers: { 'content-type': 'application/pdf' },
+  });
 });
 
-test.each(['getDocument', 'downloadDocument'])('refuses a resident %s once it is board-only', async (name) => {
-  const { community, board, resident } = await createFixture();
-  const { id: documentId } = await uploadDocument(community, { visibility: 'all' });
+test.each(['getDocument', 'downloadDocument'])(
+  'refuses a resident %s once it is board-only',
+  async (name) => {
+    const { community, board, resident } = await createFixture();
+    const { id: documentId } = await uploadDocument(community, { visibility: 'all' });
 
-  await board.call(endpoints.updateDocument, { documentId, visibility: 'board' });
+    await board.call(endpoints.updateDocument, { documentId, visibility: 'board' });
 
-  expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(404);
-});
+    expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(404);
+  },
+);
 
 test('refuses an upload by a resident', async () => {
   const { resident } = await createFixture();
@@ -112,13 +121,16 @@ test.each(['updateDocument', 'deleteDocument'])('refuses %s by a resident', asyn
   expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(403);
 });
 
-test.each(['getDocument', 'downloadDocument', 'updateDocument', 'deleteDocument'])("refuses %s by another community's board", async (name) => {
-  const { server, community } = await createFixture();
-  const { id: documentId } = await uploadDocument(community);
-  const otherCommunity = await createCommunity(server);
+test.each(['getDocument', 'downloadDocument', 'updateDocument', 'deleteDocument'])(
+  "refuses %s by another community's board",
+  async (name) => {
+    const { server, community } = await createFixture();
+    const { id: documentId } = await uploadDocument(community);
+    const otherCommunity = await createCommunity(server);
 
-  expect((await otherCommunity.board.send(endpoints[name], { documentId })).statusCode).toBe(404);
-});
+    expect((await otherCommunity.board.send(endpoints[name], { documentId })).statusCode).toBe(404);
+  },
+);
 
 test('keeps a document board-only when it moves out of Financial', async () => {
   const { community, board } = await createFixture();
@@ -141,10 +153,20 @@ test('stops serving a deleted document', async () => {
 test('records each change in the audit log', async () => {
   const { community, board, database } = await createFixture();
   const { id: documentId } = await uploadDocument(community, { title: 'Bids', category: 'financial' });
-  await board.call(endpoints.updateDocument, { documentId, title: 'Roof bids', category: 'other', visibility: 'all' });
+  await board.call(endpoints.updateDocument, {
+    documentId,
+    title: 'Roof bids',
+    category: 'other',
+    visibility: 'all',
+  });
   await board.call(endpoints.deleteDocument, { documentId });
 
-  const events = await database.selectFrom('auditEvents').select('summary').where('category', '=', 'documents').orderBy('id').execute();
+  const events = await database
+    .selectFrom('auditEvents')
+    .select('summary')
+    .where('category', '=', 'documents')
+    .orderBy('id')
+    .execute();
 
   expect(events.map(({ summary }) => summary)).toEqual([
     'Added “Bids” to Financial for the board only',

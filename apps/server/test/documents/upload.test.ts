@@ -16,7 +16,10 @@ async function encodeMultipartRequest(community, fields) {
   return {
     method: 'POST',
     path: `/communities/${community.id}/documents`,
-    headers: { ...Object.fromEntries(encodedForm.headers), authorization: `Bearer ${community.board.accessToken}` },
+    headers: {
+      ...Object.fromEntries(encodedForm.headers),
+      authorization: `Bearer ${community.board.accessToken}`,
+    },
     body: Buffer.from(await encodedForm.arrayBuffer()),
   };
 }
@@ -67,7 +70,9 @@ test.each([
 test('accepts a file of exactly 25 MB', async () => {
   const community = await createCommunity(await createTestServer());
 
-  expect(await uploadDocument(community, { file: createPdfFile(LIMIT_BYTES) })).toMatchObject({ sizeBytes: LIMIT_BYTES });
+  expect(await uploadDocument(community, { file: createPdfFile(LIMIT_BYTES) })).toMatchObject({
+    sizeBytes: LIMIT_BYTES,
+  });
 });
 
 test.each([
@@ -99,7 +104,10 @@ test.each([100, 1000, 100_000])('refuses a body that ends after %i bytes', async
   const community = await createCommunity(await createTestServer());
   const request = await encodeMultipartRequest(community, { file: createPdfFile(200_000) });
 
-  const response = await community.server.transport({ ...request, body: request.body.subarray(0, byteCount) });
+  const response = await community.server.transport({
+    ...request,
+    body: request.body.subarray(0, byteCount),
+  });
 
   expect(response.statusCode).toBe(400);
   expect(await listStoredFiles(community.server)).toEqual([]);
@@ -107,7 +115,9 @@ test.each([100, 1000, 100_000])('refuses a body that ends after %i bytes', async
 
 test('leaves no partial file when the connection drops', async () => {
   const server = await createTestServer();
-  const upload = await encodeMultipartRequest(await createCommunity(server), { file: createPdfFile(200_000) });
+  const upload = await encodeMultipartRequest(await createCommunity(server), {
+    file: createPdfFile(200_000),
+  });
   const request = await openLoopbackRequest(server, upload);
   request.write(upload.body.subarray(0, 100_000));
   await expect.poll(() => listStoredFiles(server), { timeout: 10_000 }).toHaveLength(1);
@@ -119,7 +129,10 @@ test('leaves no partial file when the connection drops', async () => {
 
 test('lets a client finish sending a large upload that was refused early', async () => {
   const server = await createTestServer();
-  const upload = await encodeMultipartRequest(await createCommunity(server), { title: '', file: createPdfFile(LIMIT_BYTES) });
+  const upload = await encodeMultipartRequest(await createCommunity(server), {
+    title: '',
+    file: createPdfFile(LIMIT_BYTES),
+  });
   const request = await openLoopbackRequest(server, upload);
 
   request.end(upload.body);

@@ -107,12 +107,15 @@ test.each(['createEvent', ...BOARD_ENDPOINT_NAMES])('refuses %s by a resident', 
   expect((await resident.send(endpoints[name], buildEvent({ eventId }))).statusCode).toBe(403);
 });
 
-test.each(['getEvent', 'setRsvp', ...BOARD_ENDPOINT_NAMES])("refuses %s by another community's board", async (name) => {
-  const { server, board } = await createFixture();
-  const eventId = await createEventId(board);
-  const otherCommunity = await createCommunity(server);
+test.each(['getEvent', 'setRsvp', ...BOARD_ENDPOINT_NAMES])(
+  "refuses %s by another community's board",
+  async (name) => {
+    const { server, board } = await createFixture();
+    const eventId = await createEventId(board);
+    const otherCommunity = await createCommunity(server);
 
-  const response = await otherCommunity.board.send(endpoints[name], buildEvent({ eventId, answer: 'yes' }));
+    const response = await otherCommunity.board.send(endpoints[name], buildEvent({ eventId, answer: 'yes' }));
 
-  expect(response.statusCode).toBe(404);
-});
+    expect(response.statusCode).toBe(404);
+  },
+);

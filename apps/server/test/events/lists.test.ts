@@ -25,7 +25,11 @@ test.each([
   }
 
   const firstPage = await board.call(endpoints.listEvents, { period, limit: 2 });
-  const secondPage = await board.call(endpoints.listEvents, { period, limit: 2, cursor: firstPage.nextCursor });
+  const secondPage = await board.call(endpoints.listEvents, {
+    period,
+    limit: 2,
+    cursor: firstPage.nextCursor,
+  });
 
   expect(getTitles(firstPage.items)).toEqual(expectedFirstPage);
   expect(getTitles(secondPage.items)).toEqual(expectedSecondPage);
@@ -71,5 +75,7 @@ test('limits upcoming events to the soonest', async () => {
   await createEventOn(fixture.board, '2027-04-03');
   await createEventOn(fixture.board, '2027-03-20');
 
-  expect(getTitles(await listUpcomingAsResident(fixture, { status: 'scheduled', limit: 1 }))).toEqual(['2027-03-20']);
+  expect(getTitles(await listUpcomingAsResident(fixture, { status: 'scheduled', limit: 1 }))).toEqual([
+    '2027-03-20',
+  ]);
 });

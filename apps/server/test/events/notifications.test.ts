@@ -16,7 +16,10 @@ async function createAttendedEvent() {
 test('pushes once to an attendee when an event is canceled twice at once', async () => {
   const { server, board, eventId } = await createAttendedEvent();
 
-  await Promise.all([board.call(endpoints.cancelEvent, { eventId }), board.call(endpoints.cancelEvent, { eventId })]);
+  await Promise.all([
+    board.call(endpoints.cancelEvent, { eventId }),
+    board.call(endpoints.cancelEvent, { eventId }),
+  ]);
 
   expect(await getSentPushes(server)).toMatchObject([
     { to: DEVICE_TOKEN, title: 'Canceled: Spring clean-up', data: { kind: 'event', refId: eventId } },
@@ -25,7 +28,9 @@ test('pushes once to an attendee when an event is canceled twice at once', async
 
 test('e-mails a cancellation only to those who are going', async () => {
   const { server, board, unit, eventId } = await createAttendedEvent();
-  await (await createResident(unit, { name: 'Ana Ortiz' })).call(endpoints.setRsvp, { eventId, answer: 'no' });
+  await (
+    await createResident(unit, { name: 'Ana Ortiz' })
+  ).call(endpoints.setRsvp, { eventId, answer: 'no' });
   await createResident(unit, { name: 'Tom Ortiz' });
 
   await board.call(endpoints.cancelEvent, { eventId });
@@ -36,9 +41,14 @@ test('e-mails a cancellation only to those who are going', async () => {
 test("tells attendees a new time in the community's time zone", async () => {
   const { server, board, eventId } = await createAttendedEvent();
 
-  await board.call(endpoints.updateEvent, buildEvent({ eventId, start: '2027-03-20T13:00:00Z', end: '2027-03-20T16:00:00Z' }));
+  await board.call(
+    endpoints.updateEvent,
+    buildEvent({ eventId, start: '2027-03-20T13:00:00Z', end: '2027-03-20T16:00:00Z' }),
+  );
 
-  expect(await getSentPushes(server)).toMatchObject([{ body: 'It is now on Sat, Mar 20, 9:00 AM to noon (Clubhouse).' }]);
+  expect(await getSentPushes(server)).toMatchObject([
+    { body: 'It is now on Sat, Mar 20, 9:00 AM to noon (Clubhouse).' },
+  ]);
 });
 
 test('tells nobody about a new description', async () => {

@@ -10,8 +10,14 @@ test('shows each member only their own answer', async () => {
 
   await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' });
 
-  expect(await resident.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 1, myAnswer: 'yes' });
-  expect(await board.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 1, myAnswer: null });
+  expect(await resident.call(endpoints.getEvent, { eventId })).toMatchObject({
+    attendeeCount: 1,
+    myAnswer: 'yes',
+  });
+  expect(await board.call(endpoints.getEvent, { eventId })).toMatchObject({
+    attendeeCount: 1,
+    myAnswer: null,
+  });
 });
 
 test('refuses a yes beyond the capacity with "Event full"', async () => {
@@ -29,7 +35,9 @@ test('accepts a repeated yes from the member who filled the event', async () => 
   const eventId = await createEventId(board, { capacity: 1 });
   await answerYes([resident], eventId);
 
-  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({ attendeeCount: 1 });
+  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({
+    attendeeCount: 1,
+  });
 });
 
 test('admits exactly the capacity when answers arrive concurrently', async () => {
@@ -51,7 +59,9 @@ test('gives the place of someone who leaves a full event to the next yes', async
   const event = await attendees[0].call(endpoints.setRsvp, { eventId, answer: 'no' });
 
   expect(event.attendeeCount).toBe(9);
-  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({ attendeeCount: 10 });
+  expect(await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' })).toMatchObject({
+    attendeeCount: 10,
+  });
 });
 
 test('refuses an answer once the event has ended', async () => {
@@ -67,13 +77,17 @@ test('refuses an answer to a canceled event', async () => {
   const eventId = await createEventId(board);
   await board.call(endpoints.cancelEvent, { eventId });
 
-  expect((await resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })).body.code).toBe('event_canceled');
+  expect((await resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })).body.code).toBe(
+    'event_canceled',
+  );
 });
 
 test('pages through those going, then those not going, by name', async () => {
   const { board, unit, resident } = await createFixture();
   const eventId = await createEventId(board);
-  await (await createResident(unit, { name: 'Ana Ortiz' })).call(endpoints.setRsvp, { eventId, answer: 'no' });
+  await (
+    await createResident(unit, { name: 'Ana Ortiz' })
+  ).call(endpoints.setRsvp, { eventId, answer: 'no' });
   await answerYes([board, resident], eventId);
 
   const firstPage = await board.call(endpoints.listRsvps, { eventId, limit: 1 });

@@ -27,9 +27,13 @@ export async function createEventId(board, fields = {}) {
 }
 
 export function createResidents(unit, residentCount) {
-  return Promise.all(Array.from({ length: residentCount }, (_, index) => createResident(unit, { name: `Neighbor ${index}` })));
+  return Promise.all(
+    Array.from({ length: residentCount }, (_, index) => createResident(unit, { name: `Neighbor ${index}` })),
+  );
 }
 
 export function answerYes(residents, eventId) {
-  return Promise.all(residents.map((resident) => resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })));
+  return Promise.all(
+    residents.map((resident) => resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })),
+  );
 }

@@ -37,7 +37,9 @@ describe.each([
   test.each(['jpeg', 'png'])('is refused as a truncated %s', async (format) => {
     const bytes = await createImage().toFormat(format).toBuffer();
 
-    await expect(encodeImage(bytes.subarray(0, bytes.length / 2))).rejects.toMatchObject({ code: 'damaged_image' });
+    await expect(encodeImage(bytes.subarray(0, bytes.length / 2))).rejects.toMatchObject({
+      code: 'damaged_image',
+    });
   });
 
   test('is refused over 100 megapixels', async () => {
@@ -56,9 +58,18 @@ describe.each([
 });
 
 test.each([
-  [{ width: 4000, height: 3000 }, { width: 1600, height: 1200 }],
-  [{ width: 1000, height: 3200 }, { width: 500, height: 1600 }],
-  [{ width: 640, height: 480 }, { width: 640, height: 480 }],
+  [
+    { width: 4000, height: 3000 },
+    { width: 1600, height: 1200 },
+  ],
+  [
+    { width: 1000, height: 3200 },
+    { width: 500, height: 1600 },
+  ],
+  [
+    { width: 640, height: 480 },
+    { width: 640, height: 480 },
+  ],
 ])('fits a photo of %o within 1600 px', async (size, expectedSize) => {
   expect(await encodePhoto(await createImage(size).jpeg().toBuffer())).toMatchObject(expectedSize);
 });

@@ -36,7 +36,10 @@ test('stores a photo and its thumbnail in the directory of its community and fea
 test('reports a full disk and leaves no partial file', async () => {
   const { server, fileStore, actor } = await createFixture();
 
-  const write = writeFile(fileStore, actor, 'documents', { content: failWithFullDisk(), contentType: 'application/pdf' });
+  const write = writeFile(fileStore, actor, 'documents', {
+    content: failWithFullDisk(),
+    contentType: 'application/pdf',
+  });
 
   await expect(write).rejects.toMatchObject({ statusCode: 507, code: 'storage_full' });
   expect(await listStoredFiles(server)).toEqual([]);

@@ -8,7 +8,18 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, HStack, IconTile, radii, sizes, SkeletonBlock, spacing, Text, Touchable, useIsLargeText } from '../../ui';
+import {
+  createThemedStyles,
+  HStack,
+  IconTile,
+  radii,
+  sizes,
+  SkeletonBlock,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../ui';
 import { CATEGORY_ICONS } from './options';
 
 function describeCount(documentCount: number): string {

@@ -21,8 +21,19 @@ export function DocumentButtons({ document }: { document: CommunityDocument }): 
         </Footnote>
       )}
       <ButtonRow>
-        <Button label="Save or share" icon={Share} variant="secondary" isLoading={shareAction.isRunning} onPress={() => shareAction.run(file)} />
-        <Button label="Open" icon={Eye} isLoading={openAction.isRunning} onPress={() => openAction.run(file)} />
+        <Button
+          label="Save or share"
+          icon={Share}
+          variant="secondary"
+          isLoading={shareAction.isRunning}
+          onPress={() => shareAction.run(file)}
+        />
+        <Button
+          label="Open"
+          icon={Eye}
+          isLoading={openAction.isRunning}
+          onPress={() => openAction.run(file)}
+        />
       </ButtonRow>
     </>
   );

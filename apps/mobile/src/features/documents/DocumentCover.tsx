@@ -15,7 +15,12 @@ export function DocumentCover({ document }: { document: CommunityDocument }): Re
           <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
         </View>
       ) : (
-        <AuthenticatedImage url={document.url} label={`Preview of ${document.title}`} contentFit="contain" style={styles.image} />
+        <AuthenticatedImage
+          url={document.url}
+          label={`Preview of ${document.title}`}
+          contentFit="contain"
+          style={styles.image}
+        />
       )}
       <VStack gap="xs">
         <Text role="heading" variant="title" align="center">

@@ -18,13 +18,19 @@ import { UPLOAD_OFFLINE_REASON, useUploads, type DocumentUpload } from './upload
 type PageWithUploads = Omit<DocumentPage, 'items'> & { items: (CommunityDocument | DocumentUpload)[] };
 
 /** Leaves out an upload whose document is already listed, as happens when only its response was lost. */
-function prependUploads(query: PagedQuery<DocumentPage>, uploads: DocumentUpload[]): PagedQuery<PageWithUploads> {
+function prependUploads(
+  query: PagedQuery<DocumentPage>,
+  uploads: DocumentUpload[],
+): PagedQuery<PageWithUploads> {
   if (!hasData(query)) {
     return query;
   }
   const [firstPage, ...otherPages] = query.data;
   const unlistedUploads = uploads.filter((upload) => !firstPage.items.some(({ id }) => id === upload.id));
-  return { ...query, data: [{ ...firstPage, items: [...unlistedUploads, ...firstPage.items] }, ...otherPages] };
+  return {
+    ...query,
+    data: [{ ...firstPage, items: [...unlistedUploads, ...firstPage.items] }, ...otherPages],
+  };
 }
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */
@@ -34,7 +40,9 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
   const [search, setSearch] = useState('');
   const isSearching = search !== '';
   const isOverview = category === undefined && !isSearching;
-  const uploads = useUploads().filter((upload) => isOverview || (!isSearching && upload.category === category));
+  const uploads = useUploads().filter(
+    (upload) => isOverview || (!isSearching && upload.category === category),
+  );
   const query = prependUploads(useEndpointPages(endpoints.listDocuments, { category, search }), uploads);
   const isEmpty = !isSearching && query.data?.[0].items.length === 0;
 
@@ -48,10 +56,16 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
       <ListScreen
         query={query}
         subject="documents"
-        header={!isEmpty && <SearchField label={category ? 'Search this folder' : 'Search documents'} onSearch={setSearch} />}
+        header={
+          !isEmpty && (
+            <SearchField label={category ? 'Search this folder' : 'Search documents'} onSearch={setSearch} />
+          )
+        }
         renderSummary={({ categories }) => categories && !isEmpty && <CategoryGrid categories={categories} />}
         getSectionTitle={isOverview ? () => 'Recent' : undefined}
-        renderItem={(item) => ('state' in item ? <UploadRow upload={item} /> : <DocumentRow document={item} />)}
+        renderItem={(item) =>
+          'state' in item ? <UploadRow upload={item} /> : <DocumentRow document={item} />
+        }
         emptyState={isSearching ? <NoMatches search={search} /> : <NoDocuments category={category} />}
         skeleton={
           <>

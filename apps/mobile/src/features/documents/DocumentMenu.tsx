@@ -38,7 +38,11 @@ export function DocumentMenu({ document }: { document: CommunityDocument }): Rea
       icon={Ellipsis}
       label="Manage document"
       actions={[
-        { label: 'Edit title, folder or who sees it', icon: Pencil, onPress: () => navigation.navigate('EditDocument', { documentId }) },
+        {
+          label: 'Edit title, folder or who sees it',
+          icon: Pencil,
+          onPress: () => navigation.navigate('EditDocument', { documentId }),
+        },
         { label: 'Delete document', icon: Trash, isDestructive: true, onPress: deletion.run },
       ]}
     />

@@ -43,7 +43,9 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
             <DetailRow label="Added" value={formatInstant(document.createdAt, timeZone, 'medium')} />
             <DetailRow label="Added by" value={document.authorName} />
           </RowGroup>
-          {isBoard && document.isReadOnly && <Footnote icon={Lock}>Published minutes are read-only.</Footnote>}
+          {isBoard && document.isReadOnly && (
+            <Footnote icon={Lock}>Published minutes are read-only.</Footnote>
+          )}
         </>
       )}
     </QueryScreen>

@@ -27,10 +27,19 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
     },
   });
   return (
-    <FormScreen form={form} submitLabel="Save changes" disabledReason={isOnline ? undefined : 'Connect to the internet to save changes.'}>
+    <FormScreen
+      form={form}
+      submitLabel="Save changes"
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save changes.'}
+    >
       <TextField control={form.control} name="title" label="Title" />
       <ChoiceField control={form.control} name="category" label="Folder" options={CATEGORY_OPTIONS} />
-      <ChoiceField control={form.control} name="visibility" label="Who can see it?" options={VISIBILITY_OPTIONS} />
+      <ChoiceField
+        control={form.control}
+        name="visibility"
+        label="Who can see it?"
+        options={VISIBILITY_OPTIONS}
+      />
     </FormScreen>
   );
 }

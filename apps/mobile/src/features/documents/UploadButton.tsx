@@ -9,6 +9,11 @@ export function UploadButton({ category }: { category?: DocumentCategory }): Rea
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (
-    <IconButton icon={Upload} label="Upload a document" isDisabled={!isOnline} onPress={() => navigation.navigate('UploadDocument', { category })} />
+    <IconButton
+      icon={Upload}
+      label="Upload a document"
+      isDisabled={!isOnline}
+      onPress={() => navigation.navigate('UploadDocument', { category })}
+    />
   );
 }

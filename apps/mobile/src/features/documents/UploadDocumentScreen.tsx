@@ -42,10 +42,20 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
   }
 
   return (
-    <FormScreen form={form} submitLabel="Upload" disabledReason={isOnline ? undefined : UPLOAD_OFFLINE_REASON}>
+    <FormScreen
+      form={form}
+      submitLabel="Upload"
+      disabledReason={isOnline ? undefined : UPLOAD_OFFLINE_REASON}
+    >
       <FileField form={form} />
       <TextField control={form.control} name="title" label="Title" />
-      <ChoiceField control={form.control} name="category" label="Folder" options={CATEGORY_OPTIONS} onSelect={applyDefaultVisibility} />
+      <ChoiceField
+        control={form.control}
+        name="category"
+        label="Folder"
+        options={CATEGORY_OPTIONS}
+        onSelect={applyDefaultVisibility}
+      />
       <ChoiceField
         control={form.control}
         name="visibility"

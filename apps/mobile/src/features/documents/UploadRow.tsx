@@ -39,8 +39,15 @@ function FailedUploadRow({ upload, error }: { upload: DocumentUpload; error: unk
       leading={<IconTile icon={CircleAlert} tone="danger" />}
       trailing={
         <HStack style={styles.actions}>
-          {isOnline && isRetryableError(error) && <TextButton label="Retry" onPress={() => startUpload(upload)} />}
-          <IconButton icon={DiscardIcon} label={`Discard ${upload.title}`} variant="muted" onPress={() => removeUpload(upload.id)} />
+          {isOnline && isRetryableError(error) && (
+            <TextButton label="Retry" onPress={() => startUpload(upload)} />
+          )}
+          <IconButton
+            icon={DiscardIcon}
+            label={`Discard ${upload.title}`}
+            variant="muted"
+            onPress={() => removeUpload(upload.id)}
+          />
         </HStack>
       }
     />

@@ -1,7 +1,10 @@
 import { documentFields, formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import * as v from 'valibot';
 
-const pickedFileSchema = v.object({ uri: v.string(), name: v.string(), sizeBytes: v.number() }, 'Choose a file.');
+const pickedFileSchema = v.object(
+  { uri: v.string(), name: v.string(), sizeBytes: v.number() },
+  'Choose a file.',
+);
 
 export const uploadFormSchema = v.object({
   file: v.pipe(

@@ -15,7 +15,8 @@ export const UPLOAD_OFFLINE_REASON = 'Connect to the internet to upload.';
 type NewUpload = Pick<CommunityDocument, 'id' | 'title' | 'category' | 'visibility'> & { fileUri: string };
 
 /** `progress` is observed by the upload's own row, so that it does not re-render the list. */
-type UploadState = { status: 'uploading'; progress: Observable<number> } | { status: 'failed'; error: unknown };
+type UploadState =
+  { status: 'uploading'; progress: Observable<number> } | { status: 'failed'; error: unknown };
 
 export type DocumentUpload = NewUpload & { communityId: string; state: UploadState };
 
@@ -32,7 +33,9 @@ function getUploadStore(session: UserSession): Observable<DocumentUpload[]> {
 export function useUploads(): DocumentUpload[] {
   const { communityId } = useMembership();
   const store = getUploadStore(useUserSession());
-  return useSyncExternalStore(store.subscribe, store.getValue).filter((upload) => upload.communityId === communityId);
+  return useSyncExternalStore(store.subscribe, store.getValue).filter(
+    (upload) => upload.communityId === communityId,
+  );
 }
 
 /** Returns a function that lists a new document at once, so that its row does not vanish until the next refresh. */
@@ -77,7 +80,9 @@ export function useUploadActions(): UploadActions {
     const progress = createObservable(0);
     setUploadState(upload, { status: 'uploading', progress });
     try {
-      insertIntoCache(await uploadDocument({ id, title, category, visibility }, { fileUri, onProgress: progress.setValue }));
+      insertIntoCache(
+        await uploadDocument({ id, title, category, visibility }, { fileUri, onProgress: progress.setValue }),
+      );
       removeUpload(id);
       showSuccess(`“${title}” uploaded.`);
     } catch (error) {

@@ -19,5 +19,13 @@ export function AddToCalendarButton({ event }: { event: EventDetail }): ReactNod
       setToast({ message: 'Calendar access is off.', action });
     }
   });
-  return <Button label="Add to calendar" icon={CalendarPlus} variant="surface" isLoading={isRunning} onPress={run} />;
+  return (
+    <Button
+      label="Add to calendar"
+      icon={CalendarPlus}
+      variant="surface"
+      isLoading={isRunning}
+      onPress={run}
+    />
+  );
 }

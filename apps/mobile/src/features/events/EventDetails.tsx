@@ -39,7 +39,9 @@ export function EventDetails({ event }: { event: CommunityEvent }): ReactNode {
         subtitle={isDeviceInTimeZone(event.start, timeZone) ? times : `${times}, community time`}
         leading={<IconTile icon={Clock} tone={tone} />}
       />
-      {event.location !== '' && <Row title={event.location} leading={<IconTile icon={MapPin} tone={tone} />} />}
+      {event.location !== '' && (
+        <Row title={event.location} leading={<IconTile icon={MapPin} tone={tone} />} />
+      )}
       <Row
         title={describeAttendance(event)}
         subtitle={describeFreeSpots(event)}

@@ -22,7 +22,10 @@ const PUBLISHED_OPTIONS: ChoiceOption<boolean>[] = [
   { value: false, label: 'Draft', icon: Lock },
 ];
 
-function describeSave(wasPublished = false, isPublished = true): { submitLabel: string; successMessage: string } {
+function describeSave(
+  wasPublished = false,
+  isPublished = true,
+): { submitLabel: string; successMessage: string } {
   if (!isPublished) {
     return { submitLabel: 'Save draft', successMessage: 'Draft saved.' };
   }
@@ -63,10 +66,35 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
       )}
       <TextField control={control} name="title" label="Event name" placeholder="Spring clean-up" />
       <EventTimeFields control={control} minimumDate={event ? undefined : today} />
-      <TextField control={control} name="location" label="Where is it?" isOptional onNext={() => form.setFocus('description')} />
-      <TextField control={control} name="description" label="Details" placeholder="What to expect and what to bring" multiline isOptional />
-      <NumberField control={control} name="capacity" label="How many can come?" hint="Leave it empty for no limit." isOptional />
-      <ChoiceField control={control} name="published" label="Status" hint="Only the board sees a draft." options={PUBLISHED_OPTIONS} />
+      <TextField
+        control={control}
+        name="location"
+        label="Where is it?"
+        isOptional
+        onNext={() => form.setFocus('description')}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Details"
+        placeholder="What to expect and what to bring"
+        multiline
+        isOptional
+      />
+      <NumberField
+        control={control}
+        name="capacity"
+        label="How many can come?"
+        hint="Leave it empty for no limit."
+        isOptional
+      />
+      <ChoiceField
+        control={control}
+        name="published"
+        label="Status"
+        hint="Only the board sees a draft."
+        options={PUBLISHED_OPTIONS}
+      />
     </FormScreen>
   );
 }

@@ -19,10 +19,23 @@ function NoEvents({ period }: { period: EventPeriod }): ReactNode {
   const navigation = useNavigation();
   const { role } = useMembership();
   if (period === 'past') {
-    return <EmptyState icon={Calendar} tone="neutral" title="No past events." message="Events move here when they end." />;
+    return (
+      <EmptyState
+        icon={Calendar}
+        tone="neutral"
+        title="No past events."
+        message="Events move here when they end."
+      />
+    );
   }
   if (role === 'resident') {
-    return <EmptyState icon={Calendar} title="Nothing is planned yet." message="Events from your board will show up here." />;
+    return (
+      <EmptyState
+        icon={Calendar}
+        title="Nothing is planned yet."
+        message="Events from your board will show up here."
+      />
+    );
   }
   return (
     <EmptyState

@@ -51,8 +51,17 @@ export function EventMenu({ event }: { event: CommunityEvent }): ReactNode {
     }
   });
 
-  const editAction = { label: 'Edit event', icon: Pencil, onPress: () => navigation.navigate('EventEditor', { eventId }) };
-  const cancelAction = { label: 'Cancel event', icon: CalendarOff, isDestructive: true, onPress: cancellation.run };
+  const editAction = {
+    label: 'Edit event',
+    icon: Pencil,
+    onPress: () => navigation.navigate('EventEditor', { eventId }),
+  };
+  const cancelAction = {
+    label: 'Cancel event',
+    icon: CalendarOff,
+    isDestructive: true,
+    onPress: cancellation.run,
+  };
   const deleteAction = { label: 'Delete event', icon: Trash, isDestructive: true, onPress: deletion.run };
   const actionsByStatus: Record<EventStatus, MenuAction[]> = {
     draft: [editAction, deleteAction],

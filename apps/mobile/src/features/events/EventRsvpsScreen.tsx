@@ -22,7 +22,9 @@ export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNod
           leading={<Avatar name={name} tone={answer === 'yes' ? 'primary' : 'neutral'} />}
         />
       )}
-      emptyState={<EmptyState icon={Users} title="No answers yet." message="Neighbors show up here as they reply." />}
+      emptyState={
+        <EmptyState icon={Users} title="No answers yet." message="Neighbors show up here as they reply." />
+      }
     />
   );
 }

@@ -42,7 +42,9 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
               message="If it's in your calendar, remove it there too."
             />
           )}
-          {event.status === 'draft' && <Footnote icon={Lock}>Only the board sees it until you publish.</Footnote>}
+          {event.status === 'draft' && (
+            <Footnote icon={Lock}>Only the board sees it until you publish.</Footnote>
+          )}
           <EventDetails event={event} />
           {event.status === 'scheduled' && <AddToCalendarButton event={event} />}
           {event.description !== '' && (

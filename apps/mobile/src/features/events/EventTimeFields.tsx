@@ -17,7 +17,12 @@ export function EventTimeFields({ control, minimumDate }: EventTimeFieldsProps):
     <>
       <DateField control={control} name="startDate" label="Date" minimumDate={minimumDate} />
       <TimeField control={control} name="startTime" label="Starts" />
-      <TimeField control={control} name="endTime" label="Ends" hint="Times are in your community's time zone." />
+      <TimeField
+        control={control}
+        name="endTime"
+        label="Ends"
+        hint="Times are in your community's time zone."
+      />
       <RowGroup>
         <SwitchRow title="Ends on a later day" value={isMultiDay} onChange={setIsMultiDay} />
       </RowGroup>

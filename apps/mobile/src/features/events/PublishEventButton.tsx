@@ -13,6 +13,11 @@ export function PublishEventButton({ eventId }: { eventId: string }): ReactNode 
     showSuccess('Event published.');
   });
   return (
-    <OnlineButton label="Publish event" offlineReason="Connect to the internet to publish." isLoading={isRunning} onPress={run} />
+    <OnlineButton
+      label="Publish event"
+      offlineReason="Connect to the internet to publish."
+      isLoading={isRunning}
+      onPress={run}
+    />
   );
 }

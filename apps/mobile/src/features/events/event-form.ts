@@ -22,7 +22,10 @@ export const eventFormSchema = v.pipe(
     endTime: v.string(),
   }),
   v.forward(
-    v.check(({ isMultiDay, startDate, endDate }) => !isMultiDay || endDate > startDate, 'Choose a day after it starts.'),
+    v.check(
+      ({ isMultiDay, startDate, endDate }) => !isMultiDay || endDate > startDate,
+      'Choose a day after it starts.',
+    ),
     ['endDate'],
   ),
   v.forward(

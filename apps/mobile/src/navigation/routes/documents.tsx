@@ -24,7 +24,15 @@ export const documentScreens = (
       options={({ route }) => ({ title: DOCUMENT_CATEGORY_LABELS[route.params.category] })}
     />
     <Stack.Screen name="Document" component={DocumentScreen} options={{ title: 'Document' }} />
-    <Stack.Screen name="UploadDocument" component={UploadDocumentScreen} options={getFormOptions('New document')} />
-    <Stack.Screen name="EditDocument" component={EditDocumentScreen} options={getFormOptions('Edit document')} />
+    <Stack.Screen
+      name="UploadDocument"
+      component={UploadDocumentScreen}
+      options={getFormOptions('New document')}
+    />
+    <Stack.Screen
+      name="EditDocument"
+      component={EditDocumentScreen}
+      options={getFormOptions('Edit document')}
+    />
   </>
 );
