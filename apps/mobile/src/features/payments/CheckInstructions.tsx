@@ -14,7 +14,7 @@ export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNo
         icon={Mail}
         title="Pay by check"
         amount={formatCents(sumOutstandingCents(charges))}
-        message="Your board hasn't set up online payments yet."
+        message="Online payments aren't set up yet."
       />
       {checkInstructions !== '' && (
         <Section title="From your board">

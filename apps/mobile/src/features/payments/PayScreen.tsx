@@ -6,10 +6,10 @@ import { hasData } from '../../api/query-state';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { EmptyState, ScrollScreen } from '../../ui';
+import { EmptyState } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
 import { CheckInstructions } from './CheckInstructions';
-import { DoneButton } from './DoneButton';
+import { MessageLayout } from './MessageLayout';
 import { PayForm } from './PayForm';
 import { PendingPayment } from './PendingPayment';
 import { usePaymentFlow } from './use-payment-flow';
@@ -22,7 +22,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   const offlineBanner = hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />;
 
   /** Returns what to show when no payment can be started, or null when one can. */
-  function renderNotice(checkout: Checkout): ReactNode {
+  function renderMessage(checkout: Checkout): ReactNode {
     if (checkout.processingCents > 0) {
       return <PendingPayment reason="processing" checkout={checkout} />;
     }
@@ -44,14 +44,14 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   return (
     <QueryGate query={query} subject="your charges" skeleton={<AmountSkeleton />}>
       {(checkout) => {
-        const notice = renderNotice(checkout);
-        return notice === null ? (
+        const message = renderMessage(checkout);
+        return message === null ? (
           <PayForm checkout={checkout} flow={flow} header={offlineBanner} />
         ) : (
-          <ScrollScreen footer={<DoneButton />}>
+          <MessageLayout>
             {offlineBanner}
-            {notice}
-          </ScrollScreen>
+            {message}
+          </MessageLayout>
         );
       }}
     </QueryGate>

@@ -24,13 +24,12 @@ import {
   Footnote,
   RowGroup,
   RowValue,
-  ScrollScreen,
   Section,
   SelectionRow,
   TextField,
   TitleBlock,
 } from '../../ui';
-import { DoneButton } from './DoneButton';
+import { MessageLayout } from './MessageLayout';
 import { useToggledIds } from './use-toggled-ids';
 
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
@@ -70,7 +69,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
     >
       <TitleBlock
         title={formatUnitName(payment.unitLabel)}
-        subtitle={`Paid ${formatCents(payment.amountCents)} on ${formatDate(payment.postedOn, 'medium')} with ${method}.`}
+        subtitle={`${formatCents(payment.amountCents)} · ${formatDate(payment.postedOn, 'medium')} · ${method}`}
       />
       <AmountField
         control={form.control}
@@ -120,13 +119,13 @@ export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
         getRefundableCents(payment) > 0 ? (
           <RefundForm payment={payment} />
         ) : (
-          <ScrollScreen footer={<DoneButton />}>
+          <MessageLayout>
             <EmptyState
               icon={Undo}
               title="Nothing left to refund"
               message="This payment was already refunded or returned."
             />
-          </ScrollScreen>
+          </MessageLayout>
         )
       }
     </QueryGate>

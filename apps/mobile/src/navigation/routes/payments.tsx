@@ -18,11 +18,7 @@ export type PaymentRoutes = {
 export const paymentScreens = (
   <>
     <Stack.Screen name="Pay" component={PayScreen} options={getFormOptions('Pay')} />
-    <Stack.Screen
-      name="Receipt"
-      component={ReceiptScreen}
-      options={({ route }) => ({ title: route.params.isJustPaid ? '' : 'Receipt' })}
-    />
+    <Stack.Screen name="Receipt" component={ReceiptScreen} options={{ title: 'Receipt' }} />
     <Stack.Screen name="Refund" component={RefundScreen} options={getFormOptions('Refund')} />
     <Stack.Screen
       name="OnlinePayments"
