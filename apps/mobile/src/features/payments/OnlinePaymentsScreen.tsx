@@ -43,7 +43,7 @@ const HEADERS: Record<PaymentOnboardingStatus, ComponentProps<typeof StatusHeade
   active: {
     icon: Check,
     title: 'Online payments are on',
-    message: 'Owners can pay in the app and set up autopay.',
+    message: 'Owners can pay their dues in the app, or set up autopay and never miss a date.',
   },
 };
 
@@ -55,7 +55,7 @@ const REQUIREMENTS = [
 
 const FEATURES = [
   { icon: Landmark, title: 'Straight to the association', subtitle: 'Stripe deposits payments in your bank' },
-  { icon: Receipt, title: 'Recorded for you', subtitle: 'The ledger updates and a receipt goes out' },
+  { icon: Receipt, title: 'Recorded for you', subtitle: 'On the ledger, with a receipt sent' },
   { icon: CreditCard, title: 'Card or bank account', subtitle: 'Bank payments cost you much less' },
 ];
 
