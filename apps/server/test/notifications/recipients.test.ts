@@ -1,4 +1,3 @@
-import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createCommunity, createUnit, createUser, getSentEmails, getSentPushes } from '../support';
 import {
