@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { endpoints } from '@hoa/contract';
 import {
   createCharge,
@@ -14,6 +15,7 @@ import {
   captureScreen,
   createExtremeCommunity,
   NARROW_PHONE,
+  SCREENSHOT_DIRECTORY,
   test,
 } from '../support/screenshots';
 
@@ -21,6 +23,14 @@ async function openSettings(page) {
   await openTab(page, 'More');
   await tapButton(page, /^Settings/);
   await tapButton(page, /^Notifications/);
+}
+
+/** E-mails and server pages have one color scheme. */
+function captureDocument(page, name, state = 'default') {
+  return page.screenshot({
+    path: path.join(SCREENSHOT_DIRECTORY, `${name}--${state}--light.png`),
+    fullPage: true,
+  });
 }
 
 async function showEmail(page, server, account, subjectText) {
@@ -63,13 +73,13 @@ test('reminder e-mail and its unsubscribe pages', async ({ page, server }) => {
   await createCharge(unit);
   await unit.community.board.call(endpoints.remindUnit, { unitId: unit.id });
   await showEmail(page, server, resident, 'reminder');
-  await captureScreen(page, 'Email', 'reminder');
+  await captureDocument(page, 'Email', 'reminder');
   await page.getByRole('link', { name: /^Unsubscribe/ }).click();
   await expect(getText(page, 'Stop these e-mails?')).toBeVisible();
-  await captureScreen(page, 'Unsubscribe');
+  await captureDocument(page, 'Unsubscribe');
   await tapButton(page, 'Unsubscribe');
   await expect(getText(page, "You're unsubscribed")).toBeVisible();
-  await captureScreen(page, 'Unsubscribe', 'success');
+  await captureDocument(page, 'Unsubscribe', 'success');
 });
 
 test('announcement e-mail on a wide screen', async ({ page, server }) => {
@@ -80,7 +90,7 @@ test('announcement e-mail on a wide screen', async ({ page, server }) => {
   });
   await page.setViewportSize({ width: 720, height: 600 });
   await showEmail(page, server, board, 'Water off');
-  await captureScreen(page, 'Email', 'announcement');
+  await captureDocument(page, 'Email', 'announcement');
 });
 
 test('e-mail with extreme content', async ({ page, server }) => {
@@ -88,5 +98,5 @@ test('e-mail with extreme content', async ({ page, server }) => {
   await community.board.call(endpoints.remindUnit, { unitId: unit.id });
   await page.setViewportSize(NARROW_PHONE.viewport);
   await showEmail(page, server, resident, 'reminder');
-  await captureScreen(page, 'Email', 'extreme');
+  await captureDocument(page, 'Email', 'extreme');
 });
