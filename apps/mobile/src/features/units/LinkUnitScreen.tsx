@@ -1,4 +1,4 @@
-import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { endpoints, formatUnitName } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
@@ -9,13 +9,13 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { SelectionRow, TitleBlock } from '../../ui';
 
-export function LinkUnitScreen({ navigation }: ScreenProps<'LinkUnit'>): ReactNode {
-  const [selectedUnit, setSelectedUnit] = useState<Unit>();
+export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): ReactNode {
+  const [selectedUnit, setSelectedUnit] = useState(route.params);
   const { showSuccess } = useFeedback();
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
-  const linking = useAction(async (unit: Unit) => {
-    await linkMyUnit({ unitId: unit.id });
-    showSuccess(`${formatUnitName(unit.label)} is linked to your account`);
+  const linking = useAction(async (unitId: string, label: string) => {
+    await linkMyUnit({ unitId });
+    showSuccess(`${formatUnitName(label)} is linked to your account`);
     navigation.goBack();
   });
 
@@ -30,8 +30,8 @@ export function LinkUnitScreen({ navigation }: ScreenProps<'LinkUnit'>): ReactNo
           role="radio"
           title={formatUnitName(unit.label)}
           subtitle={formatOwnerNames(unit.residents.map((resident) => resident.name))}
-          isSelected={unit.id === selectedUnit?.id}
-          onPress={() => setSelectedUnit(unit)}
+          isSelected={unit.id === selectedUnit?.unitId}
+          onPress={() => setSelectedUnit({ unitId: unit.id, label: unit.label })}
         />
       )}
       footer={
@@ -40,7 +40,7 @@ export function LinkUnitScreen({ navigation }: ScreenProps<'LinkUnit'>): ReactNo
             label={`Link ${formatUnitName(selectedUnit.label)}`}
             offlineReason="Connect to the internet to link your unit."
             isLoading={linking.isRunning}
-            onPress={() => linking.run(selectedUnit)}
+            onPress={() => linking.run(selectedUnit.unitId, selectedUnit.label)}
           />
         )
       }

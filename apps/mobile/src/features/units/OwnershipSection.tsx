@@ -1,9 +1,11 @@
 import { formatBalance, formatDate, type FormerOwnership, type UnitDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { formatOwnerNames } from '../../components/UnitRow';
+import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 
 function describeFormerOwnership({ closedOn, balanceCents }: FormerOwnership): string {
@@ -16,9 +18,17 @@ function describeFormerOwnership({ closedOn, balanceCents }: FormerOwnership): s
 
 export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
+  const isOwnUnit = useMembership().units.some(({ id }) => id === unit.id);
   return (
-    <Section title="Change of owner">
+    <Section title="Ownership">
       <RowGroup>
+        {!isOwnUnit && (
+          <Row
+            leading={<IconTile icon={House} />}
+            title="This is my home"
+            onPress={() => navigation.navigate('LinkUnit', { unitId: unit.id, label: unit.label })}
+          />
+        )}
         <Row
           leading={<IconTile icon={KeyRound} />}
           title="Record a sale"

@@ -19,7 +19,7 @@ const LINE_WITH_MARKED_AMOUNT = /^(.+?)(?:\s[-–])?[\s,;:]+(\$.*|[\d,]+\.\d\d)$
 
 /** Spaces separate labels only where every word has a digit: `1A 1B` is two units, and `12 Oak Lane` is one. */
 function splitLabels(text: string): string[] {
-  return text.split(/[,;\t]/).flatMap((cell) => {
+  return text.split(/[,;:\t]/).flatMap((cell) => {
     const words = cell.split(/\s+/).filter(Boolean);
     return words.every((word) => /\d/.test(word)) ? words : words.join(' ');
   });
@@ -40,7 +40,9 @@ function parseLine(line: string): ParsedUnitList {
   }
   const labels = splitLabels(line);
   const [firstLabel = '', ...otherLabels] = labels;
-  const duesCents = parseCents(otherLabels.join(','));
+  // The split cuts an amount at its thousands separators, which have no space after them.
+  const trailingText = otherLabels.join(',');
+  const duesCents = line.endsWith(trailingText) ? parseCents(trailingText) : null;
   // A tab marks columns pasted from a spreadsheet. Otherwise only a label with a letter differs from an amount.
   const isTwoColumns = line.split('\t').length === 2;
   if (duesCents !== null && (isTwoColumns || /\D/.test(firstLabel))) {

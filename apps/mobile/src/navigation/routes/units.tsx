@@ -11,7 +11,7 @@ export type UnitRoutes = {
   Unit: { unitId: string };
   UnitEditor: { unitId: string };
   ResidentEditor: { unitId: string; residentId?: string };
-  LinkUnit: undefined;
+  LinkUnit: { unitId: string; label: string } | undefined;
 };
 
 export const unitScreens = (

@@ -1,0 +1,166 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildUnit,
+  buildUnitPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  TODAY,
+  UNIT_ID,
+} from '../support';
+
+const SETTINGS = {
+  dueDay: 1,
+  billingPeriodMonths: 1,
+  nextDueDate: '2027-04-01',
+  lateFeeCents: 2500,
+  gracePeriodDays: 15,
+  hasPostedDues: true,
+  duesGroups: [
+    { duesCents: 20000, unitCount: 30 },
+    { duesCents: 17500, unitCount: 10 },
+  ],
+  today: TODAY,
+};
+
+async function openForm(routeName, settingsFields) {
+  const device = createDevice({ role: 'board' });
+  const { server } = device;
+  server.setResponse(endpoints.getBillingSettings, { ...SETTINGS, ...settingsFields });
+  server.setResponse(endpoints.updateBillingSettings, SETTINGS);
+  server.setResponse(endpoints.createBulkCharge, { unitCount: 40 });
+  server.setResponse(endpoints.createBulkDuesChange, { unitCount: 40 });
+  server.setResponse(endpoints.listUnits, buildUnitPage([buildUnit()]));
+  await launchApp(device, routeName);
+  return device;
+}
+
+async function openAssessment() {
+  const device = await openForm('BulkCharge');
+  await fillField('What is it for?', 'Roof assessment');
+  await fillField('Amount for each unit', '500');
+  return device;
+}
+
+async function chooseOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test('shows the amounts and months of a new period before saving', async () => {
+  const { server } = await openForm('BillingSettings');
+  await chooseOption('Quarterly');
+
+  await pressButton('Review changes');
+
+  expect(await screen.findByText('$600.00')).toBeVisible();
+  expect(screen.getByText('Apr–Jun')).toBeVisible();
+  expect(server.getRequests(endpoints.updateBillingSettings)).toEqual([]);
+});
+
+test('saves the first month that a new community chose', async () => {
+  const { server } = await openForm('BillingSettings', { hasPostedDues: false });
+  await chooseOption('Yearly');
+  await chooseOption('Jan 2028');
+  await pressButton('Review changes');
+
+  await pressButton('Save changes');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.updateBillingSettings)).toMatchObject([
+    { billingPeriodMonths: 12, firstDueMonth: '2028-01-01' },
+  ]);
+});
+
+test('previews the total of a bulk charge', async () => {
+  await openAssessment();
+
+  await pressButton('Review the total');
+
+  expect(await screen.findByText('$20,000.00')).toBeVisible();
+});
+
+test('charges only the chosen units', async () => {
+  const { server } = await openAssessment();
+  await chooseOption('Let me choose');
+  await fireEvent.press(await screen.findByRole('checkbox', { name: /Unit 4B/ }));
+  await pressButton('Review the total');
+
+  await pressButton('Charge 1 unit');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createBulkCharge)).toMatchObject([
+    { selection: { type: 'units', unitIds: [UNIT_ID] } },
+  ]);
+});
+
+test('repeats the same id after a lost response', async () => {
+  const { server } = await openAssessment();
+  server.setNetworkError(endpoints.createBulkCharge);
+  await pressButton('Review the total');
+  await pressButton('Charge 40 units');
+  await flushPendingWork();
+
+  await pressButton('Charge 40 units');
+
+  await flushPendingWork();
+  const [firstRequest, secondRequest] = server.getRequests(endpoints.createBulkCharge);
+  expect(secondRequest.id).toBe(firstRequest.id);
+});
+
+test('closes without a question after saving', async () => {
+  const { services } = await openAssessment();
+  await pressButton('Review the total');
+
+  await pressButton('Charge 40 units');
+
+  await flushPendingWork();
+  expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+});
+
+test('keeps the typed values after a review when the user declines to discard them', async () => {
+  const { services } = await openAssessment();
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await pressButton('Review the total');
+  await pressButton('Go back and edit');
+
+  await pressButton('Cancel');
+
+  await flushPendingWork();
+  expect(screen.getByLabelText('What is it for?')).toHaveDisplayValue('Roof assessment');
+});
+
+test.each([
+  ['Set an amount', 'Enter an amount, like 200.00.'],
+  ['Raise by %', 'Enter a percentage from 0.01 to 100.'],
+])('asks for the missing value of %j', async (option, expectedMessage) => {
+  await openForm('BulkDues');
+  await chooseOption(option);
+
+  await pressButton('Review the new dues');
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test('raises the dues of one group by a percentage', async () => {
+  const { server } = await openForm('BulkDues');
+  await chooseOption('Raise by %');
+  await fillField('Percent increase', '3.5%');
+  await chooseOption(/Those paying \$175\.00/);
+  await pressButton('Review the new dues');
+
+  await pressButton('Change dues for 10 units');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createBulkDuesChange)).toMatchObject([
+    { selection: { type: 'dues', duesCents: 17500 }, change: { type: 'increase', basisPoints: 350 } },
+  ]);
+});
+
+test('offers to add units when there are none to charge', async () => {
+  await openForm('BulkCharge', { duesGroups: [] });
+
+  expect(await screen.findByRole('button', { name: 'Add units' })).toBeVisible();
+});

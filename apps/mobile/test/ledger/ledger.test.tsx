@@ -1,0 +1,137 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import { navigationRef } from '../../src/navigation/stack';
+import {
+  buildLedger,
+  buildLedgerEntry,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+
+const CHECK = {
+  kind: 'payment',
+  type: 'other',
+  title: 'Payment',
+  status: 'paid',
+  outstandingCents: 0,
+  dueDate: null,
+  paymentMethod: 'check',
+  paymentDetail: '1042',
+};
+const LATE_FEE = {
+  id: 'fee-1',
+  type: 'late_fee',
+  title: 'Late fee',
+  amountCents: 2500,
+  outstandingCents: 2500,
+};
+const ACTION_LABELS = /^(View|Refund|Void this|Waive this|The check)/;
+
+async function openLedger(role, ledgerFields) {
+  const device = createDevice({ role });
+  device.server.setResponse(endpoints.getLedger, buildLedger(ledgerFields));
+  await launchApp(device, 'Ledger', { unitId: UNIT_ID });
+  await screen.findByText('Balance');
+}
+
+async function openEntry(role, entryFields, routeName = 'LedgerEntry') {
+  const device = createDevice({ role });
+  const entry = buildLedgerEntry(entryFields);
+  device.server.setResponse(endpoints.getLedgerEntry, entry);
+  device.server.setResponse(endpoints.voidLedgerEntry, entry);
+  device.server.setResponse(endpoints.reversePayment, entry);
+  await launchApp(device, routeName, { entryId: entry.id });
+  await flushPendingWork();
+  return device;
+}
+
+test.each([
+  ['resident', 'Set up', 'Autopay'],
+  ['resident', 'Statement', 'Statement'],
+  ['board', 'Unit details', 'Unit'],
+  ['board', 'Reminders', 'Reminders'],
+])('the ledger of a %s links %j to %s', async (role, label, routeName) => {
+  await openLedger(role);
+
+  await pressButton(label);
+
+  await flushPendingWork();
+  expect(navigationRef.getCurrentRoute().name).toBe(routeName);
+});
+
+test('replaces Pay with a note while a bank payment is processing', async () => {
+  await openLedger('resident', { balanceCents: 20000, processingPaymentCents: 20000 });
+
+  expect(screen.getByText('A $200.00 bank payment is processing.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
+});
+
+test.each([
+  ['board', 'a check', CHECK, ['View receipt', 'The check was returned', 'Void this payment']],
+  ['board', 'a returned check', { ...CHECK, reversedCents: 20000 }, ['View receipt']],
+  [
+    'board',
+    'a card payment',
+    { ...CHECK, paymentMethod: 'card', paymentRef: 'pi_1' },
+    ['View receipt', 'Refund'],
+  ],
+  ['board', 'a late fee', LATE_FEE, ['Waive this fee']],
+  ['board', 'a fine', { type: 'fine', violationId: 'violation-1' }, ['View violation', 'Waive this fine']],
+  ['resident', 'a check', CHECK, ['View receipt']],
+])('offers a %s the actions that apply to %s', async (role, _, entryFields, expectedLabels) => {
+  await openEntry(role, entryFields);
+
+  expect(screen.getAllByText(ACTION_LABELS).map((text) => text.props.children)).toEqual(expectedLabels);
+});
+
+test('shows the part of a charge that a payment paid', async () => {
+  await openEntry('resident', { ...CHECK, allocations: [{ entry: buildLedgerEntry(), amountCents: 15000 }] });
+
+  expect(screen.getByRole('button', { name: /March dues.*\$150\.00.*of \$200\.00/ })).toBeVisible();
+});
+
+test("shows who voided an entry on the community's date", async () => {
+  const voiding = { voidedAt: '2027-03-10T03:00:00.000Z', authorName: 'Grace Kim', reason: 'Posted twice' };
+
+  await openEntry('resident', { status: 'void', outstandingCents: 0, voiding });
+
+  expect(
+    screen.getByRole('alert', { name: /Voided by Grace Kim on Mar 9, 2027.*Posted twice/ }),
+  ).toBeVisible();
+});
+
+test('requires a reason to void', async () => {
+  await openEntry('board', LATE_FEE, 'VoidEntry');
+
+  await pressButton('Waive this fee');
+
+  expect(await screen.findByText('Give a reason.')).toBeVisible();
+});
+
+test('voids dues together with their late fee by default', async () => {
+  const { server } = await openEntry('board', { relatedEntries: [buildLedgerEntry(LATE_FEE)] }, 'VoidEntry');
+  await fillField('Reason', 'Posted twice');
+
+  await pressButton('Void this charge');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([
+    { reason: 'Posted twice', shouldVoidLateFee: true },
+  ]);
+});
+
+test('reverses a whole check with the typed bank fee', async () => {
+  const { server } = await openEntry('board', CHECK, 'ReversePayment');
+  await fillField('Bank fee', '12');
+
+  await pressButton('Record the return');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
+    { amountCents: 20000, bankFeeCents: 1200 },
+  ]);
+});

@@ -1,0 +1,128 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildLedger,
+  buildLedgerEntry,
+  buildUnit,
+  buildUnitPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pickDate,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+
+const FINE = buildLedgerEntry({
+  id: '00000000-0000-4000-8000-0000000000e2',
+  type: 'fine',
+  title: 'Fine',
+  amountCents: 5000,
+  outstandingCents: 5000,
+});
+
+async function openForm(routeName, params) {
+  const device = createDevice({ role: 'board' });
+  const { server } = device;
+  const proposal = {
+    ...buildLedger({ balanceCents: 25000 }),
+    amountCents: 25000,
+    openCharges: [buildLedgerEntry(), FINE],
+  };
+  server.setResponse(
+    endpoints.listUnits,
+    buildUnitPage([buildUnit(), buildUnit({ id: 'unit-2', label: '7A' })]),
+  );
+  server.setResponse(endpoints.getOfflinePaymentProposal, proposal);
+  server.setResponse(endpoints.createCredit, buildLedgerEntry({ kind: 'credit' }));
+  server.setResponse(endpoints.recordOfflinePayment, ({ unitId, amountCents, receivedOn }) =>
+    buildLedgerEntry({ unitId, amountCents, postedOn: receivedOn, voidedLateFeeCents: 0 }),
+  );
+  await launchApp(device, routeName, params);
+  return server;
+}
+
+async function savePayment() {
+  await pressButton('Save payment');
+  await flushPendingWork();
+}
+
+test('records each check of a batch in two taps, with the proposed amount', async () => {
+  const server = await openForm('RecordPayment');
+
+  for (const label of [/4B/, /7A/]) {
+    await pressButton(label);
+    await savePayment();
+  }
+
+  expect(server.getRequests(endpoints.recordOfflinePayment)).toMatchObject([
+    { unitId: UNIT_ID, amountCents: 25000, paymentMethod: 'check' },
+    { unitId: 'unit-2', amountCents: 25000, paymentMethod: 'check' },
+  ]);
+  expect(screen.getByText('2 payments recorded · $500.00')).toBeVisible();
+});
+
+test('carries only the date received over to the next check', async () => {
+  const server = await openForm('RecordPayment');
+  await pressButton(/4B/);
+  await fillField('Check number', '1042');
+  await pickDate('Date received', new Date(2027, 2, 5));
+  await savePayment();
+
+  await pressButton(/7A/);
+  await savePayment();
+
+  const [firstRequest, secondRequest] = server.getRequests(endpoints.recordOfflinePayment);
+  expect(secondRequest).toMatchObject({ receivedOn: '2027-03-05', checkNumber: null });
+  expect(secondRequest.id).not.toBe(firstRequest.id);
+});
+
+test('shows what a short check leaves unpaid', async () => {
+  await openForm('RecordPayment', { unitId: UNIT_ID });
+
+  await fillField('Amount', '150');
+
+  expect(await screen.findByText('$50.00 left')).toBeVisible();
+  expect(screen.queryByText('Fine')).toBeNull();
+});
+
+test('sends the charges that the user chose to pay first', async () => {
+  const server = await openForm('RecordPayment', { unitId: UNIT_ID });
+  await pressButton('Choose');
+  await fireEvent.press(screen.getByRole('checkbox', { name: /Fine/ }));
+
+  await savePayment();
+
+  expect(server.getRequests(endpoints.recordOfflinePayment)).toMatchObject([{ chargeIds: [FINE.id] }]);
+});
+
+test('says that a timely check removed a late fee', async () => {
+  const server = await openForm('RecordPayment', { unitId: UNIT_ID });
+  server.setResponse(endpoints.recordOfflinePayment, buildLedgerEntry({ voidedLateFeeCents: 2500 }));
+
+  await savePayment();
+
+  expect(screen.getByText(/It arrived on time, so \$25\.00 in late fees came off\./)).toBeVisible();
+});
+
+test('asks for the amount of a credit', async () => {
+  await openForm('AddCredit', { unitId: UNIT_ID });
+
+  await pressButton('Post credit');
+
+  expect(await screen.findByText('Enter an amount, like 200.00.')).toBeVisible();
+});
+
+test('posts a credit with its reason', async () => {
+  const server = await openForm('AddCredit', { unitId: UNIT_ID });
+  await fillField('Amount', '75.50');
+  await fillField('Reason', 'Gate repair');
+
+  await pressButton('Post credit');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.createCredit)).toMatchObject([
+    { amountCents: 7550, reason: 'Gate repair' },
+  ]);
+});

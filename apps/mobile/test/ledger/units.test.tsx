@@ -1,0 +1,177 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../src/navigation/stack';
+import {
+  buildUnit,
+  buildUnitPage,
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  UNIT_ID,
+} from '../support';
+
+const WALTER = {
+  id: 'resident-2',
+  name: 'Walter Boyd',
+  email: null,
+  phone: null,
+  mailingAddress: null,
+  membershipId: null,
+};
+
+async function openUnitScreen(routeName, params, unitFields) {
+  const device = createDevice({ role: 'board' });
+  const unit = buildUnit({ residents: [WALTER], ...unitFields });
+  const responses = {
+    listUnits: buildUnitPage([unit]),
+    getUnit: unit,
+    createUnit: unit,
+    updateUnit: unit,
+    createUnits: null,
+    linkMyUnit: null,
+    createResident: WALTER,
+    updateResident: WALTER,
+    deleteResident: null,
+  };
+  for (const [endpointName, response] of Object.entries(responses)) {
+    device.server.setResponse(endpoints[endpointName], response);
+  }
+  await launchApp(device, routeName, params);
+  return device;
+}
+
+async function submitForm(label) {
+  await pressButton(label);
+  await flushPendingWork();
+}
+
+async function openUnitList(text) {
+  const device = await openUnitScreen('AddUnits');
+  await fireEvent.press(await screen.findByRole('tab', { name: 'A list' }));
+  await fillField('Units', text);
+  return device;
+}
+
+test('shows Autopay on the row of an enrolled unit', async () => {
+  await openUnitScreen('Tabs', { screen: 'UnitsTab' }, { isAutopayEnrolled: true });
+
+  expect(await screen.findByRole('button', { name: /4B.*Autopay/ })).toBeVisible();
+});
+
+test('adds one unit', async () => {
+  const { server } = await openUnitScreen('AddUnits');
+  await fillField('Unit number or address', '7A');
+  await fillField('Dues', '175');
+
+  await submitForm('Add unit');
+
+  expect(server.getRequests(endpoints.createUnit)).toMatchObject([{ label: '7A', duesCents: 17500 }]);
+});
+
+test('gives the default dues to listed units without their own', async () => {
+  const { server } = await openUnitList('1A\n\n1B $175');
+  await fillField('Dues for each', '200');
+
+  await submitForm('Add these units');
+
+  expect(server.getRequests(endpoints.createUnits)).toMatchObject([
+    {
+      units: [
+        { label: '1A', duesCents: 20000 },
+        { label: '1B', duesCents: 17500 },
+      ],
+    },
+  ]);
+});
+
+test.each([
+  ['1A, 1B', 'Enter the dues, or 0 for none.'],
+  ['1A, 1a', 'Unit 1A is on the list twice.'],
+])('refuses the list %j with %j', async (text, expectedMessage) => {
+  await openUnitList(text);
+
+  await submitForm('Add these units');
+
+  expect(screen.getByText(expectedMessage)).toBeVisible();
+});
+
+test('shows which listed unit already exists', async () => {
+  const { server } = await openUnitList('4B $200');
+  const message = 'Unit 4B is already on the list.';
+  server.setError(endpoints.createUnits, 409, { message, fieldErrors: { label: message } });
+
+  await submitForm('Add these units');
+
+  expect(screen.getByText(message)).toBeVisible();
+});
+
+test('shows the dues with their period', async () => {
+  await openUnitScreen('Unit', { unitId: UNIT_ID }, { duesCents: 60000, billingPeriodMonths: 3 });
+
+  expect(await screen.findByText('$600.00 a quarter')).toBeVisible();
+});
+
+test("opens a former owner's ledger", async () => {
+  const seller = {
+    id: 'ownership-0',
+    closedOn: '2026-11-15',
+    ownerNames: ['Ruth Adler'],
+    balanceCents: 5000,
+  };
+  await openUnitScreen('Unit', { unitId: UNIT_ID }, { formerOwnerships: [seller] });
+
+  await pressButton(/Ruth Adler.*owes \$50\.00/);
+
+  await flushPendingWork();
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Ledger',
+    params: { ownershipId: seller.id },
+  });
+});
+
+test("changes a unit's dues", async () => {
+  const { server } = await openUnitScreen('UnitEditor', { unitId: UNIT_ID });
+  await fillField('Dues', '210');
+
+  await submitForm('Save');
+
+  expect(server.getRequests(endpoints.updateUnit)).toMatchObject([{ label: '4B', duesCents: 21000 }]);
+});
+
+test.each([
+  ['createResident', undefined],
+  ['updateResident', WALTER.id],
+])('calls %s when the editor is opened with residentId %j', async (endpointName, residentId) => {
+  const { server } = await openUnitScreen('ResidentEditor', { unitId: UNIT_ID, residentId });
+  await fillField('Name', 'Walt Boyd');
+
+  await submitForm('Save');
+
+  expect(server.getRequests(endpoints[endpointName])).toMatchObject([{ name: 'Walt Boyd', email: null }]);
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with confirmation %j, removing a resident sends %i requests', async (isConfirmed, expectedCount) => {
+  const { server, services } = await openUnitScreen('ResidentEditor', {
+    unitId: UNIT_ID,
+    residentId: WALTER.id,
+  });
+  services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
+
+  await submitForm('Remove from this unit');
+
+  expect(server.getRequests(endpoints.deleteResident)).toHaveLength(expectedCount);
+});
+
+test('links the chosen unit', async () => {
+  const { server } = await openUnitScreen('LinkUnit');
+  await fireEvent.press(await screen.findByRole('radio', { name: /Unit 4B/ }));
+
+  await submitForm('Link Unit 4B');
+
+  expect(server.getRequests(endpoints.linkMyUnit)).toMatchObject([{ unitId: UNIT_ID }]);
+});
