@@ -31,7 +31,7 @@ test('Reports', ({ openApp, demo }) =>
 test('Reports with accounts and payments', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
   await openReports(page);
-  await getText(page, 'Former owner').scrollIntoViewIfNeeded();
+  await getText(page, 'Print statements').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'Reports', 'accounts');
   await openTab(page, 'Payments');
   await expect(getText(page, /^Received$/)).toBeVisible();
@@ -69,7 +69,7 @@ test('Statement', ({ openApp, demo }) =>
 test('Statement for custom dates', async ({ openApp, demo }) => {
   const page = await openApp(demo.getOwner('4B'));
   await openStatement(page);
-  await openTab(page, 'Dates');
+  await openTab(page, 'Custom');
   await expect(getText(page, 'Ending balance')).toBeVisible();
   await captureScreen(page, 'Statement', 'custom-dates');
 });

@@ -127,7 +127,7 @@ describe('Statement', () => {
 
   test('opens the PDF for custom dates', async () => {
     const { services } = await openStatement();
-    await selectTab('Dates');
+    await selectTab('Custom');
     await pickDate('From', new Date(2026, 5, 15));
 
     await pressButton('Open PDF');

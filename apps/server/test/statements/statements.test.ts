@@ -26,11 +26,12 @@ async function getStatementText(unit, fields) {
   return extractPdfText(response.bytes);
 }
 
-function sellUnit(unit) {
+function sellUnit(unit, fields) {
   return unit.community.board.call(endpoints.transferUnit, {
     unitId: unit.id,
     closingDate: '2027-03-05',
     buyer: { name: 'Ines Duarte' },
+    ...fields,
   });
 }
 
@@ -93,6 +94,23 @@ describe('PDF', () => {
     await createCharge(unit);
 
     expect((await getStatementText(unit, { endDate })).includes('How to pay')).toBe(isPaymentRequested);
+  });
+
+  test("is addressed to a seller's new address", async () => {
+    const unit = await createTestUnit();
+    await createResident(unit, { name: 'Dana Reyes' });
+    await sellUnit(unit, { sellerMailingAddress: '8 Harbor Road' });
+
+    expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toContain(
+      'Dana Reyes 8 Harbor Road',
+    );
+  });
+
+  test('is never addressed to the home that its owner sold', async () => {
+    const unit = await createTestUnit({ streetAddress: '40 Elm Street' });
+    await sellUnit(unit);
+
+    expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).not.toContain('40 Elm Street');
   });
 
   test('is a final statement for a former owner', async () => {

@@ -38,6 +38,7 @@ export const unitTransferEndpoints = defineEndpoints({
       sellerOwnershipId: v.optional(idField),
       closingDate: calendarDateField,
       buyer: v.object(residentFields),
+      sellerMailingAddress: residentFields.mailingAddress,
     }),
     response: unitTransferSchema,
   },

@@ -1,9 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useServices } from '../../services';
-import { Button, EmptyState, ScrollScreen } from '../../ui';
+import {
+  Button,
+  createThemedStyles,
+  Icon,
+  radii,
+  ScrollScreen,
+  sizes,
+  spacing,
+  Text,
+  VStack,
+} from '../../ui';
 
 interface FormResultScreenProps {
   title: string;
@@ -13,6 +23,7 @@ interface FormResultScreenProps {
 
 /** Replaces a modal form that has been saved. It removes Cancel, since there is nothing left to cancel. */
 export function FormResultScreen({ title, message, children }: FormResultScreenProps): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   const { haptics } = useServices();
   useLayoutEffect(() => navigation.setOptions({ headerLeft: () => null }), [navigation]);
@@ -23,8 +34,31 @@ export function FormResultScreen({ title, message, children }: FormResultScreenP
 
   return (
     <ScrollScreen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-      <EmptyState icon={Check} title={title} message={message} />
+      <VStack gap="sm" align="center" style={styles.summary}>
+        <View style={styles.ring}>
+          <View style={styles.circle}>
+            <Icon glyph={Check} color="onPrimary" size={sizes.tile} />
+          </View>
+        </View>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </VStack>
       {children}
     </ScrollScreen>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  summary: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  ring: {
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.full,
+    backgroundColor: colors.primarySoft,
+  },
+  circle: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.primary },
+}));

@@ -37,7 +37,7 @@ function describeAccount(account: AgingAccount): string {
   const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
   const details = [
     account.isFormerOwner && 'Former owner',
-    hasNewerCharges && `${formatCents(account[bucketName])} is this late`,
+    hasNewerCharges && `Oldest part ${formatCents(account[bucketName])}`,
   ];
   return details.filter(Boolean).join(' · ');
 }

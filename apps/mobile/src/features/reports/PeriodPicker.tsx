@@ -10,7 +10,7 @@ const PERIOD_LABELS: Record<PeriodName, string> = {
   this_year: 'This year',
   last_year: 'Last year',
   all_time: 'All',
-  custom: 'Dates',
+  custom: 'Custom',
 };
 
 export function PeriodPicker({ period, names }: { period: Period; names: PeriodName[] }): ReactNode {

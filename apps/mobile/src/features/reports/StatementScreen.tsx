@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { formatOwnerNames } from '../../components/UnitRow';
+import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
 import { Badge, Card, DetailRow, Footnote, RowGroup, TitleBlock } from '../../ui';
 import { PeriodPicker } from './PeriodPicker';
@@ -21,15 +22,24 @@ import { ReportTotal } from './ReportTotal';
 import { StatementActions } from './StatementActions';
 import { usePeriod } from './use-period';
 
+function StatementTitle({
+  statement: { unitLabel, ownerNames, closedOn },
+}: {
+  statement: Statement;
+}): ReactNode {
+  return (
+    <TitleBlock
+      title={formatUnitName(unitLabel)}
+      subtitle={formatOwnerNames(ownerNames)}
+      badge={closedOn !== null && <Badge label={`Sold ${formatDate(closedOn, 'medium')}`} />}
+    />
+  );
+}
+
 function StatementSummary({ statement }: { statement: Statement }): ReactNode {
-  const { closedOn, closingBalanceCents, lines } = statement;
+  const { closingBalanceCents, lines } = statement;
   return (
     <>
-      <TitleBlock
-        title={formatUnitName(statement.unitLabel)}
-        subtitle={formatOwnerNames(statement.ownerNames)}
-        badge={closedOn !== null && <Badge label={`Sold ${formatDate(closedOn, 'medium')}`} />}
-      />
       <RowGroup>
         <Card>
           <ReportTotal
@@ -45,7 +55,7 @@ function StatementSummary({ statement }: { statement: Statement }): ReactNode {
       <Footnote icon={FileText}>
         {lines.length === 0
           ? 'There were no charges or payments on these dates.'
-          : `The PDF lists ${formatCount(lines.length, 'entry', 'entries')} and is addressed for mailing.`}
+          : `The PDF lists ${formatCount(lines.length, 'entry', 'entries')}, ready to mail.`}
       </Footnote>
     </>
   );
@@ -55,15 +65,18 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const period = usePeriod('this_year');
   const request = { ...route.params, ...period.range };
   const query = useEndpointQuery(endpoints.getStatement, request);
+  const lastStatement = useLastDefined(query.data);
+  const header = (
+    <>
+      {lastStatement && <StatementTitle statement={lastStatement} />}
+      <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />
+    </>
+  );
   return (
     <QueryScreen
       query={query}
       subject="the statement"
-      header={
-        query.status !== 'forbidden' && (
-          <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />
-        )
-      }
+      header={query.status !== 'forbidden' && header}
       renderFooter={(statement) => (
         <StatementActions request={request} title={getStatementTitle(statement)} />
       )}

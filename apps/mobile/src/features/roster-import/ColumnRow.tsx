@@ -4,7 +4,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Badge, ChoiceField, HStack, Icon, Row, spacing } from '../../ui';
+import { Badge, ChoiceField, HStack, Icon, Row, spacing, Text } from '../../ui';
 
 const FIELD_LABELS: Record<RosterField, string> = {
   ignored: 'Leave out',
@@ -57,7 +57,6 @@ export function ColumnRow({ column, onChange }: ColumnRowProps): ReactNode {
     <>
       <Row
         title={column.header}
-        subtitle={column.sampleValue || 'Empty'}
         trailing={
           <HStack gap="xs">
             <Badge
@@ -68,7 +67,11 @@ export function ColumnRow({ column, onChange }: ColumnRowProps): ReactNode {
           </HStack>
         }
         onPress={() => setIsOpen(!isOpen)}
-      />
+      >
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {column.sampleValue || 'Empty'}
+        </Text>
+      </Row>
       {isOpen && <FieldPicker column={column} onChange={selectField} />}
     </>
   );

@@ -29,17 +29,17 @@ export function FileStep({ request, onChooseFile }: FileStepProps): ReactNode {
         <Row
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title="Excel or CSV"
-          subtitle="Google Sheets and Numbers export both."
+          subtitle="From any spreadsheet program."
         />
         <Row
           leading={<IconTile icon={Columns3} tone="primary" />}
           title="Any columns, in any order"
-          subtitle="Each home just needs a unit or an address."
+          subtitle="Only a unit or address is needed."
         />
         <Row
           leading={<IconTile icon={Eye} tone="primary" />}
           title="You check it first"
-          subtitle="Nothing is saved or sent until you say so."
+          subtitle="Nothing is saved until you say so."
         />
       </RowGroup>
     </ScrollScreen>

@@ -16,7 +16,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormError } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useMembership } from '../../session/contexts';
-import { Screen, TextButton, type Action } from '../../ui';
+import { Banner, Screen, TextButton, type Action } from '../../ui';
 import { ImportTotals } from './ImportTotals';
 import { PreviewList } from './PreviewList';
 import { StepFooter } from './StepFooter';
@@ -109,6 +109,13 @@ export function ReviewStep({
         <StepHeader stepNumber={3} {...describePreview(preview)} />
         {isImportable && (
           <>
+            {preview.totals.duesCents === 0 && (
+              <Banner
+                tone="warning"
+                title="No dues in this file"
+                message="Pick the dues column, or set dues after the import."
+              />
+            )}
             <ImportTotals totals={preview.totals} />
             <DateField
               control={form.control}

@@ -27,7 +27,7 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
   const sellerNames = unit.residents.map((resident) => resident.name);
   const form = useSubmitForm({
     schema: endpoints.transferUnit.request,
-    defaultValues: { closingDate: today, buyer: { name: '', email: '' } },
+    defaultValues: { closingDate: today, buyer: { name: '', email: '' }, sellerMailingAddress: '' },
     async onSubmit(values) {
       const isConfirmed = await dialogs.requestConfirmation({
         title: `Record the sale of ${formatUnitName(unit.label)}?`,
@@ -80,6 +80,15 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
       />
       <DateField control={form.control} name="closingDate" label="Closing date" maximumDate={today} />
       <SalePreview unitId={unit.id} closingDate={closingDate} />
+      <TextField
+        control={form.control}
+        name="sellerMailingAddress"
+        label="Seller's new address"
+        hint="Goes on their final statement."
+        autoCapitalize="words"
+        autoComplete="off"
+        isOptional
+      />
     </FormScreen>
   );
 }

@@ -11,7 +11,7 @@ export const rosterImportScreens = (
     <Stack.Screen
       name="RosterImport"
       component={RosterImportScreen}
-      options={getFormOptions('Import a spreadsheet')}
+      options={getFormOptions('Import')}
     />
   </>
 );

@@ -30,3 +30,15 @@ export async function replaceOwnership(
     .executeTakeFirstOrThrow();
   return id;
 }
+
+export async function setOwnersMailingAddress(
+  transaction: Transaction,
+  ownershipId: string,
+  mailingAddress: string,
+): Promise<void> {
+  await transaction
+    .updateTable('residents')
+    .set({ mailingAddress })
+    .where('ownershipId', '=', ownershipId)
+    .execute();
+}

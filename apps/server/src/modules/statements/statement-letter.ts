@@ -11,7 +11,7 @@ import {
   type Statement,
   type StatementLine,
 } from '@hoa/contract';
-import type { Block, Letter, TableColumn } from '../../pdf';
+import type { Block, Detail, Letter, TableColumn } from '../../pdf';
 import type { AddressedStatement } from './statements';
 
 const COLUMNS: TableColumn[] = [
@@ -29,6 +29,13 @@ function describeLine(line: StatementLine): string {
     line.dueDate !== null && line.dueDate !== line.postedOn && `due ${formatDate(line.dueDate, 'medium')}`,
   ];
   return [line.title, ...details].filter(Boolean).join(' · ');
+}
+
+function buildBalanceDetail(prefix: 'Starting' | 'Ending', balanceCents: number): Detail {
+  return {
+    label: `${prefix} ${balanceCents < 0 ? 'credit' : 'balance'}`,
+    value: formatCents(Math.abs(balanceCents)),
+  };
 }
 
 function buildActivityTable(statement: Statement): Block {
@@ -102,7 +109,10 @@ export function buildStatementLetter(
     blocks: [
       {
         type: 'address',
-        lines: [formatNames(statement.ownerNames) || 'Owner', statement.mailingAddress ?? unitName],
+        lines: [
+          formatNames(statement.ownerNames) || 'Owner',
+          statement.mailingAddress ?? (closedOn === null ? unitName : ''),
+        ],
         details: [
           { label: 'Date', value: formatDate(today, 'long') },
           { label: 'Unit', value: statement.unitLabel },
@@ -113,13 +123,12 @@ export function buildStatementLetter(
       {
         type: 'highlight',
         details: [
-          { label: 'Starting balance', value: formatBalance(statement.openingBalanceCents) },
+          buildBalanceDetail('Starting', statement.openingBalanceCents),
           { label: 'Charges', value: formatCents(statement.chargedCents) },
           { label: 'Payments and credits', value: formatCents(statement.paidCents) },
-          {
-            label: isCurrent && closingBalanceCents > 0 ? 'Amount due' : 'Ending balance',
-            value: formatBalance(closingBalanceCents),
-          },
+          isCurrent && closingBalanceCents > 0
+            ? { label: 'Amount due', value: formatCents(closingBalanceCents) }
+            : buildBalanceDetail('Ending', closingBalanceCents),
         ],
       },
       buildActivityTable(statement),

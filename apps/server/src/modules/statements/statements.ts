@@ -57,6 +57,8 @@ function selectAccountActivity(
 
 function buildStatement(activity: AccountActivity, endDate: CalendarDate): AddressedStatement {
   const { residents, streetAddress, entries, ...account } = activity;
+  // After a sale, mail to the unit would reach the buyer.
+  const homeAddress = account.closedOn === null ? streetAddress : null;
   let runningBalanceCents = account.openingBalanceCents;
   const lines = entries.map((entry): StatementLine => {
     runningBalanceCents += entry.balanceChangeCents;
@@ -66,7 +68,7 @@ function buildStatement(activity: AccountActivity, endDate: CalendarDate): Addre
   return {
     ...account,
     ownerNames: residents.map((resident) => resident.name),
-    mailingAddress: residents.find((resident) => resident.mailingAddress)?.mailingAddress ?? streetAddress,
+    mailingAddress: residents.find((resident) => resident.mailingAddress)?.mailingAddress ?? homeAddress,
     endDate,
     chargedCents: sumBy(increases, (line) => line.amountCents),
     paidCents: sumBy(decreases, (line) => line.amountCents),

@@ -23,6 +23,7 @@ import {
   lockCommunity,
   lockOwnership,
   replaceOwnership,
+  setOwnersMailingAddress,
   type Ownership,
 } from '../communities';
 import { buildDuesCharge, restartGracePeriod } from '../dues';
@@ -88,6 +89,9 @@ export function transferUnit(
     const seller = await lockOwnership(transaction, member, { unitId, ownershipId: input.sellerOwnershipId });
     await assertSellable(transaction, member, seller, closingDate);
 
+    if (input.sellerMailingAddress) {
+      await setOwnersMailingAddress(transaction, seller.ownershipId, input.sellerMailingAddress);
+    }
     await endAutopayOfOwnership(transaction, seller.ownershipId);
     const buyerOwnershipId = await replaceOwnership(transaction, seller.ownershipId, closingDate);
     await insertResidents(transaction, member, [{ ...buyer, ownershipId: buyerOwnershipId }]);
