@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { CommonActions } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useEndpointQuery } from '../api/hooks';
 import { invalidateQueries } from '../api/invalidation';
@@ -16,13 +17,21 @@ import { navigationRef, Stack } from './stack';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
+/** Replaces the open screens, so that the form never covers another modal. An edited form asks before it closes. */
+function openInvitation(inviteCode: string): void {
+  navigationRef.dispatch((state) => {
+    const routes = [...state.routes.slice(0, 1), { name: 'JoinCommunity', params: { inviteCode } }];
+    return CommonActions.reset({ ...state, index: 1, routes });
+  });
+}
+
 /** The `key` closes every open screen when the community or the user's role in it changes. */
 function AccountNavigator(): ReactNode {
   const account = useAccount();
   const selection = useAppSelector((state) => state.selection);
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
   usePushNotifications(account);
-  useAppLink('join', ({ inviteCode }) => navigationRef.navigate('JoinCommunity', { inviteCode }));
+  useAppLink('join', ({ inviteCode }) => openInvitation(inviteCode));
   return (
     <MembershipContext value={membership}>
       <StackNavigator key={membership && `${membership.communityId}:${membership.role}`}>

@@ -25,6 +25,7 @@ const PERSON = {
   phone: '614-555-0105',
   unit: { id: UNIT_ID, label: '2B' },
   member: MEMBER,
+  isFormerMember: false,
   isInvitable: false,
   invitedAt: null,
 };

@@ -2,7 +2,7 @@ import { endpoints, formatInviteCode } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { createCommunity, createResident, createUnit, getSentEmails } from '../support';
-import { addToRoster, createApplicant, createCommunityWithUnit, EMAIL } from './support';
+import { addToRoster, createApplicant, createCommunityWithUnit, EMAIL, listResidents } from './support';
 
 test('a code in lower case with a space lists labels only, in natural order', async () => {
   const { community, unit } = await createCommunityWithUnit();
@@ -95,4 +95,15 @@ test('a removed member is not invited', async () => {
   await board.call(endpoints.removeMember, { membershipId });
 
   expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 0 });
+});
+
+test("a former member's row is invited once the board gives it another address", async () => {
+  const { board, unit } = await createCommunityWithUnit();
+  const { membershipId } = await createResident(unit);
+  await board.call(endpoints.removeMember, { membershipId });
+  const [{ id: residentId, name }] = await listResidents(unit);
+
+  await board.call(endpoints.updateResident, { residentId, name, email: EMAIL });
+
+  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
 });

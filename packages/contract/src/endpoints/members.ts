@@ -26,6 +26,8 @@ const personSchema = v.object({
   unit: v.nullable(v.object({ id: v.string(), label: v.string() })),
   /** Null for a resident who is not on the app. */
   member: v.nullable(communityMemberSchema),
+  /** True for a resident who left, was removed or deleted their account. */
+  isFormerMember: v.boolean(),
   isInvitable: v.boolean(),
   invitedAt: v.nullable(v.string()),
 });

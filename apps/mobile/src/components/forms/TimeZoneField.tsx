@@ -1,17 +1,12 @@
 import { formatInstant, isTimeZone } from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { Field, PickerButton, RowGroup, SelectionRow, Text, type ControlledFieldProps } from '../../ui';
+import type { FieldValues } from 'react-hook-form';
+import { RowGroup, SelectionRow, Text, type ControlledFieldProps } from '../../ui';
 import { formatTimeZone, getDeviceTimeZone, TIME_ZONE_NAMES } from '../time-zones';
+import { InlinePickerField, type PickerProps } from './InlinePickerField';
 
-function TimeZoneList({
-  value,
-  onSelect,
-}: {
-  value: string;
-  onSelect: (timeZone: string) => void;
-}): ReactNode {
+function TimeZoneList({ value, onSelect }: PickerProps<string>): ReactNode {
   const [now] = useState(() => new Date().toISOString());
   const timeZones = new Set([...TIME_ZONE_NAMES.keys(), getDeviceTimeZone(), value].filter(isTimeZone));
   return (
@@ -34,34 +29,15 @@ function TimeZoneList({
   );
 }
 
-/** The list opens in place, because the form is already a modal. */
-export function TimeZoneField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-}: ControlledFieldProps<Values, string>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange } = field;
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectTimeZone(timeZone: string): void {
-    onChange(timeZone);
-    setIsOpen(false);
-  }
-
+export function TimeZoneField<Values extends FieldValues>(
+  props: ControlledFieldProps<Values, string>,
+): ReactNode {
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} focusRef={ref}>
-      <PickerButton
-        label={label}
-        valueText={formatTimeZone(value)}
-        placeholder="Choose a time zone"
-        icon={ChevronDown}
-        isOpen={isOpen}
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && <TimeZoneList value={value} onSelect={selectTimeZone} />}
-    </Field>
+    <InlinePickerField<Values, string>
+      icon={ChevronDown}
+      formatValue={formatTimeZone}
+      Picker={TimeZoneList}
+      {...props}
+    />
   );
 }

@@ -21,13 +21,14 @@ const formSchema = v.object({ name: personNameField, password: newPasswordField 
 /** Follows a link sign-in that created the account or revoked its password. In neither case is the name trusted. */
 export function FinishAccountScreen(): ReactNode {
   const { user } = useAccount();
+  const isNewAccount = user.name === getDefaultUserName(user.email);
   const signOut = useSignOut();
   const { showSuccess } = useFeedback();
   const updateMe = useEndpointCall(endpoints.updateMe);
   const setPassword = useEndpointMutation(endpoints.setPassword);
   const form = useSubmitForm({
     schema: formSchema,
-    defaultValues: { name: user.name === getDefaultUserName(user.email) ? '' : user.name, password: '' },
+    defaultValues: { name: isNewAccount ? '' : user.name, password: '' },
     async onSubmit({ name, password }) {
       await updateMe({ name });
       await setPassword({ password });
@@ -41,7 +42,9 @@ export function FinishAccountScreen(): ReactNode {
         tone="primary"
         icon={MailCheck}
         title="Your e-mail address is verified."
-        message="To keep the account yours alone, any password from before no longer works."
+        message={
+          isNewAccount ? undefined : 'To keep the account yours alone, its earlier password no longer works.'
+        }
       />
       <TextField
         control={form.control}

@@ -21,7 +21,7 @@ import { SignInBanners } from './SignInBanners';
 import { SignInLinkButton } from './SignInLinkButton';
 import { useSignIn } from './use-sign-in';
 
-const MOTIF_WIDTH = 270;
+const MOTIF_WIDTH = 250;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const styles = useStyles();

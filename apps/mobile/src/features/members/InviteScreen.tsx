@@ -10,7 +10,7 @@ import { InviteCard } from '../../components/InviteCard';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
-import { Button, Card, RowGroup, Text } from '../../ui';
+import { Button, Card, RowGroup, spacing, Text } from '../../ui';
 import { SendInvitationsButton } from './SendInvitationsButton';
 
 function EmailInvitations({ invitableCount }: { invitableCount: number }): ReactNode {
@@ -85,7 +85,7 @@ export function InviteScreen(): ReactNode {
       {({ inviteCode, invitableCount }) => (
         <>
           <InviteCard inviteCode={inviteCode} />
-          <Card>
+          <Card style={{ gap: spacing.md }}>
             <Text role="heading" variant="heading">
               Invite by e-mail
             </Text>

@@ -39,13 +39,7 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
   return (
     <FormScreen form={form} submitLabel="Create community">
       <TitleBlock title="Set up your association" subtitle="You'll be its founder and first board member." />
-      <TextField
-        control={form.control}
-        name="name"
-        label="Community name"
-        placeholder="Like Oak Ridge HOA"
-        autoCapitalize="words"
-      />
+      <TextField control={form.control} name="name" label="Community name" autoCapitalize="words" />
       <TimeZoneField control={form.control} name="timeZone" label="Time zone" />
       <DueDayField control={form.control} name="dueDay" label="Due day" />
       <AmountField

@@ -1,12 +1,11 @@
 import { formatDueDay, MAX_DUE_DAY } from '@hoa/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { InlinePickerField, type PickerProps } from '../../components/forms/InlinePickerField';
 import {
   createThemedStyles,
-  Field,
   HStack,
-  PickerButton,
   radii,
   spacing,
   Text,
@@ -16,7 +15,7 @@ import {
 
 const DUE_DAYS = Array.from({ length: MAX_DUE_DAY }, (_, index) => index + 1);
 
-function DayGrid({ value, onSelect }: { value: number; onSelect: (day: number) => void }): ReactNode {
+function DayGrid({ value, onSelect }: PickerProps<number>): ReactNode {
   const styles = useStyles();
   return (
     <HStack role="radiogroup" aria-label="Day of the month" canWrap style={styles.grid}>
@@ -37,34 +36,16 @@ function DayGrid({ value, onSelect }: { value: number; onSelect: (day: number) =
   );
 }
 
-export function DueDayField<Values extends FieldValues>({
-  control,
-  name,
-  label,
-  hint,
-}: ControlledFieldProps<Values, number>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  const { ref, value, onChange } = field;
-  const [isOpen, setIsOpen] = useState(false);
-
-  function selectDay(day: number): void {
-    onChange(day);
-    setIsOpen(false);
-  }
-
+export function DueDayField<Values extends FieldValues>(
+  props: ControlledFieldProps<Values, number>,
+): ReactNode {
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} focusRef={ref}>
-      <PickerButton
-        label={label}
-        valueText={`${formatDueDay(value)} of the month`}
-        placeholder="Choose a day"
-        icon={Calendar}
-        isOpen={isOpen}
-        isInvalid={fieldState.invalid}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && <DayGrid value={value} onSelect={selectDay} />}
-    </Field>
+    <InlinePickerField<Values, number>
+      icon={Calendar}
+      formatValue={(day) => `${formatDueDay(day)} of the month`}
+      Picker={DayGrid}
+      {...props}
+    />
   );
 }
 

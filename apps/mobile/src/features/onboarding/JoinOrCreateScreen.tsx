@@ -68,7 +68,7 @@ export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>):
       {() => (
         <>
           {isWaiting ? <PendingJoins /> : <JoinCard />}
-          <Section title={isWaiting ? 'Something else' : 'On the board?'}>
+          <Section title={isWaiting ? 'Other options' : 'On the board?'}>
             <RowGroup>
               {isWaiting && (
                 <Row

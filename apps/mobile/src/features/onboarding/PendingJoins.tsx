@@ -9,7 +9,7 @@ import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { useAccount } from '../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../session/pending-joins';
-import { Button, Card, HeroCard, IconTile, Row, RowGroup, Text, TextButton, VStack } from '../../ui';
+import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, TextButton, VStack } from '../../ui';
 
 /** The board's answer also arrives as a push, but the user may have declined those. */
 const POLL_INTERVAL_MS = 15_000;
@@ -44,7 +44,7 @@ function PendingJoinRow({ id, communityName, unitLabel }: PendingJoin): ReactNod
 function VerificationOffer({ email }: { email: string }): ReactNode {
   const verification = useAction(useEmailVerification());
   return (
-    <Card>
+    <Card style={{ gap: spacing.md }}>
       <Text role="heading" variant="heading">
         Skip the wait
       </Text>
@@ -78,7 +78,7 @@ export function PendingJoins(): ReactNode {
             Waiting for the board
           </Text>
           <Text color="onHeroMuted">
-            To keep each home private, a board member confirms who lives there. We will e-mail you their
+            To keep each home private, a board member confirms who lives there. We&apos;ll e-mail you their
             answer.
           </Text>
         </VStack>

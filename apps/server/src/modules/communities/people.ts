@@ -44,14 +44,17 @@ const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
 function selectPersonRows(communityId: string): AliasedRawBuilder<PersonRow, 'people'> {
   return sql<PersonRow>`(
     select residents.id, residents.name, residents.email, residents.phone, residents.invited_at,
-      ${isInvitable} as is_invitable, units.id as unit_id, units.label as unit_label, residents.membership_id,
+      residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
+      units.id as unit_id, units.label as unit_label, residents.membership_id,
       (select role from memberships where memberships.id = residents.membership_id) as member_role
     from units
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
     join residents on residents.ownership_id = ownerships.id
     where units.community_id = ${communityId}
     union all
-    select memberships.id, users.name, users.email, null, null, false, null, '', memberships.id, memberships.role
+    select memberships.id, users.name, users.email, null as phone, null as invited_at,
+      false as is_former_member, false as is_invitable,
+      null as unit_id, '' as unit_label, memberships.id, memberships.role
     from memberships
     join users on users.id = memberships.user_id
     where memberships.community_id = ${communityId} and memberships.status = 'active' and not exists (
@@ -73,7 +76,7 @@ function selectPeople(database: Database, communityId: string): PeopleQuery {
   `;
   return database
     .selectFrom(selectPersonRows(communityId))
-    .select(['id', 'name', 'email', 'phone', 'isInvitable', 'invitedAt'])
+    .select(['id', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 

@@ -92,7 +92,14 @@ export function updateResident(
 ): Promise<Resident> {
   return database.transaction().execute(async (transaction) => {
     const resident = await getResident(transaction, member.communityId, residentId);
-    await transaction.updateTable('residents').set(changes).where('id', '=', residentId).execute();
+    // A removal stops e-mail to the address that the row had then, and an invitation went to that address.
+    const hasNewEmail = changes.email !== undefined && changes.email !== resident.email;
+    const emailState = hasNewEmail ? { removedAt: null, invitedAt: null } : {};
+    await transaction
+      .updateTable('residents')
+      .set({ ...changes, ...emailState })
+      .where('id', '=', residentId)
+      .execute();
     await recordAuditEvent(transaction, member, 'members', `Changed the contact details of ${resident.name}`);
     return getResident(transaction, member.communityId, residentId);
   });
