@@ -6,7 +6,7 @@ import { formatOwnerNames } from '../../components/UnitRow';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
-import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup } from '../../ui';
+import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup, spacing } from '../../ui';
 
 function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
   const { id: joinRequestId, name, unitLabel } = joinRequest;
@@ -51,7 +51,7 @@ export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): 
       <DetailRow label="Wants to join" value={formatUnitName(unitLabel)} />
       <DetailRow label="Owner on file" value={formatOwnerNames(ownerNames)} />
       <DetailRow label="E-mail" value={email} />
-      <Card>
+      <Card style={{ gap: spacing.md }}>
         {wasRemoved && <Banner tone="danger" title="The board removed this person before." />}
         {!isEmailVerified && (
           <Banner
