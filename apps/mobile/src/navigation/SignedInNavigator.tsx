@@ -19,10 +19,11 @@ import { TabNavigator } from './TabNavigator';
 
 /** Replaces the open screens, so that the form never covers another modal. An edited form asks before it closes. */
 function openInvitation(inviteCode: string): void {
-  navigationRef.dispatch((state) => {
+  const state = navigationRef.getRootState();
+  if (state !== undefined) {
     const routes = [...state.routes.slice(0, 1), { name: 'JoinCommunity', params: { inviteCode } }];
-    return CommonActions.reset({ ...state, index: 1, routes });
-  });
+    navigationRef.dispatch({ ...CommonActions.reset({ ...state, index: 1, routes }), target: state.key });
+  }
 }
 
 /** The `key` closes every open screen when the community or the user's role in it changes. */

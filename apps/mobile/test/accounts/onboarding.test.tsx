@@ -120,6 +120,17 @@ describe('joining', () => {
     expect(await screen.findByRole('radio', { name: 'Unit 7A' })).toBeVisible();
   });
 
+  test('an invitation link asks before it replaces an edited form', async () => {
+    const device = await launchWithMemberships([buildMembership()], 'CreateCommunity');
+    device.services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await fillField('Community name', 'Oak Ridge');
+
+    await openLink(device, JOIN_LINK);
+
+    await flushPendingWork();
+    expect(screen.getByLabelText('Community name')).toHaveDisplayValue('Oak Ridge');
+  });
+
   test('an invitation link outlasts signing in by e-mail link', async () => {
     const device = createDevice();
     setAccount(device, { memberships: [] });
