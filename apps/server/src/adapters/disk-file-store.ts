@@ -68,6 +68,8 @@ export function createDiskFileStore(mediaDirectory: string): FileStore {
       return (await fs.open(getFinalPath(filePath))).createReadStream();
     },
 
+    readFile: (filePath) => fs.readFile(getFinalPath(filePath)),
+
     async writeFile(filePath, content, startedAt) {
       try {
         await writeMarker(filePath, startedAt);

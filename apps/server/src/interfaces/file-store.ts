@@ -10,6 +10,7 @@ export interface PendingFile {
 
 export interface FileStore {
   openFile(filePath: string): Promise<Readable>;
+  readFile(filePath: string): Promise<Buffer>;
   /**
    * Writes all of `content` durably or nothing, and returns its size in bytes. The file is pending from the start
    * of the write until `confirmFile` or `deleteFile`, so that one whose record never commits can be found.

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 import { buildFileName, FILE_EXTENSIONS, type StoredContentType } from '@hoa/contract';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -95,8 +94,8 @@ export async function releaseFiles(transaction: Transaction, actor: Actor, fileI
     .execute();
 }
 
-export async function readFileBytes(fileStore: FileStore, filePath: string): Promise<Buffer> {
-  return buffer(await fileStore.openFile(filePath));
+export function readFileBytes(fileStore: FileStore, filePath: string): Promise<Buffer> {
+  return fileStore.readFile(filePath);
 }
 
 /** Returns the streamed response of a download route, named after `title`. The caller has checked access. */
