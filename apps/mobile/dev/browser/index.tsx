@@ -1,3 +1,5 @@
+import { Assets as navigationIcons } from '@react-navigation/elements';
+import { Asset } from 'expo-asset';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { App } from '../../src/App';
@@ -7,6 +9,9 @@ import { createFakePaymentSheet } from '../fakes/fake-payment-sheet';
 
 const { paymentSheet, PaymentSheetHost } = createFakePaymentSheet(getPreviewApiUrl());
 const services = createBrowserServices(paymentSheet);
+
+// A phone has these in its bundle. The preview must fetch them before it goes offline.
+navigationIcons.forEach((icon: string) => void Asset.loadAsync(icon));
 
 function Preview(): ReactNode {
   return (

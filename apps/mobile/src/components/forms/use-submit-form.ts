@@ -11,6 +11,7 @@ import {
 import { AccessibilityInfo } from 'react-native';
 import type * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
+import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {
@@ -20,6 +21,8 @@ interface SubmitFormOptions<Input extends FieldValues, Output> {
   defaultValues?: DefaultValues<NoInfer<Input>>;
   /** Use instead of `defaultValues` for data from a query: unedited fields follow it when the cache refreshes. */
   values?: NoInfer<Input>;
+  /** Asked after validation; `onSubmit` runs only if the user confirms. */
+  getConfirmation?: (values: Output) => Confirmation;
   onSubmit: (values: Output) => Promise<void>;
 }
 
@@ -33,9 +36,10 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   values,
+  getConfirmation,
   onSubmit,
 }: SubmitFormOptions<Input, Output>): SubmitForm<Input, Output> {
-  const { haptics } = useServices();
+  const { dialogs, haptics } = useServices();
   const isLocked = useRef(false);
   const form = useForm<Input, unknown, Output>({
     resolver: valibotResolver(schema),
@@ -65,14 +69,22 @@ export function useSubmitForm<Input extends FieldValues, Output>({
     reportFailure(getErrorMessage(error));
   }
 
+  async function confirmAndSubmit(output: Output): Promise<void> {
+    if (getConfirmation === undefined || (await dialogs.requestConfirmation(getConfirmation(output)))) {
+      await onSubmit(output).catch(showSubmitError);
+    } else {
+      // An error without a message marks the submission as unsuccessful, so leaving still asks before discarding.
+      form.setError('root', { type: 'canceled' });
+    }
+  }
+
   async function submitOnce(): Promise<void> {
     if (isLocked.current) {
       return;
     }
     isLocked.current = true;
-    const validateAndSubmit = form.handleSubmit(
-      (output) => onSubmit(output).catch(showSubmitError),
-      () => reportFailure('Check the highlighted fields.'),
+    const validateAndSubmit = form.handleSubmit(confirmAndSubmit, () =>
+      reportFailure('Check the highlighted fields.'),
     );
     await validateAndSubmit();
     isLocked.current = false;

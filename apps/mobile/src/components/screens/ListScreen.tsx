@@ -13,8 +13,10 @@ interface ListScreenProps<Page extends { items: { id: string }[] }> {
   query: PagedQuery<Page>;
   /** Completes "Couldn't load …", such as "requests". */
   subject: string;
-  /** Shown in every state: the title, search and filters. */
+  /** The title. It and `toolbar` are shown in every state. */
   header?: ReactNode;
+  /** Search and filters. */
+  toolbar?: ReactNode;
   /** Shown above the rows once the first page has loaded. */
   renderSummary?: (firstPage: Page) => ReactNode;
   renderItem: (item: Page['items'][number]) => ReactNode;
@@ -32,6 +34,7 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
   query,
   subject,
   header,
+  toolbar,
   renderSummary,
   renderItem,
   getSectionTitle,
@@ -58,9 +61,10 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
         ListHeaderComponent={
           <VStack gap="md" style={styles.header}>
             {header}
+            {hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />}
+            {toolbar}
             {hasData(query) ? (
               <>
-                <OfflineBanner savedAtMs={query.savedAtMs} />
                 {renderSummary?.(query.data[0])}
                 {items.length === 0 && emptyState}
               </>

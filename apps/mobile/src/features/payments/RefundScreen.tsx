@@ -18,7 +18,7 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline, useServices } from '../../services';
+import { useIsOnline } from '../../services';
 import {
   EmptyState,
   Footnote,
@@ -34,7 +34,6 @@ import { useToggledIds } from './use-toggled-ids';
 
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const isOnline = useIsOnline();
   const refundPayment = useEndpointMutation(endpoints.refundPayment);
@@ -46,19 +45,16 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const form = useSubmitForm({
     schema: endpoints.refundPayment.request,
     values: { amountCents: refundableCents, reason: '' },
+    getConfirmation: ({ amountCents }) => ({
+      title: `Refund ${formatCents(amountCents)}?`,
+      message: `It goes from the association's account back to ${method}. This can't be undone.`,
+      confirmLabel: 'Refund',
+      isDestructive: true,
+    }),
     async onSubmit(values) {
-      const amount = formatCents(values.amountCents);
-      const isConfirmed = await dialogs.requestConfirmation({
-        title: `Refund ${amount}?`,
-        message: `It goes from the association's account back to ${method}. This can't be undone.`,
-        confirmLabel: 'Refund',
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await refundPayment({ ...values, id, voidChargeIds, entryId: payment.id });
-        showSuccess(`${amount} refunded to ${method}`);
-        navigation.goBack();
-      }
+      await refundPayment({ ...values, id, voidChargeIds, entryId: payment.id });
+      showSuccess(`${formatCents(values.amountCents)} refunded to ${method}`);
+      navigation.goBack();
     },
   });
   return (

@@ -44,19 +44,21 @@ export function RequestsScreen(): ReactNode {
   }));
 
   const header = (
+    <TabHeader
+      caption={getCaption(membership)}
+      title="Requests"
+      action={
+        <IconButton
+          icon={Plus}
+          label="New request"
+          variant="filled"
+          onPress={() => navigation.navigate('NewRequest')}
+        />
+      }
+    />
+  );
+  const toolbar = (
     <>
-      <TabHeader
-        caption={getCaption(membership)}
-        title="Requests"
-        action={
-          <IconButton
-            icon={Plus}
-            label="New request"
-            variant="filled"
-            onPress={() => navigation.navigate('NewRequest')}
-          />
-        }
-      />
       {(isSearching || (isOnline && !hasNoRequests)) && (
         <SearchField label="Search requests" onSearch={setSearch} />
       )}
@@ -78,6 +80,7 @@ export function RequestsScreen(): ReactNode {
       query={query}
       subject="the requests"
       header={header}
+      toolbar={toolbar}
       renderItem={(request) => <RequestListRow request={request} />}
       emptyState={isSearching ? <NoMatches search={search} /> : <NoRequests filter={filter} />}
     />

@@ -49,4 +49,4 @@ export function PickerButton({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ value: { flex: 1, minWidth: 0, paddingVertical: spacing.sm } });
