@@ -41,8 +41,8 @@ test('Notices', ({ openApp, demo }) =>
     expectedText: 'Trash bins',
   }));
 
-test('Notices when there are none', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('3B'));
+test('Notices when there are none', async ({ openApp, server }) => {
+  const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
   await openNotices(page);
   await expect(getText(page, 'You have no notices.')).toBeVisible();
   await captureScreen(page, 'Notices', 'empty');

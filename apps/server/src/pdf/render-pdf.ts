@@ -1,4 +1,4 @@
-import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import type { Instant } from '@hoa/contract';
 import PDFDocument from 'pdfkit';
@@ -40,12 +40,14 @@ export async function renderPdf({ title, createdAt, letters }: PdfInput): Promis
     displayTitle: true,
     info: { Title: title, CreationDate: new Date(createdAt) },
   });
-  const content = buffer(document);
+  const chunks: Buffer[] = [];
+  document.on('data', (chunk: Buffer) => chunks.push(chunk));
   for (const letter of letters) {
     drawLetter(document, letter);
     // Drawing is synchronous; other requests run between the letters of a long file.
     await setImmediate();
   }
   document.end();
-  return content;
+  await finished(document);
+  return Buffer.concat(chunks);
 }

@@ -8,10 +8,10 @@ export function NoticeLetter({ notice }: { notice: NoticePreview }): ReactNode {
   const styles = useStyles();
   return (
     <>
-      <PhotoGrid photos={notice.photos} />
       <RowGroup>
         <DetailRow label="Fix by" value={formatDate(notice.cureBy, 'long')} />
       </RowGroup>
+      <PhotoGrid photos={notice.photos} />
       <Card style={styles.letter}>
         {notice.sections.map(({ heading, text, quote }) => (
           <VStack key={heading} gap="xs">

@@ -22,7 +22,7 @@ function RecipientActions({ notice }: { notice: Notice }): ReactNode {
       <Footnote align="center">
         {acknowledgedAt === null
           ? 'Acknowledging means you got it, not that you agree.'
-          : `Acknowledged on ${formatInstant(acknowledgedAt, timeZone, 'medium')}. You can still disagree.`}
+          : `Acknowledged on ${formatInstant(acknowledgedAt, timeZone, 'medium')}.`}
       </Footnote>
       <ButtonRow>
         <Button
