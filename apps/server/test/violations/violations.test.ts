@@ -146,3 +146,13 @@ test('stops serving a deleted photo', async () => {
 
   expect((await board.download(photos[0].url)).statusCode).toBe(404);
 });
+
+test('records the removal of a photo after the notice', async () => {
+  const { board, unit } = await createHousehold();
+  const { id: violationId, photos } = await createNoticedViolation(unit);
+
+  await board.call(endpoints.deleteViolationPhoto, { violationId, photoId: photos[0].id });
+
+  const { history } = await board.call(endpoints.getViolation, { violationId });
+  expect(history.at(-1).detail).toBe('Removed a photo');
+});

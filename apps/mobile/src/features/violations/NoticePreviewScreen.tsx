@@ -56,7 +56,8 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
   const id = useCreateId();
   const issuing = useAction(async () => {
     const notice = await issueNotice({ id, violationId });
-    showSuccess(`Notice ${notice.number} ${notice.needsMailing ? 'is ready to mail' : 'is on its way'}.`);
+    const delivery = notice.needsMailing ? 'is ready to mail' : 'is on its way';
+    showSuccess(`Notice ${notice.number} ${notice.id === id ? delivery : 'was already issued today'}.`);
     if (navigation.isFocused()) {
       navigation.goBack();
     }

@@ -9,11 +9,12 @@ import {
   type ViolationPhoto,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { FileResponse, UploadedFile } from '../../http/file-transfer';
 import { openPhotoDownload, readPhotoUpload, releaseFiles, storeFile } from '../files';
+import { recordViolationEvent } from './history';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
 
 export function buildPhoto<Target extends Endpoint>(
@@ -29,6 +30,18 @@ export function buildPhoto<Target extends Endpoint>(
 
 export function buildViolationPhoto({ communityId, id }: ViolationRecord, photoId: string): ViolationPhoto {
   return buildPhoto(endpoints.downloadViolationPhoto, { communityId, violationId: id, photoId });
+}
+
+/** The photos of a draft are part of logging it, so only later changes enter the history. */
+async function recordPhotoChange(
+  transaction: Transaction,
+  member: Member,
+  violation: ViolationRecord,
+  detail: string,
+): Promise<void> {
+  if (violation.status !== 'draft') {
+    await recordViolationEvent(transaction, member, { violationId: violation.id, kind: 'edited', detail });
+  }
 }
 
 export async function uploadViolationPhoto(
@@ -59,6 +72,7 @@ export async function uploadViolationPhoto(
       .insertInto('violationPhotos')
       .values({ id, communityId, violationId, fileId: file.id, createdBy: member.userId })
       .execute();
+    await recordPhotoChange(transaction, member, violation, 'Added a photo');
     return buildViolationPhoto(violation, id);
   });
 }
@@ -71,14 +85,14 @@ export function deleteViolationPhoto(
   photoId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    assertViolationOpen(await lockViolation(transaction, member.communityId, violationId));
-    const deletedPhotos = await transaction
-      .deleteFrom('violationPhotos')
-      .where((builder) => builder.and({ violationId, id: photoId }))
-      .returning('fileId')
-      .execute();
-    const fileIds = deletedPhotos.map((photo) => photo.fileId);
-    await releaseFiles(transaction, member, fileIds);
+    const violation = await lockViolation(transaction, member.communityId, violationId);
+    assertViolationOpen(violation);
+    const photo = violation.photos.find(({ id }) => id === photoId);
+    if (photo !== undefined) {
+      await transaction.deleteFrom('violationPhotos').where('id', '=', photoId).execute();
+      await releaseFiles(transaction, member, [photo.fileId]);
+      await recordPhotoChange(transaction, member, violation, 'Removed a photo');
+    }
   });
 }
 
