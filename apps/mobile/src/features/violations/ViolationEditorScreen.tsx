@@ -67,7 +67,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
           <RowGroup>
             <SwitchRow
               title="Save this rule for next time"
-              subtitle="Replaces a saved rule of the same category"
+              subtitle="Replaces any with this category"
               value={field.value ?? false}
               onChange={field.onChange}
             />

@@ -1,5 +1,5 @@
 import { getNoticeErrors, type Violation } from '@hoa/contract';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { Banner } from '../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
@@ -10,7 +10,6 @@ interface ViolationPhotosProps {
   violation: Violation;
   photoState: ViolationPhotoState;
   areErrorsShown: boolean;
-  focusRef: Ref<{ focus(): void }>;
   onEdit: () => void;
 }
 
@@ -19,7 +18,6 @@ export function ViolationPhotos({
   violation,
   photoState,
   areErrorsShown,
-  focusRef,
   onEdit,
 }: ViolationPhotosProps): ReactNode {
   const { photos, hasUnsentPhotos, isUploading } = photoState;
@@ -33,7 +31,6 @@ export function ViolationPhotos({
       <ViolationPhotoField
         photos={photos}
         errorMessage={photoError}
-        focusRef={focusRef}
         onAdd={photoState.addPhotos}
         onRetry={photoState.retryPhoto}
         onRemove={photoState.removePhoto}

@@ -6,6 +6,7 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { HeaderButton, HeaderRight } from '../../ui';
 import { EarlierViolations } from './EarlierViolations';
+import { ScrollTarget } from './ScrollTarget';
 import { useNoticeCheck } from './use-notice-check';
 import { useViolationPhotos } from './use-violation-photos';
 import { ViolationActions } from './ViolationActions';
@@ -21,7 +22,7 @@ function ViolationDetail({ navigation, route }: ScreenProps<'Violation'>): React
   const { violationId, newPhotos } = route.params;
   const query = useEndpointQuery(endpoints.getViolation, { violationId });
   const photoState = useViolationPhotos(violationId, query.data?.photos ?? [], newPhotos);
-  const { areErrorsShown, photoFieldRef, openPreview } = useNoticeCheck(photoState.hasUnsentPhotos);
+  const { areErrorsShown, titleRef, openPreview } = useNoticeCheck(photoState.hasUnsentPhotos);
   const openEditor = (): void => navigation.navigate('ViolationEditor', { violationId });
 
   return (
@@ -45,13 +46,14 @@ function ViolationDetail({ navigation, route }: ScreenProps<'Violation'>): React
               <HeaderButton label="Edit" onPress={openEditor} />
             </HeaderRight>
           )}
-          <ViolationTitle violation={violation} />
+          <ScrollTarget ref={titleRef}>
+            <ViolationTitle violation={violation} />
+          </ScrollTarget>
           <ViolationBanner violation={violation} />
           <ViolationPhotos
             violation={violation}
             photoState={photoState}
             areErrorsShown={areErrorsShown}
-            focusRef={photoFieldRef}
             onEdit={openEditor}
           />
           <ViolationFacts violation={violation} />

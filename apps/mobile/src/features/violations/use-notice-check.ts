@@ -3,12 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type Ref } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../services';
+import type { ScrollTargetHandle } from './ScrollTarget';
 
 export const UNSENT_PHOTO_MESSAGE = "A photo hasn't finished uploading.";
 
 interface NoticeCheck {
   areErrorsShown: boolean;
-  photoFieldRef: Ref<{ focus(): void }>;
+  titleRef: Ref<ScrollTargetHandle>;
   /** Opens the preview of a complete draft, or scrolls to what it lacks. */
   openPreview: (violation: Violation) => void;
 }
@@ -17,7 +18,7 @@ export function useNoticeCheck(hasUnsentPhotos: boolean): NoticeCheck {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const photoFieldRef = useRef<{ focus(): void }>(null);
+  const titleRef = useRef<ScrollTargetHandle>(null);
 
   function openPreview(violation: Violation): void {
     const messages = hasUnsentPhotos
@@ -27,11 +28,11 @@ export function useNoticeCheck(hasUnsentPhotos: boolean): NoticeCheck {
     if (messages.length === 0) {
       navigation.navigate('NoticePreview', { violationId: violation.id });
     } else {
-      photoFieldRef.current?.focus();
+      titleRef.current?.scrollIntoView();
       haptics.playFeedback('error');
       AccessibilityInfo.announceForAccessibility(messages.join(' '));
     }
   }
 
-  return { areErrorsShown, photoFieldRef, openPreview };
+  return { areErrorsShown, titleRef, openPreview };
 }

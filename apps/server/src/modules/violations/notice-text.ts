@@ -29,7 +29,7 @@ export function buildNoticeSections(
       heading: 'What was observed',
       text:
         `On ${observedDate}, the board noted the following at ${formatUnitName(violation.unitLabel)}:\n` +
-        (violation.description || violation.category),
+        (violation.description || `${violation.category}, as pictured.`),
     },
     { heading: 'The rule that applies', text: violation.bylawRef, quote: violation.ruleText },
     {
