@@ -17,6 +17,8 @@ const VARIANT_COLORS = {
 
 export interface ButtonProps {
   label: string;
+  /** Tells apart buttons that share a `label`. It must contain `label`, for voice control. */
+  accessibilityLabel?: string;
   onPress: () => void;
   icon?: IconGlyph;
   variant?: keyof typeof VARIANT_COLORS;
@@ -27,6 +29,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel = label,
   onPress,
   icon,
   variant = 'primary',
@@ -38,7 +41,7 @@ export function Button({
   const { background, foreground } = isDisabled ? tones.neutral : VARIANT_COLORS[variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}

@@ -34,7 +34,7 @@ export function MembersScreen(): ReactNode {
     <ListScreen
       query={{ ...query, refresh }}
       subject="the members"
-      header={
+      toolbar={
         <>
           <SearchField label="Name, unit or e-mail" onSearch={setSearch} />
           <FilterChips options={filterOptions} value={filter} onChange={setFilter} />

@@ -9,14 +9,13 @@ import { useEndpointCall } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useOutboxActions } from '../../outbox/use-outbox';
-import { useIsOnline, useServices } from '../../services';
+import { useIsOnline } from '../../services';
 import { useAccount, useSessionManager } from '../../session/contexts';
 import { Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
 
 const emptyFormSchema = v.object({});
 
 export function DeleteAccountScreen(): ReactNode {
-  const { dialogs } = useServices();
   const { user, memberships } = useAccount();
   const { signOut } = useSessionManager();
   const { discardAllItems } = useOutboxActions();
@@ -24,18 +23,16 @@ export function DeleteAccountScreen(): ReactNode {
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
   const form = useSubmitForm({
     schema: emptyFormSchema,
+    getConfirmation: () => ({
+      title: `Delete ${user.email}?`,
+      message: `This can't be undone. Your balance, ledger entries and notices stay, with you shown as “${FORMER_MEMBER_NAME}”.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    }),
     async onSubmit() {
-      const isConfirmed = await dialogs.requestConfirmation({
-        title: `Delete ${user.email}?`,
-        message: `This can't be undone. Your balance, ledger entries and notices stay, with you shown as “${FORMER_MEMBER_NAME}”.`,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await deleteAccount({});
-        discardAllItems();
-        await signOut('account_deleted');
-      }
+      await deleteAccount({});
+      discardAllItems();
+      await signOut('account_deleted');
     },
   });
   return (

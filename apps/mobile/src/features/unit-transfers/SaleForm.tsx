@@ -7,7 +7,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/UnitRow';
-import { useIsOnline, useServices } from '../../services';
+import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { EmailField, TextField, TitleBlock } from '../../ui';
 import { SalePreview } from './SalePreview';
@@ -19,7 +19,6 @@ interface SaleFormProps {
 }
 
 export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
-  const { dialogs } = useServices();
   const { today } = useMembership();
   const isOnline = useIsOnline();
   const transferUnit = useEndpointMutation(endpoints.transferUnit);
@@ -28,18 +27,13 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
   const form = useSubmitForm({
     schema: endpoints.transferUnit.request,
     defaultValues: { closingDate: today, buyer: { name: '', email: '' }, sellerMailingAddress: '' },
+    getConfirmation: (values) => ({
+      title: `Record the sale of ${formatUnitName(unit.label)}?`,
+      message: `${values.buyer.name} becomes the owner. The seller's access to this home and their autopay end. This can't be undone.`,
+      confirmLabel: 'Record sale',
+      isDestructive: true,
+    }),
     async onSubmit(values) {
-      const isConfirmed = await dialogs.requestConfirmation({
-        title: `Record the sale of ${formatUnitName(unit.label)}?`,
-        message: `${values.buyer.name} becomes the owner. The seller's access to this home and their autopay end. This can't be undone.`,
-        confirmLabel: 'Record sale',
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
-        // Marks the submission as unsuccessful, so that leaving still asks before discarding.
-        form.setError('root', { type: 'canceled' });
-        return;
-      }
       const transfer = await transferUnit({
         ...values,
         id,
