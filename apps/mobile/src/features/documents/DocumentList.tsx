@@ -56,7 +56,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
       <ListScreen
         query={query}
         subject="documents"
-        header={
+        toolbar={
           !isEmpty && (
             <SearchField label={category ? 'Search this folder' : 'Search documents'} onSearch={setSearch} />
           )

@@ -55,12 +55,8 @@ export function EventList({ header }: { header?: ReactNode }): ReactNode {
       query={query}
       subject="events"
       layout="cards"
-      header={
-        <>
-          {header}
-          <FilterChips options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
-        </>
-      }
+      header={header}
+      toolbar={<FilterChips options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
       renderItem={(event) => <EventCard event={event} />}
       emptyState={<NoEvents period={period} />}
       skeleton={
