@@ -43,21 +43,23 @@ export function ViolationsScreen(): ReactNode {
       query={query}
       subject="violations"
       header={
+        <TabHeader
+          caption={communityName}
+          title="Violations"
+          action={
+            <>
+              <IconButton
+                icon={BookOpen}
+                label="Saved rules"
+                onPress={() => navigation.navigate('SavedRules')}
+              />
+              <IconButton {...logAction} variant="filled" />
+            </>
+          }
+        />
+      }
+      toolbar={
         <>
-          <TabHeader
-            caption={communityName}
-            title="Violations"
-            action={
-              <>
-                <IconButton
-                  icon={BookOpen}
-                  label="Saved rules"
-                  onPress={() => navigation.navigate('SavedRules')}
-                />
-                <IconButton {...logAction} variant="filled" />
-              </>
-            }
-          />
           <SearchField label="Unit, name or category" onSearch={setSearch} />
           {search === '' && (
             <FilterChips

@@ -1,7 +1,6 @@
 import { formatCount, formatDate, formatNames, formatUnitName, type Instant } from '@hoa/contract';
 import type { FileStore } from '../../interfaces/file-store';
 import { renderPdf, type Block } from '../../pdf';
-import { readFileBytes } from '../files';
 import type { NoticeDraft } from './notice-draft';
 
 function buildOpening(draft: NoticeDraft, number: number | null): Block[] {
@@ -56,7 +55,7 @@ export async function renderNoticePdf(
   { number, createdAt }: { number: number | null; createdAt: Instant },
 ): Promise<Buffer> {
   const { violation, sender } = draft;
-  const jpegs = await Promise.all(violation.photos.map((photo) => readFileBytes(fileStore, photo.path)));
+  const jpegs = await Promise.all(violation.photos.map((photo) => fileStore.readFile(photo.path)));
   const title = `Notice ${number ?? 'preview'}`;
   const footer = `${title} · ${formatUnitName(violation.unitLabel)}`;
   const blocks = [...buildOpening(draft, number), ...buildBody(draft), ...buildClosing(draft, jpegs)];
