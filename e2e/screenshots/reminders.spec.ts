@@ -58,7 +58,7 @@ test('Reminders after reminding one unit', async ({ openApp, server }) => {
   }
   const page = await openApp(community.board);
   await openReminders(page);
-  await tapButton(page, 'Remind');
+  await tapButton(page, /^Remind Unit/);
   await expect(getText(page, 'Reminded today')).toBeVisible();
   await captureScreen(page, 'Reminders', 'success');
 });

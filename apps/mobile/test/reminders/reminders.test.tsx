@@ -50,13 +50,13 @@ test.each([
   await openReminders({ status });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Remind Unit/ })).toBeNull();
 });
 
 test('reminds one unit', async () => {
   const { server } = await openReminders();
 
-  await pressButton('Remind');
+  await pressButton(/^Remind Unit/);
 
   await screen.findByText('Reminded Unit 4B');
   expect(server.getRequests(endpoints.remindUnit)).toMatchObject([
@@ -82,7 +82,7 @@ test('reminds nobody when the confirmation is declined', async () => {
   expect(server.getRequests(endpoints.remindAllUnits)).toEqual([]);
 });
 
-test.each(['Remind', 'Remind 2 units'])('disables "%s" while offline', async (name) => {
+test.each([/^Remind Unit/, 'Remind 2 units'])('disables "%s" while offline', async (name) => {
   const device = await openReminders();
 
   await setOnline(device, false);

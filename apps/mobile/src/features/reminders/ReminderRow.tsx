@@ -50,6 +50,7 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
   return (
     <Button
       label="Remind"
+      accessibilityLabel={`Remind ${formatUnitName(account.unitLabel)}`}
       variant="secondary"
       shape="pill"
       isDisabled={!isOnline}
