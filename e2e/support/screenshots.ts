@@ -48,18 +48,29 @@ async function expectNoSeriousViolations(page) {
   expect.soft(descriptions).toEqual([]);
 }
 
-function isBackgroundRendered(hexColor) {
+function isBackgroundAbsent(hexColor) {
   const { style } = document.createElement('div');
   style.backgroundColor = hexColor;
-  return [...document.querySelectorAll('div')].some(
-    (element) => element.style.backgroundColor === style.backgroundColor,
+  return [...document.querySelectorAll('div')].every(
+    (element) => element.style.backgroundColor !== style.backgroundColor,
   );
 }
 
-async function saveScreenshots(page, routeName, state) {
-  for (const [colorScheme, colors] of Object.entries({ dark: darkColors, light: lightColors })) {
+/** Chromium drops the change event when a render reads the media query first, so a missed change is repeated. */
+async function setColorScheme(page, colorScheme) {
+  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const otherColors = colorScheme === 'dark' ? lightColors : darkColors;
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: otherScheme });
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.emulateMedia({ colorScheme });
-    await page.waitForFunction(isBackgroundRendered, colors.background);
+    await page.waitForFunction(isBackgroundAbsent, otherColors.background, { timeout: 3000 });
+  }).toPass();
+}
+
+async function saveScreenshots(page, routeName, state) {
+  for (const colorScheme of ['dark', 'light']) {
+    await setColorScheme(page, colorScheme);
     const filePath = path.join(SCREENSHOT_DIRECTORY, `${routeName}--${state}--${colorScheme}.png`);
     await page.screenshot({ path: filePath, animations: 'disabled' });
   }
