@@ -39,10 +39,10 @@ test('MyDuesTab', ({ openApp, demo }) =>
   }));
 
 for (const [routeName, endpoint, buttonNames, expectedText] of [
-  ['Ledger', endpoints.getLedger, [/Dana Reyes/], 'March dues'],
-  ['LedgerEntry', endpoints.getLedgerEntry, [/Dana Reyes/, /^Payment/], 'What it paid'],
-  ['AddCharge', endpoints.getDuesProposal, [/Dana Reyes/, 'Add charge'], 'What is it for?'],
-  ['AddCredit', endpoints.getOfflinePaymentProposal, [/Dana Reyes/, 'Add credit'], 'Post credit'],
+  ['Ledger', endpoints.getLedger, [/^4B/], 'March dues'],
+  ['LedgerEntry', endpoints.getLedgerEntry, [/^4B/, /^Payment/], 'What it paid'],
+  ['AddCharge', endpoints.getDuesProposal, [/^4B/, 'Add charge'], 'What is it for?'],
+  ['AddCredit', endpoints.getOfflinePaymentProposal, [/^4B/, 'Add credit'], 'Post credit'],
   ['RecordPayment', endpoints.getOfflinePaymentProposal, [...RECORD_PAYMENT, /^7A/], 'What it pays'],
 ]) {
   test(routeName, ({ openApp, demo }) =>

@@ -2,9 +2,12 @@ import {
   addCalendarMonths,
   countMonthsBetween,
   endpoints,
+  formatBillingFrequency,
+  formatCents,
   formatDate,
   getMonthStart,
   MAX_DUE_DAY,
+  prorateDuesCents,
   type BillingSettings,
   type CalendarDate,
 } from '@hoa/contract';
@@ -26,11 +29,6 @@ const PERIOD_OPTIONS: ChoiceOption<number>[] = [
   { value: 12, label: 'Yearly' },
 ];
 
-const PRORATION_OPTIONS: ChoiceOption<boolean>[] = [
-  { value: true, label: 'Same per year' },
-  { value: false, label: 'Same per bill' },
-];
-
 const MIN_MONTH_OPTION_COUNT = 3;
 
 /** Covers a whole period, so that any alignment of the periods can be chosen. */
@@ -49,6 +47,20 @@ function listMonthOptions(
   });
 }
 
+/** Names each option by what it makes of `duesCents`. */
+function listProrationOptions(
+  duesCents: number,
+  periodMonths: number,
+  newPeriodMonths: number,
+): ChoiceOption<boolean>[] {
+  const frequency = formatBillingFrequency(newPeriodMonths);
+  const proratedCents = prorateDuesCents(duesCents, periodMonths, newPeriodMonths);
+  return [
+    { value: true, label: `${formatCents(proratedCents)} ${frequency}` },
+    { value: false, label: `${formatCents(duesCents)} ${frequency}` },
+  ];
+}
+
 function BillingSettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
   const updateBillingSettings = useEndpointMutation(endpoints.updateBillingSettings);
   const { dueDay, billingPeriodMonths, lateFeeCents, gracePeriodDays } = settings;
@@ -64,6 +76,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
       shouldProrateDues: true,
     },
   });
+  const commonDuesCents = settings.duesGroups.find((group) => group.duesCents > 0)?.duesCents;
   const { control } = form;
   const [newPeriodMonths, newDueDay] = useWatch({ control, name: ['billingPeriodMonths', 'dueDay'] });
 
@@ -91,13 +104,14 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
         label="How often are dues billed?"
         options={PERIOD_OPTIONS}
       />
-      {newPeriodMonths !== billingPeriodMonths && settings.duesGroups.length > 0 && (
+      {newPeriodMonths !== billingPeriodMonths && commonDuesCents !== undefined && (
         <ChoiceField
           control={control}
           name="shouldProrateDues"
-          label="What does each unit pay?"
-          hint="You'll see the amounts before anything is saved."
-          options={PRORATION_OPTIONS}
+          label={`Dues of ${formatCents(commonDuesCents)} ${formatBillingFrequency(billingPeriodMonths)} become`}
+          hint="Other amounts change the same way."
+          options={listProrationOptions(commonDuesCents, billingPeriodMonths, newPeriodMonths)}
+          columnCount={1}
         />
       )}
       <NumberField
@@ -119,7 +133,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
         control={control}
         name="lateFeeCents"
         label="Late fee"
-        hint="Added once to dues that are paid late. Enter 0 for no fee."
+        hint="Added once to late dues. Enter 0 for no fee."
       />
       <NumberField
         control={control}

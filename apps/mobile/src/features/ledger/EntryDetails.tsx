@@ -33,7 +33,7 @@ export function EntryDetails({ entry }: { entry: LedgerEntryDetail }): ReactNode
       {memo !== '' && memo !== entry.title && <DetailRow label={LABELS[kind].memo} value={memo} />}
       {hasUnusedCredit && <DetailRow label="Kept as credit" value={formatCents(outstandingCents)} />}
       <DetailRow
-        label={authorName === null ? 'Added automatically' : `Added by ${authorName}`}
+        label={authorName === null ? 'Added to the ledger' : `Added by ${authorName}`}
         value={formatInstant(entry.createdAt, timeZone, 'medium')}
       />
       {entry.status !== 'void' && (

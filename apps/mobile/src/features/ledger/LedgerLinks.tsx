@@ -5,8 +5,9 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMembership } from '../../session/contexts';
-import { Button, ButtonRow, type ButtonProps } from '../../ui';
+import { Button, HStack, useIsLargeText, type ButtonProps } from '../../ui';
 
 interface LedgerLinksProps {
   unitId: string;
@@ -14,8 +15,14 @@ interface LedgerLinksProps {
   ledger: Ledger;
 }
 
+/** Takes half of a line, or a whole line with large text. */
 function LinkButton(props: ButtonProps): ReactNode {
-  return <Button variant="surface" shape="pill" {...props} />;
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  return (
+    <View style={{ flexGrow: 1, flexBasis }}>
+      <Button variant="surface" shape="pill" {...props} />
+    </View>
+  );
 }
 
 export function LedgerLinks({ unitId, ownershipId, ledger }: LedgerLinksProps): ReactNode {
@@ -23,7 +30,7 @@ export function LedgerLinks({ unitId, ownershipId, ledger }: LedgerLinksProps): 
   const isBoard = useMembership().role === 'board';
   const isRemindable = isBoard && ledger.balanceCents > 0 && ledger.closedOn === null;
   return (
-    <ButtonRow>
+    <HStack gap="sm" canWrap>
       {isBoard && (
         <LinkButton label="Unit details" icon={House} onPress={() => navigate('Unit', { unitId })} />
       )}
@@ -40,6 +47,6 @@ export function LedgerLinks({ unitId, ownershipId, ledger }: LedgerLinksProps): 
         />
       )}
       {isRemindable && <LinkButton label="Reminders" icon={BellRing} onPress={() => navigate('Reminders')} />}
-    </ButtonRow>
+    </HStack>
   );
 }

@@ -14,7 +14,9 @@ function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
       entry.paymentMethod === null
         ? entry.memo
         : formatPaymentMethod(entry.paymentMethod, entry.paymentDetail);
-    return [date, detail].filter(Boolean).join(' · ');
+    return [date, detail, entry.reversedCents === entry.amountCents && 'returned']
+      .filter(Boolean)
+      .join(' · ');
   }
   if (entry.status === 'paid') {
     return `Paid · due ${date}`;

@@ -18,7 +18,7 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/UnitRow';
 import { useFeedback } from '../../components/use-feedback';
-import { ChoiceField, TextButton, TextField, TitleBlock } from '../../ui';
+import { ChoiceField, HStack, TextButton, TextField, TitleBlock, VStack } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
@@ -72,11 +72,15 @@ export function OfflinePaymentForm({
   const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
   return (
     <FormScreen form={form} submitLabel="Save payment">
-      <TitleBlock
-        title={formatUnitName(proposal.unitLabel)}
-        subtitle={formatOwnerNames(proposal.ownerNames)}
-        badge={onChangeUnit && <TextButton label="Change unit" onPress={onChangeUnit} />}
-      />
+      <HStack gap="md" align="flex-start">
+        <VStack flex={1}>
+          <TitleBlock
+            title={formatUnitName(proposal.unitLabel)}
+            subtitle={formatOwnerNames(proposal.ownerNames)}
+          />
+        </VStack>
+        {onChangeUnit && <TextButton label="Change unit" onPress={onChangeUnit} />}
+      </HStack>
       <ProcessingPaymentBanner amountCents={proposal.processingPaymentCents} />
       <AmountField control={control} name="amountCents" label="Amount" />
       <ChoiceField

@@ -22,13 +22,6 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   return (
     <Section title="Ownership">
       <RowGroup>
-        {!isOwnUnit && (
-          <Row
-            leading={<IconTile icon={House} />}
-            title="This is my home"
-            onPress={() => navigation.navigate('LinkUnit', { unitId: unit.id, label: unit.label })}
-          />
-        )}
         <Row
           leading={<IconTile icon={KeyRound} />}
           title="Record a sale"
@@ -44,6 +37,13 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             onPress={() => navigation.navigate('Ledger', { unitId: unit.id, ownershipId: ownership.id })}
           />
         ))}
+        {!isOwnUnit && (
+          <Row
+            leading={<IconTile icon={House} />}
+            title="This is my home"
+            onPress={() => navigation.navigate('LinkUnit', { unitId: unit.id, label: unit.label })}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -14,7 +14,9 @@ function ContactLink({ icon, text, url }: { icon: IconGlyph; text: string; url: 
   return (
     <Touchable role="link" onPress={opening.run} style={styles.contact}>
       <Icon glyph={icon} />
-      <Text color="primary">{text}</Text>
+      <Text color="primary" style={styles.linkText}>
+        {text}
+      </Text>
     </Touchable>
   );
 }
@@ -30,7 +32,13 @@ export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit:
         subtitle={isOnApp ? 'On the app' : 'Not on the app yet'}
         onPress={onEdit}
       />
-      {email !== null && <ContactLink icon={Mail} text={email} url={`mailto:${encodeURIComponent(email)}`} />}
+      {email !== null && (
+        <ContactLink
+          icon={Mail}
+          text={email}
+          url={`mailto:${encodeURIComponent(email).replace('%40', '@')}`}
+        />
+      )}
       {phone !== null && <ContactLink icon={Phone} text={phone} url={`tel:${encodeURIComponent(phone)}`} />}
       {mailingAddress !== null && (
         <View style={styles.contact}>
@@ -51,4 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  linkText: { flex: 1, minWidth: 0 },
 });
