@@ -110,7 +110,7 @@ test('shows which listed unit already exists', async () => {
 test('shows the dues with their period', async () => {
   await openUnitScreen('Unit', { unitId: UNIT_ID }, { duesCents: 60000, billingPeriodMonths: 3 });
 
-  expect(await screen.findByText('$600.00 a quarter')).toBeVisible();
+  expect(await screen.findByText('$600.00 every 3 months')).toBeVisible();
 });
 
 test("opens a former owner's ledger", async () => {

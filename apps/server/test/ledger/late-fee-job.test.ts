@@ -113,14 +113,17 @@ test.each([
   [20000, 0],
   [17500, 0],
   [17499, 1],
-])('after a payment of %i cents toward dues of 20000, posts %i fees', async (amountCents, expectedFeeCount) => {
-  const { server, unit } = await createMarchDues();
-  await recordCheck(unit, { amountCents, receivedOn: '2027-03-10' });
+])(
+  'after a payment of %i cents toward dues of 20000, posts %i fees',
+  async (amountCents, expectedFeeCount) => {
+    const { server, unit } = await createMarchDues();
+    await recordCheck(unit, { amountCents, receivedOn: '2027-03-10' });
 
-  await runBillingJobs(server, '2027-03-17');
+    await runBillingJobs(server, '2027-03-17');
 
-  expect(await listCharges(unit, 'late_fee')).toHaveLength(expectedFeeCount);
-});
+    expect(await listCharges(unit, 'late_fee')).toHaveLength(expectedFeeCount);
+  },
+);
 
 test('posts a fee on wholly unpaid dues that are smaller than the fee', async () => {
   const { server, unit } = await createUnitFixture();

@@ -16,8 +16,6 @@ export const BASIS_POINTS_PER_WHOLE = 10_000;
 
 const MONTHS_PER_YEAR = 12;
 
-const FREQUENCY_LABELS: Record<number, string> = { 1: 'a month', 3: 'a quarter', 12: 'a year' };
-
 export interface BillingSchedule {
   nextDueDate: CalendarDate;
   billingPeriodMonths: number;
@@ -116,11 +114,6 @@ export function applyDuesChange(duesCents: number, change: DuesChange): number {
   return change.type === 'amount'
     ? change.duesCents
     : duesCents + Math.round((duesCents * change.basisPoints) / BASIS_POINTS_PER_WHOLE);
-}
-
-/** Completes an amount of dues: `a month`, `a quarter`, `every 6 months` or `a year`. */
-export function formatBillingFrequency(billingPeriodMonths: number): string {
-  return FREQUENCY_LABELS[billingPeriodMonths] ?? `every ${billingPeriodMonths} months`;
 }
 
 /** Formats a period as `March`, `Jan–Mar`, `2027` or `2027–2028`. */

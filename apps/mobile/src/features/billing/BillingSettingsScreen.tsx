@@ -2,9 +2,8 @@ import {
   addCalendarMonths,
   countMonthsBetween,
   endpoints,
-  formatBillingFrequency,
-  formatCents,
   formatDate,
+  formatDuesSchedule,
   getMonthStart,
   MAX_DUE_DAY,
   prorateDuesCents,
@@ -53,11 +52,13 @@ function listProrationOptions(
   periodMonths: number,
   newPeriodMonths: number,
 ): ChoiceOption<boolean>[] {
-  const frequency = formatBillingFrequency(newPeriodMonths);
   const proratedCents = prorateDuesCents(duesCents, periodMonths, newPeriodMonths);
   return [
-    { value: true, label: `${formatCents(proratedCents)} ${frequency}` },
-    { value: false, label: `${formatCents(duesCents)} ${frequency}` },
+    {
+      value: true,
+      label: formatDuesSchedule({ duesCents: proratedCents, billingPeriodMonths: newPeriodMonths }),
+    },
+    { value: false, label: formatDuesSchedule({ duesCents, billingPeriodMonths: newPeriodMonths }) },
   ];
 }
 
@@ -108,7 +109,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
         <ChoiceField
           control={control}
           name="shouldProrateDues"
-          label={`Dues of ${formatCents(commonDuesCents)} ${formatBillingFrequency(billingPeriodMonths)} become`}
+          label={`Dues of ${formatDuesSchedule({ duesCents: commonDuesCents, billingPeriodMonths })} become`}
           hint="Other amounts change the same way."
           options={listProrationOptions(commonDuesCents, billingPeriodMonths, newPeriodMonths)}
           columnCount={1}

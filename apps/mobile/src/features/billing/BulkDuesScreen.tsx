@@ -2,7 +2,6 @@ import {
   applyDuesChange,
   duesChangeSchema,
   endpoints,
-  formatBillingFrequency,
   formatCount,
   formatDate,
   formatPercentage,
@@ -78,7 +77,7 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
           control={form.control}
           name="duesCents"
           label="New dues"
-          hint={`What each unit pays ${formatBillingFrequency(billingPeriodMonths)}.`}
+          hint="What each unit pays on every due date."
         />
       ) : (
         <NumberField

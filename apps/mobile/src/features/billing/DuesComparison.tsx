@@ -1,4 +1,4 @@
-import { formatBillingFrequency, formatCents, formatCount, type DuesGroup } from '@hoa/contract';
+import { formatCents, formatCount, formatDuesSchedule, type DuesGroup } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { DetailRow, Row, RowGroup, RowValue } from '../../ui';
 import { countUnits, sumDuesCents } from './unit-choice';
@@ -44,7 +44,7 @@ export function DuesComparison({
       )}
       <DetailRow
         label="Total"
-        value={`${formatCents(sumDuesCents(groups, getNewDuesCents))} ${formatBillingFrequency(billingPeriodMonths)}`}
+        value={formatDuesSchedule({ duesCents: sumDuesCents(groups, getNewDuesCents), billingPeriodMonths })}
         isTotal
       />
     </RowGroup>

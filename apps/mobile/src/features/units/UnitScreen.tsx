@@ -1,10 +1,4 @@
-import {
-  endpoints,
-  formatBillingFrequency,
-  formatCents,
-  formatUnitName,
-  type UnitDetail,
-} from '@hoa/contract';
+import { endpoints, formatDuesSchedule, formatUnitName, type UnitDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -16,10 +10,6 @@ import type { ScreenProps } from '../../navigation/stack';
 import { DetailRow, HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
 import { OwnershipSection } from './OwnershipSection';
 import { ResidentCard } from './ResidentCard';
-
-function describeDues({ duesCents, billingPeriodMonths }: UnitDetail): string {
-  return duesCents > 0 ? `${formatCents(duesCents)} ${formatBillingFrequency(billingPeriodMonths)}` : 'None';
-}
 
 function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
@@ -68,7 +58,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
               trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
               onPress={() => navigation.navigate('Ledger', { unitId }, { pop: true })}
             />
-            <DetailRow label="Dues" value={describeDues(unit)} />
+            <DetailRow label="Dues" value={unit.duesCents > 0 ? formatDuesSchedule(unit) : 'None'} />
             <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
           </RowGroup>
           <ResidentSection unit={unit} />
