@@ -22,14 +22,8 @@ export function UnitSearchScreen({ sort, header, renderUnit, footer }: UnitSearc
     <ListScreen
       query={query}
       subject="the units"
-      header={
-        !hasNoUnits && (
-          <>
-            {header}
-            <SearchField label="Unit or name" onSearch={setSearch} />
-          </>
-        )
-      }
+      header={!hasNoUnits && header}
+      toolbar={!hasNoUnits && <SearchField label="Unit or name" onSearch={setSearch} />}
       renderItem={renderUnit}
       emptyState={hasNoUnits ? <AddUnitsPrompt /> : <NoMatches search={search} />}
       footer={footer}

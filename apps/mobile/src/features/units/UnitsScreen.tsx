@@ -71,23 +71,23 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): 
       query={query}
       subject="the units"
       header={
-        <>
-          <TabHeader
-            caption={summary ? describeSummary(summary) : communityName}
-            title="Dues"
-            action={<DuesMenu />}
-          />
-          {summary?.counts.all !== 0 && (
-            <>
-              <SearchField label="Unit or name" onSearch={setSearch} />
-              <FilterChips
-                options={filterOptions}
-                value={filter}
-                onChange={(value) => navigation.setParams({ filter: value })}
-              />
-            </>
-          )}
-        </>
+        <TabHeader
+          caption={summary ? describeSummary(summary) : communityName}
+          title="Dues"
+          action={<DuesMenu />}
+        />
+      }
+      toolbar={
+        summary?.counts.all !== 0 && (
+          <>
+            <SearchField label="Unit or name" onSearch={setSearch} />
+            <FilterChips
+              options={filterOptions}
+              value={filter}
+              onChange={(value) => navigation.setParams({ filter: value })}
+            />
+          </>
+        )
       }
       renderItem={(unit) => <UnitAccountRow unit={unit} />}
       emptyState={search === '' ? <NoUnits filter={filter} /> : <NoMatches search={search} />}
