@@ -1,5 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { addCalendarDays, endpoints, type MotionResult } from '@hoa/contract';
 import type { Demo } from './demo';
 
-export function seedMeetings(_demo: Demo): Promise<void> {
-  return Promise.resolve();
+const PAST_MEETING_DAYS_AGO = 20;
+const NEXT_MEETING_DAYS_AHEAD = 8;
+const ATTENDEE_UNIT_LABELS = ['1A', '2B', '3B', '4B'];
+
+const PAST_ITEMS = [
+  { summary: "Treasurer's report", note: 'Spending is on budget, and the reserve fund is on schedule.' },
+  { summary: 'Roof bids for Building 2', note: 'Two of the three bids are in. The last is due this month.' },
+  { summary: 'Landscaping contract' },
+  { summary: 'Guest parking' },
+  { summary: 'Payment plan for Unit 12C', note: 'The owner asked for six months.', isConfidential: true },
+];
+
+const PAST_MOTIONS: { text: string; result: MotionResult; isConfidential?: boolean }[] = [
+  { text: 'Approve the minutes of the last meeting', result: 'passed' },
+  { text: 'Renew the landscaping contract for one year', result: 'passed' },
+  { text: 'Limit guest parking to three nights', result: 'tabled' },
+  { text: 'Waive the late fees of Unit 12C', result: 'failed', isConfidential: true },
+];
+
+const PAST_MINUTES_TEXT = [
+  'Grace Kim called the meeting to order at 7:02 PM. All three board members were present, which is a quorum.',
+  'The board went over the two roof bids and agreed to wait for the third before choosing. The landscaper offered to hold this year’s price for another season.',
+  'During the open forum, Dana Reyes asked about cars left in the guest spaces. The board will count them for a month before deciding on a limit.',
+  'The meeting adjourned at 8:10 PM.',
+].join('\n\n');
+
+async function seedPublishedMeeting(demo: Demo): Promise<void> {
+  const { board } = demo.community;
+  demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO, '18:30');
+  const { id: meetingId } = await board.call(endpoints.createMeeting, {
+    date: addCalendarDays(demo.today, -PAST_MEETING_DAYS_AGO),
+    location: 'Clubhouse',
+  });
+  for (const item of PAST_ITEMS) {
+    await board.call(endpoints.createAgendaItem, { meetingId, ...item });
+  }
+  for (const motion of PAST_MOTIONS) {
+    await board.call(endpoints.createMotion, { meetingId, ...motion });
+  }
+  for (const label of ATTENDEE_UNIT_LABELS) {
+    const { name } = demo.getOwner(label).user;
+    await board.call(endpoints.setAttendance, { meetingId, name, isPresent: true });
+  }
+  const firstEdit = { baseRevision: 0, draftId: randomUUID(), editNumber: 1 };
+  await board.call(endpoints.saveMinutes, { meetingId, text: PAST_MINUTES_TEXT, ...firstEdit });
+  demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO - 1);
+  await board.call(endpoints.publishMeeting, { meetingId });
+}
+
+async function seedUpcomingMeeting(demo: Demo): Promise<void> {
+  const { board } = demo.community;
+  demo.server.context.clock.freezeAt(demo.now);
+  const { id: meetingId, agendaItems } = await board.call(endpoints.createMeeting, {
+    date: addCalendarDays(demo.today, NEXT_MEETING_DAYS_AHEAD),
+    location: 'Clubhouse',
+  });
+  await board.call(endpoints.createAgendaItem, { meetingId, summary: 'Choose a roofer for Building 2' });
+  for (const { id: agendaItemId } of agendaItems.filter(({ summary }) => summary.startsWith('Pool gate'))) {
+    const note = 'A self-closing latch costs $340 installed.';
+    await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, note });
+  }
+}
+
+export async function seedMeetings(demo: Demo): Promise<void> {
+  await seedPublishedMeeting(demo);
+  await seedUpcomingMeeting(demo);
 }

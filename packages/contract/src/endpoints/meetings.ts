@@ -1,3 +1,233 @@
+import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
+import {
+  calendarDateField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  instantField,
+  personNameField,
+} from '../fields';
+import { createPageEntries, pageFields } from '../pagination';
+import { LIMITS } from '../rules/limits';
+import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../rules/meetings';
 
-export const meetingEndpoints = defineEndpoints({});
+const COUNTER_MESSAGE = 'Use a whole number from 0 up.';
+
+export const meetingFields = {
+  /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
+  date: v.union([instantField, calendarDateField], 'Choose a date and time.'),
+  location: v.optional(createTextField(LIMITS.titleLength), ''),
+};
+
+export const agendaItemFields = {
+  summary: createRequiredTextField(LIMITS.titleLength, 'Say what the item is about.'),
+  note: v.optional(createTextField(LIMITS.descriptionLength)),
+  isConfidential: v.optional(v.boolean()),
+};
+
+export const motionFields = {
+  text: createRequiredTextField(LIMITS.descriptionLength, 'Write down what was moved.'),
+  result: v.picklist(MOTION_RESULTS, 'Choose how the vote went.'),
+  isConfidential: v.optional(v.boolean()),
+};
+
+const counterField = v.pipe(
+  v.number(COUNTER_MESSAGE),
+  v.safeInteger(COUNTER_MESSAGE),
+  v.minValue(0, COUNTER_MESSAGE),
+);
+
+/** Not trimmed: it is saved in mid-sentence, and the editor shows what was saved. */
+const minutesTextField = v.pipe(
+  v.string('Enter some text.'),
+  v.maxLength(
+    LIMITS.minutesLength,
+    `Use at most ${LIMITS.minutesLength.toLocaleString('en-US')} characters.`,
+  ),
+  v.check(
+    (text) => v.is(createTextField(LIMITS.minutesLength), text),
+    "This has a character that can't be saved.",
+  ),
+);
+
+const agendaItemSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(AGENDA_ITEM_KINDS),
+  /** The id of the request, event, violation or overdue unit. Null for a custom item. */
+  refId: v.nullable(v.string()),
+  /** Set for an overdue account, which may be that of a former owner. */
+  ownershipId: v.nullable(v.string()),
+  summary: v.string(),
+  /** The state of the record when the agenda was built, such as "Open 16 days". */
+  detail: v.string(),
+  note: v.string(),
+  isConfidential: v.boolean(),
+  isAlwaysConfidential: v.boolean(),
+});
+export type AgendaItem = v.InferOutput<typeof agendaItemSchema>;
+
+const motionSchema = v.object({
+  id: v.string(),
+  text: v.string(),
+  result: v.picklist(MOTION_RESULTS),
+  isConfidential: v.boolean(),
+});
+export type Motion = v.InferOutput<typeof motionSchema>;
+
+const meetingSummarySchema = v.object({
+  id: v.string(),
+  date: v.string(),
+  location: v.string(),
+  status: v.picklist(['draft', 'published']),
+  documentId: v.nullable(v.string()),
+});
+export type MeetingSummary = v.InferOutput<typeof meetingSummarySchema>;
+
+const meetingSchema = v.object({
+  ...meetingSummarySchema.entries,
+  agendaItems: v.array(agendaItemSchema),
+  agendaBuiltAt: v.string(),
+  attendees: v.array(v.string()),
+  motions: v.array(motionSchema),
+  minutesText: v.string(),
+  /** Increases with every save of `minutesText`. */
+  minutesRevision: v.number(),
+  /** Who saved `minutesText` last. Null before the first save, and once that account is deleted. */
+  minutesEditorName: v.nullable(v.string()),
+});
+export type Meeting = v.InferOutput<typeof meetingSchema>;
+
+/** Everything about a meeting that residents may read. */
+const publicMinutesSchema = v.object({
+  ...v.pick(meetingSchema, ['date', 'location', 'attendees', 'minutesText']).entries,
+  agendaItems: v.array(v.pick(agendaItemSchema, ['id', 'summary', 'note'])),
+  motions: v.array(motionSchema),
+  /** One sentence that counts the confidential items and motions. Null when there are none. */
+  confidentialSummary: v.nullable(v.string()),
+});
+export type PublicMinutes = v.InferOutput<typeof publicMinutesSchema>;
+
+const minutesPreviewSchema = v.object({
+  ...publicMinutesSchema.entries,
+  previewHash: v.string(),
+  pdfUrl: v.string(),
+});
+export type MinutesPreview = v.InferOutput<typeof minutesPreviewSchema>;
+
+export const meetingEndpoints = defineEndpoints({
+  listMeetings: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings',
+    access: 'board',
+    request: v.object(pageFields),
+    response: v.object({ ...createPageEntries(meetingSummarySchema) }),
+  },
+  createMeeting: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings',
+    access: 'board',
+    request: v.object({ ...meetingFields, id: v.optional(idField) }),
+    response: meetingSchema,
+  },
+  getMeeting: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+    response: meetingSchema,
+  },
+  updateMeeting: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+    request: v.object(meetingFields),
+  },
+  deleteMeeting: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+  },
+  refreshAgenda: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/refresh-agenda',
+    access: 'board',
+  },
+  createAgendaItem: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items',
+    access: 'board',
+    request: v.object({ ...agendaItemFields, id: v.optional(idField) }),
+    response: agendaItemSchema,
+  },
+  /** `summary` can change on a custom item only. */
+  updateAgendaItem: {
+    method: 'PATCH',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items/:agendaItemId',
+    access: 'board',
+    request: v.partial(v.object(agendaItemFields)),
+  },
+  deleteAgendaItem: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items/:agendaItemId',
+    access: 'board',
+  },
+  createMotion: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/motions',
+    access: 'board',
+    request: v.object({ ...motionFields, id: v.optional(idField) }),
+    response: motionSchema,
+  },
+  updateMotion: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/motions/:motionId',
+    access: 'board',
+    request: v.object(motionFields),
+  },
+  deleteMotion: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId/motions/:motionId',
+    access: 'board',
+  },
+  setAttendance: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/attendance',
+    access: 'board',
+    request: v.object({ name: personNameField, isPresent: v.boolean() }),
+  },
+  saveMinutes: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/minutes',
+    access: 'board',
+    request: v.object({
+      text: minutesTextField,
+      /** The `minutesRevision` that `text` was edited from. */
+      baseRevision: counterField,
+      /** Client-generated. Saves of one draft never conflict with each other, so a lost response is harmless. */
+      draftId: idField,
+      /** Increases with every edit of the draft, so that a delayed save cannot replace a later one. */
+      editNumber: counterField,
+    }),
+    response: v.pick(meetingSchema, ['minutesRevision']),
+  },
+  getMinutesPreview: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId/preview',
+    access: 'board',
+    response: minutesPreviewSchema,
+  },
+  downloadMinutesPreview: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId/preview/pdf',
+    access: 'board',
+    response: 'file',
+  },
+  /** With `previewHash`, publishing is refused if the public minutes differ from that preview. */
+  publishMeeting: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/publish',
+    access: 'board',
+    request: v.object({ previewHash: v.optional(createTextField(LIMITS.titleLength)) }),
+    response: v.object({ documentId: v.string() }),
+  },
+});

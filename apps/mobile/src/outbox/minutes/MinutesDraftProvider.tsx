@@ -1,0 +1,40 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { invalidateQueries } from '../../api/invalidation';
+import { useAppDispatch } from '../../api/store';
+import { useServices } from '../../services';
+import { useUserSession } from '../../session/contexts';
+import { useSetToast } from '../../ui';
+import { startDraftSender } from './draft-sender';
+import { createDraftStore } from './draft-store';
+import { saveDraft } from './save-draft';
+import { DraftStoreContext } from './use-drafts';
+
+/** Saves the signed-in user's minutes text whichever screen is open, also as the app moves to the background. */
+export function MinutesDraftProvider({ children }: { children: ReactNode }): ReactNode {
+  const services = useServices();
+  const session = useUserSession();
+  const dispatch = useAppDispatch();
+  const setToast = useSetToast();
+  const [store] = useState(() => createDraftStore(services, session.userId));
+
+  useEffect(() => {
+    const sender = startDraftSender({
+      store,
+      saveDraft: (draft) => saveDraft(session, dispatch, draft),
+      onRejection() {
+        dispatch(invalidateQueries());
+        setToast({ message: "Your meeting minutes weren't saved. What you typed is kept on this phone." });
+      },
+    });
+    const unsubscribeFromNetwork = services.networkMonitor.subscribe(sender.flush);
+    const appStateSubscription = AppState.addEventListener('change', sender.flush);
+    return () => {
+      sender.stop();
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+    };
+  }, [dispatch, services, session, setToast, store]);
+
+  return <DraftStoreContext value={store}>{children}</DraftStoreContext>;
+}

@@ -1,0 +1,83 @@
+import * as v from 'valibot';
+import type { Services } from '../../interfaces/services';
+import { createObservable } from '../../observable';
+
+/** A release that increments this must move the drafts of the previous key: they exist nowhere else. */
+const DRAFT_FORMAT_VERSION = 1;
+
+/** The input of `endpoints.saveMinutes`. */
+const storedDraftSchema = v.object({
+  communityId: v.string(),
+  meetingId: v.string(),
+  text: v.string(),
+  baseRevision: v.number(),
+  draftId: v.string(),
+  editNumber: v.number(),
+});
+
+const storedDraftsSchema = v.fallback(v.pipe(v.string(), v.parseJson(), v.array(storedDraftSchema)), []);
+
+/** Minutes text that the server has not confirmed. */
+export interface MinutesDraft extends v.InferOutput<typeof storedDraftSchema> {
+  /** The outcome of the last save. It is not restored at launch, so every draft is then sent again. */
+  failure?: { isTemporary: true } | { isTemporary: false; code: string; message: string };
+}
+
+type DraftEdit = Pick<MinutesDraft, 'communityId' | 'meetingId' | 'text' | 'baseRevision'>;
+
+/** One user's drafts, at most one per meeting. Every change is on disk before a listener hears of it. */
+export interface DraftStore {
+  getDrafts: () => MinutesDraft[];
+  findDraft: (meetingId: string) => MinutesDraft | undefined;
+  subscribe: (onChange: () => void) => () => void;
+  /** `edit.baseRevision` applies only when this edit starts a draft. */
+  recordEdit: (edit: DraftEdit) => void;
+  /** Replaces any draft of the meeting with a new one. */
+  startDraft: (edit: DraftEdit) => void;
+  updateDraft: (draftId: string, changes: Partial<MinutesDraft>) => void;
+  removeDraft: (meetingId: string) => void;
+  removeAllDrafts: () => void;
+}
+
+export function createDraftStore({ keyValueStorage, generateId }: Services, userId: string): DraftStore {
+  const storageKey = `minutes-drafts.v${DRAFT_FORMAT_VERSION}.${userId}`;
+  const drafts = createObservable<MinutesDraft[]>(
+    v.parse(storedDraftsSchema, keyValueStorage.getItem(storageKey)),
+  );
+
+  function saveDrafts(newDrafts: MinutesDraft[]): void {
+    if (newDrafts.length === 0) {
+      keyValueStorage.removeItem(storageKey);
+    } else {
+      keyValueStorage.setItem(storageKey, JSON.stringify(newDrafts));
+    }
+    drafts.setValue(newDrafts);
+  }
+
+  function listOtherDrafts(meetingId: string): MinutesDraft[] {
+    return drafts.getValue().filter((draft) => draft.meetingId !== meetingId);
+  }
+
+  const store: DraftStore = {
+    getDrafts: drafts.getValue,
+    findDraft: (meetingId) => drafts.getValue().find((draft) => draft.meetingId === meetingId),
+    subscribe: drafts.subscribe,
+    recordEdit(edit) {
+      const draft = store.findDraft(edit.meetingId);
+      if (draft === undefined) {
+        store.startDraft(edit);
+      } else {
+        store.updateDraft(draft.draftId, { text: edit.text, editNumber: draft.editNumber + 1 });
+      }
+    },
+    startDraft: (edit) =>
+      saveDrafts([...listOtherDrafts(edit.meetingId), { ...edit, draftId: generateId(), editNumber: 1 }]),
+    updateDraft: (draftId, changes) =>
+      saveDrafts(
+        drafts.getValue().map((draft) => (draft.draftId === draftId ? { ...draft, ...changes } : draft)),
+      ),
+    removeDraft: (meetingId) => saveDrafts(listOtherDrafts(meetingId)),
+    removeAllDrafts: () => saveDrafts([]),
+  };
+  return store;
+}

@@ -1,0 +1,74 @@
+import {
+  formatDate,
+  formatInstant,
+  formatMeetingTitle,
+  formatNames,
+  MOTION_RESULT_LABELS,
+  type PublicMinutes,
+} from '@hoa/contract';
+import { compact } from 'es-toolkit';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { renderPdf, type Block, type TableColumn } from '../../pdf';
+import { getCommunity } from '../communities';
+
+const MOTION_COLUMNS: TableColumn[] = [{ label: 'Motion' }, { label: 'Result', width: 70, align: 'right' }];
+
+function buildSection(heading: string, blocks: Block[]): Block[] {
+  return blocks.length === 0 ? [] : [{ type: 'heading', text: heading }, ...blocks];
+}
+
+function buildText(type: 'paragraph' | 'quote', text: string | null): Block[] {
+  return text ? [{ type, text }] : [];
+}
+
+function buildAgendaList({ agendaItems }: PublicMinutes): Block[] {
+  return agendaItems.flatMap(({ summary, note }): Block[] => [
+    { type: 'list', items: [summary] },
+    ...buildText('quote', note),
+  ]);
+}
+
+function buildMotionTable({ motions }: PublicMinutes): Block {
+  const rows = motions.map(({ text, result }) => [text, MOTION_RESULT_LABELS[result]]);
+  return { type: 'table', columns: MOTION_COLUMNS, rows };
+}
+
+function buildBody(minutes: PublicMinutes): Block[] {
+  const blocks = [
+    ...buildSection('Present', buildText('paragraph', formatNames(minutes.attendees))),
+    ...buildSection('Agenda', buildAgendaList(minutes)),
+    ...buildSection('Minutes', buildText('paragraph', minutes.minutesText)),
+    ...buildSection('Motions', minutes.motions.length === 0 ? [] : [buildMotionTable(minutes)]),
+    ...buildSection('Confidential matters', buildText('paragraph', minutes.confidentialSummary)),
+  ];
+  return blocks.length === 0 ? buildText('paragraph', 'No business was recorded.') : blocks;
+}
+
+export async function renderMinutesPdf(
+  database: Database,
+  { communityId, timeZone, now, today }: Member,
+  minutes: PublicMinutes,
+  variant: 'preview' | 'published',
+): Promise<{ title: string; pdf: Buffer }> {
+  const { name, mailingAddress } = await getCommunity(database, communityId);
+  const { date, location } = minutes;
+  const suffix = variant === 'preview' ? ' (draft)' : '';
+  const title = `Minutes of ${formatInstant(date, timeZone, 'long')}${suffix}`;
+  const facts = [formatInstant(date, timeZone, 'full'), formatInstant(date, timeZone, 'time'), location];
+  const closing =
+    variant === 'preview'
+      ? 'This is a draft. The board has not published it.'
+      : `Published on ${formatDate(today, 'long')} by the board of ${name}.`;
+  const blocks: Block[] = [
+    {
+      type: 'title',
+      text: `Minutes of the ${formatMeetingTitle(date, timeZone)}${suffix}`,
+      subtitle: compact(facts).join(' · '),
+    },
+    ...buildBody(minutes),
+    { type: 'paragraph', style: 'caption', text: closing },
+  ];
+  const letter = { sender: { name, address: mailingAddress ?? '' }, footer: title, blocks };
+  return { title, pdf: await renderPdf({ title, createdAt: now, letters: [letter] }) };
+}

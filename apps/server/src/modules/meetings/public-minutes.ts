@@ -1,0 +1,48 @@
+import {
+  AGENDA_ITEM_KINDS,
+  formatCount,
+  formatNames,
+  isAgendaNotePublic,
+  type AgendaItemKind,
+  type Meeting,
+  type PublicMinutes,
+} from '@hoa/contract';
+
+const ITEM_NOUNS: Record<AgendaItemKind, string> = {
+  request: 'maintenance request',
+  event: 'planned event',
+  violation: 'violation',
+  overdue_account: 'overdue account',
+  custom: 'board item',
+};
+
+function summarizeConfidentialItems({ agendaItems, motions }: Meeting): string | null {
+  const groups = [
+    ...AGENDA_ITEM_KINDS.map((kind) => ({
+      noun: ITEM_NOUNS[kind],
+      count: agendaItems.filter((item) => item.isConfidential && item.kind === kind).length,
+    })),
+    { noun: 'motion', count: motions.filter((motion) => motion.isConfidential).length },
+  ];
+  const phrases = groups.filter(({ count }) => count > 0).map(({ count, noun }) => formatCount(count, noun));
+  return phrases.length === 0 ? null : `For privacy, these minutes leave out ${formatNames(phrases)}.`;
+}
+
+/** The confidentiality boundary: the preview and the PDF read a meeting only through this result. */
+export function buildPublicMinutes(meeting: Meeting): PublicMinutes {
+  return {
+    date: meeting.date,
+    location: meeting.location,
+    attendees: meeting.attendees,
+    agendaItems: meeting.agendaItems
+      .filter((item) => !item.isConfidential)
+      .map((item) => ({
+        id: item.id,
+        summary: item.summary,
+        note: isAgendaNotePublic(item) ? item.note : '',
+      })),
+    minutesText: meeting.minutesText.trim(),
+    motions: meeting.motions.filter((motion) => !motion.isConfidential),
+    confidentialSummary: summarizeConfidentialItems(meeting),
+  };
+}

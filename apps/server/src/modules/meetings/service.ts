@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import {
+  applyAttendance,
+  DEFAULT_MEETING_TIME,
+  getZonedInstant,
+  isCalendarDate,
+  type Attendance,
+  type EndpointRequest,
+  type endpoints,
+  type Instant,
+  type Meeting,
+} from '@hoa/contract';
+import type { Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { isRepeatedCreate } from '../../db/idempotency';
+import { buildAgenda } from './agenda';
+import { lockDraftMeeting } from './locking';
+import { getMeeting } from './queries';
+
+function toInstant(date: string, timeZone: string): Instant {
+  return isCalendarDate(date) ? getZonedInstant(date, DEFAULT_MEETING_TIME, timeZone) : date;
+}
+
+export function createMeeting(
+  database: Database,
+  member: Member,
+  input: EndpointRequest<typeof endpoints.createMeeting>,
+): Promise<Meeting> {
+  const { id = randomUUID(), location } = input;
+  const { communityId, userId: createdBy, now } = member;
+  const date = toInstant(input.date, member.timeZone);
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'meetings', input.id))) {
+      await transaction
+        .insertInto('meetings')
+        .values({ id, communityId, date, location, agendaBuiltAt: now, createdBy, createdAt: now })
+        .execute();
+      await buildAgenda(transaction, member, id);
+    }
+    return getMeeting(transaction, member, id);
+  });
+}
+
+export function updateMeeting(
+  database: Database,
+  member: Member,
+  meetingId: string,
+  { date, location }: EndpointRequest<typeof endpoints.updateMeeting>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockDraftMeeting(transaction, member, meetingId);
+    await transaction
+      .updateTable('meetings')
+      .set({ date: toInstant(date, member.timeZone), location })
+      .where('id', '=', meetingId)
+      .execute();
+  });
+}
+
+export function deleteMeeting(database: Database, member: Member, meetingId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockDraftMeeting(transaction, member, meetingId);
+    await transaction.deleteFrom('meetings').where('id', '=', meetingId).execute();
+  });
+}
+
+export function setAttendance(
+  database: Database,
+  member: Member,
+  meetingId: string,
+  attendance: Attendance,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { attendees } = await lockDraftMeeting(transaction, member, meetingId);
+    await transaction
+      .updateTable('meetings')
+      .set({ attendees: applyAttendance(attendees, attendance) })
+      .where('id', '=', meetingId)
+      .execute();
+  });
+}
