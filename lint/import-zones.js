@@ -12,7 +12,8 @@ const SERVER_MODULE_LAYERS = [
   ['ledger', 'documents'],
   ['notifications'],
   ['communities'],
-  ['auth', 'files', 'audit-log'],
+  ['audit-log'],
+  ['auth', 'files'],
 ];
 
 function listEntries(directory) {

@@ -1,1 +1,8 @@
-export { createCsvResponse, toDollars, writeCsv, type CsvColumn } from './write-csv';
+export {
+  createCsvResponse,
+  formatCsvFile,
+  formatCsvRecords,
+  toDollars,
+  type CsvColumn,
+  type CsvValue,
+} from './write-csv';

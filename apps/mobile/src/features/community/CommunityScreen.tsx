@@ -1,13 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { formatTimeZone } from '../../components/time-zones';
 import type { ScreenProps } from '../../navigation/stack';
-import { HeaderButton, HeaderRight, IconTile, Row, RowGroup, TitleBlock } from '../../ui';
+import { HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
 import { DuesSection } from './DuesSection';
 
 const UNSET_TEXT = 'Not added yet';
@@ -44,6 +45,16 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
             />
           </RowGroup>
           <DuesSection community={community} />
+          <Section title="Records">
+            <RowGroup>
+              <Row
+                leading={<IconTile icon={Download} tone="primary" />}
+                title="Export everything"
+                subtitle="Spreadsheets, documents and photos"
+                onPress={() => navigation.navigate('Export')}
+              />
+            </RowGroup>
+          </Section>
         </>
       )}
     </QueryScreen>

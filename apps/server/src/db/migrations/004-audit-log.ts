@@ -13,7 +13,8 @@ const SCRIPT = `
     summary text not null,
     created_at timestamptz not null
   );
-  create index on audit_events (community_id, id);
+  create index on audit_events (community_id, created_at, id);
+  create index on audit_events (community_id, category, created_at, id);
 
   create function reject_audit_event_change() returns trigger language plpgsql as $$
     begin

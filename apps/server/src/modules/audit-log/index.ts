@@ -1,2 +1,2 @@
-export { recordAuditEvent } from './queries';
+export { recordAuditEvent, selectAuditAuthorName } from './queries';
 export { auditLogRoutes } from './routes';

@@ -1,3 +1,9 @@
-import type { Route } from '../../http/route';
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../http/route';
+import { listAuditEvents } from './queries';
 
-export const auditLogRoutes: Route[] = [];
+export const auditLogRoutes: Route[] = [
+  defineRoute(endpoints.listAuditEvents, ({ database }, { member, input }) =>
+    listAuditEvents(database, member.communityId, input),
+  ),
+];

@@ -1,0 +1,24 @@
+import type { CsvExport } from '../csv-export';
+import { ANNOUNCEMENT_EXPORTS } from './announcements';
+import { COMMUNITY_EXPORTS } from './community';
+import { EVENT_EXPORTS } from './events';
+import { LEDGER_EXPORTS } from './ledger';
+import { NOTICE_EXPORTS } from './notices';
+import { PAYMENT_EXPORTS } from './payments';
+import { PEOPLE_EXPORTS } from './people';
+import { REQUEST_EXPORTS } from './requests';
+import { UNIT_EXPORTS } from './units';
+import { VIOLATION_EXPORTS } from './violations';
+
+export const CSV_EXPORTS: CsvExport[] = [
+  ...COMMUNITY_EXPORTS,
+  ...UNIT_EXPORTS,
+  ...PEOPLE_EXPORTS,
+  ...LEDGER_EXPORTS,
+  ...PAYMENT_EXPORTS,
+  ...REQUEST_EXPORTS,
+  ...VIOLATION_EXPORTS,
+  ...NOTICE_EXPORTS,
+  ...EVENT_EXPORTS,
+  ...ANNOUNCEMENT_EXPORTS,
+];
