@@ -1,5 +1,5 @@
 import { ANDROID_CHANNEL_ID } from '@hoa/contract';
-import { partition, withTimeout, zip } from 'es-toolkit';
+import { partition, Semaphore, withTimeout, zip } from 'es-toolkit';
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import * as v from 'valibot';
 import type {
@@ -18,6 +18,8 @@ interface ExpoOptions {
 type TicketEntry = [token: string, ticket: PushTicket];
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+/** The limit that the SDK applies to one client. */
+const MAX_CONCURRENT_REQUESTS = 6;
 const DELIVERY_OPTIONS = { sound: 'default', priority: 'high', channelId: ANDROID_CHANNEL_ID } as const;
 
 /** Expo refuses a whole request whose tokens belong to several projects, and lists the tokens of each. */
@@ -25,6 +27,8 @@ const mixedProjectsErrorSchema = v.object({
   code: v.literal('PUSH_TOO_MANY_EXPERIENCE_IDS'),
   details: v.record(v.string(), v.array(v.string())),
 });
+
+const requestSemaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
 
 /** Drops the error's `message`, which quotes the device token. */
 function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
@@ -48,12 +52,17 @@ function assignTicket(messages: PushMessage[], ticket: PushTicket): TicketEntry[
 }
 
 /** The SDK cannot abort a request. A shared client would queue calls behind a stalled one and send them after their timeout. */
-function callExpo<Result>(
+async function callExpo<Result>(
   options: ExpoOptions,
   sendRequest: (client: Expo) => Promise<Result>,
 ): Promise<Result> {
   const client = new Expo({ accessToken: options.accessToken });
-  return withTimeout(() => sendRequest(client), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  await requestSemaphore.acquire();
+  try {
+    return await withTimeout(() => sendRequest(client), options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+  } finally {
+    requestSemaphore.release();
+  }
 }
 
 async function requestTickets(options: ExpoOptions, messages: PushMessage[]): Promise<TicketEntry[]> {

@@ -14,12 +14,26 @@ interface SmtpOptions {
 }
 
 const DEFAULT_TIMEOUT_MS = 30_000;
+/** Mail services refuse a client that opens many connections at once. */
+const MAX_CONNECTION_COUNT = 3;
+/** Bounds the whole send, with its wait for a pooled connection, as a multiple of `timeoutMs`. */
+const SEND_TIMEOUT_FACTOR = 2;
 
-/** A 5xx reply to AUTH or MAIL FROM is a fault in the settings instead: the e-mail can go out once they are fixed. */
+/** Matches a missing login (530), a refused sender (5.1.7, 5.1.8), a sending quota (5.4.5) or a policy (5.7.x). */
+const SENDER_FAULT_PATTERN = /^530|^\d{3}[ -]5\.(1\.[78]|4\.5|7\.\d+)\b/;
+
+/**
+ * A permanent refusal of the recipient or the message. A fault of the sender is retried instead, because the
+ * e-mail can go out once the settings are fixed. Servers often delay such a refusal until RCPT TO or DATA.
+ */
 const rejectionSchema = v.object({
   permanent: v.literal(true),
   command: v.picklist(['RCPT TO', 'DATA']),
   responseCode: v.number(),
+  response: v.pipe(
+    v.string(),
+    v.check((response) => !SENDER_FAULT_PATTERN.test(response)),
+  ),
 });
 
 function toMailOptions(email: Email, senderAddress: string): SendMailOptions {
@@ -52,6 +66,8 @@ export function createSmtpMailer(options: SmtpOptions): Mailer {
     host,
     port,
     ...credentials,
+    pool: true,
+    maxConnections: MAX_CONNECTION_COUNT,
     dnsTimeout: timeoutMs,
     connectionTimeout: timeoutMs,
     greetingTimeout: timeoutMs,
@@ -59,8 +75,9 @@ export function createSmtpMailer(options: SmtpOptions): Mailer {
   });
   return {
     async sendEmail(email) {
+      const signal = AbortSignal.timeout(timeoutMs * SEND_TIMEOUT_FACTOR);
       try {
-        await transport.sendMail(toMailOptions(email, senderAddress));
+        await transport.sendMail({ ...toMailOptions(email, senderAddress), signal });
       } catch (error) {
         if (v.is(rejectionSchema, error)) {
           throw new EmailRejectedError(

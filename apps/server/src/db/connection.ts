@@ -10,6 +10,8 @@ export type Transaction = KyselyTransaction<DB>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 20_000;
+/** Without TCP keep-alive, a query to a host that has disappeared would hold its connection forever. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -32,6 +34,8 @@ export async function connectDatabase(databaseUrl: string, logger: FastifyBaseLo
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
   });

@@ -1,6 +1,13 @@
 import type { ErrorBody } from '@hoa/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseFull, isDatabaseUnavailable } from '../db/failures';
 import { HttpError } from '../errors';
+import { ProcessorRejectionError } from '../interfaces/payment-processor';
+
+export function createStorageFullError(): HttpError {
+  const message = "The server is out of storage space, so this wasn't saved. Tell whoever runs it.";
+  return new HttpError(507, 'storage_full', message);
+}
 
 /** Fastify's own messages echo received values, so only their status code is kept. */
 function toHttpError(error: FastifyError): HttpError {
@@ -12,6 +19,23 @@ function toHttpError(error: FastifyError): HttpError {
   }
   if (String(error.code).startsWith('FST_') && error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError(error.statusCode, 'malformed_request', "We couldn't read that request.");
+  }
+  if (error instanceof ProcessorRejectionError) {
+    return new HttpError(
+      502,
+      'processor_rejected',
+      "Stripe wouldn't accept this. Tell whoever runs the server.",
+    );
+  }
+  if (isDatabaseFull(error)) {
+    return createStorageFullError();
+  }
+  if (isDatabaseUnavailable(error)) {
+    return new HttpError(
+      503,
+      'service_unavailable',
+      "HOA Board isn't available right now. Try again in a moment.",
+    );
   }
   return new HttpError(500, 'server_error', 'Something went wrong on our side. Try again.');
 }

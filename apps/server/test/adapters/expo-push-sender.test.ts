@@ -1,27 +1,18 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
-import { createGunzip } from 'node:zlib';
+import { delay, range } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { acceptMessages, startExpoServer } from '../support/expo';
 
 const DANA_TOKEN = 'ExponentPushToken[dana]';
 const TOM_TOKEN = 'ExponentPushToken[tom]';
 
-/** Takes `{ url, headers, body }` and returns `{ statusCode, body }`. */
 const handleRequest = vi.fn();
-let httpServer;
+let expoServer;
 let createExpoPushSender;
 
 beforeAll(async () => {
-  httpServer = createServer(async (request, response) => {
-    const { url, headers } = request;
-    const stream = headers['content-encoding'] === 'gzip' ? request.pipe(createGunzip()) : request;
-    const { statusCode = 200, body } = await handleRequest({ url, headers, body: await json(stream) });
-    response.writeHead(statusCode).end(JSON.stringify(body));
-  }).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
+  expoServer = await startExpoServer(handleRequest);
   // The SDK reads this variable when it is imported.
-  vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${httpServer.address().port}`);
+  vi.stubEnv('EXPO_BASE_URL', `http://127.0.0.1:${expoServer.port}`);
   ({ createExpoPushSender } = await import('../../src/adapters/expo-push-sender'));
 });
 
@@ -29,10 +20,7 @@ beforeEach(() => {
   handleRequest.mockReset();
 });
 
-afterAll(() => {
-  httpServer.close();
-  httpServer.closeAllConnections();
-});
+afterAll(() => expoServer.close());
 
 function buildMessage(to) {
   return {
@@ -41,10 +29,6 @@ function buildMessage(to) {
     body: 'Open it.',
     data: { kind: 'notice', refId: 'notice-1', communityId: 'community-1' },
   };
-}
-
-function acceptMessages({ body: messages }) {
-  return { body: { data: messages.map(({ to }) => ({ status: 'ok', id: `receipt:${to}` })) } };
 }
 
 function buildError(errorCode) {
@@ -130,4 +114,27 @@ test('maps the receipts that are available', async () => {
     first: { status: 'delivered' },
     second: { status: 'unregistered' },
   });
+});
+
+test.each([{}, { data: [] }])('throws on the empty reply %j', async (body) => {
+  handleRequest.mockReturnValue({ body });
+
+  await expect(createExpoPushSender({}).sendPushes([buildMessage(DANA_TOKEN)])).rejects.toThrow();
+});
+
+test('keeps at most six requests open', async () => {
+  const responseLatencyMs = 50;
+  const openRequests = new Set();
+  const openCounts = [];
+  handleRequest.mockImplementation(async (request) => {
+    openCounts.push(openRequests.add(request).size);
+    await delay(responseLatencyMs);
+    openRequests.delete(request);
+    return acceptMessages(request);
+  });
+  const sender = createExpoPushSender({});
+
+  await Promise.all(range(20).map(() => sender.sendPushes([buildMessage(DANA_TOKEN)])));
+
+  expect(Math.max(...openCounts)).toBeLessThanOrEqual(6);
 });

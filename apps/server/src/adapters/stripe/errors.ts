@@ -13,3 +13,10 @@ export function isRejection(error: unknown): error is Error {
 export function throwProcessorError(error: unknown): never {
   throw isRejection(error) ? new ProcessorRejectionError(error.message, { cause: error }) : error;
 }
+
+/** The SDK resolves any JSON body that has no `error` field, such as a gateway's reply, whatever its status. */
+export function assertSuccessfulResponse({ lastResponse }: Stripe.Response<object>): void {
+  if (lastResponse.statusCode >= 300) {
+    throw new Error(`Stripe request failed without an error object: statusCode=${lastResponse.statusCode}`);
+  }
+}

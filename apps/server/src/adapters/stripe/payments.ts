@@ -1,6 +1,6 @@
 import type Stripe from 'stripe';
 import type { PaymentKey, PaymentOperations, PaymentState } from '../../interfaces/payment-processor';
-import { isRejection, throwProcessorError } from './errors';
+import { assertSuccessfulResponse, isRejection, throwProcessorError } from './errors';
 import { describeMethod, getClientSecret, getExpanded, PAYMENT_METHOD_PARAMETERS } from './objects';
 
 const EXPAND_CHARGE = { expand: ['latest_charge'] };
@@ -53,7 +53,8 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
 
     async cancelPayment(key) {
       try {
-        await paymentIntents.cancel(key.paymentRef, {}, { stripeAccount: key.accountRef });
+        const intent = await paymentIntents.cancel(key.paymentRef, {}, { stripeAccount: key.accountRef });
+        assertSuccessfulResponse(intent);
         return { status: 'canceled' };
       } catch (error) {
         const state = await getStateAfterRejection(key, error);

@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
 import type { ProcessorReversal, ReversalOperations } from '../../interfaces/payment-processor';
-import { throwProcessorError } from './errors';
+import { assertSuccessfulResponse, throwProcessorError } from './errors';
 
 const PAGE_SIZE = 100;
 const MAX_LIST_LENGTH = 10_000;
@@ -26,12 +26,13 @@ function hasWithdrawnFunds(dispute: Stripe.Dispute): boolean {
 export function createReversalOperations(stripe: Stripe): ReversalOperations {
   return {
     async createRefund({ accountRef, paymentRef }, { amountCents, idempotencyKey }) {
-      await stripe.refunds
+      const refund = await stripe.refunds
         .create(
           { payment_intent: paymentRef, amount: amountCents, metadata: { idempotency_key: idempotencyKey } },
           { stripeAccount: accountRef, idempotencyKey },
         )
         .catch(throwProcessorError);
+      assertSuccessfulResponse(refund);
     },
 
     async listReversals({ accountRef, paymentRef }) {

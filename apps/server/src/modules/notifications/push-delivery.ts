@@ -16,7 +16,8 @@ interface ReceiptJob extends Omit<PushJob, 'deviceTokenIds'> {
   acceptedPushes: { deviceTokenId: string; receiptId: string }[];
 }
 
-const RECEIPT_DELAY_SECONDS = 15 * 60;
+/** Under load, Expo takes up to 30 minutes to create a receipt. */
+const RECEIPT_DELAY_SECONDS = 30 * 60;
 const FIRST_DEFERRAL_DELAY_SECONDS = 30;
 const MAX_DEFERRAL_COUNT = 8;
 

@@ -18,13 +18,15 @@ function createPendingError(): ConflictError {
   return new ConflictError('payment_pending', PAYMENT_PENDING_MESSAGE);
 }
 
-function explainRejection(error: unknown): never {
-  throw error instanceof ProcessorRejectionError
-    ? new ConflictError(
-        'online_payments_unavailable',
-        "Online payments aren't working right now. Tell your board.",
-      )
-    : error;
+function explainRejection({ logger }: Context, error: unknown): never {
+  if (!(error instanceof ProcessorRejectionError)) {
+    throw error;
+  }
+  logger.error({ err: error }, 'Processor rejected a payment');
+  throw new ConflictError(
+    'online_payments_unavailable',
+    "Online payments aren't working right now. Tell your board.",
+  );
 }
 
 async function findRepeatedSession(
@@ -71,7 +73,7 @@ export async function createPaymentSession(
   const description = `Payment for ${formatUnitName(unitLabel)}`;
   const payment = await paymentProcessor
     .createPayment({ accountRef, amountCents, description })
-    .catch(explainRejection);
+    .catch((error: unknown) => explainRejection(context, error));
   const attempt = { ...request, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
   const isInserted = await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [ownershipId]);
