@@ -11,6 +11,21 @@ import { routes } from './routes';
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
 
+/** Closing ends only the connections that are idle at that moment. A busy one would stay open for keep-alive. */
+function closeConnectionsAfterResponses(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (isClosing) {
+      app.server.closeIdleConnections();
+    }
+    done();
+  });
+}
+
 export async function createApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.logger,
@@ -22,6 +37,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new NotFoundError();
   });
+  closeConnectionsAfterResponses(app);
   app.decorateRequest('caller');
   await app.register(multipart, {
     limits: { fileSize: LIMITS.fileBytes, files: 1, fields: MAX_UPLOAD_FIELD_COUNT },

@@ -1,10 +1,11 @@
+import { pickBy } from 'es-toolkit';
 import * as v from 'valibot';
 import { ConfigurationError } from './errors';
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
 
-export const textSetting = v.pipe(v.string(), v.nonEmpty('is not set'));
+export const textSetting = v.string();
 export const portSetting = v.pipe(
   v.string(),
   v.digits('must be a port number'),
@@ -12,12 +13,13 @@ export const portSetting = v.pipe(
   v.maxValue(MAX_PORT, 'must be a port number'),
 );
 
-export const productionSettingsSchema = v.object({
+const productionFieldsSchema = v.object({
   DATABASE_URL: textSetting,
   HOST: v.optional(textSetting, '127.0.0.1'),
   PORT: v.optional(portSetting, '3000'),
   PUBLIC_URL: v.pipe(
     textSetting,
+    v.regex(/^https?:\/\//, 'must start with https:// or http://'),
     v.url('must be a URL'),
     v.transform((url) => url.replace(/\/$/, '')),
   ),
@@ -43,17 +45,42 @@ export const productionSettingsSchema = v.object({
   SMTP_PASSWORD: v.optional(textSetting),
   MAIL_FROM: textSetting,
   STRIPE_SECRET_KEY: textSetting,
-  STRIPE_PUBLISHABLE_KEY: textSetting,
+  // Every payer's phone receives this key, so a secret key must never pass for it.
+  STRIPE_PUBLISHABLE_KEY: v.pipe(textSetting, v.startsWith('pk_', 'must start with pk_')),
   STRIPE_WEBHOOK_SECRET: textSetting,
   EXPO_ACCESS_TOKEN: v.optional(textSetting),
 });
 
-/** Throws a `ConfigurationError` with one line per missing or invalid setting. It never prints a value. */
+export const productionSettingsSchema = v.pipe(
+  productionFieldsSchema,
+  v.forward(
+    v.check(
+      ({ SMTP_USER, SMTP_PASSWORD }) => (SMTP_USER === undefined) === (SMTP_PASSWORD === undefined),
+      'must be set together with SMTP_USER',
+    ),
+    ['SMTP_PASSWORD'],
+  ),
+  v.forward(
+    v.check(
+      ({ STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY }) =>
+        STRIPE_SECRET_KEY.includes('_live_') === STRIPE_PUBLISHABLE_KEY.includes('_live_'),
+      'must have the mode of STRIPE_SECRET_KEY: both live or both test',
+    ),
+    ['STRIPE_PUBLISHABLE_KEY'],
+  ),
+);
+export type ProductionConfiguration = v.InferOutput<typeof productionSettingsSchema>;
+
+/**
+ * Throws a `ConfigurationError` with one line per missing or invalid setting. It never prints a value.
+ * A blank setting counts as missing.
+ */
 export function parseConfiguration<Schema extends v.GenericSchema>(
   schema: Schema,
   environment: NodeJS.ProcessEnv,
 ): v.InferOutput<Schema> {
-  const result = v.safeParse(schema, environment, { message: 'is not set', abortPipeEarly: true });
+  const settings = pickBy(environment, (value) => value !== '');
+  const result = v.safeParse(schema, settings, { message: 'is not set', abortPipeEarly: true });
   if (!result.success) {
     throw new ConfigurationError(
       result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`).join('\n'),

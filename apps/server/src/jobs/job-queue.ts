@@ -8,6 +8,10 @@ export type JobQueue = PgBoss;
 const POOL_SIZE = 3;
 const WORKER_CONCURRENCY = 2;
 const BATCH_SIZE = 10;
+/** A new job wakes a worker through NOTIFY. A retried or delayed job is found only by polling. */
+const POLLING_INTERVAL_SECONDS = 10;
+/** How often to look for the jobs of a process that has died. */
+const SUPERVISION_INTERVAL_SECONDS = 15;
 
 /** With backoff capped at an hour, 80 retries span about three days of an outage. */
 const QUEUE_OPTIONS = {
@@ -56,6 +60,7 @@ export function defineQueue<Payload extends object>(
       const options = {
         batchSize: BATCH_SIZE,
         burstWhenBatchFull: true,
+        notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
         perJobResults: true,
         localConcurrency: WORKER_CONCURRENCY,
       } as const;
@@ -93,7 +98,13 @@ export async function startJobQueue(
   queueNames: string[],
   logger: FastifyBaseLogger,
 ): Promise<JobQueue> {
-  const jobQueue = new PgBoss({ connectionString: databaseUrl, max: POOL_SIZE, useListenNotify: true });
+  const jobQueue = new PgBoss({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    useListenNotify: true,
+    superviseIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
+    monitorIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
+  });
   jobQueue.on('error', (error) => logger.error({ err: error }, 'Job queue error'));
   await jobQueue.start();
   for (const queueName of queueNames) {

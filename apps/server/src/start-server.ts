@@ -1,0 +1,47 @@
+import { createApp } from './app';
+import type { ProductionConfiguration } from './configuration';
+import type { Context } from './context';
+import { ConfigurationError } from './errors';
+import { startScheduler } from './jobs/schedule';
+import { startWorkers } from './jobs/workers';
+import { createLogger } from './logger';
+import { ACCESS_TOKEN_LIFETIME_SECONDS, ATTEMPTS_PER_ADDRESS } from './modules/auth';
+import type { RunningServer } from './run-process';
+import { openStorage } from './storage';
+
+type Adapters = Pick<Context, 'clock' | 'mailer' | 'pushSender' | 'paymentProcessor' | 'fileStore'>;
+
+/** Migrates the database, then starts the HTTP listener, the queue workers and the scheduler. */
+export async function startServer(
+  configuration: ProductionConfiguration,
+  adapters: Adapters,
+): Promise<RunningServer> {
+  const logger = createLogger(configuration.LOG_LEVEL);
+  const storage = await openStorage(configuration.DATABASE_URL, logger);
+  const context: Context = {
+    ...adapters,
+    settings: {
+      publicUrl: configuration.PUBLIC_URL,
+      tokenSecret: configuration.TOKEN_SECRET,
+      accessTokenLifetimeSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
+      attemptsPerAddress: ATTEMPTS_PER_ADDRESS,
+      trustedProxies: configuration.TRUSTED_PROXIES,
+    },
+    logger,
+    database: storage.database,
+    jobQueue: storage.jobQueue,
+  };
+
+  const app = await createApp(context);
+  await app.listen({ host: configuration.HOST, port: configuration.PORT }).catch((error: Error) => {
+    throw new ConfigurationError(`Cannot listen on HOST and PORT: ${error.message}`);
+  });
+  await startWorkers(context);
+  await startScheduler(context);
+  return {
+    async stop() {
+      await app.close();
+      await storage.close();
+    },
+  };
+}

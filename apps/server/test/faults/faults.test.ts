@@ -1,0 +1,78 @@
+import { test } from 'vitest';
+import { startCluster } from './cluster';
+import { expectNoRepeatedNotifications, expectNothingLost } from './guarantees';
+import { deliverWebhook } from './operations';
+import { runWorkload } from './workload';
+
+test('loses nothing when processes are killed', async () => {
+  const cluster = await startCluster();
+
+  const expected = await runWorkload(cluster, {
+    faultInterval: 70,
+    injectFault: cluster.killAndReplaceProcess,
+  });
+
+  await expectNothingLost(cluster, expected);
+});
+
+test('loses nothing when database connections are cut', async () => {
+  const cluster = await startCluster();
+
+  const expected = await runWorkload(cluster, {
+    faultInterval: 40,
+    injectFault: cluster.databaseProxy.cutConnections,
+  });
+
+  await expectNothingLost(cluster, expected);
+});
+
+test('loses nothing when PostgreSQL terminates its sessions', async () => {
+  const cluster = await startCluster();
+
+  const expected = await runWorkload(cluster, {
+    faultInterval: 40,
+    injectFault: cluster.terminateDatabaseSessions,
+  });
+
+  await expectNothingLost(cluster, expected);
+});
+
+test('loses and repeats nothing when responses are dropped', async () => {
+  const cluster = await startCluster();
+  function dropResponses() {
+    cluster.abortRequests();
+    cluster.dropNextResponse();
+  }
+
+  const expected = await runWorkload(cluster, { faultInterval: 7, injectFault: dropResponses });
+
+  await expectNothingLost(cluster, expected);
+  expectNoRepeatedNotifications(cluster, expected);
+});
+
+test('loses and repeats nothing when webhooks arrive twice and in reverse order', async () => {
+  const cluster = await startCluster();
+  async function deliverReversedDuplicates() {
+    for (const event of cluster.stripe.events.splice(0).reverse()) {
+      await Promise.all([deliverWebhook(cluster, event), deliverWebhook(cluster, event)]);
+    }
+  }
+
+  const expected = await runWorkload(cluster, { faultInterval: 5, injectFault: deliverReversedDuplicates });
+
+  await expectNothingLost(cluster, expected);
+  expectNoRepeatedNotifications(cluster, expected);
+});
+
+test('loses and repeats nothing when SMTP and push are down', async () => {
+  const cluster = await startCluster();
+  cluster.smtpProxy.startOutage();
+  cluster.pushProxy.startOutage();
+
+  const expected = await runWorkload(cluster);
+  cluster.smtpProxy.endOutage();
+  cluster.pushProxy.endOutage();
+
+  await expectNothingLost(cluster, expected);
+  expectNoRepeatedNotifications(cluster, expected);
+});

@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import { parseConfiguration, productionSettingsSchema } from '../../src/configuration';
+import { FIXED_SETTINGS } from '../support/server-process';
+
+function parseSettings(overrides) {
+  const settings = { ...FIXED_SETTINGS, DATABASE_URL: 'postgres:///hoa', MEDIA_DIRECTORY: 'media' };
+  return parseConfiguration(productionSettingsSchema, { ...settings, ...overrides });
+}
+
+test('treats a blank optional setting as unset', () => {
+  const configuration = parseSettings({ SMTP_PORT: '', SMTP_USER: '' });
+
+  expect([configuration.SMTP_PORT, configuration.SMTP_USER]).toEqual([587, undefined]);
+});
+
+test('removes the trailing slash of PUBLIC_URL', () => {
+  expect(parseSettings({ PUBLIC_URL: 'https://hoa.example.com/' }).PUBLIC_URL).toBe(
+    'https://hoa.example.com',
+  );
+});
+
+test.each([
+  [{ PORT: '70000' }, 'PORT must be a port number'],
+  [{ PUBLIC_URL: 'hoa.example.com:3000' }, 'PUBLIC_URL must start with https:// or http://'],
+  [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET must have at least 32 characters'],
+  [{ SMTP_USER: 'board' }, 'SMTP_PASSWORD must be set together with SMTP_USER'],
+  [{ STRIPE_PUBLISHABLE_KEY: 'sk_test_secret' }, 'STRIPE_PUBLISHABLE_KEY must start with pk_'],
+  [
+    { STRIPE_SECRET_KEY: 'sk_live_secret' },
+    'STRIPE_PUBLISHABLE_KEY must have the mode of STRIPE_SECRET_KEY: both live or both test',
+  ],
+])('refuses %o without printing the value', (overrides, expectedMessage) => {
+  expect(() => parseSettings(overrides)).toThrow(expect.objectContaining({ message: expectedMessage }));
+});

@@ -1,0 +1,54 @@
+import { once } from 'node:events';
+import { Agent, request as createRequest } from 'node:http';
+import { expect, test, vi } from 'vitest';
+import { createProductionSettings, runNpmStart } from './support';
+
+/** Starts a server, and a keep-alive sign-in request whose body is sent only by `finishRequest`. */
+async function startBusyServer() {
+  const server = runNpmStart(await createProductionSettings());
+  const url = await server.waitForUrl();
+  const request = createRequest(`${url}/auth/login`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', expect: '100-continue' },
+    agent: new Agent({ keepAlive: true }),
+  });
+  await once(request, 'continue');
+
+  const isRefusingRequests = () =>
+    fetch(`${url}/health`).then(
+      (response) => !response.ok,
+      () => true,
+    );
+  return {
+    ...server,
+    waitUntilClosing: () => vi.waitUntil(isRefusingRequests, { timeout: 20_000 }),
+    async finishRequest() {
+      request.end(JSON.stringify({ email: 'dana@example.com', password: 'wrong-password' }));
+      const [response] = await once(request, 'response');
+      return response.resume();
+    },
+  };
+}
+
+test('answers a request that was in progress at SIGTERM', async () => {
+  const server = await startBusyServer();
+
+  server.signalProcess('SIGTERM');
+  await server.waitUntilClosing();
+
+  expect((await server.finishRequest()).statusCode).toBe(401);
+});
+
+test.each([
+  ['SIGTERM to npm', (server) => server.signalProcess('SIGTERM')],
+  ['SIGTERM to the process group', (server) => server.signalGroup('SIGTERM')],
+  ['SIGINT to the process group', (server) => server.signalGroup('SIGINT')],
+])('exits cleanly after its last request on %s', async (_description, sendSignal) => {
+  const server = await startBusyServer();
+
+  sendSignal(server);
+  await server.waitUntilClosing();
+  await server.finishRequest();
+
+  expect(await server.waitForExit()).toEqual({ exitCode: 0, errorLines: [] });
+});

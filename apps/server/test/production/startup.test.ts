@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { startDatabaseProxy } from '../support/tcp-proxy';
+import { createProductionSettings, runNpmStart } from './support';
+
+const DEV_ROUTES = [
+  ['GET', '/dev'],
+  ['GET', '/dev/status'],
+  ['GET', '/dev/emails'],
+  ['GET', '/dev/pushes'],
+  ['PUT', '/dev/clock'],
+  ['POST', '/dev/jobs/dues'],
+  ['POST', '/dev/payments/pi_1/confirm'],
+];
+
+test('names each missing setting', async () => {
+  const result = await runNpmStart({}).waitForExit();
+
+  expect(result).toEqual({
+    exitCode: 1,
+    errorLines: [
+      'DATABASE_URL is not set',
+      'PUBLIC_URL is not set',
+      'MEDIA_DIRECTORY is not set',
+      'TOKEN_SECRET is not set',
+      'SMTP_HOST is not set',
+      'MAIL_FROM is not set',
+      'STRIPE_SECRET_KEY is not set',
+      'STRIPE_PUBLISHABLE_KEY is not set',
+      'STRIPE_WEBHOOK_SECRET is not set',
+    ],
+  });
+});
+
+test('reports an unreachable database in one line', async () => {
+  const settings = await createProductionSettings();
+  const proxy = await startDatabaseProxy(settings.DATABASE_URL);
+  proxy.startOutage();
+
+  const result = await runNpmStart({ ...settings, DATABASE_URL: proxy.url }).waitForExit();
+
+  expect(result).toEqual({
+    exitCode: 1,
+    errorLines: [expect.stringContaining('Cannot connect to PostgreSQL at DATABASE_URL')],
+  });
+});
+
+test('reports an unusable media directory in one line', async () => {
+  const settings = { ...(await createProductionSettings()), MEDIA_DIRECTORY: import.meta.filename };
+
+  const { errorLines } = await runNpmStart(settings).waitForExit();
+
+  expect(errorLines).toEqual([expect.stringContaining('Cannot write to MEDIA_DIRECTORY')]);
+});
+
+test('reports a port in use in one line', async () => {
+  const settings = await createProductionSettings();
+  const { port } = new URL(await runNpmStart(settings).waitForUrl());
+
+  const { errorLines } = await runNpmStart({ ...settings, PORT: port }).waitForExit();
+
+  expect(errorLines).toEqual([expect.stringContaining('Cannot listen on HOST and PORT')]);
+});
+
+test('serves no /dev route', async () => {
+  const url = await runNpmStart(await createProductionSettings()).waitForUrl();
+
+  const responses = await Promise.all(DEV_ROUTES.map(([method, path]) => fetch(url + path, { method })));
+
+  expect(responses.map(({ status }) => status)).toEqual(DEV_ROUTES.map(() => 404));
+});
+
+test('starts two processes at once on an empty database', async () => {
+  const settings = await createProductionSettings();
+  async function startAndStop() {
+    const server = runNpmStart(settings);
+    const { status } = await fetch(`${await server.waitForUrl()}/health`);
+    server.signalProcess('SIGTERM');
+    return { status, ...(await server.waitForExit()) };
+  }
+
+  const results = await Promise.all([startAndStop(), startAndStop()]);
+
+  const expectedResult = { status: 200, exitCode: 0, errorLines: [] };
+  expect(results).toEqual([expectedResult, expectedResult]);
+});

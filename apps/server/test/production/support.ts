@@ -1,0 +1,7 @@
+import { spawnServer } from '../support/server-process';
+
+export { createProductionSettings } from '../support/server-process';
+
+export function runNpmStart(settings) {
+  return spawnServer(['npm', 'start', '--silent'], settings);
+}

@@ -1,0 +1,75 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
+import { onTestFinished } from 'vitest';
+import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
+import { REPOSITORY_DIRECTORY } from '../../dev/environment';
+
+export const FIXED_SETTINGS = {
+  PORT: '0',
+  PUBLIC_URL: 'https://hoa.example.com',
+  TOKEN_SECRET: 'test-secret-that-protects-no-real-data',
+  SMTP_HOST: '127.0.0.1',
+  MAIL_FROM: 'mail@example.com',
+  STRIPE_SECRET_KEY: 'sk_test_loopback',
+  STRIPE_PUBLISHABLE_KEY: 'pk_test_loopback',
+  STRIPE_WEBHOOK_SECRET: 'whsec_loopback',
+};
+
+/** Returns every required production setting, with an empty database and media directory for the current test. */
+export async function createProductionSettings() {
+  const databaseUrl = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
+  onTestFinished(async () => {
+    await dropDatabase(databaseUrl);
+    await rm(mediaDirectory, { recursive: true });
+  });
+  return {
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+    ...FIXED_SETTINGS,
+  };
+}
+
+/** Runs `command` in its own process group, with `settings` as its environment, until the current test ends. */
+export function spawnServer([command, ...commandArguments], settings) {
+  const child = spawn(command, commandArguments, {
+    cwd: REPOSITORY_DIRECTORY,
+    env: { PATH: process.env.PATH, npm_config_update_notifier: 'false', ...settings },
+    detached: true,
+  });
+  const exit = Promise.all([once(child, 'close'), text(child.stderr)]).then(([[exitCode], errorOutput]) => ({
+    exitCode,
+    errorLines: errorOutput.split('\n').filter(Boolean),
+  }));
+  const listening = Promise.withResolvers();
+  createInterface({ input: child.stdout }).on('line', (line) => {
+    const url = line.match(/Server listening at ([^"]+)/)?.[1];
+    if (url !== undefined) {
+      listening.resolve(url);
+    }
+  });
+
+  const signalGroup = (signal) => process.kill(-child.pid, signal);
+  onTestFinished(async () => {
+    if (child.exitCode === null && child.signalCode === null) {
+      signalGroup('SIGKILL');
+    }
+    await exit;
+  });
+
+  async function rejectOnExit() {
+    throw new Error(`Server exited before listening: ${JSON.stringify(await exit)}`);
+  }
+
+  return {
+    signalProcess: (signal) => child.kill(signal),
+    signalGroup,
+    waitForExit: () => exit,
+    waitForUrl: () => Promise.race([listening.promise, rejectOnExit()]),
+  };
+}
