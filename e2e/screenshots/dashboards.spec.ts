@@ -1,7 +1,39 @@
 import { endpoints } from '@hoa/contract';
-import { captureQueryStates, test } from '../support/screenshots';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  getText,
+  openTab,
+  tapButton,
+} from '../support';
+import {
+  captureQueryStates,
+  captureScreen,
+  createExtremeCommunity,
+  LONG_NAME,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
-test('HomeTab', ({ openApp, demo }) =>
+async function captureWithText(page, text, routeName, state) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, routeName, state);
+}
+
+async function captureFromHeading(page, name, routeName, state) {
+  await page.getByRole('heading', { name }).evaluate((heading) => heading.parentElement.scrollIntoView());
+  await captureScreen(page, routeName, state);
+}
+
+async function openMyHome(page) {
+  await openTab(page, 'More');
+  await tapButton(page, /My home/);
+}
+
+test('HomeTab states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
     account: demo.getOwner('4B'),
@@ -10,7 +42,15 @@ test('HomeTab', ({ openApp, demo }) =>
     expectedText: 'Amount due',
   }));
 
-test('TodayTab', ({ openApp, demo }) =>
+test('HomeTab variants', async ({ openApp, demo, server }) => {
+  await captureFromHeading(await openApp(demo.getOwner('4B')), 'Coming up', 'HomeTab', 'scrolled');
+  await captureWithText(await openApp(demo.getOwner('3C')), 'is processing', 'HomeTab', 'processing');
+  await captureWithText(await openApp(demo.getOwner('2A')), 'Your credit', 'HomeTab', 'credit');
+  const resident = await createResident(await createUnit(await createCommunity(server)));
+  await captureWithText(await openApp(resident), 'Nothing needs your attention.', 'HomeTab', 'empty');
+});
+
+test('TodayTab states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
     account: demo.community.board,
@@ -18,3 +58,59 @@ test('TodayTab', ({ openApp, demo }) =>
     endpoint: endpoints.getBoardDashboard,
     expectedText: 'Collected in March',
   }));
+
+test('TodayTab variants', async ({ openApp, demo, server }) => {
+  const page = await openApp(demo.community.board);
+  await captureFromHeading(page, 'Overdue accounts', 'TodayTab', 'scrolled');
+  await captureFromHeading(page, 'Notices to mail', 'TodayTab', 'scrolled-to-end');
+
+  const firstRunPage = await openApp((await createCommunity(server)).board);
+  await captureWithText(firstRunPage, 'Finish setting up', 'TodayTab', 'first-run');
+  await captureFromHeading(firstRunPage, 'Overdue accounts', 'TodayTab', 'empty');
+});
+
+test('MyHome states', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.community.board,
+    routeName: 'MyHome',
+    endpoint: endpoints.getResidentDashboard,
+    navigate: openMyHome,
+    expectedText: 'Dues and payments',
+  }));
+
+test('MyHome without a unit', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openMyHome(page);
+  await captureWithText(page, 'Which home is yours?', 'MyHome', 'empty');
+});
+
+test('a board member who owes on two units', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await community.board.call(endpoints.dismissSetup);
+  for (const label of ['1A', '7A']) {
+    const unit = await createUnit(community, { label });
+    await community.board.call(endpoints.linkMyUnit, { unitId: unit.id });
+    await createCharge(unit);
+  }
+  const page = await openApp(community.board);
+  await captureWithText(page, 'You owe', 'TodayTab', 'own-balance');
+  await openMyHome(page);
+  await captureWithText(page, 'Amount due', 'MyHome', 'several-units');
+});
+
+test('dashboards with extreme content', async ({ openApp, server }) => {
+  const { community, resident } = await createExtremeCommunity(server);
+  await resident.call(endpoints.createRequest, { title: LONG_NAME, category: 'other' });
+  await community.board.call(endpoints.dismissSetup);
+  await community.board.call(endpoints.rebuildDailyReport);
+  await captureWithText(await openApp(resident, NARROW_PHONE), 'Amount due', 'HomeTab', 'extreme');
+  await captureWithText(
+    await openApp(community.board, NARROW_PHONE),
+    'things need you',
+    'TodayTab',
+    'extreme',
+  );
+  const firstRunPage = await openApp((await createCommunity(server)).board, NARROW_PHONE);
+  await captureWithText(firstRunPage, 'Finish setting up', 'TodayTab', 'first-run-narrow');
+});

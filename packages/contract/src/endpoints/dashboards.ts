@@ -1,31 +1,67 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { idField } from '../fields';
+import { announcementSchema } from './announcements';
+import { dailyReportSchema } from './daily-reports';
+import { documentSchema } from './documents';
+import { eventSchema } from './events';
 import { monthlyCollectionSchema, overdueAccountSchema } from './ledger';
+import { noticeSummarySchema, receivedNoticeSchema } from './notices';
+import { openRequestCountsSchema, requestSummarySchema } from './requests';
+import { violationSummarySchema } from './violations';
 
-const balanceCardSchema = v.object({
+const ownBalanceSchema = v.object({
   unitId: v.string(),
   unitLabel: v.string(),
   balanceCents: v.number(),
+  /** A bank payment that has not cleared, and so is not in `balanceCents`; 0 if there is none. */
+  processingPaymentCents: v.number(),
+  isAutopayEnrolled: v.boolean(),
   /** The earliest due date among the open charges. */
   earliestDueDate: v.nullable(v.string()),
   /** The first dues that are not posted yet; null for a unit without dues. */
   nextDues: v.nullable(v.object({ dueDate: v.string(), amountCents: v.number() })),
 });
-export type UnitBalanceCard = v.InferOutput<typeof balanceCardSchema>;
+export type OwnBalance = v.InferOutput<typeof ownBalanceSchema>;
 
-const residentDashboardSchema = v.object({ today: v.string(), balance: v.nullable(balanceCardSchema) });
+/** What both dashboards show of the caller's own units. */
+const ownUnitEntries = { balances: v.array(ownBalanceSchema), unreadNotices: v.array(receivedNoticeSchema) };
+
+const residentDashboardSchema = v.object({
+  ...ownUnitEntries,
+  today: v.string(),
+  announcements: v.array(announcementSchema),
+  openRequests: v.array(requestSummarySchema),
+  events: v.array(eventSchema),
+  documents: v.array(documentSchema),
+});
 export type ResidentDashboard = v.InferOutput<typeof residentDashboardSchema>;
 
+const setupProgressSchema = v.object({
+  hasOtherMembers: v.boolean(),
+  hasUnits: v.boolean(),
+  acceptsOnlinePayments: v.boolean(),
+  hasBylaws: v.boolean(),
+});
+export type SetupProgress = v.InferOutput<typeof setupProgressSchema>;
+
 const boardDashboardSchema = v.object({
+  ...ownUnitEntries,
   today: v.string(),
   inviteCode: v.string(),
+  /** Null once the board has dismissed the checklist or the community is no longer new. */
+  setup: v.nullable(setupProgressSchema),
+  /** The latest report with its top items; null before the first is built. */
+  dailyReport: v.nullable(dailyReportSchema),
   overdue: v.object({
     accountCount: v.number(),
     overdueCents: v.number(),
     accounts: v.array(overdueAccountSchema),
   }),
   collections: v.array(monthlyCollectionSchema),
+  openRequestCounts: openRequestCountsSchema,
+  violationsAwaitingAction: v.object({ count: v.number(), items: v.array(violationSummarySchema) }),
+  noticesToMail: v.object({ count: v.number(), items: v.array(noticeSummarySchema) }),
+  joinRequestCount: v.number(),
 });
 export type BoardDashboard = v.InferOutput<typeof boardDashboardSchema>;
 
@@ -34,7 +70,6 @@ export const dashboardEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/dashboards/resident',
     access: 'member',
-    request: v.object({ unitId: v.optional(idField) }),
     response: residentDashboardSchema,
   },
   getBoardDashboard: {
@@ -42,5 +77,10 @@ export const dashboardEndpoints = defineEndpoints({
     url: '/communities/:communityId/dashboards/board',
     access: 'board',
     response: boardDashboardSchema,
+  },
+  dismissSetup: {
+    method: 'DELETE',
+    url: '/communities/:communityId/dashboards/board/setup',
+    access: 'board',
   },
 });

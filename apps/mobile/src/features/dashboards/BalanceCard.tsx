@@ -1,16 +1,35 @@
-import { formatCents, formatRecentDate, type CalendarDate, type UnitBalanceCard } from '@hoa/contract';
+import { formatCents, formatRecentDate, type CalendarDate, type OwnBalance } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../services';
-import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack } from '../../ui';
+import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack, type IconGlyph } from '../../ui';
 
 interface BalanceCardProps {
-  balance: UnitBalanceCard;
+  balance: OwnBalance;
   today: CalendarDate;
 }
 
-function PaidUpCard({ balance: { balanceCents, nextDues }, today }: BalanceCardProps): ReactNode {
+function StatusLine({ icon, text }: { icon: IconGlyph; text: string }): ReactNode {
+  return (
+    <HStack gap="sm">
+      <Icon glyph={icon} color="accent" size={sizes.smallIcon} />
+      <Text variant="caption" color="accent">
+        {text}
+      </Text>
+    </HStack>
+  );
+}
+
+function ProcessingLine({ amountCents }: { amountCents: number }): ReactNode {
+  const text = `Your ${formatCents(amountCents)} bank payment is processing. It clears in a few business days.`;
+  return <StatusLine icon={Landmark} text={text} />;
+}
+
+function PaidUpCard({ balance, today }: BalanceCardProps): ReactNode {
+  const { balanceCents, processingPaymentCents, nextDues, isAutopayEnrolled } = balance;
   const nextDuesText =
     nextDues &&
     `Next dues ${formatCents(nextDues.amountCents)} on ${formatRecentDate(nextDues.dueDate, today)}`;
@@ -19,36 +38,25 @@ function PaidUpCard({ balance: { balanceCents, nextDues }, today }: BalanceCardP
       <VStack accessible>
         <Text color="onHeroMuted">{balanceCents < 0 ? 'Your credit' : 'Balance'}</Text>
         <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
-        <HStack gap="sm">
-          <Icon glyph={CircleCheck} color="accent" size={sizes.smallIcon} />
-          <Text variant="caption" color="accent">
-            {['Paid up', nextDuesText].filter(Boolean).join(' · ')}
-          </Text>
-        </HStack>
+        <VStack gap="xs">
+          <StatusLine icon={CircleCheck} text={['Paid up', nextDuesText].filter(Boolean).join(' · ')} />
+          {isAutopayEnrolled && <StatusLine icon={Repeat} text="Autopay is on" />}
+          {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
+        </VStack>
       </VStack>
     </HeroCard>
   );
 }
 
-function AmountDueCard({
-  balance: { unitId, balanceCents, earliestDueDate, nextDues },
-  today,
-}: BalanceCardProps): ReactNode {
+function PayAction({ balance }: { balance: OwnBalance }): ReactNode {
+  const { unitId, balanceCents, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const dates = [
-    earliestDueDate && `Due ${formatRecentDate(earliestDueDate, today)}`,
-    nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`,
-  ];
+  if (processingPaymentCents > 0) {
+    return <ProcessingLine amountCents={processingPaymentCents} />;
+  }
   return (
-    <HeroCard>
-      <VStack accessible>
-        <Text color="onHeroMuted">Amount due</Text>
-        <DisplayText color="onHero">{formatCents(balanceCents)}</DisplayText>
-        <Text variant="caption" color="onHeroMuted">
-          {dates.filter(Boolean).join(' · ')}
-        </Text>
-      </VStack>
+    <VStack gap="sm">
       <Button
         label={`Pay ${formatCents(balanceCents)}`}
         variant="accent"
@@ -60,6 +68,26 @@ function AmountDueCard({
           Connect to the internet to pay.
         </Text>
       )}
+    </VStack>
+  );
+}
+
+function AmountDueCard({ balance, today }: BalanceCardProps): ReactNode {
+  const { balanceCents, earliestDueDate, nextDues, isAutopayEnrolled } = balance;
+  const dates = [
+    earliestDueDate && `Due ${formatRecentDate(earliestDueDate, today)}`,
+    nextDues && `Next ${isAutopayEnrolled ? 'autopay' : 'dues'} ${formatRecentDate(nextDues.dueDate, today)}`,
+  ];
+  return (
+    <HeroCard>
+      <VStack accessible>
+        <Text color="onHeroMuted">Amount due</Text>
+        <DisplayText color="onHero">{formatCents(balanceCents)}</DisplayText>
+        <Text variant="caption" color="onHeroMuted">
+          {dates.filter(Boolean).join(' · ')}
+        </Text>
+      </VStack>
+      <PayAction balance={balance} />
     </HeroCard>
   );
 }

@@ -1,41 +1,37 @@
 import type { BoardDashboard } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
-import { IconTile, Row, RowGroup, Section } from '../../ui';
+import { RowSection } from './RowSection';
+import { buildSeeAllAction } from './see-all-action';
+import { useBoardTabs } from './use-board-tabs';
 
-export function OverdueAccounts({ overdue }: Pick<BoardDashboard, 'overdue'>): ReactNode {
+export function OverdueAccounts({
+  overdue: { accountCount, accounts },
+}: Pick<BoardDashboard, 'overdue'>): ReactNode {
   const navigation = useNavigation();
-  const seeAllAction = {
-    label: `See all ${overdue.accountCount}`,
-    onPress: () => navigation.navigate('Tabs', { screen: 'UnitsTab', params: { filter: 'overdue' } }),
-  };
+  const { openOverdueUnits } = useBoardTabs();
   return (
-    <Section
+    <RowSection
       title="Overdue accounts"
-      action={overdue.accountCount > overdue.accounts.length ? seeAllAction : undefined}
+      action={buildSeeAllAction({ count: accountCount, items: accounts }, openOverdueUnits)}
+      emptyMessage="Nobody is overdue."
     >
-      <RowGroup>
-        {overdue.accountCount === 0 && (
-          <Row leading={<IconTile icon={CircleCheck} tone="primary" />} title="Nobody is overdue." />
-        )}
-        {overdue.accounts.map(
-          ({ ownershipId, unitId, unitLabel, ownerNames, isFormerOwner, overdueCents, daysOverdue }) => (
-            <UnitRow
-              key={ownershipId}
-              label={unitLabel}
-              ownerNames={ownerNames}
-              detail={isFormerOwner ? 'Former owner' : undefined}
-              tone={getOverdueTone(daysOverdue)}
-              trailing={<UnitBalance balanceCents={overdueCents} daysOverdue={daysOverdue} />}
-              onPress={() =>
-                navigation.navigate('Ledger', isFormerOwner ? { unitId, ownershipId } : { unitId })
-              }
-            />
-          ),
-        )}
-      </RowGroup>
-    </Section>
+      {accounts.map(
+        ({ ownershipId, unitId, unitLabel, ownerNames, isFormerOwner, overdueCents, daysOverdue }) => (
+          <UnitRow
+            key={ownershipId}
+            label={unitLabel}
+            ownerNames={ownerNames}
+            detail={isFormerOwner ? 'Former owner' : undefined}
+            tone={getOverdueTone(daysOverdue)}
+            trailing={<UnitBalance balanceCents={overdueCents} daysOverdue={daysOverdue} />}
+            onPress={() =>
+              navigation.navigate('Ledger', isFormerOwner ? { unitId, ownershipId } : { unitId })
+            }
+          />
+        ),
+      )}
+    </RowSection>
   );
 }

@@ -1,15 +1,13 @@
 import { endpoints, formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Sun from 'lucide-react-native/icons/sun';
-import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
-import { NoUnitState } from '../../components/NoUnitState';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAccount, useMembership } from '../../session/contexts';
-import { Avatar, EmptyState, getInitials, TabHeader, Touchable } from '../../ui';
-import { BalanceCard } from './BalanceCard';
+import { Avatar, getInitials, TabHeader, Touchable } from '../../ui';
+import { OwnUnitSummary } from './OwnUnitSummary';
+import { ResidentSections } from './ResidentSections';
 
 function Greeting(): ReactNode {
   const navigation = useNavigation();
@@ -34,24 +32,13 @@ function Greeting(): ReactNode {
 }
 
 export function ResidentDashboardScreen(): ReactNode {
-  const navigation = useNavigation();
-  const { unit } = useMembership();
-  const query = useEndpointQuery(endpoints.getResidentDashboard, { unitId: unit?.id });
+  const query = useEndpointQuery(endpoints.getResidentDashboard, {});
   return (
     <QueryScreen query={query} subject="your home" header={<Greeting />} skeleton={<DashboardSkeleton />}>
-      {({ balance, today }) => (
+      {(dashboard) => (
         <>
-          {balance === null ? <NoUnitState /> : <BalanceCard balance={balance} today={today} />}
-          <EmptyState
-            icon={Sun}
-            title="Nothing needs your attention."
-            message="Requests, notices and events will show up here."
-            action={{
-              label: 'Report a problem',
-              icon: Wrench,
-              onPress: () => navigation.navigate('NewRequest'),
-            }}
-          />
+          <OwnUnitSummary dashboard={dashboard} />
+          <ResidentSections dashboard={dashboard} />
         </>
       )}
     </QueryScreen>

@@ -1,10 +1,10 @@
 import type { RequestComment } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getQueuedBadge } from '../../components/queued-requests';
 import { useRelativeTime } from '../../components/relative-time';
 import type { OutboxItem } from '../../outbox/items';
 import { Avatar, Card, HStack, spacing, Text } from '../../ui';
-import { getQueuedBadge } from './queued-requests';
 
 interface CommentBubbleProps {
   comment: RequestComment;

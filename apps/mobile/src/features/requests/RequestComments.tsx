@@ -1,11 +1,11 @@
 import type { RequestDetail } from '@hoa/contract';
 import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useUnsentItems } from '../../components/queued-requests';
 import { mergeById } from '../../outbox/merge-by-id';
 import { useAccount, useMembership } from '../../session/contexts';
 import { Footnote, Section, useScrollIntoView } from '../../ui';
 import { CommentBubble } from './CommentBubble';
-import { useUnsentItems } from './queued-requests';
 
 /** Scrolls itself into view whenever `count` grows. */
 function ScrollAnchor({ count }: { count: number }): ReactNode {

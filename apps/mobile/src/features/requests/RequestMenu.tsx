@@ -5,8 +5,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { useUnsentItems } from '../../components/queued-requests';
 import { ActionMenu, HeaderRight, type MenuAction } from '../../ui';
-import { useUnsentItems } from './queued-requests';
 import { usePermittedTransition, useStatusChange } from './use-status-change';
 
 interface RequestMenuProps {

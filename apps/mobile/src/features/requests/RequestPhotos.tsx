@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import type { Photo, PhotoUpload } from '../../components/photos/photo';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { PhotoPrompt } from '../../components/photos/PhotoPrompt';
+import { useUnsentItems } from '../../components/queued-requests';
 import { isRejected, type PhotoItem } from '../../outbox/items';
 import { mergeById } from '../../outbox/merge-by-id';
 import type { SenderState } from '../../outbox/outbox-sender';
 import { useOutboxActions, useSenderState } from '../../outbox/use-outbox';
 import { useIsOnline, useServices } from '../../services';
-import { useUnsentItems } from './queued-requests';
 import { useRequestQueue } from './use-request-queue';
 
 function getUpload(item: PhotoItem, senderState: SenderState, isOnline: boolean): PhotoUpload {

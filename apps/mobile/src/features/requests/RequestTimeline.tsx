@@ -17,10 +17,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
+import { getQueuedBadge, useQueuedDetail } from '../../components/queued-requests';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import type { RequestItem } from '../../outbox/items';
 import { useMembership } from '../../session/contexts';
-import { getQueuedBadge, useQueuedDetail } from './queued-requests';
 
 const MARKERS_BY_EVENT: Partial<Record<RequestEvent, Pick<TimelineStep, 'icon' | 'tone'>>> = {
   start: { icon: Wrench, tone: 'info' },

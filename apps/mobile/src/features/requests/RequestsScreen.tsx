@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
+import { RequestListRow } from '../../components/RequestListRow';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useOutboxItems } from '../../outbox/use-outbox';
@@ -11,7 +12,6 @@ import { useMembership, type CurrentMembership } from '../../session/contexts';
 import { FilterChips, IconButton, RowGroup, SearchField, TabHeader } from '../../ui';
 import { NoRequests } from './NoRequests';
 import { RejectedItems } from './RejectedItems';
-import { RequestListRow } from './RequestListRow';
 import { useRequestList } from './use-request-list';
 
 const FILTER_LABELS: Record<RequestFilter, string> = { open: 'Open', resolved: 'Resolved', closed: 'Closed' };

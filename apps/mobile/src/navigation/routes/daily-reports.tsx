@@ -1,12 +1,15 @@
 import { DailyReportScreen } from '../../features/daily-reports/DailyReportScreen';
+import { DailyReportsScreen } from '../../features/daily-reports/DailyReportsScreen';
 import { Stack } from '../stack';
 
 export type DailyReportRoutes = {
-  DailyReport: { reportId: string } | undefined;
+  DailyReport: { reportId: string };
+  DailyReports: undefined;
 };
 
 export const dailyReportScreens = (
   <>
     <Stack.Screen name="DailyReport" component={DailyReportScreen} options={{ title: 'Daily report' }} />
+    <Stack.Screen name="DailyReports" component={DailyReportsScreen} options={{ title: 'Daily reports' }} />
   </>
 );

@@ -1,2 +1,3 @@
-export { dailyReportRoutes } from './routes';
 export { runDailyReportJob } from './daily-report-job';
+export { findLatestReport } from './queries';
+export { dailyReportRoutes } from './routes';

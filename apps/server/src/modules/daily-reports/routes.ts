@@ -1,3 +1,14 @@
-import type { Route } from '../../http/route';
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../http/route';
+import { getReport, listReports } from './queries';
+import { rebuildReport } from './service';
 
-export const dailyReportRoutes: Route[] = [];
+export const dailyReportRoutes: Route[] = [
+  defineRoute(endpoints.rebuildDailyReport, ({ database }, { member }) => rebuildReport(database, member)),
+  defineRoute(endpoints.listDailyReports, ({ database }, { member, input }) =>
+    listReports(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.getDailyReport, ({ database }, { member, params, input }) =>
+    getReport(database, member, params.reportId, input),
+  ),
+];

@@ -1,23 +1,74 @@
 import type { BoardDashboard } from '@hoa/contract';
-import type { Member } from '../../context';
+import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { getCommunity } from '../communities';
+import { findLatestReport } from '../daily-reports';
+import { countJoinRequests } from '../join-requests';
 import { getOverdueTotals, listMonthlyCollections, listOverdueAccounts } from '../ledger';
+import { countOpenRequests } from '../requests';
+import {
+  countViolations,
+  listNoticesToMail,
+  listUnreadNotices,
+  listViolationsAwaitingAction,
+} from '../violations';
+import { listOwnBalances } from './own-balances';
+import { getSetupState } from './setup';
 
 const CHART_MONTH_COUNT = 6;
-const OVERDUE_ACCOUNT_COUNT = 5;
+const OVERDUE_ACCOUNT_LIMIT = 5;
+const REPORT_ITEM_LIMIT = 3;
+const VIOLATION_LIMIT = 3;
+const NOTICE_LIMIT = 3;
 
-export async function getBoardDashboard(database: Database, member: Member): Promise<BoardDashboard> {
-  const [community, overdueTotals, accounts, collections] = await Promise.all([
-    getCommunity(database, member.communityId),
-    getOverdueTotals(database, member),
-    listOverdueAccounts(database, member, { minDaysOverdue: 1, limit: OVERDUE_ACCOUNT_COUNT }),
+async function getLedgerSections(
+  database: Database,
+  member: Member,
+): Promise<Pick<BoardDashboard, 'collections' | 'overdue' | 'balances'>> {
+  const [collections, totals, accounts, balances] = await Promise.all([
     listMonthlyCollections(database, member, CHART_MONTH_COUNT),
+    getOverdueTotals(database, member),
+    listOverdueAccounts(database, member, { minDaysOverdue: 1, limit: OVERDUE_ACCOUNT_LIMIT }),
+    listOwnBalances(database, member),
+  ]);
+  return { collections, overdue: { ...totals, accounts }, balances };
+}
+
+async function getViolationSections(
+  database: Database,
+  member: Member,
+): Promise<Pick<BoardDashboard, 'violationsAwaitingAction' | 'noticesToMail' | 'unreadNotices'>> {
+  const [counts, violations, notices, unreadNotices] = await Promise.all([
+    countViolations(database, member),
+    listViolationsAwaitingAction(database, member, VIOLATION_LIMIT),
+    listNoticesToMail(database, member.communityId),
+    listUnreadNotices(database, member),
   ]);
   return {
-    today: member.today,
-    inviteCode: community.inviteCode,
-    overdue: { ...overdueTotals, accounts },
-    collections,
+    violationsAwaitingAction: { count: counts.awaitingAction, items: violations },
+    noticesToMail: { count: notices.length, items: notices.slice(0, NOTICE_LIMIT) },
+    unreadNotices,
+  };
+}
+
+export async function getBoardDashboard(context: Context, member: Member): Promise<BoardDashboard> {
+  const { database } = context;
+  const { communityId, today } = member;
+  const [dailyReport, ledgerSections, setupState, violationSections, openRequestCounts, joinRequestCount] =
+    await Promise.all([
+      findLatestReport(database, member, REPORT_ITEM_LIMIT),
+      getLedgerSections(database, member),
+      getSetupState(context, member),
+      getViolationSections(database, member),
+      countOpenRequests(database, { communityId }),
+      countJoinRequests(database, communityId),
+    ]);
+  return {
+    ...ledgerSections,
+    ...setupState,
+    ...violationSections,
+    today,
+    dailyReport,
+    openRequestCounts,
+    joinRequestCount,
   };
 }

@@ -1,10 +1,11 @@
-import type { RequestDetail } from '@hoa/contract';
+import type { RequestDetail, RequestSummary } from '@hoa/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { isRejected, type OutboxItem, type RequestItem } from '../../outbox/items';
-import { useOutboxItems, useSenderState } from '../../outbox/use-outbox';
-import { useIsOnline } from '../../services';
-import type { BadgeProps } from '../../ui';
+import { isRejected, type OutboxItem, type RequestItem } from '../outbox/items';
+import { useOutboxItems, useSenderState } from '../outbox/use-outbox';
+import { useIsOnline } from '../services';
+import { useMembership } from '../session/contexts';
+import type { BadgeProps } from '../ui';
 
 /** Presents `item` like a request from the server, so that the same components show both. */
 export function buildQueuedRequest(item: RequestItem): RequestDetail {
@@ -27,6 +28,17 @@ export function buildQueuedRequest(item: RequestItem): RequestDetail {
     timeline: [],
     comments: [],
   };
+}
+
+/** Returns the community's requests in the outbox, newest first, except those among `listedRequests`. */
+export function useQueuedRequests(listedRequests: RequestSummary[]): RequestDetail[] {
+  const { communityId } = useMembership();
+  // After a lost response, a request is both in the outbox and in the server's list.
+  return useOutboxItems()
+    .filter((item) => item.type === 'request')
+    .filter((item) => item.communityId === communityId && !listedRequests.some(({ id }) => id === item.id))
+    .map(buildQueuedRequest)
+    .reverse();
 }
 
 /** Returns the unsent photos and comments of a request, and the request itself while it is queued. */

@@ -1,7 +1,7 @@
 import type { RequestSummary } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { RequestRow } from '../../components/RequestRow';
-import { describeItems, isRejected, type RequestItem } from '../../outbox/items';
+import { RequestRow } from './RequestRow';
+import { describeItems, isRejected, type RequestItem } from '../outbox/items';
 import { getQueuedBadge, useQueuedDetail, useUnsentItems } from './queued-requests';
 
 function QueuedRequestRow({ request, item }: { request: RequestSummary; item: RequestItem }): ReactNode {

@@ -1,0 +1,29 @@
+import { formatDailyReportHeadline, type DailyReport } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, HousesMotif, spacing, Text } from '../../ui';
+
+const MOTIF_WIDTH = 116;
+
+/** The dark band at the top of a `RowGroup`. */
+export function ReportHeadline({ report, caption }: { report: DailyReport; caption: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <View style={styles.motif}>
+        <HousesMotif width={MOTIF_WIDTH} color="onHeroMuted" />
+      </View>
+      <Text variant="caption" color="onHeroMuted">
+        {caption}
+      </Text>
+      <Text variant="title" color="onHero">
+        {formatDailyReportHeadline(report)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  band: { padding: spacing.lg, backgroundColor: colors.hero, overflow: 'hidden' },
+  motif: { position: 'absolute', right: spacing.xs, bottom: -spacing.xs, opacity: 0.25 },
+}));

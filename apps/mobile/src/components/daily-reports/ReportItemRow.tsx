@@ -1,0 +1,58 @@
+import type { DailyReportItem, DailyReportItemKind } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import Mail from 'lucide-react-native/icons/mail';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { Badge, IconTile, Row, type IconGlyph, type Tone } from '../../ui';
+
+const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> = {
+  cure_passed: { icon: Flag, tone: 'danger' },
+  overdue_account: { icon: Wallet, tone: 'warning' },
+  old_request: { icon: Wrench, tone: 'info' },
+  notice_to_mail: { icon: Mail, tone: 'warning' },
+  join_request: { icon: UserPlus, tone: 'info' },
+  cure_due: { icon: Flag, tone: 'warning' },
+  new_request: { icon: Wrench, tone: 'info' },
+  event: { icon: Calendar, tone: 'primary' },
+};
+
+export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
+  const { kind, refId, formerOwnershipId, isDone } = item;
+  const navigation = useNavigation();
+  const { icon, tone } = KIND_TILES[kind];
+
+  function openRecord(): void {
+    switch (kind) {
+      case 'cure_passed':
+      case 'cure_due':
+        return navigation.navigate('Violation', { violationId: refId });
+      case 'overdue_account':
+        return navigation.navigate('Ledger', { unitId: refId, ownershipId: formerOwnershipId ?? undefined });
+      case 'old_request':
+      case 'new_request':
+        return navigation.navigate('Request', { requestId: refId });
+      case 'notice_to_mail':
+        return navigation.navigate('Notice', { noticeId: refId });
+      case 'join_request':
+        return navigation.navigate('JoinRequests');
+      case 'event':
+        return navigation.navigate('Event', { eventId: refId });
+    }
+  }
+
+  return (
+    <Row
+      title={item.title}
+      titleColor={isDone ? 'textMuted' : 'text'}
+      subtitle={item.detail}
+      leading={<IconTile icon={icon} tone={isDone ? 'neutral' : tone} />}
+      trailing={isDone ? <Badge label="Done" tone="primary" icon={Check} /> : undefined}
+      onPress={openRecord}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import {
+  ALL_CLEAR_MESSAGE,
+  DAILY_REPORT_TIME,
+  formatDate,
+  formatInstant,
+  formatTimeOfDay,
+  type BoardDashboard,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Sun from 'lucide-react-native/icons/sun';
+import type { ReactNode } from 'react';
+import { ReportHeadline } from '../../components/daily-reports/ReportHeadline';
+import { ReportItemRow } from '../../components/daily-reports/ReportItemRow';
+import { useMembership } from '../../session/contexts';
+import { IconTile, Row, RowGroup, TextButton, Touchable } from '../../ui';
+import { hasOpenItems } from './board-totals';
+
+function MessageCard(rowProps: { title: string; subtitle: string; onPress: () => void }): ReactNode {
+  return (
+    <RowGroup>
+      <Row leading={<IconTile icon={Sun} tone="primary" />} {...rowProps} />
+    </RowGroup>
+  );
+}
+
+export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
+  const { dailyReport: report, today } = dashboard;
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  if (report === null) {
+    return (
+      <MessageCard
+        title={hasOpenItems(dashboard) ? 'No report yet.' : ALL_CLEAR_MESSAGE}
+        subtitle={`Your daily report arrives at ${formatTimeOfDay(DAILY_REPORT_TIME)}.`}
+        onPress={() => navigation.navigate('DailyReports')}
+      />
+    );
+  }
+
+  const buildTime =
+    report.date === today
+      ? formatInstant(report.builtAt, timeZone, 'time')
+      : formatDate(report.date, 'weekday');
+  const caption = `Daily report · ${buildTime}`;
+  const openReport = (): void => navigation.navigate('DailyReport', { reportId: report.id });
+  if (report.itemCount === 0) {
+    return <MessageCard title={ALL_CLEAR_MESSAGE} subtitle={caption} onPress={openReport} />;
+  }
+  return (
+    <RowGroup>
+      <Touchable onPress={openReport}>
+        <ReportHeadline report={report} caption={caption} />
+      </Touchable>
+      {report.items.map((item) => (
+        <ReportItemRow key={item.id} item={item} />
+      ))}
+      <TextButton label="See the full report" onPress={openReport} />
+    </RowGroup>
+  );
+}

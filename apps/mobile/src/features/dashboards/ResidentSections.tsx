@@ -1,0 +1,72 @@
+import type { ResidentDashboard } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Sun from 'lucide-react-native/icons/sun';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { AnnouncementRow } from '../../components/AnnouncementRow';
+import { DocumentRow } from '../../components/DocumentRow';
+import { EventRow } from '../../components/EventRow';
+import { useQueuedRequests } from '../../components/queued-requests';
+import { RequestListRow } from '../../components/RequestListRow';
+import { EmptyState } from '../../ui';
+import { RowSection } from './RowSection';
+
+export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
+  const { balances, unreadNotices, openRequests, announcements, events, documents } = dashboard;
+  const navigation = useNavigation();
+  const requests = [...useQueuedRequests(openRequests), ...openRequests];
+  const hasUnit = balances.length > 0;
+  const isPaidUp = balances.every((balance) => balance.balanceCents <= balance.processingPaymentCents);
+  const hasRows = [unreadNotices, requests, announcements, events, documents].some((rows) => rows.length > 0);
+  const openNewRequest = (): void => navigation.navigate('NewRequest');
+
+  if (hasUnit && isPaidUp && !hasRows) {
+    return (
+      <EmptyState
+        icon={Sun}
+        title="Nothing needs your attention."
+        message="Requests, notices and events will show up here."
+        action={{ label: 'Report a problem', icon: Wrench, onPress: openNewRequest }}
+      />
+    );
+  }
+  return (
+    <>
+      {hasUnit && (
+        <RowSection
+          title="Your requests"
+          action={{ label: 'New request', onPress: openNewRequest }}
+          emptyMessage="You have no open requests."
+        >
+          {requests.map((request) => (
+            <RequestListRow key={request.id} request={request} />
+          ))}
+        </RowSection>
+      )}
+      <RowSection
+        title="Announcements"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Announcements') }}
+      >
+        {announcements.map((announcement) => (
+          <AnnouncementRow key={announcement.id} announcement={announcement} />
+        ))}
+      </RowSection>
+      <RowSection
+        title="Coming up"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Tabs', { screen: 'EventsTab' }) }}
+      >
+        {events.map((event) => (
+          <EventRow key={event.id} event={event} />
+        ))}
+      </RowSection>
+      <RowSection
+        title="Recent documents"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Documents') }}
+      >
+        {documents.map((document) => (
+          <DocumentRow key={document.id} document={document} />
+        ))}
+      </RowSection>
+    </>
+  );
+}

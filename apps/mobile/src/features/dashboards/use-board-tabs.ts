@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+
+interface BoardTabs {
+  openOverdueUnits: () => void;
+  openRequests: () => void;
+  openViolations: () => void;
+}
+
+export function useBoardTabs(): BoardTabs {
+  const navigation = useNavigation();
+  return {
+    openOverdueUnits: () =>
+      navigation.navigate('Tabs', { screen: 'UnitsTab', params: { filter: 'overdue' } }),
+    openRequests: () => navigation.navigate('Tabs', { screen: 'RequestsTab' }),
+    openViolations: () => navigation.navigate('Tabs', { screen: 'ViolationsTab' }),
+  };
+}

@@ -1,0 +1,114 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import { createDevice, flushPendingWork, launchApp, pressButton, TODAY } from '../support';
+import { buildNotice, buildViolation } from '../violations/builders';
+import { buildBalance, buildReport, buildReportItem, getCurrentRoute } from './support';
+
+const NEW_SETUP = { hasOtherMembers: false, hasUnits: false, acceptsOnlinePayments: false, hasBylaws: false };
+
+function buildDashboard(fields = {}) {
+  return {
+    today: TODAY,
+    inviteCode: 'K7MP4XQD',
+    setup: null,
+    dailyReport: null,
+    balances: [],
+    unreadNotices: [],
+    overdue: { accountCount: 0, overdueCents: 0, accounts: [] },
+    collections: [],
+    openRequestCounts: { submitted: 0, inProgress: 0 },
+    violationsAwaitingAction: { count: 0, items: [] },
+    noticesToMail: { count: 0, items: [] },
+    joinRequestCount: 0,
+    ...fields,
+  };
+}
+
+async function launchWithDashboard(fields) {
+  const device = createDevice({ role: 'board' });
+  device.server.setResponse(endpoints.getBoardDashboard, buildDashboard(fields));
+  await launchApp(device);
+  await screen.findByRole('heading', { name: 'Overdue accounts' });
+  return device;
+}
+
+test('a new community shows the invite code, the checklist and "All clear."', async () => {
+  await launchWithDashboard({ setup: NEW_SETUP });
+
+  expect(screen.getByText('K7MP 4XQD')).toBeVisible();
+  expect(screen.getByText('1 of 4')).toBeVisible();
+  expect(screen.getByText('All clear.')).toBeVisible();
+});
+
+test('does not say "All clear." before the first report while a request is open', async () => {
+  await launchWithDashboard({ openRequestCounts: { submitted: 1, inProgress: 0 } });
+
+  expect(screen.getByText('No report yet.')).toBeVisible();
+});
+
+test('hides the checklist when every step is done', async () => {
+  await launchWithDashboard({
+    setup: { ...NEW_SETUP, hasUnits: true, acceptsOnlinePayments: true, hasBylaws: true },
+  });
+
+  expect(screen.queryByText('Finish setting up')).toBeNull();
+});
+
+test('hides the checklist when the board skips the rest', async () => {
+  const { server } = await launchWithDashboard({ setup: { ...NEW_SETUP, hasUnits: true } });
+  server.setResponse(endpoints.dismissSetup, () =>
+    server.setResponse(endpoints.getBoardDashboard, buildDashboard()),
+  );
+
+  await pressButton('Skip the rest');
+  await screen.findByText('You can do the rest any time from More.');
+  await flushPendingWork();
+
+  expect(screen.queryByText('Finish setting up')).toBeNull();
+});
+
+test.each([
+  [TODAY, 'Daily report · 7:00 AM'],
+  ['2027-03-09', 'Daily report · Tue, Mar 9'],
+])('labels the report of %s "%s"', async (date, expectedCaption) => {
+  await launchWithDashboard({ dailyReport: buildReport([buildReportItem()], { date }) });
+
+  expect(screen.getByText(expectedCaption)).toBeVisible();
+});
+
+test.each([
+  [/Add your units/, 'AddUnits', { setup: NEW_SETUP }],
+  [/Accept online payments/, 'OnlinePayments', { setup: NEW_SETUP }],
+  [/Upload your bylaws/, 'DocumentCategory', { setup: NEW_SETUP }],
+  ['See the full report', 'DailyReport', { dailyReport: buildReport([buildReportItem()]) }],
+  [/You owe \$200.00/, 'Pay', { balances: [buildBalance({ balanceCents: 20000 })] }],
+  [/Notice from the board/, 'Notice', { unreadNotices: [buildNotice({ isUnread: true })] }],
+  [/2 requests to join/, 'JoinRequests', { joinRequestCount: 2 }],
+  ['5 Requests', 'RequestsTab', { openRequestCounts: { submitted: 2, inProgress: 3 } }],
+  ['$2,850 Overdue', 'UnitsTab', { overdue: { accountCount: 11, overdueCents: 285000, accounts: [] } }],
+  [
+    /Fence/,
+    'Violation',
+    { violationsAwaitingAction: { count: 1, items: [buildViolation({ category: 'Fence' })] } },
+  ],
+  [/Needs mailing/, 'Notice', { noticesToMail: { count: 1, items: [buildNotice({ needsMailing: true })] } }],
+])('%s opens %s', async (buttonName, expectedRouteName, fields) => {
+  await launchWithDashboard(fields);
+
+  await pressButton(buttonName);
+
+  expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test("the chart shows a month's figures when it is chosen", async () => {
+  await launchWithDashboard({
+    collections: [
+      { monthStart: '2027-02-01', billedCents: 40000, collectedCents: 30000 },
+      { monthStart: '2027-03-01', billedCents: 40000, collectedCents: 0 },
+    ],
+  });
+
+  await pressButton('Feb: $300 collected of $400 billed');
+
+  expect(screen.getByText('75%')).toBeVisible();
+});

@@ -1,0 +1,127 @@
+import { endpoints } from '@hoa/contract';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAnnouncement } from '../announcements/builders';
+import { buildDocument } from '../documents/support';
+import { buildEvent } from '../events/support';
+import { buildRequest, submitRequest } from '../requests/support';
+import { createDevice, launchApp, pressButton, restartApp, setOnline, TODAY, UNIT_ID } from '../support';
+import { buildNotice } from '../violations/builders';
+import { buildBalance, getCurrentRoute } from './support';
+
+const EMPTY_MESSAGE = 'Nothing needs your attention.';
+
+async function launchWithDashboard({ role = 'resident', balances = [buildBalance()], ...fields } = {}) {
+  const units = balances.map(({ unitId, unitLabel }) => ({ id: unitId, label: unitLabel }));
+  const device = createDevice({ role, units });
+  device.server.setResponse(endpoints.getResidentDashboard, {
+    today: TODAY,
+    balances,
+    unreadNotices: [],
+    announcements: [],
+    openRequests: [],
+    events: [],
+    documents: [],
+    ...fields,
+  });
+  await launchApp(device, role === 'board' ? 'MyHome' : undefined);
+  return device;
+}
+
+describe('Home', () => {
+  test('says that nothing needs attention when it is empty', async () => {
+    await launchWithDashboard();
+
+    expect(await screen.findByText(EMPTY_MESSAGE)).toBeVisible();
+  });
+
+  test('is not empty while money is owed', async () => {
+    await launchWithDashboard({ balances: [buildBalance({ balanceCents: 20000 })] });
+
+    expect(await screen.findByRole('button', { name: 'Pay $200.00' })).toBeEnabled();
+    expect(screen.queryByText(EMPTY_MESSAGE)).toBeNull();
+  });
+
+  test.each([
+    ['Notice', /Notice from the board/, { unreadNotices: [buildNotice({ isUnread: true })] }],
+    ['Announcement', /Pool opens/, { announcements: [buildAnnouncement({ title: 'Pool opens' })] }],
+    ['Request', /Sprinkler leak/, { openRequests: [buildRequest({ title: 'Sprinkler leak' })] }],
+    ['Event', /Picnic/, { events: [buildEvent({ title: 'Picnic' })] }],
+    ['Document', /Budget/, { documents: [buildDocument({ title: 'Budget' })] }],
+  ])('opens the %s screen from its row', async (expectedRouteName, rowName, fields) => {
+    await launchWithDashboard(fields);
+
+    await pressButton(rowName);
+
+    expect(getCurrentRoute().name).toBe(expectedRouteName);
+  });
+
+  test('offers no Pay while a bank payment is processing', async () => {
+    await launchWithDashboard({
+      balances: [buildBalance({ balanceCents: 20000, processingPaymentCents: 20000 })],
+    });
+
+    expect(await screen.findByText(/Your \$200.00 bank payment is processing/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+  });
+
+  test('disables Pay offline', async () => {
+    const device = await launchWithDashboard({ balances: [buildBalance({ balanceCents: 20000 })] });
+    await screen.findByText('Amount due');
+
+    await setOnline(device, false);
+
+    expect(screen.getByRole('button', { name: 'Pay $200.00' })).toBeDisabled();
+  });
+
+  test.each([
+    ['Your credit', { balanceCents: -7550 }],
+    ['Autopay is on', { isAutopayEnrolled: true }],
+  ])('says "%s" for %j', async (expectedText, balanceFields) => {
+    await launchWithDashboard({ balances: [buildBalance(balanceFields)] });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test('switches to another own unit', async () => {
+    const otherBalance = buildBalance({ unitId: 'unit-2', unitLabel: '7A', balanceCents: 42500 });
+    await launchWithDashboard({ balances: [buildBalance(), otherBalance] });
+
+    await fireEvent.press(await screen.findByRole('tab', { name: 'Unit 7A' }));
+
+    expect(await screen.findByRole('button', { name: 'Pay $425.00' })).toBeVisible();
+    expect(screen.getByText('Maple Court · Unit 7A')).toBeVisible();
+  });
+
+  test('shows a request that was queued offline', async () => {
+    const device = await launchWithDashboard();
+    await screen.findByText(EMPTY_MESSAGE);
+    await setOnline(device, false);
+    await submitRequest({ title: 'Hallway light' });
+
+    await restartApp(device);
+
+    expect(await screen.findByRole('button', { name: /Hallway light/ })).toHaveTextContent(/Queued/);
+  });
+});
+
+describe('My home', () => {
+  test('asks a board member without a unit to link one', async () => {
+    await launchWithDashboard({ role: 'board', balances: [] });
+
+    await pressButton('Link my unit');
+
+    expect(getCurrentRoute().name).toBe('LinkUnit');
+  });
+
+  test.each([
+    [/Dues and payments/, { name: 'Ledger', params: { unitId: UNIT_ID } }],
+    [/Autopay/, { name: 'Autopay', params: { unitId: UNIT_ID } }],
+    [/Notices/, { name: 'Notices' }],
+  ])('%s opens %j', async (rowName, expectedRoute) => {
+    await launchWithDashboard({ role: 'board' });
+
+    await pressButton(rowName);
+
+    expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+});

@@ -1,0 +1,131 @@
+import {
+  countDaysBetween,
+  formatCents,
+  formatCount,
+  formatInstant,
+  formatUnitName,
+  getCalendarDate,
+  isPastCureDate,
+  type CalendarDate,
+  type CommunityEvent,
+  type CureDeadline,
+  type DailyReportItem,
+  type Instant,
+  type JoinRequest,
+  type NoticeSummary,
+  type OverdueAccount,
+  type RequestSummary,
+} from '@hoa/contract';
+import { MIN_DAYS_OVERDUE } from './thresholds';
+
+// An item names no person, because its text is kept after they delete their account.
+
+export interface NewItem extends Pick<DailyReportItem, 'kind' | 'refId' | 'title' | 'detail' | 'ageDays'> {
+  ownershipId?: string;
+  recordStatus?: string;
+}
+
+interface ZonedDate {
+  today: CalendarDate;
+  timeZone: string;
+}
+
+function joinDetails(...details: (string | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function countDaysSince(instant: Instant, { today, timeZone }: ZonedDate): number {
+  return countDaysBetween(getCalendarDate(instant, timeZone), today);
+}
+
+const relativeDayFormat = new Intl.RelativeTimeFormat('en-US', { numeric: 'auto' });
+
+/** Formats 2 as `2 days ago`, 0 as `today` and -1 as `tomorrow`. */
+function formatAge(ageDays: number): string {
+  return relativeDayFormat.format(-ageDays, 'day');
+}
+
+export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): NewItem {
+  const isPassed = isPastCureDate(violation.cureBy, today);
+  const ageDays = countDaysBetween(violation.cureBy, today);
+  return {
+    kind: isPassed ? 'cure_passed' : 'cure_due',
+    refId: violation.id,
+    recordStatus: violation.status,
+    title: violation.category,
+    detail: joinDetails(
+      formatUnitName(violation.unitLabel),
+      `${isPassed ? 'fix was due' : 'fix due'} ${formatAge(ageDays)}`,
+    ),
+    ageDays: Math.max(ageDays, 0),
+  };
+}
+
+export function buildOverdueItem(account: OverdueAccount): NewItem {
+  return {
+    kind: 'overdue_account',
+    refId: account.unitId,
+    ownershipId: account.ownershipId,
+    title: `${formatCents(account.overdueCents)} over ${MIN_DAYS_OVERDUE - 1} days late`,
+    detail: joinDetails(
+      formatUnitName(account.unitLabel),
+      account.isFormerOwner && 'former owner',
+      `overdue ${formatCount(account.daysOverdue, 'day')}`,
+    ),
+    ageDays: account.daysOverdue,
+  };
+}
+
+export function buildRequestItem(
+  kind: 'new_request' | 'old_request',
+  request: RequestSummary,
+  zonedDate: ZonedDate,
+): NewItem {
+  const ageDays = countDaysSince(request.createdAt, zonedDate);
+  return {
+    kind,
+    refId: request.id,
+    recordStatus: request.status,
+    title: request.title,
+    detail: joinDetails(
+      request.unitLabel === null ? 'Common area' : formatUnitName(request.unitLabel),
+      kind === 'new_request' ? `reported ${formatAge(ageDays)}` : `open ${formatCount(ageDays, 'day')}`,
+    ),
+    ageDays,
+  };
+}
+
+export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): NewItem {
+  return {
+    kind: 'notice_to_mail',
+    refId: notice.id,
+    title: `Notice: ${notice.category}`,
+    detail: joinDetails(formatUnitName(notice.unitLabel), 'Needs mailing'),
+    ageDays: countDaysBetween(notice.issuedOn, today),
+  };
+}
+
+export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): NewItem {
+  const ageDays = countDaysSince(joinRequest.createdAt, zonedDate);
+  return {
+    kind: 'join_request',
+    refId: joinRequest.id,
+    title: 'Request to join',
+    detail: joinDetails(formatUnitName(joinRequest.unitLabel), `asked ${formatAge(ageDays)}`),
+    ageDays,
+  };
+}
+
+export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): NewItem {
+  return {
+    kind: 'event',
+    refId: event.id,
+    recordStatus: event.status,
+    title: event.title,
+    detail: joinDetails(
+      formatInstant(event.start, timeZone, 'weekday'),
+      event.published ? formatInstant(event.start, timeZone, 'time') : 'Not published yet',
+    ),
+    ageDays: 0,
+  };
+}
