@@ -37,7 +37,7 @@ test('an old request is done once it is resolved', async () => {
 test.each([
   [20000, true],
   [15000, false],
-])('after a payment of %i cents on $200 overdue, isDone is %s', async (amountCents, expectedIsDone) => {
+])('after a payment of %i cents on 20000 overdue, isDone is %s', async (amountCents, expectedIsDone) => {
   const { community, unit } = await createFixture();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
 
