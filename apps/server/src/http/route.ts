@@ -18,6 +18,9 @@ declare module 'fastify' {
   }
 }
 
+/** A larger body can hold so many invalid list items that an error for each would exhaust the heap. */
+const MAX_FULLY_REPORTED_BODY_BYTES = 32 * 1024;
+
 /** Registers one or more URLs. A page or webhook outside the contract implements this type directly. */
 export type Route = (app: FastifyInstance, context: Context) => void;
 
@@ -33,12 +36,18 @@ type Handler<Target extends Endpoint> = (
   handlerArguments: HandlerArguments<Target>,
 ) => Promise<Target['response'] extends 'file' ? FileResponse : EndpointResponse<Target>>;
 
+/** A body without a declared length counts as large. */
+function hasLargeBody({ method, headers }: FastifyRequest): boolean {
+  return method !== 'GET' && Number(headers['content-length'] ?? Infinity) > MAX_FULLY_REPORTED_BODY_BYTES;
+}
+
 async function readHandlerArguments(endpoint: Endpoint, request: FastifyRequest): Promise<object> {
   const params = parsePathParameters(request.params);
   const { fields, file } = endpoint.isUpload
     ? await readUpload(request)
     : { fields: endpoint.method === 'GET' ? request.query : request.body, file: undefined };
-  const input = endpoint.request && parseRequest(endpoint.request, fields);
+  const input =
+    endpoint.request && parseRequest(endpoint.request, fields, { abortEarly: hasLargeBody(request) });
   return { ...request.getDecorator<object>('caller'), params, input, file, ipAddress: request.ip };
 }
 

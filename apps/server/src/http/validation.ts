@@ -11,11 +11,17 @@ function getDefaultMessage(issue: v.BaseIssue<unknown>): string {
   return issue.input === undefined ? 'This is required.' : "This isn't valid.";
 }
 
+/** With `abortEarly`, reports only the first invalid field. */
 export function parseRequest<Schema extends v.GenericSchema>(
   schema: Schema,
   input: unknown,
+  { abortEarly = false }: { abortEarly?: boolean } = {},
 ): v.InferOutput<Schema> {
-  const result = v.safeParse(schema, input ?? {}, { message: getDefaultMessage, abortPipeEarly: true });
+  const result = v.safeParse(schema, input ?? {}, {
+    message: getDefaultMessage,
+    abortPipeEarly: true,
+    abortEarly,
+  });
   if (result.success) {
     return result.output;
   }
