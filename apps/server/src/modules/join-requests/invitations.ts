@@ -14,6 +14,9 @@ export function sendInvitations(
     const { id, name, inviteCode } = await getCommunity(transaction, member.communityId);
     const residents = await markResidentsInvited(transaction, member, residentIds);
     const recipients = uniqBy(residents, (resident) => resident.email);
+    if (recipients.length === 0) {
+      return 0;
+    }
     await enqueueNotification(transaction, jobQueue, {
       communityId: id,
       kind: 'invitation',
