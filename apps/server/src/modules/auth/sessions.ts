@@ -53,19 +53,23 @@ export async function createSession(
   return issueTokens(transaction, context, await insertSession(transaction, userId, context.clock.getNow()));
 }
 
-export function refreshSession(context: Context, refreshToken: string): Promise<Session> {
+/** A rotated token that is used after its grace period may be a stolen copy, so it revokes its session. */
+export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
   const now = context.clock.getNow();
   const graceStart = addSecondsToInstant(now, -ROTATION_GRACE_SECONDS);
-  return context.database.transaction().execute(async (transaction) => {
-    const user = await transaction
+  const session = await context.database.transaction().execute(async (transaction) => {
+    const { rotatedAt, ...user } = await transaction
       .selectFrom('refreshTokens')
       .innerJoin('sessions', 'sessions.id', 'refreshTokens.sessionId')
-      .select(['sessionId', 'userId'])
+      .select(['sessionId', 'userId', 'rotatedAt'])
       .where('tokenHash', '=', hashToken(refreshToken))
       .where('expiresAt', '>', now)
-      .where((builder) => builder('rotatedAt', 'is', null).or('rotatedAt', '>', graceStart))
       .forNoKeyUpdate('sessions')
       .executeTakeFirstOrThrow(() => new UnauthorizedError());
+    if (rotatedAt !== null && rotatedAt <= graceStart) {
+      await revokeSession(transaction, refreshToken);
+      return undefined;
+    }
     await transaction
       .updateTable('refreshTokens')
       .set({ rotatedAt: now })
@@ -74,6 +78,10 @@ export function refreshSession(context: Context, refreshToken: string): Promise<
       .execute();
     return issueTokens(transaction, context, user);
   });
+  if (session === undefined) {
+    throw new UnauthorizedError();
+  }
+  return session;
 }
 
 export async function revokeSession(database: Database, refreshToken: string): Promise<void> {

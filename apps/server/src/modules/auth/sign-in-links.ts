@@ -8,11 +8,14 @@ import {
 import type { Context } from '../../context';
 import { renderEmail } from '../../email/render-email';
 import { HttpError } from '../../errors';
-import { limitAttempts, limitAttemptsByAddress } from './rate-limits';
+import { countAttempt, limitAttempts, limitAttemptsByAddress, resetAttempts } from './rate-limits';
 import { generateToken, hashToken } from './tokens';
 
 const LINK_REQUESTS_PER_EMAIL = 5;
 const MAX_WRONG_CODE_COUNT = 5;
+/** Every new code allows more guesses, so guesses are also limited per address over a whole day. */
+const CODE_ATTEMPTS_PER_EMAIL = 20;
+const CODE_WINDOW_MINUTES = 24 * 60;
 
 /** The hash is keyed, because a million codes are too few for a plain hash to hide one. */
 function hashCode({ settings }: Context, email: string, code: string): string {
@@ -71,8 +74,16 @@ export async function consumeLinkToken({ database, clock }: Context, token: stri
   return email;
 }
 
+function createCodeError(message: string): HttpError {
+  return new HttpError(400, 'invalid_code', message, { code: message });
+}
+
 /** Like `consumeLinkToken`. The row lock serializes guesses, and a wrong one commits before it is refused. */
 export async function consumeLinkCode(context: Context, email: string, code: string): Promise<string> {
+  const rateLimitKey = `link-code:${email}`;
+  if ((await countAttempt(context, rateLimitKey, CODE_WINDOW_MINUTES)) > CODE_ATTEMPTS_PER_EMAIL) {
+    throw createCodeError('Too many wrong codes today. Open the link in the e-mail instead.');
+  }
   const errorMessage = await context.database.transaction().execute(async (transaction) => {
     const link = await transaction
       .selectFrom('signInLinks')
@@ -94,10 +105,11 @@ export async function consumeLinkCode(context: Context, email: string, code: str
       return "That code isn't right. Check the newest e-mail.";
     }
     await transaction.deleteFrom('signInLinks').where('email', '=', email).execute();
+    await resetAttempts(transaction, rateLimitKey);
     return undefined;
   });
   if (errorMessage !== undefined) {
-    throw new HttpError(400, 'invalid_code', errorMessage, { code: errorMessage });
+    throw createCodeError(errorMessage);
   }
   return email;
 }
