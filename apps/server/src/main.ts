@@ -1,3 +1,4 @@
+import './check-node-version';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createDiskFileStore } from './adapters/disk-file-store';
 import { createExpoPushSender } from './adapters/expo-push-sender';

@@ -3,7 +3,6 @@ export {
   insertFile,
   openDownload,
   openPhotoDownload,
-  readFileBytes,
   releaseFiles,
   storeFile,
   writeFile,

@@ -3,7 +3,7 @@ import { buildFileName, FILE_EXTENSIONS, type StoredContentType } from '@hoa/con
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
-import { HttpError } from '../../errors';
+import { createStorageFullError } from '../../http/error-handler';
 import type { FileResponse } from '../../http/file-transfer';
 import type { FileContent, FileStore } from '../../interfaces/file-store';
 
@@ -30,8 +30,7 @@ export interface StoredFile {
 
 function throwWriteError(error: NodeJS.ErrnoException): never {
   if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
-    const message = "The server is out of storage space, so this wasn't saved. Tell whoever runs it.";
-    throw new HttpError(507, 'storage_full', message);
+    throw createStorageFullError();
   }
   throw error;
 }
@@ -92,10 +91,6 @@ export async function releaseFiles(transaction: Transaction, actor: Actor, fileI
     .set({ releasedAt: actor.now })
     .where(isAnyOf('id', fileIds))
     .execute();
-}
-
-export function readFileBytes(fileStore: FileStore, filePath: string): Promise<Buffer> {
-  return fileStore.readFile(filePath);
 }
 
 /** Returns the streamed response of a download route, named after `title`. The caller has checked access. */

@@ -3,7 +3,6 @@ import type { Context } from '../../context';
 import { renderEmail, type EmailContent } from '../../email/render-email';
 import { EmailRejectedError, type Email } from '../../interfaces/mailer';
 import { defineQueue } from '../../jobs/job-queue';
-import { readFileBytes } from '../files';
 import type { NotificationEmail } from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
@@ -33,7 +32,7 @@ function readAttachments(
   return Promise.all(
     attachments.map(async ({ fileName, filePath }) => ({
       fileName,
-      content: await readFileBytes(fileStore, filePath),
+      content: await fileStore.readFile(filePath),
     })),
   );
 }
