@@ -33,6 +33,9 @@ test.each([
   '75.50 CR',
   '$75.50 credit',
   'Credit 75.50',
+  '<75.50>',
+  '75.50 prepaid',
+  '$75.50 (credit)',
   -75.5,
 ])('reads %j as a credit', (cell) => {
   expect(parseAmountCents(cell)).toBe(-7550);

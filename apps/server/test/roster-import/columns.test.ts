@@ -5,12 +5,20 @@ const HEADERS_BY_FIELD = {
   owner_name: ['OWNER(S)', 'Homeowner', 'owner_name', 'Co-Owner', 'Name (Last, First)', 'Owner #2'],
   first_name: ['First Name', 'First', 'Owner1FirstName'],
   last_name: ['Surname', 'Last'],
-  email: ['E-mail', 'Email Address', 'Spouse email'],
+  email: ['E-mail', 'Email Address', 'Spouse email', 'Login email'],
   phone: ['Phone #', 'Cell', 'Home Phone'],
   street_address: ['Address', 'Property Address'],
   mailing_address: ['Mailing Address', 'Owner address', 'Billing City'],
   dues: ['2027 Monthly Dues ($)', 'HOA Fee', 'Assessment'],
-  balance: ['Balance as of 12/31/2026', 'Amount Due', 'Dues owed', 'Past due'],
+  balance: [
+    'Balance as of 12/31/2026',
+    'Amount Due',
+    'Dues owed',
+    'Past due',
+    'Balance (Credit)',
+    'Amount Owed (Credit)',
+    'Starting Bal',
+  ],
   credit: ['Prepaid', 'Credit balance'],
   ignored: [
     'Unit Type',
@@ -35,6 +43,24 @@ test('ignores a resident column beside an owner column', () => {
   expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
 });
 
+test("ignores the e-mail column that follows a tenant's name", () => {
+  const roster = parseLines(['Unit,Owner,Email,Tenant,Email', '1,Ana Silva,,Bo Lund,bo@example.com']);
+
+  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+});
+
+test.each([
+  ['Contact', 'ana@example.com', 'email'],
+  ['Contact', '(603) 555-0110', 'phone'],
+  ['Co-owner?', 'No', 'ignored'],
+])('maps %j with the value %j to %s', (header, value, expectedField) => {
+  expect(parseLines([`Unit,${header}`, `1,${value}`]).columns[1].field).toBe(expectedField);
+});
+
+test('refuses a column of cents', () => {
+  expect(parseLines(['unit,dues_cents', '1,20000']).errors).toEqual([matchRowMessage(1, 'is in cents')]);
+});
+
 test('applies a manual mapping to unknown headers', () => {
   const roster = parseLines(['Casa,Cuota', '7,200'], { columnFields: ['label', 'dues'] });
 
@@ -55,6 +81,13 @@ describe('label', () => {
       ['5 Elm St', '7 Elm St'],
     ],
     ['the house number and street', ['House #,Street', '5,Elm St', '5,Oak St'], ['5 Elm St', '5 Oak St']],
+    ['a plain number and the street', ['No.,Street', '5,Elm St', '7,Elm St'], ['5 Elm St', '7 Elm St']],
+    [
+      'the street without a row counter',
+      ['No.,Street', '1,5 Elm St', '2,7 Elm St'],
+      ['5 Elm St', '7 Elm St'],
+    ],
+    ['the phase and lot', ['Phase,Lot', 'I,1', 'II,1'], ['I 1', 'II 1']],
     ['the building and unit', ['Unit,Bldg', '1,A', '1,B'], ['A 1', 'B 1']],
     [
       'the address and unit',
@@ -64,6 +97,12 @@ describe('label', () => {
     ['the account as a last resort', ['Account #,Dues', '81,200'], ['81']],
   ])('is %s', (_source, lines, expectedLabels) => {
     expect(listLabels(parseLines(lines))).toEqual(expectedLabels);
+  });
+
+  test("is not the association's name", () => {
+    expect(parseLines(['Property,Owner', 'Elm Park,Ana Silva', 'Elm Park,Bo Lund']).errors).toEqual([
+      matchRowMessage(1, 'Choose the column'),
+    ]);
   });
 
   test('must be chosen when no column tells homes apart', () => {
@@ -88,6 +127,16 @@ describe('dues', () => {
   test('are not taken from a column for another period', () => {
     expect(parseLines(['Unit,Annual Dues', '1,1200']).errors).toEqual([
       matchRowMessage(1, 'bills every month'),
+    ]);
+  });
+
+  test('may name the billing period after the amount', () => {
+    expect(parseLines(['Unit,Dues', '1,$85/mo'])).toMatchObject({ units: [{ duesCents: 8500 }], errors: [] });
+  });
+
+  test.each(['1,600,Quarterly', '1,600 per quarter,'])('are refused for another period in %j', (line) => {
+    expect(parseLines(['Unit,Dues,Frequency', line]).errors).toEqual([
+      matchRowMessage(2, 'bills every month'),
     ]);
   });
 

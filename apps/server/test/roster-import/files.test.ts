@@ -79,6 +79,14 @@ describe('XLSX', () => {
     ]);
   });
 
+  test('keeps the leading zeros that a number format displays', async () => {
+    const workbook = await createWorkbook({
+      Owners: [HEADER, [{ value: 7, type: Number, format: '000' }, 'Ana Silva']],
+    });
+
+    expect(listLabels(await parseWorkbook(workbook))).toEqual(['007']);
+  });
+
   test('finds the roster behind another sheet', async () => {
     const workbook = await createWorkbook({
       Budget: [

@@ -10,6 +10,10 @@ describe('owners', () => {
     ['numbered columns', ['Unit,Owner 1,Owner 2,Email 2,Email 1', '1,Ana Silva,Bo Silva,bo@x.org,ana@x.org']],
     ['repeated columns', ['Unit,Name,Email,Name,Email', '1,Ana Silva,ANA@x.org,Bo Silva,bo@x.org']],
     ['one row each', ['Unit,First,Last,Email', '1a,Ana,Silva,ana@x.org', '1A,Bo,Silva,bo@x.org']],
+    [
+      'a row that continues the unit above',
+      ['Unit,Owner,Email,Dues', '1,Ana Silva,ana@x.org,200', ',Bo Silva,bo@x.org,'],
+    ],
     ['one cell', ['Unit,Owners,Emails', '1,Ana Silva; Bo Silva,Ana <ana@x.org>; mailto:bo@x.org']],
     ['one cell with one surname', ['Unit,Owners,Emails', '1,Ana & Bo Silva,ana@x.org bo@x.org']],
   ])('reads two owners in %s', (_layout, lines) => {
@@ -32,6 +36,27 @@ describe('owners', () => {
     expect(owners).toEqual([
       ['Ana', 'home@x.org'],
       ['Bo', 'home@x.org'],
+    ]);
+  });
+
+  test.each([
+    ['after an empty row', ['Unit,Owner,Dues', '1,Ana,200', '', ',Bo,']],
+    ['under a past owner', ['Unit,Owner,Dues,Status', '1,Ana,200,', '1,Cy,200,Past', ',Bo,,']],
+    ['in a file without dues', ['Unit,Owner', '1,Ana', '2,Cy', ',Bo']],
+  ])('reports an owner without a unit %s', (_position, lines) => {
+    expect(parseLines(lines).errors).toEqual([matchRowMessage(4, 'has no unit')]);
+  });
+
+  test.each([
+    ['Owner/Tenant', 'Owner', 'Tenant'],
+    ['Current Owner?', 'Yes', 'No'],
+    ['Active', 'Y', 'N'],
+    ['Move Out Date', '', '12/31/2019'],
+    ['Status', 'Tenant occupied', 'Tenant - Primary'],
+    ['Status', 'Current', 'Sold 2024'],
+  ])('under %j, imports %j and skips %j', (header, ownerValue, otherValue) => {
+    expect(parseOwners([`Unit,Name,${header}`, `1,Ana,${ownerValue}`, `1,Bo,${otherValue}`])).toEqual([
+      ['Ana', null],
     ]);
   });
 
@@ -89,6 +114,19 @@ describe('balances', () => {
     expect(parseLines(['Unit,Owner,Balance', '1,Ana,50', '1,Bo,50']).units[0].balanceCents).toBe(5000);
   });
 
+  test.each([
+    ['Balance,Dr/Cr', '50,CR', -5000],
+    ['Balance,Balance Type', '50,Debit', 5000],
+    ['Debit,Credit,Balance', '200,200,0', 0],
+    ['Previous Balance,Current Balance', '10,50', 5000],
+    ['Current,1-30,31-60,61-90,Total', '20,30,,,50', 5000],
+  ])('reads the columns %j with %j as %i cents', (headers, values, expectedCents) => {
+    expect(parseLines([`Unit,${headers}`, `1,${values}`])).toMatchObject({
+      units: [{ balanceCents: expectedCents }],
+      errors: [],
+    });
+  });
+
   test('reads a credit column as a negative balance', () => {
     expect(parseLines(['Unit,Owed,Prepaid', '1,0,75.50']).units[0].balanceCents).toBe(-7550);
   });
@@ -103,6 +141,8 @@ test('warns about blank dues when other units have dues', () => {
 describe('skipped rows', () => {
   test.each([
     ['Grand Total:,,200,', 'A total'],
+    ['12 homes,,200,', 'A total'],
+    [',,200,', 'A total'],
     [',Total dues,200,', 'A total'],
     ['Unit,Owner,Dues,Status', 'Repeats the column names'],
     ['2,Bo Lund,200,Former', 'A past owner'],
@@ -116,6 +156,10 @@ describe('skipped rows', () => {
       units: [{ label: '1' }],
       skippedRows: [matchRowMessage(3, expectedText)],
     });
+  });
+
+  test('skips a figure below the total', () => {
+    expect(listLabels(parseLines(['Unit,Balance', '1,50', 'Total,50', 'Reserve fund,9000']))).toEqual(['1']);
   });
 
   test.each(['2,Bo Lund,200,Past due', '2,Total Homes LLC,200,', '2,,,'])('keeps %j', (line) => {

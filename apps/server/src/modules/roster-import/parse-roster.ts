@@ -33,7 +33,7 @@ export function parseRoster(
   const roster =
     errors.length > 0
       ? { units: [], errors, warnings: [], skippedRows: [] }
-      : readRows(table, buildRowLayout(table, columns));
+      : readRows(table, buildRowLayout(table, columns, billingPeriodMonths));
   return {
     ...roster,
     sheetNames,

@@ -6,14 +6,15 @@ const MAX_HEADER_LENGTH = 60;
 // Patterns match a header's letters only, so "Owner E-mail 2", "owner_email" and "OwnerEmail" are alike.
 
 const PERSON =
-  '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household';
+  '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household|family$';
 const PERSON_QUALIFIER = `${PERSON}|primary|secondary|first|second|third|additional|other|alt|alternate|joint|current|main`;
-const CONTACT_QUALIFIER = `${PERSON_QUALIFIER}|home|work|personal|preferred|best|day|daytime|evening`;
+const CONTACT_QUALIFIER = `${PERSON_QUALIFIER}|home|work|personal|preferred|best|day|daytime|evening|login|portal`;
 const NUMBER = 'numbers?|num|nbr|nr|no|id';
 const SITE = 'property|unit|home|house|lot|site|situs|physical|full';
 const MAILING = `mailing|mail|billing|postal|offsite|${PERSON}`;
 const PERIOD = 'monthly|quarterly|semiannual|annual|yearly';
 const MONEY_QUALIFIER = `${PERIOD}|per|month|mo|quarter|qtr|year|yr|amount|amt|total|current|usd|dollars|in`;
+const END_DATE_PATTERN = /^(date)?(moved?out|ownershipend)(date)?$/;
 
 /** Matches a header that has one of `keywords` and otherwise only `qualifiers`. */
 function createPattern(keywords: string, qualifiers: string): RegExp {
@@ -25,19 +26,19 @@ const HEADER_PATTERNS = [
   [
     'unit',
     createPattern(
-      'units?|lots?|apt|apartment|suite|condo|townhome|villa|home|space|label',
-      `${NUMBER}|name|code`,
+      'units?|lots?|apt|apartment|suite|condo|townhome|villa|home|space|label|door|flat',
+      `${NUMBER}|name|code|building|bldg|block`,
     ),
   ],
-  ['building', createPattern('building|bldg|block|tower', `${NUMBER}|name`)],
+  ['building', createPattern('building|bldg|block|tower|phase|section', `${NUMBER}|name`)],
   ['account', createPattern('account|acct|parcel|property|residence', NUMBER)],
   ['house_number', new RegExp(`^(house|(house|street|st)(${NUMBER}))$`)],
   ['email', createPattern('emails?', `${CONTACT_QUALIFIER}|address|addresses|addr|id`)],
   ['phone', createPattern('phones?|telephone|tel|mobile|cell', `${CONTACT_QUALIFIER}|${NUMBER}`)],
   ['street_address', createPattern('address|addr|street|location', `${SITE}|name|line`)],
   ['mailing_address', createPattern('address|addr|street|mailing', `${MAILING}|line|ifdifferent`)],
-  ['city', createPattern('city|town', `${SITE}|${MAILING}|state|st|zip|code`)],
-  ['state', createPattern('state|st$', `${SITE}|${MAILING}|zip|code`)],
+  ['city', createPattern('city|town|locality', `${SITE}|${MAILING}|state|st|zip|code`)],
+  ['state', createPattern('state|province|territory|st$', `${SITE}|${MAILING}|zip|code`)],
   ['zip_code', createPattern('zip|postalcode|postcode', `${SITE}|${MAILING}|code`)],
   ['first_name', createPattern('firstnames?|givenname|fname|first$', PERSON_QUALIFIER)],
   ['last_name', createPattern('lastnames?|familyname|surname|lname|last$', PERSON_QUALIFIER)],
@@ -46,13 +47,26 @@ const HEADER_PATTERNS = [
     createPattern(`${PERSON}|names?`, `${PERSON_QUALIFIER}|full|legal|display|of|record|last|and`),
   ],
   ['status', createPattern('status|type|role', `${PERSON}|ownership`)],
-  ['credit', createPattern('credits?|prepaid|prepayment', `${MONEY_QUALIFIER}|balance`)],
-  ['balance', /balance(?!date|note)|^(open|opening|beg|current|curr|acct)?bal(due|fwd|asof.*)?$/],
+  ['status', /^(owner(or)?(tenant|renter)|(is)?active)$/],
+  ['status', END_DATE_PATTERN],
+  [
+    'other_person',
+    createPattern('tenants?|renters?|occupants?|emergency|manager|agent', 'names?|contact|property'),
+  ],
+  ['frequency', createPattern('frequency|cycle|period', 'billing|dues|assessment|fee')],
+  ['credit', /^(drcr|crdr|balancetype)$/],
+  // "Credit balance" holds credits alone, while "Balance (credit)" holds amounts of either sign.
+  ['credit', createPattern('credits?|prepaid|prepayment', `${MONEY_QUALIFIER}|balance$`)],
+  ['arrears', /^(previous|prev|prior)bal(ance)?$/],
+  [
+    'balance',
+    /balance(?!date|note)|^(open|opening|beg|starting|end|ending|current|curr|account|acct)?bal(due|fwd|asof.*)?$/,
+  ],
   [
     'arrears',
     createPattern(
-      'owed|owes|owing|outstanding|arrears|unpaid|overdue|(past|amount|amt|total)due',
-      `${MONEY_QUALIFIER}|dues|asof.*`,
+      'owed|owes|owing|outstanding|arrears|unpaid|overdue|delinquent(amount|amt)|carryover|debit|(past|amount|amt|total)due',
+      `${MONEY_QUALIFIER}|dues|credit|prepaid|asof.*`,
     ),
   ],
   [
@@ -90,6 +104,16 @@ export function getHeaderKind(header: string): HeaderKind | null {
   }
   const letters = getHeaderLetters(header);
   return HEADER_PATTERNS.find(([, pattern]) => pattern.test(letters))?.[0] ?? null;
+}
+
+/** True for a yes-or-no column in which "No" means that the person does not own the home. */
+export function isOwnerFlagHeader(header: string): boolean {
+  return /^(is)?(active|(current)?(home)?owner)$/.test(getHeaderLetters(header));
+}
+
+/** True for a column, such as "Move-out date", that is filled for past owners only. */
+export function isEndDateHeader(header: string): boolean {
+  return END_DATE_PATTERN.test(getHeaderLetters(header));
 }
 
 /** Measures how much `cells` look like a header row. */

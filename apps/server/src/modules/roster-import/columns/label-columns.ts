@@ -20,7 +20,6 @@ function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Co
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
 export function proposeLabelColumns({ columns, rows }: Table): Column[] {
   const units = filterByKind(columns, 'unit').map((column) => [column]);
-  const accounts = filterByKind(columns, 'account').map((column) => [column]);
   const building = filterByKind(columns, 'building');
   const houseNumber = filterByKind(columns, 'house_number');
   const streetLines = filterByKind(columns, 'street_address');
@@ -35,6 +34,10 @@ export function proposeLabelColumns({ columns, rows }: Table): Column[] {
 
   const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
   const sampleRows = dataRows.length > 0 ? dataRows : rows;
+  // "Property" can hold the association's name in every row.
+  const accounts = filterByKind(columns, 'account')
+    .map((column) => [column])
+    .filter((account) => sampleRows.length === 1 || countDistinctLabels(sampleRows, account) > 1);
   return (
     findDistinguishingColumns(sampleRows, candidates) ?? findDistinguishingColumns(sampleRows, accounts) ?? []
   );

@@ -20,6 +20,9 @@ export interface RowLayout {
   owners: OwnerColumns[];
   status: Column[];
   dues: Column | undefined;
+  /** Not imported, but checked against `billingPeriodMonths`. */
+  frequency: Column[];
+  billingPeriodMonths: number;
   balance: Column | undefined;
   credit: Column | undefined;
 }
@@ -46,7 +49,11 @@ function groupOwnerColumns(columns: MappedColumn[]): OwnerColumns[] {
   return Object.values(ownersByNumber);
 }
 
-export function buildRowLayout({ rows }: Table, columns: MappedColumn[]): RowLayout {
+export function buildRowLayout(
+  { rows }: Table,
+  columns: MappedColumn[],
+  billingPeriodMonths: number,
+): RowLayout {
   const labelColumns = filterByField(columns, 'label');
   const addressLabelColumns = filterByKind(labelColumns, 'house_number', 'street_address');
   return {
@@ -60,6 +67,8 @@ export function buildRowLayout({ rows }: Table, columns: MappedColumn[]): RowLay
     owners: groupOwnerColumns(columns),
     status: filterByField(columns, 'status'),
     dues: filterByField(columns, 'dues')[0],
+    frequency: filterByKind(columns, 'frequency'),
+    billingPeriodMonths,
     balance: filterByField(columns, 'balance')[0],
     credit: filterByField(columns, 'credit')[0],
   };

@@ -29,12 +29,44 @@ function isRenterColumn(column: Column, columns: Column[]): boolean {
   return isAboutResident && filterByKind(columns, 'owner_name', 'last_name').some(isAboutOwner);
 }
 
+/** In "Owner, E-mail, Tenant, E-mail", the second address is the tenant's. */
+function isOtherPersonContact(column: Column, columns: Column[]): boolean {
+  const leftColumns = columns.slice(0, column.index);
+  const person = filterByKind(leftColumns, 'owner_name', 'last_name', 'other_person').at(-1);
+  return (
+    person !== undefined &&
+    (person.kind === 'other_person' || isRenterColumn(person, columns)) &&
+    leftColumns.some(({ kind }) => kind === column.kind) &&
+    !/owner/i.test(column.header)
+  );
+}
+
+/** In an aging report, "Total" follows buckets such as "61–90". */
+function isAgingTotal(column: Column, columns: Column[]): boolean {
+  return (
+    getHeaderLetters(column.header) === 'total' &&
+    columns.some(({ header }) => /\b90\b/.test(header)) &&
+    filterByKind(columns, 'balance', 'arrears').length === 0
+  );
+}
+
+/** Beside debits and a balance, credits are payments that the balance already includes. */
+function hasAccountActivity(columns: Column[]): boolean {
+  return (
+    filterByKind(columns, 'balance').length > 0 &&
+    columns.some(({ header }) => /^(debits?|charges)$/.test(getHeaderLetters(header)))
+  );
+}
+
 function proposeField(column: Column, columns: Column[], billingPeriodMonths: number): RosterField {
   switch (column.kind) {
     case null:
+      return isAgingTotal(column, columns) ? 'balance' : 'ignored';
     case 'unit':
     case 'building':
     case 'account':
+    case 'other_person':
+    case 'frequency':
       return 'ignored';
     case 'house_number':
       return 'street_address';
@@ -44,10 +76,14 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
       return proposeLocalityField(column, columns);
     case 'arrears':
       return filterByKind(columns, 'balance').length === 0 ? 'balance' : 'ignored';
+    case 'credit':
+      return hasAccountActivity(columns) ? 'ignored' : 'credit';
     case 'dues':
       return isBestDuesColumn(column, columns, billingPeriodMonths) ? 'dues' : 'ignored';
     default:
-      return isRenterColumn(column, columns) ? 'ignored' : column.kind;
+      return isRenterColumn(column, columns) || isOtherPersonContact(column, columns)
+        ? 'ignored'
+        : column.kind;
   }
 }
 
@@ -70,6 +106,14 @@ function formatPeriod(monthCount: number): string {
   return monthCount === 1 ? 'month' : formatCount(monthCount, 'month');
 }
 
+/** Returns null unless `text` names a period other than the community's. */
+export function describePeriodMismatch(text: string, billingPeriodMonths: number): string | null {
+  const periodMonths = getHeaderPeriodMonths(text) ?? billingPeriodMonths;
+  return periodMonths === billingPeriodMonths
+    ? null
+    : `${quoteText(text)} is due every ${formatPeriod(periodMonths)}, but your community bills every ${formatPeriod(billingPeriodMonths)}.`;
+}
+
 export function listMappingErrors(columns: MappedColumn[], billingPeriodMonths: number): string[] {
   const messages: string[] = [];
   if (filterByField(columns, 'label').length === 0) {
@@ -82,11 +126,14 @@ export function listMappingErrors(columns: MappedColumn[], billingPeriodMonths: 
     }
   }
   for (const { header } of filterByField(columns, 'dues')) {
-    const periodMonths = getHeaderPeriodMonths(header) ?? billingPeriodMonths;
-    if (periodMonths !== billingPeriodMonths) {
-      messages.push(
-        `${quoteText(header)} is due every ${formatPeriod(periodMonths)}, but your community bills every ${formatPeriod(billingPeriodMonths)}. Change the billing period first, or leave this column out.`,
-      );
+    const mismatch = describePeriodMismatch(header, billingPeriodMonths);
+    if (mismatch !== null) {
+      messages.push(`${mismatch} Change the billing period first, or leave this column out.`);
+    }
+  }
+  for (const { header } of AMOUNT_FIELDS.flatMap((field) => filterByField(columns, field))) {
+    if (getHeaderLetters(header).endsWith('cents')) {
+      messages.push(`${quoteText(header)} is in cents. Convert it to dollars and rename it.`);
     }
   }
   return messages;

@@ -1,5 +1,5 @@
 import { LIMITS, type RosterField } from '@hoa/contract';
-import { maxBy } from 'es-toolkit';
+import { maxBy, partition } from 'es-toolkit';
 import {
   createFileError,
   HEADER_SEARCH_ROW_COUNT,
@@ -10,7 +10,8 @@ import {
   type Sheet,
   type SheetRow,
 } from '../spreadsheet/sheet';
-import { countHeaderKinds, getHeaderKind, type HeaderKind } from './headers';
+import { getColumnKind } from './column-kinds';
+import { countHeaderKinds, type HeaderKind } from './headers';
 
 const ROSTER_SHEET_NAME_PATTERN = /^(current )?(home ?owner|owner|roster|resident|member|directory|unit)/i;
 
@@ -20,7 +21,7 @@ const NO_TABLE_MESSAGE =
 export interface Column {
   index: number;
   header: string;
-  /** What the header says that the column holds. */
+  /** What the column appears to hold. */
   kind: HeaderKind | null;
 }
 
@@ -50,6 +51,12 @@ export function filterByField(columns: MappedColumn[], field: RosterField): Mapp
   return columns.filter((column) => column.field === field);
 }
 
+/** Digits and e-mail addresses suggest data, unless a cell is a bare "Unit" or "Lot". */
+function isDataRow(row: SheetRow): boolean {
+  const [valueTexts, wordTexts] = partition(listFilledTexts(row), (text) => /[\d@]/.test(text));
+  return valueTexts.length > 0 && !wordTexts.some((text) => /^(unit|lot)$/i.test(text));
+}
+
 /** Without two known headers, takes the first of the widest rows, unless it holds data. */
 function findHeaderRow(sheet: Sheet): SheetRow | undefined {
   const topRows = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
@@ -60,7 +67,7 @@ function findHeaderRow(sheet: Sheet): SheetRow | undefined {
   if (bestRow === undefined || countHeaderKinds(bestRow.cells) > 1) {
     return bestRow;
   }
-  const textRows = rankedRows.filter((row) => !/[\d@]/.test(row.cells.join('')));
+  const textRows = rankedRows.filter((row) => !isDataRow(row));
   const widestRow = maxBy(textRows, (row) => listFilledTexts(row).length);
   const isTitle =
     widestRow && topRows.some((row) => listFilledTexts(row).length > 2 * listFilledTexts(widestRow).length);
@@ -72,11 +79,13 @@ function findTable(sheet: Sheet): Table | null {
   if (headerRow === undefined || headerRow === sheet.rows.at(-1)) {
     return null;
   }
-  const columns = headerRow.cells.map((_, index) => {
-    const header = joinCellTexts(headerRow, [{ index }]);
-    return { index, header: truncateText(header) || `Column ${index + 1}`, kind: getHeaderKind(header) };
-  });
   const rows = sheet.rows.filter((row) => row.rowNumber > headerRow.rowNumber);
+  const headers = headerRow.cells.map((_, index) => joinCellTexts(headerRow, [{ index }]));
+  const columns = headers.map((header, index) => ({
+    index,
+    header: truncateText(header) || `Column ${index + 1}`,
+    kind: getColumnKind(headers, rows, index),
+  }));
   return { sheetName: sheet.name, headerRow, columns, rows };
 }
 

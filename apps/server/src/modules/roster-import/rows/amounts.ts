@@ -5,7 +5,12 @@ import { isBlankText, type RowContext } from './row-context';
 
 const CURRENCY_PATTERN = /us\$|\$|usd/g;
 const DEBIT_SIGN_PATTERN = /^\+|dr\.?$/;
-const CREDIT_PATTERNS = [/^\(-?(.+)\)$/, /^(?:-|credit|cr\.?)(.+)$/, /^(.+?)(?:-|credit|cr\.?)$/];
+const CREDIT_PATTERNS = [
+  /^\(-?(.+)\)$/,
+  /^<(.+)>$/,
+  /^(?:-|(?:credit|prepaid|cr)[.:]?)(.+)$/,
+  /^(.+?)(?:-|\(?(?:credit|prepaid|cr\.?)\)?)$/,
+];
 const SPACE_GROUPING_PATTERN = /^\d{1,3}([ '’]\d{3})+([.,]\d+)?$/;
 const DECIMAL_COMMA_PATTERN = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/;
 /** A formula's unrounded result. Exactly three decimals could be a thousands group, so they do not match. */

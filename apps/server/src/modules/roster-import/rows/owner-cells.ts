@@ -35,7 +35,9 @@ export function splitNames(text: string, emailCount: number): string[] {
 export function splitEmails(text: string): string[] {
   return splitList(text.toLowerCase(), /[,;|\n]/)
     .flatMap((item) => splitList(item, CONJUNCTION_PATTERN))
-    .map((item) => item.replace(/^[^<@]*<([^>]*)>$/, '$1').replace(/^mailto:/, ''))
+    .map((item) =>
+      item.replace(/^[^<@]*<([^>]*)>$/, '$1').replace(/^mailto:| ?\((home|work|personal)\)$/g, ''),
+    )
     .flatMap((item) => {
       const words = item.split(' ');
       return words.every((word) => word.includes('@')) ? words : [item];

@@ -1,51 +1,18 @@
-import { formatUnitName, type RowMessage } from '@hoa/contract';
-import { uniqBy } from 'es-toolkit';
+import type { RowMessage } from '@hoa/contract';
 import type { RowLayout } from '../columns/layout';
 import type { Table } from '../columns/table';
-import { listFilledTexts, quoteText, truncateText } from '../spreadsheet/sheet';
-import { MAX_OWNER_COUNT, OWNER_LIMIT_MESSAGE } from './owners';
+import { listFilledTexts, quoteText } from '../spreadsheet/sheet';
+import { mergeUnits } from './merge-units';
 import { readUnit, type FileUnit } from './read-unit';
 import type { RowContext } from './row-context';
-import { findNoteRows, getSkipReason } from './skipped-rows';
-
-const SHARED_VALUES = [
-  { key: 'streetAddress', description: 'a different street address' },
-  { key: 'duesCents', description: 'different dues' },
-  { key: 'balanceCents', description: 'a different balance' },
-] as const;
+import { findNoteRows, getSkipReason, TOTAL_ROW_MESSAGE } from './skipped-rows';
+import { isSumRow } from './unlabeled-rows';
 
 export interface FileRoster {
   units: FileUnit[];
   errors: RowMessage[];
   warnings: RowMessage[];
   skippedRows: RowMessage[];
-}
-
-/** Adds a further row of a unit, which lists a co-owner and may repeat the unit's values but not change them. */
-function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit): FileUnit {
-  for (const { key, description } of SHARED_VALUES) {
-    const values = [unit[key], addition[key]].filter((value) => value !== null);
-    if (uniqBy(values, (value) => String(value).toLowerCase()).length > 1) {
-      row.errors.push(
-        `${truncateText(formatUnitName(unit.label))} has ${description} in row ${unit.rowNumber}. Make the two rows agree, or give each home its own unit number.`,
-      );
-    }
-  }
-  const residents = uniqBy(
-    [...unit.residents, ...addition.residents],
-    ({ name, email }) => `${name.toLowerCase()} ${email}`,
-  );
-  if (residents.length > MAX_OWNER_COUNT) {
-    row.errors.push(OWNER_LIMIT_MESSAGE);
-    return unit;
-  }
-  return {
-    ...unit,
-    streetAddress: unit.streetAddress ?? addition.streetAddress,
-    duesCents: unit.duesCents ?? addition.duesCents,
-    balanceCents: unit.balanceCents ?? addition.balanceCents,
-    residents,
-  };
 }
 
 function listBlankDuesWarnings(units: FileUnit[]): RowMessage[] {
@@ -56,7 +23,9 @@ function listBlankDuesWarnings(units: FileUnit[]): RowMessage[] {
 
 export function readRows(table: Table, layout: RowLayout): FileRoster {
   const noteRows = findNoteRows(table, layout);
+  const lastDataRow = table.rows.findLast((row) => !noteRows.has(row));
   const unitsByLabel = new Map<string, FileUnit>();
+  const unitsByRowNumber = new Map<number, FileUnit>();
   const unitRows: RowContext[] = [];
   const skippedRows: RowMessage[] = [];
   let headingRowNumber = 0;
@@ -69,6 +38,7 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
         `Row ${earlierUnit.rowNumber} has the same unit under another heading. Give each home its own unit number.`,
       );
     }
+    unitsByRowNumber.set(row.rowNumber, unit);
     unitsByLabel.set(labelKey, earlierUnit === undefined ? unit : mergeUnits(row, earlierUnit, unit));
   }
 
@@ -81,11 +51,13 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
       headingRowNumber = rowNumber;
       skippedRows.push({
         rowNumber,
-        message: `A heading or note: ${quoteText(listFilledTexts(sheetRow).join())}`,
+        message: `A heading or note: ${quoteText(listFilledTexts(sheetRow).join(', '))}`,
       });
+    } else if (sheetRow === lastDataRow && isSumRow(sheetRow, [...unitsByLabel.values()], layout)) {
+      skippedRows.push({ rowNumber, message: TOTAL_ROW_MESSAGE });
     } else {
       const row = { ...sheetRow, errors: [], warnings: [] };
-      const unit = readUnit(row, layout);
+      const unit = readUnit(row, layout, unitsByRowNumber.get(rowNumber - 1));
       unitRows.push(row);
       if (unit !== null) {
         addUnit(row, unit);

@@ -1,10 +1,11 @@
-import { isCalendarDate, unitFields, type RosterResident } from '@hoa/contract';
+import { formatUnitName, isCalendarDate, unitFields, type RosterResident } from '@hoa/contract';
 import type { RowLayout } from '../columns/layout';
 import { joinCellTexts, quoteText } from '../spreadsheet/sheet';
 import { readAddress } from './addresses';
-import { readAmountCents } from './amounts';
 import { readOwners } from './owners';
 import { isBlankText, validateText, type RowContext } from './row-context';
+import { readBalanceCents, readDuesCents } from './unit-amounts';
+import { isCoOwnerRow } from './unlabeled-rows';
 
 /** A unit as the file describes it. Null stands for a blank cell or a missing column. */
 export interface FileUnit {
@@ -23,7 +24,13 @@ function hasSplitCell(row: RowContext, layout: RowLayout): boolean {
   );
 }
 
-function readLabel(row: RowContext, layout: RowLayout): string | null {
+function readLabel(row: RowContext, layout: RowLayout, unitAbove: FileUnit | undefined): string | null {
+  if (unitAbove !== undefined && isCoOwnerRow(row, unitAbove, layout)) {
+    row.warnings.push(
+      `This row has no unit, so it adds an owner to ${formatUnitName(unitAbove.label)} above it.`,
+    );
+    return unitAbove.label;
+  }
   const label = joinCellTexts(row, layout.label);
   if (isBlankText(label)) {
     row.errors.push('This row has no unit. Add its unit number or address, or delete the row.');
@@ -38,37 +45,19 @@ function readLabel(row: RowContext, layout: RowLayout): string | null {
   return label;
 }
 
-function readDuesCents(row: RowContext, layout: RowLayout): number | null {
-  const duesCents = readAmountCents(row, layout.dues);
-  if (duesCents !== null && duesCents < 0) {
-    row.errors.push("Dues can't be negative. Put a credit in the balance column.");
-  }
-  return duesCents;
-}
-
-function readBalanceCents(row: RowContext, layout: RowLayout): number | null {
-  const balanceCents = readAmountCents(row, layout.balance);
-  const creditCents = Math.abs(readAmountCents(row, layout.credit) ?? 0);
-  if (creditCents === 0) {
-    return balanceCents;
-  }
-  if (balanceCents && balanceCents !== -creditCents) {
-    row.errors.push(
-      'This row has both a balance and a credit. Keep one amount, or leave the credit column out.',
-    );
-  }
-  return -creditCents;
-}
-
 /** Returns null, after recording an error, for a row that cannot be assigned to a unit. */
-export function readUnit(row: RowContext, layout: RowLayout): FileUnit | null {
+export function readUnit(
+  row: RowContext,
+  layout: RowLayout,
+  unitAbove: FileUnit | undefined,
+): FileUnit | null {
   if (hasSplitCell(row, layout)) {
     row.errors.push(
       'This row has more cells than there are column names. Put quotation marks around a value that has a comma.',
     );
     return null;
   }
-  const label = readLabel(row, layout);
+  const label = readLabel(row, layout, unitAbove);
   const values = {
     streetAddress: readAddress(row, layout.streetAddress),
     residents: readOwners(row, layout.owners),

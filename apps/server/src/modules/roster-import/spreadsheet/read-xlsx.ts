@@ -4,6 +4,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { HttpError } from '../../../errors';
 import { createFileError, createSheetRow, type Cell, type Sheet } from './sheet';
+import { listPaddedWidths, padFormattedIntegers } from './zero-padding';
 
 const MAX_EXPANDED_BYTES = 32 * 1024 * 1024;
 const MAX_GRID_CELL_COUNT = 2_000_000;
@@ -58,7 +59,9 @@ function countGridCells(sheetXml: string): number {
 
 /** Returns an uncompressed copy of the workbook, once it is known to fit in memory. */
 function prepareWorkbook(bytes: Buffer): Blob {
-  const parts = mapValues(extractXmlParts(bytes), normalizeCells);
+  const originalParts = extractXmlParts(bytes);
+  const paddedWidths = listPaddedWidths(originalParts['xl/styles.xml'] ?? '');
+  const parts = mapValues(originalParts, (xml) => padFormattedIntegers(normalizeCells(xml), paddedWidths));
   const sheetParts = Object.values(parts).filter((xml) => xml.includes('sheetData'));
   if (sumBy(sheetParts, countGridCells) > MAX_GRID_CELL_COUNT) {
     throw createFileError(TOO_LARGE_MESSAGE);

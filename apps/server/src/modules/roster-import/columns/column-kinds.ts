@@ -1,0 +1,37 @@
+import { getCellText, type SheetRow } from '../spreadsheet/sheet';
+import { getHeaderKind, getHeaderLetters, isOwnerFlagHeader, type HeaderKind } from './headers';
+
+const YES_OR_NO_PATTERN = /^(y|yes|true|x|n|no|false)$/i;
+const PHONE_PATTERN = /^[\d ()+.-]{7,}$/;
+const EMAIL_PATTERN = /^[^\s@]+@/;
+const NUMBER_HEADER_PATTERN = /^(number|num|no)$/;
+
+function isEveryValueMatching(rows: SheetRow[], index: number, pattern: RegExp): boolean {
+  const texts = rows.map((row) => getCellText(row, { index })).filter((text) => text !== '');
+  return texts.length > 0 && texts.every((text) => pattern.test(text));
+}
+
+/** "Contact" and "Current owner?" read like name columns, so their values decide. */
+function getPersonColumnKind(header: string, rows: SheetRow[], index: number): HeaderKind | null {
+  if (isEveryValueMatching(rows, index, YES_OR_NO_PATTERN)) {
+    return isOwnerFlagHeader(header) ? 'status' : null;
+  }
+  if (isEveryValueMatching(rows, index, EMAIL_PATTERN)) {
+    return 'email';
+  }
+  return isEveryValueMatching(rows, index, PHONE_PATTERN) ? 'phone' : 'owner_name';
+}
+
+/** Returns what the column at `index` holds, from its header and, where that is not enough, its values. */
+export function getColumnKind(headers: string[], rows: SheetRow[], index: number): HeaderKind | null {
+  const [header = '', nextHeader = ''] = headers.slice(index);
+  const isHouseNumber =
+    NUMBER_HEADER_PATTERN.test(getHeaderLetters(header)) &&
+    /^street(name)?$/.test(getHeaderLetters(nextHeader)) &&
+    isEveryValueMatching(rows, index + 1, /^(?!\d+ )/);
+  if (isHouseNumber) {
+    return 'house_number';
+  }
+  const kind = getHeaderKind(header);
+  return kind === 'owner_name' ? getPersonColumnKind(header, rows, index) : kind;
+}
