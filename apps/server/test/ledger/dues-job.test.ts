@@ -140,6 +140,21 @@ test('bills the buyer when a sale commits while the job is waiting', async () =>
   expect(await listCharges(unit, 'dues')).toMatchObject([{ ownershipId: buyerOwnershipId }]);
 });
 
+test('bills the seller for dues that fell due by the closing date but were not posted yet', async () => {
+  const { server, board, unit } = await createUnitFixture();
+  setClock(server, getMidday('2027-04-01'));
+  await sellUnit(unit, '2027-04-01');
+
+  await runJob(server, 'dues', getMidday('2027-05-01'));
+
+  const sellerLedger = await board.call(endpoints.getLedger, {
+    unitId: unit.id,
+    ownershipId: unit.ownershipId,
+  });
+  expect(sellerLedger.items).toMatchObject([{ dueDate: '2027-04-01' }]);
+  expect(await listDueDates(unit)).toEqual(['2027-05-01']);
+});
+
 test('sends a push without the amount', async () => {
   const { server, unit } = await createUnitFixture();
   const resident = await createResident(unit);

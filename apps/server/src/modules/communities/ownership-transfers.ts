@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@hoa/contract';
+import type { NotNull } from 'kysely';
 import type { Database, Transaction } from '../../db/connection';
 
 /** Returns null for a unit that has never been sold. */
@@ -9,6 +10,29 @@ export async function findLastClosingDate(database: Database, unitId: string): P
     .where('unitId', '=', unitId)
     .executeTakeFirstOrThrow();
   return closedOn;
+}
+
+export interface ClosedOwnership {
+  ownershipId: string;
+  unitId: string;
+  closedOn: CalendarDate;
+}
+
+/** Returns the ownerships that closed on or after `date`, earliest first. */
+export function listOwnershipsClosedSince(
+  database: Database,
+  communityId: string,
+  date: CalendarDate,
+): Promise<ClosedOwnership[]> {
+  return database
+    .selectFrom('ownerships')
+    .select(['id as ownershipId', 'unitId', 'closedOn'])
+    .where('communityId', '=', communityId)
+    .where('closedOn', '>=', date)
+    .$narrowType<{ closedOn: NotNull }>()
+    .orderBy('closedOn')
+    .orderBy('openedOn')
+    .execute();
 }
 
 /** Closes the ownership, opens the next one of its unit and returns that one's id. The caller holds both locks. */

@@ -6,6 +6,7 @@ import {
   getFollowingDueDate,
   sumCents,
   type BillingPeriod,
+  type CalendarDate,
 } from '@hoa/contract';
 import type { Actor, Context } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -13,7 +14,15 @@ import { selectCommunityDate } from '../../db/expressions';
 import type { JobQueue } from '../../jobs/job-queue';
 import { runForCommunities } from '../../jobs/run-for-communities';
 import { recordAuditEvent } from '../audit-log';
-import { listOpenOwnerships, lockCommunity, lockOwnerships, setNextDueDate } from '../communities';
+import {
+  listOpenOwnerships,
+  listOwnershipsClosedSince,
+  lockCommunity,
+  lockOwnerships,
+  setNextDueDate,
+  type ClosedOwnership,
+  type Ownership,
+} from '../communities';
 import type { NewCharge } from '../ledger';
 import { notifyOfCharges } from './charge-notifications';
 import { postDuesForPeriod } from './posting';
@@ -22,6 +31,20 @@ function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
   const unitCount = new Set(charges.map((charge) => charge.unitId)).size;
   const total = formatCents(sumCents(charges.map((charge) => charge.amountCents)));
   return `Posted ${formatBillingPeriod(period)} dues to ${formatCount(unitCount, 'unit')}: ${total}`;
+}
+
+/** Dues that fell due by a closing date are the seller's, even if the sale was recorded before they were posted. */
+function listOwnershipsToBill(
+  openOwnerships: Ownership[],
+  sellers: ClosedOwnership[],
+  dueDate: CalendarDate,
+): Ownership[] {
+  return openOwnerships
+    .filter((ownership) => ownership.unitAddedOn < dueDate)
+    .map((ownership) => ({
+      ...ownership,
+      ...sellers.find((seller) => seller.unitId === ownership.unitId && seller.closedOn >= dueDate),
+    }));
 }
 
 /** Posts dues for every due date up to today, so that a run after downtime catches up. */
@@ -36,12 +59,13 @@ export async function postScheduledDues(
     return;
   }
   const openOwnerships = await listOpenOwnerships(transaction, actor.communityId);
-  const ownershipIds = openOwnerships.map((ownership) => ownership.ownershipId);
+  const sellers = await listOwnershipsClosedSince(transaction, actor.communityId, community.nextDueDate);
+  const ownershipIds = [...openOwnerships, ...sellers].map((ownership) => ownership.ownershipId);
   await lockOwnerships(transaction, ownershipIds);
 
   let dueDate = community.nextDueDate;
   while (dueDate <= actor.today) {
-    const ownerships = openOwnerships.filter((ownership) => ownership.unitAddedOn < dueDate);
+    const ownerships = listOwnershipsToBill(openOwnerships, sellers, dueDate);
     const charges = await postDuesForPeriod(transaction, actor, { community, ownerships, dueDate });
     if (charges.length > 0) {
       const summary = describeDuesRun(getBillingPeriod(community, dueDate), charges);
