@@ -22,8 +22,7 @@ const FINE = buildLedgerEntry({
   outstandingCents: 5000,
 });
 
-async function openForm(routeName, params) {
-  const device = createDevice({ role: 'board' });
+async function openForm(routeName, params, device = createDevice({ role: 'board' })) {
   const { server } = device;
   const proposal = {
     ...buildLedger({ balanceCents: 25000 }),
@@ -76,6 +75,18 @@ test('carries only the date received over to the next check', async () => {
   const [firstRequest, secondRequest] = server.getRequests(endpoints.recordOfflinePayment);
   expect(secondRequest).toMatchObject({ receivedOn: '2027-03-05', checkNumber: null });
   expect(secondRequest.id).not.toBe(firstRequest.id);
+});
+
+test('keeps a typed check number unless the user agrees to change the unit', async () => {
+  const device = createDevice({ role: 'board' });
+  device.services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await openForm('RecordPayment', undefined, device);
+  await pressButton(/4B/);
+  await fillField('Check number', '1042');
+
+  await pressButton('Change unit');
+
+  expect(screen.getByDisplayValue('1042')).toBeVisible();
 });
 
 test('shows what a short check leaves unpaid', async () => {

@@ -5,7 +5,6 @@ import {
   formatDate,
   formatDuesSchedule,
   getMonthStart,
-  MAX_DUE_DAY,
   prorateDuesCents,
   type BillingSettings,
   type CalendarDate,
@@ -14,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
+import { DueDayField } from '../../components/forms/DueDayField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { ChoiceField, NumberField, type ChoiceOption } from '../../ui';
@@ -115,12 +115,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
           columnCount={1}
         />
       )}
-      <NumberField
-        control={control}
-        name="dueDay"
-        label="Due day"
-        hint={`The day of the month, from 1 to ${MAX_DUE_DAY}.`}
-      />
+      <DueDayField control={control} name="dueDay" label="Due day" />
       {!settings.hasPostedDues && (
         <ChoiceField
           control={control}

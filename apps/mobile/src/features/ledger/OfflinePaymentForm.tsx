@@ -9,7 +9,7 @@ import {
   type OfflinePaymentProposal,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useEndpointMutation } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
@@ -18,6 +18,7 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/UnitRow';
 import { useFeedback } from '../../components/use-feedback';
+import { useServices } from '../../services';
 import { ChoiceField, HStack, TextButton, TextField, TitleBlock, VStack } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
@@ -25,6 +26,13 @@ import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;
 
 const METHOD_OPTIONS = OFFLINE_PAYMENT_METHODS.map((value) => ({ value, label: formatPaymentMethod(value) }));
+
+const CHANGE_UNIT_CONFIRMATION = {
+  title: 'Start over with another unit?',
+  message: "What you entered for this payment won't be saved.",
+  confirmLabel: 'Start over',
+  isDestructive: true,
+};
 
 interface OfflinePaymentFormProps {
   unitId: string;
@@ -49,6 +57,7 @@ export function OfflinePaymentForm({
   onRecorded,
   onChangeUnit,
 }: OfflinePaymentFormProps): ReactNode {
+  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const recordPayment = useEndpointMutation(endpoints.recordOfflinePayment);
   const id = useCreateId();
@@ -70,6 +79,14 @@ export function OfflinePaymentForm({
   const { control } = form;
   const [amountCents, paymentMethod] = useWatch({ control, name: ['amountCents', 'paymentMethod'] });
   const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
+  const hasChanges = Object.keys(useFormState({ control }).dirtyFields).length > 0;
+
+  async function changeUnit(): Promise<void> {
+    if (!hasChanges || (await dialogs.requestConfirmation(CHANGE_UNIT_CONFIRMATION))) {
+      onChangeUnit?.();
+    }
+  }
+
   return (
     <FormScreen form={form} submitLabel="Save payment">
       <HStack gap="md" align="flex-start">
@@ -79,7 +96,7 @@ export function OfflinePaymentForm({
             subtitle={formatOwnerNames(proposal.ownerNames)}
           />
         </VStack>
-        {onChangeUnit && <TextButton label="Change unit" onPress={onChangeUnit} />}
+        {onChangeUnit && <TextButton label="Change unit" onPress={() => void changeUnit()} />}
       </HStack>
       <ProcessingPaymentBanner amountCents={proposal.processingPaymentCents} />
       <AmountField control={control} name="amountCents" label="Amount" />

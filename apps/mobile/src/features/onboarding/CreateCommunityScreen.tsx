@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useAppDispatch } from '../../api/store';
 import { AmountField } from '../../components/forms/AmountField';
+import { DueDayField } from '../../components/forms/DueDayField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TimeZoneField } from '../../components/forms/TimeZoneField';
 import { useCreateId } from '../../components/forms/use-create-id';
@@ -12,7 +13,6 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { setSelection } from '../../session/selection';
 import { DetailRow, RowGroup, TextField, TitleBlock } from '../../ui';
-import { DueDayField } from './DueDayField';
 
 const PROPOSED_LATE_FEE_CENTS = 2500;
 

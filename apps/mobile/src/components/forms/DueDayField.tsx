@@ -2,7 +2,6 @@ import { formatDueDay, MAX_DUE_DAY } from '@hoa/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { InlinePickerField, type PickerProps } from '../../components/forms/InlinePickerField';
 import {
   createThemedStyles,
   HStack,
@@ -12,6 +11,7 @@ import {
   Touchable,
   type ControlledFieldProps,
 } from '../../ui';
+import { InlinePickerField, type PickerProps } from './InlinePickerField';
 
 const DUE_DAYS = Array.from({ length: MAX_DUE_DAY }, (_, index) => index + 1);
 
