@@ -81,6 +81,30 @@ test.each([
   expect(row.Description).toBe(expectedCell);
 });
 
+test('includes a confidential motion', async () => {
+  const { community, board } = await createHousehold();
+  const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-18' });
+  await board.call(endpoints.createMotion, {
+    meetingId,
+    text: 'File a lien',
+    result: 'passed',
+    isConfidential: true,
+  });
+
+  expect(await downloadCsvRows(community, 'Meetings/Motions.csv')).toMatchObject([
+    { Meeting: '2027-03-18 19:00', Motion: 'File a lien', Result: 'Passed', Confidential: 'Yes' },
+  ]);
+});
+
+test('includes a daily report that has no items', async () => {
+  const { community, board } = await createHousehold();
+  await board.call(endpoints.rebuildDailyReport);
+
+  expect(await downloadCsvRows(community, 'Daily reports.csv')).toMatchObject([
+    { Date: '2027-03-10', Item: 'All clear.' },
+  ]);
+});
+
 test("includes a notice's PDF at the path in its row", async () => {
   const { community, board, unit } = await createHousehold();
   const { bytes } = await board.download((await createNotice(unit)).pdfUrl);

@@ -45,7 +45,7 @@ export function ExportScreen(): ReactNode {
     <ScrollScreen footer={footer}>
       <TitleBlock
         title="Your records, in one file"
-        subtitle="A ZIP for your accountant or the next board. Its lists open in Excel, Numbers or Google Sheets."
+        subtitle="A ZIP for your accountant or the next board. Its lists open in any spreadsheet app."
       />
       <Section title="What's included">
         <RowGroup>

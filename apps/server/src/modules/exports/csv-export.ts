@@ -4,7 +4,7 @@ import { formatCsvFile, formatCsvRecords, type CsvValue } from '../../csv';
 import type { Database, Transaction } from '../../db/connection';
 import type { DB } from '../../db/schema';
 
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 200;
 
 export interface Attachment {
   /** A constant, never a user's text. */

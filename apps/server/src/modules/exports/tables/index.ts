@@ -1,8 +1,10 @@
 import type { CsvExport } from '../csv-export';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
 import { COMMUNITY_EXPORTS } from './community';
+import { DAILY_REPORT_EXPORTS } from './daily-reports';
 import { EVENT_EXPORTS } from './events';
 import { LEDGER_EXPORTS } from './ledger';
+import { MEETING_EXPORTS } from './meetings';
 import { NOTICE_EXPORTS } from './notices';
 import { PAYMENT_EXPORTS } from './payments';
 import { PEOPLE_EXPORTS } from './people';
@@ -19,6 +21,8 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...REQUEST_EXPORTS,
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,
+  ...MEETING_EXPORTS,
+  ...DAILY_REPORT_EXPORTS,
   ...EVENT_EXPORTS,
   ...ANNOUNCEMENT_EXPORTS,
 ];

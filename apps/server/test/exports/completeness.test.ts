@@ -1,0 +1,34 @@
+import { camelCase } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { CSV_EXPORTS } from '../../src/modules/exports/tables';
+import { createTestServer } from '../support';
+
+/** Each community-owned table that has no CSV file of its own, with the reason. */
+const TABLES_WITHOUT_CSV = {
+  announcementDeliveries: 'Joined into Announcements.csv',
+  dailyReportItems: 'Joined into Daily reports.csv',
+  files: 'Exported as the files themselves',
+  noticePhotos: "Contained in the notice's PDF",
+  refundRequests: 'A completed refund is a reversal in Ledger.csv',
+  paymentAccounts: 'Holds only a processor reference and its status',
+  notificationPreferences: "Each person's private settings",
+  noticeReads: "Unread badges; the violation's history has the read event",
+  memberRemovals: 'Holds only hashes of e-mail addresses',
+  bulkOperations: 'Idempotency keys',
+  communityCounters: 'The next receipt and notice numbers',
+  lateFeeReminders: 'Prevents duplicate reminders',
+  latestReminders: 'Prevents duplicate reminders',
+  setupDismissals: 'Hides the setup checklist',
+};
+
+test('every community-owned table is exported or listed with a reason', async () => {
+  const { context } = await createTestServer();
+  const tables = await context.database.introspection.getTables();
+
+  const ownedTableNames = tables
+    .filter(({ columns }) => columns.some((column) => column.name === 'community_id'))
+    .map((table) => camelCase(table.name));
+
+  const coveredTableNames = [...CSV_EXPORTS.map(({ table }) => table), ...Object.keys(TABLES_WITHOUT_CSV)];
+  expect(coveredTableNames.sort()).toEqual(['communities', ...ownedTableNames].sort());
+});
