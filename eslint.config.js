@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { hermesRestrictions } from './lint/hermes.js';
 import { importZones } from './lint/import-zones.js';
+import { node20Restrictions } from './lint/node-20.js';
 
 const TEST_FILES = ['**/test/**', 'e2e/**', '*.config.ts'];
 const RUNTIME_SWITCH_MESSAGE = 'Pass a service from the entry point instead of switching on the environment.';
@@ -38,6 +39,7 @@ export default defineConfig(
       // Playwright requires a destructuring pattern as a fixture's first parameter.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
+      'no-restricted-properties': ['error', ...node20Restrictions],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // The type checker and the bundler report these, and much faster.
       'import/default': 'off',

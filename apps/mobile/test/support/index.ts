@@ -1,3 +1,4 @@
 export * from './app';
 export * from './builders';
 export { ErrorResponse } from './fake-server';
+export * from './deferred';
