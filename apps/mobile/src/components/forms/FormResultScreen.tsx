@@ -1,19 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../services';
-import {
-  Button,
-  createThemedStyles,
-  Icon,
-  radii,
-  ScrollScreen,
-  sizes,
-  spacing,
-  Text,
-  VStack,
-} from '../../ui';
+import { ScrollScreen } from '../../ui';
+import { DoneButton } from '../DoneButton';
+import { StatusHeader } from '../StatusHeader';
 
 interface FormResultScreenProps {
   title: string;
@@ -33,32 +25,9 @@ export function FormResultScreen({ title, message, children }: FormResultScreenP
   }, [haptics, title]);
 
   return (
-    <ScrollScreen footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-      <VStack gap="sm" align="center" style={styles.summary}>
-        <View style={styles.ring}>
-          <View style={styles.circle}>
-            <Icon glyph={Check} color="onPrimary" size={sizes.tile} />
-          </View>
-        </View>
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
-      </VStack>
+    <ScrollScreen footer={<DoneButton />}>
+      <StatusHeader icon={Check} title={title} message={message} />
       {children}
     </ScrollScreen>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  summary: { paddingTop: spacing.xxl, paddingBottom: spacing.md },
-  ring: {
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.full,
-    backgroundColor: colors.primarySoft,
-  },
-  circle: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.primary },
-}));

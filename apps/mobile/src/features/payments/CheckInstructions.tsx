@@ -1,9 +1,9 @@
 import { formatCents, formatUnitName, sumOutstandingCents, type Checkout } from '@hoa/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useMembership } from '../../session/contexts';
 import { Card, DetailRow, Footnote, RowGroup, Section, Text } from '../../ui';
-import { StatusHeader } from './StatusHeader';
 
 export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNode {
   const { communityName } = useMembership();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
+import { DoneButton } from '../../components/DoneButton';
 import { HeaderButton, ScrollScreen } from '../../ui';
-import { DoneButton } from './DoneButton';
 
 /** Replaces a modal's form with a message. The header says Close, because Cancel would suggest undoing a payment. */
 export function MessageLayout({ children }: { children: ReactNode }): ReactNode {

@@ -11,12 +11,12 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
 import { Footnote, Section } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
 import { IconRows } from './IconRows';
-import { StatusHeader } from './StatusHeader';
 
 const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';

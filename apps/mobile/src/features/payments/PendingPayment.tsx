@@ -2,8 +2,8 @@ import { formatCents, PAYMENT_PENDING_MESSAGE, sumOutstandingCents, type Checkou
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { StatusHeader } from '../../components/StatusHeader';
 import { DetailRow, RowGroup } from '../../ui';
-import { StatusHeader } from './StatusHeader';
 
 const MESSAGES = {
   processing:

@@ -12,14 +12,14 @@ import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { DoneButton } from '../../components/DoneButton';
 import { useShareFile } from '../../components/files/use-remote-file';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { StatusHeader } from '../../components/StatusHeader';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { DetailRow, HeaderRight, IconButton, RowGroup } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
-import { DoneButton } from './DoneButton';
-import { StatusHeader } from './StatusHeader';
 
 function ReceiptHeader({
   payment,

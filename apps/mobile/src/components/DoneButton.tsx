@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../../ui';
+import { Button } from '../ui';
 
 export function DoneButton(): ReactNode {
   const navigation = useNavigation();

@@ -12,7 +12,7 @@ import {
   VStack,
   type IconGlyph,
   type Tone,
-} from '../../ui';
+} from '../ui';
 
 interface StatusHeaderProps {
   icon: IconGlyph;
