@@ -1,0 +1,36 @@
+import { endpoints } from '@hoa/contract';
+import { pick } from 'es-toolkit';
+import { accountExpectations } from './accounts';
+import { boardExpectations } from './board';
+import { communityExpectations } from './community';
+import { moneyExpectations } from './money';
+import { unitExpectations } from './units';
+import { violationExpectations } from './violations';
+
+const expectations = {
+  ...accountExpectations,
+  ...boardExpectations,
+  ...communityExpectations,
+  ...moneyExpectations,
+  ...unitExpectations,
+  ...violationExpectations,
+};
+
+export function listPathParameterNames(endpoint) {
+  return endpoint.url.match(/(?<=:)\w+/g) ?? [];
+}
+
+export function listRequestFieldNames(endpoint) {
+  return Object.keys(endpoint.request?.entries ?? {});
+}
+
+/** Each endpoint with the callers that it admits and a builder of input that succeeds for them. */
+export const operations = Object.entries(expectations).map(([name, { callerNames, buildFields }]) => ({
+  name,
+  endpoint: endpoints[name],
+  callerNames,
+  buildInput: (records) => ({
+    ...pick(records, listPathParameterNames(endpoints[name])),
+    ...buildFields(records),
+  }),
+}));

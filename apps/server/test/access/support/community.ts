@@ -1,0 +1,114 @@
+import { endpoints } from '@hoa/contract';
+import { createApiClient } from '../../../dev/api-client';
+import { drainQueues } from '../../../dev/context';
+import { createCommunity, createResident, createUnit, createUser } from '../../../dev/factories';
+import { requestSignInLink } from '../../../dev/sign-in-links';
+import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
+
+export const SELLER_NAME = 'Sam Seller';
+export const BUYER_NAME = 'Bea Buyer';
+export const BOARD_ONLY_TITLE = 'For the board only';
+
+export async function createPendingJoiner(unit) {
+  const { server, inviteCode } = unit.community;
+  const user = await createUser(server);
+  await user.call(endpoints.joinCommunity, { inviteCode, unitId: unit.id });
+  const { memberships } = await user.call(endpoints.getMe);
+  return { ...user, joinRequestId: memberships[0].joinRequests[0].id };
+}
+
+async function createBoardMember(unit) {
+  const member = await createResident(unit);
+  await unit.community.board.call(endpoints.updateMember, {
+    membershipId: member.membershipId,
+    role: 'board',
+  });
+  return member;
+}
+
+async function sellUnit(unit) {
+  const { board, server, id: communityId } = unit.community;
+  const buyer = { name: BUYER_NAME, email: `buyer-${communityId}@example.com` };
+  const { buyerOwnershipId } = await board.call(endpoints.transferUnit, {
+    unitId: unit.id,
+    closingDate: getToday(server),
+    buyer,
+  });
+  return createResident({ ...unit, ownershipId: buyerOwnershipId }, buyer);
+}
+
+/**
+ * Creates a community in which Unit 4B was sold. `records` has the ids of the community's and the buyer's
+ * records, and `sellerRecords` has the seller's under the same keys.
+ *
+ * Each caller has the strongest claim that must still fail: the demoted board member founded the community and
+ * wrote its records, the removed member was on the board and lived in 4B, and the pending joiner asked for 4B.
+ */
+export async function createPopulatedCommunity(server) {
+  server.context.clock.freezeAt('2027-01-07T17:00:00Z');
+  const community = await createCommunity(server);
+  const founder = community.board;
+  const unit = await createUnit(community, { label: '4B' });
+  const neighbor = await createResident(await createUnit(community, { label: '5A' }));
+  const boardUnit = await createUnit(community, { label: '6C' });
+  const board = await createBoardMember(boardUnit);
+  // The last board member could not delete their account.
+  await createBoardMember(boardUnit);
+  const invitee = await founder.call(endpoints.createResident, {
+    unitId: boardUnit.id,
+    name: 'Ivy Lund',
+    email: 'ivy@example.com',
+  });
+
+  // No announcement reaches a vacant unit.
+  await createUnit(community, { label: '7A' });
+  await createUnit(community, { label: '7B' });
+
+  const seller = await createResident(unit, { name: SELLER_NAME });
+  const sellerRecords = await createOwnershipRecords(unit, seller);
+  await founder.call(endpoints.rebuildDailyReport);
+  const buyer = await sellUnit(unit);
+  const buyerRecords = await createOwnershipRecords(unit, buyer);
+  const boardRecords = await createBoardRecords(unit, BOARD_ONLY_TITLE);
+  const sharedRecords = await createSharedRecords(community);
+
+  const pendingJoiner = await createPendingJoiner(unit);
+  const removedMember = await createBoardMember({ ...unit, ownershipId: buyerRecords.ownershipId });
+  await board.call(endpoints.removeMember, { membershipId: removedMember.membershipId });
+  const { memberships } = await founder.call(endpoints.getMe);
+  await board.call(endpoints.updateMember, { membershipId: memberships[0].id, role: 'resident' });
+  await drainQueues(server.context);
+
+  return {
+    unit: { ...unit, ownershipId: buyerRecords.ownershipId, community: { ...community, board } },
+    callers: {
+      nobody: createApiClient(server.transport),
+      outsider: (await createCommunity(server, { name: 'Oak Ridge' })).board,
+      pendingJoiner,
+      removedMember,
+      demotedBoardMember: founder,
+      neighbor,
+      seller,
+      buyer,
+      board,
+    },
+    sellerRecords: { ...sellerRecords, formerOwnershipId: sellerRecords.ownershipId },
+    buyerRecords,
+    boardRecords,
+    records: {
+      ...buyerRecords,
+      ...boardRecords,
+      ...sharedRecords,
+      communityId: community.id,
+      inviteCode: community.inviteCode,
+      unitId: unit.id,
+      membershipId: buyer.membershipId,
+      inviteeId: invitee.id,
+      joinRequestId: pendingJoiner.joinRequestId,
+      email: buyer.user.email,
+      refreshToken: buyer.refreshToken,
+      signInCode: (await requestSignInLink(server, buyer.user.email)).code,
+      today: getToday(server),
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { afterEach } from 'vitest';
+import { runScript } from '../../../src/db/run-script';
+
+/** The app's tables, the job queue and the fake processor's payments. */
+const TABLES_QUERY = sql`
+  select table_schema || '.' || table_name as name, string_agg(quote_ident(column_name), ', ') as columns
+  from information_schema.columns
+  join information_schema.tables using (table_schema, table_name)
+  where table_type = 'BASE TABLE' and is_generated = 'NEVER' and table_name not like 'kysely%'
+    and (table_schema in ('public', 'fake_processor') or (table_schema, table_name) = ('pgboss', 'job'))
+  group by name
+`;
+
+const CHANGE_LOG_SCRIPT = `
+  create schema baseline;
+  create table baseline.changed_rows (table_name text, content text);
+  create function baseline.log_change() returns trigger language plpgsql as $$
+    begin
+      insert into baseline.changed_rows values (tg_table_name, concat_ws(' ', tg_op, tg_table_name, old, new));
+      return null;
+    end
+  $$;
+  -- Restoring has to delete audit events.
+  alter table audit_events disable trigger user;
+`;
+
+function buildTableScript({ name }) {
+  return `
+    create table baseline."${name}" as table ${name};
+    create trigger log_change after insert or update or delete on ${name} for each row
+      when (current_setting('baseline.is_restoring', true) is distinct from 'true')
+      execute function baseline.log_change();
+  `;
+}
+
+/** PostgreSQL checks foreign keys at the end of a statement, so the order of `statements` does not matter. */
+function combineStatements(statements) {
+  const expressions = statements.map((statement, index) => `step_${index} as (${statement})`);
+  return `with ${expressions.join(', ')} delete from baseline.changed_rows;`;
+}
+
+function buildRestoreScript(tables) {
+  const deletions = tables.map(({ name }) => `delete from ${name}`);
+  const insertions = tables.map(
+    ({ name, columns }) =>
+      `insert into ${name} (${columns}) overriding system value select ${columns} from baseline."${name}"`,
+  );
+  return `
+    create procedure baseline.restore() language plpgsql as $$
+      begin
+        set local baseline.is_restoring = 'true';
+        ${combineStatements(deletions)}
+        ${combineStatements(insertions)}
+      end
+    $$;
+  `;
+}
+
+/**
+ * Saves the database as it is now. Returns a function that runs `action`, restores the database, and returns
+ * the result of `action` with `changedRows`: the text of each row that it committed a change to.
+ */
+export async function createIsolatedRunner({ context: { database } }) {
+  const { rows: tables } = await TABLES_QUERY.execute(database);
+  const scripts = [CHANGE_LOG_SCRIPT, ...tables.map(buildTableScript), buildRestoreScript(tables)];
+  await runScript(database, scripts.join(''));
+
+  async function undoChanges() {
+    const { rows } = await sql`table baseline.changed_rows`.execute(database);
+    if (rows.length > 0) {
+      await sql`call baseline.restore()`.execute(database);
+    }
+    // A refused attempt still counts toward its rate limit.
+    return rows.filter((row) => row.tableName !== 'rate_limits').map((row) => row.content);
+  }
+  // An action that throws must not affect the next test.
+  afterEach(undoChanges);
+
+  return async (action) => ({ ...(await action()), changedRows: await undoChanges() });
+}

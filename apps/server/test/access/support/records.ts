@@ -1,0 +1,108 @@
+import { addSecondsToInstant, endpoints } from '@hoa/contract';
+import { secondsInDay } from 'date-fns/constants';
+import { createCharge, recordCheck } from '../../../dev/factories';
+import { submitAutopaySetup, submitPayment } from '../../../dev/payment-factories';
+import { createNotice, createViolation } from '../../../dev/violation-factories';
+import { createPdfFile, createPhotoFile } from '../../support/files';
+
+export const PHOTO_FILE = await createPhotoFile({ width: 40, height: 30 });
+export const EVENT_TIMES = { start: '2027-06-05T16:00:00Z', end: '2027-06-05T19:00:00Z' };
+
+export function advanceClock({ context: { clock } }, dayCount) {
+  clock.freezeAt(addSecondsToInstant(clock.getNow(), dayCount * secondsInDay));
+}
+
+export function getToday({ context }) {
+  return context.clock.getNow().slice(0, 'YYYY-MM-DD'.length);
+}
+
+async function createMoneyRecords(unit, owner) {
+  const today = getToday(unit.community.server);
+  const memo = `Memo for ${owner.user.name}`;
+  const charge = await createCharge(unit, { type: 'other', amountCents: 90000, dueDate: today, memo });
+  const check = await recordCheck(unit, { amountCents: 5000, receivedOn: today, memo });
+  const paymentRef = await submitPayment(unit, owner, { amountCents: 5000 });
+  const { entryId } = await owner.call(endpoints.confirmPayment, { paymentRef });
+  const setupRef = await submitAutopaySetup(unit, owner);
+  await owner.call(endpoints.enableAutopay, { unitId: unit.id, setupRef });
+  return { chargeId: charge.id, checkId: check.id, paymentRef, entryId, setupRef };
+}
+
+async function createRequestRecords(unit, owner) {
+  const { id: requestId } = await owner.call(endpoints.createRequest, {
+    unitId: unit.id,
+    title: `Request of ${owner.user.name}`,
+    category: 'plumbing',
+  });
+  const photo = await owner.call(endpoints.uploadRequestPhoto, { requestId, file: PHOTO_FILE });
+  return { requestId, requestPhotoId: photo.id };
+}
+
+/** Advances the clock past the cure date, so that the violation can be escalated. */
+async function createViolationRecords(unit, owner) {
+  const { board, server } = unit.community;
+  const category = `Violation of ${owner.user.name}`;
+  const { id: noticeId, violationId } = await createNotice(unit, { category });
+  const { photos } = await board.call(endpoints.getNotice, { noticeId });
+  advanceClock(server, 31);
+  await board.call(endpoints.setViolationStatus, { violationId, status: 'escalated' });
+  return { noticeId, noticePhotoId: photos[0].id, escalatedViolationId: violationId };
+}
+
+/** Creates one of each record that belongs to the open ownership of `unit`. Their texts name `owner`. */
+export async function createOwnershipRecords(unit, owner) {
+  const { ownershipId, residents } = await unit.community.board.call(endpoints.getUnit, { unitId: unit.id });
+  return {
+    ownershipId,
+    residentId: residents.find(({ membershipId }) => membershipId === owner.membershipId).id,
+    ...(await createMoneyRecords(unit, owner)),
+    ...(await createRequestRecords(unit, owner)),
+    ...(await createViolationRecords(unit, owner)),
+  };
+}
+
+async function createMeetingRecords({ board }, text) {
+  const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-04-01' });
+  const agendaItem = await board.call(endpoints.createAgendaItem, { meetingId, summary: text });
+  const motion = await board.call(endpoints.createMotion, { meetingId, text, result: 'passed' });
+  return { meetingId, agendaItemId: agendaItem.id, motionId: motion.id };
+}
+
+/** Creates one of each record that no resident may see, all with the text `title`. */
+export async function createBoardRecords(unit, title) {
+  const { board } = unit.community;
+  const violation = await createViolation(unit, { category: title });
+  const rule = await board.call(endpoints.createSavedRule, { category: title });
+  const event = await board.call(endpoints.createEvent, { title, ...EVENT_TIMES, published: false });
+  const document = await board.call(endpoints.uploadDocument, {
+    title,
+    category: 'bylaws',
+    visibility: 'board',
+    file: createPdfFile(),
+  });
+  const report = await board.call(endpoints.rebuildDailyReport);
+  return {
+    ...(await createMeetingRecords(unit.community, title)),
+    reportId: report.id,
+    violationId: violation.id,
+    violationPhotoId: violation.photos[0].id,
+    ruleId: rule.id,
+    draftEventId: event.id,
+    boardDocumentId: document.id,
+  };
+}
+
+/** Creates one of each record that every member may see. */
+export async function createSharedRecords({ board }) {
+  const announcement = await board.call(endpoints.createAnnouncement, {
+    title: 'Paving',
+    text: 'On Monday.',
+  });
+  const event = await board.call(endpoints.createEvent, { title: 'Picnic', ...EVENT_TIMES });
+  const document = await board.call(endpoints.uploadDocument, {
+    title: 'Bylaws',
+    category: 'bylaws',
+    file: createPdfFile(),
+  });
+  return { announcementId: announcement.id, eventId: event.id, documentId: document.id };
+}
