@@ -2,7 +2,7 @@ import { test } from 'vitest';
 import { startCluster } from './cluster';
 import { expectNoRepeatedNotifications, expectNothingLost } from './guarantees';
 import { deliverWebhook } from './operations';
-import { runWorkload } from './workload';
+import { OPERATION_COUNT, runWorkload } from './workload';
 
 test('loses nothing when processes are killed', async () => {
   const cluster = await startCluster();
@@ -64,14 +64,19 @@ test('loses and repeats nothing when webhooks arrive twice and in reverse order'
   expectNoRepeatedNotifications(cluster, expected);
 });
 
-test('loses and repeats nothing when SMTP and push are down', async () => {
+test('loses and repeats nothing when SMTP and push are down for half of the workload', async () => {
   const cluster = await startCluster();
   cluster.smtpProxy.startOutage();
   cluster.pushProxy.startOutage();
+  function endOutages() {
+    cluster.smtpProxy.endOutage();
+    cluster.pushProxy.endOutage();
+  }
 
-  const expected = await runWorkload(cluster);
-  cluster.smtpProxy.endOutage();
-  cluster.pushProxy.endOutage();
+  const expected = await runWorkload(cluster, {
+    faultInterval: OPERATION_COUNT / 2,
+    injectFault: endOutages,
+  });
 
   await expectNothingLost(cluster, expected);
   expectNoRepeatedNotifications(cluster, expected);

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { createCommunity, createResident, createUnit } from '../../dev/factories';
 import { deliverPendingWebhooks, OPERATIONS } from './operations';
 
-const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 2000);
+export const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 2000);
 const HOUSEHOLD_COUNT = 6;
 const MIN_AMOUNT_CENTS = 300;
 const TIME_ZONE = 'America/New_York';
@@ -40,7 +40,7 @@ async function createFixture(cluster) {
  * Runs `OPERATION_COUNT` operations, with all households active at once, and returns what they must have caused.
  * Meanwhile it calls `injectFault` repeatedly, with `faultInterval` operations between calls.
  */
-export async function runWorkload(cluster, { injectFault, faultInterval = Infinity } = {}) {
+export async function runWorkload(cluster, { injectFault, faultInterval }) {
   const fixture = await createFixture(cluster);
   const progress = new EventEmitter();
   let startedCount = 0;

@@ -35,12 +35,12 @@ export async function createProductionSettings() {
   };
 }
 
-/** Runs `command` in its own process group, with `settings` as its environment, until the current test ends. */
-export function spawnServer([command, ...commandArguments], settings) {
+/** Runs `command` with the environment `settings` until the current test ends. `detached` gives it a process group. */
+export function spawnServer([command, ...commandArguments], settings, { detached = false } = {}) {
   const child = spawn(command, commandArguments, {
     cwd: REPOSITORY_DIRECTORY,
     env: { PATH: process.env.PATH, npm_config_update_notifier: 'false', ...settings },
-    detached: true,
+    detached,
   });
   const exit = Promise.all([once(child, 'close'), text(child.stderr)]).then(([[exitCode], errorOutput]) => ({
     exitCode,
@@ -56,8 +56,10 @@ export function spawnServer([command, ...commandArguments], settings) {
 
   const signalGroup = (signal) => process.kill(-child.pid, signal);
   onTestFinished(async () => {
-    if (child.exitCode === null && child.signalCode === null) {
+    if (detached && child.exitCode === null && child.signalCode === null) {
       signalGroup('SIGKILL');
+    } else {
+      child.kill('SIGKILL');
     }
     await exit;
   });
