@@ -1,4 +1,3 @@
-import './check-node-version';
 import { access, constants, mkdir } from 'node:fs/promises';
 import { createDiskFileStore } from './adapters/disk-file-store';
 import { createExpoPushSender } from './adapters/expo-push-sender';

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
@@ -55,14 +56,15 @@ test('refuses a payment whose charges were paid during the call to Stripe', asyn
 
 test('serves the ledger while more payments than pooled connections wait on Stripe', async () => {
   const { stripe, unit, startPayment } = await createStripeUnit();
-  const recovery = Promise.withResolvers();
-  stripe.interceptAll(CREATE_ROUTE, (getResponse) => recovery.promise.then(getResponse));
+  const outage = new EventEmitter();
+  const recovery = once(outage, 'end');
+  stripe.interceptAll(CREATE_ROUTE, (getResponse) => recovery.then(getResponse));
   const payments = Promise.allSettled(range(25).map(startPayment));
   await vi.waitUntil(() => stripe.getRequests(CREATE_ROUTE).length === 25, { timeout: 15_000 });
 
   const balanceCents = await getBalanceCents(unit);
 
-  recovery.resolve();
+  outage.emit('end');
   await payments;
   expect(balanceCents).toBe(20000);
 });

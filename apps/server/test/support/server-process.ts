@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -46,11 +46,12 @@ export function spawnServer([command, ...commandArguments], settings, { detached
     exitCode,
     errorLines: errorOutput.split('\n').filter(Boolean),
   }));
-  const listening = Promise.withResolvers();
+  const logEvents = new EventEmitter();
+  const listeningUrl = once(logEvents, 'listening').then(([url]) => url);
   createInterface({ input: child.stdout }).on('line', (line) => {
     const url = line.match(/Server listening at ([^"]+)/)?.[1];
     if (url !== undefined) {
-      listening.resolve(url);
+      logEvents.emit('listening', url);
     }
   });
 
@@ -72,6 +73,6 @@ export function spawnServer([command, ...commandArguments], settings, { detached
     signalProcess: (signal) => child.kill(signal),
     signalGroup,
     waitForExit: () => exit,
-    waitForUrl: () => Promise.race([listening.promise, rejectOnExit()]),
+    waitForUrl: () => Promise.race([listeningUrl, rejectOnExit()]),
   };
 }
