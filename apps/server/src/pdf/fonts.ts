@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { memoize } from 'es-toolkit';
 import { create as parseFont, type Font } from 'fontkit';
+import { createCachedLayout } from './glyph-layout';
 
 declare global {
   namespace PDFKit.Mixins {
@@ -39,10 +40,7 @@ const openFont = memoize((fontFile: string): Font => {
   if ('fonts' in font) {
     throw new Error(`Font file is a collection: fontFile=${fontFile}`);
   }
-  // The ccmp feature splits letters such as ị into two glyphs, and the second is copied from the PDF as a control
-  // character. pdfkit's own `features` option would turn it off too, but bypasses pdfkit's layout cache.
-  const layOutGlyphs = font.layout.bind(font);
-  font.layout = (text) => layOutGlyphs(text, { ccmp: false });
+  font.layout = createCachedLayout(font.layout.bind(font));
   return font;
 });
 

@@ -43,6 +43,12 @@ test('keeps every word of a paragraph that spans pages', async () => {
   expect(text.match(/word\d+/g)).toEqual(words);
 });
 
+test('renders the same bytes again from cached glyph layouts', async () => {
+  const firstPdf = await renderParagraph('Wisteria overhangs the walkway');
+
+  expect(await renderParagraph('Wisteria overhangs the walkway')).toEqual(firstPdf);
+});
+
 test('wraps a word that is wider than the page', async () => {
   const text = await extractPdfText(await renderParagraph('W'.repeat(500)));
 
