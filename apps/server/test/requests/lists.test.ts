@@ -14,7 +14,7 @@ async function createThreeRequests() {
   await sendStatus(board, fence.id, 'in_progress');
   await board.call(endpoints.assignRequest, { requestId: fence.id, assignee: 'Oakline' });
   setClock(server, '2027-03-09T17:00:00Z');
-  const gate = await createRequest(board, { title: 'Gate', description: 'Stuck 50% open' });
+  const gate = await createRequest(board, { title: 'Gate', description: 'Stuck at 50%, won’t open/shut' });
   return {
     ...household,
     database: server.context.database,
@@ -33,7 +33,13 @@ describe('the request list', () => {
     [{ search: 'laundry' }, ['Sink']],
     [{ search: 'oakline' }, ['Fence']],
     [{ search: 'unit 4b' }, ['Fence', 'Sink']],
-    [{ search: '%' }, ['Gate']],
+    [{ search: 'room sin' }, ['Sink']],
+    [{ search: 'sink fence' }, []],
+    [{ search: '50%' }, ['Gate']],
+    [{ search: 'shut' }, ['Gate']],
+    [{ search: "won't" }, ['Gate']],
+    [{ search: "' & !(:*\\" }, []],
+    [{ search: 'sink', filter: 'open' }, []],
   ])('with %j holds %j', async (input, expectedTitles) => {
     const { board } = await createThreeRequests();
 
@@ -45,6 +51,12 @@ describe('the request list', () => {
     const { nextCursor } = await board.call(endpoints.listRequests, { limit: 2 });
 
     expect(await listTitles(board, { cursor: nextCursor })).toEqual(['Sink']);
+  });
+
+  test('searches only what the caller may see', async () => {
+    const { resident } = await createThreeRequests();
+
+    expect(await listTitles(resident, { search: 'gate' })).toEqual([]);
   });
 
   test('counts only what the caller may see', async () => {

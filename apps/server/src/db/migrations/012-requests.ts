@@ -8,6 +8,10 @@ const SCRIPT = `
     'submit', 'start', 'resolve', 'reopen', 'confirm', 'withdraw', 'close_duplicate', 'expire'
   );
 
+  -- Without its punctuation, "pool/gate" is two words instead of one file path.
+  create function to_search_vector(content text) returns tsvector language sql immutable
+    return to_tsvector('simple', regexp_replace(content, '[[:punct:]‘’“”]', ' ', 'g'));
+
   create table requests (
     id uuid primary key default gen_random_uuid(),
     sequence_number bigint generated always as identity,
@@ -20,6 +24,9 @@ const SCRIPT = `
     description text not null,
     status request_status not null,
     assignee text,
+    search_vector tsvector not null generated always as (
+      to_search_vector(title || ' ' || location || ' ' || description || ' ' || coalesce(assignee, ''))
+    ) stored,
     closes_at timestamptz,
     created_by uuid references users on delete set null,
     created_at timestamptz not null,
@@ -37,6 +44,8 @@ const SCRIPT = `
   create index on requests (ownership_id, sequence_number);
   create index on requests (closes_at) where closes_at is not null;
   create index on requests (created_by);
+  -- With fastupdate, every search would also scan the entries added since the last vacuum.
+  create index on requests using gin (search_vector) with (fastupdate = off);
 
   create table request_status_changes (
     sequence_number bigint generated always as identity,

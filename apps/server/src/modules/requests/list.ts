@@ -9,25 +9,14 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import { hasStatus, isVisibleTo } from './access';
 import { addPhotoUrls, photoIds } from './photo-urls';
+import { matchesSearch } from './search';
 import { selectSummaries } from './summaries';
-
-const SEARCHED_COLUMNS = ['title', 'location', 'assignee', 'description'];
 
 function matchesFilter(filter: RequestFilter): RawBuilder<SqlBool> {
   return hasStatus(filter === 'open' ? OPEN_REQUEST_STATUSES : [filter]);
-}
-
-function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
-  const matchesUnit = sql`ownership_id in (
-    select ownerships.id from units join ownerships on ownerships.unit_id = units.id
-    where units.community_id = ${communityId} and ${containsText('units.label', search.replace(/^unit /i, ''))}
-  )`;
-  const conditions = [matchesUnit, ...SEARCHED_COLUMNS.map((column) => containsText(column, search))];
-  return sql`(${sql.join(conditions, sql` or `)})`;
 }
 
 function countByFilter(database: Database, member: Member): Promise<RequestPage['counts']> {
