@@ -19,6 +19,7 @@ const SCRIPT = `
     created_by uuid references users on delete set null
   );
   create unique index saved_rules_category_key on saved_rules (community_id, lower(category));
+  create index on saved_rules (created_by);
 
   create table violations (
     id uuid primary key,
@@ -45,6 +46,7 @@ const SCRIPT = `
     include (id, status, cure_by) where status in ('draft', 'noticed', 'escalated');
   create index on violations (ownership_id, sequence_number);
   create index on violations (unit_id);
+  create index on violations (created_by);
 
   create table violation_photos (
     id uuid primary key,
@@ -57,6 +59,7 @@ const SCRIPT = `
     foreign key (community_id, file_id) references files (community_id, id)
   );
   create index on violation_photos (violation_id, sequence_number);
+  create index on violation_photos (created_by);
 
   create table violation_events (
     id bigint generated always as identity primary key,
@@ -69,6 +72,7 @@ const SCRIPT = `
     foreign key (community_id, violation_id) references violations (community_id, id)
   );
   create index on violation_events (violation_id, id);
+  create index on violation_events (created_by);
 
   create table notices (
     id uuid primary key,
@@ -98,6 +102,7 @@ const SCRIPT = `
   create index on notices (violation_id, number);
   create index on notices (ownership_id, number);
   create index on notices (file_id);
+  create index on notices (created_by);
   create index notices_needs_mailing_index on notices (community_id, violation_id) where needs_mailing;
 
   create table notice_photos (
@@ -130,6 +135,7 @@ const SCRIPT = `
     foreign key (community_id, notice_id) references notices (community_id, id)
   );
   create index on notice_responses (notice_id);
+  create index on notice_responses (created_by);
 
   create table notice_mailings (
     id uuid primary key,
@@ -142,6 +148,7 @@ const SCRIPT = `
     foreign key (community_id, notice_id) references notices (community_id, id)
   );
   create index on notice_mailings (notice_id);
+  create index on notice_mailings (created_by);
 
   alter table ledger_entries
     add foreign key (community_id, violation_id) references violations (community_id, id);
