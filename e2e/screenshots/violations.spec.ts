@@ -120,6 +120,12 @@ test('a notice that needs mailing', async ({ openApp, demo }) => {
   await captureScreen(page, 'RecordMailing', 'submitting');
 });
 
+test('closing a violation whose notice needs mailing', async ({ openApp, demo }) => {
+  const page = await openApp(demo.community.board);
+  await navigateFromViolations(page, /Lawn care/, /Close violation/);
+  await captureAtText(page, 'reminded to mail it', 'ViolationOutcome', 'needs-mailing');
+});
+
 test('ViolationEditor', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
   await navigateFromViolations(page, 'Log a violation');

@@ -33,6 +33,7 @@ test.each([
   [{ filter: 'draft' }, ['Draft']],
   [{ filter: 'done' }, ['Cured']],
   [{ search: '8a' }, ['Unmailed']],
+  [{ search: 'Unit 8A' }, ['Unmailed']],
   [{ search: 'LATE' }, ['Late']],
   [{ search: 'reyes', filter: 'noticed' }, ['Due today', 'Late']],
 ])('lists the violations that match %j', async (input, expectedCategories) => {

@@ -116,6 +116,17 @@ test('clears the mailing flag when the owner joins and opens the notice', async 
   expect((await getNotice()).needsMailing).toBe(false);
 });
 
+test('keeps a cured violation awaiting action until its notice is mailed', async () => {
+  const { board, violationId } = await createUnmailedNotice();
+
+  await board.call(endpoints.setViolationStatus, { violationId, status: 'cured' });
+
+  expect(await board.call(endpoints.listViolations, { filter: 'awaiting_action' })).toMatchObject({
+    items: [{ status: 'cured', needsMailing: true }],
+    counts: { awaitingAction: 1 },
+  });
+});
+
 test('clears the mailing flag when the violation is closed', async () => {
   const { board, violationId, getNotice } = await createUnmailedNotice();
 

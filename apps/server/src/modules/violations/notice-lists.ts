@@ -12,7 +12,6 @@ import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
-import { isOpen } from './violation-lists';
 
 export interface NoticeRow extends Omit<NoticeSummary, 'pdfUrl'> {
   communityId: string;
@@ -22,9 +21,6 @@ export interface NoticeRow extends Omit<NoticeSummary, 'pdfUrl'> {
 
 type NoticeQuery<Row> = SelectQueryBuilder<DB, 'notices' | 'violations' | 'units', Row>;
 
-/** A notice whose violation is cured or closed no longer has to reach anyone. */
-const needsMailing = sql<boolean>`(notices.needs_mailing and ${isOpen})`;
-
 export function selectNotices(database: Database, communityId: string): NoticeQuery<NoticeRow> {
   return database
     .selectFrom('notices')
@@ -32,8 +28,7 @@ export function selectNotices(database: Database, communityId: string): NoticeQu
     .innerJoin('units', 'units.id', 'violations.unitId')
     .select(['notices.id', 'notices.communityId', 'notices.ownershipId', 'fileId', 'violationId', 'number'])
     .select(['notices.category', 'notices.cureBy', 'issuedOn', 'notices.createdAt as issuedAt'])
-    .select(['status as violationStatus', 'label as unitLabel', 'acknowledgedAt'])
-    .select(needsMailing.as('needsMailing'))
+    .select(['status as violationStatus', 'label as unitLabel', 'acknowledgedAt', 'needsMailing'])
     .where('notices.communityId', '=', communityId);
 }
 
@@ -77,7 +72,10 @@ export async function listUnreadNotices(database: Database, member: Member): Pro
 
 /** Returns the notices that have reached nobody, oldest first. */
 export async function listNoticesToMail(database: Database, communityId: string): Promise<NoticeSummary[]> {
-  const rows = await selectNotices(database, communityId).where(needsMailing).orderBy('number').execute();
+  const rows = await selectNotices(database, communityId)
+    .where(sql.ref<boolean>('needsMailing'))
+    .orderBy('number')
+    .execute();
   return rows.map(addPdfUrl);
 }
 

@@ -30,6 +30,14 @@ export async function markNoticeDelivered(transaction: Transaction, noticeId: st
   await transaction.updateTable('notices').set({ needsMailing: false }).where('id', '=', noticeId).execute();
 }
 
+export async function cancelPendingMailings(transaction: Transaction, violationId: string): Promise<void> {
+  await transaction
+    .updateTable('notices')
+    .set({ needsMailing: false })
+    .where('violationId', '=', violationId)
+    .execute();
+}
+
 async function insertMailing(
   transaction: Transaction,
   member: Member,

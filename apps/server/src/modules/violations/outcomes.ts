@@ -18,6 +18,7 @@ import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
 import { postCharges } from '../ledger';
 import { recordViolationEvent } from './history';
+import { cancelPendingMailings } from './notice-mailings';
 import { getViolation } from './violation-detail';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
 
@@ -81,6 +82,10 @@ export async function setViolationStatus(
       await recordViolationEvent(transaction, member, { violationId, kind: status, detail: note });
       const subject = `a violation at ${formatUnitName(violation.unitLabel)}: ${violation.category}`;
       await recordAuditEvent(transaction, member, 'notices', `${AUDIT_VERBS[status]} ${subject}`);
+    }
+    // Otherwise only a false mailing record could clear a notice that was issued by mistake.
+    if (status === 'closed') {
+      await cancelPendingMailings(transaction, violationId);
     }
     if (fineCents !== null) {
       await postFine(transaction, member, { ...violation, status }, fineCents);

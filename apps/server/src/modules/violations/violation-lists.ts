@@ -24,29 +24,30 @@ type SummaryQuery = SelectQueryBuilder<
 >;
 
 // The statuses are literals, so that a prepared statement can use the partial index of open violations.
-export const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
+const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
 const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 
-function selectNeedsMailing(communityId: string): RawBuilder<boolean> {
-  return sql`(${isOpen} and violations.id in (
-    select violation_id from notices where notices.community_id = ${communityId} and needs_mailing
-  ))`;
+function selectIdsToMail(communityId: string): RawBuilder<string> {
+  return sql`(select violation_id from notices where notices.community_id = ${communityId} and needs_mailing)`;
 }
 
 function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
   return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate})`;
 }
 
-function selectMatchesFilter(
-  filter: ViolationFilter,
-  { communityId, today }: CommunityDate,
-): RawBuilder<boolean> {
+function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string[]> {
+  const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
+  return sql`array(
+    select id from violations where community_id = ${communityId} and ${isOpen} and (${isDraft} or ${isPastCureDate})
+    union ${selectIdsToMail(communityId)}
+  )`;
+}
+
+function selectMatchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilder<boolean> {
   switch (filter) {
-    case 'awaiting_action': {
-      const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
-      return sql`(${isOpen} and (${isDraft} or ${isPastCureDate} or ${selectNeedsMailing(communityId)}))`;
-    }
+    case 'awaiting_action':
+      return sql`violations.id = any(${selectIdsAwaitingAction(scope)})`;
     case 'noticed':
       return isAwaitingCure;
     case 'draft':
@@ -58,7 +59,8 @@ function selectMatchesFilter(
 
 function selectMatchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsText('units.label', search)} or ${containsText('violations.category', search)}
+    ${containsText('units.label', search.replace(/^(unit\s+|#)/i, ''))}
+    or ${containsText('violations.category', search)}
     or violations.ownership_id in (
       select ownership_id from residents
       where residents.community_id = ${communityId} and ${containsText('residents.name', search)}
@@ -71,19 +73,20 @@ export function selectViolationSummaries(database: Database, communityId: string
     .selectFrom('violations')
     .innerJoin('units', 'units.id', 'violations.unitId')
     .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn', 'cureBy', 'unitId'])
-    .select(['label as unitLabel', selectNeedsMailing(communityId).as('needsMailing')])
+    .select([
+      'label as unitLabel',
+      sql<boolean>`violations.id in ${selectIdsToMail(communityId)}`.as('needsMailing'),
+    ])
     .where('violations.communityId', '=', communityId);
 }
 
 export function countViolations(database: Database, scope: CommunityDate): Promise<ViolationCounts> {
-  const selectCount = (filter: ViolationFilter): RawBuilder<number> =>
-    sql`count(*) filter (where ${selectMatchesFilter(filter, scope)})`;
   return database
     .selectFrom('violations')
     .select([
-      selectCount('awaiting_action').as('awaitingAction'),
-      selectCount('noticed').as('noticed'),
-      selectCount('draft').as('draft'),
+      sql<number>`cardinality(${selectIdsAwaitingAction(scope)})`.as('awaitingAction'),
+      sql<number>`count(*) filter (where ${isAwaitingCure})`.as('noticed'),
+      sql<number>`count(*) filter (where ${isDraft})`.as('draft'),
     ])
     .where('communityId', '=', scope.communityId)
     .where(isOpen)
