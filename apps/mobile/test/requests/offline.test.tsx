@@ -16,6 +16,7 @@ import {
   buildRequest,
   buildRequestPage,
   createRequestDevice,
+  fillRequestForm,
   listOutboxKeys,
   openRequestsTab,
   serveRequests,
@@ -94,6 +95,24 @@ test('sends both photos from the documents directory after two restarts', async 
   const upload = { requestId: device.requests[0].id, fileUri: expect.stringContaining('/documents/') };
   expect(device.server.getRequests(endpoints.uploadRequestPhoto)).toMatchObject([upload, upload]);
   expect(device.services.outboxFiles.fileNames.size).toBe(0);
+});
+
+test('leaves no file behind when copying the second photo fails', async () => {
+  const device = createRequestDevice();
+  const { saveFile, fileNames } = device.services.outboxFiles;
+  saveFile.mockImplementation(async (_sourceUri, fileName) => {
+    if (fileNames.add(fileName).size === 2) {
+      throw new Error('ENOSPC');
+    }
+  });
+  await launchApp(device);
+  await fillRequestForm({ photoCount: 2 });
+
+  await pressButton('Send request');
+
+  await flushPendingWork();
+  expect(saveFile).toHaveBeenCalledTimes(2);
+  expect(fileNames.size).toBe(0);
 });
 
 test('sends at launch', async () => {

@@ -28,26 +28,34 @@ export function useRequestQueue(): RequestQueue {
     return { communityId, requestId: id, requestTitle: title, queuedAt: new Date().toISOString() };
   }
 
-  function savePhotos(request: RequestReference, photos: LocalPhoto[]): Promise<PhotoItem[]> {
-    return Promise.all(
-      photos.map(async ({ id, uri }) => {
+  /** Queues `precedingItems` and `photos` together. A failure queues nothing and leaves no copied file. */
+  async function enqueuePhotos(
+    request: RequestReference,
+    photos: LocalPhoto[],
+    precedingItems: OutboxItem[] = [],
+  ): Promise<void> {
+    const photoItems: PhotoItem[] = [];
+    try {
+      for (const { id, uri } of photos) {
         const fileName = `${id}.jpg`;
+        photoItems.push({ ...buildCommonFields(request), type: 'photo', id, fileName });
         await outboxFiles.saveFile(uri, fileName);
-        return { ...buildCommonFields(request), type: 'photo', id, fileName };
-      }),
-    );
+      }
+      enqueueItems([...precedingItems, ...photoItems]);
+    } catch (error) {
+      photoItems.forEach(({ fileName }) => outboxFiles.deleteFile(fileName));
+      throw error;
+    }
   }
 
   return {
-    async enqueueRequest(request, photos) {
+    enqueueRequest(request, photos) {
       const { id, unitId = null, category, location, description } = request;
-      const photoItems = await savePhotos(request, photos);
-      enqueueItems([
+      return enqueuePhotos(request, photos, [
         { ...buildCommonFields(request), type: 'request', id, unitId, category, location, description },
-        ...photoItems,
       ]);
     },
-    enqueuePhotos: async (request, photos) => enqueueItems(await savePhotos(request, photos)),
+    enqueuePhotos,
     enqueueComment: (request, comment) =>
       enqueueItems([{ ...buildCommonFields(request), type: 'comment', ...comment }]),
   };
