@@ -57,6 +57,22 @@ test('uploads a photo from the editor to the saved violation', async () => {
   expect(server.getRequests(endpoints.uploadViolationPhoto)).toMatchObject([{ violationId }]);
 });
 
+test('saves an edit made after the response to the first attempt was lost', async () => {
+  const { server } = await openBoardScreen('ViolationEditor');
+  await pressButton(/Dana Reyes/);
+  await pressButton('Trash bins');
+  server.setNetworkError(endpoints.createViolation);
+  await pressButton('Save and review');
+  await flushPendingWork();
+  server.setResponse(endpoints.createViolation, buildViolation());
+  await fillField('Category', 'Parking');
+
+  await pressButton('Save and review');
+
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.updateViolation)).toMatchObject([{ category: 'Parking' }]);
+});
+
 test('asks for a unit and a category', async () => {
   await openBoardScreen('ViolationEditor');
 

@@ -22,7 +22,11 @@ function NoticeResponseForm({ notice }: { notice: Notice }): ReactNode {
     schema: endpoints.createNoticeResponse.request,
     defaultValues: { text: '' },
     async onSubmit({ text }) {
-      await createResponse({ id, noticeId: notice.id, text });
+      const storedResponse = await createResponse({ id, noticeId: notice.id, text });
+      // An attempt that seemed to fail was stored under `id`, and `text` has been edited since.
+      if (storedResponse.text !== text) {
+        await createResponse({ noticeId: notice.id, text });
+      }
       showSuccess('Your response was sent to the board.');
       navigation.goBack();
     },

@@ -6,6 +6,7 @@ import {
   type Violation,
 } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
 import { useCreateId } from '../../components/forms/use-create-id';
@@ -49,14 +50,18 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
   const deletePhoto = useEndpointMutation(endpoints.deleteViolationPhoto);
   const newId = useCreateId();
   const violationId = violation?.id ?? newId;
+  const submitCount = useRef(0);
 
   return useSubmitForm({
     schema: violationFormSchema,
     values: buildFormValues(violation, today),
     async onSubmit({ newPhotos, removedPhotoIds, ...fields }) {
+      submitCount.current += 1;
       if (violation === undefined) {
         await createViolation({ ...fields, id: violationId });
-      } else {
+      }
+      // After a lost response, a repeated create keeps the fields of the first attempt.
+      if (violation !== undefined || submitCount.current > 1) {
         await updateViolation({ ...fields, violationId });
       }
       await Promise.all(removedPhotoIds.map((photoId) => deletePhoto({ violationId, photoId })));
