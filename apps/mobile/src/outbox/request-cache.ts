@@ -3,7 +3,7 @@ import {
   endpoints,
   type RequestComment,
   type RequestDetail,
-  type RequestPhoto,
+  type StoredPhoto,
 } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
@@ -48,7 +48,7 @@ export async function cacheRequest(
 export async function cacheAttachments(
   dispatch: Dispatch,
   key: RequestKey,
-  { photos = [], comments = [] }: { photos?: RequestPhoto[]; comments?: RequestComment[] },
+  { photos = [], comments = [] }: { photos?: StoredPhoto[]; comments?: RequestComment[] },
 ): Promise<void> {
   const { path } = buildHttpRequest(endpoints.getRequest, key);
   await dispatch(cache.util.getRunningQueryThunk('getResource', path));

@@ -1,6 +1,6 @@
 import { TODAY, UNIT_ID } from '../support';
 
-export const PHOTO = { id: 'photo-1', url: '/photo-1', thumbnailUrl: '/photo-1?variant=thumbnail' };
+export const PHOTO = { id: 'photo-1', url: '/photo-1', thumbnailUrl: '/photo-1?size=thumbnail' };
 
 export const RULE_FIELDS = {
   category: 'Trash bins',

@@ -80,6 +80,30 @@ test('holds the notice back while a photo has failed to upload', async () => {
   expect(server.getRequests(endpoints.getNoticePreview)).toEqual([]);
 });
 
+test('uploads a photo only after the previous upload has ended', async () => {
+  const { server } = await openViolation();
+  server.setResponse(endpoints.uploadViolationPhoto, () => new Promise(() => undefined));
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: 'Open photo 2' });
+
+  await pressButton('Take photo');
+
+  await screen.findByRole('button', { name: 'Open photo 3' });
+  await flushPendingWork();
+  expect(server.getRequests(endpoints.uploadViolationPhoto)).toHaveLength(1);
+});
+
+test.each([
+  ['Escalate', 'The owner may not know about the deadline.'],
+  [/Close violation/, "Once this is closed, you won't be reminded to mail it."],
+])('warns on %s when the notice has reached nobody', async (buttonName, expectedWarning) => {
+  await openViolation({ status: 'noticed', cureBy: '2027-03-09', needsMailing: true });
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(expectedWarning)).toBeVisible();
+});
+
 test('offers no escalation on the cure date', async () => {
   await openViolation({ status: 'noticed', cureBy: '2027-03-10' });
 

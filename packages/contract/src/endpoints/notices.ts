@@ -4,13 +4,7 @@ import { calendarDateField, createRequiredTextField, createTextField, idField } 
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { MAILING_METHODS, VIOLATION_STATUSES } from '../rules/violations';
-
-export const violationPhotoSchema = v.object({ id: v.string(), url: v.string(), thumbnailUrl: v.string() });
-export type ViolationPhoto = v.InferOutput<typeof violationPhotoSchema>;
-
-export const violationPhotoRequest = v.object({
-  variant: v.optional(v.picklist(['full', 'thumbnail']), 'full'),
-});
+import { photoDownloadSchema, photoSchema } from './photos';
 
 export const noticeSummarySchema = v.object({
   id: v.string(),
@@ -47,7 +41,7 @@ export type NoticeContent = v.InferOutput<typeof noticeContentSchema>;
 const noticePreviewSchema = v.object({
   ...noticeContentSchema.entries,
   unitLabel: v.string(),
-  photos: v.array(violationPhotoSchema),
+  photos: v.array(photoSchema),
   pdfUrl: v.string(),
 });
 export type NoticePreview = v.InferOutput<typeof noticePreviewSchema>;
@@ -122,7 +116,7 @@ export const noticeEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/notices/:noticeId/photos/:photoId',
     access: 'member',
-    request: violationPhotoRequest,
+    request: photoDownloadSchema,
     response: 'file',
   },
   markNoticeRead: {

@@ -4,6 +4,7 @@ import { createNullableField, createRequiredTextField, createTextField, idField 
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { REQUEST_CATEGORIES, REQUEST_EVENTS, REQUEST_FILTERS, REQUEST_STATUSES } from '../rules/requests';
+import { photoDownloadSchema, photoSchema } from './photos';
 
 export const DUPLICATE_REASON_MESSAGE = 'Say which request this repeats.';
 
@@ -23,12 +24,9 @@ export type RequestSummary = v.InferOutput<typeof requestSummarySchema>;
 export const openRequestCountsSchema = v.object({ submitted: v.number(), inProgress: v.number() });
 export type OpenRequestCounts = v.InferOutput<typeof openRequestCountsSchema>;
 
-const requestPhotoSchema = v.object({ id: v.string(), url: v.string(), thumbnailUrl: v.string() });
-export type RequestPhoto = v.InferOutput<typeof requestPhotoSchema>;
-
 export const requestListItemSchema = v.object({
   ...requestSummarySchema.entries,
-  photos: v.array(requestPhotoSchema),
+  photos: v.array(photoSchema),
 });
 
 const requestPageSchema = v.object({
@@ -146,13 +144,13 @@ export const requestEndpoints = defineEndpoints({
     access: 'member',
     isUpload: true,
     request: v.object({ id: v.optional(idField) }),
-    response: requestPhotoSchema,
+    response: photoSchema,
   },
   downloadRequestPhoto: {
     method: 'GET',
     url: '/communities/:communityId/requests/:requestId/photos/:photoId',
     access: 'member',
-    request: v.object({ size: v.optional(v.picklist(['full', 'thumbnail']), 'full') }),
+    request: photoDownloadSchema,
     response: 'file',
   },
 });

@@ -15,12 +15,8 @@ import {
   VIOLATION_OUTCOMES,
   VIOLATION_STATUSES,
 } from '../rules/violations';
-import {
-  noticeResponseSchema,
-  noticeSummarySchema,
-  violationPhotoRequest,
-  violationPhotoSchema,
-} from './notices';
+import { noticeResponseSchema, noticeSummarySchema } from './notices';
+import { photoDownloadSchema, photoSchema } from './photos';
 
 const longTextField = v.optional(createTextField(LIMITS.descriptionLength), '');
 
@@ -80,7 +76,7 @@ const violationSchema = v.object({
   description: v.string(),
   ownerNames: v.array(v.string()),
   isFormerOwner: v.boolean(),
-  photos: v.array(violationPhotoSchema),
+  photos: v.array(photoSchema),
   fine: v.nullable(v.object({ entryId: v.string(), amountCents: v.number(), outstandingCents: v.number() })),
   /** Newest first. */
   notices: v.array(noticeSummarySchema),
@@ -156,13 +152,13 @@ export const violationEndpoints = defineEndpoints({
     access: 'board',
     isUpload: true,
     request: v.object({ id: v.optional(idField) }),
-    response: violationPhotoSchema,
+    response: photoSchema,
   },
   downloadViolationPhoto: {
     method: 'GET',
     url: '/communities/:communityId/violations/:violationId/photos/:photoId',
     access: 'board',
-    request: violationPhotoRequest,
+    request: photoDownloadSchema,
     response: 'file',
   },
   deleteViolationPhoto: {

@@ -14,6 +14,16 @@ export const FILE_EXTENSIONS: Record<StoredContentType, string> = {
   'image/png': 'png',
 };
 
+export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+/** A photo on the server. */
+export interface StoredPhoto {
+  id: string;
+  url: string;
+  thumbnailUrl: string;
+}
+
 /** Formats `84 KB`, `1.2 MB` or `25 MB`. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);

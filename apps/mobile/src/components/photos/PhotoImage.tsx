@@ -1,3 +1,4 @@
+import type { PhotoSize } from '@hoa/contract';
 import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,7 @@ import { isStoredPhoto, type Photo } from './photo';
 
 interface PhotoImageProps {
   photo: Photo;
-  size: 'thumbnail' | 'full';
+  size: PhotoSize;
   contentFit: ImageContentFit;
 }
 

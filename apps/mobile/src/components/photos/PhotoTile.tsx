@@ -1,3 +1,4 @@
+import type { PhotoSize } from '@hoa/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import RemoveIcon from 'lucide-react-native/icons/x';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -24,7 +25,7 @@ interface PhotoTileProps {
   /** Completes the labels of the tile's buttons, such as "photo 2". */
   name: string;
   aspectRatio: number;
-  size: 'thumbnail' | 'full';
+  size: PhotoSize;
   onOpen: () => void;
   onRemove?: (photo: Photo) => void;
   onRetry?: (photo: Photo) => void;

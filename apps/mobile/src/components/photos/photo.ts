@@ -1,9 +1,4 @@
-/** A photo on the server. */
-export interface StoredPhoto {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-}
+import type { StoredPhoto } from '@hoa/contract';
 
 export type PhotoUpload =
   { status: 'queued' } | { status: 'uploading'; fraction: number } | { status: 'failed' };

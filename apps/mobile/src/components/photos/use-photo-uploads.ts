@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import type { StoredPhoto } from '@hoa/contract';
+import { useRef, useState } from 'react';
 import type { HookInput } from '../../api/hooks';
 import type { UploadEndpoint } from '../files/upload-file';
 import { useEndpointUpload } from '../files/use-endpoint-upload';
 import { useFeedback } from '../use-feedback';
-import { isStoredPhoto, type LocalPhoto, type Photo, type PhotoUpload, type StoredPhoto } from './photo';
+import { isStoredPhoto, type LocalPhoto, type Photo, type PhotoUpload } from './photo';
 
 interface PhotoUploads {
   /** `storedPhotos`, then the photos that are uploading or have failed. */
@@ -15,7 +16,10 @@ interface PhotoUploads {
   discardPhoto: (photo: Photo) => void;
 }
 
-/** Uploads photos to `endpoint` at once, without the outbox. A photo stays local until it is in `storedPhotos`. */
+/**
+ * Uploads photos to `endpoint` without the outbox, one at a time, because the server orders them by arrival.
+ * A photo stays local until it is in `storedPhotos`.
+ */
 export function usePhotoUploads<Target extends UploadEndpoint>(
   endpoint: Target,
   input: HookInput<Target>,
@@ -24,6 +28,7 @@ export function usePhotoUploads<Target extends UploadEndpoint>(
   const { showError } = useFeedback();
   const sendUpload = useEndpointUpload(endpoint);
   const [localPhotos, setLocalPhotos] = useState<LocalPhoto[]>([]);
+  const lastUpload = useRef<Promise<unknown>>(Promise.resolve());
   const pendingPhotos = localPhotos.filter(({ id }) => !storedPhotos.some((photo) => photo.id === id));
   if (pendingPhotos.length < localPhotos.length) {
     setLocalPhotos(pendingPhotos);
@@ -36,10 +41,12 @@ export function usePhotoUploads<Target extends UploadEndpoint>(
   function uploadPhoto({ id, uri }: LocalPhoto): void {
     const reportProgress = (fraction: number): void => setUpload(id, { status: 'uploading', fraction });
     reportProgress(0);
-    sendUpload({ ...input, id }, { fileUri: uri, onProgress: reportProgress }).catch((error: unknown) => {
-      setUpload(id, { status: 'failed' });
-      showError(error);
-    });
+    lastUpload.current = lastUpload.current
+      .then(() => sendUpload({ ...input, id }, { fileUri: uri, onProgress: reportProgress }))
+      .catch((error: unknown) => {
+        setUpload(id, { status: 'failed' });
+        showError(error);
+      });
   }
 
   return {

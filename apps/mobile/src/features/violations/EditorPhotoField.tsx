@@ -1,6 +1,7 @@
+import type { StoredPhoto } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { isStoredPhoto, type Photo, type StoredPhoto } from '../../components/photos/photo';
+import { isStoredPhoto, type Photo } from '../../components/photos/photo';
 import type { ViolationForm } from './use-violation-form';
 import { ViolationPhotoField } from './ViolationPhotoField';
 

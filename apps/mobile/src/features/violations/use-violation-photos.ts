@@ -1,8 +1,8 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, type StoredPhoto } from '@hoa/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
-import { isStoredPhoto, type LocalPhoto, type Photo, type StoredPhoto } from '../../components/photos/photo';
+import { isStoredPhoto, type LocalPhoto, type Photo } from '../../components/photos/photo';
 import { usePhotoUploads } from '../../components/photos/use-photo-uploads';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';

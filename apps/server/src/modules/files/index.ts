@@ -1,3 +1,4 @@
+export { buildPhoto } from './photo-urls';
 export { deleteOrphanedFiles } from './cleanup';
 export {
   insertFile,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildFileName, FILE_EXTENSIONS, type StoredContentType } from '@hoa/contract';
+import { buildFileName, FILE_EXTENSIONS, type PhotoSize, type StoredContentType } from '@hoa/contract';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
@@ -110,9 +110,9 @@ export async function openDownload(
 export function openPhotoDownload(
   fileStore: FileStore,
   photo: Pick<StoredFile, 'path' | 'thumbnailPath'>,
-  variant: 'full' | 'thumbnail',
+  size: PhotoSize,
 ): Promise<FileResponse> {
-  const path = variant === 'full' ? photo.path : photo.thumbnailPath;
+  const path = size === 'full' ? photo.path : photo.thumbnailPath;
   if (path === null) {
     throw new Error(`File has no thumbnail: path=${photo.path}`);
   }

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, type RequestPhoto } from '@hoa/contract';
+import { endpoints, LIMITS, type PathParameters, type PhotoSize, type StoredPhoto } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { FileResponse, UploadedFile } from '../../http/file-transfer';
-import { openPhotoDownload, readPhotoUpload, storeFile } from '../files';
+import { buildPhoto, openPhotoDownload, readPhotoUpload, storeFile } from '../files';
 import { isVisibleTo, lockRequest } from './access';
-import { buildPhoto, type PhotoKey } from './photo-urls';
 
 async function listPhotoIds(transaction: Transaction, requestId: string): Promise<string[]> {
   const rows = await transaction
@@ -24,7 +23,7 @@ export async function addPhoto(
   member: Member,
   requestId: string,
   input: { id?: string; file: UploadedFile },
-): Promise<RequestPhoto> {
+): Promise<StoredPhoto> {
   const { communityId, userId } = member;
   const id = input.id ?? randomUUID();
   const photo = await readPhotoUpload(input.file);
@@ -50,14 +49,14 @@ export async function addPhoto(
       .values({ id, communityId, requestId, fileId: file.id, createdBy: userId })
       .execute();
   });
-  return buildPhoto({ communityId, requestId, photoId: id });
+  return buildPhoto(endpoints.downloadRequestPhoto, { communityId, requestId, photoId: id });
 }
 
 export async function downloadPhoto(
   { database, fileStore }: Context,
   member: Member,
-  { requestId, photoId }: PhotoKey,
-  size: 'full' | 'thumbnail',
+  { requestId, photoId }: PathParameters<typeof endpoints.downloadRequestPhoto>,
+  size: PhotoSize,
 ): Promise<FileResponse> {
   const file = await database
     .selectFrom('requestPhotos')

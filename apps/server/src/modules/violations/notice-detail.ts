@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectAuthorName } from '../auth';
+import { buildPhoto } from '../files';
 import { getAccessibleNotice } from './notice-access';
 import { addPdfUrl, selectIsUnread } from './notice-lists';
 import { listNoticeMailings } from './notice-mailings';
 import { listNoticeResponses } from './notice-responses';
-import { buildPhoto } from './photos';
 
 /** The files of the photos of the enclosing query's `notices` row, in order. */
 export const photoFileIdsOfNotice = sql<string[]>`array(

@@ -23,7 +23,7 @@ export async function downloadNoticePhoto(
   { database, fileStore }: Context,
   member: Member,
   { noticeId, photoId }: PathParameters<typeof endpoints.downloadNoticePhoto>,
-  { variant }: EndpointRequest<typeof endpoints.downloadNoticePhoto>,
+  { size }: EndpointRequest<typeof endpoints.downloadNoticePhoto>,
 ): Promise<FileResponse> {
   const notice = await getAccessibleNotice(database, member, noticeId);
   const file = await database
@@ -33,5 +33,5 @@ export async function downloadNoticePhoto(
     .where('noticeId', '=', notice.id)
     .where('fileId', '=', photoId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  return openPhotoDownload(fileStore, file, variant);
+  return openPhotoDownload(fileStore, file, size);
 }

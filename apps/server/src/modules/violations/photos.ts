@@ -1,34 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
-  buildHttpRequest,
   endpoints,
   LIMITS,
-  type Endpoint,
   type EndpointRequest,
   type PathParameters,
-  type ViolationPhoto,
+  type StoredPhoto,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { FileResponse, UploadedFile } from '../../http/file-transfer';
-import { openPhotoDownload, readPhotoUpload, releaseFiles, storeFile } from '../files';
+import { buildPhoto, openPhotoDownload, readPhotoUpload, releaseFiles, storeFile } from '../files';
 import { recordViolationEvent } from './history';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
 
-export function buildPhoto<Target extends Endpoint>(
-  downloadEndpoint: Target,
-  parameters: PathParameters<Target> & { photoId: string },
-): ViolationPhoto {
-  return {
-    id: parameters.photoId,
-    url: buildHttpRequest(downloadEndpoint, parameters).path,
-    thumbnailUrl: buildHttpRequest(downloadEndpoint, { ...parameters, variant: 'thumbnail' }).path,
-  };
-}
-
-export function buildViolationPhoto({ communityId, id }: ViolationRecord, photoId: string): ViolationPhoto {
+export function buildViolationPhoto({ communityId, id }: ViolationRecord, photoId: string): StoredPhoto {
   return buildPhoto(endpoints.downloadViolationPhoto, { communityId, violationId: id, photoId });
 }
 
@@ -49,7 +36,7 @@ export async function uploadViolationPhoto(
   member: Member,
   violationId: string,
   input: { id?: string; file: UploadedFile },
-): Promise<ViolationPhoto> {
+): Promise<StoredPhoto> {
   const { communityId } = member;
   const id = input.id ?? randomUUID();
   const photo = await readPhotoUpload(input.file);
@@ -99,7 +86,7 @@ export function deleteViolationPhoto(
 export async function downloadViolationPhoto(
   { database, fileStore }: Context,
   { communityId, violationId, photoId }: PathParameters<typeof endpoints.downloadViolationPhoto>,
-  { variant }: EndpointRequest<typeof endpoints.downloadViolationPhoto>,
+  { size }: EndpointRequest<typeof endpoints.downloadViolationPhoto>,
 ): Promise<FileResponse> {
   const file = await database
     .selectFrom('violationPhotos')
@@ -109,5 +96,5 @@ export async function downloadViolationPhoto(
     .where('violationId', '=', violationId)
     .where('violationPhotos.id', '=', photoId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  return openPhotoDownload(fileStore, file, variant);
+  return openPhotoDownload(fileStore, file, size);
 }
