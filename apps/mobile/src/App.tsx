@@ -8,6 +8,7 @@ import type { Services } from './interfaces/services';
 import { AppLinkProvider } from './navigation/AppLinkProvider';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
+import { MinutesDraftProvider } from './outbox/minutes/MinutesDraftProvider';
 import { OutboxProvider } from './outbox/OutboxProvider';
 import { ServicesContext } from './services';
 import { SessionManagerContext, UserSessionContext, useSessionManager } from './session/contexts';
@@ -33,7 +34,9 @@ function SessionSwitch(): ReactNode {
           <ToastProvider>
             <UserStoreProvider>
               <OutboxProvider>
-                <SignedInNavigator />
+                <MinutesDraftProvider>
+                  <SignedInNavigator />
+                </MinutesDraftProvider>
               </OutboxProvider>
             </UserStoreProvider>
           </ToastProvider>

@@ -35,6 +35,12 @@ async function seedPublishedMeeting(demo: Demo): Promise<void> {
     date: addCalendarDays(demo.today, -PAST_MEETING_DAYS_AGO),
     location: 'Clubhouse',
   });
+  // The demo's open requests and draft events already exist, but are dated after this meeting.
+  await demo.server.context.database
+    .deleteFrom('agendaItems')
+    .where('meetingId', '=', meetingId)
+    .where('kind', 'in', ['request', 'event'])
+    .execute();
   for (const item of PAST_ITEMS) {
     await board.call(endpoints.createAgendaItem, { meetingId, ...item });
   }

@@ -26,7 +26,7 @@ export const agendaItemFields = {
   isConfidential: v.optional(v.boolean()),
 };
 
-export const motionFields = {
+const motionFields = {
   text: createRequiredTextField(LIMITS.descriptionLength, 'Write down what was moved.'),
   result: v.picklist(MOTION_RESULTS, 'Choose how the vote went.'),
   isConfidential: v.optional(v.boolean()),

@@ -1,5 +1,48 @@
+import { endpoints, formatInstant } from '@hoa/contract';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useEndpointPages } from '../../api/hooks';
+import { ListScreen } from '../../components/screens/ListScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { useOrphanedMinutesDraft } from '../../outbox/minutes/use-drafts';
+import { useMembership } from '../../session/contexts';
+import { EmptyState, HeaderRight, IconButton } from '../../ui';
+import { MeetingRow } from './MeetingRow';
+import { UnsavableDraft } from './UnsavableDraft';
 
-export function MeetingsScreen(): ReactNode {
-  return null;
+export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactNode {
+  const { timeZone } = useMembership();
+  const query = useEndpointPages(endpoints.listMeetings, {});
+  const orphanedDraft = useOrphanedMinutesDraft();
+  const openForm = (): void => navigation.navigate('MeetingEditor');
+  return (
+    <>
+      <HeaderRight>
+        <IconButton icon={Plus} label="New meeting" onPress={openForm} />
+      </HeaderRight>
+      <ListScreen
+        query={query}
+        subject="meetings"
+        header={
+          orphanedDraft && (
+            <UnsavableDraft
+              draft={orphanedDraft}
+              reason="A meeting was deleted before your text was saved."
+            />
+          )
+        }
+        renderItem={(meeting) => <MeetingRow meeting={meeting} />}
+        getSectionTitle={({ date }) => formatInstant(date, timeZone, 'year')}
+        emptyState={
+          <EmptyState
+            icon={NotebookPen}
+            title="No meetings yet."
+            message="Pick a date, and we build the agenda from whatever is still open."
+            action={{ label: 'Plan a meeting', icon: Plus, onPress: openForm }}
+          />
+        }
+      />
+    </>
+  );
 }

@@ -8,6 +8,7 @@ import * as v from 'valibot';
 import { useEndpointCall } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useOutboxActions } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { useAccount, useSessionManager } from '../../session/contexts';
@@ -19,6 +20,7 @@ export function DeleteAccountScreen(): ReactNode {
   const { user, memberships } = useAccount();
   const { signOut } = useSessionManager();
   const { discardAllItems } = useOutboxActions();
+  const { removeAllDrafts } = useMinutesDraftStore();
   const isOnline = useIsOnline();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
   const form = useSubmitForm({
@@ -32,6 +34,7 @@ export function DeleteAccountScreen(): ReactNode {
     async onSubmit() {
       await deleteAccount({});
       discardAllItems();
+      removeAllDrafts();
       await signOut('account_deleted');
     },
   });

@@ -1,12 +1,40 @@
+import type { AgendaItem, Motion } from '@hoa/contract';
+import { AgendaItemEditorScreen } from '../../features/meetings/AgendaItemEditorScreen';
+import { AttendanceScreen } from '../../features/meetings/AttendanceScreen';
+import { MeetingEditorScreen } from '../../features/meetings/MeetingEditorScreen';
+import { MeetingScreen } from '../../features/meetings/MeetingScreen';
 import { MeetingsScreen } from '../../features/meetings/MeetingsScreen';
+import { MinutesPreviewScreen } from '../../features/meetings/MinutesPreviewScreen';
+import { MotionEditorScreen } from '../../features/meetings/MotionEditorScreen';
+import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type MeetingRoutes = {
   Meetings: undefined;
+  Meeting: { meetingId: string };
+  MeetingEditor: { meetingId: string; date: string; location: string } | undefined;
+  AgendaItemEditor: { meetingId: string; item?: AgendaItem };
+  MotionEditor: { meetingId: string; motion?: Motion };
+  Attendance: { meetingId: string };
+  MinutesPreview: { meetingId: string };
 };
 
 export const meetingScreens = (
   <>
     <Stack.Screen name="Meetings" component={MeetingsScreen} options={{ title: 'Meetings' }} />
+    <Stack.Screen name="Meeting" component={MeetingScreen} options={{ title: 'Meeting' }} />
+    <Stack.Screen
+      name="MeetingEditor"
+      component={MeetingEditorScreen}
+      options={({ route }) => getFormOptions(route.params ? 'Edit meeting' : 'New meeting')}
+    />
+    <Stack.Screen
+      name="AgendaItemEditor"
+      component={AgendaItemEditorScreen}
+      options={getFormOptions('Agenda item')}
+    />
+    <Stack.Screen name="MotionEditor" component={MotionEditorScreen} options={getFormOptions('Motion')} />
+    <Stack.Screen name="Attendance" component={AttendanceScreen} options={{ title: 'Attendance' }} />
+    <Stack.Screen name="MinutesPreview" component={MinutesPreviewScreen} options={{ title: 'Preview' }} />
   </>
 );

@@ -31,3 +31,20 @@ export function useMinutesSaveStatus(meetingId: string): SaveStatus {
   const store = useMinutesDraftStore();
   return useSyncExternalStore(store.subscribe, () => getSaveStatus(store.findDraft(meetingId)));
 }
+
+/** Unlike `useMinutesSaveStatus`, this does not change while text is typed and saved, so a list row can use it. */
+export function useIsMinutesDraftRejected(meetingId: string): boolean {
+  const store = useMinutesDraftStore();
+  return useSyncExternalStore(
+    store.subscribe,
+    () => getSaveStatus(store.findDraft(meetingId)) === 'rejected',
+  );
+}
+
+/** Returns the first draft whose meeting has been deleted. */
+export function useOrphanedMinutesDraft(): MinutesDraft | undefined {
+  const store = useMinutesDraftStore();
+  return useSyncExternalStore(store.subscribe, () =>
+    store.getDrafts().find(({ failure }) => failure?.isTemporary === false && failure.code === 'not_found'),
+  );
+}

@@ -18,31 +18,29 @@ function buildSection(heading: string, blocks: Block[]): Block[] {
   return blocks.length === 0 ? [] : [{ type: 'heading', text: heading }, ...blocks];
 }
 
-function buildText(type: 'paragraph' | 'quote', text: string | null): Block[] {
-  return text ? [{ type, text }] : [];
+function buildParagraph(text: string | null): Block[] {
+  return text ? [{ type: 'paragraph', text }] : [];
 }
 
 function buildAgendaList({ agendaItems }: PublicMinutes): Block[] {
-  return agendaItems.flatMap(({ summary, note }): Block[] => [
-    { type: 'list', items: [summary] },
-    ...buildText('quote', note),
-  ]);
+  const items = agendaItems.map(({ summary, note }) => compact([summary, note]).join(': '));
+  return items.length === 0 ? [] : [{ type: 'list', items }];
 }
 
-function buildMotionTable({ motions }: PublicMinutes): Block {
+function buildMotionTable({ motions }: PublicMinutes): Block[] {
   const rows = motions.map(({ text, result }) => [text, MOTION_RESULT_LABELS[result]]);
-  return { type: 'table', columns: MOTION_COLUMNS, rows };
+  return rows.length === 0 ? [] : [{ type: 'table', columns: MOTION_COLUMNS, rows }];
 }
 
 function buildBody(minutes: PublicMinutes): Block[] {
   const blocks = [
-    ...buildSection('Present', buildText('paragraph', formatNames(minutes.attendees))),
+    ...buildSection('Present', buildParagraph(formatNames(minutes.attendees))),
     ...buildSection('Agenda', buildAgendaList(minutes)),
-    ...buildSection('Minutes', buildText('paragraph', minutes.minutesText)),
-    ...buildSection('Motions', minutes.motions.length === 0 ? [] : [buildMotionTable(minutes)]),
-    ...buildSection('Confidential matters', buildText('paragraph', minutes.confidentialSummary)),
+    ...buildSection('Minutes', buildParagraph(minutes.minutesText)),
+    ...buildSection('Motions', buildMotionTable(minutes)),
+    ...buildSection('Confidential matters', buildParagraph(minutes.confidentialSummary)),
   ];
-  return blocks.length === 0 ? buildText('paragraph', 'No business was recorded.') : blocks;
+  return blocks.length === 0 ? buildParagraph('No business was recorded.') : blocks;
 }
 
 export async function renderMinutesPdf(

@@ -1,0 +1,96 @@
+import { agendaItemFields, endpoints, isAgendaNotePublic } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointMutation } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline } from '../../services';
+import { Button, TextField, TitleBlock } from '../../ui';
+import { getChangedValue } from './changed-value';
+import { ConfidentialField } from './ConfidentialField';
+import { useDeletion } from './use-deletion';
+
+const customItemSchema = v.object(agendaItemFields);
+/** A generated summary is not editable, and can be longer than a typed one. */
+const generatedItemSchema = v.object({ ...agendaItemFields, summary: v.string() });
+
+export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'AgendaItemEditor'>): ReactNode {
+  const { meetingId, item } = route.params;
+  const newId = useCreateId();
+  const { id = newId, kind = 'custom', summary = '', note = '', isConfidential = false } = item ?? {};
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const createItem = useEndpointMutation(endpoints.createAgendaItem);
+  const updateItem = useEndpointMutation(endpoints.updateAgendaItem);
+  const deleteItem = useEndpointMutation(endpoints.deleteAgendaItem);
+  const form = useSubmitForm({
+    schema: kind === 'custom' ? customItemSchema : generatedItemSchema,
+    defaultValues: { summary, note, isConfidential },
+    async onSubmit(values) {
+      if (item) {
+        await updateItem({
+          meetingId,
+          agendaItemId: id,
+          summary: getChangedValue(values.summary, summary),
+          note: getChangedValue(values.note, note),
+          isConfidential: getChangedValue(values.isConfidential, isConfidential),
+        });
+      } else {
+        await createItem({ ...values, meetingId, id });
+      }
+      showSuccess('Agenda saved.');
+      navigation.goBack();
+    },
+  });
+  const deletion = useDeletion({
+    title: `Delete “${summary}”?`,
+    message: 'The item and its note leave the agenda.',
+    successMessage: 'Item deleted.',
+    deleteRecord: () => deleteItem({ meetingId, agendaItemId: id }),
+  });
+  const { control } = form;
+  const isMarkedConfidential = useWatch({ control, name: 'isConfidential' }) === true;
+  const isNotePublic = isAgendaNotePublic({ kind, isConfidential: isMarkedConfidential });
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={item ? 'Save' : 'Add to the agenda'}
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save this item.'}
+    >
+      {kind === 'custom' ? (
+        <TextField
+          control={control}
+          name="summary"
+          label="What is it about?"
+          placeholder="Next year's budget"
+          onNext={() => form.setFocus('note')}
+        />
+      ) : (
+        <TitleBlock title={summary} subtitle={item?.detail} />
+      )}
+      <TextField
+        control={control}
+        name="note"
+        label="Note"
+        hint={
+          isNotePublic ? 'Residents can read this note in the minutes.' : 'Only the board sees this note.'
+        }
+        multiline
+        isOptional
+      />
+      <ConfidentialField
+        control={control}
+        name="isConfidential"
+        isAlwaysConfidential={item?.isAlwaysConfidential}
+      />
+      {item?.kind === 'custom' && (
+        <Button label="Delete item" variant="danger" isLoading={deletion.isRunning} onPress={deletion.run} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { endpoints, formatUnitName, hasAttendee, type Person, type PersonFilter } from '@hoa/contract';
+import { useState, type ReactNode } from 'react';
+import { useEndpointPages, useEndpointQuery } from '../../api/hooks';
+import { ListScreen } from '../../components/screens/ListScreen';
+import type { ScreenProps } from '../../navigation/stack';
+import { Button, FilterChips, RowGroup, SearchField, SelectionRow } from '../../ui';
+import { useSetAttendance } from './use-set-attendance';
+
+const FILTER_OPTIONS = [
+  { value: 'board', label: 'Board' },
+  { value: 'all', label: 'Everyone' },
+] as const;
+
+function describePerson({ unit, member }: Person): string {
+  return [member?.role === 'board' && 'Board', unit && formatUnitName(unit.label)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>): ReactNode {
+  const { meetingId } = route.params;
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<PersonFilter>('board');
+  const attendees = useEndpointQuery(endpoints.getMeeting, { meetingId }).data?.attendees ?? [];
+  const query = useEndpointPages(endpoints.listPeople, { search, filter: search === '' ? filter : 'all' });
+  const setAttendance = useSetAttendance(meetingId);
+
+  function renderCheckbox(name: string, subtitle: string): ReactNode {
+    const isPresent = hasAttendee(attendees, name);
+    return (
+      <SelectionRow
+        role="checkbox"
+        title={name}
+        subtitle={subtitle}
+        isSelected={isPresent}
+        onPress={() => setAttendance({ name, isPresent: !isPresent })}
+      />
+    );
+  }
+
+  function renderGuestOption({ items }: { items: Person[] }): ReactNode {
+    const listedNames = items.map((person) => person.name);
+    const isGuest = search !== '' && !hasAttendee(listedNames, search);
+    return isGuest && <RowGroup>{renderCheckbox(search, 'Guest')}</RowGroup>;
+  }
+
+  return (
+    <ListScreen
+      query={query}
+      subject="your neighbors"
+      toolbar={
+        <>
+          <SearchField label="Search, or type a guest's name" onSearch={setSearch} />
+          {search === '' && <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+        </>
+      }
+      renderSummary={renderGuestOption}
+      renderItem={(person) => renderCheckbox(person.name, describePerson(person))}
+      emptyState={null}
+      footer={<Button label={`Done · ${attendees.length} present`} onPress={() => navigation.goBack()} />}
+    />
+  );
+}

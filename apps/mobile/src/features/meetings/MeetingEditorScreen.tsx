@@ -1,0 +1,76 @@
+import {
+  calendarDateField,
+  DEFAULT_MEETING_TIME,
+  endpoints,
+  formatInstant,
+  getCalendarDate,
+  getZonedInstant,
+  meetingFields,
+} from '@hoa/contract';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useEndpointMutation } from '../../api/hooks';
+import { DateField, TimeField } from '../../components/forms/DateField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { IconTile, Row, RowGroup, TextField } from '../../ui';
+
+const formSchema = v.object({ date: calendarDateField, time: v.string(), location: meetingFields.location });
+
+export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingEditor'>): ReactNode {
+  const meeting = route.params;
+  const { timeZone, today } = useMembership();
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const createMeeting = useEndpointMutation(endpoints.createMeeting);
+  const updateMeeting = useEndpointMutation(endpoints.updateMeeting);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: formSchema,
+    defaultValues: {
+      date: meeting ? getCalendarDate(meeting.date, timeZone) : today,
+      time: meeting ? formatInstant(meeting.date, timeZone, 'timeOfDay') : DEFAULT_MEETING_TIME,
+      location: meeting?.location ?? '',
+    },
+    async onSubmit({ date, time, location }) {
+      const fields = { date: getZonedInstant(date, time, timeZone), location };
+      if (meeting) {
+        await updateMeeting({ ...fields, meetingId: meeting.meetingId });
+        showSuccess('Changes saved.');
+        navigation.goBack();
+      } else {
+        const { id: meetingId } = await createMeeting({ ...fields, id });
+        showSuccess('Meeting created.');
+        navigation.replace('Meeting', { meetingId });
+      }
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={meeting ? 'Save changes' : 'Create meeting'}
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save this meeting.'}
+    >
+      <DateField control={control} name="date" label="Date" />
+      <TimeField control={control} name="time" label="Starts" />
+      <TextField control={control} name="location" label="Where is it?" placeholder="Clubhouse" isOptional />
+      {meeting === undefined && (
+        <RowGroup>
+          <Row
+            leading={<IconTile icon={ListChecks} tone="primary" />}
+            title="We build the agenda"
+            subtitle="From open requests, violations past their cure date, accounts over 60 days overdue and unpublished events."
+          />
+        </RowGroup>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { endpoints, formatMeetingTitle, type Meeting } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { useMembership } from '../../session/contexts';
+import { ActionMenu, type MenuAction } from '../../ui';
+import { useDeletion } from './use-deletion';
+
+export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
+  const { id: meetingId, date, location } = meeting;
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const deleteMeeting = useEndpointMutation(endpoints.deleteMeeting);
+  const deletion = useDeletion({
+    title: `Delete the ${formatMeetingTitle(date, timeZone)}?`,
+    message: "Its agenda, notes, minutes and motions go with it. This can't be undone.",
+    successMessage: 'Meeting deleted.',
+    deleteRecord: () => deleteMeeting({ meetingId }),
+  });
+  const actions: MenuAction[] = [
+    {
+      label: 'Add an agenda item',
+      icon: Plus,
+      onPress: () => navigation.navigate('AgendaItemEditor', { meetingId }),
+    },
+    {
+      label: 'Change date or place',
+      icon: Pencil,
+      onPress: () => navigation.navigate('MeetingEditor', { meetingId, date, location }),
+    },
+    { label: 'Delete meeting', icon: Trash, isDestructive: true, onPress: deletion.run },
+  ];
+  return <ActionMenu icon={Ellipsis} label="Manage meeting" actions={actions} />;
+}

@@ -1,0 +1,29 @@
+import { formatInstant, formatMeetingTitle, type MeetingSummary } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { DateTile } from '../../components/DateTile';
+import { useIsMinutesDraftRejected } from '../../outbox/minutes/use-drafts';
+import { useMembership } from '../../session/contexts';
+import { Row, Text } from '../../ui';
+
+export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const isDraftRejected = useIsMinutesDraftRejected(meeting.id);
+  const isPublished = meeting.status === 'published';
+  const time = formatInstant(meeting.date, timeZone, 'weekdayTime');
+  return (
+    <Row
+      title={formatMeetingTitle(meeting.date, timeZone)}
+      subtitle={`${time} · ${isPublished ? 'Minutes published' : 'Draft'}`}
+      leading={<DateTile instant={meeting.date} tone={isPublished ? 'neutral' : 'primary'} />}
+      onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
+    >
+      {isDraftRejected && (
+        <Text variant="caption" weight="medium" color="danger">
+          Your text is not saved
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,108 @@
+import {
+  endpoints,
+  formatInstant,
+  formatMeetingTitle,
+  getCalendarDate,
+  type MinutesPreview,
+} from '@hoa/contract';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useOpenFile } from '../../components/files/use-remote-file';
+import { OnlineButton } from '../../components/OnlineButton';
+import { QueryScreen } from '../../components/screens/QueryScreen';
+import { useAction } from '../../components/use-action';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
+import { useServices } from '../../services';
+import { useMembership } from '../../session/contexts';
+import { Banner, Button, EmptyState, ScrollScreen, TitleBlock } from '../../ui';
+import { PublicMinutesSections } from './PublicMinutesSections';
+
+function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
+  const { date, location, pdfUrl } = preview;
+  const { timeZone, today } = useMembership();
+  const opening = useOpenFile();
+  const warnings = [
+    getCalendarDate(date, timeZone) > today && "This meeting hasn't happened yet.",
+    preview.minutesText === '' && 'No minutes are written.',
+    preview.attendees.length === 0 && 'Nobody is marked present.',
+  ].filter(Boolean);
+  return (
+    <>
+      <TitleBlock
+        title={formatMeetingTitle(date, timeZone)}
+        subtitle={[formatInstant(date, timeZone, 'dateTime'), location].filter(Boolean).join(' · ')}
+      />
+      <Banner tone="info" icon={Eye} title="This is what residents will read." />
+      {warnings.length > 0 && (
+        <Banner tone="warning" title="Before you publish" message={warnings.join(' ')} />
+      )}
+      <PublicMinutesSections minutes={preview} />
+      <Button
+        label="Preview the PDF"
+        icon={FileText}
+        variant="secondary"
+        isLoading={opening.isRunning}
+        onPress={() => opening.run({ url: pdfUrl, title: 'Draft minutes', extension: 'pdf' })}
+      />
+    </>
+  );
+}
+
+export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'MinutesPreview'>): ReactNode {
+  const { meetingId } = route.params;
+  const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
+  const saveStatus = useMinutesSaveStatus(meetingId);
+  // The preview waits for the last keystroke to be saved, so that publishing cannot omit it.
+  const query = useEndpointQuery(endpoints.getMinutesPreview, saveStatus === 'saved' ? { meetingId } : null);
+  const publishMeeting = useEndpointMutation(endpoints.publishMeeting);
+  const publishing = useAction(async (previewHash: string) => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Publish these minutes?',
+      message: "Everyone can read them in Documents, and they can't be changed afterwards.",
+      confirmLabel: 'Publish',
+    });
+    if (isConfirmed) {
+      await publishMeeting({ meetingId, previewHash });
+      showSuccess('Minutes published.');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    }
+  });
+
+  if (saveStatus === 'queued' || saveStatus === 'rejected') {
+    return (
+      <ScrollScreen>
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          title="Your latest text isn't saved yet."
+          message="It's safe on this phone. You can preview and publish once it has been saved."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <QueryScreen
+      query={query}
+      subject="the preview"
+      renderFooter={({ previewHash }) => (
+        <OnlineButton
+          label="Publish to residents"
+          offlineReason="Connect to the internet to publish."
+          isLoading={publishing.isRunning}
+          onPress={() => publishing.run(previewHash)}
+        />
+      )}
+    >
+      {(preview) => <PreviewContent preview={preview} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import { endpoints, MOTION_RESULT_LABELS, MOTION_RESULTS } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { useIsOnline } from '../../services';
+import { Button, ChoiceField, TextField } from '../../ui';
+import { getChangedValue } from './changed-value';
+import { ConfidentialField } from './ConfidentialField';
+import { useDeletion } from './use-deletion';
+
+const RESULT_OPTIONS = MOTION_RESULTS.map((value) => ({ value, label: MOTION_RESULT_LABELS[value] }));
+
+export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEditor'>): ReactNode {
+  const { meetingId, motion } = route.params;
+  const newId = useCreateId();
+  const { id = newId, text = '', result, isConfidential = false } = motion ?? {};
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const createMotion = useEndpointMutation(endpoints.createMotion);
+  const updateMotion = useEndpointMutation(endpoints.updateMotion);
+  const deleteMotion = useEndpointMutation(endpoints.deleteMotion);
+  const form = useSubmitForm({
+    schema: endpoints.createMotion.request,
+    defaultValues: { text, result, isConfidential },
+    async onSubmit(values) {
+      const input = {
+        ...values,
+        meetingId,
+        isConfidential: getChangedValue(values.isConfidential, isConfidential),
+      };
+      await (motion ? updateMotion({ ...input, motionId: id }) : createMotion({ ...input, id }));
+      showSuccess('Motion saved.');
+      navigation.goBack();
+    },
+  });
+  const deletion = useDeletion({
+    title: 'Delete this motion?',
+    message: text,
+    successMessage: 'Motion deleted.',
+    deleteRecord: () => deleteMotion({ meetingId, motionId: id }),
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Save motion"
+      disabledReason={isOnline ? undefined : 'Connect to the internet to save this motion.'}
+    >
+      <TextField
+        control={control}
+        name="text"
+        label="What was moved?"
+        placeholder="Approve the minutes of the last meeting"
+        multiline
+      />
+      <ChoiceField control={control} name="result" label="Result" options={RESULT_OPTIONS} columnCount={3} />
+      <ConfidentialField control={control} name="isConfidential" />
+      {motion && (
+        <Button
+          label="Delete motion"
+          variant="danger"
+          isLoading={deletion.isRunning}
+          onPress={deletion.run}
+        />
+      )}
+    </FormScreen>
+  );
+}

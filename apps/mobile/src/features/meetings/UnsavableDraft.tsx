@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useAction } from '../../components/use-action';
+import type { MinutesDraft } from '../../outbox/minutes/draft-store';
+import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
+import { useServices } from '../../services';
+import { Banner, Button, ButtonRow, Card, Text } from '../../ui';
+
+/** Shows text that its meeting can no longer accept, until the author discards it. */
+export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
+  const { dialogs } = useServices();
+  const { removeDraft } = useMinutesDraftStore();
+  const sharing = useAction(() => dialogs.shareText(draft.text));
+  const discarding = useAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: 'Discard your text?',
+      message: 'This phone has the only copy.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      removeDraft(draft.meetingId);
+    }
+  });
+  return (
+    <>
+      <Banner tone="warning" title={reason} message="Here is what you typed. Share it to keep a copy." />
+      <Card>
+        <Text selectable>{draft.text}</Text>
+        <ButtonRow>
+          <Button label="Discard" variant="neutral" onPress={discarding.run} />
+          <Button label="Share" variant="secondary" onPress={sharing.run} />
+        </ButtonRow>
+      </Card>
+    </>
+  );
+}
