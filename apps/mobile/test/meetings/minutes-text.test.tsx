@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { SESSION_STORAGE_KEY } from '../../src/session/storage-key';
 import {
   buildSession,
+  createDeferred,
   fillField,
   flushPendingWork,
   openScreen,
@@ -77,7 +78,7 @@ test('bases the next save on the revision of the last', async () => {
 
 test('saves text that was typed during a save', async () => {
   const device = await openEditor();
-  const firstResponse = Promise.withResolvers();
+  const firstResponse = createDeferred();
   device.server.setResponse(endpoints.saveMinutes, () => firstResponse.promise);
   await typeAndPause('Called');
   await typeAndPause('Called to order');

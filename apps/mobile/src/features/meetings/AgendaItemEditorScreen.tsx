@@ -77,6 +77,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
         control={control}
         name="note"
         label="Note"
+        placeholder="Background, or what the board decided"
         hint={
           isNotePublic ? 'Residents can read this note in the minutes.' : 'Only the board sees this note.'
         }

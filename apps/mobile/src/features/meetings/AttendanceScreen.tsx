@@ -41,7 +41,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
   function renderGuestOption({ items }: { items: Person[] }): ReactNode {
     const listedNames = items.map((person) => person.name);
     const isGuest = search !== '' && !hasAttendee(listedNames, search);
-    return isGuest && <RowGroup>{renderCheckbox(search, 'Guest')}</RowGroup>;
+    return isGuest && <RowGroup>{renderCheckbox(search, 'As a guest')}</RowGroup>;
   }
 
   return (
