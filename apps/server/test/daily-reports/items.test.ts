@@ -71,7 +71,7 @@ test('groups the overdue charges of a unit into one item', async () => {
   expect((await rebuildReport(community)).items).toMatchObject([
     {
       refId: unit.id,
-      summary: '$400.00 over 30 days late · Unit 4B · overdue 68 days',
+      summary: '$400.00 over 30 days late · Unit 4B · 68 days',
       formerOwnershipId: null,
     },
   ]);

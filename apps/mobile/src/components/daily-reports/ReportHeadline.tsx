@@ -2,17 +2,21 @@ import { formatDailyReportHeadline, type DailyReport } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, HousesMotif, spacing, Text } from '../../ui';
+import { useIsNarrowScreen } from '../use-is-narrow-screen';
 
 const MOTIF_WIDTH = 116;
 
 /** The dark band at the top of a `RowGroup`. */
 export function ReportHeadline({ report, caption }: { report: DailyReport; caption: string }): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View style={styles.band}>
-      <View style={styles.motif}>
-        <HousesMotif width={MOTIF_WIDTH} color="onHeroMuted" />
-      </View>
+      {!isNarrowScreen && (
+        <View style={styles.motif}>
+          <HousesMotif width={MOTIF_WIDTH} color="onHeroMuted" />
+        </View>
+      )}
       <Text variant="caption" color="onHeroMuted">
         {caption}
       </Text>

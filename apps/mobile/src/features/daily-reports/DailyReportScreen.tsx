@@ -75,7 +75,7 @@ export function DailyReportScreen({ navigation, route }: ScreenProps<'DailyRepor
           <EmptyState
             icon={Sun}
             title="Nothing to report."
-            message="Requests, deadlines, late accounts and events show up here when they need the board."
+            message="Requests, deadlines, late accounts and events will show up here."
           />
         }
         footer={report && <RebuildButton label={report.date < today ? undefined : 'Refresh'} />}

@@ -8,6 +8,8 @@ const CHART_HEIGHT = 76;
 const BAR_WIDTH = 32;
 /** gifted-charts adds this much space above the tallest bar. */
 const CHART_TOP_PADDING = 10;
+/** gifted-charts treats a width of 0 as unset. */
+const Y_AXIS_WIDTH = 1;
 
 interface BarLayerProps {
   bars: { value: number; frontColor: string }[];
@@ -18,7 +20,7 @@ interface BarLayerProps {
 function BarLayer({ bars, maxValue, width }: BarLayerProps): ReactNode {
   const gap = width / bars.length - BAR_WIDTH;
   return (
-    <View aria-hidden style={styles.layer}>
+    <View aria-hidden style={[styles.layer, { left: gap / 2 - Y_AXIS_WIDTH }]}>
       <BarChart
         data={bars}
         maxValue={maxValue}
@@ -27,10 +29,9 @@ function BarLayer({ bars, maxValue, width }: BarLayerProps): ReactNode {
         barWidth={BAR_WIDTH}
         barBorderRadius={spacing.sm}
         spacing={gap}
-        initialSpacing={gap / 2}
+        initialSpacing={0}
         endSpacing={0}
-        // gifted-charts treats a width of 0 as unset.
-        yAxisLabelWidth={1}
+        yAxisLabelWidth={Y_AXIS_WIDTH}
         xAxisThickness={0}
         yAxisThickness={0}
         animationDuration={0}
@@ -120,7 +121,7 @@ export function CollectionChart({ collections }: { collections: MonthlyCollectio
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  layer: { position: 'absolute', top: 0, pointerEvents: 'none' },
   billed: { letterSpacing: 0 },
-  month: { flex: 1, minWidth: 0, paddingTop: CHART_TOP_PADDING + CHART_HEIGHT + spacing.sm },
+  month: { flex: 1, minWidth: 0, paddingTop: CHART_TOP_PADDING + CHART_HEIGHT + spacing.xs },
 });

@@ -65,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     minWidth: '30%',
     padding: spacing.md,
+    paddingRight: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

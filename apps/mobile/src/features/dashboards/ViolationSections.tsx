@@ -9,14 +9,18 @@ import { useBoardTabs } from './use-board-tabs';
 export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
   const { violationsAwaitingAction, noticesToMail } = dashboard;
   const { openViolations } = useBoardTabs();
+  // A violation whose notice is listed for mailing gets no second row.
+  const violations = violationsAwaitingAction.items.filter(
+    ({ id }) => !noticesToMail.items.some((notice) => notice.violationId === id),
+  );
   return (
     <>
       <RowSection
         title="Violations awaiting action"
         action={buildSeeAllAction(violationsAwaitingAction, openViolations)}
-        emptyMessage="No violations need you."
+        emptyMessage={violationsAwaitingAction.count === 0 ? 'No violations need you.' : undefined}
       >
-        {violationsAwaitingAction.items.map((violation) => (
+        {violations.map((violation) => (
           <ViolationRow key={violation.id} violation={violation} />
         ))}
       </RowSection>

@@ -70,7 +70,7 @@ export function buildOverdueItem(account: OverdueAccount): NewItem {
     detail: joinDetails(
       formatUnitName(account.unitLabel),
       account.isFormerOwner && 'former owner',
-      `overdue ${formatCount(account.daysOverdue, 'day')}`,
+      formatCount(account.daysOverdue, 'day'),
     ),
     ageDays: account.daysOverdue,
   };
