@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
+import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
 import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack, type IconGlyph } from '../../ui';
 
@@ -28,23 +29,21 @@ function ProcessingLine({ amountCents }: { amountCents: number }): ReactNode {
   return <StatusLine icon={Landmark} text={text} />;
 }
 
-function PaidUpCard({ balance, today }: BalanceCardProps): ReactNode {
+function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
   const { balanceCents, processingPaymentCents, nextDues, isAutopayEnrolled } = balance;
   const nextDuesText =
     nextDues &&
     `Next dues ${formatCents(nextDues.amountCents)} on ${formatRecentDate(nextDues.dueDate, today)}`;
   return (
-    <HeroCard>
-      <VStack accessible>
-        <Text color="onHeroMuted">{balanceCents < 0 ? 'Your credit' : 'Balance'}</Text>
-        <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
-        <VStack gap="xs">
-          <StatusLine icon={CircleCheck} text={['Paid up', nextDuesText].filter(Boolean).join(' · ')} />
-          {isAutopayEnrolled && <StatusLine icon={Repeat} text="Autopay is on" />}
-          {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
-        </VStack>
+    <VStack accessible>
+      <Text color="onHeroMuted">{balanceCents < 0 ? 'Your credit' : 'Balance'}</Text>
+      <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
+      <VStack gap="xs">
+        <StatusLine icon={CircleCheck} text={['Paid up', nextDuesText].filter(Boolean).join(' · ')} />
+        {isAutopayEnrolled && <StatusLine icon={Repeat} text="Autopay is on" />}
+        {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
       </VStack>
-    </HeroCard>
+    </VStack>
   );
 }
 
@@ -72,14 +71,14 @@ function PayAction({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
-function AmountDueCard({ balance, today }: BalanceCardProps): ReactNode {
+function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
   const { balanceCents, earliestDueDate, nextDues, isAutopayEnrolled } = balance;
   const dates = [
     earliestDueDate && `Due ${formatRecentDate(earliestDueDate, today)}`,
     nextDues && `Next ${isAutopayEnrolled ? 'autopay' : 'dues'} ${formatRecentDate(nextDues.dueDate, today)}`,
   ];
   return (
-    <HeroCard>
+    <>
       <VStack accessible>
         <Text color="onHeroMuted">Amount due</Text>
         <DisplayText color="onHero">{formatCents(balanceCents)}</DisplayText>
@@ -88,10 +87,15 @@ function AmountDueCard({ balance, today }: BalanceCardProps): ReactNode {
         </Text>
       </VStack>
       <PayAction balance={balance} />
-    </HeroCard>
+    </>
   );
 }
 
 export function BalanceCard(props: BalanceCardProps): ReactNode {
-  return props.balance.balanceCents > 0 ? <AmountDueCard {...props} /> : <PaidUpCard {...props} />;
+  const isNarrowScreen = useIsNarrowScreen();
+  return (
+    <HeroCard hasMotif={!isNarrowScreen}>
+      {props.balance.balanceCents > 0 ? <AmountDue {...props} /> : <PaidUp {...props} />}
+    </HeroCard>
+  );
 }

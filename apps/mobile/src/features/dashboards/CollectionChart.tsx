@@ -8,8 +8,6 @@ const CHART_HEIGHT = 76;
 const BAR_WIDTH = 32;
 /** gifted-charts adds this much space above the tallest bar. */
 const CHART_TOP_PADDING = 10;
-/** gifted-charts treats a width of 0 as unset. */
-const Y_AXIS_WIDTH = 1;
 
 interface BarLayerProps {
   bars: { value: number; frontColor: string }[];
@@ -20,7 +18,7 @@ interface BarLayerProps {
 function BarLayer({ bars, maxValue, width }: BarLayerProps): ReactNode {
   const gap = width / bars.length - BAR_WIDTH;
   return (
-    <View aria-hidden style={[styles.layer, { left: gap / 2 - Y_AXIS_WIDTH }]}>
+    <View aria-hidden style={[styles.layer, { left: gap / 2 }]}>
       <BarChart
         data={bars}
         maxValue={maxValue}
@@ -29,9 +27,10 @@ function BarLayer({ bars, maxValue, width }: BarLayerProps): ReactNode {
         barWidth={BAR_WIDTH}
         barBorderRadius={spacing.sm}
         spacing={gap}
+        // gifted-charts applies this spacing twice, so the layer is offset instead.
         initialSpacing={0}
         endSpacing={0}
-        yAxisLabelWidth={Y_AXIS_WIDTH}
+        yAxisLabelWidth={0}
         xAxisThickness={0}
         yAxisThickness={0}
         animationDuration={0}
