@@ -7,8 +7,7 @@ import { LabeledInput, spacing, textVariants } from '../../ui';
 import { MinutesConflict } from './MinutesConflict';
 
 const MIN_LINE_COUNT = 15;
-const DEFAULT_HINT =
-  'Saved as you type. Residents will read this text, so keep private details in item notes.';
+const DEFAULT_HINT = 'Saved as you type. Residents will read this text, so leave out private details.';
 const QUEUED_HINT = "Your text is safe on this phone. We'll send it as soon as we can.";
 
 export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {

@@ -2,7 +2,7 @@ import type { Meeting } from '@hoa/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useMinutesDraft } from '../../outbox/minutes/use-drafts';
-import { Card, EmptyState, ScrollScreen, Text } from '../../ui';
+import { Card, EmptyState, ScrollScreen, SectionHeader, Text } from '../../ui';
 import { MinutesEditor } from './MinutesEditor';
 import type { TabProps } from './tabs';
 import { UnsavableDraft } from './UnsavableDraft';
@@ -15,6 +15,7 @@ function PublishedText({ meeting }: { meeting: Meeting }): ReactNode {
       {draft && (
         <UnsavableDraft draft={draft} reason="These minutes were published before your text was saved." />
       )}
+      {draft && <SectionHeader title="What was published" />}
       {text === '' ? (
         <EmptyState icon={NotebookPen} title="No minutes text was written." />
       ) : (
