@@ -43,6 +43,7 @@ describe('a change by the board', () => {
       { file: new File(['Unit,Owner,Dues\n9A,Bo Lund,200'], 'roster.csv'), unbilledDuesAction: 'skip' },
     ],
     ['updateUnit', 'settings', { label: '4C' }],
+    ['updateUnit', 'settings', { streetAddress: '1 Elm St' }],
     ['createUnit', 'settings', { label: '9A', duesCents: 100 }],
     ['updateCommunity', 'settings', { checkInstructions: 'Mail checks to PO Box 7.' }],
     [

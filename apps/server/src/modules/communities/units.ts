@@ -14,10 +14,9 @@ import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
-import { ConflictError } from '../../errors';
+import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockCommunity } from './communities';
-import { getOwnership } from './ownerships';
 
 type NewUnit = EndpointRequest<typeof endpoints.createUnit>;
 
@@ -126,8 +125,13 @@ export async function updateUnit(
   changes: EndpointRequest<typeof endpoints.updateUnit>,
 ): Promise<void> {
   await lockCommunity(transaction, member.communityId);
-  const previous = await getOwnership(transaction, member, { unitId });
-  const { label = previous.unitLabel, duesCents = previous.duesCents, streetAddress } = changes;
+  const previous = await transaction
+    .selectFrom('units')
+    .select(['label', 'duesCents', 'streetAddress'])
+    .where('communityId', '=', member.communityId)
+    .where('id', '=', unitId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  const { label = previous.label, duesCents = previous.duesCents, streetAddress } = changes;
   await assertLabelsAvailable(transaction, member.communityId, [label], unitId);
   await transaction
     .updateTable('units')
@@ -135,12 +139,20 @@ export async function updateUnit(
     .where('id', '=', unitId)
     .execute();
 
-  if (label !== previous.unitLabel) {
+  if (label !== previous.label) {
     await recordAuditEvent(
       transaction,
       member,
       'settings',
-      `Renamed ${formatUnitName(previous.unitLabel)} to ${label}`,
+      `Renamed ${formatUnitName(previous.label)} to ${label}`,
+    );
+  }
+  if (streetAddress !== undefined && streetAddress !== previous.streetAddress) {
+    await recordAuditEvent(
+      transaction,
+      member,
+      'settings',
+      `Changed the address of ${formatUnitName(label)}`,
     );
   }
   if (duesCents !== previous.duesCents) {
