@@ -67,3 +67,11 @@ test('AccountLoading', async ({ openApp, server }) => {
   await page.reload();
   await captureWithText(page, "Couldn't load your account.", 'AccountLoading', 'error');
 });
+
+test('AppError', async ({ openApp, server }) => {
+  const page = await openApp(await createUser(server), {
+    beforeLoad: (newPage) =>
+      newPage.route(`**${endpoints.getMe.url}`, (route) => route.fulfill({ json: {} })),
+  });
+  await captureWithText(page, 'Something went wrong.', 'AppError');
+});

@@ -1,31 +1,61 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import NativeDateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps } from '../interfaces/date-time-picker';
 import { useColors } from '../ui';
 
-/** Android shows a dialog. iOS shows the picker under its field, so that no modal opens over a form. */
-export function DateTimePicker({ label, onChange, onClose, ...props }: DateTimePickerProps): ReactNode {
+/** Opens the dialog once. The library's component reopens it on each render, which resets the user's selection. */
+function DialogPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DateTimePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      onDismiss: onClose,
+      onError: onClose,
+      onValueChange(_event, newValue) {
+        onClose();
+        onChange(newValue);
+      },
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+  return null;
+}
+
+/** Appears under its field, so that no modal opens over a form. */
+function InlinePicker({
+  mode,
+  label,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimePickerProps): ReactNode {
   const colors = useColors();
-  if (Platform.OS === 'android') {
-    return (
-      <NativeDateTimePicker
-        {...props}
-        onDismiss={onClose}
-        onValueChange={(_event, value) => {
-          onClose();
-          onChange(value);
-        }}
-      />
-    );
-  }
   return (
     <NativeDateTimePicker
-      {...props}
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
       accessibilityLabel={label}
-      display={props.mode === 'date' ? 'inline' : 'spinner'}
+      display={mode === 'date' ? 'inline' : 'spinner'}
       accentColor={colors.primary}
-      onValueChange={(_event, value) => onChange(value)}
+      onValueChange={(_event, newValue) => onChange(newValue)}
     />
   );
 }
+
+export const DateTimePicker = Platform.OS === 'android' ? DialogPicker : InlinePicker;

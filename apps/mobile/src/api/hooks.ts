@@ -22,6 +22,7 @@ export type HookInput<Target extends Endpoint> = Omit<EndpointInput<Target>, 'co
 
 /** `data` holds the pages loaded so far. */
 export type PagedQuery<Page> = Query<[Page, ...Page[]]> & {
+  /** Does nothing after the last page or while a request is in flight. */
   loadNextPage: () => void;
   isLoadingNextPage: boolean;
 };
@@ -55,11 +56,8 @@ export function useEndpointPages<Target extends Endpoint>(
   const query = useQueryState<unknown[]>({ ...result, currentData: result.currentData?.pages });
 
   function loadNextPage(): void {
-    if (result.hasNextPage) {
-      // A call during a refresh resolves with that refresh and fetches nothing, so it is repeated afterwards.
-      void result
-        .fetchNextPage()
-        .then(() => (result.isFetching && !result.isFetchingNextPage ? result.fetchNextPage() : undefined));
+    if (result.hasNextPage && !result.isFetching) {
+      void result.fetchNextPage();
     }
   }
 

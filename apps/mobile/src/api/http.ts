@@ -5,10 +5,13 @@ import {
   type EndpointResponse,
   type HttpRequest,
 } from '@hoa/contract';
+import * as v from 'valibot';
 import type { Services } from '../interfaces/services';
 import { createNetworkError, createResponseError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+
+const jsonSchema = v.pipe(v.string(), v.parseJson());
 
 type HttpServices = Pick<Services, 'apiUrl' | 'fetch'>;
 
@@ -37,6 +40,15 @@ async function fetchResponse(
   }
 }
 
+/** A successful response that is not JSON comes from a captive portal, so the server was not reached. */
+function parseBody(text: string): unknown {
+  const result = v.safeParse(jsonSchema, text);
+  if (!result.success) {
+    throw createNetworkError();
+  }
+  return result.output;
+}
+
 /** Returns the response body, which the server has validated against the contract, or throws an `ApiError`. */
 export async function sendRequest<Body>(
   services: HttpServices,
@@ -47,7 +59,7 @@ export async function sendRequest<Body>(
   if (status >= 300) {
     throw createResponseError(status, text);
   }
-  return (text === '' ? undefined : JSON.parse(text)) as Body;
+  return (status === 204 ? undefined : parseBody(text)) as Body;
 }
 
 export function callPublicEndpoint<Target extends Endpoint & { access: 'public' }>(

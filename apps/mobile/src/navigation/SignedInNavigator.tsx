@@ -5,12 +5,14 @@ import { useEndpointQuery } from '../api/hooks';
 import { invalidateQueries } from '../api/invalidation';
 import { hasData } from '../api/query-state';
 import { useAppDispatch, useAppSelector } from '../api/store';
+import { useMidnightRefresh } from '../api/use-midnight-refresh';
 import { AccountLoadingScreen } from '../features/auth/AccountLoadingScreen';
 import { useSignInLink } from '../features/auth/use-sign-in-link';
 import { usePushNotifications } from '../features/notifications/use-push-notifications';
 import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
 import { useAppLink } from './AppLinkProvider';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { membershipScreens } from './routes';
 import { accountScreens, finishAccountScreen, onboardingScreens } from './routes/account';
 import { navigationRef, Stack } from './stack';
@@ -32,6 +34,7 @@ function AccountNavigator(): ReactNode {
   const selection = useAppSelector((state) => state.selection);
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
   usePushNotifications(account);
+  useMidnightRefresh(membership);
   useAppLink('join', ({ inviteCode }) => openInvitation(inviteCode));
   return (
     <MembershipContext value={membership}>
@@ -54,7 +57,7 @@ function AccountNavigator(): ReactNode {
   );
 }
 
-export function SignedInNavigator(): ReactNode {
+function AccountGate(): ReactNode {
   const dispatch = useAppDispatch();
   const query = useEndpointQuery(endpoints.getMe, {});
   useSignInLink(() => dispatch(invalidateQueries()));
@@ -75,5 +78,13 @@ export function SignedInNavigator(): ReactNode {
         {() => <AccountLoadingScreen query={query} />}
       </Stack.Screen>
     </StackNavigator>
+  );
+}
+
+export function SignedInNavigator(): ReactNode {
+  return (
+    <RenderErrorBoundary>
+      <AccountGate />
+    </RenderErrorBoundary>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useServices } from '../services';
 import { darkColors, textVariants, useColors } from '../ui';
 import { navigationRef, Stack } from './stack';
+import { ignoreClosedScreens } from './stack-router';
 
 const { fontFamily, fontSize } = textVariants.heading;
 
@@ -19,6 +20,7 @@ export function StackNavigator({ children }: { children: ReactNode }): ReactNode
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={hideSplashScreen}>
       <Stack.Navigator
+        UNSTABLE_router={ignoreClosedScreens}
         screenOptions={{
           headerShadowVisible: false,
           headerTitleAlign: 'center',

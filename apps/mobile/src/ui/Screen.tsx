@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderShownContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from './theme';
@@ -13,6 +13,7 @@ interface ScreenProps {
   children: ReactNode;
   /** The primary action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  onFooterLayout?: ViewProps['onLayout'];
 }
 
 /** The safe-area inset under a screen. The tab bar absorbs it on tab screens. */
@@ -31,20 +32,22 @@ export function useContentPadding(): ViewStyle {
 }
 
 /** The frame of every screen: background, safe areas, toast and footer. */
-export function Screen({ children, footer }: ScreenProps): ReactNode {
+export function Screen({ children, footer, onFooterLayout }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const hasNativeHeader = use(HeaderShownContext);
+  // The keyboard covers the tab bar or the home indicator before it reaches this screen's content.
+  const keyboardOffset = { opened: use(BottomTabBarHeightContext) ?? bottomInset };
   return (
     <View style={[styles.screen, !hasNativeHeader && { paddingTop: insets.top }]}>
       <View style={styles.body}>
         {children}
-        {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} />}
+        {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} keyboardOffset={keyboardOffset} />}
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={keyboardOffset} onLayout={onFooterLayout}>
           <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
         </KeyboardStickyView>
       ) : null}

@@ -1,11 +1,11 @@
-import { createContext, use, useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { Screen, useContentPadding } from './Screen';
 import { sizes, spacing } from './tokens';
 
-/** Keeps the focused input and its error message clear of the footer. */
-const KEYBOARD_OFFSET = 2 * sizes.row;
+/** The space kept visible under the caret, for the input's hint or error message. */
+const CARET_CLEARANCE = sizes.row + spacing.xl;
 
 type ScrollIntoView = (view: ComponentRef<typeof View>) => void;
 
@@ -24,6 +24,7 @@ interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
 
 export function ScrollScreen({ children, footer, refreshControl, gap = 'md' }: ScrollScreenProps): ReactNode {
   const contentPadding = useContentPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
   const scrollIntoView = useCallback<ScrollIntoView>((view) => {
@@ -33,10 +34,10 @@ export function ScrollScreen({ children, footer, refreshControl, gap = 'md' }: S
   }, []);
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} onFooterLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       <KeyboardAwareScrollView
         ref={scrollView}
-        bottomOffset={KEYBOARD_OFFSET}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={contentPadding}

@@ -15,7 +15,8 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
     <Row
       trailing={
         <Switch
-          aria-label={props.title}
+          // Unlike `View`, the native `Switch` does not translate `aria-label`.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           trackColor={trackColor}

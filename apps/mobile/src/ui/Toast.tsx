@@ -8,6 +8,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView, type KeyboardStickyViewProps } from 'react-native-keyboard-controller';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
@@ -50,8 +51,13 @@ export function useSetToast(): SetToast {
   return useRequiredContext(SetToastContext, 'ToastProvider');
 }
 
+interface ToastOutletProps {
+  bottomInset: number;
+  keyboardOffset: KeyboardStickyViewProps['offset'];
+}
+
 /** Rendered by the focused screen, so that the toast sits above its footer and inside a native modal. */
-export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode {
+export function ToastOutlet({ bottomInset, keyboardOffset }: ToastOutletProps): ReactNode {
   const styles = useStyles();
   const toast = use(ToastContext);
   const setToast = useSetToast();
@@ -66,24 +72,23 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
   }
 
   return (
-    <HStack
-      role="status"
-      gap="lg"
-      style={[styles.toast, { bottom: bottomInset + spacing.md, pointerEvents: action ? 'auto' : 'none' }]}
+    <KeyboardStickyView
+      offset={keyboardOffset}
+      style={[styles.overlay, { bottom: bottomInset + spacing.md, pointerEvents: action ? 'auto' : 'none' }]}
     >
-      <Text color="onHero" style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton label={action.label} variant="body" color="accent" onPress={runAction} />}
-    </HStack>
+      <HStack role="status" gap="lg" style={styles.toast}>
+        <Text color="onHero" style={styles.message}>
+          {message}
+        </Text>
+        {action && <TextButton label={action.label} variant="body" color="accent" onPress={runAction} />}
+      </HStack>
+    </KeyboardStickyView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,

@@ -2,10 +2,12 @@ import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildLedgerEntry,
+  createDeferred,
   createDevice,
   fillField,
   flushPendingWork,
   launchApp,
+  openScreen,
   pressButton,
   TODAY,
   UNIT_ID,
@@ -88,3 +90,45 @@ test('keeps an edited form open when the user declines to discard it', async () 
   await flushPendingWork();
   expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Pool key');
 });
+
+describe('a form that is closed while it submits', () => {
+  async function submitAndCloseForm() {
+    const { server } = await openChargeForm();
+    const response = createDeferred();
+    server.setResponse(endpoints.createCharge, () => response.promise);
+    await pressButton('Post charge');
+    await flushPendingWork();
+    await pressButton('Cancel');
+    return response;
+  }
+
+  test('does not close the next screen when it succeeds', async () => {
+    const response = await submitAndCloseForm();
+    await openScreen('Settings');
+
+    response.resolve(buildLedgerEntry());
+
+    await flushPendingWork();
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  });
+
+  test('reports its failure in a toast', async () => {
+    const response = await submitAndCloseForm();
+
+    response.resolve(Promise.reject(new TypeError('Network request failed')));
+
+    expect(await screen.findByText(/Couldn't connect/)).toBeVisible();
+  });
+});
+
+test.each(['<html>Sign in to Wi-Fi</html>', ''])(
+  'treats a 200 response of %j as a lost connection',
+  async (text) => {
+    const { server } = await openChargeForm();
+    server.fetch = async () => ({ status: 200, text: async () => text });
+
+    await pressButton('Post charge');
+
+    expect(await screen.findByText(/Couldn't connect/)).toBeVisible();
+  },
+);

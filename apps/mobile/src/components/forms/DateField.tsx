@@ -29,6 +29,13 @@ interface DateFieldProps<Values extends FieldValues> extends ControlledFieldProp
   maximumDate?: CalendarDate;
 }
 
+function clampDate(date: CalendarDate, minimumDate = date, maximumDate = date): CalendarDate {
+  if (date < minimumDate) {
+    return minimumDate;
+  }
+  return date > maximumDate ? maximumDate : date;
+}
+
 function PickerField<Values extends FieldValues>({
   mode,
   control,
@@ -45,9 +52,10 @@ function PickerField<Values extends FieldValues>({
   const { icon, parseValue, toValue, formatValue } = MODES[mode];
 
   function togglePicker(): void {
-    // A picker always shows a selection and reports only changes, so an empty field takes that selection.
-    if (!value) {
-      onChange(minimumDate ?? toValue(new Date()));
+    // A picker always shows a selection within its range and reports only changes, so the field takes that selection.
+    const selection = clampDate(value || toValue(new Date()), minimumDate, maximumDate);
+    if (selection !== value) {
+      onChange(selection);
     }
     setIsOpen(!isOpen);
   }

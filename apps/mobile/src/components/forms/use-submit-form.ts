@@ -1,4 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import {
   get,
@@ -13,6 +14,7 @@ import type * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
+import { useFeedback } from '../use-feedback';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {
   /** Usually an endpoint's `request`, so that the form and the server apply the same rules. */
@@ -40,6 +42,8 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   onSubmit,
 }: SubmitFormOptions<Input, Output>): SubmitForm<Input, Output> {
   const { dialogs, haptics } = useServices();
+  const navigation = useNavigation();
+  const { showError } = useFeedback();
   const isLocked = useRef(false);
   const form = useForm<Input, unknown, Output>({
     resolver: valibotResolver(schema),
@@ -58,6 +62,11 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   }
 
   function showSubmitError(error: unknown): void {
+    // The user can close the form while its request is in flight.
+    if (!navigation.isFocused()) {
+      showError(error);
+      return;
+    }
     const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
     const fieldNames = Object.keys(fieldErrors).filter(isFieldName);
     fieldNames.forEach((name, index) =>
@@ -86,8 +95,11 @@ export function useSubmitForm<Input extends FieldValues, Output>({
     const validateAndSubmit = form.handleSubmit(confirmAndSubmit, () =>
       reportFailure('Check the highlighted fields.'),
     );
-    await validateAndSubmit();
-    isLocked.current = false;
+    try {
+      await validateAndSubmit();
+    } finally {
+      isLocked.current = false;
+    }
   }
 
   return { ...form, submit: () => void submitOnce() };

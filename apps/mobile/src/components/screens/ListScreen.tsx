@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { PagedQuery } from '../../api/hooks';
 import { hasData } from '../../api/query-state';
+import { useIsOnline } from '../../services';
 import { Screen, SkeletonRows, spacing, useColors, useContentPadding, VStack } from '../../ui';
 import { buildListCells, ListCellView } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
@@ -46,6 +47,7 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
   const colors = useColors();
   const contentPadding = useContentPadding();
   const refreshControl = useScreenRefresh(query, subject);
+  const canLoadNextPage = useIsOnline() && query.status === 'ready';
   const items = query.data?.flatMap((page) => page.items) ?? [];
 
   return (
@@ -78,7 +80,9 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
             <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
           ) : null
         }
-        onEndReached={query.loadNextPage}
+        // Near the end, FlashList calls this after every render. That resumes paging after a refresh, and
+        // would repeat a failed request without pause.
+        onEndReached={canLoadNextPage ? query.loadNextPage : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
         contentContainerStyle={contentPadding}

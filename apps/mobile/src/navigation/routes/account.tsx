@@ -13,6 +13,7 @@ import { Stack } from '../stack';
 
 export type AccountRoutes = {
   AccountLoading: undefined;
+  AppError: undefined;
   FinishAccount: undefined;
   JoinOrCreate: undefined;
   JoinCommunity: { inviteCode: string } | undefined;
