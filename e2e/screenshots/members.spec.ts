@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createUser, fillFields, tapButton } from '../support';
+import { createCommunity, createUnit, createUser, fillFields, tapButton } from '../support';
 import { captureWithText, openFromMore, requestToJoin } from '../support/accounts';
 import {
   captureQueryStates,
@@ -44,6 +44,13 @@ test('Members with a search, and a Person who is not on the app', async ({ openA
   await tapButton(page, 'Clear search');
   await tapButton(page, /Harriet Lowell/);
   await captureWithText(page, 'E-mail an invitation', 'Person', 'not-on-app');
+});
+
+test('Members with a unit that has no owner', async ({ openApp, server }) => {
+  const { community } = await createUnit(await createCommunity(server));
+  const page = await openApp(community.board);
+  await openFromMore(page, 'Members');
+  await captureWithText(page, 'No owner listed', 'Members', 'no-owner');
 });
 
 test('Invite', async ({ openApp, demo }) => {

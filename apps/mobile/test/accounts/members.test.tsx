@@ -143,6 +143,18 @@ describe('Invite', () => {
     expect(await screen.findByText('3 invitations sent.')).toBeVisible();
   });
 
+  test('repeats the same id after a lost response', async () => {
+    const { server } = await launchAt('Invite');
+    server.setNetworkError(endpoints.sendInvitations);
+    await pressButton('E-mail 3 invitations');
+
+    await pressButton('Retry');
+
+    await flushPendingWork();
+    const [firstRequest, secondRequest] = server.getRequests(endpoints.sendInvitations);
+    expect(secondRequest.id).toMatch(firstRequest.id);
+  });
+
   test('rotates the code', async () => {
     const { server } = await launchAt('Invite');
     server.setResponse(endpoints.rotateInviteCode, buildCommunity({ inviteCode: 'ABCD2345' }));

@@ -172,6 +172,16 @@ describe('the waiting screen', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
+  test('says when the board has declined the request', async () => {
+    const device = await launchWithMemberships([PENDING_MEMBERSHIP]);
+    const declinedJoins = [{ communityId: COMMUNITY_ID, communityName: 'Maple Court' }];
+    setAccount(device, { memberships: [], declinedJoins });
+
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(await screen.findByText("Maple Court didn't approve your request.")).toBeVisible();
+  });
+
   test('returns to Join or Create after canceling', async () => {
     const device = await launchWithMemberships([PENDING_MEMBERSHIP]);
     device.server.setResponse(endpoints.cancelJoinRequest, () => setAccount(device, { memberships: [] }));

@@ -5,6 +5,7 @@ import { createUserSession } from '../../src/session/user-session';
 import {
   buildMembership,
   buildSession,
+  createDeferred,
   createDevice,
   ErrorResponse,
   fillField,
@@ -218,7 +219,7 @@ describe('the session', () => {
   test("leaves the next user none of the first user's data, with a request in flight at sign-out", async () => {
     const device = createSignedInDevice();
     await launchApp(device);
-    const lateResponse = Promise.withResolvers();
+    const lateResponse = createDeferred();
     device.server.setResponse(endpoints.getMe, () => lateResponse.promise);
     await openScreen('Settings');
     await pressButton('Sign out');

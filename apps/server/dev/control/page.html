@@ -117,6 +117,10 @@
       async function prependNewItems(listName, renderItem) {
         const { items } = await fetchJson(`/dev/${listName}`);
         const list = getElement(listName);
+        // A restarted server begins with empty lists.
+        if (items.length < list.childElementCount) {
+          list.replaceChildren();
+        }
         list.prepend(...items.slice(list.childElementCount).reverse().map(renderItem));
       }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints, formatInviteCode } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -65,6 +66,27 @@ test('inviting everyone e-mails each address that is not on the app once', async
 
   expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
   expect(await getSentEmails(server)).toMatchObject([{ to: EMAIL }]);
+});
+
+test('concurrent repeats of an invitation id send one e-mail', async () => {
+  const { server, board, unit } = await createCommunityWithUnit();
+  await addToRoster(unit, { email: EMAIL });
+  const id = randomUUID();
+
+  const responses = await Promise.all(range(2).map(() => board.call(endpoints.sendInvitations, { id })));
+
+  expect(responses).toEqual([{ sentCount: 1 }, { sentCount: 1 }]);
+  expect(await getSentEmails(server)).toHaveLength(1);
+});
+
+test('an invitation with a new id e-mails the resident again', async () => {
+  const { server, board, unit } = await createCommunityWithUnit();
+  await addToRoster(unit, { email: EMAIL });
+  await board.call(endpoints.sendInvitations, { id: randomUUID() });
+
+  await board.call(endpoints.sendInvitations, { id: randomUUID() });
+
+  expect(await getSentEmails(server)).toHaveLength(2);
 });
 
 test('inviting one resident sends them the join link', async () => {

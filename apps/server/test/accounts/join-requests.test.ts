@@ -115,6 +115,25 @@ test('declining leaves the user without a membership', async () => {
   expect((await applicant.call(endpoints.getMe)).memberships).toEqual([]);
 });
 
+test("a declined user's account names the community", async () => {
+  const { board, applicant, joinRequestId } = await createPendingJoin();
+
+  await board.call(endpoints.declineJoinRequest, { joinRequestId });
+
+  expect((await applicant.call(endpoints.getMe)).declinedJoins).toMatchObject([
+    { communityName: 'Maple Court' },
+  ]);
+});
+
+test('asking again clears the declined join', async () => {
+  const { board, applicant, unit, joinRequestId } = await createPendingJoin();
+  await board.call(endpoints.declineJoinRequest, { joinRequestId });
+
+  await joinUnit(applicant, unit);
+
+  expect((await applicant.call(endpoints.getMe)).declinedJoins).toEqual([]);
+});
+
 test("declining a second unit keeps the user's first", async () => {
   const { community, board, applicant, joinRequestId } = await createPendingJoin();
   const ownUnit = await createUnit(community, { label: '7A' });

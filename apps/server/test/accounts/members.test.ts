@@ -41,6 +41,14 @@ test.each([
   expect(getNames(await board.call(endpoints[endpointName], { cursor: nextCursor }))).toEqual(expectedNames);
 });
 
+test('lists a unit that has no resident', async () => {
+  const { board } = await createCommunityWithUnit();
+
+  const { items } = await board.call(endpoints.listPeople, { filter: 'not_on_app' });
+
+  expect(items).toMatchObject([{ isEmptyUnit: true, isInvitable: false, unit: { label: '4B' } }]);
+});
+
 test('the summary counts people by filter', async () => {
   const { board } = await createRoster();
 

@@ -48,6 +48,9 @@ const membershipSchema = v.object({
 });
 export type Membership = v.InferOutput<typeof membershipSchema>;
 
+const declinedJoinSchema = v.object({ communityId: v.string(), communityName: v.string() });
+export type DeclinedJoin = v.InferOutput<typeof declinedJoinSchema>;
+
 const communitySchema = v.object({
   id: v.string(),
   name: v.string(),
@@ -72,6 +75,8 @@ export const communityEndpoints = defineEndpoints({
     response: v.object({
       user: userSchema,
       memberships: v.array(membershipSchema),
+      /** The communities whose board recently declined a request of this user. */
+      declinedJoins: v.optional(v.array(declinedJoinSchema), []),
       /** True while this session may set a password without the current one. */
       canResetPassword: v.optional(v.boolean(), false),
     }),

@@ -17,9 +17,11 @@ const communityMemberSchema = v.object({
 });
 export type CommunityMember = v.InferOutput<typeof communityMemberSchema>;
 
-/** A resident of a unit, or a member who has no unit. `id` is that of the resident or of the membership. */
+/** A resident, a member who has no unit, or a unit that has no resident. `id` is that record's. */
 const personSchema = v.object({
   id: v.string(),
+  /** True for a unit without residents, whose `name` is empty. */
+  isEmptyUnit: v.optional(v.boolean(), false),
   name: v.string(),
   email: v.nullable(v.string()),
   phone: v.nullable(v.string()),
@@ -92,6 +94,7 @@ export const memberEndpoints = defineEndpoints({
     url: '/communities/:communityId/invitations',
     access: 'board',
     request: v.object({
+      id: v.optional(idField),
       residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.rosterRowCount))),
     }),
     response: v.object({ sentCount: v.number() }),

@@ -6,6 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { ActionRow } from '../../components/ActionRow';
+import { getEmailUrl, getPhoneUrl } from '../../components/contact-urls';
 import { useServices } from '../../services';
 import { IconTile, Row, RowGroup } from '../../ui';
 
@@ -21,7 +22,7 @@ export function ContactRows({ person }: { person: Person }): ReactNode {
           tone="primary"
           title="Call"
           subtitle={phone}
-          onPress={() => links.openUrl(`tel:${encodeURIComponent(phone)}`)}
+          onPress={() => links.openUrl(getPhoneUrl(phone))}
         />
       )}
       {email !== null && (
@@ -30,7 +31,7 @@ export function ContactRows({ person }: { person: Person }): ReactNode {
           tone="primary"
           title="E-mail"
           subtitle={email}
-          onPress={() => links.openUrl(`mailto:${encodeURIComponent(email)}`)}
+          onPress={() => links.openUrl(getEmailUrl(email))}
         />
       )}
       {unit !== null && (

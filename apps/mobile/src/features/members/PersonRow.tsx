@@ -17,6 +17,16 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
   if (unit === null) {
     return <Row leading={<Avatar name={name} />} title={name} subtitle="No unit linked" {...rowProps} />;
   }
+  if (person.isEmptyUnit) {
+    return (
+      <UnitRow
+        label={unit.label}
+        ownerNames={[]}
+        detail="Add an owner"
+        onPress={() => navigation.navigate('ResidentEditor', { unitId: unit.id })}
+      />
+    );
+  }
   return (
     <UnitRow
       label={unit.label}

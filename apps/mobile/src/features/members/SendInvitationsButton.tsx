@@ -1,6 +1,6 @@
 import { endpoints, formatCount } from '@hoa/contract';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
 import { useAction } from '../../components/use-action';
@@ -20,12 +20,15 @@ export function SendInvitationsButton({
   confirmation,
   ...buttonProps
 }: SendInvitationsButtonProps): ReactNode {
-  const { dialogs } = useServices();
+  const { dialogs, generateId } = useServices();
+  // Kept until a request succeeds, so that a retry e-mails nobody twice.
+  const [id, setId] = useState(generateId);
   const { showSuccess } = useFeedback();
   const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
   const sending = useAction(async () => {
     if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
-      const { sentCount } = await sendInvitations({ residentIds });
+      const { sentCount } = await sendInvitations({ id, residentIds });
+      setId(generateId());
       showSuccess(`${formatCount(sentCount, 'invitation')} sent.`);
     }
   });

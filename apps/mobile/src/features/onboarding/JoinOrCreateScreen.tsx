@@ -22,6 +22,7 @@ import {
   Text,
   VStack,
 } from '../../ui';
+import { DeclinedJoins } from './DeclinedJoins';
 import { PendingJoins } from './PendingJoins';
 
 const MOTIF_WIDTH = 220;
@@ -67,6 +68,7 @@ export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>):
     <QueryScreen query={query} subject="your account" header={header}>
       {() => (
         <>
+          <DeclinedJoins />
           {isWaiting ? <PendingJoins /> : <JoinCard />}
           <Section title={isWaiting ? 'Other options' : 'On the board?'}>
             <RowGroup>

@@ -6,6 +6,7 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { listPendingJoins } from '../../session/pending-joins';
 import { EmptyState } from '../../ui';
+import { DeclinedJoins } from './DeclinedJoins';
 import { PendingJoins } from './PendingJoins';
 
 /** The waiting screen of a user who is already a member somewhere. */
@@ -13,18 +14,21 @@ export function PendingJoinsScreen({ navigation }: ScreenProps<'PendingJoins'>):
   const query = useEndpointQuery(endpoints.getMe, {});
   return (
     <QueryScreen query={query} subject="your requests">
-      {(account) =>
-        listPendingJoins(account).length > 0 ? (
-          <PendingJoins />
-        ) : (
-          <EmptyState
-            icon={CircleCheck}
-            title="Nothing is waiting."
-            message="Homes that a board has approved are in Settings."
-            action={{ label: 'See my homes', onPress: () => navigation.popTo('Settings') }}
-          />
-        )
-      }
+      {(account) => (
+        <>
+          <DeclinedJoins />
+          {listPendingJoins(account).length > 0 ? (
+            <PendingJoins />
+          ) : (
+            <EmptyState
+              icon={CircleCheck}
+              title="Nothing is waiting."
+              message="Homes that a board has approved are in Settings."
+              action={{ label: 'See my homes', onPress: () => navigation.popTo('Settings') }}
+            />
+          )}
+        </>
+      )}
     </QueryScreen>
   );
 }

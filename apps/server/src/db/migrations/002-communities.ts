@@ -23,6 +23,7 @@ const SCRIPT = `
     created_at timestamptz not null,
     archived_at timestamptz
   );
+  create index on communities (created_by);
 
   create table community_counters (
     community_id uuid not null references communities,

@@ -23,7 +23,8 @@ const SCRIPT = `
   );
 
   alter table ownerships add column has_deleted_resident boolean not null default false;
-  alter table residents add column invited_at timestamptz;
+  alter table residents add column invited_at timestamptz, add column invitation_id uuid;
+  alter table memberships add column declined_at timestamptz;
 `;
 
 export function up(database: Kysely<unknown>): Promise<void> {

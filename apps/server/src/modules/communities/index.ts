@@ -1,5 +1,6 @@
 export { archiveCommunity, getCommunity, getNextNumber, lockCommunity, setNextDueDate } from './communities';
-export { countInvitableEmails, markResidentsInvited } from './invitees';
+export { markJoinDeclined } from './declined-joins';
+export { countInvitableEmails, countInvitedEmails, markResidentsInvited } from './invitees';
 export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
 export { activateMembership, deactivateMembership, findMember, requestMembership } from './memberships';
 export {

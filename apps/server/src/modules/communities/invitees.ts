@@ -20,19 +20,38 @@ export async function countInvitableEmails(database: Database, communityId: stri
   return emailCount;
 }
 
-/** Marks and returns the invitable residents among `residentIds`, or all of them when it is undefined. */
+export async function countInvitedEmails(
+  database: Database,
+  communityId: string,
+  invitationId: string,
+): Promise<number> {
+  const { emailCount } = await database
+    .selectFrom('residents')
+    .select(({ fn }) => fn.count<number>('email').distinct().as('emailCount'))
+    .where('communityId', '=', communityId)
+    .where('invitationId', '=', invitationId)
+    .executeTakeFirstOrThrow();
+  return emailCount;
+}
+
+/**
+ * Marks and returns the invitable residents among `residentIds`, or all of them when it is undefined.
+ * It skips those who already have `invitationId`, so a repeated request returns nobody twice.
+ */
 export function markResidentsInvited(
   transaction: Transaction,
   { communityId, now }: Actor,
+  invitationId: string,
   residentIds: string[] | undefined,
 ): Promise<{ id: string; email: string | null }[]> {
   const query = transaction
     .updateTable('residents')
     .from('ownerships')
-    .set({ invitedAt: now })
+    .set({ invitedAt: now, invitationId })
     .whereRef('ownerships.id', '=', 'residents.ownershipId')
     .where('residents.communityId', '=', communityId)
     .where(isInvitable)
+    .where('invitationId', 'is distinct from', invitationId)
     .returning(['residents.id', 'residents.email']);
   return (residentIds === undefined ? query : query.where(isAnyOf('residents.id', residentIds))).execute();
 }

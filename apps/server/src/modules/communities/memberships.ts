@@ -78,7 +78,7 @@ export async function listMemberships(
   return rows.map((row) => ({ ...row, today: getCalendarDate(now, row.timeZone) }));
 }
 
-interface NewMembership {
+export interface MembershipChange {
   communityId: string;
   userId: string;
   now: Instant;
@@ -87,12 +87,14 @@ interface NewMembership {
 /** Creates or activates the membership of `userId` and returns its id. An existing membership keeps its role. */
 export async function activateMembership(
   transaction: Transaction,
-  { communityId, userId, now }: NewMembership,
+  { communityId, userId, now }: MembershipChange,
 ): Promise<string> {
   const { id } = await transaction
     .insertInto('memberships')
     .values({ communityId, userId, role: 'resident', status: 'active', createdAt: now })
-    .onConflict((conflict) => conflict.columns(['userId', 'communityId']).doUpdateSet({ status: 'active' }))
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'communityId']).doUpdateSet({ status: 'active', declinedAt: null }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
@@ -101,7 +103,7 @@ export async function activateMembership(
 /** Creates or reopens the membership of `userId` as pending, unless it is active, and returns its id. */
 export async function requestMembership(
   transaction: Transaction,
-  { communityId, userId, now }: NewMembership,
+  { communityId, userId, now }: MembershipChange,
 ): Promise<string> {
   const { id } = await transaction
     .insertInto('memberships')
@@ -109,6 +111,7 @@ export async function requestMembership(
     .onConflict((conflict) =>
       conflict.columns(['userId', 'communityId']).doUpdateSet({
         status: sql`case when memberships.status = 'active' then memberships.status else excluded.status end`,
+        declinedAt: null,
       }),
     )
     .returning('id')

@@ -43,16 +43,17 @@ const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
 
 function selectPersonRows(communityId: string): AliasedRawBuilder<PersonRow, 'people'> {
   return sql<PersonRow>`(
-    select residents.id, residents.name, residents.email, residents.phone, residents.invited_at,
+    select coalesce(residents.id, units.id) as id, residents.id is null as is_empty_unit,
+      coalesce(residents.name, '') as name, residents.email, residents.phone, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
       units.id as unit_id, units.label as unit_label, residents.membership_id,
       (select role from memberships where memberships.id = residents.membership_id) as member_role
     from units
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
-    join residents on residents.ownership_id = ownerships.id
+    left join residents on residents.ownership_id = ownerships.id
     where units.community_id = ${communityId}
     union all
-    select memberships.id, users.name, users.email, null as phone, null as invited_at,
+    select memberships.id, false as is_empty_unit, users.name, users.email, null as phone, null as invited_at,
       false as is_former_member, false as is_invitable,
       null as unit_id, '' as unit_label, memberships.id, memberships.role
     from memberships
@@ -76,7 +77,7 @@ function selectPeople(database: Database, communityId: string): PeopleQuery {
   `;
   return database
     .selectFrom(selectPersonRows(communityId))
-    .select(['id', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
+    .select(['id', 'isEmptyUnit', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 
@@ -113,6 +114,7 @@ export async function listPeople(
 export function getPerson(database: Database, communityId: string, personId: string): Promise<Person> {
   return selectPeople(database, communityId)
     .where('id', '=', personId)
+    .where('isEmptyUnit', '=', false)
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 

@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { canResetPassword, getUser } from '../auth';
 import { createCommunity, getCommunity } from './communities';
+import { listDeclinedJoins } from './declined-joins';
 import { changeRole, listMembers } from './members';
 import { listMemberships } from './memberships';
 import { getPerson, listPeople } from './people';
@@ -11,6 +12,7 @@ export const communityRoutes: Route[] = [
   defineRoute(endpoints.getMe, async ({ database, clock }, { user }) => ({
     user: await getUser(database, user.userId),
     memberships: await listMemberships(database, user.userId, clock.getNow()),
+    declinedJoins: await listDeclinedJoins(database, user.userId, clock.getNow()),
     canResetPassword: await canResetPassword(database, user.sessionId, clock.getNow()),
   })),
   defineRoute(endpoints.createCommunity, (context, { user, input }) => createCommunity(context, user, input)),

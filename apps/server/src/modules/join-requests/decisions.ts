@@ -3,7 +3,13 @@ import type { Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
-import { activateMembership, linkApprovedMember, lockCommunity, lockOwnerships } from '../communities';
+import {
+  activateMembership,
+  linkApprovedMember,
+  lockCommunity,
+  lockOwnerships,
+  markJoinDeclined,
+} from '../communities';
 import { enqueueNotification } from '../notifications';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
 import { buildApprovedNotification, buildDeclinedNotification } from './notifications';
@@ -44,6 +50,7 @@ export function approveJoinRequest(context: Context, member: Member, joinRequest
 export function declineJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const attempt = await takeJoinRequest(transaction, member, joinRequestId);
+    await markJoinDeclined(transaction, attempt);
     await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
     await enqueueNotification(transaction, context.jobQueue, buildDeclinedNotification(attempt));
   });

@@ -1,41 +1,56 @@
-import { formatInviteCode, getAppLinkPath } from '@hoa/contract';
+import { randomUUID } from 'node:crypto';
+import {
+  formatInviteCode,
+  getAppLinkPath,
+  type Community,
+  type EndpointRequest,
+  type endpoints,
+} from '@hoa/contract';
 import { uniqBy } from 'es-toolkit';
 import type { Context, Member } from '../../context';
-import { getCommunity, markResidentsInvited } from '../communities';
-import { enqueueNotification } from '../notifications';
+import { countInvitedEmails, getCommunity, markResidentsInvited } from '../communities';
+import { enqueueNotification, type Notification } from '../notifications';
+
+function buildInvitation(
+  { id, name, inviteCode }: Community,
+  residentIds: string[],
+  publicUrl: string,
+): Notification {
+  return {
+    communityId: id,
+    kind: 'invitation',
+    refId: id,
+    audience: { type: 'residents', residentIds },
+    email: {
+      subject: `Join ${name} on HOA Board`,
+      heading: `Your invite code for ${name}`,
+      highlight: formatInviteCode(inviteCode),
+      paragraphs: [
+        'Your board uses the HOA Board app. In it you can see your balance, pay dues, report problems and read community news.',
+        'Install the app, sign up with this e-mail address and enter the code.',
+      ],
+      action: {
+        label: 'Join in the app',
+        url: publicUrl + getAppLinkPath({ type: 'join', inviteCode }),
+      },
+    },
+  };
+}
 
 /** Returns the number of e-mails: residents who share an address get one. */
 export function sendInvitations(
   { database, jobQueue, settings }: Context,
   member: Member,
-  residentIds: string[] | undefined,
+  { id: invitationId = randomUUID(), residentIds }: EndpointRequest<typeof endpoints.sendInvitations>,
 ): Promise<number> {
   return database.transaction().execute(async (transaction) => {
-    const { id, name, inviteCode } = await getCommunity(transaction, member.communityId);
-    const residents = await markResidentsInvited(transaction, member, residentIds);
-    const recipients = uniqBy(residents, (resident) => resident.email);
-    if (recipients.length === 0) {
-      return 0;
+    const residents = await markResidentsInvited(transaction, member, invitationId, residentIds);
+    const recipientIds = uniqBy(residents, (resident) => resident.email).map((resident) => resident.id);
+    if (recipientIds.length > 0) {
+      const community = await getCommunity(transaction, member.communityId);
+      const invitation = buildInvitation(community, recipientIds, settings.publicUrl);
+      await enqueueNotification(transaction, jobQueue, invitation);
     }
-    await enqueueNotification(transaction, jobQueue, {
-      communityId: id,
-      kind: 'invitation',
-      refId: id,
-      audience: { type: 'residents', residentIds: recipients.map((resident) => resident.id) },
-      email: {
-        subject: `Join ${name} on HOA Board`,
-        heading: `Your invite code for ${name}`,
-        highlight: formatInviteCode(inviteCode),
-        paragraphs: [
-          'Your board uses the HOA Board app. In it you can see your balance, pay dues, report problems and read community news.',
-          'Install the app, sign up with this e-mail address and enter the code.',
-        ],
-        action: {
-          label: 'Join in the app',
-          url: settings.publicUrl + getAppLinkPath({ type: 'join', inviteCode }),
-        },
-      },
-    });
-    return recipients.length;
+    return countInvitedEmails(transaction, member.communityId, invitationId);
   });
 }

@@ -37,6 +37,6 @@ export const joinRequestRoutes: Route[] = [
     getMemberSummary(database, member.communityId),
   ),
   defineRoute(endpoints.sendInvitations, async (context, { member, input }) => ({
-    sentCount: await sendInvitations(context, member, input.residentIds),
+    sentCount: await sendInvitations(context, member, input),
   })),
 ];
