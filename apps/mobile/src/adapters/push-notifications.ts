@@ -1,4 +1,4 @@
-import { ANDROID_CHANNEL_ID } from '@hoa/contract';
+import { ANDROID_CHANNEL_IDS } from '@hoa/contract';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushListeners, PushNotifications, PushPermission } from '../interfaces/push-notifications';
@@ -17,12 +17,16 @@ function toPermission({ granted, canAskAgain }: Notifications.NotificationPermis
   return canAskAgain ? 'requestable' : 'blocked';
 }
 
-/** Android shows neither the permission prompt nor a push until the channel exists. */
-async function createAndroidChannel(): Promise<void> {
+/** Android shows neither the permission prompt nor a push until a channel exists. */
+async function createAndroidChannels(): Promise<void> {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_IDS.audible, {
       name: 'Community updates',
       importance: Notifications.AndroidImportance.HIGH,
+    });
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_IDS.silent, {
+      name: 'Dues and payments',
+      importance: Notifications.AndroidImportance.LOW,
     });
   }
 }
@@ -50,12 +54,12 @@ export function createPushNotifications(): PushNotifications {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
-      await createAndroidChannel();
+      await createAndroidChannels();
       return toPermission(await Notifications.requestPermissionsAsync());
     },
     async getToken() {
       await pendingUnregistration;
-      await createAndroidChannel();
+      await createAndroidChannels();
       return (await Notifications.getExpoPushTokenAsync()).data;
     },
     unregisterDevice() {

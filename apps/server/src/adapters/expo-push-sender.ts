@@ -1,6 +1,12 @@
-import { ANDROID_CHANNEL_ID } from '@hoa/contract';
+import { ANDROID_CHANNEL_IDS, SILENT_NOTIFICATION_KINDS } from '@hoa/contract';
 import { partition, Semaphore, withTimeout, zip } from 'es-toolkit';
-import { Expo, type ExpoPushErrorReceipt, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
+import {
+  Expo,
+  type ExpoPushErrorReceipt,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+  type ExpoPushTicket,
+} from 'expo-server-sdk';
 import * as v from 'valibot';
 import type {
   PushFailure,
@@ -20,7 +26,6 @@ type TicketEntry = [token: string, ticket: PushTicket];
 const DEFAULT_TIMEOUT_MS = 30_000;
 /** The limit that the SDK applies to one client. */
 const MAX_CONCURRENT_REQUESTS = 6;
-const DELIVERY_OPTIONS = { sound: 'default', priority: 'high', channelId: ANDROID_CHANNEL_ID } as const;
 
 /** Expo refuses a whole request whose tokens belong to several projects, and lists the tokens of each. */
 const mixedProjectsErrorSchema = v.object({
@@ -29,6 +34,12 @@ const mixedProjectsErrorSchema = v.object({
 });
 
 const requestSemaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
+
+function toExpoMessage(message: PushMessage): ExpoPushMessage {
+  return SILENT_NOTIFICATION_KINDS.includes(message.data.kind)
+    ? { ...message, priority: 'high', channelId: ANDROID_CHANNEL_IDS.silent }
+    : { ...message, priority: 'high', channelId: ANDROID_CHANNEL_IDS.audible, sound: 'default' };
+}
 
 /** Drops the error's `message`, which quotes the device token. */
 function toFailure({ details }: ExpoPushErrorReceipt): PushFailure {
@@ -70,7 +81,7 @@ async function requestTickets(options: ExpoOptions, messages: PushMessage[]): Pr
     return [];
   }
   const tickets = await callExpo(options, (client) =>
-    client.sendPushNotificationsAsync(messages.map((message) => ({ ...message, ...DELIVERY_OPTIONS }))),
+    client.sendPushNotificationsAsync(messages.map(toExpoMessage)),
   );
   return zip(messages, tickets).map(([message, ticket]) => [message.to, toTicket(ticket)]);
 }

@@ -35,7 +35,7 @@ function buildError(errorCode) {
   return { status: 'error', message: `Failed for ${DANA_TOKEN}`, details: { error: errorCode } };
 }
 
-test('sends a message with the access token and the Android channel', async () => {
+test('sends a message with the access token', async () => {
   handleRequest.mockImplementation(acceptMessages);
 
   await createExpoPushSender({ accessToken: 'secret' }).sendPushes([buildMessage(DANA_TOKEN)]);
@@ -43,8 +43,20 @@ test('sends a message with the access token and the Android channel', async () =
   expect(handleRequest.mock.calls[0][0]).toMatchObject({
     url: '/--/api/v2/push/send',
     headers: { authorization: 'Bearer secret' },
-    body: [{ ...buildMessage(DANA_TOKEN), channelId: 'default' }],
+    body: [buildMessage(DANA_TOKEN)],
   });
+});
+
+test.each([
+  ['notice', { sound: 'default', channelId: 'default' }],
+  ['dues', { sound: undefined, channelId: 'silent' }],
+])('sends a %s push with %o', async (kind, expectedOptions) => {
+  handleRequest.mockImplementation(acceptMessages);
+
+  await createExpoPushSender({}).sendPushes([{ ...buildMessage(DANA_TOKEN), data: { kind } }]);
+
+  const [{ sound, channelId }] = handleRequest.mock.calls[0][0].body;
+  expect({ sound, channelId }).toEqual(expectedOptions);
 });
 
 test('matches each ticket of a full batch to its token', async () => {

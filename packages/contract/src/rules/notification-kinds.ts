@@ -19,8 +19,11 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-/** The app creates this Android channel, and the server names it in every push. */
-export const ANDROID_CHANNEL_ID = 'default';
+/** The app creates these Android channels, and the server names one in every push. */
+export const ANDROID_CHANNEL_IDS = { audible: 'default', silent: 'silent' };
+
+/** The dues and autopay jobs send these just after midnight, so their pushes make no sound. */
+export const SILENT_NOTIFICATION_KINDS: NotificationKind[] = ['dues', 'receipt', 'payment_problem'];
 
 /** Why nobody in a unit gets a notification. */
 export const UNREACHABLE_REASONS = ['no_address', 'unsubscribed'] as const;
