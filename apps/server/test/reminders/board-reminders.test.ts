@@ -13,6 +13,13 @@ async function createOverdueUnit(community, label, email) {
   return unit;
 }
 
+async function createOverdueSeller() {
+  const { server, community, unit } = await createOverdueResident();
+  const buyer = { name: 'Lee Park', email: 'lee@example.com' };
+  await community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-05', buyer });
+  return { server, community, unit };
+}
+
 async function getRemindedAddresses(server) {
   return (await getReminderEmails(server)).map(({ to }) => to).sort();
 }
@@ -39,6 +46,16 @@ test('includes the instructions for paying by check', async () => {
 
   const [email] = await getReminderEmails(server);
   expect(email.text).toContain('Mail it to PO Box 7.');
+});
+
+test('gives the mailing address when the board wrote no instructions for checks', async () => {
+  const { server, community, unit } = await createOverdueResident();
+  await server.context.database.updateTable('communities').set({ mailingAddress: 'PO Box 7' }).execute();
+
+  await community.board.call(endpoints.remindUnit, { unitId: unit.id });
+
+  const [email] = await getReminderEmails(server);
+  expect(email.text).toContain('payable to Maple Court and mail it to PO Box 7');
 });
 
 test('reminds every overdue unit that can be reached', async () => {
@@ -76,13 +93,20 @@ test('reminds a unit again on the next day', async () => {
 });
 
 test("reminds the seller, not the buyer, of the seller's debt", async () => {
-  const { server, community, unit } = await createOverdueResident();
-  const buyer = { name: 'Lee Park', email: 'lee@example.com' };
-  await community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-05', buyer });
+  const { server, community, unit } = await createOverdueSeller();
 
   await community.board.call(endpoints.remindUnit, { unitId: unit.id, ownershipId: unit.ownershipId });
 
   expect(await getRemindedAddresses(server)).toEqual(['dana@example.com']);
+});
+
+test('does not tell a seller to pay in the app', async () => {
+  const { server, community, unit } = await createOverdueSeller();
+
+  await community.board.call(endpoints.remindUnit, { unitId: unit.id, ownershipId: unit.ownershipId });
+
+  const [email] = await getReminderEmails(server);
+  expect(email.text).not.toContain('HOA Board app');
 });
 
 test('refuses to remind a unit that has nothing overdue', async () => {

@@ -17,8 +17,8 @@ import { acceptsOnlinePayments } from '../payments';
 
 interface Payee {
   communityId: string;
-  /** Paragraphs that say how to pay. */
-  paymentInstructions: string[];
+  canPayOnline: boolean;
+  checkInstructions: string;
 }
 
 export interface UnpaidDues extends BillingPeriod {
@@ -34,17 +34,25 @@ export interface UnpaidDues extends BillingPeriod {
 const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing more to do.";
 
 export async function getPayee(context: Context, communityId: string): Promise<Payee> {
-  const { checkInstructions } = await getCommunity(context.database, communityId);
-  const canPayOnline = await acceptsOnlinePayments(context, communityId);
-  const paymentInstructions = compact([
+  const { name, checkInstructions, mailingAddress } = await getCommunity(context.database, communityId);
+  const mailingInstructions = mailingAddress && `Make it payable to ${name} and mail it to ${mailingAddress}`;
+  return {
+    communityId,
+    canPayOnline: await acceptsOnlinePayments(context, communityId),
+    checkInstructions: checkInstructions || mailingInstructions,
+  };
+}
+
+function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): string[] {
+  return compact([
     canPayOnline && 'You can pay by card or bank account in the HOA Board app.',
     checkInstructions !== '' && `To pay by check:\n${checkInstructions}`,
   ]);
-  return { communityId, paymentInstructions };
 }
 
 export function buildOverdueReminder(payee: Payee, account: OverdueAccount): Notification {
   const unitName = formatUnitName(account.unitLabel);
+  const canPayOnline = payee.canPayOnline && !account.isFormerOwner;
   return {
     communityId: payee.communityId,
     kind: 'reminder',
@@ -57,7 +65,7 @@ export function buildOverdueReminder(payee: Payee, account: OverdueAccount): Not
       highlight: formatCents(account.overdueCents),
       paragraphs: [
         'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
-        ...payee.paymentInstructions,
+        ...listPaymentInstructions({ ...payee, canPayOnline }),
         ALREADY_PAID_TEXT,
       ],
       details: [
@@ -85,7 +93,7 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notificati
       highlight: formatCents(dues.outstandingCents),
       paragraphs: [
         `This is what's left to pay on your ${duesName}.`,
-        ...payee.paymentInstructions,
+        ...listPaymentInstructions(payee),
         ALREADY_PAID_TEXT,
       ],
       details: [
