@@ -13,9 +13,8 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from '../communities';
-import { getLedgerEntry, postPayment } from '../ledger';
+import { getLedgerEntry, getVoidedLateFeeCents, postPayment, voidLateFeesForTimelyPayment } from '../ledger';
 import { enqueueReceipt } from '../payments';
-import { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './late-fees';
 
 /** A charge that was paid or voided since the form loaded is accepted: the money moves on to the next one. */
 async function assertOwnCharges(database: Database, ownershipId: string, chargeIds: string[]): Promise<void> {

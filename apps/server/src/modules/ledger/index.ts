@@ -18,3 +18,4 @@ export {
 export { getLedgerEntryDetail, listLedgerItems } from './history';
 export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
 export { ledgerRoutes } from './routes';
+export { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './timely-payments';
