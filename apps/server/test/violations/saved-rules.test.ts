@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { listAuditEvents } from '../audit-log/support';
 import { createCommunity, createHousehold, createViolation } from './support';
 
 test('pages saved rules in alphabetical order', async () => {
@@ -66,3 +67,22 @@ test.each(['updateSavedRule', 'deleteSavedRule'])(
     expect(statusCode).toBe(404);
   },
 );
+
+test.each([
+  ['createSavedRule', 'Added the rule “Parking”'],
+  ['updateSavedRule', 'Changed the rule “Parking”'],
+  ['deleteSavedRule', 'Deleted the rule “Trash bins”'],
+  ['createViolation', 'Saved the rule “Parking”'],
+])('%s records the audit event: %s', async (endpointName, summary) => {
+  const { community, board, unit } = await createHousehold();
+  const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash bins' });
+
+  await board.call(endpoints[endpointName], {
+    ruleId,
+    unitId: unit.id,
+    category: 'Parking',
+    shouldSaveRule: true,
+  });
+
+  expect(await listAuditEvents(community)).toContainEqual(expect.objectContaining({ summary }));
+});

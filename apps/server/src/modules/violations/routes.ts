@@ -43,10 +43,10 @@ export const violationRoutes: Route[] = [
     createSavedRule(database, member, input),
   ),
   defineRoute(endpoints.updateSavedRule, ({ database }, { member, params, input }) =>
-    updateSavedRule(database, member.communityId, params.ruleId, input),
+    updateSavedRule(database, member, params.ruleId, input),
   ),
   defineRoute(endpoints.deleteSavedRule, ({ database }, { member, params }) =>
-    deleteSavedRule(database, member.communityId, params.ruleId),
+    deleteSavedRule(database, member, params.ruleId),
   ),
   ...noticeRoutes,
 ];

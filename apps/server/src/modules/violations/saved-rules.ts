@@ -16,6 +16,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { createPage, decodeCursor } from '../../db/pagination';
 import { ConflictError, NotFoundError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
 
 type RuleFields = Omit<SavedRule, 'id'>;
 
@@ -55,6 +56,7 @@ export function createSavedRule(
         .values({ ...input, id, communityId: member.communityId, createdBy: member.userId })
         .execute()
         .catch(throwRuleWriteError);
+      await recordAuditEvent(transaction, member, 'settings', `Added the rule “${input.category}”`);
     }
     return transaction.selectFrom('savedRules').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
   });
@@ -72,31 +74,35 @@ export async function upsertSavedRule(
     .values({ ...fields, communityId: member.communityId, createdBy: member.userId })
     .onConflict((conflict) => conflict.expression(sql`community_id, lower(category)`).doUpdateSet(fields))
     .execute();
+  await recordAuditEvent(transaction, member, 'settings', `Saved the rule “${fields.category}”`);
 }
 
 export function updateSavedRule(
   database: Database,
-  communityId: string,
+  member: Member,
   ruleId: string,
   fields: RuleFields,
 ): Promise<SavedRule> {
-  return database
-    .updateTable('savedRules')
-    .set(fields)
-    .where((builder) => builder.and({ communityId, id: ruleId }))
-    .returningAll()
-    .executeTakeFirstOrThrow(() => new NotFoundError())
-    .catch(throwRuleWriteError);
+  return database.transaction().execute(async (transaction) => {
+    const rule = await transaction
+      .updateTable('savedRules')
+      .set(fields)
+      .where((builder) => builder.and({ communityId: member.communityId, id: ruleId }))
+      .returningAll()
+      .executeTakeFirstOrThrow(() => new NotFoundError())
+      .catch(throwRuleWriteError);
+    await recordAuditEvent(transaction, member, 'settings', `Changed the rule “${rule.category}”`);
+    return rule;
+  });
 }
 
-export async function deleteSavedRule(
-  database: Database,
-  communityId: string,
-  ruleId: string,
-): Promise<void> {
-  await database
-    .deleteFrom('savedRules')
-    .where((builder) => builder.and({ communityId, id: ruleId }))
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new NotFoundError());
+export function deleteSavedRule(database: Database, member: Member, ruleId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { category } = await transaction
+      .deleteFrom('savedRules')
+      .where((builder) => builder.and({ communityId: member.communityId, id: ruleId }))
+      .returning('category')
+      .executeTakeFirstOrThrow(() => new NotFoundError());
+    await recordAuditEvent(transaction, member, 'settings', `Deleted the rule “${category}”`);
+  });
 }
