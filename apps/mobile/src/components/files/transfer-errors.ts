@@ -8,6 +8,11 @@ export function createDownloadError(status: number): ApiError {
       return new ApiError(status, { code: 'forbidden', message: NO_ACCESS_MESSAGE });
     case 404:
       return new ApiError(status, { code: 'not_found', message: 'This file is no longer available.' });
+    case 429:
+      return new ApiError(status, {
+        code: 'rate_limited',
+        message: 'Too many tries. Wait a few minutes and try again.',
+      });
     default:
       return createResponseError(status, '');
   }
