@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import {
   buildMembership,
   buildSession,
+  createDeferred,
   fillField,
   flushPendingWork,
   launchApp,
@@ -140,7 +141,7 @@ test('sends on a return to the foreground, without waiting for the retry delay',
 test('keeps a confirmed request listed when an older list response arrives and the refetch hangs', async () => {
   const device = await queueRequestOffline({ title: 'Hallway light' });
   await openRequestsTab();
-  const olderResponse = Promise.withResolvers();
+  const olderResponse = createDeferred();
   const getPage = jest.fn(() => new Promise(() => undefined)).mockReturnValueOnce(olderResponse.promise);
   device.server.setResponse(endpoints.listRequests, getPage);
   await reconnect(device);

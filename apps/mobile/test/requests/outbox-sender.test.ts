@@ -1,6 +1,7 @@
 import { createNetworkError, createResponseError } from '../../src/api/errors';
 import { createOutboxSender } from '../../src/outbox/outbox-sender';
 import { createOutboxStore } from '../../src/outbox/outbox-store';
+import { createDeferred } from '../support/deferred';
 import { createFakeServer } from '../support/fake-server';
 import { createFakeServices } from '../support/fake-services';
 
@@ -113,7 +114,7 @@ test('skips only the dependents of a request that a 4xx rejects in the middle of
 
 test("leaves the next session's items alone when a response arrives after it has stopped", async () => {
   const { services, sender, sendItem } = createOutbox([buildRequestItem('first')]);
-  const response = Promise.withResolvers();
+  const response = createDeferred();
   sendItem.mockReturnValueOnce(response.promise);
   await runSender(sender, 0);
   createOutboxStore(services, 'user-1').addItems([buildRequestItem('second')]);
