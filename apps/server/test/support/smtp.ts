@@ -10,10 +10,12 @@ export async function startSmtpServer(serverOptions = {}) {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 10,
-    async onData(stream, session, respond) {
+    onData(stream, session, respond) {
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
-      messages.push({ ...(await simpleParser(stream)), recipients });
-      respond();
+      simpleParser(stream).then((message) => {
+        messages.push({ ...message, recipients });
+        respond();
+      }, respond);
     },
     ...serverOptions,
   });
