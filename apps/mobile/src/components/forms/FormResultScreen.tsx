@@ -15,7 +15,6 @@ interface FormResultScreenProps {
 
 /** Replaces a modal form that has been saved. It removes Cancel, since there is nothing left to cancel. */
 export function FormResultScreen({ title, message, children }: FormResultScreenProps): ReactNode {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { haptics } = useServices();
   useLayoutEffect(() => navigation.setOptions({ headerLeft: () => null }), [navigation]);
