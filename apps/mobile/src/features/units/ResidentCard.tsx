@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getEmailUrl, getPhoneUrl } from '../../components/contact-urls';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
 import { Avatar, Icon, Row, RowGroup, spacing, Text, Touchable, type IconGlyph } from '../../ui';
@@ -32,14 +33,8 @@ export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit:
         subtitle={isOnApp ? 'On the app' : 'Not on the app yet'}
         onPress={onEdit}
       />
-      {email !== null && (
-        <ContactLink
-          icon={Mail}
-          text={email}
-          url={`mailto:${encodeURIComponent(email).replace('%40', '@')}`}
-        />
-      )}
-      {phone !== null && <ContactLink icon={Phone} text={phone} url={`tel:${encodeURIComponent(phone)}`} />}
+      {email !== null && <ContactLink icon={Mail} text={email} url={getEmailUrl(email)} />}
+      {phone !== null && <ContactLink icon={Phone} text={phone} url={getPhoneUrl(phone)} />}
       {mailingAddress !== null && (
         <View style={styles.contact}>
           <Icon glyph={MapPin} />
