@@ -67,6 +67,17 @@ test('a notice is done once it is mailed', async () => {
   expect(await isDoneAfter(community, () => board.call(endpoints.recordNoticeMailing, mailing))).toBe(true);
 });
 
+test('an unmailed notice stays pending when its violation is cured', async () => {
+  const { community, board, unit } = await createFixture();
+  const { violationId } = await createNotice(unit);
+
+  const isDone = await isDoneAfter(community, () =>
+    board.call(endpoints.setViolationStatus, { violationId, status: 'cured' }),
+  );
+
+  expect(isDone).toBe(false);
+});
+
 test('a join request is done once it is approved', async () => {
   const { community, board, unit } = await createFixture();
   const { id: joinRequestId } = await createJoinRequest(unit);

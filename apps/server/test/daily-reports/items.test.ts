@@ -71,10 +71,18 @@ test('groups the overdue charges of a unit into one item', async () => {
   expect((await rebuildReport(community)).items).toMatchObject([
     {
       refId: unit.id,
-      summary: '$400.00 over 30 days late · Unit 4B · 68 days',
+      summary: '$400.00 overdue · Unit 4B · 68 days',
       formerOwnershipId: null,
     },
   ]);
+});
+
+test("an account's amount includes its recently overdue charges", async () => {
+  const { community, unit } = await createFixture();
+  await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
+  await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
+
+  expect((await rebuildReport(community)).items).toMatchObject([{ title: '$400.00 overdue' }]);
 });
 
 test('a partly paid bill stays on the report and the dashboard', async () => {
@@ -85,7 +93,7 @@ test('a partly paid bill stays on the report and the dashboard', async () => {
   const report = await rebuildReport(community, '2027-03-05T17:00:00Z');
 
   const { overdue } = await board.call(endpoints.getBoardDashboard);
-  expect(report.items).toMatchObject([{ refId: unit.id, title: '$50.00 over 30 days late', ageDays: 63 }]);
+  expect(report.items).toMatchObject([{ refId: unit.id, title: '$50.00 overdue', ageDays: 63 }]);
   expect(overdue.accounts).toMatchObject([{ unitId: unit.id, overdueCents: 5000, daysOverdue: 63 }]);
 });
 

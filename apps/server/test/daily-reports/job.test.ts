@@ -116,7 +116,7 @@ test('e-mails the items to a board member who chose it', async () => {
   await runJob(server, 'daily-reports');
 
   expect(await getSentEmails(server)).toMatchObject([
-    { to: 'grace@example.com', text: expect.stringContaining('$200.00 over 30 days late') },
+    { to: 'grace@example.com', text: expect.stringContaining('$200.00 overdue') },
   ]);
 });
 

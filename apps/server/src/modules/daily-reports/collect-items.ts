@@ -37,7 +37,7 @@ export async function collectItems(database: Database, actor: Actor, timeZone: s
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
   const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
     listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
-    listOverdueAccounts(database, actor, { minDaysOverdue: MIN_DAYS_OVERDUE }),
+    listOverdueAccounts(database, actor, { minDaysOverdue: 1 }),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
     listNoticesToMail(database, communityId),
@@ -48,7 +48,7 @@ export async function collectItems(database: Database, actor: Actor, timeZone: s
   const zonedDate = { today, timeZone };
   const items = [
     ...violations.map((violation) => buildCureItem(violation, zonedDate)),
-    ...accounts.map(buildOverdueItem),
+    ...accounts.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),

@@ -16,7 +16,6 @@ import {
   type OverdueAccount,
   type RequestSummary,
 } from '@hoa/contract';
-import { MIN_DAYS_OVERDUE } from './thresholds';
 
 // An item names no person, because its text is kept after they delete their account.
 
@@ -66,7 +65,7 @@ export function buildOverdueItem(account: OverdueAccount): NewItem {
     kind: 'overdue_account',
     refId: account.unitId,
     ownershipId: account.ownershipId,
-    title: `${formatCents(account.overdueCents)} over ${MIN_DAYS_OVERDUE - 1} days late`,
+    title: `${formatCents(account.overdueCents)} overdue`,
     detail: joinDetails(
       formatUnitName(account.unitLabel),
       account.isFormerOwner && 'former owner',
