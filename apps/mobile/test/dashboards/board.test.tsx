@@ -40,6 +40,21 @@ test('a new community shows the invite code, the checklist and "All clear."', as
   expect(screen.getByText('All clear.')).toBeVisible();
 });
 
+test('says that nothing needs attention when it is empty', async () => {
+  await launchWithDashboard({ dailyReport: buildReport([]) });
+
+  expect(screen.getByText('Nothing needs your attention.')).toBeVisible();
+});
+
+test.each([
+  ['a request is open', { openRequestCounts: { submitted: 1, inProgress: 0 } }],
+  ['the board member owes money', { balances: [buildBalance({ balanceCents: 20000 })] }],
+])('is not empty while %s', async (_description, fields) => {
+  await launchWithDashboard({ dailyReport: buildReport([]), ...fields });
+
+  expect(screen.queryByText('Nothing needs your attention.')).toBeNull();
+});
+
 test('does not say "All clear." before the first report while a request is open', async () => {
   await launchWithDashboard({ openRequestCounts: { submitted: 1, inProgress: 0 } });
 

@@ -12,13 +12,29 @@ import type { ReactNode } from 'react';
 import { ReportHeadline } from '../../components/daily-reports/ReportHeadline';
 import { ReportItemRow } from '../../components/daily-reports/ReportItemRow';
 import { useMembership } from '../../session/contexts';
-import { IconTile, Row, RowGroup, TextButton, Touchable } from '../../ui';
-import { hasOpenItems } from './board-totals';
+import { IconTile, Row, RowGroup, Text, TextButton, Touchable } from '../../ui';
+import { hasOpenItems, needsAttention } from './board-totals';
+import { EMPTY_DASHBOARD_MESSAGE } from './empty-dashboard';
 
-function MessageCard(rowProps: { title: string; subtitle: string; onPress: () => void }): ReactNode {
+interface MessageCardProps {
+  dashboard: BoardDashboard;
+  title: string;
+  caption: string;
+  onPress: () => void;
+}
+
+function MessageCard({ dashboard, caption, ...rowProps }: MessageCardProps): ReactNode {
   return (
     <RowGroup>
-      <Row leading={<IconTile icon={Sun} tone="primary" />} {...rowProps} />
+      <Row
+        leading={<IconTile icon={Sun} tone="primary" />}
+        subtitle={needsAttention(dashboard) ? undefined : EMPTY_DASHBOARD_MESSAGE}
+        {...rowProps}
+      >
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      </Row>
     </RowGroup>
   );
 }
@@ -30,8 +46,9 @@ export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): R
   if (report === null) {
     return (
       <MessageCard
+        dashboard={dashboard}
         title={hasOpenItems(dashboard) ? 'No report yet.' : ALL_CLEAR_MESSAGE}
-        subtitle={`Your daily report arrives at ${formatTimeOfDay(DAILY_REPORT_TIME)}.`}
+        caption={`Your daily report arrives at ${formatTimeOfDay(DAILY_REPORT_TIME)}.`}
         onPress={() => navigation.navigate('DailyReports')}
       />
     );
@@ -44,7 +61,9 @@ export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): R
   const caption = `Daily report · ${buildTime}`;
   const openReport = (): void => navigation.navigate('DailyReport', { reportId: report.id });
   if (report.itemCount === 0) {
-    return <MessageCard title={ALL_CLEAR_MESSAGE} subtitle={caption} onPress={openReport} />;
+    return (
+      <MessageCard dashboard={dashboard} title={ALL_CLEAR_MESSAGE} caption={caption} onPress={openReport} />
+    );
   }
   return (
     <RowGroup>

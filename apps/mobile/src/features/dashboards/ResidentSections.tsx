@@ -9,6 +9,7 @@ import { EventRow } from '../../components/EventRow';
 import { useQueuedRequests } from '../../components/queued-requests';
 import { RequestListRow } from '../../components/RequestListRow';
 import { EmptyState } from '../../ui';
+import { EMPTY_DASHBOARD_MESSAGE, isPaidUp } from './empty-dashboard';
 import { RowSection } from './RowSection';
 
 export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
@@ -16,15 +17,14 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   const navigation = useNavigation();
   const requests = [...useQueuedRequests(openRequests), ...openRequests];
   const hasUnit = balances.length > 0;
-  const isPaidUp = balances.every((balance) => balance.balanceCents <= balance.processingPaymentCents);
   const hasRows = [unreadNotices, requests, announcements, events, documents].some((rows) => rows.length > 0);
   const openNewRequest = (): void => navigation.navigate('NewRequest');
 
-  if (hasUnit && isPaidUp && !hasRows) {
+  if (hasUnit && isPaidUp(balances) && !hasRows) {
     return (
       <EmptyState
         icon={Sun}
-        title="Nothing needs your attention."
+        title={EMPTY_DASHBOARD_MESSAGE}
         message="Requests, notices and events will show up here."
         action={{ label: 'Report a problem', icon: Wrench, onPress: openNewRequest }}
       />

@@ -1,4 +1,5 @@
 import type { BoardDashboard } from '@hoa/contract';
+import { isPaidUp } from './empty-dashboard';
 
 export function countOpenRequests({ openRequestCounts }: BoardDashboard): number {
   return openRequestCounts.submitted + openRequestCounts.inProgress;
@@ -13,6 +14,11 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
     joinRequestCount,
   ];
   return counts.some((count) => count > 0);
+}
+
+/** Unlike `hasOpenItems`, this includes the board member's own units. */
+export function needsAttention(dashboard: BoardDashboard): boolean {
+  return hasOpenItems(dashboard) || !isPaidUp(dashboard.balances) || dashboard.unreadNotices.length > 0;
 }
 
 export function hasCollections({ collections }: BoardDashboard): boolean {

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useAction } from '../../components/use-action';
+import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { ActionMenu, type MenuAction } from '../../ui';
@@ -37,18 +38,11 @@ export function EventMenu({ event }: { event: CommunityEvent }): ReactNode {
     }
   });
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${title}”?`,
-      message: "The event and its answers will be removed for everyone. This can't be undone.",
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteEvent({ eventId });
-      showSuccess('Event deleted.');
-      navigation.goBack();
-    }
+  const deletion = useDeletion({
+    title: `Delete “${title}”?`,
+    message: "The event and its answers will be removed for everyone. This can't be undone.",
+    successMessage: 'Event deleted.',
+    deleteRecord: () => deleteEvent({ eventId }),
   });
 
   const editAction = {

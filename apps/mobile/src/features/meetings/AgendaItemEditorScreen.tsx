@@ -6,13 +6,13 @@ import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOnline } from '../../services';
 import { Button, TextField, TitleBlock } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
-import { useDeletion } from './use-deletion';
 
 const customItemSchema = v.object(agendaItemFields);
 /** A generated summary is not editable, and can be longer than a typed one. */

@@ -6,9 +6,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { useDeletion } from '../../components/use-deletion';
 import { useMembership } from '../../session/contexts';
 import { ActionMenu, type MenuAction } from '../../ui';
-import { useDeletion } from './use-deletion';
 
 export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
   const { id: meetingId, date, location } = meeting;

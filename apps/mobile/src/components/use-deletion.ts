@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAction } from '../../components/use-action';
-import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
+import { useServices } from '../services';
+import { useAction } from './use-action';
+import { useFeedback } from './use-feedback';
 
 interface DeletionOptions {
   title: string;
