@@ -6,6 +6,7 @@ import { App } from '../../src/App';
 import { createBrowserServices, getPreviewApiUrl } from '../fakes/browser/browser-services';
 import { isPhoneSized, PhoneFrame } from '../fakes/browser/PhoneFrame';
 import { createFakePaymentSheet } from '../fakes/fake-payment-sheet';
+import './preview.css';
 
 const { paymentSheet, PaymentSheetHost } = createFakePaymentSheet(getPreviewApiUrl());
 const services = createBrowserServices(paymentSheet);

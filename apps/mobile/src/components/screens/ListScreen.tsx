@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import type { PagedQuery } from '../../api/hooks';
 import { hasData } from '../../api/query-state';
 import { useIsOnline } from '../../services';
-import { Screen, SkeletonRows, spacing, useColors, useContentPadding, VStack } from '../../ui';
+import { Screen, SkeletonRows, useColors, useContentPadding, VStack } from '../../ui';
 import { buildListCells, ListCellView } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryFallback } from './QueryFallback';
@@ -61,7 +61,7 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
           </ListCellView>
         )}
         ListHeaderComponent={
-          <VStack gap="md" style={styles.header}>
+          <VStack gap="md">
             {header}
             {hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />}
             {toolbar}
@@ -73,6 +73,8 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
             ) : (
               <QueryFallback query={query} subject={subject} skeleton={skeleton} />
             )}
+            {/* Unlike padding, the gap above this view disappears when the header is empty. */}
+            <View />
           </VStack>
         }
         ListFooterComponent={
@@ -94,5 +96,3 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });
