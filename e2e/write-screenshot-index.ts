@@ -4,6 +4,8 @@ import { REPOSITORY_DIRECTORY } from '../apps/server/dev/environment';
 
 const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const NAVIGATION_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/src/navigation');
+/** It has no screen of its own. */
+const TAB_NAVIGATOR_ROUTE_NAME = 'Tabs';
 
 async function listRouteNames() {
   const fileNames = await readdir(NAVIGATION_DIRECTORY, { recursive: true });
@@ -13,7 +15,9 @@ async function listRouteNames() {
       .map((fileName) => readFile(path.join(NAVIGATION_DIRECTORY, fileName), 'utf8')),
   );
   const matches = sources.join('\n').matchAll(/\.Screen\s+name="(\w+)"/g);
-  return [...new Set([...matches].map((match) => match[1]))].sort();
+  const routeNames = new Set([...matches].map((match) => match[1]));
+  routeNames.delete(TAB_NAVIGATOR_ROUTE_NAME);
+  return [...routeNames].sort();
 }
 
 function renderRoute({ routeName, fileNames }) {

@@ -1,20 +1,21 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, fillFields, openTab, tapButton } from '../support';
-import { captureSubmitting, captureWithText, openFromMore } from '../support/accounts';
+import { createCommunity, fillFields, openFromTab, openTab } from '../support';
 import {
+  captureOnNarrowPhone,
   captureQueryStates,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
 function openActivity(page) {
-  return openFromMore(page, /^Activity/);
+  return openFromTab(page, 'More', /^Activity/);
 }
 
 function openExport(page) {
-  return openFromMore(page, /^Community/, /^Export everything/);
+  return openFromTab(page, 'More', /^Community/, /^Export everything/);
 }
 
 test('Activity', ({ openApp, demo }) =>
@@ -54,17 +55,6 @@ test('Export', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openExport(page);
   await captureWithText(page, "What's included", 'Export');
-  await page.context().setOffline(true);
-  await captureWithText(page, 'Connect to download your records.', 'Export', 'offline');
-  await page.context().setOffline(false);
-  await captureSubmitting(page, 'Export', endpoints.exportCommunity, 'Download everything');
-});
-
-test('Export that fails, on a narrow phone', async ({ openApp, server }) => {
-  const page = await openApp((await createCommunity(server)).board, NARROW_PHONE);
-  await openExport(page);
-  await captureWithText(page, "What's included", 'Export', 'extreme');
-  await interceptEndpoint(page, endpoints.exportCommunity, 500);
-  await tapButton(page, 'Download everything');
-  await captureWithText(page, /^Something went wrong/, 'Export', 'error');
+  await captureOnNarrowPhone(page, 'Export');
+  await captureSubmitStates(page, 'Export', endpoints.exportCommunity, 'Download everything');
 });

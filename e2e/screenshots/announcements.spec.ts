@@ -1,10 +1,12 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createUnit, expect, fillFields, getText, openTab, tapButton } from '../support';
+import { createCommunity, createUnit, expect, fillFields, getText, openFromTab, tapButton } from '../support';
 import {
+  captureOnNarrowPhone,
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   LONG_NAME,
   NARROW_PHONE,
   test,
@@ -13,9 +15,8 @@ import {
 const TITLE = 'Water off on Thursday morning';
 const TEXT = 'The city is replacing a valve. Water will be off from 9 to 11 AM in all buildings.';
 
-async function openList(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Announcements/);
+function openList(page) {
+  return openFromTab(page, 'More', /^Announcements/);
 }
 
 async function openAnnouncement(page, title = /^North lot repaving/) {
@@ -27,12 +28,6 @@ async function openForm(page) {
   await openList(page);
   await tapButton(page, 'New announcement');
   await expect(getText(page, 'Pin to the top')).toBeVisible();
-}
-
-async function submitForm(page) {
-  await fillFields(page, { Title: TITLE, Message: TEXT });
-  await page.getByRole('switch', { name: 'Pin to the top' }).click();
-  await tapButton(page, 'Send to everyone');
 }
 
 async function createUnitsWithoutEmail(community) {
@@ -55,8 +50,7 @@ test('Announcements', ({ openApp, demo }) =>
 test('Announcements when empty', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openList(page);
-  await expect(getText(page, 'No announcements yet.')).toBeVisible();
-  await captureScreen(page, 'Announcements', 'empty');
+  await captureWithText(page, 'No announcements yet.', 'Announcements', 'empty');
 });
 
 test('Announcement', ({ openApp, demo }) =>
@@ -82,8 +76,7 @@ test('Announcements and Announcement with extreme content', async ({ openApp, se
   await expect(page.getByRole('heading', { name: 'Pinned' })).toBeVisible();
   await captureScreen(page, 'Announcements', 'extreme');
   await tapButton(page, /^A farewell/);
-  await expect(getText(page, 'Pinned until')).toBeVisible();
-  await captureScreen(page, 'Announcement', 'extreme');
+  await captureWithText(page, 'Pinned until', 'Announcement', 'extreme');
 });
 
 test('NewAnnouncement', async ({ openApp, demo }) => {
@@ -91,20 +84,9 @@ test('NewAnnouncement', async ({ openApp, demo }) => {
   await openForm(page);
   await captureScreen(page, 'NewAnnouncement');
   await tapButton(page, 'Send to everyone');
-  await expect(getText(page, 'Give it a title.')).toBeVisible();
-  await captureScreen(page, 'NewAnnouncement', 'invalid');
+  await captureWithText(page, 'Give it a title.', 'NewAnnouncement', 'invalid');
   await fillFields(page, { Title: TITLE, Message: TEXT });
-  await page.context().setOffline(true);
-  await captureScreen(page, 'NewAnnouncement', 'offline');
-});
-
-test('NewAnnouncement while submitting', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
-  await openForm(page);
-  await interceptEndpoint(page, endpoints.createAnnouncement, 'pending');
-  await submitForm(page);
-  await expect(page.getByRole('button', { name: 'Send to everyone' })).toBeDisabled();
-  await captureScreen(page, 'NewAnnouncement', 'submitting');
+  await captureSubmitStates(page, 'NewAnnouncement', endpoints.createAnnouncement, 'Send to everyone');
 });
 
 test('NewAnnouncement after sending', async ({ openApp, server }) => {
@@ -112,9 +94,14 @@ test('NewAnnouncement after sending', async ({ openApp, server }) => {
   await createUnitsWithoutEmail(community);
   const page = await openApp(community.board);
   await openForm(page);
-  await submitForm(page);
-  await expect(getText(page, 'Pinned until Mar 17')).toBeVisible();
-  await captureScreen(page, 'NewAnnouncement', 'success');
+  await fillFields(page, { Title: TITLE, Message: TEXT });
+  await page.getByRole('switch', { name: 'Pin to the top' }).click();
+  await captureOnNarrowPhone(page, 'NewAnnouncement');
+  await tapButton(page, 'Send to everyone');
+  await captureWithText(page, 'Pinned until Mar 17', 'NewAnnouncement', 'success');
+  await tapButton(page, 'See all');
+  await expect(getText(page, LONG_NAME)).toBeVisible();
+  await captureOnNarrowPhone(page, 'UnreachedUnits');
 });
 
 test('EditAnnouncement', async ({ openApp, demo }) => {
@@ -123,8 +110,12 @@ test('EditAnnouncement', async ({ openApp, demo }) => {
   await tapButton(page, 'Manage announcement');
   await captureScreen(page, 'Announcement', 'menu');
   await tapButton(page, 'Edit or unpin');
-  await expect(getText(page, 'Save changes')).toBeVisible();
-  await captureScreen(page, 'EditAnnouncement');
+  await captureWithText(page, 'Save changes', 'EditAnnouncement');
+  await fillFields(page, { Title: '' });
+  await tapButton(page, 'Save changes');
+  await captureWithText(page, 'Give it a title.', 'EditAnnouncement', 'invalid');
+  await fillFields(page, { Title: TITLE });
+  await captureSubmitStates(page, 'EditAnnouncement', endpoints.updateAnnouncement, 'Save changes');
 });
 
 test('UnreachedUnits', async ({ openApp, server }) => {

@@ -1,8 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import { mapValues } from 'es-toolkit';
-import { chooseOption, createCommunity, createUnit, fillFields, tapButton } from '../support';
-import { createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
-import { captureDuesScreenStates, captureSubmitting, captureWhenVisible, openFromDuesTab } from './dues-tab';
+import { chooseOption, createCommunity, createUnit, fillFields, openFromTab, tapButton } from '../support';
+import {
+  captureQueryStates,
+  captureSubmitStates,
+  captureWithText,
+  createExtremeCommunity,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 const FORMS = [
   {
@@ -32,14 +38,15 @@ const FORMS = [
 ];
 
 for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint } of FORMS) {
-  const buttonNames = ['Manage dues', menuLabel];
+  const openForm = (page) => openFromTab(page, 'Dues', 'Manage dues', menuLabel);
 
   test(routeName, ({ openApp, demo }) =>
-    captureDuesScreenStates({
+    captureQueryStates({
       openApp,
-      demo,
+      account: demo.community.board,
       routeName,
-      buttonNames,
+      isForm: true,
+      navigate: openForm,
       endpoint: endpoints.getBillingSettings,
       expectedText: reviewLabel,
     }),
@@ -47,48 +54,50 @@ for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint }
 
   test(`${routeName} when invalid, under review and submitting`, async ({ openApp, demo }) => {
     const page = await openApp(demo.community.board);
-    await openFromDuesTab(page, buttonNames);
+    await openForm(page);
     await fillFields(
       page,
       mapValues(values, () => ''),
     );
     await tapButton(page, reviewLabel);
-    await captureWhenVisible(page, 'Enter an amount', routeName, 'invalid');
+    await captureWithText(page, 'Enter an amount', routeName, 'invalid');
     await fillFields(page, values);
     await tapButton(page, reviewLabel);
-    await captureWhenVisible(page, 'Go back and edit', routeName, 'review');
-    await captureSubmitting(page, routeName, endpoint, confirmLabel);
+    await captureWithText(page, 'Go back and edit', routeName, 'review');
+    await captureSubmitStates(page, routeName, endpoint, confirmLabel);
   });
 
   test(`${routeName} with extreme content`, async ({ openApp, server }) => {
     const { community } = await createExtremeCommunity(server);
     const page = await openApp(community.board, NARROW_PHONE);
-    await openFromDuesTab(page, buttonNames);
+    await openForm(page);
     await fillFields(page, values);
-    await captureWhenVisible(page, reviewLabel, routeName, 'extreme');
+    await captureWithText(page, reviewLabel, routeName, 'extreme');
     await tapButton(page, reviewLabel);
-    await captureWhenVisible(page, 'Go back and edit', routeName, 'extreme-review');
+    await captureWithText(page, 'Go back and edit', routeName, 'extreme-review');
+    await tapButton(page, confirmLabel);
+    await captureWithText(page, 'No payments yet', routeName, 'success');
   });
 }
 
 test('BillingSettings for a new community', async ({ openApp, server }) => {
   const unit = await createUnit(await createCommunity(server));
   const page = await openApp(unit.community.board);
-  await openFromDuesTab(page, ['Manage dues', 'Due dates and late fees']);
+  await openFromTab(page, 'Dues', 'Manage dues', 'Due dates and late fees');
   await chooseOption(page, 'Quarterly');
-  await captureWhenVisible(page, 'When does billing start?', 'BillingSettings', 'new-community');
+  await captureWithText(page, 'When does billing start?', 'BillingSettings', 'new-community');
 });
 
 test('BulkCharge with chosen units', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await openFromDuesTab(page, ['Manage dues', 'Charge many units']);
+  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
   await chooseOption(page, 'Let me choose');
   await page.getByRole('checkbox', { name: /^Unit 2A/ }).click();
-  await captureWhenVisible(page, '1 unit', 'BulkCharge', 'choosing');
+  await captureWithText(page, '1 unit', 'BulkCharge', 'choosing');
 });
 
 test('BulkCharge without units', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openFromDuesTab(page, ['Manage dues', 'Charge many units']);
-  await captureWhenVisible(page, 'Add your homes first', 'BulkCharge', 'empty');
+  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
+  await captureWithText(page, 'Add your homes first', 'BulkCharge', 'empty');
 });

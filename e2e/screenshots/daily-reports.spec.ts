@@ -1,10 +1,10 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, expect, getText, tapButton } from '../support';
+import { createCommunity, tapButton } from '../support';
 import {
   captureQueryStates,
-  captureScreen,
+  captureSubmitting,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   LONG_NAME,
   NARROW_PHONE,
   test,
@@ -40,16 +40,12 @@ test('DailyReports states', ({ openApp, demo }) =>
 test('building the first report', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await tapButton(page, /All clear\./);
-  await expect(getText(page, 'No reports yet.')).toBeVisible();
-  await captureScreen(page, 'DailyReports', 'empty');
+  await captureWithText(page, 'No reports yet.', 'DailyReports', 'empty');
 
   await tapButton(page, "Build today's report");
-  await expect(getText(page, 'Nothing to report.')).toBeVisible();
-  await captureScreen(page, 'DailyReport', 'empty');
+  await captureWithText(page, 'Nothing to report.', 'DailyReport', 'empty');
 
-  await interceptEndpoint(page, endpoints.rebuildDailyReport, 'pending');
-  await tapButton(page, 'Refresh');
-  await captureScreen(page, 'DailyReport', 'submitting');
+  await captureSubmitting(page, 'DailyReport', endpoints.rebuildDailyReport, 'Refresh');
 });
 
 test('DailyReport with extreme content and an item done', async ({ openApp, server }) => {
@@ -62,6 +58,7 @@ test('DailyReport with extreme content and an item done', async ({ openApp, serv
   await community.board.call(endpoints.changeRequestStatus, { requestId, status: 'in_progress' });
   const page = await openApp(community.board, NARROW_PHONE);
   await openReport(page);
-  await expect(getText(page, 'New requests')).toBeVisible();
-  await captureScreen(page, 'DailyReport', 'extreme');
+  await captureWithText(page, 'New requests', 'DailyReport', 'extreme');
+  await tapButton(page, 'Earlier');
+  await captureWithText(page, /^(Today|Wed, Mar 10)$/, 'DailyReports', 'extreme');
 });

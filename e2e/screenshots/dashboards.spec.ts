@@ -1,36 +1,22 @@
 import { endpoints } from '@hoa/contract';
-import {
-  createCharge,
-  createCommunity,
-  createResident,
-  createUnit,
-  expect,
-  getText,
-  openTab,
-  tapButton,
-} from '../support';
+import { createCharge, createCommunity, createResident, createUnit, openFromTab } from '../support';
 import {
   captureQueryStates,
   captureScreen,
+  captureWithText,
   createExtremeCommunity,
   LONG_NAME,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
-async function captureWithText(page, text, routeName, state) {
-  await expect(getText(page, text)).toBeVisible();
-  await captureScreen(page, routeName, state);
-}
-
 async function captureFromHeading(page, name, routeName, state) {
   await page.getByRole('heading', { name }).evaluate((heading) => heading.parentElement.scrollIntoView());
   await captureScreen(page, routeName, state);
 }
 
-async function openMyHome(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /My home/);
+function openMyHome(page) {
+  return openFromTab(page, 'More', /My home/);
 }
 
 test('HomeTab states', ({ openApp, demo }) =>
@@ -113,4 +99,12 @@ test('dashboards with extreme content', async ({ openApp, server }) => {
   );
   const firstRunPage = await openApp((await createCommunity(server)).board, NARROW_PHONE);
   await captureWithText(firstRunPage, 'Finish setting up', 'TodayTab', 'first-run-narrow');
+});
+
+test('MyHome with extreme content', async ({ openApp, server }) => {
+  const { community, unit } = await createExtremeCommunity(server);
+  await community.board.call(endpoints.linkMyUnit, { unitId: unit.id });
+  const page = await openApp(community.board, NARROW_PHONE);
+  await openMyHome(page);
+  await captureWithText(page, 'Amount due', 'MyHome', 'extreme');
 });

@@ -6,6 +6,8 @@ import { choosePdf, openDocuments } from '../support/documents';
 import {
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
   interceptEndpoint,
   NARROW_PHONE,
@@ -63,22 +65,18 @@ test('Documents with no match', async ({ openApp, demo }) => {
   const page = await openApp(demo.getOwner('4B'));
   await openDocuments(page);
   await fillFields(page, { 'Search documents': 'tennis' });
-  await expect(getText(page, 'Nothing matches')).toBeVisible();
-  await captureScreen(page, 'Documents', 'no-match');
+  await captureWithText(page, 'Nothing matches', 'Documents', 'no-matches');
 });
 
 test('Documents before and after the first upload', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openDocuments(page);
-  await expect(getText(page, 'No documents yet.')).toBeVisible();
-  await captureScreen(page, 'Documents', 'empty');
+  await captureWithText(page, 'No documents yet.', 'Documents', 'empty');
   await uploadPdf(page, 'Annual budget.pdf');
   await expect(getText(page, 'uploaded.')).toBeVisible();
-  await expect(getText(page, '1 file')).toBeVisible();
-  await captureScreen(page, 'Documents', 'success');
+  await captureWithText(page, '1 file', 'Documents', 'success');
   await tapButton(page, /^Minutes/);
-  await expect(getText(page, 'This folder is empty.')).toBeVisible();
-  await captureScreen(page, 'DocumentCategory', 'empty');
+  await captureWithText(page, 'This folder is empty.', 'DocumentCategory', 'empty');
 });
 
 test('DocumentCategory', ({ openApp, demo }) =>
@@ -121,8 +119,7 @@ test('UploadDocument', async ({ openApp, demo }) => {
   await openDocuments(page);
   await tapButton(page, 'Upload a document');
   await tapButton(page, 'Upload');
-  await expect(getText(page, 'Choose a folder.')).toBeVisible();
-  await captureScreen(page, 'UploadDocument', 'invalid');
+  await captureWithText(page, 'Choose a folder.', 'UploadDocument', 'invalid');
   await choosePdf(page, 'Insurance_policy.pdf');
   await chooseOption(page, 'Financial');
   await captureScreen(page, 'UploadDocument');
@@ -137,13 +134,9 @@ test('EditDocument', async ({ openApp, demo }) => {
   await captureScreen(page, 'EditDocument');
   await fillFields(page, { Title: '' });
   await tapButton(page, 'Save changes');
-  await expect(getText(page, 'Enter a title.')).toBeVisible();
-  await captureScreen(page, 'EditDocument', 'invalid');
+  await captureWithText(page, 'Enter a title.', 'EditDocument', 'invalid');
   await fillFields(page, { Title: 'Roof replacement bids' });
-  await interceptEndpoint(page, endpoints.updateDocument, 'pending');
-  await tapButton(page, 'Save changes');
-  await expect(page.getByRole('button', { name: 'Save changes' })).toBeDisabled();
-  await captureScreen(page, 'EditDocument', 'submitting');
+  await captureSubmitStates(page, 'EditDocument', endpoints.updateDocument, 'Save changes');
 });
 
 test('Documents with extreme content', async ({ openApp, server }) => {
@@ -156,12 +149,10 @@ test('Documents with extreme content', async ({ openApp, server }) => {
   const page = await openApp(board, NARROW_PHONE);
   await openDocuments(page);
   await tapButton(page, /^Amended/);
-  await expect(getText(page, 'Added by')).toBeVisible();
-  await captureScreen(page, 'Document', 'extreme');
+  await captureWithText(page, 'Added by', 'Document', 'extreme');
   await page.reload();
   await openDocuments(page);
-  await expect(getText(page, LONG_TITLE)).toBeVisible();
-  await captureScreen(page, 'Documents', 'extreme');
+  await captureWithText(page, LONG_TITLE, 'Documents', 'extreme');
   await tapButton(page, /^Financial/);
   await tapButton(page, 'Upload a document');
   await choosePdf(page, `${LONG_TITLE.replaceAll(' ', '_')}.pdf`);

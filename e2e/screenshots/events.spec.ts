@@ -5,16 +5,18 @@ import {
   createUnit,
   expect,
   fillFields,
-  getText,
+  openFromTab,
   openTab,
   pickDateTime,
   tapButton,
 } from '../support';
 import {
+  captureOnNarrowPhone,
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
@@ -27,14 +29,12 @@ const EXTREME_EVENT = {
   capacity: 10_000,
 };
 
-async function openBoardEvents(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Events/);
+function openBoardEvents(page) {
+  return openFromTab(page, 'More', /^Events/);
 }
 
-async function openResidentEvent(page) {
-  await openTab(page, 'Events');
-  await tapButton(page, /Grounds clean-up/);
+function openResidentEvent(page) {
+  return openFromTab(page, 'Events', /Grounds clean-up/);
 }
 
 async function openRsvps(page) {
@@ -87,47 +87,39 @@ test('Event that was canceled', async ({ openApp, demo }) => {
   const page = await openApp(demo.getOwner('4B'));
   await openTab(page, 'Events');
   await openTab(page, 'Past');
-  await expect(getText(page, 'Potluck dinner')).toBeVisible();
-  await captureScreen(page, 'EventsTab', 'past');
+  await captureWithText(page, 'Potluck dinner', 'EventsTab', 'past');
   await tapButton(page, /Movie night/);
-  await expect(getText(page, 'The board canceled this event.')).toBeVisible();
-  await captureScreen(page, 'Event', 'canceled');
+  await captureWithText(page, 'The board canceled this event.', 'Event', 'canceled');
 });
 
 test('Event that is a draft', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
   await openBoardEvents(page);
   await tapButton(page, /Neighborhood picnic/);
-  await expect(getText(page, 'About this event')).toBeVisible();
-  await captureScreen(page, 'Event', 'draft');
+  await captureWithText(page, 'About this event', 'Event', 'draft');
 });
 
 test('EventsTab when empty', async ({ openApp, server }) => {
   const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
   await openTab(page, 'Events');
-  await expect(getText(page, 'Nothing is planned yet.')).toBeVisible();
-  await captureScreen(page, 'EventsTab', 'empty');
+  await captureWithText(page, 'Nothing is planned yet.', 'EventsTab', 'empty');
 });
 
 test('EventEditor for the first event', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openBoardEvents(page);
-  await expect(getText(page, 'Nothing is planned yet.')).toBeVisible();
-  await captureScreen(page, 'Events', 'empty');
+  await captureWithText(page, 'Nothing is planned yet.', 'Events', 'empty');
   await tapButton(page, 'Plan an event');
   await captureScreen(page, 'EventEditor');
   await tapButton(page, 'Publish event');
-  await expect(getText(page, 'Give the event a name.')).toBeVisible();
-  await captureScreen(page, 'EventEditor', 'invalid');
+  await captureWithText(page, 'Give the event a name.', 'EventEditor', 'invalid');
   await fillFields(page, { 'Event name': 'Meet the board' });
   await pickDateTime(page, 'Date', '2027-03-18');
   await tapButton(page, 'Publish event');
-  await expect(getText(page, 'Nobody has signed up yet')).toBeVisible();
-  await captureScreen(page, 'Events', 'success');
+  await captureWithText(page, 'Nobody has signed up yet', 'EventEditor', 'success');
   await tapButton(page, /Meet the board/);
   await tapButton(page, /Nobody has signed up yet/);
-  await expect(getText(page, 'No answers yet.')).toBeVisible();
-  await captureScreen(page, 'EventRsvps', 'empty');
+  await captureWithText(page, 'No answers yet.', 'EventRsvps', 'empty');
 });
 
 test('EventEditor while submitting', async ({ openApp, demo }) => {
@@ -136,11 +128,9 @@ test('EventEditor while submitting', async ({ openApp, demo }) => {
   await tapButton(page, /Grounds clean-up/);
   await tapButton(page, 'Manage event');
   await tapButton(page, 'Edit event');
-  await fillFields(page, { 'How many can come?': '40' });
-  await interceptEndpoint(page, endpoints.updateEvent, 'pending');
-  await tapButton(page, 'Save changes');
-  await expect(page.getByRole('button', { name: 'Save changes' })).toBeDisabled();
-  await captureScreen(page, 'EventEditor', 'submitting');
+  await fillFields(page, { 'Event name': EXTREME_EVENT.title, 'Where is it?': EXTREME_EVENT.location });
+  await captureOnNarrowPhone(page, 'EventEditor');
+  await captureSubmitStates(page, 'EventEditor', endpoints.updateEvent, 'Save changes');
 });
 
 test('Events with extreme content', async ({ openApp, server }) => {
@@ -150,14 +140,13 @@ test('Events with extreme content', async ({ openApp, server }) => {
   await community.board.call(endpoints.setRsvp, { eventId, answer: 'no' });
   const residentPage = await openApp(resident, NARROW_PHONE);
   await openTab(residentPage, 'Events');
-  await expect(getText(residentPage, '1 of 10,000 going')).toBeVisible();
-  await captureScreen(residentPage, 'EventsTab', 'extreme');
+  await captureWithText(residentPage, '1 of 10,000 going', 'EventsTab', 'extreme');
 
   const boardPage = await openApp(community.board, NARROW_PHONE);
   await openBoardEvents(boardPage);
+  await captureWithText(boardPage, '1 of 10,000 going', 'Events', 'extreme');
   await tapButton(boardPage, /Weekend Gala/);
-  await expect(getText(boardPage, '9,999 spots left')).toBeVisible();
-  await captureScreen(boardPage, 'Event', 'extreme');
+  await captureWithText(boardPage, '9,999 spots left', 'Event', 'extreme');
   await tapButton(boardPage, /1 of 10,000 going/);
   await expect(boardPage.getByRole('heading', { name: "Can't go" })).toBeVisible();
   await captureScreen(boardPage, 'EventRsvps', 'extreme');

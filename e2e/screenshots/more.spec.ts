@@ -1,10 +1,9 @@
-import { expect, getText, openTab } from '../support';
-import { captureScreen, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+import { openTab } from '../support';
+import { captureWithText, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
 
 async function captureMoreTab(page, state) {
   await openTab(page, 'More');
-  await expect(getText(page, 'Documents')).toBeVisible();
-  await captureScreen(page, 'MoreTab', state);
+  await captureWithText(page, 'Documents', 'MoreTab', state);
 }
 
 test('MoreTab for the board', async ({ openApp, demo }) =>

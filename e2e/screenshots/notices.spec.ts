@@ -2,19 +2,19 @@ import { endpoints } from '@hoa/contract';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { DEMO_RULES } from '../../apps/server/dev/seed/violation-rules';
 import { createNotice } from '../../apps/server/dev/violation-factories';
-import { createCommunity, createResident, createUnit, expect, getText, openTab, tapButton } from '../support';
+import { createCommunity, createResident, createUnit, openFromTab, tapButton } from '../support';
 import {
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
-async function openNotices(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Notices/);
+function openNotices(page) {
+  return openFromTab(page, 'More', /^Notices/);
 }
 
 async function openNotice(page) {
@@ -44,8 +44,7 @@ test('Notices', ({ openApp, demo }) =>
 test('Notices when there are none', async ({ openApp, server }) => {
   const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
   await openNotices(page);
-  await expect(getText(page, 'You have no notices.')).toBeVisible();
-  await captureScreen(page, 'Notices', 'empty');
+  await captureWithText(page, 'You have no notices.', 'Notices', 'empty');
 });
 
 test('Notice', async ({ openApp, server }) =>
@@ -62,23 +61,18 @@ test('Notice after acknowledging', async ({ openApp, server }) => {
   const page = await openApp(await createRecipient(server));
   await openNotice(page);
   await tapButton(page, 'Acknowledge');
-  await expect(getText(page, 'Acknowledged on')).toBeVisible();
-  await captureScreen(page, 'Notice', 'success');
+  await captureWithText(page, 'Acknowledged on', 'Notice', 'success');
 });
 
 test('NoticeResponse', async ({ openApp, server }) => {
   const page = await openApp(await createRecipient(server));
   await openNotice(page);
   await tapButton(page, 'Respond');
-  await expect(getText(page, 'Your response')).toBeVisible();
-  await captureScreen(page, 'NoticeResponse');
+  await captureWithText(page, 'Your response', 'NoticeResponse');
   await tapButton(page, 'Send response');
-  await expect(getText(page, 'Write your response.')).toBeVisible();
-  await captureScreen(page, 'NoticeResponse', 'invalid');
-  await interceptEndpoint(page, endpoints.createNoticeResponse, 'pending');
+  await captureWithText(page, 'Write your response.', 'NoticeResponse', 'invalid');
   await tapButton(page, 'I need more time.');
-  await tapButton(page, 'Send response');
-  await captureScreen(page, 'NoticeResponse', 'submitting');
+  await captureSubmitStates(page, 'NoticeResponse', endpoints.createNoticeResponse, 'Send response');
 });
 
 test('a notice with extreme content', async ({ openApp, server }) => {
@@ -87,9 +81,12 @@ test('a notice with extreme content', async ({ openApp, server }) => {
   await createNotice(unit, { category, photos: Array(10).fill(await renderDemoPhoto('fence')) });
   const page = await openApp(resident, NARROW_PHONE);
   await openNotices(page);
-  await expect(getText(page, category)).toBeVisible();
-  await captureScreen(page, 'Notices', 'extreme');
+  await captureWithText(page, category, 'Notices', 'extreme');
   await tapButton(page, /Unapproved/);
-  await expect(getText(page, 'Open PDF')).toBeVisible();
-  await captureScreen(page, 'Notice', 'extreme');
+  await captureWithText(page, 'Open PDF', 'Notice', 'extreme');
+  await tapButton(page, 'Respond');
+  await tapButton(page, 'I need more time.');
+  await captureScreen(page, 'NoticeResponse', 'extreme');
+  await tapButton(page, 'Send response');
+  await captureWithText(page, 'Your response was sent', 'NoticeResponse', 'success');
 });

@@ -7,6 +7,7 @@ import {
   createUnit,
   expect,
   getText,
+  openFromTab,
   openTab,
   tapButton,
 } from '../support';
@@ -19,10 +20,8 @@ import {
   test,
 } from '../support/screenshots';
 
-async function openSettings(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Settings/);
-  await tapButton(page, /^Notifications/);
+function openSettings(page) {
+  return openFromTab(page, 'More', /^Settings/, /^Notifications/);
 }
 
 /** E-mails and server pages have one color scheme. */

@@ -8,8 +8,18 @@ import {
   fillFields,
   tapButton,
 } from '../support';
-import { captureSubmitting, captureWithText, requestToJoin } from '../support/accounts';
-import { createExtremeCommunity, LONG_NAME, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  captureOnNarrowPhone,
+  captureSubmitStates,
+  captureSubmitting,
+  captureWithText,
+  createExtremeCommunity,
+  LONG_COMMUNITY_NAME,
+  LONG_NAME,
+  NARROW_PHONE,
+  requestToJoin,
+  test,
+} from '../support/screenshots';
 
 async function submitInviteCode(page, inviteCode) {
   await fillFields(page, { 'Invite code': inviteCode });
@@ -29,7 +39,7 @@ test('JoinOrCreate and CreateCommunity', async ({ openApp, server }) => {
   await captureWithText(page, "Enter your community's name.", 'CreateCommunity', 'invalid');
   await chooseOption(page, '15');
   await fillFields(page, { 'Community name': 'Oak Ridge' });
-  await captureSubmitting(page, 'CreateCommunity', endpoints.createCommunity, 'Create community');
+  await captureSubmitStates(page, 'CreateCommunity', endpoints.createCommunity, 'Create community');
 });
 
 test('JoinCommunity', async ({ openApp, server }) => {
@@ -47,7 +57,7 @@ test('JoinCommunity', async ({ openApp, server }) => {
   await submitInviteCode(page, community.inviteCode);
   await chooseOption(page, 'Unit 2B');
   await captureWithText(page, 'Join Unit 2B', 'JoinCommunity', 'units');
-  await captureSubmitting(page, 'JoinCommunity', endpoints.joinCommunity, 'Join Unit 2B');
+  await captureSubmitStates(page, 'JoinCommunity', endpoints.joinCommunity, 'Join Unit 2B');
 });
 
 test('JoinCommunity without units', async ({ openApp, server }) => {
@@ -71,6 +81,11 @@ test('JoinOrCreate while waiting, and VerifyEmail', async ({ openApp, server }) 
   await captureWithText(page, 'Waiting for the board', 'JoinOrCreate', 'waiting');
   await tapButton(page, 'Verify my e-mail');
   await captureWithText(page, 'Check your e-mail', 'VerifyEmail');
+  await tapButton(page, 'Verify');
+  await captureWithText(page, 'Enter the 6 digits', 'VerifyEmail', 'invalid');
+  await captureOnNarrowPhone(page, 'VerifyEmail');
+  await fillFields(page, { '6-digit code': '482130' });
+  await captureSubmitting(page, 'VerifyEmail', endpoints.verifySignInLink, 'Verify');
 });
 
 test('JoinOrCreate after a declined request', async ({ openApp, server }) => {
@@ -93,4 +108,13 @@ test('joining with extreme content', async ({ openApp, server }) => {
   await captureWithText(page, `Join ${unit.label}`, 'JoinCommunity', 'extreme');
   await tapButton(page, `Join ${unit.label}`);
   await captureWithText(page, 'Waiting for the board', 'JoinOrCreate', 'extreme');
+});
+
+test('CreateCommunity with extreme content', async ({ openApp, server }) => {
+  const page = await openApp(await createUser(server));
+  await tapButton(page, /Create a community/);
+  await fillFields(page, { 'Community name': LONG_COMMUNITY_NAME });
+  await captureOnNarrowPhone(page, 'CreateCommunity');
+  await tapButton(page, 'Create community');
+  await captureWithText(page, 'Finish setting up', 'CreateCommunity', 'success');
 });

@@ -9,12 +9,15 @@ import {
   expect,
   fillFields,
   getText,
+  openFromTab,
   openTab,
   tapButton,
 } from '../support';
 import {
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
   interceptEndpoint,
   NARROW_PHONE,
@@ -27,11 +30,6 @@ async function createOwingUnit(server) {
   await createCharge(unit, { dueDate: '2027-02-01' });
   await runLateFeeJob(server.context);
   return { community, unit, resident: await createResident(unit) };
-}
-
-async function captureWhenVisible(page, expectedText, routeName, state) {
-  await expect(getText(page, expectedText)).toBeVisible();
-  await captureScreen(page, routeName, state);
 }
 
 /** The fake processor needs no onboarding, so the states before it come from an edited response. */
@@ -54,22 +52,12 @@ async function openPaymentSheet(page) {
   await tapPay(page);
 }
 
-async function openAutopay(page) {
-  await openTab(page, 'Dues');
-  await tapButton(page, /^(Set up|Manage)$/);
+function openAutopay(page) {
+  return openFromTab(page, 'Dues', /^(Set up|Manage)$/);
 }
 
-async function openRefund(page, unitName = /4B/) {
-  await openTab(page, 'Dues');
-  await tapButton(page, unitName);
-  await tapButton(page, /^Payment.*Visa/);
-  await tapButton(page, 'Refund');
-}
-
-async function openOnlinePayments(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Community/);
-  await tapButton(page, /^Online payments/);
+function openOnlinePayments(page) {
+  return openFromTab(page, 'More', /^Community/, /^Online payments/);
 }
 
 test('Pay', ({ openApp, demo }) =>
@@ -79,16 +67,17 @@ test('Pay', ({ openApp, demo }) =>
     routeName: 'Pay',
     endpoint: endpoints.getCheckout,
     navigate: tapPay,
+    isForm: true,
     expectedText: 'Open charges',
   }));
 
 test('Pay with a declined card', async ({ openApp, server }) => {
   const page = await openApp((await createOwingUnit(server)).resident);
   await openPaymentSheet(page);
-  await captureWhenVisible(page, 'Test mode', 'Pay', 'sheet');
+  await captureWithText(page, 'Test mode', 'Pay', 'sheet');
   await page.getByRole('radio', { name: '4000 0000 0000 0002' }).click();
   await tapButton(page, /^Confirm/);
-  await captureWhenVisible(page, 'Your card was declined.', 'Pay', 'declined');
+  await captureWithText(page, 'Your card was declined.', 'Pay', 'declined');
 });
 
 test('Pay with an invalid amount', async ({ openApp, server }) => {
@@ -97,7 +86,7 @@ test('Pay with an invalid amount', async ({ openApp, server }) => {
   await tapButton(page, 'Pay a different amount');
   await fillFields(page, { Amount: '300' });
   await tapPay(page);
-  await captureWhenVisible(page, 'The most you can pay', 'Pay', 'invalid');
+  await captureWithText(page, 'The most you can pay', 'Pay', 'invalid');
 });
 
 test('Pay while submitting', async ({ openApp, server }) => {
@@ -108,12 +97,19 @@ test('Pay while submitting', async ({ openApp, server }) => {
   await captureScreen(page, 'Pay', 'submitting');
 });
 
+test('Pay while offline', async ({ openApp, server }) => {
+  const page = await openApp((await createOwingUnit(server)).resident);
+  await openPayForm(page);
+  await page.context().setOffline(true);
+  await captureWithText(page, 'Connect to the internet to pay.', 'Pay', 'offline');
+});
+
 test('Pay by bank', async ({ openApp, server }) => {
   const page = await openApp((await createOwingUnit(server)).resident);
   await openPaymentSheet(page);
   await openTab(page, 'Bank account');
   await tapButton(page, /^Confirm/);
-  await captureWhenVisible(page, /^On its way/, 'Pay', 'processing');
+  await captureWithText(page, /^On its way/, 'Pay', 'processing');
 });
 
 test('Pay without an answer from the server', async ({ openApp, server }) => {
@@ -121,14 +117,14 @@ test('Pay without an answer from the server', async ({ openApp, server }) => {
   await interceptEndpoint(page, endpoints.confirmPayment, 504);
   await openPaymentSheet(page);
   await tapButton(page, /^Confirm/);
-  await captureWhenVisible(page, 'Payment pending', 'Pay', 'pending');
+  await captureWithText(page, 'Payment pending', 'Pay', 'pending');
 });
 
 test('Pay with nothing owed', async ({ openApp, server }) => {
   const page = await openApp((await createOwingUnit(server)).resident);
   await overrideResponse(page, '/checkout', { charges: [] });
   await tapPay(page);
-  await captureWhenVisible(page, 'nothing to pay', 'Pay', 'empty');
+  await captureWithText(page, 'nothing to pay', 'Pay', 'empty');
 });
 
 test('Pay by check', async ({ openApp, server }) => {
@@ -137,14 +133,14 @@ test('Pay by check', async ({ openApp, server }) => {
     'Make checks payable to Maple Court HOA, and leave them in the clubhouse drop box.';
   await overrideResponse(page, '/checkout', { acceptsOnlinePayments: false, checkInstructions });
   await tapPay(page);
-  await captureWhenVisible(page, 'Pay by check', 'Pay', 'check');
+  await captureWithText(page, 'Pay by check', 'Pay', 'check');
 });
 
 test('Receipt after paying', async ({ openApp, server }) => {
   const page = await openApp((await createOwingUnit(server)).resident);
   await openPaymentSheet(page);
   await tapButton(page, /^Confirm/);
-  await captureWhenVisible(page, 'Paid to', 'Receipt', 'success');
+  await captureWithText(page, 'Paid to', 'Receipt', 'success');
 });
 
 test('Receipt', async ({ openApp, server }) => {
@@ -166,30 +162,17 @@ test('Pay and Receipt with extreme content', async ({ openApp, server }) => {
   await captureScreen(page, 'Pay', 'extreme');
   await tapPay(page);
   await tapButton(page, /^Confirm/);
-  await captureWhenVisible(page, 'Paid to', 'Receipt', 'extreme');
+  await captureWithText(page, 'Paid to', 'Receipt', 'extreme');
 });
 
 test('Refund', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await openRefund(page);
-  await captureWhenVisible(page, 'Void the charge too?', 'Refund');
+  await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/, 'Refund');
+  await captureWithText(page, 'Void the charge too?', 'Refund');
   await tapButton(page, 'Send refund');
-  await captureWhenVisible(page, 'Give a reason.', 'Refund', 'invalid');
+  await captureWithText(page, 'Give a reason.', 'Refund', 'invalid');
   await fillFields(page, { Reason: 'Paid twice' });
-  await page.context().setOffline(true);
-  await captureWhenVisible(page, 'to send a refund', 'Refund', 'offline');
-  await page.context().setOffline(false);
-  await interceptEndpoint(page, endpoints.refundPayment, 'pending');
-  await tapButton(page, 'Send refund');
-  await captureScreen(page, 'Refund', 'submitting');
-});
-
-test('Refund with extreme content', async ({ openApp, server }) => {
-  const { community, unit, resident } = await createExtremeCommunity(server);
-  await payOnline(unit, resident);
-  const page = await openApp(community.board, NARROW_PHONE);
-  await openRefund(page, /1428/);
-  await captureWhenVisible(page, 'Void the charge too?', 'Refund', 'extreme');
+  await captureSubmitStates(page, 'Refund', endpoints.refundPayment, 'Send refund');
 });
 
 test('Autopay', ({ openApp, demo }) =>
@@ -208,10 +191,10 @@ test('Autopay after enrolling', async ({ openApp, server }) => {
   await tapButton(page, 'Agree and continue');
   await page.getByRole('radio', { name: '4000 0000 0000 0002' }).click();
   await tapButton(page, 'Save for autopay');
-  await captureWhenVisible(page, 'Your card was declined.', 'Autopay', 'declined');
+  await captureWithText(page, 'Your card was declined.', 'Autopay', 'declined');
   await tapButton(page, 'Agree and continue');
   await tapButton(page, 'Save for autopay');
-  await captureWhenVisible(page, 'Agreed on', 'Autopay', 'success');
+  await captureWithText(page, 'Agreed on', 'Autopay', 'success');
 });
 
 test('Autopay with extreme content', async ({ openApp, server }) => {
@@ -219,7 +202,7 @@ test('Autopay with extreme content', async ({ openApp, server }) => {
   await enrollInAutopay(unit, resident);
   const page = await openApp(resident, NARROW_PHONE);
   await openAutopay(page);
-  await captureWhenVisible(page, 'Agreed on', 'Autopay', 'extreme');
+  await captureWithText(page, 'Agreed on', 'Autopay', 'extreme');
 });
 
 test('OnlinePayments', ({ openApp, demo }) =>
@@ -237,6 +220,12 @@ for (const status of ['not_started', 'incomplete', 'in_review']) {
     const beforeLoad = (page) => overrideResponse(page, '/payment-account', { status });
     const page = await openApp((await createCommunity(server)).board, { beforeLoad });
     await openOnlinePayments(page);
-    await captureWhenVisible(page, 'Stripe takes its fee', 'OnlinePayments', status.replace('_', '-'));
+    await captureWithText(page, 'Stripe takes its fee', 'OnlinePayments', status.replace('_', '-'));
   });
 }
+
+test('OnlinePayments with extreme content', async ({ openApp, server }) => {
+  const page = await openApp((await createExtremeCommunity(server)).community.board, NARROW_PHONE);
+  await openOnlinePayments(page);
+  await captureWithText(page, 'Stripe takes its fee', 'OnlinePayments', 'extreme');
+});

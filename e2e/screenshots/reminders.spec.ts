@@ -1,10 +1,10 @@
 import { endpoints } from '@hoa/contract';
-import { createCharge, createCommunity, createUnit, expect, getText, openTab, tapButton } from '../support';
+import { createCharge, createCommunity, createUnit, openFromTab, tapButton } from '../support';
 import {
   captureQueryStates,
-  captureScreen,
+  captureSubmitting,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
@@ -15,10 +15,8 @@ const OVERDUE_OWNERS = [
   { label: '9D', dueDate: '2027-03-01', name: 'Walter Boyd', email: null },
 ];
 
-async function openReminders(page) {
-  await openTab(page, 'Dues');
-  await tapButton(page, 'Manage dues');
-  await tapButton(page, 'Remind overdue units');
+function openReminders(page) {
+  return openFromTab(page, 'Dues', 'Manage dues', 'Remind overdue units');
 }
 
 test('Reminders', ({ openApp, demo }) =>
@@ -36,17 +34,13 @@ test('Reminders when empty', async ({ openApp, server }) => {
   await createUnit(community);
   const page = await openApp(community.board);
   await openReminders(page);
-  await expect(getText(page, 'Nobody is overdue.')).toBeVisible();
-  await captureScreen(page, 'Reminders', 'empty');
+  await captureWithText(page, 'Nobody is overdue.', 'Reminders', 'empty');
 });
 
 test('Reminders while submitting', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
   await openReminders(page);
-  await interceptEndpoint(page, endpoints.remindAllUnits, 'pending');
-  await tapButton(page, /^Remind \d+ units/);
-  await expect(page.getByRole('button', { name: /^Remind \d+ units/ })).toBeDisabled();
-  await captureScreen(page, 'Reminders', 'submitting');
+  await captureSubmitting(page, 'Reminders', endpoints.remindAllUnits, /^Remind \d+ units/);
 });
 
 test('Reminders after reminding one unit', async ({ openApp, server }) => {
@@ -59,14 +53,12 @@ test('Reminders after reminding one unit', async ({ openApp, server }) => {
   const page = await openApp(community.board);
   await openReminders(page);
   await tapButton(page, /^Remind Unit/);
-  await expect(getText(page, 'Reminded today')).toBeVisible();
-  await captureScreen(page, 'Reminders', 'success');
+  await captureWithText(page, 'Reminded today', 'Reminders', 'success');
 });
 
 test('Reminders with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);
   const page = await openApp(community.board, NARROW_PHONE);
   await openReminders(page);
-  await expect(getText(page, 'Not reminded yet')).toBeVisible();
-  await captureScreen(page, 'Reminders', 'extreme');
+  await captureWithText(page, 'Not reminded yet', 'Reminders', 'extreme');
 });

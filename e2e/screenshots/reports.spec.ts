@@ -1,21 +1,20 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, expect, getText, openTab, tapButton } from '../support';
+import { createCommunity, getText, openFromTab, openTab } from '../support';
 import {
   captureQueryStates,
   captureScreen,
+  captureWithText,
   createExtremeCommunity,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
-async function openReports(page) {
-  await openTab(page, 'More');
-  await tapButton(page, /^Reports/);
+function openReports(page) {
+  return openFromTab(page, 'More', /^Reports/);
 }
 
-async function openStatement(page) {
-  await openTab(page, 'Dues');
-  await tapButton(page, 'Statement');
+function openStatement(page) {
+  return openFromTab(page, 'Dues', 'Statement');
 }
 
 test('Reports', ({ openApp, demo }) =>
@@ -34,26 +33,22 @@ test('Reports with accounts and payments', async ({ openApp, demo }) => {
   await getText(page, 'Print statements').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'Reports', 'accounts');
   await openTab(page, 'Payments');
-  await expect(getText(page, /^Received$/)).toBeVisible();
-  await captureScreen(page, 'Reports', 'payments');
+  await captureWithText(page, /^Received$/, 'Reports', 'payments');
 });
 
 test('Reports without data', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openReports(page);
-  await expect(getText(page, 'Everyone is paid up.')).toBeVisible();
-  await captureScreen(page, 'Reports', 'empty');
+  await captureWithText(page, 'Everyone is paid up.', 'Reports', 'empty');
   await openTab(page, 'Payments');
-  await expect(getText(page, 'No payments on these dates.')).toBeVisible();
-  await captureScreen(page, 'Reports', 'payments-empty');
+  await captureWithText(page, 'No payments on these dates.', 'Reports', 'payments-empty');
 });
 
 test('Reports with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);
   const page = await openApp(community.board, NARROW_PHONE);
   await openReports(page);
-  await expect(getText(page, 'Owed today')).toBeVisible();
-  await captureScreen(page, 'Reports', 'extreme');
+  await captureWithText(page, 'Owed today', 'Reports', 'extreme');
 });
 
 test('Statement', ({ openApp, demo }) =>
@@ -70,14 +65,12 @@ test('Statement for custom dates', async ({ openApp, demo }) => {
   const page = await openApp(demo.getOwner('4B'));
   await openStatement(page);
   await openTab(page, 'Custom');
-  await expect(getText(page, 'Ending balance')).toBeVisible();
-  await captureScreen(page, 'Statement', 'custom-dates');
+  await captureWithText(page, 'Ending balance', 'Statement', 'custom-dates');
 });
 
 test('Statement with extreme content', async ({ openApp, server }) => {
   const { resident } = await createExtremeCommunity(server);
   const page = await openApp(resident, NARROW_PHONE);
   await openStatement(page);
-  await expect(getText(page, 'Ending balance')).toBeVisible();
-  await captureScreen(page, 'Statement', 'extreme');
+  await captureWithText(page, 'Ending balance', 'Statement', 'extreme');
 });

@@ -11,8 +11,14 @@ import {
   tapButton,
 } from '../support';
 import { choosePhotos } from '../support/photos';
-import { fillRequestForm, leaveRequest, openRequest } from '../support/requests';
-import { captureQueryStates, captureScreen, interceptEndpoint, test } from '../support/screenshots';
+import { fillRequestForm, leaveRequest } from '../support/requests';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureWithText,
+  interceptEndpoint,
+  test,
+} from '../support/screenshots';
 
 async function openRequestsTab(openApp, account) {
   const page = await openApp(account);
@@ -38,22 +44,17 @@ test('RequestsTab', ({ openApp, demo }) =>
 test('RequestsTab with a search that matches nothing', async ({ openApp, demo }) => {
   const page = await openRequestsTab(openApp, demo.getOwner('4B'));
   await fillFields(page, { 'Search requests': 'elevator' });
-  await expect(getText(page, 'Nothing matches')).toBeVisible();
-  await captureScreen(page, 'RequestsTab', 'no-matches');
+  await captureWithText(page, 'Nothing matches', 'RequestsTab', 'no-matches');
 });
 
 test('a request queued offline', async ({ openApp, demo }) => {
   const page = await openRequestsTab(openApp, demo.getOwner('4B'));
-  // The preview downloads the back arrow at its first use.
-  await openRequest(page, 'Sprinkler leak');
-  await leaveRequest(page);
   await page.context().setOffline(true);
   await fillRequestForm(page, 'Hallway light is out');
   await choosePhotos(page, ['hallway-light']);
   await captureScreen(page, 'NewRequest', 'with-photo');
   await tapButton(page, 'Send request');
-  await expect(getText(page, 'Saved on this phone')).toBeVisible();
-  await captureScreen(page, 'Request', 'queued');
+  await captureWithText(page, 'Saved on this phone', 'Request', 'queued');
   await leaveRequest(page);
   await captureScreen(page, 'RequestsTab', 'queued');
 });
@@ -65,8 +66,7 @@ test('a rejected request', async ({ openApp, demo }) => {
   );
   await fillRequestForm(page, 'Hallway light is out');
   await tapButton(page, 'Send request');
-  await expect(getText(page, "wasn't sent")).toBeVisible();
-  await captureScreen(page, 'Request', 'rejected');
+  await captureWithText(page, "wasn't sent", 'Request', 'rejected');
   await leaveRequest(page);
   await captureScreen(page, 'RequestsTab', 'rejected');
 });
@@ -90,8 +90,7 @@ test('NewRequest', async ({ openApp, demo }) => {
   await tapButton(page, 'New request');
   await captureScreen(page, 'NewRequest');
   await tapButton(page, 'Send request');
-  await expect(getText(page, 'Say what needs fixing.')).toBeVisible();
-  await captureScreen(page, 'NewRequest', 'invalid');
+  await captureWithText(page, 'Say what needs fixing.', 'NewRequest', 'invalid');
 });
 
 test('NewRequest with the camera denied', async ({ openApp, demo }) => {
@@ -99,8 +98,7 @@ test('NewRequest with the camera denied', async ({ openApp, demo }) => {
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await fillRequestForm(page, 'Hallway light is out');
   await tapButton(page, 'Take photo');
-  await expect(getText(page, 'Camera access is off.')).toBeVisible();
-  await captureScreen(page, 'NewRequest', 'camera-denied');
+  await captureWithText(page, 'Camera access is off.', 'NewRequest', 'camera-denied');
 });
 
 test('NewRequest for the board', async ({ openApp, demo }) => {

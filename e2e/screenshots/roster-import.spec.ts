@@ -1,7 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { createCommunity, expect, getText, openTab, pickDateTime, tapButton } from '../support';
 import { chooseRosterFile, openRosterImport } from '../support/roster-import';
-import { captureScreen, interceptEndpoint, LONG_NAME, NARROW_PHONE, test } from '../support/screenshots';
+import {
+  captureScrolledToText,
+  captureSubmitStates,
+  LONG_NAME,
+  NARROW_PHONE,
+  test,
+} from '../support/screenshots';
 
 const HEADER = 'Lot #,Homeowner,Email address,Monthly fee,Amount due,Parking';
 const ROSTER_LINES = [
@@ -20,38 +26,33 @@ async function openImport(server, openApp, contextOptions) {
   return page;
 }
 
-async function captureStep(page, state, expectedText) {
-  await getText(page, expectedText).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'RosterImport', state);
-}
-
 test('RosterImport', async ({ openApp, server }) => {
   const page = await openImport(server, openApp);
-  await captureStep(page, 'default', 'Bring in your owner list');
+  await captureScrolledToText(page, 'Bring in your owner list', 'RosterImport');
   await chooseRosterFile(page, ROSTER_LINES);
-  await captureStep(page, 'columns', 'Check the columns');
+  await captureScrolledToText(page, 'Check the columns', 'RosterImport', 'columns');
   await tapButton(page, /Parking/);
-  await captureStep(page, 'column-choices', 'Current or past owner');
+  await captureScrolledToText(page, 'Current or past owner', 'RosterImport', 'column-choices');
 });
 
 test('RosterImport from review to result', async ({ openApp, server }) => {
   const page = await openImport(server, openApp);
   await chooseRosterFile(page, ROSTER_LINES);
   await tapButton(page, 'Continue');
-  await captureStep(page, 'review', 'Ready to import');
+  await captureScrolledToText(page, 'Ready to import', 'RosterImport', 'review');
   await pickDateTime(page, 'Balances as of', '2027-01-31');
   await expect(getText(page, 'Post dues since then')).toBeVisible();
-  await captureStep(page, 'review-units', 'Cleo Osei');
+  await captureScrolledToText(page, 'Cleo Osei', 'RosterImport', 'review-units');
   await openTab(page, 'To check 1');
-  await captureStep(page, 'review-warnings', 'is left out');
+  await captureScrolledToText(page, 'is left out', 'RosterImport', 'review-warnings');
   await tapButton(page, 'Import 4 units');
-  await captureStep(page, 'success', 'E-mail 4 invitations');
+  await captureScrolledToText(page, 'E-mail 4 invitations', 'RosterImport', 'success');
 });
 
 test('RosterImport with errors', async ({ openApp, server }) => {
   const page = await openImport(server, openApp);
   await chooseRosterFile(page, ['1,Ana Silva,215']);
-  await captureStep(page, 'error', "We couldn't find a list");
+  await captureScrolledToText(page, "We couldn't find a list", 'RosterImport', 'error');
   await chooseRosterFile(page, [
     HEADER,
     '1,Ana Silva,ana.example.com,215,0',
@@ -59,7 +60,7 @@ test('RosterImport with errors', async ({ openApp, server }) => {
     ',Cleo Osei,,180,0',
   ]);
   await tapButton(page, 'Continue');
-  await captureStep(page, 'invalid', 'Row 4');
+  await captureScrolledToText(page, 'Row 4', 'RosterImport', 'invalid');
 });
 
 test('RosterImport while offline and submitting', async ({ openApp, server }) => {
@@ -67,12 +68,7 @@ test('RosterImport while offline and submitting', async ({ openApp, server }) =>
   await chooseRosterFile(page, ROSTER_LINES);
   await tapButton(page, 'Continue');
   await expect(getText(page, 'Ready to import')).toBeVisible();
-  await page.context().setOffline(true);
-  await captureStep(page, 'offline', 'Connect to the internet to import.');
-  await page.context().setOffline(false);
-  await interceptEndpoint(page, endpoints.importRoster, 'pending');
-  await tapButton(page, 'Import 4 units');
-  await captureStep(page, 'submitting', 'Ready to import');
+  await captureSubmitStates(page, 'RosterImport', endpoints.importRoster, 'Import 4 units');
 });
 
 test('RosterImport with extreme content', async ({ openApp, server }) => {
@@ -86,8 +82,8 @@ test('RosterImport with extreme content', async ({ openApp, server }) => {
     ['Property address,Owner of record,Monthly assessment,Balance as of December 31', ...lines],
     'North Willow Creek owner list (final) corrected copy.csv',
   );
-  await captureStep(page, 'extreme-columns', 'Check the columns');
+  await captureScrolledToText(page, 'Check the columns', 'RosterImport', 'extreme-columns');
   await tapButton(page, 'Continue');
-  await captureStep(page, 'extreme', 'Ready to import');
-  await captureStep(page, 'extreme-units', '1428 North Willow Creek Drive');
+  await captureScrolledToText(page, 'Ready to import', 'RosterImport', 'extreme');
+  await captureScrolledToText(page, '1428 North Willow Creek Drive', 'RosterImport', 'extreme-units');
 });

@@ -7,14 +7,15 @@ import {
   expect,
   fillFields,
   getText,
-  openTab,
+  openFromTab,
   pickDateTime,
   tapButton,
 } from '../support';
 import {
   captureScreen,
+  captureSubmitStates,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
@@ -28,10 +29,7 @@ async function createSellingBoard(server) {
 }
 
 async function openSaleForm(page) {
-  await openTab(page, 'Dues');
-  await tapButton(page, /days late/);
-  await tapButton(page, 'Unit details');
-  await tapButton(page, /^Record a sale/);
+  await openFromTab(page, 'Dues', /days late/, 'Unit details', /^Record a sale/);
   await expect(getText(page, /^Stays with the seller$/)).toBeVisible();
 }
 
@@ -40,27 +38,18 @@ test('SellUnit', async ({ openApp, server }) => {
   await openSaleForm(page);
   await fillFields(page, { "Buyer's name": 'Ines Duarte' });
   await pickDateTime(page, 'Closing date', '2027-02-26');
-  await expect(getText(page, 'Moves to the buyer$200.00')).toBeVisible();
-  await captureScreen(page, 'SellUnit');
+  await captureWithText(page, 'Moves to the buyer$200.00', 'SellUnit');
   await tapButton(page, 'Record sale');
-  await expect(getText(page, 'Sale recorded')).toBeVisible();
-  await captureScreen(page, 'SellUnit', 'success');
+  await captureWithText(page, 'Sale recorded', 'SellUnit', 'success');
 });
 
 test('SellUnit while offline, invalid and submitting', async ({ openApp, server }) => {
   const page = await openApp(await createSellingBoard(server));
   await openSaleForm(page);
-  await page.context().setOffline(true);
-  await captureScreen(page, 'SellUnit', 'offline');
-  await page.context().setOffline(false);
   await tapButton(page, 'Record sale');
-  await expect(getText(page, 'Enter a name.')).toBeVisible();
-  await captureScreen(page, 'SellUnit', 'invalid');
+  await captureWithText(page, 'Enter a name.', 'SellUnit', 'invalid');
   await fillFields(page, { "Buyer's name": 'Ines Duarte' });
-  await interceptEndpoint(page, endpoints.transferUnit, 'pending');
-  await tapButton(page, 'Record sale');
-  await expect(page.getByRole('button', { name: 'Record sale' })).toBeDisabled();
-  await captureScreen(page, 'SellUnit', 'submitting');
+  await captureSubmitStates(page, 'SellUnit', endpoints.transferUnit, 'Record sale');
 });
 
 test('SellUnit with extreme content', async ({ openApp, server }) => {

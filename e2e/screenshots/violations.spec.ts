@@ -8,31 +8,32 @@ import {
   createUnit,
   expect,
   fillFields,
-  getText,
+  getButton,
+  openFromTab,
   openTab,
   START_TIME,
   tapButton,
 } from '../support';
 import { choosePhotos } from '../support/photos';
 import {
+  captureOnNarrowPhone,
   captureQueryStates,
   captureScreen,
+  captureScrolledToText,
+  captureSubmitStates,
+  captureSubmitting,
+  captureWithText,
   createExtremeCommunity,
-  interceptEndpoint,
   NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
-async function navigateFromViolations(page, ...buttonNames) {
-  await openTab(page, 'Violations');
-  for (const name of buttonNames) {
-    await tapButton(page, name);
-  }
-}
+const LONG_CATEGORY = 'Unapproved exterior modification visible from the street';
 
-async function captureAtText(page, text, routeName, state) {
-  await getText(page, text).scrollIntoViewIfNeeded();
-  await captureScreen(page, routeName, state);
+async function createOverdueNotice(server, unit, category) {
+  server.context.clock.runFrom('2026-09-01T14:00:00.000Z');
+  await createNotice(unit, { ...DEMO_RULES.fence, category, photos: [await renderDemoPhoto('fence')] });
+  server.context.clock.runFrom(START_TIME);
 }
 
 async function createCompleteDraft(server) {
@@ -49,7 +50,7 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
   ['SavedRules', endpoints.listSavedRules, ['Saved rules'], 'CC&Rs § 5.2'],
 ]) {
   test(routeName, ({ openApp, demo }) => {
-    const navigate = (page) => navigateFromViolations(page, ...buttonNames);
+    const navigate = (page) => openFromTab(page, 'Violations', ...buttonNames);
     return captureQueryStates({
       openApp,
       account: demo.community.board,
@@ -67,116 +68,141 @@ test('NoticePreview', async ({ openApp, server }) =>
     account: await createCompleteDraft(server),
     routeName: 'NoticePreview',
     endpoint: endpoints.getNoticePreview,
-    navigate: (page) => navigateFromViolations(page, /Trash bins/, 'Issue notice'),
+    navigate: (page) => openFromTab(page, 'Violations', /Trash bins/, 'Issue notice'),
     expectedText: 'What was observed',
   }));
 
 test('NoticePreview while issuing', async ({ openApp, server }) => {
   const page = await openApp(await createCompleteDraft(server));
-  await interceptEndpoint(page, endpoints.issueNotice, 'pending');
-  await navigateFromViolations(page, /Trash bins/, 'Issue notice', 'Issue this notice');
-  await captureAtText(page, 'cannot be changed', 'NoticePreview', 'submitting');
+  await openFromTab(page, 'Violations', /Trash bins/, 'Issue notice');
+  await expect(getButton(page, 'Issue this notice')).toBeVisible();
+  await captureOnNarrowPhone(page, 'NoticePreview');
+  await captureSubmitting(page, 'NoticePreview', endpoints.issueNotice, 'Issue this notice');
 });
 
 test('Violation before and after issuing', async ({ openApp, server }) => {
   const page = await openApp(await createCompleteDraft(server));
-  await navigateFromViolations(page, /Trash bins/);
-  await captureAtText(page, '1 of 10', 'Violation', 'draft');
+  await openFromTab(page, 'Violations', /Trash bins/);
+  await captureScrolledToText(page, '1 of 10', 'Violation', 'draft');
   await tapButton(page, 'Issue notice');
   await tapButton(page, 'Issue this notice');
-  await captureAtText(page, 'Mark as fixed', 'Violation', 'success');
+  await captureScrolledToText(page, 'Mark as fixed', 'Violation', 'success');
 });
 
 test('Violation with its notice blocked', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, /Boats and trailers/, 'Issue notice');
-  await captureAtText(page, 'Add at least one photo.', 'Violation', 'invalid');
+  await openFromTab(page, 'Violations', /Boats and trailers/, 'Issue notice');
+  await captureScrolledToText(page, 'Add at least one photo.', 'Violation', 'invalid');
   await page.context().setOffline(true);
-  await captureAtText(page, 'to issue a notice', 'Violation', 'draft-offline');
+  await captureScrolledToText(page, 'to issue a notice', 'Violation', 'draft-offline');
 });
 
 test('Violation history and escalation', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, /Fence repair/);
-  await captureAtText(page, 'Responses', 'Violation', 'responses');
-  await captureAtText(page, 'Close violation', 'Violation', 'history');
+  await openFromTab(page, 'Violations', /Fence repair/);
+  await captureScrolledToText(page, 'Responses', 'Violation', 'responses');
+  await captureScrolledToText(page, 'Close violation', 'Violation', 'history');
   await tapButton(page, 'Escalate');
-  await captureAtText(page, 'Only the board sees this.', 'ViolationOutcome');
-  await interceptEndpoint(page, endpoints.setViolationStatus, 'pending');
-  await tapButton(page, 'Escalate');
-  await captureScreen(page, 'ViolationOutcome', 'submitting');
+  await captureScrolledToText(page, 'Only the board sees this.', 'ViolationOutcome');
+  await captureSubmitStates(page, 'ViolationOutcome', endpoints.setViolationStatus, 'Escalate');
 });
 
 test('a notice that needs mailing', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, /Lawn care/);
-  await captureAtText(page, 'Print it and mail it.', 'Violation', 'needs-mailing');
+  await openFromTab(page, 'Violations', /Lawn care/);
+  await captureScrolledToText(page, 'Print it and mail it.', 'Violation', 'needs-mailing');
   await tapButton(page, 'Open');
-  await captureAtText(page, 'Print the PDF', 'Notice', 'needs-mailing');
+  await captureScrolledToText(page, 'Print the PDF', 'Notice', 'needs-mailing');
   await tapButton(page, 'Record a mailing');
-  await captureAtText(page, 'How was it sent?', 'RecordMailing');
-  await interceptEndpoint(page, endpoints.recordNoticeMailing, 'pending');
-  await tapButton(page, 'Save mailing');
-  await captureScreen(page, 'RecordMailing', 'submitting');
+  await captureScrolledToText(page, 'How was it sent?', 'RecordMailing');
+  await captureOnNarrowPhone(page, 'RecordMailing');
+  await captureSubmitStates(page, 'RecordMailing', endpoints.recordNoticeMailing, 'Save mailing');
 });
 
 test('closing a violation whose notice needs mailing', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, /Lawn care/, /Close violation/);
-  await captureAtText(page, 'reminded to mail it', 'ViolationOutcome', 'needs-mailing');
+  await openFromTab(page, 'Violations', /Lawn care/, /Close violation/);
+  await captureScrolledToText(page, 'reminded to mail it', 'ViolationOutcome', 'needs-mailing');
 });
 
 test('ViolationEditor', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, 'Log a violation');
-  await captureAtText(page, 'Luis Peña', 'ViolationEditor');
+  await openFromTab(page, 'Violations', 'Log a violation');
+  await captureScrolledToText(page, 'Luis Peña', 'ViolationEditor');
   await tapButton(page, /Luis Peña/);
   await tapButton(page, 'Save and review');
-  await captureAtText(page, 'Enter a category', 'ViolationEditor', 'invalid');
+  await captureScrolledToText(page, 'Enter a category', 'ViolationEditor', 'invalid');
   await tapButton(page, 'Trash bins');
   await choosePhotos(page, ['bins']);
   await captureScreen(page, 'ViolationEditor', 'filled');
-  await interceptEndpoint(page, endpoints.createViolation, 'pending');
-  await tapButton(page, 'Save and review');
-  await captureAtText(page, 'Save this rule', 'ViolationEditor', 'submitting');
+  await captureOnNarrowPhone(page, 'ViolationEditor');
+  await captureSubmitStates(page, 'ViolationEditor', endpoints.createViolation, 'Save and review');
 });
 
 test('a community without violations or saved rules', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await navigateFromViolations(page);
-  await captureAtText(page, 'No violation needs action.', 'ViolationsTab', 'empty');
+  await openTab(page, 'Violations');
+  await captureScrolledToText(page, 'No violation needs action.', 'ViolationsTab', 'empty');
   await fillFields(page, { 'Unit, name or category': 'pool' });
-  await captureAtText(page, 'Nothing matches', 'ViolationsTab', 'no-matches');
+  await captureScrolledToText(page, 'Nothing matches', 'ViolationsTab', 'no-matches');
   await tapButton(page, 'Saved rules');
-  await captureAtText(page, 'No saved rules yet.', 'SavedRules', 'empty');
+  await captureScrolledToText(page, 'No saved rules yet.', 'SavedRules', 'empty');
   await tapButton(page, 'Add a rule');
   await tapButton(page, 'Save rule');
-  await captureAtText(page, 'Enter a category', 'SavedRuleEditor', 'invalid');
+  await captureScrolledToText(page, 'Enter a category', 'SavedRuleEditor', 'invalid');
 });
 
 test('SavedRuleEditor', async ({ openApp, demo }) => {
   const page = await openApp(demo.community.board);
-  await navigateFromViolations(page, 'Saved rules', /Trash bins/);
-  await captureAtText(page, 'Delete rule', 'SavedRuleEditor');
+  await openFromTab(page, 'Violations', 'Saved rules', /Trash bins/);
+  await captureScrolledToText(page, 'Delete rule', 'SavedRuleEditor');
+  await captureSubmitStates(page, 'SavedRuleEditor', endpoints.updateSavedRule, 'Save rule');
 });
 
 test('an escalation with extreme content', async ({ openApp, server }) => {
   const { community, unit } = await createExtremeCommunity(server);
-  server.context.clock.runFrom('2026-09-01T14:00:00.000Z');
-  const category = 'Unapproved exterior modification visible from the street';
-  await createNotice(unit, { ...DEMO_RULES.fence, category, photos: [await renderDemoPhoto('fence')] });
-  server.context.clock.runFrom(START_TIME);
+  await createOverdueNotice(server, unit, LONG_CATEGORY);
   const page = await openApp(community.board, NARROW_PHONE);
-  await navigateFromViolations(page);
-  await expect(getText(page, 'Needs action 1')).toBeVisible();
-  await captureScreen(page, 'ViolationsTab', 'extreme');
+  await openTab(page, 'Violations');
+  await captureWithText(page, 'Needs action 1', 'ViolationsTab', 'extreme');
   await tapButton(page, /Unapproved/);
-  await captureAtText(page, 'Mark as fixed', 'Violation', 'extreme');
+  await captureScrolledToText(page, 'Mark as fixed', 'Violation', 'extreme');
   await tapButton(page, 'Escalate');
-  await captureAtText(page, 'Check your bylaws', 'ViolationOutcome', 'extreme');
+  await captureScrolledToText(page, 'Check your bylaws', 'ViolationOutcome', 'extreme');
   await tapButton(page, 'Escalate');
+  await captureWithText(page, 'Add a fine', 'ViolationOutcome', 'success');
   await tapButton(page, 'Add a fine');
-  await captureAtText(page, 'Post fine', 'AddFine');
+  await fillFields(page, { Fine: '123456.78' });
+  await captureScreen(page, 'AddFine', 'extreme');
   await tapButton(page, 'Post fine');
-  await captureAtText(page, 'Enter an amount', 'AddFine', 'invalid');
+  await captureWithText(page, 'Fine added', 'AddFine', 'success');
+});
+
+test('AddFine', async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  await createResident(unit);
+  await createOverdueNotice(server, unit, 'Fence repair');
+  const page = await openApp(unit.community.board);
+  await openFromTab(page, 'Violations', /Fence repair/, 'Escalate', 'Escalate', 'Add a fine');
+  await captureWithText(page, 'Post fine', 'AddFine');
+  await tapButton(page, 'Post fine');
+  await captureWithText(page, 'Enter an amount', 'AddFine', 'invalid');
+  await fillFields(page, { Fine: '50' });
+  await captureSubmitStates(page, 'AddFine', endpoints.addViolationFine, 'Post fine');
+});
+
+test('a saved rule with extreme content', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openFromTab(page, 'Violations', 'Saved rules', 'Add a rule');
+  const { bylawRef, ruleText, correctiveAction } = DEMO_RULES.fence;
+  await fillFields(page, {
+    Category: LONG_CATEGORY,
+    'Bylaw reference': bylawRef,
+    'What the rule says': ruleText,
+    'What the owner should do': correctiveAction,
+  });
+  await captureOnNarrowPhone(page, 'SavedRuleEditor');
+  await tapButton(page, 'Save rule');
+  await captureWithText(page, LONG_CATEGORY, 'SavedRuleEditor', 'success');
+  await captureOnNarrowPhone(page, 'SavedRules');
 });

@@ -8,8 +8,12 @@ export function getField(page, label) {
 }
 
 /** A string `name` must equal the button's whole name. Use a regular expression for a row. */
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).first();
+}
+
 export function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+  return getButton(page, name).click();
 }
 
 export function chooseOption(page, name) {
@@ -19,6 +23,14 @@ export function chooseOption(page, name) {
 /** Opens a bottom tab, a filter chip or a segment. */
 export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Opens the tab `tabName` and taps each of `buttonNames` in turn. */
+export async function openFromTab(page, tabName, ...buttonNames) {
+  await openTab(page, tabName);
+  for (const name of buttonNames) {
+    await tapButton(page, name);
+  }
 }
 
 export async function fillFields(page, valuesByLabel) {

@@ -1,0 +1,41 @@
+import { endpoints } from '@hoa/contract';
+import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+} from '../../../apps/server/dev/factories';
+import { seedDemo } from '../../../apps/server/dev/seed';
+import { START_TIME, test as baseTest } from '../fixtures';
+
+export const NARROW_PHONE = { viewport: { width: 320, height: 680 } };
+export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa María';
+export const LONG_ADDRESS = '1428 North Willow Creek Drive';
+export const LONG_COMMUNITY_NAME = 'The Estates at North Willow Creek Homeowners Association Inc';
+
+/** Adds `demo`, seeded once per worker. Tests that use it must not change its data. */
+export const test = baseTest.extend({
+  demo: [
+    async ({ workerServer }, provide) => {
+      workerServer.context.clock.freezeAt(START_TIME);
+      await provide(await seedDemo(workerServer));
+    },
+    { scope: 'worker', timeout: 600_000 },
+  ],
+});
+
+/** Creates a community with the longest realistic names and amounts. Open it on a `NARROW_PHONE`. */
+export async function createExtremeCommunity(server) {
+  const community = await createCommunity(server, {
+    name: LONG_COMMUNITY_NAME,
+    founder: { name: LONG_NAME },
+  });
+  const unit = await createUnit(community, { label: LONG_ADDRESS, duesCents: 12345678 });
+  const resident = await createResident(unit, { name: LONG_NAME });
+  await createCharge(unit, { amountCents: 12345678, dueDate: '2026-12-01' });
+  return { community, unit, resident };
+}
+
+export function requestToJoin(user, unit) {
+  return user.call(endpoints.joinCommunity, { inviteCode: unit.community.inviteCode, unitId: unit.id });
+}

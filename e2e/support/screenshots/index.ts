@@ -1,0 +1,4 @@
+export * from './capture';
+export * from './fixtures';
+export * from './network';
+export * from './states';

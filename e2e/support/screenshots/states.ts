@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+import { getButton, getText, tapButton } from '../actions';
+import { captureScreen, captureWithText, saveScreenshots } from './capture';
+import { interceptEndpoint } from './network';
+
+/** Skips axe, for a state that every screen draws with the same components. */
+async function saveWithText(page, expectedText, routeName, state) {
+  await expect(getText(page, expectedText)).toBeVisible();
+  await saveScreenshots(page, routeName, state);
+}
+
+/** Captures the loaded response of `endpoint` while offline, then after a failed refresh. */
+export async function captureCachedStates(page, routeName, endpoint) {
+  await page.context().setOffline(true);
+  await saveWithText(page, /^Offline/, routeName, 'offline');
+  await interceptEndpoint(page, endpoint, 500);
+  await page.context().setOffline(false);
+  await saveWithText(page, /^Couldn't refresh/, routeName, 'refresh-error');
+}
+
+async function capturePendingStates(page, routeName) {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await saveScreenshots(page, routeName, 'loading');
+  await page.context().setOffline(true);
+  await saveWithText(page, /^Offline/, routeName, 'offline-without-data');
+}
+
+async function captureFailedStates(page, routeName, endpoint) {
+  await saveWithText(page, /^Couldn't load/, routeName, 'error');
+  await interceptEndpoint(page, endpoint, 403);
+  await tapButton(page, 'Retry');
+  await saveWithText(page, "You don't have access.", routeName, 'no-access');
+}
+
+/**
+ * Captures each state of a screen that loads `endpoint`. `navigate(page)` taps from launch to the screen, and
+ * `expectedText` is in its data. With `isForm`, the states of a refresh are skipped: a form shows none.
+ */
+export async function captureQueryStates({
+  openApp,
+  account,
+  routeName,
+  endpoint,
+  navigate,
+  expectedText,
+  isForm,
+}) {
+  async function openScreen(status) {
+    const page = await openApp(account, {
+      beforeLoad: status && ((newPage) => interceptEndpoint(newPage, endpoint, status)),
+    });
+    await navigate?.(page);
+    return page;
+  }
+
+  const page = await openScreen();
+  await captureWithText(page, expectedText, routeName);
+  if (!isForm) {
+    await captureCachedStates(page, routeName, endpoint);
+  }
+  await capturePendingStates(await openScreen('pending'), routeName);
+  await captureFailedStates(await openScreen(500), routeName, endpoint);
+}
+
+/** Taps `buttonName` while `endpoint` never answers. */
+export async function captureSubmitting(page, routeName, endpoint, buttonName) {
+  await interceptEndpoint(page, endpoint, 'pending');
+  await tapButton(page, buttonName);
+  await expect(getButton(page, buttonName)).toBeDisabled();
+  await captureScreen(page, routeName, 'submitting');
+}
+
+/** Submits a valid form offline, with `endpoint` failing, and with it pending. Nothing reaches the server. */
+export async function captureSubmitStates(page, routeName, endpoint, buttonName) {
+  await page.context().setOffline(true);
+  // Offline, a form either disables the button and says why, or reports the failed request.
+  await getButton(page, buttonName).click({ force: true });
+  await saveWithText(page, /^(Connect to|Couldn't connect)/, routeName, 'offline');
+  await interceptEndpoint(page, endpoint, 500);
+  await page.context().setOffline(false);
+  await tapButton(page, buttonName);
+  await saveWithText(page, /^Something went wrong/, routeName, 'submit-error');
+  await captureSubmitting(page, routeName, endpoint, buttonName);
+}
