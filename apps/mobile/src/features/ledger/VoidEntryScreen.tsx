@@ -26,7 +26,7 @@ function describeEffect({ kind, amountCents, outstandingCents }: LedgerEntry): s
   const paidCents = amountCents - outstandingCents;
   return paidCents > 0
     ? `The ${formatCents(paidCents)} already paid goes to other charges, or is kept as credit.`
-    : 'It comes off the balance.';
+    : `The balance goes down by ${formatCents(amountCents)}.`;
 }
 
 function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
@@ -63,7 +63,7 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
         label="Reason"
         hint="The owner sees this on their ledger."
       />
-      <Footnote>{`${describeEffect(entry)} It stays on the ledger, marked void. This can't be undone.`}</Footnote>
+      <Footnote>{`It stays on the ledger, marked void. ${describeEffect(entry)} This can't be undone.`}</Footnote>
     </FormScreen>
   );
 }

@@ -66,7 +66,12 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
 
   return (
     <FormScreen form={form} submitLabel="Send request">
-      <TextField control={control} name="title" label="What needs fixing?" />
+      <TextField
+        control={control}
+        name="title"
+        label="What needs fixing?"
+        placeholder="Such as a broken light"
+      />
       <ChoiceField
         control={control}
         name="category"
