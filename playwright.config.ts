@@ -15,7 +15,8 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath },
+    // Hinting rounds each glyph's width, which spaces and wraps text unlike a phone.
+    launchOptions: { executablePath, args: ['--font-render-hinting=none'] },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     timezoneId: 'America/New_York',
@@ -24,6 +25,14 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true, use: { deviceScaleFactor: 1.5 } },
+    { name: 'demo-setup', testDir: 'e2e/screenshots', testMatch: 'demo.setup.ts', teardown: 'demo-teardown' },
+    { name: 'demo-teardown', testDir: 'e2e/screenshots', testMatch: 'demo.teardown.ts' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      dependencies: ['demo-setup'],
+      fullyParallel: true,
+      use: { deviceScaleFactor: 1.5 },
+    },
   ],
 });

@@ -21,7 +21,7 @@ function openExport(page) {
 test('Activity', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Activity',
     endpoint: endpoints.listAuditEvents,
     navigate: openActivity,
@@ -29,7 +29,7 @@ test('Activity', ({ openApp, demo }) =>
   }));
 
 test('Activity with a filter and a search', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openActivity(page);
   await openTab(page, 'Money');
   await fillFields(page, { 'Name, unit or amount': 'late fee' });

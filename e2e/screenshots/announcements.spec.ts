@@ -40,7 +40,7 @@ async function createUnitsWithoutEmail(community) {
 test('Announcements', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Announcements',
     endpoint: endpoints.listAnnouncements,
     navigate: openList,
@@ -56,7 +56,7 @@ test('Announcements when empty', async ({ openApp, server }) => {
 test('Announcement', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Announcement',
     endpoint: endpoints.getAnnouncement,
     navigate: openAnnouncement,
@@ -80,7 +80,7 @@ test('Announcements and Announcement with extreme content', async ({ openApp, se
 });
 
 test('NewAnnouncement', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openForm(page);
   await captureScreen(page, 'NewAnnouncement');
   await tapButton(page, 'Send to everyone');
@@ -105,7 +105,7 @@ test('NewAnnouncement after sending', async ({ openApp, server }) => {
 });
 
 test('EditAnnouncement', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openAnnouncement(page);
   await tapButton(page, 'Manage announcement');
   await captureScreen(page, 'Announcement', 'menu');

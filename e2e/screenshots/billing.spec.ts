@@ -43,7 +43,7 @@ for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint }
   test(routeName, ({ openApp, demo }) =>
     captureQueryStates({
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       routeName,
       isForm: true,
       navigate: openForm,
@@ -53,7 +53,7 @@ for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint }
   );
 
   test(`${routeName} when invalid, under review and submitting`, async ({ openApp, demo }) => {
-    const page = await openApp(demo.community.board);
+    const page = await openApp(demo.board);
     await openForm(page);
     await fillFields(
       page,
@@ -89,7 +89,7 @@ test('BillingSettings for a new community', async ({ openApp, server }) => {
 });
 
 test('BulkCharge with chosen units', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
   await chooseOption(page, 'Let me choose');
   await page.getByRole('checkbox', { name: /^Unit 2A/ }).click();

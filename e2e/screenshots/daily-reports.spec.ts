@@ -17,7 +17,7 @@ function openReport(page) {
 test('DailyReport states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'DailyReport',
     endpoint: endpoints.getDailyReport,
     navigate: openReport,
@@ -27,7 +27,7 @@ test('DailyReport states', ({ openApp, demo }) =>
 test('DailyReports states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'DailyReports',
     endpoint: endpoints.listDailyReports,
     async navigate(page) {

@@ -22,16 +22,16 @@ function openMyHome(page) {
 test('HomeTab states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'HomeTab',
     endpoint: endpoints.getResidentDashboard,
     expectedText: 'Amount due',
   }));
 
 test('HomeTab variants', async ({ openApp, demo, server }) => {
-  await captureFromHeading(await openApp(demo.getOwner('4B')), 'Coming up', 'HomeTab', 'scrolled');
-  await captureWithText(await openApp(demo.getOwner('3C')), 'is processing', 'HomeTab', 'processing');
-  await captureWithText(await openApp(demo.getOwner('2A')), 'Your credit', 'HomeTab', 'credit');
+  await captureFromHeading(await openApp(demo.owners['4B']), 'Coming up', 'HomeTab', 'scrolled');
+  await captureWithText(await openApp(demo.owners['3C']), 'is processing', 'HomeTab', 'processing');
+  await captureWithText(await openApp(demo.owners['2A']), 'Your credit', 'HomeTab', 'credit');
   const resident = await createResident(await createUnit(await createCommunity(server)));
   await captureWithText(await openApp(resident), 'Nothing needs your attention.', 'HomeTab', 'empty');
 });
@@ -39,14 +39,14 @@ test('HomeTab variants', async ({ openApp, demo, server }) => {
 test('TodayTab states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'TodayTab',
     endpoint: endpoints.getBoardDashboard,
     expectedText: 'Collected in March',
   }));
 
 test('TodayTab variants', async ({ openApp, demo, server }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await captureFromHeading(page, 'Overdue accounts', 'TodayTab', 'scrolled');
   await captureFromHeading(page, 'Notices to mail', 'TodayTab', 'scrolled-to-end');
 
@@ -58,7 +58,7 @@ test('TodayTab variants', async ({ openApp, demo, server }) => {
 test('MyHome states', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'MyHome',
     endpoint: endpoints.getResidentDashboard,
     navigate: openMyHome,

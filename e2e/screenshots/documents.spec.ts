@@ -42,7 +42,7 @@ async function uploadPdf(page, name) {
 test('Documents', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Documents',
     endpoint: endpoints.listDocuments,
     navigate: openDocuments,
@@ -50,7 +50,7 @@ test('Documents', ({ openApp, demo }) =>
   }));
 
 test('Documents with uploads', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openDocuments(page);
   await page.route(/documents$/, (route) => route.abort());
   await uploadPdf(page, 'Insurance policy.pdf');
@@ -62,7 +62,7 @@ test('Documents with uploads', async ({ openApp, demo }) => {
 });
 
 test('Documents with no match', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openDocuments(page);
   await fillFields(page, { 'Search documents': 'tennis' });
   await captureWithText(page, 'Nothing matches', 'Documents', 'no-matches');
@@ -82,7 +82,7 @@ test('Documents before and after the first upload', async ({ openApp, server }) 
 test('DocumentCategory', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'DocumentCategory',
     // The overview on the way calls the same endpoint, without a category.
     endpoint: { method: 'GET', url: `${endpoints.listDocuments.url}\\?category=.*` },
@@ -93,7 +93,7 @@ test('DocumentCategory', ({ openApp, demo }) =>
 test('Document', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Document',
     endpoint: endpoints.getDocument,
     navigate: openRoofBids,
@@ -115,7 +115,7 @@ test('Document that is an image', async ({ openApp, server }) => {
 });
 
 test('UploadDocument', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openDocuments(page);
   await tapButton(page, 'Upload a document');
   await tapButton(page, 'Upload');
@@ -128,7 +128,7 @@ test('UploadDocument', async ({ openApp, demo }) => {
 });
 
 test('EditDocument', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openRoofBids(page);
   await openEditForm(page);
   await captureScreen(page, 'EditDocument');

@@ -46,7 +46,7 @@ async function openRsvps(page) {
 test('EventsTab', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'EventsTab',
     endpoint: endpoints.listEvents,
     navigate: (page) => openTab(page, 'Events'),
@@ -56,7 +56,7 @@ test('EventsTab', ({ openApp, demo }) =>
 test('Events', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Events',
     endpoint: endpoints.listEvents,
     navigate: openBoardEvents,
@@ -66,7 +66,7 @@ test('Events', ({ openApp, demo }) =>
 test('Event', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Event',
     endpoint: endpoints.getEvent,
     navigate: openResidentEvent,
@@ -76,7 +76,7 @@ test('Event', ({ openApp, demo }) =>
 test('EventRsvps', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'EventRsvps',
     endpoint: endpoints.listRsvps,
     navigate: openRsvps,
@@ -84,7 +84,7 @@ test('EventRsvps', ({ openApp, demo }) =>
   }));
 
 test('Event that was canceled', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openTab(page, 'Events');
   await openTab(page, 'Past');
   await captureWithText(page, 'Potluck dinner', 'EventsTab', 'past');
@@ -93,7 +93,7 @@ test('Event that was canceled', async ({ openApp, demo }) => {
 });
 
 test('Event that is a draft', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openBoardEvents(page);
   await tapButton(page, /Neighborhood picnic/);
   await captureWithText(page, 'About this event', 'Event', 'draft');
@@ -123,7 +123,7 @@ test('EventEditor for the first event', async ({ openApp, server }) => {
 });
 
 test('EventEditor while submitting', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openBoardEvents(page);
   await tapButton(page, /Grounds clean-up/);
   await tapButton(page, 'Manage event');

@@ -38,7 +38,7 @@ async function createLedger(server) {
 test('MyDuesTab', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'MyDuesTab',
     endpoint: endpoints.getLedger,
     navigate: (page) => openTab(page, 'Dues'),
@@ -81,7 +81,7 @@ for (const { buttonNames, ...screen } of QUERY_SCREENS) {
     captureQueryStates({
       ...screen,
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       navigate: (page) => openFromTab(page, 'Dues', ...buttonNames),
     }),
   );
@@ -167,7 +167,7 @@ test('ReversePayment', async ({ openApp, server }) => {
 });
 
 test('RecordPayment with the units and a choice of charges', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromDuesTab(page, RECORD_PAYMENT);
   await captureWithText(page, 'Who paid?', 'RecordPayment', 'units');
   await tapButton(page, /^7A/);

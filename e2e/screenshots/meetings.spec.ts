@@ -36,7 +36,7 @@ for (const [routeName, endpoint, navigate, expectedText] of [
   test(`${routeName} query states`, ({ openApp, demo }) =>
     captureQueryStates({
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       routeName,
       endpoint,
       navigate,
@@ -45,7 +45,7 @@ for (const [routeName, endpoint, navigate, expectedText] of [
 }
 
 test('Meeting that is published', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openMeeting(page, 'February');
   await captureWithText(page, 'Open items', 'Meeting', 'published');
   await openTab(page, 'Minutes');
@@ -55,7 +55,7 @@ test('Meeting that is published', async ({ openApp, demo }) => {
 });
 
 test('AgendaItemEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openMeeting(page);
   await tapButton(page, /^Note on Unit 7A/);
   await captureWithText(page, 'Always confidential', 'AgendaItemEditor', 'note');
@@ -71,7 +71,7 @@ test('AgendaItemEditor', async ({ openApp, demo }) => {
 });
 
 test('MotionEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openMeeting(page);
   await openTab(page, 'Motions');
   await captureWithText(page, 'No motions recorded.', 'Meeting', 'no-motions');

@@ -33,14 +33,14 @@ for (const { buttonNames, ...screen } of QUERY_SCREENS) {
     captureQueryStates({
       ...screen,
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       navigate: (page) => openFromTab(page, 'More', 'Members', ...buttonNames),
     }),
   );
 }
 
 test('Members with a search, and a Person who is not on the app', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'More', 'Members');
   await fillFields(page, { 'Name, unit or e-mail': 'Zed' });
   await captureWithText(page, 'Nothing matches', 'Members', 'no-matches');
@@ -57,7 +57,7 @@ test('Members with a unit that has no owner', async ({ openApp, server }) => {
 });
 
 test('Invite', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'More', 'Members', /Invite neighbors/);
   await captureWithText(page, 'Share invite', 'Invite');
   await captureCachedStates(page, 'Invite', endpoints.getMemberSummary);

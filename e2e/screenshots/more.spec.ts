@@ -7,10 +7,10 @@ async function captureMoreTab(page, state) {
 }
 
 test('MoreTab for the board', async ({ openApp, demo }) =>
-  captureMoreTab(await openApp(demo.community.board), 'board'));
+  captureMoreTab(await openApp(demo.board), 'board'));
 
 test('MoreTab for a resident', async ({ openApp, demo }) =>
-  captureMoreTab(await openApp(demo.getOwner('4B')), 'resident'));
+  captureMoreTab(await openApp(demo.owners['4B']), 'resident'));
 
 test('MoreTab with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);

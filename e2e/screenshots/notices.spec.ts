@@ -34,7 +34,7 @@ async function createRecipient(server) {
 test('Notices', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Notices',
     endpoint: endpoints.listNotices,
     navigate: openNotices,

@@ -44,7 +44,7 @@ async function showEmail(page, server, account, subjectText) {
 test('NotificationSettings', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'NotificationSettings',
     endpoint: endpoints.getNotificationPreferences,
     navigate: openSettings,
@@ -52,7 +52,7 @@ test('NotificationSettings', ({ openApp, demo }) =>
   }));
 
 test("NotificationSettings for a board member's e-mails", async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openSettings(page);
   await openTab(page, 'By e-mail');
   await captureScreen(page, 'NotificationSettings', 'email');

@@ -63,7 +63,7 @@ function openOnlinePayments(page) {
 test('Pay', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('7A'),
+    account: demo.owners['7A'],
     routeName: 'Pay',
     endpoint: endpoints.getCheckout,
     navigate: tapPay,
@@ -166,7 +166,7 @@ test('Pay and Receipt with extreme content', async ({ openApp, server }) => {
 });
 
 test('Refund', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/, 'Refund');
   await captureWithText(page, 'Void the charge too?', 'Refund');
   await tapButton(page, 'Send refund');
@@ -178,7 +178,7 @@ test('Refund', async ({ openApp, demo }) => {
 test('Autopay', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Autopay',
     endpoint: endpoints.getAutopay,
     navigate: openAutopay,
@@ -208,7 +208,7 @@ test('Autopay with extreme content', async ({ openApp, server }) => {
 test('OnlinePayments', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'OnlinePayments',
     endpoint: endpoints.getPaymentAccount,
     navigate: openOnlinePayments,

@@ -22,7 +22,7 @@ function openReminders(page) {
 test('Reminders', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Reminders',
     endpoint: endpoints.listReminderAccounts,
     navigate: openReminders,
@@ -38,7 +38,7 @@ test('Reminders when empty', async ({ openApp, server }) => {
 });
 
 test('Reminders while submitting', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openReminders(page);
   await captureSubmitting(page, 'Reminders', endpoints.remindAllUnits, /^Remind \d+ units/);
 });

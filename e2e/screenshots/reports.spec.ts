@@ -20,7 +20,7 @@ function openStatement(page) {
 test('Reports', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Reports',
     endpoint: endpoints.getAgingReport,
     navigate: openReports,
@@ -28,7 +28,7 @@ test('Reports', ({ openApp, demo }) =>
   }));
 
 test('Reports with accounts and payments', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openReports(page);
   await getText(page, 'Print statements').evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'Reports', 'accounts');
@@ -54,7 +54,7 @@ test('Reports with extreme content', async ({ openApp, server }) => {
 test('Statement', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Statement',
     endpoint: endpoints.getStatement,
     navigate: openStatement,
@@ -62,7 +62,7 @@ test('Statement', ({ openApp, demo }) =>
   }));
 
 test('Statement for custom dates', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openStatement(page);
   await openTab(page, 'Custom');
   await captureWithText(page, 'Ending balance', 'Statement', 'custom-dates');

@@ -25,7 +25,7 @@ async function waitForImages(page, imageCount) {
 test('Request', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.getOwner('4B'),
+    account: demo.owners['4B'],
     routeName: 'Request',
     endpoint: endpoints.getRequest,
     navigate: (page) => openFromTab(page, 'Requests', /Sprinkler leak/),
@@ -33,7 +33,7 @@ test('Request', ({ openApp, demo }) =>
   }));
 
 test('Request with its photos full screen', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openRequest(page, 'Sprinkler leak');
   await tapButton(page, 'Open photo 2');
   await waitForImages(page, 6);
@@ -44,7 +44,7 @@ test('Request with its photos full screen', async ({ openApp, demo }) => {
 });
 
 test('Request that is resolved', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openTab(page, 'Requests');
   await openTab(page, 'Resolved 1');
   await openRequest(page, 'Laundry sink drips');
@@ -53,7 +53,7 @@ test('Request that is resolved', async ({ openApp, demo }) => {
 });
 
 test('Request for the board, and AssignRequest', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openRequest(page, 'Pool gate will not latch');
   await waitForImages(page, 1);
   await captureScreen(page, 'Request', 'board');
@@ -64,7 +64,7 @@ test('Request for the board, and AssignRequest', async ({ openApp, demo }) => {
 });
 
 test('CloseDuplicate', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openRequest(page, 'Pool gate will not latch');
   await tapButton(page, 'Request options');
   await captureScreen(page, 'Request', 'menu');

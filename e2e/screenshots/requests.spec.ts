@@ -34,7 +34,7 @@ async function createNewResident(server) {
 test('RequestsTab', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'RequestsTab',
     endpoint: endpoints.listRequests,
     navigate: (page) => openTab(page, 'Requests'),
@@ -42,13 +42,13 @@ test('RequestsTab', ({ openApp, demo }) =>
   }));
 
 test('RequestsTab with a search that matches nothing', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await fillFields(page, { 'Search requests': 'elevator' });
   await captureWithText(page, 'Nothing matches', 'RequestsTab', 'no-matches');
 });
 
 test('a request queued offline', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await page.context().setOffline(true);
   await fillRequestForm(page, 'Hallway light is out');
   await choosePhotos(page, ['hallway-light']);
@@ -60,7 +60,7 @@ test('a request queued offline', async ({ openApp, demo }) => {
 });
 
 test('a rejected request', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await page.route(/\/requests$/, (route) =>
     route.fulfill({ status: 403, json: { code: 'forbidden', message: "You don't have access." } }),
   );
@@ -86,7 +86,7 @@ test('a first request whose photo fails to upload', async ({ openApp, server }) 
 });
 
 test('NewRequest', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await tapButton(page, 'New request');
   await captureScreen(page, 'NewRequest');
   await tapButton(page, 'Send request');
@@ -94,7 +94,7 @@ test('NewRequest', async ({ openApp, demo }) => {
 });
 
 test('NewRequest with the camera denied', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.getOwner('4B'));
+  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
   await fillRequestForm(page, 'Hallway light is out');
   await tapButton(page, 'Take photo');
@@ -102,7 +102,7 @@ test('NewRequest with the camera denied', async ({ openApp, demo }) => {
 });
 
 test('NewRequest for the board', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.community.board);
+  const page = await openRequestsTab(openApp, demo.board);
   await fillRequestForm(page, 'Hallway light is out');
   await chooseOption(page, 'Another');
   await tapButton(page, /Luis Peña/);

@@ -14,7 +14,7 @@ import {
 } from '../support/screenshots';
 
 test('Settings and EditName', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openFromTab(page, 'More', /^Settings/);
   await captureWithText(page, 'My homes', 'Settings');
   await tapButton(page, /Dana Reyes/);
@@ -27,7 +27,7 @@ test('Settings and EditName', async ({ openApp, demo }) => {
 });
 
 test('ChangePassword', async ({ openApp, demo }) => {
-  const page = await openApp(demo.getOwner('4B'));
+  const page = await openApp(demo.owners['4B']);
   await openFromTab(page, 'More', /^Settings/, 'Password');
   await captureWithText(page, 'Current password', 'ChangePassword');
   await fillFields(page, { 'Current password': 'incorrect', 'New password': 'a new password' });
@@ -70,7 +70,7 @@ test('DeleteAccount', async ({ openApp, server }) => {
 test('Community', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.community.board,
+    account: demo.board,
     routeName: 'Community',
     endpoint: endpoints.getCommunity,
     navigate: (page) => openFromTab(page, 'More', 'Community'),
@@ -78,7 +78,7 @@ test('Community', ({ openApp, demo }) =>
   }));
 
 test('CommunityEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'More', 'Community', 'Edit');
   await captureWithText(page, 'Save changes', 'CommunityEditor');
   await fillFields(page, { 'Community name': '' });

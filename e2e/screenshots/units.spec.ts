@@ -18,7 +18,7 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
   test(routeName, ({ openApp, demo }) =>
     captureQueryStates({
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       routeName,
       endpoint,
       navigate: (page) => openFromTab(page, 'Dues', ...buttonNames),
@@ -28,7 +28,7 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
 }
 
 test('UnitsTab with its menu open', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', 'Manage dues');
   await captureWithText(page, 'Charge many units', 'UnitsTab', 'menu');
 });
@@ -65,7 +65,7 @@ test('AddUnits with a list', async ({ openApp, server }) => {
 });
 
 test('UnitEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', ...UNIT_DETAILS, 'Edit');
   await captureWithText(page, 'Street address', 'UnitEditor');
   await fillFields(page, { 'Unit number or address': '4B' });
@@ -75,7 +75,7 @@ test('UnitEditor', async ({ openApp, demo }) => {
 });
 
 test('ResidentEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', ...UNIT_DETAILS, /^Ana Ortiz/);
   await captureWithText(page, 'Mailing address', 'ResidentEditor');
   await fillFields(page, { 'E-mail': 'ana@example' });
@@ -98,7 +98,7 @@ test('LinkUnit', async ({ openApp, server }) => {
 });
 
 test('UnitsTab with a search that matches nothing', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openTab(page, 'Dues');
   await fillFields(page, { 'Unit or name': 'Zelda' });
   await captureWithText(page, 'Nothing matches', 'UnitsTab', 'no-matches');

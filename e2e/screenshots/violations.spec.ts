@@ -53,7 +53,7 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
     const navigate = (page) => openFromTab(page, 'Violations', ...buttonNames);
     return captureQueryStates({
       openApp,
-      account: demo.community.board,
+      account: demo.board,
       routeName,
       endpoint,
       navigate,
@@ -90,7 +90,7 @@ test('Violation before and after issuing', async ({ openApp, server }) => {
 });
 
 test('Violation with its notice blocked', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Boats and trailers/, 'Issue notice');
   await captureScrolledToText(page, 'Add at least one photo.', 'Violation', 'invalid');
   await page.context().setOffline(true);
@@ -98,7 +98,7 @@ test('Violation with its notice blocked', async ({ openApp, demo }) => {
 });
 
 test('Violation history and escalation', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Fence repair/);
   await captureScrolledToText(page, 'Responses', 'Violation', 'responses');
   await captureScrolledToText(page, 'Close violation', 'Violation', 'history');
@@ -108,7 +108,7 @@ test('Violation history and escalation', async ({ openApp, demo }) => {
 });
 
 test('a notice that needs mailing', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Lawn care/);
   await captureScrolledToText(page, 'Print it and mail it.', 'Violation', 'needs-mailing');
   await tapButton(page, 'Open');
@@ -120,13 +120,13 @@ test('a notice that needs mailing', async ({ openApp, demo }) => {
 });
 
 test('closing a violation whose notice needs mailing', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Lawn care/, /Close violation/);
   await captureScrolledToText(page, 'reminded to mail it', 'ViolationOutcome', 'needs-mailing');
 });
 
 test('ViolationEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', 'Log a violation');
   await captureScrolledToText(page, 'Luis Peña', 'ViolationEditor');
   await tapButton(page, /Luis Peña/);
@@ -153,7 +153,7 @@ test('a community without violations or saved rules', async ({ openApp, server }
 });
 
 test('SavedRuleEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.community.board);
+  const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', 'Saved rules', /Trash bins/);
   await captureScrolledToText(page, 'Delete rule', 'SavedRuleEditor');
   await captureSubmitStates(page, 'SavedRuleEditor', endpoints.updateSavedRule, 'Save rule');

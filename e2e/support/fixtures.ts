@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -15,11 +15,14 @@ export const START_TIME = '2027-03-10T14:41:00.000Z';
 
 const PREVIEW_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/dev/browser/dist');
 
+export function getSession({ accessToken, refreshToken, user }) {
+  return { accessToken, refreshToken, user };
+}
+
 function buildLocalStorage(apiUrl, account) {
   const entries = [{ name: 'apiUrl', value: apiUrl }];
   if (account !== undefined) {
-    const { accessToken, refreshToken, user } = account;
-    entries.push({ name: SESSION_STORAGE_KEY, value: JSON.stringify({ accessToken, refreshToken, user }) });
+    entries.push({ name: SESSION_STORAGE_KEY, value: JSON.stringify(getSession(account)) });
   }
   return entries;
 }
@@ -47,10 +50,16 @@ export const test = baseTest.extend({
     { scope: 'worker' },
   ],
 
+  /** When it is set, `workerServer` starts from a copy of its database and media directory. */
+  demo: [undefined, { scope: 'worker' }],
+
   workerServer: [
-    async ({}, provide) => {
-      const databaseUrl = await createTemporaryDatabase();
+    async ({ demo }, provide) => {
+      const databaseUrl = await createTemporaryDatabase(demo?.databaseUrl);
       const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
+      if (demo !== undefined) {
+        await cp(demo.mediaDirectory, mediaDirectory, { recursive: true });
+      }
       const server = await createDevServer({ databaseUrl, mediaDirectory });
       await server.listen({ host: '127.0.0.1', port: 0 });
       await startWorkers(server.context);

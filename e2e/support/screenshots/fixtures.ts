@@ -5,23 +5,17 @@ import {
   createResident,
   createUnit,
 } from '../../../apps/server/dev/factories';
-import { seedDemo } from '../../../apps/server/dev/seed';
-import { START_TIME, test as baseTest } from '../fixtures';
+import { test as baseTest } from '../fixtures';
+import { readDemoSnapshot } from './demo-snapshot';
 
 export const NARROW_PHONE = { viewport: { width: 320, height: 680 } };
 export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa María';
 export const LONG_ADDRESS = '1428 North Willow Creek Drive';
 export const LONG_COMMUNITY_NAME = 'The Estates at North Willow Creek Homeowners Association Inc';
 
-/** Adds `demo`, seeded once per worker. Tests that use it must not change its data. */
+/** `demo` holds the sessions `board` and `owners` (by unit label). Tests that use it must not change its data. */
 export const test = baseTest.extend({
-  demo: [
-    async ({ workerServer }, provide) => {
-      workerServer.context.clock.freezeAt(START_TIME);
-      await provide(await seedDemo(workerServer));
-    },
-    { scope: 'worker', timeout: 600_000 },
-  ],
+  demo: [async ({}, provide) => provide(await readDemoSnapshot()), { scope: 'worker' }],
 });
 
 /** Creates a community with the longest realistic names and amounts. Open it on a `NARROW_PHONE`. */

@@ -75,7 +75,7 @@ export async function captureSubmitStates(page, routeName, endpoint, buttonName)
   await page.context().setOffline(true);
   // Offline, a form either disables the button and says why, or reports the failed request.
   await getButton(page, buttonName).click({ force: true });
-  await saveWithText(page, /^(Connect to|Couldn't connect)/, routeName, 'offline');
+  await saveWithText(page, /^(Connect to|Couldn't connect|You're offline)/, routeName, 'offline');
   await interceptEndpoint(page, endpoint, 500);
   await page.context().setOffline(false);
   await tapButton(page, buttonName);

@@ -1,0 +1,4 @@
+import { test } from '@playwright/test';
+import { deleteDemoSnapshot } from '../support/screenshots/demo-snapshot';
+
+test('delete the demo', deleteDemoSnapshot);
