@@ -16,6 +16,7 @@ export function buildPayment(fields = {}) {
     paymentDetail: 'Visa 4242',
     receiptNumber: 1187,
     unitLabel: '4B',
+    postedOn: '2027-03-10',
     createdAt: '2027-03-10T14:41:00.000Z',
     authorName: null,
     voiding: null,

@@ -98,6 +98,49 @@ describe('a card payment', () => {
   });
 });
 
+describe('a payment made in the last minutes of the grace period and recorded the next day', () => {
+  async function createDelayedPayment() {
+    const fixture = await createOwingUnit({ now: '2027-03-17T03:58:00Z' });
+    await submitPayment(fixture.unit, fixture.resident);
+    await runJob(fixture.server, 'late-fees', '2027-03-17T04:00:00Z');
+    await runJob(fixture.server, 'payment-reconciliation', '2027-03-17T04:05:00Z');
+    return fixture;
+  }
+
+  test('keeps the date on which it was made', async () => {
+    const { unit } = await createDelayedPayment();
+
+    expect(await listEntries(unit, 'payment')).toMatchObject([{ postedOn: '2027-03-16' }]);
+  });
+
+  test('voids the late fee that was added in between', async () => {
+    const { unit } = await createDelayedPayment();
+
+    expect(await listEntries(unit, 'charge')).toMatchObject([
+      { type: 'late_fee', status: 'void' },
+      { type: 'dues', status: 'paid' },
+    ]);
+  });
+
+  test("names the app as the author of the fee's voiding", async () => {
+    const { unit, resident } = await createDelayedPayment();
+    const [lateFee] = await listEntries(unit, 'charge');
+
+    const { voiding } = await resident.call(endpoints.getLedgerEntry, { entryId: lateFee.id });
+
+    expect(voiding.authorName).toBe('HOA Board');
+  });
+
+  test('has its own date on its receipt', async () => {
+    const { unit, resident } = await createDelayedPayment();
+    const [payment] = await listEntries(unit, 'payment');
+
+    const response = await resident.send(endpoints.getReceiptPdf, { entryId: payment.id });
+
+    expect(await extractPdfText(response.bytes)).toContain('Mar 16, 2027');
+  });
+});
+
 describe('starting a payment', () => {
   test.each([
     [99, 'The minimum payment is $1.00.'],

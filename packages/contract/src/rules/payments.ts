@@ -1,4 +1,5 @@
 import type { LedgerEntry, LedgerEntryDetail } from '../endpoints/ledger';
+import { getCalendarDate } from './calendar-dates';
 import { formatDate, formatInstant } from './date-formats';
 import { formatPaymentMethod } from './ledger-entries';
 import { LIMITS } from './limits';
@@ -52,7 +53,14 @@ export function listReceiptDetails(receipt: ReceiptFields): ReceiptDetail[] {
   ];
 }
 
-/** The rows of a receipt on screen and in its PDF. A recorded check has a date but no time. */
+/** Only an online payment that was recorded on its own date has a known time. */
+function formatPaymentDate({ paymentRef, postedOn, createdAt }: LedgerEntryDetail, timeZone: string): string {
+  return paymentRef !== null && getCalendarDate(createdAt, timeZone) === postedOn
+    ? formatInstant(createdAt, timeZone, 'dateTime')
+    : formatDate(postedOn, 'medium');
+}
+
+/** The rows of a receipt on screen and in its PDF. */
 export function listEntryReceiptDetails(
   payment: LedgerEntryDetail,
   { communityName, timeZone }: { communityName: string; timeZone: string },
@@ -60,10 +68,7 @@ export function listEntryReceiptDetails(
   const details = listReceiptDetails({
     ...payment,
     paidCharges: payment.allocations.map((allocation) => allocation.entry),
-    dateText:
-      payment.paymentRef === null
-        ? formatDate(payment.postedOn, 'medium')
-        : formatInstant(payment.createdAt, timeZone, 'dateTime'),
+    dateText: formatPaymentDate(payment, timeZone),
     balanceCents: payment.runningBalanceCents,
   });
   return [{ label: 'Paid to', value: communityName }, ...details];

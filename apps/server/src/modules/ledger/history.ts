@@ -79,6 +79,14 @@ async function listAllocatedEntries(
   return rows.map((row) => ({ entry: toLedgerEntry(row), amountCents: row.allocatedCents }));
 }
 
+/** A late fee that an online payment voided has no `voidedBy`, which would otherwise read as a deleted account. */
+export function selectVoidedByName(): RawBuilder<string> {
+  return sql`coalesce((
+    select 'HOA Board' from ledger_entries as payments
+    where payments.id = ledger_entries.timely_payment_id and payments.is_automatic
+  ), ${selectAuthorName('voidedBy')})`;
+}
+
 export async function getLedgerEntryDetail(
   database: Database,
   member: Member,
@@ -88,10 +96,7 @@ export async function getLedgerEntryDetail(
     .selectFrom('ledgerEntries')
     .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber', 'balanceChangeCents'])
     .select(['isAutomatic', 'createdAt', 'voidedAt', 'voidReason'])
-    .select([
-      selectAuthorName('createdBy').as('createdByName'),
-      selectAuthorName('voidedBy').as('voidedByName'),
-    ])
+    .select([selectAuthorName('createdBy').as('createdByName'), selectVoidedByName().as('voidedByName')])
     .where('communityId', '=', member.communityId)
     .where('id', '=', entryId)
     .executeTakeFirstOrThrow(() => new NotFoundError());

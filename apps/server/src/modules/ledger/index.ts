@@ -15,7 +15,7 @@ export {
   listOpenCharges,
   toLedgerEntry,
 } from './entries';
-export { getLedgerEntryDetail, listLedgerItems } from './history';
+export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';
 export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
 export { ledgerRoutes } from './routes';
 export { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './timely-payments';

@@ -1,11 +1,17 @@
-import { addSecondsToInstant, formatCents, formatUnitName, type Instant } from '@hoa/contract';
+import {
+  addSecondsToInstant,
+  formatCents,
+  formatUnitName,
+  getCalendarDate,
+  type Instant,
+} from '@hoa/contract';
 import type { Actor, Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import type { MethodDescription } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { postPayment } from '../ledger';
+import { postPayment, voidLateFeesForTimelyPayment } from '../ledger';
 import { createProcessorActor, getAttempt, type Attempt } from './attempts';
 import { enqueueFailureNotifications } from './notifications';
 import { enqueueReceipt } from './receipts';
@@ -40,6 +46,7 @@ export function getNextReconcileTime(
   }
 }
 
+/** Dates the payment by its start, so that a delayed outcome never costs the payer a late fee. */
 async function postOnlinePayment(
   transaction: Transaction,
   jobQueue: JobQueue,
@@ -47,6 +54,7 @@ async function postOnlinePayment(
   payment: Attempt & MethodDescription,
 ): Promise<void> {
   const { unitId, ownershipId, amountCents, paymentRef, paymentMethod, paymentDetail } = payment;
+  const receivedOn = getCalendarDate(payment.createdAt, payment.timeZone);
   const entryId = await postPayment(transaction, actor, {
     unitId,
     ownershipId,
@@ -55,11 +63,17 @@ async function postOnlinePayment(
     paymentMethod,
     paymentDetail,
     memo: payment.autopayChargeId === null ? '' : 'Autopay',
-    receivedOn: actor.today,
+    receivedOn,
     selectedChargeIds: payment.chargeIds,
   });
-  const summary = `Received ${formatCents(amountCents)} online from ${formatUnitName(payment.unitLabel)}`;
+  const unitName = formatUnitName(payment.unitLabel);
+  const summary = `Received ${formatCents(amountCents)} online from ${unitName}`;
   await recordAuditEvent(transaction, actor, 'money', summary);
+  const voidedCents = await voidLateFeesForTimelyPayment(transaction, actor, { id: entryId, receivedOn });
+  if (voidedCents > 0) {
+    const voidSummary = `Voided ${formatCents(voidedCents)} in late fees: ${unitName} paid online on time`;
+    await recordAuditEvent(transaction, actor, 'money', voidSummary);
+  }
   await enqueueReceipt(transaction, jobQueue, actor, entryId);
 }
 

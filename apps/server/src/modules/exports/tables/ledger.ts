@@ -1,8 +1,7 @@
 import { AUTOMATIC_AUTHOR_NAME, formatNames, formatPaymentMethod, getLedgerEntryTitle } from '@hoa/contract';
 import { toDollars } from '../../../csv';
-import { selectAuthorName } from '../../auth';
 import { selectOwnerNames } from '../../communities';
-import { LEDGER_ENTRY_COLUMNS } from '../../ledger';
+import { LEDGER_ENTRY_COLUMNS, selectVoidedByName } from '../../ledger';
 import { defineCsvExport } from '../csv-export';
 import { formatEnumValue, selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
 
@@ -16,7 +15,7 @@ const ledgerEntryExport = defineCsvExport({
       .select(['balanceChangeCents', 'isAutomatic', 'voidReason', 'duesChargeId', 'reversedPaymentId'])
       .select([selectUnitLabel('ledgerEntries.ownershipId'), ...selectAuthorship('ledgerEntries')])
       .select(selectOwnerNames('ledgerEntries.ownershipId').as('ownerNames'))
-      .select([selectLocalTime('voidedAt').as('voidedTime'), selectAuthorName('voidedBy').as('voidedByName')])
+      .select([selectLocalTime('voidedAt').as('voidedTime'), selectVoidedByName().as('voidedByName')])
       .orderBy('postedOn')
       .orderBy('sequenceNumber'),
   columns: {
