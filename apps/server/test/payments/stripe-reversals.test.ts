@@ -103,6 +103,17 @@ describe("the board's refund", () => {
     expect(await listEntries(unit, 'charge')).toMatchObject([{ status: 'open' }]);
   });
 
+  test("is reported to the board when Stripe rejects the job's retry", async () => {
+    const { server, stripe, board, entryId, paymentRef } = await createPaidStripeUnit();
+    stripe.failNextRequest('POST /v1/refunds');
+    await board.send(endpoints.refundPayment, { ...REFUND, entryId });
+    stripe.createRefund(paymentRef, 20000);
+
+    await runJob(server, 'payment-reconciliation');
+
+    expect(await listRecipients(server, 'Refund not sent')).toEqual([BOARD_EMAIL]);
+  });
+
   test('cannot exceed the payment', async () => {
     const { board, entryId } = await createPaidStripeUnit();
 

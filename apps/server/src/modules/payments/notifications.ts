@@ -19,14 +19,13 @@ interface PaymentMessage {
   authorId?: string | null;
 }
 
-function notifyOwnersAndBoard(
-  transaction: Transaction,
-  jobQueue: JobQueue,
+function buildNotification(
   payment: Payment,
-  { title, amountCents, ownerText, boardText, authorId }: PaymentMessage,
-): Promise<void> {
+  audience: Audience,
+  { title, amountCents, text }: { title: string; amountCents: number; text: string },
+): Notification {
   const unitName = formatUnitName(payment.unitLabel);
-  const buildNotification = (audience: Audience, text: string): Notification => ({
+  return {
     communityId: payment.communityId,
     kind: 'payment_problem',
     refId: payment.unitId,
@@ -39,10 +38,20 @@ function notifyOwnersAndBoard(
       paragraphs: [text],
       details: [{ label: 'Home', value: unitName }],
     },
-  });
+  };
+}
+
+function notifyOwnersAndBoard(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  payment: Payment,
+  { ownerText, boardText, authorId, ...message }: PaymentMessage,
+): Promise<void> {
+  const owners: Audience = { type: 'ownership', ownershipId: payment.ownershipId };
+  const boardNotification = buildNotification(payment, { type: 'board' }, { ...message, text: boardText });
   return enqueueNotifications(transaction, jobQueue, [
-    buildNotification({ type: 'ownership', ownershipId: payment.ownershipId }, ownerText),
-    { ...buildNotification({ type: 'board' }, boardText), excludedUserId: authorId },
+    buildNotification(payment, owners, { ...message, text: ownerText }),
+    { ...boardNotification, excludedUserId: authorId },
   ]);
 }
 
@@ -96,4 +105,12 @@ export function enqueueReinstatementNotifications(
   const text = 'This amount went back to the association, and counts as paid on the ledger again.';
   const message = { title: REINSTATEMENT_TITLES[type], amountCents, ownerText: text, boardText: text };
   return notifyOwnersAndBoard(transaction, jobQueue, payment, message);
+}
+
+export const REFUND_REJECTED_MESSAGE =
+  "Stripe couldn't refund this payment, and no money moved. Check the payment in your Stripe dashboard.";
+
+export function buildRefundRejectionNotification(payment: Payment, amountCents: number): Notification {
+  const message = { title: 'Refund not sent', amountCents, text: REFUND_REJECTED_MESSAGE };
+  return buildNotification(payment, { type: 'board' }, message);
 }

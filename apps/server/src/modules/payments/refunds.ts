@@ -13,8 +13,10 @@ import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { lockOwnerships } from '../communities';
 import { getLedgerEntry } from '../ledger';
+import { enqueueNotification } from '../notifications';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
+import { buildRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
 import { listPaidCharges } from './receipts';
 import { findPendingRefundRequest } from './refund-requests';
 import { reconcileReversals } from './reversals';
@@ -54,6 +56,21 @@ async function assertRefundable(
   }
 }
 
+/** Notifies the board, because the rejection can reach the job long after the board was told to wait. */
+function discardRefundRequest({ database, jobQueue }: Context, attempt: Attempt, id: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const request = await transaction
+      .deleteFrom('refundRequests')
+      .where('id', '=', id)
+      .returning('amountCents')
+      .executeTakeFirst();
+    if (request !== undefined) {
+      const notification = buildRefundRejectionNotification(attempt, request.amountCents);
+      await enqueueNotification(transaction, jobQueue, notification);
+    }
+  });
+}
+
 /**
  * Records the reversals of `attempt`, then sends its refund request if that is still pending. The order matters:
  * a crashed run may have sent the request with an idempotency key that has since expired.
@@ -72,11 +89,8 @@ export async function reconcileRefunds(context: Context, attempt: Attempt): Prom
       throw error;
     }
     logger.warn({ err: error, paymentRef: attempt.paymentRef }, 'Processor rejected a refund');
-    await database.deleteFrom('refundRequests').where('id', '=', request.id).execute();
-    throw new ConflictError(
-      'refund_rejected',
-      "Stripe couldn't refund this payment, and no money moved. Check the payment in your Stripe dashboard.",
-    );
+    await discardRefundRequest(context, attempt, request.id);
+    throw new ConflictError('refund_rejected', REFUND_REJECTED_MESSAGE);
   }
   await reconcileReversals(context, attempt);
 }
