@@ -1,5 +1,6 @@
 import { addCalendarDays, endpoints, formatDate } from '@hoa/contract';
 import type { Demo } from './demo';
+import { DEMO_HOUSEHOLDS } from './roster';
 
 const EARLIER_ANNOUNCEMENTS = [
   {
@@ -23,8 +24,17 @@ const DAYS_UNTIL_REPAVING = 6;
 const REMINDER_AGE_DAYS = 5;
 const REMINDED_UNIT_LABELS = ['12C', '7A'];
 
+async function registerDeviceTokens(demo: Demo): Promise<void> {
+  for (const { label } of DEMO_HOUSEHOLDS.filter((household) => household.isOnApp)) {
+    await demo
+      .getOwner(label)
+      .call(endpoints.registerDeviceToken, { token: `ExponentPushToken[demo-${label}]` });
+  }
+}
+
 export async function seedAnnouncements(demo: Demo): Promise<void> {
   const { board } = demo.community;
+  await registerDeviceTokens(demo);
   for (const { ageDays, ...wording } of EARLIER_ANNOUNCEMENTS) {
     demo.setClockDaysAgo(ageDays, '17:20');
     await board.call(endpoints.createAnnouncement, wording);
