@@ -58,6 +58,14 @@ test("NotificationSettings for a board member's e-mails", async ({ openApp, demo
   await captureScreen(page, 'NotificationSettings', 'email');
 });
 
+test('NotificationSettings with the permission denied', async ({ openApp, server }) => {
+  const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
+  await page.evaluate(() => localStorage.setItem('isPushBlocked', 'true'));
+  await openSettings(page);
+  await expect(getText(page, 'Notifications are off on this phone.')).toBeVisible();
+  await captureScreen(page, 'NotificationSettings', 'permission-denied');
+});
+
 test('NotificationSettings with extreme content', async ({ openApp, server }) => {
   const { resident } = await createExtremeCommunity(server);
   const page = await openApp(resident, NARROW_PHONE);

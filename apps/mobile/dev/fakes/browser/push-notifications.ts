@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import type { PushNotifications } from '../../../src/interfaces/push-notifications';
 
 const TOKEN_STORAGE_KEY = 'pushToken';
+/** Set this key in local storage to see a denied permission. */
+const BLOCKED_STORAGE_KEY = 'isPushBlocked';
 const POLL_INTERVAL_MS = 2000;
 
 const sentPushesSchema = v.object({ items: v.array(v.object({ to: v.string() })) });
@@ -22,7 +24,7 @@ async function countReceivedPushes(apiUrl: string): Promise<number> {
 export function createBrowserPushNotifications(apiUrl: string): PushNotifications {
   let receivedCount = 0;
   return {
-    getPermission: () => Promise.resolve('granted'),
+    getPermission: () => Promise.resolve(localStorage.getItem(BLOCKED_STORAGE_KEY) ? 'blocked' : 'granted'),
     requestPermission: () => Promise.resolve('granted'),
     getToken: () => Promise.resolve(getStoredToken()),
     unregisterDevice: () => localStorage.removeItem(TOKEN_STORAGE_KEY),

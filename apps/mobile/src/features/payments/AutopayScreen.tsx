@@ -20,7 +20,7 @@ function getUnavailableReason({ acceptsOnlinePayments, canEnroll }: Autopay): st
 export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): ReactNode {
   const { unitId } = route.params;
   const query = useEndpointQuery(endpoints.getAutopay, { unitId });
-  const { saveMethod, turnOff, declineMessage } = useAutopayActions(unitId);
+  const { saveMethod, turnOffAutopay, declineMessage } = useAutopayActions(unitId);
 
   function renderFooter(autopay: Autopay): ReactNode {
     return (
@@ -71,8 +71,8 @@ export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): Re
           <Button
             label="Turn off autopay"
             variant="danger"
-            isLoading={turnOff.isRunning}
-            onPress={() => turnOff.run(autopay)}
+            isLoading={turnOffAutopay.isRunning}
+            onPress={() => turnOffAutopay.run(autopay)}
           />
         )}
       </>

@@ -21,6 +21,13 @@ import { useMembership } from '../../session/contexts';
 import { DetailRow, HeaderRight, IconButton, RowGroup } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
 
+function getWarningTitle({ status, amountCents, reversedCents }: LedgerEntryDetail): string {
+  if (status === 'void') {
+    return 'Payment voided';
+  }
+  return reversedCents < amountCents ? 'Payment partly returned' : 'Payment returned';
+}
+
 function ReceiptHeader({
   payment,
   isJustPaid,
@@ -31,7 +38,7 @@ function ReceiptHeader({
   const amount = formatCents(payment.amountCents);
   const warning = getReceiptWarning(payment);
   if (warning !== null) {
-    const title = payment.status === 'void' ? 'Payment voided' : 'Payment returned';
+    const title = getWarningTitle(payment);
     return <StatusHeader icon={Undo} tone="warning" title={title} amount={amount} message={warning} />;
   }
   return (

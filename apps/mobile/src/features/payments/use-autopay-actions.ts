@@ -11,7 +11,7 @@ type AutopayAction = ReturnType<typeof useAction<[Autopay]>>;
 
 interface AutopayActions {
   saveMethod: AutopayAction;
-  turnOff: AutopayAction;
+  turnOffAutopay: AutopayAction;
   /** The processor's reason for refusing the last card or bank account. */
   declineMessage: string | null;
 }
@@ -48,7 +48,7 @@ export function useAutopayActions(unitId: string): AutopayActions {
     }
   });
 
-  const turnOff = useAction(async ({ unitLabel }: Autopay) => {
+  const turnOffAutopay = useAction(async ({ unitLabel }: Autopay) => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Turn off autopay?',
       message: `Dues for ${formatUnitName(unitLabel)} will no longer be paid automatically. A payment that has already started will finish.`,
@@ -61,5 +61,5 @@ export function useAutopayActions(unitId: string): AutopayActions {
     }
   });
 
-  return { saveMethod, turnOff, declineMessage };
+  return { saveMethod, turnOffAutopay, declineMessage };
 }
