@@ -10,6 +10,7 @@ import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { MinutesDraftProvider } from './outbox/minutes/MinutesDraftProvider';
 import { OutboxProvider } from './outbox/OutboxProvider';
+import { subscribeToReconnect } from './reconnect';
 import { ServicesContext } from './services';
 import { SessionManagerContext, UserSessionContext, useSessionManager } from './session/contexts';
 import { createSessionManager } from './session/session-manager';
@@ -49,6 +50,10 @@ export function App({ services }: { services: Services }): ReactNode {
   const areFontsReady = useAreFontsReady();
   const [sessionManager] = useState(() => createSessionManager(services));
   useEffect(() => void sessionManager.restoreSession(), [sessionManager]);
+  useEffect(
+    () => subscribeToReconnect(services.networkMonitor, sessionManager.retryRevocations),
+    [services, sessionManager],
+  );
 
   return (
     <ServicesContext value={services}>

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
+import { subscribeToReconnect } from '../reconnect';
 import { useServices } from '../services';
 import { useSessionManager, useUserSession } from '../session/contexts';
 import { invalidateQueries } from './invalidation';
@@ -26,22 +26,10 @@ export function UserStoreProvider({ children }: { children: ReactNode }): ReactN
     }),
   );
 
-  useEffect(() => {
-    function refreshIfOnline(): void {
-      if (networkMonitor.isOnline()) {
-        store.dispatch(invalidateQueries());
-      }
-    }
-    const unsubscribeFromNetwork = networkMonitor.subscribe(refreshIfOnline);
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && refreshIfOnline(),
-    );
-    return () => {
-      unsubscribeFromNetwork();
-      appStateSubscription.remove();
-    };
-  }, [networkMonitor, store]);
+  useEffect(
+    () => subscribeToReconnect(networkMonitor, () => store.dispatch(invalidateQueries())),
+    [networkMonitor, store],
+  );
 
   return (
     <Provider store={store}>

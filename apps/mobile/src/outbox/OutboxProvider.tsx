@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AppState } from 'react-native';
 import { invalidateQueries } from '../api/invalidation';
 import { useAppDispatch } from '../api/store';
 import { useFeedback } from '../components/use-feedback';
+import { subscribeToReconnect } from '../reconnect';
 import { useServices } from '../services';
 import { useUserSession } from '../session/contexts';
 import { createOutboxSender, type SendItem } from './outbox-sender';
@@ -32,16 +32,11 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
 
   useEffect(() => {
     const { sender } = outbox;
-    const unsubscribeFromNetwork = networkMonitor.subscribe(sender.flush);
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && sender.flush(),
-    );
+    const unsubscribe = subscribeToReconnect(networkMonitor, sender.flush);
     sender.start();
     return () => {
       sender.stop();
-      unsubscribeFromNetwork();
-      appStateSubscription.remove();
+      unsubscribe();
     };
   }, [networkMonitor, outbox]);
 

@@ -1,9 +1,9 @@
-import { endpoints, sessionSchema, type Session } from '@hoa/contract';
+import { sessionSchema, type Session } from '@hoa/contract';
 import * as v from 'valibot';
-import { callPublicEndpoint } from '../api/http';
 import { clearPersistedState } from '../api/persistence';
 import type { Services } from '../interfaces/services';
 import { createObservable } from '../observable';
+import { createRevocationQueue } from './revocation-queue';
 import { SESSION_STORAGE_KEY } from './storage-key';
 import { createUserSession, type UserSession } from './user-session';
 
@@ -23,7 +23,9 @@ export interface SessionManager {
   restoreSession: () => Promise<void>;
   /** Takes the response of any sign-in endpoint. */
   startSession: (tokens: Session) => Promise<void>;
+  /** Works offline. The server then revokes the session after a later `restoreSession` or `retryRevocations`. */
   signOut: (reason?: SignOutReason) => Promise<void>;
+  retryRevocations: () => void;
   getCurrentSession: () => UserSession | undefined;
   isCurrentSession: (session: UserSession) => boolean;
 }
@@ -31,6 +33,7 @@ export interface SessionManager {
 export function createSessionManager(services: Services): SessionManager {
   const { secureStorage } = services;
   const state = createObservable<SessionState>({ status: 'restoring' });
+  const revocationQueue = createRevocationQueue(services);
 
   function getCurrentSession(): UserSession | undefined {
     const currentState = state.getValue();
@@ -66,6 +69,7 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   async function restoreSession(): Promise<void> {
+    await revocationQueue.restoreTokens();
     // The keystore rejects reads of an entry whose key the system has invalidated.
     const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
     const result = v.safeParse(storedSessionSchema, storedSession);
@@ -80,9 +84,7 @@ export function createSessionManager(services: Services): SessionManager {
     const session = getCurrentSession();
     if (session !== undefined) {
       const { refreshToken } = session.getTokens();
-      // Signing out must work offline. The server's copy of the token then expires by itself.
-      void callPublicEndpoint(services, endpoints.signOut, { refreshToken }).catch(() => undefined);
-      await endSession(session, reason);
+      await Promise.all([revocationQueue.enqueueToken(refreshToken), endSession(session, reason)]);
     }
   }
 
@@ -103,6 +105,7 @@ export function createSessionManager(services: Services): SessionManager {
     restoreSession,
     startSession,
     signOut,
+    retryRevocations: revocationQueue.flush,
     getCurrentSession,
     isCurrentSession,
   };

@@ -236,3 +236,54 @@ describe('the session', () => {
     expect([...device.services.keyValueStorage.entries.values()].join()).not.toContain('Dana');
   });
 });
+
+describe('signing out offline', () => {
+  const REVOCATION = { refreshToken: buildSession().refreshToken };
+
+  async function signOutOffline() {
+    const device = createSignedInDevice();
+    device.server.setResponse(endpoints.signOut);
+    await launchApp(device, 'Settings');
+    await setOnline(device, false);
+    await pressButton('Sign out');
+    await screen.findByRole('heading', { name: 'Welcome home' });
+    return device;
+  }
+
+  test('revokes the session on reconnect', async () => {
+    const device = await signOutOffline();
+
+    await setOnline(device, true);
+
+    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
+  });
+
+  test('revokes the session at the next launch', async () => {
+    const device = await signOutOffline();
+    await screen.unmount();
+    await setOnline(device, true);
+
+    await launchApp(device);
+
+    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
+  });
+
+  test('repeats a revocation that failed', async () => {
+    const device = await signOutOffline();
+    device.server.setError(endpoints.signOut, 503);
+    await setOnline(device, true);
+
+    await restartApp(device);
+
+    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION, REVOCATION]);
+  });
+
+  test('does not repeat a revocation that the server confirmed', async () => {
+    const device = await signOutOffline();
+    await setOnline(device, true);
+
+    await restartApp(device);
+
+    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
+  });
+});
