@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useCreateId } from '../../components/forms/use-create-id';
 import { OnlineButton } from '../../components/OnlineButton';
 import { useAction } from '../../components/use-action';
 import { Banner, Footnote } from '../../ui';
@@ -10,8 +11,9 @@ import { Banner, Footnote } from '../../ui';
 export function InvitationOffer(): ReactNode {
   const invitableCount = useEndpointQuery(endpoints.getMemberSummary, {}).data?.invitableCount ?? 0;
   const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
+  const id = useCreateId();
   const [sentCount, setSentCount] = useState<number>();
-  const { run, isRunning } = useAction(async () => setSentCount((await sendInvitations({})).sentCount));
+  const { run, isRunning } = useAction(async () => setSentCount((await sendInvitations({ id })).sentCount));
 
   if (sentCount !== undefined) {
     return (
