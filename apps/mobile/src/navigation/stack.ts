@@ -1,6 +1,10 @@
-import type { UnitFilter } from '@hoa/contract';
+import type { RequestFilter, UnitFilter, ViolationFilter } from '@hoa/contract';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MembershipRoutes } from './routes';
 import type { AccountRoutes } from './routes/account';
@@ -11,9 +15,9 @@ export type TabRoutes = {
   TodayTab: undefined;
   MyDuesTab: undefined;
   UnitsTab: { filter: UnitFilter } | undefined;
-  RequestsTab: undefined;
+  RequestsTab: { filter: RequestFilter } | undefined;
   EventsTab: undefined;
-  ViolationsTab: undefined;
+  ViolationsTab: { filter: ViolationFilter } | undefined;
   MoreTab: undefined;
 };
 
@@ -22,7 +26,10 @@ export type StackRoutes = AuthRoutes &
   MembershipRoutes & { Tabs: NavigatorScreenParams<TabRoutes> | undefined };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
-export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { createDevice, flushPendingWork, launchApp, pressButton, TODAY } from '../support';
+import { createDevice, flushPendingWork, launchApp, openScreen, pressButton, TODAY } from '../support';
 import { buildNotice, buildViolation } from '../violations/builders';
 import { buildBalance, buildReport, buildReportItem, getCurrentRoute } from './support';
 
@@ -113,6 +113,20 @@ test.each([
   await pressButton(buttonName);
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+test.each([
+  ['1 Request', 'RequestsTab', 'closed', 'Open'],
+  ['0 Violations', 'ViolationsTab', 'done', 'Needs action'],
+  ['$0 Overdue', 'UnitsTab', 'credit', 'Overdue'],
+])('the tile "%s" changes the filter of %s from %s to "%s"', async (tileName, tabName, filter, name) => {
+  await launchWithDashboard({ openRequestCounts: { submitted: 1, inProgress: 0 } });
+  await openScreen('Tabs', { screen: tabName, params: { filter } });
+  await openScreen('Tabs', { screen: 'TodayTab' });
+
+  await pressButton(tileName);
+
+  expect(await screen.findByRole('tab', { name })).toBeSelected();
 });
 
 test("the chart shows a month's figures when it is chosen", async () => {

@@ -11,7 +11,8 @@ export function useBoardTabs(): BoardTabs {
   return {
     openOverdueUnits: () =>
       navigation.navigate('Tabs', { screen: 'UnitsTab', params: { filter: 'overdue' } }),
-    openRequests: () => navigation.navigate('Tabs', { screen: 'RequestsTab' }),
-    openViolations: () => navigation.navigate('Tabs', { screen: 'ViolationsTab' }),
+    openRequests: () => navigation.navigate('Tabs', { screen: 'RequestsTab', params: { filter: 'open' } }),
+    openViolations: () =>
+      navigation.navigate('Tabs', { screen: 'ViolationsTab', params: { filter: 'awaiting_action' } }),
   };
 }

@@ -1,11 +1,11 @@
 import { formatUnitName, MAX_REQUEST_FILTER_COUNT, REQUEST_FILTERS, type RequestFilter } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
 import { RequestListRow } from '../../components/RequestListRow';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
+import type { TabScreenProps } from '../../navigation/stack';
 import { useOutboxItems } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { useMembership, type CurrentMembership } from '../../session/contexts';
@@ -28,12 +28,11 @@ function getCaption({ role, unit, units, communityName }: CurrentMembership): st
   return role === 'resident' && unit && units.length === 1 ? formatUnitName(unit.label) : communityName;
 }
 
-export function RequestsScreen(): ReactNode {
-  const navigation = useNavigation();
+export function RequestsScreen({ navigation, route }: TabScreenProps<'RequestsTab'>): ReactNode {
   const membership = useMembership();
   const isOnline = useIsOnline();
   const outboxItems = useOutboxItems();
-  const [filter, setFilter] = useState<RequestFilter>('open');
+  const filter = route.params?.filter ?? 'open';
   const [search, setSearch] = useState('');
   const { query, queuedRequests, counts } = useRequestList(filter, search);
   const isSearching = search !== '';
@@ -63,7 +62,11 @@ export function RequestsScreen(): ReactNode {
         <SearchField label="Search requests" onSearch={setSearch} />
       )}
       {!isSearching && !hasNoRequests && (
-        <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+        <FilterChips
+          options={filterOptions}
+          value={filter}
+          onChange={(value) => navigation.setParams({ filter: value })}
+        />
       )}
       <RejectedItems items={outboxItems} />
       {!hasData(query) && queuedRequests.length > 0 && (

@@ -1,5 +1,4 @@
 import { endpoints, type ViolationFilter } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,6 +8,7 @@ import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useLastDefined } from '../../components/use-last-defined';
 import { ViolationRow } from '../../components/ViolationRow';
+import type { TabScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { EmptyState, FilterChips, IconButton, SearchField, TabHeader } from '../../ui';
 
@@ -25,10 +25,9 @@ const EMPTY_TEXTS: Record<ViolationFilter, { title: string; message: string }> =
   done: { title: 'Nothing is finished yet.', message: 'Fixed and closed violations stay on record here.' },
 };
 
-export function ViolationsScreen(): ReactNode {
-  const navigation = useNavigation();
+export function ViolationsScreen({ navigation, route }: TabScreenProps<'ViolationsTab'>): ReactNode {
   const { communityName } = useMembership();
-  const [filter, setFilter] = useState<ViolationFilter>('awaiting_action');
+  const filter = route.params?.filter ?? 'awaiting_action';
   const [search, setSearch] = useState('');
   const query = useEndpointPages(endpoints.listViolations, search === '' ? { filter } : { search });
   const counts = useLastDefined(query.data?.[0].counts);
@@ -70,7 +69,7 @@ export function ViolationsScreen(): ReactNode {
                 { value: 'done', label: 'Done' },
               ]}
               value={filter}
-              onChange={setFilter}
+              onChange={(value) => navigation.setParams({ filter: value })}
             />
           )}
         </>
