@@ -26,13 +26,16 @@ async function copyToCache(uri: string): Promise<string> {
   return copy.localUri;
 }
 
-function convertToJpeg(uri: string): Promise<string> {
-  return Image.compress(uri, {
+/** Requests base64: for a URI, Android returns the source whenever the JPEG is larger, as it is for most HEIC files. */
+async function convertToJpeg(file: File): Promise<void> {
+  const jpegBase64 = await Image.compress(file.uri, {
     compressionMethod: 'auto',
     maxWidth: CONVERTED_IMAGE_EDGE_PIXELS,
     maxHeight: CONVERTED_IMAGE_EDGE_PIXELS,
     output: 'jpg',
+    returnableOutputType: 'base64',
   });
+  await file.write(jpegBase64, { encoding: 'base64' });
 }
 
 async function pickFile(kind: DocumentKind): Promise<PickedDocument> {
@@ -42,9 +45,10 @@ async function pickFile(kind: DocumentKind): Promise<PickedDocument> {
   if (picked.size !== null && picked.size > LIMITS.fileBytes) {
     return { uri: picked.uri, name, sizeBytes: picked.size };
   }
-  const localUri = await copyToCache(picked.uri);
-  const isHeic = /^image\/hei[cf]/.test(picked.type ?? '');
-  const file = new File(isHeic ? await convertToJpeg(localUri) : localUri);
+  const file = new File(await copyToCache(picked.uri));
+  if (/^image\/hei[cf]/.test(picked.type ?? '')) {
+    await convertToJpeg(file);
+  }
   const directory = getTransferDirectory(randomUUID());
   directory.create({ intermediates: true });
   await file.move(directory);

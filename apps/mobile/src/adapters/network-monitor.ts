@@ -6,8 +6,9 @@ import { createObservable } from '../observable';
 export function createNetworkMonitor(): NetworkMonitor {
   const connectivity = createObservable(true);
 
+  // Android's `isInternetReachable` stays false on a working network that blocks Google's connectivity check.
   function applyNetworkState(state: NetworkState): void {
-    connectivity.setValue(state.isConnected !== false && state.isInternetReachable !== false);
+    connectivity.setValue(state.isConnected !== false);
   }
 
   function readNetworkState(): void {

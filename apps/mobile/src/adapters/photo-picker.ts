@@ -1,7 +1,12 @@
 import { LIMITS } from '@hoa/contract';
 import { Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
-import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'react-native-image-picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type Asset,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
 import { PERMISSIONS, request as requestPermission, RESULTS } from 'react-native-permissions';
 import type { PhotoPicker } from '../interfaces/photo-picker';
 
@@ -18,8 +23,12 @@ function openLibrary(selectionLimit: number): Promise<ImagePickerResponse> {
   return launchImageLibrary({ mediaType: 'photo', selectionLimit, assetRepresentationMode: 'compatible' });
 }
 
-/** The `manual` method would enlarge a small photo. */
-function compressPhoto(uri: string): Promise<string> {
+function compressPhoto({ uri, width }: Asset): Promise<string> {
+  // iOS reports a failed iCloud download as an asset of width 0, on which the compressor would crash the app.
+  if (uri === undefined || width === 0) {
+    throw new Error(`The picked photo was not loaded: uri=${uri}, width=${width}`);
+  }
+  // The `manual` method would enlarge a small photo.
   return ImageCompressor.compress(uri, {
     compressionMethod: 'auto',
     maxWidth: LIMITS.photoEdgePixels,
@@ -39,8 +48,7 @@ export function createPhotoPicker(): PhotoPicker {
         throw new Error(`Image picker failed: errorCode=${errorCode}, errorMessage=${errorMessage}`);
       }
       // Before Android 13, the system's picker ignores `selectionLimit`.
-      const uris = assets.flatMap((asset) => asset.uri ?? []).slice(0, maxCount);
-      return { status: 'picked', uris: await Promise.all(uris.map(compressPhoto)) };
+      return { status: 'picked', uris: await Promise.all(assets.slice(0, maxCount).map(compressPhoto)) };
     },
   };
 }
