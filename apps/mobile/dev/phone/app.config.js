@@ -7,5 +7,6 @@ module.exports = {
   ...expo,
   name: `${expo.name} Dev`,
   ios: { ...expo.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
-  android: { ...expo.android, package: `${expo.android.package}.dev` },
+  // Gradle rejects a `googleServicesFile` that does not list the package, and the dev API sends no real push.
+  android: { ...expo.android, package: `${expo.android.package}.dev`, googleServicesFile: undefined },
 };
