@@ -8,10 +8,6 @@ export type RosterImportRoutes = {
 
 export const rosterImportScreens = (
   <>
-    <Stack.Screen
-      name="RosterImport"
-      component={RosterImportScreen}
-      options={getFormOptions('Import')}
-    />
+    <Stack.Screen name="RosterImport" component={RosterImportScreen} options={getFormOptions('Import')} />
   </>
 );
