@@ -26,6 +26,14 @@ describe("the board's refund", () => {
     expect(await listEntries(unit, 'charge')).toMatchObject([{ status: 'open', outstandingCents: 5000 }]);
   });
 
+  test('is titled "Refund" on the ledger', async () => {
+    const { board, unit, entryId } = await createPaidStripeUnit();
+
+    await board.call(endpoints.refundPayment, { ...REFUND, entryId });
+
+    expect(await listEntries(unit, 'reversal')).toMatchObject([{ title: 'Refund' }]);
+  });
+
   test('can void the charge too', async () => {
     const { board, unit, charge, entryId } = await createPaidStripeUnit();
 

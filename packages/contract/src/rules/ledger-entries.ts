@@ -32,6 +32,8 @@ interface TitleFields {
   type: ChargeType;
   memo: string;
   isOpeningBalance: boolean;
+  isAutomatic: boolean;
+  paymentRef: string | null;
   paymentMethod: PaymentMethod | null;
   periodStart: CalendarDate | null;
   periodEnd: CalendarDate | null;
@@ -42,6 +44,14 @@ function getChargeTitle({ type, memo, periodStart, periodEnd }: TitleFields): st
     return `${formatBillingPeriod({ periodStart, periodEnd })} dues`;
   }
   return type === 'other' && memo !== '' ? memo : CHARGE_TITLES[type];
+}
+
+function getReversalTitle({ isAutomatic, paymentRef, paymentMethod }: TitleFields): string {
+  const isBoardRefund = paymentRef !== null && !isAutomatic;
+  if (isBoardRefund) {
+    return 'Refund';
+  }
+  return paymentMethod === 'check' ? 'Returned check' : 'Payment returned';
 }
 
 /** Returns the name of `entry` on screens, statements and receipts. */
@@ -57,7 +67,7 @@ export function getLedgerEntryTitle(entry: TitleFields): string {
     case 'credit':
       return 'Credit';
     case 'reversal':
-      return entry.paymentMethod === 'check' ? 'Returned check' : 'Payment returned';
+      return getReversalTitle(entry);
   }
 }
 

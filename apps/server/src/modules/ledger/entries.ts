@@ -26,6 +26,7 @@ export const LEDGER_ENTRY_COLUMNS = [
   'paymentMethod',
   'paymentDetail',
   'receiptNumber',
+  'isAutomatic',
 ] as const;
 
 type LedgerEntryRow = Pick<Selectable<LedgerEntries>, (typeof LEDGER_ENTRY_COLUMNS)[number]>;
