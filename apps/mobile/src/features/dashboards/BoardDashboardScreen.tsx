@@ -56,10 +56,10 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       {setup && !setup.hasOtherMembers && <InviteCard inviteCode={dashboard.inviteCode} />}
       {setup && <SetupChecklist setup={setup} />}
       <DailyReportCard dashboard={dashboard} />
+      {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
       <OwnUnitAlerts balances={dashboard.balances} unreadNotices={dashboard.unreadNotices} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}
-      {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
       <OverdueAccounts overdue={dashboard.overdue} />
       <OpenRequests counts={dashboard.openRequestCounts} />
       <ViolationSections dashboard={dashboard} />
