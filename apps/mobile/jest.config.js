@@ -35,4 +35,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
