@@ -168,7 +168,7 @@ test('ReversePayment', async ({ openApp, server }) => {
 
 test('RecordPayment with the units and a choice of charges', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromDuesTab(page, RECORD_PAYMENT);
+  await openFromTab(page, 'Dues', ...RECORD_PAYMENT);
   await captureWithText(page, 'Who paid?', 'RecordPayment', 'units');
   await tapButton(page, /^7A/);
   await fillFields(page, { Amount: '200' });
@@ -185,7 +185,7 @@ test('RecordPayment after the first check', async ({ openApp, server }) => {
 
 test('RecordPayment without units', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openFromDuesTab(page, RECORD_PAYMENT);
+  await openFromTab(page, 'Dues', ...RECORD_PAYMENT);
   await captureWithText(page, 'Add your homes first', 'RecordPayment', 'empty');
 });
 
