@@ -1,8 +1,8 @@
 import type { EndpointRequest, endpoints, Instant } from '@hoa/contract';
-import { hash as hashPassword, verify as verifyPassword } from 'argon2';
 import type { AuthenticatedUser, Context } from '../../context';
 import type { Database } from '../../db/connection';
 import { UnauthorizedError, ValidationError } from '../../errors';
+import { hashPassword, verifyPassword } from './password-hashing';
 import { limitAttempts } from './rate-limits';
 import { lockUser } from './users';
 

@@ -1,7 +1,7 @@
 import type { EndpointRequest, endpoints, Session } from '@hoa/contract';
-import { hash as hashPassword, verify as verifyPassword } from 'argon2';
 import type { Context } from '../../context';
 import { UnauthorizedError } from '../../errors';
+import { hashPassword, verifyPassword } from './password-hashing';
 import { limitAttempts, limitAttemptsByAddress, resetAttempts } from './rate-limits';
 import { createSession } from './sessions';
 import { insertUser, lockUser } from './users';
