@@ -12,6 +12,8 @@ const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 20_000;
 /** Without TCP keep-alive, a query to a host that has disappeared would hold its connection forever. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
+/** The defaults suit long queries on spinning disks, and prefer sorting a whole history to reading an index. */
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -37,7 +39,7 @@ export async function connectDatabase(databaseUrl: string, logger: FastifyBaseLo
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: `-c TimeZone=UTC -c DateStyle=ISO ${PLANNER_OPTIONS}`,
   });
   // Without these listeners, a connection that the database closes would end the process.
   const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'Database connection lost');

@@ -17,7 +17,7 @@ const SCRIPT = `
     unique (community_id, id)
   );
   create index on announcements (community_id, sequence_number);
-  create index on announcements (community_id, pinned_until) where pinned_until is not null;
+  create index on announcements (community_id, sequence_number) where pinned_until is not null;
   create index on announcements (created_by);
 
   create table announcement_deliveries (

@@ -88,6 +88,12 @@ export async function lockOwnerships(transaction: Transaction, ownershipIds: str
     .execute();
 }
 
-export function listOpenOwnerships(database: Database, communityId: string): Promise<Ownership[]> {
-  return selectOwnerships(database, communityId).where('closedOn', 'is', null).orderBy('label').execute();
+/** Without `unitIds`, returns those of every unit. */
+export function listOpenOwnerships(
+  database: Database,
+  communityId: string,
+  unitIds?: string[],
+): Promise<Ownership[]> {
+  const query = selectOwnerships(database, communityId).where('closedOn', 'is', null).orderBy('label');
+  return (unitIds === undefined ? query : query.where(isAnyOf('unitId', unitIds))).execute();
 }

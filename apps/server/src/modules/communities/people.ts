@@ -10,7 +10,7 @@ import {
   type PersonFilter,
   type Role,
 } from '@hoa/contract';
-import { sql, type AliasedRawBuilder, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import * as v from 'valibot';
 import type { Database } from '../../db/connection';
@@ -21,7 +21,9 @@ import { NotFoundError } from '../../errors';
 import { isInvitable } from './invitees';
 import { selectActiveMembers } from './members';
 
-interface PersonRow extends Omit<Person, 'unit' | 'member'> {
+interface PersonRow extends Omit<Person, 'unit' | 'member' | 'isEmptyUnit'> {
+  /** Null for a unit without residents. */
+  personId: string | null;
   unitId: string | null;
   /** Empty for a member without a unit, who therefore sorts first. */
   unitLabel: string;
@@ -41,9 +43,9 @@ const FILTER_CONDITIONS: Record<PersonFilter, RawBuilder<SqlBool>> = {
 const sortTextField = createTextField(LIMITS.emailLength);
 const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
 
-function selectPersonRows(communityId: string): AliasedRawBuilder<PersonRow, 'people'> {
-  return sql<PersonRow>`(
-    select coalesce(residents.id, units.id) as id, residents.id is null as is_empty_unit,
+function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
+  return sql`(
+    select coalesce(residents.id, units.id) as id, residents.id as person_id,
       coalesce(residents.name, '') as name, residents.email, residents.phone, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
       units.id as unit_id, units.label as unit_label, residents.membership_id,
@@ -52,21 +54,31 @@ function selectPersonRows(communityId: string): AliasedRawBuilder<PersonRow, 'pe
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
     left join residents on residents.ownership_id = ownerships.id
     where units.community_id = ${communityId}
-    union all
-    select memberships.id, false as is_empty_unit, users.name, users.email, null as phone, null as invited_at,
-      false as is_former_member, false as is_invitable,
-      null as unit_id, '' as unit_label, memberships.id, memberships.role
-    from memberships
-    join users on users.id = memberships.user_id
-    where memberships.community_id = ${communityId} and memberships.status = 'active' and not exists (
-      select from residents
-      join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
-      where residents.membership_id = memberships.id
-    )
-  )`.as('people');
+  )`;
 }
 
-function selectPeople(database: Database, communityId: string): PeopleQuery {
+/** `not in` reads the roster once into a hash table, where `not exists` would search it for each member. */
+function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
+  return sql`(
+    select memberships.id, memberships.id as person_id, users.name, users.email, null as phone,
+      null::timestamptz as invited_at, false as is_former_member, false as is_invitable,
+      null::uuid as unit_id, '' as unit_label, memberships.id as membership_id, memberships.role as member_role
+    from memberships
+    join users on users.id = memberships.user_id
+    where memberships.community_id = ${communityId} and memberships.status = 'active' and memberships.id not in (
+      select membership_id from residents
+      where community_id = ${communityId} and membership_id is not null and ownership_id not in (
+        select id from ownerships where community_id = ${communityId} and closed_on is not null
+      )
+    )
+  )`;
+}
+
+function selectPersonRows(communityId: string): RawBuilder<PersonRow> {
+  return sql`(${selectRosterRows(communityId)} union all ${selectMembersWithoutUnit(communityId)})`;
+}
+
+function selectPeople(database: Database, communityId: string, rows: RawBuilder<PersonRow>): PeopleQuery {
   const member = selectActiveMembers(database, communityId).where(
     'memberships.id',
     '=',
@@ -76,8 +88,9 @@ function selectPeople(database: Database, communityId: string): PeopleQuery {
     case when unit_id is not null then json_build_object('id', unit_id, 'label', unit_label) end
   `;
   return database
-    .selectFrom(selectPersonRows(communityId))
-    .select(['id', 'isEmptyUnit', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
+    .selectFrom(rows.as('people'))
+    .select(sql<boolean>`person_id is null`.as('isEmptyUnit'))
+    .select(['id', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 
@@ -95,33 +108,41 @@ export async function listPeople(
   { cursor, limit, search, filter }: EndpointRequest<typeof endpoints.listPeople>,
 ): Promise<Page<Person>> {
   const sortKey = decodeCursor(sortKeySchema, cursor);
-  let query = selectPeople(database, communityId).where(FILTER_CONDITIONS[filter]);
-  if (search !== '') {
-    query = query.where(matchesSearch(search));
+  function listMatches(rows: RawBuilder<PersonRow>): Promise<Person[]> {
+    let query = selectPeople(database, communityId, rows).where(FILTER_CONDITIONS[filter]);
+    if (search !== '') {
+      query = query.where(matchesSearch(search));
+    }
+    if (sortKey !== undefined) {
+      // The second condition implies the first, but only the first can use the label index.
+      query = query
+        .where('unitLabel', '>=', sortKey[0])
+        .where(sql<SqlBool>`(unit_label, name, id) > (${sql.join(sortKey)})`);
+    }
+    return query
+      .orderBy('unitLabel')
+      .orderBy('name')
+      .orderBy('id')
+      .limit(limit + 1)
+      .execute();
   }
-  if (sortKey !== undefined) {
-    query = query.where(sql<SqlBool>`(unit_label, name, id) > (${sql.join(sortKey)})`);
-  }
-  const rows = await query
-    .orderBy('unitLabel')
-    .orderBy('name')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, ({ unit, name, id }) => [unit?.label ?? '', name, id]);
+  const rows = await Promise.all([
+    listMatches(selectMembersWithoutUnit(communityId)),
+    listMatches(selectRosterRows(communityId)),
+  ]);
+  return createPage(rows.flat(), limit, ({ unit, name, id }) => [unit?.label ?? '', name, id]);
 }
 
 export function getPerson(database: Database, communityId: string, personId: string): Promise<Person> {
-  return selectPeople(database, communityId)
-    .where('id', '=', personId)
-    .where('isEmptyUnit', '=', false)
+  return selectPeople(database, communityId, selectPersonRows(communityId))
+    .where('personId', '=', personId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
 /** A board member with several units has several rows, but counts once under `board`. */
 export async function countPeople(database: Database, communityId: string): Promise<MemberSummary['counts']> {
   const { all, board, onApp } = await database
-    .selectFrom(selectPersonRows(communityId))
+    .selectFrom(selectPersonRows(communityId).as('people'))
     .select(({ fn }) => [
       fn.countAll<number>().as('all'),
       fn.count<number>('membershipId').distinct().filterWhere(FILTER_CONDITIONS.board).as('board'),

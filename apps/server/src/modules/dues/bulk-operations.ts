@@ -5,19 +5,17 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { NotFoundError, ValidationError } from '../../errors';
 import { listOpenOwnerships, lockCommunity, type Ownership } from '../communities';
 
-function filterOwnerships(ownerships: Ownership[], selection: UnitSelection): Ownership[] {
-  if (selection.type === 'all') {
-    return ownerships;
-  }
-  if (selection.type === 'dues') {
-    return ownerships.filter((ownership) => ownership.duesCents === selection.duesCents);
-  }
-  const unitIds = new Set(selection.unitIds);
-  const selectedOwnerships = ownerships.filter((ownership) => unitIds.has(ownership.unitId));
-  if (selectedOwnerships.length < unitIds.size) {
+async function listSelectedOwnerships(
+  database: Database,
+  communityId: string,
+  selection: UnitSelection,
+): Promise<Ownership[]> {
+  const unitIds = selection.type === 'units' ? selection.unitIds : undefined;
+  const ownerships = await listOpenOwnerships(database, communityId, unitIds);
+  if (ownerships.length < new Set(unitIds).size) {
     throw new NotFoundError();
   }
-  return selectedOwnerships;
+  return ownerships.filter(({ duesCents }) => selection.type !== 'dues' || duesCents === selection.duesCents);
 }
 
 /** Calls `applyChange` with the open ownerships of the selected units, under the community lock, once per `id`. */
@@ -37,7 +35,7 @@ export function runBulkOperation(
         .executeTakeFirstOrThrow();
     }
     await lockCommunity(transaction, communityId);
-    const ownerships = filterOwnerships(await listOpenOwnerships(transaction, communityId), selection);
+    const ownerships = await listSelectedOwnerships(transaction, communityId, selection);
     if (ownerships.length === 0) {
       throw new ValidationError({ selection: NO_UNITS_SELECTED_MESSAGE });
     }

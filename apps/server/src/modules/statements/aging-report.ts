@@ -67,8 +67,6 @@ function selectAgingAccounts(
       selectOwnerNames('ownerships.id').as('ownerNames'),
       sql<boolean>`closed_on is not null`.as('isFormerOwner'),
     ])
-    .where('units.communityId', '=', member.communityId)
-    .where('ownerships.communityId', '=', member.communityId)
     .orderBy(sortKey);
 }
 

@@ -19,11 +19,8 @@ import { selectIsAutopayEnrolled } from '../autopay';
 import { selectResidents } from '../communities';
 import { selectAccountBalances } from '../ledger';
 
-type UnitQuery = SelectQueryBuilder<
-  DB,
-  'units',
-  Omit<Unit, 'residents' | 'lastPaidOn' | 'isAutopayEnrolled'>
->;
+type UnitQuery = SelectQueryBuilder<DB, 'units' | 'ownerships', Unit>;
+type UnitListRequest = EndpointRequest<typeof endpoints.listUnits>;
 
 const balanceCents = sql<number>`coalesce(balances.balance_cents, 0)`;
 const daysOverdue = sql<number>`coalesce(balances.days_overdue, 0)`;
@@ -36,29 +33,45 @@ const FILTER_CONDITIONS: Record<UnitFilter, RawBuilder<SqlBool>> = {
 };
 
 const sortKeySchema = v.object({ daysOverdue: v.pipe(v.number(), v.safeInteger()), label: unitFields.label });
+const START_OF_LIST = { daysOverdue: Number.MAX_SAFE_INTEGER, label: '' };
 
-function selectUnits(database: Database, member: Member): UnitQuery {
+const lastPaidOn = sql<string | null>`(
+  select max(posted_on) from ledger_entries
+  where ownership_id = ownerships.id and kind = 'payment' and voided_at is null and reversed_cents < amount_cents
+)`;
+
+/** The caller joins `balances`. */
+function selectUnitColumns(database: Database): UnitQuery {
   return database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
-    .leftJoin(selectAccountBalances(database, member).as('balances'), 'balances.ownershipId', 'ownerships.id')
     .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents'])
-    .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue')])
-    .where('units.communityId', '=', member.communityId)
-    .where('ownerships.communityId', '=', member.communityId)
+    .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
+    .select(selectResidents('ownerships.id').as('residents'))
+    .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
     .where('ownerships.closedOn', 'is', null);
 }
 
-function selectUnitsWithResidents(database: Database, member: Member): SelectQueryBuilder<DB, 'units', Unit> {
-  const lastPaidOn = sql<string | null>`(
-    select max(posted_on) from ledger_entries
-    where ownership_id = ownerships.id and kind = 'payment' and voided_at is null and reversed_cents < amount_cents
-  )`;
-  return selectUnits(database, member).select([
-    selectResidents('ownerships.id').as('residents'),
-    lastPaidOn.as('lastPaidOn'),
-    selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'),
-  ]);
+/** With a plain join, a plan made for a small community would sum every balance again for each unit. */
+function selectAllUnits(database: Database, member: Member): UnitQuery {
+  const balance = selectAccountBalances(database, member).where(
+    'ownershipId',
+    '=',
+    sql.ref<string>('ownerships.id'),
+  );
+  return selectUnitColumns(database)
+    .leftJoinLateral(balance.as('balances'), (join) => join.onTrue())
+    .where('units.communityId', '=', member.communityId);
+}
+
+function selectOverdueUnits(database: Database, member: Member): UnitQuery {
+  return selectUnitColumns(database)
+    .innerJoin(
+      selectAccountBalances(database, member).as('balances'),
+      'balances.ownershipId',
+      'ownerships.id',
+    )
+    .where(FILTER_CONDITIONS.overdue);
 }
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
@@ -69,50 +82,64 @@ function matchesSearch(search: string): RawBuilder<SqlBool> {
   )`;
 }
 
+function listMatches(
+  query: UnitQuery,
+  { filter, search }: UnitListRequest,
+  rowCount: number,
+): Promise<Unit[]> {
+  return (search === '' ? query : query.where(matchesSearch(search)))
+    .where(FILTER_CONDITIONS[filter])
+    .orderBy('label')
+    .limit(rowCount)
+    .execute();
+}
+
+/** Overdue units have their own query, so that the others are read from the label index and never sorted. */
 export async function listUnits(
   database: Database,
   member: Member,
-  { cursor, limit, search, filter, sort }: EndpointRequest<typeof endpoints.listUnits>,
+  request: UnitListRequest,
 ): Promise<Page<Unit>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
-  let query = selectUnitsWithResidents(database, member).where(FILTER_CONDITIONS[filter]);
-  if (search !== '') {
-    query = query.where(matchesSearch(search));
-  }
+  const { cursor, limit, sort } = request;
+  const sortKey = decodeCursor(sortKeySchema, cursor) ?? START_OF_LIST;
+  const rows: Unit[] = [];
+  let unitsByLabel = selectAllUnits(database, member);
+  let lastLabel = sortKey.label;
   if (sort === 'overdue') {
-    query = query.orderBy(daysOverdue, 'desc');
+    unitsByLabel = unitsByLabel.where(sql<SqlBool>`${FILTER_CONDITIONS.overdue} is not true`);
   }
-  if (sortKey !== undefined) {
-    query = query.where(
-      sort === 'overdue'
-        ? sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`
-        : sql<SqlBool>`label > ${sortKey.label}`,
+  if (sort === 'overdue' && sortKey.daysOverdue > 0) {
+    const overdueUnits = selectOverdueUnits(database, member)
+      .where(sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`)
+      .orderBy(daysOverdue, 'desc');
+    rows.push(...(await listMatches(overdueUnits, request, limit + 1)));
+    lastLabel = START_OF_LIST.label;
+  }
+  if (rows.length <= limit) {
+    rows.push(
+      ...(await listMatches(unitsByLabel.where('label', '>', lastLabel), request, limit + 1 - rows.length)),
     );
   }
-  const rows = await query
-    .orderBy('label')
-    .limit(limit + 1)
-    .execute();
   return createPage(rows, limit, (unit) => ({ daysOverdue: unit.daysOverdue, label: unit.label }));
 }
 
 export async function countUnitsByFilter(database: Database, member: Member): Promise<UnitSummary['counts']> {
-  const countMatches = (filter: UnitFilter): RawBuilder<number> =>
-    sql`count(*) filter (where ${FILTER_CONDITIONS[filter]})`;
-  const { paidUp, ...counts } = await selectUnits(database, member)
-    .clearSelect()
-    .select([
-      countMatches('all').as('all'),
-      countMatches('overdue').as('overdue'),
-      countMatches('paid_up').as('paidUp'),
-      countMatches('credit').as('credit'),
+  const { withBalance, ...counts } = await database
+    .selectFrom(selectAccountBalances(database, member).as('balances'))
+    .innerJoin('ownerships', 'ownerships.id', 'balances.ownershipId')
+    .select(({ fn }) => [
+      sql<number>`(select count(*) from units where community_id = ${member.communityId})`.as('all'),
+      fn.countAll<number>().as('withBalance'),
+      fn.countAll<number>().filterWhere(FILTER_CONDITIONS.overdue).as('overdue'),
+      fn.countAll<number>().filterWhere(FILTER_CONDITIONS.credit).as('credit'),
     ])
+    .where('closedOn', 'is', null)
     .executeTakeFirstOrThrow();
-  return { ...counts, paid_up: paidUp };
+  return { ...counts, paid_up: counts.all - withBalance };
 }
 
 export function getUnit(database: Database, member: Member, unitId: string): Promise<Unit> {
-  return selectUnitsWithResidents(database, member)
+  return selectAllUnits(database, member)
     .where('units.id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
