@@ -136,6 +136,14 @@ describe('XLSX', () => {
     await expect(readXlsxSheets(await createWorkbookWithRow(rowXml))).rejects.toThrow('too large to open');
   });
 
+  test('refuses a sheet of 30,000 rows before parsing its cells', async () => {
+    const unparsableRow = '<row><c t="unknown"><v>1</v></c></row>';
+
+    const workbook = await createWorkbookWithRow(unparsableRow.repeat(30_000));
+
+    await expect(readXlsxSheets(workbook)).rejects.toThrow('at most 20,000 rows');
+  });
+
   test('refuses a truncated workbook', async () => {
     const workbook = await createWorkbook({ Owners: [HEADER] });
 

@@ -1,12 +1,11 @@
 import { isUtf8 } from 'node:buffer';
-import { LIMITS } from '@hoa/contract';
 import { maxBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { countHeaderKinds } from '../columns/headers';
 import {
   createFileError,
   createSheetRow,
-  HEADER_SEARCH_ROW_COUNT,
+  MAX_SHEET_ROW_COUNT,
   ROW_LIMIT_MESSAGE,
   type Sheet,
   type SheetRow,
@@ -51,7 +50,7 @@ export function readCsvSheet(bytes: Buffer): Sheet {
       if (row !== null) {
         rows.push(row);
       }
-      if (rows.length > HEADER_SEARCH_ROW_COUNT + LIMITS.rosterRowCount) {
+      if (rows.length > MAX_SHEET_ROW_COUNT) {
         throw createFileError(ROW_LIMIT_MESSAGE);
       }
     },

@@ -3,7 +3,14 @@ import { mapValues, sumBy } from 'es-toolkit';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type Row } from 'read-excel-file/universal';
 import { HttpError } from '../../../errors';
-import { createFileError, createSheetRow, type Cell, type Sheet } from './sheet';
+import {
+  createFileError,
+  createSheetRow,
+  MAX_SHEET_ROW_COUNT,
+  ROW_LIMIT_MESSAGE,
+  type Cell,
+  type Sheet,
+} from './sheet';
 import { listPaddedWidths, padFormattedIntegers } from './zero-padding';
 
 const MAX_EXPANDED_BYTES = 32 * 1024 * 1024;
@@ -13,6 +20,7 @@ const ROW_OVERHEAD_CELL_COUNT = 10;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 /** The `r` attribute of a row (`7`) or cell (`B7`). Any other value matches with no groups. */
 const POSITION_PATTERN = /(?<!xmlns)[\s:]r\s*=\s*["'](?:([A-Z]*)(\d+)["'])?/g;
+const CELL_VALUE_PATTERN = /<(?:\w+:)?(?:v>[^<]|is>)/;
 
 const TOO_LARGE_MESSAGE =
   'This workbook is too large to open: over 32 MB unpacked, or over 2 million cells. Copy the owner list into a new workbook, or save it as CSV.';
@@ -57,7 +65,11 @@ function countGridCells(sheetXml: string): number {
   return rowCount * (columnCount + ROW_OVERHEAD_CELL_COUNT);
 }
 
-/** Returns an uncompressed copy of the workbook, once it is known to fit in memory. */
+function countFilledRows(sheetXml: string): number {
+  return sheetXml.split(/<\/(?:\w+:)?row>/).filter((rowXml) => CELL_VALUE_PATTERN.test(rowXml)).length;
+}
+
+/** Returns an uncompressed copy of the workbook, once it is known to be within the limits. */
 function prepareWorkbook(bytes: Buffer): Blob {
   const originalParts = extractXmlParts(bytes);
   const paddedWidths = listPaddedWidths(originalParts['xl/styles.xml'] ?? '');
@@ -65,6 +77,9 @@ function prepareWorkbook(bytes: Buffer): Blob {
   const sheetParts = Object.values(parts).filter((xml) => xml.includes('sheetData'));
   if (sumBy(sheetParts, countGridCells) > MAX_GRID_CELL_COUNT) {
     throw createFileError(TOO_LARGE_MESSAGE);
+  }
+  if (sheetParts.some((xml) => countFilledRows(xml) > MAX_SHEET_ROW_COUNT)) {
+    throw createFileError(ROW_LIMIT_MESSAGE);
   }
   const encodedParts = mapValues(parts, (xml) => strToU8(xml));
   return new Blob([zipSync(encodedParts, { level: 0 })]);

@@ -1,4 +1,4 @@
-import { LIMITS } from '@hoa/contract';
+import { formatNumber, LIMITS } from '@hoa/contract';
 import { ValidationError } from '../../../errors';
 
 const MAX_COLUMN_COUNT = 200;
@@ -7,7 +7,10 @@ const MAX_EXCERPT_LENGTH = 60;
 /** The header must be among this many non-empty rows at the top of a sheet. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
-export const ROW_LIMIT_MESSAGE = `A spreadsheet can have at most ${LIMITS.rosterRowCount.toLocaleString('en-US')} rows. Split it into smaller files.`;
+/** A sheet with more non-empty rows exceeds the row limit wherever its header is. */
+export const MAX_SHEET_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + LIMITS.rosterRowCount;
+
+export const ROW_LIMIT_MESSAGE = `A spreadsheet can have at most ${formatNumber(LIMITS.rosterRowCount)} rows. Split it into smaller files.`;
 
 /** Only XLSX has numeric cells. An empty cell is an empty string. */
 export type Cell = string | number;
