@@ -1,4 +1,5 @@
 import { pickBy } from 'es-toolkit';
+import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
 import { ConfigurationError } from './errors';
 
@@ -12,6 +13,10 @@ export const portSetting = v.pipe(
   v.transform(Number),
   v.maxValue(MAX_PORT, 'must be a port number'),
 );
+
+function isProxyAddress(text: string): boolean {
+  return text === 'loopback' || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
+}
 
 const productionFieldsSchema = v.object({
   DATABASE_URL: textSetting,
@@ -27,6 +32,7 @@ const productionFieldsSchema = v.object({
     v.pipe(
       v.string(),
       v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
+      v.everyItem(isProxyAddress, 'must list IP addresses, CIDR ranges or loopback'),
     ),
     'loopback',
   ),

@@ -22,6 +22,10 @@ test('removes the trailing slash of PUBLIC_URL', () => {
 test.each([
   [{ PORT: '70000' }, 'PORT must be a port number'],
   [{ PUBLIC_URL: 'hoa.example.com:3000' }, 'PUBLIC_URL must start with https:// or http://'],
+  [
+    { TRUSTED_PROXIES: '10.0.0.0/8, nginx' },
+    'TRUSTED_PROXIES must list IP addresses, CIDR ranges or loopback',
+  ],
   [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET must have at least 32 characters'],
   [{ SMTP_USER: 'board' }, 'SMTP_PASSWORD must be set together with SMTP_USER'],
   [{ STRIPE_PUBLISHABLE_KEY: 'sk_test_secret' }, 'STRIPE_PUBLISHABLE_KEY must start with pk_'],
