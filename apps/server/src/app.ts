@@ -26,6 +26,14 @@ function closeConnectionsAfterResponses(app: FastifyInstance): void {
   });
 }
 
+/** Many HTTP clients declare JSON on every request, and Fastify's own parser refuses one without a body. */
+function acceptEmptyJsonBodies(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+}
+
 export async function createApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.logger,
@@ -38,6 +46,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
     throw new NotFoundError();
   });
   closeConnectionsAfterResponses(app);
+  acceptEmptyJsonBodies(app);
   app.decorateRequest('caller');
   await app.register(multipart, {
     limits: { fileSize: LIMITS.fileBytes, files: 1, fields: MAX_UPLOAD_FIELD_COUNT },

@@ -16,6 +16,18 @@ test('answers malformed JSON without echoing it', async () => {
   expect(response.json()).toEqual({ code: 'malformed_request', message: "We couldn't read that request." });
 });
 
+test('accepts a JSON content type without a body', async () => {
+  const { server, id, board } = await createCommunity(await createTestServer());
+
+  const response = await server.app.inject({
+    method: 'POST',
+    url: `/communities/${id}/daily-reports`,
+    headers: { authorization: `Bearer ${board.accessToken}`, 'content-type': 'application/json' },
+  });
+
+  expect(response.statusCode).toBe(200);
+});
+
 test('gives a message for each invalid field', async () => {
   const server = await createTestServer();
 
