@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { isCalendarDate, isTimeZone } from './rules/calendar-dates';
 import { LIMITS } from './rules/limits';
 import { formatCents } from './rules/money';
+import { formatNumber } from './rules/text';
 
 // These schemas validate requests. Their messages appear under form fields.
 
@@ -12,7 +13,7 @@ export function createTextField(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string('Enter some text.'),
     v.trim(),
-    v.maxLength(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`),
+    v.maxLength(maxLength, `Use at most ${formatNumber(maxLength)} characters.`),
     v.check((text) => !/[\0\uD800-\uDFFF]/u.test(text), "This has a character that can't be saved."),
   );
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 const LIMIT_MESSAGE = `Use a limit from 1 to ${MAX_PAGE_SIZE}.`;

@@ -62,7 +62,6 @@ const rsvpSchema = v.object({
   unitLabels: v.array(v.string()),
   answer: v.picklist(RSVP_ANSWERS),
 });
-export type Rsvp = v.InferOutput<typeof rsvpSchema>;
 
 export const eventEndpoints = defineEndpoints({
   listEvents: {

@@ -24,7 +24,7 @@ export type RequestSummary = v.InferOutput<typeof requestSummarySchema>;
 export const openRequestCountsSchema = v.object({ submitted: v.number(), inProgress: v.number() });
 export type OpenRequestCounts = v.InferOutput<typeof openRequestCountsSchema>;
 
-export const requestListItemSchema = v.object({
+const requestListItemSchema = v.object({
   ...requestSummarySchema.entries,
   photos: v.array(photoSchema),
 });

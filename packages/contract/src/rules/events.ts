@@ -21,7 +21,7 @@ interface EventTimes {
   end: Instant;
 }
 
-/** A member who is already going keeps their place at a full event. */
+/** Also true at a full event when `myAnswer` is already yes. */
 export function canAttendEvent({ capacity, attendeeCount, myAnswer }: Attendance): boolean {
   return capacity === null || attendeeCount < capacity || myAnswer === 'yes';
 }

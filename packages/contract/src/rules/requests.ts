@@ -63,7 +63,7 @@ export interface RequestTransition {
 }
 
 /** When two rows match a caller, the first applies: a board member withdraws their own request. */
-export const REQUEST_TRANSITIONS: readonly RequestTransition[] = [
+const REQUEST_TRANSITIONS: readonly RequestTransition[] = [
   { event: 'start', from: 'submitted', to: 'in_progress', actor: 'board' },
   { event: 'withdraw', from: 'submitted', to: 'closed', actor: 'creator' },
   { event: 'close_duplicate', from: 'submitted', to: 'closed', actor: 'board' },

@@ -6,6 +6,7 @@ import {
   formatUnitName,
   getCalendarDate,
   isPastCureDate,
+  joinDetails,
   type CalendarDate,
   type CommunityEvent,
   type CureDeadline,
@@ -29,10 +30,6 @@ interface ZonedDate {
   timeZone: string;
 }
 
-function joinDetails(...details: (string | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 function countDaysSince(instant: Instant, { today, timeZone }: ZonedDate): number {
   return countDaysBetween(getCalendarDate(instant, timeZone), today);
 }
@@ -52,10 +49,10 @@ export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): Ne
     refId: violation.id,
     recordStatus: violation.status,
     title: violation.category,
-    detail: joinDetails(
+    detail: joinDetails([
       formatUnitName(violation.unitLabel),
       `${isPassed ? 'fix was due' : 'fix due'} ${formatAge(ageDays)}`,
-    ),
+    ]),
     ageDays: Math.max(ageDays, 0),
   };
 }
@@ -66,11 +63,11 @@ export function buildOverdueItem(account: OverdueAccount): NewItem {
     refId: account.unitId,
     ownershipId: account.ownershipId,
     title: `${formatCents(account.overdueCents)} overdue`,
-    detail: joinDetails(
+    detail: joinDetails([
       formatUnitName(account.unitLabel),
       account.isFormerOwner && 'former owner',
       formatCount(account.daysOverdue, 'day'),
-    ),
+    ]),
     ageDays: account.daysOverdue,
   };
 }
@@ -86,10 +83,10 @@ export function buildRequestItem(
     refId: request.id,
     recordStatus: request.status,
     title: request.title,
-    detail: joinDetails(
+    detail: joinDetails([
       request.unitLabel === null ? 'Common area' : formatUnitName(request.unitLabel),
       kind === 'new_request' ? `reported ${formatAge(ageDays)}` : `open ${formatCount(ageDays, 'day')}`,
-    ),
+    ]),
     ageDays,
   };
 }
@@ -99,7 +96,7 @@ export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): Ne
     kind: 'notice_to_mail',
     refId: notice.id,
     title: `Notice: ${notice.category}`,
-    detail: joinDetails(formatUnitName(notice.unitLabel), 'Needs mailing'),
+    detail: joinDetails([formatUnitName(notice.unitLabel), 'Needs mailing']),
     ageDays: countDaysBetween(notice.issuedOn, today),
   };
 }
@@ -110,7 +107,7 @@ export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): N
     kind: 'join_request',
     refId: joinRequest.id,
     title: 'Request to join',
-    detail: joinDetails(formatUnitName(joinRequest.unitLabel), `asked ${formatAge(ageDays)}`),
+    detail: joinDetails([formatUnitName(joinRequest.unitLabel), `asked ${formatAge(ageDays)}`]),
     ageDays,
   };
 }
@@ -121,10 +118,10 @@ export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): 
     refId: event.id,
     recordStatus: event.status,
     title: event.title,
-    detail: joinDetails(
+    detail: joinDetails([
       formatInstant(event.start, timeZone, 'weekday'),
       event.published ? formatInstant(event.start, timeZone, 'time') : 'Not published yet',
-    ),
+    ]),
     ageDays: 0,
   };
 }

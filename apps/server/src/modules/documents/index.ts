@@ -1,3 +1,3 @@
-export { hasBylaws, listDocumentFiles, listRecentDocuments } from './queries';
+export { hasBylaws, listRecentDocuments } from './queries';
 export { documentRoutes } from './routes';
 export { createMinutesDocument } from './service';

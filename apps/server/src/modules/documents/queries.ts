@@ -105,11 +105,6 @@ export async function listRecentDocuments(
   return rows.map((row) => addUrl(member, row));
 }
 
-/** Returns every document that `member` may see, each with its `path` in the file store. */
-export function listDocumentFiles(database: Database, member: Member): Promise<DocumentRow[]> {
-  return selectDocuments(database, member).execute();
-}
-
 export async function getDocument(
   database: Database,
   member: Member,

@@ -14,7 +14,7 @@ function describeChange(event: CommunityEvent, timeZone: string): { title: strin
   return { title: `Changed: ${event.title}`, body: `It is now on ${date}, ${times}${location}.` };
 }
 
-/** Tells those who are going that `event` was canceled, or has a new time or location. */
+/** Notifies the users who answered yes that `event` was canceled, or has a new time or location. */
 export async function notifyAttendees(
   transaction: Transaction,
   jobQueue: JobQueue,

@@ -68,7 +68,7 @@ export async function listEvents(
 }
 
 interface UpcomingEventFilter {
-  /** `draft` and `any` are for the board's eyes only. */
+  /** `draft` and `any` include drafts, which only the board may see. */
   status: 'scheduled' | 'draft' | 'any';
   /** Keeps events that start no later than this many calendar days after `actor.today`. */
   withinDayCount?: number;

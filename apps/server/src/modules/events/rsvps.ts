@@ -77,7 +77,7 @@ export async function listRsvps(
   return { ...createPage(await query.execute(), limit, ({ answer, name, id }) => [answer, name, id]), event };
 }
 
-/** Frees the places of a user who leaves or is removed from the community. */
+/** Call when `userId` leaves or is removed, so that their answers stop counting toward capacity. */
 export async function deleteRsvpsOfUser(
   transaction: Transaction,
   communityId: string,

@@ -1,12 +1,4 @@
 export { buildPhoto } from './photo-urls';
 export { deleteOrphanedFiles } from './cleanup';
-export {
-  insertFile,
-  openDownload,
-  openPhotoDownload,
-  releaseFiles,
-  storeFile,
-  writeFile,
-  type StoredFile,
-} from './storage';
+export { insertFile, openDownload, openPhotoDownload, releaseFiles, storeFile, writeFile } from './storage';
 export { readDocumentUpload, readPhotoUpload } from './uploads';

@@ -17,7 +17,7 @@ import { deleteJoinRequest, selectJoinRequestKeys } from './queries';
 import { deleteRemoval } from './removals';
 
 /** Deletes the request and returns what it asked for. Of two concurrent decisions, the second throws. */
-async function takeJoinRequest(
+async function consumeJoinRequest(
   transaction: Transaction,
   member: Member,
   joinRequestId: string,
@@ -37,7 +37,7 @@ function describeAttempt({ user, unitLabel }: JoinAttempt): string {
 
 export function approveJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const attempt = await takeJoinRequest(transaction, member, joinRequestId);
+    const attempt = await consumeJoinRequest(transaction, member, joinRequestId);
     await lockOwnerships(transaction, [attempt.ownershipId]);
     const membershipId = await activateMembership(transaction, attempt);
     await linkApprovedMember(transaction, { ...attempt, membershipId }, attempt.ownershipId);
@@ -49,7 +49,7 @@ export function approveJoinRequest(context: Context, member: Member, joinRequest
 
 export function declineJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const attempt = await takeJoinRequest(transaction, member, joinRequestId);
+    const attempt = await consumeJoinRequest(transaction, member, joinRequestId);
     await markJoinDeclined(transaction, attempt);
     await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
     await enqueueNotification(transaction, context.jobQueue, buildDeclinedNotification(attempt));

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatUnitName,
   getCalendarDate,
+  joinDetails,
   type AgendaItem,
   type RequestCategory,
 } from '@hoa/contract';
@@ -19,10 +20,6 @@ const MIN_DAYS_OVERDUE = 61;
 const PUBLIC_REQUEST_CATEGORIES: RequestCategory[] = ['common_area', 'landscaping'];
 
 export type OpenItem = Omit<AgendaItem, 'id' | 'note' | 'isConfidential'>;
-
-function joinDetails(details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 async function listRequestItems(database: Database, member: Member): Promise<OpenItem[]> {
   const requests = await listOpenRequests(database, { communityId: member.communityId });

@@ -3,6 +3,7 @@ import {
   formatInstant,
   formatMeetingTitle,
   formatNames,
+  joinDetails,
   MOTION_RESULT_LABELS,
   type PublicMinutes,
 } from '@hoa/contract';
@@ -53,8 +54,8 @@ export async function renderMinutesPdf(
   const { date, location } = minutes;
   const suffix = variant === 'preview' ? ' (draft)' : '';
   const title = `Minutes of ${formatInstant(date, timeZone, 'long')}${suffix}`;
-  const facts = [formatInstant(date, timeZone, 'full'), formatInstant(date, timeZone, 'time'), location];
-  const closing =
+  const details = [formatInstant(date, timeZone, 'full'), formatInstant(date, timeZone, 'time'), location];
+  const closingText =
     variant === 'preview'
       ? 'This is a draft. The board has not published it.'
       : `Published on ${formatDate(today, 'long')} by the board of ${name}.`;
@@ -62,10 +63,10 @@ export async function renderMinutesPdf(
     {
       type: 'title',
       text: `Minutes of the ${formatMeetingTitle(date, timeZone)}${suffix}`,
-      subtitle: compact(facts).join(' · '),
+      subtitle: joinDetails(details),
     },
     ...buildBody(minutes),
-    { type: 'paragraph', style: 'caption', text: closing },
+    { type: 'paragraph', style: 'caption', text: closingText },
   ];
   const letter = { sender: { name, address: mailingAddress ?? '' }, footer: title, blocks };
   return { title, pdf: await renderPdf({ title, createdAt: now, letters: [letter] }) };

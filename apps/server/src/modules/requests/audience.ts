@@ -2,7 +2,7 @@ import type { Member } from '../../context';
 import type { Audience } from '../notifications';
 import type { RequestRecord } from './access';
 
-/** The board hears of what the household does, and the household of what the board does. */
+/** Returns the board for a change by an owner or to a common-area request, and otherwise the ownership. */
 export function getAudience(author: Member, { ownershipId, createdBy }: RequestRecord): Audience {
   if (ownershipId === null || author.role === 'resident') {
     return { type: 'board' };

@@ -18,7 +18,7 @@ async function listPhotoIds(transaction: Transaction, requestId: string): Promis
 }
 
 /** A closed request still takes photos, because one may have been queued before it closed. */
-export async function addPhoto(
+export async function uploadRequestPhoto(
   { database, fileStore }: Context,
   member: Member,
   requestId: string,
@@ -52,7 +52,7 @@ export async function addPhoto(
   return buildPhoto(endpoints.downloadRequestPhoto, { communityId, requestId, photoId: id });
 }
 
-export async function downloadPhoto(
+export async function downloadRequestPhoto(
   { database, fileStore }: Context,
   member: Member,
   { requestId, photoId }: PathParameters<typeof endpoints.downloadRequestPhoto>,

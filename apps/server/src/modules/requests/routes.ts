@@ -4,7 +4,7 @@ import { assignRequest, listAssigneeNames } from './assignees';
 import { createComment } from './comments';
 import { getRequestDetail } from './detail';
 import { listRequests } from './list';
-import { addPhoto, downloadPhoto } from './photos';
+import { downloadRequestPhoto, uploadRequestPhoto } from './photos';
 import { changeRequestStatus } from './status';
 import { createRequest } from './submission';
 
@@ -29,9 +29,9 @@ export const requestRoutes: Route[] = [
     createComment(context, member, params.requestId, input),
   ),
   defineRoute(endpoints.uploadRequestPhoto, (context, { member, params, input, file }) =>
-    addPhoto(context, member, params.requestId, { ...input, file }),
+    uploadRequestPhoto(context, member, params.requestId, { ...input, file }),
   ),
   defineRoute(endpoints.downloadRequestPhoto, (context, { member, params, input }) =>
-    downloadPhoto(context, member, params, input.size),
+    downloadRequestPhoto(context, member, params, input.size),
   ),
 ];

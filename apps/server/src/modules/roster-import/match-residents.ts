@@ -35,21 +35,21 @@ export function matchResidents(
   importedResidents: RosterResident[],
 ): ResidentChanges {
   const unlisted = new Set(existingResidents);
-  const added = new Set(importedResidents);
+  const addedResidents = new Set(importedResidents);
   const updated: Resident[] = [];
   for (const isMatch of [hasSameNameAndEmail, hasSameName, hasSameEmail]) {
-    for (const imported of added) {
+    for (const imported of addedResidents) {
       const existing = [...unlisted].find((candidate) => isMatch(candidate, imported));
       if (existing === undefined) {
         continue;
       }
       unlisted.delete(existing);
-      added.delete(imported);
+      addedResidents.delete(imported);
       const merged = mergeResident(existing, imported);
       if (!isEqual(merged, existing)) {
         updated.push(merged);
       }
     }
   }
-  return { added: [...added], updated, unlisted: [...unlisted] };
+  return { added: [...addedResidents], updated, unlisted: [...unlisted] };
 }

@@ -31,7 +31,7 @@ export function markNoticeRead(database: Database, member: Member, noticeId: str
   });
 }
 
-/** The first acknowledgment by any recipient stands. */
+/** Only the first acknowledgment by any recipient sets `acknowledgedAt`. */
 export function acknowledgeNotice(
   database: Database,
   member: Member,

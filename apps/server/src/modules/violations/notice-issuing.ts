@@ -26,7 +26,7 @@ import { renderNoticePdf } from './notice-pdf';
 import { buildNoticeNotification } from './notifications';
 import { lockViolation } from './violation-record';
 
-/** The same letter twice running on one day is a double tap, or two board members acting at once. */
+/** Returns the latest notice's id if it has the draft's date and content, as after a duplicate submission. */
 async function findIdenticalNoticeId(
   transaction: Transaction,
   { violation, content, issuedOn }: NoticeDraft,

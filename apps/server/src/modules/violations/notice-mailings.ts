@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import {
   formatDate,
   formatUnitName,
+  joinDetails,
   MAILING_METHOD_LABELS,
   type EndpointRequest,
   type endpoints,
   type NoticeMailing,
 } from '@hoa/contract';
-import { compact } from 'es-toolkit';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
@@ -56,7 +56,7 @@ async function insertMailing(
   await markNoticeDelivered(transaction, notice.id);
 
   const delivery = `${MAILING_METHOD_LABELS[method]} on ${formatDate(mailedOn, 'medium')}`;
-  const detail = compact([`Notice ${notice.number}`, delivery, trackingNumber]).join(' · ');
+  const detail = joinDetails([`Notice ${notice.number}`, delivery, trackingNumber]);
   await recordViolationEvent(transaction, member, {
     violationId: notice.violationId,
     kind: 'mailed',

@@ -44,7 +44,7 @@ function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuil
   )`;
 }
 
-function selectMatchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilder<boolean> {
+function matchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilder<boolean> {
   switch (filter) {
     case 'awaiting_action':
       return sql`violations.id = any(${selectIdsAwaitingAction(scope)})`;
@@ -57,7 +57,7 @@ function selectMatchesFilter(filter: ViolationFilter, scope: CommunityDate): Raw
   }
 }
 
-function selectMatchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
+function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
     ${containsText('units.label', search.replace(/^(unit\s+|#)/i, ''))}
     or ${containsText('violations.category', search)}
@@ -104,10 +104,10 @@ export async function listViolations(
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
   if (filter !== undefined) {
-    query = query.where(selectMatchesFilter(filter, scope));
+    query = query.where(matchesFilter(filter, scope));
   }
   if (search !== '') {
-    query = query.where(selectMatchesSearch(scope.communityId, search));
+    query = query.where(matchesSearch(scope.communityId, search));
   }
   const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);
   return { ...createPage(rows, limit, (row) => row.sequenceNumber), counts };
@@ -120,7 +120,7 @@ export function listViolationsAwaitingAction(
   limit: number,
 ): Promise<ViolationSummary[]> {
   return selectViolationSummaries(database, scope.communityId)
-    .where(selectMatchesFilter('awaiting_action', scope))
+    .where(matchesFilter('awaiting_action', scope))
     .orderBy('sequenceNumber')
     .limit(limit)
     .execute();
