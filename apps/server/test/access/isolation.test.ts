@@ -8,15 +8,15 @@ import { listRequestFieldNames, operations } from './expectations';
 import { BOARD_ONLY_TITLE, BUYER_NAME, createPopulatedCommunity, SELLER_NAME } from './support/community';
 import { listLeaves, replaceValue } from './support/input-paths';
 import { createIsolatedRunner } from './support/isolated-runner';
-import { readEverything } from './support/reads';
+import { callAllReadEndpoints } from './support/reads';
 import { createBoardRecords, createOwnershipRecords } from './support/records';
 import { createSharedServer } from './support/shared-server';
 
 const server = await createSharedServer();
 const community = await createPopulatedCommunity(server);
 const { callers, records, unit, sellerRecords, buyerRecords, boardRecords } = community;
-const initialBoardTexts = await readEverything(community, 'board');
-const other = await createPopulatedCommunity(server);
+const initialBoardTexts = await callAllReadEndpoints(community, 'board');
+const otherCommunity = await createPopulatedCommunity(server);
 const runIsolated = await createIsolatedRunner(server);
 
 /** Returns a case for each id in a valid input, with that id alone replaced by its counterpart in `foreignRecords`. */
@@ -37,7 +37,7 @@ async function expectSameAsUnknownId(caller, { endpoint, input, path, foreignId 
 }
 
 describe("with the caller's own communityId", () => {
-  const foreignRecords = { ...other.records, communityId: records.communityId };
+  const foreignRecords = { ...otherCommunity.records, communityId: records.communityId };
   const cases = listSingleReplacements(foreignRecords).filter(({ input }) => 'communityId' in input);
 
   test.each(cases)("$name treats another community's $path as unknown", async (testCase) => {
@@ -63,7 +63,10 @@ describe("with the caller's own communityId", () => {
     const id = randomUUID();
 
     const { body } = await runIsolated(async () => {
-      await other.callers[callerNames[0]].call(endpoint, { ...buildInput(other.records), id });
+      await otherCommunity.callers[callerNames[0]].call(endpoint, {
+        ...buildInput(otherCommunity.records),
+        id,
+      });
       return callers[callerNames[0]].send(endpoint, { ...buildInput(records), id });
     });
 
@@ -90,7 +93,7 @@ describe('the reads that a caller is admitted to', () => {
     ['neighbor', 'another unit', [...sellerValues, ...buyerValues]],
     ['demotedBoardMember', 'another unit', [...sellerValues, ...buyerValues]],
   ])('show the %s nothing of %s or of the board', async (callerName, _subject, hiddenValues) => {
-    const texts = await readEverything(community, callerName);
+    const texts = await callAllReadEndpoints(community, callerName);
 
     for (const [name, text] of Object.entries(texts)) {
       expect
@@ -110,20 +113,20 @@ describe('the reads that a caller is admitted to', () => {
 
   test("keep a neighbor's counts when another unit and the board get more records", async () => {
     const now = server.context.clock.getNow();
-    const initialTexts = await readEverything(community, 'neighbor');
+    const initialTexts = await callAllReadEndpoints(community, 'neighbor');
 
     const { texts } = await runIsolated(async () => {
       await createBoardRecords(unit, 'Another draft');
       await createOwnershipRecords(unit, callers.buyer);
       server.context.clock.freezeAt(now);
-      return { texts: await readEverything(community, 'neighbor') };
+      return { texts: await callAllReadEndpoints(community, 'neighbor') };
     });
 
     expect(texts).toEqual(initialTexts);
   });
 
   test("keep the board's lists and totals when another community is added", async () => {
-    expect(await readEverything(community, 'board')).toEqual(initialBoardTexts);
+    expect(await callAllReadEndpoints(community, 'board')).toEqual(initialBoardTexts);
   });
 });
 
@@ -131,7 +134,7 @@ test('an export holds nothing of another community', async () => {
   const { bytes } = await callers.board.send(endpoints.exportCommunity);
 
   const text = Buffer.concat(Object.values(unzipSync(bytes))).toString();
-  const foreignValues = difference(Object.values(other.records), Object.values(records));
+  const foreignValues = difference(Object.values(otherCommunity.records), Object.values(records));
   expect(text).toContain(records.email);
   expect(foreignValues.filter((value) => text.includes(value))).toEqual([]);
 });

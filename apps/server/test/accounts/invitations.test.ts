@@ -2,8 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { endpoints, formatInviteCode } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { createCommunity, createResident, createUnit, getSentEmails } from '../support';
-import { addToRoster, createApplicant, createCommunityWithUnit, EMAIL, listResidents } from './support';
+import {
+  addRosterOwner,
+  createCommunity,
+  createCommunityWithUnit,
+  createResident,
+  createUnit,
+  getSentEmails,
+  listResidents,
+} from '../support';
+import { createApplicant, EMAIL } from './support';
 
 test('a code in lower case with a space lists labels only, in natural order', async () => {
   const { community, unit } = await createCommunityWithUnit();
@@ -60,9 +68,9 @@ test("a code does not join another community's unit", async () => {
 test('inviting everyone e-mails each address that is not on the app once', async () => {
   const { server, board, unit } = await createCommunityWithUnit();
   await createResident(unit);
-  await addToRoster(unit, { name: 'Ana Ortiz', email: EMAIL });
-  await addToRoster(unit, { name: 'Tom Ortiz', email: EMAIL });
-  await addToRoster(unit, { name: 'Walter Boyd' });
+  await addRosterOwner(unit, { name: 'Ana Ortiz', email: EMAIL });
+  await addRosterOwner(unit, { name: 'Tom Ortiz', email: EMAIL });
+  await addRosterOwner(unit, { name: 'Walter Boyd' });
 
   expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
   expect(await getSentEmails(server)).toMatchObject([{ to: EMAIL }]);
@@ -70,7 +78,7 @@ test('inviting everyone e-mails each address that is not on the app once', async
 
 test('concurrent repeats of an invitation id send one e-mail', async () => {
   const { server, board, unit } = await createCommunityWithUnit();
-  await addToRoster(unit, { email: EMAIL });
+  await addRosterOwner(unit, { email: EMAIL });
   const id = randomUUID();
 
   const responses = await Promise.all(range(2).map(() => board.call(endpoints.sendInvitations, { id })));
@@ -81,7 +89,7 @@ test('concurrent repeats of an invitation id send one e-mail', async () => {
 
 test('an invitation with a new id e-mails the resident again', async () => {
   const { server, board, unit } = await createCommunityWithUnit();
-  await addToRoster(unit, { email: EMAIL });
+  await addRosterOwner(unit, { email: EMAIL });
   await board.call(endpoints.sendInvitations, { id: randomUUID() });
 
   await board.call(endpoints.sendInvitations, { id: randomUUID() });
@@ -91,8 +99,8 @@ test('an invitation with a new id e-mails the resident again', async () => {
 
 test('inviting one resident sends them the join link', async () => {
   const { server, community, board, unit } = await createCommunityWithUnit();
-  await addToRoster(unit, { email: 'marco@example.com' });
-  const resident = await addToRoster(unit, { email: EMAIL });
+  await addRosterOwner(unit, { email: 'marco@example.com' });
+  const resident = await addRosterOwner(unit, { email: EMAIL });
 
   await board.call(endpoints.sendInvitations, { residentIds: [resident.id] });
 
@@ -103,7 +111,7 @@ test('inviting one resident sends them the join link', async () => {
 
 test("another community's resident is not invited", async () => {
   const { server, unit } = await createCommunityWithUnit();
-  const resident = await addToRoster(unit, { email: EMAIL });
+  const resident = await addRosterOwner(unit, { email: EMAIL });
   const { board } = await createCommunity(server);
 
   expect(await board.call(endpoints.sendInvitations, { residentIds: [resident.id] })).toEqual({

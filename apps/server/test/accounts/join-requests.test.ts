@@ -1,18 +1,24 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunity, createResident, createUnit, getSentEmails, getSentPushes } from '../support';
+import { requestSignInLink } from '../../dev/sign-in-links';
 import {
-  addToRoster,
+  addRosterOwner,
+  createBoardMember,
+  createCommunity,
+  createCommunityWithUnit,
+  createResident,
+  createUnit,
+  getSentEmails,
+  getSentPushes,
+  listResidents,
+} from '../support';
+import {
   canReadLedger,
   createApplicant,
-  createBoardMember,
-  createCommunityWithUnit,
   EMAIL,
   getSortedStatusCodes,
   joinUnit,
   listJoinRequests,
-  listResidents,
-  requestSignInLink,
 } from './support';
 
 const DECISIONS = ['approveJoinRequest', 'declineJoinRequest'];
@@ -20,7 +26,7 @@ const DECISIONS = ['approveJoinRequest', 'declineJoinRequest'];
 async function createPendingJoin(ownerFields) {
   const fixture = await createCommunityWithUnit();
   await fixture.board.call(endpoints.registerDeviceToken, { token: 'ExponentPushToken[board]' });
-  await addToRoster(fixture.unit, ownerFields);
+  await addRosterOwner(fixture.unit, ownerFields);
   const applicant = await createApplicant(fixture.community, {
     name: 'Dana Reyes',
     email: EMAIL,

@@ -1,28 +1,20 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCharge, createResident, createUnit } from '../support';
 import {
-  addToRoster,
-  canReadLedger,
-  createApplicant,
+  addRosterOwner,
+  createCharge,
   createCommunityWithUnit,
-  EMAIL,
-  joinUnit,
+  createResident,
+  createUnit,
   listResidents,
-} from './support';
-
-function sellUnit({ id: unitId, community }) {
-  return community.board.call(endpoints.transferUnit, {
-    unitId,
-    closingDate: '2027-03-10',
-    buyer: { name: 'Lee Park' },
-  });
-}
+  sellUnit,
+} from '../support';
+import { canReadLedger, createApplicant, EMAIL, joinUnit } from './support';
 
 const UNIT_HISTORIES = {
-  'a resident': (unit) => addToRoster(unit),
+  'a resident': (unit) => addRosterOwner(unit),
   'a resident who was deleted': async (unit) =>
-    unit.community.board.call(endpoints.deleteResident, { residentId: (await addToRoster(unit)).id }),
+    unit.community.board.call(endpoints.deleteResident, { residentId: (await addRosterOwner(unit)).id }),
   'a ledger entry': (unit) => createCharge(unit),
   'a request': (unit) =>
     unit.community.board.call(endpoints.createRequest, {
@@ -34,7 +26,7 @@ const UNIT_HISTORIES = {
     }),
   'a violation': (unit) =>
     unit.community.board.call(endpoints.createViolation, { unitId: unit.id, category: 'Trash' }),
-  'a sale': sellUnit,
+  'a sale': (unit) => sellUnit(unit, '2027-03-10'),
 };
 
 test('joining a unit that was never used is immediate and adds the user to the roster', async () => {
@@ -78,7 +70,7 @@ test.each([
   [false, 'pending'],
 ])('a matching address with isEmailVerified=%s gives %s', async (isEmailVerified, expectedStatus) => {
   const { community, unit } = await createCommunityWithUnit();
-  await addToRoster(unit, { email: EMAIL });
+  await addRosterOwner(unit, { email: EMAIL });
 
   expect(await joinUnit(await createApplicant(community, { email: EMAIL, isEmailVerified }), unit)).toBe(
     expectedStatus,
@@ -87,8 +79,8 @@ test.each([
 
 test("an address on another unit does not open a neighbor's", async () => {
   const { community, unit } = await createCommunityWithUnit();
-  await addToRoster(unit);
-  await addToRoster(await createUnit(community, { label: '7A' }), { email: EMAIL });
+  await addRosterOwner(unit);
+  await addRosterOwner(await createUnit(community, { label: '7A' }), { email: EMAIL });
 
   expect(await joinUnit(await createApplicant(community, { email: EMAIL }), unit)).toBe('pending');
 });
@@ -98,9 +90,9 @@ test.each(['4B', '7A'])(
   async (label) => {
     const { community, unit } = await createCommunityWithUnit();
     const units = { '4B': unit, '7A': await createUnit(community, { label: '7A' }) };
-    await addToRoster(units['4B'], { name: 'Dana Reyes', email: EMAIL });
-    await addToRoster(units['4B'], { name: 'Marco Reyes', email: EMAIL });
-    await addToRoster(units['7A'], { name: 'Dana Reyes', email: EMAIL });
+    await addRosterOwner(units['4B'], { name: 'Dana Reyes', email: EMAIL });
+    await addRosterOwner(units['4B'], { name: 'Marco Reyes', email: EMAIL });
+    await addRosterOwner(units['7A'], { name: 'Dana Reyes', email: EMAIL });
     const user = await createApplicant(community, { email: EMAIL });
 
     await joinUnit(user, units[label]);
@@ -130,7 +122,7 @@ test("a member who asks for a neighbor's unit keeps only their own", async () =>
   const { community, unit } = await createCommunityWithUnit();
   const resident = await createResident(unit);
   const neighborUnit = await createUnit(community, { label: '7A' });
-  await addToRoster(neighborUnit);
+  await addRosterOwner(neighborUnit);
 
   await joinUnit(resident, neighborUnit);
 
@@ -141,7 +133,7 @@ test("a member who asks for a neighbor's unit keeps only their own", async () =>
 test('a seller who joins the sold unit waits', async () => {
   const { unit } = await createCommunityWithUnit();
   const seller = await createResident(unit);
-  await sellUnit(unit);
+  await sellUnit(unit, '2027-03-10');
 
   expect(await joinUnit(seller, unit)).toBe('pending');
 });

@@ -1,14 +1,19 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunity, createResident, createUnit } from '../support';
-import { addToRoster, createCommunityWithUnit } from './support';
+import {
+  addRosterOwner,
+  createCommunity,
+  createCommunityWithUnit,
+  createResident,
+  createUnit,
+} from '../support';
 
 /** Grace Kim is on the board without a unit, Dana Reyes is on the app in 4B, and Tom Ortiz of 12A is not. */
 async function createRoster() {
   const fixture = await createCommunityWithUnit();
   const resident = await createResident(fixture.unit, { name: 'Dana Reyes', email: 'dana@example.com' });
   const secondUnit = await createUnit(fixture.community, { label: '12A' });
-  const owner = await addToRoster(secondUnit, { name: 'Tom Ortiz', email: 'ortiz.family@example.com' });
+  const owner = await addRosterOwner(secondUnit, { name: 'Tom Ortiz', email: 'ortiz.family@example.com' });
   return { ...fixture, resident, owner };
 }
 

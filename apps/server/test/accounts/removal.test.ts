@@ -1,27 +1,25 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
-import { createCharge, createResident, getBalanceCents, getSentEmails, runJob } from '../support';
 import {
-  addToRoster,
-  canReadLedger,
-  createApplicant,
+  addRosterOwner,
   createBoardMember,
+  createCharge,
+  createCommunityWithResident,
   createCommunityWithUnit,
-  joinUnit,
+  createResident,
+  getBalanceCents,
+  getSentEmails,
   listResidents,
-} from './support';
+  runJob,
+} from '../support';
+import { canReadLedger, createApplicant, joinUnit } from './support';
 
 const DEPARTURES = {
   removal: (board, { membershipId }) => board.call(endpoints.removeMember, { membershipId }),
   leaving: (_, resident) => resident.call(endpoints.removeMember, { membershipId: resident.membershipId }),
   'account deletion': (_, resident) => resident.call(endpoints.deleteAccount),
 };
-
-async function createCommunityWithResident() {
-  const fixture = await createCommunityWithUnit();
-  return { ...fixture, resident: await createResident(fixture.unit, { name: 'Dana Reyes' }) };
-}
 
 describe.each(Object.entries(DEPARTURES))('%s', (_, endMembership) => {
   test('ends access on the next request', async () => {
@@ -133,7 +131,7 @@ describe("deleting the account of a community's only member", () => {
 
   test('ends the requests that wait for it', async () => {
     const { community, board, unit } = await createCommunityWithUnit();
-    await addToRoster(unit);
+    await addRosterOwner(unit);
     const applicant = await createApplicant(community);
     await joinUnit(applicant, unit);
 

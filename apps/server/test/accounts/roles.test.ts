@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createResident } from '../support';
-import { createBoardMember, createCommunityWithUnit, getMembershipId } from './support';
+import { createBoardMember, createCommunityWithUnit, createResident } from '../support';
+import { getMembershipId } from './support';
 
 const DEPARTURES = ['updateMember', 'removeMember', 'deleteAccount'];
 

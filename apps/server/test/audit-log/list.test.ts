@@ -1,12 +1,18 @@
 import { endpoints } from '@hoa/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createHousehold } from '../requests/support';
-import { createCharge, createCommunity, createUnit, runJob, setClock } from '../support';
+import {
+  createCharge,
+  createCommunity,
+  createCommunityWithResident,
+  createUnit,
+  runJob,
+  setClock,
+} from '../support';
 import { listAuditEvents } from './support';
 
 test('shows who made a change and when', async () => {
-  const { community, board } = await createHousehold({ now: '2027-03-10T17:00:00Z' });
+  const { community, board } = await createCommunityWithResident({ now: '2027-03-10T17:00:00Z' });
 
   await board.call(endpoints.rotateInviteCode);
 
@@ -18,7 +24,7 @@ test('shows who made a change and when', async () => {
 });
 
 test("gives a job's change no author", async () => {
-  const { server, community } = await createHousehold();
+  const { server, community } = await createCommunityWithResident();
 
   await runJob(server, 'dues', '2027-04-01T12:00:00Z');
 
@@ -26,7 +32,7 @@ test("gives a job's change no author", async () => {
 });
 
 test('shows a deleted account as "Former member"', async () => {
-  const { community, resident } = await createHousehold();
+  const { community, resident } = await createCommunityWithResident();
 
   await resident.call(endpoints.deleteAccount);
 
@@ -34,7 +40,7 @@ test('shows a deleted account as "Former member"', async () => {
 });
 
 test('pages by time, newest first, also through events with the same time', async () => {
-  const { server, community, board } = await createHousehold({ now: '2027-03-10T17:00:00Z' });
+  const { server, community, board } = await createCommunityWithResident({ now: '2027-03-10T17:00:00Z' });
   await createUnit(community, { label: '5A' });
   await createUnit(community, { label: '6A' });
   setClock(server, '2027-03-10T16:59:59Z');
@@ -55,7 +61,7 @@ test.each([
   { input: { search: 'grace', category: 'settings' }, expectedCategories: ['settings'] },
   { input: { search: '%' }, expectedCategories: [] },
 ])('filters by $input', async ({ input, expectedCategories }) => {
-  const { community, unit } = await createHousehold();
+  const { community, unit } = await createCommunityWithResident();
   await createCharge(unit, { amountCents: 7500 });
 
   const events = await listAuditEvents(community, input);
@@ -64,13 +70,13 @@ test.each([
 });
 
 test("omits another community's events", async () => {
-  const { server } = await createHousehold();
+  const { server } = await createCommunityWithResident();
 
   expect(await listAuditEvents(await createCommunity(server))).toEqual([]);
 });
 
 test('refuses a resident', async () => {
-  const { resident } = await createHousehold();
+  const { resident } = await createCommunityWithResident();
 
   expect((await resident.send(endpoints.listAuditEvents)).statusCode).toBe(403);
 });
@@ -78,7 +84,7 @@ test('refuses a resident', async () => {
 test.each(["update audit_events set summary = ''", 'delete from audit_events'])(
   'is append-only: PostgreSQL rejects "%s"',
   async (statement) => {
-    const { server } = await createHousehold();
+    const { server } = await createCommunityWithResident();
 
     await expect(sql.raw(statement).execute(server.context.database)).rejects.toThrow('append-only');
   },

@@ -4,8 +4,8 @@ import { createApiClient } from '../../dev/api-client';
 import { requestSignInLink } from '../../dev/sign-in-links';
 import { createApp } from '../../src/app';
 import { createTestServer, createUser, setClock } from '../support';
+import { EMAIL } from './support';
 
-const EMAIL = 'dana@example.com';
 const PROXY_ADDRESS = '192.0.2.1';
 
 /** The addresses are only labels on an injected request: no socket is opened. */

@@ -4,22 +4,14 @@ import { describe, expect, test } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { requestSignInLink } from '../../dev/sign-in-links';
 import { createLogger } from '../../src/logger';
-import {
-  createCommunity,
-  createTestServer,
-  createUnit,
-  createUser,
-  FACTORY_PASSWORD,
-  getSentEmails,
-  setClock,
-} from '../support';
+import { createCommunity, createTestServer, createUnit, getSentEmails } from '../support';
+import { EMAIL } from './support';
 
-const EMAIL = 'dana@example.com';
 const PASSWORD = 'first-password';
 const NEW_PASSWORD = 'second-password';
 
 /** Uses each kind of secret once with success and once without. */
-async function useEverySecret() {
+async function sendRequestsWithSecrets() {
   const logLines = [];
   const server = await createTestServer({
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
@@ -63,14 +55,14 @@ async function useEverySecret() {
 
 describe('no password, token or code is in', () => {
   test('the log at level info', async () => {
-    const { logLines, findSecrets } = await useEverySecret();
+    const { logLines, findSecrets } = await sendRequestsWithSecrets();
 
     expect(logLines.join()).toContain('/auth/link/verify');
     expect(findSecrets(logLines.join())).toEqual([]);
   });
 
   test('a job payload', async () => {
-    const { server, findSecrets } = await useEverySecret();
+    const { server, findSecrets } = await sendRequestsWithSecrets();
 
     const { rows } = await sql`select data from pgboss.job`.execute(server.context.database);
 
@@ -79,41 +71,9 @@ describe('no password, token or code is in', () => {
   });
 
   test('an error body', async () => {
-    const { refusals, findSecrets } = await useEverySecret();
+    const { refusals, findSecrets } = await sendRequestsWithSecrets();
 
     expect(refusals.filter(({ statusCode }) => statusCode < 400)).toEqual([]);
     expect(findSecrets(refusals.map(({ bytes }) => bytes).join())).toEqual([]);
-  });
-});
-
-describe('a refresh token that was rotated at 17:00', () => {
-  async function createRotatedSession() {
-    const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
-    const refresh = ({ refreshToken }) => server.anonymous.send(endpoints.refreshSession, { refreshToken });
-    const oldSession = await createUser(server);
-    return { server, refresh, oldSession, newSession: (await refresh(oldSession)).body };
-  }
-
-  test.each([
-    ['2027-03-10T17:01:59Z', 200],
-    ['2027-03-10T17:02:00Z', 401],
-  ])('and is reused at %s makes its successor answer %i', async (now, statusCode) => {
-    const { server, refresh, oldSession, newSession } = await createRotatedSession();
-    setClock(server, now);
-
-    await refresh(oldSession);
-
-    expect(await refresh(newSession)).toMatchObject({ statusCode });
-  });
-
-  test("and is reused late leaves the user's other sessions", async () => {
-    const { server, refresh, oldSession } = await createRotatedSession();
-    const credentials = { email: oldSession.user.email, password: FACTORY_PASSWORD };
-    const otherSession = await server.anonymous.call(endpoints.signIn, credentials);
-    setClock(server, '2027-03-10T17:02:00Z');
-
-    await refresh(oldSession);
-
-    expect(await refresh(otherSession)).toMatchObject({ statusCode: 200 });
   });
 });

@@ -44,7 +44,7 @@ function generateDamagedBytes(bytes) {
   );
 }
 
-async function expectCleanAnswer(name, bytes) {
+async function expectNoServerErrorOrPartialWrite(name, bytes) {
   const initialFiles = await listStoredFiles(server);
 
   const { statusCode, changedRows } = await runIsolated(() => sendUpload(name, new File([bytes], 'upload')));
@@ -62,7 +62,7 @@ test.each(uploadNames)('%s answers a damaged file without a 500 or a partial wri
   await assertProperty(
     { name, runCount: validFiles.length * RUNS_PER_FORMAT },
     fc.constantFrom(...validFiles).chain(generateDamagedBytes),
-    (bytes) => expectCleanAnswer(name, bytes),
+    (bytes) => expectNoServerErrorOrPartialWrite(name, bytes),
   );
 });
 
@@ -76,7 +76,10 @@ test.each(ROSTER_ROWS[0])(
       { name: header, runCount: RUNS_PER_FORMAT },
       generateMalformedValue(secondRow[columnIndex]),
       (value) =>
-        expectCleanAnswer('importRoster', encodeCsv([headers, firstRow, secondRow.with(columnIndex, value)])),
+        expectNoServerErrorOrPartialWrite(
+          'importRoster',
+          encodeCsv([headers, firstRow, secondRow.with(columnIndex, value)]),
+        ),
     );
   },
 );

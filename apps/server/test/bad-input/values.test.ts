@@ -9,7 +9,7 @@ import { listRequestFieldNames, operations } from '../access/expectations';
 import { createPendingJoiner, createPopulatedCommunity } from '../access/support/community';
 import { listLeaves, replaceValue } from '../access/support/input-paths';
 import { createIsolatedRunner } from '../access/support/isolated-runner';
-import { readEverything } from '../access/support/reads';
+import { callAllReadEndpoints } from '../access/support/reads';
 import { createBoardRecords, createSharedRecords } from '../access/support/records';
 import { createSharedServer } from '../access/support/shared-server';
 import { generateMalformedValue } from './support/malformed-values';
@@ -52,7 +52,7 @@ function isSendable(endpoint, input) {
   );
 }
 
-async function expectCleanAnswer(caller, endpoint, input) {
+async function expectNoServerErrorOrPartialWrite(caller, endpoint, input) {
   const { statusCode, changedRows } = await runIsolated(() => caller.send(endpoint, input));
 
   expect(statusCode).toBeLessThan(500);
@@ -71,7 +71,7 @@ test.each(cases.filter(({ paths }) => paths.length > 0))(
     await assertProperty(
       { name, runCount: paths.length * RUNS_PER_FIELD },
       generateMutations(input, paths).filter((mutation) => isSendable(endpoint, mutation)),
-      (mutation) => expectCleanAnswer(callers[callerNames[0]], endpoint, mutation),
+      (mutation) => expectNoServerErrorOrPartialWrite(callers[callerNames[0]], endpoint, mutation),
     );
   },
 );
@@ -89,7 +89,7 @@ test.each(cases.filter(({ paths }) => paths.includes('cursor')))(
       generateMutations(decodedCursor, paths),
       ({ sortKey = null }) => {
         const cursor = Buffer.from(JSON.stringify(sortKey)).toString('base64url');
-        return expectCleanAnswer(caller, endpoint, { ...input, cursor });
+        return expectNoServerErrorOrPartialWrite(caller, endpoint, { ...input, cursor });
       },
     );
   },
@@ -130,7 +130,7 @@ test.each([
       }
     }
     await drainQueues(server.context);
-    await readEverything(community, 'board');
+    await callAllReadEndpoints(community, 'board');
   });
 
   expect(changedRows.join()).toContain(String(value));

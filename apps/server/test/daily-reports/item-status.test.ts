@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { createNotice } from '../../dev/violation-factories';
 import { createEventId } from '../events/support';
 import { createRequest, sendStatus } from '../requests/support';
-import { createCharge, createResident, recordCheck } from '../support';
-import { createFixture, createJoinRequest, NOW, rebuildReport } from './support';
+import { createCharge, createCommunityWithUnit, createResident, recordCheck } from '../support';
+import { createJoinRequest, NOW, rebuildReport } from './support';
 
 const LAST_MONTH = '2027-02-20T17:00:00Z';
 
@@ -20,14 +20,14 @@ test.each([
   ['a new request is done once work starts', NOW, true],
   ['an old request stays pending when work starts', LAST_MONTH, false],
 ])('%s', async (_title, createdAt, expectedIsDone) => {
-  const { community, board } = await createFixture(createdAt);
+  const { community, board } = await createCommunityWithUnit({ now: createdAt });
   const { id } = await createRequest(board);
 
   expect(await isDoneAfter(community, () => sendStatus(board, id, 'in_progress'))).toBe(expectedIsDone);
 });
 
 test('an old request is done once it is resolved', async () => {
-  const { community, board } = await createFixture(LAST_MONTH);
+  const { community, board } = await createCommunityWithUnit({ now: LAST_MONTH });
   const { id } = await createRequest(board);
   await sendStatus(board, id, 'in_progress');
 
@@ -38,7 +38,7 @@ test.each([
   [20000, true],
   [15000, false],
 ])('after a payment of %i cents on 20000 overdue, isDone is %s', async (amountCents, expectedIsDone) => {
-  const { community, unit } = await createFixture();
+  const { community, unit } = await createCommunityWithUnit();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
 
   const isDone = await isDoneAfter(community, () =>
@@ -49,7 +49,7 @@ test.each([
 });
 
 test.each(['cured', 'escalated', 'closed'])('a passed cure deadline is done once %s', async (status) => {
-  const { community, board, unit } = await createFixture(LAST_MONTH);
+  const { community, board, unit } = await createCommunityWithUnit({ now: LAST_MONTH });
   await createResident(unit);
   const { violationId } = await createNotice(unit, { cureBy: '2027-03-01' });
 
@@ -61,14 +61,14 @@ test.each(['cured', 'escalated', 'closed'])('a passed cure deadline is done once
 });
 
 test('a notice is done once it is mailed', async () => {
-  const { community, board, unit } = await createFixture();
+  const { community, board, unit } = await createCommunityWithUnit();
   const mailing = { noticeId: (await createNotice(unit)).id, mailedOn: '2027-03-10', method: 'certified' };
 
   expect(await isDoneAfter(community, () => board.call(endpoints.recordNoticeMailing, mailing))).toBe(true);
 });
 
 test('an unmailed notice stays pending when its violation is cured', async () => {
-  const { community, board, unit } = await createFixture();
+  const { community, board, unit } = await createCommunityWithUnit();
   const { violationId } = await createNotice(unit);
 
   const isDone = await isDoneAfter(community, () =>
@@ -79,7 +79,7 @@ test('an unmailed notice stays pending when its violation is cured', async () =>
 });
 
 test('a join request is done once it is approved', async () => {
-  const { community, board, unit } = await createFixture();
+  const { community, board, unit } = await createCommunityWithUnit();
   const { id: joinRequestId } = await createJoinRequest(unit);
 
   const isDone = await isDoneAfter(community, () =>
@@ -93,7 +93,7 @@ test.each([
   ['a draft event is done once it is published', false, endpoints.publishEvent],
   ['a published event is done once it is canceled', true, endpoints.cancelEvent],
 ])('%s', async (_title, published, endpoint) => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   const eventId = await createEventId(board, { published });
 
   expect(await isDoneAfter(community, () => board.call(endpoint, { eventId }))).toBe(true);

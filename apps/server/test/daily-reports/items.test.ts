@@ -2,17 +2,25 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice } from '../../dev/violation-factories';
 import { createEventId } from '../events/support';
-import { sellUnit } from '../ledger/support';
 import { createRequest } from '../requests/support';
-import { createCharge, createCommunity, createResident, createUnit, recordCheck, setClock } from '../support';
-import { createFixture, createJoinRequest, NOW, rebuildReport } from './support';
+import {
+  createCharge,
+  createCommunity,
+  createCommunityWithUnit,
+  createResident,
+  createUnit,
+  recordCheck,
+  sellUnit,
+  setClock,
+} from '../support';
+import { createJoinRequest, NOW, rebuildReport } from './support';
 
 async function listKinds(community) {
   return (await rebuildReport(community)).items.map((item) => item.kind);
 }
 
 test('a report has no items when nothing needs attention', async () => {
-  const { community } = await createFixture();
+  const { community } = await createCommunityWithUnit();
 
   expect(await rebuildReport(community)).toMatchObject({ date: '2027-03-10', items: [], pendingCount: 0 });
 });
@@ -23,7 +31,7 @@ test.each([
   ['in the first minute of the day 7 days ago', '2027-03-03T05:00:00Z', []],
   ['in the last minute of the day 8 days ago', '2027-03-03T04:59:00Z', ['old_request']],
 ])('a request submitted %s (%s) is listed as %j', async (_age, createdAt, expectedKinds) => {
-  const { community, board } = await createFixture(createdAt);
+  const { community, board } = await createCommunityWithUnit({ now: createdAt });
   await createRequest(board);
 
   expect(await listKinds(community)).toEqual(expectedKinds);
@@ -35,7 +43,7 @@ test.each([
   ['2027-03-13', [{ kind: 'cure_due', detail: 'Unit 4B · fix due in 3 days', ageDays: 0 }]],
   ['2027-03-14', []],
 ])('on March 10, a cure date of %s is listed as %j', async (cureBy, expectedItems) => {
-  const { community, unit } = await createFixture('2027-02-20T17:00:00Z');
+  const { community, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
   await createResident(unit);
   await createNotice(unit, { cureBy });
 
@@ -46,7 +54,7 @@ test.each([
   [30, '2027-02-08', []],
   [31, '2027-02-07', ['overdue_account']],
 ])('a charge %i days overdue (%s) is listed as %j', async (_dayCount, dueDate, expectedKinds) => {
-  const { community, unit } = await createFixture();
+  const { community, unit } = await createCommunityWithUnit();
   await createCharge(unit, { dueDate });
 
   expect(await listKinds(community)).toEqual(expectedKinds);
@@ -57,14 +65,14 @@ test.each([
   ['on the eighth day', { start: '2027-03-18T04:00:00Z', end: '2027-03-18T05:00:00Z' }, []],
   ['that is a draft', { published: false }, ['event']],
 ])('decides whether to list an event %s', async (_description, fields, expectedKinds) => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await createEventId(board, fields);
 
   expect(await listKinds(community)).toEqual(expectedKinds);
 });
 
 test('groups the overdue charges of a unit into one item', async () => {
-  const { community, unit } = await createFixture();
+  const { community, unit } = await createCommunityWithUnit();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
 
@@ -78,7 +86,7 @@ test('groups the overdue charges of a unit into one item', async () => {
 });
 
 test("an account's amount includes its recently overdue charges", async () => {
-  const { community, unit } = await createFixture();
+  const { community, unit } = await createCommunityWithUnit();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
 
@@ -86,7 +94,7 @@ test("an account's amount includes its recently overdue charges", async () => {
 });
 
 test('a partly paid bill stays on the report and the dashboard', async () => {
-  const { community, board, unit } = await createFixture('2027-01-05T17:00:00Z');
+  const { community, board, unit } = await createCommunityWithUnit({ now: '2027-01-05T17:00:00Z' });
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
   await recordCheck(unit, { amountCents: 15000, receivedOn: '2027-01-05' });
 
@@ -98,7 +106,7 @@ test('a partly paid bill stays on the report and the dashboard', async () => {
 });
 
 test("a seller's debt points to the seller's ledger", async () => {
-  const { server, community, unit } = await createFixture('2027-01-05T17:00:00Z');
+  const { server, community, unit } = await createCommunityWithUnit({ now: '2027-01-05T17:00:00Z' });
   await createCharge(unit, { dueDate: '2027-01-01' });
   setClock(server, NOW);
   await sellUnit(unit, '2027-03-01');
@@ -107,7 +115,7 @@ test("a seller's debt points to the seller's ledger", async () => {
 });
 
 test('lists the most urgent kinds first', async () => {
-  const { server, community, board, unit } = await createFixture('2027-02-20T17:00:00Z');
+  const { server, community, board, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
   await createEventId(board);
   await createRequest(board);
   await createNotice(unit, { cureBy: '2027-03-11' });
@@ -130,7 +138,7 @@ test('lists the most urgent kinds first', async () => {
 });
 
 test('lists the oldest of a kind first', async () => {
-  const { server, community, board } = await createFixture('2027-02-20T17:00:00Z');
+  const { server, community, board } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
   await createRequest(board);
   setClock(server, '2027-03-01T17:00:00Z');
   await createRequest(board);
@@ -139,7 +147,7 @@ test('lists the oldest of a kind first', async () => {
 });
 
 test("leaves out another community's records", async () => {
-  const { server, community } = await createFixture();
+  const { server, community } = await createCommunityWithUnit();
   const otherCommunity = await createCommunity(server);
   await createRequest(otherCommunity.board);
   await createCharge(await createUnit(otherCommunity), { dueDate: '2027-01-01' });

@@ -1,12 +1,19 @@
 import { addSecondsToInstant, endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCharge, createResident, getSentEmails, getSentPushes, runJob } from '../support';
-import { createFixture, NOW, rebuildReport } from './support';
+import {
+  createCharge,
+  createCommunityWithUnit,
+  createResident,
+  getSentEmails,
+  getSentPushes,
+  runJob,
+} from '../support';
+import { NOW, rebuildReport } from './support';
 
 const BOARD_TOKEN = 'ExponentPushToken[grace]';
 
 async function createFixtureWithDevice() {
-  const fixture = await createFixture('2027-03-01T17:00:00Z');
+  const fixture = await createCommunityWithUnit({ now: '2027-03-01T17:00:00Z' });
   await fixture.board.call(endpoints.registerDeviceToken, { token: BOARD_TOKEN });
   return fixture;
 }
@@ -25,7 +32,7 @@ test.each([
   ['2027-11-06', '2027-11-06T11:00:00.000Z'],
   ['2027-11-07', '2027-11-07T12:00:00.000Z'],
 ])("around a daylight-saving change, New York's report of %s is built once, at %s", async (date, builtAt) => {
-  const { server, board } = await createFixture();
+  const { server, board } = await createCommunityWithUnit();
 
   for (const offsetSeconds of [-3600, -1, 0, 3600]) {
     await runJob(server, 'daily-reports', addSecondsToInstant(builtAt, offsetSeconds));
@@ -35,7 +42,7 @@ test.each([
 });
 
 test('after downtime, builds only the report of the current local date', async () => {
-  const { server, board } = await createFixture('2027-03-01T17:00:00Z');
+  const { server, board } = await createCommunityWithUnit({ now: '2027-03-01T17:00:00Z' });
 
   await runJob(server, 'daily-reports', '2027-03-05T03:00:00Z');
 
@@ -97,7 +104,7 @@ test('a rebuild after the scheduled report does not cause a second push', async 
 });
 
 test('sends no e-mail by default', async () => {
-  const { server } = await createFixture();
+  const { server } = await createCommunityWithUnit();
 
   await runJob(server, 'daily-reports');
 
@@ -105,7 +112,7 @@ test('sends no e-mail by default', async () => {
 });
 
 test('e-mails the items to a board member who chose it', async () => {
-  const { server, board, unit } = await createFixture();
+  const { server, board, unit } = await createCommunityWithUnit();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
   await board.call(endpoints.setNotificationPreference, {
     kind: 'daily_report',
@@ -121,7 +128,7 @@ test('e-mails the items to a board member who chose it', async () => {
 });
 
 test('skips an archived community', async () => {
-  const { server } = await createFixture();
+  const { server } = await createCommunityWithUnit();
   const { database } = server.context;
   await database.updateTable('communities').set({ archivedAt: NOW }).execute();
 

@@ -4,8 +4,14 @@ import { expect, test, vi } from 'vitest';
 import { createNotice } from '../../dev/violation-factories';
 import { createEventId } from '../events/support';
 import { createRequest, sendStatus } from '../requests/support';
-import { createCharge, createCommunity, createResident, createUnit } from '../support';
-import { createFixture, createJoinRequest, rebuildReport } from './support';
+import {
+  createCharge,
+  createCommunity,
+  createCommunityWithUnit,
+  createResident,
+  createUnit,
+} from '../support';
+import { createJoinRequest, rebuildReport } from './support';
 
 async function createUnitWithItems(community, label) {
   const unit = await createUnit(community, { label });
@@ -26,21 +32,21 @@ async function measureRebuild(community) {
 }
 
 test('the number of queries does not grow with the community', async () => {
-  const { community } = await createFixture();
+  const { community } = await createCommunityWithUnit();
   await createUnitWithItems(community, '1');
-  const small = await measureRebuild(community);
+  const smallRebuild = await measureRebuild(community);
   for (const label of ['2', '3', '4']) {
     await createUnitWithItems(community, label);
   }
 
-  const large = await measureRebuild(community);
+  const largeRebuild = await measureRebuild(community);
 
-  expect(small.queryCount).toBeGreaterThan(0);
-  expect(large).toEqual({ itemCount: 20, queryCount: small.queryCount });
+  expect(smallRebuild.queryCount).toBeGreaterThan(0);
+  expect(largeRebuild).toEqual({ itemCount: 20, queryCount: smallRebuild.queryCount });
 });
 
 test("a rebuild replaces the items of today's report", async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   const request = await createRequest(board, { title: 'Withdrawn' });
   const { id } = await rebuildReport(community);
   await sendStatus(board, request.id, 'closed');
@@ -50,7 +56,7 @@ test("a rebuild replaces the items of today's report", async () => {
 });
 
 test('concurrent rebuilds give the same report', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await createRequest(board);
 
   const [first, second] = await Promise.all([rebuildReport(community), rebuildReport(community)]);
@@ -60,7 +66,7 @@ test('concurrent rebuilds give the same report', async () => {
 });
 
 test("an earlier day's report keeps its items", async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await createRequest(board, { title: 'Pool gate' });
   const { id: reportId } = await rebuildReport(community);
 
@@ -71,7 +77,7 @@ test("an earlier day's report keeps its items", async () => {
 });
 
 test('pages through the reports, latest first', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await rebuildReport(community, '2027-03-10T17:00:00Z');
   await rebuildReport(community, '2027-03-11T17:00:00Z');
 
@@ -85,7 +91,7 @@ test('pages through the reports, latest first', async () => {
 });
 
 test('pages through the items of a report', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await createRequest(board);
   await createEventId(board);
   const { id: reportId } = await rebuildReport(community);
@@ -99,7 +105,7 @@ test('pages through the items of a report', async () => {
 test.each(['rebuildDailyReport', 'listDailyReports', 'getDailyReport'])(
   'refuses %s to a resident',
   async (name) => {
-    const { community, unit } = await createFixture();
+    const { community, unit } = await createCommunityWithUnit();
     const resident = await createResident(unit);
     const { id: reportId } = await rebuildReport(community);
 
@@ -108,7 +114,7 @@ test.each(['rebuildDailyReport', 'listDailyReports', 'getDailyReport'])(
 );
 
 test("hides a report from another community's board", async () => {
-  const { server, community } = await createFixture();
+  const { server, community } = await createCommunityWithUnit();
   const { id: reportId } = await rebuildReport(community);
   const { board: otherBoard } = await createCommunity(server);
 

@@ -1,13 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice, createViolation } from '../../dev/violation-factories';
-import { createFixture, createJoinRequest, rebuildReport } from '../daily-reports/support';
+import { createJoinRequest, rebuildReport } from '../daily-reports/support';
 import { uploadDocument } from '../documents/support';
 import { createEventId } from '../events/support';
 import { createRequest, sendStatus } from '../requests/support';
 import {
   createCharge,
   createCommunity,
+  createCommunityWithUnit,
   createResident,
   createTestServer,
   createUnit,
@@ -29,7 +30,7 @@ test('a new community has its setup ahead and no report', async () => {
 });
 
 test('the setup progress follows what the board has done', async () => {
-  const { community, board, unit } = await createFixture();
+  const { community, board, unit } = await createCommunityWithUnit();
   await createResident(unit);
   await uploadDocument(community, { category: 'bylaws' });
 
@@ -41,7 +42,7 @@ test('the setup progress follows what the board has done', async () => {
 });
 
 test('the setup ends when the board dismisses it, also twice', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithUnit();
 
   await board.call(endpoints.dismissSetup);
   await board.call(endpoints.dismissSetup);
@@ -50,7 +51,7 @@ test('the setup ends when the board dismisses it, also twice', async () => {
 });
 
 test('the setup ends after 30 days', async () => {
-  const { server, board } = await createFixture('2027-03-01T17:00:00Z');
+  const { server, board } = await createCommunityWithUnit({ now: '2027-03-01T17:00:00Z' });
 
   setClock(server, '2027-04-01T17:00:00Z');
 
@@ -58,7 +59,7 @@ test('the setup ends after 30 days', async () => {
 });
 
 test('counts the open requests by status', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithUnit();
   await createRequest(board);
   await createRequest(board);
   await sendStatus(board, (await createRequest(board)).id, 'in_progress');
@@ -67,7 +68,7 @@ test('counts the open requests by status', async () => {
 });
 
 test('counts all violations awaiting action and lists the oldest three', async () => {
-  const { board, unit } = await createFixture();
+  const { board, unit } = await createCommunityWithUnit();
   for (const category of ['Bins', 'Fence', 'Lawn', 'Noise']) {
     await createViolation(unit, { category, photos: [] });
   }
@@ -79,21 +80,21 @@ test('counts all violations awaiting action and lists the oldest three', async (
 });
 
 test('lists a notice that reached nobody', async () => {
-  const { board, unit } = await createFixture();
+  const { board, unit } = await createCommunityWithUnit();
   const { id } = await createNotice(unit);
 
   expect((await getDashboard(board)).noticesToMail).toMatchObject({ count: 1, items: [{ id }] });
 });
 
 test('counts the join requests', async () => {
-  const { board, unit } = await createFixture();
+  const { board, unit } = await createCommunityWithUnit();
   await createJoinRequest(unit);
 
   expect((await getDashboard(board)).joinRequestCount).toBe(1);
 });
 
 test("has the balance and unread notices of the board member's own unit only", async () => {
-  const { community, board, unit } = await createFixture();
+  const { community, board, unit } = await createCommunityWithUnit();
   await board.call(endpoints.linkMyUnit, { unitId: unit.id });
   await createCharge(unit, { amountCents: 20000 });
   await createNotice(unit);
@@ -106,7 +107,7 @@ test("has the balance and unread notices of the board member's own unit only", a
 });
 
 test("one long group does not fill the report's top", async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   await Promise.all([createRequest(board), createRequest(board), createRequest(board), createEventId(board)]);
   await rebuildReport(community);
 
@@ -117,7 +118,7 @@ test("one long group does not fill the report's top", async () => {
 });
 
 test("an item that is done moves to the end of the report's top", async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithUnit();
   const request = await createRequest(board);
   await createEventId(board);
   await rebuildReport(community);
@@ -131,7 +132,7 @@ test("an item that is done moves to the end of the report's top", async () => {
 });
 
 test.each(['getBoardDashboard', 'dismissSetup'])('refuses %s to a resident', async (name) => {
-  const resident = await createResident((await createFixture()).unit);
+  const resident = await createResident((await createCommunityWithUnit()).unit);
 
   expect((await resident.send(endpoints[name])).statusCode).toBe(403);
 });

@@ -6,24 +6,30 @@ import { createNotice } from '../../dev/violation-factories';
 import { postAnnouncement } from '../announcements/support';
 import { uploadDocument } from '../documents/support';
 import { createEventId } from '../events/support';
-import { sellUnit } from '../ledger/support';
-import { createHousehold, createRequest, sendStatus } from '../requests/support';
-import { createCharge, createResident, createUnit, setClock } from '../support';
+import { createRequest, sendStatus } from '../requests/support';
+import {
+  createCharge,
+  createCommunityWithResident,
+  createResident,
+  createUnit,
+  sellUnit,
+  setClock,
+} from '../support';
 
 function getDashboard(user) {
   return user.call(endpoints.getResidentDashboard);
 }
 
-async function createHouseholdWithRecords() {
-  const household = await createHousehold();
-  await createCharge(household.unit, { amountCents: 20000, dueDate: '2027-03-01' });
-  await createRequest(household.resident, { title: 'Sprinkler leak' });
-  await createNotice(household.unit, { category: 'Trash bins' });
-  return household;
+async function createFixtureWithRecords() {
+  const fixture = await createCommunityWithResident();
+  await createCharge(fixture.unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  await createRequest(fixture.resident, { title: 'Sprinkler leak' });
+  await createNotice(fixture.unit, { category: 'Trash bins' });
+  return fixture;
 }
 
 test('has the balance, open requests and unread notices of the unit', async () => {
-  const { resident } = await createHouseholdWithRecords();
+  const { resident } = await createFixtureWithRecords();
 
   expect(await getDashboard(resident)).toMatchObject({
     balances: [{ balanceCents: 20000, earliestDueDate: '2027-03-01', nextDues: { dueDate: '2027-04-01' } }],
@@ -33,7 +39,7 @@ test('has the balance, open requests and unread notices of the unit', async () =
 });
 
 test("has none of a neighbor's records", async () => {
-  const { community } = await createHouseholdWithRecords();
+  const { community } = await createFixtureWithRecords();
   const neighbor = await createResident(await createUnit(community, { label: '7A' }));
 
   expect(await getDashboard(neighbor)).toMatchObject({
@@ -44,7 +50,7 @@ test("has none of a neighbor's records", async () => {
 });
 
 test("has none of the seller's records for the buyer", async () => {
-  const { community, board, unit } = await createHouseholdWithRecords();
+  const { community, board, unit } = await createFixtureWithRecords();
   await sellUnit(unit, '2027-03-10');
   const soldUnit = await board.call(endpoints.getUnit, { unitId: unit.id });
   const buyer = await createResident({ ...soldUnit, community });
@@ -57,20 +63,20 @@ test("has none of the seller's records for the buyer", async () => {
 });
 
 test('has no unit records for a board member without a unit', async () => {
-  const { board } = await createHouseholdWithRecords();
+  const { board } = await createFixtureWithRecords();
 
   expect(await getDashboard(board)).toMatchObject({ balances: [], openRequests: [], unreadNotices: [] });
 });
 
 test('the next dues follow a period that was posted early', async () => {
-  const { resident, unit } = await createHousehold();
+  const { resident, unit } = await createCommunityWithResident();
   await createCharge(unit, { dueDate: '2027-04-01' });
 
   expect((await getDashboard(resident)).balances).toMatchObject([{ nextDues: { dueDate: '2027-05-01' } }]);
 });
 
 test('reports a bank payment that is processing', async () => {
-  const { resident, unit } = await createHousehold();
+  const { resident, unit } = await createCommunityWithResident();
   await createCharge(unit, { amountCents: 20000 });
   await payOnline(unit, resident, { testNumber: TEST_NUMBERS.approvedBank });
 
@@ -78,28 +84,28 @@ test('reports a bank payment that is processing', async () => {
 });
 
 test('reports autopay', async () => {
-  const { resident, unit } = await createHousehold();
+  const { resident, unit } = await createCommunityWithResident();
   await enrollInAutopay(unit, resident);
 
   expect((await getDashboard(resident)).balances).toMatchObject([{ isAutopayEnrolled: true }]);
 });
 
 test('leaves out a closed request', async () => {
-  const { resident } = await createHousehold();
+  const { resident } = await createCommunityWithResident();
   await sendStatus(resident, (await createRequest(resident)).id, 'closed');
 
   expect((await getDashboard(resident)).openRequests).toEqual([]);
 });
 
 test('has a new announcement', async () => {
-  const { community, resident } = await createHousehold();
+  const { community, resident } = await createCommunityWithResident();
   const { id } = await postAnnouncement(community);
 
   expect((await getDashboard(resident)).announcements).toMatchObject([{ id }]);
 });
 
 test('has the next three published events', async () => {
-  const { board, resident } = await createHousehold();
+  const { board, resident } = await createCommunityWithResident();
   await createEventId(board, { published: false });
   for (const date of ['2027-04-04', '2027-04-03', '2027-04-02', '2027-04-01']) {
     await createEventId(board, { title: date, start: `${date}T14:00:00Z`, end: `${date}T15:00:00Z` });
@@ -111,7 +117,7 @@ test('has the next three published events', async () => {
 });
 
 test('has the documents of the last 90 days that residents may see', async () => {
-  const { server, community, resident } = await createHousehold({ now: '2026-12-01T17:00:00Z' });
+  const { server, community, resident } = await createCommunityWithResident({ now: '2026-12-01T17:00:00Z' });
   await uploadDocument(community, { title: 'Old' });
   setClock(server, '2027-03-10T17:00:00Z');
   await uploadDocument(community, { title: 'Recent' });

@@ -1,15 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createMinutesDocument, hasBylaws, listRecentDocuments } from '../../src/modules/documents';
-import { createCommunity, createResident, createTestServer, createUnit } from '../support';
+import { createCommunity, createCommunityWithResident } from '../support';
 import { buildUpload, listTitles, uploadDocument } from './support';
-
-async function createFixture() {
-  const server = await createTestServer();
-  const community = await createCommunity(server);
-  const resident = await createResident(await createUnit(community));
-  return { server, community, board: community.board, resident, database: server.context.database };
-}
 
 function publishMinutes({ server, id, board }) {
   const { database, fileStore, clock } = server.context;
@@ -21,7 +14,7 @@ function publishMinutes({ server, id, board }) {
 }
 
 test('pages through documents newest first', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   for (const title of ['First', 'Second', 'Third']) {
     await uploadDocument(community, { title });
   }
@@ -33,7 +26,7 @@ test('pages through documents newest first', async () => {
 });
 
 test('lists one category', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   await uploadDocument(community, { title: 'Bylaws', category: 'bylaws' });
   await uploadDocument(community, { title: 'Budget', category: 'financial' });
 
@@ -47,7 +40,7 @@ test.each([
   ['_', []],
   ['\\', []],
 ])('searching for %j finds %j', async (search, expectedTitles) => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   await uploadDocument(community, { title: '2027 budget' });
   await uploadDocument(community, { title: '5% increase' });
 
@@ -55,7 +48,7 @@ test.each([
 });
 
 test("leaves board-only documents out of a resident's list", async () => {
-  const { community, resident } = await createFixture();
+  const { community, resident } = await createCommunityWithResident();
   await uploadDocument(community, { title: 'Budget', visibility: 'all' });
   await uploadDocument(community, { title: 'Roof bids', visibility: 'board' });
 
@@ -63,7 +56,7 @@ test("leaves board-only documents out of a resident's list", async () => {
 });
 
 test("leaves board-only documents out of a resident's counts", async () => {
-  const { community, resident } = await createFixture();
+  const { community, resident } = await createCommunityWithResident();
   await uploadDocument(community, { category: 'financial', visibility: 'all' });
   await uploadDocument(community, { category: 'financial', visibility: 'board' });
 
@@ -76,7 +69,7 @@ test("leaves board-only documents out of a resident's counts", async () => {
 });
 
 test('lists the most recent documents that a resident may see', async () => {
-  const { community, database } = await createFixture();
+  const { community, database } = await createCommunityWithResident();
   await uploadDocument(community, { title: 'Bylaws' });
   await uploadDocument(community, { title: 'Budget' });
   await uploadDocument(community, { title: 'Roof bids', visibility: 'board' });
@@ -87,7 +80,7 @@ test('lists the most recent documents that a resident may see', async () => {
 });
 
 test('lets a resident download a shared document', async () => {
-  const { community, resident } = await createFixture();
+  const { community, resident } = await createCommunityWithResident();
   const document = await uploadDocument(community, { visibility: 'all' });
 
   expect(await resident.download(document.url)).toMatchObject({
@@ -99,7 +92,7 @@ test('lets a resident download a shared document', async () => {
 test.each(['getDocument', 'downloadDocument'])(
   'refuses a resident %s once it is board-only',
   async (name) => {
-    const { community, board, resident } = await createFixture();
+    const { community, board, resident } = await createCommunityWithResident();
     const { id: documentId } = await uploadDocument(community, { visibility: 'all' });
 
     await board.call(endpoints.updateDocument, { documentId, visibility: 'board' });
@@ -109,13 +102,13 @@ test.each(['getDocument', 'downloadDocument'])(
 );
 
 test('refuses an upload by a resident', async () => {
-  const { resident } = await createFixture();
+  const { resident } = await createCommunityWithResident();
 
   expect((await resident.send(endpoints.uploadDocument, buildUpload())).statusCode).toBe(403);
 });
 
 test.each(['updateDocument', 'deleteDocument'])('refuses %s by a resident', async (name) => {
-  const { community, resident } = await createFixture();
+  const { community, resident } = await createCommunityWithResident();
   const { id: documentId } = await uploadDocument(community);
 
   expect((await resident.send(endpoints[name], { documentId })).statusCode).toBe(403);
@@ -124,7 +117,7 @@ test.each(['updateDocument', 'deleteDocument'])('refuses %s by a resident', asyn
 test.each(['getDocument', 'downloadDocument', 'updateDocument', 'deleteDocument'])(
   "refuses %s by another community's board",
   async (name) => {
-    const { server, community } = await createFixture();
+    const { server, community } = await createCommunityWithResident();
     const { id: documentId } = await uploadDocument(community);
     const otherCommunity = await createCommunity(server);
 
@@ -133,7 +126,7 @@ test.each(['getDocument', 'downloadDocument', 'updateDocument', 'deleteDocument'
 );
 
 test('keeps a document board-only when it moves out of Financial', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   const { id: documentId } = await uploadDocument(community, { category: 'financial' });
 
   const document = await board.call(endpoints.updateDocument, { documentId, category: 'other' });
@@ -142,7 +135,7 @@ test('keeps a document board-only when it moves out of Financial', async () => {
 });
 
 test('stops serving a deleted document', async () => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   const document = await uploadDocument(community);
 
   await board.call(endpoints.deleteDocument, { documentId: document.id });
@@ -151,7 +144,7 @@ test('stops serving a deleted document', async () => {
 });
 
 test('records each change in the audit log', async () => {
-  const { community, board, database } = await createFixture();
+  const { community, board, database } = await createCommunityWithResident();
   const { id: documentId } = await uploadDocument(community, { title: 'Bids', category: 'financial' });
   await board.call(endpoints.updateDocument, {
     documentId,
@@ -178,7 +171,7 @@ test('records each change in the audit log', async () => {
 });
 
 test('shows published minutes to residents', async () => {
-  const { community, resident } = await createFixture();
+  const { community, resident } = await createCommunityWithResident();
 
   await publishMinutes(community);
 
@@ -186,7 +179,7 @@ test('shows published minutes to residents', async () => {
 });
 
 test.each(['updateDocument', 'deleteDocument'])('refuses %s for published minutes', async (name) => {
-  const { community, board } = await createFixture();
+  const { community, board } = await createCommunityWithResident();
   const documentId = await publishMinutes(community);
 
   expect((await board.send(endpoints[name], { documentId })).body.code).toBe('document_read_only');
@@ -196,7 +189,7 @@ test.each([
   ['bylaws', true],
   ['other', false],
 ])('with a document in %s, hasBylaws is %s', async (category, expectedResult) => {
-  const { community, database } = await createFixture();
+  const { community, database } = await createCommunityWithResident();
   await uploadDocument(community, { category });
 
   expect(await hasBylaws(database, community.id)).toBe(expectedResult);

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunity } from '../support';
-import { answerYes, buildEvent, createEventId, createFixture } from './support';
+import { createCommunity, createCommunityWithResident } from '../support';
+import { answerYes, buildEvent, createEventId } from './support';
 
 const BOARD_ENDPOINT_NAMES = ['updateEvent', 'publishEvent', 'cancelEvent', 'deleteEvent', 'listRsvps'];
 
 test('publishes a new event by default', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
 
   const event = await board.call(endpoints.createEvent, buildEvent());
 
@@ -15,7 +15,7 @@ test('publishes a new event by default', async () => {
 });
 
 test('creates one event when the request is sent twice at once', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   const id = randomUUID();
 
   await Promise.all([createEventId(board, { id }), createEventId(board, { id })]);
@@ -31,7 +31,7 @@ test.each([
   [{ capacity: 2.5 }, 'capacity'],
   [{ capacity: 1e12 }, 'capacity'],
 ])('refuses an event with %o', async (fields, fieldName) => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
 
   const { body } = await board.send(endpoints.createEvent, buildEvent(fields));
 
@@ -39,14 +39,14 @@ test.each([
 });
 
 test.each(['getEvent', 'setRsvp'])('hides a draft from a resident who calls %s', async (name) => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { published: false });
 
   expect((await resident.send(endpoints[name], { eventId, answer: 'yes' })).statusCode).toBe(404);
 });
 
 test('shows a draft to residents once it is published', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { published: false });
 
   await board.call(endpoints.publishEvent, { eventId });
@@ -55,7 +55,7 @@ test('shows a draft to residents once it is published', async () => {
 });
 
 test('keeps an edited draft unpublished', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   const eventId = await createEventId(board, { published: false });
 
   const event = await board.call(endpoints.updateEvent, buildEvent({ eventId, title: 'Picnic' }));
@@ -67,7 +67,7 @@ test.each([
   [{ capacity: 1 }, "2 people are already going, so the limit can't be lower."],
   [{ published: false }, '2 people are already going. Cancel the event instead.'],
 ])('refuses the change %o, which would drop attendees', async (fields, message) => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
   await answerYes([board, resident], eventId);
 
@@ -77,7 +77,7 @@ test.each([
 });
 
 test('refuses to edit a canceled event', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   const eventId = await createEventId(board);
   await board.call(endpoints.cancelEvent, { eventId });
 
@@ -85,14 +85,14 @@ test('refuses to edit a canceled event', async () => {
 });
 
 test('refuses to delete a scheduled event', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   const eventId = await createEventId(board);
 
   expect((await board.send(endpoints.deleteEvent, { eventId })).body.code).toBe('event_scheduled');
 });
 
 test('deletes a draft', async () => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   const eventId = await createEventId(board, { published: false });
 
   await board.call(endpoints.deleteEvent, { eventId });
@@ -101,7 +101,7 @@ test('deletes a draft', async () => {
 });
 
 test.each(['createEvent', ...BOARD_ENDPOINT_NAMES])('refuses %s by a resident', async (name) => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
 
   expect((await resident.send(endpoints[name], buildEvent({ eventId }))).statusCode).toBe(403);
@@ -110,7 +110,7 @@ test.each(['createEvent', ...BOARD_ENDPOINT_NAMES])('refuses %s by a resident', 
 test.each(['getEvent', 'setRsvp', ...BOARD_ENDPOINT_NAMES])(
   "refuses %s by another community's board",
   async (name) => {
-    const { server, board } = await createFixture();
+    const { server, board } = await createCommunityWithResident();
     const eventId = await createEventId(board);
     const otherCommunity = await createCommunity(server);
 

@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { listUpcomingEvents } from '../../src/modules/events';
-import { createEventId, createFixture, NOW } from './support';
+import { createCommunityWithResident } from '../support';
+import { createEventId, NOW } from './support';
 
 const getTitles = (events) => events.map(({ title }) => title);
 
@@ -19,7 +20,7 @@ test.each([
   ['past', ['2027-03-09', '2027-02-01'], ['2027-01-05']],
   [undefined, ['2027-04-03', '2027-03-20'], ['2027-03-10', '2027-03-09']],
 ])('pages through the period %s in order', async (period, expectedFirstPage, expectedSecondPage) => {
-  const { board } = await createFixture();
+  const { board } = await createCommunityWithResident();
   for (const date of ['2027-03-20', '2027-01-05', '2027-03-10', '2027-03-09', '2027-04-03', '2027-02-01']) {
     await createEventOn(board, date);
   }
@@ -36,7 +37,7 @@ test.each([
 });
 
 test('lists a draft for the board only', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
 
   await createEventId(board, { published: false });
 
@@ -49,7 +50,7 @@ test.each([
   ['draft', ['Draft']],
   ['any', ['Published', 'Draft']],
 ])('lists the upcoming events with the status %s', async (status, expectedTitles) => {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   const { board } = fixture;
   await createEventId(board, { title: 'Published', start: '2027-03-13T14:00:00Z' });
   await createEventId(board, { title: 'Draft', start: '2027-03-13T15:00:00Z', published: false });
@@ -60,7 +61,7 @@ test.each([
 });
 
 test("counts the next 7 days in the community's time zone", async () => {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   const end = '2027-03-18T06:00:00-04:00';
   await createEventId(fixture.board, { title: 'Late on day 7', start: '2027-03-17T23:30:00-04:00', end });
   await createEventId(fixture.board, { title: 'Early on day 8', start: '2027-03-18T00:00:00-04:00', end });
@@ -71,7 +72,7 @@ test("counts the next 7 days in the community's time zone", async () => {
 });
 
 test('limits upcoming events to the soonest', async () => {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   await createEventOn(fixture.board, '2027-04-03');
   await createEventOn(fixture.board, '2027-03-20');
 

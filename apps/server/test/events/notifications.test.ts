@@ -1,12 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createResident, getSentEmails, getSentPushes } from '../support';
-import { answerYes, buildEvent, createEventId, createFixture } from './support';
+import { createCommunityWithResident, createResident, getSentEmails, getSentPushes } from '../support';
+import { answerYes, buildEvent, createEventId } from './support';
 
 const DEVICE_TOKEN = 'ExponentPushToken[dana]';
 
 async function createAttendedEvent() {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   const eventId = await createEventId(fixture.board);
   await fixture.resident.call(endpoints.registerDeviceToken, { token: DEVICE_TOKEN });
   await answerYes([fixture.resident], eventId);

@@ -1,11 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { deleteRsvpsOfUser } from '../../src/modules/events';
-import { createResident, setClock } from '../support';
-import { answerYes, createEventId, createFixture, createResidents } from './support';
+import { createCommunityWithResident, createResident, setClock } from '../support';
+import { answerYes, createEventId, createResidents } from './support';
 
 test('shows each member only their own answer', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
 
   await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' });
@@ -21,7 +21,7 @@ test('shows each member only their own answer', async () => {
 });
 
 test('refuses a yes beyond the capacity with "Event full"', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { capacity: 1 });
   await answerYes([board], eventId);
 
@@ -31,7 +31,7 @@ test('refuses a yes beyond the capacity with "Event full"', async () => {
 });
 
 test('accepts a repeated yes from the member who filled the event', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { capacity: 1 });
   await answerYes([resident], eventId);
 
@@ -41,7 +41,7 @@ test('accepts a repeated yes from the member who filled the event', async () => 
 });
 
 test('admits exactly the capacity when answers arrive concurrently', async () => {
-  const { board, unit } = await createFixture();
+  const { board, unit } = await createCommunityWithResident();
   const eventId = await createEventId(board, { capacity: 3 });
 
   const responses = await answerYes(await createResidents(unit, 12), eventId);
@@ -51,7 +51,7 @@ test('admits exactly the capacity when answers arrive concurrently', async () =>
 });
 
 test('gives the place of someone who leaves a full event to the next yes', async () => {
-  const { board, unit, resident } = await createFixture();
+  const { board, unit, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { capacity: 10 });
   const attendees = await createResidents(unit, 10);
   await answerYes(attendees, eventId);
@@ -65,7 +65,7 @@ test('gives the place of someone who leaves a full event to the next yes', async
 });
 
 test('refuses an answer once the event has ended', async () => {
-  const { server, board, resident } = await createFixture();
+  const { server, board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { end: '2027-03-13T17:00:00Z' });
   setClock(server, '2027-03-13T17:00:00Z');
 
@@ -73,7 +73,7 @@ test('refuses an answer once the event has ended', async () => {
 });
 
 test('refuses an answer to a canceled event', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
   await board.call(endpoints.cancelEvent, { eventId });
 
@@ -83,7 +83,7 @@ test('refuses an answer to a canceled event', async () => {
 });
 
 test('pages through those going, then those not going, by name', async () => {
-  const { board, unit, resident } = await createFixture();
+  const { board, unit, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
   await (
     await createResident(unit, { name: 'Ana Ortiz' })
@@ -101,7 +101,7 @@ test('pages through those going, then those not going, by name', async () => {
 });
 
 test("deletes a departing member's answers and nobody else's", async () => {
-  const { database, community, board, resident } = await createFixture();
+  const { database, community, board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
   await answerYes([board, resident], eventId);
 

@@ -1,15 +1,7 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createResident, createTestServer, createUnit } from '../support';
+import { createResident } from '../support';
 
 export const NOW = '2027-03-10T17:00:00.000Z';
-
-export async function createFixture() {
-  const server = await createTestServer({ now: NOW });
-  const community = await createCommunity(server, { timeZone: 'America/New_York' });
-  const unit = await createUnit(community, { label: '4B' });
-  const resident = await createResident(unit, { name: 'Dana Reyes', email: 'dana@example.com' });
-  return { server, community, unit, board: community.board, resident, database: server.context.database };
-}
 
 export function buildEvent(fields = {}) {
   return {

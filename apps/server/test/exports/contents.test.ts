@@ -4,8 +4,14 @@ import { expect, test } from 'vitest';
 import { enrollInAutopay, payOnline } from '../../dev/payment-factories';
 import { createNotice } from '../../dev/violation-factories';
 import { uploadDocument } from '../documents/support';
-import { createHousehold, createRequest } from '../requests/support';
-import { createCharge, createCommunity, createUnit, recordCheck } from '../support';
+import { createRequest } from '../requests/support';
+import {
+  createCharge,
+  createCommunity,
+  createCommunityWithResident,
+  createUnit,
+  recordCheck,
+} from '../support';
 import { createPhotoFile } from '../support/files';
 import { downloadCsvRows, downloadExport, listAttachmentPaths, parseCsv } from './support';
 
@@ -14,7 +20,7 @@ function joinEntryTexts(entries) {
 }
 
 test('names the ZIP after the date and the community', async () => {
-  const { board } = await createHousehold();
+  const { board } = await createCommunityWithResident();
 
   const { headers } = await board.send(endpoints.exportCommunity);
 
@@ -25,7 +31,7 @@ test('names the ZIP after the date and the community', async () => {
 });
 
 test("writes a payment with names, dollars and the community's local time", async () => {
-  const { community, unit } = await createHousehold({ now: '2027-03-11T02:30:00Z' });
+  const { community, unit } = await createCommunityWithResident({ now: '2027-03-11T02:30:00Z' });
   await recordCheck(unit, { amountCents: 12550, receivedOn: '2027-03-09', checkNumber: '1042' });
 
   expect(await downloadCsvRows(community, 'Money/Ledger.csv')).toMatchObject([
@@ -43,7 +49,7 @@ test("writes a payment with names, dollars and the community's local time", asyn
 });
 
 test("adds the ledger's balance changes up to the account's balance, void entries included", async () => {
-  const { community, board, unit } = await createHousehold();
+  const { community, board, unit } = await createCommunityWithResident();
   await createCharge(unit, { amountCents: 20000 });
   const fine = await createCharge(unit, { type: 'fine', amountCents: 7500 });
   await board.call(endpoints.voidLedgerEntry, { entryId: fine.id, reason: 'Wrong unit' });
@@ -56,7 +62,7 @@ test("adds the ledger's balance changes up to the account's balance, void entrie
 });
 
 test('writes every row of a table that spans several batches and chunks, in order', async () => {
-  const { server } = await createHousehold();
+  const { server } = await createCommunityWithResident();
   const community = await createCommunity(server);
   const labels = Array.from({ length: 1501 }, (_, index) => `${index + 1} North Willow Creek Drive Ñ`);
   await community.board.call(endpoints.createUnits, {
@@ -73,7 +79,7 @@ test.each([
   ['@SUM(A1)\nsecond line', "'@SUM(A1)\nsecond line"],
   ['Nguyễn said "soon",\nthen left', 'Nguyễn said "soon",\nthen left'],
 ])('keeps the description %j as text', async (description, expectedCell) => {
-  const { community, resident } = await createHousehold();
+  const { community, resident } = await createCommunityWithResident();
   await createRequest(resident, { description });
 
   const [row] = await downloadCsvRows(community, 'Requests/Requests.csv');
@@ -82,7 +88,7 @@ test.each([
 });
 
 test('includes a confidential motion', async () => {
-  const { community, board } = await createHousehold();
+  const { community, board } = await createCommunityWithResident();
   const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-18' });
   await board.call(endpoints.createMotion, {
     meetingId,
@@ -97,7 +103,7 @@ test('includes a confidential motion', async () => {
 });
 
 test('includes a daily report that has no items', async () => {
-  const { community, board } = await createHousehold();
+  const { community, board } = await createCommunityWithResident();
   await board.call(endpoints.rebuildDailyReport);
 
   expect(await downloadCsvRows(community, 'Daily reports.csv')).toMatchObject([
@@ -106,7 +112,7 @@ test('includes a daily report that has no items', async () => {
 });
 
 test("includes a notice's PDF at the path in its row", async () => {
-  const { community, board, unit } = await createHousehold();
+  const { community, board, unit } = await createCommunityWithResident();
   const { bytes } = await board.download((await createNotice(unit)).pdfUrl);
 
   const entries = await downloadExport(community);
@@ -116,7 +122,7 @@ test("includes a notice's PDF at the path in its row", async () => {
 });
 
 test('includes board-only documents, photos and notices', async () => {
-  const { community, unit, resident } = await createHousehold();
+  const { community, unit, resident } = await createCommunityWithResident();
   await uploadDocument(community, { title: 'Budget', category: 'financial', visibility: 'board' });
   const { id: requestId } = await createRequest(resident, { title: 'Sprinkler leak' });
   await resident.call(endpoints.uploadRequestPhoto, { requestId, file: await createPhotoFile() });
@@ -135,7 +141,7 @@ test.each([
   { titles: ['../..\\C:/notes?'], expectedNames: ['.. .. C notes'] },
   { titles: ['a'.repeat(200), 'a'.repeat(199)], expectedNames: ['a'.repeat(49), `${'a'.repeat(49)} (2)`] },
 ])('gives documents the safe, distinct names $expectedNames', async ({ titles, expectedNames }) => {
-  const { community } = await createHousehold();
+  const { community } = await createCommunityWithResident();
   for (const title of titles) {
     await uploadDocument(community, { title, category: 'other' });
   }
@@ -146,7 +152,7 @@ test.each([
 });
 
 test('contains no credential, invite code or processor reference', async () => {
-  const { server, community, unit, resident } = await createHousehold();
+  const { server, community, unit, resident } = await createCommunityWithResident();
   await createCharge(unit);
   await payOnline(unit, resident);
   await enrollInAutopay(unit, resident);
@@ -162,7 +168,7 @@ test('contains no credential, invite code or processor reference', async () => {
 });
 
 test('contains nothing of another community', async () => {
-  const { server, community } = await createHousehold();
+  const { server, community } = await createCommunityWithResident();
   const otherCommunity = await createCommunity(server, { name: 'Birch Hill', founder: { name: 'Al Birch' } });
   await createNotice(await createUnit(otherCommunity, { label: 'Birch 1' }));
 
@@ -170,13 +176,13 @@ test('contains nothing of another community', async () => {
 });
 
 test('refuses a resident', async () => {
-  const { resident } = await createHousehold();
+  const { resident } = await createCommunityWithResident();
 
   expect((await resident.send(endpoints.exportCommunity)).statusCode).toBe(403);
 });
 
 test("refuses a community's eleventh export in 15 minutes", async () => {
-  const { community, board } = await createHousehold();
+  const { community, board } = await createCommunityWithResident();
   await Promise.all(Array.from({ length: 10 }, () => downloadExport(community)));
 
   expect((await board.send(endpoints.exportCommunity)).statusCode).toBe(429);

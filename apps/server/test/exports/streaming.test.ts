@@ -10,7 +10,8 @@ import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger';
 import { uploadDocument } from '../documents/support';
-import { createHousehold, createRequest } from '../requests/support';
+import { createRequest } from '../requests/support';
+import { createCommunityWithResident } from '../support';
 import { createPdfFile, listStoredFiles } from '../support/files';
 import { downloadExport, listAttachmentPaths, parseCsv } from './support';
 
@@ -51,7 +52,7 @@ async function listExportProcessIds({ context }) {
 }
 
 test('omits a change that commits while the export is being read', async () => {
-  const { server, community, resident } = await createHousehold();
+  const { server, community, resident } = await createCommunityWithResident();
 
   const response = await runWithAllocationsLocked(server, async () => {
     const startedResponse = await startDownload(community);
@@ -63,7 +64,7 @@ test('omits a change that commits while the export is being read', async () => {
 });
 
 test('aborts the download when its database connection is lost', async () => {
-  const { server, community } = await createHousehold({ logger: createLogger('silent') });
+  const { server, community } = await createCommunityWithResident({ logger: createLogger('silent') });
 
   await runWithAllocationsLocked(server, async () => {
     const response = await startDownload(community);
@@ -79,7 +80,7 @@ test.each([
   { fault: 'missing', damageFile: (filePath) => rm(filePath) },
   { fault: 'truncated', damageFile: (filePath) => truncate(filePath, 10) },
 ])('aborts the download when a stored file is $fault', async ({ damageFile }) => {
-  const { server, community } = await createHousehold({ logger: createLogger('silent') });
+  const { server, community } = await createCommunityWithResident({ logger: createLogger('silent') });
   await uploadDocument(community);
   const [filePath] = await listStoredFiles(server);
   await damageFile(path.join(server.mediaDirectory, filePath));
@@ -88,7 +89,7 @@ test.each([
 });
 
 test('opens one stored file at a time', async () => {
-  const { server, community } = await createHousehold();
+  const { server, community } = await createCommunityWithResident();
   await Promise.all([uploadDocument(community), uploadDocument(community), uploadDocument(community)]);
   const { openFile } = server.context.fileStore;
   const streams = [];
@@ -106,7 +107,7 @@ test('opens one stored file at a time', async () => {
 
 describe('a stalled download', () => {
   async function startStalledDownload() {
-    const { server, community } = await createHousehold();
+    const { server, community } = await createCommunityWithResident();
     await uploadLargeDocument(community);
     const unsentDocument = await uploadDocument(community, { title: 'Rules' });
     const openFile = vi.spyOn(server.context.fileStore, 'openFile');

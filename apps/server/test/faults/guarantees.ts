@@ -25,13 +25,13 @@ async function expectRecordsOnce(cluster, expected) {
 
 async function expectLedgerToMatchStripe(cluster, expected) {
   const refunds = cluster.stripe.listObjects('refund');
-  const movements = [...cluster.stripe.listCapturedPayments(), ...refunds];
+  const stripeTransactions = [...cluster.stripe.listCapturedPayments(), ...refunds];
   const query = sql`
     select payment_ref || ': ' || amount_cents as text from ledger_entries where payment_ref is not null
   `;
   expect(refunds).toHaveLength(expected.refundCount);
   expect(await listTexts(cluster, query)).toEqual(
-    movements.map(({ id, amount }) => `${id}: ${amount}`).sort(),
+    stripeTransactions.map(({ id, amount }) => `${id}: ${amount}`).sort(),
   );
 }
 

@@ -1,14 +1,7 @@
 import { duesEndpoints, endpoints, ledgerEndpoints, unitEndpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import {
-  createCharge,
-  createCommunity,
-  createResident,
-  createUnit,
-  createUnitFixture,
-  recordCheck,
-  sellUnit,
-} from './support';
+import { createCharge, createCommunity, createResident, createUnit, recordCheck, sellUnit } from '../support';
+import { createUnitFixture } from './support';
 
 const RESIDENT_ENDPOINT_NAMES = ['getLedger', 'getLedgerEntry'];
 const ENDPOINT_NAMES = Object.keys({ ...unitEndpoints, ...ledgerEndpoints, ...duesEndpoints });

@@ -1,17 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
+import { createCharge, createResident, createUnit, getSentEmails, setClock } from '../support';
 import {
   buildBillingSettings,
-  createCharge,
-  createResident,
-  createUnit,
   createUnitFixture,
-  getMidday,
-  getSentEmails,
+  getNoonInstant,
   listCharges,
   runBillingJobs,
-  setClock,
   updateBillingSettings,
 } from './support';
 
@@ -87,7 +83,7 @@ test('neither skips nor backdates this month after a move to a due day that has 
 
 test('first posts dues that the job has missed, under the previous terms', async () => {
   const { server, board, unit } = await createUnitFixture();
-  setClock(server, getMidday('2027-04-02'));
+  setClock(server, getNoonInstant('2027-04-02'));
 
   await updateBillingSettings(board, { billingPeriodMonths: 12 });
 

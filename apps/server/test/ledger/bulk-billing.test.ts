@@ -6,12 +6,11 @@ import {
   createCommunity,
   createResident,
   createUnit,
-  createUnitFixture,
   getBalanceCents,
   getSentEmails,
-  listCharges,
   recordCheck,
-} from './support';
+} from '../support';
+import { createUnitFixture, listCharges } from './support';
 
 const ALL_UNITS = { type: 'all' };
 const ASSESSMENT = {

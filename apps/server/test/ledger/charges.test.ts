@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import {
-  createCharge,
-  createResident,
-  createUnitFixture,
-  getBalanceCents,
-  getSentEmails,
-  voidEntry,
-} from './support';
+import { createCharge, createResident, getBalanceCents, getSentEmails } from '../support';
+import { createUnitFixture, voidEntry } from './support';
 
 const MARCH_DUES = { type: 'dues', amountCents: 20000, dueDate: '2027-03-01' };
 

@@ -1,15 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { payOnline } from '../../dev/payment-factories';
-import {
-  createCharge,
-  createResident,
-  createUnitFixture,
-  recordCheck,
-  reversePayment,
-  setClock,
-  voidEntry,
-} from './support';
+import { createCharge, createResident, recordCheck, setClock } from '../support';
+import { createUnitFixture, reversePayment, voidEntry } from './support';
 
 async function listLastTwoMonths(board) {
   return (await board.call(endpoints.getBoardDashboard)).collections.slice(-2);

@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { payOnline } from '../../dev/payment-factories';
+import { createCharge, createResident, getBalanceCents, getLedger, recordCheck } from '../support';
 import {
-  createCharge,
-  createResident,
   createUnitFixture,
-  getBalanceCents,
   getEntry,
-  getLedger,
   listCharges,
-  recordCheck,
   reversePayment,
   runBillingJobs,
   voidEntry,

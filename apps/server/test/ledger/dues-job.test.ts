@@ -6,19 +6,15 @@ import {
   createCharge,
   createResident,
   createUnit,
-  createUnitFixture,
   getBalanceCents,
-  getMidday,
   getSentEmails,
   getSentPushes,
-  listCharges,
   recordCheck,
-  runBillingJobs,
   runJob,
   sellUnit,
   setClock,
-  voidEntry,
-} from './support';
+} from '../support';
+import { createUnitFixture, getNoonInstant, listCharges, runBillingJobs, voidEntry } from './support';
 
 async function listDueDates(unit) {
   return (await listCharges(unit, 'dues')).map((charge) => charge.dueDate);
@@ -48,7 +44,7 @@ test.each([
 ])('catches up after downtime from January 31 to %s', async (date, expectedDueDates) => {
   const { server, unit } = await createUnitFixture({ today: '2027-01-31' });
 
-  await runJob(server, 'dues', getMidday(date));
+  await runJob(server, 'dues', getNoonInstant(date));
 
   expect(await listDueDates(unit)).toEqual(expectedDueDates);
 });
@@ -56,14 +52,14 @@ test.each([
 test('keeps the schedule after a late run', async () => {
   const { server, board } = await createUnitFixture({ today: '2027-04-20' });
 
-  await runJob(server, 'dues', getMidday('2027-05-02'));
+  await runJob(server, 'dues', getNoonInstant('2027-05-02'));
 
   expect(await board.call(endpoints.getCommunity)).toMatchObject({ nextDueDate: '2027-06-01' });
 });
 
 test('posts once when two runs overlap', async () => {
   const { server, unit } = await createUnitFixture();
-  setClock(server, getMidday('2027-04-01'));
+  setClock(server, getNoonInstant('2027-04-01'));
 
   await Promise.all([runJob(server, 'dues'), runJob(server, 'dues')]);
 
@@ -90,7 +86,7 @@ test('skips a period whose dues were voided', async () => {
 
 test('does not bill a unit on the day it was added', async () => {
   const { server, community } = await createUnitFixture();
-  setClock(server, getMidday('2027-04-01'));
+  setClock(server, getNoonInstant('2027-04-01'));
   const newUnit = await createUnit(community, { label: '7A' });
 
   await runBillingJobs(server, '2027-05-01');
@@ -126,15 +122,15 @@ test('pays three months of dues from a prepayment, without a fee', async () => {
 test('bills the buyer when a sale commits while the job is waiting', async () => {
   const { server, unit } = await createUnitFixture();
   const { database } = server.context;
-  setClock(server, getMidday('2027-04-01'));
-  const blocker = await database.startTransaction().execute();
-  await lockOwnerships(blocker, [unit.ownershipId]);
+  setClock(server, getNoonInstant('2027-04-01'));
+  const lockingTransaction = await database.startTransaction().execute();
+  await lockOwnerships(lockingTransaction, [unit.ownershipId]);
   const sale = sellUnit(unit, '2027-03-31');
   await expect.poll(() => countBlockedTransactions(database), { timeout: 20_000 }).toBe(1);
 
   const job = runJob(server, 'dues');
   await expect.poll(() => countBlockedTransactions(database), { timeout: 20_000 }).toBe(2);
-  await blocker.commit().execute();
+  await lockingTransaction.commit().execute();
 
   const [{ buyerOwnershipId }] = await Promise.all([sale, job]);
   expect(await listCharges(unit, 'dues')).toMatchObject([{ ownershipId: buyerOwnershipId }]);
@@ -142,10 +138,10 @@ test('bills the buyer when a sale commits while the job is waiting', async () =>
 
 test('bills the seller for dues that fell due by the closing date but were not posted yet', async () => {
   const { server, board, unit } = await createUnitFixture();
-  setClock(server, getMidday('2027-04-01'));
+  setClock(server, getNoonInstant('2027-04-01'));
   await sellUnit(unit, '2027-04-01');
 
-  await runJob(server, 'dues', getMidday('2027-05-01'));
+  await runJob(server, 'dues', getNoonInstant('2027-05-01'));
 
   const sellerLedger = await board.call(endpoints.getLedger, {
     unitId: unit.id,

@@ -1,18 +1,13 @@
 import { expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
+import { createCharge, createResident, getBalanceCents, recordCheck, runJob, setClock } from '../support';
 import {
-  createCharge,
-  createResident,
   createUnitFixture,
-  getBalanceCents,
-  getMidday,
+  getNoonInstant,
   listCharges,
-  recordCheck,
   reversePayment,
   runBillingJobs,
-  runJob,
-  setClock,
   updateBillingSettings,
   voidEntry,
 } from './support';
@@ -147,7 +142,7 @@ test('posts no fee in an archived community', async () => {
   const { server, unit } = await createMarchDues();
   await server.context.database
     .updateTable('communities')
-    .set({ archivedAt: getMidday('2027-03-10') })
+    .set({ archivedAt: getNoonInstant('2027-03-10') })
     .execute();
 
   await runBillingJobs(server, '2027-03-17');
@@ -170,7 +165,7 @@ test('does not let an unpaid fee cause a fee the next month', async () => {
   const { server, unit } = await createMarchDues();
   await runBillingJobs(server, '2027-03-17');
   for (const receivedOn of ['2027-03-20', '2027-03-28']) {
-    setClock(server, getMidday(receivedOn));
+    setClock(server, getNoonInstant(receivedOn));
     await recordCheck(unit, { amountCents: 20000, receivedOn });
   }
 

@@ -1,7 +1,8 @@
 import { addCalendarDays, CHARGE_TYPES, endpoints, getMonthStart } from '@hoa/contract';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { getLedger, recordCheck, runBillingJobs } from './support';
+import { getLedger, recordCheck } from '../support';
+import { runBillingJobs } from './support';
 
 // Each operation changes one account on the server and in its model.
 

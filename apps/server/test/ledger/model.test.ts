@@ -2,9 +2,10 @@ import { endpoints } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createUnit, getLedger } from '../support';
 import { AccountModel } from './account-model';
 import { applyOperation, operationArbitrary } from './model-operations';
-import { createUnit, createUnitFixture, getLedger } from './support';
+import { createUnitFixture } from './support';
 
 const START_DATE = '2027-03-10';
 const OPERATION_COUNT = 40;

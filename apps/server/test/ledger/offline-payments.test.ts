@@ -5,13 +5,12 @@ import {
   createCharge,
   createResident,
   createUnit,
-  createUnitFixture,
   getBalanceCents,
-  getEntry,
   getSentEmails,
   recordCheck,
   sellUnit,
-} from './support';
+} from '../support';
+import { createUnitFixture, getEntry } from './support';
 
 const CHECK = { paymentMethod: 'check', amountCents: 20000, receivedOn: '2027-03-10' };
 

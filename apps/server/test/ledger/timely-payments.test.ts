@@ -1,14 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  createCharge,
-  createUnitFixture,
-  getBalanceCents,
-  getEntry,
-  listCharges,
-  recordCheck,
-  runJob,
-} from './support';
+import { createCharge, getBalanceCents, recordCheck, runJob } from '../support';
+import { createUnitFixture, getEntry, listCharges } from './support';
 
 /** On March 20, creates $200 of dues for each of `dueDates`, and their fees. */
 async function createLateUnit(dueDates = ['2027-03-01']) {

@@ -1,14 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
-import {
-  createCharge,
-  createResident,
-  createUnit,
-  createUnitFixture,
-  recordCheck,
-  reversePayment,
-} from './support';
+import { createCharge, createResident, createUnit, recordCheck } from '../support';
+import { createUnitFixture, reversePayment } from './support';
 
 /** 4B is paid up, 2A has credit, 7A is 9 days overdue, 12C is 37 days overdue and 10D owes a charge due today. */
 async function createMixedUnits() {

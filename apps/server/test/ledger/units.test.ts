@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, LIMITS } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createResident, createUnit, createUnitFixture } from './support';
+import { createResident, createUnit, listResidents } from '../support';
+import { createUnitFixture } from './support';
 
 function buildUnits(labels) {
   return labels.map((label) => ({ label, duesCents: 20000 }));
@@ -9,10 +10,6 @@ function buildUnits(labels) {
 
 async function countUnits(board) {
   return (await board.call(endpoints.listUnits)).summary.counts.all;
-}
-
-async function listResidents(unit) {
-  return (await unit.community.board.call(endpoints.getUnit, { unitId: unit.id })).residents;
 }
 
 test('refuses a label that differs from another only in case', async () => {

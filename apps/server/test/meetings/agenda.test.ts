@@ -3,15 +3,15 @@ import { endpoints } from '@hoa/contract';
 import pg from 'pg';
 import { describe, expect, test, vi } from 'vitest';
 import { createEventId } from '../events/support';
-import { createCharge, createCommunity, createUnit, recordCheck } from '../support';
+import { createRequest } from '../requests/support';
 import {
-  createFixture,
-  createFixtureWithMeeting,
-  createMeeting,
-  createNoticedViolation,
-  createRequest,
-  getMeeting,
-} from './support';
+  createCharge,
+  createCommunity,
+  createCommunityWithResident,
+  createUnit,
+  recordCheck,
+} from '../support';
+import { createFixtureWithMeeting, createMeeting, createNoticedViolation, getMeeting } from './support';
 
 async function createUnitWithOpenItems(community, label) {
   const unit = await createUnit(community, { label });
@@ -30,7 +30,7 @@ async function countQueries(runOperation) {
 }
 
 async function createMeetingWithRequest(requestFields) {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   const request = await createRequest(fixture.resident, requestFields);
   const { id: meetingId, agendaItems } = await createMeeting(fixture.board);
   return { ...fixture, requestId: request.id, meetingId, agendaItemId: agendaItems[0].id };
@@ -43,7 +43,7 @@ async function refreshAgenda(board, meetingId) {
 
 describe('building', () => {
   test('lists open requests, oldest first', async () => {
-    const { board, resident } = await createFixture();
+    const { board, resident } = await createCommunityWithResident();
     const firstRequest = await createRequest(resident, { title: 'Sprinkler leak' });
     const secondRequest = await createRequest(resident, { title: 'Pool gate' });
 
@@ -61,7 +61,7 @@ describe('building', () => {
     ['plumbing', true],
     ['other', true],
   ])('a %s request has isConfidential=%s', async (category, isConfidential) => {
-    const { board, resident } = await createFixture();
+    const { board, resident } = await createCommunityWithResident();
     await createRequest(resident, { category });
 
     expect((await createMeeting(board)).agendaItems).toMatchObject([{ isConfidential }]);
@@ -74,7 +74,7 @@ describe('building', () => {
       [{ summary: 'Unit 4B · Fence', detail: '1 day past the cure date', isConfidential: true }],
     ],
   ])('on March 10, a violation with cure date %s gives %j', async (cureBy, expectedItems) => {
-    const { board, unit } = await createFixture();
+    const { board, unit } = await createCommunityWithResident();
     await createNoticedViolation(unit, { category: 'Fence', cureBy });
 
     expect((await createMeeting(board)).agendaItems).toMatchObject(expectedItems);
@@ -84,14 +84,14 @@ describe('building', () => {
     ['2027-01-09', []],
     ['2027-01-08', [{ kind: 'overdue_account', detail: '61 days overdue', isConfidential: true }]],
   ])('on March 10, a charge due %s gives %j', async (dueDate, expectedItems) => {
-    const { board, unit } = await createFixture();
+    const { board, unit } = await createCommunityWithResident();
     await createCharge(unit, { dueDate });
 
     expect((await createMeeting(board)).agendaItems).toMatchObject(expectedItems);
   });
 
   test('lists a partly paid charge with what is left of it', async () => {
-    const { board, unit } = await createFixture({ now: '2027-03-05T17:00:00Z' });
+    const { board, unit } = await createCommunityWithResident({ now: '2027-03-05T17:00:00Z' });
     await createCharge(unit, { amountCents: 20000, dueDate: '2027-01-01' });
     await recordCheck(unit, { amountCents: 15000, receivedOn: '2027-01-10' });
 
@@ -106,7 +106,7 @@ describe('building', () => {
   });
 
   test('lists draft events and no published ones', async () => {
-    const { board } = await createFixture();
+    const { board } = await createCommunityWithResident();
     await createEventId(board, { title: 'Clean-up', published: true });
     const eventId = await createEventId(board, { title: 'Picnic', published: false });
 
@@ -116,14 +116,14 @@ describe('building', () => {
   });
 
   test('lists nothing of another community', async () => {
-    const { server, board } = await createFixture();
+    const { server, board } = await createCommunityWithResident();
     await createUnitWithOpenItems(await createCommunity(server), '1A');
 
     expect((await createMeeting(board)).agendaItems).toEqual([]);
   });
 
   test('runs the same number of queries for 4 items as for 20', async () => {
-    const { community, board } = await createFixture();
+    const { community, board } = await createCommunityWithResident();
     await createUnitWithOpenItems(community, '1A');
     const expectedQueryCount = await countQueries(() => createMeeting(board, { id: randomUUID() }));
     for (const label of ['2A', '3A', '4A', '5A']) {

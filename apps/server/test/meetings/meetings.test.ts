@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import { createCommunity } from '../support';
+import { createCommunity, createCommunityWithResident } from '../support';
 import {
   buildMinutesEdit,
-  createFixture,
   createFixtureWithMeeting,
   createMeeting,
   getMeeting,
@@ -39,7 +38,7 @@ async function createFixtureWithInput() {
 
 describe('meetings', () => {
   test('pages through meetings, latest first', async () => {
-    const { board } = await createFixture();
+    const { board } = await createCommunityWithResident();
     const february = await createMeeting(board, { date: '2027-02-18' });
     const march = await createMeeting(board, { date: '2027-03-18' });
 
@@ -51,19 +50,19 @@ describe('meetings', () => {
   });
 
   test("reads a calendar date as 7 PM in the community's time zone", async () => {
-    const { board } = await createFixture();
+    const { board } = await createCommunityWithResident();
 
     expect((await createMeeting(board, { date: '2027-02-28' })).date).toBe('2027-03-01T00:00:00.000Z');
   });
 
   test.each(['2027-02-30', '2027-02-30T19:00:00Z', 'Thursday'])('refuses the date %s', async (date) => {
-    const { board } = await createFixture();
+    const { board } = await createCommunityWithResident();
 
     expect((await board.send(endpoints.createMeeting, { date })).statusCode).toBe(400);
   });
 
   test('a repeated create makes one meeting', async () => {
-    const { board } = await createFixture();
+    const { board } = await createCommunityWithResident();
     const id = randomUUID();
 
     await Promise.all([createMeeting(board, { id }), createMeeting(board, { id })]);

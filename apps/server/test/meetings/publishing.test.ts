@@ -1,14 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test, vi } from 'vitest';
 import { createEventId } from '../events/support';
-import { createCharge } from '../support';
+import { createRequest } from '../requests/support';
+import { createCharge, createCommunityWithResident } from '../support';
 import { extractPdfPages, extractPdfText } from '../support/pdf';
 import {
-  createFixture,
   createFixtureWithMeeting,
   createMeeting,
   createNoticedViolation,
-  createRequest,
   getMeeting,
   sendMinutes,
 } from './support';
@@ -36,7 +35,7 @@ async function readPreviewPdf({ board, meetingId }) {
 
 /** Every confidential title, note and motion contains "Secret". They concern Dana Reyes of unit 4B. */
 async function createConfidentialMeeting() {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   const { board, resident, unit } = fixture;
   await createRequest(resident, { title: 'Secret leak', category: 'plumbing' });
   await createRequest(resident, { title: 'Secret hedge', category: 'landscaping' });
@@ -83,7 +82,7 @@ test('the board keeps the full record after publishing', async () => {
 });
 
 test('prints a public request by title only', async () => {
-  const { board, resident } = await createFixture();
+  const { board, resident } = await createCommunityWithResident();
   await createRequest(resident, { title: 'Sprinkler leak', category: 'landscaping' });
   const { id: meetingId, agendaItems } = await createMeeting(board);
   await board.call(endpoints.updateAgendaItem, {

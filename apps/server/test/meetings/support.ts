@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { createNotice } from '../../dev/violation-factories';
-import { createHousehold } from '../requests/support';
-import { setClock } from '../support';
-
-export { createRequest } from '../requests/support';
+import { createCommunityWithResident, setClock } from '../support';
 
 export const NOW = '2027-03-10T17:00:00.000Z';
 export const MEETING_DATE = '2027-03-18T23:00:00.000Z';
-
-export function createFixture(serverOptions = {}) {
-  return createHousehold({ now: NOW, ...serverOptions });
-}
 
 export function createMeeting(board, fields = {}) {
   return board.call(endpoints.createMeeting, { date: MEETING_DATE, ...fields });
@@ -22,7 +15,7 @@ export function getMeeting(board, meetingId) {
 }
 
 export async function createFixtureWithMeeting() {
-  const fixture = await createFixture();
+  const fixture = await createCommunityWithResident();
   return { ...fixture, meetingId: (await createMeeting(fixture.board)).id };
 }
 

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { Agent, request as createRequest } from 'node:http';
 import { expect, test, vi } from 'vitest';
-import { createProductionSettings, runNpmStart } from './support';
+import { createProductionSettings } from '../support/server-process';
+import { runNpmStart } from './support';
 
 /** Starts a server, and a keep-alive sign-in request whose body is sent only by `finishRequest`. */
 async function startBusyServer() {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { createProductionSettings } from '../support/server-process';
 import { startDatabaseProxy } from '../support/tcp-proxy';
-import { createProductionSettings, runNpmStart } from './support';
+import { runNpmStart } from './support';
 
 const DEV_ROUTES = [
   ['GET', '/dev'],

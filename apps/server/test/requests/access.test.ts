@@ -1,41 +1,40 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunity, createResident, createUnit } from '../support';
+import {
+  createCommunity,
+  createCommunityWithResident,
+  createResident,
+  createUnit,
+  sellUnit,
+} from '../support';
 import { createPhotoFile } from '../support/files';
 import {
   buildRequestInput,
-  createHousehold,
-  createHouseholdWithRequest,
+  createFixtureWithRequest,
   createRequest,
   listTitles,
   sendStatus,
 } from './support';
 
-function sellUnit({ board, unit }) {
-  return board.call(endpoints.transferUnit, {
-    unitId: unit.id,
-    closingDate: '2027-03-10',
-    buyer: { name: 'Lee Park' },
-  });
-}
-
 const OUTSIDER_FACTORIES = {
   'a neighbor': async ({ community }) => createResident(await createUnit(community, { label: '7A' })),
   "another community's board": async ({ server }) => (await createCommunity(server)).board,
-  'the seller': (household) => sellUnit(household).then(() => household.resident),
-  'the buyer': (household) =>
-    sellUnit(household).then(async () => {
-      const unit = await household.board.call(endpoints.getUnit, { unitId: household.unit.id });
-      return createResident({ ...unit, community: household.community });
-    }),
+  'the seller': async ({ unit, resident }) => {
+    await sellUnit(unit, '2027-03-10');
+    return resident;
+  },
+  'the buyer': async ({ unit }) => {
+    const { buyerOwnershipId } = await sellUnit(unit, '2027-03-10');
+    return createResident({ ...unit, ownershipId: buyerOwnershipId });
+  },
 };
 
 test.each(Object.entries(OUTSIDER_FACTORIES))('hides a request from %s', async (_name, createOutsider) => {
-  const household = await createHouseholdWithRequest();
-  const { requestId } = household;
+  const fixture = await createFixtureWithRequest();
+  const { requestId } = fixture;
   const upload = { requestId, file: await createPhotoFile() };
-  const photo = await household.resident.call(endpoints.uploadRequestPhoto, upload);
-  const outsider = await createOutsider(household);
+  const photo = await fixture.resident.call(endpoints.uploadRequestPhoto, upload);
+  const outsider = await createOutsider(fixture);
 
   const responses = await Promise.all([
     outsider.send(endpoints.getRequest, { requestId }),
@@ -50,7 +49,7 @@ test.each(Object.entries(OUTSIDER_FACTORIES))('hides a request from %s', async (
 });
 
 test('shows a resident the request that the board filed for their unit', async () => {
-  const { board, unit, resident } = await createHousehold();
+  const { board, unit, resident } = await createCommunityWithResident();
 
   await createRequest(board, { unitId: unit.id, title: 'Loose gutter' });
 
@@ -58,7 +57,7 @@ test('shows a resident the request that the board filed for their unit', async (
 });
 
 test('shows a request without a unit to the board alone', async () => {
-  const { board, resident } = await createHousehold();
+  const { board, resident } = await createCommunityWithResident();
 
   await createRequest(board, { title: 'Pool gate' });
 
@@ -67,7 +66,7 @@ test('shows a request without a unit to the board alone', async () => {
 });
 
 test("refuses a resident's request for a neighbor's unit", async () => {
-  const { community, resident } = await createHousehold();
+  const { community, resident } = await createCommunityWithResident();
   const { id: unitId } = await createUnit(community, { label: '7A' });
 
   const response = await resident.send(endpoints.createRequest, buildRequestInput({ unitId }));
@@ -76,16 +75,16 @@ test("refuses a resident's request for a neighbor's unit", async () => {
 });
 
 test('refuses a request from a seller who has no unit left', async () => {
-  const household = await createHousehold();
-  await sellUnit(household);
+  const fixture = await createCommunityWithResident();
+  await sellUnit(fixture.unit, '2027-03-10');
 
-  const response = await household.resident.send(endpoints.createRequest, buildRequestInput());
+  const response = await fixture.resident.send(endpoints.createRequest, buildRequestInput());
 
   expect(response.statusCode).toBe(403);
 });
 
 test('refuses an assignment by a resident', async () => {
-  const { resident, requestId } = await createHouseholdWithRequest();
+  const { resident, requestId } = await createFixtureWithRequest();
 
   const response = await resident.send(endpoints.assignRequest, { requestId, assignee: 'Oakline Fence' });
 

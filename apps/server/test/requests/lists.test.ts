@@ -1,13 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { countOpenRequests, listOpenRequests } from '../../src/modules/requests';
-import { setClock } from '../support';
-import { createHousehold, createRequest, listTitles, sendStatus } from './support';
+import { createCommunityWithResident, setClock } from '../support';
+import { createRequest, listTitles, sendStatus } from './support';
 
 /** Creates a closed and an in-progress request on March 1, and a submitted one without a unit on March 9. */
 async function createThreeRequests() {
-  const household = await createHousehold({ now: '2027-03-01T17:00:00Z' });
-  const { server, board, resident } = household;
+  const fixture = await createCommunityWithResident({ now: '2027-03-01T17:00:00Z' });
+  const { server, board, resident } = fixture;
   const sink = await createRequest(resident, { title: 'Sink', location: 'Laundry room' });
   await sendStatus(resident, sink.id, 'closed');
   const fence = await createRequest(resident, { title: 'Fence' });
@@ -16,9 +16,9 @@ async function createThreeRequests() {
   setClock(server, '2027-03-09T17:00:00Z');
   const gate = await createRequest(board, { title: 'Gate', description: 'Stuck at 50%, won’t open/shut' });
   return {
-    ...household,
+    ...fixture,
     database: server.context.database,
-    communityId: household.community.id,
+    communityId: fixture.community.id,
     fence,
     gate,
   };

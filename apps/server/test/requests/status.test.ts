@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { createResident, runJob, setClock } from '../support';
-import { createHouseholdWithRequest, sendStatus } from './support';
+import { createFixtureWithRequest, sendStatus } from './support';
 
 const RESOLVED_ON_MARCH_10 = { status: 'resolved', now: '2027-03-10T17:00:00Z' };
 
@@ -19,9 +19,9 @@ describe('a status change', () => {
     ['resident', 'resolved', 'closed', 'confirm'],
     ['resident', 'resolved', 'in_progress', 'reopen'],
   ])('by the %s from %s to %s is recorded as %s', async (role, from, status, event) => {
-    const household = await createHouseholdWithRequest({ status: from });
+    const fixture = await createFixtureWithRequest({ status: from });
 
-    const { body } = await sendStatus(household[role], household.requestId, status, 'A reason');
+    const { body } = await sendStatus(fixture[role], fixture.requestId, status, 'A reason');
 
     expect(body.status).toBe(status);
     expect(body.timeline.at(-1)).toMatchObject({ event, status, isMine: true, reason: 'A reason' });
@@ -37,22 +37,22 @@ describe('a status change', () => {
     ['board', 'in_progress', 'submitted', 409],
     ['resident', 'closed', 'in_progress', 409],
   ])('by the %s from %s to %s is refused with %i', async (role, from, status, expectedStatusCode) => {
-    const household = await createHouseholdWithRequest({ status: from });
+    const fixture = await createFixtureWithRequest({ status: from });
 
-    const response = await sendStatus(household[role], household.requestId, status, 'A reason');
+    const response = await sendStatus(fixture[role], fixture.requestId, status, 'A reason');
 
     expect(response.statusCode).toBe(expectedStatusCode);
   });
 
   test("is refused to the creator's co-owner", async () => {
-    const { unit, requestId } = await createHouseholdWithRequest();
+    const { unit, requestId } = await createFixtureWithRequest();
     const coOwner = await createResident(unit, { name: 'Marco Reyes' });
 
     expect((await sendStatus(coOwner, requestId, 'closed')).statusCode).toBe(403);
   });
 
   test('needs a reason when it closes a duplicate', async () => {
-    const { board, requestId } = await createHouseholdWithRequest();
+    const { board, requestId } = await createFixtureWithRequest();
 
     const response = await sendStatus(board, requestId, 'closed', ' ');
 
@@ -60,7 +60,7 @@ describe('a status change', () => {
   });
 
   test('is recorded once when it is sent twice concurrently', async () => {
-    const { board, requestId, getRequest } = await createHouseholdWithRequest();
+    const { board, requestId, getRequest } = await createFixtureWithRequest();
 
     const responses = await Promise.all([
       sendStatus(board, requestId, 'in_progress'),
@@ -77,14 +77,14 @@ describe('a resolved request', () => {
     ['2027-03-24T17:00:00Z', 200],
     ['2027-03-24T17:00:01Z', 409],
   ])('that is reopened at %s answers %i', async (now, expectedStatusCode) => {
-    const { server, resident, requestId } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+    const { server, resident, requestId } = await createFixtureWithRequest(RESOLVED_ON_MARCH_10);
     setClock(server, now);
 
     expect((await sendStatus(resident, requestId, 'in_progress')).statusCode).toBe(expectedStatusCode);
   });
 
   test('closes once after 14 days, without an author', async () => {
-    const { server, getRequest } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+    const { server, getRequest } = await createFixtureWithRequest(RESOLVED_ON_MARCH_10);
     setClock(server, '2027-03-24T17:05:00Z');
 
     await Promise.all([runJob(server, 'request-closing'), runJob(server, 'request-closing')]);
@@ -97,7 +97,7 @@ describe('a resolved request', () => {
 
   test('counts its 14 days from the latest resolution', async () => {
     const { server, board, resident, requestId, getRequest } =
-      await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+      await createFixtureWithRequest(RESOLVED_ON_MARCH_10);
     setClock(server, '2027-03-20T17:00:00Z');
     await sendStatus(resident, requestId, 'in_progress');
     await sendStatus(board, requestId, 'resolved');
@@ -108,7 +108,7 @@ describe('a resolved request', () => {
   });
 
   test('stays resolved in an archived community', async () => {
-    const { server, getRequest } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+    const { server, getRequest } = await createFixtureWithRequest(RESOLVED_ON_MARCH_10);
     await server.context.database
       .updateTable('communities')
       .set({ archivedAt: '2027-03-11T00:00:00Z' })
@@ -120,7 +120,7 @@ describe('a resolved request', () => {
   });
 
   test('cannot be assigned', async () => {
-    const { board, requestId } = await createHouseholdWithRequest(RESOLVED_ON_MARCH_10);
+    const { board, requestId } = await createFixtureWithRequest(RESOLVED_ON_MARCH_10);
 
     const response = await board.send(endpoints.assignRequest, { requestId, assignee: 'Oakline Fence' });
 

@@ -2,25 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { linkMemberToOwnership } from '../../src/modules/communities';
-import { createUnit } from '../support';
+import { createCommunityWithResident, createUnit } from '../support';
 import { createPhotoFile, listStoredFiles } from '../support/files';
-import {
-  buildRequestInput,
-  createHousehold,
-  createHouseholdWithRequest,
-  createRequest,
-  listTitles,
-} from './support';
+import { buildRequestInput, createFixtureWithRequest, createRequest, listTitles } from './support';
 
 describe('a new request', () => {
   test("belongs to the resident's only unit by default", async () => {
-    const { resident } = await createHousehold();
+    const { resident } = await createCommunityWithResident();
 
     expect(await createRequest(resident)).toMatchObject({ status: 'submitted', unitLabel: '4B', photos: [] });
   });
 
   test('needs a unit from a resident who has two', async () => {
-    const { server, community, resident } = await createHousehold();
+    const { server, community, resident } = await createCommunityWithResident();
     const { ownershipId } = await createUnit(community, { label: '7A' });
     const member = {
       communityId: community.id,
@@ -35,7 +29,7 @@ describe('a new request', () => {
   });
 
   test('is created once when it is sent twice concurrently', async () => {
-    const { resident } = await createHousehold();
+    const { resident } = await createCommunityWithResident();
     const id = randomUUID();
 
     await Promise.all([createRequest(resident, { id }), createRequest(resident, { id })]);
@@ -44,7 +38,7 @@ describe('a new request', () => {
   });
 
   test("cannot reuse the id of another user's request", async () => {
-    const { board, resident } = await createHousehold();
+    const { board, resident } = await createCommunityWithResident();
     const { id } = await createRequest(board);
 
     const response = await resident.send(endpoints.createRequest, buildRequestInput({ id }));
@@ -59,7 +53,7 @@ describe('a new request', () => {
     ['location', "This has a character that can't be saved.", 'Pool\0'],
     ['category', 'Choose a category.', 'roofing'],
   ])('refuses a bad %s with "%s"', async (fieldName, expectedMessage, value) => {
-    const { resident } = await createHousehold();
+    const { resident } = await createCommunityWithResident();
 
     const response = await resident.send(endpoints.createRequest, buildRequestInput({ [fieldName]: value }));
 
@@ -70,7 +64,7 @@ describe('a new request', () => {
 describe('a comment', () => {
   test('is listed in order with its author and time', async () => {
     const now = '2027-03-10T17:00:00.000Z';
-    const { board, resident, requestId, getRequest } = await createHouseholdWithRequest({ now });
+    const { board, resident, requestId, getRequest } = await createFixtureWithRequest({ now });
 
     await resident.call(endpoints.createRequestComment, { requestId, text: 'Any news?' });
     await board.call(endpoints.createRequestComment, { requestId, text: 'Thursday.' });
@@ -82,7 +76,7 @@ describe('a comment', () => {
   });
 
   test('is stored once when it is sent twice concurrently', async () => {
-    const { resident, requestId, getRequest } = await createHouseholdWithRequest();
+    const { resident, requestId, getRequest } = await createFixtureWithRequest();
     const input = { id: randomUUID(), requestId, text: 'Any news?' };
 
     await Promise.all([input, input].map(() => resident.call(endpoints.createRequestComment, input)));
@@ -91,7 +85,7 @@ describe('a comment', () => {
   });
 
   test('is accepted after the request has closed', async () => {
-    const { resident, requestId } = await createHouseholdWithRequest({ status: 'closed' });
+    const { resident, requestId } = await createFixtureWithRequest({ status: 'closed' });
 
     const response = await resident.send(endpoints.createRequestComment, { requestId, text: 'Thanks!' });
 
@@ -99,7 +93,7 @@ describe('a comment', () => {
   });
 
   test('shows "Former member" once its author is deleted', async () => {
-    const { server, resident, requestId, getRequest } = await createHouseholdWithRequest();
+    const { server, resident, requestId, getRequest } = await createFixtureWithRequest();
     await resident.call(endpoints.createRequestComment, { requestId, text: 'Any news?' });
 
     await server.context.database.deleteFrom('users').where('id', '=', resident.user.id).execute();
@@ -110,7 +104,7 @@ describe('a comment', () => {
 
 describe('a photo', () => {
   test('is stored once when it is sent twice', async () => {
-    const { server, resident, requestId, getRequest } = await createHouseholdWithRequest();
+    const { server, resident, requestId, getRequest } = await createFixtureWithRequest();
     const input = { id: randomUUID(), requestId, file: await createPhotoFile() };
     const photo = await resident.call(endpoints.uploadRequestPhoto, input);
     const storedFiles = await listStoredFiles(server);
@@ -122,7 +116,7 @@ describe('a photo', () => {
   });
 
   test('is refused past five, also among concurrent uploads', async () => {
-    const { resident, requestId } = await createHouseholdWithRequest();
+    const { resident, requestId } = await createFixtureWithRequest();
     const input = { requestId, file: await createPhotoFile() };
 
     const responses = await Promise.all(
@@ -135,7 +129,7 @@ describe('a photo', () => {
   });
 
   test('has a thumbnail that is smaller than the photo', async () => {
-    const { resident, requestId } = await createHouseholdWithRequest();
+    const { resident, requestId } = await createFixtureWithRequest();
     const photo = await resident.call(endpoints.uploadRequestPhoto, {
       requestId,
       file: await createPhotoFile(),
@@ -148,7 +142,7 @@ describe('a photo', () => {
   });
 
   test('that is no image is refused and leaves no file', async () => {
-    const { server, resident, requestId } = await createHouseholdWithRequest();
+    const { server, resident, requestId } = await createFixtureWithRequest();
 
     const response = await resident.send(endpoints.uploadRequestPhoto, {
       requestId,

@@ -11,6 +11,7 @@ import {
   getLedger,
   getSentEmails,
   runJob,
+  sellUnit,
 } from '../support';
 import { matchRowMessage } from './support';
 
@@ -182,11 +183,7 @@ describe('a repeated import', () => {
   test('skips a sold unit', async () => {
     const community = await createTestCommunity();
     const unit = await createUnit(community, { label: '1' });
-    await community.board.call(endpoints.transferUnit, {
-      unitId: unit.id,
-      closingDate: '2027-03-10',
-      buyer: { name: 'Ines' },
-    });
+    await sellUnit(unit, '2027-03-10');
 
     const preview = await previewLines(community, ['1,Ana,ana@x.org,200,90']);
 

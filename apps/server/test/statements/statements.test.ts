@@ -7,6 +7,7 @@ import {
   createTestServer,
   createUnit,
   recordCheck,
+  sellUnit,
 } from '../support';
 import { extractPdfPages, extractPdfText } from '../support/pdf';
 
@@ -24,15 +25,6 @@ async function getStatementText(unit, fields) {
     ...fields,
   });
   return extractPdfText(response.bytes);
-}
-
-function sellUnit(unit, fields) {
-  return unit.community.board.call(endpoints.transferUnit, {
-    unitId: unit.id,
-    closingDate: '2027-03-05',
-    buyer: { name: 'Ines Duarte' },
-    ...fields,
-  });
 }
 
 test('carries earlier entries forward and omits later ones', async () => {
@@ -99,7 +91,7 @@ describe('PDF', () => {
   test("is addressed to a seller's new address", async () => {
     const unit = await createTestUnit();
     await createResident(unit, { name: 'Dana Reyes' });
-    await sellUnit(unit, { sellerMailingAddress: '8 Harbor Road' });
+    await sellUnit(unit, '2027-03-05', { sellerMailingAddress: '8 Harbor Road' });
 
     expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toContain(
       'Dana Reyes 8 Harbor Road',
@@ -108,7 +100,7 @@ describe('PDF', () => {
 
   test('is never addressed to the home that its owner sold', async () => {
     const unit = await createTestUnit({ streetAddress: '40 Elm Street' });
-    await sellUnit(unit);
+    await sellUnit(unit, '2027-03-05');
 
     expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).not.toContain('40 Elm Street');
   });
@@ -116,7 +108,7 @@ describe('PDF', () => {
   test('is a final statement for a former owner', async () => {
     const unit = await createTestUnit();
     await createCharge(unit, { amountCents: 20000 });
-    await sellUnit(unit);
+    await sellUnit(unit, '2027-03-05');
 
     expect(await getStatementText(unit, { ownershipId: unit.ownershipId })).toMatch(
       /Final statement.*\$200\.00/,
@@ -135,7 +127,7 @@ describe('statements of all who owe', () => {
     await createCharge(await createUnit(community, { label: '10' }));
     const soldUnit = await createUnit(community, { label: '9' });
     await createCharge(soldUnit);
-    await sellUnit(soldUnit);
+    await sellUnit(soldUnit, '2027-03-05');
 
     const response = await community.board.send(endpoints.downloadOwingStatements);
 
@@ -189,7 +181,7 @@ describe.each(['getStatement', 'downloadStatement'])('%s', (endpointName) => {
 
   test("refuses the buyer the seller's account", async () => {
     const unit = await createTestUnit();
-    const { buyerOwnershipId, sellerOwnershipId } = await sellUnit(unit);
+    const { buyerOwnershipId, sellerOwnershipId } = await sellUnit(unit, '2027-03-05');
     const buyer = await createResident({ ...unit, ownershipId: buyerOwnershipId });
 
     expect(await getStatusCode(buyer, unit, sellerOwnershipId)).toBe(403);

@@ -9,7 +9,7 @@ export function acceptMessages({ body: messages }) {
 
 /** Stands in for Expo's push API on loopback. `handleRequest` takes `{ url, headers, body }` and returns `{ statusCode, body }`. */
 export async function startExpoServer(handleRequest) {
-  async function respond({ url, headers }, bytes, response) {
+  async function sendResponse({ url, headers }, bytes, response) {
     const json = headers['content-encoding'] === 'gzip' ? gunzipSync(bytes) : bytes;
     const { statusCode = 200, body } = await handleRequest({ url, headers, body: JSON.parse(json) });
     response.writeHead(statusCode).end(JSON.stringify(body));
@@ -17,7 +17,7 @@ export async function startExpoServer(handleRequest) {
 
   const server = createServer((request, response) =>
     buffer(request).then(
-      (bytes) => respond(request, bytes, response),
+      (bytes) => sendResponse(request, bytes, response),
       () => response.destroy(),
     ),
   ).listen(0, '127.0.0.1');

@@ -1,2 +1,4 @@
 export * from '../../dev/factories';
+export * from './fixtures';
 export * from './server';
+export * from './units';

@@ -1,15 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createPhotoFile } from '../support/files';
+import { createNotice, createViolation } from '../../dev/violation-factories';
 import {
   createCommunity,
-  createHousehold,
-  createNotice,
+  createCommunityWithResident,
   createResident,
   createUnit,
-  createViolation,
   sellUnit,
-} from './support';
+} from '../support';
+import { createPhotoFile } from '../support/files';
 
 const NOTICE_READS = ['getNotice', 'downloadNotice', 'downloadNoticePhoto'];
 const RECIPIENT_WRITES = ['markNoticeRead', 'acknowledgeNotice', 'createNoticeResponse'];
@@ -22,8 +21,11 @@ const CALLER_FACTORIES = {
   recipient: ({ resident }) => resident,
   board: ({ board }) => board,
   neighbor: async ({ community }) => createResident(await createUnit(community, { label: '7A' })),
-  seller: ({ unit, resident }) => sellUnit(unit).then(() => resident),
-  buyer: ({ unit }) => sellUnit(unit).then(() => createResident(unit)),
+  seller: ({ unit, resident }) => sellUnit(unit, '2027-03-10').then(() => resident),
+  buyer: async ({ unit }) => {
+    const { buyerOwnershipId } = await sellUnit(unit, '2027-03-10');
+    return createResident({ ...unit, ownershipId: buyerOwnershipId });
+  },
   'board of another community': async ({ server }) => (await createCommunity(server)).board,
 };
 
@@ -47,7 +49,7 @@ test.each([
   ['buyer', []],
   ['board of another community', []],
 ])('limits what the %s can do with a notice', async (callerName, expectedNames) => {
-  const household = await createHousehold();
+  const household = await createCommunityWithResident();
   const { id: noticeId } = await createNotice(household.unit);
   const { photos } = await household.board.call(endpoints.getNotice, { noticeId });
   const caller = await CALLER_FACTORIES[callerName](household);
@@ -67,7 +69,7 @@ test.each([
   ['recipient', []],
   ['board of another community', []],
 ])('limits what the %s can do with a violation', async (callerName, expectedNames) => {
-  const household = await createHousehold();
+  const household = await createCommunityWithResident();
   const { id: violationId, unitId, category, cureBy, photos } = await createViolation(household.unit);
   const caller = await CALLER_FACTORIES[callerName](household);
   const input = {
@@ -84,7 +86,7 @@ test.each([
 });
 
 test("hides the seller's notices from the buyer's list", async () => {
-  const household = await createHousehold();
+  const household = await createCommunityWithResident();
   await createNotice(household.unit);
 
   const buyer = await CALLER_FACTORIES.buyer(household);

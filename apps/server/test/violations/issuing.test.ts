@@ -1,19 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test, vi } from 'vitest';
+import { createNotice, createViolation } from '../../dev/violation-factories';
 import { deleteOrphanedFiles } from '../../src/modules/files';
-import {
-  createHousehold,
-  createNotice,
-  createViolation,
-  getSentEmails,
-  getSentPushes,
-  sellUnit,
-  setClock,
-} from './support';
+import { createCommunityWithResident, getSentEmails, getSentPushes, sellUnit, setClock } from '../support';
 
 test('lists everything that an incomplete draft lacks, the photo first', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit, { photos: [], bylawRef: '', cureBy: null });
 
   const { body } = await board.send(endpoints.issueNotice, { violationId });
@@ -26,14 +19,14 @@ test.each([
   ['2027-03-16', 400],
   ['2027-03-17', 200],
 ])('answers a March 10 notice with the cure date %s with %i', async (cureBy, expectedStatusCode) => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit, { cureBy });
 
   expect((await board.send(endpoints.issueNotice, { violationId })).statusCode).toBe(expectedStatusCode);
 });
 
 test('issues one notice for two concurrent calls without an id', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit);
   const issueNotice = () => board.call(endpoints.issueNotice, { violationId });
 
@@ -46,7 +39,7 @@ test('issues one notice for two concurrent calls without an id', async () => {
 });
 
 test('returns the first notice when its id is repeated on a later day', async () => {
-  const { server, board, unit } = await createHousehold();
+  const { server, board, unit } = await createCommunityWithResident();
   const input = { id: randomUUID(), violationId: (await createViolation(unit)).id };
   const notice = await board.call(endpoints.issueNotice, input);
   setClock(server, '2027-03-11T17:00:00Z');
@@ -55,7 +48,7 @@ test('returns the first notice when its id is repeated on a later day', async ()
 });
 
 test('issues a further notice as a new record', async () => {
-  const { server, board, unit } = await createHousehold();
+  const { server, board, unit } = await createCommunityWithResident();
   const { violationId } = await createNotice(unit);
   setClock(server, '2027-03-20T17:00:00Z');
 
@@ -65,7 +58,7 @@ test('issues a further notice as a new record', async () => {
 });
 
 test('leaves the draft as it was when the PDF cannot be stored', async () => {
-  const { server, board, unit } = await createHousehold();
+  const { server, board, unit } = await createCommunityWithResident();
   const draft = await createViolation(unit);
   vi.spyOn(server.context.fileStore, 'writeFile').mockRejectedValue({ code: 'ENOSPC' });
 
@@ -75,7 +68,7 @@ test('leaves the draft as it was when the PDF cannot be stored', async () => {
 });
 
 test('refuses a notice on a closed violation', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit);
   await board.call(endpoints.setViolationStatus, { violationId, status: 'closed' });
 
@@ -83,15 +76,15 @@ test('refuses a notice on a closed violation', async () => {
 });
 
 test("refuses a notice on the seller's violation after a sale", async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit);
-  await sellUnit(unit);
+  await sellUnit(unit, '2027-03-10');
 
   expect((await board.send(endpoints.issueNotice, { violationId })).body.code).toBe('unit_sold');
 });
 
 test('keeps the text of a notice when its violation is edited', async () => {
-  const { board, resident, unit } = await createHousehold();
+  const { board, resident, unit } = await createCommunityWithResident();
   const { id: noticeId, violationId } = await createNotice(unit);
   const issuedNotice = await resident.call(endpoints.getNotice, { noticeId });
 
@@ -106,7 +99,7 @@ test('keeps the text of a notice when its violation is edited', async () => {
 });
 
 test('keeps the photo of a notice after its violation drops it and the cleanup runs', async () => {
-  const { server, board, resident, unit } = await createHousehold();
+  const { server, board, resident, unit } = await createCommunityWithResident();
   const { id: violationId, photos } = await createViolation(unit);
   const { id: noticeId } = await board.call(endpoints.issueNotice, { violationId });
   await board.call(endpoints.deleteViolationPhoto, { violationId, photoId: photos[0].id });
@@ -119,7 +112,7 @@ test('keeps the photo of a notice after its violation drops it and the cleanup r
 });
 
 test('pushes the notice without its details', async () => {
-  const { server, resident, unit } = await createHousehold();
+  const { server, resident, unit } = await createCommunityWithResident();
   await resident.call(endpoints.registerDeviceToken, { token: 'ExponentPushToken[dana]' });
 
   const notice = await createNotice(unit);
@@ -134,7 +127,7 @@ test('pushes the notice without its details', async () => {
 });
 
 test('e-mails the PDF to an owner who is not on the app', async () => {
-  const { server, board, unit } = await createHousehold();
+  const { server, board, unit } = await createCommunityWithResident();
   await board.call(endpoints.createResident, { unitId: unit.id, name: 'Marco', email: 'marco@example.com' });
 
   const notice = await createNotice(unit);

@@ -1,15 +1,16 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createNotice, createViolation } from '../../dev/violation-factories';
 import {
   listCureDeadlines,
   listNoticesToMail,
   listViolationsAwaitingAction,
 } from '../../src/modules/violations';
-import { createHousehold, createNotice, createUnit, createViolation, setClock } from './support';
+import { createCommunityWithResident, createUnit, setClock } from '../support';
 
 /** One violation in each situation on March 20, named by its category. */
 async function createViolations() {
-  const { server, community, board, unit } = await createHousehold();
+  const { server, community, board, unit } = await createCommunityWithResident();
   await createViolation(unit, { category: 'Draft', cureBy: '2027-03-17' });
   await createNotice(unit, { category: 'Late', cureBy: '2027-03-19' });
   await createNotice(unit, { category: 'Due today', cureBy: '2027-03-20' });

@@ -1,10 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { createNotice, createViolation } from '../../dev/violation-factories';
+import { createCommunity, createCommunityWithResident, createTestServer, createUnit } from '../support';
 import { createPhotoFile } from '../support/files';
-import { createHousehold, createNotice, createUnit, createViolation, downloadPdfText } from './support';
+import { downloadPdfText } from './support';
 
 test('prints every part of the letter', async () => {
-  const { board, unit } = await createHousehold({ streetAddress: '40 Maple Court' });
+  const community = await createCommunity(await createTestServer());
+  const { board } = community;
+  const unit = await createUnit(community, { streetAddress: '40 Maple Court' });
   const notice = await createNotice(unit, {
     description: 'Two bins were at the curb.',
     bylawRef: 'Bylaws § 7.3',
@@ -32,7 +36,9 @@ test('prints every part of the letter', async () => {
 });
 
 test("addresses the letter to an owner's mailing address rather than the unit", async () => {
-  const { board, unit } = await createHousehold({ streetAddress: '40 Maple Court' });
+  const community = await createCommunity(await createTestServer());
+  const { board } = community;
+  const unit = await createUnit(community, { streetAddress: '40 Maple Court' });
   await board.call(endpoints.createResident, {
     unitId: unit.id,
     name: 'Marco Reyes',
@@ -45,7 +51,7 @@ test("addresses the letter to an owner's mailing address rather than the unit", 
 });
 
 test('prints every letter of accented names and addresses', async () => {
-  const { board, community } = await createHousehold();
+  const { board, community } = await createCommunityWithResident();
   const unit = await createUnit(community, { label: '6C', streetAddress: '12 Cañada Way' });
   await board.call(endpoints.createResident, { unitId: unit.id, name: 'Trần Thị Hường' });
   await board.call(endpoints.createResident, { unitId: unit.id, name: 'Łucja Dvořák' });
@@ -60,7 +66,7 @@ test.each(['Asia/Tokyo', 'Pacific/Honolulu'])(
   async (timeZone) => {
     vi.stubEnv('TZ', timeZone);
     onTestFinished(() => vi.unstubAllEnvs());
-    const { board, unit } = await createHousehold();
+    const { board, unit } = await createCommunityWithResident();
 
     const text = await downloadPdfText(board, await createNotice(unit, { cureBy: '2027-03-31' }));
 
@@ -69,7 +75,7 @@ test.each(['Asia/Tokyo', 'Pacific/Honolulu'])(
 );
 
 test('embeds all 10 photos', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const notice = await createNotice(unit, { photos: Array(10).fill(await createPhotoFile()) });
 
   const { bytes } = await board.download(notice.pdfUrl);
@@ -78,7 +84,7 @@ test('embeds all 10 photos', async () => {
 });
 
 test('marks a preview as not issued', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit);
 
   const preview = await board.call(endpoints.getNoticePreview, { violationId });

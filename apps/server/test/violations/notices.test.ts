@@ -1,18 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createNotice } from '../../dev/violation-factories';
 import { listUnreadNotices } from '../../src/modules/violations';
-import {
-  createHousehold,
-  createNotice,
-  createResident,
-  createUnit,
-  getSentPushes,
-  setClock,
-} from './support';
+import { createCommunityWithResident, createResident, createUnit, getSentPushes, setClock } from '../support';
 
 async function createUnmailedNotice() {
-  const { board, community } = await createHousehold();
+  const { board, community } = await createCommunityWithResident();
   const unit = await createUnit(community, { label: '8A' });
   await board.call(endpoints.createResident, { unitId: unit.id, name: 'Doris Vance' });
   const { id: noticeId, violationId } = await createNotice(unit);
@@ -26,7 +20,7 @@ async function createUnmailedNotice() {
 }
 
 test('lists only the notices that a member has not opened as unread', async () => {
-  const { server, community, resident, unit } = await createHousehold();
+  const { server, community, resident, unit } = await createCommunityWithResident();
   const readNotice = await createNotice(unit);
   const unreadNotice = await createNotice(unit);
 
@@ -37,7 +31,7 @@ test('lists only the notices that a member has not opened as unread', async () =
 });
 
 test('keeps a notice unread for a co-owner', async () => {
-  const { resident, unit } = await createHousehold();
+  const { resident, unit } = await createCommunityWithResident();
   const coOwner = await createResident(unit, { name: 'Marco Reyes' });
   const { id: noticeId } = await createNotice(unit);
 
@@ -47,7 +41,7 @@ test('keeps a notice unread for a co-owner', async () => {
 });
 
 test("lists only a board member's own notices", async () => {
-  const { board, community, unit } = await createHousehold();
+  const { board, community, unit } = await createCommunityWithResident();
   const ownUnit = await createUnit(community, { label: '1A' });
   await board.call(endpoints.linkMyUnit, { unitId: ownUnit.id });
   await createNotice(unit);
@@ -57,7 +51,7 @@ test("lists only a board member's own notices", async () => {
 });
 
 test('keeps the time of the first acknowledgment', async () => {
-  const { server, resident, unit } = await createHousehold();
+  const { server, resident, unit } = await createCommunityWithResident();
   const { id: noticeId } = await createNotice(unit);
   await resident.call(endpoints.acknowledgeNotice, { noticeId });
   setClock(server, '2027-03-12T17:00:00Z');
@@ -68,7 +62,7 @@ test('keeps the time of the first acknowledgment', async () => {
 });
 
 test('appends each response once', async () => {
-  const { board, resident, unit } = await createHousehold();
+  const { board, resident, unit } = await createCommunityWithResident();
   const { id: noticeId, violationId } = await createNotice(unit);
   const firstResponse = { id: randomUUID(), noticeId, text: 'I need more time.' };
 
@@ -81,7 +75,7 @@ test('appends each response once', async () => {
 });
 
 test('notifies the board of a response', async () => {
-  const { server, board, resident, unit } = await createHousehold();
+  const { server, board, resident, unit } = await createCommunityWithResident();
   await board.call(endpoints.registerDeviceToken, { token: 'ExponentPushToken[grace]' });
   const { id: noticeId, violationId } = await createNotice(unit);
 

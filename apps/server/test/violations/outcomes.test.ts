@@ -1,17 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import {
-  createHousehold,
-  createNotice,
-  createViolation,
-  getBalanceCents,
-  getLedger,
-  setClock,
-} from './support';
+import { createNotice, createViolation } from '../../dev/violation-factories';
+import { createCommunityWithResident, getBalanceCents, getLedger, setClock } from '../support';
 
 /** A violation whose cure date, March 31, ended a minute ago in New York. */
 async function createOverdueViolation() {
-  const { server, board, unit } = await createHousehold();
+  const { server, board, unit } = await createCommunityWithResident();
   const { violationId } = await createNotice(unit, { cureBy: '2027-03-31' });
   setClock(server, '2027-04-01T04:01:00Z');
   return {
@@ -29,7 +23,7 @@ test.each([
   ['escalated', 409],
   ['closed', 200],
 ])('answers a move from draft to %s with %i', async (status, expectedStatusCode) => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit);
 
   const { statusCode } = await board.send(endpoints.setViolationStatus, { violationId, status });
@@ -51,7 +45,7 @@ test.each([
 });
 
 test('marks a violation cured before its cure date', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { violationId } = await createNotice(unit, { cureBy: '2027-03-31' });
 
   const violation = await board.call(endpoints.setViolationStatus, { violationId, status: 'cured' });

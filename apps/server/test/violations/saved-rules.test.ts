@@ -1,10 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createViolation } from '../../dev/violation-factories';
 import { listAuditEvents } from '../audit-log/support';
-import { createCommunity, createHousehold, createViolation } from './support';
+import { createCommunity, createCommunityWithResident } from '../support';
 
 test('pages saved rules in alphabetical order', async () => {
-  const { board } = await createHousehold();
+  const { board } = await createCommunityWithResident();
   for (const category of ['Trash', 'lawn', 'Fence']) {
     await board.call(endpoints.createSavedRule, { category });
   }
@@ -16,7 +17,7 @@ test('pages saved rules in alphabetical order', async () => {
 });
 
 test('refuses a second rule with the same category in another case', async () => {
-  const { board } = await createHousehold();
+  const { board } = await createCommunityWithResident();
   await board.call(endpoints.createSavedRule, { category: 'Trash' });
 
   const { body } = await board.send(endpoints.createSavedRule, { category: 'TRASH' });
@@ -25,7 +26,7 @@ test('refuses a second rule with the same category in another case', async () =>
 });
 
 test('replaces the saved rule of a category with the one typed into a violation', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   await board.call(endpoints.createSavedRule, { category: 'trash', bylawRef: '§ 1' });
 
   await createViolation(unit, { category: 'Trash', bylawRef: '§ 2', shouldSaveRule: true });
@@ -36,7 +37,7 @@ test('replaces the saved rule of a category with the one typed into a violation'
 });
 
 test('updates a rule', async () => {
-  const { board } = await createHousehold();
+  const { board } = await createCommunityWithResident();
   const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
 
   await board.call(endpoints.updateSavedRule, { ruleId, category: 'Bins' });
@@ -47,7 +48,7 @@ test('updates a rule', async () => {
 });
 
 test('deletes a rule', async () => {
-  const { board } = await createHousehold();
+  const { board } = await createCommunityWithResident();
   const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
 
   await board.call(endpoints.deleteSavedRule, { ruleId });
@@ -58,7 +59,7 @@ test('deletes a rule', async () => {
 test.each(['updateSavedRule', 'deleteSavedRule'])(
   "%s does not reach another community's rule",
   async (name) => {
-    const { server, board } = await createHousehold();
+    const { server, board } = await createCommunityWithResident();
     const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
     const otherCommunity = await createCommunity(server);
 
@@ -74,7 +75,7 @@ test.each([
   ['deleteSavedRule', 'Deleted the rule “Trash bins”'],
   ['createViolation', 'Saved the rule “Parking”'],
 ])('%s records the audit event: %s', async (endpointName, summary) => {
-  const { community, board, unit } = await createHousehold();
+  const { community, board, unit } = await createCommunityWithResident();
   const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash bins' });
 
   await board.call(endpoints[endpointName], {

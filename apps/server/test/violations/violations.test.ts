@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createNotice, createViolation } from '../../dev/violation-factories';
+import { createCommunityWithResident, createUnit, sellUnit } from '../support';
 import { createPhotoFile } from '../support/files';
-import { createHousehold, createNotice, createUnit, createViolation, sellUnit } from './support';
 
 function updateViolation(board, violation, changes) {
   return board.send(endpoints.updateViolation, { ...violation, violationId: violation.id, ...changes });
@@ -14,7 +15,7 @@ async function createNoticedViolation(unit, fields) {
 }
 
 test('logs a draft from only a unit and a category', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
 
   const violation = await board.call(endpoints.createViolation, { unitId: unit.id, category: 'Parking' });
 
@@ -22,7 +23,7 @@ test('logs a draft from only a unit and a category', async () => {
 });
 
 test('creates one violation when a request is repeated', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const input = { id: randomUUID(), unitId: unit.id, category: 'Parking' };
 
   await Promise.all([input, input].map((request) => board.call(endpoints.createViolation, request)));
@@ -36,7 +37,7 @@ test.each([
   ['cureBy', '2027-02-31'],
   ['description', 'a\0b'],
 ])('refuses an invalid %s', async (fieldName, value) => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
 
   const { body } = await board.send(endpoints.createViolation, {
     unitId: unit.id,
@@ -48,7 +49,7 @@ test.each([
 });
 
 test('records who changed which fields', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const violation = await createViolation(unit);
 
   const { body } = await updateViolation(board, violation, { category: 'Parking', cureBy: '2027-05-01' });
@@ -61,7 +62,7 @@ test('records who changed which fields', async () => {
 });
 
 test('moves a draft to the owner of another unit', async () => {
-  const { board, community, unit } = await createHousehold();
+  const { board, community, unit } = await createCommunityWithResident();
   const violation = await createViolation(await createUnit(community, { label: '7A' }));
 
   const { body } = await updateViolation(board, violation, { unitId: unit.id });
@@ -70,7 +71,7 @@ test('moves a draft to the owner of another unit', async () => {
 });
 
 test('refuses to move a violation to another unit after its notice', async () => {
-  const { board, community, unit } = await createHousehold();
+  const { board, community, unit } = await createCommunityWithResident();
   const violation = await createNoticedViolation(await createUnit(community, { label: '7A' }));
 
   const { body } = await updateViolation(board, violation, { unitId: unit.id });
@@ -83,7 +84,7 @@ test.each([
   [null, 400],
   ['2027-04-15', 200],
 ])('answers a change of a noticed March 31 cure date to %s with %i', async (cureBy, expectedStatusCode) => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const violation = await createNoticedViolation(unit, { cureBy: '2027-03-31' });
 
   const { statusCode } = await updateViolation(board, violation, { cureBy });
@@ -92,7 +93,7 @@ test.each([
 });
 
 test("lists the same owner's earlier violations", async () => {
-  const { community, unit } = await createHousehold();
+  const { community, unit } = await createCommunityWithResident();
   await createViolation(unit, { category: 'Lawn care' });
   await createViolation(await createUnit(community, { label: '7A' }), { category: 'Fence repair' });
 
@@ -102,9 +103,9 @@ test("lists the same owner's earlier violations", async () => {
 });
 
 test("does not count the seller's violations against the buyer", async () => {
-  const { unit } = await createHousehold();
+  const { unit } = await createCommunityWithResident();
   await createViolation(unit);
-  await sellUnit(unit);
+  await sellUnit(unit, '2027-03-10');
 
   const violation = await createViolation(unit);
 
@@ -112,7 +113,7 @@ test("does not count the seller's violations against the buyer", async () => {
 });
 
 test('accepts 10 of 11 concurrent photo uploads', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const violation = await createViolation(unit, { photos: [] });
   const input = { violationId: violation.id, file: await createPhotoFile() };
 
@@ -126,7 +127,7 @@ test('accepts 10 of 11 concurrent photo uploads', async () => {
 });
 
 test('stores one photo when an upload is repeated', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId } = await createViolation(unit, { photos: [] });
   const input = { id: randomUUID(), violationId, file: await createPhotoFile() };
   await board.call(endpoints.uploadViolationPhoto, input);
@@ -139,7 +140,7 @@ test('stores one photo when an upload is repeated', async () => {
 });
 
 test('stops serving a deleted photo', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId, photos } = await createViolation(unit);
 
   await board.call(endpoints.deleteViolationPhoto, { violationId, photoId: photos[0].id });
@@ -148,7 +149,7 @@ test('stops serving a deleted photo', async () => {
 });
 
 test('records the removal of a photo after the notice', async () => {
-  const { board, unit } = await createHousehold();
+  const { board, unit } = await createCommunityWithResident();
   const { id: violationId, photos } = await createNoticedViolation(unit);
 
   await board.call(endpoints.deleteViolationPhoto, { violationId, photoId: photos[0].id });

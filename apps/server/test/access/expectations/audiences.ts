@@ -11,6 +11,6 @@ export const ANYONE = ['nobody', ...USERS];
  * Expects an endpoint to admit `callerNames` and nobody else. `buildFields` returns valid request fields from
  * the record ids. A path parameter that it omits is the record id of the same name.
  */
-export function allow(callerNames, buildFields = () => ({})) {
+export function allowCallers(callerNames, buildFields = () => ({})) {
   return { callerNames, buildFields };
 }

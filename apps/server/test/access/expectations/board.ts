@@ -1,40 +1,40 @@
-import { allow, BOARD } from './audiences';
+import { allowCallers, BOARD } from './audiences';
 
 const MEETING = { date: '2027-05-01T23:00:00Z', location: 'Clubhouse' };
 const AGENDA_ITEM = { summary: 'Pool hours', note: 'Open until nine.', isConfidential: false };
 const MOTION = { text: 'Repave the lot.', result: 'passed', isConfidential: false };
 
 export const boardExpectations = {
-  getBoardDashboard: allow(BOARD),
-  dismissSetup: allow(BOARD),
+  getBoardDashboard: allowCallers(BOARD),
+  dismissSetup: allowCallers(BOARD),
 
-  rebuildDailyReport: allow(BOARD),
-  listDailyReports: allow(BOARD),
-  getDailyReport: allow(BOARD),
+  rebuildDailyReport: allowCallers(BOARD),
+  listDailyReports: allowCallers(BOARD),
+  getDailyReport: allowCallers(BOARD),
 
-  listAuditEvents: allow(BOARD, () => ({ search: '' })),
-  exportCommunity: allow(BOARD),
+  listAuditEvents: allowCallers(BOARD, () => ({ search: '' })),
+  exportCommunity: allowCallers(BOARD),
 
-  listMeetings: allow(BOARD),
-  createMeeting: allow(BOARD, () => ({ ...MEETING, date: '2027-05-01' })),
-  getMeeting: allow(BOARD),
-  updateMeeting: allow(BOARD, () => MEETING),
-  deleteMeeting: allow(BOARD),
-  refreshAgenda: allow(BOARD),
-  createAgendaItem: allow(BOARD, () => AGENDA_ITEM),
-  updateAgendaItem: allow(BOARD, () => AGENDA_ITEM),
-  deleteAgendaItem: allow(BOARD),
-  createMotion: allow(BOARD, () => MOTION),
-  updateMotion: allow(BOARD, () => MOTION),
-  deleteMotion: allow(BOARD),
-  setAttendance: allow(BOARD, () => ({ name: 'Noor Aziz', isPresent: true })),
-  saveMinutes: allow(BOARD, () => ({
+  listMeetings: allowCallers(BOARD),
+  createMeeting: allowCallers(BOARD, () => ({ ...MEETING, date: '2027-05-01' })),
+  getMeeting: allowCallers(BOARD),
+  updateMeeting: allowCallers(BOARD, () => MEETING),
+  deleteMeeting: allowCallers(BOARD),
+  refreshAgenda: allowCallers(BOARD),
+  createAgendaItem: allowCallers(BOARD, () => AGENDA_ITEM),
+  updateAgendaItem: allowCallers(BOARD, () => AGENDA_ITEM),
+  deleteAgendaItem: allowCallers(BOARD),
+  createMotion: allowCallers(BOARD, () => MOTION),
+  updateMotion: allowCallers(BOARD, () => MOTION),
+  deleteMotion: allowCallers(BOARD),
+  setAttendance: allowCallers(BOARD, () => ({ name: 'Noor Aziz', isPresent: true })),
+  saveMinutes: allowCallers(BOARD, () => ({
     text: 'Called to order.',
     baseRevision: 0,
     draftId: '6f1c2a34-5b6d-4e7f-8a9b-0c1d2e3f4a5b',
     editNumber: 1,
   })),
-  getMinutesPreview: allow(BOARD),
-  downloadMinutesPreview: allow(BOARD),
-  publishMeeting: allow(BOARD),
+  getMinutesPreview: allowCallers(BOARD),
+  downloadMinutesPreview: allowCallers(BOARD),
+  publishMeeting: allowCallers(BOARD),
 };

@@ -1,6 +1,6 @@
 import { createPdfFile } from '../../support/files';
 import { EVENT_TIMES, PHOTO_FILE } from '../support/records';
-import { allow, BOARD, MEMBERS, OWNER_AND_BOARD } from './audiences';
+import { allowCallers, BOARD, MEMBERS, OWNER_AND_BOARD } from './audiences';
 
 const ANNOUNCEMENT = { title: 'Pool', text: 'It opens in May.', pinnedUntil: '2027-06-01' };
 const DOCUMENT = { title: 'Budget', category: 'financial', visibility: 'all' };
@@ -16,45 +16,45 @@ const EVENT = {
 const buildDraftEventFields = ({ draftEventId }) => ({ eventId: draftEventId });
 
 export const communityExpectations = {
-  getResidentDashboard: allow(MEMBERS),
+  getResidentDashboard: allowCallers(MEMBERS),
 
-  listRequests: allow(MEMBERS, () => ({ search: '' })),
-  createRequest: allow(OWNER_AND_BOARD, ({ unitId }) => ({
+  listRequests: allowCallers(MEMBERS, () => ({ search: '' })),
+  createRequest: allowCallers(OWNER_AND_BOARD, ({ unitId }) => ({
     unitId,
     title: 'Leaking tap',
     category: 'plumbing',
     location: 'Kitchen',
     description: 'It drips.',
   })),
-  getRequest: allow(OWNER_AND_BOARD),
-  changeRequestStatus: allow(OWNER_AND_BOARD, () => ({ status: 'closed', reason: 'Sent twice' })),
-  assignRequest: allow(BOARD, () => ({ assignee: 'Ace Plumbing' })),
-  listRequestAssignees: allow(BOARD),
-  createRequestComment: allow(OWNER_AND_BOARD, () => ({ text: 'Any news?' })),
-  uploadRequestPhoto: allow(OWNER_AND_BOARD, () => ({ file: PHOTO_FILE })),
-  downloadRequestPhoto: allow(OWNER_AND_BOARD, ({ requestPhotoId }) => ({ photoId: requestPhotoId })),
+  getRequest: allowCallers(OWNER_AND_BOARD),
+  changeRequestStatus: allowCallers(OWNER_AND_BOARD, () => ({ status: 'closed', reason: 'Sent twice' })),
+  assignRequest: allowCallers(BOARD, () => ({ assignee: 'Ace Plumbing' })),
+  listRequestAssignees: allowCallers(BOARD),
+  createRequestComment: allowCallers(OWNER_AND_BOARD, () => ({ text: 'Any news?' })),
+  uploadRequestPhoto: allowCallers(OWNER_AND_BOARD, () => ({ file: PHOTO_FILE })),
+  downloadRequestPhoto: allowCallers(OWNER_AND_BOARD, ({ requestPhotoId }) => ({ photoId: requestPhotoId })),
 
-  listAnnouncements: allow(MEMBERS),
-  getAnnouncement: allow(MEMBERS),
-  createAnnouncement: allow(BOARD, () => ANNOUNCEMENT),
-  updateAnnouncement: allow(BOARD, () => ANNOUNCEMENT),
-  deleteAnnouncement: allow(BOARD),
-  listUnreachedUnits: allow(BOARD),
+  listAnnouncements: allowCallers(MEMBERS),
+  getAnnouncement: allowCallers(MEMBERS),
+  createAnnouncement: allowCallers(BOARD, () => ANNOUNCEMENT),
+  updateAnnouncement: allowCallers(BOARD, () => ANNOUNCEMENT),
+  deleteAnnouncement: allowCallers(BOARD),
+  listUnreachedUnits: allowCallers(BOARD),
 
-  listEvents: allow(MEMBERS, () => ({ period: 'upcoming' })),
-  getEvent: allow(MEMBERS),
-  setRsvp: allow(MEMBERS, () => ({ answer: 'yes' })),
-  listRsvps: allow(BOARD),
-  createEvent: allow(BOARD, () => EVENT),
-  updateEvent: allow(BOARD, () => EVENT),
-  publishEvent: allow(BOARD, buildDraftEventFields),
-  cancelEvent: allow(BOARD),
-  deleteEvent: allow(BOARD, buildDraftEventFields),
+  listEvents: allowCallers(MEMBERS, () => ({ period: 'upcoming' })),
+  getEvent: allowCallers(MEMBERS),
+  setRsvp: allowCallers(MEMBERS, () => ({ answer: 'yes' })),
+  listRsvps: allowCallers(BOARD),
+  createEvent: allowCallers(BOARD, () => EVENT),
+  updateEvent: allowCallers(BOARD, () => EVENT),
+  publishEvent: allowCallers(BOARD, buildDraftEventFields),
+  cancelEvent: allowCallers(BOARD),
+  deleteEvent: allowCallers(BOARD, buildDraftEventFields),
 
-  listDocuments: allow(MEMBERS, () => ({ search: '' })),
-  getDocument: allow(MEMBERS),
-  downloadDocument: allow(MEMBERS),
-  uploadDocument: allow(BOARD, () => ({ ...DOCUMENT, file: createPdfFile() })),
-  updateDocument: allow(BOARD, () => DOCUMENT),
-  deleteDocument: allow(BOARD),
+  listDocuments: allowCallers(MEMBERS, () => ({ search: '' })),
+  getDocument: allowCallers(MEMBERS),
+  downloadDocument: allowCallers(MEMBERS),
+  uploadDocument: allowCallers(BOARD, () => ({ ...DOCUMENT, file: createPdfFile() })),
+  updateDocument: allowCallers(BOARD, () => DOCUMENT),
+  deleteDocument: allowCallers(BOARD),
 };

@@ -16,7 +16,7 @@ const expectations = {
   ...violationExpectations,
 };
 
-export function listPathParameterNames(endpoint) {
+function listPathParameterNames(endpoint) {
   return endpoint.url.match(/(?<=:)\w+/g) ?? [];
 }
 

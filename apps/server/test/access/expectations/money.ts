@@ -1,4 +1,4 @@
-import { allow, BOARD, OWNER, OWNER_AND_BOARD } from './audiences';
+import { allowCallers, BOARD, OWNER, OWNER_AND_BOARD } from './audiences';
 
 const reason = 'Entered twice';
 const amountCents = 1000;
@@ -8,21 +8,30 @@ const buildOwnershipFields = ({ ownershipId }) => ({ ownershipId });
 const buildStatementFields = (records) => ({ ...buildDateRange(records), ...buildOwnershipFields(records) });
 
 export const moneyExpectations = {
-  getLedger: allow(OWNER_AND_BOARD, ({ formerOwnershipId }) => ({ ownershipId: formerOwnershipId })),
-  getLedgerEntry: allow(OWNER_AND_BOARD),
-  createCredit: allow(BOARD, ({ ownershipId }) => ({ ownershipId, amountCents, reason })),
-  voidLedgerEntry: allow(BOARD, ({ chargeId }) => ({ entryId: chargeId, reason, shouldVoidLateFee: true })),
-  reversePayment: allow(BOARD, ({ checkId }) => ({
+  getLedger: allowCallers(OWNER_AND_BOARD, ({ formerOwnershipId }) => ({ ownershipId: formerOwnershipId })),
+  getLedgerEntry: allowCallers(OWNER_AND_BOARD),
+  createCredit: allowCallers(BOARD, ({ ownershipId }) => ({ ownershipId, amountCents, reason })),
+  voidLedgerEntry: allowCallers(BOARD, ({ chargeId }) => ({
+    entryId: chargeId,
+    reason,
+    shouldVoidLateFee: true,
+  })),
+  reversePayment: allowCallers(BOARD, ({ checkId }) => ({
     entryId: checkId,
     reason,
     amountCents,
     bankFeeCents: 1200,
   })),
 
-  getDuesProposal: allow(BOARD),
-  createCharge: allow(BOARD, ({ today }) => ({ type: 'dues', amountCents, dueDate: today, memo: 'March' })),
-  getOfflinePaymentProposal: allow(BOARD, buildOwnershipFields),
-  recordOfflinePayment: allow(BOARD, ({ ownershipId, chargeId, today }) => ({
+  getDuesProposal: allowCallers(BOARD),
+  createCharge: allowCallers(BOARD, ({ today }) => ({
+    type: 'dues',
+    amountCents,
+    dueDate: today,
+    memo: 'March',
+  })),
+  getOfflinePaymentProposal: allowCallers(BOARD, buildOwnershipFields),
+  recordOfflinePayment: allowCallers(BOARD, ({ ownershipId, chargeId, today }) => ({
     ownershipId,
     amountCents,
     receivedOn: today,
@@ -31,47 +40,50 @@ export const moneyExpectations = {
     memo: 'March',
     chargeIds: [chargeId],
   })),
-  getBillingSettings: allow(BOARD),
-  updateBillingSettings: allow(BOARD, () => ({
+  getBillingSettings: allowCallers(BOARD),
+  updateBillingSettings: allowCallers(BOARD, () => ({
     dueDay: 5,
     billingPeriodMonths: 3,
     lateFeeCents: 3000,
     gracePeriodDays: 10,
     shouldProrateDues: true,
   })),
-  createBulkDuesChange: allow(BOARD, ({ unitId }) => ({
+  createBulkDuesChange: allowCallers(BOARD, ({ unitId }) => ({
     selection: { type: 'units', unitIds: [unitId] },
     change: { type: 'increase', basisPoints: 500 },
   })),
-  createBulkCharge: allow(BOARD, ({ unitId, today }) => ({
+  createBulkCharge: allowCallers(BOARD, ({ unitId, today }) => ({
     selection: { type: 'units', unitIds: [unitId] },
     memo: 'New roof',
     amountCents,
     dueDate: today,
   })),
 
-  getCheckout: allow(OWNER_AND_BOARD),
-  createPayment: allow(OWNER_AND_BOARD, ({ chargeId }) => ({ chargeIds: [chargeId], amountCents })),
-  confirmPayment: allow(OWNER_AND_BOARD),
-  getReceiptPdf: allow(OWNER_AND_BOARD),
-  refundPayment: allow(BOARD, ({ chargeId }) => ({ amountCents, reason, voidChargeIds: [chargeId] })),
-  getPaymentAccount: allow(BOARD),
-  createOnboardingLink: allow(BOARD),
+  getCheckout: allowCallers(OWNER_AND_BOARD),
+  createPayment: allowCallers(OWNER_AND_BOARD, ({ chargeId }) => ({ chargeIds: [chargeId], amountCents })),
+  confirmPayment: allowCallers(OWNER_AND_BOARD),
+  getReceiptPdf: allowCallers(OWNER_AND_BOARD),
+  refundPayment: allowCallers(BOARD, ({ chargeId }) => ({ amountCents, reason, voidChargeIds: [chargeId] })),
+  getPaymentAccount: allowCallers(BOARD),
+  createOnboardingLink: allowCallers(BOARD),
 
-  getAutopay: allow(OWNER_AND_BOARD),
-  createAutopaySetup: allow(OWNER),
-  enableAutopay: allow(OWNER, ({ setupRef }) => ({ setupRef })),
-  disableAutopay: allow(OWNER_AND_BOARD),
+  getAutopay: allowCallers(OWNER_AND_BOARD),
+  createAutopaySetup: allowCallers(OWNER),
+  enableAutopay: allowCallers(OWNER, ({ setupRef }) => ({ setupRef })),
+  disableAutopay: allowCallers(OWNER_AND_BOARD),
 
-  listReminderAccounts: allow(BOARD),
-  remindAllUnits: allow(BOARD),
-  remindUnit: allow(BOARD, buildOwnershipFields),
+  listReminderAccounts: allowCallers(BOARD),
+  remindAllUnits: allowCallers(BOARD),
+  remindUnit: allowCallers(BOARD, buildOwnershipFields),
 
-  getStatement: allow(OWNER_AND_BOARD, buildStatementFields),
-  downloadStatement: allow(OWNER_AND_BOARD, buildStatementFields),
-  downloadOwingStatements: allow(BOARD),
-  getAgingReport: allow(BOARD),
-  downloadAgingReport: allow(BOARD),
-  getPaymentReport: allow(BOARD, buildDateRange),
-  downloadPaymentReport: allow(BOARD, (records) => ({ ...buildDateRange(records), paymentMethod: 'check' })),
+  getStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
+  downloadStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
+  downloadOwingStatements: allowCallers(BOARD),
+  getAgingReport: allowCallers(BOARD),
+  downloadAgingReport: allowCallers(BOARD),
+  getPaymentReport: allowCallers(BOARD, buildDateRange),
+  downloadPaymentReport: allowCallers(BOARD, (records) => ({
+    ...buildDateRange(records),
+    paymentMethod: 'check',
+  })),
 };

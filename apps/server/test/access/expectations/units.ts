@@ -1,4 +1,4 @@
-import { allow, BOARD } from './audiences';
+import { allowCallers, BOARD } from './audiences';
 
 const UNIT = { label: '9Z', duesCents: 21000, streetAddress: '9 Maple Court' };
 const RESIDENT = { name: 'Noor Aziz', email: 'noor@example.com', phone: '555-0100', mailingAddress: 'Box 7' };
@@ -9,25 +9,28 @@ function buildRosterFields({ today }) {
 }
 
 export const unitExpectations = {
-  listUnits: allow(BOARD, () => ({ search: '', filter: 'all', sort: 'overdue' })),
-  getUnit: allow(BOARD),
-  createUnit: allow(BOARD, () => UNIT),
-  createUnits: allow(BOARD, () => ({ units: [{ label: '9Y', duesCents: 0 }, UNIT] })),
-  updateUnit: allow(BOARD, () => UNIT),
-  linkMyUnit: allow(BOARD),
+  listUnits: allowCallers(BOARD, () => ({ search: '', filter: 'all', sort: 'overdue' })),
+  getUnit: allowCallers(BOARD),
+  createUnit: allowCallers(BOARD, () => UNIT),
+  createUnits: allowCallers(BOARD, () => ({ units: [{ label: '9Y', duesCents: 0 }, UNIT] })),
+  updateUnit: allowCallers(BOARD, () => UNIT),
+  linkMyUnit: allowCallers(BOARD),
 
-  createResident: allow(BOARD, () => RESIDENT),
-  updateResident: allow(BOARD, () => RESIDENT),
-  deleteResident: allow(BOARD, ({ inviteeId }) => ({ residentId: inviteeId })),
+  createResident: allowCallers(BOARD, () => RESIDENT),
+  updateResident: allowCallers(BOARD, () => RESIDENT),
+  deleteResident: allowCallers(BOARD, ({ inviteeId }) => ({ residentId: inviteeId })),
 
-  previewUnitTransfer: allow(BOARD, ({ today }) => ({ closingDate: today })),
-  transferUnit: allow(BOARD, ({ ownershipId, today }) => ({
+  previewUnitTransfer: allowCallers(BOARD, ({ today }) => ({ closingDate: today })),
+  transferUnit: allowCallers(BOARD, ({ ownershipId, today }) => ({
     sellerOwnershipId: ownershipId,
     closingDate: today,
     buyer: RESIDENT,
     sellerMailingAddress: 'Box 8',
   })),
 
-  previewRosterImport: allow(BOARD, buildRosterFields),
-  importRoster: allow(BOARD, (records) => ({ ...buildRosterFields(records), unbilledDuesAction: 'post' })),
+  previewRosterImport: allowCallers(BOARD, buildRosterFields),
+  importRoster: allowCallers(BOARD, (records) => ({
+    ...buildRosterFields(records),
+    unbilledDuesAction: 'post',
+  })),
 };

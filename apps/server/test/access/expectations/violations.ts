@@ -1,5 +1,5 @@
 import { PHOTO_FILE } from '../support/records';
-import { allow, BOARD, MEMBERS, OWNER, OWNER_AND_BOARD } from './audiences';
+import { allowCallers, BOARD, MEMBERS, OWNER, OWNER_AND_BOARD } from './audiences';
 
 const RULE = {
   category: 'Parking',
@@ -20,42 +20,42 @@ function buildViolationFields({ unitId, today }) {
 }
 
 export const violationExpectations = {
-  listViolations: allow(BOARD, () => ({ search: '' })),
-  createViolation: allow(BOARD, buildViolationFields),
-  getViolation: allow(BOARD),
-  updateViolation: allow(BOARD, buildViolationFields),
-  setViolationStatus: allow(BOARD, ({ escalatedViolationId }) => ({
+  listViolations: allowCallers(BOARD, () => ({ search: '' })),
+  createViolation: allowCallers(BOARD, buildViolationFields),
+  getViolation: allowCallers(BOARD),
+  updateViolation: allowCallers(BOARD, buildViolationFields),
+  setViolationStatus: allowCallers(BOARD, ({ escalatedViolationId }) => ({
     violationId: escalatedViolationId,
     status: 'escalated',
     note: 'Still there.',
     fineCents: 5000,
   })),
-  addViolationFine: allow(BOARD, ({ escalatedViolationId }) => ({
+  addViolationFine: allowCallers(BOARD, ({ escalatedViolationId }) => ({
     violationId: escalatedViolationId,
     amountCents: 5000,
   })),
-  uploadViolationPhoto: allow(BOARD, () => ({ file: PHOTO_FILE })),
-  downloadViolationPhoto: allow(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
-  deleteViolationPhoto: allow(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
+  uploadViolationPhoto: allowCallers(BOARD, () => ({ file: PHOTO_FILE })),
+  downloadViolationPhoto: allowCallers(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
+  deleteViolationPhoto: allowCallers(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
 
-  listSavedRules: allow(BOARD),
-  createSavedRule: allow(BOARD, () => RULE),
-  updateSavedRule: allow(BOARD, () => RULE),
-  deleteSavedRule: allow(BOARD),
+  listSavedRules: allowCallers(BOARD),
+  createSavedRule: allowCallers(BOARD, () => RULE),
+  updateSavedRule: allowCallers(BOARD, () => RULE),
+  deleteSavedRule: allowCallers(BOARD),
 
-  getNoticePreview: allow(BOARD),
-  downloadNoticePreview: allow(BOARD),
-  issueNotice: allow(BOARD),
-  recordNoticeMailing: allow(BOARD, ({ today }) => ({
+  getNoticePreview: allowCallers(BOARD),
+  downloadNoticePreview: allowCallers(BOARD),
+  issueNotice: allowCallers(BOARD),
+  recordNoticeMailing: allowCallers(BOARD, ({ today }) => ({
     mailedOn: today,
     method: 'certified',
     trackingNumber: '9400',
   })),
-  listNotices: allow(MEMBERS),
-  getNotice: allow(OWNER_AND_BOARD),
-  downloadNotice: allow(OWNER_AND_BOARD),
-  downloadNoticePhoto: allow(OWNER_AND_BOARD, ({ noticePhotoId }) => ({ photoId: noticePhotoId })),
-  markNoticeRead: allow(OWNER),
-  acknowledgeNotice: allow(OWNER),
-  createNoticeResponse: allow(OWNER, () => ({ text: 'It has been moved.' })),
+  listNotices: allowCallers(MEMBERS),
+  getNotice: allowCallers(OWNER_AND_BOARD),
+  downloadNotice: allowCallers(OWNER_AND_BOARD),
+  downloadNoticePhoto: allowCallers(OWNER_AND_BOARD, ({ noticePhotoId }) => ({ photoId: noticePhotoId })),
+  markNoticeRead: allowCallers(OWNER),
+  acknowledgeNotice: allowCallers(OWNER),
+  createNoticeResponse: allowCallers(OWNER, () => ({ text: 'It has been moved.' })),
 };

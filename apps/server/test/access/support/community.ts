@@ -3,6 +3,7 @@ import { createApiClient } from '../../../dev/api-client';
 import { drainQueues } from '../../../dev/context';
 import { createCommunity, createResident, createUnit, createUser } from '../../../dev/factories';
 import { requestSignInLink } from '../../../dev/sign-in-links';
+import { createBoardMember, sellUnit } from '../../support/units';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
 
 export const SELLER_NAME = 'Sam Seller';
@@ -15,26 +16,6 @@ export async function createPendingJoiner(unit) {
   await user.call(endpoints.joinCommunity, { inviteCode, unitId: unit.id });
   const { memberships } = await user.call(endpoints.getMe);
   return { ...user, joinRequestId: memberships[0].joinRequests[0].id };
-}
-
-async function createBoardMember(unit) {
-  const member = await createResident(unit);
-  await unit.community.board.call(endpoints.updateMember, {
-    membershipId: member.membershipId,
-    role: 'board',
-  });
-  return member;
-}
-
-async function sellUnit(unit) {
-  const { board, server, id: communityId } = unit.community;
-  const buyer = { name: BUYER_NAME, email: `buyer-${communityId}@example.com` };
-  const { buyerOwnershipId } = await board.call(endpoints.transferUnit, {
-    unitId: unit.id,
-    closingDate: getToday(server),
-    buyer,
-  });
-  return createResident({ ...unit, ownershipId: buyerOwnershipId }, buyer);
 }
 
 /**
@@ -67,7 +48,9 @@ export async function createPopulatedCommunity(server) {
   const seller = await createResident(unit, { name: SELLER_NAME });
   const sellerRecords = await createOwnershipRecords(unit, seller);
   await founder.call(endpoints.rebuildDailyReport);
-  const buyer = await sellUnit(unit);
+  const buyerFields = { name: BUYER_NAME, email: `buyer-${community.id}@example.com` };
+  const { buyerOwnershipId } = await sellUnit(unit, getToday(server), { buyer: buyerFields });
+  const buyer = await createResident({ ...unit, ownershipId: buyerOwnershipId }, buyerFields);
   const buyerRecords = await createOwnershipRecords(unit, buyer);
   const boardRecords = await createBoardRecords(unit, BOARD_ONLY_TITLE);
   const sharedRecords = await createSharedRecords(community);

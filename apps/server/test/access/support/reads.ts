@@ -13,7 +13,7 @@ function extractText({ bytes }) {
 }
 
 /** Calls every read that admits `callerName`. Returns the text of each response by endpoint name. */
-export async function readEverything({ callers, records }, callerName) {
+export async function callAllReadEndpoints({ callers, records }, callerName) {
   const texts = {};
   for (const { name, endpoint, callerNames, buildInput } of reads) {
     if (callerNames.includes(callerName)) {

@@ -8,7 +8,7 @@ import { createPdfFile, createPhotoFile } from '../../support/files';
 export const PHOTO_FILE = await createPhotoFile({ width: 40, height: 30 });
 export const EVENT_TIMES = { start: '2027-06-05T16:00:00Z', end: '2027-06-05T19:00:00Z' };
 
-export function advanceClock({ context: { clock } }, dayCount) {
+function advanceClock({ context: { clock } }, dayCount) {
   clock.freezeAt(addSecondsToInstant(clock.getNow(), dayCount * secondsInDay));
 }
 

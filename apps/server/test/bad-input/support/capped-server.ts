@@ -39,9 +39,9 @@ export async function createCappedServer() {
   });
   await receiveMessage();
 
-  async function transport(request) {
+  async function sendRequest(request) {
     child.send(await serializeRequest(request));
     return receiveMessage();
   }
-  return { ...server, transport };
+  return { ...server, transport: sendRequest };
 }

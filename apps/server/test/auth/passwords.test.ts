@@ -1,8 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { requestSignInLink } from '../../dev/sign-in-links';
 import { createTestServer, createUser, FACTORY_PASSWORD, setClock } from '../support';
-import { createSessionClient, EMAIL, requestSignInLink } from './support';
+import { createSessionClient, EMAIL } from './support';
 
 const NEW_PASSWORD = 'a new password';
 

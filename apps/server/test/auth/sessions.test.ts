@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createTestServer, createUser, setClock } from '../support';
+import { createTestServer, createUser, FACTORY_PASSWORD, setClock } from '../support';
 import { createSessionClient } from './support';
 
 async function createServerWithSession() {
@@ -41,6 +41,31 @@ test.each([
   setClock(server, now);
 
   expect(await refreshSession(server, session)).toMatchObject({ statusCode });
+});
+
+test.each([
+  ['2027-03-10T17:01:59Z', 200],
+  ['2027-03-10T17:02:00Z', 401],
+])('after a token rotated at 17:00 is reused at %s, its successor answers %i', async (now, statusCode) => {
+  const { server, session } = await createServerWithSession();
+  const { body: newSession } = await refreshSession(server, session);
+  setClock(server, now);
+
+  await refreshSession(server, session);
+
+  expect(await refreshSession(server, newSession)).toMatchObject({ statusCode });
+});
+
+test("late reuse of a rotated token leaves the user's other sessions", async () => {
+  const { server, session } = await createServerWithSession();
+  const credentials = { email: session.user.email, password: FACTORY_PASSWORD };
+  const otherSession = await server.anonymous.call(endpoints.signIn, credentials);
+  await refreshSession(server, session);
+  setClock(server, '2027-03-10T17:02:00Z');
+
+  await refreshSession(server, session);
+
+  expect(await refreshSession(server, otherSession)).toMatchObject({ statusCode: 200 });
 });
 
 test('reusing a rotated token does not extend its grace period', async () => {

@@ -1,9 +1,11 @@
 import { endpoints, getAppLinkPath } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { requestSignInLink } from '../../dev/sign-in-links';
 import { deleteExpiredTokens } from '../../src/modules/auth';
+import { getSortedStatusCodes } from '../accounts/support';
 import { createTestServer, createUser, setClock } from '../support';
-import { EMAIL, getSortedStatusCodes, requestSignInLink } from './support';
+import { EMAIL } from './support';
 
 async function createServerWithLink() {
   const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });

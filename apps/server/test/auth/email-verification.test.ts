@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { requestSignInLink } from '../../dev/sign-in-links';
 import { createTestServer, createUser, FACTORY_PASSWORD } from '../support';
-import { createSessionClient, EMAIL, requestSignInLink } from './support';
+import { createSessionClient, EMAIL } from './support';
 
 async function createServerWithLink({ isEmailVerified }) {
   const server = await createTestServer();
