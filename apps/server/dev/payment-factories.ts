@@ -8,7 +8,7 @@ interface PaymentFields {
   amountCents?: number;
 }
 
-/** Completes the payment sheet without telling the server, as when the phone dies. Returns the `paymentRef`. */
+/** Completes the payment sheet without calling `confirmPayment`, as after a crash. Returns the `paymentRef`. */
 export async function submitPayment(
   unit: UnitHandle,
   payer: UserHandle,

@@ -18,7 +18,7 @@ const getDefaultPhoto = once(async () => {
   return new File([new Uint8Array(await image.jpeg().toBuffer())], 'photo.jpg');
 });
 
-/** Creates a draft that has everything a notice needs, unless `fields` take something away. */
+/** Creates a draft that by default has the photo, `bylawRef` and `cureBy` that a notice requires. */
 export async function createViolation(
   unit: UnitHandle,
   { photos, ...fields }: ViolationFields = {},

@@ -1,7 +1,7 @@
 import type { RequestCategory, RequestStatus } from '@hoa/contract';
 import type { DemoPhotoName } from './photos';
 
-/** One or more things that the board, or else the request's creator, does on one day. */
+/** The actions of the board, or else of the request's creator, on one day. */
 export interface DemoRequestStep {
   daysAgo: number;
   isByCreator?: boolean;

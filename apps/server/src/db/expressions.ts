@@ -11,6 +11,11 @@ export function containsText(column: string, text: string): RawBuilder<SqlBool> 
   return sql`strpos(lower(${sql.ref(column)} collate "default"), lower(${text})) > 0`;
 }
 
+/** Like `containsText`, but ignores the `Unit ` or `#` that users type before a label. */
+export function containsUnitLabel(column: string, search: string): RawBuilder<SqlBool> {
+  return containsText(column, search.replace(/^(unit\s+|#)/i, ''));
+}
+
 /** The date at `now` in the time zone of the joined `communities` row. */
 export function selectCommunityDate(now: Instant): RawBuilder<CalendarDate> {
   return sql`(${now}::timestamptz at time zone communities.time_zone)::date`;

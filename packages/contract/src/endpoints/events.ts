@@ -4,9 +4,10 @@ import { createRequiredTextField, createTextField, idField, instantField } from 
 import { createPageEntries, pageFields } from '../pagination';
 import { EVENT_END_MESSAGE, EVENT_STATUSES, RSVP_ANSWERS } from '../rules/events';
 import { LIMITS } from '../rules/limits';
+import { formatNumber } from '../rules/text';
 
 const MAX_CAPACITY = 100_000;
-const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${MAX_CAPACITY.toLocaleString('en-US')}.`;
+const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${formatNumber(MAX_CAPACITY)}.`;
 
 const periodField = v.picklist(['upcoming', 'past']);
 export type EventPeriod = v.InferOutput<typeof periodField>;

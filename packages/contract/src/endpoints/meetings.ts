@@ -11,6 +11,7 @@ import {
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../rules/meetings';
+import { formatNumber } from '../rules/text';
 
 const COUNTER_MESSAGE = 'Use a whole number from 0 up.';
 
@@ -41,10 +42,7 @@ const counterField = v.pipe(
 /** Not trimmed: it is saved in mid-sentence, and the editor shows what was saved. */
 const minutesTextField = v.pipe(
   v.string('Enter some text.'),
-  v.maxLength(
-    LIMITS.minutesLength,
-    `Use at most ${LIMITS.minutesLength.toLocaleString('en-US')} characters.`,
-  ),
+  v.maxLength(LIMITS.minutesLength, `Use at most ${formatNumber(LIMITS.minutesLength)} characters.`),
   v.check(
     (text) => v.is(createTextField(LIMITS.minutesLength), text),
     "This has a character that can't be saved.",

@@ -11,8 +11,9 @@ import {
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
+import { formatNumber } from '../rules/text';
 
-export const UNIT_LIMIT_MESSAGE = `A community can have at most ${LIMITS.unitCount.toLocaleString('en-US')} units.`;
+export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
 
 export const UNIT_FILTERS = ['all', 'overdue', 'paid_up', 'credit'] as const;
 export type UnitFilter = (typeof UNIT_FILTERS)[number];

@@ -96,7 +96,7 @@ export async function enableAutopay(
     throw new ConflictError('setup_incomplete', state.message ?? "Your card or bank account wasn't saved.");
   }
   await database.transaction().execute(async (transaction) => {
-    // The community lock orders this enrollment with a change of dues, so the payer hears of every change.
+    // The community lock orders this enrollment with a change of dues, so the payer is notified of each.
     await lockCommunity(transaction, member.communityId);
     await lockOwnerships(transaction, [ownershipId]);
     if ((await getUsableSetup(transaction, setupKey)).isActive) {

@@ -1,8 +1,16 @@
+export { listDuesGroups, recalculateUnitDues, setBillingTerms, type BillingTerms } from './billing-settings';
 export { archiveCommunity, getCommunity, getNextNumber, lockCommunity, setNextDueDate } from './communities';
 export { markJoinDeclined } from './declined-joins';
 export { countInvitableEmails, countInvitedEmails, markResidentsInvited } from './invitees';
 export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
 export { activateMembership, deactivateMembership, findMember, requestMembership } from './memberships';
+export {
+  findLastClosingDate,
+  listOwnershipsClosedSince,
+  replaceOwnership,
+  setOwnersMailingAddress,
+  type ClosedOwnership,
+} from './ownership-transfers';
 export {
   assertOwnershipAccess,
   getOwnership,
@@ -14,9 +22,7 @@ export {
 export { countPeople } from './people';
 export { linkApprovedMember, linkMemberToOwnership, unlinkResidents } from './resident-links';
 export { insertResidents, selectOwnerNames, selectResidents } from './residents';
+export { updateResidentDetails, updateUnitDetails } from './roster-updates';
 export { communityRoutes } from './routes';
 export { unitRoutes } from './unit-routes';
-export * from './units';
-export * from './billing-settings';
-export * from './ownership-transfers';
-export * from './roster-updates';
+export { createUnits, insertUnits, updateUnit } from './units';

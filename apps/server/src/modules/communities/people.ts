@@ -14,7 +14,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import * as v from 'valibot';
 import type { Database } from '../../db/connection';
-import { containsText } from '../../db/expressions';
+import { containsText, containsUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
@@ -96,7 +96,7 @@ function selectPeople(database: Database, communityId: string, rows: RawBuilder<
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsText('unitLabel', search.replace(/^(unit\s+|#)/i, ''))}
+    ${containsUnitLabel('unitLabel', search)}
     or ${containsText('name', search)}
     or ${containsText('email', search)}
   )`;

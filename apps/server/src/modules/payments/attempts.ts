@@ -74,7 +74,7 @@ export async function insertAttempt(
   return row !== undefined;
 }
 
-/** Outcomes have no author, whichever caller happens to learn of them first. */
+/** Outcomes have no author, whichever caller records them. */
 export function createProcessorActor({ communityId, timeZone }: Attempt, now: Instant): Actor {
   return { communityId, userId: null, now, today: getCalendarDate(now, timeZone) };
 }
@@ -88,7 +88,7 @@ export function selectProcessingPaymentCents(ownershipIdColumn: string): RawBuil
   ), 0)`;
 }
 
-/** Whether autopay has used its one try at the charge. An attempt that was never confirmed does not count. */
+/** Whether autopay has already attempted the charge. An attempt that was never confirmed does not count. */
 export function hasAutopayAttempt(chargeIdColumn: string): RawBuilder<SqlBool> {
   return sql`exists (
     select from payment_attempts

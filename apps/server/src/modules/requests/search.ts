@@ -1,5 +1,5 @@
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import { containsText } from '../../db/expressions';
+import { containsUnitLabel } from '../../db/expressions';
 
 /** True when each word of `search` starts a word of the request. */
 function hasWordPrefixes(search: string): RawBuilder<SqlBool> {
@@ -9,9 +9,8 @@ function hasWordPrefixes(search: string): RawBuilder<SqlBool> {
 }
 
 export function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
-  const unitLabel = search.replace(/^(unit\s+|#)/i, '');
   return sql`(${hasWordPrefixes(search)} or ownership_id = any(array(
     select ownerships.id from units join ownerships on ownerships.unit_id = units.id
-    where units.community_id = ${communityId} and ${containsText('units.label', unitLabel)}
+    where units.community_id = ${communityId} and ${containsUnitLabel('units.label', search)}
   )))`;
 }

@@ -6,6 +6,7 @@ import {
   formatNames,
   formatPaymentMethod,
   formatUnitName,
+  joinDetails,
   type CalendarDate,
   type Community,
   type Statement,
@@ -28,7 +29,7 @@ function describeLine(line: StatementLine): string {
     line.memo !== line.title && line.memo,
     line.dueDate !== null && line.dueDate !== line.postedOn && `due ${formatDate(line.dueDate, 'medium')}`,
   ];
-  return [line.title, ...details].filter(Boolean).join(' · ');
+  return joinDetails([line.title, ...details]);
 }
 
 function buildBalanceDetail(prefix: 'Starting' | 'Ending', balanceCents: number): Detail {

@@ -11,7 +11,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import * as v from 'valibot';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText } from '../../db/expressions';
+import { containsText, containsUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
@@ -76,7 +76,7 @@ function selectOverdueUnits(database: Database, member: Member): UnitQuery {
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsText('units.label', search.replace(/^(unit\s+|#)/i, ''))}
+    ${containsUnitLabel('units.label', search)}
     or ${containsText('units.streetAddress', search)}
     or exists (select from residents where ownership_id = ownerships.id and ${containsText('residents.name', search)})
   )`;

@@ -12,7 +12,7 @@ import {
 import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText } from '../../db/expressions';
+import { containsText, containsUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 
@@ -59,7 +59,7 @@ function matchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilde
 
 function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsText('units.label', search.replace(/^(unit\s+|#)/i, ''))}
+    ${containsUnitLabel('units.label', search)}
     or ${containsText('violations.category', search)}
     or violations.ownership_id in (
       select ownership_id from residents

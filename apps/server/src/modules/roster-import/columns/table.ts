@@ -89,7 +89,7 @@ function findTable(sheet: Sheet): Table | null {
   return { sheetName: sheet.name, headerRow, columns, rows };
 }
 
-/** Returns the tables with the most known headers, give or take one, narrowed by sheet name if that helps. */
+/** Returns the tables within one known header of the best, narrowed to roster-like sheet names if any. */
 function listLikelyRosters(tables: Table[]): Table[] {
   const getScore = (table: Table): number => countHeaderKinds(table.headerRow.cells);
   const bestScore = Math.max(...tables.map(getScore));
