@@ -55,22 +55,37 @@ describe("with the caller's own communityId", () => {
     },
   );
 
-  test.each(
-    operations.filter(
-      ({ endpoint }) => endpoint.method === 'POST' && listRequestFieldNames(endpoint).includes('id'),
-    ),
-  )("$name refuses the id of another community's record", async ({ endpoint, callerNames, buildInput }) => {
+  // The id of `sendInvitations` is an idempotency key within one community, and identifies no record.
+  const createOperations = operations
+    .filter(({ endpoint }) => endpoint.method === 'POST' && listRequestFieldNames(endpoint).includes('id'))
+    .filter(({ name }) => name !== 'sendInvitations');
+
+  test.each(createOperations)(
+    "$name refuses the id of another community's record",
+    async ({ endpoint, callerNames, buildInput }) => {
+      const id = randomUUID();
+
+      const { body } = await runIsolated(async () => {
+        await otherCommunity.callers[callerNames[0]].call(endpoint, {
+          ...buildInput(otherCommunity.records),
+          id,
+        });
+        return callers[callerNames[0]].send(endpoint, { ...buildInput(records), id });
+      });
+
+      expect(body).toMatchObject({ code: 'id_in_use' });
+    },
+  );
+
+  test('sendInvitations neither skips nor counts what another community sent with the same id', async () => {
     const id = randomUUID();
 
     const { body } = await runIsolated(async () => {
-      await otherCommunity.callers[callerNames[0]].call(endpoint, {
-        ...buildInput(otherCommunity.records),
-        id,
-      });
-      return callers[callerNames[0]].send(endpoint, { ...buildInput(records), id });
+      await otherCommunity.callers.board.call(endpoints.sendInvitations, { id });
+      return callers.board.send(endpoints.sendInvitations, { id, residentIds: [records.inviteeId] });
     });
 
-    expect(body).toMatchObject({ code: 'id_in_use' });
+    expect(body).toEqual({ sentCount: 1 });
   });
 });
 
