@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { listDashboardAnnouncements } from '../../src/modules/announcements';
 import { createCommunity, createResident, createTestServer, createUnit, setClock } from '../support';
-import { postAnnouncement, WORDING } from './support';
+import { postAnnouncement, ANNOUNCEMENT_FIELDS } from './support';
 
 async function listTitles(member, limit) {
   const titles = [];
@@ -62,7 +62,7 @@ test.each([
   const { id } = await postAnnouncement(community);
 
   const announcement = await community.board.call(endpoints.updateAnnouncement, {
-    ...WORDING,
+    ...ANNOUNCEMENT_FIELDS,
     ...changes,
     announcementId: id,
   });
@@ -88,7 +88,10 @@ test.each([
 ])('rejects %s and names the field', async (_description, fields) => {
   const community = await createCommunity(await createTestServer());
 
-  const response = await community.board.send(endpoints.createAnnouncement, { ...WORDING, ...fields });
+  const response = await community.board.send(endpoints.createAnnouncement, {
+    ...ANNOUNCEMENT_FIELDS,
+    ...fields,
+  });
 
   expect(Object.keys(response.body.fieldErrors)).toEqual(Object.keys(fields));
 });
@@ -100,7 +103,10 @@ test.each(['createAnnouncement', 'updateAnnouncement', 'deleteAnnouncement', 'li
     const resident = await createResident(await createUnit(community));
     const { id } = await postAnnouncement(community);
 
-    const response = await resident.send(endpoints[endpointName], { ...WORDING, announcementId: id });
+    const response = await resident.send(endpoints[endpointName], {
+      ...ANNOUNCEMENT_FIELDS,
+      announcementId: id,
+    });
 
     expect(response.statusCode).toBe(403);
   },
@@ -114,7 +120,7 @@ test.each(['getAnnouncement', 'updateAnnouncement', 'deleteAnnouncement', 'listU
     const otherCommunity = await createCommunity(server);
 
     const response = await otherCommunity.board.send(endpoints[endpointName], {
-      ...WORDING,
+      ...ANNOUNCEMENT_FIELDS,
       announcementId: id,
     });
 

@@ -3,15 +3,14 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { drainQueues } from '../../dev/context';
 import {
-  addRosterOwner,
   createNotifiedResident,
   DANA_TOKEN,
   getEmailedAddresses,
   getPushedTokens,
   requeueCompletedJobs,
 } from '../notifications/support';
-import { createResident, createUnit, getSentEmails, getSentPushes } from '../support';
-import { postAnnouncement, WORDING } from './support';
+import { addRosterOwner, createResident, createUnit, getSentEmails, getSentPushes } from '../support';
+import { ANNOUNCEMENT_FIELDS, postAnnouncement } from './support';
 
 async function deliverAnnouncement(community) {
   const { id } = await postAnnouncement(community);
@@ -21,7 +20,7 @@ async function deliverAnnouncement(community) {
 
 test('sends a separate e-mail to each address', async () => {
   const { server, community, unit } = await createNotifiedResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { name: 'Tom Okafor', email: 'tom@example.com' });
 
   await postAnnouncement(community);
 
@@ -78,7 +77,7 @@ test('sends nothing again after an edit', async () => {
   const { id } = await deliverAnnouncement(community);
 
   await community.board.call(endpoints.updateAnnouncement, {
-    ...WORDING,
+    ...ANNOUNCEMENT_FIELDS,
     announcementId: id,
     text: 'Sunday.',
   });
@@ -105,7 +104,7 @@ test('shows the board how many it went to', async () => {
 
 test('shows the board the units that have no address', async () => {
   const { community } = await createNotifiedResident();
-  await addRosterOwner(await createUnit(community, { label: '9D' }), null);
+  await addRosterOwner(await createUnit(community, { label: '9D' }), { name: 'Tom Okafor', email: null });
   await createUnit(community, { label: '12D' });
 
   const { delivery } = await deliverAnnouncement(community);
@@ -151,5 +150,5 @@ test('hides the delivery from a resident', async () => {
 
   const announcement = await resident.call(endpoints.getAnnouncement, { announcementId: id });
 
-  expect(announcement).toMatchObject({ ...WORDING, delivery: null });
+  expect(announcement).toMatchObject({ ...ANNOUNCEMENT_FIELDS, delivery: null });
 });

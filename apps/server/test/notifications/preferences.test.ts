@@ -1,8 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunity, createUnit } from '../support';
+import { addRosterOwner, createCommunity, createUnit } from '../support';
 import {
-  addRosterOwner,
   createNotifiedResident,
   DANA_TOKEN,
   enqueueTestNotification,
@@ -58,7 +57,7 @@ test('applies a choice to one community only', async () => {
   const { server, resident } = await createNotifiedResident();
   await disableNotification(resident, 'announcement', 'email');
   const otherCommunity = await createCommunity(server);
-  await addRosterOwner(await createUnit(otherCommunity), 'dana@example.com');
+  await addRosterOwner(await createUnit(otherCommunity), { email: 'dana@example.com' });
 
   await enqueueTestNotification(otherCommunity, { kind: 'announcement' });
 

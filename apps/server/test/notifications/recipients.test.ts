@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
-import { createCommunity, createUnit, createUser, getSentEmails, getSentPushes } from '../support';
 import {
   addRosterOwner,
+  createCommunity,
+  createUnit,
+  createUser,
+  getSentEmails,
+  getSentPushes,
+} from '../support';
+import {
   createNotifiedResident,
   DANA_TOKEN,
   enqueueTestNotification,
@@ -34,7 +40,7 @@ test('sends a push that identifies its record', async () => {
 
 test('reaches owners who are not on the app and board members without a unit', async () => {
   const { server, community, unit } = await createNotifiedResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { email: 'tom@example.com' });
 
   await enqueueTestNotification(community, { audience: { type: 'community' } });
 
@@ -47,7 +53,7 @@ test('reaches owners who are not on the app and board members without a unit', a
 
 test('sends one e-mail to an address that two residents share', async () => {
   const { server, community, unit } = await createNotifiedResident();
-  await addRosterOwner(unit, 'dana@example.com');
+  await addRosterOwner(unit, { email: 'dana@example.com' });
 
   await enqueueTestNotification(community, { audience: createOwnershipAudience(unit) });
 
@@ -65,7 +71,7 @@ test('sends a board notification to no resident', async () => {
 test("sends an ownership's notification to no neighbor", async () => {
   const { server, community } = await createNotifiedResident();
   const neighborUnit = await createUnit(community, { label: '7A' });
-  await addRosterOwner(neighborUnit, 'tom@example.com');
+  await addRosterOwner(neighborUnit, { email: 'tom@example.com' });
 
   await enqueueTestNotification(community, { audience: createOwnershipAudience(neighborUnit) });
 
@@ -112,7 +118,7 @@ test('skips a resident who was removed after the notification was queued', async
 
 test('leaves a seller out of the community audience', async () => {
   const { server, community, unit } = await createNotifiedResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { email: 'tom@example.com' });
   await closeOwnerships(server);
 
   await enqueueTestNotification(community, { audience: { type: 'community' } });
@@ -132,7 +138,7 @@ test("sends a seller's receipt by e-mail only", async () => {
 
 test('links to the record only for a recipient who is on the app', async () => {
   const { server, community, unit } = await createNotifiedResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { email: 'tom@example.com' });
 
   await enqueueTestNotification(community, { audience: createOwnershipAudience(unit) });
 

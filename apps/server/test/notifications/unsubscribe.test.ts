@@ -1,17 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createResident, getSentEmails, setClock } from '../support';
-import {
-  addRosterOwner,
-  createNotifiedResident,
-  enqueueTestNotification,
-  getEmailedAddresses,
-} from './support';
+import { addRosterOwner, createResident, getSentEmails, setClock } from '../support';
+import { createNotifiedResident, enqueueTestNotification, getEmailedAddresses } from './support';
 
 /** Sends an announcement to tom@example.com, who is not on the app, and returns its unsubscribe URL. */
 async function createUnsubscribeUrl() {
   const { server, community, unit, resident } = await createNotifiedResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { email: 'tom@example.com' });
   await enqueueTestNotification(community, { kind: 'announcement' });
   const emails = (await getSentEmails(server)).splice(0);
   const url = emails.find((email) => email.to === 'tom@example.com').unsubscribeUrl;

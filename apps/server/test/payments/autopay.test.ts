@@ -1,20 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import {
-  createCharge,
-  createOwingUnit,
-  createResident,
-  enrollInAutopay,
-  getBalanceCents,
-  listEmails,
-  listEntries,
-  listRecipients,
-  OWNER_EMAIL,
-  recordCheck,
-  runJob,
-  submitAutopaySetup,
-  TEST_NUMBERS,
-} from './support';
+import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
+import { enrollInAutopay, submitAutopaySetup } from '../../dev/payment-factories';
+import { createCharge, createResident, getBalanceCents, recordCheck, runJob } from '../support';
+import { createOwingUnit, listEmails, listEntries, listRecipients, OWNER_EMAIL } from './support';
 
 const APRIL_DUE_TIME = '2027-04-01T12:00:00Z';
 

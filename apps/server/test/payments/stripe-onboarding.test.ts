@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createUnconnectedStripeUnit, setClock } from './support';
+import { setClock } from '../support';
+import { createUnconnectedStripeUnit } from './support';
 
 async function startOnboarding() {
   const fixture = await createUnconnectedStripeUnit();

@@ -2,18 +2,10 @@ import { EventEmitter, once } from 'node:events';
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
+import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
+import { getBalanceCents, recordCheck, runJob } from '../support';
 import { buildWebhookRequest } from '../support/stripe';
-import {
-  BOARD_EMAIL,
-  createStripeUnit,
-  getBalanceCents,
-  listEntries,
-  listRecipients,
-  OWNER_EMAIL,
-  recordCheck,
-  runJob,
-  TEST_NUMBERS,
-} from './support';
+import { BOARD_EMAIL, createStripeUnit, listEntries, listRecipients, OWNER_EMAIL } from './support';
 
 const CREATE_ROUTE = 'POST /v1/payment_intents';
 const CONFIRM_ROUTE = 'POST /v1/payment_intents/:id/confirm';

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
+import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
+import { createCharge, getBalanceCents, recordCheck, runJob } from '../support';
 import {
   BOARD_EMAIL,
-  createCharge,
   createPaidStripeUnit,
   createStripeUnit,
-  getBalanceCents,
   listEntries,
   listRecipients,
   OWNER_EMAIL,
-  recordCheck,
-  runJob,
-  TEST_NUMBERS,
 } from './support';
 
 const REFUND = { amountCents: 5000, reason: 'Overcharged' };

@@ -2,32 +2,17 @@ import { endpoints } from '@hoa/contract';
 import { onTestFinished } from 'vitest';
 import { createStripePaymentProcessor } from '../../src/adapters/stripe';
 import { createLogger } from '../../src/logger';
-import {
-  createCharge,
-  createCommunity,
-  createResident,
-  createTestServer,
-  createUnit,
-  getLedger,
-  getSentEmails,
-} from '../support';
+import { createCharge, createCommunityWithResident, getLedger, getSentEmails } from '../support';
 import { buildWebhookRequest, startStripeServer } from '../support/stripe';
-
-export * from '../../dev/fakes/test-payment-methods';
-export * from '../../dev/payment-factories';
-export * from '../support';
 
 export const BOARD_EMAIL = 'grace@example.com';
 export const OWNER_EMAIL = 'dana@example.com';
 
 /** On March 10, Unit 4B owes $200.00 of March dues. */
 export async function createOwingUnit(serverOptions) {
-  const server = await createTestServer(serverOptions);
-  const community = await createCommunity(server, { founder: { email: BOARD_EMAIL } });
-  const unit = await createUnit(community, { label: '4B', duesCents: 20000 });
-  const resident = await createResident(unit, { email: OWNER_EMAIL });
-  const charge = await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
-  return { server, community, board: community.board, unit, resident, charge };
+  const fixture = await createCommunityWithResident(serverOptions);
+  const charge = await createCharge(fixture.unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  return { ...fixture, charge };
 }
 
 /** Like `createOwingUnit`, with the real Stripe adapter and a community that has not started onboarding. */

@@ -2,13 +2,20 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
-import { addRosterOwner } from '../notifications/support';
-import { createCharge, createCommunity, createResident, createUnit, setClock } from '../support';
+import {
+  addRosterOwner,
+  createCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+  sellUnit,
+  setClock,
+} from '../support';
 import { createOverdueResident, getReminderEmails } from './support';
 
 async function createOverdueUnit(community, label, email) {
   const unit = await createUnit(community, { label });
-  await addRosterOwner(unit, email);
+  await addRosterOwner(unit, { email });
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
   return unit;
 }
@@ -16,7 +23,7 @@ async function createOverdueUnit(community, label, email) {
 async function createOverdueSeller() {
   const { server, community, unit } = await createOverdueResident();
   const buyer = { name: 'Lee Park', email: 'lee@example.com' };
-  await community.board.call(endpoints.transferUnit, { unitId: unit.id, closingDate: '2027-03-05', buyer });
+  await sellUnit(unit, '2027-03-05', { buyer });
   return { server, community, unit };
 }
 
@@ -62,7 +69,7 @@ test('reminds every overdue unit that can be reached', async () => {
   const { server, community } = await createOverdueResident();
   await createOverdueUnit(community, '7A', 'tom@example.com');
   await createOverdueUnit(community, '9D', null);
-  await addRosterOwner(await createUnit(community, { label: '1A' }), 'paid@example.com');
+  await addRosterOwner(await createUnit(community, { label: '1A' }), { email: 'paid@example.com' });
 
   const { remindedCount } = await community.board.call(endpoints.remindAllUnits);
 

@@ -2,8 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
-import { addRosterOwner } from '../notifications/support';
-import { getSentPushes, recordCheck, runJob } from '../support';
+import { addRosterOwner, getSentPushes, recordCheck, runJob } from '../support';
 import { createOverdueResident, getReminderEmails } from './support';
 
 // Dues of March 1 get their late fee on March 17. This is 09:00 in New York, five days earlier.
@@ -34,7 +33,7 @@ test('reminds once per charge across concurrent and later runs', async () => {
 
 test('e-mails an owner who is not on the app the remainder, the deadline and the fee', async () => {
   const { server, unit } = await createOverdueResident();
-  await addRosterOwner(unit, 'tom@example.com');
+  await addRosterOwner(unit, { email: 'tom@example.com' });
   await recordCheck(unit, { amountCents: 5000, receivedOn: '2027-03-05' });
 
   await runJob(server, 'reminders', REMINDER_TIME);
