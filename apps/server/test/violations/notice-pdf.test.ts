@@ -1,14 +1,25 @@
 import { endpoints } from '@hoa/contract';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createNotice, createViolation } from '../../dev/violation-factories';
-import { createCommunity, createCommunityWithResident, createTestServer, createUnit } from '../support';
+import {
+  createCommunity,
+  createCommunityWithResident,
+  createResident,
+  createTestServer,
+  createUnit,
+} from '../support';
 import { createPhotoFile } from '../support/files';
 import { downloadPdfText } from './support';
 
-test('prints every part of the letter', async () => {
+async function createOccupiedUnit(streetAddress) {
   const community = await createCommunity(await createTestServer());
-  const { board } = community;
-  const unit = await createUnit(community, { streetAddress: '40 Maple Court' });
+  const unit = await createUnit(community, { streetAddress });
+  await createResident(unit, { name: 'Dana Reyes' });
+  return { board: community.board, unit };
+}
+
+test('prints every part of the letter', async () => {
+  const { board, unit } = await createOccupiedUnit('40 Maple Court');
   const notice = await createNotice(unit, {
     description: 'Two bins were at the curb.',
     bylawRef: 'Bylaws § 7.3',
@@ -36,9 +47,7 @@ test('prints every part of the letter', async () => {
 });
 
 test("addresses the letter to an owner's mailing address rather than the unit", async () => {
-  const community = await createCommunity(await createTestServer());
-  const { board } = community;
-  const unit = await createUnit(community, { streetAddress: '40 Maple Court' });
+  const { board, unit } = await createOccupiedUnit('40 Maple Court');
   await board.call(endpoints.createResident, {
     unitId: unit.id,
     name: 'Marco Reyes',
