@@ -124,6 +124,7 @@ describe('opening a record', () => {
     ['dues', 'resident', 'Ledger', { unitId: 'record-1' }],
     ['reminder', 'resident', 'Ledger', { unitId: 'record-1' }],
     ['payment_problem', 'board', 'Ledger', { unitId: 'record-1' }],
+    ['payment_reversal', 'board', 'LedgerEntry', { entryId: 'record-1' }],
     ['receipt', 'resident', 'Receipt', { entryId: 'record-1' }],
     ['autopay', 'resident', 'Autopay', { unitId: 'record-1' }],
     ['event', 'resident', 'Event', { eventId: 'record-1' }],

@@ -12,6 +12,7 @@ export const NOTIFICATION_KINDS = [
   'reminder', // unit
   'receipt', // ledger entry
   'payment_problem', // unit
+  'payment_reversal', // ledger entry of the payment
   'autopay', // unit
   'announcement', // announcement
   'event', // event
@@ -62,6 +63,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   reminder: { push: 'opt_out', email: 'opt_out' },
   receipt: { push: 'opt_out', email: 'always' },
   payment_problem: { push: 'opt_out', email: 'always' },
+  payment_reversal: { push: 'opt_out', email: 'always' },
   autopay: { push: 'opt_out', email: 'always' },
   announcement: { push: 'opt_out', email: 'opt_out' },
   event: { push: 'opt_out', email: 'opt_out' },
@@ -82,6 +84,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   reminder: 'Payment reminders',
   receipt: 'Receipts',
   payment_problem: 'Payment problems',
+  payment_reversal: 'Refunds and returns',
   autopay: 'Autopay changes',
   announcement: 'Announcements',
   event: 'Event changes',

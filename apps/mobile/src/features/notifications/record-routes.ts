@@ -24,6 +24,8 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
     case 'reminder':
     case 'payment_problem':
       return { name: 'Ledger', params: { unitId: refId } };
+    case 'payment_reversal':
+      return { name: 'LedgerEntry', params: { entryId: refId } };
     case 'receipt':
       return { name: 'Receipt', params: { entryId: refId } };
     case 'autopay':

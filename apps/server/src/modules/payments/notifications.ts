@@ -8,7 +8,8 @@ import type { Attempt } from './attempts';
 type Payment = Pick<
   Attempt,
   'communityId' | 'ownershipId' | 'unitId' | 'unitLabel' | 'amountCents' | 'autopayChargeId'
->;
+> &
+  Partial<Pick<Attempt, 'entryId'>>;
 
 interface PaymentMessage {
   title: string;
@@ -19,6 +20,11 @@ interface PaymentMessage {
   authorId?: string | null;
 }
 
+/** A recorded payment opens its own entry, because after a sale the unit's ledger is the buyer's. */
+function getLinkedRecord({ entryId, unitId }: Payment): Pick<Notification, 'kind' | 'refId'> {
+  return entryId ? { kind: 'payment_reversal', refId: entryId } : { kind: 'payment_problem', refId: unitId };
+}
+
 function buildNotification(
   payment: Payment,
   audience: Audience,
@@ -27,10 +33,9 @@ function buildNotification(
   const unitName = formatUnitName(payment.unitLabel);
   return {
     communityId: payment.communityId,
-    kind: 'payment_problem',
-    refId: payment.unitId,
+    ...getLinkedRecord(payment),
     audience,
-    push: { title, body: `See the ledger of ${unitName} for details.` },
+    push: { title, body: `See the details for ${unitName}.` },
     email: {
       subject: `${title}: ${unitName}`,
       heading: title,
