@@ -62,8 +62,7 @@ test('NotificationSettings with the permission denied', async ({ openApp, server
   const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
   await page.evaluate(() => localStorage.setItem('isPushBlocked', 'true'));
   await openSettings(page);
-  await expect(getText(page, 'Notifications are off on this phone.')).toBeVisible();
-  await captureScreen(page, 'NotificationSettings', 'permission-denied');
+  await captureWithText(page, 'Notifications are off', 'NotificationSettings', 'permission-denied');
 });
 
 test('NotificationSettings with extreme content', async ({ openApp, server }) => {

@@ -61,7 +61,7 @@ test('AddUnits with a list', async ({ openApp, server }) => {
   await fillFields(page, { Units: '1A, 1B, 1C\n2A $175', 'Dues for each': '200' });
   await captureWithText(page, '4 units to add', 'AddUnits', 'list');
   await tapButton(page, 'Add these units');
-  await captureWithText(page, 'No owner listed', 'AddUnits', 'success');
+  await captureWithText(page, 'No owner listed', 'AddUnits', 'list-success');
 });
 
 test('UnitEditor', async ({ openApp, demo }) => {
