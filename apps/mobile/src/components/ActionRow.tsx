@@ -1,20 +1,22 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
+import type { Confirmation } from '../interfaces/dialogs';
 import { IconTile, Row, useColors, type IconGlyph, type Tone } from '../ui';
-import { useAction } from './use-action';
+import { useConfirmedAction } from './use-action';
 
 interface ActionRowProps {
   icon: IconGlyph;
   tone: Tone;
   title: string;
   subtitle?: string;
+  confirmation?: Confirmation;
   onPress: () => Promise<unknown>;
 }
 
-/** A row that runs `onPress` as `useAction` does, and shows its progress. */
-export function ActionRow({ icon, tone, onPress, ...textProps }: ActionRowProps): ReactNode {
+/** A row that runs `onPress` as `useConfirmedAction` does, and shows its progress. */
+export function ActionRow({ icon, tone, confirmation, onPress, ...textProps }: ActionRowProps): ReactNode {
   const colors = useColors();
-  const action = useAction(onPress);
+  const action = useConfirmedAction(confirmation, onPress);
   return (
     <Row
       leading={<IconTile icon={icon} tone={tone} />}

@@ -7,7 +7,7 @@ import { radii, sizes, spacing, Text, tones, useColors, type Tone } from '../ui'
 /** Keeps the tile narrow enough to leave room for the title beside it. */
 const MAX_FONT_SCALE = 1.4;
 
-/** A calendar leaf with the month and day of `instant` in the community's time zone. */
+/** Shows the month and day of `instant` in the community's time zone. */
 export function DateTile({ instant, tone }: { instant: Instant; tone: Tone }): ReactNode {
   const colors = useColors();
   const { timeZone } = useMembership();

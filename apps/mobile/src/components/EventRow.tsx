@@ -1,4 +1,4 @@
-import { formatDate, formatEventEnd, formatInstant, type CommunityEvent } from '@hoa/contract';
+import { formatDate, formatEventEnd, formatInstant, joinDetails, type CommunityEvent } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ interface EventRowProps {
   variant?: 'summary' | 'cardHeader';
 }
 
-function TrailingMark({ event, variant }: EventRowProps): ReactNode {
+function StatusIndicator({ event, variant }: EventRowProps): ReactNode {
   if (event.status === 'draft' || event.status === 'canceled') {
     return <EventStatusBadge status={event.status} />;
   }
@@ -36,9 +36,9 @@ export function EventRow({ event, variant = 'summary' }: EventRowProps): ReactNo
   return (
     <Row
       title={event.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<DateTile instant={event.start} tone={event.status === 'scheduled' ? 'primary' : 'neutral'} />}
-      trailing={<TrailingMark event={event} variant={variant} />}
+      trailing={<StatusIndicator event={event} variant={variant} />}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

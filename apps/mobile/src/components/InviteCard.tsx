@@ -15,7 +15,7 @@ export function InviteCard({ inviteCode }: { inviteCode: string }): ReactNode {
   const { communityName } = useMembership();
   const inviteUrl = apiUrl + getAppLinkPath({ type: 'join', inviteCode });
   const formattedCode = formatInviteCode(inviteCode);
-  const shareInvite = useAction(() =>
+  const shareAction = useAction(() =>
     dialogs.shareText(`Join ${communityName} on HOA Board with invite code ${formattedCode}: ${inviteUrl}`),
   );
   return (
@@ -34,13 +34,13 @@ export function InviteCard({ inviteCode }: { inviteCode: string }): ReactNode {
           <QRCode value={inviteUrl} size={QR_CODE_SIZE} ecl="L" color={lightColors.hero} />
         </View>
       </HStack>
-      <Button label="Share invite" icon={Share} variant="accent" onPress={shareInvite.run} />
+      <Button label="Share invite" icon={Share} variant="accent" onPress={shareAction.run} />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 0 },
-  // Scanners need dark modules on a light ground in both color schemes.
+  // Scanners need dark modules on a light background in both color schemes.
   qrCode: { padding: spacing.sm, borderRadius: radii.tile, backgroundColor: lightColors.surface },
 });

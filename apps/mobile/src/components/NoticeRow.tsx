@@ -1,4 +1,10 @@
-import { formatRecentDate, formatUnitName, isViolationOpen, type NoticeSummary } from '@hoa/contract';
+import {
+  formatRecentDate,
+  formatUnitName,
+  isViolationOpen,
+  joinDetails,
+  type NoticeSummary,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
@@ -26,7 +32,7 @@ export function NoticeRow({ notice, title }: NoticeRowProps): ReactNode {
   return (
     <Row
       title={title ?? notice.category}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       leading={<IconTile icon={Mail} tone={badge?.tone} />}
       trailing={badge && <Badge {...badge} />}
       onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}

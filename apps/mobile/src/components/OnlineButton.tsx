@@ -1,7 +1,7 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../services';
-import { Button, Footnote, VStack, type ButtonProps } from '../ui';
+import { Button, VStack, type ButtonProps } from '../ui';
+import { OfflineNote } from './OfflineNote';
 
 /** A button that is disabled offline, with `offlineReason` above it. */
 export function OnlineButton({
@@ -12,11 +12,7 @@ export function OnlineButton({
   const isOnline = useIsOnline();
   return (
     <VStack gap="sm">
-      {!isOnline && (
-        <Footnote icon={CloudOff} align="center">
-          {offlineReason}
-        </Footnote>
-      )}
+      <OfflineNote>{offlineReason}</OfflineNote>
       <Button {...buttonProps} isDisabled={isDisabled === true || !isOnline} />
     </VStack>
   );

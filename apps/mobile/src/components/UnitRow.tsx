@@ -1,19 +1,10 @@
-import { formatCents, formatCount, formatNames, isShortUnitLabel } from '@hoa/contract';
+import { formatCents, formatCount, isShortUnitLabel, joinDetails } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { Badge, IconTile, Row, RowValue, TextTile, type Tone } from '../ui';
+import { formatOwnerNames } from './unit-text';
 
 const SERIOUSLY_OVERDUE_DAYS = 31;
-
-/** Shortens a couple with one surname to "Tom and Ana Ortiz". */
-export function formatOwnerNames(ownerNames: string[]): string {
-  const [firstOwner = [], secondOwner = []] = ownerNames.map((name) => name.split(' '));
-  const isCouple = ownerNames.length === 2 && firstOwner.length === 2 && secondOwner.length === 2;
-  if (isCouple && firstOwner[1] === secondOwner[1]) {
-    return `${firstOwner[0]} and ${ownerNames[1]}`;
-  }
-  return formatNames(ownerNames) || 'No owner listed';
-}
 
 export function getOverdueTone(daysOverdue: number): Tone {
   if (daysOverdue >= SERIOUSLY_OVERDUE_DAYS) {
@@ -62,7 +53,7 @@ export function UnitRow({ label, ownerNames, detail, tone, ...rowProps }: UnitRo
       <Row leading={<TextTile text={label} tone={tone} />} title={names} subtitle={detail} {...rowProps} />
     );
   }
-  const subtitle = [names, detail].filter(Boolean).join(' · ');
+  const subtitle = joinDetails([names, detail]);
   return (
     <Row leading={<IconTile icon={House} tone={tone} />} title={label} subtitle={subtitle} {...rowProps} />
   );

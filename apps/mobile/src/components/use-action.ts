@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import type { Confirmation } from '../interfaces/dialogs';
+import { useServices } from '../services';
 import { useFeedback } from './use-feedback';
 
-interface AsyncAction<Arguments extends unknown[]> {
+export interface AsyncAction<Arguments extends unknown[] = []> {
   run: (...actionArguments: Arguments) => void;
   isRunning: boolean;
 }
@@ -30,4 +32,17 @@ export function useAction<Arguments extends unknown[]>(
   }
 
   return { run: runAction, isRunning };
+}
+
+/** Like `useAction`, but with a `confirmation` it runs `performAction` only if the user confirms. */
+export function useConfirmedAction<Arguments extends unknown[]>(
+  confirmation: Confirmation | undefined,
+  performAction: (...actionArguments: Arguments) => unknown,
+): AsyncAction<Arguments> {
+  const { dialogs } = useServices();
+  return useAction(async (...actionArguments: Arguments) => {
+    if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
+      await performAction(...actionArguments);
+    }
+  });
 }

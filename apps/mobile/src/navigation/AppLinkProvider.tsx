@@ -28,7 +28,7 @@ function addLink(pendingLinks: PendingLinks, link: AppLink | null): void {
   }
 }
 
-/** Holds each opened link until a mounted `useAppLink` takes it, so a link survives a cold start or sign-in. */
+/** Holds each opened link until a mounted `useAppLink` consumes it, so a link survives a cold start or sign-in. */
 export function AppLinkProvider({ children }: { children: ReactNode }): ReactNode {
   const { links } = useServices();
   const [pendingLinks] = useState(() => createObservable<AppLink[]>([]));
@@ -53,7 +53,7 @@ export function useAppLink<Type extends AppLink['type']>(
   onOpen: (link: LinkOfType<Type>) => void,
 ): void {
   const pendingLinks = usePendingLinks();
-  const takeLink = useEffectEvent(() => {
+  const consumeLink = useEffectEvent(() => {
     const links = pendingLinks.getValue();
     const link = links.find((candidate): candidate is LinkOfType<Type> => candidate.type === type);
     if (link !== undefined) {
@@ -62,7 +62,7 @@ export function useAppLink<Type extends AppLink['type']>(
     }
   });
   useEffect(() => {
-    takeLink();
-    return pendingLinks.subscribe(() => takeLink());
+    consumeLink();
+    return pendingLinks.subscribe(() => consumeLink());
   }, [pendingLinks]);
 }

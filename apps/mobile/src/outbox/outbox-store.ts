@@ -1,15 +1,12 @@
-import * as v from 'valibot';
 import type { Services } from '../interfaces/services';
-import { createObservable } from '../observable';
 import { outboxItemSchema, type OutboxItem } from './items';
 import { mergeById } from './merge-by-id';
+import { createStoredList } from './stored-list';
 
 /** A release that increments this must move the items of the previous key: they exist nowhere else. */
 const OUTBOX_FORMAT_VERSION = 1;
 
-const storedItemsSchema = v.fallback(v.pipe(v.string(), v.parseJson(), v.array(outboxItemSchema)), []);
-
-/** One user's unsent items, oldest first. Every change is on disk before a listener hears of it. */
+/** One user's unsent items, oldest first. */
 export interface OutboxStore {
   getItems: () => OutboxItem[];
   subscribe: (onChange: () => void) => () => void;
@@ -21,28 +18,19 @@ export interface OutboxStore {
 
 export function createOutboxStore({ keyValueStorage, outboxFiles }: Services, userId: string): OutboxStore {
   const storageKey = `outbox.v${OUTBOX_FORMAT_VERSION}.${userId}`;
-  const items = createObservable<OutboxItem[]>(
-    v.parse(storedItemsSchema, keyValueStorage.getItem(storageKey)),
-  );
-
-  function saveItems(newItems: OutboxItem[]): void {
-    if (newItems.length === 0) {
-      keyValueStorage.removeItem(storageKey);
-    } else {
-      keyValueStorage.setItem(storageKey, JSON.stringify(newItems));
-    }
-    items.setValue(newItems);
-  }
+  const items = createStoredList<OutboxItem>(keyValueStorage, storageKey, outboxItemSchema);
 
   return {
     getItems: items.getValue,
     subscribe: items.subscribe,
-    addItems: (newItems) => saveItems(mergeById(items.getValue(), newItems)),
+    addItems: (newItems) => items.setValue(mergeById(items.getValue(), newItems)),
     setRejection: (itemId, rejectionMessage) =>
-      saveItems(items.getValue().map((item) => (item.id === itemId ? { ...item, rejectionMessage } : item))),
+      items.setValue(
+        items.getValue().map((item) => (item.id === itemId ? { ...item, rejectionMessage } : item)),
+      ),
     removeItems(shouldRemove) {
       const removedItems = items.getValue().filter(shouldRemove);
-      saveItems(items.getValue().filter((item) => !shouldRemove(item)));
+      items.setValue(items.getValue().filter((item) => !shouldRemove(item)));
       removedItems
         .filter((item) => item.type === 'photo')
         .forEach((item) => outboxFiles.deleteFile(item.fileName));

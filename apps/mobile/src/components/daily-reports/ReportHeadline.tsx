@@ -6,12 +6,12 @@ import { useIsNarrowScreen } from '../use-is-narrow-screen';
 
 const MOTIF_WIDTH = 116;
 
-/** The dark band at the top of a `RowGroup`. */
+/** The dark header of a `RowGroup`. */
 export function ReportHeadline({ report, caption }: { report: DailyReport; caption: string }): ReactNode {
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
   return (
-    <View style={styles.band}>
+    <View style={styles.header}>
       {!isNarrowScreen && (
         <View style={styles.motif}>
           <HousesMotif width={MOTIF_WIDTH} color="onHeroMuted" />
@@ -28,6 +28,6 @@ export function ReportHeadline({ report, caption }: { report: DailyReport; capti
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  band: { padding: spacing.lg, backgroundColor: colors.hero, overflow: 'hidden' },
+  header: { padding: spacing.lg, backgroundColor: colors.hero, overflow: 'hidden' },
   motif: { position: 'absolute', right: spacing.xs, bottom: -spacing.xs, opacity: 0.25 },
 }));

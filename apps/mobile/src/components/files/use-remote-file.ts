@@ -3,7 +3,7 @@ import { createNetworkError, isRetryableError } from '../../api/errors';
 import type { DownloadedFile } from '../../interfaces/file-transfer';
 import { useServices } from '../../services';
 import { useSessionManager, useUserSession } from '../../session/contexts';
-import { useAction } from '../use-action';
+import { useAction, type AsyncAction } from '../use-action';
 
 export interface RemoteFile {
   /** A path on the server: a `url` or `pdfUrl` from a response, or the `path` from `buildHttpRequest`. */
@@ -15,7 +15,7 @@ export interface RemoteFile {
   isImmutable?: boolean;
 }
 
-type FileAction = ReturnType<typeof useAction<[RemoteFile]>>;
+type FileAction = AsyncAction<[RemoteFile]>;
 
 function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
   const { apiUrl, fileTransfer, networkMonitor } = useServices();

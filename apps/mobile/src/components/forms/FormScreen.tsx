@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { useIsOnline } from '../../services';
 import { Banner, Button, Footnote, ScrollScreen, type ButtonProps } from '../../ui';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import type { SubmitForm } from './use-submit-form';
@@ -27,6 +28,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<I
   submitVariant?: 'primary' | 'danger';
   /** Disables the submit button and says why. */
   disabledReason?: string;
+  /** Like `disabledReason`, while offline. */
+  offlineReason?: string;
   children: ReactNode;
 }
 
@@ -35,19 +38,22 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   submitVariant,
   disabledReason,
+  offlineReason,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
+  const isOnline = useIsOnline();
+  const reason = disabledReason ?? (isOnline ? undefined : offlineReason);
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   useDiscardConfirmation(Object.keys(dirtyFields).length > 0 && !isSubmitting && !isSubmitSuccessful);
   const footer = (
     <>
       <FormError form={form} />
-      {disabledReason !== undefined && <Footnote align="center">{disabledReason}</Footnote>}
+      {reason !== undefined && <Footnote align="center">{reason}</Footnote>}
       <SubmitButton
         form={form}
         label={submitLabel}
         variant={submitVariant}
-        isDisabled={disabledReason !== undefined}
+        isDisabled={reason !== undefined}
       />
     </>
   );

@@ -3,55 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
-import { hasData } from '../../api/query-state';
-import {
-  Field,
-  Footnote,
-  PickerButton,
-  RowGroup,
-  SearchField,
-  SkeletonRows,
-  type ControlledFieldProps,
-} from '../../ui';
-import { QueryFallback } from '../screens/QueryFallback';
-import { formatOwnerNames, UnitRow } from '../UnitRow';
+import { Field, Footnote, PickerButton, type ControlledFieldProps } from '../../ui';
+import { formatOwnerNames, listResidentNames } from '../unit-text';
+import { UnitRow } from '../UnitRow';
+import { InlineUnitSearch } from './InlineUnitSearch';
 
 const SUGGESTION_COUNT = 5;
-
-function getOwnerNames(unit: Unit): string[] {
-  return unit.residents.map((resident) => resident.name);
-}
-
-function UnitSearch({ onSelect }: { onSelect: (unit: Unit) => void }): ReactNode {
-  const [search, setSearch] = useState('');
-  const query = useEndpointQuery(endpoints.listUnits, { search, limit: SUGGESTION_COUNT });
-  return (
-    <>
-      <SearchField label="Unit or name" onSearch={setSearch} />
-      {hasData(query) ? (
-        <RowGroup>
-          {query.data.items.map((unit) => (
-            <UnitRow
-              key={unit.id}
-              label={unit.label}
-              ownerNames={getOwnerNames(unit)}
-              trailing={null}
-              onPress={() => onSelect(unit)}
-            />
-          ))}
-        </RowGroup>
-      ) : (
-        <QueryFallback query={query} subject="the units" skeleton={<SkeletonRows rowCount={2} />} />
-      )}
-      {query.data?.items.length === 0 && (
-        <Footnote>
-          {search === '' ? 'Add your units on the Dues tab first.' : `Nothing matches “${search}”.`}
-        </Footnote>
-      )}
-      {typeof query.data?.nextCursor === 'string' && <Footnote>Search to find the other units.</Footnote>}
-    </>
-  );
-}
 
 /** Board only. Edits a unit id: a search until a unit is chosen, then that unit. */
 export function UnitField<Values extends FieldValues>({
@@ -77,11 +34,23 @@ export function UnitField<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error && 'Choose a unit.'} focusRef={ref}>
       {isSearching || !unitId ? (
-        <UnitSearch onSelect={selectUnit} />
+        <InlineUnitSearch
+          pageSize={SUGGESTION_COUNT}
+          renderUnit={(match) => (
+            <UnitRow
+              key={match.id}
+              label={match.label}
+              ownerNames={listResidentNames(match)}
+              trailing={null}
+              onPress={() => selectUnit(match)}
+            />
+          )}
+          renderOverflow={() => <Footnote>Search to find the other units.</Footnote>}
+        />
       ) : (
         <PickerButton
           label={label}
-          valueText={unit && `${formatUnitName(unit.label)} · ${formatOwnerNames(getOwnerNames(unit))}`}
+          valueText={unit && `${formatUnitName(unit.label)} · ${formatOwnerNames(listResidentNames(unit))}`}
           placeholder="Change the unit"
           icon={ChevronDown}
           isOpen={false}

@@ -1,4 +1,10 @@
-import { formatDate, MAILING_METHOD_LABELS, type NoticeContent, type NoticeMailing } from '@hoa/contract';
+import {
+  formatDate,
+  joinDetails,
+  MAILING_METHOD_LABELS,
+  type NoticeContent,
+  type NoticeMailing,
+} from '@hoa/contract';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -33,7 +39,7 @@ export function NoticeDelivery({ recipients, mailings = [] }: NoticeDeliveryProp
         <Row
           key={id}
           title={MAILING_METHOD_LABELS[method]}
-          subtitle={[formatDate(mailedOn, 'medium'), trackingNumber].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([formatDate(mailedOn, 'medium'), trackingNumber])}
           leading={<IconTile icon={Mailbox} tone="primary" />}
         />
       ))}

@@ -34,7 +34,7 @@ export function PhotoPrompt({
   const styles = useStyles();
   const { photoPicker, generateId } = useServices();
   const [deniedSource, setDeniedSource] = useState<PhotoSource>();
-  const picking = useAction(async (source: PhotoSource) => {
+  const pickAction = useAction(async (source: PhotoSource) => {
     Keyboard.dismiss();
     const result = await photoPicker.pickPhotos(source, remainingCount);
     setDeniedSource(result.status === 'denied' ? source : undefined);
@@ -66,8 +66,8 @@ export function PhotoPrompt({
               label={label}
               shape="pill"
               variant="surface"
-              isDisabled={disabledReason !== undefined || picking.isRunning}
-              onPress={() => picking.run(source)}
+              isDisabled={disabledReason !== undefined || pickAction.isRunning}
+              onPress={() => pickAction.run(source)}
             />
           ))}
         </HStack>

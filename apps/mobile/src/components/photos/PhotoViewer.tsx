@@ -47,7 +47,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
 
-  function turnPage(step: 1 | -1): void {
+  function scrollByPage(step: 1 | -1): void {
     pager.current?.scrollToIndex({
       index: (pageIndex + step + photos.length) % photos.length,
       animated: false,
@@ -90,11 +90,11 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             gap="sm"
             style={[styles.controls, styles.centered, { bottom: insets.bottom + spacing.xxl }]}
           >
-            <ViewerButton icon={ChevronLeft} label="Previous photo" onPress={() => turnPage(-1)} />
+            <ViewerButton icon={ChevronLeft} label="Previous photo" onPress={() => scrollByPage(-1)} />
             <Text aria-live="polite" color="onHero" weight="semibold" isTabular>
               {pageIndex + 1} of {photos.length}
             </Text>
-            <ViewerButton icon={ChevronRight} label="Next photo" onPress={() => turnPage(1)} />
+            <ViewerButton icon={ChevronRight} label="Next photo" onPress={() => scrollByPage(1)} />
           </HStack>
         )}
       </GestureHandlerRootView>

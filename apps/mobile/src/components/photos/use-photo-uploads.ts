@@ -12,7 +12,7 @@ interface PhotoUploads {
   isUploading: boolean;
   addPhotos: (photos: LocalPhoto[]) => void;
   retryPhoto: (photo: Photo) => void;
-  /** Forgets a photo whose upload has failed. */
+  /** Removes a photo whose upload has failed. */
   discardPhoto: (photo: Photo) => void;
 }
 

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import type { PagedQuery } from '../../api/hooks';
 import { hasData } from '../../api/query-state';
 import { useIsOnline } from '../../services';
-import { Screen, SkeletonRows, useColors, useContentPadding, VStack } from '../../ui';
+import { Screen, SkeletonRows, useColors } from '../../ui';
+import { CellList } from './CellList';
 import { buildListCells, ListCellView } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryFallback } from './QueryFallback';
@@ -45,14 +45,13 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
   footer,
 }: ListScreenProps<Page>): ReactNode {
   const colors = useColors();
-  const contentPadding = useContentPadding();
   const refreshControl = useScreenRefresh(query, subject);
   const canLoadNextPage = useIsOnline() && query.status === 'ready';
   const items = query.data?.flatMap((page) => page.items) ?? [];
 
   return (
     <Screen footer={footer}>
-      <FlashList
+      <CellList
         data={buildListCells(items, getSectionTitle)}
         keyExtractor={(cell) => cell.item.id}
         renderItem={({ item: cell }) => (
@@ -60,8 +59,8 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
             {renderItem(cell.item)}
           </ListCellView>
         )}
-        ListHeaderComponent={
-          <VStack gap="md">
+        header={
+          <>
             {header}
             {hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />}
             {toolbar}
@@ -73,9 +72,7 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
             ) : (
               <QueryFallback query={query} subject={subject} skeleton={skeleton} />
             )}
-            {/* Unlike padding, the gap above this view disappears when the header is empty. */}
-            <View />
-          </VStack>
+          </>
         }
         ListFooterComponent={
           query.isLoadingNextPage ? (
@@ -87,11 +84,6 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
         onEndReached={canLoadNextPage ? query.loadNextPage : undefined}
         onEndReachedThreshold={1}
         refreshControl={refreshControl}
-        contentContainerStyle={contentPadding}
-        // A refresh must show new rows at the top, not keep the old first row in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
     </Screen>
   );

@@ -26,18 +26,20 @@ const EXPORT_CONTENTS = [
 export function ExportScreen(): ReactNode {
   const { communityName, today } = useMembership();
   const url = useEndpointPath(endpoints.exportCommunity, {});
-  const shareFile = useShareFile();
+  const shareAction = useShareFile();
   const footer = (
     <>
-      {shareFile.isRunning && (
+      {shareAction.isRunning && (
         <Footnote align="center">Keep the app open. This can take a few minutes.</Footnote>
       )}
       <OnlineButton
         label="Download everything"
         icon={Download}
         offlineReason="Connect to download your records."
-        isLoading={shareFile.isRunning}
-        onPress={() => shareFile.run({ url, title: getExportTitle(communityName, today), extension: 'zip' })}
+        isLoading={shareAction.isRunning}
+        onPress={() =>
+          shareAction.run({ url, title: getExportTitle(communityName, today), extension: 'zip' })
+        }
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { endpoints, NEW_PASSWORD_HINT } from '@hoa/contract';
+import { endpoints } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
@@ -11,6 +11,7 @@ import { useFeedback } from '../../components/use-feedback';
 import { useAccount } from '../../session/contexts';
 import { Button, PasswordField, TitleBlock } from '../../ui';
 import { EmailCodeForm } from './EmailCodeForm';
+import { NewPasswordField } from './NewPasswordField';
 
 function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
   const navigation = useNavigation();
@@ -18,7 +19,7 @@ function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
   const { showSuccess } = useFeedback();
   const setPassword = useEndpointMutation(endpoints.setPassword);
   const requestSignInLink = useEndpointCall(endpoints.requestSignInLink);
-  const codeRequest = useAction(() => requestSignInLink({ email: user.email }).then(onCodeSent));
+  const sendCodeAction = useAction(() => requestSignInLink({ email: user.email }).then(onCodeSent));
   const form = useSubmitForm({
     schema: endpoints.setPassword.request,
     defaultValues: { currentPassword: '', password: '' },
@@ -40,20 +41,19 @@ function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
           onNext={() => form.setFocus('password')}
         />
       )}
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
+
         onSubmitEditing={form.submit}
       />
       {!canResetPassword && (
         <Button
           label="I forgot my password"
           variant="secondary"
-          isLoading={codeRequest.isRunning}
-          onPress={codeRequest.run}
+          isLoading={sendCodeAction.isRunning}
+          onPress={sendCodeAction.run}
         />
       )}
     </FormScreen>

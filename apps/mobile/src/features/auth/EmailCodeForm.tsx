@@ -40,7 +40,7 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
       onVerified?.();
     },
   });
-  const resending = useAction(async () => {
+  const resendAction = useAction(async () => {
     await callPublicEndpoint(services, endpoints.requestSignInLink, { email });
     form.resetField('code');
     showSuccess('Sent. Use the code in the newest e-mail.');
@@ -69,8 +69,8 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
       <Button
         label="Send a new code"
         variant="secondary"
-        isLoading={resending.isRunning}
-        onPress={resending.run}
+        isLoading={resendAction.isRunning}
+        onPress={resendAction.run}
       />
       {children}
     </ScrollScreen>

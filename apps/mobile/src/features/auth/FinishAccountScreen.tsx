@@ -1,20 +1,16 @@
-import {
-  endpoints,
-  getDefaultUserName,
-  NEW_PASSWORD_HINT,
-  newPasswordField,
-  personNameField,
-} from '@hoa/contract';
+import { endpoints, getDefaultUserName, newPasswordField, personNameField } from '@hoa/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import { useSignOut } from '../../outbox/use-sign-out';
 import { useAccount } from '../../session/contexts';
-import { Banner, PasswordField, TabHeader, TextButton, TextField } from '../../ui';
+import { Banner, TabHeader, TextButton } from '../../ui';
+import { NewPasswordField } from './NewPasswordField';
 
 const formSchema = v.object({ name: personNameField, password: newPasswordField });
 
@@ -46,20 +42,18 @@ export function FinishAccountScreen(): ReactNode {
           isNewAccount ? undefined : 'To keep the account yours alone, its earlier password no longer works.'
         }
       />
-      <TextField
+      <NameField
         control={form.control}
         name="name"
         label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
+
         onNext={() => form.setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
+
         onSubmitEditing={form.submit}
       />
       <TextButton label="Sign out" variant="body" onPress={() => void signOut()} />

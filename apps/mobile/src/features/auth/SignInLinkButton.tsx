@@ -15,7 +15,7 @@ type SignInValues = EndpointRequest<typeof endpoints.signIn>;
 export function SignInLinkButton({ form }: { form: SubmitForm<SignInValues, SignInValues> }): ReactNode {
   const navigation = useNavigation();
   const services = useServices();
-  const linkRequest = useAction(async () => {
+  const sendLinkAction = useAction(async () => {
     form.clearErrors();
     if (await form.trigger('email', { shouldFocus: true })) {
       const email = form.getValues('email').trim();
@@ -28,8 +28,8 @@ export function SignInLinkButton({ form }: { form: SubmitForm<SignInValues, Sign
       label="E-mail me a sign-in link"
       icon={Mail}
       variant="secondary"
-      isLoading={linkRequest.isRunning}
-      onPress={linkRequest.run}
+      isLoading={sendLinkAction.isRunning}
+      onPress={sendLinkAction.run}
     />
   );
 }

@@ -1,8 +1,10 @@
-import { endpoints, NEW_PASSWORD_HINT } from '@hoa/contract';
+import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { EmailField, PasswordField, TextField, TitleBlock } from '../../ui';
+import { EmailField, TitleBlock } from '../../ui';
+import { NewPasswordField } from './NewPasswordField';
 import { useSignIn } from './use-sign-in';
 
 export function SignUpScreen(): ReactNode {
@@ -14,12 +16,11 @@ export function SignUpScreen(): ReactNode {
   return (
     <FormScreen form={form} submitLabel="Create account">
       <TitleBlock title="First, about you" subtitle="Next you can join your community or set up a new one." />
-      <TextField
+      <NameField
         control={form.control}
         name="name"
         label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
+
         onNext={() => form.setFocus('email')}
       />
       <EmailField
@@ -30,12 +31,11 @@ export function SignUpScreen(): ReactNode {
         autoComplete="email"
         onNext={() => form.setFocus('password')}
       />
-      <PasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label="Password"
-        hint={NEW_PASSWORD_HINT}
-        autoComplete="new-password"
+
         onSubmitEditing={form.submit}
       />
     </FormScreen>

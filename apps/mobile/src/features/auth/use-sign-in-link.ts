@@ -28,7 +28,7 @@ export function useSignInLink(onSignedIn?: () => void): void {
     });
   }
 
-  const linkSignIn = useAction(async (token: string) => {
+  const signInAction = useAction(async (token: string) => {
     setToast({ message: 'Signing you in…' });
     const session = await verifyLink({ token });
     setToast(null);
@@ -40,5 +40,5 @@ export function useSignInLink(onSignedIn?: () => void): void {
       await callPublicEndpoint(services, endpoints.signOut, { refreshToken: session.refreshToken });
     }
   });
-  useAppLink('sign-in', ({ token }) => linkSignIn.run(token));
+  useAppLink('sign-in', ({ token }) => signInAction.run(token));
 }

@@ -19,20 +19,20 @@ export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: Review
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const [isSaved, setIsSaved] = useState(false);
-  const saving = useAction(async () => {
+  const saveAction = useAction(async () => {
     showSuccess(await onConfirm());
     setIsSaved(true);
     navigation.goBack();
   });
-  useDiscardConfirmation(!saving.isRunning && !isSaved);
+  useDiscardConfirmation(!saveAction.isRunning && !isSaved);
 
   const footer = (
     <>
       <OnlineButton
         label={confirmLabel}
         offlineReason="Connect to the internet to save this."
-        isLoading={saving.isRunning}
-        onPress={saving.run}
+        isLoading={saveAction.isRunning}
+        onPress={saveAction.run}
       />
       <TextButton label="Go back and edit" variant="body" onPress={onEdit} />
     </>

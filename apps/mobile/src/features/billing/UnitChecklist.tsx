@@ -1,10 +1,8 @@
-import { endpoints, formatCents, formatUnitName, type Unit } from '@hoa/contract';
-import { useState, type ReactNode } from 'react';
-import { useEndpointPages } from '../../api/hooks';
-import { hasData } from '../../api/query-state';
-import { QueryFallback } from '../../components/screens/QueryFallback';
-import { formatOwnerNames } from '../../components/UnitRow';
-import { Footnote, RowGroup, RowValue, SearchField, SelectionRow, SkeletonRows, TextButton } from '../../ui';
+import { formatCents, formatUnitName, type Unit } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { InlineUnitSearch } from '../../components/forms/InlineUnitSearch';
+import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
+import { RowValue, SelectionRow, TextButton } from '../../ui';
 
 const PAGE_SIZE = 8;
 
@@ -14,9 +12,6 @@ interface UnitChecklistProps {
 }
 
 export function UnitChecklist({ selectedUnits, onChange }: UnitChecklistProps): ReactNode {
-  const [search, setSearch] = useState('');
-  const query = useEndpointPages(endpoints.listUnits, { search, limit: PAGE_SIZE });
-  const units = query.data?.flatMap((page) => page.items);
   const isSelected = (unit: Unit): boolean => selectedUnits.some(({ id }) => id === unit.id);
 
   function toggleUnit(unit: Unit): void {
@@ -24,29 +19,20 @@ export function UnitChecklist({ selectedUnits, onChange }: UnitChecklistProps): 
   }
 
   return (
-    <>
-      <SearchField label="Unit or name" onSearch={setSearch} />
-      {hasData(query) ? (
-        <RowGroup>
-          {units?.map((unit) => (
-            <SelectionRow
-              key={unit.id}
-              role="checkbox"
-              title={formatUnitName(unit.label)}
-              subtitle={formatOwnerNames(unit.residents.map((resident) => resident.name))}
-              trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" color="textMuted" />}
-              isSelected={isSelected(unit)}
-              onPress={() => toggleUnit(unit)}
-            />
-          ))}
-        </RowGroup>
-      ) : (
-        <QueryFallback query={query} subject="the units" skeleton={<SkeletonRows rowCount={2} />} />
+    <InlineUnitSearch
+      pageSize={PAGE_SIZE}
+      renderUnit={(unit) => (
+        <SelectionRow
+          key={unit.id}
+          role="checkbox"
+          title={formatUnitName(unit.label)}
+          subtitle={formatOwnerNames(listResidentNames(unit))}
+          trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" color="textMuted" />}
+          isSelected={isSelected(unit)}
+          onPress={() => toggleUnit(unit)}
+        />
       )}
-      {units?.length === 0 && <Footnote>{`Nothing matches “${search}”.`}</Footnote>}
-      {typeof query.data?.at(-1)?.nextCursor === 'string' && (
-        <TextButton label="Show more units" onPress={query.loadNextPage} />
-      )}
-    </>
+      renderOverflow={(loadNextPage) => <TextButton label="Show more units" onPress={loadNextPage} />}
+    />
   );
 }

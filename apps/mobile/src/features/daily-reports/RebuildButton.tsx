@@ -12,7 +12,7 @@ export function RebuildButton({ label = "Build today's report" }: { label?: stri
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const rebuildReport = useEndpointMutation(endpoints.rebuildDailyReport);
-  const rebuild = useAction(async () => {
+  const rebuildAction = useAction(async () => {
     const report = await rebuildReport({});
     if (navigation.isFocused()) {
       navigation.navigate('DailyReport', { reportId: report.id });
@@ -25,8 +25,8 @@ export function RebuildButton({ label = "Build today's report" }: { label?: stri
       icon={RotateCw}
       variant="secondary"
       offlineReason="Connect to the internet to update the report."
-      isLoading={rebuild.isRunning}
-      onPress={rebuild.run}
+      isLoading={rebuildAction.isRunning}
+      onPress={rebuildAction.run}
     />
   );
 }

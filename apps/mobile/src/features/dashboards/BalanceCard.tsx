@@ -1,4 +1,10 @@
-import { formatCents, formatRecentDate, type CalendarDate, type OwnBalance } from '@hoa/contract';
+import {
+  formatCents,
+  formatRecentDate,
+  joinDetails,
+  type CalendarDate,
+  type OwnBalance,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -39,7 +45,7 @@ function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
       <Text color="onHeroMuted">{balanceCents < 0 ? 'Your credit' : 'Balance'}</Text>
       <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
       <VStack gap="xs">
-        <StatusLine icon={CircleCheck} text={['Paid up', nextDuesText].filter(Boolean).join(' · ')} />
+        <StatusLine icon={CircleCheck} text={joinDetails(['Paid up', nextDuesText])} />
         {isAutopayEnrolled && <StatusLine icon={Repeat} text="Autopay is on" />}
         {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
       </VStack>
@@ -83,7 +89,7 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
         <Text color="onHeroMuted">Amount due</Text>
         <DisplayText color="onHero">{formatCents(balanceCents)}</DisplayText>
         <Text variant="caption" color="onHeroMuted">
-          {dates.filter(Boolean).join(' · ')}
+          {joinDetails(dates)}
         </Text>
       </VStack>
       <PayAction balance={balance} />

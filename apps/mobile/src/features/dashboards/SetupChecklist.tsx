@@ -61,11 +61,11 @@ function DoneStep({ title }: { title: string }): ReactNode {
 function DismissButton(): ReactNode {
   const { showSuccess } = useFeedback();
   const dismissSetup = useEndpointMutation(endpoints.dismissSetup);
-  const dismiss = useAction(async () => {
+  const dismissAction = useAction(async () => {
     await dismissSetup({});
     showSuccess('You can do the rest any time from More.');
   });
-  return <TextButton label="Skip the rest" onPress={dismiss.run} />;
+  return <TextButton label="Skip the rest" onPress={dismissAction.run} />;
 }
 
 export function SetupChecklist({ setup }: { setup: SetupProgress }): ReactNode {

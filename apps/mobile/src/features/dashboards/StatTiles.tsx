@@ -1,4 +1,4 @@
-import { formatCentsCompact, type BoardDashboard } from '@hoa/contract';
+import { formatCentsCompact, formatNumber, type BoardDashboard } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import {
   createThemedStyles,
@@ -46,12 +46,12 @@ export function StatTiles({ dashboard }: { dashboard: BoardDashboard }): ReactNo
         onPress={openOverdueUnits}
       />
       <StatTile
-        value={requestCount.toLocaleString('en-US')}
+        value={formatNumber(requestCount)}
         label={requestCount === 1 ? 'Request' : 'Requests'}
         onPress={openRequests}
       />
       <StatTile
-        value={violationCount.toLocaleString('en-US')}
+        value={formatNumber(violationCount)}
         label={violationCount === 1 ? 'Violation' : 'Violations'}
         onPress={openViolations}
       />

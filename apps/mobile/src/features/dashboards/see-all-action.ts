@@ -1,3 +1,4 @@
+import { formatNumber } from '@hoa/contract';
 import type { Action } from '../../ui';
 
 /** Returns the action of a section that shows `items` out of `count` records, unless it shows them all. */
@@ -5,5 +6,5 @@ export function buildSeeAllAction(
   { count, items }: { count: number; items: unknown[] },
   onPress: () => void,
 ): Action | undefined {
-  return count > items.length ? { label: `See all ${count.toLocaleString('en-US')}`, onPress } : undefined;
+  return count > items.length ? { label: `See all ${formatNumber(count)}`, onPress } : undefined;
 }

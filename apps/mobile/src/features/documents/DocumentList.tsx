@@ -2,7 +2,7 @@ import { endpoints, type CommunityDocument, type DocumentCategory, type Document
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages, type PagedQuery } from '../../api/hooks';
-import { hasData } from '../../api/query-state';
+import { prependItems } from '../../api/prepend-items';
 import { DocumentRow } from '../../components/DocumentRow';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
@@ -22,15 +22,9 @@ function prependUploads(
   query: PagedQuery<DocumentPage>,
   uploads: DocumentUpload[],
 ): PagedQuery<PageWithUploads> {
-  if (!hasData(query)) {
-    return query;
-  }
-  const [firstPage, ...otherPages] = query.data;
-  const unlistedUploads = uploads.filter((upload) => !firstPage.items.some(({ id }) => id === upload.id));
-  return {
-    ...query,
-    data: [{ ...firstPage, items: [...unlistedUploads, ...firstPage.items] }, ...otherPages],
-  };
+  const listedIds = query.data?.[0].items.map(({ id }) => id) ?? [];
+  const unlistedUploads = uploads.filter(({ id }) => !listedIds.includes(id));
+  return prependItems<PageWithUploads>(query, unlistedUploads);
 }
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */

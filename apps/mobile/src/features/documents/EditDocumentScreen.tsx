@@ -7,14 +7,12 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { ChoiceField, TextField } from '../../ui';
 import { CATEGORY_OPTIONS, VISIBILITY_OPTIONS } from './options';
 
 function EditDocumentForm({ document }: { document: CommunityDocument }): ReactNode {
   const { id: documentId, title, category, visibility } = document;
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const updateDocument = useEndpointMutation(endpoints.updateDocument);
   const form = useSubmitForm({
@@ -30,7 +28,7 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
     <FormScreen
       form={form}
       submitLabel="Save changes"
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save changes.'}
+      offlineReason="Connect to the internet to save changes."
     >
       <TextField control={form.control} name="title" label="Title" />
       <ChoiceField control={form.control} name="category" label="Folder" options={CATEGORY_OPTIONS} />

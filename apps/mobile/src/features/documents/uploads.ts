@@ -38,7 +38,7 @@ export function useUploads(): DocumentUpload[] {
   );
 }
 
-/** Returns a function that lists a new document at once, so that its row does not vanish until the next refresh. */
+/** Returns a function that lists a new document at once, so that its row is not missing until the next refresh. */
 function useCacheInsert(): (document: CommunityDocument) => void {
   const updateCachedList = useCacheUpdate(endpoints.listDocuments);
   return (document) => {

@@ -1,15 +1,15 @@
-import type { CommunityEvent } from '@hoa/contract';
+import { formatNumber, type CommunityEvent } from '@hoa/contract';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { HStack, Icon, ProgressBar, sizes, Text, VStack } from '../../ui';
 
 export function describeAttendance({ status, attendeeCount, capacity }: CommunityEvent): string {
-  const count = attendeeCount.toLocaleString('en-US');
+  const count = formatNumber(attendeeCount);
   if (status === 'ended' || status === 'canceled') {
     return attendeeCount === 0 ? 'Nobody signed up' : `${count} signed up`;
   }
   if (capacity !== null) {
-    return `${count} of ${capacity.toLocaleString('en-US')} going`;
+    return `${count} of ${formatNumber(capacity)} going`;
   }
   return attendeeCount === 0 ? 'Nobody has signed up yet' : `${count} going`;
 }

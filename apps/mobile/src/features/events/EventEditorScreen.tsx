@@ -11,7 +11,6 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { ChoiceField, Footnote, NumberField, TextField, type ChoiceOption } from '../../ui';
 import { eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
@@ -37,7 +36,6 @@ function describeSave(
 function EventForm({ event }: { event?: EventDetail }): ReactNode {
   const navigation = useNavigation();
   const { timeZone, today } = useMembership();
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const createEvent = useEndpointMutation(endpoints.createEvent);
   const updateEvent = useEndpointMutation(endpoints.updateEvent);
@@ -59,7 +57,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={describeSave(event?.published, isPublished).submitLabel}
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save this event.'}
+      offlineReason="Connect to the internet to save this event."
     >
       {event?.status === 'scheduled' && event.attendeeCount > 0 && (
         <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>

@@ -6,62 +6,58 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
 import { ActionMenu, type MenuAction } from '../../ui';
 
 export function EventMenu({ event }: { event: CommunityEvent }): ReactNode {
   const { id: eventId, title, attendeeCount } = event;
   const navigation = useNavigation();
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const cancelEvent = useEndpointMutation(endpoints.cancelEvent);
   const deleteEvent = useEndpointMutation(endpoints.deleteEvent);
 
-  const cancellation = useAction(async () => {
-    const consequence =
-      attendeeCount === 0
-        ? 'Nobody has signed up yet.'
-        : `We'll tell the ${formatCount(attendeeCount, 'person who is', 'people who are')} going.`;
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Cancel “${title}”?`,
-      message: `${consequence} This can't be undone.`,
-      confirmLabel: 'Cancel event',
-      cancelLabel: 'Keep event',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await cancelEvent({ eventId });
-      showSuccess('Event canceled.');
-    }
+  const consequence =
+    attendeeCount === 0
+      ? 'Nobody has signed up yet.'
+      : `We'll tell the ${formatCount(attendeeCount, 'person who is', 'people who are')} going.`;
+  const confirmation = {
+    title: `Cancel “${title}”?`,
+    message: `${consequence} This can't be undone.`,
+    confirmLabel: 'Cancel event',
+    cancelLabel: 'Keep event',
+    isDestructive: true,
+  };
+  const cancelAction = useConfirmedAction(confirmation, async () => {
+    await cancelEvent({ eventId });
+    showSuccess('Event canceled.');
   });
 
-  const deletion = useDeletion({
+  const deleteAction = useDeletion({
     title: `Delete “${title}”?`,
     message: "The event and its answers will be removed for everyone. This can't be undone.",
     successMessage: 'Event deleted.',
     deleteRecord: () => deleteEvent({ eventId }),
   });
 
-  const editAction = {
+  const editItem = {
     label: 'Edit event',
     icon: Pencil,
     onPress: () => navigation.navigate('EventEditor', { eventId }),
   };
-  const cancelAction = {
+  const cancelItem = {
     label: 'Cancel event',
     icon: CalendarOff,
     isDestructive: true,
-    onPress: cancellation.run,
+    onPress: cancelAction.run,
   };
-  const deleteAction = { label: 'Delete event', icon: Trash, isDestructive: true, onPress: deletion.run };
+  const deleteItem = { label: 'Delete event', icon: Trash, isDestructive: true, onPress: deleteAction.run };
   const actionsByStatus: Record<EventStatus, MenuAction[]> = {
-    draft: [editAction, deleteAction],
-    scheduled: [editAction, cancelAction],
-    canceled: [deleteAction],
-    ended: [editAction, deleteAction],
+    draft: [editItem, deleteItem],
+    scheduled: [editItem, cancelItem],
+    canceled: [deleteItem],
+    ended: [editItem, deleteItem],
   };
   return <ActionMenu icon={Ellipsis} label="Manage event" actions={actionsByStatus[event.status]} />;
 }

@@ -1,9 +1,9 @@
 import { canAttendEvent, EVENT_FULL_MESSAGE, type CommunityEvent } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { OfflineNote } from '../../components/OfflineNote';
 import { useIsOnline } from '../../services';
-import { Button, ButtonRow, Footnote, VStack, type ButtonProps } from '../../ui';
+import { Button, ButtonRow, VStack, type ButtonProps } from '../../ui';
 import { useRsvp } from './use-rsvp';
 
 /** The label tells the chosen answer too, for screen readers and for a disabled button. */
@@ -34,11 +34,7 @@ export function RsvpButtons({ event }: { event: CommunityEvent }): ReactNode {
           onPress={() => sendAnswer('no')}
         />
       </ButtonRow>
-      {!isOnline && (
-        <Footnote icon={CloudOff} align="center">
-          Connect to the internet to answer.
-        </Footnote>
-      )}
+      <OfflineNote>Connect to the internet to answer.</OfflineNote>
     </VStack>
   );
 }

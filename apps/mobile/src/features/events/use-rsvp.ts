@@ -3,7 +3,7 @@ import { useCacheUpdate, useEndpointMutation } from '../../api/hooks';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 
-/** Returns a function that shows an answer at once, sends it, and takes it back if the server refuses. */
+/** Returns a function that shows an answer at once, sends it, and undoes it if the request fails. */
 export function useRsvp({ id: eventId, title }: CommunityEvent): (answer: RsvpAnswer) => void {
   const { showSuccess } = useFeedback();
   const setRsvp = useEndpointMutation(endpoints.setRsvp);

@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { formatOwnerNames } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';

@@ -1,4 +1,4 @@
-import { formatCents, formatDate, formatPaymentMethod, type LedgerEntry } from '@hoa/contract';
+import { formatCents, formatDate, formatPaymentMethod, joinDetails, type LedgerEntry } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { Row, RowValue } from '../../ui';
 import { EntryTile } from './EntryTile';
@@ -22,7 +22,7 @@ export function EntryRow({ entry, amountCents = entry.amountCents, onPress }: En
     <Row
       leading={<EntryTile entry={entry} />}
       title={entry.title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={
         <RowValue
           value={formatCents(amountCents)}

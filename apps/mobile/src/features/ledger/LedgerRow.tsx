@@ -1,4 +1,11 @@
-import { formatBalance, formatCents, formatDate, formatPaymentMethod, type LedgerItem } from '@hoa/contract';
+import {
+  formatBalance,
+  formatCents,
+  formatDate,
+  formatPaymentMethod,
+  joinDetails,
+  type LedgerItem,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, RowValue, Text } from '../../ui';
@@ -14,9 +21,7 @@ function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
       entry.paymentMethod === null
         ? entry.memo
         : formatPaymentMethod(entry.paymentMethod, entry.paymentDetail);
-    return [date, detail, entry.reversedCents === entry.amountCents && 'returned']
-      .filter(Boolean)
-      .join(' · ');
+    return joinDetails([date, detail, entry.reversedCents === entry.amountCents && 'returned']);
   }
   if (entry.status === 'paid') {
     return `Paid · due ${date}`;

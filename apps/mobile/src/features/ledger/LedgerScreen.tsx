@@ -1,11 +1,11 @@
-import { endpoints, formatDate, formatUnitName, type Ledger } from '@hoa/contract';
+import { endpoints, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { OwnershipTitle } from '../../components/OwnershipTitle';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Badge, Button, ButtonRow, TitleBlock } from '../../ui';
+import { Button, ButtonRow } from '../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerLinks } from './LedgerLinks';
 import { LedgerList } from './LedgerList';
@@ -38,13 +38,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
       query={query}
       renderSummary={(ledger) => (
         <>
-          <TitleBlock
-            title={formatUnitName(ledger.unitLabel)}
-            subtitle={formatOwnerNames(ledger.ownerNames)}
-            badge={
-              ledger.closedOn !== null && <Badge label={`Sold ${formatDate(ledger.closedOn, 'medium')}`} />
-            }
-          />
+          <OwnershipTitle ownership={ledger} />
           <BalanceSummary unitId={unitId} ledger={ledger} />
           <LedgerLinks unitId={unitId} ownershipId={ownershipId} ledger={ledger} />
         </>

@@ -16,7 +16,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { formatOwnerNames } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { ChoiceField, HStack, TextButton, TextField, TitleBlock, VStack } from '../../ui';

@@ -1,18 +1,12 @@
-import {
-  formatCents,
-  formatCount,
-  formatRecentDate,
-  sumCents,
-  type LedgerEntry,
-  type Unit,
-} from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
+import { formatCents, formatCount, sumCents, type LedgerEntry, type Unit } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { DoneButton } from '../../components/DoneButton';
+import { describeLastPayment, listResidentNames } from '../../components/unit-text';
 import { UnitBalance, UnitRow } from '../../components/UnitRow';
 import { UnitSearchScreen } from '../../components/UnitSearchScreen';
 import { useMembership } from '../../session/contexts';
-import { Banner, Button, TitleBlock } from '../../ui';
+import { Banner, TitleBlock } from '../../ui';
 
 interface PayerListProps {
   /** The payments recorded since the screen was opened. */
@@ -25,18 +19,14 @@ function formatTotal(payments: LedgerEntry[]): string {
 }
 
 export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
-  const navigation = useNavigation();
   const { today } = useMembership();
   const hasPayments = payments.length > 0;
 
-  function describeLastPayment(unit: Unit): string {
+  function describePayments(unit: Unit): string {
     const unitPayments = payments.filter((payment) => payment.unitId === unit.id);
-    if (unitPayments.length > 0) {
-      return `${formatTotal(unitPayments)} just now`;
-    }
-    return unit.lastPaidOn === null
-      ? 'No payments yet'
-      : `Last paid ${formatRecentDate(unit.lastPaidOn, today)}`;
+    return unitPayments.length > 0
+      ? `${formatTotal(unitPayments)} just now`
+      : describeLastPayment(unit, today);
   }
 
   return (
@@ -57,13 +47,13 @@ export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
       renderUnit={(unit) => (
         <UnitRow
           label={unit.label}
-          ownerNames={unit.residents.map((resident) => resident.name)}
-          detail={describeLastPayment(unit)}
+          ownerNames={listResidentNames(unit)}
+          detail={describePayments(unit)}
           trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
           onPress={() => onSelect(unit)}
         />
       )}
-      footer={hasPayments && <Button label="Done" onPress={() => navigation.goBack()} />}
+      footer={hasPayments && <DoneButton />}
     />
   );
 }

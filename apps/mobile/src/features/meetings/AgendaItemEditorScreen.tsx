@@ -9,7 +9,6 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { Button, TextField, TitleBlock } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
@@ -22,7 +21,6 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
   const { meetingId, item } = route.params;
   const newId = useCreateId();
   const { id = newId, kind = 'custom', summary = '', note = '', isConfidential = false } = item ?? {};
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const createItem = useEndpointMutation(endpoints.createAgendaItem);
   const updateItem = useEndpointMutation(endpoints.updateAgendaItem);
@@ -46,7 +44,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
       navigation.goBack();
     },
   });
-  const deletion = useDeletion({
+  const deleteAction = useDeletion({
     title: `Delete “${summary}”?`,
     message: 'The item and its note leave the agenda.',
     successMessage: 'Item deleted.',
@@ -60,7 +58,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
     <FormScreen
       form={form}
       submitLabel={item ? 'Save' : 'Add to the agenda'}
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save this item.'}
+      offlineReason="Connect to the internet to save this item."
     >
       {kind === 'custom' ? (
         <TextField
@@ -90,7 +88,12 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
         isAlwaysConfidential={item?.isAlwaysConfidential}
       />
       {item?.kind === 'custom' && (
-        <Button label="Delete item" variant="danger" isLoading={deletion.isRunning} onPress={deletion.run} />
+        <Button
+          label="Delete item"
+          variant="danger"
+          isLoading={deleteAction.isRunning}
+          onPress={deleteAction.run}
+        />
       )}
     </FormScreen>
   );

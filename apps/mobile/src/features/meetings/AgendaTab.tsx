@@ -19,13 +19,13 @@ function useRefreshAction({ id: meetingId, agendaBuiltAt }: TabProps['meeting'])
   const { timeZone, today } = useMembership();
   const { showSuccess } = useFeedback();
   const refreshAgenda = useEndpointMutation(endpoints.refreshAgenda);
-  const refresh = useAction(async () => {
+  const refreshAction = useAction(async () => {
     await refreshAgenda({ meetingId });
     showSuccess('The agenda is up to date.');
   });
   const builtOn = getCalendarDate(agendaBuiltAt, timeZone);
   const idleLabel = builtOn < today ? `As of ${formatRecentDate(builtOn, today)} · Refresh` : 'Refresh';
-  return { label: refresh.isRunning ? 'Refreshing…' : idleLabel, onPress: refresh.run };
+  return { label: refreshAction.isRunning ? 'Refreshing…' : idleLabel, onPress: refreshAction.run };
 }
 
 export function AgendaTab({ meeting, layout }: TabProps): ReactNode {

@@ -1,4 +1,11 @@
-import { endpoints, formatUnitName, hasAttendee, type Person, type PersonFilter } from '@hoa/contract';
+import {
+  endpoints,
+  formatUnitName,
+  hasAttendee,
+  joinDetails,
+  type Person,
+  type PersonFilter,
+} from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
@@ -12,9 +19,7 @@ const FILTER_OPTIONS = [
 ] as const;
 
 function describePerson({ unit, member }: Person): string {
-  return [member?.role === 'board' && 'Board', unit && formatUnitName(unit.label)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([member?.role === 'board' && 'Board', unit && formatUnitName(unit.label)]);
 }
 
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>): ReactNode {

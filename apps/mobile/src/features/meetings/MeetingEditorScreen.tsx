@@ -17,7 +17,6 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, TextField } from '../../ui';
 
@@ -26,7 +25,6 @@ const formSchema = v.object({ date: calendarDateField, time: v.string(), locatio
 export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingEditor'>): ReactNode {
   const meeting = route.params;
   const { timeZone, today } = useMembership();
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const createMeeting = useEndpointMutation(endpoints.createMeeting);
   const updateMeeting = useEndpointMutation(endpoints.updateMeeting);
@@ -57,7 +55,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     <FormScreen
       form={form}
       submitLabel={meeting ? 'Save changes' : 'Create meeting'}
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save this meeting.'}
+      offlineReason="Connect to the internet to save this meeting."
     >
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />

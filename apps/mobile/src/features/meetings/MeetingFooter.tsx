@@ -1,10 +1,10 @@
 import type { Meeting } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
+import { OfflineNote } from '../../components/OfflineNote';
 import { useIsOnline } from '../../services';
-import { Button, ButtonRow, Footnote } from '../../ui';
+import { Button, ButtonRow } from '../../ui';
 
 export function MeetingFooter({ meeting }: { meeting: Meeting }): ReactNode {
   const { id: meetingId, documentId } = meeting;
@@ -25,11 +25,7 @@ export function MeetingFooter({ meeting }: { meeting: Meeting }): ReactNode {
   const openPreview = (): void => navigation.navigate('MinutesPreview', { meetingId });
   return (
     <>
-      {!isOnline && (
-        <Footnote icon={CloudOff} align="center">
-          Connect to the internet to publish.
-        </Footnote>
-      )}
+      <OfflineNote>Connect to the internet to publish.</OfflineNote>
       <ButtonRow>
         <Button label="Preview" variant="secondary" isDisabled={!isOnline} onPress={openPreview} />
         <Button label="Publish" isDisabled={!isOnline} onPress={openPreview} />

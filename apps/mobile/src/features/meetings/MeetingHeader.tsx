@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, formatMeetingTitle, type Meeting } from '@hoa/contract';
+import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meeting } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
 import { useMinutesSaveStatus, type SaveStatus } from '../../outbox/minutes/use-drafts';
@@ -35,7 +35,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
     <>
       <TitleBlock
         title={formatMeetingTitle(date, timeZone)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         badge={<MeetingStatusBadge status={status} />}
       />
       <OfflineBanner savedAtMs={savedAtMs} />

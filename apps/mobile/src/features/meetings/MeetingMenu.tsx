@@ -15,7 +15,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
   const navigation = useNavigation();
   const { timeZone } = useMembership();
   const deleteMeeting = useEndpointMutation(endpoints.deleteMeeting);
-  const deletion = useDeletion({
+  const deleteAction = useDeletion({
     title: `Delete the ${formatMeetingTitle(date, timeZone)}?`,
     message: "Its agenda, notes, minutes and motions go with it. This can't be undone.",
     successMessage: 'Meeting deleted.',
@@ -32,7 +32,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
       icon: Pencil,
       onPress: () => navigation.navigate('MeetingEditor', { meetingId, date, location }),
     },
-    { label: 'Delete meeting', icon: Trash, isDestructive: true, onPress: deletion.run },
+    { label: 'Delete meeting', icon: Trash, isDestructive: true, onPress: deleteAction.run },
   ];
   return <ActionMenu icon={Ellipsis} label="Manage meeting" actions={actions} />;
 }

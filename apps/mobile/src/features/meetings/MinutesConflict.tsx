@@ -14,7 +14,7 @@ export function MinutesConflict({ meeting, draft }: { meeting: Meeting; draft: M
   const saveText = (text: string): void =>
     startDraft({ communityId, meetingId, text, baseRevision: meeting.minutesRevision });
 
-  const choice = useAction(async (keptVersion: 'your' | 'their') => {
+  const keepVersionAction = useAction(async (keptVersion: 'your' | 'their') => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Keep only ${keptVersion} version?`,
       message: 'Anything that is only in the other version will be lost.',
@@ -45,8 +45,8 @@ export function MinutesConflict({ meeting, draft }: { meeting: Meeting; draft: M
           onPress={() => saveText(mergeTexts(meeting.minutesText, draft.text))}
         />
         <ButtonRow>
-          <Button label="Keep theirs" variant="neutral" onPress={() => choice.run('their')} />
-          <Button label="Keep mine" variant="neutral" onPress={() => choice.run('your')} />
+          <Button label="Keep theirs" variant="neutral" onPress={() => keepVersionAction.run('their')} />
+          <Button label="Keep mine" variant="neutral" onPress={() => keepVersionAction.run('your')} />
         </ButtonRow>
       </VStack>
       <Field label="Their version">

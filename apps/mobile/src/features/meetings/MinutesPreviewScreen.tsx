@@ -3,29 +3,27 @@ import {
   formatInstant,
   formatMeetingTitle,
   getCalendarDate,
+  joinDetails,
   type MinutesPreview,
 } from '@hoa/contract';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { useOpenFile } from '../../components/files/use-remote-file';
+import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
-import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
-import { Banner, Button, EmptyState, ScrollScreen, TitleBlock } from '../../ui';
+import { Banner, EmptyState, ScrollScreen, TitleBlock } from '../../ui';
 import { PublicMinutesSections } from './PublicMinutesSections';
 
 function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
   const { date, location, pdfUrl } = preview;
   const { timeZone, today } = useMembership();
-  const opening = useOpenFile();
   const warnings = [
     getCalendarDate(date, timeZone) > today && "This meeting hasn't happened yet.",
     preview.minutesText === '' && 'No minutes are written.',
@@ -35,44 +33,35 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
     <>
       <TitleBlock
         title={formatMeetingTitle(date, timeZone)}
-        subtitle={[formatInstant(date, timeZone, 'dateTime'), location].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([formatInstant(date, timeZone, 'dateTime'), location])}
       />
       <Banner tone="info" icon={Eye} title="This is what residents will read." />
       {warnings.length > 0 && (
         <Banner tone="warning" title="Before you publish" message={warnings.join(' ')} />
       )}
       <PublicMinutesSections minutes={preview} />
-      <Button
-        label="Preview the PDF"
-        icon={FileText}
-        variant="secondary"
-        isLoading={opening.isRunning}
-        onPress={() => opening.run({ url: pdfUrl, title: 'Draft minutes', extension: 'pdf' })}
-      />
+      <PdfPreviewButton url={pdfUrl} title="Draft minutes" />
     </>
   );
 }
 
 export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'MinutesPreview'>): ReactNode {
   const { meetingId } = route.params;
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const saveStatus = useMinutesSaveStatus(meetingId);
   // The preview waits for the last keystroke to be saved, so that publishing cannot omit it.
   const query = useEndpointQuery(endpoints.getMinutesPreview, saveStatus === 'saved' ? { meetingId } : null);
   const publishMeeting = useEndpointMutation(endpoints.publishMeeting);
-  const publishing = useAction(async (previewHash: string) => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Publish these minutes?',
-      message: "Everyone can read them in Documents, and they can't be changed afterwards.",
-      confirmLabel: 'Publish',
-    });
-    if (isConfirmed) {
-      await publishMeeting({ meetingId, previewHash });
-      showSuccess('Minutes published.');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+  const confirmation = {
+    title: 'Publish these minutes?',
+    message: "Everyone can read them in Documents, and they can't be changed afterwards.",
+    confirmLabel: 'Publish',
+  };
+  const publishAction = useConfirmedAction(confirmation, async (previewHash: string) => {
+    await publishMeeting({ meetingId, previewHash });
+    showSuccess('Minutes published.');
+    if (navigation.isFocused()) {
+      navigation.goBack();
     }
   });
 
@@ -97,8 +86,8 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
         <OnlineButton
           label="Publish to residents"
           offlineReason="Connect to the internet to publish."
-          isLoading={publishing.isRunning}
-          onPress={() => publishing.run(previewHash)}
+          isLoading={publishAction.isRunning}
+          onPress={() => publishAction.run(previewHash)}
         />
       )}
     >

@@ -7,7 +7,6 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { Button, ChoiceField, TextField } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
@@ -18,7 +17,6 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
   const { meetingId, motion } = route.params;
   const newId = useCreateId();
   const { id = newId, text = '', result, isConfidential = false } = motion ?? {};
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const createMotion = useEndpointMutation(endpoints.createMotion);
   const updateMotion = useEndpointMutation(endpoints.updateMotion);
@@ -37,7 +35,7 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
       navigation.goBack();
     },
   });
-  const deletion = useDeletion({
+  const deleteAction = useDeletion({
     title: 'Delete this motion?',
     message: text,
     successMessage: 'Motion deleted.',
@@ -49,7 +47,7 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
     <FormScreen
       form={form}
       submitLabel="Save motion"
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save this motion.'}
+      offlineReason="Connect to the internet to save this motion."
     >
       <TextField
         control={control}
@@ -64,8 +62,8 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
         <Button
           label="Delete motion"
           variant="danger"
-          isLoading={deletion.isRunning}
-          onPress={deletion.run}
+          isLoading={deleteAction.isRunning}
+          onPress={deleteAction.run}
         />
       )}
     </FormScreen>

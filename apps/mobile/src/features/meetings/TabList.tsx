@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
-import { Screen, spacing, useContentPadding, VStack } from '../../ui';
+import { Screen } from '../../ui';
 import type { TabLayout } from './tabs';
 
 interface TabListProps<Item> {
@@ -23,13 +22,12 @@ export function TabList<Item extends { id: string }>({
   emptyState,
   addButton,
 }: TabListProps<Item>): ReactNode {
-  const contentPadding = useContentPadding();
   const cells = sections.flatMap(({ header, items }) =>
     buildListCells(items).map((cell) => ({ ...cell, header })),
   );
   return (
     <Screen footer={layout.footer}>
-      <FlashList
+      <CellList
         data={cells}
         keyExtractor={(cell) => cell.item.id}
         renderItem={({ item: cell }) => (
@@ -40,19 +38,15 @@ export function TabList<Item extends { id: string }>({
             </ListCellView>
           </>
         )}
-        ListHeaderComponent={
-          <VStack gap="md" style={styles.header}>
+        header={
+          <>
             {layout.header}
             {cells.length === 0 && emptyState}
-          </VStack>
+          </>
         }
         ListFooterComponent={cells.length === 0 ? null : addButton}
         refreshControl={layout.refreshControl}
-        contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useAction } from '../../components/use-action';
+import { useAction, useConfirmedAction } from '../../components/use-action';
 import type { MinutesDraft } from '../../outbox/minutes/draft-store';
 import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useServices } from '../../services';
@@ -9,17 +9,15 @@ import { Banner, Button, ButtonRow, Card, Text } from '../../ui';
 export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
   const { dialogs } = useServices();
   const { removeDraft } = useMinutesDraftStore();
-  const sharing = useAction(() => dialogs.shareText(draft.text));
-  const discarding = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Discard your text?',
-      message: 'This phone has the only copy.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      removeDraft(draft.meetingId);
-    }
+  const shareAction = useAction(() => dialogs.shareText(draft.text));
+  const confirmation = {
+    title: 'Discard your text?',
+    message: 'This phone has the only copy.',
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  };
+  const discardAction = useConfirmedAction(confirmation, () => {
+    removeDraft(draft.meetingId);
   });
   return (
     <>
@@ -27,8 +25,8 @@ export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason:
       <Card>
         <Text selectable>{draft.text}</Text>
         <ButtonRow>
-          <Button label="Discard" variant="neutral" onPress={discarding.run} />
-          <Button label="Share" variant="secondary" onPress={sharing.run} />
+          <Button label="Discard" variant="neutral" onPress={discardAction.run} />
+          <Button label="Share" variant="secondary" onPress={shareAction.run} />
         </ButtonRow>
       </Card>
     </>

@@ -9,7 +9,6 @@ import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { InviteCard } from '../../components/InviteCard';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
 import { Button, Card, RowGroup, spacing, Text } from '../../ui';
 import { SendInvitationsButton } from './SendInvitationsButton';
 
@@ -50,21 +49,12 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
 }
 
 function RotateCodeRow({ inviteCode }: { inviteCode: string }): ReactNode {
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const rotateInviteCode = useEndpointMutation(endpoints.rotateInviteCode);
 
-  async function confirmRotation(): Promise<void> {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Get a new invite code?',
-      message: `${formatInviteCode(inviteCode)} stops working, also in invitations that were sent. Everyone who has joined stays.`,
-      confirmLabel: 'Get a new code',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      const community = await rotateInviteCode({});
-      showSuccess(`The new code is ${formatInviteCode(community.inviteCode)}.`);
-    }
+  async function rotateCode(): Promise<void> {
+    const community = await rotateInviteCode({});
+    showSuccess(`The new code is ${formatInviteCode(community.inviteCode)}.`);
   }
 
   return (
@@ -73,7 +63,13 @@ function RotateCodeRow({ inviteCode }: { inviteCode: string }): ReactNode {
       tone="neutral"
       title="Get a new code"
       subtitle="If this one reached the wrong people"
-      onPress={confirmRotation}
+      confirmation={{
+        title: 'Get a new invite code?',
+        message: `${formatInviteCode(inviteCode)} stops working, also in invitations that were sent. Everyone who has joined stays.`,
+        confirmLabel: 'Get a new code',
+        isDestructive: true,
+      }}
+      onPress={rotateCode}
     />
   );
 }

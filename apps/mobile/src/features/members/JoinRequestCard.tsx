@@ -2,52 +2,49 @@ import { endpoints, formatUnitName, type JoinRequest } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useRelativeTime } from '../../components/relative-time';
-import { formatOwnerNames } from '../../components/UnitRow';
-import { useAction } from '../../components/use-action';
+import { formatOwnerNames } from '../../components/unit-text';
+import { useAction, useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
 import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup, spacing } from '../../ui';
 
 function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
   const { id: joinRequestId, name, unitLabel } = joinRequest;
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
   const declineJoinRequest = useEndpointMutation(endpoints.declineJoinRequest);
-  const approving = useAction(async () => {
+  const approveAction = useAction(async () => {
     await approveJoinRequest({ joinRequestId });
     showSuccess(`${name} joined ${formatUnitName(unitLabel)}.`);
   });
-  const declining = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Decline ${name}?`,
-      message: `We'll tell them that their request for ${formatUnitName(unitLabel)} wasn't approved.`,
-      confirmLabel: 'Decline',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await declineJoinRequest({ joinRequestId });
-      showSuccess('Request declined.');
-    }
+  const confirmation = {
+    title: `Decline ${name}?`,
+    message: `We'll tell them that their request for ${formatUnitName(unitLabel)} wasn't approved.`,
+    confirmLabel: 'Decline',
+    isDestructive: true,
+  };
+  const declineAction = useConfirmedAction(confirmation, async () => {
+    await declineJoinRequest({ joinRequestId });
+    showSuccess('Request declined.');
   });
   return (
     <ButtonRow>
-      <Button label="Decline" variant="neutral" isLoading={declining.isRunning} onPress={declining.run} />
-      <Button label="Approve" isLoading={approving.isRunning} onPress={approving.run} />
+      <Button
+        label="Decline"
+        variant="neutral"
+        isLoading={declineAction.isRunning}
+        onPress={declineAction.run}
+      />
+      <Button label="Approve" isLoading={approveAction.isRunning} onPress={approveAction.run} />
     </ButtonRow>
   );
 }
 
 export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
   const { name, email, isEmailVerified, wasRemoved, unitLabel, ownerNames, createdAt } = joinRequest;
-  const formatRelativeTime = useRelativeTime();
+  const formatTime = useRelativeTime();
   return (
     <RowGroup>
-      <Row
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={`Asked ${formatRelativeTime(createdAt)}`}
-      />
+      <Row leading={<Avatar name={name} />} title={name} subtitle={`Asked ${formatTime(createdAt)}`} />
       <DetailRow label="Wants to join" value={formatUnitName(unitLabel)} />
       <DetailRow label="Owner on file" value={formatOwnerNames(ownerNames)} />
       <DetailRow label="E-mail" value={email} />

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
@@ -25,19 +25,17 @@ export function SendInvitationsButton({
   const [id, setId] = useState(generateId);
   const { showSuccess } = useFeedback();
   const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
-  const sending = useAction(async () => {
-    if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
-      const { sentCount } = await sendInvitations({ id, residentIds });
-      setId(generateId());
-      showSuccess(`${formatCount(sentCount, 'invitation')} sent.`);
-    }
+  const sendAction = useConfirmedAction(confirmation, async () => {
+    const { sentCount } = await sendInvitations({ id, residentIds });
+    setId(generateId());
+    showSuccess(`${formatCount(sentCount, 'invitation')} sent.`);
   });
   return (
     <OnlineButton
       icon={Send}
       offlineReason="Connect to the internet to send invitations."
-      isLoading={sending.isRunning}
-      onPress={sending.run}
+      isLoading={sendAction.isRunning}
+      onPress={sendAction.run}
       {...buttonProps}
     />
   );

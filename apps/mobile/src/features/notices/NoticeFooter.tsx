@@ -13,7 +13,7 @@ function RecipientActions({ notice }: { notice: Notice }): ReactNode {
   const { showSuccess } = useFeedback();
   const { id: noticeId, acknowledgedAt } = notice;
   const acknowledgeNotice = useEndpointMutation(endpoints.acknowledgeNotice);
-  const acknowledgment = useAction(async () => {
+  const acknowledgeAction = useAction(async () => {
     await acknowledgeNotice({ noticeId });
     showSuccess('The board can see that you received this.');
   });
@@ -31,7 +31,11 @@ function RecipientActions({ notice }: { notice: Notice }): ReactNode {
           onPress={() => navigation.navigate('NoticeResponse', { noticeId })}
         />
         {acknowledgedAt === null && (
-          <Button label="Acknowledge" isLoading={acknowledgment.isRunning} onPress={acknowledgment.run} />
+          <Button
+            label="Acknowledge"
+            isLoading={acknowledgeAction.isRunning}
+            onPress={acknowledgeAction.run}
+          />
         )}
       </ButtonRow>
     </>

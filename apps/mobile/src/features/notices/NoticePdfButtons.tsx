@@ -6,8 +6,8 @@ import { useOpenFile, useShareFile } from '../../components/files/use-remote-fil
 import { Button, ButtonRow } from '../../ui';
 
 export function NoticePdfButtons({ notice }: { notice: Notice }): ReactNode {
-  const opening = useOpenFile();
-  const sharing = useShareFile();
+  const openAction = useOpenFile();
+  const shareAction = useShareFile();
   const file = { url: notice.pdfUrl, title: `Notice ${notice.number}`, extension: 'pdf', isImmutable: true };
   return (
     <ButtonRow>
@@ -16,16 +16,16 @@ export function NoticePdfButtons({ notice }: { notice: Notice }): ReactNode {
         icon={FileText}
         shape="pill"
         variant="surface"
-        isLoading={opening.isRunning}
-        onPress={() => opening.run(file)}
+        isLoading={openAction.isRunning}
+        onPress={() => openAction.run(file)}
       />
       <Button
         label="Share or print"
         icon={Share}
         shape="pill"
         variant="surface"
-        isLoading={sharing.isRunning}
-        onPress={() => sharing.run(file)}
+        isLoading={shareAction.isRunning}
+        onPress={() => shareAction.run(file)}
       />
     </ButtonRow>
   );

@@ -1,4 +1,4 @@
-import { formatDate, formatUnitName, type Notice } from '@hoa/contract';
+import { formatDate, formatUnitName, joinDetails, type Notice } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { getNoticeBadge } from '../../components/violation-appearance';
 import { Badge, TitleBlock } from '../../ui';
@@ -13,7 +13,7 @@ export function NoticeTitle({ notice }: { notice: Notice }): ReactNode {
   return (
     <TitleBlock
       title={notice.category}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       badge={badge && <Badge {...badge} />}
     />
   );

@@ -1,12 +1,12 @@
 import { endpoints, formatUnitName } from '@hoa/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { useAction } from '../../components/use-action';
+import { useAction, useConfirmedAction } from '../../components/use-action';
 import { useEmailVerification } from '../../components/use-email-verification';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
+import { usePolling } from '../../components/use-polling';
 import { useAccount } from '../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../session/pending-joins';
 import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, TextButton, VStack } from '../../ui';
@@ -15,34 +15,31 @@ import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, TextBut
 const POLL_INTERVAL_MS = 15_000;
 
 function PendingJoinRow({ id, communityName, unitLabel }: PendingJoin): ReactNode {
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const cancelJoinRequest = useEndpointMutation(endpoints.cancelJoinRequest);
-  const cancellation = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Cancel your request for ${formatUnitName(unitLabel)}?`,
-      message: 'You can ask again with the invite code.',
-      confirmLabel: 'Cancel request',
-      cancelLabel: 'Keep waiting',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await cancelJoinRequest({ joinRequestId: id });
-      showSuccess('Request canceled.');
-    }
+  const confirmation = {
+    title: `Cancel your request for ${formatUnitName(unitLabel)}?`,
+    message: 'You can ask again with the invite code.',
+    confirmLabel: 'Cancel request',
+    cancelLabel: 'Keep waiting',
+    isDestructive: true,
+  };
+  const cancelAction = useConfirmedAction(confirmation, async () => {
+    await cancelJoinRequest({ joinRequestId: id });
+    showSuccess('Request canceled.');
   });
   return (
     <Row
       leading={<IconTile icon={Hourglass} tone="warning" />}
       title={formatUnitName(unitLabel)}
       subtitle={communityName}
-      trailing={<TextButton label="Cancel request" color="danger" onPress={cancellation.run} />}
+      trailing={<TextButton label="Cancel request" color="danger" onPress={cancelAction.run} />}
     />
   );
 }
 
 function VerificationOffer({ email }: { email: string }): ReactNode {
-  const verification = useAction(useEmailVerification());
+  const verifyAction = useAction(useEmailVerification());
   return (
     <Card style={{ gap: spacing.md }}>
       <Text role="heading" variant="heading">
@@ -54,8 +51,8 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
       <Button
         label="Verify my e-mail"
         icon={MailCheck}
-        isLoading={verification.isRunning}
-        onPress={verification.run}
+        isLoading={verifyAction.isRunning}
+        onPress={verifyAction.run}
       />
     </Card>
   );
@@ -65,10 +62,7 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
 export function PendingJoins(): ReactNode {
   const account = useAccount();
   const { refresh } = useEndpointQuery(endpoints.getMe, {});
-  useEffect(() => {
-    const timer = setInterval(() => void refresh(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [refresh]);
+  usePolling(refresh, POLL_INTERVAL_MS);
 
   return (
     <>

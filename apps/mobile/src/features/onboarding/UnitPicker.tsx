@@ -1,31 +1,19 @@
 import { formatUnitName, type Invite } from '@hoa/contract';
-import { FlashList } from '@shopify/flash-list';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { OnlineButton } from '../../components/OnlineButton';
+import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useAction } from '../../components/use-action';
-import {
-  EmptyState,
-  Screen,
-  ScrollScreen,
-  SearchField,
-  SelectionRow,
-  spacing,
-  TitleBlock,
-  useContentPadding,
-  VStack,
-} from '../../ui';
+import { EmptyState, Screen, ScrollScreen, SearchField, SelectionRow, TitleBlock } from '../../ui';
 import type { AcceptedInvite } from './InviteCodeForm';
 import { useJoinUnit } from './use-join-unit';
 
 export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
-  const contentPadding = useContentPadding();
   const [search, setSearch] = useState('');
   const [selectedUnit, setSelectedUnit] = useState<Invite['units'][number]>();
-  const joining = useAction(useJoinUnit(invite));
+  const joinAction = useAction(useJoinUnit(invite));
   const units = invite.units.filter(({ label }) =>
     formatUnitName(label).toLowerCase().includes(search.toLowerCase()),
   );
@@ -47,13 +35,13 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
       label={selectedUnit ? `Join ${formatUnitName(selectedUnit.label)}` : 'Choose your unit'}
       offlineReason="Connect to the internet to join."
       isDisabled={selectedUnit === undefined}
-      isLoading={joining.isRunning}
-      onPress={() => selectedUnit && joining.run(selectedUnit.id)}
+      isLoading={joinAction.isRunning}
+      onPress={() => selectedUnit && joinAction.run(selectedUnit.id)}
     />
   );
   return (
     <Screen footer={footer}>
-      <FlashList
+      <CellList
         data={buildListCells(units)}
         keyExtractor={(cell) => cell.item.id}
         renderItem={({ item: cell }) => (
@@ -66,20 +54,14 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
             />
           </ListCellView>
         )}
-        ListHeaderComponent={
-          <VStack gap="md" style={styles.header}>
+        header={
+          <>
             <TitleBlock title="Which home is yours?" subtitle={invite.communityName} />
             <SearchField label="Search units" onSearch={setSearch} />
             {units.length === 0 && <NoMatches search={search} />}
-          </VStack>
+          </>
         }
-        contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

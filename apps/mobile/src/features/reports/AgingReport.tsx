@@ -3,6 +3,7 @@ import {
   AGING_BUCKETS,
   endpoints,
   formatCents,
+  joinDetails,
   type AgingAccount,
   type AgingBucketName,
 } from '@hoa/contract';
@@ -39,7 +40,7 @@ function describeAccount(account: AgingAccount): string {
     account.isFormerOwner && 'Former owner',
     hasNewerCharges && `Oldest part ${formatCents(account[bucketName])}`,
   ];
-  return details.filter(Boolean).join(' · ');
+  return joinDetails(details);
 }
 
 function AccountRow({ account }: { account: AgingAccount }): ReactNode {

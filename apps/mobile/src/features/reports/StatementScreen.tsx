@@ -3,38 +3,22 @@ import {
   formatBalance,
   formatCents,
   formatCount,
-  formatDate,
   formatDateRange,
-  formatUnitName,
   getStatementTitle,
   type Statement,
 } from '@hoa/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { OwnershipTitle } from '../../components/OwnershipTitle';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { formatOwnerNames } from '../../components/UnitRow';
 import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
-import { Badge, Card, DetailRow, Footnote, RowGroup, TitleBlock } from '../../ui';
+import { Card, DetailRow, Footnote, RowGroup } from '../../ui';
 import { PeriodPicker } from './PeriodPicker';
 import { ReportTotal } from './ReportTotal';
 import { StatementActions } from './StatementActions';
 import { usePeriod } from './use-period';
-
-function StatementTitle({
-  statement: { unitLabel, ownerNames, closedOn },
-}: {
-  statement: Statement;
-}): ReactNode {
-  return (
-    <TitleBlock
-      title={formatUnitName(unitLabel)}
-      subtitle={formatOwnerNames(ownerNames)}
-      badge={closedOn !== null && <Badge label={`Sold ${formatDate(closedOn, 'medium')}`} />}
-    />
-  );
-}
 
 function StatementSummary({ statement }: { statement: Statement }): ReactNode {
   const { closingBalanceCents, lines } = statement;
@@ -68,7 +52,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const lastStatement = useLastDefined(query.data);
   const header = (
     <>
-      {lastStatement && <StatementTitle statement={lastStatement} />}
+      {lastStatement && <OwnershipTitle ownership={lastStatement} />}
       <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />
     </>
   );

@@ -7,7 +7,6 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { IconTile, Row, RowGroup, Section, TextField, TitleBlock } from '../../ui';
 
 const SUGGESTION_COUNT = 6;
@@ -49,7 +48,6 @@ function AssigneeSuggestions({
 export function AssignRequestScreen({ navigation, route }: ScreenProps<'AssignRequest'>): ReactNode {
   const { requestId, title } = route.params;
   const savedName = route.params.assignee ?? '';
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const assignRequest = useEndpointMutation(endpoints.assignRequest);
   const form = useSubmitForm({
@@ -62,11 +60,7 @@ export function AssignRequestScreen({ navigation, route }: ScreenProps<'AssignRe
     },
   });
   return (
-    <FormScreen
-      form={form}
-      submitLabel="Save"
-      disabledReason={isOnline ? undefined : 'Connect to assign a contractor.'}
-    >
+    <FormScreen form={form} submitLabel="Save" offlineReason="Connect to assign a contractor.">
       <TitleBlock title={title} subtitle="The name appears on the request. The contractor isn't contacted." />
       <TextField
         control={form.control}

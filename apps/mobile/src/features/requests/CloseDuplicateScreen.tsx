@@ -6,14 +6,12 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { TextField, TitleBlock } from '../../ui';
 
 const schema = v.object({ reason: createRequiredTextField(LIMITS.titleLength, DUPLICATE_REASON_MESSAGE) });
 
 export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDuplicate'>): ReactNode {
   const { requestId, title } = route.params;
-  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const changeStatus = useEndpointMutation(endpoints.changeRequestStatus);
   const form = useSubmitForm({
@@ -30,7 +28,7 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
       form={form}
       submitLabel="Close as a duplicate"
       submitVariant="danger"
-      disabledReason={isOnline ? undefined : 'Connect to close this request.'}
+      offlineReason="Connect to close this request."
     >
       <TitleBlock
         title={title}

@@ -2,10 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { isRejected, type OutboxItem } from '../../outbox/items';
 import { useOutboxActions } from '../../outbox/use-outbox';
-import { useServices } from '../../services';
 import { Button, ButtonRow, Card, createThemedStyles, HStack, Icon, Text, VStack } from '../../ui';
 
 const COMMENT_PREVIEW_LINE_COUNT = 3;
@@ -18,18 +17,14 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOnDetailScreen = useRoute().name === 'Request';
-  const { dialogs } = useServices();
   const { retryItem, discardItem } = useOutboxActions();
-  const discarding = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Discard this ${item.type}?`,
-      message: `${getItemName(item)} will be deleted from this phone and won't be sent.`,
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
+  const confirmation = {
+    title: `Discard this ${item.type}?`,
+    message: `${getItemName(item)} will be deleted from this phone and won't be sent.`,
+    confirmLabel: 'Discard',
+    isDestructive: true,
+  };
+  const discardAction = useConfirmedAction(confirmation, () => {
     if (item.type === 'request' && isOnDetailScreen) {
       navigation.goBack();
     }
@@ -58,7 +53,7 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
           variant="surface"
           onPress={() => retryItem(item.id)}
         />
-        <Button label="Discard" shape="pill" variant="surface" onPress={discarding.run} />
+        <Button label="Discard" shape="pill" variant="surface" onPress={discardAction.run} />
       </ButtonRow>
     </Card>
   );

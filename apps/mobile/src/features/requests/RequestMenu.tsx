@@ -16,7 +16,7 @@ interface RequestMenuProps {
 
 export function RequestMenu({ request, onAddPhotos }: RequestMenuProps): ReactNode {
   const navigation = useNavigation();
-  const withdrawing = useStatusChange(request, 'withdraw');
+  const withdrawProps = useStatusChange(request, 'withdraw');
   const canCloseDuplicate = usePermittedTransition(request, 'close_duplicate') !== undefined;
   const unsentPhotos = useUnsentItems(request.id).filter((item) => item.type === 'photo');
 
@@ -32,12 +32,12 @@ export function RequestMenu({ request, onAddPhotos }: RequestMenuProps): ReactNo
       onPress: () => navigation.navigate('CloseDuplicate', { requestId: request.id, title: request.title }),
     });
   }
-  if (withdrawing) {
+  if (withdrawProps) {
     actions.push({
       label: 'Withdraw request',
       icon: Undo2,
       isDestructive: true,
-      onPress: withdrawing.onPress,
+      onPress: withdrawProps.onPress,
     });
   }
   if (actions.length === 0) {

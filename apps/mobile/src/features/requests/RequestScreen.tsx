@@ -1,4 +1,4 @@
-import { endpoints, REQUEST_CATEGORY_LABELS, type RequestDetail } from '@hoa/contract';
+import { endpoints, joinDetails, REQUEST_CATEGORY_LABELS, type RequestDetail } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointQuery } from '../../api/hooks';
@@ -42,7 +42,7 @@ function RequestContent({ request }: { request: RequestDetail }): ReactNode {
       <RejectedItems items={unsentItems} />
       <TitleBlock
         title={request.title}
-        subtitle={[REQUEST_CATEGORY_LABELS[request.category], request.location].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([REQUEST_CATEGORY_LABELS[request.category], request.location])}
         badge={<Badge {...badge} />}
       />
       {request.description !== '' && (

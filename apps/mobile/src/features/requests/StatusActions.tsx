@@ -14,9 +14,9 @@ const OFFLINE_REASON = 'Connect to change the status.';
 function ResolvedActions({ request, closesAt }: { request: RequestDetail; closesAt: string }): ReactNode {
   const isOnline = useIsOnline();
   const closingDate = formatInstant(closesAt, useMembership().timeZone, 'short');
-  const confirming = useStatusChange(request, 'confirm');
-  const reopening = useStatusChange(request, 'reopen');
-  if (confirming === undefined || reopening === undefined) {
+  const confirmProps = useStatusChange(request, 'confirm');
+  const reopenProps = useStatusChange(request, 'reopen');
+  if (confirmProps === undefined || reopenProps === undefined) {
     return <Footnote>This closes on {closingDate}, unless whoever reported it reopens it.</Footnote>;
   }
   return (
@@ -31,10 +31,10 @@ function ResolvedActions({ request, closesAt }: { request: RequestDetail; closes
         <Button
           label="No, reopen"
           variant="secondary"
-          isDisabled={!isOnline || confirming.isLoading}
-          {...reopening}
+          isDisabled={!isOnline || confirmProps.isLoading}
+          {...reopenProps}
         />
-        <Button label="Yes, close it" isDisabled={!isOnline || reopening.isLoading} {...confirming} />
+        <Button label="Yes, close it" isDisabled={!isOnline || reopenProps.isLoading} {...confirmProps} />
       </ButtonRow>
       {!isOnline && <Footnote icon={CloudOff}>{OFFLINE_REASON}</Footnote>}
     </Card>
@@ -43,15 +43,15 @@ function ResolvedActions({ request, closesAt }: { request: RequestDetail; closes
 
 /** The next step that the user can take: the board advances a request, and its creator confirms or reopens it. */
 export function StatusActions({ request }: { request: RequestDetail }): ReactNode {
-  const starting = useStatusChange(request, 'start');
-  const resolving = useStatusChange(request, 'resolve');
+  const startProps = useStatusChange(request, 'start');
+  const resolveProps = useStatusChange(request, 'resolve');
   return (
     <>
-      {starting && (
-        <OnlineButton label="Start work" icon={Wrench} offlineReason={OFFLINE_REASON} {...starting} />
+      {startProps && (
+        <OnlineButton label="Start work" icon={Wrench} offlineReason={OFFLINE_REASON} {...startProps} />
       )}
-      {resolving && (
-        <OnlineButton label="Mark resolved" icon={Check} offlineReason={OFFLINE_REASON} {...resolving} />
+      {resolveProps && (
+        <OnlineButton label="Mark resolved" icon={Check} offlineReason={OFFLINE_REASON} {...resolveProps} />
       )}
       {request.closesAt !== null && <ResolvedActions request={request} closesAt={request.closesAt} />}
     </>

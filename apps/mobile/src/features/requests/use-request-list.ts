@@ -1,6 +1,6 @@
 import { endpoints, type RequestFilter, type RequestPage, type RequestSummary } from '@hoa/contract';
 import { useEndpointPages, type PagedQuery } from '../../api/hooks';
-import { hasData } from '../../api/query-state';
+import { prependItems } from '../../api/prepend-items';
 import { useQueuedRequests } from '../../components/queued-requests';
 import { useLastDefined } from '../../components/use-last-defined';
 
@@ -18,10 +18,5 @@ export function useRequestList(filter: RequestFilter, search: string): RequestLi
   const unlistedRequests = useQueuedRequests(query.data?.[0].items ?? []);
   const counts = serverCounts && { ...serverCounts, open: serverCounts.open + unlistedRequests.length };
   const queuedRequests = filter === 'open' && search === '' ? unlistedRequests : [];
-  if (!hasData(query)) {
-    return { query, queuedRequests, counts };
-  }
-  const [firstPage, ...laterPages] = query.data;
-  const items = [...queuedRequests, ...firstPage.items];
-  return { query: { ...query, data: [{ ...firstPage, items }, ...laterPages] }, queuedRequests, counts };
+  return { query: prependItems(query, queuedRequests), queuedRequests, counts };
 }

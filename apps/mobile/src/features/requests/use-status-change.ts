@@ -8,10 +8,9 @@ import {
   type RequestTransition,
 } from '@hoa/contract';
 import { useCacheUpdate, useEndpointMutation } from '../../api/hooks';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import type { Confirmation } from '../../interfaces/dialogs';
-import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
 
 const SUCCESS_MESSAGES = {
@@ -57,18 +56,15 @@ export function useStatusChange(
   request: RequestDetail,
   event: keyof typeof SUCCESS_MESSAGES,
 ): { onPress: () => void; isLoading: boolean } | undefined {
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const changeStatus = useEndpointMutation(endpoints.changeRequestStatus);
   const updateCachedRequest = useCacheUpdate(endpoints.getRequest);
   const transition = usePermittedTransition(request, event);
-  const { run, isRunning } = useAction(async ({ to: status }: RequestTransition) => {
-    const confirmation = getConfirmation(event, request.title);
-    if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
-      const changedRequest = await changeStatus({ requestId: request.id, status });
-      updateCachedRequest({ requestId: request.id }, () => changedRequest);
-      showSuccess(SUCCESS_MESSAGES[event]);
-    }
+  const confirmation = getConfirmation(event, request.title);
+  const { run, isRunning } = useConfirmedAction(confirmation, async ({ to: status }: RequestTransition) => {
+    const changedRequest = await changeStatus({ requestId: request.id, status });
+    updateCachedRequest({ requestId: request.id }, () => changedRequest);
+    showSuccess(SUCCESS_MESSAGES[event]);
   });
   return transition && { onPress: () => run(transition), isLoading: isRunning };
 }

@@ -1,4 +1,4 @@
-import { formatCents, type RosterTotals } from '@hoa/contract';
+import { formatCents, formatNumber, type RosterTotals } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { DetailRow, RowGroup } from '../../ui';
 
@@ -12,11 +12,11 @@ export function ImportTotals({
   const matchedUnitCount = totals.unitCount - totals.newUnitCount;
   return (
     <RowGroup>
-      <DetailRow label="New units" value={totals.newUnitCount.toLocaleString('en-US')} />
+      <DetailRow label="New units" value={formatNumber(totals.newUnitCount)} />
       {matchedUnitCount > 0 && (
-        <DetailRow label="Units you already have" value={matchedUnitCount.toLocaleString('en-US')} />
+        <DetailRow label="Units you already have" value={formatNumber(matchedUnitCount)} />
       )}
-      <DetailRow label="Owners" value={totals.residentCount.toLocaleString('en-US')} />
+      <DetailRow label="Owners" value={formatNumber(totals.residentCount)} />
       <DetailRow label="Dues each period" value={formatCents(totals.duesCents)} />
       <DetailRow label="Opening balances" value={formatCents(totals.owedCents)} />
       {totals.creditCents > 0 && (

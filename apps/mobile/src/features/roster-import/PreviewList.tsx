@@ -1,19 +1,20 @@
 import {
   formatBalance,
   formatCents,
+  joinDetails,
   type RosterPreview,
   type RosterUnit,
   type RowMessage,
 } from '@hoa/contract';
-import { FlashList } from '@shopify/flash-list';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
+import { listResidentNames } from '../../components/unit-text';
 import { UnitRow } from '../../components/UnitRow';
-import { FilterChips, IconTile, Row, RowValue, spacing, useContentPadding, VStack } from '../../ui';
+import { FilterChips, IconTile, Row, RowValue, VStack } from '../../ui';
 
 const LIST_NAMES = ['errors', 'units', 'warnings', 'skippedRows'] as const;
 type ListName = (typeof LIST_NAMES)[number];
@@ -37,10 +38,8 @@ function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
   return (
     <UnitRow
       label={unit.label}
-      ownerNames={unit.residents.map((resident) => resident.name)}
-      detail={[!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail]
-        .filter(Boolean)
-        .join(' · ')}
+      ownerNames={listResidentNames(unit)}
+      detail={joinDetails([!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail])}
       trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" />}
     />
   );
@@ -54,7 +53,6 @@ export function PreviewList({
   preview: RosterPreview;
   children: ReactNode;
 }): ReactNode {
-  const contentPadding = useContentPadding();
   const [selectedName, setSelectedName] = useState<ListName>();
   const listNames = LIST_NAMES.filter((name) => preview[name].length > 0);
   const listName = listNames.find((name) => name === selectedName) ?? listNames[0] ?? 'units';
@@ -64,7 +62,7 @@ export function PreviewList({
     count: preview[value].length,
   }));
   return (
-    <FlashList
+    <CellList
       data={buildListCells<RosterUnit | RowMessage>(preview[listName])}
       getItemType={() => listName}
       renderItem={({ item: cell }) => (
@@ -80,16 +78,12 @@ export function PreviewList({
           )}
         </ListCellView>
       )}
-      ListHeaderComponent={
-        <VStack gap="lg" style={styles.header}>
+      header={
+        <VStack gap="lg">
           {children}
           <FilterChips options={options} value={listName} onChange={setSelectedName} />
         </VStack>
       }
-      contentContainerStyle={contentPadding}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });

@@ -21,7 +21,7 @@ export function RosterImportScreen(): ReactNode {
   const [fieldChoices, setFieldChoices] = useState<FieldChoices>({});
   useDiscardConfirmation(draft !== undefined && step.name !== 'result');
 
-  const chooseFile = useAction(async () => {
+  const pickAction = useAction(async () => {
     const file = await documentPicker.pickDocument('spreadsheet');
     const preview = file && (await loadPreview(file, { asOfDate: draft?.options.asOfDate ?? today }));
     if (preview) {
@@ -37,7 +37,7 @@ export function RosterImportScreen(): ReactNode {
   }
 
   if (draft === undefined) {
-    return <FileStep request={request} onChooseFile={chooseFile.run} />;
+    return <FileStep request={request} onChooseFile={pickAction.run} />;
   }
   const { file, options } = draft;
   switch (step.name) {
@@ -48,7 +48,7 @@ export function RosterImportScreen(): ReactNode {
           request={request}
           fieldChoices={fieldChoices}
           onChangeFieldChoices={setFieldChoices}
-          onChooseFile={chooseFile.run}
+          onChooseFile={pickAction.run}
           onChooseSheet={(sheetName) => void loadPreview(file, { asOfDate: options.asOfDate, sheetName })}
           onContinue={(fields) => void reviewMapping(draft, fields.join(','))}
         />
@@ -59,7 +59,7 @@ export function RosterImportScreen(): ReactNode {
           draft={draft}
           request={request}
           onChangeAsOfDate={(asOfDate) => void loadPreview(file, { ...options, asOfDate })}
-          onChooseFile={chooseFile.run}
+          onChooseFile={pickAction.run}
           onEditColumns={() => setStep({ name: 'columns' })}
           onImported={(result) => setStep({ name: 'result', result })}
         />

@@ -10,7 +10,6 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useOutboxActions } from '../../outbox/use-outbox';
-import { useIsOnline } from '../../services';
 import { useAccount, useSessionManager } from '../../session/contexts';
 import { Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
 
@@ -21,7 +20,6 @@ export function DeleteAccountScreen(): ReactNode {
   const { signOut } = useSessionManager();
   const { discardAllItems } = useOutboxActions();
   const { removeAllDrafts } = useMinutesDraftStore();
-  const isOnline = useIsOnline();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
   const form = useSubmitForm({
     schema: emptyFormSchema,
@@ -43,7 +41,7 @@ export function DeleteAccountScreen(): ReactNode {
       form={form}
       submitLabel="Delete my account"
       submitVariant="danger"
-      disabledReason={isOnline ? undefined : 'Connect to the internet to delete your account.'}
+      offlineReason="Connect to the internet to delete your account."
     >
       <TitleBlock title="This can't be undone" subtitle={user.email} />
       <Section title="What ends">

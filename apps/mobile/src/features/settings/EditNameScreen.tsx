@@ -2,11 +2,12 @@ import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccount } from '../../session/contexts';
-import { TextField, TitleBlock } from '../../ui';
+import { TitleBlock } from '../../ui';
 
 export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactNode {
   const { user } = useAccount();
@@ -24,13 +25,12 @@ export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactNo
   return (
     <FormScreen form={form} submitLabel="Save name">
       <TitleBlock title="What should we call you?" subtitle="It appears beside your requests and comments." />
-      <TextField
+      <NameField
         control={form.control}
         name="name"
         label="Your name"
         hint="To change the name on letters and statements, ask your board."
-        autoComplete="name"
-        autoCapitalize="words"
+
         onSubmitEditing={form.submit}
       />
     </FormScreen>

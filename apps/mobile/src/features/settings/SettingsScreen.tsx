@@ -16,7 +16,7 @@ import { ProfileRows } from './ProfileRows';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});
   const hasMembership = use(MembershipContext) !== null;
-  const signOut = useAction(useSignOut());
+  const signOutAction = useAction(useSignOut());
   return (
     <QueryScreen query={query} subject="your account">
       {() => (
@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
                 leading={<IconTile icon={LogOut} />}
                 title="Sign out"
                 trailing={null}
-                onPress={signOut.run}
+                onPress={signOutAction.run}
               />
               {hasMembership && <LeaveCommunityRow />}
               <Row

@@ -6,8 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { formatOwnerNames } from '../../components/UnitRow';
-import { useIsOnline } from '../../services';
+import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
 import { useMembership } from '../../session/contexts';
 import { EmailField, TextField, TitleBlock } from '../../ui';
 import { SalePreview } from './SalePreview';
@@ -20,10 +19,9 @@ interface SaleFormProps {
 
 export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
   const { today } = useMembership();
-  const isOnline = useIsOnline();
   const transferUnit = useEndpointMutation(endpoints.transferUnit);
   const id = useCreateId();
-  const sellerNames = unit.residents.map((resident) => resident.name);
+  const sellerNames = listResidentNames(unit);
   const form = useSubmitForm({
     schema: endpoints.transferUnit.request,
     defaultValues: { closingDate: today, buyer: { name: '', email: '' }, sellerMailingAddress: '' },
@@ -49,7 +47,7 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
     <FormScreen
       form={form}
       submitLabel="Record sale"
-      disabledReason={isOnline ? undefined : 'Connect to the internet to record a sale.'}
+      offlineReason="Connect to the internet to record a sale."
     >
       <TitleBlock
         title={formatUnitName(unit.label)}

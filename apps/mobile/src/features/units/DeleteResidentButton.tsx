@@ -1,10 +1,7 @@
 import { endpoints, type Resident } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
-import { useAction } from '../../components/use-action';
-import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
+import { useDeletion } from '../../components/use-deletion';
 import { useMembership } from '../../session/contexts';
 import { Button, Footnote } from '../../ui';
 
@@ -15,24 +12,15 @@ export function DeleteResidentButton({
   resident: Resident;
   unitName: string;
 }): ReactNode {
-  const navigation = useNavigation();
   const membership = useMembership();
-  const { dialogs } = useServices();
-  const { showSuccess } = useFeedback();
   const deleteResident = useEndpointMutation(endpoints.deleteResident);
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Remove ${resident.name} from ${unitName}?`,
-      message:
-        'They stop getting its bills and notices. The ledger stays. If the home was sold, record the sale instead.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteResident({ residentId: resident.id });
-      showSuccess(`${resident.name} removed`);
-      navigation.goBack();
-    }
+  const deleteAction = useDeletion({
+    title: `Remove ${resident.name} from ${unitName}?`,
+    message:
+      'They stop getting its bills and notices. The ledger stays. If the home was sold, record the sale instead.',
+    confirmLabel: 'Remove',
+    successMessage: `${resident.name} removed`,
+    deleteRecord: () => deleteResident({ residentId: resident.id }),
   });
 
   if (resident.membershipId !== null && resident.membershipId !== membership.id) {
@@ -44,8 +32,8 @@ export function DeleteResidentButton({
     <Button
       label="Remove from this unit"
       variant="danger"
-      isLoading={deletion.isRunning}
-      onPress={deletion.run}
+      isLoading={deleteAction.isRunning}
+      onPress={deleteAction.run}
     />
   );
 }

@@ -2,7 +2,7 @@ import { endpoints, formatUnitName } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
 import { UnitSearchScreen } from '../../components/UnitSearchScreen';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
@@ -13,7 +13,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
   const [selectedUnit, setSelectedUnit] = useState(route.params);
   const { showSuccess } = useFeedback();
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
-  const linking = useAction(async (unitId: string, label: string) => {
+  const linkAction = useAction(async (unitId: string, label: string) => {
     await linkMyUnit({ unitId });
     showSuccess(`${formatUnitName(label)} is linked to your account`);
     navigation.goBack();
@@ -29,7 +29,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
         <SelectionRow
           role="radio"
           title={formatUnitName(unit.label)}
-          subtitle={formatOwnerNames(unit.residents.map((resident) => resident.name))}
+          subtitle={formatOwnerNames(listResidentNames(unit))}
           isSelected={unit.id === selectedUnit?.unitId}
           onPress={() => setSelectedUnit({ unitId: unit.id, label: unit.label })}
         />
@@ -39,8 +39,8 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
           <OnlineButton
             label={`Link ${formatUnitName(selectedUnit.label)}`}
             offlineReason="Connect to the internet to link your unit."
-            isLoading={linking.isRunning}
-            onPress={() => linking.run(selectedUnit.unitId, selectedUnit.label)}
+            isLoading={linkAction.isRunning}
+            onPress={() => linkAction.run(selectedUnit.unitId, selectedUnit.label)}
           />
         )
       }

@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { formatOwnerNames } from '../../components/unit-text';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 

@@ -11,9 +11,9 @@ import { Avatar, Icon, Row, RowGroup, spacing, Text, Touchable, type IconGlyph }
 
 function ContactLink({ icon, text, url }: { icon: IconGlyph; text: string; url: string }): ReactNode {
   const { links } = useServices();
-  const opening = useAction(() => links.openUrl(url));
+  const openAction = useAction(() => links.openUrl(url));
   return (
-    <Touchable role="link" onPress={opening.run} style={styles.contact}>
+    <Touchable role="link" onPress={openAction.run} style={styles.contact}>
       <Icon glyph={icon} />
       <Text color="primary" style={styles.linkText}>
         {text}

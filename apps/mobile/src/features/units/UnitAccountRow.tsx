@@ -1,6 +1,7 @@
-import { formatRecentDate, type CalendarDate, type Unit } from '@hoa/contract';
+import type { CalendarDate, Unit } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { describeLastPayment, listResidentNames } from '../../components/unit-text';
 import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
 import { useMembership } from '../../session/contexts';
 
@@ -11,9 +12,7 @@ function describeActivity(unit: Unit, today: CalendarDate): string {
   if (unit.residents.every((resident) => resident.membershipId === null)) {
     return 'Not on the app yet';
   }
-  return unit.lastPaidOn === null
-    ? 'No payments yet'
-    : `Last paid ${formatRecentDate(unit.lastPaidOn, today)}`;
+  return describeLastPayment(unit, today);
 }
 
 export function UnitAccountRow({ unit }: { unit: Unit }): ReactNode {
@@ -22,7 +21,7 @@ export function UnitAccountRow({ unit }: { unit: Unit }): ReactNode {
   return (
     <UnitRow
       label={unit.label}
-      ownerNames={unit.residents.map((resident) => resident.name)}
+      ownerNames={listResidentNames(unit)}
       detail={describeActivity(unit, today)}
       tone={getOverdueTone(unit.daysOverdue)}
       trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}

@@ -1,5 +1,4 @@
 import {
-  endpoints,
   formatCentsCompact,
   formatCount,
   UNIT_FILTERS,
@@ -11,14 +10,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useState, type ReactNode } from 'react';
-import { useEndpointPages } from '../../api/hooks';
+import type { ReactNode } from 'react';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useLastDefined } from '../../components/use-last-defined';
+import { useUnitSearch } from '../../components/use-unit-search';
 import type { TabScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { EmptyState, FilterChips, SearchField, TabHeader } from '../../ui';
+import { EmptyState, FilterChips, TabHeader } from '../../ui';
 import { DuesMenu } from './DuesMenu';
 import { UnitAccountRow } from './UnitAccountRow';
 
@@ -57,8 +56,7 @@ function NoUnits({ filter }: { filter: UnitFilter }): ReactNode {
 export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): ReactNode {
   const { communityName } = useMembership();
   const filter = route.params?.filter ?? 'all';
-  const [search, setSearch] = useState('');
-  const query = useEndpointPages(endpoints.listUnits, { search, filter, sort: 'overdue' });
+  const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
   const summary = useLastDefined(query.data?.[0].summary);
   const filterOptions = UNIT_FILTERS.map((value) => ({
     value,
@@ -80,7 +78,7 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): 
       toolbar={
         summary?.counts.all !== 0 && (
           <>
-            <SearchField label="Unit or name" onSearch={setSearch} />
+            {searchField}
             <FilterChips
               options={filterOptions}
               value={filter}

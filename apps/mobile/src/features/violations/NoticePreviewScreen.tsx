@@ -1,10 +1,9 @@
 import { endpoints, formatUnitName, isDeliverableOnline, type NoticePreview } from '@hoa/contract';
-import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { useOpenFile } from '../../components/files/use-remote-file';
+import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
 import { NoticeLetter } from '../../components/notices/NoticeLetter';
@@ -12,11 +11,10 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Badge, Banner, Button, Footnote, TitleBlock } from '../../ui';
+import { Badge, Banner, Footnote, TitleBlock } from '../../ui';
 import { IssueNoticeButton } from './IssueNoticeButton';
 
 function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
-  const opening = useOpenFile();
   return (
     <>
       <TitleBlock
@@ -34,13 +32,7 @@ function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
       )}
       <NoticeDelivery recipients={preview.recipients} />
       <NoticeLetter notice={preview} />
-      <Button
-        label="Preview the PDF"
-        icon={FileText}
-        variant="secondary"
-        isLoading={opening.isRunning}
-        onPress={() => opening.run({ url: preview.pdfUrl, title: 'Notice preview', extension: 'pdf' })}
-      />
+      <PdfPreviewButton url={preview.pdfUrl} title="Notice preview" />
       <Footnote icon={Lock} align="center">
         A notice cannot be changed once it is issued.
       </Footnote>
@@ -54,7 +46,7 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
   const query = useEndpointQuery(endpoints.getNoticePreview, { violationId });
   const issueNotice = useEndpointMutation(endpoints.issueNotice);
   const id = useCreateId();
-  const issuing = useAction(async () => {
+  const issueAction = useAction(async () => {
     const notice = await issueNotice({ id, violationId });
     const delivery = notice.needsMailing ? 'is ready to mail' : 'is on its way';
     showSuccess(`Notice ${notice.number} ${notice.id === id ? delivery : 'was already issued today'}.`);
@@ -67,7 +59,11 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
       query={query}
       subject="the preview"
       renderFooter={() => (
-        <IssueNoticeButton label="Issue this notice" isLoading={issuing.isRunning} onPress={issuing.run} />
+        <IssueNoticeButton
+          label="Issue this notice"
+          isLoading={issueAction.isRunning}
+          onPress={issueAction.run}
+        />
       )}
     >
       {(preview) => <PreviewContent preview={preview} />}

@@ -4,30 +4,27 @@ import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { useAction } from '../../components/use-action';
+import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useServices } from '../../services';
 import { Button, TextField } from '../../ui';
 import { RULE_INPUTS } from './rule-inputs';
 
-function DeleteRuleButton({ rule, onDeleted }: { rule: SavedRule; onDeleted: () => void }): ReactNode {
-  const { dialogs } = useServices();
+function DeleteRuleButton({ rule }: { rule: SavedRule }): ReactNode {
   const deleteRule = useEndpointMutation(endpoints.deleteSavedRule);
-  const deletion = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${rule.category}”?`,
-      message: 'Violations that were logged from it keep their wording.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await deleteRule({ ruleId: rule.id });
-      onDeleted();
-    }
+  const deleteAction = useDeletion({
+    title: `Delete “${rule.category}”?`,
+    message: 'Violations that were logged from it keep their wording.',
+    successMessage: 'Rule deleted.',
+    deleteRecord: () => deleteRule({ ruleId: rule.id }),
   });
   return (
-    <Button label="Delete rule" variant="danger" isLoading={deletion.isRunning} onPress={deletion.run} />
+    <Button
+      label="Delete rule"
+      variant="danger"
+      isLoading={deleteAction.isRunning}
+      onPress={deleteAction.run}
+    />
   );
 }
 
@@ -37,18 +34,13 @@ export function SavedRuleEditorScreen({ navigation, route }: ScreenProps<'SavedR
   const createRule = useEndpointMutation(endpoints.createSavedRule);
   const updateRule = useEndpointMutation(endpoints.updateSavedRule);
   const id = useCreateId();
-
-  function closeForm(message: string): void {
-    showSuccess(message);
-    navigation.goBack();
-  }
-
   const form = useSubmitForm({
     schema: endpoints.updateSavedRule.request,
     defaultValues: rule ?? { category: '', bylawRef: '', ruleText: '', correctiveAction: '' },
     async onSubmit(values) {
       await (rule ? updateRule({ ...values, ruleId: rule.id }) : createRule({ ...values, id }));
-      closeForm('Rule saved.');
+      showSuccess('Rule saved.');
+      navigation.goBack();
     },
   });
   const { control } = form;
@@ -58,7 +50,7 @@ export function SavedRuleEditorScreen({ navigation, route }: ScreenProps<'SavedR
       <TextField control={control} {...RULE_INPUTS.bylawRef} onNext={() => form.setFocus('ruleText')} />
       <TextField control={control} {...RULE_INPUTS.ruleText} />
       <TextField control={control} {...RULE_INPUTS.correctiveAction} />
-      {rule && <DeleteRuleButton rule={rule} onDeleted={() => closeForm('Rule deleted.')} />}
+      {rule && <DeleteRuleButton rule={rule} />}
     </FormScreen>
   );
 }

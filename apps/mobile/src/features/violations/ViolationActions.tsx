@@ -12,7 +12,7 @@ export function ViolationActions({ violation }: { violation: Violation }): React
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { id: violationId, status } = violation;
-  const furtherNotice = useAction(async () => {
+  const issueAction = useAction(async () => {
     const message = Object.values(getNoticeErrors(violation, violation.today)).join(' ');
     if (message === '') {
       navigation.navigate('NoticePreview', { violationId });
@@ -33,7 +33,7 @@ export function ViolationActions({ violation }: { violation: Violation }): React
           title="Issue another notice"
           subtitle="Earlier notices stay as they are"
           leading={<IconTile icon={Send} />}
-          onPress={furtherNotice.run}
+          onPress={issueAction.run}
         />
       )}
       <Row

@@ -8,7 +8,6 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { UnitField } from '../../components/forms/UnitField';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Banner, RowGroup, SwitchRow, TextField } from '../../ui';
 import { EditorPhotoField } from './EditorPhotoField';
@@ -18,7 +17,6 @@ import { useViolationForm } from './use-violation-form';
 
 function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
   const { today } = useMembership();
-  const isOnline = useIsOnline();
   const form = useViolationForm(violation);
   const { control } = form;
   const latestNotice = violation?.notices[0];
@@ -26,7 +24,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
     <FormScreen
       form={form}
       submitLabel={violation ? 'Save changes' : 'Save and review'}
-      disabledReason={isOnline ? undefined : 'Connect to the internet to save this.'}
+      offlineReason="Connect to the internet to save this."
     >
       {latestNotice ? (
         <Banner

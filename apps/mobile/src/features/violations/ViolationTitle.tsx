@@ -1,6 +1,6 @@
 import { formatUnitName, type Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { formatOwnerNames } from '../../components/UnitRow';
+import { formatOwnerNames } from '../../components/unit-text';
 import { getViolationBadge } from '../../components/violation-appearance';
 import { Badge, TitleBlock } from '../../ui';
 

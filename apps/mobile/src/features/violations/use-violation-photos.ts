@@ -4,8 +4,15 @@ import { useEndpointMutation } from '../../api/hooks';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { isStoredPhoto, type LocalPhoto, type Photo } from '../../components/photos/photo';
 import { usePhotoUploads } from '../../components/photos/use-photo-uploads';
-import { useAction } from '../../components/use-action';
-import { useServices } from '../../services';
+import { useConfirmedAction } from '../../components/use-action';
+import type { Confirmation } from '../../interfaces/dialogs';
+
+const REMOVAL_CONFIRMATION: Confirmation = {
+  title: 'Remove this photo?',
+  message: 'It will no longer be part of this violation.',
+  confirmLabel: 'Remove',
+  isDestructive: true,
+};
 
 export interface ViolationPhotoState {
   photos: Photo[];
@@ -23,7 +30,6 @@ export function useViolationPhotos(
   storedPhotos: StoredPhoto[],
   newPhotos: LocalPhoto[] | undefined,
 ): ViolationPhotoState {
-  const { dialogs } = useServices();
   const deletePhoto = useEndpointMutation(endpoints.deleteViolationPhoto);
   const uploads = usePhotoUploads(endpoints.uploadViolationPhoto, { violationId }, storedPhotos);
   const hasUnsentPhotos = !uploads.photos.every(isStoredPhoto);
@@ -36,19 +42,13 @@ export function useViolationPhotos(
     }
   }, [newPhotos]);
 
-  const removal = useAction(async (photo: Photo) => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: 'Remove this photo?',
-      message: 'It will no longer be part of this violation.',
-      confirmLabel: 'Remove',
-      isDestructive: true,
-    });
-    if (isConfirmed && isStoredPhoto(photo)) {
+  const removeAction = useConfirmedAction(REMOVAL_CONFIRMATION, async (photo: Photo) => {
+    if (isStoredPhoto(photo)) {
       await deletePhoto({ violationId, photoId: photo.id });
-    } else if (isConfirmed) {
+    } else {
       uploads.discardPhoto(photo);
     }
   });
 
-  return { ...uploads, hasUnsentPhotos, removePhoto: removal.run };
+  return { ...uploads, hasUnsentPhotos, removePhoto: removeAction.run };
 }

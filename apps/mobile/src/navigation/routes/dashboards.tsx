@@ -6,7 +6,5 @@ export type DashboardRoutes = {
 };
 
 export const dashboardScreens = (
-  <>
-    <Stack.Screen name="MyHome" component={MyHomeScreen} options={{ title: 'My home' }} />
-  </>
+  <Stack.Screen name="MyHome" component={MyHomeScreen} options={{ title: 'My home' }} />
 );

@@ -6,11 +6,9 @@ export type NotificationRoutes = {
 };
 
 export const notificationScreens = (
-  <>
-    <Stack.Screen
-      name="NotificationSettings"
-      component={NotificationSettingsScreen}
-      options={{ title: 'Notifications' }}
-    />
-  </>
+  <Stack.Screen
+    name="NotificationSettings"
+    component={NotificationSettingsScreen}
+    options={{ title: 'Notifications' }}
+  />
 );

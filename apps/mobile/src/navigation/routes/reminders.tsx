@@ -6,7 +6,5 @@ export type ReminderRoutes = {
 };
 
 export const reminderScreens = (
-  <>
-    <Stack.Screen name="Reminders" component={RemindersScreen} options={{ title: 'Reminders' }} />
-  </>
+  <Stack.Screen name="Reminders" component={RemindersScreen} options={{ title: 'Reminders' }} />
 );

@@ -7,7 +7,5 @@ export type UnitTransferRoutes = {
 };
 
 export const unitTransferScreens = (
-  <>
-    <Stack.Screen name="SellUnit" component={SellUnitScreen} options={getFormOptions('Record a sale')} />
-  </>
+  <Stack.Screen name="SellUnit" component={SellUnitScreen} options={getFormOptions('Record a sale')} />
 );

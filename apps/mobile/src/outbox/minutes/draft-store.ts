@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Services } from '../../interfaces/services';
-import { createObservable } from '../../observable';
+import { createStoredList } from '../stored-list';
 
 /** A release that increments this must move the drafts of the previous key: they exist nowhere else. */
 const DRAFT_FORMAT_VERSION = 1;
@@ -15,8 +15,6 @@ const storedDraftSchema = v.object({
   editNumber: v.number(),
 });
 
-const storedDraftsSchema = v.fallback(v.pipe(v.string(), v.parseJson(), v.array(storedDraftSchema)), []);
-
 /** Minutes text that the server has not confirmed. */
 export interface MinutesDraft extends v.InferOutput<typeof storedDraftSchema> {
   /** The outcome of the last save. It is not restored at launch, so every draft is then sent again. */
@@ -25,7 +23,7 @@ export interface MinutesDraft extends v.InferOutput<typeof storedDraftSchema> {
 
 type DraftEdit = Pick<MinutesDraft, 'communityId' | 'meetingId' | 'text' | 'baseRevision'>;
 
-/** One user's drafts, at most one per meeting. Every change is on disk before a listener hears of it. */
+/** One user's drafts, at most one per meeting. */
 export interface DraftStore {
   getDrafts: () => MinutesDraft[];
   findDraft: (meetingId: string) => MinutesDraft | undefined;
@@ -41,18 +39,7 @@ export interface DraftStore {
 
 export function createDraftStore({ keyValueStorage, generateId }: Services, userId: string): DraftStore {
   const storageKey = `minutes-drafts.v${DRAFT_FORMAT_VERSION}.${userId}`;
-  const drafts = createObservable<MinutesDraft[]>(
-    v.parse(storedDraftsSchema, keyValueStorage.getItem(storageKey)),
-  );
-
-  function saveDrafts(newDrafts: MinutesDraft[]): void {
-    if (newDrafts.length === 0) {
-      keyValueStorage.removeItem(storageKey);
-    } else {
-      keyValueStorage.setItem(storageKey, JSON.stringify(newDrafts));
-    }
-    drafts.setValue(newDrafts);
-  }
+  const drafts = createStoredList<MinutesDraft>(keyValueStorage, storageKey, storedDraftSchema);
 
   function listOtherDrafts(meetingId: string): MinutesDraft[] {
     return drafts.getValue().filter((draft) => draft.meetingId !== meetingId);
@@ -71,13 +58,16 @@ export function createDraftStore({ keyValueStorage, generateId }: Services, user
       }
     },
     startDraft: (edit) =>
-      saveDrafts([...listOtherDrafts(edit.meetingId), { ...edit, draftId: generateId(), editNumber: 1 }]),
+      drafts.setValue([
+        ...listOtherDrafts(edit.meetingId),
+        { ...edit, draftId: generateId(), editNumber: 1 },
+      ]),
     updateDraft: (draftId, changes) =>
-      saveDrafts(
+      drafts.setValue(
         drafts.getValue().map((draft) => (draft.draftId === draftId ? { ...draft, ...changes } : draft)),
       ),
-    removeDraft: (meetingId) => saveDrafts(listOtherDrafts(meetingId)),
-    removeAllDrafts: () => saveDrafts([]),
+    removeDraft: (meetingId) => drafts.setValue(listOtherDrafts(meetingId)),
+    removeAllDrafts: () => drafts.setValue([]),
   };
   return store;
 }

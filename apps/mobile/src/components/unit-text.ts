@@ -1,0 +1,19 @@
+import { formatNames, formatRecentDate, type CalendarDate, type Unit } from '@hoa/contract';
+
+export function listResidentNames(unit: { residents: { name: string }[] }): string[] {
+  return unit.residents.map((resident) => resident.name);
+}
+
+/** Shortens a couple with one surname to "Tom and Ana Ortiz". */
+export function formatOwnerNames(ownerNames: string[]): string {
+  const [firstOwner = [], secondOwner = []] = ownerNames.map((name) => name.split(' '));
+  const isCouple = ownerNames.length === 2 && firstOwner.length === 2 && secondOwner.length === 2;
+  if (isCouple && firstOwner[1] === secondOwner[1]) {
+    return `${firstOwner[0]} and ${ownerNames[1]}`;
+  }
+  return formatNames(ownerNames) || 'No owner listed';
+}
+
+export function describeLastPayment({ lastPaidOn }: Unit, today: CalendarDate): string {
+  return lastPaidOn === null ? 'No payments yet' : `Last paid ${formatRecentDate(lastPaidOn, today)}`;
+}
