@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildPage,
+  buildPerson,
   createDevice,
   fillField,
   flushPendingWork,
@@ -18,17 +19,7 @@ const MEMBER = {
   role: 'resident',
   isFounder: false,
 };
-const PERSON = {
-  id: 'resident-2',
-  name: 'Sam Okafor',
-  email: 'sam@example.com',
-  phone: '614-555-0105',
-  unit: { id: UNIT_ID, label: '2B' },
-  member: MEMBER,
-  isFormerMember: false,
-  isInvitable: false,
-  invitedAt: null,
-};
+const PERSON = buildPerson({ name: 'Sam Okafor', phone: '614-555-0105', member: MEMBER });
 const SUMMARY = {
   inviteCode: 'K7MP4XQD',
   joinRequestCount: 1,
@@ -47,7 +38,7 @@ const JOIN_REQUEST = {
   createdAt: '2027-03-09T17:00:00Z',
 };
 
-async function launchAt(routeName, personFields) {
+async function launchWithPerson(routeName, personFields) {
   const device = createDevice({ role: 'board' });
   const { server } = device;
   server.setResponse(endpoints.listPeople, ({ search }) => buildPage(search === '' ? [PERSON] : []));
@@ -60,7 +51,7 @@ async function launchAt(routeName, personFields) {
 
 describe('Members', () => {
   test('opens a person', async () => {
-    await launchAt('Members');
+    await launchWithPerson('Members');
 
     await pressButton(/Sam Okafor/);
 
@@ -68,7 +59,7 @@ describe('Members', () => {
   });
 
   test('says when a search matches nobody', async () => {
-    await launchAt('Members');
+    await launchWithPerson('Members');
 
     await fillField('Name, unit or e-mail', 'Zed');
 
@@ -76,7 +67,7 @@ describe('Members', () => {
   });
 
   test('opens the join requests, which flag an unverified address', async () => {
-    await launchAt('Members');
+    await launchWithPerson('Members');
 
     await pressButton(/1 join request/);
 
@@ -86,7 +77,7 @@ describe('Members', () => {
 
 describe('a person', () => {
   test('is called with one tap', async () => {
-    const { services } = await launchAt('Person');
+    const { services } = await launchWithPerson('Person');
 
     await pressButton(/^Call/);
 
@@ -97,7 +88,7 @@ describe('a person', () => {
     ['resident', 'Promote to the board', 'board'],
     ['board', 'Take off the board', 'resident'],
   ])('with the role %s changes it through "%s"', async (role, buttonName, expectedRole) => {
-    const { server } = await launchAt('Person', { member: { ...MEMBER, role } });
+    const { server } = await launchWithPerson('Person', { member: { ...MEMBER, role } });
     server.setResponse(endpoints.updateMember, MEMBER);
 
     await pressButton(buttonName);
@@ -112,7 +103,7 @@ describe('a person', () => {
     [true, 1],
     [false, 0],
   ])('with isConfirmed=%s is removed %i times', async (isConfirmed, requestCount) => {
-    const { server, services } = await launchAt('Person');
+    const { server, services } = await launchWithPerson('Person');
     server.setResponse(endpoints.removeMember);
     services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
@@ -123,7 +114,7 @@ describe('a person', () => {
   });
 
   test('who is not on the app is invited alone', async () => {
-    const { server } = await launchAt('Person', { member: null, isInvitable: true });
+    const { server } = await launchWithPerson('Person', { member: null, isInvitable: true });
     server.setResponse(endpoints.sendInvitations, { sentCount: 1 });
 
     await pressButton('E-mail an invitation');
@@ -135,7 +126,7 @@ describe('a person', () => {
 
 describe('Invite', () => {
   test('e-mails everyone who is not on the app', async () => {
-    const { server } = await launchAt('Invite');
+    const { server } = await launchWithPerson('Invite');
     server.setResponse(endpoints.sendInvitations, { sentCount: 3 });
 
     await pressButton('E-mail 3 invitations');
@@ -144,7 +135,7 @@ describe('Invite', () => {
   });
 
   test('repeats the same id after a lost response', async () => {
-    const { server } = await launchAt('Invite');
+    const { server } = await launchWithPerson('Invite');
     server.setNetworkError(endpoints.sendInvitations);
     await pressButton('E-mail 3 invitations');
 
@@ -156,7 +147,7 @@ describe('Invite', () => {
   });
 
   test('rotates the code', async () => {
-    const { server } = await launchAt('Invite');
+    const { server } = await launchWithPerson('Invite');
     server.setResponse(endpoints.rotateInviteCode, buildCommunity({ inviteCode: 'ABCD2345' }));
 
     await pressButton(/Get a new code/);
@@ -168,8 +159,8 @@ describe('Invite', () => {
 test.each([
   ['Approve', 'approveJoinRequest'],
   ['Decline', 'declineJoinRequest'],
-])('"%s" takes a join request off the list', async (buttonName, endpointName) => {
-  const { server } = await launchAt('JoinRequests');
+])('"%s" removes a join request from the list', async (buttonName, endpointName) => {
+  const { server } = await launchWithPerson('JoinRequests');
   server.setResponse(endpoints[endpointName], () =>
     server.setResponse(endpoints.listJoinRequests, buildPage([])),
   );

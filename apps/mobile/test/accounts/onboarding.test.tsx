@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildMembership,
   buildSession,
+  chooseOption,
   COMMUNITY_ID,
   createDevice,
   fillField,
@@ -11,7 +12,7 @@ import {
   pressButton,
   UNIT_ID,
 } from '../support';
-import { buildCommunity, chooseOption, createSignedInDevice, openLink, setAccount } from './support';
+import { buildCommunity, createSignedInDevice, openLink, setAccount } from './support';
 
 const JOIN_LINK = { type: 'join', inviteCode: 'K7MP4XQD' };
 const DASHBOARD_CAPTION = 'Maple Court · Unit 4B';
@@ -131,7 +132,7 @@ describe('joining', () => {
     expect(screen.getByLabelText('Community name')).toHaveDisplayValue('Oak Ridge');
   });
 
-  test('an invitation link outlasts signing in by e-mail link', async () => {
+  test('an invitation link survives signing in by e-mail link', async () => {
     const device = createDevice();
     setAccount(device, { memberships: [] });
     device.server.setResponse(endpoints.getInvite, INVITE);

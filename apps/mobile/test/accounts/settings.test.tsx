@@ -3,25 +3,57 @@ import { screen } from '@testing-library/react-native';
 import {
   buildMembership,
   buildSession,
+  chooseOption,
+  createDevice,
   fillField,
+  getCurrentRoute,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   restartApp,
   setOnline,
   UNIT_ID,
 } from '../support';
-import { buildCommunity, chooseOption, createSignedInDevice, setAccount } from './support';
+import { buildCommunity, createSignedInDevice, setAccount } from './support';
 
-async function launchAt(routeName, account) {
+async function launchWithAccount(routeName, account) {
   const device = createSignedInDevice(account);
   device.server.setResponse(endpoints.getCommunity, buildCommunity());
   await launchApp(device, routeName);
   return device;
 }
 
+describe('More', () => {
+  async function openMoreTab(role) {
+    await launchApp(createDevice({ role }), 'Tabs', { screen: 'MoreTab' });
+    await screen.findByRole('heading', { name: 'More' });
+  }
+
+  test.each([
+    ['resident', /^Notices/, 'Notices'],
+    ['resident', /^Settings/, 'Settings'],
+    ['board', /^My home/, 'MyHome'],
+    ['board', 'Meetings', 'Meetings'],
+  ])('for the %s role links %s to %s', async (role, rowName, expectedRouteName) => {
+    await openMoreTab(role);
+
+    await pressButtonAndFlush(rowName);
+
+    expect(getCurrentRoute().name).toBe(expectedRouteName);
+  });
+
+  test("offers a resident none of the board's screens", async () => {
+    await openMoreTab('resident');
+
+    expect(
+      screen.queryAllByRole('button', { name: /^(Meetings|Members|Reports|Activity|Community)/ }),
+    ).toEqual([]);
+  });
+});
+
 describe('Settings', () => {
   test('is reachable without a membership', async () => {
-    await launchAt('JoinOrCreate', { memberships: [] });
+    await launchWithAccount('JoinOrCreate', { memberships: [] });
 
     await pressButton('Settings');
 
@@ -29,7 +61,7 @@ describe('Settings', () => {
   });
 
   test('shows a changed name', async () => {
-    const device = await launchAt('Settings');
+    const device = await launchWithAccount('Settings');
     device.server.setResponse(endpoints.updateMe, (user) => {
       setAccount(device, { user });
       return buildSession(user).user;
@@ -48,7 +80,7 @@ describe('Settings', () => {
       communityName: 'Oak Ridge',
       units: [{ id: 'unit-2', label: '12' }],
     });
-    await launchAt('Settings', { memberships: [buildMembership(), otherMembership] });
+    await launchWithAccount('Settings', { memberships: [buildMembership(), otherMembership] });
 
     await chooseOption(/Oak Ridge/);
 
@@ -60,7 +92,7 @@ describe('Settings', () => {
       { id: UNIT_ID, label: '4B' },
       { id: 'unit-2', label: '7A' },
     ];
-    const device = await launchAt('Settings', { memberships: [buildMembership({ units })] });
+    const device = await launchWithAccount('Settings', { memberships: [buildMembership({ units })] });
     await chooseOption(/Unit 7A/);
 
     await restartApp(device);
@@ -69,7 +101,7 @@ describe('Settings', () => {
   });
 
   test('leaving the only community opens Join or Create', async () => {
-    const device = await launchAt('Settings');
+    const device = await launchWithAccount('Settings');
     device.server.setResponse(endpoints.removeMember, () => setAccount(device, { memberships: [] }));
 
     await pressButton('Leave Maple Court');
@@ -80,7 +112,7 @@ describe('Settings', () => {
 
 describe('changing the password', () => {
   test('sends the current and the new one', async () => {
-    const { server } = await launchAt('ChangePassword');
+    const { server } = await launchWithAccount('ChangePassword');
     server.setResponse(endpoints.setPassword);
     await fillField('Current password', 'maple-court');
     await fillField('New password', 'a new password');
@@ -94,7 +126,7 @@ describe('changing the password', () => {
   });
 
   test('takes an e-mailed code instead of a forgotten one', async () => {
-    const device = await launchAt('ChangePassword');
+    const device = await launchWithAccount('ChangePassword');
     device.server.setResponse(endpoints.requestSignInLink);
     device.server.setResponse(endpoints.verifySignInLink, buildSession());
     await pressButton('I forgot my password');
@@ -110,7 +142,7 @@ describe('changing the password', () => {
 
 describe('deleting the account', () => {
   test('returns to Sign in', async () => {
-    const { server } = await launchAt('DeleteAccount');
+    const { server } = await launchWithAccount('DeleteAccount');
     server.setResponse(endpoints.deleteAccount);
 
     await pressButton('Delete my account');
@@ -119,7 +151,7 @@ describe('deleting the account', () => {
   });
 
   test("shows the server's refusal", async () => {
-    const { server } = await launchAt('DeleteAccount');
+    const { server } = await launchWithAccount('DeleteAccount');
     server.setError(endpoints.deleteAccount, 409, { message: 'Promote someone else to the board first.' });
 
     await pressButton('Delete my account');
@@ -128,7 +160,7 @@ describe('deleting the account', () => {
   });
 
   test('is disabled offline', async () => {
-    const device = await launchAt('DeleteAccount');
+    const device = await launchWithAccount('DeleteAccount');
 
     await setOnline(device, false);
 
@@ -140,14 +172,14 @@ describe('Community', () => {
   const boardAccount = { memberships: [buildMembership({ role: 'board' })] };
 
   test('shows the billing settings in their rows', async () => {
-    await launchAt('Community', boardAccount);
+    await launchWithAccount('Community', boardAccount);
 
     expect(await screen.findByRole('button', { name: /Monthly on the 1st/ })).toBeVisible();
     expect(screen.getByRole('button', { name: /\$25.00 after 15 grace days/ })).toBeVisible();
   });
 
   test('saves an edited mailing address', async () => {
-    const { server } = await launchAt('Community', boardAccount);
+    const { server } = await launchWithAccount('Community', boardAccount);
     server.setResponse(endpoints.updateCommunity, buildCommunity());
     await pressButton(/Mailing address/);
     await fillField('Mailing address', 'PO Box 4127');

@@ -1,5 +1,5 @@
 import { endpoints, getAppSchemeUrl } from '@hoa/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import {
   buildMembership,
   buildSession,
@@ -39,10 +39,6 @@ export function buildCommunity(fields) {
 
 export function openLink({ services }, link) {
   return act(() => services.links.setOpenedUrl(getAppSchemeUrl(link)));
-}
-
-export async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function submitSignIn() {

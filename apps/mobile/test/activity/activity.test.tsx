@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createNetworkError } from '../../src/api/errors';
 import {
   buildPage,
@@ -9,6 +9,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  selectTab,
   setOnline,
 } from '../support';
 
@@ -56,7 +57,7 @@ describe('Activity', () => {
   test('says when the chosen category has no events', async () => {
     await openActivity([buildAuditEvent()]);
 
-    await fireEvent.press(screen.getByRole('tab', { name: 'Documents' }));
+    await selectTab('Documents');
 
     expect(await screen.findByText('No changes to documents yet.')).toBeOnTheScreen();
   });
@@ -90,7 +91,7 @@ describe('Export', () => {
     });
   });
 
-  test('shows an error instead of the share sheet when the download is cut off', async () => {
+  test('shows an error instead of the share sheet when the download fails', async () => {
     const { services } = await openExport();
     services.fileTransfer.downloadFile.mockRejectedValue(createNetworkError());
 

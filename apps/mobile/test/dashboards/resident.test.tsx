@@ -1,12 +1,22 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAnnouncement } from '../announcements/builders';
 import { buildDocument } from '../documents/support';
 import { buildEvent } from '../events/support';
 import { buildRequest, submitRequest } from '../requests/support';
-import { createDevice, launchApp, pressButton, restartApp, setOnline, TODAY, UNIT_ID } from '../support';
+import {
+  createDevice,
+  getCurrentRoute,
+  launchApp,
+  pressButton,
+  restartApp,
+  selectTab,
+  setOnline,
+  TODAY,
+  UNIT_ID,
+} from '../support';
 import { buildNotice } from '../violations/builders';
-import { buildBalance, getCurrentRoute } from './support';
+import { buildBalance } from './support';
 
 const EMPTY_MESSAGE = 'Nothing needs your attention.';
 
@@ -86,7 +96,7 @@ describe('Home', () => {
     const otherBalance = buildBalance({ unitId: 'unit-2', unitLabel: '7A', balanceCents: 42500 });
     await launchWithDashboard({ balances: [buildBalance(), otherBalance] });
 
-    await fireEvent.press(await screen.findByRole('tab', { name: 'Unit 7A' }));
+    await selectTab('Unit 7A');
 
     expect(await screen.findByRole('button', { name: 'Pay $425.00' })).toBeVisible();
     expect(screen.getByText('Maple Court · Unit 7A')).toBeVisible();

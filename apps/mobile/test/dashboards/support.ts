@@ -1,10 +1,4 @@
-import { navigationRef } from '../../src/navigation/stack';
 import { TODAY, UNIT_ID } from '../support';
-
-export function getCurrentRoute() {
-  const { name, params } = navigationRef.getCurrentRoute();
-  return { name, params };
-}
 
 export function buildBalance(fields = {}) {
   return {

@@ -4,25 +4,22 @@ import { createDownloadError } from '../../src/components/files/transfer-errors'
 import {
   buildPage,
   buildSession,
+  chooseMenuAction,
+  chooseOption,
   fillField,
   flushPendingWork,
   launchApp,
   openScreen,
   pressButton,
+  pressButtonAndFlush,
   setOnline,
 } from '../support';
-import { chooseMenuAction } from '../support/menus';
 import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from './support';
 
 async function openDocument(role, fields) {
   const device = createDeviceWithDocument(role, fields);
   await launchApp(device, 'Document', { documentId: DOCUMENT_ID });
   return device;
-}
-
-async function pressAndWait(name) {
-  await pressButton(name);
-  await flushPendingWork();
 }
 
 test("lists a document with its type, size and date in the community's time zone", async () => {
@@ -42,7 +39,7 @@ test('opens a category from its card', async () => {
   const device = createDeviceWithDocument('resident');
   await launchApp(device, 'Documents');
 
-  await pressAndWait(/Bylaws/);
+  await pressButtonAndFlush(/Bylaws/);
 
   expect(device.server.getRequests(endpoints.listDocuments).at(-1)).toMatchObject({ category: 'bylaws' });
 });
@@ -65,7 +62,7 @@ test.each([
 ])('%s passes the download to %s under its title', async (buttonName, methodName) => {
   const { services } = await openDocument('resident');
 
-  await pressAndWait(buttonName);
+  await pressButtonAndFlush(buttonName);
 
   expect(services.fileTransfer[methodName]).toHaveBeenCalledWith({
     uri: services.apiUrl + buildDocument().url,
@@ -78,24 +75,24 @@ test('downloads again with a refreshed token after a 401', async () => {
   server.setResponse(endpoints.refreshSession, { ...buildSession(), accessToken: 'refreshed' });
   services.fileTransfer.downloadFile.mockRejectedValueOnce(createDownloadError(401));
 
-  await pressAndWait('Open');
+  await pressButtonAndFlush('Open');
 
   expect(services.fileTransfer.downloadFile).toHaveBeenLastCalledWith(expect.anything(), 'refreshed');
 });
 
 test('reopens an earlier download offline', async () => {
   const device = await openDocument('resident');
-  await pressAndWait('Open');
+  await pressButtonAndFlush('Open');
   await setOnline(device, false);
 
-  await pressAndWait('Open');
+  await pressButtonAndFlush('Open');
 
   expect(device.services.fileTransfer.previewFile).toHaveBeenCalledTimes(2);
 });
 
 test('does not reopen an earlier download that the server now refuses', async () => {
   const { services } = await openDocument('resident');
-  await pressAndWait('Open');
+  await pressButtonAndFlush('Open');
   services.fileTransfer.downloadFile.mockRejectedValue(createDownloadError(404));
 
   await pressButton('Open');
@@ -123,10 +120,10 @@ test('saves the edited title, category and visibility', async () => {
   server.setResponse(endpoints.updateDocument, buildDocument());
   await openScreen('EditDocument', { documentId: DOCUMENT_ID });
   await fillField('Title', 'Old pool rules');
-  await fireEvent.press(screen.getByRole('radio', { name: 'Other' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Board only' }));
+  await chooseOption('Other');
+  await chooseOption('Board only');
 
-  await pressAndWait('Save changes');
+  await pressButtonAndFlush('Save changes');
 
   expect(server.getRequests(endpoints.updateDocument)).toMatchObject([
     { title: 'Old pool rules', category: 'other', visibility: 'board' },
@@ -138,7 +135,7 @@ test.each([
   [false, 0],
 ])('with the confirmation answered %s, sends %i delete requests', async (isConfirmed, requestCount) => {
   const { server, services } = await openDocument('board');
-  server.setResponse(endpoints.deleteDocument, undefined);
+  server.setResponse(endpoints.deleteDocument);
   services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
   await chooseMenuAction('Manage document', 'Delete document');

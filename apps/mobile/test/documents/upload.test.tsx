@@ -1,13 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/stack';
 import {
   buildPage,
+  chooseOption,
   fillField,
   flushPendingWork,
   launchApp,
   openScreen,
   pressButton,
+  pressButtonAndFlush,
   setOnline,
 } from '../support';
 import { buildDocument, createDeviceWithDocument } from './support';
@@ -24,19 +26,13 @@ async function openUploadForm() {
 
 async function pickFile({ services }, fields = {}) {
   services.documentPicker.pickDocument.mockResolvedValue({ ...PICKED_FILE, ...fields });
-  await pressButton(/^File,/);
-  await flushPendingWork();
-}
-
-async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
+  await pressButtonAndFlush(/^File,/);
 }
 
 async function uploadToFinancial(device, fileFields) {
   await pickFile(device, fileFields);
   await chooseOption('Financial');
-  await pressButton('Upload');
-  await flushPendingWork();
+  await pressButtonAndFlush('Upload');
 }
 
 test('uploads to Financial as board-only, titled after the file', async () => {
@@ -95,7 +91,7 @@ test('refuses a file over 25 MB before sending it', async () => {
 
 test('shows the progress of a running upload in the list', async () => {
   const device = await openUploadForm();
-  device.server.setResponse(endpoints.uploadDocument, () => new Promise(() => undefined));
+  device.server.setNoResponse(endpoints.uploadDocument);
 
   await uploadToFinancial(device);
 
@@ -107,7 +103,7 @@ test('shows the progress of a running upload in the list', async () => {
 test('lists a finished upload without waiting for a refresh', async () => {
   const device = await openUploadForm();
   await flushPendingWork();
-  device.server.setResponse(endpoints.listDocuments, () => new Promise(() => undefined));
+  device.server.setNoResponse(endpoints.listDocuments);
 
   await uploadToFinancial(device);
 

@@ -1,9 +1,7 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { flushPendingWork, pressButton, setOnline } from '../support';
+import { screen } from '@testing-library/react-native';
+import { flushPendingWork, pressButton, selectTab, setOnline } from '../support';
 import { buildEvent, EVENT_ID, launchWithEvent } from './support';
-
-const waitForever = () => new Promise(() => undefined);
 
 test.each([
   ['2027-03-13T17:00:00.000Z', 'Sat 9:00 AM to noon · Clubhouse'],
@@ -18,14 +16,14 @@ test.each([
 test('switches to past events', async () => {
   await launchWithEvent('resident', 'EventsTab');
 
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+  await selectTab('Past');
 
   expect(await screen.findByText('No past events.')).toBeOnTheScreen();
 });
 
 test.each(['EventsTab', 'Event'])('%s shows a yes before the server responds', async (routeName) => {
   const { server } = await launchWithEvent('resident', routeName, { attendeeCount: 17, capacity: 30 });
-  server.setResponse(endpoints.setRsvp, waitForever);
+  server.setNoResponse(endpoints.setRsvp);
   await flushPendingWork();
 
   await pressButton("I'll go");
@@ -34,11 +32,11 @@ test.each(['EventsTab', 'Event'])('%s shows a yes before the server responds', a
   expect(screen.getByText('18 of 30 going')).toBeOnTheScreen();
 });
 
-test('takes a yes back when the event has filled meanwhile', async () => {
+test('undoes a yes when the event has filled meanwhile', async () => {
   const { server } = await launchWithEvent('resident', 'EventsTab');
   await flushPendingWork();
   server.setError(endpoints.setRsvp, 409, { code: 'event_full', message: 'Event full' });
-  server.setResponse(endpoints.listEvents, waitForever);
+  server.setNoResponse(endpoints.listEvents);
 
   await pressButton("I'll go");
 

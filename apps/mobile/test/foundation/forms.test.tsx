@@ -9,6 +9,7 @@ import {
   launchApp,
   openScreen,
   pressButton,
+  pressButtonAndFlush,
   TODAY,
   UNIT_ID,
 } from '../support';
@@ -58,7 +59,7 @@ test("shows the server's field error", async () => {
 
 test('ignores a second tap while submitting', async () => {
   const { server } = await openChargeForm();
-  server.setResponse(endpoints.createCharge, () => new Promise(() => undefined));
+  server.setNoResponse(endpoints.createCharge);
   await pressButton('Post charge');
 
   await pressButton('Post charge');
@@ -96,8 +97,7 @@ describe('a form that is closed while it submits', () => {
     const { server } = await openChargeForm();
     const response = createDeferred();
     server.setResponse(endpoints.createCharge, () => response.promise);
-    await pressButton('Post charge');
-    await flushPendingWork();
+    await pressButtonAndFlush('Post charge');
     await pressButton('Cancel');
     return response;
   }

@@ -24,7 +24,7 @@ async function launchWithCachedUnits() {
 
 test('shows a skeleton during the first load', async () => {
   const device = createDevice({ role: 'board' });
-  device.server.setResponse(endpoints.listUnits, () => new Promise(() => undefined));
+  device.server.setNoResponse(endpoints.listUnits);
 
   await launchApp(device, ...UNITS_TAB);
 

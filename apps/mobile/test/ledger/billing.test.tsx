@@ -1,14 +1,17 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildUnit,
   buildUnitPage,
+  chooseOption,
   createDevice,
   fillField,
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   TODAY,
+  toggleCheckbox,
   UNIT_ID,
 } from '../support';
 
@@ -43,10 +46,6 @@ async function openAssessment() {
   await fillField('What is it for?', 'Roof assessment');
   await fillField('Amount for each unit', '500');
   return device;
-}
-
-async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 test('shows the amounts and months of a new period before saving', async () => {
@@ -85,7 +84,7 @@ test('previews the total of a bulk charge', async () => {
 test('charges only the chosen units', async () => {
   const { server } = await openAssessment();
   await chooseOption('Let me choose');
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Unit 4B/ }));
+  await toggleCheckbox(/Unit 4B/);
   await pressButton('Review the total');
 
   await pressButton('Charge 1 unit');
@@ -96,12 +95,23 @@ test('charges only the chosen units', async () => {
   ]);
 });
 
+test('loads the next page of units to choose from', async () => {
+  const { server } = await openAssessment();
+  const firstPage = { ...buildUnitPage([buildUnit()]), nextCursor: 'second' };
+  const secondPage = buildUnitPage([buildUnit({ id: 'unit-2', label: '7A' })]);
+  server.setResponse(endpoints.listUnits, ({ cursor }) => (cursor ? secondPage : firstPage));
+  await chooseOption('Let me choose');
+
+  await pressButton('Show more units');
+
+  expect(await screen.findByRole('checkbox', { name: /Unit 7A/ })).toBeVisible();
+});
+
 test('repeats the same id after a lost response', async () => {
   const { server } = await openAssessment();
   server.setNetworkError(endpoints.createBulkCharge);
   await pressButton('Review the total');
-  await pressButton('Charge 40 units');
-  await flushPendingWork();
+  await pressButtonAndFlush('Charge 40 units');
 
   await pressButton('Charge 40 units');
 
@@ -110,7 +120,7 @@ test('repeats the same id after a lost response', async () => {
   expect(secondRequest.id).toBe(firstRequest.id);
 });
 
-test('closes without a question after saving', async () => {
+test('closes without a discard confirmation after saving', async () => {
   const { services } = await openAssessment();
   await pressButton('Review the total');
 

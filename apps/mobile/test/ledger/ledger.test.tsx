@@ -1,14 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/stack';
 import {
   buildLedger,
   buildLedgerEntry,
   createDevice,
   fillField,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   UNIT_ID,
 } from '../support';
 
@@ -60,7 +61,25 @@ test.each([
   await pressButton(label);
 
   await flushPendingWork();
-  expect(navigationRef.getCurrentRoute().name).toBe(routeName);
+  expect(getCurrentRoute().name).toBe(routeName);
+});
+
+describe("a resident's Dues tab", () => {
+  test('opens Pay for the selected unit', async () => {
+    const device = createDevice({ role: 'resident' });
+    device.server.setResponse(endpoints.getLedger, buildLedger({ balanceCents: 20000 }));
+    await launchApp(device, 'Tabs', { screen: 'MyDuesTab' });
+
+    await pressButtonAndFlush('Pay');
+
+    expect(getCurrentRoute()).toEqual({ name: 'Pay', params: { unitId: UNIT_ID } });
+  });
+
+  test('offers to join when no unit is linked', async () => {
+    await launchApp(createDevice({ role: 'resident', units: [] }), 'Tabs', { screen: 'MyDuesTab' });
+
+    expect(await screen.findByRole('button', { name: 'Enter an invite code' })).toBeVisible();
+  });
 });
 
 test('replaces Pay with a note while a bank payment is processing', async () => {

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildLedger,
   buildLedgerEntry,
@@ -11,6 +11,8 @@ import {
   launchApp,
   pickDate,
   pressButton,
+  pressButtonAndFlush,
+  toggleCheckbox,
   UNIT_ID,
 } from '../support';
 
@@ -42,23 +44,29 @@ async function openForm(routeName, params, device = createDevice({ role: 'board'
   return server;
 }
 
-async function savePayment() {
-  await pressButton('Save payment');
-  await flushPendingWork();
+async function recordChecks(rowNames) {
+  for (const rowName of rowNames) {
+    await pressButton(rowName);
+    await pressButtonAndFlush('Save payment');
+  }
 }
 
 test('records each check of a batch in two taps, with the proposed amount', async () => {
   const server = await openForm('RecordPayment');
 
-  for (const label of [/4B/, /7A/]) {
-    await pressButton(label);
-    await savePayment();
-  }
+  await recordChecks([/4B/, /7A/]);
 
   expect(server.getRequests(endpoints.recordOfflinePayment)).toMatchObject([
     { unitId: UNIT_ID, amountCents: 25000, paymentMethod: 'check' },
     { unitId: 'unit-2', amountCents: 25000, paymentMethod: 'check' },
   ]);
+});
+
+test('totals the checks of a batch', async () => {
+  await openForm('RecordPayment');
+
+  await recordChecks([/4B/, /7A/]);
+
   expect(screen.getByText('2 payments recorded · $500.00')).toBeVisible();
 });
 
@@ -67,10 +75,10 @@ test('carries only the date received over to the next check', async () => {
   await pressButton(/4B/);
   await fillField('Check number', '1042');
   await pickDate('Date received', new Date(2027, 2, 5));
-  await savePayment();
+  await pressButtonAndFlush('Save payment');
 
   await pressButton(/7A/);
-  await savePayment();
+  await pressButtonAndFlush('Save payment');
 
   const [firstRequest, secondRequest] = server.getRequests(endpoints.recordOfflinePayment);
   expect(secondRequest).toMatchObject({ receivedOn: '2027-03-05', checkNumber: null });
@@ -101,9 +109,9 @@ test('shows what a short check leaves unpaid', async () => {
 test('sends the charges that the user chose to pay first', async () => {
   const server = await openForm('RecordPayment', { unitId: UNIT_ID });
   await pressButton('Choose');
-  await fireEvent.press(screen.getByRole('checkbox', { name: /Fine/ }));
+  await toggleCheckbox(/Fine/);
 
-  await savePayment();
+  await pressButtonAndFlush('Save payment');
 
   expect(server.getRequests(endpoints.recordOfflinePayment)).toMatchObject([{ chargeIds: [FINE.id] }]);
 });
@@ -112,7 +120,7 @@ test('says that a timely check removed a late fee', async () => {
   const server = await openForm('RecordPayment', { unitId: UNIT_ID });
   server.setResponse(endpoints.recordOfflinePayment, buildLedgerEntry({ voidedLateFeeCents: 2500 }));
 
-  await savePayment();
+  await pressButtonAndFlush('Save payment');
 
   expect(screen.getByText(/It arrived on time, so \$25\.00 in late fees came off\./)).toBeVisible();
 });

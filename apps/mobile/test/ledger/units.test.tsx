@@ -1,14 +1,17 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/stack';
+import { screen } from '@testing-library/react-native';
 import {
   buildUnit,
   buildUnitPage,
+  chooseOption,
   createDevice,
   fillField,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
+  selectTab,
   UNIT_ID,
 } from '../support';
 
@@ -42,14 +45,9 @@ async function openUnitScreen(routeName, params, unitFields) {
   return device;
 }
 
-async function submitForm(label) {
-  await pressButton(label);
-  await flushPendingWork();
-}
-
 async function openUnitList(text) {
   const device = await openUnitScreen('AddUnits');
-  await fireEvent.press(await screen.findByRole('tab', { name: 'A list' }));
+  await selectTab('A list');
   await fillField('Units', text);
   return device;
 }
@@ -65,7 +63,7 @@ test('adds one unit', async () => {
   await fillField('Unit number or address', '7A');
   await fillField('Dues', '175');
 
-  await submitForm('Add unit');
+  await pressButtonAndFlush('Add unit');
 
   expect(server.getRequests(endpoints.createUnit)).toMatchObject([{ label: '7A', duesCents: 17500 }]);
 });
@@ -74,7 +72,7 @@ test('gives the default dues to listed units without their own', async () => {
   const { server } = await openUnitList('1A\n\n1B $175');
   await fillField('Dues for each', '200');
 
-  await submitForm('Add these units');
+  await pressButtonAndFlush('Add these units');
 
   expect(server.getRequests(endpoints.createUnits)).toMatchObject([
     {
@@ -92,7 +90,7 @@ test.each([
 ])('refuses the list %j with %j', async (text, expectedMessage) => {
   await openUnitList(text);
 
-  await submitForm('Add these units');
+  await pressButtonAndFlush('Add these units');
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
@@ -102,7 +100,7 @@ test('shows which listed unit already exists', async () => {
   const message = 'Unit 4B is already on the list.';
   server.setError(endpoints.createUnits, 409, { message, fieldErrors: { label: message } });
 
-  await submitForm('Add these units');
+  await pressButtonAndFlush('Add these units');
 
   expect(screen.getByText(message)).toBeVisible();
 });
@@ -125,7 +123,7 @@ test("opens a former owner's ledger", async () => {
   await pressButton(/Ruth Adler.*owes \$50\.00/);
 
   await flushPendingWork();
-  expect(navigationRef.getCurrentRoute()).toMatchObject({
+  expect(getCurrentRoute()).toMatchObject({
     name: 'Ledger',
     params: { ownershipId: seller.id },
   });
@@ -135,7 +133,7 @@ test("changes a unit's dues", async () => {
   const { server } = await openUnitScreen('UnitEditor', { unitId: UNIT_ID });
   await fillField('Dues', '210');
 
-  await submitForm('Save');
+  await pressButtonAndFlush('Save');
 
   expect(server.getRequests(endpoints.updateUnit)).toMatchObject([{ label: '4B', duesCents: 21000 }]);
 });
@@ -147,7 +145,7 @@ test.each([
   const { server } = await openUnitScreen('ResidentEditor', { unitId: UNIT_ID, residentId });
   await fillField('Name', 'Walt Boyd');
 
-  await submitForm('Save');
+  await pressButtonAndFlush('Save');
 
   expect(server.getRequests(endpoints[endpointName])).toMatchObject([{ name: 'Walt Boyd', email: null }]);
 });
@@ -162,16 +160,16 @@ test.each([
   });
   services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-  await submitForm('Remove from this unit');
+  await pressButtonAndFlush('Remove from this unit');
 
   expect(server.getRequests(endpoints.deleteResident)).toHaveLength(expectedCount);
 });
 
 test('links the chosen unit', async () => {
   const { server } = await openUnitScreen('LinkUnit');
-  await fireEvent.press(await screen.findByRole('radio', { name: /Unit 4B/ }));
+  await chooseOption(/Unit 4B/);
 
-  await submitForm('Link Unit 4B');
+  await pressButtonAndFlush('Link Unit 4B');
 
   expect(server.getRequests(endpoints.linkMyUnit)).toMatchObject([{ unitId: UNIT_ID }]);
 });

@@ -1,35 +1,33 @@
 import { endpoints, parseCalendarDate } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/stack';
-import { buildPage, fillField, flushPendingWork, pickDate, pressButton, setOnline } from '../support';
-import { chooseMenuAction } from '../support/menus';
-import { buildAgendaItem, buildMeeting, launchWithMeeting, MEETING_ID, openTab } from './support';
+import { screen } from '@testing-library/react-native';
+import {
+  buildPage,
+  buildPerson,
+  chooseMenuAction,
+  chooseOption,
+  fillField,
+  flushPendingWork,
+  getCurrentRoute,
+  pickDate,
+  pressButton,
+  pressButtonAndFlush,
+  selectTab,
+  setOnline,
+  setSwitch,
+  toggleCheckbox,
+} from '../support';
+import { buildAgendaItem, buildMeeting, launchWithMeeting, MEETING_ID } from './support';
 
 const MOTION = { id: 'motion-1', text: 'Renew the contract', result: 'passed', isConfidential: false };
-const PERSON = {
-  id: 'person-1',
-  name: 'Sam Okafor',
-  email: null,
-  phone: null,
-  unit: { id: 'unit-1', label: '2B' },
-  member: null,
-  isFormerMember: false,
-  isInvitable: false,
-  invitedAt: null,
-};
-
-async function getSettledRequests(server, endpoint) {
-  await flushPendingWork();
-  return server.getRequests(endpoint);
-}
 
 async function openAttendance() {
   const { server } = await launchWithMeeting('Meeting');
-  server.setResponse(endpoints.listPeople, ({ search }) => buildPage(search === '' ? [PERSON] : []));
-  server.setResponse(endpoints.setAttendance, () => new Promise(() => undefined));
-  await openTab('Present');
-  await pressButton('Add people');
-  await flushPendingWork();
+  server.setResponse(endpoints.listPeople, ({ search }) =>
+    buildPage(search === '' ? [buildPerson({ name: 'Sam Okafor' })] : []),
+  );
+  server.setNoResponse(endpoints.setAttendance);
+  await selectTab('Present');
+  await pressButtonAndFlush('Add people');
   return server;
 }
 
@@ -47,26 +45,24 @@ test("creates a meeting in the community's time zone and shows its agenda", asyn
 
 test('keeps the date when the location changes', async () => {
   const { server } = await launchWithMeeting('Meeting', { date: '2027-04-01T00:30:00.000Z' });
-  server.setResponse(endpoints.updateMeeting, undefined);
+  server.setResponse(endpoints.updateMeeting);
   await chooseMenuAction('Manage meeting', 'Change date or place');
   await fillField('Where is it?', 'Library');
 
-  await pressButton('Save changes');
+  await pressButtonAndFlush('Save changes');
 
-  expect(await getSettledRequests(server, endpoints.updateMeeting)).toMatchObject([
+  expect(server.getRequests(endpoints.updateMeeting)).toMatchObject([
     { date: '2027-04-01T00:30:00.000Z', location: 'Library' },
   ]);
 });
 
 test('deletes a meeting', async () => {
   const { server } = await launchWithMeeting('Meeting');
-  server.setResponse(endpoints.deleteMeeting, undefined);
+  server.setResponse(endpoints.deleteMeeting);
 
   await chooseMenuAction('Manage meeting', 'Delete meeting');
 
-  expect(await getSettledRequests(server, endpoints.deleteMeeting)).toMatchObject([
-    { meetingId: MEETING_ID },
-  ]);
+  expect(server.getRequests(endpoints.deleteMeeting)).toMatchObject([{ meetingId: MEETING_ID }]);
 });
 
 test.each([
@@ -80,13 +76,13 @@ test.each([
 
   await pressButton(/^Topic/);
 
-  expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
+  expect(getCurrentRoute()).toMatchObject({ name, params });
 });
 
 test('shows the refreshed agenda', async () => {
   const { server } = await launchWithMeeting('Meeting');
   await screen.findByText('Nothing on the agenda.');
-  server.setResponse(endpoints.refreshAgenda, undefined);
+  server.setResponse(endpoints.refreshAgenda);
   server.setResponse(endpoints.getMeeting, buildMeeting({ agendaItems: [buildAgendaItem()] }));
 
   await pressButton('Refresh');
@@ -99,11 +95,11 @@ test('adds a confidential custom item', async () => {
   server.setResponse(endpoints.createAgendaItem, buildAgendaItem());
   await pressButton('Add an item');
   await fillField('What is it about?', 'Lawsuit');
-  await fireEvent(screen.getByRole('switch', { name: 'Confidential' }), 'valueChange', true);
+  await setSwitch('Confidential', true);
 
-  await pressButton('Add to the agenda');
+  await pressButtonAndFlush('Add to the agenda');
 
-  expect(await getSettledRequests(server, endpoints.createAgendaItem)).toMatchObject([
+  expect(server.getRequests(endpoints.createAgendaItem)).toMatchObject([
     { summary: 'Lawsuit', isConfidential: true },
   ]);
 });
@@ -113,13 +109,13 @@ test.each([
   ['a title longer than a custom item may have', 'Fence '.repeat(50).trim()],
 ])('sends only the note of a generated item with %s', async (_description, summary) => {
   const { server } = await launchWithMeeting('Meeting', { agendaItems: [buildAgendaItem({ summary })] });
-  server.setResponse(endpoints.updateAgendaItem, undefined);
+  server.setResponse(endpoints.updateAgendaItem);
   await pressButton(`Note on ${summary}`);
   await fillField('Note', 'Get a quote');
 
-  await pressButton('Save');
+  await pressButtonAndFlush('Save');
 
-  expect(await getSettledRequests(server, endpoints.updateAgendaItem)).toEqual([
+  expect(server.getRequests(endpoints.updateAgendaItem)).toEqual([
     { communityId: expect.any(String), meetingId: MEETING_ID, agendaItemId: 'item-1', note: 'Get a quote' },
   ]);
 });
@@ -135,22 +131,22 @@ test('asks for the result of a motion', async () => {
 
 test('changes the result of a motion', async () => {
   const { server } = await launchWithMeeting('Meeting', { motions: [MOTION] });
-  server.setResponse(endpoints.updateMotion, undefined);
-  await openTab('Motions 1');
+  server.setResponse(endpoints.updateMotion);
+  await selectTab('Motions 1');
   await pressButton(/^Renew the contract/);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Tabled' }));
+  await chooseOption('Tabled');
 
-  await pressButton('Save motion');
+  await pressButtonAndFlush('Save motion');
 
-  expect(await getSettledRequests(server, endpoints.updateMotion)).toMatchObject([
+  expect(server.getRequests(endpoints.updateMotion)).toMatchObject([
     { motionId: 'motion-1', result: 'tabled' },
   ]);
 });
 
-test('marks a member present before the server answers', async () => {
+test('marks a member present before the server responds', async () => {
   await openAttendance();
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Sam Okafor/ }));
+  await toggleCheckbox(/Sam Okafor/);
 
   expect(await screen.findByRole('checkbox', { name: /Sam Okafor/, checked: true })).toBeOnTheScreen();
 });
@@ -160,7 +156,7 @@ test('unmarks a member when the request fails', async () => {
   server.setNetworkError(endpoints.setAttendance);
   server.setNetworkError(endpoints.getMeeting);
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Sam Okafor/ }));
+  await toggleCheckbox(/Sam Okafor/);
 
   await flushPendingWork();
   expect(screen.getByRole('checkbox', { name: /Sam Okafor/ })).not.toBeChecked();
@@ -170,7 +166,7 @@ test('marks a typed name present', async () => {
   const server = await openAttendance();
   await fillField("Search, or type a guest's name", 'Pat Lee');
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: /Pat Lee/ }));
+  await toggleCheckbox(/Pat Lee/);
 
   expect(server.getRequests(endpoints.setAttendance)).toMatchObject([{ name: 'Pat Lee', isPresent: true }]);
 });
@@ -187,11 +183,9 @@ test('publishes the version that was previewed', async () => {
   const { server } = await launchWithMeeting('MinutesPreview');
   server.setResponse(endpoints.publishMeeting, { documentId: 'document-1' });
 
-  await pressButton('Publish to residents');
+  await pressButtonAndFlush('Publish to residents');
 
-  expect(await getSettledRequests(server, endpoints.publishMeeting)).toMatchObject([
-    { previewHash: 'hash-1' },
-  ]);
+  expect(server.getRequests(endpoints.publishMeeting)).toMatchObject([{ previewHash: 'hash-1' }]);
 });
 
 test('disables publishing offline', async () => {
@@ -207,7 +201,7 @@ test.each(['Agenda', 'Minutes', 'Motions 1', 'Present 1'])('%s is read-only once
   const content = { agendaItems: [buildAgendaItem()], motions: [MOTION], attendees: ['Sam Okafor'] };
   await launchWithMeeting('Meeting', { ...content, status: 'published', documentId: 'document-1' });
 
-  await openTab(name);
+  await selectTab(name);
 
   expect(screen.queryAllByRole('button', { name: /^(Add|Refresh|Note on|Remove|Renew|Manage)/ })).toEqual([]);
   expect(screen.queryByLabelText('What was discussed?')).toBeNull();

@@ -9,9 +9,10 @@ import {
   openScreen,
   pressButton,
   restartApp,
+  selectTab,
   setOnline,
 } from '../support';
-import { buildMeeting, launchWithMeeting, MEETING_ID, openTab } from './support';
+import { buildMeeting, launchWithMeeting, MEETING_ID } from './support';
 
 const FIELD_LABEL = 'What was discussed?';
 const RETRY_DELAY_MS = 5000;
@@ -28,7 +29,7 @@ async function openEditor(fields) {
   const device = await launchWithMeeting('Meetings', fields);
   acceptSaves(device);
   await pressButton(/March board meeting/);
-  await openTab('Minutes');
+  await selectTab('Minutes');
   await flushPendingWork();
   return device;
 }
@@ -63,6 +64,13 @@ test('saves once when typing pauses', async () => {
   await typeAndPause('Called to order');
 
   expect(getSaves(device)).toMatchObject([{ text: 'Called to order', baseRevision: 3 }]);
+});
+
+test('shows the text as saved once the server confirms it', async () => {
+  await openEditor();
+
+  await typeAndPause('Called to order');
+
   expect(screen.getByText(/ · Saved$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Called to order');
 });
@@ -121,7 +129,7 @@ test('shows unsent text after a restart', async () => {
 
   await restartApp(device, 'Meeting', { meetingId: MEETING_ID });
 
-  await openTab('Minutes');
+  await selectTab('Minutes');
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('Typed offline');
 });
 

@@ -1,5 +1,4 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { buildPage, createDevice, launchApp } from '../support';
 
 export const MEETING_ID = '00000000-0000-4000-8000-0000000000d1';
@@ -51,8 +50,4 @@ export async function launchWithMeeting(routeName, fields = {}) {
   });
   await launchApp(device, routeName, { meetingId: MEETING_ID });
   return device;
-}
-
-export async function openTab(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
 }

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildLedgerEntry,
   buildPage,
@@ -9,17 +9,13 @@ import {
   OWNERSHIP_ID,
   pickDate,
   pressButton,
+  selectTab,
   setOnline,
   TODAY,
   UNIT_ID,
 } from '../support';
 
 const ACCOUNT = { unitId: UNIT_ID, unitLabel: '4B', ownerNames: ['Dana Reyes'] };
-
-async function selectTab(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
-  await flushPendingWork();
-}
 
 describe('Reports', () => {
   const AMOUNTS = {

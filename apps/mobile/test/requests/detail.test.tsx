@@ -1,7 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { fillField, flushPendingWork, launchApp, pressButton, restartApp, setOnline } from '../support';
-import { chooseMenuAction } from '../support/menus';
+import {
+  chooseMenuAction,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  pressButtonAndFlush,
+  restartApp,
+  setOnline,
+} from '../support';
 import {
   buildPhoto,
   buildRequest,
@@ -22,11 +30,6 @@ async function openRequest(role, fields = {}) {
   await launchApp(device, 'Request', { requestId: REQUEST_ID });
   await flushPendingWork();
   return device;
-}
-
-async function selectMenuAction(name) {
-  await chooseMenuAction('Request options', name);
-  await flushPendingWork();
 }
 
 test('shows each status change with its time, author and contractor', async () => {
@@ -87,14 +90,14 @@ test.each([
   const { services, requests } = await openRequest('resident');
   services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-  await selectMenuAction('Withdraw request');
+  await chooseMenuAction('Request options', 'Withdraw request');
 
   expect(requests).toMatchObject([{ status }]);
 });
 
 test('closes a duplicate with its reason', async () => {
   const { requests } = await openRequest('board');
-  await selectMenuAction('Close as a duplicate');
+  await chooseMenuAction('Request options', 'Close as a duplicate');
   await fillField('Reason', 'Reported on Monday');
 
   await pressButton('Close as a duplicate');
@@ -115,13 +118,20 @@ test('assigns a suggested contractor', async () => {
   expect(requests).toMatchObject([{ assignee: 'Oakline Fence' }]);
 });
 
-test('shows a comment before the server answers', async () => {
+test('shows a comment before the server responds', async () => {
   const { server } = await openRequest('resident');
-  server.setResponse(endpoints.createRequestComment, () => new Promise(() => undefined));
+  server.setNoResponse(endpoints.createRequestComment);
 
   await submitComment('Any news?');
 
   expect(screen.getByText('Any news?')).toBeVisible();
+});
+
+test('clears the comment field after sending', async () => {
+  await openRequest('resident');
+
+  await submitComment('Any news?');
+
   expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue('');
 });
 
@@ -144,8 +154,8 @@ test('opens the viewer at the tapped photo', async () => {
 
 test('shows the progress of a photo upload', async () => {
   const { server } = await openRequest('resident');
-  server.setResponse(endpoints.uploadRequestPhoto, () => new Promise(() => undefined));
-  await selectMenuAction('Add photos');
+  server.setNoResponse(endpoints.uploadRequestPhoto);
+  await chooseMenuAction('Request options', 'Add photos');
 
   await pressButton('Take photo');
 
@@ -157,9 +167,8 @@ test('shows the progress of a photo upload', async () => {
 test('sends a failed photo again on Retry', async () => {
   const device = await openRequest('resident');
   device.server.setError(endpoints.uploadRequestPhoto, 422);
-  await selectMenuAction('Add photos');
-  await pressButton('Take photo');
-  await flushPendingWork();
+  await chooseMenuAction('Request options', 'Add photos');
+  await pressButtonAndFlush('Take photo');
   serveRequests(device);
 
   await pressButton('Retry photo 1');

@@ -1,13 +1,16 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { formatRelativeTime } from '../../src/components/relative-time';
 import {
   buildUnit,
   buildUnitPage,
+  chooseOption,
   fillField,
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
+  selectTab,
   UNIT_ID,
 } from '../support';
 import {
@@ -21,20 +24,15 @@ import {
 
 const OTHER_UNIT_ID = '00000000-0000-4000-8000-0000000000a2';
 
-async function launchDevice(options) {
+async function launchWithRequests(options) {
   const device = createRequestDevice(options);
   await launchApp(device);
   return device;
 }
 
-async function sendForm() {
-  await pressButton('Send request');
-  await flushPendingWork();
-}
-
 describe('the list', () => {
   test('shows the board the unit, age and status of a request', async () => {
-    await launchDevice({ role: 'board', requests: [buildRequest({ status: 'in_progress' })] });
+    await launchWithRequests({ role: 'board', requests: [buildRequest({ status: 'in_progress' })] });
 
     await openRequestsTab();
 
@@ -44,17 +42,17 @@ describe('the list', () => {
   });
 
   test('requests the chosen filter', async () => {
-    const { server } = await launchDevice({ requests: [buildRequest()] });
+    const { server } = await launchWithRequests({ requests: [buildRequest()] });
     await openRequestsTab();
 
-    await fireEvent.press(screen.getByRole('tab', { name: 'Closed 0' }));
+    await selectTab('Closed 0');
 
     await flushPendingWork();
     expect(server.getRequests(endpoints.listRequests).at(-1).filter).toBe('closed');
   });
 
   test('says when a search matches nothing', async () => {
-    const { server } = await launchDevice({ requests: [buildRequest()] });
+    const { server } = await launchWithRequests({ requests: [buildRequest()] });
     await openRequestsTab();
     server.setResponse(endpoints.listRequests, { ...buildRequestPage([buildRequest()]), items: [] });
 
@@ -79,7 +77,7 @@ describe('the form', () => {
   test('names what is missing', async () => {
     await launchApp(createRequestDevice(), 'NewRequest');
 
-    await sendForm();
+    await pressButtonAndFlush('Send request');
 
     expect(screen.getByText('Say what needs fixing.')).toBeVisible();
     expect(screen.getByText('Choose a category.')).toBeVisible();
@@ -89,7 +87,7 @@ describe('the form', () => {
     ['resident', UNIT_ID],
     ['board', null],
   ])('sends the default unit of the %s role', async (role, unitId) => {
-    const { requests } = await launchDevice({ role });
+    const { requests } = await launchWithRequests({ role });
 
     await submitRequest({ title: 'Hallway light' });
 
@@ -98,32 +96,45 @@ describe('the form', () => {
   });
 
   test('lets the board choose any unit', async () => {
-    const { server, requests } = await launchDevice({ role: 'board' });
+    const { server, requests } = await launchWithRequests({ role: 'board' });
     server.setResponse(endpoints.listUnits, buildUnitPage([buildUnit({ id: OTHER_UNIT_ID, label: '7A' })]));
     await fillRequestForm();
-    await fireEvent.press(screen.getByRole('radio', { name: 'Another' }));
+    await chooseOption('Another');
     await pressButton(/7A/);
 
-    await sendForm();
+    await pressButtonAndFlush('Send request');
 
     expect(requests).toMatchObject([{ unitId: OTHER_UNIT_ID }]);
   });
 
-  test('links to Settings and still sends when the camera is denied', async () => {
-    const { services, requests } = await launchDevice();
-    services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
-    await fillRequestForm();
-    await pressButton('Take photo');
-    await pressButton('Open Settings');
+  describe('with the camera denied', () => {
+    async function denyCamera() {
+      const device = await launchWithRequests();
+      device.services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+      await fillRequestForm();
+      await pressButton('Take photo');
+      return device;
+    }
 
-    await sendForm();
+    test('links to Settings', async () => {
+      const { services } = await denyCamera();
 
-    expect(services.links.openSettings).toHaveBeenCalled();
-    expect(requests).toHaveLength(1);
+      await pressButton('Open Settings');
+
+      expect(services.links.openSettings).toHaveBeenCalled();
+    });
+
+    test('still sends the request', async () => {
+      const { requests } = await denyCamera();
+
+      await pressButtonAndFlush('Send request');
+
+      expect(requests).toHaveLength(1);
+    });
   });
 
   test('offers no sixth photo', async () => {
-    await launchDevice();
+    await launchWithRequests();
 
     await fillRequestForm({ photoCount: 5 });
 
@@ -131,21 +142,21 @@ describe('the form', () => {
   });
 
   test('does not send a removed photo', async () => {
-    const { requests } = await launchDevice();
+    const { requests } = await launchWithRequests();
     await fillRequestForm({ photoCount: 2 });
     await pressButton('Remove photo 1');
 
-    await sendForm();
+    await pressButtonAndFlush('Send request');
 
     expect(requests[0].photos).toHaveLength(1);
   });
 
   test('stays open and queues nothing when a photo cannot be saved', async () => {
-    const { services, requests } = await launchDevice();
+    const { services, requests } = await launchWithRequests();
     services.outboxFiles.saveFile.mockRejectedValue(new Error('No space left on device'));
     await fillRequestForm({ title: 'Hallway light', photoCount: 1 });
 
-    await sendForm();
+    await pressButtonAndFlush('Send request');
 
     expect(screen.getByLabelText('What needs fixing?')).toHaveDisplayValue('Hallway light');
     expect(requests).toEqual([]);

@@ -10,6 +10,7 @@ import {
   launchApp,
   openScreen,
   pressButton,
+  pressButtonAndFlush,
   restartApp,
   setOnline,
 } from '../support';
@@ -53,8 +54,7 @@ async function signIn({ server }, session) {
   server.setResponse(endpoints.getMe, { user: session.user, memberships: [buildMembership()] });
   await fillField('E-mail', session.user.email);
   await fillField('Password', 'maple-court');
-  await pressButton('Sign in');
-  await flushPendingWork();
+  await pressButtonAndFlush('Sign in');
 }
 
 test('lists a queued request although no list was ever loaded', async () => {
@@ -95,6 +95,13 @@ test('sends both photos from the documents directory after two restarts', async 
 
   const upload = { requestId: device.requests[0].id, fileUri: expect.stringContaining('/documents/') };
   expect(device.server.getRequests(endpoints.uploadRequestPhoto)).toMatchObject([upload, upload]);
+});
+
+test('deletes the files of sent photos', async () => {
+  const device = await queueRequestOffline({ photoCount: 2 });
+
+  await reconnect(device);
+
   expect(device.services.outboxFiles.fileNames.size).toBe(0);
 });
 
@@ -210,12 +217,20 @@ describe('a rejected request', () => {
     expect(device.requests).toMatchObject([{ photos: [{}] }]);
   });
 
-  test('is deleted with its photo on Discard, which returns to the list', async () => {
-    const device = await queueRejectedRequest();
+  test('returns to the list on Discard', async () => {
+    await queueRejectedRequest();
 
     await pressButton('Discard');
 
     expect(await screen.findByText('No open requests.')).toBeVisible();
+  });
+
+  test('is deleted with its photo on Discard', async () => {
+    const device = await queueRejectedRequest();
+
+    await pressButtonAndFlush('Discard');
+
+    expect(listOutboxKeys(device)).toEqual([]);
     expect(device.services.outboxFiles.fileNames.size).toBe(0);
   });
 });
@@ -224,7 +239,7 @@ test.each([
   ['keeps', false, 1],
   ['discards', true, 0],
 ])(
-  'signing out %s unsent items when the answer to its question is %s',
+  'signing out %s unsent items when the confirmation result is %s',
   async (_verb, isConfirmed, expectedKeyCount) => {
     const device = await queueRequestOffline({ photoCount: 2 });
     const { requestConfirmation } = device.services.dialogs;

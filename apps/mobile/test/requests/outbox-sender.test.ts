@@ -1,7 +1,7 @@
 import { createNetworkError, createResponseError } from '../../src/api/errors';
 import { createOutboxSender } from '../../src/outbox/outbox-sender';
 import { createOutboxStore } from '../../src/outbox/outbox-store';
-import { createDeferred } from '../support/deferred';
+import { createDeferred } from '../support';
 import { createFakeServer } from '../support/fake-server';
 import { createFakeServices } from '../support/fake-services';
 
@@ -112,7 +112,7 @@ test('skips only the dependents of a request that a 4xx rejects in the middle of
   expect(store.getItems()).toMatchObject([{ id: 'rejected' }, { id: 'dependent' }]);
 });
 
-test("leaves the next session's items alone when a response arrives after it has stopped", async () => {
+test("does not change the next session's items when a response arrives after it has stopped", async () => {
   const { services, sender, sendItem } = createOutbox([buildRequestItem('first')]);
   const response = createDeferred();
   sendItem.mockReturnValueOnce(response.promise);

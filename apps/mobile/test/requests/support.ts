@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildPage,
+  chooseOption,
   createDevice,
   fillField,
   flushPendingWork,
@@ -97,7 +98,7 @@ export async function openRequestsTab() {
 export async function fillRequestForm({ title = 'Hallway light', photoCount = 0 } = {}) {
   await openScreen('NewRequest');
   await fillField('What needs fixing?', title);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Common area' }));
+  await chooseOption('Common area');
   for (let index = 1; index <= photoCount; index += 1) {
     await pressButton('Take photo');
     await screen.findByRole('button', { name: `Open photo ${index}` });

@@ -1,6 +1,17 @@
 import { endpoints, PERSON_FILTERS } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createDevice, flushPendingWork, launchApp, pickDate, pressButton, setOnline } from '../support';
+import { screen } from '@testing-library/react-native';
+import {
+  chooseOption,
+  createDevice,
+  flushPendingWork,
+  launchApp,
+  pickDate,
+  pressButton,
+  pressButtonAndFlush,
+  selectTab,
+  setOnline,
+  setSwitch,
+} from '../support';
 
 const TOTALS = {
   unitCount: 1,
@@ -64,8 +75,7 @@ async function openImport({ preview = buildPreview(), sizeBytes = 900 } = {}) {
 async function openReview(preview) {
   const device = await openImport({ preview });
   await pressButton('Choose a file');
-  await pressButton('Continue');
-  await flushPendingWork();
+  await pressButtonAndFlush('Continue');
   return device;
 }
 
@@ -97,7 +107,7 @@ test('imports with a changed mapping', async () => {
   const { server } = await openImport();
   await pressButton('Choose a file');
   await pressButton(/Carried over/);
-  await fireEvent.press(screen.getByRole('radio', { name: 'Balance' }));
+  await chooseOption('Balance');
   await pressButton('Continue');
 
   await pressButton('Import 1 unit');
@@ -112,7 +122,7 @@ test('previews the sheet that the user chooses', async () => {
   });
   await pressButton('Choose a file');
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'South' }));
+  await chooseOption('South');
 
   await flushPendingWork();
   expect(server.getRequests(endpoints.previewRosterImport).at(-1)).toMatchObject({ sheetName: 'South' });
@@ -128,7 +138,7 @@ test('lists errors by row and offers no import', async () => {
 test('lists skipped rows', async () => {
   await openReview(buildPreview({ skippedRows: [{ rowNumber: 9, message: 'A past owner.' }] }));
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Skipped 1' }));
+  await selectTab('Skipped 1');
 
   expect(await screen.findByText('A past owner.')).toBeOnTheScreen();
 });
@@ -145,11 +155,7 @@ test.each([
       buildPreview({ unbilledDues: { dueDates: ['2027-03-01'], totalCents: 20000 } }),
     );
     await pickDate('Balances as of', new Date(2027, 1, 28));
-    await fireEvent(
-      await screen.findByRole('switch', { name: 'Post dues since then' }),
-      'valueChange',
-      isSwitchOn,
-    );
+    await setSwitch('Post dues since then', isSwitchOn);
 
     await pressButton('Import 1 unit');
 
@@ -185,8 +191,7 @@ test('repeats the id of the invitations after a lost response', async () => {
   await pressButton('Import 1 unit');
   await pressButton('E-mail 2 invitations');
 
-  await pressButton('Retry');
-  await flushPendingWork();
+  await pressButtonAndFlush('Retry');
 
   const [firstRequest, secondRequest] = server.getRequests(endpoints.sendInvitations);
   expect(secondRequest.id).toMatch(firstRequest.id);

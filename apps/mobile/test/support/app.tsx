@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/stack';
 import { SESSION_STORAGE_KEY } from '../../src/session/storage-key';
@@ -33,6 +33,11 @@ export async function openScreen(routeName, params) {
   await act(() => navigationRef.navigate(routeName, params));
 }
 
+export function getCurrentRoute() {
+  const { name, params } = navigationRef.getCurrentRoute();
+  return { name, params };
+}
+
 /** Renders the whole app on `device` and, if given, opens `routeName`. */
 export async function launchApp(device, routeName, params) {
   await render(<App services={device.services} />);
@@ -50,17 +55,4 @@ export async function restartApp(device, routeName, params) {
 
 export async function setOnline(device, isOnline) {
   await act(() => device.services.networkMonitor.setOnline(isOnline));
-}
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function pickDate(label, date) {
-  await pressButton(new RegExp(`^${label},`));
-  await fireEvent(screen.getByLabelText(`${label} picker`), 'change', date);
 }

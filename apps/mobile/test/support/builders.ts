@@ -66,6 +66,21 @@ export function buildUnitPage(units) {
   return buildPage(units, { summary: { overdueCents: 0, counts } });
 }
 
+export function buildPerson(fields = {}) {
+  return {
+    id: 'resident-2',
+    name: 'Sam Okafor',
+    email: 'sam@example.com',
+    phone: null,
+    unit: { id: UNIT_ID, label: '2B' },
+    member: null,
+    isFormerMember: false,
+    isInvitable: false,
+    invitedAt: null,
+    ...fields,
+  };
+}
+
 export function buildLedgerEntry(fields = {}) {
   return {
     id: '00000000-0000-4000-8000-0000000000e1',

@@ -53,6 +53,10 @@ export function createFakeServer() {
     setNetworkError(endpoint) {
       handlers.set(endpoint, () => Promise.reject(new TypeError('Network request failed')));
     },
+    /** Leaves each request to `endpoint` in flight. */
+    setNoResponse(endpoint) {
+      handlers.set(endpoint, () => new Promise(() => undefined));
+    },
     /** Returns the path parameters and fields of each request to `endpoint`. */
     getRequests: (endpoint) =>
       requests.filter((request) => request.endpoint === endpoint).map(({ input }) => input),

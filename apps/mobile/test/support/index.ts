@@ -2,3 +2,5 @@ export * from './app';
 export * from './builders';
 export { ErrorResponse } from './fake-server';
 export * from './deferred';
+export * from './interactions';
+export * from './menus';

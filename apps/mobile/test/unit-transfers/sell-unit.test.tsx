@@ -9,6 +9,7 @@ import {
   launchApp,
   OWNERSHIP_ID,
   pressButton,
+  pressButtonAndFlush,
   TODAY,
   UNIT_ID,
 } from '../support';
@@ -34,8 +35,7 @@ async function openSaleForm() {
 
 async function submitSale() {
   await fillField("Buyer's name", 'Ines Duarte');
-  await pressButton('Record sale');
-  await flushPendingWork();
+  await pressButtonAndFlush('Record sale');
 }
 
 test('shows what stays with the seller before the sale', async () => {

@@ -9,6 +9,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   UNIT_ID,
 } from '../support';
 import { buildViolation, PHOTO, RULE_FIELDS } from './builders';
@@ -62,8 +63,7 @@ test('saves an edit made after the response to the first attempt was lost', asyn
   await pressButton(/Dana Reyes/);
   await pressButton('Trash bins');
   server.setNetworkError(endpoints.createViolation);
-  await pressButton('Save and review');
-  await flushPendingWork();
+  await pressButtonAndFlush('Save and review');
   server.setResponse(endpoints.createViolation, buildViolation());
   await fillField('Category', 'Parking');
 

@@ -49,7 +49,7 @@ test('shows the date of an acknowledgment', async () => {
 test.each([
   ['Open PDF', 'previewFile'],
   ['Share or print', 'shareFile'],
-])('"%s" hands the PDF to the system', async (buttonName, methodName) => {
+])('"%s" passes the PDF to the system', async (buttonName, methodName) => {
   const { services } = await openNotice();
 
   await pressButton(buttonName);

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildPage,
   createDevice,
@@ -7,6 +7,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  selectTab,
   setOnline,
 } from '../support';
 import { buildNotice, buildViolation } from './builders';
@@ -32,7 +33,7 @@ test('lists the violations of the chosen filter', async () => {
   );
   await launchApp(device, 'Tabs', { screen: 'ViolationsTab' });
 
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Done' }));
+  await selectTab('Done');
 
   expect(await screen.findByRole('button', { name: /Trash bins/ })).toHaveTextContent(/Fixed/);
 });
@@ -68,7 +69,7 @@ test.each([
   expect(screen.getByText(reason)).toBeVisible();
 });
 
-test('holds the notice back while a photo has failed to upload', async () => {
+test('blocks the notice while a photo has failed to upload', async () => {
   const { server } = await openViolation();
   server.setNetworkError(endpoints.uploadViolationPhoto);
   await pressButton('Take photo');
@@ -82,7 +83,7 @@ test('holds the notice back while a photo has failed to upload', async () => {
 
 test('uploads a photo only after the previous upload has ended', async () => {
   const { server } = await openViolation();
-  server.setResponse(endpoints.uploadViolationPhoto, () => new Promise(() => undefined));
+  server.setNoResponse(endpoints.uploadViolationPhoto);
   await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Open photo 2' });
 

@@ -1,0 +1,43 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushPendingWork } from './app';
+
+async function pressElement(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressElement('button', name);
+}
+
+/** Also waits for the requests and renders that the press starts. */
+export async function pressButtonAndFlush(name) {
+  await pressButton(name);
+  await flushPendingWork();
+}
+
+export function chooseOption(name) {
+  return pressElement('radio', name);
+}
+
+export function toggleCheckbox(name) {
+  return pressElement('checkbox', name);
+}
+
+export async function selectTab(name) {
+  await pressElement('tab', name);
+  await flushPendingWork();
+}
+
+export async function setSwitch(name, value) {
+  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await flushPendingWork();
+}
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pickDate(label, date) {
+  await pressButton(new RegExp(`^${label},`));
+  await fireEvent(screen.getByLabelText(`${label} picker`), 'change', date);
+}
