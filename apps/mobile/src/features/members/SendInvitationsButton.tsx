@@ -20,7 +20,7 @@ export function SendInvitationsButton({
   confirmation,
   ...buttonProps
 }: SendInvitationsButtonProps): ReactNode {
-  const { dialogs, generateId } = useServices();
+  const { generateId } = useServices();
   // Kept until a request succeeds, so that a retry e-mails nobody twice.
   const [id, setId] = useState(generateId);
   const { showSuccess } = useFeedback();
