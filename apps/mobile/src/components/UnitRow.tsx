@@ -1,40 +1,8 @@
-import { formatCents, formatCount, isShortUnitLabel, joinDetails } from '@hoa/contract';
+import { isShortUnitLabel, joinDetails } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
-import { Badge, IconTile, Row, RowValue, TextTile, type Tone } from '../ui';
+import { IconTile, Row, TextTile, type Tone } from '../ui';
 import { formatOwnerNames } from './unit-text';
-
-const SERIOUSLY_OVERDUE_DAYS = 31;
-
-export function getOverdueTone(daysOverdue: number): Tone {
-  if (daysOverdue >= SERIOUSLY_OVERDUE_DAYS) {
-    return 'danger';
-  }
-  return daysOverdue > 0 ? 'warning' : 'neutral';
-}
-
-/** The trailing part of a unit's row. */
-export function UnitBalance({
-  balanceCents,
-  daysOverdue,
-}: {
-  balanceCents: number;
-  daysOverdue: number;
-}): ReactNode {
-  if (balanceCents === 0) {
-    return <Badge label="Paid up" tone="primary" />;
-  }
-  if (balanceCents < 0) {
-    return <RowValue value={formatCents(-balanceCents)} caption="credit" color="primary" />;
-  }
-  return (
-    <RowValue
-      value={formatCents(balanceCents)}
-      caption={daysOverdue > 0 ? `${formatCount(daysOverdue, 'day')} late` : 'not late'}
-      color={getOverdueTone(daysOverdue) === 'danger' ? 'danger' : 'text'}
-    />
-  );
-}
 
 interface UnitRowProps {
   label: string;

@@ -10,9 +10,10 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { useEndpointPath } from '../../components/files/use-endpoint-path';
 import { useShareFile } from '../../components/files/use-remote-file';
+import { IconRows } from '../../components/IconRows';
 import { OnlineButton } from '../../components/OnlineButton';
 import { useMembership } from '../../session/contexts';
-import { Footnote, IconTile, Row, RowGroup, ScrollScreen, Section, TitleBlock } from '../../ui';
+import { Footnote, ScrollScreen, Section, TitleBlock } from '../../ui';
 
 const EXPORT_CONTENTS = [
   { icon: Wallet, title: 'Money', subtitle: 'Every charge, payment and balance' },
@@ -50,16 +51,7 @@ export function ExportScreen(): ReactNode {
         subtitle="A ZIP for your accountant or the next board. Its lists open in any spreadsheet app."
       />
       <Section title="What's included">
-        <RowGroup>
-          {EXPORT_CONTENTS.map(({ icon, title, subtitle }) => (
-            <Row
-              key={title}
-              leading={<IconTile icon={icon} tone="primary" />}
-              title={title}
-              subtitle={subtitle}
-            />
-          ))}
-        </RowGroup>
+        <IconRows rows={EXPORT_CONTENTS} />
         <Footnote icon={Lock}>
           It holds private details about your neighbors, so share it with care. Passwords and full card or
           bank numbers are never in it.

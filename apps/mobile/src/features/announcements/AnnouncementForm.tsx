@@ -5,7 +5,6 @@ import { useController } from 'react-hook-form';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
 
@@ -24,7 +23,6 @@ interface AnnouncementFormProps {
 
 export function AnnouncementForm({ values, note, submitLabel, onSubmit }: AnnouncementFormProps): ReactNode {
   const { today } = useMembership();
-  const isOnline = useIsOnline();
   const form = useSubmitForm({ schema: endpoints.updateAnnouncement.request, values, onSubmit });
   const { control } = form;
   const { value: pinnedUntil, onChange: setPinnedUntil } = useController({
@@ -35,9 +33,7 @@ export function AnnouncementForm({ values, note, submitLabel, onSubmit }: Announ
     <FormScreen
       form={form}
       submitLabel={submitLabel}
-      disabledReason={
-        isOnline ? undefined : "You're offline. Keep writing, and finish when you're back online."
-      }
+      offlineReason="You're offline. Keep writing, and finish when you're back online."
     >
       <TextField
         control={control}

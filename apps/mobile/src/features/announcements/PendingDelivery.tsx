@@ -1,14 +1,12 @@
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { usePolling } from '../../components/use-polling';
 import { Banner } from '../../ui';
 
 const POLL_INTERVAL_MS = 2000;
 
 export function PendingDelivery({ onPoll }: { onPoll: () => Promise<void> }): ReactNode {
-  useEffect(() => {
-    const timer = setInterval(() => void onPoll(), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [onPoll]);
+  usePolling(onPoll, POLL_INTERVAL_MS);
   return (
     <Banner
       tone="info"

@@ -1,7 +1,8 @@
 import type { BoardDashboard } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
+import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
+import { UnitRow } from '../../components/UnitRow';
 import { RowSection } from './RowSection';
 import { buildSeeAllAction } from './see-all-action';
 import { useBoardTabs } from './use-board-tabs';

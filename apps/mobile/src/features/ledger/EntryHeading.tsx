@@ -9,7 +9,7 @@ import {
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getOverdueTone } from '../../components/UnitRow';
+import { getOverdueTone } from '../../components/UnitBalance';
 import { useMembership } from '../../session/contexts';
 import { Badge, DisplayText, spacing, Text, VStack, type BadgeProps } from '../../ui';
 

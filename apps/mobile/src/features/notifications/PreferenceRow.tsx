@@ -10,7 +10,7 @@ export function PreferenceRow({ preference, description }: PreferenceToggle): Re
   const { kind, channel } = preference;
   const updateCache = useCacheUpdate(endpoints.getNotificationPreferences);
   const setPreference = useEndpointMutation(endpoints.setNotificationPreference);
-  const savePreference = useAction(async (isEnabled: boolean) => {
+  const saveAction = useAction(async (isEnabled: boolean) => {
     const undoUpdate = updateCache({}, ({ preferences }) => ({
       preferences: preferences.map((cached) =>
         cached.kind === kind && cached.channel === channel ? { kind, channel, isEnabled } : cached,
@@ -28,7 +28,7 @@ export function PreferenceRow({ preference, description }: PreferenceToggle): Re
       title={NOTIFICATION_KIND_LABELS[kind]}
       subtitle={description}
       value={preference.isEnabled}
-      onChange={savePreference.run}
+      onChange={saveAction.run}
     />
   );
 }

@@ -11,7 +11,7 @@ export function PushPermissionBanner(): ReactNode {
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
   const isBlocked = permission === 'blocked';
-  const enablePushes = useAction(isBlocked ? links.openSettings : requestPermission);
+  const enableAction = useAction(isBlocked ? links.openSettings : requestPermission);
   if (permission === undefined || permission === 'granted') {
     return null;
   }
@@ -20,7 +20,7 @@ export function PushPermissionBanner(): ReactNode {
       tone="warning"
       icon={BellOff}
       title="Notifications are off on this phone."
-      action={{ label: isBlocked ? 'Open Settings' : 'Turn on', onPress: enablePushes.run }}
+      action={{ label: isBlocked ? 'Open Settings' : 'Turn on', onPress: enableAction.run }}
     />
   );
 }

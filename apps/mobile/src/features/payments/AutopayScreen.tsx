@@ -20,7 +20,7 @@ function getUnavailableReason({ acceptsOnlinePayments, canEnroll }: Autopay): st
 export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): ReactNode {
   const { unitId } = route.params;
   const query = useEndpointQuery(endpoints.getAutopay, { unitId });
-  const { saveMethod, turnOffAutopay, declineMessage } = useAutopayActions(unitId);
+  const { saveMethodAction, disableAction, declineMessage } = useAutopayActions(unitId);
 
   function renderFooter(autopay: Autopay): ReactNode {
     return (
@@ -33,8 +33,8 @@ export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): Re
             label={autopay.enrollment === null ? 'Agree and continue' : 'Change payment method'}
             variant={autopay.enrollment === null ? 'primary' : 'secondary'}
             offlineReason="Connect to the internet to change autopay."
-            isLoading={saveMethod.isRunning}
-            onPress={() => saveMethod.run(autopay)}
+            isLoading={saveMethodAction.isRunning}
+            onPress={() => saveMethodAction.run(autopay)}
           />
         </>
       )
@@ -71,8 +71,8 @@ export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): Re
           <Button
             label="Turn off autopay"
             variant="danger"
-            isLoading={turnOffAutopay.isRunning}
-            onPress={() => turnOffAutopay.run(autopay)}
+            isLoading={disableAction.isRunning}
+            onPress={() => disableAction.run(autopay)}
           />
         )}
       </>

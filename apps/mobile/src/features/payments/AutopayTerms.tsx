@@ -3,8 +3,8 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { IconRows } from '../../components/IconRows';
 import { TitleBlock } from '../../ui';
-import { IconRows } from './IconRows';
 
 export function AutopayTerms({ autopay }: { autopay: Autopay }): ReactNode {
   const rows = [

@@ -9,6 +9,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentProps, ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { IconRows } from '../../components/IconRows';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { StatusHeader } from '../../components/StatusHeader';
@@ -16,7 +17,6 @@ import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
 import { Footnote, Section } from '../../ui';
 import { AmountSkeleton } from './AmountSkeleton';
-import { IconRows } from './IconRows';
 
 const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';
@@ -63,8 +63,10 @@ export function OnlinePaymentsScreen(): ReactNode {
   const { links } = useServices();
   const query = useEndpointQuery(endpoints.getPaymentAccount, {});
   const createOnboardingLink = useEndpointMutation(endpoints.createOnboardingLink);
-  const openOnboarding = useAction(async () => links.openUrl((await createOnboardingLink({})).onboardingUrl));
-  const openDashboard = useAction(() => links.openUrl(STRIPE_DASHBOARD_URL));
+  const onboardingAction = useAction(async () =>
+    links.openUrl((await createOnboardingLink({})).onboardingUrl),
+  );
+  const dashboardAction = useAction(() => links.openUrl(STRIPE_DASHBOARD_URL));
   const needsDetails = query.data?.status === 'not_started' || query.data?.status === 'incomplete';
 
   function renderFooter({ status }: { status: PaymentOnboardingStatus }): ReactNode {
@@ -72,8 +74,8 @@ export function OnlinePaymentsScreen(): ReactNode {
       <OnlineButton
         label={status === 'not_started' ? 'Connect bank account' : 'Finish setting up'}
         offlineReason={OFFLINE_REASON}
-        isLoading={openOnboarding.isRunning}
-        onPress={openOnboarding.run}
+        isLoading={onboardingAction.isRunning}
+        onPress={onboardingAction.run}
       />
     ) : (
       <OnlineButton
@@ -81,7 +83,7 @@ export function OnlinePaymentsScreen(): ReactNode {
         icon={ExternalLink}
         variant="secondary"
         offlineReason={OFFLINE_REASON}
-        onPress={openDashboard.run}
+        onPress={dashboardAction.run}
       />
     );
   }

@@ -54,7 +54,7 @@ function ReceiptHeader({
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { entryId, isJustPaid = false } = route.params;
   const membership = useMembership();
-  const shareFile = useShareFile();
+  const shareAction = useShareFile();
   const query = useEndpointQuery(endpoints.getLedgerEntry, { entryId });
 
   function shareReceipt({ receiptNumber }: LedgerEntryDetail): void {
@@ -62,7 +62,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
       communityId: membership.communityId,
       entryId,
     });
-    shareFile.run({ url: path, title: `Receipt ${receiptNumber}`, extension: 'pdf' });
+    shareAction.run({ url: path, title: `Receipt ${receiptNumber}`, extension: 'pdf' });
   }
 
   return (

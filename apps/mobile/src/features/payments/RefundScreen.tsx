@@ -18,7 +18,6 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
 import {
   EmptyState,
   Footnote,
@@ -35,7 +34,6 @@ import { useToggledIds } from './use-toggled-ids';
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const isOnline = useIsOnline();
   const refundPayment = useEndpointMutation(endpoints.refundPayment);
   const id = useCreateId();
   const [voidChargeIds, toggleCharge] = useToggledIds();
@@ -61,7 +59,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
     <FormScreen
       form={form}
       submitLabel="Send refund"
-      disabledReason={isOnline ? undefined : 'Connect to the internet to send a refund.'}
+      offlineReason="Connect to the internet to send a refund."
     >
       <TitleBlock
         title={formatUnitName(payment.unitLabel)}

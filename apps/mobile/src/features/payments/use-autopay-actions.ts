@@ -2,16 +2,16 @@ import { endpoints, formatUnitName, type Autopay } from '@hoa/contract';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
-import { useAction } from '../../components/use-action';
+import { useAction, type AsyncAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { usePaymentSheet } from './use-payment-sheet';
 
-type AutopayAction = ReturnType<typeof useAction<[Autopay]>>;
+type AutopayAction = AsyncAction<[Autopay]>;
 
 interface AutopayActions {
-  saveMethod: AutopayAction;
-  turnOffAutopay: AutopayAction;
+  saveMethodAction: AutopayAction;
+  disableAction: AutopayAction;
   /** The processor's reason for refusing the last card or bank account. */
   declineMessage: string | null;
 }
@@ -25,7 +25,7 @@ export function useAutopayActions(unitId: string): AutopayActions {
   const disableAutopay = useEndpointMutation(endpoints.disableAutopay);
   const [declineMessage, setDeclineMessage] = useState<string | null>(null);
 
-  const saveMethod = useAction(async ({ enrollment, consentText }: Autopay) => {
+  const saveMethodAction = useAction(async ({ enrollment, consentText }: Autopay) => {
     // While autopay is on, the screen shows the earlier consent, so a new method asks for the current one.
     const consent = {
       title: 'Use another card or bank account?',
@@ -48,7 +48,7 @@ export function useAutopayActions(unitId: string): AutopayActions {
     }
   });
 
-  const turnOffAutopay = useAction(async ({ unitLabel }: Autopay) => {
+  const disableAction = useAction(async ({ unitLabel }: Autopay) => {
     const isConfirmed = await dialogs.requestConfirmation({
       title: 'Turn off autopay?',
       message: `Dues for ${formatUnitName(unitLabel)} will no longer be paid automatically. A payment that has already started will finish.`,
@@ -61,5 +61,5 @@ export function useAutopayActions(unitId: string): AutopayActions {
     }
   });
 
-  return { saveMethod, turnOffAutopay, declineMessage };
+  return { saveMethodAction, disableAction, declineMessage };
 }

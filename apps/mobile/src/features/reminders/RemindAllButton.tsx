@@ -3,37 +3,31 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
-import { useAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
 
 export function RemindAllButton({ readyCount }: { readyCount: number }): ReactNode {
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const remindAllUnits = useEndpointMutation(endpoints.remindAllUnits);
   const label = `Remind ${formatCount(readyCount, 'unit')}`;
-  const confirmReminders = useAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `${label}?`,
-      message: 'Each gets a private reminder of what they owe and how to pay.',
-      confirmLabel: 'Send',
-    });
-    if (isConfirmed) {
-      const { remindedCount } = await remindAllUnits({});
-      showSuccess(
-        remindedCount > 0
-          ? `Reminded ${formatCount(remindedCount, 'unit')}`
-          : 'Nobody is left to remind today',
-      );
-    }
+  const confirmation = {
+    title: `${label}?`,
+    message: 'Each gets a private reminder of what they owe and how to pay.',
+    confirmLabel: 'Send',
+  };
+  const remindAction = useConfirmedAction(confirmation, async () => {
+    const { remindedCount } = await remindAllUnits({});
+    showSuccess(
+      remindedCount > 0 ? `Reminded ${formatCount(remindedCount, 'unit')}` : 'Nobody is left to remind today',
+    );
   });
   return (
     <OnlineButton
       label={label}
       icon={BellRing}
       offlineReason="Connect to the internet to send reminders."
-      isLoading={confirmReminders.isRunning}
-      onPress={confirmReminders.run}
+      isLoading={remindAction.isRunning}
+      onPress={remindAction.run}
     />
   );
 }

@@ -13,7 +13,8 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
-import { getOverdueTone, UnitRow } from '../../components/UnitRow';
+import { getOverdueTone } from '../../components/UnitBalance';
+import { UnitRow } from '../../components/UnitRow';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useIsOnline } from '../../services';
@@ -43,7 +44,7 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
   const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
-  const sendReminder = useAction(async () => {
+  const remindAction = useAction(async () => {
     await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
     showSuccess(`Reminded ${formatUnitName(account.unitLabel)}`);
   });
@@ -54,8 +55,8 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
       variant="secondary"
       shape="pill"
       isDisabled={!isOnline}
-      isLoading={sendReminder.isRunning}
-      onPress={sendReminder.run}
+      isLoading={remindAction.isRunning}
+      onPress={remindAction.run}
     />
   );
 }

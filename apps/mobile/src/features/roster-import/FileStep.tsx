@@ -2,11 +2,18 @@ import Columns3 from 'lucide-react-native/icons/columns-3';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
-import { IconTile, Row, RowGroup, ScrollScreen } from '../../ui';
+import { IconRows } from '../../components/IconRows';
+import { ScrollScreen } from '../../ui';
 import { ExampleSheet } from './ExampleSheet';
 import { StepFooter } from './StepFooter';
 import { StepHeader } from './StepHeader';
 import type { PreviewRequest } from './use-roster-draft';
+
+const IMPORT_NOTES = [
+  { icon: FileSpreadsheet, title: 'Excel or CSV', subtitle: 'From any spreadsheet program.' },
+  { icon: Columns3, title: 'Any columns, in any order', subtitle: 'Only a unit or address is needed.' },
+  { icon: Eye, title: 'You check it first', subtitle: 'Nothing is saved until you say so.' },
+];
 
 interface FileStepProps {
   request: PreviewRequest;
@@ -25,23 +32,7 @@ export function FileStep({ request, onChooseFile }: FileStepProps): ReactNode {
         subtitle="Use the spreadsheet you already keep."
       />
       <ExampleSheet />
-      <RowGroup>
-        <Row
-          leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
-          title="Excel or CSV"
-          subtitle="From any spreadsheet program."
-        />
-        <Row
-          leading={<IconTile icon={Columns3} tone="primary" />}
-          title="Any columns, in any order"
-          subtitle="Only a unit or address is needed."
-        />
-        <Row
-          leading={<IconTile icon={Eye} tone="primary" />}
-          title="You check it first"
-          subtitle="Nothing is saved until you say so."
-        />
-      </RowGroup>
+      <IconRows rows={IMPORT_NOTES} />
     </ScrollScreen>
   );
 }

@@ -8,12 +8,27 @@ import * as v from 'valibot';
 import { useEndpointCall } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { IconRows } from '../../components/IconRows';
 import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useOutboxActions } from '../../outbox/use-outbox';
 import { useAccount, useSessionManager } from '../../session/contexts';
-import { Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
+import { Footnote, Section, TitleBlock } from '../../ui';
 
 const emptyFormSchema = v.object({});
+
+const DELETED_DATA = [
+  { icon: UserRoundX, title: 'Your sign-in and access', subtitle: 'In every community, on every device' },
+  { icon: BellOff, title: 'Autopay, RSVPs and e-mails', subtitle: "You'll need to pay dues another way" },
+];
+
+const RETAINED_DATA = [
+  { icon: Wallet, title: "Your home's balance", subtitle: 'And your details on the owner list' },
+  {
+    icon: FileText,
+    title: 'Payments, notices and requests',
+    subtitle: `With the author shown as “${FORMER_MEMBER_NAME}”`,
+  },
+];
 
 export function DeleteAccountScreen(): ReactNode {
   const { user, memberships } = useAccount();
@@ -45,32 +60,10 @@ export function DeleteAccountScreen(): ReactNode {
     >
       <TitleBlock title="This can't be undone" subtitle={user.email} />
       <Section title="What ends">
-        <RowGroup>
-          <Row
-            leading={<IconTile icon={UserRoundX} tone="danger" />}
-            title="Your sign-in and access"
-            subtitle="In every community, on every device"
-          />
-          <Row
-            leading={<IconTile icon={BellOff} tone="danger" />}
-            title="Autopay, RSVPs and e-mails"
-            subtitle="You'll need to pay dues another way"
-          />
-        </RowGroup>
+        <IconRows rows={DELETED_DATA} tone="danger" />
       </Section>
       <Section title="What stays">
-        <RowGroup>
-          <Row
-            leading={<IconTile icon={Wallet} />}
-            title="Your home's balance"
-            subtitle="And your details on the owner list"
-          />
-          <Row
-            leading={<IconTile icon={FileText} />}
-            title="Payments, notices and requests"
-            subtitle={`With the author shown as “${FORMER_MEMBER_NAME}”`}
-          />
-        </RowGroup>
+        <IconRows rows={RETAINED_DATA} tone="neutral" />
       </Section>
       {memberships.some(({ role }) => role === 'board') && (
         <Footnote>

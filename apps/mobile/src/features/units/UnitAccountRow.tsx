@@ -2,7 +2,8 @@ import type { CalendarDate, Unit } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { describeLastPayment, listResidentNames } from '../../components/unit-text';
-import { getOverdueTone, UnitBalance, UnitRow } from '../../components/UnitRow';
+import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
+import { UnitRow } from '../../components/UnitRow';
 import { useMembership } from '../../session/contexts';
 
 function describeActivity(unit: Unit, today: CalendarDate): string {

@@ -5,7 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { getOverdueTone, UnitBalance } from '../../components/UnitRow';
+import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
 import type { ScreenProps } from '../../navigation/stack';
 import { DetailRow, HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
 import { OwnershipSection } from './OwnershipSection';

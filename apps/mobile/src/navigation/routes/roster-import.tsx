@@ -7,7 +7,5 @@ export type RosterImportRoutes = {
 };
 
 export const rosterImportScreens = (
-  <>
-    <Stack.Screen name="RosterImport" component={RosterImportScreen} options={getFormOptions('Import')} />
-  </>
+  <Stack.Screen name="RosterImport" component={RosterImportScreen} options={getFormOptions('Import')} />
 );

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { IconTile, Row, RowGroup, type IconGlyph, type Tone } from '../ui';
+
+interface IconRowsProps {
+  rows: { icon: IconGlyph; title: string; subtitle: string }[];
+  tone?: Tone;
+}
+
+/** A group of explanatory rows, which cannot be pressed. */
+export function IconRows({ rows, tone = 'primary' }: IconRowsProps): ReactNode {
+  return (
+    <RowGroup>
+      {rows.map(({ icon, title, subtitle }) => (
+        <Row key={title} title={title} subtitle={subtitle} leading={<IconTile icon={icon} tone={tone} />} />
+      ))}
+    </RowGroup>
+  );
+}
