@@ -5,9 +5,9 @@ import {
   buildPerson,
   createDevice,
   fillField,
-  flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   UNIT_ID,
 } from '../support';
 import { buildCommunity } from './support';
@@ -91,9 +91,8 @@ describe('a person', () => {
     const { server } = await launchWithPerson('Person', { member: { ...MEMBER, role } });
     server.setResponse(endpoints.updateMember, MEMBER);
 
-    await pressButton(buttonName);
+    await pressButtonAndFlush(buttonName);
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.updateMember)).toMatchObject([
       { membershipId: MEMBER.id, role: expectedRole },
     ]);
@@ -107,9 +106,8 @@ describe('a person', () => {
     server.setResponse(endpoints.removeMember);
     services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
-    await pressButton('Remove from the community');
+    await pressButtonAndFlush('Remove from the community');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.removeMember)).toHaveLength(requestCount);
   });
 
@@ -139,9 +137,8 @@ describe('Invite', () => {
     server.setNetworkError(endpoints.sendInvitations);
     await pressButton('E-mail 3 invitations');
 
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
-    await flushPendingWork();
     const [firstRequest, secondRequest] = server.getRequests(endpoints.sendInvitations);
     expect(secondRequest.id).toMatch(firstRequest.id);
   });

@@ -10,6 +10,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   UNIT_ID,
 } from '../support';
 import { buildCommunity, createSignedInDevice, openLink, setAccount } from './support';
@@ -44,9 +45,8 @@ describe('creating a community', () => {
     const { server } = await launchWithMemberships([], 'CreateCommunity');
     await fillField('Community name', 'Maple Court');
 
-    await pressButton('Create community');
+    await pressButtonAndFlush('Create community');
 
-    await flushPendingWork();
     const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     expect(server.getRequests(endpoints.createCommunity)).toMatchObject([{ timeZone }]);
   });
@@ -59,9 +59,8 @@ describe('creating a community', () => {
     await pressButton('Due day, 1st of the month');
     await chooseOption('22');
 
-    await pressButton('Create community');
+    await pressButtonAndFlush('Create community');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.createCommunity)).toMatchObject([
       { timeZone: 'America/Phoenix', dueDay: 22 },
     ]);

@@ -9,6 +9,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   selectTab,
   setOnline,
 } from '../support';
@@ -82,9 +83,8 @@ describe('Export', () => {
   test('downloads the ZIP and opens the share sheet', async () => {
     const { services } = await openExport();
 
-    await pressButton('Download everything');
+    await pressButtonAndFlush('Download everything');
 
-    await flushPendingWork();
     expect(services.fileTransfer.shareFile).toHaveBeenCalledWith({
       uri: `${services.apiUrl}/communities/${COMMUNITY_ID}/export`,
       name: '2027-03-10 Maple Court records.zip',

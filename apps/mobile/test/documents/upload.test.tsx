@@ -117,9 +117,8 @@ test('retries a failed upload with the same id after the screen was left', async
   await act(() => navigationRef.goBack());
   await openScreen('Documents');
 
-  await pressButton('Retry');
+  await pressButtonAndFlush('Retry');
 
-  await flushPendingWork();
   const [firstRequest, secondRequest] = device.server.getRequests(endpoints.uploadDocument);
   expect(secondRequest.id).toBe(firstRequest.id);
 });

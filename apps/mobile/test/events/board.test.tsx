@@ -5,9 +5,9 @@ import {
   chooseMenuAction,
   chooseOption,
   fillField,
-  flushPendingWork,
   pickDate,
   pressButton,
+  pressButtonAndFlush,
   setSwitch,
 } from '../support';
 import { buildEvent, EVENT_ID, launchWithEvent } from './support';
@@ -26,9 +26,8 @@ test("sends picked times as instants in the community's time zone", async () => 
   await pickDate('Starts', parseTimeOfDay('12:00'));
   await pickDate('Ends', parseTimeOfDay('21:30'));
 
-  await pressButton('Publish event');
+  await pressButtonAndFlush('Publish event');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createEvent)).toMatchObject([
     { title: 'Picnic', start: '2027-06-12T16:00:00.000Z', end: '2027-06-13T01:30:00.000Z', published: true },
   ]);
@@ -40,9 +39,8 @@ test('ends an event on a later day', async () => {
   await setSwitch('Ends on a later day', true);
   await pickDate('Last day', parseCalendarDate('2028-01-01'));
 
-  await pressButton('Publish event');
+  await pressButtonAndFlush('Publish event');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createEvent)).toMatchObject([{ end: '2028-01-01T06:00:00.000Z' }]);
 });
 
@@ -61,9 +59,8 @@ test('saves a draft', async () => {
   const { server } = await startEventOn('2027-06-12');
   await chooseOption('Draft');
 
-  await pressButton('Save draft');
+  await pressButtonAndFlush('Save draft');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createEvent)).toMatchObject([{ published: false }]);
 });
 
@@ -73,9 +70,8 @@ test('keeps the other fields when one is edited', async () => {
   server.setResponse(endpoints.updateEvent, buildEvent());
   await fillField('Where is it?', 'North lawn');
 
-  await pressButton('Save changes');
+  await pressButtonAndFlush('Save changes');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.updateEvent)).toMatchObject([{ ...fields, location: 'North lawn' }]);
 });
 
@@ -83,9 +79,8 @@ test('publishes a draft from its screen', async () => {
   const { server } = await launchWithEvent('board', 'Event', { status: 'draft', published: false });
   server.setResponse(endpoints.publishEvent, buildEvent());
 
-  await pressButton('Publish event');
+  await pressButtonAndFlush('Publish event');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.publishEvent)).toMatchObject([{ eventId: EVENT_ID }]);
 });
 

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { flushPendingWork, pressButton, selectTab, setOnline } from '../support';
+import { flushPendingWork, pressButton, pressButtonAndFlush, selectTab, setOnline } from '../support';
 import { buildEvent, EVENT_ID, launchWithEvent } from './support';
 
 test.each([
@@ -58,9 +58,8 @@ test('lets an attendee leave a full event', async () => {
   });
   server.setResponse(endpoints.setRsvp, buildEvent());
 
-  await pressButton("Can't go");
+  await pressButtonAndFlush("Can't go");
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.setRsvp)).toMatchObject([{ eventId: EVENT_ID, answer: 'no' }]);
 });
 

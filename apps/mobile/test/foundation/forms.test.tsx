@@ -31,9 +31,8 @@ test('sends a typed amount as cents', async () => {
   const { server } = await openChargeForm();
   await fillField('Amount', '1,250.00');
 
-  await pressButton('Post charge');
+  await pressButtonAndFlush('Post charge');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createCharge)).toMatchObject([{ amountCents: 125000 }]);
 });
 
@@ -62,9 +61,8 @@ test('ignores a second tap while submitting', async () => {
   server.setNoResponse(endpoints.createCharge);
   await pressButton('Post charge');
 
-  await pressButton('Post charge');
+  await pressButtonAndFlush('Post charge');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createCharge)).toHaveLength(1);
 });
 
@@ -74,9 +72,8 @@ test('repeats the same id after a lost response', async () => {
   await pressButton('Post charge');
   await screen.findByText(/Couldn't connect/);
 
-  await pressButton('Post charge');
+  await pressButtonAndFlush('Post charge');
 
-  await flushPendingWork();
   const [firstRequest, secondRequest] = server.getRequests(endpoints.createCharge);
   expect(secondRequest.id).toBe(firstRequest.id);
 });
@@ -86,9 +83,8 @@ test('keeps an edited form open when the user declines to discard it', async () 
   services.dialogs.requestConfirmation.mockResolvedValue(false);
   await fillField('Memo', 'Pool key');
 
-  await pressButton('Cancel');
+  await pressButtonAndFlush('Cancel');
 
-  await flushPendingWork();
   expect(screen.getByLabelText('Memo')).toHaveDisplayValue('Pool key');
 });
 

@@ -6,7 +6,6 @@ import {
   chooseOption,
   createDevice,
   fillField,
-  flushPendingWork,
   launchApp,
   pressButton,
   pressButtonAndFlush,
@@ -65,9 +64,8 @@ test('saves the first month that a new community chose', async () => {
   await chooseOption('Jan 2028');
   await pressButton('Review changes');
 
-  await pressButton('Save changes');
+  await pressButtonAndFlush('Save changes');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.updateBillingSettings)).toMatchObject([
     { billingPeriodMonths: 12, firstDueMonth: '2028-01-01' },
   ]);
@@ -87,9 +85,8 @@ test('charges only the chosen units', async () => {
   await toggleCheckbox(/Unit 4B/);
   await pressButton('Review the total');
 
-  await pressButton('Charge 1 unit');
+  await pressButtonAndFlush('Charge 1 unit');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createBulkCharge)).toMatchObject([
     { selection: { type: 'units', unitIds: [UNIT_ID] } },
   ]);
@@ -113,9 +110,8 @@ test('repeats the same id after a lost response', async () => {
   await pressButton('Review the total');
   await pressButtonAndFlush('Charge 40 units');
 
-  await pressButton('Charge 40 units');
+  await pressButtonAndFlush('Charge 40 units');
 
-  await flushPendingWork();
   const [firstRequest, secondRequest] = server.getRequests(endpoints.createBulkCharge);
   expect(secondRequest.id).toBe(firstRequest.id);
 });
@@ -124,9 +120,8 @@ test('closes without a discard confirmation after saving', async () => {
   const { services } = await openAssessment();
   await pressButton('Review the total');
 
-  await pressButton('Charge 40 units');
+  await pressButtonAndFlush('Charge 40 units');
 
-  await flushPendingWork();
   expect(services.dialogs.requestConfirmation).not.toHaveBeenCalled();
 });
 
@@ -136,9 +131,8 @@ test('keeps the typed values after a review when the user declines to discard th
   await pressButton('Review the total');
   await pressButton('Go back and edit');
 
-  await pressButton('Cancel');
+  await pressButtonAndFlush('Cancel');
 
-  await flushPendingWork();
   expect(screen.getByLabelText('What is it for?')).toHaveDisplayValue('Roof assessment');
 });
 
@@ -161,9 +155,8 @@ test('raises the dues of one group by a percentage', async () => {
   await chooseOption(/Those paying \$175\.00/);
   await pressButton('Review the new dues');
 
-  await pressButton('Change dues for 10 units');
+  await pressButtonAndFlush('Change dues for 10 units');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createBulkDuesChange)).toMatchObject([
     { selection: { type: 'dues', duesCents: 17500 }, change: { type: 'increase', basisPoints: 350 } },
   ]);

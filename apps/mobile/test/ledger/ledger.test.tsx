@@ -58,9 +58,8 @@ test.each([
 ])('the ledger of a %s links %j to %s', async (role, label, routeName) => {
   await openLedger(role);
 
-  await pressButton(label);
+  await pressButtonAndFlush(label);
 
-  await flushPendingWork();
   expect(getCurrentRoute().name).toBe(routeName);
 });
 
@@ -135,9 +134,8 @@ test('voids dues together with their late fee by default', async () => {
   const { server } = await openEntry('board', { relatedEntries: [buildLedgerEntry(LATE_FEE)] }, 'VoidEntry');
   await fillField('Reason', 'Posted twice');
 
-  await pressButton('Void this charge');
+  await pressButtonAndFlush('Void this charge');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([
     { reason: 'Posted twice', shouldVoidLateFee: true },
   ]);
@@ -147,9 +145,8 @@ test('reverses a whole check with the typed bank fee', async () => {
   const { server } = await openEntry('board', CHECK, 'ReversePayment');
   await fillField('Bank fee', '12');
 
-  await pressButton('Record the return');
+  await pressButtonAndFlush('Record the return');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
     { amountCents: 20000, bankFeeCents: 1200 },
   ]);

@@ -7,7 +7,6 @@ import {
   buildUnitPage,
   createDevice,
   fillField,
-  flushPendingWork,
   launchApp,
   pickDate,
   pressButton,
@@ -138,9 +137,8 @@ test('posts a credit with its reason', async () => {
   await fillField('Amount', '75.50');
   await fillField('Reason', 'Gate repair');
 
-  await pressButton('Post credit');
+  await pressButtonAndFlush('Post credit');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createCredit)).toMatchObject([
     { amountCents: 7550, reason: 'Gate repair' },
   ]);

@@ -6,10 +6,8 @@ import {
   chooseOption,
   createDevice,
   fillField,
-  flushPendingWork,
   getCurrentRoute,
   launchApp,
-  pressButton,
   pressButtonAndFlush,
   selectTab,
   UNIT_ID,
@@ -120,9 +118,8 @@ test("opens a former owner's ledger", async () => {
   };
   await openUnitScreen('Unit', { unitId: UNIT_ID }, { formerOwnerships: [seller] });
 
-  await pressButton(/Ruth Adler.*owes \$50\.00/);
+  await pressButtonAndFlush(/Ruth Adler.*owes \$50\.00/);
 
-  await flushPendingWork();
   expect(getCurrentRoute()).toMatchObject({
     name: 'Ledger',
     params: { ownershipId: seller.id },

@@ -8,6 +8,7 @@ import {
   flushPendingWork,
   openScreen,
   pressButton,
+  pressButtonAndFlush,
   restartApp,
   selectTab,
   setOnline,
@@ -30,7 +31,6 @@ async function openEditor(fields) {
   acceptSaves(device);
   await pressButton(/March board meeting/);
   await selectTab('Minutes');
-  await flushPendingWork();
   return device;
 }
 
@@ -190,9 +190,8 @@ test.each([
 ])('"%s" saves %j over the newer revision', async (buttonLabel, text) => {
   const device = await createConflict();
 
-  await pressButton(buttonLabel);
+  await pressButtonAndFlush(buttonLabel);
 
-  await flushPendingWork();
   expect(getSaves(device).at(-1)).toMatchObject({ text, baseRevision: 2 });
 });
 

@@ -1,6 +1,5 @@
 import { endpoints, getAppSchemeUrl } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
-import { navigationRef } from '../../src/navigation/stack';
 import { buildAnnouncement } from '../announcements/builders';
 import {
   buildMembership,
@@ -10,6 +9,7 @@ import {
   createDevice,
   fillField,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   restartApp,
   setOnline,
@@ -22,7 +22,7 @@ const ANNOUNCEMENT_PUSH = { kind: 'announcement', refId: 'announcement-1', commu
 function createPushDevice({ role = 'resident', permission = 'granted', ...membershipFields } = {}) {
   const device = createDevice({ role, ...membershipFields });
   device.services.pushNotifications.setPermission(permission);
-  device.server.setResponse(endpoints.registerDeviceToken, undefined);
+  device.server.setResponse(endpoints.registerDeviceToken);
   device.server.setResponse(endpoints.getAnnouncement, buildAnnouncement({ text: 'Bring a towel.' }));
   return device;
 }
@@ -134,7 +134,7 @@ describe('opening a record', () => {
 
     await tapPush(device, { kind, refId: 'record-1', communityId: COMMUNITY_ID });
 
-    expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params });
+    expect(getCurrentRoute()).toMatchObject({ name, params });
   });
 
   test('opens the push that launched the app', async () => {
@@ -201,6 +201,6 @@ describe('opening a record', () => {
 
     await tapPush(device, { ...ANNOUNCEMENT_PUSH, kind: 'ballot' });
 
-    expect(navigationRef.getCurrentRoute().name).toBe('Announcements');
+    expect(getCurrentRoute().name).toBe('Announcements');
   });
 });

@@ -1,6 +1,6 @@
 import { endpoints, isNotificationOptional, NOTIFICATION_KINDS } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createDevice, flushPendingWork, launchApp, pressButton } from '../support';
+import { screen } from '@testing-library/react-native';
+import { createDevice, launchApp, pressButton, pressButtonAndFlush, selectTab, setSwitch } from '../support';
 
 const DUES_PUSH = { kind: 'dues', channel: 'push', isEnabled: true };
 
@@ -9,14 +9,9 @@ async function openSettings({ preferences = [DUES_PUSH], permission = 'granted' 
   device.services.dialogs.requestConfirmation.mockResolvedValue(false);
   device.services.pushNotifications.setPermission(permission);
   device.server.setResponse(endpoints.getNotificationPreferences, { preferences });
-  device.server.setResponse(endpoints.setNotificationPreference, () => new Promise(() => undefined));
+  device.server.setNoResponse(endpoints.setNotificationPreference);
   await launchApp(device, 'NotificationSettings');
   return device;
-}
-
-async function setSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
-  await flushPendingWork();
 }
 
 test('has a switch for every optional push', async () => {
@@ -30,7 +25,7 @@ test('has a switch for every optional push', async () => {
 test('saves a choice for the selected channel', async () => {
   const reportEmail = { kind: 'daily_report', channel: 'email', isEnabled: false };
   const { server } = await openSettings({ preferences: [DUES_PUSH, reportEmail] });
-  await fireEvent.press(await screen.findByRole('tab', { name: 'By e-mail' }));
+  await selectTab('By e-mail');
 
   await setSwitch('Daily reports', true);
 
@@ -69,8 +64,7 @@ test('links to the system settings when notifications are blocked', async () => 
 test('hides the warning once the user allows notifications', async () => {
   await openSettings({ permission: 'requestable' });
 
-  await pressButton('Turn on');
+  await pressButtonAndFlush('Turn on');
 
-  await flushPendingWork();
   expect(screen.queryByText('Notifications are off on this phone.')).toBeNull();
 });

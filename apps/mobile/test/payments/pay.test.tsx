@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildLedgerEntry,
   createDevice,
@@ -7,8 +7,10 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   setOnline,
   TODAY,
+  toggleCheckbox,
   UNIT_ID,
 } from '../support';
 import { buildPayment, CREDENTIALS, DUES, PAYMENT_ID } from './builders';
@@ -57,11 +59,10 @@ test('shows the receipt after a payment', async () => {
 
 test('leaves out a deselected charge', async () => {
   const { server } = await openPayScreen();
-  await fireEvent.press(screen.getByRole('checkbox', { name: /Fine/ }));
+  await toggleCheckbox(/Fine/);
 
-  await pressButton('Pay $200.00');
+  await pressButtonAndFlush('Pay $200.00');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createPayment)).toMatchObject([
     { chargeIds: [DUES.id], amountCents: 20000 },
   ]);
@@ -72,9 +73,8 @@ test('pays a different amount', async () => {
   await pressButton('Pay a different amount');
   await fillField('Amount', '$80.5');
 
-  await pressButton('Pay $80.50');
+  await pressButtonAndFlush('Pay $80.50');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createPayment)).toMatchObject([{ amountCents: 8050 }]);
 });
 
@@ -112,9 +112,8 @@ test('returns to the form when the sheet is closed unused', async () => {
     isProcessing: false,
   });
 
-  await pressButton('Pay $225.00');
+  await pressButtonAndFlush('Pay $225.00');
 
-  await flushPendingWork();
   expect(screen.getByRole('button', { name: 'Pay $225.00' })).toBeEnabled();
 });
 

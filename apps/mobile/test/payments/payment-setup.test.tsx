@@ -1,6 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { createDevice, flushPendingWork, launchApp, pressButton, UNIT_ID } from '../support';
+import {
+  createDevice,
+  flushPendingWork,
+  launchApp,
+  pressButton,
+  pressButtonAndFlush,
+  UNIT_ID,
+} from '../support';
 import { CREDENTIALS } from './builders';
 
 const ENROLLMENT = {
@@ -28,7 +35,7 @@ describe('Autopay', () => {
     device.server.setResponse(endpoints.getAutopay, { ...AUTOPAY, ...fields });
     device.server.setResponse(endpoints.createAutopaySetup, { ...CREDENTIALS, setupRef: 'setup_1' });
     device.server.setResponse(endpoints.enableAutopay, { ...AUTOPAY, enrollment: ENROLLMENT });
-    device.server.setResponse(endpoints.disableAutopay, undefined);
+    device.server.setResponse(endpoints.disableAutopay);
     await launchApp(device, 'Autopay', { unitId: UNIT_ID });
     await flushPendingWork();
     return device;
@@ -37,9 +44,8 @@ describe('Autopay', () => {
   test('turns on with the method that the sheet saved', async () => {
     const { server } = await openAutopay();
 
-    await pressButton('Agree and continue');
+    await pressButtonAndFlush('Agree and continue');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.enableAutopay)).toMatchObject([{ setupRef: 'setup_1' }]);
   });
 
@@ -65,9 +71,8 @@ describe('Autopay', () => {
   test('asks for consent to the current terms before changing the method', async () => {
     const { services } = await openAutopay({ enrollment: ENROLLMENT });
 
-    await pressButton('Change payment method');
+    await pressButtonAndFlush('Change payment method');
 
-    await flushPendingWork();
     expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
       expect.objectContaining({ message: 'The current terms.' }),
     );
@@ -76,9 +81,8 @@ describe('Autopay', () => {
   test('turns off', async () => {
     const { server } = await openAutopay({ enrollment: ENROLLMENT });
 
-    await pressButton('Turn off autopay');
+    await pressButtonAndFlush('Turn off autopay');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.disableAutopay)).toMatchObject([{ unitId: UNIT_ID }]);
   });
 });
@@ -95,8 +99,7 @@ test.each([
   });
   await launchApp(device, 'OnlinePayments');
 
-  await pressButton(buttonName);
+  await pressButtonAndFlush(buttonName);
 
-  await flushPendingWork();
   expect(device.services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
 });

@@ -1,6 +1,13 @@
 import { endpoints } from '@hoa/contract';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createDevice, fillField, flushPendingWork, launchApp, pressButton } from '../support';
+import { screen } from '@testing-library/react-native';
+import {
+  createDevice,
+  fillField,
+  flushPendingWork,
+  launchApp,
+  pressButtonAndFlush,
+  toggleCheckbox,
+} from '../support';
 import { buildPayment, DUES, PAYMENT_ID } from './builders';
 
 async function openPayment(routeName, { role = 'board', ...paymentFields } = {}) {
@@ -34,9 +41,8 @@ describe('Receipt', () => {
   test('shares a PDF', async () => {
     const { services } = await openPayment('Receipt');
 
-    await pressButton('Share receipt');
+    await pressButtonAndFlush('Share receipt');
 
-    await flushPendingWork();
     expect(services.fileTransfer.shareFile).toHaveBeenCalledWith(
       expect.objectContaining({ name: 'Receipt 1187.pdf' }),
     );
@@ -47,11 +53,10 @@ describe('Refund', () => {
   test('sends the full amount and the charges to void', async () => {
     const { server } = await openPayment('Refund');
     await fillField('Reason', 'Billed twice');
-    await fireEvent.press(screen.getByRole('checkbox', { name: /March dues/ }));
+    await toggleCheckbox(/March dues/);
 
-    await pressButton('Send refund');
+    await pressButtonAndFlush('Send refund');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.refundPayment)).toMatchObject([
       { amountCents: 20000, reason: 'Billed twice', voidChargeIds: [DUES.id] },
     ]);
@@ -62,9 +67,8 @@ describe('Refund', () => {
     services.dialogs.requestConfirmation.mockResolvedValue(false);
     await fillField('Reason', 'Billed twice');
 
-    await pressButton('Send refund');
+    await pressButtonAndFlush('Send refund');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.refundPayment)).toEqual([]);
   });
 

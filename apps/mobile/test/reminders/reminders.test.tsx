@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import {
   buildPage,
   createDevice,
-  flushPendingWork,
   launchApp,
   OWNERSHIP_ID,
   pressButton,
+  pressButtonAndFlush,
   setOnline,
   UNIT_ID,
 } from '../support';
@@ -28,7 +28,7 @@ async function openReminders(accountFields = {}) {
   const summary = { accountCount: 3, overdueCents: 60000, readyCount: 2, unreachableCount: 1 };
   const device = createDevice({ role: 'board' });
   device.server.setResponse(endpoints.listReminderAccounts, buildPage([account], { summary }));
-  device.server.setResponse(endpoints.remindUnit, undefined);
+  device.server.setResponse(endpoints.remindUnit);
   device.server.setResponse(endpoints.remindAllUnits, { remindedCount: 2 });
   await launchApp(device, 'Reminders');
   await screen.findByText('$600.00 overdue');
@@ -76,9 +76,8 @@ test('reminds nobody when the confirmation is declined', async () => {
   const { server, services } = await openReminders();
   services.dialogs.requestConfirmation.mockResolvedValue(false);
 
-  await pressButton('Remind 2 units');
+  await pressButtonAndFlush('Remind 2 units');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.remindAllUnits)).toEqual([]);
 });
 

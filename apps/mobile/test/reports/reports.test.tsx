@@ -8,7 +8,7 @@ import {
   launchApp,
   OWNERSHIP_ID,
   pickDate,
-  pressButton,
+  pressButtonAndFlush,
   selectTab,
   setOnline,
   TODAY,
@@ -55,18 +55,16 @@ describe('Reports', () => {
     const { server } = await openReports();
     server.setNetworkError(endpoints.getLedger);
 
-    await pressButton(/Former owner/);
+    await pressButtonAndFlush(/Former owner/);
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.getLedger)).toMatchObject([{ ownershipId: OWNERSHIP_ID }]);
   });
 
   test('opens the statements of everyone who owes', async () => {
     const { services } = await openReports();
 
-    await pressButton(/Print statements/);
+    await pressButtonAndFlush(/Print statements/);
 
-    await flushPendingWork();
     expect(services.fileTransfer.previewFile).toHaveBeenCalledWith({
       uri: expect.stringMatching(/\/statements\/pdf$/),
       name: 'Statements 2027-03-10.pdf',
@@ -87,9 +85,8 @@ describe('Reports', () => {
     await selectTab('Last month');
     await selectTab('Cash');
 
-    await pressButton('Share as spreadsheet');
+    await pressButtonAndFlush('Share as spreadsheet');
 
-    await flushPendingWork();
     expect(services.fileTransfer.shareFile.mock.lastCall[0].uri).toContain(
       '/payments/csv?startDate=2027-02-01&endDate=2027-02-28&paymentMethod=cash',
     );
@@ -126,9 +123,8 @@ describe('Statement', () => {
     await selectTab('Custom');
     await pickDate('From', new Date(2026, 5, 15));
 
-    await pressButton('Open PDF');
+    await pressButtonAndFlush('Open PDF');
 
-    await flushPendingWork();
     expect(services.fileTransfer.previewFile.mock.lastCall[0].uri).toContain(
       '/statement/pdf?startDate=2026-06-15&endDate=2027-03-10',
     );

@@ -70,9 +70,8 @@ test.each([
 ])('lets the %s press "%s" to set %s', async (role, buttonName, status, fields) => {
   const { requests } = await openRequest(role, fields);
 
-  await pressButton(buttonName);
+  await pressButtonAndFlush(buttonName);
 
-  await flushPendingWork();
   expect(requests).toMatchObject([{ status }]);
 });
 
@@ -100,9 +99,8 @@ test('closes a duplicate with its reason', async () => {
   await chooseMenuAction('Request options', 'Close as a duplicate');
   await fillField('Reason', 'Reported on Monday');
 
-  await pressButton('Close as a duplicate');
+  await pressButtonAndFlush('Close as a duplicate');
 
-  await flushPendingWork();
   expect(requests).toMatchObject([{ status: 'closed', reason: 'Reported on Monday' }]);
 });
 
@@ -112,9 +110,8 @@ test('assigns a suggested contractor', async () => {
   await pressButton(/Assign a contractor/);
   await pressButton('Oakline Fence');
 
-  await pressButton('Save');
+  await pressButtonAndFlush('Save');
 
-  await flushPendingWork();
   expect(requests).toMatchObject([{ assignee: 'Oakline Fence' }]);
 });
 
@@ -171,8 +168,7 @@ test('sends a failed photo again on Retry', async () => {
   await pressButtonAndFlush('Take photo');
   serveRequests(device);
 
-  await pressButton('Retry photo 1');
+  await pressButtonAndFlush('Retry photo 1');
 
-  await flushPendingWork();
   expect(device.requests[0].photos).toHaveLength(1);
 });

@@ -116,9 +116,8 @@ test('leaves no file behind when copying the second photo fails', async () => {
   await launchApp(device);
   await fillRequestForm({ photoCount: 2 });
 
-  await pressButton('Send request');
+  await pressButtonAndFlush('Send request');
 
-  await flushPendingWork();
   expect(saveFile).toHaveBeenCalledTimes(2);
   expect(fileNames.size).toBe(0);
 });
@@ -211,9 +210,8 @@ describe('a rejected request', () => {
     const device = await queueRejectedRequest();
     serveRequests(device);
 
-    await pressButton('Retry');
+    await pressButtonAndFlush('Retry');
 
-    await flushPendingWork();
     expect(device.requests).toMatchObject([{ photos: [{}] }]);
   });
 
@@ -246,9 +244,8 @@ test.each([
     requestConfirmation.mockResolvedValue(isConfirmed);
     await openScreen('Settings');
 
-    await pressButton('Sign out');
+    await pressButtonAndFlush('Sign out');
 
-    await flushPendingWork();
     expect(requestConfirmation.mock.lastCall[0].message).toContain('1 request and 2 photos');
     expect(listOutboxKeys(device)).toHaveLength(expectedKeyCount);
   },

@@ -110,9 +110,8 @@ test('imports with a changed mapping', async () => {
   await chooseOption('Balance');
   await pressButton('Continue');
 
-  await pressButton('Import 1 unit');
+  await pressButtonAndFlush('Import 1 unit');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.importRoster)).toMatchObject([{ columnFields: 'label,balance' }]);
 });
 
@@ -157,9 +156,8 @@ test.each([
     await pickDate('Balances as of', new Date(2027, 1, 28));
     await setSwitch('Post dues since then', isSwitchOn);
 
-    await pressButton('Import 1 unit');
+    await pressButtonAndFlush('Import 1 unit');
 
-    await flushPendingWork();
     expect(server.getRequests(endpoints.importRoster)).toMatchObject([
       { asOfDate: '2027-02-28', unbilledDuesAction: expectedAction },
     ]);

@@ -5,10 +5,8 @@ import {
   buildUnit,
   createDevice,
   fillField,
-  flushPendingWork,
   launchApp,
   OWNERSHIP_ID,
-  pressButton,
   pressButtonAndFlush,
   TODAY,
   UNIT_ID,
@@ -77,9 +75,8 @@ test("opens the seller's final statement", async () => {
   const { services } = await openSaleForm();
   await submitSale();
 
-  await pressButton("Seller's final statement");
+  await pressButtonAndFlush("Seller's final statement");
 
-  await flushPendingWork();
   expect(services.fileTransfer.previewFile.mock.lastCall[0].uri).toContain(
     `/statement/pdf?ownershipId=${OWNERSHIP_ID}`,
   );

@@ -6,7 +6,6 @@ import {
   buildUnitPage,
   createDevice,
   fillField,
-  flushPendingWork,
   launchApp,
   pressButton,
   pressButtonAndFlush,
@@ -37,9 +36,8 @@ test('logs a violation from a saved rule, with a cure date 30 days out', async (
   await pressButton(/Dana Reyes/);
   await pressButton('Trash bins');
 
-  await pressButton('Save and review');
+  await pressButtonAndFlush('Save and review');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createViolation)).toMatchObject([
     { ...RULE_FIELDS, unitId: UNIT_ID, cureBy: '2027-04-09' },
   ]);
@@ -51,9 +49,8 @@ test('uploads a photo from the editor to the saved violation', async () => {
   await fillField('Category', 'Parking');
   await pressButton('Take photo');
 
-  await pressButton('Save and review');
+  await pressButtonAndFlush('Save and review');
 
-  await flushPendingWork();
   const [{ id: violationId }] = server.getRequests(endpoints.createViolation);
   expect(server.getRequests(endpoints.uploadViolationPhoto)).toMatchObject([{ violationId }]);
 });
@@ -67,9 +64,8 @@ test('saves an edit made after the response to the first attempt was lost', asyn
   server.setResponse(endpoints.createViolation, buildViolation());
   await fillField('Category', 'Parking');
 
-  await pressButton('Save and review');
+  await pressButtonAndFlush('Save and review');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.updateViolation)).toMatchObject([{ category: 'Parking' }]);
 });
 
@@ -89,9 +85,8 @@ test.each([
   const { server } = await openBoardScreen('ViolationEditor', { violationId: 'violation-1' });
   await pressButton('Remove photo 1');
 
-  await pressButton(buttonName);
+  await pressButtonAndFlush(buttonName);
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.deleteViolationPhoto)).toMatchObject(expectedRequests);
 });
 
@@ -100,9 +95,8 @@ test('adds a saved rule', async () => {
   await pressButton('Add a rule');
   await fillField('Category', 'Parking');
 
-  await pressButton('Save rule');
+  await pressButtonAndFlush('Save rule');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.createSavedRule)).toMatchObject([{ category: 'Parking' }]);
 });
 
@@ -110,8 +104,7 @@ test('deletes a saved rule', async () => {
   const { server } = await openBoardScreen('SavedRules');
   await pressButton(/Trash bins/);
 
-  await pressButton('Delete rule');
+  await pressButtonAndFlush('Delete rule');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.deleteSavedRule)).toMatchObject([{ ruleId: RULE.id }]);
 });

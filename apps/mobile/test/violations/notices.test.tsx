@@ -7,6 +7,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   TODAY,
 } from '../support';
 import { buildNotice } from './builders';
@@ -52,9 +53,8 @@ test.each([
 ])('"%s" passes the PDF to the system', async (buttonName, methodName) => {
   const { services } = await openNotice();
 
-  await pressButton(buttonName);
+  await pressButtonAndFlush(buttonName);
 
-  await flushPendingWork();
   expect(services.fileTransfer[methodName]).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'Notice 12.pdf' }),
   );
@@ -86,9 +86,8 @@ test('sends an edited response as a new one when an earlier attempt was stored',
   await pressButton('Respond');
   await fillField('Your response', 'Not mine. I request a hearing.');
 
-  await pressButton('Send response');
+  await pressButtonAndFlush('Send response');
 
-  await flushPendingWork();
   const newResponses = server.getRequests(endpoints.createNoticeResponse).filter(({ id }) => !id);
   expect(newResponses).toMatchObject([{ text: 'Not mine. I request a hearing.' }]);
 });
@@ -99,9 +98,8 @@ test('records a mailing', async () => {
   await pressButton('Record a mailing');
   await fillField('Tracking number', '9407 1000');
 
-  await pressButton('Save mailing');
+  await pressButtonAndFlush('Save mailing');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.recordNoticeMailing)).toMatchObject([
     { method: 'first_class', mailedOn: TODAY, trackingNumber: '9407 1000' },
   ]);

@@ -7,6 +7,7 @@ import {
   flushPendingWork,
   launchApp,
   pressButton,
+  pressButtonAndFlush,
   selectTab,
   setOnline,
 } from '../support';
@@ -75,9 +76,8 @@ test('blocks the notice while a photo has failed to upload', async () => {
   await pressButton('Take photo');
   await screen.findByRole('button', { name: 'Retry photo 2' });
 
-  await pressButton('Issue notice');
+  await pressButtonAndFlush('Issue notice');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.getNoticePreview)).toEqual([]);
 });
 
@@ -117,9 +117,8 @@ test('escalates with a fine after the cure date', async () => {
   await pressButton('Escalate');
   await fillField('Fine', '50');
 
-  await pressButton('Escalate');
+  await pressButtonAndFlush('Escalate');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.setViolationStatus)).toMatchObject([
     { status: 'escalated', fineCents: 5000 },
   ]);
@@ -130,8 +129,7 @@ test('adds a fine to an escalated violation', async () => {
   await pressButton('Add a fine');
   await fillField('Fine', '75.50');
 
-  await pressButton('Post fine');
+  await pressButtonAndFlush('Post fine');
 
-  await flushPendingWork();
   expect(server.getRequests(endpoints.addViolationFine)).toMatchObject([{ amountCents: 7550 }]);
 });
