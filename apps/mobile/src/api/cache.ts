@@ -6,7 +6,7 @@ import { ApiError } from './errors';
 export const CACHE_RETENTION_SECONDS = 21 * 24 * 60 * 60;
 
 /** The serializable part of an `ApiError`. */
-export interface QueryError {
+interface QueryError {
   status: number | null;
 }
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account, CurrentMembership } from './contexts';
 
-export interface Selection {
+interface Selection {
   communityId?: string;
   unitId?: string;
 }

@@ -1,6 +1,6 @@
 import { formatUnitName, parseCents } from '@hoa/contract';
 
-export interface ListedUnit {
+interface ListedUnit {
   label: string;
   /** Absent when the unit's line names no amount. */
   duesCents?: number;
