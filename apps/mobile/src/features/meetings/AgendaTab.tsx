@@ -62,7 +62,7 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
           <EmptyState
             icon={ListChecks}
             title="Nothing on the agenda."
-            message={isDraft ? 'Nothing is outstanding. Add what the board wants to talk about.' : undefined}
+            message={isDraft ? 'Add what the board wants to talk about.' : undefined}
             action={addAction}
           />
         </>

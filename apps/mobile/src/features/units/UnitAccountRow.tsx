@@ -10,7 +10,7 @@ function describeActivity(unit: Unit, today: CalendarDate): string {
   if (unit.isAutopayEnrolled) {
     return 'Autopay';
   }
-  if (unit.residents.every((resident) => resident.membershipId === null)) {
+  if (unit.residents.length > 0 && unit.residents.every((resident) => resident.membershipId === null)) {
     return 'Not on the app yet';
   }
   return describeLastPayment(unit, today);
