@@ -50,6 +50,16 @@ async function openUnitList(text) {
   return device;
 }
 
+test('shows what former owners have overdue', async () => {
+  const device = createDevice({ role: 'board' });
+  const page = buildUnitPage([buildUnit()], { formerOwnerOverdueCents: 161500 });
+  device.server.setResponse(endpoints.listUnits, page);
+
+  await launchApp(device, 'Tabs', { screen: 'UnitsTab' });
+
+  expect(await screen.findByRole('button', { name: /Former owners.*\$1,615\.00 overdue/ })).toBeVisible();
+});
+
 test('shows Autopay on the row of an enrolled unit', async () => {
   await openUnitScreen('Tabs', { screen: 'UnitsTab' }, { isAutopayEnrolled: true });
 

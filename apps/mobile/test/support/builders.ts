@@ -61,9 +61,11 @@ export function buildUnit(fields = {}) {
   };
 }
 
-export function buildUnitPage(units) {
+export function buildUnitPage(units, summaryFields = {}) {
   const counts = { all: units.length, overdue: 0, paid_up: units.length, credit: 0 };
-  return buildPage(units, { summary: { overdueCents: 0, counts } });
+  return buildPage(units, {
+    summary: { overdueCents: 0, formerOwnerOverdueCents: 0, counts, ...summaryFields },
+  });
 }
 
 export function buildPerson(fields = {}) {

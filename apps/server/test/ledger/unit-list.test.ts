@@ -48,7 +48,29 @@ test('summarizes all units whatever the search', async () => {
 
   const { summary } = await board.call(endpoints.listUnits, { search: '4B' });
 
-  expect(summary).toEqual({ overdueCents: 40000, counts: { all: 5, overdue: 2, paid_up: 1, credit: 1 } });
+  expect(summary).toEqual({
+    overdueCents: 40000,
+    formerOwnerOverdueCents: 0,
+    counts: { all: 5, overdue: 2, paid_up: 1, credit: 1 },
+  });
+});
+
+test("reports the former owners' part of the overdue total", async () => {
+  const { community, board, unit } = await createUnitFixture();
+  await createCharge(unit, { amountCents: 5000, dueDate: '2027-03-01' });
+  await createCharge(await createUnit(community, { label: '7A' }), {
+    amountCents: 20000,
+    dueDate: '2027-03-01',
+  });
+  await board.call(endpoints.transferUnit, {
+    unitId: unit.id,
+    closingDate: '2027-03-10',
+    buyer: { name: 'Lee Park' },
+  });
+
+  const { summary } = await board.call(endpoints.listUnits);
+
+  expect(summary).toMatchObject({ overdueCents: 25000, formerOwnerOverdueCents: 5000 });
 });
 
 test('does not count a returned check as the last payment', async () => {

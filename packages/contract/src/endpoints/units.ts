@@ -63,6 +63,8 @@ export type Unit = v.InferOutput<typeof unitSchema>;
 
 const unitSummarySchema = v.object({
   overdueCents: v.number(),
+  /** Included in `overdueCents`. */
+  formerOwnerOverdueCents: v.number(),
   counts: v.object(v.entriesFromList(UNIT_FILTERS, v.number())),
 });
 export type UnitSummary = v.InferOutput<typeof unitSummarySchema>;

@@ -19,6 +19,7 @@ import type { TabScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { EmptyState, FilterChips, TabHeader } from '../../ui';
 import { DuesMenu } from './DuesMenu';
+import { FormerOwnersRow } from './FormerOwnersRow';
 import { UnitAccountRow } from './UnitAccountRow';
 
 const FILTER_LABELS: Record<UnitFilter, string> = {
@@ -58,6 +59,7 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): 
   const filter = route.params?.filter ?? 'all';
   const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
   const summary = useLastDefined(query.data?.[0].summary);
+  const showsAllOverdueUnits = search === '' && (filter === 'all' || filter === 'overdue');
   const filterOptions = UNIT_FILTERS.map((value) => ({
     value,
     label: FILTER_LABELS[value],
@@ -86,6 +88,9 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): 
             />
           </>
         )
+      }
+      renderSummary={(page) =>
+        showsAllOverdueUnits && <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
       }
       renderItem={(unit) => <UnitAccountRow unit={unit} />}
       emptyState={search === '' ? <NoUnits filter={filter} /> : <NoMatches search={search} />}

@@ -106,11 +106,19 @@ export function listOverdueAccounts(
 export function getOverdueTotals(
   database: Database,
   communityDate: CommunityDate,
-): Promise<{ accountCount: number; overdueCents: number }> {
+): Promise<{ accountCount: number; overdueCents: number; formerOwnerOverdueCents: number }> {
+  const closedOwnershipIds = database
+    .selectFrom('ownerships')
+    .select('id')
+    .where('communityId', '=', communityDate.communityId)
+    .where('closedOn', 'is not', null);
   return selectOverdueCharges(database, communityDate)
     .select([
       sql<number>`count(distinct ownership_id)`.as('accountCount'),
       sql<number>`coalesce(sum(outstanding_cents), 0)`.as('overdueCents'),
+      sql<number>`coalesce(sum(outstanding_cents) filter (where ownership_id in ${closedOwnershipIds}), 0)`.as(
+        'formerOwnerOverdueCents',
+      ),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -13,12 +13,12 @@ export async function listUnitsWithSummary(
   member: Member,
   input: EndpointRequest<typeof endpoints.listUnits>,
 ): Promise<EndpointResponse<typeof endpoints.listUnits>> {
-  const [page, counts, { overdueCents }] = await Promise.all([
+  const [page, counts, { overdueCents, formerOwnerOverdueCents }] = await Promise.all([
     listUnits(database, member, input),
     countUnitsByFilter(database, member),
     getOverdueTotals(database, member),
   ]);
-  return { ...page, summary: { counts, overdueCents } };
+  return { ...page, summary: { counts, overdueCents, formerOwnerOverdueCents } };
 }
 
 export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
