@@ -58,7 +58,7 @@ test('reminds one unit', async () => {
 
   await pressButton(/^Remind Unit/);
 
-  await screen.findByText('Reminded Unit 4B');
+  await screen.findByText('Reminded Unit 4B.');
   expect(server.getRequests(endpoints.remindUnit)).toMatchObject([
     { unitId: UNIT_ID, ownershipId: OWNERSHIP_ID },
   ]);
@@ -69,7 +69,7 @@ test('reminds all units', async () => {
 
   await pressButton('Remind 2 units');
 
-  expect(await screen.findByText('Reminded 2 units')).toBeOnTheScreen();
+  expect(await screen.findByText('Reminded 2 units.')).toBeOnTheScreen();
 });
 
 test('reminds nobody when the confirmation is declined', async () => {

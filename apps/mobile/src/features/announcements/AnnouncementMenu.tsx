@@ -15,7 +15,7 @@ export function AnnouncementMenu({ announcement }: { announcement: Announcement 
   const deleteAction = useDeletion({
     title: `Delete “${title}”?`,
     message: "It leaves the app for everyone. E-mails that were sent can't be taken back.",
-    successMessage: 'Announcement deleted',
+    successMessage: 'Announcement deleted.',
     deleteRecord: () => deleteAnnouncement({ announcementId }),
   });
   return (

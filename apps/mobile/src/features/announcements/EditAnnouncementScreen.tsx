@@ -14,7 +14,7 @@ export function EditAnnouncementScreen({ navigation, route }: ScreenProps<'EditA
 
   async function saveAnnouncement(values: AnnouncementValues): Promise<void> {
     await updateAnnouncement({ ...values, announcementId });
-    showSuccess('Announcement saved');
+    showSuccess('Announcement saved.');
     navigation.goBack();
   }
 

@@ -15,7 +15,7 @@ export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnounceme
 
   async function postAnnouncement(values: AnnouncementValues): Promise<void> {
     await createAnnouncement({ ...values, id });
-    showSuccess('Announcement posted');
+    showSuccess('Announcement posted.');
     navigation.replace('Announcement', { announcementId: id });
   }
 

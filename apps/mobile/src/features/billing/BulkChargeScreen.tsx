@@ -55,7 +55,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
 
   async function postCharge(charge: Charge): Promise<string> {
     const result = await createBulkCharge({ ...charge, id, selection: toUnitSelection(choice) });
-    return `Charged ${formatCount(result.unitCount, 'unit')}: ${formatCents(charge.amountCents * result.unitCount)} in all`;
+    return `Charged ${formatCount(result.unitCount, 'unit')}: ${formatCents(charge.amountCents * result.unitCount)} in all.`;
   }
 
   if (reviewedValues !== undefined) {

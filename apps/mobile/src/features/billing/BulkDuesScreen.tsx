@@ -43,7 +43,7 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
 
   async function changeDues(change: DuesChange): Promise<string> {
     const { unitCount } = await createBulkDuesChange({ id, change, selection: toUnitSelection(choice) });
-    return `Dues changed for ${formatCount(unitCount, 'unit')}`;
+    return `Dues changed for ${formatCount(unitCount, 'unit')}.`;
   }
 
   if (reviewedValues !== undefined) {

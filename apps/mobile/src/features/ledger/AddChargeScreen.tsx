@@ -44,7 +44,7 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
     values: { type: 'dues', amountCents: proposal.duesCents, dueDate: proposal.dueDate, memo: '' },
     async onSubmit(values) {
       const entry = await createCharge({ ...values, id, unitId });
-      showSuccess(`${entry.title} added: ${formatCents(entry.amountCents)}`);
+      showSuccess(`${entry.title} added: ${formatCents(entry.amountCents)}.`);
       navigation.goBack();
     },
   });

@@ -30,7 +30,7 @@ function AddCreditForm({
     defaultValues: { amountCents: undefined, reason: '' },
     async onSubmit(values) {
       const credit = await createCredit({ ...values, id, unitId, ownershipId: proposal.ownershipId });
-      showSuccess(`Credit added: ${formatCents(credit.amountCents)}`);
+      showSuccess(`Credit added: ${formatCents(credit.amountCents)}.`);
       navigation.goBack();
     },
   });

@@ -27,7 +27,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
     async onSubmit(values) {
       const reversal = await reversePayment({ ...values, id, entryId: payment.id });
       showSuccess(
-        `${reversal.title}: ${formatCents(reversal.amountCents + values.bankFeeCents)} added to the balance`,
+        `${reversal.title}: ${formatCents(reversal.amountCents + values.bankFeeCents)} added to the balance.`,
       );
       navigation.goBack();
     },

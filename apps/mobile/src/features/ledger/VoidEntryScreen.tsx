@@ -39,7 +39,7 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
     values: { reason: '', shouldVoidLateFee: lateFee !== undefined },
     async onSubmit(values) {
       await voidLedgerEntry({ ...values, entryId: entry.id });
-      showSuccess(`${entry.title} voided: ${formatCents(entry.amountCents)}`);
+      showSuccess(`${entry.title} voided: ${formatCents(entry.amountCents)}.`);
       navigation.goBack();
     },
   });

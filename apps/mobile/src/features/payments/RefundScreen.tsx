@@ -51,7 +51,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
     }),
     async onSubmit(values) {
       await refundPayment({ ...values, id, voidChargeIds, entryId: payment.id });
-      showSuccess(`${formatCents(values.amountCents)} refunded to ${method}`);
+      showSuccess(`${formatCents(values.amountCents)} refunded to ${method}.`);
       navigation.goBack();
     },
   });

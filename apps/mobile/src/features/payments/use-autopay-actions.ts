@@ -44,7 +44,7 @@ export function useAutopayActions(unitId: string): AutopayActions {
       setDeclineMessage(result.message);
     } else if (result.status === 'completed') {
       await enableAutopay({ unitId, setupRef });
-      showSuccess(enrollment === null ? 'Autopay turned on' : 'Payment method changed');
+      showSuccess(enrollment === null ? 'Autopay turned on.' : 'Payment method changed.');
     }
   });
 
@@ -57,7 +57,7 @@ export function useAutopayActions(unitId: string): AutopayActions {
     });
     if (isConfirmed) {
       await disableAutopay({ unitId });
-      showSuccess('Autopay turned off');
+      showSuccess('Autopay turned off.');
     }
   });
 

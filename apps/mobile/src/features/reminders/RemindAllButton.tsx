@@ -18,7 +18,9 @@ export function RemindAllButton({ readyCount }: { readyCount: number }): ReactNo
   const remindAction = useConfirmedAction(confirmation, async () => {
     const { remindedCount } = await remindAllUnits({});
     showSuccess(
-      remindedCount > 0 ? `Reminded ${formatCount(remindedCount, 'unit')}` : 'Nobody is left to remind today',
+      remindedCount > 0
+        ? `Reminded ${formatCount(remindedCount, 'unit')}.`
+        : 'Nobody is left to remind today.',
     );
   });
   return (

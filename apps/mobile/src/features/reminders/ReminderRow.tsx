@@ -46,7 +46,7 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
   const remindAction = useAction(async () => {
     await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
-    showSuccess(`Reminded ${formatUnitName(account.unitLabel)}`);
+    showSuccess(`Reminded ${formatUnitName(account.unitLabel)}.`);
   });
   return (
     <Button

@@ -25,7 +25,7 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
   const id = useCreateId();
 
   function handleAdded(description: string): void {
-    showSuccess(`${description} added`);
+    showSuccess(`${description} added.`);
     navigation.goBack();
   }
 

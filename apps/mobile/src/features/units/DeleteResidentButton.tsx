@@ -19,7 +19,7 @@ export function DeleteResidentButton({
     message:
       'They stop getting its bills and notices. The ledger stays. If the home was sold, record the sale instead.',
     confirmLabel: 'Remove',
-    successMessage: `${resident.name} removed`,
+    successMessage: `${resident.name} removed.`,
     deleteRecord: () => deleteResident({ residentId: resident.id }),
   });
 

@@ -15,7 +15,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
   const linkAction = useAction(async (unitId: string, label: string) => {
     await linkMyUnit({ unitId });
-    showSuccess(`${formatUnitName(label)} is linked to your account`);
+    showSuccess(`${formatUnitName(label)} is linked to your account.`);
     navigation.goBack();
   });
 

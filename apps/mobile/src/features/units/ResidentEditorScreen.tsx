@@ -33,7 +33,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
       } else {
         await updateResident({ ...values, residentId });
       }
-      showSuccess(`${values.name} saved`);
+      showSuccess(`${values.name} saved.`);
       navigation.goBack();
     },
   });

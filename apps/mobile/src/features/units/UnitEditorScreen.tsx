@@ -18,7 +18,7 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
     values: { label: unit.label, duesCents: unit.duesCents, streetAddress: unit.streetAddress },
     async onSubmit(values) {
       await updateUnit({ ...values, unitId: unit.id });
-      showSuccess(`${formatUnitName(values.label)} saved`);
+      showSuccess(`${formatUnitName(values.label)} saved.`);
       navigation.goBack();
     },
   });

@@ -19,7 +19,7 @@ function AddFineForm({ violation }: { violation: Violation }): ReactNode {
     schema: endpoints.addViolationFine.request,
     async onSubmit({ amountCents }) {
       await addFine({ violationId: violation.id, amountCents });
-      showSuccess(`Fine added: ${formatCents(amountCents)}`);
+      showSuccess(`Fine added: ${formatCents(amountCents)}.`);
       navigation.goBack();
     },
   });
