@@ -13,7 +13,7 @@ interface DevServerOptions {
   mediaDirectory: string;
 }
 
-export interface DevServer extends ServerHandle, RunningServer {
+interface DevServer extends ServerHandle, RunningServer {
   /** Starts accepting connections and returns the server's URL. Port 0 selects a free port. */
   listen(address: { host: string; port: number }): Promise<string>;
 }

@@ -11,7 +11,7 @@ import { once } from 'es-toolkit';
 import sharp from 'sharp';
 import type { UnitHandle } from './factories';
 
-export type ViolationFields = Partial<EndpointInput<typeof endpoints.createViolation>> & { photos?: File[] };
+type ViolationFields = Partial<EndpointInput<typeof endpoints.createViolation>> & { photos?: File[] };
 
 const getDefaultPhoto = once(async () => {
   const image = sharp({ create: { width: 80, height: 60, channels: 3, background: 'green' } });

@@ -18,7 +18,7 @@ export interface FakeIntent {
   reversals: ProcessorReversal[];
 }
 
-export interface FakeIntentStore {
+interface FakeIntentStore {
   insertIntent(ref: string, amountCents: number): Promise<void>;
   getIntent(ref: string): Promise<FakeIntent>;
   /** Applies the changes that `getChanges` returns, atomically, and returns the result. */

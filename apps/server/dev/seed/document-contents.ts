@@ -1,7 +1,7 @@
 import type { DocumentCategory, DocumentVisibility } from '@hoa/contract';
 import type { Block } from '../../src/pdf';
 
-export interface DemoDocument {
+interface DemoDocument {
   title: string;
   category: DocumentCategory;
   visibility: DocumentVisibility;

@@ -12,7 +12,7 @@ export interface Box {
   repeatedHeader?: Box;
 }
 
-export interface Cell {
+interface Cell {
   text: string;
   style: TextStyle;
   /** From the left margin. */

@@ -15,7 +15,7 @@ declare global {
 
 export type FontWeight = 'regular' | 'bold';
 
-export interface TextRun {
+interface TextRun {
   text: string;
   font: Font;
 }

@@ -3,7 +3,7 @@ import { endpoints } from '@hoa/contract';
 import { createNotice } from '../../dev/violation-factories';
 import { createCommunityWithResident, setClock } from '../support';
 
-export const NOW = '2027-03-10T17:00:00.000Z';
+const NOW = '2027-03-10T17:00:00.000Z';
 export const MEETING_DATE = '2027-03-18T23:00:00.000Z';
 
 export function createMeeting(board, fields = {}) {

@@ -1,14 +1,14 @@
 import type { CalendarDate } from './calendar-dates';
 import { CHARGE_TYPES, type ChargeType } from './ledger-entries';
 
-export interface AllocatableCharge {
+interface AllocatableCharge {
   id: string;
   type: ChargeType;
   dueDate: CalendarDate;
   outstandingCents: number;
 }
 
-export interface AllocationInput<Charge> {
+interface AllocationInput<Charge> {
   amountCents: number;
   /** In posting order, which breaks ties. */
   charges: Charge[];
@@ -16,7 +16,7 @@ export interface AllocationInput<Charge> {
   selectedChargeIds?: string[];
 }
 
-export interface PlannedAllocation<Charge> {
+interface PlannedAllocation<Charge> {
   charge: Charge;
   amountCents: number;
 }

@@ -16,13 +16,13 @@ export const BASIS_POINTS_PER_WHOLE = 10_000;
 
 const MONTHS_PER_YEAR = 12;
 
-export interface BillingSchedule {
+interface BillingSchedule {
   nextDueDate: CalendarDate;
   billingPeriodMonths: number;
 }
 
 /** After a change of `dueDay`, `nextDueDate` can fall on the previous due day once more. */
-export interface DueSchedule extends BillingSchedule {
+interface DueSchedule extends BillingSchedule {
   dueDay: number;
 }
 

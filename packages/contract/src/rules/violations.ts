@@ -24,7 +24,7 @@ export const VIOLATION_EVENT_KINDS = [
 export type ViolationEventKind = (typeof VIOLATION_EVENT_KINDS)[number];
 
 export const MAILING_METHODS = ['first_class', 'certified', 'hand_delivery'] as const;
-export type MailingMethod = (typeof MAILING_METHODS)[number];
+type MailingMethod = (typeof MAILING_METHODS)[number];
 
 export const MAILING_METHOD_LABELS: Record<MailingMethod, string> = {
   first_class: 'First-class mail',
@@ -62,7 +62,7 @@ export function getEarliestCureDate(issuedOn: CalendarDate): CalendarDate {
   return addCalendarDays(issuedOn, MIN_CURE_DAYS);
 }
 
-export type NoticeErrors = Partial<Record<'photos' | 'bylawRef' | 'cureBy', string>>;
+type NoticeErrors = Partial<Record<'photos' | 'bylawRef' | 'cureBy', string>>;
 
 /** Returns a message for each field that keeps a notice from being issued `today`, the photo first. */
 export function getNoticeErrors(

@@ -12,7 +12,7 @@ const PIXELS_PER_MEGAPIXEL = 1_000_000;
 // No image is decoded twice, so libvips's operation cache would only hold memory.
 sharp.cache(false);
 
-export interface EncodedImage {
+interface EncodedImage {
   content: Buffer;
   contentType: 'image/jpeg' | 'image/png';
   width: number;

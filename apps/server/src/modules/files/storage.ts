@@ -18,7 +18,7 @@ export interface NewFile {
   thumbnail?: Buffer;
 }
 
-export interface StoredFile {
+interface StoredFile {
   id: string;
   path: string;
   thumbnailPath: string | null;

@@ -3,7 +3,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Database } from '../../db/connection';
 import { selectBalanceCents } from '../ledger';
 
-export interface DuesAfterClosing {
+interface DuesAfterClosing {
   id: string;
   amountCents: number;
   memo: string;
