@@ -16,15 +16,19 @@ export function useAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   // Two taps can arrive before the state update renders.
   const isLocked = useRef(false);
+  const dismissError = useRef<() => void>(undefined);
 
   function runAction(...actionArguments: Arguments): void {
     if (isLocked.current) {
       return;
     }
     isLocked.current = true;
+    dismissError.current?.();
     setIsRunning(true);
     performAction(...actionArguments)
-      .catch((error: unknown) => showError(error, () => runAction(...actionArguments)))
+      .catch((error: unknown) => {
+        dismissError.current = showError(error, () => runAction(...actionArguments));
+      })
       .finally(() => {
         isLocked.current = false;
         setIsRunning(false);

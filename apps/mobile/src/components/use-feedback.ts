@@ -4,8 +4,8 @@ import { useSetToast } from '../ui';
 
 interface Feedback {
   showSuccess: (message: string) => void;
-  /** Offers Retry when `onRetry` is given and the error is temporary. */
-  showError: (error: unknown, onRetry?: () => void) => void;
+  /** Offers Retry when `onRetry` is given and the error is temporary. Returns a function that dismisses the toast. */
+  showError: (error: unknown, onRetry?: () => void) => () => void;
 }
 
 /** Reports a result with a toast, a haptic and a screen reader announcement. */
@@ -20,7 +20,9 @@ export function useFeedback(): Feedback {
     showError(error, onRetry) {
       haptics.playFeedback('error');
       const action = onRetry && isRetryableError(error) ? { label: 'Retry', onPress: onRetry } : undefined;
-      setToast({ message: getErrorMessage(error), action });
+      const toast = { message: getErrorMessage(error), action };
+      setToast(toast);
+      return () => setToast((currentToast) => (currentToast === toast ? null : currentToast));
     },
   };
 }

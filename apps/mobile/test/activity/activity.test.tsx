@@ -101,6 +101,17 @@ describe('Export', () => {
     expect(services.fileTransfer.shareFile).not.toHaveBeenCalled();
   });
 
+  test('dismisses the error when the button is pressed again', async () => {
+    const { services } = await openExport();
+    services.fileTransfer.downloadFile.mockRejectedValueOnce(createNetworkError());
+    await pressButton('Download everything');
+    await screen.findByText(/^Couldn't connect/);
+
+    await pressButtonAndFlush('Download everything');
+
+    expect(screen.queryByText(/^Couldn't connect/)).toBeNull();
+  });
+
   test('disables the download offline', async () => {
     const device = await openExport();
 
