@@ -1,6 +1,20 @@
-import { endpoints, isNotificationOptional, NOTIFICATION_KINDS } from '@hoa/contract';
+import {
+  endpoints,
+  isNotificationOptional,
+  NOTIFICATION_KIND_LABELS,
+  NOTIFICATION_KINDS,
+} from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { createDevice, launchApp, pressButton, pressButtonAndFlush, selectTab, setSwitch } from '../support';
+import {
+  createDevice,
+  flushPendingWork,
+  getSwitchValue,
+  launchApp,
+  pressButton,
+  pressButtonAndFlush,
+  selectTab,
+  setSwitch,
+} from '../support';
 
 const DUES_PUSH = { kind: 'dues', channel: 'push', isEnabled: true };
 
@@ -11,6 +25,7 @@ async function openSettings({ preferences = [DUES_PUSH], permission = 'granted' 
   device.server.setResponse(endpoints.getNotificationPreferences, { preferences });
   device.server.setNoResponse(endpoints.setNotificationPreference);
   await launchApp(device, 'NotificationSettings');
+  await flushPendingWork();
   return device;
 }
 
@@ -19,7 +34,7 @@ test('has a switch for every optional push', async () => {
 
   await openSettings({ preferences: kinds.map((kind) => ({ ...DUES_PUSH, kind })) });
 
-  expect(await screen.findAllByRole('switch')).toHaveLength(kinds.length);
+  expect(kinds.filter((kind) => !screen.queryByLabelText(NOTIFICATION_KIND_LABELS[kind]))).toEqual([]);
 });
 
 test('saves a choice for the selected channel', async () => {
@@ -39,18 +54,17 @@ test('moves the switch before the server responds', async () => {
 
   await setSwitch('New dues', false);
 
-  expect(screen.getByRole('switch', { name: 'New dues' })).not.toBeChecked();
+  expect(getSwitchValue('New dues')).toBe(false);
 });
 
 test('moves the switch back when saving fails', async () => {
   const { server } = await openSettings();
-  await screen.findByRole('switch');
   server.setNetworkError(endpoints.getNotificationPreferences);
   server.setNetworkError(endpoints.setNotificationPreference);
 
   await setSwitch('New dues', false);
 
-  expect(screen.getByRole('switch', { name: 'New dues' })).toBeChecked();
+  expect(getSwitchValue('New dues')).toBe(true);
 });
 
 test('links to the system settings when notifications are blocked', async () => {

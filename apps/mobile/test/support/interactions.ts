@@ -28,8 +28,16 @@ export async function selectTab(name) {
   await flushPendingWork();
 }
 
-export async function setSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+// Testing Library's role queries and `toBeChecked` recognize only the iOS switch, so these helpers use its label.
+
+/** Android's native switch receives its value as `on`. */
+export function getSwitchValue(label) {
+  const { on, value } = screen.getByLabelText(label).props;
+  return on ?? value;
+}
+
+export async function setSwitch(label, value) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await flushPendingWork();
 }
 
