@@ -43,6 +43,7 @@ const SCRIPT = `
     unique (community_id, id),
     unique (user_id, community_id)
   );
+  create index on memberships (community_id) where role = 'board';
 
   create table units (
     id uuid primary key default gen_random_uuid(),
@@ -69,6 +70,7 @@ const SCRIPT = `
   );
   create unique index ownerships_open_key on ownerships (unit_id) where closed_on is null;
   create index on ownerships (unit_id);
+  create index on ownerships (community_id) where closed_on is not null;
 
   create table residents (
     id uuid primary key default gen_random_uuid(),
@@ -90,6 +92,7 @@ const SCRIPT = `
   );
   create index on residents (ownership_id, sequence_number);
   create index on residents (membership_id);
+  create index on residents (community_id, membership_id) include (ownership_id) where membership_id is not null;
   create index on residents (email);
   create index on residents (created_by);
 `;

@@ -88,7 +88,7 @@ const SCRIPT = `
     include (kind, due_date, outstanding_cents) where outstanding_cents > 0;
   create index ledger_entries_billed_index on ledger_entries (community_id, due_date)
     include (balance_change_cents) where kind = 'charge';
-  create index ledger_entries_collected_index on ledger_entries (community_id, posted_on)
+  create index ledger_entries_collected_index on ledger_entries (community_id, posted_on, sequence_number)
     include (balance_change_cents) where kind in ('payment', 'reversal');
   create index ledger_entries_late_fee_date_index on ledger_entries (community_id, late_fee_date)
     where outstanding_cents > 0 and late_fee_date is not null;

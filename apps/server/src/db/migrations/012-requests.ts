@@ -41,11 +41,9 @@ const SCRIPT = `
   create index on requests (community_id, sequence_number) where status = 'resolved';
   create index on requests (community_id, sequence_number) where status = 'closed';
   create index on requests (community_id, sequence_number) where assignee is not null;
-  create index on requests (ownership_id, sequence_number);
+  create index on requests (ownership_id, community_id, sequence_number);
   create index on requests (closes_at) where closes_at is not null;
   create index on requests (created_by);
-  -- With fastupdate, every search would also scan the entries added since the last vacuum.
-  create index on requests using gin (search_vector) with (fastupdate = off);
 
   create table request_status_changes (
     sequence_number bigint generated always as identity,

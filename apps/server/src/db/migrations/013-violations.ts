@@ -100,7 +100,7 @@ const SCRIPT = `
     foreign key (community_id, file_id) references files (community_id, id)
   );
   create index on notices (violation_id, number);
-  create index on notices (ownership_id, number);
+  create index on notices (ownership_id, community_id, number);
   create index on notices (file_id);
   create index on notices (created_by);
   create index notices_needs_mailing_index on notices (community_id, violation_id) where needs_mailing;

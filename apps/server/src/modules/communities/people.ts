@@ -8,7 +8,6 @@ import {
   type Page,
   type Person,
   type PersonFilter,
-  type Role,
 } from '@hoa/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
@@ -28,14 +27,14 @@ interface PersonRow extends Omit<Person, 'unit' | 'member' | 'isEmptyUnit'> {
   /** Empty for a member without a unit, who therefore sorts first. */
   unitLabel: string;
   membershipId: string | null;
-  memberRole: Role | null;
+  isBoardMember: boolean | null;
 }
 
 type PeopleQuery = SelectQueryBuilder<DB & { people: PersonRow }, 'people', Person>;
 
 const FILTER_CONDITIONS: Record<PersonFilter, RawBuilder<SqlBool>> = {
   all: sql`true`,
-  board: sql`member_role = 'board'`,
+  board: sql`is_board_member`,
   on_app: sql`membership_id is not null`,
   not_on_app: sql`membership_id is null`,
 };
@@ -49,7 +48,9 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
       coalesce(residents.name, '') as name, residents.email, residents.phone, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
       units.id as unit_id, units.label as unit_label, residents.membership_id,
-      (select role from memberships where memberships.id = residents.membership_id) as member_role
+      residents.membership_id in (
+        select id from memberships where community_id = ${communityId} and role = 'board'
+      ) as is_board_member
     from units
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
     left join residents on residents.ownership_id = ownerships.id
@@ -62,7 +63,7 @@ function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select memberships.id, memberships.id as person_id, users.name, users.email, null as phone,
       null::timestamptz as invited_at, false as is_former_member, false as is_invitable,
-      null::uuid as unit_id, '' as unit_label, memberships.id as membership_id, memberships.role as member_role
+      null::uuid as unit_id, '' as unit_label, memberships.id as membership_id, role = 'board' as is_board_member
     from memberships
     join users on users.id = memberships.user_id
     where memberships.community_id = ${communityId} and memberships.status = 'active' and memberships.id not in (

@@ -37,7 +37,7 @@ export async function collectItems(database: Database, actor: Actor, timeZone: s
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
   const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
     listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
-    listOverdueAccounts(database, actor, { minDaysOverdue: 1 }),
+    listOverdueAccounts(database, actor),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
     listNoticesToMail(database, communityId),

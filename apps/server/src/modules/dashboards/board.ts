@@ -27,7 +27,7 @@ async function getLedgerSections(
   const [collections, totals, accounts, balances] = await Promise.all([
     listMonthlyCollections(database, member, CHART_MONTH_COUNT),
     getOverdueTotals(database, member),
-    listOverdueAccounts(database, member, { minDaysOverdue: 1, limit: OVERDUE_ACCOUNT_LIMIT }),
+    listOverdueAccounts(database, member, { limit: OVERDUE_ACCOUNT_LIMIT }),
     listOwnBalances(database, member),
   ]);
   return { collections, overdue: { ...totals, accounts }, balances };

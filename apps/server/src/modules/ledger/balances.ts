@@ -78,9 +78,10 @@ export function selectOverdueCharges(
 export function listOverdueAccounts(
   database: Database,
   communityDate: CommunityDate,
-  { minDaysOverdue, limit }: { minDaysOverdue: number; limit?: number },
+  { ownershipId, limit }: { ownershipId?: string; limit?: number } = {},
 ): Promise<OverdueAccount[]> {
-  const accounts = selectOverdueCharges(database, communityDate, minDaysOverdue)
+  const accounts = selectOverdueCharges(database, communityDate)
+    .where((builder) => builder.and({ ownershipId }))
     .select(['ownershipId', selectDaysOverdue(communityDate.today).as('daysOverdue')])
     .select(({ fn }) => fn.sum<number>('outstandingCents').as('overdueCents'))
     .groupBy('ownershipId')

@@ -61,7 +61,7 @@ async function listViolationItems(database: Database, { communityId, today }: Me
 
 /** The oldest charge qualifies an account. Its amount is everything overdue, as on the dashboard. */
 async function listAccountItems(database: Database, member: Member): Promise<OpenItem[]> {
-  const accounts = await listOverdueAccounts(database, member, { minDaysOverdue: 1 });
+  const accounts = await listOverdueAccounts(database, member);
   return accounts
     .filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE)
     .map(({ unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner }) => ({

@@ -45,12 +45,18 @@ function getReachableStatus(state: AccountState | undefined, today: CalendarDate
   return state?.lastRemindedOn === today ? 'reminded_today' : 'ready';
 }
 
-/** Returns every overdue account, longest overdue first. */
-export async function listReminderAccounts(database: Database, actor: Actor): Promise<ReminderAccount[]> {
-  const accounts = await listOverdueAccounts(database, actor, { minDaysOverdue: 1 });
+/** Returns every overdue account, or only that of `ownershipId`, longest overdue first. */
+export async function listReminderAccounts(
+  database: Database,
+  actor: Actor,
+  ownershipId?: string,
+): Promise<ReminderAccount[]> {
+  const accounts = await listOverdueAccounts(database, actor, { ownershipId });
   const ownershipIds = accounts.map((account) => account.ownershipId);
-  const states = await getAccountStates(database, ownershipIds);
-  const unreachableReasons = await findUnreachableAccounts(database, actor, ownershipIds);
+  const [states, unreachableReasons] = await Promise.all([
+    getAccountStates(database, ownershipIds),
+    findUnreachableAccounts(database, actor, ownershipIds),
+  ]);
   return accounts.map((account) => {
     const state = states.get(account.ownershipId);
     return {

@@ -37,8 +37,7 @@ export async function remindUnit(
   ownershipKey: { unitId: string; ownershipId?: string },
 ): Promise<void> {
   const { ownershipId } = await getOwnership(context.database, member, ownershipKey);
-  const accounts = await listReminderAccounts(context.database, member);
-  const account = accounts.find(({ id }) => id === ownershipId);
+  const [account] = await listReminderAccounts(context.database, member, ownershipId);
   if (account === undefined) {
     throw new ConflictError('not_overdue', 'This unit has nothing overdue.');
   }

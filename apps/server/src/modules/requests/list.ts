@@ -42,12 +42,10 @@ export async function listRequests(
   { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listRequests>,
 ): Promise<RequestPage> {
   const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor);
-  // `+ 0` makes a search use the word index. On the ordered index, one without a match would read every request.
-  const sortKey = search === '' ? sql`sequence_number` : sql`sequence_number + 0`;
   let query = selectSummaries(database)
     .select(['sequenceNumber', photoIds.as('photoIds')])
     .where(isVisibleTo(member))
-    .orderBy(sortKey, 'desc')
+    .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
   if (filter !== undefined) {
     query = query.where(matchesFilter(filter));

@@ -41,6 +41,9 @@ export function addPdfUrl<Row extends NoticeRow>(row: Row): Row & { pdfUrl: stri
   return { ...row, pdfUrl: buildHttpRequest(endpoints.downloadNotice, parameters).path };
 }
 
+/** Keeps PostgreSQL off the index of numbers, on which it would read the notices of every unit. */
+const unindexedNumber = sql<number>`number + 0`;
+
 function selectReceivedNotices(
   database: Database,
   member: Member,
@@ -48,7 +51,7 @@ function selectReceivedNotices(
   return selectNotices(database, member.communityId)
     .select(selectIsUnread(member.userId).as('isUnread'))
     .where(isAnyOf('notices.ownershipId', member.ownershipIds))
-    .orderBy('number', 'desc');
+    .orderBy(unindexedNumber, 'desc');
 }
 
 export async function listReceivedNotices(
@@ -58,7 +61,7 @@ export async function listReceivedNotices(
 ): Promise<Page<ReceivedNotice>> {
   const lastNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
   const rows = await selectReceivedNotices(database, member)
-    .where('number', '<', sql<number>`${lastNumber}::bigint`)
+    .where(unindexedNumber, '<', sql<number>`${lastNumber}::bigint`)
     .limit(limit + 1)
     .execute();
   return createPage(rows.map(addPdfUrl), limit, (row) => row.number);

@@ -59,8 +59,10 @@ function matchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilde
 
 function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsUnitLabel('units.label', search)}
-    or ${containsText('violations.category', search)}
+    ${containsText('violations.category', search)}
+    or violations.unit_id in (
+      select id from units where community_id = ${communityId} and ${containsUnitLabel('label', search)}
+    )
     or violations.ownership_id in (
       select ownership_id from residents
       where residents.community_id = ${communityId} and ${containsText('residents.name', search)}
