@@ -4,6 +4,7 @@ import {
   captureCachedStates,
   captureOnNarrowPhone,
   captureQueryStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
   LONG_NAME,
@@ -87,4 +88,10 @@ test('JoinRequests with extreme content, then empty', async ({ openApp, server }
   await captureWithText(page, 'Owner on file', 'JoinRequests', 'extreme');
   await tapButton(page, 'Approve');
   await captureWithText(page, 'Nobody is waiting', 'JoinRequests', 'empty');
+});
+
+test('JoinRequests while approving', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openFromTab(page, 'More', 'Members', /join request/);
+  await captureSubmitting(page, 'JoinRequests', endpoints.approveJoinRequest, 'Approve');
 });

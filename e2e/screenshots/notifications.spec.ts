@@ -14,6 +14,7 @@ import {
 import {
   captureQueryStates,
   captureScreen,
+  captureWithText,
   createExtremeCommunity,
   NARROW_PHONE,
   SCREENSHOT_DIRECTORY,

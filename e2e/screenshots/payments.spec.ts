@@ -17,6 +17,7 @@ import {
   captureQueryStates,
   captureScreen,
   captureSubmitStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
   interceptEndpoint,
@@ -193,6 +194,12 @@ test('Autopay', ({ openApp, demo }) =>
     navigate: openAutopay,
     expectedText: 'What you agree to',
   }));
+
+test('Autopay while submitting', async ({ openApp, demo }) => {
+  const page = await openApp(demo.owners['4B']);
+  await openAutopay(page);
+  await captureSubmitting(page, 'Autopay', endpoints.createAutopaySetup, 'Agree and continue');
+});
 
 test('Autopay after enrolling', async ({ openApp, server }) => {
   const page = await openApp(await createResident(await createUnit(await createCommunity(server))));

@@ -91,9 +91,17 @@ test('LinkUnit', async ({ openApp, server }) => {
     const unit = await createUnit(community, { label });
     await community.board.call(endpoints.createResident, { unitId: unit.id, name });
   }
+  await captureQueryStates({
+    openApp,
+    account: community.board,
+    routeName: 'LinkUnit',
+    endpoint: endpoints.listUnits,
+    navigate: (page) => openFromTab(page, 'More', /My home/, 'Link my unit'),
+    expectedText: 'Luis Peña',
+  });
   const page = await openApp(community.board);
   await openFromTab(page, 'Dues', /^1A/, 'Unit details', 'This is my home');
-  await captureWithText(page, 'Luis Peña', 'LinkUnit');
+  await captureWithText(page, 'Luis Peña', 'LinkUnit', 'selected');
   await captureSubmitStates(page, 'LinkUnit', endpoints.linkMyUnit, 'Link Unit 1A');
 });
 

@@ -119,6 +119,15 @@ test('a notice that needs mailing', async ({ openApp, demo }) => {
   await captureSubmitStates(page, 'RecordMailing', endpoints.recordNoticeMailing, 'Save mailing');
 });
 
+test('RecordMailing after saving', async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  await unit.community.board.call(endpoints.createResident, { unitId: unit.id, name: 'Walter Boyd' });
+  await createOverdueNotice(server, unit, 'Fence repair');
+  const page = await openApp(unit.community.board);
+  await openFromTab(page, 'Violations', /Fence repair/, 'Open', 'Record a mailing', 'Save mailing');
+  await captureWithText(page, 'Mailing recorded', 'RecordMailing', 'success');
+});
+
 test('closing a violation whose notice needs mailing', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Lawn care/, /Close violation/);
