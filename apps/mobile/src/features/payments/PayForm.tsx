@@ -21,13 +21,12 @@ import {
   Footnote,
   RowGroup,
   ScrollScreen,
-  Section,
   spacing,
   Text,
   TextButton,
   VStack,
 } from '../../ui';
-import { OpenChargeRow } from './OpenChargeRow';
+import { OpenChargeList } from './OpenChargeList';
 import type { PaymentFlow } from './use-payment-flow';
 import { useToggledIds } from './use-toggled-ids';
 
@@ -108,20 +107,12 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
       {flow.state.status === 'declined' && (
         <Banner tone="danger" title={flow.state.message} message="You were not charged. Try another card." />
       )}
-      <Section title="Open charges">
-        <RowGroup>
-          {checkout.charges.map((charge) => (
-            <OpenChargeRow
-              key={charge.id}
-              charge={charge}
-              today={checkout.today}
-              isSelected={!deselectedIds.includes(charge.id)}
-              onPress={() => toggleCharge(charge.id)}
-            />
-          ))}
-          <DetailRow label="Total" value={formatCents(selectedCents)} isTotal />
-        </RowGroup>
-      </Section>
+      <OpenChargeList
+        checkout={checkout}
+        deselectedIds={deselectedIds}
+        selectedCents={selectedCents}
+        onToggle={toggleCharge}
+      />
       <RowGroup>
         <DetailRow label="Balance after paying" value={formatCents(Math.max(0, openCents - amountCents))} />
       </RowGroup>

@@ -1,7 +1,10 @@
-import { useState } from 'react';
+import { useReducer } from 'react';
 
-/** Returns a list of ids, initially empty, and a function that adds or removes one. */
+function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+}
+
+/** Returns a list of ids, initially empty, and a stable function that adds or removes one. */
 export function useToggledIds(): [string[], (id: string) => void] {
-  const [ids, setIds] = useState<string[]>([]);
-  return [ids, (id) => setIds(ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id])];
+  return useReducer(toggleId, []);
 }
