@@ -3,7 +3,7 @@ export function getText(page, text) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
-export function getField(page, label) {
+function getField(page, label) {
   return page.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 

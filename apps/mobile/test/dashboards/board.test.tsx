@@ -1,8 +1,16 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { createDevice, flushPendingWork, launchApp, openScreen, pressButton, TODAY } from '../support';
+import {
+  createDevice,
+  flushPendingWork,
+  getCurrentRoute,
+  launchApp,
+  openScreen,
+  pressButton,
+  TODAY,
+} from '../support';
 import { buildNotice, buildViolation } from '../violations/builders';
-import { buildBalance, buildReport, buildReportItem, getCurrentRoute } from './support';
+import { buildBalance, buildReport, buildReportItem } from './support';
 
 const NEW_SETUP = { hasOtherMembers: false, hasUnits: false, acceptsOnlinePayments: false, hasBylaws: false };
 

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { buildPage, createDevice, launchApp, pressButton, setOnline } from '../support';
-import { buildReport, buildReportItem, getCurrentRoute } from './support';
+import { buildPage, createDevice, getCurrentRoute, launchApp, pressButton, setOnline } from '../support';
+import { buildReport, buildReportItem } from './support';
 
 async function launchWithReport(items) {
   const device = createDevice({ role: 'board' });

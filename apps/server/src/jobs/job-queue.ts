@@ -31,7 +31,7 @@ export interface Worker {
   processBatch(context: Context): Promise<number>;
 }
 
-export interface Queue<Payload> extends Worker {
+interface Queue<Payload> extends Worker {
   /** The jobs commit or roll back with `transaction`. Payloads are kept for 7 days: put no token in them. */
   enqueue(
     transaction: Database,
