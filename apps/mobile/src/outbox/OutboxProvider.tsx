@@ -32,7 +32,7 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
 
   useEffect(() => {
     const { sender } = outbox;
-    const unsubscribe = subscribeToReconnect(networkMonitor, sender.flush);
+    const unsubscribe = subscribeToReconnect(networkMonitor, sender.flushQueue);
     sender.start();
     return () => {
       sender.stop();

@@ -21,7 +21,7 @@ export interface OutboxSender {
   start: () => void;
   stop: () => void;
   /** Sends at once, without waiting for the retry delay. */
-  flush: () => void;
+  flushQueue: () => void;
 }
 
 /** Any other failure, such as a captive portal's redirect or HTML page, says nothing about the item. */
@@ -41,7 +41,7 @@ export function createOutboxSender(
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function flush(): void {
+  function flushQueue(): void {
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     void sendNextItem();
   }
@@ -53,7 +53,7 @@ export function createOutboxSender(
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
     } else if (error.status !== 401) {
       store.setRejection(item.id, error.message);
-      flush();
+      flushQueue();
     }
   }
 
@@ -80,7 +80,7 @@ export function createOutboxSender(
     }
     if (result.status === 'fulfilled') {
       store.removeItems(({ id }) => id === item.id);
-      flush();
+      flushQueue();
     } else {
       handleFailure(item, result.reason);
     }
@@ -89,10 +89,10 @@ export function createOutboxSender(
   return {
     getState: state.getValue,
     subscribe: state.subscribe,
-    flush,
+    flushQueue,
     start() {
       isStarted = true;
-      flush();
+      flushQueue();
     },
     stop() {
       isStarted = false;

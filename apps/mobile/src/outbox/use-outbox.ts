@@ -39,11 +39,11 @@ export function useOutboxActions(): OutboxActions {
   return {
     enqueueItems(items) {
       store.addItems(items);
-      sender.flush();
+      sender.flushQueue();
     },
     retryItem(itemId) {
       store.setRejection(itemId, undefined);
-      sender.flush();
+      sender.flushQueue();
     },
     discardItem: (itemId) => store.removeItems((item) => item.id === itemId || item.requestId === itemId),
     discardAllItems: () => store.removeItems(() => true),

@@ -15,7 +15,7 @@ interface RevocationQueue {
   restoreTokens: () => Promise<void>;
   /** Resolves once `refreshToken` is stored, without waiting for the server. */
   enqueueToken: (refreshToken: string) => Promise<void>;
-  flush: () => void;
+  flushQueue: () => void;
 }
 
 export function createRevocationQueue(services: Services): RevocationQueue {
@@ -34,7 +34,7 @@ export function createRevocationQueue(services: Services): RevocationQueue {
     await saveTokens();
   }
 
-  function flush(): void {
+  function flushQueue(): void {
     void Promise.allSettled([...refreshTokens].map(revokeToken));
   }
 
@@ -42,13 +42,13 @@ export function createRevocationQueue(services: Services): RevocationQueue {
     async restoreTokens() {
       const storedTokens = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
       v.parse(storedTokensSchema, storedTokens).forEach((refreshToken) => refreshTokens.add(refreshToken));
-      flush();
+      flushQueue();
     },
     enqueueToken(refreshToken) {
       refreshTokens.add(refreshToken);
-      flush();
+      flushQueue();
       return saveTokens();
     },
-    flush,
+    flushQueue,
   };
 }

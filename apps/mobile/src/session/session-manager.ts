@@ -105,7 +105,7 @@ export function createSessionManager(services: Services): SessionManager {
     restoreSession,
     startSession,
     signOut,
-    retryRevocations: revocationQueue.flush,
+    retryRevocations: revocationQueue.flushQueue,
     getCurrentSession,
     isCurrentSession,
   };

@@ -37,7 +37,7 @@ async function queueRequestOffline(fields) {
   return device;
 }
 
-async function reconnect(device) {
+async function reconnectDevice(device) {
   await setOnline(device, true);
   await flushPendingWork();
 }
@@ -45,7 +45,7 @@ async function reconnect(device) {
 async function expireSession(device) {
   device.server.setError(endpoints.createRequest, 401, { code: 'session_expired' });
   device.server.setError(endpoints.refreshSession, 401, { code: 'session_expired' });
-  await reconnect(device);
+  await reconnectDevice(device);
   serveRequests(device);
 }
 
@@ -79,7 +79,7 @@ test('sends one request and one comment after a response is lost', async () => {
     throw new TypeError('Network request failed');
   });
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   await act(() => jest.advanceTimersByTimeAsync(RETRY_DELAY_MS));
   expect(device.requests).toMatchObject([{ comments: [{ text: 'By the stairs' }] }]);
@@ -91,7 +91,7 @@ test('sends both photos from the documents directory after two restarts', async 
   await restartApp(device);
   await restartApp(device);
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   const upload = { requestId: device.requests[0].id, fileUri: expect.stringContaining('/documents/') };
   expect(device.server.getRequests(endpoints.uploadRequestPhoto)).toMatchObject([upload, upload]);
@@ -100,7 +100,7 @@ test('sends both photos from the documents directory after two restarts', async 
 test('deletes the files of sent photos', async () => {
   const device = await queueRequestOffline({ photoCount: 2 });
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(device.services.outboxFiles.fileNames.size).toBe(0);
 });
@@ -136,7 +136,7 @@ test('sends on a return to the foreground, without waiting for the retry delay',
   AppState.addEventListener.mockClear();
   const device = await queueRequestOffline();
   device.server.setError(endpoints.createRequest, 503);
-  await reconnect(device);
+  await reconnectDevice(device);
   serveRequests(device);
 
   await act(() => AppState.addEventListener.mock.calls.forEach(([, onChange]) => onChange('active')));
@@ -150,7 +150,7 @@ test('keeps a confirmed request listed when an older list response arrives and t
   const olderResponse = createDeferred();
   const getPage = jest.fn(() => new Promise(() => undefined)).mockReturnValueOnce(olderResponse.promise);
   device.server.setResponse(endpoints.listRequests, getPage);
-  await reconnect(device);
+  await reconnectDevice(device);
 
   olderResponse.resolve(buildRequestPage([]));
 
@@ -163,7 +163,7 @@ test('keeps a confirmed comment and photo on screen when the refetch fails', asy
   await submitComment('By the stairs');
   device.server.setNetworkError(endpoints.getRequest);
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(listOutboxKeys(device)).toEqual([]);
   expect(screen.getByText('By the stairs')).toBeVisible();
@@ -194,7 +194,7 @@ describe('a rejected request', () => {
   async function queueRejectedRequest() {
     const device = await queueRequestOffline({ photoCount: 1 });
     device.server.setError(endpoints.createRequest, 403, { message: "You don't have access." });
-    await reconnect(device);
+    await reconnectDevice(device);
     return device;
   }
 

@@ -53,7 +53,7 @@ test('waits for one item before it sends the next', async () => {
   sendItem.mockReturnValueOnce(new Promise(() => undefined));
   sender.start();
 
-  sender.flush();
+  sender.flushQueue();
 
   await jest.advanceTimersByTimeAsync(10_000);
   expect(getSentIds()).toEqual(['first']);

@@ -27,8 +27,8 @@ export function MinutesDraftProvider({ children }: { children: ReactNode }): Rea
         setToast({ message: "Your meeting minutes weren't saved. What you typed is kept on this phone." });
       },
     });
-    const unsubscribeFromNetwork = services.networkMonitor.subscribe(sender.flush);
-    const appStateSubscription = AppState.addEventListener('change', sender.flush);
+    const unsubscribeFromNetwork = services.networkMonitor.subscribe(sender.flushQueue);
+    const appStateSubscription = AppState.addEventListener('change', sender.flushQueue);
     return () => {
       sender.stop();
       unsubscribeFromNetwork();

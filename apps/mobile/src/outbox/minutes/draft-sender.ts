@@ -14,7 +14,7 @@ interface DraftSenderOptions {
 
 interface DraftSender {
   /** Sends at once, without waiting for the debounce or the retry delay. */
-  flush: () => void;
+  flushQueue: () => void;
   stop: () => void;
 }
 
@@ -82,7 +82,7 @@ export function startDraftSender({ store, saveDraft, onRejection }: DraftSenderO
   const unsubscribe = store.subscribe(() => scheduleSending(TYPING_DEBOUNCE_MS));
   void sendDrafts();
   return {
-    flush: () => void sendDrafts(),
+    flushQueue: () => void sendDrafts(),
     stop() {
       isStopped = true;
       unsubscribe();
