@@ -8,7 +8,8 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
 
 /** Matches `text` anywhere in `column`, ignoring case. `%` and `_` have no special meaning. */
 export function containsText(column: string, text: string): RawBuilder<SqlBool> {
-  return sql`strpos(lower(${sql.ref(column)} collate "default"), lower(${text})) > 0`;
+  // Without the subquery, a prepared statement would convert `text` again for each row.
+  return sql`strpos(lower(${sql.ref(column)} collate "default"), (select lower(${text}))) > 0`;
 }
 
 /** Like `containsText`, but ignores the `Unit ` or `#` that users type before a label. */
