@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useServices } from '../../services';
 import { ScrollScreen } from '../../ui';
 import { DoneButton } from '../DoneButton';
 import { StatusHeader } from '../StatusHeader';
+import { useAnnounceResult } from '../use-announce-result';
 
 interface FormResultScreenProps {
   title: string;
@@ -16,12 +15,9 @@ interface FormResultScreenProps {
 /** Replaces a modal form that has been saved. It removes Cancel, since there is nothing left to cancel. */
 export function FormResultScreen({ title, message, children }: FormResultScreenProps): ReactNode {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const announceResult = useAnnounceResult();
   useLayoutEffect(() => navigation.setOptions({ headerLeft: () => null }), [navigation]);
-  useEffect(() => {
-    haptics.playFeedback('success');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [haptics, title]);
+  useEffect(() => announceResult('success', title), [announceResult, title]);
 
   return (
     <ScrollScreen footer={<DoneButton />}>

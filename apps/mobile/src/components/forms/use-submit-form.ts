@@ -9,11 +9,11 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import { AccessibilityInfo } from 'react-native';
 import type * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
+import { useAnnounceResult } from '../use-announce-result';
 import { useFeedback } from '../use-feedback';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {
@@ -41,9 +41,10 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   getConfirmation,
   onSubmit,
 }: SubmitFormOptions<Input, Output>): SubmitForm<Input, Output> {
-  const { dialogs, haptics } = useServices();
+  const { dialogs } = useServices();
   const navigation = useNavigation();
   const { showError } = useFeedback();
+  const announceResult = useAnnounceResult();
   const isLocked = useRef(false);
   const form = useForm<Input, unknown, Output>({
     resolver: valibotResolver(schema),
@@ -51,11 +52,6 @@ export function useSubmitForm<Input extends FieldValues, Output>({
     values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-
-  function reportFailure(message: string): void {
-    haptics.playFeedback('error');
-    AccessibilityInfo.announceForAccessibility(message);
-  }
 
   function isFieldName(name: string): name is Path<Input> {
     return get(form.getValues(), name) !== undefined;
@@ -75,7 +71,7 @@ export function useSubmitForm<Input extends FieldValues, Output>({
     if (fieldNames.length === 0) {
       form.setError('root', { message: getErrorMessage(error) });
     }
-    reportFailure(getErrorMessage(error));
+    announceResult('error', getErrorMessage(error));
   }
 
   async function confirmAndSubmit(output: Output): Promise<void> {
@@ -93,7 +89,7 @@ export function useSubmitForm<Input extends FieldValues, Output>({
     }
     isLocked.current = true;
     const validateAndSubmit = form.handleSubmit(confirmAndSubmit, () =>
-      reportFailure('Check the highlighted fields.'),
+      announceResult('error', 'Check the highlighted fields.'),
     );
     try {
       await validateAndSubmit();
