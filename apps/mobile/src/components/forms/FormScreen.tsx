@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useIsOnline } from '../../services';
-import { Banner, Button, Footnote, ScrollScreen, type ButtonProps } from '../../ui';
+import { Banner, Button, Footnote, ScrollScreen, useIsLargeText, type ButtonProps } from '../../ui';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import type { SubmitForm } from './use-submit-form';
 
@@ -28,8 +28,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<I
   submitVariant?: 'primary' | 'danger';
   /** Disables the submit button and says why. */
   disabledReason?: string;
-  /** Like `disabledReason`, while offline. */
-  offlineReason?: string;
+  /** Like `disabledReason`, while offline. Pass null for a form that can be submitted offline. */
+  offlineReason?: string | null;
   children: ReactNode;
 }
 
@@ -38,28 +38,26 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitLabel,
   submitVariant,
   disabledReason,
-  offlineReason,
+  offlineReason = 'Connect to the internet to save this.',
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const isOnline = useIsOnline();
-  const reason = disabledReason ?? (isOnline ? undefined : offlineReason);
+  const isLargeText = useIsLargeText();
+  const reason = disabledReason ?? (isOnline ? null : offlineReason);
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   useDiscardConfirmation(Object.keys(dirtyFields).length > 0 && !isSubmitting && !isSubmitSuccessful);
   const footer = (
     <>
       <FormError form={form} />
-      {reason !== undefined && <Footnote align="center">{reason}</Footnote>}
-      <SubmitButton
-        form={form}
-        label={submitLabel}
-        variant={submitVariant}
-        isDisabled={reason !== undefined}
-      />
+      {reason !== null && <Footnote align="center">{reason}</Footnote>}
+      <SubmitButton form={form} label={submitLabel} variant={submitVariant} isDisabled={reason !== null} />
     </>
   );
+  // With large text, a fixed footer above the keyboard would leave no height for the fields.
   return (
-    <ScrollScreen gap="lg" footer={footer}>
+    <ScrollScreen gap="lg" footer={!isLargeText && footer}>
       {children}
+      {isLargeText && footer}
     </ScrollScreen>
   );
 }
