@@ -24,7 +24,7 @@ import type { TabRoutes } from './stack';
 
 const TAB_BAR_HEIGHT = 58;
 /** Five labels must fit side by side. iOS shows a larger one on a long press. */
-const MAX_LABEL_FONT_SCALE = 1.1;
+const MAX_LABEL_FONT_SCALE = 1;
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

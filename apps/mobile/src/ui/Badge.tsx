@@ -26,5 +26,10 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  badge: { borderRadius: radii.full, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  badge: {
+    maxWidth: '100%',
+    borderRadius: radii.hero,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AdaptiveStack } from './AdaptiveStack';
 import { Icon, type IconGlyph } from './Icon';
-import { HStack, VStack } from './Stack';
+import { VStack } from './Stack';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { radii, spacing, tones, type Tone } from './tokens';
 
 interface BannerProps {
@@ -18,11 +19,12 @@ interface BannerProps {
 
 export function Banner({ tone, title, message, icon = CircleAlert, action }: BannerProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   return (
-    <HStack gap="md" style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Icon glyph={icon} color={foreground} />
-      <VStack accessible role="alert" flex={1} style={styles.text}>
+    <AdaptiveStack style={[styles.banner, { backgroundColor: colors[background] }]}>
+      {!isLargeText && <Icon glyph={icon} color={foreground} />}
+      <VStack accessible role="alert" style={styles.text}>
         <Text variant="caption" weight="semibold" color={foreground}>
           {title}
         </Text>
@@ -33,11 +35,11 @@ export function Banner({ tone, title, message, icon = CircleAlert, action }: Ban
         )}
       </VStack>
       {action && <TextButton {...action} color={tone === 'neutral' ? 'primary' : foreground} />}
-    </HStack>
+    </AdaptiveStack>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.control, paddingHorizontal: spacing.lg },
-  text: { paddingVertical: spacing.md },
+  banner: { columnGap: spacing.md, borderRadius: radii.control, paddingHorizontal: spacing.lg },
+  text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', paddingVertical: spacing.md },
 });

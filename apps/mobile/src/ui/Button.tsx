@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { radii, sizes, spacing, tones } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -38,6 +38,7 @@ export function Button({
   isDisabled = false,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { background, foreground } = isDisabled ? tones.neutral : VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -45,10 +46,15 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.base, styles[shape], { backgroundColor: colors[background] }]}
+      style={[
+        styles.base,
+        styles[shape],
+        isLargeText && styles.compact,
+        { backgroundColor: colors[background] },
+      ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isLoading && (
+      {icon && !isLoading && !isLargeText && (
         <Icon glyph={icon} color={foreground} size={shape === 'pill' ? sizes.smallIcon : sizes.icon} />
       )}
       <Text
@@ -64,7 +70,13 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  base: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  base: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   block: {
     minHeight: sizes.control,
     minWidth: 2 * sizes.control,
@@ -72,4 +84,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   pill: { borderRadius: radii.full, paddingHorizontal: spacing.lg },
+  compact: { paddingHorizontal: spacing.md },
 });

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconGlyph } from './Icon';
 import { VStack } from './Stack';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { radii, sizes, spacing, tones, type Tone } from './tokens';
 
 const CIRCLE_SIZE = 88;
@@ -19,9 +19,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, tone = 'primary', action }: EmptyStateProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
   return (
-    <VStack gap="lg" align="center" style={styles.container}>
+    <VStack gap="lg" align="center" style={[styles.container, isLargeText && styles.compactContainer]}>
       <View style={[styles.circle, { backgroundColor: colors[background] }]}>
         <Icon glyph={icon} color={foreground} size={sizes.tile} />
       </View>
@@ -42,6 +43,7 @@ export function EmptyState({ icon, title, message, tone = 'primary', action }: E
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xxl, paddingTop: 2 * spacing.xxxl, paddingBottom: spacing.xxxl },
+  compactContainer: { paddingHorizontal: 0, paddingTop: spacing.lg },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -6,8 +6,8 @@ import type { Action } from './TextButton';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 
-/** The native header has a fixed height. */
-const MAX_HEADER_FONT_SCALE = 1.3;
+/** The native header has a fixed height, and its title does not wrap. */
+const MAX_HEADER_FONT_SCALE = 1.15;
 
 export function HeaderButton({ label, onPress }: Action): ReactNode {
   return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 import { sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
@@ -28,16 +29,19 @@ export function Row({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon glyph={ChevronRight} />,
+  trailing,
   children,
   ...accessibilityProps
 }: RowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
-      <View style={styles.body}>
-        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH * fontScale }}>
+      <View style={isLargeText ? styles.stackedBody : styles.body}>
+        <View
+          style={isLargeText ? styles.stackedText : [styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+        >
           <Text weight="medium" color={titleColor}>
             {title}
           </Text>
@@ -50,6 +54,11 @@ export function Row({
         </View>
         {trailing}
       </View>
+      {onPress && trailing === undefined && (
+        <View style={isLargeText ? styles.compactChevron : styles.chevron}>
+          <Icon glyph={ChevronRight} />
+        </View>
+      )}
     </>
   );
   if (onPress === undefined) {
@@ -76,8 +85,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+  stackedText: { alignSelf: 'stretch' },
+  chevron: { marginLeft: -spacing.xs },
+  compactChevron: { marginLeft: -spacing.md, marginRight: -spacing.lg },
 });

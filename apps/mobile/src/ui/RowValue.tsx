@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { VStack } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 import type { ColorName } from './tokens';
 
 interface RowValueProps {
@@ -10,10 +12,11 @@ interface RowValueProps {
   isStruckThrough?: boolean;
 }
 
-/** The right-aligned figure of a row. */
+/** The figure at the right of a row, or under its text when the text is large. */
 export function RowValue({ value, caption, color, isStruckThrough }: RowValueProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <VStack align="flex-end">
+    <VStack style={[styles.value, !isLargeText && styles.rightAligned]}>
       <Text
         weight="semibold"
         color={color}
@@ -30,3 +33,8 @@ export function RowValue({ value, caption, color, isStruckThrough }: RowValuePro
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '100%' },
+  rightAligned: { marginLeft: 'auto', alignItems: 'flex-end' },
+});

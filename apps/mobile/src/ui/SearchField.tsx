@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { HStack } from './Stack';
 import { TextInput } from './TextInput';
-import { createThemedStyles } from './theme';
+import { createThemedStyles, useIsLargeText } from './theme';
 import { radii, spacing } from './tokens';
 
 const DEBOUNCE_MS = 200;
@@ -20,6 +20,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const scheduleSearch = useDebouncedCallback(onSearch, DEBOUNCE_MS);
 
@@ -34,7 +35,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? 'Search' : label}
         value={text}
         onChangeText={changeText}
         maxLength={MAX_SEARCH_LENGTH}

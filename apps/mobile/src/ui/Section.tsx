@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <HStack gap="md" justify="space-between" style={styles.header}>
+    <HStack canWrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -33,4 +33,11 @@ export function Section({
   );
 }
 
-const styles = StyleSheet.create({ header: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from './tokens';
 
-interface StackProps extends ViewProps {
+export interface StackProps extends ViewProps {
   gap?: keyof typeof spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 import { spacing } from './tokens';
 
 interface TabHeaderProps {
@@ -12,18 +13,25 @@ interface TabHeaderProps {
 
 /** The large title of a tab screen. */
 export function TabHeader({ caption, title, action }: TabHeaderProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const heading = (
+    <Text role="heading" variant="largeTitle">
+      {title}
+    </Text>
+  );
   return (
-    <HStack gap="md" style={styles.header}>
-      <VStack flex={1}>
-        <Text variant="caption" weight="medium" color="textMuted">
-          {caption}
-        </Text>
-        <Text role="heading" variant="largeTitle">
-          {title}
-        </Text>
-      </VStack>
-      {action}
-    </HStack>
+    <VStack style={styles.header}>
+      <HStack gap="md">
+        <VStack flex={1}>
+          <Text variant="caption" weight="medium" color="textMuted">
+            {caption}
+          </Text>
+          {!isLargeText && heading}
+        </VStack>
+        {action}
+      </HStack>
+      {isLargeText && heading}
+    </VStack>
   );
 }
 

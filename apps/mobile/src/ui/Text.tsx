@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useColors } from './theme';
-import { fontFamilies, textVariants, type ColorName } from './tokens';
-
-const MAX_FONT_SIZE = 48;
+import { fontFamilies, MAX_FONT_SIZE, textVariants, type ColorName } from './tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof textVariants;
@@ -29,7 +27,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SIZE / textVariants[variant].fontSize}
       style={[
         textVariants[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         weight && { fontFamily: fontFamilies[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
         style,

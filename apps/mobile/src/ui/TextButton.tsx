@@ -17,7 +17,7 @@ export function TextButton({
   align = 'center',
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={onPress} style={{ maxWidth: '100%' }}>
       <Text variant={variant} weight="semibold" color={color} align={align}>
         {label}
       </Text>

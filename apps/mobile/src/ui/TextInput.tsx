@@ -1,7 +1,7 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
 import { useColors } from './theme';
-import { sizes, textVariants } from './tokens';
+import { MAX_FONT_SIZE, sizes, textVariants } from './tokens';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;
 
@@ -10,6 +10,7 @@ export function TextInput({ style, ...props }: TextInputProps & { 'aria-label': 
   const colors = useColors();
   return (
     <NativeTextInput
+      maxFontSizeMultiplier={MAX_FONT_SIZE / textVariants.body.fontSize}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       style={[styles.input, { color: colors.text }, style]}

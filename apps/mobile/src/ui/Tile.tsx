@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
-import { useColors } from './theme';
+import { useColors, useIsLargeText } from './theme';
 import { radii, sizes, tones, type Tone } from './tokens';
+
+const MAX_TEXT_TILE_FONT_SCALE = 1.4;
 
 interface TileProps {
   tone: Tone;
@@ -20,11 +22,16 @@ function Tile({ tone, radius = radii.tile, children }: TileProps): ReactNode {
   );
 }
 
+/** Renders nothing when the text beside it is large and needs the width. */
+function DecorativeTile(props: TileProps): ReactNode {
+  return useIsLargeText() ? null : <Tile {...props} />;
+}
+
 export function IconTile({ icon, tone = 'neutral' }: { icon: IconGlyph; tone?: Tone }): ReactNode {
   return (
-    <Tile tone={tone}>
+    <DecorativeTile tone={tone}>
       <Icon glyph={icon} color={tones[tone].foreground} />
-    </Tile>
+    </DecorativeTile>
   );
 }
 
@@ -32,7 +39,12 @@ export function IconTile({ icon, tone = 'neutral' }: { icon: IconGlyph; tone?: T
 export function TextTile({ text, tone = 'neutral' }: { text: string; tone?: Tone }): ReactNode {
   return (
     <Tile tone={tone}>
-      <Text variant="badge" weight="bold" color={tones[tone].foreground}>
+      <Text
+        variant="badge"
+        weight="bold"
+        color={tones[tone].foreground}
+        maxFontSizeMultiplier={MAX_TEXT_TILE_FONT_SCALE}
+      >
         {text}
       </Text>
     </Tile>
@@ -46,7 +58,7 @@ export function getInitials(name: string): string {
 
 export function Avatar({ name, tone = 'primary' }: { name: string; tone?: Tone }): ReactNode {
   return (
-    <Tile tone={tone} radius={radii.full}>
+    <DecorativeTile tone={tone} radius={radii.full}>
       <Text
         aria-hidden
         variant="caption"
@@ -56,7 +68,7 @@ export function Avatar({ name, tone = 'primary' }: { name: string; tone?: Tone }
       >
         {getInitials(name)}
       </Text>
-    </Tile>
+    </DecorativeTile>
   );
 }
 

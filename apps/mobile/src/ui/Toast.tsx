@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { KeyboardStickyView, type KeyboardStickyViewProps } from 'react-native-keyboard-controller';
-import { HStack } from './Stack';
+import { AdaptiveStack } from './AdaptiveStack';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
 import { createThemedStyles } from './theme';
@@ -76,12 +76,12 @@ export function ToastOutlet({ bottomInset, keyboardOffset }: ToastOutletProps): 
       offset={keyboardOffset}
       style={[styles.overlay, { bottom: bottomInset + spacing.md, pointerEvents: action ? 'auto' : 'none' }]}
     >
-      <HStack role="status" gap="lg" style={styles.toast}>
+      <AdaptiveStack role="status" style={styles.toast}>
         <Text color="onHero" style={styles.message}>
           {message}
         </Text>
         {action && <TextButton label={action.label} variant="body" color="accent" onPress={runAction} />}
-      </HStack>
+      </AdaptiveStack>
     </KeyboardStickyView>
   );
 }
@@ -90,9 +90,10 @@ const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', left: spacing.lg, right: spacing.lg },
   toast: {
     minHeight: sizes.control,
+    columnGap: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.toast,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flexGrow: 1, minWidth: 0, maxWidth: '100%', paddingVertical: spacing.md },
 }));

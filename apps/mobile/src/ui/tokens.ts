@@ -84,6 +84,9 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 } as const;
 
+/** The system's text size setting enlarges no text beyond this. */
+export const MAX_FONT_SIZE = 48;
+
 export const textVariants = {
   display: { fontSize: 42, lineHeight: 50, fontFamily: fontFamilies.bold, letterSpacing: -0.84 },
   largeTitle: { fontSize: 28, lineHeight: 34, fontFamily: fontFamilies.bold, letterSpacing: -0.56 },

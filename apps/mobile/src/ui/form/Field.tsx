@@ -36,7 +36,7 @@ export function Field({ label, labelDetail, hint, errorMessage, focusRef, childr
 
   return (
     <View ref={container} collapsable={false} style={styles.field}>
-      <HStack gap="md" justify="space-between" style={styles.text}>
+      <HStack canWrap justify="space-between" style={styles.text}>
         <Text variant="caption" weight="semibold">
           {label}
         </Text>
@@ -79,7 +79,7 @@ export function useInputBoxStyle({
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.sm },
-  text: { paddingHorizontal: spacing.xs },
+  text: { columnGap: spacing.md, paddingHorizontal: spacing.xs },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { TextInput, type TextInputProps } from '../TextInput';
-import { sizes, spacing } from '../tokens';
+import { spacing, textVariants } from '../tokens';
 import { Field, useInputBoxStyle } from './Field';
 
 export interface LabeledInputProps extends Omit<TextInputProps, 'onBlur'> {
@@ -12,6 +12,8 @@ export interface LabeledInputProps extends Omit<TextInputProps, 'onBlur'> {
   prefix?: string;
   trailing?: ReactNode;
   isOptional?: boolean;
+  /** The height of an empty `multiline` input. */
+  minLineCount?: number;
   /** Turns the keyboard's Done key into Next. */
   onNext?: () => void;
   onBlur?: () => void;
@@ -24,6 +26,7 @@ export function LabeledInput({
   prefix,
   trailing,
   isOptional,
+  minLineCount = 4,
   onNext,
   onBlur,
   ...inputProps
@@ -57,7 +60,12 @@ export function LabeledInput({
           accessibilityHint={errorMessage ?? hint}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={inputProps.multiline && styles.multiline}
+          style={
+            inputProps.multiline && [
+              styles.multiline,
+              { minHeight: minLineCount * textVariants.body.lineHeight + spacing.lg },
+            ]
+          }
           {...returnKeyProps}
           {...inputProps}
         />
@@ -70,7 +78,6 @@ export function LabeledInput({
 const styles = StyleSheet.create({
   trailing: { marginRight: -spacing.sm },
   multiline: {
-    minHeight: 2 * sizes.control,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     verticalAlign: 'top',
