@@ -1,6 +1,8 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { difference, uniq } from 'es-toolkit';
 import { REPOSITORY_DIRECTORY } from '../apps/server/dev/environment';
+import { REQUIRED_STATES } from './required-states';
 
 const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const NAVIGATION_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/src/navigation');
@@ -18,6 +20,12 @@ async function listRouteNames() {
   const routeNames = new Set([...matches].map((match) => match[1]));
   routeNames.delete(TAB_NAVIGATOR_ROUTE_NAME);
   return [...routeNames].sort();
+}
+
+function listMissingStates({ routeName, fileNames }) {
+  const requiredStates = REQUIRED_STATES[routeName] ?? ['an entry in e2e/required-states.ts'];
+  const capturedStates = fileNames.map((fileName) => fileName.split('--')[1]);
+  return difference(uniq(requiredStates), capturedStates);
 }
 
 function renderRoute({ routeName, fileNames }) {
@@ -49,10 +57,10 @@ await writeFile(
 );
 console.log(`Wrote screenshots/index.html with ${routes.length} routes.`);
 
-const missingRouteNames = routes
-  .filter(({ fileNames }) => fileNames.length === 0)
-  .map(({ routeName }) => routeName);
-if (missingRouteNames.length > 0) {
-  console.error(`Routes without a screenshot: ${missingRouteNames.join(', ')}`);
-  process.exitCode = 1;
+for (const route of routes) {
+  const missingStates = listMissingStates(route);
+  if (missingStates.length > 0) {
+    console.error(`${route.routeName} lacks: ${missingStates.join(', ')}`);
+    process.exitCode = 1;
+  }
 }

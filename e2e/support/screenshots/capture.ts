@@ -41,12 +41,16 @@ async function setColorScheme(page, colorScheme) {
   }).toPass();
 }
 
-/** Writes `<routeName>--<state>--light.png` and `--dark.png`. */
+export async function saveScreenshot(page, routeName, state, colorScheme) {
+  const filePath = path.join(SCREENSHOT_DIRECTORY, `${routeName}--${state}--${colorScheme}.png`);
+  await page.screenshot({ path: filePath, animations: 'disabled' });
+}
+
+/** Saves a screenshot in each color scheme, and leaves the page light. */
 export async function saveScreenshots(page, routeName, state) {
   for (const colorScheme of ['dark', 'light']) {
     await setColorScheme(page, colorScheme);
-    const filePath = path.join(SCREENSHOT_DIRECTORY, `${routeName}--${state}--${colorScheme}.png`);
-    await page.screenshot({ path: filePath, animations: 'disabled' });
+    await saveScreenshot(page, routeName, state, colorScheme);
   }
 }
 

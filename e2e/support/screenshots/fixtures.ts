@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import {
   createCharge,
@@ -18,14 +19,19 @@ export const test = baseTest.extend({
   demo: [async ({}, provide) => provide(await readDemoSnapshot()), { scope: 'worker' }],
 });
 
+/** The number keeps it unique in the worker's database. */
+export function generateLongEmail() {
+  return `maximiliana.featherstonehaugh${randomInt(1_000_000)}@willowcreek.example.com`;
+}
+
 /** Creates a community with the longest realistic names and amounts. Open it on a `NARROW_PHONE`. */
 export async function createExtremeCommunity(server) {
   const community = await createCommunity(server, {
     name: LONG_COMMUNITY_NAME,
-    founder: { name: LONG_NAME },
+    founder: { name: LONG_NAME, email: generateLongEmail() },
   });
   const unit = await createUnit(community, { label: LONG_ADDRESS, duesCents: 12345678 });
-  const resident = await createResident(unit, { name: LONG_NAME });
+  const resident = await createResident(unit, { name: LONG_NAME, email: generateLongEmail() });
   await createCharge(unit, { amountCents: 12345678, dueDate: '2026-12-01' });
   return { community, unit, resident };
 }

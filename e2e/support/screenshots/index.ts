@@ -1,4 +1,5 @@
 export * from './capture';
+export * from './extreme-content';
 export * from './fixtures';
 export * from './network';
 export * from './states';

@@ -7,3 +7,14 @@ div:has(+ input[role='switch']) {
 div:has(> h1[aria-level]) + div:has(svg) {
   transform: translateX(-6px);
 }
+
+/* Set by `emulateFontScale`. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
