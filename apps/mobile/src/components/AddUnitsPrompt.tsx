@@ -12,7 +12,7 @@ export function AddUnitsPrompt(): ReactNode {
     <EmptyState
       icon={House}
       title="No units yet."
-      message="Add your homes first, then come back here."
+      message="Add your homes first."
       action={{ label: 'Add units', icon: Plus, onPress: openAddUnits }}
     />
   );

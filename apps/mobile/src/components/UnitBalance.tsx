@@ -1,4 +1,4 @@
-import { formatCents, formatCount } from '@hoa/contract';
+import { formatCents, formatCount, type Unit } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { Badge, RowValue, type Tone } from '../ui';
 
@@ -15,10 +15,7 @@ export function getOverdueTone(daysOverdue: number): Tone {
 export function UnitBalance({
   balanceCents,
   daysOverdue,
-}: {
-  balanceCents: number;
-  daysOverdue: number;
-}): ReactNode {
+}: Pick<Unit, 'balanceCents' | 'daysOverdue'>): ReactNode {
   if (balanceCents === 0) {
     return <Badge label="Paid up" tone="primary" />;
   }

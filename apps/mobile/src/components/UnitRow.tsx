@@ -1,4 +1,4 @@
-import { isShortUnitLabel, joinDetails } from '@hoa/contract';
+import { isShortUnitLabel } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { IconTile, Row, TextTile, type Tone } from '../ui';
@@ -21,7 +21,7 @@ export function UnitRow({ label, ownerNames, detail, tone, ...rowProps }: UnitRo
       <Row leading={<TextTile text={label} tone={tone} />} title={names} subtitle={detail} {...rowProps} />
     );
   }
-  const subtitle = joinDetails([names, detail]);
+  const subtitle = detail ? `${names}\n${detail}` : names;
   return (
     <Row leading={<IconTile icon={House} tone={tone} />} title={label} subtitle={subtitle} {...rowProps} />
   );

@@ -33,7 +33,7 @@ const LATE_FEE = {
 const ACTION_LABELS = /^(View|Refund|Void this|Waive this|The check)/;
 
 async function openLedger(role, ledgerFields) {
-  const device = createDevice({ role });
+  const device = createDevice(role === 'board' ? { role, units: [] } : { role });
   device.server.setResponse(endpoints.getLedger, buildLedger(ledgerFields));
   await launchApp(device, 'Ledger', { unitId: UNIT_ID });
   await screen.findByText('Balance');
@@ -139,6 +139,12 @@ test('voids dues together with their late fee by default', async () => {
   expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([
     { reason: 'Posted twice', shouldVoidLateFee: true },
   ]);
+});
+
+test('counts a waived late fee in the announced change of the balance', async () => {
+  await openEntry('board', { amountCents: 20000, relatedEntries: [buildLedgerEntry(LATE_FEE)] }, 'VoidEntry');
+
+  expect(screen.getByText('The balance goes down by $225.00.')).toBeVisible();
 });
 
 test('reverses a whole check with the typed bank fee', async () => {

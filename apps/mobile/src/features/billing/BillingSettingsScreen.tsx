@@ -30,16 +30,18 @@ const PERIOD_OPTIONS: ChoiceOption<number>[] = [
 
 const MIN_MONTH_OPTION_COUNT = 3;
 
-/** Covers a whole period, so that any alignment of the periods can be chosen. */
+/** Covers a whole period, so that any alignment of the periods can be chosen, and reaches `selectedMonth`. */
 function listMonthOptions(
   { today, nextDueDate }: BillingSettings,
   periodMonths: number,
   dueDay: number,
+  selectedMonth = nextDueDate,
 ): ChoiceOption<CalendarDate>[] {
   const scheduledOffset = countMonthsBetween(today, nextDueDate);
   const canStartThisMonth = scheduledOffset === 0 || dueDay > Number(formatDate(today, 'day'));
   const firstOffset = canStartThisMonth ? 0 : 1;
-  const monthCount = Math.max(MIN_MONTH_OPTION_COUNT, periodMonths, scheduledOffset - firstOffset + 1);
+  const lastOffset = Math.max(scheduledOffset, countMonthsBetween(today, selectedMonth));
+  const monthCount = Math.max(MIN_MONTH_OPTION_COUNT, periodMonths, lastOffset - firstOffset + 1);
   return Array.from({ length: monthCount }, (_, index) => {
     const value = addCalendarMonths(getMonthStart(today), firstOffset + index);
     return { value, label: `${formatDate(value, 'shortMonth')} ${formatDate(value, 'year')}` };
@@ -79,7 +81,10 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
   });
   const commonDuesCents = settings.duesGroups.find((group) => group.duesCents > 0)?.duesCents;
   const { control } = form;
-  const [newPeriodMonths, newDueDay] = useWatch({ control, name: ['billingPeriodMonths', 'dueDay'] });
+  const [newPeriodMonths, newDueDay, selectedMonth] = useWatch({
+    control,
+    name: ['billingPeriodMonths', 'dueDay', 'firstDueMonth'],
+  });
 
   async function saveSettings(change: BillingChange): Promise<string> {
     const { nextDueDate } = await updateBillingSettings(change);
@@ -98,7 +103,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
     );
   }
   return (
-    <FormScreen form={form} submitLabel="Review changes">
+    <FormScreen form={form} submitLabel="Review changes" offlineReason={null}>
       <ChoiceField
         control={control}
         name="billingPeriodMonths"
@@ -110,7 +115,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
           control={control}
           name="shouldProrateDues"
           label={`Dues of ${formatDuesSchedule({ duesCents: commonDuesCents, billingPeriodMonths })} become`}
-          hint="Other amounts change the same way."
+          hint={settings.duesGroups.length > 1 ? 'Other amounts change the same way.' : undefined}
           options={listProrationOptions(commonDuesCents, billingPeriodMonths, newPeriodMonths)}
           columnCount={1}
         />
@@ -121,7 +126,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
           control={control}
           name="firstDueMonth"
           label="When does billing start?"
-          options={listMonthOptions(settings, newPeriodMonths, newDueDay)}
+          options={listMonthOptions(settings, newPeriodMonths, newDueDay, selectedMonth)}
           columnCount={3}
         />
       )}
@@ -130,6 +135,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
         name="lateFeeCents"
         label="Late fee"
         hint="Added once to late dues. Enter 0 for no fee."
+        onNext={() => form.setFocus('gracePeriodDays')}
       />
       <NumberField
         control={control}

@@ -18,7 +18,13 @@ import { useMembership } from '../../session/contexts';
 import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../ui';
 import { BulkFormGate } from './BulkFormGate';
 import { ReviewStep } from './ReviewStep';
-import { countUnits, listChosenGroups, toUnitSelection, type UnitChoice } from './unit-choice';
+import {
+  countUnits,
+  formatChosenUnits,
+  listChosenGroups,
+  toUnitSelection,
+  type UnitChoice,
+} from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
 import { useReviewedForm } from './use-reviewed-form';
 
@@ -30,7 +36,6 @@ type Charge = v.InferOutput<typeof chargeSchema>;
 function ChargeSummary({ charge, unitCount }: { charge: Charge; unitCount: number }): ReactNode {
   return (
     <>
-      <TitleBlock title={charge.memo} subtitle="Check the total before you post it." />
       <RowGroup>
         <DetailRow label="Goes to" value={formatCount(unitCount, 'unit')} />
         <DetailRow label="Each pays" value={formatCents(charge.amountCents)} />
@@ -65,6 +70,10 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
         onConfirm={() => postCharge(reviewedValues)}
         onEdit={resumeEditing}
       >
+        <TitleBlock
+          title={reviewedValues.memo}
+          subtitle={formatChosenUnits(choice) ?? 'Check the total before you post it.'}
+        />
         <ChargeSummary charge={reviewedValues} unitCount={unitCount} />
       </ReviewStep>
     );
@@ -73,6 +82,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
     <FormScreen
       form={form}
       submitLabel="Review the total"
+      offlineReason={null}
       disabledReason={unitCount === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
     >
       <TextField

@@ -20,7 +20,13 @@ import { ChoiceField, Footnote, NumberField, TitleBlock, type ChoiceOption } fro
 import { BulkFormGate } from './BulkFormGate';
 import { DuesComparison } from './DuesComparison';
 import { ReviewStep } from './ReviewStep';
-import { countUnits, listChosenGroups, toUnitSelection, type UnitChoice } from './unit-choice';
+import {
+  countUnits,
+  formatChosenUnits,
+  listChosenGroups,
+  toUnitSelection,
+  type UnitChoice,
+} from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
 import { useReviewedForm } from './use-reviewed-form';
 
@@ -53,7 +59,10 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
         onConfirm={() => changeDues(reviewedValues)}
         onEdit={resumeEditing}
       >
-        <TitleBlock title="New dues" subtitle={`Starting ${formatDate(nextDueDate, 'long')}`} />
+        <TitleBlock
+          title={`New dues from ${formatDate(nextDueDate, 'medium')}`}
+          subtitle={formatChosenUnits(choice)}
+        />
         <DuesComparison
           groups={groups}
           getNewDuesCents={(duesCents) => applyDuesChange(duesCents, reviewedValues)}
@@ -69,9 +78,15 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
     <FormScreen
       form={form}
       submitLabel="Review the new dues"
+      offlineReason={null}
       disabledReason={groups.length === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
     >
-      <ChoiceField control={form.control} name="type" label="How do they change?" options={TYPE_OPTIONS} />
+      <ChoiceField
+        control={form.control}
+        name="type"
+        label="How do the dues change?"
+        options={TYPE_OPTIONS}
+      />
       {changeType === 'amount' ? (
         <AmountField
           control={form.control}

@@ -4,7 +4,7 @@ import { useDiscardConfirmation } from '../../components/forms/use-discard-confi
 import { OnlineButton } from '../../components/OnlineButton';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { ScrollScreen, TextButton } from '../../ui';
+import { Button, ScrollScreen } from '../../ui';
 
 interface ReviewStepProps {
   confirmLabel: string;
@@ -34,7 +34,12 @@ export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: Review
         isLoading={saveAction.isRunning}
         onPress={saveAction.run}
       />
-      <TextButton label="Go back and edit" variant="body" onPress={onEdit} />
+      <Button
+        label="Go back and edit"
+        variant="secondary"
+        isDisabled={saveAction.isRunning}
+        onPress={onEdit}
+      />
     </>
   );
   return <ScrollScreen footer={footer}>{children}</ScrollScreen>;

@@ -1,10 +1,24 @@
-import { sumCents, type DuesGroup, type Unit, type UnitSelection } from '@hoa/contract';
+import {
+  formatNames,
+  formatUnitName,
+  sumCents,
+  type DuesGroup,
+  type Unit,
+  type UnitSelection,
+} from '@hoa/contract';
 
 /** Like `UnitSelection`, but it holds the chosen units themselves, whose dues a preview needs. */
 export type UnitChoice = Exclude<UnitSelection, { type: 'units' }> | { type: 'units'; units: Unit[] };
 
 export function toUnitSelection(choice: UnitChoice): UnitSelection {
   return choice.type === 'units' ? { type: 'units', unitIds: choice.units.map((unit) => unit.id) } : choice;
+}
+
+/** Names the units that were chosen one by one. Returns undefined for any other choice. */
+export function formatChosenUnits(choice: UnitChoice): string | undefined {
+  return choice.type === 'units'
+    ? formatNames(choice.units.map((unit) => formatUnitName(unit.label)))
+    : undefined;
 }
 
 function groupUnitsByDues(units: Unit[]): DuesGroup[] {

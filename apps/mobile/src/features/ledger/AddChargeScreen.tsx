@@ -21,6 +21,7 @@ import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { ChoiceField, TextField, TitleBlock, type ChoiceOption } from '../../ui';
+import { VISIBLE_TO_OWNER_HINT } from './entry-text';
 
 const TYPE_OPTIONS: ChoiceOption<ChargeType>[] = [
   { value: 'dues', label: 'Dues', icon: Receipt },
@@ -48,22 +49,30 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
       navigation.goBack();
     },
   });
+
+  function proposeAmount(): void {
+    if (!form.getFieldState('amountCents').isDirty) {
+      const defaultValue = form.getValues('type') === 'dues' ? proposal.duesCents : 0;
+      form.resetField('amountCents', { defaultValue });
+    }
+  }
+
   return (
     <FormScreen form={form} submitLabel="Post charge">
       <TitleBlock
         title={formatUnitName(proposal.unitLabel)}
-        subtitle={`Regular dues are ${formatCents(proposal.duesCents)}.`}
+        subtitle={proposal.duesCents > 0 ? `Regular dues are ${formatCents(proposal.duesCents)}.` : undefined}
       />
-      <ChoiceField control={form.control} name="type" label="What is it for?" options={TYPE_OPTIONS} />
+      <ChoiceField
+        control={form.control}
+        name="type"
+        label="What is it for?"
+        options={TYPE_OPTIONS}
+        onSelect={proposeAmount}
+      />
       <AmountField control={form.control} name="amountCents" label="Amount" />
       <DateField control={form.control} name="dueDate" label="Due date" />
-      <TextField
-        control={form.control}
-        name="memo"
-        label="Memo"
-        hint="The owner sees this on their ledger."
-        isOptional
-      />
+      <TextField control={form.control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
     </FormScreen>
   );
 }

@@ -13,14 +13,14 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
+import { VISIBLE_TO_OWNER_HINT } from './entry-text';
 
-function AddCreditForm({
-  unitId,
-  proposal,
-}: {
+interface AddCreditFormProps {
   unitId: string;
   proposal: OfflinePaymentProposal;
-}): ReactNode {
+}
+
+function AddCreditForm({ unitId, proposal }: AddCreditFormProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const createCredit = useEndpointMutation(endpoints.createCredit);
@@ -53,9 +53,9 @@ function AddCreditForm({
         name="reason"
         label="Reason"
         placeholder="Paid for the gate repair"
-        hint="The owner sees this on their ledger."
+        hint={VISIBLE_TO_OWNER_HINT}
       />
-      {amountCents > 0 && <AllocationPreview proposal={proposal} typedCents={amountCents} />}
+      <AllocationPreview proposal={proposal} amountCents={amountCents} />
     </FormScreen>
   );
 }

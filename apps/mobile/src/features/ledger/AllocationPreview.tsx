@@ -13,7 +13,7 @@ import { EntryTile } from './EntryTile';
 interface AllocationPreviewProps {
   proposal: OfflinePaymentProposal;
   /** The value of an amount field, which is null or NaN while its text is not an amount. */
-  typedCents: number | null | undefined;
+  amountCents: number | null | undefined;
   selectedChargeIds?: string[];
   /** Without it, the user cannot choose which charges come first. */
   onSelectionChange?: (chargeIds: string[]) => void;
@@ -39,12 +39,18 @@ function AllocatedAmount({
 /** Shows which open charges an amount will pay, by the rule that the server applies. */
 export function AllocationPreview({
   proposal: { openCharges, balanceCents, today },
-  typedCents,
+  amountCents,
   selectedChargeIds = [],
   onSelectionChange,
 }: AllocationPreviewProps): ReactNode {
   const [isSelecting, setIsSelecting] = useState(false);
-  const amountCents = typedCents || 0;
+  if (!amountCents) {
+    return (
+      <RowGroup>
+        <DetailRow label="Balance now" value={formatBalance(balanceCents)} />
+      </RowGroup>
+    );
+  }
   const plan = planAllocations({ amountCents, charges: openCharges, today, selectedChargeIds });
   const describeDueDate = (charge: OpenCharge): string => `Due ${formatRecentDate(charge.dueDate, today)}`;
   const selectAction = {

@@ -1,11 +1,15 @@
 import { formatCents, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import {
+  Badge,
   Button,
   Card,
   HStack,
@@ -15,28 +19,48 @@ import {
   spacing,
   Text,
   TextButton,
+  useIsLargeText,
   VStack,
   type Action,
 } from '../../ui';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
-function Balance({ balanceCents, onPay }: { balanceCents: number; onPay?: () => void }): ReactNode {
-  const isOnline = useIsOnline();
+/** Keeps a six-digit amount on one line of a 320-point screen. */
+const MAX_BALANCE_FONT_SCALE = 1.4;
+
+function BalanceLine({ balanceCents, children }: { balanceCents: number; children: ReactNode }): ReactNode {
   const hasCredit = balanceCents < 0;
   return (
+    <HStack gap="md" justify="space-between" canWrap>
+      <VStack accessible>
+        <Text variant="caption" color="textMuted">
+          {hasCredit ? 'Credit' : 'Balance'}
+        </Text>
+        <Text
+          variant="largeTitle"
+          color={hasCredit ? 'primary' : 'text'}
+          maxFontSizeMultiplier={MAX_BALANCE_FONT_SCALE}
+        >
+          {formatCents(Math.abs(balanceCents))}
+        </Text>
+      </VStack>
+      {children}
+    </HStack>
+  );
+}
+
+function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents: number }): ReactNode {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
+  const payButton = (
+    <Button label="Pay" isDisabled={!isOnline} onPress={() => navigation.navigate('Pay', { unitId })} />
+  );
+  return (
     <Card>
-      <HStack gap="md" justify="space-between" canWrap>
-        <VStack accessible>
-          <Text variant="caption" color="textMuted">
-            {hasCredit ? 'Credit' : 'Balance'}
-          </Text>
-          <Text variant="largeTitle" color={hasCredit ? 'primary' : 'text'}>
-            {formatCents(Math.abs(balanceCents))}
-          </Text>
-        </VStack>
-        {onPay && <Button label="Pay" isDisabled={!isOnline} onPress={onPay} />}
-      </HStack>
-      {onPay && !isOnline && (
+      <BalanceLine balanceCents={balanceCents}>{!isNarrowScreen && payButton}</BalanceLine>
+      {isNarrowScreen && payButton}
+      {!isOnline && (
         <Text variant="caption" color="textMuted">
           Connect to the internet to pay.
         </Text>
@@ -45,10 +69,35 @@ function Balance({ balanceCents, onPay }: { balanceCents: number; onPay?: () => 
   );
 }
 
+function Balance({ ledger: { balanceCents, items, today } }: { ledger: Ledger }): ReactNode {
+  const navigation = useNavigation();
+  const isBoard = useMembership().role === 'board';
+  const isOverdue = items.some(
+    ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate < today,
+  );
+  return (
+    <Card>
+      <BalanceLine balanceCents={balanceCents}>
+        {balanceCents <= 0 && <Badge label="Paid up" tone="primary" icon={Check} />}
+        {isBoard && isOverdue && (
+          <Button
+            label="Reminders"
+            icon={BellRing}
+            variant="secondary"
+            shape="pill"
+            onPress={() => navigation.navigate('Reminders')}
+          />
+        )}
+      </BalanceLine>
+    </Card>
+  );
+}
+
 function AutopayRow({ isEnrolled, action }: { isEnrolled: boolean; action?: Action }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <HStack gap="md" style={styles.autopayRow}>
-      <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />
+      {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
       <Text style={styles.autopayStatus}>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
       {action && <TextButton {...action} align="right" />}
     </HStack>
@@ -68,10 +117,11 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
   return (
     <>
       <RowGroup>
-        <Balance
-          balanceCents={balanceCents}
-          onPay={isPayable ? () => navigation.navigate('Pay', { unitId }) : undefined}
-        />
+        {isPayable ? (
+          <PayableBalance unitId={unitId} balanceCents={balanceCents} />
+        ) : (
+          <Balance ledger={ledger} />
+        )}
         {(isOwnLedger || isAutopayEnrolled) && (
           <AutopayRow isEnrolled={isAutopayEnrolled} action={isOwnLedger ? autopayAction : undefined} />
         )}
@@ -83,5 +133,5 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
 
 const styles = StyleSheet.create({
   autopayRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
-  autopayStatus: { flex: 1 },
+  autopayStatus: { flex: 1, paddingVertical: spacing.md },
 });

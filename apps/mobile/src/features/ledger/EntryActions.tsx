@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, type MenuAction } from '../../ui';
-import { getVoidLabel } from './void-label';
+import { getVoidWording } from './entry-text';
 
 function useEntryActions(entry: LedgerEntry): MenuAction[] {
   const { navigate } = useNavigation();
@@ -46,9 +46,8 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
     actions.push({ label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) });
   }
   if (isVoidable) {
-    const label = getVoidLabel(entry);
     actions.push({
-      label,
+      label: getVoidWording(entry).actionLabel,
       icon: Ban,
       isDestructive: true,
       onPress: () => navigate('VoidEntry', { entryId }),

@@ -32,10 +32,8 @@ export function EntryDetails({ entry }: { entry: LedgerEntryDetail }): ReactNode
       )}
       {memo !== '' && memo !== entry.title && <DetailRow label={LABELS[kind].memo} value={memo} />}
       {hasUnusedCredit && <DetailRow label="Kept as credit" value={formatCents(outstandingCents)} />}
-      <DetailRow
-        label={authorName === null ? 'Added to the ledger' : `Added by ${authorName}`}
-        value={formatInstant(entry.createdAt, timeZone, 'medium')}
-      />
+      <DetailRow label="Added on" value={formatInstant(entry.createdAt, timeZone, 'medium')} />
+      {authorName !== null && <DetailRow label="Added by" value={authorName} />}
       {entry.status !== 'void' && (
         <DetailRow label="Balance after this" value={formatBalance(entry.runningBalanceCents)} />
       )}

@@ -6,7 +6,7 @@ import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Banner, RowGroup, Section } from '../../ui';
+import { Banner, RowGroup, Section, sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../ui';
 import { EntryActions } from './EntryActions';
 import { EntryDetails } from './EntryDetails';
 import { EntryHeading } from './EntryHeading';
@@ -43,10 +43,23 @@ function VoidBanner({ voidedAt, authorName, reason }: NonNullable<LedgerEntryDet
   return <Banner tone="neutral" icon={Ban} title={`Voided by ${authorName} on ${date}`} message={reason} />;
 }
 
+function EntrySkeleton(): ReactNode {
+  return (
+    <>
+      <VStack gap="md" align="center" style={{ paddingVertical: spacing.md }}>
+        <SkeletonBlock width="30%" height={spacing.lg} />
+        <SkeletonBlock width="50%" height={sizes.tile} radius="tile" />
+        <SkeletonBlock width="20%" height={spacing.lg} />
+      </VStack>
+      <SkeletonRows rowCount={4} />
+    </>
+  );
+}
+
 export function LedgerEntryScreen({ route }: ScreenProps<'LedgerEntry'>): ReactNode {
   const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
   return (
-    <QueryScreen query={query} subject="this entry">
+    <QueryScreen query={query} subject="this entry" skeleton={<EntrySkeleton />}>
       {(entry) => (
         <>
           <EntryHeading entry={entry} />

@@ -3,14 +3,14 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import type { PagedQuery } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
-import { EmptyState, SkeletonBlock, SkeletonRows } from '../../ui';
+import { EmptyState, SkeletonBlock, SkeletonRows, spacing } from '../../ui';
 import { LedgerRow } from './LedgerRow';
 
 const SUMMARY_HEIGHT = 132;
 
 interface LedgerListProps {
   query: PagedQuery<Ledger>;
-  header?: ReactNode;
+  header: ReactNode;
   renderSummary: (ledger: Ledger) => ReactNode;
   footer?: ReactNode;
 }
@@ -26,12 +26,13 @@ export function LedgerList(props: LedgerListProps): ReactNode {
         <EmptyState
           icon={Receipt}
           title="No charges or payments yet."
-          message="Dues will show up here when they are posted."
+          message="Dues show up here once posted."
         />
       }
       skeleton={
         <>
           <SkeletonBlock height={SUMMARY_HEIGHT} />
+          <SkeletonBlock width="35%" height={spacing.xl} />
           <SkeletonRows />
         </>
       }

@@ -1,49 +1,41 @@
-import { endpoints, type Ledger } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
+import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { OwnershipTitle } from '../../components/OwnershipTitle';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Button, ButtonRow } from '../../ui';
+import { Button, SkeletonBlock, spacing } from '../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerLinks } from './LedgerLinks';
 import { LedgerList } from './LedgerList';
 
-function BoardActions({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
-  const navigation = useNavigation();
+function TitleSkeleton(): ReactNode {
   return (
-    <ButtonRow>
-      {ledger.closedOn === null && (
-        <Button
-          label="Add charge"
-          variant="secondary"
-          onPress={() => navigation.navigate('AddCharge', { unitId })}
-        />
-      )}
-      <Button
-        label="Record payment"
-        onPress={() => navigation.navigate('RecordPayment', { unitId, ownershipId: ledger.ownershipId })}
-      />
-    </ButtonRow>
+    <>
+      <SkeletonBlock width="30%" height={spacing.xxl} />
+      <SkeletonBlock width="50%" height={spacing.lg} />
+    </>
   );
 }
 
-export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
-  const { unitId, ownershipId } = route.params;
+export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): ReactNode {
+  const { unitId } = route.params;
   const isBoard = useMembership().role === 'board';
-  const query = useEndpointPages(endpoints.getLedger, { unitId, ownershipId });
+  const query = useEndpointPages(endpoints.getLedger, route.params);
+  const ownershipId = query.data?.[0].ownershipId;
+  const openPaymentForm = (): void => navigation.navigate('RecordPayment', { unitId, ownershipId });
   return (
     <LedgerList
       query={query}
+      header={query.status === 'loading' && <TitleSkeleton />}
       renderSummary={(ledger) => (
         <>
           <OwnershipTitle ownership={ledger} />
           <BalanceSummary unitId={unitId} ledger={ledger} />
-          <LedgerLinks unitId={unitId} ownershipId={ownershipId} ledger={ledger} />
+          <LedgerLinks unitId={unitId} ledger={ledger} />
         </>
       )}
-      footer={isBoard && query.data && <BoardActions unitId={unitId} ledger={query.data[0]} />}
+      footer={isBoard && query.data && <Button label="Record payment" onPress={openPaymentForm} />}
     />
   );
 }

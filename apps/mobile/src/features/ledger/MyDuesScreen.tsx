@@ -5,26 +5,36 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { NoUnitState } from '../../components/NoUnitState';
 import { useMembership } from '../../session/contexts';
-import { Button, ScrollScreen, TabHeader } from '../../ui';
+import { Button, IconButton, ScrollScreen, TabHeader, useIsLargeText } from '../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerList } from './LedgerList';
 
-function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactNode {
+function StatementButton({ unitId }: { unitId: string }): ReactNode {
   const navigation = useNavigation();
-  const query = useEndpointPages(endpoints.getLedger, { unitId });
-  const statementButton = (
-    <Button
-      label="Statement"
-      icon={FileDown}
-      variant="surface"
-      shape="pill"
-      onPress={() => navigation.navigate('Statement', { unitId })}
-    />
+  const action = {
+    label: 'Statement',
+    icon: FileDown,
+    onPress: () => navigation.navigate('Statement', { unitId }),
+  };
+  return useIsLargeText() ? (
+    <IconButton {...action} />
+  ) : (
+    <Button variant="surface" shape="pill" {...action} />
   );
+}
+
+function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactNode {
+  const query = useEndpointPages(endpoints.getLedger, { unitId });
   return (
     <LedgerList
       query={query}
-      header={<TabHeader caption={formatUnitName(label)} title="Dues" action={statementButton} />}
+      header={
+        <TabHeader
+          caption={formatUnitName(label)}
+          title="Dues"
+          action={<StatementButton unitId={unitId} />}
+        />
+      }
       renderSummary={(ledger) => <BalanceSummary unitId={unitId} ledger={ledger} />}
     />
   );

@@ -17,10 +17,11 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/unit-text';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { useServices } from '../../services';
-import { ChoiceField, HStack, TextButton, TextField, TitleBlock, VStack } from '../../ui';
+import { Button, ChoiceField, TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
+import { VISIBLE_TO_OWNER_HINT } from './entry-text';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;
@@ -57,7 +58,6 @@ export function OfflinePaymentForm({
   onRecorded,
   onChangeUnit,
 }: OfflinePaymentFormProps): ReactNode {
-  const { dialogs } = useServices();
   const { showSuccess } = useFeedback();
   const recordPayment = useEndpointMutation(endpoints.recordOfflinePayment);
   const id = useCreateId();
@@ -78,28 +78,31 @@ export function OfflinePaymentForm({
   });
   const { control } = form;
   const [amountCents, paymentMethod] = useWatch({ control, name: ['amountCents', 'paymentMethod'] });
+  const isCheck = paymentMethod === 'check';
   const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
   const hasChanges = Object.keys(useFormState({ control }).dirtyFields).length > 0;
-
-  async function changeUnit(): Promise<void> {
-    if (!hasChanges || (await dialogs.requestConfirmation(CHANGE_UNIT_CONFIRMATION))) {
-      onChangeUnit?.();
-    }
-  }
+  const changeUnitAction = useConfirmedAction(hasChanges ? CHANGE_UNIT_CONFIRMATION : undefined, () =>
+    onChangeUnit?.(),
+  );
 
   return (
     <FormScreen form={form} submitLabel="Save payment">
-      <HStack gap="md" align="flex-start">
-        <VStack flex={1}>
-          <TitleBlock
-            title={formatUnitName(proposal.unitLabel)}
-            subtitle={formatOwnerNames(proposal.ownerNames)}
-          />
-        </VStack>
-        {onChangeUnit && <TextButton label="Change unit" onPress={() => void changeUnit()} />}
-      </HStack>
+      <TitleBlock
+        title={formatUnitName(proposal.unitLabel)}
+        subtitle={formatOwnerNames(proposal.ownerNames)}
+        badge={
+          onChangeUnit && (
+            <Button label="Change unit" variant="surface" shape="pill" onPress={changeUnitAction.run} />
+          )
+        }
+      />
       <ProcessingPaymentBanner amountCents={proposal.processingPaymentCents} />
-      <AmountField control={control} name="amountCents" label="Amount" />
+      <AmountField
+        control={control}
+        name="amountCents"
+        label="Amount"
+        onNext={isCheck ? () => form.setFocus('checkNumber') : undefined}
+      />
       <ChoiceField
         control={control}
         name="paymentMethod"
@@ -107,23 +110,17 @@ export function OfflinePaymentForm({
         options={METHOD_OPTIONS}
         columnCount={3}
       />
-      {paymentMethod === 'check' && (
+      {isCheck && (
         <TextField control={control} name="checkNumber" label="Check number" inputMode="numeric" isOptional />
       )}
       <DateField control={control} name="receivedOn" label="Date received" maximumDate={proposal.today} />
       <AllocationPreview
         proposal={proposal}
-        typedCents={amountCents}
+        amountCents={amountCents}
         selectedChargeIds={chargeIds}
         onSelectionChange={setChargeIds}
       />
-      <TextField
-        control={control}
-        name="memo"
-        label="Memo"
-        hint="The owner sees this on their ledger."
-        isOptional
-      />
+      <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
     </FormScreen>
   );
 }

@@ -2,9 +2,8 @@ import { formatCents, formatCount, sumCents, type LedgerEntry, type Unit } from 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { DoneButton } from '../../components/DoneButton';
-import { describeLastPayment, listResidentNames } from '../../components/unit-text';
-import { UnitBalance } from '../../components/UnitBalance';
-import { UnitRow } from '../../components/UnitRow';
+import { describeLastPayment } from '../../components/unit-text';
+import { UnitAccountRow } from '../../components/UnitAccountRow';
 import { UnitSearchScreen } from '../../components/UnitSearchScreen';
 import { useMembership } from '../../session/contexts';
 import { Banner, TitleBlock } from '../../ui';
@@ -26,7 +25,7 @@ export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
   function describePayments(unit: Unit): string {
     const unitPayments = payments.filter((payment) => payment.unitId === unit.id);
     return unitPayments.length > 0
-      ? `${formatTotal(unitPayments)} just now`
+      ? `Paid ${formatTotal(unitPayments)} just now`
       : describeLastPayment(unit, today);
   }
 
@@ -46,13 +45,7 @@ export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
         </>
       }
       renderUnit={(unit) => (
-        <UnitRow
-          label={unit.label}
-          ownerNames={listResidentNames(unit)}
-          detail={describePayments(unit)}
-          trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
-          onPress={() => onSelect(unit)}
-        />
+        <UnitAccountRow unit={unit} detail={describePayments(unit)} onPress={() => onSelect(unit)} />
       )}
       footer={hasPayments && <DoneButton />}
     />

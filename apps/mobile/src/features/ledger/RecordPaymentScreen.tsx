@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
+import { HeaderButton } from '../../ui';
 import { OfflinePaymentForm, type RecordedPayment } from './OfflinePaymentForm';
 import { PayerList } from './PayerList';
 
@@ -16,6 +17,10 @@ export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPa
   function continueBatch(payment: RecordedPayment): void {
     setPayments((previousPayments) => [...previousPayments, payment]);
     setPayer(undefined);
+    // "Cancel" would suggest that leaving undoes the recorded payments.
+    navigation.setOptions({
+      headerLeft: () => <HeaderButton label="Close" onPress={() => navigation.goBack()} />,
+    });
   }
 
   if (payer === undefined) {

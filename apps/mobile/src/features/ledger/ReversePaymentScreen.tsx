@@ -9,7 +9,8 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Footnote, RowGroup, TextField, TitleBlock } from '../../ui';
+import { Banner, RowGroup, TextField, TitleBlock } from '../../ui';
+import { VISIBLE_TO_OWNER_HINT } from './entry-text';
 import { EntryRow } from './EntryRow';
 
 function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
@@ -42,10 +43,15 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         control={form.control}
         name="reason"
         label="Reason"
-        hint="The owner sees this on their ledger."
+        hint={VISIBLE_TO_OWNER_HINT}
         onNext={() => form.setFocus('amountCents')}
       />
-      <AmountField control={form.control} name="amountCents" label="Amount returned" />
+      <AmountField
+        control={form.control}
+        name="amountCents"
+        label="Amount returned"
+        onNext={() => form.setFocus('bankFeeCents')}
+      />
       <AmountField
         control={form.control}
         name="bankFeeCents"
@@ -53,9 +59,11 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         hint="Charged to the owner, due today."
         isOptional
       />
-      <Footnote>
-        {"The charges it paid are open again, with their original due dates. This can't be undone."}
-      </Footnote>
+      <Banner
+        tone="warning"
+        title="The owner will owe this amount again."
+        message="The charges it paid reopen with their original due dates. This can't be undone."
+      />
     </FormScreen>
   );
 }

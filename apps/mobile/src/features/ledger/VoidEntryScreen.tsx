@@ -3,6 +3,7 @@ import {
   formatCents,
   formatUnitName,
   isWaivableFee,
+  sumCents,
   type LedgerEntry,
   type LedgerEntryDetail,
 } from '@hoa/contract';
@@ -15,55 +16,61 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Footnote, RowGroup, SwitchRow, TextField, TitleBlock } from '../../ui';
+import { Banner, RowGroup, SkeletonDetail, SwitchRow, TextField, TitleBlock } from '../../ui';
+import { getVoidWording, VISIBLE_TO_OWNER_HINT } from './entry-text';
 import { EntryRow } from './EntryRow';
-import { getVoidLabel } from './void-label';
 
-function describeEffect({ kind, amountCents, outstandingCents }: LedgerEntry): string {
-  if (kind !== 'charge') {
-    return `The balance goes up by ${formatCents(amountCents)}, and any charges it paid are open again.`;
+const PERMANENCE_NOTE = "It stays on the ledger, marked void. This can't be undone.";
+
+function describeEffect(entry: LedgerEntry, waivedFee?: LedgerEntry): { title: string; message: string } {
+  if (entry.kind !== 'charge') {
+    return {
+      title: `The balance goes up by ${formatCents(entry.amountCents)}.`,
+      message: `Any charges it paid are open again. ${PERMANENCE_NOTE}`,
+    };
   }
-  const paidCents = amountCents - outstandingCents;
-  return paidCents > 0
-    ? `The ${formatCents(paidCents)} already paid goes to other charges, or is kept as credit.`
-    : `The balance goes down by ${formatCents(amountCents)}.`;
+  const charges = waivedFee ? [entry, waivedFee] : [entry];
+  const totalCents = sumCents(charges.map((charge) => charge.amountCents));
+  const paidCents = totalCents - sumCents(charges.map((charge) => charge.outstandingCents));
+  const paidNote = `The ${formatCents(paidCents)} already paid goes to other charges, or is kept as credit.`;
+  return {
+    title: `The balance goes down by ${formatCents(totalCents)}.`,
+    message: paidCents > 0 ? `${paidNote} ${PERMANENCE_NOTE}` : PERMANENCE_NOTE,
+  };
 }
 
 function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const voidLedgerEntry = useEndpointMutation(endpoints.voidLedgerEntry);
+  const { actionLabel, pastTense } = getVoidWording(entry);
   const lateFee = entry.relatedEntries.find(isWaivableFee);
   const form = useSubmitForm({
     schema: endpoints.voidLedgerEntry.request,
     values: { reason: '', shouldVoidLateFee: lateFee !== undefined },
     async onSubmit(values) {
       await voidLedgerEntry({ ...values, entryId: entry.id });
-      showSuccess(`${entry.title} voided: ${formatCents(entry.amountCents)}.`);
+      showSuccess(`${entry.title} ${pastTense}: ${formatCents(entry.amountCents)}.`);
       navigation.goBack();
     },
   });
-  const { value, onChange } = useController({ control: form.control, name: 'shouldVoidLateFee' }).field;
+  const { field } = useController({ control: form.control, name: 'shouldVoidLateFee' });
+  const { value: shouldVoidLateFee = false, onChange: setShouldVoidLateFee } = field;
   return (
-    <FormScreen form={form} submitLabel={getVoidLabel(entry)} submitVariant="danger">
-      <TitleBlock title={`${getVoidLabel(entry)}?`} subtitle={formatUnitName(entry.unitLabel)} />
+    <FormScreen form={form} submitLabel={actionLabel} submitVariant="danger">
+      <TitleBlock title={`${actionLabel}?`} subtitle={formatUnitName(entry.unitLabel)} />
       <RowGroup>
         <EntryRow entry={entry} />
         {lateFee && (
           <SwitchRow
             title={`Waive its ${formatCents(lateFee.amountCents)} late fee too`}
-            value={value === true}
-            onChange={onChange}
+            value={shouldVoidLateFee}
+            onChange={setShouldVoidLateFee}
           />
         )}
       </RowGroup>
-      <TextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="The owner sees this on their ledger."
-      />
-      <Footnote>{`It stays on the ledger, marked void. ${describeEffect(entry)} This can't be undone.`}</Footnote>
+      <TextField control={form.control} name="reason" label="Reason" hint={VISIBLE_TO_OWNER_HINT} />
+      <Banner tone="warning" {...describeEffect(entry, shouldVoidLateFee ? lateFee : undefined)} />
     </FormScreen>
   );
 }
@@ -71,7 +78,7 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
 export function VoidEntryScreen({ route }: ScreenProps<'VoidEntry'>): ReactNode {
   const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
   return (
-    <QueryGate query={query} subject="this entry">
+    <QueryGate query={query} subject="this entry" skeleton={<SkeletonDetail />}>
       {(entry) => <VoidEntryForm entry={entry} />}
     </QueryGate>
   );

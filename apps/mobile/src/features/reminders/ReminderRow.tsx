@@ -21,7 +21,13 @@ import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Badge, Button } from '../../ui';
 
-function describeLastReminder(lastRemindedOn: CalendarDate | null, today: CalendarDate): string {
+function describeStatus({ status, lastRemindedOn }: ReminderAccount, today: CalendarDate): string {
+  if (isUnreachableReason(status)) {
+    return UNREACHABLE_REASON_LABELS[status];
+  }
+  if (status === 'payment_processing') {
+    return 'Bank payment on its way';
+  }
   if (lastRemindedOn === null) {
     return 'Not reminded yet';
   }
@@ -29,13 +35,11 @@ function describeLastReminder(lastRemindedOn: CalendarDate | null, today: Calend
 }
 
 function describeAccount(account: ReminderAccount, today: CalendarDate): string {
-  const { status, overdueCents, daysOverdue, isFormerOwner, lastRemindedOn } = account;
+  const { overdueCents, daysOverdue, isFormerOwner } = account;
   const lines = [
     isFormerOwner && 'Former owner',
     `${formatCents(overdueCents)} · ${formatCount(daysOverdue, 'day')} late`,
-    isUnreachableReason(status)
-      ? UNREACHABLE_REASON_LABELS[status]
-      : describeLastReminder(lastRemindedOn, today),
+    describeStatus(account, today),
   ];
   return lines.filter(Boolean).join('\n');
 }

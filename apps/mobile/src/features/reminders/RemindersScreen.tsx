@@ -9,7 +9,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
-import { EmptyState, Footnote, TitleBlock } from '../../ui';
+import { EmptyState, Footnote, SkeletonDetail, TitleBlock } from '../../ui';
 import { RemindAllButton } from './RemindAllButton';
 import { ReminderRow } from './ReminderRow';
 
@@ -43,6 +43,7 @@ export function RemindersScreen(): ReactNode {
       emptyState={
         <EmptyState icon={CircleCheck} title="Nobody is overdue." message={AUTOMATIC_REMINDER_NOTE} />
       }
+      skeleton={<SkeletonDetail />}
       footer={readyCount > 0 && <RemindAllButton readyCount={readyCount} />}
     />
   );

@@ -80,6 +80,7 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
         autoCapitalize="words"
         autoComplete="off"
         isOptional
+        multiline
       />
     </FormScreen>
   );

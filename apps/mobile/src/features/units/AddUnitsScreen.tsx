@@ -1,9 +1,11 @@
 import { endpoints, formatUnitName } from '@hoa/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
+import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -16,6 +18,8 @@ const MODE_OPTIONS = [
   { value: 'single', label: 'One unit' },
   { value: 'list', label: 'A list' },
 ] as const;
+
+const DUES_HINT = 'Billing starts on the next due date. Nothing is charged today.';
 
 /** Holds both forms, so that switching between them keeps what was typed. */
 export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNode {
@@ -38,6 +42,12 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
       handleAdded(formatUnitName(unit.label));
     },
   });
+  const isEdited = {
+    single: Object.keys(useFormState({ control: singleForm.control }).dirtyFields).length > 0,
+    list: Object.keys(useFormState({ control: listForm.control }).dirtyFields).length > 0,
+  };
+  // `FormScreen` asks only about the visible form.
+  useDiscardConfirmation(!isEdited[mode] && (isEdited.single || isEdited.list));
 
   const modeControl = <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />;
   const importLink = (
@@ -54,7 +64,7 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
     return (
       <FormScreen key={mode} form={listForm} submitLabel="Add these units">
         {modeControl}
-        <UnitListFields form={listForm} />
+        <UnitListFields form={listForm} duesHint={DUES_HINT} />
         {importLink}
       </FormScreen>
     );
@@ -62,10 +72,7 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
   return (
     <FormScreen key={mode} form={singleForm} submitLabel="Add unit">
       {modeControl}
-      <UnitFields
-        form={singleForm}
-        duesHint="Billing starts on the next due date. Nothing is charged today."
-      />
+      <UnitFields form={singleForm} duesHint={DUES_HINT} />
       {importLink}
     </FormScreen>
   );

@@ -5,13 +5,12 @@ import { useDeletion } from '../../components/use-deletion';
 import { useMembership } from '../../session/contexts';
 import { Button, Footnote } from '../../ui';
 
-export function DeleteResidentButton({
-  resident,
-  unitName,
-}: {
+interface DeleteResidentButtonProps {
   resident: Resident;
   unitName: string;
-}): ReactNode {
+}
+
+export function DeleteResidentButton({ resident, unitName }: DeleteResidentButtonProps): ReactNode {
   const membership = useMembership();
   const deleteResident = useEndpointMutation(endpoints.deleteResident);
   const deleteAction = useDeletion({

@@ -7,14 +7,37 @@ import { StyleSheet, View } from 'react-native';
 import { getEmailUrl, getPhoneUrl } from '../../components/contact-urls';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
-import { Avatar, Icon, Row, RowGroup, spacing, Text, Touchable, type IconGlyph } from '../../ui';
+import {
+  Avatar,
+  Icon,
+  Row,
+  RowGroup,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsLargeText,
+  type IconGlyph,
+} from '../../ui';
+
+/** As wide as the avatar, so that the contact details line up with the name. Large text needs that width. */
+function ContactIcon({ glyph }: { glyph: IconGlyph }): ReactNode {
+  if (useIsLargeText()) {
+    return null;
+  }
+  return (
+    <View style={styles.icon}>
+      <Icon glyph={glyph} />
+    </View>
+  );
+}
 
 function ContactLink({ icon, text, url }: { icon: IconGlyph; text: string; url: string }): ReactNode {
   const { links } = useServices();
   const openAction = useAction(() => links.openUrl(url));
   return (
     <Touchable role="link" onPress={openAction.run} style={styles.contact}>
-      <Icon glyph={icon} />
+      <ContactIcon glyph={icon} />
       <Text color="primary" style={styles.linkText}>
         {text}
       </Text>
@@ -37,7 +60,7 @@ export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit:
       {phone !== null && <ContactLink icon={Phone} text={phone} url={getPhoneUrl(phone)} />}
       {mailingAddress !== null && (
         <View style={styles.contact}>
-          <Icon glyph={MapPin} />
+          <ContactIcon glyph={MapPin} />
           <Text>{mailingAddress}</Text>
         </View>
       )}
@@ -54,5 +77,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  icon: { width: sizes.tile, alignItems: 'center' },
   linkText: { flex: 1, minWidth: 0 },
 });

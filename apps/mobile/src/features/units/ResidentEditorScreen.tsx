@@ -33,19 +33,21 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
       } else {
         await updateResident({ ...values, residentId });
       }
-      showSuccess(`${values.name} saved.`);
+      showSuccess(`${values.name} ${residentId === undefined ? 'added' : 'saved'}.`);
       navigation.goBack();
     },
   });
   const { control, setFocus } = form;
   return (
-    <FormScreen form={form} submitLabel="Save">
+    <FormScreen form={form} submitLabel={residentId === undefined ? 'Add resident' : 'Save changes'}>
       <TitleBlock title={unitName} />
       <TextField
         control={control}
         name="name"
         label="Name"
         autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
         onNext={() => setFocus('email')}
       />
       <EmailField
@@ -53,6 +55,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         name="email"
         label="E-mail"
         hint="Bills and notices go here. With it they can join the app without waiting for approval."
+        autoComplete="off"
         isOptional
         onNext={() => setFocus('phone')}
       />
@@ -61,6 +64,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         name="phone"
         label="Phone"
         inputMode="tel"
+        autoComplete="off"
         isOptional
         onNext={() => setFocus('mailingAddress')}
       />
@@ -69,6 +73,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         name="mailingAddress"
         label="Mailing address"
         hint="Only if their mail goes somewhere else."
+        autoComplete="off"
         autoCapitalize="words"
         isOptional
         multiline

@@ -7,6 +7,7 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
+import { SkeletonForm } from '../../ui';
 import { UnitFields } from './UnitFields';
 
 function UnitForm({ unit }: { unit: Unit }): ReactNode {
@@ -23,7 +24,7 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
     },
   });
   return (
-    <FormScreen form={form} submitLabel="Save">
+    <FormScreen form={form} submitLabel="Save changes">
       <UnitFields
         form={form}
         duesHint="A new amount starts with the next dues. Posted dues stay as they are."
@@ -35,7 +36,7 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
 export function UnitEditorScreen({ route }: ScreenProps<'UnitEditor'>): ReactNode {
   const query = useEndpointQuery(endpoints.getUnit, route.params);
   return (
-    <QueryGate query={query} subject="this unit">
+    <QueryGate query={query} subject="this unit" skeleton={<SkeletonForm fieldCount={3} />}>
       {(unit) => <UnitForm unit={unit} />}
     </QueryGate>
   );

@@ -35,7 +35,7 @@ function UnitListPreview({ form }: { form: UnitListForm }): ReactNode {
   );
 }
 
-export function UnitListFields({ form }: { form: UnitListForm }): ReactNode {
+export function UnitListFields({ form, duesHint }: { form: UnitListForm; duesHint: string }): ReactNode {
   return (
     <>
       <TextField
@@ -48,12 +48,7 @@ export function UnitListFields({ form }: { form: UnitListForm }): ReactNode {
         autoCorrect={false}
         multiline
       />
-      <AmountField
-        control={form.control}
-        name="defaultDuesCents"
-        label="Dues for each"
-        hint="Billing starts on the next due date. Nothing is charged today."
-      />
+      <AmountField control={form.control} name="defaultDuesCents" label="Dues for each" hint={duesHint} />
       <UnitListPreview form={form} />
     </>
   );

@@ -2,63 +2,49 @@ import {
   formatCentsCompact,
   formatCount,
   UNIT_FILTERS,
+  type CalendarDate,
+  type Unit,
   type UnitFilter,
   type UnitSummary,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import House from 'lucide-react-native/icons/house';
-import Plus from 'lucide-react-native/icons/plus';
-import Wallet from 'lucide-react-native/icons/wallet';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components/screens/ListScreen';
-import { NoMatches } from '../../components/screens/NoMatches';
+import { describeLastPayment } from '../../components/unit-text';
+import { UnitAccountRow } from '../../components/UnitAccountRow';
 import { useLastDefined } from '../../components/use-last-defined';
 import { useUnitSearch } from '../../components/use-unit-search';
 import type { TabScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { EmptyState, FilterChips, TabHeader } from '../../ui';
+import { FilterChips, TabHeader } from '../../ui';
 import { DuesMenu } from './DuesMenu';
+import { FILTER_LABELS } from './filter-labels';
 import { FormerOwnersRow } from './FormerOwnersRow';
-import { UnitAccountRow } from './UnitAccountRow';
-
-const FILTER_LABELS: Record<UnitFilter, string> = {
-  all: 'All',
-  overdue: 'Overdue',
-  paid_up: 'Paid up',
-  credit: 'Credit',
-};
+import { NoUnits } from './NoUnits';
+import { useChangeCount } from './use-change-count';
 
 function describeSummary({ counts, overdueCents }: UnitSummary): string {
-  return `${formatCount(counts.all, 'unit')} · ${overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing'} overdue`;
+  const overdueText = overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing';
+  return `${formatCount(counts.all, 'unit')} · ${overdueText} overdue`;
 }
 
-function NoUnits({ filter }: { filter: UnitFilter }): ReactNode {
-  const navigation = useNavigation();
-  switch (filter) {
-    case 'all':
-      return (
-        <EmptyState
-          icon={House}
-          title="No units yet."
-          message="Add each home and its dues to start billing."
-          action={{ label: 'Add units', icon: Plus, onPress: () => navigation.navigate('AddUnits') }}
-        />
-      );
-    case 'overdue':
-      return <EmptyState icon={CircleCheck} title="Nobody is overdue." />;
-    case 'paid_up':
-      return <EmptyState icon={Wallet} tone="neutral" title="Nobody is paid up yet." />;
-    case 'credit':
-      return <EmptyState icon={Wallet} tone="neutral" title="Nobody has paid ahead." />;
+function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.isAutopayEnrolled) {
+    return 'Autopay';
   }
+  if (unit.residents.length > 0 && unit.residents.every((resident) => resident.membershipId === null)) {
+    return 'Not on the app yet';
+  }
+  return describeLastPayment(unit, today);
 }
 
-export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): ReactNode {
-  const { communityName } = useMembership();
-  const filter = route.params?.filter ?? 'all';
+function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): ReactNode {
+  const navigation = useNavigation();
+  const { communityName, today } = useMembership();
+  const [filter, setFilter] = useState(initialFilter);
   const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
   const summary = useLastDefined(query.data?.[0].summary);
+  const hasNoUnits = summary?.counts.all === 0;
   const showsAllOverdueUnits = search === '' && (filter === 'all' || filter === 'overdue');
   const filterOptions = UNIT_FILTERS.map((value) => ({
     value,
@@ -72,28 +58,42 @@ export function UnitsScreen({ navigation, route }: TabScreenProps<'UnitsTab'>): 
       subject="the units"
       header={
         <TabHeader
-          caption={summary ? describeSummary(summary) : communityName}
+          caption={summary && !hasNoUnits ? describeSummary(summary) : communityName}
           title="Dues"
           action={<DuesMenu />}
         />
       }
       toolbar={
-        summary?.counts.all !== 0 && (
+        !hasNoUnits && (
           <>
             {searchField}
-            <FilterChips
-              options={filterOptions}
-              value={filter}
-              onChange={(value) => navigation.setParams({ filter: value })}
-            />
+            <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
           </>
         )
       }
       renderSummary={(page) =>
         showsAllOverdueUnits && <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
       }
-      renderItem={(unit) => <UnitAccountRow unit={unit} />}
-      emptyState={search === '' ? <NoUnits filter={filter} /> : <NoMatches search={search} />}
+      renderItem={(unit) => (
+        <UnitAccountRow
+          unit={unit}
+          detail={describeActivity(unit, today)}
+          onPress={() => navigation.navigate('Ledger', { unitId: unit.id })}
+        />
+      )}
+      emptyState={
+        <NoUnits
+          filter={hasNoUnits ? 'all' : filter}
+          search={search}
+          onClearFilter={() => setFilter('all')}
+        />
+      }
     />
   );
+}
+
+/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
+export function UnitsScreen({ route: { params } }: TabScreenProps<'UnitsTab'>): ReactNode {
+  const linkCount = useChangeCount(params);
+  return <UnitList key={linkCount} initialFilter={params?.filter} />;
 }

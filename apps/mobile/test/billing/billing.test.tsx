@@ -71,6 +71,16 @@ test('saves the first month that a new community chose', async () => {
   ]);
 });
 
+test('keeps the chosen first month among the options of a shorter period', async () => {
+  await openForm('BillingSettings', { hasPostedDues: false });
+  await chooseOption('Yearly');
+  await chooseOption('Jan 2028');
+
+  await chooseOption('Monthly');
+
+  expect(screen.getByRole('radio', { name: 'Jan 2028' })).toBeChecked();
+});
+
 test('previews the total of a bulk charge', async () => {
   await openAssessment();
 
@@ -114,6 +124,16 @@ test('repeats the same id after a lost response', async () => {
 
   const [firstRequest, secondRequest] = server.getRequests(endpoints.createBulkCharge);
   expect(secondRequest.id).toBe(firstRequest.id);
+});
+
+test('disables editing while a charge is being posted', async () => {
+  const { server } = await openAssessment();
+  server.setNoResponse(endpoints.createBulkCharge);
+  await pressButton('Review the total');
+
+  await pressButton('Charge 40 units');
+
+  expect(screen.getByRole('button', { name: 'Go back and edit' })).toBeDisabled();
 });
 
 test('closes without a discard confirmation after saving', async () => {

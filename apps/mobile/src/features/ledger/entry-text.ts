@@ -1,0 +1,16 @@
+import type { LedgerEntry } from '@hoa/contract';
+
+export const VISIBLE_TO_OWNER_HINT = 'The owner sees this on their ledger.';
+
+/** A board "waives" a fee or fine; on the ledger that is a void like any other. */
+export function getVoidWording({ kind, type }: LedgerEntry): { actionLabel: string; pastTense: string } {
+  switch (type) {
+    case 'late_fee':
+      return { actionLabel: 'Waive this fee', pastTense: 'waived' };
+    case 'fine':
+      return { actionLabel: 'Waive this fine', pastTense: 'waived' };
+    case 'dues':
+    case 'other':
+      return { actionLabel: `Void this ${kind}`, pastTense: 'voided' };
+  }
+}
