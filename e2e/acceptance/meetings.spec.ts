@@ -26,7 +26,7 @@ test('check 11: the agenda has both open requests, and publishing creates a Minu
 
   await tapButton(page, 'Publish');
   await tapButton(page, 'Publish to residents');
-  await tapButton(page, 'Published minutes');
+  await tapButton(page, 'View published minutes');
 
   await expect(getText(page, 'Minutes of March 10, 2027')).toBeVisible();
   expect((await board.call(endpoints.listDocuments)).items).toMatchObject([{ category: 'minutes' }]);

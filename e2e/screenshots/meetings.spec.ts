@@ -106,7 +106,7 @@ test('Meeting from empty to published', async ({ openApp, server }) => {
   await openTab(page, 'Present');
   await tapButton(page, 'Add people');
   await page.getByRole('checkbox', { name: /Grace Kim/ }).click();
-  await fillFields(page, { "Search, or type a guest's name": 'Pat Lee' });
+  await fillFields(page, { 'Search or add a guest': 'Pat Lee' });
   await page.getByRole('checkbox', { name: /Pat Lee/ }).click();
   await captureWithText(page, '2 present', 'Attendance', 'guest');
   await tapButton(page, /^Done/);

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { IconTile, Row, Text } from '../ui';
 import { useRelativeTime } from './relative-time';
 
-/** More than two lines can show. It keeps a screen reader from reading the whole message as the row's name. */
+/** Enough to fill two lines. Without a limit, a screen reader would read the whole message as the row's name. */
 const EXCERPT_WORD_COUNT = 24;
 
 function getExcerpt(text: string): string {

@@ -13,8 +13,12 @@ interface EventRowProps {
   variant?: 'summary' | 'cardHeader';
 }
 
+function hasStatusBadge({ status }: CommunityEvent): boolean {
+  return status === 'draft' || status === 'canceled';
+}
+
 function StatusIndicator({ event, variant }: EventRowProps): ReactNode {
-  if (event.status === 'draft' || event.status === 'canceled') {
+  if (hasStatusBadge(event)) {
     return <EventStatusBadge status={event.status} />;
   }
   if (variant === 'cardHeader') {
@@ -28,9 +32,10 @@ export function EventRow({ event, variant = 'summary' }: EventRowProps): ReactNo
   const { timeZone, today } = useMembership();
   const year = formatInstant(event.start, timeZone, 'year');
   const startTime = formatInstant(event.start, timeZone, 'weekdayTime');
+  const isEndShown = variant === 'cardHeader' && !hasStatusBadge(event);
   const details = [
     year !== formatDate(today, 'year') && year,
-    variant === 'cardHeader' ? `${startTime} to ${formatEventEnd(event, timeZone)}` : startTime,
+    isEndShown ? `${startTime} to ${formatEventEnd(event, timeZone)}` : startTime,
     event.location,
   ];
   return (

@@ -7,7 +7,7 @@ export function EventStatusBadge({ status }: { status: EventStatus }): ReactNode
     case 'scheduled':
       return null;
     case 'draft':
-      return <Badge label="Draft" tone="warning" />;
+      return <Badge label="Draft" />;
     case 'canceled':
       return <Badge label="Canceled" tone="danger" />;
     case 'ended':

@@ -64,6 +64,15 @@ test('posts an announcement pinned for a week', async () => {
   ]);
 });
 
+test('sends nothing when the confirmation is declined', async () => {
+  const { server, services } = await openFilledForm();
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+  await pressButtonAndFlush('Send to everyone');
+
+  expect(server.getRequests(endpoints.createAnnouncement)).toEqual([]);
+});
+
 test('asks for a message', async () => {
   await openFilledForm();
   await fillField('Message', ' ');
@@ -121,15 +130,11 @@ test('unpins an announcement', async () => {
   ]);
 });
 
-test.each([
-  [true, 1],
-  [false, 0],
-])('a confirmation result of %s sends %i delete requests', async (isConfirmed, expectedCount) => {
+test('deletes an announcement', async () => {
   const device = createAnnouncementDevice('board', { delivery: buildDelivery() });
-  device.services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
   await launchApp(device, 'Announcement', ROUTE_PARAMS);
 
-  await chooseMenuAction('Manage announcement', 'Delete');
+  await chooseMenuAction('Manage announcement', 'Delete announcement');
 
-  expect(device.server.getRequests(endpoints.deleteAnnouncement)).toHaveLength(expectedCount);
+  expect(device.server.getRequests(endpoints.deleteAnnouncement)).toMatchObject([ROUTE_PARAMS]);
 });

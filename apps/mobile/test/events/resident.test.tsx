@@ -1,6 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { screen } from '@testing-library/react-native';
-import { flushPendingWork, pressButton, pressButtonAndFlush, selectTab, setOnline } from '../support';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  buildPage,
+  createDeferred,
+  flushPendingWork,
+  openScreen,
+  pressButton,
+  pressButtonAndFlush,
+  selectTab,
+  setOnline,
+} from '../support';
 import { buildEvent, EVENT_ID, launchWithEvent } from './support';
 
 test.each([
@@ -42,6 +51,28 @@ test('undoes a yes when the event has filled meanwhile', async () => {
 
   expect(await screen.findByText('Event full')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Going' })).toBeNull();
+});
+
+test('reverts both answers when two overlapping requests fail', async () => {
+  const { server } = await launchWithEvent('resident');
+  server.setResponse(
+    endpoints.listEvents,
+    buildPage([buildEvent(), buildEvent({ id: 'event-2', myAnswer: 'yes' })]),
+  );
+  await openScreen('EventsTab');
+  await flushPendingWork();
+  const timeout = createDeferred();
+  server.setResponse(endpoints.setRsvp, () =>
+    timeout.promise.then(() => Promise.reject(new TypeError('Network request failed'))),
+  );
+  server.setNoResponse(endpoints.listEvents);
+  await pressButton("I'll go");
+  await fireEvent.press(screen.getAllByRole('button', { name: "Can't go" })[1]);
+
+  timeout.resolve();
+
+  await flushPendingWork();
+  expect(screen.getAllByText('17 of 30 going')).toHaveLength(2);
 });
 
 test('offers no answer to a full event', async () => {

@@ -1,5 +1,6 @@
 import { endpoints, MINUTES_CONFLICT_CODE } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { SESSION_STORAGE_KEY } from '../../src/session/storage-key';
 import {
   buildSession,
@@ -66,6 +67,15 @@ test('saves once when typing pauses', async () => {
   expect(getSaves(device)).toMatchObject([{ text: 'Called to order', baseRevision: 3 }]);
 });
 
+test('saves without waiting for a pause when the app moves to the background', async () => {
+  const device = await openEditor();
+  await fillField(FIELD_LABEL, 'Called');
+
+  await act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+  expect(getSaves(device)).toMatchObject([{ text: 'Called' }]);
+});
+
 test('shows the text as saved once the server confirms it', async () => {
   await openEditor();
 
@@ -101,7 +111,7 @@ test('saves text that was typed during a save', async () => {
 test('typing re-renders neither the meeting screen nor the list under it', async () => {
   await openEditor();
   const getRenderedProps = () =>
-    ['Publish', 'Thu 7:00 PM · Draft'].map(
+    ['Publish', 'Thu 7:00 PM · Clubhouse'].map(
       (text) => screen.getByText(text, { includeHiddenElements: true }).props,
     );
   const [footerProps, rowProps] = getRenderedProps();
@@ -213,13 +223,16 @@ test('keeps text that was typed after another member published', async () => {
   expect(await screen.findByText('Too late')).toBeOnTheScreen();
 });
 
-test('keeps text that was typed after another member deleted the meeting', async () => {
+test.each([
+  ['the meeting was deleted', 404, 'not_found'],
+  ['the author has left the board', 403, 'forbidden'],
+])('offers the text for review when %s', async (_description, status, code) => {
   const { server } = await openEditor();
-  server.setError(endpoints.getMeeting, 404, { code: 'not_found' });
-  server.setError(endpoints.saveMinutes, 404, { code: 'not_found' });
-
+  server.setError(endpoints.getMeeting, status, { code });
+  server.setError(endpoints.saveMinutes, status, { code });
   await typeAndPause('Too late');
 
-  await openScreen('Meetings');
+  await pressButton('Review');
+
   expect(await screen.findByText('Too late')).toBeOnTheScreen();
 });

@@ -18,6 +18,10 @@ export function buildAgendaItem(fields = {}) {
   };
 }
 
+export function buildMotion() {
+  return { id: 'motion-1', text: 'Renew the contract', result: 'passed', isConfidential: false };
+}
+
 export function buildMeeting(fields = {}) {
   return {
     id: MEETING_ID,

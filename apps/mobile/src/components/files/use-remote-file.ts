@@ -15,7 +15,7 @@ export interface RemoteFile {
   isImmutable?: boolean;
 }
 
-type FileAction = AsyncAction<[RemoteFile]>;
+export type FileAction = AsyncAction<[RemoteFile]>;
 
 function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
   const { apiUrl, fileTransfer, networkMonitor } = useServices();

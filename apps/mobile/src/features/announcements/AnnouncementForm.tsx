@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import type { Confirmation } from '../../interfaces/dialogs';
 import { useMembership } from '../../session/contexts';
 import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
 
@@ -18,12 +19,24 @@ interface AnnouncementFormProps {
   /** Says who is notified. */
   note: string;
   submitLabel: string;
+  getConfirmation?: (values: AnnouncementValues) => Confirmation;
   onSubmit: (values: AnnouncementValues) => Promise<void>;
 }
 
-export function AnnouncementForm({ values, note, submitLabel, onSubmit }: AnnouncementFormProps): ReactNode {
+export function AnnouncementForm({
+  values,
+  note,
+  submitLabel,
+  getConfirmation,
+  onSubmit,
+}: AnnouncementFormProps): ReactNode {
   const { today } = useMembership();
-  const form = useSubmitForm({ schema: endpoints.updateAnnouncement.request, values, onSubmit });
+  const form = useSubmitForm({
+    schema: endpoints.updateAnnouncement.request,
+    values,
+    getConfirmation,
+    onSubmit,
+  });
   const { control } = form;
   const { value: pinnedUntil, onChange: setPinnedUntil } = useController({
     control,

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useDeletion } from '../../components/use-deletion';
-import { ActionMenu, HeaderRight } from '../../ui';
+import { ActionMenu } from '../../ui';
 
 export function AnnouncementMenu({ announcement }: { announcement: Announcement }): ReactNode {
   const { id: announcementId, title, pinnedUntil } = announcement;
@@ -19,19 +19,17 @@ export function AnnouncementMenu({ announcement }: { announcement: Announcement 
     deleteRecord: () => deleteAnnouncement({ announcementId }),
   });
   return (
-    <HeaderRight>
-      <ActionMenu
-        icon={Ellipsis}
-        label="Manage announcement"
-        actions={[
-          {
-            label: pinnedUntil === null ? 'Edit or pin' : 'Edit or unpin',
-            icon: Pencil,
-            onPress: () => navigation.navigate('EditAnnouncement', { announcementId }),
-          },
-          { label: 'Delete', icon: Trash, isDestructive: true, onPress: deleteAction.run },
-        ]}
-      />
-    </HeaderRight>
+    <ActionMenu
+      icon={Ellipsis}
+      label="Manage announcement"
+      actions={[
+        {
+          label: pinnedUntil === null ? 'Edit or pin' : 'Edit or unpin',
+          icon: Pencil,
+          onPress: () => navigation.navigate('EditAnnouncement', { announcementId }),
+        },
+        { label: 'Delete announcement', icon: Trash, isDestructive: true, onPress: deleteAction.run },
+      ]}
+    />
   );
 }

@@ -2,10 +2,11 @@ import { endpoints, formatInstant, formatRecentDate, type Announcement } from '@
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { ArticleSkeleton } from '../../components/ArticleSkeleton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Avatar, Badge, Card, HStack, Text, TitleBlock, VStack } from '../../ui';
+import { Avatar, Badge, Card, HeaderRight, HStack, Text, TitleBlock, VStack } from '../../ui';
 import { AnnouncementMenu } from './AnnouncementMenu';
 import { DeliveryReport } from './DeliveryReport';
 import { PendingDelivery } from './PendingDelivery';
@@ -43,13 +44,15 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): Reac
   const isBoard = useMembership().role === 'board';
   const query = useEndpointQuery(endpoints.getAnnouncement, { announcementId });
   return (
-    <QueryScreen query={query} subject="this announcement">
+    <QueryScreen query={query} subject="this announcement" skeleton={<ArticleSkeleton />}>
       {({ delivery, ...announcement }) => (
         <>
           <AnnouncementMessage announcement={announcement} />
           {isBoard && (
             <>
-              <AnnouncementMenu announcement={announcement} />
+              <HeaderRight>
+                <AnnouncementMenu announcement={announcement} />
+              </HeaderRight>
               {delivery === null ? (
                 <PendingDelivery onPoll={query.refresh} />
               ) : (

@@ -24,6 +24,11 @@ export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnounceme
       values={EMPTY_VALUES}
       note="Everyone on the app is notified, and each address on the roster gets its own e-mail."
       submitLabel="Send to everyone"
+      getConfirmation={({ title }) => ({
+        title: `Send “${title}” to everyone?`,
+        message: "You can edit it in the app later, but e-mails can't be taken back.",
+        confirmLabel: 'Send',
+      })}
       onSubmit={postAnnouncement}
     />
   );

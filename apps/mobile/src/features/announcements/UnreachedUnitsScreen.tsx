@@ -13,13 +13,17 @@ export function UnreachedUnitsScreen({ route }: ScreenProps<'UnreachedUnits'>): 
     <ListScreen
       query={query}
       subject="these units"
-      renderSummary={() => (
-        <Footnote>
-          These owners may need a paper copy. Open a unit to add an e-mail address for next time.
-        </Footnote>
-      )}
+      renderSummary={({ items }) =>
+        items.length > 0 && (
+          <Footnote>
+            These owners may need a paper copy. Open a unit to add an e-mail address for next time.
+          </Footnote>
+        )
+      }
       renderItem={(unit) => <UnreachedUnitRow unit={unit} />}
-      emptyState={<EmptyState icon={CircleCheck} title="It went to every unit." />}
+      emptyState={
+        <EmptyState icon={CircleCheck} title="It went to every unit." message="Nobody needs a paper copy." />
+      }
     />
   );
 }

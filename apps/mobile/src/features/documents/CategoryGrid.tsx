@@ -22,7 +22,7 @@ import {
 } from '../../ui';
 import { CATEGORY_ICONS } from './options';
 
-function describeCount(documentCount: number): string {
+function describeDocumentCount(documentCount: number): string {
   if (documentCount >= MAX_CATEGORY_DOCUMENT_COUNT) {
     return `${documentCount}+ files`;
   }
@@ -45,7 +45,7 @@ export function CategoryGrid({ categories }: { categories: DocumentCategoryCount
           <View>
             <Text variant="heading">{DOCUMENT_CATEGORY_LABELS[category]}</Text>
             <Text variant="caption" color="textMuted">
-              {describeCount(documentCount)}
+              {describeDocumentCount(documentCount)}
             </Text>
           </View>
         </Touchable>

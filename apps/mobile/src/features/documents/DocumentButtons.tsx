@@ -1,19 +1,23 @@
-import { FILE_EXTENSIONS, type CommunityDocument } from '@hoa/contract';
+import type { CommunityDocument } from '@hoa/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { useOpenFile, useShareFile } from '../../components/files/use-remote-file';
+import { useShareFile, type FileAction } from '../../components/files/use-remote-file';
 import { OfflineNote } from '../../components/OfflineNote';
 import { Button, ButtonRow } from '../../ui';
+import { toRemoteFile } from './remote-file';
 
-export function DocumentButtons({ document }: { document: CommunityDocument }): ReactNode {
-  const { url, title, contentType } = document;
-  const openAction = useOpenFile();
+interface DocumentButtonsProps {
+  document: CommunityDocument;
+  openAction: FileAction;
+}
+
+export function DocumentButtons({ document, openAction }: DocumentButtonsProps): ReactNode {
   const shareAction = useShareFile();
-  const file = { url, title, extension: FILE_EXTENSIONS[contentType], isImmutable: true };
+  const file = toRemoteFile(document);
   return (
     <>
-      <OfflineNote>Only files you opened before work offline.</OfflineNote>
+      <OfflineNote>{"This opens offline if you've opened it before."}</OfflineNote>
       <ButtonRow>
         <Button
           label="Save or share"

@@ -3,25 +3,32 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { describeFile, isPdf } from '../../components/DocumentRow';
 import { AuthenticatedImage } from '../../components/files/AuthenticatedImage';
-import { Card, createThemedStyles, Icon, radii, sizes, spacing, Text, VStack } from '../../ui';
+import { Card, createThemedStyles, Icon, radii, sizes, spacing, Text, Touchable, VStack } from '../../ui';
 import { CATEGORY_ICONS } from './options';
 
-export function DocumentCover({ document }: { document: CommunityDocument }): ReactNode {
+interface DocumentCoverProps {
+  document: CommunityDocument;
+  onPress: () => void;
+}
+
+export function DocumentCover({ document, onPress }: DocumentCoverProps): ReactNode {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
-      {isPdf(document) ? (
-        <View style={styles.tile}>
-          <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
-        </View>
-      ) : (
-        <AuthenticatedImage
-          url={document.url}
-          label={`Preview of ${document.title}`}
-          contentFit="contain"
-          style={styles.image}
-        />
-      )}
+      <Touchable aria-label={`Open ${document.title}`} onPress={onPress}>
+        {isPdf(document) ? (
+          <View style={styles.tile}>
+            <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
+          </View>
+        ) : (
+          <AuthenticatedImage
+            url={document.url}
+            label={`Preview of ${document.title}`}
+            contentFit="contain"
+            style={styles.image}
+          />
+        )}
+      </Touchable>
       <VStack gap="xs">
         <Text role="heading" variant="title" align="center">
           {document.title}

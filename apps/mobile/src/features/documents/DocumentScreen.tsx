@@ -2,32 +2,29 @@ import { DOCUMENT_CATEGORY_LABELS, endpoints, formatInstant } from '@hoa/contrac
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { useOpenFile } from '../../components/files/use-remote-file';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { DetailRow, Footnote, HeaderRight, RowGroup, SkeletonBlock } from '../../ui';
+import { DetailRow, Footnote, HeaderRight, RowGroup } from '../../ui';
 import { DocumentButtons } from './DocumentButtons';
 import { DocumentCover } from './DocumentCover';
 import { DocumentMenu } from './DocumentMenu';
+import { DocumentSkeleton } from './DocumentSkeleton';
 import { VISIBILITY_LABELS } from './options';
-
-const SKELETON_CARD_HEIGHT = 200;
+import { toRemoteFile } from './remote-file';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const { role, timeZone } = useMembership();
   const isBoard = role === 'board';
   const query = useEndpointQuery(endpoints.getDocument, { documentId: route.params.documentId });
+  const openAction = useOpenFile();
   return (
     <QueryScreen
       query={query}
       subject="this document"
-      skeleton={
-        <>
-          <SkeletonBlock height={SKELETON_CARD_HEIGHT} />
-          <SkeletonBlock height={SKELETON_CARD_HEIGHT} />
-        </>
-      }
-      renderFooter={(document) => <DocumentButtons document={document} />}
+      skeleton={<DocumentSkeleton />}
+      renderFooter={(document) => <DocumentButtons document={document} openAction={openAction} />}
     >
       {(document) => (
         <>
@@ -36,7 +33,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
               <DocumentMenu document={document} />
             </HeaderRight>
           )}
-          <DocumentCover document={document} />
+          <DocumentCover document={document} onPress={() => openAction.run(toRemoteFile(document))} />
           <RowGroup>
             <DetailRow label="Folder" value={DOCUMENT_CATEGORY_LABELS[document.category]} />
             <DetailRow label="Who can see it" value={VISIBILITY_LABELS[document.visibility]} />

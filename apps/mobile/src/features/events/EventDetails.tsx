@@ -1,11 +1,4 @@
-import {
-  formatCount,
-  formatEventEnd,
-  formatInstant,
-  toTimeOfDay,
-  type CommunityEvent,
-  type Instant,
-} from '@hoa/contract';
+import { formatEventEnd, formatInstant, toTimeOfDay, type CommunityEvent, type Instant } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -13,17 +6,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup } from '../../ui';
-import { describeAttendance } from './AttendanceMeter';
+import { describeAttendance, describeRemainingCapacity } from './attendance-text';
 
 function isDeviceInTimeZone(instant: Instant, timeZone: string): boolean {
   return toTimeOfDay(new Date(instant)) === formatInstant(instant, timeZone, 'timeOfDay');
-}
-
-function describeFreeSpots({ status, capacity, attendeeCount }: CommunityEvent): string | undefined {
-  if (status !== 'scheduled' || capacity === null) {
-    return undefined;
-  }
-  return attendeeCount < capacity ? `${formatCount(capacity - attendeeCount, 'spot')} left` : 'No spots left';
 }
 
 export function EventDetails({ event }: { event: CommunityEvent }): ReactNode {
@@ -44,7 +30,7 @@ export function EventDetails({ event }: { event: CommunityEvent }): ReactNode {
       )}
       <Row
         title={describeAttendance(event)}
-        subtitle={describeFreeSpots(event)}
+        subtitle={describeRemainingCapacity(event)}
         leading={<IconTile icon={Users} tone={tone} />}
         onPress={role === 'board' && event.published ? openRsvps : undefined}
       />

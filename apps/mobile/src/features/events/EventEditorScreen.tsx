@@ -68,6 +68,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
         control={control}
         name="location"
         label="Where is it?"
+        placeholder="Clubhouse"
         isOptional
         onNext={() => form.setFocus('description')}
       />

@@ -4,11 +4,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
+import { OfflineNote } from '../../components/OfflineNote';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { useMembership } from '../../session/contexts';
 import { EmptyState, FilterChips } from '../../ui';
 import { EventCard } from './EventCard';
 import { EventCardSkeleton } from './EventCardSkeleton';
+import { RSVP_OFFLINE_REASON } from './use-rsvp';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -57,6 +59,9 @@ export function EventList({ header }: { header?: ReactNode }): ReactNode {
       layout="cards"
       header={header}
       toolbar={<FilterChips options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
+      renderSummary={({ items }) =>
+        items.some(({ status }) => status === 'scheduled') && <OfflineNote>{RSVP_OFFLINE_REASON}</OfflineNote>
+      }
       renderItem={(event) => <EventCard event={event} />}
       emptyState={<NoEvents period={period} />}
       skeleton={

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { Avatar, EmptyState, Row, TitleBlock } from '../../ui';
-import { describeAttendance } from './AttendanceMeter';
+import { Avatar, EmptyState, Row, SkeletonDetail, TitleBlock } from '../../ui';
+import { describeAttendance } from './attendance-text';
 
 export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNode {
   const query = useEndpointPages(endpoints.listRsvps, { eventId: route.params.eventId });
@@ -22,6 +22,7 @@ export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNod
           leading={<Avatar name={name} tone={answer === 'yes' ? 'primary' : 'neutral'} />}
         />
       )}
+      skeleton={<SkeletonDetail />}
       emptyState={
         <EmptyState icon={Users} title="No answers yet." message="Neighbors show up here as they reply." />
       }

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { EventStatusBadge } from '../../components/EventStatusBadge';
+import { OfflineNote } from '../../components/OfflineNote';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
@@ -13,12 +14,20 @@ import { EventDetails } from './EventDetails';
 import { EventMenu } from './EventMenu';
 import { PublishEventButton } from './PublishEventButton';
 import { RsvpButtons } from './RsvpButtons';
+import { RSVP_OFFLINE_REASON } from './use-rsvp';
 
 function renderPrimaryAction(event: EventDetail): ReactNode {
   if (event.status === 'draft') {
     return <PublishEventButton eventId={event.id} />;
   }
-  return event.status === 'scheduled' && <RsvpButtons event={event} />;
+  return (
+    event.status === 'scheduled' && (
+      <>
+        <OfflineNote>{RSVP_OFFLINE_REASON}</OfflineNote>
+        <RsvpButtons event={event} />
+      </>
+    )
+  );
 }
 
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {

@@ -1,9 +1,8 @@
 import { canAttendEvent, EVENT_FULL_MESSAGE, type CommunityEvent } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { OfflineNote } from '../../components/OfflineNote';
 import { useIsOnline } from '../../services';
-import { Button, ButtonRow, VStack, type ButtonProps } from '../../ui';
+import { Button, ButtonRow, type ButtonProps } from '../../ui';
 import { useRsvp } from './use-rsvp';
 
 /** The label tells the chosen answer too, for screen readers and for a disabled button. */
@@ -21,20 +20,17 @@ export function RsvpButtons({ event }: { event: CommunityEvent }): ReactNode {
     return <Button label={EVENT_FULL_MESSAGE} isDisabled onPress={() => sendAnswer('yes')} />;
   }
   return (
-    <VStack gap="sm">
-      <ButtonRow>
-        <Button
-          {...(event.myAnswer === 'yes' ? APPEARANCES.chosenYes : APPEARANCES.yes)}
-          isDisabled={!isOnline}
-          onPress={() => sendAnswer('yes')}
-        />
-        <Button
-          {...(event.myAnswer === 'no' ? APPEARANCES.chosenNo : APPEARANCES.no)}
-          isDisabled={!isOnline}
-          onPress={() => sendAnswer('no')}
-        />
-      </ButtonRow>
-      <OfflineNote>Connect to the internet to answer.</OfflineNote>
-    </VStack>
+    <ButtonRow>
+      <Button
+        {...(event.myAnswer === 'yes' ? APPEARANCES.chosenYes : APPEARANCES.yes)}
+        isDisabled={!isOnline}
+        onPress={() => sendAnswer('yes')}
+      />
+      <Button
+        {...(event.myAnswer === 'no' ? APPEARANCES.chosenNo : APPEARANCES.no)}
+        isDisabled={!isOnline}
+        onPress={() => sendAnswer('no')}
+      />
+    </ButtonRow>
   );
 }

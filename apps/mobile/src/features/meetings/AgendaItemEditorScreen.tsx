@@ -6,12 +6,12 @@ import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Button, TextField, TitleBlock } from '../../ui';
+import { TextField, TitleBlock } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
+import { DeleteButton } from './DeleteButton';
 
 const customItemSchema = v.object(agendaItemFields);
 /** A generated summary is not editable, and can be longer than a typed one. */
@@ -44,12 +44,6 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
       navigation.goBack();
     },
   });
-  const deleteAction = useDeletion({
-    title: `Delete “${summary}”?`,
-    message: 'The item and its note leave the agenda.',
-    successMessage: 'Item deleted.',
-    deleteRecord: () => deleteItem({ meetingId, agendaItemId: id }),
-  });
   const { control } = form;
   const isMarkedConfidential = useWatch({ control, name: 'isConfidential' }) === true;
   const isNotePublic = isAgendaNotePublic({ kind, isConfidential: isMarkedConfidential });
@@ -57,7 +51,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
   return (
     <FormScreen
       form={form}
-      submitLabel={item ? 'Save' : 'Add to the agenda'}
+      submitLabel={item ? 'Save changes' : 'Add to the agenda'}
       offlineReason="Connect to the internet to save this item."
     >
       {kind === 'custom' ? (
@@ -88,11 +82,12 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
         isAlwaysConfidential={item?.isAlwaysConfidential}
       />
       {item?.kind === 'custom' && (
-        <Button
+        <DeleteButton
+          form={form}
           label="Delete item"
-          variant="danger"
-          isLoading={deleteAction.isRunning}
-          onPress={deleteAction.run}
+          confirmation={{ title: `Delete “${summary}”?`, message: 'The item and its note leave the agenda.' }}
+          successMessage="Item deleted."
+          onDelete={() => deleteItem({ meetingId, agendaItemId: id })}
         />
       )}
     </FormScreen>

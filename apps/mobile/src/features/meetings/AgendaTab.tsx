@@ -42,7 +42,7 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
     <View style={styles.confidentialHeader}>
       <SectionHeader title="Confidential" action={publicItems.length === 0 ? headerAction : undefined} />
       <View style={styles.explanation}>
-        <Footnote icon={Lock}>{"Residents' minutes leave out who and how much."}</Footnote>
+        <Footnote icon={Lock}>{"Residents don't see who or how much."}</Footnote>
       </View>
     </View>
   );

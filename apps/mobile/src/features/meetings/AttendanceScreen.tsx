@@ -1,5 +1,6 @@
 import {
   endpoints,
+  formatNumber,
   formatUnitName,
   hasAttendee,
   joinDetails,
@@ -8,10 +9,11 @@ import {
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../api/hooks';
+import { OfflineNote } from '../../components/OfflineNote';
 import { ListScreen } from '../../components/screens/ListScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { Button, FilterChips, RowGroup, SearchField, SelectionRow } from '../../ui';
-import { useSetAttendance } from './use-set-attendance';
+import { useAttendance } from './use-attendance';
 
 const FILTER_OPTIONS = [
   { value: 'board', label: 'Board' },
@@ -26,9 +28,9 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
   const { meetingId } = route.params;
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<PersonFilter>('board');
-  const attendees = useEndpointQuery(endpoints.getMeeting, { meetingId }).data?.attendees ?? [];
+  const savedAttendees = useEndpointQuery(endpoints.getMeeting, { meetingId }).data?.attendees ?? [];
   const query = useEndpointPages(endpoints.listPeople, { search, filter: search === '' ? filter : 'all' });
-  const setAttendance = useSetAttendance(meetingId);
+  const { attendees, setAttendance } = useAttendance(meetingId, savedAttendees);
 
   function renderCheckbox(name: string, subtitle: string): ReactNode {
     const isPresent = hasAttendee(attendees, name);
@@ -55,14 +57,22 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
       subject="your neighbors"
       toolbar={
         <>
-          <SearchField label="Search, or type a guest's name" onSearch={setSearch} />
+          <SearchField label="Search or add a guest" onSearch={setSearch} />
           {search === '' && <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
         </>
       }
       renderSummary={renderGuestOption}
       renderItem={(person) => renderCheckbox(person.name, describePerson(person))}
       emptyState={null}
-      footer={<Button label={`Done · ${attendees.length} present`} onPress={() => navigation.goBack()} />}
+      footer={
+        <>
+          <OfflineNote>Connect to the internet to mark people.</OfflineNote>
+          <Button
+            label={attendees.length === 0 ? 'Done' : `Done · ${formatNumber(attendees.length)} present`}
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
     />
   );
 }

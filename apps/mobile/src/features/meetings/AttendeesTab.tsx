@@ -6,11 +6,11 @@ import type { ReactNode } from 'react';
 import { Avatar, Button, EmptyState, IconButton, Row } from '../../ui';
 import { TabList } from './TabList';
 import type { TabProps } from './tabs';
-import { useSetAttendance } from './use-set-attendance';
+import { useAttendance } from './use-attendance';
 
 export function AttendeesTab({ meeting, layout }: TabProps): ReactNode {
   const navigation = useNavigation();
-  const setAttendance = useSetAttendance(meeting.id);
+  const { attendees, setAttendance } = useAttendance(meeting.id, meeting.attendees);
   const isDraft = meeting.status === 'draft';
   const openPicker = (): void => navigation.navigate('Attendance', { meetingId: meeting.id });
   const addAction = isDraft ? { label: 'Add people', icon: Plus, onPress: openPicker } : undefined;
@@ -26,7 +26,7 @@ export function AttendeesTab({ meeting, layout }: TabProps): ReactNode {
   return (
     <TabList
       layout={layout}
-      sections={[{ items: meeting.attendees.map((name) => ({ id: name, name })) }]}
+      sections={[{ items: attendees.map((name) => ({ id: name, name })) }]}
       renderItem={renderAttendee}
       addButton={addAction && <Button variant="surface" {...addAction} />}
       emptyState={

@@ -14,7 +14,7 @@ export function ConfidentialField<Values extends FieldValues>({
   isAlwaysConfidential,
 }: ConfidentialFieldProps<Values>): ReactNode {
   const { value, onChange } = useController({ control, name }).field;
-  const rowProps = { leading: <IconTile icon={Lock} />, subtitle: 'Residents see only a count' };
+  const rowProps = { leading: <IconTile icon={Lock} />, subtitle: 'Hidden from residents' };
   return (
     <RowGroup>
       {isAlwaysConfidential ? (

@@ -15,10 +15,18 @@ import { DateField, TimeField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { IconRows } from '../../components/IconRows';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { IconTile, Row, RowGroup, TextField } from '../../ui';
+import { TextField } from '../../ui';
+
+const AGENDA_EXPLANATION = {
+  icon: ListChecks,
+  title: 'We build the agenda',
+  subtitle:
+    'From open requests, violations not fixed in time, accounts over 60 days overdue and unpublished events.',
+};
 
 const formSchema = v.object({ date: calendarDateField, time: v.string(), location: meetingFields.location });
 
@@ -60,15 +68,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />
       <TextField control={control} name="location" label="Where is it?" placeholder="Clubhouse" isOptional />
-      {meeting === undefined && (
-        <RowGroup>
-          <Row
-            leading={<IconTile icon={ListChecks} tone="primary" />}
-            title="We build the agenda"
-            subtitle="From open requests, violations past their cure date, accounts over 60 days overdue and unpublished events."
-          />
-        </RowGroup>
-      )}
+      {meeting === undefined && <IconRows rows={[AGENDA_EXPLANATION]} />}
     </FormScreen>
   );
 }

@@ -13,7 +13,7 @@ export function MeetingFooter({ meeting }: { meeting: Meeting }): ReactNode {
   if (documentId !== null) {
     return (
       <Button
-        label="Published minutes"
+        label="View published minutes"
         icon={FileText}
         variant="secondary"
         onPress={() => navigation.navigate('Document', { documentId })}

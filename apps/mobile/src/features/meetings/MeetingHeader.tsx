@@ -1,18 +1,12 @@
 import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meeting } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
-import { useMinutesSaveStatus, type SaveStatus } from '../../outbox/minutes/use-drafts';
+import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
 import { useMembership } from '../../session/contexts';
 import { Banner, SegmentedControl, TitleBlock } from '../../ui';
 import { MeetingStatusBadge } from './MeetingStatusBadge';
+import { SAVE_STATUS_LABELS } from './save-status-labels';
 import type { TabName } from './tabs';
-
-const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
-  saved: 'Saved',
-  saving: 'Saving…',
-  queued: 'Not sent yet',
-  rejected: 'Not saved',
-};
 
 interface MeetingHeaderProps {
   meeting: Meeting;

@@ -1,10 +1,11 @@
-import { formatInstant, formatMeetingTitle, type MeetingSummary } from '@hoa/contract';
+import { formatInstant, formatMeetingTitle, joinDetails, type MeetingSummary } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { DateTile } from '../../components/DateTile';
 import { useIsMinutesDraftRejected } from '../../outbox/minutes/use-drafts';
 import { useMembership } from '../../session/contexts';
 import { Row, Text } from '../../ui';
+import { MeetingStatusBadge } from './MeetingStatusBadge';
 
 export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
   const navigation = useNavigation();
@@ -15,13 +16,14 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
   return (
     <Row
       title={formatMeetingTitle(meeting.date, timeZone)}
-      subtitle={`${time} · ${isPublished ? 'Minutes published' : 'Draft'}`}
+      subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
       leading={<DateTile instant={meeting.date} tone={isPublished ? 'neutral' : 'primary'} />}
+      trailing={isPublished ? undefined : <MeetingStatusBadge status={meeting.status} />}
       onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
     >
       {isDraftRejected && (
         <Text variant="caption" weight="medium" color="danger">
-          Your text is not saved
+          {"Your text isn't saved"}
         </Text>
       )}
     </Row>

@@ -5,12 +5,13 @@ import { hasData } from '../../api/query-state';
 import { QueryFallback } from '../../components/screens/QueryFallback';
 import { useScreenRefresh } from '../../components/screens/use-screen-refresh';
 import type { ScreenProps } from '../../navigation/stack';
-import { HeaderRight, ScrollScreen, SkeletonDetail } from '../../ui';
+import { HeaderRight, ScrollScreen } from '../../ui';
 import { AgendaTab } from './AgendaTab';
 import { AttendeesTab } from './AttendeesTab';
 import { MeetingFooter } from './MeetingFooter';
 import { MeetingHeader } from './MeetingHeader';
 import { MeetingMenu } from './MeetingMenu';
+import { MeetingSkeleton } from './MeetingSkeleton';
 import { MinutesTab } from './MinutesTab';
 import { MotionsTab } from './MotionsTab';
 import type { TabName, TabProps } from './tabs';
@@ -29,7 +30,7 @@ export function MeetingScreen({ route }: ScreenProps<'Meeting'>): ReactNode {
   if (!hasData(query)) {
     return (
       <ScrollScreen refreshControl={refreshControl}>
-        <QueryFallback query={query} subject="this meeting" skeleton={<SkeletonDetail />} />
+        <QueryFallback query={query} subject="this meeting" skeleton={<MeetingSkeleton />} />
       </ScrollScreen>
     );
   }

@@ -28,7 +28,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactNo
           orphanedDraft && (
             <UnsavableDraft
               draft={orphanedDraft}
-              reason="A meeting was deleted before your text was saved."
+              reason="Your text wasn't saved: the meeting was deleted, or you no longer have access to it."
             />
           )
         }

@@ -10,6 +10,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { ArticleSkeleton } from '../../components/ArticleSkeleton';
 import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
@@ -37,7 +38,7 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
       />
       <Banner tone="info" icon={Eye} title="This is what residents will read." />
       {warnings.length > 0 && (
-        <Banner tone="warning" title="Before you publish" message={warnings.join(' ')} />
+        <Banner tone="warning" title="Before you publish" message={warnings.join('\n')} />
       )}
       <PublicMinutesSections minutes={preview} />
       <PdfPreviewButton url={pdfUrl} title="Draft minutes" />
@@ -82,6 +83,7 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
     <QueryScreen
       query={query}
       subject="the preview"
+      skeleton={<ArticleSkeleton />}
       renderFooter={({ previewHash }) => (
         <OnlineButton
           label="Publish to residents"

@@ -1,37 +1,50 @@
 import type { Meeting } from '@hoa/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useMinutesDraft } from '../../outbox/minutes/use-drafts';
-import { Card, EmptyState, ScrollScreen, SectionHeader, Text } from '../../ui';
+import { Card, EmptyState, ScrollScreen, Section, Text } from '../../ui';
 import { MinutesEditor } from './MinutesEditor';
+import { MinutesKeyboardToolbar } from './MinutesKeyboardToolbar';
 import type { TabProps } from './tabs';
 import { UnsavableDraft } from './UnsavableDraft';
 
-function PublishedText({ meeting }: { meeting: Meeting }): ReactNode {
+function PublishedText({ text }: { text: string }): ReactNode {
+  if (text === '') {
+    return <EmptyState icon={NotebookPen} tone="neutral" title="No minutes were written." />;
+  }
+  return (
+    <Card>
+      <Text selectable>{text}</Text>
+    </Card>
+  );
+}
+
+function PublishedMinutes({ meeting }: { meeting: Meeting }): ReactNode {
   const draft = useMinutesDraft(meeting.id);
-  const text = meeting.minutesText.trim();
+  const publishedText = <PublishedText text={meeting.minutesText.trim()} />;
+  if (draft === undefined) {
+    return publishedText;
+  }
   return (
     <>
-      {draft && (
-        <UnsavableDraft draft={draft} reason="These minutes were published before your text was saved." />
-      )}
-      {draft && <SectionHeader title="What was published" />}
-      {text === '' ? (
-        <EmptyState icon={NotebookPen} title="No minutes text was written." />
-      ) : (
-        <Card>
-          <Text selectable>{text}</Text>
-        </Card>
-      )}
+      <UnsavableDraft draft={draft} reason="These minutes were published before your text was saved." />
+      <Section title="What was published">{publishedText}</Section>
     </>
   );
 }
 
 export function MinutesTab({ meeting, layout }: TabProps): ReactNode {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const footer = isKeyboardVisible ? <MinutesKeyboardToolbar meetingId={meeting.id} /> : layout.footer;
   return (
-    <ScrollScreen footer={layout.footer} refreshControl={layout.refreshControl}>
+    <ScrollScreen footer={footer} refreshControl={layout.refreshControl}>
       {layout.header}
-      {meeting.status === 'draft' ? <MinutesEditor meeting={meeting} /> : <PublishedText meeting={meeting} />}
+      {meeting.status === 'draft' ? (
+        <MinutesEditor meeting={meeting} />
+      ) : (
+        <PublishedMinutes meeting={meeting} />
+      )}
     </ScrollScreen>
   );
 }

@@ -4,12 +4,12 @@ import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { useDeletion } from '../../components/use-deletion';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Button, ChoiceField, TextField } from '../../ui';
+import { ChoiceField, TextField } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
+import { DeleteButton } from './DeleteButton';
 
 const RESULT_OPTIONS = MOTION_RESULTS.map((value) => ({ value, label: MOTION_RESULT_LABELS[value] }));
 
@@ -35,12 +35,6 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
       navigation.goBack();
     },
   });
-  const deleteAction = useDeletion({
-    title: 'Delete this motion?',
-    message: text,
-    successMessage: 'Motion deleted.',
-    deleteRecord: () => deleteMotion({ meetingId, motionId: id }),
-  });
   const { control } = form;
 
   return (
@@ -59,11 +53,12 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
       <ChoiceField control={control} name="result" label="Result" options={RESULT_OPTIONS} columnCount={3} />
       <ConfidentialField control={control} name="isConfidential" />
       {motion && (
-        <Button
+        <DeleteButton
+          form={form}
           label="Delete motion"
-          variant="danger"
-          isLoading={deleteAction.isRunning}
-          onPress={deleteAction.run}
+          confirmation={{ title: 'Delete this motion?', message: text }}
+          successMessage="Motion deleted."
+          onDelete={() => deleteMotion({ meetingId, motionId: id })}
         />
       )}
     </FormScreen>

@@ -3,7 +3,7 @@ import { useAction, useConfirmedAction } from '../../components/use-action';
 import type { MinutesDraft } from '../../outbox/minutes/draft-store';
 import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useServices } from '../../services';
-import { Banner, Button, ButtonRow, Card, Text } from '../../ui';
+import { Banner, Button, ButtonRow, Card, Text, VStack } from '../../ui';
 
 /** Shows text that its meeting can no longer accept, until the author discards it. */
 export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
@@ -23,11 +23,13 @@ export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason:
     <>
       <Banner tone="warning" title={reason} message="Here is what you typed. Share it to keep a copy." />
       <Card>
-        <Text selectable>{draft.text}</Text>
-        <ButtonRow>
-          <Button label="Discard" variant="neutral" onPress={discardAction.run} />
-          <Button label="Share" variant="secondary" onPress={shareAction.run} />
-        </ButtonRow>
+        <VStack gap="lg">
+          <Text selectable>{draft.text}</Text>
+          <ButtonRow>
+            <Button label="Discard" variant="neutral" onPress={discardAction.run} />
+            <Button label="Share" variant="secondary" onPress={shareAction.run} />
+          </ButtonRow>
+        </VStack>
       </Card>
     </>
   );

@@ -21,12 +21,12 @@ export const announcementScreens = (
     <Stack.Screen
       name="NewAnnouncement"
       component={NewAnnouncementScreen}
-      options={getFormOptions('New announcement')}
+      options={getFormOptions('Announcement')}
     />
     <Stack.Screen
       name="EditAnnouncement"
       component={EditAnnouncementScreen}
-      options={getFormOptions('Edit announcement')}
+      options={getFormOptions('Announcement')}
     />
     <Stack.Screen name="UnreachedUnits" component={UnreachedUnitsScreen} options={{ title: 'Not reached' }} />
   </>

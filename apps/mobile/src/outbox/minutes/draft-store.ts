@@ -21,6 +21,11 @@ export interface MinutesDraft extends v.InferOutput<typeof storedDraftSchema> {
   failure?: { isTemporary: true } | { isTemporary: false; code: string; message: string };
 }
 
+/** True when the draft's meeting was deleted, or its author has left the board. */
+export function isOrphanedDraft({ failure }: MinutesDraft): boolean {
+  return failure?.isTemporary === false && ['not_found', 'forbidden'].includes(failure.code);
+}
+
 type DraftEdit = Pick<MinutesDraft, 'communityId' | 'meetingId' | 'text' | 'baseRevision'>;
 
 /** One user's drafts, at most one per meeting. */

@@ -1,6 +1,6 @@
 import { createContext, useSyncExternalStore } from 'react';
 import { useRequiredContext } from '../../ui';
-import type { DraftStore, MinutesDraft } from './draft-store';
+import { isOrphanedDraft, type DraftStore, type MinutesDraft } from './draft-store';
 
 export type SaveStatus = 'saved' | 'saving' | 'queued' | 'rejected';
 
@@ -41,10 +41,7 @@ export function useIsMinutesDraftRejected(meetingId: string): boolean {
   );
 }
 
-/** Returns the first draft whose meeting has been deleted. */
 export function useOrphanedMinutesDraft(): MinutesDraft | undefined {
   const store = useMinutesDraftStore();
-  return useSyncExternalStore(store.subscribe, () =>
-    store.getDrafts().find(({ failure }) => failure?.isTemporary === false && failure.code === 'not_found'),
-  );
+  return useSyncExternalStore(store.subscribe, () => store.getDrafts().find(isOrphanedDraft));
 }
