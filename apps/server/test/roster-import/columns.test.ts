@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { listLabels, matchRowMessage, parseLines } from './support';
 
@@ -43,10 +44,19 @@ test('ignores a resident column beside an owner column', () => {
   expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
 });
 
-test("ignores the e-mail column that follows a tenant's name", () => {
-  const roster = parseLines(['Unit,Owner,Email,Tenant,Email', '1,Ana Silva,,Bo Lund,bo@example.com']);
+test.each(['Tenant', 'Tenant (if rented)', 'Renter Last Name', 'Previous Owner'])(
+  'ignores the e-mail column that follows a name under %j',
+  (header) => {
+    const roster = parseLines([`Unit,Owner,${header},Email`, '1,Ana Silva,Lund,bo@example.com']);
 
-  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+    expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+  },
+);
+
+test('imports the e-mail column that follows a yes-or-no tenant column', () => {
+  const roster = parseLines(['Unit,Owner,Tenant?,Email', '1,Ana Silva,Yes,ana@example.com']);
+
+  expect(roster.units[0].residents).toMatchObject([{ email: 'ana@example.com' }]);
 });
 
 test.each([
@@ -94,9 +104,25 @@ describe('label', () => {
       ['Unit,Address', 'A,5 Elm', 'B,5 Elm', 'A,7 Elm'],
       ['5 Elm A', '5 Elm B', '7 Elm A'],
     ],
+    [
+      'the unit and its merged building',
+      ['Bldg,Unit', 'A,1', ',2', 'B,1', ',2'],
+      ['A 1', 'A 2', 'B 1', 'B 2'],
+    ],
+    [
+      'the house number and its merged street',
+      ['House #,Street', '5,Elm St', '7,'],
+      ['5 Elm St', '7 Elm St'],
+    ],
     ['the account as a last resort', ['Account #,Dues', '81,200'], ['81']],
   ])('is %s', (_source, lines, expectedLabels) => {
     expect(listLabels(parseLines(lines))).toEqual(expectedLabels);
+  });
+
+  test('includes the building when only one unit number repeats', () => {
+    const lines = ['Bldg,Unit', ...range(1, 13).map((unitNumber) => `A,${unitNumber}`), 'B,1'];
+
+    expect(listLabels(parseLines(lines))).toContain('B 1');
   });
 
   test("is not the association's name", () => {

@@ -23,12 +23,33 @@ describe('owners', () => {
     ]);
   });
 
-  test.each(['Silva, Ana', 'Ana & Bo Silva', 'Ana Silva and Bo Lund Trust'])(
+  test.each(['Silva, Ana', 'Ana & Bo Silva', 'Ana M. & Bo T. Silva', 'Ana Silva and Bo Lund Trust'])(
     'keeps %j as one name',
     (name) => {
       expect(parseOwners(['Unit,Owner', `1,"${name}"`])).toEqual([[name, null]]);
     },
   );
+
+  test.each([
+    ['Silva, Ana & Bo', ['Silva, Ana', 'Silva, Bo']],
+    ['Ana & Bo Silva Jr.', ['Ana Silva', 'Bo Silva Jr.']],
+  ])('gives both people in %j the surname', (names, expectedNames) => {
+    const owners = parseOwners(['Unit,Owners,Emails', `1,"${names}",ana@x.org bo@x.org`]);
+
+    expect(owners.map(([name]) => name)).toEqual(expectedNames);
+  });
+
+  test('warns about a unit that repeats after another unit', () => {
+    const roster = parseLines(['Unit,Owner', '1,Ana Silva', '2,Bo Lund', '1,Cy Park']);
+
+    expect(roster.warnings).toEqual([matchRowMessage(4, 'Row 2 has the same unit')]);
+  });
+
+  test('warns about a note of a sale', () => {
+    const roster = parseLines(['Unit,Owner,Notes', '1,Ana Silva,Sold 6/2025']);
+
+    expect(roster.warnings).toEqual([matchRowMessage(2, '“Sold 6/2025”')]);
+  });
 
   test('keeps both owners who share an e-mail address', () => {
     const owners = parseOwners(['Unit,Owner,Email', '1,Ana,home@x.org', '1,Bo,home@x.org']);
@@ -49,6 +70,9 @@ describe('owners', () => {
 
   test.each([
     ['Owner/Tenant', 'Owner', 'Tenant'],
+    ['Own/Rent', 'Own', 'Rent'],
+    ['O/T', 'O', 'T'],
+    ['Relationship', 'Owner', 'Lessee'],
     ['Current Owner?', 'Yes', 'No'],
     ['Active', 'Y', 'N'],
     ['Move Out Date', '', '12/31/2019'],
@@ -100,6 +124,12 @@ describe('addresses', () => {
     const roster = parseLines(['Zip,State,City,Street,House #', '03820,NH,Dover,Elm St,5']);
 
     expect(roster.units).toMatchObject([{ label: '5 Elm St', streetAddress: '5 Elm St, Dover, NH 03820' }]);
+  });
+
+  test('restores a nine-digit ZIP code that was saved as a number', () => {
+    expect(parseLines(['Address,Zip', '5 Elm St,38201234']).units[0].streetAddress).toBe(
+      '5 Elm St 03820-1234',
+    );
   });
 
   test('reads "same" as no mailing address', () => {
@@ -170,6 +200,8 @@ describe('skipped rows', () => {
 describe('errors', () => {
   test.each([
     [',Bo Lund,,200,0', 'has no unit'],
+    ['?,Bo Lund,,200,0', 'has no unit'],
+    ['1,Bo Lund (tenant),,200,0', 'mentions a renter or past owner'],
     ['2,Bo Lund,bo lund@x.org,200,0', 'name@example.com'],
     ['2,Bo Lund,,-200,0', "can't be negative"],
     ['2,Bo Lund,,200,1.250', "isn't a clear amount"],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatUnitName, type EndpointRequest, type endpoints, type Resident } from '@hoa/contract';
+import { isEqual } from 'es-toolkit';
 import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor, Member } from '../../context';
@@ -11,6 +12,7 @@ import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from './ownerships';
 import { linkApprovedMember } from './resident-links';
+import { updateResidentDetails } from './roster-updates';
 
 type NewResident = EndpointRequest<typeof endpoints.createResident>;
 
@@ -35,12 +37,13 @@ export function selectOwnerNames(ownershipIdColumn: string): RawBuilder<string[]
   )`;
 }
 
-function getResident(database: Database, communityId: string, residentId: string): Promise<Resident> {
-  return database
+function lockResident(transaction: Transaction, communityId: string, residentId: string): Promise<Resident> {
+  return transaction
     .selectFrom('residents')
     .select(RESIDENT_COLUMNS)
     .where('communityId', '=', communityId)
     .where('id', '=', residentId)
+    .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
@@ -80,7 +83,7 @@ export function createResident(
         `Added ${input.name} to ${formatUnitName(unitLabel)}`,
       );
     }
-    return getResident(transaction, member.communityId, id);
+    return lockResident(transaction, member.communityId, id);
   });
 }
 
@@ -91,17 +94,18 @@ export function updateResident(
   changes: EndpointRequest<typeof endpoints.updateResident>,
 ): Promise<Resident> {
   return database.transaction().execute(async (transaction) => {
-    const resident = await getResident(transaction, member.communityId, residentId);
-    // A removal stops e-mail to the address that the row had then, and an invitation went to that address.
-    const hasNewEmail = changes.email !== undefined && changes.email !== resident.email;
-    const emailState = hasNewEmail ? { removedAt: null, invitedAt: null } : {};
-    await transaction
-      .updateTable('residents')
-      .set({ ...changes, ...emailState })
-      .where('id', '=', residentId)
-      .execute();
-    await recordAuditEvent(transaction, member, 'members', `Changed the contact details of ${resident.name}`);
-    return getResident(transaction, member.communityId, residentId);
+    const resident = await lockResident(transaction, member.communityId, residentId);
+    const updatedResident = { ...resident, ...changes };
+    if (!isEqual(updatedResident, resident)) {
+      await updateResidentDetails(transaction, [updatedResident]);
+      await recordAuditEvent(
+        transaction,
+        member,
+        'members',
+        `Changed the contact details of ${resident.name}`,
+      );
+    }
+    return updatedResident;
   });
 }
 
@@ -119,7 +123,7 @@ export function deleteResident(database: Database, member: Member, residentId: s
         transaction.selectFrom('residents').select('ownershipId').where('id', '=', residentId),
       )
       .execute();
-    const resident = await getResident(transaction, member.communityId, residentId);
+    const resident = await lockResident(transaction, member.communityId, residentId);
     if (resident.membershipId !== null && resident.membershipId !== member.membershipId) {
       throw new ConflictError(
         'resident_is_member',

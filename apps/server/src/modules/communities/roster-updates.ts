@@ -21,11 +21,16 @@ export async function updateUnitDetails(transaction: Transaction, units: UnitDet
   `.execute(transaction);
 }
 
-/** Updates the name and contact details of any number of `residents` with one statement. */
+/**
+ * Updates the name and contact details of any number of `residents` with one statement.
+ * A new e-mail address clears `removedAt` and `invitedAt`, which are about the previous one.
+ */
 export async function updateResidentDetails(transaction: Transaction, residents: Resident[]): Promise<void> {
   await sql`
     update residents
-    set name = changes.name, email = changes.email, phone = changes.phone, mailing_address = changes.mailing_address
+    set name = changes.name, email = changes.email, phone = changes.phone, mailing_address = changes.mailing_address,
+      removed_at = case when residents.email is not distinct from changes.email then removed_at end,
+      invited_at = case when residents.email is not distinct from changes.email then invited_at end
     from unnest(
       ${residents.map((resident) => resident.id)}::uuid[],
       ${residents.map((resident) => resident.name)}::text[],

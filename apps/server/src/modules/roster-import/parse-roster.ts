@@ -27,7 +27,7 @@ export function parseRoster(
     options.columnFields === undefined
       ? proposeMapping(table, billingPeriodMonths)
       : applyMapping(table, options.columnFields);
-  const headerRowNumber = table.headerRow.rowNumber;
+  const { headerRowNumber } = table;
   const messages = isAmbiguous ? [AMBIGUOUS_SHEET_MESSAGE] : listMappingErrors(columns, billingPeriodMonths);
   const errors = messages.map((message) => ({ rowNumber: headerRowNumber, message }));
   const roster =

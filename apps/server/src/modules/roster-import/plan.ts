@@ -14,6 +14,7 @@ import {
 } from '@hoa/contract';
 import { partition, sumBy } from 'es-toolkit';
 import { matchResidents, type ResidentChanges } from './match-residents';
+import { matchUnits } from './match-units';
 import type { ExistingUnit } from './queries';
 import type { FileRoster } from './rows/read-rows';
 import type { FileUnit } from './rows/read-unit';
@@ -101,13 +102,11 @@ export function planImport(
   existingUnits: ExistingUnit[],
   asOfDate: CalendarDate,
 ): ImportPlan {
-  const existingByLabel = new Map(existingUnits.map((unit) => [unit.label.toLowerCase(), unit]));
-  const findExisting = (unit: FileUnit): ExistingUnit | undefined =>
-    existingByLabel.get(unit.label.toLowerCase());
-  const [soldUnits, unsoldUnits] = partition(roster.units, (unit) => findExisting(unit)?.isSold === true);
-  const units = unsoldUnits.map((unit) => planUnit(unit, findExisting(unit), asOfDate));
+  const matches = matchUnits(existingUnits, roster.units);
+  const [soldMatches, unsoldMatches] = partition(matches, ({ existing }) => existing?.isSold === true);
+  const units = unsoldMatches.map(({ unit, existing }) => planUnit(unit, existing, asOfDate));
 
-  const soldRows = soldUnits.map(({ rowNumber, label }) => ({
+  const soldRows = soldMatches.map(({ unit: { rowNumber, label } }) => ({
     rowNumber,
     message: `${formatUnitName(label)} has been sold, so the file may list its former owner.`,
   }));

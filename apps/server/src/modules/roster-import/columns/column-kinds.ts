@@ -1,5 +1,12 @@
+import { isBlankText } from '../rows/row-context';
 import { getCellText, type SheetRow } from '../spreadsheet/sheet';
-import { getHeaderKind, getHeaderLetters, isOwnerFlagHeader, type HeaderKind } from './headers';
+import {
+  getHeaderKind,
+  getHeaderLetters,
+  isOtherPersonHeader,
+  isOwnerFlagHeader,
+  type HeaderKind,
+} from './headers';
 
 const YES_OR_NO_PATTERN = /^(y|yes|true|x|n|no|false)$/i;
 const PHONE_PATTERN = /^[\d ()+.-]{7,}$/;
@@ -22,6 +29,13 @@ function getPersonColumnKind(header: string, rows: SheetRow[], index: number): H
   return isEveryValueMatching(rows, index, PHONE_PATTERN) ? 'phone' : 'owner_name';
 }
 
+/** False for a column of flags or counts, such as "Tenant?" or "Occupants". */
+function hasNames(rows: SheetRow[], index: number): boolean {
+  return rows
+    .map((row) => getCellText(row, { index }))
+    .some((text) => /\p{L}/u.test(text) && !YES_OR_NO_PATTERN.test(text) && !isBlankText(text));
+}
+
 /** Returns what the column at `index` holds, from its header and, where that is not enough, its values. */
 export function getColumnKind(headers: string[], rows: SheetRow[], index: number): HeaderKind | null {
   const [header = '', nextHeader = ''] = headers.slice(index);
@@ -33,5 +47,8 @@ export function getColumnKind(headers: string[], rows: SheetRow[], index: number
     return 'house_number';
   }
   const kind = getHeaderKind(header);
+  if (kind === 'other_person' || (kind === null && isOtherPersonHeader(header))) {
+    return hasNames(rows, index) ? 'other_person' : null;
+  }
   return kind === 'owner_name' ? getPersonColumnKind(header, rows, index) : kind;
 }

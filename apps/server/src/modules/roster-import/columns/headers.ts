@@ -7,7 +7,8 @@ const MAX_HEADER_LENGTH = 60;
 
 const PERSON =
   '(home|unit|property|lot|co)?owners?|residents?|members?|spouse|partner|contact|customer|household|family$';
-const PERSON_QUALIFIER = `${PERSON}|primary|secondary|first|second|third|additional|other|alt|alternate|joint|current|main`;
+const OTHER_PERSON = 'tenants?|renters?|lessees?|occupants?|sellers?|emergency|manager|management|agent';
+const PERSON_QUALIFIER = `${PERSON}|primary|secondary|first|second|third|additional|other|alt|alternate|joint|current|main|your|optional`;
 const CONTACT_QUALIFIER = `${PERSON_QUALIFIER}|home|work|personal|preferred|best|day|daytime|evening|login|portal`;
 const NUMBER = 'numbers?|num|nbr|nr|no|id';
 const SITE = 'property|unit|home|house|lot|site|situs|physical|full';
@@ -47,12 +48,9 @@ const HEADER_PATTERNS = [
     createPattern(`${PERSON}|names?`, `${PERSON_QUALIFIER}|full|legal|display|of|record|last|and`),
   ],
   ['status', createPattern('status|type|role', `${PERSON}|ownership`)],
-  ['status', /^(owner(or)?(tenant|renter)|(is)?active)$/],
+  ['status', /^(own(er)?(or)?(tenant|rent|renter)|o[tr]|relationship|(is)?active)$/],
   ['status', END_DATE_PATTERN],
-  [
-    'other_person',
-    createPattern('tenants?|renters?|occupants?|emergency|manager|agent', 'names?|contact|property'),
-  ],
+  ['other_person', createPattern(OTHER_PERSON, 'names?|contact|property')],
   ['frequency', createPattern('frequency|cycle|period', 'billing|dues|assessment|fee')],
   ['credit', /^(drcr|crdr|balancetype)$/],
   // "Credit balance" holds credits alone, while "Balance (credit)" holds amounts of either sign.
@@ -109,6 +107,14 @@ export function getHeaderKind(header: string): HeaderKind | null {
 /** True for a yes-or-no column in which "No" means that the person does not own the home. */
 export function isOwnerFlagHeader(header: string): boolean {
   return /^(is)?(active|(current)?(home)?owner)$/.test(getHeaderLetters(header));
+}
+
+/** True for a header about a tenant, a previous owner or anyone else who does not own the home. */
+export function isOtherPersonHeader(header: string): boolean {
+  const letters = getHeaderLetters(header);
+  return letters.includes('owner')
+    ? /^(prev|prior|former|past)/.test(letters)
+    : new RegExp(OTHER_PERSON).test(letters);
 }
 
 /** True for a column, such as "Move-out date", that is filled for past owners only. */

@@ -19,21 +19,21 @@ function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Co
 
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
 export function proposeLabelColumns({ columns, rows }: Table): Column[] {
+  const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
+  const sampleRows = dataRows.length > 0 ? dataRows : rows;
   const units = filterByKind(columns, 'unit').map((column) => [column]);
   const building = filterByKind(columns, 'building');
   const houseNumber = filterByKind(columns, 'house_number');
   const streetLines = filterByKind(columns, 'street_address');
   const address = [...houseNumber, ...streetLines.slice(0, 1)];
+  const repeatsAcrossBuildings = (unit: Column[]): boolean =>
+    countDistinctLabels(sampleRows, [...building, ...unit]) > countDistinctLabels(sampleRows, unit);
   const candidates = [
-    ...units,
-    ...units.map((unit) => [...building, ...unit]),
+    ...units.map((unit) => (repeatsAcrossBuildings(unit) ? [...building, ...unit] : unit)),
     address,
     ...units.map((unit) => [...address, ...unit]),
     ...(units.length === 0 ? [[...houseNumber, ...streetLines]] : []),
   ];
-
-  const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
-  const sampleRows = dataRows.length > 0 ? dataRows : rows;
   // "Property" can hold the association's name in every row.
   const accounts = filterByKind(columns, 'account')
     .map((column) => [column])

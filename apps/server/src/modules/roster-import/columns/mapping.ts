@@ -29,14 +29,17 @@ function isRenterColumn(column: Column, columns: Column[]): boolean {
   return isAboutResident && filterByKind(columns, 'owner_name', 'last_name').some(isAboutOwner);
 }
 
-/** In "Owner, E-mail, Tenant, E-mail", the second address is the tenant's. */
+/**
+ * In "Owner, Phone, Tenant, Phone", the second number is the tenant's. An e-mail address gives access to the unit,
+ * so one that follows a tenant counts as theirs even when it is the only one.
+ */
 function isOtherPersonContact(column: Column, columns: Column[]): boolean {
   const leftColumns = columns.slice(0, column.index);
   const person = filterByKind(leftColumns, 'owner_name', 'last_name', 'other_person').at(-1);
   return (
     person !== undefined &&
     (person.kind === 'other_person' || isRenterColumn(person, columns)) &&
-    leftColumns.some(({ kind }) => kind === column.kind) &&
+    (column.kind === 'email' || leftColumns.some(({ kind }) => kind === column.kind)) &&
     !/owner/i.test(column.header)
   );
 }

@@ -1,17 +1,15 @@
 import { LIMITS, type RosterField } from '@hoa/contract';
-import { maxBy, partition } from 'es-toolkit';
 import {
   createFileError,
-  HEADER_SEARCH_ROW_COUNT,
-  joinCellTexts,
-  listFilledTexts,
   ROW_LIMIT_MESSAGE,
   truncateText,
   type Sheet,
   type SheetRow,
 } from '../spreadsheet/sheet';
 import { getColumnKind } from './column-kinds';
+import { findHeader } from './find-header';
 import { countHeaderKinds, type HeaderKind } from './headers';
+import { fillMergedCells } from './merged-cells';
 
 const ROSTER_SHEET_NAME_PATTERN = /^(current )?(home ?owner|owner|roster|resident|member|directory|unit)/i;
 
@@ -31,7 +29,9 @@ export interface MappedColumn extends Column {
 
 export interface Table {
   sheetName: string;
-  headerRow: SheetRow;
+  headerRows: SheetRow[];
+  /** The number of the last of `headerRows`. */
+  headerRowNumber: number;
   columns: Column[];
   rows: SheetRow[];
 }
@@ -51,47 +51,30 @@ export function filterByField(columns: MappedColumn[], field: RosterField): Mapp
   return columns.filter((column) => column.field === field);
 }
 
-/** Digits and e-mail addresses suggest data, unless a cell is a bare "Unit" or "Lot". */
-function isDataRow(row: SheetRow): boolean {
-  const [valueTexts, wordTexts] = partition(listFilledTexts(row), (text) => /[\d@]/.test(text));
-  return valueTexts.length > 0 && !wordTexts.some((text) => /^(unit|lot)$/i.test(text));
-}
-
-/** Without two known headers, takes the first of the widest rows, unless it holds data. */
-function findHeaderRow(sheet: Sheet): SheetRow | undefined {
-  const topRows = sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
-  const rankedRows = topRows.toSorted(
-    (first, second) => countHeaderKinds(second.cells) - countHeaderKinds(first.cells),
-  );
-  const [bestRow] = rankedRows;
-  if (bestRow === undefined || countHeaderKinds(bestRow.cells) > 1) {
-    return bestRow;
-  }
-  const textRows = rankedRows.filter((row) => !isDataRow(row));
-  const widestRow = maxBy(textRows, (row) => listFilledTexts(row).length);
-  const isTitle =
-    widestRow && topRows.some((row) => listFilledTexts(row).length > 2 * listFilledTexts(widestRow).length);
-  return isTitle ? undefined : widestRow;
-}
-
 function findTable(sheet: Sheet): Table | null {
-  const headerRow = findHeaderRow(sheet);
-  if (headerRow === undefined || headerRow === sheet.rows.at(-1)) {
+  const header = findHeader(sheet);
+  if (header === undefined) {
     return null;
   }
-  const rows = sheet.rows.filter((row) => row.rowNumber > headerRow.rowNumber);
-  const headers = headerRow.cells.map((_, index) => joinCellTexts(headerRow, [{ index }]));
-  const columns = headers.map((header, index) => ({
+  const headerRowNumber = Math.max(...header.rows.map((row) => row.rowNumber));
+  const rows = sheet.rows.filter((row) => row.rowNumber > headerRowNumber);
+  const columns = header.texts.map((text, index) => ({
     index,
-    header: truncateText(header) || `Column ${index + 1}`,
-    kind: getColumnKind(headers, rows, index),
+    header: truncateText(text) || `Column ${index + 1}`,
+    kind: getColumnKind(header.texts, rows, index),
   }));
-  return { sheetName: sheet.name, headerRow, columns, rows };
+  return {
+    sheetName: sheet.name,
+    headerRows: header.rows,
+    headerRowNumber,
+    columns,
+    rows: fillMergedCells(rows, columns),
+  };
 }
 
 /** Returns the tables within one known header of the best, narrowed to roster-like sheet names if any. */
 function listLikelyRosters(tables: Table[]): Table[] {
-  const getScore = (table: Table): number => countHeaderKinds(table.headerRow.cells);
+  const getScore = (table: Table): number => countHeaderKinds(table.columns.map(({ header }) => header));
   const bestScore = Math.max(...tables.map(getScore));
   const likelyTables = tables.filter((table) => getScore(table) >= bestScore - 1);
   const namedTables = likelyTables.filter((table) => ROSTER_SHEET_NAME_PATTERN.test(table.sheetName));
@@ -99,7 +82,7 @@ function listLikelyRosters(tables: Table[]): Table[] {
 }
 
 export function selectTable(sheets: Sheet[], sheetName: string | undefined): TableSelection {
-  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []);
+  const tables = sheets.flatMap((sheet) => findTable(sheet) ?? []).filter(({ rows }) => rows.length > 0);
   const [table, ...alternatives] =
     sheetName === undefined
       ? listLikelyRosters(tables)

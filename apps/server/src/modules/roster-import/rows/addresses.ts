@@ -8,11 +8,15 @@ const LOCALITY_KINDS = ['city', 'state', 'zip_code'] as const;
 const ZIP_CODE_LENGTH = 5;
 const SAME_ADDRESS_PATTERN = /^same( as .*)?$/i;
 
+/** A spreadsheet stores 03833 as the number 3833, and 03833-1200 as 38331200. */
+function formatZipCode(text: string): string {
+  const [, zipCode, extension] = /^(\d{3,5})(\d{4})?$/.exec(text) ?? [];
+  return zipCode ? [zipCode.padStart(ZIP_CODE_LENGTH, '0'), extension].filter(Boolean).join('-') : text;
+}
+
 function formatAddressPart(row: RowContext, column: Column, previousColumn: Column | undefined): string {
   const cellText = getCellText(row, column).replace(/,? ?\n\s*/g, ', ');
-  // A spreadsheet stores 03833 as the number 3833.
-  const isShortZipCode = column.kind === 'zip_code' && /^\d{3,4}$/.test(cellText);
-  const text = isShortZipCode ? cellText.padStart(ZIP_CODE_LENGTH, '0') : cellText;
+  const text = column.kind === 'zip_code' ? formatZipCode(cellText) : cellText;
   if (previousColumn === undefined) {
     return text;
   }

@@ -30,8 +30,8 @@ function parseUnsignedCents(text: string): number | null {
 export function parseAmountCents(cell: Cell): number | null {
   const cellText = typeof cell === 'number' ? twoDecimalFormat.format(cell) : cell;
   const text = cellText.toLowerCase().replace(/[−–—]/g, '-').replace(CURRENCY_PATTERN, '').trim();
-  // The accounting format shows zero as "$ -".
-  if (text === '-') {
+  // Accountants write zero as "$ -" or "-0-".
+  if (text === '-' || text === '-0-') {
     return 0;
   }
   const creditText = CREDIT_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);

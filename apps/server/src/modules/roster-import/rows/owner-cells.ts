@@ -2,6 +2,7 @@ import { isBlankText } from './row-context';
 
 const NO_VALUE_PATTERN = /^\(?(vacant|unknown|unsold|tbd|\?+|no (owner|e-?mail|phone))\)?$/i;
 const CONJUNCTION_PATTERN = / (?:and|or|&|\+) |(?<=[\p{L}. ])\//iu;
+const INITIAL_OR_SUFFIX_PATTERN = /^(\p{L}|jr|sr|ii|iii|iv)\.?$/iu;
 const ORGANIZATION_PATTERN =
   /\b(trust|trustees?|estate|llc|llp|lp|inc|corp|co|company|ltd|bank|properties|holdings|partners|sons|associates|c\/o)\b/i;
 
@@ -10,8 +11,22 @@ function splitList(text: string, separator: RegExp): string[] {
   return items.filter((item) => !isBlankText(item) && !NO_VALUE_PATTERN.test(item));
 }
 
+function findSurname(name: string): string | undefined {
+  return name
+    .split(/,? /)
+    .slice(1)
+    .findLast((word) => !INITIAL_OR_SUFFIX_PATTERN.test(word));
+}
+
 function isFullName(name: string): boolean {
-  return name.includes(' ');
+  return findSurname(name) !== undefined;
+}
+
+/** Completes `givenName` from the couple's `names`: "Tom & Ana Ortiz", or "Ortiz, Tom & Ana". */
+function addSharedSurname(givenName: string, names: string[]): string {
+  const leadingSurname = /^[^,]+,/.exec(names[0] ?? '')?.[0];
+  const parts = leadingSurname ? [leadingSurname, givenName] : [givenName, findSurname(names.at(-1) ?? '')];
+  return parts.filter(Boolean).join(' ');
 }
 
 /** "Tom & Ana Ortiz" stays one name, unless each of the two has an e-mail address. */
@@ -21,8 +36,7 @@ function splitCouple(text: string, emailCount: number): string[] {
   if (!areSeparatePeople || ORGANIZATION_PATTERN.test(text)) {
     return [text];
   }
-  const surname = names.at(-1)?.split(' ').slice(1).at(-1);
-  return names.map((name) => (isFullName(name) || surname === undefined ? name : `${name} ${surname}`));
+  return names.map((name) => (isFullName(name) ? name : addSharedSurname(name, names)));
 }
 
 /** A comma never separates names, because "Peña, Luis" is one person. */

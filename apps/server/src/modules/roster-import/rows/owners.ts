@@ -4,6 +4,7 @@ import type { Column } from '../columns/table';
 import { getCellText, quoteText } from '../spreadsheet/sheet';
 import { readAddress } from './addresses';
 import { splitEmails, splitNames, splitPhones } from './owner-cells';
+import { checkOwnerRemarks } from './owner-statuses';
 import { validateText, type RowContext } from './row-context';
 
 export const MAX_OWNER_COUNT = 20;
@@ -84,5 +85,7 @@ export function readOwners(row: RowContext, ownerColumns: OwnerColumns[]): Roste
     validateText(row, residentFields.email, email);
     validateText(row, residentFields.phone, phone);
   }
+  const names = residents.map(({ name }) => name);
+  checkOwnerRemarks(row, names);
   return residents;
 }

@@ -29,6 +29,7 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
   const unitRows: RowContext[] = [];
   const skippedRows: RowMessage[] = [];
   let headingRowNumber = 0;
+  let previousLabelKey = '';
 
   function addUnit(row: RowContext, unit: FileUnit): void {
     const labelKey = unit.label.toLowerCase();
@@ -37,7 +38,12 @@ export function readRows(table: Table, layout: RowLayout): FileRoster {
       row.errors.push(
         `Row ${earlierUnit.rowNumber} has the same unit under another heading. Give each home its own unit number.`,
       );
+    } else if (earlierUnit !== undefined && labelKey !== previousLabelKey) {
+      row.warnings.push(
+        `Row ${earlierUnit.rowNumber} has the same unit, so the owners in both rows will share its ledger.`,
+      );
     }
+    previousLabelKey = labelKey;
     unitsByRowNumber.set(row.rowNumber, unit);
     unitsByLabel.set(labelKey, earlierUnit === undefined ? unit : mergeUnits(row, earlierUnit, unit));
   }

@@ -3,7 +3,7 @@ import type { RowLayout } from '../columns/layout';
 import { joinCellTexts, quoteText } from '../spreadsheet/sheet';
 import { readAddress } from './addresses';
 import { readOwners } from './owners';
-import { isBlankText, validateText, type RowContext } from './row-context';
+import { hasLetterOrDigit, isBlankText, validateText, type RowContext } from './row-context';
 import { readBalanceCents, readDuesCents } from './unit-amounts';
 import { isCoOwnerRow } from './unlabeled-rows';
 
@@ -32,7 +32,7 @@ function readLabel(row: RowContext, layout: RowLayout, unitAbove: FileUnit | und
     return unitAbove.label;
   }
   const label = joinCellTexts(row, layout.label);
-  if (isBlankText(label)) {
+  if (isBlankText(label) || !hasLetterOrDigit(label)) {
     row.errors.push('This row has no unit. Add its unit number or address, or delete the row.');
     return null;
   }

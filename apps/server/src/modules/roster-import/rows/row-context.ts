@@ -12,6 +12,10 @@ export function isBlankText(text: string): boolean {
   return /^([-–—]*|n\/?a|n\.a\.?|none|null)$/i.test(text);
 }
 
+export function hasLetterOrDigit(text: string): boolean {
+  return /[\p{L}\p{N}]/u.test(text);
+}
+
 /** Applies the rules of a form field to `text`, and records an error if it breaks one. */
 export function validateText(row: RowContext, field: v.GenericSchema, text: string | null): void {
   const [issue] = v.safeParse(field, text).issues ?? [];

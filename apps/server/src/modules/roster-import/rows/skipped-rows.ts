@@ -1,31 +1,19 @@
 import { isShortUnitLabel } from '@hoa/contract';
-import { partition } from 'es-toolkit';
-import { isEndDateHeader, isOwnerFlagHeader } from '../columns/headers';
+import { isEqual, partition } from 'es-toolkit';
 import type { RowLayout } from '../columns/layout';
-import type { Column, Table } from '../columns/table';
-import { getCellText, joinCellTexts, listFilledTexts, type SheetRow } from '../spreadsheet/sheet';
+import type { Table } from '../columns/table';
+import { joinCellTexts, listFilledTexts, type SheetRow } from '../spreadsheet/sheet';
+import { isPastOwner, isRenter } from './owner-statuses';
+import { hasLetterOrDigit } from './row-context';
 
 export const TOTAL_ROW_MESSAGE = 'A total, not a home.';
 
 const TOTAL_CELL_PATTERN =
   /^((grand |sub-? ?)?totals?|sum|average|count|(\d+|all) (units|homes|houses|lots|owners|properties)):?$/i;
 const TOTAL_WORD_PATTERN = /\b(sub)?totals?\b/i;
-const PAST_OWNER_PATTERN =
-  /^(past|former|previous|prior|ex|inactive|sold|moved( out)?)([ -]?(home ?owner|owner|resident|member))?[\d ()/-]*$/i;
-/** "Tenant occupied" describes the home of an owner. */
-const RENTER_PATTERN = /^(current |past |former )?(tenant|renter)\b(?!.*occup)/i;
 
 export function isTotalRow(row: SheetRow): boolean {
   return TOTAL_CELL_PATTERN.test(listFilledTexts(row)[0] ?? '');
-}
-
-function isPastOwner(row: SheetRow, statusColumn: Column): boolean {
-  const status = getCellText(row, statusColumn);
-  return (
-    PAST_OWNER_PATTERN.test(status) ||
-    (isOwnerFlagHeader(statusColumn.header) && /^(n|no|false)$/i.test(status)) ||
-    (isEndDateHeader(statusColumn.header) && /\d/.test(status))
-  );
 }
 
 /** Labels of one style, such as "12 Elm St" and "7 Oak Ave" or "Lot 1" and "Lot 2", get the same result. */
@@ -61,20 +49,27 @@ export function findNoteRows({ rows }: Table, layout: RowLayout): Set<SheetRow> 
   return new Set(candidateRows.filter(isNoteRow));
 }
 
+function isRepeatedHeader(row: SheetRow, headerRow: SheetRow, layout: RowLayout): boolean {
+  const label = joinCellTexts(row, layout.label);
+  return label === ''
+    ? isEqual(row.cells, headerRow.cells)
+    : label === joinCellTexts(headerRow, layout.label);
+}
+
 /** Returns why `row` describes no current owner or home, or null if it does. */
-export function getSkipReason(row: SheetRow, { headerRow }: Table, layout: RowLayout): string | null {
+export function getSkipReason(row: SheetRow, { headerRows }: Table, layout: RowLayout): string | null {
   const label = joinCellTexts(row, layout.label);
   if (isTotalRow(row) || TOTAL_WORD_PATTERN.test(label || row.cells.join(' '))) {
     return TOTAL_ROW_MESSAGE;
   }
-  if (label !== '' && label === joinCellTexts(headerRow, layout.label)) {
+  if (headerRows.some((headerRow) => isRepeatedHeader(row, headerRow, layout))) {
     return 'Repeats the column names.';
   }
   if (layout.status.some((column) => isPastOwner(row, column))) {
     return 'A past owner.';
   }
-  if (layout.status.some((column) => RENTER_PATTERN.test(getCellText(row, column)))) {
+  if (layout.status.some((column) => isRenter(row, column))) {
     return 'A renter, not an owner.';
   }
-  return /[\p{L}\p{N}]/u.test(joinCellTexts(row, layout.imported)) ? null : 'Nothing to import.';
+  return hasLetterOrDigit(joinCellTexts(row, layout.imported)) ? null : 'Nothing to import.';
 }
