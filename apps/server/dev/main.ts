@@ -1,12 +1,14 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { ConfigurationError } from '../src/errors';
 import { startScheduler } from '../src/jobs/schedule';
 import { startWorkers } from '../src/jobs/workers';
 import { runProcess, type RunningServer } from '../src/run-process';
 import { createDatabaseIfMissing } from './databases';
 import { readDevConfiguration, REPOSITORY_DIRECTORY } from './environment';
-import { describeDemo, seedDemoOnce } from './seed';
+import { describeDemo } from './seed';
+import { deleteUnfinishedDemo, seedEmptyDatabase } from './seed/first-run';
 import { createDevServer } from './server';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -34,14 +36,17 @@ async function startDevServer(): Promise<RunningServer> {
     mediaDirectory: path.resolve(REPOSITORY_DIRECTORY, MEDIA_DIRECTORY),
   });
   const { context } = server;
+  await deleteUnfinishedDemo(context);
   if (!options['no-seed']) {
-    await seedDemoOnce(server);
+    await seedEmptyDatabase(server);
   }
   await startWorkers(context);
   if (!options['no-scheduler']) {
     await startScheduler(context);
   }
-  await server.listen({ host: options.host, port: PORT });
+  await server.listen({ host: options.host, port: PORT }).catch((error: Error) => {
+    throw new ConfigurationError(`Cannot listen on PORT: ${error.message}`);
+  });
   if (options.host !== LOOPBACK_HOST) {
     context.settings.publicUrl = `http://${getNetworkAddress()}:${PORT}`;
   }

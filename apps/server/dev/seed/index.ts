@@ -66,17 +66,3 @@ export async function describeDemo(database: Database): Promise<{ label: string;
     },
   ];
 }
-
-export async function seedDemoOnce(server: ServerHandle): Promise<void> {
-  const { database, clock } = server.context;
-  const demoUser = await database
-    .selectFrom('users')
-    .select('id')
-    .where('email', 'in', [BOARD_EMAIL, RESIDENT_EMAIL])
-    .executeTakeFirst();
-  if (demoUser === undefined) {
-    console.log('Seeding the demo community...');
-    await seedDemo(server);
-    clock.runFrom(new Date().toISOString());
-  }
-}

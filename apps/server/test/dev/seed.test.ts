@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
 import { seedDemo } from '../../dev/seed';
-import { createTestServer, getBalanceCents } from '../support';
+import { deleteUnfinishedDemo, seedEmptyDatabase } from '../../dev/seed/first-run';
+import { createTestServer, createUser, getBalanceCents } from '../support';
 
 const SEED_TIMEOUT_MS = 300_000;
+
+function listUsers(server) {
+  return server.context.database.selectFrom('users').select('email').execute();
+}
 
 test.each([
   ['just after midnight on a due date', '2027-03-01T05:02:00.000Z', 20000],
@@ -16,3 +21,23 @@ test.each([
   },
   SEED_TIMEOUT_MS,
 );
+
+test('deletes what an interrupted seed wrote', async () => {
+  const server = await createTestServer();
+  const transport = () => Promise.reject(new Error('Interrupted'));
+  await expect(seedEmptyDatabase({ ...server, transport })).rejects.toThrow('Interrupted');
+
+  await deleteUnfinishedDemo(server.context);
+
+  expect(await listUsers(server)).toEqual([]);
+});
+
+test('leaves a database that is already in use as it is', async () => {
+  const server = await createTestServer();
+  await createUser(server, { email: 'noor@example.com' });
+
+  await deleteUnfinishedDemo(server.context);
+  await seedEmptyDatabase(server);
+
+  expect(await listUsers(server)).toEqual([{ email: 'noor@example.com' }]);
+});
