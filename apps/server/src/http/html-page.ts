@@ -2,7 +2,7 @@ import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
 
 /** All values are plain text. */
-interface PageContent {
+export interface PageContent {
   heading: string;
   message: string;
   /** With `url` the button is a link; without, it posts to the page's own URL. */

@@ -56,6 +56,16 @@ test.each([
   expect(await refreshSession(server, newSession)).toMatchObject({ statusCode });
 });
 
+test('a delayed repeat of a refresh leaves the first successor valid', async () => {
+  const { server, session } = await createServerWithSession();
+  const { body: newSession } = await refreshSession(server, session);
+
+  await refreshSession(server, session);
+
+  setClock(server, '2027-03-10T17:15:00Z');
+  expect(await refreshSession(server, newSession)).toMatchObject({ statusCode: 200 });
+});
+
 test("late reuse of a rotated token leaves the user's other sessions", async () => {
   const { server, session } = await createServerWithSession();
   const credentials = { email: session.user.email, password: FACTORY_PASSWORD };

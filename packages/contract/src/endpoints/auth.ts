@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { emailField, personNameField } from '../fields';
+import { LIMITS } from '../rules/limits';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
@@ -32,7 +33,7 @@ export const signInCodeField = v.pipe(
 
 /** The name of an account that a sign-in link created, until its user enters one. */
 export function getDefaultUserName(email: string): string {
-  return email.slice(0, email.indexOf('@'));
+  return email.slice(0, Math.min(email.indexOf('@'), LIMITS.titleLength));
 }
 
 export const userSchema = v.object({

@@ -1,10 +1,10 @@
 import { endpoints } from '@hoa/contract';
-import { defineRoute } from '../../http/route';
+import { defineRoute, type Route } from '../../http/route';
 import { findDelivery, listUnreachedUnits } from './delivery-queries';
 import { getAnnouncement, listAnnouncements } from './queries';
 import { createAnnouncement, deleteAnnouncement, updateAnnouncement } from './service';
 
-export const announcementRoutes = [
+export const announcementRoutes: Route[] = [
   defineRoute(endpoints.createAnnouncement, (context, { member, input }) =>
     createAnnouncement(context, member, input),
   ),

@@ -53,6 +53,24 @@ export async function createSession(
   return issueTokens(transaction, context, await insertSession(transaction, userId, context.clock.getNow()));
 }
 
+/**
+ * The first use of `refreshToken` rotates every token of its session. A repeat rotates none, because the client may
+ * keep the successor from either response.
+ */
+async function rotateTokens(transaction: Transaction, refreshToken: string, now: Instant): Promise<void> {
+  const sessionOfUnusedToken = transaction
+    .selectFrom('refreshTokens')
+    .select('sessionId')
+    .where('tokenHash', '=', hashToken(refreshToken))
+    .where('rotatedAt', 'is', null);
+  await transaction
+    .updateTable('refreshTokens')
+    .set({ rotatedAt: now })
+    .where('sessionId', '=', sessionOfUnusedToken)
+    .where('rotatedAt', 'is', null)
+    .execute();
+}
+
 /** A rotated token that is used after its grace period may be a stolen copy, so it revokes its session. */
 export async function refreshSession(context: Context, refreshToken: string): Promise<Session> {
   const now = context.clock.getNow();
@@ -70,12 +88,7 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
       await revokeSession(transaction, refreshToken);
       return undefined;
     }
-    await transaction
-      .updateTable('refreshTokens')
-      .set({ rotatedAt: now })
-      .where('sessionId', '=', user.sessionId)
-      .where('rotatedAt', 'is', null)
-      .execute();
+    await rotateTokens(transaction, refreshToken, now);
     return issueTokens(transaction, context, user);
   });
   if (session === undefined) {

@@ -18,7 +18,7 @@ import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockCommunity } from './communities';
 
-const sortKeySchema = v.object({ name: createTextField(LIMITS.emailLength), id: idField });
+const sortKeySchema = v.object({ name: createTextField(LIMITS.titleLength), id: idField });
 
 export function selectActiveMembers(
   database: Database,

@@ -39,7 +39,7 @@ const FILTER_CONDITIONS: Record<PersonFilter, RawBuilder<SqlBool>> = {
   not_on_app: sql`membership_id is null`,
 };
 
-const sortTextField = createTextField(LIMITS.emailLength);
+const sortTextField = createTextField(LIMITS.titleLength);
 const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
 
 function selectRosterRows(communityId: string): RawBuilder<PersonRow> {

@@ -15,7 +15,7 @@ export interface JoinAttempt extends Actor {
   ownershipId: string;
 }
 
-/** Takes the community lock, which serializes joins, their decisions and removals. */
+/** Takes the community lock, which serializes joins, their decisions, removals and archiving. */
 export async function lockJoinAttempt(
   transaction: Transaction,
   { communityId, userId, unitId }: Pick<JoinAttempt, 'communityId' | 'userId' | 'unitId'>,
@@ -25,10 +25,12 @@ export async function lockJoinAttempt(
   const ownership = await transaction
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
+    .innerJoin('communities', 'communities.id', 'units.communityId')
     .select(['ownerships.id as ownershipId', 'unitId', 'label as unitLabel'])
     .where('units.communityId', '=', communityId)
     .where('unitId', '=', unitId)
     .where('closedOn', 'is', null)
+    .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const user = await getUser(transaction, userId);
   return {

@@ -3,26 +3,25 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { recordAuditEvent } from '../audit-log';
 import { deleteUser, lockUser } from '../auth';
-import {
-  archiveCommunity,
-  assertBoardRemains,
-  getActiveMember,
-  lockCommunity,
-  selectActiveMembers,
-} from '../communities';
+import { archiveCommunity, assertBoardRemains, lockCommunity, selectActiveMembers } from '../communities';
 import { deleteJoinRequestsOf } from '../join-requests';
 import { endMembership } from './removal';
 
-/** Archives the community when `membership` is its only one. */
+/** Archives the community when `userId` is its only member. */
 async function endMembershipOfDeletedUser(
   transaction: Transaction,
-  membership: { id: string; communityId: string; userId: string },
+  { communityId, userId }: { communityId: string; userId: string },
   now: Instant,
 ): Promise<void> {
-  const { communityId, userId } = membership;
   const community = await lockCommunity(transaction, communityId);
   const actor = { communityId, userId, now, today: getCalendarDate(now, community.timeZone) };
-  const member = await getActiveMember(transaction, communityId, membership.id);
+  // Read under the lock, because the board may be approving or removing the user at the same time.
+  const member = await selectActiveMembers(transaction, communityId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  if (member === undefined) {
+    return;
+  }
   const otherMember = await selectActiveMembers(transaction, communityId)
     .where('userId', '!=', userId)
     .limit(1)
@@ -43,9 +42,9 @@ export function deleteAccount({ database, clock }: Context, userId: string): Pro
     // Locking communities in id order prevents a deadlock between two deletions.
     const memberships = await transaction
       .selectFrom('memberships')
-      .select(['id', 'communityId', 'userId'])
+      .select(['communityId', 'userId'])
       .where('userId', '=', userId)
-      .where('status', '=', 'active')
+      .where('status', '!=', 'removed')
       .orderBy('communityId')
       .execute();
     for (const membership of memberships) {

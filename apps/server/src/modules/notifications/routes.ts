@@ -1,10 +1,10 @@
 import { endpoints } from '@hoa/contract';
-import { defineRoute } from '../../http/route';
+import { defineRoute, type Route } from '../../http/route';
 import { registerDeviceToken } from './device-tokens';
 import { listMemberPreferences, setMemberPreference } from './preferences';
 import { subscriptionPagesRoute } from './subscription-pages';
 
-export const notificationRoutes = [
+export const notificationRoutes: Route[] = [
   defineRoute(endpoints.registerDeviceToken, ({ database }, { user, input }) =>
     registerDeviceToken(database, user, input.token),
   ),

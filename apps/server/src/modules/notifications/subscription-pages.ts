@@ -1,13 +1,11 @@
 import { NOTIFICATION_KIND_LABELS } from '@hoa/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../../context';
-import { sendHtmlPage } from '../../http/html-page';
+import { sendHtmlPage, type PageContent } from '../../http/html-page';
 import type { Route } from '../../http/route';
 import { getCommunity } from '../communities';
 import { upsertPreference } from './preferences';
 import { RESUBSCRIBE_PATH, UNSUBSCRIBE_PATH, verifySubscriptionToken } from './subscriptions';
-
-type PageContent = Parameters<typeof sendHtmlPage>[1];
 
 /** `topic` names the e-mails, such as "announcements from Maple Court". */
 interface SubscriptionChange {
