@@ -28,9 +28,8 @@ test('pushes once to an attendee when an event is canceled twice at once', async
 
 test('e-mails a cancellation only to those who are going', async () => {
   const { server, board, unit, eventId } = await createAttendedEvent();
-  await (
-    await createResident(unit, { name: 'Ana Ortiz' })
-  ).call(endpoints.setRsvp, { eventId, answer: 'no' });
+  const neighbor = await createResident(unit, { name: 'Ana Ortiz' });
+  await neighbor.call(endpoints.setRsvp, { eventId, answer: 'no' });
   await createResident(unit, { name: 'Tom Ortiz' });
 
   await board.call(endpoints.cancelEvent, { eventId });

@@ -50,7 +50,7 @@ test('admits exactly the capacity when answers arrive concurrently', async () =>
   expect(await board.call(endpoints.getEvent, { eventId })).toMatchObject({ attendeeCount: 3 });
 });
 
-test('gives the place of someone who leaves a full event to the next yes', async () => {
+test('accepts the next yes after an attendee of a full event answers no', async () => {
   const { board, unit, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board, { capacity: 10 });
   const attendees = await createResidents(unit, 10);
@@ -85,9 +85,8 @@ test('refuses an answer to a canceled event', async () => {
 test('pages through those going, then those not going, by name', async () => {
   const { board, unit, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
-  await (
-    await createResident(unit, { name: 'Ana Ortiz' })
-  ).call(endpoints.setRsvp, { eventId, answer: 'no' });
+  const neighbor = await createResident(unit, { name: 'Ana Ortiz' });
+  await neighbor.call(endpoints.setRsvp, { eventId, answer: 'no' });
   await answerYes([board, resident], eventId);
 
   const firstPage = await board.call(endpoints.listRsvps, { eventId, limit: 1 });
