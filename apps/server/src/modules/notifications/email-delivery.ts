@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { renderEmail, type EmailContent } from '../../email/render-email';
 import { EmailRejectedError, type Email } from '../../interfaces/mailer';
 import { defineQueue } from '../../jobs/job-queue';
-import type { NotificationEmail } from './notification';
+import type { EmailRejection, NotificationEmail } from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
 
@@ -37,6 +37,16 @@ function readAttachments(
   );
 }
 
+async function reportRejection(
+  { jobQueue }: Context,
+  { record, recipient, content }: EmailJob,
+): Promise<void> {
+  if (content.rejectionQueueName !== undefined) {
+    const rejection: EmailRejection = { refId: record.refId, address: recipient.to };
+    await jobQueue.send(content.rejectionQueueName, rejection);
+  }
+}
+
 async function sendNotificationEmail(context: Context, job: EmailJob): Promise<void> {
   const email = renderEmail(job.communityName, await addLinks(context, job));
   const attachments = await readAttachments(context, job.content);
@@ -47,6 +57,7 @@ async function sendNotificationEmail(context: Context, job: EmailJob): Promise<v
       throw error;
     }
     context.logger.warn({ err: error, ...job.record }, 'E-mail was not delivered');
+    await reportRejection(context, job);
   }
 }
 

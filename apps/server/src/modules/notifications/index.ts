@@ -1,5 +1,5 @@
 export { enqueueDeliveries } from './dispatch';
-export type { Audience, Notification } from './notification';
+export type { Audience, EmailRejection, Notification } from './notification';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
 export { findUnreachableOwnerships } from './reachability';
 export { listRecipients, type Recipient } from './recipients';

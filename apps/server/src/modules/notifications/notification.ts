@@ -13,9 +13,18 @@ export type Audience =
 /** Without an `action`, a recipient who is on the app gets a link that opens the record. */
 export interface NotificationEmail extends Omit<EmailContent, 'unsubscribe'> {
   attachments?: { fileName: string; filePath: string }[];
+  /** This queue gets an `EmailRejection` for each address that the mail server permanently refuses. */
+  rejectionQueueName?: string;
+}
+
+export interface EmailRejection {
+  refId: string;
+  address: string;
 }
 
 export interface Notification {
+  /** Notifications with the same `id` are delivered once. Defaults to a new UUID. */
+  id?: string;
   communityId: string;
   /** Its row in `NOTIFICATION_POLICIES` decides who in `audience` gets the push and the e-mail. */
   kind: NotificationKind;

@@ -16,7 +16,10 @@ export function enqueueNotifications(
   jobQueue: JobQueue,
   notifications: Notification[],
 ): Promise<void> {
-  const jobs = notifications.map((notification) => ({ ...notification, id: randomUUID() }));
+  const jobs = notifications.map((notification) => ({
+    ...notification,
+    id: notification.id ?? randomUUID(),
+  }));
   return notificationQueue.enqueue(transaction, jobQueue, jobs);
 }
 
