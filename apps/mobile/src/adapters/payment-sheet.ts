@@ -54,7 +54,7 @@ export function createPaymentSheet(): PaymentSheet {
       await initStripe({ publishableKey, stripeAccountId: accountRef, urlScheme: APP_URL_SCHEME });
       const { error } = await initPaymentSheet(buildSetupParameters(request));
       if (error !== undefined) {
-        return toSheetResult(error);
+        throw new Error(`Payment sheet initialization failed: code=${error.code}, message=${error.message}`);
       }
       const subscription = Linking.addEventListener('url', ({ url }) => void handleURLCallback(url));
       const result = await presentPaymentSheet();

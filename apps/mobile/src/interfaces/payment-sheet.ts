@@ -13,5 +13,6 @@ export type PaymentSheetResult = { status: 'completed' | 'canceled' } | { status
 
 /** Collects card or bank details and sends them straight to the processor. */
 export interface PaymentSheet {
+  /** Rejects when the sheet cannot be opened, in which case no money moved. */
   presentSheet(request: PaymentSheetRequest): Promise<PaymentSheetResult>;
 }

@@ -85,6 +85,7 @@ describe('Home', () => {
 
   test.each([
     ['Your credit', { balanceCents: -7550 }],
+    ['Due since Mar 1 · Next dues Apr 1', { balanceCents: 20000, earliestDueDate: '2027-03-01' }],
     ['Autopay is on', { isAutopayEnrolled: true }],
   ])('says "%s" for %j', async (expectedText, balanceFields) => {
     await launchWithDashboard({ balances: [buildBalance(balanceFields)] });

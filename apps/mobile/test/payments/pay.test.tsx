@@ -1,11 +1,14 @@
 import { endpoints } from '@hoa/contract';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../src/navigation/stack';
 import {
   buildLedgerEntry,
+  createDeferred,
   createDevice,
   fillField,
   flushPendingWork,
   launchApp,
+  openScreen,
   pressButton,
   pressButtonAndFlush,
   setOnline,
@@ -33,8 +36,8 @@ const CHECKOUT = {
   mailingAddress: '',
 };
 
-async function openPayScreen(checkoutFields) {
-  const device = createDevice({ role: 'resident' });
+async function openPayScreen(checkoutFields, membershipFields) {
+  const device = createDevice({ role: 'resident', ...membershipFields });
   const { server } = device;
   server.setResponse(endpoints.getCheckout, { ...CHECKOUT, ...checkoutFields });
   server.setResponse(endpoints.createPayment, ({ amountCents }) => ({
@@ -55,6 +58,77 @@ test('shows the receipt after a payment', async () => {
   await pressButton('Pay $225.00');
 
   expect(await screen.findByRole('heading', { name: "You're all paid up" })).toBeVisible();
+});
+
+test('says that the payment went through when its receipt fails to load', async () => {
+  const { server } = await openPayScreen();
+  server.setNetworkError(endpoints.getLedgerEntry);
+
+  await pressButton('Pay $225.00');
+
+  expect(await screen.findByText('Your payment went through.')).toBeVisible();
+});
+
+test('shows the receipt when a refresh finds the charges paid while the sheet is open', async () => {
+  const device = await openPayScreen();
+  const sheet = createDeferred();
+  device.services.paymentSheet.presentSheet.mockReturnValue(sheet.promise);
+  await pressButtonAndFlush('Pay $225.00');
+  device.server.setResponse(endpoints.getCheckout, { ...CHECKOUT, charges: [] });
+  await setOnline(device, false);
+  await setOnline(device, true);
+  await screen.findByText('There is nothing to pay right now.');
+
+  sheet.resolve({ status: 'completed' });
+
+  expect(await screen.findByText('No. 1187')).toBeVisible();
+});
+
+test.each([
+  ['Payment received.', SUCCESS],
+  ['Your card has expired.', { status: 'failed', message: 'Your card has expired.' }],
+])('shows "%s" although the screen was closed during the confirmation', async (expectedMessage, outcome) => {
+  const { server } = await openPayScreen();
+  const confirmation = createDeferred();
+  server.setResponse(endpoints.confirmPayment, () => confirmation.promise);
+  await pressButtonAndFlush('Pay $225.00');
+  await act(() => navigationRef.goBack());
+
+  confirmation.resolve(outcome);
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test('does not say "all paid up" from the cache of an earlier visit', async () => {
+  const { server } = await openPayScreen({ charges: [] });
+  await pressButtonAndFlush('Done');
+  server.setError(endpoints.getCheckout, 500);
+
+  await openScreen('Pay', { unitId: UNIT_ID });
+
+  expect(await screen.findByText("Couldn't load your charges.")).toBeVisible();
+});
+
+test('names the unit for someone who has several', async () => {
+  const units = [
+    { id: 'unit-2', label: '2A' },
+    { id: UNIT_ID, label: '4B' },
+  ];
+
+  await openPayScreen({ unitLabel: '4B' }, { units });
+
+  expect(screen.getByText('To Maple Court · Unit 4B')).toBeVisible();
+});
+
+test('clears the error about the total when the selection changes', async () => {
+  await openPayScreen({ charges: [DUES, { ...FINE, outstandingCents: 50 }] });
+  await toggleCheckbox(/March dues/);
+  await pressButton('Pay $0.50');
+  await screen.findByText('The minimum payment is $1.00.');
+
+  await toggleCheckbox(/March dues/);
+
+  expect(screen.queryByText('The minimum payment is $1.00.')).toBeNull();
 });
 
 test('leaves out a deselected charge', async () => {

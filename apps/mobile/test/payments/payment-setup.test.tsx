@@ -49,6 +49,17 @@ describe('Autopay', () => {
     expect(server.getRequests(endpoints.enableAutopay)).toMatchObject([{ setupRef: 'setup_1' }]);
   });
 
+  test('retries with the saved method when turning on fails', async () => {
+    const { server, services } = await openAutopay();
+    server.setNetworkError(endpoints.enableAutopay);
+    await pressButton('Agree and continue');
+
+    await pressButtonAndFlush('Retry');
+
+    expect(server.getRequests(endpoints.enableAutopay)).toHaveLength(2);
+    expect(services.paymentSheet.presentSheet).toHaveBeenCalledTimes(1);
+  });
+
   test('stays off when the card is declined', async () => {
     const { server, services } = await openAutopay();
     services.paymentSheet.presentSheet.mockResolvedValue({

@@ -10,8 +10,8 @@ import {
 } from '../support';
 import { buildPayment, DUES, PAYMENT_ID } from './builders';
 
-async function openPayment(routeName, { role = 'board', ...paymentFields } = {}) {
-  const device = createDevice({ role });
+async function openPayment(routeName, paymentFields) {
+  const device = createDevice({ role: 'board' });
   device.server.setResponse(endpoints.getLedgerEntry, buildPayment(paymentFields));
   device.server.setResponse(endpoints.refundPayment, buildPayment({ reversedCents: 20000 }));
   await launchApp(device, routeName, { entryId: PAYMENT_ID });
@@ -60,6 +60,18 @@ describe('Refund', () => {
     expect(server.getRequests(endpoints.refundPayment)).toMatchObject([
       { amountCents: 20000, reason: 'Billed twice', voidChargeIds: [DUES.id] },
     ]);
+  });
+
+  test('names the charges to void in its confirmation', async () => {
+    const { services } = await openPayment('Refund');
+    await fillField('Reason', 'Billed twice');
+    await toggleCheckbox(/March dues/);
+
+    await pressButtonAndFlush('Send refund');
+
+    expect(services.dialogs.requestConfirmation.mock.lastCall[0].message).toContain(
+      'March dues will be voided.',
+    );
   });
 
   test('sends nothing unless it is confirmed', async () => {

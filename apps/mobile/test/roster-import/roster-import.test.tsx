@@ -1,7 +1,9 @@
 import { endpoints, PERSON_FILTERS } from '@hoa/contract';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { navigationRef } from '../../src/navigation/stack';
 import {
   chooseOption,
+  createDeferred,
   createDevice,
   flushPendingWork,
   launchApp,
@@ -172,6 +174,26 @@ test('offers no import while the preview is for another as-of date', async () =>
 
   await flushPendingWork();
   expect(screen.getByRole('button', { name: 'Update totals' })).toBeEnabled();
+});
+
+test('asks before discarding a file under review', async () => {
+  const { services } = await openReview();
+
+  await act(() => navigationRef.goBack());
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
+test('reports an import that ends after its screen was closed', async () => {
+  const { server } = await openReview();
+  const response = createDeferred();
+  server.setResponse(endpoints.importRoster, () => response.promise);
+  await pressButtonAndFlush('Import 1 unit');
+  await act(() => navigationRef.goBack());
+
+  response.resolve({ ...TOTALS, postedDuesCents: 0 });
+
+  expect(await screen.findByText('1 unit imported.')).toBeVisible();
 });
 
 test('sends invitations on request after the import', async () => {

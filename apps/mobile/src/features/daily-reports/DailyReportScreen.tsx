@@ -2,6 +2,7 @@ import {
   endpoints,
   formatDate,
   formatInstant,
+  formatNumber,
   type DailyReport,
   type DailyReportItemKind,
 } from '@hoa/contract';
@@ -42,7 +43,7 @@ function ReportSummary({ report }: { report: DailyReport }): ReactNode {
           </Text>
           {itemCount > 0 && (
             <Text variant="caption" color="textMuted">
-              {doneCount} of {itemCount} done
+              {formatNumber(doneCount)} of {formatNumber(itemCount)} done
             </Text>
           )}
         </HStack>

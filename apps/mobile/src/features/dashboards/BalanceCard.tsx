@@ -14,6 +14,9 @@ import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
 import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack, type IconGlyph } from '../../ui';
 
+/** A larger amount would overlap the motif. */
+const MAX_CENTS_BESIDE_MOTIF = 99_999;
+
 interface BalanceCardProps {
   balance: OwnBalance;
   today: CalendarDate;
@@ -77,10 +80,17 @@ function PayAction({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
+function describeDueDate(dueDate: CalendarDate, today: CalendarDate): string {
+  if (dueDate === today) {
+    return 'Due today';
+  }
+  return `${dueDate < today ? 'Due since' : 'Due'} ${formatRecentDate(dueDate, today)}`;
+}
+
 function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
   const { balanceCents, earliestDueDate, nextDues, isAutopayEnrolled } = balance;
   const dates = [
-    earliestDueDate && `Due ${formatRecentDate(earliestDueDate, today)}`,
+    earliestDueDate && describeDueDate(earliestDueDate, today),
     nextDues && `Next ${isAutopayEnrolled ? 'autopay' : 'dues'} ${formatRecentDate(nextDues.dueDate, today)}`,
   ];
   return (
@@ -99,9 +109,10 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
 
 export function BalanceCard(props: BalanceCardProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
+  const { balanceCents } = props.balance;
   return (
-    <HeroCard hasMotif={!isNarrowScreen}>
-      {props.balance.balanceCents > 0 ? <AmountDue {...props} /> : <PaidUp {...props} />}
+    <HeroCard hasMotif={!isNarrowScreen && Math.abs(balanceCents) <= MAX_CENTS_BESIDE_MOTIF}>
+      {balanceCents > 0 ? <AmountDue {...props} /> : <PaidUp {...props} />}
     </HeroCard>
   );
 }

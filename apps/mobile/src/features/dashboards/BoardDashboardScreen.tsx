@@ -4,12 +4,12 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
-import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { InviteCard } from '../../components/InviteCard';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section, TabHeader } from '../../ui';
 import { hasCollections, hasOpenItems } from './board-totals';
+import { BoardSkeleton } from './BoardSkeleton';
 import { CollectionChart } from './CollectionChart';
 import { CreateMenu } from './CreateMenu';
 import { DailyReportCard } from './DailyReportCard';
@@ -77,7 +77,7 @@ export function BoardDashboardScreen(): ReactNode {
       query={query}
       subject="today's overview"
       header={<TabHeader caption={caption} title="Today" action={<CreateMenu />} />}
-      skeleton={<DashboardSkeleton />}
+      skeleton={<BoardSkeleton />}
     >
       {(dashboard) => <BoardSections dashboard={dashboard} />}
     </QueryScreen>

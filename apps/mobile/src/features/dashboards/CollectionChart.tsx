@@ -2,12 +2,16 @@ import { formatCentsCompact, formatDate, type MonthlyCollection } from '@hoa/con
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Badge, Card, HStack, spacing, Text, Touchable, useColors, VStack } from '../../ui';
+import { Badge, Card, HStack, spacing, Text, textVariants, Touchable, useColors } from '../../ui';
 
 const CHART_HEIGHT = 76;
 const BAR_WIDTH = 32;
 /** gifted-charts adds this much space above the tallest bar. */
 const CHART_TOP_PADDING = 10;
+/** A month without charges keeps a short track, so that its column is not blank. */
+const MIN_TRACK_FRACTION = 0.08;
+/** Six month names must fit side by side. */
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface BarLayerProps {
   bars: { value: number; frontColor: string }[];
@@ -49,23 +53,22 @@ function MonthSummary({
   month: MonthlyCollection;
 }): ReactNode {
   return (
-    <HStack align="flex-start" gap="sm">
-      <VStack flex={1}>
+    <View accessible>
+      <HStack gap="sm" justify="space-between" style={styles.summaryHeader}>
         <Text variant="caption" color="textMuted">
           Collected in {formatDate(monthStart, 'month')}
         </Text>
-        <Text variant="title">
-          {formatCentsCompact(collectedCents)}
-          <Text variant="caption" color="textMuted" style={styles.billed}>
-            {' '}
-            of {formatCentsCompact(billedCents)} billed
-          </Text>
+        {billedCents > 0 && collectedCents > 0 && (
+          <Badge tone="primary" label={`${Math.floor((100 * collectedCents) / billedCents)}%`} />
+        )}
+      </HStack>
+      <HStack align="baseline" canWrap style={styles.amounts}>
+        <Text variant="title">{formatCentsCompact(collectedCents)}</Text>
+        <Text variant="caption" color="textMuted">
+          of {formatCentsCompact(billedCents)} billed
         </Text>
-      </VStack>
-      {billedCents > 0 && (
-        <Badge tone="primary" label={`${Math.floor((100 * collectedCents) / billedCents)}%`} />
-      )}
-    </HStack>
+      </HStack>
+    </View>
   );
 }
 
@@ -81,7 +84,7 @@ export function CollectionChart({ collections }: { collections: MonthlyCollectio
   const selectedMonth = collections[selectedIndex];
   const maxValue = Math.max(1, ...collections.flatMap((month) => [month.billedCents, month.collectedCents]));
   const billedBars = collections.map((month) => ({
-    value: month.billedCents,
+    value: Math.max(month.billedCents, MIN_TRACK_FRACTION * maxValue),
     frontColor: colors.surfaceMuted,
   }));
   const collectedBars = collections.map((month, index) => ({
@@ -105,8 +108,7 @@ export function CollectionChart({ collections }: { collections: MonthlyCollectio
             <Text
               variant="caption"
               align="center"
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               color={index === selectedIndex ? 'text' : 'textMuted'}
               weight={index === selectedIndex ? 'semibold' : 'regular'}
             >
@@ -121,6 +123,8 @@ export function CollectionChart({ collections }: { collections: MonthlyCollectio
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', top: 0, pointerEvents: 'none' },
-  billed: { letterSpacing: 0 },
+  // As tall as the badge, so that the chart does not move when a month has none.
+  summaryHeader: { minHeight: textVariants.badge.lineHeight + spacing.sm },
+  amounts: { columnGap: spacing.xs },
   month: { flex: 1, minWidth: 0, paddingTop: CHART_TOP_PADDING + CHART_HEIGHT + spacing.xs },
 });

@@ -44,19 +44,19 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
         </RowSection>
       )}
       <RowSection
-        title="Announcements"
-        action={{ label: 'See all', onPress: () => navigation.navigate('Announcements') }}
-      >
-        {announcements.map((announcement) => (
-          <AnnouncementRow key={announcement.id} announcement={announcement} />
-        ))}
-      </RowSection>
-      <RowSection
         title="Coming up"
         action={{ label: 'See all', onPress: () => navigation.navigate('Tabs', { screen: 'EventsTab' }) }}
       >
         {events.map((event) => (
           <EventRow key={event.id} event={event} />
+        ))}
+      </RowSection>
+      <RowSection
+        title="Announcements"
+        action={{ label: 'See all', onPress: () => navigation.navigate('Announcements') }}
+      >
+        {announcements.map((announcement) => (
+          <AnnouncementRow key={announcement.id} announcement={announcement} />
         ))}
       </RowSection>
       <RowSection

@@ -1,5 +1,6 @@
 import { formatCentsCompact, formatNumber, type BoardDashboard } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import {
   createThemedStyles,
   HStack,
@@ -7,22 +8,32 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsLargeText,
   type Action,
   type ColorName,
 } from '../../ui';
 import { countOpenRequests } from './board-totals';
 import { useBoardTabs } from './use-board-tabs';
 
-function StatTile({
-  value,
-  label,
-  color,
-  onPress,
-}: Action & { value: string; color?: ColorName }): ReactNode {
+/** The longest amount that fits in a third of a regular screen, such as `$2,850`. */
+const MAX_AMOUNT_LENGTH = 6;
+
+interface StatTileProps extends Action {
+  value: string;
+  color?: ColorName;
+  isFullWidth?: boolean;
+}
+
+function StatTile({ value, label, color, isFullWidth = false, onPress }: StatTileProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable aria-label={`${value} ${label}`} onPress={onPress} style={styles.tile}>
-      <Text variant="title" color={color}>
+    <Touchable
+      aria-label={`${value} ${label}`}
+      onPress={onPress}
+      style={[styles.tile, (isFullWidth || isLargeText) && styles.fullWidth]}
+    >
+      <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="caption" color="textMuted">
@@ -34,15 +45,18 @@ function StatTile({
 
 export function StatTiles({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
   const { openOverdueUnits, openRequests, openViolations } = useBoardTabs();
+  const isNarrowScreen = useIsNarrowScreen();
   const { overdueCents } = dashboard.overdue;
+  const overdueAmount = formatCentsCompact(overdueCents);
   const requestCount = countOpenRequests(dashboard);
   const violationCount = dashboard.violationsAwaitingAction.count;
   return (
     <HStack gap="sm" align="stretch" canWrap>
       <StatTile
-        value={formatCentsCompact(overdueCents)}
+        value={overdueAmount}
         label="Overdue"
         color={overdueCents > 0 ? 'danger' : 'text'}
+        isFullWidth={isNarrowScreen || overdueAmount.length > MAX_AMOUNT_LENGTH}
         onPress={openOverdueUnits}
       />
       <StatTile
@@ -60,13 +74,14 @@ export function StatTiles({ dashboard }: { dashboard: BoardDashboard }): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The tiles are equal in width until a long amount or large text makes one wider, and then they wrap.
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    padding: spacing.md,
-    paddingRight: spacing.sm,
+    flexBasis: '30%',
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  fullWidth: { flexBasis: '100%' },
 }));

@@ -5,7 +5,7 @@ import { useEndpointQuery } from '../../api/hooks';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { Banner, Button, Card, EmptyState, Section, Text } from '../../ui';
+import { Banner, Card, EmptyState, Section, Text } from '../../ui';
 import { AutopayDetails } from './AutopayDetails';
 import { AutopayTerms } from './AutopayTerms';
 import { useAutopayActions } from './use-autopay-actions';
@@ -68,9 +68,10 @@ export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): Re
           </Card>
         </Section>
         {enrollment !== null && (
-          <Button
+          <OnlineButton
             label="Turn off autopay"
             variant="danger"
+            offlineReason="Connect to the internet to turn it off."
             isLoading={disableAction.isRunning}
             onPress={() => disableAction.run(autopay)}
           />

@@ -11,7 +11,7 @@ export function AutopayTerms({ autopay }: { autopay: Autopay }): ReactNode {
     {
       icon: CalendarCheck,
       title: formatDuesSchedule(autopay),
-      subtitle: `Starting ${formatDate(autopay.nextDueDate, 'short')}, less any credit`,
+      subtitle: `Starting ${formatDate(autopay.nextDueDate, 'short')}. Any credit is used first`,
     },
     { icon: ShieldCheck, title: 'Dues only', subtitle: 'Never fines, fees or other charges' },
     { icon: Landmark, title: 'Card or bank account', subtitle: 'A bank account costs your HOA less' },

@@ -16,7 +16,7 @@ import { StatusHeader } from '../../components/StatusHeader';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
 import { Footnote, Section } from '../../ui';
-import { AmountSkeleton } from './AmountSkeleton';
+import { StatusSkeleton } from './StatusSkeleton';
 
 const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';
@@ -55,8 +55,8 @@ const REQUIREMENTS = [
 
 const FEATURES = [
   { icon: Landmark, title: 'Straight to the association', subtitle: 'Stripe deposits payments in your bank' },
-  { icon: Receipt, title: 'Recorded for you', subtitle: 'On the ledger, with a receipt sent' },
-  { icon: CreditCard, title: 'Card or bank account', subtitle: 'Bank payments cost you much less' },
+  { icon: Receipt, title: 'Recorded for you', subtitle: 'The owner gets a receipt right away' },
+  { icon: CreditCard, title: 'Card or bank account', subtitle: 'Bank payments have much lower fees' },
 ];
 
 export function OnlinePaymentsScreen(): ReactNode {
@@ -92,7 +92,7 @@ export function OnlinePaymentsScreen(): ReactNode {
     <QueryScreen
       query={query}
       subject="online payments"
-      skeleton={<AmountSkeleton />}
+      skeleton={<StatusSkeleton />}
       renderFooter={renderFooter}
     >
       {({ status }) => (

@@ -1,12 +1,14 @@
 import {
   centsField,
   formatCents,
+  formatUnitName,
   getPaymentAmountError,
+  joinDetails,
   sumOutstandingCents,
   type Checkout,
 } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { AmountField } from '../../components/forms/AmountField';
@@ -26,6 +28,7 @@ import {
   TextButton,
   VStack,
 } from '../../ui';
+import { DeclineBanner } from './DeclineBanner';
 import { OpenChargeList } from './OpenChargeList';
 import type { PaymentFlow } from './use-payment-flow';
 import { useToggledIds } from './use-toggled-ids';
@@ -45,8 +48,8 @@ function createAmountSchema(openCents: number): v.GenericSchema<{ amountCents: n
 }
 
 export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
-  const { communityName } = useMembership();
-  const [deselectedIds, toggleCharge] = useToggledIds();
+  const { communityName, units } = useMembership();
+  const [deselectedIds, toggleDeselectedId] = useToggledIds();
   const [isAmountTyped, setIsAmountTyped] = useState(false);
   const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
   const selectedCents = sumOutstandingCents(selectedCharges);
@@ -62,8 +65,17 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
   const amountCents = isAmountTyped ? typedCents : selectedCents;
   const totalError = isAmountTyped ? undefined : errors.amountCents?.message;
 
+  const { clearErrors } = form;
+  const toggleCharge = useCallback(
+    (chargeId: string) => {
+      clearErrors();
+      toggleDeselectedId(chargeId);
+    },
+    [clearErrors, toggleDeselectedId],
+  );
+
   function toggleAmountField(): void {
-    form.clearErrors();
+    clearErrors();
     form.setValue('amountCents', selectedCents);
     setIsAmountTyped(!isAmountTyped);
   }
@@ -95,7 +107,7 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
       {header}
       <VStack style={{ paddingTop: spacing.md }}>
         <Text color="textMuted" align="center">
-          To {communityName}
+          {joinDetails([`To ${communityName}`, units.length > 1 && formatUnitName(checkout.unitLabel)])}
         </Text>
         <DisplayText align="center">{formatCents(amountCents)}</DisplayText>
         <TextButton
@@ -104,9 +116,7 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         />
       </VStack>
       {isAmountTyped && <AmountField control={form.control} name="amountCents" label="Amount" autoFocus />}
-      {flow.state.status === 'declined' && (
-        <Banner tone="danger" title={flow.state.message} message="You were not charged. Try another card." />
-      )}
+      {flow.state.status === 'declined' && <DeclineBanner message={flow.state.message} />}
       <OpenChargeList
         checkout={checkout}
         deselectedIds={deselectedIds}

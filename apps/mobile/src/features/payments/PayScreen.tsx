@@ -1,22 +1,22 @@
-import { endpoints, type Checkout } from '@hoa/contract';
+import type { Checkout } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useEndpointQuery } from '../../api/hooks';
 import { hasData } from '../../api/query-state';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { EmptyState } from '../../ui';
-import { AmountSkeleton } from './AmountSkeleton';
 import { CheckInstructions } from './CheckInstructions';
 import { MessageLayout } from './MessageLayout';
 import { PayForm } from './PayForm';
+import { PaySkeleton } from './PaySkeleton';
 import { PendingPayment } from './PendingPayment';
+import { useCheckout } from './use-checkout';
 import { usePaymentFlow } from './use-payment-flow';
 
 export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   const { unitId } = route.params;
-  const query = useEndpointQuery(endpoints.getCheckout, { unitId });
+  const query = useCheckout(unitId);
   const flow = usePaymentFlow(unitId);
   const { status } = flow.state;
   const offlineBanner = hasData(query) && <OfflineBanner savedAtMs={query.savedAtMs} />;
@@ -42,7 +42,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   }
 
   return (
-    <QueryGate query={query} subject="your charges" skeleton={<AmountSkeleton />}>
+    <QueryGate query={query} subject="your charges" skeleton={<PaySkeleton />}>
       {(checkout) => {
         const message = renderMessage(checkout);
         return message === null ? (

@@ -8,7 +8,8 @@ import { DetailRow, RowGroup } from '../../ui';
 const MESSAGES = {
   processing:
     "A bank payment takes up to 4 business days. No late fee is added while you wait, and we'll e-mail your receipt.",
-  unknown: "We're still checking on your payment. There is no need to pay again.",
+  unknown:
+    "We're checking whether it went through. If it did, you'll get a receipt. If none comes, pay again.",
   duplicate: "A payment for this home was just made, so we didn't start another.",
 };
 
@@ -18,17 +19,28 @@ interface PendingPaymentProps {
 }
 
 export function PendingPayment({ reason, checkout }: PendingPaymentProps): ReactNode {
+  const { charges, processingCents } = checkout;
+  const balanceCents = sumOutstandingCents(charges);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(PAYMENT_PENDING_MESSAGE);
   }, []);
   return (
     <>
-      <StatusHeader icon={Clock} tone="info" title={PAYMENT_PENDING_MESSAGE} message={MESSAGES[reason]} />
+      <StatusHeader
+        icon={Clock}
+        tone="info"
+        title={PAYMENT_PENDING_MESSAGE}
+        amount={processingCents > 0 ? formatCents(processingCents) : undefined}
+        message={MESSAGES[reason]}
+      />
       <RowGroup>
-        {checkout.processingCents > 0 && (
-          <DetailRow label="On its way" value={formatCents(checkout.processingCents)} />
+        <DetailRow label="Balance now" value={formatCents(balanceCents)} />
+        {processingCents > 0 && (
+          <DetailRow
+            label="Once it clears"
+            value={formatCents(Math.max(0, balanceCents - processingCents))}
+          />
         )}
-        <DetailRow label="Balance now" value={formatCents(sumOutstandingCents(checkout.charges))} />
       </RowGroup>
     </>
   );

@@ -1,5 +1,4 @@
 import {
-  buildHttpRequest,
   endpoints,
   formatCents,
   formatUnitName,
@@ -11,15 +10,19 @@ import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { useEndpointQuery } from '../../api/hooks';
 import { DoneButton } from '../../components/DoneButton';
+import { useEndpointPath } from '../../components/files/use-endpoint-path';
 import { useShareFile } from '../../components/files/use-remote-file';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { StatusHeader } from '../../components/StatusHeader';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { DetailRow, HeaderRight, IconButton, RowGroup } from '../../ui';
-import { AmountSkeleton } from './AmountSkeleton';
+import { Banner, DetailRow, HeaderRight, IconButton, RowGroup, sizes, useColors } from '../../ui';
+import { StatusSkeleton } from './StatusSkeleton';
+
+const EMAIL_MESSAGE = 'A receipt is on its way to your inbox.';
 
 function getWarningTitle({ status, amountCents, reversedCents }: LedgerEntryDetail): string {
   if (status === 'void') {
@@ -46,37 +49,50 @@ function ReceiptHeader({
       icon={Check}
       title={isJustPaid && payment.runningBalanceCents <= 0 ? "You're all paid up" : 'Payment received'}
       amount={amount}
-      message={isJustPaid ? 'A receipt is on its way to your e-mail.' : formatUnitName(payment.unitLabel)}
+      message={isJustPaid ? EMAIL_MESSAGE : formatUnitName(payment.unitLabel)}
     />
+  );
+}
+
+function ShareReceiptButton({ payment }: { payment: LedgerEntryDetail }): ReactNode {
+  const colors = useColors();
+  const shareAction = useShareFile();
+  const url = useEndpointPath(endpoints.getReceiptPdf, { entryId: payment.id });
+  const file = { url, title: `Receipt ${payment.receiptNumber}`, extension: 'pdf' };
+  return (
+    <HeaderRight>
+      {shareAction.isRunning ? (
+        <ActivityIndicator
+          aria-label="Preparing"
+          color={colors.primary}
+          style={{ width: sizes.touchTarget }}
+        />
+      ) : (
+        <IconButton icon={Share} label="Share receipt" onPress={() => shareAction.run(file)} />
+      )}
+    </HeaderRight>
   );
 }
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { entryId, isJustPaid = false } = route.params;
   const membership = useMembership();
-  const shareAction = useShareFile();
   const query = useEndpointQuery(endpoints.getLedgerEntry, { entryId });
-
-  function shareReceipt({ receiptNumber }: LedgerEntryDetail): void {
-    const { path } = buildHttpRequest(endpoints.getReceiptPdf, {
-      communityId: membership.communityId,
-      entryId,
-    });
-    shareAction.run({ url: path, title: `Receipt ${receiptNumber}`, extension: 'pdf' });
-  }
-
+  // Without this banner, a receipt that fails to load would look like a failed payment.
+  const header = isJustPaid && (query.status === 'error' || query.status === 'offline') && (
+    <Banner tone="primary" icon={Check} title="Your payment went through." message={EMAIL_MESSAGE} />
+  );
   return (
     <QueryScreen
       query={query}
       subject="this receipt"
-      skeleton={<AmountSkeleton />}
+      header={header}
+      skeleton={<StatusSkeleton />}
       renderFooter={() => isJustPaid && <DoneButton />}
     >
       {(payment) => (
         <>
-          <HeaderRight>
-            <IconButton icon={Share} label="Share receipt" onPress={() => shareReceipt(payment)} />
-          </HeaderRight>
+          <ShareReceiptButton payment={payment} />
           <ReceiptHeader payment={payment} isJustPaid={isJustPaid} />
           <RowGroup>
             {listEntryReceiptDetails(payment, membership).map((detail) => (

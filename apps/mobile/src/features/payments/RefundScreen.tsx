@@ -2,6 +2,7 @@ import {
   endpoints,
   formatCents,
   formatDate,
+  formatNames,
   formatPaymentMethod,
   formatUnitName,
   getRefundableCents,
@@ -31,6 +32,13 @@ import {
 import { MessageLayout } from './MessageLayout';
 import { useToggledIds } from './use-toggled-ids';
 
+function describeVoidedCharges({ allocations }: LedgerEntryDetail, voidChargeIds: string[]): string {
+  const titles = allocations
+    .filter(({ entry }) => voidChargeIds.includes(entry.id))
+    .map(({ entry }) => entry.title);
+  return titles.length > 0 ? `${formatNames(titles)} will be voided.` : 'No charge will be voided.';
+}
+
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -45,7 +53,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
     values: { amountCents: refundableCents, reason: '' },
     getConfirmation: ({ amountCents }) => ({
       title: `Refund ${formatCents(amountCents)}?`,
-      message: `It goes from the association's account back to ${method}. This can't be undone.`,
+      message: `It goes from the association's account back to ${method}. ${describeVoidedCharges(payment, voidChargeIds)} This can't be undone.`,
       confirmLabel: 'Refund',
       isDestructive: true,
     }),
@@ -70,6 +78,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         name="amountCents"
         label="Amount"
         readOnly={isBankPayment}
+        onNext={() => form.setFocus('reason')}
         hint={
           isBankPayment
             ? 'A bank payment can only be refunded in full.'
@@ -80,6 +89,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         control={form.control}
         name="reason"
         label="Reason"
+        placeholder="Paid twice"
         hint="The owner sees this on their ledger."
       />
       {payment.allocations.length > 0 && (

@@ -1,8 +1,8 @@
 import { endpoints, formatUnitName, type Autopay } from '@hoa/contract';
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { useAction, type AsyncAction } from '../../components/use-action';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { usePaymentSheet } from './use-payment-sheet';
@@ -17,7 +17,8 @@ interface AutopayActions {
 }
 
 export function useAutopayActions(unitId: string): AutopayActions {
-  const { dialogs, haptics } = useServices();
+  const { dialogs } = useServices();
+  const announceResult = useAnnounceResult();
   const { showSuccess } = useFeedback();
   const presentSheet = usePaymentSheet();
   const createSetup = useEndpointCall(endpoints.createAutopaySetup);
@@ -25,7 +26,13 @@ export function useAutopayActions(unitId: string): AutopayActions {
   const disableAutopay = useEndpointMutation(endpoints.disableAutopay);
   const [declineMessage, setDeclineMessage] = useState<string | null>(null);
 
-  const saveMethodAction = useAction(async ({ enrollment, consentText }: Autopay) => {
+  // A separate action, so that Retry does not ask for the card or bank account again.
+  const enableAction = useAction(async (setupRef: string, successMessage: string) => {
+    await enableAutopay({ unitId, setupRef });
+    showSuccess(successMessage);
+  });
+
+  const setupAction = useAction(async ({ enrollment, consentText }: Autopay) => {
     // While autopay is on, the screen shows the earlier consent, so a new method asks for the current one.
     const consent = {
       title: 'Use another card or bank account?',
@@ -39,12 +46,10 @@ export function useAutopayActions(unitId: string): AutopayActions {
     const { setupRef, ...credentials } = await createSetup({ unitId });
     const result = await presentSheet({ type: 'setup' }, credentials);
     if (result.status === 'failed') {
-      haptics.playFeedback('error');
-      AccessibilityInfo.announceForAccessibility(result.message);
+      announceResult('error', result.message);
       setDeclineMessage(result.message);
     } else if (result.status === 'completed') {
-      await enableAutopay({ unitId, setupRef });
-      showSuccess(enrollment === null ? 'Autopay turned on.' : 'Payment method changed.');
+      enableAction.run(setupRef, enrollment === null ? 'Autopay turned on.' : 'Payment method changed.');
     }
   });
 
@@ -61,5 +66,9 @@ export function useAutopayActions(unitId: string): AutopayActions {
     }
   });
 
+  const saveMethodAction = {
+    run: setupAction.run,
+    isRunning: setupAction.isRunning || enableAction.isRunning,
+  };
   return { saveMethodAction, disableAction, declineMessage };
 }

@@ -1,11 +1,11 @@
-import { endpoints, type PaymentOutcome } from '@hoa/contract';
+import { endpoints, PAYMENT_PENDING_MESSAGE, type PaymentOutcome } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { ApiError } from '../../api/errors';
 import { useEndpointMutation } from '../../api/hooks';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import type { PaymentSheetResult } from '../../interfaces/payment-sheet';
-import { useServices } from '../../services';
+import { useSetToast } from '../../ui';
 import { usePaymentSheet } from './use-payment-sheet';
 
 const RETRY_INTERVAL_MS = 4000;
@@ -21,17 +21,19 @@ type PaymentState =
   | { status: 'declined'; message: string }
   | { status: 'unknown'; payment: SubmittedPayment };
 
+type PaymentResult = PaymentState | { status: 'succeeded'; entryId: string };
+
 export interface PaymentFlow {
   state: PaymentState;
   startPayment: (selection: { chargeIds: string[]; amountCents: number }) => Promise<void>;
 }
 
 /** `outcome` is null when the server could not be reached. */
-function getUnpaidState(
-  payment: SubmittedPayment,
-  outcome: Exclude<PaymentOutcome, { status: 'succeeded' }> | null,
-): PaymentState {
+function getPaymentResult(payment: SubmittedPayment, outcome: PaymentOutcome | null): PaymentResult {
   const { sheetResult } = payment;
+  if (outcome?.status === 'succeeded') {
+    return outcome;
+  }
   if (outcome?.status === 'failed') {
     return { status: 'declined', message: outcome.message };
   }
@@ -44,35 +46,47 @@ function getUnpaidState(
   return sheetResult.status === 'canceled' ? { status: 'idle' } : { status: 'unknown', payment };
 }
 
+function describeResult(result: PaymentResult): string {
+  if (result.status === 'declined') {
+    return result.message;
+  }
+  return result.status === 'succeeded' ? 'Payment received.' : `${PAYMENT_PENDING_MESSAGE}.`;
+}
+
 /** Takes a payment from the Pay button to its receipt, which replaces the screen. */
 export function usePaymentFlow(unitId: string): PaymentFlow {
   const navigation = useNavigation();
-  const { haptics } = useServices();
+  const announceResult = useAnnounceResult();
+  const setToast = useSetToast();
   const presentSheet = usePaymentSheet();
   const createPayment = useEndpointMutation(endpoints.createPayment);
   const confirmPayment = useEndpointMutation(endpoints.confirmPayment);
   const [state, setState] = useState<PaymentState>({ status: 'idle' });
 
-  async function showOutcome(payment: SubmittedPayment): Promise<void> {
-    const outcome = await confirmPayment({ paymentRef: payment.paymentRef }).catch(() => null);
-    if (outcome?.status === 'succeeded') {
-      haptics.playFeedback('success');
-      AccessibilityInfo.announceForAccessibility('Payment received');
-      setState({ status: 'idle' });
-      if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.replace('Receipt', { entryId: outcome.entryId, isJustPaid: true }));
-      }
+  function showResult(result: PaymentResult): void {
+    if (result.status === 'succeeded') {
+      announceResult('success', describeResult(result));
+      navigation.dispatch(StackActions.replace('Receipt', { entryId: result.entryId, isJustPaid: true }));
       return;
     }
-    const nextState = getUnpaidState(payment, outcome);
-    if (nextState.status === 'declined') {
-      haptics.playFeedback('error');
-      AccessibilityInfo.announceForAccessibility(nextState.message);
+    if (result.status === 'declined') {
+      announceResult('error', describeResult(result));
     }
-    setState(nextState);
+    setState(result);
   }
 
-  const retryConfirmation = useEffectEvent(showOutcome);
+  async function checkOutcome(payment: SubmittedPayment): Promise<void> {
+    const outcome = await confirmPayment({ paymentRef: payment.paymentRef }).catch(() => null);
+    const result = getPaymentResult(payment, outcome);
+    if (navigation.isFocused()) {
+      showResult(result);
+    } else if (result.status !== 'idle') {
+      // The payer closed the screen during the request, which does not cancel the payment.
+      setToast({ message: describeResult(result) });
+    }
+  }
+
+  const retryConfirmation = useEffectEvent(checkOutcome);
   useEffect(() => {
     if (state.status !== 'unknown') {
       return;
@@ -88,7 +102,7 @@ export function usePaymentFlow(unitId: string): PaymentFlow {
       try {
         const { paymentRef, amountCents, ...credentials } = await createPayment({ ...selection, unitId });
         const sheetResult = await presentSheet({ type: 'payment', amountCents }, credentials);
-        await showOutcome({ paymentRef, sheetResult });
+        await checkOutcome({ paymentRef, sheetResult });
       } catch (error) {
         if (!(error instanceof ApiError && error.code === 'payment_pending')) {
           throw error;

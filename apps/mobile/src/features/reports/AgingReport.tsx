@@ -1,6 +1,5 @@
 import {
   AGING_BUCKET_NAMES,
-  AGING_BUCKETS,
   endpoints,
   formatCents,
   joinDetails,
@@ -18,6 +17,7 @@ import { UnitRow } from '../../components/UnitRow';
 import { useMembership } from '../../session/contexts';
 import { EmptyState } from '../../ui';
 import { AgingSummary } from './AgingSummary';
+import { formatBucketLabel } from './bucket-label';
 import { OwingStatementsRow } from './OwingStatementsRow';
 import { ReportSkeleton } from './ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
@@ -28,10 +28,7 @@ function findOldestBucket(account: AgingAccount): AgingBucketName | undefined {
 
 function getSectionTitle(account: AgingAccount): string {
   const bucketName = findOldestBucket(account);
-  if (bucketName === undefined) {
-    return 'Paid ahead';
-  }
-  return bucketName === 'currentCents' ? 'Not late yet' : `${AGING_BUCKETS[bucketName].label} late`;
+  return bucketName === undefined ? 'Paid ahead' : formatBucketLabel(bucketName);
 }
 
 function describeAccount(account: AgingAccount): string {
@@ -39,7 +36,7 @@ function describeAccount(account: AgingAccount): string {
   const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
   const details = [
     account.isFormerOwner && 'Former owner',
-    hasNewerCharges && `Oldest part ${formatCents(account[bucketName])}`,
+    hasNewerCharges && `${formatCents(account[bucketName])} is this late`,
   ];
   return joinDetails(details);
 }

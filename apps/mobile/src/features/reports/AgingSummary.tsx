@@ -1,53 +1,52 @@
 import {
   AGING_BUCKET_NAMES,
-  AGING_BUCKETS,
   formatCents,
   formatCount,
+  joinDetails,
   type AgingBucketName,
   type AgingTotals,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, HStack, radii, spacing, Text, useColors, type ColorName } from '../../ui';
+import { formatBucketLabel } from './bucket-label';
 import { ReportTotal } from './ReportTotal';
 
-const BUCKET_COLORS: Record<AgingBucketName, ColorName> = {
-  currentCents: 'primaryMuted',
-  days1To30Cents: 'primary',
-  days31To60Cents: 'info',
-  days61To90Cents: 'warning',
-  over90DaysCents: 'danger',
+const BUCKET_SHADES: Record<AgingBucketName, { color: ColorName; opacity: number }> = {
+  currentCents: { color: 'primaryMuted', opacity: 1 },
+  days1To30Cents: { color: 'warning', opacity: 0.55 },
+  days31To60Cents: { color: 'danger', opacity: 0.4 },
+  days61To90Cents: { color: 'danger', opacity: 0.7 },
+  over90DaysCents: { color: 'danger', opacity: 1 },
 };
 
 export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
   const colors = useColors();
-  const buckets = AGING_BUCKET_NAMES.map((name) => ({
-    label: AGING_BUCKETS[name].label,
-    amountCents: totals[name],
-    backgroundColor: colors[BUCKET_COLORS[name]],
-  }));
+  const buckets = AGING_BUCKET_NAMES.map((name) => {
+    const { color, opacity } = BUCKET_SHADES[name];
+    const markStyle = { backgroundColor: colors[color], opacity };
+    return { label: formatBucketLabel(name), amountCents: totals[name], markStyle };
+  });
   const owedBuckets = buckets.filter((bucket) => bucket.amountCents > 0);
-  const accountCount = formatCount(totals.owingAccountCount, 'account');
   return (
     <Card>
       <ReportTotal
         label="Owed today"
         amountCents={totals.balanceCents + totals.creditCents}
-        caption={
-          totals.creditCents > 0
-            ? `${accountCount} · others paid ${formatCents(totals.creditCents)} ahead`
-            : accountCount
-        }
+        caption={joinDetails([
+          formatCount(totals.owingAccountCount, 'account'),
+          totals.creditCents > 0 && `others paid ${formatCents(totals.creditCents)} ahead`,
+        ])}
       />
       <HStack aria-hidden gap="xs" style={styles.bar}>
-        {owedBuckets.map(({ label, amountCents, backgroundColor }) => (
-          <View key={label} style={[styles.mark, { flexGrow: amountCents, backgroundColor }]} />
+        {owedBuckets.map(({ label, amountCents, markStyle }) => (
+          <View key={label} style={[styles.mark, markStyle, { flexGrow: amountCents }]} />
         ))}
       </HStack>
-      {buckets.map(({ label, amountCents, backgroundColor }) => (
+      {buckets.map(({ label, amountCents, markStyle }) => (
         <HStack key={label} accessible gap="sm" justify="space-between" canWrap>
           <HStack gap="sm">
-            <View style={[styles.mark, { backgroundColor }]} />
+            <View style={[styles.mark, markStyle]} />
             <Text color="textMuted">{label}</Text>
           </HStack>
           <Text

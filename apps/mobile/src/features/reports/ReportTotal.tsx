@@ -14,7 +14,9 @@ export function ReportTotal({ label, amountCents, caption }: ReportTotalProps): 
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="largeTitle">{formatCents(amountCents)}</Text>
+      <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+        {formatCents(amountCents)}
+      </Text>
       <Text variant="caption" color="textMuted">
         {caption}
       </Text>

@@ -2,22 +2,22 @@ import {
   endpoints,
   formatBalance,
   formatCents,
-  formatCount,
   formatDateRange,
   getStatementTitle,
   type Statement,
 } from '@hoa/contract';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { OwnershipTitle } from '../../components/OwnershipTitle';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
-import { Card, DetailRow, Footnote, RowGroup } from '../../ui';
+import { Card, DetailRow, RowGroup } from '../../ui';
 import { PeriodPicker } from './PeriodPicker';
+import { ReportSkeleton } from './ReportSkeleton';
 import { ReportTotal } from './ReportTotal';
 import { StatementActions } from './StatementActions';
+import { StatementLines } from './StatementLines';
 import { usePeriod } from './use-period';
 
 function StatementSummary({ statement }: { statement: Statement }): ReactNode {
@@ -36,11 +36,7 @@ function StatementSummary({ statement }: { statement: Statement }): ReactNode {
         <DetailRow label="Charges" value={formatCents(statement.chargedCents)} />
         <DetailRow label="Payments and credits" value={formatCents(-statement.paidCents)} />
       </RowGroup>
-      <Footnote icon={FileText}>
-        {lines.length === 0
-          ? 'There were no charges or payments on these dates.'
-          : `The PDF lists ${formatCount(lines.length, 'entry', 'entries')}, ready to mail.`}
-      </Footnote>
+      <StatementLines lines={lines} />
     </>
   );
 }
@@ -61,6 +57,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
       query={query}
       subject="the statement"
       header={query.status !== 'forbidden' && header}
+      skeleton={<ReportSkeleton />}
       renderFooter={(statement) => (
         <StatementActions request={request} title={getStatementTitle(statement)} />
       )}

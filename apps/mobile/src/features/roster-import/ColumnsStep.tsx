@@ -1,6 +1,7 @@
 import { formatCount, type RosterField } from '@hoa/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { Banner, IconTile, Row, RowGroup, ScrollScreen, Section, SelectionRow, TextButton } from '../../ui';
 import { ColumnRow } from './ColumnRow';
 import { StepFooter } from './StepFooter';
@@ -29,6 +30,7 @@ export function ColumnsStep({
   onChooseSheet,
   onContinue,
 }: ColumnsStepProps): ReactNode {
+  useDiscardConfirmation(true);
   const columns = preview.columns.map((column, index) => {
     const key = `${index} ${column.header}`;
     const field = fieldChoices[key] ?? column.field;
@@ -50,13 +52,14 @@ export function ColumnsStep({
 
   return (
     <ScrollScreen footer={footer}>
-      <StepHeader stepNumber={2} title="Check the columns" subtitle="Tap any that we matched wrong." />
+      <StepHeader stepNumber={2} title="Check the columns" subtitle="Tap any that we got wrong." />
       <RowGroup>
         <Row
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={file.name}
           subtitle={
-            hasSheet && `${formatCount(columns.length, 'column')}, named in row ${preview.headerRowNumber}`
+            hasSheet &&
+            `${formatCount(columns.length, 'column')}, with headings in row ${preview.headerRowNumber}`
           }
           trailing={<TextButton label="Change" onPress={onChooseFile} />}
         />

@@ -10,9 +10,9 @@ import { StepHeader } from './StepHeader';
 import type { PreviewRequest } from './use-roster-draft';
 
 const IMPORT_NOTES = [
-  { icon: FileSpreadsheet, title: 'Excel or CSV', subtitle: 'From any spreadsheet program.' },
-  { icon: Columns3, title: 'Any columns, in any order', subtitle: 'Only a unit or address is needed.' },
-  { icon: Eye, title: 'You check it first', subtitle: 'Nothing is saved until you say so.' },
+  { icon: FileSpreadsheet, title: 'Excel or CSV', subtitle: 'From any spreadsheet program' },
+  { icon: Columns3, title: 'Any columns, in any order', subtitle: 'Only a unit or address is needed' },
+  { icon: Eye, title: 'You check it first', subtitle: 'Nothing is saved until you say so' },
 ];
 
 interface FileStepProps {

@@ -6,14 +6,19 @@ import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { OnlineButton } from '../../components/OnlineButton';
 import { useAction } from '../../components/use-action';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import { Banner, Footnote } from '../../ui';
 
 export function InvitationOffer(): ReactNode {
   const invitableCount = useEndpointQuery(endpoints.getMemberSummary, {}).data?.invitableCount ?? 0;
   const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
+  const announceResult = useAnnounceResult();
   const id = useCreateId();
   const [sentCount, setSentCount] = useState<number>();
-  const { run, isRunning } = useAction(async () => setSentCount((await sendInvitations({ id })).sentCount));
+  const { run, isRunning } = useAction(async () => {
+    setSentCount((await sendInvitations({ id })).sentCount);
+    announceResult('success', 'Invitations sent.');
+  });
 
   if (sentCount !== undefined) {
     return (

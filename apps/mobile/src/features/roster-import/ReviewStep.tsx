@@ -8,15 +8,18 @@ import {
   type RosterImportResult,
   type RosterPreview,
 } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointUpload } from '../../components/files/use-endpoint-upload';
 import { DateField } from '../../components/forms/DateField';
 import { FormError } from '../../components/forms/FormScreen';
+import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
-import { Banner, Screen, TextButton, type Action } from '../../ui';
+import { Banner, Screen, type Action } from '../../ui';
 import { ImportTotals } from './ImportTotals';
 import { PreviewList } from './PreviewList';
 import { StepFooter } from './StepFooter';
@@ -67,7 +70,9 @@ export function ReviewStep({
   onEditColumns,
   onImported,
 }: ReviewStepProps): ReactNode {
+  const navigation = useNavigation();
   const { today } = useMembership();
+  const { showSuccess } = useFeedback();
   const importRoster = useEndpointUpload(endpoints.importRoster);
   const [shouldPostDues, setShouldPostDues] = useState(true);
   const hasUnbilledDues = preview.unbilledDues.totalCents > 0;
@@ -76,10 +81,17 @@ export function ReviewStep({
     defaultValues: { asOfDate: options.asOfDate },
     async onSubmit() {
       const unbilledDuesAction = hasUnbilledDues && shouldPostDues ? 'post' : 'skip';
-      onImported(await importRoster({ ...options, unbilledDuesAction }, { fileUri: file.uri }));
+      const result = await importRoster({ ...options, unbilledDuesAction }, { fileUri: file.uri });
+      if (navigation.isFocused()) {
+        onImported(result);
+      } else {
+        showSuccess(`${formatCount(result.unitCount, 'unit')} imported.`);
+      }
     },
   });
   const { isSubmitting } = useFormState({ control: form.control });
+  // Closing the screen does not stop an import that has started, so there is nothing to discard by then.
+  useDiscardConfirmation(!isSubmitting);
   const asOfDate = useWatch({ control: form.control, name: 'asOfDate' });
   const isPreviewStale = asOfDate !== options.asOfDate;
   const refreshStalePreview = useEffectEvent(() => isPreviewStale && onChangeAsOfDate(asOfDate));
@@ -100,13 +112,16 @@ export function ReviewStep({
     <>
       <FormError form={form} />
       <StepFooter request={request} isLoading={isSubmitting} {...getPrimaryAction()} />
-      <TextButton label="Back to columns" onPress={onEditColumns} />
     </>
   );
   return (
     <Screen footer={footer}>
       <PreviewList preview={preview}>
-        <StepHeader stepNumber={3} {...describePreview(preview)} />
+        <StepHeader
+          stepNumber={3}
+          backAction={isSubmitting ? undefined : { label: 'Back to columns', onPress: onEditColumns }}
+          {...describePreview(preview)}
+        />
         {isImportable && (
           <>
             {preview.totals.duesCents === 0 && (

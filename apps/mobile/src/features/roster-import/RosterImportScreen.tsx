@@ -1,6 +1,5 @@
 import type { RosterImportResult } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
@@ -19,7 +18,6 @@ export function RosterImportScreen(): ReactNode {
   const [step, setStep] = useState<Step>({ name: 'columns' });
   // Kept here, so that a corrected file gets the same choices.
   const [fieldChoices, setFieldChoices] = useState<FieldChoices>({});
-  useDiscardConfirmation(draft !== undefined && step.name !== 'result');
 
   const pickAction = useAction(async () => {
     const file = await documentPicker.pickDocument('spreadsheet');

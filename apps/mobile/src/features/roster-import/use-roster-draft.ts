@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { getErrorMessage } from '../../api/errors';
 import type { HookInput } from '../../api/hooks';
 import { useEndpointUpload } from '../../components/files/use-endpoint-upload';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import type { PickedDocument } from '../../interfaces/document-picker';
 
 type PreviewOptions = HookInput<typeof endpoints.previewRosterImport>;
@@ -30,17 +31,20 @@ export function findMappingError({ errors, headerRowNumber }: RosterPreview): st
 
 export function useRosterDraft(): RosterDraftState {
   const previewImport = useEndpointUpload(endpoints.previewRosterImport);
+  const announceResult = useAnnounceResult();
   const [draft, setDraft] = useState<RosterDraft>();
   const [request, setRequest] = useState<PreviewRequest>({ status: 'idle' });
   const latestOptions = useRef<PreviewOptions>(undefined);
 
+  function reportFailure(message: string): void {
+    announceResult('error', message);
+    setRequest({ status: 'failed', message });
+  }
+
   async function loadPreview(file: PickedDocument, options: PreviewOptions): Promise<RosterPreview | null> {
     latestOptions.current = options;
     if (file.sizeBytes > LIMITS.rosterFileBytes) {
-      setRequest({
-        status: 'failed',
-        message: `${formatFileTooLargeMessage(LIMITS.rosterFileBytes)} Save just the owner list as CSV.`,
-      });
+      reportFailure(`${formatFileTooLargeMessage(LIMITS.rosterFileBytes)} Save just the owner list as CSV.`);
       return null;
     }
     setRequest({ status: 'loading' });
@@ -49,7 +53,7 @@ export function useRosterDraft(): RosterDraftState {
       return null;
     }
     if (result.status === 'rejected') {
-      setRequest({ status: 'failed', message: getErrorMessage(result.reason) });
+      reportFailure(getErrorMessage(result.reason));
       return null;
     }
     setDraft({ file, options, preview: result.value });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../ui';
 
 /** The shape of a centered amount above rows. */
-export function AmountSkeleton(): ReactNode {
+export function PaySkeleton(): ReactNode {
   return (
     <>
       <VStack gap="sm" align="center" style={{ paddingVertical: spacing.xxl }}>
