@@ -78,7 +78,7 @@ export const REQUIRED_STATES = {
   Receipt: [...QUERY, 'success'],
   RecordMailing: [...FORM, ...LOAD],
   RecordPayment: [...FORM, ...LOAD, 'empty', 'no-match'],
-  Refund: [...FORM, ...LOAD],
+  Refund: FORM,
   Reminders: [...PAGED_LIST, ...ACTION],
   Reports: PAGED_LIST,
   Request: [...QUERY, ...ACTION],
