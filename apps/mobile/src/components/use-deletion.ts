@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { FORCED_GO_BACK } from './forms/use-discard-confirmation';
 import { useConfirmedAction, type AsyncAction } from './use-action';
 import { useFeedback } from './use-feedback';
 
@@ -19,7 +20,7 @@ export function useDeletion({ successMessage, deleteRecord, ...confirmation }: D
     await deleteRecord();
     showSuccess(successMessage);
     if (navigation.isFocused()) {
-      navigation.goBack();
+      navigation.dispatch(FORCED_GO_BACK);
     }
   });
 }
