@@ -8,6 +8,7 @@ import type { Services } from './interfaces/services';
 import { AppLinkProvider } from './navigation/AppLinkProvider';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
+import { DocumentUploadProvider } from './outbox/documents/DocumentUploadProvider';
 import { MinutesDraftProvider } from './outbox/minutes/MinutesDraftProvider';
 import { OutboxProvider } from './outbox/OutboxProvider';
 import { subscribeToReconnect } from './reconnect';
@@ -36,7 +37,9 @@ function SessionSwitch(): ReactNode {
             <UserStoreProvider>
               <OutboxProvider>
                 <MinutesDraftProvider>
-                  <SignedInNavigator />
+                  <DocumentUploadProvider>
+                    <SignedInNavigator />
+                  </DocumentUploadProvider>
                 </MinutesDraftProvider>
               </OutboxProvider>
             </UserStoreProvider>

@@ -41,7 +41,7 @@ async function fetchResponse(
 }
 
 /** A successful response that is not JSON comes from a captive portal, so the server was not reached. */
-function parseBody(text: string): unknown {
+export function parseBody(text: string): unknown {
   const result = v.safeParse(jsonSchema, text);
   if (!result.success) {
     throw createNetworkError();

@@ -1,4 +1,4 @@
-/** Durable storage for the photos of queued items. */
+/** Durable storage for the photos of queued items and the files of document uploads. */
 export interface OutboxFiles {
   /** Copies the file at `sourceUri`, replacing any file with `fileName`. */
   saveFile(sourceUri: string, fileName: string): Promise<void>;

@@ -1,16 +1,12 @@
 import { useServices } from '../services';
 import { useSessionManager } from '../session/contexts';
-import { describeItems } from './items';
-import { useMinutesDraftStore } from './minutes/use-drafts';
-import { useOutboxActions, useOutboxItems } from './use-outbox';
+import { useUnsentData } from './use-unsent-data';
 
-/** Returns a function that signs out. When items or minutes are unsent, it first asks whether to discard them. */
+/** Returns a function that signs out. When data is unsent, it first asks whether to discard it. */
 export function useSignOut(): () => Promise<void> {
   const { dialogs } = useServices();
   const { signOut } = useSessionManager();
-  const items = useOutboxItems();
-  const { discardAllItems } = useOutboxActions();
-  const { getDrafts, removeAllDrafts } = useMinutesDraftStore();
+  const { describeUnsentData, discardUnsentData } = useUnsentData();
 
   function confirmDiscarding(description: string): Promise<boolean> {
     return dialogs.requestConfirmation({
@@ -23,12 +19,9 @@ export function useSignOut(): () => Promise<void> {
   }
 
   return async () => {
-    const description = [getDrafts().length > 0 && 'meeting minutes', describeItems(items)]
-      .filter(Boolean)
-      .join(' and ');
+    const description = describeUnsentData();
     if (description === '' || (await confirmDiscarding(description))) {
-      discardAllItems();
-      removeAllDrafts();
+      discardUnsentData();
       await signOut();
     }
   };

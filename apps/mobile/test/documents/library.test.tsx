@@ -130,17 +130,23 @@ test('saves the edited title, category and visibility', async () => {
   ]);
 });
 
-test.each([
-  [true, 1],
-  [false, 0],
-])('with the confirmation answered %s, sends %i delete requests', async (isConfirmed, requestCount) => {
-  const { server, services } = await openDocument('board');
+test('deletes a document', async () => {
+  const { server } = await openDocument('board');
   server.setResponse(endpoints.deleteDocument);
-  services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
 
   await chooseMenuAction('Manage document', 'Delete document');
 
-  expect(server.getRequests(endpoints.deleteDocument)).toHaveLength(requestCount);
+  expect(server.getRequests(endpoints.deleteDocument)).toMatchObject([{ documentId: DOCUMENT_ID }]);
+});
+
+test('deletes nothing when the confirmation is declined', async () => {
+  const { server, services } = await openDocument('board');
+  server.setResponse(endpoints.deleteDocument);
+  services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+  await chooseMenuAction('Manage document', 'Delete document');
+
+  expect(server.getRequests(endpoints.deleteDocument)).toEqual([]);
 });
 
 test('offers no menu for published minutes', async () => {

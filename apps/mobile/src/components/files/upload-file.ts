@@ -1,5 +1,6 @@
 import { buildHttpRequest, type Endpoint, type EndpointResponse } from '@hoa/contract';
 import type { HookInput } from '../../api/hooks';
+import { parseBody } from '../../api/http';
 import type { UploadRequest } from '../../interfaces/file-transfer';
 import type { Services } from '../../interfaces/services';
 import type { UserSession } from '../../session/user-session';
@@ -20,5 +21,5 @@ export async function uploadFile<Target extends UploadEndpoint>(
   const responseText = await session.runWithAccessToken((accessToken) =>
     services.fileTransfer.uploadFile({ url: services.apiUrl + path, accessToken, fields, ...source }),
   );
-  return JSON.parse(responseText) as EndpointResponse<Target>;
+  return parseBody(responseText) as EndpointResponse<Target>;
 }

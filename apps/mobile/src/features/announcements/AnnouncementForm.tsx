@@ -10,7 +10,7 @@ import { useMembership } from '../../session/contexts';
 import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
 
 const DEFAULT_PIN_DAY_COUNT = 7;
-const MESSAGE_ROW_COUNT = 8;
+const MESSAGE_LINE_COUNT = 8;
 
 export type AnnouncementValues = EndpointRequest<typeof endpoints.updateAnnouncement>;
 
@@ -61,7 +61,7 @@ export function AnnouncementForm({
         label="Message"
         placeholder="What should your neighbors know?"
         multiline
-        rows={MESSAGE_ROW_COUNT}
+        minLineCount={MESSAGE_LINE_COUNT}
       />
       <RowGroup>
         <SwitchRow

@@ -1,31 +1,18 @@
-import { endpoints, type CommunityDocument, type DocumentCategory, type DocumentPage } from '@hoa/contract';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { DocumentCategory } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { useEndpointPages, type PagedQuery } from '../../api/hooks';
-import { prependItems } from '../../api/prepend-items';
 import { DocumentRow } from '../../components/DocumentRow';
+import { OfflineNote } from '../../components/OfflineNote';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
-import { Footnote, HeaderRight, SearchField, SkeletonRows } from '../../ui';
+import { HeaderRight, SearchField, SkeletonRows } from '../../ui';
 import { CategoryGrid, CategoryGridSkeleton } from './CategoryGrid';
 import { NoDocuments } from './NoDocuments';
 import { UploadButton } from './UploadButton';
 import { UploadRow } from './UploadRow';
-import { UPLOAD_OFFLINE_REASON, useUploads, type DocumentUpload } from './uploads';
-
-type PageWithUploads = Omit<DocumentPage, 'items'> & { items: (CommunityDocument | DocumentUpload)[] };
-
-/** Leaves out an upload whose document is already listed, as happens when only its response was lost. */
-function prependUploads(
-  query: PagedQuery<DocumentPage>,
-  uploads: DocumentUpload[],
-): PagedQuery<PageWithUploads> {
-  const listedIds = query.data?.[0].items.map(({ id }) => id) ?? [];
-  const unlistedUploads = uploads.filter(({ id }) => !listedIds.includes(id));
-  return prependItems<PageWithUploads>(query, unlistedUploads);
-}
+import { useDocumentsWithUploads } from './use-documents-with-uploads';
+import { UPLOAD_OFFLINE_REASON } from './use-upload-actions';
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */
 export function DocumentList({ category }: { category?: DocumentCategory }): ReactNode {
@@ -34,10 +21,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
   const [search, setSearch] = useState('');
   const isSearching = search !== '';
   const isOverview = category === undefined && !isSearching;
-  const uploads = useUploads().filter(
-    (upload) => isOverview || (!isSearching && upload.category === category),
-  );
-  const query = prependUploads(useEndpointPages(endpoints.listDocuments, { category, search }), uploads);
+  const query = useDocumentsWithUploads(category, search);
   const isEmpty = !isSearching && query.data?.[0].items.length === 0;
 
   return (
@@ -57,9 +41,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
         }
         renderSummary={({ categories }) => categories && !isEmpty && <CategoryGrid categories={categories} />}
         getSectionTitle={isOverview ? () => 'Recent' : undefined}
-        renderItem={(item) =>
-          'state' in item ? <UploadRow upload={item} /> : <DocumentRow document={item} />
-        }
+        renderItem={(item) => ('url' in item ? <DocumentRow document={item} /> : <UploadRow upload={item} />)}
         emptyState={isSearching ? <NoMatches search={search} /> : <NoDocuments category={category} />}
         skeleton={
           <>
@@ -67,14 +49,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
             <SkeletonRows />
           </>
         }
-        footer={
-          isBoard &&
-          !isOnline && (
-            <Footnote icon={CloudOff} align="center">
-              {UPLOAD_OFFLINE_REASON}
-            </Footnote>
-          )
-        }
+        footer={isBoard && !isOnline && <OfflineNote>{UPLOAD_OFFLINE_REASON}</OfflineNote>}
       />
     </>
   );

@@ -7,22 +7,16 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { useDeletion } from '../../components/use-deletion';
 import { ActionMenu } from '../../ui';
-import { useUploadActions } from './uploads';
 
 export function DocumentMenu({ document }: { document: CommunityDocument }): ReactNode {
   const { id: documentId, title } = document;
   const navigation = useNavigation();
   const deleteDocument = useEndpointMutation(endpoints.deleteDocument);
-  const { removeUpload } = useUploadActions();
   const deleteAction = useDeletion({
     title: `Delete “${title}”?`,
     message: "It will be removed for everyone. This can't be undone.",
     successMessage: `“${title}” deleted.`,
-    async deleteRecord() {
-      await deleteDocument({ documentId });
-      // An upload whose response was lost is hidden only while its document is listed.
-      removeUpload(documentId);
-    },
+    deleteRecord: () => deleteDocument({ documentId }),
   });
   return (
     <ActionMenu

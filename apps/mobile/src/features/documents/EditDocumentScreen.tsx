@@ -25,11 +25,7 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
     },
   });
   return (
-    <FormScreen
-      form={form}
-      submitLabel="Save changes"
-      offlineReason="Connect to the internet to save changes."
-    >
+    <FormScreen form={form} submitLabel="Save changes">
       <TextField control={form.control} name="title" label="Title" />
       <ChoiceField control={form.control} name="category" label="Folder" options={CATEGORY_OPTIONS} />
       <ChoiceField

@@ -5,26 +5,23 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../navigation/stack';
-import { useIsOnline } from '../../services';
+import { useMembership } from '../../session/contexts';
 import { ChoiceField, TextField } from '../../ui';
 import { FileField } from './FileField';
 import { CATEGORY_OPTIONS, VISIBILITY_OPTIONS } from './options';
 import { uploadFormSchema } from './upload-form';
-import { UPLOAD_OFFLINE_REASON, useUploadActions } from './uploads';
+import { UPLOAD_OFFLINE_REASON, useUploadActions } from './use-upload-actions';
 
 export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadDocument'>): ReactNode {
   const { category } = route.params;
-  const isOnline = useIsOnline();
+  const { communityId } = useMembership();
   const { startUpload } = useUploadActions();
   const id = useCreateId();
   const [hasChosenVisibility, setHasChosenVisibility] = useState(false);
   const form = useSubmitForm({
     schema: uploadFormSchema,
     defaultValues: { file: null, title: '', category, visibility: getDefaultVisibility(category) },
-    onSubmit({ file, ...fields }) {
-      startUpload({ ...fields, id, fileUri: file.uri });
-      return Promise.resolve();
-    },
+    onSubmit: ({ file, ...fields }) => startUpload({ ...fields, id, communityId }, file.uri),
   });
 
   // Closing from `onSubmit` would precede the render that lifts the form's discard confirmation.
@@ -42,13 +39,9 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
   }
 
   return (
-    <FormScreen
-      form={form}
-      submitLabel="Upload"
-      disabledReason={isOnline ? undefined : UPLOAD_OFFLINE_REASON}
-    >
+    <FormScreen form={form} submitLabel="Upload" offlineReason={UPLOAD_OFFLINE_REASON}>
       <FileField form={form} />
-      <TextField control={form.control} name="title" label="Title" />
+      <TextField control={form.control} name="title" label="Title" placeholder="Pool rules" />
       <ChoiceField
         control={form.control}
         name="category"

@@ -1,16 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
 import DiscardIcon from 'lucide-react-native/icons/x';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ApiError, getErrorMessage, isRetryableError } from '../../api/errors';
-import type { Observable } from '../../observable';
+import type { DocumentUpload } from '../../outbox/documents/upload-store';
+import { useUploadProgress, useUploadStore } from '../../outbox/documents/use-uploads';
 import { useIsOnline } from '../../services';
 import { HStack, IconButton, IconTile, ProgressBar, Row, sizes, spacing, Text, TextButton } from '../../ui';
-import { useUploadActions, type DocumentUpload } from './uploads';
+import { useUploadActions } from './use-upload-actions';
 
-function RunningUploadRow({ title, progress }: { title: string; progress: Observable<number> }): ReactNode {
-  const fraction = useSyncExternalStore(progress.subscribe, progress.getValue);
+function RunningUploadRow({ title, fraction }: { title: string; fraction: number }): ReactNode {
   return (
     <Row
       title={title}
@@ -28,20 +27,19 @@ function RunningUploadRow({ title, progress }: { title: string; progress: Observ
   );
 }
 
-function FailedUploadRow({ upload, error }: { upload: DocumentUpload; error: unknown }): ReactNode {
+function FailedUploadRow({ upload }: { upload: DocumentUpload }): ReactNode {
   const isOnline = useIsOnline();
-  const { startUpload, removeUpload } = useUploadActions();
-  const isConnectionLost = error instanceof ApiError && error.status === null;
+  const { retryUpload } = useUploadActions();
+  const { removeUpload } = useUploadStore();
+  const { message, isTemporary } = upload.failure ?? { message: 'Upload did not finish', isTemporary: true };
   return (
     <Row
       title={upload.title}
-      subtitle={isConnectionLost ? 'Upload did not finish' : getErrorMessage(error)}
+      subtitle={message}
       leading={<IconTile icon={CircleAlert} tone="danger" />}
       trailing={
         <HStack style={styles.actions}>
-          {isOnline && isRetryableError(error) && (
-            <TextButton label="Retry" onPress={() => startUpload(upload)} />
-          )}
+          {isOnline && isTemporary && <TextButton label="Retry" onPress={() => retryUpload(upload)} />}
           <IconButton
             icon={DiscardIcon}
             label={`Discard ${upload.title}`}
@@ -55,11 +53,11 @@ function FailedUploadRow({ upload, error }: { upload: DocumentUpload; error: unk
 }
 
 export function UploadRow({ upload }: { upload: DocumentUpload }): ReactNode {
-  const { state } = upload;
-  return state.status === 'uploading' ? (
-    <RunningUploadRow title={upload.title} progress={state.progress} />
+  const fraction = useUploadProgress(upload.id);
+  return fraction === null ? (
+    <FailedUploadRow upload={upload} />
   ) : (
-    <FailedUploadRow upload={upload} error={state.error} />
+    <RunningUploadRow title={upload.title} fraction={fraction} />
   );
 }
 

@@ -54,11 +54,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
   const isPublished = useWatch({ control, name: 'published' });
 
   return (
-    <FormScreen
-      form={form}
-      submitLabel={describeSave(event?.published, isPublished).submitLabel}
-      offlineReason="Connect to the internet to save this event."
-    >
+    <FormScreen form={form} submitLabel={describeSave(event?.published, isPublished).submitLabel}>
       {event?.status === 'scheduled' && event.attendeeCount > 0 && (
         <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>
       )}

@@ -49,11 +49,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
   const isNotePublic = isAgendaNotePublic({ kind, isConfidential: isMarkedConfidential });
 
   return (
-    <FormScreen
-      form={form}
-      submitLabel={item ? 'Save changes' : 'Add to the agenda'}
-      offlineReason="Connect to the internet to save this item."
-    >
+    <FormScreen form={form} submitLabel={item ? 'Save changes' : 'Add to the agenda'}>
       {kind === 'custom' ? (
         <TextField
           control={control}

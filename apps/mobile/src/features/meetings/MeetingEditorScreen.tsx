@@ -60,11 +60,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
   const { control } = form;
 
   return (
-    <FormScreen
-      form={form}
-      submitLabel={meeting ? 'Save changes' : 'Create meeting'}
-      offlineReason="Connect to the internet to save this meeting."
-    >
+    <FormScreen form={form} submitLabel={meeting ? 'Save changes' : 'Create meeting'}>
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />
       <TextField control={control} name="location" label="Where is it?" placeholder="Clubhouse" isOptional />

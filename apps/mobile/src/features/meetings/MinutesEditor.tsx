@@ -1,9 +1,8 @@
 import { MINUTES_CONFLICT_CODE, type Meeting } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMinutesDraft, useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useMembership } from '../../session/contexts';
-import { LabeledInput, spacing, textVariants } from '../../ui';
+import { LabeledInput } from '../../ui';
 import { MinutesConflict } from './MinutesConflict';
 
 const MIN_LINE_COUNT = 15;
@@ -34,18 +33,8 @@ export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {
         onChangeText={(text) => recordEdit({ communityId, meetingId, text, baseRevision: minutesRevision })}
         multiline
         scrollEnabled={false}
-        style={styles.input}
+        minLineCount={MIN_LINE_COUNT}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    minHeight: MIN_LINE_COUNT * textVariants.body.lineHeight,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-    lineHeight: textVariants.body.lineHeight,
-    verticalAlign: 'top',
-  },
-});

@@ -38,11 +38,7 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
   const { control } = form;
 
   return (
-    <FormScreen
-      form={form}
-      submitLabel="Save motion"
-      offlineReason="Connect to the internet to save this motion."
-    >
+    <FormScreen form={form} submitLabel="Save motion">
       <TextField
         control={control}
         name="text"

@@ -9,8 +9,7 @@ import { useEndpointCall } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { IconRows } from '../../components/IconRows';
-import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
-import { useOutboxActions } from '../../outbox/use-outbox';
+import { useUnsentData } from '../../outbox/use-unsent-data';
 import { useAccount, useSessionManager } from '../../session/contexts';
 import { Footnote, Section, TitleBlock } from '../../ui';
 
@@ -33,8 +32,7 @@ const RETAINED_DATA = [
 export function DeleteAccountScreen(): ReactNode {
   const { user, memberships } = useAccount();
   const { signOut } = useSessionManager();
-  const { discardAllItems } = useOutboxActions();
-  const { removeAllDrafts } = useMinutesDraftStore();
+  const { discardUnsentData } = useUnsentData();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
   const form = useSubmitForm({
     schema: emptyFormSchema,
@@ -46,8 +44,7 @@ export function DeleteAccountScreen(): ReactNode {
     }),
     async onSubmit() {
       await deleteAccount({});
-      discardAllItems();
-      removeAllDrafts();
+      discardUnsentData();
       await signOut('account_deleted');
     },
   });
