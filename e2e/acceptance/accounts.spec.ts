@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints, formatInviteCode } from '@hoa/contract';
-import { readSignInLink } from '../../apps/server/dev/sign-in-links';
 import {
   chooseOption,
   createCommunity,
@@ -11,6 +10,7 @@ import {
   tapButton,
   test,
 } from '../support';
+import { fillEmailCode, submitInviteCode } from '../support/accounts';
 
 async function signUp(page, email = `${randomUUID()}@example.com`) {
   await tapButton(page, 'Create an account');
@@ -20,8 +20,7 @@ async function signUp(page, email = `${randomUUID()}@example.com`) {
 
 async function joinUnit4B(page, inviteCode) {
   await tapButton(page, 'Enter an invite code');
-  await fillFields(page, { 'Invite code': formatInviteCode(inviteCode).toLowerCase() });
-  await tapButton(page, 'Continue');
+  await submitInviteCode(page, formatInviteCode(inviteCode).toLowerCase());
   await chooseOption(page, 'Unit 4B');
   await tapButton(page, 'Join Unit 4B');
 }
@@ -61,8 +60,7 @@ test('an owner on the roster ends the wait by verifying their address', async ({
   await signUp(page, email);
   await joinUnit4B(page, community.inviteCode);
   await tapButton(page, 'Verify my e-mail');
-  await expect(getText(page, 'Check your e-mail')).toBeVisible();
-  await fillFields(page, { '6-digit code': readSignInLink(server, email).code });
+  await fillEmailCode(page, server, email);
 
   await tapButton(page, 'Verify');
 

@@ -1,14 +1,17 @@
-import { endpoints } from '@hoa/contract';
-import { createCommunity, fillFields, openFromTab, openTab } from '../support';
+import { addSecondsToInstant, endpoints } from '@hoa/contract';
+import { createCommunity, fillFields, getText, openFromTab, openTab } from '../support';
+import { scrollToText } from '../support/accounts';
 import {
-  captureOnNarrowPhone,
+  captureExtremeContent,
   captureQueryStates,
+  captureScreen,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
+
+const EVENT_INTERVAL_SECONDS = 5 * 60 * 60;
 
 function openActivity(page) {
   return openFromTab(page, 'More', /^Activity/);
@@ -35,7 +38,7 @@ test('Activity with a filter and a search', async ({ openApp, demo }) => {
   await fillFields(page, { 'Name, unit or amount': 'late fee' });
   await captureWithText(page, /late fee/, 'Activity', 'filtered');
   await fillFields(page, { 'Name, unit or amount': 'Zelda' });
-  await captureWithText(page, /^Nothing matches/, 'Activity', 'no-matches');
+  await captureWithText(page, /^Nothing matches/, 'Activity', 'no-match');
 });
 
 test('Activity without events', async ({ openApp, server }) => {
@@ -46,15 +49,32 @@ test('Activity without events', async ({ openApp, server }) => {
 
 test('Activity with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);
-  const page = await openApp(community.board, NARROW_PHONE);
+  const page = await openApp(community.board);
   await openActivity(page);
-  await captureWithText(page, /María · \d/, 'Activity', 'extreme');
+  await getText(page, /María · \d/).waitFor();
+  await captureExtremeContent(page, 'Activity');
+});
+
+test('Activity with 1,000 events', async ({ openApp, server }) => {
+  const { id: communityId, board } = await createCommunity(server);
+  const events = Array.from({ length: 1000 }, (_, index) => ({
+    communityId,
+    userId: board.user.id,
+    category: 'money',
+    summary: `Recorded a $200.00 payment from Unit ${index + 1}`,
+    createdAt: addSecondsToInstant(server.context.clock.getNow(), -index * EVENT_INTERVAL_SECONDS),
+  }));
+  await server.context.database.insertInto('auditEvents').values(events).execute();
+  const page = await openApp(board);
+  await openActivity(page);
+  await scrollToText(page, /Unit [2-9]\d\d$/);
+  await captureScreen(page, 'Activity', 'long-list');
 });
 
 test('Export', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openExport(page);
   await captureWithText(page, "What's included", 'Export');
-  await captureOnNarrowPhone(page, 'Export');
+  await captureExtremeContent(page, 'Export');
   await captureSubmitStates(page, 'Export', endpoints.exportCommunity, 'Download everything');
 });

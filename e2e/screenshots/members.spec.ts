@@ -1,97 +1,148 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createUnit, createUser, fillFields, openFromTab, tapButton } from '../support';
+import {
+  createCommunity,
+  createUnit,
+  createUser,
+  fillFields,
+  getText,
+  openFromTab,
+  openTab,
+  tapButton,
+} from '../support';
+import { createNumberedUnits, scrollToText } from '../support/accounts';
 import {
   captureCachedStates,
-  captureOnNarrowPhone,
+  captureExtremeContent,
   captureQueryStates,
+  captureScreen,
   captureSubmitting,
   captureWithText,
   createExtremeCommunity,
+  generateLongEmail,
   LONG_NAME,
-  NARROW_PHONE,
   requestToJoin,
   test,
 } from '../support/screenshots';
 
+const OWNER_NAMES = ['Harriet Lowell', 'Omar Haddad', 'Mai Nguyễn', 'Walter Boyd', 'Priya Nair'];
+
 const QUERY_SCREENS = [
-  { routeName: 'Members', endpoint: endpoints.listPeople, buttonNames: [], expectedText: '1 join request' },
+  { routeName: 'Members', endpoint: endpoints.listPeople, buttonNames: [], expectedText: 'Invite neighbors' },
   {
     routeName: 'Person',
     endpoint: endpoints.getPerson,
-    buttonNames: [/Luis Peña/],
+    buttonNames: [/Luis Peña|1428 North/],
     expectedText: 'Promote to the board',
   },
   {
     routeName: 'JoinRequests',
     endpoint: endpoints.listJoinRequests,
-    buttonNames: [/join request/],
-    expectedText: 'Approve',
+    buttonNames: [/request to join/],
+    expectedText: 'Owner on file',
   },
 ];
 
-for (const { buttonNames, ...screen } of QUERY_SCREENS) {
-  test(screen.routeName, ({ openApp, demo }) =>
-    captureQueryStates({
-      ...screen,
-      openApp,
-      account: demo.board,
-      navigate: (page) => openFromTab(page, 'More', 'Members', ...buttonNames),
-    }),
-  );
+function openMembers(page, ...buttonNames) {
+  return openFromTab(page, 'More', /^Members/, ...buttonNames);
 }
 
-test('Members with a search, and a Person who is not on the app', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openFromTab(page, 'More', 'Members');
+async function createOwnedUnits(community, unitCount) {
+  const { database } = community.server.context;
+  await createNumberedUnits(community, unitCount);
+  const ownerships = await database
+    .selectFrom('ownerships')
+    .select(['id as ownershipId', 'communityId'])
+    .where('communityId', '=', community.id)
+    .execute();
+  const residents = ownerships.map((ownership, index) => ({
+    ...ownership,
+    name: OWNER_NAMES[index % OWNER_NAMES.length],
+  }));
+  await database.insertInto('residents').values(residents).execute();
+}
+
+for (const { buttonNames, ...screen } of QUERY_SCREENS) {
+  const navigate = (page) => openMembers(page, ...buttonNames);
+
+  test(screen.routeName, ({ openApp, demo }) =>
+    captureQueryStates({ ...screen, openApp, account: demo.board, navigate }),
+  );
+
+  test(`${screen.routeName} with extreme content`, async ({ openApp, server }) => {
+    const { community, unit } = await createExtremeCommunity(server);
+    const userFields = { name: LONG_NAME, email: generateLongEmail(), isEmailVerified: false };
+    await requestToJoin(await createUser(server, userFields), unit);
+    const page = await openApp(community.board);
+    await navigate(page);
+    await getText(page, screen.expectedText).waitFor();
+    await captureExtremeContent(page, screen.routeName);
+  });
+}
+
+test('Members with 1,000 units', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await createOwnedUnits(community, 1000);
+  const page = await openApp(community.board);
+  await openMembers(page);
   await fillFields(page, { 'Name, unit or e-mail': 'Zed' });
-  await captureWithText(page, 'Nothing matches', 'Members', 'no-matches');
+  await captureWithText(page, 'Nothing matches', 'Members', 'no-match');
   await tapButton(page, 'Clear search');
-  await tapButton(page, /Harriet Lowell/);
-  await captureWithText(page, 'E-mail an invitation', 'Person', 'not-on-app');
+  await scrollToText(page, /^[2-9]\d\d$/);
+  await captureScreen(page, 'Members', 'long-list');
 });
 
-test('Members with a unit that has no owner', async ({ openApp, server }) => {
-  const { community } = await createUnit(await createCommunity(server));
-  const page = await openApp(community.board);
-  await openFromTab(page, 'More', 'Members');
-  await captureWithText(page, 'No owner listed', 'Members', 'no-owner');
+test('Members and Invite in a new community', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openMembers(page);
+  await openTab(page, 'Not on the app 0');
+  await captureWithText(page, 'Everyone on the owner list', 'Members', 'empty');
+  await tapButton(page, /^Invite neighbors/);
+  await captureWithText(page, 'nobody to invite', 'Invite', 'empty');
+  await captureExtremeContent(page, 'Invite');
+  await tapButton(page, /^Get a new code/);
+  await captureWithText(page, 'The new code is', 'Invite', 'success');
 });
 
 test('Invite', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'More', 'Members', /Invite neighbors/);
+  await openMembers(page, /^Invite neighbors/);
   await captureWithText(page, 'Share invite', 'Invite');
   await captureCachedStates(page, 'Invite', endpoints.getMemberSummary);
 });
 
-test('Invite in a new community', async ({ openApp, server }) => {
-  const page = await openApp((await createCommunity(server)).board);
-  await openFromTab(page, 'More', 'Members', /Invite neighbors/);
-  await captureWithText(page, 'Import an owner list', 'Invite', 'empty');
-  await captureOnNarrowPhone(page, 'Invite');
-});
-
-test('Members and Person with extreme content', async ({ openApp, server }) => {
-  const { community } = await createExtremeCommunity(server);
-  const page = await openApp(community.board, NARROW_PHONE);
-  await openFromTab(page, 'More', 'Members');
-  await captureWithText(page, 'Invite neighbors', 'Members', 'extreme');
-  await tapButton(page, /1428 North/);
-  await captureWithText(page, 'Edit contact details', 'Person', 'extreme');
-});
-
-test('JoinRequests with extreme content, then empty', async ({ openApp, server }) => {
-  const { community, unit } = await createExtremeCommunity(server);
-  await requestToJoin(await createUser(server, { name: LONG_NAME, isEmailVerified: false }), unit);
-  const page = await openApp(community.board, NARROW_PHONE);
-  await openFromTab(page, 'More', 'Members', /join request/);
-  await captureWithText(page, 'Owner on file', 'JoinRequests', 'extreme');
-  await tapButton(page, 'Approve');
-  await captureWithText(page, 'Nobody is waiting', 'JoinRequests', 'empty');
+test('Person who is not on the app', async ({ openApp, server }) => {
+  const { id: unitId, community } = await createUnit(await createCommunity(server));
+  await createUnit(community, { label: '7A' });
+  await community.board.call(endpoints.createResident, {
+    unitId,
+    name: 'Harriet Lowell',
+    email: 'harriet@example.com',
+    phone: '(614) 555-0102',
+  });
+  const page = await openApp(community.board);
+  await openMembers(page);
+  await captureWithText(page, 'No owner listed', 'Members', 'no-owner');
+  await tapButton(page, /Harriet Lowell/);
+  await captureWithText(page, 'E-mail an invitation', 'Person', 'not-on-app');
+  await tapButton(page, 'E-mail an invitation');
+  await captureWithText(page, 'E-mail the invitation again', 'Person', 'success');
+  await getText(page, '1 invitation sent.').waitFor({ state: 'hidden' });
+  await captureSubmitting(page, 'Person', endpoints.sendInvitations, 'E-mail the invitation again');
 });
 
 test('JoinRequests while approving', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'More', 'Members', /join request/);
-  await captureSubmitting(page, 'JoinRequests', endpoints.approveJoinRequest, 'Approve');
+  await openMembers(page, /request to join/);
+  await captureSubmitting(page, 'JoinRequests', endpoints.approveJoinRequest, /^Approve/);
+});
+
+test('JoinRequests after approving the last one', async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  await unit.community.board.call(endpoints.createResident, { unitId: unit.id, name: 'Dana Reyes' });
+  await requestToJoin(await createUser(server, { name: 'Marco Reyes' }), unit);
+  const page = await openApp(unit.community.board);
+  await openMembers(page, /request to join/, /^Approve/);
+  await captureWithText(page, 'Nobody is waiting', 'JoinRequests', 'success');
+  await getText(page, 'Marco Reyes joined').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'JoinRequests', 'empty');
 });

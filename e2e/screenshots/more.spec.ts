@@ -1,18 +1,20 @@
-import { openTab } from '../support';
-import { captureWithText, createExtremeCommunity, NARROW_PHONE, test } from '../support/screenshots';
+import { getText, openTab } from '../support';
+import { captureExtremeContent, captureScreen, createExtremeCommunity, test } from '../support/screenshots';
 
-async function captureMoreTab(page, state) {
+async function openMoreTab(openApp, account) {
+  const page = await openApp(account);
   await openTab(page, 'More');
-  await captureWithText(page, 'Documents', 'MoreTab', state);
+  await getText(page, 'Account, notifications and homes').waitFor();
+  return page;
 }
 
-test('MoreTab for the board', async ({ openApp, demo }) =>
-  captureMoreTab(await openApp(demo.board), 'board'));
-
-test('MoreTab for a resident', async ({ openApp, demo }) =>
-  captureMoreTab(await openApp(demo.owners['4B']), 'resident'));
+test('MoreTab', async ({ openApp, demo }) => {
+  await captureScreen(await openMoreTab(openApp, demo.board), 'MoreTab');
+  await captureScreen(await openMoreTab(openApp, demo.owners['4B']), 'MoreTab', 'resident');
+});
 
 test('MoreTab with extreme content', async ({ openApp, server }) => {
-  const { community } = await createExtremeCommunity(server);
-  await captureMoreTab(await openApp(community.board, NARROW_PHONE), 'extreme');
+  const { community, resident } = await createExtremeCommunity(server);
+  await captureExtremeContent(await openMoreTab(openApp, community.board), 'MoreTab');
+  await captureExtremeContent(await openMoreTab(openApp, resident), 'MoreTab', 'resident');
 });

@@ -12,8 +12,8 @@ import {
   tapButton,
 } from '../support';
 import {
+  captureExtremeContent,
   captureQueryStates,
-  captureScreen,
   captureWithText,
   createExtremeCommunity,
   NARROW_PHONE,
@@ -56,7 +56,7 @@ test("NotificationSettings for a board member's e-mails", async ({ openApp, demo
   const page = await openApp(demo.board);
   await openSettings(page);
   await openTab(page, 'By e-mail');
-  await captureScreen(page, 'NotificationSettings', 'email');
+  await captureWithText(page, 'always e-mailed', 'NotificationSettings', 'email');
 });
 
 test('NotificationSettings with the permission denied', async ({ openApp, server }) => {
@@ -64,14 +64,16 @@ test('NotificationSettings with the permission denied', async ({ openApp, server
   await page.evaluate(() => localStorage.setItem('isPushBlocked', 'true'));
   await openSettings(page);
   await captureWithText(page, 'Notifications are off', 'NotificationSettings', 'permission-denied');
+  await captureExtremeContent(page, 'NotificationSettings', 'permission-denied');
 });
 
 test('NotificationSettings with extreme content', async ({ openApp, server }) => {
   const { resident } = await createExtremeCommunity(server);
-  const page = await openApp(resident, NARROW_PHONE);
+  const page = await openApp(resident);
   await openSettings(page);
   await openTab(page, 'By e-mail');
-  await captureScreen(page, 'NotificationSettings', 'extreme');
+  await getText(page, 'always e-mailed').waitFor();
+  await captureExtremeContent(page, 'NotificationSettings');
 });
 
 test('reminder e-mail and its unsubscribe pages', async ({ page, server }) => {

@@ -1,23 +1,89 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createResident, createUnit, fillFields, openFromTab, tapButton } from '../support';
 import {
-  captureOnNarrowPhone,
-  captureQueryStates,
+  createCommunity,
+  createResident,
+  createUnit,
+  FACTORY_PASSWORD,
+  fillFields,
+  getText,
+  openFromTab,
+  tapButton,
+} from '../support';
+import {
+  captureCachedStates,
+  captureExtremeContent,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
-  LONG_ADDRESS,
-  LONG_COMMUNITY_NAME,
-  NARROW_PHONE,
   requestToJoin,
   test,
 } from '../support/screenshots';
 
-test('Settings and EditName', async ({ openApp, demo }) => {
+const EXTREME_FORMS = {
+  EditName: { rowName: /Maximiliana/, submitLabel: 'Save name', successText: 'Name saved.' },
+  ChangePassword: {
+    rowName: 'Password',
+    values: { 'Current password': FACTORY_PASSWORD, 'New password': 'a very long password '.repeat(3) },
+    submitLabel: 'Save password',
+    successText: 'Password changed.',
+  },
+  DeleteAccount: {
+    rowName: 'Delete account',
+    submitLabel: 'Delete my account',
+    successText: 'Your account was deleted.',
+  },
+};
+
+function openSettings(page, ...buttonNames) {
+  return openFromTab(page, 'More', /^Settings/, ...buttonNames);
+}
+
+test('Settings', async ({ openApp, demo }) => {
   const page = await openApp(demo.owners['4B']);
-  await openFromTab(page, 'More', /^Settings/);
+  await openSettings(page);
   await captureWithText(page, 'My homes', 'Settings');
-  await tapButton(page, /Dana Reyes/);
+  await captureCachedStates(page, 'Settings', endpoints.getMe);
+});
+
+test('Settings with several homes, and PendingJoins', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  const resident = await createResident(await createUnit(community), {
+    email: 'dana.reyes@example.com',
+    isEmailVerified: false,
+  });
+  const occupiedUnit = await createUnit(await createCommunity(server, { name: 'Oak Ridge' }), {
+    label: '12',
+  });
+  await createResident(occupiedUnit);
+  await requestToJoin(resident, await createUnit(community, { label: '7A' }));
+  await requestToJoin(resident, occupiedUnit);
+  const page = await openApp(resident);
+  await openSettings(page);
+  await captureWithText(page, 'My homes', 'Settings', 'several-homes');
+  await tapButton(page, /1 request to join/);
+  await captureWithText(page, 'Cancel request', 'PendingJoins');
+  await page.context().setOffline(true);
+  await captureWithText(page, /^Offline/, 'PendingJoins', 'offline');
+  await page.context().setOffline(false);
+  await tapButton(page, 'Cancel request');
+  await captureWithText(page, 'No requests are waiting.', 'PendingJoins', 'empty');
+});
+
+test('Settings and PendingJoins with extreme content', async ({ openApp, server }) => {
+  const { resident } = await createExtremeCommunity(server);
+  await requestToJoin(resident, (await createExtremeCommunity(server)).unit);
+  const page = await openApp(resident);
+  await openSettings(page);
+  await getText(page, 'My homes').waitFor();
+  await captureExtremeContent(page, 'Settings');
+  await tapButton(page, /1 request to join/);
+  await getText(page, 'Cancel request').waitFor();
+  await captureExtremeContent(page, 'PendingJoins');
+});
+
+test('EditName', async ({ openApp, demo }) => {
+  const page = await openApp(demo.owners['4B']);
+  await openSettings(page, /Dana Reyes/);
   await captureWithText(page, 'Save name', 'EditName');
   await fillFields(page, { 'Your name': '' });
   await tapButton(page, 'Save name');
@@ -28,74 +94,38 @@ test('Settings and EditName', async ({ openApp, demo }) => {
 
 test('ChangePassword', async ({ openApp, demo }) => {
   const page = await openApp(demo.owners['4B']);
-  await openFromTab(page, 'More', /^Settings/, 'Password');
+  await openSettings(page, 'Password');
   await captureWithText(page, 'Current password', 'ChangePassword');
   await fillFields(page, { 'Current password': 'incorrect', 'New password': 'a new password' });
   await tapButton(page, 'Save password');
   await captureWithText(page, "That isn't your current password.", 'ChangePassword', 'invalid');
+  await fillFields(page, { 'Current password': FACTORY_PASSWORD });
   await captureSubmitStates(page, 'ChangePassword', endpoints.setPassword, 'Save password');
 });
 
-test('Settings with several homes, and PendingJoins', async ({ openApp, server }) => {
-  const community = await createCommunity(server);
-  const resident = await createResident(await createUnit(community), { email: 'dana.reyes@example.com' });
-  const occupiedUnit = await createUnit(await createCommunity(server, { name: LONG_COMMUNITY_NAME }), {
-    label: LONG_ADDRESS,
-  });
-  await createResident(occupiedUnit);
-  await requestToJoin(resident, await createUnit(community, { label: '7A' }));
-  await requestToJoin(resident, occupiedUnit);
-  const page = await openApp(resident);
-  await openFromTab(page, 'More', /^Settings/);
-  await captureWithText(page, 'My homes', 'Settings', 'several-homes');
-  await tapButton(page, /1 request to join/);
-  await captureWithText(page, 'Cancel request', 'PendingJoins');
-  await captureOnNarrowPhone(page, 'PendingJoins');
-  await tapButton(page, 'Cancel request');
-  await captureWithText(page, 'Nothing is waiting.', 'PendingJoins', 'empty');
-});
-
-test('DeleteAccount', async ({ openApp, server }) => {
-  const community = await createCommunity(server, { founder: { email: 'grace.kim@example.com' } });
-  await createResident(await createUnit(community));
-  const page = await openApp(community.board);
-  await openFromTab(page, 'More', /^Settings/, 'Delete account');
+test('DeleteAccount', async ({ openApp, demo }) => {
+  const page = await openApp(demo.owners['4B']);
+  await openSettings(page, 'Delete account');
   await captureWithText(page, 'What stays', 'DeleteAccount');
-  await tapButton(page, 'Delete my account');
-  await captureWithText(page, 'needs at least one board member', 'DeleteAccount', 'error');
-  await captureOnNarrowPhone(page, 'DeleteAccount');
   await captureSubmitStates(page, 'DeleteAccount', endpoints.deleteAccount, 'Delete my account');
 });
 
-test('Community', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'Community',
-    endpoint: endpoints.getCommunity,
-    navigate: (page) => openFromTab(page, 'More', 'Community'),
-    expectedText: 'On for cards',
-  }));
-
-test('CommunityEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openFromTab(page, 'More', 'Community', 'Edit');
-  await captureWithText(page, 'Save changes', 'CommunityEditor');
-  await fillFields(page, { 'Community name': '' });
-  await tapButton(page, 'Save changes');
-  await captureWithText(page, "Enter your community's name.", 'CommunityEditor', 'invalid');
-  await fillFields(page, { 'Community name': 'Maple Court HOA' });
-  await captureSubmitStates(page, 'CommunityEditor', endpoints.updateCommunity, 'Save changes');
+test('DeleteAccount for the last board member', async ({ openApp, server }) => {
+  const community = await createCommunity(server, { founder: { email: 'grace.kim@example.com' } });
+  await createResident(await createUnit(community));
+  const page = await openApp(community.board);
+  await openSettings(page, 'Delete account', 'Delete my account');
+  await captureWithText(page, 'needs at least one board member', 'DeleteAccount', 'last-board-member');
 });
 
-for (const [routeName, expectedText] of [
-  ['Settings', 'My homes'],
-  ['Community', 'Time zone'],
-]) {
+for (const [routeName, { rowName, values = {}, submitLabel, successText }] of Object.entries(EXTREME_FORMS)) {
   test(`${routeName} with extreme content`, async ({ openApp, server }) => {
-    const { community } = await createExtremeCommunity(server);
-    const page = await openApp(community.board, NARROW_PHONE);
-    await openFromTab(page, 'More', new RegExp(`^${routeName}`));
-    await captureWithText(page, expectedText, routeName, 'extreme');
+    const page = await openApp((await createExtremeCommunity(server)).resident);
+    await openSettings(page, rowName);
+    await getText(page, submitLabel).waitFor();
+    await fillFields(page, values);
+    await captureExtremeContent(page, routeName);
+    await tapButton(page, submitLabel);
+    await captureWithText(page, successText, routeName, 'success');
   });
 }

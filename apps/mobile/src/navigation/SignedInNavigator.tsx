@@ -11,13 +11,13 @@ import { useSignInLink } from '../features/auth/use-sign-in-link';
 import { usePushNotifications } from '../features/notifications/use-push-notifications';
 import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
-import { useAppLink } from './AppLinkProvider';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { membershipScreens } from './routes';
 import { accountScreens, finishAccountScreen, onboardingScreens } from './routes/account';
 import { navigationRef, Stack } from './stack';
 import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
+import { useSignedInLink } from './use-signed-in-link';
 
 /** Replaces the open screens, so that the form never covers another modal. An edited form asks before it closes. */
 function openInvitation(inviteCode: string): void {
@@ -35,7 +35,7 @@ function AccountNavigator(): ReactNode {
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
   usePushNotifications(account);
   useMidnightRefresh(membership);
-  useAppLink('join', ({ inviteCode }) => openInvitation(inviteCode));
+  useSignedInLink('join', ({ inviteCode }) => openInvitation(inviteCode));
   return (
     <MembershipContext value={membership}>
       <StackNavigator key={membership && `${membership.communityId}:${membership.role}`}>

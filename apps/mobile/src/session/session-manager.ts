@@ -28,6 +28,7 @@ export interface SessionManager {
   retryRevocations: () => void;
   getCurrentSession: () => UserSession | undefined;
   isCurrentSession: (session: UserSession) => boolean;
+  getSignOutReason: () => SignOutReason | undefined;
 }
 
 export function createSessionManager(services: Services): SessionManager {
@@ -42,6 +43,11 @@ export function createSessionManager(services: Services): SessionManager {
 
   function isCurrentSession(session: UserSession): boolean {
     return session === getCurrentSession();
+  }
+
+  function getSignOutReason(): SignOutReason | undefined {
+    const currentState = state.getValue();
+    return currentState.status === 'signed_out' ? currentState.reason : undefined;
   }
 
   async function saveTokens(session: UserSession): Promise<void> {
@@ -108,5 +114,6 @@ export function createSessionManager(services: Services): SessionManager {
     retryRevocations: revocationQueue.flushQueue,
     getCurrentSession,
     isCurrentSession,
+    getSignOutReason,
   };
 }

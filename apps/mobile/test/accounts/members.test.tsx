@@ -69,7 +69,7 @@ describe('Members', () => {
   test('opens the join requests, which flag an unverified address', async () => {
     await launchWithPerson('Members');
 
-    await pressButton(/1 join request/);
+    await pressButton(/1 request to join/);
 
     expect(await screen.findByText("This e-mail isn't verified.")).toBeVisible();
   });
@@ -123,6 +123,16 @@ describe('a person', () => {
 });
 
 describe('Invite', () => {
+  test('shares the code with its link', async () => {
+    const { services } = await launchWithPerson('Invite');
+
+    await pressButton('Share invite');
+
+    expect(services.dialogs.shareText).toHaveBeenCalledWith(
+      'Join Maple Court on HOA Board with invite code K7MP 4XQD: https://hoa.example.com/open/join/K7MP4XQD',
+    );
+  });
+
   test('e-mails everyone who is not on the app', async () => {
     const { server } = await launchWithPerson('Invite');
     server.setResponse(endpoints.sendInvitations, { sentCount: 3 });
@@ -154,8 +164,8 @@ describe('Invite', () => {
 });
 
 test.each([
-  ['Approve', 'approveJoinRequest'],
-  ['Decline', 'declineJoinRequest'],
+  ['Approve Walter Boyd', 'approveJoinRequest'],
+  ['Decline Walter Boyd', 'declineJoinRequest'],
 ])('"%s" removes a join request from the list', async (buttonName, endpointName) => {
   const { server } = await launchWithPerson('JoinRequests');
   server.setResponse(endpoints[endpointName], () =>

@@ -16,6 +16,7 @@ import {
 import { buildCommunity, createSignedInDevice, openLink, setAccount } from './support';
 
 const JOIN_LINK = { type: 'join', inviteCode: 'K7MP4XQD' };
+const POLL_INTERVAL_MS = 15_000;
 const DASHBOARD_CAPTION = 'Maple Court · Unit 4B';
 const INVITE = {
   communityName: 'Maple Court',
@@ -100,6 +101,15 @@ describe('joining', () => {
     expect(await screen.findByText('An invite code has 8 letters and numbers.')).toBeVisible();
   });
 
+  test('a pasted invitation works like its code', async () => {
+    const { server } = await launchWithMemberships([], 'JoinCommunity');
+
+    await submitInviteCode('Join Maple Court: https://hoa.example.com/open/join/K7MP4XQD');
+
+    await flushPendingWork();
+    expect(server.getRequests(endpoints.getInvite)).toEqual([{ inviteCode: 'K7MP4XQD' }]);
+  });
+
   test('a search narrows the units', async () => {
     await launchWithMemberships([], 'JoinCommunity');
     await submitInviteCode('K7MP4XQD');
@@ -138,7 +148,7 @@ describe('joining', () => {
     device.server.setResponse(endpoints.verifySignInLink, buildSession());
     await launchApp(device);
     await openLink(device, JOIN_LINK);
-    await screen.findByText("You're invited.");
+    await screen.findByText("You're invited");
 
     await openLink(device, { type: 'sign-in', token: 'link-token' });
 
@@ -151,7 +161,7 @@ describe('the waiting screen', () => {
     const device = await launchWithMemberships([PENDING_MEMBERSHIP]);
     setAccount(device);
 
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
 
     expect(await screen.findByText(DASHBOARD_CAPTION)).toBeVisible();
   });
@@ -177,7 +187,7 @@ describe('the waiting screen', () => {
     const declinedJoins = [{ communityId: COMMUNITY_ID, communityName: 'Maple Court' }];
     setAccount(device, { memberships: [], declinedJoins });
 
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await act(() => jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS));
 
     expect(await screen.findByText("Maple Court didn't approve your request.")).toBeVisible();
   });

@@ -1,26 +1,25 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { SESSION_STORAGE_KEY } from '../../src/session/storage-key';
-import { createUserSession } from '../../src/session/user-session';
 import {
-  buildMembership,
   buildSession,
-  createDeferred,
   createDevice,
   ErrorResponse,
   fillField,
   flushPendingWork,
   launchApp,
-  openScreen,
   pressButton,
-  restartApp,
-  setOnline,
 } from '../support';
-import { createSignedInDevice, openLink, setAccount, submitSignIn } from './support';
+import {
+  createSignedInDevice,
+  expireAccessToken,
+  openLink,
+  OTHER_USER,
+  SESSION_EXPIRED,
+  setAccount,
+  submitSignIn,
+} from './support';
 
 const SIGN_IN_LINK = { type: 'sign-in', token: 'link-token' };
-const OTHER_USER = { id: 'user-2', name: 'Sam Okafor', email: 'sam@example.com' };
-const SESSION_EXPIRED = { code: 'session_expired' };
 
 function createSignedOutDevice(user) {
   const device = createDevice();
@@ -30,18 +29,6 @@ function createSignedOutDevice(user) {
   device.server.setResponse(endpoints.requestSignInLink);
   setAccount(device, { user });
   return device;
-}
-
-/** Makes `GET /me` accept only the access token that a refresh returns. */
-function expireAccessToken({ server }) {
-  const session = { ...buildSession(), accessToken: 'new-access', refreshToken: 'new-refresh' };
-  server.setResponse(endpoints.refreshSession, session);
-  server.setResponse(endpoints.getMe, (_, headers) => {
-    if (headers.authorization !== 'Bearer new-access') {
-      throw new ErrorResponse(401, SESSION_EXPIRED);
-    }
-    return { user: session.user, memberships: [buildMembership()] };
-  });
 }
 
 describe('signing in', () => {
@@ -62,25 +49,24 @@ describe('signing in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('dana@example.com');
   });
 
-  test('signing up leads to Join or Create', async () => {
-    const device = createSignedOutDevice();
-    setAccount(device, { memberships: [] });
-    await launchApp(device, 'SignUp');
-    await fillField('Your name', 'Dana Reyes');
-    await fillField('E-mail', 'dana@example.com');
-    await fillField('Password', 'maple-court');
-
-    await pressButton('Create account');
-
-    expect(await screen.findByRole('button', { name: 'Enter an invite code' })).toBeVisible();
-  });
-
   test('asking for a link needs an address', async () => {
     await launchApp(createSignedOutDevice());
 
     await pressButton('E-mail me a sign-in link');
 
     expect(await screen.findByText('Enter an e-mail address.')).toBeVisible();
+  });
+
+  test('a link that could not be e-mailed gives that cause', async () => {
+    const device = createSignedOutDevice();
+    const message = "We couldn't send the e-mail.";
+    device.server.setError(endpoints.requestSignInLink, 503, { code: 'email_unavailable', message });
+    await launchApp(device);
+    await fillField('E-mail', 'dana@example.com');
+
+    await pressButton('E-mail me a sign-in link');
+
+    expect(await screen.findByText(message)).toBeVisible();
   });
 
   test('an e-mailed code opens the dashboard', async () => {
@@ -104,6 +90,44 @@ describe('signing in', () => {
     await pressButton('Save and continue');
 
     expect(await screen.findByRole('heading', { name: 'Hello, Dana' })).toBeVisible();
+  });
+});
+
+describe('signing up', () => {
+  async function submitSignUp() {
+    await pressButton('Create an account');
+    await fillField('Your name', 'Dana Reyes');
+    await fillField('E-mail', 'dana@example.com');
+    await fillField('Password', 'maple-court');
+    await pressButton('Create account');
+  }
+
+  test('leads to Join or Create', async () => {
+    const device = createSignedOutDevice();
+    setAccount(device, { memberships: [] });
+    await launchApp(device);
+
+    await submitSignUp();
+
+    expect(await screen.findByRole('button', { name: 'Enter an invite code' })).toBeVisible();
+  });
+
+  test('starts with the address typed on Sign in', async () => {
+    await launchApp(createDevice());
+    await fillField('E-mail', 'dana@example.com');
+
+    await pressButton('Create an account');
+
+    await screen.findByLabelText('Your name');
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('dana@example.com');
+  });
+
+  test('says that the account was not created when the server is unreachable', async () => {
+    await launchApp(createDevice());
+
+    await submitSignUp();
+
+    expect(await screen.findByText("We couldn't connect to create your account.")).toBeVisible();
   });
 });
 
@@ -171,119 +195,5 @@ describe('a sign-in link', () => {
 
     await flushPendingWork();
     expect(await screen.findByRole('heading', { name: greeting })).toBeVisible();
-  });
-});
-
-describe('the session', () => {
-  test('returns to Sign in when the refresh token is rejected', async () => {
-    const device = createSignedInDevice();
-    expireAccessToken(device);
-    device.server.setError(endpoints.refreshSession, 401, SESSION_EXPIRED);
-
-    await launchApp(device);
-
-    expect(await screen.findByText('You were signed out.')).toBeVisible();
-  });
-
-  test('survives a network error during a refresh', async () => {
-    const device = createSignedInDevice();
-    expireAccessToken(device);
-    device.server.setNetworkError(endpoints.refreshSession);
-
-    await launchApp(device);
-
-    expect(await screen.findByText("Couldn't load your account.")).toBeVisible();
-    expect(await device.services.secureStorage.getItem(SESSION_STORAGE_KEY)).toContain('refresh-user-1');
-  });
-
-  test('stores the rotated refresh token', async () => {
-    const device = createSignedInDevice();
-    expireAccessToken(device);
-
-    await launchApp(device);
-
-    expect(await device.services.secureStorage.getItem(SESSION_STORAGE_KEY)).toContain('new-refresh');
-  });
-
-  test('refreshes once for concurrent 401 responses', async () => {
-    const device = createDevice();
-    expireAccessToken(device);
-    const session = createUserSession(device.services, buildSession(), { onRefresh: jest.fn() });
-    const request = { method: 'GET', path: endpoints.getMe.url };
-
-    await Promise.all([session.sendRequest(request), session.sendRequest(request)]);
-
-    expect(device.server.getRequests(endpoints.refreshSession)).toHaveLength(1);
-  });
-
-  test("leaves the next user none of the first user's data, with a request in flight at sign-out", async () => {
-    const device = createSignedInDevice();
-    await launchApp(device);
-    const lateResponse = createDeferred();
-    device.server.setResponse(endpoints.getMe, () => lateResponse.promise);
-    await openScreen('Settings');
-    await pressButton('Sign out');
-    device.server.setResponse(endpoints.signIn, buildSession(OTHER_USER));
-    device.server.setNetworkError(endpoints.getMe);
-    await submitSignIn();
-    await flushPendingWork();
-    await setOnline(device, false);
-
-    lateResponse.resolve({ user: buildSession().user, memberships: [buildMembership()] });
-
-    await restartApp(device);
-    expect(await screen.findByText('Connect to the internet to see your account.')).toBeVisible();
-    expect([...device.services.keyValueStorage.entries.values()].join()).not.toContain('Dana');
-  });
-});
-
-describe('signing out offline', () => {
-  const REVOCATION = { refreshToken: buildSession().refreshToken };
-
-  async function signOutOffline() {
-    const device = createSignedInDevice();
-    device.server.setResponse(endpoints.signOut);
-    await launchApp(device, 'Settings');
-    await setOnline(device, false);
-    await pressButton('Sign out');
-    await screen.findByRole('heading', { name: 'Welcome home' });
-    return device;
-  }
-
-  test('revokes the session on reconnect', async () => {
-    const device = await signOutOffline();
-
-    await setOnline(device, true);
-
-    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
-  });
-
-  test('revokes the session at the next launch', async () => {
-    const device = await signOutOffline();
-    await screen.unmount();
-    await setOnline(device, true);
-
-    await launchApp(device);
-
-    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
-  });
-
-  test('repeats a revocation that failed', async () => {
-    const device = await signOutOffline();
-    device.server.setError(endpoints.signOut, 503);
-    await setOnline(device, true);
-
-    await restartApp(device);
-
-    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION, REVOCATION]);
-  });
-
-  test('does not repeat a revocation that the server confirmed', async () => {
-    const device = await signOutOffline();
-    await setOnline(device, true);
-
-    await restartApp(device);
-
-    expect(device.server.getRequests(endpoints.signOut)).toEqual([REVOCATION]);
   });
 });

@@ -5,9 +5,13 @@ import {
   buildSession,
   COMMUNITY_ID,
   createDevice,
+  ErrorResponse,
   fillField,
   pressButton,
 } from '../support';
+
+export const OTHER_USER = { id: 'user-2', name: 'Sam Okafor', email: 'sam@example.com' };
+export const SESSION_EXPIRED = { code: 'session_expired' };
 
 export function setAccount({ server }, { user, memberships = [buildMembership()], ...fields } = {}) {
   server.setResponse(endpoints.getMe, { user: buildSession(user).user, memberships, ...fields });
@@ -17,6 +21,18 @@ export function createSignedInDevice(account) {
   const device = createDevice({ role: 'resident' });
   setAccount(device, account);
   return device;
+}
+
+/** Makes `GET /me` accept only the access token that a refresh returns. */
+export function expireAccessToken({ server }) {
+  const session = { ...buildSession(), accessToken: 'new-access', refreshToken: 'new-refresh' };
+  server.setResponse(endpoints.refreshSession, session);
+  server.setResponse(endpoints.getMe, (_, headers) => {
+    if (headers.authorization !== 'Bearer new-access') {
+      throw new ErrorResponse(401, SESSION_EXPIRED);
+    }
+    return { user: session.user, memberships: [buildMembership()] };
+  });
 }
 
 export function buildCommunity(fields) {

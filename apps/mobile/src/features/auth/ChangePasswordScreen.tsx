@@ -1,15 +1,18 @@
 import { endpoints } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { invalidateQueries } from '../../api/invalidation';
 import { useAppDispatch } from '../../api/store';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useAccount } from '../../session/contexts';
-import { Button, PasswordField, TitleBlock } from '../../ui';
+import { PasswordField } from '../../ui';
+import { ActionPrompt } from './ActionPrompt';
 import { EmailCodeForm } from './EmailCodeForm';
 import { NewPasswordField } from './NewPasswordField';
 
@@ -31,7 +34,11 @@ function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
   });
   return (
     <FormScreen form={form} submitLabel="Save password">
-      <TitleBlock title="Choose a new password" subtitle="This signs you out on your other devices." />
+      <StatusHeader
+        icon={Lock}
+        title="Choose a new password"
+        message="This signs you out on your other devices."
+      />
       {!canResetPassword && (
         <PasswordField
           control={form.control}
@@ -45,13 +52,12 @@ function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
         control={form.control}
         name="password"
         label="New password"
-
         onSubmitEditing={form.submit}
       />
       {!canResetPassword && (
-        <Button
-          label="I forgot my password"
-          variant="secondary"
+        <ActionPrompt
+          question="Forgot your password?"
+          label="E-mail me a code"
           isLoading={sendCodeAction.isRunning}
           onPress={sendCodeAction.run}
         />

@@ -4,17 +4,19 @@ import {
   SIGN_IN_LINK_LIFETIME_MINUTES,
   signInCodeField,
 } from '@hoa/contract';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { callPublicEndpoint } from '../../api/http';
 import { CodeField } from '../../components/forms/CodeField';
-import { FormError, SubmitButton } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { useSessionManager } from '../../session/contexts';
-import { Button, ScrollScreen, TitleBlock } from '../../ui';
+import { ActionPrompt } from './ActionPrompt';
+import { SignInFormScreen } from './SignInFormScreen';
 import { useLinkVerification } from './use-link-verification';
 
 const codeFormSchema = v.object({ code: signInCodeField });
@@ -45,17 +47,12 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
     form.resetField('code');
     showSuccess('Sent. Use the code in the newest e-mail.');
   });
-  const footer = (
-    <>
-      <FormError form={form} />
-      <SubmitButton form={form} label={submitLabel} />
-    </>
-  );
   return (
-    <ScrollScreen gap="lg" footer={footer}>
-      <TitleBlock
+    <SignInFormScreen form={form} purpose="check your code" submitLabel={submitLabel}>
+      <StatusHeader
+        icon={Mail}
         title="Check your e-mail"
-        subtitle={`We sent a link and a code to ${email}. Open the link on this phone, or type the code here.`}
+        message={`Type the code that we sent to ${email}, or open its link on this phone.`}
       />
       <CodeField
         control={form.control}
@@ -64,15 +61,16 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
         hint={`It works for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes. Check your spam folder too.`}
         inputMode="numeric"
         autoComplete="one-time-code"
+        autoFocus
         onSubmitEditing={form.submit}
       />
-      <Button
+      <ActionPrompt
+        question="Nothing yet?"
         label="Send a new code"
-        variant="secondary"
         isLoading={resendAction.isRunning}
         onPress={resendAction.run}
       />
       {children}
-    </ScrollScreen>
+    </SignInFormScreen>
   );
 }

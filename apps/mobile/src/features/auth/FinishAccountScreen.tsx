@@ -6,10 +6,11 @@ import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useFeedback } from '../../components/use-feedback';
 import { useSignOut } from '../../outbox/use-sign-out';
 import { useAccount } from '../../session/contexts';
-import { Banner, TabHeader, TextButton } from '../../ui';
+import { ActionPrompt } from './ActionPrompt';
 import { NewPasswordField } from './NewPasswordField';
 
 const formSchema = v.object({ name: personNameField, password: newPasswordField });
@@ -18,6 +19,9 @@ const formSchema = v.object({ name: personNameField, password: newPasswordField 
 export function FinishAccountScreen(): ReactNode {
   const { user } = useAccount();
   const isNewAccount = user.name === getDefaultUserName(user.email);
+  const explanation = isNewAccount
+    ? 'Add your name and a password.'
+    : 'To keep the account yours alone, its earlier password no longer works.';
   const signOut = useSignOut();
   const { showSuccess } = useFeedback();
   const updateMe = useEndpointCall(endpoints.updateMe);
@@ -33,30 +37,24 @@ export function FinishAccountScreen(): ReactNode {
   });
   return (
     <FormScreen form={form} submitLabel="Save and continue">
-      <TabHeader caption={user.email} title="Choose a password" />
-      <Banner
-        tone="primary"
+      <StatusHeader
         icon={MailCheck}
-        title="Your e-mail address is verified."
-        message={
-          isNewAccount ? undefined : 'To keep the account yours alone, its earlier password no longer works.'
-        }
+        title={isNewAccount ? 'Finish your account' : 'Choose a new password'}
+        message={`${user.email} is verified. ${explanation}`}
       />
       <NameField
         control={form.control}
         name="name"
         label="Your name"
-
         onNext={() => form.setFocus('password')}
       />
       <NewPasswordField
         control={form.control}
         name="password"
         label="New password"
-
         onSubmitEditing={form.submit}
       />
-      <TextButton label="Sign out" variant="body" onPress={() => void signOut()} />
+      <ActionPrompt question="Wrong address?" label="Sign out" onPress={() => void signOut()} />
     </FormScreen>
   );
 }

@@ -1,37 +1,31 @@
 import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { FormError, SubmitButton } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { WelcomeCard } from '../../components/WelcomeCard';
+import { useHasPendingLink } from '../../navigation/AppLinkProvider';
 import type { ScreenProps } from '../../navigation/stack';
 import {
   createThemedStyles,
-  EmailField,
   HousesMotif,
-  HStack,
-  PasswordField,
   radii,
   ScrollScreen,
+  SectionHeader,
   spacing,
   Text,
-  TextButton,
   VStack,
 } from '../../ui';
-import { SignInBanners } from './SignInBanners';
-import { SignInLinkButton } from './SignInLinkButton';
+import { ActionPrompt } from './ActionPrompt';
+import { CredentialsForm } from './CredentialsForm';
+import { SignInReason } from './SignInReason';
 import { useSignIn } from './use-sign-in';
 
 const MOTIF_WIDTH = 250;
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+function WelcomeHeader(): ReactNode {
   const styles = useStyles();
-  const form = useSubmitForm({
-    schema: endpoints.signIn.request,
-    defaultValues: { email: '', password: '' },
-    onSubmit: useSignIn(endpoints.signIn),
-  });
   return (
-    <ScrollScreen gap="lg">
+    <>
       <View style={styles.illustration}>
         <HousesMotif width={MOTIF_WIDTH} color="accent" />
       </View>
@@ -41,30 +35,38 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
         </Text>
         <Text color="textMuted">Dues, requests and news from your HOA, all in one place.</Text>
       </VStack>
-      <SignInBanners />
-      <EmailField
-        control={form.control}
-        name="email"
-        label="E-mail"
-        autoComplete="username"
-        onNext={() => form.setFocus('password')}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        onSubmitEditing={form.submit}
-      />
-      <FormError form={form} />
-      <VStack gap="md">
-        <SubmitButton form={form} label="Sign in" />
-        <SignInLinkButton form={form} />
-      </VStack>
-      <HStack gap="xs" justify="center" canWrap>
-        <Text color="textMuted">New here?</Text>
-        <TextButton label="Create an account" variant="body" onPress={() => navigation.navigate('SignUp')} />
-      </HStack>
+    </>
+  );
+}
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const isInvited = useHasPendingLink('join');
+  const form = useSubmitForm({
+    schema: endpoints.signIn.request,
+    defaultValues: { email: '', password: '' },
+    onSubmit: useSignIn(endpoints.signIn),
+  });
+  const signUpAction = {
+    label: 'Create an account',
+    onPress: () => navigation.navigate('SignUp', { email: form.getValues('email') }),
+  };
+  return (
+    <ScrollScreen gap="lg">
+      {isInvited ? (
+        <WelcomeCard
+          title="You're invited"
+          message="Create an account, then pick your home to see your dues, requests and news."
+          action={signUpAction}
+        />
+      ) : (
+        <WelcomeHeader />
+      )}
+      <SignInReason />
+      <View>
+        {isInvited && <SectionHeader title="Already have an account?" />}
+        <CredentialsForm form={form} />
+      </View>
+      {!isInvited && <ActionPrompt question="New here?" {...signUpAction} />}
     </ScrollScreen>
   );
 }

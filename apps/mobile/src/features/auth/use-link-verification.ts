@@ -11,22 +11,19 @@ export function useLinkVerification(): (input: LinkInput) => Promise<Session> {
   const services = useServices();
   const { getCurrentSession, isCurrentSession } = useSessionManager();
 
-  async function verifyLink(input: LinkInput): Promise<Session> {
+  return async (input) => {
     const request = buildHttpRequest(endpoints.verifySignInLink, input);
     const session = getCurrentSession();
-    if (session === undefined) {
-      return sendRequest(services, request);
-    }
-    try {
-      return await session.sendRequest(request);
-    } catch (error) {
-      if (isCurrentSession(session)) {
-        throw error;
+    if (session !== undefined) {
+      try {
+        return await session.sendRequest<Session>(request);
+      } catch (error) {
+        // A session that turns out to have expired leaves the link unused, so it is sent again below.
+        if (isCurrentSession(session)) {
+          throw error;
+        }
       }
-      // The stored session had expired, which left the link unused.
-      return sendRequest(services, request);
     }
-  }
-
-  return (input) => verifyLink(input).catch(throwSignInError);
+    return sendRequest<Session>(services, request).catch(throwSignInError);
+  };
 }

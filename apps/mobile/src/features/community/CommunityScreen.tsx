@@ -50,7 +50,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
               <Row
                 leading={<IconTile icon={Download} tone="primary" />}
                 title="Export everything"
-                subtitle="Spreadsheets, documents and photos"
+                subtitle="All your records, in one file"
                 onPress={() => navigation.navigate('Export')}
               />
             </RowGroup>

@@ -31,7 +31,8 @@ function describeLateFee({ lateFeeCents, gracePeriodDays }: Community): string {
   if (lateFeeCents === 0) {
     return 'No late fee';
   }
-  return `${formatCents(lateFeeCents)} after ${formatCount(gracePeriodDays, 'grace day')}`;
+  const lateness = gracePeriodDays === 0 ? 'late' : `over ${formatCount(gracePeriodDays, 'day')} late`;
+  return `${formatCents(lateFeeCents)} when ${lateness}`;
 }
 
 export function DuesSection({ community }: { community: Community }): ReactNode {

@@ -12,8 +12,8 @@ export function InvitationRows({ summary }: { summary: MemberSummary }): ReactNo
       {summary.joinRequestCount > 0 && (
         <Row
           leading={<IconTile icon={Hourglass} tone="warning" />}
-          title={formatCount(summary.joinRequestCount, 'join request')}
-          subtitle="Waiting for your answer"
+          title={`${formatCount(summary.joinRequestCount, 'request')} to join`}
+          subtitle="Waiting for your approval"
           onPress={() => navigation.navigate('JoinRequests')}
         />
       )}

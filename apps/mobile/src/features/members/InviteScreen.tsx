@@ -19,10 +19,11 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
     return (
       <>
         <Text color="textMuted">
-          Nobody is left to e-mail. Add owners with their addresses to invite them here.
+          There is nobody to invite right now. Add owners with their e-mail addresses, then invite them all at
+          once.
         </Text>
         <Button
-          label="Import an owner list"
+          label="Import a spreadsheet"
           icon={FileSpreadsheet}
           variant="secondary"
           onPress={() => navigation.navigate('RosterImport')}
@@ -33,7 +34,7 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
   return (
     <>
       <Text color="textMuted">
-        Owners who verify the address that you have on file get in without waiting for you.
+        Owners who confirm the address on your list get in without waiting for your approval.
       </Text>
       <SendInvitationsButton
         label={`E-mail ${invitations}`}
@@ -80,7 +81,7 @@ export function InviteScreen(): ReactNode {
     <QueryScreen query={query} subject="the invite code" skeleton={<DashboardSkeleton />}>
       {({ inviteCode, invitableCount }) => (
         <>
-          <InviteCard inviteCode={inviteCode} />
+          <InviteCard inviteCode={inviteCode} layout="column" />
           <Card style={{ gap: spacing.md }}>
             <Text role="heading" variant="heading">
               Invite by e-mail

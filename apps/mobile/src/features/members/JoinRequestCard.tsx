@@ -30,11 +30,17 @@ function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNo
     <ButtonRow>
       <Button
         label="Decline"
+        accessibilityLabel={`Decline ${name}`}
         variant="neutral"
         isLoading={declineAction.isRunning}
         onPress={declineAction.run}
       />
-      <Button label="Approve" isLoading={approveAction.isRunning} onPress={approveAction.run} />
+      <Button
+        label="Approve"
+        accessibilityLabel={`Approve ${name}`}
+        isLoading={approveAction.isRunning}
+        onPress={approveAction.run}
+      />
     </ButtonRow>
   );
 }

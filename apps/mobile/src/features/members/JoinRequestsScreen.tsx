@@ -12,7 +12,7 @@ export function JoinRequestsScreen({ navigation }: ScreenProps<'JoinRequests'>):
   return (
     <ListScreen
       query={query}
-      subject="the join requests"
+      subject="the requests to join"
       layout="cards"
       skeleton={<SkeletonRows rowCount={3} />}
       renderSummary={({ items }) =>

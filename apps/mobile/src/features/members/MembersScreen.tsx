@@ -12,7 +12,7 @@ const FILTER_LABELS: Record<PersonFilter, string> = {
   all: 'All',
   board: 'Board',
   on_app: 'On the app',
-  not_on_app: 'Not yet',
+  not_on_app: 'Not on the app',
 };
 
 export function MembersScreen(): ReactNode {

@@ -1,26 +1,12 @@
-import { endpoints, type Person } from '@hoa/contract';
+import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { useMembership } from '../../session/contexts';
-import { Badge, TitleBlock } from '../../ui';
 import { ContactRows } from './ContactRows';
 import { MemberActions } from './MemberActions';
-import { describeAppStatus } from './person-status';
+import { PersonHeader, PersonSkeleton } from './PersonHeader';
 import { SendInvitationsButton } from './SendInvitationsButton';
-
-function PersonTitle({ person }: { person: Person }): ReactNode {
-  const { timeZone } = useMembership();
-  const status = describeAppStatus(person, timeZone);
-  return (
-    <TitleBlock
-      title={person.name}
-      subtitle={person.member?.isFounder ? `Founder · ${status}` : status}
-      badge={person.member?.role === 'board' && <Badge label="Board" tone="info" />}
-    />
-  );
-}
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   const query = useEndpointQuery(endpoints.getPerson, route.params);
@@ -28,6 +14,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
     <QueryScreen
       query={query}
       subject="this member"
+      skeleton={<PersonSkeleton />}
       renderFooter={({ id, isInvitable, invitedAt }) =>
         isInvitable && (
           <SendInvitationsButton
@@ -39,7 +26,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
     >
       {(person) => (
         <>
-          <PersonTitle person={person} />
+          <PersonHeader person={person} />
           <ContactRows person={person} />
           {person.member !== null && <MemberActions member={person.member} />}
         </>

@@ -1,4 +1,4 @@
-import { formatUnitName } from '@hoa/contract';
+import { formatUnitName, isShortUnitLabel } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -13,7 +13,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useAccount, useMembership } from '../../session/contexts';
-import { IconTile, Row, RowGroup, ScrollScreen, TabHeader } from '../../ui';
+import { HeroCard, IconTile, Row, RowGroup, ScrollScreen, TabHeader, Text, VStack } from '../../ui';
 
 const DESTINATIONS = {
   MyHome: { title: 'My home', icon: House },
@@ -62,34 +62,50 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="Documents" />
       </RowGroup>
       <RowGroup>
-        <DestinationRow route="Members" />
-        <DestinationRow route="Reports" />
-        <DestinationRow route="Activity" />
-        <DestinationRow route="Community" />
+        <DestinationRow route="Members" subtitle="Owners, invitations and the board" />
+        <DestinationRow route="Reports" subtitle="Who owes, and what came in" />
+        <DestinationRow route="Activity" subtitle="Who changed what, and when" />
+        <DestinationRow route="Community" subtitle="Address, due day and bank account" />
       </RowGroup>
     </>
   );
 }
 
 function ResidentDestinations(): ReactNode {
+  const { user } = useAccount();
+  const { unit } = useMembership();
   return (
-    <RowGroup>
-      <DestinationRow route="Notices" subtitle="Letters about your home" />
-      <DestinationRow route="Announcements" subtitle="News from the board" />
-      <DestinationRow route="Documents" subtitle="Bylaws, minutes and budgets" />
-    </RowGroup>
+    <>
+      {unit && (
+        <HeroCard hasMotif={isShortUnitLabel(unit.label)}>
+          <VStack>
+            <Text color="onHeroMuted">Your home</Text>
+            <Text variant="title" color="onHero">
+              {formatUnitName(unit.label)}
+            </Text>
+            <Text variant="caption" color="onHeroMuted">
+              {user.name}
+            </Text>
+          </VStack>
+        </HeroCard>
+      )}
+      <RowGroup>
+        <DestinationRow route="Notices" subtitle="Letters about your home" />
+        <DestinationRow route="Announcements" subtitle="News from the board" />
+        <DestinationRow route="Documents" subtitle="Bylaws, minutes and budgets" />
+      </RowGroup>
+    </>
   );
 }
 
 export function MoreScreen(): ReactNode {
-  const { user } = useAccount();
   const { communityName, role } = useMembership();
   return (
     <ScrollScreen>
       <TabHeader caption={communityName} title="More" />
       {role === 'board' ? <BoardDestinations /> : <ResidentDestinations />}
       <RowGroup>
-        <DestinationRow route="Settings" subtitle={user.email} />
+        <DestinationRow route="Settings" subtitle="Account, notifications and homes" />
       </RowGroup>
     </ScrollScreen>
   );

@@ -15,7 +15,7 @@ const CHANNEL_OPTIONS: { value: NotificationChannel; label: string }[] = [
 
 const CHANNEL_NOTES: Record<NotificationChannel, string> = {
   push: 'Your lock screen never shows what you owe or what a notice is about.',
-  email: 'Notices, receipts, payment problems and autopay changes are always e-mailed.',
+  email: 'Notices, receipts, refunds, payment problems and autopay changes are always e-mailed.',
 };
 
 export function NotificationSettingsScreen(): ReactNode {
@@ -23,10 +23,14 @@ export function NotificationSettingsScreen(): ReactNode {
   const [channel, setChannel] = useState<NotificationChannel>('push');
   const query = useEndpointQuery(endpoints.getNotificationPreferences, {});
   return (
-    <QueryScreen query={query} subject="your notification settings" skeleton={<SkeletonRows />}>
+    <QueryScreen
+      query={query}
+      subject="your notification settings"
+      header={<SegmentedControl options={CHANNEL_OPTIONS} value={channel} onChange={setChannel} />}
+      skeleton={<SkeletonRows />}
+    >
       {({ preferences }) => (
         <>
-          <SegmentedControl options={CHANNEL_OPTIONS} value={channel} onChange={setChannel} />
           {channel === 'push' && <PushPermissionBanner />}
           {groupPreferences(preferences.filter((preference) => preference.channel === channel)).map(
             ({ title, toggles }) => (

@@ -1,7 +1,7 @@
 import type { PushData } from '@hoa/contract';
 import type { StackRoutes } from '../../navigation/stack';
 
-type StackRoute = {
+export type StackRoute = {
   [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
 }[keyof StackRoutes];
 

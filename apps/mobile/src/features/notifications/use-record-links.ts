@@ -5,11 +5,12 @@ import { useEndpointCall } from '../../api/hooks';
 import { invalidateQueries } from '../../api/invalidation';
 import { useAppDispatch } from '../../api/store';
 import { useFeedback } from '../../components/use-feedback';
-import { useAppLink, useOpenAppLink } from '../../navigation/AppLinkProvider';
+import { useOpenAppLink } from '../../navigation/AppLinkProvider';
+import { useSignedInLink } from '../../navigation/use-signed-in-link';
 import { useAccount, useMembership, type Account } from '../../session/contexts';
 import { setSelection } from '../../session/selection';
 import { useSetToast } from '../../ui';
-import { getRecordRoute } from './record-routes';
+import { getRecordRoute, type StackRoute } from './record-routes';
 
 function isActiveMember({ memberships }: Account, communityId: string): boolean {
   return memberships.some(
@@ -29,11 +30,10 @@ export function useRecordLinks(): void {
   const { showError } = useFeedback();
   const deferredRecord = useRef<PushData>(null);
 
-  /** Replaces the open screens, so that the record never covers a modal. An edited form asks before it closes. */
-  function openRecord(record: PushData): void {
-    const recordRoute = getRecordRoute(record);
+  /** Replaces the open screens, so that `route` never covers a modal. An edited form asks before it closes. */
+  function openRoute(route: StackRoute | null): void {
     navigation.dispatch((state) => {
-      const routes = [...state.routes.slice(0, 1), ...(recordRoute ? [recordRoute] : [])];
+      const routes = [...state.routes.slice(0, 1), ...(route ? [route] : [])];
       return CommonActions.reset({ ...state, index: routes.length - 1, routes });
     });
   }
@@ -45,14 +45,16 @@ export function useRecordLinks(): void {
       deferredRecord.current = record;
       dispatch(setSelection({ communityId }));
       dispatch(invalidateQueries());
+    } else if (record.kind === 'join_decision') {
+      openRoute({ name: 'PendingJoins', params: undefined });
     } else {
       setToast({ message: NO_ACCESS_MESSAGE });
     }
   }
 
-  useAppLink('record', (record) => {
+  useSignedInLink('record', (record) => {
     if (record.communityId === currentCommunityId) {
-      openRecord(record);
+      openRoute(getRecordRoute(record));
     } else {
       switchCommunity(record).catch(showError);
     }

@@ -12,7 +12,7 @@ import { getDeviceTimeZone } from '../../components/time-zones';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { setSelection } from '../../session/selection';
-import { DetailRow, RowGroup, TextField, TitleBlock } from '../../ui';
+import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../ui';
 
 const PROPOSED_LATE_FEE_CENTS = 2500;
 
@@ -39,7 +39,13 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
   return (
     <FormScreen form={form} submitLabel="Create community">
       <TitleBlock title="Set up your association" subtitle="You'll be its founder and first board member." />
-      <TextField control={form.control} name="name" label="Community name" autoCapitalize="words" />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Community name"
+        placeholder="As your neighbors know it"
+        autoCapitalize="words"
+      />
       <TimeZoneField control={form.control} name="timeZone" label="Time zone" />
       <DueDayField control={form.control} name="dueDay" label="Due day" />
       <AmountField
@@ -51,6 +57,7 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
       <RowGroup>
         <DetailRow label="Currency" value="US dollars (USD)" />
       </RowGroup>
+      <Footnote>You can change the due day and late fee later, or bill by the quarter or year.</Footnote>
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { endpoints, INVITE_CODE_LENGTH, normalizeInviteCode, type Invite } from '@hoa/contract';
+import { endpoints, INVITE_CODE_LENGTH, normalizeInviteCode, parseAppLink, type Invite } from '@hoa/contract';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import * as v from 'valibot';
@@ -6,14 +7,21 @@ import { useEndpointCall } from '../../api/hooks';
 import { CodeField } from '../../components/forms/CodeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { Footnote, TitleBlock } from '../../ui';
+import { StatusHeader } from '../../components/StatusHeader';
+import { Footnote } from '../../ui';
 
 export type AcceptedInvite = Invite & { inviteCode: string };
+
+/** `text` is a typed code, or a pasted invitation that contains its link. */
+function parseInviteCode(text: string): string {
+  const link = parseAppLink(text);
+  return normalizeInviteCode(link?.type === 'join' ? link.inviteCode : text);
+}
 
 const formSchema = v.object({
   inviteCode: v.pipe(
     v.string(),
-    v.transform(normalizeInviteCode),
+    v.transform(parseInviteCode),
     v.length(INVITE_CODE_LENGTH, `An invite code has ${INVITE_CODE_LENGTH} letters and numbers.`),
   ),
 });
@@ -41,15 +49,17 @@ export function InviteCodeForm({ linkedCode, onAccept }: InviteCodeFormProps): R
   }, [linkedCode]);
 
   return (
-    <FormScreen form={form} submitLabel="Continue">
-      <TitleBlock
+    <FormScreen form={form} submitLabel="Continue" offlineReason="Connect to the internet to join.">
+      <StatusHeader
+        icon={KeyRound}
         title="Enter your invite code"
-        subtitle="It's in your invitation, or any board member can give it to you."
+        message="It's in your invitation, or any board member can give it to you."
       />
       <CodeField
         control={form.control}
         name="inviteCode"
         label="Invite code"
+        hint={`${INVITE_CODE_LENGTH} letters and numbers. Spaces don't matter.`}
         autoComplete="off"
         autoFocus={linkedCode === undefined}
         onSubmitEditing={form.submit}

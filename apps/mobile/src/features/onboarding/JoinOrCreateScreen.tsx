@@ -1,62 +1,24 @@
 import { endpoints } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { WelcomeCard } from '../../components/WelcomeCard';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccount } from '../../session/contexts';
 import { listPendingJoins } from '../../session/pending-joins';
-import {
-  Button,
-  HeroCard,
-  HousesMotif,
-  IconButton,
-  IconTile,
-  Row,
-  RowGroup,
-  Section,
-  TabHeader,
-  Text,
-  VStack,
-} from '../../ui';
+import { IconButton, IconTile, Row, RowGroup, Section, TabHeader } from '../../ui';
 import { DeclinedJoins } from './DeclinedJoins';
 import { PendingJoins } from './PendingJoins';
-
-const MOTIF_WIDTH = 220;
-
-function JoinCard(): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <HeroCard hasMotif={false}>
-      <VStack align="center">
-        <HousesMotif width={MOTIF_WIDTH} color="accent" />
-      </VStack>
-      <VStack gap="xs">
-        <Text role="heading" variant="title" color="onHero">
-          Join your neighbors
-        </Text>
-        <Text color="onHeroMuted">
-          Use the code from your board to see your dues, requests and community news.
-        </Text>
-      </VStack>
-      <Button
-        label="Enter an invite code"
-        icon={KeyRound}
-        variant="accent"
-        onPress={() => navigation.navigate('JoinCommunity')}
-      />
-    </HeroCard>
-  );
-}
 
 export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});
   const account = useAccount();
   const [firstName] = account.user.name.split(' ');
   const isWaiting = listPendingJoins(account).length > 0;
+  const openJoinForm = (): void => navigation.navigate('JoinCommunity');
   const header = (
     <TabHeader
       caption="HOA Board"
@@ -69,7 +31,15 @@ export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>):
       {() => (
         <>
           <DeclinedJoins />
-          {isWaiting ? <PendingJoins /> : <JoinCard />}
+          {isWaiting ? (
+            <PendingJoins />
+          ) : (
+            <WelcomeCard
+              title="Join your neighbors"
+              message="Use the code from your board to see your dues, requests and community news."
+              action={{ label: 'Enter an invite code', icon: KeyRound, onPress: openJoinForm }}
+            />
+          )}
           <Section title={isWaiting ? 'Other options' : 'On the board?'}>
             <RowGroup>
               {isWaiting && (
@@ -77,7 +47,7 @@ export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>):
                   leading={<IconTile icon={KeyRound} tone="primary" />}
                   title="Enter an invite code"
                   subtitle="For another home or community"
-                  onPress={() => navigation.navigate('JoinCommunity')}
+                  onPress={openJoinForm}
                 />
               )}
               <Row

@@ -1,40 +1,51 @@
 import { endpoints, formatUnitName } from '@hoa/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailCheck from 'lucide-react-native/icons/mail-check';
+import CancelIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { useAction, useConfirmedAction } from '../../components/use-action';
+import { ActionRow } from '../../components/ActionRow';
+import { useAction } from '../../components/use-action';
 import { useEmailVerification } from '../../components/use-email-verification';
 import { useFeedback } from '../../components/use-feedback';
 import { usePolling } from '../../components/use-polling';
 import { useAccount } from '../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../session/pending-joins';
-import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, TextButton, VStack } from '../../ui';
+import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, VStack } from '../../ui';
 
 /** The board's answer also arrives as a push, but the user may have declined those. */
 const POLL_INTERVAL_MS = 15_000;
 
-function PendingJoinRow({ id, communityName, unitLabel }: PendingJoin): ReactNode {
+function PendingJoinRows({ id, communityName, unitLabel }: PendingJoin): ReactNode {
   const { showSuccess } = useFeedback();
   const cancelJoinRequest = useEndpointMutation(endpoints.cancelJoinRequest);
-  const confirmation = {
-    title: `Cancel your request for ${formatUnitName(unitLabel)}?`,
-    message: 'You can ask again with the invite code.',
-    confirmLabel: 'Cancel request',
-    cancelLabel: 'Keep waiting',
-    isDestructive: true,
-  };
-  const cancelAction = useConfirmedAction(confirmation, async () => {
+
+  async function cancelRequest(): Promise<void> {
     await cancelJoinRequest({ joinRequestId: id });
     showSuccess('Request canceled.');
-  });
+  }
+
   return (
-    <Row
-      leading={<IconTile icon={Hourglass} tone="warning" />}
-      title={formatUnitName(unitLabel)}
-      subtitle={communityName}
-      trailing={<TextButton label="Cancel request" color="danger" onPress={cancelAction.run} />}
-    />
+    <RowGroup>
+      <Row
+        leading={<IconTile icon={Hourglass} tone="warning" />}
+        title={formatUnitName(unitLabel)}
+        subtitle={communityName}
+      />
+      <ActionRow
+        icon={CancelIcon}
+        tone="neutral"
+        title="Cancel request"
+        confirmation={{
+          title: `Cancel your request for ${formatUnitName(unitLabel)}?`,
+          message: 'You can ask again with the invite code.',
+          confirmLabel: 'Cancel request',
+          cancelLabel: 'Keep waiting',
+          isDestructive: true,
+        }}
+        onPress={cancelRequest}
+      />
+    </RowGroup>
   );
 }
 
@@ -77,12 +88,10 @@ export function PendingJoins(): ReactNode {
           </Text>
         </VStack>
       </HeroCard>
-      <RowGroup>
-        {listPendingJoins(account).map((pendingJoin) => (
-          <PendingJoinRow key={pendingJoin.id} {...pendingJoin} />
-        ))}
-      </RowGroup>
       {!account.user.isEmailVerified && <VerificationOffer email={account.user.email} />}
+      {listPendingJoins(account).map((pendingJoin) => (
+        <PendingJoinRows key={pendingJoin.id} {...pendingJoin} />
+      ))}
     </>
   );
 }

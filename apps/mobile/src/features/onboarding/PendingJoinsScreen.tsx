@@ -22,7 +22,7 @@ export function PendingJoinsScreen({ navigation }: ScreenProps<'PendingJoins'>):
           ) : (
             <EmptyState
               icon={CircleCheck}
-              title="Nothing is waiting."
+              title="No requests are waiting."
               message="Homes that a board has approved are in Settings."
               action={{ label: 'See my homes', onPress: () => navigation.popTo('Settings') }}
             />

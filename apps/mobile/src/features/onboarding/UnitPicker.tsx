@@ -1,12 +1,13 @@
 import { formatUnitName, type Invite } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
+import { DoneButton } from '../../components/DoneButton';
 import { OnlineButton } from '../../components/OnlineButton';
 import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useAction } from '../../components/use-action';
-import { EmptyState, Screen, ScrollScreen, SearchField, SelectionRow, TitleBlock } from '../../ui';
+import { EmptyState, Footnote, Screen, ScrollScreen, SearchField, SelectionRow, TitleBlock } from '../../ui';
 import type { AcceptedInvite } from './InviteCodeForm';
 import { useJoinUnit } from './use-join-unit';
 
@@ -20,7 +21,7 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
 
   if (invite.units.length === 0) {
     return (
-      <ScrollScreen>
+      <ScrollScreen footer={<DoneButton />}>
         <EmptyState
           icon={House}
           title={`${invite.communityName} has no units yet.`}
@@ -32,7 +33,7 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
 
   const footer = (
     <OnlineButton
-      label={selectedUnit ? `Join ${formatUnitName(selectedUnit.label)}` : 'Choose your unit'}
+      label={selectedUnit ? `Join ${formatUnitName(selectedUnit.label)}` : 'Choose your home'}
       offlineReason="Connect to the internet to join."
       isDisabled={selectedUnit === undefined}
       isLoading={joinAction.isRunning}
@@ -61,6 +62,7 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
             {units.length === 0 && <NoMatches search={search} />}
           </>
         }
+        ListFooterComponent={<Footnote align="center">Not on the list? Ask your board to add it.</Footnote>}
       />
     </Screen>
   );

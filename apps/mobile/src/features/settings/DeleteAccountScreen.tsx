@@ -25,7 +25,7 @@ const RETAINED_DATA = [
   {
     icon: FileText,
     title: 'Payments, notices and requests',
-    subtitle: `With the author shown as “${FORMER_MEMBER_NAME}”`,
+    subtitle: `You appear as “${FORMER_MEMBER_NAME}”`,
   },
 ];
 

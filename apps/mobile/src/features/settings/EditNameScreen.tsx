@@ -1,13 +1,14 @@
 import { endpoints } from '@hoa/contract';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { StatusHeader } from '../../components/StatusHeader';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccount } from '../../session/contexts';
-import { TitleBlock } from '../../ui';
 
 export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactNode {
   const { user } = useAccount();
@@ -24,13 +25,16 @@ export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactNo
   });
   return (
     <FormScreen form={form} submitLabel="Save name">
-      <TitleBlock title="What should we call you?" subtitle="It appears beside your requests and comments." />
+      <StatusHeader
+        icon={UserRound}
+        title="What should we call you?"
+        message="Your name appears beside your requests and comments."
+      />
       <NameField
         control={form.control}
         name="name"
         label="Your name"
-        hint="To change the name on letters and statements, ask your board."
-
+        hint="Letters and statements use the name on the board's owner list."
         onSubmitEditing={form.submit}
       />
     </FormScreen>

@@ -1,5 +1,6 @@
 import { formatCount, formatUnitName, type Membership } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import HousePlus from 'lucide-react-native/icons/house-plus';
@@ -73,6 +74,15 @@ export function HomesSection(): ReactNode {
             onPress={() => navigation.navigate('PendingJoins')}
           />
         )}
+        {account.declinedJoins.map(({ communityId, communityName }) => (
+          <Row
+            key={communityId}
+            leading={<IconTile icon={CircleAlert} tone="warning" />}
+            title="Request not approved"
+            subtitle={communityName}
+            onPress={() => navigation.navigate('PendingJoins')}
+          />
+        ))}
         <Row
           leading={<IconTile icon={KeyRound} />}
           title="Join with an invite code"

@@ -56,7 +56,7 @@ export const accountScreens = (
     <Stack.Screen
       name="PendingJoins"
       component={PendingJoinsScreen}
-      options={{ title: 'Requests to join' }}
+      options={{ title: 'My requests to join' }}
     />
     <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
     <Stack.Screen name="EditName" component={EditNameScreen} options={getFormOptions('Name')} />

@@ -6,7 +6,7 @@ import { Stack } from '../stack';
 export type AuthRoutes = {
   SignIn: undefined;
   SignInCode: { email: string };
-  SignUp: undefined;
+  SignUp: { email: string };
 };
 
 export const authScreens = (

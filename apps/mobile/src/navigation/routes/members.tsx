@@ -16,6 +16,10 @@ export const memberScreens = (
     <Stack.Screen name="Members" component={MembersScreen} options={{ title: 'Members' }} />
     <Stack.Screen name="Person" component={PersonScreen} options={{ title: 'Member' }} />
     <Stack.Screen name="Invite" component={InviteScreen} options={{ title: 'Invite neighbors' }} />
-    <Stack.Screen name="JoinRequests" component={JoinRequestsScreen} options={{ title: 'Join requests' }} />
+    <Stack.Screen
+      name="JoinRequests"
+      component={JoinRequestsScreen}
+      options={{ title: 'Requests to join' }}
+    />
   </>
 );

@@ -1,0 +1,38 @@
+import { endpoints, getAppLinkPath } from '@hoa/contract';
+import { expect } from '@playwright/test';
+import { readSignInLink } from '../../apps/server/dev/sign-in-links';
+import { fillFields, getText, tapButton } from './actions';
+
+export function openLink(page, link) {
+  return page.evaluate((path) => location.assign(`#${path}`), getAppLinkPath(link));
+}
+
+export async function submitInviteCode(page, inviteCode) {
+  await fillFields(page, { 'Invite code': inviteCode });
+  await tapButton(page, 'Continue');
+}
+
+/** Waits for the code form, and types the code that `server` last sent to `email`. */
+export async function fillEmailCode(page, server, email) {
+  await expect(getText(page, 'Check your e-mail')).toBeVisible();
+  await fillFields(page, { '6-digit code': readSignInLink(server, email).code });
+}
+
+/** The labels run from 1 to `unitCount`. */
+export function createNumberedUnits(community, unitCount) {
+  const units = Array.from({ length: unitCount }, (_, index) => ({
+    label: `${index + 1}`,
+    duesCents: 20000,
+  }));
+  return community.board.call(endpoints.createUnits, { units });
+}
+
+/** Scrolls a virtualized list until it has mounted `text`. */
+export async function scrollToText(page, text) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4 * height);
+    await expect(getText(page, text)).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+}
