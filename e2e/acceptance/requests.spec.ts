@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import {
+  chooseOption,
   createCommunity,
   createResident,
   createUnit,
@@ -64,6 +65,19 @@ test('check 12: an offline request shows as queued and syncs on reconnect', asyn
 
   await expect(row).toContainText('Submitted');
   expect(await listRequests(board)).toMatchObject([{ title: 'Hallway light is out' }]);
+});
+
+test('sends a request with a photo in 4 taps', async ({ server, openApp }) => {
+  const community = await createCommunity(server);
+  const page = await openApp(await createResident(await createUnit(community)));
+
+  await tapButton(page, 'Report a problem');
+  await fillFields(page, { 'What needs fixing?': 'Sprinkler leak' });
+  await chooseOption(page, 'Landscaping');
+  await choosePhotos(page, ['sprinkler']);
+  await tapButton(page, 'Send request');
+
+  await expect.poll(() => listRequests(community.board)).toMatchObject([{ photos: [{}] }]);
 });
 
 test('queued photos survive two restarts', async ({ server, openApp }) => {

@@ -1,17 +1,19 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, LIMITS } from '@hoa/contract';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
-import { DEMO_RULES } from '../../apps/server/dev/seed/violation-rules';
 import { createNotice } from '../../apps/server/dev/violation-factories';
-import { createCommunity, createResident, createUnit, openFromTab, tapButton } from '../support';
+import { chooseOption, fillFields, getText, openFromTab, tapButton } from '../support';
+import { captureRevokedAccess } from '../support/revoked-access';
 import {
+  captureExtremeContent,
   captureQueryStates,
-  captureScreen,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
+import { buildTrashBinFields, createHousehold, createOverdueNotice, LONG_RULE } from '../support/violations';
+
+const TRACKING_NUMBER = '9407 1000 0000 0000 0000 00';
 
 function openNotices(page) {
   return openFromTab(page, 'More', /^Notices/);
@@ -24,10 +26,8 @@ async function openNotice(page) {
 
 /** Opening a notice marks it read, so these tests cannot use the demo's. */
 async function createRecipient(server) {
-  const unit = await createUnit(await createCommunity(server));
-  const resident = await createResident(unit);
-  const description = 'Two bins were still at the curb three days after pickup.';
-  await createNotice(unit, { ...DEMO_RULES.bins, description, photos: [await renderDemoPhoto('bins')] });
+  const { unit, resident } = await createHousehold(server);
+  await createNotice(unit, await buildTrashBinFields());
   return resident;
 }
 
@@ -42,7 +42,7 @@ test('Notices', ({ openApp, demo }) =>
   }));
 
 test('Notices when there are none', async ({ openApp, server }) => {
-  const page = await openApp(await createResident(await createUnit(await createCommunity(server))));
+  const page = await openApp((await createHousehold(server)).resident);
   await openNotices(page);
   await captureWithText(page, 'You have no notices.', 'Notices', 'empty');
 });
@@ -57,36 +57,62 @@ test('Notice', async ({ openApp, server }) =>
     expectedText: 'What was observed',
   }));
 
-test('Notice after acknowledging', async ({ openApp, server }) => {
+test('acknowledging a notice, and NoticeResponse', async ({ openApp, server }) => {
   const page = await openApp(await createRecipient(server));
   await openNotice(page);
   await tapButton(page, 'Acknowledge');
   await captureWithText(page, 'Acknowledged on', 'Notice', 'success');
-});
-
-test('NoticeResponse', async ({ openApp, server }) => {
-  const page = await openApp(await createRecipient(server));
-  await openNotice(page);
+  await getText(page, 'you received this').waitFor({ state: 'hidden' });
   await tapButton(page, 'Respond');
   await captureWithText(page, 'Your response', 'NoticeResponse');
   await tapButton(page, 'Send response');
   await captureWithText(page, 'Write your response.', 'NoticeResponse', 'invalid');
   await tapButton(page, 'I need more time.');
   await captureSubmitStates(page, 'NoticeResponse', endpoints.createNoticeResponse, 'Send response');
+  await captureRevokedAccess(page, 'NoticeResponse', endpoints.getNotice);
+});
+
+test('RecordMailing', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openFromTab(page, 'Violations', /Lawn care/, 'Mail notice');
+  await captureWithText(page, 'Print the PDF', 'Notice', 'needs-mailing');
+  await tapButton(page, 'Record a mailing');
+  await captureWithText(page, 'How was it sent?', 'RecordMailing');
+  await fillFields(page, { 'Tracking number': '9'.repeat(LIMITS.titleLength + 1) });
+  await tapButton(page, 'Save mailing');
+  await captureWithText(page, 'Use at most', 'RecordMailing', 'invalid');
+  await fillFields(page, { 'Tracking number': TRACKING_NUMBER });
+  await captureSubmitStates(page, 'RecordMailing', endpoints.recordNoticeMailing, 'Save mailing');
+  await captureRevokedAccess(page, 'RecordMailing', endpoints.getNotice);
+});
+
+test('a mailing with extreme content', async ({ openApp, server }) => {
+  const { community, unit } = await createExtremeCommunity(server);
+  await createOverdueNotice(unit, LONG_RULE);
+  const page = await openApp(community.board);
+  await openFromTab(page, 'Violations', /Unapproved/, /^Notice 1/, 'Record a mailing');
+  await chooseOption(page, 'Certified mail');
+  await fillFields(page, { 'Tracking number': TRACKING_NUMBER });
+  await captureExtremeContent(page, 'RecordMailing');
+  await tapButton(page, 'Save mailing');
+  await captureWithText(page, TRACKING_NUMBER, 'RecordMailing', 'success');
 });
 
 test('a notice with extreme content', async ({ openApp, server }) => {
   const { unit, resident } = await createExtremeCommunity(server);
-  const category = 'Unapproved exterior modification visible from the street';
-  await createNotice(unit, { category, photos: Array(10).fill(await renderDemoPhoto('fence')) });
-  const page = await openApp(resident, NARROW_PHONE);
+  const photos = Array(LIMITS.violationPhotoCount).fill(await renderDemoPhoto('fence'));
+  await createNotice(unit, { ...LONG_RULE, photos });
+  const page = await openApp(resident);
   await openNotices(page);
-  await captureWithText(page, category, 'Notices', 'extreme');
-  await tapButton(page, /Unapproved/);
-  await captureWithText(page, 'Open PDF', 'Notice', 'extreme');
+  await page.getByRole('button', { name: /^Unapproved/ }).waitFor();
+  await captureExtremeContent(page, 'Notices');
+  await tapButton(page, /^Unapproved/);
+  await getText(page, 'Open PDF').waitFor();
+  await captureExtremeContent(page, 'Notice');
   await tapButton(page, 'Respond');
-  await tapButton(page, 'I need more time.');
-  await captureScreen(page, 'NoticeResponse', 'extreme');
+  await fillFields(page, { 'Your response': 'The previous board approved this fence in writing in 2019.' });
+  await tapButton(page, 'I request a hearing.');
+  await captureExtremeContent(page, 'NoticeResponse');
   await tapButton(page, 'Send response');
-  await captureWithText(page, 'Your response was sent', 'NoticeResponse', 'success');
+  await captureWithText(page, /^Responses/, 'NoticeResponse', 'success');
 });

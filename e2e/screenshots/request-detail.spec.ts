@@ -1,19 +1,22 @@
 import { endpoints } from '@hoa/contract';
-import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
-import { expect, fillFields, getText, openFromTab, openTab, tapButton } from '../support';
+import { chooseOption, expect, fillFields, getText, openFromTab, openTab, tapButton } from '../support';
+import { choosePhotos } from '../support/photos';
 import { leaveRequest, openRequest } from '../support/requests';
 import {
+  captureExtremeContent,
   captureQueryStates,
   captureScreen,
   captureSubmitStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
+  LONG_ADDRESS,
   LONG_NAME,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
 const LONG_TITLE = 'Water is coming through the ceiling of the underground garage';
+const LONG_TEXT = 'The last repair cost $123,456.78, and it is worse after every rain.';
 
 async function waitForImages(page, imageCount) {
   await page.waitForFunction(
@@ -57,9 +60,14 @@ test('Request for the board, and AssignRequest', async ({ openApp, demo }) => {
   await openRequest(page, 'Pool gate will not latch');
   await waitForImages(page, 1);
   await captureScreen(page, 'Request', 'board');
+  await captureSubmitting(page, 'Request', endpoints.changeRequestStatus, 'Start work');
   await tapButton(page, /Assign a contractor/);
   await captureWithText(page, 'Used before', 'AssignRequest');
-  await tapButton(page, 'Capital Door and Gate');
+  await fillFields(page, { 'Who will do the work?': LONG_NAME.repeat(4) });
+  await tapButton(page, 'Save');
+  await captureWithText(page, 'Use at most', 'AssignRequest', 'invalid');
+  await fillFields(page, { 'Who will do the work?': 'Cap' });
+  await chooseOption(page, 'Capital Door and Gate');
   await captureSubmitStates(page, 'AssignRequest', endpoints.assignRequest, 'Save');
 });
 
@@ -73,36 +81,42 @@ test('CloseDuplicate', async ({ openApp, demo }) => {
   await captureScreen(page, 'CloseDuplicate');
   await tapButton(page, 'Close as a duplicate');
   await captureWithText(page, 'Say which request', 'CloseDuplicate', 'invalid');
-  await fillFields(page, { Reason: 'A neighbor reported this too.' });
+  await chooseOption(page, /^Broken fence boards/);
   await captureSubmitStates(page, 'CloseDuplicate', endpoints.changeRequestStatus, 'Close as a duplicate');
 });
 
-test('request screens with extreme content', async ({ openApp, server }) => {
-  const { community, resident } = await createExtremeCommunity(server);
-  const { id: requestId } = await resident.call(endpoints.createRequest, {
-    title: LONG_TITLE,
-    category: 'common_area',
+test('a request with extreme content, from its form to its closing', async ({ openApp, server }) => {
+  const page = await openApp((await createExtremeCommunity(server)).community.board);
+  await openFromTab(page, 'Requests', 'New request');
+  await fillFields(page, {
+    'What needs fixing?': LONG_TITLE,
+    'Where is it?': LONG_ADDRESS,
+    Details: LONG_TEXT,
   });
-  for (const sceneName of ['bins', 'lawn', 'trailer', 'branch', 'fence']) {
-    await resident.call(endpoints.uploadRequestPhoto, { requestId, file: await renderDemoPhoto(sceneName) });
-  }
-  await resident.call(endpoints.createRequestComment, {
-    requestId,
-    text: `https://example.com/${'x'.repeat(60)}`,
-  });
-  await community.board.call(endpoints.assignRequest, { requestId, assignee: LONG_NAME });
-  const page = await openApp(community.board, NARROW_PHONE);
-  await openRequest(page, LONG_TITLE);
-  await waitForImages(page, 5);
-  await captureScreen(page, 'Request', 'extreme');
-  await fillFields(page, { 'Add a comment': 'A plumber is on the way.' });
-  await tapButton(page, 'Send comment');
-  await expect(getText(page, 'A plumber is on the way.')).toBeInViewport({ ratio: 1 });
-  await captureScreen(page, 'Request', 'extreme-comments');
+  await chooseOption(page, 'Common area');
+  await chooseOption(page, 'A unit');
+  await tapButton(page, /^1428/);
+  await choosePhotos(page, ['puddle', 'sink', 'sprinkler']);
+  await captureExtremeContent(page, 'NewRequest');
+  await tapButton(page, 'Send request');
+  await captureWithText(page, 'Your request was sent.', 'NewRequest', 'success');
+  await tapButton(page, /Assign a contractor/);
+  await fillFields(page, { 'Who will do the work?': LONG_NAME });
+  await captureExtremeContent(page, 'AssignRequest');
+  await tapButton(page, 'Save');
+  await captureWithText(page, /María assigned/, 'AssignRequest', 'success');
   await tapButton(page, 'Start work');
   await captureWithText(page, 'Marked as in progress.', 'Request', 'success');
+  await fillFields(page, { 'Add a comment': `The quote: https://example.com/${'x'.repeat(40)}` });
+  await tapButton(page, 'Send comment');
+  await expect(getText(page, 'The quote')).toBeInViewport();
+  await captureExtremeContent(page, 'Request');
   await leaveRequest(page);
-  await captureScreen(page, 'RequestsTab', 'extreme');
-  await tapButton(page, 'New request');
-  await captureScreen(page, 'NewRequest', 'extreme');
+  await captureExtremeContent(page, 'RequestsTab');
+  await openFromTab(page, 'Requests', /^Water is/, 'Request options', 'Close as a duplicate');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await fillFields(page, { Reason: LONG_TEXT });
+  await captureExtremeContent(page, 'CloseDuplicate');
+  await tapButton(page, 'Close as a duplicate');
+  await captureWithText(page, /^Closed as a duplicate$/, 'CloseDuplicate', 'success');
 });

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, REQUEST_CATEGORIES } from '@hoa/contract';
 import {
   chooseOption,
   createCommunity,
@@ -8,6 +8,7 @@ import {
   fillFields,
   getText,
   openTab,
+  START_TIME,
   tapButton,
 } from '../support';
 import { choosePhotos } from '../support/photos';
@@ -19,6 +20,7 @@ import {
   interceptEndpoint,
   test,
 } from '../support/screenshots';
+import { scrollThroughPages } from '../support/scrolling';
 
 async function openRequestsTab(openApp, account) {
   const page = await openApp(account);
@@ -44,7 +46,26 @@ test('RequestsTab', ({ openApp, demo }) =>
 test('RequestsTab with a search that matches nothing', async ({ openApp, demo }) => {
   const page = await openRequestsTab(openApp, demo.owners['4B']);
   await fillFields(page, { 'Search requests': 'elevator' });
-  await captureWithText(page, 'Nothing matches', 'RequestsTab', 'no-matches');
+  await captureWithText(page, 'Nothing matches', 'RequestsTab', 'no-match');
+});
+
+test('RequestsTab with 1,000 requests', async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  const rows = Array.from({ length: 1000 }, (_, index) => ({
+    communityId: unit.community.id,
+    ownershipId: unit.ownershipId,
+    title: `Repair ${index + 1}`,
+    category: REQUEST_CATEGORIES[index % REQUEST_CATEGORIES.length],
+    location: '',
+    description: '',
+    status: index % 3 === 0 ? 'in_progress' : 'submitted',
+    createdAt: START_TIME,
+    updatedAt: START_TIME,
+  }));
+  await server.context.database.insertInto('requests').values(rows).execute();
+  const page = await openRequestsTab(openApp, unit.community.board);
+  await scrollThroughPages(page);
+  await captureScreen(page, 'RequestsTab', 'long-list');
 });
 
 test('a request queued offline', async ({ openApp, demo }) => {
@@ -52,7 +73,7 @@ test('a request queued offline', async ({ openApp, demo }) => {
   await page.context().setOffline(true);
   await fillRequestForm(page, 'Hallway light is out');
   await choosePhotos(page, ['hallway-light']);
-  await captureScreen(page, 'NewRequest', 'with-photo');
+  await captureScreen(page, 'NewRequest', 'offline');
   await tapButton(page, 'Send request');
   await captureWithText(page, 'Saved on this phone', 'Request', 'queued');
   await leaveRequest(page);
@@ -91,12 +112,9 @@ test('NewRequest', async ({ openApp, demo }) => {
   await captureScreen(page, 'NewRequest');
   await tapButton(page, 'Send request');
   await captureWithText(page, 'Say what needs fixing.', 'NewRequest', 'invalid');
-});
-
-test('NewRequest with the camera denied', async ({ openApp, demo }) => {
-  const page = await openRequestsTab(openApp, demo.owners['4B']);
   await page.evaluate(() => localStorage.setItem('deniedPhotoSource', 'camera'));
-  await fillRequestForm(page, 'Hallway light is out');
+  await fillFields(page, { 'What needs fixing?': 'Hallway light is out' });
+  await chooseOption(page, 'Common area');
   await tapButton(page, 'Take photo');
   await captureWithText(page, 'Camera access is off.', 'NewRequest', 'camera-denied');
 });

@@ -9,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useMembership } from '../session/contexts';
-import { Badge, IconTile, Row } from '../ui';
+import { BadgeRow } from './BadgeRow';
 import { getNoticeBadge } from './violation-appearance';
 
 interface NoticeRowProps {
@@ -21,7 +21,6 @@ interface NoticeRowProps {
 export function NoticeRow({ notice, title }: NoticeRowProps): ReactNode {
   const navigation = useNavigation();
   const { role, units, today } = useMembership();
-  const badge = getNoticeBadge(notice);
   const details = [
     (role === 'board' || units.length > 1) && formatUnitName(notice.unitLabel),
     title !== undefined && notice.category,
@@ -30,11 +29,11 @@ export function NoticeRow({ notice, title }: NoticeRowProps): ReactNode {
       : `Issued ${formatRecentDate(notice.issuedOn, today)}`,
   ];
   return (
-    <Row
+    <BadgeRow
+      icon={Mail}
       title={title ?? notice.category}
       subtitle={joinDetails(details)}
-      leading={<IconTile icon={Mail} tone={badge?.tone} />}
-      trailing={badge && <Badge {...badge} />}
+      badge={getNoticeBadge(notice)}
       onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
     />
   );

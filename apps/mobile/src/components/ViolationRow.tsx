@@ -1,10 +1,9 @@
 import {
-  countDaysBetween,
-  formatCount,
   formatRecentDate,
   formatUnitName,
   isPastCureDate,
   isViolationOpen,
+  joinDetails,
   type CalendarDate,
   type ViolationSummary,
 } from '@hoa/contract';
@@ -12,28 +11,27 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useMembership } from '../session/contexts';
-import { Badge, IconTile, Row } from '../ui';
-import { getViolationBadge } from './violation-appearance';
+import { BadgeRow } from './BadgeRow';
+import { describeTimeToCure, getViolationBadge } from './violation-appearance';
 
 function describeDate({ status, observedOn, cureBy }: ViolationSummary, today: CalendarDate): string {
   if (status === 'draft' || !isViolationOpen(status) || cureBy === null) {
     return `Seen ${formatRecentDate(observedOn, today)}`;
   }
   return isPastCureDate(cureBy, today)
-    ? `${formatCount(countDaysBetween(cureBy, today), 'day')} late`
+    ? describeTimeToCure(cureBy, today)
     : `Fix by ${formatRecentDate(cureBy, today)}`;
 }
 
 export function ViolationRow({ violation }: { violation: ViolationSummary }): ReactNode {
   const navigation = useNavigation();
   const { today } = useMembership();
-  const badge = getViolationBadge(violation, today);
   return (
-    <Row
+    <BadgeRow
+      icon={Flag}
       title={violation.category}
-      subtitle={`${formatUnitName(violation.unitLabel)} · ${describeDate(violation, today)}`}
-      leading={<IconTile icon={Flag} tone={badge.tone} />}
-      trailing={<Badge {...badge} />}
+      subtitle={joinDetails([formatUnitName(violation.unitLabel), describeDate(violation, today)])}
+      badge={getViolationBadge(violation, today)}
       // From another violation, `navigate` would replace that screen's record instead of adding a screen.
       onPress={() => navigation.dispatch(StackActions.push('Violation', { violationId: violation.id }))}
     />

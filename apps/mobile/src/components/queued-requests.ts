@@ -41,11 +41,6 @@ export function useQueuedRequests(listedRequests: RequestSummary[]): RequestDeta
     .reverse();
 }
 
-/** Returns the unsent photos and comments of a request, and the request itself while it is queued. */
-export function useUnsentItems(requestId: string): OutboxItem[] {
-  return useOutboxItems().filter((item) => item.requestId === requestId);
-}
-
 export function getQueuedBadge(item: OutboxItem): BadgeProps {
   return isRejected(item)
     ? { label: 'Not sent', tone: 'danger', icon: CircleAlert }

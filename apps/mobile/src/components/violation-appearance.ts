@@ -1,4 +1,6 @@
 import {
+  countDaysBetween,
+  formatCount,
   isPastCureDate,
   type CalendarDate,
   type NoticeSummary,
@@ -39,4 +41,12 @@ export function getNoticeBadge(notice: NoticeSummary & { isUnread?: boolean }): 
     return STATUS_BADGES[notice.violationStatus];
   }
   return notice.acknowledgedAt === null ? undefined : { label: 'Acknowledged', tone: 'info' };
+}
+
+export function describeTimeToCure(cureBy: CalendarDate, today: CalendarDate): string {
+  const dayCount = countDaysBetween(today, cureBy);
+  if (dayCount < 0) {
+    return `${formatCount(-dayCount, 'day')} late`;
+  }
+  return dayCount === 0 ? 'Last day' : `${formatCount(dayCount, 'day')} left`;
 }

@@ -1,5 +1,5 @@
 import type { Services } from '../interfaces/services';
-import { outboxItemSchema, type OutboxItem } from './items';
+import { isPhotoItem, outboxItemSchema, type OutboxItem } from './items';
 import { mergeById } from './merge-by-id';
 import { createStoredList } from './stored-list';
 
@@ -31,9 +31,7 @@ export function createOutboxStore({ keyValueStorage, outboxFiles }: Services, us
     removeItems(shouldRemove) {
       const removedItems = items.getValue().filter(shouldRemove);
       items.setValue(items.getValue().filter((item) => !shouldRemove(item)));
-      removedItems
-        .filter((item) => item.type === 'photo')
-        .forEach((item) => outboxFiles.deleteFile(item.fileName));
+      removedItems.filter(isPhotoItem).forEach((item) => outboxFiles.deleteFile(item.fileName));
     },
   };
 }

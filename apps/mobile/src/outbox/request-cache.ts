@@ -45,19 +45,36 @@ export async function cacheRequest(
   );
 }
 
-export async function cacheAttachments(
+async function updateResource(
+  dispatch: Dispatch,
+  path: string,
+  updateData: (data: unknown) => void,
+): Promise<void> {
+  await dispatch(cache.util.getRunningQueryThunk('getResource', path));
+  dispatch(cache.util.updateQueryData('getResource', path, updateData));
+}
+
+export function cacheAttachments(
   dispatch: Dispatch,
   key: RequestKey,
   { photos = [], comments = [] }: { photos?: StoredPhoto[]; comments?: RequestComment[] },
 ): Promise<void> {
-  const { path } = buildHttpRequest(endpoints.getRequest, key);
-  await dispatch(cache.util.getRunningQueryThunk('getResource', path));
-  dispatch(
-    cache.util.updateQueryData('getResource', path, (request) => {
-      if (v.is(endpoints.getRequest.response, request)) {
-        request.photos = mergeById(request.photos, photos);
-        request.comments = mergeById(request.comments, comments);
-      }
-    }),
-  );
+  return updateResource(dispatch, buildHttpRequest(endpoints.getRequest, key).path, (request) => {
+    if (v.is(endpoints.getRequest.response, request)) {
+      request.photos = mergeById(request.photos, photos);
+      request.comments = mergeById(request.comments, comments);
+    }
+  });
+}
+
+export function cacheViolationPhoto(
+  dispatch: Dispatch,
+  key: { communityId: string; violationId: string },
+  photo: StoredPhoto,
+): Promise<void> {
+  return updateResource(dispatch, buildHttpRequest(endpoints.getViolation, key).path, (violation) => {
+    if (v.is(endpoints.getViolation.response, violation)) {
+      violation.photos = mergeById(violation.photos, [photo]);
+    }
+  });
 }

@@ -1,6 +1,6 @@
 import { createContext, useSyncExternalStore } from 'react';
 import { useRequiredContext } from '../ui';
-import type { OutboxItem } from './items';
+import { getParentRecord, type OutboxItem } from './items';
 import type { OutboxSender, SenderState } from './outbox-sender';
 import type { OutboxStore } from './outbox-store';
 
@@ -29,6 +29,11 @@ export function useOutboxItems(): OutboxItem[] {
   return useSyncExternalStore(store.subscribe, store.getItems);
 }
 
+/** Returns the unsent items of a request or violation, including a request itself while it is queued. */
+export function useUnsentItems(recordId: string | undefined): OutboxItem[] {
+  return useOutboxItems().filter((item) => getParentRecord(item).id === recordId);
+}
+
 export function useSenderState(): SenderState {
   const { sender } = useOutbox();
   return useSyncExternalStore(sender.subscribe, sender.getState);
@@ -45,7 +50,8 @@ export function useOutboxActions(): OutboxActions {
       store.setRejection(itemId, undefined);
       sender.flushQueue();
     },
-    discardItem: (itemId) => store.removeItems((item) => item.id === itemId || item.requestId === itemId),
+    discardItem: (itemId) =>
+      store.removeItems((item) => item.id === itemId || getParentRecord(item).id === itemId),
     discardAllItems: () => store.removeItems(() => true),
   };
 }

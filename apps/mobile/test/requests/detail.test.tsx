@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   chooseMenuAction,
+  chooseOption,
   fillField,
   flushPendingWork,
   launchApp,
@@ -79,7 +80,7 @@ test('disables a status change offline and says why', async () => {
   await setOnline(await openRequest('board'), false);
 
   expect(screen.getByRole('button', { name: 'Start work' })).toBeDisabled();
-  expect(screen.getByText('Connect to change the status.')).toBeVisible();
+  expect(screen.getByText('Connect to the internet to change the status.')).toBeVisible();
 });
 
 test.each([
@@ -104,11 +105,21 @@ test('closes a duplicate with its reason', async () => {
   expect(requests).toMatchObject([{ status: 'closed', reason: 'Reported on Monday' }]);
 });
 
+test('writes the reason for a duplicate from the chosen request', async () => {
+  const { requests } = await openRequest('board');
+  requests.push(buildRequest({ id: 'original', title: 'Wet sidewalk' }));
+  await chooseMenuAction('Request options', 'Close as a duplicate');
+
+  await chooseOption(/Wet sidewalk/);
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Already reported as “Wet sidewalk”.');
+});
+
 test('assigns a suggested contractor', async () => {
   const { server, requests } = await openRequest('board');
   server.setResponse(endpoints.listRequestAssignees, { names: ['Hartley Plumbing', 'Oakline Fence'] });
   await pressButton(/Assign a contractor/);
-  await pressButton('Oakline Fence');
+  await chooseOption('Oakline Fence');
 
   await pressButtonAndFlush('Save');
 
@@ -152,9 +163,8 @@ test('opens the viewer at the tapped photo', async () => {
 test('shows the progress of a photo upload', async () => {
   const { server } = await openRequest('resident');
   server.setNoResponse(endpoints.uploadRequestPhoto);
-  await chooseMenuAction('Request options', 'Add photos');
 
-  await pressButton('Take photo');
+  await chooseMenuAction('Request options', 'Take photo');
 
   expect(await screen.findByRole('progressbar', { name: 'Sending photo 1' })).toHaveAccessibilityValue({
     now: 50,
@@ -164,11 +174,20 @@ test('shows the progress of a photo upload', async () => {
 test('sends a failed photo again on Retry', async () => {
   const device = await openRequest('resident');
   device.server.setError(endpoints.uploadRequestPhoto, 422);
-  await chooseMenuAction('Request options', 'Add photos');
-  await pressButtonAndFlush('Take photo');
+  await chooseMenuAction('Request options', 'Take photo');
   serveRequests(device);
 
   await pressButtonAndFlush('Retry photo 1');
 
   expect(device.requests[0].photos).toHaveLength(1);
+});
+
+test('links to Settings when the camera is denied', async () => {
+  const { services } = await openRequest('resident');
+  services.photoPicker.pickPhotos.mockResolvedValue({ status: 'denied' });
+  await chooseMenuAction('Request options', 'Take photo');
+
+  await pressButton('Open Settings');
+
+  expect(services.links.openSettings).toHaveBeenCalled();
 });

@@ -5,8 +5,11 @@ import {
   buildUnit,
   buildUnitPage,
   chooseOption,
+  createDeferred,
   fillField,
+  flushPendingWork,
   launchApp,
+  openScreen,
   pressButton,
   pressButtonAndFlush,
   selectTab,
@@ -57,6 +60,18 @@ describe('the list', () => {
     await fillField('Search requests', 'elevator');
 
     expect(await screen.findByText('Nothing matches “elevator”.')).toBeVisible();
+  });
+
+  test('clears an earlier search when it is opened with the same filter again', async () => {
+    await launchWithRequests({ requests: [buildRequest()] });
+    await openScreen('Tabs', { screen: 'RequestsTab', params: { filter: 'open' } });
+    await fillField('Search requests', 'elevator');
+    await flushPendingWork();
+
+    await openScreen('Tabs', { screen: 'RequestsTab', params: { filter: 'open' } });
+
+    expect(await screen.findByRole('tab', { name: 'Open 1' })).toBeSelected();
+    expect(screen.getByLabelText('Search requests')).toHaveDisplayValue('');
   });
 
   test.each([
@@ -129,6 +144,16 @@ describe('the form', () => {
 
       expect(requests).toHaveLength(1);
     });
+  });
+
+  test('cannot be sent while a picked photo is being compressed', async () => {
+    const { services } = await launchWithRequests();
+    services.photoPicker.pickPhotos.mockReturnValue(createDeferred().promise);
+    await fillRequestForm();
+
+    await pressButton('Choose from library');
+
+    expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
 
   test('offers no sixth photo', async () => {

@@ -4,11 +4,15 @@ import {
   buildPage,
   buildUnit,
   buildUnitPage,
+  createDeferred,
   createDevice,
   fillField,
+  flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
   pressButtonAndFlush,
+  restartApp,
   UNIT_ID,
 } from '../support';
 import { buildViolation, PHOTO, RULE_FIELDS } from './builders';
@@ -31,10 +35,14 @@ async function openBoardScreen(routeName, params) {
   return device;
 }
 
-test('logs a violation from a saved rule, with a cure date 30 days out', async () => {
-  const { server } = await openBoardScreen('ViolationEditor');
+async function fillViolationForm() {
   await pressButton(/Dana Reyes/);
   await pressButton('Trash bins');
+}
+
+test('logs a violation from a saved rule, with a cure date 30 days out', async () => {
+  const { server } = await openBoardScreen('ViolationEditor');
+  await fillViolationForm();
 
   await pressButtonAndFlush('Save and review');
 
@@ -43,22 +51,37 @@ test('logs a violation from a saved rule, with a cure date 30 days out', async (
   ]);
 });
 
-test('uploads a photo from the editor to the saved violation', async () => {
-  const { server } = await openBoardScreen('ViolationEditor');
-  await pressButton(/Dana Reyes/);
-  await fillField('Category', 'Parking');
-  await pressButton('Take photo');
-
+test('sends a photo at the next launch when the app ends during its upload', async () => {
+  const device = await openBoardScreen('ViolationEditor');
+  const uploadPhoto = jest.fn(() => PHOTO).mockReturnValueOnce(createDeferred().promise);
+  device.server.setResponse(endpoints.uploadViolationPhoto, uploadPhoto);
+  await fillViolationForm();
+  await pressButtonAndFlush('Take photo');
   await pressButtonAndFlush('Save and review');
 
-  const [{ id: violationId }] = server.getRequests(endpoints.createViolation);
-  expect(server.getRequests(endpoints.uploadViolationPhoto)).toMatchObject([{ violationId }]);
+  await restartApp(device);
+
+  const [firstUpload, secondUpload] = device.server.getRequests(endpoints.uploadViolationPhoto);
+  expect(secondUpload).toMatchObject({ id: firstUpload.id, violationId: 'violation-1' });
+});
+
+test('stays on the tabs when the response arrives after Cancel', async () => {
+  const { server } = await openBoardScreen('ViolationEditor');
+  const response = createDeferred();
+  server.setResponse(endpoints.createViolation, () => response.promise);
+  await fillViolationForm();
+  await pressButtonAndFlush('Save and review');
+  await pressButtonAndFlush('Cancel');
+
+  response.resolve(buildViolation());
+
+  await flushPendingWork();
+  expect(getCurrentRoute().name).toBe('TodayTab');
 });
 
 test('saves an edit made after the response to the first attempt was lost', async () => {
   const { server } = await openBoardScreen('ViolationEditor');
-  await pressButton(/Dana Reyes/);
-  await pressButton('Trash bins');
+  await fillViolationForm();
   server.setNetworkError(endpoints.createViolation);
   await pressButtonAndFlush('Save and review');
   server.setResponse(endpoints.createViolation, buildViolation());
@@ -107,4 +130,27 @@ test('deletes a saved rule', async () => {
   await pressButtonAndFlush('Delete rule');
 
   expect(server.getRequests(endpoints.deleteSavedRule)).toMatchObject([{ ruleId: RULE.id }]);
+});
+
+test('asks only once before it deletes a saved rule with unsaved edits', async () => {
+  const { services } = await openBoardScreen('SavedRuleEditor', { rule: RULE });
+  await fillField('Category', 'Parking');
+
+  await pressButtonAndFlush('Delete rule');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
+test('saves an edit to a new rule made after the response to the first attempt was lost', async () => {
+  const { server } = await openBoardScreen('SavedRuleEditor');
+  server.setNetworkError(endpoints.createSavedRule);
+  await fillField('Category', 'Trash bins');
+  await pressButtonAndFlush('Save rule');
+  server.setResponse(endpoints.createSavedRule, RULE);
+  server.setResponse(endpoints.updateSavedRule, RULE);
+  await fillField('Category', 'Parking');
+
+  await pressButtonAndFlush('Save rule');
+
+  expect(server.getRequests(endpoints.updateSavedRule)).toMatchObject([{ category: 'Parking' }]);
 });

@@ -36,6 +36,16 @@ test('reports an opened notice as read, once', async () => {
   expect(server.getRequests(endpoints.markNoticeRead)).toHaveLength(1);
 });
 
+test.each([
+  ['2027-03-11', '1 day left'],
+  ['2027-03-10', 'Last day'],
+  ['2027-03-08', '2 days late'],
+])('describes the cure date %s as "%s" on March 10', async (cureBy, expectedText) => {
+  await openNotice({ cureBy });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
 test('shows the date of an acknowledgment', async () => {
   const { server } = await openNotice();
   const acknowledgedNotice = buildNotice({ acknowledgedAt: '2027-03-10T15:00:00.000Z' });

@@ -1,16 +1,13 @@
-import { formatDate, type NoticePreview } from '@hoa/contract';
+import type { NoticePreview } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { Card, createThemedStyles, DetailRow, RowGroup, sizes, spacing, Text, VStack } from '../../ui';
+import { Card, createThemedStyles, Section, sizes, spacing, Text, VStack } from '../../ui';
 import { PhotoGrid } from '../photos/PhotoGrid';
 
 /** The photos and wording of a notice, as its PDF has them. */
 export function NoticeLetter({ notice }: { notice: NoticePreview }): ReactNode {
   const styles = useStyles();
   return (
-    <>
-      <RowGroup>
-        <DetailRow label="Fix by" value={formatDate(notice.cureBy, 'long')} />
-      </RowGroup>
+    <Section title="The letter">
       <PhotoGrid photos={notice.photos} />
       <Card style={styles.letter}>
         {notice.sections.map(({ heading, text, quote }) => (
@@ -29,7 +26,7 @@ export function NoticeLetter({ notice }: { notice: NoticePreview }): ReactNode {
           </VStack>
         ))}
       </Card>
-    </>
+    </Section>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HStack, spacing } from '../../ui';
+import { HStack, spacing, useIsLargeText } from '../../ui';
 import type { Photo } from './photo';
 import { PhotoTile } from './PhotoTile';
 import { PhotoViewer } from './PhotoViewer';
@@ -14,7 +14,6 @@ const TILES_BY_COLUMN_COUNT = {
 export interface PhotoGridProps {
   photos: Photo[];
   onRemove?: (photo: Photo) => void;
-  onRetry?: (photo: Photo) => void;
 }
 
 /** Fills every row where `photoCount` allows it. */
@@ -26,13 +25,17 @@ function getColumnCount(photoCount: number): 1 | 2 | 3 {
 }
 
 /** Thumbnails that open a full-screen viewer. It renders nothing without photos. */
-export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactNode {
+export function PhotoGrid({ photos, onRemove }: PhotoGridProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number>();
+  const isLargeText = useIsLargeText();
   if (photos.length === 0) {
     return null;
   }
   // An editable grid keeps its tiles in place while photos are added and removed.
-  const { width, aspectRatio, size } = TILES_BY_COLUMN_COUNT[onRemove ? 3 : getColumnCount(photos.length)];
+  const columnCount = onRemove ? 3 : getColumnCount(photos.length);
+  // With large text, the badge of an unsent photo is wider than a third of the screen.
+  const { width, aspectRatio, size } =
+    TILES_BY_COLUMN_COUNT[isLargeText && columnCount === 3 ? 2 : columnCount];
   return (
     <HStack canWrap style={styles.grid}>
       {photos.map((photo, index) => (
@@ -44,7 +47,6 @@ export function PhotoGrid({ photos, onRemove, onRetry }: PhotoGridProps): ReactN
             size={size}
             onOpen={() => setOpenIndex(index)}
             onRemove={onRemove}
-            onRetry={onRetry}
           />
         </View>
       ))}

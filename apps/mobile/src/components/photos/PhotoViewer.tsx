@@ -62,7 +62,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       animationType="fade"
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={onClose}>
         <StatusBar style="light" />
         <FlatList
           ref={pager}
@@ -76,9 +76,11 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
           windowSize={MOUNTED_PAGE_COUNT}
           getItemLayout={(_, index) => ({ index, length: width, offset: width * index })}
           onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
-          renderItem={({ item: photo }) => (
+          renderItem={({ item: photo, index }) => (
             <ZoomableView isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-              <PhotoImage photo={photo} size="full" contentFit="contain" />
+              <View accessible role="img" aria-label={`Photo ${index + 1}`} style={StyleSheet.absoluteFill}>
+                <PhotoImage photo={photo} size="full" contentFit="contain" />
+              </View>
             </ZoomableView>
           )}
         />

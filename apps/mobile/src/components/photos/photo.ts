@@ -1,4 +1,5 @@
 import type { StoredPhoto } from '@hoa/contract';
+import * as v from 'valibot';
 
 export type PhotoUpload =
   { status: 'queued' } | { status: 'uploading'; fraction: number } | { status: 'failed' };
@@ -10,8 +11,16 @@ export interface LocalPhoto {
   upload?: PhotoUpload;
 }
 
+/** The picked photos of a form. */
+export const localPhotosSchema = v.array(v.object({ id: v.string(), uri: v.string() }));
+
 export type Photo = StoredPhoto | LocalPhoto;
 
 export function isStoredPhoto(photo: Photo): photo is StoredPhoto {
   return 'url' in photo;
+}
+
+/** Returns undefined unless `photo` is in the outbox. */
+export function getPhotoUpload(photo: Photo): PhotoUpload | undefined {
+  return isStoredPhoto(photo) ? undefined : photo.upload;
 }

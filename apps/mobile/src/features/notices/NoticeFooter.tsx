@@ -2,13 +2,16 @@ import { endpoints, formatInstant, type Notice } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { OfflineNote } from '../../components/OfflineNote';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Button, ButtonRow, Footnote } from '../../ui';
 
 function RecipientActions({ notice }: { notice: Notice }): ReactNode {
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { timeZone } = useMembership();
   const { showSuccess } = useFeedback();
   const { id: noticeId, acknowledgedAt } = notice;
@@ -19,20 +22,25 @@ function RecipientActions({ notice }: { notice: Notice }): ReactNode {
   });
   return (
     <>
-      <Footnote align="center">
-        {acknowledgedAt === null
-          ? 'Acknowledging means you got it, not that you agree.'
-          : `Acknowledged on ${formatInstant(acknowledgedAt, timeZone, 'medium')}.`}
-      </Footnote>
+      <OfflineNote>Connect to the internet to answer the board.</OfflineNote>
+      {isOnline && (
+        <Footnote align="center">
+          {acknowledgedAt === null
+            ? 'Acknowledging means you got it, not that you agree.'
+            : `Acknowledged on ${formatInstant(acknowledgedAt, timeZone, 'medium')}.`}
+        </Footnote>
+      )}
       <ButtonRow>
         <Button
           label="Respond"
           variant="secondary"
+          isDisabled={!isOnline}
           onPress={() => navigation.navigate('NoticeResponse', { noticeId })}
         />
         {acknowledgedAt === null && (
           <Button
             label="Acknowledge"
+            isDisabled={!isOnline}
             isLoading={acknowledgeAction.isRunning}
             onPress={acknowledgeAction.run}
           />

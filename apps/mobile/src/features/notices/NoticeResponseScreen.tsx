@@ -38,7 +38,7 @@ function NoticeResponseForm({ notice }: { notice: Notice }): ReactNode {
   }
 
   return (
-    <FormScreen form={form} submitLabel="Send response">
+    <FormScreen form={form} submitLabel="Send response" offlineReason="Connect to the internet to send this.">
       <NoticeTitle notice={notice} />
       <TextField
         control={form.control}

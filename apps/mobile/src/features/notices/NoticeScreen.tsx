@@ -1,9 +1,11 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, isViolationOpen, type Notice } from '@hoa/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { NoticeDeadline } from '../../components/notices/NoticeDeadline';
 import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
 import { NoticeLetter } from '../../components/notices/NoticeLetter';
 import { NoticeResponses } from '../../components/notices/NoticeResponses';
+import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOnline } from '../../services';
@@ -24,6 +26,25 @@ function useReadReceipt(noticeId: string, isUnread: boolean): void {
   }, [isOnline, isUnread, markNoticeRead, noticeId]);
 }
 
+function NoticeContent({ notice }: { notice: Notice }): ReactNode {
+  return (
+    <>
+      <NoticeTitle notice={notice} />
+      <NoticeBanner notice={notice} />
+      {isViolationOpen(notice.violationStatus) && <NoticeDeadline cureBy={notice.cureBy} />}
+      <NoticePdfButtons notice={notice} />
+      {!notice.isRecipient && (
+        <Section title="Delivery">
+          <NoticeDelivery recipients={notice.recipients} mailings={notice.mailings} />
+        </Section>
+      )}
+      <NoticeResponses responses={notice.responses} />
+      <NoticeLetter notice={notice} />
+      <Footnote>Issued by {notice.authorName} for the board.</Footnote>
+    </>
+  );
+}
+
 export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
   const { noticeId } = route.params;
   const query = useEndpointQuery(endpoints.getNotice, { noticeId });
@@ -32,23 +53,10 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
     <QueryScreen
       query={query}
       subject="this notice"
+      skeleton={<PhotoRecordSkeleton />}
       renderFooter={(notice) => <NoticeFooter notice={notice} />}
     >
-      {(notice) => (
-        <>
-          <NoticeTitle notice={notice} />
-          <NoticeBanner notice={notice} />
-          <NoticePdfButtons notice={notice} />
-          <NoticeLetter notice={notice} />
-          <Footnote>Issued by {notice.authorName} for the board.</Footnote>
-          <NoticeResponses responses={notice.responses} />
-          {!notice.isRecipient && (
-            <Section title="Delivery">
-              <NoticeDelivery recipients={notice.recipients} mailings={notice.mailings} />
-            </Section>
-          )}
-        </>
-      )}
+      {(notice) => <NoticeContent notice={notice} />}
     </QueryScreen>
   );
 }

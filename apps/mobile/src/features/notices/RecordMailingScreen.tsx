@@ -1,5 +1,8 @@
 import { endpoints, MAILING_METHOD_LABELS, MAILING_METHODS, type Notice } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { DateField } from '../../components/forms/DateField';
@@ -13,7 +16,12 @@ import { useMembership } from '../../session/contexts';
 import { ChoiceField, TextField } from '../../ui';
 import { NoticeTitle } from './NoticeTitle';
 
-const METHOD_OPTIONS = MAILING_METHODS.map((value) => ({ value, label: MAILING_METHOD_LABELS[value] }));
+const METHOD_ICONS = { first_class: Mail, certified: MailCheck, hand_delivery: Handshake };
+const METHOD_OPTIONS = MAILING_METHODS.map((value) => ({
+  value,
+  label: MAILING_METHOD_LABELS[value],
+  icon: METHOD_ICONS[value],
+}));
 
 function RecordMailingForm({ notice }: { notice: Notice }): ReactNode {
   const navigation = useNavigation();
@@ -52,9 +60,11 @@ function RecordMailingForm({ notice }: { notice: Notice }): ReactNode {
         control={control}
         name="trackingNumber"
         label="Tracking number"
+        placeholder="From the receipt"
         autoCapitalize="characters"
         autoCorrect={false}
         isOptional
+        onSubmitEditing={form.submit}
       />
     </FormScreen>
   );

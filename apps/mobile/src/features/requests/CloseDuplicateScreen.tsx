@@ -7,11 +7,12 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
+import { DuplicateSuggestions } from './DuplicateSuggestions';
 
 const schema = v.object({ reason: createRequiredTextField(LIMITS.titleLength, DUPLICATE_REASON_MESSAGE) });
 
 export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDuplicate'>): ReactNode {
-  const { requestId, title } = route.params;
+  const { requestId, title, category } = route.params;
   const { showSuccess } = useFeedback();
   const changeStatus = useEndpointMutation(endpoints.changeRequestStatus);
   const form = useSubmitForm({
@@ -28,7 +29,7 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
       form={form}
       submitLabel="Close as a duplicate"
       submitVariant="danger"
-      offlineReason="Connect to close this request."
+      offlineReason="Connect to the internet to close this request."
     >
       <TitleBlock
         title={title}
@@ -42,6 +43,7 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
         hint="Whoever reported it sees this."
         multiline
       />
+      <DuplicateSuggestions form={form} requestId={requestId} category={category} />
     </FormScreen>
   );
 }

@@ -1,9 +1,9 @@
 import { endpoints, type RequestDetail } from '@hoa/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import * as v from 'valibot';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import {
@@ -22,7 +22,8 @@ import { useRequestQueue } from './use-request-queue';
 /** Owns its text, so a keystroke does not render the rest of the screen. */
 export function CommentComposer({ request }: { request: RequestDetail }): ReactNode {
   const styles = useStyles();
-  const { generateId, haptics } = useServices();
+  const { generateId } = useServices();
+  const announceResult = useAnnounceResult();
   const { showError } = useFeedback();
   const { enqueueComment } = useRequestQueue();
   const [text, setText] = useState('');
@@ -41,8 +42,7 @@ export function CommentComposer({ request }: { request: RequestDetail }): ReactN
     }
     setText('');
     setCommentId(generateId());
-    haptics.playFeedback('success');
-    AccessibilityInfo.announceForAccessibility('Comment added.');
+    announceResult('success', 'Comment added.');
   }
 
   return (
@@ -57,7 +57,6 @@ export function CommentComposer({ request }: { request: RequestDetail }): ReactN
           aria-label="Add a comment"
           placeholder="Add a comment"
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
           value={text}
           onChangeText={setText}
           style={styles.input}

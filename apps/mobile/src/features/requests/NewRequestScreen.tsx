@@ -1,11 +1,11 @@
 import { LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contract';
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { NoUnitState } from '../../components/NoUnitState';
-import { PhotoField } from '../../components/photos/PhotoField';
+import { PhotoField, PICKING_PHOTOS_REASON } from '../../components/photos/PhotoField';
 import { REQUEST_CATEGORY_ICONS } from '../../components/request-appearance';
 import { useFeedback } from '../../components/use-feedback';
 import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
@@ -23,19 +23,6 @@ const CATEGORY_OPTIONS = REQUEST_CATEGORIES.map((value) => ({
   icon: REQUEST_CATEGORY_ICONS[value],
 }));
 
-function RequestPhotoField({ form }: { form: RequestForm }): ReactNode {
-  const { value: photos, onChange } = useController({ control: form.control, name: 'photos' }).field;
-  return (
-    <PhotoField
-      photos={photos}
-      maxCount={LIMITS.requestPhotoCount}
-      deniedHint="You can still send this without photos."
-      onAdd={(newPhotos) => onChange([...photos, ...newPhotos])}
-      onRemove={({ id }) => onChange(photos.filter((photo) => photo.id !== id))}
-    />
-  );
-}
-
 function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void }): ReactNode {
   const { networkMonitor } = useServices();
   const { role, unit } = useMembership();
@@ -43,6 +30,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   const { enqueueRequest } = useRequestQueue();
   const isNarrowScreen = useIsNarrowScreen();
   const id = useCreateId();
+  const [isPickingPhotos, setIsPickingPhotos] = useState(false);
   const unitId = role === 'resident' && unit ? unit.id : null;
   const form = useSubmitForm({
     schema: requestFormSchema,
@@ -65,7 +53,12 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   const { control } = form;
 
   return (
-    <FormScreen form={form} submitLabel="Send request">
+    <FormScreen
+      form={form}
+      submitLabel="Send request"
+      offlineReason={null}
+      disabledReason={isPickingPhotos ? PICKING_PHOTOS_REASON : undefined}
+    >
       <TextField
         control={control}
         name="title"
@@ -84,6 +77,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
         control={control}
         name="location"
         label="Where is it?"
+        placeholder="Such as by the mailboxes"
         isOptional
         onNext={() => form.setFocus('description')}
       />
@@ -95,7 +89,20 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
         multiline
         isOptional
       />
-      <RequestPhotoField form={form} />
+      <Controller
+        control={control}
+        name="photos"
+        render={({ field: { value: photos, onChange } }) => (
+          <PhotoField
+            photos={photos}
+            maxCount={LIMITS.requestPhotoCount}
+            deniedHint="You can still send this without photos."
+            onAdd={(newPhotos) => onChange([...photos, ...newPhotos])}
+            onRemove={(removedPhoto) => onChange(photos.filter((photo) => photo.id !== removedPhoto.id))}
+            onPickingChange={setIsPickingPhotos}
+          />
+        )}
+      />
     </FormScreen>
   );
 }

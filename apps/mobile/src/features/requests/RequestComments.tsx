@@ -1,25 +1,11 @@
 import type { RequestDetail } from '@hoa/contract';
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useUnsentItems } from '../../components/queued-requests';
+import type { ReactNode } from 'react';
+import { ScrollAnchor } from '../../components/ScrollAnchor';
 import { mergeById } from '../../outbox/merge-by-id';
+import { useUnsentItems } from '../../outbox/use-outbox';
 import { useAccount, useMembership } from '../../session/contexts';
-import { Footnote, Section, useScrollIntoView } from '../../ui';
+import { Footnote, Section } from '../../ui';
 import { CommentBubble } from './CommentBubble';
-
-/** Scrolls itself into view whenever `count` grows. */
-function ScrollAnchor({ count }: { count: number }): ReactNode {
-  const scrollIntoView = useScrollIntoView();
-  const anchor = useRef<ComponentRef<typeof View>>(null);
-  const previousCount = useRef(count);
-  useEffect(() => {
-    if (count > previousCount.current && anchor.current) {
-      scrollIntoView?.(anchor.current);
-    }
-    previousCount.current = count;
-  }, [count, scrollIntoView]);
-  return <View ref={anchor} collapsable={false} />;
-}
 
 export function RequestComments({ request }: { request: RequestDetail }): ReactNode {
   const { user } = useAccount();

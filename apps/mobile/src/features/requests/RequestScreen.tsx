@@ -1,21 +1,24 @@
 import { endpoints, joinDetails, REQUEST_CATEGORY_LABELS, type RequestDetail } from '@hoa/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointQuery } from '../../api/hooks';
 import type { Query } from '../../api/query-state';
-import { buildQueuedRequest, getQueuedBadge, useUnsentItems } from '../../components/queued-requests';
+import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton';
+import { buildQueuedRequest, getQueuedBadge } from '../../components/queued-requests';
+import { RejectedItems } from '../../components/RejectedItems';
 import { getRequestStatusBadge } from '../../components/request-appearance';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
+import { useUnsentItems } from '../../outbox/use-outbox';
 import { Badge, spacing, Text, TitleBlock } from '../../ui';
 import { BoardRequestRows } from './BoardRequestRows';
 import { CommentComposer } from './CommentComposer';
-import { RejectedItems } from './RejectedItems';
 import { RequestComments } from './RequestComments';
 import { RequestMenu } from './RequestMenu';
 import { RequestPhotos } from './RequestPhotos';
 import { RequestTimeline } from './RequestTimeline';
-import { StatusActions } from './StatusActions';
+import { ResolutionPrompt } from './ResolutionPrompt';
+import { StatusButton } from './StatusButton';
 
 /** Reads the request from the outbox until the server has it. */
 function useRequest(requestId: string): Query<RequestDetail> {
@@ -33,7 +36,6 @@ function useRequest(requestId: string): Query<RequestDetail> {
 }
 
 function RequestContent({ request }: { request: RequestDetail }): ReactNode {
-  const [isAddingPhotos, setIsAddingPhotos] = useState(false);
   const unsentItems = useUnsentItems(request.id);
   const queuedItem = unsentItems.find((item) => item.type === 'request');
   const badge = queuedItem ? getQueuedBadge(queuedItem) : getRequestStatusBadge(request.status);
@@ -45,17 +47,18 @@ function RequestContent({ request }: { request: RequestDetail }): ReactNode {
         subtitle={joinDetails([REQUEST_CATEGORY_LABELS[request.category], request.location])}
         badge={<Badge {...badge} />}
       />
+      {request.closesAt !== null && <ResolutionPrompt request={request} closesAt={request.closesAt} />}
       {request.description !== '' && (
         <Text selectable style={styles.description}>
           {request.description}
         </Text>
       )}
-      <RequestPhotos request={request} isAddingPhotos={isAddingPhotos} />
+      <RequestPhotos request={request} />
       <RequestTimeline request={request} queuedItem={queuedItem} />
       {queuedItem === undefined && (
         <>
-          <RequestMenu request={request} onAddPhotos={() => setIsAddingPhotos(true)} />
-          <StatusActions request={request} />
+          <RequestMenu request={request} />
+          <StatusButton request={request} />
           <BoardRequestRows request={request} />
         </>
       )}
@@ -65,14 +68,12 @@ function RequestContent({ request }: { request: RequestDetail }): ReactNode {
 }
 
 export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
-  const { requestId } = route.params;
-  const query = useRequest(requestId);
-  // A push about another request changes the params of this screen; the `key` keeps a draft comment from following.
+  const query = useRequest(route.params.requestId);
   return (
     <QueryScreen
-      key={requestId}
       query={query}
       subject="this request"
+      skeleton={<PhotoRecordSkeleton />}
       renderFooter={(request) => <CommentComposer request={request} />}
     >
       {(request) => <RequestContent request={request} />}

@@ -1,17 +1,19 @@
 import { formatUnitName, MAX_REQUEST_FILTER_COUNT, REQUEST_FILTERS, type RequestFilter } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
+import { RejectedItems } from '../../components/RejectedItems';
 import { RequestListRow } from '../../components/RequestListRow';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
+import { useChangeCount } from '../../components/use-change-count';
 import type { TabScreenProps } from '../../navigation/stack';
 import { useOutboxItems } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { useMembership, type CurrentMembership } from '../../session/contexts';
 import { FilterChips, IconButton, RowGroup, SearchField, TabHeader } from '../../ui';
 import { NoRequests } from './NoRequests';
-import { RejectedItems } from './RejectedItems';
 import { useRequestList } from './use-request-list';
 
 const FILTER_LABELS: Record<RequestFilter, string> = { open: 'Open', resolved: 'Resolved', closed: 'Closed' };
@@ -28,11 +30,12 @@ function getCaption({ role, unit, units, communityName }: CurrentMembership): st
   return role === 'resident' && unit && units.length === 1 ? formatUnitName(unit.label) : communityName;
 }
 
-export function RequestsScreen({ navigation, route }: TabScreenProps<'RequestsTab'>): ReactNode {
-  const membership = useMembership();
+function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter }): ReactNode {
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const membership = useMembership();
   const outboxItems = useOutboxItems();
-  const filter = route.params?.filter ?? 'open';
+  const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
   const { query, queuedRequests, counts } = useRequestList(filter, search);
   const isSearching = search !== '';
@@ -62,11 +65,7 @@ export function RequestsScreen({ navigation, route }: TabScreenProps<'RequestsTa
         <SearchField label="Search requests" onSearch={setSearch} />
       )}
       {!isSearching && !hasNoRequests && (
-        <FilterChips
-          options={filterOptions}
-          value={filter}
-          onChange={(value) => navigation.setParams({ filter: value })}
-        />
+        <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
       )}
       <RejectedItems items={outboxItems} />
       {!hasData(query) && queuedRequests.length > 0 && (
@@ -88,4 +87,10 @@ export function RequestsScreen({ navigation, route }: TabScreenProps<'RequestsTa
       emptyState={isSearching ? <NoMatches search={search} /> : <NoRequests filter={filter} />}
     />
   );
+}
+
+/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
+export function RequestsScreen({ route: { params } }: TabScreenProps<'RequestsTab'>): ReactNode {
+  const linkCount = useChangeCount(params);
+  return <RequestList key={linkCount} initialFilter={params?.filter} />;
 }

@@ -1,61 +1,39 @@
 import type { EndpointRequest, endpoints } from '@hoa/contract';
 import type { LocalPhoto } from '../../components/photos/photo';
-import type { OutboxItem, PhotoItem } from '../../outbox/items';
+import type { ParentRecord, RequestItem } from '../../outbox/items';
 import { useOutboxActions } from '../../outbox/use-outbox';
-import { useServices } from '../../services';
+import { usePhotoQueue } from '../../outbox/use-photo-queue';
 import { useMembership } from '../../session/contexts';
 
-interface RequestReference {
-  id: string;
-  title: string;
-}
-
-type NewRequest = EndpointRequest<typeof endpoints.createRequest> & RequestReference;
+type NewRequest = EndpointRequest<typeof endpoints.createRequest> & ParentRecord;
+type CommonFields = Pick<RequestItem, 'communityId' | 'requestId' | 'requestTitle' | 'queuedAt'>;
 
 /** When a call completes, its items and their photos are on disk. */
 interface RequestQueue {
   enqueueRequest: (request: NewRequest, photos: LocalPhoto[]) => Promise<void>;
-  enqueuePhotos: (request: RequestReference, photos: LocalPhoto[]) => Promise<void>;
-  enqueueComment: (request: RequestReference, comment: { id: string; text: string }) => void;
+  enqueuePhotos: (request: ParentRecord, photos: LocalPhoto[]) => Promise<void>;
+  enqueueComment: (request: ParentRecord, comment: { id: string; text: string }) => void;
 }
 
 export function useRequestQueue(): RequestQueue {
-  const { outboxFiles } = useServices();
   const { communityId } = useMembership();
   const { enqueueItems } = useOutboxActions();
+  const enqueuePhotos = usePhotoQueue();
 
-  function buildCommonFields({ id, title }: RequestReference): Omit<OutboxItem, 'id' | 'type'> {
+  function buildCommonFields({ id, title }: ParentRecord): CommonFields {
     return { communityId, requestId: id, requestTitle: title, queuedAt: new Date().toISOString() };
-  }
-
-  /** Queues `precedingItems` and `photos` together. A failure queues nothing and leaves no copied file. */
-  async function enqueuePhotos(
-    request: RequestReference,
-    photos: LocalPhoto[],
-    precedingItems: OutboxItem[] = [],
-  ): Promise<void> {
-    const photoItems: PhotoItem[] = [];
-    try {
-      for (const { id, uri } of photos) {
-        const fileName = `${id}.jpg`;
-        photoItems.push({ ...buildCommonFields(request), type: 'photo', id, fileName });
-        await outboxFiles.saveFile(uri, fileName);
-      }
-      enqueueItems([...precedingItems, ...photoItems]);
-    } catch (error) {
-      photoItems.forEach(({ fileName }) => outboxFiles.deleteFile(fileName));
-      throw error;
-    }
   }
 
   return {
     enqueueRequest(request, photos) {
       const { id, unitId = null, category, location, description } = request;
-      return enqueuePhotos(request, photos, [
-        { ...buildCommonFields(request), type: 'request', id, unitId, category, location, description },
+      const commonFields = buildCommonFields(request);
+      return enqueuePhotos(photos, { ...commonFields, type: 'photo' }, [
+        { ...commonFields, type: 'request', id, unitId, category, location, description },
       ]);
     },
-    enqueuePhotos,
+    enqueuePhotos: (request, photos) =>
+      enqueuePhotos(photos, { ...buildCommonFields(request), type: 'photo' }),
     enqueueComment: (request, comment) =>
       enqueueItems([{ ...buildCommonFields(request), type: 'comment', ...comment }]),
   };

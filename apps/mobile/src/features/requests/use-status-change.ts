@@ -13,6 +13,8 @@ import { useFeedback } from '../../components/use-feedback';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useMembership } from '../../session/contexts';
 
+export const STATUS_OFFLINE_REASON = 'Connect to the internet to change the status.';
+
 const SUCCESS_MESSAGES = {
   start: 'Marked as in progress.',
   resolve: 'Marked as resolved.',

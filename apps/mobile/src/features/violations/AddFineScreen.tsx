@@ -24,7 +24,7 @@ function AddFineForm({ violation }: { violation: Violation }): ReactNode {
     },
   });
   return (
-    <FormScreen form={form} submitLabel="Post fine">
+    <FormScreen form={form} submitLabel="Post fine" offlineReason="Connect to the internet to post a fine.">
       <ViolationTitle violation={violation} />
       <FineField control={form.control} name="amountCents" />
       <ViolationFacts violation={violation} />

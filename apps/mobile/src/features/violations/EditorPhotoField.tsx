@@ -1,25 +1,30 @@
-import type { StoredPhoto } from '@hoa/contract';
+import type { Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { isStoredPhoto, type Photo } from '../../components/photos/photo';
+import type { Photo } from '../../components/photos/photo';
+import type { PhotoFieldProps } from '../../components/photos/PhotoField';
+import { useRecordPhotos } from '../../components/photos/use-record-photos';
+import { mergeById } from '../../outbox/merge-by-id';
 import type { ViolationForm } from './use-violation-form';
 import { ViolationPhotoField } from './ViolationPhotoField';
 
-interface EditorPhotoFieldProps {
+interface EditorPhotoFieldProps extends Pick<PhotoFieldProps, 'onPickingChange'> {
   control: ViolationForm['control'];
-  storedPhotos: StoredPhoto[];
+  violation: Violation | undefined;
 }
 
 /** Keeps additions and removals in the form, so that Cancel discards them. */
-export function EditorPhotoField({ control, storedPhotos }: EditorPhotoFieldProps): ReactNode {
+export function EditorPhotoField({ control, violation, onPickingChange }: EditorPhotoFieldProps): ReactNode {
+  const savedPhotos = useRecordPhotos(violation);
   const { value: newPhotos, onChange: setNewPhotos } = useController({ control, name: 'newPhotos' }).field;
   const { value: removedIds, onChange: setRemovedIds } = useController({
     control,
     name: 'removedPhotoIds',
   }).field;
+  const keptPhotos = savedPhotos.filter(({ id }) => !removedIds.includes(id));
 
   function removePhoto(photo: Photo): void {
-    if (isStoredPhoto(photo)) {
+    if (savedPhotos.some(({ id }) => id === photo.id)) {
       setRemovedIds([...removedIds, photo.id]);
     } else {
       setNewPhotos(newPhotos.filter(({ id }) => id !== photo.id));
@@ -28,10 +33,11 @@ export function EditorPhotoField({ control, storedPhotos }: EditorPhotoFieldProp
 
   return (
     <ViolationPhotoField
-      photos={[...storedPhotos.filter(({ id }) => !removedIds.includes(id)), ...newPhotos]}
+      photos={mergeById(keptPhotos, newPhotos)}
       deniedHint="You can still save this without photos."
       onAdd={(photos) => setNewPhotos([...newPhotos, ...photos])}
       onRemove={removePhoto}
+      onPickingChange={onPickingChange}
     />
   );
 }

@@ -5,8 +5,10 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
 import { useCreateId } from '../../components/forms/use-create-id';
+import { NoticeDeadline } from '../../components/notices/NoticeDeadline';
 import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
 import { NoticeLetter } from '../../components/notices/NoticeLetter';
+import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
@@ -30,11 +32,12 @@ function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
           message="Once it's issued, print the PDF and record the mailing."
         />
       )}
+      <NoticeDeadline cureBy={preview.cureBy} />
       <NoticeDelivery recipients={preview.recipients} />
       <NoticeLetter notice={preview} />
       <PdfPreviewButton url={preview.pdfUrl} title="Notice preview" />
       <Footnote icon={Lock} align="center">
-        A notice cannot be changed once it is issued.
+        {"A notice can't be changed once it's issued."}
       </Footnote>
     </>
   );
@@ -58,6 +61,7 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
     <QueryScreen
       query={query}
       subject="the preview"
+      skeleton={<PhotoRecordSkeleton />}
       renderFooter={() => (
         <IssueNoticeButton
           label="Issue this notice"

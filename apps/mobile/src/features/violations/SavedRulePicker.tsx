@@ -32,6 +32,7 @@ export function SavedRulePicker({ form }: { form: ViolationForm }): ReactNode {
           <Button
             key={rule.id}
             label={rule.category}
+            accessibilityLabel={rule.category === category ? `${category}, selected` : undefined}
             shape="pill"
             variant={rule.category === category ? 'primary' : 'surface'}
             icon={rule.category === category ? Check : undefined}

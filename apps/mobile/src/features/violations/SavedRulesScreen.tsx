@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { Button, EmptyState, IconTile, Row } from '../../ui';
+import { Button, EmptyState, Footnote, IconTile, Row } from '../../ui';
 
 export function SavedRulesScreen({ navigation }: ScreenProps<'SavedRules'>): ReactNode {
   const query = useEndpointPages(endpoints.listSavedRules, {});
@@ -13,6 +13,13 @@ export function SavedRulesScreen({ navigation }: ScreenProps<'SavedRules'>): Rea
     <ListScreen
       query={query}
       subject="the saved rules"
+      renderSummary={({ items }) =>
+        items.length > 0 && (
+          <Footnote>
+            Choose one of these when you log a violation, and its wording is filled in for you.
+          </Footnote>
+        )
+      }
       renderItem={(rule) => (
         <Row
           title={rule.category}

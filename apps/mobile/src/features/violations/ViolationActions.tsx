@@ -4,14 +4,17 @@ import Archive from 'lucide-react-native/icons/archive';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useAction } from '../../components/use-action';
+import { useUnsentItems } from '../../outbox/use-outbox';
 import { useServices } from '../../services';
 import { IconTile, Row, RowGroup } from '../../ui';
+import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
 
 /** The less common actions, at the end of the screen. */
 export function ViolationActions({ violation }: { violation: Violation }): ReactNode {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { id: violationId, status } = violation;
+  const hasUnsentPhotos = useUnsentItems(violationId).length > 0;
   const issueAction = useAction(async () => {
     const message = Object.values(getNoticeErrors(violation, violation.today)).join(' ');
     if (message === '') {
@@ -31,9 +34,9 @@ export function ViolationActions({ violation }: { violation: Violation }): React
       {status !== 'draft' && isViolationOpen(status) && !violation.isFormerOwner && (
         <Row
           title="Issue another notice"
-          subtitle="Earlier notices stay as they are"
+          subtitle={hasUnsentPhotos ? UNSENT_PHOTO_MESSAGE : 'Earlier notices stay as they are'}
           leading={<IconTile icon={Send} />}
-          onPress={issueAction.run}
+          onPress={hasUnsentPhotos ? undefined : issueAction.run}
         />
       )}
       <Row

@@ -1,15 +1,16 @@
 import { endpoints, getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { UnitField } from '../../components/forms/UnitField';
+import { PICKING_PHOTOS_REASON } from '../../components/photos/PhotoField';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Banner, RowGroup, SwitchRow, TextField } from '../../ui';
+import { Banner, RowGroup, SectionHeader, SwitchRow, TextField } from '../../ui';
 import { EditorPhotoField } from './EditorPhotoField';
 import { RULE_INPUTS } from './rule-inputs';
 import { SavedRulePicker } from './SavedRulePicker';
@@ -18,13 +19,14 @@ import { useViolationForm } from './use-violation-form';
 function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
   const { today } = useMembership();
   const form = useViolationForm(violation);
+  const [isPickingPhotos, setIsPickingPhotos] = useState(false);
   const { control } = form;
   const latestNotice = violation?.notices[0];
   return (
     <FormScreen
       form={form}
       submitLabel={violation ? 'Save changes' : 'Save and review'}
-      offlineReason="Connect to the internet to save this."
+      disabledReason={isPickingPhotos ? PICKING_PHOTOS_REASON : undefined}
     >
       {latestNotice ? (
         <Banner
@@ -38,7 +40,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
       )}
       <SavedRulePicker form={form} />
       <TextField control={control} {...RULE_INPUTS.category} />
-      <EditorPhotoField control={control} storedPhotos={violation?.photos ?? []} />
+      <EditorPhotoField control={control} violation={violation} onPickingChange={setIsPickingPhotos} />
       <TextField
         control={control}
         name="description"
@@ -55,6 +57,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
         hint={`A notice has to allow at least ${MIN_CURE_DAYS} days.`}
         minimumDate={latestNotice?.cureBy ?? getEarliestCureDate(today)}
       />
+      <SectionHeader title="The rule" />
       <TextField control={control} {...RULE_INPUTS.bylawRef} onNext={() => form.setFocus('ruleText')} />
       <TextField control={control} {...RULE_INPUTS.ruleText} />
       <TextField control={control} {...RULE_INPUTS.correctiveAction} />
@@ -65,7 +68,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
           <RowGroup>
             <SwitchRow
               title="Save this rule for next time"
-              subtitle="Replaces any with this category"
+              subtitle="It replaces a saved rule that has the same category"
               value={field.value ?? false}
               onChange={field.onChange}
             />

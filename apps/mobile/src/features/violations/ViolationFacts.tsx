@@ -1,21 +1,17 @@
-import { countDaysBetween, formatCount, formatDate, isViolationOpen, type Violation } from '@hoa/contract';
+import { formatDate, isViolationOpen, joinDetails, type Violation } from '@hoa/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
+import { describeTimeToCure } from '../../components/violation-appearance';
 import { Card, DetailRow, HStack, Icon, RowGroup, sizes, Text } from '../../ui';
 
 function describeCureDate({ cureBy, status, today }: Violation): string {
   if (cureBy === null) {
     return 'Not set';
   }
-  const date = formatDate(cureBy, 'medium');
-  if (!isViolationOpen(status)) {
-    return date;
-  }
-  const dayCount = countDaysBetween(today, cureBy);
-  if (dayCount < 0) {
-    return `${date} · ${formatCount(-dayCount, 'day')} ago`;
-  }
-  return `${date} · ${dayCount === 0 ? 'today' : formatCount(dayCount, 'day')}`;
+  return joinDetails([
+    formatDate(cureBy, 'medium'),
+    isViolationOpen(status) && describeTimeToCure(cureBy, today),
+  ]);
 }
 
 export function ViolationFacts({ violation }: { violation: Violation }): ReactNode {

@@ -1,28 +1,38 @@
 import { isPastCureDate, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { getPhotoUpload } from '../../components/photos/photo';
+import { useRecordPhotos } from '../../components/photos/use-record-photos';
 import { Button, ButtonRow } from '../../ui';
 import { IssueNoticeButton } from './IssueNoticeButton';
 
 interface ViolationFooterProps {
   violation: Violation;
-  isUploading: boolean;
   onIssueNotice: () => void;
 }
 
+function DraftFooter({ violation, onIssueNotice }: ViolationFooterProps): ReactNode {
+  const isUploading = useRecordPhotos(violation).some(
+    (photo) => getPhotoUpload(photo)?.status === 'uploading',
+  );
+  return (
+    <IssueNoticeButton
+      label={isUploading ? 'Sending photos…' : 'Issue notice'}
+      isLoading={isUploading}
+      isDisabled={violation.isFormerOwner}
+      onPress={onIssueNotice}
+    />
+  );
+}
+
 /** The next steps of an open violation. */
-export function ViolationFooter({ violation, isUploading, onIssueNotice }: ViolationFooterProps): ReactNode {
+export function ViolationFooter({ violation, onIssueNotice }: ViolationFooterProps): ReactNode {
   const navigation = useNavigation();
   const { id: violationId, status } = violation;
   if (status === 'draft') {
-    return (
-      <IssueNoticeButton
-        isLoading={isUploading}
-        isDisabled={violation.isFormerOwner}
-        onPress={onIssueNotice}
-      />
-    );
+    return <DraftFooter violation={violation} onIssueNotice={onIssueNotice} />;
   }
+  const unmailedNotice = violation.notices.find(({ needsMailing }) => needsMailing);
   return (
     <ButtonRow>
       {status === 'noticed' && isPastCureDate(violation.cureBy, violation.today) && (
@@ -41,8 +51,15 @@ export function ViolationFooter({ violation, isUploading, onIssueNotice }: Viola
       )}
       <Button
         label="Mark as fixed"
+        variant={unmailedNotice ? 'secondary' : 'primary'}
         onPress={() => navigation.navigate('ViolationOutcome', { violationId, outcome: 'cured' })}
       />
+      {unmailedNotice && (
+        <Button
+          label="Mail notice"
+          onPress={() => navigation.navigate('Notice', { noticeId: unmailedNotice.id })}
+        />
+      )}
     </ButtonRow>
   );
 }

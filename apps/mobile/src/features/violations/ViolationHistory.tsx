@@ -32,7 +32,7 @@ export function ViolationHistory({ events }: { events: ViolationEvent[] }): Reac
   const steps = events.map(({ id, kind, detail, authorName, createdAt }) => ({
     ...STEPS_BY_KIND[kind],
     key: String(id),
-    detail: `${formatInstant(createdAt, timeZone, 'dateTime')} · ${authorName}\n${detail}`.trim(),
+    detail: `${formatInstant(createdAt, timeZone, 'dateTime')} · by ${authorName}\n${detail}`.trim(),
   }));
   return (
     <Section title="History">

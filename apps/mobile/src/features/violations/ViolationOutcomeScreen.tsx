@@ -71,6 +71,7 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
         control={form.control}
         name="note"
         label="Note"
+        placeholder="Anything to keep on record"
         hint="Only the board sees this."
         multiline
         isOptional

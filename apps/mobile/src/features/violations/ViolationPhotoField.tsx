@@ -1,9 +1,9 @@
 import { LIMITS } from '@hoa/contract';
-import type { ComponentProps, ReactNode } from 'react';
-import { PhotoField } from '../../components/photos/PhotoField';
+import type { ReactNode } from 'react';
+import { PhotoField, type PhotoFieldProps } from '../../components/photos/PhotoField';
 import { useIsOnline } from '../../services';
 
-export function ViolationPhotoField(props: Omit<ComponentProps<typeof PhotoField>, 'maxCount'>): ReactNode {
+export function ViolationPhotoField(props: Omit<PhotoFieldProps, 'maxCount'>): ReactNode {
   const isOnline = useIsOnline();
   return (
     <PhotoField

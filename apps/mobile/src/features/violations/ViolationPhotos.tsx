@@ -1,27 +1,36 @@
 import { getNoticeErrors, type Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { isStoredPhoto, type Photo } from '../../components/photos/photo';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { useRecordPhotos } from '../../components/photos/use-record-photos';
+import { useConfirmedAction } from '../../components/use-action';
+import type { Confirmation } from '../../interfaces/dialogs';
 import { Banner } from '../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
-import type { ViolationPhotoState } from './use-violation-photos';
+import { usePhotoChanges } from './use-photo-changes';
 import { ViolationPhotoField } from './ViolationPhotoField';
+
+const REMOVAL_CONFIRMATION: Confirmation = {
+  title: 'Remove this photo?',
+  message: 'It will no longer be part of this violation.',
+  confirmLabel: 'Remove',
+  isDestructive: true,
+};
 
 interface ViolationPhotosProps {
   violation: Violation;
-  photoState: ViolationPhotoState;
   areErrorsShown: boolean;
   onEdit: () => void;
 }
 
 /** The photos and, under them, whatever else keeps a draft from being issued. */
-export function ViolationPhotos({
-  violation,
-  photoState,
-  areErrorsShown,
-  onEdit,
-}: ViolationPhotosProps): ReactNode {
-  const { photos, hasUnsentPhotos, isUploading } = photoState;
-  if (violation.status !== 'draft' && !hasUnsentPhotos) {
+export function ViolationPhotos({ violation, areErrorsShown, onEdit }: ViolationPhotosProps): ReactNode {
+  const photos = useRecordPhotos(violation);
+  const { addPhotos, removePhoto } = usePhotoChanges();
+  const removeAction = useConfirmedAction(REMOVAL_CONFIRMATION, ({ id }: Photo) =>
+    removePhoto(violation, id),
+  );
+  if (violation.status !== 'draft') {
     return <PhotoGrid photos={photos} />;
   }
   const errors = areErrorsShown ? getNoticeErrors({ ...violation, photos }, violation.today) : {};
@@ -31,12 +40,12 @@ export function ViolationPhotos({
       <ViolationPhotoField
         photos={photos}
         errorMessage={photoError}
-        onAdd={photoState.addPhotos}
-        onRetry={photoState.retryPhoto}
-        onRemove={photoState.removePhoto}
+        deniedHint="Turn it on to add photos this way."
+        onAdd={(newPhotos) => addPhotos(violation, newPhotos)}
+        onRemove={removeAction.run}
       />
-      {hasUnsentPhotos && !isUploading && (
-        <Banner tone="danger" title={UNSENT_PHOTO_MESSAGE} message="Retry it or remove it." />
+      {areErrorsShown && !photos.every(isStoredPhoto) && (
+        <Banner tone="danger" title={UNSENT_PHOTO_MESSAGE} message="Wait for it, or remove it." />
       )}
       {Object.values(fieldErrors).map((message) => (
         <Banner key={message} tone="danger" title={message} action={{ label: 'Fix', onPress: onEdit }} />

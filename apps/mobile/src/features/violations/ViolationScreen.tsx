@@ -2,13 +2,15 @@ import { endpoints, isViolationOpen } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { NoticeResponses } from '../../components/notices/NoticeResponses';
+import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton';
+import { RejectedItems } from '../../components/RejectedItems';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { ScrollAnchor } from '../../components/ScrollAnchor';
 import type { ScreenProps } from '../../navigation/stack';
+import { useUnsentItems } from '../../outbox/use-outbox';
 import { HeaderButton, HeaderRight } from '../../ui';
 import { EarlierViolations } from './EarlierViolations';
-import { ScrollTarget } from './ScrollTarget';
 import { useNoticeCheck } from './use-notice-check';
-import { useViolationPhotos } from './use-violation-photos';
 import { ViolationActions } from './ViolationActions';
 import { ViolationBanner } from './ViolationBanner';
 import { ViolationFacts } from './ViolationFacts';
@@ -18,24 +20,21 @@ import { ViolationPhotos } from './ViolationPhotos';
 import { ViolationRecords } from './ViolationRecords';
 import { ViolationTitle } from './ViolationTitle';
 
-function ViolationDetail({ navigation, route }: ScreenProps<'Violation'>): ReactNode {
-  const { violationId, newPhotos } = route.params;
+export function ViolationScreen({ navigation, route }: ScreenProps<'Violation'>): ReactNode {
+  const { violationId } = route.params;
   const query = useEndpointQuery(endpoints.getViolation, { violationId });
-  const photoState = useViolationPhotos(violationId, query.data?.photos ?? [], newPhotos);
-  const { areErrorsShown, titleRef, openPreview } = useNoticeCheck(photoState.hasUnsentPhotos);
+  const unsentItems = useUnsentItems(violationId);
+  const { failureCount, openPreview } = useNoticeCheck(violationId);
   const openEditor = (): void => navigation.navigate('ViolationEditor', { violationId });
 
   return (
     <QueryScreen
       query={query}
       subject="this violation"
+      skeleton={<PhotoRecordSkeleton />}
       renderFooter={(violation) =>
         isViolationOpen(violation.status) && (
-          <ViolationFooter
-            violation={violation}
-            isUploading={photoState.isUploading}
-            onIssueNotice={() => openPreview(violation)}
-          />
+          <ViolationFooter violation={violation} onIssueNotice={() => openPreview(violation)} />
         )
       }
     >
@@ -46,16 +45,12 @@ function ViolationDetail({ navigation, route }: ScreenProps<'Violation'>): React
               <HeaderButton label="Edit" onPress={openEditor} />
             </HeaderRight>
           )}
-          <ScrollTarget ref={titleRef}>
+          <ScrollAnchor count={failureCount}>
             <ViolationTitle violation={violation} />
-          </ScrollTarget>
+          </ScrollAnchor>
+          <RejectedItems items={unsentItems} />
           <ViolationBanner violation={violation} />
-          <ViolationPhotos
-            violation={violation}
-            photoState={photoState}
-            areErrorsShown={areErrorsShown}
-            onEdit={openEditor}
-          />
+          <ViolationPhotos violation={violation} areErrorsShown={failureCount > 0} onEdit={openEditor} />
           <ViolationFacts violation={violation} />
           <ViolationRecords violation={violation} onPreview={() => openPreview(violation)} />
           <NoticeResponses responses={violation.responses} />
@@ -66,9 +61,4 @@ function ViolationDetail({ navigation, route }: ScreenProps<'Violation'>): React
       )}
     </QueryScreen>
   );
-}
-
-export function ViolationScreen(props: ScreenProps<'Violation'>): ReactNode {
-  // A push can change the record of the open screen. The key keeps its unsent photos from moving to that record.
-  return <ViolationDetail key={props.route.params.violationId} {...props} />;
 }

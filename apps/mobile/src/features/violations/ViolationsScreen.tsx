@@ -1,87 +1,99 @@
 import { endpoints, type ViolationFilter } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
+import { RejectedItems } from '../../components/RejectedItems';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
+import { useChangeCount } from '../../components/use-change-count';
+import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useLastDefined } from '../../components/use-last-defined';
 import { ViolationRow } from '../../components/ViolationRow';
 import type { TabScreenProps } from '../../navigation/stack';
+import { useOutboxItems } from '../../outbox/use-outbox';
+import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
-import { EmptyState, FilterChips, IconButton, SearchField, TabHeader } from '../../ui';
+import { Button, FilterChips, IconButton, SearchField, TabHeader } from '../../ui';
+import { NoViolations } from './NoViolations';
 
-const EMPTY_TEXTS: Record<ViolationFilter, { title: string; message: string }> = {
-  awaiting_action: {
-    title: 'No violation needs action.',
-    message: 'Drafts, missed deadlines and letters to mail will show up here.',
-  },
-  noticed: {
-    title: 'No notices are out.',
-    message: 'A violation waits here from its notice until it is fixed.',
-  },
-  draft: { title: 'No drafts.', message: 'Log what you see now and issue the notice later.' },
-  done: { title: 'Nothing is finished yet.', message: 'Fixed and closed violations stay on record here.' },
-};
-
-export function ViolationsScreen({ navigation, route }: TabScreenProps<'ViolationsTab'>): ReactNode {
+function ViolationList({
+  initialFilter = 'awaiting_action',
+}: {
+  initialFilter?: ViolationFilter;
+}): ReactNode {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { communityName } = useMembership();
-  const filter = route.params?.filter ?? 'awaiting_action';
+  const isNarrowScreen = useIsNarrowScreen();
+  const unsentPhotos = useOutboxItems().filter((item) => item.type === 'violation_photo');
+  const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
-  const query = useEndpointPages(endpoints.listViolations, search === '' ? { filter } : { search });
+  const isSearching = search !== '';
+  const query = useEndpointPages(endpoints.listViolations, isSearching ? { search } : { filter });
   const counts = useLastDefined(query.data?.[0].counts);
-  const logAction = {
-    label: 'Log a violation',
-    icon: Plus,
-    onPress: () => navigation.navigate('ViolationEditor'),
-  };
 
-  return (
-    <ListScreen
-      query={query}
-      subject="violations"
-      header={
-        <TabHeader
-          caption={communityName}
-          title="Violations"
-          action={
-            <>
-              <IconButton
-                icon={BookOpen}
-                label="Saved rules"
-                onPress={() => navigation.navigate('SavedRules')}
-              />
-              <IconButton {...logAction} variant="filled" />
-            </>
-          }
-        />
-      }
-      toolbar={
+  const rulesButton = (
+    <Button
+      label={isNarrowScreen ? 'Saved rules' : 'Rules'}
+      accessibilityLabel="Saved rules"
+      icon={BookOpen}
+      shape="pill"
+      variant="secondary"
+      onPress={() => navigation.navigate('SavedRules')}
+    />
+  );
+  const header = (
+    <TabHeader
+      caption={communityName}
+      title="Violations"
+      action={
         <>
-          <SearchField label="Unit, name or category" onSearch={setSearch} />
-          {search === '' && (
-            <FilterChips
-              options={[
-                { value: 'awaiting_action', label: 'Needs action', count: counts?.awaitingAction },
-                { value: 'noticed', label: 'Notice sent', count: counts?.noticed },
-                { value: 'draft', label: 'Drafts', count: counts?.draft },
-                { value: 'done', label: 'Done' },
-              ]}
-              value={filter}
-              onChange={(value) => navigation.setParams({ filter: value })}
-            />
-          )}
+          {!isNarrowScreen && rulesButton}
+          <IconButton
+            icon={Plus}
+            label="Log a violation"
+            variant="filled"
+            onPress={() => navigation.navigate('ViolationEditor')}
+          />
         </>
-      }
-      renderItem={(violation) => <ViolationRow violation={violation} />}
-      emptyState={
-        search === '' ? (
-          <EmptyState icon={CircleCheck} {...EMPTY_TEXTS[filter]} action={logAction} />
-        ) : (
-          <NoMatches search={search} />
-        )
       }
     />
   );
+  const toolbar = (
+    <>
+      {isNarrowScreen && rulesButton}
+      {(isSearching || isOnline) && <SearchField label="Unit, name or category" onSearch={setSearch} />}
+      {!isSearching && (
+        <FilterChips
+          options={[
+            { value: 'awaiting_action', label: 'Needs action', count: counts?.awaitingAction },
+            { value: 'noticed', label: 'Notice sent', count: counts?.noticed },
+            { value: 'draft', label: 'Drafts', count: counts?.draft },
+            { value: 'done', label: 'Done' },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
+      <RejectedItems items={unsentPhotos} />
+    </>
+  );
+  return (
+    <ListScreen
+      query={query}
+      subject="the violations"
+      header={header}
+      toolbar={toolbar}
+      renderItem={(violation) => <ViolationRow violation={violation} />}
+      emptyState={isSearching ? <NoMatches search={search} /> : <NoViolations filter={filter} />}
+    />
+  );
+}
+
+/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
+export function ViolationsScreen({ route: { params } }: TabScreenProps<'ViolationsTab'>): ReactNode {
+  const linkCount = useChangeCount(params);
+  return <ViolationList key={linkCount} initialFilter={params?.filter} />;
 }

@@ -1,38 +1,36 @@
 import { getNoticeErrors, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type Ref } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import { useServices } from '../../services';
-import type { ScrollTargetHandle } from './ScrollTarget';
+import { useState } from 'react';
+import { useAnnounceResult } from '../../components/use-announce-result';
+import { useUnsentItems } from '../../outbox/use-outbox';
 
 export const UNSENT_PHOTO_MESSAGE = "A photo hasn't finished uploading.";
 
 interface NoticeCheck {
-  areErrorsShown: boolean;
-  titleRef: Ref<ScrollTargetHandle>;
-  /** Opens the preview of a complete draft, or scrolls to what it lacks. */
+  /** How many times in a row `openPreview` has found the draft incomplete. */
+  failureCount: number;
+  /** Opens the preview of a complete draft, or announces what it lacks. */
   openPreview: (violation: Violation) => void;
 }
 
-export function useNoticeCheck(hasUnsentPhotos: boolean): NoticeCheck {
+export function useNoticeCheck(violationId: string): NoticeCheck {
   const navigation = useNavigation();
-  const { haptics } = useServices();
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const titleRef = useRef<ScrollTargetHandle>(null);
+  const announceResult = useAnnounceResult();
+  const hasUnsentPhotos = useUnsentItems(violationId).length > 0;
+  const [failureCount, setFailureCount] = useState(0);
 
   function openPreview(violation: Violation): void {
     const messages = hasUnsentPhotos
       ? [UNSENT_PHOTO_MESSAGE]
       : Object.values(getNoticeErrors(violation, violation.today));
-    setAreErrorsShown(messages.length > 0);
     if (messages.length === 0) {
-      navigation.navigate('NoticePreview', { violationId: violation.id });
+      setFailureCount(0);
+      navigation.navigate('NoticePreview', { violationId });
     } else {
-      titleRef.current?.scrollIntoView();
-      haptics.playFeedback('error');
-      AccessibilityInfo.announceForAccessibility(messages.join(' '));
+      setFailureCount(failureCount + 1);
+      announceResult('error', messages.join(' '));
     }
   }
 
-  return { areErrorsShown, titleRef, openPreview };
+  return { failureCount, openPreview };
 }

@@ -6,18 +6,18 @@ import {
   type Violation,
 } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
-import type { LocalPhoto } from '../../components/photos/photo';
+import { localPhotosSchema } from '../../components/photos/photo';
 import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
+import { usePhotoChanges } from './use-photo-changes';
+import { useUpsert } from './use-upsert';
 
 const violationFormSchema = v.object({
   ...endpoints.updateViolation.request.entries,
-  newPhotos: v.custom<LocalPhoto[]>(Array.isArray),
+  newPhotos: localPhotosSchema,
   removedPhotoIds: v.array(v.string()),
 });
 
@@ -40,33 +40,33 @@ function buildFormValues(violation: Violation | undefined, today: CalendarDate):
   };
 }
 
-/** Edits `violation`, or logs a new one. Saving leads to the violation's screen, which uploads the new photos. */
+/** Edits `violation`, or logs a new one. Saving leads to the violation's screen. */
 export function useViolationForm(violation: Violation | undefined): ViolationForm {
   const navigation = useNavigation();
   const { today } = useMembership();
   const { showSuccess } = useFeedback();
   const createViolation = useEndpointMutation(endpoints.createViolation);
   const updateViolation = useEndpointMutation(endpoints.updateViolation);
-  const deletePhoto = useEndpointMutation(endpoints.deleteViolationPhoto);
-  const newId = useCreateId();
-  const violationId = violation?.id ?? newId;
-  const submitCount = useRef(0);
+  const upsertViolation = useUpsert(violation?.id);
+  const { addPhotos, removePhoto } = usePhotoChanges();
 
   return useSubmitForm({
     schema: violationFormSchema,
     values: buildFormValues(violation, today),
     async onSubmit({ newPhotos, removedPhotoIds, ...fields }) {
-      submitCount.current += 1;
+      const savedViolation = await upsertViolation({
+        create: (id) => createViolation({ ...fields, id }),
+        update: (violationId) => updateViolation({ ...fields, violationId }),
+      });
+      await Promise.all(removedPhotoIds.map((photoId) => removePhoto(savedViolation, photoId)));
+      await addPhotos(savedViolation, newPhotos);
       if (violation === undefined) {
-        await createViolation({ ...fields, id: violationId });
+        showSuccess('Draft saved.');
+        navigation.dispatch(StackActions.replace('Violation', { violationId: savedViolation.id }));
+      } else {
+        showSuccess('Changes saved.');
+        navigation.goBack();
       }
-      // After a lost response, a repeated create keeps the fields of the first attempt.
-      if (violation !== undefined || submitCount.current > 1) {
-        await updateViolation({ ...fields, violationId });
-      }
-      await Promise.all(removedPhotoIds.map((photoId) => deletePhoto({ violationId, photoId })));
-      showSuccess(violation ? 'Changes saved.' : 'Draft saved.');
-      navigation.dispatch(StackActions.popTo('Violation', { violationId, newPhotos }));
     },
   });
 }

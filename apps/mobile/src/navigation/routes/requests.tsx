@@ -1,3 +1,4 @@
+import type { RequestCategory } from '@hoa/contract';
 import { AssignRequestScreen } from '../../features/requests/AssignRequestScreen';
 import { CloseDuplicateScreen } from '../../features/requests/CloseDuplicateScreen';
 import { NewRequestScreen } from '../../features/requests/NewRequestScreen';
@@ -9,7 +10,7 @@ export type RequestRoutes = {
   Request: { requestId: string };
   NewRequest: undefined;
   AssignRequest: { requestId: string; title: string; assignee: string | null };
-  CloseDuplicate: { requestId: string; title: string };
+  CloseDuplicate: { requestId: string; title: string; category: RequestCategory };
 };
 
 export const requestScreens = (

@@ -1,5 +1,4 @@
 import type { SavedRule, ViolationOutcome } from '@hoa/contract';
-import type { LocalPhoto } from '../../components/photos/photo';
 import { AddFineScreen } from '../../features/violations/AddFineScreen';
 import { NoticePreviewScreen } from '../../features/violations/NoticePreviewScreen';
 import { SavedRuleEditorScreen } from '../../features/violations/SavedRuleEditorScreen';
@@ -11,8 +10,7 @@ import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type ViolationRoutes = {
-  /** The editor passes `newPhotos`, which this screen uploads with progress and retry. */
-  Violation: { violationId: string; newPhotos?: LocalPhoto[] };
+  Violation: { violationId: string };
   ViolationEditor: { violationId: string } | undefined;
   ViolationOutcome: { violationId: string; outcome: ViolationOutcome };
   AddFine: { violationId: string };

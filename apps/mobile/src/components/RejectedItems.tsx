@@ -2,15 +2,16 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useConfirmedAction } from '../../components/use-action';
-import { isRejected, type OutboxItem } from '../../outbox/items';
-import { useOutboxActions } from '../../outbox/use-outbox';
-import { Button, ButtonRow, Card, createThemedStyles, HStack, Icon, Text, VStack } from '../../ui';
+import { useConfirmedAction } from './use-action';
+import { getItemNoun, getParentRecord, isRejected, type OutboxItem } from '../outbox/items';
+import { useOutboxActions } from '../outbox/use-outbox';
+import { Button, ButtonRow, Card, createThemedStyles, HStack, Icon, Text, VStack } from '../ui';
 
 const COMMENT_PREVIEW_LINE_COUNT = 3;
 
-function getItemName({ type, requestTitle }: OutboxItem): string {
-  return type === 'request' ? `“${requestTitle}”` : `Your ${type} on “${requestTitle}”`;
+function getItemName(item: OutboxItem): string {
+  const { title } = getParentRecord(item);
+  return item.type === 'request' ? `“${title}”` : `Your ${getItemNoun(item)} on “${title}”`;
 }
 
 function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
@@ -19,7 +20,7 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
   const isOnDetailScreen = useRoute().name === 'Request';
   const { retryItem, discardItem } = useOutboxActions();
   const confirmation = {
-    title: `Discard this ${item.type}?`,
+    title: `Discard this ${getItemNoun(item)}?`,
     message: `${getItemName(item)} will be deleted from this phone and won't be sent.`,
     confirmLabel: 'Discard',
     isDestructive: true,

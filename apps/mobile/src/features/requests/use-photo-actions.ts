@@ -1,0 +1,34 @@
+import { formatCount, LIMITS, type RequestDetail } from '@hoa/contract';
+import { PHOTO_SOURCE_OPTIONS } from '../../components/photos/photo-sources';
+import { usePhotoPicker } from '../../components/photos/use-photo-picker';
+import { useFeedback } from '../../components/use-feedback';
+import { isPhotoItem } from '../../outbox/items';
+import { mergeById } from '../../outbox/merge-by-id';
+import { useUnsentItems } from '../../outbox/use-outbox';
+import { useServices } from '../../services';
+import { useSetToast, type MenuAction } from '../../ui';
+import { useRequestQueue } from './use-request-queue';
+
+/** Returns the menu actions that add photos to `request`: none when it is closed or full. */
+export function usePhotoActions(request: RequestDetail): MenuAction[] {
+  const { links } = useServices();
+  const setToast = useSetToast();
+  const { showSuccess } = useFeedback();
+  const { enqueuePhotos } = useRequestQueue();
+  const photos = mergeById<{ id: string }>(request.photos, useUnsentItems(request.id).filter(isPhotoItem));
+  const remainingCount = LIMITS.requestPhotoCount - photos.length;
+  const pickAction = usePhotoPicker({
+    remainingCount,
+    async onAdd(newPhotos) {
+      await enqueuePhotos(request, newPhotos);
+      showSuccess(`${formatCount(newPhotos.length, 'photo')} added.`);
+    },
+    onDenied({ deniedMessage: message }) {
+      setToast({ message, action: { label: 'Open Settings', onPress: () => void links.openSettings() } });
+    },
+  });
+  if (request.status === 'closed' || remainingCount <= 0) {
+    return [];
+  }
+  return PHOTO_SOURCE_OPTIONS.map((option) => ({ ...option, onPress: () => pickAction.run(option) }));
+}
