@@ -1,5 +1,6 @@
 export * from './capture';
 export * from './extreme-content';
 export * from './fixtures';
+export * from './long-list';
 export * from './network';
 export * from './states';
