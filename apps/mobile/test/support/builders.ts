@@ -96,6 +96,7 @@ export function buildLedgerEntry(fields = {}) {
     amountCents: 20000,
     outstandingCents: 20000,
     reversedCents: 0,
+    reversalType: null,
     runningBalanceCents: 20000,
     postedOn: '2027-03-01',
     dueDate: '2027-03-01',

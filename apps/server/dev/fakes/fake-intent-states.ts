@@ -47,7 +47,7 @@ export function listFakeReversals(paymentRef: string, intent: FakeIntent, now: I
   return isReturned
     ? [
         ...reversals,
-        { reversalRef: `return_${paymentRef}`, type: 'dispute', amountCents, isReinstated: false },
+        { reversalRef: `return_${paymentRef}`, type: 'return', amountCents, isReinstated: false },
       ]
     : reversals;
 }

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { OnlinePaymentMethod } from '@hoa/contract';
+import type { OnlinePaymentMethod, ReversalType } from '@hoa/contract';
 
 /** The processor refused a call and did nothing. After any other error the outcome is unknown. */
 export class ProcessorRejectionError extends Error {}
@@ -27,10 +27,10 @@ export type SetupState =
   | { status: 'incomplete'; message?: string }
   | ({ status: 'succeeded'; methodRef: string } & MethodDescription);
 
-/** Money that left the association's account after a payment succeeded. A bank return is a `dispute`. */
+/** Money that left the association's account after a payment succeeded. */
 export interface ProcessorReversal {
   reversalRef: string;
-  type: 'refund' | 'dispute';
+  type: ReversalType;
   amountCents: number;
   /** The money came back: the refund failed, or the association won the dispute. */
   isReinstated: boolean;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@hoa/contract';
+import { endpoints, getReversalLabel } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { createCharge, getBalanceCents, recordCheck, runJob, sellUnit } from '../support';
@@ -22,14 +22,6 @@ describe("the board's refund", () => {
     await board.call(endpoints.refundPayment, { ...REFUND, entryId });
 
     expect(await listEntries(unit, 'charge')).toMatchObject([{ status: 'open', outstandingCents: 5000 }]);
-  });
-
-  test('is titled "Refund" on the ledger', async () => {
-    const { board, unit, entryId } = await createPaidStripeUnit();
-
-    await board.call(endpoints.refundPayment, { ...REFUND, entryId });
-
-    expect(await listEntries(unit, 'reversal')).toMatchObject([{ title: 'Refund' }]);
   });
 
   test('can void the charge too', async () => {
@@ -182,6 +174,26 @@ describe('a reversal that starts at Stripe', () => {
 
     expect(await getBalanceCents(unit)).toBe(5000);
     expect(await listRecipients(server, 'Payment refunded')).toEqual([OWNER_EMAIL, BOARD_EMAIL]);
+  });
+
+  test('is a refund on the ledger when it is one at Stripe', async () => {
+    const { stripe, unit, paymentRef, deliverEvents } = await createPaidStripeUnit();
+    stripe.createRefund(paymentRef, 5000);
+
+    await deliverEvents();
+
+    expect(await listEntries(unit, 'reversal')).toMatchObject([{ title: 'Refund' }]);
+    expect((await listEntries(unit, 'payment')).map(getReversalLabel)).toEqual(['Partly refunded']);
+  });
+
+  test('is a return on the ledger when it is a dispute', async () => {
+    const { stripe, unit, paymentRef, deliverEvents } = await createPaidStripeUnit();
+    stripe.createDispute(paymentRef);
+
+    await deliverEvents();
+
+    expect(await listEntries(unit, 'reversal')).toMatchObject([{ title: 'Payment returned' }]);
+    expect((await listEntries(unit, 'payment')).map(getReversalLabel)).toEqual(['Returned']);
   });
 
   test("is recorded when its event arrives before the payment's", async () => {

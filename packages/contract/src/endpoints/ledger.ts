@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { centsField, createRequiredTextField, idField, positiveCentsField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
-import { CHARGE_TYPES, LEDGER_ENTRY_KINDS, PAYMENT_METHODS } from '../rules/ledger-entries';
+import { CHARGE_TYPES, LEDGER_ENTRY_KINDS, PAYMENT_METHODS, REVERSAL_TYPES } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
 
 export const reasonField = createRequiredTextField(LIMITS.titleLength, 'Give a reason.');
@@ -26,6 +26,8 @@ export const ledgerEntrySchema = v.object({
   /** The unpaid part of a charge, or the unallocated part of a payment or credit. */
   outstandingCents: v.number(),
   reversedCents: v.number(),
+  /** For a reversal, its own type. For a payment, the type of its latest reversal. */
+  reversalType: v.nullable(v.picklist(REVERSAL_TYPES)),
   /** The date that orders the ledger. */
   postedOn: v.string(),
   dueDate: v.nullable(v.string()),

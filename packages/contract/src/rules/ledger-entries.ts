@@ -12,6 +12,10 @@ export const OFFLINE_PAYMENT_METHODS = ['check', 'cash', 'other'] as const;
 export const PAYMENT_METHODS = [...OFFLINE_PAYMENT_METHODS, 'card', 'bank'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
+/** The association sends a `refund`. A bank takes a `return`: a bounced check, a returned debit or a dispute. */
+export const REVERSAL_TYPES = ['refund', 'return'] as const;
+export type ReversalType = (typeof REVERSAL_TYPES)[number];
+
 const CHARGE_TITLES: Record<ChargeType, string> = {
   dues: 'Dues',
   late_fee: 'Late fee',
@@ -32,8 +36,7 @@ interface TitleFields {
   type: ChargeType;
   memo: string;
   isOpeningBalance: boolean;
-  isAutomatic: boolean;
-  paymentRef: string | null;
+  reversalType: ReversalType | null;
   paymentMethod: PaymentMethod | null;
   periodStart: CalendarDate | null;
   periodEnd: CalendarDate | null;
@@ -46,9 +49,8 @@ function getChargeTitle({ type, memo, periodStart, periodEnd }: TitleFields): st
   return type === 'other' && memo !== '' ? memo : CHARGE_TITLES[type];
 }
 
-function getReversalTitle({ isAutomatic, paymentRef, paymentMethod }: TitleFields): string {
-  const isBoardRefund = paymentRef !== null && !isAutomatic;
-  if (isBoardRefund) {
+function getReversalTitle({ reversalType, paymentMethod }: TitleFields): string {
+  if (reversalType === 'refund') {
     return 'Refund';
   }
   return paymentMethod === 'check' ? 'Returned check' : 'Payment returned';

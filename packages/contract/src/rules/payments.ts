@@ -30,6 +30,15 @@ export function getRefundableCents(entry: LedgerEntry): number {
   return entry.kind === 'payment' && entry.paymentRef !== null ? entry.amountCents - entry.reversedCents : 0;
 }
 
+/** Returns null for an entry that has no reversal. */
+export function getReversalLabel({ amountCents, reversedCents, reversalType }: LedgerEntry): string | null {
+  if (reversedCents === 0) {
+    return null;
+  }
+  const label = reversalType === 'refund' ? 'Refunded' : 'Returned';
+  return reversedCents < amountCents ? `Partly ${label.toLowerCase()}` : label;
+}
+
 interface ReceiptDetail {
   label: string;
   value: string;

@@ -6,13 +6,19 @@ import { assertSuccessfulResponse, throwProcessorError } from './errors';
 const PAGE_SIZE = 100;
 const MAX_LIST_LENGTH = 10_000;
 
+/** Stripe reports a returned bank debit as a dispute. */
 function toReversal(source: Stripe.Refund | Stripe.Dispute): ProcessorReversal {
-  const reversal = { reversalRef: source.id, type: source.object, amountCents: source.amount };
+  const reversal = { reversalRef: source.id, amountCents: source.amount };
   if (source.object === 'dispute') {
-    return { ...reversal, isReinstated: source.balance_transactions.some(({ amount }) => amount > 0) };
+    return {
+      ...reversal,
+      type: 'return',
+      isReinstated: source.balance_transactions.some(({ amount }) => amount > 0),
+    };
   }
   return {
     ...reversal,
+    type: 'refund',
     isReinstated: source.status === 'failed' || source.status === 'canceled',
     idempotencyKey: source.metadata?.idempotency_key,
   };

@@ -1,4 +1,4 @@
-import { formatCents, type LedgerEntry } from '@hoa/contract';
+import { formatCents, type LedgerEntry, type ReversalType } from '@hoa/contract';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
@@ -11,6 +11,7 @@ import { buildEntryRow } from './posting';
 interface NewReversal {
   id?: string;
   paymentId: string;
+  type: ReversalType;
   reason: string;
   /** Defaults to the payment's unreversed amount. */
   amountCents?: number;
@@ -94,6 +95,7 @@ export async function reversePayment(
     .set({
       outstandingCents: Math.max(0, payment.outstandingCents - amountCents),
       reversedCents: payment.reversedCents + amountCents,
+      reversalType: reversal.type,
     })
     .where('id', '=', payment.id)
     .execute();
@@ -114,6 +116,7 @@ export async function reversePayment(
       postedOn: actor.today,
       outstandingCents: 0,
       reversedPaymentId: payment.id,
+      reversalType: reversal.type,
       paymentRef: reversal.paymentRef,
       paymentMethod,
       paymentDetail,

@@ -16,6 +16,7 @@ export const LEDGER_ENTRY_COLUMNS = [
   'amountCents',
   'outstandingCents',
   'reversedCents',
+  'reversalType',
   'postedOn',
   'isOpeningBalance',
   'dueDate',
@@ -26,7 +27,6 @@ export const LEDGER_ENTRY_COLUMNS = [
   'paymentMethod',
   'paymentDetail',
   'receiptNumber',
-  'isAutomatic',
 ] as const;
 
 type LedgerEntryRow = Pick<Selectable<LedgerEntries>, (typeof LEDGER_ENTRY_COLUMNS)[number]>;

@@ -95,7 +95,7 @@ export async function getLedgerEntryDetail(
   const row = await database
     .selectFrom('ledgerEntries')
     .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber', 'balanceChangeCents'])
-    .select(['createdAt', 'voidedAt', 'voidReason'])
+    .select(['isAutomatic', 'createdAt', 'voidedAt', 'voidReason'])
     .select([selectAuthorName('createdBy').as('createdByName'), selectVoidedByName().as('voidedByName')])
     .where('communityId', '=', member.communityId)
     .where('id', '=', entryId)

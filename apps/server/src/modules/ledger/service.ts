@@ -72,7 +72,13 @@ export function reverseOfflinePayment(
       throw new ConflictError('online_payment_not_reversible', 'Refund this payment instead.');
     }
     const ownership = await lockOwnership(transaction, member, payment);
-    const reversal = await reversePayment(transaction, member, { id, paymentId, amountCents, reason });
+    const reversal = await reversePayment(transaction, member, {
+      id,
+      paymentId,
+      type: 'return',
+      amountCents,
+      reason,
+    });
     if (bankFeeCents > 0) {
       await postCharges(transaction, member, [
         { ...ownership, type: 'other', amountCents: bankFeeCents, dueDate: member.today, memo: 'Bank fee' },

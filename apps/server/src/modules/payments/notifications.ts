@@ -81,7 +81,7 @@ const REVERSAL_MESSAGES = {
       'This amount is on its way back to the card or bank account that paid it. Allow 5 to 10 business days.',
     boardText: "This amount was refunded to the owner, and the unit's ledger shows it.",
   },
-  dispute: {
+  return: {
     title: 'Payment returned',
     ownerText: 'Your bank took this payment back, so the charges that it paid are open again.',
     boardText:
@@ -99,7 +99,7 @@ export function enqueueReversalNotifications(
   return notifyOwnersAndBoard(transaction, jobQueue, payment, message);
 }
 
-export const REINSTATEMENT_TITLES = { refund: 'Refund failed', dispute: 'Disputed payment restored' };
+export const REINSTATEMENT_TITLES = { refund: 'Refund failed', return: 'Disputed payment restored' };
 
 export function enqueueReinstatementNotifications(
   transaction: Transaction,

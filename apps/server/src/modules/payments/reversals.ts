@@ -16,8 +16,8 @@ import {
 } from './notifications';
 import { completeRefundRequest } from './refund-requests';
 
-const DEFAULT_REASONS = { refund: 'Refunded in Stripe', dispute: 'Taken back by the bank' };
-const AUDIT_VERBS = { refund: 'Refunded', dispute: 'Reversed' };
+const DEFAULT_REASONS = { refund: 'Refunded in Stripe', return: 'Taken back by the bank' };
+const AUDIT_VERBS = { refund: 'Refunded', return: 'Reversed' };
 
 interface ReversalScope {
   transaction: Transaction;
@@ -45,7 +45,7 @@ async function isRecorded(transaction: Transaction, entryRef: string): Promise<b
 /** Returns the amount reversed, which is less than a dispute's when part of the payment was already refunded. */
 async function postReversalEntries(
   { transaction, actor, paymentRefs }: ReversalScope,
-  { reversalRef, amountCents: totalCents }: ProcessorReversal,
+  { reversalRef, type, amountCents: totalCents }: ProcessorReversal,
   reason: string,
 ): Promise<number> {
   let postedCents = 0;
@@ -53,7 +53,13 @@ async function postReversalEntries(
     const amountCents = Math.min(totalCents - postedCents, payment.amountCents - payment.reversedCents);
     if (amountCents > 0) {
       const paymentRef = postedCents === 0 ? reversalRef : deriveEntryRef(reversalRef, payment.id);
-      await reversePayment(transaction, actor, { paymentId: payment.id, amountCents, reason, paymentRef });
+      await reversePayment(transaction, actor, {
+        paymentId: payment.id,
+        type,
+        amountCents,
+        reason,
+        paymentRef,
+      });
       postedCents += amountCents;
     }
   }

@@ -12,7 +12,7 @@ const ledgerEntryExport = defineCsvExport({
     database
       .selectFrom('ledgerEntries')
       .select(LEDGER_ENTRY_COLUMNS)
-      .select(['balanceChangeCents', 'voidReason', 'duesChargeId', 'reversedPaymentId'])
+      .select(['balanceChangeCents', 'isAutomatic', 'voidReason', 'duesChargeId', 'reversedPaymentId'])
       .select([selectUnitLabel('ledgerEntries.ownershipId'), ...selectAuthorship('ledgerEntries')])
       .select(selectOwnerNames('ledgerEntries.ownershipId').as('ownerNames'))
       .select([selectLocalTime('voidedAt').as('voidedTime'), selectVoidedByName().as('voidedByName')])
