@@ -2,7 +2,7 @@ import { formatInviteCode, getAppLinkPath } from '@hoa/contract';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 import { useServices } from '../services';
 import { useMembership } from '../session/contexts';
 import { Button, HeroCard, HStack, lightColors, radii, Text, VStack } from '../ui';
@@ -21,7 +21,7 @@ function InviteQrCode({ url, size }: { url: string; size: number }): ReactNode {
       aria-label="QR code of the invitation"
       style={[styles.qrCode, { padding: size * QUIET_ZONE_FRACTION }]}
     >
-      <QRCode value={url} size={size} ecl="L" color={lightColors.hero} />
+      <QRCode value={url} size={size} fgColor={lightColors.hero} />
     </View>
   );
 }
