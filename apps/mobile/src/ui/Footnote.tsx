@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 import { sizes, spacing } from './tokens';
 
 interface FootnoteProps {
@@ -13,9 +14,10 @@ interface FootnoteProps {
 
 /** Explanatory small print outside a card, such as the reason that an action is disabled. */
 export function Footnote({ children, icon, align }: FootnoteProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <HStack gap="sm" justify={align} style={styles.footnote}>
-      {icon && <Icon glyph={icon} size={sizes.smallIcon} />}
+      {icon && !isLargeText && <Icon glyph={icon} size={sizes.smallIcon} />}
       <Text variant="caption" color="textMuted" align={icon ? undefined : align}>
         {children}
       </Text>

@@ -13,7 +13,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
     <HStack canWrap justify="space-between" style={styles.header}>
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       {action && <TextButton {...action} align="right" />}
@@ -34,6 +34,7 @@ export function Section({
 }
 
 const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.sm },
   header: {
     minHeight: sizes.touchTarget,
     alignContent: 'center',
