@@ -10,6 +10,8 @@ export type Transaction = KyselyTransaction<DB>;
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 20_000;
+/** A new connection has no prepared statements, so after the default 10 seconds a dashboard would take far longer. */
+const IDLE_TIMEOUT_MS = 60 * 60 * 1000;
 /** Without TCP keep-alive, a query to a host that has disappeared would hold its connection forever. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 /** The defaults suit long queries on spinning disks, and prefer sorting a whole history to reading an index. */
@@ -36,6 +38,7 @@ export async function connectDatabase(databaseUrl: string, logger: FastifyBaseLo
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),

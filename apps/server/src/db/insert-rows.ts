@@ -1,5 +1,5 @@
-import { snakeCase } from 'es-toolkit';
-import { sql, type Insertable } from 'kysely';
+import { keyBy, mapValues, snakeCase } from 'es-toolkit';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from './connection';
 import type { DB } from './schema';
 
@@ -11,18 +11,18 @@ export async function insertRows<Table extends keyof DB>(
   database: Database,
   table: Table,
   rows: Insertable<DB[Table]>[],
+  onConflictClause: RawBuilder<unknown> = sql``,
 ): Promise<void> {
   const [firstRow] = rows;
   if (firstRow === undefined) {
     return;
   }
-  const columns = Object.keys(firstRow).map((key) => ({ key, name: snakeCase(key) }));
-  const records = rows.map((row: Record<string, unknown>) =>
-    Object.fromEntries(columns.map(({ key, name }) => [name, row[key]])),
-  );
-  const columnList = sql.join(columns.map(({ name }) => sql.id(name)));
+  const keysByColumn = keyBy(Object.keys(firstRow), snakeCase);
+  const records = rows.map((row: Record<string, unknown>) => mapValues(keysByColumn, (key) => row[key]));
+  const columnList = sql.join(Object.keys(keysByColumn).map((column) => sql.id(column)));
   await sql`
     insert into ${sql.table(table)} (${columnList})
     select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    ${onConflictClause}
   `.execute(database);
 }

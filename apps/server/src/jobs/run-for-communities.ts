@@ -1,24 +1,39 @@
 import { getCalendarDate } from '@hoa/contract';
+import { forEachAsync, groupBy } from 'es-toolkit';
 import type { Actor, Context } from '../context';
+
+/** Less than half of the connection pool, so that requests are still served while a job runs. */
+const CONCURRENT_COMMUNITY_COUNT = 4;
 
 interface DueCommunity {
   id: string;
   timeZone: string;
 }
 
-/** Calls `processCommunity` for each of `communities`. A failure is logged, and the next run retries it. */
-export async function runForCommunities<Community extends DueCommunity>(
+/**
+ * Calls `processCommunity` for each of `communities`; entries with the same `id` run one after the other, in order.
+ * A failure is logged, and the next run retries it.
+ */
+export function runForCommunities<Community extends DueCommunity>(
   context: Context,
   communities: Community[],
   processCommunity: (actor: Actor, community: Community) => Promise<void>,
 ): Promise<void> {
-  for (const community of communities) {
-    const now = context.clock.getNow();
-    const today = getCalendarDate(now, community.timeZone);
-    try {
-      await processCommunity({ communityId: community.id, userId: null, now, today }, community);
-    } catch (error) {
-      context.logger.error({ err: error, communityId: community.id }, 'Scheduled job failed for a community');
+  async function processInOrder(entries: Community[]): Promise<void> {
+    for (const community of entries) {
+      const now = context.clock.getNow();
+      const today = getCalendarDate(now, community.timeZone);
+      try {
+        await processCommunity({ communityId: community.id, userId: null, now, today }, community);
+      } catch (error) {
+        context.logger.error(
+          { err: error, communityId: community.id },
+          'Scheduled job failed for a community',
+        );
+      }
     }
   }
+
+  const groups = Object.values(groupBy(communities, (community) => community.id));
+  return forEachAsync(groups, processInOrder, { concurrency: CONCURRENT_COMMUNITY_COUNT });
 }

@@ -1,9 +1,10 @@
 import type { Context } from '../context';
 import { announcementWorkers } from '../modules/announcements';
 import { notificationWorkers } from '../modules/notifications';
+import { reminderWorkers } from '../modules/reminders';
 import type { Worker } from './job-queue';
 
-export const workers: Worker[] = [...announcementWorkers, ...notificationWorkers];
+export const workers: Worker[] = [...announcementWorkers, ...reminderWorkers, ...notificationWorkers];
 
 export async function startWorkers(context: Context): Promise<void> {
   for (const worker of workers) {

@@ -34,6 +34,8 @@ const FONT_FILES = {
   ],
 } as const;
 
+const PRINTABLE_ASCII_PATTERN = /^[ -~]+$/;
+
 const openFont = memoize((fontFile: string): Font => {
   const filePath = createRequire(import.meta.url).resolve(`@expo-google-fonts/${fontFile}`);
   const font = parseFont(readFileSync(filePath));
@@ -53,6 +55,9 @@ function selectFont(character: string, weight: FontWeight): Font {
 
 /** Splits `text` wherever the font that has its glyphs changes. pdfkit has no font fallback of its own. */
 export function splitTextRuns(text: string, weight: FontWeight): TextRun[] {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) {
+    return [{ text, font: openFont(FONT_FILES[weight][0]) }];
+  }
   const runs: TextRun[] = [];
   for (const character of text) {
     const font = selectFont(character, weight);

@@ -2,7 +2,7 @@ import { DAILY_REPORT_TIME, type Instant } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { selectCommunityDate } from '../../db/expressions';
+import { selectCommunityDate, selectCommunityTime } from '../../db/expressions';
 import { runForCommunities } from '../../jobs/run-for-communities';
 import { enqueueNotification } from '../notifications';
 import { collectItems } from './collect-items';
@@ -16,7 +16,6 @@ interface DueCommunity {
 }
 
 function listDueCommunities(database: Database, now: Instant): Promise<DueCommunity[]> {
-  const localTime = sql<string>`(${now}::timestamptz at time zone communities.time_zone)::time`;
   const hasNoSentReport = sql<SqlBool>`not exists (
     select from daily_reports
     where community_id = communities.id and date = ${selectCommunityDate(now)} and is_sent
@@ -25,7 +24,7 @@ function listDueCommunities(database: Database, now: Instant): Promise<DueCommun
     .selectFrom('communities')
     .select(['id', 'name', 'timeZone'])
     .where('archivedAt', 'is', null)
-    .where(localTime, '>=', DAILY_REPORT_TIME)
+    .where(selectCommunityTime(now), '>=', DAILY_REPORT_TIME)
     .where(hasNoSentReport)
     .execute();
 }

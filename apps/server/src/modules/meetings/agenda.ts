@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { AgendaItem } from '@hoa/contract';
 import { differenceBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { insertRows } from '../../db/insert-rows';
 import { listOpenItems, type OpenItem } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
@@ -27,29 +29,41 @@ function mergeItems(previousItems: AgendaItem[], openItems: OpenItem[]): AgendaI
   return [...currentItems, ...closedItems];
 }
 
-/** Replaces every item but the custom ones. The caller has locked or just inserted the meeting. */
-export async function buildAgenda(
+/** Inserts or updates `items`, in their order. */
+function saveItems(
+  transaction: Transaction,
+  { communityId }: Member,
+  meetingId: string,
+  items: AgendaItem[],
+): Promise<void> {
+  const rows = items.map((item) => ({ ...item, communityId, meetingId }));
+  const onConflictClause = sql`
+    on conflict (id) do update
+    set sequence_number = default, summary = excluded.summary, detail = excluded.detail,
+      is_confidential = excluded.is_confidential, is_always_confidential = excluded.is_always_confidential
+  `;
+  return insertRows(transaction, 'agendaItems', rows, onConflictClause);
+}
+
+export async function createAgenda(
   transaction: Transaction,
   member: Member,
   meetingId: string,
 ): Promise<void> {
-  const previousItems = await selectAgendaItems(transaction, member, meetingId)
-    .where('kind', '!=', 'custom')
-    .execute();
-  const items = mergeItems(previousItems, await listOpenItems(transaction, member));
-  await transaction
-    .deleteFrom('agendaItems')
-    .where('meetingId', '=', meetingId)
-    .where('kind', '!=', 'custom')
-    .execute();
-  const rows = items.map((item) => ({ ...item, communityId: member.communityId, meetingId }));
-  await insertRows(transaction, 'agendaItems', rows);
+  await saveItems(transaction, member, meetingId, mergeItems([], await listOpenItems(transaction, member)));
 }
 
+/** Leaves the custom items as they are. */
 export function refreshAgenda(database: Database, member: Member, meetingId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
-    await buildAgenda(transaction, member, meetingId);
+    const previousItems = await selectAgendaItems(transaction, member, meetingId)
+      .where('kind', '!=', 'custom')
+      .execute();
+    const items = mergeItems(previousItems, await listOpenItems(transaction, member));
+    const removedIds = differenceBy(previousItems, items, (item) => item.id).map((item) => item.id);
+    await transaction.deleteFrom('agendaItems').where(isAnyOf('id', removedIds)).execute();
+    await saveItems(transaction, member, meetingId, items);
     await transaction
       .updateTable('meetings')
       .set({ agendaBuiltAt: member.now })

@@ -13,7 +13,7 @@ import {
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
-import { buildAgenda } from './agenda';
+import { createAgenda } from './agenda';
 import { lockDraftMeeting } from './locking';
 import { getMeeting } from './queries';
 
@@ -35,7 +35,7 @@ export function createMeeting(
         .insertInto('meetings')
         .values({ id, communityId, date, location, agendaBuiltAt: now, createdBy, createdAt: now })
         .execute();
-      await buildAgenda(transaction, member, id);
+      await createAgenda(transaction, member, id);
     }
     return getMeeting(transaction, member, id);
   });

@@ -1,7 +1,6 @@
 import {
   isUnreachableReason,
   sumCents,
-  type CalendarDate,
   type Page,
   type PageRequest,
   type ReminderAccount,
@@ -11,39 +10,11 @@ import { partition } from 'es-toolkit';
 import * as v from 'valibot';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
-import { isAnyOf } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import { listOverdueAccounts } from '../ledger';
-import { selectProcessingPaymentCents } from '../payments';
-import { findUnreachableAccounts } from './queries';
-
-interface AccountState {
-  lastRemindedOn: CalendarDate | null;
-  processingCents: number;
-}
+import { findPayingAccounts, findUnreachableAccounts, getLatestReminderDates } from './queries';
 
 const offsetKey = v.pipe(sequenceNumberKey, v.minValue(0));
-
-async function getAccountStates(
-  database: Database,
-  ownershipIds: string[],
-): Promise<Map<string, AccountState>> {
-  const rows = await database
-    .selectFrom('ownerships')
-    .leftJoin('latestReminders', 'latestReminders.ownershipId', 'ownerships.id')
-    .select(['id', 'remindedOn as lastRemindedOn'])
-    .select(selectProcessingPaymentCents('ownerships.id').as('processingCents'))
-    .where(isAnyOf('id', ownershipIds))
-    .execute();
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
-function getReachableStatus(state: AccountState | undefined, today: CalendarDate): ReminderAccount['status'] {
-  if (state !== undefined && state.processingCents > 0) {
-    return 'payment_processing';
-  }
-  return state?.lastRemindedOn === today ? 'reminded_today' : 'ready';
-}
 
 /** Returns every overdue account, or only that of `ownershipId`, longest overdue first. */
 export async function listReminderAccounts(
@@ -53,18 +24,23 @@ export async function listReminderAccounts(
 ): Promise<ReminderAccount[]> {
   const accounts = await listOverdueAccounts(database, actor, { ownershipId });
   const ownershipIds = accounts.map((account) => account.ownershipId);
-  const [states, unreachableReasons] = await Promise.all([
-    getAccountStates(database, ownershipIds),
+  const [reminderDates, payingIds, unreachableReasons] = await Promise.all([
+    getLatestReminderDates(database, ownershipIds),
+    findPayingAccounts(database, ownershipIds),
     findUnreachableAccounts(database, actor, ownershipIds),
   ]);
+
+  function getReachableStatus(id: string): ReminderAccount['status'] {
+    if (payingIds.has(id)) {
+      return 'payment_processing';
+    }
+    return reminderDates.get(id) === actor.today ? 'reminded_today' : 'ready';
+  }
+
   return accounts.map((account) => {
-    const state = states.get(account.ownershipId);
-    return {
-      ...account,
-      id: account.ownershipId,
-      status: unreachableReasons.get(account.ownershipId) ?? getReachableStatus(state, actor.today),
-      lastRemindedOn: state?.lastRemindedOn ?? null,
-    };
+    const id = account.ownershipId;
+    const status = unreachableReasons.get(id) ?? getReachableStatus(id);
+    return { ...account, id, status, lastRemindedOn: reminderDates.get(id) ?? null };
   });
 }
 

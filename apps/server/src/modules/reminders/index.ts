@@ -1,2 +1,3 @@
-export { reminderRoutes } from './routes';
+export { reminderWorkers } from './queue';
 export { runReminderJob } from './reminder-job';
+export { reminderRoutes } from './routes';

@@ -21,6 +21,11 @@ interface Payee {
   checkInstructions: string;
 }
 
+export interface OverdueReminder extends Omit<OverdueAccount, 'ownerNames'> {
+  /** Chosen before the job is queued, so that a retry delivers nothing twice. */
+  notificationId: string;
+}
+
 export interface UnpaidDues extends BillingPeriod {
   id: string;
   unitId: string;
@@ -50,19 +55,20 @@ function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): st
   ]);
 }
 
-export function buildOverdueReminder(payee: Payee, account: OverdueAccount): Notification {
-  const unitName = formatUnitName(account.unitLabel);
-  const canPayOnline = payee.canPayOnline && !account.isFormerOwner;
+export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): Notification {
+  const unitName = formatUnitName(reminder.unitLabel);
+  const canPayOnline = payee.canPayOnline && !reminder.isFormerOwner;
   return {
+    id: reminder.notificationId,
     communityId: payee.communityId,
     kind: 'reminder',
-    refId: account.unitId,
-    audience: { type: 'ownership', ownershipId: account.ownershipId },
+    refId: reminder.unitId,
+    audience: { type: 'ownership', ownershipId: reminder.ownershipId },
     push: { title: 'A reminder from your board', body: `Please check your dues for ${unitName}.` },
     email: {
       subject: `A payment reminder for ${unitName}`,
       heading: 'A payment is overdue',
-      highlight: formatCents(account.overdueCents),
+      highlight: formatCents(reminder.overdueCents),
       paragraphs: [
         'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
         ...listPaymentInstructions({ ...payee, canPayOnline }),
@@ -70,7 +76,7 @@ export function buildOverdueReminder(payee: Payee, account: OverdueAccount): Not
       ],
       details: [
         { label: 'Home', value: unitName },
-        { label: 'Oldest charge', value: `${formatCount(account.daysOverdue, 'day')} late` },
+        { label: 'Oldest charge', value: `${formatCount(reminder.daysOverdue, 'day')} late` },
       ],
     },
   };

@@ -1,8 +1,31 @@
-import type { UnreachableReason } from '@hoa/contract';
+import type { CalendarDate, UnreachableReason } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { findUnreachableOwnerships, listRecipients } from '../notifications';
+import { selectProcessingPaymentCents } from '../payments';
+
+export async function getLatestReminderDates(
+  database: Database,
+  ownershipIds: string[],
+): Promise<Map<string, CalendarDate>> {
+  const rows = await database
+    .selectFrom('latestReminders')
+    .select(['ownershipId', 'remindedOn'])
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .execute();
+  return new Map(rows.map((row) => [row.ownershipId, row.remindedOn]));
+}
+
+/** Returns those of `ownershipIds` that have a bank payment processing. */
+export async function findPayingAccounts(database: Database, ownershipIds: string[]): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${ownershipIds}::uuid[]) as accounts (id)
+    where ${selectProcessingPaymentCents('accounts.id')} > 0
+  `.execute(database);
+  return new Set(rows.map((row) => row.id));
+}
 
 export async function findUnreachableAccounts(
   database: Database,

@@ -2,7 +2,7 @@ import type { CalendarDate, Instant } from '@hoa/contract';
 import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { selectCommunityDate } from '../../db/expressions';
+import { selectCommunityDate, selectCommunityTime } from '../../db/expressions';
 import type { DB } from '../../db/schema';
 import { runForCommunities } from '../../jobs/run-for-communities';
 import { selectDuesIncurringLateFee } from '../dues';
@@ -23,10 +23,9 @@ function selectDuesNeedingReminder(
   now: Instant,
 ): SelectQueryBuilder<DB, 'ledgerEntries' | 'communities', object> {
   const today = selectCommunityDate(now);
-  const localTime = sql<string>`(${now}::timestamptz at time zone communities.time_zone)::time`;
   return selectDuesIncurringLateFee(database, sql<CalendarDate>`${today} + ${sql.lit(LEAD_DAY_COUNT)}`)
     .where('ledgerEntries.lateFeeDate', '>', today)
-    .where(localTime, '>=', EARLIEST_SEND_TIME)
+    .where(selectCommunityTime(now), '>=', EARLIEST_SEND_TIME)
     .where(hasNoReminder);
 }
 

@@ -1,9 +1,9 @@
 import { endpoints } from '@hoa/contract';
-import { defineRoute } from '../../http/route';
+import { defineRoute, type Route } from '../../http/route';
 import { getReminderAccountPage } from './accounts';
 import { remindAllUnits, remindUnit } from './service';
 
-export const reminderRoutes = [
+export const reminderRoutes: Route[] = [
   defineRoute(endpoints.listReminderAccounts, ({ database }, { member, input }) =>
     getReminderAccountPage(database, member, input),
   ),

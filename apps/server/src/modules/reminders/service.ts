@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import type { ReminderAccount } from '@hoa/contract';
+import { omit } from 'es-toolkit';
 import type { Context, Member } from '../../context';
 import { ConflictError } from '../../errors';
 import { getOwnership } from '../communities';
-import { enqueueNotifications } from '../notifications';
 import { listReminderAccounts } from './accounts';
-import { buildOverdueReminder, getPayee } from './notifications';
+import type { OverdueReminder } from './notifications';
 import { recordReminders } from './queries';
+import { overdueReminderQueue } from './queue';
 
 const REFUSAL_MESSAGES = {
   payment_processing: "This unit's payment is on its way, so no reminder was sent.",
@@ -13,16 +15,19 @@ const REFUSAL_MESSAGES = {
   unsubscribed: 'These owners have turned reminders off.',
 };
 
+function toReminder(account: ReminderAccount): OverdueReminder {
+  return { ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn']), notificationId: randomUUID() };
+}
+
 /** Skips an account that was already reminded today, and returns the number reminded. */
-async function sendReminders(context: Context, member: Member, accounts: ReminderAccount[]): Promise<number> {
-  const payee = await getPayee(context, member.communityId);
+function sendReminders(context: Context, member: Member, accounts: ReminderAccount[]): Promise<number> {
   const readyIds = accounts.filter(({ status }) => status === 'ready').map(({ id }) => id);
   return context.database.transaction().execute(async (transaction) => {
     const remindedIds = await recordReminders(transaction, member, readyIds);
-    const reminders = accounts
-      .filter(({ id }) => remindedIds.has(id))
-      .map((account) => buildOverdueReminder(payee, account));
-    await enqueueNotifications(transaction, context.jobQueue, reminders);
+    const reminders = accounts.filter(({ id }) => remindedIds.has(id)).map(toReminder);
+    await overdueReminderQueue.enqueue(transaction, context.jobQueue, [
+      { communityId: member.communityId, reminders },
+    ]);
     return reminders.length;
   });
 }

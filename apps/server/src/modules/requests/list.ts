@@ -9,13 +9,17 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { selectOwnershipIdsByUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
+import { isInSearchResults } from '../../db/record-search';
 import { hasStatus, isVisibleTo } from './access';
 import { addPhotoUrls, photoIds } from './photo-urls';
-import { matchesSearch } from './search';
 import { selectSummaries } from './summaries';
 
-function matchesFilter(filter: RequestFilter): RawBuilder<SqlBool> {
+function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
+  if (filter === undefined) {
+    return sql`true`;
+  }
   return hasStatus(filter === 'open' ? OPEN_REQUEST_STATUSES : [filter]);
 }
 
@@ -41,22 +45,22 @@ export async function listRequests(
   member: Member,
   { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listRequests>,
 ): Promise<RequestPage> {
-  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor);
-  let query = selectSummaries(database)
+  const { communityId } = member;
+  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
+  const isOnPage = isInSearchResults({
+    table: 'requests',
+    communityId,
+    search,
+    matchingOwnershipIds: selectOwnershipIdsByUnitLabel(communityId, search),
+    isListed: sql`${isVisibleTo(member)} and ${matchesFilter(filter)} and sequence_number < ${lastSequenceNumber}`,
+    limit: limit + 1,
+  });
+  const query = selectSummaries(database)
     .select(['sequenceNumber', photoIds.as('photoIds')])
-    .where(isVisibleTo(member))
+    .where(isOnPage)
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
-  if (filter !== undefined) {
-    query = query.where(matchesFilter(filter));
-  }
-  if (search !== '') {
-    query = query.where(matchesSearch(member.communityId, search));
-  }
-  if (lastSequenceNumber !== undefined) {
-    query = query.where('sequenceNumber', '<', lastSequenceNumber);
-  }
   const [rows, counts] = await Promise.all([query.execute(), countByFilter(database, member)]);
-  const requests = rows.map((row) => addPhotoUrls(member.communityId, row));
+  const requests = rows.map((row) => addPhotoUrls(communityId, row));
   return { ...createPage(requests, limit, (request) => request.sequenceNumber), counts };
 }

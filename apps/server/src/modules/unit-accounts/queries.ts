@@ -64,14 +64,16 @@ function selectAllUnits(database: Database, member: Member): UnitQuery {
     .where('units.communityId', '=', member.communityId);
 }
 
+/** The balances are sorted before the join, so that it ends once the page is full. */
 function selectOverdueUnits(database: Database, member: Member): UnitQuery {
   return selectUnitColumns(database)
     .innerJoin(
-      selectAccountBalances(database, member).as('balances'),
+      selectAccountBalances(database, member).orderBy('daysOverdue', 'desc').as('balances'),
       'balances.ownershipId',
       'ownerships.id',
     )
-    .where(FILTER_CONDITIONS.overdue);
+    .where(FILTER_CONDITIONS.overdue)
+    .orderBy('balances.daysOverdue', 'desc');
 }
 
 function matchesSearch(search: string): RawBuilder<SqlBool> {
@@ -109,9 +111,9 @@ export async function listUnits(
     unitsByLabel = unitsByLabel.where(sql<SqlBool>`${FILTER_CONDITIONS.overdue} is not true`);
   }
   if (sort === 'overdue' && sortKey.daysOverdue > 0) {
-    const overdueUnits = selectOverdueUnits(database, member)
-      .where(sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`)
-      .orderBy(daysOverdue, 'desc');
+    const overdueUnits = selectOverdueUnits(database, member).where(
+      sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`,
+    );
     rows.push(...(await listMatches(overdueUnits, request, limit + 1)));
     lastLabel = START_OF_LIST.label;
   }
@@ -124,16 +126,20 @@ export async function listUnits(
 }
 
 export async function countUnitsByFilter(database: Database, member: Member): Promise<UnitSummary['counts']> {
+  const closedOwnershipIds = database
+    .selectFrom('ownerships')
+    .select('id')
+    .where('communityId', '=', member.communityId)
+    .where('closedOn', 'is not', null);
   const { withBalance, ...counts } = await database
     .selectFrom(selectAccountBalances(database, member).as('balances'))
-    .innerJoin('ownerships', 'ownerships.id', 'balances.ownershipId')
     .select(({ fn }) => [
       sql<number>`(select count(*) from units where community_id = ${member.communityId})`.as('all'),
       fn.countAll<number>().as('withBalance'),
       fn.countAll<number>().filterWhere(FILTER_CONDITIONS.overdue).as('overdue'),
       fn.countAll<number>().filterWhere(FILTER_CONDITIONS.credit).as('credit'),
     ])
-    .where('closedOn', 'is', null)
+    .where('ownershipId', 'not in', closedOwnershipIds)
     .executeTakeFirstOrThrow();
   return { ...counts, paid_up: counts.all - withBalance };
 }

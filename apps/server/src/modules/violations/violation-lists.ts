@@ -9,11 +9,12 @@ import {
   type ViolationFilter,
   type ViolationSummary,
 } from '@hoa/contract';
-import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText, containsUnitLabel } from '../../db/expressions';
+import { containsText, selectOwnershipIdsByUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
+import { isInSearchResults } from '../../db/record-search';
 import type { DB } from '../../db/schema';
 
 type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
@@ -44,8 +45,10 @@ function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuil
   )`;
 }
 
-function matchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilder<boolean> {
+function matchesFilter(filter: ViolationFilter | undefined, scope: CommunityDate): RawBuilder<boolean> {
   switch (filter) {
+    case undefined:
+      return sql`true`;
     case 'awaiting_action':
       return sql`violations.id = any(${selectIdsAwaitingAction(scope)})`;
     case 'noticed':
@@ -57,17 +60,12 @@ function matchesFilter(filter: ViolationFilter, scope: CommunityDate): RawBuilde
   }
 }
 
-function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
-  return sql`(
-    ${containsText('violations.category', search)}
-    or violations.unit_id in (
-      select id from units where community_id = ${communityId} and ${containsUnitLabel('label', search)}
-    )
-    or violations.ownership_id in (
-      select ownership_id from residents
-      where residents.community_id = ${communityId} and ${containsText('residents.name', search)}
-    )
-  )`;
+function selectMatchingOwnershipIds(communityId: string, search: string): RawBuilder<string> {
+  return sql`
+    ${selectOwnershipIdsByUnitLabel(communityId, search)}
+    union all
+    select ownership_id from residents where community_id = ${communityId} and ${containsText('name', search)}
+  `;
 }
 
 export function selectViolationSummaries(database: Database, communityId: string): SummaryQuery {
@@ -100,17 +98,23 @@ export async function listViolations(
   scope: CommunityDate,
   { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listViolations>,
 ): Promise<EndpointResponse<typeof endpoints.listViolations>> {
+  const { communityId } = scope;
   const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
-  let query = selectViolationSummaries(database, scope.communityId)
-    .where('sequenceNumber', '<', lastSequenceNumber)
+  const isOnPage = isInSearchResults({
+    table: 'violations',
+    communityId,
+    search,
+    matchingOwnershipIds: selectMatchingOwnershipIds(communityId, search),
+    isListed: sql`
+      violations.community_id = ${communityId} and ${matchesFilter(filter, scope)}
+      and sequence_number < ${lastSequenceNumber}
+    `,
+    limit: limit + 1,
+  });
+  const query = selectViolationSummaries(database, communityId)
+    .where(isOnPage)
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
-  if (filter !== undefined) {
-    query = query.where(matchesFilter(filter, scope));
-  }
-  if (search !== '') {
-    query = query.where(matchesSearch(scope.communityId, search));
-  }
   const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);
   return { ...createPage(rows, limit, (row) => row.sequenceNumber), counts };
 }
