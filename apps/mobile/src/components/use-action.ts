@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { isRetryableError } from '../api/errors';
 import type { Confirmation } from '../interfaces/dialogs';
 import { useServices } from '../services';
 import { useFeedback } from './use-feedback';
@@ -16,18 +17,31 @@ export function useAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   // Two taps can arrive before the state update renders.
   const isLocked = useRef(false);
-  const dismissError = useRef<() => void>(undefined);
+  // Retry repeats the action with its original values, so it is offered only while the control exists.
+  const isMounted = useRef(false);
+  const dismissRetry = useRef<() => void>(undefined);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      dismissRetry.current?.();
+    };
+  }, []);
 
   function runAction(...actionArguments: Arguments): void {
     if (isLocked.current) {
       return;
     }
     isLocked.current = true;
-    dismissError.current?.();
+    dismissRetry.current?.();
     setIsRunning(true);
     performAction(...actionArguments)
       .catch((error: unknown) => {
-        dismissError.current = showError(error, () => runAction(...actionArguments));
+        if (isMounted.current && isRetryableError(error)) {
+          dismissRetry.current = showError(error, () => runAction(...actionArguments));
+        } else {
+          showError(error);
+        }
       })
       .finally(() => {
         isLocked.current = false;
