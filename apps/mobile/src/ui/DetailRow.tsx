@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { HStack } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './theme';
 import { sizes, spacing } from './tokens';
 
 interface DetailRowProps {
@@ -10,11 +11,16 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
-/** A label and its value, which moves to its own line when both do not fit. */
+/** A label and its value, which moves to its own line when the text is large or both do not fit. */
 export function DetailRow({ label, value, isTotal = false }: DetailRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <HStack accessible canWrap justify="space-between" style={styles.row}>
-      <Text color={isTotal ? 'text' : 'textMuted'} weight={isTotal ? 'semibold' : 'regular'}>
+      <Text
+        color={isTotal ? 'text' : 'textMuted'}
+        weight={isTotal ? 'semibold' : 'regular'}
+        style={isLargeText && styles.fullWidth}
+      >
         {label}
       </Text>
       <Text weight={isTotal ? 'semibold' : 'medium'} isTabular={isTotal}>
@@ -25,6 +31,7 @@ export function DetailRow({ label, value, isTotal = false }: DetailRowProps): Re
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   row: {
     minHeight: sizes.touchTarget + spacing.xs,
     alignContent: 'center',
