@@ -8,6 +8,11 @@ export interface EmailDetail {
   value: string;
 }
 
+export interface EmailItem {
+  title: string;
+  detail: string;
+}
+
 /** All values are plain text; the layout escapes them. */
 export interface EmailContent {
   subject: string;
@@ -15,6 +20,9 @@ export interface EmailContent {
   paragraphs: string[];
   /** A value set in large type, such as an amount or a code. */
   highlight?: string;
+  /** Defaults to `primary`. */
+  highlightTone?: 'primary' | 'warning' | 'danger';
+  items?: EmailItem[];
   details?: EmailDetail[];
   action?: EmailLink;
   unsubscribe?: EmailLink;

@@ -1,66 +1,62 @@
 import escapeHtml from 'escape-html';
-import type { EmailContent, EmailDetail, EmailLink } from './email-content';
+import type { EmailContent, EmailDetail, EmailItem, EmailLink } from './email-content';
+import { DARK_STYLE_SHEET, renderStyle } from './html-styles';
 
-// Mail clients drop style sheets and lack modern layout, so this file uses tables and inline styles.
-
-const COLORS = {
-  background: '#F5F5F1',
-  surface: '#FFFFFF',
-  border: '#E1E3DD',
-  text: '#15201B',
-  textMuted: '#56625C',
-  primary: '#14634B',
-  primarySoft: '#E0EFE7',
-  hero: '#103F32',
-};
 const FONT_FAMILY = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
-const LAYOUT_TABLE = 'role="presentation" cellpadding="0" cellspacing="0"';
+/** Tables are the only layout that every mail client supports. */
+const LAYOUT_TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
 
 function renderText(text: string): string {
   return escapeHtml(text).replace(/\r?\n/g, '<br>');
 }
 
-function renderHighlight(highlight: string): string {
-  return `<p style="margin:20px 0;padding:20px 8px;border-radius:14px;background:${COLORS.primarySoft};color:${COLORS.hero};
-    font-size:32px;line-height:40px;font-weight:700;text-align:center">${renderText(highlight)}</p>`;
+function renderHighlight(highlight: string, tone: EmailContent['highlightTone'] = 'primary'): string {
+  const box = 'margin:20px 0;padding:20px 12px;border-radius:14px';
+  const font = 'font-size:30px;line-height:38px;font-weight:700;text-align:center';
+  return `<p ${renderStyle(tone, `${box};${font}`)}>${renderText(highlight)}</p>`;
 }
 
 function renderParagraph(paragraph: string): string {
   return `<p style="margin:16px 0 0">${renderText(paragraph)}</p>`;
 }
 
-function renderDetails(details: EmailDetail[]): string {
-  const cellStyle = `padding:12px 0;border-bottom:1px solid ${COLORS.border};vertical-align:top`;
-  const rows = details.map(
-    ({ label, value }) => `<tr>
-      <th scope="row" align="left" style="${cellStyle};padding-right:16px;color:${COLORS.textMuted};
-        font-weight:400">${renderText(label)}</th>
-      <td align="right" style="${cellStyle};min-width:96px;font-weight:600">${renderText(value)}</td>
-    </tr>`,
-  );
-  return `<table width="100%" cellpadding="0" cellspacing="0"
-    style="margin-top:24px;border-top:1px solid ${COLORS.border}">${rows.join('')}</table>`;
+function renderItemRow({ title, detail }: EmailItem): string {
+  return `<tr><td colspan="2" ${renderStyle('row', 'padding:12px 0')}>
+    <span style="font-weight:600">${renderText(title)}</span><br>
+    <span ${renderStyle('muted', 'font-size:14px')}>${renderText(detail)}</span>
+  </td></tr>`;
+}
+
+function renderDetailRow({ label, value }: EmailDetail): string {
+  return `<tr valign="top">
+    <td ${renderStyle('row', 'padding:12px 16px 12px 0;white-space:nowrap')}>
+      <span ${renderStyle('muted')}>${renderText(label)}</span>
+    </td>
+    <td align="right" ${renderStyle('row', 'padding:12px 0;font-weight:600')}>${renderText(value)}</td>
+  </tr>`;
 }
 
 function renderButton({ label, url }: EmailLink): string {
-  return `<table ${LAYOUT_TABLE} style="margin-top:28px"><tr>
-    <td style="border-radius:14px;background:${COLORS.primary};mso-padding-alt:14px 28px">
-      <a href="${escapeHtml(url)}" style="display:block;padding:14px 28px;color:${COLORS.surface};font-weight:600;
-        text-decoration:none">${renderText(label)}</a>
+  const linkStyle = 'display:block;padding:14px;border-radius:14px;font-weight:600;text-decoration:none';
+  return `<table ${LAYOUT_TABLE} style="margin-top:20px"><tr>
+    <td align="center" ${renderStyle('button', 'border-radius:14px;mso-padding-alt:14px')}>
+      <a href="${escapeHtml(url)}" ${renderStyle('button', linkStyle)}>${renderText(label)}</a>
     </td>
   </tr></table>`;
 }
 
 function renderFooterLink({ label, url }: EmailLink): string {
-  return `<br><a href="${escapeHtml(url)}" style="color:${COLORS.textMuted}">${renderText(label)}</a>`;
+  return `<br><a href="${escapeHtml(url)}" ${renderStyle('muted')}>${renderText(label)}</a>`;
 }
 
-function renderBody({ heading, highlight, paragraphs, details = [], action }: EmailContent): string {
+function renderCardContent(content: EmailContent): string {
+  const { heading, highlight, highlightTone, paragraphs, items = [], details = [], action } = content;
+  const rows = [...items.map(renderItemRow), ...details.map(renderDetailRow)];
   return `
-    <h1 style="margin:0;font-size:24px;line-height:30px;letter-spacing:-0.02em">${renderText(heading)}</h1>
-    ${highlight ? renderHighlight(highlight) : ''}
+    <h1 style="margin:0;font-size:22px;line-height:28px;letter-spacing:-0.02em">${renderText(heading)}</h1>
+    ${highlight ? renderHighlight(highlight, highlightTone) : ''}
     ${paragraphs.map(renderParagraph).join('')}
-    ${details.length > 0 ? renderDetails(details) : ''}
+    ${rows.length > 0 ? `<table ${LAYOUT_TABLE} style="margin-top:20px">${rows.join('')}</table>` : ''}
     ${action ? renderButton(action) : ''}`;
 }
 
@@ -70,19 +66,22 @@ export function renderHtmlPart(senderName: string, content: EmailContent): strin
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="color-scheme" content="light dark">
   <title>${escapeHtml(content.subject)}</title>
+  <style>${DARK_STYLE_SHEET}</style>
 </head>
-<body style="margin:0;background:${COLORS.background}">
-  <table ${LAYOUT_TABLE} width="100%" style="background:${COLORS.background}"><tr>
+<body ${renderStyle('page', 'margin:0')}>
+  <table ${LAYOUT_TABLE} ${renderStyle('page')}><tr>
     <td align="center" style="padding:24px 12px">
-      <table ${LAYOUT_TABLE} width="100%" style="max-width:560px;color:${COLORS.text};font-family:${FONT_FAMILY};
-        font-size:16px;line-height:24px;word-break:break-word">
-        <tr><td style="padding:20px 28px;border-radius:18px 18px 0 0;background:${COLORS.hero};color:${COLORS.surface};
-          font-size:18px;font-weight:700">${renderText(senderName)}</td></tr>
-        <tr><td style="padding:32px 28px;border-radius:0 0 18px 18px;background:${COLORS.surface}">
-          ${renderBody(content)}
+      <table ${LAYOUT_TABLE}
+        style="max-width:520px;font-family:${FONT_FAMILY};font-size:16px;line-height:24px;word-break:break-word">
+        <tr><td ${renderStyle('header', 'padding:20px 24px;border-radius:18px 18px 0 0;font-size:17px;font-weight:600')}>
+          ${renderText(senderName)}
         </td></tr>
-        <tr><td align="center" style="padding:20px 28px;color:${COLORS.textMuted};font-size:14px">
+        <tr><td ${renderStyle('card', 'padding:28px 24px 24px;border-radius:0 0 18px 18px')}>
+          ${renderCardContent(content)}
+        </td></tr>
+        <tr><td align="center" ${renderStyle('muted', 'padding:20px 24px;font-size:14px')}>
           Sent with HOA Board${content.unsubscribe ? renderFooterLink(content.unsubscribe) : ''}
         </td></tr>
       </table>

@@ -5,11 +5,12 @@ import { renderHtmlPart } from './html-part';
 export type { EmailContent };
 
 function renderTextPart(senderName: string, content: EmailContent): string {
-  const { heading, highlight, paragraphs, details, action, unsubscribe } = content;
+  const { heading, highlight, paragraphs, items, details, action, unsubscribe } = content;
   return [
     heading,
     highlight,
     ...paragraphs,
+    items?.map(({ title, detail }) => `- ${title} (${detail})`).join('\n'),
     details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     action && `${action.label}: ${action.url}`,
     `-- \n${senderName}`,

@@ -7,6 +7,7 @@ test('puts every part of the content in the plain-text part', () => {
     heading: 'March dues',
     highlight: '$200.00',
     paragraphs: ['This is now on your account.'],
+    items: [{ title: 'Pool gate', detail: 'Open 8 days' }],
     details: [
       { label: 'Home', value: 'Unit 4B' },
       { label: 'Due', value: 'March 1, 2027' },
@@ -19,6 +20,7 @@ test('puts every part of the content in the plain-text part', () => {
     'March dues',
     '$200.00',
     'This is now on your account.',
+    '- Pool gate (Open 8 days)',
     'Home: Unit 4B\nDue: March 1, 2027',
     'Open: https://hoa.example.com/open',
     '-- \nMaple Court',
@@ -35,6 +37,7 @@ test('escapes markup in every value of the HTML part', () => {
     heading: markup,
     highlight: markup,
     paragraphs: [markup],
+    items: [{ title: markup, detail: markup }],
     details: [{ label: markup, value: markup }],
     action: link,
     unsubscribe: link,
