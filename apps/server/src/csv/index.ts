@@ -1,8 +1,9 @@
 export {
   createCsvResponse,
+  formatBoolean,
   formatCsvFile,
   formatCsvRecords,
   toDollars,
-  type CsvColumn,
+  type CsvColumns,
   type CsvValue,
 } from './write-csv';

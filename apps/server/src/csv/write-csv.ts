@@ -9,9 +9,11 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 /** A spreadsheet reads a number as a number and never evaluates a string. Null is an empty cell. */
 export type CsvValue = string | number | null;
 
-export interface CsvColumn<Row> {
-  header: string;
-  getValue: (row: Row) => CsvValue;
+/** Maps each header to its cell. */
+export type CsvColumns<Row> = Record<string, (row: Row) => CsvValue>;
+
+export function formatBoolean(value: boolean): string {
+  return value ? 'Yes' : 'No';
 }
 
 export function toDollars(cents: number): number {
@@ -30,11 +32,10 @@ export function formatCsvFile(headers: string[], records: CsvValue[][] = []): st
 
 export function createCsvResponse<Row>(
   fileName: string,
-  columns: CsvColumn<Row>[],
+  columns: CsvColumns<Row>,
   rows: Row[],
 ): FileResponse {
-  const headers = columns.map((column) => column.header);
-  const records = rows.map((row) => columns.map((column) => column.getValue(row)));
-  const content = Buffer.from(formatCsvFile(headers, records));
+  const records = rows.map((row) => Object.values(columns).map((getCell) => getCell(row)));
+  const content = Buffer.from(formatCsvFile(Object.keys(columns), records));
   return { fileName, contentType: 'text/csv; charset=utf-8', content };
 }

@@ -34,6 +34,9 @@ export interface DateRange {
 
 /** Formats `Jan 1 – Mar 10, 2027`, with both years when they differ. */
 export function formatDateRange({ startDate, endDate }: DateRange): string {
+  if (startDate === endDate) {
+    return formatDate(endDate, 'medium');
+  }
   const isOneYear = formatDate(startDate, 'year') === formatDate(endDate, 'year');
   return `${formatDate(startDate, isOneYear ? 'short' : 'medium')} – ${formatDate(endDate, 'medium')}`;
 }

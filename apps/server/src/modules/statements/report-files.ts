@@ -8,35 +8,36 @@ import {
   type ReceivedPayment,
 } from '@hoa/contract';
 import type { Member } from '../../context';
-import { createCsvResponse, toDollars, type CsvColumn } from '../../csv';
+import { createCsvResponse, formatBoolean, toDollars, type CsvColumns } from '../../csv';
 import type { Database } from '../../db/connection';
 import type { FileResponse } from '../../http/file-transfer';
 import { listAgingAccounts } from './aging-report';
 import { listReceivedPayments } from './payment-report';
 
-const AGING_COLUMNS: CsvColumn<AgingAccount>[] = [
-  { header: 'Unit', getValue: (account) => account.unitLabel },
-  { header: 'Owners', getValue: (account) => formatNames(account.ownerNames) },
-  { header: 'Former owner', getValue: (account) => (account.isFormerOwner ? 'Yes' : 'No') },
-  ...AGING_BUCKET_NAMES.map((name) => ({
-    header: AGING_BUCKETS[name].label,
-    getValue: (account: AgingAccount) => toDollars(account[name]),
-  })),
-  { header: 'Credit', getValue: (account) => toDollars(-account.creditCents) },
-  { header: 'Balance', getValue: (account) => toDollars(account.balanceCents) },
-];
+const BUCKET_COLUMNS: CsvColumns<AgingAccount> = Object.fromEntries(
+  AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (account) => toDollars(account[name])]),
+);
 
-const PAYMENT_COLUMNS: CsvColumn<ReceivedPayment>[] = [
-  { header: 'Date', getValue: (payment) => payment.postedOn },
-  { header: 'Unit', getValue: (payment) => payment.unitLabel },
-  { header: 'Owners', getValue: (payment) => formatNames(payment.ownerNames) },
-  { header: 'Type', getValue: (payment) => payment.title },
-  { header: 'Method', getValue: (payment) => formatPaymentMethod(payment.paymentMethod) },
-  { header: 'Check or account', getValue: (payment) => payment.paymentDetail },
-  { header: 'Receipt', getValue: (payment) => payment.receiptNumber },
-  { header: 'Memo', getValue: (payment) => payment.memo },
-  { header: 'Amount', getValue: (payment) => toDollars(payment.receivedCents) },
-];
+const AGING_COLUMNS: CsvColumns<AgingAccount> = {
+  Unit: (account) => account.unitLabel,
+  Owners: (account) => formatNames(account.ownerNames),
+  'Former owner': (account) => formatBoolean(account.isFormerOwner),
+  ...BUCKET_COLUMNS,
+  Credit: (account) => toDollars(-account.creditCents),
+  Balance: (account) => toDollars(account.balanceCents),
+};
+
+const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
+  Date: (payment) => payment.postedOn,
+  Unit: (payment) => payment.unitLabel,
+  Owners: (payment) => formatNames(payment.ownerNames),
+  Type: (payment) => payment.title,
+  Method: (payment) => formatPaymentMethod(payment.paymentMethod),
+  'Check or account': (payment) => payment.paymentDetail,
+  Receipt: (payment) => payment.receiptNumber,
+  Memo: (payment) => payment.memo,
+  Amount: (payment) => toDollars(payment.receivedCents),
+};
 
 export async function createAgingCsv(database: Database, member: Member): Promise<FileResponse> {
   const accounts = await listAgingAccounts(database, member);

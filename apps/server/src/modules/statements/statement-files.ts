@@ -6,13 +6,13 @@ import type { FileResponse } from '../../http/file-transfer';
 import { PDF_CONTENT_TYPE, renderPdf } from '../../pdf';
 import { getCommunity } from '../communities';
 import { buildStatementLetter } from './statement-letter';
-import { getStatement, listOwingStatements, type AddressedStatement } from './statements';
+import { getStatement, listOwingStatements, type PrintableStatement } from './statements';
 
 async function renderStatements(
   database: Database,
   member: Member,
   title: string,
-  statements: AddressedStatement[],
+  statements: PrintableStatement[],
 ): Promise<FileResponse> {
   const community = await getCommunity(database, member.communityId);
   const letters = statements.map((statement) => buildStatementLetter(statement, community, member.today));

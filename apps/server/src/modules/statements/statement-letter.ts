@@ -13,13 +13,13 @@ import {
   type StatementLine,
 } from '@hoa/contract';
 import type { Block, Detail, Letter, TableColumn } from '../../pdf';
-import type { AddressedStatement } from './statements';
+import type { PrintableStatement } from './statements';
 
 const COLUMNS: TableColumn[] = [
   { label: 'Date', width: 76 },
   { label: 'Description' },
-  { label: 'Charges', width: 70, align: 'right' },
-  { label: 'Payments', width: 70, align: 'right' },
+  { label: 'Charges', width: 78, align: 'right' },
+  { label: 'Payments', width: 78, align: 'right' },
   { label: 'Balance', width: 88, align: 'right' },
 ];
 
@@ -64,38 +64,42 @@ function buildActivityTable(statement: Statement): Block {
   return { type: 'table', columns: COLUMNS, rows: [openingRow, ...lineRows], totalRow };
 }
 
-function buildPaymentInstructions(
-  { closingBalanceCents, closedOn }: Statement,
-  community: Community,
-): Block[] {
+function describeBalance({ closingBalanceCents, upcomingCents, closedOn }: PrintableStatement): string {
   if (closingBalanceCents === 0) {
-    return [{ type: 'paragraph', text: 'Your account is paid in full. Thank you.' }];
+    return "You're all paid up. Thank you.";
   }
   if (closingBalanceCents < 0) {
     const creditUse =
       closedOn === null ? 'It will go toward your next charges.' : 'Contact the board about a refund.';
-    return [{ type: 'paragraph', text: `You have a credit, so there is nothing to pay. ${creditUse}` }];
+    return `You have a credit, so there is nothing to pay. ${creditUse}`;
+  }
+  if (upcomingCents === closingBalanceCents) {
+    return 'None of this balance is due yet.';
+  }
+  const dueText = `${formatCents(closingBalanceCents - upcomingCents)} is due now`;
+  const upcomingText = upcomingCents > 0 ? `, and ${formatCents(upcomingCents)} is due later` : '';
+  return `${dueText}${upcomingText}. If you've already paid, thank you.`;
+}
+
+function buildPaymentInstructions(statement: PrintableStatement, community: Community): Block[] {
+  const summary: Block = { type: 'paragraph', text: describeBalance(statement) };
+  if (statement.closingBalanceCents <= 0) {
+    return [summary];
   }
   const checkInstructions =
     community.checkInstructions || `Make it payable to ${community.name}, with your unit on the memo line.`;
   const appDetails =
-    closedOn === null
-      ? [{ label: 'In the app', value: 'Open HOA Board and tap Pay to see your options.' }]
-      : [];
+    statement.closedOn === null ? [{ label: 'In the app', value: 'Open HOA Board and tap Pay.' }] : [];
   return [
+    summary,
     { type: 'heading', text: 'How to pay' },
     { type: 'details', details: [{ label: 'By check', value: checkInstructions }, ...appDetails] },
-    {
-      type: 'paragraph',
-      style: 'caption',
-      text: 'If you have paid since this statement was made, thank you. Contact the board with any questions.',
-    },
   ];
 }
 
 /** Only a statement that reaches `today` asks for payment, since an earlier balance may have been paid. */
 export function buildStatementLetter(
-  statement: AddressedStatement,
+  statement: PrintableStatement,
   community: Community,
   today: CalendarDate,
 ): Letter {
@@ -127,13 +131,11 @@ export function buildStatementLetter(
           buildBalanceDetail('Starting', statement.openingBalanceCents),
           { label: 'Charges', value: formatCents(statement.chargedCents) },
           { label: 'Payments and credits', value: formatCents(statement.paidCents) },
-          isCurrent && closingBalanceCents > 0
-            ? { label: 'Amount due', value: formatCents(closingBalanceCents) }
-            : buildBalanceDetail('Ending', closingBalanceCents),
+          buildBalanceDetail('Ending', closingBalanceCents),
         ],
       },
-      buildActivityTable(statement),
       ...(isCurrent ? buildPaymentInstructions(statement, community) : []),
+      buildActivityTable(statement),
     ],
   };
 }

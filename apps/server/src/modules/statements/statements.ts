@@ -6,12 +6,20 @@ import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import type { DB } from '../../db/schema';
 import { getOwnership, selectResidents } from '../communities';
-import { LEDGER_ENTRY_COLUMNS, selectAccountBalances, selectBalanceCents, toLedgerEntry } from '../ledger';
+import {
+  hasOutstandingAmount,
+  LEDGER_ENTRY_COLUMNS,
+  selectAccountBalances,
+  selectBalanceCents,
+  toLedgerEntry,
+} from '../ledger';
 import { resolveDateRange } from './date-range';
 
-export interface AddressedStatement extends Statement {
+export interface PrintableStatement extends Statement {
   /** The first owner's mailing address that is known, or else the unit's street address. */
   mailingAddress: string | null;
+  /** The unpaid part of the charges that are not due yet. */
+  upcomingCents: number;
 }
 
 interface AccountActivity {
@@ -21,6 +29,7 @@ interface AccountActivity {
   residents: Resident[];
   startDate: CalendarDate;
   openingBalanceCents: number;
+  upcomingCents: number;
   entries: (Parameters<typeof toLedgerEntry>[0] & { balanceChangeCents: number })[];
 }
 
@@ -29,11 +38,16 @@ function selectAccountActivity(
   database: Database,
   startDate: Expression<CalendarDate>,
   endDate: CalendarDate,
+  today: CalendarDate,
 ): SelectQueryBuilder<DB, 'ownerships' | 'units', AccountActivity> {
-  const entriesSinceStart = database
+  const ownEntries = database
     .selectFrom('ledgerEntries')
-    .where('ledgerEntries.ownershipId', '=', sql.ref<string>('ownerships.id'))
-    .where('postedOn', '>=', startDate);
+    .where('ledgerEntries.ownershipId', '=', sql.ref<string>('ownerships.id'));
+  const upcomingCents = ownEntries
+    .select(sql`coalesce(sum(outstanding_cents), 0)`.as('cents'))
+    .where(hasOutstandingAmount)
+    .where('dueDate', '>', today);
+  const entriesSinceStart = ownEntries.where('postedOn', '>=', startDate);
   const changeSinceStart = entriesSinceStart.select(sql`coalesce(sum(balance_change_cents), 0)`.as('cents'));
   const entries = entriesSinceStart
     .select([...LEDGER_ENTRY_COLUMNS, 'balanceChangeCents'])
@@ -51,11 +65,12 @@ function selectAccountActivity(
       sql<number>`${selectBalanceCents(sql.ref('ownerships.id'))} - ${changeSinceStart}`.as(
         'openingBalanceCents',
       ),
+      sql<number>`${upcomingCents}`.as('upcomingCents'),
       jsonArrayFrom(entries).as('entries'),
     ]);
 }
 
-function buildStatement(activity: AccountActivity, endDate: CalendarDate): AddressedStatement {
+function buildStatement(activity: AccountActivity, endDate: CalendarDate): PrintableStatement {
   const { residents, streetAddress, entries, ...account } = activity;
   // After a sale, mail to the unit would reach the buyer.
   const homeAddress = account.closedOn === null ? streetAddress : null;
@@ -82,10 +97,10 @@ export async function getStatement(
   member: Member,
   unitId: string,
   request: StatementRequest,
-): Promise<AddressedStatement> {
+): Promise<PrintableStatement> {
   const { ownershipId } = await getOwnership(database, member, { unitId, ownershipId: request.ownershipId });
   const { startDate, endDate } = resolveDateRange(request, member.today);
-  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate)
+  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate, member.today)
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
   const firstDate = request.startDate ?? activity.entries[0]?.postedOn ?? endDate;
@@ -93,12 +108,12 @@ export async function getStatement(
 }
 
 /** Each statement starts with the month of the account's oldest unpaid charge, so it explains the whole balance. */
-export async function listOwingStatements(database: Database, member: Member): Promise<AddressedStatement[]> {
+export async function listOwingStatements(database: Database, member: Member): Promise<PrintableStatement[]> {
   const startDate = sql<CalendarDate>`(
     select date_trunc('month', min(posted_on))::date from ledger_entries
-    where ownership_id = ownerships.id and outstanding_cents > 0
+    where ownership_id = ownerships.id and ${hasOutstandingAmount}
   )`;
-  const activities = await selectAccountActivity(database, startDate, member.today)
+  const activities = await selectAccountActivity(database, startDate, member.today, member.today)
     .innerJoin(
       selectAccountBalances(database, member).as('balances'),
       'balances.ownershipId',

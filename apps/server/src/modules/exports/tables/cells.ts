@@ -30,10 +30,6 @@ export function selectUnitLabel(ownershipIdColumn: string): AliasedRawBuilder<st
   )`.as('unitLabel');
 }
 
-export function formatBoolean(value: boolean): string {
-  return value ? 'Yes' : 'No';
-}
-
 /** Formats `late_fee` as `Late fee`. */
 export function formatEnumValue(value: string): string {
   return upperFirst(value.replaceAll('_', ' '));

@@ -1,8 +1,8 @@
 import { AUDIT_CATEGORY_LABELS, AUTOMATIC_AUTHOR_NAME, DOCUMENT_CATEGORY_LABELS } from '@hoa/contract';
-import { toDollars } from '../../../csv';
+import { formatBoolean, toDollars } from '../../../csv';
 import { selectAuditAuthorName } from '../../audit-log';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, formatBoolean, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
+import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
 
 const settingsExport = defineCsvExport({
   entryPath: 'Community.csv',

@@ -1,6 +1,7 @@
+import { formatBoolean } from '../../../csv';
 import { selectAuthorName } from '../../auth';
 import { defineCsvExport } from '../csv-export';
-import { formatBoolean, selectAuthorship, selectLocalTime } from './cells';
+import { selectAuthorship, selectLocalTime } from './cells';
 
 const eventExport = defineCsvExport({
   entryPath: 'Events/Events.csv',

@@ -1,4 +1,10 @@
-import { AUTOMATIC_AUTHOR_NAME, formatNames, formatPaymentMethod, getLedgerEntryTitle } from '@hoa/contract';
+import {
+  addCalendarDays,
+  AUTOMATIC_AUTHOR_NAME,
+  formatNames,
+  formatPaymentMethod,
+  getLedgerEntryTitle,
+} from '@hoa/contract';
 import { toDollars } from '../../../csv';
 import { selectOwnerNames } from '../../communities';
 import { LEDGER_ENTRY_COLUMNS, selectVoidedByName } from '../../ledger';
@@ -29,10 +35,10 @@ const ledgerEntryExport = defineCsvExport({
     Amount: (row) => toDollars(row.amountCents),
     'Balance change': (row) => toDollars(row.balanceChangeCents),
     'Unpaid or unapplied': (row) => toDollars(row.outstandingCents),
-    Status: (row) => formatEnumValue(row.status),
+    Status: (row) => (row.kind === 'charge' || row.status === 'void' ? formatEnumValue(row.status) : null),
     'Due date': (row) => row.dueDate,
     'Period start': (row) => row.periodStart,
-    'Period end': (row) => row.periodEnd,
+    'Period end': (row) => row.periodEnd && addCalendarDays(row.periodEnd, -1),
     Method: (row) => row.paymentMethod && formatPaymentMethod(row.paymentMethod, row.paymentDetail),
     Receipt: (row) => row.receiptNumber,
     Recorded: (row) => row.createdTime,

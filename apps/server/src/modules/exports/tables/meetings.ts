@@ -1,6 +1,7 @@
 import { formatNames, MOTION_RESULT_LABELS } from '@hoa/contract';
+import { formatBoolean } from '../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatBoolean, formatEnumValue, selectLocalTime } from './cells';
+import { formatEnumValue, selectLocalTime } from './cells';
 
 const meetingTime = selectLocalTime('meetings.date').as('meetingTime');
 

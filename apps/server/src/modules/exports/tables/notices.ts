@@ -1,7 +1,8 @@
 import { formatUnitName, MAILING_METHOD_LABELS } from '@hoa/contract';
+import { formatBoolean } from '../../../csv';
 import { selectAuthorName } from '../../auth';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, formatBoolean, selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
+import { FILE_COLUMNS, selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
 
 const noticeExport = defineCsvExport({
   entryPath: 'Notices/Notices.csv',

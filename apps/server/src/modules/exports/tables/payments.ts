@@ -1,7 +1,7 @@
-import { toDollars } from '../../../csv';
+import { formatBoolean, toDollars } from '../../../csv';
 import { selectAuthorName } from '../../auth';
 import { defineCsvExport } from '../csv-export';
-import { formatBoolean, formatEnumValue, selectLocalTime, selectUnitLabel } from './cells';
+import { formatEnumValue, selectLocalTime, selectUnitLabel } from './cells';
 
 const paymentAttemptExport = defineCsvExport({
   entryPath: 'Money/Online payment attempts.csv',

@@ -1,5 +1,6 @@
+import { formatBoolean } from '../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatBoolean, formatEnumValue, selectLocalTime } from './cells';
+import { formatEnumValue, selectLocalTime } from './cells';
 
 const residentExport = defineCsvExport({
   entryPath: 'Units and owners/Owners.csv',
