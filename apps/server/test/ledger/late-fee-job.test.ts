@@ -21,7 +21,7 @@ async function createMarchDues(options) {
 test.each([
   ['the last minute of day 15', '2027-03-17T03:59:00Z', 20000],
   ['the first minute of day 16', '2027-03-17T04:00:00Z', 22500],
-])("follows the community's time zone in %s", async (_, now, expectedBalanceCents) => {
+])("follows the community's time zone in %s", async (_description, now, expectedBalanceCents) => {
   const { server, unit } = await createMarchDues({ timeZone: 'America/New_York' });
 
   await runJob(server, 'late-fees', now);

@@ -17,7 +17,7 @@ test.each([
   ['voids the fee when it pays in full on the last day of grace', 20000, '2027-03-16', 2500, 0],
   ['keeps the fee when it is a day late', 20000, '2027-03-17', 0, 2500],
   ['keeps the fee when it is a cent short', 19999, '2027-03-16', 0, 2501],
-])('a check %s', async (_, amountCents, receivedOn, expectedVoidedCents, expectedBalanceCents) => {
+])('a check %s', async (_description, amountCents, receivedOn, expectedVoidedCents, expectedBalanceCents) => {
   const unit = await createLateUnit();
 
   const payment = await recordCheck(unit, { amountCents, receivedOn });

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
-import { createCharge, createResident, createUnit, recordCheck } from '../support';
+import { createCharge, createResident, createUnit, recordCheck, sellUnit } from '../support';
 import { createUnitFixture, reversePayment } from './support';
 
 /** 4B is paid up, 2A has credit, 7A is 9 days overdue, 12C is 37 days overdue and 10D owes a charge due today. */
@@ -62,11 +62,7 @@ test("reports the former owners' part of the overdue total", async () => {
     amountCents: 20000,
     dueDate: '2027-03-01',
   });
-  await board.call(endpoints.transferUnit, {
-    unitId: unit.id,
-    closingDate: '2027-03-10',
-    buyer: { name: 'Lee Park' },
-  });
+  await sellUnit(unit, '2027-03-10');
 
   const { summary } = await board.call(endpoints.listUnits);
 
