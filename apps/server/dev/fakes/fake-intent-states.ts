@@ -1,5 +1,10 @@
 import { addSecondsToInstant, type Instant } from '@hoa/contract';
-import type { PaymentState, ProcessorReversal, SetupState } from '../../src/interfaces/payment-processor';
+import type {
+  ConfirmedPayment,
+  PaymentState,
+  ProcessorReversal,
+  SetupState,
+} from '../../src/interfaces/payment-processor';
 import type { FakeIntent } from './fake-intent-store';
 import { describeTestNumber, TEST_NUMBERS } from './test-payment-methods';
 
@@ -26,6 +31,27 @@ export function getFakePaymentState({ isCanceled, confirmation }: FakeIntent, no
     default:
       return { status: 'succeeded', ...method };
   }
+}
+
+/** Returns null unless `intent` is processing or has succeeded. */
+export function toConfirmedPayment(
+  paymentRef: string,
+  intent: FakeIntent,
+  now: Instant,
+): ConfirmedPayment | null {
+  const { confirmation, amountCents, customerRef } = intent;
+  if (
+    confirmation === null ||
+    !['processing', 'succeeded'].includes(getFakePaymentState(intent, now).status)
+  ) {
+    return null;
+  }
+  return {
+    paymentRef,
+    amountCents,
+    createdAt: confirmation.confirmedAt,
+    isAutopay: customerRef !== undefined,
+  };
 }
 
 /** A saved method's reference is its test number. */

@@ -8,18 +8,25 @@ const CREATE_TABLE = sql`do $$ begin
   perform pg_advisory_xact_lock(hashtext('fake_processor'));
   create schema if not exists fake_processor;
   create table if not exists fake_processor.intents (ref text primary key, intent jsonb not null);
+  create index if not exists intents_ownership_index on fake_processor.intents ((intent->>'ownershipId'));
 end $$`;
 
-/** A payment, or with `amountCents` 0 an autopay setup. */
-export interface FakeIntent {
+/** A payment, or with only an `amountCents` of 0 an autopay setup. */
+interface NewFakeIntent {
   amountCents: number;
+  ownershipId?: string;
+  customerRef?: string;
+}
+
+export interface FakeIntent extends NewFakeIntent {
   isCanceled: boolean;
   confirmation: { testNumber: string; confirmedAt: Instant } | null;
   reversals: ProcessorReversal[];
 }
 
 interface FakeIntentStore {
-  insertIntent(ref: string, amountCents: number): Promise<void>;
+  insertIntent(ref: string, fields: NewFakeIntent): Promise<void>;
+  listIntents(ownershipId: string): Promise<{ ref: string; intent: FakeIntent }[]>;
   getIntent(ref: string): Promise<FakeIntent>;
   /** Applies the changes that `getChanges` returns, atomically, and returns the result. */
   updateIntent(ref: string, getChanges: (intent: FakeIntent) => Partial<FakeIntent>): Promise<FakeIntent>;
@@ -60,9 +67,16 @@ export function createFakeIntentStore(database: Database): FakeIntentStore {
   return {
     getIntent,
     updateIntent,
-    async insertIntent(ref, amountCents) {
+    async listIntents(ownershipId) {
       await createTableOnce();
-      const intent: FakeIntent = { amountCents, isCanceled: false, confirmation: null, reversals: [] };
+      const { rows } = await sql<{ ref: string; intent: FakeIntent }>`
+        select ref, intent from fake_processor.intents where intent->>'ownershipId' = ${ownershipId}
+      `.execute(database);
+      return rows;
+    },
+    async insertIntent(ref, fields) {
+      await createTableOnce();
+      const intent: FakeIntent = { ...fields, isCanceled: false, confirmation: null, reversals: [] };
       await sql`insert into fake_processor.intents values (${ref}, ${JSON.stringify(intent)})`.execute(
         database,
       );

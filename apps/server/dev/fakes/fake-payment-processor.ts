@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sumCents } from '@hoa/contract';
+import { sortBy } from 'es-toolkit';
 import type { Database } from '../../src/db/connection';
 import type { Clock } from '../../src/interfaces/clock';
 import {
@@ -9,7 +10,12 @@ import {
   type PaymentState,
   type SetupState,
 } from '../../src/interfaces/payment-processor';
-import { getFakePaymentState, getFakeSetupState, listFakeReversals } from './fake-intent-states';
+import {
+  getFakePaymentState,
+  getFakeSetupState,
+  listFakeReversals,
+  toConfirmedPayment,
+} from './fake-intent-states';
 import { createFakeIntentStore, type FakeIntent } from './fake-intent-store';
 
 const SETUP_PREFIX = 'setup_';
@@ -61,9 +67,9 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
     getAccountStatus: () => Promise.resolve(processor.accountStatus),
     createOnboardingUrl: ({ returnUrl }) => Promise.resolve(returnUrl),
 
-    async createPayment({ amountCents }) {
+    async createPayment({ amountCents, ownershipId, customerRef }) {
       const paymentRef = `payment_${randomUUID()}`;
-      await store.insertIntent(paymentRef, amountCents);
+      await store.insertIntent(paymentRef, { amountCents, ownershipId, customerRef });
       return { paymentRef, clientSecret: paymentRef };
     },
     getClientSecret: ({ paymentRef }) => Promise.resolve(paymentRef),
@@ -72,10 +78,17 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
       getState(await updateOpenIntent(paymentRef, { isCanceled: true })),
     chargeSavedMethod: async ({ paymentRef }, methodRef) =>
       getState(await storeConfirmation(paymentRef, methodRef)),
+    async listConfirmedPayments({ ownershipId, since }) {
+      const rows = await store.listIntents(ownershipId);
+      const payments = rows.flatMap(
+        ({ ref, intent }) => toConfirmedPayment(ref, intent, clock.getNow()) ?? [],
+      );
+      return sortBy(payments, ['createdAt']).filter((payment) => payment.createdAt >= since);
+    },
 
     async createSetup() {
       const setupRef = `${SETUP_PREFIX}${randomUUID()}`;
-      await store.insertIntent(setupRef, 0);
+      await store.insertIntent(setupRef, { amountCents: 0 });
       return { setupRef, customerRef: `customer_${randomUUID()}`, clientSecret: setupRef };
     },
     getSetupState: async ({ setupRef }) => getFakeSetupState(await store.getIntent(setupRef)),

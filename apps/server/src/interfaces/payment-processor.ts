@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { OnlinePaymentMethod, ReversalType } from '@hoa/contract';
+import type { Instant, OnlinePaymentMethod, ReversalType } from '@hoa/contract';
 
 /** The processor refused a call and did nothing. After any other error the outcome is unknown. */
 export class ProcessorRejectionError extends Error {}
@@ -47,10 +47,20 @@ export type WebhookEvent =
 
 export interface NewProcessorPayment {
   accountRef: string;
+  /** Stored with the payment, for `listConfirmedPayments`. */
+  ownershipId: string;
   amountCents: number;
   description: string;
   /** Required for `chargeSavedMethod`. */
   customerRef?: string;
+}
+
+/** A payment that is processing or has succeeded. */
+export interface ConfirmedPayment {
+  paymentRef: string;
+  amountCents: number;
+  createdAt: Instant;
+  isAutopay: boolean;
 }
 
 export interface AccountOperations {
@@ -67,6 +77,12 @@ export interface PaymentOperations {
   /** Returns the resulting state, which is `processing` or `succeeded` when a confirmation came first. */
   cancelPayment(key: PaymentKey): Promise<PaymentState>;
   chargeSavedMethod(key: PaymentKey, methodRef: string): Promise<PaymentState>;
+  /** Oldest first. The result can omit the payments of the last minute. */
+  listConfirmedPayments(filter: {
+    accountRef: string;
+    ownershipId: string;
+    since: Instant;
+  }): Promise<ConfirmedPayment[]>;
 }
 
 export interface SetupOperations {

@@ -3,21 +3,16 @@ import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { enrollInAutopay, submitAutopaySetup } from '../../dev/payment-factories';
 import { createCharge, createResident, getBalanceCents, recordCheck, runJob } from '../support';
-import { createOwingUnit, listEmails, listEntries, listRecipients, OWNER_EMAIL } from './support';
-
-const APRIL_DUE_TIME = '2027-04-01T12:00:00Z';
-
-/** Enrolls on March 10, with March dues still open. */
-async function createEnrolledUnit(testNumber) {
-  const fixture = await createOwingUnit();
-  await enrollInAutopay(fixture.unit, fixture.resident, testNumber);
-  return fixture;
-}
-
-async function runAprilJobs(server) {
-  await runJob(server, 'dues', APRIL_DUE_TIME);
-  await runJob(server, 'autopay');
-}
+import {
+  APRIL_DUE_TIME,
+  createEnrolledUnit,
+  createOwingUnit,
+  listEmails,
+  listEntries,
+  listRecipients,
+  OWNER_EMAIL,
+  runAprilJobs,
+} from './support';
 
 describe('enrolling', () => {
   test('stores the method and the dated consent', async () => {
@@ -28,7 +23,7 @@ describe('enrolling', () => {
     expect(enrollment).toMatchObject({
       paymentDetail: 'Visa 4242',
       consentedAt: '2027-03-10T17:00:00.000Z',
-      consentText: expect.stringContaining('$200.00 a month, due on day 1'),
+      consentText: expect.stringContaining('$200.00 a month, due on the 1st'),
     });
   });
 
@@ -184,6 +179,15 @@ describe('the job', () => {
 
     expect(await listEntries(unit, 'payment')).toEqual([]);
   });
+});
+
+test('counts a remainder under the minimum payment as not covered by autopay', async () => {
+  const { server, unit, resident } = await createEnrolledUnit();
+  await recordCheck(unit, { amountCents: 39950, receivedOn: '2027-03-10' });
+
+  await runAprilJobs(server);
+
+  expect(await resident.call(endpoints.getAutopay, { unitId: unit.id })).toMatchObject({ excludedCents: 50 });
 });
 
 test('e-mails the payer once when the dues amount changes', async () => {

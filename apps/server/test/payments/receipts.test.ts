@@ -1,21 +1,27 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { payOnline } from '../../dev/payment-factories';
-import { recordCheck } from '../support';
+import { recordCheck, runJob } from '../support';
 import { extractPdfText } from '../support/pdf';
 import { createOwingUnit, listEmails } from './support';
 
-describe('a receipt', () => {
-  test('e-mail names the amount, the charge and the card', async () => {
-    const { server, unit, resident } = await createOwingUnit();
+async function getReceiptText(resident, payment) {
+  const response = await resident.send(endpoints.getReceiptPdf, { entryId: payment.id });
+  return extractPdfText(response.bytes);
+}
 
-    await payOnline(unit, resident);
+test('the e-mail names the amount, the charges and the card', async () => {
+  const { server, unit, resident } = await createOwingUnit();
+  await runJob(server, 'late-fees', '2027-03-20T17:00:00Z');
 
-    const [email] = await listEmails(server, 'Receipt');
-    expect(email.text).toMatch(/\$200\.00.*March dues.*Visa 4242/s);
-  });
+  await payOnline(unit, resident);
 
-  test('PDF exists for a check', async () => {
+  const [email] = await listEmails(server, 'Receipt');
+  expect(email.text).toMatch(/\$225\.00.*March dues, late fee.*Visa 4242/s);
+});
+
+describe('the PDF', () => {
+  test('names the owner, the date, the amount, the check and the balance', async () => {
     const { unit, resident } = await createOwingUnit();
     const check = await recordCheck(unit, {
       amountCents: 15000,
@@ -23,8 +29,25 @@ describe('a receipt', () => {
       checkNumber: '1042',
     });
 
-    const response = await resident.send(endpoints.getReceiptPdf, { entryId: check.id });
+    expect(await getReceiptText(resident, check)).toMatch(
+      /March 8, 2027.*Dana Reyes.*\$150\.00 Check 1042 \$50\.00/,
+    );
+  });
 
-    expect(await extractPdfText(response.bytes)).toMatch(/\$150\.00.*Check 1042.*Mar 8, 2027.*\$50\.00/s);
+  test('divides an overpayment between the charge and credit', async () => {
+    const { unit, resident } = await createOwingUnit();
+    const check = await recordCheck(unit, { amountCents: 25000, receivedOn: '2027-03-08' });
+
+    expect(await getReceiptText(resident, check)).toContain(
+      'March dues Mar 1, 2027 $200.00 Credit on your account $50.00 Total $250.00',
+    );
+  });
+
+  test('of a void payment says so in its title', async () => {
+    const { board, unit, resident } = await createOwingUnit();
+    const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-08' });
+    await board.call(endpoints.voidLedgerEntry, { entryId: check.id, reason: 'Wrong unit' });
+
+    expect(await getReceiptText(resident, check)).toContain('Void receipt');
   });
 });

@@ -1,6 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createPaidStripeUnit, createStripeUnit, createUnconnectedStripeUnit } from './support';
+import { runJob } from '../support';
+import {
+  createDueStripeAutopay,
+  createPaidStripeUnit,
+  createStripeUnit,
+  createUnconnectedStripeUnit,
+} from './support';
 
 /** The SDK resolves a JSON body that has no `error`, whatever its status. */
 const EMPTY_GATEWAY_RESPONSE = { statusCode: 502, body: {} };
@@ -39,6 +45,15 @@ test('reports a refund as pending when it gets an empty reply', async () => {
   });
 
   expect(response.body.code).toBe('refund_pending');
+});
+
+test('autopay charges nothing when the search for earlier payments gets an empty reply', async () => {
+  const { server, stripe } = await createDueStripeAutopay();
+  stripe.interceptNext('GET /v1/payment_intents/search', () => EMPTY_GATEWAY_RESPONSE);
+
+  await runJob(server, 'autopay');
+
+  expect(stripe.listObjects('payment_intent')).toEqual([]);
 });
 
 test('names Stripe as the cause when it refuses to create an account', async () => {

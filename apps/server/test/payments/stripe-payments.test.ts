@@ -5,7 +5,14 @@ import { describe, expect, test, vi } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { getBalanceCents, recordCheck, runJob } from '../support';
 import { buildWebhookRequest } from '../support/stripe';
-import { BOARD_EMAIL, createStripeUnit, listEntries, listRecipients, OWNER_EMAIL } from './support';
+import {
+  BOARD_EMAIL,
+  createDueStripeAutopay,
+  createStripeUnit,
+  listEntries,
+  listRecipients,
+  OWNER_EMAIL,
+} from './support';
 
 const CREATE_ROUTE = 'POST /v1/payment_intents';
 const CONFIRM_ROUTE = 'POST /v1/payment_intents/:id/confirm';
@@ -141,18 +148,8 @@ describe('the webhook', () => {
 });
 
 describe('autopay', () => {
-  async function createDueAutopay(testNumber) {
-    const fixture = await createStripeUnit();
-    const { server, stripe, resident, unit } = fixture;
-    const { setupRef } = await resident.call(endpoints.createAutopaySetup, { unitId: unit.id });
-    const setup = stripe.confirmSetup(setupRef, testNumber);
-    await resident.call(endpoints.enableAutopay, { unitId: unit.id, setupRef });
-    await runJob(server, 'dues', '2027-04-01T12:00:00Z');
-    return { ...fixture, setup };
-  }
-
   test('saves and charges the method off session', async () => {
-    const { server, stripe, setup } = await createDueAutopay();
+    const { server, stripe, setup } = await createDueStripeAutopay();
 
     await runJob(server, 'autopay');
 
@@ -165,7 +162,7 @@ describe('autopay', () => {
   });
 
   test('charges once for concurrent runs', async () => {
-    const { server, stripe } = await createDueAutopay();
+    const { server, stripe } = await createDueStripeAutopay();
 
     await Promise.all(range(4).map(() => runJob(server, 'autopay')));
 
@@ -173,7 +170,7 @@ describe('autopay', () => {
   });
 
   test("charges once when a second run overtakes the first run's confirmation", async () => {
-    const { server, stripe } = await createDueAutopay();
+    const { server, stripe } = await createDueStripeAutopay();
     stripe.interceptNext(CONFIRM_ROUTE, (getResponse) => runJob(server, 'autopay').then(getResponse));
 
     await runJob(server, 'autopay');
@@ -187,7 +184,7 @@ describe('autopay', () => {
     ['failNextRequest', CONFIRM_ROUTE],
     ['dropNextResponse', CONFIRM_ROUTE],
   ])('charges and records once, days after %s on %s', async (faultName, route) => {
-    const { server, stripe, unit } = await createDueAutopay();
+    const { server, stripe, unit } = await createDueStripeAutopay();
     stripe[faultName](route);
     await runJob(server, 'autopay');
     stripe.expireIdempotencyKeys();
@@ -199,7 +196,7 @@ describe('autopay', () => {
   });
 
   test('tries a declined card once', async () => {
-    const { server, stripe } = await createDueAutopay(TEST_NUMBERS.unchargeableCard);
+    const { server, stripe } = await createDueStripeAutopay(TEST_NUMBERS.unchargeableCard);
 
     await runJob(server, 'autopay');
     await runJob(server, 'autopay');
@@ -210,7 +207,7 @@ describe('autopay', () => {
   test.each(['customer', 'payment_method'])(
     'reports one failure when the %s was deleted at Stripe',
     async (field) => {
-      const { server, stripe, setup } = await createDueAutopay();
+      const { server, stripe, setup } = await createDueStripeAutopay();
       stripe.objects.delete(setup[field]);
 
       await runJob(server, 'autopay');

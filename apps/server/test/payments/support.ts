@@ -1,18 +1,32 @@
 import { endpoints } from '@hoa/contract';
 import { onTestFinished } from 'vitest';
+import { enrollInAutopay } from '../../dev/payment-factories';
 import { createStripePaymentProcessor } from '../../src/adapters/stripe';
 import { createLogger } from '../../src/logger';
-import { createCharge, createCommunityWithResident, getLedger, getSentEmails } from '../support';
+import { createCharge, createCommunityWithResident, getLedger, getSentEmails, runJob } from '../support';
 import { buildWebhookRequest, startStripeServer } from '../support/stripe';
 
 export const BOARD_EMAIL = 'grace@example.com';
 export const OWNER_EMAIL = 'dana@example.com';
+export const APRIL_DUE_TIME = '2027-04-01T12:00:00Z';
 
 /** On March 10, Unit 4B owes $200.00 of March dues. */
 export async function createOwingUnit(serverOptions) {
   const fixture = await createCommunityWithResident(serverOptions);
   const charge = await createCharge(fixture.unit, { amountCents: 20000, dueDate: '2027-03-01' });
   return { ...fixture, charge };
+}
+
+/** Enrolls on March 10, with March dues still open. */
+export async function createEnrolledUnit(testNumber) {
+  const fixture = await createOwingUnit();
+  await enrollInAutopay(fixture.unit, fixture.resident, testNumber);
+  return fixture;
+}
+
+export async function runAprilJobs(server) {
+  await runJob(server, 'dues', APRIL_DUE_TIME);
+  await runJob(server, 'autopay');
 }
 
 /** Like `createOwingUnit`, with the real Stripe adapter and a community that has not started onboarding. */
@@ -50,6 +64,17 @@ export async function createPaidStripeUnit() {
   fixture.stripe.confirmPayment(paymentRef);
   const { entryId } = await fixture.resident.call(endpoints.confirmPayment, { paymentRef });
   return { ...fixture, paymentRef, entryId };
+}
+
+/** Enrolls through the real Stripe adapter and posts April dues. */
+export async function createDueStripeAutopay(testNumber) {
+  const fixture = await createStripeUnit();
+  const { server, stripe, resident, unit } = fixture;
+  const { setupRef } = await resident.call(endpoints.createAutopaySetup, { unitId: unit.id });
+  const setup = stripe.confirmSetup(setupRef, testNumber);
+  await resident.call(endpoints.enableAutopay, { unitId: unit.id, setupRef });
+  await runJob(server, 'dues', APRIL_DUE_TIME);
+  return { ...fixture, setup };
 }
 
 export async function listEntries(unit, kind) {

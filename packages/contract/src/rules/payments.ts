@@ -1,3 +1,4 @@
+import { formatDueDay } from '../endpoints/communities';
 import type { LedgerEntry, LedgerEntryDetail } from '../endpoints/ledger';
 import { getCalendarDate } from './calendar-dates';
 import { formatDate, formatInstant } from './date-formats';
@@ -45,16 +46,24 @@ interface ReceiptDetail {
 }
 
 interface ReceiptFields extends Pick<LedgerEntry, 'paymentMethod' | 'paymentDetail' | 'receiptNumber'> {
-  paidCharges: { title: string }[];
+  paidCharges: Pick<LedgerEntry, 'type' | 'title'>[];
   dateText: string;
   balanceCents: number;
 }
 
+/** Formats `February dues, late fee`. */
+function formatPaidCharges(charges: ReceiptFields['paidCharges']): string {
+  const titles = charges.map(({ type, title }) =>
+    type === 'late_fee' || type === 'fine' ? title.toLowerCase() : title,
+  );
+  const text = [...new Set(titles)].join(', ');
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** The rows of a receipt in an e-mail. */
 export function listReceiptDetails(receipt: ReceiptFields): ReceiptDetail[] {
-  const chargeTitles = [...new Set(receipt.paidCharges.map((charge) => charge.title))];
   return [
-    { label: 'For', value: chargeTitles.join(', ') || 'Payment on account' },
+    { label: 'For', value: formatPaidCharges(receipt.paidCharges) || 'Payment on account' },
     { label: 'Method', value: formatPaymentMethod(receipt.paymentMethod ?? 'other', receipt.paymentDetail) },
     { label: 'Date', value: receipt.dateText },
     { label: 'Receipt', value: `No. ${receipt.receiptNumber}` },
@@ -69,7 +78,7 @@ function formatPaymentDate({ paymentRef, postedOn, createdAt }: LedgerEntryDetai
     : formatDate(postedOn, 'medium');
 }
 
-/** The rows of a receipt on screen and in its PDF. */
+/** The rows of a receipt on screen. */
 export function listEntryReceiptDetails(
   payment: LedgerEntryDetail,
   { communityName, timeZone }: { communityName: string; timeZone: string },
@@ -109,7 +118,7 @@ export function getAutopayConsentText(
 ): string {
   return [
     `I authorize ${terms.communityName} to charge my card or debit my bank account for the dues of ${formatUnitName(terms.unitLabel)} on each due date, or soon after.`,
-    `Dues are now ${formatDuesSchedule(terms)}, due on day ${terms.dueDay} of the month.`,
+    `Dues are now ${formatDuesSchedule(terms)}, due on the ${formatDueDay(terms.dueDay)}.`,
     'If they change, I will get an e-mail and autopay will follow. I can turn it off in the app at any time.',
   ].join(' ');
 }

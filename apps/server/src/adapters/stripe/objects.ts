@@ -1,6 +1,8 @@
 import type Stripe from 'stripe';
 import type { MethodDescription } from '../../interfaces/payment-processor';
 
+export const MAX_PAGE_SIZE = 100;
+
 /** Verifying a bank account by microdeposits takes days and a second visit, so only instant verification is offered. */
 export const PAYMENT_METHOD_PARAMETERS = {
   allowed_payment_method_types: ['card', 'us_bank_account'],

@@ -1,7 +1,21 @@
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
-import type { PaymentKey, PaymentOperations, PaymentState } from '../../interfaces/payment-processor';
+import type {
+  ConfirmedPayment,
+  PaymentKey,
+  PaymentOperations,
+  PaymentState,
+} from '../../interfaces/payment-processor';
 import { assertSuccessfulResponse, isRejection, throwProcessorError } from './errors';
-import { describeMethod, getClientSecret, getExpanded, PAYMENT_METHOD_PARAMETERS } from './objects';
+import {
+  describeMethod,
+  getClientSecret,
+  getExpanded,
+  MAX_PAGE_SIZE,
+  PAYMENT_METHOD_PARAMETERS,
+} from './objects';
 
 const EXPAND_CHARGE = { expand: ['latest_charge'] };
 const DEFAULT_DECLINE_MESSAGE = "Your card or bank account couldn't be charged.";
@@ -26,6 +40,11 @@ function toPaymentState(intent: Stripe.PaymentIntent): PaymentState {
   }
 }
 
+function toConfirmedPayment({ id, amount, created, customer }: Stripe.PaymentIntent): ConfirmedPayment {
+  const createdAt = fromUnixTime(created).toISOString();
+  return { paymentRef: id, amountCents: amount, createdAt, isAutopay: customer !== null };
+}
+
 export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOperations {
   function retrieveIntent({ accountRef, paymentRef }: PaymentKey): Promise<Stripe.PaymentIntent> {
     return paymentIntents.retrieve(paymentRef, EXPAND_CHARGE, { stripeAccount: accountRef });
@@ -39,8 +58,14 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
   }
 
   return {
-    async createPayment({ accountRef, amountCents, description, customerRef }) {
-      const parameters = { amount: amountCents, currency: 'usd', description, customer: customerRef };
+    async createPayment({ accountRef, ownershipId, amountCents, description, customerRef }) {
+      const parameters = {
+        amount: amountCents,
+        currency: 'usd',
+        description,
+        customer: customerRef,
+        metadata: { ownership_id: ownershipId },
+      };
       const intent = await paymentIntents
         .create({ ...parameters, ...PAYMENT_METHOD_PARAMETERS }, { stripeAccount: accountRef })
         .catch(throwProcessorError);
@@ -78,6 +103,15 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
           ? { status: 'declined', message: DEFAULT_DECLINE_MESSAGE, isBankDebit: false }
           : state;
       }
+    },
+
+    async listConfirmedPayments({ accountRef, ownershipId, since }) {
+      const query = `metadata['ownership_id']:'${ownershipId}' AND created>=${getUnixTime(since)}`;
+      const { data } = await paymentIntents
+        .search({ query, limit: MAX_PAGE_SIZE }, { stripeAccount: accountRef })
+        .catch(throwProcessorError);
+      const intents = data.filter(({ status }) => status === 'processing' || status === 'succeeded');
+      return sortBy(intents, ['created']).map(toConfirmedPayment);
     },
   };
 }

@@ -2,8 +2,8 @@ import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
 import type { ProcessorReversal, ReversalOperations } from '../../interfaces/payment-processor';
 import { assertSuccessfulResponse, throwProcessorError } from './errors';
+import { MAX_PAGE_SIZE } from './objects';
 
-const PAGE_SIZE = 100;
 const MAX_LIST_LENGTH = 10_000;
 
 /** Stripe reports a returned bank debit as a dispute. */
@@ -42,7 +42,7 @@ export function createReversalOperations(stripe: Stripe): ReversalOperations {
     },
 
     async listReversals({ accountRef, paymentRef }) {
-      const filter = { payment_intent: paymentRef, limit: PAGE_SIZE };
+      const filter = { payment_intent: paymentRef, limit: MAX_PAGE_SIZE };
       const options = { stripeAccount: accountRef };
       const [refunds, disputes] = await Promise.all([
         stripe.refunds.list(filter, options).autoPagingToArray({ limit: MAX_LIST_LENGTH }),

@@ -13,10 +13,11 @@ import {
 } from '../payments';
 import { endOrphanedEnrollments, isActiveEnrollment } from './enrollments';
 
+/** `id` is the community's, as `runForCommunities` requires. */
 type CollectionQuery = SelectQueryBuilder<
   DB,
   'autopayEnrollments' | 'communities' | 'ledgerEntries' | 'units',
-  DuesCollection & { id: string; timeZone: string }
+  DuesCollection & { id: string }
 >;
 
 function selectDueCollections(database: Database, now: Instant): CollectionQuery {
@@ -27,7 +28,7 @@ function selectDueCollections(database: Database, now: Instant): CollectionQuery
     .innerJoin('units', 'units.id', 'ledgerEntries.unitId')
     .select(['communities.id', 'timeZone', 'accountRef', 'customerRef', 'methodRef'])
     .select(['ledgerEntries.ownershipId', 'unitId', 'label as unitLabel'])
-    .select(['ledgerEntries.id as chargeId', 'outstandingCents as amountCents'])
+    .select(['ledgerEntries.id as chargeId', 'postedOn', 'outstandingCents as amountCents'])
     .where(isActiveEnrollment)
     .where('archivedAt', 'is', null)
     .where('type', '=', 'dues')

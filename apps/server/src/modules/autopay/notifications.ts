@@ -22,7 +22,11 @@ function buildNotification(payer: Payer, content: Omit<EmailContent, 'subject'>)
     refId: payer.unitId,
     audience: { type: 'users', userIds: payer.userId === null ? [] : [payer.userId] },
     push: { title: content.heading, body: `See autopay for ${unitName}.` },
-    email: { ...content, subject: `${content.heading}: ${unitName}` },
+    email: {
+      ...content,
+      subject: `${content.heading} for ${unitName}`,
+      details: [{ label: 'Home', value: unitName }, ...(content.details ?? [])],
+    },
   };
 }
 
@@ -32,7 +36,7 @@ export function buildEnabledNotification(
 ): Notification {
   return buildNotification(payer, {
     heading: 'Autopay is on',
-    paragraphs: ['Keep this e-mail as a copy of what you agreed to:', consentText],
+    paragraphs: ["You're all set. Keep this e-mail as a copy of what you agreed to:", `“${consentText}”`],
     details: [{ label: 'Method', value: paymentDetail }],
   });
 }

@@ -1,5 +1,6 @@
 import {
   getAutopayConsentText,
+  MIN_ONLINE_PAYMENT_CENTS,
   type Autopay,
   type AutopayEnrollment,
   type CalendarDate,
@@ -10,6 +11,7 @@ import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectAuthorName } from '../auth';
 import { getCommunity, getOwnership } from '../communities';
+import { hasOutstandingAmount } from '../ledger';
 import { acceptsOnlinePayments, hasAutopayAttempt, selectProcessingPaymentCents } from '../payments';
 import { isActiveEnrollment } from './enrollments';
 
@@ -40,8 +42,10 @@ async function getExcludedCents(
 ): Promise<number> {
   const openCents = sql<number>`(
     select coalesce(sum(outstanding_cents), 0) from ledger_entries
-    where ownership_id = ownerships.id and outstanding_cents > 0 and kind = 'charge'
-      and (type <> 'dues' or due_date <= ${enrolledOn} or ${hasAutopayAttempt('ledgerEntries.id')})
+    where ownership_id = ownerships.id and ${hasOutstandingAmount} and kind = 'charge' and (
+      type <> 'dues' or due_date <= ${enrolledOn} or outstanding_cents < ${MIN_ONLINE_PAYMENT_CENTS}
+      or ${hasAutopayAttempt('ledgerEntries.id')}
+    )
   )`;
   const totals = await database
     .selectFrom('ownerships')

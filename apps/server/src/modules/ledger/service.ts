@@ -7,8 +7,8 @@ import {
   type endpoints,
   type LedgerEntry,
 } from '@hoa/contract';
-import type { Member } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Actor, Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
@@ -37,6 +37,17 @@ export function createCredit(
   });
 }
 
+export async function voidAndAuditEntry(
+  transaction: Transaction,
+  actor: Actor,
+  { id, title, amountCents, unitLabel }: LedgerEntry & { unitLabel: string },
+  reason: string,
+): Promise<void> {
+  await voidLedgerEntry(transaction, actor, { entryId: id, reason });
+  const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
+  await recordAuditEvent(transaction, actor, 'money', `Voided ${description}: ${reason}`);
+}
+
 export function voidEntryManually(
   database: Database,
   member: Member,
@@ -47,10 +58,8 @@ export function voidEntryManually(
     const entry = await getLedgerEntry(transaction, member.communityId, entryId);
     const { unitLabel } = await lockOwnership(transaction, member, entry);
     const relatedEntries = shouldVoidLateFee ? await listRelatedEntries(transaction, entryId) : [];
-    for (const { id, title, amountCents } of [entry, ...relatedEntries.filter(isWaivableFee)]) {
-      await voidLedgerEntry(transaction, member, { entryId: id, reason });
-      const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
-      await recordAuditEvent(transaction, member, 'money', `Voided ${description}: ${reason}`);
+    for (const voidedEntry of [entry, ...relatedEntries.filter(isWaivableFee)]) {
+      await voidAndAuditEntry(transaction, member, { ...voidedEntry, unitLabel }, reason);
     }
     return getLedgerEntry(transaction, member.communityId, entryId);
   });

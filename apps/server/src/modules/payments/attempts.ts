@@ -9,7 +9,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Actor } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database } from '../../db/connection';
 import type { DB, PaymentAttempts } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 
@@ -55,18 +55,18 @@ export function findActiveAttempt(database: Database, ownershipId: string): Prom
 
 /** Returns false when the ownership has an active attempt, or autopay has already tried `autopayChargeId`. */
 export async function insertAttempt(
-  transaction: Transaction,
+  database: Database,
   actor: Actor,
-  attempt: Omit<Insertable<PaymentAttempts>, 'communityId' | 'createdAt'>,
+  attempt: Omit<Insertable<PaymentAttempts>, 'communityId' | 'createdAt'> & { createdAt?: Instant },
 ): Promise<boolean> {
-  const row = await transaction
+  const row = await database
     .insertInto('paymentAttempts')
     .values({
       ...attempt,
       communityId: actor.communityId,
       reconcileAt: attempt.status === 'unconfirmed' ? actor.now : null,
       createdBy: actor.userId,
-      createdAt: actor.now,
+      createdAt: attempt.createdAt ?? actor.now,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')

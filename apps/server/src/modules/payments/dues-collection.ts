@@ -6,39 +6,35 @@ import { lockOwnerships } from '../communities';
 import { findActiveAttempt, getAttempt, insertAttempt } from './attempts';
 import { enqueueFailureNotifications } from './notifications';
 import { applyPaymentState, cancelAttempt } from './reconciliation';
+import { recoverMissingPayment, type OpenDues } from './recovery';
 
 const REJECTED_MESSAGE = "The payment couldn't be started.";
 
-export interface DuesCollection {
-  chargeId: string;
+export interface DuesCollection extends OpenDues {
   amountCents: number;
-  ownershipId: string;
   unitId: string;
   unitLabel: string;
-  accountRef: string;
   customerRef: string;
   methodRef: string;
 }
 
-/** Returns null when the processor refuses, as it does for a closed account or a deleted customer. */
-async function createUnconfirmedPayment(
-  context: Context,
-  collection: DuesCollection,
-): Promise<string | null> {
-  const description = `Autopay for ${formatUnitName(collection.unitLabel)}`;
+/** Returns null when the processor refuses `call`, as it does for a closed account or a deleted customer. */
+async function catchRejection<Result>({ logger }: Context, call: Promise<Result>): Promise<Result | null> {
   try {
-    const { paymentRef } = await context.paymentProcessor.createPayment({ ...collection, description });
-    return paymentRef;
+    return await call;
   } catch (error) {
     if (!(error instanceof ProcessorRejectionError)) {
       throw error;
     }
-    context.logger.warn(
-      { err: error, chargeId: collection.chargeId },
-      'Processor rejected an autopay payment',
-    );
+    logger.warn({ err: error }, 'Processor rejected an autopay call');
     return null;
   }
+}
+
+async function createUnconfirmedPayment(context: Context, collection: DuesCollection): Promise<string> {
+  const description = `Autopay for ${formatUnitName(collection.unitLabel)}`;
+  const { paymentRef } = await context.paymentProcessor.createPayment({ ...collection, description });
+  return paymentRef;
 }
 
 /**
@@ -58,11 +54,14 @@ export async function collectDues(
   if (activeAttempt !== undefined && !(await cancelAttempt(context, activeAttempt))) {
     return;
   }
+  if (await catchRejection(context, recoverMissingPayment(context, actor, collection))) {
+    return;
+  }
 
-  const paymentRef = await createUnconfirmedPayment(context, collection);
-  const attempt = await database.transaction().execute(async (transaction) => {
+  const paymentRef = await catchRejection(context, createUnconfirmedPayment(context, collection));
+  const isInserted = await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [ownershipId]);
-    const isInserted =
+    const isNewAttempt =
       (await isStillDue(transaction)) &&
       (await insertAttempt(transaction, actor, {
         ownershipId,
@@ -73,18 +72,15 @@ export async function collectDues(
         autopayChargeId: chargeId,
         status: paymentRef === null ? 'failed' : 'unconfirmed',
       }));
-    if (!isInserted) {
-      return undefined;
-    }
-    if (paymentRef === null) {
+    if (isNewAttempt && paymentRef === null) {
       const payment = { ...collection, communityId: actor.communityId, autopayChargeId: chargeId };
       await enqueueFailureNotifications(transaction, jobQueue, payment, REJECTED_MESSAGE);
-      return undefined;
     }
-    return getAttempt(transaction, actor.communityId, paymentRef);
+    return isNewAttempt;
   });
 
-  if (attempt !== undefined) {
+  if (isInserted && paymentRef !== null) {
+    const attempt = await getAttempt(database, actor.communityId, paymentRef);
     const state = await paymentProcessor.chargeSavedMethod(attempt, collection.methodRef);
     await applyPaymentState(context, attempt, state);
   }

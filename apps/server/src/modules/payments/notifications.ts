@@ -1,7 +1,8 @@
-import { formatCents, formatUnitName } from '@hoa/contract';
+import { formatBalance, formatCents, formatUnitName, type ReversalType } from '@hoa/contract';
 import type { Transaction } from '../../db/connection';
 import type { ProcessorReversal } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
+import { getBalanceCents } from '../ledger';
 import { enqueueNotifications, type Audience, type Notification } from '../notifications';
 import type { Attempt } from './attempts';
 
@@ -13,50 +14,90 @@ type Payment = Pick<
 
 interface PaymentMessage {
   title: string;
-  amountCents: number;
-  ownerText: string;
+  tone: 'primary' | 'danger';
+  /** Absent when only the board is notified. */
+  ownerText?: string;
   boardText: string;
-  /** The board member who made the change. */
-  authorId?: string | null;
 }
+
+const FAILURE_BOARD_TEXT =
+  "This payment didn't go through, so its charges are still open. The owner has been told.";
+
+const REVERSAL_MESSAGES: Record<ReversalType, PaymentMessage> = {
+  refund: {
+    title: 'Payment refunded',
+    tone: 'primary',
+    ownerText:
+      'This is on its way back to the card or bank account you paid with. It can take 5 to 10 business days.',
+    boardText: "This was refunded to the owner, and the unit's ledger shows it.",
+  },
+  return: {
+    title: 'Payment returned',
+    tone: 'danger',
+    ownerText:
+      'Your bank took this payment back, so it no longer counts toward your balance. Please pay what you owe in the app or by check.',
+    boardText:
+      "The owner's bank took this payment back, so its charges are open again. Your Stripe dashboard has the reason and any deadline to respond.",
+  },
+};
+
+const REINSTATEMENT_MESSAGES: Record<ReversalType, PaymentMessage> = {
+  refund: {
+    title: 'Refund failed',
+    tone: 'danger',
+    ownerText:
+      "Your bank couldn't accept this refund, so it counts toward your balance again. Ask the board if you'd like it sent another way.",
+    boardText:
+      "The owner's bank couldn't accept this refund. The money is back with the association and counts toward their balance again.",
+  },
+  return: {
+    title: 'Payment restored',
+    tone: 'primary',
+    ownerText:
+      'Your bank sent this payment to the association after all, so it counts toward your balance again.',
+    boardText:
+      "The dispute ended in the association's favor, so this payment counts toward the owner's balance again.",
+  },
+};
+
+export const REFUND_REJECTED_MESSAGE =
+  "Stripe couldn't refund this payment, and no money moved. Check the payment in your Stripe dashboard.";
 
 /** A recorded payment opens its own entry, because after a sale the unit's ledger is the buyer's. */
 function getLinkedRecord({ entryId, unitId }: Payment): Pick<Notification, 'kind' | 'refId'> {
   return entryId ? { kind: 'payment_reversal', refId: entryId } : { kind: 'payment_problem', refId: unitId };
 }
 
-function buildNotification(
+/** `authorId` is the board member who made the change. */
+async function enqueueMessage(
+  transaction: Transaction,
+  jobQueue: JobQueue,
   payment: Payment,
-  audience: Audience,
-  { title, amountCents, text }: { title: string; amountCents: number; text: string },
-): Notification {
+  { title, tone, ownerText, boardText, authorId }: PaymentMessage & { authorId?: string | null },
+): Promise<void> {
+  const { communityId, ownershipId } = payment;
   const unitName = formatUnitName(payment.unitLabel);
-  return {
-    communityId: payment.communityId,
+  const balanceCents = await getBalanceCents(transaction, ownershipId);
+  const buildNotification = (audience: Audience, text: string): Notification => ({
+    communityId,
     ...getLinkedRecord(payment),
     audience,
     push: { title, body: `See the details for ${unitName}.` },
     email: {
-      subject: `${title}: ${unitName}`,
+      subject: `${title} for ${unitName}`,
       heading: title,
-      highlight: formatCents(amountCents),
+      highlight: formatCents(payment.amountCents),
+      highlightTone: tone,
       paragraphs: [text],
-      details: [{ label: 'Home', value: unitName }],
+      details: [
+        { label: 'Home', value: unitName },
+        { label: 'Balance', value: formatBalance(balanceCents) },
+      ],
     },
-  };
-}
-
-function notifyOwnersAndBoard(
-  transaction: Transaction,
-  jobQueue: JobQueue,
-  payment: Payment,
-  { ownerText, boardText, authorId, ...message }: PaymentMessage,
-): Promise<void> {
-  const owners: Audience = { type: 'ownership', ownershipId: payment.ownershipId };
-  const boardNotification = buildNotification(payment, { type: 'board' }, { ...message, text: boardText });
-  return enqueueNotifications(transaction, jobQueue, [
-    buildNotification(payment, owners, { ...message, text: ownerText }),
-    { ...boardNotification, excludedUserId: authorId },
+  });
+  await enqueueNotifications(transaction, jobQueue, [
+    ...(ownerText === undefined ? [] : [buildNotification({ type: 'ownership', ownershipId }, ownerText)]),
+    { ...buildNotification({ type: 'board' }, boardText), excludedUserId: authorId },
   ]);
 }
 
@@ -66,28 +107,17 @@ export function enqueueFailureNotifications(
   payment: Payment,
   failureMessage: string,
 ): Promise<void> {
-  return notifyOwnersAndBoard(transaction, jobQueue, payment, {
-    title: payment.autopayChargeId === null ? 'Payment failed' : 'Autopay failed',
-    amountCents: payment.amountCents,
-    ownerText: `${failureMessage} This amount is still owed, and we won't try again. Please pay it in the app or by check.`,
-    boardText: "This payment didn't go through, so its charges are still open. The owner has been told.",
+  const isAutopay = payment.autopayChargeId !== null;
+  const advice = isAutopay
+    ? "Autopay won't try these dues again, so please pay them in the app or by check. It stays on for your next dues."
+    : 'Nothing was paid, so please try again in the app or pay by check.';
+  return enqueueMessage(transaction, jobQueue, payment, {
+    title: isAutopay ? 'Autopay failed' : 'Payment failed',
+    tone: 'danger',
+    ownerText: `${failureMessage} ${advice}`,
+    boardText: FAILURE_BOARD_TEXT,
   });
 }
-
-const REVERSAL_MESSAGES = {
-  refund: {
-    title: 'Payment refunded',
-    ownerText:
-      'This amount is on its way back to the card or bank account that paid it. Allow 5 to 10 business days.',
-    boardText: "This amount was refunded to the owner, and the unit's ledger shows it.",
-  },
-  return: {
-    title: 'Payment returned',
-    ownerText: 'Your bank took this payment back, so the charges that it paid are open again.',
-    boardText:
-      "The owner's bank took this payment back, so its charges are open again. Your Stripe dashboard has the reason and any deadline to respond.",
-  },
-};
 
 export function enqueueReversalNotifications(
   transaction: Transaction,
@@ -95,11 +125,9 @@ export function enqueueReversalNotifications(
   payment: Payment,
   { type, amountCents, authorId }: ProcessorReversal & { authorId: string | null },
 ): Promise<void> {
-  const message = { ...REVERSAL_MESSAGES[type], amountCents, authorId };
-  return notifyOwnersAndBoard(transaction, jobQueue, payment, message);
+  const message = { ...REVERSAL_MESSAGES[type], authorId };
+  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, message);
 }
-
-export const REINSTATEMENT_TITLES = { refund: 'Refund failed', return: 'Disputed payment restored' };
 
 export function enqueueReinstatementNotifications(
   transaction: Transaction,
@@ -107,15 +135,19 @@ export function enqueueReinstatementNotifications(
   payment: Payment,
   { type, amountCents }: ProcessorReversal,
 ): Promise<void> {
-  const text = 'This amount went back to the association, and counts as paid on the ledger again.';
-  const message = { title: REINSTATEMENT_TITLES[type], amountCents, ownerText: text, boardText: text };
-  return notifyOwnersAndBoard(transaction, jobQueue, payment, message);
+  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, REINSTATEMENT_MESSAGES[type]);
 }
 
-export const REFUND_REJECTED_MESSAGE =
-  "Stripe couldn't refund this payment, and no money moved. Check the payment in your Stripe dashboard.";
-
-export function buildRefundRejectionNotification(payment: Payment, amountCents: number): Notification {
-  const message = { title: 'Refund not sent', amountCents, text: REFUND_REJECTED_MESSAGE };
-  return buildNotification(payment, { type: 'board' }, message);
+export function enqueueRefundRejectionNotification(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  payment: Payment,
+  amountCents: number,
+): Promise<void> {
+  const message: PaymentMessage = {
+    title: 'Refund not sent',
+    tone: 'danger',
+    boardText: REFUND_REJECTED_MESSAGE,
+  };
+  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, message);
 }

@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import type { RefundRequests } from '../../db/schema';
-import { getLedgerEntry, voidLedgerEntry } from '../ledger';
+import { getLedgerEntry, voidAndAuditEntry } from '../ledger';
 import type { Attempt } from './attempts';
 
 type RefundRequest = Selectable<RefundRequests>;
@@ -42,7 +42,12 @@ export async function completeRefundRequest(
   for (const entryId of request.voidChargeIds) {
     const charge = await getLedgerEntry(transaction, actor.communityId, entryId);
     if (charge.status !== 'void') {
-      await voidLedgerEntry(transaction, author, { entryId, reason: request.reason });
+      await voidAndAuditEntry(
+        transaction,
+        author,
+        { ...charge, unitLabel: attempt.unitLabel },
+        request.reason,
+      );
     }
   }
   return request;

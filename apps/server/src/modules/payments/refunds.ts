@@ -13,10 +13,9 @@ import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { lockOwnerships } from '../communities';
 import { getLedgerEntry } from '../ledger';
-import { enqueueNotification } from '../notifications';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
-import { buildRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
+import { enqueueRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
 import { listPaidCharges } from './receipts';
 import { findPendingRefundRequest } from './refund-requests';
 import { reconcileReversals } from './reversals';
@@ -65,8 +64,7 @@ function discardRefundRequest({ database, jobQueue }: Context, attempt: Attempt,
       .returning('amountCents')
       .executeTakeFirst();
     if (request !== undefined) {
-      const notification = buildRefundRejectionNotification(attempt, request.amountCents);
-      await enqueueNotification(transaction, jobQueue, notification);
+      await enqueueRefundRejectionNotification(transaction, jobQueue, attempt, request.amountCents);
     }
   });
 }

@@ -9,14 +9,11 @@ import { lockOwnerships } from '../communities';
 import { LEDGER_ENTRY_COLUMNS, postPayment, reversePayment, toLedgerEntry } from '../ledger';
 import { createProcessorActor, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
-import {
-  enqueueReinstatementNotifications,
-  enqueueReversalNotifications,
-  REINSTATEMENT_TITLES,
-} from './notifications';
+import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
 import { completeRefundRequest } from './refund-requests';
 
 const DEFAULT_REASONS = { refund: 'Refunded in Stripe', return: 'Taken back by the bank' };
+const REINSTATEMENT_MEMOS = { refund: 'Refund failed', return: 'Dispute closed' };
 const AUDIT_VERBS = { refund: 'Refunded', return: 'Reversed' };
 
 interface ReversalScope {
@@ -28,12 +25,13 @@ interface ReversalScope {
   paymentRefs: string[];
 }
 
+/** Newest first, so that the repeat of a failed refund reverses the entry that reinstated its money. */
 async function listEntriesByRef(transaction: Transaction, entryRefs: string[]): Promise<LedgerEntry[]> {
   const rows = await transaction
     .selectFrom('ledgerEntries')
     .select(LEDGER_ENTRY_COLUMNS)
     .where(isAnyOf('paymentRef', entryRefs))
-    .orderBy('sequenceNumber')
+    .orderBy('sequenceNumber', 'desc')
     .execute();
   return rows.map(toLedgerEntry);
 }
@@ -85,6 +83,7 @@ async function recordReversal(scope: ReversalScope, reversal: ProcessorReversal)
     );
     await enqueueReversalNotifications(transaction, jobQueue, attempt, {
       ...reversal,
+      amountCents,
       authorId: actor.userId,
     });
   }
@@ -98,20 +97,20 @@ async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReve
     reversal.reversalRef,
     ...payments.map((payment) => deriveEntryRef(reversal.reversalRef, payment.id)),
   ]);
-  const [firstEntry] = reversalEntries;
-  if (firstEntry === undefined || payments.some((payment) => payment.paymentRef === paymentRef)) {
+  const [reversalEntry] = reversalEntries;
+  if (reversalEntry === undefined || payments.some((payment) => payment.paymentRef === paymentRef)) {
     return;
   }
   const amountCents = sumCents(reversalEntries.map((entry) => entry.amountCents));
-  const memo = REINSTATEMENT_TITLES[reversal.type];
+  const memo = REINSTATEMENT_MEMOS[reversal.type];
   await postPayment(transaction, actor, {
     unitId: attempt.unitId,
     ownershipId: attempt.ownershipId,
     amountCents,
     memo,
     paymentRef,
-    paymentMethod: firstEntry.paymentMethod ?? 'other',
-    paymentDetail: firstEntry.paymentDetail,
+    paymentMethod: reversalEntry.paymentMethod ?? 'other',
+    paymentDetail: reversalEntry.paymentDetail,
     receivedOn: actor.today,
     selectedChargeIds: attempt.chargeIds,
   });

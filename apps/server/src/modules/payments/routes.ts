@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { getOnboardingStatus } from './accounts';
 import { getCheckout } from './checkout';
 import { createOnboardingUrl, onboardingPagesRoute } from './onboarding';
-import { renderReceiptPdf } from './receipt-pdf';
+import { createReceiptPdf } from './receipt-pdf';
 import { refundPayment } from './refunds';
 import { confirmPayment, createPaymentSession } from './sessions';
 import { webhookRoute } from './webhook';
@@ -19,7 +19,7 @@ export const paymentRoutes: Route[] = [
     confirmPayment(context, member, params.paymentRef),
   ),
   defineRoute(endpoints.getReceiptPdf, ({ database }, { member, params }) =>
-    renderReceiptPdf(database, member, params.entryId),
+    createReceiptPdf(database, member, params.entryId),
   ),
   defineRoute(endpoints.refundPayment, (context, { member, params, input }) =>
     refundPayment(context, member, params.entryId, input),

@@ -34,9 +34,11 @@ async function findRepeatedSession(
   member: Member,
   id: string | undefined,
 ): Promise<PaymentSession | undefined> {
-  const attempt =
-    id && (await selectAttempts(database).where('paymentAttempts.id', '=', id).executeTakeFirst());
-  if (!attempt) {
+  if (id === undefined) {
+    return undefined;
+  }
+  const attempt = await selectAttempts(database).where('paymentAttempts.id', '=', id).executeTakeFirst();
+  if (attempt === undefined) {
     return undefined;
   }
   if (attempt.communityId !== member.communityId || attempt.createdBy !== member.userId) {
@@ -72,7 +74,7 @@ export async function createPaymentSession(
   const amountCents = await getPaymentCents(database, ownershipId, request);
   const description = `Payment for ${formatUnitName(unitLabel)}`;
   const payment = await paymentProcessor
-    .createPayment({ accountRef, amountCents, description })
+    .createPayment({ accountRef, ownershipId, amountCents, description })
     .catch((error: unknown) => explainRejection(context, error));
   const attempt = { ...request, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
   const isInserted = await database.transaction().execute(async (transaction) => {

@@ -1,5 +1,7 @@
 import { StripeErrorResponse } from './state';
 
+const SEARCH_QUERY_PATTERN = /^metadata\['ownership_id'\]:'(.+)' AND created>=(\d+)$/;
+
 /** Returns a handler for each Stripe endpoint that the adapter calls. Form fields keep their bracketed names. */
 export function createStripeRoutes(state) {
   function getObject({ id, account }) {
@@ -11,7 +13,7 @@ export function createStripeRoutes(state) {
   }
 
   function createIntent(prefix, { account, fields }, intentFields) {
-    const customer = fields.customer && getObject({ id: fields.customer, account }).id;
+    const customer = fields.customer ? getObject({ id: fields.customer, account }).id : null;
     const intent = state.createObject(prefix, {
       account,
       customer,
@@ -25,6 +27,15 @@ export function createStripeRoutes(state) {
     const { id } = getObject({ id: fields.payment_intent, account });
     const data = state.listObjects(type).filter((object) => object.payment_intent === id);
     return { object: 'list', has_more: false, data: data.reverse() };
+  }
+
+  function searchPayments({ fields, account }) {
+    const [, ownershipId, minCreated] = SEARCH_QUERY_PATTERN.exec(fields.query);
+    const data = state
+      .listObjects('payment_intent')
+      .filter((intent) => intent.account === account && intent.metadata.ownership_id === ownershipId)
+      .filter((intent) => intent.created >= Number(minCreated));
+    return { object: 'search_result', has_more: false, data: data.reverse() };
   }
 
   return {
@@ -43,9 +54,11 @@ export function createStripeRoutes(state) {
       createIntent('pi', request, {
         object: 'payment_intent',
         amount: Number(request.fields.amount),
+        metadata: { ownership_id: request.fields['metadata[ownership_id]'] },
         latest_charge: null,
         last_payment_error: null,
       }),
+    'GET /v1/payment_intents/search': searchPayments,
     'GET /v1/payment_intents/:id': getObject,
     'POST /v1/payment_intents/:id/cancel': (request) => state.cancelPayment(getObject(request).id),
     'POST /v1/payment_intents/:id/confirm': (request) => {
