@@ -7,9 +7,8 @@ import {
   type Session,
   type Unit,
 } from '@hoa/contract';
-import { hash as hashPassword } from 'argon2';
 import { once } from 'es-toolkit';
-import { createSession, insertUser } from '../src/modules/auth';
+import { createSession, hashPassword, insertUser } from '../src/modules/auth';
 import { activateMembership, linkMemberToOwnership } from '../src/modules/communities';
 import { createApiClient, type ApiClient, type Transport } from './api-client';
 import type { DevContext } from './context';

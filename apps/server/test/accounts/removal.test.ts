@@ -7,7 +7,6 @@ import {
   createCharge,
   createCommunityWithResident,
   createCommunityWithUnit,
-  createResident,
   getBalanceCents,
   getSentEmails,
   listResidents,

@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { range } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../dev/api-client';
 import { requestSignInLink } from '../../dev/sign-in-links';
@@ -97,14 +98,10 @@ describe('with one attempt per IP address', () => {
 describe('after 20 wrong guesses at four codes', () => {
   async function createServerAfterGuesses() {
     const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
-    for (const wrongCodeCount of [5, 5, 5, 5]) {
+    for (let codeIndex = 0; codeIndex < 4; codeIndex += 1) {
       const { code } = await requestSignInLink(server, EMAIL);
       const guess = { email: EMAIL, code: code === '000000' ? '000001' : '000000' };
-      await Promise.all(
-        Array.from({ length: wrongCodeCount }, () =>
-          server.anonymous.send(endpoints.verifySignInLink, guess),
-        ),
-      );
+      await Promise.all(range(5).map(() => server.anonymous.send(endpoints.verifySignInLink, guess)));
     }
     return server;
   }
