@@ -2,9 +2,15 @@ import type { Context } from '../context';
 import { announcementWorkers } from '../modules/announcements';
 import { notificationWorkers } from '../modules/notifications';
 import { reminderWorkers } from '../modules/reminders';
+import { violationWorkers } from '../modules/violations';
 import type { Worker } from './job-queue';
 
-export const workers: Worker[] = [...announcementWorkers, ...reminderWorkers, ...notificationWorkers];
+export const workers: Worker[] = [
+  ...announcementWorkers,
+  ...reminderWorkers,
+  ...notificationWorkers,
+  ...violationWorkers,
+];
 
 export async function startWorkers(context: Context): Promise<void> {
   for (const worker of workers) {

@@ -1,6 +1,6 @@
 import { createSpace, keepWithNext, layOutCells, type Box } from './boxes';
 import { layOutAddress, layOutDetails, layOutHighlight } from './details';
-import type { Block } from './letter';
+import type { Block, ListItem } from './letter';
 import { layOutPhotos } from './photos';
 import { layOutTable } from './table';
 import type { Document } from './text';
@@ -22,12 +22,16 @@ function layOutQuote(document: Document, text: string): Box[] {
   }));
 }
 
-function layOutListItem(document: Document, text: string): Box[] {
+function layOutListItem(document: Document, { text, note }: ListItem): Box[] {
   const lines = layOutCells(document, [
     { text: '•', style: TEXT_STYLES.label },
     { text, style: TEXT_STYLES.body, offset: SPACING.large },
   ]);
-  return [...lines, createSpace(SPACING.small)];
+  if (note === '') {
+    return [...lines, createSpace(SPACING.small)];
+  }
+  const noteLines = layOutCells(document, [{ text: note, style: TEXT_STYLES.label, offset: SPACING.large }]);
+  return [...keepWithNext(lines), ...noteLines, createSpace(SPACING.small)];
 }
 
 /** Returns the boxes of `block`, including the space below it. */

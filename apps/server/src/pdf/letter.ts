@@ -3,6 +3,12 @@ export interface Detail {
   value: string;
 }
 
+export interface ListItem {
+  text: string;
+  /** Printed under `text` in a muted color, unless it is empty. */
+  note: string;
+}
+
 export interface TableColumn {
   label: string;
   /** In points. Columns without a width share what remains of the line. */
@@ -29,7 +35,7 @@ export type Block =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string; style?: 'body' | 'strong' | 'caption' }
   | { type: 'quote'; text: string }
-  | { type: 'list'; items: string[] }
+  | { type: 'list'; items: ListItem[] }
   /** The recipient's name and address on the left, and `details` such as the date on the right. */
   | { type: 'address'; lines: string[]; details: Detail[] }
   | { type: 'details'; details: Detail[] }

@@ -8,6 +8,9 @@ export type Document = PDFKit.PDFDocument;
 /** The baseline's offset below the middle of a line, as a fraction of the font size. */
 const BASELINE_OFFSET_RATIO = 0.36;
 
+/** No font of ours has emoji. Symbols that are also text, such as © or the digit of a keycap, are not matched. */
+const EMOJI_PATTERN = / ?(?:\p{Emoji_Presentation}|[\u{1F000}-\u{1FAFF}])\u200D?|\uFE0F\u200D?|\u20E3/gu;
+
 const graphemeSegmenter = new Intl.Segmenter();
 
 export function measureText(document: Document, text: string, style: TextStyle): number {
@@ -50,10 +53,11 @@ function wrapParagraph(document: Document, paragraph: string, style: TextStyle, 
   return [...lines, line.trimEnd()];
 }
 
-/** Returns the lines of `text`, none wider than `maxWidth`. Tabs and other control characters become spaces. */
+/** Returns the lines of `text`, none wider than `maxWidth`. Emoji are left out, and control characters become spaces. */
 export function wrapText(document: Document, text: string, style: TextStyle, maxWidth: number): string[] {
   return text
     .normalize('NFC')
+    .replace(EMOJI_PATTERN, '')
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .flatMap((paragraph) => wrapParagraph(document, paragraph.replace(/\p{Cc}/gu, ' '), style, maxWidth));
 }

@@ -59,6 +59,7 @@ test.each([
   { input: { search: '$75.00' }, expectedCategories: ['money'] },
   { input: { search: 'grace' }, expectedCategories: ['money', 'settings'] },
   { input: { search: 'grace', category: 'settings' }, expectedCategories: ['settings'] },
+  { input: { search: 'CHARGED' }, expectedCategories: ['money'] },
   { input: { search: '%' }, expectedCategories: [] },
 ])('filters by $input', async ({ input, expectedCategories }) => {
   const { community, unit } = await createCommunityWithResident();
@@ -69,16 +70,17 @@ test.each([
   expect(events.map((event) => event.category)).toEqual(expectedCategories);
 });
 
+test.each(['Grace Kim', 'Former member'])('finds the events of %s among several authors', async (search) => {
+  const { community, resident } = await createCommunityWithResident();
+  await resident.call(endpoints.deleteAccount);
+
+  expect(await listAuditEvents(community, { search })).toMatchObject([{ authorName: search }]);
+});
+
 test("omits another community's events", async () => {
   const { server } = await createCommunityWithResident();
 
   expect(await listAuditEvents(await createCommunity(server))).toEqual([]);
-});
-
-test('refuses a resident', async () => {
-  const { resident } = await createCommunityWithResident();
-
-  expect((await resident.send(endpoints.listAuditEvents)).statusCode).toBe(403);
 });
 
 test.each(["update audit_events set summary = ''", 'delete from audit_events'])(

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { runForCommunities } from '../../src/jobs/run-for-communities';
 import { createLogger } from '../../src/logger';
@@ -22,4 +23,16 @@ test('continues after one community fails', async () => {
   await runForCommunities(context, communities, processCommunity);
 
   expect(processCommunity).toHaveBeenCalledTimes(2);
+});
+
+test('starts an entry only after the previous one of its community has ended', async () => {
+  const steps = [];
+
+  await runForCommunities(context, [communities[0], communities[0]], async () => {
+    steps.push('start');
+    await setImmediate();
+    steps.push('end');
+  });
+
+  expect(steps).toEqual(['start', 'end', 'start', 'end']);
 });

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
-import pg from 'pg';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createEventId } from '../events/support';
 import { createRequest } from '../requests/support';
 import {
@@ -11,6 +10,7 @@ import {
   createUnit,
   recordCheck,
 } from '../support';
+import { countQueries } from '../support/count-queries';
 import { createFixtureWithMeeting, createMeeting, createNoticedViolation, getMeeting } from './support';
 
 async function createUnitWithOpenItems(community, label) {
@@ -19,14 +19,6 @@ async function createUnitWithOpenItems(community, label) {
   await createCharge(unit, { dueDate: '2026-12-01' });
   await createNoticedViolation(unit, { cureBy: '2027-03-01' });
   await createEventId(community.board, { published: false });
-}
-
-async function countQueries(runOperation) {
-  const querySpy = vi.spyOn(pg.Client.prototype, 'query');
-  await runOperation();
-  const queryCount = querySpy.mock.calls.length;
-  querySpy.mockRestore();
-  return queryCount;
 }
 
 async function createMeetingWithRequest(requestFields) {
@@ -71,7 +63,7 @@ describe('building', () => {
     ['2027-03-10', []],
     [
       '2027-03-09',
-      [{ summary: 'Unit 4B · Fence', detail: '1 day past the cure date', isConfidential: true }],
+      [{ summary: 'Unit 4B · Fence', detail: '1 day past the fix-by date', isConfidential: true }],
     ],
   ])('on March 10, a violation with cure date %s gives %j', async (cureBy, expectedItems) => {
     const { board, unit } = await createCommunityWithResident();

@@ -97,7 +97,7 @@ test('prints a public request by title only', async () => {
 });
 
 test.each([
-  ['createAgendaItem', { summary: 'Roof bids', note: 'Two are in.' }, 'Roof bids: Two are in.'],
+  ['createAgendaItem', { summary: 'Roof bids', note: 'Two are in.' }, 'Roof bids Two are in.'],
   ['createMotion', { text: 'Renew the contract', result: 'tabled' }, 'Renew the contract Tabled'],
   ['setAttendance', { name: 'Trần Thị Hường', isPresent: true }, 'Present Trần Thị Hường'],
   [

@@ -35,6 +35,10 @@ test.each(['Trần Thị Hường', 'Łucja Dvořák', 'Ольга Ζωή', '王
   },
 );
 
+test('leaves out emoji and keeps text symbols', async () => {
+  expect(await extractPdfText(await renderParagraph('Bins 🗑️ out 👍🏽 1️⃣ © ✓'))).toContain('Bins out 1 © ✓');
+});
+
 test('keeps every word of a paragraph that spans pages', async () => {
   const words = range(2000).map((index) => `word${index}`);
 

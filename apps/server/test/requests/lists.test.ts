@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { countOpenRequests, listOpenRequests } from '../../src/modules/requests';
 import { createCommunityWithResident, setClock } from '../support';
@@ -51,6 +52,24 @@ describe('the request list', () => {
     const { nextCursor } = await board.call(endpoints.listRequests, { limit: 2 });
 
     expect(await listTitles(board, { cursor: nextCursor })).toEqual(['Sink']);
+  });
+
+  test('continues a search after its cursor', async () => {
+    const { board } = await createThreeRequests();
+    const { nextCursor } = await board.call(endpoints.listRequests, { search: '4b', limit: 1 });
+
+    expect(await listTitles(board, { search: '4b', cursor: nextCursor })).toEqual(['Sink']);
+  });
+
+  test('finds a request behind 1,000 newer ones', async () => {
+    const { board, database } = await createThreeRequests();
+    await sql`
+      insert into requests (community_id, title, category, location, description, status, created_at, updated_at)
+      select community_id, title, category, '', '', status, created_at, updated_at
+      from requests, generate_series(1, 1000) where title = 'Gate'
+    `.execute(database);
+
+    expect(await listTitles(board, { search: 'sink' })).toEqual(['Sink']);
   });
 
   test('searches only what the caller may see', async () => {

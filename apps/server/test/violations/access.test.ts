@@ -49,10 +49,10 @@ test.each([
   ['buyer', []],
   ['board of another community', []],
 ])('limits what the %s can do with a notice', async (callerName, expectedNames) => {
-  const household = await createCommunityWithResident();
-  const { id: noticeId } = await createNotice(household.unit);
-  const { photos } = await household.board.call(endpoints.getNotice, { noticeId });
-  const caller = await CALLER_FACTORIES[callerName](household);
+  const fixture = await createCommunityWithResident();
+  const { id: noticeId } = await createNotice(fixture.unit);
+  const { photos } = await fixture.board.call(endpoints.getNotice, { noticeId });
+  const caller = await CALLER_FACTORIES[callerName](fixture);
   const input = {
     noticeId,
     photoId: photos[0].id,
@@ -69,9 +69,9 @@ test.each([
   ['recipient', []],
   ['board of another community', []],
 ])('limits what the %s can do with a violation', async (callerName, expectedNames) => {
-  const household = await createCommunityWithResident();
-  const { id: violationId, unitId, category, cureBy, photos } = await createViolation(household.unit);
-  const caller = await CALLER_FACTORIES[callerName](household);
+  const fixture = await createCommunityWithResident();
+  const { id: violationId, unitId, category, cureBy, photos } = await createViolation(fixture.unit);
+  const caller = await CALLER_FACTORIES[callerName](fixture);
   const input = {
     violationId,
     photoId: photos[0].id,
@@ -86,10 +86,10 @@ test.each([
 });
 
 test("hides the seller's notices from the buyer's list", async () => {
-  const household = await createCommunityWithResident();
-  await createNotice(household.unit);
+  const fixture = await createCommunityWithResident();
+  await createNotice(fixture.unit);
 
-  const buyer = await CALLER_FACTORIES.buyer(household);
+  const buyer = await CALLER_FACTORIES.buyer(fixture);
 
   expect((await buyer.call(endpoints.listNotices)).items).toEqual([]);
 });

@@ -1,8 +1,9 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { addSeconds } from 'date-fns/addSeconds';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
@@ -29,7 +30,8 @@ export function isTimeZone(name: string): boolean {
 
 /** Returns midnight of `date` in the runtime's time zone. */
 export function parseCalendarDate(date: CalendarDate): Date {
-  return parseISO(date);
+  const [year = NaN, month = NaN, day = NaN] = date.split('-').map(Number);
+  return new Date(year, month - 1, day);
 }
 
 export function toCalendarDate(date: Date): CalendarDate {
@@ -38,12 +40,14 @@ export function toCalendarDate(date: Date): CalendarDate {
 
 /** Returns the date that a wall calendar in `timeZone` shows at `instant`. */
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
-  return toCalendarDate(new TZDate(instant, timeZone));
+  // `TZDate` would look up the offset several times, and the lookup is slow.
+  const wallClockTime = addMinutes(instant, tzOffset(timeZone, new Date(instant)));
+  return wallClockTime.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 /** Returns the instant at which clocks in `timeZone` show `time` on `date`. */
 export function getZonedInstant(date: CalendarDate, time: TimeOfDay, timeZone: string): Instant {
-  const day = parseISO(date);
+  const day = parseCalendarDate(date);
   const [hours = 0, minutes = 0] = time.split(':').map(Number);
   const zonedDate = new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), hours, minutes, timeZone);
   return new Date(zonedDate.getTime()).toISOString();
@@ -54,15 +58,15 @@ export function addSecondsToInstant(instant: Instant, secondCount: number): Inst
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(parseISO(date), dayCount));
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
 }
 
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return toCalendarDate(addMonths(parseISO(date), monthCount));
+  return toCalendarDate(addMonths(parseCalendarDate(date), monthCount));
 }
 
 export function setDayOfMonth(date: CalendarDate, dayOfMonth: number): CalendarDate {
-  return toCalendarDate(setDate(parseISO(date), dayOfMonth));
+  return toCalendarDate(setDate(parseCalendarDate(date), dayOfMonth));
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
@@ -71,9 +75,10 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
 
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // A date without a time is parsed as midnight in UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 export function countMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarMonths(parseISO(endDate), parseISO(startDate));
+  return differenceInCalendarMonths(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }

@@ -1,17 +1,11 @@
-import {
-  addCalendarDays,
-  OPEN_REQUEST_STATUSES,
-  type CalendarDate,
-  type DailyReportItemKind,
-} from '@hoa/contract';
+import { addCalendarDays, type CalendarDate, type DailyReportItemKind } from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectOverdueCharges } from '../ledger';
+import { isOpenRequest } from '../requests';
+import { isAwaitingCure } from '../violations';
 import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './thresholds';
-
-/** Literals, so that a prepared statement can use the partial index of open requests. */
-const openRequestStatuses = sql.join(OPEN_REQUEST_STATUSES.map((status) => sql.lit(status)));
 
 /**
  * Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built.
@@ -23,8 +17,8 @@ export function selectIsDone(
   reportDate: CalendarDate,
 ): RawBuilder<boolean> {
   const isInCommunity = sql`community_id = ${communityId}`;
-  const openRequests = sql`requests where ${isInCommunity} and status in (${openRequestStatuses})`;
-  const uncuredViolations = sql`violations where ${isInCommunity} and status in ('noticed', 'escalated')`;
+  const openRequests = sql`requests where ${isInCommunity} and ${isOpenRequest}`;
+  const uncuredViolations = sql`violations where ${isInCommunity} and ${isAwaitingCure}`;
   const overdueCharges = selectOverdueCharges(database, { communityId, today: reportDate }, MIN_DAYS_OVERDUE);
   const isCurePending = sql`(ref_id, record_status) in (
     select id, status::text from ${uncuredViolations} and cure_by <= ${addCalendarDays(reportDate, CURE_LEAD_DAYS)}

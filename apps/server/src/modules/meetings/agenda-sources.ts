@@ -54,7 +54,7 @@ async function listViolationItems(database: Database, { communityId, today }: Me
     refId: id,
     ownershipId: null,
     summary: joinDetails([formatUnitName(unitLabel), category]),
-    detail: `${formatCount(countDaysBetween(cureBy, today), 'day')} past the cure date`,
+    detail: `${formatCount(countDaysBetween(cureBy, today), 'day')} past the fix-by date`,
     isAlwaysConfidential: true,
   }));
 }

@@ -7,7 +7,6 @@ import {
   MOTION_RESULT_LABELS,
   type PublicMinutes,
 } from '@hoa/contract';
-import { compact } from 'es-toolkit';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { renderPdf, type Block, type TableColumn } from '../../pdf';
@@ -24,7 +23,7 @@ function buildParagraph(text: string | null): Block[] {
 }
 
 function buildAgendaList({ agendaItems }: PublicMinutes): Block[] {
-  const items = agendaItems.map(({ summary, note }) => compact([summary, note]).join(': '));
+  const items = agendaItems.map(({ summary, note }) => ({ text: summary, note }));
   return items.length === 0 ? [] : [{ type: 'list', items }];
 }
 
@@ -68,6 +67,6 @@ export async function renderMinutesPdf(
     ...buildBody(minutes),
     { type: 'paragraph', style: 'caption', text: closingText },
   ];
-  const letter = { sender: { name, address: mailingAddress ?? '' }, footer: title, blocks };
+  const letter = { sender: { name, address: mailingAddress }, footer: title, blocks };
   return { title, pdf: await renderPdf({ title, createdAt: now, letters: [letter] }) };
 }

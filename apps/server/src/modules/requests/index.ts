@@ -1,3 +1,3 @@
 export { runRequestClosingJob } from './closing-job';
-export { countOpenRequests, listOpenRequests } from './open-requests';
+export { countOpenRequests, isOpenRequest, listOpenRequests } from './open-requests';
 export { requestRoutes } from './routes';

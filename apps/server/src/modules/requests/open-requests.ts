@@ -19,11 +19,13 @@ interface OpenRequestFilter {
   createdSince?: Instant;
 }
 
+export const isOpenRequest = hasStatus(OPEN_REQUEST_STATUSES);
+
 function filterOpenRequests<Row>(
   requests: SelectQueryBuilder<DB, 'requests', Row>,
   { communityId, ownershipIds, createdBefore, createdSince }: OpenRequestFilter,
 ): SelectQueryBuilder<DB, 'requests', Row> {
-  let query = requests.where('communityId', '=', communityId).where(hasStatus(OPEN_REQUEST_STATUSES));
+  let query = requests.where('communityId', '=', communityId).where(isOpenRequest);
   if (ownershipIds !== undefined) {
     query = query.where(isAnyOf('ownershipId', ownershipIds));
   }

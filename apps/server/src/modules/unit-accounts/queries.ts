@@ -20,7 +20,6 @@ import { selectResidents } from '../communities';
 import { selectAccountBalances } from '../ledger';
 
 type UnitQuery = SelectQueryBuilder<DB, 'units' | 'ownerships', Unit>;
-type UnitListRequest = EndpointRequest<typeof endpoints.listUnits>;
 
 const balanceCents = sql<number>`coalesce(balances.balance_cents, 0)`;
 const daysOverdue = sql<number>`coalesce(balances.days_overdue, 0)`;
@@ -31,6 +30,7 @@ const FILTER_CONDITIONS: Record<UnitFilter, RawBuilder<SqlBool>> = {
   paid_up: sql`balances.ownership_id is null`,
   credit: sql`balances.balance_cents < 0`,
 };
+const isNotOverdue = sql<SqlBool>`${FILTER_CONDITIONS.overdue} is not true`;
 
 const sortKeySchema = v.object({ daysOverdue: v.pipe(v.number(), v.safeInteger()), label: unitFields.label });
 const START_OF_LIST = { daysOverdue: Number.MAX_SAFE_INTEGER, label: '' };
@@ -64,63 +64,62 @@ function selectAllUnits(database: Database, member: Member): UnitQuery {
     .where('units.communityId', '=', member.communityId);
 }
 
-/** The balances are sorted before the join, so that it ends once the page is full. */
-function selectOverdueUnits(database: Database, member: Member): UnitQuery {
-  return selectUnitColumns(database)
-    .innerJoin(
-      selectAccountBalances(database, member).orderBy('daysOverdue', 'desc').as('balances'),
-      'balances.ownershipId',
-      'ownerships.id',
-    )
-    .where(FILTER_CONDITIONS.overdue)
-    .orderBy('balances.daysOverdue', 'desc');
+/** The balances are sorted before the join, so that for the same order it ends once the page is full. */
+function selectUnitsWithBalance(database: Database, member: Member): UnitQuery {
+  const balances = selectAccountBalances(database, member).orderBy('daysOverdue', 'desc');
+  return selectUnitColumns(database).innerJoin(
+    balances.as('balances'),
+    'balances.ownershipId',
+    'ownerships.id',
+  );
 }
 
-function matchesSearch(search: string): RawBuilder<SqlBool> {
+function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
     ${containsUnitLabel('units.label', search)}
     or ${containsText('units.streetAddress', search)}
-    or exists (select from residents where ownership_id = ownerships.id and ${containsText('residents.name', search)})
+    or units.id in (
+      select unit_id from residents join ownerships on ownerships.id = residents.ownership_id
+      where residents.community_id = ${communityId} and closed_on is null and ${containsText('residents.name', search)}
+    )
   )`;
-}
-
-function listMatches(
-  query: UnitQuery,
-  { filter, search }: UnitListRequest,
-  rowCount: number,
-): Promise<Unit[]> {
-  return (search === '' ? query : query.where(matchesSearch(search)))
-    .where(FILTER_CONDITIONS[filter])
-    .orderBy('label')
-    .limit(rowCount)
-    .execute();
 }
 
 /** Overdue units have their own query, so that the others are read from the label index and never sorted. */
 export async function listUnits(
   database: Database,
   member: Member,
-  request: UnitListRequest,
+  { filter, search, sort, cursor, limit }: EndpointRequest<typeof endpoints.listUnits>,
 ): Promise<Page<Unit>> {
-  const { cursor, limit, sort } = request;
   const sortKey = decodeCursor(sortKeySchema, cursor) ?? START_OF_LIST;
   const rows: Unit[] = [];
-  let unitsByLabel = selectAllUnits(database, member);
-  let lastLabel = sortKey.label;
-  if (sort === 'overdue') {
-    unitsByLabel = unitsByLabel.where(sql<SqlBool>`${FILTER_CONDITIONS.overdue} is not true`);
+
+  async function appendMatches(query: UnitQuery): Promise<void> {
+    const matches = await (search === '' ? query : query.where(matchesSearch(member.communityId, search)))
+      .where(FILTER_CONDITIONS[filter])
+      .orderBy('label')
+      .limit(limit + 1 - rows.length)
+      .execute();
+    rows.push(...matches);
   }
-  if (sort === 'overdue' && sortKey.daysOverdue > 0) {
-    const overdueUnits = selectOverdueUnits(database, member).where(
-      sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`,
+
+  const startsWithOverdueUnits = sort === 'overdue' && sortKey.daysOverdue > 0;
+  if (startsWithOverdueUnits) {
+    await appendMatches(
+      selectUnitsWithBalance(database, member)
+        .where(FILTER_CONDITIONS.overdue)
+        .where(sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`)
+        .orderBy(sql`balances.days_overdue`, 'desc'),
     );
-    rows.push(...(await listMatches(overdueUnits, request, limit + 1)));
-    lastLabel = START_OF_LIST.label;
   }
   if (rows.length <= limit) {
-    rows.push(
-      ...(await listMatches(unitsByLabel.where('label', '>', lastLabel), request, limit + 1 - rows.length)),
+    const selectUnits = filter === 'overdue' || filter === 'credit' ? selectUnitsWithBalance : selectAllUnits;
+    const units = selectUnits(database, member).where(
+      'label',
+      '>',
+      startsWithOverdueUnits ? '' : sortKey.label,
     );
+    await appendMatches(sort === 'overdue' ? units.where(isNotOverdue) : units);
   }
   return createPage(rows, limit, (unit) => ({ daysOverdue: unit.daysOverdue, label: unit.label }));
 }

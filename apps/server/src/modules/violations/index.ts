@@ -1,3 +1,9 @@
-export { countViolations, listCureDeadlines, listViolationsAwaitingAction } from './violation-lists';
+export {
+  countViolations,
+  isAwaitingCure,
+  listCureDeadlines,
+  listViolationsAwaitingAction,
+} from './violation-lists';
 export { listNoticesToMail, listUnreadNotices } from './notice-lists';
+export { violationWorkers } from './notice-rejections';
 export { violationRoutes } from './routes';

@@ -31,6 +31,7 @@ function getNoticeParties(database: Database, member: Member, ownershipId: strin
     .orderBy('sequenceNumber');
   const recipients = residents.select([
     'residents.name',
+    'residents.email',
     sql<boolean>`removed_at is null and membership_id is not null`.as('isOnApp'),
     sql<boolean>`removed_at is null and residents.email is not null`.as('hasEmail'),
   ]);

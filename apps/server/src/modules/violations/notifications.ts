@@ -2,6 +2,7 @@ import { formatDate, formatUnitName, type NoticeResponse } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Notification } from '../notifications';
 import type { NoticeRow } from './notice-lists';
+import { noticeRejectionQueue } from './notice-rejections';
 
 export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPath: string): Notification {
   const unitName = formatUnitName(notice.unitLabel);
@@ -23,6 +24,7 @@ export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPa
         { label: 'Fix by', value: formatDate(notice.cureBy, 'long') },
       ],
       attachments: [{ fileName: `Notice ${notice.number}.pdf`, filePath: pdfPath }],
+      rejectionQueueName: noticeRejectionQueue.queueName,
     },
   };
 }

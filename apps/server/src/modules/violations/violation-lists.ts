@@ -27,7 +27,7 @@ type SummaryQuery = SelectQueryBuilder<
 // The statuses are literals, so that a prepared statement can use the partial index of open violations.
 const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
-const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 
 function selectIdsToMail(communityId: string): RawBuilder<string> {
   return sql`(select violation_id from notices where notices.community_id = ${communityId} and needs_mailing)`;
