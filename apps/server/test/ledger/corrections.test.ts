@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { payOnline } from '../../dev/payment-factories';
-import { createCharge, createResident, getBalanceCents, getLedger, recordCheck } from '../support';
+import {
+  createCharge,
+  createResident,
+  getBalanceCents,
+  getLedger,
+  getSentEmails,
+  recordCheck,
+} from '../support';
 import {
   createUnitFixture,
   getEntry,
@@ -127,6 +134,16 @@ test('adds the bank fee of a returned check once', async () => {
   await Promise.all([reversePayment(unit, check, reversal), reversePayment(unit, check, reversal)]);
 
   expect(await getBalanceCents(unit)).toBe(21200);
+});
+
+test('e-mails the owner the bank fee and balance after a returned check', async () => {
+  const { server, unit, check } = await createPaidDues();
+  await createResident(unit);
+
+  await reversePayment(unit, check, { bankFeeCents: 1200 });
+
+  const email = (await getSentEmails(server)).find(({ subject }) => subject.startsWith('Payment returned'));
+  expect(email.text).toContain('Bank fee: $12.00\nBalance: $212.00');
 });
 
 test('reverses the unallocated part of a payment first', async () => {

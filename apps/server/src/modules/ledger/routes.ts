@@ -13,7 +13,7 @@ export const ledgerRoutes: Route[] = [
   defineRoute(endpoints.voidLedgerEntry, ({ database }, { member, params, input }) =>
     voidEntryManually(database, member, params.entryId, input),
   ),
-  defineRoute(endpoints.reversePayment, ({ database }, { member, params, input }) =>
-    reverseOfflinePayment(database, member, params.entryId, input),
+  defineRoute(endpoints.reversePayment, (context, { member, params, input }) =>
+    reverseOfflinePayment(context, member, params.entryId, input),
   ),
 ];

@@ -7,14 +7,17 @@ import {
   type endpoints,
   type LedgerEntry,
 } from '@hoa/contract';
-import type { Actor, Member } from '../../context';
+import type { Actor, Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from '../communities';
+import { enqueueNotification } from '../notifications';
+import { getBalanceCents } from './balances';
 import { reversePayment, voidLedgerEntry } from './corrections';
 import { getLedgerEntry, listRelatedEntries } from './entries';
+import { buildReturnNotification } from './notifications';
 import { postCharges, postCredits } from './posting';
 
 export function createCredit(
@@ -66,7 +69,7 @@ export function voidEntryManually(
 }
 
 export function reverseOfflinePayment(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   paymentId: string,
   input: EndpointRequest<typeof endpoints.reversePayment>,
@@ -95,6 +98,9 @@ export function reverseOfflinePayment(
     }
     const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(ownership.unitLabel)}`;
     await recordAuditEvent(transaction, member, 'money', `Reversed ${description}: ${reason}`);
+    const balanceCents = await getBalanceCents(transaction, payment.ownershipId);
+    const returnedPayment = { ...member, ...ownership, paymentId, reversal, bankFeeCents, balanceCents };
+    await enqueueNotification(transaction, jobQueue, buildReturnNotification(returnedPayment));
     return reversal;
   });
 }

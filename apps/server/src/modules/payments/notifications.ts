@@ -35,7 +35,7 @@ const REVERSAL_MESSAGES: Record<ReversalType, PaymentMessage> = {
     title: 'Payment returned',
     tone: 'danger',
     ownerText:
-      'Your bank took this payment back, so it no longer counts toward your balance. Please pay what you owe in the app or by check.',
+      'Your bank took this payment back, so it no longer counts as paid. Please pay what you owe in the app or by check.',
     boardText:
       "The owner's bank took this payment back, so its charges are open again. Your Stripe dashboard has the reason and any deadline to respond.",
   },
@@ -46,17 +46,15 @@ const REINSTATEMENT_MESSAGES: Record<ReversalType, PaymentMessage> = {
     title: 'Refund failed',
     tone: 'danger',
     ownerText:
-      "Your bank couldn't accept this refund, so it counts toward your balance again. Ask the board if you'd like it sent another way.",
+      "Your bank couldn't accept this refund, so the money is back on your account. Ask the board if you'd like it sent another way.",
     boardText:
-      "The owner's bank couldn't accept this refund. The money is back with the association and counts toward their balance again.",
+      "The owner's bank couldn't accept this refund. The money is back with the association and counts as paid again.",
   },
   return: {
     title: 'Payment restored',
     tone: 'primary',
-    ownerText:
-      'Your bank sent this payment to the association after all, so it counts toward your balance again.',
-    boardText:
-      "The dispute ended in the association's favor, so this payment counts toward the owner's balance again.",
+    ownerText: 'Your bank sent this payment to the association after all, so it counts as paid again.',
+    boardText: "The dispute ended in the association's favor, so this payment counts as paid again.",
   },
 };
 

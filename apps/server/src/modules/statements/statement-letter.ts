@@ -5,6 +5,7 @@ import {
   formatDateRange,
   formatNames,
   formatPaymentMethod,
+  formatRecentDate,
   formatUnitName,
   joinDetails,
   type CalendarDate,
@@ -27,7 +28,9 @@ function describeLine(line: StatementLine): string {
   const details = [
     line.paymentMethod && formatPaymentMethod(line.paymentMethod, line.paymentDetail),
     line.memo !== line.title && line.memo,
-    line.dueDate !== null && line.dueDate !== line.postedOn && `due ${formatDate(line.dueDate, 'medium')}`,
+    line.dueDate !== null &&
+      line.dueDate !== line.postedOn &&
+      `due ${formatRecentDate(line.dueDate, line.postedOn)}`,
   ];
   return joinDetails([line.title, ...details]);
 }
@@ -82,7 +85,7 @@ function describeBalance({ closingBalanceCents, upcomingCents, closedOn }: Print
 }
 
 function buildPaymentInstructions(statement: PrintableStatement, community: Community): Block[] {
-  const summary: Block = { type: 'paragraph', text: describeBalance(statement) };
+  const summary: Block = { type: 'paragraph', style: 'strong', text: describeBalance(statement) };
   if (statement.closingBalanceCents <= 0) {
     return [summary];
   }
@@ -135,6 +138,7 @@ export function buildStatementLetter(
         ],
       },
       ...(isCurrent ? buildPaymentInstructions(statement, community) : []),
+      { type: 'heading', text: 'Activity' },
       buildActivityTable(statement),
     ],
   };
