@@ -23,11 +23,11 @@ function buildInvitation(
     audience: { type: 'residents', residentIds },
     email: {
       subject: `Join ${name} on HOA Board`,
-      heading: `Your invite code for ${name}`,
+      heading: "You're invited",
       highlight: formatInviteCode(inviteCode),
       paragraphs: [
         'Your board uses the HOA Board app. In it you can see your balance, pay dues, report problems and read community news.',
-        'Install the app, sign up with this e-mail address and enter the code.',
+        'Install the app, sign up with this e-mail address and enter the invite code above.',
       ],
       action: {
         label: 'Join in the app',

@@ -50,7 +50,7 @@ export function buildApprovedNotification(attempt: JoinAttempt): Notification {
   return buildDecisionNotification(
     attempt,
     `Welcome to ${attempt.communityName}`,
-    `The board approved your request to join ${formatUnitName(attempt.unitLabel)}.`,
+    `The board approved your request to join ${formatUnitName(attempt.unitLabel)}. You can now see your dues, send requests and read community news in the app.`,
   );
 }
 
