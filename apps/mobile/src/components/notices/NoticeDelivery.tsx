@@ -14,7 +14,7 @@ function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][num
   if (isOnApp) {
     return hasEmail ? 'In the app and by e-mail' : 'In the app';
   }
-  return hasEmail ? 'By e-mail' : 'No e-mail, and not on the app';
+  return hasEmail ? 'By e-mail' : 'No working e-mail, and not on the app';
 }
 
 interface NoticeDeliveryProps {
