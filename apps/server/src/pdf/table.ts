@@ -34,7 +34,10 @@ export function layOutTable(document: Document, { columns, rows, totalRow }: Tab
   const header = createPanel(document, headerRow, COLORS.primarySoft, SPACING.small);
   const rule = createRule(document, RULE_THICKNESS, COLORS.border);
   const body = [
-    ...rows.flatMap((row) => [...layOutRow(row, TEXT_STYLES.tableCell), rule]),
+    ...rows.flatMap((row, rowIndex) => {
+      const precedesTotal = totalRow !== undefined && rowIndex === rows.length - 1;
+      return [...layOutRow(row, TEXT_STYLES.tableCell), { ...rule, keepsWithNext: precedesTotal }];
+    }),
     ...(totalRow ? layOutRow(totalRow, TEXT_STYLES.tableTotal) : []),
   ];
   return [

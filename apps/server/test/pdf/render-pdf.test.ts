@@ -65,6 +65,15 @@ test('repeats the header of a table on each page', async () => {
   expect(pages.map((page) => page.match(/Description Amount/g).length)).toEqual([1, 1, 1]);
 });
 
+test('keeps the total of a table on the page of its last row', async () => {
+  const [fullPage] = await extractPdfPages(await renderLetters([buildTable(40)]));
+  const table = { ...buildTable(fullPage.match(/Entry/g).length), totalRow: ['Total', '$9.00'] };
+
+  const pages = await extractPdfPages(await renderLetters([table]));
+
+  expect(pages[1]).toMatch(/Entry.*Total/);
+});
+
 test('numbers the pages of each letter separately', async () => {
   const pages = await extractPdfPages(await renderLetters([buildTable(40)], [buildTable(1)]));
 

@@ -39,7 +39,7 @@ test('e-mails an owner who is not on the app the remainder, the deadline and the
   await runJob(server, 'reminders', REMINDER_TIME);
 
   const email = (await getReminderEmails(server)).find(({ to }) => to === 'tom@example.com');
-  expect(email.text).toMatch(/\$150\.00.*Pay by: March 16, 2027\nLate fee after that: \$25\.00/s);
+  expect(email.text).toMatch(/\$150\.00.*Pay by: March 16, 2027\nLate fee: \$25\.00/s);
 });
 
 test('pushes the deadline without an amount', async () => {

@@ -31,7 +31,7 @@ export function buildReportNotification(
       subject: `Daily report for ${formatDate(today, 'short')}: ${headline}`,
       heading: headline,
       paragraphs,
-      details: items.slice(0, EMAIL_ITEM_LIMIT).map(({ title, detail }) => ({ label: detail, value: title })),
+      items: items.slice(0, EMAIL_ITEM_LIMIT).map(({ title, detail }) => ({ title, detail })),
     },
   };
 }

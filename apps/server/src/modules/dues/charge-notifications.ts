@@ -12,13 +12,17 @@ interface PostedCharge extends OpenCharge {
   balanceCents: number;
 }
 
-function describeNextStep({ type, outstandingCents }: PostedCharge): string {
+function listParagraphs({ type, amountCents, outstandingCents }: PostedCharge): string[] {
   if (outstandingCents === 0) {
-    return 'The credit on your account covers this, so there is nothing to pay.';
+    return ['The credit on your account covers this, so there is nothing to pay.'];
   }
-  return type === 'dues'
-    ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
-    : 'This is now on your account. Pay in the app or the way you usually do.';
+  const nextStep =
+    type === 'dues'
+      ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
+      : 'This is now on your account. Pay in the app or the way you usually do.';
+  return outstandingCents < amountCents
+    ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
+    : [nextStep];
 }
 
 function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): Notification {
@@ -39,7 +43,7 @@ function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): 
       subject: `${charge.title} for ${unitName}`,
       heading: charge.title,
       highlight: formatCents(charge.amountCents),
-      paragraphs: [describeNextStep(charge)],
+      paragraphs: listParagraphs(charge),
       details: [
         { label: 'Home', value: unitName },
         { label: 'Due', value: formatDate(charge.dueDate, 'long') },

@@ -40,7 +40,8 @@ const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing m
 
 export async function getPayee(context: Context, communityId: string): Promise<Payee> {
   const { name, checkInstructions, mailingAddress } = await getCommunity(context.database, communityId);
-  const mailingInstructions = mailingAddress && `Make it payable to ${name} and mail it to ${mailingAddress}`;
+  const mailingInstructions =
+    mailingAddress && `Make it payable to ${name} and mail it to:\n${mailingAddress}`;
   return {
     communityId,
     canPayOnline: await acceptsOnlinePayments(context, communityId),
@@ -69,6 +70,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): N
       subject: `A payment reminder for ${unitName}`,
       heading: 'A payment is overdue',
       highlight: formatCents(reminder.overdueCents),
+      highlightTone: 'warning',
       paragraphs: [
         'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
         ...listPaymentInstructions({ ...payee, canPayOnline }),
@@ -97,6 +99,7 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notificati
       subject: `Reminder: ${duesName} for ${unitName}`,
       heading: `Pay ${deadlineText}`,
       highlight: formatCents(dues.outstandingCents),
+      highlightTone: 'warning',
       paragraphs: [
         `This is what's left to pay on your ${duesName}.`,
         ...listPaymentInstructions(payee),
@@ -105,7 +108,7 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notificati
       details: [
         { label: 'Home', value: unitName },
         { label: 'Pay by', value: formatDate(lastOnTimeDate, 'long') },
-        { label: 'Late fee after that', value: formatCents(dues.lateFeeCents) },
+        { label: 'Late fee', value: formatCents(dues.lateFeeCents) },
       ],
     },
   };

@@ -42,7 +42,7 @@ export function buildResponseNotification(
     excludedUserId: author.userId,
     push: { title: author.communityName, body: 'An owner responded to a notice.' },
     email: {
-      subject: `A response to notice ${notice.number}`,
+      subject: `${formatUnitName(notice.unitLabel)} responded to notice ${notice.number}`,
       heading: `${response.authorName} responded`,
       paragraphs: [response.text],
       details: [
