@@ -1,12 +1,13 @@
-import { endpoints } from '@hoa/contract';
-import { createCommunity, tapButton } from '../support';
+import { addCalendarDays, endpoints } from '@hoa/contract';
+import { createCommunity, expect, getText, START_TIME, tapButton } from '../support';
 import {
+  captureExtremeContent,
+  captureLongList,
   captureQueryStates,
   captureSubmitting,
   captureWithText,
   createExtremeCommunity,
-  LONG_NAME,
-  NARROW_PHONE,
+  LONG_ADDRESS,
   test,
 } from '../support/screenshots';
 
@@ -51,14 +52,31 @@ test('building the first report', async ({ openApp, server }) => {
 test('DailyReport with extreme content and an item done', async ({ openApp, server }) => {
   const { community, resident } = await createExtremeCommunity(server);
   const { id: requestId } = await resident.call(endpoints.createRequest, {
-    title: LONG_NAME,
+    title: `Sprinklers flood the sidewalk at ${LONG_ADDRESS}`,
     category: 'other',
   });
   await community.board.call(endpoints.rebuildDailyReport);
   await community.board.call(endpoints.changeRequestStatus, { requestId, status: 'in_progress' });
-  const page = await openApp(community.board, NARROW_PHONE);
+  const page = await openApp(community.board);
   await openReport(page);
-  await captureWithText(page, 'New requests', 'DailyReport', 'extreme');
+  await expect(getText(page, 'New requests')).toBeVisible();
+  await captureExtremeContent(page, 'DailyReport');
   await tapButton(page, 'Earlier');
-  await captureWithText(page, /^(Today|Wed, Mar 10)$/, 'DailyReports', 'extreme');
+  await expect(getText(page, '2 items')).toBeVisible();
+  await captureExtremeContent(page, 'DailyReports');
+});
+
+test('DailyReports of 1,000 days', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  const reports = Array.from({ length: 1000 }, (_, index) => ({
+    communityId: community.id,
+    date: addCalendarDays('2027-03-10', -index),
+    itemCount: index % 7,
+    builtAt: START_TIME,
+  }));
+  await server.context.database.insertInto('dailyReports').values(reports).execute();
+  const page = await openApp(community.board);
+  await tapButton(page, /All clear\./);
+  await tapButton(page, 'Earlier');
+  await captureLongList(page, 'DailyReports', /, Oct \d/);
 });

@@ -1,12 +1,21 @@
 import { endpoints } from '@hoa/contract';
-import { createCharge, createCommunity, createResident, createUnit, openFromTab } from '../support';
 import {
+  createCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+  expect,
+  getText,
+  openFromTab,
+  tapButton,
+} from '../support';
+import {
+  captureExtremeContent,
   captureQueryStates,
   captureScreen,
   captureWithText,
   createExtremeCommunity,
-  LONG_NAME,
-  NARROW_PHONE,
+  LONG_ADDRESS,
   test,
 } from '../support/screenshots';
 
@@ -47,11 +56,16 @@ test('TodayTab states', ({ openApp, demo }) =>
 
 test('TodayTab variants', async ({ openApp, demo, server }) => {
   const page = await openApp(demo.board);
+  await tapButton(page, 'Add something');
+  await captureWithText(page, 'Log a violation', 'TodayTab', 'menu');
+  await tapButton(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureFromHeading(page, 'Overdue accounts', 'TodayTab', 'scrolled');
   await captureFromHeading(page, 'Notices to mail', 'TodayTab', 'scrolled-to-end');
 
   const firstRunPage = await openApp((await createCommunity(server)).board);
   await captureWithText(firstRunPage, 'Finish setting up', 'TodayTab', 'first-run');
+  await captureExtremeContent(firstRunPage, 'TodayTab', 'first-run');
   await captureFromHeading(firstRunPage, 'Overdue accounts', 'TodayTab', 'empty');
 });
 
@@ -86,25 +100,22 @@ test('a board member who owes on two units', async ({ openApp, server }) => {
 });
 
 test('dashboards with extreme content', async ({ openApp, server }) => {
-  const { community, resident } = await createExtremeCommunity(server);
-  await resident.call(endpoints.createRequest, { title: LONG_NAME, category: 'other' });
+  const { community, unit, resident } = await createExtremeCommunity(server);
+  await resident.call(endpoints.createRequest, {
+    title: `Sprinklers flood the sidewalk at ${LONG_ADDRESS}`,
+    category: 'landscaping',
+  });
+  await community.board.call(endpoints.linkMyUnit, { unitId: unit.id });
   await community.board.call(endpoints.dismissSetup);
   await community.board.call(endpoints.rebuildDailyReport);
-  await captureWithText(await openApp(resident, NARROW_PHONE), 'Amount due', 'HomeTab', 'extreme');
-  await captureWithText(
-    await openApp(community.board, NARROW_PHONE),
-    'things need you',
-    'TodayTab',
-    'extreme',
-  );
-  const firstRunPage = await openApp((await createCommunity(server)).board, NARROW_PHONE);
-  await captureWithText(firstRunPage, 'Finish setting up', 'TodayTab', 'first-run-narrow');
-});
+  const residentPage = await openApp(resident);
+  await expect(getText(residentPage, 'Amount due')).toBeVisible();
+  await captureExtremeContent(residentPage, 'HomeTab');
 
-test('MyHome with extreme content', async ({ openApp, server }) => {
-  const { community, unit } = await createExtremeCommunity(server);
-  await community.board.call(endpoints.linkMyUnit, { unitId: unit.id });
-  const page = await openApp(community.board, NARROW_PHONE);
-  await openMyHome(page);
-  await captureWithText(page, 'Amount due', 'MyHome', 'extreme');
+  const boardPage = await openApp(community.board);
+  await tapButton(boardPage, /^Dec:/);
+  await captureExtremeContent(boardPage, 'TodayTab');
+  await openMyHome(boardPage);
+  await expect(getText(boardPage, 'Amount due')).toBeVisible();
+  await captureExtremeContent(boardPage, 'MyHome');
 });

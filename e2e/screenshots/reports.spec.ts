@@ -1,11 +1,13 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, getText, openFromTab, openTab } from '../support';
+import { createCommunity, expect, getText, openFromTab, openTab, recordCheck } from '../support';
 import {
+  captureExtremeContent,
+  captureLongList,
   captureQueryStates,
   captureScreen,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
@@ -34,6 +36,7 @@ test('Reports with accounts and payments', async ({ openApp, demo }) => {
   await captureScreen(page, 'Reports', 'accounts');
   await openTab(page, 'Payments');
   await captureWithText(page, /^Received$/, 'Reports', 'payments');
+  await captureSubmitting(page, 'Reports', endpoints.downloadPaymentReport, 'Share as spreadsheet');
 });
 
 test('Reports without data', async ({ openApp, server }) => {
@@ -45,10 +48,25 @@ test('Reports without data', async ({ openApp, server }) => {
 });
 
 test('Reports with extreme content', async ({ openApp, server }) => {
-  const { community } = await createExtremeCommunity(server);
-  const page = await openApp(community.board, NARROW_PHONE);
+  const { community, unit } = await createExtremeCommunity(server);
+  await recordCheck(unit, { amountCents: 1234567, receivedOn: '2027-03-04' });
+  const page = await openApp(community.board);
   await openReports(page);
-  await captureWithText(page, 'Owed today', 'Reports', 'extreme');
+  await expect(getText(page, 'Owed today')).toBeVisible();
+  await captureExtremeContent(page, 'Reports');
+  await openTab(page, 'Payments');
+  await expect(getText(page, /^Received$/)).toBeVisible();
+  await captureExtremeContent(page, 'Reports', 'payments');
+});
+
+test('Reports with 1,000 accounts', async ({ openApp, server }) => {
+  const { board } = await createCommunity(server);
+  const rows = Array.from({ length: 1000 }, (_, index) => `${1000 + index},Owner ${1000 + index},200,400`);
+  const file = new File([['Unit,Owner,Dues,Balance', ...rows].join('\n')], 'owners.csv');
+  await board.call(endpoints.importRoster, { file, asOfDate: '2027-03-01' });
+  const page = await openApp(board);
+  await openReports(page);
+  await captureLongList(page, 'Reports', /Owner 112\d/);
 });
 
 test('Statement', ({ openApp, demo }) =>
@@ -66,11 +84,15 @@ test('Statement for custom dates', async ({ openApp, demo }) => {
   await openStatement(page);
   await openTab(page, 'Custom');
   await captureWithText(page, 'Ending balance', 'Statement', 'custom-dates');
+  await captureSubmitting(page, 'Statement', endpoints.downloadStatement, 'Open PDF');
 });
 
 test('Statement with extreme content', async ({ openApp, server }) => {
   const { resident } = await createExtremeCommunity(server);
-  const page = await openApp(resident, NARROW_PHONE);
+  const page = await openApp(resident);
   await openStatement(page);
-  await captureWithText(page, 'Ending balance', 'Statement', 'extreme');
+  await captureWithText(page, 'no charges or payments', 'Statement', 'empty');
+  await openTab(page, 'Last year');
+  await expect(getText(page, 'On this statement')).toBeVisible();
+  await captureExtremeContent(page, 'Statement');
 });

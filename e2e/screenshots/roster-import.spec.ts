@@ -2,10 +2,11 @@ import { endpoints } from '@hoa/contract';
 import { createCommunity, expect, getText, openTab, pickDateTime, tapButton } from '../support';
 import { chooseRosterFile, openRosterImport } from '../support/roster-import';
 import {
+  captureExtremeContent,
+  captureLongList,
   captureScrolledToText,
   captureSubmitStates,
   LONG_NAME,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
@@ -20,8 +21,8 @@ const ROSTER_LINES = [
   'Total,,,$790.00,$354.50,',
 ];
 
-async function openImport(server, openApp, contextOptions) {
-  const page = await openApp((await createCommunity(server)).board, contextOptions);
+async function openImport(server, openApp) {
+  const page = await openApp((await createCommunity(server)).board);
   await openRosterImport(page);
   return page;
 }
@@ -47,6 +48,8 @@ test('RosterImport from review to result', async ({ openApp, server }) => {
   await captureScrolledToText(page, 'is left out', 'RosterImport', 'review-warnings');
   await tapButton(page, 'Import 4 units');
   await captureScrolledToText(page, 'E-mail 4 invitations', 'RosterImport', 'success');
+  await tapButton(page, 'E-mail 4 invitations');
+  await captureScrolledToText(page, '4 invitations sent', 'RosterImport', 'invitations-sent');
 });
 
 test('RosterImport with errors', async ({ openApp, server }) => {
@@ -72,18 +75,22 @@ test('RosterImport while offline and submitting', async ({ openApp, server }) =>
 });
 
 test('RosterImport with extreme content', async ({ openApp, server }) => {
-  const page = await openImport(server, openApp, NARROW_PHONE);
-  const lines = Array.from(
-    { length: 1000 },
-    (_, index) => `${1428 + index} North Willow Creek Drive,${LONG_NAME},123456.78,123456.78`,
-  );
+  const page = await openImport(server, openApp);
+  await expect(getText(page, 'Bring in your owner list')).toBeVisible();
+  await captureExtremeContent(page, 'RosterImport', 'file');
+  const lines = Array.from({ length: 1000 }, (_, index) => {
+    const amount = index === 0 ? '123456.78' : '215';
+    return `${1428 + index} North Willow Creek Drive,${LONG_NAME},${amount},${amount}`;
+  });
   await chooseRosterFile(
     page,
     ['Property address,Owner of record,Monthly assessment,Balance as of December 31', ...lines],
     'North Willow Creek owner list (final) corrected copy.csv',
   );
-  await captureScrolledToText(page, 'Check the columns', 'RosterImport', 'extreme-columns');
+  await expect(getText(page, 'Check the columns')).toBeVisible();
+  await captureExtremeContent(page, 'RosterImport', 'columns');
   await tapButton(page, 'Continue');
-  await captureScrolledToText(page, 'Ready to import', 'RosterImport', 'extreme');
-  await captureScrolledToText(page, '1428 North Willow Creek Drive', 'RosterImport', 'extreme-units');
+  await expect(getText(page, 'Ready to import')).toBeVisible();
+  await captureExtremeContent(page, 'RosterImport');
+  await captureLongList(page, 'RosterImport', /148\d North Willow/);
 });

@@ -13,6 +13,7 @@ import type { ReactNode } from 'react';
 import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
 import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack, type IconGlyph } from '../../ui';
+import { isPaidUp } from './empty-dashboard';
 
 /** A larger amount would overlap the motif. */
 const MAX_CENTS_BESIDE_MOTIF = 99_999;
@@ -90,7 +91,7 @@ function describeDueDate(dueDate: CalendarDate, today: CalendarDate): string {
 function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
   const { balanceCents, earliestDueDate, nextDues, isAutopayEnrolled } = balance;
   const dates = [
-    earliestDueDate && describeDueDate(earliestDueDate, today),
+    earliestDueDate && !isPaidUp([balance]) && describeDueDate(earliestDueDate, today),
     nextDues && `Next ${isAutopayEnrolled ? 'autopay' : 'dues'} ${formatRecentDate(nextDues.dueDate, today)}`,
   ];
   return (

@@ -17,20 +17,16 @@ import { hasOpenItems, needsAttention } from './board-totals';
 import { EMPTY_DASHBOARD_MESSAGE } from './empty-dashboard';
 
 interface MessageCardProps {
-  dashboard: BoardDashboard;
   title: string;
+  subtitle?: string;
   caption: string;
   onPress: () => void;
 }
 
-function MessageCard({ dashboard, caption, ...rowProps }: MessageCardProps): ReactNode {
+function MessageCard({ caption, ...rowProps }: MessageCardProps): ReactNode {
   return (
     <RowGroup>
-      <Row
-        leading={<IconTile icon={Sun} tone="primary" />}
-        subtitle={needsAttention(dashboard) ? undefined : EMPTY_DASHBOARD_MESSAGE}
-        {...rowProps}
-      >
+      <Row leading={<IconTile icon={Sun} tone="primary" />} {...rowProps}>
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>
@@ -46,7 +42,6 @@ export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): R
   if (report === null) {
     return (
       <MessageCard
-        dashboard={dashboard}
         title={hasOpenItems(dashboard) ? 'No report yet.' : ALL_CLEAR_MESSAGE}
         caption={`Your daily report arrives at ${formatTimeOfDay(DAILY_REPORT_TIME)}.`}
         onPress={() => navigation.navigate('DailyReports')}
@@ -62,7 +57,12 @@ export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): R
   const openReport = (): void => navigation.navigate('DailyReport', { reportId: report.id });
   if (report.itemCount === 0) {
     return (
-      <MessageCard dashboard={dashboard} title={ALL_CLEAR_MESSAGE} caption={caption} onPress={openReport} />
+      <MessageCard
+        title={ALL_CLEAR_MESSAGE}
+        subtitle={needsAttention(dashboard) ? undefined : EMPTY_DASHBOARD_MESSAGE}
+        caption={caption}
+        onPress={openReport}
+      />
     );
   }
   return (

@@ -1,26 +1,20 @@
 import { endpoints, formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAccount, useMembership } from '../../session/contexts';
-import { Avatar, getInitials, IconButton, TabHeader, Touchable, useIsLargeText } from '../../ui';
+import { Avatar, getInitials, TabHeader, Touchable, useIsLargeText } from '../../ui';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { ResidentSections } from './ResidentSections';
 
 function SettingsButton({ userName }: { userName: string }): ReactNode {
   const navigation = useNavigation();
-  const openSettings = (): void => navigation.navigate('Settings');
-  // An `Avatar` renders nothing beside large text.
-  if (useIsLargeText()) {
-    return <IconButton icon={Settings} label="Settings" onPress={openSettings} />;
-  }
   return (
     <Touchable
       aria-label={`${getInitials(userName)}, settings`}
-      onPress={openSettings}
+      onPress={() => navigation.navigate('Settings')}
       style={{ alignItems: 'center' }}
     >
       <Avatar name={userName} />
@@ -31,12 +25,13 @@ function SettingsButton({ userName }: { userName: string }): ReactNode {
 function Greeting(): ReactNode {
   const { user } = useAccount();
   const { communityName, unit } = useMembership();
+  const isLargeText = useIsLargeText();
   const [firstName] = user.name.split(' ');
   return (
     <TabHeader
       caption={unit ? `${communityName} · ${formatUnitName(unit.label)}` : communityName}
       title={`Hello, ${firstName}`}
-      action={<SettingsButton userName={user.name} />}
+      action={!isLargeText && <SettingsButton userName={user.name} />}
     />
   );
 }

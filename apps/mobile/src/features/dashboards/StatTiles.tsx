@@ -83,5 +83,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  fullWidth: { flexBasis: '100%' },
+  fullWidth: { flexBasis: '100%', paddingRight: spacing.lg },
 }));

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatUnitName,
   getReceiptWarning,
+  getReversalLabel,
   listEntryReceiptDetails,
   type LedgerEntryDetail,
 } from '@hoa/contract';
@@ -24,13 +25,6 @@ import { StatusSkeleton } from './StatusSkeleton';
 
 const EMAIL_MESSAGE = 'A receipt is on its way to your inbox.';
 
-function getWarningTitle({ status, amountCents, reversedCents }: LedgerEntryDetail): string {
-  if (status === 'void') {
-    return 'Payment voided';
-  }
-  return reversedCents < amountCents ? 'Payment partly returned' : 'Payment returned';
-}
-
 function ReceiptHeader({
   payment,
   isJustPaid,
@@ -41,7 +35,7 @@ function ReceiptHeader({
   const amount = formatCents(payment.amountCents);
   const warning = getReceiptWarning(payment);
   if (warning !== null) {
-    const title = getWarningTitle(payment);
+    const title = `Payment ${getReversalLabel(payment)?.toLowerCase() ?? 'voided'}`;
     return <StatusHeader icon={Undo} tone="warning" title={title} amount={amount} message={warning} />;
   }
   return (

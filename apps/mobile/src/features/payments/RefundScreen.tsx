@@ -90,6 +90,10 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         name="reason"
         label="Reason"
         placeholder="Paid twice"
+        multiline
+        minLineCount={2}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
         hint="The owner sees this on their ledger."
       />
       {payment.allocations.length > 0 && (

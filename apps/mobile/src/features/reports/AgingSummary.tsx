@@ -44,7 +44,7 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
         ))}
       </HStack>
       {buckets.map(({ label, amountCents, markStyle }) => (
-        <HStack key={label} accessible gap="sm" justify="space-between" canWrap>
+        <HStack key={label} accessible justify="space-between" canWrap style={styles.legendRow}>
           <HStack gap="sm">
             <View style={[styles.mark, markStyle]} />
             <Text color="textMuted">{label}</Text>
@@ -64,5 +64,6 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: spacing.xs },
+  legendRow: { columnGap: spacing.sm },
   mark: { width: spacing.md, height: spacing.md, borderRadius: radii.full },
 });

@@ -14,9 +14,11 @@ import { ReportSkeleton } from './ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 import { usePeriod } from './use-period';
 
+const REVERSAL_CAPTIONS = { refund: 'refunded', return: 'returned' };
+
 function PaymentRow({ payment }: { payment: ReceivedPayment }): ReactNode {
   const navigation = useNavigation();
-  const isReversal = payment.kind === 'reversal';
+  const reversalType = payment.kind === 'reversal' ? payment.reversalType : null;
   return (
     <UnitRow
       label={payment.unitLabel}
@@ -25,8 +27,8 @@ function PaymentRow({ payment }: { payment: ReceivedPayment }): ReactNode {
       trailing={
         <RowValue
           value={formatCents(payment.receivedCents)}
-          color={isReversal ? 'danger' : 'text'}
-          caption={isReversal ? 'returned' : undefined}
+          color={reversalType ? 'danger' : 'text'}
+          caption={reversalType ? REVERSAL_CAPTIONS[reversalType] : undefined}
         />
       }
       onPress={() => navigation.navigate('LedgerEntry', { entryId: payment.id })}

@@ -22,7 +22,9 @@ function describePayments(methodTotals: PaymentMethodTotal[]): string {
   const paymentCount = methodTotals.reduce((count, total) => count + total.paymentCount, 0);
   const returnedCents = sumCents(methodTotals.map((total) => total.returnedCents));
   const payments = formatCount(paymentCount, 'payment');
-  return returnedCents > 0 ? `${payments}, less ${formatCents(returnedCents)} returned` : payments;
+  return returnedCents > 0
+    ? `${payments}, less ${formatCents(returnedCents)} refunded or returned`
+    : payments;
 }
 
 export function PaymentSummary({ methodTotals, filter, onChangeFilter }: PaymentSummaryProps): ReactNode {

@@ -12,7 +12,7 @@ import { OwnershipTitle } from '../../components/OwnershipTitle';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
-import { Card, DetailRow, RowGroup } from '../../ui';
+import { Card, DetailRow, RowGroup, sizes, SkeletonBlock } from '../../ui';
 import { PeriodPicker } from './PeriodPicker';
 import { ReportSkeleton } from './ReportSkeleton';
 import { ReportTotal } from './ReportTotal';
@@ -48,6 +48,7 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const lastStatement = useLastDefined(query.data);
   const header = (
     <>
+      {!lastStatement && query.status === 'loading' && <SkeletonBlock width="50%" height={sizes.control} />}
       {lastStatement && <OwnershipTitle ownership={lastStatement} />}
       <PeriodPicker period={period} names={['this_year', 'last_year', 'all_time', 'custom']} />
     </>

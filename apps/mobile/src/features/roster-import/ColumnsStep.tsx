@@ -1,4 +1,4 @@
-import { formatCount, type RosterField } from '@hoa/contract';
+import type { RosterField } from '@hoa/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
@@ -57,10 +57,7 @@ export function ColumnsStep({
         <Row
           leading={<IconTile icon={FileSpreadsheet} tone="primary" />}
           title={file.name}
-          subtitle={
-            hasSheet &&
-            `${formatCount(columns.length, 'column')}, with headings in row ${preview.headerRowNumber}`
-          }
+          subtitle={hasSheet && `Headings are in row ${preview.headerRowNumber}`}
           trailing={<TextButton label="Change" onPress={onChooseFile} />}
         />
       </RowGroup>

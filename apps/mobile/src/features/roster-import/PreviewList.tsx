@@ -81,7 +81,9 @@ export function PreviewList({
       header={
         <VStack gap="lg">
           {children}
-          <FilterChips options={options} value={listName} onChange={setSelectedName} />
+          {options.length > 1 && (
+            <FilterChips options={options} value={listName} onChange={setSelectedName} />
+          )}
         </VStack>
       }
     />
