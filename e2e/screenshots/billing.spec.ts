@@ -1,12 +1,22 @@
 import { endpoints } from '@hoa/contract';
 import { mapValues } from 'es-toolkit';
-import { chooseOption, createCommunity, createUnit, fillFields, openFromTab, tapButton } from '../support';
 import {
+  chooseOption,
+  createCommunity,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openFromTab,
+  tapButton,
+} from '../support';
+import { LARGE_AMOUNT, LONG_TEXT } from '../support/ledger';
+import {
+  captureExtremeContent,
   captureQueryStates,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
@@ -15,6 +25,7 @@ const FORMS = [
     routeName: 'BillingSettings',
     menuLabel: 'Due dates and late fees',
     values: { 'Late fee': '30' },
+    extremeValues: { 'Late fee': LARGE_AMOUNT },
     reviewLabel: 'Review changes',
     confirmLabel: 'Save changes',
     endpoint: endpoints.updateBillingSettings,
@@ -23,6 +34,7 @@ const FORMS = [
     routeName: 'BulkDues',
     menuLabel: 'Change dues',
     values: { 'New dues': '215' },
+    extremeValues: { 'New dues': '234,567.89' },
     reviewLabel: 'Review the new dues',
     confirmLabel: /^Change dues for/,
     endpoint: endpoints.createBulkDuesChange,
@@ -31,13 +43,14 @@ const FORMS = [
     routeName: 'BulkCharge',
     menuLabel: 'Charge many units',
     values: { 'What is it for?': 'Roof assessment', 'Amount for each unit': '500' },
+    extremeValues: { 'What is it for?': LONG_TEXT, 'Amount for each unit': LARGE_AMOUNT },
     reviewLabel: 'Review the total',
     confirmLabel: /^Charge \d/,
     endpoint: endpoints.createBulkCharge,
   },
 ];
 
-for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint } of FORMS) {
+for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLabel, endpoint } of FORMS) {
   const openForm = (page) => openFromTab(page, 'Dues', 'Manage dues', menuLabel);
 
   test(routeName, ({ openApp, demo }) =>
@@ -69,12 +82,13 @@ for (const { routeName, menuLabel, values, reviewLabel, confirmLabel, endpoint }
 
   test(`${routeName} with extreme content`, async ({ openApp, server }) => {
     const { community } = await createExtremeCommunity(server);
-    const page = await openApp(community.board, NARROW_PHONE);
+    const page = await openApp(community.board);
     await openForm(page);
-    await fillFields(page, values);
-    await captureWithText(page, reviewLabel, routeName, 'extreme');
+    await fillFields(page, extremeValues);
+    await captureExtremeContent(page, routeName);
     await tapButton(page, reviewLabel);
-    await captureWithText(page, 'Go back and edit', routeName, 'extreme-review');
+    await expect(getText(page, 'Go back and edit')).toBeVisible();
+    await captureExtremeContent(page, routeName, 'review');
     await tapButton(page, confirmLabel);
     await captureWithText(page, 'No payments yet', routeName, 'success');
   });
@@ -94,6 +108,21 @@ test('BulkCharge with chosen units', async ({ openApp, demo }) => {
   await chooseOption(page, 'Let me choose');
   await page.getByRole('checkbox', { name: /^Unit 2A/ }).click();
   await captureWithText(page, '1 unit', 'BulkCharge', 'choosing');
+  await page.getByRole('searchbox').fill('Zelda');
+  await captureWithText(page, 'Nothing matches', 'BulkCharge', 'no-match');
+});
+
+test('BulkDues with an increase for chosen units', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openFromTab(page, 'Dues', 'Manage dues', 'Change dues');
+  await chooseOption(page, 'Raise by %');
+  await fillFields(page, { 'Percent increase': '3.5' });
+  await chooseOption(page, 'Let me choose');
+  await captureWithText(page, 'Unit 1A', 'BulkDues', 'increase');
+  await page.getByRole('checkbox', { name: /^Unit 1A/ }).click();
+  await page.getByRole('checkbox', { name: /^Unit 1D/ }).click();
+  await tapButton(page, 'Review the new dues');
+  await captureWithText(page, 'Unit 1A and Unit 1D', 'BulkDues', 'review-chosen');
 });
 
 test('BulkCharge without units', async ({ openApp, server }) => {

@@ -1,11 +1,20 @@
 import { endpoints } from '@hoa/contract';
-import { createCharge, createCommunity, createUnit, openFromTab, tapButton } from '../support';
 import {
+  createCharge,
+  createCommunity,
+  createUnit,
+  expect,
+  getText,
+  openFromTab,
+  tapButton,
+} from '../support';
+import { captureLongList, createLargeCommunity } from '../support/ledger';
+import {
+  captureExtremeContent,
   captureQueryStates,
   captureSubmitting,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
@@ -58,7 +67,14 @@ test('Reminders after reminding one unit', async ({ openApp, server }) => {
 
 test('Reminders with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);
-  const page = await openApp(community.board, NARROW_PHONE);
+  const page = await openApp(community.board);
   await openReminders(page);
-  await captureWithText(page, 'Not reminded yet', 'Reminders', 'extreme');
+  await expect(getText(page, 'Not reminded yet')).toBeVisible();
+  await captureExtremeContent(page, 'Reminders');
+});
+
+test('Reminders with a long list', async ({ openApp, server }) => {
+  const page = await openApp(await createLargeCommunity(server));
+  await openReminders(page);
+  await captureLongList(page, 'Reminders', /^1[23]\d$/);
 });

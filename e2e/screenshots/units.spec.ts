@@ -1,19 +1,31 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createUnit, fillFields, openFromTab, openTab, tapButton } from '../support';
 import {
+  chooseOption,
+  createCommunity,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openFromTab,
+  openTab,
+  tapButton,
+} from '../support';
+import { captureLongList, createLargeCommunity, LARGE_AMOUNT, LONG_MAILING_ADDRESS } from '../support/ledger';
+import {
+  captureExtremeContent,
   captureQueryStates,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
+  LONG_ADDRESS,
   test,
 } from '../support/screenshots';
 
-const UNIT_DETAILS = [/^7A/, 'Unit details'];
+const LINK_UNIT_PATH = ['More', /My home/, 'Link my unit'];
 
 for (const [routeName, endpoint, buttonNames, expectedText] of [
   ['UnitsTab', endpoints.listUnits, [], 'Last paid'],
-  ['Unit', endpoints.getUnit, UNIT_DETAILS, 'Residents'],
+  ['Unit', endpoints.getUnit, [/^7A/, 'Unit details'], 'Residents'],
 ]) {
   test(routeName, ({ openApp, demo }) =>
     captureQueryStates({
@@ -27,19 +39,40 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
   );
 }
 
-test('UnitsTab with its menu open', async ({ openApp, demo }) => {
+test('UnitsTab with a filter, a search and its menu', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', 'Manage dues');
-  await captureWithText(page, 'Charge many units', 'UnitsTab', 'menu');
+  await openTab(page, 'Dues');
+  await openTab(page, /^Credit/);
+  await captureWithText(page, /^credit$/, 'UnitsTab', 'credit');
+  await fillFields(page, { 'Unit or name': 'Zelda' });
+  await captureWithText(page, 'Nothing under', 'UnitsTab', 'no-match-in-filter');
+  await tapButton(page, 'Search all units');
+  await captureWithText(page, 'Nothing matches', 'UnitsTab', 'no-match');
+  await tapButton(page, 'Clear search');
+  await tapButton(page, 'Manage dues');
+  await captureWithText(page, 'Last paid', 'UnitsTab', 'menu');
 });
 
-test('UnitsTab and Unit with extreme content', async ({ openApp, server }) => {
-  const { community } = await createExtremeCommunity(server);
-  const page = await openApp(community.board, NARROW_PHONE);
+test('UnitsTab with a long list', async ({ openApp, server }) => {
+  const page = await openApp(await createLargeCommunity(server));
   await openTab(page, 'Dues');
-  await captureWithText(page, 'No payments yet', 'UnitsTab', 'extreme');
+  await captureLongList(page, 'UnitsTab', /^1[23]\d$/);
+});
+
+test('UnitsTab, Unit and LinkUnit with extreme content', async ({ openApp, server }) => {
+  const { community } = await createExtremeCommunity(server);
+  const page = await openApp(community.board);
+  await openTab(page, 'Dues');
+  await expect(getText(page, 'No payments yet')).toBeVisible();
+  await captureExtremeContent(page, 'UnitsTab');
   await openFromTab(page, 'Dues', /^1428/, 'Unit details');
-  await captureWithText(page, 'Residents', 'Unit', 'extreme');
+  await expect(getText(page, 'Add a resident')).toBeVisible();
+  await captureExtremeContent(page, 'Unit');
+  await tapButton(page, 'This is my home');
+  await expect(page.getByRole('radio')).toBeChecked();
+  await captureExtremeContent(page, 'LinkUnit');
+  await tapButton(page, /^Link 1428/);
+  await captureWithText(page, 'is linked', 'LinkUnit', 'success');
 });
 
 test('AddUnits with one unit', async ({ openApp, server }) => {
@@ -50,39 +83,39 @@ test('AddUnits with one unit', async ({ openApp, server }) => {
   await captureWithText(page, 'Street address', 'AddUnits');
   await tapButton(page, 'Add unit');
   await captureWithText(page, 'Enter a unit number', 'AddUnits', 'invalid');
-  await fillFields(page, { 'Unit number or address': '4B', Dues: '200' });
+  await fillFields(page, {
+    'Unit number or address': LONG_ADDRESS,
+    Dues: LARGE_AMOUNT,
+    'Street address': LONG_MAILING_ADDRESS,
+  });
+  await captureExtremeContent(page, 'AddUnits');
   await captureSubmitStates(page, 'AddUnits', endpoints.createUnit, 'Add unit');
 });
 
-test('AddUnits with a list', async ({ openApp, server }) => {
+test('AddUnits with a list, then a Unit without residents', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openFromTab(page, 'Dues', 'Add units');
   await openTab(page, 'A list');
-  await fillFields(page, { Units: '1A, 1B, 1C\n2A $175', 'Dues for each': '200' });
+  await fillFields(page, { 'Dues for each': '200', Units: `1A, 1B\n2A $175\n${LONG_ADDRESS}` });
   await captureWithText(page, '4 units to add', 'AddUnits', 'list');
+  await captureExtremeContent(page, 'AddUnits', 'list');
   await tapButton(page, 'Add these units');
-  await captureWithText(page, 'No owner listed', 'AddUnits', 'list-success');
+  await captureWithText(page, 'No owner listed', 'AddUnits', 'success');
+  await openFromTab(page, 'Dues', /^1A/, 'Unit details');
+  await captureWithText(page, 'Nobody gets', 'Unit', 'empty');
 });
 
-test('UnitEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', ...UNIT_DETAILS, 'Edit');
-  await captureWithText(page, 'Street address', 'UnitEditor');
-  await fillFields(page, { 'Unit number or address': '4B' });
-  await tapButton(page, 'Save');
-  await captureWithText(page, 'already on the list', 'UnitEditor', 'invalid');
-  await captureSubmitStates(page, 'UnitEditor', endpoints.updateUnit, 'Save');
-});
-
-test('ResidentEditor', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', ...UNIT_DETAILS, /^Ana Ortiz/);
-  await captureWithText(page, 'Mailing address', 'ResidentEditor');
-  await fillFields(page, { 'E-mail': 'ana@example' });
-  await tapButton(page, 'Save');
-  await captureWithText(page, 'Enter an e-mail address', 'ResidentEditor', 'invalid');
-  await fillFields(page, { 'E-mail': 'ana@example.com' });
-  await captureSubmitStates(page, 'ResidentEditor', endpoints.updateResident, 'Save');
+test('ResidentEditor while it loads', async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  await captureQueryStates({
+    openApp,
+    account: unit.community.board,
+    routeName: 'ResidentEditor',
+    endpoint: endpoints.getUnit,
+    navigate: (page) => openFromTab(page, 'More', /^Members/, /^4B/),
+    expectedText: 'Mailing address',
+    isForm: true,
+  });
 });
 
 test('LinkUnit', async ({ openApp, server }) => {
@@ -96,18 +129,21 @@ test('LinkUnit', async ({ openApp, server }) => {
     account: community.board,
     routeName: 'LinkUnit',
     endpoint: endpoints.listUnits,
-    navigate: (page) => openFromTab(page, 'More', /My home/, 'Link my unit'),
+    navigate: (page) => openFromTab(page, ...LINK_UNIT_PATH),
     expectedText: 'Luis Peña',
   });
   const page = await openApp(community.board);
-  await openFromTab(page, 'Dues', /^1A/, 'Unit details', 'This is my home');
-  await captureWithText(page, 'Luis Peña', 'LinkUnit', 'selected');
+  await openFromTab(page, ...LINK_UNIT_PATH);
+  await fillFields(page, { 'Unit or name': 'Zelda' });
+  await captureWithText(page, 'Nothing matches', 'LinkUnit', 'no-match');
+  await tapButton(page, 'Clear search');
+  await chooseOption(page, /^Unit 1A/);
+  await captureWithText(page, 'Link Unit 1A', 'LinkUnit', 'selected');
   await captureSubmitStates(page, 'LinkUnit', endpoints.linkMyUnit, 'Link Unit 1A');
 });
 
-test('UnitsTab with a search that matches nothing', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openTab(page, 'Dues');
-  await fillFields(page, { 'Unit or name': 'Zelda' });
-  await captureWithText(page, 'Nothing matches', 'UnitsTab', 'no-matches');
+test('LinkUnit without units', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openFromTab(page, ...LINK_UNIT_PATH);
+  await captureWithText(page, 'Add your homes first', 'LinkUnit', 'empty');
 });
