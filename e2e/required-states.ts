@@ -48,7 +48,7 @@ export const REQUIRED_STATES = {
   Export: [...BASE, 'submitting', 'offline', 'submit-error'],
   FinishAccount: FORM,
   HomeTab: LIST,
-  Invite: [...BASE, 'empty', 'offline', 'refresh-error', 'success'],
+  Invite: [...LIST, 'success'],
   JoinCommunity: [...FORM, 'empty', 'no-match', 'long-list'],
   JoinOrCreate: [...BASE, 'offline'],
   JoinRequests: [...LIST, ...ACTION],

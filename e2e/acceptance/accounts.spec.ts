@@ -59,7 +59,7 @@ test('an owner on the roster ends the wait by verifying their address', async ({
   const page = await openApp();
   await signUp(page, email);
   await joinUnit4B(page, community.inviteCode);
-  await tapButton(page, 'Verify my e-mail');
+  await tapButton(page, 'Verify e-mail');
   await fillEmailCode(page, server, email);
 
   await tapButton(page, 'Verify');

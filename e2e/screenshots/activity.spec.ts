@@ -1,10 +1,9 @@
 import { addSecondsToInstant, endpoints } from '@hoa/contract';
 import { createCommunity, fillFields, getText, openFromTab, openTab } from '../support';
-import { scrollToText } from '../support/accounts';
 import {
   captureExtremeContent,
+  captureLongList,
   captureQueryStates,
-  captureScreen,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
@@ -67,8 +66,7 @@ test('Activity with 1,000 events', async ({ openApp, server }) => {
   await server.context.database.insertInto('auditEvents').values(events).execute();
   const page = await openApp(board);
   await openActivity(page);
-  await scrollToText(page, /Unit [2-9]\d\d$/);
-  await captureScreen(page, 'Activity', 'long-list');
+  await captureLongList(page, 'Activity', /Unit [1-9][2-9]\d$/);
 });
 
 test('Export', async ({ openApp, server }) => {

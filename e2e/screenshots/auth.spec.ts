@@ -66,6 +66,7 @@ test('SignIn from a link', async ({ openApp }) => {
   const page = await openApp();
   await openLink(page, { type: 'record', communityId: 'maple-court', kind: 'notice', refId: 'notice-1' });
   await captureWithText(page, 'Sign in to open your link.', 'SignIn', 'record-link');
+  await page.reload();
   await openLink(page, { type: 'join', inviteCode: 'K7MP4XQD' });
   await captureWithText(page, "You're invited", 'SignIn', 'invited');
   await captureExtremeContent(page, 'SignIn', 'invited');

@@ -9,10 +9,10 @@ import {
   openTab,
   tapButton,
 } from '../support';
-import { createNumberedUnits, scrollToText } from '../support/accounts';
+import { createNumberedUnits } from '../support/accounts';
 import {
-  captureCachedStates,
   captureExtremeContent,
+  captureLongList,
   captureQueryStates,
   captureScreen,
   captureSubmitting,
@@ -44,6 +44,13 @@ const QUERY_SCREENS = [
 
 function openMembers(page, ...buttonNames) {
   return openFromTab(page, 'More', /^Members/, ...buttonNames);
+}
+
+/** Members would cache the response that Invite shows, so this goes through an empty list of requests. */
+async function openInviteWithoutCache(page) {
+  await page.route('**/join-requests', (route) => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await tapButton(page, /^1 request to join/);
+  await tapButton(page, 'Invite neighbors');
 }
 
 async function createOwnedUnits(community, unitCount) {
@@ -87,15 +94,14 @@ test('Members with 1,000 units', async ({ openApp, server }) => {
   await fillFields(page, { 'Name, unit or e-mail': 'Zed' });
   await captureWithText(page, 'Nothing matches', 'Members', 'no-match');
   await tapButton(page, 'Clear search');
-  await scrollToText(page, /^[2-9]\d\d$/);
-  await captureScreen(page, 'Members', 'long-list');
+  await captureLongList(page, 'Members', /^[1-9][2-9]\d$/);
 });
 
 test('Members and Invite in a new community', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openMembers(page);
   await openTab(page, 'Not on the app 0');
-  await captureWithText(page, 'Everyone on the owner list', 'Members', 'empty');
+  await captureWithText(page, 'Everyone has the app.', 'Members', 'empty');
   await tapButton(page, /^Invite neighbors/);
   await captureWithText(page, 'nobody to invite', 'Invite', 'empty');
   await captureExtremeContent(page, 'Invite');
@@ -103,12 +109,15 @@ test('Members and Invite in a new community', async ({ openApp, server }) => {
   await captureWithText(page, 'The new code is', 'Invite', 'success');
 });
 
-test('Invite', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openMembers(page, /^Invite neighbors/);
-  await captureWithText(page, 'Share invite', 'Invite');
-  await captureCachedStates(page, 'Invite', endpoints.getMemberSummary);
-});
+test('Invite', ({ openApp, demo }) =>
+  captureQueryStates({
+    openApp,
+    account: demo.board,
+    routeName: 'Invite',
+    endpoint: endpoints.getMemberSummary,
+    navigate: openInviteWithoutCache,
+    expectedText: 'Share invite',
+  }));
 
 test('Person who is not on the app', async ({ openApp, server }) => {
   const { id: unitId, community } = await createUnit(await createCommunity(server));

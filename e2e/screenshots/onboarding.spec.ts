@@ -9,11 +9,11 @@ import {
   getText,
   tapButton,
 } from '../support';
-import { createNumberedUnits, fillEmailCode, scrollToText, submitInviteCode } from '../support/accounts';
+import { createNumberedUnits, fillEmailCode, submitInviteCode } from '../support/accounts';
 import {
   captureCachedStates,
   captureExtremeContent,
-  captureScreen,
+  captureLongList,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,
@@ -55,7 +55,7 @@ test('JoinOrCreate while waiting, and VerifyEmail', async ({ openApp, server }) 
   const userFields = { email: 'marco.reyes@example.com', isEmailVerified: false };
   const page = await openApp(await createApplicant(await createCommunity(server), userFields));
   await captureWithText(page, 'Waiting for the board', 'JoinOrCreate', 'waiting');
-  await tapButton(page, 'Verify my e-mail');
+  await tapButton(page, 'Verify e-mail');
   await captureWithText(page, 'Check your e-mail', 'VerifyEmail');
   await tapButton(page, 'Verify');
   await captureWithText(page, 'Enter the 6 digits', 'VerifyEmail', 'invalid');
@@ -104,8 +104,7 @@ test('JoinCommunity', async ({ openApp, server }) => {
   await tapButton(page, 'Clear search');
   await chooseOption(page, 'Unit 3');
   await captureWithText(page, 'Join Unit 3', 'JoinCommunity', 'units');
-  await scrollToText(page, /^Unit [2-9]\d\d$/);
-  await captureScreen(page, 'JoinCommunity', 'long-list');
+  await captureLongList(page, 'JoinCommunity', /^Unit [1-9][2-9]\d$/);
   await getText(page, 'Which home is yours?').scrollIntoViewIfNeeded();
   await captureSubmitStates(page, 'JoinCommunity', endpoints.joinCommunity, 'Join Unit 3');
 });
@@ -135,7 +134,7 @@ test('joining and VerifyEmail with extreme content', async ({ openApp, server })
   await page.reload();
   await getText(page, 'Waiting for the board').waitFor();
   await captureExtremeContent(page, 'JoinOrCreate', 'waiting');
-  await tapButton(page, 'Verify my e-mail');
+  await tapButton(page, 'Verify e-mail');
   await fillEmailCode(page, server, email);
   await captureExtremeContent(page, 'VerifyEmail');
   await tapButton(page, 'Verify');

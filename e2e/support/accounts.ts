@@ -26,13 +26,3 @@ export function createNumberedUnits(community, unitCount) {
   }));
   return community.board.call(endpoints.createUnits, { units });
 }
-
-/** Scrolls a virtualized list until it has mounted `text`. */
-export async function scrollToText(page, text) {
-  const { width, height } = page.viewportSize();
-  await page.mouse.move(width / 2, height / 2);
-  await expect(async () => {
-    await page.mouse.wheel(0, 4 * height);
-    await expect(getText(page, text)).toBeVisible({ timeout: 500 });
-  }).toPass({ intervals: [0] });
-}

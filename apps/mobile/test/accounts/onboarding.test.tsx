@@ -173,7 +173,7 @@ describe('the waiting screen', () => {
     const device = await launchWithMemberships([PENDING_MEMBERSHIP]);
     device.server.setResponse(endpoints.requestSignInLink);
     device.server.setResponse(endpoints.verifySignInLink, buildSession());
-    await pressButton('Verify my e-mail');
+    await pressButton('Verify e-mail');
     await fillField('6-digit code', '123456');
     setAccount(device, { memberships: [membership] });
 

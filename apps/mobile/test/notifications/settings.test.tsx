@@ -6,7 +6,9 @@ import {
 } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
+  createDeferred,
   createDevice,
+  ErrorResponse,
   flushPendingWork,
   getSwitchValue,
   launchApp,
@@ -57,14 +59,18 @@ test('moves the switch before the server responds', async () => {
   expect(getSwitchValue('New dues')).toBe(false);
 });
 
-test('moves the switch back when saving fails', async () => {
-  const { server } = await openSettings();
+test('moves both switches back when two overlapping saves fail', async () => {
+  const { server } = await openSettings({ preferences: [DUES_PUSH, { ...DUES_PUSH, kind: 'receipt' }] });
+  const response = createDeferred();
   server.setNetworkError(endpoints.getNotificationPreferences);
-  server.setNetworkError(endpoints.setNotificationPreference);
-
+  server.setResponse(endpoints.setNotificationPreference, () => response.promise);
   await setSwitch('New dues', false);
+  await setSwitch('Receipts', false);
 
-  expect(getSwitchValue('New dues')).toBe(true);
+  response.resolve(Promise.reject(new ErrorResponse(500)));
+
+  await flushPendingWork();
+  expect(['New dues', 'Receipts'].map(getSwitchValue)).toEqual([true, true]);
 });
 
 test('links to the system settings when notifications are blocked', async () => {

@@ -41,7 +41,7 @@ export function CredentialsForm({ form }: { form: SubmitForm<SignInValues, SignI
         autoComplete="current-password"
         onSubmitEditing={form.submit}
       />
-      <SignInFormError form={form} purpose="check your password" />
+      <SignInFormError form={form} />
       <VStack gap="md">
         <SubmitButton form={form} label="Sign in" />
         <Button

@@ -48,11 +48,11 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
     showSuccess('Sent. Use the code in the newest e-mail.');
   });
   return (
-    <SignInFormScreen form={form} purpose="check your code" submitLabel={submitLabel}>
+    <SignInFormScreen form={form} submitLabel={submitLabel}>
       <StatusHeader
         icon={Mail}
         title="Check your e-mail"
-        message={`Type the code that we sent to ${email}, or open its link on this phone.`}
+        message={`We sent a code to ${email}. Type it here, or tap the link in the e-mail.`}
       />
       <CodeField
         control={form.control}

@@ -7,18 +7,17 @@ import { SERVER_UNREACHABLE_MESSAGE } from './sign-in-error';
 
 export interface SignInFormErrorProps<Input extends FieldValues, Output> {
   form: SubmitForm<Input, Output>;
-  /** Completes "We couldn't connect to …", such as "create your account". */
-  purpose: string;
+  unreachableHint?: string;
 }
 
-/** Like `FormError`, and gives the cause under `SERVER_UNREACHABLE_MESSAGE`. */
+/** Like `FormError`, and shows `unreachableHint` under `SERVER_UNREACHABLE_MESSAGE`. */
 export function SignInFormError<Input extends FieldValues, Output>({
   form,
-  purpose,
+  unreachableHint = 'Check your connection, or wait a moment.',
 }: SignInFormErrorProps<Input, Output>): ReactNode {
   const message = useFormState({ control: form.control }).errors.root?.message;
   if (message !== SERVER_UNREACHABLE_MESSAGE) {
     return <FormError form={form} />;
   }
-  return <Banner tone="danger" title={message} message={`We couldn't connect to ${purpose}.`} />;
+  return <Banner tone="danger" title={message} message={unreachableHint} />;
 }

@@ -7,14 +7,14 @@ import { SignInFormError, type SignInFormErrorProps } from './SignInFormError';
 /** The layout of `FormScreen`, for a form whose response is a session. */
 export function SignInFormScreen<Input extends FieldValues, Output>({
   form,
-  purpose,
+  unreachableHint,
   submitLabel,
   children,
 }: SignInFormErrorProps<Input, Output> & { submitLabel: string; children: ReactNode }): ReactNode {
   const isLargeText = useIsLargeText();
   const footer = (
     <>
-      <SignInFormError form={form} purpose={purpose} />
+      <SignInFormError form={form} unreachableHint={unreachableHint} />
       <SubmitButton form={form} label={submitLabel} />
     </>
   );

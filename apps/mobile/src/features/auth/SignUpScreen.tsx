@@ -21,7 +21,11 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   });
   useDiscardConfirmation(form.formState.isDirty);
   return (
-    <SignInFormScreen form={form} purpose="create your account" submitLabel="Create account">
+    <SignInFormScreen
+      form={form}
+      unreachableHint="We couldn't connect to create your account."
+      submitLabel="Create account"
+    >
       <StatusHeader
         icon={UserRound}
         title="First, about you"
@@ -32,7 +36,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
         control={form.control}
         name="email"
         label="E-mail"
-        hint="If your board has one on file, use that one."
+        hint="Use the address that your board has for you."
         autoComplete="email"
         // iOS saves the new password under the field with this content type.
         textContentType="username"

@@ -33,12 +33,14 @@ function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNo
         accessibilityLabel={`Decline ${name}`}
         variant="neutral"
         isLoading={declineAction.isRunning}
+        isDisabled={approveAction.isRunning}
         onPress={declineAction.run}
       />
       <Button
         label="Approve"
         accessibilityLabel={`Approve ${name}`}
         isLoading={approveAction.isRunning}
+        isDisabled={declineAction.isRunning}
         onPress={approveAction.run}
       />
     </ButtonRow>

@@ -44,7 +44,11 @@ export function MembersScreen(): ReactNode {
       renderItem={(person) => <PersonRow person={person} />}
       emptyState={
         search === '' ? (
-          <EmptyState icon={CircleCheck} title="Everyone on the owner list has the app." />
+          <EmptyState
+            icon={CircleCheck}
+            title="Everyone has the app."
+            message="Owners who haven't joined show up here."
+          />
         ) : (
           <NoMatches search={search} />
         )

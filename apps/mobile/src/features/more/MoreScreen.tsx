@@ -1,4 +1,4 @@
-import { formatUnitName, isShortUnitLabel } from '@hoa/contract';
+import { formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -12,8 +12,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { useAccount, useMembership } from '../../session/contexts';
-import { HeroCard, IconTile, Row, RowGroup, ScrollScreen, TabHeader, Text, VStack } from '../../ui';
+import { useMembership } from '../../session/contexts';
+import { IconTile, Row, RowGroup, ScrollScreen, TabHeader } from '../../ui';
+import { HomeCard } from './HomeCard';
 
 const DESTINATIONS = {
   MyHome: { title: 'My home', icon: House },
@@ -72,23 +73,10 @@ function BoardDestinations(): ReactNode {
 }
 
 function ResidentDestinations(): ReactNode {
-  const { user } = useAccount();
   const { unit } = useMembership();
   return (
     <>
-      {unit && (
-        <HeroCard hasMotif={isShortUnitLabel(unit.label)}>
-          <VStack>
-            <Text color="onHeroMuted">Your home</Text>
-            <Text variant="title" color="onHero">
-              {formatUnitName(unit.label)}
-            </Text>
-            <Text variant="caption" color="onHeroMuted">
-              {user.name}
-            </Text>
-          </VStack>
-        </HeroCard>
-      )}
+      {unit && <HomeCard unitLabel={unit.label} />}
       <RowGroup>
         <DestinationRow route="Notices" subtitle="Letters about your home" />
         <DestinationRow route="Announcements" subtitle="News from the board" />

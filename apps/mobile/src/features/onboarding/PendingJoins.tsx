@@ -60,7 +60,7 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
         If the board has {email} on file for your home, verifying it lets you in now.
       </Text>
       <Button
-        label="Verify my e-mail"
+        label="Verify e-mail"
         icon={MailCheck}
         isLoading={verifyAction.isRunning}
         onPress={verifyAction.run}

@@ -1,4 +1,4 @@
-import { formatCount, formatUnitName, type Membership } from '@hoa/contract';
+import { formatCount, formatUnitName, joinDetails, type Membership } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -32,8 +32,8 @@ function HomeRow({ home, canSwitch }: { home: CurrentMembership; canSwitch: bool
   const roleName = role === 'board' ? 'Board member' : 'Resident';
   const rowProps = {
     leading: <IconTile icon={House} tone="primary" />,
-    title: communityName,
-    subtitle: unit ? `${formatUnitName(unit.label)} · ${roleName}` : roleName,
+    title: unit ? formatUnitName(unit.label) : communityName,
+    subtitle: joinDetails([unit && communityName, roleName]),
   };
 
   function selectHome(): void {

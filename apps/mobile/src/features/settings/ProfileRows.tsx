@@ -22,7 +22,13 @@ export function ProfileRows(): ReactNode {
         onPress={() => navigation.navigate('EditName')}
       />
       {!user.isEmailVerified && (
-        <ActionRow icon={MailCheck} tone="warning" title="Verify my e-mail" onPress={startVerification} />
+        <ActionRow
+          icon={MailCheck}
+          tone="warning"
+          title="Verify e-mail"
+          subtitle="Confirm that this address is yours"
+          onPress={startVerification}
+        />
       )}
       <Row
         leading={<IconTile icon={Lock} tone="primary" />}
