@@ -10,8 +10,8 @@ export function DisplayText({
   children,
   ...props
 }: Pick<TextProps, 'color' | 'align'> & { children: string }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isFitting = children.length * WIDTH_PER_CHARACTER * fontScale <= width;
+  const { width } = useWindowDimensions();
+  const isFitting = children.length * WIDTH_PER_CHARACTER <= width;
   return (
     <Text variant={isFitting ? 'display' : 'largeTitle'} numberOfLines={1} adjustsFontSizeToFit {...props}>
       {children}

@@ -24,7 +24,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SIZE / textVariants[variant].fontSize}
+      maxFontSizeMultiplier={Math.max(1, MAX_FONT_SIZE / textVariants[variant].fontSize)}
       style={[
         textVariants[variant],
         { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },

@@ -84,8 +84,8 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 } as const;
 
-/** The system's text size setting enlarges no text beyond this. */
-export const MAX_FONT_SIZE = 48;
+/** The system's text size setting enlarges no text beyond this, so that a long word fits a small phone. */
+export const MAX_FONT_SIZE = 40;
 
 export const textVariants = {
   display: { fontSize: 42, lineHeight: 50, fontFamily: fontFamilies.bold, letterSpacing: -0.84 },
