@@ -2,14 +2,20 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'contract', include: ['packages/contract/test/**/*.test.ts'] } },
+      { test: { name: 'contract', include: ['packages/contract/test/**/*.test.ts'], isolate: false } },
       {
         test: {
           name: 'server',
           include: ['apps/server/test/**/*.test.ts'],
           exclude: ['apps/server/test/faults/**'],
           globalSetup: 'apps/server/test/support/global-setup.ts',
+          setupFiles: 'apps/server/test/support/file-setup.ts',
+          // Loading the server's modules takes longer than most files' tests.
+          isolate: false,
+          restoreMocks: true,
+          unstubEnvs: true,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

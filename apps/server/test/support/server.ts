@@ -1,32 +1,17 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'kysely';
-import { afterAll, beforeAll, inject, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { createApiClient, createInjectionTransport } from '../../dev/api-client';
 import { createDevContext, drainQueues } from '../../dev/context';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { createApp } from '../../src/app';
 import { scheduledJobs } from '../../src/jobs/schedule';
 import { createLogger } from '../../src/logger';
-import { openStorage } from '../../src/storage';
-
-let databaseUrl;
-let storage;
-
-beforeAll(async () => {
-  databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
-  storage = await openStorage(databaseUrl, createLogger('error'));
-});
-
-afterAll(async () => {
-  await storage.close();
-  await dropDatabase(databaseUrl);
-});
+import { getEmptyDatabase } from './database';
 
 /** Starts the app on an empty database with its clock frozen at `now`. No worker or scheduler runs. */
 export async function createTestServer({ now = '2027-03-10T17:00:00Z', settings = {}, ...overrides } = {}) {
-  await sql`truncate users, communities, rate_limits, pgboss.job cascade`.execute(storage.database);
+  const { databaseUrl, storage } = await getEmptyDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
   const context = {
     ...createDevContext({ storage, logger: createLogger('error'), mediaDirectory, settings }),
