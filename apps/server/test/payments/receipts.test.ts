@@ -43,6 +43,18 @@ describe('the PDF', () => {
     );
   });
 
+  test('of a partly refunded payment names the refund', async () => {
+    const { board, unit, resident } = await createOwingUnit();
+    const { entryId } = await payOnline(unit, resident);
+    const payment = await board.call(endpoints.refundPayment, {
+      entryId,
+      amountCents: 5000,
+      reason: 'Overpaid',
+    });
+
+    expect(await getReceiptText(resident, payment)).toContain('$50.00 of this payment was refunded.');
+  });
+
   test('of a void payment says so in its title', async () => {
     const { board, unit, resident } = await createOwingUnit();
     const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-08' });

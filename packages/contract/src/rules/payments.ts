@@ -97,8 +97,9 @@ export function getReceiptWarning(payment: LedgerEntry): string | null {
   if (payment.status === 'void') {
     return 'This payment no longer counts toward the balance.';
   }
+  const outcome = payment.reversalType === 'refund' ? 'refunded' : 'returned';
   return payment.reversedCents > 0
-    ? `${formatCents(payment.reversedCents)} of this payment was refunded or returned.`
+    ? `${formatCents(payment.reversedCents)} of this payment was ${outcome}.`
     : null;
 }
 
