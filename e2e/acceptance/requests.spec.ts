@@ -11,8 +11,9 @@ import {
   tapButton,
   test,
 } from '../support';
+import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
-import { fillRequestForm, leaveRequest, openRequest } from '../support/requests';
+import { fillRequestForm, openRequest } from '../support/requests';
 
 async function openRequestsTab(server, openApp) {
   const community = await createCommunity(server);
@@ -57,7 +58,7 @@ test('check 12: an offline request shows as queued and syncs on reconnect', asyn
   await page.context().setOffline(true);
   await fillRequestForm(page, 'Hallway light is out');
   await tapButton(page, 'Send request');
-  await leaveRequest(page);
+  await tapBackButton(page);
   const row = page.getByRole('button', { name: 'Hallway light is out' });
   await expect(row).toContainText('Queued');
 

@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { chooseOption, expect, fillFields, getText, openFromTab, openTab, tapButton } from '../support';
+import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
-import { leaveRequest, openRequest } from '../support/requests';
+import { openRequest } from '../support/requests';
 import {
   captureExtremeContent,
   captureQueryStates,
@@ -110,8 +111,9 @@ test('a request with extreme content, from its form to its closing', async ({ op
   await fillFields(page, { 'Add a comment': `The quote: https://example.com/${'x'.repeat(40)}` });
   await tapButton(page, 'Send comment');
   await expect(getText(page, 'The quote')).toBeInViewport();
+  await expect(getText(page, 'Marked as in progress.')).toBeHidden();
   await captureExtremeContent(page, 'Request');
-  await leaveRequest(page);
+  await tapBackButton(page);
   await captureExtremeContent(page, 'RequestsTab');
   await openFromTab(page, 'Requests', /^Water is/, 'Request options', 'Close as a duplicate');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -11,16 +11,17 @@ import {
   START_TIME,
   tapButton,
 } from '../support';
+import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
-import { fillRequestForm, leaveRequest } from '../support/requests';
+import { fillRequestForm } from '../support/requests';
 import {
+  captureLongList,
   captureQueryStates,
   captureScreen,
   captureWithText,
   interceptEndpoint,
   test,
 } from '../support/screenshots';
-import { scrollThroughPages } from '../support/scrolling';
 
 async function openRequestsTab(openApp, account) {
   const page = await openApp(account);
@@ -64,8 +65,7 @@ test('RequestsTab with 1,000 requests', async ({ openApp, server }) => {
   }));
   await server.context.database.insertInto('requests').values(rows).execute();
   const page = await openRequestsTab(openApp, unit.community.board);
-  await scrollThroughPages(page);
-  await captureScreen(page, 'RequestsTab', 'long-list');
+  await captureLongList(page, 'RequestsTab', /^Repair 8[0-4]\d$/);
 });
 
 test('a request queued offline', async ({ openApp, demo }) => {
@@ -76,7 +76,7 @@ test('a request queued offline', async ({ openApp, demo }) => {
   await captureScreen(page, 'NewRequest', 'offline');
   await tapButton(page, 'Send request');
   await captureWithText(page, 'Saved on this phone', 'Request', 'queued');
-  await leaveRequest(page);
+  await tapBackButton(page);
   await captureScreen(page, 'RequestsTab', 'queued');
 });
 
@@ -88,7 +88,7 @@ test('a rejected request', async ({ openApp, demo }) => {
   await fillRequestForm(page, 'Hallway light is out');
   await tapButton(page, 'Send request');
   await captureWithText(page, "wasn't sent", 'Request', 'rejected');
-  await leaveRequest(page);
+  await tapBackButton(page);
   await captureScreen(page, 'RequestsTab', 'rejected');
 });
 

@@ -1,13 +1,13 @@
-import { endpoints } from '@hoa/contract';
 import { randomUUID } from 'node:crypto';
-import { DEMO_RULES } from '../../apps/server/dev/seed/violation-rules';
+import { endpoints } from '@hoa/contract';
 import { createViolation } from '../../apps/server/dev/violation-factories';
 import { createCommunity, fillFields, openFromTab, openTab, START_TIME, tapButton } from '../support';
+import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
 import {
   captureExtremeContent,
+  captureLongList,
   captureQueryStates,
-  captureScreen,
   captureScrolledToText,
   captureSubmitting,
   captureWithText,
@@ -15,7 +15,6 @@ import {
   interceptEndpoint,
   test,
 } from '../support/screenshots';
-import { scrollThroughPages } from '../support/scrolling';
 import { buildTrashBinFields, createHousehold, LONG_RULE } from '../support/violations';
 
 async function createCompleteDraft(server) {
@@ -57,28 +56,28 @@ test('a community without violations or saved rules', async ({ openApp, server }
 
 test('ViolationsTab with 1,000 violations', async ({ openApp, server }) => {
   const { board, unit } = await createHousehold(server);
-  const rules = Object.values(DEMO_RULES);
   const rows = Array.from({ length: 1000 }, (_, index) => ({
     id: randomUUID(),
     communityId: unit.community.id,
     unitId: unit.id,
     ownershipId: unit.ownershipId,
-    category: rules[index % rules.length].category,
+    category: `Parking space ${index + 1}`,
     observedOn: '2027-03-01',
     createdAt: START_TIME,
   }));
   await server.context.database.insertInto('violations').values(rows).execute();
   const page = await openApp(board);
   await openTab(page, 'Violations');
-  await scrollThroughPages(page);
-  await captureScreen(page, 'ViolationsTab', 'long-list');
+  await captureLongList(page, 'ViolationsTab', /^Parking space 8[0-4]\d$/);
 });
 
 test('a draft, from its photos to its notice', async ({ openApp, server }) => {
   const page = await openApp(await createCompleteDraft(server));
   await openFromTab(page, 'Violations', /Trash bins/);
   await captureWithText(page, '1 of 10', 'Violation', 'draft');
-  await interceptEndpoint(page, endpoints.uploadViolationPhoto, 422);
+  await page.route(/\/photos$/, (route) =>
+    route.fulfill({ status: 403, json: { code: 'forbidden', message: "You don't have access." } }),
+  );
   await choosePhotos(page, ['lawn']);
   await captureWithText(page, "wasn't sent", 'Violation', 'rejected');
   await tapButton(page, 'Discard');
@@ -91,7 +90,7 @@ test('a draft while it is being sent', async ({ openApp, server }) => {
   const page = await openApp(await createCompleteDraft(server));
   await openFromTab(page, 'Violations', /Trash bins/, 'Issue notice');
   await captureSubmitting(page, 'NoticePreview', endpoints.issueNotice, 'Issue this notice');
-  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+  await tapBackButton(page);
   await interceptEndpoint(page, endpoints.uploadViolationPhoto, 'pending');
   await choosePhotos(page, ['lawn', 'fence']);
   await captureWithText(page, 'Sending photos', 'Violation', 'submitting');
@@ -124,8 +123,9 @@ test('a violation with extreme content, from its rule to its notice', async ({ o
   await captureExtremeContent(page, 'SavedRuleEditor');
   await tapButton(page, 'Save rule');
   await captureWithText(page, 'Choose one of these', 'SavedRuleEditor', 'success');
+  await page.getByText('Rule saved.').waitFor({ state: 'hidden' });
   await captureExtremeContent(page, 'SavedRules');
-  await page.getByLabel(/back$/i).filter({ visible: true }).click();
+  await tapBackButton(page);
   await openFromTab(page, 'Violations', 'Log a violation', /^1428/, LONG_RULE.category);
   await choosePhotos(page, ['fence', 'lawn']);
   await captureExtremeContent(page, 'ViolationEditor');

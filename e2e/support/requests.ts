@@ -12,7 +12,3 @@ export async function fillRequestForm(page, title) {
   await fillFields(page, { 'What needs fixing?': title, 'Where is it?': 'Building 4, second floor' });
   await chooseOption(page, 'Common area');
 }
-
-export function leaveRequest(page) {
-  return page.getByLabel(/back$/i).filter({ visible: true }).click();
-}

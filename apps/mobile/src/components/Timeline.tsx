@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Card,
   createThemedStyles,
@@ -10,6 +10,7 @@ import {
   sizes,
   spacing,
   Text,
+  textVariants,
   tones,
   useColors,
   VStack,
@@ -51,6 +52,7 @@ function describeStep({ title, detail, isUpcoming }: TimelineStep): string {
 /** The history of a record, oldest first. */
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const styles = useStyles();
+  const titleHeight = textVariants.body.lineHeight * useWindowDimensions().fontScale;
   return (
     <Card role="list" aria-label="Timeline" style={styles.card}>
       {steps.map((step, index) => {
@@ -65,7 +67,9 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
             align="stretch"
           >
             <VStack align="center">
-              <StepMarker step={step} />
+              <VStack justify="center" style={{ minHeight: titleHeight }}>
+                <StepMarker step={step} />
+              </VStack>
               {hasNextStep && <View style={styles.connector} />}
             </VStack>
             <VStack flex={1} style={hasNextStep && styles.spacedText}>

@@ -39,7 +39,7 @@ test('reports an opened notice as read, once', async () => {
 test.each([
   ['2027-03-11', '1 day left'],
   ['2027-03-10', 'Last day'],
-  ['2027-03-08', '2 days late'],
+  ['2027-03-08', 'This date has passed'],
 ])('describes the cure date %s as "%s" on March 10', async (cureBy, expectedText) => {
   await openNotice({ cureBy });
 

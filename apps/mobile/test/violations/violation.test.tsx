@@ -6,6 +6,7 @@ import {
   fillField,
   flushPendingWork,
   launchApp,
+  openScreen,
   pressButton,
   pressButtonAndFlush,
   selectTab,
@@ -26,13 +27,27 @@ async function openViolation(fields) {
   return device;
 }
 
-test('lists the violations of the chosen filter', async () => {
+async function openViolationsTab() {
   const device = createDevice({ role: 'board' });
   const counts = { awaitingAction: 0, noticed: 0, draft: 0 };
   device.server.setResponse(endpoints.listViolations, ({ filter }) =>
     buildPage(filter === 'done' ? [buildViolation({ status: 'cured' })] : [], { counts }),
   );
   await launchApp(device, 'Tabs', { screen: 'ViolationsTab' });
+}
+
+test('clears an earlier search when the list is opened with a filter', async () => {
+  await openViolationsTab();
+  await fillField('Unit, name or category', 'pool');
+  await flushPendingWork();
+
+  await openScreen('Tabs', { screen: 'ViolationsTab', params: { filter: 'awaiting_action' } });
+
+  expect(await screen.findByRole('tab', { name: 'Needs action 0' })).toBeSelected();
+});
+
+test('lists the violations of the chosen filter', async () => {
+  await openViolationsTab();
 
   await selectTab('Done');
 

@@ -1,14 +1,8 @@
-import {
-  formatDate,
-  joinDetails,
-  MAILING_METHOD_LABELS,
-  type NoticeContent,
-  type NoticeMailing,
-} from '@hoa/contract';
+import { formatDate, MAILING_METHOD_LABELS, type NoticeContent, type NoticeMailing } from '@hoa/contract';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { Avatar, IconTile, Row, RowGroup } from '../../ui';
+import { Avatar, IconTile, Row, RowGroup, Text } from '../../ui';
 
 function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][number]): string {
   if (isOnApp) {
@@ -39,9 +33,15 @@ export function NoticeDelivery({ recipients, mailings = [] }: NoticeDeliveryProp
         <Row
           key={id}
           title={MAILING_METHOD_LABELS[method]}
-          subtitle={joinDetails([formatDate(mailedOn, 'medium'), trackingNumber])}
+          subtitle={`Sent ${formatDate(mailedOn, 'medium')}`}
           leading={<IconTile icon={Mailbox} tone="primary" />}
-        />
+        >
+          {trackingNumber !== '' && (
+            <Text selectable variant="caption" color="textMuted">
+              {trackingNumber}
+            </Text>
+          )}
+        </Row>
       ))}
     </RowGroup>
   );

@@ -11,7 +11,6 @@ export const PICKING_PHOTOS_REASON = 'Getting your photos ready…';
 
 export interface PhotoFieldProps extends PhotoGridProps, Pick<PhotoPickerOptions, 'onAdd'> {
   maxCount: number;
-  /** Shown while there is no photo. */
   errorMessage?: string;
   disabledReason?: string;
   /** Follows "Camera access is off." */
@@ -40,6 +39,7 @@ export function PhotoField({
     pickAction.run(option);
   }
 
+  const isPromptShown = errorMessage !== undefined || (photos.length === 0 && deniedOption === undefined);
   const buttons = (
     <>
       {disabledReason !== undefined && <Footnote align="center">{disabledReason}</Footnote>}
@@ -48,7 +48,7 @@ export function PhotoField({
           <Button
             key={option.source}
             label={option.label}
-            icon={photos.length > 0 ? option.icon : undefined}
+            icon={isPromptShown ? undefined : option.icon}
             shape="pill"
             variant="surface"
             isDisabled={disabledReason !== undefined || pickAction.isRunning}
@@ -62,7 +62,7 @@ export function PhotoField({
     <Field label="Photos" labelDetail={`${photos.length} of ${maxCount}`}>
       <PhotoGrid photos={photos} onRemove={onRemove} />
       {deniedOption && <PermissionNotice option={deniedOption} hint={deniedHint} />}
-      {photos.length === 0 ? (
+      {isPromptShown ? (
         <PhotoPrompt errorMessage={errorMessage}>{buttons}</PhotoPrompt>
       ) : (
         remainingCount > 0 && buttons

@@ -9,7 +9,7 @@ import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOnline } from '../../services';
-import { Footnote, Section } from '../../ui';
+import { Footnote, Section, useIsLargeText } from '../../ui';
 import { NoticeBanner } from './NoticeBanner';
 import { NoticeFooter } from './NoticeFooter';
 import { NoticePdfButtons } from './NoticePdfButtons';
@@ -48,15 +48,22 @@ function NoticeContent({ notice }: { notice: Notice }): ReactNode {
 export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
   const { noticeId } = route.params;
   const query = useEndpointQuery(endpoints.getNotice, { noticeId });
+  const isLargeText = useIsLargeText();
   useReadReceipt(noticeId, query.data?.isUnread ?? false);
+  // With large text, a fixed footer would cover nearly half of the letter.
   return (
     <QueryScreen
       query={query}
       subject="this notice"
       skeleton={<PhotoRecordSkeleton />}
-      renderFooter={(notice) => <NoticeFooter notice={notice} />}
+      renderFooter={(notice) => !isLargeText && <NoticeFooter notice={notice} />}
     >
-      {(notice) => <NoticeContent notice={notice} />}
+      {(notice) => (
+        <>
+          <NoticeContent notice={notice} />
+          {isLargeText && <NoticeFooter notice={notice} />}
+        </>
+      )}
     </QueryScreen>
   );
 }

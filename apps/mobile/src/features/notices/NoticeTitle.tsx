@@ -7,8 +7,8 @@ export function NoticeTitle({ notice }: { notice: Notice }): ReactNode {
   const badge = getNoticeBadge(notice);
   const details = [
     `Notice ${notice.number}`,
-    formatUnitName(notice.unitLabel),
     formatDate(notice.issuedOn, 'medium'),
+    formatUnitName(notice.unitLabel),
   ];
   return (
     <TitleBlock

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getQueuedBadge } from '../../components/queued-requests';
 import { useRelativeTime } from '../../components/relative-time';
 import type { OutboxItem } from '../../outbox/items';
-import { Avatar, Card, HStack, spacing, Text, useIsLargeText } from '../../ui';
+import { Avatar, Card, HStack, spacing, Text } from '../../ui';
 
 interface CommentBubbleProps {
   comment: RequestComment;
@@ -13,11 +13,10 @@ interface CommentBubbleProps {
 
 export function CommentBubble({ comment, unsentItem }: CommentBubbleProps): ReactNode {
   const formatTime = useRelativeTime();
-  const isLargeText = useIsLargeText();
   const timeText = unsentItem ? getQueuedBadge(unsentItem).label : formatTime(comment.createdAt);
   return (
     <HStack accessible gap="sm" align="flex-start">
-      {!isLargeText && <Avatar name={comment.authorName} tone={comment.isFromBoard ? 'info' : 'primary'} />}
+      <Avatar name={comment.authorName} tone={comment.isFromBoard ? 'info' : 'primary'} />
       <Card style={styles.bubble}>
         <Text variant="caption" color="textMuted">
           <Text variant="caption" weight="semibold">

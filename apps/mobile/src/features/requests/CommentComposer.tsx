@@ -16,12 +16,14 @@ import {
   Text,
   TextInput,
   Touchable,
+  useIsLargeText,
 } from '../../ui';
 import { useRequestQueue } from './use-request-queue';
 
 /** Owns its text, so a keystroke does not render the rest of the screen. */
 export function CommentComposer({ request }: { request: RequestDetail }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { generateId } = useServices();
   const announceResult = useAnnounceResult();
   const { showError } = useFeedback();
@@ -55,7 +57,7 @@ export function CommentComposer({ request }: { request: RequestDetail }): ReactN
       <HStack gap="sm" align="flex-end">
         <TextInput
           aria-label="Add a comment"
-          placeholder="Add a comment"
+          placeholder={isLargeText ? 'Comment' : 'Add a comment'}
           multiline
           value={text}
           onChangeText={setText}

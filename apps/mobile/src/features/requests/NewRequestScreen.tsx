@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { ChoiceField, ScrollScreen, TextField } from '../../ui';
-import { NO_UNIT_CHOICE, requestFormSchema, type RequestForm } from './request-form';
+import { NO_UNIT_CHOICE, requestFormSchema } from './request-form';
 import { RequestUnitFields } from './RequestUnitFields';
 import { useRequestQueue } from './use-request-queue';
 

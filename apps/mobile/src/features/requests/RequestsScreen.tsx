@@ -34,6 +34,7 @@ function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const membership = useMembership();
+  // Every member has this tab, so it also shows rejected items whose record the user can no longer open.
   const outboxItems = useOutboxItems();
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');

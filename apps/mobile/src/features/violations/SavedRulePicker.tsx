@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
-import { Button, Field, HStack } from '../../ui';
+import { Button, Field, HStack, useIsLargeText } from '../../ui';
 import type { ViolationForm } from './use-violation-form';
 
 const COLLAPSED_RULE_COUNT = 8;
@@ -13,6 +13,7 @@ const RULE_FIELD_NAMES = ['category', 'bylawRef', 'ruleText', 'correctiveAction'
 export function SavedRulePicker({ form }: { form: ViolationForm }): ReactNode {
   const rules = useEndpointQuery(endpoints.listSavedRules, { limit: MAX_PAGE_SIZE }).data?.items ?? [];
   const category = useWatch({ control: form.control, name: 'category' });
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleRules = isExpanded ? rules : rules.slice(0, COLLAPSED_RULE_COUNT);
 
@@ -33,7 +34,7 @@ export function SavedRulePicker({ form }: { form: ViolationForm }): ReactNode {
             key={rule.id}
             label={rule.category}
             accessibilityLabel={rule.category === category ? `${category}, selected` : undefined}
-            shape="pill"
+            shape={isLargeText ? 'block' : 'pill'}
             variant={rule.category === category ? 'primary' : 'surface'}
             icon={rule.category === category ? Check : undefined}
             onPress={() => applyRule(rule)}

@@ -68,7 +68,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
           <RowGroup>
             <SwitchRow
               title="Save this rule for next time"
-              subtitle="It replaces a saved rule that has the same category"
+              subtitle="Replaces a rule in this category"
               value={field.value ?? false}
               onChange={field.onChange}
             />

@@ -2,7 +2,7 @@ import { formatDate, isViolationOpen, joinDetails, type Violation } from '@hoa/c
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { describeTimeToCure } from '../../components/violation-appearance';
-import { Card, DetailRow, HStack, Icon, RowGroup, sizes, Text } from '../../ui';
+import { Card, DetailRow, HStack, Icon, RowGroup, sizes, Text, useIsLargeText } from '../../ui';
 
 function describeCureDate({ cureBy, status, today }: Violation): string {
   if (cureBy === null) {
@@ -16,12 +16,13 @@ function describeCureDate({ cureBy, status, today }: Violation): string {
 
 export function ViolationFacts({ violation }: { violation: Violation }): ReactNode {
   const { bylawRef, description, ruleText } = violation;
+  const isLargeText = useIsLargeText();
   const referenceColor = bylawRef === '' ? 'textMuted' : 'primary';
   return (
     <>
       <Card>
         <HStack gap="sm">
-          <Icon glyph={BookOpen} color={referenceColor} size={sizes.smallIcon} />
+          {!isLargeText && <Icon glyph={BookOpen} color={referenceColor} size={sizes.smallIcon} />}
           <Text variant="caption" weight="semibold" color={referenceColor}>
             {bylawRef || 'No bylaw reference'}
           </Text>

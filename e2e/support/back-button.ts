@@ -1,0 +1,3 @@
+export function tapBackButton(page) {
+  return page.getByLabel(/back$/i).filter({ visible: true }).click();
+}
