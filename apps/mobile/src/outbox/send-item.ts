@@ -4,7 +4,7 @@ import { uploadFile, type UploadSource } from '../components/files/upload-file';
 import type { Services } from '../interfaces/services';
 import type { UserSession } from '../session/user-session';
 import type { OutboxItem } from './items';
-import { cacheAttachments, cacheRequest, cacheViolationPhoto, type Dispatch } from './request-cache';
+import { cacheAttachments, cacheRequest, cacheViolationPhoto, type Dispatch } from './record-cache';
 
 interface SendContext {
   services: Services;

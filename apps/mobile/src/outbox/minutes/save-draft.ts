@@ -2,7 +2,7 @@ import { buildHttpRequest, endpoints } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../../api/cache';
 import type { UserSession } from '../../session/user-session';
-import type { Dispatch } from '../request-cache';
+import type { Dispatch } from '../record-cache';
 import type { MinutesDraft } from './draft-store';
 
 /** Sends `draft` and returns its revision. The text enters the cache first, so the editor never shows older text. */
