@@ -76,7 +76,7 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
     await captureWithText(page, 'Enter an amount', routeName, 'invalid');
     await fillFields(page, values);
     await tapButton(page, reviewLabel);
-    await captureWithText(page, 'Go back and edit', routeName, 'review');
+    await captureWithText(page, 'Keep editing', routeName, 'review');
     await captureSubmitStates(page, routeName, endpoint, confirmLabel);
   });
 
@@ -87,7 +87,7 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
     await fillFields(page, extremeValues);
     await captureExtremeContent(page, routeName);
     await tapButton(page, reviewLabel);
-    await expect(getText(page, 'Go back and edit')).toBeVisible();
+    await expect(getText(page, 'Keep editing')).toBeVisible();
     await captureExtremeContent(page, routeName, 'review');
     await tapButton(page, confirmLabel);
     await captureWithText(page, 'No payments yet', routeName, 'success');

@@ -14,8 +14,14 @@ import {
   recordCheck,
   tapButton,
 } from '../support';
-import { captureLongList, createExtremeLedger, createLedger, createLongLedger } from '../support/ledger';
-import { captureExtremeContent, captureQueryStates, captureWithText, test } from '../support/screenshots';
+import { createExtremeLedger, createLedger, createLongLedger } from '../support/ledger';
+import {
+  captureExtremeContent,
+  captureLongList,
+  captureQueryStates,
+  captureWithText,
+  test,
+} from '../support/screenshots';
 
 const RECORD_PAYMENT_PATH = ['Dues', 'Manage dues', 'Record a payment'];
 

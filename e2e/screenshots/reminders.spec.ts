@@ -8,9 +8,10 @@ import {
   openFromTab,
   tapButton,
 } from '../support';
-import { captureLongList, createLargeCommunity } from '../support/ledger';
+import { createLargeCommunity } from '../support/ledger';
 import {
   captureExtremeContent,
+  captureLongList,
   captureQueryStates,
   captureSubmitting,
   captureWithText,

@@ -10,9 +10,10 @@ import {
   openTab,
   tapButton,
 } from '../support';
-import { captureLongList, createLargeCommunity, LARGE_AMOUNT, LONG_MAILING_ADDRESS } from '../support/ledger';
+import { createLargeCommunity, LARGE_AMOUNT, LONG_MAILING_ADDRESS } from '../support/ledger';
 import {
   captureExtremeContent,
+  captureLongList,
   captureQueryStates,
   captureSubmitStates,
   captureWithText,

@@ -126,6 +126,18 @@ test('repeats the same id after a lost response', async () => {
   expect(secondRequest.id).toBe(firstRequest.id);
 });
 
+test('withdraws Retry of a failed charge when the user returns to editing', async () => {
+  const { server } = await openAssessment();
+  server.setNetworkError(endpoints.createBulkCharge);
+  await pressButton('Review the total');
+  await pressButton('Charge 40 units');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Keep editing');
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('disables editing while a charge is being posted', async () => {
   const { server } = await openAssessment();
   server.setNoResponse(endpoints.createBulkCharge);
@@ -133,7 +145,7 @@ test('disables editing while a charge is being posted', async () => {
 
   await pressButton('Charge 40 units');
 
-  expect(screen.getByRole('button', { name: 'Go back and edit' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeDisabled();
 });
 
 test('closes without a discard confirmation after saving', async () => {
@@ -149,7 +161,7 @@ test('keeps the typed values after a review when the user declines to discard th
   const { services } = await openAssessment();
   services.dialogs.requestConfirmation.mockResolvedValue(false);
   await pressButton('Review the total');
-  await pressButton('Go back and edit');
+  await pressButton('Keep editing');
 
   await pressButtonAndFlush('Cancel');
 

@@ -106,6 +106,15 @@ test.each([
   expect(screen.getAllByText(ACTION_LABELS).map((text) => text.props.children)).toEqual(expectedLabels);
 });
 
+test.each([
+  ['refund', 'Refunded'],
+  ['return', 'Returned'],
+])('labels a payment after a %s as %j', async (reversalType, expectedLabel) => {
+  await openEntry('resident', { ...CHECK, reversedCents: 20000, reversalType });
+
+  expect(screen.getByText(expectedLabel)).toBeVisible();
+});
+
 test('shows the part of a charge that a payment paid', async () => {
   await openEntry('resident', { ...CHECK, allocations: [{ entry: buildLedgerEntry(), amountCents: 15000 }] });
 

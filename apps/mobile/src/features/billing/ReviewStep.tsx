@@ -34,12 +34,7 @@ export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: Review
         isLoading={saveAction.isRunning}
         onPress={saveAction.run}
       />
-      <Button
-        label="Go back and edit"
-        variant="secondary"
-        isDisabled={saveAction.isRunning}
-        onPress={onEdit}
-      />
+      <Button label="Keep editing" variant="secondary" isDisabled={saveAction.isRunning} onPress={onEdit} />
     </>
   );
   return <ScrollScreen footer={footer}>{children}</ScrollScreen>;

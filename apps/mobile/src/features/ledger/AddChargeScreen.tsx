@@ -21,7 +21,7 @@ import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { ChoiceField, TextField, TitleBlock, type ChoiceOption } from '../../ui';
-import { VISIBLE_TO_OWNER_HINT } from './entry-text';
+import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 
 const TYPE_OPTIONS: ChoiceOption<ChargeType>[] = [
   { value: 'dues', label: 'Dues', icon: Receipt },

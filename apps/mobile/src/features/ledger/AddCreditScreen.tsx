@@ -13,7 +13,7 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
-import { VISIBLE_TO_OWNER_HINT } from './entry-text';
+import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 
 interface AddCreditFormProps {
   unitId: string;

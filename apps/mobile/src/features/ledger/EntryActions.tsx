@@ -7,7 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, type MenuAction } from '../../ui';
-import { getVoidWording } from './entry-text';
+import { getVoidWording } from './entry-appearance';
 
 function useEntryActions(entry: LedgerEntry): MenuAction[] {
   const { navigate } = useNavigation();

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatCount,
   formatUnitName,
+  getReversalLabel,
   type CalendarDate,
   type LedgerEntry,
   type LedgerEntryDetail,
@@ -12,16 +13,15 @@ import { StyleSheet } from 'react-native';
 import { getOverdueTone } from '../../components/UnitBalance';
 import { useMembership } from '../../session/contexts';
 import { Badge, DisplayText, spacing, Text, VStack, type BadgeProps } from '../../ui';
+import { getReversalTone } from './entry-appearance';
 
 function getStatusBadge(entry: LedgerEntry, today: CalendarDate): BadgeProps | undefined {
   if (entry.status === 'void') {
     return { label: 'Void' };
   }
-  if (entry.reversedCents > 0) {
-    return {
-      label: entry.reversedCents < entry.amountCents ? 'Partly returned' : 'Returned',
-      tone: 'danger',
-    };
+  const reversalLabel = getReversalLabel(entry);
+  if (reversalLabel !== null) {
+    return { label: reversalLabel, tone: getReversalTone(entry) };
   }
   if (entry.dueDate === null) {
     return undefined;

@@ -8,6 +8,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { IconTile, type IconGlyph } from '../../ui';
+import { getReversalTone } from './entry-appearance';
 
 const CHARGE_ICONS: Record<ChargeType, IconGlyph> = {
   dues: Receipt,
@@ -28,6 +29,6 @@ export function EntryTile({ entry }: { entry: LedgerEntry }): ReactNode {
     case 'credit':
       return <IconTile icon={HandCoins} tone="primary" />;
     case 'reversal':
-      return <IconTile icon={Undo2} tone="danger" />;
+      return <IconTile icon={Undo2} tone={getReversalTone(entry)} />;
   }
 }

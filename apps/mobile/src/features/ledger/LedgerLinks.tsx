@@ -5,11 +5,18 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useMembership } from '../../session/contexts';
-import { Button, ButtonRow, type ButtonProps } from '../../ui';
+import { Button, HStack, useIsLargeText, type ButtonProps } from '../../ui';
 
+/** Takes half of a line, or a whole line with large text. */
 function LinkButton(props: ButtonProps): ReactNode {
-  return <Button variant="surface" shape="pill" {...props} />;
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  return (
+    <View style={{ flexGrow: 1, flexBasis }}>
+      <Button variant="surface" shape="pill" {...props} />
+    </View>
+  );
 }
 
 export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
@@ -17,7 +24,7 @@ export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger
   const isBoard = useMembership().role === 'board';
   const ownership = { unitId, ownershipId: ledger.ownershipId };
   return (
-    <ButtonRow>
+    <HStack gap="sm" canWrap>
       {isBoard && ledger.closedOn === null && (
         <LinkButton label="Add charge" icon={Receipt} onPress={() => navigate('AddCharge', { unitId })} />
       )}
@@ -28,6 +35,6 @@ export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger
       {isBoard && (
         <LinkButton label="Unit details" icon={House} onPress={() => navigate('Unit', { unitId })} />
       )}
-    </ButtonRow>
+    </HStack>
   );
 }

@@ -3,12 +3,14 @@ import {
   formatCents,
   formatDate,
   formatPaymentMethod,
+  getReversalLabel,
   joinDetails,
   type LedgerItem,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, RowValue, Text } from '../../ui';
+import { getReversalTone } from './entry-appearance';
 import { EntryTile } from './EntryTile';
 
 function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
@@ -21,7 +23,7 @@ function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
       entry.paymentMethod === null
         ? entry.memo
         : formatPaymentMethod(entry.paymentMethod, entry.paymentDetail);
-    return joinDetails([date, detail, entry.reversedCents === entry.amountCents && 'returned']);
+    return joinDetails([date, detail]);
   }
   if (entry.status === 'paid') {
     return `Paid · due ${date}`;
@@ -53,6 +55,7 @@ function EntryAmount({ entry }: { entry: LedgerItem }): ReactNode {
 
 export function LedgerRow({ entry }: { entry: LedgerItem }): ReactNode {
   const navigation = useNavigation();
+  const reversalLabel = getReversalLabel(entry);
   return (
     <Row
       leading={<EntryTile entry={entry} />}
@@ -60,6 +63,12 @@ export function LedgerRow({ entry }: { entry: LedgerItem }): ReactNode {
       subtitle={<EntrySubtitle entry={entry} />}
       trailing={<EntryAmount entry={entry} />}
       onPress={() => navigation.navigate('LedgerEntry', { entryId: entry.id })}
-    />
+    >
+      {reversalLabel !== null && (
+        <Text variant="caption" weight="semibold" color={getReversalTone(entry)}>
+          {reversalLabel}
+        </Text>
+      )}
+    </Row>
   );
 }

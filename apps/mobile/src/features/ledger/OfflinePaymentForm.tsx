@@ -21,7 +21,7 @@ import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { Button, ChoiceField, TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
-import { VISIBLE_TO_OWNER_HINT } from './entry-text';
+import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;

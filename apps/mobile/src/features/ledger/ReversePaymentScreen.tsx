@@ -10,7 +10,6 @@ import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { Banner, RowGroup, TextField, TitleBlock } from '../../ui';
-import { VISIBLE_TO_OWNER_HINT } from './entry-text';
 import { EntryRow } from './EntryRow';
 
 function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
@@ -43,7 +42,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         control={form.control}
         name="reason"
         label="Reason"
-        hint={VISIBLE_TO_OWNER_HINT}
+        hint="The owner will be told, and sees this reason."
         onNext={() => form.setFocus('amountCents')}
       />
       <AmountField

@@ -17,7 +17,7 @@ import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { Banner, RowGroup, SkeletonDetail, SwitchRow, TextField, TitleBlock } from '../../ui';
-import { getVoidWording, VISIBLE_TO_OWNER_HINT } from './entry-text';
+import { getVoidWording, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { EntryRow } from './EntryRow';
 
 const PERMANENCE_NOTE = "It stays on the ledger, marked void. This can't be undone.";

@@ -12,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { describeLastPayment } from '../../components/unit-text';
 import { UnitAccountRow } from '../../components/UnitAccountRow';
+import { useChangeCount } from '../../components/use-change-count';
 import { useLastDefined } from '../../components/use-last-defined';
 import { useUnitSearch } from '../../components/use-unit-search';
 import type { TabScreenProps } from '../../navigation/stack';
@@ -21,7 +22,6 @@ import { DuesMenu } from './DuesMenu';
 import { FILTER_LABELS } from './filter-labels';
 import { FormerOwnersRow } from './FormerOwnersRow';
 import { NoUnits } from './NoUnits';
-import { useChangeCount } from './use-change-count';
 
 function describeSummary({ counts, overdueCents }: UnitSummary): string {
   const overdueText = overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing';

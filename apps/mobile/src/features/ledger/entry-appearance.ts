@@ -14,3 +14,7 @@ export function getVoidWording({ kind, type }: LedgerEntry): { actionLabel: stri
       return { actionLabel: `Void this ${kind}`, pastTense: 'voided' };
   }
 }
+
+export function getReversalTone({ reversalType }: LedgerEntry): 'info' | 'danger' {
+  return reversalType === 'refund' ? 'info' : 'danger';
+}
