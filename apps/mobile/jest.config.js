@@ -17,8 +17,14 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
 ];
 
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformerPath, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  // Every test file loads the whole app, but uses only a few of its libraries.
+  const presets = babelOptions.presets.map((babelPreset) => [babelPreset, { lazyImports: true }]);
+  const transform = [transformerPath, { ...babelOptions, presets }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -27,7 +33,7 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/vendor-setup.ts'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { '\\.mjs$': transform, [SCRIPT_PATTERN]: transform },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
