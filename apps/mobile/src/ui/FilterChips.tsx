@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
@@ -38,11 +38,12 @@ export function FilterChips<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected && styles.selectedChip]}
           >
-            <Text variant="caption" weight="semibold" color={isSelected ? 'background' : 'text'}>
-              {formatOptionLabel(option)}
-            </Text>
+            <View style={[styles.chip, isSelected && styles.selectedChip]}>
+              <Text variant="caption" weight="semibold" color={isSelected ? 'background' : 'text'}>
+                {formatOptionLabel(option)}
+              </Text>
+            </View>
           </Touchable>
         );
       })}
@@ -51,9 +52,14 @@ export function FilterChips<Value extends string>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The negative margin lets chips scroll through the screen's gutter.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  // Chips scroll through the screen's gutter, and their touch targets extend into the gaps above and below.
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  chip: { borderRadius: radii.full, paddingHorizontal: spacing.lg, backgroundColor: colors.surface },
+  chip: {
+    borderRadius: radii.full,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.surface,
+  },
   selectedChip: { backgroundColor: colors.text },
 }));
