@@ -4,17 +4,20 @@ import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { chooseOption, createCommunity, expect, fillFields, getText, tapButton } from '../support';
 import { choosePdf, openDocuments } from '../support/documents';
 import {
+  captureExtremeContent,
   captureQueryStates,
   captureScreen,
   captureSubmitStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
   interceptEndpoint,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
 const LONG_TITLE = 'Amended and Restated Declaration of Covenants, Conditions and Restrictions';
+/** Leaves out the overview's request, which has no category. */
+const CATEGORY_ENDPOINT = { method: 'GET', url: `${endpoints.listDocuments.url}\\?category=.*` };
 
 async function openFinancialCategory(page) {
   await openDocuments(page);
@@ -39,15 +42,14 @@ async function uploadPdf(page, name) {
   await tapButton(page, 'Upload');
 }
 
-test('Documents', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'Documents',
-    endpoint: endpoints.listDocuments,
-    navigate: openDocuments,
-    expectedText: 'Roof bids',
-  }));
+for (const [routeName, endpoint, navigate, expectedText] of [
+  ['Documents', endpoints.listDocuments, openDocuments, 'Roof bids'],
+  ['DocumentCategory', CATEGORY_ENDPOINT, openFinancialCategory, 'Reserve study'],
+  ['Document', endpoints.getDocument, openRoofBids, 'Added by'],
+]) {
+  test(`${routeName} query states`, ({ openApp, demo }) =>
+    captureQueryStates({ openApp, account: demo.board, routeName, endpoint, navigate, expectedText }));
+}
 
 test('Documents with uploads', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
@@ -65,7 +67,11 @@ test('Documents with no match', async ({ openApp, demo }) => {
   const page = await openApp(demo.owners['4B']);
   await openDocuments(page);
   await fillFields(page, { 'Search documents': 'tennis' });
-  await captureWithText(page, 'Nothing matches', 'Documents', 'no-matches');
+  await captureWithText(page, 'Nothing matches', 'Documents', 'no-match');
+  await tapButton(page, 'Clear search');
+  await tapButton(page, /^Bylaws/);
+  await fillFields(page, { 'Search this folder': 'tennis' });
+  await captureWithText(page, 'Nothing matches', 'DocumentCategory', 'no-match');
 });
 
 test('Documents before and after the first upload', async ({ openApp, server }) => {
@@ -77,28 +83,11 @@ test('Documents before and after the first upload', async ({ openApp, server }) 
   await captureWithText(page, '1 file', 'Documents', 'success');
   await tapButton(page, /^Minutes/);
   await captureWithText(page, 'This folder is empty.', 'DocumentCategory', 'empty');
+  await tapButton(page, 'Upload a file');
+  await choosePdf(page, 'Annual meeting 2026.pdf');
+  await tapButton(page, 'Upload');
+  await captureWithText(page, '2026” uploaded.', 'UploadDocument', 'success');
 });
-
-test('DocumentCategory', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'DocumentCategory',
-    // The overview on the way calls the same endpoint, without a category.
-    endpoint: { method: 'GET', url: `${endpoints.listDocuments.url}\\?category=.*` },
-    navigate: openFinancialCategory,
-    expectedText: 'Reserve study',
-  }));
-
-test('Document', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'Document',
-    endpoint: endpoints.getDocument,
-    navigate: openRoofBids,
-    expectedText: 'Added by',
-  }));
 
 test('Document that is an image', async ({ openApp, server }) => {
   const { board } = await createCommunity(server);
@@ -112,17 +101,19 @@ test('Document that is an image', async ({ openApp, server }) => {
   await tapButton(page, /^Where bins go/);
   await expect(page.locator('img[src^="blob:"]')).toBeVisible();
   await captureScreen(page, 'Document', 'image');
+  await captureSubmitting(page, 'Document', endpoints.downloadDocument, 'Open');
 });
 
 test('UploadDocument', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openDocuments(page);
   await tapButton(page, 'Upload a document');
+  await captureWithText(page, 'Choose a file', 'UploadDocument');
   await tapButton(page, 'Upload');
   await captureWithText(page, 'Choose a folder.', 'UploadDocument', 'invalid');
   await choosePdf(page, 'Insurance_policy.pdf');
   await chooseOption(page, 'Financial');
-  await captureScreen(page, 'UploadDocument');
+  await captureScreen(page, 'UploadDocument', 'filled');
   await page.context().setOffline(true);
   await captureScreen(page, 'UploadDocument', 'offline');
 });
@@ -146,19 +137,28 @@ test('Documents with extreme content', async ({ openApp, server }) => {
     category: 'financial',
     file: createPdfFile(12_900_000),
   });
-  const page = await openApp(board, NARROW_PHONE);
+  const page = await openApp(board);
   await openDocuments(page);
+  await expect(getText(page, LONG_TITLE)).toBeVisible();
+  await captureExtremeContent(page, 'Documents');
   await tapButton(page, /^Amended/);
-  await captureWithText(page, 'Added by', 'Document', 'extreme');
+  await expect(getText(page, 'Added by')).toBeVisible();
+  await captureExtremeContent(page, 'Document');
+  await openEditForm(page);
+  await captureExtremeContent(page, 'EditDocument');
+  await tapButton(page, 'Save changes');
+  await captureWithText(page, 'Changes saved.', 'EditDocument', 'success');
   await page.reload();
-  await openDocuments(page);
-  await captureWithText(page, LONG_TITLE, 'Documents', 'extreme');
-  await tapButton(page, /^Financial/);
+  await openFinancialCategory(page);
   await tapButton(page, 'Upload a document');
   await choosePdf(page, `${LONG_TITLE.replaceAll(' ', '_')}.pdf`);
-  await captureScreen(page, 'UploadDocument', 'extreme');
-  await interceptEndpoint(page, endpoints.uploadDocument, 500);
+  await captureExtremeContent(page, 'UploadDocument');
+  await interceptEndpoint(page, endpoints.uploadDocument, 'pending');
   await tapButton(page, 'Upload');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'DocumentCategory', 'extreme');
+  await expect(page.getByRole('progressbar', { name: /^Uploading/ })).toBeVisible();
+  await page.reload();
+  await openFinancialCategory(page);
+  await uploadPdf(page, 'Audit report.pdf');
+  await expect(getText(page, 'Upload did not finish')).toBeVisible();
+  await captureExtremeContent(page, 'DocumentCategory');
 });

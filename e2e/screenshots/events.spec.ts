@@ -5,19 +5,21 @@ import {
   createUnit,
   expect,
   fillFields,
+  getText,
   openFromTab,
   openTab,
   pickDateTime,
   tapButton,
 } from '../support';
 import {
-  captureOnNarrowPhone,
+  captureExtremeContent,
   captureQueryStates,
   captureScreen,
+  captureScrolledToText,
   captureSubmitStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
-  NARROW_PHONE,
   test,
 } from '../support/screenshots';
 
@@ -43,45 +45,22 @@ async function openRsvps(page) {
   await tapButton(page, /of 30 going/);
 }
 
-test('EventsTab', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.owners['4B'],
-    routeName: 'EventsTab',
-    endpoint: endpoints.listEvents,
-    navigate: (page) => openTab(page, 'Events'),
-    expectedText: 'Event full',
-  }));
+async function openEditor(page) {
+  await openFromTab(page, 'More', /^Events/, /Grounds clean-up/, 'Manage event', 'Edit event');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
 
-test('Events', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'Events',
-    endpoint: endpoints.listEvents,
-    navigate: openBoardEvents,
-    expectedText: '24 of 24 going',
-  }));
-
-test('Event', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.owners['4B'],
-    routeName: 'Event',
-    endpoint: endpoints.getEvent,
-    navigate: openResidentEvent,
-    expectedText: 'About this event',
-  }));
-
-test('EventRsvps', ({ openApp, demo }) =>
-  captureQueryStates({
-    openApp,
-    account: demo.board,
-    routeName: 'EventRsvps',
-    endpoint: endpoints.listRsvps,
-    navigate: openRsvps,
-    expectedText: 'Alice Thornton',
-  }));
+for (const [routeName, role, endpoint, navigate, expectedText] of [
+  ['EventsTab', 'resident', endpoints.listEvents, (page) => openTab(page, 'Events'), 'Event full'],
+  ['Events', 'board', endpoints.listEvents, openBoardEvents, '24 of 24 going'],
+  ['Event', 'resident', endpoints.getEvent, openResidentEvent, 'About this event'],
+  ['EventRsvps', 'board', endpoints.listRsvps, openRsvps, 'Alice Thornton'],
+]) {
+  test(`${routeName} query states`, ({ openApp, demo }) => {
+    const account = role === 'board' ? demo.board : demo.owners['4B'];
+    return captureQueryStates({ openApp, account, routeName, endpoint, navigate, expectedText });
+  });
+}
 
 test('Event that was canceled', async ({ openApp, demo }) => {
   const page = await openApp(demo.owners['4B']);
@@ -97,6 +76,7 @@ test('Event that is a draft', async ({ openApp, demo }) => {
   await openBoardEvents(page);
   await tapButton(page, /Neighborhood picnic/);
   await captureWithText(page, 'About this event', 'Event', 'draft');
+  await captureSubmitting(page, 'Event', endpoints.publishEvent, 'Publish event');
 });
 
 test('EventsTab when empty', async ({ openApp, server }) => {
@@ -115,21 +95,22 @@ test('EventEditor for the first event', async ({ openApp, server }) => {
   await captureWithText(page, 'Give the event a name.', 'EventEditor', 'invalid');
   await fillFields(page, { 'Event name': 'Meet the board' });
   await pickDateTime(page, 'Date', '2027-03-18');
+  await captureScrolledToText(page, 'Only the board sees a draft.', 'EventEditor', 'scrolled');
   await tapButton(page, 'Publish event');
   await captureWithText(page, 'Nobody has signed up yet', 'EventEditor', 'success');
   await tapButton(page, /Meet the board/);
+  await tapButton(page, 'Manage event');
+  await captureWithText(page, 'Cancel event', 'Event', 'menu');
+  await tapButton(page, 'Cancel');
   await tapButton(page, /Nobody has signed up yet/);
   await captureWithText(page, 'No answers yet.', 'EventRsvps', 'empty');
 });
 
 test('EventEditor while submitting', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openBoardEvents(page);
-  await tapButton(page, /Grounds clean-up/);
-  await tapButton(page, 'Manage event');
-  await tapButton(page, 'Edit event');
+  await openEditor(page);
   await fillFields(page, { 'Event name': EXTREME_EVENT.title, 'Where is it?': EXTREME_EVENT.location });
-  await captureOnNarrowPhone(page, 'EventEditor');
+  await captureExtremeContent(page, 'EventEditor');
   await captureSubmitStates(page, 'EventEditor', endpoints.updateEvent, 'Save changes');
 });
 
@@ -138,16 +119,30 @@ test('Events with extreme content', async ({ openApp, server }) => {
   const { id: eventId } = await community.board.call(endpoints.createEvent, EXTREME_EVENT);
   await resident.call(endpoints.setRsvp, { eventId, answer: 'yes' });
   await community.board.call(endpoints.setRsvp, { eventId, answer: 'no' });
-  const residentPage = await openApp(resident, NARROW_PHONE);
+  const residentPage = await openApp(resident);
   await openTab(residentPage, 'Events');
-  await captureWithText(residentPage, '1 of 10,000 going', 'EventsTab', 'extreme');
+  await expect(getText(residentPage, '1 of 10,000 going')).toBeVisible();
+  await captureExtremeContent(residentPage, 'EventsTab');
 
-  const boardPage = await openApp(community.board, NARROW_PHONE);
-  await openBoardEvents(boardPage);
-  await captureWithText(boardPage, '1 of 10,000 going', 'Events', 'extreme');
-  await tapButton(boardPage, /Weekend Gala/);
-  await captureWithText(boardPage, '9,999 spots left', 'Event', 'extreme');
-  await tapButton(boardPage, /1 of 10,000 going/);
-  await expect(boardPage.getByRole('heading', { name: "Can't go" })).toBeVisible();
-  await captureScreen(boardPage, 'EventRsvps', 'extreme');
+  const page = await openApp(community.board);
+  await openBoardEvents(page);
+  await expect(getText(page, '1 of 10,000 going')).toBeVisible();
+  await captureExtremeContent(page, 'Events');
+  await tapButton(page, /Weekend Gala/);
+  await expect(getText(page, '9,999 spots left')).toBeVisible();
+  await captureExtremeContent(page, 'Event');
+  await tapButton(page, /1 of 10,000 going/);
+  await expect(page.getByRole('heading', { name: "Can't go" })).toBeVisible();
+  await captureExtremeContent(page, 'EventRsvps');
+});
+
+test('Event after answering', async ({ openApp, server }) => {
+  const { board } = await createCommunity(server);
+  const times = { start: '2027-03-20T21:30:00Z', end: '2027-03-21T00:30:00Z' };
+  await board.call(endpoints.createEvent, { ...times, title: 'Potluck dinner', location: 'Clubhouse' });
+  const page = await openApp(board);
+  await openFromTab(page, 'More', /^Events/, /Potluck dinner/);
+  await expect(getText(page, 'Add to calendar')).toBeVisible();
+  await tapButton(page, "I'll go");
+  await captureWithText(page, "You're going", 'Event', 'success');
 });

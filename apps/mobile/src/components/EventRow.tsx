@@ -1,10 +1,9 @@
 import { formatDate, formatEventEnd, formatInstant, joinDetails, type CommunityEvent } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useMembership } from '../session/contexts';
-import { Badge, Icon, Row } from '../ui';
-import { DateTile } from './DateTile';
+import { Badge } from '../ui';
+import { DatedRow } from './DatedRow';
 import { EventStatusBadge } from './EventStatusBadge';
 
 interface EventRowProps {
@@ -17,14 +16,15 @@ function hasStatusBadge({ status }: CommunityEvent): boolean {
   return status === 'draft' || status === 'canceled';
 }
 
-function StatusIndicator({ event, variant }: EventRowProps): ReactNode {
+/** Returns undefined for the row's default chevron. */
+function renderBadge({ event, variant }: EventRowProps): ReactNode {
   if (hasStatusBadge(event)) {
     return <EventStatusBadge status={event.status} />;
   }
   if (variant === 'cardHeader') {
     return null;
   }
-  return event.myAnswer === 'yes' ? <Badge label="Going" tone="primary" /> : <Icon glyph={ChevronRight} />;
+  return event.myAnswer === 'yes' ? <Badge label="Going" tone="primary" /> : undefined;
 }
 
 export function EventRow({ event, variant = 'summary' }: EventRowProps): ReactNode {
@@ -39,11 +39,12 @@ export function EventRow({ event, variant = 'summary' }: EventRowProps): ReactNo
     event.location,
   ];
   return (
-    <Row
+    <DatedRow
       title={event.title}
       subtitle={joinDetails(details)}
-      leading={<DateTile instant={event.start} tone={event.status === 'scheduled' ? 'primary' : 'neutral'} />}
-      trailing={<StatusIndicator event={event} variant={variant} />}
+      instant={event.start}
+      tone={event.status === 'scheduled' ? 'primary' : 'neutral'}
+      trailing={renderBadge({ event, variant })}
       onPress={() => navigation.navigate('Event', { eventId: event.id })}
     />
   );

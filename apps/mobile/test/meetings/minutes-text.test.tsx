@@ -1,6 +1,7 @@
 import { endpoints, MINUTES_CONFLICT_CODE } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SESSION_STORAGE_KEY } from '../../src/session/storage-key';
 import {
   buildSession,
@@ -120,6 +121,20 @@ test('typing re-renders neither the meeting screen nor the list under it', async
 
   expect(getRenderedProps()[0]).toBe(footerProps);
   expect(getRenderedProps()[1]).toBe(rowProps);
+});
+
+test('offers Done above the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await useKeyboardState.withImplementation(
+    (selectValue) => selectValue({ isVisible: true }),
+    async () => {
+      await openEditor();
+      await pressButton('Done');
+    },
+  );
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('repeats the same save after a lost response', async () => {

@@ -1,12 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
-import DiscardIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { RemoveButton } from '../../components/RemoveButton';
 import type { DocumentUpload } from '../../outbox/documents/upload-store';
 import { useUploadProgress, useUploadStore } from '../../outbox/documents/use-uploads';
 import { useIsOnline } from '../../services';
-import { HStack, IconButton, IconTile, ProgressBar, Row, sizes, spacing, Text, TextButton } from '../../ui';
+import { HStack, IconTile, ProgressBar, Row, sizes, spacing, Text, TextButton } from '../../ui';
 import { useUploadActions } from './use-upload-actions';
 
 function RunningUploadRow({ title, fraction }: { title: string; fraction: number }): ReactNode {
@@ -38,14 +38,9 @@ function FailedUploadRow({ upload }: { upload: DocumentUpload }): ReactNode {
       subtitle={message}
       leading={<IconTile icon={CircleAlert} tone="danger" />}
       trailing={
-        <HStack style={styles.actions}>
+        <HStack gap="sm" canWrap style={styles.actions}>
           {isOnline && isTemporary && <TextButton label="Retry" onPress={() => retryUpload(upload)} />}
-          <IconButton
-            icon={DiscardIcon}
-            label={`Discard ${upload.title}`}
-            variant="muted"
-            onPress={() => removeUpload(upload.id)}
-          />
+          <RemoveButton label="Discard" itemName={upload.title} onPress={() => removeUpload(upload.id)} />
         </HStack>
       }
     />

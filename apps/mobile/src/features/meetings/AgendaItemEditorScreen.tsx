@@ -79,7 +79,6 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
       />
       {item?.kind === 'custom' && (
         <DeleteButton
-          form={form}
           label="Delete item"
           confirmation={{ title: `Delete “${summary}”?`, message: 'The item and its note leave the agenda.' }}
           successMessage="Item deleted."

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import RemoveIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Avatar, Button, EmptyState, IconButton, Row } from '../../ui';
+import { RemoveButton } from '../../components/RemoveButton';
+import { Avatar, Button, EmptyState, Row } from '../../ui';
 import { TabList } from './TabList';
 import type { TabProps } from './tabs';
 import { useAttendance } from './use-attendance';
@@ -17,9 +17,7 @@ export function AttendeesTab({ meeting, layout }: TabProps): ReactNode {
 
   function renderAttendee({ name }: { name: string }): ReactNode {
     const removeAttendee = (): void => setAttendance({ name, isPresent: false });
-    const removeButton = (
-      <IconButton icon={RemoveIcon} label={`Remove ${name}`} variant="muted" onPress={removeAttendee} />
-    );
+    const removeButton = <RemoveButton label="Remove" itemName={name} onPress={removeAttendee} />;
     return <Row title={name} leading={<Avatar name={name} />} trailing={isDraft && removeButton} />;
   }
 

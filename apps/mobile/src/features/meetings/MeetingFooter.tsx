@@ -4,12 +4,13 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { OfflineNote } from '../../components/OfflineNote';
 import { useIsOnline } from '../../services';
-import { Button, ButtonRow } from '../../ui';
+import { Button, ButtonRow, useIsLargeText } from '../../ui';
 
 export function MeetingFooter({ meeting }: { meeting: Meeting }): ReactNode {
   const { id: meetingId, documentId } = meeting;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   if (documentId !== null) {
     return (
       <Button
@@ -21,13 +22,15 @@ export function MeetingFooter({ meeting }: { meeting: Meeting }): ReactNode {
     );
   }
 
-  // Publishing always passes through the preview.
+  // Publishing always passes through the preview, so large text, which would stack two buttons, gets one.
   const openPreview = (): void => navigation.navigate('MinutesPreview', { meetingId });
   return (
     <>
       <OfflineNote>Connect to the internet to publish.</OfflineNote>
       <ButtonRow>
-        <Button label="Preview" variant="secondary" isDisabled={!isOnline} onPress={openPreview} />
+        {!isLargeText && (
+          <Button label="Preview" variant="secondary" isDisabled={!isOnline} onPress={openPreview} />
+        )}
         <Button label="Publish" isDisabled={!isOnline} onPress={openPreview} />
       </ButtonRow>
     </>

@@ -1,10 +1,10 @@
 import { formatInstant, formatMeetingTitle, joinDetails, type MeetingSummary } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { DateTile } from '../../components/DateTile';
+import { DatedRow } from '../../components/DatedRow';
 import { useIsMinutesDraftRejected } from '../../outbox/minutes/use-drafts';
 import { useMembership } from '../../session/contexts';
-import { Row, Text } from '../../ui';
+import { Text } from '../../ui';
 import { MeetingStatusBadge } from './MeetingStatusBadge';
 
 export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
@@ -14,10 +14,11 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
   const isPublished = meeting.status === 'published';
   const time = formatInstant(meeting.date, timeZone, 'weekdayTime');
   return (
-    <Row
+    <DatedRow
       title={formatMeetingTitle(meeting.date, timeZone)}
       subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
-      leading={<DateTile instant={meeting.date} tone={isPublished ? 'neutral' : 'primary'} />}
+      instant={meeting.date}
+      tone={isPublished ? 'neutral' : 'primary'}
       trailing={isPublished ? undefined : <MeetingStatusBadge status={meeting.status} />}
       onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
     >
@@ -26,6 +27,6 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
           {"Your text isn't saved"}
         </Text>
       )}
-    </Row>
+    </DatedRow>
   );
 }

@@ -50,7 +50,6 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
       <ConfidentialField control={control} name="isConfidential" />
       {motion && (
         <DeleteButton
-          form={form}
           label="Delete motion"
           confirmation={{ title: 'Delete this motion?', message: text }}
           successMessage="Motion deleted."

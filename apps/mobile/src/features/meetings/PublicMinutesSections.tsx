@@ -27,7 +27,7 @@ export function PublicMinutesSections({ minutes }: { minutes: PublicMinutes }): 
           <Card>
             {agendaItems.map(({ id, summary, note }) => (
               <HStack key={id} gap="sm" align="flex-start">
-                <Text aria-hidden color="textMuted">
+                <Text aria-hidden color="textMuted" style={{ flexShrink: 0 }}>
                   •
                 </Text>
                 <Text>{note === '' ? summary : `${summary}: ${note}`}</Text>

@@ -21,7 +21,7 @@ export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason:
   });
   return (
     <>
-      <Banner tone="warning" title={reason} message="Here is what you typed. Share it to keep a copy." />
+      <Banner tone="warning" title={reason} message="Share what you typed to keep a copy." />
       <Card>
         <VStack gap="lg">
           <Text selectable>{draft.text}</Text>

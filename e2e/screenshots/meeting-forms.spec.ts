@@ -1,0 +1,91 @@
+import { endpoints } from '@hoa/contract';
+import {
+  chooseOption,
+  createCommunity,
+  expect,
+  fillFields,
+  getText,
+  openFromTab,
+  openTab,
+  tapButton,
+} from '../support';
+import { openMeeting, openMeetings } from '../support/meetings';
+import {
+  captureExtremeContent,
+  captureScreen,
+  captureSubmitStates,
+  captureWithText,
+  createExtremeCommunity,
+  LONG_ADDRESS,
+  test,
+} from '../support/screenshots';
+
+const LONG_TEXT = 'Resurface North Willow Creek Drive and both lots for $123,456.78';
+
+test('AgendaItemEditor', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openMeeting(page);
+  await tapButton(page, /^Note on Unit 7A/);
+  await captureWithText(page, 'Always confidential', 'AgendaItemEditor', 'note');
+  await tapButton(page, 'Cancel');
+  await page.getByRole('button', { name: 'Add an item' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'Meeting', 'confidential');
+  await tapButton(page, 'Add an item');
+  await captureScreen(page, 'AgendaItemEditor');
+  await tapButton(page, 'Add to the agenda');
+  await captureWithText(page, 'Say what the item is about.', 'AgendaItemEditor', 'invalid');
+  await fillFields(page, { 'What is it about?': 'Pool opening date' });
+  await captureSubmitStates(page, 'AgendaItemEditor', endpoints.createAgendaItem, 'Add to the agenda');
+});
+
+test('MotionEditor', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openMeeting(page);
+  await openTab(page, 'Motions');
+  await captureWithText(page, 'No motions recorded.', 'Meeting', 'no-motions');
+  await tapButton(page, 'Add a motion');
+  await captureScreen(page, 'MotionEditor');
+  await tapButton(page, 'Save motion');
+  await captureWithText(page, 'Write down what was moved.', 'MotionEditor', 'invalid');
+  await fillFields(page, { 'What was moved?': 'Replace the pool gate latch for $340' });
+  await chooseOption(page, 'Passed');
+  await captureSubmitStates(page, 'MotionEditor', endpoints.createMotion, 'Save motion');
+});
+
+test('MeetingEditor', async ({ openApp, server }) => {
+  const page = await openApp((await createCommunity(server)).board);
+  await openMeetings(page);
+  await captureWithText(page, 'No meetings yet.', 'Meetings', 'empty');
+  await tapButton(page, 'Plan a meeting');
+  await captureScreen(page, 'MeetingEditor');
+  await fillFields(page, { 'Where is it?': 'Clubhouse '.repeat(25) });
+  await tapButton(page, 'Create meeting');
+  await captureWithText(page, 'Use at most 200 characters.', 'MeetingEditor', 'invalid');
+  await fillFields(page, { 'Where is it?': 'Clubhouse' });
+  await captureSubmitStates(page, 'MeetingEditor', endpoints.createMeeting, 'Create meeting');
+});
+
+test('Meeting forms with extreme content, then saved', async ({ openApp, server }) => {
+  const page = await openApp((await createExtremeCommunity(server)).community.board);
+  await openMeetings(page);
+  await tapButton(page, 'Plan a meeting');
+  await fillFields(page, { 'Where is it?': LONG_ADDRESS });
+  await captureExtremeContent(page, 'MeetingEditor');
+  await tapButton(page, 'Create meeting');
+  await captureWithText(page, 'days overdue', 'MeetingEditor', 'success');
+  await tapButton(page, 'Add an item');
+  await fillFields(page, { 'What is it about?': LONG_TEXT, Note: LONG_TEXT });
+  await expect(getText(page, 'Meeting created.')).toBeHidden();
+  await captureExtremeContent(page, 'AgendaItemEditor');
+  await tapButton(page, 'Add to the agenda');
+  await captureWithText(page, 'Open items', 'AgendaItemEditor', 'success');
+  await openFromTab(page, 'Motions', 'Add a motion');
+  await fillFields(page, { 'What was moved?': LONG_TEXT });
+  await chooseOption(page, 'Tabled');
+  await expect(getText(page, 'Agenda saved.')).toBeHidden();
+  await captureExtremeContent(page, 'MotionEditor');
+  await tapButton(page, 'Save motion');
+  await captureWithText(page, 'Motions 1', 'MotionEditor', 'success');
+  await tapButton(page, /^Resurface/);
+  await captureWithText(page, 'Delete motion', 'MotionEditor', 'existing');
+});
