@@ -12,6 +12,7 @@ const QUEUED_FORM = [...BASE, 'invalid', 'offline', 'success'];
 
 /** The states that `npm run screenshots` must capture, by route name. */
 export const REQUIRED_STATES = {
+  AccountLoading: [...BASE, 'error', 'offline-without-data'],
   Activity: [...PAGED_LIST, 'no-match'],
   AddCharge: [...FORM, ...LOAD],
   AddCredit: [...FORM, ...LOAD],
@@ -20,6 +21,7 @@ export const REQUIRED_STATES = {
   AgendaItemEditor: FORM,
   Announcement: [...QUERY, 'success'],
   Announcements: PAGED_LIST,
+  AppError: BASE,
   AssignRequest: FORM,
   Attendance: QUERY,
   Autopay: [...QUERY, ...ACTION],

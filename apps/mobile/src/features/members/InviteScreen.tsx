@@ -5,12 +5,22 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { ActionRow } from '../../components/ActionRow';
-import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { InviteCard } from '../../components/InviteCard';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
-import { Button, Card, RowGroup, spacing, Text } from '../../ui';
+import { Button, Card, RowGroup, SkeletonBlock, SkeletonRows, spacing, Text } from '../../ui';
 import { SendInvitationsButton } from './SendInvitationsButton';
+
+const INVITE_CARD_HEIGHT = 378;
+
+function InviteSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={INVITE_CARD_HEIGHT} radius="hero" />
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
 
 function EmailInvitations({ invitableCount }: { invitableCount: number }): ReactNode {
   const navigation = useNavigation();
@@ -78,7 +88,7 @@ function RotateCodeRow({ inviteCode }: { inviteCode: string }): ReactNode {
 export function InviteScreen(): ReactNode {
   const query = useEndpointQuery(endpoints.getMemberSummary, {});
   return (
-    <QueryScreen query={query} subject="the invite code" skeleton={<DashboardSkeleton />}>
+    <QueryScreen query={query} subject="the invite code" skeleton={<InviteSkeleton />}>
       {({ inviteCode, invitableCount }) => (
         <>
           <InviteCard inviteCode={inviteCode} layout="column" />
