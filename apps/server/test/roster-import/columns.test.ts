@@ -38,10 +38,25 @@ test.each(
   expect(parseLines([`Lot No.,"${header}"`, '1,']).columns[1].field).toBe(expectedField);
 });
 
-test('ignores a resident column beside an owner column', () => {
-  const roster = parseLines(['Unit,Owner,Resident,Resident Email', '1,Ana Silva,Bo Lund,bo@example.com']);
+test.each(['Owner,Resident,Resident Email', 'Name,Resident,Resident Email', 'Name,Resident,Email'])(
+  'ignores the resident in %j',
+  (headers) => {
+    const roster = parseLines([`Unit,${headers}`, '1,Ana Silva,Bo Lund,bo@example.com']);
 
-  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+    expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
+  },
+);
+
+test('takes the resident for the owner beside a spouse', () => {
+  const roster = parseLines(['Unit,Resident,Spouse', '1,Ana Silva,Bo Silva']);
+
+  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva' }, { name: 'Bo Silva' }]);
+});
+
+test.each(['Resident', 'Resident Type'])('skips a name that is marked "Tenant" under %j', (header) => {
+  const roster = parseLines([`Unit,Name,${header}`, '1,Ana Silva,Owner', '1,Bo Lund,Tenant']);
+
+  expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva' }]);
 });
 
 test.each(['Tenant', 'Tenant (if rented)', 'Renter Last Name', 'Previous Owner'])(

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { listLabels, matchRowMessage, parseLines } from './support';
 
 test.each([
@@ -14,12 +14,12 @@ test.each([
   });
 });
 
-test('ignores the columns under "Tenant"', () => {
-  const roster = parseLines([
-    ',Owner,,Tenant,',
-    'Unit,Name,Email,Name,Email',
-    '1,Ana Silva,,Bo Lund,bo@x.org',
-  ]);
+test.each([
+  ['directly below it', [',Owner,,Tenant,', 'Unit,Name,Email,Name,Email']],
+  ['after an empty row', [',Owner,,Tenant,', '', 'Unit,Name,Email,Name,Email']],
+  ['after an empty row, without the unit', ['Unit,Owner,,Tenant,', '', ',Name,Email,Name,Email']],
+])('ignores the columns of "Tenant" when their names are %s', (_layout, headerLines) => {
+  const roster = parseLines([...headerLines, '1,Ana Silva,,Bo Lund,bo@x.org']);
 
   expect(roster.units[0].residents).toMatchObject([{ name: 'Ana Silva', email: null }]);
 });
@@ -55,4 +55,37 @@ test.each([
 
 test('does not apply a title to the columns below it', () => {
   expect(listLabels(parseLines(['Homeowners,', 'Address,Name', '5 Elm St,Ana Silva']))).toEqual(['5 Elm St']);
+});
+
+test.each([[['Prepared by:,Acme Management']], [[',Acme Management', '']], [[',,,Annual report', '']]])(
+  'reads the columns below the title %j',
+  (titleLines) => {
+    const roster = parseLines([...titleLines, 'Unit,Name,Email,Dues', '1,Ana Silva,ana@x.org,200']);
+
+    expect(roster.units).toMatchObject([
+      { duesCents: 20000, residents: [{ name: 'Ana Silva', email: 'ana@x.org' }] },
+    ]);
+  },
+);
+
+describe('a QuickBooks aging report', () => {
+  function parseAgingReport(customerName) {
+    return parseLines([
+      'A/R Aging Summary',
+      '"As of March 1, 2027"',
+      '',
+      ',Current,1 - 30,31 - 60,61 - 90,91 and over,Total',
+      `${customerName},200.00,200.00,,,,400.00`,
+      'TOTAL,$200.00,$200.00,$0.00,$0.00,$0.00,$400.00',
+      '"Monday, March 1, 2027 09:15 AM"',
+    ]);
+  }
+
+  test.each(['1A', 'Unit 12', '5 Elm St'])('gives the balance of the customer %j', (label) => {
+    expect(parseAgingReport(label)).toMatchObject({ units: [{ label, balanceCents: 40000 }], errors: [] });
+  });
+
+  test('asks for a unit column when its customers are people', () => {
+    expect(parseAgingReport('Ana Silva').errors).toEqual([matchRowMessage(4, 'unit number or address')]);
+  });
 });

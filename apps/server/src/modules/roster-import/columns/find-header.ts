@@ -1,4 +1,4 @@
-import { maxBy, partition } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 import {
   getCellText,
   HEADER_SEARCH_ROW_COUNT,
@@ -7,20 +7,21 @@ import {
   type Sheet,
   type SheetRow,
 } from '../spreadsheet/sheet';
-import { joinHeaderRows } from './header-groups';
+import { isKnownGroup, joinHeaderRows } from './header-groups';
 import { countHeaderKinds, getHeaderKind } from './headers';
 
 interface TableHeader {
-  /** One row, or two adjacent ones. */
+  /** One row, or two with at most empty rows between them. */
   rows: SheetRow[];
   /** The header of each column. */
   texts: string[];
 }
 
-/** Digits and e-mail addresses suggest data, unless a cell is a bare "Unit" or "Lot". */
+/** Digits and e-mail addresses suggest data, unless a cell is a bare "Unit" or "Lot", or the aging bucket "61–90". */
 function isDataRow(row: SheetRow): boolean {
-  const [valueTexts, wordTexts] = partition(listFilledTexts(row), (text) => /[\d@]/.test(text));
-  return valueTexts.length > 0 && !wordTexts.some((text) => /^(unit|lot)$/i.test(text));
+  const texts = listFilledTexts(row);
+  const hasHeaderText = texts.some((text) => /^(unit|lot|61 ?[-–] ?90( days)?)$/i.test(text));
+  return texts.some((text) => /[\d@]/.test(text)) && !hasHeaderText;
 }
 
 /** Without two known headers, takes the first of the widest rows, unless it holds data. */
@@ -57,9 +58,12 @@ function isSubheaderRow(rowBelow: SheetRow, mainRow: SheetRow): boolean {
   return hasColumnNames && keepsKnownHeaders && !listFilledTexts(rowBelow).some(isValueText);
 }
 
-/** False for a title, which has no text to the right of the table's first column. */
+/** False for a title: it has no text after the table's first column, or is set apart and names no known group. */
 function isGroupRow(rowAbove: SheetRow, mainRow: SheetRow): boolean {
-  return rowAbove.cells.findLastIndex((cell) => cell !== '') > mainRow.cells.findIndex((cell) => cell !== '');
+  const firstColumnIndex = mainRow.cells.findIndex((cell) => cell !== '');
+  const texts = rowAbove.cells.slice(firstColumnIndex + 1).map(String);
+  const isAdjacent = rowAbove.rowNumber === mainRow.rowNumber - 1;
+  return isAdjacent ? texts.some((text) => text !== '') : texts.some(isKnownGroup);
 }
 
 export function findHeader(sheet: Sheet): TableHeader | undefined {
@@ -67,11 +71,11 @@ export function findHeader(sheet: Sheet): TableHeader | undefined {
   if (mainRow === undefined) {
     return undefined;
   }
-  const rowBelow = sheet.rows.find((row) => row.rowNumber === mainRow.rowNumber + 1);
+  const rowBelow = sheet.rows.find((row) => row.rowNumber > mainRow.rowNumber);
   if (rowBelow !== undefined && isSubheaderRow(rowBelow, mainRow)) {
     return { rows: [mainRow, rowBelow], texts: joinHeaderRows(mainRow, rowBelow) };
   }
-  const rowAbove = sheet.rows.find((row) => row.rowNumber === mainRow.rowNumber - 1);
+  const rowAbove = sheet.rows.findLast((row) => row.rowNumber < mainRow.rowNumber);
   if (rowAbove !== undefined && isGroupRow(rowAbove, mainRow)) {
     return { rows: [rowAbove, mainRow], texts: joinHeaderRows(rowAbove, mainRow) };
   }

@@ -7,6 +7,17 @@ const PERSON_KINDS: (HeaderKind | null)[] = ['owner_name', 'first_name', 'last_n
 const GROUP_SUFFIX_PATTERN = / (info|information|details)$/i;
 const OTHER_CHARGE_PATTERN = /^(late|special)$/i;
 
+/** False for a company's name in a title, such as "Acme Management". */
+function isOtherPersonGroup(group: string): boolean {
+  const isCompanyName = / management/i.test(group) && getHeaderKind(group) === null;
+  return isOtherPersonHeader(group) && !isCompanyName;
+}
+
+export function isKnownGroup(text: string): boolean {
+  const group = text.replace(GROUP_SUFFIX_PATTERN, '');
+  return getHeaderKind(group) !== null || isOtherPersonGroup(group) || OTHER_CHARGE_PATTERN.test(group);
+}
+
 /**
  * A merged cell is saved in its first column only, so the file does not show where `group` ends.
  * It applies to each `header` whose meaning it can narrow.
@@ -14,7 +25,7 @@ const OTHER_CHARGE_PATTERN = /^(late|special)$/i;
 function isInGroup(group: string, header: string, isFirstColumn: boolean): boolean {
   const kind = getHeaderKind(header);
   const joinedKind = getHeaderKind(`${group} ${header}`);
-  if (isOtherPersonHeader(group)) {
+  if (isOtherPersonGroup(group)) {
     return PERSON_KINDS.includes(kind) && !/owner/i.test(header);
   }
   if (kind === null) {

@@ -122,6 +122,11 @@ export function isEndDateHeader(header: string): boolean {
   return END_DATE_PATTERN.test(getHeaderLetters(header));
 }
 
+/** True for the headers of an aging report, which has buckets such as "61–90" or "Over 90". */
+export function hasAgingBuckets(headers: string[]): boolean {
+  return headers.some((header) => /\b90\b/.test(header));
+}
+
 /** Measures how much `cells` look like a header row. */
 export function countHeaderKinds(cells: Cell[]): number {
   return new Set(cells.flatMap((cell) => getHeaderKind(String(cell)) ?? [])).size;

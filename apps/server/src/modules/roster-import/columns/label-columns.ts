@@ -1,5 +1,5 @@
-import { isTotalRow } from '../rows/skipped-rows';
-import { joinCellTexts, listFilledTexts, type SheetRow } from '../spreadsheet/sheet';
+import { hasAccountValues } from '../rows/skipped-rows';
+import { joinCellTexts, type SheetRow } from '../spreadsheet/sheet';
 import { filterByKind, type Column, type Table } from './table';
 
 /** Below 1, so that a few mistyped or missing values become row errors instead of changing every label. */
@@ -19,7 +19,7 @@ function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Co
 
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
 export function proposeLabelColumns({ columns, rows }: Table): Column[] {
-  const dataRows = rows.filter((row) => listFilledTexts(row).length > 1 && !isTotalRow(row));
+  const dataRows = rows.filter(hasAccountValues);
   const sampleRows = dataRows.length > 0 ? dataRows : rows;
   const units = filterByKind(columns, 'unit').map((column) => [column]);
   const building = filterByKind(columns, 'building');

@@ -1,7 +1,8 @@
 import { formatCount, formatNames, type RosterField } from '@hoa/contract';
+import { partition } from 'es-toolkit';
 import { ValidationError } from '../../../errors';
 import { quoteText } from '../spreadsheet/sheet';
-import { getHeaderLetters, getHeaderPeriodMonths } from './headers';
+import { getHeaderLetters, getHeaderOwnerNumber, getHeaderPeriodMonths, hasAgingBuckets } from './headers';
 import { proposeLabelColumns } from './label-columns';
 import { filterByField, filterByKind, type Column, type MappedColumn, type Table } from './table';
 
@@ -22,11 +23,21 @@ function isBestDuesColumn(column: Column, columns: Column[], billingPeriodMonths
   return filterByKind(columns, 'dues').every((other) => getRank(other) <= getRank(column));
 }
 
-/** Beside an owner column, a resident is a renter, who must not get access to the owner's ledger. */
+function isAboutOwner({ header }: Column): boolean {
+  return /owner/i.test(header);
+}
+
+function isAboutResident(column: Column): boolean {
+  return /resident/i.test(column.header) && !isAboutOwner(column);
+}
+
+/** In "Owner, Resident" and "Name, Resident" the resident is a renter, who must not see the owner's ledger. */
 function isRenterColumn(column: Column, columns: Column[]): boolean {
-  const isAboutOwner = ({ header }: Column): boolean => /owner/i.test(header);
-  const isAboutResident = getHeaderLetters(column.header).includes('resident') && !isAboutOwner(column);
-  return isAboutResident && filterByKind(columns, 'owner_name', 'last_name').some(isAboutOwner);
+  const nameColumns = filterByKind(columns, 'owner_name', 'last_name');
+  const [residentNames, otherNames] = partition(nameColumns, isAboutResident);
+  const hasOtherFirstOwner = otherNames.some(({ header }) => getHeaderOwnerNumber(header) === 1);
+  const hasSeparateOwner = otherNames.some(isAboutOwner) || (residentNames.length > 0 && hasOtherFirstOwner);
+  return isAboutResident(column) && hasSeparateOwner;
 }
 
 /**
@@ -40,15 +51,14 @@ function isOtherPersonContact(column: Column, columns: Column[]): boolean {
     person !== undefined &&
     (person.kind === 'other_person' || isRenterColumn(person, columns)) &&
     (column.kind === 'email' || leftColumns.some(({ kind }) => kind === column.kind)) &&
-    !/owner/i.test(column.header)
+    !isAboutOwner(column)
   );
 }
 
-/** In an aging report, "Total" follows buckets such as "61–90". */
 function isAgingTotal(column: Column, columns: Column[]): boolean {
   return (
     getHeaderLetters(column.header) === 'total' &&
-    columns.some(({ header }) => /\b90\b/.test(header)) &&
+    hasAgingBuckets(columns.map(({ header }) => header)) &&
     filterByKind(columns, 'balance', 'arrears').length === 0
   );
 }

@@ -16,6 +16,11 @@ export function isTotalRow(row: SheetRow): boolean {
   return TOTAL_CELL_PATTERN.test(listFilledTexts(row)[0] ?? '');
 }
 
+/** False for a total, and for a row of one cell, such as a heading or a footnote. */
+export function hasAccountValues(row: SheetRow): boolean {
+  return listFilledTexts(row).length > 1 && !isTotalRow(row);
+}
+
 /** Labels of one style, such as "12 Elm St" and "7 Oak Ave" or "Lot 1" and "Lot 2", get the same result. */
 function getLabelStyle(label: string): string {
   const [firstWord = '', secondWord] = label.toLowerCase().split(' ', 2);
