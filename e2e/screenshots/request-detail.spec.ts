@@ -103,6 +103,7 @@ test('a request with extreme content, from its form to its closing', async ({ op
   await captureWithText(page, 'Your request was sent.', 'NewRequest', 'success');
   await tapButton(page, /Assign a contractor/);
   await fillFields(page, { 'Who will do the work?': LONG_NAME });
+  await expect(getText(page, 'Your request was sent.')).toBeHidden();
   await captureExtremeContent(page, 'AssignRequest');
   await tapButton(page, 'Save');
   await captureWithText(page, /María assigned/, 'AssignRequest', 'success');

@@ -57,6 +57,10 @@ test('ViolationOutcome', async ({ openApp, demo }) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Escalate');
   await captureWithText(page, 'Check your bylaws', 'ViolationOutcome');
+  await fillFields(page, { Fine: '5..0' });
+  await tapButton(page, 'Escalate');
+  await captureWithText(page, 'Enter an amount', 'ViolationOutcome', 'invalid');
+  await fillFields(page, { Fine: '50' });
   await captureSubmitStates(page, 'ViolationOutcome', endpoints.setViolationStatus, 'Escalate');
   await captureRevokedAccess(page, 'ViolationOutcome', endpoints.getViolation);
 });
