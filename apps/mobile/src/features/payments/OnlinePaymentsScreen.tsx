@@ -55,7 +55,7 @@ const REQUIREMENTS = [
 
 const FEATURES = [
   { icon: Landmark, title: 'Straight to the association', subtitle: 'Stripe deposits payments in your bank' },
-  { icon: Receipt, title: 'Recorded for you', subtitle: 'The owner gets a receipt right away' },
+  { icon: Receipt, title: 'Recorded for you', subtitle: 'And the owner gets a receipt' },
   { icon: CreditCard, title: 'Card or bank account', subtitle: 'Bank payments have much lower fees' },
 ];
 
