@@ -9,7 +9,7 @@ import {
   type OfflinePaymentProposal,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useController, useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useEndpointMutation } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
@@ -17,23 +17,16 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/unit-text';
-import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { Button, ChoiceField, TextField, TitleBlock } from '../../ui';
+import { ChoiceField, TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
+import { ChangeUnitButton } from './ChangeUnitButton';
 import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;
 
 const METHOD_OPTIONS = OFFLINE_PAYMENT_METHODS.map((value) => ({ value, label: formatPaymentMethod(value) }));
-
-const CHANGE_UNIT_CONFIRMATION = {
-  title: 'Start over with another unit?',
-  message: "What you entered for this payment won't be saved.",
-  confirmLabel: 'Start over',
-  isDestructive: true,
-};
 
 interface OfflinePaymentFormProps {
   unitId: string;
@@ -80,21 +73,13 @@ export function OfflinePaymentForm({
   const [amountCents, paymentMethod] = useWatch({ control, name: ['amountCents', 'paymentMethod'] });
   const isCheck = paymentMethod === 'check';
   const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
-  const hasChanges = Object.keys(useFormState({ control }).dirtyFields).length > 0;
-  const changeUnitAction = useConfirmedAction(hasChanges ? CHANGE_UNIT_CONFIRMATION : undefined, () =>
-    onChangeUnit?.(),
-  );
 
   return (
     <FormScreen form={form} submitLabel="Save payment">
       <TitleBlock
         title={formatUnitName(proposal.unitLabel)}
         subtitle={formatOwnerNames(proposal.ownerNames)}
-        badge={
-          onChangeUnit && (
-            <Button label="Change unit" variant="surface" shape="pill" onPress={changeUnitAction.run} />
-          )
-        }
+        badge={onChangeUnit && <ChangeUnitButton control={control} onPress={onChangeUnit} />}
       />
       <ProcessingPaymentBanner amountCents={proposal.processingPaymentCents} />
       <AmountField
