@@ -41,7 +41,7 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
   return (
     <FormScreen form={form} submitLabel="Upload" offlineReason={UPLOAD_OFFLINE_REASON}>
       <FileField form={form} />
-      <TextField control={form.control} name="title" label="Title" placeholder="Pool rules" />
+      <TextField control={form.control} name="title" label="Title" placeholder="Such as pool rules" />
       <ChoiceField
         control={form.control}
         name="category"

@@ -58,13 +58,13 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
       {event?.status === 'scheduled' && event.attendeeCount > 0 && (
         <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>
       )}
-      <TextField control={control} name="title" label="Event name" placeholder="Spring clean-up" />
+      <TextField control={control} name="title" label="Event name" placeholder="Such as spring clean-up" />
       <EventTimeFields control={control} minimumDate={event ? undefined : today} />
       <TextField
         control={control}
         name="location"
         label="Where is it?"
-        placeholder="Clubhouse"
+        placeholder="Such as the clubhouse"
         isOptional
         onNext={() => form.setFocus('description')}
       />

@@ -55,7 +55,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
           control={control}
           name="summary"
           label="What is it about?"
-          placeholder="Next year's budget"
+          placeholder="Such as next year's budget"
           onNext={() => form.setFocus('note')}
         />
       ) : (

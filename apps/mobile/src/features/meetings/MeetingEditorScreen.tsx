@@ -63,7 +63,13 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     <FormScreen form={form} submitLabel={meeting ? 'Save changes' : 'Create meeting'}>
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />
-      <TextField control={control} name="location" label="Where is it?" placeholder="Clubhouse" isOptional />
+      <TextField
+        control={control}
+        name="location"
+        label="Where is it?"
+        placeholder="Such as the clubhouse"
+        isOptional
+      />
       {meeting === undefined && <IconRows rows={[AGENDA_EXPLANATION]} />}
     </FormScreen>
   );

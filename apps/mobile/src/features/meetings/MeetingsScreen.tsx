@@ -12,15 +12,17 @@ import { MeetingRow } from './MeetingRow';
 import { UnsavableDraft } from './UnsavableDraft';
 
 export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactNode {
-  const { timeZone } = useMembership();
+  const { role, timeZone } = useMembership();
   const query = useEndpointPages(endpoints.listMeetings, {});
   const orphanedDraft = useOrphanedMinutesDraft();
   const openForm = (): void => navigation.navigate('MeetingEditor');
   return (
     <>
-      <HeaderRight>
-        <IconButton icon={Plus} label="New meeting" onPress={openForm} />
-      </HeaderRight>
+      {role === 'board' && (
+        <HeaderRight>
+          <IconButton icon={Plus} label="New meeting" onPress={openForm} />
+        </HeaderRight>
+      )}
       <ListScreen
         query={query}
         subject="meetings"

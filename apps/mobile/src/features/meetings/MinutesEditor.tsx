@@ -26,7 +26,7 @@ export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {
       {isConflictShown && <MinutesConflict meeting={meeting} draft={draft} />}
       <LabeledInput
         label={isConflictShown ? 'Your version' : 'What was discussed?'}
-        placeholder="The meeting was called to order at…"
+        placeholder="Start with when the meeting was called to order"
         hint={draft?.failure?.isTemporary ? QUEUED_HINT : DEFAULT_HINT}
         errorMessage={isConflictShown ? undefined : rejection?.message}
         value={draft?.text ?? minutesText}

@@ -43,7 +43,7 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
         control={control}
         name="text"
         label="What was moved?"
-        placeholder="Approve the minutes of the last meeting"
+        placeholder="Such as approving the last minutes"
         multiline
       />
       <ChoiceField control={control} name="result" label="Result" options={RESULT_OPTIONS} columnCount={3} />
