@@ -17,7 +17,7 @@ import { SessionManagerContext, UserSessionContext, useSessionManager } from './
 import { createSessionManager } from './session/session-manager';
 import { ToastProvider, useAreFontsReady } from './ui';
 
-/** The `key` gives each signed-in user a store and a React tree of their own. */
+/** The `key` gives each session a store and a React tree of its own. */
 function SessionSwitch(): ReactNode {
   const sessionManager = useSessionManager();
   const state = useSyncExternalStore(sessionManager.subscribe, sessionManager.getState);
@@ -32,7 +32,7 @@ function SessionSwitch(): ReactNode {
       );
     case 'signed_in':
       return (
-        <UserSessionContext key={state.session.userId} value={state.session}>
+        <UserSessionContext key={state.session.instanceId} value={state.session}>
           <ToastProvider>
             <UserStoreProvider>
               <OutboxProvider>

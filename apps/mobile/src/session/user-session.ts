@@ -5,6 +5,8 @@ import type { Services } from '../interfaces/services';
 
 /** The tokens of one user. A request made through it can never carry another user's token. */
 export interface UserSession {
+  /** Distinguishes two consecutive sessions of one user. It is not stored. */
+  instanceId: string;
   userId: string;
   getTokens: () => Session;
   replaceTokens: (tokens: Session) => void;
@@ -62,6 +64,7 @@ export function createUserSession(
   }
 
   return {
+    instanceId: services.generateId(),
     userId: initialTokens.user.id,
     getTokens: () => tokens,
     replaceTokens(newTokens) {
