@@ -42,5 +42,5 @@ export function SegmentedControl<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   track: { borderRadius: radii.control, padding: sizes.selectedBorder, backgroundColor: colors.surfaceMuted },
   segment: { flexGrow: 1, borderRadius: radii.tile, paddingHorizontal: spacing.xs },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));

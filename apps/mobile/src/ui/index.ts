@@ -1,5 +1,4 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
-export { AdaptiveStack } from './AdaptiveStack';
 export { Badge, type BadgeProps } from './Badge';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';

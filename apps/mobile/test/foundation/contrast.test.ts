@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
   ...Object.values(tones),
   ...['onHero', 'onHeroMuted', 'accent'].map((foreground) => ({ foreground, background: 'hero' })),
   ...['onHero', 'accent'].map((foreground) => ({ foreground, background: 'toast' })),
+  { foreground: 'text', background: 'surfaceRaised' },
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onAccent', background: 'accent' },
 ];
