@@ -12,7 +12,7 @@ if (executablePath === null) {
 export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: '100%',
   reporter: 'list',
   use: {
     // Hinting rounds each glyph's width, which spaces and wraps text unlike a phone.

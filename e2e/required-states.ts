@@ -1,5 +1,5 @@
 const BASE = ['default', 'extreme', 'large-text'];
-/** A screen that needs a response before it shows anything. */
+/** A screen that needs a response first. A form that opens only from its loaded record does not. */
 const LOAD = ['loading', 'error', 'offline-without-data', 'no-access'];
 const QUERY = [...BASE, ...LOAD, 'offline', 'refresh-error'];
 const LIST = [...QUERY, 'empty'];

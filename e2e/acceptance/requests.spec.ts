@@ -8,10 +8,10 @@ import {
   fillFields,
   getText,
   openTab,
+  tapBackButton,
   tapButton,
   test,
 } from '../support';
-import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
 import { fillRequestForm, openRequest } from '../support/requests';
 

@@ -2,10 +2,10 @@ import { endpoints, LIMITS } from '@hoa/contract';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { createNotice } from '../../apps/server/dev/violation-factories';
 import { chooseOption, fillFields, getText, openFromTab, tapButton } from '../support';
-import { captureRevokedAccess } from '../support/revoked-access';
 import {
   captureExtremeContent,
   captureQueryStates,
+  captureRevokedAccess,
   captureSubmitStates,
   captureWithText,
   createExtremeCommunity,

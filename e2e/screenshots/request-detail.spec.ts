@@ -1,6 +1,14 @@
 import { endpoints } from '@hoa/contract';
-import { chooseOption, expect, fillFields, getText, openFromTab, openTab, tapButton } from '../support';
-import { tapBackButton } from '../support/back-button';
+import {
+  chooseOption,
+  expect,
+  fillFields,
+  getText,
+  openFromTab,
+  openTab,
+  tapBackButton,
+  tapButton,
+} from '../support';
 import { choosePhotos } from '../support/photos';
 import { openRequest } from '../support/requests';
 import {

@@ -9,9 +9,9 @@ import {
   getText,
   openTab,
   START_TIME,
+  tapBackButton,
   tapButton,
 } from '../support';
-import { tapBackButton } from '../support/back-button';
 import { choosePhotos } from '../support/photos';
 import { fillRequestForm } from '../support/requests';
 import {

@@ -1,9 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { fillFields, getText, openFromTab, openTab, tapButton } from '../support';
 import { choosePhotos } from '../support/photos';
-import { captureRevokedAccess } from '../support/revoked-access';
 import {
   captureExtremeContent,
+  captureRevokedAccess,
   captureScreen,
   captureScrolledToText,
   captureSubmitStates,

@@ -1,8 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { createViolation } from '../../apps/server/dev/violation-factories';
-import { createCommunity, fillFields, openFromTab, openTab, START_TIME, tapButton } from '../support';
-import { tapBackButton } from '../support/back-button';
+import {
+  createCommunity,
+  fillFields,
+  openFromTab,
+  openTab,
+  START_TIME,
+  tapBackButton,
+  tapButton,
+} from '../support';
 import { choosePhotos } from '../support/photos';
 import {
   captureExtremeContent,

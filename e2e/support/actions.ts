@@ -44,3 +44,7 @@ export async function pickDateTime(page, label, value) {
   await tapButton(page, new RegExp(`^${label},`));
   await getField(page, label).fill(value);
 }
+
+export function tapBackButton(page) {
+  return page.getByLabel(/back$/i).filter({ visible: true }).click();
+}

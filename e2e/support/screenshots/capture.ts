@@ -4,7 +4,6 @@ import { expect } from '@playwright/test';
 import { darkColors, lightColors } from '../../../apps/mobile/src/ui/tokens';
 import { REPOSITORY_DIRECTORY } from '../../../apps/server/dev/environment';
 import { getText } from '../actions';
-import { NARROW_PHONE } from './fixtures';
 
 export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 
@@ -46,18 +45,16 @@ export async function saveScreenshot(page, routeName, state, colorScheme) {
   await page.screenshot({ path: filePath, animations: 'disabled' });
 }
 
-/** Saves a screenshot in each color scheme, and leaves the page light. */
-export async function saveScreenshots(page, routeName, state) {
+/** Saves a dark and a light screenshot, and checks the page with axe. */
+export async function captureScreen(page, routeName, state = 'default') {
   for (const colorScheme of ['dark', 'light']) {
     await setColorScheme(page, colorScheme);
     await saveScreenshot(page, routeName, state, colorScheme);
+    // Only colors differ between the schemes, so one dark state of each route is enough.
+    if (colorScheme === 'light' || state === 'default') {
+      await expectNoSeriousViolations(page);
+    }
   }
-}
-
-/** Saves the light and dark screenshots, and checks the page with axe. */
-export async function captureScreen(page, routeName, state = 'default') {
-  await saveScreenshots(page, routeName, state);
-  await expectNoSeriousViolations(page);
 }
 
 /** Calls `captureScreen` once `expectedText` has rendered. */
@@ -70,12 +67,4 @@ export async function captureWithText(page, expectedText, routeName, state) {
 export async function captureScrolledToText(page, expectedText, routeName, state) {
   await getText(page, expectedText).scrollIntoViewIfNeeded();
   await captureScreen(page, routeName, state);
-}
-
-/** Saves the `extreme` state at the size of `NARROW_PHONE`, then restores the viewport. */
-export async function captureOnNarrowPhone(page, routeName) {
-  const viewport = page.viewportSize();
-  await page.setViewportSize(NARROW_PHONE.viewport);
-  await saveScreenshots(page, routeName, 'extreme');
-  await page.setViewportSize(viewport);
 }

@@ -1,35 +1,29 @@
 import { expect } from '@playwright/test';
 import { getButton, getText, tapButton } from '../actions';
-import { captureScreen, captureWithText, saveScreenshots } from './capture';
+import { captureScreen, captureWithText } from './capture';
 import { interceptEndpoint } from './network';
-
-/** Skips axe, for a state that every screen draws with the same components. */
-async function saveWithText(page, expectedText, routeName, state) {
-  await expect(getText(page, expectedText)).toBeVisible();
-  await saveScreenshots(page, routeName, state);
-}
 
 /** Captures the loaded response of `endpoint` while offline, then after a failed refresh. */
 export async function captureCachedStates(page, routeName, endpoint) {
   await page.context().setOffline(true);
-  await saveWithText(page, /^Offline/, routeName, 'offline');
+  await captureWithText(page, /^Offline/, routeName, 'offline');
   await interceptEndpoint(page, endpoint, 500);
   await page.context().setOffline(false);
-  await saveWithText(page, /^Couldn't refresh/, routeName, 'refresh-error');
+  await captureWithText(page, /^Couldn't refresh/, routeName, 'refresh-error');
 }
 
 async function capturePendingStates(page, routeName) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await saveScreenshots(page, routeName, 'loading');
+  await captureScreen(page, routeName, 'loading');
   await page.context().setOffline(true);
-  await saveWithText(page, /^Offline/, routeName, 'offline-without-data');
+  await captureWithText(page, /^Offline/, routeName, 'offline-without-data');
 }
 
 async function captureFailedStates(page, routeName, endpoint) {
-  await saveWithText(page, /^Couldn't load/, routeName, 'error');
+  await captureWithText(page, /^Couldn't load/, routeName, 'error');
   await interceptEndpoint(page, endpoint, 403);
   await tapButton(page, 'Retry');
-  await saveWithText(page, "You don't have access.", routeName, 'no-access');
+  await captureWithText(page, "You don't have access.", routeName, 'no-access');
 }
 
 /**
@@ -75,10 +69,19 @@ export async function captureSubmitStates(page, routeName, endpoint, buttonName)
   await page.context().setOffline(true);
   // Offline, a form either disables the button and says why, or reports the failed request.
   await getButton(page, buttonName).click({ force: true });
-  await saveWithText(page, /^(Connect to|Couldn't connect|You're offline)/, routeName, 'offline');
+  await captureWithText(page, /^(Connect to|Couldn't connect|You're offline)/, routeName, 'offline');
   await interceptEndpoint(page, endpoint, 500);
   await page.context().setOffline(false);
   await tapButton(page, buttonName);
-  await saveWithText(page, /^Something went wrong/, routeName, 'submit-error');
+  await captureWithText(page, /^Something went wrong/, routeName, 'submit-error');
   await captureSubmitting(page, routeName, endpoint, buttonName);
+}
+
+/** Captures `no-access` for an open form: a reconnect refreshes `endpoint`, which now answers 403. */
+export async function captureRevokedAccess(page, routeName, endpoint) {
+  await page.context().setOffline(true);
+  await getText(page, /^Connect to/).waitFor();
+  await interceptEndpoint(page, endpoint, 403);
+  await page.context().setOffline(false);
+  await captureWithText(page, "You don't have access.", routeName, 'no-access');
 }
