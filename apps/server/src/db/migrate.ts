@@ -4,14 +4,18 @@ import { pathToFileURL } from 'node:url';
 import { FileMigrationProvider, Migrator } from 'kysely/migration';
 import type { Database } from './connection';
 
-export async function migrateDatabase(database: Database): Promise<void> {
+export function createMigrator(database: Database): Migrator {
   const provider = new FileMigrationProvider({
     fs,
     path,
     migrationFolder: path.join(import.meta.dirname, 'migrations'),
     import: (filePath) => import(pathToFileURL(filePath).href),
   });
-  const { error } = await new Migrator({ db: database.withoutPlugins(), provider }).migrateToLatest();
+  return new Migrator({ db: database.withoutPlugins(), provider });
+}
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error !== undefined) {
     throw new Error('Database migration failed', { cause: error });
   }
