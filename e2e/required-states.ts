@@ -80,6 +80,7 @@ export const REQUIRED_STATES = {
   Receipt: [...QUERY, 'success'],
   RecordMailing: [...FORM, 'no-access'],
   RecordPayment: [...FORM, ...LOAD, 'empty', 'no-match'],
+  RecordRefund: FORM,
   Refund: FORM,
   Reminders: [...PAGED_LIST, ...ACTION],
   Reports: PAGED_LIST,

@@ -60,6 +60,15 @@ const FORMS = {
     extremeValues: { Reason: LONG_TEXT },
     successText: 'Related',
   },
+  RecordRefund: {
+    demoUnitName: /^9D/,
+    buttonNames: [/^Payment/, 'Record a refund'],
+    submitEndpoint: endpoints.reversePayment,
+    submitLabel: 'Save refund',
+    values: { Reason: 'Paid twice', 'Check number': '2210' },
+    extremeValues: { Reason: LONG_TEXT },
+    successText: 'Related',
+  },
   UnitEditor: {
     buttonNames: ['Unit details', 'Edit'],
     submitEndpoint: endpoints.updateUnit,

@@ -30,7 +30,7 @@ const LATE_FEE = {
   amountCents: 2500,
   outstandingCents: 2500,
 };
-const ACTION_LABELS = /^(View|Refund|Void this|Waive this|The check)/;
+const ACTION_LABELS = /^(View|Refund|Record a refund|Void this|Waive this|The check)/;
 
 async function openLedger(role, ledgerFields) {
   const device = createDevice(role === 'board' ? { role, units: [] } : { role });
@@ -89,7 +89,12 @@ test('replaces Pay with a note while a bank payment is processing', async () => 
 });
 
 test.each([
-  ['board', 'a check', CHECK, ['View receipt', 'The check was returned', 'Void this payment']],
+  [
+    'board',
+    'a check',
+    CHECK,
+    ['View receipt', 'Record a refund', 'The check was returned', 'Void this payment'],
+  ],
   ['board', 'a returned check', { ...CHECK, reversedCents: 20000 }, ['View receipt']],
   [
     'board',
@@ -165,4 +170,28 @@ test('reverses a whole check with the typed bank fee', async () => {
   expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
     { amountCents: 20000, bankFeeCents: 1200 },
   ]);
+});
+
+describe('recording a refund', () => {
+  const OVERPAYMENT = { ...CHECK, amountCents: 25000, outstandingCents: 5000 };
+
+  test("sends the payment's unused credit with the association's check number", async () => {
+    const { server } = await openEntry('board', OVERPAYMENT, 'RecordRefund');
+    await fillField('Check number', '2210');
+    await fillField('Reason', 'Paid too much');
+
+    await pressButtonAndFlush('Save refund');
+
+    expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
+      { amountCents: 5000, refund: { paymentMethod: 'check', checkNumber: '2210' } },
+    ]);
+  });
+
+  test('warns when the amount exceeds that credit', async () => {
+    await openEntry('board', OVERPAYMENT, 'RecordRefund');
+
+    await fillField('Amount', '80');
+
+    expect(screen.getByText('$30.00 in charges will reopen.')).toBeVisible();
+  });
 });

@@ -176,7 +176,7 @@ test('refuses to reverse more than the unreversed amount', async () => {
     amountCents: 5001,
   });
 
-  expect(response.body.fieldErrors).toEqual({ amountCents: 'The most that can be returned is $50.00.' });
+  expect(response.body.fieldErrors).toEqual({ amountCents: 'Only $50.00 of this payment is left.' });
 });
 
 test('links a payment and its reversal to each other', async () => {

@@ -3,20 +3,18 @@ import { defineEndpoints } from '../endpoint';
 import {
   calendarDateField,
   centsField,
-  createNullableField,
   createRequiredTextField,
   createTextField,
   idField,
   positiveCentsField,
 } from '../fields';
 import { BASIS_POINTS_PER_WHOLE, BILLING_PERIOD_MONTHS } from '../rules/billing';
-import { CHARGE_TYPES, OFFLINE_PAYMENT_METHODS } from '../rules/ledger-entries';
+import { CHARGE_TYPES } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
 import { dueDayField, gracePeriodDaysField } from './communities';
-import { chargeIdsField, ledgerEntrySchema, openChargeSchema } from './ledger';
+import { chargeIdsField, ledgerEntrySchema, offlineMethodFields, openChargeSchema } from './ledger';
 import { UNIT_LIMIT_MESSAGE } from './units';
 
-const CHECK_NUMBER_LENGTH = 30;
 const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
 const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
 
@@ -120,8 +118,7 @@ export const duesEndpoints = defineEndpoints({
       ownershipId: v.optional(idField),
       amountCents: positiveCentsField,
       receivedOn: calendarDateField,
-      paymentMethod: v.picklist(OFFLINE_PAYMENT_METHODS, 'Choose how it was paid.'),
-      checkNumber: v.optional(createNullableField(createTextField(CHECK_NUMBER_LENGTH)), null),
+      ...offlineMethodFields,
       memo: v.optional(createTextField(LIMITS.titleLength), ''),
       chargeIds: v.optional(chargeIdsField, []),
     }),

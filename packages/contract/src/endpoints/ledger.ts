@@ -1,9 +1,29 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { centsField, createRequiredTextField, idField, positiveCentsField } from '../fields';
+import {
+  centsField,
+  createNullableField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  positiveCentsField,
+} from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
-import { CHARGE_TYPES, LEDGER_ENTRY_KINDS, PAYMENT_METHODS, REVERSAL_TYPES } from '../rules/ledger-entries';
+import {
+  CHARGE_TYPES,
+  LEDGER_ENTRY_KINDS,
+  OFFLINE_PAYMENT_METHODS,
+  PAYMENT_METHODS,
+  REVERSAL_TYPES,
+} from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
+
+const CHECK_NUMBER_LENGTH = 30;
+
+export const offlineMethodFields = {
+  paymentMethod: v.picklist(OFFLINE_PAYMENT_METHODS, 'Choose how it was paid.'),
+  checkNumber: v.optional(createNullableField(createTextField(CHECK_NUMBER_LENGTH)), null),
+};
 
 export const reasonField = createRequiredTextField(LIMITS.titleLength, 'Give a reason.');
 
@@ -133,6 +153,8 @@ export const ledgerEndpoints = defineEndpoints({
       reason: reasonField,
       amountCents: v.optional(positiveCentsField),
       bankFeeCents: v.nullish(centsField, 0),
+      /** How the association paid the money back. Without it, the reversal is a return by the bank. */
+      refund: v.optional(v.object(offlineMethodFields)),
     }),
     response: ledgerEntrySchema,
   },

@@ -31,6 +31,11 @@ const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   bank: 'Bank account',
 };
 
+export interface MethodDetails {
+  paymentMethod: PaymentMethod;
+  paymentDetail: string | null;
+}
+
 interface TitleFields {
   kind: LedgerEntryKind;
   type: ChargeType;
@@ -75,6 +80,17 @@ export function getLedgerEntryTitle(entry: TitleFields): string {
 
 export function isWaivableFee(entry: { type: ChargeType; status: string }): boolean {
   return entry.type === 'late_fee' && entry.status !== 'void';
+}
+
+/** A form can hold a `checkNumber` that was typed before another `paymentMethod` was chosen. */
+export function toMethodDetails({
+  paymentMethod,
+  checkNumber,
+}: {
+  paymentMethod: PaymentMethod;
+  checkNumber: string | null;
+}): MethodDetails {
+  return { paymentMethod, paymentDetail: paymentMethod === 'check' ? checkNumber : null };
 }
 
 /** Formats `Check 1042`, `Visa 4242` or `Cash`. `paymentDetail` is a check number or the processor's label. */

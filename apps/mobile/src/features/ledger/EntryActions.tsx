@@ -2,6 +2,7 @@ import type { LedgerEntry } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -42,8 +43,11 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
     actions.push({ label: 'Refund', icon: Undo2, onPress: () => navigate('Refund', { entryId }) });
   }
   if (isReversible && !isOnlinePayment) {
-    const label = entry.paymentMethod === 'check' ? 'The check was returned' : 'The money was returned';
-    actions.push({ label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) });
+    const label = entry.paymentMethod === 'check' ? 'The check was returned' : 'The payment was taken back';
+    actions.push(
+      { label: 'Record a refund', icon: HandCoins, onPress: () => navigate('RecordRefund', { entryId }) },
+      { label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) },
+    );
   }
   if (isVoidable) {
     actions.push({

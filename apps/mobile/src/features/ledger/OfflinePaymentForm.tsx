@@ -1,9 +1,7 @@
 import {
   endpoints,
   formatCents,
-  formatPaymentMethod,
   formatUnitName,
-  OFFLINE_PAYMENT_METHODS,
   type CalendarDate,
   type EndpointResponse,
   type OfflinePaymentProposal,
@@ -21,12 +19,10 @@ import { useFeedback } from '../../components/use-feedback';
 import { ChoiceField, TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
 import { ChangeUnitButton } from './ChangeUnitButton';
-import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
+import { METHOD_OPTIONS, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;
-
-const METHOD_OPTIONS = OFFLINE_PAYMENT_METHODS.map((value) => ({ value, label: formatPaymentMethod(value) }));
 
 interface OfflinePaymentFormProps {
   unitId: string;

@@ -1,4 +1,9 @@
-import type { LedgerEntry } from '@hoa/contract';
+import { formatPaymentMethod, OFFLINE_PAYMENT_METHODS, type LedgerEntry } from '@hoa/contract';
+
+export const METHOD_OPTIONS = OFFLINE_PAYMENT_METHODS.map((value) => ({
+  value,
+  label: formatPaymentMethod(value),
+}));
 
 export const VISIBLE_TO_OWNER_HINT = 'The owner sees this on their ledger.';
 

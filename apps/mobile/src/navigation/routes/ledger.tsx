@@ -3,6 +3,7 @@ import { AddCreditScreen } from '../../features/ledger/AddCreditScreen';
 import { LedgerEntryScreen } from '../../features/ledger/LedgerEntryScreen';
 import { LedgerScreen } from '../../features/ledger/LedgerScreen';
 import { RecordPaymentScreen } from '../../features/ledger/RecordPaymentScreen';
+import { RecordRefundScreen } from '../../features/ledger/RecordRefundScreen';
 import { ReversePaymentScreen } from '../../features/ledger/ReversePaymentScreen';
 import { VoidEntryScreen } from '../../features/ledger/VoidEntryScreen';
 import { getFormOptions } from '../form-options';
@@ -14,6 +15,7 @@ export type LedgerRoutes = {
   AddCharge: { unitId: string };
   AddCredit: { unitId: string; ownershipId?: string };
   RecordPayment: { unitId: string; ownershipId?: string } | undefined;
+  RecordRefund: { entryId: string };
   ReversePayment: { entryId: string };
   VoidEntry: { entryId: string };
 };
@@ -28,6 +30,11 @@ export const ledgerScreens = (
       name="RecordPayment"
       component={RecordPaymentScreen}
       options={getFormOptions('Record a payment')}
+    />
+    <Stack.Screen
+      name="RecordRefund"
+      component={RecordRefundScreen}
+      options={getFormOptions('Record a refund')}
     />
     <Stack.Screen
       name="ReversePayment"

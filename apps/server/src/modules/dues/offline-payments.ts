@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   formatCents,
   formatUnitName,
+  toMethodDetails,
   type EndpointRequest,
   type EndpointResponse,
   type endpoints,
@@ -61,7 +62,7 @@ export async function recordOfflinePayment(
       ...input,
       ...ownership,
       id,
-      paymentDetail: input.paymentMethod === 'check' ? input.checkNumber : null,
+      ...toMethodDetails(input),
       selectedChargeIds: chargeIds,
     });
     const voidedLateFeeCents = await voidLateFeesForTimelyPayment(transaction, member, { id, receivedOn });

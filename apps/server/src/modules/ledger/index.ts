@@ -18,5 +18,5 @@ export {
 export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';
 export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
 export { ledgerRoutes } from './routes';
-export { voidAndAuditEntry } from './service';
+export { auditReversal, voidAndAuditEntry } from './service';
 export { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './timely-payments';

@@ -4,10 +4,24 @@ import {
   formatPaymentMethod,
   formatUnitName,
   type LedgerEntry,
+  type ReversalType,
 } from '@hoa/contract';
 import type { Notification } from '../notifications';
 
-interface ReturnedPayment {
+const REVERSAL_MESSAGES = {
+  refund: {
+    title: 'Payment refunded',
+    tone: 'primary',
+    text: "The board is paying this back to you. Talk to them if it doesn't arrive or looks wrong.",
+  },
+  return: {
+    title: 'Payment returned',
+    tone: 'danger',
+    text: 'This payment was returned, so it no longer counts as paid. Talk to the board if that looks wrong.',
+  },
+} as const;
+
+interface ReversedPayment {
   communityId: string;
   unitLabel: string;
   paymentId: string;
@@ -16,7 +30,8 @@ interface ReturnedPayment {
   balanceCents: number;
 }
 
-export function buildReturnNotification(payment: ReturnedPayment): Notification {
+export function buildReversalNotification(type: ReversalType, payment: ReversedPayment): Notification {
+  const { title, tone, text } = REVERSAL_MESSAGES[type];
   const { reversal, bankFeeCents } = payment;
   const unitName = formatUnitName(payment.unitLabel);
   return {
@@ -24,15 +39,13 @@ export function buildReturnNotification(payment: ReturnedPayment): Notification 
     kind: 'payment_reversal',
     refId: payment.paymentId,
     audience: { type: 'ownership', ownershipId: reversal.ownershipId },
-    push: { title: 'Payment returned', body: `See the details for ${unitName}.` },
+    push: { title, body: `See the details for ${unitName}.` },
     email: {
-      subject: `Payment returned for ${unitName}`,
+      subject: `${title} for ${unitName}`,
       heading: reversal.title,
       highlight: formatCents(reversal.amountCents),
-      highlightTone: 'danger',
-      paragraphs: [
-        'This payment was returned, so it no longer counts as paid. Talk to the board if that looks wrong.',
-      ],
+      highlightTone: tone,
+      paragraphs: [text],
       details: [
         { label: 'Home', value: unitName },
         {

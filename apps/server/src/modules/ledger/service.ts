@@ -3,9 +3,11 @@ import {
   formatCents,
   formatUnitName,
   isWaivableFee,
+  toMethodDetails,
   type EndpointRequest,
   type endpoints,
   type LedgerEntry,
+  type ReversalType,
 } from '@hoa/contract';
 import type { Actor, Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -17,7 +19,7 @@ import { enqueueNotification } from '../notifications';
 import { getBalanceCents } from './balances';
 import { reversePayment, voidLedgerEntry } from './corrections';
 import { getLedgerEntry, listRelatedEntries } from './entries';
-import { buildReturnNotification } from './notifications';
+import { buildReversalNotification } from './notifications';
 import { postCharges, postCredits } from './posting';
 
 export function createCredit(
@@ -68,13 +70,24 @@ export function voidEntryManually(
   });
 }
 
+export function auditReversal(
+  transaction: Transaction,
+  actor: Actor,
+  reversal: { type: ReversalType; amountCents: number; unitLabel: string; reason: string },
+): Promise<void> {
+  const verb = reversal.type === 'refund' ? 'Refunded' : 'Reversed';
+  const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(reversal.unitLabel)}`;
+  return recordAuditEvent(transaction, actor, 'money', `${verb} ${description}: ${reversal.reason}`);
+}
+
 export function reverseOfflinePayment(
   { database, jobQueue }: Context,
   member: Member,
   paymentId: string,
   input: EndpointRequest<typeof endpoints.reversePayment>,
 ): Promise<LedgerEntry> {
-  const { id = randomUUID(), reason, amountCents, bankFeeCents } = input;
+  const { id = randomUUID(), reason, amountCents, bankFeeCents, refund } = input;
+  const type = refund === undefined ? 'return' : 'refund';
   return database.transaction().execute(async (transaction) => {
     if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
       return getLedgerEntry(transaction, member.communityId, id);
@@ -87,7 +100,8 @@ export function reverseOfflinePayment(
     const reversal = await reversePayment(transaction, member, {
       id,
       paymentId,
-      type: 'return',
+      type,
+      method: refund && toMethodDetails(refund),
       amountCents,
       reason,
     });
@@ -96,11 +110,15 @@ export function reverseOfflinePayment(
         { ...ownership, type: 'other', amountCents: bankFeeCents, dueDate: member.today, memo: 'Bank fee' },
       ]);
     }
-    const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(ownership.unitLabel)}`;
-    await recordAuditEvent(transaction, member, 'money', `Reversed ${description}: ${reason}`);
+    await auditReversal(transaction, member, {
+      ...ownership,
+      type,
+      amountCents: reversal.amountCents,
+      reason,
+    });
     const balanceCents = await getBalanceCents(transaction, payment.ownershipId);
-    const returnedPayment = { ...member, ...ownership, paymentId, reversal, bankFeeCents, balanceCents };
-    await enqueueNotification(transaction, jobQueue, buildReturnNotification(returnedPayment));
+    const reversedPayment = { ...member, ...ownership, paymentId, reversal, bankFeeCents, balanceCents };
+    await enqueueNotification(transaction, jobQueue, buildReversalNotification(type, reversedPayment));
     return reversal;
   });
 }

@@ -6,7 +6,7 @@ import type { ProcessorReversal } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { LEDGER_ENTRY_COLUMNS, postPayment, reversePayment, toLedgerEntry } from '../ledger';
+import { auditReversal, LEDGER_ENTRY_COLUMNS, postPayment, reversePayment, toLedgerEntry } from '../ledger';
 import { createProcessorActor, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
 import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
@@ -14,7 +14,6 @@ import { completeRefundRequest } from './refund-requests';
 
 const DEFAULT_REASONS = { refund: 'Refunded in Stripe', return: 'Taken back by the bank' };
 const REINSTATEMENT_MEMOS = { refund: 'Refund failed', return: 'Dispute closed' };
-const AUDIT_VERBS = { refund: 'Refunded', return: 'Reversed' };
 
 interface ReversalScope {
   transaction: Transaction;
@@ -74,13 +73,12 @@ async function recordReversal(scope: ReversalScope, reversal: ProcessorReversal)
   const reason = request?.reason ?? DEFAULT_REASONS[reversal.type];
   const amountCents = await postReversalEntries({ ...scope, actor }, reversal, reason);
   if (amountCents > 0) {
-    const description = `${formatCents(amountCents)} paid by ${formatUnitName(attempt.unitLabel)}`;
-    await recordAuditEvent(
-      transaction,
-      actor,
-      'money',
-      `${AUDIT_VERBS[reversal.type]} ${description}: ${reason}`,
-    );
+    await auditReversal(transaction, actor, {
+      type: reversal.type,
+      unitLabel: attempt.unitLabel,
+      amountCents,
+      reason,
+    });
     await enqueueReversalNotifications(transaction, jobQueue, attempt, {
       ...reversal,
       amountCents,

@@ -21,6 +21,7 @@ export const moneyExpectations = {
     reason,
     amountCents,
     bankFeeCents: 1200,
+    refund: { paymentMethod: 'check', checkNumber: '2210' },
   })),
 
   getDuesProposal: allowCallers(BOARD),

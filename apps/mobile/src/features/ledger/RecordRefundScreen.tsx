@@ -1,0 +1,114 @@
+import { endpoints, formatCents, formatUnitName, type LedgerEntryDetail } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { AmountField } from '../../components/forms/AmountField';
+import { FormScreen } from '../../components/forms/FormScreen';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { QueryGate } from '../../components/screens/QueryScreen';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { Banner, ChoiceField, RowGroup, TextField, TitleBlock } from '../../ui';
+import { METHOD_OPTIONS } from './entry-appearance';
+import { EntryRow } from './EntryRow';
+
+/** `reopenedCents` is the part of the refund that exceeds the payment's unused credit. */
+function RefundEffectBanner({ reopenedCents }: { reopenedCents: number }): ReactNode {
+  return reopenedCents > 0 ? (
+    <Banner
+      tone="warning"
+      title={`${formatCents(reopenedCents)} in charges will reopen.`}
+      message="This money had paid them. Void any that were a mistake. A refund can't be undone."
+    />
+  ) : (
+    <Banner
+      tone="info"
+      title="This comes out of the owner's credit."
+      message="No charge reopens. A refund can't be undone."
+    />
+  );
+}
+
+function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const reversePayment = useEndpointMutation(endpoints.reversePayment);
+  const id = useCreateId();
+  const creditCents = payment.outstandingCents;
+  const form = useSubmitForm({
+    schema: endpoints.reversePayment.request,
+    values: {
+      amountCents: creditCents > 0 ? creditCents : payment.amountCents - payment.reversedCents,
+      refund: { paymentMethod: 'check', checkNumber: '' },
+      reason: '',
+    },
+    async onSubmit(values) {
+      const refund = await reversePayment({ ...values, id, entryId: payment.id });
+      showSuccess(`Recorded a ${formatCents(refund.amountCents)} refund.`);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const [amountCents = 0, paymentMethod] = useWatch({
+    control,
+    name: ['amountCents', 'refund.paymentMethod'],
+  });
+  const isCheck = paymentMethod === 'check';
+  return (
+    <FormScreen form={form} submitLabel="Save refund">
+      <TitleBlock
+        title={formatUnitName(payment.unitLabel)}
+        subtitle="For money you pay back outside the app."
+      />
+      <RowGroup>
+        <EntryRow entry={payment} />
+      </RowGroup>
+      <AmountField
+        control={control}
+        name="amountCents"
+        label="Amount"
+        onNext={() => form.setFocus(isCheck ? 'refund.checkNumber' : 'reason')}
+      />
+      <RefundEffectBanner reopenedCents={amountCents - creditCents} />
+      <ChoiceField
+        control={control}
+        name="refund.paymentMethod"
+        label="Paid back by"
+        options={METHOD_OPTIONS}
+        columnCount={3}
+      />
+      {isCheck && (
+        <TextField
+          control={control}
+          name="refund.checkNumber"
+          label="Check number"
+          inputMode="numeric"
+          isOptional
+          onNext={() => form.setFocus('reason')}
+        />
+      )}
+      <TextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Paid twice"
+        multiline
+        minLineCount={1}
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+        hint="The owner will be told, and sees this reason."
+      />
+    </FormScreen>
+  );
+}
+
+export function RecordRefundScreen({ route }: ScreenProps<'RecordRefund'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
+  return (
+    <QueryGate query={query} subject="this payment">
+      {(payment) => <RecordRefundForm payment={payment} />}
+    </QueryGate>
+  );
+}
