@@ -85,6 +85,11 @@ export async function createDemo(server: ServerHandle): Promise<Demo> {
     timeZone: DEMO_TIME_ZONE,
     founder: { email: BOARD_EMAIL },
   });
+  await community.board.call(endpoints.updateCommunity, {
+    mailingAddress: 'PO Box 4127\nColumbus, OH 43215',
+    checkInstructions:
+      'Make your check out to Maple Court HOA and write your unit on the memo line. Mail it, or leave it in the locked box in the clubhouse.',
+  });
   const units = new Map<string, UnitHandle>();
   const owners = new Map([[FOUNDER_UNIT_LABEL, community.board]]);
   for (const { label, duesCents, ownerNames, isOnApp } of DEMO_HOUSEHOLDS) {

@@ -7,12 +7,6 @@ const BOARD_UNIT_LABELS = ['2B', '3B'];
 export async function seedMembers(demo: Demo): Promise<void> {
   const { board, inviteCode } = demo.community;
   demo.setClockDaysAgo(3);
-  await board.call(endpoints.updateCommunity, {
-    mailingAddress: 'PO Box 4127\nColumbus, OH 43215',
-    checkInstructions:
-      'Make your check out to Maple Court HOA and write your unit on the memo line. Mail it, or leave it in the locked box in the clubhouse.',
-  });
-
   const boardUserIds = BOARD_UNIT_LABELS.map((label) => demo.getOwner(label).user.id);
   const { items: members } = await board.call(endpoints.listMembers);
   for (const { id } of members.filter(({ userId }) => boardUserIds.includes(userId))) {
