@@ -49,6 +49,14 @@ test('only these routes are outside the contract', async () => {
   ]);
 });
 
+test('a 403 has a message that is fit to show', async () => {
+  const response = await runIsolated(() =>
+    callers.neighbor.send(endpoints.getLedger, { unitId: records.unitId }),
+  );
+
+  expect(response).toMatchObject({ statusCode: 403, body: { message: "You don't have access." } });
+});
+
 describe.each(operations)('$name', ({ endpoint, callerNames, buildInput }) => {
   test(`admits ${callerNames.join(', ')}`, async () => {
     await expectAdmitted(callerNames, endpoint, buildInput(records));

@@ -39,7 +39,7 @@ test('joining a unit that was never used is immediate and adds the user to the r
 
 test.each(Object.entries(UNIT_HISTORIES))(
   'joining a unit that has had %s waits',
-  async (_, createHistory) => {
+  async (_description, createHistory) => {
     const { community, unit } = await createCommunityWithUnit();
     await createHistory(unit);
 

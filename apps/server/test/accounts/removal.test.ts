@@ -16,11 +16,12 @@ import { canReadLedger, createApplicant, joinUnit, queueOnCommunityLock } from '
 
 const DEPARTURES = {
   removal: (board, { membershipId }) => board.call(endpoints.removeMember, { membershipId }),
-  leaving: (_, resident) => resident.call(endpoints.removeMember, { membershipId: resident.membershipId }),
-  'account deletion': (_, resident) => resident.call(endpoints.deleteAccount),
+  leaving: (_board, resident) =>
+    resident.call(endpoints.removeMember, { membershipId: resident.membershipId }),
+  'account deletion': (_board, resident) => resident.call(endpoints.deleteAccount),
 };
 
-describe.each(Object.entries(DEPARTURES))('%s', (_, endMembership) => {
+describe.each(Object.entries(DEPARTURES))('%s', (_description, endMembership) => {
   test('ends access on the next request', async () => {
     const { board, resident, unit } = await createCommunityWithResident();
 

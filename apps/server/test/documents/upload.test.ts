@@ -81,7 +81,7 @@ test.each([
   ['an empty file', { file: new File([], 'empty.pdf') }, 415, 'Choose a PDF, JPEG or PNG.'],
   ['a blank title', { title: ' ' }, 400, 'Enter a title.'],
   ['an unknown category', { category: 'legal' }, 400, 'Choose a folder.'],
-])('refuses %s and stores nothing', async (_, fields, statusCode, message) => {
+])('refuses %s and stores nothing', async (_description, fields, statusCode, message) => {
   const community = await createCommunity(await createTestServer());
 
   const response = await community.board.send(endpoints.uploadDocument, buildUpload(fields));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints } from '@hoa/contract';
+import { endpoints, listEntryReceiptDetails } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline, submitPayment } from '../../dev/payment-factories';
@@ -114,6 +114,16 @@ describe('a payment made in the last minutes of the grace period and recorded th
     const { voiding } = await resident.call(endpoints.getLedgerEntry, { entryId: lateFee.id });
 
     expect(voiding.authorName).toBe('HOA Board');
+  });
+
+  test('has its own date on its receipt', async () => {
+    const { unit, resident } = await createDelayedPayment();
+    const [{ id: entryId }] = await listEntries(unit, 'payment');
+    const payment = await resident.call(endpoints.getLedgerEntry, { entryId });
+
+    const details = listEntryReceiptDetails(payment, { timeZone: 'America/New_York' });
+
+    expect(details).toContainEqual({ label: 'Date', value: 'Mar 16, 2027' });
   });
 });
 
