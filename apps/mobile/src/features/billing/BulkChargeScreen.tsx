@@ -89,7 +89,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
         control={form.control}
         name="memo"
         label="What is it for?"
-        placeholder="Roof assessment"
+        placeholder="Such as roof assessment"
         onNext={() => form.setFocus('amountCents')}
       />
       <AmountField control={form.control} name="amountCents" label="Amount for each unit" />

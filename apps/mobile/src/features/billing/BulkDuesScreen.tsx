@@ -99,7 +99,7 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
           control={form.control}
           name="basisPoints"
           label="Percent increase"
-          placeholder="5%"
+          placeholder="Such as 5%"
           hint="Each unit's dues are rounded to the nearest cent."
           inputMode="decimal"
           parseText={parseBasisPoints}

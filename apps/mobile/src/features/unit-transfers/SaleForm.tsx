@@ -81,6 +81,7 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
         autoComplete="off"
         isOptional
         multiline
+        minLineCount={3}
       />
     </FormScreen>
   );

@@ -77,6 +77,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         autoCapitalize="words"
         isOptional
         multiline
+        minLineCount={3}
       />
       {resident && <DeleteResidentButton resident={resident} unitName={unitName} />}
     </FormScreen>

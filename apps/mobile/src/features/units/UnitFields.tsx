@@ -18,7 +18,7 @@ export function UnitFields({ form, duesHint }: UnitFieldsProps): ReactNode {
         control={form.control}
         name="label"
         label="Unit number or address"
-        placeholder="4B, or 12 Oak Lane"
+        placeholder="Such as 4B or 12 Oak Lane"
         autoCapitalize="words"
         autoCorrect={false}
         onNext={() => form.setFocus('duesCents')}
@@ -38,6 +38,7 @@ export function UnitFields({ form, duesHint }: UnitFieldsProps): ReactNode {
         autoCapitalize="words"
         isOptional
         multiline
+        minLineCount={3}
       />
     </>
   );

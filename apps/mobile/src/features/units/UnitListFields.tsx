@@ -42,7 +42,7 @@ export function UnitListFields({ form, duesHint }: { form: UnitListForm; duesHin
         control={form.control}
         name="list"
         label="Units"
-        placeholder={'1A, 1B, 1C\n2A $175\n12 Oak Lane'}
+        placeholder={'Such as:\n1A, 1B, 1C\n2A $175\n12 Oak Lane'}
         hint="Use commas or new lines. For different dues, end the line with the amount."
         autoCapitalize="words"
         autoCorrect={false}
