@@ -1,8 +1,7 @@
 import { endpoints } from '@hoa/contract';
-import { sql } from 'kysely';
-import { expect } from 'vitest';
 import { lockCommunity } from '../../src/modules/communities';
 import { createUser, scopeToCommunity } from '../support';
+import { waitForBlockedQueries } from '../support/locks';
 
 export const EMAIL = 'dana@example.com';
 
@@ -33,13 +32,6 @@ export function getSortedStatusCodes(responses) {
   return responses.map((response) => response.statusCode).sort();
 }
 
-async function countBlockedQueries(database) {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length;
-}
-
 /** Makes the requests of `senders` wait for the community lock in that order, then releases it. */
 export async function queueOnCommunityLock(community, senders) {
   const { database } = community.server.context;
@@ -48,7 +40,7 @@ export async function queueOnCommunityLock(community, senders) {
     await lockCommunity(transaction, community.id);
     for (const sendRequest of senders) {
       responses.push(sendRequest());
-      await expect.poll(() => countBlockedQueries(database), { timeout: 10_000 }).toBe(responses.length);
+      await waitForBlockedQueries(database, responses.length);
     }
   });
   return Promise.all(responses);

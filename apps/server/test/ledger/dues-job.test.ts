@@ -1,5 +1,4 @@
 import { endpoints } from '@hoa/contract';
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { lockOwnerships } from '../../src/modules/communities';
 import {
@@ -14,17 +13,11 @@ import {
   sellUnit,
   setClock,
 } from '../support';
+import { waitForBlockedQueries } from '../support/locks';
 import { createUnitFixture, getNoonInstant, listCharges, runBillingJobs, voidEntry } from './support';
 
 async function listDueDates(unit) {
   return (await listCharges(unit, 'dues')).map((charge) => charge.dueDate);
-}
-
-async function countBlockedTransactions(database) {
-  const { rows } = await sql`
-    select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `.execute(database);
-  return rows.length;
 }
 
 test.each([
@@ -126,10 +119,10 @@ test('bills the buyer when a sale commits while the job is waiting', async () =>
   const lockingTransaction = await database.startTransaction().execute();
   await lockOwnerships(lockingTransaction, [unit.ownershipId]);
   const sale = sellUnit(unit, '2027-03-31');
-  await expect.poll(() => countBlockedTransactions(database), { timeout: 20_000 }).toBe(1);
+  await waitForBlockedQueries(database, 1);
 
   const job = runJob(server, 'dues');
-  await expect.poll(() => countBlockedTransactions(database), { timeout: 20_000 }).toBe(2);
+  await waitForBlockedQueries(database, 2);
   await lockingTransaction.commit().execute();
 
   const [{ buyerOwnershipId }] = await Promise.all([sale, job]);

@@ -1,4 +1,3 @@
-import { enUS } from 'date-fns/locale/en-US';
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { centsField, createRequiredTextField, createTextField, idField, timeZoneField } from '../fields';
@@ -15,11 +14,6 @@ export const dueDayField = v.pipe(
   v.minValue(1, DUE_DAY_MESSAGE),
   v.maxValue(MAX_DUE_DAY, DUE_DAY_MESSAGE),
 );
-
-/** Formats 1 as `1st`. */
-export function formatDueDay(dueDay: number): string {
-  return enUS.localize.ordinalNumber(dueDay);
-}
 
 export const gracePeriodDaysField = v.pipe(
   v.number(GRACE_PERIOD_MESSAGE),

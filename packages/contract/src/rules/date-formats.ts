@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
 import { countMonthsBetween, parseCalendarDate, type CalendarDate, type Instant } from './calendar-dates';
 
 const RECENT_MONTH_COUNT = 6;
@@ -44,4 +45,9 @@ export function formatInstant(
   style: keyof typeof INSTANT_PATTERNS,
 ): string {
   return format(new TZDate(instant, timeZone), INSTANT_PATTERNS[style]);
+}
+
+/** Formats 1 as `1st`. */
+export function formatDueDay(dueDay: number): string {
+  return enUS.localize.ordinalNumber(dueDay);
 }

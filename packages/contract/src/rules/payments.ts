@@ -1,7 +1,6 @@
-import { formatDueDay } from '../endpoints/communities';
 import type { LedgerEntry, LedgerEntryDetail } from '../endpoints/ledger';
 import { getCalendarDate } from './calendar-dates';
-import { formatDate, formatInstant } from './date-formats';
+import { formatDate, formatDueDay, formatInstant } from './date-formats';
 import { formatPaymentMethod } from './ledger-entries';
 import { LIMITS } from './limits';
 import { formatBalance, formatCents, sumCents } from './money';

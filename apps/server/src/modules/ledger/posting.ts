@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { BillingPeriod, CalendarDate, ChargeType, PaymentMethod } from '@hoa/contract';
+import type { BillingPeriod, CalendarDate, ChargeType, MethodDetails } from '@hoa/contract';
 import type { Insertable } from 'kysely';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -36,10 +36,8 @@ interface NewCredit extends NewEntry {
   isOpeningBalance?: boolean;
 }
 
-interface NewPayment extends NewEntry {
+interface NewPayment extends NewEntry, MethodDetails {
   receivedOn: CalendarDate;
-  paymentMethod: PaymentMethod;
-  paymentDetail: string | null;
   paymentRef?: string;
   selectedChargeIds: string[];
 }
