@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
-import { runJob } from '../support';
+import { recordCheck, runJob } from '../support';
 import {
   APRIL_DUE_TIME,
   createDueStripeAutopay,
@@ -56,6 +56,21 @@ describe('autopay on a restored database', () => {
     await runJob(server, 'autopay');
 
     expect(await listEntries(unit, 'payment')).toMatchObject([{ amountCents: 5000 }, { amountCents: 15000 }]);
+  });
+
+  test('does not repeat a payment that the board has entered again by hand', async () => {
+    const { server, database, unit, resident } = await createEnrolledUnit();
+    await runJob(server, 'dues', APRIL_DUE_TIME);
+    await payOnline(unit, resident, { amountCents: 15000 });
+    await deletePayments(database);
+    await recordCheck(unit, { paymentMethod: 'other', amountCents: 15000, receivedOn: '2027-04-01' });
+
+    await runJob(server, 'autopay', RESTORE_TIME);
+
+    expect(await listEntries(unit, 'payment')).toMatchObject([
+      { memo: 'Autopay' },
+      { paymentMethod: 'other' },
+    ]);
   });
 
   test('ignores a payment that was made before the dues were posted', async () => {

@@ -1,6 +1,7 @@
-import { getZonedInstant, type CalendarDate } from '@hoa/contract';
+import { getCalendarDate, getZonedInstant, type CalendarDate } from '@hoa/contract';
 import { differenceBy } from 'es-toolkit';
 import type { Actor, Context } from '../../context';
+import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { ConfirmedPayment } from '../../interfaces/payment-processor';
 import { getAttempt, insertAttempt } from './attempts';
@@ -14,10 +15,10 @@ export interface OpenDues {
   timeZone: string;
 }
 
-async function findPaymentWithoutAttempt(
+async function listPaymentsWithoutAttempt(
   { database, paymentProcessor }: Context,
   { accountRef, ownershipId, postedOn, timeZone }: OpenDues,
-): Promise<ConfirmedPayment | undefined> {
+): Promise<ConfirmedPayment[]> {
   const since = getZonedInstant(postedOn, '00:00', timeZone);
   const payments = await paymentProcessor.listConfirmedPayments({ accountRef, ownershipId, since });
   const paymentRefs = payments.map((payment) => payment.paymentRef);
@@ -26,7 +27,35 @@ async function findPaymentWithoutAttempt(
     .select('paymentRef')
     .where(isAnyOf('paymentRef', paymentRefs))
     .execute();
-  return differenceBy(payments, attempts, ({ paymentRef }) => paymentRef)[0];
+  return differenceBy(payments, attempts, ({ paymentRef }) => paymentRef);
+}
+
+/** After a restore, the board enters a missing payment with the method `other` and its original date. */
+async function isEnteredByBoard(
+  database: Database,
+  dues: OpenDues,
+  payment: ConfirmedPayment,
+): Promise<boolean> {
+  const entry = await database
+    .selectFrom('ledgerEntries')
+    .select('id')
+    .where('ownershipId', '=', dues.ownershipId)
+    .where('postedOn', '=', getCalendarDate(payment.createdAt, dues.timeZone))
+    .where('kind', '=', 'payment')
+    .where('paymentMethod', '=', 'other')
+    .where('amountCents', '=', payment.amountCents)
+    .where('voidedAt', 'is', null)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
+async function findMissingPayment(context: Context, dues: OpenDues): Promise<ConfirmedPayment | undefined> {
+  for (const payment of await listPaymentsWithoutAttempt(context, dues)) {
+    if (!(await isEnteredByBoard(context.database, dues, payment))) {
+      return payment;
+    }
+  }
+  return undefined;
 }
 
 /**
@@ -38,7 +67,7 @@ export async function recoverMissingPayment(
   actor: Actor,
   dues: OpenDues,
 ): Promise<boolean> {
-  const payment = await findPaymentWithoutAttempt(context, dues);
+  const payment = await findMissingPayment(context, dues);
   if (payment === undefined) {
     return false;
   }
