@@ -21,7 +21,8 @@ import {
 // An item names no person, because its text is kept after they delete their account.
 
 export interface NewItem extends Pick<DailyReportItem, 'kind' | 'refId' | 'title' | 'detail' | 'ageDays'> {
-  ownershipId?: string;
+  ownershipId?: string | null;
+  formerOwnershipId?: string | null;
   recordStatus?: string;
 }
 
@@ -62,6 +63,7 @@ export function buildOverdueItem(account: OverdueAccount): NewItem {
     kind: 'overdue_account',
     refId: account.unitId,
     ownershipId: account.ownershipId,
+    formerOwnershipId: account.isFormerOwner ? account.ownershipId : null,
     title: `${formatCents(account.overdueCents)} overdue`,
     detail: joinDetails([
       formatUnitName(account.unitLabel),
@@ -123,5 +125,15 @@ export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): 
       event.published ? formatInstant(event.start, timeZone, 'time') : 'Not published yet',
     ]),
     ageDays: 0,
+  };
+}
+
+export function toReportItem(item: NewItem, isDone: boolean): DailyReportItem {
+  return {
+    ...item,
+    id: item.ownershipId ?? item.refId,
+    formerOwnershipId: item.formerOwnershipId ?? null,
+    summary: joinDetails([item.title, item.detail]),
+    isDone,
   };
 }

@@ -13,9 +13,14 @@ import type { Database } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
+import { toReportItem, type NewItem } from './item-builders';
 import { selectIsDone } from './item-status';
 
-type ItemRow = DailyReportItem & { position: number; pendingCount: number };
+interface ItemRow extends NewItem {
+  position: number;
+  isDone: boolean;
+  pendingCount: number;
+}
 
 const ITEM_ORDERS = {
   position: sql`position`,
@@ -52,8 +57,7 @@ async function listItems(
       select *, ${selectIsDone(database, actor, report.date)} as is_done
       from daily_report_items where report_id = ${report.id}
     )
-    select coalesce(ownership_id, ref_id) as id, position, kind, ref_id, title, detail, age_days, is_done,
-      title || ' · ' || detail as summary,
+    select position, kind, ref_id, ownership_id, title, detail, age_days, is_done,
       (select id from ownerships where id = items.ownership_id and closed_on is not null) as former_ownership_id,
       (select count(*) from items where not is_done) as pending_count
     from items
@@ -62,6 +66,11 @@ async function listItems(
     limit ${limit}
   `.execute(database);
   return rows;
+}
+
+function toReport(summary: DailyReportSummary, rows: ItemRow[]): DailyReport {
+  const items = rows.map((row) => toReportItem(row, row.isDone));
+  return { ...summary, items, pendingCount: rows[0]?.pendingCount ?? 0 };
 }
 
 export async function listReports(
@@ -92,11 +101,8 @@ export async function getReport(
     afterPosition,
     limit: limit + 1,
   });
-  return {
-    ...report,
-    ...createPage(rows, limit, (row) => row.position),
-    pendingCount: rows[0]?.pendingCount ?? 0,
-  };
+  const page = createPage(rows, limit, (row) => row.position);
+  return { ...toReport(report, page.items), nextCursor: page.nextCursor };
 }
 
 /** Returns the latest report with its top `itemLimit` items, the pending ones first. */
@@ -110,5 +116,5 @@ export async function findLatestReport(
     return null;
   }
   const rows = await listItems(database, actor, report, { order: 'interleaved', limit: itemLimit });
-  return { ...report, items: sortBy(rows, ['isDone', 'position']), pendingCount: rows[0]?.pendingCount ?? 0 };
+  return toReport(report, sortBy(rows, ['isDone', 'position']));
 }

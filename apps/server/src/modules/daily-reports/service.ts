@@ -4,8 +4,7 @@ import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { insertRows } from '../../db/insert-rows';
 import { collectItems } from './collect-items';
-import type { NewItem } from './item-builders';
-import { getReport } from './queries';
+import { toReportItem, type NewItem } from './item-builders';
 
 /** Creates or replaces the report of `actor.today` and returns its id. The upsert's row lock serializes builds. */
 export async function saveReport(transaction: Transaction, actor: Actor, items: NewItem[]): Promise<string> {
@@ -17,13 +16,17 @@ export async function saveReport(transaction: Transaction, actor: Actor, items: 
     .onConflict((conflict) => conflict.columns(['communityId', 'date']).doUpdateSet(build))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const rows = items.map((item, position) => ({
+  const rows = items.map(({ kind, refId, ownershipId, recordStatus, title, detail, ageDays }, position) => ({
     communityId,
     reportId,
     position,
-    ownershipId: null,
-    recordStatus: null,
-    ...item,
+    kind,
+    refId,
+    ownershipId,
+    recordStatus,
+    title,
+    detail,
+    ageDays,
   }));
   const onConflictClause = sql`
     on conflict (report_id, position) do update
@@ -47,5 +50,12 @@ export async function rebuildReport(database: Database, member: Member): Promise
   const reportId = await database
     .transaction()
     .execute((transaction) => saveReport(transaction, member, items));
-  return getReport(database, member, reportId, { limit: items.length });
+  return {
+    id: reportId,
+    date: member.today,
+    builtAt: member.now,
+    itemCount: items.length,
+    pendingCount: items.length,
+    items: items.map((item) => toReportItem(item, false)),
+  };
 }

@@ -76,10 +76,11 @@ async function listAccountItems(database: Database, member: Member): Promise<Ope
 
 /** Returns one item for each record that the board should discuss, with one query per kind. */
 export async function listOpenItems(database: Database, member: Member): Promise<OpenItem[]> {
-  return [
-    ...(await listRequestItems(database, member)),
-    ...(await listEventItems(database, member)),
-    ...(await listViolationItems(database, member)),
-    ...(await listAccountItems(database, member)),
-  ];
+  const itemLists = await Promise.all([
+    listRequestItems(database, member),
+    listEventItems(database, member),
+    listViolationItems(database, member),
+    listAccountItems(database, member),
+  ]);
+  return itemLists.flat();
 }

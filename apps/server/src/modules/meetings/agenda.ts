@@ -45,22 +45,24 @@ function saveItems(
   return insertRows(transaction, 'agendaItems', rows, onConflictClause);
 }
 
-export async function createAgenda(
+export function createAgenda(
   transaction: Transaction,
   member: Member,
   meetingId: string,
+  openItems: OpenItem[],
 ): Promise<void> {
-  await saveItems(transaction, member, meetingId, mergeItems([], await listOpenItems(transaction, member)));
+  return saveItems(transaction, member, meetingId, mergeItems([], openItems));
 }
 
 /** Leaves the custom items as they are. */
-export function refreshAgenda(database: Database, member: Member, meetingId: string): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+export async function refreshAgenda(database: Database, member: Member, meetingId: string): Promise<void> {
+  const openItems = await listOpenItems(database, member);
+  await database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
     const previousItems = await selectAgendaItems(transaction, member, meetingId)
       .where('kind', '!=', 'custom')
       .execute();
-    const items = mergeItems(previousItems, await listOpenItems(transaction, member));
+    const items = mergeItems(previousItems, openItems);
     const removedIds = differenceBy(previousItems, items, (item) => item.id).map((item) => item.id);
     await transaction.deleteFrom('agendaItems').where(isAnyOf('id', removedIds)).execute();
     await saveItems(transaction, member, meetingId, items);

@@ -14,6 +14,7 @@ import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { createAgenda } from './agenda';
+import { listOpenItems } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
 import { getMeeting } from './queries';
 
@@ -21,7 +22,7 @@ function toInstant(date: string, timeZone: string): Instant {
   return isCalendarDate(date) ? getZonedInstant(date, DEFAULT_MEETING_TIME, timeZone) : date;
 }
 
-export function createMeeting(
+export async function createMeeting(
   database: Database,
   member: Member,
   input: EndpointRequest<typeof endpoints.createMeeting>,
@@ -29,13 +30,14 @@ export function createMeeting(
   const { id = randomUUID(), location } = input;
   const { communityId, userId: createdBy, now } = member;
   const date = toInstant(input.date, member.timeZone);
+  const openItems = await listOpenItems(database, member);
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'meetings', input.id))) {
       await transaction
         .insertInto('meetings')
         .values({ id, communityId, date, location, agendaBuiltAt: now, createdBy, createdAt: now })
         .execute();
-      await createAgenda(transaction, member, id);
+      await createAgenda(transaction, member, id, openItems);
     }
     return getMeeting(transaction, member, id);
   });

@@ -103,7 +103,8 @@ export async function listUnits(
     rows.push(...matches);
   }
 
-  const startsWithOverdueUnits = sort === 'overdue' && sortKey.daysOverdue > 0;
+  const isOverdueFirst = sort === 'overdue' && (filter === 'all' || filter === 'overdue');
+  const startsWithOverdueUnits = isOverdueFirst && sortKey.daysOverdue > 0;
   if (startsWithOverdueUnits) {
     await appendMatches(
       selectUnitsWithBalance(database, member)
@@ -119,7 +120,7 @@ export async function listUnits(
       '>',
       startsWithOverdueUnits ? '' : sortKey.label,
     );
-    await appendMatches(sort === 'overdue' ? units.where(isNotOverdue) : units);
+    await appendMatches(isOverdueFirst ? units.where(isNotOverdue) : units);
   }
   return createPage(rows, limit, (unit) => ({ daysOverdue: unit.daysOverdue, label: unit.label }));
 }
