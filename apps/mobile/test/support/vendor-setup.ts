@@ -1,6 +1,7 @@
 // TZDate copies the methods of `Date.prototype` when it loads, so it must load before the fake `Date` is installed.
 import '@date-fns/tz';
 import { configure } from '@testing-library/react-native';
+import { setFontScale } from './font-scale';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,6 +12,11 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// This call loads Testing Library, which would reset the options of fake timers that were installed before it.
+configure({ asyncUtilTimeout: 3000 });
+
 // Debounces, toasts and the cache's retention use timers. Testing Library advances them while it waits.
 jest.useFakeTimers({ now: new Date('2027-03-10T17:00:00Z'), doNotFake: ['queueMicrotask', 'nextTick'] });
-configure({ asyncUtilTimeout: 3000 });
+
+// React Native's preset has a font scale of 2, at which screens take their large-text layout.
+beforeEach(() => setFontScale(1));
