@@ -4,6 +4,7 @@ import {
   createResident,
   createUnit,
   expect,
+  fillFields,
   getBalanceCents,
   getText,
   openTab,
@@ -57,4 +58,24 @@ test('the first check takes four taps from launch and the next takes two', async
 
   await expect(getText(page, '2 payments recorded · $400.00')).toBeVisible();
   expect(await Promise.all(units.map(getBalanceCents))).toEqual([0, 0]);
+});
+
+test('a check that is edited after a lost response says that the first amount was saved', async ({
+  server,
+  openApp,
+}) => {
+  const unit = await createUnit(await createCommunity(server));
+  await createCharge(unit, { amountCents: 20000 });
+  const page = await openApp(unit.community.board);
+  await page.route(/offline-payments$/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  for (const name of ['Add something', 'Record a payment', /^4B/, 'Save payment']) {
+    await tapButton(page, name);
+  }
+  await expect(getText(page, "Couldn't connect.")).toBeVisible();
+  await fillFields(page, { Amount: '150' });
+
+  await tapButton(page, 'Save payment');
+
+  await expect(getText(page, 'Your earlier try went through')).toBeVisible();
+  expect(await getBalanceCents(unit)).toBe(0);
 });

@@ -44,6 +44,8 @@ export interface Actor {
 export interface AuthenticatedUser {
   userId: string;
   sessionId: string;
+  /** True when the request has `EDITED_RETRY_HEADER`. */
+  isEditedRetry?: boolean;
 }
 
 /** The caller of a `member` or `board` endpoint. */

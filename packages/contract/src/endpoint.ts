@@ -44,6 +44,7 @@ export function defineEndpoints<const Table extends Record<string, Endpoint>>(ta
 export interface HttpRequest {
   method: Endpoint['method'];
   path: string;
+  headers?: Record<string, string>;
   body?: Record<string, unknown>;
 }
 

@@ -28,6 +28,7 @@ export * from './endpoints/violations';
 export * from './errors';
 export * from './fields';
 export * from './pagination';
+export * from './retries';
 export * from './rules/allocation';
 export * from './rules/app-links';
 export * from './rules/billing';

@@ -6,9 +6,10 @@ import {
   type HttpRequest,
 } from '@hoa/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { use, useCallback } from 'react';
+import { use, useCallback, useState } from 'react';
 import { MembershipContext, useUserSession } from '../session/contexts';
 import { cache } from './cache';
+import { markEditedRetries } from './edited-retry';
 import { invalidateQueries } from './invalidation';
 import { useQueryState, type Query } from './query-state';
 import { useAppDispatch } from './store';
@@ -70,7 +71,8 @@ type CallEndpoint<Target extends Endpoint> = (input: HookInput<Target>) => Promi
 
 /** Returns a function that calls `endpoint` without touching the cache. It throws an `ApiError` on failure. */
 export function useEndpointCall<Target extends Endpoint>(endpoint: Target): CallEndpoint<Target> {
-  const { sendRequest } = useUserSession();
+  const session = useUserSession();
+  const [sendRequest] = useState(() => markEditedRetries(session.sendRequest));
   const buildRequest = useRequestBuilder(endpoint);
   return useCallback((input) => sendRequest(buildRequest(input)), [buildRequest, sendRequest]);
 }

@@ -26,6 +26,7 @@ async function fetchResponse(
     const response = await services.fetch(services.apiUrl + request.path, {
       method: request.method,
       headers: {
+        ...request.headers,
         ...(accessToken !== undefined && { authorization: `Bearer ${accessToken}` }),
         ...(request.body && { 'content-type': 'application/json' }),
       },

@@ -1,5 +1,4 @@
 import { endpoints } from '@hoa/contract';
-import { CommonActions } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useEndpointQuery } from '../api/hooks';
 import { invalidateQueries } from '../api/invalidation';
@@ -11,6 +10,7 @@ import { useSignInLink } from '../features/auth/use-sign-in-link';
 import { usePushNotifications } from '../features/notifications/use-push-notifications';
 import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
+import { buildLinkAction } from './link-action';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
 import { membershipScreens } from './routes';
 import { accountScreens, finishAccountScreen, onboardingScreens } from './routes/account';
@@ -19,12 +19,10 @@ import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 import { useSignedInLink } from './use-signed-in-link';
 
-/** Replaces the open screens, so that the form never covers another modal. An edited form asks before it closes. */
 function openInvitation(inviteCode: string): void {
   const state = navigationRef.getRootState();
   if (state !== undefined) {
-    const routes = [...state.routes.slice(0, 1), { name: 'JoinCommunity', params: { inviteCode } }];
-    navigationRef.dispatch({ ...CommonActions.reset({ ...state, index: 1, routes }), target: state.key });
+    navigationRef.dispatch(buildLinkAction(state, { name: 'JoinCommunity', params: { inviteCode } }));
   }
 }
 

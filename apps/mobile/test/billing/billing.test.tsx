@@ -7,8 +7,10 @@ import {
   createDevice,
   fillField,
   launchApp,
+  pressAndroidBack,
   pressButton,
   pressButtonAndFlush,
+  testOnAndroid,
   TODAY,
   toggleCheckbox,
   UNIT_ID,
@@ -100,6 +102,25 @@ test('charges only the chosen units', async () => {
   expect(server.getRequests(endpoints.createBulkCharge)).toMatchObject([
     { selection: { type: 'units', unitIds: [UNIT_ID] } },
   ]);
+});
+
+test('asks before discarding a choice of units', async () => {
+  const { services } = await openForm('BulkCharge');
+  await chooseOption('Let me choose');
+  await toggleCheckbox(/Unit 4B/);
+
+  await pressButtonAndFlush('Cancel');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
+});
+
+testOnAndroid('the back button returns from the review to the form', async () => {
+  await openAssessment();
+  await pressButton('Review the total');
+
+  await pressAndroidBack();
+
+  expect(screen.getByLabelText('What is it for?')).toHaveDisplayValue('Roof assessment');
 });
 
 test('loads the next page of units to choose from', async () => {

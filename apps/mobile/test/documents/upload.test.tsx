@@ -132,6 +132,12 @@ test.each([
   expect(requests).toEqual([requests[0], requests[0]]);
 });
 
+test('reports an unfinished upload at launch', async () => {
+  await restartApp(await createFailedUpload());
+
+  expect(screen.getByText('“Reserve study” may not have finished uploading.')).toBeVisible();
+});
+
 test('sends a durable copy of the picked file', async () => {
   const { server, services } = await createFailedUpload();
 

@@ -33,6 +33,17 @@ test("sends picked times as instants in the community's time zone", async () => 
   ]);
 });
 
+test.each([
+  ['09:30', '11:30 AM'],
+  ['23:00', '11:59 PM'],
+])('moving the start of a two-hour event to %s moves its end to %s', async (startTime, expectedEnd) => {
+  await startEventOn('2027-06-12');
+
+  await pickDate('Starts', parseTimeOfDay(startTime));
+
+  expect(screen.getByRole('button', { name: `Ends, ${expectedEnd}` })).toBeVisible();
+});
+
 test('ends an event on a later day', async () => {
   const { server } = await startEventOn('2027-12-31');
   await pickDate('Ends', parseTimeOfDay('01:00'));

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { EDITED_RETRY_HEADER, endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildLedgerEntry,
@@ -10,6 +10,7 @@ import {
   openScreen,
   pressButton,
   pressButtonAndFlush,
+  setFontScale,
   TODAY,
   UNIT_ID,
 } from '../support';
@@ -27,7 +28,8 @@ async function openChargeForm() {
   return device;
 }
 
-test('sends a typed amount as cents', async () => {
+test.each([1, 2])('sends a typed amount as cents at a font scale of %i', async (fontScale) => {
+  setFontScale(fontScale);
   const { server } = await openChargeForm();
   await fillField('Amount', '1,250.00');
 
@@ -77,6 +79,25 @@ test('repeats the same id after a lost response', async () => {
   const [firstRequest, secondRequest] = server.getRequests(endpoints.createCharge);
   expect(secondRequest.id).toBe(firstRequest.id);
 });
+
+test.each([
+  ['200.00', undefined],
+  ['150.00', 'true'],
+])(
+  'after a lost response to 200.00, a retry with %s has the edited-retry header %s',
+  async (text, expectedValue) => {
+    const { server } = await openChargeForm();
+    const handleCharge = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+    server.setResponse(endpoints.createCharge, handleCharge);
+    await pressButtonAndFlush('Post charge');
+    await fillField('Amount', text);
+
+    await pressButtonAndFlush('Post charge');
+
+    const [, headers] = handleCharge.mock.calls[1];
+    expect(headers[EDITED_RETRY_HEADER]).toBe(expectedValue);
+  },
+);
 
 test('keeps an edited form open when the user declines to discard it', async () => {
   const { services } = await openChargeForm();

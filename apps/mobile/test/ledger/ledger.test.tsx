@@ -81,6 +81,15 @@ describe("a resident's Dues tab", () => {
   });
 });
 
+test('offers Reminders when the overdue charge is on a later page', async () => {
+  await openLedger('board', {
+    balanceCents: 40000,
+    items: [buildLedgerEntry({ outstandingCents: 20000, dueDate: '2027-04-01' })],
+  });
+
+  expect(screen.getByRole('button', { name: 'Reminders' })).toBeVisible();
+});
+
 test('replaces Pay with a note while a bank payment is processing', async () => {
   await openLedger('resident', { balanceCents: 20000, processingPaymentCents: 20000 });
 

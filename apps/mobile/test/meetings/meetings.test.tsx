@@ -7,6 +7,7 @@ import {
   pressButton,
   pressButtonAndFlush,
   selectTab,
+  setFontScale,
   setOnline,
 } from '../support';
 import { buildAgendaItem, buildMeeting, buildMotion, launchWithMeeting, MEETING_ID } from './support';
@@ -45,7 +46,8 @@ test('deletes a meeting', async () => {
   expect(server.getRequests(endpoints.deleteMeeting)).toMatchObject([{ meetingId: MEETING_ID }]);
 });
 
-test('shows the preview before publishing', async () => {
+test.each([1, 2])('shows the preview before publishing at a font scale of %i', async (fontScale) => {
+  setFontScale(fontScale);
   await launchWithMeeting('Meeting');
 
   await pressButton('Publish');

@@ -7,6 +7,7 @@ import {
   fillField,
   launchApp,
   OWNERSHIP_ID,
+  pickDate,
   pressButtonAndFlush,
   TODAY,
   UNIT_ID,
@@ -40,6 +41,15 @@ test('shows what stays with the seller before the sale', async () => {
   await openSaleForm();
 
   expect(await screen.findByText('$75.50 credit')).toBeVisible();
+});
+
+test('says when the amounts for a closing date fail to load', async () => {
+  const { server } = await openSaleForm();
+  server.setNetworkError(endpoints.previewUnitTransfer);
+
+  await pickDate('Closing date', new Date(2027, 1, 20));
+
+  expect(await screen.findByText("Couldn't load the amounts.")).toBeVisible();
 });
 
 test('records a sale by the owner on screen, closing today', async () => {

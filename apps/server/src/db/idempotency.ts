@@ -1,5 +1,6 @@
+import { ALREADY_SAVED_CODE } from '@hoa/contract';
 import { sql } from 'kysely';
-import type { Member } from '../context';
+import type { AuthenticatedUser, Member } from '../context';
 import { ConflictError } from '../errors';
 import type { Transaction } from './connection';
 import type { DB } from './schema';
@@ -12,6 +13,16 @@ type AuthoredTable = {
 
 export function createIdConflictError(): ConflictError {
   return new ConflictError('id_in_use', "This couldn't be saved. Close the form and try again.");
+}
+
+/** Refuses a repeated create with edited fields, which the first record would not have. */
+export function assertRetryUnedited({ isEditedRetry }: AuthenticatedUser): void {
+  if (isEditedRetry) {
+    throw new ConflictError(
+      ALREADY_SAVED_CODE,
+      'Your earlier try went through, so nothing that changed since was saved. Close this form to see it.',
+    );
+  }
 }
 
 /**
@@ -32,8 +43,12 @@ export async function isRepeatedCreate(
     select community_id, created_by from ${sql.table(table)} where id = ${id}
   `.execute(transaction);
   const [row] = rows;
-  if (row !== undefined && (row.communityId !== member.communityId || row.createdBy !== member.userId)) {
+  if (row === undefined) {
+    return false;
+  }
+  if (row.communityId !== member.communityId || row.createdBy !== member.userId) {
     throw createIdConflictError();
   }
-  return row !== undefined;
+  assertRetryUnedited(member);
+  return true;
 }

@@ -1,4 +1,4 @@
-import type { Access } from '@hoa/contract';
+import { EDITED_RETRY_HEADER, type Access } from '@hoa/contract';
 import type { FastifyRequest } from 'fastify';
 import type { AuthenticatedUser, Context, Member } from '../context';
 import { ForbiddenError } from '../errors';
@@ -25,8 +25,9 @@ export async function authorizeRequest(
     return { accessToken };
   }
   const sessionId = await verifyAccessToken(context, accessToken ?? '');
+  const isEditedRetry = request.headers[EDITED_RETRY_HEADER] === 'true';
   if (access === 'user') {
-    return { user: await getSessionUser(context.database, sessionId) };
+    return { user: { ...(await getSessionUser(context.database, sessionId)), isEditedRetry } };
   }
 
   const { communityId } = parsePathParameters(request.params);
@@ -44,5 +45,5 @@ export async function authorizeRequest(
   if (access === 'board' && member.role !== 'board') {
     throw new ForbiddenError();
   }
-  return { member };
+  return { member: { ...member, isEditedRetry } };
 }

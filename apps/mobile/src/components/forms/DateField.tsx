@@ -27,6 +27,8 @@ const MODES = {
 interface DateFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values, string> {
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  /** Called with each picked value, before the form has it. */
+  onPick?: (value: string) => void;
 }
 
 function clampDate(date: CalendarDate, minimumDate = date, maximumDate = date): CalendarDate {
@@ -44,6 +46,7 @@ function PickerField<Values extends FieldValues>({
   hint,
   minimumDate,
   maximumDate,
+  onPick,
 }: DateFieldProps<Values> & { mode: keyof typeof MODES }): ReactNode {
   const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name });
@@ -58,6 +61,11 @@ function PickerField<Values extends FieldValues>({
       onChange(selection);
     }
     setIsOpen(!isOpen);
+  }
+
+  function pickValue(date: Date): void {
+    onPick?.(toValue(date));
+    onChange(toValue(date));
   }
 
   return (
@@ -78,7 +86,7 @@ function PickerField<Values extends FieldValues>({
           value={parseValue(value)}
           minimumDate={minimumDate === undefined ? undefined : parseCalendarDate(minimumDate)}
           maximumDate={maximumDate === undefined ? undefined : parseCalendarDate(maximumDate)}
-          onChange={(date) => onChange(toValue(date))}
+          onChange={pickValue}
           onClose={() => setIsOpen(false)}
         />
       )}
@@ -93,7 +101,7 @@ export function DateField<Values extends FieldValues>(props: DateFieldProps<Valu
 
 /** Edits a `TimeOfDay` with the native picker. */
 export function TimeField<Values extends FieldValues>(
-  props: ControlledFieldProps<Values, string>,
+  props: Omit<DateFieldProps<Values>, 'minimumDate' | 'maximumDate'>,
 ): ReactNode {
   return <PickerField mode="time" {...props} />;
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useIsOnline } from '../../services';
-import { Banner, Button, Footnote, ScrollScreen, useIsLargeText, type ButtonProps } from '../../ui';
+import { Banner, Button, Footnote, type ButtonProps } from '../../ui';
+import { FormLayout } from './FormLayout';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import type { SubmitForm } from './use-submit-form';
 
@@ -30,6 +31,8 @@ interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<I
   disabledReason?: string;
   /** Like `disabledReason`, while offline. Pass null for a form that can be submitted offline. */
   offlineReason?: string | null;
+  /** True when the user has changed state that `form` does not hold, so that leaving asks first. */
+  hasOtherChanges?: boolean;
   children: ReactNode;
 }
 
@@ -39,13 +42,14 @@ export function FormScreen<Input extends FieldValues, Output>({
   submitVariant,
   disabledReason,
   offlineReason = 'Connect to the internet to save this.',
+  hasOtherChanges = false,
   children,
 }: FormScreenProps<Input, Output>): ReactNode {
   const isOnline = useIsOnline();
-  const isLargeText = useIsLargeText();
   const reason = disabledReason ?? (isOnline ? null : offlineReason);
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  useDiscardConfirmation(Object.keys(dirtyFields).length > 0 && !isSubmitting && !isSubmitSuccessful);
+  const hasChanges = hasOtherChanges || Object.keys(dirtyFields).length > 0;
+  useDiscardConfirmation(hasChanges && !isSubmitting && !isSubmitSuccessful);
   const footer = (
     <>
       <FormError form={form} />
@@ -53,11 +57,5 @@ export function FormScreen<Input extends FieldValues, Output>({
       <SubmitButton form={form} label={submitLabel} variant={submitVariant} isDisabled={reason !== null} />
     </>
   );
-  // With large text, a fixed footer above the keyboard would leave no height for the fields.
-  return (
-    <ScrollScreen gap="lg" footer={!isLargeText && footer}>
-      {children}
-      {isLargeText && footer}
-    </ScrollScreen>
-  );
+  return <FormLayout footer={footer}>{children}</FormLayout>;
 }

@@ -83,6 +83,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
       form={form}
       submitLabel="Review the total"
       offlineReason={null}
+      hasOtherChanges={choice.type !== 'all'}
       disabledReason={unitCount === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
     >
       <TextField

@@ -79,6 +79,7 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
       form={form}
       submitLabel="Review the new dues"
       offlineReason={null}
+      hasOtherChanges={choice.type !== 'all'}
       disabledReason={groups.length === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
     >
       <ChoiceField

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
+import type { ReactNode } from 'react';
+import { FORCED_GO_BACK, useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { OnlineButton } from '../../components/OnlineButton';
 import { useAction } from '../../components/use-action';
+import { useAndroidBack } from '../../components/use-android-back';
 import { useFeedback } from '../../components/use-feedback';
 import { Button, ScrollScreen } from '../../ui';
 
@@ -18,13 +19,12 @@ interface ReviewStepProps {
 export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: ReviewStepProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const [isSaved, setIsSaved] = useState(false);
   const saveAction = useAction(async () => {
     showSuccess(await onConfirm());
-    setIsSaved(true);
-    navigation.goBack();
+    navigation.dispatch(FORCED_GO_BACK);
   });
-  useDiscardConfirmation(!saveAction.isRunning && !isSaved);
+  useDiscardConfirmation(!saveAction.isRunning);
+  useAndroidBack(saveAction.isRunning ? undefined : onEdit);
 
   const footer = (
     <>

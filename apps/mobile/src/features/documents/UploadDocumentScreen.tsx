@@ -1,8 +1,8 @@
 import { getDefaultVisibility } from '@hoa/contract';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
+import { FORCED_GO_BACK } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
@@ -21,16 +21,11 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
   const form = useSubmitForm({
     schema: uploadFormSchema,
     defaultValues: { file: null, title: '', category, visibility: getDefaultVisibility(category) },
-    onSubmit: ({ file, ...fields }) => startUpload({ ...fields, id, communityId }, file.uri),
+    async onSubmit({ file, ...fields }) {
+      await startUpload({ ...fields, id, communityId }, file.uri);
+      navigation.dispatch(FORCED_GO_BACK);
+    },
   });
-
-  // Closing from `onSubmit` would precede the render that lifts the form's discard confirmation.
-  const { isSubmitSuccessful } = useFormState({ control: form.control });
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      navigation.goBack();
-    }
-  }, [isSubmitSuccessful, navigation]);
 
   function applyDefaultVisibility(): void {
     if (!hasChosenVisibility) {

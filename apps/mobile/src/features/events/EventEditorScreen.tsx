@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -39,13 +39,16 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
   const { showSuccess } = useFeedback();
   const createEvent = useEndpointMutation(endpoints.createEvent);
   const updateEvent = useEndpointMutation(endpoints.updateEvent);
-  const id = useCreateId();
+  const { id, upsertRecord } = useUpsert(event?.id);
   const form = useSubmitForm({
     schema: eventFormSchema,
     values: event ? toFormValues(event, timeZone) : NEW_EVENT_VALUES,
     async onSubmit(values) {
       const request = toEventRequest(values, timeZone);
-      await (event ? updateEvent({ ...request, eventId: event.id }) : createEvent({ ...request, id }));
+      await upsertRecord({
+        create: () => createEvent({ ...request, id }),
+        update: () => updateEvent({ ...request, eventId: id }),
+      });
       showSuccess(describeSave(event?.published, values.published).successMessage);
       navigation.goBack();
     },
@@ -59,7 +62,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
         <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>
       )}
       <TextField control={control} name="title" label="Event name" placeholder="Such as spring clean-up" />
-      <EventTimeFields control={control} minimumDate={event ? undefined : today} />
+      <EventTimeFields form={form} minimumDate={event ? undefined : today} />
       <TextField
         control={control}
         name="location"

@@ -1,22 +1,29 @@
-import { addCalendarDays, type CalendarDate } from '@hoa/contract';
+import { addCalendarDays, type CalendarDate, type TimeOfDay } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { DateField, TimeField } from '../../components/forms/DateField';
+import type { SubmitForm } from '../../components/forms/use-submit-form';
 import { RowGroup, SwitchRow } from '../../ui';
-import type { EventFormInput, EventFormOutput } from './event-form';
+import { getMovedEndTime, type EventFormInput, type EventFormOutput } from './event-form';
 
 interface EventTimeFieldsProps {
-  control: Control<EventFormInput, unknown, EventFormOutput>;
+  form: SubmitForm<EventFormInput, EventFormOutput>;
   minimumDate: CalendarDate | undefined;
 }
 
-export function EventTimeFields({ control, minimumDate }: EventTimeFieldsProps): ReactNode {
+export function EventTimeFields({ form, minimumDate }: EventTimeFieldsProps): ReactNode {
+  const { control } = form;
   const startDate = useWatch({ control, name: 'startDate' });
   const { value: isMultiDay, onChange: setIsMultiDay } = useController({ control, name: 'isMultiDay' }).field;
+
+  function moveEndTime(newStartTime: TimeOfDay): void {
+    form.setValue('endTime', getMovedEndTime(form.getValues(), newStartTime), { shouldDirty: true });
+  }
+
   return (
     <>
       <DateField control={control} name="startDate" label="Date" minimumDate={minimumDate} />
-      <TimeField control={control} name="startTime" label="Starts" />
+      <TimeField control={control} name="startTime" label="Starts" onPick={moveEndTime} />
       <TimeField
         control={control}
         name="endTime"

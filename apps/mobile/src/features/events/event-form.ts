@@ -6,8 +6,11 @@ import {
   getCalendarDate,
   getZonedInstant,
   isSingleDayEvent,
+  parseTimeOfDay,
+  toTimeOfDay,
   type EventDetail,
   type EventRequest,
+  type TimeOfDay,
 } from '@hoa/contract';
 import * as v from 'valibot';
 
@@ -48,6 +51,19 @@ export const NEW_EVENT_VALUES: EventFormInput = {
   capacity: null,
   published: true,
 };
+
+/** Keeps the duration of a one-day event that moves to `newStartTime`, but does not pass midnight. */
+export function getMovedEndTime(
+  { isMultiDay, startTime, endTime }: EventFormInput,
+  newStartTime: TimeOfDay,
+): TimeOfDay {
+  if (isMultiDay || endTime <= startTime) {
+    return endTime;
+  }
+  const getTimeMs = (time: TimeOfDay): number => parseTimeOfDay(time).getTime();
+  const endMs = getTimeMs(newStartTime) + getTimeMs(endTime) - getTimeMs(startTime);
+  return toTimeOfDay(new Date(Math.min(endMs, getTimeMs('23:59'))));
+}
 
 export function toFormValues(event: EventDetail, timeZone: string): EventFormInput {
   const { title, location, description, capacity, published } = event;

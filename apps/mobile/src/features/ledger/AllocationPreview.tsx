@@ -7,6 +7,7 @@ import {
   type OpenCharge,
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
+import { toggleId } from '../../components/toggled-ids';
 import { DetailRow, Row, RowGroup, RowValue, Section, SelectionRow } from '../../ui';
 import { EntryTile } from './EntryTile';
 
@@ -58,11 +59,6 @@ export function AllocationPreview({
     onPress: () => setIsSelecting(!isSelecting),
   };
 
-  function toggleCharge(chargeId: string): void {
-    const otherIds = selectedChargeIds.filter((id) => id !== chargeId);
-    onSelectionChange?.(selectedChargeIds.includes(chargeId) ? otherIds : [...otherIds, chargeId]);
-  }
-
   const selectionRows = openCharges.map((charge) => (
     <SelectionRow
       key={charge.id}
@@ -76,7 +72,7 @@ export function AllocationPreview({
         />
       }
       isSelected={selectedChargeIds.includes(charge.id)}
-      onPress={() => toggleCharge(charge.id)}
+      onPress={() => onSelectionChange?.(toggleId(selectedChargeIds, charge.id))}
     />
   ));
   const planRows = plan.map((part) => (

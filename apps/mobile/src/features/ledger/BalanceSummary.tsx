@@ -1,4 +1,4 @@
-import { formatCents, type Ledger } from '@hoa/contract';
+import { formatCents, sumOutstandingCents, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -72,9 +72,11 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
 function Balance({ ledger: { balanceCents, items, today } }: { ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
   const isBoard = useMembership().role === 'board';
-  const isOverdue = items.some(
-    ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate < today,
+  // An overdue charge can be on a later page, but those that are not late yet are among the newest.
+  const currentCharges = items.filter(
+    ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate >= today,
   );
+  const isOverdue = balanceCents > sumOutstandingCents(currentCharges);
   return (
     <Card>
       <BalanceLine balanceCents={balanceCents}>

@@ -2,8 +2,8 @@ import { endpoints } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryGate } from '../../components/screens/QueryScreen';
+import { SAVED_FORM_OPTIONS } from '../../navigation/form-options';
 import type { ScreenProps } from '../../navigation/stack';
-import { HeaderButton } from '../../ui';
 import { OfflinePaymentForm, type RecordedPayment } from './OfflinePaymentForm';
 import { PayerList } from './PayerList';
 
@@ -16,11 +16,9 @@ export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPa
 
   function continueBatch(payment: RecordedPayment): void {
     setPayments((previousPayments) => [...previousPayments, payment]);
-    setPayer(undefined);
-    // "Cancel" would suggest that leaving undoes the recorded payments.
-    navigation.setOptions({
-      headerLeft: () => <HeaderButton label="Close" onPress={() => navigation.goBack()} />,
-    });
+    // The user may have moved on to another unit while this payment was being saved.
+    setPayer((currentPayer) => (currentPayer === payer ? undefined : currentPayer));
+    navigation.setOptions(SAVED_FORM_OPTIONS);
   }
 
   if (payer === undefined) {

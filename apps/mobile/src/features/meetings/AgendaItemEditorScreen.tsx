@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
-import { DeleteButton } from './DeleteButton';
 
 const customItemSchema = v.object(agendaItemFields);
 /** A generated summary is not editable, and can be longer than a typed one. */
@@ -19,8 +19,8 @@ const generatedItemSchema = v.object({ ...agendaItemFields, summary: v.string() 
 
 export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'AgendaItemEditor'>): ReactNode {
   const { meetingId, item } = route.params;
-  const newId = useCreateId();
-  const { id = newId, kind = 'custom', summary = '', note = '', isConfidential = false } = item ?? {};
+  const { id, upsertRecord } = useUpsert(item?.id);
+  const { kind = 'custom', summary = '', note = '', isConfidential = false } = item ?? {};
   const { showSuccess } = useFeedback();
   const createItem = useEndpointMutation(endpoints.createAgendaItem);
   const updateItem = useEndpointMutation(endpoints.updateAgendaItem);
@@ -29,17 +29,17 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
     schema: kind === 'custom' ? customItemSchema : generatedItemSchema,
     defaultValues: { summary, note, isConfidential },
     async onSubmit(values) {
-      if (item) {
-        await updateItem({
-          meetingId,
-          agendaItemId: id,
-          summary: getChangedValue(values.summary, summary),
-          note: getChangedValue(values.note, note),
-          isConfidential: getChangedValue(values.isConfidential, isConfidential),
-        });
-      } else {
-        await createItem({ ...values, meetingId, id });
-      }
+      await upsertRecord({
+        create: () => createItem({ ...values, meetingId, id }),
+        update: () =>
+          updateItem({
+            meetingId,
+            agendaItemId: id,
+            summary: getChangedValue(values.summary, item?.summary),
+            note: getChangedValue(values.note, item?.note),
+            isConfidential: getChangedValue(values.isConfidential, item?.isConfidential),
+          }),
+      });
       showSuccess('Agenda saved.');
       navigation.goBack();
     },
@@ -80,9 +80,10 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
       {item?.kind === 'custom' && (
         <DeleteButton
           label="Delete item"
-          confirmation={{ title: `Delete “${summary}”?`, message: 'The item and its note leave the agenda.' }}
+          title={`Delete “${summary}”?`}
+          message="The item and its note leave the agenda."
           successMessage="Item deleted."
-          onDelete={() => deleteItem({ meetingId, agendaItemId: id })}
+          deleteRecord={() => deleteItem({ meetingId, agendaItemId: id })}
         />
       )}
     </FormScreen>

@@ -13,8 +13,8 @@ import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
 import { DateField, TimeField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { IconRows } from '../../components/IconRows';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -36,7 +36,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
   const { showSuccess } = useFeedback();
   const createMeeting = useEndpointMutation(endpoints.createMeeting);
   const updateMeeting = useEndpointMutation(endpoints.updateMeeting);
-  const id = useCreateId();
+  const { id, upsertRecord } = useUpsert(meeting?.meetingId);
   const form = useSubmitForm({
     schema: formSchema,
     defaultValues: {
@@ -46,14 +46,16 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     },
     async onSubmit({ date, time, location }) {
       const fields = { date: getZonedInstant(date, time, timeZone), location };
+      await upsertRecord({
+        create: () => createMeeting({ ...fields, id }),
+        update: () => updateMeeting({ ...fields, meetingId: id }),
+      });
       if (meeting) {
-        await updateMeeting({ ...fields, meetingId: meeting.meetingId });
         showSuccess('Changes saved.');
         navigation.goBack();
       } else {
-        const { id: meetingId } = await createMeeting({ ...fields, id });
         showSuccess('Meeting created.');
-        navigation.replace('Meeting', { meetingId });
+        navigation.replace('Meeting', { meetingId: id });
       }
     },
   });

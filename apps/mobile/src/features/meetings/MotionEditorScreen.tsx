@@ -1,22 +1,22 @@
 import { endpoints, MOTION_RESULT_LABELS, MOTION_RESULTS } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { DeleteButton } from '../../components/DeleteButton';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { ChoiceField, TextField } from '../../ui';
 import { getChangedValue } from './changed-value';
 import { ConfidentialField } from './ConfidentialField';
-import { DeleteButton } from './DeleteButton';
 
 const RESULT_OPTIONS = MOTION_RESULTS.map((value) => ({ value, label: MOTION_RESULT_LABELS[value] }));
 
 export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEditor'>): ReactNode {
   const { meetingId, motion } = route.params;
-  const newId = useCreateId();
-  const { id = newId, text = '', result, isConfidential = false } = motion ?? {};
+  const { id, upsertRecord } = useUpsert(motion?.id);
+  const { text = '', result, isConfidential = false } = motion ?? {};
   const { showSuccess } = useFeedback();
   const createMotion = useEndpointMutation(endpoints.createMotion);
   const updateMotion = useEndpointMutation(endpoints.updateMotion);
@@ -25,12 +25,16 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
     schema: endpoints.createMotion.request,
     defaultValues: { text, result, isConfidential },
     async onSubmit(values) {
-      const input = {
-        ...values,
-        meetingId,
-        isConfidential: getChangedValue(values.isConfidential, isConfidential),
-      };
-      await (motion ? updateMotion({ ...input, motionId: id }) : createMotion({ ...input, id }));
+      await upsertRecord({
+        create: () => createMotion({ ...values, meetingId, id }),
+        update: () =>
+          updateMotion({
+            ...values,
+            meetingId,
+            motionId: id,
+            isConfidential: getChangedValue(values.isConfidential, motion?.isConfidential),
+          }),
+      });
       showSuccess('Motion saved.');
       navigation.goBack();
     },
@@ -51,9 +55,10 @@ export function MotionEditorScreen({ navigation, route }: ScreenProps<'MotionEdi
       {motion && (
         <DeleteButton
           label="Delete motion"
-          confirmation={{ title: 'Delete this motion?', message: text }}
+          title="Delete this motion?"
+          message={text}
           successMessage="Motion deleted."
-          onDelete={() => deleteMotion({ meetingId, motionId: id })}
+          deleteRecord={() => deleteMotion({ meetingId, motionId: id })}
         />
       )}
     </FormScreen>

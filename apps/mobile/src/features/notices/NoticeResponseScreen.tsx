@@ -22,11 +22,7 @@ function NoticeResponseForm({ notice }: { notice: Notice }): ReactNode {
     schema: endpoints.createNoticeResponse.request,
     defaultValues: { text: '' },
     async onSubmit({ text }) {
-      const storedResponse = await createResponse({ id, noticeId: notice.id, text });
-      // An attempt that seemed to fail was stored under `id`, and `text` has been edited since.
-      if (storedResponse.text !== text) {
-        await createResponse({ noticeId: notice.id, text });
-      }
+      await createResponse({ id, noticeId: notice.id, text });
       showSuccess('Your response was sent to the board.');
       navigation.goBack();
     },

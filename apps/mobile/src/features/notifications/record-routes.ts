@@ -1,9 +1,5 @@
 import type { PushData } from '@hoa/contract';
-import type { StackRoutes } from '../../navigation/stack';
-
-export type StackRoute = {
-  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
-}[keyof StackRoutes];
+import type { StackRoute } from '../../navigation/link-action';
 
 /** Returns the screen that shows the record, or null when the record is the community itself. */
 export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {

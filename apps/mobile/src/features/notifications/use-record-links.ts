@@ -1,16 +1,17 @@
 import { endpoints, NO_ACCESS_MESSAGE, type PushData } from '@hoa/contract';
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useEndpointCall } from '../../api/hooks';
 import { invalidateQueries } from '../../api/invalidation';
 import { useAppDispatch } from '../../api/store';
 import { useFeedback } from '../../components/use-feedback';
 import { useOpenAppLink } from '../../navigation/AppLinkProvider';
+import { buildLinkAction, type StackRoute } from '../../navigation/link-action';
 import { useSignedInLink } from '../../navigation/use-signed-in-link';
 import { useAccount, useMembership, type Account } from '../../session/contexts';
 import { setSelection } from '../../session/selection';
 import { useSetToast } from '../../ui';
-import { getRecordRoute, type StackRoute } from './record-routes';
+import { getRecordRoute } from './record-routes';
 
 function isActiveMember({ memberships }: Account, communityId: string): boolean {
   return memberships.some(
@@ -30,12 +31,8 @@ export function useRecordLinks(): void {
   const { showError } = useFeedback();
   const deferredRecord = useRef<PushData>(null);
 
-  /** Replaces the open screens, so that `route` never covers a modal. An edited form asks before it closes. */
   function openRoute(route: StackRoute | null): void {
-    navigation.dispatch((state) => {
-      const routes = [...state.routes.slice(0, 1), ...(route ? [route] : [])];
-      return CommonActions.reset({ ...state, index: routes.length - 1, routes });
-    });
+    navigation.dispatch((state) => buildLinkAction(state, route));
   }
 
   async function switchCommunity(record: PushData): Promise<void> {

@@ -15,6 +15,7 @@ import { AmountField } from '../../components/forms/AmountField';
 import { FormError } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { OnlineButton } from '../../components/OnlineButton';
+import { useToggledIds } from '../../components/toggled-ids';
 import { useMembership } from '../../session/contexts';
 import {
   Banner,
@@ -31,7 +32,6 @@ import {
 import { DeclineBanner } from './DeclineBanner';
 import { OpenChargeList } from './OpenChargeList';
 import type { PaymentFlow } from './use-payment-flow';
-import { useToggledIds } from './use-toggled-ids';
 
 interface PayFormProps {
   checkout: Checkout;

@@ -17,6 +17,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
+import { useToggledIds } from '../../components/toggled-ids';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import {
@@ -30,7 +31,6 @@ import {
   TitleBlock,
 } from '../../ui';
 import { MessageLayout } from './MessageLayout';
-import { useToggledIds } from './use-toggled-ids';
 
 function describeVoidedCharges({ allocations }: LedgerEntryDetail, voidChargeIds: string[]): string {
   const titles = allocations
@@ -67,6 +67,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
     <FormScreen
       form={form}
       submitLabel="Send refund"
+      hasOtherChanges={voidChargeIds.length > 0}
       offlineReason="Connect to the internet to send a refund."
     >
       <TitleBlock

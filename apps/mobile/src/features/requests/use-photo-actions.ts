@@ -1,18 +1,17 @@
 import { formatCount, LIMITS, type RequestDetail } from '@hoa/contract';
 import { PHOTO_SOURCE_OPTIONS } from '../../components/photos/photo-sources';
 import { usePhotoPicker } from '../../components/photos/use-photo-picker';
+import { useDenialToast } from '../../components/use-denial-toast';
 import { useFeedback } from '../../components/use-feedback';
 import { isPhotoItem } from '../../outbox/items';
 import { mergeById } from '../../outbox/merge-by-id';
 import { useUnsentItems } from '../../outbox/use-outbox';
-import { useServices } from '../../services';
-import { useSetToast, type MenuAction } from '../../ui';
+import type { MenuAction } from '../../ui';
 import { useRequestQueue } from './use-request-queue';
 
 /** Returns the menu actions that add photos to `request`: none when it is closed or full. */
 export function usePhotoActions(request: RequestDetail): MenuAction[] {
-  const { links } = useServices();
-  const setToast = useSetToast();
+  const showDenial = useDenialToast();
   const { showSuccess } = useFeedback();
   const { enqueuePhotos } = useRequestQueue();
   const photos = mergeById<{ id: string }>(request.photos, useUnsentItems(request.id).filter(isPhotoItem));
@@ -23,9 +22,7 @@ export function usePhotoActions(request: RequestDetail): MenuAction[] {
       await enqueuePhotos(request, newPhotos);
       showSuccess(`${formatCount(newPhotos.length, 'photo')} added.`);
     },
-    onDenied({ deniedMessage: message }) {
-      setToast({ message, action: { label: 'Open Settings', onPress: () => void links.openSettings() } });
-    },
+    onDenied: ({ deniedMessage }) => showDenial(deniedMessage),
   });
   if (request.status === 'closed' || remainingCount <= 0) {
     return [];

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../components/use-android-back';
 import {
   HStack,
   ProgressBar,
@@ -22,6 +23,7 @@ interface StepHeaderProps {
 }
 
 export function StepHeader({ stepNumber, title, subtitle, backAction }: StepHeaderProps): ReactNode {
+  useAndroidBack(backAction?.onPress);
   // The steps share one screen, so a screen reader does not announce the change by itself.
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);

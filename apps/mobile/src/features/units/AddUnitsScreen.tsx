@@ -5,7 +5,6 @@ import { useFormState } from 'react-hook-form';
 import { useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
-import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -46,8 +45,6 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
     single: Object.keys(useFormState({ control: singleForm.control }).dirtyFields).length > 0,
     list: Object.keys(useFormState({ control: listForm.control }).dirtyFields).length > 0,
   };
-  // `FormScreen` asks only about the visible form.
-  useDiscardConfirmation(!isEdited[mode] && (isEdited.single || isEdited.list));
 
   const modeControl = <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />;
   const importLink = (
@@ -62,7 +59,7 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
   );
   if (mode === 'list') {
     return (
-      <FormScreen key={mode} form={listForm} submitLabel="Add these units">
+      <FormScreen key={mode} form={listForm} submitLabel="Add these units" hasOtherChanges={isEdited.single}>
         {modeControl}
         <UnitListFields form={listForm} duesHint={DUES_HINT} />
         {importLink}
@@ -70,7 +67,7 @@ export function AddUnitsScreen({ navigation }: ScreenProps<'AddUnits'>): ReactNo
     );
   }
   return (
-    <FormScreen key={mode} form={singleForm} submitLabel="Add unit">
+    <FormScreen key={mode} form={singleForm} submitLabel="Add unit" hasOtherChanges={isEdited.list}>
       {modeControl}
       <UnitFields form={singleForm} duesHint={DUES_HINT} />
       {importLink}

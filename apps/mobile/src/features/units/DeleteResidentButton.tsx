@@ -1,9 +1,9 @@
 import { endpoints, type Resident } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
-import { useDeletion } from '../../components/use-deletion';
+import { DeleteButton } from '../../components/DeleteButton';
 import { useMembership } from '../../session/contexts';
-import { Button, Footnote } from '../../ui';
+import { Footnote } from '../../ui';
 
 interface DeleteResidentButtonProps {
   resident: Resident;
@@ -13,14 +13,6 @@ interface DeleteResidentButtonProps {
 export function DeleteResidentButton({ resident, unitName }: DeleteResidentButtonProps): ReactNode {
   const membership = useMembership();
   const deleteResident = useEndpointMutation(endpoints.deleteResident);
-  const deleteAction = useDeletion({
-    title: `Remove ${resident.name} from ${unitName}?`,
-    message:
-      'They stop getting its bills and notices. The ledger stays. If the home was sold, record the sale instead.',
-    confirmLabel: 'Remove',
-    successMessage: `${resident.name} removed.`,
-    deleteRecord: () => deleteResident({ residentId: resident.id }),
-  });
 
   if (resident.membershipId !== null && resident.membershipId !== membership.id) {
     return (
@@ -28,11 +20,13 @@ export function DeleteResidentButton({ resident, unitName }: DeleteResidentButto
     );
   }
   return (
-    <Button
+    <DeleteButton
       label="Remove from this unit"
-      variant="danger"
-      isLoading={deleteAction.isRunning}
-      onPress={deleteAction.run}
+      title={`Remove ${resident.name} from ${unitName}?`}
+      message="They stop getting its bills and notices. The ledger stays. If the home was sold, record the sale instead."
+      confirmLabel="Remove"
+      successMessage={`${resident.name} removed.`}
+      deleteRecord={() => deleteResident({ residentId: resident.id })}
     />
   );
 }

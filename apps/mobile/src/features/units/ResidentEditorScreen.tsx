@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import { useLastDefined } from '../../components/use-last-defined';
@@ -19,7 +19,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
   const { showSuccess } = useFeedback();
   const createResident = useEndpointMutation(endpoints.createResident);
   const updateResident = useEndpointMutation(endpoints.updateResident);
-  const id = useCreateId();
+  const { id, upsertRecord } = useUpsert(residentId);
   // After a deletion the unit refreshes while this form is still closing.
   const resident = useLastDefined(unit.residents.find((candidate) => candidate.id === residentId));
   const { name, email, phone, mailingAddress } = resident ?? BLANK_RESIDENT;
@@ -28,11 +28,10 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
     schema: endpoints.updateResident.request,
     values: { name, email, phone, mailingAddress },
     async onSubmit(values) {
-      if (residentId === undefined) {
-        await createResident({ ...values, id, unitId: unit.id });
-      } else {
-        await updateResident({ ...values, residentId });
-      }
+      await upsertRecord({
+        create: () => createResident({ ...values, id, unitId: unit.id }),
+        update: () => updateResident({ ...values, residentId: id }),
+      });
       showSuccess(`${values.name} ${residentId === undefined ? 'added' : 'saved'}.`);
       navigation.goBack();
     },

@@ -9,11 +9,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
 import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
+import { useUpsert } from '../../components/forms/use-upsert';
 import { localPhotosSchema } from '../../components/photos/photo';
 import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
 import { usePhotoChanges } from './use-photo-changes';
-import { useUpsert } from './use-upsert';
 
 const violationFormSchema = v.object({
   ...endpoints.updateViolation.request.entries,
@@ -47,16 +47,16 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
   const { showSuccess } = useFeedback();
   const createViolation = useEndpointMutation(endpoints.createViolation);
   const updateViolation = useEndpointMutation(endpoints.updateViolation);
-  const upsertViolation = useUpsert(violation?.id);
+  const { id, upsertRecord } = useUpsert(violation?.id);
   const { addPhotos, removePhoto } = usePhotoChanges();
 
   return useSubmitForm({
     schema: violationFormSchema,
     values: buildFormValues(violation, today),
     async onSubmit({ newPhotos, removedPhotoIds, ...fields }) {
-      const savedViolation = await upsertViolation({
-        create: (id) => createViolation({ ...fields, id }),
-        update: (violationId) => updateViolation({ ...fields, violationId }),
+      const savedViolation = await upsertRecord({
+        create: () => createViolation({ ...fields, id }),
+        update: () => updateViolation({ ...fields, violationId: id }),
       });
       await Promise.all(removedPhotoIds.map((photoId) => removePhoto(savedViolation, photoId)));
       await addPhotos(savedViolation, newPhotos);

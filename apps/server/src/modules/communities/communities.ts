@@ -12,7 +12,7 @@ import {
 import { sql } from 'kysely';
 import type { Actor, AuthenticatedUser, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { createIdConflictError } from '../../db/idempotency';
+import { assertRetryUnedited, createIdConflictError } from '../../db/idempotency';
 import { assertTimeZoneSupported } from './time-zones';
 
 export function generateInviteCode(): string {
@@ -40,9 +40,10 @@ export function lockCommunity(transaction: Transaction, communityId: string): Pr
 
 export function createCommunity(
   { database, clock }: Context,
-  { userId }: AuthenticatedUser,
+  user: AuthenticatedUser,
   { id = randomUUID(), ...settings }: EndpointRequest<typeof endpoints.createCommunity>,
 ): Promise<Community> {
+  const { userId } = user;
   const createdAt = clock.getNow();
   const nextDueDate = getFirstDueDateAfter(getCalendarDate(createdAt, settings.timeZone), settings.dueDay);
   return database.transaction().execute(async (transaction) => {
@@ -61,7 +62,9 @@ export function createCommunity(
       .returningAll()
       .executeTakeFirst();
     if (community === undefined) {
-      return getFoundedCommunity(transaction, id, userId);
+      const foundedCommunity = await getFoundedCommunity(transaction, id, userId);
+      assertRetryUnedited(user);
+      return foundedCommunity;
     }
     await transaction
       .insertInto('memberships')

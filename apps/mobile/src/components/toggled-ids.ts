@@ -1,6 +1,6 @@
 import { useReducer } from 'react';
 
-function toggleId(ids: string[], id: string): string[] {
+export function toggleId(ids: string[], id: string): string[] {
   return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
 }
 
