@@ -104,7 +104,7 @@ for (const [routeName, insertData, expectedText, ...buttonNames] of [
   ['Announcements', insertAnnouncements, /^Weekly update 8\d\d$/, /^Announcements/],
   ['DocumentCategory', insertDocuments, /^Invoice 8\d\d$/, /^Documents/, /^Financial/],
   ['Events', insertEvents, /^(Jul|Aug)$/, /^Events/],
-  ['EventRsvps', insertRsvps, /^[E-H]\w+ \w+$/, /^Events/, /Block party/, /1,000 going/],
+  ['EventRsvps', insertRsvps, /^[H-J]\w+ [A-Z]\w+$/, /^Events/, /Block party/, /1,000 going/],
   ['Meetings', insertMeetings, /Library/, /^Meetings/],
   ['UnreachedUnits', insertUnreachedUnits, /^1[2-9]\d$/, /^Announcements/, /^Pool opens/, 'See all'],
 ]) {
