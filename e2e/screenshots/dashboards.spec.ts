@@ -58,7 +58,7 @@ test('TodayTab variants', async ({ openApp, demo, server }) => {
   const page = await openApp(demo.board);
   await tapButton(page, 'Add something');
   await captureWithText(page, 'Log a violation', 'TodayTab', 'menu');
-  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Close');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureFromHeading(page, 'Overdue accounts', 'TodayTab', 'scrolled');
   await captureFromHeading(page, 'Notices to mail', 'TodayTab', 'scrolled-to-end');

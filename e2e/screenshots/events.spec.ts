@@ -101,7 +101,7 @@ test('EventEditor for the first event', async ({ openApp, server }) => {
   await tapButton(page, /Meet the board/);
   await tapButton(page, 'Manage event');
   await captureWithText(page, 'Cancel event', 'Event', 'menu');
-  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Close');
   await tapButton(page, /Nobody has signed up yet/);
   await captureWithText(page, 'No answers yet.', 'EventRsvps', 'empty');
 });

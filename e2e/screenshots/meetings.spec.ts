@@ -62,7 +62,7 @@ test('Meeting from empty to published', async ({ openApp, server }) => {
   await captureWithText(page, 'Nothing on the agenda.', 'Meeting', 'empty');
   await tapButton(page, 'Manage meeting');
   await captureWithText(page, 'Delete meeting', 'Meeting', 'menu');
-  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Close');
   await openTab(page, 'Present');
   await captureWithText(page, 'Nobody is marked present.', 'Meeting', 'no-attendees');
   await tapButton(page, 'Add people');

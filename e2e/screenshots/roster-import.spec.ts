@@ -42,6 +42,7 @@ test('RosterImport from review to result', async ({ openApp, server }) => {
   await tapButton(page, 'Continue');
   await captureScrolledToText(page, 'Ready to import', 'RosterImport', 'review');
   await pickDateTime(page, 'Balances as of', '2027-01-31');
+  await tapButton(page, /^Balances as of,/);
   await expect(getText(page, 'Post dues since then')).toBeVisible();
   await captureScrolledToText(page, 'Cleo Osei', 'RosterImport', 'review-units');
   await openTab(page, 'To check 1');

@@ -54,7 +54,7 @@ test('NoticePreview', async ({ openApp, server }) =>
 test('a community without violations or saved rules', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openTab(page, 'Violations');
-  await captureWithText(page, 'No violation needs action.', 'ViolationsTab', 'empty');
+  await captureWithText(page, 'No violations need action.', 'ViolationsTab', 'empty');
   await fillFields(page, { 'Unit, name or category': 'pool' });
   await captureWithText(page, 'Nothing matches', 'ViolationsTab', 'no-match');
   await tapButton(page, 'Saved rules');

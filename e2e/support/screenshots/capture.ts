@@ -7,6 +7,9 @@ import { getText } from '../actions';
 
 export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 
+/** A toast in these states is left from an earlier step. */
+const STATES_WITHOUT_TOAST = /^(default|empty|existing|extreme|large-text)/;
+
 async function expectNoSeriousViolations(page) {
   // A phone scrolls by touch, so a scroll view needs no keyboard focus.
   const { violations } = await new AxeBuilder({ page })
@@ -41,6 +44,9 @@ async function setColorScheme(page, colorScheme) {
 }
 
 export async function saveScreenshot(page, routeName, state, colorScheme) {
+  if (STATES_WITHOUT_TOAST.test(state)) {
+    await page.getByRole('status').waitFor({ state: 'hidden' });
+  }
   const filePath = path.join(SCREENSHOT_DIRECTORY, `${routeName}--${state}--${colorScheme}.png`);
   await page.screenshot({ path: filePath, animations: 'disabled' });
 }
