@@ -48,6 +48,7 @@ interface ReceiptFields extends Pick<LedgerEntry, 'paymentMethod' | 'paymentDeta
   paidCharges: Pick<LedgerEntry, 'type' | 'title'>[];
   dateText: string;
   balanceCents: number;
+  reversedCents?: number;
 }
 
 /** Formats `February dues, late fee`. */
@@ -66,7 +67,10 @@ export function listReceiptDetails(receipt: ReceiptFields): ReceiptDetail[] {
     { label: 'Method', value: formatPaymentMethod(receipt.paymentMethod ?? 'other', receipt.paymentDetail) },
     { label: 'Date', value: receipt.dateText },
     { label: 'Receipt', value: `No. ${receipt.receiptNumber}` },
-    { label: 'Balance', value: formatBalance(receipt.balanceCents) },
+    {
+      label: receipt.reversedCents ? 'Balance at the time' : 'Balance',
+      value: formatBalance(receipt.balanceCents),
+    },
   ];
 }
 
