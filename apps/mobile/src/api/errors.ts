@@ -28,7 +28,7 @@ export function createResponseError(status: number, responseText: string): ApiEr
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), errorBodySchema), responseText);
   const fallbackBody = {
     code: 'unexpected_response',
-    message: 'Something went wrong on our side. Try again.',
+    message: 'Something went wrong. Try again.',
   };
   return new ApiError(status, result.success ? result.output : fallbackBody);
 }

@@ -10,13 +10,7 @@ function DateTile({ instant, tone }: { instant: Instant; tone: Tone }): ReactNod
   const { foreground, background } = tones[tone];
   return (
     <View style={[styles.tile, { backgroundColor: colors[background] }]}>
-      <Text
-        variant="tab"
-        weight="bold"
-        color={foreground}
-
-        style={styles.month}
-      >
+      <Text variant="tab" weight="bold" color={foreground} style={styles.month}>
         {formatInstant(instant, timeZone, 'shortMonth')}
       </Text>
       <Text variant="heading" weight="bold" color={foreground}>

@@ -81,7 +81,7 @@ export function ActionMenu({ icon, label, actions, variant }: ActionMenuProps): 
                 />
               ))}
             </RowGroup>
-            <Button label="Cancel" variant="neutral" onPress={closeMenu} />
+            <Button label="Close" variant="neutral" onPress={closeMenu} />
           </ScrollView>
         </View>
       </Modal>

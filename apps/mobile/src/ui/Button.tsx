@@ -13,6 +13,7 @@ const VARIANT_COLORS = {
   surface: { background: 'surface', foreground: 'text' },
   accent: { background: 'accent', foreground: 'onAccent' },
   danger: tones.danger,
+  destructive: { background: 'danger', foreground: 'onPrimary' },
 } as const;
 
 export interface ButtonProps {
@@ -50,6 +51,7 @@ export function Button({
         styles.base,
         styles[shape],
         isLargeText && styles.compact,
+        isDisabled && variant === 'accent' && styles.dimmed,
         { backgroundColor: colors[background] },
       ]}
     >
@@ -84,5 +86,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
   },
   pill: { borderRadius: radii.full, paddingHorizontal: spacing.lg },
+  dimmed: { opacity: 0.55 },
   compact: { paddingHorizontal: spacing.md },
 });

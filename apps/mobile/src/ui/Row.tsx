@@ -8,7 +8,7 @@ import { sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
 /** `trailing` moves to its own line when it would leave the text less than this. */
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH = 124;
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   title: string;

@@ -11,6 +11,7 @@ const TEXT_PAIRS = [
   ...['onHero', 'onHeroMuted', 'accent'].map((foreground) => ({ foreground, background: 'hero' })),
   ...['onHero', 'accent'].map((foreground) => ({ foreground, background: 'toast' })),
   { foreground: 'text', background: 'surfaceRaised' },
+  { foreground: 'onPrimary', background: 'danger' },
   { foreground: 'onPrimary', background: 'primary' },
   { foreground: 'onAccent', background: 'accent' },
 ];

@@ -5,7 +5,7 @@ export class ErrorResponse extends Error {
   constructor(status, body = {}) {
     super(`Fake error response: status=${status}`);
     this.status = status;
-    this.body = { code: 'error', message: 'Something went wrong on our side. Try again.', ...body };
+    this.body = { code: 'error', message: 'Something went wrong. Try again.', ...body };
   }
 }
 

@@ -37,7 +37,7 @@ function toHttpError(error: FastifyError): HttpError {
       "HOA Board isn't available right now. Try again in a moment.",
     );
   }
-  return new HttpError(500, 'server_error', 'Something went wrong on our side. Try again.');
+  return new HttpError(500, 'server_error', 'Something went wrong. Try again.');
 }
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useIsOnline } from '../../services';
@@ -26,7 +27,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
 
 interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<Input, Output> {
   submitLabel: string;
-  submitVariant?: 'primary' | 'danger';
+  submitVariant?: 'primary' | 'destructive';
   /** Disables the submit button and says why. */
   disabledReason?: string;
   /** Like `disabledReason`, while offline. Pass null for a form that can be submitted offline. */
@@ -53,7 +54,11 @@ export function FormScreen<Input extends FieldValues, Output>({
   const footer = (
     <>
       <FormError form={form} />
-      {reason !== null && <Footnote align="center">{reason}</Footnote>}
+      {reason !== null && (
+        <Footnote align="center" icon={reason === offlineReason ? CloudOff : undefined}>
+          {reason}
+        </Footnote>
+      )}
       <SubmitButton form={form} label={submitLabel} variant={submitVariant} isDisabled={reason !== null} />
     </>
   );

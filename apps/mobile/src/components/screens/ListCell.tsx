@@ -39,7 +39,12 @@ export function ListCellView({ cell, layout, children }: ListCellViewProps): Rea
         children
       ) : (
         <View style={[styles.surface, isFirstInSection && styles.top, isLastInSection && styles.bottom]}>
-          {!isFirstInSection && <Divider />}
+          {/* A recycled cell keeps its height, so the divider takes none. */}
+          {!isFirstInSection && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
           {children}
         </View>
       )}
@@ -50,6 +55,7 @@ export function ListCellView({ cell, layout, children }: ListCellViewProps): Rea
 const useStyles = createThemedStyles((colors) => ({
   gap: { paddingBottom: spacing.md },
   surface: { backgroundColor: colors.surface },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   top: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   bottom: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

@@ -33,7 +33,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
     },
   });
   return (
-    <FormScreen form={form} submitLabel="Record the return" submitVariant="danger">
+    <FormScreen form={form} submitLabel="Record the return" submitVariant="destructive">
       <TitleBlock title={formatUnitName(payment.unitLabel)} />
       <RowGroup>
         <EntryRow entry={payment} />
@@ -42,7 +42,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         control={form.control}
         name="reason"
         label="Reason"
-        hint="The owner will be told, and sees this reason."
+        hint="We'll send the owner this reason."
         onNext={() => form.setFocus('amountCents')}
       />
       <AmountField

@@ -20,7 +20,7 @@ import { Banner, RowGroup, SkeletonDetail, SwitchRow, TextField, TitleBlock } fr
 import { getVoidWording, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { EntryRow } from './EntryRow';
 
-const PERMANENCE_NOTE = "It stays on the ledger, marked void. This can't be undone.";
+const PERMANENCE_NOTE = "The entry stays on the ledger, marked void. This can't be undone.";
 
 function describeEffect(entry: LedgerEntry, waivedFee?: LedgerEntry): { title: string; message: string } {
   if (entry.kind !== 'charge') {
@@ -57,7 +57,7 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
   const { field } = useController({ control: form.control, name: 'shouldVoidLateFee' });
   const { value: shouldVoidLateFee = false, onChange: setShouldVoidLateFee } = field;
   return (
-    <FormScreen form={form} submitLabel={actionLabel} submitVariant="danger">
+    <FormScreen form={form} submitLabel={actionLabel} submitVariant="destructive">
       <TitleBlock title={`${actionLabel}?`} subtitle={formatUnitName(entry.unitLabel)} />
       <RowGroup>
         <EntryRow entry={entry} />

@@ -28,7 +28,7 @@ export function CloseDuplicateScreen({ navigation, route }: ScreenProps<'CloseDu
     <FormScreen
       form={form}
       submitLabel="Close as a duplicate"
-      submitVariant="danger"
+      submitVariant="destructive"
       offlineReason="Connect to the internet to close this request."
     >
       <TitleBlock

@@ -52,7 +52,7 @@ export function DeleteAccountScreen(): ReactNode {
     <FormScreen
       form={form}
       submitLabel="Delete my account"
-      submitVariant="danger"
+      submitVariant="destructive"
       offlineReason="Connect to the internet to delete your account."
     >
       <TitleBlock title="This can't be undone" subtitle={user.email} />
