@@ -36,7 +36,7 @@ export function ExportScreen(): ReactNode {
       <OnlineButton
         label="Download everything"
         icon={Download}
-        offlineReason="Connect to download your records."
+        offlineReason="Connect to the internet to download."
         isLoading={shareAction.isRunning}
         onPress={() =>
           shareAction.run({ url, title: getExportTitle(communityName, today), extension: 'zip' })

@@ -22,7 +22,7 @@ export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnounceme
   return (
     <AnnouncementForm
       values={EMPTY_VALUES}
-      note="Everyone on the app is notified, and each address on the roster gets its own e-mail."
+      note="Everyone on the app is notified, and every owner with an e-mail address gets a copy."
       submitLabel="Send to everyone"
       getConfirmation={({ title }) => ({
         title: `Send “${title}” to everyone?`,

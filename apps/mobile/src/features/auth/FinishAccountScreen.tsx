@@ -54,7 +54,7 @@ export function FinishAccountScreen(): ReactNode {
         label="New password"
         onSubmitEditing={form.submit}
       />
-      <ActionPrompt question="Wrong address?" label="Sign out" onPress={() => void signOut()} />
+      <ActionPrompt question="Wrong e-mail?" label="Sign out" onPress={() => void signOut()} />
     </FormScreen>
   );
 }

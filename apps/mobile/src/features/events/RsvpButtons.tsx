@@ -1,5 +1,6 @@
 import { canAttendEvent, EVENT_FULL_MESSAGE, type CommunityEvent } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
+import Cross from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../services';
 import { Button, ButtonRow, type ButtonProps } from '../../ui';
@@ -10,7 +11,7 @@ const APPEARANCES = {
   yes: { label: "I'll go", variant: 'secondary' },
   chosenYes: { label: 'Going', variant: 'primary', icon: Check },
   no: { label: "Can't go", variant: 'neutral' },
-  chosenNo: { label: 'Not going', variant: 'danger' },
+  chosenNo: { label: 'Not going', variant: 'primary', icon: Cross },
 } satisfies Record<string, Omit<ButtonProps, 'onPress'>>;
 
 export function RsvpButtons({ event }: { event: CommunityEvent }): ReactNode {

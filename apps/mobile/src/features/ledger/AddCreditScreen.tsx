@@ -52,7 +52,7 @@ function AddCreditForm({ unitId, proposal }: AddCreditFormProps): ReactNode {
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Such as paid for the gate repair"
+        placeholder="Such as a repair they paid for"
         hint={VISIBLE_TO_OWNER_HINT}
       />
       <AllocationPreview proposal={proposal} amountCents={amountCents} />

@@ -94,7 +94,7 @@ export function AllocationPreview({
         {openCharges.length === 0 && (
           <Row title="Nothing is owed" subtitle="It is kept as credit for the next dues." />
         )}
-        <DetailRow label="Balance afterwards" value={formatBalance(balanceCents - amountCents)} isTotal />
+        <DetailRow label="Balance after this" value={formatBalance(balanceCents - amountCents)} isTotal />
       </RowGroup>
     </Section>
   );

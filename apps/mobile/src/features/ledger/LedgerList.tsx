@@ -10,6 +10,7 @@ const SUMMARY_HEIGHT = 132;
 
 interface LedgerListProps {
   query: PagedQuery<Ledger>;
+  subject?: string;
   header: ReactNode;
   renderSummary: (ledger: Ledger) => ReactNode;
   footer?: ReactNode;
@@ -18,8 +19,8 @@ interface LedgerListProps {
 export function LedgerList(props: LedgerListProps): ReactNode {
   return (
     <ListScreen
-      {...props}
       subject="the ledger"
+      {...props}
       getSectionTitle={(entry) => formatDate(entry.postedOn, 'monthYear')}
       renderItem={(entry) => <LedgerRow entry={entry} />}
       emptyState={

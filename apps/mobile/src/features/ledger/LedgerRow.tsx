@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   formatBalance,
   formatCents,
   formatDate,
@@ -9,11 +10,14 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { getOverdueTone } from '../../components/UnitBalance';
+import { useMembership } from '../../session/contexts';
 import { Row, RowValue, Text } from '../../ui';
 import { getReversalTone } from './entry-appearance';
 import { EntryTile } from './EntryTile';
 
 function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
+  const { today } = useMembership();
   const date = formatDate(entry.dueDate ?? entry.postedOn, 'short');
   if (entry.status === 'void') {
     return `Void · ${date}`;
@@ -28,10 +32,14 @@ function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
   if (entry.status === 'paid') {
     return `Paid · due ${date}`;
   }
+  const isLongOverdue = getOverdueTone(countDaysBetween(entry.dueDate ?? today, today)) === 'danger';
+  const statusLabel = isLongOverdue ? 'Overdue' : 'Open';
   return (
     <>
-      <Text variant="caption" weight="semibold" color="warning">
-        {entry.outstandingCents < entry.amountCents ? `${formatCents(entry.outstandingCents)} left` : 'Open'}
+      <Text variant="caption" weight="semibold" color={isLongOverdue ? 'danger' : 'warning'}>
+        {entry.outstandingCents < entry.amountCents
+          ? `${formatCents(entry.outstandingCents)} left`
+          : statusLabel}
       </Text>
       {` · due ${date}`}
     </>

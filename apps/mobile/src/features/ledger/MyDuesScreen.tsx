@@ -28,6 +28,7 @@ function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactN
   return (
     <LedgerList
       query={query}
+      subject="your dues"
       header={
         <TabHeader
           caption={formatUnitName(label)}

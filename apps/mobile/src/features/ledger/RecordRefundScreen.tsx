@@ -20,7 +20,7 @@ function RefundEffectBanner({ reopenedCents }: { reopenedCents: number }): React
     <Banner
       tone="warning"
       title={`${formatCents(reopenedCents)} in charges will reopen.`}
-      message="This money had paid them. Void any that were a mistake. A refund can't be undone."
+      message="The owner will owe them again, so void any that were a mistake. A refund can't be undone."
     />
   ) : (
     <Banner
@@ -93,12 +93,12 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
         control={control}
         name="reason"
         label="Reason"
-        placeholder="Paid twice"
+        placeholder="Such as a double payment"
         multiline
         minLineCount={1}
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
-        hint="The owner will be told, and sees this reason."
+        hint="We'll send the owner this reason."
       />
     </FormScreen>
   );

@@ -54,7 +54,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
   return (
     <ListScreen
       query={query}
-      subject="your neighbors"
+      subject="the member list"
       toolbar={
         <>
           <SearchField label="Search or add a guest" onSearch={setSearch} />
@@ -66,7 +66,7 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
       emptyState={null}
       footer={
         <>
-          <OfflineNote>Connect to the internet to mark people.</OfflineNote>
+          <OfflineNote>Connect to the internet to take attendance.</OfflineNote>
           <Button
             label={attendees.length === 0 ? 'Done' : `Done · ${formatNumber(attendees.length)} present`}
             onPress={() => navigation.goBack()}

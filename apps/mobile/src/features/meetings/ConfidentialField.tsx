@@ -14,7 +14,9 @@ export function ConfidentialField<Values extends FieldValues>({
   isAlwaysConfidential,
 }: ConfidentialFieldProps<Values>): ReactNode {
   const { value, onChange } = useController({ control, name }).field;
-  const rowProps = { leading: <IconTile icon={Lock} />, subtitle: 'Hidden from residents' };
+  const isConfidential = isAlwaysConfidential === true || value === true;
+  const subtitle = isConfidential ? 'Hidden from residents' : 'Turn on to hide it from residents';
+  const rowProps = { leading: <IconTile icon={Lock} />, subtitle };
   return (
     <RowGroup>
       {isAlwaysConfidential ? (

@@ -6,6 +6,7 @@ import {
   joinDetails,
   type MinutesPreview,
 } from '@hoa/contract';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
@@ -46,6 +47,14 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
   );
 }
 
+const UNSAVED_STATES = {
+  queued: {
+    icon: CloudOff,
+    message: "It's safe on this phone. You can preview and publish once it has been saved.",
+  },
+  rejected: { icon: CircleAlert, message: "It's safe on this phone. Go back to Minutes to review it." },
+};
+
 export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'MinutesPreview'>): ReactNode {
   const { meetingId } = route.params;
   const { showSuccess } = useFeedback();
@@ -70,10 +79,9 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
     return (
       <ScrollScreen>
         <EmptyState
-          icon={CloudOff}
+          {...UNSAVED_STATES[saveStatus]}
           tone="warning"
           title="Your latest text isn't saved yet."
-          message="It's safe on this phone. You can preview and publish once it has been saved."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       </ScrollScreen>

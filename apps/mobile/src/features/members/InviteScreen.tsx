@@ -44,7 +44,7 @@ function EmailInvitations({ invitableCount }: { invitableCount: number }): React
   return (
     <>
       <Text color="textMuted">
-        Owners who confirm the address on your list get in without waiting for your approval.
+        Owners who verify the e-mail you have on file get in without waiting for your approval.
       </Text>
       <SendInvitationsButton
         label={`E-mail ${invitations}`}

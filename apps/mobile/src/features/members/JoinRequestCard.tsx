@@ -1,14 +1,17 @@
 import { endpoints, formatUnitName, type JoinRequest } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { OfflineNote } from '../../components/OfflineNote';
 import { useRelativeTime } from '../../components/relative-time';
 import { formatOwnerNames } from '../../components/unit-text';
 import { useAction, useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import { useIsOnline } from '../../services';
 import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup, spacing } from '../../ui';
 
 function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
   const { id: joinRequestId, name, unitLabel } = joinRequest;
+  const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
   const declineJoinRequest = useEndpointMutation(endpoints.declineJoinRequest);
@@ -33,14 +36,14 @@ function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNo
         accessibilityLabel={`Decline ${name}`}
         variant="neutral"
         isLoading={declineAction.isRunning}
-        isDisabled={approveAction.isRunning}
+        isDisabled={approveAction.isRunning || !isOnline}
         onPress={declineAction.run}
       />
       <Button
         label="Approve"
         accessibilityLabel={`Approve ${name}`}
         isLoading={approveAction.isRunning}
-        isDisabled={declineAction.isRunning}
+        isDisabled={declineAction.isRunning || !isOnline}
         onPress={approveAction.run}
       />
     </ButtonRow>
@@ -65,6 +68,7 @@ export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): 
             message="Check with the owner before you approve."
           />
         )}
+        <OfflineNote>Connect to the internet to answer.</OfflineNote>
         <DecisionButtons joinRequest={joinRequest} />
       </Card>
     </RowGroup>

@@ -38,7 +38,7 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
   });
   return (
     <FormScreen form={form} submitLabel="Create community">
-      <TitleBlock title="Set up your association" subtitle="You'll be its founder and first board member." />
+      <TitleBlock title="Set up your community" subtitle="You'll be its founder and first board member." />
       <TextField
         control={form.control}
         name="name"

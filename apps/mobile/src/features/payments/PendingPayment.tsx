@@ -9,7 +9,7 @@ const MESSAGES = {
   processing:
     "A bank payment takes up to 4 business days. No late fee is added while you wait, and we'll e-mail your receipt.",
   unknown:
-    "We're checking whether it went through. If it did, you'll get a receipt. If none comes, pay again.",
+    "We're checking whether it went through. If it did, you'll get a receipt. Check your balance before you pay again.",
   duplicate: "A payment for this home was just made, so we didn't start another.",
 };
 

@@ -90,7 +90,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Paid twice"
+        placeholder="Such as a double payment"
         multiline
         minLineCount={2}
         enterKeyHint="done"

@@ -36,7 +36,7 @@ function describeAccount(account: AgingAccount): string {
   const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
   const details = [
     account.isFormerOwner && 'Former owner',
-    hasNewerCharges && `${formatCents(account[bucketName])} is this late`,
+    hasNewerCharges && `Oldest: ${formatCents(account[bucketName])}`,
   ];
   return joinDetails(details);
 }

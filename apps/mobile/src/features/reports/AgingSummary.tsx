@@ -14,9 +14,9 @@ import { ReportTotal } from './ReportTotal';
 
 const BUCKET_SHADES: Record<AgingBucketName, { color: ColorName; opacity: number }> = {
   currentCents: { color: 'primaryMuted', opacity: 1 },
-  days1To30Cents: { color: 'warning', opacity: 0.55 },
-  days31To60Cents: { color: 'danger', opacity: 0.4 },
-  days61To90Cents: { color: 'danger', opacity: 0.7 },
+  days1To30Cents: { color: 'warning', opacity: 0.7 },
+  days31To60Cents: { color: 'danger', opacity: 0.6 },
+  days61To90Cents: { color: 'danger', opacity: 0.8 },
   over90DaysCents: { color: 'danger', opacity: 1 },
 };
 

@@ -5,6 +5,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { NoUnitState } from '../../components/NoUnitState';
+import { OfflineNote } from '../../components/OfflineNote';
 import { PhotoField, PICKING_PHOTOS_REASON } from '../../components/photos/PhotoField';
 import { REQUEST_CATEGORY_ICONS } from '../../components/request-appearance';
 import { useFeedback } from '../../components/use-feedback';
@@ -59,6 +60,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
       offlineReason={null}
       disabledReason={isPickingPhotos ? PICKING_PHOTOS_REASON : undefined}
     >
+      <OfflineNote>Offline. It will be sent when you reconnect.</OfflineNote>
       <TextField
         control={control}
         name="title"
@@ -77,7 +79,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
         control={control}
         name="location"
         label="Where is it?"
-        placeholder="Such as by the mailboxes"
+        placeholder="Such as the pool gate"
         isOptional
         onNext={() => form.setFocus('description')}
       />

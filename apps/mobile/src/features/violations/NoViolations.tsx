@@ -11,7 +11,7 @@ import { EmptyState, type IconGlyph } from '../../ui';
 const CONTENT_BY_FILTER: Record<ViolationFilter, { icon: IconGlyph; title: string; message: string }> = {
   awaiting_action: {
     icon: CircleCheck,
-    title: 'No violation needs action.',
+    title: 'No violations need action.',
     message: 'Drafts, missed deadlines and letters to mail will show up here.',
   },
   noticed: {

@@ -10,7 +10,7 @@ import { PICKING_PHOTOS_REASON } from '../../components/photos/PhotoField';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Banner, RowGroup, SectionHeader, SwitchRow, TextField } from '../../ui';
+import { Banner, RowGroup, Section, SwitchRow, TextField } from '../../ui';
 import { EditorPhotoField } from './EditorPhotoField';
 import { RULE_INPUTS } from './rule-inputs';
 import { SavedRulePicker } from './SavedRulePicker';
@@ -57,8 +57,9 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
         hint={`A notice has to allow at least ${MIN_CURE_DAYS} days.`}
         minimumDate={latestNotice?.cureBy ?? getEarliestCureDate(today)}
       />
-      <SectionHeader title="The rule" />
-      <TextField control={control} {...RULE_INPUTS.bylawRef} onNext={() => form.setFocus('ruleText')} />
+      <Section title="The rule">
+        <TextField control={control} {...RULE_INPUTS.bylawRef} onNext={() => form.setFocus('ruleText')} />
+      </Section>
       <TextField control={control} {...RULE_INPUTS.ruleText} />
       <TextField control={control} {...RULE_INPUTS.correctiveAction} />
       <Controller
