@@ -17,7 +17,12 @@ export function getStoragePrefix(userId: string): string {
   return `store.v${CACHE_FORMAT_VERSION}.${userId}.`;
 }
 
+export function getFormDraftKey(userId: string): string {
+  return `${getStoragePrefix(userId)}form-draft`;
+}
+
 export function clearPersistedState(storage: KeyValueStorage, userId: string): void {
+  storage.removeItem(getFormDraftKey(userId));
   for (const sliceName of PERSISTED_SLICE_NAMES) {
     storage.removeItem(getStoragePrefix(userId) + sliceName);
   }

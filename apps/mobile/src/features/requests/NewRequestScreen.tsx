@@ -2,6 +2,7 @@ import { LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contra
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { useBackgroundDraft } from '../../components/forms/use-background-draft';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { NoUnitState } from '../../components/NoUnitState';
@@ -51,6 +52,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
       onQueued(id);
     },
   });
+  useBackgroundDraft(form, 'request');
   const { control } = form;
 
   return (

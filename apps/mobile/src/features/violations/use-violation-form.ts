@@ -8,6 +8,7 @@ import {
 import { StackActions, useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../api/hooks';
+import { useBackgroundDraft } from '../../components/forms/use-background-draft';
 import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { localPhotosSchema } from '../../components/photos/photo';
@@ -50,7 +51,7 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
   const { id, upsertRecord } = useUpsert(violation?.id);
   const { addPhotos, removePhoto } = usePhotoChanges();
 
-  return useSubmitForm({
+  const form = useSubmitForm({
     schema: violationFormSchema,
     values: buildFormValues(violation, today),
     async onSubmit({ newPhotos, removedPhotoIds, ...fields }) {
@@ -69,4 +70,6 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
       }
     },
   });
+  useBackgroundDraft(form, `violation.${violation?.id ?? 'new'}`);
+  return form;
 }
