@@ -98,3 +98,12 @@ test('proposes the period after one that is already billed', async () => {
 
   expect(proposal.dueDate).toBe('2027-05-01');
 });
+
+test('e-mails the owner about a single charge that is not dues', async () => {
+  const { server, unit } = await createUnitFixture();
+  await createResident(unit);
+
+  await createCharge(unit, { type: 'other', memo: 'Pool key', amountCents: 1500, dueDate: '2027-04-01' });
+
+  expect((await getSentEmails(server)).map(({ subject }) => subject)).toContain('Pool key for Unit 4B');
+});

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice, createViolation } from '../../dev/violation-factories';
-import { createCommunityWithResident, getBalanceCents, getLedger, setClock } from '../support';
+import { createCommunityWithResident, getBalanceCents, getLedger, getSentEmails, setClock } from '../support';
 
 /** A violation whose cure date, March 31, ended a minute ago in New York. */
 async function createOverdueViolation() {
@@ -102,4 +102,12 @@ test('refuses a fine before escalation', async () => {
   const { addFine } = await createOverdueViolation();
 
   expect((await addFine(5000)).body.code).toBe('violation_not_escalated');
+});
+
+test('e-mails the owner about a fine', async () => {
+  const { server, setStatus } = await createOverdueViolation();
+
+  await setStatus('escalated', { fineCents: 5000 });
+
+  expect((await getSentEmails(server)).map(({ subject }) => subject)).toContain('Fine for Unit 4B');
 });

@@ -9,9 +9,8 @@ import {
 import type { Context, Member } from '../../context';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { postCharges } from '../ledger';
+import { notifyOfCharges, postCharges } from '../ledger';
 import { runBulkOperation } from './bulk-operations';
-import { notifyOfCharges } from './charge-notifications';
 
 export function createBulkCharge(
   { database, jobQueue }: Context,

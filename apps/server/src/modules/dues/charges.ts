@@ -21,8 +21,7 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { getCommunity, getOwnership, lockOwnership } from '../communities';
-import { getLedgerEntry, postCharges, type NewCharge } from '../ledger';
-import { notifyOfCharges } from './charge-notifications';
+import { getLedgerEntry, notifyOfCharges, postCharges, type NewCharge } from '../ledger';
 import { buildDuesCharge, listDuesInPeriod } from './posting';
 
 /** Returns the months around `dueDate`, within its billing period, for which the unit has only void dues or none. */
@@ -67,8 +66,8 @@ export function createCharge(
     const fields = { ...input, id, unitId, ownershipId };
     const charge = isDues ? await buildManualDuesCharge(transaction, member.communityId, fields) : fields;
     await postCharges(transaction, member, [charge]);
-    // Dues with a past date are bookkeeping, not a new bill.
-    if (isDues && input.dueDate >= member.today) {
+    // A charge with a past date is bookkeeping, not a new bill.
+    if (input.dueDate >= member.today) {
       await notifyOfCharges(transaction, jobQueue, member, [id]);
     }
 

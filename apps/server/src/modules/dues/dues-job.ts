@@ -23,8 +23,7 @@ import {
   type ClosedOwnership,
   type Ownership,
 } from '../communities';
-import type { NewCharge } from '../ledger';
-import { notifyOfCharges } from './charge-notifications';
+import { notifyOfCharges, type NewCharge } from '../ledger';
 import { postDuesForPeriod } from './posting';
 
 function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {

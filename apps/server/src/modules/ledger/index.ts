@@ -7,6 +7,7 @@ export {
   selectBalanceCents,
   selectOverdueCharges,
 } from './balances';
+export { notifyOfCharges } from './charge-notifications';
 export { reversePayment, voidLedgerEntry } from './corrections';
 export {
   getLedgerEntry,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   addCalendarDays,
   FINE_DUE_DAYS,
@@ -11,12 +12,13 @@ import {
   type Violation,
   type ViolationOutcome,
 } from '@hoa/contract';
-import type { Member } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Context, Member } from '../../context';
+import type { Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
+import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { postCharges } from '../ledger';
+import { notifyOfCharges, postCharges } from '../ledger';
 import { recordViolationEvent } from './history';
 import { cancelPendingMailings } from './notice-mailings';
 import { getViolation } from './violation-detail';
@@ -41,6 +43,7 @@ function assertTransition(violation: ViolationRecord, outcome: ViolationOutcome,
 /** Repeating the amount of the existing fine changes nothing, so a retry is safe. */
 async function postFine(
   transaction: Transaction,
+  jobQueue: JobQueue,
   member: Member,
   violation: ViolationRecord,
   amountCents: number,
@@ -57,11 +60,13 @@ async function postFine(
     throw new ConflictError('violation_already_fined', message);
   }
 
+  const id = randomUUID();
   const dueDate = addCalendarDays(member.today, FINE_DUE_DAYS);
   await lockOwnerships(transaction, [ownershipId]);
   await postCharges(transaction, member, [
-    { type: 'fine', violationId, unitId, ownershipId, amountCents, dueDate, memo: category },
+    { id, type: 'fine', violationId, unitId, ownershipId, amountCents, dueDate, memo: category },
   ]);
+  await notifyOfCharges(transaction, jobQueue, member, [id]);
   const amount = formatCents(amountCents);
   await recordViolationEvent(transaction, member, { violationId, kind: 'fined', detail: amount });
   const summary = `Fined ${formatUnitName(unitLabel)} ${amount}: ${category}`;
@@ -69,7 +74,7 @@ async function postFine(
 }
 
 export async function setViolationStatus(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   violationId: string,
   { status, note, fineCents }: EndpointRequest<typeof endpoints.setViolationStatus>,
@@ -88,21 +93,21 @@ export async function setViolationStatus(
       await cancelPendingMailings(transaction, violationId);
     }
     if (fineCents !== null) {
-      await postFine(transaction, member, { ...violation, status }, fineCents);
+      await postFine(transaction, jobQueue, member, { ...violation, status }, fineCents);
     }
   });
   return getViolation(database, member, violationId);
 }
 
 export async function addViolationFine(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   violationId: string,
   amountCents: number,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
     const violation = await lockViolation(transaction, member.communityId, violationId);
-    await postFine(transaction, member, violation, amountCents);
+    await postFine(transaction, jobQueue, member, violation, amountCents);
   });
   return getViolation(database, member, violationId);
 }

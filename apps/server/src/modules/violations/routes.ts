@@ -21,11 +21,11 @@ export const violationRoutes: Route[] = [
   defineRoute(endpoints.updateViolation, ({ database }, { member, params, input }) =>
     updateViolation(database, member, params.violationId, input),
   ),
-  defineRoute(endpoints.setViolationStatus, ({ database }, { member, params, input }) =>
-    setViolationStatus(database, member, params.violationId, input),
+  defineRoute(endpoints.setViolationStatus, (context, { member, params, input }) =>
+    setViolationStatus(context, member, params.violationId, input),
   ),
-  defineRoute(endpoints.addViolationFine, ({ database }, { member, params, input }) =>
-    addViolationFine(database, member, params.violationId, input.amountCents),
+  defineRoute(endpoints.addViolationFine, (context, { member, params, input }) =>
+    addViolationFine(context, member, params.violationId, input.amountCents),
   ),
   defineRoute(endpoints.uploadViolationPhoto, (context, { member, params, input, file }) =>
     uploadViolationPhoto(context, member, params.violationId, { ...input, file }),

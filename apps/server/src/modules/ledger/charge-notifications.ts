@@ -4,8 +4,9 @@ import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { JobQueue } from '../../jobs/job-queue';
-import { LEDGER_ENTRY_COLUMNS, selectBalanceCents, toLedgerEntry } from '../ledger';
 import { enqueueNotifications, type Notification } from '../notifications';
+import { selectBalanceCents } from './balances';
+import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
 
 interface PostedCharge extends OpenCharge {
   unitLabel: string;
