@@ -52,37 +52,45 @@ function selectUnitColumns(database: Database): UnitQuery {
     .where('ownerships.closedOn', 'is', null);
 }
 
+function matchesSearch(search: string, hasMatchingResident: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+  if (search === '') {
+    return sql`true`;
+  }
+  return sql`(
+    ${containsUnitLabel('units.label', search)}
+    or ${containsText('units.streetAddress', search)}
+    or ${hasMatchingResident}
+  )`;
+}
+
 /** With a plain join, a plan made for a small community would sum every balance again for each unit. */
-function selectAllUnits(database: Database, member: Member): UnitQuery {
+function selectAllUnits(database: Database, member: Member, search = ''): UnitQuery {
   const balance = selectAccountBalances(database, member).where(
     'ownershipId',
     '=',
     sql.ref<string>('ownerships.id'),
   );
+  // One pass over the community's residents, so that a unit without a match is joined to nothing.
+  const hasMatchingResident = sql<SqlBool>`units.id in (
+    select unit_id from residents join ownerships on ownerships.id = residents.ownership_id
+    where residents.community_id = ${member.communityId} and closed_on is null and ${containsText('name', search)}
+  )`;
   return selectUnitColumns(database)
     .leftJoinLateral(balance.as('balances'), (join) => join.onTrue())
-    .where('units.communityId', '=', member.communityId);
+    .where('units.communityId', '=', member.communityId)
+    .where(matchesSearch(search, hasMatchingResident));
 }
 
 /** The balances are sorted before the join, so that for the same order it ends once the page is full. */
-function selectUnitsWithBalance(database: Database, member: Member): UnitQuery {
+function selectUnitsWithBalance(database: Database, member: Member, search: string): UnitQuery {
   const balances = selectAccountBalances(database, member).orderBy('daysOverdue', 'desc');
-  return selectUnitColumns(database).innerJoin(
-    balances.as('balances'),
-    'balances.ownershipId',
-    'ownerships.id',
-  );
-}
-
-function matchesSearch(communityId: string, search: string): RawBuilder<SqlBool> {
-  return sql`(
-    ${containsUnitLabel('units.label', search)}
-    or ${containsText('units.streetAddress', search)}
-    or units.id in (
-      select unit_id from residents join ownerships on ownerships.id = residents.ownership_id
-      where residents.community_id = ${communityId} and closed_on is null and ${containsText('residents.name', search)}
-    )
+  // Given a condition on `units` alone, PostgreSQL would test the units of every community before the join.
+  const hasMatchingResident = sql<SqlBool>`(
+    select bool_or(${containsText('name', search)}) from residents where ownership_id = ownerships.id
   )`;
+  return selectUnitColumns(database)
+    .innerJoin(balances.as('balances'), 'balances.ownershipId', 'ownerships.id')
+    .where(matchesSearch(search, hasMatchingResident));
 }
 
 /** Overdue units have their own query, so that the others are read from the label index and never sorted. */
@@ -95,7 +103,7 @@ export async function listUnits(
   const rows: Unit[] = [];
 
   async function appendMatches(query: UnitQuery): Promise<void> {
-    const matches = await (search === '' ? query : query.where(matchesSearch(member.communityId, search)))
+    const matches = await query
       .where(FILTER_CONDITIONS[filter])
       .orderBy('label')
       .limit(limit + 1 - rows.length)
@@ -107,7 +115,7 @@ export async function listUnits(
   const startsWithOverdueUnits = isOverdueFirst && sortKey.daysOverdue > 0;
   if (startsWithOverdueUnits) {
     await appendMatches(
-      selectUnitsWithBalance(database, member)
+      selectUnitsWithBalance(database, member, search)
         .where(FILTER_CONDITIONS.overdue)
         .where(sql<SqlBool>`(-${daysOverdue}, label) > (${-sortKey.daysOverdue}::bigint, ${sortKey.label})`)
         .orderBy(sql`balances.days_overdue`, 'desc'),
@@ -115,7 +123,7 @@ export async function listUnits(
   }
   if (rows.length <= limit) {
     const selectUnits = filter === 'overdue' || filter === 'credit' ? selectUnitsWithBalance : selectAllUnits;
-    const units = selectUnits(database, member).where(
+    const units = selectUnits(database, member, search).where(
       'label',
       '>',
       startsWithOverdueUnits ? '' : sortKey.label,
