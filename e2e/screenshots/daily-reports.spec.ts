@@ -22,7 +22,7 @@ test('DailyReport states', ({ openApp, demo }) =>
     routeName: 'DailyReport',
     endpoint: endpoints.getDailyReport,
     navigate: openReport,
-    expectedText: 'Cure deadline passed',
+    expectedText: 'Fix-by date passed',
   }));
 
 test('DailyReports states', ({ openApp, demo }) =>

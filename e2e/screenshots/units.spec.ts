@@ -69,7 +69,7 @@ test('UnitsTab, Unit and LinkUnit with extreme content', async ({ openApp, serve
   await openFromTab(page, 'Dues', /^1428/, 'Unit details');
   await expect(getText(page, 'Add a resident')).toBeVisible();
   await captureExtremeContent(page, 'Unit');
-  await tapButton(page, 'This is my home');
+  await tapButton(page, /^This is my home/);
   await expect(page.getByRole('radio')).toBeChecked();
   await captureExtremeContent(page, 'LinkUnit');
   await tapButton(page, /^Link 1428/);

@@ -65,6 +65,15 @@ describe('Refund', () => {
     ]);
   });
 
+  test.each([
+    ['card', '150.00'],
+    ['bank', '200.00'],
+  ])('for a $200 %s payment with $150 of credit, proposes %s', async (paymentMethod, expectedAmount) => {
+    await openPayment('Refund', { paymentMethod, outstandingCents: 15000 });
+
+    expect(screen.getByDisplayValue(expectedAmount)).toBeVisible();
+  });
+
   test('names the charges to void in its confirmation', async () => {
     const { services } = await openPayment('Refund');
     await fillField('Reason', 'Billed twice');

@@ -19,12 +19,12 @@ import { Card, EmptyState, HeaderButton, HeaderRight, HStack, ProgressBar, RowGr
 import { RebuildButton } from './RebuildButton';
 
 const SECTION_TITLES: Record<DailyReportItemKind, string> = {
-  cure_passed: 'Cure deadline passed',
+  cure_passed: 'Fix-by date passed',
   overdue_account: 'Overdue accounts',
   old_request: 'Requests open over a week',
   notice_to_mail: 'Notices to mail',
   join_request: 'Waiting to join',
-  cure_due: 'Cure deadline coming up',
+  cure_due: 'Fix-by date coming up',
   new_request: 'New requests',
   event: 'Events in the next week',
 };

@@ -48,9 +48,10 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const method = formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail);
   const refundableCents = getRefundableCents(payment);
   const isBankPayment = payment.paymentMethod === 'bank';
+  const creditCents = Math.min(payment.outstandingCents, refundableCents);
   const form = useSubmitForm({
     schema: endpoints.refundPayment.request,
-    values: { amountCents: refundableCents, reason: '' },
+    values: { amountCents: creditCents > 0 && !isBankPayment ? creditCents : refundableCents, reason: '' },
     getConfirmation: ({ amountCents }) => ({
       title: `Refund ${formatCents(amountCents)}?`,
       message: `It goes from the association's account back to ${method}. ${describeVoidedCharges(payment, voidChargeIds)} This can't be undone.`,

@@ -41,6 +41,7 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
           <Row
             leading={<IconTile icon={House} />}
             title="This is my home"
+            subtitle="Link it to your own account"
             onPress={() => navigation.navigate('LinkUnit', { unitId: unit.id, label: unit.label })}
           />
         )}
