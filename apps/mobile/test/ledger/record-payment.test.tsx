@@ -163,3 +163,18 @@ test('posts a credit with its reason', async () => {
     { amountCents: 7550, reason: 'Gate repair' },
   ]);
 });
+
+test('says that a late fee can come off when the payment predates it', async () => {
+  const server = await openForm('RecordPayment');
+  const openCharges = [buildLedgerEntry({ type: 'late_fee', dueDate: '2027-02-17' })];
+  server.setResponse(endpoints.getOfflinePaymentProposal, {
+    ...buildLedger(),
+    amountCents: 2500,
+    openCharges,
+  });
+  await pressButtonAndFlush(/4B/);
+
+  await pickDate('Date received', new Date(2027, 1, 16));
+
+  expect(screen.getByText('This arrived before the late fee.')).toBeVisible();
+});

@@ -16,7 +16,7 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { formatOwnerNames } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
-import { ChoiceField, TextField, TitleBlock } from '../../ui';
+import { Banner, ChoiceField, TextField, TitleBlock } from '../../ui';
 import { AllocationPreview } from './AllocationPreview';
 import { ChangeUnitButton } from './ChangeUnitButton';
 import { METHOD_OPTIONS, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
@@ -66,7 +66,13 @@ export function OfflinePaymentForm({
     },
   });
   const { control } = form;
-  const [amountCents, paymentMethod] = useWatch({ control, name: ['amountCents', 'paymentMethod'] });
+  const [amountCents, paymentMethod, selectedDate = receivedOn] = useWatch({
+    control,
+    name: ['amountCents', 'paymentMethod', 'receivedOn'],
+  });
+  const predatesLateFee = proposal.openCharges.some(
+    ({ type, dueDate }) => type === 'late_fee' && selectedDate < dueDate,
+  );
   const isCheck = paymentMethod === 'check';
   const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
 
@@ -95,6 +101,13 @@ export function OfflinePaymentForm({
         <TextField control={control} name="checkNumber" label="Check number" inputMode="numeric" isOptional />
       )}
       <DateField control={control} name="receivedOn" label="Date received" maximumDate={proposal.today} />
+      {predatesLateFee && (
+        <Banner
+          tone="info"
+          title="This arrived before the late fee."
+          message="If it paid those dues in full and on time, the fee comes off when you save."
+        />
+      )}
       <AllocationPreview
         proposal={proposal}
         amountCents={amountCents}
