@@ -44,7 +44,7 @@ test('a new community shows the invite code, the checklist and "All clear."', as
   await launchWithDashboard({ setup: NEW_SETUP });
 
   expect(screen.getByText('K7MP 4XQD')).toBeVisible();
-  expect(screen.getByText('1 of 4')).toBeVisible();
+  expect(screen.getByText('2 of 5')).toBeVisible();
   expect(screen.getByText('All clear.')).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEndpointMutation } from '../../api/hooks';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import { useMembership } from '../../session/contexts';
 import {
   Card,
   CheckMark,
@@ -27,12 +28,19 @@ interface SetupStep {
 
 function useSetupSteps(setup: SetupProgress): SetupStep[] {
   const navigation = useNavigation();
+  const { units } = useMembership();
   return [
     {
       title: 'Add your units',
       subtitle: 'Type them in or import a spreadsheet',
       isDone: setup.hasUnits,
       onPress: () => navigation.navigate('AddUnits'),
+    },
+    {
+      title: 'Choose your own home',
+      subtitle: 'To get its bills and pay them here',
+      isDone: units.length > 0,
+      onPress: () => navigation.navigate('LinkUnit'),
     },
     {
       title: 'Accept online payments',
