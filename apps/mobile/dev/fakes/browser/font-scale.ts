@@ -12,9 +12,8 @@ function getFontScale(): number {
 
 /** react-native-web drops the scaling props before the DOM, so they are read from the component above `element`. */
 function getTextProps(element: HTMLElement): TextProps {
-  const elementFiber: Fiber | undefined = Object.entries(element).find(([key]) =>
-    key.startsWith('__reactFiber'),
-  )?.[1];
+  const properties = Object.entries(element) as [string, Fiber][];
+  const elementFiber = properties.find(([key]) => key.startsWith('__reactFiber'))?.[1];
   for (let fiber = elementFiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
     if (fiber.memoizedProps?.maxFontSizeMultiplier !== undefined) {
       return fiber.memoizedProps;
