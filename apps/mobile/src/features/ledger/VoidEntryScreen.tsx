@@ -50,7 +50,8 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
     values: { reason: '', shouldVoidLateFee: lateFee !== undefined },
     async onSubmit(values) {
       await voidLedgerEntry({ ...values, entryId: entry.id });
-      showSuccess(`${entry.title} ${pastTense}: ${formatCents(entry.amountCents)}.`);
+      const feeNote = values.shouldVoidLateFee ? ' Its late fee is waived too.' : '';
+      showSuccess(`${entry.title} ${pastTense}: ${formatCents(entry.amountCents)}.${feeNote}`);
       navigation.goBack();
     },
   });
