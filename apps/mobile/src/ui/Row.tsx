@@ -7,8 +7,14 @@ import { useIsLargeText } from './theme';
 import { sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
-/** `trailing` moves to its own line when it would leave the text less than this. */
 const MIN_TEXT_WIDTH = 124;
+const AVERAGE_CHARACTER_WIDTH = 9;
+
+/** `trailing` moves to its own line when it would leave the text less than this width. */
+function getMinTextWidth(title: string): number {
+  const wordWidths = title.split(/[\s-]/).map((word) => word.length * AVERAGE_CHARACTER_WIDTH);
+  return Math.max(MIN_TEXT_WIDTH, ...wordWidths);
+}
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
   title: string;
@@ -40,7 +46,11 @@ export function Row({
       {leading}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
         <View
-          style={isLargeText ? styles.stackedText : [styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          style={
+            isLargeText
+              ? styles.stackedText
+              : [styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]
+          }
         >
           <Text weight="medium" color={titleColor}>
             {title}
