@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import {
@@ -9,7 +9,7 @@ import {
   type Path,
   type UseFormReturn,
 } from 'react-hook-form';
-import type * as v from 'valibot';
+import * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
@@ -47,7 +47,8 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   const announceResult = useAnnounceResult();
   const isLocked = useRef(false);
   const form = useForm<Input, unknown, Output>({
-    resolver: valibotResolver(schema),
+    // `valibotResolver` would add a second, CommonJS copy of valibot to the bundle.
+    resolver: standardSchemaResolver(v.config(schema, { abortPipeEarly: true })),
     defaultValues,
     values,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
