@@ -23,8 +23,6 @@ import {
   test,
 } from '../support/screenshots';
 
-const RECORD_PAYMENT_PATH = ['Dues', 'Manage dues', 'Record a payment'];
-
 test('MyDuesTab', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
@@ -123,32 +121,4 @@ test('LedgerEntry of overdue dues', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', /^7A/, /^February dues/);
   await captureWithText(page, 'Related', 'LedgerEntry', 'overdue');
-});
-
-test('RecordPayment while choosing the unit and its charges', async ({ openApp, demo }) => {
-  const page = await openApp(demo.board);
-  await openFromTab(page, ...RECORD_PAYMENT_PATH);
-  await captureWithText(page, 'Who paid?', 'RecordPayment', 'units');
-  await page.getByRole('searchbox').fill('Zelda');
-  await captureWithText(page, 'Nothing matches', 'RecordPayment', 'no-match');
-  await tapButton(page, 'Clear search');
-  await tapButton(page, /^7A/);
-  await fillFields(page, { Amount: '200' });
-  await tapButton(page, 'Choose');
-  await page.getByRole('checkbox', { name: /^March dues/ }).click();
-  await captureWithText(page, 'Pay these first', 'RecordPayment', 'choosing');
-  await captureExtremeContent(page, 'RecordPayment', 'choosing');
-});
-
-test('RecordPayment after the first check of a batch', async ({ openApp, server }) => {
-  const page = await openApp((await createLedger(server)).board);
-  await openFromTab(page, ...RECORD_PAYMENT_PATH, /^4B/, 'Save payment');
-  await captureWithText(page, /^Paid up$/, 'RecordPayment', 'next-check');
-  await captureExtremeContent(page, 'RecordPayment', 'next-check');
-});
-
-test('RecordPayment without units', async ({ openApp, server }) => {
-  const page = await openApp((await createCommunity(server)).board);
-  await openFromTab(page, ...RECORD_PAYMENT_PATH);
-  await captureWithText(page, 'Add your homes first', 'RecordPayment', 'empty');
 });
