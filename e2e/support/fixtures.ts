@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test as baseTest } from '@playwright/test';
 import sirv from 'sirv';
-import { SESSION_STORAGE_KEY } from '../../apps/mobile/src/session/storage-key';
 import { createTemporaryDatabase, dropDatabase } from '../../apps/server/dev/databases';
 import { REPOSITORY_DIRECTORY } from '../../apps/server/dev/environment';
 import { createDevServer } from '../../apps/server/dev/server';
 import { startWorkers } from '../../apps/server/src/jobs/workers';
+import { SESSION_STORAGE_KEY } from './app-constants';
 
 export const START_TIME = '2027-03-10T14:41:00.000Z';
 

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { darkColors, lightColors } from '../../../apps/mobile/src/ui/tokens';
 import { REPOSITORY_DIRECTORY } from '../../../apps/server/dev/environment';
 import { getText } from '../actions';
+import { darkColors, lightColors } from '../app-constants';
 
 export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 
