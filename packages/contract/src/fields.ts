@@ -3,6 +3,7 @@ import { isCalendarDate, isTimeZone } from './rules/calendar-dates';
 import { LIMITS } from './rules/limits';
 import { formatCents } from './rules/money';
 import { formatNumber } from './rules/text';
+import { cleanPastedText } from './rules/text-matching';
 
 // These schemas validate requests. Their messages appear under form fields.
 
@@ -35,6 +36,8 @@ export const personNameField = createRequiredTextField(LIMITS.titleLength, 'Ente
 
 export const emailField = v.pipe(
   createRequiredTextField(LIMITS.emailLength, 'Enter an e-mail address.'),
+  v.transform(cleanPastedText),
+  v.trim(),
   v.toLowerCase(),
   v.rfcEmail('Enter an e-mail address like name@example.com.'),
   v.regex(/@.+\./, 'Enter an e-mail address like name@example.com.'),

@@ -46,5 +46,6 @@ export * from './rules/payments';
 export * from './rules/reports';
 export * from './rules/requests';
 export * from './rules/text';
+export * from './rules/text-matching';
 export * from './rules/times-of-day';
 export * from './rules/violations';

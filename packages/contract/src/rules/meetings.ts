@@ -1,5 +1,6 @@
 import type { Instant } from './calendar-dates';
 import { formatInstant } from './date-formats';
+import { isSameText } from './text-matching';
 import type { TimeOfDay } from './times-of-day';
 
 export const DEFAULT_MEETING_TIME: TimeOfDay = '19:00';
@@ -27,12 +28,8 @@ export function isAgendaNotePublic(item: { kind: AgendaItemKind; isConfidential:
   return item.kind === 'custom' && !item.isConfidential;
 }
 
-function normalizeName(name: string): string {
-  return name.normalize().toLowerCase().replace(/\s+/g, ' ');
-}
-
 export function hasAttendee(attendees: string[], name: string): boolean {
-  return attendees.map(normalizeName).includes(normalizeName(name));
+  return attendees.some((attendee) => isSameText(attendee, name));
 }
 
 export interface Attendance {
@@ -42,7 +39,7 @@ export interface Attendance {
 
 export function applyAttendance(attendees: string[], { name, isPresent }: Attendance): string[] {
   if (!isPresent) {
-    return attendees.filter((attendee) => normalizeName(attendee) !== normalizeName(name));
+    return attendees.filter((attendee) => !isSameText(attendee, name));
   }
   return hasAttendee(attendees, name) ? attendees : [...attendees, name];
 }

@@ -1,4 +1,4 @@
-import { formatUnitName, type Invite } from '@hoa/contract';
+import { formatUnitName, isSearchMatch, type Invite } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
 import { DoneButton } from '../../components/DoneButton';
@@ -15,9 +15,7 @@ export function UnitPicker({ invite }: { invite: AcceptedInvite }): ReactNode {
   const [search, setSearch] = useState('');
   const [selectedUnit, setSelectedUnit] = useState<Invite['units'][number]>();
   const joinAction = useAction(useJoinUnit(invite));
-  const units = invite.units.filter(({ label }) =>
-    formatUnitName(label).toLowerCase().includes(search.toLowerCase()),
-  );
+  const units = invite.units.filter(({ label }) => isSearchMatch(formatUnitName(label), search));
 
   if (invite.units.length === 0) {
     return (

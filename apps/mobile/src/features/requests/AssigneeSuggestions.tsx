@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, isSearchMatch } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
@@ -13,8 +13,8 @@ type Assignment = { assignee: string | null };
 export function AssigneeSuggestions({ form }: { form: SubmitForm<Assignment, Assignment> }): ReactNode {
   const names = useEndpointQuery(endpoints.listRequestAssignees, {}).data?.names ?? [];
   const typedName = useWatch({ control: form.control, name: 'assignee' }) ?? '';
-  const search = names.includes(typedName) ? '' : typedName.trim().toLowerCase();
-  const suggestions = names.filter((name) => name.toLowerCase().includes(search));
+  const search = names.includes(typedName) ? '' : typedName;
+  const suggestions = names.filter((name) => isSearchMatch(name, search));
   if (suggestions.length === 0) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { formatUnitName, parseCents } from '@hoa/contract';
+import { formatUnitName, normalizeText, parseCents } from '@hoa/contract';
 
 interface ListedUnit {
   label: string;
@@ -56,8 +56,8 @@ function parseLine(line: string): ParsedUnitList {
 }
 
 function findRepeatedLabel(units: ListedUnit[]): string | undefined {
-  const lastIndexes = new Map(units.map(({ label }, index) => [label.toLowerCase(), index]));
-  return units.find(({ label }, index) => lastIndexes.get(label.toLowerCase()) !== index)?.label;
+  const lastIndexes = new Map(units.map(({ label }, index) => [normalizeText(label), index]));
+  return units.find(({ label }, index) => lastIndexes.get(normalizeText(label)) !== index)?.label;
 }
 
 /** Reads typed or pasted units. A line holds one or more labels and can end with their dues. */

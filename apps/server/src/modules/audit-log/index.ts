@@ -1,2 +1,2 @@
-export { recordAuditEvent, selectAuditAuthorName } from './queries';
+export { recordAuditEvent } from './queries';
 export { auditLogRoutes } from './routes';

@@ -13,9 +13,9 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import * as v from 'valibot';
 import type { Database } from '../../db/connection';
-import { containsText, containsUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
+import { matchesSearch, matchesUnitLabel } from '../../db/search';
 import { NotFoundError } from '../../errors';
 import { isInvitable } from './invitees';
 import { selectActiveMembers } from './members';
@@ -45,9 +45,10 @@ const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
 function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select coalesce(residents.id, units.id) as id, residents.id as person_id,
-      coalesce(residents.name, '') as name, residents.email, residents.phone, residents.invited_at,
+      coalesce(residents.name, '') as name, residents.normalized_name,
+      residents.email, residents.phone, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
-      units.id as unit_id, units.label as unit_label, residents.membership_id,
+      units.id as unit_id, units.label as unit_label, units.normalized_label, residents.membership_id,
       residents.membership_id in (
         select id from memberships where community_id = ${communityId} and role = 'board'
       ) as is_board_member
@@ -61,9 +62,10 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
 /** `not in` reads the roster once into a hash table, where `not exists` would search it for each member. */
 function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
   return sql`(
-    select memberships.id, memberships.id as person_id, users.name, users.email, null as phone,
+    select memberships.id, memberships.id as person_id, users.name, users.normalized_name, users.email, null as phone,
       null::timestamptz as invited_at, false as is_former_member, false as is_invitable,
-      null::uuid as unit_id, '' as unit_label, memberships.id as membership_id, role = 'board' as is_board_member
+      null::uuid as unit_id, '' as unit_label, '' as normalized_label,
+      memberships.id as membership_id, role = 'board' as is_board_member
     from memberships
     join users on users.id = memberships.user_id
     where memberships.community_id = ${communityId} and memberships.status = 'active' and memberships.id not in (
@@ -95,11 +97,11 @@ function selectPeople(database: Database, communityId: string, rows: RawBuilder<
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 
-function matchesSearch(search: string): RawBuilder<SqlBool> {
+function matchesPerson(search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${containsUnitLabel('unitLabel', search)}
-    or ${containsText('name', search)}
-    or ${containsText('email', search)}
+    ${matchesUnitLabel('normalizedLabel', search)}
+    or ${matchesSearch('normalizedName', search)}
+    or ${matchesSearch('email', search)}
   )`;
 }
 
@@ -112,7 +114,7 @@ export async function listPeople(
   function listMatches(rows: RawBuilder<PersonRow>): Promise<Person[]> {
     let query = selectPeople(database, communityId, rows).where(FILTER_CONDITIONS[filter]);
     if (search !== '') {
-      query = query.where(matchesSearch(search));
+      query = query.where(matchesPerson(search));
     }
     if (sortKey !== undefined) {
       // The second condition implies the first, but only the first can use the label index.

@@ -1,5 +1,5 @@
-import type { Instant } from '@hoa/contract';
-import { sql, type SqlBool } from 'kysely';
+import { normalizeText, type Instant } from '@hoa/contract';
+import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { getUser } from '../auth';
@@ -48,7 +48,7 @@ export async function linkApprovedMember(
     .set({ membershipId: identity.membershipId, email: sql`coalesce(email, ${email})` })
     .where('ownershipId', '=', ownershipId)
     .where('membershipId', 'is', null)
-    .where(sql<SqlBool>`lower(name) = lower(${name})`)
+    .where('normalizedName', '=', normalizeText(name))
     .execute();
   await linkMemberToOwnership(transaction, identity, ownershipId);
 }

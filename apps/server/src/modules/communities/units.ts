@@ -20,7 +20,7 @@ import { lockCommunity } from './communities';
 
 type NewUnit = EndpointRequest<typeof endpoints.createUnit>;
 
-/** Throws when one of `labels` repeats another or the label of an existing unit, ignoring case. */
+/** Throws when one of `labels` repeats another or the label of an existing unit, after normalization. */
 async function assertLabelsAvailable(
   transaction: Transaction,
   communityId: string,
@@ -31,9 +31,9 @@ async function assertLabelsAvailable(
     select min(candidate.label) as label
     from unnest(${labels}::text[]) as candidate (label)
     left join units on units.community_id = ${communityId}
-      and lower(units.label) = lower(candidate.label collate natural_order)
+      and units.normalized_label = normalize_text(candidate.label)
       and units.id is distinct from ${ignoredUnitId}
-    group by lower(candidate.label collate natural_order)
+    group by normalize_text(candidate.label)
     having count(*) > 1 or count(units.id) > 0
     limit 1
   `.execute(transaction);
@@ -132,7 +132,9 @@ export async function updateUnit(
     .where('id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const { label = previous.label, duesCents = previous.duesCents, streetAddress } = changes;
-  await assertLabelsAvailable(transaction, member.communityId, [label], unitId);
+  if (label !== previous.label) {
+    await assertLabelsAvailable(transaction, member.communityId, [label], unitId);
+  }
   await transaction
     .updateTable('units')
     .set({ label, duesCents, streetAddress })

@@ -15,6 +15,7 @@ import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
+import { matchesSearch } from '../../db/search';
 import { NotFoundError } from '../../errors';
 import { selectAuthorName } from '../auth';
 
@@ -26,12 +27,6 @@ function isVisibleTo({ communityId, role }: Member): RawBuilder<SqlBool> {
   return role === 'board'
     ? sql`documents.community_id = ${communityId}`
     : sql`documents.community_id = ${communityId} and documents.visibility = 'all'`;
-}
-
-/** Matches the words of `search` in any order and letter case. */
-function hasTitleWords(search: string): RawBuilder<SqlBool> {
-  const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`documents.title ilike all(${patterns})`;
 }
 
 /** Selects the documents that `member` may see, newest first. */
@@ -83,7 +78,7 @@ export async function listDocuments(
     query = query.where('category', '=', category);
   }
   if (search !== '') {
-    query = query.where(hasTitleWords(search));
+    query = query.where(matchesSearch('documents.searchText', search));
   }
   if (cursorKey !== undefined) {
     query = query.where(sql<SqlBool>`(documents.created_at, sequence_number) < (${sql.join(cursorKey)})`);

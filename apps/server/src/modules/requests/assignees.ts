@@ -1,4 +1,4 @@
-import { OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
+import { normalizeText, OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
 import { uniqBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Member } from '../../context';
@@ -41,5 +41,5 @@ export async function listAssigneeNames(database: Database, communityId: string)
     .limit(RECENT_ASSIGNMENT_COUNT)
     .execute();
   const names = rows.map((row) => row.assignee);
-  return uniqBy(names, (name) => name.toLowerCase());
+  return uniqBy(names, normalizeText);
 }

@@ -9,9 +9,8 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { selectOwnershipIdsByUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
-import { isInSearchResults } from '../../db/record-search';
+import { matchesOwnership, matchesSearch } from '../../db/search';
 import { hasStatus, isVisibleTo } from './access';
 import { addPhotoUrls, photoIds } from './photo-urls';
 import { selectSummaries } from './summaries';
@@ -21,6 +20,12 @@ function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
     return sql`true`;
   }
   return hasStatus(filter === 'open' ? OPEN_REQUEST_STATUSES : [filter]);
+}
+
+function matchesRequest(communityId: string, search: string): RawBuilder<SqlBool> {
+  return sql`(
+    ${matchesSearch('requests.searchText', search)} or ${matchesOwnership('requests.ownershipId', communityId, search)}
+  )`;
 }
 
 function countByFilter(database: Database, member: Member): Promise<RequestPage['counts']> {
@@ -47,17 +52,13 @@ export async function listRequests(
 ): Promise<RequestPage> {
   const { communityId } = member;
   const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
-  const isOnPage = isInSearchResults({
-    table: 'requests',
-    communityId,
-    search,
-    matchingOwnershipIds: selectOwnershipIdsByUnitLabel(communityId, search),
-    isListed: sql`${isVisibleTo(member)} and ${matchesFilter(filter)} and sequence_number < ${lastSequenceNumber}`,
-    limit: limit + 1,
-  });
+
   const query = selectSummaries(database)
     .select(['sequenceNumber', photoIds.as('photoIds')])
-    .where(isOnPage)
+    .where(isVisibleTo(member))
+    .where(matchesFilter(filter))
+    .where('sequenceNumber', '<', lastSequenceNumber)
+    .$if(search !== '', (requests) => requests.where(matchesRequest(communityId, search)))
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
   const [rows, counts] = await Promise.all([query.execute(), countByFilter(database, member)]);

@@ -11,9 +11,9 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import * as v from 'valibot';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText, containsUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
+import { matchesSearch, matchesUnitLabel } from '../../db/search';
 import { NotFoundError } from '../../errors';
 import { selectIsAutopayEnrolled } from '../autopay';
 import { selectResidents } from '../communities';
@@ -52,13 +52,13 @@ function selectUnitColumns(database: Database): UnitQuery {
     .where('ownerships.closedOn', 'is', null);
 }
 
-function matchesSearch(search: string, hasMatchingResident: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
+function matchesUnit(search: string, hasMatchingResident: RawBuilder<SqlBool>): RawBuilder<SqlBool> {
   if (search === '') {
     return sql`true`;
   }
   return sql`(
-    ${containsUnitLabel('units.label', search)}
-    or ${containsText('units.streetAddress', search)}
+    ${matchesUnitLabel('units.normalizedLabel', search)}
+    or ${matchesSearch('units.normalizedStreetAddress', search)}
     or ${hasMatchingResident}
   )`;
 }
@@ -73,12 +73,12 @@ function selectAllUnits(database: Database, member: Member, search = ''): UnitQu
   // One pass over the community's residents, so that a unit without a match is joined to nothing.
   const hasMatchingResident = sql<SqlBool>`units.id in (
     select unit_id from residents join ownerships on ownerships.id = residents.ownership_id
-    where residents.community_id = ${member.communityId} and closed_on is null and ${containsText('name', search)}
+    where residents.community_id = ${member.communityId} and closed_on is null and ${matchesSearch('normalizedName', search)}
   )`;
   return selectUnitColumns(database)
     .leftJoinLateral(balance.as('balances'), (join) => join.onTrue())
     .where('units.communityId', '=', member.communityId)
-    .where(matchesSearch(search, hasMatchingResident));
+    .where(matchesUnit(search, hasMatchingResident));
 }
 
 /** The balances are sorted before the join, so that for the same order it ends once the page is full. */
@@ -86,11 +86,11 @@ function selectUnitsWithBalance(database: Database, member: Member, search: stri
   const balances = selectAccountBalances(database, member).orderBy('daysOverdue', 'desc');
   // Given a condition on `units` alone, PostgreSQL would test the units of every community before the join.
   const hasMatchingResident = sql<SqlBool>`(
-    select bool_or(${containsText('name', search)}) from residents where ownership_id = ownerships.id
+    select bool_or(${matchesSearch('normalizedName', search)}) from residents where ownership_id = ownerships.id
   )`;
   return selectUnitColumns(database)
     .innerJoin(balances.as('balances'), 'balances.ownershipId', 'ownerships.id')
-    .where(matchesSearch(search, hasMatchingResident));
+    .where(matchesUnit(search, hasMatchingResident));
 }
 
 /** Overdue units have their own query, so that the others are read from the label index and never sorted. */

@@ -12,10 +12,9 @@ import {
 import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
-import { containsText, selectOwnershipIdsByUnitLabel } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
-import { isInSearchResults } from '../../db/record-search';
 import type { DB } from '../../db/schema';
+import { matchesOwnership, matchesSearch } from '../../db/search';
 
 type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
 type SummaryQuery = SelectQueryBuilder<
@@ -60,12 +59,11 @@ function matchesFilter(filter: ViolationFilter | undefined, scope: CommunityDate
   }
 }
 
-function selectMatchingOwnershipIds(communityId: string, search: string): RawBuilder<string> {
-  return sql`
-    ${selectOwnershipIdsByUnitLabel(communityId, search)}
-    union all
-    select ownership_id from residents where community_id = ${communityId} and ${containsText('name', search)}
-  `;
+function matchesViolation(communityId: string, search: string): RawBuilder<boolean> {
+  return sql`(
+    ${matchesSearch('violations.searchText', search)}
+    or ${matchesOwnership('violations.ownershipId', communityId, search)}
+  )`;
 }
 
 export function selectViolationSummaries(database: Database, communityId: string): SummaryQuery {
@@ -100,19 +98,11 @@ export async function listViolations(
 ): Promise<EndpointResponse<typeof endpoints.listViolations>> {
   const { communityId } = scope;
   const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
-  const isOnPage = isInSearchResults({
-    table: 'violations',
-    communityId,
-    search,
-    matchingOwnershipIds: selectMatchingOwnershipIds(communityId, search),
-    isListed: sql`
-      violations.community_id = ${communityId} and ${matchesFilter(filter, scope)}
-      and sequence_number < ${lastSequenceNumber}
-    `,
-    limit: limit + 1,
-  });
+
   const query = selectViolationSummaries(database, communityId)
-    .where(isOnPage)
+    .where(matchesFilter(filter, scope))
+    .where('sequenceNumber', '<', lastSequenceNumber)
+    .$if(search !== '', (violations) => violations.where(matchesViolation(communityId, search)))
     .orderBy('sequenceNumber', 'desc')
     .limit(limit + 1);
   const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);

@@ -1,6 +1,5 @@
 import { AUDIT_CATEGORY_LABELS, AUTOMATIC_AUTHOR_NAME, DOCUMENT_CATEGORY_LABELS } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../csv';
-import { selectAuditAuthorName } from '../../audit-log';
 import { defineCsvExport } from '../csv-export';
 import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
 
@@ -31,7 +30,7 @@ const auditEventExport = defineCsvExport({
   selectRows: (database) =>
     database
       .selectFrom('auditEvents')
-      .select(['category', 'summary', selectAuditAuthorName().as('authorName')])
+      .select(['category', 'summary', 'authorName'])
       .select(selectLocalTime('createdAt').as('createdTime'))
       .orderBy('createdAt')
       .orderBy('id'),
