@@ -9,3 +9,6 @@ export const errorBodySchema = v.object({
 export type ErrorBody = v.InferOutput<typeof errorBodySchema>;
 
 export const NO_ACCESS_MESSAGE = "You don't have access.";
+
+/** The error code for an update that would overwrite a change made after its `baseRevision`. */
+export const EDIT_CONFLICT_CODE = 'edit_conflict';

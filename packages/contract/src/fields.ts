@@ -73,3 +73,14 @@ export const centsField = v.pipe(
 );
 
 export const positiveCentsField = v.pipe(centsField, v.minValue(1, 'Enter an amount above $0.00.'));
+
+const COUNTER_MESSAGE = 'Use a whole number from 0 up.';
+
+export const counterField = v.pipe(
+  v.number(COUNTER_MESSAGE),
+  v.safeInteger(COUNTER_MESSAGE),
+  v.minValue(0, COUNTER_MESSAGE),
+);
+
+/** The `revision` of the record that an update was edited from. Every update of an editable record takes it. */
+export const baseRevisionField = v.optional(counterField);

@@ -33,6 +33,10 @@ export function createResponseError(status: number, responseText: string): ApiEr
   return new ApiError(status, result.success ? result.output : fallbackBody);
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** True when the same request may succeed later. */
 export function isRetryableError(error: unknown): boolean {
   return (

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../interfaces/storage';
 import { CACHE_RETENTION_SECONDS, getErrorStatus, type cache } from './cache';
 
 /** Increment when a response changes shape: screens would otherwise render entries in the old shape. */
-const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 2;
 const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;
 const MAX_PERSISTED_PAGE_COUNT = 4;
 

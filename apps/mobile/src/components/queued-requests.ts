@@ -24,6 +24,7 @@ export function buildQueuedRequest(item: RequestItem): RequestDetail {
     unitLabel: null,
     assignee: null,
     closesAt: null,
+    revision: 0,
     photos: [],
     timeline: [],
     comments: [],

@@ -38,6 +38,7 @@ export function expireAccessToken({ server }) {
 export function buildCommunity(fields) {
   return {
     id: COMMUNITY_ID,
+    revision: 0,
     name: 'Maple Court',
     timeZone: 'America/New_York',
     currency: 'USD',

@@ -1,6 +1,7 @@
 export function buildAnnouncement(fields = {}) {
   return {
     id: 'announcement-1',
+    revision: 0,
     title: 'Pool opens Saturday',
     text: 'Bring a towel.',
     pinnedUntil: null,

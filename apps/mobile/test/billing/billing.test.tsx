@@ -18,6 +18,7 @@ import {
 
 const SETTINGS = {
   dueDay: 1,
+  revision: 0,
   billingPeriodMonths: 1,
   nextDueDate: '2027-04-01',
   lateFeeCents: 2500,

@@ -6,6 +6,7 @@ export const DOCUMENT_ID = '00000000-0000-4000-8000-0000000000d1';
 export function buildDocument(fields = {}) {
   return {
     id: DOCUMENT_ID,
+    revision: 0,
     title: 'Pool rules',
     category: 'bylaws',
     visibility: 'all',

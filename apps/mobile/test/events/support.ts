@@ -6,6 +6,7 @@ export const EVENT_ID = '00000000-0000-4000-8000-0000000000f1';
 export function buildEvent(fields = {}) {
   return {
     id: EVENT_ID,
+    revision: 0,
     title: 'Spring clean-up',
     start: '2027-03-13T14:00:00.000Z',
     end: '2027-03-13T17:00:00.000Z',

@@ -6,6 +6,7 @@ export const MEETING_ID = '00000000-0000-4000-8000-0000000000d1';
 export function buildAgendaItem(fields = {}) {
   return {
     id: 'item-1',
+    revision: 0,
     kind: 'request',
     refId: 'record-1',
     ownershipId: null,
@@ -19,12 +20,13 @@ export function buildAgendaItem(fields = {}) {
 }
 
 export function buildMotion() {
-  return { id: 'motion-1', text: 'Renew the contract', result: 'passed', isConfidential: false };
+  return { id: 'motion-1', revision: 0, text: 'Renew the contract', result: 'passed', isConfidential: false };
 }
 
 export function buildMeeting(fields = {}) {
   return {
     id: MEETING_ID,
+    revision: 0,
     date: '2027-03-18T23:00:00.000Z',
     location: 'Clubhouse',
     status: 'draft',

@@ -30,6 +30,7 @@ export function buildStatusChange(fields = {}) {
 export function buildRequest(fields = {}) {
   return {
     id: REQUEST_ID,
+    revision: 0,
     title: 'Sprinkler leak',
     category: 'landscaping',
     status: 'submitted',

@@ -37,6 +37,7 @@ export function buildPage(items, fields = {}) {
 export function buildUnit(fields = {}) {
   return {
     id: UNIT_ID,
+    revision: 0,
     ownershipId: OWNERSHIP_ID,
     label: '4B',
     streetAddress: null,
@@ -49,6 +50,7 @@ export function buildUnit(fields = {}) {
     residents: [
       {
         id: 'resident-1',
+        revision: 0,
         name: 'Dana Reyes',
         email: 'dana@example.com',
         phone: null,

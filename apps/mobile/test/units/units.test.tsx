@@ -15,6 +15,7 @@ import {
 
 const WALTER = {
   id: 'resident-2',
+  revision: 0,
   name: 'Walter Boyd',
   email: null,
   phone: null,

@@ -36,6 +36,7 @@ export function buildViolation(fields = {}) {
 export function buildNotice(fields = {}) {
   return {
     id: 'notice-1',
+    revision: 0,
     number: 12,
     violationId: 'violation-1',
     violationStatus: 'noticed',

@@ -17,7 +17,7 @@ import {
 } from '../support';
 import { buildViolation, PHOTO, RULE_FIELDS } from './builders';
 
-const RULE = { id: 'rule-1', ...RULE_FIELDS };
+const RULE = { id: 'rule-1', revision: 0, ...RULE_FIELDS };
 
 async function openBoardScreen(routeName, params) {
   const device = createDevice({ role: 'board' });

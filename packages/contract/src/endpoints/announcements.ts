@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { calendarDateField, createNullableField, createRequiredTextField, idField } from '../fields';
+import {
+  baseRevisionField,
+  calendarDateField,
+  createNullableField,
+  createRequiredTextField,
+  idField,
+} from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { UNREACHABLE_REASONS } from '../rules/notification-kinds';
@@ -20,6 +26,7 @@ export const announcementSchema = v.object({
   authorName: v.string(),
   createdAt: v.string(),
   editedAt: v.nullable(v.string()),
+  revision: v.number(),
 });
 export type Announcement = v.InferOutput<typeof announcementSchema>;
 
@@ -69,7 +76,7 @@ export const announcementEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/announcements/:announcementId',
     access: 'board',
-    request: v.object(announcementFields),
+    request: v.object({ ...announcementFields, baseRevision: baseRevisionField }),
     response: announcementSchema,
   },
   deleteAnnouncement: {

@@ -1,6 +1,13 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { centsField, createRequiredTextField, createTextField, idField, timeZoneField } from '../fields';
+import {
+  baseRevisionField,
+  centsField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  timeZoneField,
+} from '../fields';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../rules/billing';
 import { LIMITS } from '../rules/limits';
 import { userSchema } from './auth';
@@ -58,6 +65,7 @@ const communitySchema = v.object({
   lateFeeCents: v.number(),
   gracePeriodDays: v.number(),
   inviteCode: v.string(),
+  revision: v.number(),
 });
 export type Community = v.InferOutput<typeof communitySchema>;
 
@@ -105,6 +113,7 @@ export const communityEndpoints = defineEndpoints({
         mailingAddress: createTextField(LIMITS.addressLength),
         timeZone: timeZoneField,
         checkInstructions: createTextField(LIMITS.descriptionLength),
+        baseRevision: baseRevisionField,
       }),
     ),
     response: communitySchema,

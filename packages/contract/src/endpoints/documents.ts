@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { createRequiredTextField, createTextField, idField } from '../fields';
+import { baseRevisionField, createRequiredTextField, createTextField, idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { STORED_CONTENT_TYPES } from '../rules/files';
 import { LIMITS } from '../rules/limits';
@@ -43,6 +43,7 @@ export const documentSchema = v.object({
   /** True for published minutes, which cannot be edited or deleted. */
   isReadOnly: v.boolean(),
   createdAt: v.string(),
+  revision: v.number(),
 });
 export type CommunityDocument = v.InferOutput<typeof documentSchema>;
 
@@ -99,7 +100,7 @@ export const documentEndpoints = defineEndpoints({
     method: 'PATCH',
     url: '/communities/:communityId/documents/:documentId',
     access: 'board',
-    request: v.partial(v.object(documentFields)),
+    request: v.partial(v.object({ ...documentFields, baseRevision: baseRevisionField })),
     response: documentDetailSchema,
   },
   deleteDocument: {

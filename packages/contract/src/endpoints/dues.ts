@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
+  baseRevisionField,
   calendarDateField,
   centsField,
   createRequiredTextField,
@@ -61,6 +62,7 @@ const billingSettingsSchema = v.object({
   /** The units counted by their dues, largest group first. */
   duesGroups: v.array(duesGroupSchema),
   today: v.string(),
+  revision: v.number(),
 });
 export type BillingSettings = v.InferOutput<typeof billingSettingsSchema>;
 
@@ -143,6 +145,7 @@ export const duesEndpoints = defineEndpoints({
       shouldProrateDues: v.optional(v.boolean(), true),
       /** Any date in the month in which billing starts. */
       firstDueMonth: v.optional(calendarDateField),
+      baseRevision: baseRevisionField,
     }),
     response: billingSettingsSchema,
   },

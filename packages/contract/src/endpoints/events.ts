@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { createRequiredTextField, createTextField, idField, instantField } from '../fields';
+import {
+  baseRevisionField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  instantField,
+} from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { EVENT_END_MESSAGE, EVENT_STATUSES, RSVP_ANSWERS } from '../rules/events';
 import { LIMITS } from '../rules/limits';
@@ -31,7 +37,13 @@ export const eventFields = {
 };
 
 const eventRequestSchema = v.pipe(
-  v.object({ ...eventFields, id: v.optional(idField), start: instantField, end: instantField }),
+  v.object({
+    ...eventFields,
+    id: v.optional(idField),
+    start: instantField,
+    end: instantField,
+    baseRevision: baseRevisionField,
+  }),
   v.forward(
     v.check(({ start, end }) => end > start, EVENT_END_MESSAGE),
     ['end'],
@@ -50,6 +62,7 @@ export const eventSchema = v.object({
   status: v.picklist(EVENT_STATUSES),
   attendeeCount: v.number(),
   myAnswer: v.nullable(v.picklist(RSVP_ANSWERS)),
+  revision: v.number(),
 });
 export type CommunityEvent = v.InferOutput<typeof eventSchema>;
 

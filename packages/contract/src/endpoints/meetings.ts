@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
+  baseRevisionField,
   calendarDateField,
+  counterField,
   createRequiredTextField,
   createTextField,
   idField,
@@ -12,8 +14,6 @@ import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../rules/meetings';
 import { formatNumber } from '../rules/text';
-
-const COUNTER_MESSAGE = 'Use a whole number from 0 up.';
 
 export const meetingFields = {
   /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
@@ -32,12 +32,6 @@ const motionFields = {
   result: v.picklist(MOTION_RESULTS, 'Choose how the vote went.'),
   isConfidential: v.optional(v.boolean()),
 };
-
-const counterField = v.pipe(
-  v.number(COUNTER_MESSAGE),
-  v.safeInteger(COUNTER_MESSAGE),
-  v.minValue(0, COUNTER_MESSAGE),
-);
 
 /** Not trimmed: it is saved in mid-sentence, and the editor shows what was saved. */
 const minutesTextField = v.pipe(
@@ -62,6 +56,7 @@ const agendaItemSchema = v.object({
   note: v.string(),
   isConfidential: v.boolean(),
   isAlwaysConfidential: v.boolean(),
+  revision: v.number(),
 });
 export type AgendaItem = v.InferOutput<typeof agendaItemSchema>;
 
@@ -70,6 +65,7 @@ const motionSchema = v.object({
   text: v.string(),
   result: v.picklist(MOTION_RESULTS),
   isConfidential: v.boolean(),
+  revision: v.number(),
 });
 export type Motion = v.InferOutput<typeof motionSchema>;
 
@@ -79,6 +75,7 @@ const meetingSummarySchema = v.object({
   location: v.string(),
   status: v.picklist(['draft', 'published']),
   documentId: v.nullable(v.string()),
+  revision: v.number(),
 });
 export type MeetingSummary = v.InferOutput<typeof meetingSummarySchema>;
 
@@ -100,7 +97,7 @@ export type Meeting = v.InferOutput<typeof meetingSchema>;
 const publicMinutesSchema = v.object({
   ...v.pick(meetingSchema, ['date', 'location', 'attendees', 'minutesText']).entries,
   agendaItems: v.array(v.pick(agendaItemSchema, ['id', 'summary', 'note'])),
-  motions: v.array(motionSchema),
+  motions: v.array(v.omit(motionSchema, ['revision'])),
   /** One sentence that counts the confidential items and motions. Null when there are none. */
   confidentialSummary: v.nullable(v.string()),
 });
@@ -138,7 +135,7 @@ export const meetingEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/meetings/:meetingId',
     access: 'board',
-    request: v.object(meetingFields),
+    request: v.object({ ...meetingFields, baseRevision: baseRevisionField }),
   },
   deleteMeeting: {
     method: 'DELETE',
@@ -162,7 +159,7 @@ export const meetingEndpoints = defineEndpoints({
     method: 'PATCH',
     url: '/communities/:communityId/meetings/:meetingId/agenda-items/:agendaItemId',
     access: 'board',
-    request: v.partial(v.object(agendaItemFields)),
+    request: v.partial(v.object({ ...agendaItemFields, baseRevision: baseRevisionField })),
   },
   deleteAgendaItem: {
     method: 'DELETE',
@@ -180,7 +177,7 @@ export const meetingEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/meetings/:meetingId/motions/:motionId',
     access: 'board',
-    request: v.object(motionFields),
+    request: v.object({ ...motionFields, baseRevision: baseRevisionField }),
   },
   deleteMotion: {
     method: 'DELETE',

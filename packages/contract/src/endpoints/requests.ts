@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { createNullableField, createRequiredTextField, createTextField, idField } from '../fields';
+import {
+  baseRevisionField,
+  createNullableField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+} from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { REQUEST_CATEGORIES, REQUEST_EVENTS, REQUEST_FILTERS, REQUEST_STATUSES } from '../rules/requests';
@@ -68,6 +74,7 @@ const requestDetailSchema = v.object({
   /** Oldest first, like `comments`. */
   timeline: v.array(requestStatusChangeSchema),
   comments: v.array(requestCommentSchema),
+  revision: v.number(),
 });
 export type RequestDetail = v.InferOutput<typeof requestDetailSchema>;
 
@@ -119,7 +126,10 @@ export const requestEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/requests/:requestId/assignee',
     access: 'board',
-    request: v.object({ assignee: createNullableField(createTextField(LIMITS.titleLength)) }),
+    request: v.object({
+      assignee: createNullableField(createTextField(LIMITS.titleLength)),
+      baseRevision: baseRevisionField,
+    }),
     response: requestDetailSchema,
   },
   listRequestAssignees: {

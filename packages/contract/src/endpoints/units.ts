@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
+  baseRevisionField,
   centsField,
   createNullableField,
   createRequiredTextField,
@@ -43,6 +44,7 @@ const residentSchema = v.object({
   mailingAddress: v.nullable(v.string()),
   /** Null until the resident joins the app. */
   membershipId: v.nullable(v.string()),
+  revision: v.number(),
 });
 export type Resident = v.InferOutput<typeof residentSchema>;
 
@@ -58,6 +60,7 @@ const unitSchema = v.object({
   lastPaidOn: v.nullable(v.string()),
   isAutopayEnrolled: v.boolean(),
   residents: v.array(residentSchema),
+  revision: v.number(),
 });
 export type Unit = v.InferOutput<typeof unitSchema>;
 
@@ -126,7 +129,7 @@ export const unitEndpoints = defineEndpoints({
     method: 'PATCH',
     url: '/communities/:communityId/units/:unitId',
     access: 'board',
-    request: v.partial(v.object(unitFields)),
+    request: v.partial(v.object({ ...unitFields, baseRevision: baseRevisionField })),
     response: unitSchema,
   },
   createResident: {
@@ -140,7 +143,7 @@ export const unitEndpoints = defineEndpoints({
     method: 'PATCH',
     url: '/communities/:communityId/residents/:residentId',
     access: 'board',
-    request: v.object(residentFields),
+    request: v.object({ ...residentFields, baseRevision: baseRevisionField }),
     response: residentSchema,
   },
   deleteResident: {

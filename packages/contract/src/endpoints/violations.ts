@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
+  baseRevisionField,
   calendarDateField,
   createRequiredTextField,
   createTextField,
@@ -44,6 +45,7 @@ const savedRuleSchema = v.object({
   bylawRef: v.string(),
   ruleText: v.string(),
   correctiveAction: v.string(),
+  revision: v.number(),
 });
 export type SavedRule = v.InferOutput<typeof savedRuleSchema>;
 
@@ -124,7 +126,7 @@ export const violationEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/violations/:violationId',
     access: 'board',
-    request: v.object(violationFields),
+    request: v.object({ ...violationFields, baseRevision: baseRevisionField }),
     response: violationSchema,
   },
   setViolationStatus: {
@@ -180,11 +182,17 @@ export const violationEndpoints = defineEndpoints({
     request: v.object({ id: v.optional(idField), ...ruleFields }),
     response: savedRuleSchema,
   },
+  getSavedRule: {
+    method: 'GET',
+    url: '/communities/:communityId/saved-rules/:ruleId',
+    access: 'board',
+    response: savedRuleSchema,
+  },
   updateSavedRule: {
     method: 'PUT',
     url: '/communities/:communityId/saved-rules/:ruleId',
     access: 'board',
-    request: v.object(ruleFields),
+    request: v.object({ ...ruleFields, baseRevision: baseRevisionField }),
     response: savedRuleSchema,
   },
   deleteSavedRule: {

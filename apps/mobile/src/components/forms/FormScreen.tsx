@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useIsOnline } from '../../services';
 import { Banner, Button, Footnote, type ButtonProps } from '../../ui';
+import { ConflictStep } from './ConflictStep';
 import { FormLayout } from './FormLayout';
 import { useDiscardConfirmation } from './use-discard-confirmation';
 import type { SubmitForm } from './use-submit-form';
@@ -51,6 +52,9 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const hasChanges = hasOtherChanges || Object.keys(dirtyFields).length > 0;
   useDiscardConfirmation(hasChanges && !isSubmitting && !isSubmitSuccessful);
+  if (form.conflicts?.length) {
+    return <ConflictStep conflicts={form.conflicts} onResolved={form.submit} />;
+  }
   const footer = (
     <>
       <FormError form={form} />

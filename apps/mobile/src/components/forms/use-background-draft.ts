@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
@@ -34,8 +35,12 @@ export function useBackgroundDraft<Values extends FieldValues>(
       );
     }
     const subscription = AppState.addEventListener('change', (state) => {
-      const values = getValues();
-      if (state === 'background' && JSON.stringify(values) !== JSON.stringify(initialValues)) {
+      // Restoring an unedited field would undo what someone else has saved since.
+      const editedFields = Object.entries(getValues()).filter(
+        ([name, value]) => !isEqual(value, initialValues[name]),
+      );
+      if (state === 'background' && editedFields.length > 0) {
+        const values = Object.fromEntries(editedFields);
         keyValueStorage.setItem(storageKey, JSON.stringify({ formId, values }));
       }
     });

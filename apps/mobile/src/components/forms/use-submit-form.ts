@@ -15,6 +15,7 @@ import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
 import { useAnnounceResult } from '../use-announce-result';
 import { useFeedback } from '../use-feedback';
+import type { FieldConflict } from './ConflictStep';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {
   /** Usually an endpoint's `request`, so that the form and the server apply the same rules. */
@@ -31,6 +32,8 @@ interface SubmitFormOptions<Input extends FieldValues, Output> {
 export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Validates and calls `onSubmit`. It does nothing while a submission is in progress. */
   submit: () => void;
+  /** Set by `useEditorForm`. The user resolves them before the next submission. */
+  conflicts?: FieldConflict[];
 };
 
 /** An error thrown by `onSubmit` appears under its field or in `FormError`. The typed values are kept. */

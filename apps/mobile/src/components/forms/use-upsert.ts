@@ -1,6 +1,6 @@
 import { ALREADY_SAVED_CODE } from '@hoa/contract';
 import { useRef } from 'react';
-import { ApiError } from '../../api/errors';
+import { hasErrorCode } from '../../api/errors';
 import { useCreateId } from './use-create-id';
 
 interface Upsert {
@@ -22,7 +22,7 @@ export function useUpsert(savedId: string | undefined): Upsert {
         return update();
       }
       const result = await create().catch((error: unknown) => {
-        if (error instanceof ApiError && error.code === ALREADY_SAVED_CODE) {
+        if (hasErrorCode(error, ALREADY_SAVED_CODE)) {
           return update();
         }
         throw error;

@@ -1,10 +1,17 @@
-import { addCalendarDays, endpoints, type EndpointRequest } from '@hoa/contract';
+import {
+  addCalendarDays,
+  endpoints,
+  formatDate,
+  type Announcement,
+  type EndpointRequest,
+} from '@hoa/contract';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useEndpointCall } from '../../api/hooks';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useMembership } from '../../session/contexts';
 import { Footnote, IconTile, RowGroup, SwitchRow, TextField } from '../../ui';
@@ -15,25 +22,38 @@ const MESSAGE_LINE_COUNT = 8;
 export type AnnouncementValues = EndpointRequest<typeof endpoints.updateAnnouncement>;
 
 interface AnnouncementFormProps {
-  values: AnnouncementValues;
+  /** Undefined for a new announcement. */
+  announcement?: Announcement;
   /** Says who is notified. */
   note: string;
   submitLabel: string;
   getConfirmation?: (values: AnnouncementValues) => Confirmation;
-  onSubmit: (values: AnnouncementValues) => Promise<void>;
+  onSubmit: (values: AnnouncementValues, baseRevision: number) => Promise<void>;
 }
 
 export function AnnouncementForm({
-  values,
+  announcement,
   note,
   submitLabel,
   getConfirmation,
   onSubmit,
 }: AnnouncementFormProps): ReactNode {
   const { today } = useMembership();
-  const form = useSubmitForm({
+  const getAnnouncement = useEndpointCall(endpoints.getAnnouncement);
+  const form = useEditorForm({
     schema: endpoints.updateAnnouncement.request,
-    values,
+    record: announcement,
+    fetchRecord: async () => announcement && getAnnouncement({ announcementId: announcement.id }),
+    getFormValues: (record) => ({
+      title: record?.title ?? '',
+      text: record?.text ?? '',
+      pinnedUntil: record?.pinnedUntil ?? null,
+    }),
+    fields: {
+      title: { label: 'Title' },
+      text: { label: 'Message' },
+      pinnedUntil: { label: 'Pinned until', formatValue: (date) => formatDate(date, 'long') },
+    },
     getConfirmation,
     onSubmit,
   });

@@ -12,17 +12,17 @@ export function EditAnnouncementScreen({ navigation, route }: ScreenProps<'EditA
   const query = useEndpointQuery(endpoints.getAnnouncement, { announcementId });
   const updateAnnouncement = useEndpointMutation(endpoints.updateAnnouncement);
 
-  async function saveAnnouncement(values: AnnouncementValues): Promise<void> {
-    await updateAnnouncement({ ...values, announcementId });
+  async function saveAnnouncement(values: AnnouncementValues, baseRevision: number): Promise<void> {
+    await updateAnnouncement({ ...values, announcementId, baseRevision });
     showSuccess('Announcement saved.');
     navigation.goBack();
   }
 
   return (
     <QueryGate query={query} subject="this announcement">
-      {({ title, text, pinnedUntil }) => (
+      {(announcement) => (
         <AnnouncementForm
-          values={{ title, text, pinnedUntil }}
+          announcement={announcement}
           note="Changes show in the app. Nothing is sent again."
           submitLabel="Save changes"
           onSubmit={saveAnnouncement}

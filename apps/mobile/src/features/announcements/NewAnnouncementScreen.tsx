@@ -6,8 +6,6 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { AnnouncementForm, type AnnouncementValues } from './AnnouncementForm';
 
-const EMPTY_VALUES: AnnouncementValues = { title: '', text: '', pinnedUntil: null };
-
 export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnouncement'>): ReactNode {
   const { showSuccess } = useFeedback();
   const createAnnouncement = useEndpointMutation(endpoints.createAnnouncement);
@@ -21,7 +19,6 @@ export function NewAnnouncementScreen({ navigation }: ScreenProps<'NewAnnounceme
 
   return (
     <AnnouncementForm
-      values={EMPTY_VALUES}
       note="Everyone on the app is notified, and every owner with an e-mail address gets a copy."
       submitLabel="Send to everyone"
       getConfirmation={({ title }) => ({

@@ -2,7 +2,10 @@ import {
   addCalendarMonths,
   countMonthsBetween,
   endpoints,
+  formatCents,
+  formatCount,
   formatDate,
+  formatDueDay,
   formatDuesSchedule,
   getMonthStart,
   prorateDuesCents,
@@ -11,15 +14,17 @@ import {
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import * as v from 'valibot';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { DueDayField } from '../../components/forms/DueDayField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { ReviewStep } from '../../components/forms/ReviewStep';
+import { useRecordMerge, type RecordFields } from '../../components/forms/use-record-merge';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { ChoiceField, NumberField, type ChoiceOption } from '../../ui';
 import { BillingSummary, type BillingChange } from './BillingSummary';
-import { ReviewStep } from './ReviewStep';
-import { useReviewedForm } from './use-reviewed-form';
 
 const PERIOD_OPTIONS: ChoiceOption<number>[] = [
   { value: 1, label: 'Monthly' },
@@ -64,21 +69,45 @@ function listProrationOptions(
   ];
 }
 
-function BillingSettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
-  const updateBillingSettings = useEndpointMutation(endpoints.updateBillingSettings);
+type BillingFormValues = v.InferInput<typeof endpoints.updateBillingSettings.request>;
+
+const RECORD_FIELDS: RecordFields<BillingFormValues> = {
+  billingPeriodMonths: {
+    label: 'How often',
+    formatValue: (months) => `Every ${formatCount(months, 'month')}`,
+  },
+  dueDay: { label: 'Due day', formatValue: formatDueDay },
+  lateFeeCents: { label: 'Late fee', formatValue: formatCents },
+  gracePeriodDays: { label: 'Grace period', formatValue: (dayCount) => formatCount(dayCount, 'day') },
+};
+
+function getFormValues(settings: BillingSettings): BillingFormValues {
   const { dueDay, billingPeriodMonths, lateFeeCents, gracePeriodDays } = settings;
   const firstDueMonth = settings.hasPostedDues ? undefined : getMonthStart(settings.nextDueDate);
-  const { form, reviewedValues, resumeEditing } = useReviewedForm({
-    schema: endpoints.updateBillingSettings.request,
-    values: {
-      dueDay,
-      billingPeriodMonths,
-      lateFeeCents,
-      gracePeriodDays,
-      firstDueMonth,
-      shouldProrateDues: true,
-    },
+  return {
+    dueDay,
+    billingPeriodMonths,
+    lateFeeCents,
+    gracePeriodDays,
+    firstDueMonth,
+    shouldProrateDues: true,
+  };
+}
+
+function BillingSettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
+  const updateBillingSettings = useEndpointMutation(endpoints.updateBillingSettings);
+  const getBillingSettings = useEndpointCall(endpoints.getBillingSettings);
+  const schema = endpoints.updateBillingSettings.request;
+  const review = useReviewedForm({ schema, defaultValues: getFormValues(settings) });
+  const { reviewedValues, resumeEditing } = review;
+  const { form, saveRecord } = useRecordMerge(review.form, {
+    schema,
+    record: settings,
+    fetchRecord: () => getBillingSettings({}),
+    getFormValues,
+    fields: RECORD_FIELDS,
   });
+  const { billingPeriodMonths } = settings;
   const commonDuesCents = settings.duesGroups.find((group) => group.duesCents > 0)?.duesCents;
   const { control } = form;
   const [newPeriodMonths, newDueDay, selectedMonth] = useWatch({
@@ -86,16 +115,16 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
     name: ['billingPeriodMonths', 'dueDay', 'firstDueMonth'],
   });
 
-  async function saveSettings(change: BillingChange): Promise<string> {
-    const { nextDueDate } = await updateBillingSettings(change);
+  async function saveSettings(change: BillingChange, baseRevision: number): Promise<string> {
+    const { nextDueDate } = await updateBillingSettings({ ...change, baseRevision });
     return `Saved. The next dues are due ${formatDate(nextDueDate, 'long')}.`;
   }
 
-  if (reviewedValues !== undefined) {
+  if (reviewedValues !== undefined && !form.conflicts?.length) {
     return (
       <ReviewStep
         confirmLabel="Save changes"
-        onConfirm={() => saveSettings(reviewedValues)}
+        onConfirm={() => saveRecord(reviewedValues, saveSettings)}
         onEdit={resumeEditing}
       >
         <BillingSummary settings={settings} change={reviewedValues} />

@@ -17,7 +17,7 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { useMembership } from '../../session/contexts';
 import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../ui';
 import { BulkFormGate } from './BulkFormGate';
-import { ReviewStep } from './ReviewStep';
+import { ReviewStep } from '../../components/forms/ReviewStep';
 import {
   countUnits,
   formatChosenUnits,
@@ -26,7 +26,7 @@ import {
   type UnitChoice,
 } from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
-import { useReviewedForm } from './use-reviewed-form';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 
 const DEFAULT_NOTICE_DAYS = 30;
 

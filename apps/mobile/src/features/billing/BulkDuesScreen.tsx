@@ -19,7 +19,7 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { ChoiceField, Footnote, NumberField, TitleBlock, type ChoiceOption } from '../../ui';
 import { BulkFormGate } from './BulkFormGate';
 import { DuesComparison } from './DuesComparison';
-import { ReviewStep } from './ReviewStep';
+import { ReviewStep } from '../../components/forms/ReviewStep';
 import {
   countUnits,
   formatChosenUnits,
@@ -28,7 +28,7 @@ import {
   type UnitChoice,
 } from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
-import { useReviewedForm } from './use-reviewed-form';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 
 const TYPE_OPTIONS: ChoiceOption<DuesChange['type']>[] = [
   { value: 'amount', label: 'Set an amount' },

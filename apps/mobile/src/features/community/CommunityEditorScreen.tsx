@@ -1,11 +1,12 @@
 import { endpoints, type Community } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TimeZoneField } from '../../components/forms/TimeZoneField';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
+import { formatTimeZone } from '../../components/time-zones';
 import { useFeedback } from '../../components/use-feedback';
 import { TextField } from '../../ui';
 
@@ -13,12 +14,25 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const updateCommunity = useEndpointMutation(endpoints.updateCommunity);
-  const { name, mailingAddress, timeZone, checkInstructions } = community;
-  const form = useSubmitForm({
+  const getCommunity = useEndpointCall(endpoints.getCommunity);
+  const form = useEditorForm({
     schema: endpoints.updateCommunity.request,
-    values: { name, mailingAddress, timeZone, checkInstructions },
-    async onSubmit(values) {
-      await updateCommunity(values);
+    record: community,
+    fetchRecord: () => getCommunity({}),
+    getFormValues: ({ name, mailingAddress, timeZone, checkInstructions }) => ({
+      name,
+      mailingAddress,
+      timeZone,
+      checkInstructions,
+    }),
+    fields: {
+      name: { label: 'Community name' },
+      mailingAddress: { label: 'Mailing address' },
+      timeZone: { label: 'Time zone', formatValue: formatTimeZone },
+      checkInstructions: { label: 'How to pay by check' },
+    },
+    async onSubmit(values, baseRevision) {
+      await updateCommunity({ ...values, baseRevision });
       showSuccess('Changes saved.');
       navigation.goBack();
     },

@@ -1,25 +1,33 @@
-import { endpoints, type CommunityDocument } from '@hoa/contract';
+import { DOCUMENT_CATEGORY_LABELS, endpoints, type CommunityDocument } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { ChoiceField, TextField } from '../../ui';
-import { CATEGORY_OPTIONS, VISIBILITY_OPTIONS } from './options';
+import { CATEGORY_OPTIONS, VISIBILITY_LABELS, VISIBILITY_OPTIONS } from './options';
 
 function EditDocumentForm({ document }: { document: CommunityDocument }): ReactNode {
-  const { id: documentId, title, category, visibility } = document;
+  const documentId = document.id;
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const updateDocument = useEndpointMutation(endpoints.updateDocument);
-  const form = useSubmitForm({
+  const getDocument = useEndpointCall(endpoints.getDocument);
+  const form = useEditorForm({
     schema: endpoints.updateDocument.request,
-    values: { title, category, visibility },
-    async onSubmit(values) {
-      await updateDocument({ ...values, documentId });
+    record: document,
+    fetchRecord: () => getDocument({ documentId }),
+    getFormValues: ({ title, category, visibility }) => ({ title, category, visibility }),
+    fields: {
+      title: { label: 'Title' },
+      category: { label: 'Folder', formatValue: (category) => DOCUMENT_CATEGORY_LABELS[category] },
+      visibility: { label: 'Who can see it?', formatValue: (visibility) => VISIBILITY_LABELS[visibility] },
+    },
+    async onSubmit(values, baseRevision) {
+      await updateDocument({ ...values, documentId, baseRevision });
       showSuccess('Changes saved.');
       navigation.goBack();
     },

@@ -4,16 +4,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { ChoiceField, Footnote, NumberField, TextField, type ChoiceOption } from '../../ui';
-import { eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
+import { EVENT_FIELDS, eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
 import { EventTimeFields } from './EventTimeFields';
 
 const PUBLISHED_OPTIONS: ChoiceOption<boolean>[] = [
@@ -40,14 +40,18 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
   const createEvent = useEndpointMutation(endpoints.createEvent);
   const updateEvent = useEndpointMutation(endpoints.updateEvent);
   const { id, upsertRecord } = useUpsert(event?.id);
-  const form = useSubmitForm({
+  const getEvent = useEndpointCall(endpoints.getEvent);
+  const form = useEditorForm({
     schema: eventFormSchema,
-    values: event ? toFormValues(event, timeZone) : NEW_EVENT_VALUES,
-    async onSubmit(values) {
+    record: event,
+    fetchRecord: () => getEvent({ eventId: id }),
+    getFormValues: (record) => (record ? toFormValues(record, timeZone) : NEW_EVENT_VALUES),
+    fields: EVENT_FIELDS,
+    async onSubmit(values, baseRevision) {
       const request = toEventRequest(values, timeZone);
       await upsertRecord({
         create: () => createEvent({ ...request, id }),
-        update: () => updateEvent({ ...request, eventId: id }),
+        update: () => updateEvent({ ...request, eventId: id, baseRevision }),
       });
       showSuccess(describeSave(event?.published, values.published).successMessage);
       navigation.goBack();

@@ -2,7 +2,9 @@ import {
   calendarDateField,
   EVENT_END_MESSAGE,
   eventFields,
+  formatDate,
   formatInstant,
+  formatTimeOfDay,
   getCalendarDate,
   getZonedInstant,
   isSingleDayEvent,
@@ -13,6 +15,7 @@ import {
   type TimeOfDay,
 } from '@hoa/contract';
 import * as v from 'valibot';
+import type { RecordFields } from '../../components/forms/use-record-merge';
 
 /** Dates and times are wall-clock values in the community's time zone. `endDate` counts only if `isMultiDay`. */
 export const eventFormSchema = v.pipe(
@@ -50,6 +53,19 @@ export const NEW_EVENT_VALUES: EventFormInput = {
   description: '',
   capacity: null,
   published: true,
+};
+
+export const EVENT_FIELDS: RecordFields<EventFormInput> = {
+  title: { label: 'Event name' },
+  startDate: { label: 'Date', formatValue: (date) => formatDate(date, 'full') },
+  startTime: { label: 'Starts', formatValue: formatTimeOfDay },
+  isMultiDay: { label: 'Length', formatValue: (isMultiDay) => (isMultiDay ? 'Several days' : 'One day') },
+  endDate: { label: 'Last day', formatValue: (date) => formatDate(date, 'full') },
+  endTime: { label: 'Ends', formatValue: formatTimeOfDay },
+  location: { label: 'Where is it?' },
+  description: { label: 'Details' },
+  capacity: { label: 'How many can come?' },
+  published: { label: 'Status', formatValue: (isPublished) => (isPublished ? 'Published' : 'Draft') },
 };
 
 /** Keeps the duration of a one-day event that moves to `newStartTime`, but does not pass midnight. */

@@ -2,16 +2,15 @@ import { agendaItemFields, endpoints, isAgendaNotePublic } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { DeleteButton } from '../../components/DeleteButton';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
-import { getChangedValue } from './changed-value';
-import { ConfidentialField } from './ConfidentialField';
+import { CONFIDENTIAL_FIELD, ConfidentialField } from './ConfidentialField';
 
 const customItemSchema = v.object(agendaItemFields);
 /** A generated summary is not editable, and can be longer than a typed one. */
@@ -20,25 +19,31 @@ const generatedItemSchema = v.object({ ...agendaItemFields, summary: v.string() 
 export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'AgendaItemEditor'>): ReactNode {
   const { meetingId, item } = route.params;
   const { id, upsertRecord } = useUpsert(item?.id);
-  const { kind = 'custom', summary = '', note = '', isConfidential = false } = item ?? {};
+  const { kind = 'custom', summary = '' } = item ?? {};
   const { showSuccess } = useFeedback();
   const createItem = useEndpointMutation(endpoints.createAgendaItem);
   const updateItem = useEndpointMutation(endpoints.updateAgendaItem);
   const deleteItem = useEndpointMutation(endpoints.deleteAgendaItem);
-  const form = useSubmitForm({
+  const getMeeting = useEndpointCall(endpoints.getMeeting);
+  const form = useEditorForm({
     schema: kind === 'custom' ? customItemSchema : generatedItemSchema,
-    defaultValues: { summary, note, isConfidential },
-    async onSubmit(values) {
+    record: item,
+    fetchRecord: async () => (await getMeeting({ meetingId })).agendaItems.find((record) => record.id === id),
+    getFormValues: (record) => ({
+      summary: record?.summary ?? '',
+      note: record?.note ?? '',
+      isConfidential: record?.isConfidential ?? false,
+    }),
+    fields: {
+      summary: { label: 'What is it about?' },
+      note: { label: 'Note' },
+      isConfidential: CONFIDENTIAL_FIELD,
+    },
+    async onSubmit(values, baseRevision) {
+      const changes = { ...values, summary: kind === 'custom' ? values.summary : undefined };
       await upsertRecord({
         create: () => createItem({ ...values, meetingId, id }),
-        update: () =>
-          updateItem({
-            meetingId,
-            agendaItemId: id,
-            summary: getChangedValue(values.summary, item?.summary),
-            note: getChangedValue(values.note, item?.note),
-            isConfidential: getChangedValue(values.isConfidential, item?.isConfidential),
-          }),
+        update: () => updateItem({ ...changes, meetingId, agendaItemId: id, baseRevision }),
       });
       showSuccess('Agenda saved.');
       navigation.goBack();

@@ -2,7 +2,9 @@ import {
   calendarDateField,
   DEFAULT_MEETING_TIME,
   endpoints,
+  formatDate,
   formatInstant,
+  formatTimeOfDay,
   getCalendarDate,
   getZonedInstant,
   meetingFields,
@@ -10,10 +12,10 @@ import {
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { DateField, TimeField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { IconRows } from '../../components/IconRows';
 import { useFeedback } from '../../components/use-feedback';
@@ -31,24 +33,32 @@ const AGENDA_EXPLANATION = {
 const formSchema = v.object({ date: calendarDateField, time: v.string(), location: meetingFields.location });
 
 export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingEditor'>): ReactNode {
-  const meeting = route.params;
+  const meeting = route.params?.meeting;
   const { timeZone, today } = useMembership();
   const { showSuccess } = useFeedback();
   const createMeeting = useEndpointMutation(endpoints.createMeeting);
   const updateMeeting = useEndpointMutation(endpoints.updateMeeting);
-  const { id, upsertRecord } = useUpsert(meeting?.meetingId);
-  const form = useSubmitForm({
+  const { id, upsertRecord } = useUpsert(meeting?.id);
+  const getMeeting = useEndpointCall(endpoints.getMeeting);
+  const form = useEditorForm({
     schema: formSchema,
-    defaultValues: {
-      date: meeting ? getCalendarDate(meeting.date, timeZone) : today,
-      time: meeting ? formatInstant(meeting.date, timeZone, 'timeOfDay') : DEFAULT_MEETING_TIME,
-      location: meeting?.location ?? '',
+    record: meeting,
+    fetchRecord: () => getMeeting({ meetingId: id }),
+    getFormValues: (record) => ({
+      date: record ? getCalendarDate(record.date, timeZone) : today,
+      time: record ? formatInstant(record.date, timeZone, 'timeOfDay') : DEFAULT_MEETING_TIME,
+      location: record?.location ?? '',
+    }),
+    fields: {
+      date: { label: 'Date', formatValue: (date) => formatDate(date, 'full') },
+      time: { label: 'Starts', formatValue: formatTimeOfDay },
+      location: { label: 'Where is it?' },
     },
-    async onSubmit({ date, time, location }) {
+    async onSubmit({ date, time, location }, baseRevision) {
       const fields = { date: getZonedInstant(date, time, timeZone), location };
       await upsertRecord({
         create: () => createMeeting({ ...fields, id }),
-        update: () => updateMeeting({ ...fields, meetingId: id }),
+        update: () => updateMeeting({ ...fields, meetingId: id, baseRevision }),
       });
       if (meeting) {
         showSuccess('Changes saved.');

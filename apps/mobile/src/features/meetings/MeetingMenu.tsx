@@ -11,7 +11,7 @@ import { useMembership } from '../../session/contexts';
 import { ActionMenu, type MenuAction } from '../../ui';
 
 export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
-  const { id: meetingId, date, location } = meeting;
+  const { id: meetingId, date } = meeting;
   const navigation = useNavigation();
   const { timeZone } = useMembership();
   const deleteMeeting = useEndpointMutation(endpoints.deleteMeeting);
@@ -30,7 +30,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
     {
       label: 'Change date or place',
       icon: Pencil,
-      onPress: () => navigation.navigate('MeetingEditor', { meetingId, date, location }),
+      onPress: () => navigation.navigate('MeetingEditor', { meeting }),
     },
     { label: 'Delete meeting', icon: Trash, isDestructive: true, onPress: deleteAction.run },
   ];

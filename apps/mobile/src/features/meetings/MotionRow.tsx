@@ -11,7 +11,13 @@ const TILES: Record<MotionResult, { icon: IconGlyph; tone: Tone }> = {
   tabled: { icon: Clock, tone: 'warning' },
 };
 
-export function MotionRow({ motion, onPress }: { motion: Motion; onPress?: () => void }): ReactNode {
+export function MotionRow({
+  motion,
+  onPress,
+}: {
+  motion: Omit<Motion, 'revision'>;
+  onPress?: () => void;
+}): ReactNode {
   const resultLabel = MOTION_RESULT_LABELS[motion.result];
   return (
     <Row

@@ -1,23 +1,27 @@
 import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { TextField, TitleBlock } from '../../ui';
 import { AssigneeSuggestions } from './AssigneeSuggestions';
 
 export function AssignRequestScreen({ navigation, route }: ScreenProps<'AssignRequest'>): ReactNode {
-  const { requestId, title } = route.params;
-  const savedName = route.params.assignee ?? '';
+  const { request } = route.params;
+  const { id: requestId, title } = request;
   const { showSuccess } = useFeedback();
   const assignRequest = useEndpointMutation(endpoints.assignRequest);
-  const form = useSubmitForm({
+  const getRequest = useEndpointCall(endpoints.getRequest);
+  const form = useEditorForm({
     schema: endpoints.assignRequest.request,
-    defaultValues: { assignee: savedName },
-    async onSubmit({ assignee }) {
-      await assignRequest({ requestId, assignee });
+    record: request,
+    fetchRecord: () => getRequest({ requestId }),
+    getFormValues: ({ assignee }) => ({ assignee: assignee ?? '' }),
+    fields: { assignee: { label: 'Who will do the work?' } },
+    async onSubmit({ assignee }, baseRevision) {
+      await assignRequest({ requestId, assignee, baseRevision });
       showSuccess(assignee === null ? 'Contractor removed.' : `${assignee} is assigned.`);
       navigation.goBack();
     },
@@ -34,7 +38,7 @@ export function AssignRequestScreen({ navigation, route }: ScreenProps<'AssignRe
         name="assignee"
         label="Who will do the work?"
         placeholder="A company or a person"
-        hint={savedName === '' ? undefined : 'Clear the name to remove the contractor.'}
+        hint={request.assignee === null ? undefined : 'Clear the name to remove the contractor.'}
         autoCapitalize="words"
         autoCorrect={false}
         onSubmitEditing={form.submit}

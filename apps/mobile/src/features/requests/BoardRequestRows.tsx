@@ -10,7 +10,7 @@ import { IconTile, Row, RowGroup } from '../../ui';
 /** The contractor and the unit of a request. It renders nothing for a resident. */
 export function BoardRequestRows({ request }: { request: RequestDetail }): ReactNode {
   const navigation = useNavigation();
-  const { id: requestId, title, assignee, unitId, unitLabel } = request;
+  const { assignee, unitId, unitLabel } = request;
   if (useMembership().role !== 'board') {
     return null;
   }
@@ -21,7 +21,7 @@ export function BoardRequestRows({ request }: { request: RequestDetail }): React
           title={assignee ?? 'Assign a contractor'}
           subtitle={assignee === null ? 'Nobody is assigned yet' : 'Contractor'}
           leading={<IconTile icon={HardHat} />}
-          onPress={() => navigation.navigate('AssignRequest', { requestId, title, assignee })}
+          onPress={() => navigation.navigate('AssignRequest', { request })}
         />
       )}
       {unitId !== null && unitLabel !== null ? (

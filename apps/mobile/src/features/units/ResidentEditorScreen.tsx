@@ -1,9 +1,9 @@
-import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { endpoints, formatUnitName, type Resident, type Unit } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
@@ -14,6 +14,11 @@ import { DeleteResidentButton } from './DeleteResidentButton';
 
 const BLANK_RESIDENT = { name: '', email: '', phone: '', mailingAddress: '' };
 
+function getFormValues(resident: Resident | undefined): Pick<Resident, keyof typeof BLANK_RESIDENT> {
+  const { name, email, phone, mailingAddress } = resident ?? BLANK_RESIDENT;
+  return { name, email, phone, mailingAddress };
+}
+
 function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | undefined }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -22,15 +27,24 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
   const { id, upsertRecord } = useUpsert(residentId);
   // After a deletion the unit refreshes while this form is still closing.
   const resident = useLastDefined(unit.residents.find((candidate) => candidate.id === residentId));
-  const { name, email, phone, mailingAddress } = resident ?? BLANK_RESIDENT;
+  const getUnit = useEndpointCall(endpoints.getUnit);
   const unitName = formatUnitName(unit.label);
-  const form = useSubmitForm({
+  const form = useEditorForm({
     schema: endpoints.updateResident.request,
-    values: { name, email, phone, mailingAddress },
-    async onSubmit(values) {
+    record: resident,
+    fetchRecord: async () =>
+      (await getUnit({ unitId: unit.id })).residents.find((record) => record.id === id),
+    getFormValues,
+    fields: {
+      name: { label: 'Name' },
+      email: { label: 'E-mail' },
+      phone: { label: 'Phone' },
+      mailingAddress: { label: 'Mailing address' },
+    },
+    async onSubmit(values, baseRevision) {
       await upsertRecord({
         create: () => createResident({ ...values, id, unitId: unit.id }),
-        update: () => updateResident({ ...values, residentId: id }),
+        update: () => updateResident({ ...values, residentId: id, baseRevision }),
       });
       showSuccess(`${values.name} ${residentId === undefined ? 'added' : 'saved'}.`);
       navigation.goBack();

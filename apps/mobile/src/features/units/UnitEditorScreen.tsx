@@ -1,9 +1,9 @@
-import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { endpoints, formatCents, formatUnitName, type Unit } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -14,11 +14,19 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const updateUnit = useEndpointMutation(endpoints.updateUnit);
-  const form = useSubmitForm({
+  const getUnit = useEndpointCall(endpoints.getUnit);
+  const form = useEditorForm({
     schema: endpoints.createUnit.request,
-    values: { label: unit.label, duesCents: unit.duesCents, streetAddress: unit.streetAddress },
-    async onSubmit(values) {
-      await updateUnit({ ...values, unitId: unit.id });
+    record: unit,
+    fetchRecord: () => getUnit({ unitId: unit.id }),
+    getFormValues: ({ label, duesCents, streetAddress }) => ({ label, duesCents, streetAddress }),
+    fields: {
+      label: { label: 'Unit' },
+      duesCents: { label: 'Dues', formatValue: formatCents },
+      streetAddress: { label: 'Street address' },
+    },
+    async onSubmit(values, baseRevision) {
+      await updateUnit({ ...values, unitId: unit.id, baseRevision });
       showSuccess(`${formatUnitName(values.label)} saved.`);
       navigation.goBack();
     },

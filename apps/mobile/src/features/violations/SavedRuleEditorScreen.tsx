@@ -1,9 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { DeleteButton } from '../../components/DeleteButton';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -17,13 +17,17 @@ export function SavedRuleEditorScreen({ navigation, route }: ScreenProps<'SavedR
   const updateRule = useEndpointMutation(endpoints.updateSavedRule);
   const deleteRule = useEndpointMutation(endpoints.deleteSavedRule);
   const { id, upsertRecord } = useUpsert(rule?.id);
-  const form = useSubmitForm({
+  const getRule = useEndpointCall(endpoints.getSavedRule);
+  const form = useEditorForm({
     schema: endpoints.updateSavedRule.request,
-    defaultValues: rule ?? { category: '', bylawRef: '', ruleText: '', correctiveAction: '' },
-    async onSubmit(values) {
+    record: rule,
+    fetchRecord: () => getRule({ ruleId: id }),
+    getFormValues: (record) => record ?? { category: '', bylawRef: '', ruleText: '', correctiveAction: '' },
+    fields: RULE_INPUTS,
+    async onSubmit(values, baseRevision) {
       await upsertRecord({
         create: () => createRule({ ...values, id }),
-        update: () => updateRule({ ...values, ruleId: id }),
+        update: () => updateRule({ ...values, ruleId: id, baseRevision }),
       });
       showSuccess('Rule saved.');
       navigation.goBack();

@@ -1,19 +1,22 @@
 import {
   addCalendarDays,
   endpoints,
+  formatDate,
   PROPOSED_CURE_DAYS,
   type CalendarDate,
   type Violation,
 } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { useBackgroundDraft } from '../../components/forms/use-background-draft';
-import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
+import { useEditorForm } from '../../components/forms/use-editor-form';
+import type { SubmitForm } from '../../components/forms/use-submit-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { localPhotosSchema } from '../../components/photos/photo';
 import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
+import { RULE_INPUTS } from './rule-inputs';
 import { usePhotoChanges } from './use-photo-changes';
 
 const violationFormSchema = v.object({
@@ -51,13 +54,28 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
   const { id, upsertRecord } = useUpsert(violation?.id);
   const { addPhotos, removePhoto } = usePhotoChanges();
 
-  const form = useSubmitForm({
+  const getViolation = useEndpointCall(endpoints.getViolation);
+
+  const form: ViolationForm = useEditorForm({
     schema: violationFormSchema,
-    values: buildFormValues(violation, today),
-    async onSubmit({ newPhotos, removedPhotoIds, ...fields }) {
+    record: violation,
+    fetchRecord: () => getViolation({ violationId: id }),
+    getFormValues: (record) => buildFormValues(record, today),
+    fields: {
+      ...RULE_INPUTS,
+      unitId: {
+        label: 'Unit',
+        formatValue: (unitId) =>
+          unitId === form.getValues('unitId') ? 'The unit you chose' : 'The unit they chose',
+      },
+      description: { label: 'What did you see?' },
+      observedOn: { label: 'Observed', formatValue: (date) => formatDate(date, 'long') },
+      cureBy: { label: 'Fix by', formatValue: (date) => formatDate(date, 'long') },
+    },
+    async onSubmit({ newPhotos, removedPhotoIds, ...fields }, baseRevision) {
       const savedViolation = await upsertRecord({
         create: () => createViolation({ ...fields, id }),
-        update: () => updateViolation({ ...fields, violationId: id }),
+        update: () => updateViolation({ ...fields, violationId: id, baseRevision }),
       });
       await Promise.all(removedPhotoIds.map((photoId) => removePhoto(savedViolation, photoId)));
       await addPhotos(savedViolation, newPhotos);

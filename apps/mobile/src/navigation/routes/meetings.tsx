@@ -1,4 +1,4 @@
-import type { AgendaItem, Motion } from '@hoa/contract';
+import type { AgendaItem, MeetingSummary, Motion } from '@hoa/contract';
 import { AgendaItemEditorScreen } from '../../features/meetings/AgendaItemEditorScreen';
 import { AttendanceScreen } from '../../features/meetings/AttendanceScreen';
 import { MeetingEditorScreen } from '../../features/meetings/MeetingEditorScreen';
@@ -12,7 +12,7 @@ import { Stack } from '../stack';
 export type MeetingRoutes = {
   Meetings: undefined;
   Meeting: { meetingId: string };
-  MeetingEditor: { meetingId: string; date: string; location: string } | undefined;
+  MeetingEditor: { meeting: MeetingSummary } | undefined;
   AgendaItemEditor: { meetingId: string; item?: AgendaItem };
   MotionEditor: { meetingId: string; motion?: Motion };
   Attendance: { meetingId: string };

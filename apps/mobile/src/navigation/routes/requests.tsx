@@ -1,4 +1,4 @@
-import type { RequestCategory } from '@hoa/contract';
+import type { RequestCategory, RequestDetail } from '@hoa/contract';
 import { AssignRequestScreen } from '../../features/requests/AssignRequestScreen';
 import { CloseDuplicateScreen } from '../../features/requests/CloseDuplicateScreen';
 import { NewRequestScreen } from '../../features/requests/NewRequestScreen';
@@ -9,7 +9,7 @@ import { Stack } from '../stack';
 export type RequestRoutes = {
   Request: { requestId: string };
   NewRequest: undefined;
-  AssignRequest: { requestId: string; title: string; assignee: string | null };
+  AssignRequest: { request: RequestDetail };
   CloseDuplicate: { requestId: string; title: string; category: RequestCategory };
 };
 

@@ -59,6 +59,10 @@ interface ChoiceFieldProps<Values extends FieldValues> extends ControlledFieldPr
   onSelect?: () => void;
 }
 
+export function getOptionLabel(options: { value: unknown; label: string }[], value: unknown): string {
+  return options.find((option) => option.value === value)?.label ?? '';
+}
+
 export function ChoiceField<Values extends FieldValues>({
   control,
   name,

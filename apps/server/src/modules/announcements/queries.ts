@@ -27,7 +27,7 @@ function selectAnnouncements(database: Database, { communityId, today }: Actor):
   const isPinned = sql<boolean>`coalesce(pinned_until >= ${today}, false)`;
   return database
     .selectFrom('announcements')
-    .select(['id', 'sequenceNumber', 'title', 'text', 'createdAt', 'editedAt'])
+    .select(['id', 'sequenceNumber', 'title', 'text', 'createdAt', 'editedAt', 'revision'])
     .select([
       isPinned.as('isPinned'),
       sql<CalendarDate | null>`case when ${isPinned} then pinned_until end`.as('pinnedUntil'),

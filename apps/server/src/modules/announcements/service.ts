@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Announcement, CalendarDate, EndpointRequest, endpoints } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { NotFoundError, ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
@@ -46,18 +47,19 @@ export function updateAnnouncement(
   database: Database,
   member: Member,
   announcementId: string,
-  input: EndpointRequest<typeof endpoints.updateAnnouncement>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateAnnouncement>,
 ): Promise<Announcement> {
   return database.transaction().execute(async (transaction) => {
     const { title, text, editedAt } = await getAnnouncement(transaction, member, announcementId);
-    assertPinNotExpired(input.pinnedUntil, member.today);
-    const hasNewWording = input.title !== title || input.text !== text;
+    await assertNoEditConflict(transaction, 'announcements', { id: announcementId, baseRevision, changes });
+    assertPinNotExpired(changes.pinnedUntil, member.today);
+    const hasNewWording = changes.title !== title || changes.text !== text;
     await transaction
       .updateTable('announcements')
-      .set({ ...input, editedAt: hasNewWording ? member.now : editedAt })
+      .set({ ...changes, editedAt: hasNewWording ? member.now : editedAt })
       .where('id', '=', announcementId)
       .execute();
-    await recordAuditEvent(transaction, member, 'notices', `Changed the announcement “${input.title}”`);
+    await recordAuditEvent(transaction, member, 'notices', `Changed the announcement “${changes.title}”`);
     return getAnnouncement(transaction, member, announcementId);
   });
 }

@@ -5,6 +5,7 @@ import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
 import type { DB } from '../../db/schema';
@@ -16,7 +17,15 @@ import { updateResidentDetails } from './roster-updates';
 
 type NewResident = EndpointRequest<typeof endpoints.createResident>;
 
-const RESIDENT_COLUMNS = ['id', 'name', 'email', 'phone', 'mailingAddress', 'membershipId'] as const;
+const RESIDENT_COLUMNS = [
+  'id',
+  'name',
+  'email',
+  'phone',
+  'mailingAddress',
+  'membershipId',
+  'revision',
+] as const;
 
 /** The residents of the ownership in `ownershipIdColumn`, in the order in which they were added. */
 export function selectResidents(ownershipIdColumn: string): RawBuilder<Resident[]> {
@@ -91,10 +100,11 @@ export function updateResident(
   database: Database,
   member: Member,
   residentId: string,
-  changes: EndpointRequest<typeof endpoints.updateResident>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateResident>,
 ): Promise<Resident> {
   return database.transaction().execute(async (transaction) => {
     const resident = await lockResident(transaction, member.communityId, residentId);
+    await assertNoEditConflict(transaction, 'residents', { id: residentId, baseRevision, changes });
     const updatedResident = { ...resident, ...changes };
     if (!isEqual(updatedResident, resident)) {
       await updateResidentDetails(transaction, [updatedResident]);
@@ -105,7 +115,7 @@ export function updateResident(
         `Changed the contact details of ${resident.name}`,
       );
     }
-    return updatedResident;
+    return lockResident(transaction, member.communityId, residentId);
   });
 }
 

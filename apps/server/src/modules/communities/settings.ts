@@ -1,6 +1,7 @@
 import { formatNames, type Community, type EndpointRequest, type endpoints } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { recordAuditEvent } from '../audit-log';
 import { generateInviteCode, getCommunity, lockCommunity } from './communities';
 import { assertTimeZoneSupported } from './time-zones';
@@ -15,13 +16,14 @@ const SETTING_LABELS = [
 export function updateCommunity(
   database: Database,
   member: Member,
-  changes: EndpointRequest<typeof endpoints.updateCommunity>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateCommunity>,
 ): Promise<Community> {
   return database.transaction().execute(async (transaction) => {
     if (changes.timeZone !== undefined) {
       await assertTimeZoneSupported(transaction, changes.timeZone);
     }
     const previous = await lockCommunity(transaction, member.communityId);
+    await assertNoEditConflict(transaction, 'communities', { id: previous.id, baseRevision, changes });
     const changedLabels = SETTING_LABELS.filter(
       ([key]) => changes[key] !== undefined && changes[key] !== previous[key],
     ).map(([, label]) => label);

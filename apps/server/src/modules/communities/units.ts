@@ -11,6 +11,7 @@ import {
 import { sql } from 'kysely';
 import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isAnyOf } from '../../db/expressions';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
@@ -122,7 +123,7 @@ export async function updateUnit(
   transaction: Transaction,
   member: Member,
   unitId: string,
-  changes: EndpointRequest<typeof endpoints.updateUnit>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateUnit>,
 ): Promise<void> {
   await lockCommunity(transaction, member.communityId);
   const previous = await transaction
@@ -131,6 +132,7 @@ export async function updateUnit(
     .where('communityId', '=', member.communityId)
     .where('id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
+  await assertNoEditConflict(transaction, 'units', { id: unitId, baseRevision, changes });
   const { label = previous.label, duesCents = previous.duesCents, streetAddress } = changes;
   if (label !== previous.label) {
     await assertLabelsAvailable(transaction, member.communityId, [label], unitId);

@@ -38,7 +38,7 @@ function selectDocuments(
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select(['documents.id', 'title', 'category', 'visibility', 'isReadOnly', 'documents.createdAt'])
-    .select(['sequenceNumber', 'fileId', 'path', 'contentType', 'sizeBytes'])
+    .select(['sequenceNumber', 'fileId', 'path', 'contentType', 'sizeBytes', 'revision'])
     .where(isVisibleTo(member))
     .orderBy('documents.createdAt', 'desc')
     .orderBy('sequenceNumber', 'desc');

@@ -10,6 +10,7 @@ import {
 } from '@hoa/contract';
 import type { Actor, Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../errors';
 import type { UploadedFile } from '../../http/file-transfer';
@@ -113,11 +114,16 @@ export function updateDocument(
   database: Database,
   member: Member,
   documentId: string,
-  input: Partial<DocumentFields>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateDocument>,
 ): Promise<DocumentDetail> {
   return database.transaction().execute(async (transaction) => {
     const previous = await lockEditableDocument(transaction, member, documentId);
-    const { title = previous.title, category = previous.category, visibility = previous.visibility } = input;
+    await assertNoEditConflict(transaction, 'documents', { id: documentId, baseRevision, changes });
+    const {
+      title = previous.title,
+      category = previous.category,
+      visibility = previous.visibility,
+    } = changes;
     const fields = { title, category, visibility };
     await transaction.updateTable('documents').set(fields).where('id', '=', documentId).execute();
     for (const summary of describeChanges(previous, fields)) {

@@ -36,7 +36,16 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
   const myAnswer = sql<RsvpAnswer | null>`(select answer from rsvps where event_id = events.id and user_id = ${userId})`;
   return database
     .selectFrom('events')
-    .select(['id', 'title', 'startsAt as start', 'endsAt as end', 'location', 'capacity', 'published'])
+    .select([
+      'id',
+      'title',
+      'startsAt as start',
+      'endsAt as end',
+      'location',
+      'capacity',
+      'published',
+      'revision',
+    ])
     .select([status.as('status'), attendeeCount.as('attendeeCount'), myAnswer.as('myAnswer')])
     .where('communityId', '=', communityId);
 }

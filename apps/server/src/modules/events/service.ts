@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { formatCount, type CommunityEvent, type EventDetail, type EventRequest } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { notifyAttendees } from './notifications';
@@ -11,7 +12,14 @@ import { assertEventStatus } from './statuses';
 const FIELDS_THAT_NOTIFY = ['start', 'end', 'location'] as const;
 
 export function createEvent(database: Database, member: Member, input: EventRequest): Promise<EventDetail> {
-  const { id = randomUUID(), start: startsAt, end: endsAt, published = true, ...fields } = input;
+  const {
+    id = randomUUID(),
+    start: startsAt,
+    end: endsAt,
+    published = true,
+    baseRevision,
+    ...fields
+  } = input;
   const { communityId, userId: createdBy, now: createdAt } = member;
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'events', input.id))) {
@@ -43,16 +51,23 @@ export function updateEvent(
   eventId: string,
   input: EventRequest,
 ): Promise<EventDetail> {
-  const { title, start: startsAt, end: endsAt, location, description, capacity, published } = input;
+  const {
+    title,
+    start: startsAt,
+    end: endsAt,
+    location,
+    description,
+    capacity,
+    published,
+    baseRevision,
+  } = input;
+  const changes = { title, startsAt, endsAt, location, description, capacity, published };
   return database.transaction().execute(async (transaction) => {
     const previousEvent = await lockEvent(transaction, member, eventId);
     assertEventStatus(previousEvent, ['draft', 'scheduled', 'ended']);
+    await assertNoEditConflict(transaction, 'events', { id: eventId, baseRevision, changes });
     assertAttendeesAreKept(previousEvent, input);
-    await transaction
-      .updateTable('events')
-      .set({ title, startsAt, endsAt, location, description, capacity, published })
-      .where('id', '=', eventId)
-      .execute();
+    await transaction.updateTable('events').set(changes).where('id', '=', eventId).execute();
     const event = await getEvent(transaction, member, eventId);
     if (
       event.status === 'scheduled' &&

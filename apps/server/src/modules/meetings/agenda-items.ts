@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AgendaItem, EndpointRequest, endpoints } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../errors';
 import { lockDraftMeeting } from './locking';
@@ -48,12 +49,13 @@ export function updateAgendaItem(
   database: Database,
   member: Member,
   key: AgendaItemKey,
-  input: EndpointRequest<typeof endpoints.updateAgendaItem>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateAgendaItem>,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, key.meetingId);
     const item = await getAgendaItem(transaction, member, key);
-    const { summary = item.summary, note = item.note, isConfidential = item.isConfidential } = input;
+    await assertNoEditConflict(transaction, 'agendaItems', { id: item.id, baseRevision, changes });
+    const { summary = item.summary, note = item.note, isConfidential = item.isConfidential } = changes;
     if (summary !== item.summary) {
       assertCustomItem(item);
     }

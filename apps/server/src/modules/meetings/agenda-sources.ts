@@ -19,7 +19,7 @@ import { listCureDeadlines } from '../violations';
 const MIN_DAYS_OVERDUE = 61;
 const PUBLIC_REQUEST_CATEGORIES: RequestCategory[] = ['common_area', 'landscaping'];
 
-export type OpenItem = Omit<AgendaItem, 'id' | 'note' | 'isConfidential'>;
+export type OpenItem = Omit<AgendaItem, 'id' | 'revision' | 'note' | 'isConfidential'>;
 
 async function listRequestItems(database: Database, member: Member): Promise<OpenItem[]> {
   const requests = await listOpenRequests(database, { communityId: member.communityId });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EndpointRequest, endpoints, Motion } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { NotFoundError } from '../../errors';
 import { lockDraftMeeting } from './locking';
@@ -10,6 +11,12 @@ import { selectMotions } from './queries';
 interface MotionKey {
   meetingId: string;
   motionId: string;
+}
+
+function getMotion(database: Database, member: Member, key: MotionKey): Promise<Motion> {
+  return selectMotions(database, member, key.meetingId)
+    .where('id', '=', key.motionId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
 export function createMotion(
@@ -27,9 +34,7 @@ export function createMotion(
         .values({ ...input, id, communityId: member.communityId, meetingId, createdBy: member.userId })
         .execute();
     }
-    return selectMotions(transaction, member, meetingId)
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow(() => new NotFoundError());
+    return getMotion(transaction, member, { meetingId, motionId: id });
   });
 }
 
@@ -37,16 +42,13 @@ export function updateMotion(
   database: Database,
   member: Member,
   { meetingId, motionId }: MotionKey,
-  input: EndpointRequest<typeof endpoints.updateMotion>,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateMotion>,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
-    await transaction
-      .updateTable('motions')
-      .set(input)
-      .where((builder) => builder.and({ meetingId, id: motionId }))
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new NotFoundError());
+    const { id } = await getMotion(transaction, member, { meetingId, motionId });
+    await assertNoEditConflict(transaction, 'motions', { id, baseRevision, changes });
+    await transaction.updateTable('motions').set(changes).where('id', '=', id).execute();
   });
 }
 

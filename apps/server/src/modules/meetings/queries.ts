@@ -26,7 +26,7 @@ function selectMeetings(
   const status = sql<Meeting['status']>`case when document_id is null then 'draft' else 'published' end`;
   return database
     .selectFrom('meetings')
-    .select(['meetings.id', 'date', 'location', 'documentId', status.as('status')])
+    .select(['meetings.id', 'date', 'location', 'documentId', 'revision', status.as('status')])
     .where('communityId', '=', communityId);
 }
 
@@ -38,7 +38,7 @@ export function selectAgendaItems(
   return database
     .selectFrom('agendaItems')
     .select(['id', 'kind', 'refId', 'ownershipId', 'summary', 'detail', 'note'])
-    .select(['isConfidential', 'isAlwaysConfidential'])
+    .select(['isConfidential', 'isAlwaysConfidential', 'revision'])
     .where((builder) => builder.and({ communityId, meetingId }))
     .orderBy('kind')
     .orderBy('sequenceNumber');
@@ -51,7 +51,7 @@ export function selectMotions(
 ): SelectQueryBuilder<DB, 'motions', Motion> {
   return database
     .selectFrom('motions')
-    .select(['id', 'text', 'result', 'isConfidential'])
+    .select(['id', 'text', 'result', 'isConfidential', 'revision'])
     .where((builder) => builder.and({ communityId, meetingId }))
     .orderBy('sequenceNumber');
 }

@@ -12,6 +12,7 @@ import {
 } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { createAgenda } from './agenda';
 import { listOpenItems } from './agenda-sources';
@@ -47,15 +48,13 @@ export function updateMeeting(
   database: Database,
   member: Member,
   meetingId: string,
-  { date, location }: EndpointRequest<typeof endpoints.updateMeeting>,
+  { date, location, baseRevision }: EndpointRequest<typeof endpoints.updateMeeting>,
 ): Promise<void> {
+  const changes = { date: toInstant(date, member.timeZone), location };
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
-    await transaction
-      .updateTable('meetings')
-      .set({ date: toInstant(date, member.timeZone), location })
-      .where('id', '=', meetingId)
-      .execute();
+    await assertNoEditConflict(transaction, 'meetings', { id: meetingId, baseRevision, changes });
+    await transaction.updateTable('meetings').set(changes).where('id', '=', meetingId).execute();
   });
 }
 

@@ -1,8 +1,15 @@
-import { normalizeText, OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
+import {
+  endpoints,
+  normalizeText,
+  OPEN_REQUEST_STATUSES,
+  type EndpointRequest,
+  type RequestDetail,
+} from '@hoa/contract';
 import { uniqBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { ConflictError } from '../../errors';
 import { lockRequest } from './access';
 import { getRequestDetail } from './detail';
@@ -13,13 +20,18 @@ export function assignRequest(
   database: Database,
   member: Member,
   requestId: string,
-  assignee: string | null,
+  { assignee, baseRevision }: EndpointRequest<typeof endpoints.assignRequest>,
 ): Promise<RequestDetail> {
   return database.transaction().execute(async (transaction) => {
     const { status } = await lockRequest(transaction, member, requestId);
     if (!OPEN_REQUEST_STATUSES.includes(status)) {
       throw new ConflictError('request_not_open', 'This request is no longer open.');
     }
+    await assertNoEditConflict(transaction, 'requests', {
+      id: requestId,
+      baseRevision,
+      changes: { assignee },
+    });
     await transaction
       .updateTable('requests')
       .set({ assignee, updatedAt: member.now })

@@ -45,7 +45,8 @@ export async function getRequestDetail(
     .orderBy('sequenceNumber');
   const comments = selectComments(database, member).where(belongsToRequest).orderBy('sequenceNumber');
   const row = await selectSummaries(database)
-    .select(['location', 'description', 'closesAt', unitId, selectIsMine(member), photoIds.as('photoIds')])
+    .select(['location', 'description', 'closesAt', 'revision'])
+    .select([unitId, selectIsMine(member), photoIds.as('photoIds')])
     .select([jsonArrayFrom(timeline).as('timeline'), jsonArrayFrom(comments).as('comments')])
     .where('id', '=', requestId)
     .where(isVisibleTo(member))

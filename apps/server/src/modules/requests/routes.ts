@@ -20,7 +20,7 @@ export const requestRoutes: Route[] = [
     changeRequestStatus(context, member, params.requestId, input),
   ),
   defineRoute(endpoints.assignRequest, ({ database }, { member, params, input }) =>
-    assignRequest(database, member, params.requestId, input.assignee),
+    assignRequest(database, member, params.requestId, input),
   ),
   defineRoute(endpoints.listRequestAssignees, async ({ database }, { member }) => ({
     names: await listAssigneeNames(database, member.communityId),

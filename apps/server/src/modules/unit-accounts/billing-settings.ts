@@ -14,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { ConflictError, ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
@@ -82,11 +83,16 @@ export function changeBillingSettings(
   member: Member,
   change: SettingsChange,
 ): Promise<BillingSettings> {
-  const { shouldProrateDues, firstDueMonth, ...settings } = change;
+  const { shouldProrateDues, firstDueMonth, baseRevision, ...settings } = change;
   return database.transaction().execute(async (transaction) => {
     // This takes the community lock. Dues that fell due before the change keep the previous terms.
     await postScheduledDues(transaction, jobQueue, { ...member, userId: null });
     const previous = await getBillingSettings(transaction, member);
+    await assertNoEditConflict(transaction, 'communities', {
+      id: member.communityId,
+      baseRevision,
+      changes: settings,
+    });
     assertValidFirstDueMonth(previous, change);
 
     const terms = {

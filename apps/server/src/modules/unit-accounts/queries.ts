@@ -45,7 +45,7 @@ function selectUnitColumns(database: Database): UnitQuery {
   return database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
-    .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents'])
+    .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents', 'revision'])
     .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
     .select(selectResidents('ownerships.id').as('residents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))

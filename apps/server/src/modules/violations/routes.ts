@@ -3,7 +3,13 @@ import { defineRoute, type Route } from '../../http/route';
 import { noticeRoutes } from './notice-routes';
 import { addViolationFine, setViolationStatus } from './outcomes';
 import { deleteViolationPhoto, downloadViolationPhoto, uploadViolationPhoto } from './photos';
-import { createSavedRule, deleteSavedRule, listSavedRules, updateSavedRule } from './saved-rules';
+import {
+  createSavedRule,
+  deleteSavedRule,
+  getSavedRule,
+  listSavedRules,
+  updateSavedRule,
+} from './saved-rules';
 import { getViolation } from './violation-detail';
 import { createViolation, updateViolation } from './violation-editing';
 import { listViolations } from './violation-lists';
@@ -38,6 +44,9 @@ export const violationRoutes: Route[] = [
   ),
   defineRoute(endpoints.listSavedRules, ({ database }, { member, input }) =>
     listSavedRules(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.getSavedRule, ({ database }, { member, params }) =>
+    getSavedRule(database, member.communityId, params.ruleId),
   ),
   defineRoute(endpoints.createSavedRule, ({ database }, { member, input }) =>
     createSavedRule(database, member, input),

@@ -13,12 +13,13 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { createPage, decodeCursor } from '../../db/pagination';
 import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 
-type RuleFields = Omit<SavedRule, 'id'>;
+type RuleFields = Omit<SavedRule, 'id' | 'revision'>;
 
 function throwRuleWriteError(error: unknown): never {
   if (error instanceof pg.DatabaseError && error.constraint === 'saved_rules_category_key') {
@@ -43,6 +44,14 @@ export async function listSavedRules(
   return createPage(rules, limit, (rule) => rule.category);
 }
 
+export function getSavedRule(database: Database, communityId: string, ruleId: string): Promise<SavedRule> {
+  return database
+    .selectFrom('savedRules')
+    .selectAll()
+    .where((builder) => builder.and({ communityId, id: ruleId }))
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
 export function createSavedRule(
   database: Database,
   member: Member,
@@ -58,7 +67,7 @@ export function createSavedRule(
         .catch(throwRuleWriteError);
       await recordAuditEvent(transaction, member, 'settings', `Added the rule “${input.category}”`);
     }
-    return transaction.selectFrom('savedRules').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    return getSavedRule(transaction, member.communityId, id);
   });
 }
 
@@ -81,13 +90,15 @@ export function updateSavedRule(
   database: Database,
   member: Member,
   ruleId: string,
-  fields: RuleFields,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateSavedRule>,
 ): Promise<SavedRule> {
   return database.transaction().execute(async (transaction) => {
+    const { id } = await getSavedRule(transaction, member.communityId, ruleId);
+    await assertNoEditConflict(transaction, 'savedRules', { id, baseRevision, changes });
     const rule = await transaction
       .updateTable('savedRules')
-      .set(fields)
-      .where((builder) => builder.and({ communityId: member.communityId, id: ruleId }))
+      .set(changes)
+      .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow(() => new NotFoundError())
       .catch(throwRuleWriteError);

@@ -9,6 +9,7 @@ import {
 } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError, ValidationError } from '../../errors';
 import { lockOwnership } from '../communities';
@@ -85,12 +86,13 @@ export async function updateViolation(
   database: Database,
   member: Member,
   violationId: string,
-  { shouldSaveRule, ...input }: ViolationInput,
+  { shouldSaveRule, baseRevision, ...input }: ViolationInput,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
     const violation = await lockViolation(transaction, member.communityId, violationId);
     const fields = { ...input, observedOn: input.observedOn ?? violation.observedOn };
     assertViolationOpen(violation);
+    await assertNoEditConflict(transaction, 'violations', { id: violationId, baseRevision, changes: fields });
     assertObservedByToday(fields.observedOn, member.today);
     await assertConsistentWithNotice(transaction, violation, fields);
 

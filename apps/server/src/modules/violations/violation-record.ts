@@ -38,7 +38,7 @@ export function getViolationRecord(
   )`;
   return selectViolationSummaries(database, communityId)
     .select(['violations.communityId', 'ownershipId', 'streetAddress'])
-    .select(['bylawRef', 'ruleText', 'correctiveAction', 'description'])
+    .select(['bylawRef', 'ruleText', 'correctiveAction', 'description', 'violations.revision'])
     .select([
       selectOwnerNames('violations.ownershipId').as('ownerNames'),
       isFormerOwner.as('isFormerOwner'),

@@ -40,6 +40,7 @@ export const violationExpectations = {
 
   listSavedRules: allowCallers(BOARD),
   createSavedRule: allowCallers(BOARD, () => RULE),
+  getSavedRule: allowCallers(BOARD),
   updateSavedRule: allowCallers(BOARD, () => RULE),
   deleteSavedRule: allowCallers(BOARD),
 

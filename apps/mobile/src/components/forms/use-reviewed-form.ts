@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type * as v from 'valibot';
-import { useSubmitForm, type SubmitForm } from '../../components/forms/use-submit-form';
+import { useSubmitForm, type SubmitForm } from './use-submit-form';
 
 interface ReviewedFormOptions<Input extends FieldValues, Output> {
   schema: v.GenericSchema<Input, Output>;
   defaultValues?: DefaultValues<NoInfer<Input>>;
-  values?: NoInfer<Input>;
 }
 
 interface ReviewedForm<Input extends FieldValues, Output> {

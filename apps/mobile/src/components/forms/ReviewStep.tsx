@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FORCED_GO_BACK, useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
-import { OnlineButton } from '../../components/OnlineButton';
-import { useAction } from '../../components/use-action';
-import { useAndroidBack } from '../../components/use-android-back';
-import { useFeedback } from '../../components/use-feedback';
+import { FORCED_GO_BACK, useDiscardConfirmation } from './use-discard-confirmation';
+import { OnlineButton } from '../OnlineButton';
+import { useAction } from '../use-action';
+import { useAndroidBack } from '../use-android-back';
+import { useFeedback } from '../use-feedback';
 import { Button, ScrollScreen } from '../../ui';
 
 interface ReviewStepProps {

@@ -1,0 +1,96 @@
+import { endpoints } from '@hoa/contract';
+import { describe, expect, test } from 'vitest';
+import { operations } from '../access/expectations';
+import { createPopulatedCommunity } from '../access/support/community';
+import { createIsolatedRunner } from '../access/support/isolated-runner';
+import { createSharedServer } from '../access/support/shared-server';
+
+/** For each update, a field and two values that two people give it. */
+const COMPETING_EDITS = {
+  assignRequest: ['assignee', 'Ace Plumbing', 'Best Plumbing'],
+  updateAgendaItem: ['note', 'First', 'Second'],
+  updateAnnouncement: ['title', 'First', 'Second'],
+  updateBillingSettings: ['lateFeeCents', 1100, 1200],
+  updateCommunity: ['name', 'First', 'Second'],
+  updateDocument: ['title', 'First', 'Second'],
+  updateEvent: ['start', '2027-06-05T14:00:00Z', '2027-06-05T15:00:00Z'],
+  updateMeeting: ['location', 'First', 'Second'],
+  updateMotion: ['text', 'First', 'Second'],
+  updateResident: ['mailingAddress', 'Box 1', 'Box 2'],
+  updateSavedRule: ['ruleText', 'First', 'Second'],
+  updateUnit: ['duesCents', 1100, 1200],
+  updateViolation: ['description', 'First', 'Second'],
+};
+
+/** Each update that cannot overwrite a change unseen, with the reason. */
+const UPDATES_WITHOUT_REVISION = {
+  enableAutopay: 'Activates the setup that it names',
+  saveMinutes: 'Has its own revision, and answers minutes_conflict',
+  setAttendance: 'Sets one two-state value',
+  setNotificationPreference: "Sets one of the caller's own values",
+  setPassword: "Sets one of the caller's own values",
+  setRsvp: "Sets one of the caller's own values",
+  updateMe: "Sets one of the caller's own values",
+  updateMember: 'Sets one two-state value',
+};
+
+const server = await createSharedServer();
+const { callers, records } = await createPopulatedCommunity(server);
+const runIsolated = await createIsolatedRunner(server);
+
+/** Sends two updates that were both edited from revision 0, and returns the response to the second. */
+function sendBoth(endpoint, firstInput, secondInput) {
+  return runIsolated(async () => {
+    await callers.board.call(endpoint, { baseRevision: 0, ...firstInput });
+    return callers.board.send(endpoint, { baseRevision: 0, ...secondInput });
+  });
+}
+
+test('every update detects an edit conflict or is listed with a reason', () => {
+  const updateNames = Object.keys(endpoints).filter((name) =>
+    ['PUT', 'PATCH'].includes(endpoints[name].method),
+  );
+
+  expect(Object.keys({ ...COMPETING_EDITS, ...UPDATES_WITHOUT_REVISION }).sort()).toEqual(updateNames.sort());
+});
+
+describe.each(operations.filter(({ name }) => name in COMPETING_EDITS))('$name', (operation) => {
+  const [fieldName, firstValue, secondValue] = COMPETING_EDITS[operation.name];
+  const input = { ...operation.buildInput(records), [fieldName]: firstValue };
+
+  test('refuses to overwrite a later change', async () => {
+    const response = await sendBoth(operation.endpoint, input, { ...input, [fieldName]: secondValue });
+
+    expect(response).toMatchObject({ statusCode: 409, body: { code: 'edit_conflict' } });
+  });
+
+  test('accepts a repeat after a lost response', async () => {
+    const { statusCode } = await sendBoth(operation.endpoint, input, input);
+
+    expect(statusCode).toBeOneOf([200, 204]);
+  });
+});
+
+test('changes to different fields both stay', async () => {
+  const { documentId } = records;
+
+  const { body } = await sendBoth(
+    endpoints.updateDocument,
+    { documentId, visibility: 'board' },
+    { documentId, title: 'Rules' },
+  );
+
+  expect(body).toMatchObject({ visibility: 'board', title: 'Rules', revision: 2 });
+});
+
+test('an update without baseRevision overwrites', async () => {
+  const { documentId } = records;
+
+  const { body } = await sendBoth(
+    endpoints.updateDocument,
+    { documentId, title: 'First' },
+    { documentId, title: 'Second', baseRevision: undefined },
+  );
+
+  expect(body.title).toBe('Second');
+});
