@@ -84,3 +84,6 @@ export const counterField = v.pipe(
 
 /** The `revision` of the record that an update was edited from. Every update of an editable record takes it. */
 export const baseRevisionField = v.optional(counterField);
+
+/** The `previewHash` of the preview that the user confirmed. Every irreversible action takes it. */
+export const previewHashField = v.optional(createTextField(LIMITS.titleLength));

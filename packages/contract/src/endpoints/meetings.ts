@@ -9,6 +9,7 @@ import {
   idField,
   instantField,
   personNameField,
+  previewHashField,
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
@@ -222,7 +223,7 @@ export const meetingEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/meetings/:meetingId/publish',
     access: 'board',
-    request: v.object({ previewHash: v.optional(createTextField(LIMITS.titleLength)) }),
+    request: v.object({ previewHash: previewHashField }),
     response: v.object({ documentId: v.string() }),
   },
 });

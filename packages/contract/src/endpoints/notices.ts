@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { calendarDateField, createRequiredTextField, createTextField, idField } from '../fields';
+import {
+  calendarDateField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  previewHashField,
+} from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { MAILING_METHODS, VIOLATION_STATUSES } from '../rules/violations';
@@ -43,6 +49,7 @@ const noticePreviewSchema = v.object({
   unitLabel: v.string(),
   photos: v.array(photoSchema),
   pdfUrl: v.string(),
+  previewHash: v.string(),
 });
 export type NoticePreview = v.InferOutput<typeof noticePreviewSchema>;
 
@@ -64,7 +71,7 @@ export type NoticeMailing = v.InferOutput<typeof noticeMailingSchema>;
 
 const noticeSchema = v.object({
   ...receivedNoticeSchema.entries,
-  ...noticePreviewSchema.entries,
+  ...v.omit(noticePreviewSchema, ['previewHash']).entries,
   /** False for a board member who reads a notice to someone else. */
   isRecipient: v.boolean(),
   authorName: v.string(),
@@ -90,7 +97,7 @@ export const noticeEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/violations/:violationId/notices',
     access: 'board',
-    request: v.object({ id: v.optional(idField) }),
+    request: v.object({ id: v.optional(idField), previewHash: previewHashField }),
     response: noticeSummarySchema,
   },
   listNotices: {

@@ -49,8 +49,8 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
   const query = useEndpointQuery(endpoints.getNoticePreview, { violationId });
   const issueNotice = useEndpointMutation(endpoints.issueNotice);
   const id = useCreateId();
-  const issueAction = useAction(async () => {
-    const notice = await issueNotice({ id, violationId });
+  const issueAction = useAction(async (previewHash: string) => {
+    const notice = await issueNotice({ id, violationId, previewHash });
     const delivery = notice.needsMailing ? 'is ready to mail' : 'is on its way';
     showSuccess(`Notice ${notice.number} ${notice.id === id ? delivery : 'was already issued today'}.`);
     if (navigation.isFocused()) {
@@ -62,11 +62,11 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
       query={query}
       subject="the preview"
       skeleton={<PhotoRecordSkeleton />}
-      renderFooter={() => (
+      renderFooter={({ previewHash }) => (
         <IssueNoticeButton
           label="Issue this notice"
           isLoading={issueAction.isRunning}
-          onPress={issueAction.run}
+          onPress={() => issueAction.run(previewHash)}
         />
       )}
     >

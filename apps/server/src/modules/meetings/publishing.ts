@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import {
   buildFileName,
   buildHttpRequest,
@@ -6,22 +5,17 @@ import {
   type EndpointRequest,
   type EndpointResponse,
   type MinutesPreview,
-  type PublicMinutes,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { ConflictError } from '../../errors';
 import type { FileResponse } from '../../http/file-transfer';
 import { PDF_CONTENT_TYPE } from '../../pdf';
+import { addPreviewHash, assertPreviewCurrent } from '../../previews';
 import { createMinutesDocument } from '../documents';
 import { lockMeeting } from './locking';
 import { renderMinutesPdf } from './minutes-pdf';
 import { buildPublicMinutes } from './public-minutes';
 import { getMeeting } from './queries';
-
-function hashMinutes(minutes: PublicMinutes): string {
-  return hash('sha256', JSON.stringify(minutes));
-}
 
 export async function getMinutesPreview(
   database: Database,
@@ -31,7 +25,7 @@ export async function getMinutesPreview(
   const { communityId } = member;
   const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId));
   const pdfUrl = buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path;
-  return { ...minutes, previewHash: hashMinutes(minutes), pdfUrl };
+  return addPreviewHash({ ...minutes, pdfUrl });
 }
 
 export async function downloadMinutesPreview(
@@ -56,10 +50,8 @@ export function publishMeeting(
     if (meeting.documentId !== null) {
       return { documentId: meeting.documentId };
     }
-    const minutes = buildPublicMinutes(await getMeeting(transaction, member, meetingId));
-    if (previewHash !== undefined && previewHash !== hashMinutes(minutes)) {
-      throw new ConflictError('preview_outdated', 'The minutes just changed. Read them again, then publish.');
-    }
+    const minutes = await getMinutesPreview(transaction, member, meetingId);
+    assertPreviewCurrent(minutes, previewHash);
     const document = await renderMinutesPdf(transaction, member, minutes, 'published');
     const documentId = await createMinutesDocument(transaction, fileStore, member, document);
     await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();

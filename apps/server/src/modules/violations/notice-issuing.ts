@@ -13,6 +13,7 @@ import type { Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
 import { PDF_CONTENT_TYPE } from '../../pdf';
+import { assertPreviewCurrent } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
 import { getNextNumber } from '../communities';
 import { storeFile } from '../files';
@@ -23,6 +24,7 @@ import { photoFileIdsOfNotice } from './notice-detail';
 import { buildNoticeDraft, type NoticeDraft } from './notice-draft';
 import { addPdfUrl } from './notice-lists';
 import { renderNoticePdf } from './notice-pdf';
+import { buildNoticePreview } from './notice-preview';
 import { buildNoticeNotification } from './notifications';
 import { lockViolation } from './violation-record';
 
@@ -117,6 +119,7 @@ export async function issueNotice(
     }
     const violation = await lockViolation(transaction, member.communityId, violationId);
     const draft = await buildNoticeDraft(transaction, member, violation);
+    assertPreviewCurrent(buildNoticePreview(draft), input.previewHash);
     const identicalNoticeId = await findIdenticalNoticeId(transaction, draft);
     if (identicalNoticeId !== undefined) {
       return getAccessibleNotice(transaction, member, identicalNoticeId);

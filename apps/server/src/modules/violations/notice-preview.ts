@@ -3,25 +3,29 @@ import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import type { FileResponse } from '../../http/file-transfer';
 import { PDF_CONTENT_TYPE } from '../../pdf';
-import { buildNoticeDraft } from './notice-draft';
+import { addPreviewHash } from '../../previews';
+import { buildNoticeDraft, type NoticeDraft } from './notice-draft';
 import { renderNoticePdf } from './notice-pdf';
 import { buildViolationPhoto } from './photos';
 import { getViolationRecord } from './violation-record';
+
+export function buildNoticePreview({ violation, content }: NoticeDraft): NoticePreview {
+  const { communityId, id: violationId } = violation;
+  return addPreviewHash({
+    ...content,
+    unitLabel: violation.unitLabel,
+    photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
+    pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
+  });
+}
 
 export async function getNoticePreview(
   database: Database,
   member: Member,
   violationId: string,
 ): Promise<NoticePreview> {
-  const { communityId } = member;
-  const violation = await getViolationRecord(database, communityId, violationId);
-  const { content } = await buildNoticeDraft(database, member, violation);
-  return {
-    ...content,
-    unitLabel: violation.unitLabel,
-    photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
-    pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
-  };
+  const violation = await getViolationRecord(database, member.communityId, violationId);
+  return buildNoticePreview(await buildNoticeDraft(database, member, violation));
 }
 
 export async function downloadNoticePreview(

@@ -1,0 +1,20 @@
+import { hash } from 'node:crypto';
+import { ConflictError } from './errors';
+
+/** Returns `preview` with a hash of its JSON. It must hold all that the action depends on, and no current time. */
+export function addPreviewHash<Preview extends object>(preview: Preview): Preview & { previewHash: string } {
+  return { ...preview, previewHash: hash('sha256', JSON.stringify(preview)) };
+}
+
+/** Refuses an irreversible action that is not what its author saw. Build `currentPreview` under the action's locks. */
+export function assertPreviewCurrent(
+  currentPreview: { previewHash: string },
+  previewHash: string | undefined,
+): void {
+  if (previewHash !== undefined && previewHash !== currentPreview.previewHash) {
+    throw new ConflictError(
+      'preview_outdated',
+      'Something just changed, so nothing was done. Check the new preview first.',
+    );
+  }
+}
