@@ -17,6 +17,12 @@ const runtimeSwitchRestrictions = [
   },
 ];
 
+const roleRestriction = {
+  selector:
+    "BinaryExpression[right.value=/^(board|resident)$/]:matches([left.name='role'], [left.property.name='role'], [left.expression.property.name='role'])",
+  message: 'Use a named function from rules/permissions.ts.',
+};
+
 const colorRestriction = {
   selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
   message: 'Use a color from ui/tokens.ts.',
@@ -72,15 +78,17 @@ export default defineConfig(
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
     },
   },
+  { files: ['apps/server/src/**'], rules: { 'no-restricted-syntax': ['error', roleRestriction] } },
   {
     files: ['apps/mobile/src/**', 'packages/contract/src/**'],
-    ignores: ['apps/mobile/src/ui/tokens.ts'],
+    ignores: ['apps/mobile/src/ui/tokens.ts', '**/permissions.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',
         ...hermesRestrictions,
         ...runtimeSwitchRestrictions,
         colorRestriction,
+        roleRestriction,
       ],
       '@typescript-eslint/no-restricted-imports': [
         'error',

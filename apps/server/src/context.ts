@@ -55,6 +55,10 @@ export interface Member extends Actor, AuthenticatedUser {
   role: Role;
   communityName: string;
   timeZone: string;
-  /** The open ownerships on which the caller is a resident. */
+  /** The open ownerships of which the caller is an owner. */
   ownershipIds: string[];
+  /** The open ownerships of the units that the caller rents. */
+  rentedOwnershipIds: string[];
+  /** True when the caller rents a unit and owns none. */
+  isTenant: boolean;
 }

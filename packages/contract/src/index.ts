@@ -43,6 +43,7 @@ export * from './rules/meetings';
 export * from './rules/money';
 export * from './rules/notification-kinds';
 export * from './rules/payments';
+export * from './rules/permissions';
 export * from './rules/reports';
 export * from './rules/requests';
 export * from './rules/text';

@@ -1,3 +1,4 @@
+import { isBoardMember } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
@@ -7,7 +8,7 @@ import { EmptyState } from '../ui';
 /** For a member who is a resident of no unit: a board member who has not linked one, or a seller. */
 export function NoUnitState(): ReactNode {
   const navigation = useNavigation();
-  if (useMembership().role === 'board') {
+  if (isBoardMember(useMembership())) {
     return (
       <EmptyState
         icon={House}

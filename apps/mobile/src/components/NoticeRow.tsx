@@ -1,4 +1,5 @@
 import {
+  canViewBoardRecords,
   formatRecentDate,
   formatUnitName,
   isViolationOpen,
@@ -20,9 +21,10 @@ interface NoticeRowProps {
 
 export function NoticeRow({ notice, title }: NoticeRowProps): ReactNode {
   const navigation = useNavigation();
-  const { role, units, today } = useMembership();
+  const membership = useMembership();
+  const { units, today } = membership;
   const details = [
-    (role === 'board' || units.length > 1) && formatUnitName(notice.unitLabel),
+    (canViewBoardRecords(membership) || units.length > 1) && formatUnitName(notice.unitLabel),
     title !== undefined && notice.category,
     isViolationOpen(notice.violationStatus)
       ? `Fix by ${formatRecentDate(notice.cureBy, today)}`

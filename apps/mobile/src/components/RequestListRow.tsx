@@ -1,4 +1,5 @@
 import {
+  canViewBoardRecords,
   countDaysBetween,
   formatCount,
   formatUnitName,
@@ -20,9 +21,10 @@ import { getRequestStatusBadge, REQUEST_CATEGORY_ICONS } from './request-appeara
 
 /** Returns the latest update, or the unit and age for someone who sees several units. */
 function useRequestSubtitle({ status, unitLabel, createdAt, updatedAt }: RequestSummary): string {
-  const { role, units, timeZone, today } = useMembership();
+  const membership = useMembership();
+  const { units, timeZone, today } = membership;
   const formatTime = useRelativeTime();
-  if (role === 'resident' && units.length === 1) {
+  if (!canViewBoardRecords(membership) && units.length === 1) {
     return `Updated ${formatTime(updatedAt)}`;
   }
   const ageDays = countDaysBetween(getCalendarDate(createdAt, timeZone), today);

@@ -1,3 +1,4 @@
+import { canManageCommunity } from '@hoa/contract';
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
@@ -52,7 +53,7 @@ function getTabOptions(title: string, icon: IconGlyph): BottomTabNavigationOptio
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   useRecordLinks();
   return (
     <Tabs.Navigator
@@ -62,7 +63,7 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {isBoard ? (
+      {canManage ? (
         <>
           <Tabs.Screen
             name="TodayTab"
@@ -86,7 +87,7 @@ export function TabNavigator(): ReactNode {
         component={RequestsScreen}
         options={getTabOptions('Requests', Wrench)}
       />
-      {isBoard ? (
+      {canManage ? (
         <Tabs.Screen
           name="ViolationsTab"
           component={ViolationsScreen}

@@ -24,6 +24,7 @@ export function buildMembership(fields = {}) {
     today: TODAY,
     role: 'resident',
     isFounder: false,
+    isTenant: false,
     status: 'active',
     units: [{ id: UNIT_ID, label: '4B' }],
     ...fields,

@@ -1,4 +1,4 @@
-import { EDITED_RETRY_HEADER, type Access } from '@hoa/contract';
+import { canManageCommunity, EDITED_RETRY_HEADER, type Access } from '@hoa/contract';
 import type { FastifyRequest } from 'fastify';
 import type { AuthenticatedUser, Context, Member } from '../context';
 import { ForbiddenError } from '../errors';
@@ -42,7 +42,7 @@ export async function authorizeRequest(
     await getSessionUser(context.database, sessionId);
     throw new ForbiddenError();
   }
-  if (access === 'board' && member.role !== 'board') {
+  if (access === 'board' && !canManageCommunity(member)) {
     throw new ForbiddenError();
   }
   return { member: { ...member, isEditedRetry } };

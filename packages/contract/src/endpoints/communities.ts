@@ -10,6 +10,7 @@ import {
 } from '../fields';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../rules/billing';
 import { LIMITS } from '../rules/limits';
+import { ROLES } from '../rules/permissions';
 import { userSchema } from './auth';
 
 const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
@@ -31,8 +32,7 @@ export const gracePeriodDaysField = v.pipe(
 
 const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
 
-export const roleSchema = v.picklist(['resident', 'board']);
-export type Role = v.InferOutput<typeof roleSchema>;
+export const roleSchema = v.picklist(ROLES);
 
 const membershipSchema = v.object({
   id: v.string(),
@@ -42,6 +42,8 @@ const membershipSchema = v.object({
   today: v.string(),
   role: roleSchema,
   isFounder: v.boolean(),
+  /** True when the member rents a unit and owns none. */
+  isTenant: v.boolean(),
   status: v.picklist(['pending', 'active']),
   units: v.array(v.object({ id: v.string(), label: v.string() })),
   /** The units that the user asked to join and the board has yet to approve. */

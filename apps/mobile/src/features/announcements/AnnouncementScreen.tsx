@@ -1,4 +1,10 @@
-import { endpoints, formatInstant, formatRecentDate, type Announcement } from '@hoa/contract';
+import {
+  canManageCommunity,
+  endpoints,
+  formatInstant,
+  formatRecentDate,
+  type Announcement,
+} from '@hoa/contract';
 import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
@@ -41,14 +47,14 @@ function AnnouncementMessage({ announcement }: { announcement: Announcement }): 
 
 export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): ReactNode {
   const { announcementId } = route.params;
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const query = useEndpointQuery(endpoints.getAnnouncement, { announcementId });
   return (
     <QueryScreen query={query} subject="this announcement" skeleton={<ArticleSkeleton />}>
       {({ delivery, ...announcement }) => (
         <>
           <AnnouncementMessage announcement={announcement} />
-          {isBoard && (
+          {canManage && (
             <>
               <HeaderRight>
                 <AnnouncementMenu announcement={announcement} />

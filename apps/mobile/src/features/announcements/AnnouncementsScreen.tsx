@@ -1,4 +1,4 @@
-import { endpoints, formatInstant } from '@hoa/contract';
+import { canManageCommunity, endpoints, formatInstant } from '@hoa/contract';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -10,13 +10,14 @@ import { useMembership } from '../../session/contexts';
 import { EmptyState, HeaderRight, IconButton } from '../../ui';
 
 export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>): ReactNode {
-  const { role, timeZone } = useMembership();
-  const isBoard = role === 'board';
+  const membership = useMembership();
+  const { timeZone } = membership;
+  const canManage = canManageCommunity(membership);
   const query = useEndpointPages(endpoints.listAnnouncements, {});
   const openForm = (): void => navigation.navigate('NewAnnouncement');
   return (
     <>
-      {isBoard && (
+      {canManage && (
         <HeaderRight>
           <IconButton icon={Plus} label="New announcement" onPress={openForm} />
         </HeaderRight>
@@ -33,11 +34,11 @@ export function AnnouncementsScreen({ navigation }: ScreenProps<'Announcements'>
             icon={Megaphone}
             title="No announcements yet."
             message={
-              isBoard
+              canManage
                 ? 'Reach every owner at once, on their phone and by e-mail.'
                 : 'News from your board will show up here.'
             }
-            action={isBoard ? { label: 'Write one', icon: Plus, onPress: openForm } : undefined}
+            action={canManage ? { label: 'Write one', icon: Plus, onPress: openForm } : undefined}
           />
         }
       />

@@ -1,4 +1,4 @@
-import type { DocumentCategory } from '@hoa/contract';
+import { canManageCommunity, type DocumentCategory } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { DocumentRow } from '../../components/DocumentRow';
 import { OfflineNote } from '../../components/OfflineNote';
@@ -16,7 +16,7 @@ import { UPLOAD_OFFLINE_REASON } from './use-upload-actions';
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */
 export function DocumentList({ category }: { category?: DocumentCategory }): ReactNode {
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const isOnline = useIsOnline();
   const [search, setSearch] = useState('');
   const isSearching = search !== '';
@@ -26,7 +26,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
 
   return (
     <>
-      {isBoard && (
+      {canManage && (
         <HeaderRight>
           <UploadButton category={category} />
         </HeaderRight>
@@ -49,7 +49,7 @@ export function DocumentList({ category }: { category?: DocumentCategory }): Rea
             <SkeletonRows />
           </>
         }
-        footer={isBoard && !isOnline && <OfflineNote>{UPLOAD_OFFLINE_REASON}</OfflineNote>}
+        footer={canManage && !isOnline && <OfflineNote>{UPLOAD_OFFLINE_REASON}</OfflineNote>}
       />
     </>
   );

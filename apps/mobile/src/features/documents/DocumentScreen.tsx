@@ -1,4 +1,4 @@
-import { DOCUMENT_CATEGORY_LABELS, endpoints, formatInstant } from '@hoa/contract';
+import { canManageCommunity, DOCUMENT_CATEGORY_LABELS, endpoints, formatInstant } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
@@ -15,8 +15,9 @@ import { VISIBILITY_LABELS } from './options';
 import { toRemoteFile } from './remote-file';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
-  const { role, timeZone } = useMembership();
-  const isBoard = role === 'board';
+  const membership = useMembership();
+  const { timeZone } = membership;
+  const canManage = canManageCommunity(membership);
   const query = useEndpointQuery(endpoints.getDocument, { documentId: route.params.documentId });
   const openAction = useOpenFile();
   return (
@@ -28,7 +29,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
     >
       {(document) => (
         <>
-          {isBoard && !document.isReadOnly && (
+          {canManage && !document.isReadOnly && (
             <HeaderRight>
               <DocumentMenu document={document} />
             </HeaderRight>
@@ -40,7 +41,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
             <DetailRow label="Added" value={formatInstant(document.createdAt, timeZone, 'medium')} />
             <DetailRow label="Added by" value={document.authorName} />
           </RowGroup>
-          {isBoard && document.isReadOnly && (
+          {canManage && document.isReadOnly && (
             <Footnote icon={Lock}>Published minutes are read-only.</Footnote>
           )}
         </>

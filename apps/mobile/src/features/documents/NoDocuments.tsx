@@ -1,4 +1,4 @@
-import type { DocumentCategory } from '@hoa/contract';
+import { canManageCommunity, type DocumentCategory } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
@@ -17,10 +17,10 @@ const BOARD_SUGGESTIONS: Record<DocumentCategory, string> = {
 export function NoDocuments({ category }: { category?: DocumentCategory }): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { role } = useMembership();
+  const membership = useMembership();
   const icon = CATEGORY_ICONS[category ?? 'other'];
   const title = category === undefined ? 'No documents yet.' : 'This folder is empty.';
-  if (role === 'resident') {
+  if (!canManageCommunity(membership)) {
     return <EmptyState icon={icon} title={title} message="Files that your board shares will show up here." />;
   }
   return (

@@ -1,4 +1,11 @@
-import { formatEventEnd, formatInstant, toTimeOfDay, type CommunityEvent, type Instant } from '@hoa/contract';
+import {
+  canViewBoardRecords,
+  formatEventEnd,
+  formatInstant,
+  toTimeOfDay,
+  type CommunityEvent,
+  type Instant,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,7 +21,8 @@ function isDeviceInTimeZone(instant: Instant, timeZone: string): boolean {
 
 export function EventDetails({ event }: { event: CommunityEvent }): ReactNode {
   const navigation = useNavigation();
-  const { role, timeZone } = useMembership();
+  const membership = useMembership();
+  const { timeZone } = membership;
   const tone = event.status === 'scheduled' ? 'primary' : 'neutral';
   const times = `${formatInstant(event.start, timeZone, 'time')} to ${formatEventEnd(event, timeZone)}`;
   const openRsvps = (): void => navigation.navigate('EventRsvps', { eventId: event.id });
@@ -32,7 +40,7 @@ export function EventDetails({ event }: { event: CommunityEvent }): ReactNode {
         title={describeAttendance(event)}
         subtitle={describeRemainingCapacity(event)}
         leading={<IconTile icon={Users} tone={tone} />}
-        onPress={role === 'board' && event.published ? openRsvps : undefined}
+        onPress={canViewBoardRecords(membership) && event.published ? openRsvps : undefined}
       />
     </RowGroup>
   );

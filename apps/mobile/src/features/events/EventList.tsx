@@ -1,4 +1,4 @@
-import { endpoints, type EventPeriod } from '@hoa/contract';
+import { canManageCommunity, endpoints, type EventPeriod } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
@@ -19,7 +19,7 @@ const PERIOD_OPTIONS = [
 
 function NoEvents({ period }: { period: EventPeriod }): ReactNode {
   const navigation = useNavigation();
-  const { role } = useMembership();
+  const membership = useMembership();
   if (period === 'past') {
     return (
       <EmptyState
@@ -30,7 +30,7 @@ function NoEvents({ period }: { period: EventPeriod }): ReactNode {
       />
     );
   }
-  if (role === 'resident') {
+  if (!canManageCommunity(membership)) {
     return (
       <EmptyState
         icon={Calendar}

@@ -1,4 +1,4 @@
-import { endpoints, type EventDetail } from '@hoa/contract';
+import { canManageCommunity, endpoints, type EventDetail } from '@hoa/contract';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -31,13 +31,13 @@ function renderPrimaryAction(event: EventDetail): ReactNode {
 }
 
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const query = useEndpointQuery(endpoints.getEvent, { eventId: route.params.eventId });
   return (
     <QueryScreen query={query} subject="this event" renderFooter={renderPrimaryAction}>
       {(event) => (
         <>
-          {isBoard && (
+          {canManage && (
             <HeaderRight>
               <EventMenu event={event} />
             </HeaderRight>

@@ -1,3 +1,4 @@
+import { canManageCommunity } from '@hoa/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/stack';
@@ -6,10 +7,10 @@ import { HeaderRight, IconButton } from '../../ui';
 import { EventList } from './EventList';
 
 export function EventsScreen({ navigation }: ScreenProps<'Events'>): ReactNode {
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   return (
     <>
-      {isBoard && (
+      {canManage && (
         <HeaderRight>
           <IconButton icon={Plus} label="New event" onPress={() => navigation.navigate('EventEditor')} />
         </HeaderRight>

@@ -1,4 +1,4 @@
-import { formatCents, sumOutstandingCents, type Ledger } from '@hoa/contract';
+import { canManageCommunity, formatCents, sumOutstandingCents, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -71,7 +71,7 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
 
 function Balance({ ledger: { balanceCents, items, today } }: { ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   // An overdue charge can be on a later page, but those that are not late yet are among the newest.
   const currentCharges = items.filter(
     ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate >= today,
@@ -81,7 +81,7 @@ function Balance({ ledger: { balanceCents, items, today } }: { ledger: Ledger })
     <Card>
       <BalanceLine balanceCents={balanceCents}>
         {balanceCents <= 0 && <Badge label="Paid up" tone="primary" icon={Check} />}
-        {isBoard && isOverdue && (
+        {canManage && isOverdue && (
           <Button
             label="Reminders"
             icon={BellRing}

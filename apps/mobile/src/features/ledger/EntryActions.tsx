@@ -1,4 +1,4 @@
-import type { LedgerEntry } from '@hoa/contract';
+import { canManageCommunity, type LedgerEntry } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
@@ -12,13 +12,13 @@ import { getVoidWording } from './entry-appearance';
 
 function useEntryActions(entry: LedgerEntry): MenuAction[] {
   const { navigate } = useNavigation();
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const { id: entryId, violationId } = entry;
   const isPayment = entry.kind === 'payment' && entry.status !== 'void';
   const isOnlinePayment = entry.paymentRef !== null;
-  const isReversible = isBoard && isPayment && entry.reversedCents < entry.amountCents;
+  const isReversible = canManage && isPayment && entry.reversedCents < entry.amountCents;
   const isVoidable =
-    isBoard &&
+    canManage &&
     entry.status !== 'void' &&
     entry.kind !== 'reversal' &&
     !isOnlinePayment &&
@@ -32,7 +32,7 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
       onPress: () => navigate('Receipt', { entryId }),
     });
   }
-  if (isBoard && violationId !== null) {
+  if (canManage && violationId !== null) {
     actions.push({
       label: 'View violation',
       icon: Flag,

@@ -1,4 +1,4 @@
-import type { Ledger } from '@hoa/contract';
+import { canManageCommunity, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -21,18 +21,18 @@ function LinkButton(props: ButtonProps): ReactNode {
 
 export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const { navigate } = useNavigation();
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const ownership = { unitId, ownershipId: ledger.ownershipId };
   return (
     <HStack gap="sm" canWrap>
-      {isBoard && ledger.closedOn === null && (
+      {canManage && ledger.closedOn === null && (
         <LinkButton label="Add charge" icon={Receipt} onPress={() => navigate('AddCharge', { unitId })} />
       )}
-      {isBoard && (
+      {canManage && (
         <LinkButton label="Add credit" icon={HandCoins} onPress={() => navigate('AddCredit', ownership)} />
       )}
       <LinkButton label="Statement" icon={FileDown} onPress={() => navigate('Statement', ownership)} />
-      {isBoard && (
+      {canManage && (
         <LinkButton label="Unit details" icon={House} onPress={() => navigate('Unit', { unitId })} />
       )}
     </HStack>

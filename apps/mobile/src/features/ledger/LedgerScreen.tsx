@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { canManageCommunity, endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { OwnershipTitle } from '../../components/OwnershipTitle';
@@ -20,7 +20,7 @@ function TitleSkeleton(): ReactNode {
 
 export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): ReactNode {
   const { unitId } = route.params;
-  const isBoard = useMembership().role === 'board';
+  const canManage = canManageCommunity(useMembership());
   const query = useEndpointPages(endpoints.getLedger, route.params);
   const ownershipId = query.data?.[0].ownershipId;
   const openPaymentForm = (): void => navigation.navigate('RecordPayment', { unitId, ownershipId });
@@ -35,7 +35,7 @@ export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): Reac
           <LedgerLinks unitId={unitId} ledger={ledger} />
         </>
       )}
-      footer={isBoard && query.data && <Button label="Record payment" onPress={openPaymentForm} />}
+      footer={canManage && query.data && <Button label="Record payment" onPress={openPaymentForm} />}
     />
   );
 }

@@ -3,6 +3,7 @@ import {
   formatNumber,
   formatUnitName,
   hasAttendee,
+  isBoardMember,
   joinDetails,
   type Person,
   type PersonFilter,
@@ -21,7 +22,7 @@ const FILTER_OPTIONS = [
 ] as const;
 
 function describePerson({ unit, member }: Person): string {
-  return joinDetails([member?.role === 'board' && 'Board', unit && formatUnitName(unit.label)]);
+  return joinDetails([isBoardMember(member) && 'Board', unit && formatUnitName(unit.label)]);
 }
 
 export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'>): ReactNode {

@@ -1,4 +1,4 @@
-import { endpoints, formatInstant } from '@hoa/contract';
+import { canManageCommunity, endpoints, formatInstant } from '@hoa/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -12,13 +12,14 @@ import { MeetingRow } from './MeetingRow';
 import { UnsavableDraft } from './UnsavableDraft';
 
 export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactNode {
-  const { role, timeZone } = useMembership();
+  const membership = useMembership();
+  const { timeZone } = membership;
   const query = useEndpointPages(endpoints.listMeetings, {});
   const orphanedDraft = useOrphanedMinutesDraft();
   const openForm = (): void => navigation.navigate('MeetingEditor');
   return (
     <>
-      {role === 'board' && (
+      {canManageCommunity(membership) && (
         <HeaderRight>
           <IconButton icon={Plus} label="New meeting" onPress={openForm} />
         </HeaderRight>

@@ -1,4 +1,4 @@
-import { endpoints, type CommunityMember } from '@hoa/contract';
+import { endpoints, isBoardMember, type CommunityMember } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
@@ -37,7 +37,7 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
   return (
     <Section title="Access">
       <RowGroup>
-        {role === 'board' ? (
+        {isBoardMember({ role }) ? (
           <ActionRow
             icon={ShieldOff}
             tone="neutral"

@@ -1,4 +1,4 @@
-import { joinDetails, type Person } from '@hoa/contract';
+import { isBoardMember, joinDetails, type Person } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../../session/contexts';
@@ -36,7 +36,7 @@ export function PersonHeader({ person }: { person: Person }): ReactNode {
           {joinDetails([member?.isFounder && 'Founder', describeAppStatus(person, timeZone)])}
         </Text>
       </VStack>
-      {member?.role === 'board' && <Badge label="Board" tone="info" />}
+      {isBoardMember(member) && <Badge label="Board" tone="info" />}
     </VStack>
   );
 }

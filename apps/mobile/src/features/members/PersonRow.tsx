@@ -1,4 +1,4 @@
-import type { Person } from '@hoa/contract';
+import { isBoardMember, type Person } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { UnitRow } from '../../components/UnitRow';
@@ -11,7 +11,7 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
   const { timeZone } = useMembership();
   const { id, name, unit, member } = person;
   const rowProps = {
-    trailing: member?.role === 'board' ? <Badge label="Board" tone="info" /> : undefined,
+    trailing: isBoardMember(member) ? <Badge label="Board" tone="info" /> : undefined,
     onPress: () => navigation.navigate('Person', { personId: id }),
   };
   if (unit === null) {

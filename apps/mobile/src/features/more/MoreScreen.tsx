@@ -1,4 +1,4 @@
-import { formatUnitName } from '@hoa/contract';
+import { canManageCommunity, formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -87,11 +87,12 @@ function ResidentDestinations(): ReactNode {
 }
 
 export function MoreScreen(): ReactNode {
-  const { communityName, role } = useMembership();
+  const membership = useMembership();
+  const { communityName } = membership;
   return (
     <ScrollScreen>
       <TabHeader caption={communityName} title="More" />
-      {role === 'board' ? <BoardDestinations /> : <ResidentDestinations />}
+      {canManageCommunity(membership) ? <BoardDestinations /> : <ResidentDestinations />}
       <RowGroup>
         <DestinationRow route="Settings" subtitle="Account, notifications and homes" />
       </RowGroup>

@@ -1,4 +1,4 @@
-import { formatUnitName, OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
+import { canManageCommunity, formatUnitName, OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import House from 'lucide-react-native/icons/house';
@@ -11,7 +11,7 @@ import { IconTile, Row, RowGroup } from '../../ui';
 export function BoardRequestRows({ request }: { request: RequestDetail }): ReactNode {
   const navigation = useNavigation();
   const { assignee, unitId, unitLabel } = request;
-  if (useMembership().role !== 'board') {
+  if (!canManageCommunity(useMembership())) {
     return null;
   }
   return (

@@ -1,4 +1,4 @@
-import { LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contract';
+import { canManageCommunity, LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -33,7 +33,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
   const isNarrowScreen = useIsNarrowScreen();
   const id = useCreateId();
   const [isPickingPhotos, setIsPickingPhotos] = useState(false);
-  const unitId = role === 'resident' && unit ? unit.id : null;
+  const unitId = !canManageCommunity({ role }) && unit ? unit.id : null;
   const form = useSubmitForm({
     schema: requestFormSchema,
     defaultValues: {
@@ -113,7 +113,7 @@ function NewRequestForm({ onQueued }: { onQueued: (requestId: string) => void })
 
 export function NewRequestScreen({ navigation }: ScreenProps<'NewRequest'>): ReactNode {
   const { role, unit } = useMembership();
-  if (role === 'resident' && unit === undefined) {
+  if (!canManageCommunity({ role }) && unit === undefined) {
     return (
       <ScrollScreen>
         <NoUnitState />

@@ -1,4 +1,4 @@
-import type { RequestDetail } from '@hoa/contract';
+import { isBoardMember, type RequestDetail } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { ScrollAnchor } from '../../components/ScrollAnchor';
 import { mergeById } from '../../outbox/merge-by-id';
@@ -9,7 +9,7 @@ import { CommentBubble } from './CommentBubble';
 
 export function RequestComments({ request }: { request: RequestDetail }): ReactNode {
   const { user } = useAccount();
-  const isFromBoard = useMembership().role === 'board';
+  const isFromBoard = isBoardMember(useMembership());
   const unsentItems = useUnsentItems(request.id).filter((item) => item.type === 'comment');
   const unsentComments = unsentItems.map(({ id, text, queuedAt }) => ({
     id,

@@ -1,4 +1,4 @@
-import { formatUnitName, isShortUnitLabel } from '@hoa/contract';
+import { canManageCommunity, formatUnitName, isShortUnitLabel } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { UnitField } from '../../components/forms/UnitField';
@@ -16,12 +16,14 @@ function getUnitId(unitChoice: string): string | null {
 
 /** Renders nothing for a resident with one unit. The user's own units can be chosen offline. */
 export function RequestUnitFields({ form }: { form: RequestForm }): ReactNode {
-  const { role, units } = useMembership();
+  const membership = useMembership();
+  const { units } = membership;
   const unitChoice = useWatch({ control: form.control, name: 'unitChoice' });
   const ownOptions = units.map((unit) => ({ value: unit.id, label: formatUnitName(unit.label) }));
   const otherOption = { value: OTHER_UNIT_CHOICE, label: units.length > 0 ? 'Another' : 'A unit' };
-  const options =
-    role === 'board' ? [{ value: NO_UNIT_CHOICE, label: 'No unit' }, ...ownOptions, otherOption] : ownOptions;
+  const options = canManageCommunity(membership)
+    ? [{ value: NO_UNIT_CHOICE, label: 'No unit' }, ...ownOptions, otherOption]
+    : ownOptions;
   if (options.length === 1) {
     return null;
   }

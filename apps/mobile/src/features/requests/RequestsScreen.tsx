@@ -1,4 +1,10 @@
-import { formatUnitName, MAX_REQUEST_FILTER_COUNT, REQUEST_FILTERS, type RequestFilter } from '@hoa/contract';
+import {
+  canViewBoardRecords,
+  formatUnitName,
+  MAX_REQUEST_FILTER_COUNT,
+  REQUEST_FILTERS,
+  type RequestFilter,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -27,7 +33,9 @@ function formatFilterLabel(filter: RequestFilter, count: number | undefined): st
 }
 
 function getCaption({ role, unit, units, communityName }: CurrentMembership): string {
-  return role === 'resident' && unit && units.length === 1 ? formatUnitName(unit.label) : communityName;
+  return !canViewBoardRecords({ role }) && unit && units.length === 1
+    ? formatUnitName(unit.label)
+    : communityName;
 }
 
 function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter }): ReactNode {

@@ -1,6 +1,7 @@
 import {
   endpoints,
   findRequestTransition,
+  isBoardMember,
   REQUEST_REOPEN_DAYS,
   REQUEST_STATUSES,
   type RequestDetail,
@@ -48,7 +49,7 @@ export function usePermittedTransition(
   request: RequestDetail,
   event: RequestEvent,
 ): RequestTransition | undefined {
-  const caller = { isBoard: useMembership().role === 'board', isCreator: request.isMine };
+  const caller = { isBoard: isBoardMember(useMembership()), isCreator: request.isMine };
   const transitions = REQUEST_STATUSES.map((status) => findRequestTransition(request.status, status, caller));
   return transitions.find((transition) => transition?.event === event);
 }

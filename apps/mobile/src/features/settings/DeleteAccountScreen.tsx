@@ -1,4 +1,4 @@
-import { endpoints, FORMER_MEMBER_NAME } from '@hoa/contract';
+import { endpoints, FORMER_MEMBER_NAME, isBoardMember } from '@hoa/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
@@ -62,7 +62,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Section title="What stays">
         <IconRows rows={RETAINED_DATA} tone="neutral" />
       </Section>
-      {memberships.some(({ role }) => role === 'board') && (
+      {memberships.some(isBoardMember) && (
         <Footnote>
           If you are the last board member, promote someone first. If you are the only member, the community
           is archived: its billing and invite code stop.

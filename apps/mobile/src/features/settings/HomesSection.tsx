@@ -1,4 +1,4 @@
-import { formatCount, formatUnitName, joinDetails, type Membership } from '@hoa/contract';
+import { formatCount, formatUnitName, isBoardMember, joinDetails, type Membership } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -29,7 +29,7 @@ function HomeRow({ home, canSwitch }: { home: CurrentMembership; canSwitch: bool
   const { showSuccess } = useFeedback();
   const current = use(MembershipContext);
   const isSelected = current?.communityId === communityId && current.unit?.id === unit?.id;
-  const roleName = role === 'board' ? 'Board member' : 'Resident';
+  const roleName = isBoardMember({ role }) ? 'Board member' : 'Resident';
   const rowProps = {
     leading: <IconTile icon={House} tone="primary" />,
     title: unit ? formatUnitName(unit.label) : communityName,

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { canViewBoardRecords, endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { findDelivery, listUnreachedUnits } from './delivery-queries';
 import { getAnnouncement, listAnnouncements } from './queries';
@@ -13,7 +13,7 @@ export const announcementRoutes: Route[] = [
   ),
   defineRoute(endpoints.getAnnouncement, async ({ database }, { member, params }) => {
     const announcement = await getAnnouncement(database, member, params.announcementId);
-    const delivery = member.role === 'board' ? await findDelivery(database, announcement.id) : null;
+    const delivery = canViewBoardRecords(member) ? await findDelivery(database, announcement.id) : null;
     return { ...announcement, delivery };
   }),
   defineRoute(endpoints.updateAnnouncement, ({ database }, { member, params, input }) =>

@@ -1,4 +1,5 @@
 import {
+  canActAsOwner,
   getAutopayConsentText,
   MIN_ONLINE_PAYMENT_CENTS,
   type Autopay,
@@ -67,7 +68,7 @@ export async function getAutopay(context: Context, member: Member, unitId: strin
     nextDueDate,
     excludedCents: await getExcludedCents(database, ownershipId, enrollment?.enrolledOn ?? member.today),
     acceptsOnlinePayments: await acceptsOnlinePayments(context, member.communityId),
-    canEnroll: member.ownershipIds.includes(ownershipId),
+    canEnroll: canActAsOwner(member, ownershipId),
     consentText: getAutopayConsentText(terms),
     enrollment: enrollment ?? null,
   };

@@ -1,4 +1,4 @@
-import { formatUnitName, getAutopayConsentText, type SheetCredentials } from '@hoa/contract';
+import { canActAsOwner, formatUnitName, getAutopayConsentText, type SheetCredentials } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors';
@@ -24,7 +24,7 @@ import {
 /** Only a resident of the unit can consent to autopay; being on the board is not enough. */
 async function getOwnOwnership(database: Database, member: Member, unitId: string): Promise<Ownership> {
   const ownership = await getOwnership(database, member, { unitId });
-  if (!member.ownershipIds.includes(ownership.ownershipId)) {
+  if (!canActAsOwner(member, ownership.ownershipId)) {
     throw new ForbiddenError();
   }
   return ownership;

@@ -1,6 +1,7 @@
 import {
   createTextField,
   idField,
+  isBoardMember,
   LIMITS,
   type CommunityMember,
   type EndpointRequest,
@@ -91,8 +92,9 @@ export function changeRole(
     }
     await assertBoardRemains(transaction, community, target);
     await transaction.updateTable('memberships').set({ role }).where('id', '=', membershipId).execute();
-    const summary =
-      role === 'board' ? `Promoted ${target.name} to the board` : `Took ${target.name} off the board`;
+    const summary = isBoardMember({ role })
+      ? `Promoted ${target.name} to the board`
+      : `Took ${target.name} off the board`;
     await recordAuditEvent(transaction, member, 'members', summary);
     return { ...target, role };
   });

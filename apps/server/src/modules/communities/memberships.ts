@@ -1,15 +1,21 @@
-import { getCalendarDate, type Instant, type Membership } from '@hoa/contract';
-import { sql } from 'kysely';
+import { getCalendarDate, type Instant, type Membership, type ResidentType } from '@hoa/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 
 /** The open ownerships that the enclosing query's `memberships` row reaches through its resident rows. */
-const ownershipIdsOfMembership = sql<string[]>`array(
-  select distinct ownerships.id from residents
-  join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
-  where residents.membership_id = memberships.id
-)`;
+function selectOwnershipIds(residentType: ResidentType): RawBuilder<string[]> {
+  return sql`array(
+    select distinct ownerships.id from residents
+    join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
+    where residents.membership_id = memberships.id and residents.resident_type = ${residentType}
+  )`;
+}
+
+const ownedIds = selectOwnershipIds('owner');
+const rentedIds = selectOwnershipIds('tenant');
+const isTenant = sql<boolean>`${ownedIds} = '{}' and ${rentedIds} <> '{}'`;
 
 interface MemberLookup {
   sessionId: string;
@@ -31,7 +37,9 @@ export async function findMember(
       'memberships.role',
       'communities.name as communityName',
       'communities.timeZone',
-      ownershipIdsOfMembership.as('ownershipIds'),
+      ownedIds.as('ownershipIds'),
+      rentedIds.as('rentedOwnershipIds'),
+      isTenant.as('isTenant'),
     ])
     .where('sessions.id', '=', sessionId)
     .where('memberships.communityId', '=', communityId)
@@ -49,7 +57,7 @@ export async function listMemberships(
     .selectFrom('ownerships as linked')
     .innerJoin('units', 'units.id', 'linked.unitId')
     .select(['units.id', 'units.label'])
-    .where('linked.id', '=', sql<string>`any(${ownershipIdsOfMembership})`)
+    .where('linked.id', '=', sql<string>`any(${ownedIds} || ${rentedIds})`)
     .orderBy('units.label');
   const joinRequests = database
     .selectFrom('joinRequests')
@@ -68,6 +76,7 @@ export async function listMemberships(
       'role',
       'isFounder',
       'status',
+      isTenant.as('isTenant'),
     ])
     .select([jsonArrayFrom(units).as('units'), jsonArrayFrom(joinRequests).as('joinRequests')])
     .where('userId', '=', userId)

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@hoa/contract';
+import { canViewLedger, type CalendarDate } from '@hoa/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -55,9 +55,9 @@ async function getAccessibleOwnership(
   return ownership;
 }
 
-/** The board reaches every ownership in its community; a resident reaches only their own open ones. */
+/** The board reaches every ownership in its community; an owner reaches only their own open ones. */
 export function assertOwnershipAccess(member: Member, ownershipId: string): void {
-  if (member.role !== 'board' && !member.ownershipIds.includes(ownershipId)) {
+  if (!canViewLedger(member, ownershipId)) {
     throw new ForbiddenError();
   }
 }

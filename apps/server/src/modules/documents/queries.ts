@@ -1,5 +1,6 @@
 import {
   buildHttpRequest,
+  canViewBoardRecords,
   endpoints,
   instantField,
   MAX_CATEGORY_DOCUMENT_COUNT,
@@ -23,8 +24,9 @@ const cursorSchema = v.strictTuple([instantField, sequenceNumberKey]);
 
 type DocumentRow = Omit<CommunityDocument, 'url'> & { sequenceNumber: number; fileId: string; path: string };
 
-function isVisibleTo({ communityId, role }: Member): RawBuilder<SqlBool> {
-  return role === 'board'
+function isVisibleTo(member: Member): RawBuilder<SqlBool> {
+  const { communityId } = member;
+  return canViewBoardRecords(member)
     ? sql`documents.community_id = ${communityId}`
     : sql`documents.community_id = ${communityId} and documents.visibility = 'all'`;
 }

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  canViewBoardRecords,
   idField,
   instantField,
   type CommunityEvent,
@@ -52,7 +53,7 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
 
 function selectVisibleEvents(database: Database, member: Member): EventQuery {
   const query = selectEvents(database, member);
-  return member.role === 'board' ? query : query.where('published', '=', true);
+  return canViewBoardRecords(member) ? query : query.where('published', '=', true);
 }
 
 /** An event is upcoming until it ends. Without `period`, every event is listed, latest first. */

@@ -1,4 +1,4 @@
-import type { CommunityMember } from '@hoa/contract';
+import { canManageCommunity, type CommunityMember } from '@hoa/contract';
 import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { ForbiddenError } from '../../errors';
@@ -29,7 +29,7 @@ export async function endMembership(
 
 export async function removeMember(database: Database, member: Member, membershipId: string): Promise<void> {
   const isLeaving = membershipId === member.membershipId;
-  if (!isLeaving && member.role !== 'board') {
+  if (!isLeaving && !canManageCommunity(member)) {
     throw new ForbiddenError();
   }
   await database.transaction().execute(async (transaction) => {

@@ -1,4 +1,5 @@
 import {
+  canViewBoardRecords,
   isNotificationEnabled,
   isNotificationOptional,
   NOTIFICATION_CHANNELS,
@@ -62,7 +63,8 @@ export async function upsertPreference(
 
 function hasToggle(role: Role, kind: NotificationKind, channel: NotificationChannel): boolean {
   return (
-    isNotificationOptional(kind, channel) && (role === 'board' || !NOTIFICATION_POLICIES[kind].isBoardOnly)
+    isNotificationOptional(kind, channel) &&
+    (canViewBoardRecords({ role }) || !NOTIFICATION_POLICIES[kind].isBoardOnly)
   );
 }
 

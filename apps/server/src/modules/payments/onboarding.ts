@@ -1,4 +1,4 @@
-import { APP_URL_SCHEME } from '@hoa/contract';
+import { APP_URL_SCHEME, canManageCommunity } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context, Member } from '../../context';
 import { sendHtmlPage } from '../../http/html-page';
@@ -77,7 +77,7 @@ export const onboardingPagesRoute: Route = (app, context) => {
   app.get(REFRESH_PATH, async (request, reply) => {
     const { token } = parseRequest(v.object({ token: v.string() }), request.query);
     const member = await findTokenMember(context, token);
-    if (member?.role === 'board') {
+    if (member !== undefined && canManageCommunity(member)) {
       return reply.redirect(await createOnboardingUrl(context, member));
     }
     return sendHtmlPage(reply.status(403), {

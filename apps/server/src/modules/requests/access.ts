@@ -1,4 +1,4 @@
-import type { RequestStatus } from '@hoa/contract';
+import { canViewBoardRecords, type RequestStatus } from '@hoa/contract';
 import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -11,7 +11,7 @@ export type RequestRecord = Selectable<Requests>;
 /** The board sees every request of its community; a resident sees those of their open ownerships. */
 export function isVisibleTo(member: Member): RawBuilder<SqlBool> {
   const isInCommunity = sql<SqlBool>`requests.community_id = ${member.communityId}`;
-  return member.role === 'board'
+  return canViewBoardRecords(member)
     ? isInCommunity
     : sql`${isInCommunity} and ${isAnyOf('requests.ownershipId', member.ownershipIds)}`;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointRequest, endpoints, RequestComment } from '@hoa/contract';
+import { isBoardMember, type EndpointRequest, type endpoints, type RequestComment } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { enqueueNotification } from '../notifications';
@@ -19,7 +19,7 @@ export function createComment(
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'requestComments', input.id))) {
       const request = await lockRequest(transaction, member, requestId);
-      const isFromBoard = member.role === 'board';
+      const isFromBoard = isBoardMember(member);
       await transaction
         .insertInto('requestComments')
         .values({ id, communityId, requestId, text, isFromBoard, createdBy: userId, createdAt: now })

@@ -2,6 +2,7 @@ import {
   DUPLICATE_REASON_MESSAGE,
   findRequestTransition,
   getRequestClosingTime,
+  isBoardMember,
   REQUEST_EVENT_LABELS,
   REQUEST_REOPEN_DAYS,
   REQUEST_STATUS_LABELS,
@@ -69,7 +70,7 @@ function getPermittedEvent(
   request: RequestRecord,
   { status, reason }: StatusInput,
 ): RequestEvent {
-  const caller = { isBoard: member.role === 'board', isCreator: request.createdBy === member.userId };
+  const caller = { isBoard: isBoardMember(member), isCreator: request.createdBy === member.userId };
   const event = findRequestTransition(request.status, status, caller)?.event;
   if (event === undefined) {
     throw createTransitionError(request.status, status);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointRequest, endpoints, RequestDetail } from '@hoa/contract';
+import { canManageCommunity, type EndpointRequest, type endpoints, type RequestDetail } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
@@ -19,7 +19,7 @@ async function resolveOwnershipId(
   if (unitId) {
     return (await getOwnership(transaction, member, { unitId })).ownershipId;
   }
-  if (member.role === 'board') {
+  if (canManageCommunity(member)) {
     return null;
   }
   const [ownershipId] = member.ownershipIds;

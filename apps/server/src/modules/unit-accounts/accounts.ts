@@ -1,9 +1,10 @@
-import type {
-  EndpointRequest,
-  endpoints,
-  FormerOwnership,
-  Ledger,
-  OfflinePaymentProposal,
+import {
+  canViewBoardRecords,
+  type EndpointRequest,
+  type endpoints,
+  type FormerOwnership,
+  type Ledger,
+  type OfflinePaymentProposal,
 } from '@hoa/contract';
 import { sql, type NotNull } from 'kysely';
 import type { Member } from '../../context';
@@ -53,7 +54,7 @@ export async function getLedger(
   unitId: string,
   input: EndpointRequest<typeof endpoints.getLedger>,
 ): Promise<Ledger> {
-  if (input.ownershipId !== undefined && member.role !== 'board') {
+  if (input.ownershipId !== undefined && !canViewBoardRecords(member)) {
     throw new ForbiddenError();
   }
   const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });

@@ -1,3 +1,4 @@
+import { canActAsOwner } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ForbiddenError, NotFoundError } from '../../errors';
@@ -24,7 +25,7 @@ export async function getReceivedNotice(
   noticeId: string,
 ): Promise<NoticeRow> {
   const notice = await getAccessibleNotice(database, member, noticeId);
-  if (!member.ownershipIds.includes(notice.ownershipId)) {
+  if (!canActAsOwner(member, notice.ownershipId)) {
     throw new ForbiddenError();
   }
   return notice;

@@ -1,4 +1,4 @@
-import { endpoints, type Notice, type NoticeContent } from '@hoa/contract';
+import { canActAsOwner, endpoints, type Notice, type NoticeContent } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
@@ -34,7 +34,7 @@ export async function getNotice(database: Database, member: Member, noticeId: st
     listNoticeResponses(database, 'notices.id', noticeId),
     listNoticeMailings(database, noticeId),
   ]);
-  const isRecipient = member.ownershipIds.includes(notice.ownershipId);
+  const isRecipient = canActAsOwner(member, notice.ownershipId);
   return {
     ...addPdfUrl(notice),
     ...content,
