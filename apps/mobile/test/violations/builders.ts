@@ -13,6 +13,7 @@ export function buildViolation(fields = {}) {
   return {
     ...RULE_FIELDS,
     id: 'violation-1',
+    revision: 0,
     status: 'draft',
     unitId: UNIT_ID,
     unitLabel: '4B',

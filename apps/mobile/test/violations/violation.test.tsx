@@ -19,7 +19,7 @@ async function openViolation(fields) {
   device.server.setResponse(endpoints.getViolation, violation);
   device.server.setResponse(endpoints.setViolationStatus, violation);
   device.server.setResponse(endpoints.addViolationFine, violation);
-  device.server.setResponse(endpoints.getNoticePreview, buildNotice());
+  device.server.setResponse(endpoints.getNoticePreview, buildNotice({ previewHash: 'hash-1' }));
   device.server.setResponse(endpoints.issueNotice, ({ id }) => buildNotice({ id }));
   await launchApp(device, 'Violation', { violationId: violation.id });
   await flushPendingWork();

@@ -110,7 +110,7 @@ describe('motions', () => {
     await board.call(endpoints.updateMotion, { meetingId, motionId: id, text: 'Waive it', result: 'failed' });
 
     expect((await getMeeting(board, meetingId)).motions).toEqual([
-      { id, text: 'Waive it', result: 'failed', isConfidential: true },
+      { id, text: 'Waive it', result: 'failed', isConfidential: true, revision: 1 },
     ]);
   });
 

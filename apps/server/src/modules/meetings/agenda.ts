@@ -20,8 +20,8 @@ function mergeItems(previousItems: AgendaItem[], openItems: OpenItem[]): AgendaI
   const previousItemsByRecordId = new Map(previousItems.map((item) => [getRecordId(item), item]));
   const currentItems = openItems.map((item) => {
     const previousItem = previousItemsByRecordId.get(getRecordId(item));
-    const { id = randomUUID(), note = '', isConfidential = false } = previousItem ?? {};
-    return { ...item, id, note, isConfidential: isConfidential || item.isAlwaysConfidential };
+    const { id = randomUUID(), note = '', revision = 0, isConfidential = false } = previousItem ?? {};
+    return { ...item, id, note, revision, isConfidential: isConfidential || item.isAlwaysConfidential };
   });
   const closedItems = differenceBy(previousItems, openItems, getRecordId)
     .filter((item) => item.note !== '')
