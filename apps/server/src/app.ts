@@ -10,6 +10,8 @@ import { routes } from './routes';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
+/** Fits a signed token. */
+const MAX_PATH_PARAMETER_LENGTH = 1000;
 
 /** Closing ends only the connections that are idle at that moment. A busy one would stay open for keep-alive. */
 function closeConnectionsAfterResponses(app: FastifyInstance): void {
@@ -40,6 +42,7 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
     trustProxy: context.settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     frameworkErrors: handleError,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

@@ -1,4 +1,3 @@
-import { appLinkRoute } from './http/app-link-page';
 import type { Route } from './http/route';
 import { announcementRoutes } from './modules/announcements';
 import { auditLogRoutes } from './modules/audit-log';
@@ -24,9 +23,10 @@ import { statementRoutes } from './modules/statements';
 import { unitAccountRoutes } from './modules/unit-accounts';
 import { unitTransferRoutes } from './modules/unit-transfers';
 import { violationRoutes } from './modules/violations';
+import { appLinkPage } from './pages/app-link-page';
 
 export const routes: Route[] = [
-  appLinkRoute,
+  appLinkPage,
   ...announcementRoutes,
   ...auditLogRoutes,
   ...authRoutes,

@@ -40,11 +40,17 @@ function toHttpError(error: FastifyError): HttpError {
   return new HttpError(500, 'server_error', 'Something went wrong. Try again.');
 }
 
-export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message, fieldErrors } = toHttpError(error);
-  if (statusCode >= 500) {
+/** Logs `error` if the server caused it, and returns what the caller is told. */
+export function reportError(error: FastifyError, request: FastifyRequest): HttpError {
+  const httpError = toHttpError(error);
+  if (httpError.statusCode >= 500) {
     request.log.error({ err: error }, 'Request failed');
   }
+  return httpError;
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message, fieldErrors } = reportError(error, request);
   const body: ErrorBody = { code, message, fieldErrors };
   void reply.status(statusCode).type('application/json').send(body);
 }

@@ -99,7 +99,7 @@ test.each(['', '?token=abc', '?token=a&token=b'])(
 
     const response = await postForm(server, `/unsubscribe${query}`);
 
-    expect(response).toMatchObject({ statusCode: 400, body: expect.stringContaining('This link') });
+    expect(response).toMatchObject({ statusCode: 400, body: expect.stringContaining('a newer e-mail') });
   },
 );
 

@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { registerDeviceToken } from './device-tokens';
 import { listMemberPreferences, setMemberPreference } from './preferences';
-import { subscriptionPagesRoute } from './subscription-pages';
+import { subscriptionPages } from './subscription-pages';
 
 export const notificationRoutes: Route[] = [
   defineRoute(endpoints.registerDeviceToken, ({ database }, { user, input }) =>
@@ -14,5 +14,5 @@ export const notificationRoutes: Route[] = [
   defineRoute(endpoints.setNotificationPreference, ({ database }, { member, input }) =>
     setMemberPreference(database, member, input),
   ),
-  subscriptionPagesRoute,
+  ...subscriptionPages,
 ];

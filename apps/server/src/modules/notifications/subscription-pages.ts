@@ -1,30 +1,37 @@
 import { NOTIFICATION_KIND_LABELS } from '@hoa/contract';
-import type { FastifyInstance } from 'fastify';
+import * as v from 'valibot';
 import type { Context } from '../../context';
-import { sendHtmlPage, type PageContent } from '../../http/html-page';
+import { HttpError } from '../../errors';
 import type { Route } from '../../http/route';
+import { definePage } from '../../pages/page';
+import { renderMessagePage, type MessagePage } from '../../pages/templates';
 import { getCommunity } from '../communities';
 import { upsertPreference } from './preferences';
-import { RESUBSCRIBE_PATH, UNSUBSCRIBE_PATH, verifySubscriptionToken } from './subscriptions';
+import {
+  RESUBSCRIBE_PATH,
+  UNSUBSCRIBE_PATH,
+  verifySubscriptionToken,
+  type Subscription,
+} from './subscriptions';
 
 /** `topic` names the e-mails, such as "announcements from Maple Court". */
 interface SubscriptionChange {
   url: string;
   isEnabled: boolean;
-  describePrompt(topic: string): PageContent;
-  describeResult(topic: string, token: string): PageContent;
+  describePrompt(topic: string): MessagePage;
+  describeResult(topic: string, token: string): MessagePage;
 }
 
 const UNSUBSCRIBE: SubscriptionChange = {
   url: UNSUBSCRIBE_PATH,
   isEnabled: false,
   describePrompt: (topic) => ({
-    heading: 'Stop these e-mails?',
+    title: 'Stop these e-mails?',
     message: `You'll no longer get ${topic} by e-mail. Notices and receipts are always sent.`,
     action: { label: 'Unsubscribe' },
   }),
   describeResult: (topic, token) => ({
-    heading: "You're unsubscribed",
+    title: "You're unsubscribed",
     message: `We won't e-mail you ${topic} anymore.`,
     action: { label: 'Subscribe again', url: `${RESUBSCRIBE_PATH}?token=${token}` },
   }),
@@ -34,52 +41,50 @@ const RESUBSCRIBE: SubscriptionChange = {
   url: RESUBSCRIBE_PATH,
   isEnabled: true,
   describePrompt: (topic) => ({
-    heading: 'Get these e-mails again?',
+    title: 'Get these e-mails again?',
     message: `You'll get ${topic} by e-mail.`,
     action: { label: 'Subscribe' },
   }),
-  describeResult: (topic) => ({ heading: "You're subscribed", message: `We'll e-mail you ${topic} again.` }),
+  describeResult: (topic) => ({ title: "You're subscribed", message: `We'll e-mail you ${topic} again.` }),
 };
 
-const INVALID_LINK_PAGE: PageContent = {
-  heading: "This link doesn't work",
-  message: 'Use the link at the bottom of a newer e-mail, or choose your e-mails under Settings in the app.',
-};
+const linkSchema = v.object({ token: v.fallback(v.string(), '') });
 
-/** Mail scanners fetch links, so a GET only asks. The page's button and a mail client's one-click request both POST. */
-function registerSubscriptionPage(app: FastifyInstance, context: Context, change: SubscriptionChange): void {
-  app.route<{ Querystring: { token: unknown } }>({
-    method: ['GET', 'POST'],
-    url: change.url,
-    async handler(request, reply) {
-      const token = String(request.query.token);
-      const subscription = await verifySubscriptionToken(context, token);
-      if (subscription === undefined) {
-        return sendHtmlPage(reply.status(400), INVALID_LINK_PAGE);
-      }
-      const community = await getCommunity(context.database, subscription.communityId);
-      const topic = `${NOTIFICATION_KIND_LABELS[subscription.kind].toLowerCase()} from ${community.name}`;
-      if (request.method !== 'POST') {
-        return sendHtmlPage(reply, change.describePrompt(topic));
-      }
-      await upsertPreference(context.database, {
-        ...subscription,
-        channel: 'email',
-        isEnabled: change.isEnabled,
-      });
-      return sendHtmlPage(reply, change.describeResult(topic, token));
-    },
-  });
+async function resolveLink(
+  context: Context,
+  token: string,
+): Promise<{ subscription: Subscription; topic: string }> {
+  const subscription = await verifySubscriptionToken(context, token);
+  if (subscription === undefined) {
+    throw new HttpError(
+      400,
+      'invalid_link',
+      'Use the link at the bottom of a newer e-mail, or choose your e-mails under Settings in the app.',
+    );
+  }
+  const community = await getCommunity(context.database, subscription.communityId);
+  const topic = `${NOTIFICATION_KIND_LABELS[subscription.kind].toLowerCase()} from ${community.name}`;
+  return { subscription, topic };
 }
 
-export const subscriptionPagesRoute: Route = (app, context) => {
-  // The plugin scope keeps the rest of the API from accepting form posts. The form's fields are not used.
-  void app.register((scope, _options, done) => {
-    scope.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, () =>
-      Promise.resolve(),
-    );
-    registerSubscriptionPage(scope, context, UNSUBSCRIBE);
-    registerSubscriptionPage(scope, context, RESUBSCRIBE);
-    done();
-  });
-};
+/** The page's button and a mail client's one-click request both POST. */
+function defineSubscriptionPages({
+  url,
+  isEnabled,
+  describePrompt,
+  describeResult,
+}: SubscriptionChange): Route[] {
+  return [
+    definePage({ method: 'GET', url, request: linkSchema }, async (context, { input }) => {
+      const { topic } = await resolveLink(context, input.token);
+      return renderMessagePage(describePrompt(topic));
+    }),
+    definePage({ method: 'POST', url, request: linkSchema }, async (context, { input }) => {
+      const { subscription, topic } = await resolveLink(context, input.token);
+      await upsertPreference(context.database, { ...subscription, channel: 'email', isEnabled });
+      return renderMessagePage(describeResult(topic, input.token));
+    }),
+  ];
+}
+
+export const subscriptionPages = [UNSUBSCRIBE, RESUBSCRIBE].flatMap(defineSubscriptionPages);

@@ -18,7 +18,7 @@ const subscriptionSchema = v.object({
 });
 
 /** One person's e-mails of one kind from one community. */
-type Subscription = v.InferOutput<typeof subscriptionSchema>;
+export type Subscription = v.InferOutput<typeof subscriptionSchema>;
 
 export async function createUnsubscribeLink(
   context: Context,

@@ -1,9 +1,9 @@
 import { APP_URL_SCHEME, canManageCommunity } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context, Member } from '../../context';
-import { sendHtmlPage } from '../../http/html-page';
 import type { Route } from '../../http/route';
-import { parseRequest } from '../../http/validation';
+import { definePage } from '../../pages/page';
+import { renderMessagePage } from '../../pages/templates';
 import { recordAuditEvent } from '../audit-log';
 import { getUser, signToken, verifySignedToken } from '../auth';
 import { findMember, lockCommunity } from '../communities';
@@ -65,25 +65,27 @@ async function findTokenMember(context: Context, token: string): Promise<Member 
 }
 
 /** The processor sends the browser to these pages: at the end of onboarding, and from a used or expired link. */
-export const onboardingPagesRoute: Route = (app, context) => {
-  app.get(RETURN_PATH, (_request, reply) =>
-    sendHtmlPage(reply, {
-      heading: 'Back to HOA Board',
+export const onboardingPages: Route[] = [
+  definePage({ method: 'GET', url: RETURN_PATH }, () =>
+    renderMessagePage({
+      title: 'Back to HOA Board',
       message: 'Open the app to see whether online payments are ready.',
       action: OPEN_APP_ACTION,
     }),
-  );
-
-  app.get(REFRESH_PATH, async (request, reply) => {
-    const { token } = parseRequest(v.object({ token: v.string() }), request.query);
-    const member = await findTokenMember(context, token);
-    if (member !== undefined && canManageCommunity(member)) {
-      return reply.redirect(await createOnboardingUrl(context, member));
-    }
-    return sendHtmlPage(reply.status(403), {
-      heading: 'This link has expired',
-      message: 'Open Online payments in the app to pick up where you left off.',
-      action: OPEN_APP_ACTION,
-    });
-  });
-};
+  ),
+  definePage(
+    { method: 'GET', url: REFRESH_PATH, request: v.object({ token: v.string() }) },
+    async (context, { input }) => {
+      const member = await findTokenMember(context, input.token);
+      if (member !== undefined && canManageCommunity(member)) {
+        return { redirectUrl: await createOnboardingUrl(context, member) };
+      }
+      const page = renderMessagePage({
+        title: 'This link has expired',
+        message: 'Open Online payments in the app to pick up where you left off.',
+        action: OPEN_APP_ACTION,
+      });
+      return { ...page, statusCode: 403 };
+    },
+  ),
+];

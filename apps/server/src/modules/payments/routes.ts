@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { getOnboardingStatus } from './accounts';
 import { getCheckout } from './checkout';
-import { createOnboardingUrl, onboardingPagesRoute } from './onboarding';
+import { createOnboardingUrl, onboardingPages } from './onboarding';
 import { createReceiptPdf } from './receipt-pdf';
 import { refundPayment } from './refunds';
 import { confirmPayment, createPaymentSession } from './sessions';
@@ -30,6 +30,6 @@ export const paymentRoutes: Route[] = [
   defineRoute(endpoints.createOnboardingLink, async (context, { member }) => ({
     onboardingUrl: await createOnboardingUrl(context, member),
   })),
-  onboardingPagesRoute,
+  ...onboardingPages,
   webhookRoute,
 ];

@@ -1,13 +1,13 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { createApp } from '../../../src/app';
 
-/** Returns the sorted URLs that have no contract endpoint, and so no access check but their own. */
-export async function listRoutesOutsideContract(context) {
-  const urls = new Set();
+/** Returns the URL and config of every route of the production app. */
+export async function listRoutes(context) {
+  const routes = [];
   function observeRoutes({ fastify }) {
-    fastify.addHook('onRoute', ({ url, config }) => {
-      if (config?.endpoint === undefined) {
-        urls.add(url);
+    fastify.addHook('onRoute', ({ method, url, config = {} }) => {
+      if (method !== 'HEAD') {
+        routes.push({ url, ...config });
       }
     });
   }
@@ -16,5 +16,5 @@ export async function listRoutesOutsideContract(context) {
   unsubscribe('fastify.initialization', observeRoutes);
   await app.ready();
   await app.close();
-  return [...urls].sort();
+  return routes;
 }
