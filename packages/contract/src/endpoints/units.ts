@@ -12,6 +12,7 @@ import {
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
+import { RESIDENT_TYPES } from '../rules/permissions';
 import { formatNumber } from '../rules/text';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
@@ -34,6 +35,8 @@ export const residentFields = {
   mailingAddress: v.optional(addressField),
 };
 
+export const residentTypeField = v.picklist(RESIDENT_TYPES, 'Choose owner or tenant.');
+
 const newUnitSchema = v.object({ id: v.optional(idField), ...unitFields });
 
 const residentSchema = v.object({
@@ -42,6 +45,7 @@ const residentSchema = v.object({
   email: v.nullable(v.string()),
   phone: v.nullable(v.string()),
   mailingAddress: v.nullable(v.string()),
+  residentType: residentTypeField,
   /** Null until the resident joins the app. */
   membershipId: v.nullable(v.string()),
   revision: v.number(),
@@ -136,7 +140,11 @@ export const unitEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/residents',
     access: 'board',
-    request: v.object({ id: v.optional(idField), ...residentFields }),
+    request: v.object({
+      id: v.optional(idField),
+      ...residentFields,
+      residentType: v.optional(residentTypeField),
+    }),
     response: residentSchema,
   },
   updateResident: {

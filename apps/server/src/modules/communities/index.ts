@@ -24,5 +24,6 @@ export { linkApprovedMember, linkMemberToOwnership, unlinkResidents } from './re
 export { insertResidents, selectOwnerNames, selectResidents } from './residents';
 export { updateResidentDetails, updateUnitDetails } from './roster-updates';
 export { communityRoutes } from './routes';
+export { insertUnitNotes } from './unit-notes';
 export { unitRoutes } from './unit-routes';
 export { createUnits, insertUnits, updateUnit } from './units';

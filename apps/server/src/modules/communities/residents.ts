@@ -23,11 +23,12 @@ const RESIDENT_COLUMNS = [
   'email',
   'phone',
   'mailingAddress',
+  'residentType',
   'membershipId',
   'revision',
 ] as const;
 
-/** The residents of the ownership in `ownershipIdColumn`, in the order in which they were added. */
+/** The owners and tenants of the ownership in `ownershipIdColumn`, in the order in which they were added. */
 export function selectResidents(ownershipIdColumn: string): RawBuilder<Resident[]> {
   return jsonArrayFrom(
     expressionBuilder<DB>()
@@ -41,7 +42,7 @@ export function selectResidents(ownershipIdColumn: string): RawBuilder<Resident[
 export function selectOwnerNames(ownershipIdColumn: string): RawBuilder<string[]> {
   return sql`array(
     select residents.name from residents
-    where residents.ownership_id = ${sql.ref(ownershipIdColumn)}
+    where residents.ownership_id = ${sql.ref(ownershipIdColumn)} and residents.resident_type = 'owner'
     order by residents.sequence_number
   )`;
 }
@@ -61,14 +62,15 @@ export function insertResidents(
   actor: Actor,
   residents: (NewResident & { ownershipId: string })[],
 ): Promise<void> {
-  const rows = residents.map(({ id = randomUUID(), ownershipId, name, email, phone, mailingAddress }) => ({
-    id,
+  const rows = residents.map((resident) => ({
+    id: resident.id ?? randomUUID(),
     communityId: actor.communityId,
-    ownershipId,
-    name,
-    email,
-    phone,
-    mailingAddress,
+    ownershipId: resident.ownershipId,
+    name: resident.name,
+    email: resident.email,
+    phone: resident.phone,
+    mailingAddress: resident.mailingAddress,
+    residentType: resident.residentType ?? 'owner',
     createdBy: actor.userId,
   }));
   return insertRows(transaction, 'residents', rows);

@@ -18,6 +18,24 @@ const unitExport = defineCsvExport({
   },
 });
 
+const unitNoteExport = defineCsvExport({
+  entryPath: 'Units and owners/Unit notes.csv',
+  table: 'unitNotes',
+  selectRows: (database) =>
+    database
+      .selectFrom('unitNotes')
+      .innerJoin('units', 'units.id', 'unitNotes.unitId')
+      .select(['label', 'text', ...selectAuthorship('unitNotes')])
+      .orderBy('label')
+      .orderBy('unitNotes.sequenceNumber'),
+  columns: {
+    Unit: (row) => row.label,
+    Written: (row) => row.createdTime,
+    'Written by': (row) => row.authorName,
+    Note: (row) => row.text,
+  },
+});
+
 const ownershipExport = defineCsvExport({
   entryPath: 'Money/Accounts.csv',
   table: 'ownerships',
@@ -64,4 +82,4 @@ const unitTransferExport = defineCsvExport({
   },
 });
 
-export const UNIT_EXPORTS = [unitExport, ownershipExport, unitTransferExport];
+export const UNIT_EXPORTS = [unitExport, unitNoteExport, ownershipExport, unitTransferExport];
