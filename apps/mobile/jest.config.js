@@ -15,6 +15,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'lucide-react-native',
+  'node-diff3',
 ];
 
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
