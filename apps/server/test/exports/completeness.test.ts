@@ -16,6 +16,7 @@ const TABLES_WITHOUT_CSV = {
   memberRemovals: 'Holds only hashes of e-mail addresses',
   bulkOperations: 'Idempotency keys',
   communityCounters: 'The next receipt and notice numbers',
+  lateFeePauses: 'The activity log has each change of the late fee',
   lateFeeReminders: 'Prevents duplicate reminders',
   latestReminders: 'Prevents duplicate reminders',
   setupDismissals: 'Hides the setup checklist',

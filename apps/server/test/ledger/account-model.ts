@@ -3,7 +3,7 @@ import { sortBy, sumBy } from 'es-toolkit';
 
 const LATE_FEE_CENTS = 2500;
 const LATE_FEE_DAY_OFFSET = 16;
-const TYPE_ORDER = ['dues', 'late_fee', 'other', 'fine'];
+const TYPE_ORDER = ['dues', 'special_assessment', 'late_fee', 'other', 'fine'];
 
 /** One unit's ledger in memory, with monthly dues. It derives every amount from allocations and shares no money logic with the server. */
 export class AccountModel {

@@ -5,7 +5,7 @@ export const LEDGER_ENTRY_KINDS = ['charge', 'payment', 'credit', 'reversal'] as
 export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
 
 /** In the order in which money pays charges that are already due. */
-export const CHARGE_TYPES = ['dues', 'late_fee', 'other', 'fine'] as const;
+export const CHARGE_TYPES = ['dues', 'special_assessment', 'late_fee', 'other', 'fine'] as const;
 export type ChargeType = (typeof CHARGE_TYPES)[number];
 
 export const OFFLINE_PAYMENT_METHODS = ['check', 'cash', 'other'] as const;
@@ -18,6 +18,7 @@ export type ReversalType = (typeof REVERSAL_TYPES)[number];
 
 const CHARGE_TITLES: Record<ChargeType, string> = {
   dues: 'Dues',
+  special_assessment: 'Special assessment',
   late_fee: 'Late fee',
   other: 'Charge',
   fine: 'Fine',
@@ -51,7 +52,8 @@ function getChargeTitle({ type, memo, periodStart, periodEnd }: TitleFields): st
   if (periodStart !== null && periodEnd !== null) {
     return `${formatBillingPeriod({ periodStart, periodEnd })} dues`;
   }
-  return type === 'other' && memo !== '' ? memo : CHARGE_TITLES[type];
+  const isTitledByMemo = type === 'other' || type === 'special_assessment';
+  return isTitledByMemo && memo !== '' ? memo : CHARGE_TITLES[type];
 }
 
 function getReversalTitle({ reversalType, paymentMethod }: TitleFields): string {

@@ -3,6 +3,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Hammer from 'lucide-react-native/icons/hammer';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -12,6 +13,7 @@ import { getReversalTone } from './entry-appearance';
 
 const CHARGE_ICONS: Record<ChargeType, IconGlyph> = {
   dues: Receipt,
+  special_assessment: Hammer,
   late_fee: Clock,
   fine: Flag,
   other: Receipt,

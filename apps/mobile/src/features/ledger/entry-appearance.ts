@@ -15,6 +15,7 @@ export function getVoidWording({ kind, type }: LedgerEntry): { actionLabel: stri
     case 'fine':
       return { actionLabel: 'Waive this fine', pastTense: 'waived' };
     case 'dues':
+    case 'special_assessment':
     case 'other':
       return { actionLabel: `Void this ${kind}`, pastTense: 'voided' };
   }

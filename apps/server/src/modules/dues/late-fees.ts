@@ -26,6 +26,7 @@ export function selectDuesIncurringLateFee(
     .innerJoin('communities', 'communities.id', 'ledgerEntries.communityId')
     .where('communities.archivedAt', 'is', null)
     .where('communities.lateFeeCents', '>', 0)
+    .where('ledgerEntries.lateFeeCents', 'is not', null)
     .where(hasOutstandingAmount)
     .where('ledgerEntries.lateFeeDate', '<=', byDate)
     .where(({ not }) => not(hasLateFee))

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countDaysBetween,
   countMonthsBetween,
   getBillingPeriod,
   getLateFeeDate,
@@ -31,29 +30,21 @@ interface DuesRun {
   dueDate: CalendarDate;
 }
 
-/** Adds the community's current late-fee terms to `charge`. Its period defaults to the one of its due date. */
-export function buildDuesCharge(community: Community, charge: Omit<NewCharge, 'type'>): DuesCharge {
+/**
+ * Adds the community's current late-fee terms to `charge`. The grace period starts on the due date, or on
+ * `billedOn` if that is later.
+ */
+export function buildDuesCharge(
+  community: Community,
+  charge: Omit<NewCharge, 'type'> & { period: BillingPeriod },
+  billedOn: CalendarDate = charge.dueDate,
+): DuesCharge {
+  const graceStartDate = billedOn > charge.dueDate ? billedOn : charge.dueDate;
   const lateFee = {
     amountCents: community.lateFeeCents,
-    date: getLateFeeDate(charge.dueDate, community.gracePeriodDays),
+    date: getLateFeeDate(graceStartDate, community.gracePeriodDays),
   };
-  return {
-    ...charge,
-    id: charge.id ?? randomUUID(),
-    type: 'dues',
-    period: charge.period ?? getBillingPeriod(community, charge.dueDate),
-    lateFee: lateFee.amountCents > 0 ? lateFee : undefined,
-  };
-}
-
-/** Returns terms under which dues that are first posted `today`, after `dueDate`, still get a full grace period. */
-export function restartGracePeriod(
-  community: Community,
-  dueDate: CalendarDate,
-  today: CalendarDate,
-): Community {
-  const daysPastDue = Math.max(0, countDaysBetween(dueDate, today));
-  return { ...community, gracePeriodDays: community.gracePeriodDays + daysPastDue };
+  return { ...charge, id: charge.id ?? randomUUID(), type: 'dues', lateFee };
 }
 
 /** Returns the dues charges of `unitIds`, void ones included, whose period overlaps `period`. */
@@ -77,15 +68,17 @@ function buildScheduledCharge(
   { community, dueDate }: DuesRun,
   { unitId, ownershipId, duesCents }: BillableOwnership,
   period: BillingPeriod,
+  today: CalendarDate,
 ): DuesCharge {
   const monthCount = countMonthsBetween(period.periodStart, period.periodEnd);
-  return buildDuesCharge(community, {
+  const charge = {
     unitId,
     ownershipId,
     period,
     amountCents: prorateDuesCents(duesCents, community.billingPeriodMonths, monthCount),
     dueDate: isDateInPeriod(dueDate, period) ? dueDate : setDayOfMonth(period.periodStart, community.dueDay),
-  });
+  };
+  return buildDuesCharge(community, charge, today);
 }
 
 /** Charges each unit for the months of the period that have no dues charge, even a void one. Returns the new charges. */
@@ -100,7 +93,7 @@ export async function postDuesForPeriod(
   const charges = run.ownerships
     .flatMap((ownership) =>
       listUnbilledPeriods(period, duesByUnit[ownership.unitId] ?? []).map((unbilledPeriod) =>
-        buildScheduledCharge(run, ownership, unbilledPeriod),
+        buildScheduledCharge(run, ownership, unbilledPeriod, actor.today),
       ),
     )
     .filter((charge) => charge.amountCents > 0);

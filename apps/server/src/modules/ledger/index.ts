@@ -17,6 +17,7 @@ export {
   toLedgerEntry,
 } from './entries';
 export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';
+export { restartGracePeriod } from './late-fee-reviews';
 export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
 export { ledgerRoutes } from './routes';
 export { auditReversal, voidAndAuditEntry } from './service';

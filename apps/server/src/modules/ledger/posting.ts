@@ -81,7 +81,7 @@ export function postCharges(transaction: Transaction, actor: Actor, charges: New
     isOpeningBalance: charge.isOpeningBalance ?? false,
     periodStart: charge.period?.periodStart,
     periodEnd: charge.period?.periodEnd,
-    lateFeeCents: charge.lateFee?.amountCents,
+    lateFeeCents: charge.lateFee?.amountCents || null,
     lateFeeDate: charge.lateFee?.date,
     duesChargeId: charge.duesChargeId,
     violationId: charge.violationId,

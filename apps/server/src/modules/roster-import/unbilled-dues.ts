@@ -9,7 +9,7 @@ import {
 import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { listDuesInPeriod, postDuesForPeriod, restartGracePeriod } from '../dues';
+import { listDuesInPeriod, postDuesForPeriod } from '../dues';
 import type { SavedUnit } from './apply-plan';
 import type { PlannedUnit } from './plan';
 
@@ -67,12 +67,7 @@ export async function postUnbilledDues(
 ): Promise<number> {
   let totalCents = 0;
   for (const dueDate of listDueDatesSince(community, asOfDate, actor.today)) {
-    const terms = restartGracePeriod(community, dueDate, actor.today);
-    const charges = await postDuesForPeriod(transaction, actor, {
-      community: terms,
-      ownerships: units,
-      dueDate,
-    });
+    const charges = await postDuesForPeriod(transaction, actor, { community, ownerships: units, dueDate });
     totalCents += sumBy(charges, (charge) => charge.amountCents);
   }
   return totalCents;

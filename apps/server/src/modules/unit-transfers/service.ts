@@ -26,7 +26,7 @@ import {
   setOwnersMailingAddress,
   type Ownership,
 } from '../communities';
-import { buildDuesCharge, restartGracePeriod } from '../dues';
+import { buildDuesCharge } from '../dues';
 import { getBalanceCents, postCharges, voidLedgerEntry } from '../ledger';
 import { getUnitTransfer, listDuesAfterClosing } from './queries';
 
@@ -68,8 +68,7 @@ async function moveDuesToBuyer(transaction: Transaction, member: Member, sale: S
   }
   const buyerCharges = movedDues.map(({ amountCents, memo, dueDate, periodStart, periodEnd }) => {
     const charge = { unitId: seller.unitId, ownershipId: buyerOwnershipId, amountCents, memo, dueDate };
-    const terms = restartGracePeriod(community, dueDate, member.today);
-    return buildDuesCharge(terms, { ...charge, period: { periodStart, periodEnd } });
+    return buildDuesCharge(community, { ...charge, period: { periodStart, periodEnd } }, member.today);
   });
   await postCharges(transaction, member, buyerCharges);
 }
