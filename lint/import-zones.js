@@ -5,7 +5,8 @@ const APP_SOURCE = 'apps/mobile/src';
 
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
-  ['dashboards', 'unit-accounts', 'unit-transfers', 'member-removal', 'exports', 'roster-import'],
+  ['dashboards', 'unit-accounts', 'unit-transfers', 'exports', 'roster-import'],
+  ['member-removal'],
   ['daily-reports', 'meetings', 'autopay', 'statements', 'reminders'],
   ['dues', 'join-requests'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],

@@ -4,6 +4,7 @@ import {
   type EndpointInput,
   type EndpointResponse,
   type LedgerEntry,
+  type ResidentType,
   type Session,
   type Unit,
 } from '@hoa/contract';
@@ -94,18 +95,26 @@ export async function createUnit(
   return { ...unit, community };
 }
 
-/** Creates a user who is an active member and a resident of `unit`. */
+/** Creates a user who is an active member, and whom the board has on the roster of `unit`. */
 export async function createResident(
   unit: UnitHandle,
-  fields: UserFields = {},
-): Promise<UserHandle & { membershipId: string }> {
+  { residentType, ...fields }: UserFields & { residentType?: ResidentType } = {},
+): Promise<UserHandle & { membershipId: string; residentId: string }> {
   const { server, id: communityId } = unit.community;
   const account = await createUser(server, fields);
   const identity = { communityId, userId: account.user.id, now: server.context.clock.getNow() };
   return server.context.database.transaction().execute(async (transaction) => {
     const membershipId = await activateMembership(transaction, identity);
-    await linkMemberToOwnership(transaction, { ...identity, membershipId }, unit.ownershipId);
-    return { ...scopeToCommunity(server, account, communityId), membershipId };
+    await linkMemberToOwnership(transaction, { ...identity, membershipId }, unit.ownershipId, {
+      residentType,
+    });
+    const { id: residentId } = await transaction
+      .updateTable('residents')
+      .set({ isCreatedByJoin: false })
+      .where('membershipId', '=', membershipId)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return { ...scopeToCommunity(server, account, communityId), membershipId, residentId };
   });
 }
 

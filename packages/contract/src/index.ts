@@ -22,6 +22,7 @@ export * from './endpoints/reminders';
 export * from './endpoints/requests';
 export * from './endpoints/roster-import';
 export * from './endpoints/statements';
+export * from './endpoints/unit-notes';
 export * from './endpoints/unit-transfers';
 export * from './endpoints/units';
 export * from './endpoints/violations';

@@ -56,6 +56,7 @@ export function buildUnit(fields = {}) {
         email: 'dana@example.com',
         phone: null,
         mailingAddress: null,
+        residentType: 'owner',
         membershipId: 'membership-1',
       },
     ],

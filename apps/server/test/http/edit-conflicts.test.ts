@@ -19,6 +19,7 @@ const COMPETING_EDITS = {
   updateResident: ['mailingAddress', 'Box 1', 'Box 2'],
   updateSavedRule: ['ruleText', 'First', 'Second'],
   updateUnit: ['duesCents', 1100, 1200],
+  updateUnitNote: ['text', 'First', 'Second'],
   updateViolation: ['description', 'First', 'Second'],
 };
 

@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { createResident } from '../../dev/factories';
+import { setMembershipRole } from '../../src/modules/communities';
 
 /** Adds an owner who is not on the app. */
 export function addRosterOwner(unit, fields) {
@@ -10,12 +11,10 @@ export function addRosterOwner(unit, fields) {
   });
 }
 
+/** Sets the role directly, so that no notification of a promotion is among the test's e-mails. */
 export async function createBoardMember(unit, fields) {
   const member = await createResident(unit, fields);
-  await unit.community.board.call(endpoints.updateMember, {
-    membershipId: member.membershipId,
-    role: 'board',
-  });
+  await setMembershipRole(unit.community.server.context.database, member.membershipId, 'board');
   return member;
 }
 

@@ -12,6 +12,7 @@ import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '.
 import { LIMITS } from '../rules/limits';
 import { ROLES } from '../rules/permissions';
 import { userSchema } from './auth';
+import { residentTypeField } from './units';
 
 const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
 const GRACE_PERIOD_MESSAGE = `Enter 0 to ${MAX_GRACE_PERIOD_DAYS} days.`;
@@ -45,7 +46,9 @@ const membershipSchema = v.object({
   /** True when the member rents a unit and owns none. */
   isTenant: v.boolean(),
   status: v.picklist(['pending', 'active']),
-  units: v.array(v.object({ id: v.string(), label: v.string() })),
+  units: v.array(
+    v.object({ id: v.string(), label: v.string(), residentType: v.optional(residentTypeField, 'owner') }),
+  ),
   /** The units that the user asked to join and the board has yet to approve. */
   joinRequests: v.optional(v.array(v.object({ id: v.string(), unitLabel: v.string() })), []),
 });

@@ -4,6 +4,8 @@ import { baseRevisionField, createRequiredTextField, createTextField, idField } 
 import { createPageEntries, pageFields } from '../pagination';
 import { STORED_CONTENT_TYPES } from '../rules/files';
 import { LIMITS } from '../rules/limits';
+import { canViewOwnerRecords } from '../rules/permissions';
+import type { Membership } from './communities';
 
 export const DOCUMENT_CATEGORIES = ['bylaws', 'minutes', 'financial', 'other'] as const;
 export type DocumentCategory = (typeof DOCUMENT_CATEGORIES)[number];
@@ -14,6 +16,14 @@ export const DOCUMENT_CATEGORY_LABELS: Record<DocumentCategory, string> = {
   financial: 'Financial',
   other: 'Other',
 };
+
+const TENANT_DOCUMENT_CATEGORIES: DocumentCategory[] = ['bylaws', 'other'];
+
+export function listViewableCategories(
+  member: Pick<Membership, 'role' | 'isTenant'>,
+): readonly DocumentCategory[] {
+  return canViewOwnerRecords(member) ? DOCUMENT_CATEGORIES : TENANT_DOCUMENT_CATEGORIES;
+}
 
 /** Counting stops here, so that the first page costs the same however many documents exist. */
 export const MAX_CATEGORY_DOCUMENT_COUNT = 200;

@@ -20,6 +20,7 @@ import { reminderEndpoints } from './reminders';
 import { requestEndpoints } from './requests';
 import { rosterImportEndpoints } from './roster-import';
 import { statementEndpoints } from './statements';
+import { unitNoteEndpoints } from './unit-notes';
 import { unitTransferEndpoints } from './unit-transfers';
 import { unitEndpoints } from './units';
 import { violationEndpoints } from './violations';
@@ -48,6 +49,7 @@ export const endpoints = {
   ...requestEndpoints,
   ...rosterImportEndpoints,
   ...statementEndpoints,
+  ...unitNoteEndpoints,
   ...unitTransferEndpoints,
   ...unitEndpoints,
   ...violationEndpoints,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
+import { residentSchema, rosterChoiceSchema } from './units';
 
 const inviteSchema = v.object({
   communityName: v.string(),
@@ -19,6 +20,8 @@ const joinRequestSchema = v.object({
   unitId: v.string(),
   unitLabel: v.string(),
   ownerNames: v.array(v.string()),
+  /** The unit's owners and tenants. The person may be one of those who are not on the app. */
+  residents: v.optional(v.array(residentSchema), []),
   createdAt: v.string(),
 });
 export type JoinRequest = v.InferOutput<typeof joinRequestSchema>;
@@ -44,6 +47,7 @@ export const joinRequestEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/join-requests/:joinRequestId/approve',
     access: 'board',
+    request: rosterChoiceSchema,
   },
   declineJoinRequest: {
     method: 'POST',

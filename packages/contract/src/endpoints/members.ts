@@ -4,6 +4,7 @@ import { createTextField, idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { roleSchema } from './communities';
+import { residentTypeField } from './units';
 
 export const PERSON_FILTERS = ['all', 'board', 'on_app', 'not_on_app'] as const;
 export type PersonFilter = (typeof PERSON_FILTERS)[number];
@@ -26,6 +27,8 @@ const personSchema = v.object({
   email: v.nullable(v.string()),
   phone: v.nullable(v.string()),
   unit: v.nullable(v.object({ id: v.string(), label: v.string() })),
+  /** Null for a member without a unit and for an empty unit. */
+  residentType: v.optional(v.nullable(residentTypeField), null),
   /** Null for a resident who is not on the app. */
   member: v.nullable(communityMemberSchema),
   /** True for a resident who left, was removed or deleted their account. */
@@ -40,6 +43,7 @@ const memberSummarySchema = v.object({
   joinRequestCount: v.number(),
   /** The number of e-mails that `sendInvitations` sends without `residentIds`. */
   invitableCount: v.number(),
+  /** People, each counted once however many units they have. */
   counts: v.object(v.entriesFromList(PERSON_FILTERS, v.number())),
 });
 export type MemberSummary = v.InferOutput<typeof memberSummarySchema>;
@@ -63,6 +67,12 @@ export const memberEndpoints = defineEndpoints({
   removeMember: {
     method: 'DELETE',
     url: '/communities/:communityId/members/:membershipId',
+    access: 'member',
+  },
+  /** The board unlinks anyone, and any member themselves. Off the board, a membership ends with its last unit. */
+  unlinkUnit: {
+    method: 'DELETE',
+    url: '/communities/:communityId/members/:membershipId/units/:unitId',
     access: 'member',
   },
   listPeople: {

@@ -30,7 +30,12 @@ export const noticeSummarySchema = v.object({
 export type NoticeSummary = v.InferOutput<typeof noticeSummarySchema>;
 
 /** A notice to one of the caller's own units. */
-export const receivedNoticeSchema = v.object({ ...noticeSummarySchema.entries, isUnread: v.boolean() });
+export const receivedNoticeSchema = v.object({
+  ...noticeSummarySchema.entries,
+  isUnread: v.boolean(),
+  /** True when the caller rents the unit. They get the letter, and nothing about its owners. */
+  isTenantCopy: v.optional(v.boolean(), false),
+});
 export type ReceivedNotice = v.InferOutput<typeof receivedNoticeSchema>;
 
 const noticeContentSchema = v.object({
@@ -69,14 +74,26 @@ const noticeMailingSchema = v.object({
 });
 export type NoticeMailing = v.InferOutput<typeof noticeMailingSchema>;
 
+const noticeTenantSchema = v.object({
+  residentId: v.string(),
+  name: v.string(),
+  isOnApp: v.boolean(),
+  hasEmail: v.boolean(),
+  /** When the board sent this tenant a copy. */
+  copiedAt: v.nullable(v.string()),
+});
+export type NoticeTenant = v.InferOutput<typeof noticeTenantSchema>;
+
 const noticeSchema = v.object({
   ...receivedNoticeSchema.entries,
   ...v.omit(noticePreviewSchema, ['previewHash']).entries,
-  /** False for a board member who reads a notice to someone else. */
+  /** False for a tenant, and for a board member who reads a notice to someone else. */
   isRecipient: v.boolean(),
   authorName: v.string(),
   responses: v.array(noticeResponseSchema),
   mailings: v.array(noticeMailingSchema),
+  /** The unit's current tenants. Only the board gets them. */
+  tenants: v.optional(v.array(noticeTenantSchema), []),
 });
 export type Notice = v.InferOutput<typeof noticeSchema>;
 
@@ -146,6 +163,13 @@ export const noticeEndpoints = defineEndpoints({
       text: createRequiredTextField(LIMITS.descriptionLength, 'Write your response.'),
     }),
     response: noticeResponseSchema,
+  },
+  /** A tenant gets one copy of a notice, so a repeat sends nothing. */
+  sendNoticeCopy: {
+    method: 'POST',
+    url: '/communities/:communityId/notices/:noticeId/copies',
+    access: 'board',
+    request: v.object({ residentId: idField }),
   },
   recordNoticeMailing: {
     method: 'POST',

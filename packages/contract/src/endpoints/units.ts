@@ -39,7 +39,7 @@ export const residentTypeField = v.picklist(RESIDENT_TYPES, 'Choose owner or ten
 
 const newUnitSchema = v.object({ id: v.optional(idField), ...unitFields });
 
-const residentSchema = v.object({
+export const residentSchema = v.object({
   id: v.string(),
   name: v.string(),
   email: v.nullable(v.string()),
@@ -51,6 +51,21 @@ const residentSchema = v.object({
   revision: v.number(),
 });
 export type Resident = v.InferOutput<typeof residentSchema>;
+
+/** The board's answers about a person whom it links to a unit. */
+export const rosterChoiceSchema = v.object({
+  /** The resident that the person is, or null for someone new. Without it, their e-mail address decides. */
+  residentId: v.optional(v.nullable(idField)),
+  /** The `revision` of that resident. */
+  baseRevision: baseRevisionField,
+  /** Defaults to that resident's type, or else to `owner`. */
+  residentType: v.optional(residentTypeField),
+  /** Which address gets the resident's mail. Required when the one on the roster differs from the user's. */
+  emailSource: v.optional(v.picklist(['roster', 'user'])),
+});
+export type RosterChoice = v.InferOutput<typeof rosterChoiceSchema>;
+
+export const EMAIL_SOURCE_MESSAGE = 'Choose which address gets the mail.';
 
 const unitSchema = v.object({
   id: v.string(),
@@ -151,7 +166,11 @@ export const unitEndpoints = defineEndpoints({
     method: 'PATCH',
     url: '/communities/:communityId/residents/:residentId',
     access: 'board',
-    request: v.object({ ...residentFields, baseRevision: baseRevisionField }),
+    request: v.object({
+      ...residentFields,
+      residentType: v.optional(residentTypeField),
+      baseRevision: baseRevisionField,
+    }),
     response: residentSchema,
   },
   deleteResident: {
@@ -163,5 +182,6 @@ export const unitEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/link',
     access: 'board',
+    request: rosterChoiceSchema,
   },
 });

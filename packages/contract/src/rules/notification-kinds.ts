@@ -8,6 +8,8 @@ export const NOTIFICATION_KINDS = [
   'daily_report', // daily report
   'join', // unit
   'join_decision', // community
+  'access_granted', // community
+  'access_revoked', // community, whose stored data the phone deletes on receipt
   'dues', // unit
   'reminder', // unit
   'receipt', // ledger entry
@@ -47,6 +49,8 @@ type DeliveryRule = 'always' | 'opt_out' | 'opt_in' | 'never';
 
 interface NotificationPolicy extends Record<NotificationChannel, DeliveryRule> {
   isBoardOnly?: true;
+  /** A tenant never receives the kind, and so has no toggle for it. */
+  isOwnerOnly?: true;
 }
 
 /** Decides who in a notification's audience receives it on each channel. */
@@ -59,12 +63,14 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   daily_report: { push: 'opt_out', email: 'opt_in', isBoardOnly: true },
   join: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   join_decision: { push: 'always', email: 'always' },
-  dues: { push: 'opt_out', email: 'opt_out' },
-  reminder: { push: 'opt_out', email: 'opt_out' },
-  receipt: { push: 'opt_out', email: 'always' },
-  payment_problem: { push: 'opt_out', email: 'always' },
-  payment_reversal: { push: 'opt_out', email: 'always' },
-  autopay: { push: 'opt_out', email: 'always' },
+  access_granted: { push: 'always', email: 'always' },
+  access_revoked: { push: 'always', email: 'always' },
+  dues: { push: 'opt_out', email: 'opt_out', isOwnerOnly: true },
+  reminder: { push: 'opt_out', email: 'opt_out', isOwnerOnly: true },
+  receipt: { push: 'opt_out', email: 'always', isOwnerOnly: true },
+  payment_problem: { push: 'opt_out', email: 'always', isOwnerOnly: true },
+  payment_reversal: { push: 'opt_out', email: 'always', isOwnerOnly: true },
+  autopay: { push: 'opt_out', email: 'always', isOwnerOnly: true },
   announcement: { push: 'opt_out', email: 'opt_out' },
   event: { push: 'opt_out', email: 'opt_out' },
   invitation: { push: 'never', email: 'always' },
@@ -80,6 +86,8 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   daily_report: 'Daily reports',
   join: 'New members',
   join_decision: 'Your requests to join',
+  access_granted: 'New roles',
+  access_revoked: 'Changes to your access',
   dues: 'New dues',
   reminder: 'Payment reminders',
   receipt: 'Receipts',

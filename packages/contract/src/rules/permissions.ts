@@ -6,6 +6,8 @@ export type Role = (typeof ROLES)[number];
 export const RESIDENT_TYPES = ['owner', 'tenant'] as const;
 export type ResidentType = (typeof RESIDENT_TYPES)[number];
 
+export const RESIDENT_TYPE_LABELS: Record<ResidentType, string> = { owner: 'Owner', tenant: 'Tenant' };
+
 interface RoleHolder {
   role: Role;
 }

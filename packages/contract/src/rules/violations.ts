@@ -15,6 +15,7 @@ export const VIOLATION_EVENT_KINDS = [
   'edited',
   'noticed',
   'mailed',
+  'copied',
   'read',
   'acknowledged',
   'responded',
@@ -31,6 +32,9 @@ export const MAILING_METHOD_LABELS: Record<MailingMethod, string> = {
   certified: 'Certified mail',
   hand_delivery: 'Hand delivery',
 };
+
+export const TENANT_COPY_EXPLANATION =
+  'The board sent this notice to the owner of your home. Only the owner can respond or ask for a hearing.';
 
 export const MIN_CURE_DAYS = 7;
 export const PROPOSED_CURE_DAYS = 30;

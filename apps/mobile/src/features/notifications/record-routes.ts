@@ -31,6 +31,8 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
     case 'event':
       return { name: 'Event', params: { eventId: refId } };
     case 'join_decision':
+    case 'access_granted':
+    case 'access_revoked':
     case 'invitation':
       return null;
   }

@@ -30,13 +30,13 @@ export function endAutopayOfOwnership(
     .executeTakeFirst();
 }
 
-/** Ends the enrollments that `userId` pays for: in `communityId`, or without it in every community. */
+/** Ends the enrollments that `userId` pays for, within `communityId` or `ownershipId` if one is given. */
 export async function endAutopayOfUser(
   transaction: Transaction,
-  { userId, communityId }: { userId: string; communityId?: string },
+  { userId, communityId, ownershipId }: { userId: string; communityId?: string; ownershipId?: string },
 ): Promise<void> {
   await endEnrollments(transaction)
-    .where((builder) => builder.and({ createdBy: userId, communityId }))
+    .where((builder) => builder.and({ createdBy: userId, communityId, ownershipId }))
     .execute();
 }
 
@@ -46,7 +46,7 @@ export async function endOrphanedEnrollments(database: Database): Promise<void> 
     select from residents
     join memberships on memberships.id = residents.membership_id and memberships.status = 'active'
     join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
-    where residents.ownership_id = autopay_enrollments.ownership_id
+    where residents.ownership_id = autopay_enrollments.ownership_id and residents.resident_type = 'owner'
       and memberships.user_id = autopay_enrollments.created_by
   )`;
   await endEnrollments(database).where(isOrphaned).execute();

@@ -3,7 +3,14 @@ export { archiveCommunity, getCommunity, getNextNumber, lockCommunity, setNextDu
 export { markJoinDeclined } from './declined-joins';
 export { countInvitableEmails, countInvitedEmails, markResidentsInvited } from './invitees';
 export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
-export { activateMembership, deactivateMembership, findMember, requestMembership } from './memberships';
+export {
+  activateMembership,
+  deactivateMembership,
+  findMember,
+  hasLinkedUnit,
+  requestMembership,
+  setMembershipRole,
+} from './memberships';
 export {
   findLastClosingDate,
   listOwnershipsClosedSince,
@@ -14,14 +21,22 @@ export {
 export {
   assertOwnershipAccess,
   getOwnership,
+  getOwnershipOfResident,
   listOpenOwnerships,
   lockOwnership,
   lockOwnerships,
   type Ownership,
 } from './ownerships';
 export { countPeople } from './people';
-export { linkApprovedMember, linkMemberToOwnership, unlinkResidents } from './resident-links';
-export { insertResidents, selectOwnerNames, selectResidents } from './residents';
+export {
+  hasUnitLink,
+  isMatchable,
+  linkMemberToOwnership,
+  unlinkResident,
+  unlinkResidents,
+  unlinkSeller,
+} from './resident-links';
+export { insertResidents, selectOwnerNames, selectResidents, updateResident } from './residents';
 export { updateResidentDetails, updateUnitDetails } from './roster-updates';
 export { communityRoutes } from './routes';
 export { insertUnitNotes } from './unit-notes';

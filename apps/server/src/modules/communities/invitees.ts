@@ -1,12 +1,18 @@
+import type { Resident } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 
-/** A condition on joined `residents` and `ownerships` rows. */
+/** A condition on joined `residents` and `ownerships` rows. A shared address that has joined cannot join again. */
 export const isInvitable = sql<SqlBool>`(
   residents.email is not null and residents.membership_id is null and residents.removed_at is null
   and ownerships.closed_on is null
+  and not exists (
+    select from residents as joined
+    where joined.ownership_id = residents.ownership_id and joined.email = residents.email
+      and joined.membership_id is not null
+  )
 )`;
 
 export async function countInvitableEmails(database: Database, communityId: string): Promise<number> {
@@ -43,7 +49,7 @@ export function markResidentsInvited(
   { communityId, now }: Actor,
   invitationId: string,
   residentIds: string[] | undefined,
-): Promise<{ id: string; email: string | null }[]> {
+): Promise<Pick<Resident, 'id' | 'email' | 'residentType'>[]> {
   const query = transaction
     .updateTable('residents')
     .from('ownerships')
@@ -52,6 +58,6 @@ export function markResidentsInvited(
     .where('residents.communityId', '=', communityId)
     .where(isInvitable)
     .where('invitationId', 'is distinct from', invitationId)
-    .returning(['residents.id', 'residents.email']);
+    .returning(['residents.id', 'residents.email', 'residents.residentType']);
   return (residentIds === undefined ? query : query.where(isAnyOf('residents.id', residentIds))).execute();
 }

@@ -1,23 +1,18 @@
 import {
   createTextField,
   idField,
-  isBoardMember,
   LIMITS,
   type CommunityMember,
   type EndpointRequest,
   type endpoints,
   type Page,
-  type Role,
 } from '@hoa/contract';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import * as v from 'valibot';
-import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { ConflictError, NotFoundError } from '../../errors';
-import { recordAuditEvent } from '../audit-log';
-import { lockCommunity } from './communities';
 
 const sortKeySchema = v.object({ name: createTextField(LIMITS.titleLength), id: idField });
 
@@ -76,26 +71,4 @@ export async function assertBoardRemains(
     .where('memberships.id', '!=', departingMember.id)
     .limit(1)
     .executeTakeFirstOrThrow(() => new ConflictError('last_board_member', message));
-}
-
-export function changeRole(
-  database: Database,
-  member: Member,
-  membershipId: string,
-  role: Role,
-): Promise<CommunityMember> {
-  return database.transaction().execute(async (transaction) => {
-    const community = await lockCommunity(transaction, member.communityId);
-    const target = await getActiveMember(transaction, community.id, membershipId);
-    if (target.role === role) {
-      return target;
-    }
-    await assertBoardRemains(transaction, community, target);
-    await transaction.updateTable('memberships').set({ role }).where('id', '=', membershipId).execute();
-    const summary = isBoardMember({ role })
-      ? `Promoted ${target.name} to the board`
-      : `Took ${target.name} off the board`;
-    await recordAuditEvent(transaction, member, 'members', summary);
-    return { ...target, role };
-  });
 }

@@ -1,4 +1,4 @@
-import { getCalendarDate, type Instant, type Membership, type ResidentType } from '@hoa/contract';
+import { getCalendarDate, type Instant, type Membership, type ResidentType, type Role } from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Member } from '../../context';
@@ -7,7 +7,7 @@ import type { Database, Transaction } from '../../db/connection';
 /** The open ownerships that the enclosing query's `memberships` row reaches through its resident rows. */
 function selectOwnershipIds(residentType: ResidentType): RawBuilder<string[]> {
   return sql`array(
-    select distinct ownerships.id from residents
+    select ownerships.id from residents
     join ownerships on ownerships.id = residents.ownership_id and ownerships.closed_on is null
     where residents.membership_id = memberships.id and residents.resident_type = ${residentType}
   )`;
@@ -15,7 +15,10 @@ function selectOwnershipIds(residentType: ResidentType): RawBuilder<string[]> {
 
 const ownedIds = selectOwnershipIds('owner');
 const rentedIds = selectOwnershipIds('tenant');
-const isTenant = sql<boolean>`${ownedIds} = '{}' and ${rentedIds} <> '{}'`;
+/** It counts closed ownerships too, so that the sale of a rented unit does not open the owners' records to its tenant. */
+const isTenant = sql<boolean>`${ownedIds} = '{}' and exists (
+  select from residents where residents.membership_id = memberships.id and residents.resident_type = 'tenant'
+)`;
 
 interface MemberLookup {
   sessionId: string;
@@ -56,8 +59,10 @@ export async function listMemberships(
   const units = database
     .selectFrom('ownerships as linked')
     .innerJoin('units', 'units.id', 'linked.unitId')
-    .select(['units.id', 'units.label'])
-    .where('linked.id', '=', sql<string>`any(${ownedIds} || ${rentedIds})`)
+    .innerJoin('residents', 'residents.ownershipId', 'linked.id')
+    .select(['units.id', 'units.label', 'residents.residentType'])
+    .where('residents.membershipId', '=', sql.ref<string>('memberships.id'))
+    .where('linked.closedOn', 'is', null)
     .orderBy('units.label');
   const joinRequests = database
     .selectFrom('joinRequests')
@@ -85,6 +90,15 @@ export async function listMemberships(
     .orderBy('memberships.createdAt')
     .execute();
   return rows.map((row) => ({ ...row, today: getCalendarDate(now, row.timeZone) }));
+}
+
+export async function hasLinkedUnit(database: Database, membershipId: string): Promise<boolean> {
+  const { hasUnit } = await database
+    .selectFrom('memberships')
+    .select(sql<boolean>`${ownedIds} || ${rentedIds} <> '{}'`.as('hasUnit'))
+    .where('id', '=', membershipId)
+    .executeTakeFirstOrThrow();
+  return hasUnit;
 }
 
 export interface MembershipChange {
@@ -126,6 +140,14 @@ export async function requestMembership(
     .returning('id')
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function setMembershipRole(
+  transaction: Transaction,
+  membershipId: string,
+  role: Role,
+): Promise<void> {
+  await transaction.updateTable('memberships').set({ role }).where('id', '=', membershipId).execute();
 }
 
 /** Also resets the role, so that a former board member who joins again is a resident. */

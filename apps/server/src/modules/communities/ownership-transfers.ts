@@ -64,5 +64,6 @@ export async function setOwnersMailingAddress(
     .updateTable('residents')
     .set({ mailingAddress })
     .where('ownershipId', '=', ownershipId)
+    .where('residentType', '=', 'owner')
     .execute();
 }

@@ -77,6 +77,17 @@ export function lockOwnership(
   return getAccessibleOwnership(query, member, key);
 }
 
+export function getOwnershipOfResident(
+  database: Database,
+  communityId: string,
+  residentId: string,
+): Promise<Ownership> {
+  const ownershipId = database.selectFrom('residents').select('ownershipId').where('id', '=', residentId);
+  return selectOwnerships(database, communityId)
+    .where('ownerships.id', '=', ownershipId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
 /** Takes the ledger lock without an access check. Locking in id order prevents deadlocks. */
 export async function lockOwnerships(transaction: Transaction, ownershipIds: string[]): Promise<void> {
   await transaction

@@ -46,7 +46,7 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select coalesce(residents.id, units.id) as id, residents.id as person_id,
       coalesce(residents.name, '') as name, residents.normalized_name,
-      residents.email, residents.phone, residents.invited_at,
+      residents.email, residents.phone, residents.resident_type, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
       units.id as unit_id, units.label as unit_label, units.normalized_label, residents.membership_id,
       residents.membership_id in (
@@ -63,7 +63,8 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
 function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select memberships.id, memberships.id as person_id, users.name, users.normalized_name, users.email, null as phone,
-      null::timestamptz as invited_at, false as is_former_member, false as is_invitable,
+      null::resident_type as resident_type, null::timestamptz as invited_at,
+      false as is_former_member, false as is_invitable,
       null::uuid as unit_id, '' as unit_label, '' as normalized_label,
       memberships.id as membership_id, role = 'board' as is_board_member
     from memberships
@@ -93,7 +94,7 @@ function selectPeople(database: Database, communityId: string, rows: RawBuilder<
   return database
     .selectFrom(rows.as('people'))
     .select(sql<boolean>`person_id is null`.as('isEmptyUnit'))
-    .select(['id', 'name', 'email', 'phone', 'isFormerMember', 'isInvitable', 'invitedAt'])
+    .select(['id', 'name', 'email', 'phone', 'residentType', 'isFormerMember', 'isInvitable', 'invitedAt'])
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 
@@ -142,15 +143,24 @@ export function getPerson(database: Database, communityId: string, personId: str
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
-/** A board member with several units has several rows, but counts once under `board`. */
+/** A person has a row for each of their units. Rows are one person when they share a membership, or a name and address. */
 export async function countPeople(database: Database, communityId: string): Promise<MemberSummary['counts']> {
-  const { all, board, onApp } = await database
-    .selectFrom(selectPersonRows(communityId).as('people'))
+  const peopleNotOnApp = database
+    .selectFrom('residents')
+    .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
+    .select(['normalizedName', 'email'])
+    .where('residents.communityId', '=', communityId)
+    .where('closedOn', 'is', null)
+    .groupBy(['normalizedName', 'email'])
+    .having(({ fn }) => fn.count('membershipId'), '=', 0);
+  const { board, onApp, notOnApp } = await database
+    .selectFrom('memberships')
     .select(({ fn }) => [
-      fn.countAll<number>().as('all'),
-      fn.count<number>('membershipId').distinct().filterWhere(FILTER_CONDITIONS.board).as('board'),
-      fn.count<number>('membershipId').as('onApp'),
+      fn.countAll<number>().as('onApp'),
+      fn.countAll<number>().filterWhere('role', '=', 'board').as('board'),
+      sql<number>`(select count(*) from ${peopleNotOnApp} as people)`.as('notOnApp'),
     ])
+    .where((builder) => builder.and({ communityId, status: 'active' }))
     .executeTakeFirstOrThrow();
-  return { all, board, on_app: onApp, not_on_app: all - onApp };
+  return { all: onApp + notOnApp, board, on_app: onApp, not_on_app: notOnApp };
 }

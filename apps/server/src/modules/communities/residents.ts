@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { formatUnitName, type EndpointRequest, type endpoints, type Resident } from '@hoa/contract';
+import {
+  formatUnitName,
+  type EndpointRequest,
+  type endpoints,
+  type Resident,
+  type RosterChoice,
+} from '@hoa/contract';
 import { isEqual } from 'es-toolkit';
 import { expressionBuilder, sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -12,7 +18,7 @@ import type { DB } from '../../db/schema';
 import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from './ownerships';
-import { linkApprovedMember } from './resident-links';
+import { linkMemberToOwnership } from './resident-links';
 import { updateResidentDetails } from './roster-updates';
 
 type NewResident = EndpointRequest<typeof endpoints.createResident>;
@@ -98,27 +104,28 @@ export function createResident(
   });
 }
 
-export function updateResident(
-  database: Database,
+/** When `hasTypeChanged`, the caller must apply the change to the access of the resident's member. */
+export async function updateResident(
+  transaction: Transaction,
   member: Member,
   residentId: string,
   { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateResident>,
-): Promise<Resident> {
-  return database.transaction().execute(async (transaction) => {
-    const resident = await lockResident(transaction, member.communityId, residentId);
-    await assertNoEditConflict(transaction, 'residents', { id: residentId, baseRevision, changes });
-    const updatedResident = { ...resident, ...changes };
-    if (!isEqual(updatedResident, resident)) {
-      await updateResidentDetails(transaction, [updatedResident]);
-      await recordAuditEvent(
-        transaction,
-        member,
-        'members',
-        `Changed the contact details of ${resident.name}`,
-      );
-    }
-    return lockResident(transaction, member.communityId, residentId);
-  });
+): Promise<{ resident: Resident; hasTypeChanged: boolean }> {
+  const resident = await lockResident(transaction, member.communityId, residentId);
+  await assertNoEditConflict(transaction, 'residents', { id: residentId, baseRevision, changes });
+  const { residentType = resident.residentType, ...details } = changes;
+  const updatedResident = { ...resident, ...details };
+  if (!isEqual(updatedResident, resident)) {
+    await updateResidentDetails(transaction, [updatedResident]);
+    await recordAuditEvent(transaction, member, 'members', `Changed the contact details of ${resident.name}`);
+  }
+  const hasTypeChanged = residentType !== resident.residentType;
+  if (hasTypeChanged) {
+    await transaction.updateTable('residents').set({ residentType }).where('id', '=', residentId).execute();
+    const summary = `Changed ${updatedResident.name} from ${resident.residentType} to ${residentType}`;
+    await recordAuditEvent(transaction, member, 'members', summary);
+  }
+  return { resident: await lockResident(transaction, member.communityId, residentId), hasTypeChanged };
 }
 
 export function deleteResident(database: Database, member: Member, residentId: string): Promise<void> {
@@ -139,7 +146,7 @@ export function deleteResident(database: Database, member: Member, residentId: s
     if (resident.membershipId !== null && resident.membershipId !== member.membershipId) {
       throw new ConflictError(
         'resident_is_member',
-        `${resident.name} is on the app. Remove them under Members first.`,
+        `${resident.name} is on the app. Unlink them from this unit under Members first.`,
       );
     }
     await transaction.deleteFrom('residents').where('id', '=', residentId).execute();
@@ -147,10 +154,15 @@ export function deleteResident(database: Database, member: Member, residentId: s
   });
 }
 
-export function linkMyUnit(database: Database, member: Member, unitId: string): Promise<void> {
+export function linkMyUnit(
+  database: Database,
+  member: Member,
+  unitId: string,
+  choice: RosterChoice,
+): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
-    await linkApprovedMember(transaction, member, ownershipId);
+    await linkMemberToOwnership(transaction, member, ownershipId, choice);
     const summary = `Linked ${formatUnitName(unitLabel)} as their own home`;
     await recordAuditEvent(transaction, member, 'members', summary);
   });

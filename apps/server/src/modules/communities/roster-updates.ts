@@ -23,12 +23,14 @@ export async function updateUnitDetails(transaction: Transaction, units: UnitDet
 
 /**
  * Updates the name and contact details of any number of `residents` with one statement.
- * A new e-mail address clears `removedAt` and `invitedAt`, which are about the previous one.
+ * A new e-mail address clears `removedAt`, `invitedAt` and `needsJoinApproval`, which are about the previous one.
  */
 export async function updateResidentDetails(transaction: Transaction, residents: Resident[]): Promise<void> {
   await sql`
     update residents
     set name = changes.name, email = changes.email, phone = changes.phone, mailing_address = changes.mailing_address,
+      is_created_by_join = false,
+      needs_join_approval = needs_join_approval and residents.email is not distinct from changes.email,
       removed_at = case when residents.email is not distinct from changes.email then removed_at end,
       invited_at = case when residents.email is not distinct from changes.email then invited_at end
     from unnest(

@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { canResetPassword, getUser } from '../auth';
 import { createCommunity, getCommunity } from './communities';
 import { listDeclinedJoins } from './declined-joins';
-import { changeRole, listMembers } from './members';
+import { listMembers } from './members';
 import { listMemberships } from './memberships';
 import { getPerson, listPeople } from './people';
 import { rotateInviteCode, updateCommunity } from './settings';
@@ -25,9 +25,6 @@ export const communityRoutes: Route[] = [
   defineRoute(endpoints.rotateInviteCode, ({ database }, { member }) => rotateInviteCode(database, member)),
   defineRoute(endpoints.listMembers, ({ database }, { member, input }) =>
     listMembers(database, member.communityId, input),
-  ),
-  defineRoute(endpoints.updateMember, ({ database }, { member, params, input }) =>
-    changeRole(database, member, params.membershipId, input.role),
   ),
   defineRoute(endpoints.listPeople, ({ database }, { member, input }) =>
     listPeople(database, member.communityId, input),

@@ -3,6 +3,7 @@ import {
   canViewBoardRecords,
   endpoints,
   instantField,
+  listViewableCategories,
   MAX_CATEGORY_DOCUMENT_COUNT,
   type CommunityDocument,
   type DocumentCategoryCount,
@@ -14,6 +15,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kys
 import * as v from 'valibot';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { matchesSearch } from '../../db/search';
@@ -28,7 +30,8 @@ function isVisibleTo(member: Member): RawBuilder<SqlBool> {
   const { communityId } = member;
   return canViewBoardRecords(member)
     ? sql`documents.community_id = ${communityId}`
-    : sql`documents.community_id = ${communityId} and documents.visibility = 'all'`;
+    : sql`documents.community_id = ${communityId} and documents.visibility = 'all'
+        and ${isAnyOf('documents.category', listViewableCategories(member))}`;
 }
 
 /** Selects the documents that `member` may see, newest first. */
@@ -64,7 +67,7 @@ async function countDocumentsByCategory(
         limit ${sql.lit(MAX_CATEGORY_DOCUMENT_COUNT)}
       ) as counted_documents
     ) as document_count
-    from unnest(enum_range(null::document_category)) as categories (category)
+    from unnest(${listViewableCategories(member)}::document_category[]) as categories (category)
   `.execute(database);
   return rows;
 }

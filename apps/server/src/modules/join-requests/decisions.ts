@@ -1,11 +1,11 @@
-import { formatUnitName } from '@hoa/contract';
+import { formatUnitName, type RosterChoice } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import {
   activateMembership,
-  linkApprovedMember,
+  linkMemberToOwnership,
   lockCommunity,
   lockOwnerships,
   markJoinDeclined,
@@ -35,15 +35,26 @@ function describeAttempt({ user, unitLabel }: JoinAttempt): string {
   return `${user.name}'s request to join ${formatUnitName(unitLabel)}`;
 }
 
-export function approveJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
+export function approveJoinRequest(
+  context: Context,
+  member: Member,
+  joinRequestId: string,
+  choice: RosterChoice,
+): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const attempt = await consumeJoinRequest(transaction, member, joinRequestId);
     await lockOwnerships(transaction, [attempt.ownershipId]);
     const membershipId = await activateMembership(transaction, attempt);
-    await linkApprovedMember(transaction, { ...attempt, membershipId }, attempt.ownershipId);
+    const identity = { ...attempt, membershipId };
+    const residentType = await linkMemberToOwnership(transaction, identity, attempt.ownershipId, choice);
     await deleteRemoval(transaction, attempt);
-    await recordAuditEvent(transaction, member, 'members', `Approved ${describeAttempt(attempt)}`);
-    await enqueueNotification(transaction, context.jobQueue, buildApprovedNotification(attempt));
+    const summary = `Approved ${describeAttempt(attempt)}${residentType === 'tenant' ? ' as a tenant' : ''}`;
+    await recordAuditEvent(transaction, member, 'members', summary);
+    await enqueueNotification(
+      transaction,
+      context.jobQueue,
+      buildApprovedNotification(attempt, residentType),
+    );
   });
 }
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connection';
-import { lockOwnerships } from '../communities';
+import { isMatchable, lockOwnerships } from '../communities';
 import type { JoinAttempt } from './join-attempt';
 import { selectWasRemoved } from './removals';
 
@@ -25,6 +25,7 @@ async function listOwnershipIdsByEmail(
     .distinct()
     .where('residents.communityId', '=', communityId)
     .where('email', '=', user.email)
+    .where(isMatchable)
     .where('closedOn', 'is', null)
     .execute();
   return rows.map((row) => row.ownershipId);

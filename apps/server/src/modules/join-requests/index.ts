@@ -1,3 +1,3 @@
-export { countJoinRequests, deleteJoinRequestsOf, listJoinRequests } from './queries';
+export { countJoinRequests, deleteJoinRequestsOf, hasJoinRequest, listJoinRequests } from './queries';
 export { recordRemoval } from './removals';
 export { joinRequestRoutes } from './routes';

@@ -5,15 +5,17 @@ import {
   type Community,
   type EndpointRequest,
   type endpoints,
+  type ResidentType,
 } from '@hoa/contract';
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import type { Context, Member } from '../../context';
 import { countInvitedEmails, getCommunity, markResidentsInvited } from '../communities';
-import { enqueueNotification, type Notification } from '../notifications';
+import { enqueueNotifications, type Notification } from '../notifications';
+import { APP_USES } from './notifications';
 
 function buildInvitation(
   { id, name, inviteCode }: Community,
-  residentIds: string[],
+  { residentIds, residentType }: { residentIds: string[]; residentType: ResidentType },
   publicUrl: string,
 ): Notification {
   return {
@@ -26,7 +28,7 @@ function buildInvitation(
       heading: "You're invited",
       highlight: formatInviteCode(inviteCode),
       paragraphs: [
-        'Your board uses the HOA Board app. In it you can see your balance, pay dues, report problems and read community news.',
+        `Your board uses the HOA Board app. In it you can ${APP_USES[residentType]}.`,
         'Install the app, sign up with this e-mail address and enter the invite code above.',
       ],
       action: {
@@ -45,12 +47,15 @@ export function sendInvitations(
 ): Promise<number> {
   return database.transaction().execute(async (transaction) => {
     const residents = await markResidentsInvited(transaction, member, invitationId, residentIds);
-    const recipientIds = uniqBy(residents, (resident) => resident.email).map((resident) => resident.id);
-    if (recipientIds.length > 0) {
-      const community = await getCommunity(transaction, member.communityId);
-      const invitation = buildInvitation(community, recipientIds, settings.publicUrl);
-      await enqueueNotification(transaction, jobQueue, invitation);
-    }
+    const recipients = uniqBy(residents, (resident) => resident.email);
+    const community = await getCommunity(transaction, member.communityId);
+    const invitations = uniq(recipients.map(({ residentType }) => residentType)).map((residentType) => {
+      const residentIds = recipients
+        .filter((resident) => resident.residentType === residentType)
+        .map(({ id }) => id);
+      return buildInvitation(community, { residentIds, residentType }, settings.publicUrl);
+    });
+    await enqueueNotifications(transaction, jobQueue, invitations);
     return countInvitedEmails(transaction, member.communityId, invitationId);
   });
 }

@@ -1,6 +1,12 @@
-import { formatUnitName } from '@hoa/contract';
+import { formatUnitName, type ResidentType } from '@hoa/contract';
 import type { Notification } from '../notifications';
 import type { JoinAttempt } from './join-attempt';
+
+/** Completes "You can …". */
+export const APP_USES: Record<ResidentType, string> = {
+  owner: 'see your balance, pay dues, report problems and read community news',
+  tenant: 'report problems, sign up for events and read community news',
+};
 
 function buildBoardNotification(attempt: JoinAttempt, headline: string, advice: string): Notification {
   return {
@@ -34,7 +40,7 @@ export function buildJoinedNotification(attempt: JoinAttempt): Notification {
   return buildBoardNotification(
     attempt,
     `${attempt.user.name} joined ${formatUnitName(attempt.unitLabel)}`,
-    "If this isn't their home, remove them under Members.",
+    "If this isn't their home, unlink them under Members. If they rent it, mark them as a tenant there.",
   );
 }
 
@@ -46,11 +52,11 @@ export function buildRequestedNotification(attempt: JoinAttempt): Notification {
   );
 }
 
-export function buildApprovedNotification(attempt: JoinAttempt): Notification {
+export function buildApprovedNotification(attempt: JoinAttempt, residentType: ResidentType): Notification {
   return buildDecisionNotification(
     attempt,
     `Welcome to ${attempt.communityName}`,
-    `The board approved your request to join ${formatUnitName(attempt.unitLabel)}. You can now see your dues, send requests and read community news in the app.`,
+    `The board approved your request to join ${formatUnitName(attempt.unitLabel)}. You can now ${APP_USES[residentType]} in the app.`,
   );
 }
 

@@ -4,7 +4,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
-import { deactivateMembership, selectOwnerNames } from '../communities';
+import { deactivateMembership, selectOwnerNames, selectResidents } from '../communities';
 import { selectWasRemoved } from './removals';
 
 interface JoinRequestKey {
@@ -41,6 +41,7 @@ export async function listJoinRequests(
       sql<boolean>`users.email_verified_at is not null`.as('isEmailVerified'),
       selectWasRemoved(communityId, sql.ref<string>('users.id')).as('wasRemoved'),
       selectOwnerNames('ownerships.id').as('ownerNames'),
+      selectResidents('ownerships.id').as('residents'),
     ])
     .where('joinRequests.communityId', '=', communityId)
     .where('joinRequests.sequenceNumber', '>', decodeCursor(sequenceNumberKey, cursor) ?? 0)
@@ -58,6 +59,15 @@ export async function countJoinRequests(database: Database, communityId: string)
     .where('communityId', '=', communityId)
     .executeTakeFirstOrThrow();
   return requestCount;
+}
+
+export async function hasJoinRequest(database: Database, membershipId: string): Promise<boolean> {
+  const request = await database
+    .selectFrom('joinRequests')
+    .select('id')
+    .where('membershipId', '=', membershipId)
+    .executeTakeFirst();
+  return request !== undefined;
 }
 
 /**

@@ -27,8 +27,8 @@ export const joinRequestRoutes: Route[] = [
   defineRoute(endpoints.listJoinRequests, ({ database }, { member, input }) =>
     listJoinRequests(database, member.communityId, input),
   ),
-  defineRoute(endpoints.approveJoinRequest, (context, { member, params }) =>
-    approveJoinRequest(context, member, params.joinRequestId),
+  defineRoute(endpoints.approveJoinRequest, (context, { member, params, input }) =>
+    approveJoinRequest(context, member, params.joinRequestId, input),
   ),
   defineRoute(endpoints.declineJoinRequest, (context, { member, params }) =>
     declineJoinRequest(context, member, params.joinRequestId),

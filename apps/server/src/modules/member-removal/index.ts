@@ -1,1 +1,2 @@
+export { revokeAccess } from './removal';
 export { memberRemovalRoutes } from './routes';

@@ -1,11 +1,19 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { deleteAccount } from './account-deletion';
-import { removeMember } from './removal';
+import { removeMember, unlinkUnit } from './removal';
+import { changeRole, updateResidentAndAccess } from './roles';
 
 export const memberRemovalRoutes: Route[] = [
-  defineRoute(endpoints.removeMember, ({ database }, { member, params }) =>
-    removeMember(database, member, params.membershipId),
+  defineRoute(endpoints.updateMember, (context, { member, params, input }) =>
+    changeRole(context, member, params.membershipId, input.role),
+  ),
+  defineRoute(endpoints.updateResident, (context, { member, params, input }) =>
+    updateResidentAndAccess(context, member, params.residentId, input),
+  ),
+  defineRoute(endpoints.unlinkUnit, (context, { member, params }) => unlinkUnit(context, member, params)),
+  defineRoute(endpoints.removeMember, (context, { member, params }) =>
+    removeMember(context, member, params.membershipId),
   ),
   defineRoute(endpoints.deleteAccount, (context, { user }) => deleteAccount(context, user.userId)),
 ];

@@ -1,7 +1,10 @@
 import type { NotificationKind } from '@hoa/contract';
 import type { EmailContent } from '../../email/render-email';
 
-/** Resolved when the job runs, so a member who was removed in the meantime receives nothing. */
+/**
+ * Resolved when the job runs, so a member who was removed in the meantime receives nothing.
+ * An ownership's audience is its owners: a tenant is reached through `community`, `residents` or `users`.
+ */
 export type Audience =
   | { type: 'board' }
   | { type: 'community' }

@@ -1,5 +1,6 @@
 import {
   canViewBoardRecords,
+  canViewOwnerRecords,
   isNotificationEnabled,
   isNotificationOptional,
   NOTIFICATION_CHANNELS,
@@ -8,7 +9,6 @@ import {
   type NotificationChannel,
   type NotificationKind,
   type NotificationPreference,
-  type Role,
 } from '@hoa/contract';
 import { groupBy } from 'es-toolkit';
 import type { Insertable } from 'kysely';
@@ -61,10 +61,12 @@ export async function upsertPreference(
     .execute();
 }
 
-function hasToggle(role: Role, kind: NotificationKind, channel: NotificationChannel): boolean {
+function hasToggle(member: Member, kind: NotificationKind, channel: NotificationChannel): boolean {
+  const { isBoardOnly, isOwnerOnly } = NOTIFICATION_POLICIES[kind];
   return (
     isNotificationOptional(kind, channel) &&
-    (canViewBoardRecords({ role }) || !NOTIFICATION_POLICIES[kind].isBoardOnly)
+    (!isBoardOnly || canViewBoardRecords(member)) &&
+    (!isOwnerOnly || canViewOwnerRecords(member))
   );
 }
 
@@ -76,15 +78,16 @@ export async function listMemberPreferences(
   const isEnabled = await loadPreferenceCheck(database, member.communityId, [email]);
   return NOTIFICATION_KINDS.flatMap((kind) =>
     NOTIFICATION_CHANNELS.map((channel) => ({ kind, channel, isEnabled: isEnabled(email, kind, channel) })),
-  ).filter(({ kind, channel }) => hasToggle(member.role, kind, channel));
+  ).filter(({ kind, channel }) => hasToggle(member, kind, channel));
 }
 
 export async function setMemberPreference(
   database: Database,
-  { communityId, userId, role }: Member,
+  member: Member,
   preference: NotificationPreference,
 ): Promise<void> {
-  if (!hasToggle(role, preference.kind, preference.channel)) {
+  const { communityId, userId } = member;
+  if (!hasToggle(member, preference.kind, preference.channel)) {
     throw new ConflictError('notification_not_optional', "This notification can't be turned on or off.");
   }
   const { email } = await getUser(database, userId);

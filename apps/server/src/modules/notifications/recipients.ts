@@ -1,3 +1,4 @@
+import type { NotificationKind } from '@hoa/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
@@ -6,8 +7,12 @@ import { loadPreferenceCheck } from './preferences';
 
 type RecipientQuery = Pick<Notification, 'communityId' | 'kind' | 'audience' | 'excludedUserId'>;
 
+/** These go to users whose membership never began or has just ended. */
+const NON_MEMBER_KINDS: NotificationKind[] = ['join_decision', 'access_revoked'];
+
 /** A resident row, or a member who is addressed directly. A person with several units is several contacts. */
 interface Contact {
+  /** Null for a tenant: reaching them does not reach the unit's owners. */
   ownershipId: string | null;
   /** Null for a person who cannot open the record in the app. */
   userId: string | null;
@@ -34,7 +39,8 @@ export interface Recipient {
 /** A seller keeps their resident row, but can no longer open the records of the closed ownership. */
 function selectResidentContacts(communityId: string, condition: RawBuilder<SqlBool>): RawBuilder<Contact> {
   return sql`
-    select residents.ownership_id, case when ownerships.closed_on is null then users.id end as user_id,
+    select case when residents.resident_type = 'owner' then residents.ownership_id end as ownership_id,
+      case when ownerships.closed_on is null then users.id end as user_id,
       coalesce(residents.email, users.email) as email, coalesce(users.email, residents.email) as subscriber_email
     from residents
     join ownerships on ownerships.id = residents.ownership_id
@@ -42,6 +48,13 @@ function selectResidentContacts(communityId: string, condition: RawBuilder<SqlBo
     left join users on users.id = memberships.user_id
     where residents.community_id = ${communityId} and residents.removed_at is null and ${condition}
   `;
+}
+
+function selectOwnerContacts(communityId: string, ownershipIds: string[]): RawBuilder<Contact> {
+  return selectResidentContacts(
+    communityId,
+    sql`residents.resident_type = 'owner' and ${isAnyOf('residents.ownershipId', ownershipIds)}`,
+  );
 }
 
 function selectUserContacts(condition: RawBuilder<SqlBool>): RawBuilder<Contact> {
@@ -76,14 +89,13 @@ function selectContacts({ communityId, kind, audience }: RecipientQuery): RawBui
     case 'community':
       return selectCommunityContacts(communityId);
     case 'ownership':
-      return selectResidentContacts(communityId, sql`residents.ownership_id = ${audience.ownershipId}`);
+      return selectOwnerContacts(communityId, [audience.ownershipId]);
     case 'ownerships':
-      return selectResidentContacts(communityId, isAnyOf('residents.ownershipId', audience.ownershipIds));
+      return selectOwnerContacts(communityId, audience.ownershipIds);
     case 'residents':
       return selectResidentContacts(communityId, isAnyOf('residents.id', audience.residentIds));
     case 'users':
-      // A user whose request to join was declined has no active membership.
-      return kind === 'join_decision'
+      return NON_MEMBER_KINDS.includes(kind)
         ? selectUserContacts(isAnyOf('users.id', audience.userIds))
         : selectMemberContacts(communityId, isAnyOf('memberships.userId', audience.userIds));
   }

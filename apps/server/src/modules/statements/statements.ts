@@ -72,6 +72,7 @@ function selectAccountActivity(
 
 function buildStatement(activity: AccountActivity, endDate: CalendarDate): PrintableStatement {
   const { residents, streetAddress, entries, ...account } = activity;
+  const owners = residents.filter(({ residentType }) => residentType === 'owner');
   // After a sale, mail to the unit would reach the buyer.
   const homeAddress = account.closedOn === null ? streetAddress : null;
   let runningBalanceCents = account.openingBalanceCents;
@@ -82,8 +83,8 @@ function buildStatement(activity: AccountActivity, endDate: CalendarDate): Print
   const [increases, decreases] = partition(lines, (line) => line.balanceChangeCents > 0);
   return {
     ...account,
-    ownerNames: residents.map((resident) => resident.name),
-    mailingAddress: residents.find((resident) => resident.mailingAddress)?.mailingAddress ?? homeAddress,
+    ownerNames: owners.map((owner) => owner.name),
+    mailingAddress: owners.find((owner) => owner.mailingAddress)?.mailingAddress ?? homeAddress,
     endDate,
     chargedCents: sumBy(increases, (line) => line.amountCents),
     paidCents: sumBy(decreases, (line) => line.amountCents),

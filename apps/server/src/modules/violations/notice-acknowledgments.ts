@@ -3,7 +3,7 @@ import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { recordAuditEvent } from '../audit-log';
 import { recordViolationEvent } from './history';
-import { getReceivedNotice } from './notice-access';
+import { getAccessibleNotice, getReceivedNotice } from './notice-access';
 import { addPdfUrl, type NoticeRow } from './notice-lists';
 import { markNoticeDelivered } from './notice-mailings';
 
@@ -25,9 +25,20 @@ async function recordFirstRead(transaction: Transaction, member: Member, notice:
   }
 }
 
+/** A tenant's reading marks only their copy: it does not deliver the notice to the owners. */
 export function markNoticeRead(database: Database, member: Member, noticeId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    await recordFirstRead(transaction, member, await getReceivedNotice(transaction, member, noticeId));
+    const { copyId } = await getAccessibleNotice(transaction, member, noticeId);
+    if (copyId === null) {
+      await recordFirstRead(transaction, member, await getReceivedNotice(transaction, member, noticeId));
+    } else {
+      await transaction
+        .updateTable('noticeCopies')
+        .set({ readAt: member.now })
+        .where('id', '=', copyId)
+        .where('readAt', 'is', null)
+        .execute();
+    }
   });
 }
 

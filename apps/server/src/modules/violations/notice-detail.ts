@@ -1,10 +1,11 @@
-import { canActAsOwner, endpoints, type Notice, type NoticeContent } from '@hoa/contract';
+import { canActAsOwner, canManageCommunity, endpoints, type Notice, type NoticeContent } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectAuthorName } from '../auth';
 import { buildPhoto } from '../files';
 import { getAccessibleNotice } from './notice-access';
+import { listNoticeTenants } from './notice-copies';
 import { addPdfUrl, selectIsUnread } from './notice-lists';
 import { listNoticeMailings } from './notice-mailings';
 import { listNoticeResponses } from './notice-responses';
@@ -25,25 +26,28 @@ export async function getNotice(database: Database, member: Member, noticeId: st
       'sections',
       photoFileIdsOfNotice.as('photoIds'),
       selectAuthorName('notices.createdBy').as('authorName'),
-      selectIsUnread(member.userId).as('isUnread'),
+      selectIsUnread(member).as('isUnread'),
     ])
     .where('id', '=', noticeId)
     .$narrowType<Pick<NoticeContent, 'recipients' | 'sections'>>();
-  const [content, responses, mailings] = await Promise.all([
+  const [content, responses, mailings, tenants] = await Promise.all([
     contentQuery.executeTakeFirstOrThrow(),
     listNoticeResponses(database, 'notices.id', noticeId),
     listNoticeMailings(database, noticeId),
+    canManageCommunity(member) ? listNoticeTenants(database, notice) : [],
   ]);
   const isRecipient = canActAsOwner(member, notice.ownershipId);
-  return {
+  const letter = {
     ...addPdfUrl(notice),
     ...content,
     isRecipient,
-    isUnread: isRecipient && content.isUnread,
+    isUnread: (isRecipient || notice.copyId !== null) && content.isUnread,
     photos: content.photoIds.map((photoId) =>
       buildPhoto(endpoints.downloadNoticePhoto, { communityId: member.communityId, noticeId, photoId }),
     ),
-    responses,
-    mailings,
+    tenants,
   };
+  return notice.isTenantCopy
+    ? { ...letter, recipients: [], mailingAddress: null, responses: [], mailings: [] }
+    : { ...letter, responses, mailings };
 }

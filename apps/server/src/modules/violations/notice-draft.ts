@@ -28,6 +28,7 @@ function getNoticeParties(database: Database, member: Member, ownershipId: strin
   const residents = database
     .selectFrom('residents')
     .where('ownershipId', '=', ownershipId)
+    .where('residentType', '=', 'owner')
     .orderBy('sequenceNumber');
   const recipients = residents.select([
     'residents.name',

@@ -1,12 +1,14 @@
 import {
   buildHttpRequest,
+  canActAsOwner,
   endpoints,
+  isViolationOpen,
   type NoticeSummary,
   type Page,
   type PageRequest,
   type ReceivedNotice,
 } from '@hoa/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
@@ -32,8 +34,30 @@ export function selectNotices(database: Database, communityId: string): NoticeQu
     .where('notices.communityId', '=', communityId);
 }
 
-export function selectIsUnread(userId: string): RawBuilder<boolean> {
-  return sql`not exists (select from notice_reads where user_id = ${userId} and notice_id = notices.id)`;
+/** A `from` clause for the copy of the enclosing query's notice that `member` has as a current tenant. */
+function fromOwnCopy({ membershipId, rentedOwnershipIds }: Member): RawBuilder<unknown> {
+  return sql`
+    from notice_copies join residents on residents.id = notice_copies.resident_id
+    where notice_copies.notice_id = notices.id and residents.membership_id = ${membershipId}
+      and ${isAnyOf('residents.ownershipId', rentedOwnershipIds)}
+  `;
+}
+
+export function selectOwnCopy(member: Member): RawBuilder<{ id: string; fileId: string } | null> {
+  return sql`(select json_build_object('id', notice_copies.id, 'fileId', notice_copies.file_id) ${fromOwnCopy(member)})`;
+}
+
+export function selectIsUnread(member: Member): RawBuilder<boolean> {
+  return sql`(
+    not exists (select from notice_reads where user_id = ${member.userId} and notice_id = notices.id)
+    and not exists (select ${fromOwnCopy(member)} and notice_copies.read_at is not null)
+  )`;
+}
+
+/** Removes what passed between the board and the owners: delivery, acknowledgment and escalation. */
+export function toTenantCopy<Row extends NoticeRow>(notice: Row): Row & { isTenantCopy: boolean } {
+  const violationStatus = isViolationOpen(notice.violationStatus) ? 'noticed' : notice.violationStatus;
+  return { ...notice, violationStatus, acknowledgedAt: null, needsMailing: false, isTenantCopy: true };
 }
 
 export function addPdfUrl<Row extends NoticeRow>(row: Row): Row & { pdfUrl: string } {
@@ -49,9 +73,18 @@ function selectReceivedNotices(
   member: Member,
 ): NoticeQuery<NoticeRow & { isUnread: boolean }> {
   return selectNotices(database, member.communityId)
-    .select(selectIsUnread(member.userId).as('isUnread'))
-    .where(isAnyOf('notices.ownershipId', member.ownershipIds))
+    .select(selectIsUnread(member).as('isUnread'))
+    .where(isAnyOf('notices.ownershipId', [...member.ownershipIds, ...member.rentedOwnershipIds]))
+    .where(
+      sql<SqlBool>`(${isAnyOf('notices.ownershipId', member.ownershipIds)} or exists (select ${fromOwnCopy(member)}))`,
+    )
     .orderBy(unindexedNumber, 'desc');
+}
+
+function toReceivedNotice(member: Member, row: NoticeRow & { isUnread: boolean }): ReceivedNotice {
+  return addPdfUrl(
+    canActAsOwner(member, row.ownershipId) ? { ...row, isTenantCopy: false } : toTenantCopy(row),
+  );
 }
 
 export async function listReceivedNotices(
@@ -64,13 +97,14 @@ export async function listReceivedNotices(
     .where(unindexedNumber, '<', sql<number>`${lastNumber}::bigint`)
     .limit(limit + 1)
     .execute();
-  return createPage(rows.map(addPdfUrl), limit, (row) => row.number);
+  const notices = rows.map((row) => toReceivedNotice(member, row));
+  return createPage(notices, limit, (notice) => notice.number);
 }
 
 /** Returns the notices to the units of `member` that they have not opened, newest first. */
 export async function listUnreadNotices(database: Database, member: Member): Promise<ReceivedNotice[]> {
-  const rows = await selectReceivedNotices(database, member).where(selectIsUnread(member.userId)).execute();
-  return rows.map(addPdfUrl);
+  const rows = await selectReceivedNotices(database, member).where(selectIsUnread(member)).execute();
+  return rows.map((row) => toReceivedNotice(member, row));
 }
 
 /** Returns the notices that have reached nobody, oldest first. */

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { acknowledgeNotice, markNoticeRead } from './notice-acknowledgments';
+import { sendNoticeCopy } from './notice-copies';
 import { getNotice } from './notice-detail';
 import { downloadNotice, downloadNoticePhoto } from './notice-downloads';
 import { issueNotice } from './notice-issuing';
@@ -39,6 +40,9 @@ export const noticeRoutes: Route[] = [
   ),
   defineRoute(endpoints.createNoticeResponse, (context, { member, params, input }) =>
     createNoticeResponse(context, member, params.noticeId, input),
+  ),
+  defineRoute(endpoints.sendNoticeCopy, (context, { member, params, input }) =>
+    sendNoticeCopy(context, member, params.noticeId, input.residentId),
   ),
   defineRoute(endpoints.recordNoticeMailing, ({ database }, { member, params, input }) =>
     recordNoticeMailing(database, member, params.noticeId, input),

@@ -1,4 +1,4 @@
-import { formatDate, formatUnitName, type NoticeResponse } from '@hoa/contract';
+import { formatDate, formatUnitName, TENANT_COPY_EXPLANATION, type NoticeResponse } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Notification } from '../notifications';
 import type { NoticeRow } from './notice-lists';
@@ -25,6 +25,33 @@ export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPa
       ],
       attachments: [{ fileName: `Notice ${notice.number}.pdf`, filePath: pdfPath }],
       rejectionQueueName: noticeRejectionQueue.queueName,
+    },
+  };
+}
+
+export function buildCopyNotification(
+  sender: Member,
+  notice: NoticeRow,
+  { residentId, pdfPath }: { residentId: string; pdfPath: string },
+): Notification {
+  return {
+    communityId: sender.communityId,
+    kind: 'notice',
+    refId: notice.id,
+    audience: { type: 'residents', residentIds: [residentId] },
+    push: { title: sender.communityName, body: 'The board sent you a copy of a notice.' },
+    email: {
+      subject: `A copy of a notice from ${sender.communityName}`,
+      heading: `A notice about ${formatUnitName(notice.unitLabel)}`,
+      paragraphs: [
+        TENANT_COPY_EXPLANATION,
+        'Your copy is attached. It explains what was observed, which rule applies and what to do.',
+      ],
+      details: [
+        { label: 'About', value: notice.category },
+        { label: 'Fix by', value: formatDate(notice.cureBy, 'long') },
+      ],
+      attachments: [{ fileName: `Notice ${notice.number}.pdf`, filePath: pdfPath }],
     },
   };
 }

@@ -1,6 +1,10 @@
 import { FACTORY_PASSWORD } from '../../../dev/factories';
 import { allowCallers, ANYONE, BOARD, MEMBERS, OWNER_AND_BOARD, USERS } from './audiences';
 
+function buildRosterChoice({ unlinkedResidentId }) {
+  return { residentId: unlinkedResidentId, residentType: 'tenant', emailSource: 'user' };
+}
+
 export const accountExpectations = {
   signUp: allowCallers(ANYONE, () => ({
     name: 'Noor Aziz',
@@ -45,12 +49,14 @@ export const accountExpectations = {
   joinCommunity: allowCallers(USERS, ({ unitId }) => ({ unitId })),
   cancelJoinRequest: allowCallers(['pendingJoiner']),
   listJoinRequests: allowCallers(BOARD),
-  approveJoinRequest: allowCallers(BOARD),
+  approveJoinRequest: allowCallers(BOARD, buildRosterChoice),
   declineJoinRequest: allowCallers(BOARD),
 
   listMembers: allowCallers(BOARD, () => ({ role: 'resident' })),
   updateMember: allowCallers(BOARD, () => ({ role: 'board' })),
   removeMember: allowCallers(OWNER_AND_BOARD),
+  linkMyUnit: allowCallers(BOARD, buildRosterChoice),
+  unlinkUnit: allowCallers(OWNER_AND_BOARD),
   listPeople: allowCallers(BOARD, () => ({ search: '', filter: 'all' })),
   getPerson: allowCallers(BOARD, ({ inviteeId }) => ({ personId: inviteeId })),
   getMemberSummary: allowCallers(BOARD),

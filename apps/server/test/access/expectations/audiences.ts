@@ -3,7 +3,8 @@
 export const BOARD = ['board'];
 export const OWNER = ['buyer'];
 export const OWNER_AND_BOARD = [...BOARD, ...OWNER];
-export const MEMBERS = [...OWNER_AND_BOARD, 'neighbor', 'seller', 'demotedBoardMember'];
+export const MEMBERS_EXCEPT_TENANT = [...OWNER_AND_BOARD, 'neighbor', 'seller', 'demotedBoardMember'];
+export const MEMBERS = [...MEMBERS_EXCEPT_TENANT, 'tenant'];
 export const USERS = [...MEMBERS, 'outsider', 'pendingJoiner', 'removedMember'];
 export const ANYONE = ['nobody', ...USERS];
 

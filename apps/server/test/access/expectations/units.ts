@@ -14,10 +14,15 @@ export const unitExpectations = {
   createUnit: allowCallers(BOARD, () => UNIT),
   createUnits: allowCallers(BOARD, () => ({ units: [{ label: '9Y', duesCents: 0 }, UNIT] })),
   updateUnit: allowCallers(BOARD, () => UNIT),
-  linkMyUnit: allowCallers(BOARD),
 
-  createResident: allowCallers(BOARD, () => RESIDENT),
-  updateResident: allowCallers(BOARD, () => RESIDENT),
+  listUnitNotes: allowCallers(BOARD),
+  createUnitNote: allowCallers(BOARD, () => ({ text: 'Spare key is with 5A.' })),
+  getUnitNote: allowCallers(BOARD),
+  updateUnitNote: allowCallers(BOARD, () => ({ text: 'Spare key is with 5A.' })),
+  deleteUnitNote: allowCallers(BOARD),
+
+  createResident: allowCallers(BOARD, () => ({ ...RESIDENT, residentType: 'owner' })),
+  updateResident: allowCallers(BOARD, () => ({ ...RESIDENT, residentType: 'owner' })),
   deleteResident: allowCallers(BOARD, ({ inviteeId }) => ({ residentId: inviteeId })),
 
   previewUnitTransfer: allowCallers(BOARD, ({ today }) => ({ closingDate: today })),

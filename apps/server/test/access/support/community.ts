@@ -23,7 +23,8 @@ export async function createPendingJoiner(unit) {
  * records, and `sellerRecords` has the seller's under the same keys.
  *
  * Each caller has the strongest claim that must still fail: the demoted board member founded the community and
- * wrote its records, the removed member was on the board and lived in 4B, and the pending joiner asked for 4B.
+ * wrote its records, the removed member was on the board and lived in 4B, the pending joiner asked for 4B, and
+ * the tenant rents it from the buyer.
  */
 export async function createPopulatedCommunity(server) {
   server.context.clock.freezeAt('2027-01-07T17:00:00Z');
@@ -52,6 +53,10 @@ export async function createPopulatedCommunity(server) {
   const { buyerOwnershipId } = await sellUnit(unit, getToday(server), { buyer: buyerFields });
   const buyer = await createResident({ ...unit, ownershipId: buyerOwnershipId }, buyerFields);
   const buyerRecords = await createOwnershipRecords(unit, buyer);
+  const tenant = await createResident(
+    { ...unit, ownershipId: buyerOwnershipId },
+    { name: 'Theo Tenant', residentType: 'tenant' },
+  );
   const boardRecords = await createBoardRecords(unit, BOARD_ONLY_TITLE);
   const sharedRecords = await createSharedRecords(community);
 
@@ -72,6 +77,7 @@ export async function createPopulatedCommunity(server) {
       demotedBoardMember: founder,
       neighbor,
       seller,
+      tenant,
       buyer,
       board,
     },
@@ -87,6 +93,8 @@ export async function createPopulatedCommunity(server) {
       unitId: unit.id,
       membershipId: buyer.membershipId,
       inviteeId: invitee.id,
+      tenantId: tenant.residentId,
+      unlinkedResidentId: removedMember.residentId,
       joinRequestId: pendingJoiner.joinRequestId,
       email: buyer.user.email,
       refreshToken: buyer.refreshToken,

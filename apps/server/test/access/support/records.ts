@@ -80,9 +80,11 @@ export async function createBoardRecords(unit, title) {
     visibility: 'board',
     file: createPdfFile(),
   });
+  const note = await board.call(endpoints.createUnitNote, { unitId: unit.id, text: title });
   const report = await board.call(endpoints.rebuildDailyReport);
   return {
     ...(await createMeetingRecords(unit.community, title)),
+    noteId: note.id,
     reportId: report.id,
     violationId: violation.id,
     violationPhotoId: violation.photos[0].id,

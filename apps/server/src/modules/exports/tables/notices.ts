@@ -59,6 +59,33 @@ const mailingExport = defineCsvExport({
   },
 });
 
+const copyExport = defineCsvExport({
+  entryPath: 'Notices/Copies to tenants.csv',
+  table: 'noticeCopies',
+  selectRows: (database) =>
+    database
+      .selectFrom('noticeCopies')
+      .innerJoin('notices', 'notices.id', 'noticeCopies.noticeId')
+      .innerJoin('files', 'files.id', 'noticeCopies.fileId')
+      .select(['number', 'tenantName', selectUnitLabel('ownershipId')])
+      .select([...FILE_COLUMNS, ...selectAuthorship('noticeCopies')])
+      .orderBy('number')
+      .orderBy('noticeCopies.createdAt'),
+  columns: {
+    Notice: (row) => row.number,
+    Unit: (row) => row.unitLabel,
+    Tenant: (row) => row.tenantName,
+    Sent: (row) => row.createdTime,
+    'Sent by': (row) => row.authorName,
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Notices/Letters',
+        title: `Notice ${row.number} copy for ${row.tenantName}`,
+        file: row,
+      }),
+  },
+});
+
 const responseExport = defineCsvExport({
   entryPath: 'Notices/Responses.csv',
   table: 'noticeResponses',
@@ -77,4 +104,4 @@ const responseExport = defineCsvExport({
   },
 });
 
-export const NOTICE_EXPORTS = [noticeExport, mailingExport, responseExport];
+export const NOTICE_EXPORTS = [noticeExport, mailingExport, copyExport, responseExport];

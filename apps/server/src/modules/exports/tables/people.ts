@@ -1,3 +1,4 @@
+import { RESIDENT_TYPE_LABELS } from '@hoa/contract';
 import { formatBoolean } from '../../../csv';
 import { defineCsvExport } from '../csv-export';
 import { formatEnumValue, selectLocalTime } from './cells';
@@ -17,11 +18,12 @@ const residentExport = defineCsvExport({
   columns: {
     Unit: (row) => row.label,
     Name: (row) => row.name,
+    'Owner or tenant': (row) => RESIDENT_TYPE_LABELS[row.residentType],
     'E-mail': (row) => row.email,
     Phone: (row) => row.phone,
     'Mailing address': (row) => row.mailingAddress,
     'On the app': (row) => formatBoolean(row.membershipId !== null),
-    'Former owner': (row) => formatBoolean(row.closedOn !== null),
+    'Former owner': (row) => formatBoolean(row.closedOn !== null && row.residentType === 'owner'),
     'Account ID': (row) => row.ownershipId,
   },
 });

@@ -1,0 +1,124 @@
+import {
+  isDeliverableOnline,
+  joinDetails,
+  TENANT_COPY_EXPLANATION,
+  type NoticeContent,
+  type NoticeTenant,
+} from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Context, Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { ConflictError } from '../../errors';
+import { PDF_CONTENT_TYPE } from '../../pdf';
+import { recordAuditEvent } from '../audit-log';
+import { selectAuthorName } from '../auth';
+import { getCommunity } from '../communities';
+import { storeFile } from '../files';
+import { enqueueNotification } from '../notifications';
+import { recordViolationEvent } from './history';
+import { getAccessibleNotice } from './notice-access';
+import type { NoticeRow } from './notice-lists';
+import { renderNoticePdf } from './notice-pdf';
+import { buildCopyNotification } from './notifications';
+import { getViolationRecord, lockViolation } from './violation-record';
+
+/** Lists the tenants of the notice's ownership, while it is open. */
+export function listNoticeTenants(database: Database, notice: NoticeRow): Promise<NoticeTenant[]> {
+  return database
+    .selectFrom('residents')
+    .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
+    .leftJoin('noticeCopies', (join) =>
+      join.onRef('noticeCopies.residentId', '=', 'residents.id').on('noticeCopies.noticeId', '=', notice.id),
+    )
+    .select(['residents.id as residentId', 'name', 'noticeCopies.createdAt as copiedAt'])
+    .select([
+      sql<boolean>`membership_id is not null`.as('isOnApp'),
+      sql<boolean>`removed_at is null and email is not null`.as('hasEmail'),
+    ])
+    .where('ownershipId', '=', notice.ownershipId)
+    .where('residentType', '=', 'tenant')
+    .where('closedOn', 'is', null)
+    .orderBy('residents.sequenceNumber')
+    .execute();
+}
+
+/** The owner's PDF has their name and mailing address, so a tenant gets the same wording under their own. */
+async function renderCopyPdf(
+  { database, fileStore }: Pick<Context, 'database' | 'fileStore'>,
+  member: Member,
+  notice: NoticeRow,
+  tenantName: string,
+): Promise<Buffer> {
+  const violation = await getViolationRecord(database, member.communityId, notice.violationId);
+  const community = await getCommunity(database, member.communityId);
+  const { issuerName, ...content } = await database
+    .selectFrom('notices')
+    .select(['category', 'observedOn', 'cureBy', 'sections'])
+    .select(selectAuthorName('notices.createdBy').as('issuerName'))
+    .where('id', '=', notice.id)
+    .$narrowType<Pick<NoticeContent, 'sections'>>()
+    .executeTakeFirstOrThrow();
+  const photos = await database
+    .selectFrom('noticePhotos')
+    .innerJoin('files', 'files.id', 'noticePhotos.fileId')
+    .select(['files.id', 'fileId', 'path'])
+    .where('noticeId', '=', notice.id)
+    .orderBy('position')
+    .execute();
+  const sections = [{ heading: 'Copy for the tenant', text: TENANT_COPY_EXPLANATION }, ...content.sections];
+  const draft = {
+    violation: { ...violation, ownerNames: [tenantName], photos },
+    content: { ...content, sections, recipients: [], mailingAddress: violation.streetAddress },
+    issuedOn: notice.issuedOn,
+    issuerName,
+    sender: { name: community.name, address: community.mailingAddress },
+  };
+  return renderNoticePdf(fileStore, draft, { number: notice.number, createdAt: member.now });
+}
+
+export function sendNoticeCopy(
+  { database, fileStore, jobQueue }: Context,
+  member: Member,
+  noticeId: string,
+  residentId: string,
+): Promise<void> {
+  const { communityId, userId: createdBy, now: createdAt } = member;
+  return database.transaction().execute(async (transaction) => {
+    const notice = await getAccessibleNotice(transaction, member, noticeId);
+    const { violationId, number } = notice;
+    await lockViolation(transaction, communityId, violationId);
+    const tenants = await listNoticeTenants(transaction, notice);
+    const tenant = tenants.find((candidate) => candidate.residentId === residentId);
+    if (tenant === undefined) {
+      throw new ConflictError('not_a_tenant', 'This person is no longer a tenant of this home.');
+    }
+    if (tenant.copiedAt !== null) {
+      return;
+    }
+    if (!isDeliverableOnline([tenant])) {
+      throw new ConflictError('tenant_unreachable', `Add an e-mail address for ${tenant.name} first.`);
+    }
+
+    const file = await storeFile(transaction, fileStore, member, 'notices', {
+      content: await renderCopyPdf({ database: transaction, fileStore }, member, notice, tenant.name),
+      contentType: PDF_CONTENT_TYPE,
+    });
+    await transaction
+      .insertInto('noticeCopies')
+      .values({
+        communityId,
+        noticeId,
+        residentId,
+        tenantName: tenant.name,
+        fileId: file.id,
+        createdBy,
+        createdAt,
+      })
+      .execute();
+    const detail = joinDetails([`Notice ${number}`, tenant.name]);
+    await recordViolationEvent(transaction, member, { violationId, kind: 'copied', detail });
+    await recordAuditEvent(transaction, member, 'notices', `Sent ${tenant.name} a copy of notice ${number}`);
+    const notification = buildCopyNotification(member, notice, { residentId, pdfPath: file.path });
+    await enqueueNotification(transaction, jobQueue, notification);
+  });
+}
