@@ -19,7 +19,10 @@ async function openViolation(fields) {
   device.server.setResponse(endpoints.getViolation, violation);
   device.server.setResponse(endpoints.setViolationStatus, violation);
   device.server.setResponse(endpoints.addViolationFine, violation);
-  device.server.setResponse(endpoints.getNoticePreview, buildNotice({ previewHash: 'hash-1' }));
+  device.server.setResponse(
+    endpoints.getNoticePreview,
+    buildNotice({ previewHash: 'hash-1', unprintableCharacters: [] }),
+  );
   device.server.setResponse(endpoints.issueNotice, ({ id }) => buildNotice({ id }));
   await launchApp(device, 'Violation', { violationId: violation.id });
   await flushPendingWork();
@@ -157,4 +160,13 @@ test('adds a fine to an escalated violation', async () => {
   await pressButtonAndFlush('Post fine');
 
   expect(server.getRequests(endpoints.addViolationFine)).toMatchObject([{ amountCents: 7550 }]);
+});
+
+test('the notice preview names a character that the PDF cannot print', async () => {
+  const { server } = await openViolation();
+  server.setResponse(endpoints.getNoticePreview, buildNotice({ unprintableCharacters: ['ሰ'] }));
+
+  await pressButton('Issue notice');
+
+  expect(await screen.findByText("The PDF can't print “ሰ”.")).toBeVisible();
 });

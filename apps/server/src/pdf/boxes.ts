@@ -62,18 +62,19 @@ export function createPanel(document: Document, boxes: Box[], color: string, rad
 
 /** Wraps `cells` side by side and returns one box per line. */
 export function layOutCells(document: Document, cells: Cell[]): Box[] {
-  const columns = cells.map(({ text, style, offset = 0, width = CONTENT_WIDTH - offset, align }) => ({
-    lines: wrapText(document, text, style, width),
-    drawLine(line: string, top: number): void {
-      const indent = align === 'right' ? width - measureText(document, line, style) : 0;
-      drawTextLine(document, line, style, { left: PAGE.left + offset + indent, top });
-    },
-  }));
-  const lineCount = Math.max(0, ...columns.map(({ lines }) => lines.length));
+  const columns = cells.map(({ text, style, offset = 0, width = CONTENT_WIDTH - offset, align }) =>
+    wrapText(document, text, style, width).map((line) => ({
+      draw(top: number): void {
+        const indent = align === 'right' ? width - measureText(document, line, style) : 0;
+        drawTextLine(document, line, style, { left: PAGE.left + offset + indent, top });
+      },
+    })),
+  );
+  const lineCount = Math.max(0, ...columns.map((lines) => lines.length));
   const height = Math.max(...cells.map(({ style }) => style.lineHeight));
   return range(lineCount).map((lineIndex) => ({
     height,
-    draw: (top) => columns.forEach(({ lines, drawLine }) => drawLine(lines[lineIndex] ?? '', top)),
+    draw: (top) => columns.forEach((lines) => lines[lineIndex]?.draw(top)),
     // A page break leaves neither the first nor the last line alone.
     keepsWithNext: lineCount > 1 && (lineIndex === 0 || lineIndex === lineCount - 2),
   }));

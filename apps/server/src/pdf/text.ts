@@ -1,70 +1,90 @@
 import { sumBy } from 'es-toolkit';
-import { LineBreaker } from 'linebreak';
-import { splitTextRuns } from './fonts';
+import type { Font } from 'fontkit';
+import { getParagraphDirection, listVisualGraphemes, type TextLine } from './bidi';
+import { DEFAULT_FONT_FAMILY, findFontFamily, openFont, type FontFamily, type FontWeight } from './fonts';
+import { splitGraphemes, splitParagraphs, splitWords } from './segmentation';
 import type { TextStyle } from './theme';
 
 export type Document = PDFKit.PDFDocument;
 
+interface TextRun {
+  text: string;
+  font: Font;
+}
+
 /** The baseline's offset below the middle of a line, as a fraction of the font size. */
 const BASELINE_OFFSET_RATIO = 0.36;
 
-/** No font of ours has emoji. Symbols that are also text, such as © or the digit of a keycap, are not matched. */
-const EMOJI_PATTERN = / ?(?:\p{Emoji_Presentation}|[\u{1F000}-\u{1FAFF}])\u200D?|\uFE0F\u200D?|\u20E3/gu;
+const INVISIBLE_PATTERN = /^\p{Default_Ignorable_Code_Point}+$/u;
 
-const graphemeSegmenter = new Intl.Segmenter();
+/** True for the text of most letters, which needs neither font fallback nor reordering. */
+export function isBasicLatin(text: string): boolean {
+  return /^[ -~·•‘’“”–—]*$/.test(text);
+}
 
-export function measureText(document: Document, text: string, style: TextStyle): number {
-  return sumBy(splitTextRuns(text, style.weight), (run) =>
+/** Splits `line`, from left to right, wherever the font changes. pdfkit has neither font fallback nor bidi. */
+function splitTextRuns(line: TextLine, weight: FontWeight): TextRun[] {
+  if (line.direction === 'ltr' && isBasicLatin(line.text)) {
+    return [{ text: line.text, font: openFont(DEFAULT_FONT_FAMILY, weight) }];
+  }
+  const runs: { family: FontFamily; graphemes: string[] }[] = [];
+  const visibleGraphemes = listVisualGraphemes(line).filter((grapheme) => !INVISIBLE_PATTERN.test(grapheme));
+  for (const grapheme of visibleGraphemes) {
+    const family = findFontFamily(grapheme) ?? DEFAULT_FONT_FAMILY;
+    const lastRun = runs.at(-1);
+    if (lastRun?.family === family) {
+      lastRun.graphemes.push(grapheme);
+    } else {
+      runs.push({ family, graphemes: [grapheme] });
+    }
+  }
+  return runs.map(({ family, graphemes }) => ({
+    text: (family.direction === 'rtl' ? graphemes.toReversed() : graphemes).join(''),
+    font: openFont(family, weight),
+  }));
+}
+
+export function measureText(document: Document, line: TextLine, style: TextStyle): number {
+  return sumBy(splitTextRuns(line, style.weight), (run) =>
     document.font(run.font, style.size).widthOfString(run.text),
   );
 }
 
-/** Splits `paragraph` at every position where Unicode allows a line break. */
-function splitWords(paragraph: string): string[] {
-  const lineBreaker = new LineBreaker(paragraph);
-  const words: string[] = [];
-  let startIndex = 0;
-  for (let lineBreak = lineBreaker.nextBreak(); lineBreak; lineBreak = lineBreaker.nextBreak()) {
-    words.push(paragraph.slice(startIndex, lineBreak.position));
-    startIndex = lineBreak.position;
-  }
-  return words;
-}
-
-function wrapParagraph(document: Document, paragraph: string, style: TextStyle, maxWidth: number): string[] {
+function wrapParagraph(
+  document: Document,
+  paragraph: string,
+  style: TextStyle,
+  maxWidth: number,
+): TextLine[] {
+  const direction = getParagraphDirection(paragraph);
+  const measureSegment = (text: string): number => measureText(document, { text, direction }, style);
   const segments = splitWords(paragraph).flatMap((word) =>
-    measureText(document, word, style) > maxWidth
-      ? Array.from(graphemeSegmenter.segment(word), ({ segment }) => segment)
-      : word,
+    measureSegment(word) > maxWidth ? splitGraphemes(word) : word,
   );
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
   for (const segment of segments) {
-    const segmentWidth = measureText(document, segment, style);
+    const segmentWidth = measureSegment(segment);
     if (line !== '' && lineWidth + segmentWidth > maxWidth) {
-      lines.push(line.trimEnd());
+      lines.push(line);
       line = '';
       lineWidth = 0;
     }
     line += segment;
     lineWidth += segmentWidth;
   }
-  return [...lines, line.trimEnd()];
+  return [...lines, line].map((text) => ({ text: text.trimEnd(), direction }));
 }
 
-/** Returns the lines of `text`, none wider than `maxWidth`. Emoji are left out, and control characters become spaces. */
-export function wrapText(document: Document, text: string, style: TextStyle, maxWidth: number): string[] {
-  return text
-    .normalize('NFC')
-    .replace(EMOJI_PATTERN, '')
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .flatMap((paragraph) => wrapParagraph(document, paragraph.replace(/\p{Cc}/gu, ' '), style, maxWidth));
+/** Returns the lines of `text`, none wider than `maxWidth`. */
+export function wrapText(document: Document, text: string, style: TextStyle, maxWidth: number): TextLine[] {
+  return splitParagraphs(text).flatMap((paragraph) => wrapParagraph(document, paragraph, style, maxWidth));
 }
 
 export function drawTextLine(
   document: Document,
-  line: string,
+  line: TextLine,
   style: TextStyle,
   { left, top }: { left: number; top: number },
 ): void {

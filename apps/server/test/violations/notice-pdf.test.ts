@@ -100,3 +100,21 @@ test('marks a preview as not issued', async () => {
 
   expect(await downloadPdfText(board, preview)).toContain('Notice number Not issued yet');
 });
+
+test('prints pasted bullets and symbols', async () => {
+  const { board, unit } = await createCommunityWithResident();
+
+  const notice = await createNotice(unit, { description: '\uF0B7 Bins ❌\n➢ Gate ✅' });
+
+  expect(await downloadPdfText(board, notice)).toContain('• Bins ❌ ➢ Gate ✅');
+});
+
+test("the preview names the letters of an owner's name that the PDF cannot print", async () => {
+  const { board, unit } = await createCommunityWithResident();
+  await board.call(endpoints.createResident, { unitId: unit.id, name: 'ሰላም שרה' });
+  const { id: violationId } = await createViolation(unit);
+
+  const preview = await board.call(endpoints.getNoticePreview, { violationId });
+
+  expect(preview.unprintableCharacters).toEqual(['ሰ', 'ላ', 'ም']);
+});

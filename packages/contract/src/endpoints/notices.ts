@@ -54,6 +54,8 @@ const noticePreviewSchema = v.object({
   unitLabel: v.string(),
   photos: v.array(photoSchema),
   pdfUrl: v.string(),
+  /** The characters that the PDF shows as empty boxes. */
+  unprintableCharacters: v.array(v.string()),
   previewHash: v.string(),
 });
 export type NoticePreview = v.InferOutput<typeof noticePreviewSchema>;
@@ -86,7 +88,7 @@ export type NoticeTenant = v.InferOutput<typeof noticeTenantSchema>;
 
 const noticeSchema = v.object({
   ...receivedNoticeSchema.entries,
-  ...v.omit(noticePreviewSchema, ['previewHash']).entries,
+  ...v.omit(noticePreviewSchema, ['previewHash', 'unprintableCharacters']).entries,
   /** False for a tenant, and for a board member who reads a notice to someone else. */
   isRecipient: v.boolean(),
   authorName: v.string(),

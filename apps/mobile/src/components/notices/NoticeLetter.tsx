@@ -4,7 +4,11 @@ import { Card, createThemedStyles, Section, sizes, spacing, Text, VStack } from 
 import { PhotoGrid } from '../photos/PhotoGrid';
 
 /** The photos and wording of a notice, as its PDF has them. */
-export function NoticeLetter({ notice }: { notice: Omit<NoticePreview, 'previewHash'> }): ReactNode {
+export function NoticeLetter({
+  notice,
+}: {
+  notice: Omit<NoticePreview, 'previewHash' | 'unprintableCharacters'>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <Section title="The letter">

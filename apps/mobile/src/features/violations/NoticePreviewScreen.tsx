@@ -4,6 +4,7 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
+import { UnprintableCharactersBanner } from '../../components/files/UnprintableCharactersBanner';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { NoticeDeadline } from '../../components/notices/NoticeDeadline';
 import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
@@ -32,6 +33,7 @@ function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
           message="Once it's issued, print the PDF and record the mailing."
         />
       )}
+      <UnprintableCharactersBanner characters={preview.unprintableCharacters} />
       <NoticeDeadline cureBy={preview.cureBy} />
       <NoticeDelivery recipients={preview.recipients} />
       <NoticeLetter notice={preview} />

@@ -1,6 +1,6 @@
 import { formatCount, formatDate, formatNames, formatUnitName, type Instant } from '@hoa/contract';
 import type { FileStore } from '../../interfaces/file-store';
-import { renderPdf, type Block } from '../../pdf';
+import { renderPdf, type Block, type Letter } from '../../pdf';
 import type { NoticeDraft } from './notice-draft';
 
 function buildOpening(draft: NoticeDraft, number: number | null): Block[] {
@@ -48,16 +48,25 @@ function buildClosing({ issuerName, sender }: NoticeDraft, jpegs: Buffer[]): Blo
   ];
 }
 
+function formatNoticeTitle(number: number | null): string {
+  return `Notice ${number ?? 'preview'}`;
+}
+
 /** With `number` null, the letter is marked as a preview. */
+export function buildNoticeLetter(draft: NoticeDraft, number: number | null, jpegs: Buffer[]): Letter {
+  return {
+    sender: draft.sender,
+    footer: `${formatNoticeTitle(number)} · ${formatUnitName(draft.violation.unitLabel)}`,
+    blocks: [...buildOpening(draft, number), ...buildBody(draft), ...buildClosing(draft, jpegs)],
+  };
+}
+
 export async function renderNoticePdf(
   fileStore: FileStore,
   draft: NoticeDraft,
   { number, createdAt }: { number: number | null; createdAt: Instant },
 ): Promise<Buffer> {
-  const { violation, sender } = draft;
-  const jpegs = await Promise.all(violation.photos.map((photo) => fileStore.readFile(photo.path)));
-  const title = `Notice ${number ?? 'preview'}`;
-  const footer = `${title} · ${formatUnitName(violation.unitLabel)}`;
-  const blocks = [...buildOpening(draft, number), ...buildBody(draft), ...buildClosing(draft, jpegs)];
-  return renderPdf({ title, createdAt, letters: [{ sender, footer, blocks }] });
+  const jpegs = await Promise.all(draft.violation.photos.map((photo) => fileStore.readFile(photo.path)));
+  const letters = [buildNoticeLetter(draft, number, jpegs)];
+  return renderPdf({ title: formatNoticeTitle(number), createdAt, letters });
 }

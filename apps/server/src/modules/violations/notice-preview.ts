@@ -2,20 +2,22 @@ import { buildHttpRequest, endpoints, type NoticePreview } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import type { FileResponse } from '../../http/file-transfer';
-import { PDF_CONTENT_TYPE } from '../../pdf';
+import { listUnprintableCharacters, PDF_CONTENT_TYPE } from '../../pdf';
 import { addPreviewHash } from '../../previews';
 import { buildNoticeDraft, type NoticeDraft } from './notice-draft';
-import { renderNoticePdf } from './notice-pdf';
+import { buildNoticeLetter, renderNoticePdf } from './notice-pdf';
 import { buildViolationPhoto } from './photos';
 import { getViolationRecord } from './violation-record';
 
-export function buildNoticePreview({ violation, content }: NoticeDraft): NoticePreview {
+export function buildNoticePreview(draft: NoticeDraft): NoticePreview {
+  const { violation, content } = draft;
   const { communityId, id: violationId } = violation;
   return addPreviewHash({
     ...content,
     unitLabel: violation.unitLabel,
     photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
     pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
+    unprintableCharacters: listUnprintableCharacters(buildNoticeLetter(draft, null, [])),
   });
 }
 
