@@ -80,18 +80,48 @@ test('Request for the board, and AssignRequest', async ({ openApp, demo }) => {
   await captureSubmitStates(page, 'AssignRequest', endpoints.assignRequest, 'Save');
 });
 
-test('CloseDuplicate', async ({ openApp, demo }) => {
+test('RequestReason', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openRequest(page, 'Pool gate will not latch');
   await tapButton(page, 'Request options');
   await captureScreen(page, 'Request', 'menu');
   await tapButton(page, 'Close as a duplicate');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await captureScreen(page, 'CloseDuplicate');
+  await captureScreen(page, 'RequestReason');
   await tapButton(page, 'Close as a duplicate');
-  await captureWithText(page, 'Say which request', 'CloseDuplicate', 'invalid');
+  await captureWithText(page, 'Say which request', 'RequestReason', 'invalid');
   await chooseOption(page, /^Broken fence boards/);
-  await captureSubmitStates(page, 'CloseDuplicate', endpoints.changeRequestStatus, 'Close as a duplicate');
+  await captureSubmitStates(page, 'RequestReason', endpoints.changeRequestStatus, 'Close as a duplicate');
+});
+
+test('Request that is declined, and its undoing', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openTab(page, 'Requests');
+  await openTab(page, /^Closed/);
+  await openRequest(page, 'Dishwasher will not drain');
+  await captureWithText(page, 'The board declined this request.', 'Request', 'declined');
+  await tapButton(page, 'Undo');
+  await captureWithText(page, 'Reopen request', 'RequestReason', 'reopen');
+});
+
+test('RequestReason for a decline', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openRequest(page, 'Hallway light is out');
+  await tapButton(page, 'Request options');
+  await tapButton(page, 'Decline request');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'RequestReason', 'decline');
+});
+
+test('Request that the board resolved, and its undoing', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openTab(page, 'Requests');
+  await openTab(page, /^Resolved/);
+  await openRequest(page, 'Laundry sink drips');
+  await waitForImages(page, 1);
+  await captureScreen(page, 'Request', 'resolved-board');
+  await tapButton(page, 'Undo');
+  await captureWithText(page, 'Mark as not resolved', 'RequestReason', 'not-resolved');
 });
 
 test('a request with extreme content, from its form to its closing', async ({ openApp, server }) => {
@@ -114,7 +144,7 @@ test('a request with extreme content, from its form to its closing', async ({ op
   await expect(getText(page, 'Your request was sent.')).toBeHidden();
   await captureExtremeContent(page, 'AssignRequest');
   await tapButton(page, 'Save');
-  await captureWithText(page, /María assigned/, 'AssignRequest', 'success');
+  await captureWithText(page, 'Contractor assigned', 'AssignRequest', 'success');
   await tapButton(page, 'Start work');
   await captureWithText(page, 'Marked as in progress.', 'Request', 'success');
   await fillFields(page, { 'Add a comment': `The quote: https://example.com/${'x'.repeat(40)}` });
@@ -127,7 +157,7 @@ test('a request with extreme content, from its form to its closing', async ({ op
   await openFromTab(page, 'Requests', /^Water is/, 'Request options', 'Close as a duplicate');
   await expect(page.getByRole('dialog')).toBeHidden();
   await fillFields(page, { Reason: LONG_TEXT });
-  await captureExtremeContent(page, 'CloseDuplicate');
+  await captureExtremeContent(page, 'RequestReason');
   await tapButton(page, 'Close as a duplicate');
-  await captureWithText(page, /^Closed as a duplicate$/, 'CloseDuplicate', 'success');
+  await captureWithText(page, /^Closed as a duplicate$/, 'RequestReason', 'success');
 });

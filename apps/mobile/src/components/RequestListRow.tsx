@@ -71,7 +71,7 @@ export function RequestListRow({ request }: { request: RequestSummary }): ReactN
     <RequestRow
       request={request}
       subtitle={queuedItems.length > 0 ? `${describeItems(queuedItems)} queued` : subtitle}
-      badge={getRequestStatusBadge(request.status)}
+      badge={getRequestStatusBadge(request)}
     />
   );
 }

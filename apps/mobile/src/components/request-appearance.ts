@@ -1,4 +1,4 @@
-import { REQUEST_STATUS_LABELS, type RequestCategory, type RequestStatus } from '@hoa/contract';
+import { formatRequestStatus, type RequestCategory, type RequestStatus } from '@hoa/contract';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -19,6 +19,6 @@ const STATUS_TONES: Record<RequestStatus, Tone> = {
   closed: 'neutral',
 };
 
-export function getRequestStatusBadge(status: RequestStatus): BadgeProps {
-  return { label: REQUEST_STATUS_LABELS[status], tone: STATUS_TONES[status] };
+export function getRequestStatusBadge(request: { status: RequestStatus; isDeclined?: boolean }): BadgeProps {
+  return { label: formatRequestStatus(request), tone: STATUS_TONES[request.status] };
 }

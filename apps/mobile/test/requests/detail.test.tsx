@@ -32,23 +32,21 @@ async function openRequest(role, fields = {}) {
   return device;
 }
 
-test('shows each status change with its time, author and contractor', async () => {
-  const start = buildStatusChange({
-    event: 'start',
-    status: 'in_progress',
-    authorName: 'Grace Kim',
-    isMine: false,
-  });
+test('shows each step with its time, author and contractor', async () => {
+  const authorship = { authorName: 'Grace Kim', isMine: false };
+  const assignment = buildStatusChange({ ...authorship, event: 'assign', assignee: 'Oakline' });
+  const start = buildStatusChange({ ...authorship, event: 'start', status: 'in_progress' });
 
   await openRequest('resident', {
     status: 'in_progress',
     assignee: 'Oakline',
-    timeline: [buildStatusChange(), start],
+    timeline: [buildStatusChange(), assignment, start],
   });
 
   expect(screen.getAllByRole('listitem').map((step) => step.props['aria-label'])).toEqual([
     'Submitted, Mar 10, 10:00 AM · by you',
-    'In progress, Mar 10, 10:00 AM · by Grace Kim\nOakline assigned',
+    'Contractor assigned, Mar 10, 10:00 AM · by Grace Kim\nOakline',
+    'In progress, Mar 10, 10:00 AM · by Grace Kim',
     'Resolved, not yet',
   ]);
 });
@@ -85,14 +83,53 @@ test.each([
   expect(requests).toMatchObject([{ status }]);
 });
 
-test('closes a duplicate with its reason', async () => {
-  const { requests } = await openRequest('board');
-  await chooseMenuAction('Request options', 'Close as a duplicate');
-  await fillField('Reason', 'Reported on Monday');
+test('says what happened when a withdrawal comes too late', async () => {
+  const { server } = await openRequest('resident');
+  const message = 'Grace Kim already started work on this request.';
+  server.setError(endpoints.changeRequestStatus, 409, { message });
 
-  await pressButtonAndFlush('Close as a duplicate');
+  await chooseMenuAction('Request options', 'Withdraw request');
 
-  expect(requests).toMatchObject([{ status: 'closed', reason: 'Reported on Monday' }]);
+  expect(server.getRequests(endpoints.changeRequestStatus)).toMatchObject([{ action: 'withdraw' }]);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Close as a duplicate', 'close_duplicate', 'closed', {}],
+  ['Decline request', 'decline', 'closed', {}],
+  ['Mark as not resolved', 'undo_resolve', 'in_progress', RESOLVED_FIELDS],
+  ['Reopen request', 'undo_close', 'submitted', { status: 'closed' }],
+])('sends "%s" as %s, with its reason', async (label, action, status, fields) => {
+  const { server } = await openRequest('board', fields);
+  await chooseMenuAction('Request options', label);
+  await fillField('Reason', 'We looked on Monday.');
+
+  await pressButtonAndFlush(label);
+
+  expect(server.getRequests(endpoints.changeRequestStatus)).toMatchObject([
+    { action, status, reason: 'We looked on Monday.' },
+  ]);
+});
+
+test('shows a resident why their request was declined, without Undo', async () => {
+  const decline = buildStatusChange({ event: 'decline', status: 'closed', reason: 'It is inside the home.' });
+
+  await openRequest('resident', { status: 'closed', isDeclined: true, timeline: [decline] });
+
+  expect(screen.getByRole('alert', { name: /declined.*It is inside the home\./ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('asks an owner whether a request that the board filed is fixed', async () => {
+  await openRequest('resident', { ...RESOLVED_FIELDS, isMine: false, isRequester: true });
+
+  expect(screen.getByRole('button', { name: 'No, reopen' })).toBeEnabled();
+});
+
+test('tells an owner that the tenant sees the comments', async () => {
+  await openRequest('resident', { isMine: false, isFromTenant: true });
+
+  expect(screen.getByText('A tenant reported this, and sees the comments.')).toBeVisible();
 });
 
 test('writes the reason for a duplicate from the chosen request', async () => {

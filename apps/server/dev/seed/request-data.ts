@@ -1,4 +1,4 @@
-import type { RequestCategory, RequestStatus } from '@hoa/contract';
+import type { RequestAction, RequestCategory, RequestStatus } from '@hoa/contract';
 import type { DemoPhotoName } from './photos';
 
 /** The actions of the board, or else of the request's creator, on one day. */
@@ -7,6 +7,7 @@ export interface DemoRequestStep {
   isByCreator?: boolean;
   assignee?: string;
   status?: RequestStatus;
+  action?: RequestAction;
   reason?: string;
   comment?: string;
 }
@@ -49,6 +50,22 @@ export const DEMO_REQUESTS: DemoRequest[] = [
     steps: [
       { daysAgo: 39, status: 'in_progress', assignee: 'Capital Door and Gate' },
       { daysAgo: 33, status: 'resolved', comment: 'The keypad was replaced. Your code is the same.' },
+    ],
+  },
+  {
+    unitLabel: '6A',
+    daysAgo: 27,
+    title: 'Dishwasher will not drain',
+    category: 'plumbing',
+    location: 'Kitchen',
+    description: 'There is an inch of water in the bottom after every cycle.',
+    steps: [
+      {
+        daysAgo: 26,
+        status: 'closed',
+        action: 'decline',
+        reason: "Appliances inside a home are the owner's to repair. Neighbors recommend Hartley Plumbing.",
+      },
     ],
   },
   {

@@ -8,13 +8,13 @@ import { DEMO_REQUESTS, type DemoRequest, type DemoRequestStep } from './request
 async function applyStep(
   user: UserHandle,
   requestId: string,
-  { assignee, status, reason, comment }: DemoRequestStep,
+  { assignee, status, action, reason, comment }: DemoRequestStep,
 ): Promise<void> {
   if (assignee !== undefined) {
     await user.call(endpoints.assignRequest, { requestId, assignee });
   }
   if (status !== undefined) {
-    await user.call(endpoints.changeRequestStatus, { requestId, status, reason });
+    await user.call(endpoints.changeRequestStatus, { requestId, status, action, reason });
   }
   if (comment !== undefined) {
     await user.call(endpoints.createRequestComment, { requestId, text: comment });

@@ -12,6 +12,7 @@ import {
   buildRequestInput,
   createFixtureWithRequest,
   createRequest,
+  createTenant,
   listTitles,
   sendStatus,
 } from './support';
@@ -19,6 +20,7 @@ import {
 const OUTSIDER_FACTORIES = {
   'a neighbor': async ({ community }) => createResident(await createUnit(community, { label: '7A' })),
   "another community's board": async ({ server }) => (await createCommunity(server)).board,
+  "the unit's tenant": ({ unit }) => createTenant(unit),
   'the seller': async ({ unit, resident }) => {
     await sellUnit(unit, '2027-03-10');
     return resident;

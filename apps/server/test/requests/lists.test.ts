@@ -34,6 +34,8 @@ describe('the request list', () => {
     [{ search: 'laundry' }, ['Sink']],
     [{ search: 'oakline' }, ['Fence']],
     [{ search: 'unit 4b' }, ['Fence', 'Sink']],
+    [{ search: 'reyes' }, ['Fence', 'Sink']],
+    [{ search: 'grace kim' }, ['Gate']],
     [{ search: 'room sin' }, ['Sink']],
     [{ search: 'sink fence' }, []],
     [{ search: '50%' }, ['Gate']],
@@ -91,7 +93,6 @@ describe('the open requests query', () => {
     [{ limit: 1 }, ['Gate']],
     [{ createdBefore: '2027-03-05T00:00:00Z' }, ['Fence']],
     [{ createdSince: '2027-03-05T00:00:00Z' }, ['Gate']],
-    [{ ownershipIds: [] }, []],
   ])('with %j returns %j', async (filter, expectedTitles) => {
     const { database, communityId } = await createThreeRequests();
 
@@ -100,12 +101,15 @@ describe('the open requests query', () => {
     expect(requests.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
-  test('filters by ownership', async () => {
-    const { database, communityId, unit } = await createThreeRequests();
+  test.each([
+    ['resident', [{ title: 'Fence', unitLabel: '4B', assignee: 'Oakline' }]],
+    ['board', []],
+  ])('gives the dashboard of the %s only those of their own units', async (role, expectedRequests) => {
+    const fixture = await createThreeRequests();
 
-    const requests = await listOpenRequests(database, { communityId, ownershipIds: [unit.ownershipId] });
+    const { openRequests } = await fixture[role].call(endpoints.getResidentDashboard);
 
-    expect(requests).toMatchObject([{ title: 'Fence', unitLabel: '4B', assignee: 'Oakline' }]);
+    expect(openRequests).toMatchObject(expectedRequests);
   });
 
   test('counts by status', async () => {

@@ -1,14 +1,18 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { getSentPushes } from '../support';
-import { createFixtureWithRequest, createRequest, sendStatus } from './support';
+import { createCommunityWithResident, getSentPushes, sellUnit } from '../support';
+import {
+  createFixtureWithRequest,
+  createRequest,
+  declineRequest,
+  registerDevices,
+  sendStatus,
+} from './support';
 
-/** The devices register after the first request's notification has been delivered. */
 async function createFixtureWithDevices() {
   const fixture = await createFixtureWithRequest();
-  await getSentPushes(fixture.server);
-  await fixture.board.call(endpoints.registerDeviceToken, { token: 'board-token' });
-  await fixture.resident.call(endpoints.registerDeviceToken, { token: 'resident-token' });
+  const { server, board, resident } = fixture;
+  await registerDevices(server, { board, resident });
   return fixture;
 }
 
@@ -49,4 +53,56 @@ test.each([
   expect(await getSentPushes(server)).toMatchObject([
     { to, title: 'New comment', body: 'Sprinkler leak', data: { kind: 'comment' } },
   ]);
+});
+
+test('pushes a decline without its reason', async () => {
+  const { server, board, requestId } = await createFixtureWithDevices();
+
+  await declineRequest(board, requestId, 'This is inside the home.');
+
+  expect(await getSentPushes(server)).toMatchObject([
+    { to: 'resident-token', title: 'Request declined', body: 'Sprinkler leak' },
+  ]);
+});
+
+test('pushes an assignment once, although it is sent twice', async () => {
+  const { server, board, requestId } = await createFixtureWithDevices();
+  await board.call(endpoints.assignRequest, { requestId, assignee: 'Oakline' });
+
+  await board.call(endpoints.assignRequest, { requestId, assignee: 'Oakline' });
+
+  expect(await getSentPushes(server)).toMatchObject([
+    { to: 'resident-token', title: 'Contractor assigned', data: { kind: 'request', refId: requestId } },
+  ]);
+});
+
+test('pushes a request that the board files to the owners of its unit', async () => {
+  const { server, board, unit } = await createFixtureWithDevices();
+
+  const { id } = await createRequest(board, { unitId: unit.id, title: 'Loose gutter' });
+
+  expect(await getSentPushes(server)).toMatchObject([
+    { to: 'resident-token', title: 'New request for your unit', data: { kind: 'request', refId: id } },
+  ]);
+});
+
+test('pushes the resolution of a request that the board filed to the owners', async () => {
+  const { server, board, unit, resident } = await createCommunityWithResident();
+  const { id } = await createRequest(board, { unitId: unit.id });
+  await sendStatus(board, id, 'in_progress');
+  await registerDevices(server, { resident });
+
+  await sendStatus(board, id, 'resolved');
+
+  expect(await getSentPushes(server)).toMatchObject([{ to: 'resident-token', title: 'Request resolved' }]);
+});
+
+test('pushes nothing to a seller', async () => {
+  const { server, board, unit, resident, requestId } = await createFixtureWithRequest();
+  await registerDevices(server, { resident });
+  await sellUnit(unit, '2027-03-10');
+
+  await board.call(endpoints.createRequestComment, { requestId, text: 'Booked.' });
+
+  expect((await getSentPushes(server)).filter(({ data }) => data.kind === 'comment')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import { createResident, runJob, setClock } from '../support';
-import { createFixtureWithRequest, sendStatus } from './support';
+import { createCommunityWithResident, createResident, runJob, setClock } from '../support';
+import { createFixtureWithRequest, createRequest, declineRequest, sendStatus } from './support';
 
 const RESOLVED_ON_MARCH_10 = { status: 'resolved', now: '2027-03-10T17:00:00Z' };
 
@@ -15,6 +15,8 @@ describe('a status change', () => {
     ['board', 'in_progress', 'resolved', 'resolve'],
     ['board', 'submitted', 'closed', 'close_duplicate'],
     ['board', 'in_progress', 'closed', 'close_duplicate'],
+    ['board', 'resolved', 'in_progress', 'undo_resolve'],
+    ['board', 'closed', 'submitted', 'undo_close'],
     ['resident', 'submitted', 'closed', 'withdraw'],
     ['resident', 'resolved', 'closed', 'confirm'],
     ['resident', 'resolved', 'in_progress', 'reopen'],
@@ -30,9 +32,9 @@ describe('a status change', () => {
   test.each([
     ['resident', 'submitted', 'in_progress', 403],
     ['resident', 'in_progress', 'resolved', 403],
-    ['resident', 'in_progress', 'closed', 403],
-    ['board', 'resolved', 'closed', 403],
-    ['board', 'resolved', 'in_progress', 403],
+    ['resident', 'closed', 'submitted', 403],
+    ['resident', 'in_progress', 'closed', 409],
+    ['board', 'resolved', 'closed', 409],
     ['board', 'submitted', 'resolved', 409],
     ['board', 'in_progress', 'submitted', 409],
     ['resident', 'closed', 'in_progress', 409],
@@ -51,12 +53,44 @@ describe('a status change', () => {
     expect((await sendStatus(coOwner, requestId, 'closed')).statusCode).toBe(403);
   });
 
-  test('needs a reason when it closes a duplicate', async () => {
+  test.each([
+    ['close_duplicate', 'submitted', 'closed', 'Say which request this repeats.'],
+    ['decline', 'submitted', 'closed', 'Say why the board is declining it.'],
+    ['undo_resolve', 'resolved', 'in_progress', 'Say what is left to do.'],
+    ['undo_close', 'closed', 'submitted', 'Say why you are reopening it.'],
+  ])('needs a reason for the action %s', async (action, from, status, expectedMessage) => {
+    const { board, requestId } = await createFixtureWithRequest({ status: from });
+
+    const response = await board.send(endpoints.changeRequestStatus, {
+      requestId,
+      status,
+      action,
+      reason: ' ',
+    });
+
+    expect(response.body.fieldErrors).toEqual({ reason: expectedMessage });
+  });
+
+  test('is refused when its action does not lead to its status', async () => {
     const { board, requestId } = await createFixtureWithRequest();
 
-    const response = await sendStatus(board, requestId, 'closed', ' ');
+    const response = await board.send(endpoints.changeRequestStatus, {
+      requestId,
+      status: 'in_progress',
+      action: 'decline',
+      reason: 'No.',
+    });
 
-    expect(response.body.fieldErrors).toEqual({ reason: 'Say which request this repeats.' });
+    expect(response.body.code).toBe('invalid_status_change');
+  });
+
+  test('is recorded once when it is repeated after an assignment', async () => {
+    const { board, requestId, getRequest } = await createFixtureWithRequest({ status: 'in_progress' });
+    await board.call(endpoints.assignRequest, { requestId, assignee: 'Oakline' });
+
+    await board.call(endpoints.changeRequestStatus, { requestId, status: 'in_progress', action: 'start' });
+
+    expect(await listEvents(getRequest)).toEqual(['submit', 'start', 'assign']);
   });
 
   test('is recorded once when it is sent twice concurrently', async () => {
@@ -69,6 +103,104 @@ describe('a status change', () => {
 
     expect(responses).toMatchObject([{ statusCode: 200 }, { statusCode: 200 }]);
     expect(await listEvents(getRequest)).toEqual(['submit', 'start']);
+  });
+});
+
+describe('a withdrawal', () => {
+  test.each([
+    ['in_progress', 'Grace Kim already started work on this request.'],
+    ['resolved', 'Grace Kim already marked this request as resolved.'],
+  ])('of a request that has become %s says what happened', async (status, message) => {
+    const { resident, requestId } = await createFixtureWithRequest({ status });
+
+    const response = await resident.send(endpoints.changeRequestStatus, {
+      requestId,
+      status: 'closed',
+      action: 'withdraw',
+    });
+
+    expect(response).toMatchObject({ statusCode: 409, body: { message } });
+  });
+
+  test('of a request that was just declined says so', async () => {
+    const { board, resident, requestId } = await createFixtureWithRequest();
+    await declineRequest(board, requestId);
+
+    const response = await sendStatus(resident, requestId, 'closed');
+
+    expect(response.body.message).toBe('Grace Kim already declined this request.');
+  });
+});
+
+describe('a decline', () => {
+  test.each(['submitted', 'in_progress'])('closes a request that is %s, with its reason', async (status) => {
+    const { board, resident, requestId } = await createFixtureWithRequest({ status });
+
+    await declineRequest(board, requestId, 'This is inside the home.');
+
+    const request = await resident.call(endpoints.getRequest, { requestId });
+    expect(request).toMatchObject({ status: 'closed', isDeclined: true });
+    expect(request.timeline.at(-1)).toMatchObject({ event: 'decline', reason: 'This is inside the home.' });
+  });
+
+  test('is refused to the creator', async () => {
+    const { resident, requestId } = await createFixtureWithRequest();
+
+    expect((await declineRequest(resident, requestId)).statusCode).toBe(403);
+  });
+
+  test('can be undone by the board', async () => {
+    const { board, requestId } = await createFixtureWithRequest();
+    await declineRequest(board, requestId);
+
+    const { body } = await sendStatus(board, requestId, 'submitted', 'Declined by mistake.');
+
+    expect(body).toMatchObject({ status: 'submitted', isDeclined: false });
+  });
+});
+
+describe('an assignment', () => {
+  test('is a step by the board member who made it', async () => {
+    const { board, resident, requestId } = await createFixtureWithRequest();
+
+    await board.call(endpoints.assignRequest, { requestId, assignee: 'Oakline' });
+
+    expect((await resident.call(endpoints.getRequest, { requestId })).timeline).toMatchObject([
+      { event: 'submit', isMine: true, assignee: null },
+      { event: 'assign', status: 'submitted', authorName: 'Grace Kim', assignee: 'Oakline' },
+    ]);
+  });
+
+  test('that is removed names the former contractor', async () => {
+    const { board, requestId } = await createFixtureWithRequest();
+    await board.call(endpoints.assignRequest, { requestId, assignee: 'Oakline' });
+
+    const { timeline } = await board.call(endpoints.assignRequest, { requestId, assignee: null });
+
+    expect(timeline.at(-1)).toMatchObject({ event: 'unassign', assignee: 'Oakline' });
+  });
+});
+
+describe('a request that the board filed for a unit', () => {
+  test.each([
+    ['closed', 'confirm'],
+    ['in_progress', 'reopen'],
+  ])('moves from resolved to %s by its owner, as %s', async (status, event) => {
+    const { board, unit, resident } = await createCommunityWithResident();
+    const { id } = await createRequest(board, { unitId: unit.id });
+    await sendStatus(board, id, 'in_progress');
+    await sendStatus(board, id, 'resolved');
+
+    const { body } = await sendStatus(resident, id, status);
+
+    expect(body.timeline.at(-1)).toMatchObject({ event, authorName: 'Dana Reyes' });
+  });
+
+  test('cannot be withdrawn by its owner', async () => {
+    const { board, unit, resident } = await createCommunityWithResident();
+    const { id } = await createRequest(board, { unitId: unit.id });
+
+    expect((await sendStatus(resident, id, 'closed')).statusCode).toBe(403);
   });
 });
 

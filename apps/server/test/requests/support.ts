@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunityWithResident } from '../support';
+import { createCommunityWithResident, createResident, getSentPushes } from '../support';
 
 export function buildRequestInput(fields = {}) {
   return { title: 'Sprinkler leak', category: 'landscaping', location: '', description: '', ...fields };
@@ -11,6 +11,28 @@ export function createRequest(user, fields = {}) {
 
 export function sendStatus(user, requestId, status, reason) {
   return user.send(endpoints.changeRequestStatus, { requestId, status, reason });
+}
+
+export function declineRequest(user, requestId, reason = 'This is inside the home.') {
+  return user.send(endpoints.changeRequestStatus, { requestId, status: 'closed', action: 'decline', reason });
+}
+
+export async function createTenant(unit, fields) {
+  const tenant = await createResident(unit, { name: 'Theo Park', ...fields });
+  await unit.community.server.context.database
+    .updateTable('residents')
+    .set({ residentType: 'tenant' })
+    .where('membershipId', '=', tenant.membershipId)
+    .execute();
+  return tenant;
+}
+
+/** Delivers the earlier notifications, then gives each user the device token `<key>-token`. */
+export async function registerDevices(server, usersByKey) {
+  await getSentPushes(server);
+  for (const [key, user] of Object.entries(usersByKey)) {
+    await user.call(endpoints.registerDeviceToken, { token: `${key}-token` });
+  }
 }
 
 /** Creates a resident who has one request, advanced to `status` along the usual path. */

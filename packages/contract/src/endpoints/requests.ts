@@ -9,16 +9,22 @@ import {
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
-import { REQUEST_CATEGORIES, REQUEST_EVENTS, REQUEST_FILTERS, REQUEST_STATUSES } from '../rules/requests';
+import {
+  REQUEST_ACTIONS,
+  REQUEST_CATEGORIES,
+  REQUEST_EVENTS,
+  REQUEST_FILTERS,
+  REQUEST_STATUSES,
+} from '../rules/requests';
 import { photoDownloadSchema, photoSchema } from './photos';
-
-export const DUPLICATE_REASON_MESSAGE = 'Say which request this repeats.';
 
 export const requestSummarySchema = v.object({
   id: v.string(),
   title: v.string(),
   category: v.picklist(REQUEST_CATEGORIES),
   status: v.picklist(REQUEST_STATUSES),
+  /** True for a closed request that the board declined. */
+  isDeclined: v.boolean(),
   /** Null for a common area. */
   unitLabel: v.nullable(v.string()),
   assignee: v.nullable(v.string()),
@@ -60,6 +66,8 @@ const requestStatusChangeSchema = v.object({
   event: v.picklist(REQUEST_EVENTS),
   status: v.picklist(REQUEST_STATUSES),
   reason: v.string(),
+  /** The contractor of an `assign` or `unassign` step. */
+  assignee: v.nullable(v.string()),
 });
 export type RequestStatusChange = v.InferOutput<typeof requestStatusChangeSchema>;
 
@@ -69,6 +77,10 @@ const requestDetailSchema = v.object({
   location: v.string(),
   description: v.string(),
   isMine: v.boolean(),
+  /** True when the caller may confirm or reopen the request once it is resolved. */
+  isRequester: v.boolean(),
+  /** True when the creator rents the unit, and so sees the request. */
+  isFromTenant: v.boolean(),
   /** When a resolved request closes by itself. Null in every other status. */
   closesAt: v.nullable(v.string()),
   /** Oldest first, like `comments`. */
@@ -117,7 +129,9 @@ export const requestEndpoints = defineEndpoints({
     access: 'member',
     request: v.object({
       status: v.picklist(REQUEST_STATUSES),
-      /** Required when the board closes a duplicate. */
+      /** Selects among the transitions that lead to `status`. */
+      action: v.optional(v.picklist(REQUEST_ACTIONS)),
+      /** Required when the board closes or reopens a request. */
       reason: v.optional(createTextField(LIMITS.titleLength), ''),
     }),
     response: requestDetailSchema,

@@ -47,6 +47,18 @@ export function canActAsOwner(member: OwnershipViewer, ownershipId: string): boo
   return member.ownershipIds.includes(ownershipId);
 }
 
+/** Covers reporting a problem for the unit of `ownershipId`. */
+export function canCreateRequest(
+  member: OwnershipViewer & { rentedOwnershipIds: string[] },
+  ownershipId: string,
+): boolean {
+  return (
+    isBoardMember(member) ||
+    canActAsOwner(member, ownershipId) ||
+    member.rentedOwnershipIds.includes(ownershipId)
+  );
+}
+
 /** Covers an ownership's entries, statements, receipts and letters. */
 export function canViewLedger(member: OwnershipViewer, ownershipId: string): boolean {
   return isBoardMember(member) || canActAsOwner(member, ownershipId);

@@ -21,6 +21,10 @@ export const REQUEST_STATUS_LABELS: Record<RequestStatus, string> = {
   closed: 'Closed',
 };
 
+export function formatRequestStatus(request: { status: RequestStatus; isDeclined?: boolean }): string {
+  return request.isDeclined ? 'Declined' : REQUEST_STATUS_LABELS[request.status];
+}
+
 export const OPEN_REQUEST_STATUSES: readonly RequestStatus[] = ['submitted', 'in_progress'];
 
 export const REQUEST_FILTERS = ['open', 'resolved', 'closed'] as const;
@@ -31,60 +35,87 @@ export const MAX_REQUEST_FILTER_COUNT = 1000;
 
 export const REQUEST_REOPEN_DAYS = 14;
 
-/** The causes of a status change. `expire` is the automatic closing. */
-export const REQUEST_EVENTS = [
-  'submit',
+/** The status changes that a member can make. */
+export const REQUEST_ACTIONS = [
   'start',
   'resolve',
+  'undo_resolve',
   'reopen',
   'confirm',
   'withdraw',
   'close_duplicate',
-  'expire',
+  'decline',
+  'undo_close',
 ] as const;
+export type RequestAction = (typeof REQUEST_ACTIONS)[number];
+
+/** The steps of a timeline. `expire` is the automatic closing; `assign` and `unassign` keep the status. */
+export const REQUEST_EVENTS = ['submit', ...REQUEST_ACTIONS, 'expire', 'assign', 'unassign'] as const;
 export type RequestEvent = (typeof REQUEST_EVENTS)[number];
 
 export const REQUEST_EVENT_LABELS: Record<RequestEvent, string> = {
   submit: 'Submitted',
   start: 'In progress',
   resolve: 'Resolved',
+  undo_resolve: 'Back in progress',
   reopen: 'Reopened',
   confirm: 'Closed',
   withdraw: 'Withdrawn',
   close_duplicate: 'Closed as a duplicate',
+  decline: 'Declined',
+  undo_close: 'Reopened by the board',
   expire: 'Closed automatically',
+  assign: 'Contractor assigned',
+  unassign: 'Contractor removed',
 };
 
-export interface RequestTransition {
-  event: RequestEvent;
-  from: RequestStatus;
-  to: RequestStatus;
-  actor: 'board' | 'creator';
+/** Has a key for each action that requires a reason. */
+export const MISSING_REQUEST_REASON_MESSAGES = {
+  close_duplicate: 'Say which request this repeats.',
+  decline: 'Say why the board is declining it.',
+  undo_resolve: 'Say what is left to do.',
+  undo_close: 'Say why you are reopening it.',
+};
+export type RequestActionWithReason = keyof typeof MISSING_REQUEST_REASON_MESSAGES;
+
+export function isRequestReasonRequired(action: RequestAction): action is RequestActionWithReason {
+  return action in MISSING_REQUEST_REASON_MESSAGES;
 }
 
-/** When two rows match a caller, the first applies: a board member withdraws their own request. */
-const REQUEST_TRANSITIONS: readonly RequestTransition[] = [
-  { event: 'start', from: 'submitted', to: 'in_progress', actor: 'board' },
-  { event: 'withdraw', from: 'submitted', to: 'closed', actor: 'creator' },
-  { event: 'close_duplicate', from: 'submitted', to: 'closed', actor: 'board' },
-  { event: 'resolve', from: 'in_progress', to: 'resolved', actor: 'board' },
-  { event: 'close_duplicate', from: 'in_progress', to: 'closed', actor: 'board' },
-  { event: 'confirm', from: 'resolved', to: 'closed', actor: 'creator' },
-  { event: 'reopen', from: 'resolved', to: 'in_progress', actor: 'creator' },
+/** How a member relates to a request. */
+export interface RequestCaller {
+  isBoard: boolean;
+  isCreator: boolean;
+  /** True for the creator, and for the unit's owners when the creator is not a resident of the unit. */
+  isRequester: boolean;
+}
+
+export interface RequestTransition {
+  action: RequestAction;
+  from: readonly RequestStatus[];
+  to: RequestStatus;
+  requires: keyof RequestCaller;
+}
+
+/** A change that names no action gets the first row that fits: a board member withdraws their own request. */
+export const REQUEST_TRANSITIONS: readonly RequestTransition[] = [
+  { action: 'start', from: ['submitted'], to: 'in_progress', requires: 'isBoard' },
+  { action: 'withdraw', from: ['submitted'], to: 'closed', requires: 'isCreator' },
+  { action: 'close_duplicate', from: OPEN_REQUEST_STATUSES, to: 'closed', requires: 'isBoard' },
+  { action: 'decline', from: OPEN_REQUEST_STATUSES, to: 'closed', requires: 'isBoard' },
+  { action: 'resolve', from: ['in_progress'], to: 'resolved', requires: 'isBoard' },
+  { action: 'confirm', from: ['resolved'], to: 'closed', requires: 'isRequester' },
+  { action: 'reopen', from: ['resolved'], to: 'in_progress', requires: 'isRequester' },
+  { action: 'undo_resolve', from: ['resolved'], to: 'in_progress', requires: 'isBoard' },
+  { action: 'undo_close', from: ['closed'], to: 'submitted', requires: 'isBoard' },
 ];
 
-/** Returns the transition by which `caller` may move a request between the two statuses, if there is one. */
-export function findRequestTransition(
-  from: RequestStatus,
-  to: RequestStatus,
-  caller: { isBoard: boolean; isCreator: boolean },
-): RequestTransition | undefined {
-  return REQUEST_TRANSITIONS.find(
-    (transition) =>
-      transition.from === from &&
-      transition.to === to &&
-      (transition.actor === 'board' ? caller.isBoard : caller.isCreator),
-  );
+export function isRequestTransitionPermitted(
+  transition: RequestTransition,
+  status: RequestStatus,
+  caller: RequestCaller,
+): boolean {
+  return transition.from.includes(status) && caller[transition.requires];
 }
 
 /** Returns the instant at which a request resolved at `resolvedAt` can no longer be reopened. */

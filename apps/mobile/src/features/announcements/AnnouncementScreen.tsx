@@ -9,6 +9,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { ArticleSkeleton } from '../../components/ArticleSkeleton';
+import { LinkedText } from '../../components/LinkedText';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
@@ -38,7 +39,7 @@ function AnnouncementMessage({ announcement }: { announcement: Announcement }): 
               </Text>
             </VStack>
           </HStack>
-          <Text selectable>{text}</Text>
+          <LinkedText text={text} />
         </VStack>
       </Card>
     </>

@@ -22,7 +22,7 @@ export function OpenRequests({ counts }: { counts: OpenRequestCounts }): ReactNo
             key={status}
             title={REQUEST_STATUS_LABELS[status]}
             subtitle={formatCount(count, 'request')}
-            leading={<IconTile icon={icon} tone={getRequestStatusBadge(status).tone} />}
+            leading={<IconTile icon={icon} tone={getRequestStatusBadge({ status }).tone} />}
             onPress={openRequests}
           />
         ))}

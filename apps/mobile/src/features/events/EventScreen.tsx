@@ -4,11 +4,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { EventStatusBadge } from '../../components/EventStatusBadge';
+import { LinkedText } from '../../components/LinkedText';
 import { OfflineNote } from '../../components/OfflineNote';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Banner, Card, Footnote, HeaderRight, Section, Text, TitleBlock } from '../../ui';
+import { Banner, Card, Footnote, HeaderRight, Section, TitleBlock } from '../../ui';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventDetails } from './EventDetails';
 import { EventMenu } from './EventMenu';
@@ -59,7 +60,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
           {event.description !== '' && (
             <Section title="About this event">
               <Card>
-                <Text selectable>{event.description}</Text>
+                <LinkedText text={event.description} />
               </Card>
             </Section>
           )}

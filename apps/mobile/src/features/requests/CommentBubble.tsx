@@ -1,6 +1,7 @@
 import type { RequestComment } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { LinkedText } from '../../components/LinkedText';
 import { getQueuedBadge } from '../../components/queued-requests';
 import { useRelativeTime } from '../../components/relative-time';
 import type { OutboxItem } from '../../outbox/items';
@@ -24,7 +25,7 @@ export function CommentBubble({ comment, unsentItem }: CommentBubbleProps): Reac
           </Text>
           {comment.isFromBoard && ' · Board'} · {timeText}
         </Text>
-        <Text selectable>{comment.text}</Text>
+        <LinkedText text={comment.text} />
       </Card>
     </HStack>
   );

@@ -1,4 +1,5 @@
 import { isBoardMember, type RequestDetail } from '@hoa/contract';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { ScrollAnchor } from '../../components/ScrollAnchor';
 import { mergeById } from '../../outbox/merge-by-id';
@@ -22,6 +23,13 @@ export function RequestComments({ request }: { request: RequestDetail }): ReactN
   const comments = mergeById(request.comments, unsentComments);
   return (
     <Section title="Comments">
+      {request.isFromTenant && (
+        <Footnote icon={Eye}>
+          {request.isMine
+            ? "The unit's owners and the board see these."
+            : 'A tenant reported this, and sees the comments.'}
+        </Footnote>
+      )}
       {comments.length === 0 && <Footnote>No comments yet. Ask a question or add a detail.</Footnote>}
       {comments.map((comment) => (
         <CommentBubble

@@ -1,8 +1,10 @@
 import { endpoints, joinDetails, REQUEST_CATEGORY_LABELS, type RequestDetail } from '@hoa/contract';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointQuery } from '../../api/hooks';
 import type { Query } from '../../api/query-state';
+import { LinkedText } from '../../components/LinkedText';
 import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton';
 import { buildQueuedRequest, getQueuedBadge } from '../../components/queued-requests';
 import { RejectedItems } from '../../components/RejectedItems';
@@ -10,15 +12,16 @@ import { getRequestStatusBadge } from '../../components/request-appearance';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useUnsentItems } from '../../outbox/use-outbox';
-import { Badge, spacing, Text, TitleBlock } from '../../ui';
-import { BoardRequestRows } from './BoardRequestRows';
+import { Badge, Banner, spacing, TitleBlock } from '../../ui';
 import { CommentComposer } from './CommentComposer';
 import { RequestComments } from './RequestComments';
 import { RequestMenu } from './RequestMenu';
 import { RequestPhotos } from './RequestPhotos';
+import { RequestRows } from './RequestRows';
 import { RequestTimeline } from './RequestTimeline';
 import { ResolutionPrompt } from './ResolutionPrompt';
 import { StatusButton } from './StatusButton';
+import { useReasonForm } from './use-status-change';
 
 /** Reads the request from the outbox until the server has it. */
 function useRequest(requestId: string): Query<RequestDetail> {
@@ -35,10 +38,23 @@ function useRequest(requestId: string): Query<RequestDetail> {
   };
 }
 
+function DeclineBanner({ request }: { request: RequestDetail }): ReactNode {
+  const openUndoForm = useReasonForm(request, 'undo_close');
+  return (
+    <Banner
+      tone="neutral"
+      icon={Ban}
+      title="The board declined this request."
+      message={request.timeline.at(-1)?.reason}
+      action={openUndoForm && { label: 'Undo', onPress: openUndoForm }}
+    />
+  );
+}
+
 function RequestContent({ request }: { request: RequestDetail }): ReactNode {
   const unsentItems = useUnsentItems(request.id);
   const queuedItem = unsentItems.find((item) => item.type === 'request');
-  const badge = queuedItem ? getQueuedBadge(queuedItem) : getRequestStatusBadge(request.status);
+  const badge = queuedItem ? getQueuedBadge(queuedItem) : getRequestStatusBadge(request);
   return (
     <>
       <RejectedItems items={unsentItems} />
@@ -48,18 +64,15 @@ function RequestContent({ request }: { request: RequestDetail }): ReactNode {
         badge={<Badge {...badge} />}
       />
       {request.closesAt !== null && <ResolutionPrompt request={request} closesAt={request.closesAt} />}
-      {request.description !== '' && (
-        <Text selectable style={styles.description}>
-          {request.description}
-        </Text>
-      )}
+      {request.isDeclined && <DeclineBanner request={request} />}
+      {request.description !== '' && <LinkedText text={request.description} style={styles.description} />}
       <RequestPhotos request={request} />
       <RequestTimeline request={request} queuedItem={queuedItem} />
       {queuedItem === undefined && (
         <>
           <RequestMenu request={request} />
           <StatusButton request={request} />
-          <BoardRequestRows request={request} />
+          <RequestRows request={request} />
         </>
       )}
       <RequestComments request={request} />

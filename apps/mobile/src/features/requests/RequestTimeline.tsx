@@ -2,7 +2,6 @@ import {
   formatInstant,
   formatRecentDate,
   getCalendarDate,
-  OPEN_REQUEST_STATUSES,
   REQUEST_EVENT_LABELS,
   REQUEST_STATUS_LABELS,
   type Membership,
@@ -12,7 +11,9 @@ import {
   type RequestStatusChange,
 } from '@hoa/contract';
 import Archive from 'lucide-react-native/icons/archive';
+import Ban from 'lucide-react-native/icons/ban';
 import Copy from 'lucide-react-native/icons/copy';
+import HardHat from 'lucide-react-native/icons/hard-hat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -25,6 +26,11 @@ import { useMembership } from '../../session/contexts';
 const MARKERS_BY_EVENT: Partial<Record<RequestEvent, Pick<TimelineStep, 'icon' | 'tone'>>> = {
   start: { icon: Wrench, tone: 'info' },
   reopen: { icon: RotateCcw, tone: 'info' },
+  undo_resolve: { icon: RotateCcw, tone: 'info' },
+  undo_close: { icon: RotateCcw, tone: 'info' },
+  assign: { icon: HardHat, tone: 'info' },
+  unassign: { icon: HardHat, tone: 'neutral' },
+  decline: { icon: Ban, tone: 'neutral' },
   confirm: { icon: Archive, tone: 'neutral' },
   expire: { icon: Archive, tone: 'neutral' },
   withdraw: { icon: Undo2, tone: 'neutral' },
@@ -56,18 +62,15 @@ function describeAuthorship(
   return authorName === null ? dateTime : `${dateTime} · by ${isMine ? 'you' : authorName}`;
 }
 
-/** The contractor appears on the latest step at which the request was open. */
-function buildPastSteps({ timeline, assignee }: RequestDetail, membership: Membership): TimelineStep[] {
-  const assigneeIndex = timeline.findLastIndex(({ status }) => OPEN_REQUEST_STATUSES.includes(status));
-  return timeline.map((change, index) => {
-    const assignment = index === assigneeIndex && assignee !== null ? `${assignee} assigned` : '';
-    return {
-      ...MARKERS_BY_EVENT[change.event],
-      key: String(index),
-      title: REQUEST_EVENT_LABELS[change.event],
-      detail: [describeAuthorship(change, membership), change.reason, assignment].filter(Boolean).join('\n'),
-    };
-  });
+function buildPastSteps({ timeline }: RequestDetail, membership: Membership): TimelineStep[] {
+  return timeline.map((change, index) => ({
+    ...MARKERS_BY_EVENT[change.event],
+    key: String(index),
+    title: REQUEST_EVENT_LABELS[change.event],
+    detail: [describeAuthorship(change, membership), change.reason, change.assignee]
+      .filter(Boolean)
+      .join('\n'),
+  }));
 }
 
 function QueuedTimeline({ item }: { item: RequestItem }): ReactNode {

@@ -1,10 +1,13 @@
 import { canManageCommunity, formatUnitName, isShortUnitLabel } from '@hoa/contract';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { UnitField } from '../../components/forms/UnitField';
 import { useMembership } from '../../session/contexts';
-import { ChoiceField } from '../../ui';
+import { ChoiceField, Footnote } from '../../ui';
 import { NO_UNIT_CHOICE, OTHER_UNIT_CHOICE, type RequestForm } from './request-form';
+
+const UNIT_VISIBILITY_NOTE = "The unit's owners and the board see this request.";
 
 /** The empty id fails validation until the user picks the other unit. */
 function getUnitId(unitChoice: string): string | null {
@@ -14,7 +17,7 @@ function getUnitId(unitChoice: string): string | null {
   return unitChoice === OTHER_UNIT_CHOICE ? '' : unitChoice;
 }
 
-/** Renders nothing for a resident with one unit. The user's own units can be chosen offline. */
+/** A resident with one unit has no choice to make. The user's own units can be chosen offline. */
 export function RequestUnitFields({ form }: { form: RequestForm }): ReactNode {
   const membership = useMembership();
   const { units } = membership;
@@ -25,7 +28,7 @@ export function RequestUnitFields({ form }: { form: RequestForm }): ReactNode {
     ? [{ value: NO_UNIT_CHOICE, label: 'No unit' }, ...ownOptions, otherOption]
     : ownOptions;
   if (options.length === 1) {
-    return null;
+    return membership.isTenant && <Footnote icon={Eye}>{UNIT_VISIBILITY_NOTE}</Footnote>;
   }
   return (
     <>
@@ -36,7 +39,7 @@ export function RequestUnitFields({ form }: { form: RequestForm }): ReactNode {
         hint={
           unitChoice === NO_UNIT_CHOICE
             ? 'For a common area. Only the board sees this request.'
-            : "The unit's residents and the board see this request."
+            : UNIT_VISIBILITY_NOTE
         }
         options={options}
         columnCount={units.every((unit) => isShortUnitLabel(unit.label)) ? 3 : 1}

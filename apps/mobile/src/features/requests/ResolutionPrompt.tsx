@@ -5,19 +5,20 @@ import { OfflineNote } from '../../components/OfflineNote';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Banner, Button, ButtonRow, Card, Text } from '../../ui';
-import { STATUS_OFFLINE_REASON, useStatusChange } from './use-status-change';
+import { STATUS_OFFLINE_REASON, useReasonForm, useStatusChange } from './use-status-change';
 
 interface ResolutionPromptProps {
   request: RequestDetail;
   closesAt: string;
 }
 
-/** Asks the creator of a resolved request to confirm or reopen it, and tells others when it closes. */
+/** Asks the requester of a resolved request to confirm or reopen it, and tells others when it closes. */
 export function ResolutionPrompt({ request, closesAt }: ResolutionPromptProps): ReactNode {
   const isOnline = useIsOnline();
   const closingDate = formatInstant(closesAt, useMembership().timeZone, 'short');
   const confirmProps = useStatusChange(request, 'confirm');
   const reopenProps = useStatusChange(request, 'reopen');
+  const openUndoForm = useReasonForm(request, 'undo_resolve');
   if (confirmProps === undefined || reopenProps === undefined) {
     return (
       <Banner
@@ -25,6 +26,7 @@ export function ResolutionPrompt({ request, closesAt }: ResolutionPromptProps): 
         icon={CircleCheck}
         title={`This request closes on ${closingDate}.`}
         message="Until then, whoever reported it can reopen it."
+        action={openUndoForm && { label: 'Undo', onPress: openUndoForm }}
       />
     );
   }

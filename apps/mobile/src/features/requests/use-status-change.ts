@@ -1,13 +1,15 @@
 import {
+  canManageCommunity,
   endpoints,
-  findRequestTransition,
-  isBoardMember,
+  isRequestTransitionPermitted,
   REQUEST_REOPEN_DAYS,
-  REQUEST_STATUSES,
+  REQUEST_TRANSITIONS,
+  type RequestAction,
+  type RequestActionWithReason,
   type RequestDetail,
-  type RequestEvent,
   type RequestTransition,
 } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useCacheUpdate, useEndpointMutation } from '../../api/hooks';
 import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
@@ -24,18 +26,18 @@ const SUCCESS_MESSAGES = {
   withdraw: 'Your request was withdrawn.',
 };
 
-function getConfirmation(event: RequestEvent, title: string): Confirmation | undefined {
-  switch (event) {
+function getConfirmation(action: RequestAction, title: string): Confirmation | undefined {
+  switch (action) {
     case 'resolve':
       return {
         title: 'Mark as resolved?',
-        message: `Whoever reported “${title}” will have ${REQUEST_REOPEN_DAYS} days to reopen it.`,
+        message: `“${title}” will close in ${REQUEST_REOPEN_DAYS} days, unless someone reopens it.`,
         confirmLabel: 'Mark resolved',
       };
     case 'withdraw':
       return {
         title: 'Withdraw this request?',
-        message: `“${title}” will be closed and can't be reopened.`,
+        message: `“${title}” will be closed. Only the board can reopen it.`,
         confirmLabel: 'Withdraw',
         isDestructive: true,
       };
@@ -44,30 +46,44 @@ function getConfirmation(event: RequestEvent, title: string): Confirmation | und
   }
 }
 
-/** Returns the transition by which the user may apply `event` to `request`, if there is one. */
-export function usePermittedTransition(
+/** Returns the transition by which the user may apply `action` to `request`, if there is one. */
+function usePermittedTransition(
   request: RequestDetail,
-  event: RequestEvent,
+  action: RequestAction,
 ): RequestTransition | undefined {
-  const caller = { isBoard: isBoardMember(useMembership()), isCreator: request.isMine };
-  const transitions = REQUEST_STATUSES.map((status) => findRequestTransition(request.status, status, caller));
-  return transitions.find((transition) => transition?.event === event);
+  const { status, isMine, isRequester } = request;
+  const caller = { isBoard: canManageCommunity(useMembership()), isCreator: isMine, isRequester };
+  return REQUEST_TRANSITIONS.find(
+    (transition) => transition.action === action && isRequestTransitionPermitted(transition, status, caller),
+  );
 }
 
-/** Returns the props of a button that applies `event`, or undefined when the user may not. */
+/** Returns a function that opens the form of `action`, or undefined when the user may not apply it. */
+export function useReasonForm(
+  request: RequestDetail,
+  action: RequestActionWithReason,
+): (() => void) | undefined {
+  const navigation = useNavigation();
+  const transition = usePermittedTransition(request, action);
+  return (
+    transition && (() => navigation.navigate('RequestReason', { request, action, status: transition.to }))
+  );
+}
+
+/** Returns the props of a button that applies `action`, or undefined when the user may not. */
 export function useStatusChange(
   request: RequestDetail,
-  event: keyof typeof SUCCESS_MESSAGES,
+  action: keyof typeof SUCCESS_MESSAGES,
 ): { onPress: () => void; isLoading: boolean } | undefined {
   const { showSuccess } = useFeedback();
   const changeStatus = useEndpointMutation(endpoints.changeRequestStatus);
   const updateCachedRequest = useCacheUpdate(endpoints.getRequest);
-  const transition = usePermittedTransition(request, event);
-  const confirmation = getConfirmation(event, request.title);
+  const transition = usePermittedTransition(request, action);
+  const confirmation = getConfirmation(action, request.title);
   const { run, isRunning } = useConfirmedAction(confirmation, async ({ to: status }: RequestTransition) => {
-    const changedRequest = await changeStatus({ requestId: request.id, status });
+    const changedRequest = await changeStatus({ requestId: request.id, status, action });
     updateCachedRequest({ requestId: request.id }, () => changedRequest);
-    showSuccess(SUCCESS_MESSAGES[event]);
+    showSuccess(SUCCESS_MESSAGES[action]);
   });
   return transition && { onPress: () => run(transition), isLoading: isRunning };
 }

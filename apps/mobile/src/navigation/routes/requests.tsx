@@ -1,7 +1,7 @@
-import type { RequestCategory, RequestDetail } from '@hoa/contract';
+import type { RequestActionWithReason, RequestDetail, RequestStatus, RequestSummary } from '@hoa/contract';
 import { AssignRequestScreen } from '../../features/requests/AssignRequestScreen';
-import { CloseDuplicateScreen } from '../../features/requests/CloseDuplicateScreen';
 import { NewRequestScreen } from '../../features/requests/NewRequestScreen';
+import { REASON_FORM_WORDINGS, RequestReasonScreen } from '../../features/requests/RequestReasonScreen';
 import { RequestScreen } from '../../features/requests/RequestScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -10,7 +10,8 @@ export type RequestRoutes = {
   Request: { requestId: string };
   NewRequest: undefined;
   AssignRequest: { request: RequestDetail };
-  CloseDuplicate: { requestId: string; title: string; category: RequestCategory };
+  /** `status` is the one that `action` leads to. */
+  RequestReason: { request: RequestSummary; action: RequestActionWithReason; status: RequestStatus };
 };
 
 export const requestScreens = (
@@ -23,9 +24,9 @@ export const requestScreens = (
       options={getFormOptions('Contractor')}
     />
     <Stack.Screen
-      name="CloseDuplicate"
-      component={CloseDuplicateScreen}
-      options={getFormOptions('Duplicate')}
+      name="RequestReason"
+      component={RequestReasonScreen}
+      options={({ route }) => getFormOptions(REASON_FORM_WORDINGS[route.params.action].screenTitle)}
     />
   </>
 );

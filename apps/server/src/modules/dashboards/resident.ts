@@ -15,12 +15,12 @@ const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
 
 /** Covers all of the caller's own units, so that switching among them needs no request. */
 export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
-  const { communityId, ownershipIds, now, today } = member;
+  const { communityId, now, today } = member;
   const [balances, unreadNotices, announcements, openRequests, events, latestDocuments] = await Promise.all([
     listOwnBalances(database, member),
     listUnreadNotices(database, member),
     listDashboardAnnouncements(database, member),
-    listOpenRequests(database, { communityId, ownershipIds, limit: REQUEST_LIMIT }),
+    listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
     listUpcomingEvents(database, member, { status: 'scheduled', limit: EVENT_LIMIT }),
     listRecentDocuments(database, member, DOCUMENT_LIMIT),
   ]);

@@ -13,13 +13,12 @@ function closeExpiredRequests({ database, jobQueue }: Context, actor: Actor): Pr
       .forNoKeyUpdate()
       .execute();
     for (const request of requests) {
-      const { ownershipId } = request;
       await applyStatusChange(transaction, jobQueue, actor, {
         request,
         event: 'expire',
         status: 'closed',
         reason: '',
-        audience: ownershipId === null ? { type: 'board' } : { type: 'ownership', ownershipId },
+        isBoardNotified: request.ownershipId === null,
       });
     }
   });

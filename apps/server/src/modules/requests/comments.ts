@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isBoardMember, type EndpointRequest, type endpoints, type RequestComment } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
-import { enqueueNotification } from '../notifications';
 import { lockRequest } from './access';
-import { getAudience } from './audience';
 import { selectComments } from './detail';
+import { notifyViewers, shouldNotifyBoard } from './notifications';
 
 /** A closed request still takes comments, because one may have been queued before it closed. */
 export function createComment(
@@ -25,13 +24,11 @@ export function createComment(
         .values({ id, communityId, requestId, text, isFromBoard, createdBy: userId, createdAt: now })
         .execute();
       await transaction.updateTable('requests').set({ updatedAt: now }).where('id', '=', requestId).execute();
-      await enqueueNotification(transaction, jobQueue, {
-        communityId,
+      await notifyViewers(transaction, jobQueue, member, {
+        request,
         kind: 'comment',
-        refId: requestId,
-        audience: getAudience(member, request),
-        excludedUserId: userId,
-        push: { title: 'New comment', body: request.title },
+        pushTitle: 'New comment',
+        isBoardNotified: shouldNotifyBoard(member, request),
       });
     }
     return selectComments(transaction, member)

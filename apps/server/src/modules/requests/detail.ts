@@ -3,10 +3,11 @@ import { sql, type AliasedRawBuilder, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 import { selectAuthorName } from '../auth';
-import { isVisibleTo } from './access';
+import { creatorResidentType, isVisibleTo } from './access';
 import { addPhotoUrls, photoIds } from './photo-urls';
 import { selectSummaries } from './summaries';
 
@@ -17,8 +18,18 @@ const unitId = sql<string | null>`(select unit_id from ownerships where id = req
 );
 const belongsToRequest = sql<boolean>`request_id = requests.id`;
 
-function selectIsMine(member: Member): AliasedRawBuilder<boolean, 'isMine'> {
+const isFromTenant = sql<boolean>`${creatorResidentType} is not distinct from 'tenant'`.as('isFromTenant');
+
+function selectIsAuthoredByMember(member: Member): AliasedRawBuilder<boolean, 'isMine'> {
   return sql<boolean>`created_by is not distinct from ${member.userId}`.as('isMine');
+}
+
+/** The owners answer for a request that the board filed for their unit, or whose creator has left it. */
+function selectIsRequester(member: Member): AliasedRawBuilder<boolean, 'isRequester'> {
+  return sql<boolean>`(
+    requests.created_by = ${member.userId}
+    or (${isAnyOf('requests.ownershipId', member.ownershipIds)} and ${creatorResidentType} is null)
+  ) is true`.as('isRequester');
 }
 
 export function selectComments(
@@ -27,7 +38,7 @@ export function selectComments(
 ): SelectQueryBuilder<DB, 'requestComments', RequestComment> {
   return database
     .selectFrom('requestComments')
-    .select(['id', 'text', 'isFromBoard', createdAt, selectIsMine(member)])
+    .select(['id', 'text', 'isFromBoard', createdAt, selectIsAuthoredByMember(member)])
     .select(selectAuthorName('requestComments.createdBy').as('authorName'));
 }
 
@@ -39,14 +50,15 @@ export async function getRequestDetail(
   const authorName = selectAuthorName('requestStatusChanges.createdBy');
   const timeline = database
     .selectFrom('requestStatusChanges')
-    .select(['event', 'status', 'reason', createdAt, selectIsMine(member)])
+    .select(['event', 'status', 'reason', 'assignee', createdAt, selectIsAuthoredByMember(member)])
     .select(sql<string | null>`case when event <> 'expire' then ${authorName} end`.as('authorName'))
     .where(belongsToRequest)
     .orderBy('sequenceNumber');
   const comments = selectComments(database, member).where(belongsToRequest).orderBy('sequenceNumber');
   const row = await selectSummaries(database)
     .select(['location', 'description', 'closesAt', 'revision'])
-    .select([unitId, selectIsMine(member), photoIds.as('photoIds')])
+    .select([unitId, photoIds.as('photoIds')])
+    .select([selectIsAuthoredByMember(member), selectIsRequester(member), isFromTenant])
     .select([jsonArrayFrom(timeline).as('timeline'), jsonArrayFrom(comments).as('comments')])
     .where('id', '=', requestId)
     .where(isVisibleTo(member))

@@ -22,9 +22,18 @@ function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
   return hasStatus(filter === 'open' ? OPEN_REQUEST_STATUSES : [filter]);
 }
 
+function matchesCreator(communityId: string, search: string): RawBuilder<SqlBool> {
+  return sql`requests.created_by in (
+    select users.id from memberships join users on users.id = memberships.user_id
+    where memberships.community_id = ${communityId} and ${matchesSearch('users.normalizedName', search)}
+  )`;
+}
+
 function matchesRequest(communityId: string, search: string): RawBuilder<SqlBool> {
   return sql`(
-    ${matchesSearch('requests.searchText', search)} or ${matchesOwnership('requests.ownershipId', communityId, search)}
+    ${matchesSearch('requests.searchText', search)}
+    or ${matchesOwnership('requests.ownershipId', communityId, search)}
+    or ${matchesCreator(communityId, search)}
   )`;
 }
 

@@ -5,16 +5,16 @@ import {
   type RequestSummary,
 } from '@hoa/contract';
 import type { SelectQueryBuilder } from 'kysely';
+import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/schema';
-import { hasStatus } from './access';
+import { hasStatus, isVisibleToResident } from './access';
 import { selectSummaries } from './summaries';
 
 interface OpenRequestFilter {
   communityId: string;
-  /** Without it, the whole community's requests match, common areas included. */
-  ownershipIds?: string[];
+  /** Keeps what this member sees as a resident. Without it, every request matches, common areas included. */
+  resident?: Member;
   createdBefore?: Instant;
   createdSince?: Instant;
 }
@@ -23,11 +23,11 @@ export const isOpenRequest = hasStatus(OPEN_REQUEST_STATUSES);
 
 function filterOpenRequests<Row>(
   requests: SelectQueryBuilder<DB, 'requests', Row>,
-  { communityId, ownershipIds, createdBefore, createdSince }: OpenRequestFilter,
+  { communityId, resident, createdBefore, createdSince }: OpenRequestFilter,
 ): SelectQueryBuilder<DB, 'requests', Row> {
   let query = requests.where('communityId', '=', communityId).where(isOpenRequest);
-  if (ownershipIds !== undefined) {
-    query = query.where(isAnyOf('ownershipId', ownershipIds));
+  if (resident !== undefined) {
+    query = query.where(isVisibleToResident(resident));
   }
   if (createdBefore !== undefined) {
     query = query.where('createdAt', '<', createdBefore);
@@ -38,7 +38,7 @@ function filterOpenRequests<Row>(
   return query;
 }
 
-/** Returns the matching open requests, newest first. It checks no access. */
+/** Returns the matching open requests, newest first. Without `filter.resident`, it checks no access. */
 export function listOpenRequests(
   database: Database,
   filter: OpenRequestFilter & { limit?: number },

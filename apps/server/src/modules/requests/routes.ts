@@ -19,8 +19,8 @@ export const requestRoutes: Route[] = [
   defineRoute(endpoints.changeRequestStatus, (context, { member, params, input }) =>
     changeRequestStatus(context, member, params.requestId, input),
   ),
-  defineRoute(endpoints.assignRequest, ({ database }, { member, params, input }) =>
-    assignRequest(database, member, params.requestId, input),
+  defineRoute(endpoints.assignRequest, (context, { member, params, input }) =>
+    assignRequest(context, member, params.requestId, input),
   ),
   defineRoute(endpoints.listRequestAssignees, async ({ database }, { member }) => ({
     names: await listAssigneeNames(database, member.communityId),

@@ -11,6 +11,6 @@ const unitLabel = sql<string | null>`(
 export function selectSummaries(database: Database): SelectQueryBuilder<DB, 'requests', RequestSummary> {
   return database
     .selectFrom('requests')
-    .select(['id', 'title', 'category', 'status', 'assignee', 'createdAt', 'updatedAt'])
+    .select(['id', 'title', 'category', 'status', 'isDeclined', 'assignee', 'createdAt', 'updatedAt'])
     .select(unitLabel.as('unitLabel'));
 }

@@ -1,8 +1,8 @@
 import {
+  AUTOMATIC_AUTHOR_NAME,
+  formatRequestStatus,
   REQUEST_CATEGORY_LABELS,
   REQUEST_EVENT_LABELS,
-  REQUEST_STATUS_LABELS,
-  AUTOMATIC_AUTHOR_NAME,
 } from '@hoa/contract';
 import { defineCsvExport } from '../csv-export';
 import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectUnitLabel } from './cells';
@@ -20,7 +20,7 @@ const requestExport = defineCsvExport({
     Request: (row) => row.title,
     Unit: (row) => row.unitLabel,
     Category: (row) => REQUEST_CATEGORY_LABELS[row.category],
-    Status: (row) => REQUEST_STATUS_LABELS[row.status],
+    Status: (row) => formatRequestStatus(row),
     Location: (row) => row.location,
     Description: (row) => row.description,
     'Assigned to': (row) => row.assignee,
@@ -39,6 +39,7 @@ const statusChangeExport = defineCsvExport({
       .selectFrom('requestStatusChanges')
       .innerJoin('requests', 'requests.id', 'requestStatusChanges.requestId')
       .select(['requestId', 'title', 'event', 'reason', ...selectAuthorship('requestStatusChanges')])
+      .select('requestStatusChanges.assignee')
       .orderBy('requestStatusChanges.sequenceNumber'),
   columns: {
     Request: (row) => row.title,
@@ -46,6 +47,7 @@ const statusChangeExport = defineCsvExport({
     Who: (row) => (row.event === 'expire' ? AUTOMATIC_AUTHOR_NAME : row.authorName),
     Change: (row) => REQUEST_EVENT_LABELS[row.event],
     Reason: (row) => row.reason,
+    Contractor: (row) => row.assignee,
     'Request ID': (row) => row.requestId,
   },
 });
