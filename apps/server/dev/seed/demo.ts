@@ -23,6 +23,8 @@ import { DEMO_HOUSEHOLDS } from './roster';
 
 export const BOARD_EMAIL = 'grace@example.com';
 export const RESIDENT_EMAIL = 'dana@example.com';
+export const TENANT_EMAIL = 'jordan@example.com';
+export const RENTED_UNIT_LABEL = '7A';
 export const EMPTY_UNIT_LABEL = '12D';
 export const DEMO_TIME_ZONE = 'America/New_York';
 export const HISTORY_MONTH_COUNT = 8;
@@ -42,6 +44,8 @@ export interface Demo {
   getUnit(label: string): UnitHandle;
   /** Returns the account of the first owner of the unit with `label`. */
   getOwner(label: string): UserHandle;
+  /** Rents the unit with `RENTED_UNIT_LABEL`. */
+  tenant: UserHandle & { residentId: string };
   /** Sets the clock to `time` on `date` in the community's time zone, but never later than `now`. */
   setClock(date: CalendarDate, time?: TimeOfDay): void;
   setClockDaysAgo(dayCount: number, time?: TimeOfDay): void;
@@ -105,6 +109,12 @@ export async function createDemo(server: ServerHandle): Promise<Demo> {
     }
   }
 
+  const tenant = await createResident(getByLabel(units, RENTED_UNIT_LABEL), {
+    name: 'Jordan Ellis',
+    email: TENANT_EMAIL,
+    residentType: 'tenant',
+  });
+
   clock.freezeAt(now);
   await createUnit(community, { label: EMPTY_UNIT_LABEL });
   return {
@@ -115,6 +125,7 @@ export async function createDemo(server: ServerHandle): Promise<Demo> {
     units: [...units.values()],
     getUnit: (label) => getByLabel(units, label),
     getOwner: (label) => getByLabel(owners, label),
+    tenant,
     setClock,
     setClockDaysAgo: (dayCount, time) => setClock(addCalendarDays(today, -dayCount), time),
   };

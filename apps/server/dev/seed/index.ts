@@ -4,7 +4,7 @@ import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
 import { seedAnnouncements } from './announcements';
 import { seedDailyReports } from './daily-reports';
-import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, type Demo } from './demo';
+import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, TENANT_EMAIL, type Demo } from './demo';
 import { seedDocuments } from './documents';
 import { seedEvents } from './events';
 import { seedLedgerHistory } from './ledger-history';
@@ -59,6 +59,7 @@ export async function describeDemo(database: Database): Promise<{ label: string;
   return [
     { label: 'Board member', value: BOARD_EMAIL },
     { label: 'Resident', value: RESIDENT_EMAIL },
+    { label: 'Tenant', value: TENANT_EMAIL },
     { label: 'Password', value: FACTORY_PASSWORD },
     {
       label: `Invite code (Unit ${EMPTY_UNIT_LABEL} is empty)`,

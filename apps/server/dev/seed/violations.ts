@@ -77,6 +77,7 @@ async function seedOverdueViolation(demo: Demo): Promise<void> {
     daysAgo: CURE_DAYS + 2,
     description: 'Several boards of the fence along the walkway are broken or missing.',
   });
+  await demo.community.board.call(endpoints.sendNoticeCopy, { noticeId, residentId: demo.tenant.residentId });
   demo.setClockDaysAgo(CURE_DAYS, '19:30');
   await demo.getOwner('7A').call(endpoints.acknowledgeNotice, { noticeId });
   await demo.getOwner('7A').call(endpoints.createNoticeResponse, {

@@ -101,6 +101,21 @@ async function requestTicketsByProject(
   return (await Promise.all(requests)).flat();
 }
 
+/**
+ * A displayed push runs no code in an app that is not in the foreground, so a revocation is repeated as data alone.
+ * Phones may drop such a message, and the app also learns from the API, so a failure is not retried.
+ */
+async function sendBackgroundCopies(options: ExpoOptions, messages: PushMessage[]): Promise<void> {
+  const requests = messages
+    .filter(({ data }) => data.kind === 'access_revoked')
+    .map(({ to, data }) =>
+      callExpo(options, (client) =>
+        client.sendPushNotificationsAsync([{ to, data, contentAvailable: true }]),
+      ),
+    );
+  await Promise.allSettled(requests);
+}
+
 export function createExpoPushSender(options: ExpoOptions): PushSender {
   return {
     async sendPushes(messages) {
@@ -113,6 +128,7 @@ export function createExpoPushSender(options: ExpoOptions): PushSender {
         }
         throw error;
       });
+      await sendBackgroundCopies(options, validMessages);
       return new Map([...tickets, ...assignTicket(invalidMessages, { status: 'unregistered' })]);
     },
 

@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { difference, isEqual } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { operations } from './expectations';
-import { ANYONE, BOARD } from './expectations/audiences';
+import { ANYONE, BOARD, MEMBERS_EXCEPT_TENANT } from './expectations/audiences';
 import { createPopulatedCommunity } from './support/community';
 import { createIsolatedRunner } from './support/isolated-runner';
 import { listRoutes } from './support/routes';
@@ -82,4 +82,11 @@ describe.each([
       await expectRefused(difference(ANYONE, BOARD), endpoint, input);
     },
   );
+});
+
+test.each(['getDocument', 'downloadDocument'])("%s on an owners' document admits no tenant", async (name) => {
+  const input = { communityId: records.communityId, documentId: records.ownerDocumentId };
+
+  await expectAdmitted(MEMBERS_EXCEPT_TENANT, endpoints[name], input);
+  await expectRefused(['tenant'], endpoints[name], input);
 });

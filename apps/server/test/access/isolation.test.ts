@@ -105,7 +105,7 @@ describe('the reads that a caller is admitted to', () => {
   test.each([
     ['buyer', 'the seller', sellerValues],
     ['seller', 'the sold unit', [...sellerValues.filter((value) => value !== SELLER_NAME), ...buyerValues]],
-    ['tenant', 'the owners', [...sellerValues, ...buyerValues]],
+    ['tenant', 'the owners', [...sellerValues, ...buyerValues, records.ownerDocumentId]],
     ['neighbor', 'another unit', [...sellerValues, ...buyerValues]],
     ['demotedBoardMember', 'another unit', [...sellerValues, ...buyerValues]],
   ])('show the %s nothing of %s or of the board', async (callerName, _subject, hiddenValues) => {

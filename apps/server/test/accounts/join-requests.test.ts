@@ -89,8 +89,8 @@ test('approval opens the unit', async () => {
   expect(await canReadLedger(applicant, unit)).toBe(true);
 });
 
-test("approval links the roster row with the user's name instead of adding a second", async () => {
-  const { board, unit, joinRequestId } = await createPendingJoin({ name: 'DANA REYES' });
+test("approval links the roster row with the user's address instead of adding a second", async () => {
+  const { board, unit, joinRequestId } = await createPendingJoin({ email: EMAIL });
 
   await board.call(endpoints.approveJoinRequest, { joinRequestId });
 

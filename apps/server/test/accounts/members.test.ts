@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { addRosterOwner, createCommunityWithUnit, createResident, createUnit } from '../support';
+import { joinUnit } from './support';
 
 /** Grace Kim is on the board without a unit, Dana Reyes is on the app in 4B, and Tom Ortiz of 12A is not. */
 async function createRoster() {
@@ -55,6 +56,19 @@ test('the summary counts people by filter', async () => {
     counts: { all: 3, board: 1, on_app: 2, not_on_app: 1 },
     invitableCount: 1,
   });
+});
+
+test('the summary counts a person with several units once, and an empty unit as nobody', async () => {
+  const { community, board, resident } = await createRoster();
+  await joinUnit(resident, await createUnit(community, { label: '5A' }));
+  const sharedUnit = await createUnit(community, { label: '6A' });
+  await addRosterOwner(sharedUnit, { name: 'Dana Reyes', email: 'dana@example.com' });
+  await addRosterOwner(sharedUnit, { name: 'Tom Ortiz', email: 'ortiz.family@example.com' });
+  await createUnit(community, { label: '7A' });
+
+  const { counts } = await board.call(endpoints.getMemberSummary);
+
+  expect(counts).toEqual({ all: 3, board: 1, on_app: 2, not_on_app: 1 });
 });
 
 test('a person shows when they were invited', async () => {

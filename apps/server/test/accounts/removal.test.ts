@@ -57,7 +57,8 @@ describe.each(Object.entries(DEPARTURES))('%s', (_description, endMembership) =>
     await endMembership(board, resident);
 
     await board.call(endpoints.createAnnouncement, { title: 'Pool opens', text: 'On Saturday.' });
-    expect((await getSentEmails(server)).map((email) => email.to)).not.toContain(resident.user.email);
+    const announcements = (await getSentEmails(server)).filter(({ subject }) => subject === 'Pool opens');
+    expect(announcements.map((email) => email.to)).toEqual([board.user.email]);
   });
 
   test('withdraws RSVPs', async () => {

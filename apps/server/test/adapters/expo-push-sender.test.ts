@@ -47,6 +47,15 @@ test('sends a message with the access token', async () => {
   });
 });
 
+test('repeats a revocation as data alone, which wakes the app', async () => {
+  handleRequest.mockImplementation(acceptMessages);
+  const data = { kind: 'access_revoked', refId: 'community-1', communityId: 'community-1' };
+
+  await createExpoPushSender({}).sendPushes([{ ...buildMessage(DANA_TOKEN), data }]);
+
+  expect(handleRequest.mock.calls[1][0].body).toEqual([{ to: DANA_TOKEN, data, contentAvailable: true }]);
+});
+
 test.each([
   ['notice', { sound: 'default', channelId: 'default' }],
   ['dues', { sound: undefined, channelId: 'silent' }],

@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import {
+  createBoardMember,
   createCharge,
   createCommunity,
   createCommunityWithResident,
@@ -37,6 +38,19 @@ test('keeps the name of a deleted account', async () => {
   await resident.call(endpoints.deleteAccount);
 
   expect((await listAuditEvents(community))[0].authorName).toBe('Dana Reyes');
+});
+
+test('keeps the name under which a board member changed dues, through a rename and account deletion', async () => {
+  const { community, unit } = await createCommunityWithResident();
+  const treasurer = await createBoardMember(unit, { name: 'Sam Okafor' });
+  await treasurer.call(endpoints.updateUnit, { unitId: unit.id, duesCents: 21000 });
+
+  await treasurer.call(endpoints.updateMe, { name: 'Someone Else' });
+  await treasurer.call(endpoints.deleteAccount);
+
+  expect(await listAuditEvents(community, { category: 'money' })).toMatchObject([
+    { authorName: 'Sam Okafor' },
+  ]);
 });
 
 test('pages by time, newest first, also through events with the same time', async () => {

@@ -26,7 +26,13 @@ test('lists only the notices that a member has not opened as unread', async () =
 
   await resident.call(endpoints.markNoticeRead, { noticeId: readNotice.id });
 
-  const member = { communityId: community.id, userId: resident.user.id, ownershipIds: [unit.ownershipId] };
+  const member = {
+    communityId: community.id,
+    userId: resident.user.id,
+    ownershipIds: [unit.ownershipId],
+    membershipId: resident.membershipId,
+    rentedOwnershipIds: [],
+  };
   expect(await listUnreadNotices(server.context.database, member)).toMatchObject([{ id: unreadNotice.id }]);
 });
 

@@ -94,7 +94,7 @@ export async function createBoardRecords(unit, title) {
   };
 }
 
-/** Creates one of each record that every member may see. */
+/** Creates one of each record that every member may see, and a document that every owner may. */
 export async function createSharedRecords({ board }) {
   const announcement = await board.call(endpoints.createAnnouncement, {
     title: 'Paving',
@@ -106,5 +106,16 @@ export async function createSharedRecords({ board }) {
     category: 'bylaws',
     file: createPdfFile(),
   });
-  return { announcementId: announcement.id, eventId: event.id, documentId: document.id };
+  const budget = await board.call(endpoints.uploadDocument, {
+    title: 'Budget',
+    category: 'financial',
+    visibility: 'all',
+    file: createPdfFile(),
+  });
+  return {
+    announcementId: announcement.id,
+    eventId: event.id,
+    documentId: document.id,
+    ownerDocumentId: budget.id,
+  };
 }
