@@ -34,6 +34,7 @@ export function buildReport(items, fields = {}) {
     date: TODAY,
     builtAt: '2027-03-10T12:00:00.000Z',
     itemCount: items.length,
+    updatedAt: '2027-03-10T12:00:00.000Z',
     pendingCount: items.filter((item) => !item.isDone).length,
     items,
     nextCursor: null,

@@ -26,8 +26,8 @@ test('a report has no items when nothing needs attention', async () => {
 });
 
 test.each([
-  ['23 hours ago', '2027-03-09T18:00:00Z', ['new_request']],
-  ['25 hours ago', '2027-03-09T16:00:00Z', []],
+  ['at 07:00 yesterday', '2027-03-09T12:00:00Z', ['new_request']],
+  ['at 06:59 yesterday', '2027-03-09T11:59:00Z', []],
   ['in the first minute of the day 7 days ago', '2027-03-03T05:00:00Z', []],
   ['in the last minute of the day 8 days ago', '2027-03-03T04:59:00Z', ['old_request']],
 ])('a request submitted %s (%s) is listed as %j', async (_age, createdAt, expectedKinds) => {

@@ -33,7 +33,7 @@ const itemSchema = v.object({
   summary: v.string(),
   /** Days from the record's creation or deadline to the report's date; 0 for what is still ahead. */
   ageDays: v.number(),
-  /** True when the record has been dealt with since the report was built. */
+  /** True when the record has been dealt with. */
   isDone: v.boolean(),
 });
 export type DailyReportItem = v.InferOutput<typeof itemSchema>;
@@ -48,6 +48,8 @@ export type DailyReportSummary = v.InferOutput<typeof summarySchema>;
 
 export const dailyReportSchema = v.object({
   ...summarySchema.entries,
+  /** When the items were read from their records: now for the latest report, and `builtAt` for the others. */
+  updatedAt: v.string(),
   /** The items of the whole report that are not done. */
   pendingCount: v.number(),
   items: v.array(itemSchema),

@@ -3,6 +3,7 @@ import {
   formatDate,
   formatInstant,
   formatNumber,
+  getCalendarDate,
   type DailyReport,
   type DailyReportItemKind,
 } from '@hoa/contract';
@@ -31,7 +32,8 @@ const SECTION_TITLES: Record<DailyReportItemKind, string> = {
 
 function ReportSummary({ report }: { report: DailyReport }): ReactNode {
   const { timeZone } = useMembership();
-  const { itemCount, pendingCount } = report;
+  const { itemCount, pendingCount, updatedAt } = report;
+  const timeStyle = getCalendarDate(updatedAt, timeZone) === report.date ? 'time' : 'shortDateTime';
   const doneCount = itemCount - pendingCount;
   return (
     <RowGroup>
@@ -39,7 +41,7 @@ function ReportSummary({ report }: { report: DailyReport }): ReactNode {
       <Card>
         <HStack gap="sm" justify="space-between" canWrap>
           <Text variant="caption" color="textMuted">
-            As of {formatInstant(report.builtAt, timeZone, 'time')}
+            As of {formatInstant(updatedAt, timeZone, timeStyle)}
           </Text>
           {itemCount > 0 && (
             <Text variant="caption" color="textMuted">

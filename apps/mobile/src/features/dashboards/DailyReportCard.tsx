@@ -1,7 +1,7 @@
 import {
   ALL_CLEAR_MESSAGE,
   DAILY_REPORT_TIME,
-  formatDate,
+  formatCount,
   formatInstant,
   formatTimeOfDay,
   type BoardDashboard,
@@ -15,6 +15,7 @@ import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Text, TextButton, Touchable } from '../../ui';
 import { hasOpenItems, needsAttention } from './board-totals';
 import { EMPTY_DASHBOARD_MESSAGE } from './empty-dashboard';
+import { useBoardTabs } from './use-board-tabs';
 
 interface MessageCardProps {
   title: string;
@@ -36,9 +37,10 @@ function MessageCard({ caption, ...rowProps }: MessageCardProps): ReactNode {
 }
 
 export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
-  const { dailyReport: report, today } = dashboard;
+  const { dailyReport: report, openRequestCounts } = dashboard;
   const navigation = useNavigation();
   const { timeZone } = useMembership();
+  const { openRequests } = useBoardTabs();
   if (report === null) {
     return (
       <MessageCard
@@ -49,12 +51,19 @@ export function DailyReportCard({ dashboard }: { dashboard: BoardDashboard }): R
     );
   }
 
-  const buildTime =
-    report.date === today
-      ? formatInstant(report.builtAt, timeZone, 'time')
-      : formatDate(report.date, 'weekday');
-  const caption = `Daily report · ${buildTime}`;
+  const caption = `Daily report · ${formatInstant(report.updatedAt, timeZone, 'time')}`;
   const openReport = (): void => navigation.navigate('DailyReport', { reportId: report.id });
+  // The report omits a request from its second day to its seventh, even if nobody has answered it.
+  if (report.itemCount === 0 && openRequestCounts.submitted > 0) {
+    return (
+      <MessageCard
+        title="Nothing new today."
+        subtitle={`${formatCount(openRequestCounts.submitted, 'request is', 'requests are')} still waiting.`}
+        caption={caption}
+        onPress={openRequests}
+      />
+    );
+  }
   if (report.itemCount === 0) {
     return (
       <MessageCard

@@ -2,10 +2,13 @@ import {
   addCalendarDays,
   addSecondsToInstant,
   DAILY_REPORT_ITEM_KINDS,
+  DAILY_REPORT_TIME,
   getZonedInstant,
   LIMITS,
+  type CalendarDate,
+  type Instant,
 } from '@hoa/contract';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
 import { listUpcomingEvents } from '../events';
@@ -20,7 +23,8 @@ import {
   buildNoticeItem,
   buildOverdueItem,
   buildRequestItem,
-  type NewItem,
+  getItemId,
+  type ReportItem,
 } from './item-builders';
 import {
   CURE_LEAD_DAYS,
@@ -30,10 +34,32 @@ import {
   OLD_REQUEST_AGE_DAYS,
 } from './thresholds';
 
-/** Returns what needs the board's attention at `actor.now`, by urgency of kind and then oldest first. */
-export async function collectItems(database: Database, actor: Actor, timeZone: string): Promise<NewItem[]> {
+interface ReportPeriod {
+  date: CalendarDate;
+  timeZone: string;
+}
+
+/** The start does not advance during the day, so that a request stays in the report that first listed it. */
+function getNewRequestPeriodStart({ date, timeZone }: ReportPeriod, now: Instant): Instant {
+  const previousReportTime = getZonedInstant(addCalendarDays(date, -1), DAILY_REPORT_TIME, timeZone);
+  const oneDayAgo = addSecondsToInstant(now, -NEW_REQUEST_AGE_SECONDS);
+  return previousReportTime < oneDayAgo ? previousReportTime : oneDayAgo;
+}
+
+/** Sorts by urgency of kind, and then oldest first. */
+export function sortItems(items: ReportItem[]): ReportItem[] {
+  return sortBy(items, [(item) => DAILY_REPORT_ITEM_KINDS.indexOf(item.kind), (item) => -item.ageDays]);
+}
+
+/** Returns what needs the board's attention at `actor.now`, for the report of `period`. */
+export async function collectItems(
+  database: Database,
+  actor: Actor,
+  period: ReportPeriod,
+): Promise<ReportItem[]> {
   const { communityId, now, today } = actor;
-  const createdSince = addSecondsToInstant(now, -NEW_REQUEST_AGE_SECONDS);
+  const { timeZone } = period;
+  const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
   const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
     listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
@@ -55,5 +81,6 @@ export async function collectItems(database: Database, actor: Actor, timeZone: s
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...events.map((event) => buildEventItem(event, zonedDate)),
   ];
-  return sortBy(items, [(item) => DAILY_REPORT_ITEM_KINDS.indexOf(item.kind), (item) => -item.ageDays]);
+  // After a week without a report, a request can be both old and new.
+  return sortItems(uniqBy(items, getItemId));
 }

@@ -45,7 +45,7 @@ async function sendReport(
   actor: Actor,
   community: DueCommunity,
 ): Promise<void> {
-  const items = await collectItems(database, actor, community.timeZone);
+  const items = await collectItems(database, actor, { date: actor.today, timeZone: community.timeZone });
   await database.transaction().execute(async (transaction) => {
     const reportId = await saveReport(transaction, actor, items);
     if (await markReportSent(transaction, reportId)) {

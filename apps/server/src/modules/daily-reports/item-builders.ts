@@ -10,6 +10,7 @@ import {
   type CalendarDate,
   type CommunityEvent,
   type CureDeadline,
+  type DailyReport,
   type DailyReportItem,
   type Instant,
   type JoinRequest,
@@ -20,10 +21,11 @@ import {
 
 // An item names no person, because its text is kept after they delete their account.
 
-export interface NewItem extends Pick<DailyReportItem, 'kind' | 'refId' | 'title' | 'detail' | 'ageDays'> {
+export interface ReportItem extends Pick<DailyReportItem, 'kind' | 'refId' | 'title' | 'detail' | 'ageDays'> {
   ownershipId?: string | null;
   formerOwnershipId?: string | null;
   recordStatus?: string;
+  isDone?: boolean;
 }
 
 interface ZonedDate {
@@ -42,7 +44,7 @@ function formatAge(ageDays: number): string {
   return relativeDayFormat.format(-ageDays, 'day');
 }
 
-export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): NewItem {
+export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): ReportItem {
   const isPassed = isPastCureDate(violation.cureBy, today);
   const ageDays = countDaysBetween(violation.cureBy, today);
   return {
@@ -58,7 +60,7 @@ export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): Ne
   };
 }
 
-export function buildOverdueItem(account: OverdueAccount): NewItem {
+export function buildOverdueItem(account: OverdueAccount): ReportItem {
   return {
     kind: 'overdue_account',
     refId: account.unitId,
@@ -78,12 +80,12 @@ export function buildRequestItem(
   kind: 'new_request' | 'old_request',
   request: RequestSummary,
   zonedDate: ZonedDate,
-): NewItem {
+): ReportItem {
   const ageDays = countDaysSince(request.createdAt, zonedDate);
   return {
     kind,
     refId: request.id,
-    recordStatus: request.status,
+    isDone: kind === 'new_request' && request.status !== 'submitted',
     title: request.title,
     detail: joinDetails([
       request.unitLabel === null ? 'Common area' : formatUnitName(request.unitLabel),
@@ -93,7 +95,7 @@ export function buildRequestItem(
   };
 }
 
-export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): NewItem {
+export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): ReportItem {
   return {
     kind: 'notice_to_mail',
     refId: notice.id,
@@ -103,7 +105,7 @@ export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): Ne
   };
 }
 
-export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): NewItem {
+export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): ReportItem {
   const ageDays = countDaysSince(joinRequest.createdAt, zonedDate);
   return {
     kind: 'join_request',
@@ -114,7 +116,7 @@ export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): N
   };
 }
 
-export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): NewItem {
+export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): ReportItem {
   return {
     kind: 'event',
     refId: event.id,
@@ -128,12 +130,21 @@ export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): 
   };
 }
 
-export function toReportItem(item: NewItem, isDone: boolean): DailyReportItem {
+/** The same for one record in every build. A unit's seller and buyer are separate items. */
+export function getItemId(item: ReportItem): string {
+  return item.ownershipId ?? item.refId;
+}
+
+export function countItems(items: ReportItem[]): Pick<DailyReport, 'itemCount' | 'pendingCount'> {
+  return { itemCount: items.length, pendingCount: items.filter((item) => !item.isDone).length };
+}
+
+export function toResponseItem(item: ReportItem): DailyReportItem {
   return {
     ...item,
-    id: item.ownershipId ?? item.refId,
+    id: getItemId(item),
     formerOwnershipId: item.formerOwnershipId ?? null,
     summary: joinDetails([item.title, item.detail]),
-    isDone,
+    isDone: item.isDone ?? false,
   };
 }

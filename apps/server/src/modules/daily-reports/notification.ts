@@ -1,21 +1,21 @@
 import { formatCount, formatDailyReportHeadline, formatDate } from '@hoa/contract';
 import type { Actor } from '../../context';
 import type { Notification } from '../notifications';
-import type { NewItem } from './item-builders';
+import { countItems, type ReportItem } from './item-builders';
 
 const EMAIL_ITEM_LIMIT = 25;
 
 interface SavedReport {
   reportId: string;
   communityName: string;
-  items: NewItem[];
+  items: ReportItem[];
 }
 
 export function buildReportNotification(
   { communityId, today }: Actor,
   { reportId, communityName, items }: SavedReport,
 ): Notification {
-  const headline = formatDailyReportHeadline({ itemCount: items.length, pendingCount: items.length });
+  const headline = formatDailyReportHeadline(countItems(items));
   const paragraphs = [`This is your daily report for ${formatDate(today, 'full')}.`];
   if (items.length > EMAIL_ITEM_LIMIT) {
     const omittedCount = items.length - EMAIL_ITEM_LIMIT;

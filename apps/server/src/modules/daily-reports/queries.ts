@@ -6,33 +6,16 @@ import {
   type Page,
   type PageRequest,
 } from '@hoa/contract';
-import { sortBy } from 'es-toolkit';
+import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../context';
+import type { Actor, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
-import { toReportItem, type NewItem } from './item-builders';
+import { collectItems, sortItems } from './collect-items';
+import { countItems, getItemId, toResponseItem, type ReportItem } from './item-builders';
 import { selectIsDone } from './item-status';
-
-interface ItemRow extends NewItem {
-  position: number;
-  isDone: boolean;
-  pendingCount: number;
-}
-
-const ITEM_ORDERS = {
-  position: sql`position`,
-  /** Takes pending items from each kind in turn, so that one long group cannot hide the others. */
-  interleaved: sql`is_done, row_number() over (partition by is_done, kind order by position), position`,
-};
-
-interface ItemSelection {
-  order: keyof typeof ITEM_ORDERS;
-  afterPosition?: number;
-  limit: number;
-}
 
 function selectReports(
   database: Database,
@@ -45,76 +28,113 @@ function selectReports(
     .orderBy('date', 'desc');
 }
 
-/** Every row carries the `pendingCount` of the whole report. */
-async function listItems(
+function findLatestSummary(database: Database, communityId: string): Promise<DailyReportSummary | undefined> {
+  return selectReports(database, communityId).limit(1).executeTakeFirst();
+}
+
+async function listStoredItems(
   database: Database,
   actor: Actor,
   report: DailyReportSummary,
-  { order, afterPosition = -1, limit }: ItemSelection,
-): Promise<ItemRow[]> {
-  const { rows } = await sql<ItemRow>`
-    with items as materialized (
-      select *, ${selectIsDone(database, actor, report.date)} as is_done
-      from daily_report_items where report_id = ${report.id}
-    )
-    select position, kind, ref_id, ownership_id, title, detail, age_days, is_done,
-      (select id from ownerships where id = items.ownership_id and closed_on is not null) as former_ownership_id,
-      (select count(*) from items where not is_done) as pending_count
-    from items
-    where position > ${afterPosition}::bigint
-    order by ${ITEM_ORDERS[order]}
-    limit ${limit}
+): Promise<ReportItem[]> {
+  const { rows } = await sql<ReportItem>`
+    select kind, ref_id, ownership_id, title, detail, age_days,
+      ${selectIsDone(database, actor, report.date)} as is_done,
+      (select id from ownerships where id = items.ownership_id and closed_on is not null) as former_ownership_id
+    from daily_report_items as items
+    where report_id = ${report.id}
+    order by position
   `.execute(database);
   return rows;
 }
 
-function toReport(summary: DailyReportSummary, rows: ItemRow[]): DailyReport {
-  const items = rows.map((row) => toReportItem(row, row.isDone));
-  return { ...summary, items, pendingCount: rows[0]?.pendingCount ?? 0 };
+/** Returns the items that a build of `report` would have now, and its stored items that have been done since. */
+async function listCurrentItems(
+  database: Database,
+  member: Member,
+  report: DailyReportSummary,
+): Promise<ReportItem[]> {
+  const [storedItems, collectedItems] = await Promise.all([
+    listStoredItems(database, member, report),
+    collectItems(database, member, { date: report.date, timeZone: member.timeZone }),
+  ]);
+  const doneItems = storedItems.filter((item) => item.isDone);
+  const doneIds = new Set(doneItems.map(getItemId));
+  const currentItems = collectedItems.map((item) =>
+    doneIds.has(getItemId(item)) ? { ...item, isDone: true } : item,
+  );
+  return sortItems(uniqBy([...currentItems, ...doneItems], getItemId));
 }
 
 export async function listReports(
   database: Database,
-  communityId: string,
+  member: Member,
   { cursor, limit }: PageRequest,
 ): Promise<Page<DailyReportSummary>> {
   const lastDate = decodeCursor(calendarDateField, cursor);
-  let query = selectReports(database, communityId).limit(limit + 1);
+  let query = selectReports(database, member.communityId).limit(limit + 1);
   if (lastDate !== undefined) {
     query = query.where('date', '<', lastDate);
   }
-  return createPage(await query.execute(), limit, (report) => report.date);
+  const reports = await query.execute();
+  const latestReport = lastDate === undefined ? reports[0] : undefined;
+  if (latestReport !== undefined) {
+    latestReport.itemCount = (await listCurrentItems(database, member, latestReport)).length;
+  }
+  return createPage(reports, limit, (report) => report.date);
 }
 
+/** The latest report follows its records until the next is built. An earlier one has its stored items. */
 export async function getReport(
   database: Database,
-  actor: Actor,
+  member: Member,
   reportId: string,
   { cursor, limit }: PageRequest,
 ): Promise<DailyReport & Page<DailyReportItem>> {
-  const afterPosition = decodeCursor(sequenceNumberKey, cursor);
-  const report = await selectReports(database, actor.communityId)
+  const offset = decodeCursor(sequenceNumberKey, cursor) ?? 0;
+  const report = await selectReports(database, member.communityId)
     .where('id', '=', reportId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  const rows = await listItems(database, actor, report, {
-    order: 'position',
-    afterPosition,
-    limit: limit + 1,
-  });
-  const page = createPage(rows, limit, (row) => row.position);
-  return { ...toReport(report, page.items), nextCursor: page.nextCursor };
+  const isLatest = report.id === (await findLatestSummary(database, member.communityId))?.id;
+  const listItems = isLatest ? listCurrentItems : listStoredItems;
+  const items = await listItems(database, member, report);
+  const page = createPage(items.slice(offset), limit, () => offset + limit);
+  return {
+    ...report,
+    ...countItems(items),
+    updatedAt: isLatest ? member.now : report.builtAt,
+    items: page.items.map(toResponseItem),
+    nextCursor: page.nextCursor,
+  };
 }
 
-/** Returns the latest report with its top `itemLimit` items, the pending ones first. */
+/** Takes pending items from each kind in turn, so that one long group cannot hide the others. */
+function pickTopItems(items: ReportItem[], limit: number): ReportItem[] {
+  const [doneItems, pendingItems] = partition(items, (item) => item.isDone === true);
+  const rankedItems = Object.values(groupBy(pendingItems, (item) => item.kind)).flatMap((group) =>
+    group.map((item, rank) => ({ item, rank })),
+  );
+  const topItems = sortBy(rankedItems, ['rank'])
+    .slice(0, limit)
+    .map(({ item }) => item);
+  return [...sortItems(topItems), ...doneItems].slice(0, limit);
+}
+
+/** Returns the latest report as it stands now, with its top `itemLimit` items, the pending ones first. */
 export async function findLatestReport(
   database: Database,
-  actor: Actor,
+  member: Member,
   itemLimit: number,
 ): Promise<DailyReport | null> {
-  const report = await selectReports(database, actor.communityId).limit(1).executeTakeFirst();
+  const report = await findLatestSummary(database, member.communityId);
   if (report === undefined) {
     return null;
   }
-  const rows = await listItems(database, actor, report, { order: 'interleaved', limit: itemLimit });
-  return toReport(report, sortBy(rows, ['isDone', 'position']));
+  const items = await listCurrentItems(database, member, report);
+  return {
+    ...report,
+    ...countItems(items),
+    updatedAt: member.now,
+    items: pickTopItems(items, itemLimit).map(toResponseItem),
+  };
 }

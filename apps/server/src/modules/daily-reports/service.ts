@@ -4,10 +4,14 @@ import type { Actor, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { insertRows } from '../../db/insert-rows';
 import { collectItems } from './collect-items';
-import { toReportItem, type NewItem } from './item-builders';
+import { countItems, toResponseItem, type ReportItem } from './item-builders';
 
 /** Creates or replaces the report of `actor.today` and returns its id. The upsert's row lock serializes builds. */
-export async function saveReport(transaction: Transaction, actor: Actor, items: NewItem[]): Promise<string> {
+export async function saveReport(
+  transaction: Transaction,
+  actor: Actor,
+  items: ReportItem[],
+): Promise<string> {
   const { communityId } = actor;
   const build = { builtAt: actor.now, itemCount: items.length };
   const { id: reportId } = await transaction
@@ -46,7 +50,7 @@ export async function saveReport(transaction: Transaction, actor: Actor, items: 
 
 /** Returns today's report with all of its items. It notifies nobody. */
 export async function rebuildReport(database: Database, member: Member): Promise<DailyReport> {
-  const items = await collectItems(database, member, member.timeZone);
+  const items = await collectItems(database, member, { date: member.today, timeZone: member.timeZone });
   const reportId = await database
     .transaction()
     .execute((transaction) => saveReport(transaction, member, items));
@@ -54,8 +58,8 @@ export async function rebuildReport(database: Database, member: Member): Promise
     id: reportId,
     date: member.today,
     builtAt: member.now,
-    itemCount: items.length,
-    pendingCount: items.length,
-    items: items.map((item) => toReportItem(item, false)),
+    updatedAt: member.now,
+    ...countItems(items),
+    items: items.map(toResponseItem),
   };
 }
