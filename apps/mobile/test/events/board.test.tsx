@@ -86,6 +86,16 @@ test('keeps the other fields when one is edited', async () => {
   expect(server.getRequests(endpoints.updateEvent)).toMatchObject([{ ...fields, location: 'North lawn' }]);
 });
 
+test('shows the refusal of a past time under the end time', async () => {
+  const { server } = await launchWithEvent('board', 'EventEditor');
+  const fieldErrors = { end: 'This time has passed. Choose a later one.' };
+  server.setError(endpoints.updateEvent, 400, { fieldErrors });
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(fieldErrors.end)).toBeOnTheScreen();
+});
+
 test('publishes a draft from its screen', async () => {
   const { server } = await launchWithEvent('board', 'Event', { status: 'draft', published: false });
   server.setResponse(endpoints.publishEvent, buildEvent());
@@ -116,10 +126,11 @@ test('counts the attendees in the confirmation of a cancellation', async () => {
 
 test('opens the attendee list from the count', async () => {
   const { server } = await launchWithEvent('board', 'Event');
-  const rsvp = { id: 'membership-2', name: 'Luis Peña', unitLabels: ['1B'], answer: 'yes' };
+  const rsvp = { id: 'membership-2', name: 'Luis Peña', unitLabels: ['1B'], answer: 'yes', headCount: 4 };
   server.setResponse(endpoints.listRsvps, buildPage([rsvp], { event: buildEvent() }));
 
   await pressButton(/17 of 30 going/);
 
   expect(await screen.findByText('Luis Peña')).toBeOnTheScreen();
+  expect(screen.getByText('4 people')).toBeOnTheScreen();
 });

@@ -66,6 +66,24 @@ test('reverts both answers when two overlapping requests fail', async () => {
   expect(screen.getAllByText('17 of 30 going')).toHaveLength(2);
 });
 
+test.each([
+  ['One more person', 3],
+  ['One person fewer', 1],
+])('"%s" changes a head count of 2 to %i', async (buttonName, headCount) => {
+  const { server } = await launchWithEvent('resident', 'Event', { myAnswer: 'yes', myHeadCount: 2 });
+  server.setResponse(endpoints.setRsvp, buildEvent());
+
+  await pressButtonAndFlush(buttonName);
+
+  expect(server.getRequests(endpoints.setRsvp)).toMatchObject([{ answer: 'yes', headCount }]);
+});
+
+test('offers no further guest at a full event', async () => {
+  await launchWithEvent('resident', 'Event', { attendeeCount: 10, capacity: 10, myAnswer: 'yes' });
+
+  expect(await screen.findByRole('button', { name: 'One more person' })).toBeDisabled();
+});
+
 test('offers no answer to a full event', async () => {
   await launchWithEvent('resident', 'EventsTab', { attendeeCount: 10, capacity: 10 });
 

@@ -17,6 +17,7 @@ export function buildEvent(fields = {}) {
     status: 'scheduled',
     attendeeCount: 17,
     myAnswer: null,
+    myHeadCount: fields.myAnswer === 'yes' ? 1 : 0,
     ...fields,
   };
 }

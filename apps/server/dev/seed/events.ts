@@ -23,7 +23,8 @@ interface DemoEvent {
   times: [TimeOfDay, TimeOfDay];
   /** How many neighbors of the demo's resident are going. */
   neighborCount: number;
-  isResidentGoing?: boolean;
+  /** Absent when the demo's resident has not answered. */
+  residentHeadCount?: number;
   isCanceled?: boolean;
 }
 
@@ -38,8 +39,8 @@ const DEMO_EVENTS: DemoEvent[] = [
     },
     dayOffset: 0,
     times: ['09:00', '12:00'],
-    neighborCount: 17,
-    isResidentGoing: true,
+    neighborCount: 15,
+    residentHeadCount: 3,
   },
   {
     fields: {
@@ -88,7 +89,7 @@ const DEMO_EVENTS: DemoEvent[] = [
     dayOffset: -49,
     times: ['17:30', '20:30'],
     neighborCount: 14,
-    isResidentGoing: true,
+    residentHeadCount: 1,
   },
 ];
 
@@ -99,7 +100,7 @@ function getNextSaturday(today: CalendarDate): CalendarDate {
 async function seedRsvps(
   demo: Demo,
   eventId: string,
-  { neighborCount, isResidentGoing }: DemoEvent,
+  { neighborCount, residentHeadCount: headCount }: DemoEvent,
 ): Promise<void> {
   const neighbors = DEMO_HOUSEHOLDS.filter(({ label, isOnApp }) => isOnApp && label !== RESIDENT_UNIT_LABEL);
   for (const [index, { label }] of neighbors.slice(0, neighborCount + DECLINING_NEIGHBOR_COUNT).entries()) {
@@ -107,8 +108,8 @@ async function seedRsvps(
       .getOwner(label)
       .call(endpoints.setRsvp, { eventId, answer: index < neighborCount ? 'yes' : 'no' });
   }
-  if (isResidentGoing) {
-    await demo.getOwner(RESIDENT_UNIT_LABEL).call(endpoints.setRsvp, { eventId, answer: 'yes' });
+  if (headCount !== undefined) {
+    await demo.getOwner(RESIDENT_UNIT_LABEL).call(endpoints.setRsvp, { eventId, answer: 'yes', headCount });
   }
 }
 

@@ -116,6 +116,15 @@ test('has the next three published events', async () => {
   expect(events.map((event) => event.title)).toEqual(['2027-04-01', '2027-04-02', '2027-04-03']);
 });
 
+test('keeps a canceled event, marked as canceled', async () => {
+  const { board, resident } = await createCommunityWithResident();
+  const eventId = await createEventId(board);
+
+  await board.call(endpoints.cancelEvent, { eventId });
+
+  expect((await getDashboard(resident)).events).toMatchObject([{ id: eventId, status: 'canceled' }]);
+});
+
 test('has the documents of the last 90 days that residents may see', async () => {
   const { server, community, resident } = await createCommunityWithResident({ now: '2026-12-01T17:00:00Z' });
   await uploadDocument(community, { title: 'Old' });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCommunityWithResident } from '../support';
-import { answerYes, buildEvent, createEventId } from './support';
+import { createCommunityWithResident, setClock } from '../support';
+import { createAttendingRsvps, buildEvent, createEventId } from './support';
 
 test('publishes a new event by default', async () => {
   const { board } = await createCommunityWithResident();
@@ -60,11 +60,48 @@ test.each([
 ])('refuses the change %o, which would drop attendees', async (fields, message) => {
   const { board, resident } = await createCommunityWithResident();
   const eventId = await createEventId(board);
-  await answerYes([board, resident], eventId);
+  await createAttendingRsvps([board, resident], eventId);
 
   const response = await board.send(endpoints.updateEvent, buildEvent({ eventId, ...fields }));
 
   expect(response).toMatchObject({ statusCode: 409, body: { message } });
+});
+
+test.each([
+  ['yesterday', '2027-03-09T14:00:00Z', '2027-03-09T17:00:00Z', { start: 'Choose today or a later date.' }],
+  [
+    'this morning',
+    '2027-03-10T14:00:00Z',
+    '2027-03-10T16:00:00Z',
+    { end: 'This time has passed. Choose a later one.' },
+  ],
+])('refuses to move an event to %s', async (_description, start, end, expectedErrors) => {
+  const { board } = await createCommunityWithResident({ now: '2027-03-10T17:00:00Z' });
+  const eventId = await createEventId(board);
+
+  const { body } = await board.send(endpoints.updateEvent, buildEvent({ eventId, start, end }));
+
+  expect(body.fieldErrors).toEqual(expectedErrors);
+});
+
+test('renames an event that has ended', async () => {
+  const { server, board } = await createCommunityWithResident();
+  const eventId = await createEventId(board, { end: '2027-03-13T17:00:00Z' });
+  setClock(server, '2027-03-20T17:00:00Z');
+
+  const event = await board.call(endpoints.updateEvent, buildEvent({ eventId, title: 'Picnic' }));
+
+  expect(event).toMatchObject({ title: 'Picnic', status: 'ended' });
+});
+
+test('refuses to publish, by an edit, a draft whose date has passed', async () => {
+  const { server, board } = await createCommunityWithResident();
+  const eventId = await createEventId(board, { end: '2027-03-13T17:00:00Z', published: false });
+  setClock(server, '2027-03-20T17:00:00Z');
+
+  const { body } = await board.send(endpoints.updateEvent, buildEvent({ eventId, published: true }));
+
+  expect(body.code).toBe('event_ended');
 });
 
 test('refuses to edit a canceled event', async () => {

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createCommunityWithResident, createResident, getSentEmails, getSentPushes } from '../support';
-import { answerYes, buildEvent, createEventId } from './support';
+import { createAttendingRsvps, buildEvent, createEventId } from './support';
 
 const DEVICE_TOKEN = 'ExponentPushToken[dana]';
 
@@ -9,7 +9,7 @@ async function createAttendedEvent() {
   const fixture = await createCommunityWithResident();
   const eventId = await createEventId(fixture.board);
   await fixture.resident.call(endpoints.registerDeviceToken, { token: DEVICE_TOKEN });
-  await answerYes([fixture.resident], eventId);
+  await createAttendingRsvps([fixture.resident], eventId);
   return { ...fixture, eventId };
 }
 

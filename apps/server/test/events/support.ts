@@ -24,7 +24,7 @@ export function createResidents(unit, residentCount) {
   );
 }
 
-export function answerYes(residents, eventId) {
+export function createAttendingRsvps(residents, eventId) {
   return Promise.all(
     residents.map((resident) => resident.send(endpoints.setRsvp, { eventId, answer: 'yes' })),
   );

@@ -8,12 +8,16 @@ import {
   instantField,
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
-import { EVENT_END_MESSAGE, EVENT_STATUSES, RSVP_ANSWERS } from '../rules/events';
+import { EVENT_END_MESSAGE, EVENT_STATUSES, MAX_RSVP_HEAD_COUNT, RSVP_ANSWERS } from '../rules/events';
 import { LIMITS } from '../rules/limits';
 import { formatNumber } from '../rules/text';
 
 const MAX_CAPACITY = 100_000;
-const CAPACITY_MESSAGE = `Enter a whole number from 1 to ${formatNumber(MAX_CAPACITY)}.`;
+
+function createCountField(maxValue: number): v.GenericSchema<number> {
+  const message = `Enter a whole number from 1 to ${formatNumber(maxValue)}.`;
+  return v.pipe(v.number(message), v.integer(message), v.minValue(1, message), v.maxValue(maxValue, message));
+}
 
 const periodField = v.picklist(['upcoming', 'past']);
 export type EventPeriod = v.InferOutput<typeof periodField>;
@@ -23,15 +27,7 @@ export const eventFields = {
   title: createRequiredTextField(LIMITS.titleLength, 'Give the event a name.'),
   location: v.optional(createTextField(LIMITS.titleLength), ''),
   description: v.optional(createTextField(LIMITS.descriptionLength), ''),
-  capacity: v.nullish(
-    v.pipe(
-      v.number(CAPACITY_MESSAGE),
-      v.integer(CAPACITY_MESSAGE),
-      v.minValue(1, CAPACITY_MESSAGE),
-      v.maxValue(MAX_CAPACITY, CAPACITY_MESSAGE),
-    ),
-    null,
-  ),
+  capacity: v.nullish(createCountField(MAX_CAPACITY), null),
   /** When absent, a new event is published and an existing one keeps its value. */
   published: v.optional(v.boolean()),
 };
@@ -60,8 +56,11 @@ export const eventSchema = v.object({
   capacity: v.nullable(v.number()),
   published: v.boolean(),
   status: v.picklist(EVENT_STATUSES),
+  /** The sum of the head counts of everyone who answered yes. */
   attendeeCount: v.number(),
   myAnswer: v.nullable(v.picklist(RSVP_ANSWERS)),
+  /** 0 unless `myAnswer` is yes. */
+  myHeadCount: v.number(),
   revision: v.number(),
 });
 export type CommunityEvent = v.InferOutput<typeof eventSchema>;
@@ -75,6 +74,8 @@ const rsvpSchema = v.object({
   name: v.string(),
   unitLabels: v.array(v.string()),
   answer: v.picklist(RSVP_ANSWERS),
+  /** 0 unless `answer` is yes. */
+  headCount: v.number(),
 });
 
 export const eventEndpoints = defineEndpoints({
@@ -126,7 +127,11 @@ export const eventEndpoints = defineEndpoints({
     method: 'PUT',
     url: '/communities/:communityId/events/:eventId/rsvp',
     access: 'member',
-    request: v.object({ answer: v.picklist(RSVP_ANSWERS, 'Answer yes or no.') }),
+    request: v.object({
+      answer: v.picklist(RSVP_ANSWERS, 'Answer yes or no.'),
+      /** The member and their guests. */
+      headCount: v.optional(createCountField(MAX_RSVP_HEAD_COUNT)),
+    }),
     response: eventDetailSchema,
   },
   listRsvps: {

@@ -7,6 +7,8 @@ export type EventStatus = (typeof EVENT_STATUSES)[number];
 export const RSVP_ANSWERS = ['yes', 'no'] as const;
 export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
 
+export const MAX_RSVP_HEAD_COUNT = 20;
+
 export const EVENT_FULL_MESSAGE = 'Event full';
 export const EVENT_END_MESSAGE = 'The event must end after it starts.';
 
@@ -14,6 +16,13 @@ interface Attendance {
   capacity: number | null;
   attendeeCount: number;
   myAnswer: RsvpAnswer | null;
+  myHeadCount: number;
+}
+
+export interface Rsvp {
+  answer: RsvpAnswer;
+  /** Without it, a first yes is for one person, and a repeated yes keeps its count. */
+  headCount?: number;
 }
 
 interface EventTimes {
@@ -21,15 +30,17 @@ interface EventTimes {
   end: Instant;
 }
 
-/** Also true at a full event when `myAnswer` is already yes. */
-export function canAttendEvent({ capacity, attendeeCount, myAnswer }: Attendance): boolean {
-  return capacity === null || attendeeCount < capacity || myAnswer === 'yes';
+/** Returns the largest head count that the member may give. The spots that they already hold count as free. */
+export function getMaxHeadCount({ capacity, attendeeCount, myHeadCount }: Attendance): number {
+  return Math.min((capacity ?? Infinity) - attendeeCount + myHeadCount, MAX_RSVP_HEAD_COUNT);
 }
 
-/** Returns `event` as it is after the member gives `answer`. */
-export function applyRsvp<Event extends Attendance>(event: Event, answer: RsvpAnswer): Event {
-  const otherAttendeeCount = event.attendeeCount - (event.myAnswer === 'yes' ? 1 : 0);
-  return { ...event, myAnswer: answer, attendeeCount: otherAttendeeCount + (answer === 'yes' ? 1 : 0) };
+/** Returns `event` as it is after the member gives `rsvp`. */
+export function applyRsvp<Event extends Attendance>(event: Event, rsvp: Rsvp): Event {
+  const { answer, headCount = Math.max(event.myHeadCount, 1) } = rsvp;
+  const myHeadCount = answer === 'yes' ? headCount : 0;
+  const attendeeCount = event.attendeeCount - event.myHeadCount + myHeadCount;
+  return { ...event, myAnswer: answer, myHeadCount, attendeeCount };
 }
 
 export function isSingleDayEvent({ start, end }: EventTimes, timeZone: string): boolean {

@@ -1,4 +1,4 @@
-import { endpoints, type EventDetail } from '@hoa/contract';
+import { endpoints, getCalendarDate, type EventDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Users from 'lucide-react-native/icons/users';
@@ -13,7 +13,14 @@ import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { ChoiceField, Footnote, NumberField, TextField, type ChoiceOption } from '../../ui';
-import { EVENT_FIELDS, eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
+import {
+  EVENT_FIELDS,
+  eventFormSchema,
+  NEW_EVENT_VALUES,
+  throwAsFormError,
+  toEventRequest,
+  toFormValues,
+} from './event-form';
 import { EventTimeFields } from './EventTimeFields';
 
 const PUBLISHED_OPTIONS: ChoiceOption<boolean>[] = [
@@ -51,7 +58,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
       const request = toEventRequest(values, timeZone);
       await upsertRecord({
         create: () => createEvent({ ...request, id }),
-        update: () => updateEvent({ ...request, eventId: id, baseRevision }),
+        update: () => updateEvent({ ...request, eventId: id, baseRevision }).catch(throwAsFormError),
       });
       showSuccess(describeSave(event?.published, values.published).successMessage);
       navigation.goBack();
@@ -59,6 +66,8 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
   });
   const { control } = form;
   const isPublished = useWatch({ control, name: 'published' });
+  // Opening a picker moves its value into range, which would change such an event by accident.
+  const hasPastStartDate = event !== undefined && getCalendarDate(event.start, timeZone) < today;
 
   return (
     <FormScreen form={form} submitLabel={describeSave(event?.published, isPublished).submitLabel}>
@@ -66,7 +75,7 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
         <Footnote>If the time or place changes, we tell everyone who is going.</Footnote>
       )}
       <TextField control={control} name="title" label="Event name" placeholder="Such as spring clean-up" />
-      <EventTimeFields form={form} minimumDate={event ? undefined : today} />
+      <EventTimeFields form={form} minimumDate={hasPastStartDate ? undefined : today} />
       <TextField
         control={control}
         name="location"

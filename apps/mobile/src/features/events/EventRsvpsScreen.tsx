@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { Avatar, EmptyState, Row, SkeletonDetail, TitleBlock } from '../../ui';
+import { Avatar, Badge, EmptyState, Row, SkeletonDetail, TitleBlock } from '../../ui';
 import { describeAttendance } from './attendance-text';
 
 export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNode {
@@ -15,11 +15,12 @@ export function EventRsvpsScreen({ route }: ScreenProps<'EventRsvps'>): ReactNod
       subject="who's going"
       renderSummary={({ event }) => <TitleBlock title={event.title} subtitle={describeAttendance(event)} />}
       getSectionTitle={({ answer }) => (answer === 'yes' ? 'Going' : "Can't go")}
-      renderItem={({ name, unitLabels, answer }) => (
+      renderItem={({ name, unitLabels, answer, headCount }) => (
         <Row
           title={name}
           subtitle={formatNames(unitLabels.map(formatUnitName))}
           leading={<Avatar name={name} tone={answer === 'yes' ? 'primary' : 'neutral'} />}
+          trailing={headCount > 1 && <Badge label={`${headCount} people`} tone="primary" />}
         />
       )}
       skeleton={<SkeletonDetail />}

@@ -1,36 +1,43 @@
-import { applyRsvp, endpoints, type CommunityEvent, type RsvpAnswer } from '@hoa/contract';
+import { applyRsvp, endpoints, formatCount, type CommunityEvent, type Rsvp } from '@hoa/contract';
 import { useCacheUpdate, useEndpointMutation } from '../../api/hooks';
 import { useAction } from '../../components/use-action';
+import { useAnnounceResult } from '../../components/use-announce-result';
 import { useFeedback } from '../../components/use-feedback';
 
 export const RSVP_OFFLINE_REASON = 'Connect to the internet to answer.';
 
 /** Returns a function that shows an answer at once, sends it, and reverts it if the request fails. */
-export function useRsvp(event: CommunityEvent): (answer: RsvpAnswer) => void {
+export function useRsvp(event: CommunityEvent): (rsvp: Rsvp) => void {
   const eventId = event.id;
   const { showSuccess } = useFeedback();
+  const announceResult = useAnnounceResult();
   const setRsvp = useEndpointMutation(endpoints.setRsvp);
   const updateCachedEvent = useCacheUpdate(endpoints.getEvent);
   const updateCachedList = useCacheUpdate(endpoints.listEvents);
 
   /** Edits this event alone, because answers to others in the list may be in flight. */
-  function cacheAttendance({ myAnswer, attendeeCount }: CommunityEvent): void {
-    updateCachedEvent({ eventId }, (detail) => ({ ...detail, myAnswer, attendeeCount }));
+  function cacheAttendance({ myAnswer, myHeadCount, attendeeCount }: CommunityEvent): void {
+    const attendance = { myAnswer, myHeadCount, attendeeCount };
+    updateCachedEvent({ eventId }, (detail) => ({ ...detail, ...attendance }));
     updateCachedList({ period: 'upcoming' }, (page) => ({
       ...page,
-      items: page.items.map((item) => (item.id === eventId ? { ...item, myAnswer, attendeeCount } : item)),
+      items: page.items.map((item) => (item.id === eventId ? { ...item, ...attendance } : item)),
     }));
   }
 
-  const { run } = useAction(async (answer: RsvpAnswer) => {
-    cacheAttendance(applyRsvp(event, answer));
+  const { run } = useAction(async (rsvp: Rsvp) => {
+    cacheAttendance(applyRsvp(event, rsvp));
     try {
-      await setRsvp({ eventId, answer });
+      cacheAttendance(await setRsvp({ eventId, ...rsvp }));
     } catch (error) {
       cacheAttendance(event);
       throw error;
     }
-    showSuccess(answer === 'yes' ? `You're going to ${event.title}.` : 'Thanks for letting us know.');
+    if (rsvp.headCount === undefined) {
+      showSuccess(rsvp.answer === 'yes' ? `You're going to ${event.title}.` : 'Thanks for letting us know.');
+    } else {
+      announceResult('success', `You're signed up for ${formatCount(rsvp.headCount, 'person', 'people')}.`);
+    }
   });
   return run;
 }

@@ -21,7 +21,11 @@ export async function getResidentDashboard(database: Database, member: Member): 
     listUnreadNotices(database, member),
     listDashboardAnnouncements(database, member),
     listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
-    listUpcomingEvents(database, member, { status: 'scheduled', limit: EVENT_LIMIT }),
+    listUpcomingEvents(database, member, {
+      status: 'scheduled',
+      shouldIncludeCanceled: true,
+      limit: EVENT_LIMIT,
+    }),
     listRecentDocuments(database, member, DOCUMENT_LIMIT),
   ]);
   const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);

@@ -21,8 +21,8 @@ import { NotFoundError } from '../../errors';
 
 const cursorSchema = v.strictTuple([instantField, idField]);
 
-const SOONEST_FIRST = { column: 'startsAt', field: 'start', direction: 'asc', operator: '>' } as const;
-const LATEST_FIRST = { column: 'endsAt', field: 'end', direction: 'desc', operator: '<' } as const;
+const ASCENDING_ORDER = { column: 'startsAt', field: 'start', direction: 'asc', operator: '>' } as const;
+const DESCENDING_ORDER = { column: 'endsAt', field: 'end', direction: 'desc', operator: '<' } as const;
 
 type EventQuery = SelectQueryBuilder<DB, 'events', CommunityEvent>;
 
@@ -33,7 +33,12 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
     when ends_at <= ${now} then 'ended'
     else 'scheduled'
   end`;
-  const attendeeCount = sql<number>`(select count(*) from rsvps where event_id = events.id and answer = 'yes')`;
+  const attendeeCount = sql<number>`(
+    select coalesce(sum(head_count), 0) from rsvps where event_id = events.id and answer = 'yes'
+  )`;
+  const myHeadCount = sql<number>`coalesce(
+    (select head_count from rsvps where event_id = events.id and user_id = ${userId} and answer = 'yes'), 0
+  )`;
   const myAnswer = sql<RsvpAnswer | null>`(select answer from rsvps where event_id = events.id and user_id = ${userId})`;
   return database
     .selectFrom('events')
@@ -47,7 +52,8 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
       'published',
       'revision',
     ])
-    .select([status.as('status'), attendeeCount.as('attendeeCount'), myAnswer.as('myAnswer')])
+    .select([status.as('status'), attendeeCount.as('attendeeCount')])
+    .select([myAnswer.as('myAnswer'), myHeadCount.as('myHeadCount')])
     .where('communityId', '=', communityId);
 }
 
@@ -62,7 +68,7 @@ export async function listEvents(
   member: Member,
   { period, cursor, limit }: EndpointRequest<typeof endpoints.listEvents>,
 ): Promise<Page<CommunityEvent>> {
-  const { column, field, direction, operator } = period === 'upcoming' ? SOONEST_FIRST : LATEST_FIRST;
+  const { column, field, direction, operator } = period === 'upcoming' ? ASCENDING_ORDER : DESCENDING_ORDER;
   const cursorKey = decodeCursor(cursorSchema, cursor);
   let query = selectVisibleEvents(database, member).orderBy(column, direction).orderBy('id', direction);
   if (period !== undefined) {
@@ -80,18 +86,22 @@ export async function listEvents(
 interface UpcomingEventFilter {
   /** `draft` and `any` include drafts, which only the board may see. */
   status: 'scheduled' | 'draft' | 'any';
+  shouldIncludeCanceled?: boolean;
   /** Keeps events that start no later than this many calendar days after `actor.today`. */
   withinDayCount?: number;
   limit?: number;
 }
 
-/** Returns the events that have neither ended nor been canceled, soonest first, with the answer of `actor`. */
+/** Returns the events that have not ended, soonest first, with the answer of `actor`. */
 export function listUpcomingEvents(
   database: Database,
   actor: Actor,
-  { status, withinDayCount, limit }: UpcomingEventFilter,
+  { status, shouldIncludeCanceled, withinDayCount, limit }: UpcomingEventFilter,
 ): Promise<CommunityEvent[]> {
-  let query = selectEvents(database, actor).where('endsAt', '>', actor.now).where('canceledAt', 'is', null);
+  let query = selectEvents(database, actor).where('endsAt', '>', actor.now);
+  if (!shouldIncludeCanceled) {
+    query = query.where('canceledAt', 'is', null);
+  }
   if (status !== 'any') {
     query = query.where('published', '=', status === 'scheduled');
   }

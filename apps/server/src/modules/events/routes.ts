@@ -25,7 +25,7 @@ export const eventRoutes: Route[] = [
     deleteEvent(database, member, params.eventId),
   ),
   defineRoute(endpoints.setRsvp, ({ database }, { member, params, input }) =>
-    setRsvp(database, member, params.eventId, input.answer),
+    setRsvp(database, member, params.eventId, input),
   ),
   defineRoute(endpoints.listRsvps, ({ database }, { member, params, input }) =>
     listRsvps(database, member, params.eventId, input),

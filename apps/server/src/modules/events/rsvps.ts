@@ -1,8 +1,8 @@
 import {
   applyRsvp,
-  canAttendEvent,
   createTextField,
   EVENT_FULL_MESSAGE,
+  getMaxHeadCount,
   idField,
   LIMITS,
   RSVP_ANSWERS,
@@ -10,7 +10,7 @@ import {
   type endpoints,
   type EventDetail,
   type PageRequest,
-  type RsvpAnswer,
+  type Rsvp,
 } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import * as v from 'valibot';
@@ -35,20 +35,22 @@ export function setRsvp(
   database: Database,
   member: Member,
   eventId: string,
-  answer: RsvpAnswer,
+  rsvp: Rsvp,
 ): Promise<EventDetail> {
   return database.transaction().execute(async (transaction) => {
     const event = await lockEvent(transaction, member, eventId);
     assertEventStatus(event, ['scheduled']);
-    if (answer === 'yes' && !canAttendEvent(event)) {
+    const answeredEvent = applyRsvp(event, rsvp);
+    if (answeredEvent.myHeadCount > getMaxHeadCount(event)) {
       throw new ConflictError('event_full', EVENT_FULL_MESSAGE);
     }
+    const fields = { answer: rsvp.answer, headCount: answeredEvent.myHeadCount };
     await transaction
       .insertInto('rsvps')
-      .values({ communityId: member.communityId, eventId, userId: member.userId, answer })
-      .onConflict((conflict) => conflict.columns(['eventId', 'userId']).doUpdateSet({ answer }))
+      .values({ communityId: member.communityId, eventId, userId: member.userId, ...fields })
+      .onConflict((conflict) => conflict.columns(['eventId', 'userId']).doUpdateSet(fields))
       .execute();
-    return applyRsvp(event, answer);
+    return answeredEvent;
   });
 }
 
@@ -66,7 +68,8 @@ export async function listRsvps(
     .selectFrom('rsvps')
     .innerJoin('users', 'users.id', 'rsvps.userId')
     .innerJoin('memberships', 'memberships.userId', 'rsvps.userId')
-    .select(['memberships.id', 'users.name', 'rsvps.answer', unitLabelsOfMembership.as('unitLabels')])
+    .select(['memberships.id', 'users.name', 'rsvps.answer', 'rsvps.headCount'])
+    .select(unitLabelsOfMembership.as('unitLabels'))
     .where('memberships.communityId', '=', member.communityId)
     .where('rsvps.eventId', '=', eventId)
     .orderBy(sortKey)

@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { formatCount, type CommunityEvent, type EventDetail, type EventRequest } from '@hoa/contract';
+import {
+  formatCount,
+  getCalendarDate,
+  type CommunityEvent,
+  type EventDetail,
+  type EventRequest,
+  type Instant,
+} from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
-import { ConflictError } from '../../errors';
+import { ConflictError, ValidationError } from '../../errors';
 import { notifyAttendees } from './notifications';
 import { getEvent, lockEvent } from './queries';
 import { assertEventStatus } from './statuses';
@@ -45,6 +52,25 @@ function assertAttendeesAreKept(
   }
 }
 
+/** An unchanged time passes, so that the text of an event under way or over can still be corrected. */
+function assertNotMovedToPast(event: CommunityEvent, input: EventRequest, member: Member): void {
+  if (input.start !== event.start && getCalendarDate(input.start, member.timeZone) < member.today) {
+    throw new ValidationError({ start: 'Choose today or a later date.' });
+  }
+  if (input.end !== event.end && input.end <= member.now) {
+    throw new ValidationError({ end: 'This time has passed. Choose a later one.' });
+  }
+}
+
+function assertPublishable(end: Instant, now: Instant): void {
+  if (end <= now) {
+    throw new ConflictError(
+      'event_ended',
+      "This event's date has passed. Choose a new one before publishing.",
+    );
+  }
+}
+
 export function updateEvent(
   { database, jobQueue }: Context,
   member: Member,
@@ -67,6 +93,10 @@ export function updateEvent(
     assertEventStatus(previousEvent, ['draft', 'scheduled', 'ended']);
     await assertNoEditConflict(transaction, 'events', { id: eventId, baseRevision, changes });
     assertAttendeesAreKept(previousEvent, input);
+    assertNotMovedToPast(previousEvent, input, member);
+    if (published && !previousEvent.published) {
+      assertPublishable(endsAt, member.now);
+    }
     await transaction.updateTable('events').set(changes).where('id', '=', eventId).execute();
     const event = await getEvent(transaction, member, eventId);
     if (
@@ -82,9 +112,7 @@ export function updateEvent(
 export function publishEvent(database: Database, member: Member, eventId: string): Promise<EventDetail> {
   return database.transaction().execute(async (transaction) => {
     const event = await lockEvent(transaction, member, eventId);
-    if (event.end <= member.now) {
-      throw new ConflictError('event_ended', "This event's date has passed. Edit it to choose a new one.");
-    }
+    assertPublishable(event.end, member.now);
     await transaction.updateTable('events').set({ published: true }).where('id', '=', eventId).execute();
     return getEvent(transaction, member, eventId);
   });

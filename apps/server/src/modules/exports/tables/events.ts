@@ -35,7 +35,7 @@ const rsvpExport = defineCsvExport({
     database
       .selectFrom('rsvps')
       .innerJoin('events', 'events.id', 'rsvps.eventId')
-      .select(['eventId', 'title', 'answer', selectAuthorName('rsvps.userId').as('name')])
+      .select(['eventId', 'title', 'answer', 'headCount', selectAuthorName('rsvps.userId').as('name')])
       .orderBy('startsAt')
       .orderBy('eventId')
       .orderBy('name'),
@@ -43,6 +43,7 @@ const rsvpExport = defineCsvExport({
     Event: (row) => row.title,
     Name: (row) => row.name,
     Going: (row) => formatBoolean(row.answer === 'yes'),
+    People: (row) => row.headCount,
     'Event ID': (row) => row.eventId,
   },
 });
