@@ -2,7 +2,7 @@ import {
   formatRecentDate,
   formatUnitName,
   isPastCureDate,
-  isViolationOpen,
+  isViolationAwaitingCure,
   joinDetails,
   type CalendarDate,
   type ViolationSummary,
@@ -15,7 +15,7 @@ import { BadgeRow } from './BadgeRow';
 import { describeTimeToCure, getViolationBadge } from './violation-appearance';
 
 function describeDate({ status, observedOn, cureBy }: ViolationSummary, today: CalendarDate): string {
-  if (status === 'draft' || !isViolationOpen(status) || cureBy === null) {
+  if (!isViolationAwaitingCure(status) || cureBy === null) {
     return `Seen ${formatRecentDate(observedOn, today)}`;
   }
   return isPastCureDate(cureBy, today)

@@ -170,3 +170,12 @@ test('the notice preview names a character that the PDF cannot print', async () 
 
   expect(await screen.findByText("The PDF can't print “ሰ”.")).toBeVisible();
 });
+
+test.each([
+  ['draft', 'Mar 5, 2027'],
+  ['noticed', 'Mar 5, 2027 · 5 days late'],
+])('with the status %s, a passed cure date reads "%s"', async (status, expectedText) => {
+  await openViolation({ status, cureBy: '2027-03-05' });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});

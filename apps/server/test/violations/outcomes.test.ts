@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice, createViolation } from '../../dev/violation-factories';
+import { downloadCsvRows } from '../exports/support';
 import { createCommunityWithResident, getBalanceCents, getLedger, getSentEmails, setClock } from '../support';
 
 /** A violation whose cure date, March 31, ended a minute ago in New York. */
@@ -96,6 +97,36 @@ test('accepts a corrected fine after the first is voided', async () => {
   await addFine(5000);
 
   expect(await getBalanceCents(unit)).toBe(5000);
+});
+
+async function createViolationWithWaivedFine() {
+  const fixture = await createOverdueViolation();
+  const { body } = await fixture.setStatus('escalated', { fineCents: 5000 });
+  const { board } = fixture.unit.community;
+  setClock(fixture.server, '2027-04-02T15:00:00Z');
+  await board.call(endpoints.voidLedgerEntry, { entryId: body.fine.entryId, reason: 'First offense' });
+  return fixture;
+}
+
+test('lists a waiver in the history between two fines', async () => {
+  const { server, addFine } = await createViolationWithWaivedFine();
+  setClock(server, '2027-04-03T15:00:00Z');
+
+  const { body } = await addFine(2500);
+
+  expect(body.history.slice(-3)).toMatchObject([
+    { kind: 'fined', detail: '$50.00' },
+    { kind: 'fine_waived', detail: '$50.00 · First offense', authorName: 'Grace Kim' },
+    { kind: 'fined', detail: '$25.00' },
+  ]);
+});
+
+test('exports a waiver with the history', async () => {
+  const { unit } = await createViolationWithWaivedFine();
+
+  const rows = await downloadCsvRows(unit.community, 'Violations/History.csv');
+
+  expect(rows.at(-1)).toMatchObject({ Change: 'Fine waived', Details: '$50.00 · First offense' });
 });
 
 test('refuses a fine before escalation', async () => {

@@ -64,6 +64,7 @@ export type ViolationSummary = v.InferOutput<typeof violationSummarySchema>;
 export type CureDeadline = ViolationSummary & { cureBy: string };
 
 const violationEventSchema = v.object({
+  /** Unique among the events of one `kind`. */
   id: v.number(),
   kind: v.picklist(VIOLATION_EVENT_KINDS),
   detail: v.string(),

@@ -20,6 +20,7 @@ export const VIOLATION_EVENT_KINDS = [
   'acknowledged',
   'responded',
   'fined',
+  'fine_waived',
   ...VIOLATION_OUTCOMES,
 ] as const;
 export type ViolationEventKind = (typeof VIOLATION_EVENT_KINDS)[number];
@@ -55,6 +56,11 @@ export function isViolationTransition(status: ViolationStatus, outcome: Violatio
 
 export function isViolationOpen(status: ViolationStatus): boolean {
   return status !== 'cured' && status !== 'closed';
+}
+
+/** False for a draft, whose cure date binds nobody until a notice is issued. */
+export function isViolationAwaitingCure(status: ViolationStatus): boolean {
+  return status === 'noticed' || status === 'escalated';
 }
 
 /** The owner has all of the day `cureBy`. */

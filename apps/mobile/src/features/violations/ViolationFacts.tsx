@@ -1,4 +1,4 @@
-import { formatDate, isViolationOpen, joinDetails, type Violation } from '@hoa/contract';
+import { formatDate, isViolationAwaitingCure, joinDetails, type Violation } from '@hoa/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { describeTimeToCure } from '../../components/violation-appearance';
@@ -10,7 +10,7 @@ function describeCureDate({ cureBy, status, today }: Violation): string {
   }
   return joinDetails([
     formatDate(cureBy, 'medium'),
-    isViolationOpen(status) && describeTimeToCure(cureBy, today),
+    isViolationAwaitingCure(status) && describeTimeToCure(cureBy, today),
   ]);
 }
 

@@ -8,6 +8,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Timeline, type TimelineStep } from '../../components/Timeline';
 import { useMembership } from '../../session/contexts';
@@ -24,6 +25,7 @@ const STEPS_BY_KIND: Record<ViolationEventKind, Omit<TimelineStep, 'key'>> = {
   responded: { title: 'Owner responded', icon: MessageSquare, tone: 'info' },
   escalated: { title: 'Escalated', icon: ChevronsUp, tone: 'danger' },
   fined: { title: 'Fine added', icon: Receipt, tone: 'danger' },
+  fine_waived: { title: 'Fine waived', icon: Undo2, tone: 'neutral' },
   cured: { title: 'Marked as fixed' },
   closed: { title: 'Closed', icon: Archive, tone: 'neutral' },
 };
@@ -32,7 +34,7 @@ export function ViolationHistory({ events }: { events: ViolationEvent[] }): Reac
   const { timeZone } = useMembership();
   const steps = events.map(({ id, kind, detail, authorName, createdAt }) => ({
     ...STEPS_BY_KIND[kind],
-    key: String(id),
+    key: `${kind}-${id}`,
     detail: `${formatInstant(createdAt, timeZone, 'dateTime')} · by ${authorName}\n${detail}`.trim(),
   }));
   return (

@@ -1,3 +1,4 @@
+export { violationHistory } from './history';
 export {
   countViolations,
   isAwaitingCure,

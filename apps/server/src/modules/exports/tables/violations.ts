@@ -1,5 +1,6 @@
 import { formatNames, formatUnitName } from '@hoa/contract';
 import { selectOwnerNames } from '../../communities';
+import { violationHistory } from '../../violations';
 import { defineCsvExport } from '../csv-export';
 import { FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalDate, selectUnitLabel } from './cells';
 
@@ -36,10 +37,11 @@ const violationEventExport = defineCsvExport({
   table: 'violationEvents',
   selectRows: (database) =>
     database
-      .selectFrom('violationEvents')
+      .selectFrom(violationHistory.as('violationEvents'))
       .innerJoin('violations', 'violations.id', 'violationEvents.violationId')
       .select(['violationId', 'category', 'kind', 'detail'])
       .select([selectUnitLabel('ownershipId'), ...selectAuthorship('violationEvents')])
+      .orderBy('violationEvents.createdAt')
       .orderBy('violationEvents.id'),
   columns: {
     Unit: (row) => row.unitLabel,
