@@ -135,7 +135,7 @@ test('Person who is not on the app', async ({ openApp, server }) => {
   await captureWithText(page, 'E-mail an invitation', 'Person', 'not-on-app');
   await tapButton(page, 'E-mail an invitation');
   await captureWithText(page, 'E-mail the invitation again', 'Person', 'success');
-  await getText(page, '1 invitation sent.').waitFor({ state: 'hidden' });
+  await getText(page, 'Sending 1 invitation.').waitFor({ state: 'hidden' });
   await captureSubmitting(page, 'Person', endpoints.sendInvitations, 'E-mail the invitation again');
 });
 

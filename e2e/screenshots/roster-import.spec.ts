@@ -50,7 +50,7 @@ test('RosterImport from review to result', async ({ openApp, server }) => {
   await tapButton(page, 'Import 4 units');
   await captureScrolledToText(page, 'E-mail 4 invitations', 'RosterImport', 'success');
   await tapButton(page, 'E-mail 4 invitations');
-  await captureScrolledToText(page, '4 invitations sent', 'RosterImport', 'invitations-sent');
+  await captureScrolledToText(page, 'Sending 4 invitations', 'RosterImport', 'invitations-sent');
 });
 
 test('RosterImport with errors', async ({ openApp, server }) => {

@@ -78,7 +78,7 @@ test('AddFine', async ({ openApp, server }) => {
   await createEscalatedViolation(unit);
   const page = await openApp(board);
   await openTab(page, 'Violations');
-  await openTab(page, 'Notice sent 1');
+  await openTab(page, 'Notice issued 1');
   await tapButton(page, /Fence repair/);
   await tapButton(page, 'Add a fine');
   await captureWithText(page, 'Post fine', 'AddFine');

@@ -11,7 +11,7 @@ import type { BadgeProps } from '../ui';
 
 const STATUS_BADGES: Record<ViolationStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
-  noticed: { label: 'Notice sent', tone: 'info' },
+  noticed: { label: 'Notice issued', tone: 'info' },
   escalated: { label: 'Escalated', tone: 'danger' },
   cured: { label: 'Fixed', tone: 'primary' },
   closed: { label: 'Closed', tone: 'neutral' },

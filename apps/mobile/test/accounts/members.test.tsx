@@ -108,7 +108,7 @@ describe('a person', () => {
 
     await pressButton('E-mail an invitation');
 
-    await screen.findByText('1 invitation sent.');
+    await screen.findByText('Sending 1 invitation.');
     expect(server.getRequests(endpoints.sendInvitations)).toMatchObject([{ residentIds: [PERSON.id] }]);
   });
 });
@@ -130,7 +130,7 @@ describe('Invite', () => {
 
     await pressButton('E-mail 3 invitations');
 
-    expect(await screen.findByText('3 invitations sent.')).toBeVisible();
+    expect(await screen.findByText('Sending 3 invitations.')).toBeVisible();
   });
 
   test('repeats the same id after a lost response', async () => {

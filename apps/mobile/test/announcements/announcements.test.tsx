@@ -1,5 +1,5 @@
-import { endpoints } from '@hoa/contract';
-import { act, screen } from '@testing-library/react-native';
+import { EDITED_RETRY_HEADER, endpoints } from '@hoa/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildPage,
   chooseMenuAction,
@@ -84,6 +84,57 @@ test('shows how many it went to once the worker has sent it', async () => {
   await act(() => jest.advanceTimersByTimeAsync(2000));
 
   expect(await screen.findByText('57 addresses')).toBeVisible();
+});
+
+test('says "Sending" until the mail server has accepted every e-mail', async () => {
+  const delivery = buildDelivery({ emailCount: 0, sendingEmailCount: 13 });
+
+  await launchApp(createAnnouncementDevice('board', { delivery }), 'Announcement', ROUTE_PARAMS);
+
+  expect(await screen.findByText('Sending now')).toBeVisible();
+  expect(screen.getByText('0 of 13 addresses')).toBeVisible();
+  expect(screen.queryByText('Sent to')).toBeNull();
+});
+
+test.each([
+  ['Sign up at https://example.com/pool?lane=2.', 'https://example.com/pool?lane=2'],
+  ['The rules (www.example.org) apply.', 'http://www.example.org'],
+  ['Write to board@example.com, please.', 'mailto:board@example.com'],
+])('in "%s", a tap opens %s', async (text, expectedUrl) => {
+  const device = createAnnouncementDevice('resident', { text });
+  await launchApp(device, 'Announcement', ROUTE_PARAMS);
+
+  await fireEvent.press(await screen.findByRole('link'));
+
+  expect(device.services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+  expect(screen.getByText(text)).toBeVisible();
+});
+
+test.each(['Bring a towel.It opens at 9.', 'Try javascript:alert(1) or hoaboard://join.'])(
+  'finds no link in "%s"',
+  async (text) => {
+    await launchApp(createAnnouncementDevice('resident', { text }), 'Announcement', ROUTE_PARAMS);
+
+    await screen.findByText(text);
+
+    expect(screen.queryByRole('link')).toBeNull();
+  },
+);
+
+test('after a 400, a correction and a lost response, an unchanged retry is not marked as edited', async () => {
+  const { server } = await openFilledForm();
+  server.setError(endpoints.createAnnouncement, 400, { fieldErrors: { title: 'Use another title.' } });
+  await pressButtonAndFlush('Send to everyone');
+  await fillField('Title', 'Pool opens Saturday');
+  server.setNetworkError(endpoints.createAnnouncement);
+  await pressButtonAndFlush('Send to everyone');
+  const handleRetry = jest.fn(() => buildAnnouncement());
+  server.setResponse(endpoints.createAnnouncement, handleRetry);
+
+  await pressButtonAndFlush('Send to everyone');
+
+  const [[, headers]] = handleRetry.mock.calls;
+  expect(headers[EDITED_RETRY_HEADER]).toBeUndefined();
 });
 
 test('lists all units that were not reached', async () => {

@@ -14,7 +14,16 @@ export function buildAnnouncement(fields = {}) {
 }
 
 export function buildDelivery(fields = {}) {
-  return { emailCount: 57, deviceCount: 31, unreachedUnitCount: 0, unreachedUnits: [], ...fields };
+  return {
+    emailCount: 57,
+    deviceCount: 31,
+    sendingEmailCount: 0,
+    sendingDeviceCount: 0,
+    failedEmailCount: 0,
+    unreachedUnitCount: 0,
+    unreachedUnits: [],
+    ...fields,
+  };
 }
 
 export function buildUnreachedUnit(fields = {}) {

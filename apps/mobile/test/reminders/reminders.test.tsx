@@ -23,6 +23,7 @@ async function openReminders(accountFields = {}) {
     daysOverdue: 9,
     status: 'ready',
     lastRemindedOn: null,
+    deliveryStatus: null,
     ...accountFields,
   };
   const summary = { accountCount: 3, overdueCents: 60000, readyCount: 2, unreachableCount: 1 };
@@ -42,7 +43,17 @@ test('shows when a unit was last reminded', async () => {
 });
 
 test.each([
-  ['reminded_today', 'Sent'],
+  ['sending', 'Sending'],
+  ['sent', 'Sent'],
+  ['failed', 'Not sent'],
+])('labels a reminder with the status %s "%s"', async (deliveryStatus, expectedLabel) => {
+  await openReminders({ status: 'reminded_today', lastRemindedOn: '2027-03-10', deliveryStatus });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Remind Unit/ })).toBeNull();
+});
+
+test.each([
   ['payment_processing', 'Paying'],
   ['no_address', /No e-mail address/],
   ['unsubscribed', /Unsubscribed/],
@@ -58,7 +69,7 @@ test('reminds one unit', async () => {
 
   await pressButton(/^Remind Unit/);
 
-  await screen.findByText('Reminded Unit 4B.');
+  await screen.findByText('Sending a reminder to Unit 4B.');
   expect(server.getRequests(endpoints.remindUnit)).toMatchObject([
     { unitId: UNIT_ID, ownershipId: OWNERSHIP_ID },
   ]);
@@ -69,7 +80,7 @@ test('reminds all units', async () => {
 
   await pressButton('Remind 2 units');
 
-  expect(await screen.findByText('Reminded 2 units.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sending 2 reminders.')).toBeOnTheScreen();
 });
 
 test('reminds nobody when the confirmation is declined', async () => {

@@ -205,7 +205,7 @@ test('sends invitations on request after the import', async () => {
 
   await pressButton('E-mail 2 invitations');
 
-  expect(await screen.findByText('2 invitations sent')).toBeVisible();
+  expect(await screen.findByText('Sending 2 invitations')).toBeVisible();
 });
 
 test('repeats the id of the invitations after a lost response', async () => {

@@ -83,6 +83,7 @@ export function buildPerson(fields = {}) {
     isFormerMember: false,
     isInvitable: false,
     invitedAt: null,
+    invitationStatus: null,
     ...fields,
   };
 }

@@ -23,6 +23,8 @@ const QUEUE_OPTIONS = {
   retryDelayMax: 3600,
 };
 
+export const MAX_RETRY_PERIOD_SECONDS = QUEUE_OPTIONS.retryLimit * QUEUE_OPTIONS.retryDelayMax;
+
 export interface Worker {
   queueName: string;
   /** Processes jobs in the background until the job queue stops. */

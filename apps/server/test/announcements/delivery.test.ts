@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { drainQueues } from '../../dev/context';
+import { downloadCsvRows } from '../exports/support';
 import {
   createNotifiedResident,
   DANA_TOKEN,
   getEmailedAddresses,
   getPushedTokens,
+  processQueuesDuringMailOutage,
+  rejectAllEmails,
   requeueCompletedJobs,
 } from '../notifications/support';
 import { addRosterOwner, createResident, createUnit, getSentEmails, getSentPushes } from '../support';
@@ -99,7 +102,62 @@ test('shows the board how many it went to', async () => {
 
   const { delivery } = await deliverAnnouncement(community);
 
-  expect(delivery).toEqual({ emailCount: 2, deviceCount: 1, unreachedUnitCount: 0, unreachedUnits: [] });
+  expect(delivery).toEqual({
+    emailCount: 2,
+    deviceCount: 1,
+    sendingEmailCount: 0,
+    sendingDeviceCount: 0,
+    failedEmailCount: 0,
+    unreachedUnitCount: 0,
+    unreachedUnits: [],
+  });
+});
+
+test('counts no e-mail as sent while mail is down', async () => {
+  const { server, community, board } = await createNotifiedResident();
+  const { id: announcementId } = await postAnnouncement(community);
+
+  await processQueuesDuringMailOutage(server);
+
+  const { delivery } = await board.call(endpoints.getAnnouncement, { announcementId });
+  expect(delivery).toMatchObject({ emailCount: 0, sendingEmailCount: 2, deviceCount: 1 });
+});
+
+test('exports no e-mail as sent while mail is down', async () => {
+  const { server, community } = await createNotifiedResident();
+  await postAnnouncement(community);
+
+  await processQueuesDuringMailOutage(server);
+
+  const rows = await downloadCsvRows(community, 'Announcements/Announcements.csv');
+  expect(rows).toMatchObject([{ 'Sent by e-mail': '0', 'Sent to phones': '1' }]);
+});
+
+test('keeps the counts of an announcement from before deliveries were recorded', async () => {
+  const { database, community, board } = await createNotifiedResident();
+  const { id: announcementId } = await deliverAnnouncement(community);
+
+  await database.deleteFrom('notificationDeliveries').execute();
+
+  const { delivery } = await board.call(endpoints.getAnnouncement, { announcementId });
+  expect(delivery).toMatchObject({ emailCount: 2, deviceCount: 1, sendingEmailCount: 0 });
+});
+
+test('shows the board each unit whose only address was refused', async () => {
+  const { server, community } = await createNotifiedResident();
+  await addRosterOwner(await createUnit(community, { label: '8A' }), { email: 'tom@example.com' });
+  await addRosterOwner(await createUnit(community, { label: '9D' }), { email: 'tom@example.com' });
+  rejectAllEmails(server);
+
+  const { delivery } = await deliverAnnouncement(community);
+
+  expect(delivery).toMatchObject({
+    failedEmailCount: 3,
+    unreachedUnits: [
+      { label: '8A', reason: 'failed' },
+      { label: '9D', reason: 'failed' },
+    ],
+  });
 });
 
 test('shows the board the units that have no address', async () => {

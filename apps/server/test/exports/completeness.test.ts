@@ -11,6 +11,7 @@ const TABLES_WITHOUT_CSV = {
   noticePhotos: "Contained in the notice's PDF",
   refundRequests: 'A completed refund is a reversal in Ledger.csv',
   paymentAccounts: 'Holds only a processor reference and its status',
+  notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   notificationPreferences: "Each person's private settings",
   noticeReads: "Unread badges; the violation's history has the read event",
   memberRemovals: 'Holds only hashes of e-mail addresses',

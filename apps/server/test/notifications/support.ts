@@ -1,6 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { sql } from 'kysely';
-import { enqueueNotification, notificationWorkers } from '../../src/modules/notifications';
+import { vi } from 'vitest';
+import { EmailRejectedError } from '../../src/interfaces/mailer';
+import { workers } from '../../src/jobs/workers';
+import { enqueueNotification } from '../../src/modules/notifications';
 import { createCommunityWithResident, getSentEmails, getSentPushes } from '../support';
 
 export const DANA_TOKEN = 'ExponentPushToken[dana]';
@@ -28,7 +31,26 @@ export function enqueueTestNotification(community, fields = {}) {
 }
 
 export function processQueue(server, queueName) {
-  return notificationWorkers.find((worker) => worker.queueName === queueName).processBatch(server.context);
+  return workers.find((worker) => worker.queueName === queueName).processBatch(server.context);
+}
+
+/** Makes the mail server refuse every address permanently. */
+export function rejectAllEmails(server) {
+  vi.spyOn(server.context.mailer, 'sendEmail').mockRejectedValue(new EmailRejectedError());
+}
+
+/** Processes one batch of each queue while the mail server is unreachable. */
+export async function processQueuesDuringMailOutage(server) {
+  const outageError = new Error('Connection refused');
+  const sendEmail = vi.spyOn(server.context.mailer, 'sendEmail').mockRejectedValue(outageError);
+  for (const worker of workers) {
+    await worker.processBatch(server.context).catch((error) => {
+      if (error !== outageError) {
+        throw error;
+      }
+    });
+  }
+  sendEmail.mockRestore();
 }
 
 export async function getEmailedAddresses(server) {

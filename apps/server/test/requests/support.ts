@@ -17,14 +17,8 @@ export function declineRequest(user, requestId, reason = 'This is inside the hom
   return user.send(endpoints.changeRequestStatus, { requestId, status: 'closed', action: 'decline', reason });
 }
 
-export async function createTenant(unit, fields) {
-  const tenant = await createResident(unit, { name: 'Theo Park', ...fields });
-  await unit.community.server.context.database
-    .updateTable('residents')
-    .set({ residentType: 'tenant' })
-    .where('membershipId', '=', tenant.membershipId)
-    .execute();
-  return tenant;
+export function createTenant(unit, fields) {
+  return createResident(unit, { name: 'Theo Park', residentType: 'tenant', ...fields });
 }
 
 /** Delivers the earlier notifications, then gives each user the device token `<key>-token`. */

@@ -34,13 +34,18 @@ const unreachedUnitSchema = v.object({
   id: v.string(),
   label: v.string(),
   ownerNames: v.array(v.string()),
-  reason: v.picklist(UNREACHABLE_REASONS),
+  /** `failed` means that no service accepted a message to the unit. */
+  reason: v.picklist([...UNREACHABLE_REASONS, 'failed']),
 });
 export type UnreachedUnit = v.InferOutput<typeof unreachedUnitSchema>;
 
 const announcementDeliverySchema = v.object({
+  /** Counts only what the mail service has accepted, as `deviceCount` does for the push service. */
   emailCount: v.number(),
   deviceCount: v.number(),
+  sendingEmailCount: v.number(),
+  sendingDeviceCount: v.number(),
+  failedEmailCount: v.number(),
   unreachedUnitCount: v.number(),
   /** The first few; `listUnreachedUnits` has them all. */
   unreachedUnits: v.array(unreachedUnitSchema),

@@ -3,6 +3,7 @@ import { defineEndpoints } from '../endpoint';
 import { createTextField, idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
+import { DELIVERY_STATUSES } from '../rules/notification-kinds';
 import { roleSchema } from './communities';
 import { residentTypeField } from './units';
 
@@ -35,6 +36,8 @@ const personSchema = v.object({
   isFormerMember: v.boolean(),
   isInvitable: v.boolean(),
   invitedAt: v.nullable(v.string()),
+  /** That of the latest invitation to `email`. Null when no delivery is recorded. */
+  invitationStatus: v.nullable(v.picklist(DELIVERY_STATUSES)),
 });
 export type Person = v.InferOutput<typeof personSchema>;
 

@@ -9,6 +9,7 @@ import {
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
+import { DELIVERY_STATUSES } from '../rules/notification-kinds';
 import { MAILING_METHODS, VIOLATION_STATUSES } from '../rules/violations';
 import { photoDownloadSchema, photoSchema } from './photos';
 
@@ -38,11 +39,19 @@ export const receivedNoticeSchema = v.object({
 });
 export type ReceivedNotice = v.InferOutput<typeof receivedNoticeSchema>;
 
+const noticeRecipientSchema = v.object({
+  name: v.string(),
+  isOnApp: v.boolean(),
+  hasEmail: v.boolean(),
+  /** Absent in a preview, and whenever no delivery by e-mail is recorded. */
+  emailStatus: v.optional(v.picklist(DELIVERY_STATUSES)),
+});
+
 const noticeContentSchema = v.object({
   category: v.string(),
   observedOn: v.string(),
   cureBy: v.string(),
-  recipients: v.array(v.object({ name: v.string(), isOnApp: v.boolean(), hasEmail: v.boolean() })),
+  recipients: v.array(noticeRecipientSchema),
   mailingAddress: v.nullable(v.string()),
   /** The body of the letter, as the screen and the PDF both show it. */
   sections: v.array(v.object({ heading: v.string(), text: v.string(), quote: v.optional(v.string()) })),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
-import { UNREACHABLE_REASONS } from '../rules/notification-kinds';
+import { DELIVERY_STATUSES, UNREACHABLE_REASONS } from '../rules/notification-kinds';
 import { overdueAccountSchema } from './ledger';
 
 const reminderAccountSchema = v.object({
@@ -12,6 +12,8 @@ const reminderAccountSchema = v.object({
   /** Only a `ready` account can be reminded. */
   status: v.picklist(['ready', 'reminded_today', 'payment_processing', ...UNREACHABLE_REASONS]),
   lastRemindedOn: v.nullable(v.string()),
+  /** That of the latest reminder. Null when there is none, or its delivery was not recorded. */
+  deliveryStatus: v.nullable(v.picklist(DELIVERY_STATUSES)),
 });
 export type ReminderAccount = v.InferOutput<typeof reminderAccountSchema>;
 

@@ -44,6 +44,10 @@ export function isUnreachableReason(status: string): status is UnreachableReason
 export const NOTIFICATION_CHANNELS = ['push', 'email'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
+/** `sent` means that the mail or push service accepted the message, and `failed` that it will not be retried. */
+export const DELIVERY_STATUSES = ['sending', 'sent', 'failed'] as const;
+export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
 /** `opt_out` is on until the recipient turns it off; `opt_in` is off until they turn it on. */
 type DeliveryRule = 'always' | 'opt_out' | 'opt_in' | 'never';
 

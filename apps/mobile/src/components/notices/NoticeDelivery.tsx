@@ -3,6 +3,7 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Avatar, IconTile, Row, RowGroup, Text } from '../../ui';
+import { DeliveryBadge } from '../DeliveryStatus';
 
 function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][number]): string {
   if (isOnApp) {
@@ -27,6 +28,7 @@ export function NoticeDelivery({ recipients, mailings = [] }: NoticeDeliveryProp
           title={recipient.name}
           subtitle={describeChannels(recipient)}
           leading={<Avatar name={recipient.name} />}
+          trailing={recipient.hasEmail && <DeliveryBadge status={recipient.emailStatus} />}
         />
       ))}
       {mailings.map(({ id, method, mailedOn, trackingNumber }) => (

@@ -16,7 +16,6 @@ import { useMembership } from '../../session/contexts';
 import { Avatar, Badge, Card, HeaderRight, HStack, Text, TitleBlock, VStack } from '../../ui';
 import { AnnouncementMenu } from './AnnouncementMenu';
 import { DeliveryReport } from './DeliveryReport';
-import { PendingDelivery } from './PendingDelivery';
 
 function AnnouncementMessage({ announcement }: { announcement: Announcement }): ReactNode {
   const { timeZone, today } = useMembership();
@@ -60,11 +59,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): Reac
               <HeaderRight>
                 <AnnouncementMenu announcement={announcement} />
               </HeaderRight>
-              {delivery === null ? (
-                <PendingDelivery onPoll={query.refresh} />
-              ) : (
-                <DeliveryReport announcementId={announcementId} delivery={delivery} />
-              )}
+              <DeliveryReport announcementId={announcementId} delivery={delivery} onPoll={query.refresh} />
             </>
           )}
         </>

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { DeliveryPoller } from '../../components/DeliveryStatus';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { ContactRows } from './ContactRows';
@@ -26,6 +27,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
     >
       {(person) => (
         <>
+          {person.invitationStatus === 'sending' && <DeliveryPoller onPoll={query.refresh} />}
           <PersonHeader person={person} />
           <ContactRows person={person} />
           {person.member !== null && <MemberActions member={person.member} />}

@@ -28,7 +28,7 @@ export function SendInvitationsButton({
   const sendAction = useConfirmedAction(confirmation, async () => {
     const { sentCount } = await sendInvitations({ id, residentIds });
     setId(generateId());
-    showSuccess(`${formatCount(sentCount, 'invitation')} sent.`);
+    showSuccess(`Sending ${formatCount(sentCount, 'invitation')}.`);
   });
   return (
     <OnlineButton

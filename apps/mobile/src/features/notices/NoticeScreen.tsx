@@ -1,6 +1,7 @@
 import { endpoints, isViolationOpen, type Notice } from '@hoa/contract';
 import { useEffect, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { DeliveryPoller } from '../../components/DeliveryStatus';
 import { NoticeDeadline } from '../../components/notices/NoticeDeadline';
 import { NoticeDelivery } from '../../components/notices/NoticeDelivery';
 import { NoticeLetter } from '../../components/notices/NoticeLetter';
@@ -24,6 +25,10 @@ function useReadReceipt(noticeId: string, isUnread: boolean): void {
       markNoticeRead({ noticeId }).catch(() => undefined);
     }
   }, [isOnline, isUnread, markNoticeRead, noticeId]);
+}
+
+function isDeliveryPending({ isRecipient, recipients }: Notice): boolean {
+  return !isRecipient && recipients.some(({ emailStatus }) => emailStatus === 'sending');
 }
 
 function NoticeContent({ notice }: { notice: Notice }): ReactNode {
@@ -61,6 +66,7 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
       {(notice) => (
         <>
           <NoticeContent notice={notice} />
+          {isDeliveryPending(notice) && <DeliveryPoller onPoll={query.refresh} />}
           {isLargeText && <NoticeFooter notice={notice} />}
         </>
       )}

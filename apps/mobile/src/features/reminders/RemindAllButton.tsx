@@ -19,7 +19,7 @@ export function RemindAllButton({ readyCount }: { readyCount: number }): ReactNo
     const { remindedCount } = await remindAllUnits({});
     showSuccess(
       remindedCount > 0
-        ? `Reminded ${formatCount(remindedCount, 'unit')}.`
+        ? `Sending ${formatCount(remindedCount, 'reminder')}.`
         : 'Nobody is left to remind today.',
     );
   });

@@ -10,9 +10,9 @@ import {
   type ReminderAccount,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { DeliveryBadge } from '../../components/DeliveryStatus';
 import { getOverdueTone } from '../../components/UnitBalance';
 import { UnitRow } from '../../components/UnitRow';
 import { useAction } from '../../components/use-action';
@@ -21,7 +21,10 @@ import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Badge, Button } from '../../ui';
 
-function describeStatus({ status, lastRemindedOn }: ReminderAccount, today: CalendarDate): string {
+function describeStatus(
+  { status, lastRemindedOn, deliveryStatus }: ReminderAccount,
+  today: CalendarDate,
+): string {
   if (isUnreachableReason(status)) {
     return UNREACHABLE_REASON_LABELS[status];
   }
@@ -30,6 +33,12 @@ function describeStatus({ status, lastRemindedOn }: ReminderAccount, today: Cale
   }
   if (lastRemindedOn === null) {
     return 'Not reminded yet';
+  }
+  if (deliveryStatus === 'sending') {
+    return 'Reminder on its way';
+  }
+  if (deliveryStatus === 'failed') {
+    return "The last reminder couldn't be delivered";
   }
   return `Reminded ${lastRemindedOn === today ? 'today' : formatRecentDate(lastRemindedOn, today)}`;
 }
@@ -50,7 +59,7 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
   const remindAction = useAction(async () => {
     await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
-    showSuccess(`Reminded ${formatUnitName(account.unitLabel)}.`);
+    showSuccess(`Sending a reminder to ${formatUnitName(account.unitLabel)}.`);
   });
   return (
     <Button
@@ -78,7 +87,7 @@ export function ReminderRow({ account }: { account: ReminderAccount }): ReactNod
     case 'ready':
       return <UnitRow {...rowProps} trailing={<RemindButton account={account} />} />;
     case 'reminded_today':
-      return <UnitRow {...rowProps} trailing={<Badge label="Sent" icon={Check} />} />;
+      return <UnitRow {...rowProps} trailing={<DeliveryBadge status={account.deliveryStatus} />} />;
     case 'payment_processing':
       return <UnitRow {...rowProps} trailing={<Badge label="Paying" tone="info" />} />;
     case 'no_address':

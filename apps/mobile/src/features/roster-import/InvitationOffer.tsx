@@ -17,7 +17,7 @@ export function InvitationOffer(): ReactNode {
   const [sentCount, setSentCount] = useState<number>();
   const { run, isRunning } = useAction(async () => {
     setSentCount((await sendInvitations({ id })).sentCount);
-    announceResult('success', 'Invitations sent.');
+    announceResult('success', 'Sending the invitations.');
   });
 
   if (sentCount !== undefined) {
@@ -25,7 +25,7 @@ export function InvitationOffer(): ReactNode {
       <Banner
         tone="primary"
         icon={MailCheck}
-        title={`${formatCount(sentCount, 'invitation')} sent`}
+        title={`Sending ${formatCount(sentCount, 'invitation')}`}
         message="You'll hear when someone joins."
       />
     );

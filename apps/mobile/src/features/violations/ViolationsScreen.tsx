@@ -69,7 +69,7 @@ function ViolationList({
         <FilterChips
           options={[
             { value: 'awaiting_action', label: 'Needs action', count: counts?.awaitingAction },
-            { value: 'noticed', label: 'Notice sent', count: counts?.noticed },
+            { value: 'noticed', label: 'Notice issued', count: counts?.noticed },
             { value: 'draft', label: 'Drafts', count: counts?.draft },
             { value: 'done', label: 'Done' },
           ]}

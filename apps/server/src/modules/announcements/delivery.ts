@@ -9,7 +9,7 @@ import {
   enqueueDeliveries,
   findUnreachableOwnerships,
   listRecipients,
-  type Notification,
+  type IdentifiedNotification,
   type Recipient,
 } from '../notifications';
 import { findDelivery } from './delivery-queries';
@@ -34,9 +34,10 @@ function lockAnnouncement(
     .executeTakeFirst();
 }
 
-function buildNotification(announcement: OutgoingAnnouncement): Notification {
+function buildNotification(announcement: OutgoingAnnouncement): IdentifiedNotification {
   const { id, communityId, communityName, title, text, authorName } = announcement;
   return {
+    id,
     communityId,
     kind: 'announcement',
     refId: id,
@@ -79,11 +80,8 @@ async function recordUnreachedUnits(
 }
 
 /** Does nothing for an announcement that was deleted or has already been sent. */
-function sendAnnouncement(
-  { database, jobQueue }: Context,
-  { announcementId }: { announcementId: string },
-): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+function sendAnnouncement(context: Context, { announcementId }: { announcementId: string }): Promise<void> {
+  return context.database.transaction().execute(async (transaction) => {
     const announcement = await lockAnnouncement(transaction, announcementId);
     if (announcement === undefined || (await findDelivery(transaction, announcementId)) !== null) {
       return;
@@ -93,7 +91,7 @@ function sendAnnouncement(
       await listRecipients(transaction, notification),
       announcement.createdBy,
     );
-    const counts = await enqueueDeliveries(transaction, jobQueue, notification, recipients);
+    const counts = await enqueueDeliveries(transaction, context, notification, recipients);
     const unreachedUnitCount = await recordUnreachedUnits(transaction, announcement, recipients);
     await transaction
       .insertInto('announcementDeliveries')

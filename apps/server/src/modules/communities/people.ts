@@ -20,7 +20,7 @@ import { NotFoundError } from '../../errors';
 import { isInvitable } from './invitees';
 import { selectActiveMembers } from './members';
 
-interface PersonRow extends Omit<Person, 'unit' | 'member' | 'isEmptyUnit'> {
+interface PersonRow extends Omit<Person, 'unit' | 'member' | 'isEmptyUnit' | 'invitationStatus'> {
   /** Null for a unit without residents. */
   personId: string | null;
   unitId: string | null;
@@ -82,6 +82,15 @@ function selectPersonRows(communityId: string): RawBuilder<PersonRow> {
   return sql`(${selectRosterRows(communityId)} union all ${selectMembersWithoutUnit(communityId)})`;
 }
 
+function selectInvitationStatus(communityId: string): RawBuilder<Person['invitationStatus']> {
+  return sql`(
+    select status from notification_deliveries
+    where community_id = ${communityId} and kind = 'invitation' and destination = people.email
+      and queued_at >= people.invited_at
+    order by id desc limit 1
+  )`;
+}
+
 function selectPeople(database: Database, communityId: string, rows: RawBuilder<PersonRow>): PeopleQuery {
   const member = selectActiveMembers(database, communityId).where(
     'memberships.id',
@@ -95,6 +104,7 @@ function selectPeople(database: Database, communityId: string, rows: RawBuilder<
     .selectFrom(rows.as('people'))
     .select(sql<boolean>`person_id is null`.as('isEmptyUnit'))
     .select(['id', 'name', 'email', 'phone', 'residentType', 'isFormerMember', 'isInvitable', 'invitedAt'])
+    .select(selectInvitationStatus(communityId).as('invitationStatus'))
     .select([unit.as('unit'), jsonObjectFrom(member).as('member')]);
 }
 

@@ -6,14 +6,11 @@ import type { Database, Transaction } from '../../db/connection';
 import { MAX_PUSH_BATCH_SIZE } from '../../interfaces/push-sender';
 import type { JobQueue } from '../../jobs/job-queue';
 import { getCommunity } from '../communities';
+import { failExpiredDeliveries, insertDeliveries } from './deliveries';
 import { emailQueue } from './email-delivery';
-import type { Notification } from './notification';
+import type { IdentifiedNotification } from './notification';
 import { pushQueue } from './push-delivery';
 import { listRecipients, type Recipient } from './recipients';
-
-export interface NotificationJob extends Notification {
-  id: string;
-}
 
 /** A title and a body of this length stay under the push service's 4,096 bytes in any script. */
 const MAX_PUSH_TEXT_LENGTH = 300;
@@ -43,7 +40,7 @@ async function deleteExpiredDispatches(database: Database, now: Instant): Promis
 async function enqueuePushes(
   transaction: Transaction,
   jobQueue: JobQueue,
-  { kind, refId, communityId, push }: Notification,
+  { id: notificationId, kind, refId, communityId, push }: IdentifiedNotification,
   recipients: Recipient[],
 ): Promise<number> {
   if (push === undefined) {
@@ -56,6 +53,7 @@ async function enqueuePushes(
   };
   const deviceTokenIds = uniq(recipients.flatMap((recipient) => recipient.deviceTokenIds));
   const jobs = chunk(deviceTokenIds, MAX_PUSH_BATCH_SIZE).map((batch) => ({
+    notificationId,
     content,
     deviceTokenIds: batch,
     deferralCount: 0,
@@ -67,7 +65,7 @@ async function enqueuePushes(
 async function enqueueEmails(
   transaction: Transaction,
   jobQueue: JobQueue,
-  { kind, refId, communityId, email }: Notification,
+  { id: notificationId, kind, refId, communityId, email }: IdentifiedNotification,
   recipients: Recipient[],
 ): Promise<number> {
   if (email === undefined) {
@@ -75,6 +73,7 @@ async function enqueueEmails(
   }
   const community = await getCommunity(transaction, communityId);
   const sharedFields = {
+    notificationId,
     record: { kind, refId, communityId },
     communityName: community.name,
     content: email,
@@ -90,23 +89,28 @@ async function enqueueEmails(
 /** Fans out into one job per e-mail address and per batch of devices, so that a retry repeats only what failed. */
 export async function enqueueDeliveries(
   transaction: Transaction,
-  jobQueue: JobQueue,
-  notification: Notification,
+  { jobQueue, clock }: Context,
+  notification: IdentifiedNotification,
   recipients: Recipient[],
 ): Promise<{ deviceCount: number; emailCount: number }> {
+  await insertDeliveries(transaction, notification, recipients, clock.getNow());
   return {
     deviceCount: await enqueuePushes(transaction, jobQueue, notification, recipients),
     emailCount: await enqueueEmails(transaction, jobQueue, notification, recipients),
   };
 }
 
-export async function dispatchNotification(context: Context, notification: NotificationJob): Promise<void> {
-  const { database, jobQueue, clock } = context;
+export async function dispatchNotification(
+  context: Context,
+  notification: IdentifiedNotification,
+): Promise<void> {
+  const { database, clock } = context;
   await database.transaction().execute(async (transaction) => {
     if (await recordDispatch(transaction, notification.id, clock.getNow())) {
       const recipients = await listRecipients(transaction, notification);
-      await enqueueDeliveries(transaction, jobQueue, notification, recipients);
+      await enqueueDeliveries(transaction, context, notification, recipients);
     }
   });
   await deleteExpiredDispatches(database, clock.getNow());
+  await failExpiredDeliveries(database, clock.getNow());
 }

@@ -3,11 +3,13 @@ import type { Context } from '../../context';
 import { renderEmail, type EmailContent } from '../../email/render-email';
 import { EmailRejectedError, type Email } from '../../interfaces/mailer';
 import { defineQueue } from '../../jobs/job-queue';
+import { setDeliveryStatus } from './deliveries';
 import type { EmailRejection, NotificationEmail } from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
 
 interface EmailJob {
+  notificationId?: string;
   record: PushData;
   communityName: string;
   recipient: EmailRecipient;
@@ -38,12 +40,13 @@ function readAttachments(
 }
 
 async function reportRejection(
-  { jobQueue }: Context,
-  { record, recipient, content }: EmailJob,
+  context: Context,
+  { notificationId, record, recipient, content }: EmailJob,
 ): Promise<void> {
+  await setDeliveryStatus(context, notificationId, [recipient.to], 'failed');
   if (content.rejectionQueueName !== undefined) {
     const rejection: EmailRejection = { refId: record.refId, address: recipient.to };
-    await jobQueue.send(content.rejectionQueueName, rejection);
+    await context.jobQueue.send(content.rejectionQueueName, rejection);
   }
 }
 
@@ -52,6 +55,7 @@ async function sendNotificationEmail(context: Context, job: EmailJob): Promise<v
   const attachments = await readAttachments(context, job.content);
   try {
     await context.mailer.sendEmail({ ...email, to: job.recipient.to, attachments });
+    await setDeliveryStatus(context, job.notificationId, [job.recipient.to], 'sent');
   } catch (error) {
     if (!(error instanceof EmailRejectedError)) {
       throw error;

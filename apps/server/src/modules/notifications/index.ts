@@ -1,5 +1,11 @@
+export {
+  getCombinedStatus,
+  listDeliveries,
+  selectDestinationCount,
+  selectFailedOwnerships,
+} from './deliveries';
 export { enqueueDeliveries } from './dispatch';
-export type { Audience, EmailRejection, Notification } from './notification';
+export type { Audience, EmailRejection, IdentifiedNotification, Notification } from './notification';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
 export { findUnreachableOwnerships } from './reachability';
 export { listRecipients, type Recipient } from './recipients';

@@ -26,7 +26,7 @@ export interface EmailRejection {
 }
 
 export interface Notification {
-  /** Notifications with the same `id` are delivered once. Defaults to a new UUID. */
+  /** The key of its deliveries. Notifications with the same `id` are delivered once. Defaults to a new UUID. */
   id?: string;
   communityId: string;
   /** Its row in `NOTIFICATION_POLICIES` decides who in `audience` gets the push and the e-mail. */
@@ -38,4 +38,8 @@ export interface Notification {
   /** Shown on a lock screen: it must hold no amount owed and no violation details. */
   push?: { title: string; body: string };
   email?: NotificationEmail;
+}
+
+export interface IdentifiedNotification extends Notification {
+  id: string;
 }

@@ -1,11 +1,13 @@
 import type { Context } from '../../context';
 import type { PushFailure, PushMessage } from '../../interfaces/push-sender';
 import { defineQueue } from '../../jobs/job-queue';
+import { setDeliveryStatus } from './deliveries';
 import { deleteDeviceToken, listDeviceTokens } from './device-tokens';
 
 type PushContent = Omit<PushMessage, 'to'>;
 
 interface PushJob {
+  notificationId?: string;
   content: PushContent;
   deviceTokenIds: string[];
   /** How many times the push service has deferred this message to these devices. */
@@ -25,15 +27,23 @@ export const pushQueue = defineQueue<PushJob>('pushes', sendPushBatch);
 export const pushReceiptQueue = defineQueue<ReceiptJob>('push-receipts', checkPushReceipts);
 
 async function handlePushFailure(
-  { database, jobQueue, logger }: Context,
-  { content, deferralCount }: PushJob | ReceiptJob,
+  context: Context,
+  { notificationId, content, deferralCount }: PushJob | ReceiptJob,
   deviceTokenId: string,
   failure: PushFailure,
 ): Promise<void> {
+  const { database, jobQueue, logger } = context;
+  const shouldRetry = failure.status === 'deferred' && deferralCount < MAX_DEFERRAL_COUNT;
+  await setDeliveryStatus(context, notificationId, [deviceTokenId], shouldRetry ? 'sending' : 'failed');
   if (failure.status === 'unregistered') {
     await deleteDeviceToken(database, deviceTokenId);
-  } else if (failure.status === 'deferred' && deferralCount < MAX_DEFERRAL_COUNT) {
-    const retryJob = { content, deviceTokenIds: [deviceTokenId], deferralCount: deferralCount + 1 };
+  } else if (shouldRetry) {
+    const retryJob = {
+      notificationId,
+      content,
+      deviceTokenIds: [deviceTokenId],
+      deferralCount: deferralCount + 1,
+    };
     await pushQueue.enqueue(
       database,
       jobQueue,
@@ -47,8 +57,12 @@ async function handlePushFailure(
 
 async function sendPushBatch(context: Context, job: PushJob): Promise<void> {
   const { database, jobQueue, pushSender } = context;
-  const { content, deferralCount } = job;
+  const { notificationId, content, deferralCount } = job;
   const deviceTokens = await listDeviceTokens(database, job.deviceTokenIds);
+  const deletedTokenIds = job.deviceTokenIds.filter(
+    (tokenId) => !deviceTokens.some(({ id }) => id === tokenId),
+  );
+  await setDeliveryStatus(context, notificationId, deletedTokenIds, 'failed');
   const tickets = await pushSender.sendPushes(deviceTokens.map(({ token }) => ({ to: token, ...content })));
 
   const acceptedPushes: ReceiptJob['acceptedPushes'] = [];
@@ -61,7 +75,9 @@ async function sendPushBatch(context: Context, job: PushJob): Promise<void> {
     }
   }
   if (acceptedPushes.length > 0) {
-    const receiptJob = { content, deferralCount, acceptedPushes };
+    const acceptedTokenIds = acceptedPushes.map((push) => push.deviceTokenId);
+    await setDeliveryStatus(context, notificationId, acceptedTokenIds, 'sent');
+    const receiptJob = { notificationId, content, deferralCount, acceptedPushes };
     await pushReceiptQueue.enqueue(database, jobQueue, [receiptJob], RECEIPT_DELAY_SECONDS);
   }
 }

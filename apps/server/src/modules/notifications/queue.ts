@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/connection';
 import { defineQueue, type JobQueue, type Worker } from '../../jobs/job-queue';
-import { dispatchNotification, type NotificationJob } from './dispatch';
+import { dispatchNotification } from './dispatch';
 import { emailQueue } from './email-delivery';
-import type { Notification } from './notification';
+import type { IdentifiedNotification, Notification } from './notification';
 import { pushQueue, pushReceiptQueue } from './push-delivery';
 
-const notificationQueue = defineQueue<NotificationJob>('notifications', dispatchNotification);
+const notificationQueue = defineQueue<IdentifiedNotification>('notifications', dispatchNotification);
 
 export const notificationWorkers: Worker[] = [notificationQueue, pushQueue, emailQueue, pushReceiptQueue];
 

@@ -12,7 +12,12 @@ import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import { listOverdueAccounts } from '../ledger';
-import { findPayingAccounts, findUnreachableAccounts, getLatestReminderDates } from './queries';
+import {
+  findPayingAccounts,
+  findUnreachableAccounts,
+  getLatestReminderDates,
+  getLatestReminderStatuses,
+} from './queries';
 
 const offsetKey = v.pipe(sequenceNumberKey, v.minValue(0));
 
@@ -24,8 +29,9 @@ export async function listReminderAccounts(
 ): Promise<ReminderAccount[]> {
   const accounts = await listOverdueAccounts(database, actor, { ownershipId });
   const ownershipIds = accounts.map((account) => account.ownershipId);
-  const [reminderDates, payingIds, unreachableReasons] = await Promise.all([
+  const [reminderDates, deliveryStatuses, payingIds, unreachableReasons] = await Promise.all([
     getLatestReminderDates(database, ownershipIds),
+    getLatestReminderStatuses(database, actor, ownershipIds),
     findPayingAccounts(database, ownershipIds),
     findUnreachableAccounts(database, actor, ownershipIds),
   ]);
@@ -40,7 +46,13 @@ export async function listReminderAccounts(
   return accounts.map((account) => {
     const id = account.ownershipId;
     const status = unreachableReasons.get(id) ?? getReachableStatus(id);
-    return { ...account, id, status, lastRemindedOn: reminderDates.get(id) ?? null };
+    return {
+      ...account,
+      id,
+      status,
+      lastRemindedOn: reminderDates.get(id) ?? null,
+      deliveryStatus: deliveryStatuses.get(id) ?? null,
+    };
   });
 }
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { ReminderAccount } from '@hoa/contract';
 import { omit } from 'es-toolkit';
 import type { Context, Member } from '../../context';
@@ -15,16 +14,22 @@ const REFUSAL_MESSAGES = {
   unsubscribed: 'These owners have turned reminders off.',
 };
 
-function toReminder(account: ReminderAccount): OverdueReminder {
-  return { ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn']), notificationId: randomUUID() };
+function toReminder(account: ReminderAccount, notificationId: string): OverdueReminder {
+  return {
+    ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
+    notificationId,
+  };
 }
 
 /** Skips an account that was already reminded today, and returns the number reminded. */
 function sendReminders(context: Context, member: Member, accounts: ReminderAccount[]): Promise<number> {
   const readyIds = accounts.filter(({ status }) => status === 'ready').map(({ id }) => id);
   return context.database.transaction().execute(async (transaction) => {
-    const remindedIds = await recordReminders(transaction, member, readyIds);
-    const reminders = accounts.filter(({ id }) => remindedIds.has(id)).map(toReminder);
+    const notificationIds = await recordReminders(transaction, member, readyIds);
+    const reminders = accounts.flatMap((account) => {
+      const notificationId = notificationIds.get(account.id);
+      return notificationId === undefined ? [] : toReminder(account, notificationId);
+    });
     await overdueReminderQueue.enqueue(transaction, context.jobQueue, [
       { communityId: member.communityId, reminders },
     ]);

@@ -4,10 +4,12 @@ import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectAuthorName } from '../auth';
 import { buildPhoto } from '../files';
+import { listDeliveries } from '../notifications';
 import { getAccessibleNotice } from './notice-access';
 import { listNoticeTenants } from './notice-copies';
 import { addPdfUrl, selectIsUnread } from './notice-lists';
 import { listNoticeMailings } from './notice-mailings';
+import type { StoredRecipient } from './notice-rejections';
 import { listNoticeResponses } from './notice-responses';
 
 /** The files of the photos of the enclosing query's `notices` row, in order. */
@@ -29,17 +31,22 @@ export async function getNotice(database: Database, member: Member, noticeId: st
       selectIsUnread(member).as('isUnread'),
     ])
     .where('id', '=', noticeId)
-    .$narrowType<Pick<NoticeContent, 'recipients' | 'sections'>>();
-  const [content, responses, mailings, tenants] = await Promise.all([
+    .$narrowType<Pick<NoticeContent, 'sections'> & { recipients: StoredRecipient[] }>();
+  const [content, responses, mailings, deliveries, tenants] = await Promise.all([
     contentQuery.executeTakeFirstOrThrow(),
     listNoticeResponses(database, 'notices.id', noticeId),
     listNoticeMailings(database, noticeId),
+    listDeliveries(database, member.communityId, [noticeId]),
     canManageCommunity(member) ? listNoticeTenants(database, notice) : [],
   ]);
   const isRecipient = canActAsOwner(member, notice.ownershipId);
   const letter = {
     ...addPdfUrl(notice),
     ...content,
+    recipients: content.recipients.map((recipient) => ({
+      ...recipient,
+      emailStatus: deliveries.find(({ destination }) => destination === recipient.email)?.status,
+    })),
     isRecipient,
     isUnread: (isRecipient || notice.copyId !== null) && content.isUnread,
     photos: content.photoIds.map((photoId) =>

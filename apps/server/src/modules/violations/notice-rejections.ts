@@ -6,7 +6,7 @@ import { defineQueue, type Worker } from '../../jobs/job-queue';
 import type { EmailRejection } from '../notifications';
 
 /** The response schema omits `email`. */
-type StoredRecipient = NoticeContent['recipients'][number] & { email: string | null };
+export type StoredRecipient = NoticeContent['recipients'][number] & { email: string | null };
 
 /** Does nothing for a notice that has been read or mailed, or whose violation is closed. */
 async function flagNoticeForMailing(transaction: Transaction, noticeId: string): Promise<void> {

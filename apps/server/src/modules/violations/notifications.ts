@@ -7,6 +7,7 @@ import { noticeRejectionQueue } from './notice-rejections';
 export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPath: string): Notification {
   const unitName = formatUnitName(notice.unitLabel);
   return {
+    id: notice.id,
     communityId: issuer.communityId,
     kind: 'notice',
     refId: notice.id,

@@ -1,4 +1,5 @@
 import { UNREACHABLE_REASON_LABELS } from '@hoa/contract';
+import { selectSentCount } from '../../announcements';
 import { defineCsvExport } from '../csv-export';
 import { selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
 
@@ -9,7 +10,8 @@ const announcementExport = defineCsvExport({
     database
       .selectFrom('announcements')
       .leftJoin('announcementDeliveries', 'announcementDeliveries.announcementId', 'announcements.id')
-      .select(['id', 'title', 'text', 'pinnedUntil', 'deviceCount', 'emailCount'])
+      .select(['id', 'title', 'text', 'pinnedUntil'])
+      .select([selectSentCount('push').as('deviceCount'), selectSentCount('email').as('emailCount')])
       .select([selectLocalTime('editedAt').as('editedTime'), ...selectAuthorship('announcements')])
       .orderBy('sequenceNumber'),
   columns: {
