@@ -59,8 +59,9 @@ async function uploadFile(request: UploadRequest): Promise<string> {
   return body;
 }
 
-async function getDestination({ url, fileName }: DownloadTarget): Promise<File> {
-  return new File(getTransferDirectory(await digestStringAsync(CryptoDigestAlgorithm.SHA256, url)), fileName);
+async function getDestination({ communityId, url, fileName }: DownloadTarget): Promise<File> {
+  const urlHash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, url);
+  return new File(getTransferDirectory(communityId, urlHash), fileName);
 }
 
 async function downloadFile(target: DownloadTarget, accessToken: string): Promise<DownloadedFile> {
@@ -102,11 +103,13 @@ export function createFileTransfer(): FileTransfer {
       await ((await file.canPreview()) ? file.preview() : shareFile(downloadedFile));
     },
 
-    async clearDownloads() {
-      const directory = getTransferDirectory();
+    async clearDownloads(communityId) {
+      const directory =
+        communityId === undefined ? getTransferDirectory() : getTransferDirectory(communityId);
       if (directory.exists) {
         directory.delete();
       }
+      // expo-image cannot delete single entries.
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };

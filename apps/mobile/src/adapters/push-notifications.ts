@@ -1,6 +1,8 @@
 import { ANDROID_CHANNEL_IDS } from '@hoa/contract';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { defineTask } from 'expo-task-manager';
+import { AppState, Platform } from 'react-native';
+import * as v from 'valibot';
 import type { PushListeners, PushNotifications, PushPermission } from '../interfaces/push-notifications';
 
 const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
@@ -9,6 +11,26 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldPlaySound: true,
   shouldSetBadge: false,
 };
+
+const BACKGROUND_TASK_NAME = 'background-push';
+
+const taskPayloadSchema = v.object({ data: v.object({ dataString: v.pipe(v.string(), v.parseJson()) }) });
+
+/** Empty when the system has started the app only to run the background task. */
+const receiveListeners = new Set<PushListeners['onReceive']>();
+
+/** Calls `handlePush` for a data-only push outside the foreground. Call it at module scope, where no screen is needed. */
+export function registerBackgroundPushTask(handlePush: (data: unknown) => Promise<void>): void {
+  defineTask(BACKGROUND_TASK_NAME, async ({ data: payload }) => {
+    const result = v.safeParse(taskPayloadSchema, payload);
+    if (result.success && AppState.currentState !== 'active') {
+      const data = result.output.data.dataString;
+      receiveListeners.forEach((onReceive) => onReceive(data));
+      await handlePush(data);
+    }
+  });
+  void Notifications.registerTaskAsync(BACKGROUND_TASK_NAME);
+}
 
 function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
   if (granted) {
@@ -37,8 +59,10 @@ function subscribeToPushes({ onReceive, onOpen }: PushListeners): () => void {
     Notifications.clearLastNotificationResponse();
     onOpen(response.notification.request.content.data);
   }
+  receiveListeners.add(onReceive);
   const subscriptions = [
-    Notifications.addNotificationReceivedListener(onReceive),
+    { remove: () => receiveListeners.delete(onReceive) },
+    Notifications.addNotificationReceivedListener(({ request }) => onReceive(request.content.data)),
     Notifications.addNotificationResponseReceivedListener(handleResponse),
   ];
   const launchResponse = Notifications.getLastNotificationResponse();

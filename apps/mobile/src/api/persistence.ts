@@ -4,6 +4,8 @@ import { CACHE_RETENTION_SECONDS, getErrorStatus, type cache } from './cache';
 
 /** Increment when a response changes shape: screens would otherwise render entries in the old shape. */
 const CACHE_FORMAT_VERSION = 2;
+/** Covers the selection and the form draft, which cannot be fetched again and so outlast a new cache format. */
+const USER_DATA_FORMAT_VERSION = 1;
 const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;
 const MAX_PERSISTED_PAGE_COUNT = 4;
 
@@ -11,20 +13,59 @@ export const PERSISTED_SLICE_NAMES = ['cache', 'selection'];
 
 export type CacheState = ReturnType<typeof cache.reducer>;
 
+const persistedCacheSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.looseObject({ queries: v.record(v.string(), v.looseObject({ originalArgs: v.unknown() })) }),
+);
 const pagedDataSchema = v.object({ pages: v.array(v.unknown()), pageParams: v.array(v.unknown()) });
 
-export function getStoragePrefix(userId: string): string {
-  return `store.v${CACHE_FORMAT_VERSION}.${userId}.`;
+function formatStorageKey(version: number, userId: string, name: string): string {
+  return `store.v${version}.${userId}.${name}`;
+}
+
+export function getSliceKey(userId: string, sliceName: string): string {
+  return formatStorageKey(
+    sliceName === 'cache' ? CACHE_FORMAT_VERSION : USER_DATA_FORMAT_VERSION,
+    userId,
+    sliceName,
+  );
 }
 
 export function getFormDraftKey(userId: string): string {
-  return `${getStoragePrefix(userId)}form-draft`;
+  return formatStorageKey(USER_DATA_FORMAT_VERSION, userId, 'form-draft');
+}
+
+export function deleteOutdatedCaches(storage: KeyValueStorage, userId: string): void {
+  for (let version = 1; version < CACHE_FORMAT_VERSION; version += 1) {
+    storage.removeItem(formatStorageKey(version, userId, 'cache'));
+  }
 }
 
 export function clearPersistedState(storage: KeyValueStorage, userId: string): void {
   storage.removeItem(getFormDraftKey(userId));
   for (const sliceName of PERSISTED_SLICE_NAMES) {
-    storage.removeItem(getStoragePrefix(userId) + sliceName);
+    storage.removeItem(getSliceKey(userId, sliceName));
+  }
+}
+
+export function isCommunityPath(path: unknown, communityId: string): boolean {
+  return typeof path === 'string' && path.startsWith(`/communities/${communityId}`);
+}
+
+/** Edits the stored cache directly, for when no store is running. */
+export function deletePersistedResponses(
+  storage: KeyValueStorage,
+  userId: string,
+  communityId: string,
+): void {
+  const key = getSliceKey(userId, 'cache');
+  const result = v.safeParse(persistedCacheSchema, storage.getItem(key));
+  if (result.success) {
+    const entries = Object.entries(result.output.queries).filter(
+      ([, entry]) => !isCommunityPath(entry.originalArgs, communityId),
+    );
+    storage.setItem(key, JSON.stringify({ ...result.output, queries: Object.fromEntries(entries) }));
   }
 }
 

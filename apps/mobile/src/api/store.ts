@@ -8,16 +8,18 @@ import {
 } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer, type Driver } from 'redux-remember';
+import type { FileTransfer } from '../interfaces/file-transfer';
 import { selectionSlice } from '../session/selection';
 import type { UserSession } from '../session/user-session';
+import { createAccessLossMiddleware, reduceCache } from './access-loss';
 import { cache } from './cache';
 import { invalidationSlice } from './invalidation';
-import { getStoragePrefix, PERSISTED_SLICE_NAMES, serializeCache, type CacheState } from './persistence';
+import { PERSISTED_SLICE_NAMES, serializeCache, type CacheState } from './persistence';
 
 const PERSIST_THROTTLE_MS = 300;
 
 const rootReducer = combineReducers({
-  cache: cache.reducer,
+  cache: reduceCache,
   selection: selectionSlice.reducer,
   invalidationCount: invalidationSlice.reducer,
   isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
@@ -28,9 +30,14 @@ type RootState = ReturnType<typeof rootReducer>;
 export const useAppSelector = useSelector.withTypes<RootState>();
 export const useAppDispatch = useDispatch.withTypes<ThunkDispatch<RootState, unknown, UnknownAction>>();
 
-export function createUserStore(session: UserSession, driver: Driver): Store<RootState> {
+export function createUserStore(
+  session: UserSession,
+  driver: Driver,
+  fileTransfer: FileTransfer,
+): Store<RootState> {
   const persistenceEnhancer = rememberEnhancer(driver, PERSISTED_SLICE_NAMES, {
-    prefix: getStoragePrefix(session.userId),
+    // `driver` then receives a slice's name as the key.
+    prefix: '',
     persistThrottle: PERSIST_THROTTLE_MS,
     serialize: (state: CacheState, sliceName) =>
       sliceName === 'cache' ? serializeCache(state, Date.now()) : JSON.stringify(state),
@@ -43,7 +50,9 @@ export function createUserStore(session: UserSession, driver: Driver): Store<Roo
         thunk: { extraArgument: session },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(cache.middleware),
+      })
+        .prepend(createAccessLossMiddleware(fileTransfer))
+        .concat(cache.middleware),
     enhancers: (getDefaultEnhancers) =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }).concat(persistenceEnhancer),
   });

@@ -1,6 +1,6 @@
 import type { Unit } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { listResidentNames } from './unit-text';
+import { listOwnerNames } from './unit-text';
 import { getOverdueTone, UnitBalance } from './UnitBalance';
 import { UnitRow } from './UnitRow';
 
@@ -14,7 +14,7 @@ export function UnitAccountRow({ unit, detail, onPress }: UnitAccountRowProps): 
   return (
     <UnitRow
       label={unit.label}
-      ownerNames={listResidentNames(unit)}
+      ownerNames={listOwnerNames(unit)}
       detail={detail}
       tone={getOverdueTone(unit.daysOverdue)}
       trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}

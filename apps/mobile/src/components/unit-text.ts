@@ -1,7 +1,7 @@
 import { formatNames, formatRecentDate, type CalendarDate, type Unit } from '@hoa/contract';
 
-export function listResidentNames(unit: { residents: { name: string }[] }): string[] {
-  return unit.residents.map((resident) => resident.name);
+export function listOwnerNames({ residents }: Pick<Unit, 'residents'>): string[] {
+  return residents.filter(({ residentType }) => residentType === 'owner').map(({ name }) => name);
 }
 
 /** Shortens a couple with one surname to "Tom and Ana Ortiz". */

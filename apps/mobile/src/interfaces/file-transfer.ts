@@ -8,6 +8,7 @@ export interface UploadRequest {
 }
 
 export interface DownloadTarget {
+  communityId: string;
   url: string;
   fileName: string;
 }
@@ -28,6 +29,6 @@ export interface FileTransfer {
   previewFile(file: DownloadedFile): Promise<void>;
   /** Opens the system's share sheet, which also saves and prints. */
   shareFile(file: DownloadedFile): Promise<void>;
-  /** Deletes every downloaded file and cached image. */
-  clearDownloads(): Promise<void>;
+  /** Deletes the downloads of `communityId`, or without it all of them, and every cached image. */
+  clearDownloads(communityId?: string): Promise<void>;
 }

@@ -2,8 +2,8 @@
 export type PushPermission = 'granted' | 'requestable' | 'blocked';
 
 export interface PushListeners {
-  /** Called for a push that arrives while the app is in the foreground. */
-  onReceive: () => void;
+  /** Called with the `data` of a push that arrives in the foreground, or that wakes the running app. */
+  onReceive: (data: unknown) => void;
   /** Called with the `data` of the push whose tap launched the app, if any, and of each one tapped later. */
   onOpen: (data: unknown) => void;
 }

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { canViewOwnerRecords, endpoints } from '@hoa/contract';
 import { useMemo, type ReactNode } from 'react';
 import { useEndpointQuery } from '../api/hooks';
 import { invalidateQueries } from '../api/invalidation';
@@ -26,7 +26,7 @@ function openInvitation(inviteCode: string): void {
   }
 }
 
-/** The `key` closes every open screen when the community or the user's role in it changes. */
+/** The `key` closes every open screen when the community or the user's tabs in it change. */
 function AccountNavigator(): ReactNode {
   const account = useAccount();
   const selection = useAppSelector((state) => state.selection);
@@ -36,7 +36,9 @@ function AccountNavigator(): ReactNode {
   useSignedInLink('join', ({ inviteCode }) => openInvitation(inviteCode));
   return (
     <MembershipContext value={membership}>
-      <StackNavigator key={membership && `${membership.communityId}:${membership.role}`}>
+      <StackNavigator
+        key={membership && `${membership.communityId}:${membership.role}:${canViewOwnerRecords(membership)}`}
+      >
         {membership === null ? (
           onboardingScreens
         ) : (

@@ -1,4 +1,4 @@
-import { canManageCommunity } from '@hoa/contract';
+import { canManageCommunity, canViewOwnerRecords } from '@hoa/contract';
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Flag from 'lucide-react-native/icons/flag';
@@ -53,7 +53,8 @@ function getTabOptions(title: string, icon: IconGlyph): BottomTabNavigationOptio
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const canManage = canManageCommunity(useMembership());
+  const membership = useMembership();
+  const canManage = canManageCommunity(membership);
   useRecordLinks();
   return (
     <Tabs.Navigator
@@ -79,7 +80,9 @@ export function TabNavigator(): ReactNode {
             component={ResidentDashboardScreen}
             options={getTabOptions('Home', House)}
           />
-          <Tabs.Screen name="MyDuesTab" component={MyDuesScreen} options={getTabOptions('Dues', Wallet)} />
+          {canViewOwnerRecords(membership) && (
+            <Tabs.Screen name="MyDuesTab" component={MyDuesScreen} options={getTabOptions('Dues', Wallet)} />
+          )}
         </>
       )}
       <Tabs.Screen

@@ -1,3 +1,4 @@
+import type { Membership } from '@hoa/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Account, CurrentMembership } from './contexts';
 
@@ -18,6 +19,11 @@ export const selectionSlice = createSlice({
 });
 
 export const { setSelection } = selectionSlice.actions;
+
+/** Leaves out the units that the member rents. */
+export function listOwnedUnits({ units }: Membership): Membership['units'] {
+  return units.filter(({ residentType }) => residentType === 'owner');
+}
 
 /** Falls back to the first active membership and its first unit when `selection` names neither. */
 export function getCurrentMembership(account: Account, selection: Selection): CurrentMembership | null {

@@ -7,7 +7,7 @@ import { createRevocationQueue } from './revocation-queue';
 import { SESSION_STORAGE_KEY } from './storage-key';
 import { createUserSession, type UserSession } from './user-session';
 
-const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
+export const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
 
 /** Absent when the user chose to sign out or was never signed in. */
 type SignOutReason = 'expired' | 'account_deleted';

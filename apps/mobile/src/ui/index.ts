@@ -15,6 +15,7 @@ export { Field, type ControlledFieldProps } from './form/Field';
 export { LabeledInput } from './form/LabeledInput';
 export { NumberField, type NumberFieldProps } from './form/NumberField';
 export { PickerButton } from './form/PickerButton';
+export { RadioListField } from './form/RadioListField';
 export { EmailField, PasswordField, TextField } from './form/TextField';
 export { HeaderButton, HeaderRight } from './HeaderItems';
 export { HeroCard } from './HeroCard';

@@ -53,9 +53,13 @@ export function createBrowserFileTransfer(): FileTransfer {
     findDownload: ({ url }) => Promise.resolve(downloadsByUrl.get(url) ?? null),
     previewFile: saveFile,
     shareFile: saveFile,
-    clearDownloads() {
-      downloadsByUrl.forEach(({ uri }) => URL.revokeObjectURL(uri));
-      downloadsByUrl.clear();
+    clearDownloads(communityId = '') {
+      for (const [url, { uri }] of downloadsByUrl) {
+        if (url.includes(communityId)) {
+          URL.revokeObjectURL(uri);
+          downloadsByUrl.delete(url);
+        }
+      }
       return Promise.resolve();
     },
   };

@@ -6,7 +6,7 @@ const TOKEN_STORAGE_KEY = 'pushToken';
 const BLOCKED_STORAGE_KEY = 'isPushBlocked';
 const POLL_INTERVAL_MS = 2000;
 
-const sentPushesSchema = v.object({ items: v.array(v.object({ to: v.string() })) });
+const sentPushesSchema = v.object({ items: v.array(v.object({ to: v.string(), data: v.unknown() })) });
 
 function getStoredToken(): string {
   const token = localStorage.getItem(TOKEN_STORAGE_KEY) ?? `ExponentPushToken[${crypto.randomUUID()}]`;
@@ -14,10 +14,10 @@ function getStoredToken(): string {
   return token;
 }
 
-async function countReceivedPushes(apiUrl: string): Promise<number> {
+async function listReceivedPushes(apiUrl: string): Promise<{ data: unknown }[]> {
   const token = getStoredToken();
   const response = await fetch(`${apiUrl}/dev/pushes`);
-  return v.parse(sentPushesSchema, await response.json()).items.filter((push) => push.to === token).length;
+  return v.parse(sentPushesSchema, await response.json()).items.filter((push) => push.to === token);
 }
 
 /** Receives pushes by polling the dev server's recording fake. It displays none; the `/dev` page lists them. */
@@ -30,10 +30,10 @@ export function createBrowserPushNotifications(apiUrl: string): PushNotification
     unregisterDevice: () => localStorage.removeItem(TOKEN_STORAGE_KEY),
     subscribe({ onReceive }) {
       async function pollPushes(): Promise<void> {
-        const pushCount = await countReceivedPushes(apiUrl).catch(() => receivedCount);
-        if (pushCount !== receivedCount) {
-          receivedCount = pushCount;
-          onReceive();
+        const pushes = await listReceivedPushes(apiUrl).catch(() => null);
+        if (pushes !== null) {
+          pushes.slice(receivedCount).forEach(({ data }) => onReceive(data));
+          receivedCount = pushes.length;
         }
       }
       const timer = setInterval(() => void pollPushes(), POLL_INTERVAL_MS);

@@ -2,7 +2,7 @@ import { buildFileName } from '@hoa/contract';
 import { createNetworkError, isRetryableError } from '../../api/errors';
 import type { DownloadedFile } from '../../interfaces/file-transfer';
 import { useServices } from '../../services';
-import { useSessionManager, useUserSession } from '../../session/contexts';
+import { useMembership, useSessionManager, useUserSession } from '../../session/contexts';
 import { useAction, type AsyncAction } from '../use-action';
 
 export interface RemoteFile {
@@ -21,9 +21,10 @@ function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
   const { apiUrl, fileTransfer, networkMonitor } = useServices();
   const sessionManager = useSessionManager();
   const session = useUserSession();
+  const { communityId } = useMembership();
 
   async function getLocalCopy({ url, title, extension, isImmutable }: RemoteFile): Promise<DownloadedFile> {
-    const target = { url: apiUrl + url, fileName: buildFileName(title, extension) };
+    const target = { communityId, url: apiUrl + url, fileName: buildFileName(title, extension) };
     try {
       if (!networkMonitor.isOnline()) {
         throw createNetworkError();

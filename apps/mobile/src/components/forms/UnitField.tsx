@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
 import { Field, Footnote, PickerButton, type ControlledFieldProps } from '../../ui';
-import { formatOwnerNames, listResidentNames } from '../unit-text';
+import { formatOwnerNames, listOwnerNames } from '../unit-text';
 import { UnitRow } from '../UnitRow';
 import { InlineUnitSearch } from './InlineUnitSearch';
 
@@ -40,7 +40,7 @@ export function UnitField<Values extends FieldValues>({
             <UnitRow
               key={match.id}
               label={match.label}
-              ownerNames={listResidentNames(match)}
+              ownerNames={listOwnerNames(match)}
               trailing={null}
               onPress={() => selectUnit(match)}
             />
@@ -50,7 +50,7 @@ export function UnitField<Values extends FieldValues>({
       ) : (
         <PickerButton
           label={label}
-          valueText={unit && `${formatUnitName(unit.label)} · ${formatOwnerNames(listResidentNames(unit))}`}
+          valueText={unit && `${formatUnitName(unit.label)} · ${formatOwnerNames(listOwnerNames(unit))}`}
           placeholder="Change the unit"
           icon={ChevronDown}
           isOpen={false}

@@ -1,7 +1,7 @@
 import { formatCents, formatUnitName, type Unit } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { InlineUnitSearch } from '../../components/forms/InlineUnitSearch';
-import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
+import { formatOwnerNames, listOwnerNames } from '../../components/unit-text';
 import { RowValue, SelectionRow, TextButton } from '../../ui';
 
 const PAGE_SIZE = 8;
@@ -26,7 +26,7 @@ export function UnitChecklist({ selectedUnits, onChange }: UnitChecklistProps): 
           key={unit.id}
           role="checkbox"
           title={formatUnitName(unit.label)}
-          subtitle={formatOwnerNames(listResidentNames(unit))}
+          subtitle={formatOwnerNames(listOwnerNames(unit))}
           trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" color="textMuted" />}
           isSelected={isSelected(unit)}
           onPress={() => toggleUnit(unit)}

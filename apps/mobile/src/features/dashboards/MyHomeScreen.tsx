@@ -9,6 +9,7 @@ import { useEndpointQuery } from '../../api/hooks';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { RequestListRow } from '../../components/RequestListRow';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { RowSection } from './RowSection';
@@ -17,25 +18,30 @@ import { useSelectedBalance } from './use-selected-balance';
 function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
   const navigation = useNavigation();
   const balance = useSelectedBalance(balances);
-  if (balance === undefined) {
+  const { unit } = useMembership();
+  if (unit === undefined) {
     return null;
   }
-  const { unitId, unitLabel, isAutopayEnrolled } = balance;
+  const unitId = unit.id;
   return (
-    <Section title={formatUnitName(unitLabel)}>
+    <Section title={formatUnitName(unit.label)}>
       <RowGroup>
-        <Row
-          title="Dues and payments"
-          subtitle="History, receipts and statements"
-          leading={<IconTile icon={Wallet} tone="primary" />}
-          onPress={() => navigation.navigate('Ledger', { unitId })}
-        />
-        <Row
-          title="Autopay"
-          subtitle={isAutopayEnrolled ? 'On' : 'Off'}
-          leading={<IconTile icon={Repeat} tone="primary" />}
-          onPress={() => navigation.navigate('Autopay', { unitId })}
-        />
+        {balance && (
+          <Row
+            title="Dues and payments"
+            subtitle="History, receipts and statements"
+            leading={<IconTile icon={Wallet} tone="primary" />}
+            onPress={() => navigation.navigate('Ledger', { unitId })}
+          />
+        )}
+        {balance && (
+          <Row
+            title="Autopay"
+            subtitle={balance.isAutopayEnrolled ? 'On' : 'Off'}
+            leading={<IconTile icon={Repeat} tone="primary" />}
+            onPress={() => navigation.navigate('Autopay', { unitId })}
+          />
+        )}
         <Row
           title="Notices"
           subtitle="Letters about your home"

@@ -8,6 +8,7 @@ import { DocumentRow } from '../../components/DocumentRow';
 import { EventRow } from '../../components/EventRow';
 import { useQueuedRequests } from '../../components/queued-requests';
 import { RequestListRow } from '../../components/RequestListRow';
+import { useMembership } from '../../session/contexts';
 import { EmptyState } from '../../ui';
 import { EMPTY_DASHBOARD_MESSAGE, isPaidUp } from './empty-dashboard';
 import { RowSection } from './RowSection';
@@ -16,17 +17,20 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   const { balances, unreadNotices, openRequests, announcements, events, documents } = dashboard;
   const navigation = useNavigation();
   const requests = [...useQueuedRequests(openRequests), ...openRequests];
-  const hasUnit = balances.length > 0;
+  const { unit } = useMembership();
+  const hasUnit = unit !== undefined;
   const hasRows = [unreadNotices, requests, announcements, events, documents].some((rows) => rows.length > 0);
   const openNewRequest = (): void => navigation.navigate('NewRequest');
 
   if (hasUnit && isPaidUp(balances) && !hasRows) {
+    const reportAction = { label: 'Report a problem', icon: Wrench, onPress: openNewRequest };
     return (
       <EmptyState
         icon={Sun}
         title={EMPTY_DASHBOARD_MESSAGE}
         message="Requests, notices and events will show up here."
-        action={{ label: 'Report a problem', icon: Wrench, onPress: openNewRequest }}
+        // A tenant has this button on the card above.
+        action={unit.residentType === 'owner' ? reportAction : undefined}
       />
     );
   }

@@ -1,13 +1,14 @@
 import {
-  DOCUMENT_CATEGORIES,
   DOCUMENT_CATEGORY_LABELS,
   formatCount,
+  listViewableCategories,
   MAX_CATEGORY_DOCUMENT_COUNT,
   type DocumentCategoryCount,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMembership } from '../../session/contexts';
 import {
   createThemedStyles,
   HStack,
@@ -56,9 +57,10 @@ export function CategoryGrid({ categories }: { categories: DocumentCategoryCount
 
 export function CategoryGridSkeleton(): ReactNode {
   const styles = useStyles();
+  const categories = listViewableCategories(useMembership());
   return (
     <HStack gap="sm" canWrap>
-      {DOCUMENT_CATEGORIES.map((category) => (
+      {categories.map((category) => (
         <View key={category} style={styles.card}>
           <SkeletonBlock width={sizes.tile} height={sizes.tile} radius="tile" />
           <SkeletonBlock width="60%" height={spacing.xl} />

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
+import { listOwnedUnits } from '../../session/selection';
 import {
   Badge,
   Button,
@@ -110,7 +111,8 @@ function AutopayRow({ isEnrolled, action }: { isEnrolled: boolean; action?: Acti
 export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
   const { balanceCents, processingPaymentCents, isAutopayEnrolled } = ledger;
-  const isOwnLedger = useMembership().units.some((unit) => unit.id === unitId) && ledger.closedOn === null;
+  const isOwnLedger =
+    listOwnedUnits(useMembership()).some((unit) => unit.id === unitId) && ledger.closedOn === null;
   const isPayable = isOwnLedger && balanceCents > 0 && processingPaymentCents === 0;
   const autopayAction = {
     label: isAutopayEnrolled ? 'Manage' : 'Set up',

@@ -4,7 +4,9 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { NoUnitState } from '../../components/NoUnitState';
+import { UnitSwitcher } from '../../components/UnitSwitcher';
 import { useMembership } from '../../session/contexts';
+import { listOwnedUnits } from '../../session/selection';
 import { Button, IconButton, ScrollScreen, TabHeader, useIsLargeText } from '../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerList } from './LedgerList';
@@ -25,16 +27,20 @@ function StatementButton({ unitId }: { unitId: string }): ReactNode {
 
 function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactNode {
   const query = useEndpointPages(endpoints.getLedger, { unitId });
+  const ownedUnits = listOwnedUnits(useMembership());
   return (
     <LedgerList
       query={query}
       subject="your dues"
       header={
-        <TabHeader
-          caption={formatUnitName(label)}
-          title="Dues"
-          action={<StatementButton unitId={unitId} />}
-        />
+        <>
+          <TabHeader
+            caption={formatUnitName(label)}
+            title="Dues"
+            action={<StatementButton unitId={unitId} />}
+          />
+          <UnitSwitcher units={ownedUnits} selectedUnitId={unitId} />
+        </>
       }
       renderSummary={(ledger) => <BalanceSummary unitId={unitId} ledger={ledger} />}
     />
@@ -42,11 +48,13 @@ function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactN
 }
 
 export function MyDuesScreen(): ReactNode {
-  const { unit, communityName } = useMembership();
+  const membership = useMembership();
+  const ownedUnits = listOwnedUnits(membership);
+  const unit = ownedUnits.find(({ id }) => id === membership.unit?.id) ?? ownedUnits[0];
   if (unit === undefined) {
     return (
       <ScrollScreen>
-        <TabHeader caption={communityName} title="Dues" />
+        <TabHeader caption={membership.communityName} title="Dues" />
         <NoUnitState />
       </ScrollScreen>
     );

@@ -46,7 +46,7 @@ export function ContactRows({ person }: { person: Person }): ReactNode {
         <Row
           leading={<IconTile icon={Pencil} />}
           title="Edit contact details"
-          subtitle={email === null && 'Add an e-mail to send an invitation'}
+          subtitle={email === null ? 'Add an e-mail to send an invitation' : 'And whether they own or rent'}
           onPress={() => navigation.navigate('ResidentEditor', { unitId: unit.id, residentId: id })}
         />
       )}

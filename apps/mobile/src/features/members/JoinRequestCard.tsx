@@ -1,10 +1,11 @@
 import { endpoints, formatUnitName, type JoinRequest } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
 import { OfflineNote } from '../../components/OfflineNote';
 import { useRelativeTime } from '../../components/relative-time';
 import { formatOwnerNames } from '../../components/unit-text';
-import { useAction, useConfirmedAction } from '../../components/use-action';
+import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useIsOnline } from '../../services';
 import { Avatar, Banner, Button, ButtonRow, Card, DetailRow, Row, RowGroup, spacing } from '../../ui';
@@ -13,12 +14,8 @@ function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNo
   const { id: joinRequestId, name, unitLabel } = joinRequest;
   const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
-  const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
+  const navigation = useNavigation();
   const declineJoinRequest = useEndpointMutation(endpoints.declineJoinRequest);
-  const approveAction = useAction(async () => {
-    await approveJoinRequest({ joinRequestId });
-    showSuccess(`${name} joined ${formatUnitName(unitLabel)}.`);
-  });
   const confirmation = {
     title: `Decline ${name}?`,
     message: `We'll tell them that their request for ${formatUnitName(unitLabel)} wasn't approved.`,
@@ -36,22 +33,36 @@ function DecisionButtons({ joinRequest }: { joinRequest: JoinRequest }): ReactNo
         accessibilityLabel={`Decline ${name}`}
         variant="neutral"
         isLoading={declineAction.isRunning}
-        isDisabled={approveAction.isRunning || !isOnline}
+        isDisabled={!isOnline}
         onPress={declineAction.run}
       />
       <Button
         label="Approve"
         accessibilityLabel={`Approve ${name}`}
-        isLoading={approveAction.isRunning}
         isDisabled={declineAction.isRunning || !isOnline}
-        onPress={approveAction.run}
+        onPress={() => navigation.navigate('ApproveJoin', { joinRequest })}
       />
     </ButtonRow>
   );
 }
 
+export function JoinRequestWarnings({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
+  return (
+    <>
+      {joinRequest.wasRemoved && <Banner tone="danger" title="The board removed this person before." />}
+      {!joinRequest.isEmailVerified && (
+        <Banner
+          tone="warning"
+          title="This e-mail isn't verified."
+          message="Check with the owner before you approve."
+        />
+      )}
+    </>
+  );
+}
+
 export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): ReactNode {
-  const { name, email, isEmailVerified, wasRemoved, unitLabel, ownerNames, createdAt } = joinRequest;
+  const { name, email, unitLabel, ownerNames, createdAt } = joinRequest;
   const formatTime = useRelativeTime();
   return (
     <RowGroup>
@@ -60,14 +71,7 @@ export function JoinRequestCard({ joinRequest }: { joinRequest: JoinRequest }): 
       <DetailRow label="Owner on file" value={formatOwnerNames(ownerNames)} />
       <DetailRow label="E-mail" value={email} />
       <Card style={{ gap: spacing.md }}>
-        {wasRemoved && <Banner tone="danger" title="The board removed this person before." />}
-        {!isEmailVerified && (
-          <Banner
-            tone="warning"
-            title="This e-mail isn't verified."
-            message="Check with the owner before you approve."
-          />
-        )}
+        <JoinRequestWarnings joinRequest={joinRequest} />
         <OfflineNote>Connect to the internet to answer.</OfflineNote>
         <DecisionButtons joinRequest={joinRequest} />
       </Card>

@@ -17,7 +17,9 @@ export function JoinRequestsScreen({ navigation }: ScreenProps<'JoinRequests'>):
       skeleton={<SkeletonRows rowCount={3} />}
       renderSummary={({ items }) =>
         items.length > 0 && (
-          <Footnote>Whoever you approve can see the balance, requests and notices of that home.</Footnote>
+          <Footnote>
+            Whoever you approve as an owner can see the balance, requests and notices of that home.
+          </Footnote>
         )
       }
       renderItem={(joinRequest) => <JoinRequestCard key={joinRequest.id} joinRequest={joinRequest} />}

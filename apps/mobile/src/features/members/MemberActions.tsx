@@ -1,7 +1,8 @@
-import { endpoints, isBoardMember, type CommunityMember } from '@hoa/contract';
+import { endpoints, formatUnitName, isBoardMember, type CommunityMember, type Person } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
@@ -10,7 +11,45 @@ import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
 import { RowGroup, Section } from '../../ui';
 
-export function MemberActions({ member }: { member: CommunityMember }): ReactNode {
+interface MemberActionsProps {
+  member: CommunityMember;
+  unit: Person['unit'];
+}
+
+function UnlinkRow({ member, unit }: MemberActionsProps & { unit: NonNullable<Person['unit']> }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
+  const unitName = formatUnitName(unit.label);
+  const consequences = [
+    'Their access, autopay and e-mails for this home end now.',
+    !isBoardMember(member) && "If it's their only home here, they leave the community.",
+  ];
+
+  async function unlinkFromUnit(): Promise<void> {
+    await unlinkUnit({ membershipId: member.id, unitId: unit.id });
+    showSuccess(`${member.name} was unlinked from ${unitName}.`);
+    navigation.goBack();
+  }
+
+  return (
+    <ActionRow
+      icon={Unlink}
+      tone="neutral"
+      title={`Unlink from ${unitName}`}
+      subtitle="If they moved out or joined by mistake"
+      confirmation={{
+        title: `Unlink ${member.name} from ${unitName}?`,
+        message: consequences.filter(Boolean).join(' '),
+        confirmLabel: 'Unlink',
+        isDestructive: true,
+      }}
+      onPress={unlinkFromUnit}
+    />
+  );
+}
+
+export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
   const { id: membershipId, name, role } = member;
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -44,7 +83,8 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
             title={isCurrentUser ? 'Step down from the board' : 'Take off the board'}
             confirmation={{
               title: isCurrentUser ? 'Step down from the board?' : `Take ${name} off the board?`,
-              message: 'A resident sees only their own home. Another board member can undo this.',
+              message:
+                "A resident sees only their own home, and the board's records leave their phone. Another board member can undo this.",
               confirmLabel: isCurrentUser ? 'Step down' : 'Take off the board',
               isDestructive: true,
             }}
@@ -63,6 +103,7 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
             onPress={promoteMember}
           />
         )}
+        {unit !== null && <UnlinkRow member={member} unit={unit} />}
         {!isCurrentUser && (
           <ActionRow
             icon={UserRoundMinus}
@@ -71,7 +112,7 @@ export function MemberActions({ member }: { member: CommunityMember }): ReactNod
             confirmation={{
               title: `Remove ${name}?`,
               message:
-                'Their access, autopay, RSVPs and e-mails end now. They stay on the owner list and still owe any balance.',
+                'Their access, autopay, RSVPs and e-mails end now, and we tell them. An owner still owes any balance.',
               confirmLabel: 'Remove',
               isDestructive: true,
             }}

@@ -47,7 +47,7 @@ export function MembersScreen(): ReactNode {
           <EmptyState
             icon={CircleCheck}
             title="Everyone has the app."
-            message="Owners who haven't joined show up here."
+            message="Owners and tenants who haven't joined show up here."
           />
         ) : (
           <NoMatches search={search} />

@@ -1,4 +1,4 @@
-import { isBoardMember, joinDetails, type Person } from '@hoa/contract';
+import { isBoardMember, joinDetails, RESIDENT_TYPE_LABELS, type Person } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../../session/contexts';
@@ -20,7 +20,7 @@ const AVATAR_SIZE = 80;
 export function PersonHeader({ person }: { person: Person }): ReactNode {
   const styles = useStyles();
   const { timeZone } = useMembership();
-  const { name, member } = person;
+  const { name, member, residentType } = person;
   return (
     <VStack gap="sm" align="center" style={styles.header}>
       <View aria-hidden style={styles.avatar}>
@@ -33,7 +33,11 @@ export function PersonHeader({ person }: { person: Person }): ReactNode {
           {name}
         </Text>
         <Text color="textMuted" align="center">
-          {joinDetails([member?.isFounder && 'Founder', describeAppStatus(person, timeZone)])}
+          {joinDetails([
+            member?.isFounder && 'Founder',
+            residentType && RESIDENT_TYPE_LABELS[residentType],
+            describeAppStatus(person, timeZone),
+          ])}
         </Text>
       </VStack>
       {isBoardMember(member) && <Badge label="Board" tone="info" />}

@@ -1,4 +1,4 @@
-import { isBoardMember, type Person } from '@hoa/contract';
+import { isBoardMember, joinDetails, type Person } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { UnitRow } from '../../components/UnitRow';
@@ -31,7 +31,10 @@ export function PersonRow({ person }: { person: Person }): ReactNode {
     <UnitRow
       label={unit.label}
       ownerNames={[name]}
-      detail={describeAppStatus(person, timeZone)}
+      detail={joinDetails([
+        person.residentType === 'tenant' && 'Tenant',
+        describeAppStatus(person, timeZone),
+      ])}
       tone={member === null ? 'neutral' : 'primary'}
       {...rowProps}
     />

@@ -30,7 +30,7 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
           {person.invitationStatus === 'sending' && <DeliveryPoller onPoll={query.refresh} />}
           <PersonHeader person={person} />
           <ContactRows person={person} />
-          {person.member !== null && <MemberActions member={person.member} />}
+          {person.member !== null && <MemberActions member={person.member} unit={person.unit} />}
         </>
       )}
     </QueryScreen>

@@ -63,7 +63,7 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="Documents" />
       </RowGroup>
       <RowGroup>
-        <DestinationRow route="Members" subtitle="Owners, invitations and the board" />
+        <DestinationRow route="Members" subtitle="Owners, tenants and the board" />
         <DestinationRow route="Reports" subtitle="Who owes, and what came in" />
         <DestinationRow route="Activity" subtitle="Who changed what, and when" />
         <DestinationRow route="Community" subtitle="Address, due day and bank account" />
@@ -73,14 +73,17 @@ function BoardDestinations(): ReactNode {
 }
 
 function ResidentDestinations(): ReactNode {
-  const { unit } = useMembership();
+  const { unit, isTenant } = useMembership();
   return (
     <>
       {unit && <HomeCard unitLabel={unit.label} />}
       <RowGroup>
         <DestinationRow route="Notices" subtitle="Letters about your home" />
         <DestinationRow route="Announcements" subtitle="News from the board" />
-        <DestinationRow route="Documents" subtitle="Bylaws, minutes and budgets" />
+        <DestinationRow
+          route="Documents"
+          subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
+        />
       </RowGroup>
     </>
   );

@@ -1,4 +1,5 @@
-import { endpoints, isViolationOpen, type Notice } from '@hoa/contract';
+import { endpoints, isViolationOpen, TENANT_COPY_EXPLANATION, type Notice } from '@hoa/contract';
+import Mail from 'lucide-react-native/icons/mail';
 import { useEffect, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { DeliveryPoller } from '../../components/DeliveryStatus';
@@ -10,11 +11,12 @@ import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useIsOnline } from '../../services';
-import { Footnote, Section, useIsLargeText } from '../../ui';
+import { Banner, Footnote, Section, useIsLargeText } from '../../ui';
 import { NoticeBanner } from './NoticeBanner';
 import { NoticeFooter } from './NoticeFooter';
 import { NoticePdfButtons } from './NoticePdfButtons';
 import { NoticeTitle } from './NoticeTitle';
+import { TenantCopies } from './TenantCopies';
 
 function useReadReceipt(noticeId: string, isUnread: boolean): void {
   const isOnline = useIsOnline();
@@ -35,14 +37,18 @@ function NoticeContent({ notice }: { notice: Notice }): ReactNode {
   return (
     <>
       <NoticeTitle notice={notice} />
+      {notice.isTenantCopy && (
+        <Banner tone="info" icon={Mail} title="This is your copy." message={TENANT_COPY_EXPLANATION} />
+      )}
       <NoticeBanner notice={notice} />
       {isViolationOpen(notice.violationStatus) && <NoticeDeadline cureBy={notice.cureBy} />}
       <NoticePdfButtons notice={notice} />
-      {!notice.isRecipient && (
+      {!notice.isRecipient && !notice.isTenantCopy && (
         <Section title="Delivery">
           <NoticeDelivery recipients={notice.recipients} mailings={notice.mailings} />
         </Section>
       )}
+      <TenantCopies notice={notice} />
       <NoticeResponses responses={notice.responses} />
       <NoticeLetter notice={notice} />
       <Footnote>Issued by {notice.authorName} for the board.</Footnote>
@@ -61,13 +67,13 @@ export function NoticeScreen({ route }: ScreenProps<'Notice'>): ReactNode {
       query={query}
       subject="this notice"
       skeleton={<PhotoRecordSkeleton />}
-      renderFooter={(notice) => !isLargeText && <NoticeFooter notice={notice} />}
+      renderFooter={(notice) => !isLargeText && !notice.isTenantCopy && <NoticeFooter notice={notice} />}
     >
       {(notice) => (
         <>
           <NoticeContent notice={notice} />
           {isDeliveryPending(notice) && <DeliveryPoller onPoll={query.refresh} />}
-          {isLargeText && <NoticeFooter notice={notice} />}
+          {isLargeText && !notice.isTenantCopy && <NoticeFooter notice={notice} />}
         </>
       )}
     </QueryScreen>

@@ -1,6 +1,7 @@
 import { pushDataSchema } from '@hoa/contract';
 import { useEffect } from 'react';
 import * as v from 'valibot';
+import { deleteCommunityData, getRevokedCommunityId } from '../../api/access-loss';
 import { invalidateQueries } from '../../api/invalidation';
 import { useAppDispatch } from '../../api/store';
 import { useOpenAppLink } from '../../navigation/AppLinkProvider';
@@ -17,17 +18,22 @@ export function usePushNotifications(account: Account): void {
   usePermissionPrompt(account.memberships.length > 0);
   useDeviceRegistration();
 
-  useEffect(
-    () =>
-      pushNotifications.subscribe({
-        onReceive: () => dispatch(invalidateQueries()),
-        onOpen(data) {
-          // A newer server can send a kind that this version of the app does not know.
-          if (v.is(pushDataSchema, data)) {
-            openAppLink({ ...data, type: 'record' });
-          }
-        },
-      }),
-    [dispatch, openAppLink, pushNotifications],
-  );
+  useEffect(() => {
+    function updateCache(data: unknown): void {
+      const revokedCommunityId = getRevokedCommunityId(data);
+      dispatch(
+        revokedCommunityId === undefined ? invalidateQueries() : deleteCommunityData(revokedCommunityId),
+      );
+    }
+    return pushNotifications.subscribe({
+      onReceive: updateCache,
+      onOpen(data) {
+        updateCache(data);
+        // A newer server can send a kind that this version of the app does not know.
+        if (v.is(pushDataSchema, data)) {
+          openAppLink({ ...data, type: 'record' });
+        }
+      },
+    });
+  }, [dispatch, openAppLink, pushNotifications]);
 }

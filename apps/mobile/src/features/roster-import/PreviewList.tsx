@@ -12,7 +12,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactNode } from 'react';
 import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
-import { listResidentNames } from '../../components/unit-text';
 import { UnitRow } from '../../components/UnitRow';
 import { FilterChips, IconTile, Row, RowValue, VStack } from '../../ui';
 
@@ -38,7 +37,7 @@ function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
   return (
     <UnitRow
       label={unit.label}
-      ownerNames={listResidentNames(unit)}
+      ownerNames={unit.residents.map(({ name }) => name)}
       detail={joinDetails([!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail])}
       trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" />}
     />

@@ -1,14 +1,25 @@
-import { formatCount, formatUnitName, isBoardMember, joinDetails, type Membership } from '@hoa/contract';
+import {
+  endpoints,
+  formatCount,
+  formatUnitName,
+  isBoardMember,
+  joinDetails,
+  RESIDENT_TYPE_LABELS,
+  type Membership,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { use, type ReactNode } from 'react';
+import { useEndpointMutation } from '../../api/hooks';
 import { useAppDispatch } from '../../api/store';
+import { ActionRow } from '../../components/ActionRow';
 import { useFeedback } from '../../components/use-feedback';
-import { MembershipContext, useAccount, type CurrentMembership } from '../../session/contexts';
+import { MembershipContext, useAccount, useMembership, type CurrentMembership } from '../../session/contexts';
 import { listPendingJoins } from '../../session/pending-joins';
 import { setSelection } from '../../session/selection';
 import { CheckMark, IconTile, Row, RowGroup, Section } from '../../ui';
@@ -29,7 +40,8 @@ function HomeRow({ home, canSwitch }: { home: CurrentMembership; canSwitch: bool
   const { showSuccess } = useFeedback();
   const current = use(MembershipContext);
   const isSelected = current?.communityId === communityId && current.unit?.id === unit?.id;
-  const roleName = isBoardMember({ role }) ? 'Board member' : 'Resident';
+  const residentName = unit ? RESIDENT_TYPE_LABELS[unit.residentType] : 'Resident';
+  const roleName = isBoardMember({ role }) ? 'Board member' : residentName;
   const rowProps = {
     leading: <IconTile icon={House} tone="primary" />,
     title: unit ? formatUnitName(unit.label) : communityName,
@@ -55,7 +67,41 @@ function HomeRow({ home, canSwitch }: { home: CurrentMembership; canSwitch: bool
   );
 }
 
+function UnlinkHomeRow({ unit }: { unit: Membership['units'][number] }): ReactNode {
+  const membership = useMembership();
+  const { showSuccess } = useFeedback();
+  const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
+  const unitName = formatUnitName(unit.label);
+  const isLastLink = membership.units.length === 1 && !isBoardMember(membership);
+  const consequences = [
+    'Your access, autopay and e-mails for this home end now.',
+    isLastLink && `It's your only home in ${membership.communityName}, so you leave the community too.`,
+  ];
+
+  async function unlinkHome(): Promise<void> {
+    await unlinkUnit({ membershipId: membership.id, unitId: unit.id });
+    showSuccess(`${unitName} is no longer linked to your account.`);
+  }
+
+  return (
+    <ActionRow
+      icon={Unlink}
+      tone="neutral"
+      title={`${unitName} isn't my home`}
+      subtitle="If you moved out or joined by mistake"
+      confirmation={{
+        title: `Unlink ${unitName}?`,
+        message: consequences.filter(Boolean).join(' '),
+        confirmLabel: 'Unlink',
+        isDestructive: true,
+      }}
+      onPress={unlinkHome}
+    />
+  );
+}
+
 export function HomesSection(): ReactNode {
+  const selectedUnit = use(MembershipContext)?.unit;
   const navigation = useNavigation();
   const account = useAccount();
   const homes = listHomes(account.memberships);
@@ -93,6 +139,7 @@ export function HomesSection(): ReactNode {
           title="Create a community"
           onPress={() => navigation.navigate('CreateCommunity')}
         />
+        {selectedUnit && <UnlinkHomeRow unit={selectedUnit} />}
       </RowGroup>
     </Section>
   );

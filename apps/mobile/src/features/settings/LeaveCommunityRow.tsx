@@ -23,8 +23,7 @@ export function LeaveCommunityRow(): ReactNode {
       title={`Leave ${communityName}`}
       confirmation={{
         title: `Leave ${communityName}?`,
-        message:
-          'Your access, autopay, RSVPs and e-mails end. You stay on the owner list and still owe any balance.',
+        message: 'Your access, autopay, RSVPs and e-mails end. An owner still owes any balance.',
         confirmLabel: 'Leave',
         isDestructive: true,
       }}

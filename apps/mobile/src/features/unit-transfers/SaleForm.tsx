@@ -6,7 +6,7 @@ import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
+import { formatOwnerNames, listOwnerNames } from '../../components/unit-text';
 import { useMembership } from '../../session/contexts';
 import { EmailField, TextField, TitleBlock } from '../../ui';
 import { SalePreview } from './SalePreview';
@@ -21,7 +21,7 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
   const { today } = useMembership();
   const transferUnit = useEndpointMutation(endpoints.transferUnit);
   const id = useCreateId();
-  const sellerNames = listResidentNames(unit);
+  const sellerNames = listOwnerNames(unit);
   const form = useSubmitForm({
     schema: endpoints.transferUnit.request,
     defaultValues: { closingDate: today, buyer: { name: '', email: '' }, sellerMailingAddress: '' },

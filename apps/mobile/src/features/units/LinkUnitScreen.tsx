@@ -1,23 +1,65 @@
-import { endpoints, formatUnitName } from '@hoa/contract';
+import { endpoints, formatUnitName, type RosterChoice, type Unit } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { useEndpointMutation } from '../../api/hooks';
+import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
+import { RosterChoiceForm } from '../../components/forms/RosterChoiceForm';
 import { OnlineButton } from '../../components/OnlineButton';
-import { formatOwnerNames, listResidentNames } from '../../components/unit-text';
+import { formatOwnerNames, listOwnerNames } from '../../components/unit-text';
 import { UnitSearchScreen } from '../../components/UnitSearchScreen';
 import { useAction } from '../../components/use-action';
+import { useAndroidBack } from '../../components/use-android-back';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
+import { useAccount } from '../../session/contexts';
 import { SelectionRow, TitleBlock } from '../../ui';
+
+/** Returns undefined when the roster does not say which of its people the user with `email` is. */
+function findEvidentChoice({ residents }: Unit, email: string): RosterChoice | undefined {
+  const [addressee, otherAddressee] = residents.filter((resident) => resident.email === email);
+  if (addressee !== undefined && otherAddressee === undefined) {
+    return { residentId: addressee.id };
+  }
+  return residents.length === 0 ? {} : undefined;
+}
 
 export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): ReactNode {
   const [selectedUnit, setSelectedUnit] = useState(route.params);
   const { showSuccess } = useFeedback();
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
-  const linkAction = useAction(async (unitId: string, label: string) => {
-    await linkMyUnit({ unitId });
-    showSuccess(`${formatUnitName(label)} is linked to your account.`);
+  const getUnit = useEndpointCall(endpoints.getUnit);
+  const { user } = useAccount();
+  const [ambiguousUnit, setAmbiguousUnit] = useState<Unit>();
+  useAndroidBack(ambiguousUnit && (() => setAmbiguousUnit(undefined)));
+
+  async function linkUnit(unit: Unit, choice: RosterChoice): Promise<void> {
+    await linkMyUnit({ ...choice, unitId: unit.id });
+    showSuccess(`${formatUnitName(unit.label)} is linked to your account.`);
     navigation.goBack();
+  }
+
+  const linkAction = useAction(async (unitId: string) => {
+    const unit = await getUnit({ unitId });
+    const choice = findEvidentChoice(unit, user.email);
+    if (choice === undefined) {
+      setAmbiguousUnit(unit);
+    } else {
+      await linkUnit(unit, choice);
+    }
   });
+
+  if (ambiguousUnit !== undefined) {
+    const unitName = formatUnitName(ambiguousUnit.label);
+    return (
+      <RosterChoiceForm
+        person={user}
+        residents={ambiguousUnit.residents}
+        identityLabel="Are you one of the people on file?"
+        submitLabel={`Link ${unitName}`}
+        onSubmit={(choice) => linkUnit(ambiguousUnit, choice)}
+      >
+        <TitleBlock title={unitName} />
+      </RosterChoiceForm>
+    );
+  }
 
   return (
     <UnitSearchScreen
@@ -29,7 +71,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
         <SelectionRow
           role="radio"
           title={formatUnitName(unit.label)}
-          subtitle={formatOwnerNames(listResidentNames(unit))}
+          subtitle={formatOwnerNames(listOwnerNames(unit))}
           isSelected={unit.id === selectedUnit?.unitId}
           onPress={() => setSelectedUnit({ unitId: unit.id, label: unit.label })}
         />
@@ -40,7 +82,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
             label={`Link ${formatUnitName(selectedUnit.label)}`}
             offlineReason="Connect to the internet to link your unit."
             isLoading={linkAction.isRunning}
-            onPress={() => linkAction.run(selectedUnit.unitId, selectedUnit.label)}
+            onPress={() => linkAction.run(selectedUnit.unitId)}
           />
         )
       }

@@ -1,4 +1,4 @@
-import type { Resident } from '@hoa/contract';
+import { joinDetails, RESIDENT_TYPE_LABELS, type Resident } from '@hoa/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Phone from 'lucide-react-native/icons/phone';
@@ -53,7 +53,10 @@ export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit:
       <Row
         leading={<Avatar name={name} tone={isOnApp ? 'primary' : 'neutral'} />}
         title={name}
-        subtitle={isOnApp ? 'On the app' : 'Not on the app yet'}
+        subtitle={joinDetails([
+          RESIDENT_TYPE_LABELS[resident.residentType],
+          isOnApp ? 'On the app' : 'Not on the app yet',
+        ])}
         onPress={onEdit}
       />
       {email !== null && <ContactLink icon={Mail} text={email} url={getEmailUrl(email)} />}

@@ -1,22 +1,36 @@
-import { endpoints, formatUnitName, type Resident, type Unit } from '@hoa/contract';
+import {
+  endpoints,
+  formatUnitName,
+  RESIDENT_TYPE_LABELS,
+  type Resident,
+  type ResidentType,
+  type Unit,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { RESIDENT_TYPE_HINT, RESIDENT_TYPE_OPTIONS } from '../../components/forms/RosterChoiceForm';
 import { useEditorForm } from '../../components/forms/use-editor-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
-import { EmailField, TextField, TitleBlock } from '../../ui';
+import { ChoiceField, EmailField, TextField, TitleBlock } from '../../ui';
 import { DeleteResidentButton } from './DeleteResidentButton';
 
-const BLANK_RESIDENT = { name: '', email: '', phone: '', mailingAddress: '' };
+const BLANK_RESIDENT = { name: '', email: '', phone: '', mailingAddress: '', residentType: 'owner' } as const;
+
+const EMAIL_HINTS: Record<ResidentType, string> = {
+  owner: 'Bills and notices go here. With it they can join the app without waiting for approval.',
+  tenant: 'Announcements go here. With it they can join the app without waiting for approval.',
+};
 
 function getFormValues(resident: Resident | undefined): Pick<Resident, keyof typeof BLANK_RESIDENT> {
-  const { name, email, phone, mailingAddress } = resident ?? BLANK_RESIDENT;
-  return { name, email, phone, mailingAddress };
+  const { name, email, phone, mailingAddress, residentType } = resident ?? BLANK_RESIDENT;
+  return { name, email, phone, mailingAddress, residentType };
 }
 
 function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | undefined }): ReactNode {
@@ -37,6 +51,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
     getFormValues,
     fields: {
       name: { label: 'Name' },
+      residentType: { label: 'Owner or tenant', formatValue: (value) => RESIDENT_TYPE_LABELS[value] },
       email: { label: 'E-mail' },
       phone: { label: 'Phone' },
       mailingAddress: { label: 'Mailing address' },
@@ -51,9 +66,17 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
     },
   });
   const { control, setFocus } = form;
+  const residentType = useWatch({ control, name: 'residentType' }) ?? 'owner';
   return (
     <FormScreen form={form} submitLabel={residentId === undefined ? 'Add resident' : 'Save changes'}>
       <TitleBlock title={unitName} />
+      <ChoiceField
+        control={control}
+        name="residentType"
+        label="Owner or tenant?"
+        hint={RESIDENT_TYPE_HINT}
+        options={RESIDENT_TYPE_OPTIONS}
+      />
       <TextField
         control={control}
         name="name"
@@ -67,7 +90,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         control={control}
         name="email"
         label="E-mail"
-        hint="Bills and notices go here. With it they can join the app without waiting for approval."
+        hint={EMAIL_HINTS[residentType]}
         autoComplete="off"
         isOptional
         onNext={() => setFocus('phone')}
@@ -92,7 +115,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         multiline
         minLineCount={3}
       />
-      {resident && <DeleteResidentButton resident={resident} unitName={unitName} />}
+      {resident && <DeleteResidentButton resident={resident} unit={unit} />}
     </FormScreen>
   );
 }

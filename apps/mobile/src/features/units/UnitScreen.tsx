@@ -5,11 +5,23 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { listOwnerNames } from '../../components/unit-text';
 import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
 import type { ScreenProps } from '../../navigation/stack';
-import { DetailRow, HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../ui';
+import {
+  Banner,
+  DetailRow,
+  HeaderButton,
+  HeaderRight,
+  IconTile,
+  Row,
+  RowGroup,
+  Section,
+  TitleBlock,
+} from '../../ui';
 import { OwnershipSection } from './OwnershipSection';
 import { ResidentCard } from './ResidentCard';
+import { UnitNotesSection } from './UnitNotesSection';
 
 function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
@@ -32,6 +44,13 @@ function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   }
   return (
     <Section title="Residents" action={{ label: 'Add a resident', onPress: openEditor }}>
+      {listOwnerNames(unit).length === 0 && (
+        <Banner
+          tone="warning"
+          title="No owner is listed."
+          message="Nobody gets this unit's bills until you add one."
+        />
+      )}
       {unit.residents.map((resident) => (
         <ResidentCard key={resident.id} resident={resident} onEdit={() => openEditor(resident.id)} />
       ))}
@@ -62,6 +81,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
             <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
           </RowGroup>
           <ResidentSection unit={unit} />
+          <UnitNotesSection unitId={unitId} />
           <OwnershipSection unit={unit} />
         </>
       )}

@@ -1,7 +1,10 @@
+import type { JoinRequest } from '@hoa/contract';
+import { ApproveJoinScreen } from '../../features/members/ApproveJoinScreen';
 import { InviteScreen } from '../../features/members/InviteScreen';
 import { JoinRequestsScreen } from '../../features/members/JoinRequestsScreen';
 import { MembersScreen } from '../../features/members/MembersScreen';
 import { PersonScreen } from '../../features/members/PersonScreen';
+import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type MemberRoutes = {
@@ -9,6 +12,7 @@ export type MemberRoutes = {
   Person: { personId: string };
   Invite: undefined;
   JoinRequests: undefined;
+  ApproveJoin: { joinRequest: JoinRequest };
 };
 
 export const memberScreens = (
@@ -21,5 +25,6 @@ export const memberScreens = (
       component={JoinRequestsScreen}
       options={{ title: 'Requests to join' }}
     />
+    <Stack.Screen name="ApproveJoin" component={ApproveJoinScreen} options={getFormOptions('Approve')} />
   </>
 );

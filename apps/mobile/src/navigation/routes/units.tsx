@@ -1,7 +1,9 @@
+import type { UnitNote } from '@hoa/contract';
 import { AddUnitsScreen } from '../../features/units/AddUnitsScreen';
 import { LinkUnitScreen } from '../../features/units/LinkUnitScreen';
 import { ResidentEditorScreen } from '../../features/units/ResidentEditorScreen';
 import { UnitEditorScreen } from '../../features/units/UnitEditorScreen';
+import { UnitNoteEditorScreen } from '../../features/units/UnitNoteEditorScreen';
 import { UnitScreen } from '../../features/units/UnitScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -11,6 +13,7 @@ export type UnitRoutes = {
   Unit: { unitId: string };
   UnitEditor: { unitId: string };
   ResidentEditor: { unitId: string; residentId?: string };
+  UnitNoteEditor: { unitId: string; note?: UnitNote };
   LinkUnit: { unitId: string; label: string } | undefined;
 };
 
@@ -23,6 +26,11 @@ export const unitScreens = (
       name="ResidentEditor"
       component={ResidentEditorScreen}
       options={({ route }) => getFormOptions(route.params.residentId ? 'Edit resident' : 'Add a resident')}
+    />
+    <Stack.Screen
+      name="UnitNoteEditor"
+      component={UnitNoteEditorScreen}
+      options={({ route }) => getFormOptions(route.params.note ? 'Edit note' : 'Add a note')}
     />
     <Stack.Screen name="LinkUnit" component={LinkUnitScreen} options={getFormOptions('Link my unit')} />
   </>

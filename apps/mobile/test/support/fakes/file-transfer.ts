@@ -23,6 +23,11 @@ export function createFakeFileTransfer(fetch) {
     findDownload: async ({ url }) => downloadsByUrl.get(url) ?? null,
     previewFile: jest.fn(async () => undefined),
     shareFile: jest.fn(async () => undefined),
-    clearDownloads: jest.fn(async () => downloadsByUrl.clear()),
+    clearDownloads: jest.fn(async (communityId = '') => {
+      const urls = [...downloadsByUrl.keys()].filter((url) => url.includes(communityId));
+      urls.forEach((url) => downloadsByUrl.delete(url));
+    }),
+
+    listDownloadNames: () => [...downloadsByUrl.values()].map(({ name }) => name),
   };
 }

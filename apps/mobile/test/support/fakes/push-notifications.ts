@@ -26,7 +26,7 @@ export function createFakePushNotifications() {
     setPermission(newPermission) {
       permission = newPermission;
     },
-    receivePush: () => listeners.onReceive(),
+    receivePush: (data) => listeners.onReceive(data),
     /** Before the app is launched, this is the tap that launches it. */
     tapPush(data) {
       if (listeners === null) {

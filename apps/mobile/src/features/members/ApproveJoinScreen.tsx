@@ -1,0 +1,37 @@
+import { endpoints, formatUnitName, joinDetails, type RosterChoice } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { RosterChoiceForm } from '../../components/forms/RosterChoiceForm';
+import { useFeedback } from '../../components/use-feedback';
+import type { ScreenProps } from '../../navigation/stack';
+import { TitleBlock } from '../../ui';
+import { JoinRequestWarnings } from './JoinRequestCard';
+
+export function ApproveJoinScreen({ navigation, route }: ScreenProps<'ApproveJoin'>): ReactNode {
+  const { joinRequest } = route.params;
+  const { id: joinRequestId, name, email, unitId, unitLabel } = joinRequest;
+  const { showSuccess } = useFeedback();
+  const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
+  // The unit follows changes to the roster while this form is open.
+  const { residents } = useEndpointQuery(endpoints.getUnit, { unitId }).data ?? joinRequest;
+  const unitName = formatUnitName(unitLabel);
+
+  async function approveRequest(choice: RosterChoice): Promise<void> {
+    await approveJoinRequest({ ...choice, joinRequestId });
+    showSuccess(`${name} joined ${unitName}.`);
+    navigation.goBack();
+  }
+
+  return (
+    <RosterChoiceForm
+      person={joinRequest}
+      residents={residents}
+      identityLabel="Is this someone you have on file?"
+      submitLabel="Approve"
+      onSubmit={approveRequest}
+    >
+      <TitleBlock title={name} subtitle={joinDetails([unitName, email])} />
+      <JoinRequestWarnings joinRequest={joinRequest} />
+    </RosterChoiceForm>
+  );
+}
