@@ -6,7 +6,7 @@ const APP_SOURCE = 'apps/mobile/src';
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
   ['dashboards', 'unit-accounts', 'unit-transfers', 'exports', 'roster-import'],
-  ['member-removal'],
+  ['member-removal', 'email-changes'],
   ['daily-reports', 'meetings', 'autopay', 'statements', 'reminders'],
   ['dues', 'join-requests'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],

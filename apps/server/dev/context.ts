@@ -1,3 +1,4 @@
+import { APP_URL_SCHEME } from '@hoa/contract';
 import { createDiskFileStore } from '../src/adapters/disk-file-store';
 import type { Context, Settings } from '../src/context';
 import { workers } from '../src/jobs/workers';
@@ -28,6 +29,11 @@ const DEV_SETTINGS: Settings = {
   accessTokenLifetimeSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
   attemptsPerAddress: 1_000_000,
   trustedProxies: [],
+  appUrlScheme: `${APP_URL_SCHEME}-dev`,
+  operatorName: 'Example Hosting',
+  operatorEmail: 'privacy@example.com',
+  appStoreUrl: 'https://example.com/app-store',
+  playStoreUrl: 'https://example.com/google-play',
 };
 
 export function createDevContext({

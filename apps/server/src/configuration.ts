@@ -5,6 +5,9 @@ import { ConfigurationError } from './errors';
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
+const IOS_APP_ID_PATTERN = /^[A-Z0-9]{10}(\.[A-Za-z0-9-]+)+$/;
+const ANDROID_PACKAGE_PATTERN = /^[a-z]\w*(\.[a-z]\w*)+$/i;
+const SHA_256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
 
 export const textSetting = v.string();
 export const portSetting = v.pipe(
@@ -12,6 +15,17 @@ export const portSetting = v.pipe(
   v.digits('must be a port number'),
   v.transform(Number),
   v.maxValue(MAX_PORT, 'must be a port number'),
+);
+
+const urlSetting = v.pipe(
+  textSetting,
+  v.regex(/^https?:\/\//, 'must start with https:// or http://'),
+  v.url('must be a URL'),
+);
+
+const listSetting = v.pipe(
+  textSetting,
+  v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
 );
 
 function isProxyAddress(text: string): boolean {
@@ -23,17 +37,11 @@ const productionFieldsSchema = v.object({
   HOST: v.optional(textSetting, '127.0.0.1'),
   PORT: v.optional(portSetting, '3000'),
   PUBLIC_URL: v.pipe(
-    textSetting,
-    v.regex(/^https?:\/\//, 'must start with https:// or http://'),
-    v.url('must be a URL'),
+    urlSetting,
     v.transform((url) => url.replace(/\/$/, '')),
   ),
   TRUSTED_PROXIES: v.optional(
-    v.pipe(
-      v.string(),
-      v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
-      v.everyItem(isProxyAddress, 'must list IP addresses, CIDR ranges or loopback'),
-    ),
+    v.pipe(listSetting, v.everyItem(isProxyAddress, 'must list IP addresses, CIDR ranges or loopback')),
     'loopback',
   ),
   MEDIA_DIRECTORY: textSetting,
@@ -55,6 +63,27 @@ const productionFieldsSchema = v.object({
   STRIPE_PUBLISHABLE_KEY: v.pipe(textSetting, v.startsWith('pk_', 'must start with pk_')),
   STRIPE_WEBHOOK_SECRET: textSetting,
   EXPO_ACCESS_TOKEN: v.optional(textSetting),
+  OPERATOR_NAME: v.optional(textSetting),
+  OPERATOR_EMAIL: v.optional(v.pipe(textSetting, v.rfcEmail('must be an e-mail address'))),
+  APP_STORE_URL: v.optional(urlSetting),
+  PLAY_STORE_URL: v.optional(urlSetting),
+  IOS_APP_ID: v.optional(
+    v.pipe(textSetting, v.regex(IOS_APP_ID_PATTERN, 'must be the team id, a dot and the bundle identifier')),
+  ),
+  ANDROID_PACKAGE_NAME: v.optional(
+    v.pipe(textSetting, v.regex(ANDROID_PACKAGE_PATTERN, 'must be a package name')),
+  ),
+  ANDROID_CERTIFICATE_FINGERPRINTS: v.optional(
+    v.pipe(
+      textSetting,
+      v.toUpperCase(),
+      listSetting,
+      v.everyItem(
+        (fingerprint) => SHA_256_FINGERPRINT_PATTERN.test(fingerprint),
+        'must list SHA-256 fingerprints, each 32 hexadecimal pairs with colons',
+      ),
+    ),
+  ),
 });
 
 export const productionSettingsSchema = v.pipe(
@@ -73,6 +102,14 @@ export const productionSettingsSchema = v.pipe(
       'must have the mode of STRIPE_SECRET_KEY: both live or both test',
     ),
     ['STRIPE_PUBLISHABLE_KEY'],
+  ),
+  v.forward(
+    v.check(
+      ({ ANDROID_PACKAGE_NAME, ANDROID_CERTIFICATE_FINGERPRINTS }) =>
+        (ANDROID_PACKAGE_NAME === undefined) === (ANDROID_CERTIFICATE_FINGERPRINTS === undefined),
+      'must be set together with ANDROID_PACKAGE_NAME',
+    ),
+    ['ANDROID_CERTIFICATE_FINGERPRINTS'],
   ),
 );
 export type ProductionConfiguration = v.InferOutput<typeof productionSettingsSchema>;

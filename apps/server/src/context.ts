@@ -17,6 +17,18 @@ export interface Settings {
   attemptsPerAddress: number;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
+  /** The URL scheme of the app build that uses this server. */
+  appUrlScheme: string;
+  /** Who runs this server, as the privacy policy names them. */
+  operatorName?: string;
+  operatorEmail?: string;
+  appStoreUrl?: string;
+  playStoreUrl?: string;
+  /** The Apple team id and the bundle identifier, joined by a dot. */
+  iosAppId?: string;
+  androidPackageName?: string;
+  /** The SHA-256 fingerprints of the certificates that sign the Android app. */
+  androidCertificateFingerprints?: string[];
 }
 
 /** Everything that an entry point constructs and passes to `createApp`. */

@@ -8,6 +8,7 @@ import { dailyReportRoutes } from './modules/daily-reports';
 import { dashboardRoutes } from './modules/dashboards';
 import { documentRoutes } from './modules/documents';
 import { duesRoutes } from './modules/dues';
+import { emailChangeRoutes } from './modules/email-changes';
 import { eventRoutes } from './modules/events';
 import { exportRoutes } from './modules/exports';
 import { joinRequestRoutes } from './modules/join-requests';
@@ -24,9 +25,14 @@ import { unitAccountRoutes } from './modules/unit-accounts';
 import { unitTransferRoutes } from './modules/unit-transfers';
 import { violationRoutes } from './modules/violations';
 import { appLinkPage } from './pages/app-link-page';
+import { privacyPage } from './pages/privacy-page';
+import { registerAppAssociations, registerPageAssets } from './pages/static-files';
 
 export const routes: Route[] = [
   appLinkPage,
+  privacyPage,
+  registerAppAssociations,
+  registerPageAssets,
   ...announcementRoutes,
   ...auditLogRoutes,
   ...authRoutes,
@@ -36,6 +42,7 @@ export const routes: Route[] = [
   ...dashboardRoutes,
   ...documentRoutes,
   ...duesRoutes,
+  ...emailChangeRoutes,
   ...eventRoutes,
   ...exportRoutes,
   ...joinRequestRoutes,

@@ -1,3 +1,4 @@
+import { APP_URL_SCHEME } from '@hoa/contract';
 import { createApp } from './app';
 import type { ProductionConfiguration } from './configuration';
 import type { Context } from './context';
@@ -26,6 +27,14 @@ export async function startServer(
       accessTokenLifetimeSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
       attemptsPerAddress: ATTEMPTS_PER_ADDRESS,
       trustedProxies: configuration.TRUSTED_PROXIES,
+      appUrlScheme: APP_URL_SCHEME,
+      operatorName: configuration.OPERATOR_NAME,
+      operatorEmail: configuration.OPERATOR_EMAIL,
+      appStoreUrl: configuration.APP_STORE_URL,
+      playStoreUrl: configuration.PLAY_STORE_URL,
+      iosAppId: configuration.IOS_APP_ID,
+      androidPackageName: configuration.ANDROID_PACKAGE_NAME,
+      androidCertificateFingerprints: configuration.ANDROID_CERTIFICATE_FINGERPRINTS,
     },
     logger,
     database: storage.database,

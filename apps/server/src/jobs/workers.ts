@@ -1,11 +1,13 @@
 import type { Context } from '../context';
 import { announcementWorkers } from '../modules/announcements';
+import { authWorkers } from '../modules/auth';
 import { notificationWorkers } from '../modules/notifications';
 import { reminderWorkers } from '../modules/reminders';
 import { violationWorkers } from '../modules/violations';
 import type { Worker } from './job-queue';
 
 export const workers: Worker[] = [
+  ...authWorkers,
   ...announcementWorkers,
   ...reminderWorkers,
   ...notificationWorkers,

@@ -37,7 +37,7 @@ const PAGE_HEADERS = {
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex',
   'content-security-policy':
-    "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    "default-src 'none'; font-src 'self'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
 };
 
 function sendPage(reply: FastifyReply, response: PageResponse): FastifyReply {
@@ -48,7 +48,7 @@ function sendPage(reply: FastifyReply, response: PageResponse): FastifyReply {
     .status(response.statusCode ?? 200)
     .headers(PAGE_HEADERS)
     .type('text/html; charset=utf-8')
-    .send(renderDocument(response).html);
+    .send(renderDocument(response));
 }
 
 function handlePageError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

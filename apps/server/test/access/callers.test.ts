@@ -8,8 +8,8 @@ import { createIsolatedRunner } from './support/isolated-runner';
 import { listRoutes } from './support/routes';
 import { createSharedServer } from './support/shared-server';
 
-/** A payment that selects another owner's charge gets `charges_changed`, as for an unknown charge. */
-const REFUSAL_CODES = ['forbidden', 'not_found', 'charges_changed'];
+/** Another owner's charge gets `charges_changed` and another user's code `invalid_code`, as unknown ones do. */
+const REFUSAL_CODES = ['forbidden', 'not_found', 'charges_changed', 'invalid_code'];
 
 const server = await createSharedServer();
 const { callers, records, sellerRecords } = await createPopulatedCommunity(server);
@@ -39,7 +39,13 @@ test('every endpoint of the contract has an expectation', () => {
 test('only these routes are neither an endpoint nor a page', async () => {
   const routes = (await listRoutes(server.context)).filter(({ endpoint, page }) => !endpoint && !page);
 
-  expect(routes.map(({ url }) => url).sort()).toEqual(['/health', '/openapi.json', '/webhooks/payments']);
+  expect(routes.map(({ url }) => url).sort()).toEqual([
+    '/assets/houses.svg',
+    '/assets/inter.woff2',
+    '/health',
+    '/openapi.json',
+    '/webhooks/payments',
+  ]);
 });
 
 test('a 403 has a message that is fit to show', async () => {

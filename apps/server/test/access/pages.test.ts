@@ -43,6 +43,13 @@ describe.each(pages)('$method $url', (page) => {
     );
   });
 
+  test('allows no script and sets no cookie', async () => {
+    const { headers } = await requestPage(page, 'text');
+
+    expect(headers['content-security-policy']).toMatch(/^default-src 'none';(?!.*script-src)/);
+    expect(headers).not.toHaveProperty('set-cookie');
+  });
+
   test('reveals and changes nothing for a token that was signed for another purpose', async () => {
     const token = await signToken(server.context, {
       purpose: 'other',

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { requestSignInLink } from '../../dev/sign-in-links';
 import { createTestServer, createUser, FACTORY_PASSWORD } from '../support';
 import { createSessionClient, EMAIL } from './support';
@@ -73,4 +73,45 @@ test('a link for an address without an account creates one that has no password'
   const { user } = await server.anonymous.call(endpoints.verifySignInLink, { token });
 
   expect(user).toMatchObject({ name: 'dana', isEmailVerified: true, hasPassword: false });
+});
+
+describe("previewing another account's link", () => {
+  async function previewLink() {
+    const fixture = await createServerWithLink({ isEmailVerified: false });
+    const otherUser = await createUser(fixture.server, { email: 'sam@example.com' });
+    return {
+      ...fixture,
+      preview: await otherUser.call(endpoints.previewSignInLink, { token: fixture.token }),
+    };
+  }
+
+  test('names both addresses', async () => {
+    const { preview } = await previewLink();
+
+    expect(preview).toEqual({ linkEmail: EMAIL, userEmail: 'sam@example.com' });
+  });
+
+  test("keeps that account's password and session", async () => {
+    const { registrant } = await previewLink();
+
+    expect((await registrant.call(endpoints.getMe)).user).toMatchObject({
+      isEmailVerified: false,
+      hasPassword: true,
+    });
+  });
+
+  test('leaves the link unused', async () => {
+    const { registrant, token } = await previewLink();
+
+    expect(await registrant.send(endpoints.verifySignInLink, { token })).toMatchObject({ statusCode: 200 });
+  });
+});
+
+test('previewing a used link is refused', async () => {
+  const { registrant, token } = await createServerWithLink({ isEmailVerified: true });
+  await registrant.call(endpoints.verifySignInLink, { token });
+
+  expect(await registrant.send(endpoints.previewSignInLink, { token })).toMatchObject({
+    body: { code: 'invalid_link' },
+  });
 });

@@ -1,10 +1,10 @@
 import { endpoints, getAppLinkPath } from '@hoa/contract';
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { requestSignInLink } from '../../dev/sign-in-links';
 import { getSortedStatusCodes } from '../accounts/support';
 import { createTestServer, createUser, setClock } from '../support';
-import { EMAIL } from './support';
+import { createSessionClient, EMAIL } from './support';
 
 async function createServerWithLink() {
   const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
@@ -26,7 +26,7 @@ function sendWrongCodes(server, correctCode, attemptCount) {
 }
 
 function listStoredLinks(server) {
-  return server.context.database.selectFrom('signInLinks').selectAll().execute();
+  return server.context.database.selectFrom('emailCodes').selectAll().execute();
 }
 
 test('a link that a mail scanner opened signs in once', async () => {
@@ -126,4 +126,56 @@ test('an SMTP failure is reported to the user', async () => {
   const response = await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL });
 
   expect(response).toMatchObject({ statusCode: 503, body: { code: 'email_unavailable' } });
+});
+
+describe('resending while mail is down', () => {
+  async function resendDuringOutage(server, attemptCount) {
+    const sendEmail = vi
+      .spyOn(server.context.mailer, 'sendEmail')
+      .mockRejectedValue(new Error('ECONNREFUSED'));
+    for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
+      await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL });
+    }
+    sendEmail.mockRestore();
+  }
+
+  test('leaves the delivered code valid', async () => {
+    const { server, code } = await createServerWithLink();
+
+    await resendDuringOutage(server, 1);
+
+    expect(await verifyCode(server, code)).toMatchObject({ statusCode: 200 });
+  });
+
+  test("does not count toward the address's five links", async () => {
+    const { server } = await createServerWithLink();
+
+    await resendDuringOutage(server, 5);
+
+    expect(await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL })).toMatchObject({
+      statusCode: 204,
+    });
+  });
+});
+
+describe('the session', () => {
+  test('is a link session that can set a password when the link started it', async () => {
+    const { server, token } = await createServerWithLink();
+
+    const session = await server.anonymous.call(endpoints.verifySignInLink, { token });
+
+    expect(await createSessionClient(server, session).call(endpoints.getMe)).toMatchObject({
+      isLinkSession: true,
+      canResetPassword: true,
+    });
+  });
+
+  test('is no link session when the link only verified its address', async () => {
+    const server = await createTestServer();
+    const user = await createUser(server, { email: EMAIL, isEmailVerified: false });
+
+    await user.call(endpoints.verifySignInLink, await requestSignInLink(server, EMAIL));
+
+    expect(await user.call(endpoints.getMe)).toMatchObject({ isLinkSession: false });
+  });
 });

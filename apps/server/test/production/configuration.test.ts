@@ -19,7 +19,29 @@ test('removes the trailing slash of PUBLIC_URL', () => {
   );
 });
 
+test('reads a list of certificate fingerprints in any letter case', () => {
+  const fingerprints = ['AB', 'CD'].map((pair) => Array(32).fill(pair).join(':'));
+
+  const configuration = parseSettings({
+    ANDROID_PACKAGE_NAME: 'org.hoaboard.app',
+    ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints.join(', ').toLowerCase(),
+  });
+
+  expect(configuration.ANDROID_CERTIFICATE_FINGERPRINTS).toEqual(fingerprints);
+});
+
 test.each([
+  [{ OPERATOR_EMAIL: 'Robin Hale' }, 'OPERATOR_EMAIL must be an e-mail address'],
+  [{ APP_STORE_URL: 'id123456' }, 'APP_STORE_URL must start with https:// or http://'],
+  [{ IOS_APP_ID: 'org.hoaboard.app' }, 'IOS_APP_ID must be the team id, a dot and the bundle identifier'],
+  [
+    { ANDROID_PACKAGE_NAME: 'org.hoaboard.app' },
+    'ANDROID_CERTIFICATE_FINGERPRINTS must be set together with ANDROID_PACKAGE_NAME',
+  ],
+  [
+    { ANDROID_PACKAGE_NAME: 'org.hoaboard.app', ANDROID_CERTIFICATE_FINGERPRINTS: 'AB:CD' },
+    'ANDROID_CERTIFICATE_FINGERPRINTS must list SHA-256 fingerprints, each 32 hexadecimal pairs with colons',
+  ],
   [{ PORT: '70000' }, 'PORT must be a port number'],
   [{ PUBLIC_URL: 'hoa.example.com:3000' }, 'PUBLIC_URL must start with https:// or http://'],
   [

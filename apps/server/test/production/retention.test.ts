@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { createTestServer, createUser, runJob } from '../support';
 
 const SEVEN_DAYS_SECONDS = 7 * 24 * 60 * 60;
-const TOKEN_TABLES = ['sessions', 'refreshTokens', 'signInLinks', 'rateLimits'];
+const TOKEN_TABLES = ['sessions', 'refreshTokens', 'emailCodes', 'rateLimits'];
 
 async function createServerWithTokens() {
   const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });

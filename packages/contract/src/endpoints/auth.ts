@@ -10,7 +10,7 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters.`;
 
-const passwordField = v.pipe(
+export const passwordField = v.pipe(
   v.string('Enter your password.'),
   v.nonEmpty('Enter your password.'),
   v.maxLength(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
@@ -72,6 +72,14 @@ export const authEndpoints = defineEndpoints({
     url: '/auth/link/request',
     access: 'public',
     request: v.object({ email: emailField }),
+  },
+  /** Tells whose link `token` is and leaves it unused, so that the app can ask before it switches accounts. */
+  previewSignInLink: {
+    method: 'POST',
+    url: '/auth/link/preview',
+    access: 'user',
+    request: v.object({ token: v.string() }),
+    response: v.object({ linkEmail: v.string(), userEmail: v.string() }),
   },
   /** A signed-in caller sends their bearer token, so that a first verification keeps their password and sessions. */
   verifySignInLink: {

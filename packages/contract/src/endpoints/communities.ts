@@ -86,6 +86,8 @@ export const communityEndpoints = defineEndpoints({
       declinedJoins: v.optional(v.array(declinedJoinSchema), []),
       /** True while this session may set a password without the current one. */
       canResetPassword: v.optional(v.boolean(), false),
+      /** True when an e-mailed link or code started this session. */
+      isLinkSession: v.optional(v.boolean(), false),
     }),
   },
   createCommunity: {

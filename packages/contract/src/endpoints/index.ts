@@ -7,11 +7,13 @@ import { dailyReportEndpoints } from './daily-reports';
 import { dashboardEndpoints } from './dashboards';
 import { documentEndpoints } from './documents';
 import { duesEndpoints } from './dues';
+import { emailChangeEndpoints } from './email-changes';
 import { eventEndpoints } from './events';
 import { exportEndpoints } from './exports';
 import { joinRequestEndpoints } from './join-requests';
 import { ledgerEndpoints } from './ledger';
 import { meetingEndpoints } from './meetings';
+import { memberRemovalEndpoints } from './member-removal';
 import { memberEndpoints } from './members';
 import { noticeEndpoints } from './notices';
 import { notificationEndpoints } from './notifications';
@@ -36,12 +38,14 @@ export const endpoints = {
   ...dashboardEndpoints,
   ...documentEndpoints,
   ...duesEndpoints,
+  ...emailChangeEndpoints,
   ...eventEndpoints,
   ...exportEndpoints,
   ...joinRequestEndpoints,
   ...ledgerEndpoints,
   ...meetingEndpoints,
   ...memberEndpoints,
+  ...memberRemovalEndpoints,
   ...noticeEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,

@@ -10,7 +10,7 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { limitAttemptsByAddress } from './rate-limits';
 import { getSessionUser, insertSession, issueTokens, verifyAccessToken } from './sessions';
-import { consumeLinkCode, consumeLinkToken } from './sign-in-links';
+import { consumeSignInLink } from './sign-in-links';
 
 const PASSWORD_RESET_LIFETIME_SECONDS = 60 * 60;
 
@@ -54,16 +54,15 @@ export async function verifySignInLink(
     accessToken === undefined
       ? undefined
       : await getSessionUser(context.database, await verifyAccessToken(context, accessToken));
-  const email =
-    'token' in input
-      ? await consumeLinkToken(context, input.token)
-      : await consumeLinkCode(context, input.email, input.code);
+  const email = await consumeSignInLink(context, input);
 
   const now = context.clock.getNow();
   return context.database.transaction().execute(async (transaction) => {
     const userId = await verifyUser(transaction, { email, now, signedInUserId: signedInUser?.userId });
     const user =
-      signedInUser?.userId === userId ? signedInUser : await insertSession(transaction, userId, now);
+      signedInUser?.userId === userId
+        ? signedInUser
+        : await insertSession(transaction, { userId, createdAt: now, isLinkSession: true });
     await transaction
       .updateTable('sessions')
       .set({ passwordResetExpiresAt: addSecondsToInstant(now, PASSWORD_RESET_LIFETIME_SECONDS) })

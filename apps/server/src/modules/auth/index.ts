@@ -1,9 +1,26 @@
 export { deleteExpiredTokens } from './cleanup';
+export { consumeEmailCode, sendEmailCode } from './email-codes';
 export { verifySignInLink } from './email-verification';
-export { canResetPassword } from './password-changes';
+export { assertCurrentPassword } from './password-changes';
 export { hashPassword } from './password-hashing';
 export { ATTEMPTS_PER_ADDRESS, limitAttempts, limitAttemptsByAddress } from './rate-limits';
 export { authRoutes } from './routes';
-export { ACCESS_TOKEN_LIFETIME_SECONDS, createSession, getSessionUser, verifyAccessToken } from './sessions';
+export {
+  ACCESS_TOKEN_LIFETIME_SECONDS,
+  createSession,
+  getSessionState,
+  getSessionUser,
+  verifyAccessToken,
+} from './sessions';
 export { signToken, verifySignedToken } from './tokens';
-export { deleteUser, getUser, insertUser, lockUser, selectAuthorName } from './users';
+export { authWorkers, enqueueUserEmail } from './user-emails';
+export {
+  createEmailInUseError,
+  deleteUser,
+  findUserIdByEmail,
+  getUser,
+  insertUser,
+  lockUser,
+  selectAuthorName,
+  setUserEmail,
+} from './users';

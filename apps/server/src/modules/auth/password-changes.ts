@@ -1,25 +1,32 @@
-import type { EndpointRequest, endpoints, Instant } from '@hoa/contract';
+import type { EndpointRequest, endpoints } from '@hoa/contract';
 import type { AuthenticatedUser, Context } from '../../context';
-import type { Database } from '../../db/connection';
 import { UnauthorizedError, ValidationError } from '../../errors';
 import { hashPassword, verifyPassword } from './password-hashing';
 import { limitAttempts } from './rate-limits';
+import { getSessionState } from './sessions';
 import { lockUser } from './users';
 
-const PASSWORD_CHANGES_PER_USER = 10;
+const PASSWORD_ATTEMPTS_PER_USER = 10;
 
-/** True while a recent link sign-in lets the session set a password without the current one. */
-export async function canResetPassword(
-  database: Database,
-  sessionId: string,
-  now: Instant,
-): Promise<boolean> {
-  const { passwordResetExpiresAt } = await database
-    .selectFrom('sessions')
-    .select('passwordResetExpiresAt')
-    .where('id', '=', sessionId)
+function limitPasswordAttempts(context: Context, userId: string): Promise<void> {
+  return limitAttempts(context, `password-change:${userId}`, PASSWORD_ATTEMPTS_PER_USER);
+}
+
+/** Throws an error for the field `password` unless it is the current password of `userId`. */
+export async function assertCurrentPassword(
+  context: Context,
+  userId: string,
+  password: string,
+): Promise<void> {
+  await limitPasswordAttempts(context, userId);
+  const { passwordHash } = await context.database
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', userId)
     .executeTakeFirstOrThrow(() => new UnauthorizedError());
-  return passwordResetExpiresAt !== null && passwordResetExpiresAt > now;
+  if (passwordHash === null || !(await verifyPassword(passwordHash, password))) {
+    throw new ValidationError({ password: "That isn't your password." });
+  }
 }
 
 /** Also revokes the user's other sessions. */
@@ -28,13 +35,13 @@ export async function setPassword(
   { userId, sessionId }: AuthenticatedUser,
   { password, currentPassword }: EndpointRequest<typeof endpoints.setPassword>,
 ): Promise<void> {
-  await limitAttempts(context, `password-change:${userId}`, PASSWORD_CHANGES_PER_USER);
+  await limitPasswordAttempts(context, userId);
   const passwordHash = await hashPassword(password);
   await context.database.transaction().execute(async (transaction) => {
     const { passwordHash: currentHash } = await lockUser(transaction, userId);
     // Read under the lock, so that a session revoked by a first verification cannot set the password.
-    const isReset = await canResetPassword(transaction, sessionId, context.clock.getNow());
-    if (!isReset && currentHash !== null && !(await verifyPassword(currentHash, currentPassword))) {
+    const { canResetPassword } = await getSessionState(transaction, sessionId, context.clock.getNow());
+    if (!canResetPassword && currentHash !== null && !(await verifyPassword(currentHash, currentPassword))) {
       throw new ValidationError({ currentPassword: "That isn't your current password." });
     }
     await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();

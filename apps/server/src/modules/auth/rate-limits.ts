@@ -56,6 +56,15 @@ export function limitAttemptsByAddress(context: Context, action: string, ipAddre
   return limitAttempts(context, `${action}:${getClientKey(ipAddress)}`, context.settings.attemptsPerAddress);
 }
 
+/** Takes back one attempt at `key`, for an action that failed on the server's side. */
+export async function decrementAttemptCount(database: Database, key: string): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ attemptCount: sql`attempt_count - 1` })
+    .where('keyHash', '=', hashToken(key))
+    .execute();
+}
+
 export async function resetAttempts(database: Database, key: string): Promise<void> {
   await database.deleteFrom('rateLimits').where('keyHash', '=', hashToken(key)).execute();
 }

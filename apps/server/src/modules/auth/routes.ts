@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { setPassword } from './password-changes';
 import { signIn, signUp } from './passwords';
 import { refreshSession, revokeSession } from './sessions';
-import { sendSignInLink } from './sign-in-links';
+import { previewSignInLink, sendSignInLink } from './sign-in-links';
 import { renameUser } from './users';
 
 export const authRoutes: Route[] = [
@@ -11,6 +11,9 @@ export const authRoutes: Route[] = [
   defineRoute(endpoints.signIn, (context, { input, ipAddress }) => signIn(context, input, ipAddress)),
   defineRoute(endpoints.requestSignInLink, (context, { input, ipAddress }) =>
     sendSignInLink(context, input.email, ipAddress),
+  ),
+  defineRoute(endpoints.previewSignInLink, (context, { user, input }) =>
+    previewSignInLink(context, user.userId, input.token),
   ),
   defineRoute(endpoints.refreshSession, (context, { input }) => refreshSession(context, input.refreshToken)),
   defineRoute(endpoints.signOut, (context, { input }) => revokeSession(context.database, input.refreshToken)),

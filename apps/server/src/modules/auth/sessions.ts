@@ -1,6 +1,8 @@
 import { addSecondsToInstant, type Instant, type Session } from '@hoa/contract';
+import type { Insertable } from 'kysely';
 import type { AuthenticatedUser, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import type { Sessions } from '../../db/schema';
 import { UnauthorizedError } from '../../errors';
 import { generateToken, hashToken, signToken, verifySignedToken } from './tokens';
 import { getUser } from './users';
@@ -35,12 +37,11 @@ export async function issueTokens(
 
 export function insertSession(
   transaction: Transaction,
-  userId: string,
-  now: Instant,
+  session: Insertable<Sessions>,
 ): Promise<AuthenticatedUser> {
   return transaction
     .insertInto('sessions')
-    .values({ userId, createdAt: now })
+    .values(session)
     .returning(['id as sessionId', 'userId'])
     .executeTakeFirstOrThrow();
 }
@@ -50,7 +51,8 @@ export async function createSession(
   context: Context,
   userId: string,
 ): Promise<Session> {
-  return issueTokens(transaction, context, await insertSession(transaction, userId, context.clock.getNow()));
+  const user = await insertSession(transaction, { userId, createdAt: context.clock.getNow() });
+  return issueTokens(transaction, context, user);
 }
 
 /**
@@ -121,4 +123,18 @@ export function getSessionUser(database: Database, sessionId: string): Promise<A
     .select(['id as sessionId', 'userId'])
     .where('id', '=', sessionId)
     .executeTakeFirstOrThrow(() => new UnauthorizedError());
+}
+
+/** `canResetPassword` is true while a recent link or code lets the session set a password without the current one. */
+export async function getSessionState(
+  database: Database,
+  sessionId: string,
+  now: Instant,
+): Promise<{ canResetPassword: boolean; isLinkSession: boolean }> {
+  const { passwordResetExpiresAt, isLinkSession } = await database
+    .selectFrom('sessions')
+    .select(['passwordResetExpiresAt', 'isLinkSession'])
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new UnauthorizedError());
+  return { canResetPassword: passwordResetExpiresAt !== null && passwordResetExpiresAt > now, isLinkSession };
 }

@@ -1,8 +1,11 @@
-import { FORMER_MEMBER_NAME, type User } from '@hoa/contract';
+import { FORMER_MEMBER_NAME, type Instant, type User } from '@hoa/contract';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import pg from 'pg';
 import type { Database, Transaction } from '../../db/connection';
 import type { Users } from '../../db/schema';
 import { ConflictError, UnauthorizedError } from '../../errors';
+
+const UNIQUE_EMAIL_CONSTRAINT = 'users_email_key';
 
 export async function getUser(database: Database, userId: string): Promise<User> {
   const { emailVerifiedAt, passwordHash, ...user } = await database
@@ -40,6 +43,35 @@ export function lockUser(transaction: Transaction, userId: string): Promise<{ pa
 export async function renameUser(database: Database, userId: string, name: string): Promise<User> {
   await database.updateTable('users').set({ name }).where('id', '=', userId).execute();
   return getUser(database, userId);
+}
+
+export async function findUserIdByEmail(database: Database, email: string): Promise<string | undefined> {
+  const user = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  return user?.id;
+}
+
+export function createEmailInUseError(): ConflictError {
+  const message = 'Another account has this e-mail. If it is yours, sign in to it and delete it first.';
+  return new ConflictError('email_in_use', message, 'email');
+}
+
+/** Gives `user` the verified address `email`, and ends the links and codes that were sent to either address. */
+export async function setUserEmail(
+  transaction: Transaction,
+  user: User,
+  email: string,
+  now: Instant,
+): Promise<void> {
+  await transaction
+    .updateTable('users')
+    .set({ email, emailVerifiedAt: now })
+    .where('id', '=', user.id)
+    .execute()
+    .catch((error: unknown) => {
+      const isEmailInUse = error instanceof pg.DatabaseError && error.constraint === UNIQUE_EMAIL_CONSTRAINT;
+      throw isEmailInUse ? createEmailInUseError() : error;
+    });
+  await transaction.deleteFrom('emailCodes').where('email', 'in', [user.email, email]).execute();
 }
 
 /** Foreign keys delete the user's sessions, device tokens and memberships, and clear them as an author. */

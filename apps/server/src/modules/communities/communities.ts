@@ -38,6 +38,22 @@ export function lockCommunity(transaction: Transaction, communityId: string): Pr
     .executeTakeFirstOrThrow();
 }
 
+/** Locks each community in which `userId` is active or waiting. The id order prevents a deadlock. */
+export function lockCommunitiesOfUser(transaction: Transaction, userId: string): Promise<Community[]> {
+  const communityIds = transaction
+    .selectFrom('memberships')
+    .select('communityId')
+    .where('userId', '=', userId)
+    .where('status', '!=', 'removed');
+  return transaction
+    .selectFrom('communities')
+    .selectAll()
+    .where('id', 'in', communityIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function createCommunity(
   { database, clock }: Context,
   user: AuthenticatedUser,
@@ -87,7 +103,10 @@ function getFoundedCommunity(database: Database, communityId: string, userId: st
 }
 
 /** Stops billing and the invite code, and ends the memberships that are still pending. */
-export async function archiveCommunity(transaction: Transaction, { communityId, now }: Actor): Promise<void> {
+export async function markCommunityArchived(
+  transaction: Transaction,
+  { communityId, now }: Actor,
+): Promise<void> {
   await transaction
     .updateTable('communities')
     .set({ archivedAt: now })

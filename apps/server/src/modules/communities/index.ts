@@ -1,5 +1,12 @@
 export { listDuesGroups, recalculateUnitDues, setBillingTerms, type BillingTerms } from './billing-settings';
-export { archiveCommunity, getCommunity, getNextNumber, lockCommunity, setNextDueDate } from './communities';
+export {
+  getCommunity,
+  getNextNumber,
+  lockCommunitiesOfUser,
+  lockCommunity,
+  markCommunityArchived,
+  setNextDueDate,
+} from './communities';
 export { markJoinDeclined } from './declined-joins';
 export { countInvitableEmails, countInvitedEmails, markResidentsInvited } from './invitees';
 export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
@@ -37,7 +44,7 @@ export {
   unlinkSeller,
 } from './resident-links';
 export { insertResidents, selectOwnerNames, selectResidents, updateResident } from './residents';
-export { updateResidentDetails, updateUnitDetails } from './roster-updates';
+export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';
 export { communityRoutes } from './routes';
 export { insertUnitNotes } from './unit-notes';
 export { unitRoutes } from './unit-routes';

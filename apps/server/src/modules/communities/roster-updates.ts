@@ -1,4 +1,4 @@
-import type { Resident } from '@hoa/contract';
+import type { Resident, User } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Transaction } from '../../db/connection';
 
@@ -42,4 +42,26 @@ export async function updateResidentDetails(transaction: Transaction, residents:
     ) as changes (id, name, email, phone, mailing_address)
     where residents.id = changes.id
   `.execute(transaction);
+}
+
+/**
+ * Gives `newEmail` to the resident rows of `user` that have the user's current address. A row with another address
+ * keeps it, because the board chose where its bills go. Returns true when a row changed.
+ */
+export async function updateLinkedResidentEmails(
+  transaction: Transaction,
+  communityId: string,
+  user: User,
+  newEmail: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable('residents')
+    .from('memberships')
+    .set({ email: newEmail })
+    .whereRef('memberships.id', '=', 'residents.membershipId')
+    .where('memberships.communityId', '=', communityId)
+    .where('memberships.userId', '=', user.id)
+    .where('residents.email', '=', user.email)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
 }

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { canResetPassword, getUser } from '../auth';
+import { getSessionState, getUser } from '../auth';
 import { createCommunity, getCommunity } from './communities';
 import { listDeclinedJoins } from './declined-joins';
 import { listMembers } from './members';
@@ -13,7 +13,7 @@ export const communityRoutes: Route[] = [
     user: await getUser(database, user.userId),
     memberships: await listMemberships(database, user.userId, clock.getNow()),
     declinedJoins: await listDeclinedJoins(database, user.userId, clock.getNow()),
-    canResetPassword: await canResetPassword(database, user.sessionId, clock.getNow()),
+    ...(await getSessionState(database, user.sessionId, clock.getNow())),
   })),
   defineRoute(endpoints.createCommunity, (context, { user, input }) => createCommunity(context, user, input)),
   defineRoute(endpoints.getCommunity, ({ database }, { member }) =>

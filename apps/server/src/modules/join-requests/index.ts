@@ -1,3 +1,4 @@
+export { completeEligibleJoinRequests } from './joining';
 export { countJoinRequests, deleteJoinRequestsOf, hasJoinRequest, listJoinRequests } from './queries';
-export { recordRemoval } from './removals';
+export { copyRemovals, recordRemoval } from './removals';
 export { joinRequestRoutes } from './routes';

@@ -6,8 +6,12 @@ interface MemberKey {
   userId: string;
 }
 
+function hashEmail(email: string | RawBuilder<string>): RawBuilder<Buffer> {
+  return sql`sha256(convert_to(${email}, 'UTF8'))`;
+}
+
 function selectEmailHash(userId: string | RawBuilder<string>): RawBuilder<Buffer> {
-  return sql`(select sha256(convert_to(email, 'UTF8')) from users as hashed where hashed.id = ${userId})`;
+  return sql`(select ${hashEmail(sql.ref('email'))} from users as hashed where hashed.id = ${userId})`;
 }
 
 /** True when the board removed an account with this user's address and has not approved it since. */
@@ -28,6 +32,24 @@ export async function recordRemoval(
   await transaction
     .insertInto('memberRemovals')
     .values({ communityId, emailHash: selectEmailHash(userId) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The removals of `oldEmail` stay too, because a roster may still list that address. */
+export async function copyRemovals(
+  transaction: Transaction,
+  oldEmail: string,
+  newEmail: string,
+): Promise<void> {
+  const removals = transaction
+    .selectFrom('memberRemovals')
+    .select(['communityId', hashEmail(newEmail).as('emailHash')])
+    .where('emailHash', '=', hashEmail(oldEmail));
+  await transaction
+    .insertInto('memberRemovals')
+    .columns(['communityId', 'emailHash'])
+    .expression(removals)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

@@ -1,55 +1,94 @@
-import { getCalendarDate, type Instant } from '@hoa/contract';
+import { getCalendarDate, SIGN_IN_LINK_LIFETIME_MINUTES, type Community, type Instant } from '@hoa/contract';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { recordAuditEvent } from '../audit-log';
-import { deleteUser, lockUser } from '../auth';
-import { archiveCommunity, assertBoardRemains, lockCommunity, selectActiveMembers } from '../communities';
-import { deleteJoinRequestsOf } from '../join-requests';
+import {
+  consumeEmailCode,
+  deleteUser,
+  enqueueUserEmail,
+  findUserIdByEmail,
+  lockUser,
+  sendEmailCode,
+} from '../auth';
+import { assertBoardRemains, lockCommunitiesOfUser, selectActiveMembers } from '../communities';
+import { endOnlyMembership, isOnlyMember } from './archiving';
 import { endMembership } from './removal';
 
-/** Archives the community when `userId` is its only member. */
+const CODE_EMAIL = {
+  subject: 'Your code to delete your HOA Board account',
+  heading: 'Delete your account?',
+  paragraphs: [
+    `Type this code on the page where you asked for it, to delete the account with this address for good. It works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`,
+    "If you didn't ask for this, ignore it and nothing will change. Never give the code to anyone.",
+  ],
+};
+
+const CONFIRMATION_EMAIL = {
+  subject: 'Your HOA Board account was deleted',
+  heading: 'Your account was deleted',
+  paragraphs: [
+    'Your sign-in, autopay and e-mails have ended. Ask your board how to pay your dues from now on.',
+    "Your association keeps its records, including your home's balance.",
+  ],
+};
+
 async function endMembershipOfDeletedUser(
   transaction: Transaction,
-  { communityId, userId }: { communityId: string; userId: string },
+  community: Community,
+  userId: string,
   now: Instant,
 ): Promise<void> {
-  const community = await lockCommunity(transaction, communityId);
-  const actor = { communityId, userId, now, today: getCalendarDate(now, community.timeZone) };
-  // Read under the lock, because the board may be approving or removing the user at the same time.
-  const member = await selectActiveMembers(transaction, communityId)
+  const actor = { communityId: community.id, userId, now, today: getCalendarDate(now, community.timeZone) };
+  // Read under the community lock, because the board may be approving or removing the user at the same time.
+  const member = await selectActiveMembers(transaction, community.id)
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (member === undefined) {
     return;
   }
-  const otherMember = await selectActiveMembers(transaction, communityId)
-    .where('userId', '!=', userId)
-    .limit(1)
-    .executeTakeFirst();
-  if (otherMember === undefined) {
-    await deleteJoinRequestsOf(transaction, { communityId });
-    await archiveCommunity(transaction, actor);
+  if (await isOnlyMember(transaction, community.id, userId)) {
+    await endOnlyMembership(transaction, actor, member);
   } else {
     await assertBoardRemains(transaction, community, member);
+    await endMembership(transaction, actor, member);
   }
-  await endMembership(transaction, actor, member);
   await recordAuditEvent(transaction, actor, 'members', 'Deleted their account');
 }
 
+async function deleteUserAndMemberships(
+  transaction: Transaction,
+  userId: string,
+  now: Instant,
+): Promise<void> {
+  await lockUser(transaction, userId);
+  for (const community of await lockCommunitiesOfUser(transaction, userId)) {
+    await endMembershipOfDeletedUser(transaction, community, userId, now);
+  }
+  await deleteUser(transaction, userId);
+}
+
 export function deleteAccount({ database, clock }: Context, userId: string): Promise<void> {
+  return database
+    .transaction()
+    .execute((transaction) => deleteUserAndMemberships(transaction, userId, clock.getNow()));
+}
+
+/** The response is the same for any `email`, with or without an account. */
+export function sendDeletionCode(context: Context, email: string, ipAddress: string): Promise<void> {
+  return sendEmailCode(context, { purpose: 'account_deletion', email, ipAddress, content: CODE_EMAIL });
+}
+
+/** Returns false when `code` is valid and `email` has no account. */
+export async function deleteAccountByCode(context: Context, email: string, code: string): Promise<boolean> {
+  const { database, jobQueue, clock } = context;
+  await consumeEmailCode(context, { purpose: 'account_deletion', email }, code);
   return database.transaction().execute(async (transaction) => {
-    await lockUser(transaction, userId);
-    // Locking communities in id order prevents a deadlock between two deletions.
-    const memberships = await transaction
-      .selectFrom('memberships')
-      .select(['communityId', 'userId'])
-      .where('userId', '=', userId)
-      .where('status', '!=', 'removed')
-      .orderBy('communityId')
-      .execute();
-    for (const membership of memberships) {
-      await endMembershipOfDeletedUser(transaction, membership, clock.getNow());
+    const userId = await findUserIdByEmail(transaction, email);
+    if (userId === undefined) {
+      return false;
     }
-    await deleteUser(transaction, userId);
+    await deleteUserAndMemberships(transaction, userId, clock.getNow());
+    await enqueueUserEmail(transaction, jobQueue, { to: email, content: CONFIRMATION_EMAIL });
+    return true;
   });
 }

@@ -1,6 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { deleteAccount } from './account-deletion';
+import { archiveCommunity, getArchivePreview } from './archiving';
+import { deletionPages } from './deletion-pages';
 import { removeMember, unlinkUnit } from './removal';
 import { changeRole, updateResidentAndAccess } from './roles';
 
@@ -16,4 +18,9 @@ export const memberRemovalRoutes: Route[] = [
     removeMember(context, member, params.membershipId),
   ),
   defineRoute(endpoints.deleteAccount, (context, { user }) => deleteAccount(context, user.userId)),
+  defineRoute(endpoints.getArchivePreview, ({ database }, { member }) => getArchivePreview(database, member)),
+  defineRoute(endpoints.archiveCommunity, ({ database }, { member, input }) =>
+    archiveCommunity(database, member, input.previewHash),
+  ),
+  ...deletionPages,
 ];

@@ -6,6 +6,7 @@ export {
 } from './deliveries';
 export { enqueueDeliveries } from './dispatch';
 export type { Audience, EmailRejection, IdentifiedNotification, Notification } from './notification';
+export { copyPreferences } from './preferences';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
 export { findUnreachableOwnerships } from './reachability';
 export { listRecipients, type Recipient } from './recipients';

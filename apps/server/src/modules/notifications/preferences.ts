@@ -9,11 +9,12 @@ import {
   type NotificationChannel,
   type NotificationKind,
   type NotificationPreference,
+  type User,
 } from '@hoa/contract';
 import { groupBy } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import type { Member } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { NotificationPreferences } from '../../db/schema';
 import { ConflictError } from '../../errors';
@@ -59,6 +60,23 @@ export async function upsertPreference(
         .doUpdateSet({ isEnabled: preference.isEnabled }),
     )
     .execute();
+}
+
+/** Gives `newEmail` the choices of `user`. The current address keeps them too, for a co-owner who shares it. */
+export async function copyPreferences(transaction: Transaction, user: User, newEmail: string): Promise<void> {
+  const preferences = await transaction
+    .selectFrom('notificationPreferences')
+    .select(['communityId', 'kind', 'channel', 'isEnabled'])
+    .where(
+      'communityId',
+      'in',
+      transaction.selectFrom('memberships').select('communityId').where('userId', '=', user.id),
+    )
+    .where('subscriberEmail', '=', user.email)
+    .execute();
+  for (const preference of preferences) {
+    await upsertPreference(transaction, { ...preference, userId: user.id, subscriberEmail: newEmail });
+  }
 }
 
 function hasToggle(member: Member, kind: NotificationKind, channel: NotificationChannel): boolean {

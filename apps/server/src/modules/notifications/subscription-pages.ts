@@ -81,7 +81,16 @@ function defineSubscriptionPages({
     }),
     definePage({ method: 'POST', url, request: linkSchema }, async (context, { input }) => {
       const { subscription, topic } = await resolveLink(context, input.token);
-      await upsertPreference(context.database, { ...subscription, channel: 'email', isEnabled });
+      const { communityId, kind, subscriberEmails } = subscription;
+      for (const subscriberEmail of subscriberEmails) {
+        await upsertPreference(context.database, {
+          communityId,
+          kind,
+          subscriberEmail,
+          channel: 'email',
+          isEnabled,
+        });
+      }
       return renderMessagePage(describeResult(topic, input.token));
     }),
   ];

@@ -1,9 +1,9 @@
-import { APP_URL_SCHEME, canManageCommunity } from '@hoa/contract';
+import { canManageCommunity } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context, Member } from '../../context';
 import type { Route } from '../../http/route';
 import { definePage } from '../../pages/page';
-import { renderMessagePage } from '../../pages/templates';
+import { renderMessagePage, type MessagePage } from '../../pages/templates';
 import { recordAuditEvent } from '../audit-log';
 import { getUser, signToken, verifySignedToken } from '../auth';
 import { findMember, lockCommunity } from '../communities';
@@ -13,7 +13,6 @@ const RETURN_PATH = '/payment-onboarding/return';
 const REFRESH_PATH = '/payment-onboarding/refresh';
 const TOKEN_PURPOSE = 'payment-onboarding';
 const TOKEN_LIFETIME_SECONDS = 3600;
-const OPEN_APP_ACTION = { label: 'Open the app', url: `${APP_URL_SCHEME}://` };
 
 /** When two board members start at once, the first account to be stored wins and the other stays empty. */
 async function createAccount({ database, paymentProcessor }: Context, member: Member): Promise<string> {
@@ -64,13 +63,17 @@ async function findTokenMember(context: Context, token: string): Promise<Member 
   return findMember(context.database, { communityId, sessionId, now: context.clock.getNow() });
 }
 
+function getOpenAppAction({ settings }: Context): MessagePage['action'] {
+  return { label: 'Open the app', url: `${settings.appUrlScheme}://` };
+}
+
 /** The processor sends the browser to these pages: at the end of onboarding, and from a used or expired link. */
 export const onboardingPages: Route[] = [
-  definePage({ method: 'GET', url: RETURN_PATH }, () =>
+  definePage({ method: 'GET', url: RETURN_PATH }, (context) =>
     renderMessagePage({
       title: 'Back to HOA Board',
       message: 'Open the app to see whether online payments are ready.',
-      action: OPEN_APP_ACTION,
+      action: getOpenAppAction(context),
     }),
   ),
   definePage(
@@ -83,7 +86,7 @@ export const onboardingPages: Route[] = [
       const page = renderMessagePage({
         title: 'This link has expired',
         message: 'Open Online payments in the app to pick up where you left off.',
-        action: OPEN_APP_ACTION,
+        action: getOpenAppAction(context),
       });
       return { ...page, statusCode: 403 };
     },

@@ -13,6 +13,7 @@ export const accountExpectations = {
   })),
   signIn: allowCallers(ANYONE, ({ email }) => ({ email, password: FACTORY_PASSWORD })),
   requestSignInLink: allowCallers(ANYONE, ({ email }) => ({ email })),
+  previewSignInLink: allowCallers(USERS, ({ signInToken }) => ({ token: signInToken })),
   verifySignInLink: allowCallers(ANYONE, ({ email, signInCode }) => ({ email, code: signInCode })),
   refreshSession: allowCallers(ANYONE, ({ refreshToken }) => ({ refreshToken })),
   signOut: allowCallers(ANYONE, ({ refreshToken }) => ({ refreshToken })),
@@ -20,6 +21,11 @@ export const accountExpectations = {
   getMe: allowCallers(USERS),
   updateMe: allowCallers(USERS, () => ({ name: 'Noor Aziz' })),
   setPassword: allowCallers(USERS, () => ({ currentPassword: FACTORY_PASSWORD, password: 'new-password' })),
+  requestEmailChange: allowCallers(USERS, () => ({ email: 'noor@example.com', password: FACTORY_PASSWORD })),
+  confirmEmailChange: allowCallers(['buyer'], ({ newEmail, emailChangeCode }) => ({
+    email: newEmail,
+    code: emailChangeCode,
+  })),
   deleteAccount: allowCallers(USERS),
   registerDeviceToken: allowCallers(USERS, () => ({ token: 'ExponentPushToken[phone]' })),
   getNotificationPreferences: allowCallers(MEMBERS),
@@ -44,6 +50,11 @@ export const accountExpectations = {
     checkInstructions: 'Mail it to the treasurer.',
   })),
   rotateInviteCode: allowCallers(BOARD),
+  getArchivePreview: allowCallers(BOARD),
+  // The outsider is the only caller who is alone in a community.
+  archiveCommunity: allowCallers(['outsider'], ({ outsiderCommunityId }) => ({
+    communityId: outsiderCommunityId,
+  })),
 
   getInvite: allowCallers(USERS),
   joinCommunity: allowCallers(USERS, ({ unitId }) => ({ unitId })),

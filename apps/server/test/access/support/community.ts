@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { createApiClient } from '../../../dev/api-client';
 import { drainQueues } from '../../../dev/context';
 import { createCommunity, createResident, createUnit, createUser } from '../../../dev/factories';
-import { requestSignInLink } from '../../../dev/sign-in-links';
+import { requestEmailChange, requestSignInLink } from '../../../dev/sign-in-links';
 import { createBoardMember, sellUnit } from '../../support/units';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
 
@@ -66,12 +66,15 @@ export async function createPopulatedCommunity(server) {
   const { memberships } = await founder.call(endpoints.getMe);
   await board.call(endpoints.updateMember, { membershipId: memberships[0].id, role: 'resident' });
   await drainQueues(server.context);
+  const outsiderCommunity = await createCommunity(server, { name: 'Oak Ridge' });
+  const signInLink = await requestSignInLink(server, buyer.user.email);
+  const emailChange = await requestEmailChange(server, buyer, `new-${community.id}@example.com`);
 
   return {
     unit: { ...unit, ownershipId: buyerRecords.ownershipId, community: { ...community, board } },
     callers: {
       nobody: createApiClient(server.transport),
-      outsider: (await createCommunity(server, { name: 'Oak Ridge' })).board,
+      outsider: outsiderCommunity.board,
       pendingJoiner,
       removedMember,
       demotedBoardMember: founder,
@@ -98,7 +101,11 @@ export async function createPopulatedCommunity(server) {
       joinRequestId: pendingJoiner.joinRequestId,
       email: buyer.user.email,
       refreshToken: buyer.refreshToken,
-      signInCode: (await requestSignInLink(server, buyer.user.email)).code,
+      signInCode: signInLink.code,
+      signInToken: signInLink.token,
+      newEmail: emailChange.email,
+      emailChangeCode: emailChange.code,
+      outsiderCommunityId: outsiderCommunity.id,
       today: getToday(server),
     },
   };
