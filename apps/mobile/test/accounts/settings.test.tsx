@@ -2,10 +2,12 @@ import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildMembership,
+  buildPage,
   buildSession,
   chooseOption,
   createDevice,
   fillField,
+  flushPendingWork,
   getCurrentRoute,
   launchApp,
   pressButton,
@@ -55,6 +57,14 @@ describe('Settings', () => {
     await pressButton('Settings');
 
     expect(await screen.findByRole('button', { name: 'Delete account' })).toBeVisible();
+  });
+
+  test('opens the privacy policy', async () => {
+    const { services } = await launchWithAccount('Settings');
+
+    await pressButton('Privacy policy');
+
+    expect(services.links.openUrl).toHaveBeenCalledWith(`${services.apiUrl}/privacy`);
   });
 
   test('shows a changed name', async () => {
@@ -155,6 +165,144 @@ describe('changing the password', () => {
     await pressButton('Continue');
 
     expect(await screen.findByText(/^Couldn't connect/)).toBeVisible();
+  });
+});
+
+describe('changing the e-mail address', () => {
+  const REQUEST = { email: 'dana@example.org', password: 'maple-court' };
+
+  async function submitNewEmail() {
+    await fillField('New e-mail', REQUEST.email);
+    await fillField('Your password', REQUEST.password);
+    await pressButton('E-mail me a code');
+  }
+
+  async function openCodeStep() {
+    const device = await launchWithAccount('Settings');
+    device.server.setResponse(endpoints.requestEmailChange);
+    await pressButton('E-mail address');
+    await submitNewEmail();
+    return device;
+  }
+
+  test('shows the new address in Settings once its code is accepted', async () => {
+    const device = await openCodeStep();
+    device.server.setResponse(endpoints.confirmEmailChange, ({ email }) => {
+      setAccount(device, { user: { email } });
+      return buildSession({ email }).user;
+    });
+    await fillField('6-digit code', '123456');
+
+    await pressButton('Change my e-mail');
+
+    expect(await screen.findByRole('button', { name: /dana@example\.org/ })).toBeVisible();
+    expect(device.services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  test('shows a wrong password under its field', async () => {
+    const { server } = await launchWithAccount('ChangeEmail');
+    server.setError(endpoints.requestEmailChange, 400, {
+      fieldErrors: { password: "That isn't your password." },
+    });
+
+    await submitNewEmail();
+
+    expect(await screen.findByText("That isn't your password.")).toBeVisible();
+  });
+
+  test('sends a new code without asking for the password again', async () => {
+    const { server } = await openCodeStep();
+
+    await pressButtonAndFlush('Send a new code');
+
+    expect(server.getRequests(endpoints.requestEmailChange)).toEqual([REQUEST, REQUEST]);
+  });
+
+  test('returns from the code to the typed address', async () => {
+    await openCodeStep();
+
+    await pressButton('Correct it');
+
+    expect(await screen.findByLabelText('New e-mail')).toHaveDisplayValue(REQUEST.email);
+  });
+
+  test('is offered while a mistyped address waits for its code', async () => {
+    await launchWithAccount('VerifyEmail', { user: { isEmailVerified: false } });
+
+    await pressButtonAndFlush('Correct it');
+
+    expect(getCurrentRoute().name).toBe('ChangeEmail');
+  });
+});
+
+describe('archiving a community', () => {
+  const PREVIEW = {
+    canArchive: true,
+    unitCount: 12,
+    owedCents: 40000,
+    joinRequestCount: 0,
+    previewHash: 'hash-1',
+  };
+
+  async function launchAsBoardMember(memberIds) {
+    const device = createSignedInDevice({ memberships: [buildMembership({ role: 'board' })] });
+    const members = memberIds.map((id) => ({
+      id,
+      userId: id,
+      name: 'Dana Reyes',
+      role: 'board',
+      isFounder: false,
+    }));
+    device.server.setResponse(endpoints.listMembers, buildPage(members));
+    device.server.setResponse(endpoints.getArchivePreview, PREVIEW);
+    device.server.setResponse(endpoints.archiveCommunity, () => setAccount(device, { memberships: [] }));
+    await launchApp(device, 'Settings');
+    await flushPendingWork();
+    return device;
+  }
+
+  test('is not offered beside another member', async () => {
+    await launchAsBoardMember(['membership-1', 'membership-2']);
+
+    expect(screen.queryByRole('button', { name: 'Archive Maple Court' })).toBeNull();
+  });
+
+  test('warns of what is still owed', async () => {
+    await launchAsBoardMember(['membership-1']);
+
+    await pressButton('Archive Maple Court');
+
+    expect(await screen.findByText('Owners still owe $400.00.')).toBeVisible();
+  });
+
+  test("sends the preview's hash, and opens Join or Create", async () => {
+    const { server } = await launchAsBoardMember(['membership-1']);
+    await pressButton('Archive Maple Court');
+
+    await pressButton('Archive community');
+
+    expect(await screen.findByRole('heading', { name: 'Join your neighbors' })).toBeVisible();
+    expect(server.getRequests(endpoints.archiveCommunity)).toMatchObject([{ previewHash: 'hash-1' }]);
+  });
+
+  test('sends nothing when the user cancels', async () => {
+    const { server, services } = await launchAsBoardMember(['membership-1']);
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+    await pressButton('Archive Maple Court');
+
+    await pressButtonAndFlush('Archive community');
+
+    expect(server.getRequests(endpoints.archiveCommunity)).toEqual([]);
+  });
+
+  test('has no button once someone else has joined', async () => {
+    const { server } = await launchAsBoardMember(['membership-1']);
+    server.setResponse(endpoints.getArchivePreview, { ...PREVIEW, canArchive: false });
+
+    await pressButton('Archive Maple Court');
+
+    await screen.findByText('Someone else has joined.');
+    expect(screen.queryByRole('button', { name: 'Archive community' })).toBeNull();
   });
 });
 

@@ -31,6 +31,19 @@ function createSignedOutDevice(user) {
   return device;
 }
 
+/** Dana is signed in, and the next sign-in link is for `linkUser`. */
+async function launchWithLinkFor(linkUser) {
+  const device = createSignedInDevice();
+  const session = buildSession(linkUser);
+  device.server.setResponse(endpoints.previewSignInLink, {
+    linkEmail: session.user.email,
+    userEmail: 'dana@example.com',
+  });
+  device.server.setResponse(endpoints.verifySignInLink, session);
+  await launchApp(device);
+  return device;
+}
+
 describe('signing in', () => {
   test('a password opens the dashboard', async () => {
     await launchApp(createSignedOutDevice());
@@ -122,6 +135,16 @@ describe('signing up', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('dana@example.com');
   });
 
+  test('links to the privacy policy', async () => {
+    const device = createDevice();
+    await launchApp(device);
+    await pressButton('Create an account');
+
+    await pressButton('Privacy policy');
+
+    expect(device.services.links.openUrl).toHaveBeenCalledWith(`${device.services.apiUrl}/privacy`);
+  });
+
   test('says that the account was not created when the server is unreachable', async () => {
     await launchApp(createDevice());
 
@@ -145,6 +168,7 @@ describe('a sign-in link', () => {
     const device = createSignedInDevice();
     expireAccessToken(device);
     device.server.setError(endpoints.refreshSession, 401, SESSION_EXPIRED);
+    device.server.setError(endpoints.previewSignInLink, 401, SESSION_EXPIRED);
     device.server.setResponse(endpoints.verifySignInLink, (_, { authorization }) =>
       authorization
         ? Promise.reject(new ErrorResponse(401, SESSION_EXPIRED))
@@ -168,10 +192,9 @@ describe('a sign-in link', () => {
   });
 
   test("is sent with the signed-in user's token", async () => {
-    const device = createSignedInDevice();
+    const device = await launchWithLinkFor({ email: 'dana@example.com' });
     const handleVerification = jest.fn(() => buildSession());
     device.server.setResponse(endpoints.verifySignInLink, handleVerification);
-    await launchApp(device);
 
     await openLink(device, SIGN_IN_LINK);
 
@@ -181,19 +204,36 @@ describe('a sign-in link', () => {
     ]);
   });
 
-  test.each([
-    [true, 'Hello, Sam'],
-    [false, 'Hello, Dana'],
-  ])('for another account, with isConfirmed=%s, shows "%s"', async (isConfirmed, greeting) => {
-    const device = createSignedInDevice();
-    await launchApp(device);
-    device.services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
-    device.server.setResponse(endpoints.verifySignInLink, buildSession(OTHER_USER));
+  test("for the signed-in user's own account asks nothing", async () => {
+    const device = await launchWithLinkFor({ email: 'dana@example.com' });
+
+    await openLink(device, SIGN_IN_LINK);
+
+    await screen.findByText('Your e-mail address is verified.');
+    expect(device.services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  });
+
+  test('for another account switches to it once the user agrees', async () => {
+    const device = await launchWithLinkFor(OTHER_USER);
     setAccount(device, { user: OTHER_USER });
 
     await openLink(device, SIGN_IN_LINK);
 
     await flushPendingWork();
-    expect(await screen.findByRole('heading', { name: greeting })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Hello, Sam' })).toBeVisible();
+  });
+
+  test('for another account stays unused when the user cancels', async () => {
+    const device = await launchWithLinkFor(OTHER_USER);
+    device.services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await openLink(device, SIGN_IN_LINK);
+
+    await flushPendingWork();
+    expect(device.services.dialogs.requestConfirmation.mock.calls).toMatchObject([
+      [{ title: 'Switch to sam@example.com?' }],
+    ]);
+    expect(device.server.getRequests(endpoints.verifySignInLink)).toEqual([]);
+    expect(screen.getByRole('heading', { name: 'Hello, Dana' })).toBeVisible();
   });
 });

@@ -13,7 +13,7 @@ import { useFeedback } from '../../components/use-feedback';
 import { useAccount } from '../../session/contexts';
 import { PasswordField } from '../../ui';
 import { ActionPrompt } from './ActionPrompt';
-import { EmailCodeForm } from './EmailCodeForm';
+import { SignInCodeForm } from './EmailCodeForm';
 import { NewPasswordField } from './NewPasswordField';
 
 function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
@@ -72,7 +72,7 @@ export function ChangePasswordScreen(): ReactNode {
   const [isCodeSent, setIsCodeSent] = useState(false);
   if (isCodeSent && !canResetPassword) {
     return (
-      <EmailCodeForm
+      <SignInCodeForm
         email={user.email}
         submitLabel="Continue"
         onVerified={() => dispatch(invalidateQueries())}

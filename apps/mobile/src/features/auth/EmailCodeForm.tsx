@@ -15,45 +15,43 @@ import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
 import { useServices } from '../../services';
 import { useSessionManager } from '../../session/contexts';
+import { VStack } from '../../ui';
 import { ActionPrompt } from './ActionPrompt';
 import { SignInFormScreen } from './SignInFormScreen';
-import { useLinkVerification } from './use-link-verification';
+import { useLinkVerification } from './use-sign-in-link';
 
 const codeFormSchema = v.object({ code: signInCodeField });
 
 interface EmailCodeFormProps {
-  /** The address to which a code has been sent. */
-  email: string;
+  message: string;
   submitLabel: string;
-  onVerified?: () => void;
+  onSubmit: (code: string) => Promise<void>;
+  onResend: () => Promise<void>;
   children?: ReactNode;
 }
 
-export function EmailCodeForm({ email, submitLabel, onVerified, children }: EmailCodeFormProps): ReactNode {
-  const services = useServices();
-  const { startSession } = useSessionManager();
+/** Takes a code that has been e-mailed, and offers to send another. */
+export function EmailCodeForm({
+  message,
+  submitLabel,
+  onSubmit,
+  onResend,
+  children,
+}: EmailCodeFormProps): ReactNode {
   const { showSuccess } = useFeedback();
-  const verifyLink = useLinkVerification();
   const form = useSubmitForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },
-    async onSubmit({ code }) {
-      await startSession(await verifyLink({ email, code }));
-      onVerified?.();
-    },
+    onSubmit: ({ code }) => onSubmit(code),
   });
   const resendAction = useAction(async () => {
-    await callPublicEndpoint(services, endpoints.requestSignInLink, { email });
+    await onResend();
     form.resetField('code');
     showSuccess('Sent. Use the code in the newest e-mail.');
   });
   return (
     <SignInFormScreen form={form} submitLabel={submitLabel}>
-      <StatusHeader
-        icon={Mail}
-        title="Check your e-mail"
-        message={`We sent a code to ${email}. Type it here, or tap the link in the e-mail.`}
-      />
+      <StatusHeader icon={Mail} title="Check your e-mail" message={message} />
       <CodeField
         control={form.control}
         name="code"
@@ -64,13 +62,42 @@ export function EmailCodeForm({ email, submitLabel, onVerified, children }: Emai
         autoFocus
         onSubmitEditing={form.submit}
       />
-      <ActionPrompt
-        question="Nothing yet?"
-        label="Send a new code"
-        isLoading={resendAction.isRunning}
-        onPress={resendAction.run}
-      />
-      {children}
+      <VStack>
+        <ActionPrompt
+          question="Nothing yet?"
+          label="Send a new code"
+          isLoading={resendAction.isRunning}
+          onPress={resendAction.run}
+        />
+        {children}
+      </VStack>
     </SignInFormScreen>
+  );
+}
+
+interface SignInCodeFormProps extends Pick<EmailCodeFormProps, 'submitLabel' | 'children'> {
+  /** The address to which a sign-in link has been sent. */
+  email: string;
+  onVerified?: () => void;
+}
+
+/** An `EmailCodeForm` whose code signs in, and so verifies the address. */
+export function SignInCodeForm({ email, onVerified, ...formProps }: SignInCodeFormProps): ReactNode {
+  const services = useServices();
+  const { startSession } = useSessionManager();
+  const verifyLink = useLinkVerification();
+
+  async function signIn(code: string): Promise<void> {
+    await startSession(await verifyLink({ email, code }));
+    onVerified?.();
+  }
+
+  return (
+    <EmailCodeForm
+      message={`We sent a code to ${email}. Type it here, or tap the link in the e-mail.`}
+      onSubmit={signIn}
+      onResend={() => callPublicEndpoint(services, endpoints.requestSignInLink, { email })}
+      {...formProps}
+    />
   );
 }

@@ -6,10 +6,12 @@ import { useEndpointCall, useEndpointMutation } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NameField } from '../../components/forms/NameField';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { PrivacyPolicyButton } from '../../components/PrivacyPolicyLinks';
 import { StatusHeader } from '../../components/StatusHeader';
 import { useFeedback } from '../../components/use-feedback';
 import { useSignOut } from '../../outbox/use-sign-out';
 import { useAccount } from '../../session/contexts';
+import { VStack } from '../../ui';
 import { ActionPrompt } from './ActionPrompt';
 import { NewPasswordField } from './NewPasswordField';
 
@@ -54,7 +56,10 @@ export function FinishAccountScreen(): ReactNode {
         label="New password"
         onSubmitEditing={form.submit}
       />
-      <ActionPrompt question="Wrong e-mail?" label="Sign out" onPress={() => void signOut()} />
+      <VStack>
+        <ActionPrompt question="Wrong e-mail?" label="Sign out" onPress={() => void signOut()} />
+        <PrivacyPolicyButton />
+      </VStack>
     </FormScreen>
   );
 }

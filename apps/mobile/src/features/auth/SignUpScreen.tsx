@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { NameField } from '../../components/forms/NameField';
 import { useDiscardConfirmation } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { PrivacyPolicyButton } from '../../components/PrivacyPolicyLinks';
 import { StatusHeader } from '../../components/StatusHeader';
 import { useHasPendingLink } from '../../navigation/AppLinkProvider';
 import type { ScreenProps } from '../../navigation/stack';
@@ -48,6 +49,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
         label="Password"
         onSubmitEditing={form.submit}
       />
+      <PrivacyPolicyButton />
     </SignInFormScreen>
   );
 }

@@ -4,7 +4,8 @@ import { useAppDispatch } from '../../api/store';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
 import { useAccount } from '../../session/contexts';
-import { EmailCodeForm } from './EmailCodeForm';
+import { ActionPrompt } from './ActionPrompt';
+import { SignInCodeForm } from './EmailCodeForm';
 
 export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): ReactNode {
   const { email, isEmailVerified } = useAccount().user;
@@ -23,5 +24,13 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): R
     dispatch(invalidateQueries());
   }
 
-  return <EmailCodeForm email={email} submitLabel="Verify" onVerified={handleVerified} />;
+  return (
+    <SignInCodeForm email={email} submitLabel="Verify" onVerified={handleVerified}>
+      <ActionPrompt
+        question="Wrong address?"
+        label="Correct it"
+        onPress={() => navigation.replace('ChangeEmail')}
+      />
+    </SignInCodeForm>
+  );
 }

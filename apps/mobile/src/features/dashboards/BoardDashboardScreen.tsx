@@ -5,6 +5,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { InviteCard } from '../../components/InviteCard';
+import { PasswordOffer } from '../../components/PasswordOffer';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section, TabHeader } from '../../ui';
@@ -76,7 +77,12 @@ export function BoardDashboardScreen(): ReactNode {
     <QueryScreen
       query={query}
       subject="today's overview"
-      header={<TabHeader caption={caption} title="Today" action={<CreateMenu />} />}
+      header={
+        <>
+          <TabHeader caption={caption} title="Today" action={<CreateMenu />} />
+          <PasswordOffer />
+        </>
+      }
       skeleton={<BoardSkeleton />}
     >
       {(dashboard) => <BoardSections dashboard={dashboard} />}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
+import { PasswordOffer } from '../../components/PasswordOffer';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAccount, useMembership } from '../../session/contexts';
 import { Avatar, getInitials, TabHeader, Touchable, useIsLargeText } from '../../ui';
@@ -39,7 +40,17 @@ function Greeting(): ReactNode {
 export function ResidentDashboardScreen(): ReactNode {
   const query = useEndpointQuery(endpoints.getResidentDashboard, {});
   return (
-    <QueryScreen query={query} subject="your home" header={<Greeting />} skeleton={<DashboardSkeleton />}>
+    <QueryScreen
+      query={query}
+      subject="your home"
+      header={
+        <>
+          <Greeting />
+          <PasswordOffer />
+        </>
+      }
+      skeleton={<DashboardSkeleton />}
+    >
       {(dashboard) => (
         <>
           <OwnUnitSummary dashboard={dashboard} />

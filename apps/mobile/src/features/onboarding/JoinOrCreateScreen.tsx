@@ -4,6 +4,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { PasswordOffer } from '../../components/PasswordOffer';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { WelcomeCard } from '../../components/WelcomeCard';
 import type { ScreenProps } from '../../navigation/stack';
@@ -30,6 +31,7 @@ export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>):
     <QueryScreen query={query} subject="your account" header={header}>
       {() => (
         <>
+          <PasswordOffer />
           <DeclinedJoins />
           {isWaiting ? (
             <PendingJoins />

@@ -1,6 +1,13 @@
-import { endpoints, FORMER_MEMBER_NAME, isBoardMember } from '@hoa/contract';
+import {
+  ACCOUNT_DELETION_WARNINGS,
+  BOARD_MEMBER_DELETION_WARNING,
+  endpoints,
+  FORMER_MEMBER_NAME,
+  isBoardMember,
+} from '@hoa/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import FileText from 'lucide-react-native/icons/file-text';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -16,17 +23,14 @@ import { Footnote, Section, TitleBlock } from '../../ui';
 const emptyFormSchema = v.object({});
 
 const DELETED_DATA = [
-  { icon: UserRoundX, title: 'Your sign-in and access', subtitle: 'In every community, on every device' },
-  { icon: BellOff, title: 'Autopay, RSVPs and e-mails', subtitle: "You'll need to pay dues another way" },
+  { icon: UserRoundX, ...ACCOUNT_DELETION_WARNINGS.access },
+  { icon: BellOff, ...ACCOUNT_DELETION_WARNINGS.autopay },
 ];
 
 const RETAINED_DATA = [
-  { icon: Wallet, title: "Your home's balance", subtitle: 'And your details on the owner list' },
-  {
-    icon: FileText,
-    title: 'Payments, notices and requests',
-    subtitle: `You appear as “${FORMER_MEMBER_NAME}”`,
-  },
+  { icon: Wallet, ...ACCOUNT_DELETION_WARNINGS.balance },
+  { icon: FileText, ...ACCOUNT_DELETION_WARNINGS.records },
+  { icon: ScrollText, ...ACCOUNT_DELETION_WARNINGS.activity },
 ];
 
 export function DeleteAccountScreen(): ReactNode {
@@ -62,12 +66,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Section title="What stays">
         <IconRows rows={RETAINED_DATA} tone="neutral" />
       </Section>
-      {memberships.some(isBoardMember) && (
-        <Footnote>
-          If you are the last board member, promote someone first. If you are the only member, the community
-          is archived: its billing and invite code stop.
-        </Footnote>
-      )}
+      {memberships.some(isBoardMember) && <Footnote>{BOARD_MEMBER_DELETION_WARNING}</Footnote>}
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import Lock from 'lucide-react-native/icons/lock';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -30,6 +31,11 @@ export function ProfileRows(): ReactNode {
           onPress={startVerification}
         />
       )}
+      <Row
+        leading={<IconTile icon={AtSign} tone="primary" />}
+        title="E-mail address"
+        onPress={() => navigation.navigate('ChangeEmail')}
+      />
       <Row
         leading={<IconTile icon={Lock} tone="primary" />}
         title="Password"

@@ -1,17 +1,39 @@
-import { endpoints } from '@hoa/contract';
+import { canManageCommunity, endpoints } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { use, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { PrivacyPolicyRow } from '../../components/PrivacyPolicyLinks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAction } from '../../components/use-action';
 import type { ScreenProps } from '../../navigation/stack';
 import { useSignOut } from '../../outbox/use-sign-out';
-import { MembershipContext } from '../../session/contexts';
+import { MembershipContext, useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 import { HomesSection } from './HomesSection';
 import { LeaveCommunityRow } from './LeaveCommunityRow';
 import { ProfileRows } from './ProfileRows';
+
+/** A community's only member cannot leave it, but can archive it. */
+function EndMembershipRow(): ReactNode {
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const query = useEndpointQuery(endpoints.listMembers, canManageCommunity(membership) ? { limit: 2 } : null);
+  const isOnlyMember = query.data?.items.length === 1;
+  if (!isOnlyMember) {
+    return <LeaveCommunityRow />;
+  }
+  return (
+    <Row
+      leading={<IconTile icon={Archive} tone="danger" />}
+      title={`Archive ${membership.communityName}`}
+      titleColor="danger"
+      onPress={() => navigation.navigate('ArchiveCommunity')}
+    />
+  );
+}
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});
@@ -25,13 +47,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           <HomesSection />
           <Section title="Account">
             <RowGroup>
+              <PrivacyPolicyRow />
               <Row
                 leading={<IconTile icon={LogOut} />}
                 title="Sign out"
                 trailing={null}
                 onPress={signOutAction.run}
               />
-              {hasMembership && <LeaveCommunityRow />}
+              {hasMembership && <EndMembershipRow />}
               <Row
                 leading={<IconTile icon={Trash2} tone="danger" />}
                 title="Delete account"

@@ -1,3 +1,4 @@
+import { ChangeEmailScreen } from '../../features/auth/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../../features/auth/ChangePasswordScreen';
 import { FinishAccountScreen } from '../../features/auth/FinishAccountScreen';
 import { VerifyEmailScreen } from '../../features/auth/VerifyEmailScreen';
@@ -21,6 +22,7 @@ export type AccountRoutes = {
   PendingJoins: undefined;
   Settings: undefined;
   EditName: undefined;
+  ChangeEmail: undefined;
   ChangePassword: undefined;
   VerifyEmail: undefined;
   DeleteAccount: undefined;
@@ -60,6 +62,7 @@ export const accountScreens = (
     />
     <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
     <Stack.Screen name="EditName" component={EditNameScreen} options={getFormOptions('Name')} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} options={getFormOptions('E-mail')} />
     <Stack.Screen
       name="ChangePassword"
       component={ChangePasswordScreen}

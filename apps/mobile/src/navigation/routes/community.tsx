@@ -1,11 +1,13 @@
 import { CommunityEditorScreen } from '../../features/community/CommunityEditorScreen';
 import { CommunityScreen } from '../../features/community/CommunityScreen';
+import { ArchiveCommunityScreen } from '../../features/settings/ArchiveCommunityScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
 export type CommunityRoutes = {
   Community: undefined;
   CommunityEditor: undefined;
+  ArchiveCommunity: undefined;
 };
 
 export const communityScreens = (
@@ -16,5 +18,6 @@ export const communityScreens = (
       component={CommunityEditorScreen}
       options={getFormOptions('Edit community')}
     />
+    <Stack.Screen name="ArchiveCommunity" component={ArchiveCommunityScreen} options={{ title: 'Archive' }} />
   </>
 );
