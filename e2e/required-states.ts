@@ -22,12 +22,14 @@ export const REQUIRED_STATES = {
   Announcement: [...QUERY, 'success'],
   Announcements: PAGED_LIST,
   AppError: BASE,
+  ArchiveCommunity: [...QUERY, ...ACTION, 'other-members'],
   AssignRequest: FORM,
   Attendance: QUERY,
   Autopay: [...QUERY, ...ACTION],
   BillingSettings: [...FORM, ...LOAD],
   BulkCharge: [...FORM, ...LOAD, 'empty'],
   BulkDues: [...FORM, ...LOAD],
+  ChangeEmail: [...FORM, 'code', 'invalid-code'],
   ChangePassword: FORM,
   Community: QUERY,
   CommunityEditor: FORM,
@@ -109,4 +111,18 @@ export const REQUIRED_STATES = {
   ViolationOutcome: [...FORM, 'no-access'],
   ViolationsTab: [...PAGED_LIST, 'no-match'],
   VoidEntry: FORM,
+};
+
+/** The same for the server's pages. `url` is the one given to `definePage`. */
+export const REQUIRED_PAGE_STATES = {
+  AppLinkPage: { url: '/open/*', states: [...BASE, 'sign-in', 'record', 'invalid'] },
+  DeleteAccountPage: {
+    url: '/delete-account',
+    states: [...BASE, 'invalid', 'code', 'invalid-code', 'last-board-member', 'empty', 'success'],
+  },
+  OnboardingRefreshPage: { url: '/payment-onboarding/refresh', states: BASE },
+  OnboardingReturnPage: { url: '/payment-onboarding/return', states: BASE },
+  PrivacyPage: { url: '/privacy', states: BASE },
+  ResubscribePage: { url: '/resubscribe', states: [...BASE, 'success'] },
+  UnsubscribePage: { url: '/unsubscribe', states: [...BASE, 'success', 'invalid'] },
 };

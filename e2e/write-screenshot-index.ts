@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { difference, uniq } from 'es-toolkit';
 import { REPOSITORY_DIRECTORY } from '../apps/server/dev/environment';
-import { REQUIRED_STATES } from './required-states';
+import { REQUIRED_PAGE_STATES, REQUIRED_STATES } from './required-states';
 
 const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const NAVIGATION_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/src/navigation');
@@ -23,7 +23,8 @@ async function listRouteNames() {
 }
 
 function listMissingStates({ routeName, fileNames }) {
-  const requiredStates = REQUIRED_STATES[routeName] ?? ['an entry in e2e/required-states.ts'];
+  const requiredStates = REQUIRED_STATES[routeName] ??
+    REQUIRED_PAGE_STATES[routeName]?.states ?? ['an entry in e2e/required-states.ts'];
   const capturedStates = fileNames.map((fileName) => fileName.split('--')[1]);
   return difference(uniq(requiredStates), capturedStates);
 }
@@ -37,7 +38,7 @@ function renderRoute({ routeName, fileNames }) {
 }
 
 const screenshotNames = await readdir(SCREENSHOT_DIRECTORY);
-const routes = (await listRouteNames()).map((routeName) => ({
+const routes = [...(await listRouteNames()), ...Object.keys(REQUIRED_PAGE_STATES)].map((routeName) => ({
   routeName,
   fileNames: screenshotNames.filter((fileName) => fileName.startsWith(`${routeName}--`)),
 }));

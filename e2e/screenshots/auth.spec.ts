@@ -128,6 +128,14 @@ test('SignInCode and FinishAccount with extreme content', async ({ openApp, serv
   await captureWithText(page, 'Join your neighbors', 'FinishAccount', 'success');
 });
 
+test('HomeTab and ChangePassword after a sign-in by link', async ({ openApp, server }) => {
+  const page = await openApp();
+  await openSignInLink(page, server, 'dana@example.com');
+  await captureWithText(page, 'Choose a new one now', 'HomeTab', 'password-offer');
+  await tapButton(page, /^Forgot your password\?/);
+  await captureWithText(page, 'New password', 'ChangePassword', 'after-link');
+});
+
 test('FinishAccount', async ({ openApp, server }) => {
   const page = await openApp();
   await openSignInLink(page, server, 'robin.hale@example.com');

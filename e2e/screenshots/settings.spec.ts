@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import {
+  createCharge,
   createCommunity,
   createResident,
   createUnit,
@@ -9,12 +10,18 @@ import {
   openFromTab,
   tapButton,
 } from '../support';
+import { createNumberedUnits, fillEmailCode } from '../support/accounts';
 import {
   captureCachedStates,
   captureExtremeContent,
+  captureQueryStates,
+  captureScrolledToText,
   captureSubmitStates,
+  captureSubmitting,
   captureWithText,
   createExtremeCommunity,
+  generateLongEmail,
+  LONG_COMMUNITY_NAME,
   requestToJoin,
   test,
 } from '../support/screenshots';
@@ -101,6 +108,74 @@ test('ChangePassword', async ({ openApp, demo }) => {
   await captureWithText(page, "That isn't your current password.", 'ChangePassword', 'invalid');
   await fillFields(page, { 'Current password': FACTORY_PASSWORD });
   await captureSubmitStates(page, 'ChangePassword', endpoints.setPassword, 'Save password');
+});
+
+test('ChangeEmail', async ({ openApp, demo }) => {
+  const page = await openApp(demo.owners['4B']);
+  await openSettings(page, 'E-mail address');
+  await captureWithText(page, 'Use another address', 'ChangeEmail');
+  await fillFields(page, { 'New e-mail': 'dana@example.org', 'Your password': 'incorrect' });
+  await tapButton(page, 'E-mail me a code');
+  await captureWithText(page, "That isn't your password.", 'ChangeEmail', 'invalid');
+  await fillFields(page, { 'Your password': FACTORY_PASSWORD });
+  await tapButton(page, 'E-mail me a code');
+  await captureWithText(page, 'Check your e-mail', 'ChangeEmail', 'code');
+  await fillFields(page, { '6-digit code': '48213' });
+  await tapButton(page, 'Change my e-mail');
+  await captureWithText(page, 'Enter the 6 digits', 'ChangeEmail', 'invalid-code');
+  await tapButton(page, 'Correct it');
+  await captureSubmitStates(page, 'ChangeEmail', endpoints.requestEmailChange, 'E-mail me a code');
+});
+
+test('ChangeEmail with extreme content', async ({ openApp, server }) => {
+  const email = generateLongEmail();
+  const page = await openApp((await createExtremeCommunity(server)).resident);
+  await openSettings(page, 'E-mail address');
+  await fillFields(page, { 'New e-mail': email, 'Your password': FACTORY_PASSWORD });
+  await captureExtremeContent(page, 'ChangeEmail');
+  await tapButton(page, 'E-mail me a code');
+  await fillEmailCode(page, server, email);
+  await captureExtremeContent(page, 'ChangeEmail', 'code');
+  await tapButton(page, 'Change my e-mail');
+  await captureWithText(page, 'E-mail address changed.', 'ChangeEmail', 'success');
+});
+
+test('ArchiveCommunity', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await createNumberedUnits(community, 11);
+  await createCharge(await createUnit(community));
+  await captureQueryStates({
+    openApp,
+    account: community.board,
+    routeName: 'ArchiveCommunity',
+    endpoint: endpoints.getArchivePreview,
+    navigate: (page) => openSettings(page, 'Archive Maple Court'),
+    expectedText: 'What ends',
+  });
+});
+
+test('ArchiveCommunity when someone has just joined, and while submitting', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  const page = await openApp(community.board);
+  await openSettings(page);
+  await captureScrolledToText(page, 'Archive Maple Court', 'Settings', 'only-member');
+  await tapButton(page, 'Archive Maple Court');
+  await captureSubmitting(page, 'ArchiveCommunity', endpoints.archiveCommunity, 'Archive community');
+  await page.context().setOffline(true);
+  await createResident(await createUnit(community));
+  await page.context().setOffline(false);
+  await captureWithText(page, 'Someone else has joined.', 'ArchiveCommunity', 'other-members');
+});
+
+test('ArchiveCommunity with extreme content', async ({ openApp, server }) => {
+  const community = await createCommunity(server, { name: LONG_COMMUNITY_NAME });
+  await createCharge(await createUnit(community), { type: 'other', amountCents: 12345678 });
+  const page = await openApp(community.board);
+  await openSettings(page, /^Archive /);
+  await getText(page, 'What ends').waitFor();
+  await captureExtremeContent(page, 'ArchiveCommunity');
+  await tapButton(page, 'Archive community');
+  await captureWithText(page, 'Join your neighbors', 'ArchiveCommunity', 'success');
 });
 
 test('DeleteAccount', async ({ openApp, demo }) => {

@@ -1,6 +1,6 @@
 import { endpoints, getAppLinkPath } from '@hoa/contract';
 import { expect } from '@playwright/test';
-import { readSignInLink } from '../../apps/server/dev/sign-in-links';
+import { readEmailCode } from '../../apps/server/dev/sign-in-links';
 import { fillFields, getText, tapButton } from './actions';
 
 export function openLink(page, link) {
@@ -15,7 +15,7 @@ export async function submitInviteCode(page, inviteCode) {
 /** Waits for the code form, and types the code that `server` last sent to `email`. */
 export async function fillEmailCode(page, server, email) {
   await expect(getText(page, 'Check your e-mail')).toBeVisible();
-  await fillFields(page, { '6-digit code': readSignInLink(server, email).code });
+  await fillFields(page, { '6-digit code': readEmailCode(server, email) });
 }
 
 /** The labels run from 1 to `unitCount`. */

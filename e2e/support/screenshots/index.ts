@@ -3,4 +3,5 @@ export * from './extreme-content';
 export * from './fixtures';
 export * from './long-list';
 export * from './network';
+export * from './server-pages';
 export * from './states';
