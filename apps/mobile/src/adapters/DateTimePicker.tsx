@@ -44,6 +44,10 @@ function InlinePicker({
   onChange,
 }: DateTimePickerProps): ReactNode {
   const colors = useColors();
+  // The native picker shows `value` as selected and ignores a tap on it, so it counts as picked.
+  const reportValue = useEffectEvent(onChange);
+  const timeMs = value.getTime();
+  useEffect(() => reportValue(new Date(timeMs)), [timeMs]);
   return (
     <NativeDateTimePicker
       mode={mode}

@@ -18,6 +18,12 @@ const APPEARANCE: StripeSheet.AppearanceParams = {
   primaryButton: { colors: { light: { text: lightColors.onPrimary }, dark: { text: darkColors.onPrimary } } },
 };
 
+/**
+ * Android closes the sheet when the app is reopened from its icon, because the main activity is `singleTask`.
+ * The SDK reports that as a failure with this message and no code of its own.
+ */
+const CLOSED_BY_SYSTEM_MESSAGE = 'Failed to retrieve a PaymentSheetResult.';
+
 function buildSetupParameters({
   intent,
   credentials,
@@ -41,7 +47,7 @@ function toSheetResult(error: StripeError<PaymentSheetError> | undefined): Payme
   if (error === undefined) {
     return { status: 'completed' };
   }
-  return error.code === PaymentSheetError.Canceled
+  return error.code === PaymentSheetError.Canceled || error.message === CLOSED_BY_SYSTEM_MESSAGE
     ? { status: 'canceled' }
     : { status: 'failed', message: error.localizedMessage ?? error.message };
 }

@@ -5,6 +5,7 @@ export interface DateTimePickerProps {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
+  /** A dialog reports the confirmed value. An inline picker has no confirmation, and reports each value that it shows. */
   onChange: (value: Date) => void;
   onClose: () => void;
 }

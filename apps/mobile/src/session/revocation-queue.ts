@@ -40,7 +40,7 @@ export function createRevocationQueue(services: Services): RevocationQueue {
 
   return {
     async restoreTokens() {
-      const storedTokens = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
+      const storedTokens = await secureStorage.getItem(STORAGE_KEY);
       v.parse(storedTokensSchema, storedTokens).forEach((refreshToken) => refreshTokens.add(refreshToken));
       flushQueue();
     },

@@ -2,9 +2,10 @@ import { sessionSchema, type Session } from '@hoa/contract';
 import * as v from 'valibot';
 import { clearPersistedState } from '../api/persistence';
 import type { Services } from '../interfaces/services';
+import type { SecureStorage } from '../interfaces/storage';
 import { createObservable } from '../observable';
 import { createRevocationQueue } from './revocation-queue';
-import { SESSION_STORAGE_KEY } from './storage-key';
+import { SESSION_STORAGE_KEY, STALE_SESSION_STORAGE_KEY } from './storage-key';
 import { createUserSession, type UserSession } from './user-session';
 
 export const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
@@ -31,10 +32,19 @@ export interface SessionManager {
   getSignOutReason: () => SignOutReason | undefined;
 }
 
+/** The keystore can reject any call. The app then starts signed out, and a new session lasts until it exits. */
+function suppressErrors(storage: SecureStorage): SecureStorage {
+  return {
+    getItem: (key) => storage.getItem(key).catch(() => null),
+    setItem: (key, value) => storage.setItem(key, value).catch(() => undefined),
+    removeItem: (key) => storage.removeItem(key).catch(() => undefined),
+  };
+}
+
 export function createSessionManager(services: Services): SessionManager {
-  const { secureStorage } = services;
+  const secureStorage = suppressErrors(services.secureStorage);
   const state = createObservable<SessionState>({ status: 'restoring' });
-  const revocationQueue = createRevocationQueue(services);
+  const revocationQueue = createRevocationQueue({ ...services, secureStorage });
 
   function getCurrentSession(): UserSession | undefined {
     const currentState = state.getValue();
@@ -53,6 +63,7 @@ export function createSessionManager(services: Services): SessionManager {
   async function saveTokens(session: UserSession): Promise<void> {
     if (isCurrentSession(session)) {
       await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session.getTokens()));
+      services.keyValueStorage.removeItem(STALE_SESSION_STORAGE_KEY);
     }
   }
 
@@ -74,15 +85,21 @@ export function createSessionManager(services: Services): SessionManager {
     return session;
   }
 
+  async function discardStaleSession({ refreshToken }: Session): Promise<void> {
+    await revocationQueue.enqueueToken(refreshToken);
+    await secureStorage.removeItem(SESSION_STORAGE_KEY);
+    state.setValue({ status: 'signed_out' });
+  }
+
   async function restoreSession(): Promise<void> {
     await revocationQueue.restoreTokens();
-    // The keystore rejects reads of an entry whose key the system has invalidated.
-    const storedSession = await secureStorage.getItem(SESSION_STORAGE_KEY).catch(() => null);
-    const result = v.safeParse(storedSessionSchema, storedSession);
-    if (result.success) {
+    const result = v.safeParse(storedSessionSchema, await secureStorage.getItem(SESSION_STORAGE_KEY));
+    if (!result.success) {
+      state.setValue({ status: 'signed_out' });
+    } else if (services.keyValueStorage.getItem(STALE_SESSION_STORAGE_KEY) === null) {
       activateSession(result.output);
     } else {
-      state.setValue({ status: 'signed_out' });
+      await discardStaleSession(result.output);
     }
   }
 

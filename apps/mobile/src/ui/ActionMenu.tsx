@@ -32,6 +32,11 @@ export function ActionMenu({ icon, label, actions, variant }: ActionMenuProps): 
   const [isOpen, setIsOpen] = useState(false);
   const deferredAction = useRef<MenuAction>(undefined);
   const closeMenu = (): void => setIsOpen(false);
+  const contentPadding = {
+    paddingLeft: insets.left + spacing.lg,
+    paddingRight: insets.right + spacing.lg,
+    paddingBottom: insets.bottom + spacing.lg,
+  };
 
   function selectAction(action: MenuAction): void {
     closeMenu();
@@ -66,7 +71,7 @@ export function ActionMenu({ icon, label, actions, variant }: ActionMenuProps): 
           <ScrollView
             bounces={false}
             style={styles.sheet}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+            contentContainerStyle={[styles.content, contentPadding]}
           >
             <SectionHeader title={label} />
             <RowGroup>
@@ -99,5 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  content: { gap: spacing.sm, paddingTop: spacing.md },
 }));

@@ -40,15 +40,20 @@ export function Screen({ children, footer, onFooterLayout }: ScreenProps): React
   const hasNativeHeader = use(HeaderShownContext);
   // The keyboard covers the tab bar or the home indicator before it reaches this screen's content.
   const keyboardOffset = { opened: use(BottomTabBarHeightContext) ?? bottomInset };
+  const footerPadding = {
+    paddingLeft: insets.left + spacing.lg,
+    paddingRight: insets.right + spacing.lg,
+    paddingBottom: bottomInset + spacing.md,
+  };
   return (
     <View style={[styles.screen, !hasNativeHeader && { paddingTop: insets.top }]}>
-      <View style={styles.body}>
+      <View style={[styles.body, { marginLeft: insets.left, marginRight: insets.right }]}>
         {children}
         {isFocused && <ToastOutlet bottomInset={footer ? 0 : bottomInset} keyboardOffset={keyboardOffset} />}
       </View>
       {footer ? (
         <KeyboardStickyView offset={keyboardOffset} onLayout={onFooterLayout}>
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+          <View style={[styles.footer, footerPadding]}>{footer}</View>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -60,7 +65,6 @@ const useStyles = createThemedStyles((colors) => ({
   body: { flex: 1 },
   footer: {
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,

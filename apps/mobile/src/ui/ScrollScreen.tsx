@@ -7,7 +7,8 @@ import { sizes, spacing } from './tokens';
 /** The space kept visible under the caret, for the input's hint or error message. */
 const CARET_CLEARANCE = sizes.row + spacing.xl;
 
-type ScrollIntoView = (view: ComponentRef<typeof View>) => void;
+/** `top`, the default, puts `view` at the top of the screen. `nearest` scrolls down only until its bottom shows. */
+type ScrollIntoView = (view: ComponentRef<typeof View>, alignment?: 'top' | 'nearest') => void;
 
 const ScrollIntoViewContext = createContext<ScrollIntoView | null>(null);
 
@@ -27,10 +28,20 @@ export function ScrollScreen({ children, footer, refreshControl, gap = 'md' }: S
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollView = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const content = useRef<ComponentRef<typeof View>>(null);
-  const scrollIntoView = useCallback<ScrollIntoView>((view) => {
-    if (content.current) {
-      view.measureLayout(content.current, (_left, top) => scrollView.current?.scrollTo({ y: top }));
+  const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
+  const scrollIntoView = useCallback<ScrollIntoView>((view, alignment = 'top') => {
+    if (content.current === null) {
+      return;
     }
+    view.measureLayout(content.current, (_left, top, _width, height) => {
+      const nearestOffset = Math.min(top, top + height + spacing.xxl - viewportHeight.current);
+      if (alignment === 'top') {
+        scrollView.current?.scrollTo({ y: top });
+      } else if (nearestOffset > scrollOffset.current) {
+        scrollView.current?.scrollTo({ y: nearestOffset });
+      }
+    });
   }, []);
 
   return (
@@ -41,6 +52,12 @@ export function ScrollScreen({ children, footer, refreshControl, gap = 'md' }: S
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={contentPadding}
+        onLayout={({ nativeEvent }) => {
+          viewportHeight.current = nativeEvent.layout.height;
+        }}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.y;
+        }}
       >
         <View ref={content} collapsable={false} style={{ gap: spacing[gap] }}>
           <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>

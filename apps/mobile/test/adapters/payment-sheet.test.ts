@@ -42,6 +42,12 @@ test.each([
   expect(await presentSheet({ sheetError })).toEqual(expectedResult);
 });
 
+test('reports a sheet that the launcher icon closed as canceled, not as declined', async () => {
+  const sheetError = { code: 'Failed', message: 'Failed to retrieve a PaymentSheetResult.' };
+
+  expect(await presentSheet({ sheetError })).toEqual({ status: 'canceled' });
+});
+
 test('rejects when the sheet cannot be opened, so that no payment looks pending', async () => {
   await expect(presentSheet({ initError: { code: 'Failed' } })).rejects.toThrow('code=Failed');
 });

@@ -177,6 +177,15 @@ test("shows the processor's message when the sheet is closed after a decline", a
   expect(await screen.findByText('Your card has expired.')).toBeVisible();
 });
 
+test('shows the receipt when the sheet is closed after the payment went through', async () => {
+  const { services } = await openPayScreen();
+  services.paymentSheet.presentSheet.mockResolvedValue({ status: 'canceled' });
+
+  await pressButton('Pay $225.00');
+
+  expect(await screen.findByText('No. 1187')).toBeVisible();
+});
+
 test('returns to the form when the sheet is closed unused', async () => {
   const { server, services } = await openPayScreen();
   services.paymentSheet.presentSheet.mockResolvedValue({ status: 'canceled' });

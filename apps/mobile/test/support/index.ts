@@ -1,4 +1,3 @@
-export * from './android';
 export * from './app';
 export * from './builders';
 export { ErrorResponse } from './fake-server';
@@ -6,3 +5,4 @@ export * from './deferred';
 export * from './font-scale';
 export * from './interactions';
 export * from './menus';
+export * from './platforms';

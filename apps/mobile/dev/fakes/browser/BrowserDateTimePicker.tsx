@@ -5,7 +5,7 @@ import {
   toCalendarDate,
   toTimeOfDay,
 } from '@hoa/contract';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import type { DateTimePickerProps } from '../../../src/interfaces/date-time-picker';
 import { spacing, textVariants } from '../../../src/ui';
 
@@ -17,6 +17,9 @@ export function BrowserDateTimePicker({
   maximumDate,
   onChange,
 }: DateTimePickerProps): ReactNode {
+  const reportInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => reportInitialValue(), []);
+
   function handleChange(text: string): void {
     if (mode === 'date' && isCalendarDate(text)) {
       onChange(parseCalendarDate(text));

@@ -51,25 +51,26 @@ function PickerField<Values extends FieldValues>({
   const { DateTimePicker } = useServices();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
-  const [isOpen, setIsOpen] = useState(false);
+  const [openedAt, setOpenedAt] = useState<Date | null>(null);
+  const isOpen = openedAt !== null;
   const { icon, parseValue, toValue, formatValue } = MODES[mode];
 
-  function togglePicker(): void {
-    // A picker always shows a selection within its range and reports only changes, so the field takes that selection.
-    const selection = clampDate(value || toValue(new Date()), minimumDate, maximumDate);
-    if (selection !== value) {
-      onChange(selection);
-    }
-    setIsOpen(!isOpen);
-  }
-
   function pickValue(date: Date): void {
-    onPick?.(toValue(date));
-    onChange(toValue(date));
+    const pickedValue = toValue(date);
+    if (pickedValue !== value) {
+      onPick?.(pickedValue);
+      onChange(pickedValue);
+    }
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} focusRef={ref}>
+    <Field
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+      focusRef={ref}
+      isExpanded={isOpen}
+    >
       <PickerButton
         label={label}
         valueText={value ? formatValue(value) : undefined}
@@ -77,17 +78,17 @@ function PickerField<Values extends FieldValues>({
         icon={icon}
         isOpen={isOpen}
         isInvalid={fieldState.invalid}
-        onPress={togglePicker}
+        onPress={() => setOpenedAt(isOpen ? null : new Date())}
       />
       {isOpen && (
         <DateTimePicker
           mode={mode}
           label={label}
-          value={parseValue(value)}
+          value={parseValue(clampDate(value || toValue(openedAt), minimumDate, maximumDate))}
           minimumDate={minimumDate === undefined ? undefined : parseCalendarDate(minimumDate)}
           maximumDate={maximumDate === undefined ? undefined : parseCalendarDate(maximumDate)}
           onChange={pickValue}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setOpenedAt(null)}
         />
       )}
     </Field>

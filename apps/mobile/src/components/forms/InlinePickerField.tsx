@@ -36,7 +36,13 @@ export function InlinePickerField<Values extends FieldValues, Value>({
   }
 
   return (
-    <Field label={label} hint={hint} errorMessage={fieldState.error?.message} focusRef={ref}>
+    <Field
+      label={label}
+      hint={hint}
+      errorMessage={fieldState.error?.message}
+      focusRef={ref}
+      isExpanded={isOpen}
+    >
       <PickerButton
         label={label}
         valueText={formatValue(value)}

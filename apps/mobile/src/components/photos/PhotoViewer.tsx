@@ -84,7 +84,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             </ZoomableView>
           )}
         />
-        <View style={[styles.controls, { top: insets.top + spacing.sm, right: spacing.lg }]}>
+        <View style={[styles.controls, { top: insets.top + spacing.sm, right: insets.right + spacing.lg }]}>
           <ViewerButton icon={CloseIcon} label="Close photo" onPress={onClose} />
         </View>
         {photos.length > 1 && !isZoomed && (

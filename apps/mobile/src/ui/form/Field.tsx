@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { View, type ViewStyle } from 'react-native';
+import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useScrollIntoView } from '../ScrollScreen';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
@@ -23,19 +24,45 @@ interface FieldProps {
   errorMessage?: string;
   /** Takes react-hook-form's `field.ref` for an input without a keyboard: an error scrolls it into view. */
   focusRef?: Ref<{ focus(): void }>;
+  /** True while a picker is open among `children`. The screen scrolls to show it. */
+  isExpanded?: boolean;
   children: ReactNode;
 }
 
-export function Field({ label, labelDetail, hint, errorMessage, focusRef, children }: FieldProps): ReactNode {
+export function Field({
+  label,
+  labelDetail,
+  hint,
+  errorMessage,
+  focusRef,
+  isExpanded = false,
+  children,
+}: FieldProps): ReactNode {
   const styles = useStyles();
   const container = useRef<ComponentRef<typeof View>>(null);
+  const previousHeight = useRef(0);
   const scrollIntoView = useScrollIntoView();
   useImperativeHandle(focusRef, () => ({
     focus: () => container.current && scrollIntoView?.(container.current),
   }));
 
+  async function revealPicker(): Promise<void> {
+    // A closing keyboard also scrolls the screen, which would undo an earlier scroll.
+    await KeyboardController.dismiss();
+    if (container.current) {
+      scrollIntoView?.(container.current, 'nearest');
+    }
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isExpanded && Math.round(layout.height - previousHeight.current) > 0) {
+      void revealPicker();
+    }
+    previousHeight.current = layout.height;
+  }
+
   return (
-    <View ref={container} collapsable={false} style={styles.field}>
+    <View ref={container} collapsable={false} style={styles.field} onLayout={handleLayout}>
       <HStack canWrap justify="space-between" style={styles.text}>
         <Text variant="caption" weight="semibold">
           {label}

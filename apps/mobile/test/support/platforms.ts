@@ -8,6 +8,13 @@ export function testOnAndroid(title, runTest) {
   }
 }
 
+/** Like `test`, but only the iOS preset defines it. */
+export function testOnIos(title, runTest) {
+  if (Platform.OS === 'ios') {
+    test(title, runTest);
+  }
+}
+
 export function pressAndroidBack() {
   return act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
