@@ -7,8 +7,9 @@ const APP_SOURCE = 'apps/mobile/src';
 const SERVER_MODULE_LAYERS = [
   ['dashboards', 'unit-accounts', 'unit-transfers', 'exports', 'roster-import'],
   ['member-removal', 'email-changes'],
-  ['daily-reports', 'meetings', 'autopay', 'statements', 'reminders'],
+  ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
   ['dues', 'join-requests'],
+  ['autopay'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
   ['ledger', 'documents'],
   ['notifications'],

@@ -24,7 +24,7 @@ test('Receipt', async ({ openApp, server }) => {
     openApp,
     account: resident,
     routeName: 'Receipt',
-    endpoint: endpoints.getLedgerEntry,
+    endpoint: endpoints.getReceipt,
     navigate: (page) => openReceiptLink(page, community, entryId),
     expectedText: 'Paid to',
   });
@@ -32,7 +32,7 @@ test('Receipt', async ({ openApp, server }) => {
 
 test('Receipt that fails to load after paying', async ({ openApp, server }) => {
   const page = await openApp((await createOwingUnit(server)).resident);
-  await interceptEndpoint(page, endpoints.getLedgerEntry, 500);
+  await interceptEndpoint(page, endpoints.getReceipt, 500);
   await openPaymentSheet(page);
   await tapButton(page, /^Confirm/);
   await captureWithText(page, 'Your payment went through.', 'Receipt', 'error-after-paying');

@@ -16,6 +16,7 @@ import { ledgerRoutes } from './modules/ledger';
 import { meetingRoutes } from './modules/meetings';
 import { memberRemovalRoutes } from './modules/member-removal';
 import { notificationRoutes } from './modules/notifications';
+import { registerWebhookRoute } from './modules/payment-webhooks';
 import { paymentRoutes } from './modules/payments';
 import { reminderRoutes } from './modules/reminders';
 import { requestRoutes } from './modules/requests';
@@ -51,6 +52,7 @@ export const routes: Route[] = [
   ...memberRemovalRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  registerWebhookRoute,
   ...reminderRoutes,
   ...requestRoutes,
   ...rosterImportRoutes,

@@ -6,6 +6,7 @@ import {
   getFirstDueDateAfter,
   getFollowingDueDate,
   getLateFeeDate,
+  getNextScheduledDues,
   getRescheduledDueDate,
   getUpcomingDueDate,
   listUnbilledPeriods,
@@ -65,6 +66,23 @@ test.each([
   [{ dueDay: 1, firstDueMonth: '2027-07-01' }, '2027-07-01'],
 ])('on March 10, %j reschedules March 15 to %s', (change, expectedDate) => {
   expect(getRescheduledDueDate('2027-03-15', change, '2027-03-10')).toBe(expectedDate);
+});
+
+test.each([
+  [18, '2027-01-28'],
+  [19, '2027-01-19'],
+])('on January 9, a move to day %i reschedules January 28 to %s', (dueDay, expectedDate) => {
+  expect(getRescheduledDueDate('2027-01-28', { dueDay }, '2027-01-09')).toBe(expectedDate);
+});
+
+test.each([
+  ['April', buildPeriod('2027-04', '2027-05'), { dueDate: '2027-05-15', amountCents: 40000 }],
+  ['the quarter', buildPeriod('2027-04', '2027-07'), { dueDate: '2027-07-15', amountCents: 60000 }],
+  ['a later quarter', buildPeriod('2027-10', '2028-01'), { dueDate: '2027-04-15', amountCents: 60000 }],
+])('finds the next quarterly dues after %s was billed by hand', (_, billedPeriod, expectedDues) => {
+  const schedule = { nextDueDate: '2027-04-15', dueDay: 15, billingPeriodMonths: 3 };
+
+  expect(getNextScheduledDues(schedule, 60000, [billedPeriod])).toMatchObject(expectedDues);
 });
 
 test.each([

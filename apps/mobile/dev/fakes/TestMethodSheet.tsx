@@ -30,11 +30,13 @@ const TEST_METHODS = {
     { testNumber: '4242 4242 4242 4242', outcome: 'Approved' },
     { testNumber: '4000 0000 0000 0002', outcome: 'Declined' },
     { testNumber: '4000 0000 0000 0341', outcome: 'Saves for autopay, then declines' },
+    { testNumber: '4000 0000 0000 0069', outcome: 'Saves for autopay, then expires' },
   ],
   bank: [
     { testNumber: '0001 2345 6789', outcome: 'Clears after 4 days' },
     { testNumber: '0002 2222 2227', outcome: 'Fails after 4 days' },
     { testNumber: '0005 5555 5559', outcome: 'Clears, then is returned' },
+    { testNumber: '0007 7777 7771', outcome: "Exceeds the association's limit" },
   ],
 } as const;
 

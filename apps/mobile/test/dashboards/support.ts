@@ -7,6 +7,8 @@ export function buildBalance(fields = {}) {
     balanceCents: 0,
     processingPaymentCents: 0,
     isAutopayEnrolled: false,
+    nextDebit: null,
+    scheduledDebitCents: 0,
     earliestDueDate: null,
     nextDues: { dueDate: '2027-04-01', amountCents: 20000 },
     ...fields,

@@ -24,3 +24,18 @@ export function buildPayment(fields = {}) {
     ...fields,
   });
 }
+
+export function buildReceipt(fields = {}) {
+  return {
+    payment: buildPayment(),
+    communityName: 'Maple Court',
+    timeZone: 'America/New_York',
+    unitLabel: '4B',
+    ownerNames: ['Dana Reyes'],
+    paidAt: '2027-03-10T14:41:00.000Z',
+    paidCharges: [DUES],
+    creditCents: 0,
+    balanceCents: 0,
+    ...fields,
+  };
+}

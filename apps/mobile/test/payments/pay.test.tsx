@@ -16,7 +16,7 @@ import {
   toggleCheckbox,
   UNIT_ID,
 } from '../support';
-import { buildPayment, CREDENTIALS, DUES, PAYMENT_ID } from './builders';
+import { buildReceipt, CREDENTIALS, DUES, PAYMENT_ID } from './builders';
 
 const FINE = buildLedgerEntry({
   id: 'fine-1',
@@ -46,7 +46,7 @@ async function openPayScreen(checkoutFields, membershipFields) {
     amountCents,
   }));
   server.setResponse(endpoints.confirmPayment, SUCCESS);
-  server.setResponse(endpoints.getLedgerEntry, buildPayment());
+  server.setResponse(endpoints.getReceipt, buildReceipt());
   await launchApp(device, 'Pay', { unitId: UNIT_ID });
   await flushPendingWork();
   return device;
@@ -62,7 +62,7 @@ test('shows the receipt after a payment', async () => {
 
 test('says that the payment went through when its receipt fails to load', async () => {
   const { server } = await openPayScreen();
-  server.setNetworkError(endpoints.getLedgerEntry);
+  server.setNetworkError(endpoints.getReceipt);
 
   await pressButton('Pay $225.00');
 
@@ -154,6 +154,7 @@ test('pays a different amount', async () => {
 
 test.each([
   ['0.99', 'The minimum payment is $1.00.'],
+  ['224.50', 'That leaves $0.50, which is too little to pay online. Pay it all, or leave at least $1.00.'],
   ['225.01', 'The most you can pay is $225.00.'],
   ['12,5', 'Enter an amount, like 200.00.'],
 ])('refuses the amount %s', async (text, expectedMessage) => {
@@ -220,6 +221,39 @@ test('shows "Payment pending" and the new balance when a co-owner has just paid'
 
   expect(await screen.findByRole('heading', { name: 'Payment pending' })).toBeVisible();
   expect(await screen.findByText('$0.00')).toBeVisible();
+});
+
+test("replaces a co-owner's payment only after saying that they are paying", async () => {
+  const { server } = await openPayScreen();
+  const message = 'Marco Reyes is paying for this home right now.';
+  server.setError(endpoints.createPayment, 409, { code: 'other_payer', message });
+  await pressButton('Pay $225.00');
+  await screen.findByText(message);
+
+  await pressButtonAndFlush('Pay $225.00 anyway');
+
+  expect(server.getRequests(endpoints.createPayment)).toMatchObject([
+    { shouldReplaceOtherPayment: false },
+    { shouldReplaceOtherPayment: true },
+  ]);
+});
+
+test('does not blame the card when a co-owner has replaced the payment', async () => {
+  const { server } = await openPayScreen();
+  const message = 'Marco Reyes is paying for this home, so your payment was canceled.';
+  server.setResponse(endpoints.confirmPayment, { status: 'failed', isCanceled: true, message });
+
+  await pressButton('Pay $225.00');
+
+  expect(await screen.findByText(message)).toBeVisible();
+  expect(screen.queryByText(/Try another card/)).toBeNull();
+});
+
+test('offers no payment for less than the minimum', async () => {
+  await openPayScreen({ charges: [{ ...DUES, outstandingCents: 50 }] });
+
+  expect(screen.getByText('Only $0.50 is left')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
 });
 
 test('offers no payment while a bank payment is processing', async () => {

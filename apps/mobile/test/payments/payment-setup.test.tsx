@@ -22,6 +22,8 @@ const AUTOPAY = {
   duesCents: 20000,
   billingPeriodMonths: 1,
   nextDueDate: '2027-04-01',
+  nextDebit: { date: '2027-04-01', amountCents: 20000 },
+  unusablePaymentDetail: null,
   excludedCents: 0,
   acceptsOnlinePayments: true,
   canEnroll: true,
@@ -73,6 +75,18 @@ describe('Autopay', () => {
     expect(server.getRequests(endpoints.enableAutopay)).toEqual([]);
   });
 
+  test('shows the next debit, which can differ from the next dues', async () => {
+    await openAutopay({ enrollment: ENROLLMENT, nextDebit: { date: '2027-04-07', amountCents: 15000 } });
+
+    expect(screen.getByText('$150.00 on Apr 7, 2027')).toBeVisible();
+  });
+
+  test('says why it has stopped', async () => {
+    await openAutopay({ unusablePaymentDetail: 'Visa 0069' });
+
+    expect(screen.getByText(/Visa 0069 can no longer be charged/)).toBeVisible();
+  });
+
   test('names what it will not pay', async () => {
     await openAutopay({ excludedCents: 22500 });
 
@@ -104,7 +118,10 @@ test.each([
   ['active', 'Open Stripe dashboard', 'https://dashboard.stripe.com'],
 ])('Online payments with status %s offers "%s"', async (status, buttonName, expectedUrl) => {
   const device = createDevice({ role: 'board' });
-  device.server.setResponse(endpoints.getPaymentAccount, { status });
+  device.server.setResponse(endpoints.getPaymentAccount, {
+    status,
+    acceptsBankPayments: status === 'active',
+  });
   device.server.setResponse(endpoints.createOnboardingLink, {
     onboardingUrl: 'https://connect.stripe.example/link',
   });
@@ -113,4 +130,13 @@ test.each([
   await pressButtonAndFlush(buttonName);
 
   expect(device.services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('Online payments says when only cards are approved', async () => {
+  const device = createDevice({ role: 'board' });
+  device.server.setResponse(endpoints.getPaymentAccount, { status: 'active', acceptsBankPayments: false });
+
+  await launchApp(device, 'OnlinePayments');
+
+  expect(await screen.findByText('Owners can only pay by card for now')).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
   pressButtonAndFlush,
   toggleCheckbox,
 } from '../support';
-import { buildPayment, DUES, PAYMENT_ID } from './builders';
+import { buildPayment, buildReceipt, DUES, PAYMENT_ID } from './builders';
 
 async function openPayment(routeName, paymentFields) {
   const device = createDevice({ role: 'board' });
@@ -20,14 +20,31 @@ async function openPayment(routeName, paymentFields) {
 }
 
 describe('Receipt', () => {
+  async function openReceipt(fields) {
+    const device = createDevice({ role: 'board' });
+    device.server.setResponse(endpoints.getReceipt, buildReceipt(fields));
+    await launchApp(device, 'Receipt', { entryId: PAYMENT_ID });
+    await flushPendingWork();
+    return device;
+  }
+
+  test('names its unit', async () => {
+    await openReceipt({ unitLabel: '4B' });
+
+    expect(screen.getByText('Unit 4B')).toBeVisible();
+  });
+
   test("shows the time of an online payment in the community's time zone", async () => {
-    await openPayment('Receipt', { createdAt: '2027-03-10T14:41:00.000Z' });
+    await openReceipt({ paidAt: '2027-03-10T14:41:00.000Z' });
 
     expect(screen.getByText('Mar 10, 2027, 9:41 AM')).toBeVisible();
   });
 
   test('shows the date on which a check was received', async () => {
-    await openPayment('Receipt', { paymentRef: null, paymentMethod: 'check', postedOn: '2027-03-03' });
+    await openReceipt({
+      paidAt: null,
+      payment: buildPayment({ paymentMethod: 'check', postedOn: '2027-03-03' }),
+    });
 
     expect(screen.getByText('Mar 3, 2027')).toBeVisible();
   });
@@ -36,13 +53,13 @@ describe('Receipt', () => {
     ['Payment partly refunded', { reversedCents: 5000, reversalType: 'refund' }],
     ['Payment voided', { status: 'void' }],
   ])('says "%s" for %j', async (expectedTitle, paymentFields) => {
-    await openPayment('Receipt', paymentFields);
+    await openReceipt({ payment: buildPayment(paymentFields) });
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
   });
 
   test('shares a PDF', async () => {
-    const { services } = await openPayment('Receipt');
+    const { services } = await openReceipt();
 
     await pressButtonAndFlush('Share receipt');
 

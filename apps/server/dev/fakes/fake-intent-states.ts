@@ -1,6 +1,7 @@
 import { addSecondsToInstant, type Instant } from '@hoa/contract';
 import type {
   ConfirmedPayment,
+  FailureCause,
   PaymentState,
   ProcessorReversal,
   SetupState,
@@ -13,44 +14,50 @@ const BANK_SETTLEMENT_SECONDS = 4 * SECONDS_PER_DAY;
 const BANK_RETURN_SECONDS = 7 * SECONDS_PER_DAY;
 const CARD_DECLINE_MESSAGE = 'Your card was declined.';
 
+const DECLINES: Record<string, { cause: FailureCause; message: string }> = {
+  [TEST_NUMBERS.declinedCard]: { cause: 'payer', message: CARD_DECLINE_MESSAGE },
+  [TEST_NUMBERS.unchargeableCard]: { cause: 'payer', message: CARD_DECLINE_MESSAGE },
+  [TEST_NUMBERS.expiredCard]: { cause: 'unusable_method', message: 'Your card has expired.' },
+  [TEST_NUMBERS.failingBank]: { cause: 'payer', message: 'Your bank account has insufficient funds.' },
+  [TEST_NUMBERS.overLimitBank]: { cause: 'processor', message: 'This charge exceeds your weekly limit.' },
+};
+
 export function getFakePaymentState({ isCanceled, confirmation }: FakeIntent, now: Instant): PaymentState {
   if (isCanceled || confirmation === null) {
     return { status: isCanceled ? 'canceled' : 'unconfirmed' };
   }
   const { testNumber, confirmedAt } = confirmation;
   const method = describeTestNumber(testNumber);
-  if (method.paymentMethod === 'bank' && now < addSecondsToInstant(confirmedAt, BANK_SETTLEMENT_SECONDS)) {
+  const isBankDebit = method.paymentMethod === 'bank';
+  const decline = DECLINES[testNumber];
+  const isSentToBank = isBankDebit && decline?.cause !== 'processor';
+  if (isSentToBank && now < addSecondsToInstant(confirmedAt, BANK_SETTLEMENT_SECONDS)) {
     return { status: 'processing' };
   }
-  switch (testNumber) {
-    case TEST_NUMBERS.declinedCard:
-    case TEST_NUMBERS.unchargeableCard:
-      return { status: 'declined', message: CARD_DECLINE_MESSAGE, isBankDebit: false };
-    case TEST_NUMBERS.failingBank:
-      return { status: 'declined', message: 'Your bank account has insufficient funds.', isBankDebit: true };
-    default:
-      return { status: 'succeeded', ...method };
-  }
+  return decline ? { status: 'declined', ...decline, isBankDebit } : { status: 'succeeded', ...method };
 }
 
-/** Returns null unless `intent` is processing or has succeeded. */
+/** Returns null unless `intent` is a payment that is processing or has succeeded. */
 export function toConfirmedPayment(
   paymentRef: string,
   intent: FakeIntent,
   now: Instant,
 ): ConfirmedPayment | null {
-  const { confirmation, amountCents, customerRef } = intent;
+  const { confirmation, ownershipId, amountCents, customerRef, autopayPeriodStart } = intent;
   if (
     confirmation === null ||
+    ownershipId === undefined ||
     !['processing', 'succeeded'].includes(getFakePaymentState(intent, now).status)
   ) {
     return null;
   }
   return {
     paymentRef,
+    ownershipId,
     amountCents,
     createdAt: confirmation.confirmedAt,
-    isAutopay: customerRef !== undefined,
+    customerRef,
+    autopayPeriodStart,
   };
 }
 
@@ -63,6 +70,17 @@ export function getFakeSetupState({ confirmation }: FakeIntent): SetupState {
   return testNumber === TEST_NUMBERS.declinedCard
     ? { status: 'incomplete', message: CARD_DECLINE_MESSAGE }
     : { status: 'succeeded', methodRef: testNumber, ...describeTestNumber(testNumber) };
+}
+
+export function isFakeMethodUsable(
+  { isCanceled, confirmation, firstChargedAt }: FakeIntent,
+  now: Instant,
+): boolean {
+  const hasEndedMandate =
+    confirmation?.testNumber === TEST_NUMBERS.returnedBank &&
+    firstChargedAt !== undefined &&
+    addSecondsToInstant(firstChargedAt, BANK_RETURN_SECONDS) <= now;
+  return !isCanceled && !hasEndedMandate;
 }
 
 export function listFakeReversals(paymentRef: string, intent: FakeIntent, now: Instant): ProcessorReversal[] {

@@ -2,31 +2,41 @@ import type { Instant } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../src/db/connection';
 import { NotFoundError } from '../../src/errors';
-import type { ProcessorReversal } from '../../src/interfaces/payment-processor';
+import type {
+  ActivityFilter,
+  DebitReference,
+  ProcessorReversal,
+} from '../../src/interfaces/payment-processor';
 
 const CREATE_TABLE = sql`do $$ begin
   perform pg_advisory_xact_lock(hashtext('fake_processor'));
   create schema if not exists fake_processor;
   create table if not exists fake_processor.intents (ref text primary key, intent jsonb not null);
-  create index if not exists intents_ownership_index on fake_processor.intents ((intent->>'ownershipId'));
+  create index if not exists intents_activity_index
+    on fake_processor.intents ((intent->>'accountRef'), (intent->>'lastActiveAt'));
 end $$`;
 
 /** A payment, or with only an `amountCents` of 0 an autopay setup. */
-interface NewFakeIntent {
+interface NewFakeIntent extends Partial<DebitReference> {
   amountCents: number;
+  accountRef?: string;
   ownershipId?: string;
-  customerRef?: string;
 }
 
 export interface FakeIntent extends NewFakeIntent {
+  /** For a setup, true once its method is detached. */
   isCanceled: boolean;
+  /** For a setup, when its method was first charged. */
+  firstChargedAt?: Instant;
+  /** The time of the latest confirmation or refund. */
+  lastActiveAt?: Instant;
   confirmation: { testNumber: string; confirmedAt: Instant } | null;
   reversals: ProcessorReversal[];
 }
 
 interface FakeIntentStore {
   insertIntent(ref: string, fields: NewFakeIntent): Promise<void>;
-  listIntents(ownershipId: string): Promise<{ ref: string; intent: FakeIntent }[]>;
+  listActiveIntents(filter: ActivityFilter): Promise<{ ref: string; intent: FakeIntent }[]>;
   getIntent(ref: string): Promise<FakeIntent>;
   /** Applies the changes that `getChanges` returns, atomically, and returns the result. */
   updateIntent(ref: string, getChanges: (intent: FakeIntent) => Partial<FakeIntent>): Promise<FakeIntent>;
@@ -67,10 +77,11 @@ export function createFakeIntentStore(database: Database): FakeIntentStore {
   return {
     getIntent,
     updateIntent,
-    async listIntents(ownershipId) {
+    async listActiveIntents({ accountRef, since }) {
       await createTableOnce();
       const { rows } = await sql<{ ref: string; intent: FakeIntent }>`
-        select ref, intent from fake_processor.intents where intent->>'ownershipId' = ${ownershipId}
+        select ref, intent from fake_processor.intents
+        where intent->>'accountRef' = ${accountRef} and intent->>'lastActiveAt' >= ${since}
       `.execute(database);
       return rows;
     },

@@ -13,6 +13,7 @@ import {
 import {
   getFakePaymentState,
   getFakeSetupState,
+  isFakeMethodUsable,
   listFakeReversals,
   toConfirmedPayment,
 } from './fake-intent-states';
@@ -56,7 +57,8 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
   }
 
   function storeConfirmation(ref: string, testNumber: string): Promise<FakeIntent> {
-    return updateOpenIntent(ref, { confirmation: { testNumber, confirmedAt: clock.getNow() } });
+    const confirmedAt = clock.getNow();
+    return updateOpenIntent(ref, { confirmation: { testNumber, confirmedAt }, lastActiveAt: confirmedAt });
   }
 
   const processor: FakePaymentProcessor = {
@@ -64,26 +66,30 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
     defaultAccountRef: 'account_default',
     accountStatus: 'active',
     createAccount: () => Promise.resolve(`account_${randomUUID()}`),
-    getAccountStatus: () => Promise.resolve(processor.accountStatus),
+    getAccountState: () => Promise.resolve({ status: processor.accountStatus, acceptsBankPayments: true }),
     createOnboardingUrl: ({ returnUrl }) => Promise.resolve(returnUrl),
 
-    async createPayment({ amountCents, ownershipId, customerRef }) {
+    async createPayment({ accountRef, amountCents, ownershipId, debit }) {
       const paymentRef = `payment_${randomUUID()}`;
-      await store.insertIntent(paymentRef, { amountCents, ownershipId, customerRef });
+      await store.insertIntent(paymentRef, { accountRef, amountCents, ownershipId, ...debit });
       return { paymentRef, clientSecret: paymentRef };
     },
     getClientSecret: ({ paymentRef }) => Promise.resolve(paymentRef),
     getPaymentState: async ({ paymentRef }) => getState(await store.getIntent(paymentRef)),
     cancelPayment: async ({ paymentRef }) =>
       getState(await updateOpenIntent(paymentRef, { isCanceled: true })),
-    chargeSavedMethod: async ({ paymentRef }, methodRef) =>
-      getState(await storeConfirmation(paymentRef, methodRef)),
-    async listConfirmedPayments({ ownershipId, since }) {
-      const rows = await store.listIntents(ownershipId);
+    async chargeSavedMethod({ paymentRef }, { setupRef, methodRef }) {
+      await store.updateIntent(setupRef, (setup) => ({
+        firstChargedAt: setup.firstChargedAt ?? clock.getNow(),
+      }));
+      return getState(await storeConfirmation(paymentRef, methodRef));
+    },
+    async listConfirmedPayments(filter) {
+      const rows = await store.listActiveIntents(filter);
       const payments = rows.flatMap(
         ({ ref, intent }) => toConfirmedPayment(ref, intent, clock.getNow()) ?? [],
       );
-      return sortBy(payments, ['createdAt']).filter((payment) => payment.createdAt >= since);
+      return sortBy(payments, ['createdAt']).filter((payment) => payment.createdAt >= filter.since);
     },
 
     async createSetup() {
@@ -92,12 +98,24 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
       return { setupRef, customerRef: `customer_${randomUUID()}`, clientSecret: setupRef };
     },
     getSetupState: async ({ setupRef }) => getFakeSetupState(await store.getIntent(setupRef)),
+    isSavedMethodUsable: async ({ setupRef }) =>
+      isFakeMethodUsable(await store.getIntent(setupRef), clock.getNow()),
+    async detachSavedMethod({ setupRef }) {
+      await store.updateIntent(setupRef, () => ({ isCanceled: true }));
+    },
 
     async createRefund({ paymentRef }, refund) {
-      await store.updateIntent(paymentRef, (intent) => addRefund(intent, refund));
+      await store.updateIntent(paymentRef, (intent) => ({
+        ...addRefund(intent, refund),
+        lastActiveAt: clock.getNow(),
+      }));
     },
     listReversals: async ({ paymentRef }) =>
       listFakeReversals(paymentRef, await store.getIntent(paymentRef), clock.getNow()),
+    async listReversedPaymentRefs(filter) {
+      const rows = await store.listActiveIntents(filter);
+      return rows.filter(({ intent }) => intent.reversals.length > 0).map(({ ref }) => ref);
+    },
 
     parseWebhook: () => ({ type: 'invalid_signature' }),
 

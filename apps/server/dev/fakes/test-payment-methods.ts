@@ -6,10 +6,14 @@ export const TEST_NUMBERS = {
   declinedCard: '4000000000000002',
   /** Can be saved for autopay, but every charge is declined. */
   unchargeableCard: '4000000000000341',
+  /** Can be saved for autopay, and has expired by its first charge. */
+  expiredCard: '4000000000000069',
   approvedBank: '000123456789',
   failingBank: '000222222227',
-  /** Clears, and is then returned. */
+  /** Clears, and is then returned, which ends its mandate. */
   returnedBank: '000555555559',
+  /** Every debit exceeds the association's weekly limit. */
+  overLimitBank: '000777777771',
 };
 
 const CARD_NUMBER_LENGTH = 16;

@@ -1,10 +1,16 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { Instant, OnlinePaymentMethod, ReversalType } from '@hoa/contract';
+import type { CalendarDate, Instant, OnlinePaymentMethod, ReversalType } from '@hoa/contract';
 
 /** The processor refused a call and did nothing. After any other error the outcome is unknown. */
 export class ProcessorRejectionError extends Error {}
 
 export type AccountStatus = 'incomplete' | 'in_review' | 'active';
+
+export interface AccountState {
+  /** `active` once the account can take cards. */
+  status: AccountStatus;
+  acceptsBankPayments: boolean;
+}
 
 export interface PaymentKey {
   accountRef: string;
@@ -17,10 +23,22 @@ export interface MethodDescription {
   paymentDetail: string;
 }
 
+export interface SavedMethodKey {
+  accountRef: string;
+  setupRef: string;
+  methodRef: string;
+}
+
+/**
+ * `payer`: the payer's bank refused this payment. `unusable_method`: it will refuse every later one too.
+ * `processor`: the fault is the processor's or the association's, so the same payment can succeed later.
+ */
+export type FailureCause = 'payer' | 'unusable_method' | 'processor';
+
 /** An `unconfirmed` or `declined` payment can still succeed until it is canceled. */
 export type PaymentState =
   | { status: 'unconfirmed' | 'processing' | 'canceled' }
-  | { status: 'declined'; message: string; isBankDebit: boolean }
+  | { status: 'declined'; cause: FailureCause; message: string; isBankDebit: boolean }
   | ({ status: 'succeeded' } & MethodDescription);
 
 export type SetupState =
@@ -42,8 +60,16 @@ export interface ProcessorReversal {
 export type WebhookEvent =
   | ({ type: 'payment' | 'reversal' } & PaymentKey)
   | { type: 'account'; accountRef: string }
+  | { type: 'saved_method'; accountRef: string; methodRef: string }
   | { type: 'ignored' }
   | { type: 'invalid_signature' };
+
+/** Marks a payment as an autopay debit. */
+export interface DebitReference {
+  /** The owner of the saved method. */
+  customerRef: string;
+  autopayPeriodStart: CalendarDate;
+}
 
 export interface NewProcessorPayment {
   accountRef: string;
@@ -51,21 +77,27 @@ export interface NewProcessorPayment {
   ownershipId: string;
   amountCents: number;
   description: string;
+  paymentMethods: readonly OnlinePaymentMethod[];
   /** Required for `chargeSavedMethod`. */
-  customerRef?: string;
+  debit?: DebitReference;
 }
 
-/** A payment that is processing or has succeeded. */
-export interface ConfirmedPayment {
+/** A payment that is processing or has succeeded. A debit by an earlier version lacks `autopayPeriodStart`. */
+export interface ConfirmedPayment extends Partial<DebitReference> {
   paymentRef: string;
+  ownershipId: string;
   amountCents: number;
   createdAt: Instant;
-  isAutopay: boolean;
+}
+
+export interface ActivityFilter {
+  accountRef: string;
+  since: Instant;
 }
 
 export interface AccountOperations {
   createAccount(account: { name: string; contactEmail: string }): Promise<string>;
-  getAccountStatus(accountRef: string): Promise<AccountStatus>;
+  getAccountState(accountRef: string): Promise<AccountState>;
   createOnboardingUrl(link: { accountRef: string; returnUrl: string; refreshUrl: string }): Promise<string>;
 }
 
@@ -76,13 +108,9 @@ export interface PaymentOperations {
   getPaymentState(key: PaymentKey): Promise<PaymentState>;
   /** Returns the resulting state, which is `processing` or `succeeded` when a confirmation came first. */
   cancelPayment(key: PaymentKey): Promise<PaymentState>;
-  chargeSavedMethod(key: PaymentKey, methodRef: string): Promise<PaymentState>;
-  /** Oldest first. The result can omit the payments of the last minute. */
-  listConfirmedPayments(filter: {
-    accountRef: string;
-    ownershipId: string;
-    since: Instant;
-  }): Promise<ConfirmedPayment[]>;
+  chargeSavedMethod(key: PaymentKey, method: SavedMethodKey): Promise<PaymentState>;
+  /** Those that `createPayment` created at or after `since`, oldest first. */
+  listConfirmedPayments(filter: ActivityFilter): Promise<ConfirmedPayment[]>;
 }
 
 export interface SetupOperations {
@@ -90,14 +118,21 @@ export interface SetupOperations {
     accountRef: string;
     name: string;
     email: string;
+    paymentMethods: readonly OnlinePaymentMethod[];
   }): Promise<{ setupRef: string; customerRef: string; clientSecret: string }>;
   getSetupState(key: { accountRef: string; setupRef: string }): Promise<SetupState>;
+  /** False once the method is detached or blocked, or its mandate has ended. */
+  isSavedMethodUsable(method: SavedMethodKey): Promise<boolean>;
+  /** Permanent: it also cancels a bank mandate. */
+  detachSavedMethod(method: SavedMethodKey): Promise<void>;
 }
 
 export interface ReversalOperations {
   createRefund(key: PaymentKey, refund: { amountCents: number; idempotencyKey: string }): Promise<void>;
   /** Oldest first. */
   listReversals(key: PaymentKey): Promise<ProcessorReversal[]>;
+  /** Includes every payment that was refunded or disputed at or after `since`. */
+  listReversedPaymentRefs(filter: ActivityFilter): Promise<string[]>;
 }
 
 /** Never call these inside a transaction: a slow processor would hold every pooled connection. */

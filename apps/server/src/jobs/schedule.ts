@@ -12,12 +12,13 @@ const SCHEDULER_QUEUE_NAME = 'scheduler';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
 /**
- * In execution order: payments are recorded before late fees are assessed, and the daily report sees both.
+ * In execution order: dues are posted before their payments are recorded, payments before late fees are assessed,
+ * and the daily report sees all three.
  * Each job processes everything that is due at `context.clock` and is idempotent.
  */
 export const scheduledJobs = new Map<string, (context: Context) => Promise<void>>([
-  ['payment-reconciliation', runPaymentReconciliationJob],
   ['dues', runDuesJob],
+  ['payment-reconciliation', runPaymentReconciliationJob],
   ['autopay', runAutopayJob],
   ['late-fees', runLateFeeJob],
   ['reminders', runReminderJob],

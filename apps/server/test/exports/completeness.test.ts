@@ -10,6 +10,8 @@ const TABLES_WITHOUT_CSV = {
   files: 'Exported as the files themselves',
   noticePhotos: "Contained in the notice's PDF",
   refundRequests: 'A completed refund is a reversal in Ledger.csv',
+  receipts: 'Each repeats a payment in Ledger.csv',
+  autopayExceptions: 'Prevents duplicate e-mails',
   paymentAccounts: 'Holds only a processor reference and its status',
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   notificationPreferences: "Each person's private settings",

@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { endpoints, listEntryReceiptDetails } from '@hoa/contract';
+import { endpoints, listReceiptDetails } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline, submitPayment } from '../../dev/payment-factories';
-import { createCharge, createResident, createUnit, getBalanceCents, recordCheck, runJob } from '../support';
+import {
+  createCharge,
+  createResident,
+  createUnit,
+  getBalanceCents,
+  recordCheck,
+  runJob,
+  setClock,
+} from '../support';
 import { createOwingUnit, listEntries, listRecipients, OWNER_EMAIL } from './support';
 
 describe('a card payment', () => {
@@ -119,9 +127,8 @@ describe('a payment made in the last minutes of the grace period and recorded th
   test('has its own date on its receipt', async () => {
     const { unit, resident } = await createDelayedPayment();
     const [{ id: entryId }] = await listEntries(unit, 'payment');
-    const payment = await resident.call(endpoints.getLedgerEntry, { entryId });
 
-    const details = listEntryReceiptDetails(payment, { timeZone: 'America/New_York' });
+    const details = listReceiptDetails(await resident.call(endpoints.getReceipt, { entryId }));
 
     expect(details).toContainEqual({ label: 'Date', value: 'Mar 16, 2027' });
   });
@@ -130,6 +137,7 @@ describe('a payment made in the last minutes of the grace period and recorded th
 describe('starting a payment', () => {
   test.each([
     [99, 'The minimum payment is $1.00.'],
+    [19950, 'That leaves $0.50, which is too little to pay online. Pay it all, or leave at least $1.00.'],
     [20001, 'The most you can pay is $200.00.'],
   ])('refuses %i cents', async (amountCents, expectedMessage) => {
     const { unit, resident } = await createOwingUnit();
@@ -190,6 +198,56 @@ describe('starting a payment', () => {
     ]);
 
     expect(sessions[1]).toEqual(sessions[0]);
+  });
+});
+
+describe('two owners in the payment sheet', () => {
+  async function createCoOwnedUnit() {
+    const fixture = await createOwingUnit({ now: '2027-03-10T17:00:00Z' });
+    const coOwner = await createResident(fixture.unit, { name: 'Marco Reyes' });
+    return { ...fixture, coOwner, request: { unitId: fixture.unit.id, chargeIds: [] } };
+  }
+
+  test('the second is told that the first is paying', async () => {
+    const { resident, coOwner, request } = await createCoOwnedUnit();
+    await resident.call(endpoints.createPayment, request);
+
+    expect(await coOwner.send(endpoints.createPayment, request)).toMatchObject({
+      statusCode: 409,
+      body: { code: 'other_payer', message: 'Dana Reyes is paying for this home right now.' },
+    });
+  });
+
+  test('one of two simultaneous owners is told that the other is paying', async () => {
+    const { resident, coOwner, request } = await createCoOwnedUnit();
+
+    const responses = await Promise.all([
+      resident.send(endpoints.createPayment, request),
+      coOwner.send(endpoints.createPayment, request),
+    ]);
+
+    expect(responses.map(({ body }) => body.code).sort()).toEqual(['other_payer', undefined]);
+  });
+
+  test('the first is told when the second pays anyway', async () => {
+    const { resident, coOwner, request } = await createCoOwnedUnit();
+    const { paymentRef } = await resident.call(endpoints.createPayment, request);
+
+    await coOwner.call(endpoints.createPayment, { ...request, shouldReplaceOtherPayment: true });
+
+    expect(await resident.call(endpoints.confirmPayment, { paymentRef })).toEqual({
+      status: 'failed',
+      isCanceled: true,
+      message: 'Marco Reyes is paying for this home, so your payment was canceled.',
+    });
+  });
+
+  test('a sheet that was opened ten minutes ago holds nobody up', async () => {
+    const { server, resident, coOwner, request } = await createCoOwnedUnit();
+    await resident.call(endpoints.createPayment, request);
+    setClock(server, '2027-03-10T17:10:00Z');
+
+    expect(await coOwner.call(endpoints.createPayment, request)).toMatchObject({ amountCents: 20000 });
   });
 });
 

@@ -47,9 +47,9 @@ test('reports a refund as pending when it gets an empty reply', async () => {
   expect(response.body.code).toBe('refund_pending');
 });
 
-test('autopay charges nothing when the search for earlier payments gets an empty reply', async () => {
+test('autopay charges nothing when the list of earlier payments gets an empty reply', async () => {
   const { server, stripe } = await createDueStripeAutopay();
-  stripe.interceptNext('GET /v1/payment_intents/search', () => EMPTY_GATEWAY_RESPONSE);
+  stripe.interceptNext('GET /v1/payment_intents', () => EMPTY_GATEWAY_RESPONSE);
 
   await runJob(server, 'autopay');
 

@@ -14,7 +14,10 @@ async function startOnboarding() {
 test('reports a new community as not started', async () => {
   const { board } = await createUnconnectedStripeUnit();
 
-  expect(await board.call(endpoints.getPaymentAccount)).toEqual({ status: 'not_started' });
+  expect(await board.call(endpoints.getPaymentAccount)).toEqual({
+    status: 'not_started',
+    acceptsBankPayments: false,
+  });
 });
 
 test.each(['createPayment', 'createAutopaySetup'])(
@@ -51,7 +54,22 @@ test.each([
 
   stripe.setCapabilityStatus(accountRef, capabilityStatus);
 
-  expect(await board.call(endpoints.getPaymentAccount)).toEqual({ status: expectedStatus });
+  expect(await board.call(endpoints.getPaymentAccount)).toEqual({
+    status: expectedStatus,
+    acceptsBankPayments: capabilityStatus === 'active',
+  });
+});
+
+test('offers only cards while the bank capability is pending', async () => {
+  const { stripe, accountRef, deliverEvents, startPayment } = await startOnboarding();
+  stripe.setCapabilityStatus(accountRef, 'active', 'pending');
+  await deliverEvents();
+
+  await startPayment();
+
+  const [{ fields }] = stripe.getRequests('POST /v1/payment_intents');
+  expect(fields['allowed_payment_method_types[0]']).toBe('card');
+  expect(JSON.stringify(fields)).not.toContain('us_bank_account');
 });
 
 test("accepts payments after the account's webhook", async () => {

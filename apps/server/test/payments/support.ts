@@ -1,9 +1,18 @@
 import { endpoints } from '@hoa/contract';
 import { onTestFinished } from 'vitest';
+import { createAdjustableClock } from '../../dev/fakes/adjustable-clock';
 import { enrollInAutopay } from '../../dev/payment-factories';
 import { createStripePaymentProcessor } from '../../src/adapters/stripe';
 import { createLogger } from '../../src/logger';
-import { createCharge, createCommunityWithResident, getLedger, getSentEmails, runJob } from '../support';
+import { createUnitFixture, getNoonInstant } from '../ledger/support';
+import {
+  createCharge,
+  createCommunityWithResident,
+  createResident,
+  getLedger,
+  getSentEmails,
+  runJob,
+} from '../support';
 import { buildWebhookRequest, startStripeServer } from '../support/stripe';
 
 export const BOARD_EMAIL = 'grace@example.com';
@@ -24,6 +33,40 @@ export async function createEnrolledUnit(testNumber) {
   return fixture;
 }
 
+/** Enrolls Unit 4B, which owes nothing, at noon on `today`. */
+export async function createAutopayUnit({ today = '2027-03-10', dueDay = 1, testNumber } = {}) {
+  const fixture = await createUnitFixture({ today, dueDay, founder: { email: BOARD_EMAIL } });
+  const resident = await createResident(fixture.unit, { email: OWNER_EMAIL });
+  await enrollInAutopay(fixture.unit, resident, testNumber);
+  return { ...fixture, resident };
+}
+
+/** Runs the jobs that move money, in the scheduler's order, at noon on each of `dates`. */
+export async function runMoneyJobs(server, ...dates) {
+  for (const date of dates) {
+    for (const jobName of ['dues', 'payment-reconciliation', 'autopay', 'late-fees']) {
+      await runJob(server, jobName, getNoonInstant(date));
+    }
+  }
+}
+
+/** Returns the date and amount of each autopay payment in the ledger, oldest first. */
+export async function listDebits(unit) {
+  const payments = await listEntries(unit, 'payment');
+  return payments
+    .filter(({ memo }) => memo === 'Autopay')
+    .map(({ postedOn, amountCents }) => ({ date: postedOn, amountCents }))
+    .reverse();
+}
+
+export async function listLateFees(unit) {
+  return (await listEntries(unit, 'charge')).filter(({ type }) => type === 'late_fee');
+}
+
+export function getAutopay(unit) {
+  return unit.community.board.call(endpoints.getAutopay, { unitId: unit.id });
+}
+
 export async function runAprilJobs(server) {
   await runJob(server, 'dues', APRIL_DUE_TIME);
   await runJob(server, 'autopay');
@@ -31,10 +74,11 @@ export async function runAprilJobs(server) {
 
 /** Like `createOwingUnit`, with the real Stripe adapter and a community that has not started onboarding. */
 export async function createUnconnectedStripeUnit() {
-  const stripe = await startStripeServer();
+  const clock = createAdjustableClock();
+  const stripe = await startStripeServer(clock.getNow);
   onTestFinished(stripe.close);
   const paymentProcessor = createStripePaymentProcessor(stripe.processorOptions);
-  const fixture = await createOwingUnit({ paymentProcessor, logger: createLogger('silent') });
+  const fixture = await createOwingUnit({ paymentProcessor, clock, logger: createLogger('silent') });
   const { server, resident, unit } = fixture;
   return {
     ...fixture,

@@ -14,11 +14,16 @@ const enrollmentSchema = v.object({
 });
 export type AutopayEnrollment = v.InferOutput<typeof enrollmentSchema>;
 
+export const autopayDebitSchema = v.object({ date: v.string(), amountCents: v.number() });
+export type AutopayDebit = v.InferOutput<typeof autopayDebitSchema>;
+
 const autopaySchema = v.object({
   unitLabel: v.string(),
   duesCents: v.number(),
   billingPeriodMonths: v.number(),
   nextDueDate: v.string(),
+  /** Without an enrollment, the first debit after enrolling today. Null when there is nothing to take. */
+  nextDebit: v.nullable(autopayDebitSchema),
   /** The open charges that autopay does not take, or would not take after enrolling today. */
   excludedCents: v.number(),
   acceptsOnlinePayments: v.boolean(),
@@ -27,6 +32,8 @@ const autopaySchema = v.object({
   /** The text that a new enrollment agrees to. */
   consentText: v.string(),
   enrollment: v.nullable(enrollmentSchema),
+  /** The label of the card or bank account whose failure ended the last enrollment. */
+  unusablePaymentDetail: v.nullable(v.string()),
 });
 export type Autopay = v.InferOutput<typeof autopaySchema>;
 

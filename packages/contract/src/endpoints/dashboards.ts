@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { announcementSchema } from './announcements';
+import { autopayDebitSchema } from './autopay';
 import { dailyReportSchema } from './daily-reports';
 import { documentSchema } from './documents';
 import { eventSchema } from './events';
@@ -16,6 +17,9 @@ const ownBalanceSchema = v.object({
   /** A bank payment that has not cleared, and so is not in `balanceCents`; 0 if there is none. */
   processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),
+  nextDebit: v.nullable(autopayDebitSchema),
+  /** The part of the open charges that autopay is going to take. */
+  scheduledDebitCents: v.number(),
   /** The earliest due date among the open charges. */
   earliestDueDate: v.nullable(v.string()),
   /** The first dues that are not posted yet; null for a unit without dues. */

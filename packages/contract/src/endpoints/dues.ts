@@ -61,6 +61,7 @@ const billingSettingsSchema = v.object({
   hasPostedDues: v.boolean(),
   /** The units counted by their dues, largest group first. */
   duesGroups: v.array(duesGroupSchema),
+  autopayUnitCount: v.number(),
   today: v.string(),
   revision: v.number(),
 });

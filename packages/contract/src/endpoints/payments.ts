@@ -38,12 +38,50 @@ const paymentOutcomeSchema = v.variant('status', [
     /** False while the processor has received no confirmation from the payment sheet. */
     isProcessing: v.boolean(),
   }),
-  v.object({ status: v.literal('failed'), message: v.string() }),
+  v.object({
+    status: v.literal('failed'),
+    message: v.string(),
+    /** Present when the payment timed out or another replaced it, so that the payer's card is not at fault. */
+    isCanceled: v.optional(v.literal(true)),
+  }),
 ]);
 export type PaymentOutcome = v.InferOutput<typeof paymentOutcomeSchema>;
 
+/** The error code for a payment that would cancel one that someone else has just started. */
+export const OTHER_PAYER_CODE = 'other_payer';
+
+/** Every field but `payment` is as it was when the receipt was issued. */
+const receiptSchema = v.object({
+  payment: ledgerEntrySchema,
+  communityName: v.string(),
+  timeZone: v.string(),
+  unitLabel: v.string(),
+  ownerNames: v.array(v.string()),
+  /** Null unless the payment was made online and recorded on its own date. */
+  paidAt: v.nullable(v.string()),
+  paidCharges: v.array(
+    v.object({
+      title: v.string(),
+      type: ledgerEntrySchema.entries.type,
+      dueDate: v.string(),
+      /** The part of the payment that went to this charge. */
+      amountCents: v.number(),
+    }),
+  ),
+  creditCents: v.number(),
+  balanceCents: v.number(),
+});
+export type Receipt = v.InferOutput<typeof receiptSchema>;
+
 const onboardingStatusSchema = v.picklist(['not_started', 'incomplete', 'in_review', 'active']);
 export type PaymentOnboardingStatus = v.InferOutput<typeof onboardingStatusSchema>;
+
+const paymentAccountSchema = v.object({
+  status: onboardingStatusSchema,
+  /** The processor can approve cards before it approves bank payments. */
+  acceptsBankPayments: v.boolean(),
+});
+export type PaymentAccount = v.InferOutput<typeof paymentAccountSchema>;
 
 export const paymentEndpoints = defineEndpoints({
   getCheckout: {
@@ -61,6 +99,8 @@ export const paymentEndpoints = defineEndpoints({
       /** An empty list selects every open charge. */
       chargeIds: chargeIdsField,
       amountCents: v.optional(positiveCentsField),
+      /** Cancels a payment that someone else has started, instead of failing with `OTHER_PAYER_CODE`. */
+      shouldReplaceOtherPayment: v.optional(v.boolean(), false),
     }),
     response: paymentSessionSchema,
   },
@@ -69,6 +109,12 @@ export const paymentEndpoints = defineEndpoints({
     url: '/communities/:communityId/payments/:paymentRef/confirm',
     access: 'member',
     response: paymentOutcomeSchema,
+  },
+  getReceipt: {
+    method: 'GET',
+    url: '/communities/:communityId/receipts/:entryId',
+    access: 'member',
+    response: receiptSchema,
   },
   getReceiptPdf: {
     method: 'GET',
@@ -93,7 +139,7 @@ export const paymentEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/payment-account',
     access: 'board',
-    response: v.object({ status: onboardingStatusSchema }),
+    response: paymentAccountSchema,
   },
   createOnboardingLink: {
     method: 'POST',

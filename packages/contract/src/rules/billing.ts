@@ -1,6 +1,8 @@
+import { DEBIT_NOTICE_DAYS } from './autopay';
 import {
   addCalendarDays,
   addCalendarMonths,
+  countDaysBetween,
   countMonthsBetween,
   getMonthStart,
   setDayOfMonth,
@@ -22,7 +24,7 @@ interface BillingSchedule {
 }
 
 /** After a change of `dueDay`, `nextDueDate` can fall on the previous due day once more. */
-interface DueSchedule extends BillingSchedule {
+export interface DueSchedule extends BillingSchedule {
   dueDay: number;
 }
 
@@ -70,15 +72,17 @@ export function getUpcomingDueDate(schedule: DueSchedule, today: CalendarDate): 
 
 /**
  * Moves `nextDueDate` to `dueDay` of its own month, so that no month is repeated or skipped, or of
- * `firstDueMonth` if that is given. When that day has already come, `nextDueDate` stays: dues are never backdated.
+ * `firstDueMonth` if that is given. `nextDueDate` stays when the move would backdate the dues. Unless the board
+ * chose `firstDueMonth`, it also stays when the move would advance them to fewer than `DEBIT_NOTICE_DAYS` from `today`.
  */
 export function getRescheduledDueDate(
   nextDueDate: CalendarDate,
-  { dueDay, firstDueMonth = nextDueDate }: { dueDay: number; firstDueMonth?: CalendarDate },
+  { dueDay, firstDueMonth }: { dueDay: number; firstDueMonth?: CalendarDate },
   today: CalendarDate,
 ): CalendarDate {
-  const dueDate = setDayOfMonth(firstDueMonth, dueDay);
-  return dueDate > today ? dueDate : nextDueDate;
+  const dueDate = setDayOfMonth(firstDueMonth ?? nextDueDate, dueDay);
+  const minNoticeDays = firstDueMonth === undefined && dueDate < nextDueDate ? DEBIT_NOTICE_DAYS : 1;
+  return countDaysBetween(today, dueDate) >= minNoticeDays ? dueDate : nextDueDate;
 }
 
 export function isDateInPeriod(date: CalendarDate, { periodStart, periodEnd }: BillingPeriod): boolean {
@@ -105,6 +109,35 @@ export function listUnbilledPeriods(period: BillingPeriod, billedPeriods: Billin
 /** Converts dues for `fromMonthCount` months to dues for `toMonthCount` months, to the nearest cent. */
 export function prorateDuesCents(duesCents: number, fromMonthCount: number, toMonthCount: number): number {
   return Math.round((duesCents * toMonthCount) / fromMonthCount);
+}
+
+export interface ScheduledDues extends BillingPeriod {
+  dueDate: CalendarDate;
+  amountCents: number;
+}
+
+/** Returns the first dues that the job has yet to post for a unit whose `billedPeriods` already have dues. */
+export function getNextScheduledDues(
+  schedule: DueSchedule,
+  duesCents: number,
+  billedPeriods: BillingPeriod[],
+): ScheduledDues {
+  const { nextDueDate, dueDay, billingPeriodMonths } = schedule;
+  const period = getBillingPeriod(schedule, nextDueDate);
+  const overlappingPeriods = billedPeriods.filter(
+    ({ periodStart, periodEnd }) => periodStart < period.periodEnd && periodEnd > period.periodStart,
+  );
+  const [gap] = listUnbilledPeriods(period, overlappingPeriods);
+  if (gap === undefined) {
+    const followingSchedule = { ...schedule, nextDueDate: getFollowingDueDate(schedule, nextDueDate) };
+    return getNextScheduledDues(followingSchedule, duesCents, billedPeriods);
+  }
+  const monthCount = countMonthsBetween(gap.periodStart, gap.periodEnd);
+  return {
+    ...gap,
+    dueDate: isDateInPeriod(nextDueDate, gap) ? nextDueDate : setDayOfMonth(gap.periodStart, dueDay),
+    amountCents: prorateDuesCents(duesCents, billingPeriodMonths, monthCount),
+  };
 }
 
 /** A basis point is a hundredth of a percent. */

@@ -73,6 +73,10 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return setDayOfMonth(date, 1);
 }
 
+export function getLatestDate(firstDate: CalendarDate, ...otherDates: CalendarDate[]): CalendarDate {
+  return otherDates.reduce((latestDate, date) => (date > latestDate ? date : latestDate), firstDate);
+}
+
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   // A date without a time is parsed as midnight in UTC, where every day has the same length.

@@ -26,7 +26,12 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 export const ANDROID_CHANNEL_IDS = { audible: 'default', silent: 'silent' };
 
 /** The dues and autopay jobs send these just after midnight, so their pushes make no sound. */
-export const SILENT_NOTIFICATION_KINDS: NotificationKind[] = ['dues', 'receipt', 'payment_problem'];
+export const SILENT_NOTIFICATION_KINDS: NotificationKind[] = [
+  'dues',
+  'receipt',
+  'payment_problem',
+  'autopay',
+];
 
 /** Why nobody in a unit gets a notification. */
 export const UNREACHABLE_REASONS = ['no_address', 'unsubscribed'] as const;

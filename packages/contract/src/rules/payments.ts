@@ -1,13 +1,11 @@
-import type { LedgerEntry, LedgerEntryDetail } from '../endpoints/ledger';
-import { getCalendarDate } from './calendar-dates';
-import { formatDate, formatDueDay, formatInstant } from './date-formats';
-import { formatPaymentMethod } from './ledger-entries';
+import type { LedgerEntry } from '../endpoints/ledger';
 import { LIMITS } from './limits';
-import { formatBalance, formatCents, sumCents } from './money';
-import { formatUnitName } from './text';
+import { formatCents, sumCents } from './money';
 
 export const MIN_ONLINE_PAYMENT_CENTS = 100;
 export const PAYMENT_PENDING_MESSAGE = 'Payment pending';
+export const BELOW_MINIMUM_MESSAGE = "That's too little to pay online. Add it to your next payment.";
+export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 
 export const ONLINE_PAYMENT_METHODS = ['card', 'bank'] as const;
 export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
@@ -18,7 +16,18 @@ export function getPaymentAmountError(amountCents: number, openCents: number): s
     return `The minimum payment is ${formatCents(MIN_ONLINE_PAYMENT_CENTS)}.`;
   }
   const maxCents = Math.min(openCents, LIMITS.amountCents);
-  return amountCents > maxCents ? `The most you can pay is ${formatCents(maxCents)}.` : null;
+  if (amountCents > maxCents) {
+    return `The most you can pay is ${formatCents(maxCents)}.`;
+  }
+  const remainingCents = openCents - amountCents;
+  return isBelowOnlineMinimum(remainingCents)
+    ? `That leaves ${formatCents(remainingCents)}, which is too little to pay online. Pay it all, or leave at least ${formatCents(MIN_ONLINE_PAYMENT_CENTS)}.`
+    : null;
+}
+
+/** True when something is owed, but too little for an online payment. */
+export function isBelowOnlineMinimum(owedCents: number): boolean {
+  return owedCents > 0 && owedCents < MIN_ONLINE_PAYMENT_CENTS;
 }
 
 export function sumOutstandingCents(charges: { outstandingCents: number }[]): number {
@@ -39,62 +48,6 @@ export function getReversalLabel({ amountCents, reversedCents, reversalType }: L
   return reversedCents < amountCents ? `Partly ${label.toLowerCase()}` : label;
 }
 
-interface ReceiptDetail {
-  label: string;
-  value: string;
-}
-
-interface ReceiptFields extends Pick<LedgerEntry, 'paymentMethod' | 'paymentDetail' | 'receiptNumber'> {
-  paidCharges: Pick<LedgerEntry, 'type' | 'title'>[];
-  dateText: string;
-  balanceCents: number;
-  reversedCents?: number;
-}
-
-/** Formats `February dues, late fee`. */
-function formatPaidCharges(charges: ReceiptFields['paidCharges']): string {
-  const titles = charges.map(({ type, title }) =>
-    type === 'late_fee' || type === 'fine' ? title.toLowerCase() : title,
-  );
-  const text = [...new Set(titles)].join(', ');
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** The rows of a receipt in an e-mail. */
-export function listReceiptDetails(receipt: ReceiptFields): ReceiptDetail[] {
-  return [
-    { label: 'For', value: formatPaidCharges(receipt.paidCharges) || 'Payment on account' },
-    { label: 'Method', value: formatPaymentMethod(receipt.paymentMethod ?? 'other', receipt.paymentDetail) },
-    { label: 'Date', value: receipt.dateText },
-    { label: 'Receipt', value: `No. ${receipt.receiptNumber}` },
-    {
-      label: receipt.reversedCents ? 'Balance at the time' : 'Balance',
-      value: formatBalance(receipt.balanceCents),
-    },
-  ];
-}
-
-/** Only an online payment that was recorded on its own date has a known time. */
-function formatPaymentDate({ paymentRef, postedOn, createdAt }: LedgerEntryDetail, timeZone: string): string {
-  return paymentRef !== null && getCalendarDate(createdAt, timeZone) === postedOn
-    ? formatInstant(createdAt, timeZone, 'dateTime')
-    : formatDate(postedOn, 'medium');
-}
-
-/** The rows of a receipt on screen. */
-export function listEntryReceiptDetails(
-  payment: LedgerEntryDetail,
-  { communityName, timeZone }: { communityName: string; timeZone: string },
-): ReceiptDetail[] {
-  const details = listReceiptDetails({
-    ...payment,
-    paidCharges: payment.allocations.map((allocation) => allocation.entry),
-    dateText: formatPaymentDate(payment, timeZone),
-    balanceCents: payment.runningBalanceCents,
-  });
-  return [{ label: 'Paid to', value: communityName }, ...details];
-}
-
 /** Returns what a receipt must add when `payment` no longer stands in full, or null. */
 export function getReceiptWarning(payment: LedgerEntry): string | null {
   if (payment.status === 'void') {
@@ -104,25 +57,4 @@ export function getReceiptWarning(payment: LedgerEntry): string | null {
   return payment.reversedCents > 0
     ? `${formatCents(payment.reversedCents)} of this payment was ${outcome}.`
     : null;
-}
-
-interface DuesSchedule {
-  duesCents: number;
-  billingPeriodMonths: number;
-}
-
-/** Formats `$200.00 a month` or `$600.00 every 3 months`. */
-export function formatDuesSchedule({ duesCents, billingPeriodMonths }: DuesSchedule): string {
-  const frequency = billingPeriodMonths === 1 ? 'a month' : `every ${billingPeriodMonths} months`;
-  return `${formatCents(duesCents)} ${frequency}`;
-}
-
-export function getAutopayConsentText(
-  terms: DuesSchedule & { communityName: string; unitLabel: string; dueDay: number },
-): string {
-  return [
-    `I authorize ${terms.communityName} to charge my card or debit my bank account for the dues of ${formatUnitName(terms.unitLabel)} on each due date, or soon after.`,
-    `Dues are now ${formatDuesSchedule(terms)}, due on the ${formatDueDay(terms.dueDay)}.`,
-    'If they change, I will get an e-mail and autopay will follow. I can turn it off in the app at any time.',
-  ].join(' ');
 }

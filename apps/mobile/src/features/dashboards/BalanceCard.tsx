@@ -1,12 +1,15 @@
 import {
+  BELOW_MINIMUM_MESSAGE,
   formatCents,
   formatRecentDate,
+  isBelowOnlineMinimum,
   joinDetails,
   type CalendarDate,
   type OwnBalance,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
@@ -27,7 +30,7 @@ function StatusLine({ icon, text }: { icon: IconGlyph; text: string }): ReactNod
   return (
     <HStack gap="sm">
       <Icon glyph={icon} color="accent" size={sizes.smallIcon} />
-      <Text variant="caption" color="accent">
+      <Text variant="caption" color="accent" style={{ flexShrink: 1 }}>
         {text}
       </Text>
     </HStack>
@@ -39,9 +42,21 @@ function ProcessingLine({ amountCents }: { amountCents: number }): ReactNode {
   return <StatusLine icon={Landmark} text={text} />;
 }
 
+function AutopayLine({ balance: { nextDebit }, today }: BalanceCardProps): ReactNode {
+  const text =
+    nextDebit === null
+      ? 'Autopay is on'
+      : joinDetails([
+          `Next autopay ${formatRecentDate(nextDebit.date, today)}`,
+          formatCents(nextDebit.amountCents),
+        ]);
+  return <StatusLine icon={Repeat} text={text} />;
+}
+
 function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
-  const { balanceCents, processingPaymentCents, nextDues, isAutopayEnrolled } = balance;
+  const { balanceCents, processingPaymentCents, nextDues, nextDebit, isAutopayEnrolled } = balance;
   const nextDuesText =
+    nextDebit === null &&
     nextDues &&
     `Next dues ${formatCents(nextDues.amountCents)} on ${formatRecentDate(nextDues.dueDate, today)}`;
   return (
@@ -50,24 +65,45 @@ function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
       <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
       <VStack gap="xs">
         <StatusLine icon={CircleCheck} text={joinDetails(['Paid up', nextDuesText])} />
-        {isAutopayEnrolled && <StatusLine icon={Repeat} text="Autopay is on" />}
+        {isAutopayEnrolled && <AutopayLine balance={balance} today={today} />}
         {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
       </VStack>
     </VStack>
   );
 }
 
-function PayAction({ balance }: { balance: OwnBalance }): ReactNode {
+/** For a balance that a processing payment covers in full. */
+function PaymentOnItsWay({ balance, today }: BalanceCardProps): ReactNode {
+  return (
+    <VStack accessible>
+      <Text color="onHeroMuted">Payment on its way</Text>
+      <DisplayText color="onHero">{formatCents(balance.processingPaymentCents)}</DisplayText>
+      <VStack gap="xs">
+        <StatusLine icon={Landmark} text="Your bank payment is processing" />
+        {balance.isAutopayEnrolled ? (
+          <AutopayLine balance={balance} today={today} />
+        ) : (
+          <StatusLine icon={CircleCheck} text="Nothing else to pay" />
+        )}
+      </VStack>
+    </VStack>
+  );
+}
+
+function PayAction({ balance, label }: { balance: OwnBalance; label: string }): ReactNode {
   const { unitId, balanceCents, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   if (processingPaymentCents > 0) {
     return <ProcessingLine amountCents={processingPaymentCents} />;
   }
+  if (isBelowOnlineMinimum(balanceCents)) {
+    return <StatusLine icon={Coins} text={BELOW_MINIMUM_MESSAGE} />;
+  }
   return (
     <VStack gap="sm">
       <Button
-        label={`Pay ${formatCents(balanceCents)}`}
+        label={label}
         variant="accent"
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('Pay', { unitId })}
@@ -88,24 +124,52 @@ function describeDueDate(dueDate: CalendarDate, today: CalendarDate): string {
   return `${dueDate < today ? 'Due since' : 'Due'} ${formatRecentDate(dueDate, today)}`;
 }
 
+/** For a balance that autopay is going to take in full. */
+function ScheduledBalance({ balance, today }: BalanceCardProps): ReactNode {
+  return (
+    <>
+      <VStack accessible>
+        <Text color="onHeroMuted">Autopay will pay</Text>
+        <DisplayText color="onHero">{formatCents(balance.scheduledDebitCents)}</DisplayText>
+        <AutopayLine balance={balance} today={today} />
+      </VStack>
+      <PayAction balance={balance} label="Pay now instead" />
+    </>
+  );
+}
+
 function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
-  const { balanceCents, earliestDueDate, nextDues, isAutopayEnrolled } = balance;
+  const { balanceCents, processingPaymentCents, earliestDueDate, nextDues, nextDebit } = balance;
   const dates = [
-    earliestDueDate && !isPaidUp([balance]) && describeDueDate(earliestDueDate, today),
-    nextDues && `Next ${isAutopayEnrolled ? 'autopay' : 'dues'} ${formatRecentDate(nextDues.dueDate, today)}`,
+    // The processing payment may be for the oldest charge.
+    earliestDueDate && processingPaymentCents === 0 && describeDueDate(earliestDueDate, today),
+    nextDebit
+      ? `Next autopay ${formatRecentDate(nextDebit.date, today)}`
+      : nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`,
   ];
   return (
     <>
       <VStack accessible>
         <Text color="onHeroMuted">Amount due</Text>
-        <DisplayText color="onHero">{formatCents(balanceCents)}</DisplayText>
+        <DisplayText color="onHero">{formatCents(balanceCents - processingPaymentCents)}</DisplayText>
         <Text variant="caption" color="onHeroMuted">
           {joinDetails(dates)}
         </Text>
       </VStack>
-      <PayAction balance={balance} />
+      <PayAction balance={balance} label={`Pay ${formatCents(balanceCents)}`} />
     </>
   );
+}
+
+function BalanceContent(props: BalanceCardProps): ReactNode {
+  const { balanceCents, processingPaymentCents } = props.balance;
+  if (balanceCents <= 0) {
+    return <PaidUp {...props} />;
+  }
+  if (balanceCents <= processingPaymentCents) {
+    return <PaymentOnItsWay {...props} />;
+  }
+  return isPaidUp([props.balance]) ? <ScheduledBalance {...props} /> : <AmountDue {...props} />;
 }
 
 export function BalanceCard(props: BalanceCardProps): ReactNode {
@@ -113,7 +177,7 @@ export function BalanceCard(props: BalanceCardProps): ReactNode {
   const { balanceCents } = props.balance;
   return (
     <HeroCard hasMotif={!isNarrowScreen && Math.abs(balanceCents) <= MAX_CENTS_BESIDE_MOTIF}>
-      {balanceCents > 0 ? <AmountDue {...props} /> : <PaidUp {...props} />}
+      <BalanceContent {...props} />
     </HeroCard>
   );
 }

@@ -20,12 +20,12 @@ function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
-/** One row for each of `balances` that is owed, and one for each unread notice. */
+/** One row for each of `balances` that autopay does not cover, and one for each unread notice. */
 export function OwnUnitAlerts({
   balances,
   unreadNotices,
 }: Pick<ResidentDashboard, 'balances' | 'unreadNotices'>): ReactNode {
-  const owedBalances = balances.filter((balance) => balance.balanceCents > 0);
+  const owedBalances = balances.filter((balance) => balance.balanceCents > balance.scheduledDebitCents);
   if (owedBalances.length === 0 && unreadNotices.length === 0) {
     return null;
   }

@@ -1,4 +1,5 @@
 import {
+  formatCents,
   formatDate,
   formatDuesSchedule,
   formatInstant,
@@ -22,6 +23,11 @@ export function AutopayDetails({
   enrollment: AutopayEnrollment;
 }): ReactNode {
   const { timeZone } = useMembership();
+  const { nextDebit } = autopay;
+  const nextDebitText =
+    nextDebit === null
+      ? 'Nothing to take'
+      : `${formatCents(nextDebit.amountCents)} on ${formatDate(nextDebit.date, 'medium')}`;
   return (
     <>
       <TitleBlock title="Autopay is on" subtitle={formatUnitName(autopay.unitLabel)} />
@@ -31,8 +37,8 @@ export function AutopayDetails({
           subtitle={enrollment.payerName}
           leading={<IconTile icon={METHOD_ICONS[enrollment.paymentMethod]} tone="primary" />}
         />
+        <DetailRow label="Next autopay" value={nextDebitText} />
         <DetailRow label="Dues" value={formatDuesSchedule(autopay)} />
-        <DetailRow label="Next due date" value={formatDate(autopay.nextDueDate, 'medium')} />
         <DetailRow label="Agreed on" value={formatInstant(enrollment.consentedAt, timeZone, 'medium')} />
       </RowGroup>
     </>

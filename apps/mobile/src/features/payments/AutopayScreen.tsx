@@ -1,4 +1,4 @@
-import { endpoints, formatCents, type Autopay } from '@hoa/contract';
+import { endpoints, formatCents, MIN_ONLINE_PAYMENT_CENTS, type Autopay } from '@hoa/contract';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
@@ -12,7 +12,7 @@ import { useAutopayActions } from './use-autopay-actions';
 
 function getUnavailableReason({ acceptsOnlinePayments, canEnroll }: Autopay): string | null {
   if (!canEnroll) {
-    return 'Only someone who owns or lives in this home can turn it on.';
+    return 'Only an owner of this home can turn it on.';
   }
   return acceptsOnlinePayments ? null : 'You can turn it on once your board sets up online payments.';
 }
@@ -42,19 +42,26 @@ export function AutopayScreen({ navigation, route }: ScreenProps<'Autopay'>): Re
   }
 
   function renderContent(autopay: Autopay): ReactNode {
-    const { enrollment, excludedCents, canEnroll } = autopay;
+    const { enrollment, excludedCents, canEnroll, unusablePaymentDetail } = autopay;
     const unavailableReason = getUnavailableReason(autopay);
     if (enrollment === null && unavailableReason !== null) {
       return <EmptyState icon={Repeat} tone="neutral" title="Autopay is off" message={unavailableReason} />;
     }
     return (
       <>
+        {unusablePaymentDetail !== null && (
+          <Banner
+            tone="danger"
+            title="Autopay has stopped"
+            message={`${unusablePaymentDetail} can no longer be charged. Add another card or bank account to turn it back on.`}
+          />
+        )}
         {enrollment === null ? (
           <AutopayTerms autopay={autopay} />
         ) : (
           <AutopayDetails autopay={autopay} enrollment={enrollment} />
         )}
-        {canEnroll && excludedCents > 0 && (
+        {canEnroll && excludedCents >= MIN_ONLINE_PAYMENT_CENTS && (
           <Banner
             tone="warning"
             title={`You still owe ${formatCents(excludedCents)}`}

@@ -1,19 +1,25 @@
-import { formatDate, formatDuesSchedule, type Autopay } from '@hoa/contract';
+import { DEBIT_NOTICE_DAYS, formatDate, formatDuesSchedule, type Autopay } from '@hoa/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Mail from 'lucide-react-native/icons/mail';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { IconRows } from '../../components/IconRows';
 import { TitleBlock } from '../../ui';
 
 export function AutopayTerms({ autopay }: { autopay: Autopay }): ReactNode {
+  const { nextDebit } = autopay;
   const rows = [
     {
       icon: CalendarCheck,
       title: formatDuesSchedule(autopay),
-      subtitle: `Starting ${formatDate(autopay.nextDueDate, 'short')}. Any credit is used first`,
+      subtitle:
+        nextDebit === null
+          ? 'There is nothing to take yet'
+          : `Starting ${formatDate(nextDebit.date, 'short')}. Any credit is used first`,
     },
     { icon: ShieldCheck, title: 'Dues only', subtitle: 'Never fines, fees or other charges' },
+    { icon: Mail, title: 'No surprises', subtitle: `${DEBIT_NOTICE_DAYS} days' notice before it takes more` },
     { icon: Landmark, title: 'Card or bank account', subtitle: 'A bank account costs your HOA less' },
   ];
   return (

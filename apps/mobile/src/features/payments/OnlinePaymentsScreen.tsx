@@ -1,4 +1,4 @@
-import { endpoints, type PaymentOnboardingStatus } from '@hoa/contract';
+import { endpoints, STRIPE_DASHBOARD_URL, type PaymentOnboardingStatus } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -15,10 +15,9 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import { StatusHeader } from '../../components/StatusHeader';
 import { useAction } from '../../components/use-action';
 import { useServices } from '../../services';
-import { Footnote, Section } from '../../ui';
+import { Banner, Footnote, Section } from '../../ui';
 import { StatusSkeleton } from './StatusSkeleton';
 
-const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';
 
 const HEADERS: Record<PaymentOnboardingStatus, ComponentProps<typeof StatusHeader>> = {
@@ -95,9 +94,16 @@ export function OnlinePaymentsScreen(): ReactNode {
       skeleton={<StatusSkeleton />}
       renderFooter={renderFooter}
     >
-      {({ status }) => (
+      {({ status, acceptsBankPayments }) => (
         <>
           <StatusHeader {...HEADERS[status]} />
+          {status === 'active' && !acceptsBankPayments && (
+            <Banner
+              tone="warning"
+              title="Owners can only pay by card for now"
+              message="Stripe hasn't approved bank payments. Its dashboard shows what it still needs."
+            />
+          )}
           <Section title={needsDetails ? 'Have these ready' : 'How it works'}>
             <IconRows rows={needsDetails ? REQUIREMENTS : FEATURES} />
             <Footnote>Stripe takes its fee out of each payment. Owners pay nothing extra.</Footnote>

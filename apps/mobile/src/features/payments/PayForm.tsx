@@ -29,8 +29,8 @@ import {
   TextButton,
   VStack,
 } from '../../ui';
-import { DeclineBanner } from './DeclineBanner';
 import { OpenChargeList } from './OpenChargeList';
+import { PaymentProblemBanner } from './PaymentProblemBanner';
 import type { PaymentFlow } from './use-payment-flow';
 
 interface PayFormProps {
@@ -87,14 +87,13 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
     form.submit();
   }
 
+  const payLabel = `Pay ${formatCents(amountCents)}${flow.shouldReplaceOtherPayment ? ' anyway' : ''}`;
   const footer = (
     <>
       <FormError form={form} />
       {totalError !== undefined && <Banner tone="danger" title={totalError} />}
       <OnlineButton
-        label={
-          amountCents > 0 || isAmountTyped ? `Pay ${formatCents(amountCents)}` : 'Choose a charge to pay'
-        }
+        label={amountCents > 0 || isAmountTyped ? payLabel : 'Choose a charge to pay'}
         offlineReason="Connect to the internet to pay."
         isDisabled={amountCents === 0 && !isAmountTyped}
         isLoading={isSubmitting}
@@ -116,7 +115,7 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         />
       </VStack>
       {isAmountTyped && <AmountField control={form.control} name="amountCents" label="Amount" autoFocus />}
-      {flow.state.status === 'declined' && <DeclineBanner message={flow.state.message} />}
+      {flow.state.status === 'problem' && <PaymentProblemBanner problem={flow.state} />}
       <OpenChargeList
         checkout={checkout}
         deselectedIds={deselectedIds}

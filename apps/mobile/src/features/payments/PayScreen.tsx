@@ -1,5 +1,12 @@
-import type { Checkout } from '@hoa/contract';
+import {
+  BELOW_MINIMUM_MESSAGE,
+  formatCents,
+  isBelowOnlineMinimum,
+  sumOutstandingCents,
+  type Checkout,
+} from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
@@ -26,7 +33,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
     if (checkout.processingCents > 0) {
       return <PendingPayment reason="processing" checkout={checkout} />;
     }
-    if (status !== 'idle' && status !== 'declined') {
+    if (status !== 'idle' && status !== 'problem') {
       return <PendingPayment reason={status} checkout={checkout} />;
     }
     if (checkout.charges.length === 0) {
@@ -38,7 +45,17 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
         />
       );
     }
-    return checkout.acceptsOnlinePayments ? null : <CheckInstructions checkout={checkout} />;
+    if (!checkout.acceptsOnlinePayments) {
+      return <CheckInstructions checkout={checkout} />;
+    }
+    const openCents = sumOutstandingCents(checkout.charges);
+    return isBelowOnlineMinimum(openCents) ? (
+      <EmptyState
+        icon={Coins}
+        title={`Only ${formatCents(openCents)} is left`}
+        message={BELOW_MINIMUM_MESSAGE}
+      />
+    ) : null;
   }
 
   return (

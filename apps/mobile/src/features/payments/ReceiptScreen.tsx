@@ -1,11 +1,11 @@
 import {
   endpoints,
   formatCents,
-  formatUnitName,
   getReceiptWarning,
   getReversalLabel,
-  listEntryReceiptDetails,
-  type LedgerEntryDetail,
+  listReceiptDetails,
+  type LedgerEntry,
+  type Receipt,
 } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import Share from 'lucide-react-native/icons/share';
@@ -19,19 +19,13 @@ import { useShareFile } from '../../components/files/use-remote-file';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { StatusHeader } from '../../components/StatusHeader';
 import type { ScreenProps } from '../../navigation/stack';
-import { useMembership } from '../../session/contexts';
 import { Banner, DetailRow, HeaderRight, IconButton, RowGroup, sizes, useColors } from '../../ui';
 import { StatusSkeleton } from './StatusSkeleton';
 
 const EMAIL_MESSAGE = 'A receipt is on its way to your inbox.';
 
-function ReceiptHeader({
-  payment,
-  isJustPaid,
-}: {
-  payment: LedgerEntryDetail;
-  isJustPaid: boolean;
-}): ReactNode {
+function ReceiptHeader({ receipt, isJustPaid }: { receipt: Receipt; isJustPaid: boolean }): ReactNode {
+  const { payment, balanceCents } = receipt;
   const amount = formatCents(payment.amountCents);
   const warning = getReceiptWarning(payment);
   if (warning !== null) {
@@ -41,14 +35,14 @@ function ReceiptHeader({
   return (
     <StatusHeader
       icon={Check}
-      title={isJustPaid && payment.runningBalanceCents <= 0 ? "You're all paid up" : 'Payment received'}
+      title={isJustPaid && balanceCents <= 0 ? "You're all paid up" : 'Payment received'}
       amount={amount}
-      message={isJustPaid ? EMAIL_MESSAGE : formatUnitName(payment.unitLabel)}
+      message={isJustPaid ? EMAIL_MESSAGE : 'Thank you.'}
     />
   );
 }
 
-function ShareReceiptButton({ payment }: { payment: LedgerEntryDetail }): ReactNode {
+function ShareReceiptButton({ payment }: { payment: LedgerEntry }): ReactNode {
   const colors = useColors();
   const shareAction = useShareFile();
   const url = useEndpointPath(endpoints.getReceiptPdf, { entryId: payment.id });
@@ -70,8 +64,7 @@ function ShareReceiptButton({ payment }: { payment: LedgerEntryDetail }): ReactN
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
   const { entryId, isJustPaid = false } = route.params;
-  const membership = useMembership();
-  const query = useEndpointQuery(endpoints.getLedgerEntry, { entryId });
+  const query = useEndpointQuery(endpoints.getReceipt, { entryId });
   // Without this banner, a receipt that fails to load would look like a failed payment.
   const header = isJustPaid && (query.status === 'error' || query.status === 'offline') && (
     <Banner tone="primary" icon={Check} title="Your payment went through." message={EMAIL_MESSAGE} />
@@ -84,12 +77,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
       skeleton={<StatusSkeleton />}
       renderFooter={() => isJustPaid && <DoneButton />}
     >
-      {(payment) => (
+      {(receipt) => (
         <>
-          <ShareReceiptButton payment={payment} />
-          <ReceiptHeader payment={payment} isJustPaid={isJustPaid} />
+          <ShareReceiptButton payment={receipt.payment} />
+          <ReceiptHeader receipt={receipt} isJustPaid={isJustPaid} />
           <RowGroup>
-            {listEntryReceiptDetails(payment, membership).map((detail) => (
+            {listReceiptDetails(receipt).map((detail) => (
               <DetailRow key={detail.label} {...detail} />
             ))}
           </RowGroup>

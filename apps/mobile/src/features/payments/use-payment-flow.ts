@@ -1,4 +1,4 @@
-import { endpoints, PAYMENT_PENDING_MESSAGE, type PaymentOutcome } from '@hoa/contract';
+import { endpoints, OTHER_PAYER_CODE, PAYMENT_PENDING_MESSAGE, type PaymentOutcome } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ApiError } from '../../api/errors';
@@ -15,16 +15,25 @@ interface SubmittedPayment {
   sheetResult: PaymentSheetResult;
 }
 
+/** A payment that took no money. The form stays open. */
+export interface PaymentProblem {
+  status: 'problem';
+  reason: 'declined' | 'canceled' | 'other_payer';
+  message: string;
+}
+
 /** `unknown`: the server has not given the outcome yet. `duplicate`: it refused because of an earlier payment. */
 type PaymentState =
   | { status: 'idle' | 'processing' | 'duplicate' }
-  | { status: 'declined'; message: string }
+  | PaymentProblem
   | { status: 'unknown'; payment: SubmittedPayment };
 
 type PaymentResult = PaymentState | { status: 'succeeded'; entryId: string };
 
 export interface PaymentFlow {
   state: PaymentState;
+  /** True once the payer has been told that `startPayment` cancels someone else's payment. */
+  shouldReplaceOtherPayment: boolean;
   startPayment: (selection: { chargeIds: string[]; amountCents: number }) => Promise<void>;
 }
 
@@ -35,19 +44,34 @@ function getPaymentResult(payment: SubmittedPayment, outcome: PaymentOutcome | n
     return outcome;
   }
   if (outcome?.status === 'failed') {
-    return { status: 'declined', message: outcome.message };
+    return {
+      status: 'problem',
+      reason: outcome.isCanceled ? 'canceled' : 'declined',
+      message: outcome.message,
+    };
   }
   if (outcome?.isProcessing) {
     return { status: 'processing' };
   }
   if (outcome !== null && sheetResult.status === 'failed') {
-    return { status: 'declined', message: sheetResult.message };
+    return { status: 'problem', reason: 'declined', message: sheetResult.message };
   }
   return sheetResult.status === 'canceled' ? { status: 'idle' } : { status: 'unknown', payment };
 }
 
+/** Rethrows `error` unless it is the server's refusal to start a second payment. */
+function getRefusalResult(error: unknown): PaymentResult {
+  if (error instanceof ApiError && error.code === OTHER_PAYER_CODE) {
+    return { status: 'problem', reason: 'other_payer', message: error.message };
+  }
+  if (error instanceof ApiError && error.code === 'payment_pending') {
+    return { status: 'duplicate' };
+  }
+  throw error;
+}
+
 function describeResult(result: PaymentResult): string {
-  if (result.status === 'declined') {
+  if (result.status === 'problem') {
     return result.message;
   }
   return result.status === 'succeeded' ? 'Payment received.' : `${PAYMENT_PENDING_MESSAGE}.`;
@@ -69,7 +93,7 @@ export function usePaymentFlow(unitId: string): PaymentFlow {
       navigation.dispatch(StackActions.replace('Receipt', { entryId: result.entryId, isJustPaid: true }));
       return;
     }
-    if (result.status === 'declined') {
+    if (result.status === 'problem') {
       announceResult('error', describeResult(result));
     }
     setState(result);
@@ -95,19 +119,22 @@ export function usePaymentFlow(unitId: string): PaymentFlow {
     return () => clearTimeout(timer);
   }, [state]);
 
+  const shouldReplaceOtherPayment = state.status === 'problem' && state.reason === 'other_payer';
   return {
     state,
+    shouldReplaceOtherPayment,
     async startPayment(selection) {
       setState({ status: 'idle' });
       try {
-        const { paymentRef, amountCents, ...credentials } = await createPayment({ ...selection, unitId });
+        const { paymentRef, amountCents, ...credentials } = await createPayment({
+          ...selection,
+          unitId,
+          shouldReplaceOtherPayment,
+        });
         const sheetResult = await presentSheet({ type: 'payment', amountCents }, credentials);
         await checkOutcome({ paymentRef, sheetResult });
       } catch (error) {
-        if (!(error instanceof ApiError && error.code === 'payment_pending')) {
-          throw error;
-        }
-        setState({ status: 'duplicate' });
+        showResult(getRefusalResult(error));
       }
     },
   };

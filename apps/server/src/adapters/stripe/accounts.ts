@@ -27,13 +27,16 @@ export function createAccountOperations(stripe: Stripe): AccountOperations {
       return account.id;
     },
 
-    async getAccountStatus(accountRef) {
+    async getAccountState(accountRef) {
       const account = await stripe.v2.core.accounts
         .retrieve(accountRef, { include: ['configuration.merchant'] })
         .catch(throwProcessorError);
       assertSuccessfulResponse(account);
-      const capability = account.configuration?.merchant?.capabilities?.card_payments;
-      return STATUS_BY_CAPABILITY_STATUS[capability?.status ?? ''] ?? 'incomplete';
+      const capabilities = account.configuration?.merchant?.capabilities;
+      return {
+        status: STATUS_BY_CAPABILITY_STATUS[capabilities?.card_payments?.status ?? ''] ?? 'incomplete',
+        acceptsBankPayments: capabilities?.ach_debit_payments?.status === 'active',
+      };
     },
 
     async createOnboardingUrl({ accountRef, returnUrl, refreshUrl }) {

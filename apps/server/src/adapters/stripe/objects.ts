@@ -1,13 +1,35 @@
+import type { OnlinePaymentMethod } from '@hoa/contract';
 import type Stripe from 'stripe';
 import type { MethodDescription } from '../../interfaces/payment-processor';
+import { throwProcessorError } from './errors';
 
 export const MAX_PAGE_SIZE = 100;
 
+const STRIPE_METHOD_TYPES = { card: 'card', bank: 'us_bank_account' } as const;
+
+interface PaymentMethodParameters {
+  allowed_payment_method_types: (typeof STRIPE_METHOD_TYPES)[OnlinePaymentMethod][];
+  payment_method_options?: { us_bank_account: { verification_method: 'instant' } };
+}
+
 /** Verifying a bank account by microdeposits takes days and a second visit, so only instant verification is offered. */
-export const PAYMENT_METHOD_PARAMETERS = {
-  allowed_payment_method_types: ['card', 'us_bank_account'],
-  payment_method_options: { us_bank_account: { verification_method: 'instant' } },
-} satisfies Stripe.SetupIntentCreateParams;
+export function buildPaymentMethodParameters(
+  methods: readonly OnlinePaymentMethod[],
+): PaymentMethodParameters {
+  return {
+    allowed_payment_method_types: methods.map((method) => STRIPE_METHOD_TYPES[method]),
+    payment_method_options: methods.includes('bank')
+      ? { us_bank_account: { verification_method: 'instant' } }
+      : undefined,
+  };
+}
+
+/** Reads every page of `list`. The SDK's `autoPagingToArray` stops at 10,000 objects. */
+export async function listAllObjects<Item>(list: Stripe.ApiListPromise<Item>): Promise<Item[]> {
+  const items: Item[] = [];
+  await list.autoPagingEach((item) => void items.push(item)).catch(throwProcessorError);
+  return items;
+}
 
 const CARD_BRAND_NAMES: Record<string, string> = {
   amex: 'Amex',

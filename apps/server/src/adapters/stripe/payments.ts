@@ -1,24 +1,38 @@
+import { calendarDateField, idField } from '@hoa/contract';
 import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
+import * as v from 'valibot';
 import type {
   ConfirmedPayment,
+  FailureCause,
   PaymentKey,
   PaymentOperations,
   PaymentState,
 } from '../../interfaces/payment-processor';
-import { assertSuccessfulResponse, isRejection, throwProcessorError } from './errors';
+import { assertSuccessfulResponse, findFailureCause, isRejection, throwProcessorError } from './errors';
 import {
+  buildPaymentMethodParameters,
   describeMethod,
   getClientSecret,
   getExpanded,
+  listAllObjects,
   MAX_PAGE_SIZE,
-  PAYMENT_METHOD_PARAMETERS,
 } from './objects';
 
 const EXPAND_CHARGE = { expand: ['latest_charge'] };
 const DEFAULT_DECLINE_MESSAGE = "Your card or bank account couldn't be charged.";
+
+/** An association can edit a payment's metadata in its dashboard, and take payments outside this app. */
+const metadataSchema = v.object({
+  ownership_id: idField,
+  autopay_period_start: v.fallback(v.optional(calendarDateField), undefined),
+});
+
+function getDeclineCause(error: Stripe.PaymentIntent.LastPaymentError): FailureCause {
+  return findFailureCause(error) ?? (error.type === 'api_error' ? 'processor' : 'payer');
+}
 
 function toPaymentState(intent: Stripe.PaymentIntent): PaymentState {
   const method = describeMethod(getExpanded(intent.latest_charge)?.payment_method_details);
@@ -34,15 +48,27 @@ function toPaymentState(intent: Stripe.PaymentIntent): PaymentState {
         ? { status: 'unconfirmed' }
         : {
             status: 'declined',
+            cause: getDeclineCause(intent.last_payment_error),
             message: intent.last_payment_error.message ?? DEFAULT_DECLINE_MESSAGE,
             isBankDebit: method.paymentMethod === 'bank',
           };
   }
 }
 
-function toConfirmedPayment({ id, amount, created, customer }: Stripe.PaymentIntent): ConfirmedPayment {
-  const createdAt = fromUnixTime(created).toISOString();
-  return { paymentRef: id, amountCents: amount, createdAt, isAutopay: customer !== null };
+/** Returns null unless `intent` is this app's, and is processing or has succeeded. */
+function toConfirmedPayment(intent: Stripe.PaymentIntent): ConfirmedPayment | null {
+  const metadata = v.safeParse(metadataSchema, intent.metadata);
+  if (!metadata.success || (intent.status !== 'processing' && intent.status !== 'succeeded')) {
+    return null;
+  }
+  return {
+    paymentRef: intent.id,
+    ownershipId: metadata.output.ownership_id,
+    amountCents: intent.amount,
+    createdAt: fromUnixTime(intent.created).toISOString(),
+    customerRef: typeof intent.customer === 'string' ? intent.customer : undefined,
+    autopayPeriodStart: metadata.output.autopay_period_start,
+  };
 }
 
 export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOperations {
@@ -50,31 +76,32 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
     return paymentIntents.retrieve(paymentRef, EXPAND_CHARGE, { stripeAccount: accountRef });
   }
 
-  async function getStateAfterRejection(key: PaymentKey, error: unknown): Promise<PaymentState> {
-    if (!isRejection(error)) {
-      throw error;
-    }
+  async function getPaymentState(key: PaymentKey): Promise<PaymentState> {
     return toPaymentState(await retrieveIntent(key));
   }
 
   return {
-    async createPayment({ accountRef, ownershipId, amountCents, description, customerRef }) {
+    async createPayment({ accountRef, ownershipId, amountCents, description, paymentMethods, debit }) {
       const parameters = {
         amount: amountCents,
         currency: 'usd',
         description,
-        customer: customerRef,
-        metadata: { ownership_id: ownershipId },
+        customer: debit?.customerRef,
+        metadata: {
+          ownership_id: ownershipId,
+          ...(debit && { autopay_period_start: debit.autopayPeriodStart }),
+        },
+        ...buildPaymentMethodParameters(paymentMethods),
       };
       const intent = await paymentIntents
-        .create({ ...parameters, ...PAYMENT_METHOD_PARAMETERS }, { stripeAccount: accountRef })
+        .create(parameters, { stripeAccount: accountRef })
         .catch(throwProcessorError);
       return { paymentRef: intent.id, clientSecret: getClientSecret(intent) };
     },
 
     getClientSecret: async (key) => getClientSecret(await retrieveIntent(key)),
 
-    getPaymentState: async (key) => toPaymentState(await retrieveIntent(key)),
+    getPaymentState,
 
     async cancelPayment(key) {
       try {
@@ -82,7 +109,10 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
         assertSuccessfulResponse(intent);
         return { status: 'canceled' };
       } catch (error) {
-        const state = await getStateAfterRejection(key, error);
+        if (!isRejection(error)) {
+          throw error;
+        }
+        const state = await getPaymentState(key);
         if (state.status === 'unconfirmed' || state.status === 'declined') {
           throw error;
         }
@@ -90,28 +120,29 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
       }
     },
 
-    async chargeSavedMethod(key, methodRef) {
+    async chargeSavedMethod(key, { methodRef }) {
       const parameters = { payment_method: methodRef, off_session: true, ...EXPAND_CHARGE };
       try {
         return toPaymentState(
           await paymentIntents.confirm(key.paymentRef, parameters, { stripeAccount: key.accountRef }),
         );
       } catch (error) {
-        const state = await getStateAfterRejection(key, error);
-        // A detached or blocked method is refused without leaving an error on the intent.
+        if (!isRejection(error)) {
+          throw error;
+        }
+        const state = await getPaymentState(key);
+        // A refusal that leaves no error on the intent never reached the payer's bank.
+        const cause = findFailureCause(error) ?? 'processor';
         return state.status === 'unconfirmed'
-          ? { status: 'declined', message: DEFAULT_DECLINE_MESSAGE, isBankDebit: false }
+          ? { status: 'declined', cause, message: DEFAULT_DECLINE_MESSAGE, isBankDebit: false }
           : state;
       }
     },
 
-    async listConfirmedPayments({ accountRef, ownershipId, since }) {
-      const query = `metadata['ownership_id']:'${ownershipId}' AND created>=${getUnixTime(since)}`;
-      const { data } = await paymentIntents
-        .search({ query, limit: MAX_PAGE_SIZE }, { stripeAccount: accountRef })
-        .catch(throwProcessorError);
-      const intents = data.filter(({ status }) => status === 'processing' || status === 'succeeded');
-      return sortBy(intents, ['created']).map(toConfirmedPayment);
+    async listConfirmedPayments({ accountRef, since }) {
+      const filter = { created: { gte: getUnixTime(since) }, limit: MAX_PAGE_SIZE };
+      const intents = await listAllObjects(paymentIntents.list(filter, { stripeAccount: accountRef }));
+      return sortBy(intents, ['created']).flatMap((intent) => toConfirmedPayment(intent) ?? []);
     },
   };
 }

@@ -1,8 +1,9 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { sortBy } from 'es-toolkit';
 import type Stripe from 'stripe';
 import type { ProcessorReversal, ReversalOperations } from '../../interfaces/payment-processor';
 import { assertSuccessfulResponse, throwProcessorError } from './errors';
-import { MAX_PAGE_SIZE } from './objects';
+import { listAllObjects, MAX_PAGE_SIZE } from './objects';
 
 const MAX_LIST_LENGTH = 10_000;
 
@@ -49,6 +50,18 @@ export function createReversalOperations(stripe: Stripe): ReversalOperations {
         stripe.disputes.list(filter, options).autoPagingToArray({ limit: MAX_LIST_LENGTH }),
       ]);
       return sortBy([...refunds, ...disputes.filter(hasWithdrawnFunds)], ['created']).map(toReversal);
+    },
+
+    async listReversedPaymentRefs({ accountRef, since }) {
+      const filter = { created: { gte: getUnixTime(since) }, limit: MAX_PAGE_SIZE };
+      const options = { stripeAccount: accountRef };
+      const [refunds, disputes] = await Promise.all([
+        listAllObjects(stripe.refunds.list(filter, options)),
+        listAllObjects(stripe.disputes.list(filter, options)),
+      ]);
+      return [...refunds, ...disputes]
+        .map((source) => source.payment_intent)
+        .filter((paymentRef) => typeof paymentRef === 'string');
     },
   };
 }

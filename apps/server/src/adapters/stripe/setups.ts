@@ -1,17 +1,21 @@
 import type Stripe from 'stripe';
 import type { SetupOperations } from '../../interfaces/payment-processor';
-import { throwProcessorError } from './errors';
-import { describeMethod, getClientSecret, getExpanded, PAYMENT_METHOD_PARAMETERS } from './objects';
+import { assertSuccessfulResponse, throwProcessorError } from './errors';
+import { buildPaymentMethodParameters, describeMethod, getClientSecret, getExpanded } from './objects';
 
-export function createSetupOperations({ customers, setupIntents }: Stripe): SetupOperations {
+export function createSetupOperations({
+  customers,
+  paymentMethods: savedMethods,
+  setupIntents,
+}: Stripe): SetupOperations {
   return {
-    async createSetup({ accountRef, name, email }) {
+    async createSetup({ accountRef, name, email, paymentMethods }) {
       const customer = await customers
         .create({ name, email }, { stripeAccount: accountRef })
         .catch(throwProcessorError);
       const intent = await setupIntents
         .create(
-          { customer: customer.id, usage: 'off_session', ...PAYMENT_METHOD_PARAMETERS },
+          { customer: customer.id, usage: 'off_session', ...buildPaymentMethodParameters(paymentMethods) },
           { stripeAccount: accountRef },
         )
         .catch(throwProcessorError);
@@ -28,6 +32,24 @@ export function createSetupOperations({ customers, setupIntents }: Stripe): Setu
       return intent.status === 'succeeded' && method !== null
         ? { status: 'succeeded', methodRef: method.id, ...describeMethod(method) }
         : { status: 'incomplete', message: intent.last_setup_error?.message };
+    },
+
+    async isSavedMethodUsable({ accountRef, setupRef }) {
+      const intent = await setupIntents
+        .retrieve(setupRef, { expand: ['payment_method', 'mandate'] }, { stripeAccount: accountRef })
+        .catch(throwProcessorError);
+      assertSuccessfulResponse(intent);
+      const method = getExpanded(intent.payment_method);
+      const isAttached = method !== null && method.customer !== null;
+      const isBlocked = method?.us_bank_account?.status_details?.blocked !== undefined;
+      return isAttached && !isBlocked && getExpanded(intent.mandate)?.status !== 'inactive';
+    },
+
+    async detachSavedMethod({ accountRef, methodRef }) {
+      const method = await savedMethods
+        .detach(methodRef, {}, { stripeAccount: accountRef })
+        .catch(throwProcessorError);
+      assertSuccessfulResponse(method);
     },
   };
 }

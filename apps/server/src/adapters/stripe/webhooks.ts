@@ -11,6 +11,13 @@ function toWebhookEvent(event: Stripe.Event, accountRef: string): WebhookEvent {
     case 'payment_intent.payment_failed':
     case 'payment_intent.canceled':
       return { type: 'payment', accountRef, paymentRef: event.data.object.id };
+    case 'payment_method.detached':
+    case 'payment_method.automatically_updated':
+      return { type: 'saved_method', accountRef, methodRef: event.data.object.id };
+    case 'mandate.updated': {
+      const method = event.data.object.payment_method;
+      return { type: 'saved_method', accountRef, methodRef: typeof method === 'string' ? method : method.id };
+    }
     case 'charge.refunded':
     case 'refund.created':
     case 'refund.updated':

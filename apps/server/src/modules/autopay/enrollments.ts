@@ -13,6 +13,16 @@ export function selectIsAutopayEnrolled(ownershipIdColumn: string): RawBuilder<b
   )`;
 }
 
+export async function countAutopayEnrollments(database: Database, communityId: string): Promise<number> {
+  const { enrollmentCount } = await database
+    .selectFrom('autopayEnrollments')
+    .select(({ fn }) => fn.countAll<number>().as('enrollmentCount'))
+    .where('communityId', '=', communityId)
+    .where(isActiveEnrollment)
+    .executeTakeFirstOrThrow();
+  return enrollmentCount;
+}
+
 function endEnrollments(
   database: Database,
 ): UpdateQueryBuilder<DB, 'autopayEnrollments', 'autopayEnrollments', UpdateResult> {
@@ -23,10 +33,10 @@ function endEnrollments(
 export function endAutopayOfOwnership(
   transaction: Transaction,
   ownershipId: string,
-): Promise<{ createdBy: string | null; enrolledOn: CalendarDate | null } | undefined> {
+): Promise<{ setupRef: string; createdBy: string | null; enrolledOn: CalendarDate | null } | undefined> {
   return endEnrollments(transaction)
     .where('ownershipId', '=', ownershipId)
-    .returning(['createdBy', 'enrolledOn'])
+    .returning(['setupRef', 'createdBy', 'enrolledOn'])
     .executeTakeFirst();
 }
 

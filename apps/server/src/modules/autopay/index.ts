@@ -1,4 +1,11 @@
 export { runAutopayJob } from './autopay-job';
-export { endAutopayOfOwnership, endAutopayOfUser, selectIsAutopayEnrolled } from './enrollments';
-export { notifyAutopayDuesChanges } from './notifications';
+export { notifyAutopayDuesChanges } from './dues-changes';
+export {
+  countAutopayEnrollments,
+  endAutopayOfOwnership,
+  endAutopayOfUser,
+  selectIsAutopayEnrolled,
+} from './enrollments';
+export { getAutopayForecast } from './overview';
 export { autopayRoutes } from './routes';
+export { checkSavedMethod } from './saved-methods';

@@ -1,11 +1,17 @@
-import { formatDate, formatDuesSchedule, formatUnitName } from '@hoa/contract';
-import { sql, type SqlBool } from 'kysely';
-import type { Actor } from '../../context';
-import type { Transaction } from '../../db/connection';
-import type { EmailContent } from '../../email/render-email';
-import type { JobQueue } from '../../jobs/job-queue';
-import { enqueueNotifications, type Notification } from '../notifications';
-import { isActiveEnrollment } from './enrollments';
+import {
+  formatBillingPeriod,
+  formatCents,
+  formatDate,
+  formatDueDay,
+  formatDuesSchedule,
+  formatUnitName,
+  type AutopayDebit,
+  type CalendarDate,
+} from '@hoa/contract';
+import type { EmailContent, EmailDetail } from '../../email/email-content';
+import type { Notification } from '../notifications';
+import type { Announcement } from './announcements';
+import type { Debit, Excess } from './debit-plan';
 
 interface Payer {
   communityId: string;
@@ -30,14 +36,28 @@ function buildNotification(payer: Payer, content: Omit<EmailContent, 'subject'>)
   };
 }
 
+function listNextDebitDetails(debit: AutopayDebit | null | undefined): EmailDetail[] {
+  return debit
+    ? [
+        {
+          label: 'Next autopay',
+          value: `${formatCents(debit.amountCents)} on ${formatDate(debit.date, 'long')}`,
+        },
+      ]
+    : [];
+}
+
 export function buildEnabledNotification(
   payer: Payer,
-  { paymentDetail, consentText }: { paymentDetail: string; consentText: string },
+  consent: { paymentDetail: string; consentText: string; nextDebit: AutopayDebit | null },
 ): Notification {
   return buildNotification(payer, {
     heading: 'Autopay is on',
-    paragraphs: ["You're all set. Keep this e-mail as a copy of what you agreed to:", `“${consentText}”`],
-    details: [{ label: 'Method', value: paymentDetail }],
+    paragraphs: [
+      "You're all set. Keep this e-mail as a copy of what you agreed to:",
+      `“${consent.consentText}”`,
+    ],
+    details: [{ label: 'Method', value: consent.paymentDetail }, ...listNextDebitDetails(consent.nextDebit)],
   });
 }
 
@@ -48,42 +68,55 @@ export function buildDisabledNotification(payer: Payer): Notification {
   });
 }
 
-/** E-mails each payer whose dues amount, billing period or due day differs from what they were last told. */
-export async function notifyAutopayDuesChanges(
-  transaction: Transaction,
-  jobQueue: JobQueue,
-  { communityId }: Actor,
-): Promise<void> {
-  const changes = await transaction
-    .updateTable('autopayEnrollments')
-    .from('ownerships')
-    .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .set(({ ref }) => ({
-      notifiedDuesCents: ref('duesCents'),
-      notifiedPeriodMonths: ref('billingPeriodMonths'),
-      notifiedDueDay: ref('dueDay'),
-    }))
-    .whereRef('ownerships.id', '=', 'autopayEnrollments.ownershipId')
-    .where('autopayEnrollments.communityId', '=', communityId)
-    .where(isActiveEnrollment)
-    .where(
-      sql<SqlBool>`(notified_dues_cents, notified_period_months, notified_due_day)
-        <> (dues_cents, billing_period_months, due_day)`,
-    )
-    .returning(['autopayEnrollments.createdBy as userId', 'unitId', 'label as unitLabel'])
-    .returning(['duesCents', 'billingPeriodMonths', 'nextDueDate'])
-    .execute();
-  const notifications = changes.map((change) =>
-    buildNotification(
-      { ...change, communityId },
-      {
-        heading: 'Your dues are changing',
-        highlight: formatDuesSchedule(change),
-        paragraphs: ['Autopay will follow this change. You can turn it off in the app at any time.'],
-        details: [{ label: 'Next due date', value: formatDate(change.nextDueDate, 'long') }],
-      },
-    ),
-  );
-  await enqueueNotifications(transaction, jobQueue, notifications);
+export function buildUnusableMethodNotification(payer: Payer, paymentDetail: string): Notification {
+  return buildNotification(payer, {
+    heading: 'Your autopay is off',
+    paragraphs: [
+      `${paymentDetail} can no longer be charged, so autopay has stopped.`,
+      'Pay any open dues in the app or by check. You can turn autopay on again with another card or bank account.',
+    ],
+  });
+}
+
+export function buildChangeNotification(
+  payer: Payer,
+  announcement: Announcement,
+  nextDebit: Debit | undefined,
+): Notification {
+  return buildNotification(payer, {
+    heading: 'Your dues are changing',
+    highlight: formatDuesSchedule(announcement),
+    paragraphs: ['Autopay will follow this change. You can turn it off in the app at any time.'],
+    details: [
+      { label: 'Due on', value: `The ${formatDueDay(announcement.dueDay)}` },
+      { label: 'Starting', value: formatDate(announcement.firstMonth, 'monthYear') },
+      ...listNextDebitDetails(nextDebit),
+    ],
+  });
+}
+
+export function buildExcessNotification(payer: Payer, excess: Excess, payByDate: CalendarDate): Notification {
+  return buildNotification(payer, {
+    heading: "Autopay won't cover all the dues",
+    highlight: formatCents(excess.amountCents),
+    highlightTone: 'warning',
+    paragraphs: [
+      `This much of your ${formatBillingPeriod(excess)} dues is beyond what you agreed to, so autopay won't take it.`,
+      'Please pay it in the app or by check, or ask your board if it looks wrong.',
+    ],
+    details: [{ label: 'Pay by', value: formatDate(payByDate, 'long') }],
+  });
+}
+
+export function buildDelayNotification(payer: Payer, debits: Debit[]): Notification {
+  return buildNotification(payer, {
+    heading: 'Autopay is delayed',
+    paragraphs: [
+      "Autopay will take these dues later than usual. You don't need to do anything, and the delay adds no late fee.",
+    ],
+    items: debits.map((debit) => ({
+      title: `${formatBillingPeriod(debit)} dues`,
+      detail: `${formatCents(debit.amountCents)} on ${formatDate(debit.date, 'long')}, or soon after`,
+    })),
+  });
 }

@@ -13,15 +13,15 @@ import {
   type Ownership,
 } from '../communities';
 import { enqueueNotification } from '../notifications';
-import { getActiveAccountRef } from '../payments';
+import { getActiveProcessorAccount } from '../payments';
+import { buildConsentAnnouncement, insertAnnouncements, moveAnnouncements } from './announcements';
+import { notifyAutopayDuesChanges } from './dues-changes';
 import { endAutopayOfOwnership } from './enrollments';
-import {
-  buildDisabledNotification,
-  buildEnabledNotification,
-  notifyAutopayDuesChanges,
-} from './notifications';
+import { buildDisabledNotification, buildEnabledNotification } from './notifications';
+import { getAutopayForecast } from './overview';
+import { detachEndedMethods } from './saved-methods';
 
-/** Only a resident of the unit can consent to autopay; being on the board is not enough. */
+/** Only an owner of the unit can consent to autopay; being on the board is not enough. */
 async function getOwnOwnership(database: Database, member: Member, unitId: string): Promise<Ownership> {
   const ownership = await getOwnership(database, member, { unitId });
   if (!canActAsOwner(member, ownership.ownershipId)) {
@@ -38,30 +38,33 @@ export async function createAutopaySetup(
   const { database, paymentProcessor } = context;
   const { communityId, communityName, userId } = member;
   const ownership = await getOwnOwnership(database, member, unitId);
-  const accountRef = await getActiveAccountRef(context, communityId);
-  const community = await getCommunity(database, communityId);
+  const { accountRef, paymentMethods } = await getActiveProcessorAccount(context, communityId);
+  const terms = { ...(await getCommunity(database, communityId)), ...ownership, communityName };
   const { name, email } = await getUser(database, userId);
   const { setupRef, customerRef, clientSecret } = await paymentProcessor.createSetup({
     accountRef,
     name,
     email,
+    paymentMethods,
   });
-  await database
-    .insertInto('autopayEnrollments')
-    .values({
-      setupRef,
-      communityId,
-      ownershipId: ownership.ownershipId,
-      status: 'pending',
-      accountRef,
-      customerRef,
-      consentText: getAutopayConsentText({ ...community, ...ownership, communityName }),
-      notifiedDuesCents: ownership.duesCents,
-      notifiedPeriodMonths: community.billingPeriodMonths,
-      notifiedDueDay: community.dueDay,
-      createdBy: userId,
-    })
-    .execute();
+  await database.transaction().execute(async (transaction) => {
+    await transaction
+      .insertInto('autopayEnrollments')
+      .values({
+        setupRef,
+        communityId,
+        ownershipId: ownership.ownershipId,
+        status: 'pending',
+        accountRef,
+        customerRef,
+        consentText: getAutopayConsentText(terms),
+        createdBy: userId,
+      })
+      .execute();
+    await insertAnnouncements(transaction, member, [
+      { ...buildConsentAnnouncement(terms, member.today), setupRef },
+    ]);
+  });
   return { setupRef, clientSecret, accountRef, publishableKey: paymentProcessor.publishableKey };
 }
 
@@ -83,11 +86,12 @@ async function getUsableSetup(
 
 /** Turns autopay on with the method that `setupRef` saved, replacing any earlier method. */
 export async function enableAutopay(
-  { database, jobQueue, paymentProcessor }: Context,
+  context: Context,
   member: Member,
   unitId: string,
   setupRef: string,
 ): Promise<void> {
+  const { database, jobQueue, paymentProcessor } = context;
   const { ownershipId, unitLabel } = await getOwnOwnership(database, member, unitId);
   const setupKey = { setupRef, ownershipId, createdBy: member.userId };
   const { accountRef, consentText } = await getUsableSetup(database, setupKey);
@@ -111,27 +115,29 @@ export async function enableAutopay(
       .execute();
 
     const payer = { ...member, unitId, unitLabel };
-    await enqueueNotification(
-      transaction,
-      jobQueue,
-      buildEnabledNotification(payer, { ...state, consentText }),
-    );
-    if (previous !== undefined && previous.createdBy !== member.userId) {
+    if (previous?.createdBy === member.userId) {
+      await moveAnnouncements(transaction, previous.setupRef, setupRef);
+    } else if (previous !== undefined) {
       const previousPayer = { ...payer, userId: previous.createdBy };
       await enqueueNotification(transaction, jobQueue, buildDisabledNotification(previousPayer));
     }
     await notifyAutopayDuesChanges(transaction, jobQueue, member);
+    const forecast = await getAutopayForecast(
+      transaction,
+      { ownershipId, isAutopayEnrolled: true },
+      member.today,
+    );
+    const notification = buildEnabledNotification(payer, { ...state, ...forecast, consentText });
+    await enqueueNotification(transaction, jobQueue, notification);
     const action = previous === undefined ? 'Turned on autopay' : 'Changed the autopay method';
     await recordAuditEvent(transaction, member, 'money', `${action} for ${formatUnitName(unitLabel)}`);
   });
+  await detachEndedMethods(context, ownershipId);
 }
 
-export function disableAutopay(
-  { database, jobQueue }: Context,
-  member: Member,
-  unitId: string,
-): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+export async function disableAutopay(context: Context, member: Member, unitId: string): Promise<void> {
+  const { database, jobQueue } = context;
+  const endedOwnershipId = await database.transaction().execute(async (transaction) => {
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
     const enrollment = await endAutopayOfOwnership(transaction, ownershipId);
     if (enrollment !== undefined) {
@@ -144,5 +150,7 @@ export function disableAutopay(
         `Turned off autopay for ${formatUnitName(unitLabel)}`,
       );
     }
+    return ownershipId;
   });
+  await detachEndedMethods(context, endedOwnershipId);
 }

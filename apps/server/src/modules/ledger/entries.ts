@@ -1,5 +1,5 @@
-import { getLedgerEntryTitle, type LedgerEntry, type OpenCharge } from '@hoa/contract';
-import { sql, type NotNull, type Selectable, type SqlBool } from 'kysely';
+import { getLedgerEntryTitle, type BillingPeriod, type LedgerEntry, type OpenCharge } from '@hoa/contract';
+import { sql, type NotNull, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { LedgerEntries } from '../../db/schema';
@@ -79,4 +79,13 @@ export async function listOpenCharges(database: Database, ownershipIds: string[]
     .orderBy('sequenceNumber')
     .execute();
   return rows.map(toLedgerEntry);
+}
+
+/** The periods of the joined unit, from the joined community's next due date on, that have dues or were forgiven. */
+export function selectBilledPeriods(): RawBuilder<BillingPeriod[]> {
+  return sql`(
+    select coalesce(json_agg(json_build_object('periodStart', period_start, 'periodEnd', period_end)), '[]')
+    from ledger_entries
+    where unit_id = units.id and period_end > communities.next_due_date and not is_period_billable
+  )`;
 }

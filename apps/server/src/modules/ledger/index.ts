@@ -14,6 +14,7 @@ export {
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
   listOpenCharges,
+  selectBilledPeriods,
   toLedgerEntry,
 } from './entries';
 export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';

@@ -1,60 +1,74 @@
-import type { PaymentOnboardingStatus } from '@hoa/contract';
+import { ONLINE_PAYMENT_METHODS, type OnlinePaymentMethod, type PaymentAccount } from '@hoa/contract';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
+import type { PaymentAccounts } from '../../db/schema';
 import { ConflictError } from '../../errors';
-import type { AccountStatus } from '../../interfaces/payment-processor';
+import type { AccountState } from '../../interfaces/payment-processor';
 
 type AccountContext = Pick<Context, 'database' | 'paymentProcessor'>;
 
-export function findAccount(
+interface ActiveAccount {
+  accountRef: string;
+  paymentMethods: readonly OnlinePaymentMethod[];
+}
+
+export function findProcessorAccount(
   database: Database,
   key: { communityId: string } | { accountRef: string },
-): Promise<{ accountRef: string; status: AccountStatus } | undefined> {
+): Promise<Selectable<PaymentAccounts> | undefined> {
   return database
     .selectFrom('paymentAccounts')
-    .select(['accountRef', 'status'])
+    .selectAll()
     .where((builder) => builder.and(key))
     .executeTakeFirst();
 }
 
-async function findActiveAccountRef(context: AccountContext, communityId: string): Promise<string | null> {
-  const account = await findAccount(context.database, { communityId });
+async function findActiveAccount(
+  context: AccountContext,
+  communityId: string,
+): Promise<ActiveAccount | null> {
+  const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
-    return context.paymentProcessor.defaultAccountRef;
+    const accountRef = context.paymentProcessor.defaultAccountRef;
+    return accountRef === null ? null : { accountRef, paymentMethods: ONLINE_PAYMENT_METHODS };
   }
-  return account.status === 'active' ? account.accountRef : null;
+  const { accountRef, status, acceptsBankPayments } = account;
+  const paymentMethods = ONLINE_PAYMENT_METHODS.filter((method) => method === 'card' || acceptsBankPayments);
+  return status === 'active' ? { accountRef, paymentMethods } : null;
 }
 
 /** One primary-key lookup, without a call to the processor. */
 export async function acceptsOnlinePayments(context: AccountContext, communityId: string): Promise<boolean> {
-  return (await findActiveAccountRef(context, communityId)) !== null;
+  return (await findActiveAccount(context, communityId)) !== null;
 }
 
-export async function getActiveAccountRef(context: AccountContext, communityId: string): Promise<string> {
-  const accountRef = await findActiveAccountRef(context, communityId);
-  if (accountRef === null) {
+export async function getActiveProcessorAccount(
+  context: AccountContext,
+  communityId: string,
+): Promise<ActiveAccount> {
+  const activeAccount = await findActiveAccount(context, communityId);
+  if (activeAccount === null) {
     throw new ConflictError('online_payments_unavailable', "Your board hasn't set up online payments yet.");
   }
-  return accountRef;
+  return activeAccount;
 }
 
-export async function refreshAccountStatus(context: Context, accountRef: string): Promise<AccountStatus> {
-  const status = await context.paymentProcessor.getAccountStatus(accountRef);
+export async function refreshProcessorAccount(context: Context, accountRef: string): Promise<AccountState> {
+  const state = await context.paymentProcessor.getAccountState(accountRef);
   await context.database
     .updateTable('paymentAccounts')
-    .set({ status })
+    .set(state)
     .where('accountRef', '=', accountRef)
     .execute();
-  return status;
+  return state;
 }
 
-export async function getOnboardingStatus(
-  context: Context,
-  communityId: string,
-): Promise<PaymentOnboardingStatus> {
-  const account = await findAccount(context.database, { communityId });
+export async function getPaymentAccount(context: Context, communityId: string): Promise<PaymentAccount> {
+  const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
-    return context.paymentProcessor.defaultAccountRef === null ? 'not_started' : 'active';
+    const isActive = context.paymentProcessor.defaultAccountRef !== null;
+    return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive };
   }
-  return refreshAccountStatus(context, account.accountRef);
+  return refreshProcessorAccount(context, account.accountRef);
 }

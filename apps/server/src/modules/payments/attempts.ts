@@ -1,4 +1,4 @@
-import { getCalendarDate, type Instant } from '@hoa/contract';
+import { addSecondsToInstant, getCalendarDate, type Instant } from '@hoa/contract';
 import {
   sql,
   type Insertable,
@@ -12,6 +12,9 @@ import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
 import type { DB, PaymentAttempts } from '../../db/schema';
 import { NotFoundError } from '../../errors';
+
+/** How long after starting a payment its payer is assumed to be in the payment sheet. */
+const SHEET_DURATION_SECONDS = 10 * 60;
 
 export interface Attempt extends Selectable<PaymentAttempts> {
   paymentRef: string;
@@ -53,6 +56,14 @@ export function findActiveAttempt(database: Database, ownershipId: string): Prom
     .executeTakeFirst();
 }
 
+export function isPayerInSheet(attempt: Attempt, now: Instant): boolean {
+  return (
+    attempt.status === 'unconfirmed' &&
+    attempt.autopayPeriodStart === null &&
+    now < addSecondsToInstant(attempt.createdAt, SHEET_DURATION_SECONDS)
+  );
+}
+
 /** Returns false when the ownership has an active attempt, or autopay has already tried `autopayChargeId`. */
 export async function insertAttempt(
   database: Database,
@@ -75,7 +86,10 @@ export async function insertAttempt(
 }
 
 /** Outcomes have no author, whichever caller records them. */
-export function createProcessorActor({ communityId, timeZone }: Attempt, now: Instant): Actor {
+export function createProcessorActor(
+  { communityId, timeZone }: Pick<Attempt, 'communityId' | 'timeZone'>,
+  now: Instant,
+): Actor {
   return { communityId, userId: null, now, today: getCalendarDate(now, timeZone) };
 }
 
@@ -88,11 +102,8 @@ export function selectProcessingPaymentCents(ownershipIdColumn: string): RawBuil
   ), 0)`;
 }
 
-/** Whether autopay has already attempted the charge. An attempt that was never confirmed does not count. */
-export function hasAutopayAttempt(chargeIdColumn: string): RawBuilder<SqlBool> {
-  return sql`exists (
-    select from payment_attempts
-    where autopay_charge_id = ${sql.ref(chargeIdColumn)}
-      and payment_attempts.status <> 'canceled' and payment_attempts.status <> 'unconfirmed'
-  )`;
-}
+/** An attempt that reached the payer's bank, whatever its outcome. Autopay never repeats one. */
+export const isConclusiveAttempt = sql<SqlBool>`(
+  payment_attempts.status in ('processing', 'succeeded', 'failed')
+  and payment_attempts.failure_cause is distinct from 'processor'
+)`;

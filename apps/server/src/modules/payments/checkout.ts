@@ -38,7 +38,7 @@ export async function getCheckout(context: Context, member: Member, unitId: stri
 export async function getPaymentCents(
   database: Database,
   ownershipId: string,
-  request: PaymentRequest,
+  request: Pick<PaymentRequest, 'chargeIds' | 'amountCents'>,
 ): Promise<number> {
   const openCharges = await listOpenCharges(database, [ownershipId]);
   const selectedIds = new Set(request.chargeIds);

@@ -1,6 +1,12 @@
-export { acceptsOnlinePayments, getActiveAccountRef } from './accounts';
-export { hasAutopayAttempt, selectProcessingPaymentCents } from './attempts';
-export { collectDues, type DuesCollection } from './dues-collection';
+export {
+  acceptsOnlinePayments,
+  findProcessorAccount,
+  getActiveProcessorAccount,
+  refreshProcessorAccount,
+} from './accounts';
+export { createProcessorActor, isConclusiveAttempt, selectProcessingPaymentCents } from './attempts';
+export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
 export { enqueueReceipt } from './receipts';
-export { runPaymentReconciliationJob } from './reconciliation-job';
+export { reconcilePaymentEvent, runPaymentReconciliationJob } from './reconciliation-job';
+export { recoverMissingPayments } from './recovery';
 export { paymentRoutes } from './routes';

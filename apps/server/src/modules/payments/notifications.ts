@@ -6,10 +6,7 @@ import { getBalanceCents } from '../ledger';
 import { enqueueNotifications, type Audience, type Notification } from '../notifications';
 import type { Attempt } from './attempts';
 
-type Payment = Pick<
-  Attempt,
-  'communityId' | 'ownershipId' | 'unitId' | 'unitLabel' | 'amountCents' | 'autopayChargeId'
-> &
+type Payment = Pick<Attempt, 'communityId' | 'ownershipId' | 'unitId' | 'unitLabel' | 'amountCents'> &
   Partial<Pick<Attempt, 'entryId'>>;
 
 interface PaymentMessage {
@@ -19,9 +16,6 @@ interface PaymentMessage {
   ownerText?: string;
   boardText: string;
 }
-
-const FAILURE_BOARD_TEXT =
-  "This payment didn't go through, so its charges are still open. The owner has been told.";
 
 const REVERSAL_MESSAGES: Record<ReversalType, PaymentMessage> = {
   refund: {
@@ -67,7 +61,7 @@ function getLinkedRecord({ entryId, unitId }: Payment): Pick<Notification, 'kind
 }
 
 /** `authorId` is the board member who made the change. */
-async function enqueueMessage(
+export async function enqueuePaymentMessage(
   transaction: Transaction,
   jobQueue: JobQueue,
   payment: Payment,
@@ -99,24 +93,6 @@ async function enqueueMessage(
   ]);
 }
 
-export function enqueueFailureNotifications(
-  transaction: Transaction,
-  jobQueue: JobQueue,
-  payment: Payment,
-  failureMessage: string,
-): Promise<void> {
-  const isAutopay = payment.autopayChargeId !== null;
-  const advice = isAutopay
-    ? "Autopay won't try these dues again, so please pay them in the app or by check. It stays on for your next dues."
-    : 'Nothing was paid, so please try again in the app or pay by check.';
-  return enqueueMessage(transaction, jobQueue, payment, {
-    title: isAutopay ? 'Autopay failed' : 'Payment failed',
-    tone: 'danger',
-    ownerText: `${failureMessage} ${advice}`,
-    boardText: FAILURE_BOARD_TEXT,
-  });
-}
-
 export function enqueueReversalNotifications(
   transaction: Transaction,
   jobQueue: JobQueue,
@@ -124,7 +100,7 @@ export function enqueueReversalNotifications(
   { type, amountCents, authorId }: ProcessorReversal & { authorId: string | null },
 ): Promise<void> {
   const message = { ...REVERSAL_MESSAGES[type], authorId };
-  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, message);
+  return enqueuePaymentMessage(transaction, jobQueue, { ...payment, amountCents }, message);
 }
 
 export function enqueueReinstatementNotifications(
@@ -133,7 +109,12 @@ export function enqueueReinstatementNotifications(
   payment: Payment,
   { type, amountCents }: ProcessorReversal,
 ): Promise<void> {
-  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, REINSTATEMENT_MESSAGES[type]);
+  return enqueuePaymentMessage(
+    transaction,
+    jobQueue,
+    { ...payment, amountCents },
+    REINSTATEMENT_MESSAGES[type],
+  );
 }
 
 export function enqueueRefundRejectionNotification(
@@ -147,5 +128,5 @@ export function enqueueRefundRejectionNotification(
     tone: 'danger',
     boardText: REFUND_REJECTED_MESSAGE,
   };
-  return enqueueMessage(transaction, jobQueue, { ...payment, amountCents }, message);
+  return enqueuePaymentMessage(transaction, jobQueue, { ...payment, amountCents }, message);
 }

@@ -7,7 +7,7 @@ import { renderMessagePage, type MessagePage } from '../../pages/templates';
 import { recordAuditEvent } from '../audit-log';
 import { getUser, signToken, verifySignedToken } from '../auth';
 import { findMember, lockCommunity } from '../communities';
-import { findAccount } from './accounts';
+import { findProcessorAccount } from './accounts';
 
 const RETURN_PATH = '/payment-onboarding/return';
 const REFRESH_PATH = '/payment-onboarding/refresh';
@@ -21,7 +21,7 @@ async function createAccount({ database, paymentProcessor }: Context, member: Me
   const accountRef = await paymentProcessor.createAccount({ name: communityName, contactEmail: email });
   return database.transaction().execute(async (transaction) => {
     await lockCommunity(transaction, communityId);
-    const storedAccount = await findAccount(transaction, { communityId });
+    const storedAccount = await findProcessorAccount(transaction, { communityId });
     if (storedAccount !== undefined) {
       return storedAccount.accountRef;
     }
@@ -35,7 +35,7 @@ async function createAccount({ database, paymentProcessor }: Context, member: Me
 
 export async function createOnboardingUrl(context: Context, member: Member): Promise<string> {
   const { database, paymentProcessor, settings } = context;
-  const account = await findAccount(database, { communityId: member.communityId });
+  const account = await findProcessorAccount(database, { communityId: member.communityId });
   const token = await signToken(context, {
     purpose: TOKEN_PURPOSE,
     subject: `${member.communityId}:${member.sessionId}`,

@@ -13,7 +13,7 @@ import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
 import { postPayment, voidLateFeesForTimelyPayment } from '../ledger';
 import { createProcessorActor, getAttempt, type Attempt } from './attempts';
-import { enqueueFailureNotifications } from './notifications';
+import { enqueueFailureNotifications, type Failure } from './failures';
 import { enqueueReceipt } from './receipts';
 
 const SECONDS_PER_HOUR = 3600;
@@ -24,7 +24,7 @@ const REVERSAL_POLL_DURATION_SECONDS = 70 * SECONDS_PER_DAY;
 
 type Outcome =
   | { status: 'processing' | 'canceled' }
-  | { status: 'failed'; message: string }
+  | ({ status: 'failed' } & Failure)
   | ({ status: 'succeeded' } & MethodDescription);
 
 export function getNextReconcileTime(
@@ -62,7 +62,7 @@ async function postOnlinePayment(
     paymentRef,
     paymentMethod,
     paymentDetail,
-    memo: payment.autopayChargeId === null ? '' : 'Autopay',
+    memo: payment.autopayPeriodStart === null ? '' : 'Autopay',
     receivedOn,
     selectedChargeIds: payment.chargeIds,
   });
@@ -89,6 +89,7 @@ async function advanceStatus(
     .updateTable('paymentAttempts')
     .set({
       status,
+      failureCause: status === 'failed' ? outcome.cause : null,
       failureMessage: status === 'failed' ? outcome.message : null,
       reconcileAt: getNextReconcileTime({ ...attempt, status }, now),
     })
@@ -111,7 +112,7 @@ export function recordOutcome(context: Context, attempt: Attempt, outcome: Outco
       await postOnlinePayment(transaction, jobQueue, actor, { ...attempt, ...outcome });
     }
     if (isAdvanced && outcome.status === 'failed') {
-      await enqueueFailureNotifications(transaction, jobQueue, attempt, outcome.message);
+      await enqueueFailureNotifications(transaction, jobQueue, actor, { ...attempt, ...outcome });
     }
     return getAttempt(transaction, attempt.communityId, attempt.paymentRef);
   });

@@ -8,15 +8,15 @@ import {
   formatUnitName,
   getReceiptWarning,
   getReversalLabel,
-  type LedgerEntryDetail,
+  sumCents,
+  type Receipt,
 } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { NotFoundError } from '../../errors';
 import type { FileResponse } from '../../http/file-transfer';
 import { PDF_CONTENT_TYPE, renderPdf, type Block, type TableColumn } from '../../pdf';
-import { selectOwnerNames } from '../communities';
-import { getLedgerEntryDetail } from '../ledger';
+import { getCommunity } from '../communities';
+import { getReceipt } from './receipts';
 
 const COLUMNS: TableColumn[] = [
   { label: 'For' },
@@ -24,28 +24,31 @@ const COLUMNS: TableColumn[] = [
   { label: 'Amount', width: 90, align: 'right' },
 ];
 
-function buildAllocationTable(payment: LedgerEntryDetail): Block {
-  const rows = payment.allocations.map(({ entry, amountCents }) => [
-    entry.title,
-    formatDate(entry.dueDate ?? entry.postedOn, 'medium'),
+function buildAllocationTable({ payment, paidCharges, creditCents }: Receipt): Block {
+  const rows = paidCharges.map(({ title, dueDate, amountCents }) => [
+    title,
+    formatDate(dueDate, 'medium'),
     formatCents(amountCents),
   ]);
-  if (payment.outstandingCents > 0) {
-    rows.push(['Credit on your account', '', formatCents(payment.outstandingCents)]);
+  if (creditCents > 0) {
+    rows.push(['Credit on your account', '', formatCents(creditCents)]);
   }
-  const reversalLabel = getReversalLabel(payment);
-  if (reversalLabel !== null) {
-    rows.push([reversalLabel, '', formatCents(payment.reversedCents)]);
+  // A receipt that was rebuilt from the ledger cannot say what the reversed money had paid.
+  const unlistedCents =
+    payment.amountCents - creditCents - sumCents(paidCharges.map((charge) => charge.amountCents));
+  if (unlistedCents > 0) {
+    rows.push([getReversalLabel(payment) ?? '', '', formatCents(unlistedCents)]);
   }
   return { type: 'table', columns: COLUMNS, rows, totalRow: ['Total', '', formatCents(payment.amountCents)] };
 }
 
-function buildReceiptBlocks(payment: LedgerEntryDetail, ownerNames: string[]): Block[] {
+function buildReceiptBlocks(receipt: Receipt): Block[] {
+  const { payment, ownerNames, unitLabel, balanceCents } = receipt;
   const isVoid = payment.status === 'void';
   return [
     {
       type: 'address',
-      lines: [formatNames(ownerNames) || 'Owner', formatUnitName(payment.unitLabel)],
+      lines: [formatNames(ownerNames) || 'Owner', formatUnitName(unitLabel)],
       details: [
         { label: 'Date paid', value: formatDate(payment.postedOn, 'long') },
         { label: 'Receipt', value: `No. ${payment.receiptNumber}` },
@@ -64,10 +67,10 @@ function buildReceiptBlocks(payment: LedgerEntryDetail, ownerNames: string[]): B
           label: 'Method',
           value: formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail),
         },
-        { label: 'Balance after paying', value: formatBalance(payment.runningBalanceCents) },
+        { label: 'Balance after paying', value: formatBalance(balanceCents) },
       ],
     },
-    ...(isVoid ? [] : [buildAllocationTable(payment)]),
+    ...(isVoid ? [] : [buildAllocationTable(receipt)]),
   ];
 }
 
@@ -76,18 +79,11 @@ export async function createReceiptPdf(
   member: Member,
   entryId: string,
 ): Promise<FileResponse> {
-  const payment = await getLedgerEntryDetail(database, member, entryId);
-  if (payment.kind !== 'payment') {
-    throw new NotFoundError();
-  }
-  const { ownerNames, ...sender } = await database
-    .selectFrom('ownerships')
-    .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select(['name', 'mailingAddress as address', selectOwnerNames('ownerships.id').as('ownerNames')])
-    .where('ownerships.id', '=', payment.ownershipId)
-    .executeTakeFirstOrThrow();
-  const title = `Receipt ${payment.receiptNumber}`;
-  const letter = { sender, footer: title, blocks: buildReceiptBlocks(payment, ownerNames) };
+  const receipt = await getReceipt(database, member, entryId);
+  const { mailingAddress } = await getCommunity(database, member.communityId);
+  const sender = { name: receipt.communityName, address: mailingAddress };
+  const title = `Receipt ${receipt.payment.receiptNumber}`;
+  const letter = { sender, footer: title, blocks: buildReceiptBlocks(receipt) };
   return {
     content: await renderPdf({ title, createdAt: member.now, letters: [letter] }),
     contentType: PDF_CONTENT_TYPE,

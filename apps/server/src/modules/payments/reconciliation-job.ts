@@ -1,10 +1,13 @@
 import { addSecondsToInstant } from '@hoa/contract';
-import { unionBy } from 'es-toolkit';
+import { compact, unionBy } from 'es-toolkit';
 import type { Context } from '../../context';
+import type { PaymentKey, WebhookEvent } from '../../interfaces/payment-processor';
 import { selectAttempts, type Attempt } from './attempts';
 import { getNextReconcileTime } from './outcomes';
 import { cancelAttempt, reconcilePayment } from './reconciliation';
+import { recoverMissingPayments } from './recovery';
 import { reconcileRefunds } from './refunds';
+import { reconcileReversals } from './reversals';
 
 const UNCONFIRMED_LIFETIME_SECONDS = 6 * 60 * 60;
 
@@ -41,6 +44,27 @@ async function reconcileAttempt(context: Context, dueAttempt: Attempt): Promise<
     .execute();
 }
 
+/** Records the current state of the payment that a webhook names. One that this app did not start is ignored. */
+export async function reconcilePaymentEvent(
+  context: Context,
+  event: Extract<WebhookEvent, PaymentKey>,
+): Promise<void> {
+  const storedAttempt = await selectAttempts(context.database)
+    .where('paymentRef', '=', event.paymentRef)
+    .where('accountRef', '=', event.accountRef)
+    .executeTakeFirst();
+  // The event of a refund can arrive before the event of its payment.
+  const attempt = storedAttempt && (await reconcilePayment(context, storedAttempt));
+  if (event.type === 'reversal' && attempt?.status === 'succeeded') {
+    await reconcileReversals(context, attempt);
+  }
+}
+
+async function listAccountRefs({ database, paymentProcessor }: Context): Promise<string[]> {
+  const rows = await database.selectFrom('paymentAccounts').select('accountRef').execute();
+  return compact([paymentProcessor.defaultAccountRef, ...rows.map((row) => row.accountRef)]);
+}
+
 /** Records what neither the app nor a webhook reported. It includes archived communities, whose money still moves. */
 export async function runPaymentReconciliationJob(context: Context): Promise<void> {
   for (const attempt of await listDueAttempts(context)) {
@@ -48,6 +72,13 @@ export async function runPaymentReconciliationJob(context: Context): Promise<voi
       await reconcileAttempt(context, attempt);
     } catch (error) {
       context.logger.error({ err: error, paymentRef: attempt.paymentRef }, 'Payment reconciliation failed');
+    }
+  }
+  for (const accountRef of await listAccountRefs(context)) {
+    try {
+      await recoverMissingPayments(context, accountRef);
+    } catch (error) {
+      context.logger.error({ err: error, accountRef }, 'Payment recovery failed');
     }
   }
 }

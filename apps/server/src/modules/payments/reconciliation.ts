@@ -1,6 +1,7 @@
 import type { Context } from '../../context';
 import type { PaymentState } from '../../interfaces/payment-processor';
 import type { Attempt } from './attempts';
+import { PROCESSOR_FAILURE_MESSAGE } from './failures';
 import { recordOutcome } from './outcomes';
 
 export const CANCELED_MESSAGE = 'This payment was canceled.';
@@ -8,15 +9,15 @@ export const CANCELED_MESSAGE = 'This payment was canceled.';
 type Decline = Extract<PaymentState, { status: 'declined' }>;
 
 async function applyDecline(context: Context, attempt: Attempt, decline: Decline): Promise<Attempt> {
-  const isPayerInSheet =
-    attempt.status === 'unconfirmed' && attempt.autopayChargeId === null && !decline.isBankDebit;
-  if (isPayerInSheet) {
+  const { cause, isBankDebit } = decline;
+  const message = cause === 'processor' ? PROCESSOR_FAILURE_MESSAGE : decline.message;
+  if (attempt.status === 'unconfirmed' && attempt.autopayPeriodStart === null && !isBankDebit) {
     // The sheet lets the payer try another card on the same payment, so the attempt stays active.
-    return { ...attempt, failureMessage: decline.message };
+    return { ...attempt, failureMessage: message };
   }
   const state = await context.paymentProcessor.cancelPayment(attempt);
   return state.status === 'canceled'
-    ? recordOutcome(context, attempt, { status: 'failed', message: decline.message })
+    ? recordOutcome(context, attempt, { status: 'failed', cause, message })
     : applyPaymentState(context, attempt, state);
 }
 
@@ -40,7 +41,7 @@ export async function applyPaymentState(
         context,
         attempt,
         attempt.status === 'processing'
-          ? { status: 'failed', message: CANCELED_MESSAGE }
+          ? { status: 'failed', cause: 'payer', message: CANCELED_MESSAGE }
           : { status: 'canceled' },
       );
   }

@@ -1,12 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { getOnboardingStatus } from './accounts';
+import { getPaymentAccount } from './accounts';
 import { getCheckout } from './checkout';
 import { createOnboardingUrl, onboardingPages } from './onboarding';
 import { createReceiptPdf } from './receipt-pdf';
+import { getReceipt } from './receipts';
 import { refundPayment } from './refunds';
 import { confirmPayment, createPaymentSession } from './sessions';
-import { webhookRoute } from './webhook';
 
 export const paymentRoutes: Route[] = [
   defineRoute(endpoints.getCheckout, (context, { member, params }) =>
@@ -18,18 +18,20 @@ export const paymentRoutes: Route[] = [
   defineRoute(endpoints.confirmPayment, (context, { member, params }) =>
     confirmPayment(context, member, params.paymentRef),
   ),
+  defineRoute(endpoints.getReceipt, ({ database }, { member, params }) =>
+    getReceipt(database, member, params.entryId),
+  ),
   defineRoute(endpoints.getReceiptPdf, ({ database }, { member, params }) =>
     createReceiptPdf(database, member, params.entryId),
   ),
   defineRoute(endpoints.refundPayment, (context, { member, params, input }) =>
     refundPayment(context, member, params.entryId, input),
   ),
-  defineRoute(endpoints.getPaymentAccount, async (context, { member }) => ({
-    status: await getOnboardingStatus(context, member.communityId),
-  })),
+  defineRoute(endpoints.getPaymentAccount, (context, { member }) =>
+    getPaymentAccount(context, member.communityId),
+  ),
   defineRoute(endpoints.createOnboardingLink, async (context, { member }) => ({
     onboardingUrl: await createOnboardingUrl(context, member),
   })),
   ...onboardingPages,
-  webhookRoute,
 ];

@@ -1,16 +1,25 @@
 import {
   formatUnitName,
+  OTHER_PAYER_CODE,
   PAYMENT_PENDING_MESSAGE,
   type PaymentOutcome,
   type PaymentSession,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
+import type { Database } from '../../db/connection';
 import { createIdConflictError } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../communities';
-import { getActiveAccountRef } from './accounts';
-import { findActiveAttempt, getAttempt, insertAttempt, selectAttempts } from './attempts';
+import { getActiveProcessorAccount } from './accounts';
+import {
+  findActiveAttempt,
+  getAttempt,
+  insertAttempt,
+  isPayerInSheet,
+  selectAttempts,
+  type Attempt,
+} from './attempts';
 import { getPaymentCents, type PaymentRequest } from './checkout';
 import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
 
@@ -18,7 +27,38 @@ function createPendingError(): ConflictError {
   return new ConflictError('payment_pending', PAYMENT_PENDING_MESSAGE);
 }
 
-function explainRejection({ logger }: Context, error: unknown): never {
+/** Returns the name of whoever else has a payment of the ownership under way, or made, since `since`. */
+async function findOtherPayerName(
+  database: Database,
+  { userId }: Member,
+  { ownershipId, createdAt: since }: Attempt,
+): Promise<string | undefined> {
+  const payer = await database
+    .selectFrom('paymentAttempts')
+    .innerJoin('users', 'users.id', 'paymentAttempts.createdBy')
+    .select('name')
+    .where('ownershipId', '=', ownershipId)
+    .where('paymentAttempts.createdAt', '>=', since)
+    .where('status', 'in', ['unconfirmed', 'processing', 'succeeded'])
+    .where('createdBy', '!=', userId)
+    .orderBy('paymentAttempts.createdAt', 'desc')
+    .executeTakeFirst();
+  return payer?.name;
+}
+
+/** Throws when someone other than `member` may still be filling in the payment sheet of `attempt`. */
+async function assertNoOtherPayer(context: Context, member: Member, attempt: Attempt): Promise<void> {
+  if (attempt.createdBy === member.userId || !isPayerInSheet(attempt, member.now)) {
+    return;
+  }
+  const { status } = await context.paymentProcessor.getPaymentState(attempt);
+  if (status === 'unconfirmed' || status === 'declined') {
+    const payerName = (await findOtherPayerName(context.database, member, attempt)) ?? 'Someone else';
+    throw new ConflictError(OTHER_PAYER_CODE, `${payerName} is paying for this home right now.`);
+  }
+}
+
+function throwPaymentsUnavailable({ logger }: Context, error: unknown): never {
   if (!(error instanceof ProcessorRejectionError)) {
     throw error;
   }
@@ -60,12 +100,15 @@ export async function createPaymentSession(
 ): Promise<PaymentSession> {
   const { database, paymentProcessor } = context;
   const { ownershipId, unitLabel } = await getOwnership(database, member, { unitId });
-  const accountRef = await getActiveAccountRef(context, member.communityId);
+  const { accountRef, paymentMethods } = await getActiveProcessorAccount(context, member.communityId);
   // Read before the check for a repeat, so that a concurrent repeat never cancels its own attempt.
   const activeAttempt = await findActiveAttempt(database, ownershipId);
   const repeatedSession = await findRepeatedSession(context, member, request.id);
   if (repeatedSession !== undefined) {
     return repeatedSession;
+  }
+  if (activeAttempt !== undefined && !request.shouldReplaceOtherPayment) {
+    await assertNoOtherPayer(context, member, activeAttempt);
   }
   if (activeAttempt !== undefined && !(await cancelAttempt(context, activeAttempt))) {
     throw createPendingError();
@@ -74,9 +117,10 @@ export async function createPaymentSession(
   const amountCents = await getPaymentCents(database, ownershipId, request);
   const description = `Payment for ${formatUnitName(unitLabel)}`;
   const payment = await paymentProcessor
-    .createPayment({ accountRef, ownershipId, amountCents, description })
-    .catch((error: unknown) => explainRejection(context, error));
-  const attempt = { ...request, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
+    .createPayment({ accountRef, ownershipId, amountCents, description, paymentMethods })
+    .catch((error: unknown) => throwPaymentsUnavailable(context, error));
+  const { id, chargeIds } = request;
+  const attempt = { id, chargeIds, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
   const isInserted = await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [ownershipId]);
     // Validates again, because another payment may have been recorded during the processor call.
@@ -87,10 +131,14 @@ export async function createPaymentSession(
   const session = isInserted
     ? { ...payment, accountRef, amountCents, publishableKey: paymentProcessor.publishableKey }
     : await findRepeatedSession(context, member, request.id);
-  if (session === undefined) {
-    throw createPendingError();
+  if (session !== undefined) {
+    return session;
   }
-  return session;
+  const concurrentAttempt = await findActiveAttempt(database, ownershipId);
+  if (concurrentAttempt !== undefined) {
+    await assertNoOtherPayer(context, member, concurrentAttempt);
+  }
+  throw createPendingError();
 }
 
 export async function confirmPayment(
@@ -104,8 +152,16 @@ export async function confirmPayment(
   if (entryId !== null) {
     return { status: 'succeeded', entryId };
   }
-  if (failureMessage !== null || status === 'canceled') {
-    return { status: 'failed', message: failureMessage ?? CANCELED_MESSAGE };
+  if (failureMessage !== null) {
+    return { status: 'failed', message: failureMessage };
+  }
+  if (status === 'canceled') {
+    const payerName = await findOtherPayerName(context.database, member, attempt);
+    const message =
+      payerName === undefined
+        ? CANCELED_MESSAGE
+        : `${payerName} is paying for this home, so your payment was canceled.`;
+    return { status: 'failed', message, isCanceled: true };
   }
   return { status: 'pending', message: PAYMENT_PENDING_MESSAGE, isProcessing: status === 'processing' };
 }

@@ -17,7 +17,7 @@ import type { Database } from '../../db/connection';
 import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { ConflictError, ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
-import { notifyAutopayDuesChanges } from '../autopay';
+import { countAutopayEnrollments, notifyAutopayDuesChanges } from '../autopay';
 import {
   getCommunity,
   listDuesGroups,
@@ -50,6 +50,7 @@ export async function getBillingSettings(
     nextDueDate: getUpcomingDueDate(community, today),
     hasPostedDues: duesCharge !== undefined,
     duesGroups: await listDuesGroups(database, communityId),
+    autopayUnitCount: await countAutopayEnrollments(database, communityId),
     today,
   };
 }
@@ -78,7 +79,7 @@ function describeTerms(terms: BillingTerms): string {
   return `Set billing to ${schedule}, next on ${formatDate(terms.nextDueDate, 'medium')}, with a late fee of ${lateFee}`;
 }
 
-export function changeBillingSettings(
+export function updateBillingSettings(
   { database, jobQueue }: Context,
   member: Member,
   change: SettingsChange,

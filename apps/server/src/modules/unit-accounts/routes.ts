@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { getLedger, getOfflinePaymentProposal } from './accounts';
-import { changeBillingSettings, getBillingSettings } from './billing-settings';
+import { updateBillingSettings, getBillingSettings } from './billing-settings';
 import { createBulkDuesChange } from './bulk-dues';
 import { createUnit, editUnit, getUnitDetail, listUnitsWithSummary } from './service';
 
@@ -26,7 +26,7 @@ export const unitAccountRoutes: Route[] = [
     getBillingSettings(database, member),
   ),
   defineRoute(endpoints.updateBillingSettings, (context, { member, input }) =>
-    changeBillingSettings(context, member, input),
+    updateBillingSettings(context, member, input),
   ),
   defineRoute(endpoints.createBulkDuesChange, (context, { member, input }) =>
     createBulkDuesChange(context, member, input),

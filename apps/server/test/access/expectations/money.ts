@@ -61,8 +61,13 @@ export const moneyExpectations = {
   })),
 
   getCheckout: allowCallers(OWNER_AND_BOARD),
-  createPayment: allowCallers(OWNER_AND_BOARD, ({ chargeId }) => ({ chargeIds: [chargeId], amountCents })),
+  createPayment: allowCallers(OWNER_AND_BOARD, ({ chargeId }) => ({
+    chargeIds: [chargeId],
+    amountCents,
+    shouldReplaceOtherPayment: true,
+  })),
   confirmPayment: allowCallers(OWNER_AND_BOARD),
+  getReceipt: allowCallers(OWNER_AND_BOARD),
   getReceiptPdf: allowCallers(OWNER_AND_BOARD),
   refundPayment: allowCallers(BOARD, ({ chargeId }) => ({ amountCents, reason, voidChargeIds: [chargeId] })),
   getPaymentAccount: allowCallers(BOARD),

@@ -13,9 +13,10 @@ const SERVER_ERROR = { statusCode: 500, body: { error: { type: 'api_error', mess
 function runHandler(state, handler, request) {
   try {
     const body = structuredClone(handler(request));
-    const expandedField = request.fields['expand[0]'];
-    if (body[expandedField]) {
-      body[expandedField] = state.objects.get(body[expandedField]);
+    for (const [name, fieldName] of Object.entries(request.fields)) {
+      if (name.startsWith('expand[') && body[fieldName]) {
+        body[fieldName] = state.objects.get(body[fieldName]);
+      }
     }
     return { statusCode: 200, body };
   } catch (error) {
@@ -38,8 +39,8 @@ export function buildWebhookRequest(event, secret = KEYS.webhookSecret) {
  * Starts a stateful stand-in for Stripe's API on loopback. `processorOptions` is plain JSON for
  * `createStripePaymentProcessor`, so other processes can use it. The caller delivers `events`, in any order.
  */
-export async function startStripeServer() {
-  const state = createStripeState();
+export async function startStripeServer(getNow = () => new Date().toISOString()) {
+  const state = createStripeState(getNow);
   const requests = [];
   const responsesByIdempotencyKey = new Map();
   const interceptors = new Map();

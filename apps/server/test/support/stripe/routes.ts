@@ -1,7 +1,5 @@
 import { StripeErrorResponse } from './state';
 
-const SEARCH_QUERY_PATTERN = /^metadata\['ownership_id'\]:'(.+)' AND created>=(\d+)$/;
-
 /** Returns a handler for each Stripe endpoint that the adapter calls. Form fields keep their bracketed names. */
 export function createStripeRoutes(state) {
   function getObject({ id, account }) {
@@ -23,19 +21,16 @@ export function createStripeRoutes(state) {
     return Object.assign(intent, { client_secret: `${intent.id}_secret` });
   }
 
-  function listByPayment(type, { fields, account }) {
-    const { id } = getObject({ id: fields.payment_intent, account });
-    const data = state.listObjects(type).filter((object) => object.payment_intent === id);
-    return { object: 'list', has_more: false, data: data.reverse() };
-  }
-
-  function searchPayments({ fields, account }) {
-    const [, ownershipId, minCreated] = SEARCH_QUERY_PATTERN.exec(fields.query);
-    const data = state
-      .listObjects('payment_intent')
-      .filter((intent) => intent.account === account && intent.metadata.ownership_id === ownershipId)
-      .filter((intent) => intent.created >= Number(minCreated));
-    return { object: 'search_result', has_more: false, data: data.reverse() };
+  function getPage(type, { fields, account }) {
+    const paymentRef = fields.payment_intent && getObject({ id: fields.payment_intent, account }).id;
+    const objects = state
+      .listObjects(type)
+      .filter((object) => object.account === account && object.created >= Number(fields['created[gte]'] ?? 0))
+      .filter((object) => paymentRef === undefined || object.payment_intent === paymentRef)
+      .reverse();
+    const startIndex = objects.findIndex(({ id }) => id === fields.starting_after) + 1;
+    const endIndex = startIndex + Number(fields.limit);
+    return { object: 'list', has_more: endIndex < objects.length, data: objects.slice(startIndex, endIndex) };
   }
 
   return {
@@ -48,17 +43,26 @@ export function createStripeRoutes(state) {
     },
     'POST /v1/customers': ({ account }) => state.createObject('cus', { object: 'customer', account }),
     'POST /v1/setup_intents': (request) =>
-      createIntent('seti', request, { object: 'setup_intent', payment_method: null, last_setup_error: null }),
+      createIntent('seti', request, {
+        object: 'setup_intent',
+        payment_method: null,
+        mandate: null,
+        last_setup_error: null,
+      }),
     'GET /v1/setup_intents/:id': getObject,
+    'POST /v1/payment_methods/:id/detach': (request) => state.detachMethod(getObject(request).id),
     'POST /v1/payment_intents': (request) =>
       createIntent('pi', request, {
         object: 'payment_intent',
         amount: Number(request.fields.amount),
-        metadata: { ownership_id: request.fields['metadata[ownership_id]'] },
+        metadata: {
+          ownership_id: request.fields['metadata[ownership_id]'],
+          autopay_period_start: request.fields['metadata[autopay_period_start]'],
+        },
         latest_charge: null,
         last_payment_error: null,
       }),
-    'GET /v1/payment_intents/search': searchPayments,
+    'GET /v1/payment_intents': (request) => getPage('payment_intent', request),
     'GET /v1/payment_intents/:id': getObject,
     'POST /v1/payment_intents/:id/cancel': (request) => state.cancelPayment(getObject(request).id),
     'POST /v1/payment_intents/:id/confirm': (request) => {
@@ -66,7 +70,12 @@ export function createStripeRoutes(state) {
       if (method.customer !== getObject(request).customer) {
         throw new StripeErrorResponse(400, { code: 'payment_method_unexpected_state' });
       }
-      const intent = state.confirmPayment(request.id, method.testNumber);
+      if (state.findMandate(method.id)?.status === 'inactive') {
+        throw new StripeErrorResponse(400, { code: 'payment_intent_mandate_invalid' });
+      }
+      const intent = Object.assign(state.confirmPayment(request.id, method.testNumber), {
+        payment_method: method.id,
+      });
       if (intent.last_payment_error !== null) {
         throw new StripeErrorResponse(402, { ...intent.last_payment_error, payment_intent: intent });
       }
@@ -76,7 +85,7 @@ export function createStripeRoutes(state) {
       state.createRefund(getObject({ id: fields.payment_intent, account }).id, Number(fields.amount), {
         idempotency_key: fields['metadata[idempotency_key]'],
       }),
-    'GET /v1/refunds': (request) => listByPayment('refund', request),
-    'GET /v1/disputes': (request) => listByPayment('dispute', request),
+    'GET /v1/refunds': (request) => getPage('refund', request),
+    'GET /v1/disputes': (request) => getPage('dispute', request),
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { describeTestNumber, TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
 
 const CARD_ERROR = { type: 'card_error', code: 'card_declined', message: 'Your card was declined.' };
@@ -7,7 +8,16 @@ const BANK_ERROR = {
   code: 'insufficient_funds',
   message: 'The account has insufficient funds.',
 };
-const DECLINED_NUMBERS = [TEST_NUMBERS.declinedCard, TEST_NUMBERS.unchargeableCard];
+const ERRORS_BY_TEST_NUMBER = {
+  [TEST_NUMBERS.declinedCard]: CARD_ERROR,
+  [TEST_NUMBERS.unchargeableCard]: CARD_ERROR,
+  [TEST_NUMBERS.expiredCard]: { type: 'card_error', code: 'expired_card', message: 'Your card has expired.' },
+  [TEST_NUMBERS.overLimitBank]: {
+    type: 'invalid_request_error',
+    code: 'charge_exceeds_source_limit',
+    message: 'This charge would exceed your rolling-window processing limit.',
+  },
+};
 
 export class StripeErrorResponse extends Error {
   constructor(statusCode, fields) {
@@ -31,7 +41,7 @@ function assertOpen(intent) {
 }
 
 /** Stripe's objects and their transitions. Each transition appends a webhook event to `events`. */
-export function createStripeState() {
+export function createStripeState(getNow) {
   const objects = new Map();
   const events = [];
 
@@ -39,7 +49,8 @@ export function createStripeState() {
 
   function createObject(prefix, fields) {
     const id = `${prefix}_${randomUUID().replaceAll('-', '')}`;
-    objects.set(id, { id, created: objects.size, ...fields });
+    // Each object is a second newer than the last, so that their order shows under a frozen clock.
+    objects.set(id, { id, created: getUnixTime(getNow()) + objects.size, ...fields });
     return objects.get(id);
   }
 
@@ -65,6 +76,16 @@ export function createStripeState() {
     return updateObject(paymentRef, `payment_intent.${status}`, { status, last_payment_error: null });
   }
 
+  const findMandate = (methodRef) =>
+    listObjects('mandate').find((mandate) => mandate.payment_method === methodRef);
+
+  function endMandate(methodRef) {
+    const mandate = findMandate(methodRef);
+    if (mandate?.status === 'active') {
+      updateObject(mandate.id, 'mandate.updated', { status: 'inactive' });
+    }
+  }
+
   return {
     objects,
     events,
@@ -72,9 +93,13 @@ export function createStripeState() {
     listObjects,
     listCapturedPayments: () => listObjects('payment_intent').filter(({ status }) => status === 'succeeded'),
 
-    setCapabilityStatus: (accountRef, status) =>
+    setCapabilityStatus: (accountRef, status, bankStatus = status) =>
       updateObject(accountRef, 'account.updated', {
-        configuration: { merchant: { capabilities: { card_payments: { status } } } },
+        configuration: {
+          merchant: {
+            capabilities: { card_payments: { status }, ach_debit_payments: { status: bankStatus } },
+          },
+        },
       }),
 
     /** Does what the payment sheet does. */
@@ -83,13 +108,13 @@ export function createStripeState() {
       assertOpen(intent);
       const details = buildMethodDetails(testNumber);
       intent.latest_charge = createObject('ch', { object: 'charge', payment_method_details: details }).id;
-      if (DECLINED_NUMBERS.includes(testNumber)) {
-        return failPayment(paymentRef, CARD_ERROR);
+      if (testNumber in ERRORS_BY_TEST_NUMBER) {
+        return failPayment(paymentRef, ERRORS_BY_TEST_NUMBER[testNumber]);
       }
       return advancePayment(paymentRef, details.type === 'card' ? 'succeeded' : 'processing');
     },
     settleBankDebit: (paymentRef) => advancePayment(paymentRef, 'succeeded'),
-    failBankDebit: (paymentRef) => failPayment(paymentRef, BANK_ERROR),
+    failBankDebit: (paymentRef, errorFields) => failPayment(paymentRef, { ...BANK_ERROR, ...errorFields }),
     cancelPayment(paymentRef) {
       assertOpen(objects.get(paymentRef));
       return advancePayment(paymentRef, 'canceled');
@@ -105,10 +130,20 @@ export function createStripeState() {
         ...buildMethodDetails(testNumber),
       };
       const method = createObject('pm', fields);
+      const mandateFields = { object: 'mandate', account, payment_method: method.id, status: 'active' };
       return updateObject(setupRef, 'setup_intent.succeeded', {
         status: 'succeeded',
         payment_method: method.id,
+        mandate: method.type === 'card' ? null : createObject('mandate', mandateFields).id,
       });
+    },
+    findMandate,
+    detachMethod(methodRef) {
+      if (objects.get(methodRef).customer === null) {
+        throw new StripeErrorResponse(400, { code: 'payment_method_unexpected_state' });
+      }
+      endMandate(methodRef);
+      return updateObject(methodRef, 'payment_method.detached', { customer: null });
     },
 
     createRefund(paymentRef, amount, metadata = {}) {
@@ -131,7 +166,8 @@ export function createStripeState() {
     failRefund: (refundRef) => updateObject(refundRef, 'refund.failed', { status: 'failed' }),
 
     createDispute(paymentRef, { isInquiry = false } = {}) {
-      const { account, amount } = objects.get(paymentRef);
+      const { account, amount, payment_method: methodRef } = objects.get(paymentRef);
+      endMandate(methodRef);
       const dispute = createObject('du', { object: 'dispute', account, amount, payment_intent: paymentRef });
       const changes = { balance_transactions: isInquiry ? [] : [{ amount: -amount }] };
       return updateObject(dispute.id, 'charge.dispute.created', changes);

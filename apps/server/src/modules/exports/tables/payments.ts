@@ -9,7 +9,7 @@ const paymentAttemptExport = defineCsvExport({
   selectRows: (database) =>
     database
       .selectFrom('paymentAttempts')
-      .select(['ownershipId', 'amountCents', 'status', 'failureMessage', 'autopayChargeId'])
+      .select(['ownershipId', 'amountCents', 'status', 'failureMessage', 'autopayPeriodStart'])
       .select([selectUnitLabel('ownershipId'), selectLocalTime('createdAt').as('createdTime')])
       .orderBy('createdAt'),
   columns: {
@@ -18,7 +18,7 @@ const paymentAttemptExport = defineCsvExport({
     Amount: (row) => toDollars(row.amountCents),
     Status: (row) => formatEnumValue(row.status),
     Problem: (row) => row.failureMessage,
-    Autopay: (row) => formatBoolean(row.autopayChargeId !== null),
+    Autopay: (row) => formatBoolean(row.autopayPeriodStart !== null),
     'Account ID': (row) => row.ownershipId,
   },
 });
@@ -45,4 +45,26 @@ const autopayExport = defineCsvExport({
   },
 });
 
-export const PAYMENT_EXPORTS = [paymentAttemptExport, autopayExport];
+const autopayAnnouncementExport = defineCsvExport({
+  entryPath: 'Money/Autopay terms.csv',
+  table: 'autopayAnnouncements',
+  selectRows: (database) =>
+    database
+      .selectFrom('autopayAnnouncements')
+      .innerJoin('autopayEnrollments', 'autopayEnrollments.setupRef', 'autopayAnnouncements.setupRef')
+      .select(['announcedOn', 'duesCents', 'billingPeriodMonths', 'dueDay', 'earliestDebitDate'])
+      .select(['ownershipId', selectUnitLabel('ownershipId')])
+      .where('consentedAt', 'is not', null)
+      .orderBy('id'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    'Payer told on': (row) => row.announcedOn,
+    Dues: (row) => toDollars(row.duesCents),
+    'Months covered': (row) => row.billingPeriodMonths,
+    'Due day': (row) => row.dueDay,
+    'Not taken before': (row) => row.earliestDebitDate,
+    'Account ID': (row) => row.ownershipId,
+  },
+});
+
+export const PAYMENT_EXPORTS = [paymentAttemptExport, autopayExport, autopayAnnouncementExport];
