@@ -9,7 +9,7 @@ import {
 } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context } from '../../context';
-import { HttpError } from '../../errors';
+import { ConflictError, HttpError } from '../../errors';
 import type { Route } from '../../http/route';
 import { parseRequest } from '../../http/validation';
 import { definePage } from '../../pages/page';
@@ -74,10 +74,15 @@ export const deletionPages: Route[] = [
       const step = input.code === undefined ? 'email' : 'code';
       const submitStep = step === 'email' ? submitEmail : submitCode;
       return submitStep(context, input, ipAddress).catch((error: unknown) => {
-        if (error instanceof HttpError) {
-          return renderForm({ step, email: input.email, error });
+        if (!(error instanceof HttpError)) {
+          throw error;
         }
-        throw error;
+        // A refused deletion has consumed its code, so the next attempt starts over.
+        return renderForm({
+          step: error instanceof ConflictError ? 'email' : step,
+          email: input.email,
+          error,
+        });
       });
     },
   ),
