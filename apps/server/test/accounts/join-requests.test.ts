@@ -166,7 +166,46 @@ test('of two concurrent decisions, one applies', async () => {
     DECISIONS.map((name) => board.send(endpoints[name], { joinRequestId })),
   );
 
-  expect(getSortedStatusCodes(responses)).toEqual([204, 404]);
+  expect(getSortedStatusCodes(responses)).toEqual([204, 409]);
+});
+
+test.each([
+  ['board', 'approveJoinRequest', 'board', 'declineJoinRequest', 'Grace Kim already approved this request.'],
+  ['board', 'declineJoinRequest', 'board', 'approveJoinRequest', 'Grace Kim already declined this request.'],
+  [
+    'board',
+    'approveJoinRequest',
+    'applicant',
+    'cancelJoinRequest',
+    'Grace Kim already approved this request.',
+  ],
+  [
+    'applicant',
+    'cancelJoinRequest',
+    'board',
+    'approveJoinRequest',
+    'Dana Reyes already canceled this request.',
+  ],
+])(
+  "after the %s's %s, the %s's %s says what happened",
+  async (firstRole, firstName, secondRole, secondName, message) => {
+    const fixture = await createPendingJoin();
+    const { joinRequestId } = fixture;
+    await fixture[firstRole].call(endpoints[firstName], { joinRequestId });
+
+    const response = await fixture[secondRole].send(endpoints[secondName], { joinRequestId });
+
+    expect(response).toMatchObject({ statusCode: 409, body: { message } });
+  },
+);
+
+test('declining a join that a verified address has completed says so', async () => {
+  const { server, board, applicant, joinRequestId } = await createPendingJoin({ email: EMAIL });
+  await verifyEmail(server, applicant);
+
+  const { body } = await board.send(endpoints.declineJoinRequest, { joinRequestId });
+
+  expect(body.message).toBe('This request was already approved automatically.');
 });
 
 test('canceling withdraws the request from the board', async () => {

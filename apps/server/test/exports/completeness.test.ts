@@ -16,6 +16,7 @@ const TABLES_WITHOUT_CSV = {
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   notificationPreferences: "Each person's private settings",
   noticeReads: "Unread badges; the violation's history has the read event",
+  joinOutcomes: 'Explains a late decision; Activity has each decision',
   memberRemovals: 'Holds only hashes of e-mail addresses',
   bulkOperations: 'Idempotency keys',
   communityCounters: 'The next receipt and notice numbers',

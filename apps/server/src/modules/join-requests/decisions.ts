@@ -13,6 +13,7 @@ import {
 import { enqueueNotification } from '../notifications';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
 import { buildApprovedNotification, buildDeclinedNotification } from './notifications';
+import { assertJoinRequestUndecided } from './outcomes';
 import { deleteJoinRequest, selectJoinRequestKeys } from './queries';
 import { deleteRemoval } from './removals';
 
@@ -21,13 +22,16 @@ async function consumeJoinRequest(
   transaction: Transaction,
   member: Member,
   joinRequestId: string,
+  outcome: 'approved' | 'declined',
 ): Promise<JoinAttempt> {
+  await lockCommunity(transaction, member.communityId);
+  await assertJoinRequestUndecided(transaction, joinRequestId, { communityId: member.communityId });
   const key = await selectJoinRequestKeys(transaction)
     .where('joinRequests.communityId', '=', member.communityId)
     .where('joinRequests.id', '=', joinRequestId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const attempt = await lockJoinAttempt(transaction, key, member.now);
-  await deleteJoinRequest(transaction, joinRequestId);
+  await deleteJoinRequest(transaction, joinRequestId, { outcome, createdBy: member.userId });
   return attempt;
 }
 
@@ -42,7 +46,7 @@ export function approveJoinRequest(
   choice: RosterChoice,
 ): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const attempt = await consumeJoinRequest(transaction, member, joinRequestId);
+    const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'approved');
     await lockOwnerships(transaction, [attempt.ownershipId]);
     const membershipId = await activateMembership(transaction, attempt);
     const identity = { ...attempt, membershipId };
@@ -60,7 +64,7 @@ export function approveJoinRequest(
 
 export function declineJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    const attempt = await consumeJoinRequest(transaction, member, joinRequestId);
+    const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'declined');
     await markJoinDeclined(transaction, attempt);
     await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
     await enqueueNotification(transaction, context.jobQueue, buildDeclinedNotification(attempt));
@@ -69,11 +73,17 @@ export function declineJoinRequest(context: Context, member: Member, joinRequest
 
 export function cancelJoinRequest(database: Database, userId: string, joinRequestId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const { communityId } = await selectJoinRequestKeys(transaction)
+    const key = await selectJoinRequestKeys(transaction)
       .where('userId', '=', userId)
       .where('joinRequests.id', '=', joinRequestId)
-      .executeTakeFirstOrThrow(() => new NotFoundError());
-    await lockCommunity(transaction, communityId);
-    await deleteJoinRequest(transaction, joinRequestId);
+      .executeTakeFirst();
+    if (key !== undefined) {
+      await lockCommunity(transaction, key.communityId);
+    }
+    await assertJoinRequestUndecided(transaction, joinRequestId, { userId });
+    if (key === undefined) {
+      throw new NotFoundError();
+    }
+    await deleteJoinRequest(transaction, joinRequestId, { outcome: 'canceled', createdBy: userId });
   });
 }

@@ -2,9 +2,10 @@ import type { JoinRequest, Page, PageRequest } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
-import type { DB } from '../../db/schema';
+import type { DB, JoinOutcome } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 import { deactivateMembership, selectOwnerNames, selectResidents } from '../communities';
+import { recordJoinOutcomes } from './outcomes';
 import { selectWasRemoved } from './removals';
 
 interface JoinRequestKey {
@@ -74,12 +75,17 @@ export async function hasJoinRequest(database: Database, membershipId: string): 
  * Deletes a request, and ends its membership if that is pending and has no other request.
  * Throws when it was already decided or canceled. The caller must hold the community lock.
  */
-export async function deleteJoinRequest(transaction: Transaction, joinRequestId: string): Promise<void> {
-  const { membershipId } = await transaction
+export async function deleteJoinRequest(
+  transaction: Transaction,
+  joinRequestId: string,
+  ending: { outcome: JoinOutcome; createdBy: string },
+): Promise<void> {
+  const { communityId, membershipId } = await transaction
     .deleteFrom('joinRequests')
     .where('id', '=', joinRequestId)
-    .returning('membershipId')
+    .returning(['communityId', 'membershipId'])
     .executeTakeFirstOrThrow(() => new NotFoundError());
+  await recordJoinOutcomes(transaction, [{ ...ending, joinRequestId, communityId, membershipId }]);
   const unusedMembership = await transaction
     .selectFrom('memberships')
     .leftJoin('joinRequests', 'joinRequests.membershipId', 'memberships.id')
@@ -98,7 +104,7 @@ export async function deleteFulfilledJoinRequests(
   transaction: Transaction,
   membershipId: string,
 ): Promise<void> {
-  await transaction
+  const requests = await transaction
     .deleteFrom('joinRequests')
     .using(['residents', 'ownerships'])
     .where('joinRequests.membershipId', '=', membershipId)
@@ -106,7 +112,12 @@ export async function deleteFulfilledJoinRequests(
     .whereRef('ownerships.id', '=', 'residents.ownershipId')
     .whereRef('ownerships.unitId', '=', 'joinRequests.unitId')
     .where('ownerships.closedOn', 'is', null)
+    .returning(['joinRequests.id as joinRequestId', 'joinRequests.communityId', 'joinRequests.membershipId'])
     .execute();
+  await recordJoinOutcomes(
+    transaction,
+    requests.map((request) => ({ ...request, outcome: 'fulfilled' })),
+  );
 }
 
 export async function deleteJoinRequestsOf(
