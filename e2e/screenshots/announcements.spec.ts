@@ -1,5 +1,14 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createUnit, expect, fillFields, getText, openFromTab, tapButton } from '../support';
+import {
+  createCommunity,
+  createUnit,
+  expect,
+  fillFields,
+  getText,
+  openFromTab,
+  tapBackButton,
+  tapButton,
+} from '../support';
 import {
   captureExtremeContent,
   captureQueryStates,
@@ -86,6 +95,31 @@ test('Announcements and Announcement with extreme content', async ({ openApp, se
   await tapButton(page, 'Manage announcement');
   await tapButton(page, 'Delete announcement');
   await captureWithText(page, 'No announcements yet.', 'Announcement', 'success');
+});
+
+test('Announcement with a link, while it is being sent', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  const { id: unitId } = await createUnit(community);
+  await community.board.call(endpoints.createResident, {
+    unitId,
+    name: 'Ruth Adler',
+    email: 'ruth@example.com',
+  });
+  const { id } = await community.board.call(endpoints.createAnnouncement, {
+    title: TITLE,
+    text: `${TEXT} See www.example.org/water for updates.`,
+  });
+  const page = await openApp(community.board);
+  await openAnnouncement(page, /^Water off/);
+  await expect(getText(page, 'Sent to')).toBeVisible();
+  const deliveries = server.context.database
+    .updateTable('notificationDeliveries')
+    .where('notificationId', '=', id);
+  await deliveries.set({ status: 'sending', sentAt: null }).execute();
+  await deliveries.set({ status: 'failed' }).where('destination', '=', 'ruth@example.com').execute();
+  await tapBackButton(page);
+  await tapButton(page, /^Water off/);
+  await captureWithText(page, 'Sending now', 'Announcement', 'sending');
 });
 
 test('NewAnnouncement', async ({ openApp, demo }) => {

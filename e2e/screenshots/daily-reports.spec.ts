@@ -49,6 +49,17 @@ test('building the first report', async ({ openApp, server }) => {
   await captureSubmitting(page, 'DailyReport', endpoints.rebuildDailyReport, 'Refresh');
 });
 
+test('an empty report beside an unanswered request', async ({ openApp, server }) => {
+  const { clock } = server.context;
+  clock.runFrom('2027-03-07T14:00:00Z');
+  const { board } = await createCommunity(server);
+  await board.call(endpoints.dismissSetup);
+  await board.call(endpoints.createRequest, { title: 'Pool gate will not latch', category: 'common_area' });
+  clock.runFrom(START_TIME);
+  await board.call(endpoints.rebuildDailyReport);
+  await captureWithText(await openApp(board), 'Nothing new today.', 'TodayTab', 'request-waiting');
+});
+
 test('DailyReport with extreme content and an item done', async ({ openApp, server }) => {
   const { community, resident } = await createExtremeCommunity(server);
   const { id: requestId } = await resident.call(endpoints.createRequest, {

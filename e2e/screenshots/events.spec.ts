@@ -145,4 +145,8 @@ test('Event after answering', async ({ openApp, server }) => {
   await expect(getText(page, 'Add to calendar')).toBeVisible();
   await tapButton(page, "I'll go");
   await captureWithText(page, "You're going", 'Event', 'success');
+  await tapButton(page, 'One more person');
+  await captureWithText(page, '2 going', 'Event', 'with-guest');
+  await tapButton(page, /2 going/);
+  await captureWithText(page, '2 people', 'EventRsvps', 'with-guest');
 });

@@ -1,6 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import {
   chooseOption,
+  createCommunity,
+  createResident,
+  createUnit,
   expect,
   fillFields,
   getText,
@@ -10,7 +13,7 @@ import {
   tapButton,
 } from '../support';
 import { choosePhotos } from '../support/photos';
-import { openRequest } from '../support/requests';
+import { fillRequestForm, openRequest } from '../support/requests';
 import {
   captureExtremeContent,
   captureQueryStates,
@@ -122,6 +125,20 @@ test('Request that the board resolved, and its undoing', async ({ openApp, demo 
   await captureScreen(page, 'Request', 'resolved-board');
   await tapButton(page, 'Undo');
   await captureWithText(page, 'Mark as not resolved', 'RequestReason', 'not-resolved');
+});
+
+test("a tenant's request", async ({ openApp, server }) => {
+  const unit = await createUnit(await createCommunity(server));
+  const owner = await createResident(unit);
+  const tenantPage = await openApp(await createResident(unit, { name: 'Theo Park', residentType: 'tenant' }));
+  await openTab(tenantPage, 'Requests');
+  await fillRequestForm(tenantPage, 'Stair rail is loose');
+  await captureScreen(tenantPage, 'NewRequest', 'tenant');
+  await tapButton(tenantPage, 'Send request');
+  await expect(getText(tenantPage, 'Your request was sent.')).toBeVisible();
+  const ownerPage = await openApp(owner);
+  await openRequest(ownerPage, 'Stair rail is loose');
+  await captureWithText(ownerPage, 'A tenant reported this', 'Request', 'from-tenant');
 });
 
 test('a request with extreme content, from its form to its closing', async ({ openApp, server }) => {

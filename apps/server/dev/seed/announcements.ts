@@ -11,7 +11,7 @@ const EARLIER_ANNOUNCEMENTS = [
   {
     ageDays: 24,
     title: 'Recycling pickup moves to Thursdays',
-    text: 'The city has changed our route. Please put blue bins out on Wednesday evening and bring them in by Thursday night. Trash day is the same.',
+    text: 'The city has changed our route. Please put blue bins out on Wednesday evening and bring them in by Thursday night. Trash day is the same.\n\nThe full schedule is at www.example.org/recycling.',
   },
   {
     ageDays: 5,

@@ -19,7 +19,7 @@ export const communityExpectations = {
   getResidentDashboard: allowCallers(MEMBERS),
 
   listRequests: allowCallers(MEMBERS, () => ({ search: '' })),
-  createRequest: allowCallers(OWNER_AND_BOARD, ({ unitId }) => ({
+  createRequest: allowCallers([...OWNER_AND_BOARD, 'tenant'], ({ unitId }) => ({
     unitId,
     title: 'Leaking tap',
     category: 'plumbing',
