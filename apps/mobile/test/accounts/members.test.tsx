@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildPage,
   buildPerson,
+  chooseOption,
   createDevice,
   launchApp,
   pressButton,
@@ -33,7 +34,19 @@ const JOIN_REQUEST = {
   wasRemoved: false,
   unitId: UNIT_ID,
   unitLabel: '9D',
-  ownerNames: [],
+  ownerNames: ['Walt Boyd'],
+  residents: [
+    {
+      id: 'resident-9',
+      revision: 3,
+      name: 'Walt Boyd',
+      email: 'old@example.com',
+      phone: null,
+      mailingAddress: null,
+      residentType: 'owner',
+      membershipId: null,
+    },
+  ],
   createdAt: '2027-03-09T17:00:00Z',
 };
 
@@ -102,6 +115,17 @@ describe('a person', () => {
     expect(server.getRequests(endpoints.removeMember)).toHaveLength(requestCount);
   });
 
+  test('is unlinked from one unit', async () => {
+    const { server } = await launchWithPerson('Person');
+    server.setResponse(endpoints.unlinkUnit);
+
+    await pressButtonAndFlush(/^Unlink from Unit 2B/);
+
+    expect(server.getRequests(endpoints.unlinkUnit)).toMatchObject([
+      { membershipId: MEMBER.id, unitId: UNIT_ID },
+    ]);
+  });
+
   test('who is not on the app is invited alone', async () => {
     const { server } = await launchWithPerson('Person', { member: null, isInvitable: true });
     server.setResponse(endpoints.sendInvitations, { sentCount: 1 });
@@ -154,16 +178,55 @@ describe('Invite', () => {
   });
 });
 
-test.each([
-  ['Approve Walter Boyd', 'approveJoinRequest'],
-  ['Decline Walter Boyd', 'declineJoinRequest'],
-])('"%s" removes a join request from the list', async (buttonName, endpointName) => {
+describe('approving a join', () => {
+  async function submitApproval(...answers) {
+    const { server } = await launchWithPerson('JoinRequests');
+    server.setResponse(endpoints.approveJoinRequest, () =>
+      server.setResponse(endpoints.listJoinRequests, buildPage([])),
+    );
+    await pressButton('Approve Walter Boyd');
+    for (const answer of answers) {
+      await chooseOption(answer);
+    }
+    await pressButtonAndFlush('Approve');
+    return server.getRequests(endpoints.approveJoinRequest);
+  }
+
+  test('removes the request from the list', async () => {
+    await submitApproval(/someone new/, 'Owner');
+
+    expect(await screen.findByText('Nobody is waiting to join.')).toBeVisible();
+  });
+
+  test('adds someone new as a tenant', async () => {
+    expect(await submitApproval(/someone new/, 'Tenant')).toMatchObject([
+      { residentId: null, residentType: 'tenant' },
+    ]);
+  });
+
+  test('links the person on file with the chosen address', async () => {
+    expect(await submitApproval(/Walt Boyd.*old@example.com/, /walter@example.com/)).toMatchObject([
+      { residentId: 'resident-9', baseRevision: 3, residentType: 'owner', emailSource: 'user' },
+    ]);
+  });
+
+  test.each([
+    [['Owner'], 'Choose one.'],
+    [[/someone new/], 'Choose owner or tenant.'],
+    [[/Walt Boyd/], 'Choose which address gets the mail.'],
+  ])('with only the answers %s says "%s"', async (answers, expectedMessage) => {
+    expect(await submitApproval(...answers)).toEqual([]);
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+  });
+});
+
+test('declining removes a join request from the list', async () => {
   const { server } = await launchWithPerson('JoinRequests');
-  server.setResponse(endpoints[endpointName], () =>
+  server.setResponse(endpoints.declineJoinRequest, () =>
     server.setResponse(endpoints.listJoinRequests, buildPage([])),
   );
 
-  await pressButton(buttonName);
+  await pressButton('Decline Walter Boyd');
 
   expect(await screen.findByText('Nobody is waiting to join.')).toBeVisible();
 });

@@ -20,11 +20,12 @@ const WALTER = {
   email: null,
   phone: null,
   mailingAddress: null,
+  residentType: 'owner',
   membershipId: null,
 };
 
 async function openUnitScreen(routeName, params, unitFields) {
-  const device = createDevice({ role: 'board' });
+  const device = createDevice({ role: 'board', units: [] });
   const unit = buildUnit({ residents: [WALTER], ...unitFields });
   const responses = {
     listUnits: buildUnitPage([unit]),
@@ -36,6 +37,7 @@ async function openUnitScreen(routeName, params, unitFields) {
     createResident: WALTER,
     updateResident: WALTER,
     deleteResident: null,
+    unlinkUnit: null,
   };
   for (const [endpointName, response] of Object.entries(responses)) {
     device.server.setResponse(endpoints[endpointName], response);
@@ -166,8 +168,52 @@ test.each([
   expect(server.getRequests(endpoints.deleteResident)).toHaveLength(expectedCount);
 });
 
-test('links the chosen unit', async () => {
-  const { server } = await openUnitScreen('LinkUnit');
+test('adds a tenant', async () => {
+  const { server } = await openUnitScreen('ResidentEditor', { unitId: UNIT_ID });
+  await chooseOption('Tenant');
+  await fillField('Name', 'Theo Park');
+
+  await pressButtonAndFlush('Add resident');
+
+  expect(server.getRequests(endpoints.createResident)).toMatchObject([{ residentType: 'tenant' }]);
+});
+
+test('warns of a unit that lists only a tenant', async () => {
+  await openUnitScreen('Unit', { unitId: UNIT_ID }, { residents: [{ ...WALTER, residentType: 'tenant' }] });
+
+  expect(await screen.findByText('No owner is listed.')).toBeVisible();
+});
+
+test('removes a resident who is on the app, also when unlinking has deleted their row', async () => {
+  const residents = [{ ...WALTER, membershipId: 'membership-2' }];
+  const { server } = await openUnitScreen(
+    'ResidentEditor',
+    { unitId: UNIT_ID, residentId: WALTER.id },
+    { residents },
+  );
+  server.setError(endpoints.deleteResident, 404, { code: 'not_found' });
+
+  await pressButtonAndFlush('Remove from this unit');
+
+  expect(server.getRequests(endpoints.unlinkUnit)).toMatchObject([{ membershipId: 'membership-2' }]);
+  expect(screen.getByText('Walter Boyd removed.')).toBeVisible();
+});
+
+test("asks who the user is when their address is not on the chosen unit's roster", async () => {
+  const { server } = await openUnitScreen('LinkUnit', { unitId: UNIT_ID, label: '4B' });
+  await pressButtonAndFlush('Link Unit 4B');
+  await chooseOption(/Walter Boyd/);
+
+  await pressButtonAndFlush('Link Unit 4B');
+
+  expect(server.getRequests(endpoints.linkMyUnit)).toMatchObject([
+    { residentId: WALTER.id, residentType: 'owner' },
+  ]);
+});
+
+test("links a chosen unit that lists the user's address", async () => {
+  const residents = [{ ...WALTER, email: 'dana@example.com' }];
+  const { server } = await openUnitScreen('LinkUnit', undefined, { residents });
   await chooseOption(/Unit 4B/);
 
   await pressButtonAndFlush('Link Unit 4B');

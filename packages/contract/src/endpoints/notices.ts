@@ -92,6 +92,7 @@ const noticeTenantSchema = v.object({
   hasEmail: v.boolean(),
   /** When the board sent this tenant a copy. */
   copiedAt: v.nullable(v.string()),
+  emailStatus: v.optional(v.picklist(DELIVERY_STATUSES)),
 });
 export type NoticeTenant = v.InferOutput<typeof noticeTenantSchema>;
 

@@ -1,5 +1,6 @@
 import {
   EMAIL_SOURCE_MESSAGE,
+  endpoints,
   joinDetails,
   RESIDENT_TYPE_LABELS,
   residentTypeField,
@@ -7,12 +8,14 @@ import {
   type Resident,
   type ResidentType,
   type RosterChoice,
+  type Unit,
 } from '@hoa/contract';
 import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
+import { useEndpointQuery } from '../../api/hooks';
 import { ChoiceField, RadioListField, type ChoiceOption } from '../../ui';
 import { FormScreen } from './FormScreen';
 import { useSubmitForm } from './use-submit-form';
@@ -38,9 +41,9 @@ const answersSchema = v.object({
 interface RosterChoiceFormProps {
   /** The person who is being linked to the unit. */
   person: { name: string; email: string };
-  /** The unit's roster. */
-  residents: Resident[];
-  /** Asks which of `residents` the person is. */
+  /** Its residents are shown until the form has loaded the current ones. */
+  unit: Pick<Unit, 'id' | 'residents'>;
+  /** Asks which of the unit's residents the person is. */
   identityLabel: string;
   submitLabel: string;
   onSubmit: (choice: RosterChoice) => Promise<void>;
@@ -51,12 +54,13 @@ interface RosterChoiceFormProps {
 /** Asks who a person is on a unit's roster. Nothing is preselected, so that a hurried tap cannot open a ledger. */
 export function RosterChoiceForm({
   person,
-  residents,
+  unit,
   identityLabel,
   submitLabel,
   onSubmit,
   children,
 }: RosterChoiceFormProps): ReactNode {
+  const { residents } = useEndpointQuery(endpoints.getUnit, { unitId: unit.id }).data ?? unit;
   const candidates = residents.filter(({ membershipId }) => membershipId === null);
   const findCandidate = (residentId: string): Resident | undefined =>
     candidates.find(({ id }) => id === residentId);
@@ -67,7 +71,7 @@ export function RosterChoiceForm({
   }
 
   // The question stays when its last candidate is taken meanwhile, so that the answer can be changed.
-  const [hasCandidates] = useState(candidates.length > 0);
+  const hasCandidates = unit.residents.some(({ membershipId }) => membershipId === null);
   const form = useSubmitForm({
     schema: v.pipe(
       answersSchema,

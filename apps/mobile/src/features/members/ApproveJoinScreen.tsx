@@ -1,6 +1,6 @@
 import { endpoints, formatUnitName, joinDetails, type RosterChoice } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
+import { useEndpointMutation } from '../../api/hooks';
 import { RosterChoiceForm } from '../../components/forms/RosterChoiceForm';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -12,8 +12,6 @@ export function ApproveJoinScreen({ navigation, route }: ScreenProps<'ApproveJoi
   const { id: joinRequestId, name, email, unitId, unitLabel } = joinRequest;
   const { showSuccess } = useFeedback();
   const approveJoinRequest = useEndpointMutation(endpoints.approveJoinRequest);
-  // The unit follows changes to the roster while this form is open.
-  const { residents } = useEndpointQuery(endpoints.getUnit, { unitId }).data ?? joinRequest;
   const unitName = formatUnitName(unitLabel);
 
   async function approveRequest(choice: RosterChoice): Promise<void> {
@@ -25,7 +23,7 @@ export function ApproveJoinScreen({ navigation, route }: ScreenProps<'ApproveJoi
   return (
     <RosterChoiceForm
       person={joinRequest}
-      residents={residents}
+      unit={{ id: unitId, residents: joinRequest.residents }}
       identityLabel="Is this someone you have on file?"
       submitLabel="Approve"
       onSubmit={approveRequest}

@@ -7,9 +7,9 @@ import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { ActionRow } from '../../components/ActionRow';
 import { InviteCard } from '../../components/InviteCard';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { SendInvitationsButton } from '../../components/SendInvitationsButton';
 import { useFeedback } from '../../components/use-feedback';
 import { Button, Card, RowGroup, SkeletonBlock, SkeletonRows, spacing, Text } from '../../ui';
-import { SendInvitationsButton } from './SendInvitationsButton';
 
 const INVITE_CARD_HEIGHT = 378;
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { DeliveryPoller } from '../../components/DeliveryStatus';
 import { QueryScreen } from '../../components/screens/QueryScreen';
+import { SendInvitationsButton } from '../../components/SendInvitationsButton';
 import type { ScreenProps } from '../../navigation/stack';
 import { ContactRows } from './ContactRows';
 import { MemberActions } from './MemberActions';
 import { PersonHeader, PersonSkeleton } from './PersonHeader';
-import { SendInvitationsButton } from './SendInvitationsButton';
 
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
   const query = useEndpointQuery(endpoints.getPerson, route.params);

@@ -29,8 +29,9 @@ function useReadReceipt(noticeId: string, isUnread: boolean): void {
   }, [isOnline, isUnread, markNoticeRead, noticeId]);
 }
 
-function isDeliveryPending({ isRecipient, recipients }: Notice): boolean {
-  return !isRecipient && recipients.some(({ emailStatus }) => emailStatus === 'sending');
+function isDeliveryPending({ isRecipient, recipients, tenants }: Notice): boolean {
+  const shownAddressees = isRecipient ? tenants : [...recipients, ...tenants];
+  return shownAddressees.some(({ emailStatus }) => emailStatus === 'sending');
 }
 
 function NoticeContent({ notice }: { notice: Notice }): ReactNode {

@@ -1,6 +1,7 @@
 import { endpoints, formatInstant, isDeliverableOnline, type Notice, type NoticeTenant } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
+import { DeliveryBadge } from '../../components/DeliveryStatus';
 import { OfflineNote } from '../../components/OfflineNote';
 import { useConfirmedAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
@@ -20,7 +21,7 @@ function SendCopyButton({ notice, tenant }: { notice: Notice; tenant: NoticeTena
   };
   const sendAction = useConfirmedAction(confirmation, async () => {
     await sendNoticeCopy({ noticeId: notice.id, residentId: tenant.residentId });
-    showSuccess(`A copy is on its way to ${tenant.name}.`);
+    showSuccess(`Sending ${tenant.name} a copy.`);
   });
   return (
     <Button
@@ -61,7 +62,13 @@ export function TenantCopies({ notice }: { notice: Notice }): ReactNode {
             leading={<Avatar name={tenant.name} />}
             title={tenant.name}
             subtitle={describeCopy(tenant, timeZone)}
-            trailing={canSendCopy(tenant) && <SendCopyButton notice={notice} tenant={tenant} />}
+            trailing={
+              canSendCopy(tenant) ? (
+                <SendCopyButton notice={notice} tenant={tenant} />
+              ) : (
+                <DeliveryBadge status={tenant.emailStatus} />
+              )
+            }
           />
         ))}
       </RowGroup>

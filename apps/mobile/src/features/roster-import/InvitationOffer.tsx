@@ -1,24 +1,20 @@
 import { endpoints, formatCount } from '@hoa/contract';
-import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { useCreateId } from '../../components/forms/use-create-id';
-import { OnlineButton } from '../../components/OnlineButton';
-import { useAction } from '../../components/use-action';
+import { useEndpointQuery } from '../../api/hooks';
+import { SendInvitationsButton } from '../../components/SendInvitationsButton';
 import { useAnnounceResult } from '../../components/use-announce-result';
 import { Banner, Footnote } from '../../ui';
 
 export function InvitationOffer(): ReactNode {
   const invitableCount = useEndpointQuery(endpoints.getMemberSummary, {}).data?.invitableCount ?? 0;
-  const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
   const announceResult = useAnnounceResult();
-  const id = useCreateId();
   const [sentCount, setSentCount] = useState<number>();
-  const { run, isRunning } = useAction(async () => {
-    setSentCount((await sendInvitations({ id })).sentCount);
+
+  function showResult(invitationCount: number): void {
+    setSentCount(invitationCount);
     announceResult('success', 'Sending the invitations.');
-  });
+  }
 
   if (sentCount !== undefined) {
     return (
@@ -33,13 +29,10 @@ export function InvitationOffer(): ReactNode {
   return (
     <>
       {invitableCount > 0 && (
-        <OnlineButton
+        <SendInvitationsButton
           label={`E-mail ${formatCount(invitableCount, 'invitation')}`}
-          icon={Mail}
           variant="secondary"
-          offlineReason="Connect to the internet to send invitations."
-          isLoading={isRunning}
-          onPress={run}
+          onSuccess={showResult}
         />
       )}
       <Footnote align="center">

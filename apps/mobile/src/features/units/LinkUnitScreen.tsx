@@ -9,12 +9,14 @@ import { useAction } from '../../components/use-action';
 import { useAndroidBack } from '../../components/use-android-back';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { useAccount } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { SelectionRow, TitleBlock } from '../../ui';
 
 /** Returns undefined when the roster does not say which of its people the user with `email` is. */
 function findEvidentChoice({ residents }: Unit, email: string): RosterChoice | undefined {
-  const [addressee, otherAddressee] = residents.filter((resident) => resident.email === email);
+  const [addressee, otherAddressee] = residents.filter(
+    (resident) => resident.email === email && resident.membershipId === null,
+  );
   if (addressee !== undefined && otherAddressee === undefined) {
     return { residentId: addressee.id };
   }
@@ -27,6 +29,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
   const getUnit = useEndpointCall(endpoints.getUnit);
   const { user } = useAccount();
+  const { units: linkedUnits } = useMembership();
   const [ambiguousUnit, setAmbiguousUnit] = useState<Unit>();
   useAndroidBack(ambiguousUnit && (() => setAmbiguousUnit(undefined)));
 
@@ -38,7 +41,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
 
   const linkAction = useAction(async (unitId: string) => {
     const unit = await getUnit({ unitId });
-    const choice = findEvidentChoice(unit, user.email);
+    const choice = linkedUnits.some(({ id }) => id === unitId) ? {} : findEvidentChoice(unit, user.email);
     if (choice === undefined) {
       setAmbiguousUnit(unit);
     } else {
@@ -51,7 +54,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
     return (
       <RosterChoiceForm
         person={user}
-        residents={ambiguousUnit.residents}
+        unit={ambiguousUnit}
         identityLabel="Are you one of the people on file?"
         submitLabel={`Link ${unitName}`}
         onSubmit={(choice) => linkUnit(ambiguousUnit, choice)}

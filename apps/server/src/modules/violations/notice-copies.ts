@@ -14,7 +14,7 @@ import { recordAuditEvent } from '../audit-log';
 import { selectAuthorName } from '../auth';
 import { getCommunity } from '../communities';
 import { storeFile } from '../files';
-import { enqueueNotification } from '../notifications';
+import { enqueueNotification, listDeliveries } from '../notifications';
 import { recordViolationEvent } from './history';
 import { getAccessibleNotice } from './notice-access';
 import type { NoticeRow } from './notice-lists';
@@ -23,14 +23,19 @@ import { buildCopyNotification } from './notifications';
 import { getViolationRecord, lockViolation } from './violation-record';
 
 /** Lists the tenants of the notice's ownership, while it is open. */
-export function listNoticeTenants(database: Database, notice: NoticeRow): Promise<NoticeTenant[]> {
-  return database
+export async function listNoticeTenants(database: Database, notice: NoticeRow): Promise<NoticeTenant[]> {
+  const tenants = await database
     .selectFrom('residents')
     .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
     .leftJoin('noticeCopies', (join) =>
       join.onRef('noticeCopies.residentId', '=', 'residents.id').on('noticeCopies.noticeId', '=', notice.id),
     )
-    .select(['residents.id as residentId', 'name', 'noticeCopies.createdAt as copiedAt'])
+    .select([
+      'residents.id as residentId',
+      'name',
+      'noticeCopies.id as copyId',
+      'noticeCopies.createdAt as copiedAt',
+    ])
     .select([
       sql<boolean>`membership_id is not null`.as('isOnApp'),
       sql<boolean>`removed_at is null and email is not null`.as('hasEmail'),
@@ -40,6 +45,13 @@ export function listNoticeTenants(database: Database, notice: NoticeRow): Promis
     .where('closedOn', 'is', null)
     .orderBy('residents.sequenceNumber')
     .execute();
+  const copyIds = tenants.flatMap(({ copyId }) => copyId ?? []);
+  const deliveries = await listDeliveries(database, notice.communityId, copyIds);
+  const emails = deliveries.filter(({ channel }) => channel === 'email');
+  return tenants.map((tenant) => ({
+    ...tenant,
+    emailStatus: emails.find(({ notificationId }) => notificationId === tenant.copyId)?.status,
+  }));
 }
 
 /** The owner's PDF has their name and mailing address, so a tenant gets the same wording under their own. */
@@ -103,7 +115,7 @@ export function sendNoticeCopy(
       content: await renderCopyPdf({ database: transaction, fileStore }, member, notice, tenant.name),
       contentType: PDF_CONTENT_TYPE,
     });
-    await transaction
+    const { id: copyId } = await transaction
       .insertInto('noticeCopies')
       .values({
         communityId,
@@ -114,11 +126,12 @@ export function sendNoticeCopy(
         createdBy,
         createdAt,
       })
-      .execute();
+      .returning('id')
+      .executeTakeFirstOrThrow();
     const detail = joinDetails([`Notice ${number}`, tenant.name]);
     await recordViolationEvent(transaction, member, { violationId, kind: 'copied', detail });
     await recordAuditEvent(transaction, member, 'notices', `Sent ${tenant.name} a copy of notice ${number}`);
-    const notification = buildCopyNotification(member, notice, { residentId, pdfPath: file.path });
+    const notification = buildCopyNotification(member, notice, { copyId, residentId, pdfPath: file.path });
     await enqueueNotification(transaction, jobQueue, notification);
   });
 }

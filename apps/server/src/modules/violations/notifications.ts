@@ -33,9 +33,10 @@ export function buildNoticeNotification(issuer: Member, notice: NoticeRow, pdfPa
 export function buildCopyNotification(
   sender: Member,
   notice: NoticeRow,
-  { residentId, pdfPath }: { residentId: string; pdfPath: string },
+  { copyId, residentId, pdfPath }: { copyId: string; residentId: string; pdfPath: string },
 ): Notification {
   return {
+    id: copyId,
     communityId: sender.communityId,
     kind: 'notice',
     refId: notice.id,

@@ -1,23 +1,26 @@
 import { endpoints, formatCount } from '@hoa/contract';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
-import { useEndpointMutation } from '../../api/hooks';
-import { OnlineButton } from '../../components/OnlineButton';
-import { useConfirmedAction } from '../../components/use-action';
-import { useFeedback } from '../../components/use-feedback';
-import type { Confirmation } from '../../interfaces/dialogs';
-import { useServices } from '../../services';
-import type { ButtonProps } from '../../ui';
+import { useEndpointMutation } from '../api/hooks';
+import { OnlineButton } from './OnlineButton';
+import { useConfirmedAction } from './use-action';
+import { useFeedback } from './use-feedback';
+import type { Confirmation } from '../interfaces/dialogs';
+import { useServices } from '../services';
+import type { ButtonProps } from '../ui';
 
 interface SendInvitationsButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   /** Omit to invite everyone who is not on the app. */
   residentIds?: string[];
   confirmation?: Confirmation;
+  /** Takes the place of the toast that reports the result. */
+  onSuccess?: (invitationCount: number) => void;
 }
 
 export function SendInvitationsButton({
   residentIds,
   confirmation,
+  onSuccess,
   ...buttonProps
 }: SendInvitationsButtonProps): ReactNode {
   const { generateId } = useServices();
@@ -28,7 +31,11 @@ export function SendInvitationsButton({
   const sendAction = useConfirmedAction(confirmation, async () => {
     const { sentCount } = await sendInvitations({ id, residentIds });
     setId(generateId());
-    showSuccess(`Sending ${formatCount(sentCount, 'invitation')}.`);
+    if (onSuccess === undefined) {
+      showSuccess(`Sending ${formatCount(sentCount, 'invitation')}.`);
+    } else {
+      onSuccess(sentCount);
+    }
   });
   return (
     <OnlineButton
