@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, expect, getText, openTab, pickDateTime, tapButton } from '../support';
+import { createCommunity, createUnit, expect, getText, openTab, pickDateTime, tapButton } from '../support';
 import { chooseRosterFile, openRosterImport } from '../support/roster-import';
 import {
   captureExtremeContent,
@@ -33,7 +33,7 @@ test('RosterImport', async ({ openApp, server }) => {
   await chooseRosterFile(page, ROSTER_LINES);
   await captureScrolledToText(page, 'Check the columns', 'RosterImport', 'columns');
   await tapButton(page, /Parking/);
-  await captureScrolledToText(page, 'Current or past owner', 'RosterImport', 'column-choices');
+  await captureScrolledToText(page, 'Tenant phone', 'RosterImport', 'column-choices');
 });
 
 test('RosterImport from review to result', async ({ openApp, server }) => {
@@ -51,6 +51,36 @@ test('RosterImport from review to result', async ({ openApp, server }) => {
   await captureScrolledToText(page, 'E-mail 4 invitations', 'RosterImport', 'success');
   await tapButton(page, 'E-mail 4 invitations');
   await captureScrolledToText(page, 'Sending 4 invitations', 'RosterImport', 'invitations-sent');
+});
+
+test('RosterImport with questions', async ({ openApp, server }) => {
+  const community = await createCommunity(server);
+  await createUnit(community, { label: 'Lot 4', duesCents: 20000, streetAddress: '40 Elm Street' });
+  const page = await openApp(community.board);
+  await openRosterImport(page);
+  await chooseRosterFile(page, [
+    'Unit,Address,Owner,Tenant,Dues,Current,31-60,Over 90,Notes',
+    '4,4 Elm Street,Dev Rao,,215,215,,,',
+    '5,5 Elm Street,Walt Seller,,215,,,,Sold in June',
+    '6,6 Elm Street,"Harold Finch Revocable\nLiving Trust",Bo Lund,215,215,215,645,Payment plan',
+  ]);
+  await tapButton(page, 'Continue');
+  await captureScrolledToText(page, '5 questions for you', 'RosterImport', 'questions');
+  await captureScrolledToText(page, 'Lot 4 · Dues', 'RosterImport', 'questions-overwrites');
+  await tapButton(page, 'Continue');
+  await captureScrolledToText(page, 'Rented to Bo Lund', 'RosterImport', 'review-aged-debt');
+});
+
+test('RosterImport with extreme questions', async ({ openApp, server }) => {
+  const page = await openImport(server, openApp);
+  const lines = Array.from(
+    { length: 1000 },
+    (_, index) => `${1428 + index} North Willow Creek Drive,${LONG_NAME},Sold in June`,
+  );
+  await chooseRosterFile(page, ['Address,Owner,Notes', ...lines]);
+  await tapButton(page, 'Continue');
+  await expect(getText(page, '1,000 questions for you')).toBeVisible();
+  await captureExtremeContent(page, 'RosterImport', 'questions');
 });
 
 test('RosterImport with errors', async ({ openApp, server }) => {

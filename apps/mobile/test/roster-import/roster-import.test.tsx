@@ -20,6 +20,8 @@ const TOTALS = {
   unitCount: 1,
   newUnitCount: 1,
   residentCount: 0,
+  tenantCount: 0,
+  noteCount: 0,
   duesCents: 20000,
   owedCents: 0,
   creditCents: 7550,
@@ -31,8 +33,8 @@ function buildPreview(fields = {}) {
     sheetName: '',
     headerRowNumber: 1,
     columns: [
-      { header: 'Lot', sampleValue: '1A', field: 'label' },
-      { header: 'Carried over', sampleValue: '($75.50)', field: 'ignored' },
+      { header: 'Lot', sampleValue: '1A', isHidden: false, field: 'label' },
+      { header: 'Carried over', sampleValue: '($75.50)', isHidden: false, field: 'ignored' },
     ],
     units: [
       {
@@ -42,7 +44,9 @@ function buildPreview(fields = {}) {
         duesCents: 20000,
         openingBalanceCents: -7550,
         shouldPostBalance: true,
+        openingCharges: [],
         residents: [],
+        notes: [],
       },
     ],
     totals: TOTALS,
@@ -50,6 +54,20 @@ function buildPreview(fields = {}) {
     errors: [],
     warnings: [],
     skippedRows: [],
+    decisions: [],
+    previewHash: 'first-hash',
+    ...fields,
+  };
+}
+
+function buildDecision(id, fields = {}) {
+  return {
+    id,
+    kind: 'row',
+    rowNumber: 3,
+    title: 'Unit 1B · Walt Seller',
+    message: 'This row is hidden.',
+    isAccepted: false,
     ...fields,
   };
 }
@@ -169,6 +187,76 @@ test('offers no import while the preview is for another as-of date', async () =>
 
   await flushPendingWork();
   expect(screen.getByRole('button', { name: 'Update totals' })).toBeEnabled();
+});
+
+test("shows a unit's tenant and the age of its debt", async () => {
+  const unit = {
+    ...buildPreview().units[0],
+    openingBalanceCents: 60000,
+    openingCharges: [{ amountCents: 60000, dueDate: '2026-12-01' }],
+    residents: [{ name: 'Bo Lund', email: null, phone: null, mailingAddress: null, residentType: 'tenant' }],
+  };
+
+  await openReview(buildPreview({ units: [unit] }));
+
+  expect(screen.getByText('Rented to Bo Lund · Owes $600.00, 99 days late')).toBeOnTheScreen();
+});
+
+test('imports with the chosen and the proposed answers', async () => {
+  const decisions = [buildDecision('row'), buildDecision('dues', { kind: 'overwrite' })];
+  const { server } = await openReview(buildPreview({ decisions }));
+  await chooseOption('Use the file');
+  await pressButtonAndFlush('Continue');
+
+  await pressButtonAndFlush('Import 1 unit');
+
+  expect(server.getRequests(endpoints.importRoster)).toMatchObject([
+    { acceptedDecisionIds: 'dues', declinedDecisionIds: 'row', previewHash: 'first-hash' },
+  ]);
+});
+
+test('answers every question of a kind at once', async () => {
+  const { server } = await openReview(
+    buildPreview({ decisions: [buildDecision('first'), buildDecision('second')] }),
+  );
+  await pressButton('Import all');
+
+  await pressButtonAndFlush('Continue');
+
+  expect(server.getRequests(endpoints.previewRosterImport).at(-1)).toMatchObject({
+    acceptedDecisionIds: 'first,second',
+  });
+});
+
+test('asks a question that an answer raised before offering the import', async () => {
+  const { server } = await openReview(buildPreview({ decisions: [buildDecision('row')] }));
+  const decisions = [
+    buildDecision('row'),
+    buildDecision('dues', { kind: 'overwrite', title: 'Unit 1B · Dues' }),
+  ];
+  server.setResponse(endpoints.previewRosterImport, buildPreview({ decisions }));
+
+  await pressButtonAndFlush('Continue');
+
+  expect(screen.getByText('Unit 1B · Dues')).toBeOnTheScreen();
+  expect(screen.queryByText('Unit 1B · Walt Seller')).toBeNull();
+});
+
+test('imports the new preview after the first one was outdated', async () => {
+  const { server } = await openReview();
+  server.setError(endpoints.importRoster, 409, {
+    code: 'preview_outdated',
+    message: 'Something just changed.',
+  });
+  server.setResponse(endpoints.previewRosterImport, buildPreview({ previewHash: 'second-hash' }));
+  await pressButtonAndFlush('Import 1 unit');
+
+  await pressButtonAndFlush('Import 1 unit');
+
+  expect(server.getRequests(endpoints.importRoster)).toMatchObject([
+    { previewHash: 'first-hash' },
+    { previewHash: 'second-hash' },
+  ]);
 });
 
 testOnAndroid('the back button returns from the review to the columns', async () => {

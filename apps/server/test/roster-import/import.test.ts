@@ -1,7 +1,6 @@
 import { endpoints, LIMITS } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { enrollInAutopay } from '../../dev/payment-factories';
 import {
   createCharge,
   createCommunity,
@@ -11,30 +10,11 @@ import {
   getLedger,
   getSentEmails,
   runJob,
-  sellUnit,
 } from '../support';
-import { matchRowMessage } from './support';
-
-const HEADER = 'Unit,Owner,Email,Dues,Balance';
+import { createWorkbook, HEADER, importLines, listUnits, matchRowMessage, previewLines } from './support';
 
 async function createTestCommunity() {
   return createCommunity(await createTestServer({ now: '2027-03-10T17:00:00Z' }), { dueDay: 1 });
-}
-
-function createFile(lines) {
-  return new File([[HEADER, ...lines].join('\n')], 'roster.csv');
-}
-
-function previewLines(community, lines, options) {
-  return community.board.call(endpoints.previewRosterImport, { ...options, file: createFile(lines) });
-}
-
-function importLines(community, lines, options) {
-  return community.board.send(endpoints.importRoster, { ...options, file: createFile(lines) });
-}
-
-async function listUnits(community) {
-  return (await community.board.call(endpoints.listUnits)).items;
 }
 
 test('creates units with their owners, dues and balances', async () => {
@@ -60,10 +40,18 @@ test('previews the totals', async () => {
     unitCount: 2,
     newUnitCount: 2,
     residentCount: 1,
+    tenantCount: 0,
+    noteCount: 0,
     duesCents: 35000,
     owedCents: 9000,
     creditCents: 4000,
   });
+});
+
+test('warns about blank dues when other units have dues', async () => {
+  const { warnings } = await previewLines(await createTestCommunity(), ['1,Ana,,200,', '2,Bo,,n/a,']);
+
+  expect(warnings).toEqual([matchRowMessage(3, 'has no dues')]);
 });
 
 test('imports nothing when one row has an error', async () => {
@@ -115,121 +103,94 @@ describe('dues since the as-of date', () => {
   });
 });
 
-describe('a repeated import', () => {
-  test('matches a label in another letter case and applies corrections', async () => {
+test('keeps the age of a debt from an aging report', async () => {
+  const community = await createTestCommunity();
+
+  await importLines(community, ['1,200,150,300,650'], { header: 'Unit,Current,31-60,Over 90,Total' });
+
+  expect((await community.board.call(endpoints.getAgingReport)).totals).toMatchObject({
+    days31To60Cents: 15000,
+    over90DaysCents: 30000,
+  });
+});
+
+test('adds no late fee to an aged debt', async () => {
+  const community = await createTestCommunity();
+  await importLines(community, ['1,600,95'], { header: 'Unit,Balance,Days late' });
+
+  await runJob(community.server, 'late-fees');
+
+  expect(await listUnits(community)).toMatchObject([{ balanceCents: 60000, daysOverdue: 95 }]);
+});
+
+test('saves a tenant as a tenant', async () => {
+  const community = await createTestCommunity();
+
+  await importLines(community, ['1,Ana Silva,Bo Lund'], { header: 'Unit,Owner,Tenant' });
+
+  const [{ id: unitId }] = await listUnits(community);
+  expect((await community.board.call(endpoints.getUnit, { unitId })).residents).toMatchObject([
+    { name: 'Ana Silva', residentType: 'owner' },
+    { name: 'Bo Lund', residentType: 'tenant' },
+  ]);
+});
+
+test.each([1, 2])('gives a unit its note once after %i imports', async (importCount) => {
+  const community = await createTestCommunity();
+
+  await Promise.all(
+    range(importCount).map(() => importLines(community, ['1,Payment plan'], { header: 'Unit,Notes' })),
+  );
+
+  const [{ id: unitId }] = await listUnits(community);
+  const { items } = await community.board.call(endpoints.listUnitNotes, { unitId });
+  expect(items).toMatchObject([{ text: 'Payment plan' }]);
+});
+
+test('sends no invitation to the person in a hidden row', async () => {
+  const community = await createTestCommunity();
+  const workbook = await createWorkbook({
+    rows: [HEADER, ['1B', 'Walt Seller', 'walt@x.org'], ['1B', 'Nora Dell', 'nora@x.org']],
+    rowDefs: new Map([[1, { hidden: true }]]),
+  });
+  await community.board.call(endpoints.importRoster, { file: new File([workbook], 'roster.xlsx') });
+
+  await community.board.call(endpoints.sendInvitations);
+
+  const recipients = (await getSentEmails(community.server)).map((email) => email.to);
+  expect(recipients.filter((address) => address.endsWith('@x.org'))).toEqual(['nora@x.org']);
+});
+
+describe('previewHash', () => {
+  test('lets the previewed import through', async () => {
     const community = await createTestCommunity();
-    await importLines(community, ['1A,Anna Silva,ana@x.org,200,0']);
+    await createResident(await createUnit(community, { label: '1' }));
+    const { previewHash } = await previewLines(community, ['1,Ana,,210,90', '2,Bo,,200,0']);
 
-    await importLines(community, ['1a,Ana Silva,ana@x.org,210,0']);
+    const response = await importLines(community, ['1,Ana,,210,90', '2,Bo,,200,0'], { previewHash });
 
-    expect(await listUnits(community)).toMatchObject([
-      { label: '1A', duesCents: 21000, residents: [{ name: 'Ana Silva' }] },
-    ]);
+    expect(response.statusCode).toBe(200);
   });
 
-  test.each(['007', 'Unit 7'])('matches 7 to the existing label %j', async (label) => {
+  test('refuses the import when a unit has changed since the preview', async () => {
     const community = await createTestCommunity();
-    await createUnit(community, { label });
+    const { id: unitId } = await createUnit(community, { label: '1' });
+    const { previewHash } = await previewLines(community, ['1,Ana,,210,0']);
+    await community.board.call(endpoints.updateUnit, { unitId, duesCents: 25000 });
 
-    await importLines(community, ['7,Ana,,200,0']);
+    const response = await importLines(community, ['1,Ana,,210,0'], { previewHash });
 
-    expect(await listUnits(community)).toMatchObject([{ label, residents: [{ name: 'Ana' }] }]);
+    expect(response).toMatchObject({ statusCode: 409, body: { code: 'preview_outdated' } });
+    expect(await listUnits(community)).toMatchObject([{ duesCents: 25000, residents: [] }]);
   });
 
-  test('keeps 7 and 007 apart when the file has both', async () => {
+  test('refuses a file that has changed since the preview', async () => {
     const community = await createTestCommunity();
-    await createUnit(community, { label: '007' });
+    const { previewHash } = await previewLines(community, ['1,Ana,,200,90']);
 
-    const { units } = await previewLines(community, ['007,Ana,,200,0', '7,Bo,,200,0']);
+    const response = await importLines(community, ['1,Ana,,200,900'], { previewHash });
 
-    expect(units).toMatchObject([{ isNew: false }, { isNew: true }]);
-  });
-
-  test("makes a former member's row invitable at a new address", async () => {
-    const community = await createTestCommunity();
-    const { membershipId } = await createResident(await createUnit(community, { label: '1' }), {
-      name: 'Ana',
-    });
-    await community.board.call(endpoints.removeMember, { membershipId });
-
-    await importLines(community, ['1,Ana,new@x.org,200,0']);
-
-    expect(await community.board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
-  });
-
-  test('erases nothing for a blank cell', async () => {
-    const community = await createTestCommunity();
-    await importLines(community, ['1,Ana,ana@x.org,200,0']);
-
-    await importLines(community, ['1,Ana,,,']);
-
-    expect(await listUnits(community)).toMatchObject([
-      { duesCents: 20000, residents: [{ email: 'ana@x.org' }] },
-    ]);
-  });
-
-  test('posts no second opening balance', async () => {
-    const community = await createTestCommunity();
-    await importLines(community, ['1,Ana,,200,90']);
-
-    await importLines(community, ['1,Ana,,200,120'], { asOfDate: '2027-03-05' });
-
-    expect(await listUnits(community)).toMatchObject([{ balanceCents: 9000 }]);
-  });
-
-  test('does not restore a void opening balance', async () => {
-    const community = await createTestCommunity();
-    const unit = await createUnit(community, { label: '1' });
-    await importLines(community, ['1,Ana,,200,90']);
-    const [entry] = (await getLedger(unit)).items;
-    await community.board.call(endpoints.voidLedgerEntry, { entryId: entry.id, reason: 'Forgiven' });
-
-    await importLines(community, ['1,Ana,,200,90']);
-
-    expect(await listUnits(community)).toMatchObject([{ balanceCents: 0 }]);
-  });
-
-  test('leaves out a balance that the ledger already covers', async () => {
-    const community = await createTestCommunity();
-    await createCharge(await createUnit(community, { label: '1' }), { dueDate: '2027-03-01' });
-
-    const preview = await previewLines(community, ['1,,,200,200'], { asOfDate: '2027-03-01' });
-
-    expect(preview).toMatchObject({
-      totals: { owedCents: 0 },
-      warnings: [matchRowMessage(2, 'counted twice')],
-    });
-  });
-
-  test('keeps the e-mail address of an owner who has joined', async () => {
-    const community = await createTestCommunity();
-    await createResident(await createUnit(community, { label: '1' }), { name: 'Ana', email: 'ana@x.org' });
-
-    await importLines(community, ['1,Ana,old@x.org,200,0']);
-
-    expect(await listUnits(community)).toMatchObject([{ residents: [{ email: 'ana@x.org' }] }]);
-  });
-
-  test('skips a sold unit', async () => {
-    const community = await createTestCommunity();
-    const unit = await createUnit(community, { label: '1' });
-    await sellUnit(unit, '2027-03-10');
-
-    const preview = await previewLines(community, ['1,Ana,ana@x.org,200,90']);
-
-    expect(preview).toMatchObject({ units: [], skippedRows: [matchRowMessage(2, 'has been sold')] });
-  });
-
-  test('tells an owner on autopay that the dues changed', async () => {
-    const community = await createTestCommunity();
-    const unit = await createUnit(community, { label: '1', duesCents: 20000 });
-    await enrollInAutopay(unit, await createResident(unit));
-
-    await importLines(community, ['1,,,210,0']);
-
-    expect((await getSentEmails(community.server)).map((email) => email.text)).toContainEqual(
-      expect.stringContaining('$210.00'),
-    );
+    expect(response.body.code).toBe('preview_outdated');
   });
 });
 

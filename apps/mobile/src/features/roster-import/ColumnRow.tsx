@@ -1,4 +1,4 @@
-import { ROSTER_FIELDS, type RosterColumn, type RosterField } from '@hoa/contract';
+import { joinDetails, ROSTER_FIELDS, type RosterColumn, type RosterField } from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
@@ -19,7 +19,13 @@ const FIELD_LABELS: Record<RosterField, string> = {
   dues: 'Dues',
   balance: 'Balance',
   credit: 'Credit',
-  status: 'Current or past owner',
+  aging_bucket: 'Owed 30, 60, 90 days',
+  late_since: 'Days late or since when',
+  status: 'Owner, tenant or past',
+  tenant_name: 'Tenant name',
+  tenant_email: 'Tenant e-mail',
+  tenant_phone: 'Tenant phone',
+  notes: 'Notes',
 };
 
 const FIELD_OPTIONS = ROSTER_FIELDS.map((value) => ({ value, label: FIELD_LABELS[value] }));
@@ -69,7 +75,7 @@ export function ColumnRow({ column, onChange }: ColumnRowProps): ReactNode {
         onPress={() => setIsOpen(!isOpen)}
       >
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {column.sampleValue || 'Empty'}
+          {joinDetails([column.isHidden && 'Hidden', column.sampleValue || 'Empty'])}
         </Text>
       </Row>
       {isOpen && <FieldPicker column={column} onChange={selectField} />}

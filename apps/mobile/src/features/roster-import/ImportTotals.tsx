@@ -16,7 +16,11 @@ export function ImportTotals({
       {matchedUnitCount > 0 && (
         <DetailRow label="Units you already have" value={formatNumber(matchedUnitCount)} />
       )}
-      <DetailRow label="Owners" value={formatNumber(totals.residentCount)} />
+      <DetailRow label="Owners" value={formatNumber(totals.residentCount - totals.tenantCount)} />
+      {totals.tenantCount > 0 && <DetailRow label="Tenants" value={formatNumber(totals.tenantCount)} />}
+      {totals.noteCount > 0 && (
+        <DetailRow label="Notes for the board" value={formatNumber(totals.noteCount)} />
+      )}
       <DetailRow label="Dues each period" value={formatCents(totals.duesCents)} />
       <DetailRow label="Opening balances" value={formatCents(totals.owedCents)} />
       {totals.creditCents > 0 && (

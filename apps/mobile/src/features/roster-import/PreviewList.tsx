@@ -1,7 +1,12 @@
 import {
+  countDaysBetween,
   formatBalance,
   formatCents,
+  formatCount,
+  formatNames,
   joinDetails,
+  type CalendarDate,
+  type ResidentType,
   type RosterPreview,
   type RosterUnit,
   type RowMessage,
@@ -13,6 +18,7 @@ import { useState, type ReactNode } from 'react';
 import { CellList } from '../../components/screens/CellList';
 import { buildListCells, ListCellView } from '../../components/screens/ListCell';
 import { UnitRow } from '../../components/UnitRow';
+import { useMembership } from '../../session/contexts';
 import { FilterChips, IconTile, Row, RowValue, VStack } from '../../ui';
 
 const LIST_NAMES = ['errors', 'units', 'warnings', 'skippedRows'] as const;
@@ -31,14 +37,35 @@ const MESSAGE_TILES: Partial<Record<ListName, ReactNode>> = {
   skippedRows: <IconTile icon={CircleMinus} />,
 };
 
+function describeBalance({ openingBalanceCents, openingCharges }: RosterUnit, today: CalendarDate): string {
+  const balance = formatBalance(openingBalanceCents);
+  const [oldestCharge] = openingCharges;
+  if (oldestCharge === undefined) {
+    return balance;
+  }
+  const daysOverdue = countDaysBetween(oldestCharge.dueDate, today);
+  const qualifier = openingCharges.length > 1 ? 'some of it ' : '';
+  return daysOverdue > 0
+    ? `Owes ${balance}, ${qualifier}${formatCount(daysOverdue, 'day')} late`
+    : `Owes ${balance}`;
+}
+
+function listNames({ residents }: RosterUnit, residentType: ResidentType): string[] {
+  return residents.filter((resident) => resident.residentType === residentType).map(({ name }) => name);
+}
+
 function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
-  const balance = formatBalance(unit.openingBalanceCents);
-  const balanceDetail = unit.openingBalanceCents > 0 ? `Owes ${balance}` : balance;
+  const { today } = useMembership();
+  const tenantNames = listNames(unit, 'tenant');
   return (
     <UnitRow
       label={unit.label}
-      ownerNames={unit.residents.map(({ name }) => name)}
-      detail={joinDetails([!unit.isNew && 'Already here', unit.shouldPostBalance && balanceDetail])}
+      ownerNames={listNames(unit, 'owner')}
+      detail={joinDetails([
+        !unit.isNew && 'Already here',
+        tenantNames.length > 0 && `Rented to ${formatNames(tenantNames)}`,
+        unit.shouldPostBalance && describeBalance(unit, today),
+      ])}
       trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" />}
     />
   );

@@ -12,6 +12,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
+import { ApiError } from '../../api/errors';
 import { useEndpointUpload } from '../../components/files/use-endpoint-upload';
 import { DateField } from '../../components/forms/DateField';
 import { FormError } from '../../components/forms/FormScreen';
@@ -34,7 +35,9 @@ interface ReviewStepProps {
   request: PreviewRequest;
   onChangeAsOfDate: (asOfDate: CalendarDate) => void;
   onChooseFile: () => void;
-  onEditColumns: () => void;
+  backAction: Action;
+  /** Called when the import was refused because the community's records no longer match the preview. */
+  onPreviewOutdated: () => void;
   onImported: (result: RosterImportResult) => void;
 }
 
@@ -67,27 +70,40 @@ export function ReviewStep({
   request,
   onChangeAsOfDate,
   onChooseFile,
-  onEditColumns,
+  backAction,
+  onPreviewOutdated,
   onImported,
 }: ReviewStepProps): ReactNode {
   const navigation = useNavigation();
   const { today } = useMembership();
-  const { showSuccess } = useFeedback();
+  const { showSuccess, showError } = useFeedback();
   const importRoster = useEndpointUpload(endpoints.importRoster);
   const [shouldPostDues, setShouldPostDues] = useState(true);
   const hasUnbilledDues = preview.unbilledDues.totalCents > 0;
+
+  async function importPreview(): Promise<void> {
+    const unbilledDuesAction = hasUnbilledDues && shouldPostDues ? 'post' : 'skip';
+    const { previewHash } = preview;
+    const result = await importRoster({ ...options, unbilledDuesAction, previewHash }, { fileUri: file.uri });
+    if (navigation.isFocused()) {
+      onImported(result);
+    } else {
+      showSuccess(`${formatCount(result.unitCount, 'unit')} imported.`);
+    }
+  }
+
+  function handleOutdatedPreview(error: unknown): void {
+    if (!(error instanceof ApiError && error.code === 'preview_outdated')) {
+      throw error;
+    }
+    showError(error);
+    onPreviewOutdated();
+  }
+
   const form = useSubmitForm({
     schema: reviewSchema,
     defaultValues: { asOfDate: options.asOfDate },
-    async onSubmit() {
-      const unbilledDuesAction = hasUnbilledDues && shouldPostDues ? 'post' : 'skip';
-      const result = await importRoster({ ...options, unbilledDuesAction }, { fileUri: file.uri });
-      if (navigation.isFocused()) {
-        onImported(result);
-      } else {
-        showSuccess(`${formatCount(result.unitCount, 'unit')} imported.`);
-      }
-    },
+    onSubmit: () => importPreview().catch(handleOutdatedPreview),
   });
   const { isSubmitting } = useFormState({ control: form.control });
   // Closing the screen does not stop an import that has started, so there is nothing to discard by then.
@@ -119,7 +135,7 @@ export function ReviewStep({
       <PreviewList preview={preview}>
         <StepHeader
           stepNumber={3}
-          backAction={isSubmitting ? undefined : { label: 'Back to columns', onPress: onEditColumns }}
+          backAction={isSubmitting ? undefined : backAction}
           {...describePreview(preview)}
         />
         {isImportable && (

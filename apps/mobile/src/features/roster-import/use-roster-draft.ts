@@ -6,7 +6,7 @@ import { useEndpointUpload } from '../../components/files/use-endpoint-upload';
 import { useAnnounceResult } from '../../components/use-announce-result';
 import type { PickedDocument } from '../../interfaces/document-picker';
 
-type PreviewOptions = HookInput<typeof endpoints.previewRosterImport>;
+export type PreviewOptions = HookInput<typeof endpoints.previewRosterImport>;
 
 /** A file, and what the server would import from it with `options`. */
 export interface RosterDraft {

@@ -1,2 +1,2 @@
-export { recordAuditEvent } from './queries';
+export { recordAuditEvent, recordAuditEvents } from './queries';
 export { auditLogRoutes } from './routes';

@@ -9,6 +9,7 @@ import {
 import * as v from 'valibot';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { insertRows } from '../../db/insert-rows';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import { matchesSearch } from '../../db/search';
 
@@ -26,6 +27,23 @@ export async function recordAuditEvent(
     .insertInto('auditEvents')
     .values({ communityId, userId, authorName, category, summary, createdAt: now })
     .execute();
+}
+
+/** Records any number of `summaries` with one insert. */
+export async function recordAuditEvents(
+  transaction: Transaction,
+  { communityId, userId, now }: Actor,
+  category: AuditCategory,
+  summaries: string[],
+): Promise<void> {
+  const author = await transaction
+    .selectFrom('users')
+    .select('name')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  const event = { communityId, userId, authorName: author?.name, category, createdAt: now };
+  const rows = summaries.map((summary) => ({ ...event, summary }));
+  await insertRows(transaction, 'auditEvents', rows);
 }
 
 export async function listAuditEvents(

@@ -128,7 +128,7 @@ export async function updateUnit(
   await lockCommunity(transaction, member.communityId);
   const previous = await transaction
     .selectFrom('units')
-    .select(['label', 'duesCents', 'streetAddress'])
+    .select(['label', 'formerLabels', 'duesCents', 'streetAddress'])
     .where('communityId', '=', member.communityId)
     .where('id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
@@ -137,9 +137,10 @@ export async function updateUnit(
   if (label !== previous.label) {
     await assertLabelsAvailable(transaction, member.communityId, [label], unitId);
   }
+  const formerLabels = [...previous.formerLabels, previous.label].filter((text) => text !== label);
   await transaction
     .updateTable('units')
-    .set({ label, duesCents, streetAddress })
+    .set({ label, formerLabels, duesCents, streetAddress })
     .where('id', '=', unitId)
     .execute();
 

@@ -1,10 +1,15 @@
-import type { CalendarDate } from '@hoa/contract';
-import { partition } from 'es-toolkit';
+import { differenceWith, isEqual } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { insertResidents, insertUnits, updateResidentDetails, updateUnitDetails } from '../communities';
+import {
+  insertResidents,
+  insertUnitNotes,
+  insertUnits,
+  updateResidentDetails,
+  updateUnitDetails,
+} from '../communities';
 import { postCharges, postCredits } from '../ledger';
-import type { PlannedUnit } from './plan';
+import type { ImportPlan, PlannedUnit } from './plan';
 
 export type SavedUnit = PlannedUnit & { unitId: string; ownershipId: string };
 
@@ -21,49 +26,35 @@ async function saveUnits(transaction: Transaction, actor: Actor, units: PlannedU
   return [...matchedUnits, ...(await insertUnits(transaction, actor, newUnits))];
 }
 
-async function saveResidents(transaction: Transaction, actor: Actor, units: SavedUnit[]): Promise<void> {
-  const updatedResidents = units.flatMap((unit) => unit.residentChanges.updated);
-  const addedResidents = units.flatMap(({ ownershipId, residentChanges }) =>
-    residentChanges.added.map((resident) => ({ ...resident, ownershipId })),
-  );
-  await updateResidentDetails(transaction, updatedResidents);
-  await insertResidents(transaction, actor, addedResidents);
-}
-
-async function postOpeningBalances(
-  transaction: Transaction,
-  actor: Actor,
-  units: SavedUnit[],
-  asOfDate: CalendarDate,
-): Promise<void> {
-  const entries = units
-    .filter((unit) => unit.shouldPostBalance)
-    .map(({ unitId, ownershipId, openingBalanceCents }) => ({
-      unitId,
-      ownershipId,
-      amountCents: openingBalanceCents,
-      isOpeningBalance: true,
-    }));
-  const [positiveEntries, negativeEntries] = partition(entries, (entry) => entry.amountCents > 0);
-  const charges = positiveEntries.map((entry) => ({ ...entry, type: 'other' as const, dueDate: asOfDate }));
-  const credits = negativeEntries.map((entry) => ({
-    ...entry,
-    amountCents: -entry.amountCents,
-    postedOn: asOfDate,
-  }));
-  await postCharges(transaction, actor, charges);
-  await postCredits(transaction, actor, credits);
-}
-
 /** Runs a fixed number of statements. The caller holds the locks of the community and of the matched ownerships. */
 export async function applyPlan(
   transaction: Transaction,
   actor: Actor,
-  units: PlannedUnit[],
-  asOfDate: CalendarDate,
+  plan: ImportPlan,
 ): Promise<SavedUnit[]> {
-  const savedUnits = await saveUnits(transaction, actor, units);
-  await saveResidents(transaction, actor, savedUnits);
-  await postOpeningBalances(transaction, actor, savedUnits, asOfDate);
-  return savedUnits;
+  const units = await saveUnits(transaction, actor, plan.units);
+  const updatedResidents = units.flatMap(({ existing, residentChanges }) =>
+    differenceWith(residentChanges.matched, existing?.residents ?? [], isEqual),
+  );
+  const addedResidents = units.flatMap(({ ownershipId, residentChanges }) =>
+    residentChanges.added.map((resident) => ({ ...resident, ownershipId })),
+  );
+  const newNotes = units.flatMap(({ unitId, notes }) => notes.map((text) => ({ unitId, text })));
+  await updateResidentDetails(transaction, updatedResidents);
+  await insertResidents(transaction, actor, addedResidents);
+  await insertUnitNotes(transaction, actor, newNotes);
+
+  const entries = units.flatMap((unit) =>
+    unit.shouldPostBalance ? { ...unit, isOpeningBalance: true } : [],
+  );
+  // Only dues earn late fees, so an imported debt never does.
+  const charges = entries.flatMap((entry) =>
+    entry.openingCharges.map((charge) => ({ ...entry, ...charge, type: 'other' as const })),
+  );
+  const credits = entries
+    .filter((entry) => entry.openingBalanceCents < 0)
+    .map((entry) => ({ ...entry, amountCents: -entry.openingBalanceCents, postedOn: plan.asOfDate }));
+  await postCharges(transaction, actor, charges);
+  await postCredits(transaction, actor, credits);
+  return units;
 }

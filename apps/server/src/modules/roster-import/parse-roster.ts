@@ -1,44 +1,49 @@
-import type { RosterColumn, RosterOptions, RosterPreview } from '@hoa/contract';
+import type { CalendarDate, RosterColumn, RosterPreview } from '@hoa/contract';
 import { buildRowLayout } from './columns/layout';
 import { applyMapping, listMappingErrors, proposeMapping } from './columns/mapping';
 import { selectTable, type MappedColumn, type Table } from './columns/table';
-import { readRows, type FileRoster } from './rows/read-rows';
-import { getCellText, joinCellTexts, truncateText, type Sheet } from './spreadsheet/sheet';
+import { createReport, type ImportReport } from './report';
+import { readRows } from './rows/read-rows';
+import type { FileUnit } from './rows/read-unit';
+import type { ParseOptions } from './rows/row-context';
+import { readSheets } from './spreadsheet/read-sheets';
+import { getCellText, joinCellTexts, truncateText } from './spreadsheet/sheet';
 
 const AMBIGUOUS_SHEET_MESSAGE = 'More than one sheet looks like an owner list. Choose the sheet to import.';
 
-type ParsedRoster = FileRoster &
-  Pick<RosterPreview, 'sheetNames' | 'sheetName' | 'headerRowNumber' | 'columns'>;
-
-function describeColumn(table: Table, column: MappedColumn): RosterColumn {
-  const sampleRow = table.rows.find((row) => getCellText(row, column) !== '');
-  const sampleValue = sampleRow === undefined ? '' : truncateText(joinCellTexts(sampleRow, [column]));
-  return { header: column.header, field: column.field, sampleValue };
+export interface ParsedRoster {
+  table: Pick<RosterPreview, 'sheetNames' | 'sheetName' | 'headerRowNumber' | 'columns'>;
+  units: FileUnit[];
+  asOfDate: CalendarDate;
+  report: ImportReport;
 }
 
-/** Finds the table, maps its columns and reads its rows. No row is read while the sheet or mapping is unclear. */
-export function parseRoster(
-  sheets: Sheet[],
-  options: RosterOptions,
-  billingPeriodMonths: number,
-): ParsedRoster {
-  const { table, sheetNames, isAmbiguous } = selectTable(sheets, options.sheetName);
-  const columns =
-    options.columnFields === undefined
-      ? proposeMapping(table, billingPeriodMonths)
-      : applyMapping(table, options.columnFields);
+function describeColumn(table: Table, column: MappedColumn): RosterColumn {
+  const sampleRow = table.rows.find((row) => !row.isHidden && getCellText(row, column) !== '');
+  const sampleValue = sampleRow === undefined ? '' : truncateText(joinCellTexts(sampleRow, [column]));
+  return { header: column.header, field: column.field, isHidden: column.isHidden, sampleValue };
+}
+
+/** A pure function from a CSV or XLSX file to plain data. No row is read while the sheet or mapping is unclear. */
+export async function parseRoster(bytes: Uint8Array, options: ParseOptions): Promise<ParsedRoster> {
+  const { columnFields, billingPeriodMonths } = options;
+  const { table, sheetNames, isAmbiguous } = selectTable(await readSheets(bytes), options.sheetName);
   const { headerRowNumber } = table;
-  const messages = isAmbiguous ? [AMBIGUOUS_SHEET_MESSAGE] : listMappingErrors(columns, billingPeriodMonths);
-  const errors = messages.map((message) => ({ rowNumber: headerRowNumber, message }));
-  const roster =
-    errors.length > 0
-      ? { units: [], errors, warnings: [], skippedRows: [] }
-      : readRows(table, buildRowLayout(table, columns, billingPeriodMonths));
+  const mapping = columnFields
+    ? applyMapping(table, columnFields)
+    : proposeMapping(table, billingPeriodMonths);
+  const messages = isAmbiguous ? [AMBIGUOUS_SHEET_MESSAGE] : listMappingErrors(mapping, billingPeriodMonths);
+
+  const report = createReport(options.acceptedDecisionIds, options.declinedDecisionIds);
+  report.errors = messages.map((message) => ({ rowNumber: headerRowNumber, message }));
+  const layout = buildRowLayout(table, mapping);
+  const context = { layout, options, report };
+  const rows = table.rows.map((row) => ({ ...row, ...context, label: joinCellTexts(row, layout.label) }));
+  const columns = mapping.map((column) => describeColumn(table, column));
   return {
-    ...roster,
-    sheetNames,
-    sheetName: isAmbiguous ? null : table.sheetName,
-    headerRowNumber,
-    columns: columns.map((column) => describeColumn(table, column)),
+    table: { sheetNames, sheetName: isAmbiguous ? null : table.sheetName, headerRowNumber, columns },
+    units: messages.length > 0 ? [] : readRows(rows, table.headerRows),
+    asOfDate: options.asOfDate,
+    report,
   };
 }

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatDate,
   formatUnitName,
+  isSameText,
   LIMITS,
   sumCents,
   UNIT_LIMIT_MESSAGE,
@@ -10,118 +11,131 @@ import {
   type RosterPreview,
   type RosterTotals,
   type RosterUnit,
-  type RowMessage,
 } from '@hoa/contract';
-import { partition, sumBy } from 'es-toolkit';
-import { matchResidents, type ResidentChanges } from './match-residents';
+import { differenceWith, sortBy, sumBy } from 'es-toolkit';
+import { matchResidents, type MatchedRow, type ResidentChanges } from './match-residents';
 import { matchUnits } from './match-units';
+import type { ParsedRoster } from './parse-roster';
 import type { ExistingUnit } from './queries';
-import type { FileRoster } from './rows/read-rows';
+import { addMessage, resolveDecision, resolveOverwrite } from './report';
 import type { FileUnit } from './rows/read-unit';
 
 export interface PlannedUnit extends RosterUnit {
   rowNumber: number;
   existing: ExistingUnit | undefined;
   residentChanges: ResidentChanges;
-  warnings: string[];
 }
 
-export interface ImportPlan extends Pick<RosterPreview, 'totals' | 'errors' | 'warnings' | 'skippedRows'> {
+export type ImportPlan = Omit<RosterPreview, 'units' | 'unbilledDues' | 'previewHash'> & {
   units: PlannedUnit[];
-}
+  asOfDate: CalendarDate;
+};
 
-/** Returns why the balance in the file cannot be posted to `existing`, or null if it can. */
-function getBalanceConflict(existing: ExistingUnit, asOfDate: CalendarDate): string | null {
-  const unitName = formatUnitName(existing.label);
-  if (existing.openingBalanceCents !== null) {
-    return `${unitName} already got an opening balance of ${formatBalance(existing.openingBalanceCents)}. To correct it, add a charge or credit to its ledger.`;
-  }
-  if (existing.firstEntryDate !== null && existing.firstEntryDate <= asOfDate) {
-    return `The balance of ${unitName} is left out, so that nothing is counted twice. Its ledger starts on ${formatDate(existing.firstEntryDate, 'medium')}; use a balance from before then.`;
-  }
-  return null;
-}
-
-function planUnit(unit: FileUnit, existing: ExistingUnit | undefined, asOfDate: CalendarDate): PlannedUnit {
-  const unitName = formatUnitName(unit.label);
-  const duesCents = unit.duesCents ?? existing?.duesCents ?? 0;
-  const residentChanges = matchResidents(existing?.residents ?? [], unit.residents);
-  const isBalanceNew =
-    unit.balanceCents !== null && unit.balanceCents !== (existing?.openingBalanceCents ?? 0);
-  const balanceConflict = isBalanceNew && existing ? getBalanceConflict(existing, asOfDate) : null;
-
-  const warnings = balanceConflict === null ? [] : [balanceConflict];
-  if (existing && existing.duesCents !== duesCents) {
-    warnings.push(
-      `The dues of ${unitName} change from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)}.`,
-    );
-  }
-  if (residentChanges.added.length > 0) {
-    for (const { name } of residentChanges.unlisted) {
-      warnings.push(
-        `${name} isn't in the file but stays on ${unitName}. If the home was sold, record the sale instead.`,
-      );
-    }
-  }
+function planNewUnit({ balanceCents, ...unit }: FileUnit): PlannedUnit {
   return {
-    rowNumber: unit.rowNumber,
-    label: existing?.label ?? unit.label,
-    isNew: existing === undefined,
-    streetAddress: unit.streetAddress ?? existing?.streetAddress ?? null,
-    duesCents,
-    openingBalanceCents: unit.balanceCents ?? 0,
-    shouldPostBalance: isBalanceNew && balanceConflict === null,
-    residents: unit.residents,
+    ...unit,
+    isNew: true,
+    duesCents: unit.duesCents ?? 0,
+    openingBalanceCents: balanceCents ?? 0,
+    shouldPostBalance: Boolean(balanceCents),
+    existing: undefined,
+    residentChanges: { added: unit.residents, matched: [] },
+  };
+}
+
+function confirmBalance(row: MatchedRow, cents: number, asOfDate: CalendarDate): boolean {
+  const { openingBalanceCents, voidBalanceCents, firstEntryDate } = row.existing;
+  if (cents === 0 || cents === openingBalanceCents) {
+    return false;
+  }
+  if (firstEntryDate !== null && (firstEntryDate <= asOfDate || openingBalanceCents !== null)) {
+    const remedy =
+      openingBalanceCents === null
+        ? `Use a balance from before ${formatDate(firstEntryDate, 'medium')}, when its ledger starts.`
+        : `To replace its opening balance of ${formatBalance(openingBalanceCents)}, void that first.`;
+    addMessage(row, 'warnings', `This balance is left out, so that nothing is counted twice. ${remedy}`);
+    return false;
+  }
+  const title = `${row.unitName} · Opening balance of ${formatBalance(cents)}`;
+  const question = { kind: 'addition' as const, title, message: 'Its earlier opening balance was voided.' };
+  const proposedAnswer = cents !== voidBalanceCents;
+  return voidBalanceCents === null || resolveDecision(row, { ...question, proposedAnswer });
+}
+
+function planExistingUnit(row: MatchedRow, unit: FileUnit, asOfDate: CalendarDate): PlannedUnit {
+  const { existing, unitName } = row;
+  const streetAddress = resolveOverwrite(row, `${unitName} · Street address`, {
+    currentValue: existing.streetAddress,
+    fileValue: unit.streetAddress,
+    isEdited: existing.editedColumns.includes('street_address'),
+  });
+  const fileDuesCents = unit.duesCents ?? existing.duesCents;
+  const duesText = resolveOverwrite(row, `${unitName} · Dues`, {
+    currentValue: formatCents(existing.duesCents),
+    fileValue: formatCents(fileDuesCents),
+    isEdited: existing.editedColumns.includes('dues_cents'),
+  });
+  const residentChanges = matchResidents(row, unit.residents);
+  return {
+    ...planNewUnit(unit),
+    label: existing.label,
+    isNew: false,
+    streetAddress,
+    duesCents: duesText === formatCents(fileDuesCents) ? fileDuesCents : existing.duesCents,
+    shouldPostBalance: confirmBalance(row, unit.balanceCents ?? 0, asOfDate),
+    residents: [...residentChanges.matched, ...residentChanges.added],
+    notes: differenceWith(unit.notes, existing.notes, isSameText).filter((message) =>
+      resolveDecision(row, { kind: 'addition', title: `${unitName} · Note`, message, proposedAnswer: true }),
+    ),
     existing,
     residentChanges,
-    warnings,
   };
 }
 
 function calculateTotals(units: PlannedUnit[]): RosterTotals {
-  const balancesCents = units
-    .filter((unit) => unit.shouldPostBalance)
-    .map((unit) => unit.openingBalanceCents);
+  const balancesCents = units.flatMap((unit) => (unit.shouldPostBalance ? unit.openingBalanceCents : []));
+  const residents = units.flatMap((unit) => unit.residents);
   return {
     unitCount: units.length,
     newUnitCount: units.filter((unit) => unit.isNew).length,
-    residentCount: sumBy(units, (unit) => unit.residents.length),
+    residentCount: residents.length,
+    tenantCount: residents.filter((resident) => resident.residentType === 'tenant').length,
+    noteCount: sumBy(units, (unit) => unit.notes.length),
     duesCents: sumBy(units, (unit) => unit.duesCents),
     owedCents: sumCents(balancesCents.filter((cents) => cents > 0)),
     creditCents: Math.abs(sumCents(balancesCents.filter((cents) => cents < 0))),
   };
 }
 
-function sortByRow(messages: RowMessage[]): RowMessage[] {
-  return messages.toSorted((first, second) => first.rowNumber - second.rowNumber);
-}
-
-/** Decides what importing `roster` would change. The preview shows this plan and the import applies it. */
-export function planImport(
-  roster: FileRoster,
-  existingUnits: ExistingUnit[],
-  asOfDate: CalendarDate,
-): ImportPlan {
-  const matches = matchUnits(existingUnits, roster.units);
-  const [soldMatches, unsoldMatches] = partition(matches, ({ existing }) => existing?.isSold === true);
-  const units = unsoldMatches.map(({ unit, existing }) => planUnit(unit, existing, asOfDate));
-
-  const soldRows = soldMatches.map(({ unit: { rowNumber, label } }) => ({
-    rowNumber,
-    message: `${formatUnitName(label)} has been sold, so the file may list its former owner.`,
-  }));
-  const unitWarnings = units.flatMap(({ rowNumber, warnings }) =>
-    warnings.map((message) => ({ rowNumber, message })),
-  );
+/** Decides what importing `roster` would change, adding to its report. The preview shows the plan that is applied. */
+export function planImport(roster: ParsedRoster, existingUnits: ExistingUnit[]): ImportPlan {
+  const { table, report, asOfDate } = roster;
+  const matches = matchUnits(roster, existingUnits);
+  const hasDues = roster.units.some((unit) => unit.duesCents !== null);
+  const units = roster.units.flatMap((unit) => {
+    const existing = matches.get(unit);
+    const row = { rowNumber: unit.rowNumber, report, unitName: formatUnitName((existing ?? unit).label) };
+    if (existing?.isSold) {
+      addMessage(row, 'skippedRows', `${row.unitName} has been sold, so the file may list the seller.`);
+      return [];
+    }
+    if (existing === undefined && hasDues && unit.duesCents === null) {
+      addMessage(row, 'warnings', "This row has no dues. The unit isn't billed until you set them.");
+    }
+    return existing ? planExistingUnit({ ...row, existing }, unit, asOfDate) : planNewUnit(unit);
+  });
   const firstExcessUnit = units.filter((unit) => unit.isNew)[LIMITS.unitCount - existingUnits.length];
-  const limitErrors = firstExcessUnit
-    ? [{ rowNumber: firstExcessUnit.rowNumber, message: UNIT_LIMIT_MESSAGE }]
-    : [];
+  if (firstExcessUnit !== undefined) {
+    report.errors.unshift({ rowNumber: firstExcessUnit.rowNumber, message: UNIT_LIMIT_MESSAGE });
+  }
   return {
+    ...table,
+    asOfDate,
     units,
     totals: calculateTotals(units),
-    errors: [...limitErrors, ...roster.errors],
-    warnings: sortByRow([...roster.warnings, ...unitWarnings]),
-    skippedRows: sortByRow([...roster.skippedRows, ...soldRows]),
+    errors: report.errors,
+    warnings: sortBy(report.warnings, ['rowNumber']),
+    skippedRows: sortBy(report.skippedRows, ['rowNumber']),
+    decisions: sortBy(report.decisions, ['rowNumber']),
   };
 }

@@ -2,8 +2,9 @@ import {
   formatCents,
   formatCount,
   formatDate,
+  formatUnitName,
   getEarliestAsOfDate,
-  type CalendarDate,
+  LIMITS,
   type EndpointRequest,
   type endpoints,
   type RosterImportResult,
@@ -13,27 +14,17 @@ import {
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ValidationError } from '../../errors';
-import type { UploadedFile } from '../../http/file-transfer';
-import { recordAuditEvent } from '../audit-log';
+import { readUploadBytes, type UploadedFile } from '../../http/file-transfer';
+import { addPreviewHash, assertPreviewCurrent } from '../../previews';
+import { recordAuditEvents } from '../audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
 import { getCommunity, listOpenOwnerships, lockCommunity, lockOwnerships } from '../communities';
 import { applyPlan } from './apply-plan';
-import { parseRoster } from './parse-roster';
-import { planImport, type ImportPlan } from './plan';
+import { parseRoster, type ParsedRoster } from './parse-roster';
+import { planImport, type ImportPlan, type PlannedUnit } from './plan';
 import { listExistingUnits } from './queries';
-import { readSheets } from './spreadsheet/read-sheets';
 import { createFileError } from './spreadsheet/sheet';
 import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
-
-function resolveAsOfDate({ today }: Member, { asOfDate = today }: RosterOptions): CalendarDate {
-  const earliestDate = getEarliestAsOfDate(today);
-  if (asOfDate < earliestDate || asOfDate > today) {
-    throw new ValidationError({
-      asOfDate: `Choose a date from ${formatDate(earliestDate, 'long')} to today.`,
-    });
-  }
-  return asOfDate;
-}
 
 function assertImportable({ errors: [firstError], units }: ImportPlan): void {
   if (firstError !== undefined) {
@@ -51,52 +42,62 @@ function describeResult(result: RosterImportResult): string {
   return `Imported ${units} with ${balances}${dues}`;
 }
 
-export async function previewRosterImport(
+function describeDuesChanges(units: PlannedUnit[]): string[] {
+  return units.flatMap(({ label, existing, duesCents }) =>
+    existing && existing.duesCents !== duesCents
+      ? `Changed the dues of ${formatUnitName(label)} from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)} by import`
+      : [],
+  );
+}
+
+export async function readRoster(
   database: Database,
   member: Member,
   file: UploadedFile,
-  options: RosterOptions,
-): Promise<RosterPreview> {
-  const sheets = await readSheets(file);
-  const asOfDate = resolveAsOfDate(member, options);
-  const community = await getCommunity(database, member.communityId);
-  const roster = parseRoster(sheets, options, community.billingPeriodMonths);
-  const plan = planImport(roster, await listExistingUnits(database, member.communityId), asOfDate);
-  const unbilledDues = await previewUnbilledDues(database, member, {
-    community,
-    units: plan.units,
-    asOfDate,
-  });
-  return { ...roster, ...plan, unbilledDues };
+  { asOfDate = member.today, ...options }: RosterOptions,
+): Promise<ParsedRoster> {
+  const bytes = await readUploadBytes(file, LIMITS.rosterFileBytes);
+  const minDate = getEarliestAsOfDate(member.today);
+  if (asOfDate < minDate || asOfDate > member.today) {
+    throw new ValidationError({ asOfDate: `Choose a date from ${formatDate(minDate, 'long')} to today.` });
+  }
+  const { billingPeriodMonths } = await getCommunity(database, member.communityId);
+  return parseRoster(bytes, { ...options, asOfDate, billingPeriodMonths });
 }
 
-export async function importRoster(
+export async function previewRosterImport(
+  database: Database,
+  member: Member,
+  roster: ParsedRoster,
+): Promise<ImportPlan & Omit<RosterPreview, 'units'>> {
+  const plan = planImport(roster, await listExistingUnits(database, member.communityId));
+  return addPreviewHash({ ...plan, unbilledDues: await previewUnbilledDues(database, member, plan) });
+}
+
+export function importRoster(
   { database, jobQueue }: Context,
   member: Member,
-  file: UploadedFile,
-  options: EndpointRequest<typeof endpoints.importRoster>,
+  roster: ParsedRoster,
+  { previewHash, unbilledDuesAction }: EndpointRequest<typeof endpoints.importRoster>,
 ): Promise<RosterImportResult> {
-  const sheets = await readSheets(file);
-  const asOfDate = resolveAsOfDate(member, options);
   return database.transaction().execute(async (transaction) => {
-    const community = await lockCommunity(transaction, member.communityId);
-    const roster = parseRoster(sheets, options, community.billingPeriodMonths);
+    await lockCommunity(transaction, member.communityId);
     const ownerships = await listOpenOwnerships(transaction, member.communityId);
     const ownershipIds = ownerships.map((ownership) => ownership.ownershipId);
     await lockOwnerships(transaction, ownershipIds);
-    const plan = planImport(roster, await listExistingUnits(transaction, member.communityId), asOfDate);
+    const plan = await previewRosterImport(transaction, member, roster);
+    assertPreviewCurrent(plan, previewHash);
     assertImportable(plan);
 
-    const units = await applyPlan(transaction, member, plan.units, asOfDate);
+    const units = await applyPlan(transaction, member, plan);
     const postedDuesCents =
-      options.unbilledDuesAction === 'post'
-        ? await postUnbilledDues(transaction, member, { community, units, asOfDate })
-        : 0;
-    if (units.some(({ existing, duesCents }) => existing && existing.duesCents !== duesCents)) {
+      unbilledDuesAction === 'post' ? await postUnbilledDues(transaction, member, units, plan.asOfDate) : 0;
+    const duesChanges = describeDuesChanges(units);
+    if (duesChanges.length > 0) {
       await notifyAutopayDuesChanges(transaction, jobQueue, member);
     }
     const result = { ...plan.totals, postedDuesCents };
-    await recordAuditEvent(transaction, member, 'money', describeResult(result));
+    await recordAuditEvents(transaction, member, 'money', [...duesChanges, describeResult(result)]);
     return result;
   });
 }

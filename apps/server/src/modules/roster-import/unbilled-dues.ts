@@ -9,22 +9,13 @@ import {
 import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { getCommunity } from '../communities';
 import { listDuesInPeriod, postDuesForPeriod } from '../dues';
 import type { SavedUnit } from './apply-plan';
-import type { PlannedUnit } from './plan';
-
-interface UnbilledDuesInput<Unit> {
-  community: Community;
-  units: Unit[];
-  asOfDate: CalendarDate;
-}
+import type { ImportPlan } from './plan';
 
 /** Returns the scheduled due dates after `asOfDate`, up to and including `today`. */
-function listDueDatesSince(
-  community: Community,
-  asOfDate: CalendarDate,
-  today: CalendarDate,
-): CalendarDate[] {
+function listDueDates(community: Community, asOfDate: CalendarDate, today: CalendarDate): CalendarDate[] {
   const dueDates: CalendarDate[] = [];
   let dueDate = getScheduledDueDate(community, asOfDate);
   while (dueDate <= today) {
@@ -37,17 +28,14 @@ function listDueDatesSince(
 export async function previewUnbilledDues(
   database: Database,
   actor: Actor,
-  { community, units, asOfDate }: UnbilledDuesInput<PlannedUnit>,
+  { units, asOfDate }: ImportPlan,
 ): Promise<RosterPreview['unbilledDues']> {
-  const existingUnitIds = units.flatMap((unit) => unit.existing?.unitId ?? []);
+  const community = await getCommunity(database, actor.communityId);
+  const unitIds = units.flatMap((unit) => unit.existing?.unitId ?? []);
   const dueDates: CalendarDate[] = [];
   let totalCents = 0;
-  for (const dueDate of listDueDatesSince(community, asOfDate, actor.today)) {
-    const postedDues = await listDuesInPeriod(
-      database,
-      existingUnitIds,
-      getBillingPeriod(community, dueDate),
-    );
+  for (const dueDate of listDueDates(community, asOfDate, actor.today)) {
+    const postedDues = await listDuesInPeriod(database, unitIds, getBillingPeriod(community, dueDate));
     const billedUnitIds = new Set(postedDues.map((dues) => dues.unitId));
     const unbilledUnits = units.filter(({ existing }) => !existing || !billedUnitIds.has(existing.unitId));
     const periodCents = sumBy(unbilledUnits, (unit) => unit.duesCents);
@@ -63,10 +51,12 @@ export async function previewUnbilledDues(
 export async function postUnbilledDues(
   transaction: Transaction,
   actor: Actor,
-  { community, units, asOfDate }: UnbilledDuesInput<SavedUnit>,
+  units: SavedUnit[],
+  asOfDate: CalendarDate,
 ): Promise<number> {
+  const community = await getCommunity(transaction, actor.communityId);
   let totalCents = 0;
-  for (const dueDate of listDueDatesSince(community, asOfDate, actor.today)) {
+  for (const dueDate of listDueDates(community, asOfDate, actor.today)) {
     const charges = await postDuesForPeriod(transaction, actor, { community, ownerships: units, dueDate });
     totalCents += sumBy(charges, (charge) => charge.amountCents);
   }

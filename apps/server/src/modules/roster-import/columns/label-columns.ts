@@ -1,5 +1,5 @@
-import { hasAccountValues } from '../rows/skipped-rows';
-import { joinCellTexts, type SheetRow } from '../spreadsheet/sheet';
+import { normalizeText } from '@hoa/contract';
+import { hasAccountValues, joinCellTexts, type SheetRow } from '../spreadsheet/sheet';
 import { filterByKind, type Column, type Table } from './table';
 
 /** Below 1, so that a few mistyped or missing values become row errors instead of changing every label. */
@@ -7,7 +7,7 @@ const MIN_DISTINCT_FRACTION = 0.9;
 
 function countDistinctLabels(rows: SheetRow[], columns: Column[]): number {
   const labeledRows = rows.filter((row) => joinCellTexts(row, columns.slice(0, 1)) !== '');
-  return new Set(labeledRows.map((row) => joinCellTexts(row, columns).toLowerCase())).size;
+  return new Set(labeledRows.map((row) => normalizeText(joinCellTexts(row, columns)))).size;
 }
 
 function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Column[] | undefined {
@@ -18,9 +18,9 @@ function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Co
 }
 
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
-export function proposeLabelColumns({ columns, rows }: Table): Column[] {
-  const dataRows = rows.filter(hasAccountValues);
-  const sampleRows = dataRows.length > 0 ? dataRows : rows;
+export function proposeLabelColumns(table: Table): Column[] {
+  const columns = table.columns.filter((column) => !column.isHidden);
+  const sampleRows = table.rows.some(hasAccountValues) ? table.rows.filter(hasAccountValues) : table.rows;
   const units = filterByKind(columns, 'unit').map((column) => [column]);
   const building = filterByKind(columns, 'building');
   const houseNumber = filterByKind(columns, 'house_number');

@@ -1,75 +1,62 @@
+import type { RosterField } from '@hoa/contract';
 import { sortBy } from 'es-toolkit';
 import { getHeaderOwnerNumber } from './headers';
 import { filterByField, filterByKind, type Column, type MappedColumn, type Table } from './table';
 
-const OWNER_FIELDS = ['owner_name', 'first_name', 'last_name', 'email', 'phone'] as const;
-
-export type OwnerColumns = Partial<Record<(typeof OWNER_FIELDS)[number], Column>> & {
-  mailingAddress: Column[];
+const PERSON_FIELDS = ['owner_name', 'first_name', 'last_name', 'email', 'phone', 'mailing_address'] as const;
+const CONTACT_FIELDS: Partial<Record<RosterField, RosterField>> = {
+  tenant_email: 'email',
+  tenant_phone: 'phone',
 };
+/** The digit in "Mailing address 2" numbers a line, not a person. */
+const ADDRESS_LINE_PATTERN = /(?<!e-?mail )(address|addr|street|line)[ _]?\d/i;
 
 /** Where each value of a unit is in a row. */
 export interface RowLayout {
-  columnCount: number;
-  /** Exceeds `columnCount` when every row, unlike the header, ends with a delimiter. */
+  columns: MappedColumn[];
+  /** Exceeds the number of `columns` when every row, unlike the header, ends with a delimiter. */
   maxCellCount: number;
   imported: Column[];
   /** In reading order: a house number first and a unit number last. */
   label: Column[];
   streetAddress: Column[];
-  owners: OwnerColumns[];
-  status: Column[];
-  dues: Column | undefined;
-  /** Not imported, but checked against `billingPeriodMonths`. */
-  frequency: Column[];
-  billingPeriodMonths: number;
-  balance: Column | undefined;
-  credit: Column | undefined;
+  /** The columns of each person. */
+  owners: MappedColumn[][];
+  tenants: MappedColumn[][];
 }
 
-/** A column belongs to the owner that its header names, or to the next owner who lacks that field. */
-function groupOwnerColumns(columns: MappedColumn[]): OwnerColumns[] {
-  const ownersByNumber: Record<number, OwnerColumns> = {};
-  const getOwner = (ownerNumber: number): OwnerColumns =>
-    (ownersByNumber[ownerNumber] ??= { mailingAddress: [] });
-  for (const field of OWNER_FIELDS) {
-    for (const column of filterByField(columns, field)) {
-      let ownerNumber = getHeaderOwnerNumber(column.header);
-      while (getOwner(ownerNumber)[field] !== undefined) {
-        ownerNumber += 1;
-      }
-      getOwner(ownerNumber)[field] = column;
+/** A column belongs to the person that its header numbers, or to the next one who lacks its field. */
+function groupByPerson(columns: MappedColumn[]): MappedColumn[][] {
+  const groupsByNumber: Record<number, MappedColumn[]> = {};
+  for (const column of filterByField(columns, ...PERSON_FIELDS)) {
+    let personNumber = getHeaderOwnerNumber(column.header.replace(ADDRESS_LINE_PATTERN, ''));
+    while (
+      groupsByNumber[personNumber]?.some(({ field }) => field === column.field && field !== 'mailing_address')
+    ) {
+      personNumber += 1;
     }
+    (groupsByNumber[personNumber] ??= []).push(column);
   }
-  for (const column of filterByField(columns, 'mailing_address')) {
-    // The digit in "Mailing address 2" numbers a line, not an owner.
-    const header = column.header.replace(/(address|addr|street|line)[ _]?\d/i, '');
-    getOwner(getHeaderOwnerNumber(header)).mailingAddress.push(column);
-  }
-  return Object.values(ownersByNumber);
+  return Object.values(groupsByNumber);
 }
 
-export function buildRowLayout(
-  { rows }: Table,
-  columns: MappedColumn[],
-  billingPeriodMonths: number,
-): RowLayout {
+/** Gives a tenant's `column` one of `PERSON_FIELDS`, so that tenants are read like owners. */
+function toPersonColumn(column: MappedColumn): MappedColumn {
+  const nameField = column.kind === 'first_name' || column.kind === 'last_name' ? column.kind : 'owner_name';
+  return { ...column, field: CONTACT_FIELDS[column.field] ?? nameField };
+}
+
+export function buildRowLayout({ rows }: Table, columns: MappedColumn[]): RowLayout {
   const labelColumns = filterByField(columns, 'label');
   const addressLabelColumns = filterByKind(labelColumns, 'house_number', 'street_address');
+  const tenantColumns = filterByField(columns, 'tenant_name', 'tenant_email', 'tenant_phone');
   return {
-    columnCount: columns.length,
+    columns,
     maxCellCount: Math.max(columns.length, Math.min(...rows.map((row) => row.cells.length))),
     imported: columns.filter((column) => column.field !== 'ignored'),
     label: sortBy(labelColumns, [({ kind }) => kind !== 'house_number', ({ kind }) => kind === 'unit']),
-    streetAddress: columns.filter(
-      (column) => column.field === 'street_address' || addressLabelColumns.includes(column),
-    ),
-    owners: groupOwnerColumns(columns),
-    status: filterByField(columns, 'status'),
-    dues: filterByField(columns, 'dues')[0],
-    frequency: filterByKind(columns, 'frequency'),
-    billingPeriodMonths,
-    balance: filterByField(columns, 'balance')[0],
-    credit: filterByField(columns, 'credit')[0],
+    streetAddress: sortBy([...addressLabelColumns, ...filterByField(columns, 'street_address')], ['index']),
+    owners: groupByPerson(columns),
+    tenants: groupByPerson(tenantColumns.map(toPersonColumn)),
   };
 }

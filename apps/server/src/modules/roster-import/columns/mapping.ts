@@ -1,14 +1,26 @@
 import { formatCount, formatNames, type RosterField } from '@hoa/contract';
-import { partition } from 'es-toolkit';
 import { ValidationError } from '../../../errors';
 import { quoteText } from '../spreadsheet/sheet';
-import { getHeaderLetters, getHeaderOwnerNumber, getHeaderPeriodMonths, hasAgingBuckets } from './headers';
+import {
+  getHeaderLetters,
+  getHeaderOwnerNumber,
+  getHeaderPeriodMonths,
+  getHeaderRole,
+  type PersonRole,
+} from './headers';
 import { proposeLabelColumns } from './label-columns';
 import { filterByField, filterByKind, type Column, type MappedColumn, type Table } from './table';
 
 const AMOUNT_FIELDS = ['dues', 'balance', 'credit'] as const;
+const TENANT_FIELDS: Partial<Record<RosterField, RosterField>> = {
+  owner_name: 'tenant_name',
+  first_name: 'tenant_name',
+  last_name: 'tenant_name',
+  email: 'tenant_email',
+  phone: 'tenant_phone',
+};
 
-/** A city, state or ZIP code continues the nearest address on its left, or else the first address. */
+/** A city, state, ZIP code or country continues the nearest address on its left, or else the first address. */
 function proposeLocalityField(column: Column, columns: Column[]): RosterField {
   const addresses = filterByKind(columns, 'street_address', 'mailing_address');
   const address = addresses.findLast(({ index }) => index < column.index) ?? addresses[0];
@@ -23,58 +35,46 @@ function isBestDuesColumn(column: Column, columns: Column[], billingPeriodMonths
   return filterByKind(columns, 'dues').every((other) => getRank(other) <= getRank(column));
 }
 
-function isAboutOwner({ header }: Column): boolean {
-  return /owner/i.test(header);
+function isAboutResident({ header }: Column): boolean {
+  return /resident/i.test(header) && getHeaderRole(header) === null;
 }
 
-function isAboutResident(column: Column): boolean {
-  return /resident/i.test(column.header) && !isAboutOwner(column);
-}
-
-/** In "Owner, Resident" and "Name, Resident" the resident is a renter, who must not see the owner's ledger. */
-function isRenterColumn(column: Column, columns: Column[]): boolean {
+/** In "Owner, Resident" and "Name, Resident" the resident is a tenant, who must not see the owner's ledger. */
+function getNamedRole(column: Column, columns: Column[]): PersonRole | null {
   const nameColumns = filterByKind(columns, 'owner_name', 'last_name');
-  const [residentNames, otherNames] = partition(nameColumns, isAboutResident);
-  const hasOtherFirstOwner = otherNames.some(({ header }) => getHeaderOwnerNumber(header) === 1);
-  const hasSeparateOwner = otherNames.some(isAboutOwner) || (residentNames.length > 0 && hasOtherFirstOwner);
-  return isAboutResident(column) && hasSeparateOwner;
+  const hasSeparateOwner = nameColumns.some(
+    ({ header }) =>
+      (getHeaderRole(header) === 'owner' && getHeaderOwnerNumber(header) === 1) ||
+      (/^(full|last)?(name|member)/.test(getHeaderLetters(header)) && nameColumns.some(isAboutResident)),
+  );
+  return isAboutResident(column) && hasSeparateOwner ? 'tenant' : getHeaderRole(column.header);
 }
 
 /**
  * In "Owner, Phone, Tenant, Phone", the second number is the tenant's. An e-mail address gives access to the unit,
  * so one that follows a tenant counts as theirs even when it is the only one.
  */
-function isOtherPersonContact(column: Column, columns: Column[]): boolean {
+function proposePersonField(column: Column, ownerField: RosterField, columns: Column[]): RosterField {
   const leftColumns = columns.slice(0, column.index);
   const person = filterByKind(leftColumns, 'owner_name', 'last_name', 'other_person').at(-1);
-  return (
-    person !== undefined &&
-    (person.kind === 'other_person' || isRenterColumn(person, columns)) &&
-    (column.kind === 'email' || leftColumns.some(({ kind }) => kind === column.kind)) &&
-    !isAboutOwner(column)
-  );
-}
-
-function isAgingTotal(column: Column, columns: Column[]): boolean {
-  return (
-    getHeaderLetters(column.header) === 'total' &&
-    hasAgingBuckets(columns.map(({ header }) => header)) &&
-    filterByKind(columns, 'balance', 'arrears').length === 0
-  );
+  const followsPerson =
+    person && (column.kind === 'email' || leftColumns.some(({ kind }) => kind === column.kind));
+  const role = getNamedRole(column, columns) ?? (followsPerson ? getNamedRole(person, columns) : null);
+  if (role === 'tenant') {
+    return TENANT_FIELDS[ownerField] ?? 'ignored';
+  }
+  return role === 'other' ? 'ignored' : ownerField;
 }
 
 /** Beside debits and a balance, credits are payments that the balance already includes. */
 function hasAccountActivity(columns: Column[]): boolean {
-  return (
-    filterByKind(columns, 'balance').length > 0 &&
-    columns.some(({ header }) => /^(debits?|charges)$/.test(getHeaderLetters(header)))
-  );
+  const hasDebits = columns.some(({ header }) => /^(debits?|charges)$/.test(getHeaderLetters(header)));
+  return hasDebits && filterByKind(columns, 'balance').length > 0;
 }
 
 function proposeField(column: Column, columns: Column[], billingPeriodMonths: number): RosterField {
   switch (column.kind) {
     case null:
-      return isAgingTotal(column, columns) ? 'balance' : 'ignored';
     case 'unit':
     case 'building':
     case 'account':
@@ -86,6 +86,7 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
     case 'city':
     case 'state':
     case 'zip_code':
+    case 'country':
       return proposeLocalityField(column, columns);
     case 'arrears':
       return filterByKind(columns, 'balance').length === 0 ? 'balance' : 'ignored';
@@ -93,19 +94,22 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
       return hasAccountActivity(columns) ? 'ignored' : 'credit';
     case 'dues':
       return isBestDuesColumn(column, columns, billingPeriodMonths) ? 'dues' : 'ignored';
+    case 'end_date':
+      return 'status';
     default:
-      return isRenterColumn(column, columns) || isOtherPersonContact(column, columns)
-        ? 'ignored'
-        : column.kind;
+      return proposePersonField(column, column.kind, columns);
   }
 }
 
+/** Leaves hidden columns out, except for a status, which tells past owners and tenants from current owners. */
 export function proposeMapping(table: Table, billingPeriodMonths: number): MappedColumn[] {
   const labelColumns = proposeLabelColumns(table);
-  return table.columns.map((column) => ({
-    ...column,
-    field: labelColumns.includes(column) ? 'label' : proposeField(column, table.columns, billingPeriodMonths),
-  }));
+  return table.columns.map((column, _index, columns) => {
+    const field = labelColumns.includes(column)
+      ? 'label'
+      : proposeField(column, columns, billingPeriodMonths);
+    return { ...column, field: column.isHidden && field !== 'status' ? 'ignored' : field };
+  });
 }
 
 export function applyMapping(table: Table, columnFields: RosterField[]): MappedColumn[] {

@@ -1,68 +1,106 @@
-import { formatUnitName, isCalendarDate, unitFields, type RosterResident } from '@hoa/contract';
-import type { RowLayout } from '../columns/layout';
-import { joinCellTexts, quoteText } from '../spreadsheet/sheet';
+import {
+  createTextField,
+  formatUnitName,
+  isSameText,
+  LIMITS,
+  unitFields,
+  type RosterUnit,
+} from '@hoa/contract';
+import { union } from 'es-toolkit';
+import { filterByField } from '../columns/table';
+import { addMessage } from '../report';
+import { getCellText, isBlankText, truncateText } from '../spreadsheet/sheet';
 import { readAddress } from './addresses';
-import { readOwners } from './owners';
-import { hasLetterOrDigit, isBlankText, validateText, type RowContext } from './row-context';
-import { readBalanceCents, readDuesCents } from './unit-amounts';
-import { isCoOwnerRow } from './unlabeled-rows';
+import { readBalance, readDuesCents } from './amounts';
+import { isTenantRow, mergeRepeatedResidents, readPeople } from './residents';
+import { parseField, type RowContext } from './row-context';
+
+const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
+const DATE_OR_TIME_PATTERN =
+  /^(\d{4}-\d\d-\d\d|\d\d?:\d\d(:00)?( [AP]M)?|\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))$/;
+
+const SHARED_VALUES = [
+  { key: 'streetAddress', description: 'a different street address' },
+  { key: 'duesCents', description: 'different dues' },
+  { key: 'balanceCents', description: 'a different balance' },
+] as const;
+
+const noteField = createTextField(LIMITS.descriptionLength);
 
 /** A unit as the file describes it. Null stands for a blank cell or a missing column. */
-export interface FileUnit {
+export interface FileUnit extends Pick<
+  RosterUnit,
+  'label' | 'streetAddress' | 'openingCharges' | 'residents' | 'notes'
+> {
   rowNumber: number;
-  label: string;
-  streetAddress: string | null;
   duesCents: number | null;
   balanceCents: number | null;
-  residents: RosterResident[];
 }
 
-/** An unquoted comma, as in 1,250.00, splits a CSV cell in two and moves the later cells to the right. */
-function hasSplitCell(row: RowContext, layout: RowLayout): boolean {
-  return (
-    row.cells.length > layout.maxCellCount || row.cells.slice(layout.columnCount).some((cell) => cell !== '')
+/** Returns why `row` cannot be read as a unit, or null if it can. */
+function findRowError(row: RowContext): string | null {
+  const { label, cells, layout } = row;
+  // An unquoted comma, as in 1,250.00, splits a CSV cell in two and moves the later cells to the right.
+  if (cells.length > layout.maxCellCount || cells.slice(layout.columns.length).some((cell) => cell !== '')) {
+    return 'This row has more cells than there are column names. Put quotation marks around a value that has a comma.';
+  }
+  const formulaColumn = layout.imported.find((column) =>
+    FORMULA_ERROR_PATTERN.test(getCellText(row, column)),
   );
+  if (formulaColumn !== undefined) {
+    return `The formula under ${formulaColumn.header} has no result. Open the file in your spreadsheet program, check that cell and save it again.`;
+  }
+  if (layout.label.some((column) => DATE_OR_TIME_PATTERN.test(getCellText(row, column)))) {
+    return 'This unit was saved as a date or time. Format the column as text and type it again.';
+  }
+  const hasLabel = !isBlankText(label) && /[\p{L}\p{N}]/u.test(label);
+  return hasLabel ? null : 'This row has no unit. Add its unit number or address, or delete the row.';
 }
 
-function readLabel(row: RowContext, layout: RowLayout, unitAbove: FileUnit | undefined): string | null {
-  if (unitAbove !== undefined && isCoOwnerRow(row, unitAbove, layout)) {
-    row.warnings.push(
-      `This row has no unit, so it adds an owner to ${formatUnitName(unitAbove.label)} above it.`,
-    );
-    return unitAbove.label;
-  }
-  const label = joinCellTexts(row, layout.label);
-  if (isBlankText(label) || !hasLetterOrDigit(label)) {
-    row.errors.push('This row has no unit. Add its unit number or address, or delete the row.');
+export function readUnit(row: RowContext): FileUnit | null {
+  const error = findRowError(row);
+  if (error !== null) {
+    addMessage(row, 'errors', error);
     return null;
   }
-  if (isCalendarDate(label)) {
-    row.errors.push(
-      `The unit ${quoteText(label)} was saved as a date. Format the column as text and type it again.`,
-    );
-  }
-  validateText(row, unitFields.label, label);
-  return label;
-}
-
-/** Returns null, after recording an error, for a row that cannot be assigned to a unit. */
-export function readUnit(
-  row: RowContext,
-  layout: RowLayout,
-  unitAbove: FileUnit | undefined,
-): FileUnit | null {
-  if (hasSplitCell(row, layout)) {
-    row.errors.push(
-      'This row has more cells than there are column names. Put quotation marks around a value that has a comma.',
-    );
-    return null;
-  }
-  const label = readLabel(row, layout, unitAbove);
-  const values = {
-    streetAddress: readAddress(row, layout.streetAddress),
-    residents: readOwners(row, layout.owners),
-    duesCents: readDuesCents(row, layout),
-    balanceCents: readBalanceCents(row, layout),
+  const { columns, streetAddress, owners, tenants } = row.layout;
+  const rowType = isTenantRow(row) ? 'tenant' : 'owner';
+  const residents = [...readPeople(row, owners, rowType), ...readPeople(row, tenants, 'tenant')];
+  const duesCents = readDuesCents(row);
+  const { balanceCents, charges } = readBalance(row);
+  const notes = filterByField(columns, 'notes').map((column) => getCellText(row, column));
+  return {
+    rowNumber: row.rowNumber,
+    label: parseField(row, unitFields.label, row.label),
+    streetAddress: readAddress(row, streetAddress),
+    // A zero in a tenant's row says nothing about what the owner owes.
+    duesCents: rowType === 'tenant' && duesCents === 0 ? null : duesCents,
+    balanceCents: rowType === 'tenant' && balanceCents === 0 ? null : balanceCents,
+    openingCharges: charges,
+    residents: mergeRepeatedResidents(row, residents),
+    notes: notes.flatMap((note) => (isBlankText(note) ? [] : parseField(row, noteField, note))),
   };
-  return label === null ? null : { rowNumber: row.rowNumber, label, ...values };
+}
+
+/** Adds a further row of a unit, which lists another person and may repeat the unit's values but not change them. */
+export function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit): FileUnit {
+  for (const { key, description } of SHARED_VALUES) {
+    if (
+      unit[key] !== null &&
+      addition[key] !== null &&
+      !isSameText(String(unit[key]), String(addition[key]))
+    ) {
+      const message = `${truncateText(formatUnitName(unit.label))} has ${description} in row ${unit.rowNumber}. Make the two rows agree, or give each home its own unit number.`;
+      addMessage(row, 'errors', message);
+    }
+  }
+  return {
+    ...unit,
+    streetAddress: unit.streetAddress ?? addition.streetAddress,
+    duesCents: unit.duesCents ?? addition.duesCents,
+    balanceCents: unit.balanceCents ?? addition.balanceCents,
+    openingCharges: unit.balanceCents === null ? addition.openingCharges : unit.openingCharges,
+    residents: mergeRepeatedResidents(row, [...unit.residents, ...addition.residents]),
+    notes: union(unit.notes, addition.notes),
+  };
 }

@@ -1,25 +1,30 @@
+import type { CalendarDate, RosterField, RosterOptions } from '@hoa/contract';
 import * as v from 'valibot';
-import { quoteText, type SheetRow } from '../spreadsheet/sheet';
+import type { RowLayout } from '../columns/layout';
+import { filterByField } from '../columns/table';
+import { addMessage, type ReportedRow } from '../report';
+import { isBlankText, joinCellTexts, quoteText, type SheetRow } from '../spreadsheet/sheet';
 
-/** A row being read, with the messages that reading it has produced. */
-export interface RowContext extends SheetRow {
-  errors: string[];
-  warnings: string[];
+export type ParseOptions = RosterOptions & { asOfDate: CalendarDate; billingPeriodMonths: number };
+
+/** A row being read. */
+export interface RowContext extends SheetRow, ReportedRow {
+  label: string;
+  layout: RowLayout;
+  options: ParseOptions;
 }
 
-/** True for an empty cell and for what people type to mean one. */
-export function isBlankText(text: string): boolean {
-  return /^([-–—]*|n\/?a|n\.a\.?|none|null)$/i.test(text);
+/** Joins the cells that are imported as `fields`. A placeholder such as "N/A" gives an empty string. */
+export function getFieldText(row: RowContext, ...fields: RosterField[]): string {
+  const text = joinCellTexts(row, filterByField(row.layout.columns, ...fields));
+  return isBlankText(text) ? '' : text;
 }
 
-export function hasLetterOrDigit(text: string): boolean {
-  return /[\p{L}\p{N}]/u.test(text);
-}
-
-/** Applies the rules of a form field to `text`, and records an error if it breaks one. */
-export function validateText(row: RowContext, field: v.GenericSchema, text: string | null): void {
-  const [issue] = v.safeParse(field, text).issues ?? [];
-  if (issue !== undefined) {
-    row.errors.push(`${quoteText(text ?? '')} can't be used. ${issue.message}`);
+/** Returns `text` as a form with `field` would save it, or unchanged after reporting an error. */
+export function parseField(row: RowContext, field: v.GenericSchema<string>, text: string): string {
+  const result = v.safeParse(field, text);
+  if (!result.success) {
+    addMessage(row, 'errors', `${quoteText(text)} can't be used. ${result.issues[0].message}`);
   }
+  return result.success ? result.output : text;
 }

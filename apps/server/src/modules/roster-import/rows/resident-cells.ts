@@ -1,6 +1,8 @@
-import { isBlankText } from './row-context';
+import { resolveDecision, type ReportedRow } from '../report';
+import { isBlankText, truncateText } from '../spreadsheet/sheet';
 
-const NO_VALUE_PATTERN = /^\(?(vacant|unknown|unsold|tbd|\?+|no (owner|e-?mail|phone))\)?$/i;
+const NO_VALUE_PATTERN =
+  /^\(?(vacant|unknown|unsold|tbd|\?+|same|self|yes|rented|owner([ -]occupied)?|no( (owner|tenant|e-?mail|phone))?)\)?$/i;
 const CONJUNCTION_PATTERN = / (?:and|or|&|\+) |(?<=[\p{L}. ])\//iu;
 const INITIAL_OR_SUFFIX_PATTERN = /^(\p{L}|jr|sr|ii|iii|iv)\.?$/iu;
 const ORGANIZATION_PATTERN =
@@ -12,10 +14,8 @@ function splitList(text: string, separator: RegExp): string[] {
 }
 
 function findSurname(name: string): string | undefined {
-  return name
-    .split(/,? /)
-    .slice(1)
-    .findLast((word) => !INITIAL_OR_SUFFIX_PATTERN.test(word));
+  const [, ...laterWords] = name.split(/,? /);
+  return laterWords.findLast((word) => !INITIAL_OR_SUFFIX_PATTERN.test(word));
 }
 
 function isFullName(name: string): boolean {
@@ -39,9 +39,23 @@ function splitCouple(text: string, emailCount: number): string[] {
   return names.map((name) => (isFullName(name) ? name : addSharedSurname(name, names)));
 }
 
+/** A line break can separate two people or wrap one long name. */
+function splitLines(row: ReportedRow, text: string): string[] {
+  const lines = splitList(text, /\n/);
+  const areSeparatePeople =
+    lines.length < 2 ||
+    resolveDecision(row, {
+      kind: 'names',
+      title: truncateText(lines.join('\n')),
+      message: `This cell has ${lines.length} lines.`,
+      proposedAnswer: lines.every(isFullName) && !ORGANIZATION_PATTERN.test(text),
+    });
+  return areSeparatePeople ? lines : [lines.join(' ')];
+}
+
 /** A comma never separates names, because "Peña, Luis" is one person. */
-export function splitNames(text: string, emailCount: number): string[] {
-  const names = splitList(text, /[;\n]/);
+export function splitNames(row: ReportedRow, text: string, emailCount: number): string[] {
+  const names = splitList(text, /;/).flatMap((item) => splitLines(row, item));
   return names.flatMap((name) => splitCouple(name, names.length === 1 ? emailCount : 0));
 }
 
