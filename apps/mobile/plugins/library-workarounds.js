@@ -5,6 +5,7 @@ const {
   CodeGenerator,
   withAndroidManifest,
   withDangerousMod,
+  withInfoPlist,
   withPlugins,
   withProjectBuildGradle,
 } = require('expo/config-plugins');
@@ -65,6 +66,15 @@ function withAllowBackupOverride(config) {
   });
 }
 
+/** App Review can reject an unused background mode. Needed while expo-task-manager always declares `fetch`. */
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (plistConfig) => {
+    const plist = plistConfig.modResults;
+    plist.UIBackgroundModes = (plist.UIBackgroundModes ?? []).filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
+}
+
 /**
  * On iOS the compressor casts each numeric option from Double to Int, which fails, and so resizes every photo to its
  * default of 1280 pixels. Fixed in react-native-compressor 2.0.4.
@@ -95,6 +105,7 @@ module.exports = function withLibraryWorkarounds(config) {
     [withBuildProperties, { android: { extraProguardRules: R8_RULES.join('\n') } }],
     withGradleExclusions,
     withAllowBackupOverride,
+    withoutBackgroundFetch,
     [withDangerousMod, ['ios', patchCompressorOptions]],
   ]);
 };

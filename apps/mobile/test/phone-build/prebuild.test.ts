@@ -83,6 +83,10 @@ describe.each([PRODUCTION, DEVELOPMENT])('the $name iOS project', (build) => {
     ]);
   });
 
+  test('does not declare the unused background fetch mode', async () => {
+    expect(await readProjectFile(build, infoPlistPath)).not.toContain('<string>fetch</string>');
+  });
+
   test("installs Stripe's SDK with CocoaPods", async () => {
     expect(await readProjectFile(build, 'ios/Podfile')).toMatch(/^\$StripeDisableSPM = true$.*^target /ms);
   });
