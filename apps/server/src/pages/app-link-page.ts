@@ -1,6 +1,6 @@
 import {
   formatInviteCode,
-  getAppLinkPath,
+  getAppSchemeUrl,
   INVITE_CODE_LENGTH,
   normalizeInviteCode,
   parseAppLink,
@@ -66,7 +66,7 @@ export const appLinkPage = definePage(
     }
     return renderAppLinkPage({
       ...describeLink(link),
-      appUrl: `${settings.appUrlScheme}:/${getAppLinkPath(link)}`,
+      appUrl: getAppSchemeUrl(link, settings.appUrlScheme),
       appStoreUrl: settings.appStoreUrl,
       playStoreUrl: settings.playStoreUrl,
     });

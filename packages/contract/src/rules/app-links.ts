@@ -27,8 +27,9 @@ export function getAppLinkPath(link: AppLink): string {
   }
 }
 
-export function getAppSchemeUrl(link: AppLink): string {
-  return `${APP_URL_SCHEME}:/${getAppLinkPath(link)}`;
+/** The development build has a `scheme` of its own. */
+export function getAppSchemeUrl(link: AppLink, scheme: string = APP_URL_SCHEME): string {
+  return `${scheme}:/${getAppLinkPath(link)}`;
 }
 
 /** The inverse of `getAppLinkPath`, under any scheme or origin. Returns null for any other `url`. */
