@@ -155,7 +155,7 @@ test('ArchiveCommunity', async ({ openApp, server }) => {
 });
 
 test('ArchiveCommunity when someone has just joined, and while submitting', async ({ openApp, server }) => {
-  const community = await createCommunity(server);
+  const community = await createCommunity(server, { founder: { email: 'gkim@example.com' } });
   const page = await openApp(community.board);
   await openSettings(page);
   await captureScrolledToText(page, 'Archive Maple Court', 'Settings', 'only-member');

@@ -58,12 +58,18 @@ export function ChangeEmailScreen(): ReactNode {
     },
   });
 
+  function resumeEditing(): void {
+    // Clears the submitted state, so that leaving the form asks before discarding again.
+    form.reset(undefined, { keepValues: true, keepDirty: true, keepDefaultValues: true });
+    setSentRequest(undefined);
+  }
+
   if (sentRequest !== undefined) {
     return (
       <CodeStep
         email={sentRequest.email}
         onResend={() => requestEmailChange(sentRequest)}
-        onEdit={() => setSentRequest(undefined)}
+        onEdit={resumeEditing}
       />
     );
   }
@@ -76,7 +82,7 @@ export function ChangeEmailScreen(): ReactNode {
       <StatusHeader
         icon={AtSign}
         title="Use another address"
-        message={`You now sign in with ${user.email}.`}
+        message={`Your current one is ${user.email}.`}
       />
       <EmailField
         control={form.control}
