@@ -41,6 +41,7 @@ export * from './rules/date-formats';
 export * from './rules/events';
 export * from './rules/files';
 export * from './rules/invite-codes';
+export * from './rules/late-fees';
 export * from './rules/ledger-entries';
 export * from './rules/limits';
 export * from './rules/meetings';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { planAllocations } from '../src';
+import { planAllocations, proposePaymentCents, proposeSelectedChargeIds } from '../src';
 
 const TODAY = '2027-03-10';
 
@@ -17,10 +17,11 @@ test('pays due charges by type before age', () => {
     buildCharge('fine', 'fine', '2027-01-01'),
     buildCharge('other', 'other', '2027-01-02'),
     buildCharge('fee', 'late_fee', '2027-01-03'),
+    buildCharge('assessment', 'special_assessment', '2027-01-04'),
     buildCharge('dues', 'dues', TODAY),
   ];
 
-  expect(listPaidIds(charges)).toEqual(['dues', 'fee', 'other', 'fine']);
+  expect(listPaidIds(charges)).toEqual(['dues', 'assessment', 'fee', 'other', 'fine']);
 });
 
 test('pays the oldest charge of a type first', () => {
@@ -35,10 +36,13 @@ test('pays a due fine before dues that are not yet due', () => {
   expect(listPaidIds(charges)).toEqual(['fine', 'dues']);
 });
 
-test('pays future charges by due date whatever their type', () => {
+test.each([
+  [[], ['dues']],
+  [['fine'], ['fine', 'dues']],
+])('of the charges that are not due, with %j selected, pays %j', (selectedChargeIds, expectedIds) => {
   const charges = [buildCharge('dues', 'dues', '2027-04-01'), buildCharge('fine', 'fine', '2027-03-20')];
 
-  expect(listPaidIds(charges)).toEqual(['fine', 'dues']);
+  expect(listPaidIds(charges, selectedChargeIds)).toEqual(expectedIds);
 });
 
 test('pays selected charges first, in the usual order', () => {
@@ -58,3 +62,53 @@ test.each([
 
   expect(plan.map((allocation) => allocation.amountCents)).toEqual(expectedAmounts);
 });
+
+test.each([
+  ['2027-02-18', 'fine'],
+  ['2027-02-19', 'dues'],
+])('money of %s that is recorded after the dues of March 1 first pays the %s', (receivedOn, expectedId) => {
+  const dues = {
+    ...buildCharge('dues', 'dues', '2027-03-01'),
+    periodStart: '2027-03-01',
+    periodEnd: '2027-04-01',
+  };
+  const charges = [buildCharge('fine', 'fine', '2027-01-05'), dues];
+
+  const plan = planAllocations({ amountCents: 100, charges, today: TODAY, receivedOn });
+
+  expect(plan).toMatchObject([{ charge: { id: expectedId } }]);
+});
+
+function buildOpenLedger({ owedCents, futureCents }) {
+  const openCharges = [
+    { ...buildCharge('fine', 'fine', TODAY), outstandingCents: owedCents },
+    { ...buildCharge('roof', 'special_assessment', '2027-10-01'), outstandingCents: futureCents },
+  ];
+  return {
+    openCharges: openCharges.filter((charge) => charge.outstandingCents > 0),
+    duesCents: 20000,
+    today: TODAY,
+  };
+}
+
+test.each([
+  [5000, 5000],
+  [0, 20000],
+])('with %i cents owed now and an assessment due later, proposes %i', (owedCents, expectedCents) => {
+  expect(proposePaymentCents(buildOpenLedger({ owedCents, futureCents: 150000 }))).toBe(expectedCents);
+});
+
+test.each([
+  ['equals it', 150000, 150000, ['roof']],
+  ['equals it plus what is owed now', 150000, 155000, ['roof']],
+  ['is another amount', 150000, 60000, []],
+  ['equals the dues too', 20000, 20000, []],
+  ['equals what is owed now too', 5000, 5000, []],
+])(
+  'for a future charge and a check that %s, proposes the selection',
+  (_description, futureCents, amountCents, expectedIds) => {
+    expect(proposeSelectedChargeIds(buildOpenLedger({ owedCents: 5000, futureCents }), amountCents)).toEqual(
+      expectedIds,
+    );
+  },
+);

@@ -1,7 +1,7 @@
 import type { Unit } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { listOwnerNames } from './unit-text';
-import { getOverdueTone, UnitBalance } from './UnitBalance';
+import { describeWholeBalance, getOverdueTone, UnitBalance } from './UnitBalance';
 import { UnitRow } from './UnitRow';
 
 interface UnitAccountRowProps {
@@ -15,9 +15,9 @@ export function UnitAccountRow({ unit, detail, onPress }: UnitAccountRowProps): 
     <UnitRow
       label={unit.label}
       ownerNames={listOwnerNames(unit)}
-      detail={detail}
+      detail={[detail, describeWholeBalance(unit)].filter(Boolean).join('\n')}
       tone={getOverdueTone(unit.daysOverdue)}
-      trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
+      trailing={<UnitBalance status={unit} />}
       onPress={onPress}
     />
   );

@@ -1,32 +1,48 @@
-import { formatCents, formatCount, type Unit } from '@hoa/contract';
+import { formatCents, formatCount, formatRecentDate, type BalanceStatus } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useMembership } from '../session/contexts';
 import { Badge, RowValue, type Tone } from '../ui';
 
-const SERIOUSLY_OVERDUE_DAYS = 31;
+const DELINQUENCY_THRESHOLD_DAYS = 31;
 
 export function getOverdueTone(daysOverdue: number): Tone {
-  if (daysOverdue >= SERIOUSLY_OVERDUE_DAYS) {
+  if (daysOverdue >= DELINQUENCY_THRESHOLD_DAYS) {
     return 'danger';
   }
   return daysOverdue > 0 ? 'warning' : 'neutral';
 }
 
-/** The trailing part of a unit's row. */
-export function UnitBalance({
-  balanceCents,
+export function OverdueAmount({
+  overdueCents,
   daysOverdue,
-}: Pick<Unit, 'balanceCents' | 'daysOverdue'>): ReactNode {
+}: Pick<BalanceStatus, 'overdueCents' | 'daysOverdue'>): ReactNode {
+  return (
+    <RowValue
+      value={formatCents(overdueCents)}
+      caption={`${formatCount(daysOverdue, 'day')} late`}
+      color={getOverdueTone(daysOverdue) === 'danger' ? 'danger' : 'text'}
+    />
+  );
+}
+
+/** Names the whole balance when `UnitBalance` shows only the part of it that is overdue. */
+export function describeWholeBalance({ balanceCents, overdueCents }: BalanceStatus): string | undefined {
+  return overdueCents > 0 && overdueCents < balanceCents ? `${formatCents(balanceCents)} in all` : undefined;
+}
+
+/** The trailing part of a unit's row. */
+export function UnitBalance({ status }: { status: BalanceStatus }): ReactNode {
+  const { today } = useMembership();
+  const { balanceCents, overdueCents, daysOverdue, earliestDueDate } = status;
   if (balanceCents === 0) {
     return <Badge label="Paid up" tone="primary" />;
   }
   if (balanceCents < 0) {
     return <RowValue value={formatCents(-balanceCents)} caption="credit" color="primary" />;
   }
-  return (
-    <RowValue
-      value={formatCents(balanceCents)}
-      caption={daysOverdue > 0 ? `${formatCount(daysOverdue, 'day')} late` : 'not late'}
-      color={getOverdueTone(daysOverdue) === 'danger' ? 'danger' : 'text'}
-    />
-  );
+  if (overdueCents > 0) {
+    return <OverdueAmount overdueCents={overdueCents} daysOverdue={daysOverdue} />;
+  }
+  const caption = earliestDueDate === null ? undefined : `Due ${formatRecentDate(earliestDueDate, today)}`;
+  return <RowValue value={formatCents(balanceCents)} caption={caption} />;
 }

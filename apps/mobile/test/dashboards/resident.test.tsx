@@ -110,7 +110,15 @@ describe('Home', () => {
 
   test.each([
     ['Your credit', { balanceCents: -7550 }],
-    ['Due since Mar 1 · Next dues Apr 1', { balanceCents: 20000, earliestDueDate: '2027-03-01' }],
+    ['Due Mar 1 · Next dues Apr 1', { balanceCents: 20000, earliestDueDate: '2027-03-01' }],
+    [
+      'Due since Feb 1 · Next dues Apr 1',
+      { balanceCents: 20000, overdueCents: 20000, earliestDueDate: '2027-02-01' },
+    ],
+    [
+      '$0.01 overdue · Next dues Apr 1',
+      { balanceCents: 150001, overdueCents: 1, earliestDueDate: '2027-02-01' },
+    ],
     ['Autopay is on', { isAutopayEnrolled: true }],
     [
       'Next autopay Apr 7 · $215.00',

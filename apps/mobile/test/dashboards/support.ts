@@ -9,6 +9,8 @@ export function buildBalance(fields = {}) {
     isAutopayEnrolled: false,
     nextDebit: null,
     scheduledDebitCents: 0,
+    overdueCents: 0,
+    daysOverdue: 0,
     earliestDueDate: null,
     nextDues: { dueDate: '2027-04-01', amountCents: 20000 },
     ...fields,

@@ -56,7 +56,7 @@ test.each([
   ['board', 'Unit details', 'Unit'],
   ['board', 'Reminders', 'Reminders'],
 ])('the ledger of a %s links %j to %s', async (role, label, routeName) => {
-  await openLedger(role);
+  await openLedger(role, { overdueCents: 20000 });
 
   await pressButtonAndFlush(label);
 
@@ -81,13 +81,10 @@ describe("a resident's Dues tab", () => {
   });
 });
 
-test('offers Reminders when the overdue charge is on a later page', async () => {
-  await openLedger('board', {
-    balanceCents: 40000,
-    items: [buildLedgerEntry({ outstandingCents: 20000, dueDate: '2027-04-01' })],
-  });
+test('offers no Reminders while nothing that is owed is overdue', async () => {
+  await openLedger('board', { balanceCents: 20000, overdueCents: 0 });
 
-  expect(screen.getByRole('button', { name: 'Reminders' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Reminders' })).toBeNull();
 });
 
 test('replaces Pay with a note while a bank payment is processing', async () => {

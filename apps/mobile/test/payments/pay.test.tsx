@@ -30,6 +30,7 @@ const CHECKOUT = {
   today: TODAY,
   unitLabel: '4B',
   charges: [DUES, FINE],
+  balanceCents: 22500,
   processingCents: 0,
   acceptsOnlinePayments: true,
   checkInstructions: '',

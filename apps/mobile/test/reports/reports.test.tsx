@@ -30,7 +30,15 @@ describe('Reports', () => {
 
   async function openReports() {
     const device = createDevice({ role: 'board' });
-    const account = { ...ACCOUNT, ...AMOUNTS, id: OWNERSHIP_ID, isFormerOwner: true, daysOverdue: 45 };
+    const account = {
+      ...ACCOUNT,
+      ...AMOUNTS,
+      id: OWNERSHIP_ID,
+      isFormerOwner: true,
+      overdueCents: AMOUNTS.balanceCents,
+      daysOverdue: 45,
+      earliestDueDate: '2027-01-24',
+    };
     const payment = buildLedgerEntry({
       ...ACCOUNT,
       kind: 'payment',
@@ -104,6 +112,8 @@ describe('Statement', () => {
       openingBalanceCents: 0,
       chargedCents: 0,
       paidCents: 7550,
+      refundedCents: 0,
+      returnedCents: 0,
       closingBalanceCents: -7550,
       lines: [],
     });

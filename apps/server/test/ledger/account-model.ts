@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@hoa/contract';
 import { sortBy, sumBy } from 'es-toolkit';
+import { getPriorityDate, isLateFeeEarned, LATE_FEE_CENTS } from './late-fee-model';
 
-const LATE_FEE_CENTS = 2500;
 const LATE_FEE_DAY_OFFSET = 16;
 const TYPE_ORDER = ['dues', 'special_assessment', 'late_fee', 'other', 'fine'];
 
@@ -31,9 +31,14 @@ export class AccountModel {
     return this.entries.filter((entry) => entry.kind === 'charge' && this.getOutstandingCents(entry) > 0);
   }
 
+  sumOpenCents(isIncluded) {
+    return sumBy(this.listOpenCharges().filter(isIncluded), (charge) => this.getOutstandingCents(charge));
+  }
+
   getOverdueCents(today) {
-    const overdueCharges = this.listOpenCharges().filter((charge) => charge.dueDate < today);
-    return sumBy(overdueCharges, (charge) => this.getOutstandingCents(charge));
+    return this.sumOpenCents(({ type, dueDate, lateFeeDate }) =>
+      type === 'dues' ? lateFeeDate <= today : dueDate < today,
+    );
   }
 
   listEntriesNewestFirst() {
@@ -46,11 +51,23 @@ export class AccountModel {
     );
   }
 
+  listChargesToPay({ selectedCharges, postedOn }, today) {
+    const isDue = (charge) => charge.dueDate <= today;
+    const charges = this.listOpenCharges().filter(
+      (charge) => isDue(charge) || charge.type === 'dues' || selectedCharges.includes(charge),
+    );
+    return sortBy(charges, [
+      (charge) => !selectedCharges.includes(charge),
+      (charge) => !isDue(charge) || getPriorityDate(charge) > postedOn,
+      (charge) => (isDue(charge) ? TYPE_ORDER.indexOf(charge.type) : TYPE_ORDER.length),
+      'dueDate',
+    ]);
+  }
+
   allocateCredit(today) {
-    const getRank = (charge) =>
-      charge.dueDate <= today ? TYPE_ORDER.indexOf(charge.type) : TYPE_ORDER.length;
-    for (const source of this.entries.filter((entry) => entry.kind !== 'charge')) {
-      for (const charge of sortBy(this.listOpenCharges(), [getRank, 'dueDate'])) {
+    const sources = this.entries.filter((entry) => entry.kind !== 'charge');
+    for (const source of sortBy(sources, [(entry) => entry.selectedCharges.length === 0])) {
+      for (const charge of this.listChargesToPay(source, today)) {
         const amountCents = Math.min(this.getOutstandingCents(source), this.getOutstandingCents(charge));
         if (amountCents > 0) {
           this.allocations.push({ source, charge, amountCents });
@@ -60,32 +77,30 @@ export class AccountModel {
   }
 
   addEntry(fields, today) {
-    const entry = { type: 'other', postedOn: today, reversedCents: 0, isVoid: false, ...fields };
+    const defaults = {
+      type: 'other',
+      postedOn: today,
+      reversedCents: 0,
+      returnedCents: 0,
+      isVoid: false,
+      selectedCharges: [],
+    };
+    const entry = { ...defaults, index: this.entries.length, ...fields };
     this.entries.push(entry);
     this.allocateCredit(today);
     return entry;
   }
 
-  addCharge(fields, today) {
-    return this.addEntry(
-      { ...fields, kind: 'charge', postedOn: fields.dueDate < today ? fields.dueDate : today },
-      today,
-    );
+  addCharge(fields, today, graceStartDate = fields.dueDate) {
+    const postedOn = fields.dueDate < today ? fields.dueDate : today;
+    const lateFeeDate =
+      fields.type === 'dues' ? addCalendarDays(graceStartDate, LATE_FEE_DAY_OFFSET) : undefined;
+    return this.addEntry({ ...fields, kind: 'charge', postedOn, lateFeeDate }, today);
   }
 
-  addPayment({ amountCents, receivedOn }, today) {
-    const payment = this.addEntry({ kind: 'payment', amountCents, postedOn: receivedOn }, today);
-    const paidCharges = this.allocations
-      .filter(({ source }) => source === payment)
-      .map(({ charge }) => charge);
-    for (const dues of paidCharges.filter((charge) => charge.fee?.isVoid === false)) {
-      const sources = this.allocations.filter(({ charge }) => charge === dues).map(({ source }) => source);
-      const isTimely = sources.every(
-        ({ postedOn }) => postedOn < addCalendarDays(dues.dueDate, LATE_FEE_DAY_OFFSET),
-      );
-      if (isTimely && this.getOutstandingCents(dues) === 0) {
-        this.voidEntry(dues.fee, today);
-      }
+  addScheduledDues({ amountCents, dueDate }, today) {
+    if (this.listDuesInMonth(dueDate).every((dues) => dues.isPeriodBillable)) {
+      this.addCharge({ type: 'dues', amountCents, dueDate }, today, today);
     }
   }
 
@@ -95,24 +110,47 @@ export class AccountModel {
     this.allocateCredit(today);
   }
 
-  reversePayment(payment, amountCents, today) {
+  reversePayment(payment, { amountCents, isRefund, isStillOwed }, today) {
+    const paidCents = Math.max(0, amountCents - this.getOutstandingCents(payment));
+    const reopenedCharges = [];
     payment.reversedCents += amountCents;
+    payment.returnedCents += isRefund ? 0 : amountCents;
     for (const allocation of this.allocations.filter(({ source }) => source === payment).reverse()) {
-      const shortfallCents = Math.max(0, -this.getOutstandingCents(payment));
-      allocation.amountCents -= Math.min(shortfallCents, allocation.amountCents);
+      const shortfallCents = -this.getOutstandingCents(payment);
+      if (shortfallCents > 0) {
+        allocation.amountCents -= Math.min(shortfallCents, allocation.amountCents);
+        reopenedCharges.push(allocation.charge);
+      }
     }
     this.allocations = this.allocations.filter((allocation) => allocation.amountCents > 0);
-    this.addEntry({ kind: 'reversal', amountCents }, today);
+    this.addEntry({ kind: 'reversal', amountCents, isRefund, reopenedCharges }, today);
+    if (!isStillOwed && paidCents > 0) {
+      this.addEntry({ kind: 'credit', amountCents: paidCents, selectedCharges: reopenedCharges }, today);
+    }
   }
 
-  addLateFees(today) {
-    const openDues = this.listOpenCharges().filter((charge) => charge.type === 'dues' && !charge.fee);
-    for (const dues of sortBy(openDues, ['dueDate'])) {
-      const outstandingCents = this.getOutstandingCents(dues);
-      const isSmallRemainder = outstandingCents < dues.amountCents && outstandingCents <= LATE_FEE_CENTS;
-      if (addCalendarDays(dues.dueDate, LATE_FEE_DAY_OFFSET) <= today && !isSmallRemainder) {
-        dues.fee = this.addCharge({ type: 'late_fee', amountCents: LATE_FEE_CENTS, dueDate: today }, today);
-      }
+  /** Decides every fee again, where the server reconsiders only those that a change can affect. */
+  applyLateFees(today, { isJob = false } = {}) {
+    const expiredDues = this.entries.filter((entry) => !entry.isVoid && entry.lateFeeDate <= today);
+    const allDues = sortBy(
+      expiredDues.filter((dues) => isJob || dues.decidedIndex !== undefined),
+      ['dueDate'],
+    );
+    for (const dues of sortBy(allDues, ['lateFeeDate'])) {
+      dues.isFeeEarned = !dues.fee?.isVoid && isLateFeeEarned(this.entries, dues);
+    }
+    for (const dues of allDues.filter(({ isFeeEarned, fee }) => !isFeeEarned && fee?.isVoid === false)) {
+      this.voidEntry(dues.fee, today);
+      dues.fee = undefined;
+    }
+    for (const dues of allDues.filter(({ isFeeEarned, fee }) => isFeeEarned && !fee)) {
+      dues.fee = this.addCharge(
+        { type: 'late_fee', amountCents: LATE_FEE_CENTS, dueDate: today, isAutomaticFee: true },
+        today,
+      );
+    }
+    for (const dues of allDues) {
+      dues.decidedIndex ??= this.entries.length - 1;
     }
   }
 }

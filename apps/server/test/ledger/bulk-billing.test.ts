@@ -67,13 +67,17 @@ test('charges once when the request is sent twice at once', async () => {
   expect(await listUnitValues(board, 'balanceCents')).toEqual([50000, 50000]);
 });
 
-test('pays a bulk charge from existing credit', async () => {
+test('pays a bulk charge that is due from existing credit', async () => {
   const { board, unit } = await createTwoUnits();
   await recordCheck(unit, { amountCents: 30000, receivedOn: '2027-03-10' });
 
-  await board.call(endpoints.createBulkCharge, ASSESSMENT);
+  await board.call(endpoints.createBulkCharge, {
+    ...ASSESSMENT,
+    type: 'special_assessment',
+    dueDate: '2027-03-10',
+  });
 
-  expect(await listCharges(unit, 'other')).toMatchObject([
+  expect(await listCharges(unit, 'special_assessment')).toMatchObject([
     { title: 'Roof assessment', outstandingCents: 20000 },
   ]);
 });

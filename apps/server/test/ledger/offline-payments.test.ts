@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   createCharge,
   createResident,
@@ -10,7 +10,7 @@ import {
   recordCheck,
   sellUnit,
 } from '../support';
-import { createUnitFixture, getEntry } from './support';
+import { createUnitFixture, getEntry, reversePayment, voidEntry } from './support';
 
 const CHECK = { paymentMethod: 'check', amountCents: 20000, receivedOn: '2027-03-10' };
 
@@ -148,4 +148,53 @@ test('applies a credit once to the open charges', async () => {
   await Promise.all([board.call(endpoints.createCredit, credit), board.call(endpoints.createCredit, credit)]);
 
   expect(await getEntry(unit, dues)).toMatchObject({ outstandingCents: 12500 });
+});
+
+describe('after check 55 for $200', () => {
+  async function createFirstCheck() {
+    const { board, unit } = await createUnitFixture();
+    const check = await recordCheck(unit, { ...CHECK, checkNumber: '55', receivedOn: '2027-03-04' });
+    const sendCheck = (fields) =>
+      board.send(endpoints.recordOfflinePayment, {
+        ...CHECK,
+        unitId: unit.id,
+        checkNumber: '55',
+        shouldRefuseDuplicate: true,
+        ...fields,
+      });
+    return { unit, check, sendCheck };
+  }
+
+  test.each(['55', '0055', '#55'])(
+    'refuses check %j for that amount and names the first',
+    async (checkNumber) => {
+      const { sendCheck } = await createFirstCheck();
+
+      const { body } = await sendCheck({ checkNumber });
+
+      expect(body).toMatchObject({
+        code: 'duplicate_check',
+        message: 'Check 55 for $200.00 is already on this ledger, received Mar 4, 2027.',
+      });
+    },
+  );
+
+  test.each([{ checkNumber: '56' }, { amountCents: 20001 }, { shouldRefuseDuplicate: false }])(
+    'accepts the same check with %j',
+    async (fields) => {
+      const { sendCheck } = await createFirstCheck();
+
+      expect((await sendCheck(fields)).statusCode).toBe(200);
+    },
+  );
+
+  test.each([
+    ['returned', reversePayment],
+    ['voided', voidEntry],
+  ])('accepts it again once it is %s', async (_description, undoCheck) => {
+    const { unit, check, sendCheck } = await createFirstCheck();
+    await undoCheck(unit, check);
+
+    expect((await sendCheck()).statusCode).toBe(200);
+  });
 });

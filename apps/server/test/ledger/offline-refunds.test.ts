@@ -8,7 +8,7 @@ import {
   recordCheck,
   sellUnit,
 } from '../support';
-import { createUnitFixture, reversePayment } from './support';
+import { createUnitFixture, listCharges, recordRefund, reversePayment, runBillingJobs } from './support';
 
 const REFUND = {
   amountCents: 5000,
@@ -77,4 +77,67 @@ test('the audit log calls it a refund', async () => {
 
   const { items } = await board.call(endpoints.listAuditEvents, {});
   expect(items[0].summary).toBe('Refunded $50.00 paid by Unit 4B: Paid too much');
+});
+
+test('a refund on July 20 of a payment of July 1 causes no fee', async () => {
+  const { server, unit } = await createUnitFixture({ today: '2027-06-20' });
+  await runBillingJobs(server, '2027-07-01');
+  const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-07-01' });
+  await runBillingJobs(server, '2027-07-20');
+  await recordRefund(unit, check, { amountCents: 5000 });
+
+  await runBillingJobs(server, '2027-07-21');
+
+  expect(await getBalanceCents(unit)).toBe(5000);
+});
+
+test('refunded credit does not count toward the next dues', async () => {
+  const { server, unit } = await createUnitFixture({ today: '2027-03-25' });
+  await recordRefund(unit, await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-24' }));
+  await runBillingJobs(server, '2027-04-01');
+
+  await runBillingJobs(server, '2027-04-17');
+
+  expect(await listCharges(unit, 'late_fee')).toHaveLength(1);
+});
+
+test.each([
+  [undefined, 3000],
+  [true, 3000],
+  [false, 0],
+])(
+  'a refund of the credit and 3000 cents more, with isStillOwed %s, leaves %i cents',
+  async (isStillOwed, expectedCents) => {
+    const { unit, check } = await createOverpayment();
+
+    await recordRefund(unit, check, { amountCents: 8000, isStillOwed });
+
+    expect(await getBalanceCents(unit)).toBe(expectedCents);
+  },
+);
+
+async function createGrantedCredit() {
+  const fixture = await createUnitFixture();
+  const credit = await fixture.board.call(endpoints.createCredit, {
+    unitId: fixture.unit.id,
+    amountCents: 7500,
+    reason: 'Gate repair',
+  });
+  return { ...fixture, credit };
+}
+
+test('a credit can be refunded', async () => {
+  const { unit, credit } = await createGrantedCredit();
+
+  await recordRefund(unit, credit);
+
+  expect(await getBalanceCents(unit)).toBe(0);
+});
+
+test('a credit cannot be returned by a bank', async () => {
+  const { board, credit } = await createGrantedCredit();
+
+  const response = await board.send(endpoints.reversePayment, { entryId: credit.id, reason: 'Bounced' });
+
+  expect(response.body.code).toBe('not_reversible');
 });

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { createCommunity, createTestServer, createUnit, getLedger, runJob } from '../support';
+import { createCommunity, createTestServer, createUnit, getLedger, runJob, setClock } from '../support';
 
 /** Returns an instant that is on `date` in every US time zone. */
 export function getNoonInstant(date) {
@@ -11,6 +11,10 @@ export async function createUnitFixture({ today = '2027-03-10', ...communityFiel
   const server = await createTestServer({ now: getNoonInstant(today) });
   const community = await createCommunity(server, communityFields);
   return { server, community, board: community.board, unit: await createUnit(community) };
+}
+
+export function setDate(server, date) {
+  setClock(server, getNoonInstant(date));
 }
 
 export async function runBillingJobs(server, date) {
@@ -42,6 +46,10 @@ export function reversePayment(unit, payment, fields = {}) {
     reason: 'Bounced',
     ...fields,
   });
+}
+
+export function recordRefund(unit, entry, fields = {}) {
+  return reversePayment(unit, entry, { reason: 'Paid back', refund: { paymentMethod: 'check' }, ...fields });
 }
 
 export function buildBillingSettings(changes = {}) {

@@ -4,14 +4,14 @@ import { enrollInAutopay } from '../../dev/payment-factories';
 import { createCharge, createResident, createUnit, recordCheck, sellUnit } from '../support';
 import { createUnitFixture, reversePayment } from './support';
 
-/** 4B is paid up, 2A has credit, 7A is 9 days overdue, 12C is 37 days overdue and 10D owes a charge due today. */
+/** 4B is paid up, 2A has credit, 7A is 18 days overdue, 12C is 37 days overdue and 10D owes a charge due today. */
 async function createMixedUnits() {
   const { community, board } = await createUnitFixture({ today: '2027-03-10' });
   const prepaidUnit = await createUnit(community, { label: '2A', streetAddress: '9 Cañada Way' });
   await board.call(endpoints.createResident, { unitId: prepaidUnit.id, name: 'Priya Nair' });
   await recordCheck(prepaidUnit, { amountCents: 60000, receivedOn: '2027-03-02' });
   for (const [label, dueDate] of [
-    ['7A', '2027-03-01'],
+    ['7A', '2027-02-20'],
     ['12C', '2027-02-01'],
     ['10D', '2027-03-10'],
   ]) {
@@ -57,10 +57,10 @@ test('summarizes all units whatever the search', async () => {
 
 test("reports the former owners' part of the overdue total", async () => {
   const { community, board, unit } = await createUnitFixture();
-  await createCharge(unit, { amountCents: 5000, dueDate: '2027-03-01' });
+  await createCharge(unit, { amountCents: 5000, dueDate: '2027-02-01' });
   await createCharge(await createUnit(community, { label: '7A' }), {
     amountCents: 20000,
-    dueDate: '2027-03-01',
+    dueDate: '2027-02-01',
   });
   await sellUnit(unit, '2027-03-10');
 

@@ -2,8 +2,8 @@ import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
-import { addRosterOwner, getSentPushes, recordCheck, runJob } from '../support';
-import { createOverdueResident, getReminderEmails } from './support';
+import { addRosterOwner, createCharge, getSentPushes, recordCheck, runJob } from '../support';
+import { createOwingResident, getReminderEmails } from './support';
 
 // Dues of March 1 get their late fee on March 17. This is 09:00 in New York, five days earlier.
 const REMINDER_TIME = '2027-03-12T14:00:00Z';
@@ -15,7 +15,7 @@ test.each([
   ['on the last day of the grace period', '2027-03-16T20:00:00Z', 1],
   ['on the day of the fee', '2027-03-17T20:00:00Z', 0],
 ])('a first run %s (%s) sends %i', async (_description, now, expectedCount) => {
-  const { server } = await createOverdueResident();
+  const { server } = await createOwingResident();
 
   await runJob(server, 'reminders', now);
 
@@ -23,7 +23,7 @@ test.each([
 });
 
 test('reminds once per charge across concurrent and later runs', async () => {
-  const { server } = await createOverdueResident();
+  const { server } = await createOwingResident();
 
   await Promise.all([runJob(server, 'reminders', REMINDER_TIME), runJob(server, 'reminders', REMINDER_TIME)]);
   await runJob(server, 'reminders', '2027-03-13T20:00:00Z');
@@ -32,7 +32,7 @@ test('reminds once per charge across concurrent and later runs', async () => {
 });
 
 test('e-mails an owner who is not on the app the remainder, the deadline and the fee', async () => {
-  const { server, unit } = await createOverdueResident();
+  const { server, unit } = await createOwingResident();
   await addRosterOwner(unit, { email: 'tom@example.com' });
   await recordCheck(unit, { amountCents: 5000, receivedOn: '2027-03-05' });
 
@@ -43,7 +43,7 @@ test('e-mails an owner who is not on the app the remainder, the deadline and the
 });
 
 test('pushes the deadline without an amount', async () => {
-  const { server, unit } = await createOverdueResident();
+  const { server, unit } = await createOwingResident();
 
   await runJob(server, 'reminders', REMINDER_TIME);
 
@@ -60,7 +60,7 @@ test.each([
   ['paid in full', 20000],
   ['paid but for a remainder that gets no fee', 18000],
 ])('skips dues that are %s', async (_description, amountCents) => {
-  const { server, unit } = await createOverdueResident();
+  const { server, unit } = await createOwingResident();
   await recordCheck(unit, { amountCents, receivedOn: '2027-03-05' });
 
   await runJob(server, 'reminders', REMINDER_TIME);
@@ -69,7 +69,7 @@ test.each([
 });
 
 test('skips a unit whose bank payment is processing', async () => {
-  const { server, unit, resident } = await createOverdueResident();
+  const { server, unit, resident } = await createOwingResident();
   await payOnline(unit, resident, { testNumber: TEST_NUMBERS.approvedBank });
 
   await runJob(server, 'reminders', REMINDER_TIME);
@@ -78,7 +78,7 @@ test('skips a unit whose bank payment is processing', async () => {
 });
 
 test('skips an archived community', async () => {
-  const { server } = await createOverdueResident();
+  const { server } = await createOwingResident();
   await server.context.database
     .updateTable('communities')
     .set({ archivedAt: '2027-03-10T17:00:00Z' })
@@ -90,7 +90,8 @@ test('skips an archived community', async () => {
 });
 
 test('shows the board the date of an automatic reminder', async () => {
-  const { server, community } = await createOverdueResident();
+  const { server, community, unit } = await createOwingResident();
+  await createCharge(unit, { type: 'fine', dueDate: '2027-02-01' });
   await runJob(server, 'reminders', REMINDER_TIME);
 
   const { items } = await community.board.call(endpoints.listReminderAccounts);

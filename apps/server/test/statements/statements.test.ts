@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
+import { recordRefund, reversePayment } from '../ledger/support';
 import {
   createCharge,
   createCommunity,
@@ -161,4 +162,38 @@ describe('statements of all who owe', () => {
 
     expect((await community.board.send(endpoints.downloadOwingStatements)).body.code).toBe('nothing_owed');
   });
+});
+
+describe('after a $50 refund and a $30 return of a $200 check', () => {
+  async function createReversedCheck() {
+    const unit = await createTestUnit();
+    await createCharge(unit, { amountCents: 20000 });
+    const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-02' });
+    await recordRefund(unit, check, { amountCents: 5000 });
+    await reversePayment(unit, check, { amountCents: 3000 });
+    return unit;
+  }
+
+  test('counts neither as a charge', async () => {
+    expect(await getStatement(await createReversedCheck())).toMatchObject({
+      chargedCents: 20000,
+      paidCents: 12000,
+      refundedCents: 5000,
+      returnedCents: 3000,
+    });
+  });
+
+  test('names both in the PDF', async () => {
+    expect(await getStatementText(await createReversedCheck())).toMatch(
+      /less \$50\.00 in refunds and \$30\.00 in returned\spayments/,
+    );
+  });
+});
+
+test('asks for no payment while credit waits for a charge that is not due', async () => {
+  const unit = await createTestUnit();
+  await createCharge(unit, { type: 'special_assessment', amountCents: 150000, dueDate: '2027-10-01' });
+  await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-10' });
+
+  expect(await getStatementText(unit)).toContain('None of this balance is due yet.');
 });

@@ -5,7 +5,7 @@ import { autopayDebitSchema } from './autopay';
 import { dailyReportSchema } from './daily-reports';
 import { documentSchema } from './documents';
 import { eventSchema } from './events';
-import { monthlyCollectionSchema, overdueAccountSchema } from './ledger';
+import { balanceStatusSchema, monthlyCollectionSchema, overdueAccountSchema } from './ledger';
 import { noticeSummarySchema, receivedNoticeSchema } from './notices';
 import { openRequestCountsSchema, requestSummarySchema } from './requests';
 import { violationSummarySchema } from './violations';
@@ -13,15 +13,13 @@ import { violationSummarySchema } from './violations';
 const ownBalanceSchema = v.object({
   unitId: v.string(),
   unitLabel: v.string(),
-  balanceCents: v.number(),
+  ...balanceStatusSchema.entries,
   /** A bank payment that has not cleared, and so is not in `balanceCents`; 0 if there is none. */
   processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),
   nextDebit: v.nullable(autopayDebitSchema),
   /** The part of the open charges that autopay is going to take. */
   scheduledDebitCents: v.number(),
-  /** The earliest due date among the open charges. */
-  earliestDueDate: v.nullable(v.string()),
   /** The first dues that are not posted yet; null for a unit without dues. */
   nextDues: v.nullable(v.object({ dueDate: v.string(), amountCents: v.number() })),
 });

@@ -8,18 +8,28 @@ import {
   createTextField,
   idField,
   positiveCentsField,
+  previewHashField,
 } from '../fields';
 import { BASIS_POINTS_PER_WHOLE, BILLING_PERIOD_MONTHS } from '../rules/billing';
 import { CHARGE_TYPES } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
 import { dueDayField, gracePeriodDaysField } from './communities';
-import { chargeIdsField, ledgerEntrySchema, offlineMethodFields, openChargeSchema } from './ledger';
+import {
+  chargeIdsField,
+  ledgerEntrySchema,
+  ledgerPreviewSchema,
+  offlineMethodFields,
+  openChargeSchema,
+  reasonField,
+} from './ledger';
 import { UNIT_LIMIT_MESSAGE } from './units';
 
 const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
 const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
 
 export const NO_UNITS_SELECTED_MESSAGE = 'Choose at least one unit.';
+
+export const DUPLICATE_CHECK_CODE = 'duplicate_check';
 
 const unitSelectionSchema = v.variant('type', [
   v.object({ type: v.literal('all') }),
@@ -73,26 +83,73 @@ const offlinePaymentProposalSchema = v.object({
   ownerNames: v.array(v.string()),
   balanceCents: v.number(),
   processingPaymentCents: v.number(),
-  /** The balance, or one period's dues when nothing is owed. */
+  duesCents: v.number(),
+  /** What is owed now, or else `duesCents`. */
   amountCents: v.number(),
   openCharges: v.array(openChargeSchema),
   today: v.string(),
 });
 export type OfflinePaymentProposal = v.InferOutput<typeof offlinePaymentProposalSchema>;
 
+const chargeFields = {
+  type: v.picklist(CHARGE_TYPES, 'Choose a type.'),
+  amountCents: positiveCentsField,
+  dueDate: calendarDateField,
+  memo: v.optional(createTextField(LIMITS.titleLength), ''),
+};
+
+const offlinePaymentFields = {
+  ownershipId: v.optional(idField),
+  amountCents: positiveCentsField,
+  receivedOn: calendarDateField,
+  chargeIds: v.optional(chargeIdsField, []),
+};
+
+const voidFields = {
+  shouldVoidLateFee: v.optional(v.boolean(), false),
+  /** For dues. False has their period billed normally. By default, dues are forgiven from their due date on. */
+  shouldForgivePeriod: v.optional(v.boolean()),
+};
+
+const duesPreviewEntries = {
+  ...ledgerPreviewSchema.entries,
+  /** For dues, the bill that the schedule gives their period; null if it gives none. */
+  regularBill: v.nullable(v.object({ periodName: v.string(), dueDate: v.string(), amountCents: v.number() })),
+};
+export type RegularBill = NonNullable<v.InferOutput<typeof duesPreviewEntries.regularBill>>;
+
 export const duesEndpoints = defineEndpoints({
   createCharge: {
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/charges',
     access: 'board',
-    request: v.object({
-      id: v.optional(idField),
-      type: v.picklist(CHARGE_TYPES, 'Choose a type.'),
-      amountCents: positiveCentsField,
-      dueDate: calendarDateField,
-      memo: v.optional(createTextField(LIMITS.titleLength), ''),
-    }),
+    request: v.object({ id: v.optional(idField), ...chargeFields }),
     response: ledgerEntrySchema,
+  },
+  previewCharge: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/charges/preview',
+    access: 'board',
+    request: v.object(chargeFields),
+    response: v.object({
+      ...duesPreviewEntries,
+      /** The late fees that the job then adds on its next run, as for dues whose grace period is over. */
+      pendingLateFeeCents: v.number(),
+    }),
+  },
+  voidLedgerEntry: {
+    method: 'POST',
+    url: '/communities/:communityId/ledger-entries/:entryId/void',
+    access: 'board',
+    request: v.object({ reason: reasonField, ...voidFields, previewHash: previewHashField }),
+    response: ledgerEntrySchema,
+  },
+  previewVoid: {
+    method: 'POST',
+    url: '/communities/:communityId/ledger-entries/:entryId/void/preview',
+    access: 'board',
+    request: v.object(voidFields),
+    response: v.object(duesPreviewEntries),
   },
   getDuesProposal: {
     method: 'GET',
@@ -118,14 +175,20 @@ export const duesEndpoints = defineEndpoints({
     access: 'board',
     request: v.object({
       id: v.optional(idField),
-      ownershipId: v.optional(idField),
-      amountCents: positiveCentsField,
-      receivedOn: calendarDateField,
+      ...offlinePaymentFields,
       ...offlineMethodFields,
       memo: v.optional(createTextField(LIMITS.titleLength), ''),
-      chargeIds: v.optional(chargeIdsField, []),
+      /** True answers `DUPLICATE_CHECK_CODE` when the ledger has a check with this number and amount. */
+      shouldRefuseDuplicate: v.optional(v.boolean(), false),
     }),
     response: v.object({ ...ledgerEntrySchema.entries, voidedLateFeeCents: v.number() }),
+  },
+  previewOfflinePayment: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/offline-payments/preview',
+    access: 'board',
+    request: v.object(offlinePaymentFields),
+    response: ledgerPreviewSchema,
   },
   getBillingSettings: {
     method: 'GET',
@@ -163,6 +226,7 @@ export const duesEndpoints = defineEndpoints({
     access: 'board',
     request: v.object({
       ...bulkOperationFields,
+      type: v.optional(v.picklist(['special_assessment', 'other'], 'Choose a type.'), 'other'),
       memo: createRequiredTextField(LIMITS.titleLength, 'Say what the charge is for.'),
       amountCents: positiveCentsField,
       dueDate: calendarDateField,

@@ -7,6 +7,7 @@ import {
   createTextField,
   idField,
   positiveCentsField,
+  previewHashField,
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import {
@@ -32,6 +33,9 @@ export const chargeIdsField = v.pipe(
   v.maxLength(LIMITS.selectedChargeCount, `Choose at most ${LIMITS.selectedChargeCount} charges.`),
 );
 
+/** For a refund. False adds a credit for the part that had paid charges. */
+export const isStillOwedField = v.optional(v.boolean(), true);
+
 export const ledgerEntrySchema = v.object({
   id: v.string(),
   unitId: v.string(),
@@ -48,9 +52,13 @@ export const ledgerEntrySchema = v.object({
   reversedCents: v.number(),
   /** For a reversal, its own type. For a payment, the type of its latest reversal. */
   reversalType: v.nullable(v.picklist(REVERSAL_TYPES)),
+  /** For a payment that puts back the money of a failed refund or a won dispute, the type of that reversal. */
+  reinstatedType: v.nullable(v.picklist(REVERSAL_TYPES)),
   /** The date that orders the ledger. */
   postedOn: v.string(),
   dueDate: v.nullable(v.string()),
+  /** The first day on which an unpaid charge is late: for dues, the day after their grace period. */
+  overdueOn: v.nullable(v.string()),
   paymentRef: v.nullable(v.string()),
   paymentMethod: v.nullable(v.picklist(PAYMENT_METHODS)),
   paymentDetail: v.nullable(v.string()),
@@ -69,6 +77,7 @@ const ledgerSchema = v.object({
   ownerNames: v.array(v.string()),
   closedOn: v.nullable(v.string()),
   balanceCents: v.number(),
+  overdueCents: v.number(),
   /** A bank payment that has not cleared, and so is not in the balance. */
   processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),
@@ -111,6 +120,50 @@ export const monthlyCollectionSchema = v.object({
 });
 export type MonthlyCollection = v.InferOutput<typeof monthlyCollectionSchema>;
 
+/** What is owed on one ledger, and how late. */
+export const balanceStatusSchema = v.object({
+  balanceCents: v.number(),
+  /** Leaves out dues in their grace period. */
+  overdueCents: v.number(),
+  /** The days since the oldest overdue charge fell due; 0 when nothing is overdue. */
+  daysOverdue: v.number(),
+  /** The earliest due date among the open charges. */
+  earliestDueDate: v.nullable(v.string()),
+});
+export type BalanceStatus = v.InferOutput<typeof balanceStatusSchema>;
+
+/** What a change would do to a ledger, with the late fees that follow from it. */
+export const ledgerPreviewSchema = v.object({
+  previousBalanceCents: v.number(),
+  balanceCents: v.number(),
+  /** The entries that it adds or voids. */
+  entries: v.array(v.object({ title: v.string(), isVoided: v.boolean(), balanceChangeCents: v.number() })),
+  /** The charges that it pays, or with a negative `paidCents` reopens. */
+  charges: v.array(
+    v.object({
+      /** Null for a charge that the change adds. */
+      id: v.nullable(v.string()),
+      type: v.picklist(CHARGE_TYPES),
+      title: v.string(),
+      dueDate: v.string(),
+      paidCents: v.number(),
+      outstandingCents: v.number(),
+    }),
+  ),
+  /** The change of the money that has paid no charge. */
+  creditChangeCents: v.number(),
+  previewHash: v.string(),
+});
+export type LedgerPreview = v.InferOutput<typeof ledgerPreviewSchema>;
+
+const creditFields = { ownershipId: v.optional(idField), amountCents: positiveCentsField };
+
+const reversalFields = {
+  amountCents: v.optional(positiveCentsField),
+  bankFeeCents: v.nullish(centsField, 0),
+  isStillOwed: isStillOwedField,
+};
+
 export const ledgerEndpoints = defineEndpoints({
   getLedger: {
     method: 'GET',
@@ -129,20 +182,23 @@ export const ledgerEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/credits',
     access: 'board',
-    request: v.object({
-      id: v.optional(idField),
-      ownershipId: v.optional(idField),
-      amountCents: positiveCentsField,
-      reason: reasonField,
-    }),
+    request: v.object({ id: v.optional(idField), ...creditFields, reason: reasonField }),
     response: ledgerEntrySchema,
   },
-  voidLedgerEntry: {
+  previewCredit: {
     method: 'POST',
-    url: '/communities/:communityId/ledger-entries/:entryId/void',
+    url: '/communities/:communityId/units/:unitId/credits/preview',
     access: 'board',
-    request: v.object({ reason: reasonField, shouldVoidLateFee: v.optional(v.boolean(), false) }),
-    response: ledgerEntrySchema,
+    request: v.object(creditFields),
+    response: ledgerPreviewSchema,
+  },
+  /** Previews `reversePayment`, and `refundPayment` too. */
+  previewReversal: {
+    method: 'POST',
+    url: '/communities/:communityId/ledger-entries/:entryId/reverse/preview',
+    access: 'board',
+    request: v.object({ type: v.picklist(REVERSAL_TYPES), ...reversalFields }),
+    response: ledgerPreviewSchema,
   },
   reversePayment: {
     method: 'POST',
@@ -151,8 +207,8 @@ export const ledgerEndpoints = defineEndpoints({
     request: v.object({
       id: v.optional(idField),
       reason: reasonField,
-      amountCents: v.optional(positiveCentsField),
-      bankFeeCents: v.nullish(centsField, 0),
+      ...reversalFields,
+      previewHash: previewHashField,
       /** How the association paid the money back. Without it, the reversal is a return by the bank. */
       refund: v.optional(v.object(offlineMethodFields)),
     }),

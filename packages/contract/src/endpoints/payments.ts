@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
-import { idField, positiveCentsField } from '../fields';
-import { chargeIdsField, ledgerEntrySchema, openChargeSchema, reasonField } from './ledger';
+import { idField, positiveCentsField, previewHashField } from '../fields';
+import { chargeIdsField, isStillOwedField, ledgerEntrySchema, openChargeSchema, reasonField } from './ledger';
 
 /** What the payment sheet needs to send card or bank details straight to the processor. */
 export const sheetCredentialsSchema = v.object({
@@ -15,6 +15,8 @@ const checkoutSchema = v.object({
   today: v.string(),
   unitLabel: v.string(),
   charges: v.array(openChargeSchema),
+  /** Less than the total of `charges` while credit waits for one of them to fall due. */
+  balanceCents: v.number(),
   /** The amount of a payment that the bank has not cleared yet; 0 if there is none. */
   processingCents: v.number(),
   acceptsOnlinePayments: v.boolean(),
@@ -131,6 +133,8 @@ export const paymentEndpoints = defineEndpoints({
       amountCents: positiveCentsField,
       reason: reasonField,
       voidChargeIds: v.optional(chargeIdsField, []),
+      isStillOwed: isStillOwedField,
+      previewHash: previewHashField,
     }),
     /** The payment, with its new `reversedCents`. */
     response: ledgerEntrySchema,

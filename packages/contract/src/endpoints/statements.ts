@@ -4,7 +4,7 @@ import { calendarDateField, idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
 import { PAYMENT_METHODS } from '../rules/ledger-entries';
 import { AGING_BUCKET_NAMES } from '../rules/reports';
-import { ledgerEntrySchema } from './ledger';
+import { balanceStatusSchema, ledgerEntrySchema } from './ledger';
 
 /** Both dates are inclusive. By default a range starts with the first entry and ends today. */
 const dateRangeSchema = v.object({
@@ -30,10 +30,13 @@ const statementSchema = v.object({
   startDate: v.string(),
   endDate: v.string(),
   openingBalanceCents: v.number(),
-  /** Charges and returned payments. */
   chargedCents: v.number(),
-  /** Payments and credits. */
+  /** Payments and credits, less `refundedCents` and `returnedCents`. */
   paidCents: v.number(),
+  /** Refunds, less those that failed. */
+  refundedCents: v.number(),
+  /** Returned payments, less those that were restored. */
+  returnedCents: v.number(),
   closingBalanceCents: v.number(),
   /** Oldest first, without void entries. */
   lines: v.array(statementLineSchema),
@@ -56,7 +59,7 @@ const agingAccountSchema = v.object({
   unitLabel: v.string(),
   ownerNames: v.array(v.string()),
   isFormerOwner: v.boolean(),
-  daysOverdue: v.number(),
+  ...balanceStatusSchema.entries,
 });
 export type AgingAccount = v.InferOutput<typeof agingAccountSchema>;
 

@@ -14,6 +14,7 @@ import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { RESIDENT_TYPES } from '../rules/permissions';
 import { formatNumber } from '../rules/text';
+import { balanceStatusSchema } from './ledger';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
 
@@ -73,9 +74,7 @@ const unitSchema = v.object({
   label: v.string(),
   streetAddress: v.nullable(v.string()),
   duesCents: v.number(),
-  balanceCents: v.number(),
-  /** The age of the oldest overdue charge; 0 when nothing is overdue. */
-  daysOverdue: v.number(),
+  ...balanceStatusSchema.entries,
   lastPaidOn: v.nullable(v.string()),
   isAutopayEnrolled: v.boolean(),
   residents: v.array(residentSchema),

@@ -1,5 +1,5 @@
 import { formatBillingPeriod } from './billing';
-import type { CalendarDate } from './calendar-dates';
+import { countDaysBetween, type CalendarDate } from './calendar-dates';
 
 export const LEDGER_ENTRY_KINDS = ['charge', 'payment', 'credit', 'reversal'] as const;
 export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
@@ -24,6 +24,11 @@ const CHARGE_TITLES: Record<ChargeType, string> = {
   fine: 'Fine',
 };
 
+const REINSTATEMENT_TITLES: Record<ReversalType, string> = {
+  refund: 'Refund failed',
+  return: 'Payment restored',
+};
+
 const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   check: 'Check',
   cash: 'Cash',
@@ -43,6 +48,7 @@ interface TitleFields {
   memo: string;
   isOpeningBalance: boolean;
   reversalType: ReversalType | null;
+  reinstatedType: ReversalType | null;
   paymentMethod: PaymentMethod | null;
   periodStart: CalendarDate | null;
   periodEnd: CalendarDate | null;
@@ -72,12 +78,20 @@ export function getLedgerEntryTitle(entry: TitleFields): string {
     case 'charge':
       return getChargeTitle(entry);
     case 'payment':
-      return 'Payment';
+      return entry.reinstatedType === null ? 'Payment' : REINSTATEMENT_TITLES[entry.reinstatedType];
     case 'credit':
       return 'Credit';
     case 'reversal':
       return getReversalTitle(entry);
   }
+}
+
+/** Counts from the due date, but is 0 until the charge is overdue, which for dues is after their grace period. */
+export function countDaysOverdue(
+  { dueDate, overdueOn }: { dueDate: CalendarDate | null; overdueOn: CalendarDate | null },
+  today: CalendarDate,
+): number {
+  return dueDate !== null && overdueOn !== null && overdueOn <= today ? countDaysBetween(dueDate, today) : 0;
 }
 
 export function isWaivableFee(entry: { type: ChargeType; status: string }): boolean {

@@ -117,11 +117,16 @@ function PayAction({ balance, label }: { balance: OwnBalance; label: string }): 
   );
 }
 
-function describeDueDate(dueDate: CalendarDate, today: CalendarDate): string {
-  if (dueDate === today) {
-    return 'Due today';
+function describeDueDate(
+  { balanceCents, overdueCents }: OwnBalance,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): string {
+  const dateText = dueDate === today ? 'today' : formatRecentDate(dueDate, today);
+  if (overdueCents === 0) {
+    return `Due ${dateText}`;
   }
-  return `${dueDate < today ? 'Due since' : 'Due'} ${formatRecentDate(dueDate, today)}`;
+  return overdueCents < balanceCents ? `${formatCents(overdueCents)} overdue` : `Due since ${dateText}`;
 }
 
 /** For a balance that autopay is going to take in full. */
@@ -142,7 +147,7 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
   const { balanceCents, processingPaymentCents, earliestDueDate, nextDues, nextDebit } = balance;
   const dates = [
     // The processing payment may be for the oldest charge.
-    earliestDueDate && processingPaymentCents === 0 && describeDueDate(earliestDueDate, today),
+    earliestDueDate && processingPaymentCents === 0 && describeDueDate(balance, earliestDueDate, today),
     nextDebit
       ? `Next autopay ${formatRecentDate(nextDebit.date, today)}`
       : nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`,

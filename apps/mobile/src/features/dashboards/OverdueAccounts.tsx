@@ -1,7 +1,7 @@
 import type { BoardDashboard } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
+import { getOverdueTone, OverdueAmount } from '../../components/UnitBalance';
 import { UnitRow } from '../../components/UnitRow';
 import { RowSection } from './RowSection';
 import { buildSeeAllAction } from './see-all-action';
@@ -26,7 +26,7 @@ export function OverdueAccounts({
             ownerNames={ownerNames}
             detail={isFormerOwner ? 'Former owner' : undefined}
             tone={getOverdueTone(daysOverdue)}
-            trailing={<UnitBalance balanceCents={overdueCents} daysOverdue={daysOverdue} />}
+            trailing={<OverdueAmount overdueCents={overdueCents} daysOverdue={daysOverdue} />}
             onPress={() =>
               navigation.navigate('Ledger', isFormerOwner ? { unitId, ownershipId } : { unitId })
             }

@@ -1,4 +1,4 @@
-import { canManageCommunity, formatCents, sumOutstandingCents, type Ledger } from '@hoa/contract';
+import { canManageCommunity, formatCents, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -70,19 +70,14 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
   );
 }
 
-function Balance({ ledger: { balanceCents, items, today } }: { ledger: Ledger }): ReactNode {
+function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
   const canManage = canManageCommunity(useMembership());
-  // An overdue charge can be on a later page, but those that are not late yet are among the newest.
-  const currentCharges = items.filter(
-    ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate >= today,
-  );
-  const isOverdue = balanceCents > sumOutstandingCents(currentCharges);
   return (
     <Card>
       <BalanceLine balanceCents={balanceCents}>
         {balanceCents <= 0 && <Badge label="Paid up" tone="primary" icon={Check} />}
-        {canManage && isOverdue && (
+        {canManage && overdueCents > 0 && (
           <Button
             label="Reminders"
             icon={BellRing}

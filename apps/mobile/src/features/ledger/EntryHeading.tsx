@@ -1,7 +1,8 @@
 import {
-  countDaysBetween,
+  countDaysOverdue,
   formatCents,
   formatCount,
+  formatRecentDate,
   formatUnitName,
   getReversalLabel,
   type CalendarDate,
@@ -29,10 +30,10 @@ function getStatusBadge(entry: LedgerEntry, today: CalendarDate): BadgeProps | u
   if (entry.status === 'paid') {
     return { label: 'Paid', tone: 'primary' };
   }
-  const daysOverdue = countDaysBetween(entry.dueDate, today);
+  const daysOverdue = countDaysOverdue(entry, today);
   return daysOverdue > 0
     ? { label: `${formatCount(daysOverdue, 'day')} overdue`, tone: getOverdueTone(daysOverdue) }
-    : { label: 'Open', tone: 'info' };
+    : { label: `Due ${formatRecentDate(entry.dueDate, today)}`, tone: 'info' };
 }
 
 export function EntryHeading({ entry }: { entry: LedgerEntryDetail }): ReactNode {

@@ -1,5 +1,5 @@
 import {
-  countDaysBetween,
+  countDaysOverdue,
   formatBalance,
   formatCents,
   formatDate,
@@ -32,7 +32,7 @@ function EntrySubtitle({ entry }: { entry: LedgerItem }): ReactNode {
   if (entry.status === 'paid') {
     return `Paid · due ${date}`;
   }
-  const isLongOverdue = getOverdueTone(countDaysBetween(entry.dueDate ?? today, today)) === 'danger';
+  const isLongOverdue = getOverdueTone(countDaysOverdue(entry, today)) === 'danger';
   const statusLabel = isLongOverdue ? 'Overdue' : 'Open';
   return (
     <>

@@ -1,5 +1,5 @@
 import {
-  countDaysBetween,
+  countDaysOverdue,
   formatCents,
   formatCount,
   formatRecentDate,
@@ -16,11 +16,12 @@ interface OpenChargeRowProps {
   onPress: () => void;
 }
 
-function renderSubtitle({ type, memo, dueDate }: OpenCharge, today: CalendarDate): ReactNode {
+function renderSubtitle(charge: OpenCharge, today: CalendarDate): ReactNode {
+  const { type, memo, dueDate } = charge;
   if (type === 'late_fee' && memo !== '') {
     return memo;
   }
-  const daysOverdue = countDaysBetween(dueDate, today);
+  const daysOverdue = countDaysOverdue(charge, today);
   if (daysOverdue > 0) {
     return (
       <Text variant="caption" weight="semibold" color="danger">
@@ -28,7 +29,7 @@ function renderSubtitle({ type, memo, dueDate }: OpenCharge, today: CalendarDate
       </Text>
     );
   }
-  return daysOverdue === 0 ? 'Due today' : `Due ${formatRecentDate(dueDate, today)}`;
+  return dueDate === today ? 'Due today' : `Due ${formatRecentDate(dueDate, today)}`;
 }
 
 export function OpenChargeRow({ charge, today, ...selectionProps }: OpenChargeRowProps): ReactNode {

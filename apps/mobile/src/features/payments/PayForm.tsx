@@ -1,5 +1,6 @@
 import {
   centsField,
+  formatBalance,
   formatCents,
   formatUnitName,
   getPaymentAmountError,
@@ -54,6 +55,7 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
   const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
   const selectedCents = sumOutstandingCents(selectedCharges);
   const openCents = sumOutstandingCents(checkout.charges);
+  const creditCents = openCents - checkout.balanceCents;
   const form = useSubmitForm({
     schema: createAmountSchema(openCents),
     defaultValues: { amountCents: selectedCents },
@@ -123,7 +125,11 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         onToggle={toggleCharge}
       />
       <RowGroup>
-        <DetailRow label="Balance after paying" value={formatCents(Math.max(0, openCents - amountCents))} />
+        {creditCents > 0 && <DetailRow label="Credit kept for dues" value={formatCents(creditCents)} />}
+        <DetailRow
+          label="Balance after paying"
+          value={formatBalance(Math.max(0, openCents - amountCents) - creditCents)}
+        />
       </RowGroup>
       <Footnote icon={Lock} align="center">
         Your board never sees your card number.

@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { useEndpointPath } from '../../components/files/use-endpoint-path';
 import { ListScreen } from '../../components/screens/ListScreen';
-import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
+import { describeWholeBalance, getOverdueTone, UnitBalance } from '../../components/UnitBalance';
 import { UnitRow } from '../../components/UnitRow';
 import { useMembership } from '../../session/contexts';
 import { EmptyState } from '../../ui';
@@ -23,7 +23,8 @@ import { ReportSkeleton } from './ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 
 function findOldestBucket(account: AgingAccount): AgingBucketName | undefined {
-  return AGING_BUCKET_NAMES.filter((name) => account[name] > 0).pop();
+  // An account with a credit can have a charge that is not due yet.
+  return AGING_BUCKET_NAMES.filter((name) => account.balanceCents > 0 && account[name] > 0).pop();
 }
 
 function getSectionTitle(account: AgingAccount): string {
@@ -38,7 +39,7 @@ function describeAccount(account: AgingAccount): string {
     account.isFormerOwner && 'Former owner',
     hasNewerCharges && `Oldest: ${formatCents(account[bucketName])}`,
   ];
-  return joinDetails(details);
+  return [joinDetails(details), describeWholeBalance(account)].filter(Boolean).join('\n');
 }
 
 function AccountRow({ account }: { account: AgingAccount }): ReactNode {
@@ -49,7 +50,7 @@ function AccountRow({ account }: { account: AgingAccount }): ReactNode {
       ownerNames={account.ownerNames}
       detail={describeAccount(account)}
       tone={getOverdueTone(account.daysOverdue)}
-      trailing={<UnitBalance balanceCents={account.balanceCents} daysOverdue={account.daysOverdue} />}
+      trailing={<UnitBalance status={account} />}
       onPress={() =>
         navigation.navigate('Ledger', {
           unitId: account.unitId,
@@ -83,7 +84,7 @@ export function AgingReport({ header }: { header: ReactNode }): ReactNode {
         <EmptyState
           icon={CircleCheck}
           title="Everyone is paid up."
-          message="Unpaid charges will show up here, sorted by how late they are."
+          message="Unpaid charges will show up here, sorted by how old they are."
         />
       }
       footer={hasAccounts && <ShareCsvButton url={csvUrl} title={`Aging ${today}`} />}

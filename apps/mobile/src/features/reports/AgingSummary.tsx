@@ -35,7 +35,7 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
         amountCents={totals.balanceCents + totals.creditCents}
         caption={joinDetails([
           formatCount(totals.owingAccountCount, 'account'),
-          totals.creditCents > 0 && `others paid ${formatCents(totals.creditCents)} ahead`,
+          totals.creditCents > 0 && `${formatCents(totals.creditCents)} paid ahead`,
         ])}
       />
       <HStack aria-hidden gap="xs" style={styles.bar}>

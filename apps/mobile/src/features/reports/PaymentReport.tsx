@@ -15,10 +15,17 @@ import { ShareCsvButton } from './ShareCsvButton';
 import { usePeriod } from './use-period';
 
 const REVERSAL_CAPTIONS = { refund: 'refunded', return: 'returned' };
+const REINSTATEMENT_CAPTIONS = { refund: 'refund failed', return: 'restored' };
+
+function getCaption({ kind, reversalType, reinstatedType }: ReceivedPayment): string | undefined {
+  if (kind === 'reversal' && reversalType !== null) {
+    return REVERSAL_CAPTIONS[reversalType];
+  }
+  return reinstatedType === null ? undefined : REINSTATEMENT_CAPTIONS[reinstatedType];
+}
 
 function PaymentRow({ payment }: { payment: ReceivedPayment }): ReactNode {
   const navigation = useNavigation();
-  const reversalType = payment.kind === 'reversal' ? payment.reversalType : null;
   return (
     <UnitRow
       label={payment.unitLabel}
@@ -27,8 +34,8 @@ function PaymentRow({ payment }: { payment: ReceivedPayment }): ReactNode {
       trailing={
         <RowValue
           value={formatCents(payment.receivedCents)}
-          color={reversalType ? 'danger' : 'text'}
-          caption={reversalType ? REVERSAL_CAPTIONS[reversalType] : undefined}
+          color={payment.kind === 'reversal' ? 'danger' : 'text'}
+          caption={getCaption(payment)}
         />
       }
       onPress={() => navigation.navigate('LedgerEntry', { entryId: payment.id })}

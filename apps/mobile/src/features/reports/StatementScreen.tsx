@@ -21,7 +21,8 @@ import { StatementLines } from './StatementLines';
 import { usePeriod } from './use-period';
 
 function StatementSummary({ statement }: { statement: Statement }): ReactNode {
-  const { closingBalanceCents, lines } = statement;
+  const { closingBalanceCents, refundedCents, returnedCents, lines } = statement;
+  const receivedCents = statement.paidCents + refundedCents + returnedCents;
   return (
     <>
       <RowGroup>
@@ -34,7 +35,9 @@ function StatementSummary({ statement }: { statement: Statement }): ReactNode {
         </Card>
         <DetailRow label="Starting balance" value={formatBalance(statement.openingBalanceCents)} />
         <DetailRow label="Charges" value={formatCents(statement.chargedCents)} />
-        <DetailRow label="Payments and credits" value={formatCents(-statement.paidCents)} />
+        <DetailRow label="Payments and credits" value={formatCents(-receivedCents)} />
+        {refundedCents !== 0 && <DetailRow label="Refunds" value={formatCents(refundedCents)} />}
+        {returnedCents !== 0 && <DetailRow label="Returned payments" value={formatCents(returnedCents)} />}
       </RowGroup>
       <StatementLines lines={lines} />
     </>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { listOwnerNames } from '../../components/unit-text';
-import { getOverdueTone, UnitBalance } from '../../components/UnitBalance';
+import { describeWholeBalance, getOverdueTone, UnitBalance } from '../../components/UnitBalance';
 import type { ScreenProps } from '../../navigation/stack';
 import {
   Banner,
@@ -73,8 +73,8 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
             <Row
               leading={<IconTile icon={Wallet} tone={getOverdueTone(unit.daysOverdue)} />}
               title="Ledger"
-              subtitle="Charges and payments"
-              trailing={<UnitBalance balanceCents={unit.balanceCents} daysOverdue={unit.daysOverdue} />}
+              subtitle={describeWholeBalance(unit) ?? 'Charges and payments'}
+              trailing={<UnitBalance status={unit} />}
               onPress={() => navigation.navigate('Ledger', { unitId }, { pop: true })}
             />
             <DetailRow label="Dues" value={unit.duesCents > 0 ? formatDuesSchedule(unit) : 'None'} />

@@ -12,7 +12,7 @@ const SCRIPT = `
     add column reopened_charge_ids uuid[] not null default '{}',
     -- For a payment that restores a failed refund or a won dispute, the type of the reversal that it undoes.
     add column reinstated_type reversal_type,
-    -- For such a payment, the date from which its money counts against late fees.
+    -- For such a payment and for a late fee, the date that replaces posted_on when late fees are decided.
     add column effective_on date;
 
   update ledger_entries

@@ -17,11 +17,11 @@ export function createBulkCharge(
   member: Member,
   input: EndpointRequest<typeof endpoints.createBulkCharge>,
 ): Promise<BulkResult> {
-  const { amountCents, dueDate, memo } = input;
+  const { type, amountCents, dueDate, memo } = input;
   return runBulkOperation(database, member, input, async (transaction, ownerships) => {
     const charges = ownerships.map(({ unitId, ownershipId }) => ({
       id: randomUUID(),
-      type: 'other' as const,
+      type,
       unitId,
       ownershipId,
       amountCents,

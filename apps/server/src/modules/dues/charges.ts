@@ -21,8 +21,15 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 import { getCommunity, getOwnership, lockOwnership } from '../communities';
-import { getLedgerEntry, notifyOfCharges, postCharges, type NewCharge } from '../ledger';
-import { buildDuesCharge, listDuesInPeriod } from './posting';
+import {
+  getLedgerEntry,
+  getPendingLateFeeCents,
+  notifyOfCharges,
+  postCharges,
+  previewLedgerChange,
+  type NewCharge,
+} from '../ledger';
+import { buildDuesCharge, getRegularBill, listDuesInPeriod } from './posting';
 
 /** Returns the months around `dueDate`, within its billing period, for which the unit has only void dues or none. */
 async function findUnbilledPeriod(
@@ -36,12 +43,15 @@ async function findUnbilledPeriod(
   return listUnbilledPeriods(period, billedPeriods).find((gap) => isDateInPeriod(dueDate, gap));
 }
 
-async function buildManualDuesCharge(
+/** Dues get the period that they replace, and their grace period starts on their due date even if that has passed. */
+async function buildManualCharge(
   transaction: Transaction,
-  communityId: string,
+  community: Community,
   charge: NewCharge,
 ): Promise<NewCharge> {
-  const community = await getCommunity(transaction, communityId);
+  if (charge.type !== 'dues') {
+    return charge;
+  }
   const period = await findUnbilledPeriod(transaction, community, charge);
   if (period === undefined) {
     const periodName = formatBillingPeriod(getBillingPeriod(community, charge.dueDate));
@@ -57,14 +67,13 @@ export function createCharge(
   input: EndpointRequest<typeof endpoints.createCharge>,
 ): Promise<LedgerEntry> {
   const id = input.id ?? randomUUID();
-  const isDues = input.type === 'dues';
   return database.transaction().execute(async (transaction) => {
     if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
       return getLedgerEntry(transaction, member.communityId, id);
     }
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
-    const fields = { ...input, id, unitId, ownershipId };
-    const charge = isDues ? await buildManualDuesCharge(transaction, member.communityId, fields) : fields;
+    const community = await getCommunity(transaction, member.communityId);
+    const charge = await buildManualCharge(transaction, community, { ...input, id, unitId, ownershipId });
     await postCharges(transaction, member, [charge]);
     // A charge with a past date is bookkeeping, not a new bill.
     if (input.dueDate >= member.today) {
@@ -75,6 +84,27 @@ export function createCharge(
     const summary = `Charged ${formatUnitName(unitLabel)} ${formatCents(entry.amountCents)}: ${entry.title}`;
     await recordAuditEvent(transaction, member, 'money', summary);
     return entry;
+  });
+}
+
+export function previewCharge(
+  database: Database,
+  member: Member,
+  unitId: string,
+  input: EndpointRequest<typeof endpoints.previewCharge>,
+): Promise<EndpointResponse<typeof endpoints.previewCharge>> {
+  return database.transaction().execute(async (transaction) => {
+    const ownership = await lockOwnership(transaction, member, { unitId });
+    const { ownershipId } = ownership;
+    const community = await getCommunity(transaction, member.communityId);
+    const charge = await buildManualCharge(transaction, community, { ...input, unitId, ownershipId });
+    let pendingLateFeeCents = 0;
+    const preview = await previewLedgerChange(transaction, ownershipId, async () => {
+      await postCharges(transaction, member, [charge]);
+      pendingLateFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
+    });
+    const regularBill = charge.period ? getRegularBill(community, ownership, charge.period) : null;
+    return { ...preview, pendingLateFeeCents, regularBill };
   });
 }
 

@@ -8,6 +8,7 @@ import {
   type BillingPeriod,
   type CalendarDate,
 } from '@hoa/contract';
+import { sql } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { selectCommunityDate } from '../../db/expressions';
@@ -23,7 +24,7 @@ import {
   type ClosedOwnership,
   type Ownership,
 } from '../communities';
-import { notifyOfCharges, type NewCharge } from '../ledger';
+import { allocateOpenCredits, notifyOfCharges, selectCreditForDueCharges, type NewCharge } from '../ledger';
 import { postDuesForPeriod } from './posting';
 
 function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
@@ -81,15 +82,34 @@ export async function postScheduledDues(
   await setNextDueDate(transaction, actor.communityId, dueDate);
 }
 
+async function payChargesThatFellDue(transaction: Transaction, actor: Actor): Promise<void> {
+  const rows = await selectCreditForDueCharges(transaction, actor.today)
+    .select('ownershipId')
+    .distinct()
+    .where('communityId', '=', actor.communityId)
+    .execute();
+  const ownershipIds = rows.map((row) => row.ownershipId);
+  await lockOwnerships(transaction, ownershipIds);
+  await allocateOpenCredits(transaction, actor, ownershipIds);
+}
+
+/** Posts the dues that are due, and then lets the credit that is left pay other charges that are. */
 export async function runDuesJob(context: Context): Promise<void> {
   const { database, jobQueue, clock } = context;
+  const today = selectCommunityDate(clock.getNow());
+  const waitingCredit = selectCreditForDueCharges(database, today)
+    .select('ledgerEntries.id')
+    .where('ledgerEntries.communityId', '=', sql.ref<string>('communities.id'));
   const communities = await database
     .selectFrom('communities')
     .select(['id', 'timeZone'])
     .where('archivedAt', 'is', null)
-    .where('nextDueDate', '<=', selectCommunityDate(clock.getNow()))
+    .where(({ eb, or, exists }) => or([eb('nextDueDate', '<=', today), exists(waitingCredit)]))
     .execute();
   await runForCommunities(context, communities, (actor) =>
-    database.transaction().execute((transaction) => postScheduledDues(transaction, jobQueue, actor)),
+    database.transaction().execute(async (transaction) => {
+      await postScheduledDues(transaction, jobQueue, actor);
+      await payChargesThatFellDue(transaction, actor);
+    }),
   );
 }

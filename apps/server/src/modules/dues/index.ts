@@ -1,6 +1,5 @@
 export { runBulkOperation } from './bulk-operations';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
-export { selectDuesIncurringLateFee } from './late-fees';
 export { buildDuesCharge, listDuesInPeriod, postDuesForPeriod } from './posting';
 export { duesRoutes } from './routes';

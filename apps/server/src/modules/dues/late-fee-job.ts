@@ -1,56 +1,51 @@
-import { formatBillingPeriod, formatCents, formatCount, sumCents } from '@hoa/contract';
-import type { NotNull } from 'kysely';
+import type { CalendarDate } from '@hoa/contract';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { selectCommunityDate } from '../../db/expressions';
+import type { DB } from '../../db/schema';
+import type { JobQueue } from '../../jobs/job-queue';
 import { runForCommunities } from '../../jobs/run-for-communities';
-import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { postCharges, type NewCharge } from '../ledger';
-import { selectDuesIncurringLateFee } from './late-fees';
+import { applyLateFees, selectDuesToReview } from '../ledger';
+import { selectProcessingPaymentCents } from '../payments';
 
-async function listIncurredLateFees(database: Database, actor: Actor): Promise<NewCharge[]> {
-  const lateDues = await selectDuesIncurringLateFee(database, actor.today)
-    .select(['ledgerEntries.id', 'ledgerEntries.lateFeeCents'])
-    .select(['unitId', 'ownershipId', 'periodStart', 'periodEnd'])
-    .where('communityId', '=', actor.communityId)
-    .$narrowType<{ lateFeeCents: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
-    .orderBy('dueDate')
-    .execute();
-  return lateDues.map((dues) => ({
-    type: 'late_fee',
-    unitId: dues.unitId,
-    ownershipId: dues.ownershipId,
-    duesChargeId: dues.id,
-    amountCents: dues.lateFeeCents,
-    dueDate: actor.today,
-    memo: `For ${formatBillingPeriod(dues)} dues`,
-  }));
+/** A processing payment defers a new fee, so its ledger need not be replayed on every run. */
+function selectPendingDues(
+  database: Database,
+  today: CalendarDate | Expression<CalendarDate>,
+): SelectQueryBuilder<DB, 'ledgerEntries', object> {
+  return selectDuesToReview(database, today).where(
+    selectProcessingPaymentCents('ledgerEntries.ownershipId'),
+    '=',
+    0,
+  );
 }
 
-async function postLateFees(transaction: Transaction, actor: Actor): Promise<void> {
-  const candidates = await listIncurredLateFees(transaction, actor);
-  const lockedOwnershipIds = new Set(candidates.map((fee) => fee.ownershipId));
-  await lockOwnerships(transaction, [...lockedOwnershipIds]);
-
-  // A payment or another run may have committed while this one waited for the locks.
-  const remainingCandidates = await listIncurredLateFees(transaction, actor);
-  const fees = remainingCandidates.filter((fee) => lockedOwnershipIds.has(fee.ownershipId));
-  if (fees.length > 0) {
-    await postCharges(transaction, actor, fees);
-    const total = formatCents(sumCents(fees.map((fee) => fee.amountCents)));
-    const summary = `Added ${formatCount(fees.length, 'late fee')}: ${total}`;
-    await recordAuditEvent(transaction, actor, 'money', summary);
-  }
+async function applyCommunityLateFees(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+): Promise<void> {
+  const rows = await selectPendingDues(transaction, actor.today)
+    .select('ownershipId')
+    .distinct()
+    .where('communityId', '=', actor.communityId)
+    .execute();
+  const ownershipIds = rows.map((row) => row.ownershipId);
+  await lockOwnerships(transaction, ownershipIds);
+  await applyLateFees(transaction, jobQueue, actor, { ownershipIds, includesUndecidedDues: true });
 }
 
 export async function runLateFeeJob(context: Context): Promise<void> {
-  const { database, clock } = context;
-  const communities = await selectDuesIncurringLateFee(database, selectCommunityDate(clock.getNow()))
+  const { database, jobQueue, clock } = context;
+  const communities = await selectPendingDues(database, selectCommunityDate(clock.getNow()))
+    .innerJoin('communities', 'communities.id', 'ledgerEntries.communityId')
     .select(['communities.id', 'communities.timeZone'])
     .distinct()
+    .where('communities.archivedAt', 'is', null)
     .execute();
   await runForCommunities(context, communities, (actor) =>
-    database.transaction().execute((transaction) => postLateFees(transaction, actor)),
+    database.transaction().execute((transaction) => applyCommunityLateFees(transaction, jobQueue, actor)),
   );
 }

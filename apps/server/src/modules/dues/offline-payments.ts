@@ -1,21 +1,36 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DUPLICATE_CHECK_CODE,
   formatCents,
+  formatDate,
   formatUnitName,
+  normalizeText,
   toMethodDetails,
   type EndpointRequest,
   type EndpointResponse,
   type endpoints,
+  type LedgerPreview,
 } from '@hoa/contract';
+import type { NotNull } from 'kysely';
 import type { Context, Member } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { isRepeatedCreate } from '../../db/idempotency';
-import { ValidationError } from '../../errors';
+import { ConflictError, ValidationError } from '../../errors';
+import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnership } from '../communities';
-import { getLedgerEntry, getVoidedLateFeeCents, postPayment, voidLateFeesForTimelyPayment } from '../ledger';
+import {
+  applyLateFees,
+  getLedgerEntry,
+  getVoidedLateFeeCents,
+  postPayment,
+  previewLedgerChange,
+  type NewPayment,
+} from '../ledger';
 import { enqueueReceipt } from '../payments';
+
+type PaymentInput = EndpointRequest<typeof endpoints.recordOfflinePayment>;
 
 /** A charge that was paid or voided since the form loaded is accepted: the money moves on to the next one. */
 async function assertOwnCharges(database: Database, ownershipId: string, chargeIds: string[]): Promise<void> {
@@ -34,41 +49,92 @@ async function assertOwnCharges(database: Database, ownershipId: string, chargeI
   }
 }
 
-function describePayment(unitLabel: string, amountCents: number, voidedLateFeeCents: number): string {
-  const summary = `Recorded a ${formatCents(amountCents)} payment from ${formatUnitName(unitLabel)}`;
-  return voidedLateFeeCents > 0
-    ? `${summary}, which arrived on time and voided ${formatCents(voidedLateFeeCents)} in late fees`
-    : summary;
+function normalizeCheckNumber(checkNumber: string): string {
+  return normalizeText(checkNumber.replace(/^[#\s0]+/, ''));
 }
 
-export async function recordOfflinePayment(
-  { database, jobQueue }: Context,
+/** A check that was voided or returned does not count, since it may be recorded again. */
+async function assertNewCheck(database: Database, ownershipId: string, input: PaymentInput): Promise<void> {
+  const { paymentDetail: checkNumber } = toMethodDetails(input);
+  if (checkNumber === null) {
+    return;
+  }
+  const checks = await database
+    .selectFrom('ledgerEntries')
+    .select(['paymentDetail', 'postedOn'])
+    .where('ownershipId', '=', ownershipId)
+    .where('kind', '=', 'payment')
+    .where('paymentMethod', '=', 'check')
+    .where('paymentDetail', 'is not', null)
+    .where('amountCents', '=', input.amountCents)
+    .where('voidedAt', 'is', null)
+    .where('reversalType', 'is distinct from', 'return')
+    .$narrowType<{ paymentDetail: NotNull }>()
+    .execute();
+  const duplicate = checks.find(
+    (check) => normalizeCheckNumber(check.paymentDetail) === normalizeCheckNumber(checkNumber),
+  );
+  if (duplicate !== undefined) {
+    const description = `Check ${duplicate.paymentDetail} for ${formatCents(input.amountCents)}`;
+    const message = `${description} is already on this ledger, received ${formatDate(duplicate.postedOn, 'medium')}.`;
+    throw new ConflictError(DUPLICATE_CHECK_CODE, message, 'checkNumber');
+  }
+}
+
+async function postOfflinePayment(
+  transaction: Transaction,
+  jobQueue: JobQueue,
   member: Member,
-  unitId: string,
-  input: EndpointRequest<typeof endpoints.recordOfflinePayment>,
-): Promise<EndpointResponse<typeof endpoints.recordOfflinePayment>> {
-  const { id = randomUUID(), receivedOn, amountCents, chargeIds } = input;
+  payment: NewPayment,
+): Promise<void> {
+  const { ownershipId, receivedOn } = payment;
   if (receivedOn > member.today) {
     throw new ValidationError({ receivedOn: "The date received can't be in the future." });
   }
+  await assertOwnCharges(transaction, ownershipId, payment.selectedChargeIds);
+  const id = await postPayment(transaction, member, payment);
+  await applyLateFees(transaction, jobQueue, member, {
+    ownershipIds: [ownershipId],
+    payment: { id, receivedOn },
+  });
+}
+
+export function recordOfflinePayment(
+  { database, jobQueue }: Context,
+  member: Member,
+  unitId: string,
+  input: PaymentInput,
+): Promise<EndpointResponse<typeof endpoints.recordOfflinePayment>> {
+  const { id = randomUUID(), amountCents, chargeIds } = input;
   return database.transaction().execute(async (transaction) => {
-    if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
-      const entry = await getLedgerEntry(transaction, member.communityId, id);
-      return { ...entry, voidedLateFeeCents: await getVoidedLateFeeCents(transaction, id) };
+    if (!(await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id))) {
+      const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
+      if (input.shouldRefuseDuplicate) {
+        await assertNewCheck(transaction, ownership.ownershipId, input);
+      }
+      const summary = `Recorded a ${formatCents(amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;
+      await recordAuditEvent(transaction, member, 'money', summary);
+      const payment = { ...input, ...ownership, ...toMethodDetails(input), id, selectedChargeIds: chargeIds };
+      await postOfflinePayment(transaction, jobQueue, member, payment);
+      await enqueueReceipt(transaction, jobQueue, member, id);
     }
+    const entry = await getLedgerEntry(transaction, member.communityId, id);
+    return { ...entry, voidedLateFeeCents: await getVoidedLateFeeCents(transaction, id) };
+  });
+}
+
+export function previewOfflinePayment(
+  { database, jobQueue }: Context,
+  member: Member,
+  unitId: string,
+  input: EndpointRequest<typeof endpoints.previewOfflinePayment>,
+): Promise<LedgerPreview> {
+  return database.transaction().execute(async (transaction) => {
     const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
-    await assertOwnCharges(transaction, ownership.ownershipId, chargeIds);
-    await postPayment(transaction, member, {
-      ...input,
-      ...ownership,
-      id,
-      ...toMethodDetails(input),
-      selectedChargeIds: chargeIds,
-    });
-    const voidedLateFeeCents = await voidLateFeesForTimelyPayment(transaction, member, { id, receivedOn });
-    await enqueueReceipt(transaction, jobQueue, member, id);
-    const summary = describePayment(ownership.unitLabel, amountCents, voidedLateFeeCents);
-    await recordAuditEvent(transaction, member, 'money', summary);
-    return { ...(await getLedgerEntry(transaction, member.communityId, id)), voidedLateFeeCents };
+    const method = { paymentMethod: 'check' as const, paymentDetail: null };
+    const payment = { ...input, ...ownership, ...method, selectedChargeIds: input.chargeIds };
+    return previewLedgerChange(transaction, ownership.ownershipId, () =>
+      postOfflinePayment(transaction, jobQueue, member, payment),
+    );
   });
 }

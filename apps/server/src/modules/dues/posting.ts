@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
   countMonthsBetween,
+  formatBillingPeriod,
   getBillingPeriod,
+  getFollowingDueDate,
   getLateFeeDate,
+  getScheduledDueDate,
   isDateInPeriod,
   listUnbilledPeriods,
   prorateDuesCents,
@@ -10,6 +13,7 @@ import {
   type BillingPeriod,
   type CalendarDate,
   type Community,
+  type RegularBill,
 } from '@hoa/contract';
 import { groupBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
@@ -47,7 +51,7 @@ export function buildDuesCharge(
   return { ...charge, id: charge.id ?? randomUUID(), type: 'dues', lateFee };
 }
 
-/** Returns the dues charges of `unitIds`, void ones included, whose period overlaps `period`. */
+/** Returns the dues charges of `unitIds`, forgiven ones included, whose period overlaps `period`. */
 export function listDuesInPeriod(
   database: Database,
   unitIds: string[],
@@ -59,6 +63,7 @@ export function listDuesInPeriod(
     .where(isAnyOf('unitId', unitIds))
     .where('periodEnd', '>', period.periodStart)
     .where('periodStart', '<', period.periodEnd)
+    .where('isPeriodBillable', '=', false)
     .$narrowType<{ periodStart: NotNull; periodEnd: NotNull }>()
     .execute();
 }
@@ -81,7 +86,7 @@ function buildScheduledCharge(
   return buildDuesCharge(community, charge, today);
 }
 
-/** Charges each unit for the months of the period that have no dues charge, even a void one. Returns the new charges. */
+/** Charges each unit for the months of the period that are neither billed nor forgiven. Returns the new charges. */
 export async function postDuesForPeriod(
   transaction: Transaction,
   actor: Actor,
@@ -99,4 +104,34 @@ export async function postDuesForPeriod(
     .filter((charge) => charge.amountCents > 0);
   await postCharges(transaction, actor, charges);
   return charges;
+}
+
+/** Returns the due dates on which the schedule bills `ownership` for the months of `period`. */
+export function listRegularDueDates(
+  community: Community,
+  ownership: Ownership,
+  period: BillingPeriod,
+): CalendarDate[] {
+  const { unitAddedOn, closedOn, duesCents } = ownership;
+  const dueDates: CalendarDate[] = [];
+  let dueDate = getScheduledDueDate(community, period.periodStart);
+  while (dueDate < period.periodEnd) {
+    dueDates.push(dueDate);
+    dueDate = getFollowingDueDate(community, dueDate);
+  }
+  return dueDates.filter(
+    (date) => duesCents > 0 && unitAddedOn < date && (closedOn === null || date <= closedOn),
+  );
+}
+
+/** Returns what the schedule bills `ownership` for `period`, or null if it bills nothing. */
+export function getRegularBill(
+  community: Community,
+  ownership: Ownership,
+  period: BillingPeriod,
+): RegularBill | null {
+  const [dueDate] = listRegularDueDates(community, ownership, period);
+  const monthCount = countMonthsBetween(period.periodStart, period.periodEnd);
+  const amountCents = prorateDuesCents(ownership.duesCents, community.billingPeriodMonths, monthCount);
+  return dueDate === undefined ? null : { periodName: formatBillingPeriod(period), dueDate, amountCents };
 }

@@ -1,10 +1,11 @@
-import { planAllocations } from '@hoa/contract';
-import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { planAllocations, type CalendarDate } from '@hoa/contract';
+import { groupBy, uniq } from 'es-toolkit';
+import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { insertRows } from '../../db/insert-rows';
+import type { DB } from '../../db/schema';
 import { hasOutstandingAmount, listOpenCharges } from './entries';
 
 interface Allocation {
@@ -18,7 +19,8 @@ interface AllocationSource {
   id: string;
   ownershipId: string;
   outstandingCents: number;
-  selectedChargeIds?: string[];
+  postedOn: CalendarDate;
+  selectedChargeIds: string[];
 }
 
 /** Adds `sign` times the amount of each allocation to the outstanding amount of both of its entries. */
@@ -41,7 +43,7 @@ async function adjustOutstandingAmounts(
 }
 
 /** Allocates each of `sources`, in order, to the open charges of its ownership. */
-export async function allocateSources(
+async function allocateSources(
   transaction: Transaction,
   actor: Actor,
   sources: AllocationSource[],
@@ -56,6 +58,7 @@ export async function allocateSources(
       amountCents: source.outstandingCents,
       charges: chargesByOwnership[source.ownershipId] ?? [],
       selectedChargeIds: source.selectedChargeIds,
+      receivedOn: source.postedOn,
       today: actor.today,
     });
     for (const { charge, amountCents } of plan) {
@@ -70,7 +73,7 @@ export async function allocateSources(
   }
 }
 
-/** Restores the invariant that no ownership has both an open charge and unallocated money. */
+/** Restores the invariant that unallocated money is left only beside charges that are not due yet. */
 export async function allocateOpenCredits(
   transaction: Transaction,
   actor: Actor,
@@ -78,10 +81,12 @@ export async function allocateOpenCredits(
 ): Promise<void> {
   const sources = await transaction
     .selectFrom('ledgerEntries')
-    .select(['id', 'ownershipId', 'outstandingCents'])
+    .select(['id', 'ownershipId', 'outstandingCents', 'postedOn', 'selectedChargeIds'])
     .where(isAnyOf('ownershipId', ownershipIds))
     .where(hasOutstandingAmount)
     .where('kind', '!=', 'charge')
+    // Money that was meant for a charge reaches it before older credit does.
+    .orderBy(sql`selected_charge_ids = '{}'`)
     .orderBy('sequenceNumber')
     .execute();
   if (sources.length > 0) {
@@ -89,12 +94,29 @@ export async function allocateOpenCredits(
   }
 }
 
-/** Undoes `amountCents` of the allocations from or to `entryId`, newest first. */
+/** The unallocated money, in every community, that waited for a charge that is due by `today`. */
+export function selectCreditForDueCharges(
+  database: Database,
+  today: CalendarDate | Expression<CalendarDate>,
+): SelectQueryBuilder<DB, 'ledgerEntries', object> {
+  const hasDueCharge = sql<SqlBool>`exists (
+    select from ledger_entries as charges
+    where charges.ownership_id = ledger_entries.ownership_id
+      and charges.outstanding_cents > 0 and charges.due_date <= ${today}
+  )`;
+  return database
+    .selectFrom('ledgerEntries')
+    .where(hasOutstandingAmount)
+    .where('ledgerEntries.kind', '!=', 'charge')
+    .where(hasDueCharge);
+}
+
+/** Undoes `amountCents` of the allocations from or to `entryId`, newest first. Returns the ids of their charges. */
 export async function releaseAllocations(
   transaction: Transaction,
   entryId: string,
   amountCents: number,
-): Promise<void> {
+): Promise<string[]> {
   const allocations = await transaction
     .selectFrom('allocations')
     .selectAll()
@@ -119,4 +141,5 @@ export async function releaseAllocations(
     remainingCents -= releasedCents;
   }
   await adjustOutstandingAmounts(transaction, releases, 1);
+  return uniq(releases.filter((release) => release.amountCents > 0).map((release) => release.chargeId));
 }

@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   getMonthStart,
+  type BalanceStatus,
   type CalendarDate,
   type MonthlyCollection,
   type OverdueAccount,
@@ -14,20 +15,33 @@ import { hasOutstandingAmount } from './entries';
 
 type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
 
-interface AccountBalance {
-  ownershipId: string;
-  balanceCents: number;
-  /** The age of the oldest overdue charge; 0 when nothing is overdue. */
-  daysOverdue: number;
-}
-
 /** Open charges less unallocated money. This equals the sum of all entries, and reads only the open ones. */
 const balanceOfOpenEntries = sql<number>`
   sum(case when ledger_entries.kind = 'charge' then outstanding_cents else -outstanding_cents end)
 `;
 
 function selectDaysOverdue(today: CalendarDate): RawBuilder<number> {
-  return sql`greatest(${today}::date - min(due_date), 0)`;
+  return sql`coalesce(${today}::date - min(due_date) filter (where overdue_on <= ${today}), 0)`;
+}
+
+function sumOverdueCents(today: CalendarDate): RawBuilder<number> {
+  return sql`coalesce(sum(outstanding_cents) filter (where overdue_on <= ${today}), 0)`;
+}
+
+/** Aggregates the open entries to which the caller narrows it. */
+export function selectBalanceStatus(
+  database: Database,
+  today: CalendarDate,
+): SelectQueryBuilder<DB, 'ledgerEntries', BalanceStatus> {
+  return database
+    .selectFrom('ledgerEntries')
+    .select([
+      sql<number>`coalesce(${balanceOfOpenEntries}, 0)`.as('balanceCents'),
+      sumOverdueCents(today).as('overdueCents'),
+      selectDaysOverdue(today).as('daysOverdue'),
+      sql<CalendarDate | null>`min(due_date)`.as('earliestDueDate'),
+    ])
+    .where(hasOutstandingAmount);
 }
 
 export function selectBalanceCents(ownershipId: Expression<string>): RawBuilder<number> {
@@ -48,20 +62,15 @@ export async function getBalanceCents(database: Database, ownershipId: string): 
 export function selectAccountBalances(
   database: Database,
   { communityId, today }: CommunityDate,
-): SelectQueryBuilder<DB, 'ledgerEntries', AccountBalance> {
-  return database
-    .selectFrom('ledgerEntries')
-    .select([
-      'ownershipId',
-      balanceOfOpenEntries.as('balanceCents'),
-      selectDaysOverdue(today).as('daysOverdue'),
-    ])
+): SelectQueryBuilder<DB, 'ledgerEntries', BalanceStatus & { ownershipId: string }> {
+  return selectBalanceStatus(database, today)
+    .select('ownershipId')
     .where('communityId', '=', communityId)
-    .where(hasOutstandingAmount)
-    .groupBy('ownershipId');
+    .groupBy('ownershipId')
+    .having(balanceOfOpenEntries, '!=', sql.lit(0));
 }
 
-/** The definition of "overdue". "Over 30 days" is `minDaysOverdue` 31. */
+/** Leaves out dues in their grace period. Days count from the due date: "over 30 days" is `minDaysOverdue` 31. */
 export function selectOverdueCharges(
   database: Database,
   { communityId, today }: CommunityDate,
@@ -71,6 +80,7 @@ export function selectOverdueCharges(
     .selectFrom('ledgerEntries')
     .where('ledgerEntries.communityId', '=', communityId)
     .where(hasOutstandingAmount)
+    .where('ledgerEntries.overdueOn', '<=', today)
     .where('ledgerEntries.dueDate', '<=', addCalendarDays(today, -minDaysOverdue));
 }
 

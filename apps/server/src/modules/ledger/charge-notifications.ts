@@ -1,4 +1,5 @@
 import { formatBalance, formatCents, formatDate, formatUnitName, type OpenCharge } from '@hoa/contract';
+import { lowerFirst } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -9,13 +10,34 @@ import { selectBalanceCents } from './balances';
 import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
 
 interface PostedCharge extends OpenCharge {
+  duesChargeId: string | null;
   unitLabel: string;
   balanceCents: number;
 }
 
-function listParagraphs({ type, amountCents, outstandingCents }: PostedCharge): string[] {
+/** The memo of an automatic fee is "For March dues". */
+function listReasons({ duesChargeId, memo }: PostedCharge): string[] {
+  return duesChargeId === null
+    ? []
+    : [
+        `This fee is ${lowerFirst(memo)}, which weren't paid in time. If you did pay in time, tell the board.`,
+      ];
+}
+
+/** The title of most charges is the board's memo, which may name an amount. */
+function getPushTitle({ type, title }: PostedCharge): string {
+  if (type === 'dues') {
+    return `${title} are posted`;
+  }
+  return type === 'late_fee' ? 'A late fee was added' : 'You have a new charge';
+}
+
+function listParagraphs({ type, amountCents, outstandingCents, balanceCents }: PostedCharge): string[] {
   if (outstandingCents === 0) {
     return ['The credit on your account covers this, so there is nothing to pay.'];
+  }
+  if (balanceCents <= 0) {
+    return ['Your credit will pay this when it is due, unless dues use the credit first.'];
   }
   const nextStep =
     type === 'dues'
@@ -35,16 +57,12 @@ function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): 
     kind: 'dues',
     refId: charge.unitId,
     audience: { type: 'ownership', ownershipId: charge.ownershipId },
-    push: {
-      // The title of any other charge is the board's memo, which may name an amount.
-      title: charge.type === 'dues' ? `${charge.title} are posted` : 'You have a new charge',
-      body: `${unitName}: ${status}.`,
-    },
+    push: { title: getPushTitle(charge), body: `${unitName}: ${status}.` },
     email: {
       subject: `${charge.title} for ${unitName}`,
       heading: charge.title,
       highlight: formatCents(charge.amountCents),
-      paragraphs: listParagraphs(charge),
+      paragraphs: [...listReasons(charge), ...listParagraphs(charge)],
       details: [
         { label: 'Home', value: unitName },
         { label: 'Due', value: formatDate(charge.dueDate, 'long') },
@@ -63,7 +81,7 @@ export async function notifyOfCharges(
 ): Promise<void> {
   const rows = await transaction
     .selectFrom('ledgerEntries as charges')
-    .select(LEDGER_ENTRY_COLUMNS)
+    .select([...LEDGER_ENTRY_COLUMNS, 'duesChargeId'])
     .select([
       sql<string>`(select label from units where units.id = charges.unit_id)`.as('unitLabel'),
       selectBalanceCents(sql.ref('charges.ownershipId')).as('balanceCents'),

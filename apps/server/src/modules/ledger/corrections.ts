@@ -1,31 +1,38 @@
-import { formatCents, type LedgerEntry, type MethodDetails, type ReversalType } from '@hoa/contract';
+// The caller of each function in this file must hold the lock of the entry's ownership.
+
+import {
+  formatCents,
+  formatUnitName,
+  getReopenedCents,
+  type CalendarDate,
+  type LedgerEntry,
+  type MethodDetails,
+  type ReversalType,
+} from '@hoa/contract';
+import { sql, type NotNull } from 'kysely';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
+import { recordAuditEvent } from '../audit-log';
 import { allocateOpenCredits, releaseAllocations } from './allocations';
 import { getLedgerEntry } from './entries';
-import { buildEntryRow } from './posting';
+import { buildEntryRow, insertEntries, markEntryReversed, markEntryVoid, type Voiding } from './entry-writes';
+import { postCredits, postPayment } from './posting';
 
-// The caller of each function in this file must hold the lock of the entry's ownership.
-
-interface NewReversal {
+export interface NewReversal {
   id?: string;
+  /** A payment, or for a refund also a credit. */
   paymentId: string;
   type: ReversalType;
   reason: string;
   /** Defaults to the payment's unreversed amount. */
   amountCents?: number;
+  /** False adds a credit for the part that had paid charges. */
+  isStillOwed: boolean;
   /** How the money went back. Defaults to the payment's own method. */
   method?: MethodDetails;
   /** The processor's id of a refund or dispute. A unique index prevents recording it twice. */
   paymentRef?: string;
-}
-
-interface Voiding {
-  entryId: string;
-  reason: string;
-  /** For a late fee, the payment that turned out to have arrived in time. */
-  timelyPaymentId?: string;
 }
 
 function assertVoidable(entry: LedgerEntry): void {
@@ -44,7 +51,7 @@ function assertVoidable(entry: LedgerEntry): void {
   if (entry.reversedCents > 0) {
     throw new ConflictError(
       'reversed_payment_not_voidable',
-      "A payment that was refunded or returned can't be voided.",
+      `A ${entry.kind} that was refunded or returned can't be voided.`,
     );
   }
 }
@@ -52,38 +59,43 @@ function assertVoidable(entry: LedgerEntry): void {
 export async function voidLedgerEntry(
   transaction: Transaction,
   actor: Actor,
-  { entryId, reason, timelyPaymentId }: Voiding,
+  voiding: Voiding,
 ): Promise<void> {
-  const entry = await getLedgerEntry(transaction, actor.communityId, entryId);
+  const entry = await getLedgerEntry(transaction, actor.communityId, voiding.entryId);
   assertVoidable(entry);
-  await releaseAllocations(transaction, entryId, entry.amountCents - entry.outstandingCents);
-  await transaction
-    .updateTable('ledgerEntries')
-    .set({
-      outstandingCents: 0,
-      voidedAt: actor.now,
-      voidedBy: actor.userId,
-      voidReason: reason,
-      timelyPaymentId,
-    })
-    .where('id', '=', entryId)
-    .execute();
+  await releaseAllocations(transaction, entry.id, entry.amountCents - entry.outstandingCents);
+  await markEntryVoid(transaction, actor, voiding);
   await allocateOpenCredits(transaction, actor, [entry.ownershipId]);
 }
 
-function getReversalCents(payment: LedgerEntry, requestedCents: number | undefined): number {
-  if (payment.kind !== 'payment' || payment.status === 'void') {
-    throw new ConflictError('not_reversible', 'Only a payment can be refunded or returned.');
+export async function voidAndAuditEntry(
+  transaction: Transaction,
+  actor: Actor,
+  { id, title, amountCents, unitLabel }: LedgerEntry & { unitLabel: string },
+  reason: string,
+): Promise<void> {
+  await voidLedgerEntry(transaction, actor, { entryId: id, reason });
+  const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
+  await recordAuditEvent(transaction, actor, 'money', `Voided ${description}: ${reason}`);
+}
+
+function getReversalCents(payment: LedgerEntry, { type, amountCents }: NewReversal): number {
+  const isReversibleKind = payment.kind === 'payment' || (payment.kind === 'credit' && type === 'refund');
+  if (!isReversibleKind || payment.status === 'void') {
+    throw new ConflictError(
+      'not_reversible',
+      `This entry can't be ${type === 'refund' ? 'refunded' : 'returned'}.`,
+    );
   }
   const unreversedCents = payment.amountCents - payment.reversedCents;
   if (unreversedCents === 0) {
-    throw new ConflictError('already_reversed', 'This payment was already refunded or returned.');
+    throw new ConflictError('already_reversed', `This ${payment.kind} was already refunded or returned.`);
   }
-  if (requestedCents !== undefined && requestedCents > unreversedCents) {
-    const message = `Only ${formatCents(unreversedCents)} of this payment is left.`;
+  if (amountCents !== undefined && amountCents > unreversedCents) {
+    const message = `Only ${formatCents(unreversedCents)} of this ${payment.kind} is left.`;
     throw new ConflictError('reversal_exceeds_payment', message, 'amountCents');
   }
-  return requestedCents ?? unreversedCents;
+  return amountCents ?? unreversedCents;
 }
 
 /** Takes the payment's unallocated part first, then its newest allocations. Returns the reversal entry. */
@@ -92,42 +104,72 @@ export async function reversePayment(
   actor: Actor,
   reversal: NewReversal,
 ): Promise<LedgerEntry> {
+  const { type, reason: memo } = reversal;
   const payment = await getLedgerEntry(transaction, actor.communityId, reversal.paymentId);
-  const amountCents = getReversalCents(payment, reversal.amountCents);
-  await releaseAllocations(transaction, payment.id, Math.max(0, amountCents - payment.outstandingCents));
-  await transaction
-    .updateTable('ledgerEntries')
-    .set({
-      outstandingCents: Math.max(0, payment.outstandingCents - amountCents),
-      reversedCents: payment.reversedCents + amountCents,
-      reversalType: reversal.type,
-    })
-    .where('id', '=', payment.id)
-    .execute();
-
   const { unitId, ownershipId } = payment;
+  const amountCents = getReversalCents(payment, reversal);
+  const reopenedCents = getReopenedCents(payment, amountCents);
+  const reopenedChargeIds = await releaseAllocations(transaction, payment.id, reopenedCents);
+  await markEntryReversed(transaction, actor, { entryId: payment.id, type, amountCents });
+
   const { paymentMethod, paymentDetail } = reversal.method ?? payment;
-  const row = buildEntryRow(actor, {
-    id: reversal.id,
-    unitId,
-    ownershipId,
-    amountCents,
-    memo: reversal.reason,
-  });
-  await transaction
-    .insertInto('ledgerEntries')
-    .values({
-      ...row,
-      kind: 'reversal',
-      postedOn: actor.today,
-      outstandingCents: 0,
-      reversedPaymentId: payment.id,
-      reversalType: reversal.type,
-      paymentRef: reversal.paymentRef,
-      paymentMethod,
-      paymentDetail,
-    })
-    .execute();
-  await allocateOpenCredits(transaction, actor, [ownershipId]);
+  const row = {
+    ...buildEntryRow(actor, { id: reversal.id, unitId, ownershipId, amountCents, memo }),
+    kind: 'reversal' as const,
+    postedOn: actor.today,
+    outstandingCents: 0,
+    reversedPaymentId: payment.id,
+    reversalType: type,
+    reopenedChargeIds,
+    paymentRef: reversal.paymentRef,
+    paymentMethod,
+    paymentDetail,
+  };
+  await insertEntries(transaction, actor, [row]);
+  if (!reversal.isStillOwed && reopenedCents > 0) {
+    const credit = { unitId, ownershipId, memo, amountCents: reopenedCents, postedOn: actor.today };
+    await postCredits(transaction, actor, [{ ...credit, selectedChargeIds: reopenedChargeIds }]);
+  }
   return getLedgerEntry(transaction, actor.communityId, row.id);
+}
+
+/** Puts back the money of a refund that failed or a dispute that was won. For late fees, it never left. */
+export async function reinstatePayment(
+  transaction: Transaction,
+  actor: Actor,
+  { reversalId, amountCents, paymentRef }: { reversalId: string; amountCents: number; paymentRef: string },
+): Promise<void> {
+  const { type, effectiveOn, ...reversal } = await transaction
+    .selectFrom('ledgerEntries as reversal')
+    .innerJoin('ledgerEntries as payment', 'payment.id', 'reversal.reversedPaymentId')
+    .select(['reversal.unitId', 'reversal.ownershipId', 'reversal.reversalType as type'])
+    .select(['reversal.paymentMethod', 'reversal.paymentDetail'])
+    .select([
+      sql<string[]>`payment.selected_charge_ids || reversal.reopened_charge_ids`.as('selectedChargeIds'),
+      sql<CalendarDate>`case
+        when reversal.reversal_type = 'refund' then reversal.posted_on
+        else coalesce(payment.effective_on, payment.posted_on)
+      end`.as('effectiveOn'),
+    ])
+    .where('reversal.id', '=', reversalId)
+    .$narrowType<{ type: NotNull; paymentMethod: NotNull }>()
+    .executeTakeFirstOrThrow();
+  await postPayment(transaction, actor, {
+    ...reversal,
+    amountCents,
+    paymentRef,
+    receivedOn: actor.today,
+    reinstatement: { type, effectiveOn },
+  });
+}
+
+export function auditReversal(
+  transaction: Transaction,
+  actor: Actor,
+  reversal: Pick<NewReversal, 'type' | 'reason' | 'isStillOwed'> & { amountCents: number; unitLabel: string },
+): Promise<void> {
+  const verb = reversal.type === 'refund' ? 'Refunded' : 'Reversed';
+  const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(reversal.unitLabel)}`;
+  const note = reversal.isStillOwed ? '' : ', no longer owed';
+  return recordAuditEvent(transaction, actor, 'money', `${verb} ${description}${note}: ${reversal.reason}`);
 }

@@ -17,9 +17,11 @@ export const LEDGER_ENTRY_COLUMNS = [
   'outstandingCents',
   'reversedCents',
   'reversalType',
+  'reinstatedType',
   'postedOn',
   'isOpeningBalance',
   'dueDate',
+  'overdueOn',
   'periodStart',
   'periodEnd',
   'violationId',
@@ -30,6 +32,9 @@ export const LEDGER_ENTRY_COLUMNS = [
 ] as const;
 
 type LedgerEntryRow = Pick<Selectable<LedgerEntries>, (typeof LEDGER_ENTRY_COLUMNS)[number]>;
+
+/** A `LedgerEntry` with the columns that only the server uses. */
+export type StoredLedgerEntry = LedgerEntryRow & { title: string };
 
 /** A literal, not a parameter, so that a prepared statement can use the partial indexes on open entries. */
 export const hasOutstandingAmount = sql<SqlBool>`ledger_entries.outstanding_cents > 0`;
@@ -42,7 +47,7 @@ export async function getLedgerEntry(
   database: Database,
   communityId: string,
   entryId: string,
-): Promise<LedgerEntry> {
+): Promise<StoredLedgerEntry> {
   const row = await database
     .selectFrom('ledgerEntries')
     .select(LEDGER_ENTRY_COLUMNS)

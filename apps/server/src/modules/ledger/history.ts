@@ -79,12 +79,11 @@ async function listAllocatedEntries(
   return rows.map((row) => ({ entry: toLedgerEntry(row), amountCents: row.allocatedCents }));
 }
 
-/** A late fee that an online payment voided has no `voidedBy`, which would otherwise read as a deleted account. */
+/** A late fee that was removed automatically has no `voidedBy`, which would otherwise read as a deleted account. */
 export function selectVoidedByName(): RawBuilder<string> {
-  return sql`coalesce((
-    select 'HOA Board' from ledger_entries as payments
-    where payments.id = ledger_entries.timely_payment_id and payments.is_automatic
-  ), ${selectAuthorName('voidedBy')})`;
+  return sql`case
+    when is_voided_automatically and voided_by is null then 'HOA Board' else ${selectAuthorName('voidedBy')}
+  end`;
 }
 
 export async function getLedgerEntryDetail(

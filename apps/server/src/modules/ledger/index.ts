@@ -1,3 +1,4 @@
+export { allocateOpenCredits, selectCreditForDueCharges } from './allocations';
 export {
   getBalanceCents,
   getOverdueTotals,
@@ -5,21 +6,33 @@ export {
   listOverdueAccounts,
   selectAccountBalances,
   selectBalanceCents,
+  selectBalanceStatus,
   selectOverdueCharges,
 } from './balances';
 export { notifyOfCharges } from './charge-notifications';
-export { reversePayment, voidLedgerEntry } from './corrections';
+export {
+  auditReversal,
+  reinstatePayment,
+  reversePayment,
+  voidAndAuditEntry,
+  voidLedgerEntry,
+} from './corrections';
 export {
   getLedgerEntry,
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
   listOpenCharges,
   selectBilledPeriods,
+  listRelatedEntries,
   toLedgerEntry,
+  type StoredLedgerEntry,
 } from './entries';
+export { markPeriodBillable } from './entry-writes';
 export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';
-export { restartGracePeriod } from './late-fee-reviews';
-export { postCharges, postCredits, postPayment, type NewCharge } from './posting';
+export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
+export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
+export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';
+export { previewReversal } from './offline-reversals';
+export { postCharges, postCredits, postPayment, type NewCharge, type NewPayment } from './posting';
+export { measureLedgerChange, previewLedgerChange } from './previews';
 export { ledgerRoutes } from './routes';
-export { auditReversal, voidAndAuditEntry } from './service';
-export { getVoidedLateFeeCents, voidLateFeesForTimelyPayment } from './timely-payments';

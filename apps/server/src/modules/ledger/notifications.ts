@@ -4,16 +4,14 @@ import {
   formatPaymentMethod,
   formatUnitName,
   type LedgerEntry,
-  type ReversalType,
 } from '@hoa/contract';
 import type { Notification } from '../notifications';
 
+const REFUND_TEXT = "The board is paying this back to you. Talk to them if it doesn't arrive or looks wrong.";
+
 const REVERSAL_MESSAGES = {
-  refund: {
-    title: 'Payment refunded',
-    tone: 'primary',
-    text: "The board is paying this back to you. Talk to them if it doesn't arrive or looks wrong.",
-  },
+  refund: { title: 'Payment refunded', tone: 'primary', text: REFUND_TEXT },
+  credit_refund: { title: 'Credit refunded', tone: 'primary', text: REFUND_TEXT },
   return: {
     title: 'Payment returned',
     tone: 'danger',
@@ -30,8 +28,11 @@ interface ReversedPayment {
   balanceCents: number;
 }
 
-export function buildReversalNotification(type: ReversalType, payment: ReversedPayment): Notification {
-  const { title, tone, text } = REVERSAL_MESSAGES[type];
+export function buildReversalNotification(
+  event: keyof typeof REVERSAL_MESSAGES,
+  payment: ReversedPayment,
+): Notification {
+  const { title, tone, text } = REVERSAL_MESSAGES[event];
   const { reversal, bankFeeCents } = payment;
   const unitName = formatUnitName(payment.unitLabel);
   return {

@@ -1,22 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import type { BillingPeriod, CalendarDate, ChargeType, MethodDetails } from '@hoa/contract';
-import type { Insertable } from 'kysely';
-import type { Actor } from '../../context';
-import type { Transaction } from '../../db/connection';
-import { insertRows } from '../../db/insert-rows';
-import type { LedgerEntries } from '../../db/schema';
-import { getNextNumber } from '../communities';
-import { allocateOpenCredits, allocateSources } from './allocations';
-
 // The caller of each function in this file must hold the lock of every ownership that it posts to.
 
-interface NewEntry {
-  id?: string;
-  unitId: string;
-  ownershipId: string;
-  amountCents: number;
-  memo?: string;
-}
+import type { BillingPeriod, CalendarDate, ChargeType, MethodDetails, ReversalType } from '@hoa/contract';
+import type { Actor } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { getNextNumber } from '../communities';
+import { buildEntryRow, insertEntries, type NewEntry } from './entry-writes';
 
 export interface NewCharge extends NewEntry {
   type: ChargeType;
@@ -24,69 +12,51 @@ export interface NewCharge extends NewEntry {
   isOpeningBalance?: boolean;
   /** Required for dues. */
   period?: BillingPeriod;
-  /** The fee that these dues incur if they are still open on `date`. */
+  /** Required for dues: the day after their grace period, and the fee that they can earn then, which may be 0. */
   lateFee?: { amountCents: number; date: CalendarDate };
   /** For a late fee, the dues that incurred it. */
   duesChargeId?: string;
+  /** For a late fee, the day after the grace period, on which it would have posted at the earliest. */
+  effectiveOn?: CalendarDate;
   violationId?: string;
 }
 
 interface NewCredit extends NewEntry {
   postedOn: CalendarDate;
   isOpeningBalance?: boolean;
+  selectedChargeIds?: string[];
 }
 
-interface NewPayment extends NewEntry, MethodDetails {
+export interface NewPayment extends NewEntry, MethodDetails {
   receivedOn: CalendarDate;
   paymentRef?: string;
   selectedChargeIds: string[];
-}
-
-export function buildEntryRow(
-  actor: Actor,
-  entry: NewEntry,
-): Omit<Insertable<LedgerEntries>, 'kind' | 'postedOn'> {
-  return {
-    id: entry.id ?? randomUUID(),
-    communityId: actor.communityId,
-    unitId: entry.unitId,
-    ownershipId: entry.ownershipId,
-    amountCents: entry.amountCents,
-    outstandingCents: entry.amountCents,
-    memo: entry.memo ?? '',
-    isAutomatic: actor.userId === null,
-    createdBy: actor.userId,
-    createdAt: actor.now,
-  };
-}
-
-async function insertAndAllocate(
-  transaction: Transaction,
-  actor: Actor,
-  rows: Insertable<LedgerEntries>[],
-): Promise<void> {
-  const ownershipIds = rows.map((row) => row.ownershipId);
-  await insertRows(transaction, 'ledgerEntries', rows);
-  await allocateOpenCredits(transaction, actor, ownershipIds);
+  /** For money that comes back after a reversal: that reversal's type, and the date from which it counts again. */
+  reinstatement?: { type: ReversalType; effectiveOn: CalendarDate };
 }
 
 export function postCharges(transaction: Transaction, actor: Actor, charges: NewCharge[]): Promise<void> {
-  const rows = charges.map((charge) => ({
-    ...buildEntryRow(actor, charge),
-    kind: 'charge' as const,
-    type: charge.type,
-    // A charge counts toward the balance at once, so it never takes a ledger position in the future.
-    postedOn: charge.dueDate < actor.today ? charge.dueDate : actor.today,
-    dueDate: charge.dueDate,
-    isOpeningBalance: charge.isOpeningBalance ?? false,
-    periodStart: charge.period?.periodStart,
-    periodEnd: charge.period?.periodEnd,
-    lateFeeCents: charge.lateFee?.amountCents || null,
-    lateFeeDate: charge.lateFee?.date,
-    duesChargeId: charge.duesChargeId,
-    violationId: charge.violationId,
-  }));
-  return insertAndAllocate(transaction, actor, rows);
+  const rows = charges.map((charge) => {
+    const nonZeroFee = charge.lateFee?.amountCents === 0 ? undefined : charge.lateFee;
+    return {
+      ...buildEntryRow(actor, charge),
+      kind: 'charge' as const,
+      type: charge.type,
+      // A charge counts toward the balance at once, so it never takes a ledger position in the future.
+      postedOn: charge.dueDate < actor.today ? charge.dueDate : actor.today,
+      dueDate: charge.dueDate,
+      isOpeningBalance: charge.isOpeningBalance ?? false,
+      periodStart: charge.period?.periodStart,
+      periodEnd: charge.period?.periodEnd,
+      lateFeeDate: charge.lateFee?.date,
+      lateFeeCents: nonZeroFee?.amountCents,
+      lateFeeReviewOn: nonZeroFee?.date,
+      duesChargeId: charge.duesChargeId,
+      effectiveOn: charge.effectiveOn,
+      violationId: charge.violationId,
+    };
+  });
+  return insertEntries(transaction, actor, rows);
 }
 
 export function postCredits(transaction: Transaction, actor: Actor, credits: NewCredit[]): Promise<void> {
@@ -95,8 +65,9 @@ export function postCredits(transaction: Transaction, actor: Actor, credits: New
     kind: 'credit' as const,
     postedOn: credit.postedOn,
     isOpeningBalance: credit.isOpeningBalance ?? false,
+    selectedChargeIds: credit.selectedChargeIds ?? [],
   }));
-  return insertAndAllocate(transaction, actor, rows);
+  return insertEntries(transaction, actor, rows);
 }
 
 /** Returns the id of the new entry. */
@@ -105,19 +76,18 @@ export async function postPayment(
   actor: Actor,
   payment: NewPayment,
 ): Promise<string> {
-  const row = buildEntryRow(actor, payment);
-  await transaction
-    .insertInto('ledgerEntries')
-    .values({
-      ...row,
-      kind: 'payment',
-      postedOn: payment.receivedOn,
-      paymentMethod: payment.paymentMethod,
-      paymentDetail: payment.paymentDetail,
-      paymentRef: payment.paymentRef,
-      receiptNumber: await getNextNumber(transaction, actor.communityId, 'receipt'),
-    })
-    .execute();
-  await allocateSources(transaction, actor, [{ ...row, selectedChargeIds: payment.selectedChargeIds }]);
+  const row = {
+    ...buildEntryRow(actor, payment),
+    kind: 'payment' as const,
+    postedOn: payment.receivedOn,
+    paymentMethod: payment.paymentMethod,
+    paymentDetail: payment.paymentDetail,
+    paymentRef: payment.paymentRef,
+    selectedChargeIds: payment.selectedChargeIds,
+    reinstatedType: payment.reinstatement?.type,
+    effectiveOn: payment.reinstatement?.effectiveOn,
+    receiptNumber: await getNextNumber(transaction, actor.communityId, 'receipt'),
+  };
+  await insertEntries(transaction, actor, [row]);
   return row.id;
 }

@@ -5,11 +5,12 @@ import {
   type EndpointRequest,
   type endpoints,
 } from '@hoa/contract';
+import { sql } from 'kysely';
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ConflictError, ValidationError } from '../../errors';
 import { getOwnership } from '../communities';
-import { listOpenCharges } from '../ledger';
+import { listOpenCharges, selectBalanceCents } from '../ledger';
 import { acceptsOnlinePayments } from './accounts';
 import { selectProcessingPaymentCents } from './attempts';
 
@@ -23,6 +24,7 @@ export async function getCheckout(context: Context, member: Member, unitId: stri
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
     .select(['checkInstructions', 'mailingAddress'])
     .select(selectProcessingPaymentCents('ownerships.id').as('processingCents'))
+    .select(selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'))
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
   return {
@@ -52,4 +54,16 @@ export async function getPaymentCents(
     throw new ValidationError({ amountCents: amountError });
   }
   return amountCents;
+}
+
+/** A payment of the whole open total selects every charge, so that it also pays those that are not due yet. */
+export async function listSelectedChargeIds(
+  database: Database,
+  ownershipId: string,
+  { chargeIds, amountCents }: { chargeIds: string[]; amountCents: number },
+): Promise<string[]> {
+  const openCharges = await listOpenCharges(database, [ownershipId]);
+  return amountCents === sumOutstandingCents(openCharges)
+    ? openCharges.map((charge) => charge.id)
+    : chargeIds;
 }

@@ -11,7 +11,7 @@ import type { MethodDescription } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { postPayment, voidLateFeesForTimelyPayment } from '../ledger';
+import { applyLateFees, postPayment } from '../ledger';
 import { createProcessorActor, getAttempt, type Attempt } from './attempts';
 import { enqueueFailureNotifications, type Failure } from './failures';
 import { enqueueReceipt } from './receipts';
@@ -69,11 +69,10 @@ async function postOnlinePayment(
   const unitName = formatUnitName(payment.unitLabel);
   const summary = `Received ${formatCents(amountCents)} online from ${unitName}`;
   await recordAuditEvent(transaction, actor, 'money', summary);
-  const voidedCents = await voidLateFeesForTimelyPayment(transaction, actor, { id: entryId, receivedOn });
-  if (voidedCents > 0) {
-    const voidSummary = `Voided ${formatCents(voidedCents)} in late fees: ${unitName} paid online on time`;
-    await recordAuditEvent(transaction, actor, 'money', voidSummary);
-  }
+  await applyLateFees(transaction, jobQueue, actor, {
+    ownershipIds: [ownershipId],
+    payment: { id: entryId, receivedOn },
+  });
   await enqueueReceipt(transaction, jobQueue, actor, entryId);
 }
 

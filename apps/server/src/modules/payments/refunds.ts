@@ -11,8 +11,9 @@ import type { Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
+import { assertPreviewCurrent } from '../../previews';
 import { lockOwnerships } from '../communities';
-import { getLedgerEntry } from '../ledger';
+import { getLedgerEntry, previewReversal } from '../ledger';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
 import { enqueueRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
@@ -98,9 +99,9 @@ export async function refundPayment(
   context: Context,
   member: Member,
   entryId: string,
-  input: RefundInput,
+  { previewHash, ...input }: RefundInput,
 ): Promise<LedgerEntry> {
-  const { database } = context;
+  const { database, jobQueue } = context;
   const { communityId, userId } = member;
   const entry = await getLedgerEntry(database, communityId, entryId);
   if (entry.kind !== 'payment' || entry.paymentRef === null) {
@@ -117,6 +118,8 @@ export async function refundPayment(
       throw createPendingError();
     }
     await assertRefundable(transaction, await getLedgerEntry(transaction, communityId, entryId), input);
+    const refund = { ...input, type: 'refund' as const, paymentId: entryId, bankFeeCents: 0 };
+    assertPreviewCurrent(await previewReversal(transaction, jobQueue, member, refund), previewHash);
     await transaction
       .insertInto('refundRequests')
       .values({ ...input, id: input.id ?? randomUUID(), communityId, paymentRef, createdBy: userId })

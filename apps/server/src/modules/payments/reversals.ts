@@ -6,14 +6,21 @@ import type { ProcessorReversal } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { auditReversal, LEDGER_ENTRY_COLUMNS, postPayment, reversePayment, toLedgerEntry } from '../ledger';
+import {
+  applyLateFees,
+  auditReversal,
+  LEDGER_ENTRY_COLUMNS,
+  reinstatePayment,
+  reversePayment,
+  toLedgerEntry,
+} from '../ledger';
 import { createProcessorActor, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
 import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
 import { completeRefundRequest } from './refund-requests';
 
 const DEFAULT_REASONS = { refund: 'Refunded in Stripe', return: 'Taken back by the bank' };
-const REINSTATEMENT_MEMOS = { refund: 'Refund failed', return: 'Dispute closed' };
+const REINSTATEMENT_REASONS = { refund: 'Refund failed', return: 'Dispute closed' };
 
 interface ReversalScope {
   transaction: Transaction;
@@ -43,7 +50,7 @@ async function isRecorded(transaction: Transaction, entryRef: string): Promise<b
 async function postReversalEntries(
   { transaction, actor, paymentRefs }: ReversalScope,
   { reversalRef, type, amountCents: totalCents }: ProcessorReversal,
-  reason: string,
+  decision: { reason: string; isStillOwed: boolean },
 ): Promise<number> {
   let postedCents = 0;
   for (const payment of await listEntriesByRef(transaction, paymentRefs)) {
@@ -51,10 +58,10 @@ async function postReversalEntries(
     if (amountCents > 0) {
       const paymentRef = postedCents === 0 ? reversalRef : deriveEntryRef(reversalRef, payment.id);
       await reversePayment(transaction, actor, {
+        ...decision,
         paymentId: payment.id,
         type,
         amountCents,
-        reason,
         paymentRef,
       });
       postedCents += amountCents;
@@ -70,15 +77,22 @@ async function recordReversal(scope: ReversalScope, reversal: ProcessorReversal)
   }
   const request = await completeRefundRequest(transaction, scope.actor, attempt, reversal.idempotencyKey);
   const actor = { ...scope.actor, userId: request?.createdBy ?? null };
-  const reason = request?.reason ?? DEFAULT_REASONS[reversal.type];
-  const amountCents = await postReversalEntries({ ...scope, actor }, reversal, reason);
+  const decision = {
+    reason: request?.reason ?? DEFAULT_REASONS[reversal.type],
+    isStillOwed: request?.isStillOwed ?? true,
+  };
+  const amountCents = await postReversalEntries({ ...scope, actor }, reversal, decision);
   if (amountCents > 0) {
     await auditReversal(transaction, actor, {
+      ...decision,
       type: reversal.type,
       unitLabel: attempt.unitLabel,
       amountCents,
-      reason,
     });
+    // A dispute that is already won must not post a fee that its reinstatement would remove at once.
+    if (!reversal.isReinstated) {
+      await applyLateFees(transaction, jobQueue, actor, { ownershipIds: [attempt.ownershipId] });
+    }
     await enqueueReversalNotifications(transaction, jobQueue, attempt, {
       ...reversal,
       amountCents,
@@ -100,20 +114,15 @@ async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReve
     return;
   }
   const amountCents = sumCents(reversalEntries.map((entry) => entry.amountCents));
-  const memo = REINSTATEMENT_MEMOS[reversal.type];
-  await postPayment(transaction, actor, {
-    unitId: attempt.unitId,
-    ownershipId: attempt.ownershipId,
-    amountCents,
-    memo,
-    paymentRef,
-    paymentMethod: reversalEntry.paymentMethod ?? 'other',
-    paymentDetail: reversalEntry.paymentDetail,
-    receivedOn: actor.today,
-    selectedChargeIds: attempt.chargeIds,
-  });
-  const summary = `Restored ${formatCents(amountCents)} paid by ${formatUnitName(attempt.unitLabel)}: ${memo}`;
-  await recordAuditEvent(transaction, actor, 'money', summary);
+  await reinstatePayment(transaction, actor, { reversalId: reversalEntry.id, amountCents, paymentRef });
+  const description = `${formatCents(amountCents)} paid by ${formatUnitName(attempt.unitLabel)}`;
+  await recordAuditEvent(
+    transaction,
+    actor,
+    'money',
+    `Restored ${description}: ${REINSTATEMENT_REASONS[reversal.type]}`,
+  );
+  await applyLateFees(transaction, jobQueue, actor, { ownershipIds: [attempt.ownershipId] });
   await enqueueReinstatementNotifications(transaction, jobQueue, attempt, { ...reversal, amountCents });
 }
 

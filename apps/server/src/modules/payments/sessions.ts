@@ -20,7 +20,7 @@ import {
   selectAttempts,
   type Attempt,
 } from './attempts';
-import { getPaymentCents, type PaymentRequest } from './checkout';
+import { getPaymentCents, listSelectedChargeIds, type PaymentRequest } from './checkout';
 import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
 
 function createPendingError(): ConflictError {
@@ -115,11 +115,12 @@ export async function createPaymentSession(
   }
 
   const amountCents = await getPaymentCents(database, ownershipId, request);
+  const chargeIds = await listSelectedChargeIds(database, ownershipId, { ...request, amountCents });
   const description = `Payment for ${formatUnitName(unitLabel)}`;
   const payment = await paymentProcessor
     .createPayment({ accountRef, ownershipId, amountCents, description, paymentMethods })
     .catch((error: unknown) => throwPaymentsUnavailable(context, error));
-  const { id, chargeIds } = request;
+  const { id } = request;
   const attempt = { id, chargeIds, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
   const isInserted = await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [ownershipId]);

@@ -1,12 +1,13 @@
-import type { CalendarDate, Instant } from '@hoa/contract';
+import { addCalendarDays, type CalendarDate, type Instant } from '@hoa/contract';
 import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { selectCommunityDate, selectCommunityTime } from '../../db/expressions';
 import type { DB } from '../../db/schema';
 import { runForCommunities } from '../../jobs/run-for-communities';
-import { selectDuesIncurringLateFee } from '../dues';
+import { hasOutstandingAmount, listLateFeeDecisions, selectDuesToReview } from '../ledger';
 import { enqueueNotifications } from '../notifications';
+import { selectProcessingPaymentCents } from '../payments';
 import { buildLateFeeReminder, getPayee, type UnpaidDues } from './notifications';
 import { findUnreachableAccounts, recordLateFeeReminders, recordReminders } from './queries';
 
@@ -18,25 +19,37 @@ const hasNoReminder = sql<SqlBool>`not exists (
   select from late_fee_reminders where late_fee_reminders.dues_charge_id = ledger_entries.id
 )`;
 
-function selectDuesNeedingReminder(
+/** The open dues whose grace period is about to end. Whether they would earn a fee is decided later. */
+function selectDuesNearLateFee(
   database: Database,
   now: Instant,
 ): SelectQueryBuilder<DB, 'ledgerEntries' | 'communities', object> {
   const today = selectCommunityDate(now);
-  return selectDuesIncurringLateFee(database, sql<CalendarDate>`${today} + ${sql.lit(LEAD_DAY_COUNT)}`)
+  return selectDuesToReview(database, sql<CalendarDate>`${today} + ${sql.lit(LEAD_DAY_COUNT)}`)
+    .innerJoin('communities', 'communities.id', 'ledgerEntries.communityId')
+    .where('communities.archivedAt', 'is', null)
+    .where(hasOutstandingAmount)
     .where('ledgerEntries.lateFeeDate', '>', today)
+    .where(selectProcessingPaymentCents('ledgerEntries.ownershipId'), '=', 0)
     .where(selectCommunityTime(now), '>=', EARLIEST_SEND_TIME)
     .where(hasNoReminder);
 }
 
-function listDuesNeedingReminder(database: Database, { communityId, now }: Actor): Promise<UnpaidDues[]> {
-  return selectDuesNeedingReminder(database, now)
+async function listDuesNeedingReminder(
+  database: Database,
+  { communityId, now, today }: Actor,
+): Promise<UnpaidDues[]> {
+  const candidates = await selectDuesNearLateFee(database, now)
     .innerJoin('units', 'units.id', 'ledgerEntries.unitId')
     .select(['ledgerEntries.id', 'unitId', 'label as unitLabel', 'ownershipId', 'outstandingCents'])
-    .select(['ledgerEntries.lateFeeCents', 'lateFeeDate', 'periodStart', 'periodEnd'])
+    .select(['lateFeeDate', 'periodStart', 'periodEnd'])
     .where('ledgerEntries.communityId', '=', communityId)
-    .$narrowType<{ lateFeeCents: NotNull; lateFeeDate: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
+    .$narrowType<{ lateFeeDate: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
     .execute();
+  const forecasts = await listLateFeeDecisions(database, candidates, addCalendarDays(today, LEAD_DAY_COUNT));
+  return forecasts
+    .filter((dues) => dues.feeCents > 0)
+    .map((dues) => ({ ...dues, lateFeeCents: dues.feeCents }));
 }
 
 /** Returns the dues that this run must send a reminder for. A concurrent run gets none of them. */
@@ -62,7 +75,7 @@ async function sendLateFeeReminders(context: Context, actor: Actor): Promise<voi
 
 /** Reminds once per dues charge. After downtime it catches up, as long as the fee can still be avoided. */
 export async function runReminderJob(context: Context): Promise<void> {
-  const communities = await selectDuesNeedingReminder(context.database, context.clock.getNow())
+  const communities = await selectDuesNearLateFee(context.database, context.clock.getNow())
     .select(['communities.id', 'communities.timeZone'])
     .distinct()
     .execute();

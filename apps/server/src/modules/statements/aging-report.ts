@@ -2,12 +2,14 @@ import {
   addCalendarDays,
   AGING_BUCKET_NAMES,
   AGING_BUCKETS,
+  countDaysBetween,
   idField,
   unitFields,
   type AgingAccount,
   type AgingAmounts,
   type AgingBucketName,
   type AgingTotals,
+  type BalanceStatus,
   type CalendarDate,
   type Page,
   type PageRequest,
@@ -21,16 +23,20 @@ import type { DB } from '../../db/schema';
 import { selectOwnerNames } from '../communities';
 import { selectAccountBalances } from '../ledger';
 
-type AgedBalance = AgingAmounts & { ownershipId: string; daysOverdue: number };
+type AgedBalance = AgingAmounts & BalanceStatus & { ownershipId: string };
 
 const AMOUNT_NAMES = [...AGING_BUCKET_NAMES, 'creditCents', 'balanceCents'] as const;
 
-/** Longest overdue first, and accounts with a credit last. */
-const sortKey = sql`balance_cents < 0, -days_overdue::bigint, units.label, ownerships.id`;
 const sortKeySchema = v.tuple([v.boolean(), v.pipe(v.number(), v.safeInteger()), unitFields.label, idField]);
 
-function getSortKey(account: AgingAccount): v.InferOutput<typeof sortKeySchema> {
-  return [account.balanceCents < 0, -account.daysOverdue, account.unitLabel, account.id];
+/** Longest past its due date first, as the buckets count, and accounts with a credit last. */
+function selectSortKey(today: CalendarDate): RawBuilder<unknown> {
+  return sql`balance_cents < 0, least(earliest_due_date - ${today}::date, 0)::bigint, units.label, ownerships.id`;
+}
+
+function getSortKey(account: AgingAccount, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
+  const dueDayOffset = Math.min(countDaysBetween(today, account.earliestDueDate ?? today), 0);
+  return [account.balanceCents < 0, dueDayOffset, account.unitLabel, account.id];
 }
 
 function sumOutstandingCents(condition: RawBuilder<unknown>): RawBuilder<number> {
@@ -62,12 +68,13 @@ function selectAgingAccounts(
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
     .innerJoin(selectAgedBalances(database, member).as('balances'), 'balances.ownershipId', 'ownerships.id')
-    .select(['ownerships.id', 'unitId', 'label as unitLabel', 'daysOverdue', ...AMOUNT_NAMES])
+    .select(['ownerships.id', 'unitId', 'label as unitLabel', ...AMOUNT_NAMES])
+    .select(['overdueCents', 'daysOverdue', 'earliestDueDate'])
     .select([
       selectOwnerNames('ownerships.id').as('ownerNames'),
       sql<boolean>`closed_on is not null`.as('isFormerOwner'),
     ])
-    .orderBy(sortKey);
+    .orderBy(selectSortKey(member.today));
 }
 
 function getAgingTotals(database: Database, member: Member): Promise<AgingTotals> {
@@ -90,8 +97,8 @@ export async function getAgingReport(
   const position = decodeCursor(sortKeySchema, cursor);
   let query = selectAgingAccounts(database, member).limit(limit + 1);
   if (position !== undefined) {
-    query = query.where(sql<SqlBool>`(${sortKey}) > (${sql.join(position)})`);
+    query = query.where(sql<SqlBool>`(${selectSortKey(member.today)}) > (${sql.join(position)})`);
   }
   const [accounts, totals] = await Promise.all([query.execute(), getAgingTotals(database, member)]);
-  return { ...createPage(accounts, limit, getSortKey), totals };
+  return { ...createPage(accounts, limit, (account) => getSortKey(account, member.today)), totals };
 }

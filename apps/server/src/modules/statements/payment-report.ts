@@ -22,6 +22,8 @@ type Position = v.InferOutput<typeof positionSchema>;
 /** A literal, not a parameter, so that a prepared statement can use the partial index. */
 const isPaymentOrReversal = sql<SqlBool>`kind in ('payment', 'reversal')`;
 
+const isNewPayment = sql<SqlBool>`(kind = 'payment' and reinstated_type is null)`;
+
 function selectEntriesInRange(
   database: Database,
   member: Member,
@@ -73,9 +75,11 @@ async function listMethodTotals(
   return selectEntriesInRange(database, member, filter)
     .select([
       'paymentMethod',
-      sql<number>`count(*) filter (where kind = 'payment')`.as('paymentCount'),
+      sql<number>`count(*) filter (where ${isNewPayment})`.as('paymentCount'),
       sql<number>`-sum(balance_change_cents)`.as('receivedCents'),
-      sql<number>`coalesce(sum(amount_cents) filter (where kind = 'reversal'), 0)`.as('returnedCents'),
+      sql<number>`coalesce(sum(balance_change_cents) filter (where not ${isNewPayment}), 0)`.as(
+        'returnedCents',
+      ),
     ])
     .$narrowType<{ paymentMethod: NotNull }>()
     .groupBy('paymentMethod')

@@ -13,6 +13,7 @@ import {
   type Statement,
   type StatementLine,
 } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import type { Block, Detail, Letter, TableColumn } from '../../pdf';
 import type { PrintableStatement } from './statements';
 
@@ -42,6 +43,32 @@ function buildBalanceDetail(prefix: 'Starting' | 'Ending', balanceCents: number)
   };
 }
 
+function buildSummary(statement: Statement): Block[] {
+  const { paidCents, refundedCents, returnedCents } = statement;
+  const deductions = compact([
+    refundedCents !== 0 && `${formatCents(refundedCents)} in refunds`,
+    returnedCents !== 0 && `${formatCents(returnedCents)} in returned payments`,
+  ]);
+  const totals: Block = {
+    type: 'highlight',
+    details: [
+      buildBalanceDetail('Starting', statement.openingBalanceCents),
+      { label: 'Charges', value: formatCents(statement.chargedCents) },
+      {
+        label: deductions.length > 0 ? 'Net payments' : 'Payments and credits',
+        value: formatCents(paidCents),
+      },
+      buildBalanceDetail('Ending', statement.closingBalanceCents),
+    ],
+  };
+  if (deductions.length === 0) {
+    return [totals];
+  }
+  const received = formatCents(paidCents + refundedCents + returnedCents);
+  const text = `Net payments are ${received} in payments and credits, less ${formatNames(deductions)}.`;
+  return [totals, { type: 'paragraph', text }];
+}
+
 function buildActivityTable(statement: Statement): Block {
   const openingRow = [
     formatDate(statement.startDate, 'medium'),
@@ -53,8 +80,8 @@ function buildActivityTable(statement: Statement): Block {
   const lineRows = statement.lines.map((line) => [
     formatDate(line.postedOn, 'medium'),
     describeLine(line),
-    line.balanceChangeCents > 0 ? formatCents(line.amountCents) : '',
-    line.balanceChangeCents < 0 ? formatCents(line.amountCents) : '',
+    line.kind === 'charge' ? formatCents(line.amountCents) : '',
+    line.kind === 'charge' ? '' : formatCents(-line.balanceChangeCents),
     formatBalance(line.runningBalanceCents),
   ]);
   const totalRow = [
@@ -76,7 +103,8 @@ function describeBalance({ closingBalanceCents, upcomingCents, closedOn }: Print
       closedOn === null ? 'It will go toward your next charges.' : 'Contact the board about a refund.';
     return `You have a credit, so there is nothing to pay. ${creditUse}`;
   }
-  if (upcomingCents === closingBalanceCents) {
+  // Credit that waits for a charge to fall due makes the balance smaller than that charge.
+  if (upcomingCents >= closingBalanceCents) {
     return 'None of this balance is due yet.';
   }
   const dueText = `${formatCents(closingBalanceCents - upcomingCents)} is due now`;
@@ -106,7 +134,7 @@ export function buildStatementLetter(
   community: Community,
   today: CalendarDate,
 ): Letter {
-  const { closedOn, closingBalanceCents } = statement;
+  const { closedOn } = statement;
   const unitName = formatUnitName(statement.unitLabel);
   const isCurrent = statement.endDate >= today;
   const title = isCurrent && closedOn !== null ? 'Final statement' : 'Statement';
@@ -128,15 +156,7 @@ export function buildStatementLetter(
         ],
       },
       { type: 'title', text: title, subtitle: formatDateRange(statement) },
-      {
-        type: 'highlight',
-        details: [
-          buildBalanceDetail('Starting', statement.openingBalanceCents),
-          { label: 'Charges', value: formatCents(statement.chargedCents) },
-          { label: 'Payments and credits', value: formatCents(statement.paidCents) },
-          buildBalanceDetail('Ending', closingBalanceCents),
-        ],
-      },
+      ...buildSummary(statement),
       ...(isCurrent ? buildPaymentInstructions(statement, community) : []),
       { type: 'heading', text: 'Activity' },
       buildActivityTable(statement),

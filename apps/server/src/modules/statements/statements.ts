@@ -1,4 +1,11 @@
-import type { CalendarDate, Resident, Statement, StatementLine, StatementRequest } from '@hoa/contract';
+import type {
+  CalendarDate,
+  Resident,
+  ReversalType,
+  Statement,
+  StatementLine,
+  StatementRequest,
+} from '@hoa/contract';
 import { partition, sumBy } from 'es-toolkit';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -70,6 +77,14 @@ function selectAccountActivity(
     ]);
 }
 
+/** Sums the reversals of `type`, less the money of those that came back. */
+function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
+  const reversalLines = lines.filter(
+    (line) => (line.kind === 'reversal' ? line.reversalType : line.reinstatedType) === type,
+  );
+  return sumBy(reversalLines, (line) => line.balanceChangeCents);
+}
+
 function buildStatement(activity: AccountActivity, endDate: CalendarDate): PrintableStatement {
   const { residents, streetAddress, entries, ...account } = activity;
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
@@ -80,14 +95,16 @@ function buildStatement(activity: AccountActivity, endDate: CalendarDate): Print
     runningBalanceCents += entry.balanceChangeCents;
     return { ...toLedgerEntry(entry), runningBalanceCents };
   });
-  const [increases, decreases] = partition(lines, (line) => line.balanceChangeCents > 0);
+  const [chargeLines, moneyLines] = partition(lines, (line) => line.kind === 'charge');
   return {
     ...account,
     ownerNames: owners.map((owner) => owner.name),
     mailingAddress: owners.find((owner) => owner.mailingAddress)?.mailingAddress ?? homeAddress,
     endDate,
-    chargedCents: sumBy(increases, (line) => line.amountCents),
-    paidCents: sumBy(decreases, (line) => line.amountCents),
+    chargedCents: sumBy(chargeLines, (line) => line.amountCents),
+    paidCents: sumBy(moneyLines, (line) => -line.balanceChangeCents),
+    refundedCents: sumReversedCents(lines, 'refund'),
+    returnedCents: sumReversedCents(lines, 'return'),
     closingBalanceCents: runningBalanceCents,
     lines,
   };

@@ -1,5 +1,7 @@
 import {
   canViewBoardRecords,
+  proposePaymentCents,
+  type CalendarDate,
   type EndpointRequest,
   type endpoints,
   type FormerOwnership,
@@ -12,23 +14,23 @@ import type { Database } from '../../db/connection';
 import { ForbiddenError } from '../../errors';
 import { selectIsAutopayEnrolled } from '../autopay';
 import { getOwnership, selectOwnerNames } from '../communities';
-import { listLedgerItems, listOpenCharges, selectBalanceCents } from '../ledger';
+import { listLedgerItems, listOpenCharges, selectBalanceCents, selectBalanceStatus } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 
 type AccountOverview = Pick<
   Ledger,
-  'ownerNames' | 'balanceCents' | 'processingPaymentCents' | 'isAutopayEnrolled'
+  'ownerNames' | 'balanceCents' | 'overdueCents' | 'processingPaymentCents' | 'isAutopayEnrolled'
 >;
 
-const ownerAndBalanceColumns = [
-  selectOwnerNames('ownerships.id').as('ownerNames'),
-  selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'),
-] as const;
-
-function getAccountOverview(database: Database, ownershipId: string): Promise<AccountOverview> {
+function getAccountOverview(
+  database: Database,
+  ownershipId: string,
+  today: CalendarDate,
+): Promise<AccountOverview> {
+  const balance = selectBalanceStatus(database, today).where('ownershipId', '=', ownershipId);
   return database
-    .selectFrom('ownerships')
-    .select(ownerAndBalanceColumns)
+    .selectFrom(['ownerships', balance.as('balance')])
+    .select(['balanceCents', 'overdueCents', selectOwnerNames('ownerships.id').as('ownerNames')])
     .select([
       selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'),
       selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'),
@@ -40,7 +42,8 @@ function getAccountOverview(database: Database, ownershipId: string): Promise<Ac
 export function listFormerOwnerships(database: Database, unitId: string): Promise<FormerOwnership[]> {
   return database
     .selectFrom('ownerships')
-    .select(['id', 'closedOn', ...ownerAndBalanceColumns])
+    .select(['id', 'closedOn', selectOwnerNames('ownerships.id').as('ownerNames')])
+    .select(selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'))
     .where('unitId', '=', unitId)
     .where('closedOn', 'is not', null)
     .$narrowType<{ closedOn: NotNull }>()
@@ -60,7 +63,7 @@ export async function getLedger(
   const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
   const [page, overview] = await Promise.all([
     listLedgerItems(database, ownership.ownershipId, input),
-    getAccountOverview(database, ownership.ownershipId),
+    getAccountOverview(database, ownership.ownershipId, member.today),
   ]);
   return { ...page, ...ownership, ...overview, today: member.today };
 }
@@ -74,8 +77,8 @@ export async function getOfflinePaymentProposal(
   const ownership = await getOwnership(database, member, { unitId, ownershipId });
   const [openCharges, overview] = await Promise.all([
     listOpenCharges(database, [ownership.ownershipId]),
-    getAccountOverview(database, ownership.ownershipId),
+    getAccountOverview(database, ownership.ownershipId, member.today),
   ]);
-  const amountCents = overview.balanceCents > 0 ? overview.balanceCents : ownership.duesCents;
-  return { ...ownership, ...overview, openCharges, amountCents, today: member.today };
+  const ledger = { ...ownership, ...overview, openCharges, today: member.today };
+  return { ...ledger, amountCents: proposePaymentCents(ledger) };
 }

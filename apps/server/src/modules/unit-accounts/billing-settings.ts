@@ -27,6 +27,7 @@ import {
   type BillingTerms,
 } from '../communities';
 import { postScheduledDues } from '../dues';
+import { recordLateFeeChange } from '../ledger';
 
 type SettingsChange = EndpointRequest<typeof endpoints.updateBillingSettings>;
 
@@ -101,6 +102,10 @@ export function updateBillingSettings(
       nextDueDate: getRescheduledDueDate(previous.nextDueDate, change, member.today),
     };
     await setBillingTerms(transaction, member.communityId, terms);
+    await recordLateFeeChange(transaction, member, {
+      previousCents: previous.lateFeeCents,
+      newCents: terms.lateFeeCents,
+    });
     if (shouldProrateDues && terms.billingPeriodMonths !== previous.billingPeriodMonths) {
       const ownerships = await listOpenOwnerships(transaction, member.communityId);
       await recalculateUnitDues(transaction, ownerships, (duesCents) =>

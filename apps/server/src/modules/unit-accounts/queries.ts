@@ -22,7 +22,9 @@ import { selectAccountBalances } from '../ledger';
 type UnitQuery = SelectQueryBuilder<DB, 'units' | 'ownerships', Unit>;
 
 const balanceCents = sql<number>`coalesce(balances.balance_cents, 0)`;
+const overdueCents = sql<number>`coalesce(balances.overdue_cents, 0)`;
 const daysOverdue = sql<number>`coalesce(balances.days_overdue, 0)`;
+const earliestDueDate = sql<string | null>`balances.earliest_due_date`;
 
 const FILTER_CONDITIONS: Record<UnitFilter, RawBuilder<SqlBool>> = {
   all: sql`true`,
@@ -38,6 +40,7 @@ const START_OF_LIST = { daysOverdue: Number.MAX_SAFE_INTEGER, label: '' };
 const lastPaidOn = sql<string | null>`(
   select max(posted_on) from ledger_entries
   where ownership_id = ownerships.id and kind = 'payment' and voided_at is null and reversed_cents < amount_cents
+    and reinstated_type is null
 )`;
 
 /** The caller joins `balances`. */
@@ -47,6 +50,7 @@ function selectUnitColumns(database: Database): UnitQuery {
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
     .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents', 'revision'])
     .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
+    .select([overdueCents.as('overdueCents'), earliestDueDate.as('earliestDueDate')])
     .select(selectResidents('ownerships.id').as('residents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
     .where('ownerships.closedOn', 'is', null);

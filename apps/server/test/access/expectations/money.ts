@@ -15,12 +15,27 @@ export const moneyExpectations = {
     entryId: chargeId,
     reason,
     shouldVoidLateFee: true,
+    shouldForgivePeriod: true,
+  })),
+  previewCredit: allowCallers(BOARD, ({ ownershipId }) => ({ ownershipId, amountCents })),
+  previewVoid: allowCallers(BOARD, ({ chargeId }) => ({
+    entryId: chargeId,
+    shouldVoidLateFee: true,
+    shouldForgivePeriod: true,
+  })),
+  previewReversal: allowCallers(BOARD, ({ checkId }) => ({
+    entryId: checkId,
+    type: 'refund',
+    amountCents,
+    bankFeeCents: 1200,
+    isStillOwed: false,
   })),
   reversePayment: allowCallers(BOARD, ({ checkId }) => ({
     entryId: checkId,
     reason,
     amountCents,
     bankFeeCents: 1200,
+    isStillOwed: false,
     refund: { paymentMethod: 'check', checkNumber: '2210' },
   })),
 
@@ -31,6 +46,18 @@ export const moneyExpectations = {
     dueDate: today,
     memo: 'March',
   })),
+  previewCharge: allowCallers(BOARD, ({ today }) => ({
+    type: 'dues',
+    amountCents,
+    dueDate: today,
+    memo: 'March',
+  })),
+  previewOfflinePayment: allowCallers(BOARD, ({ ownershipId, chargeId, today }) => ({
+    ownershipId,
+    amountCents,
+    receivedOn: today,
+    chargeIds: [chargeId],
+  })),
   getOfflinePaymentProposal: allowCallers(BOARD, buildOwnershipFields),
   recordOfflinePayment: allowCallers(BOARD, ({ ownershipId, chargeId, today }) => ({
     ownershipId,
@@ -38,6 +65,7 @@ export const moneyExpectations = {
     receivedOn: today,
     paymentMethod: 'check',
     checkNumber: '1042',
+    shouldRefuseDuplicate: true,
     memo: 'March',
     chargeIds: [chargeId],
   })),
@@ -55,6 +83,7 @@ export const moneyExpectations = {
   })),
   createBulkCharge: allowCallers(BOARD, ({ unitId, today }) => ({
     selection: { type: 'units', unitIds: [unitId] },
+    type: 'special_assessment',
     memo: 'New roof',
     amountCents,
     dueDate: today,
@@ -69,7 +98,12 @@ export const moneyExpectations = {
   confirmPayment: allowCallers(OWNER_AND_BOARD),
   getReceipt: allowCallers(OWNER_AND_BOARD),
   getReceiptPdf: allowCallers(OWNER_AND_BOARD),
-  refundPayment: allowCallers(BOARD, ({ chargeId }) => ({ amountCents, reason, voidChargeIds: [chargeId] })),
+  refundPayment: allowCallers(BOARD, ({ chargeId }) => ({
+    amountCents,
+    reason,
+    voidChargeIds: [chargeId],
+    isStillOwed: false,
+  })),
   getPaymentAccount: allowCallers(BOARD),
   createOnboardingLink: allowCallers(BOARD),
 

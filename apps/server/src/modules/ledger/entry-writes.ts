@@ -1,0 +1,120 @@
+// Every change of a balance goes through `insertEntries` or `markEntryVoid`. The caller holds the ownership's lock.
+
+import { randomUUID } from 'node:crypto';
+import type { BillingPeriod, ReversalType } from '@hoa/contract';
+import type { Insertable } from 'kysely';
+import type { Actor } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { insertRows } from '../../db/insert-rows';
+import type { LedgerEntries } from '../../db/schema';
+import { allocateOpenCredits } from './allocations';
+import { scheduleLateFeeReviews } from './late-fee-reviews';
+
+export interface NewEntry {
+  id?: string;
+  unitId: string;
+  ownershipId: string;
+  amountCents: number;
+  memo?: string;
+}
+
+export interface Voiding {
+  entryId: string;
+  reason: string;
+  /** For a late fee, true unless the board waives it. */
+  isVoidedAutomatically?: boolean;
+  /** For a late fee, the payment that turned out to have arrived in time. */
+  timelyPaymentId?: string;
+}
+
+export function buildEntryRow(
+  actor: Actor,
+  entry: NewEntry,
+): Omit<Insertable<LedgerEntries>, 'kind' | 'postedOn'> {
+  return {
+    id: entry.id ?? randomUUID(),
+    communityId: actor.communityId,
+    unitId: entry.unitId,
+    ownershipId: entry.ownershipId,
+    amountCents: entry.amountCents,
+    outstandingCents: entry.amountCents,
+    memo: entry.memo ?? '',
+    isAutomatic: actor.userId === null,
+    createdBy: actor.userId,
+    createdAt: actor.now,
+  };
+}
+
+/** Inserts `rows`, and lets the unallocated money of their ownerships pay what it can. */
+export async function insertEntries(
+  transaction: Transaction,
+  actor: Actor,
+  rows: Insertable<LedgerEntries>[],
+): Promise<void> {
+  const ownershipIds = rows.map((row) => row.ownershipId);
+  const backdatedIds = rows
+    .filter((row) => (row.effectiveOn ?? row.postedOn) < actor.today)
+    .map((row) => row.id);
+  await insertRows(transaction, 'ledgerEntries', rows);
+  await scheduleLateFeeReviews(transaction, actor, backdatedIds);
+  await allocateOpenCredits(transaction, actor, ownershipIds);
+}
+
+/** The entry must have no allocations left. */
+export async function markEntryVoid(
+  transaction: Transaction,
+  actor: Actor,
+  { entryId, reason, isVoidedAutomatically, timelyPaymentId }: Voiding,
+): Promise<void> {
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({
+      outstandingCents: 0,
+      lateFeeReviewOn: null,
+      voidedAt: actor.now,
+      voidedBy: actor.userId,
+      voidReason: reason,
+      isVoidedAutomatically,
+      timelyPaymentId,
+    })
+    .where('id', '=', entryId)
+    .execute();
+  await scheduleLateFeeReviews(transaction, actor, [entryId]);
+}
+
+/** Takes `amountCents`, which must be unallocated, from the payment or credit `entryId`. */
+export async function markEntryReversed(
+  transaction: Transaction,
+  actor: Actor,
+  { entryId, type, amountCents }: { entryId: string; type: ReversalType; amountCents: number },
+): Promise<void> {
+  await transaction
+    .updateTable('ledgerEntries')
+    .set((builder) => ({
+      outstandingCents: builder('outstandingCents', '-', amountCents),
+      reversedCents: builder('reversedCents', '+', amountCents),
+      reversalType: type,
+    }))
+    .where('id', '=', entryId)
+    .execute();
+  // A refund counts only from its own date, so it changes no earlier decision.
+  if (type === 'return') {
+    await scheduleLateFeeReviews(transaction, actor, [entryId]);
+  }
+}
+
+/** Lets the dues job bill the months of `period` in which the unit has only void dues. */
+export async function markPeriodBillable(
+  transaction: Transaction,
+  unitId: string,
+  period: BillingPeriod,
+): Promise<void> {
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ isPeriodBillable: true })
+    .where('unitId', '=', unitId)
+    .where('periodEnd', '>', period.periodStart)
+    .where('periodStart', '<', period.periodEnd)
+    .where('voidedAt', 'is not', null)
+    .execute();
+}
