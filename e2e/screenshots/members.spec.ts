@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import {
+  chooseOption,
   createCommunity,
   createUnit,
   createUser,
@@ -15,6 +16,7 @@ import {
   captureLongList,
   captureQueryStates,
   captureScreen,
+  captureSubmitStates,
   captureSubmitting,
   captureWithText,
   createExtremeCommunity,
@@ -139,19 +141,56 @@ test('Person who is not on the app', async ({ openApp, server }) => {
   await captureSubmitting(page, 'Person', endpoints.sendInvitations, 'E-mail the invitation again');
 });
 
-test('JoinRequests while approving', async ({ openApp, demo }) => {
+test('JoinRequests while declining', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openMembers(page, /request to join/);
-  await captureSubmitting(page, 'JoinRequests', endpoints.approveJoinRequest, /^Approve/);
+  await captureSubmitting(page, 'JoinRequests', endpoints.declineJoinRequest, /^Decline/);
+});
+
+test('ApproveJoin', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openMembers(page, /request to join/, /^Approve/);
+  await captureWithText(page, 'No e-mail on file', 'ApproveJoin');
+  await tapButton(page, 'Approve');
+  await captureWithText(page, 'Choose one.', 'ApproveJoin', 'invalid');
+  await chooseOption(page, /^Walter Boyd/);
+  await captureSubmitStates(page, 'ApproveJoin', endpoints.approveJoinRequest, 'Approve');
+});
+
+test('ApproveJoin with extreme content', async ({ openApp, server }) => {
+  const { community, unit } = await createExtremeCommunity(server);
+  await community.board.call(endpoints.createResident, {
+    unitId: unit.id,
+    name: LONG_NAME,
+    email: generateLongEmail(),
+  });
+  const userFields = { name: LONG_NAME, email: generateLongEmail(), isEmailVerified: false };
+  await requestToJoin(await createUser(server, userFields), unit);
+  const page = await openApp(community.board);
+  await openMembers(page, /request to join/, /^Approve/);
+  await chooseOption(page, /^Maximiliana/);
+  await captureExtremeContent(page, 'ApproveJoin');
 });
 
 test('JoinRequests after approving the last one', async ({ openApp, server }) => {
   const unit = await createUnit(await createCommunity(server));
-  await unit.community.board.call(endpoints.createResident, { unitId: unit.id, name: 'Dana Reyes' });
-  await requestToJoin(await createUser(server, { name: 'Marco Reyes' }), unit);
+  await unit.community.board.call(endpoints.createResident, {
+    unitId: unit.id,
+    name: 'Marco Reyes',
+    email: 'reyes.family@example.com',
+  });
+  await requestToJoin(
+    await createUser(server, { name: 'Marco Reyes', email: 'marco.reyes@example.com' }),
+    unit,
+  );
   const page = await openApp(unit.community.board);
   await openMembers(page, /request to join/, /^Approve/);
-  await captureWithText(page, 'Nobody is waiting', 'JoinRequests', 'success');
+  await chooseOption(page, /^Marco Reyes/);
+  await chooseOption(page, /^marco.reyes@/);
+  await captureScreen(page, 'ApproveJoin', 'other-address');
+  await tapButton(page, 'Approve');
+  await captureWithText(page, 'Nobody is waiting', 'ApproveJoin', 'success');
+  await captureScreen(page, 'JoinRequests', 'success');
   await getText(page, 'Marco Reyes joined').waitFor({ state: 'hidden' });
   await captureScreen(page, 'JoinRequests', 'empty');
 });

@@ -73,6 +73,8 @@ test('UnitsTab, Unit and LinkUnit with extreme content', async ({ openApp, serve
   await expect(page.getByRole('radio')).toBeChecked();
   await captureExtremeContent(page, 'LinkUnit');
   await tapButton(page, /^Link 1428/);
+  await chooseOption(page, 'Owner');
+  await tapButton(page, /^Link 1428/);
   await captureWithText(page, 'is linked', 'LinkUnit', 'success');
 });
 
@@ -140,6 +142,9 @@ test('LinkUnit', async ({ openApp, server }) => {
   await tapButton(page, 'Clear search');
   await chooseOption(page, /^Unit 1A/);
   await captureWithText(page, 'Link Unit 1A', 'LinkUnit', 'selected');
+  await tapButton(page, 'Link Unit 1A');
+  await chooseOption(page, /^Grace Kim/);
+  await captureWithText(page, 'No e-mail on file', 'LinkUnit', 'identity');
   await captureSubmitStates(page, 'LinkUnit', endpoints.linkMyUnit, 'Link Unit 1A');
 });
 

@@ -18,6 +18,7 @@ export async function createDemoSnapshot() {
   server.context.clock.freezeAt(START_TIME);
   const demo = await seedDemo(server);
   const board = getSession(demo.community.board);
+  const tenant = getSession(demo.tenant);
   const owners = Object.fromEntries(
     DEMO_HOUSEHOLDS.filter(({ isOnApp }) => isOnApp).map(({ label }) => [
       label,
@@ -26,7 +27,7 @@ export async function createDemoSnapshot() {
   );
   await server.stop();
   await mkdir(path.dirname(SNAPSHOT_PATH), { recursive: true });
-  await writeFile(SNAPSHOT_PATH, JSON.stringify({ databaseUrl, mediaDirectory, board, owners }));
+  await writeFile(SNAPSHOT_PATH, JSON.stringify({ databaseUrl, mediaDirectory, board, tenant, owners }));
 }
 
 export async function readDemoSnapshot() {

@@ -14,7 +14,7 @@ export const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Santa
 export const LONG_ADDRESS = '1428 North Willow Creek Drive';
 export const LONG_COMMUNITY_NAME = 'The Estates at North Willow Creek Homeowners Association Inc';
 
-/** `demo` holds the sessions `board` and `owners` (by unit label). Tests that use it must not change its data. */
+/** `demo` holds the sessions `board`, `tenant` and `owners` (by unit label). Tests that use it must not change its data. */
 export const test = baseTest.extend({
   demo: [async ({}, provide) => provide(await readDemoSnapshot()), { scope: 'worker' }],
 });
