@@ -89,6 +89,13 @@ test('OnlinePayments before the setup', async ({ openApp, demo }) => {
   await captureSubmitting(page, 'OnlinePayments', endpoints.createOnboardingLink, 'Connect bank account');
 });
 
+test('OnlinePayments without bank payments', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await overrideResponse(page, '/payment-account', { acceptsBankPayments: false });
+  await openOnlinePayments(page);
+  await captureWithText(page, 'only pay by card', 'OnlinePayments', 'cards-only');
+});
+
 for (const status of ['incomplete', 'in_review']) {
   test(`OnlinePayments with status ${status}`, async ({ openApp, demo }) => {
     const page = await openApp(demo.board);

@@ -19,6 +19,7 @@ export * from './endpoints/member-removal';
 export * from './endpoints/members';
 export * from './endpoints/notices';
 export * from './endpoints/notifications';
+export * from './endpoints/payment-activity';
 export * from './endpoints/payments';
 export * from './endpoints/reminders';
 export * from './endpoints/requests';

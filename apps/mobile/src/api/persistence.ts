@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../interfaces/storage';
 import { CACHE_RETENTION_SECONDS, getErrorStatus, type cache } from './cache';
 
 /** Increment when a response changes shape: screens would otherwise render entries in the old shape. */
-const CACHE_FORMAT_VERSION = 2;
+const CACHE_FORMAT_VERSION = 3;
 /** Covers the selection and the form draft, which cannot be fetched again and so outlast a new cache format. */
 const USER_DATA_FORMAT_VERSION = 1;
 const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;

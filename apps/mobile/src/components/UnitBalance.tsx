@@ -31,14 +31,21 @@ export function describeWholeBalance({ balanceCents, overdueCents }: BalanceStat
 }
 
 /** The trailing part of a unit's row. */
-export function UnitBalance({ status }: { status: BalanceStatus }): ReactNode {
+export function UnitBalance({
+  status,
+}: {
+  status: BalanceStatus & { processingPaymentCents?: number };
+}): ReactNode {
   const { today } = useMembership();
-  const { balanceCents, overdueCents, daysOverdue, earliestDueDate } = status;
+  const { balanceCents, overdueCents, daysOverdue, earliestDueDate, processingPaymentCents = 0 } = status;
   if (balanceCents === 0) {
     return <Badge label="Paid up" tone="primary" />;
   }
   if (balanceCents < 0) {
     return <RowValue value={formatCents(-balanceCents)} caption="credit" color="primary" />;
+  }
+  if (balanceCents <= processingPaymentCents) {
+    return <RowValue value={formatCents(balanceCents)} caption="Processing" />;
   }
   if (overdueCents > 0) {
     return <OverdueAmount overdueCents={overdueCents} daysOverdue={daysOverdue} />;

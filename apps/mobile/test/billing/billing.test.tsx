@@ -24,6 +24,7 @@ const SETTINGS = {
   lateFeeCents: 2500,
   gracePeriodDays: 15,
   hasPostedDues: true,
+  autopayUnitCount: 0,
   duesGroups: [
     { duesCents: 20000, unitCount: 30 },
     { duesCents: 17500, unitCount: 10 },
@@ -59,6 +60,25 @@ test('shows the amounts and months of a new period before saving', async () => {
   expect(await screen.findByText('$600.00')).toBeVisible();
   expect(screen.getByText('Apr–Jun')).toBeVisible();
   expect(server.getRequests(endpoints.updateBillingSettings)).toEqual([]);
+});
+
+test("says when a new due day starts if it would give less than 10 days' notice", async () => {
+  await openForm('BillingSettings', { today: '2027-01-09', dueDay: 28, nextDueDate: '2027-01-28' });
+  await pressButton('Due day, 28th of the month');
+  await chooseOption('10');
+
+  await pressButton('Review changes');
+
+  expect(await screen.findByText('The new due day starts Feb 10')).toBeVisible();
+});
+
+test('says that owners on autopay are told of a new schedule', async () => {
+  await openForm('BillingSettings', { autopayUnitCount: 8 });
+  await chooseOption('Quarterly');
+
+  await pressButton('Review changes');
+
+  expect(await screen.findByText(/We'll e-mail 8 owners on autopay/)).toBeVisible();
 });
 
 test('saves the first month that a new community chose', async () => {

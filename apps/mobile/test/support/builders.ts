@@ -48,6 +48,7 @@ export function buildUnit(fields = {}) {
     daysOverdue: 0,
     earliestDueDate: null,
     lastPaidOn: null,
+    processingPaymentCents: 0,
     isAutopayEnrolled: false,
     billingPeriodMonths: 1,
     residents: [
@@ -133,7 +134,9 @@ export function buildLedger(fields = {}) {
     balanceCents: 20000,
     overdueCents: 0,
     processingPaymentCents: 0,
+    unsettledPayments: [],
     isAutopayEnrolled: false,
+    nextDebit: null,
     today: TODAY,
     ...fields,
   });

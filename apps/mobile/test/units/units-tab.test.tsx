@@ -24,6 +24,12 @@ test('shows what former owners have overdue', async () => {
   expect(await screen.findByRole('button', { name: /Former owners.*\$1,615\.00 overdue/ })).toBeVisible();
 });
 
+test('says that a balance is processing when a bank payment covers it', async () => {
+  await openUnitsTab(buildUnitPage([buildUnit({ balanceCents: 20000, processingPaymentCents: 20000 })]));
+
+  expect(await screen.findByRole('button', { name: /4B.*\$200\.00.*Processing/ })).toBeVisible();
+});
+
 test('shows Autopay on the row of an enrolled unit', async () => {
   await openUnitsTab(buildUnitPage([buildUnit({ isAutopayEnrolled: true })]));
 

@@ -9,7 +9,10 @@ import { getAutopayForecast } from '../../src/modules/autopay';
 const RELEASED_SCHEMA_VERSION = '023-search-indexes';
 const ID = '00000000-0000-4000-8000-000000000001';
 
-/** An enrollment since January whose February debit was declined. March dues are posted by hand as $300. */
+/**
+ * An enrollment since January whose February debit was declined. March dues are posted by hand as $300.
+ * A bank payment of a $50 fine is processing.
+ */
 const RELEASED_ROWS = `
   insert into communities (id, name, time_zone, due_day, next_due_date, late_fee_cents, grace_period_days, invite_code, created_at)
     values ('${ID}', 'Maple Court', 'America/New_York', 1, '2027-03-01', 2500, 15, 'ABCD2345', now());
@@ -30,6 +33,16 @@ const RELEASED_ROWS = `
       autopay_charge_id, status, failure_message, created_at)
     values ('${ID}', '${ID}', 'acct_1', 'pi_1', 20000, '{${ID}}',
       '${ID}', 'failed', 'Your card was declined.', '2027-02-01T12:00:00Z');
+  with fine as (
+    insert into ledger_entries (id, community_id, unit_id, ownership_id, kind, type, amount_cents, outstanding_cents,
+        posted_on, due_date, is_automatic, created_at)
+      values (gen_random_uuid(), '${ID}', '${ID}', '${ID}', 'charge', 'fine', 5000, 5000,
+        '2027-02-10', '2027-02-10', false, '2027-02-10T12:00:00Z')
+      returning id
+  )
+  insert into payment_attempts (community_id, ownership_id, account_ref, payment_ref, amount_cents, charge_ids,
+      status, created_at)
+    select '${ID}', '${ID}', 'acct_1', 'pi_2', 5000, array[id], 'processing', '2027-02-24T12:00:00Z' from fine;
 `;
 
 let databaseUrl;
@@ -57,11 +70,25 @@ test('after an upgrade, autopay keeps its announced terms and does not repeat a 
 });
 
 test('an upgrade ties an earlier debit to its period and enrollment', async () => {
-  const attempt = await database.selectFrom('paymentAttempts').selectAll().executeTakeFirst();
+  const attempt = await database
+    .selectFrom('paymentAttempts')
+    .selectAll()
+    .where('paymentRef', '=', 'pi_1')
+    .executeTakeFirst();
 
   expect(attempt).toMatchObject({
     autopayPeriodStart: '2027-02-01',
     customerRef: 'cus_1',
     failureCause: 'payer',
   });
+});
+
+test('after an upgrade, only the charge that a processing payment covers cannot be overdue', async () => {
+  const charges = await database
+    .selectFrom('ledgerEntries')
+    .select('type')
+    .where('overdueOn', 'is', null)
+    .execute();
+
+  expect(charges).toEqual([{ type: 'fine' }]);
 });

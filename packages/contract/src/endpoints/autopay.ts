@@ -3,6 +3,7 @@ import { defineEndpoints } from '../endpoint';
 import { createRequiredTextField } from '../fields';
 import { LIMITS } from '../rules/limits';
 import { ONLINE_PAYMENT_METHODS } from '../rules/payments';
+import { autopayDebitSchema } from './payment-activity';
 import { sheetCredentialsSchema } from './payments';
 
 const enrollmentSchema = v.object({
@@ -13,9 +14,6 @@ const enrollmentSchema = v.object({
   consentedAt: v.string(),
 });
 export type AutopayEnrollment = v.InferOutput<typeof enrollmentSchema>;
-
-export const autopayDebitSchema = v.object({ date: v.string(), amountCents: v.number() });
-export type AutopayDebit = v.InferOutput<typeof autopayDebitSchema>;
 
 const autopaySchema = v.object({
   unitLabel: v.string(),

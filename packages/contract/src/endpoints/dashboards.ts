@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { announcementSchema } from './announcements';
-import { autopayDebitSchema } from './autopay';
+import { autopayDebitSchema } from './payment-activity';
 import { dailyReportSchema } from './daily-reports';
 import { documentSchema } from './documents';
 import { eventSchema } from './events';

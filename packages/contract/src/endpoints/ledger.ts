@@ -18,6 +18,7 @@ import {
   REVERSAL_TYPES,
 } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
+import { autopayDebitSchema, unsettledPaymentSchema } from './payment-activity';
 
 const CHECK_NUMBER_LENGTH = 30;
 
@@ -80,7 +81,9 @@ const ledgerSchema = v.object({
   overdueCents: v.number(),
   /** A bank payment that has not cleared, and so is not in the balance. */
   processingPaymentCents: v.number(),
+  unsettledPayments: v.array(unsettledPaymentSchema),
   isAutopayEnrolled: v.boolean(),
+  nextDebit: v.nullable(autopayDebitSchema),
   today: v.string(),
 });
 export type Ledger = v.InferOutput<typeof ledgerSchema>;

@@ -76,6 +76,7 @@ const unitSchema = v.object({
   duesCents: v.number(),
   ...balanceStatusSchema.entries,
   lastPaidOn: v.nullable(v.string()),
+  processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),
   residents: v.array(residentSchema),
   revision: v.number(),

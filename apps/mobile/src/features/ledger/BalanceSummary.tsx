@@ -1,4 +1,4 @@
-import { canManageCommunity, formatCents, type Ledger } from '@hoa/contract';
+import { canManageCommunity, formatCents, formatRecentDate, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -91,12 +91,20 @@ function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger })
   );
 }
 
-function AutopayRow({ isEnrolled, action }: { isEnrolled: boolean; action?: Action }): ReactNode {
+function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): ReactNode {
+  const { isAutopayEnrolled: isEnrolled, nextDebit, today } = ledger;
   const isLargeText = useIsLargeText();
   return (
     <HStack gap="md" style={styles.autopayRow}>
       {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
-      <Text style={styles.autopayStatus}>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
+      <VStack accessible style={styles.autopayStatus}>
+        <Text>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
+        {nextDebit !== null && (
+          <Text variant="caption" color="textMuted">
+            {`Next ${formatCents(nextDebit.amountCents)} on ${formatRecentDate(nextDebit.date, today)}`}
+          </Text>
+        )}
+      </VStack>
       {action && <TextButton {...action} align="right" />}
     </HStack>
   );
@@ -122,7 +130,7 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
           <Balance ledger={ledger} />
         )}
         {(isOwnLedger || isAutopayEnrolled) && (
-          <AutopayRow isEnrolled={isAutopayEnrolled} action={isOwnLedger ? autopayAction : undefined} />
+          <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
         )}
       </RowGroup>
       <ProcessingPaymentBanner amountCents={processingPaymentCents} />

@@ -1,4 +1,5 @@
 import {
+  formatCents,
   formatCentsCompact,
   formatCount,
   UNIT_FILTERS,
@@ -29,6 +30,9 @@ function describeSummary({ counts, overdueCents }: UnitSummary): string {
 }
 
 function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.processingPaymentCents > 0 && unit.processingPaymentCents < unit.balanceCents) {
+    return `${formatCents(unit.processingPaymentCents)} processing`;
+  }
   if (unit.isAutopayEnrolled) {
     return 'Autopay';
   }

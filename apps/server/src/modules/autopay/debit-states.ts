@@ -42,7 +42,7 @@ const charges = sql<UnpaidCharge[]>`(
     'isOverdueAfterReturn', exists (
       select from ${reopeningReversals} and reversal_type = 'return' and posted_on >= ledger_entries.late_fee_date
     ),
-    'hasDebit', exists (select from ${conclusiveDebits} and autopay_charge_id = ledger_entries.id),
+    'hasDebit', exists (select from ${conclusiveDebits} and ledger_entries.id = any(charge_ids)),
     'hasDebitForPeriod', exists (
       select from ${conclusiveDebits} and autopay_period_start >= period_start and autopay_period_start < period_end
     )

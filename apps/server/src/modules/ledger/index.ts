@@ -35,4 +35,5 @@ export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './
 export { previewReversal } from './offline-reversals';
 export { postCharges, postCredits, postPayment, type NewCharge, type NewPayment } from './posting';
 export { measureLedgerChange, previewLedgerChange } from './previews';
+export { markChargesProcessing, unmarkProcessingCharges } from './processing-charges';
 export { ledgerRoutes } from './routes';

@@ -1,9 +1,10 @@
-import { addSecondsToInstant } from '@hoa/contract';
+import { addSecondsToInstant, getCalendarDate } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import type { FailureCause } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
+import { listOpenCharges, restartGracePeriod } from '../ledger';
 import type { Attempt } from './attempts';
 import { enqueuePaymentMessage } from './notifications';
 
@@ -58,7 +59,18 @@ function getOwnerAdvice(isAutopay: boolean, cause: FailureCause): string {
   return cause === 'unusable_method' ? advice : `${advice} It stays on for your next dues.`;
 }
 
-export function enqueueFailureNotifications(
+/** Gives a new grace period to the dues that were still on time when the payer started `attempt`. */
+async function restartGracePeriods(transaction: Transaction, actor: Actor, attempt: Attempt): Promise<void> {
+  const startedOn = getCalendarDate(attempt.createdAt, attempt.timeZone);
+  for (const { id, type, overdueOn } of await listOpenCharges(transaction, [attempt.ownershipId])) {
+    if (type === 'dues' && overdueOn !== null && startedOn < overdueOn) {
+      await restartGracePeriod(transaction, actor, { chargeId: id, startDate: actor.today });
+    }
+  }
+}
+
+/** Tells those who must act on the failed `attempt`. A fault of the processor causes no late fee. */
+export async function handleFailure(
   transaction: Transaction,
   jobQueue: JobQueue,
   actor: Actor,
@@ -67,6 +79,9 @@ export function enqueueFailureNotifications(
   const isAutopay = attempt.autopayPeriodStart !== null;
   if (isAutopay && attempt.cause === 'processor') {
     return enqueueProcessorFailureNotification(transaction, jobQueue, actor, attempt);
+  }
+  if (attempt.cause === 'processor') {
+    await restartGracePeriods(transaction, actor, attempt);
   }
   return enqueuePaymentMessage(transaction, jobQueue, attempt, {
     title: isAutopay ? 'Autopay failed' : 'Payment failed',

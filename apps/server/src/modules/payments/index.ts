@@ -10,3 +10,4 @@ export { enqueueReceipt } from './receipts';
 export { reconcilePaymentEvent, runPaymentReconciliationJob } from './reconciliation-job';
 export { recoverMissingPayments } from './recovery';
 export { paymentRoutes } from './routes';
+export { listUnsettledPayments } from './unsettled-payments';

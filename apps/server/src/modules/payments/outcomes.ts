@@ -11,9 +11,14 @@ import type { MethodDescription } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import { applyLateFees, postPayment } from '../ledger';
-import { createProcessorActor, getAttempt, type Attempt } from './attempts';
-import { enqueueFailureNotifications, type Failure } from './failures';
+import {
+  markChargesProcessing,
+  postPayment,
+  unmarkProcessingCharges,
+  applyLateFees,
+} from '../ledger';
+import { createProcessorActor, findActiveAttempt, getAttempt, type Attempt } from './attempts';
+import { handleFailure, type Failure } from './failures';
 import { enqueueReceipt } from './receipts';
 
 const SECONDS_PER_HOUR = 3600;
@@ -100,6 +105,19 @@ async function advanceStatus(
   return row !== undefined;
 }
 
+async function updateProcessingCharges(
+  transaction: Transaction,
+  actor: Actor,
+  ownershipId: string,
+): Promise<void> {
+  const attempt = await findActiveAttempt(transaction, ownershipId);
+  if (attempt?.status === 'processing') {
+    await markChargesProcessing(transaction, actor, { ...attempt, selectedChargeIds: attempt.chargeIds });
+  } else {
+    await unmarkProcessingCharges(transaction, ownershipId);
+  }
+}
+
 /** Stores `outcome` with its ledger entry and notifications. A repeated or outdated outcome changes nothing. */
 export function recordOutcome(context: Context, attempt: Attempt, outcome: Outcome): Promise<Attempt> {
   const { database, jobQueue, clock } = context;
@@ -107,11 +125,14 @@ export function recordOutcome(context: Context, attempt: Attempt, outcome: Outco
   return database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [attempt.ownershipId]);
     const isAdvanced = await advanceStatus(transaction, attempt, outcome, actor.now);
+    if (isAdvanced) {
+      await updateProcessingCharges(transaction, actor, attempt.ownershipId);
+    }
     if (isAdvanced && outcome.status === 'succeeded') {
       await postOnlinePayment(transaction, jobQueue, actor, { ...attempt, ...outcome });
     }
     if (isAdvanced && outcome.status === 'failed') {
-      await enqueueFailureNotifications(transaction, jobQueue, actor, { ...attempt, ...outcome });
+      await handleFailure(transaction, jobQueue, actor, { ...attempt, ...outcome });
     }
     return getAttempt(transaction, attempt.communityId, attempt.paymentRef);
   });

@@ -123,7 +123,6 @@ async function recoverPayment(
   const isInserted = await insertAttempt(database, createProcessorActor(payment, clock.getNow()), {
     ...fields,
     chargeIds,
-    autopayChargeId: chargeIds[0],
     autopayPeriodStart: isAutopay ? periodStart : null,
     status: 'unconfirmed',
   });

@@ -12,10 +12,10 @@ import { sql, type NotNull } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ForbiddenError } from '../../errors';
-import { selectIsAutopayEnrolled } from '../autopay';
+import { getAutopayForecast, selectIsAutopayEnrolled } from '../autopay';
 import { getOwnership, selectOwnerNames } from '../communities';
 import { listLedgerItems, listOpenCharges, selectBalanceCents, selectBalanceStatus } from '../ledger';
-import { selectProcessingPaymentCents } from '../payments';
+import { listUnsettledPayments, selectProcessingPaymentCents } from '../payments';
 
 type AccountOverview = Pick<
   Ledger,
@@ -61,11 +61,13 @@ export async function getLedger(
     throw new ForbiddenError();
   }
   const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
-  const [page, overview] = await Promise.all([
+  const [page, unsettledPayments, overview] = await Promise.all([
     listLedgerItems(database, ownership.ownershipId, input),
+    listUnsettledPayments(database, member, ownership.ownershipId),
     getAccountOverview(database, ownership.ownershipId, member.today),
   ]);
-  return { ...page, ...ownership, ...overview, today: member.today };
+  const { nextDebit } = await getAutopayForecast(database, { ...ownership, ...overview }, member.today);
+  return { ...page, ...ownership, ...overview, unsettledPayments, nextDebit, today: member.today };
 }
 
 export async function getOfflinePaymentProposal(

@@ -18,6 +18,7 @@ import { NotFoundError } from '../../errors';
 import { selectIsAutopayEnrolled } from '../autopay';
 import { selectResidents } from '../communities';
 import { selectAccountBalances } from '../ledger';
+import { selectProcessingPaymentCents } from '../payments';
 
 type UnitQuery = SelectQueryBuilder<DB, 'units' | 'ownerships', Unit>;
 
@@ -52,6 +53,7 @@ function selectUnitColumns(database: Database): UnitQuery {
     .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
     .select([overdueCents.as('overdueCents'), earliestDueDate.as('earliestDueDate')])
     .select(selectResidents('ownerships.id').as('residents'))
+    .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
     .where('ownerships.closedOn', 'is', null);
 }
