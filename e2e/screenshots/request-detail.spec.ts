@@ -83,7 +83,7 @@ test('Request for the board, and AssignRequest', async ({ openApp, demo }) => {
   await captureSubmitStates(page, 'AssignRequest', endpoints.assignRequest, 'Save');
 });
 
-test('RequestReason', async ({ openApp, demo }) => {
+test('RequestReason for a duplicate', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openRequest(page, 'Pool gate will not latch');
   await tapButton(page, 'Request options');

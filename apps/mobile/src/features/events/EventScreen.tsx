@@ -9,7 +9,7 @@ import { OfflineNote } from '../../components/OfflineNote';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
-import { Banner, Card, Footnote, HeaderRight, Section, TitleBlock } from '../../ui';
+import { Banner, Card, Footnote, HeaderRight, Section, TitleBlock, useIsLargeText } from '../../ui';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventDetails } from './EventDetails';
 import { EventMenu } from './EventMenu';
@@ -34,8 +34,14 @@ function renderPrimaryAction(event: EventDetail): ReactNode {
 export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
   const canManage = canManageCommunity(useMembership());
   const query = useEndpointQuery(endpoints.getEvent, { eventId: route.params.eventId });
+  // With large text, a fixed footer would cover half of the screen.
+  const isLargeText = useIsLargeText();
   return (
-    <QueryScreen query={query} subject="this event" renderFooter={renderPrimaryAction}>
+    <QueryScreen
+      query={query}
+      subject="this event"
+      renderFooter={isLargeText ? undefined : renderPrimaryAction}
+    >
       {(event) => (
         <>
           {canManage && (
@@ -56,6 +62,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
             <Footnote icon={Lock}>Only the board sees it until you publish.</Footnote>
           )}
           <EventDetails event={event} />
+          {isLargeText && renderPrimaryAction(event)}
           {event.status === 'scheduled' && <AddToCalendarButton event={event} />}
           {event.description !== '' && (
             <Section title="About this event">

@@ -41,7 +41,7 @@ export function NoRequests({ filter }: { filter: RequestFilter }): ReactNode {
           icon={Archive}
           tone="neutral"
           title="No closed requests."
-          message="Finished and withdrawn requests are kept here."
+          message="Finished, declined and withdrawn requests are kept here."
         />
       );
   }

@@ -85,7 +85,7 @@ export function RequestReasonScreen({ navigation, route }: ScreenProps<'RequestR
         name="reason"
         label="Reason"
         placeholder={wording.placeholder}
-        hint="Everyone who sees the request sees this."
+        hint="Whoever reported it sees this."
         multiline
       />
       {action === 'close_duplicate' && (

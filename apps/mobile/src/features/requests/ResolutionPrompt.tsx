@@ -24,7 +24,7 @@ export function ResolutionPrompt({ request, closesAt }: ResolutionPromptProps): 
       <Banner
         tone="primary"
         icon={CircleCheck}
-        title={`This request closes on ${closingDate}.`}
+        title={`Resolved. It closes on ${closingDate}.`}
         message="Until then, whoever reported it can reopen it."
         action={openUndoForm && { label: 'Undo', onPress: openUndoForm }}
       />
