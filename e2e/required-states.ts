@@ -113,6 +113,7 @@ export const REQUIRED_STATES = {
   ViolationOutcome: [...FORM, 'no-access'],
   ViolationsTab: [...PAGED_LIST, 'no-match'],
   VoidEntry: FORM,
+  WithdrawMinutes: FORM,
 };
 
 /** The same for the server's pages. `url` is the one given to `definePage`. */

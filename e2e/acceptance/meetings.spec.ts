@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { createCommunity, expect, fillFields, getText, openTab, tapButton, test } from '../support';
 import { openMeeting, openMeetings } from '../support/meetings';
@@ -50,4 +51,28 @@ test('text typed after a lost response is saved after a restart', async ({ serve
   await expect
     .poll(async () => (await board.call(endpoints.getMeeting, { meetingId })).minutesText)
     .toBe('Called to order');
+});
+
+test('two people who edit different lines get one text', async ({ server, openApp }) => {
+  const { board } = await createCommunity(server);
+  const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-10' });
+  const saveText = (text, baseRevision) =>
+    board.call(endpoints.saveMinutes, {
+      meetingId,
+      text,
+      baseRevision,
+      draftId: randomUUID(),
+      editNumber: 1,
+    });
+  await saveText('Opened.\nClosed.', 0);
+  const page = await openApp(board);
+  await openMeeting(page);
+  await openTab(page, 'Minutes');
+  await saveText('Opened at 7.\nClosed.', 1);
+
+  await fillFields(page, { 'What was discussed?': 'Opened.\nClosed at 8.' });
+
+  await expect
+    .poll(async () => (await board.call(endpoints.getMeeting, { meetingId })).minutesText)
+    .toBe('Opened at 7.\nClosed at 8.');
 });

@@ -104,6 +104,15 @@ test('Document that is an image', async ({ openApp, server }) => {
   await captureSubmitting(page, 'Document', endpoints.downloadDocument, 'Open');
 });
 
+test('Document that is a Word file', async ({ openApp, demo }) => {
+  const page = await openApp(demo.owners['4B']);
+  await openDocuments(page);
+  await tapButton(page, /^Other/);
+  await captureWithText(page, /^Word · /, 'DocumentCategory', 'word');
+  await tapButton(page, /^Clubhouse reservation form/);
+  await captureWithText(page, 'Added by', 'Document', 'word');
+});
+
 test('UploadDocument', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openDocuments(page);
@@ -123,6 +132,9 @@ test('EditDocument', async ({ openApp, demo }) => {
   await openRoofBids(page);
   await openEditForm(page);
   await captureScreen(page, 'EditDocument');
+  await chooseOption(page, 'All owners');
+  await chooseOption(page, 'Other');
+  await captureWithText(page, 'Hide from tenants', 'EditDocument', 'owners-only');
   await fillFields(page, { Title: '' });
   await tapButton(page, 'Save changes');
   await captureWithText(page, 'Enter a title.', 'EditDocument', 'invalid');

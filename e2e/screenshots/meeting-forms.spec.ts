@@ -52,6 +52,37 @@ test('MotionEditor', async ({ openApp, demo }) => {
   await captureSubmitStates(page, 'MotionEditor', endpoints.createMotion, 'Save motion');
 });
 
+test('WithdrawMinutes', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openMeeting(page, 'February');
+  await tapButton(page, 'Manage meeting');
+  await tapButton(page, /^Withdraw or correct/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'WithdrawMinutes');
+  await tapButton(page, 'Withdraw minutes');
+  await captureWithText(page, 'Give a reason.', 'WithdrawMinutes', 'invalid');
+  await fillFields(page, { 'What was wrong?': 'They name a neighbor' });
+  await captureSubmitStates(page, 'WithdrawMinutes', endpoints.withdrawMinutes, 'Withdraw minutes');
+});
+
+test('WithdrawMinutes with extreme content, then saved', async ({ openApp, server }) => {
+  const { board } = (await createExtremeCommunity(server)).community;
+  const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-03' });
+  await board.call(endpoints.publishMeeting, { meetingId });
+  const page = await openApp(board);
+  await openMeeting(page);
+  await tapButton(page, 'Manage meeting');
+  await tapButton(page, /^Withdraw or correct/);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await fillFields(page, { 'What was wrong?': `This vote is missing: ${LONG_TEXT}` });
+  await captureExtremeContent(page, 'WithdrawMinutes');
+  await tapButton(page, 'Withdraw minutes');
+  await captureWithText(page, 'until you publish again', 'WithdrawMinutes', 'success');
+  await openTab(page, 'Minutes');
+  await expect(getText(page, 'Minutes withdrawn.')).toBeHidden();
+  await captureExtremeContent(page, 'Meeting', 'withdrawn');
+});
+
 test('MeetingEditor', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
   await openMeetings(page);

@@ -54,6 +54,18 @@ test('Meeting that is published', async ({ openApp, demo }) => {
   await captureWithText(page, 'Tabled', 'Meeting', 'published-motions');
 });
 
+test('MinutesPreview with private details and unprintable characters', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openMeeting(page);
+  await openTab(page, 'Minutes');
+  await fillFields(page, {
+    'What was discussed?': `${OPENING_TEXT}\nThe fence at Unit 7A is still down.\nሰላም Bekele spoke as a guest.`,
+  });
+  await tapButton(page, 'Preview');
+  await captureWithText(page, 'Check for private details', 'MinutesPreview', 'flagged');
+  await captureExtremeContent(page, 'MinutesPreview', 'flagged');
+});
+
 test('Meeting from empty to published', async ({ openApp, server }) => {
   const { board } = await createCommunity(server);
   await board.call(endpoints.createMeeting, { date: '2027-03-10' });
@@ -88,16 +100,19 @@ test('Meeting while minutes are typed', async ({ openApp, server }) => {
   await fillFields(page, { 'What was discussed?': OPENING_TEXT });
   await captureWithText(page, /· Saved$/, 'Meeting', 'minutes');
   await page.context().setOffline(true);
-  await fillFields(page, { 'What was discussed?': `${OPENING_TEXT}\nThe pool opens on May 29.` });
+  await fillFields(page, {
+    'What was discussed?': `${OPENING_TEXT} All were present.\nThe pool opens on May 29.`,
+  });
   await captureWithText(page, 'Not sent yet', 'Meeting', 'minutes-offline');
   const newerEdit = { baseRevision: 1, draftId: randomUUID(), editNumber: 1 };
   await board.call(endpoints.saveMinutes, {
     meetingId,
-    text: `${OPENING_TEXT}\nRoof bids are in.`,
+    text: OPENING_TEXT.replace('7:02', '7:05'),
     ...newerEdit,
   });
   await page.context().setOffline(false);
   await captureWithText(page, 'Their version', 'Meeting', 'minutes-conflict');
+  await captureExtremeContent(page, 'Meeting', 'minutes-conflict');
   await tapButton(page, 'Preview');
   await captureWithText(page, "Your latest text isn't saved yet.", 'MinutesPreview', 'unsaved');
   await board.call(endpoints.publishMeeting, { meetingId });

@@ -16,6 +16,9 @@ try {
     outFile: path.join(import.meta.dirname, '../src/db/schema.ts'),
     // These match the type parsers in `connection.ts`.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
+    // A check constraint, which the generator does not read, limits this column to the contract's values.
+    overrides: { columns: { 'files.content_type': 'StoredContentType' } },
+    customImports: { StoredContentType: '@hoa/contract' },
   });
 } finally {
   await database.destroy();

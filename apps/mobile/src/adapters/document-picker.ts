@@ -9,9 +9,11 @@ import { getTransferDirectory } from './transfer-directory';
 const CONVERTED_IMAGE_EDGE_PIXELS = 4096;
 
 /** Android's file providers label a CSV file as plain text or as an old Excel file, too. */
+const SPREADSHEET_TYPES = [types.csv, types.xlsx, types.xls, types.plainText].flat();
+
 const PICKER_TYPES: Record<DocumentKind, string[]> = {
-  document: [types.pdf, types.images],
-  spreadsheet: [types.csv, types.xlsx, types.xls, types.plainText].flat(),
+  document: [types.pdf, types.images, types.docx, ...SPREADSHEET_TYPES],
+  spreadsheet: SPREADSHEET_TYPES,
 };
 
 async function copyToCache(uri: string): Promise<string> {

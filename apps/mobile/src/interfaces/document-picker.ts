@@ -1,4 +1,4 @@
-/** `document` is a PDF or an image; `spreadsheet` is CSV or XLSX. */
+/** `document` is a PDF, an image, DOCX or a spreadsheet; `spreadsheet` is CSV or XLSX. */
 export type DocumentKind = 'document' | 'spreadsheet';
 
 export interface PickedDocument {

@@ -10,7 +10,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: (error) => 'code' in error,
   keepLocalCopy: jest.fn(),
   pick: jest.fn(),
-  types: {},
+  types: { docx: 'docx', xlsx: 'xlsx', csv: ['csv'] },
 }));
 
 /** Like the Android compressor when its JPEG is larger than the source. */
@@ -41,4 +41,10 @@ test('returns null when the user cancels', async () => {
   pick.mockRejectedValue({ code: errorCodes.OPERATION_CANCELED });
 
   expect(await createDocumentPicker().pickDocument('document')).toBeNull();
+});
+
+test('offers Word, Excel and CSV files as documents', async () => {
+  await pickFile('text/csv', 'Unit,Dues');
+
+  expect(pick).toHaveBeenLastCalledWith({ type: expect.arrayContaining(['docx', 'xlsx', 'csv']) });
 });

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { DOCX_CONTENT_TYPE, endpoints, XLSX_CONTENT_TYPE } from '@hoa/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createDownloadError } from '../../src/components/files/transfer-errors';
 import {
@@ -55,6 +55,18 @@ test.each([
     uri: services.apiUrl + buildDocument().url,
     name: 'Pool rules.pdf',
   });
+});
+
+test.each([
+  ['Pool rules.docx', DOCX_CONTENT_TYPE],
+  ['Pool rules.xlsx', XLSX_CONTENT_TYPE],
+  ['Pool rules.csv', 'text/csv'],
+])('opens %s with the system', async (name, contentType) => {
+  const { services } = await openDocument('resident', { contentType });
+
+  await pressButtonAndFlush('Open');
+
+  expect(services.fileTransfer.previewFile).toHaveBeenCalledWith(expect.objectContaining({ name }));
 });
 
 test('downloads again with a refreshed token after a 401', async () => {
@@ -117,6 +129,19 @@ test('saves the edited title, category and visibility', async () => {
   ]);
 });
 
+test('keeps a shared Financial document from tenants when it moves to Other', async () => {
+  const { server } = await openDocument('board', { category: 'financial', visibility: 'all' });
+  server.setResponse(endpoints.updateDocument, buildDocument());
+  await openScreen('EditDocument', { documentId: DOCUMENT_ID });
+  await chooseOption('Other');
+
+  await pressButtonAndFlush('Save changes');
+
+  expect(server.getRequests(endpoints.updateDocument)).toMatchObject([
+    { category: 'other', isOwnersOnly: true },
+  ]);
+});
+
 test('deletes a document', async () => {
   const { server } = await openDocument('board');
   server.setResponse(endpoints.deleteDocument);
@@ -139,6 +164,8 @@ test('deletes nothing when the confirmation is declined', async () => {
 test('offers no menu for published minutes', async () => {
   await openDocument('board', { isReadOnly: true });
 
-  expect(await screen.findByText('Published minutes are read-only.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Published minutes are read-only. To correct them, open their meeting.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Manage document' })).toBeNull();
 });

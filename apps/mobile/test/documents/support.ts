@@ -13,6 +13,7 @@ export function buildDocument(fields = {}) {
     url: `/communities/${COMMUNITY_ID}/documents/${DOCUMENT_ID}/file`,
     contentType: 'application/pdf',
     sizeBytes: 86_016,
+    isOwnersOnly: false,
     isReadOnly: false,
     createdAt: '2027-02-20T03:00:00.000Z',
     authorName: 'Grace Kim',

@@ -70,6 +70,36 @@ test('keeps a chosen visibility when the category changes', async () => {
   expect(screen.getByRole('radio', { name: 'Board only' })).toBeChecked();
 });
 
+test('stays board-only when Financial is changed to Other', async () => {
+  const device = await openUploadForm();
+  await pickFile(device);
+  await chooseOption('Financial');
+  await chooseOption('Other');
+
+  await pressButtonAndFlush('Upload');
+
+  expect(device.server.getRequests(endpoints.uploadDocument)).toMatchObject([
+    { category: 'other', visibility: 'board' },
+  ]);
+});
+
+test('does not add tenants when Minutes is changed to Other', async () => {
+  await openUploadForm();
+  await chooseOption('Minutes');
+
+  await chooseOption('Other');
+
+  expect(screen.getByRole('radio', { name: 'Board only' })).toBeChecked();
+});
+
+test("sends the picked file's name, which identifies a CSV file", async () => {
+  const device = await openUploadForm();
+
+  await uploadToFinancial(device, { name: 'Dues.csv' });
+
+  expect(device.server.getRequests(endpoints.uploadDocument)).toMatchObject([{ fileName: 'Dues.csv' }]);
+});
+
 test('keeps a typed title when a file is picked', async () => {
   const device = await openUploadForm();
   await fillField('Title', 'Reserves');

@@ -45,7 +45,7 @@ test('adds a confidential custom item', async () => {
 test.each([
   ['a short title', 'Pool gate'],
   ['a title longer than a custom item may have', 'Fence '.repeat(50).trim()],
-])('sends only the note of a generated item with %s', async (_description, summary) => {
+])('saves a note without the summary of a generated item with %s', async (_description, summary) => {
   const { server } = await launchWithMeeting('Meeting', { agendaItems: [buildAgendaItem({ summary })] });
   server.setResponse(endpoints.updateAgendaItem);
   await pressButton(`Note on ${summary}`);
@@ -54,6 +54,26 @@ test.each([
   await pressButtonAndFlush('Save changes');
 
   expect(server.getRequests(endpoints.updateAgendaItem)).toEqual([
-    { communityId: expect.any(String), meetingId: MEETING_ID, agendaItemId: 'item-1', note: 'Get a quote' },
+    {
+      communityId: expect.any(String),
+      meetingId: MEETING_ID,
+      agendaItemId: 'item-1',
+      note: 'Get a quote',
+      isConfidential: false,
+      baseRevision: 0,
+    },
   ]);
+});
+
+test("marks a resident's request public", async () => {
+  const { server } = await launchWithMeeting('Meeting', {
+    agendaItems: [buildAgendaItem({ isConfidential: true })],
+  });
+  server.setResponse(endpoints.updateAgendaItem);
+  await pressButton('Note on Pool gate');
+  await setSwitch('Confidential', false);
+
+  await pressButtonAndFlush('Save changes');
+
+  expect(server.getRequests(endpoints.updateAgendaItem)).toMatchObject([{ isConfidential: false }]);
 });

@@ -31,6 +31,8 @@ export function buildMeeting(fields = {}) {
     location: 'Clubhouse',
     status: 'draft',
     documentId: null,
+    isWithdrawn: false,
+    withdrawnVersions: [],
     agendaItems: [],
     agendaBuiltAt: '2027-03-10T15:00:00.000Z',
     attendees: [],
@@ -49,6 +51,9 @@ export async function launchWithMeeting(routeName, fields = {}) {
   device.server.setResponse(endpoints.listMeetings, buildPage([meeting]));
   device.server.setResponse(endpoints.getMeeting, meeting);
   device.server.setResponse(endpoints.getMinutesPreview, {
+    confidentialMentions: [],
+    unprintableCharacters: [],
+    correctionNote: null,
     ...meeting,
     confidentialSummary: 'For privacy, these minutes leave out 1 violation.',
     previewHash: 'hash-1',

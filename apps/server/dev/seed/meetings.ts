@@ -28,6 +28,22 @@ const PAST_MINUTES_TEXT = [
   'The meeting adjourned at 8:10 PM.',
 ].join('\n\n');
 
+/** The residents' requests that the board has marked public, with their notes. */
+const PUBLIC_ITEM_NOTES: Record<string, string> = {
+  'Pool gate will not latch': 'A self-closing latch costs $340 installed.',
+  'Sprinkler leak': '',
+};
+
+async function seedCorrection(demo: Demo, meetingId: string): Promise<void> {
+  const { board } = demo.community;
+  demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO - 2);
+  await board.call(endpoints.withdrawMinutes, { meetingId, reason: 'The motions were missing' });
+  for (const motion of PAST_MOTIONS) {
+    await board.call(endpoints.createMotion, { meetingId, ...motion });
+  }
+  await board.call(endpoints.publishMeeting, { meetingId });
+}
+
 async function seedPublishedMeeting(demo: Demo): Promise<void> {
   const { board } = demo.community;
   demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO, '18:30');
@@ -44,9 +60,6 @@ async function seedPublishedMeeting(demo: Demo): Promise<void> {
   for (const item of PAST_ITEMS) {
     await board.call(endpoints.createAgendaItem, { meetingId, ...item });
   }
-  for (const motion of PAST_MOTIONS) {
-    await board.call(endpoints.createMotion, { meetingId, ...motion });
-  }
   for (const label of ATTENDEE_UNIT_LABELS) {
     const { name } = demo.getOwner(label).user;
     await board.call(endpoints.setAttendance, { meetingId, name, isPresent: true });
@@ -55,6 +68,7 @@ async function seedPublishedMeeting(demo: Demo): Promise<void> {
   await board.call(endpoints.saveMinutes, { meetingId, text: PAST_MINUTES_TEXT, ...firstEdit });
   demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO - 1);
   await board.call(endpoints.publishMeeting, { meetingId });
+  await seedCorrection(demo, meetingId);
 }
 
 async function seedUpcomingMeeting(demo: Demo): Promise<void> {
@@ -65,9 +79,11 @@ async function seedUpcomingMeeting(demo: Demo): Promise<void> {
     location: 'Clubhouse',
   });
   await board.call(endpoints.createAgendaItem, { meetingId, summary: 'Choose a roofer for Building 2' });
-  for (const { id: agendaItemId } of agendaItems.filter(({ summary }) => summary.startsWith('Pool gate'))) {
-    const note = 'A self-closing latch costs $340 installed.';
-    await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, note });
+  for (const { id: agendaItemId, summary } of agendaItems.filter(
+    (item) => item.summary in PUBLIC_ITEM_NOTES,
+  )) {
+    const note = PUBLIC_ITEM_NOTES[summary];
+    await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, note, isConfidential: false });
   }
 }
 

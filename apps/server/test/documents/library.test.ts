@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createMinutesDocument, hasBylaws, listRecentDocuments } from '../../src/modules/documents';
-import { createCommunityWithResident } from '../support';
+import { createCommunityWithResident, createResident } from '../support';
 import { listTitles, uploadDocument } from './support';
 
 function publishMinutes({ server, id, board }) {
@@ -108,6 +108,32 @@ test('keeps a document board-only when it moves out of Financial', async () => {
   const document = await board.call(endpoints.updateDocument, { documentId, category: 'other' });
 
   expect(document).toMatchObject({ category: 'other', visibility: 'board' });
+});
+
+test.each([
+  [{ category: 'other' }, []],
+  [{ category: 'other', isOwnersOnly: false }, ['Budget']],
+])('after a shared Financial document gets %o, a tenant sees %j', async (changes, expectedTitles) => {
+  const { community, board, unit } = await createCommunityWithResident();
+  const tenant = await createResident(unit, { name: 'Theo Park', residentType: 'tenant' });
+  const { id } = await uploadDocument(community, {
+    title: 'Budget',
+    category: 'financial',
+    visibility: 'all',
+  });
+
+  await board.call(endpoints.updateDocument, { documentId: id, ...changes });
+
+  expect(await listTitles(tenant)).toEqual(expectedTitles);
+});
+
+test('an owner sees a document that is hidden from tenants', async () => {
+  const { community, board, resident } = await createCommunityWithResident();
+  const { id: documentId } = await uploadDocument(community, { title: 'Proxy form', category: 'other' });
+
+  await board.call(endpoints.updateDocument, { documentId, isOwnersOnly: true });
+
+  expect(await listTitles(resident)).toEqual(['Proxy form']);
 });
 
 test('stops serving a deleted document', async () => {

@@ -77,8 +77,13 @@ test('accepts a file of exactly 25 MB', async () => {
 
 test.each([
   ['one byte over 25 MB', { file: createPdfFile(LIMIT_BYTES + 1) }, 413, 'The limit is 25 MB.'],
-  ['a text file', { file: new File(['Dear neighbors'], 'letter.pdf') }, 415, 'Choose a PDF, JPEG or PNG.'],
-  ['an empty file', { file: new File([], 'empty.pdf') }, 415, 'Choose a PDF, JPEG or PNG.'],
+  [
+    'a text file',
+    { file: new File(['Dear neighbors'], 'letter.pdf') },
+    415,
+    'Choose a PDF, image, Word, Excel or CSV file.',
+  ],
+  ['an empty file', { file: new File([], 'empty.pdf') }, 415, 'This file is empty.'],
   ['a blank title', { title: ' ' }, 400, 'Enter a title.'],
   ['an unknown category', { category: 'legal' }, 400, 'Choose a folder.'],
 ])('refuses %s and stores nothing', async (_description, fields, statusCode, message) => {

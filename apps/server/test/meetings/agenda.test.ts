@@ -11,7 +11,13 @@ import {
   recordCheck,
 } from '../support';
 import { countQueries } from '../support/count-queries';
-import { createFixtureWithMeeting, createMeeting, createNoticedViolation, getMeeting } from './support';
+import {
+  createFixtureWithMeeting,
+  createMeeting,
+  createNoticedViolation,
+  getMeeting,
+  markPublic,
+} from './support';
 
 async function createUnitWithOpenItems(community, label) {
   const unit = await createUnit(community, { label });
@@ -48,15 +54,25 @@ describe('building', () => {
   });
 
   test.each([
-    ['common_area', false],
-    ['landscaping', false],
-    ['plumbing', true],
-    ['other', true],
-  ])('a %s request has isConfidential=%s', async (category, isConfidential) => {
-    const { board, resident } = await createCommunityWithResident();
-    await createRequest(resident, { category });
+    ['resident', 'common_area', true],
+    ['resident', 'landscaping', true],
+    ['resident', 'plumbing', true],
+    ['resident', 'other', true],
+    ['board', 'common_area', false],
+    ['board', 'landscaping', false],
+    ['board', 'plumbing', true],
+  ])("a %s's %s request has isConfidential=%s", async (authorName, category, isConfidential) => {
+    const fixture = await createCommunityWithResident();
+    await createRequest(fixture[authorName], { category });
 
-    expect((await createMeeting(board)).agendaItems).toMatchObject([{ isConfidential }]);
+    expect((await createMeeting(fixture.board)).agendaItems).toMatchObject([{ isConfidential }]);
+  });
+
+  test('a request that the board filed for a unit is confidential', async () => {
+    const { board, unit } = await createCommunityWithResident();
+    await createRequest(board, { unitId: unit.id, category: 'landscaping' });
+
+    expect((await createMeeting(board)).agendaItems).toMatchObject([{ isConfidential: true }]);
   });
 
   test.each([
@@ -103,7 +119,7 @@ describe('building', () => {
     const eventId = await createEventId(board, { title: 'Picnic', published: false });
 
     expect((await createMeeting(board)).agendaItems).toMatchObject([
-      { kind: 'event', refId: eventId, summary: 'Picnic', isConfidential: false },
+      { kind: 'event', refId: eventId, summary: 'Picnic', isConfidential: true },
     ]);
   });
 
@@ -150,13 +166,34 @@ describe('refreshing', () => {
     expect(await refreshAgenda(board, meetingId)).toEqual([item]);
   });
 
-  test('keeps the id, note and confidentiality of a generated item', async () => {
-    const { board, meetingId, agendaItemId } = await createMeetingWithRequest({ category: 'landscaping' });
-    const changes = { note: 'Get a quote', isConfidential: true };
-    await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, ...changes });
+  test('makes a public event confidential again once it is renamed', async () => {
+    const { board } = await createCommunityWithResident();
+    const eventId = await createEventId(board, { title: 'Picnic', published: false });
+    const { id: meetingId, agendaItems } = await createMeeting(board);
+    await markPublic(board, meetingId, agendaItems[0]);
+    const event = await board.call(endpoints.getEvent, { eventId });
+    await board.call(endpoints.updateEvent, {
+      ...event,
+      eventId,
+      title: 'Hearing for Dana',
+      published: false,
+    });
 
-    expect(await refreshAgenda(board, meetingId)).toMatchObject([{ id: agendaItemId, ...changes }]);
+    expect(await refreshAgenda(board, meetingId)).toMatchObject([
+      { summary: 'Hearing for Dana', isConfidential: true },
+    ]);
   });
+
+  test.each([true, false])(
+    'keeps the id, note and isConfidential=%s of a generated item',
+    async (isConfidential) => {
+      const { board, meetingId, agendaItemId } = await createMeetingWithRequest({ category: 'landscaping' });
+      const changes = { note: 'Get a quote', isConfidential };
+      await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, ...changes });
+
+      expect(await refreshAgenda(board, meetingId)).toMatchObject([{ id: agendaItemId, ...changes }]);
+    },
+  );
 
   test.each([
     ['', []],

@@ -9,15 +9,9 @@ import {
   createMeeting,
   createNoticedViolation,
   getMeeting,
+  publishPdf,
   sendMinutes,
 } from './support';
-
-/** Publishes the meeting and downloads its document as a resident. */
-async function publishPdf({ board, resident, meetingId }) {
-  const { documentId } = await board.call(endpoints.publishMeeting, { meetingId });
-  const { url } = await resident.call(endpoints.getDocument, { documentId });
-  return (await resident.download(url)).bytes;
-}
 
 async function readPublishedPdf(fixture) {
   return extractPdfText(await publishPdf(fixture));
@@ -81,7 +75,32 @@ test('the board keeps the full record after publishing', async () => {
   expect(await getMeeting(board, meetingId)).toEqual({ ...draft, status: 'published', documentId });
 });
 
-test('prints a public request by title only', async () => {
+test("leaves out a draft event and a resident's request that the board has not marked public", async () => {
+  const { board, resident } = await createCommunityWithResident();
+  await createRequest(resident, { title: "Walter Boyd's dog dug up the lawn", category: 'common_area' });
+  await createEventId(board, { title: 'Hearing for Walter Boyd', published: false });
+  const { id: meetingId } = await createMeeting(board);
+
+  expect(await readPublishedPdf({ board, resident, meetingId })).not.toContain('Walter');
+});
+
+test('prints pasted bullets and symbols', async () => {
+  const fixture = await createFixtureWithMeeting();
+  await sendMinutes(fixture.board, { meetingId: fixture.meetingId, text: '\uF0B7 Roof ✅\n➢ Gate ❌' });
+
+  expect(await readPublishedPdf(fixture)).toContain('• Roof ✅ ➢ Gate ❌');
+});
+
+test('the preview names the characters that the PDF cannot print', async () => {
+  const { board, meetingId } = await createFixtureWithMeeting();
+  await board.call(endpoints.setAttendance, { meetingId, name: 'ሰላም محمد', isPresent: true });
+
+  const preview = await board.call(endpoints.getMinutesPreview, { meetingId });
+
+  expect(preview.unprintableCharacters).toEqual(['ሰ', 'ላ', 'ም']);
+});
+
+test('prints a request that is marked public by title only', async () => {
   const { board, resident } = await createCommunityWithResident();
   await createRequest(resident, { title: 'Sprinkler leak', category: 'landscaping' });
   const { id: meetingId, agendaItems } = await createMeeting(board);
@@ -89,6 +108,7 @@ test('prints a public request by title only', async () => {
     meetingId,
     agendaItemId: agendaItems[0].id,
     note: 'Bill 4B',
+    isConfidential: false,
   });
 
   const text = await readPublishedPdf({ board, resident, meetingId });

@@ -34,3 +34,14 @@ export function buildMinutesEdit(fields) {
 export function sendMinutes(board, fields) {
   return board.send(endpoints.saveMinutes, buildMinutesEdit(fields));
 }
+
+export function markPublic(board, meetingId, { id: agendaItemId }) {
+  return board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, isConfidential: false });
+}
+
+/** Publishes the meeting and downloads its document as a resident. */
+export async function publishPdf({ board, resident, meetingId }) {
+  const { documentId } = await board.call(endpoints.publishMeeting, { meetingId });
+  const { url } = await resident.call(endpoints.getDocument, { documentId });
+  return (await resident.download(url)).bytes;
+}

@@ -17,7 +17,7 @@ export const DOCUMENT_CATEGORY_LABELS: Record<DocumentCategory, string> = {
   other: 'Other',
 };
 
-const TENANT_DOCUMENT_CATEGORIES: DocumentCategory[] = ['bylaws', 'other'];
+export const TENANT_DOCUMENT_CATEGORIES: DocumentCategory[] = ['bylaws', 'other'];
 
 export function listViewableCategories(
   member: Pick<Membership, 'role' | 'isTenant'>,
@@ -47,15 +47,22 @@ export const documentSchema = v.object({
   title: v.string(),
   category: categoryField,
   visibility: visibilityField,
+  /** Hides the document from tenants in a folder that they otherwise see. */
+  isOwnersOnly: v.boolean(),
   url: v.string(),
   contentType: v.picklist(STORED_CONTENT_TYPES),
   sizeBytes: v.number(),
-  /** True for published minutes, which cannot be edited or deleted. */
+  /** True for published or withdrawn minutes, which cannot be edited or deleted. */
   isReadOnly: v.boolean(),
   createdAt: v.string(),
   revision: v.number(),
 });
 export type CommunityDocument = v.InferOutput<typeof documentSchema>;
+
+/** True when tenants do not see `document` even with the visibility `all`. */
+export function isHiddenFromTenants(document: Pick<CommunityDocument, 'category' | 'isOwnersOnly'>): boolean {
+  return document.isOwnersOnly || !TENANT_DOCUMENT_CATEGORIES.includes(document.category);
+}
 
 const documentDetailSchema = v.object({ ...documentSchema.entries, authorName: v.string() });
 export type DocumentDetail = v.InferOutput<typeof documentDetailSchema>;
@@ -91,6 +98,8 @@ export const documentEndpoints = defineEndpoints({
       ...documentFields,
       id: v.optional(idField),
       visibility: v.optional(visibilityField),
+      /** Replaces the name of the `file` part. It is not stored: its extension identifies a CSV file. */
+      fileName: v.optional(createTextField(LIMITS.descriptionLength)),
     }),
     response: documentDetailSchema,
   },
@@ -106,11 +115,14 @@ export const documentEndpoints = defineEndpoints({
     access: 'member',
     response: 'file',
   },
+  /** Without `isOwnersOnly`, a document that is hidden from tenants stays so in any folder. */
   updateDocument: {
     method: 'PATCH',
     url: '/communities/:communityId/documents/:documentId',
     access: 'board',
-    request: v.partial(v.object({ ...documentFields, baseRevision: baseRevisionField })),
+    request: v.partial(
+      v.object({ ...documentFields, isOwnersOnly: v.boolean(), baseRevision: baseRevisionField }),
+    ),
     response: documentDetailSchema,
   },
   deleteDocument: {

@@ -15,6 +15,7 @@ import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../rules/meetings';
 import { formatNumber } from '../rules/text';
+import { reasonField } from './ledger';
 
 export const meetingFields = {
   /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
@@ -76,9 +77,21 @@ const meetingSummarySchema = v.object({
   location: v.string(),
   status: v.picklist(['draft', 'published']),
   documentId: v.nullable(v.string()),
+  /** True for a draft whose minutes were published and then withdrawn. */
+  isWithdrawn: v.boolean(),
   revision: v.number(),
 });
 export type MeetingSummary = v.InferOutput<typeof meetingSummarySchema>;
+
+const withdrawnMinutesSchema = v.object({
+  versionNumber: v.number(),
+  documentId: v.string(),
+  publishedAt: v.string(),
+  withdrawnAt: v.string(),
+  withdrawnByName: v.string(),
+  reason: v.string(),
+});
+export type WithdrawnMinutes = v.InferOutput<typeof withdrawnMinutesSchema>;
 
 const meetingSchema = v.object({
   ...meetingSummarySchema.entries,
@@ -91,6 +104,8 @@ const meetingSchema = v.object({
   minutesRevision: v.number(),
   /** Who saved `minutesText` last. Null before the first save, and once that account is deleted. */
   minutesEditorName: v.nullable(v.string()),
+  /** The latest first. */
+  withdrawnVersions: v.array(withdrawnMinutesSchema),
 });
 export type Meeting = v.InferOutput<typeof meetingSchema>;
 
@@ -101,11 +116,25 @@ const publicMinutesSchema = v.object({
   motions: v.array(v.omit(motionSchema, ['revision'])),
   /** One sentence that counts the confidential items and motions. Null when there are none. */
   confidentialSummary: v.nullable(v.string()),
+  /** One sentence that says which version these minutes correct. Null for the first. */
+  correctionNote: v.nullable(v.string()),
 });
 export type PublicMinutes = v.InferOutput<typeof publicMinutesSchema>;
 
+/** A line of the public minutes that names a person or unit from a confidential item or motion. */
+const confidentialMentionSchema = v.object({
+  section: v.picklist(['agenda', 'minutes', 'motions']),
+  /** As the line spells them. */
+  names: v.array(v.string()),
+  excerpt: v.string(),
+});
+export type ConfidentialMention = v.InferOutput<typeof confidentialMentionSchema>;
+
 const minutesPreviewSchema = v.object({
   ...publicMinutesSchema.entries,
+  confidentialMentions: v.array(confidentialMentionSchema),
+  /** The characters that the PDF shows as empty boxes. */
+  unprintableCharacters: v.array(v.string()),
   previewHash: v.string(),
   pdfUrl: v.string(),
 });
@@ -225,5 +254,17 @@ export const meetingEndpoints = defineEndpoints({
     access: 'board',
     request: v.object({ previewHash: previewHashField }),
     response: v.object({ documentId: v.string() }),
+  },
+  /** Makes the published document board-only, and the meeting a draft again. */
+  withdrawMinutes: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/withdraw-minutes',
+    access: 'board',
+    request: v.object({
+      reason: reasonField,
+      /** The version to withdraw, so that a late request cannot withdraw its correction. */
+      documentId: v.optional(idField),
+    }),
+    response: meetingSchema,
   },
 });

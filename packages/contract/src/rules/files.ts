@@ -5,13 +5,26 @@ const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
 const MAX_BASE_NAME_LENGTH = 60;
 const RESERVED_CHARACTERS = /[\p{Cc}\p{Cf}\s\\/:*?"<>|%#^`[\]{}]+/gu;
 
-export const STORED_CONTENT_TYPES = ['application/pdf', 'image/jpeg', 'image/png'] as const;
+export const DOCX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
+export const XLSX_CONTENT_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export const STORED_CONTENT_TYPES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'text/csv',
+  DOCX_CONTENT_TYPE,
+  XLSX_CONTENT_TYPE,
+] as const;
 export type StoredContentType = (typeof STORED_CONTENT_TYPES)[number];
 
 export const FILE_EXTENSIONS: Record<StoredContentType, string> = {
   'application/pdf': 'pdf',
   'image/jpeg': 'jpg',
   'image/png': 'png',
+  'text/csv': 'csv',
+  [DOCX_CONTENT_TYPE]: 'docx',
+  [XLSX_CONTENT_TYPE]: 'xlsx',
 };
 
 export const PHOTO_SIZES = ['full', 'thumbnail'] as const;

@@ -5,6 +5,7 @@ import type { TimeOfDay } from './times-of-day';
 
 export const DEFAULT_MEETING_TIME: TimeOfDay = '19:00';
 export const MINUTES_CONFLICT_CODE = 'minutes_conflict';
+export const MEETING_PUBLISHED_CODE = 'meeting_published';
 
 /** `custom` is an item that the board added. The server generates the others from open records. */
 export const AGENDA_ITEM_KINDS = ['request', 'event', 'violation', 'overdue_account', 'custom'] as const;

@@ -1,7 +1,7 @@
 import type { DocumentKind, DocumentPicker } from '../../../src/interfaces/document-picker';
 
 const ACCEPTED_TYPES: Record<DocumentKind, string> = {
-  document: 'application/pdf,image/*',
+  document: 'application/pdf,image/*,.docx,.xlsx,.csv',
   spreadsheet: '.csv,.tsv,.txt,.xlsx,.xls',
 };
 

@@ -1,7 +1,7 @@
 import type { CommunityDocument } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeFile, isPdf } from '../../components/DocumentRow';
+import { describeFile } from '../../components/DocumentRow';
 import { AuthenticatedImage } from '../../components/files/AuthenticatedImage';
 import { Card, createThemedStyles, Icon, radii, sizes, spacing, Text, Touchable, VStack } from '../../ui';
 import { CATEGORY_ICONS } from './options';
@@ -16,17 +16,17 @@ export function DocumentCover({ document, onPress }: DocumentCoverProps): ReactN
   return (
     <Card style={styles.card}>
       <Touchable aria-label={`Open ${document.title}`} onPress={onPress}>
-        {isPdf(document) ? (
-          <View style={styles.tile}>
-            <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
-          </View>
-        ) : (
+        {document.contentType.startsWith('image/') ? (
           <AuthenticatedImage
             url={document.url}
             label={`Preview of ${document.title}`}
             contentFit="contain"
             style={styles.image}
           />
+        ) : (
+          <View style={styles.tile}>
+            <Icon glyph={CATEGORY_ICONS[document.category]} color="primary" size={sizes.tile} />
+          </View>
         )}
       </Touchable>
       <VStack gap="xs">

@@ -1,14 +1,21 @@
-import { DOCUMENT_CATEGORY_LABELS, endpoints, type CommunityDocument } from '@hoa/contract';
+import {
+  DOCUMENT_CATEGORY_LABELS,
+  endpoints,
+  isHiddenFromTenants,
+  TENANT_DOCUMENT_CATEGORIES,
+  type CommunityDocument,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useEditorForm } from '../../components/forms/use-editor-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { ChoiceField, TextField } from '../../ui';
-import { CATEGORY_OPTIONS, VISIBILITY_LABELS, VISIBILITY_OPTIONS } from './options';
+import { ChoiceField, RowGroup, SwitchRow, TextField } from '../../ui';
+import { CATEGORY_OPTIONS, listVisibilityOptions, VISIBILITY_LABELS } from './options';
 
 function EditDocumentForm({ document }: { document: CommunityDocument }): ReactNode {
   const documentId = document.id;
@@ -20,11 +27,20 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
     schema: endpoints.updateDocument.request,
     record: document,
     fetchRecord: () => getDocument({ documentId }),
-    getFormValues: ({ title, category, visibility }) => ({ title, category, visibility }),
+    getFormValues: (record) => ({
+      title: record.title,
+      category: record.category,
+      visibility: record.visibility,
+      isOwnersOnly: isHiddenFromTenants(record),
+    }),
     fields: {
       title: { label: 'Title' },
       category: { label: 'Folder', formatValue: (category) => DOCUMENT_CATEGORY_LABELS[category] },
       visibility: { label: 'Who can see it?', formatValue: (visibility) => VISIBILITY_LABELS[visibility] },
+      isOwnersOnly: {
+        label: 'Hide from tenants',
+        formatValue: (isOwnersOnly) => (isOwnersOnly ? 'Yes' : 'No'),
+      },
     },
     async onSubmit(values, baseRevision) {
       await updateDocument({ ...values, documentId, baseRevision });
@@ -32,6 +48,11 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
       navigation.goBack();
     },
   });
+  const { category = document.category, visibility } = useWatch({ control: form.control });
+  const { value: isOwnersOnly = false, onChange: setIsOwnersOnly } = useController({
+    control: form.control,
+    name: 'isOwnersOnly',
+  }).field;
   return (
     <FormScreen form={form} submitLabel="Save changes">
       <TextField control={form.control} name="title" label="Title" />
@@ -40,8 +61,18 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
         control={form.control}
         name="visibility"
         label="Who can see it?"
-        options={VISIBILITY_OPTIONS}
+        options={listVisibilityOptions(isHiddenFromTenants({ category, isOwnersOnly }))}
       />
+      {visibility === 'all' && TENANT_DOCUMENT_CATEGORIES.includes(category) && (
+        <RowGroup>
+          <SwitchRow
+            title="Hide from tenants"
+            subtitle="Tenants can open this folder"
+            value={isOwnersOnly}
+            onChange={setIsOwnersOnly}
+          />
+        </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -28,7 +28,7 @@ export function FileField({ form }: { form: SubmitForm<UploadFormInput, UploadFo
     <Field
       label="File"
       labelDetail={file ? formatFileSize(file.sizeBytes) : undefined}
-      hint={`A PDF or an image, up to ${formatFileSize(LIMITS.fileBytes)}.`}
+      hint={`A PDF, image, Word, Excel or CSV file, up to ${formatFileSize(LIMITS.fileBytes)}.`}
       errorMessage={fieldState.error?.message}
       focusRef={ref}
     >

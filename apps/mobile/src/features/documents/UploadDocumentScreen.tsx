@@ -1,5 +1,6 @@
-import { getDefaultVisibility } from '@hoa/contract';
+import { getDefaultVisibility, TENANT_DOCUMENT_CATEGORIES } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { FORCED_GO_BACK } from '../../components/forms/use-discard-confirmation';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../../navigation/stack';
 import { useMembership } from '../../session/contexts';
 import { ChoiceField, TextField } from '../../ui';
 import { FileField } from './FileField';
-import { CATEGORY_OPTIONS, VISIBILITY_OPTIONS } from './options';
+import { CATEGORY_OPTIONS, listVisibilityOptions } from './options';
 import { uploadFormSchema } from './upload-form';
 import { UPLOAD_OFFLINE_REASON, useUploadActions } from './use-upload-actions';
 
@@ -22,14 +23,22 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
     schema: uploadFormSchema,
     defaultValues: { file: null, title: '', category, visibility: getDefaultVisibility(category) },
     async onSubmit({ file, ...fields }) {
-      await startUpload({ ...fields, id, communityId }, file.uri);
+      await startUpload({ ...fields, id, communityId, fileName: file.name }, file.uri);
       navigation.dispatch(FORCED_GO_BACK);
     },
   });
 
-  function applyDefaultVisibility(): void {
-    if (!hasChosenVisibility) {
-      form.setValue('visibility', getDefaultVisibility(form.getValues('category')));
+  const chosenCategory = useWatch({ control: form.control, name: 'category' });
+  const excludesTenants =
+    chosenCategory !== undefined && !TENANT_DOCUMENT_CATEGORIES.includes(chosenCategory);
+
+  /** A new category can narrow who sees the document. Only the user widens it. */
+  function narrowVisibility(): void {
+    const newCategory = form.getValues('category');
+    const isBoardOnlyByDefault = !hasChosenVisibility && getDefaultVisibility(newCategory) === 'board';
+    const wouldAddTenants = excludesTenants && TENANT_DOCUMENT_CATEGORIES.includes(newCategory);
+    if (isBoardOnlyByDefault || wouldAddTenants) {
+      form.setValue('visibility', 'board');
     }
   }
 
@@ -42,14 +51,14 @@ export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadD
         name="category"
         label="Folder"
         options={CATEGORY_OPTIONS}
-        onSelect={applyDefaultVisibility}
+        onSelect={narrowVisibility}
       />
       <ChoiceField
         control={form.control}
         name="visibility"
         label="Who can see it?"
         hint="Financial documents start as board only."
-        options={VISIBILITY_OPTIONS}
+        options={listVisibilityOptions(excludesTenants)}
         onSelect={() => setHasChosenVisibility(true)}
       />
     </FormScreen>

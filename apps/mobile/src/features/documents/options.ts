@@ -27,7 +27,9 @@ export const CATEGORY_OPTIONS: ChoiceOption<DocumentCategory>[] = DOCUMENT_CATEG
 
 export const VISIBILITY_LABELS: Record<DocumentVisibility, string> = { all: 'Everyone', board: 'Board only' };
 
-export const VISIBILITY_OPTIONS: ChoiceOption<DocumentVisibility>[] = [
-  { value: 'all', label: VISIBILITY_LABELS.all, icon: Users },
-  { value: 'board', label: VISIBILITY_LABELS.board, icon: Lock },
-];
+export function listVisibilityOptions(excludesTenants: boolean): ChoiceOption<DocumentVisibility>[] {
+  return [
+    { value: 'all', label: excludesTenants ? 'All owners' : VISIBILITY_LABELS.all, icon: Users },
+    { value: 'board', label: VISIBILITY_LABELS.board, icon: Lock },
+  ];
+}

@@ -36,13 +36,19 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
   const openForm = (): void => navigation.navigate('AgendaItemEditor', { meetingId: meeting.id });
   const addAction = isDraft ? { label: 'Add an item', icon: Plus, onPress: openForm } : undefined;
   const publicItems = meeting.agendaItems.filter((item) => !item.isConfidential);
+  const confidentialItems = meeting.agendaItems.filter((item) => item.isConfidential);
+  const canMarkPublic =
+    isDraft && confidentialItems.some((item) => item.kind !== 'custom' && !item.isAlwaysConfidential);
 
   const publicHeader = <SectionHeader title="Open items" action={headerAction} />;
   const confidentialHeader = (
     <View style={styles.confidentialHeader}>
       <SectionHeader title="Confidential" action={publicItems.length === 0 ? headerAction : undefined} />
       <View style={styles.explanation}>
-        <Footnote icon={Lock}>{"Residents don't see who or how much."}</Footnote>
+        <Footnote icon={Lock}>
+          {"Left out of residents' minutes."}
+          {canMarkPublic && ' To include a request or event, tap its pencil.'}
+        </Footnote>
       </View>
     </View>
   );
@@ -52,7 +58,7 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
       layout={layout}
       sections={[
         { header: publicHeader, items: publicItems },
-        { header: confidentialHeader, items: meeting.agendaItems.filter((item) => item.isConfidential) },
+        { header: confidentialHeader, items: confidentialItems },
       ]}
       renderItem={(item) => <AgendaItemRow meetingId={meeting.id} item={item} isEditable={isDraft} />}
       addButton={addAction && <Button variant="surface" {...addAction} />}

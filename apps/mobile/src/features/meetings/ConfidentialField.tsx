@@ -19,15 +19,20 @@ export function ConfidentialField<Values extends FieldValues>({
   isAlwaysConfidential,
 }: ConfidentialFieldProps<Values>): ReactNode {
   const { value, onChange } = useController({ control, name }).field;
-  const isConfidential = isAlwaysConfidential === true || value === true;
-  const subtitle = isConfidential ? 'Hidden from residents' : 'Turn on to hide it from residents';
-  const rowProps = { leading: <IconTile icon={Lock} />, subtitle };
+  const subtitle = value ? 'Turn off to show it to residents' : 'Turn on to hide it from residents';
+  const tile = <IconTile icon={Lock} />;
   return (
     <RowGroup>
       {isAlwaysConfidential ? (
-        <Row title="Always confidential" {...rowProps} />
+        <Row title="Always confidential" subtitle="Hidden from residents" leading={tile} />
       ) : (
-        <SwitchRow title="Confidential" value={value} onChange={onChange} {...rowProps} />
+        <SwitchRow
+          title="Confidential"
+          value={value}
+          onChange={onChange}
+          subtitle={subtitle}
+          leading={tile}
+        />
       )}
     </RowGroup>
   );

@@ -1,4 +1,5 @@
 import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meeting } from '@hoa/contract';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
 import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
@@ -30,9 +31,17 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
       <TitleBlock
         title={formatMeetingTitle(date, timeZone)}
         subtitle={joinDetails(details)}
-        badge={<MeetingStatusBadge status={status} />}
+        badge={<MeetingStatusBadge meeting={meeting} />}
       />
       <OfflineBanner savedAtMs={savedAtMs} />
+      {meeting.isWithdrawn && (
+        <Banner
+          tone="warning"
+          icon={EyeOff}
+          title="Hidden from residents until you publish again."
+          message={meeting.withdrawnVersions[0]?.reason}
+        />
+      )}
       <SegmentedControl
         value={tabName}
         onChange={onTabChange}

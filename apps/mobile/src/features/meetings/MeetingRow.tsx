@@ -19,7 +19,7 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
       subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
       instant={meeting.date}
       tone={isPublished ? 'neutral' : 'primary'}
-      trailing={isPublished ? undefined : <MeetingStatusBadge status={meeting.status} />}
+      trailing={isPublished ? undefined : <MeetingStatusBadge meeting={meeting} />}
       onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
     >
       {isDraftRejected && (

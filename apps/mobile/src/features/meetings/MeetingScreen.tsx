@@ -42,11 +42,9 @@ export function MeetingScreen({ route }: ScreenProps<'Meeting'>): ReactNode {
   );
   return (
     <>
-      {meeting.status === 'draft' && (
-        <HeaderRight>
-          <MeetingMenu meeting={meeting} />
-        </HeaderRight>
-      )}
+      <HeaderRight>
+        <MeetingMenu meeting={meeting} />
+      </HeaderRight>
       <Tab
         meeting={meeting}
         layout={{ header, footer: <MeetingFooter meeting={meeting} />, refreshControl }}

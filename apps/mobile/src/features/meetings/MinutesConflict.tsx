@@ -1,59 +1,87 @@
 import type { Meeting } from '@hoa/contract';
-import type { ReactNode } from 'react';
-import { useAction } from '../../components/use-action';
+import { useState, type ReactNode } from 'react';
 import type { MinutesDraft } from '../../outbox/minutes/draft-store';
+import {
+  joinMergedParts,
+  listConflicts,
+  mergeMinutes,
+  type ConflictChoice,
+  type LineConflict,
+} from '../../outbox/minutes/merge-minutes';
 import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
-import { useServices } from '../../services';
-import { Banner, Button, ButtonRow, Card, Field, Text, VStack } from '../../ui';
-import { mergeTexts } from './merge-texts';
+import { Banner, Button, RowGroup, Section, SelectionRow } from '../../ui';
 
+interface ConflictOptionsProps {
+  conflict: LineConflict;
+  choice: ConflictChoice | undefined;
+  onChoose: (choice: ConflictChoice) => void;
+}
+
+function formatLines(lines: string[]): string {
+  return lines.join('\n').trim() || 'Leave this part out';
+}
+
+function ConflictOptions({ conflict, choice, onChoose }: ConflictOptionsProps): ReactNode {
+  function renderOption(option: ConflictChoice, title: string, subtitle: string): ReactNode {
+    return (
+      <SelectionRow
+        role="radio"
+        title={title}
+        subtitle={subtitle}
+        isSelected={choice === option}
+        onPress={() => onChoose(option)}
+      />
+    );
+  }
+
+  const hasTwoTexts = conflict.saved.length > 0 && conflict.draft.length > 0;
+  return (
+    <RowGroup>
+      {renderOption('saved', formatLines(conflict.saved), 'Their version')}
+      {renderOption('draft', formatLines(conflict.draft), 'Your version')}
+      {hasTwoTexts && renderOption('both', 'Keep both', 'Theirs, then yours')}
+    </RowGroup>
+  );
+}
+
+/** Asks about each part that both authors changed. Nothing is preselected, so a hurried tap loses no text. */
 export function MinutesConflict({ meeting, draft }: { meeting: Meeting; draft: MinutesDraft }): ReactNode {
-  const { communityId, meetingId } = draft;
-  const { dialogs } = useServices();
-  const { startDraft, removeDraft } = useMinutesDraftStore();
-  const saveText = (text: string): void =>
-    startDraft({ communityId, meetingId, text, baseRevision: meeting.minutesRevision });
+  const { communityId, meetingId, baseText } = draft;
+  const { minutesText: savedText, minutesRevision: baseRevision } = meeting;
+  const { startDraft } = useMinutesDraftStore();
+  const [choices, setChoices] = useState<Record<number, ConflictChoice>>({});
+  const parts = mergeMinutes({ baseText, savedText, draftText: draft.text });
+  const conflicts = listConflicts(parts);
 
-  const keepVersionAction = useAction(async (keptVersion: 'your' | 'their') => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Keep only ${keptVersion} version?`,
-      message: 'Anything that is only in the other version will be lost.',
-      confirmLabel: 'Replace',
-      isDestructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    if (keptVersion === 'your') {
-      saveText(draft.text);
-    } else {
-      removeDraft(meetingId);
-    }
-  });
+  function saveChoices(): void {
+    const text = joinMergedParts(parts, choices);
+    startDraft({ communityId, meetingId, text, baseText: savedText, baseRevision });
+  }
 
   return (
     <>
       <Banner
         tone="warning"
-        title={`${meeting.minutesEditorName ?? 'Someone'} saved a newer version.`}
-        message="Yours is safe on this phone. Compare the two below, then choose."
+        title={`${meeting.minutesEditorName ?? 'Someone'} changed these minutes too.`}
+        message="Choose what to keep. All other changes stay, theirs and yours."
       />
-      <VStack gap="sm">
-        <Button
-          label="Keep both"
-          variant="secondary"
-          onPress={() => saveText(mergeTexts(meeting.minutesText, draft.text))}
-        />
-        <ButtonRow>
-          <Button label="Keep theirs" variant="neutral" onPress={() => keepVersionAction.run('their')} />
-          <Button label="Keep mine" variant="neutral" onPress={() => keepVersionAction.run('your')} />
-        </ButtonRow>
-      </VStack>
-      <Field label="Their version">
-        <Card>
-          <Text selectable>{meeting.minutesText || 'They cleared the text.'}</Text>
-        </Card>
-      </Field>
+      {conflicts.map((conflict, index) => (
+        <Section
+          key={index}
+          title={conflicts.length === 1 ? 'Which is right?' : `Part ${index + 1} of ${conflicts.length}`}
+        >
+          <ConflictOptions
+            conflict={conflict}
+            choice={choices[index]}
+            onChoose={(choice) => setChoices({ ...choices, [index]: choice })}
+          />
+        </Section>
+      ))}
+      <Button
+        label="Save the minutes"
+        isDisabled={Object.keys(choices).length < conflicts.length}
+        onPress={saveChoices}
+      />
     </>
   );
 }

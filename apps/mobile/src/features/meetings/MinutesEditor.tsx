@@ -1,9 +1,10 @@
-import { MINUTES_CONFLICT_CODE, type Meeting } from '@hoa/contract';
+import { MEETING_PUBLISHED_CODE, MINUTES_CONFLICT_CODE, type Meeting } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useMinutesDraft, useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
 import { useMembership } from '../../session/contexts';
-import { LabeledInput } from '../../ui';
+import { Banner, LabeledInput } from '../../ui';
 import { MinutesConflict } from './MinutesConflict';
+import { useKeystrokeRebase } from './use-keystroke-rebase';
 
 const MIN_LINE_COUNT = 15;
 const DEFAULT_HINT = 'Saved as you type. Residents will read this text, so leave out private details.';
@@ -17,20 +18,34 @@ export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {
   const rejection = draft?.failure?.isTemporary === false ? draft.failure : undefined;
   // A conflict can be resolved only once the newer text has loaded.
   const isConflictShown =
-    draft !== undefined &&
-    rejection?.code === MINUTES_CONFLICT_CODE &&
-    minutesRevision !== draft.baseRevision;
+    draft !== undefined && rejection?.code === MINUTES_CONFLICT_CODE && minutesRevision > draft.baseRevision;
+  const wasPublished = rejection?.code === MEETING_PUBLISHED_CODE;
+  const shownText = draft?.text ?? minutesText;
+  const rebaseKeystroke = useKeystrokeRebase(shownText);
+
+  function saveText(text: string): void {
+    recordEdit({ communityId, meetingId, text, baseText: minutesText, baseRevision: minutesRevision });
+  }
 
   return (
     <>
-      {isConflictShown && <MinutesConflict meeting={meeting} draft={draft} />}
+      {isConflictShown && (
+        <MinutesConflict key={`${minutesRevision}-${draft.editNumber}`} meeting={meeting} draft={draft} />
+      )}
+      {wasPublished && (
+        <Banner
+          tone="warning"
+          title="These minutes were published before your text was saved."
+          action={{ label: 'Save now', onPress: () => saveText(shownText) }}
+        />
+      )}
       <LabeledInput
-        label={isConflictShown ? 'Your version' : 'What was discussed?'}
+        label={isConflictShown ? 'Your whole text' : 'What was discussed?'}
         placeholder="Start with when the meeting was called to order"
         hint={draft?.failure?.isTemporary ? QUEUED_HINT : DEFAULT_HINT}
-        errorMessage={isConflictShown ? undefined : rejection?.message}
-        value={draft?.text ?? minutesText}
-        onChangeText={(text) => recordEdit({ communityId, meetingId, text, baseRevision: minutesRevision })}
+        errorMessage={isConflictShown || wasPublished ? undefined : rejection?.message}
+        value={shownText}
+        onChangeText={(text) => saveText(rebaseKeystroke(text))}
         multiline
         scrollEnabled={false}
         minLineCount={MIN_LINE_COUNT}

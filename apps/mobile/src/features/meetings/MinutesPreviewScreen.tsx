@@ -2,6 +2,7 @@ import {
   endpoints,
   formatInstant,
   formatMeetingTitle,
+  formatNames,
   getCalendarDate,
   joinDetails,
   type MinutesPreview,
@@ -13,14 +14,18 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { ArticleSkeleton } from '../../components/ArticleSkeleton';
 import { PdfPreviewButton } from '../../components/files/PdfPreviewButton';
+import { UnprintableCharactersBanner } from '../../components/files/UnprintableCharactersBanner';
 import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { useConfirmedAction } from '../../components/use-action';
+import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import type { Confirmation } from '../../interfaces/dialogs';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
+import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Banner, EmptyState, ScrollScreen, TitleBlock } from '../../ui';
+import { ConfidentialMentions } from './ConfidentialMentions';
 import { PublicMinutesSections } from './PublicMinutesSections';
 
 function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
@@ -37,10 +42,12 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
         title={formatMeetingTitle(date, timeZone)}
         subtitle={joinDetails([formatInstant(date, timeZone, 'dateTime'), location])}
       />
-      <Banner tone="info" icon={Eye} title="This is what residents will read." />
+      <ConfidentialMentions mentions={preview.confidentialMentions} />
+      <UnprintableCharactersBanner characters={preview.unprintableCharacters} />
       {warnings.length > 0 && (
         <Banner tone="warning" title="Before you publish" message={warnings.join('\n')} />
       )}
+      <Banner tone="info" icon={Eye} title="This is what residents will read." />
       <PublicMinutesSections minutes={preview} />
       <PdfPreviewButton url={pdfUrl} title="Draft minutes" />
     </>
@@ -55,6 +62,20 @@ const UNSAVED_STATES = {
   rejected: { icon: CircleAlert, message: "It's safe on this phone. Go back to Minutes to review it." },
 };
 
+function buildConfirmation({ confidentialMentions }: MinutesPreview): Confirmation {
+  const consequence = 'Owners can read them in Documents right away. To change them, you must withdraw them.';
+  if (confidentialMentions.length === 0) {
+    return { title: 'Publish these minutes?', message: consequence, confirmLabel: 'Publish' };
+  }
+  const names = [...new Set(confidentialMentions.flatMap((mention) => mention.names))];
+  return {
+    title: 'Publish with these names?',
+    message: `The minutes name ${formatNames(names)}, from a confidential item. ${consequence}`,
+    confirmLabel: 'Publish anyway',
+    isDestructive: true,
+  };
+}
+
 export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'MinutesPreview'>): ReactNode {
   const { meetingId } = route.params;
   const { showSuccess } = useFeedback();
@@ -62,13 +83,12 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
   // The preview waits for the last keystroke to be saved, so that publishing cannot omit it.
   const query = useEndpointQuery(endpoints.getMinutesPreview, saveStatus === 'saved' ? { meetingId } : null);
   const publishMeeting = useEndpointMutation(endpoints.publishMeeting);
-  const confirmation = {
-    title: 'Publish these minutes?',
-    message: "Everyone can read them in Documents, and they can't be changed afterwards.",
-    confirmLabel: 'Publish',
-  };
-  const publishAction = useConfirmedAction(confirmation, async (previewHash: string) => {
-    await publishMeeting({ meetingId, previewHash });
+  const { dialogs } = useServices();
+  const publishAction = useAction(async (preview: MinutesPreview) => {
+    if (!(await dialogs.requestConfirmation(buildConfirmation(preview)))) {
+      return;
+    }
+    await publishMeeting({ meetingId, previewHash: preview.previewHash });
     showSuccess('Minutes published.');
     if (navigation.isFocused()) {
       navigation.goBack();
@@ -92,12 +112,12 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
       query={query}
       subject="the preview"
       skeleton={<ArticleSkeleton />}
-      renderFooter={({ previewHash }) => (
+      renderFooter={(preview) => (
         <OnlineButton
           label="Publish to residents"
           offlineReason="Connect to the internet to publish."
           isLoading={publishAction.isRunning}
-          onPress={() => publishAction.run(previewHash)}
+          onPress={() => publishAction.run(preview)}
         />
       )}
     >

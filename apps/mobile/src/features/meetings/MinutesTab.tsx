@@ -8,6 +8,7 @@ import { MinutesEditor } from './MinutesEditor';
 import { MinutesKeyboardToolbar } from './MinutesKeyboardToolbar';
 import type { TabProps } from './tabs';
 import { UnsavableDraft } from './UnsavableDraft';
+import { WithdrawnVersions } from './WithdrawnVersions';
 
 function PublishedText({ text }: { text: string }): ReactNode {
   if (text === '') {
@@ -45,6 +46,7 @@ export function MinutesTab({ meeting, layout }: TabProps): ReactNode {
       ) : (
         <PublishedMinutes meeting={meeting} />
       )}
+      <WithdrawnVersions versions={meeting.withdrawnVersions} />
     </ScrollScreen>
   );
 }

@@ -21,6 +21,7 @@ export function PublicMinutesSections({ minutes }: { minutes: PublicMinutes }): 
   const { agendaItems, motions } = minutes;
   return (
     <>
+      <TextSection title="Correction" text={minutes.correctionNote} />
       <TextSection title="Present" text={formatNames(minutes.attendees)} />
       {agendaItems.length > 0 && (
         <Section title="Agenda">

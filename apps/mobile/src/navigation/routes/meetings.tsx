@@ -6,6 +6,7 @@ import { MeetingScreen } from '../../features/meetings/MeetingScreen';
 import { MeetingsScreen } from '../../features/meetings/MeetingsScreen';
 import { MinutesPreviewScreen } from '../../features/meetings/MinutesPreviewScreen';
 import { MotionEditorScreen } from '../../features/meetings/MotionEditorScreen';
+import { WithdrawMinutesScreen } from '../../features/meetings/WithdrawMinutesScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
@@ -17,6 +18,7 @@ export type MeetingRoutes = {
   MotionEditor: { meetingId: string; motion?: Motion };
   Attendance: { meetingId: string };
   MinutesPreview: { meetingId: string };
+  WithdrawMinutes: { meetingId: string; documentId: string; date: string };
 };
 
 export const meetingScreens = (
@@ -36,5 +38,10 @@ export const meetingScreens = (
     <Stack.Screen name="MotionEditor" component={MotionEditorScreen} options={getFormOptions('Motion')} />
     <Stack.Screen name="Attendance" component={AttendanceScreen} options={{ title: 'Attendance' }} />
     <Stack.Screen name="MinutesPreview" component={MinutesPreviewScreen} options={{ title: 'Preview' }} />
+    <Stack.Screen
+      name="WithdrawMinutes"
+      component={WithdrawMinutesScreen}
+      options={getFormOptions('Withdraw')}
+    />
   </>
 );

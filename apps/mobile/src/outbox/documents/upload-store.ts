@@ -11,6 +11,8 @@ const uploadSchema = v.object({
   id: v.string(),
   communityId: v.string(),
   ...documentFields,
+  /** The name of the picked file. Uploads that version 1.0 of the app stored lack it. */
+  fileName: v.optional(v.string()),
   /** The server's answer to the last attempt. Absent when none arrived, as when the app was closed meanwhile. */
   failure: v.optional(v.object({ message: v.string(), isTemporary: v.boolean() })),
 });

@@ -8,7 +8,7 @@ import { useUserSession } from '../../session/contexts';
 import { useSetToast } from '../../ui';
 import { startDraftSender } from './draft-sender';
 import { createDraftStore, isOrphanedDraft } from './draft-store';
-import { saveDraft } from './save-draft';
+import { fetchMeeting, saveDraft } from './save-draft';
 import { DraftStoreContext } from './use-drafts';
 
 /** The Meetings screen shows an orphaned draft, and a former board member has no other way to open it. */
@@ -29,6 +29,11 @@ export function MinutesDraftProvider({ children }: { children: ReactNode }): Rea
     const sender = startDraftSender({
       store,
       saveDraft: (draft) => saveDraft(session, dispatch, draft),
+      fetchMeeting: (draft) => fetchMeeting(session, draft),
+      onMerge: ({ minutesEditorName }) =>
+        setToast({
+          message: `${minutesEditorName ?? 'Someone'} also edited the minutes. We kept both sets of changes.`,
+        }),
       onRejection() {
         dispatch(invalidateQueries());
         setToast({

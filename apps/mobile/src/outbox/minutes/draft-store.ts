@@ -5,12 +5,14 @@ import { createStoredList } from '../stored-list';
 /** A release that increments this must move the drafts of the previous key: they exist nowhere else. */
 const DRAFT_FORMAT_VERSION = 1;
 
-/** The input of `endpoints.saveMinutes`. */
+/** The input of `endpoints.saveMinutes`, and `baseText`. */
 const storedDraftSchema = v.object({
   communityId: v.string(),
   meetingId: v.string(),
   text: v.string(),
   baseRevision: v.number(),
+  /** The text at `baseRevision`. Drafts that version 1.0 of the app stored lack it. */
+  baseText: v.optional(v.string()),
   draftId: v.string(),
   editNumber: v.number(),
 });
@@ -26,14 +28,14 @@ export function isOrphanedDraft({ failure }: MinutesDraft): boolean {
   return failure?.isTemporary === false && ['not_found', 'forbidden'].includes(failure.code);
 }
 
-type DraftEdit = Pick<MinutesDraft, 'communityId' | 'meetingId' | 'text' | 'baseRevision'>;
+type DraftEdit = Pick<MinutesDraft, 'communityId' | 'meetingId' | 'text' | 'baseRevision' | 'baseText'>;
 
 /** One user's drafts, at most one per meeting. */
 export interface DraftStore {
   getDrafts: () => MinutesDraft[];
   findDraft: (meetingId: string) => MinutesDraft | undefined;
   subscribe: (onChange: () => void) => () => void;
-  /** `edit.baseRevision` applies only when this edit starts a draft. */
+  /** `edit.baseRevision` and `edit.baseText` apply only when this edit starts a draft. */
   recordEdit: (edit: DraftEdit) => void;
   /** Replaces any draft of the meeting with a new one. */
   startDraft: (edit: DraftEdit) => void;

@@ -1,4 +1,4 @@
-import { buildHttpRequest, endpoints } from '@hoa/contract';
+import { buildHttpRequest, endpoints, type Meeting } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../../api/cache';
 import type { UserSession } from '../../session/user-session';
@@ -9,7 +9,7 @@ import type { MinutesDraft } from './draft-store';
 export async function saveDraft(
   session: UserSession,
   dispatch: Dispatch,
-  { failure, ...input }: MinutesDraft,
+  { failure, baseText, ...input }: MinutesDraft,
 ): Promise<number> {
   const body = await session.sendRequest(buildHttpRequest(endpoints.saveMinutes, input));
   const { minutesRevision } = v.parse(endpoints.saveMinutes.response, body);
@@ -27,4 +27,12 @@ export async function saveDraft(
     }),
   );
   return minutesRevision;
+}
+
+export async function fetchMeeting(
+  session: UserSession,
+  { communityId, meetingId }: MinutesDraft,
+): Promise<Meeting> {
+  const body = await session.sendRequest(buildHttpRequest(endpoints.getMeeting, { communityId, meetingId }));
+  return v.parse(endpoints.getMeeting.response, body);
 }

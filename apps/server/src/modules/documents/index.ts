@@ -1,3 +1,3 @@
 export { hasBylaws, listRecentDocuments } from './queries';
 export { documentRoutes } from './routes';
-export { createMinutesDocument } from './service';
+export { createMinutesDocument, withdrawMinutesDocument } from './service';

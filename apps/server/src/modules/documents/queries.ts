@@ -1,6 +1,7 @@
 import {
   buildHttpRequest,
   canViewBoardRecords,
+  canViewOwnerRecords,
   endpoints,
   instantField,
   listViewableCategories,
@@ -27,11 +28,16 @@ const cursorSchema = v.strictTuple([instantField, sequenceNumberKey]);
 type DocumentRow = Omit<CommunityDocument, 'url'> & { sequenceNumber: number; fileId: string; path: string };
 
 function isVisibleTo(member: Member): RawBuilder<SqlBool> {
-  const { communityId } = member;
-  return canViewBoardRecords(member)
-    ? sql`documents.community_id = ${communityId}`
-    : sql`documents.community_id = ${communityId} and documents.visibility = 'all'
-        and ${isAnyOf('documents.category', listViewableCategories(member))}`;
+  const isInCommunity = sql<SqlBool>`documents.community_id = ${member.communityId}`;
+  if (canViewBoardRecords(member)) {
+    return isInCommunity;
+  }
+  const isShared = sql<SqlBool>`${isInCommunity} and documents.visibility = 'all'`;
+  if (canViewOwnerRecords(member)) {
+    return isShared;
+  }
+  const isInTenantCategory = isAnyOf('documents.category', listViewableCategories(member));
+  return sql`${isShared} and ${isInTenantCategory} and not documents.is_owners_only`;
 }
 
 /** Selects the documents that `member` may see, newest first. */
@@ -43,7 +49,7 @@ function selectDocuments(
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select(['documents.id', 'title', 'category', 'visibility', 'isReadOnly', 'documents.createdAt'])
-    .select(['sequenceNumber', 'fileId', 'path', 'contentType', 'sizeBytes', 'revision'])
+    .select(['sequenceNumber', 'fileId', 'path', 'contentType', 'sizeBytes', 'revision', 'isOwnersOnly'])
     .where(isVisibleTo(member))
     .orderBy('documents.createdAt', 'desc')
     .orderBy('sequenceNumber', 'desc');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   DOCUMENT_CATEGORY_LABELS,
   getDefaultVisibility,
+  isHiddenFromTenants,
   type CommunityDocument,
   type DocumentDetail,
   type DocumentVisibility,
@@ -20,6 +21,7 @@ import { insertFile, readDocumentUpload, releaseFiles, storeFile, writeFile } fr
 import { getDocument } from './queries';
 
 type DocumentFields = Pick<CommunityDocument, 'title' | 'category' | 'visibility'>;
+type EditableFields = DocumentFields & Pick<CommunityDocument, 'isOwnersOnly'>;
 
 const AUDIENCE_NAMES: Record<DocumentVisibility, string> = { all: 'everyone', board: 'the board only' };
 
@@ -44,7 +46,8 @@ export async function uploadDocument(
   upload: UploadedFile,
 ): Promise<DocumentDetail> {
   const { id = randomUUID(), title, category, visibility = getDefaultVisibility(category) } = input;
-  const file = await writeFile(fileStore, member, 'documents', await readDocumentUpload(upload));
+  const newFile = await readDocumentUpload({ ...upload, fileName: input.fileName ?? upload.fileName });
+  const file = await writeFile(fileStore, member, 'documents', newFile);
   const document = await database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'documents', input.id))) {
       await insertFile(transaction, member, file);
@@ -81,14 +84,33 @@ export async function createMinutesDocument(
   return id;
 }
 
+/** Makes published minutes board-only, under a title that tells them from their other versions. */
+export async function withdrawMinutesDocument(
+  transaction: Transaction,
+  actor: Actor,
+  { documentId, versionNumber, reason }: { documentId: string; versionNumber: number; reason: string },
+): Promise<void> {
+  const { title } = await transaction
+    .selectFrom('documents')
+    .select('title')
+    .where((builder) => builder.and({ communityId: actor.communityId, id: documentId }))
+    .executeTakeFirstOrThrow();
+  await transaction
+    .updateTable('documents')
+    .set({ visibility: 'board', title: `Withdrawn version ${versionNumber}: ${title}` })
+    .where('id', '=', documentId)
+    .execute();
+  await recordAuditEvent(transaction, actor, 'documents', `Withdrew “${title}”: ${reason}`);
+}
+
 async function lockEditableDocument(
   transaction: Transaction,
   member: Member,
   documentId: string,
-): Promise<DocumentFields & { fileId: string }> {
+): Promise<EditableFields & { fileId: string }> {
   const document = await transaction
     .selectFrom('documents')
-    .select(['title', 'category', 'visibility', 'fileId', 'isReadOnly'])
+    .select(['title', 'category', 'visibility', 'isOwnersOnly', 'fileId', 'isReadOnly'])
     .where('communityId', '=', member.communityId)
     .where('id', '=', documentId)
     .forUpdate()
@@ -99,14 +121,16 @@ async function lockEditableDocument(
   return document;
 }
 
-function describeChanges(
-  previous: DocumentFields,
-  { title, category, visibility }: DocumentFields,
-): string[] {
+function describeChanges(previous: EditableFields, fields: EditableFields): string[] {
+  const { title, category, visibility } = fields;
+  const isSharedWithTenants = visibility === 'all' && !isHiddenFromTenants(fields);
+  const wasSharedWithTenants = previous.visibility === 'all' && !isHiddenFromTenants(previous);
   return [
     title !== previous.title && `Renamed “${previous.title}” to “${title}”`,
     category !== previous.category && `Moved “${title}” to ${DOCUMENT_CATEGORY_LABELS[category]}`,
     visibility !== previous.visibility && `Made “${title}” visible to ${AUDIENCE_NAMES[visibility]}`,
+    isSharedWithTenants && isHiddenFromTenants(previous) && `Made “${title}” visible to tenants`,
+    wasSharedWithTenants && isHiddenFromTenants(fields) && `Hid “${title}” from tenants`,
   ].filter((summary) => summary !== false);
 }
 
@@ -123,8 +147,9 @@ export function updateDocument(
       title = previous.title,
       category = previous.category,
       visibility = previous.visibility,
+      isOwnersOnly = isHiddenFromTenants(previous),
     } = changes;
-    const fields = { title, category, visibility };
+    const fields = { title, category, visibility, isOwnersOnly };
     await transaction.updateTable('documents').set(fields).where('id', '=', documentId).execute();
     for (const summary of describeChanges(previous, fields)) {
       await recordAuditEvent(transaction, member, 'documents', summary);

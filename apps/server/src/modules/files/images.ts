@@ -66,21 +66,24 @@ function encodeJpeg(image: Sharp, quality: number): Promise<EncodedImage> {
   return encodeImage(image.flatten({ background: 'white' }).jpeg({ quality }));
 }
 
-function shrinkImage(image: Sharp, edgePixels: number): Sharp {
+function resizeImage(image: Sharp, edgePixels: number): Sharp {
   return image.resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
 }
 
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   await identifyImage(bytes, "This file isn't a photo. Choose a JPEG or PNG image.");
   const image = await openUprightImage(bytes);
-  const photo = await encodeJpeg(shrinkImage(image, LIMITS.photoEdgePixels), PHOTO_QUALITY);
-  const thumbnail = await encodeJpeg(shrinkImage(sharp(photo.content), THUMBNAIL_EDGE_PIXELS), PHOTO_QUALITY);
+  const photo = await encodeJpeg(resizeImage(image, LIMITS.photoEdgePixels), PHOTO_QUALITY);
+  const thumbnail = await encodeJpeg(resizeImage(sharp(photo.content), THUMBNAIL_EDGE_PIXELS), PHOTO_QUALITY);
   return { ...photo, thumbnail: thumbnail.content };
 }
 
 /** Keeps the full resolution, and keeps a PNG lossless, so that the small print of a scan stays legible. */
 export async function encodeDocumentImage(bytes: Buffer): Promise<EncodedImage> {
-  const mimeType = await identifyImage(bytes, "This kind of file can't be added. Choose a PDF, JPEG or PNG.");
+  const mimeType = await identifyImage(
+    bytes,
+    "This kind of file can't be added. Choose a PDF, image, Word, Excel or CSV file.",
+  );
   const image = await openUprightImage(bytes);
   return mimeType === 'image/png' ? encodeImage(image.png()) : encodeJpeg(image, DOCUMENT_QUALITY);
 }

@@ -19,19 +19,29 @@ import { listCureDeadlines } from '../violations';
 const MIN_DAYS_OVERDUE = 61;
 const PUBLIC_REQUEST_CATEGORIES: RequestCategory[] = ['common_area', 'landscaping'];
 
-export type OpenItem = Omit<AgendaItem, 'id' | 'revision' | 'note' | 'isConfidential'>;
+/** `isConfidential` is the default, which applies until the board marks the item. */
+export type OpenItem = Omit<AgendaItem, 'id' | 'revision' | 'note'>;
 
+/** Only the board can file a request without a unit, so every request that a resident wrote starts confidential. */
 async function listRequestItems(database: Database, member: Member): Promise<OpenItem[]> {
   const requests = await listOpenRequests(database, { communityId: member.communityId });
   return requests.toReversed().map(({ id, title, category, unitLabel, assignee, createdAt }) => {
     const ageDays = countDaysBetween(getCalendarDate(createdAt, member.timeZone), member.today);
     const isAlwaysConfidential = !PUBLIC_REQUEST_CATEGORIES.includes(category);
     const detail = joinDetails([
-      isAlwaysConfidential && unitLabel !== null && formatUnitName(unitLabel),
+      unitLabel !== null && formatUnitName(unitLabel),
       ageDays > 0 ? `Open ${formatCount(ageDays, 'day')}` : 'New request',
       assignee,
     ]);
-    return { kind: 'request', refId: id, ownershipId: null, summary: title, detail, isAlwaysConfidential };
+    return {
+      kind: 'request',
+      refId: id,
+      ownershipId: null,
+      summary: title,
+      detail,
+      isConfidential: isAlwaysConfidential || unitLabel !== null,
+      isAlwaysConfidential,
+    };
   });
 }
 
@@ -43,6 +53,7 @@ async function listEventItems(database: Database, member: Member): Promise<OpenI
     ownershipId: null,
     summary: title,
     detail: 'Not published yet',
+    isConfidential: true,
     isAlwaysConfidential: false,
   }));
 }
@@ -55,6 +66,7 @@ async function listViolationItems(database: Database, { communityId, today }: Me
     ownershipId: null,
     summary: joinDetails([formatUnitName(unitLabel), category]),
     detail: `${formatCount(countDaysBetween(cureBy, today), 'day')} past the fix-by date`,
+    isConfidential: true,
     isAlwaysConfidential: true,
   }));
 }
@@ -70,6 +82,7 @@ async function listAccountItems(database: Database, member: Member): Promise<Ope
       ownershipId,
       summary: joinDetails([formatUnitName(unitLabel), formatCents(overdueCents)]),
       detail: joinDetails([`${formatCount(daysOverdue, 'day')} overdue`, isFormerOwner && 'Former owner']),
+      isConfidential: true,
       isAlwaysConfidential: true,
     }));
 }

@@ -15,13 +15,21 @@ function getRecordId(item: OpenItem): string | null {
   return item.ownershipId ?? item.refId;
 }
 
+/** The board marks a title public, so the mark does not cover a record that was renamed since. */
+function isItemConfidential(item: OpenItem, previousItem: AgendaItem | undefined): boolean {
+  if (item.isAlwaysConfidential || previousItem?.isConfidential) {
+    return true;
+  }
+  return item.isConfidential && item.summary !== previousItem?.summary;
+}
+
 /** An item keeps its id, note and confidentiality. One that is no longer open stays only if it has a note. */
 function mergeItems(previousItems: AgendaItem[], openItems: OpenItem[]): AgendaItem[] {
   const previousItemsByRecordId = new Map(previousItems.map((item) => [getRecordId(item), item]));
   const currentItems = openItems.map((item) => {
     const previousItem = previousItemsByRecordId.get(getRecordId(item));
-    const { id = randomUUID(), note = '', revision = 0, isConfidential = false } = previousItem ?? {};
-    return { ...item, id, note, revision, isConfidential: isConfidential || item.isAlwaysConfidential };
+    const { id = randomUUID(), note = '', revision = 0 } = previousItem ?? {};
+    return { ...item, id, note, revision, isConfidential: isItemConfidential(item, previousItem) };
   });
   const closedItems = differenceBy(previousItems, openItems, getRecordId)
     .filter((item) => item.note !== '')

@@ -1,3 +1,4 @@
+import { MEETING_PUBLISHED_CODE } from '@hoa/contract';
 import type { Selectable } from 'kysely';
 import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -26,7 +27,7 @@ export async function lockDraftMeeting(
 ): Promise<Selectable<Meetings>> {
   const meeting = await lockMeeting(transaction, member, meetingId);
   if (meeting.documentId !== null) {
-    throw new ConflictError('meeting_published', "These minutes are published, so they can't be changed.");
+    throw new ConflictError(MEETING_PUBLISHED_CODE, "These minutes are published, so they can't be changed.");
   }
   return meeting;
 }

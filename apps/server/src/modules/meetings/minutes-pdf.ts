@@ -9,7 +9,7 @@ import {
 } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { renderPdf, type Block, type TableColumn } from '../../pdf';
+import type { Block, Letter, TableColumn } from '../../pdf';
 import { getCommunity } from '../communities';
 
 const MOTION_COLUMNS: TableColumn[] = [{ label: 'Motion' }, { label: 'Result', width: 70, align: 'right' }];
@@ -43,15 +43,16 @@ function buildBody(minutes: PublicMinutes): Block[] {
   return blocks.length === 0 ? buildParagraph('No business was recorded.') : blocks;
 }
 
-export async function renderMinutesPdf(
+export async function buildMinutesLetter(
   database: Database,
-  { communityId, timeZone, now, today }: Member,
+  { communityId, timeZone, today }: Member,
   minutes: PublicMinutes,
   variant: 'preview' | 'published',
-): Promise<{ title: string; pdf: Buffer }> {
+): Promise<{ title: string; letter: Letter }> {
   const { name, mailingAddress } = await getCommunity(database, communityId);
   const { date, location } = minutes;
-  const suffix = variant === 'preview' ? ' (draft)' : '';
+  const publishedSuffix = minutes.correctionNote === null ? '' : ' (corrected)';
+  const suffix = variant === 'preview' ? ' (draft)' : publishedSuffix;
   const title = `Minutes of ${formatInstant(date, timeZone, 'long')}${suffix}`;
   const details = [formatInstant(date, timeZone, 'full'), formatInstant(date, timeZone, 'time'), location];
   const closingText =
@@ -64,9 +65,9 @@ export async function renderMinutesPdf(
       text: `Minutes of the ${formatMeetingTitle(date, timeZone)}${suffix}`,
       subtitle: joinDetails(details),
     },
+    ...buildSection('Correction', buildParagraph(minutes.correctionNote)),
     ...buildBody(minutes),
     { type: 'paragraph', style: 'caption', text: closingText },
   ];
-  const letter = { sender: { name, address: mailingAddress }, footer: title, blocks };
-  return { title, pdf: await renderPdf({ title, createdAt: now, letters: [letter] }) };
+  return { title, letter: { sender: { name, address: mailingAddress }, footer: title, blocks } };
 }

@@ -1,6 +1,7 @@
 import {
   AGENDA_ITEM_KINDS,
   formatCount,
+  formatInstant,
   formatNames,
   isAgendaNotePublic,
   type AgendaItemKind,
@@ -28,8 +29,18 @@ function summarizeConfidentialItems({ agendaItems, motions }: Meeting): string |
   return phrases.length === 0 ? null : `For privacy, these minutes leave out ${formatNames(phrases)}.`;
 }
 
-/** The confidentiality boundary: the preview and the PDF read a meeting only through this result. */
-export function buildPublicMinutes(meeting: Meeting): PublicMinutes {
+/** The reason for a withdrawal is left out, since it may repeat what was private. */
+function describeCorrection({ withdrawnVersions }: Meeting, timeZone: string): string | null {
+  const [replacedVersion] = withdrawnVersions;
+  if (replacedVersion === undefined) {
+    return null;
+  }
+  const publishedOn = formatInstant(replacedVersion.publishedAt, timeZone, 'long');
+  return `This is version ${replacedVersion.versionNumber + 1}. It replaces the minutes published on ${publishedOn}.`;
+}
+
+/** The confidentiality boundary: the preview and the PDF take their text only from this result. */
+export function buildPublicMinutes(meeting: Meeting, timeZone: string): PublicMinutes {
   return {
     date: meeting.date,
     location: meeting.location,
@@ -44,5 +55,6 @@ export function buildPublicMinutes(meeting: Meeting): PublicMinutes {
     minutesText: meeting.minutesText.trim(),
     motions: meeting.motions.filter((motion) => !motion.isConfidential),
     confidentialSummary: summarizeConfidentialItems(meeting),
+    correctionNote: describeCorrection(meeting, timeZone),
   };
 }

@@ -9,11 +9,12 @@ import {
 import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
 import type { FileResponse } from '../../http/file-transfer';
-import { PDF_CONTENT_TYPE } from '../../pdf';
+import { listUnprintableCharacters, PDF_CONTENT_TYPE, renderPdf } from '../../pdf';
 import { addPreviewHash, assertPreviewCurrent } from '../../previews';
 import { createMinutesDocument } from '../documents';
+import { listConfidentialMentions } from './confidential-mentions';
 import { lockMeeting } from './locking';
-import { renderMinutesPdf } from './minutes-pdf';
+import { buildMinutesLetter } from './minutes-pdf';
 import { buildPublicMinutes } from './public-minutes';
 import { getMeeting } from './queries';
 
@@ -22,10 +23,16 @@ export async function getMinutesPreview(
   member: Member,
   meetingId: string,
 ): Promise<MinutesPreview> {
-  const { communityId } = member;
-  const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId));
-  const pdfUrl = buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path;
-  return addPreviewHash({ ...minutes, pdfUrl });
+  const { communityId, timeZone } = member;
+  const meeting = await getMeeting(database, member, meetingId);
+  const minutes = buildPublicMinutes(meeting, timeZone);
+  const { letter } = await buildMinutesLetter(database, member, minutes, 'preview');
+  return addPreviewHash({
+    ...minutes,
+    confidentialMentions: await listConfidentialMentions(database, communityId, meeting, minutes),
+    unprintableCharacters: listUnprintableCharacters(letter),
+    pdfUrl: buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path,
+  });
 }
 
 export async function downloadMinutesPreview(
@@ -33,8 +40,9 @@ export async function downloadMinutesPreview(
   member: Member,
   meetingId: string,
 ): Promise<FileResponse> {
-  const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId));
-  const { title, pdf } = await renderMinutesPdf(database, member, minutes, 'preview');
+  const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId), member.timeZone);
+  const { title, letter } = await buildMinutesLetter(database, member, minutes, 'preview');
+  const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
   return { content: pdf, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }
 
@@ -52,8 +60,9 @@ export function publishMeeting(
     }
     const minutes = await getMinutesPreview(transaction, member, meetingId);
     assertPreviewCurrent(minutes, previewHash);
-    const document = await renderMinutesPdf(transaction, member, minutes, 'published');
-    const documentId = await createMinutesDocument(transaction, fileStore, member, document);
+    const { title, letter } = await buildMinutesLetter(transaction, member, minutes, 'published');
+    const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
+    const documentId = await createMinutesDocument(transaction, fileStore, member, { title, pdf });
     await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();
     return { documentId };
   });

@@ -7,6 +7,7 @@ import {
   type Motion,
   type Page,
   type PageRequest,
+  type WithdrawnMinutes,
 } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -16,6 +17,7 @@ import type { Database } from '../../db/connection';
 import { createPage, decodeCursor } from '../../db/pagination';
 import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
+import { selectAuthorName } from '../auth';
 
 const cursorSchema = v.strictTuple([instantField, idField]);
 
@@ -24,9 +26,12 @@ function selectMeetings(
   { communityId }: Member,
 ): SelectQueryBuilder<DB, 'meetings', MeetingSummary> {
   const status = sql<Meeting['status']>`case when document_id is null then 'draft' else 'published' end`;
+  const isWithdrawn = sql<boolean>`meetings.document_id is null
+    and exists (select from withdrawn_minutes where meeting_id = meetings.id)`;
   return database
     .selectFrom('meetings')
-    .select(['meetings.id', 'date', 'location', 'documentId', 'revision', status.as('status')])
+    .select(['meetings.id', 'date', 'location', 'documentId', 'revision'])
+    .select([status.as('status'), isWithdrawn.as('isWithdrawn')])
     .where('communityId', '=', communityId);
 }
 
@@ -71,8 +76,25 @@ export async function listMeetings(
   return createPage(meetings, limit, (meeting) => [meeting.date, meeting.id]);
 }
 
-export function getMeeting(database: Database, member: Member, meetingId: string): Promise<Meeting> {
-  return selectMeetings(database, member)
+export function listWithdrawnVersions(
+  database: Database,
+  { communityId }: Member,
+  meetingId: string,
+): Promise<WithdrawnMinutes[]> {
+  return database
+    .selectFrom('withdrawnMinutes')
+    .innerJoin('documents', 'documents.id', 'withdrawnMinutes.documentId')
+    .select(['versionNumber', 'documentId', 'reason'])
+    .select(['documents.createdAt as publishedAt', 'withdrawnMinutes.createdAt as withdrawnAt'])
+    .select(selectAuthorName('withdrawnMinutes.createdBy').as('withdrawnByName'))
+    .where('withdrawnMinutes.communityId', '=', communityId)
+    .where('meetingId', '=', meetingId)
+    .orderBy('versionNumber', 'desc')
+    .execute();
+}
+
+export async function getMeeting(database: Database, member: Member, meetingId: string): Promise<Meeting> {
+  const meeting = await selectMeetings(database, member)
     .leftJoin('users', 'users.id', 'meetings.minutesEditedBy')
     .select(['agendaBuiltAt', 'attendees', 'minutesText', 'minutesRevision', 'name as minutesEditorName'])
     .select([
@@ -81,4 +103,5 @@ export function getMeeting(database: Database, member: Member, meetingId: string
     ])
     .where('meetings.id', '=', meetingId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
+  return { ...meeting, withdrawnVersions: await listWithdrawnVersions(database, member, meetingId) };
 }

@@ -7,6 +7,7 @@ import { createMotion, deleteMotion, updateMotion } from './motions';
 import { downloadMinutesPreview, getMinutesPreview, publishMeeting } from './publishing';
 import { getMeeting, listMeetings } from './queries';
 import { createMeeting, deleteMeeting, setAttendance, updateMeeting } from './service';
+import { withdrawMinutes } from './withdrawal';
 
 export const meetingRoutes: Route[] = [
   defineRoute(endpoints.listMeetings, ({ database }, { member, input }) =>
@@ -59,5 +60,8 @@ export const meetingRoutes: Route[] = [
   ),
   defineRoute(endpoints.publishMeeting, (context, { member, params, input }) =>
     publishMeeting(context, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.withdrawMinutes, ({ database }, { member, params, input }) =>
+    withdrawMinutes(database, member, params.meetingId, input),
   ),
 ];

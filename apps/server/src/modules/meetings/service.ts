@@ -14,10 +14,11 @@ import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { assertNoEditConflict } from '../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../db/idempotency';
+import { ConflictError } from '../../errors';
 import { createAgenda } from './agenda';
 import { listOpenItems } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
-import { getMeeting } from './queries';
+import { getMeeting, listWithdrawnVersions } from './queries';
 
 function toInstant(date: string, timeZone: string): Instant {
   return isCalendarDate(date) ? getZonedInstant(date, DEFAULT_MEETING_TIME, timeZone) : date;
@@ -61,6 +62,12 @@ export function updateMeeting(
 export function deleteMeeting(database: Database, member: Member, meetingId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
+    if ((await listWithdrawnVersions(transaction, member, meetingId)).length > 0) {
+      throw new ConflictError(
+        'meeting_has_versions',
+        "This meeting's minutes were published once, so it can't be deleted.",
+      );
+    }
     await transaction.deleteFrom('meetings').where('id', '=', meetingId).execute();
   });
 }

@@ -37,4 +37,9 @@ export const boardExpectations = {
   getMinutesPreview: allowCallers(BOARD),
   downloadMinutesPreview: allowCallers(BOARD),
   publishMeeting: allowCallers(BOARD),
+  withdrawMinutes: allowCallers(BOARD, (records) => ({
+    meetingId: records.publishedMeetingId,
+    documentId: records.minutesDocumentId,
+    reason: 'Names a neighbor',
+  })),
 };

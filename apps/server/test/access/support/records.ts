@@ -112,10 +112,14 @@ export async function createSharedRecords({ board }) {
     visibility: 'all',
     file: createPdfFile(),
   });
+  const { id: publishedMeetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-01' });
+  const minutes = await board.call(endpoints.publishMeeting, { meetingId: publishedMeetingId });
   return {
     announcementId: announcement.id,
     eventId: event.id,
     documentId: document.id,
     ownerDocumentId: budget.id,
+    publishedMeetingId,
+    minutesDocumentId: minutes.documentId,
   };
 }

@@ -1,7 +1,7 @@
 import { formatNames, MOTION_RESULT_LABELS } from '@hoa/contract';
 import { formatBoolean } from '../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectLocalTime } from './cells';
+import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
 
 const meetingTime = selectLocalTime('meetings.date').as('meetingTime');
 
@@ -59,4 +59,27 @@ const motionExport = defineCsvExport({
   },
 });
 
-export const MEETING_EXPORTS = [meetingExport, agendaItemExport, motionExport];
+const withdrawnMinutesExport = defineCsvExport({
+  entryPath: 'Meetings/Withdrawn minutes.csv',
+  table: 'withdrawnMinutes',
+  selectRows: (database) =>
+    database
+      .selectFrom('withdrawnMinutes')
+      .innerJoin('meetings', 'meetings.id', 'withdrawnMinutes.meetingId')
+      .innerJoin('documents', 'documents.id', 'withdrawnMinutes.documentId')
+      .select(['meetingId', 'versionNumber', 'documents.title', 'reason', meetingTime])
+      .select(selectAuthorship('withdrawnMinutes'))
+      .orderBy('date')
+      .orderBy('versionNumber'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    Version: (row) => row.versionNumber,
+    Document: (row) => row.title,
+    Reason: (row) => row.reason,
+    Withdrawn: (row) => row.createdTime,
+    'Withdrawn by': (row) => row.authorName,
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+export const MEETING_EXPORTS = [meetingExport, agendaItemExport, motionExport, withdrawnMinutesExport];
