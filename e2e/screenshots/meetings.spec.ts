@@ -59,7 +59,7 @@ test('MinutesPreview with private details and unprintable characters', async ({ 
   await openMeeting(page);
   await openTab(page, 'Minutes');
   await fillFields(page, {
-    'What was discussed?': `${OPENING_TEXT}\nThe fence at Unit 7A is still down.\nሰላም Bekele spoke as a guest.`,
+    'What was discussed?': `${OPENING_TEXT}\nThe fence at Unit 7A is still down.\nԱնի Petrosyan spoke as a guest.`,
   });
   await tapButton(page, 'Preview');
   await captureWithText(page, 'Check for private details', 'MinutesPreview', 'flagged');

@@ -28,6 +28,12 @@ test.each([
   expect(listConflicts(mergeMinutes({ baseText, savedText, draftText }))).toMatchObject([expectedConflict]);
 });
 
+test('choosing their version of a line keeps the lines that the draft added after it', () => {
+  const parts = mergeMinutes({ baseText: 'Roof.', savedText: 'Roof: yes.', draftText: 'Roof: no.\nPool.' });
+
+  expect(joinMergedParts(parts, { 0: 'saved' })).toBe('Roof: yes.\nPool.');
+});
+
 test('applies a separate choice to each conflict', () => {
   const parts = mergeMinutes({ baseText: 'a\nb\nc', savedText: 'A\nb\nC', draftText: 'X\nb\nY' });
 

@@ -67,7 +67,7 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
         <RowGroup>
           <SwitchRow
             title="Hide from tenants"
-            subtitle="Tenants can open this folder"
+            subtitle={isOwnersOnly ? 'Only owners can see it' : 'Tenants can see it too'}
             value={isOwnersOnly}
             onChange={setIsOwnersOnly}
           />

@@ -38,7 +38,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
         <Banner
           tone="warning"
           icon={EyeOff}
-          title="Hidden from residents until you publish again."
+          title="Hidden until you publish again."
           message={meeting.withdrawnVersions[0]?.reason}
         />
       )}

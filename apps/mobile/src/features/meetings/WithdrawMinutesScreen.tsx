@@ -55,6 +55,7 @@ export function WithdrawMinutesScreen({ navigation, route }: ScreenProps<'Withdr
         label="What was wrong?"
         placeholder="Such as a vote that was left out"
         hint="Only the board sees this."
+        multiline
       />
       <IconRows rows={EFFECTS} tone="neutral" />
     </FormScreen>

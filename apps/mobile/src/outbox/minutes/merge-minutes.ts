@@ -57,6 +57,12 @@ function applyBothChanges(base: string[], saved: string[], draft: string[]): str
   return hasOverlap ? undefined : patch(base, hunks);
 }
 
+/** Returns the lines that follow the edited lines of `base`, whose last is recognized by its first word. */
+function listAppendedLines(base: string[], lines: string[]): string[] {
+  const getFirstWord = (line = ''): string | undefined => line.split(/[ .,:]/)[0];
+  return getFirstWord(lines[base.length - 1]) === getFirstWord(base.at(-1)) ? lines.slice(base.length) : [];
+}
+
 /** diff3 also reports a conflict for changes that only touch, such as two additions at the end. */
 function narrowConflict(base: string[], saved: string[], draft: string[]): MergedPart[] {
   if (hasSharedNewLine(base, saved, draft)) {
@@ -74,7 +80,11 @@ function narrowConflict(base: string[], saved: string[], draft: string[]): Merge
       mergeLines([line], saved.slice(index, index + 1), draft.slice(index, index + 1)),
     );
   }
-  return [buildConflict(base, saved, draft)];
+  const savedAdditions = listAppendedLines(base, saved);
+  const draftAdditions = listAppendedLines(base, draft);
+  const savedEdits = saved.slice(0, saved.length - savedAdditions.length);
+  const draftEdits = draft.slice(0, draft.length - draftAdditions.length);
+  return [buildConflict(base, savedEdits, draftEdits), ...savedAdditions, ...draftAdditions];
 }
 
 function mergeLines(base: string[], saved: string[], draft: string[]): MergedPart[] {
