@@ -206,6 +206,21 @@ describe("changing a resident's type", () => {
     expect((await getLedger(unit)).isAutopayEnrolled).toBe(false);
   });
 
+  test('to tenant outlasts leaving and joining again', async () => {
+    const { community, board, unit } = await createCommunityWithUnit();
+    const user = await createApplicant(community);
+    await joinUnit(user, unit);
+    const [{ id: residentId, membershipId }] = await listResidents(unit);
+    await setResidentType(board, { ...user, residentId }, 'tenant');
+
+    await user.call(endpoints.removeMember, { membershipId });
+    await joinUnit(user, unit);
+
+    expect((await user.call(endpoints.getMe)).memberships).toMatchObject([
+      { status: 'active', isTenant: true },
+    ]);
+  });
+
   test('to owner opens the ledger', async () => {
     const { board, tenant, unit } = await createRentedUnit();
 

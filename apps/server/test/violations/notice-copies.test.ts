@@ -53,6 +53,17 @@ describe('a copy', () => {
     ]);
   });
 
+  test('shows as sent once the mail service has accepted it', async () => {
+    const { server, board, noticeId, sendCopy } = await createNoticeToRentedUnit();
+    await sendCopy();
+
+    await getSentEmails(server);
+
+    expect((await board.call(endpoints.getNotice, { noticeId })).tenants).toMatchObject([
+      { emailStatus: 'sent' },
+    ]);
+  });
+
   test("is unread on the tenant's dashboard", async () => {
     const { tenant, sendCopy } = await createNoticeToRentedUnit();
 

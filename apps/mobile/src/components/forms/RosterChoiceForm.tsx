@@ -31,10 +31,7 @@ export const RESIDENT_TYPE_HINT = "A tenant never sees the dues, the owners' let
 
 const answersSchema = v.object({
   residentId: v.pipe(v.string(), v.nonEmpty('Choose one.')),
-  residentType: v.pipe(
-    v.nullable(residentTypeField),
-    v.nonNullable(v.nullable(residentTypeField), 'Choose owner or tenant.'),
-  ),
+  residentType: v.pipe(v.nullable(residentTypeField), residentTypeField),
   emailSource: v.nullable(rosterChoiceSchema.entries.emailSource.wrapped),
 });
 

@@ -22,7 +22,7 @@ function RentedHomeCard(): ReactNode {
         <Text role="heading" variant="title" color="onHero">
           Need a repair?
         </Text>
-        <Text color="onHeroMuted">Tell the board, and follow it here.</Text>
+        <Text color="onHeroMuted">Let the board know.</Text>
       </VStack>
       <Button
         label="Report a problem"

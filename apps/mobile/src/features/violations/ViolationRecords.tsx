@@ -36,7 +36,7 @@ export function ViolationRecords({ violation, onPreview }: ViolationRecordsProps
       {canPreview && (
         <Row
           title="Preview the notice"
-          subtitle={ownerNames.length > 0 && `Goes to ${formatCount(ownerNames.length, 'resident')}`}
+          subtitle={ownerNames.length > 0 && `Goes to ${formatCount(ownerNames.length, 'owner')}`}
           leading={<IconTile icon={FileText} />}
           onPress={onPreview}
         />

@@ -121,7 +121,11 @@ export async function updateResident(
   }
   const hasTypeChanged = residentType !== resident.residentType;
   if (hasTypeChanged) {
-    await transaction.updateTable('residents').set({ residentType }).where('id', '=', residentId).execute();
+    await transaction
+      .updateTable('residents')
+      .set({ residentType, isCreatedByJoin: false })
+      .where('id', '=', residentId)
+      .execute();
     const summary = `Changed ${updatedResident.name} from ${resident.residentType} to ${residentType}`;
     await recordAuditEvent(transaction, member, 'members', summary);
   }

@@ -7,7 +7,7 @@ import { getAutopayForecast, selectIsAutopayEnrolled } from '../autopay';
 import { selectBalanceStatus, selectBilledPeriods } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 
-/** Returns the balance of each unit that `member` lives in or owns. */
+/** Returns the balance of each unit that `member` owns. */
 export async function listOwnBalances(database: Database, member: Member): Promise<OwnBalance[]> {
   const balance = selectBalanceStatus(database, member.today).where(
     'ownershipId',

@@ -37,7 +37,7 @@ interface UnitRevocation {
   ownership: Pick<Ownership, 'ownershipId' | 'unitLabel'>;
 }
 
-export type AccessRevocation = { target: CommunityMember } & ({ reason: 'removed' } | UnitRevocation);
+type AccessRevocation = { target: CommunityMember } & ({ reason: 'removed' } | UnitRevocation);
 
 const MISTAKE_ADVICE = 'If this is a mistake, get in touch with a board member.';
 
