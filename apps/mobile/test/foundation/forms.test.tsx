@@ -2,6 +2,7 @@ import { EDITED_RETRY_HEADER, endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildLedgerEntry,
+  chooseOption,
   createDeferred,
   createDevice,
   fillField,
@@ -25,6 +26,7 @@ async function openChargeForm() {
   });
   device.server.setResponse(endpoints.createCharge, buildLedgerEntry());
   await launchApp(device, 'AddCharge', { unitId: UNIT_ID });
+  await chooseOption('Dues');
   return device;
 }
 

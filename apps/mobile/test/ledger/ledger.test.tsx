@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import {
   buildLedger,
   buildLedgerEntry,
+  buildLedgerPreview,
+  chooseOption,
   createDevice,
   fillField,
   flushPendingWork,
@@ -39,13 +41,22 @@ async function openLedger(role, ledgerFields) {
   await screen.findByText('Balance');
 }
 
-async function openEntry(role, entryFields, routeName = 'LedgerEntry') {
+async function openEntry(
+  role,
+  entryFields,
+  routeName = 'LedgerEntry',
+  previewResponse = buildLedgerPreview(),
+) {
   const device = createDevice({ role });
   const entry = buildLedgerEntry(entryFields);
   device.server.setResponse(endpoints.getLedgerEntry, entry);
   device.server.setResponse(endpoints.voidLedgerEntry, entry);
   device.server.setResponse(endpoints.reversePayment, entry);
+  device.server.setResponse(endpoints.previewVoid, previewResponse);
+  device.server.setResponse(endpoints.previewReversal, previewResponse);
   await launchApp(device, routeName, { entryId: entry.id });
+  await flushPendingWork();
+  // A form requests its preview only once the entry has loaded.
   await flushPendingWork();
   return device;
 }
@@ -108,6 +119,13 @@ test.each([
     { ...CHECK, paymentMethod: 'card', paymentRef: 'pi_1' },
     ['View receipt', 'Refund'],
   ],
+  [
+    'board',
+    'a credit',
+    { ...CHECK, kind: 'credit', paymentMethod: null },
+    ['Record a refund', 'Void this credit'],
+  ],
+  ['board', 'a failed refund', { ...CHECK, paymentRef: 'pi_1:re_1', reinstatedType: 'refund' }, ['Refund']],
   ['board', 'a late fee', LATE_FEE, ['Waive this fee']],
   ['board', 'a fine', { type: 'fine', violationId: 'violation-1' }, ['View violation', 'Waive this fine']],
   ['resident', 'a check', CHECK, ['View receipt']],
@@ -150,31 +168,80 @@ test('requires a reason to void', async () => {
   expect(await screen.findByText('Give a reason.')).toBeVisible();
 });
 
-test('voids dues together with their late fee by default', async () => {
+test('voids dues together with their late fee, as previewed', async () => {
   const { server } = await openEntry('board', { relatedEntries: [buildLedgerEntry(LATE_FEE)] }, 'VoidEntry');
   await fillField('Reason', 'Posted twice');
 
   await pressButtonAndFlush('Void this charge');
 
   expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([
-    { reason: 'Posted twice', shouldVoidLateFee: true },
+    { reason: 'Posted twice', shouldVoidLateFee: true, previewHash: 'hash-1' },
   ]);
 });
 
-test('counts a waived late fee in the announced change of the balance', async () => {
-  await openEntry('board', { amountCents: 20000, relatedEntries: [buildLedgerEntry(LATE_FEE)] }, 'VoidEntry');
+test('voids nothing until the preview has loaded', async () => {
+  await openEntry('board', LATE_FEE, 'VoidEntry', () => new Promise(() => undefined));
 
-  expect(screen.getByText('The balance goes down by $225.00.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Waive this fee' })).toBeDisabled();
+});
+
+test('loads a failed preview again on Retry', async () => {
+  const { server } = await openEntry('board', LATE_FEE, 'VoidEntry', () =>
+    Promise.reject(new TypeError('Network request failed')),
+  );
+  server.setResponse(endpoints.previewVoid, buildLedgerPreview({ balanceCents: 20000 }));
+
+  await pressButtonAndFlush('Retry');
+
+  expect(screen.getByText('Balance after this: $200.00')).toBeVisible();
+});
+
+test('shows the new preview after the server refuses an outdated one', async () => {
+  const { server } = await openEntry('board', LATE_FEE, 'VoidEntry');
+  await fillField('Reason', 'First time late');
+  server.setError(endpoints.voidLedgerEntry, 409, { code: 'preview_outdated' });
+  server.setResponse(endpoints.previewVoid, buildLedgerPreview({ balanceCents: -2500 }));
+
+  await pressButtonAndFlush('Waive this fee');
+
+  expect(await screen.findByText('Balance after this: $25.00 credit')).toBeVisible();
+});
+
+describe('voiding dues that the schedule would bill', () => {
+  const PREVIEW = buildLedgerPreview({
+    regularBill: { periodName: 'April', dueDate: '2027-04-01', amountCents: 20000 },
+  });
+
+  test('waits for the answer whether they are still owed', async () => {
+    await openEntry('board', {}, 'VoidEntry', PREVIEW);
+
+    expect(screen.getByText('Say whether the dues are still owed.')).toBeVisible();
+  });
+
+  test.each([
+    ['Yes, bill $200.00 on Apr 1', false],
+    ['No, they are forgiven', true],
+  ])('after %j, sends shouldForgivePeriod %s', async (optionLabel, shouldForgivePeriod) => {
+    const { server } = await openEntry('board', {}, 'VoidEntry', PREVIEW);
+    await chooseOption(optionLabel);
+    await fillField('Reason', 'Wrong amount');
+    await flushPendingWork();
+
+    await pressButtonAndFlush('Void this charge');
+
+    expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([{ shouldForgivePeriod }]);
+  });
 });
 
 test('reverses a whole check with the typed bank fee', async () => {
   const { server } = await openEntry('board', CHECK, 'ReversePayment');
   await fillField('Bank fee', '12');
+  await flushPendingWork();
 
   await pressButtonAndFlush('Record the return');
 
   expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
-    { amountCents: 20000, bankFeeCents: 1200 },
+    { amountCents: 20000, bankFeeCents: 1200, previewHash: 'hash-1' },
   ]);
 });
 
@@ -193,11 +260,11 @@ describe('recording a refund', () => {
     ]);
   });
 
-  test('warns when the amount exceeds that credit', async () => {
+  test('asks about the part of the amount that exceeds that credit', async () => {
     await openEntry('board', OVERPAYMENT, 'RecordRefund');
 
     await fillField('Amount', '80');
 
-    expect(screen.getByText('$30.00 in charges will reopen.')).toBeVisible();
+    expect(screen.getByText('$30.00 of this paid charges. Does the owner still owe it?')).toBeVisible();
   });
 });

@@ -10,6 +10,7 @@ export function buildPayment(fields = {}) {
     kind: 'payment',
     status: 'paid',
     title: 'Payment',
+    outstandingCents: 0,
     runningBalanceCents: 0,
     paymentRef: 'payment_1',
     paymentMethod: 'card',

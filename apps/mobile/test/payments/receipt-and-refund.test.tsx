@@ -1,19 +1,23 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
+  buildLedgerPreview,
+  chooseOption,
   createDevice,
   fillField,
   flushPendingWork,
   launchApp,
   pressButtonAndFlush,
-  toggleCheckbox,
 } from '../support';
-import { buildPayment, buildReceipt, DUES, PAYMENT_ID } from './builders';
+import { buildPayment, buildReceipt, PAYMENT_ID } from './builders';
 
 async function openPayment(routeName, paymentFields) {
   const device = createDevice({ role: 'board' });
   device.server.setResponse(endpoints.getLedgerEntry, buildPayment(paymentFields));
   device.server.setResponse(endpoints.refundPayment, buildPayment({ reversedCents: 20000 }));
+  device.server.setResponse(endpoints.previewReversal, ({ isStillOwed }) =>
+    buildLedgerPreview({ balanceCents: isStillOwed ? 20000 : 0 }),
+  );
   await launchApp(device, routeName, { entryId: PAYMENT_ID });
   await flushPendingWork();
   return device;
@@ -70,15 +74,16 @@ describe('Receipt', () => {
 });
 
 describe('Refund', () => {
-  test('sends the full amount and the charges to void', async () => {
+  test('sends the full amount, the answer and the hash of the preview', async () => {
     const { server } = await openPayment('Refund');
     await fillField('Reason', 'Billed twice');
-    await toggleCheckbox(/March dues/);
+    await chooseOption('No, they were overcharged');
+    await flushPendingWork();
 
     await pressButtonAndFlush('Send refund');
 
     expect(server.getRequests(endpoints.refundPayment)).toMatchObject([
-      { amountCents: 20000, reason: 'Billed twice', voidChargeIds: [DUES.id] },
+      { amountCents: 20000, reason: 'Billed twice', isStillOwed: false, previewHash: 'hash-1' },
     ]);
   });
 
@@ -91,22 +96,32 @@ describe('Refund', () => {
     expect(screen.getByDisplayValue(expectedAmount)).toBeVisible();
   });
 
-  test('names the charges to void in its confirmation', async () => {
-    const { services } = await openPayment('Refund');
-    await fillField('Reason', 'Billed twice');
-    await toggleCheckbox(/March dues/);
+  test.each([
+    ['Yes, the charges stand', 'Balance after this: $200.00'],
+    ['No, they were overcharged', 'Balance after this: $0.00'],
+  ])('after %j, says %j', async (optionLabel, expectedText) => {
+    await openPayment('Refund');
 
-    await pressButtonAndFlush('Send refund');
+    await chooseOption(optionLabel);
+    await flushPendingWork();
 
-    expect(services.dialogs.requestConfirmation.mock.lastCall[0].message).toContain(
-      'March dues will be voided.',
-    );
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test('cannot be sent before the question is answered', async () => {
+    await openPayment('Refund');
+
+    await flushPendingWork();
+
+    expect(screen.getByRole('button', { name: 'Send refund' })).toBeDisabled();
   });
 
   test('sends nothing unless it is confirmed', async () => {
     const { server, services } = await openPayment('Refund');
     services.dialogs.requestConfirmation.mockResolvedValue(false);
     await fillField('Reason', 'Billed twice');
+    await chooseOption('Yes, the charges stand');
+    await flushPendingWork();
 
     await pressButtonAndFlush('Send refund');
 

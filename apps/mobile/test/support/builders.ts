@@ -141,3 +141,20 @@ export function buildLedger(fields = {}) {
     ...fields,
   });
 }
+
+/** The preview of a $200 check that pays March dues. It has the fields of every preview endpoint. */
+export function buildLedgerPreview(fields = {}) {
+  return {
+    previousBalanceCents: 20000,
+    balanceCents: 0,
+    entries: [{ title: 'Payment', isVoided: false, balanceChangeCents: -20000 }],
+    charges: [
+      { id: 'dues-1', title: 'March dues', dueDate: '2027-03-01', paidCents: 20000, outstandingCents: 0 },
+    ],
+    creditChangeCents: 0,
+    regularBill: null,
+    pendingLateFeeCents: 0,
+    previewHash: 'hash-1',
+    ...fields,
+  };
+}

@@ -146,7 +146,6 @@ export const ledgerPreviewSchema = v.object({
     v.object({
       /** Null for a charge that the change adds. */
       id: v.nullable(v.string()),
-      type: v.picklist(CHARGE_TYPES),
       title: v.string(),
       dueDate: v.string(),
       paidCents: v.number(),

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useIsOnline } from '../../services';
-import { Banner, Button, Footnote, type ButtonProps } from '../../ui';
+import { Banner, Button, Footnote, Text, type ButtonProps } from '../../ui';
 import { ConflictStep } from './ConflictStep';
 import { FormLayout } from './FormLayout';
 import { useDiscardConfirmation } from './use-discard-confirmation';
@@ -29,6 +29,8 @@ export function SubmitButton<Input extends FieldValues, Output>({
 interface FormScreenProps<Input extends FieldValues, Output> extends FormProps<Input, Output> {
   submitLabel: string;
   submitVariant?: 'primary' | 'destructive';
+  /** Shown above the submit button while it is enabled. */
+  submitNote?: string;
   /** Disables the submit button and says why. */
   disabledReason?: string;
   /** Like `disabledReason`, while offline. Pass null for a form that can be submitted offline. */
@@ -42,6 +44,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   form,
   submitLabel,
   submitVariant,
+  submitNote,
   disabledReason,
   offlineReason = 'Connect to the internet to save this.',
   hasOtherChanges = false,
@@ -62,6 +65,11 @@ export function FormScreen<Input extends FieldValues, Output>({
         <Footnote align="center" icon={reason === offlineReason ? CloudOff : undefined}>
           {reason}
         </Footnote>
+      )}
+      {reason === null && submitNote !== undefined && (
+        <Text variant="caption" weight="semibold" align="center">
+          {submitNote}
+        </Text>
       )}
       <SubmitButton form={form} label={submitLabel} variant={submitVariant} isDisabled={reason !== null} />
     </>

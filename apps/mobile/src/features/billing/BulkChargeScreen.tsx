@@ -13,11 +13,21 @@ import { useEndpointMutation } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
-import { useCreateId } from '../../components/forms/use-create-id';
-import { useMembership } from '../../session/contexts';
-import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../ui';
-import { BulkFormGate } from './BulkFormGate';
 import { ReviewStep } from '../../components/forms/ReviewStep';
+import { useCreateId } from '../../components/forms/use-create-id';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
+import { useMembership } from '../../session/contexts';
+import {
+  ChoiceField,
+  DetailRow,
+  Footnote,
+  getOptionLabel,
+  RowGroup,
+  TextField,
+  TitleBlock,
+  type ChoiceOption,
+} from '../../ui';
+import { BulkFormGate } from './BulkFormGate';
 import {
   countUnits,
   formatChosenUnits,
@@ -26,9 +36,13 @@ import {
   type UnitChoice,
 } from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
-import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 
 const DEFAULT_NOTICE_DAYS = 30;
+
+const TYPE_OPTIONS: ChoiceOption<Charge['type']>[] = [
+  { value: 'special_assessment', label: 'Special assessment' },
+  { value: 'other', label: 'Another charge' },
+];
 
 const chargeSchema = v.omit(endpoints.createBulkCharge.request, ['id', 'selection']);
 type Charge = v.InferOutput<typeof chargeSchema>;
@@ -37,6 +51,7 @@ function ChargeSummary({ charge, unitCount }: { charge: Charge; unitCount: numbe
   return (
     <>
       <RowGroup>
+        <DetailRow label="Type" value={getOptionLabel(TYPE_OPTIONS, charge.type)} />
         <DetailRow label="Goes to" value={formatCount(unitCount, 'unit')} />
         <DetailRow label="Each pays" value={formatCents(charge.amountCents)} />
         <DetailRow label="Due" value={formatDate(charge.dueDate, 'long')} />
@@ -55,7 +70,12 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
   const unitCount = countUnits(listChosenGroups(choice, settings.duesGroups));
   const { form, reviewedValues, resumeEditing } = useReviewedForm({
     schema: chargeSchema,
-    defaultValues: { memo: '', amountCents: undefined, dueDate: addCalendarDays(today, DEFAULT_NOTICE_DAYS) },
+    defaultValues: {
+      type: 'special_assessment',
+      memo: '',
+      amountCents: undefined,
+      dueDate: addCalendarDays(today, DEFAULT_NOTICE_DAYS),
+    },
   });
 
   async function postCharge(charge: Charge): Promise<string> {
@@ -95,6 +115,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
       />
       <AmountField control={form.control} name="amountCents" label="Amount for each unit" />
       <DateField control={form.control} name="dueDate" label="Due date" />
+      <ChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} columnCount={1} />
       <UnitChoiceField groups={settings.duesGroups} choice={choice} onChange={setChoice} />
     </FormScreen>
   );

@@ -1,4 +1,10 @@
-import { endpoints, formatCents, formatUnitName, type OfflinePaymentProposal } from '@hoa/contract';
+import {
+  endpoints,
+  formatBalance,
+  formatCents,
+  formatUnitName,
+  type OfflinePaymentProposal,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -7,12 +13,16 @@ import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import {
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { formatOwnerNames } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { TextField, TitleBlock } from '../../ui';
-import { AllocationPreview } from './AllocationPreview';
+import { DetailRow, RowGroup, TextField, TitleBlock } from '../../ui';
 import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 
 interface AddCreditFormProps {
@@ -35,8 +45,13 @@ function AddCreditForm({ unitId, proposal }: AddCreditFormProps): ReactNode {
     },
   });
   const amountCents = useWatch({ control: form.control, name: 'amountCents' });
+  const previewState = useLedgerPreview(endpoints.previewCredit, {
+    unitId,
+    ownershipId: proposal.ownershipId,
+    amountCents,
+  });
   return (
-    <FormScreen form={form} submitLabel="Post credit">
+    <FormScreen form={form} submitLabel="Post credit" submitNote={summarizePreview(previewState)}>
       <TitleBlock
         title={formatUnitName(proposal.unitLabel)}
         subtitle={formatOwnerNames(proposal.ownerNames)}
@@ -55,7 +70,12 @@ function AddCreditForm({ unitId, proposal }: AddCreditFormProps): ReactNode {
         placeholder="Such as a repair they paid for"
         hint={VISIBLE_TO_OWNER_HINT}
       />
-      <AllocationPreview proposal={proposal} amountCents={amountCents} />
+      {previewState.status === 'unavailable' && (
+        <RowGroup>
+          <DetailRow label="Balance now" value={formatBalance(proposal.balanceCents)} />
+        </RowGroup>
+      )}
+      <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );
 }

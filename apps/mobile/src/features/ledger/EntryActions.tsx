@@ -16,7 +16,8 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
   const { id: entryId, violationId } = entry;
   const isPayment = entry.kind === 'payment' && entry.status !== 'void';
   const isOnlinePayment = entry.paymentRef !== null;
-  const isReversible = canManage && isPayment && entry.reversedCents < entry.amountCents;
+  const isCredit = entry.kind === 'credit' && entry.status !== 'void';
+  const isReversible = canManage && (isPayment || isCredit) && entry.reversedCents < entry.amountCents;
   const isVoidable =
     canManage &&
     entry.status !== 'void' &&
@@ -25,7 +26,7 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
     entry.reversedCents === 0;
 
   const actions: MenuAction[] = [];
-  if (isPayment) {
+  if (isPayment && entry.reinstatedType === null) {
     actions.push({
       label: 'View receipt',
       icon: ReceiptText,
@@ -43,11 +44,15 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
     actions.push({ label: 'Refund', icon: Undo2, onPress: () => navigate('Refund', { entryId }) });
   }
   if (isReversible && !isOnlinePayment) {
+    actions.push({
+      label: 'Record a refund',
+      icon: HandCoins,
+      onPress: () => navigate('RecordRefund', { entryId }),
+    });
+  }
+  if (isReversible && isPayment && !isOnlinePayment) {
     const label = entry.paymentMethod === 'check' ? 'The check was returned' : 'The payment was taken back';
-    actions.push(
-      { label: 'Record a refund', icon: HandCoins, onPress: () => navigate('RecordRefund', { entryId }) },
-      { label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) },
-    );
+    actions.push({ label, icon: Undo2, onPress: () => navigate('ReversePayment', { entryId }) });
   }
   if (isVoidable) {
     actions.push({

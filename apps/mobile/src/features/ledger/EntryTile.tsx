@@ -27,7 +27,11 @@ export function EntryTile({ entry }: { entry: LedgerEntry }): ReactNode {
     case 'charge':
       return <IconTile icon={CHARGE_ICONS[entry.type]} />;
     case 'payment':
-      return <IconTile icon={Check} tone="primary" />;
+      return entry.reinstatedType === 'refund' ? (
+        <IconTile icon={Undo2} tone="warning" />
+      ) : (
+        <IconTile icon={Check} tone="primary" />
+      );
     case 'credit':
       return <IconTile icon={HandCoins} tone="primary" />;
     case 'reversal':

@@ -1,24 +1,33 @@
 import {
+  DUPLICATE_CHECK_CODE,
   endpoints,
   formatCents,
   formatUnitName,
+  proposeSelectedChargeIds,
   type CalendarDate,
   type EndpointResponse,
   type OfflinePaymentProposal,
 } from '@hoa/contract';
-import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
-import { useEndpointMutation } from '../../api/hooks';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { getErrorMessage, hasErrorCode } from '../../api/errors';
+import { useEndpointMutation, type HookInput } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import {
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
 import { formatOwnerNames } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
-import { Banner, ChoiceField, TextField, TitleBlock } from '../../ui';
-import { AllocationPreview } from './AllocationPreview';
+import { useServices } from '../../services';
+import { ChoiceField, TextField, TitleBlock } from '../../ui';
 import { ChangeUnitButton } from './ChangeUnitButton';
+import { ChargeSelection } from './ChargeSelection';
 import { METHOD_OPTIONS, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
@@ -40,6 +49,26 @@ function describeResult({ amountCents, voidedLateFeeCents }: RecordedPayment, un
     : summary;
 }
 
+/** Returns a function that records a payment, and asks first if the ledger already has that check. */
+function useRecordPayment(): (
+  input: HookInput<typeof endpoints.recordOfflinePayment>,
+) => Promise<RecordedPayment> {
+  const { dialogs } = useServices();
+  const recordPayment = useEndpointMutation(endpoints.recordOfflinePayment);
+  return (input) =>
+    recordPayment({ ...input, shouldRefuseDuplicate: true }).catch(async (error: unknown) => {
+      const confirmation = {
+        title: 'Record this check again?',
+        message: getErrorMessage(error),
+        confirmLabel: 'Record again',
+      };
+      if (hasErrorCode(error, DUPLICATE_CHECK_CODE) && (await dialogs.requestConfirmation(confirmation))) {
+        return recordPayment(input);
+      }
+      throw error;
+    });
+}
+
 export function OfflinePaymentForm({
   unitId,
   proposal,
@@ -48,8 +77,13 @@ export function OfflinePaymentForm({
   onChangeUnit,
 }: OfflinePaymentFormProps): ReactNode {
   const { showSuccess } = useFeedback();
-  const recordPayment = useEndpointMutation(endpoints.recordOfflinePayment);
+  const recordPayment = useRecordPayment();
   const id = useCreateId();
+  const ownership = { unitId, ownershipId: proposal.ownershipId };
+  const [chosenChargeIds, setChosenChargeIds] = useState<string[]>();
+  // The selection follows the amount until the user changes it.
+  const getChargeIds = (amountCents: number): string[] =>
+    chosenChargeIds ?? proposeSelectedChargeIds(proposal, amountCents);
   const form = useSubmitForm({
     schema: endpoints.recordOfflinePayment.request,
     values: {
@@ -60,7 +94,12 @@ export function OfflinePaymentForm({
       memo: '',
     },
     async onSubmit(values) {
-      const payment = await recordPayment({ ...values, id, unitId, ownershipId: proposal.ownershipId });
+      const payment = await recordPayment({
+        ...values,
+        ...ownership,
+        id,
+        chargeIds: getChargeIds(values.amountCents),
+      });
       showSuccess(describeResult(payment, proposal.unitLabel));
       onRecorded(payment);
     },
@@ -70,14 +109,22 @@ export function OfflinePaymentForm({
     control,
     name: ['amountCents', 'paymentMethod', 'receivedOn'],
   });
-  const predatesLateFee = proposal.openCharges.some(
-    ({ type, dueDate }) => type === 'late_fee' && selectedDate < dueDate,
-  );
   const isCheck = paymentMethod === 'check';
-  const { value: chargeIds, onChange: setChargeIds } = useController({ control, name: 'chargeIds' }).field;
+  const chargeIds = getChargeIds(amountCents);
+  const previewState = useLedgerPreview(endpoints.previewOfflinePayment, {
+    ...ownership,
+    amountCents,
+    receivedOn: selectedDate,
+    chargeIds,
+  });
 
   return (
-    <FormScreen form={form} submitLabel="Save payment">
+    <FormScreen
+      form={form}
+      submitLabel="Save payment"
+      submitNote={summarizePreview(previewState)}
+      hasOtherChanges={chosenChargeIds !== undefined}
+    >
       <TitleBlock
         title={formatUnitName(proposal.unitLabel)}
         subtitle={formatOwnerNames(proposal.ownerNames)}
@@ -90,6 +137,7 @@ export function OfflinePaymentForm({
         label="Amount"
         onNext={isCheck ? () => form.setFocus('checkNumber') : undefined}
       />
+      <ChargeSelection proposal={proposal} selectedChargeIds={chargeIds} onChange={setChosenChargeIds} />
       <ChoiceField
         control={control}
         name="paymentMethod"
@@ -101,19 +149,7 @@ export function OfflinePaymentForm({
         <TextField control={control} name="checkNumber" label="Check number" inputMode="numeric" isOptional />
       )}
       <DateField control={control} name="receivedOn" label="Date received" maximumDate={proposal.today} />
-      {predatesLateFee && (
-        <Banner
-          tone="info"
-          title="This arrived before the late fee."
-          message="If it paid those dues in full and on time, the fee comes off when you save."
-        />
-      )}
-      <AllocationPreview
-        proposal={proposal}
-        amountCents={amountCents}
-        selectedChargeIds={chargeIds}
-        onSelectionChange={setChargeIds}
-      />
+      <LedgerPreviewSections state={previewState} />
       <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
     </FormScreen>
   );

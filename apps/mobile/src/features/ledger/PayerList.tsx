@@ -11,6 +11,8 @@ import { Banner, TitleBlock } from '../../ui';
 interface PayerListProps {
   /** The payments recorded since the screen was opened. */
   payments: LedgerEntry[];
+  /** Sets the date that each payment of the batch starts with. */
+  dateField: ReactNode;
   onSelect: (unit: Unit) => void;
 }
 
@@ -18,7 +20,7 @@ function formatTotal(payments: LedgerEntry[]): string {
   return formatCents(sumCents(payments.map((payment) => payment.amountCents)));
 }
 
-export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
+export function PayerList({ payments, dateField, onSelect }: PayerListProps): ReactNode {
   const { today } = useMembership();
   const hasPayments = payments.length > 0;
 
@@ -42,6 +44,7 @@ export function PayerList({ payments, onSelect }: PayerListProps): ReactNode {
             />
           )}
           <TitleBlock title={hasPayments ? "Who's next?" : 'Who paid?'} />
+          {dateField}
         </>
       }
       renderUnit={(unit) => (

@@ -7,30 +7,16 @@ import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { summarizePreview } from '../../components/ledger-preview/LedgerPreviewSections';
+import { RefundEffect, useRefundPreview } from '../../components/ledger-preview/RefundEffect';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Banner, ChoiceField, RowGroup, TextField, TitleBlock } from '../../ui';
+import { ChoiceField, RowGroup, TextField, TitleBlock } from '../../ui';
 import { METHOD_OPTIONS } from './entry-appearance';
 import { EntryRow } from './EntryRow';
 
-/** `reopenedCents` is the part of the refund that exceeds the payment's unused credit. */
-function RefundEffectBanner({ reopenedCents }: { reopenedCents: number }): ReactNode {
-  return reopenedCents > 0 ? (
-    <Banner
-      tone="warning"
-      title={`${formatCents(reopenedCents)} in charges will reopen.`}
-      message="The owner will owe them again, so void any that were a mistake. A refund can't be undone."
-    />
-  ) : (
-    <Banner
-      tone="info"
-      title="This comes out of the owner's credit."
-      message="No charge reopens. A refund can't be undone."
-    />
-  );
-}
-
+/** `payment` is a recorded payment or a credit. */
 function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -45,22 +31,33 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
       reason: '',
     },
     async onSubmit(values) {
-      const refund = await reversePayment({ ...values, id, entryId: payment.id });
-      showSuccess(`Recorded a ${formatCents(refund.amountCents)} refund.`);
+      const reversal = await reversePayment({
+        ...values,
+        ...refund.previewedFields,
+        id,
+        entryId: payment.id,
+      });
+      showSuccess(`Recorded a ${formatCents(reversal.amountCents)} refund.`);
       navigation.goBack();
     },
   });
   const { control } = form;
-  const [amountCents = 0, paymentMethod] = useWatch({
+  const [amountCents, isStillOwed, paymentMethod] = useWatch({
     control,
-    name: ['amountCents', 'refund.paymentMethod'],
+    name: ['amountCents', 'isStillOwed', 'refund.paymentMethod'],
   });
+  const refund = useRefundPreview(payment, { amountCents, isStillOwed });
   const isCheck = paymentMethod === 'check';
   return (
-    <FormScreen form={form} submitLabel="Save refund">
+    <FormScreen
+      form={form}
+      submitLabel="Save refund"
+      submitNote={summarizePreview(refund.state)}
+      disabledReason={refund.disabledReason}
+    >
       <TitleBlock
         title={formatUnitName(payment.unitLabel)}
-        subtitle="For money you pay back outside the app."
+        subtitle="For money you pay back outside the app. It can't be undone."
       />
       <RowGroup>
         <EntryRow entry={payment} />
@@ -71,7 +68,7 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
         label="Amount"
         onNext={() => form.setFocus(isCheck ? 'refund.checkNumber' : 'reason')}
       />
-      <RefundEffectBanner reopenedCents={amountCents - creditCents} />
+      <RefundEffect control={control} name="isStillOwed" refund={refund} />
       <ChoiceField
         control={control}
         name="refund.paymentMethod"

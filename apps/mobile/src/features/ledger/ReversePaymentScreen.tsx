@@ -1,15 +1,22 @@
 import { endpoints, formatCents, formatUnitName, type LedgerEntryDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import {
+  getPreviewDisabledReason,
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { Banner, RowGroup, TextField, TitleBlock } from '../../ui';
+import { RowGroup, TextField, TitleBlock } from '../../ui';
 import { EntryRow } from './EntryRow';
 
 function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
@@ -25,16 +32,31 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
       bankFeeCents: null,
     },
     async onSubmit(values) {
-      const reversal = await reversePayment({ ...values, id, entryId: payment.id });
-      showSuccess(
-        `${reversal.title}: ${formatCents(reversal.amountCents + values.bankFeeCents)} added to the balance.`,
-      );
+      const previewHash = previewState.preview?.previewHash;
+      const reversal = await reversePayment({ ...values, id, entryId: payment.id, previewHash });
+      showSuccess(`Recorded the return of ${formatCents(reversal.amountCents)}.`);
       navigation.goBack();
     },
   });
+  const [amountCents, bankFeeCents] = useWatch({
+    control: form.control,
+    name: ['amountCents', 'bankFeeCents'],
+  });
+  const previewState = useLedgerPreview(endpoints.previewReversal, {
+    entryId: payment.id,
+    type: 'return',
+    amountCents,
+    bankFeeCents,
+  });
   return (
-    <FormScreen form={form} submitLabel="Record the return" submitVariant="destructive">
-      <TitleBlock title={formatUnitName(payment.unitLabel)} />
+    <FormScreen
+      form={form}
+      submitLabel="Record the return"
+      submitVariant="destructive"
+      submitNote={summarizePreview(previewState)}
+      disabledReason={getPreviewDisabledReason(previewState)}
+    >
+      <TitleBlock title={formatUnitName(payment.unitLabel)} subtitle="A return can't be undone." />
       <RowGroup>
         <EntryRow entry={payment} />
       </RowGroup>
@@ -58,11 +80,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         hint="Charged to the owner, due today."
         isOptional
       />
-      <Banner
-        tone="warning"
-        title="The owner will owe this amount again."
-        message="The charges it paid reopen with their original due dates. This can't be undone."
-      />
+      <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );
 }

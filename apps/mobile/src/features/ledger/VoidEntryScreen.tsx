@@ -1,77 +1,104 @@
 import {
   endpoints,
   formatCents,
+  formatRecentDate,
   formatUnitName,
   isWaivableFee,
-  sumCents,
-  type LedgerEntry,
+  type CalendarDate,
   type LedgerEntryDetail,
+  type RegularBill,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import {
+  getPreviewDisabledReason,
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
+import { useLastDefined } from '../../components/use-last-defined';
 import type { ScreenProps } from '../../navigation/stack';
-import { Banner, RowGroup, SkeletonDetail, SwitchRow, TextField, TitleBlock } from '../../ui';
+import { useMembership } from '../../session/contexts';
+import {
+  ChoiceField,
+  Footnote,
+  RowGroup,
+  SkeletonDetail,
+  TextField,
+  TitleBlock,
+  VStack,
+  type ChoiceOption,
+} from '../../ui';
 import { getVoidWording, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { EntryRow } from './EntryRow';
 
-const PERMANENCE_NOTE = "The entry stays on the ledger, marked void. This can't be undone.";
-
-function describeEffect(entry: LedgerEntry, waivedFee?: LedgerEntry): { title: string; message: string } {
-  if (entry.kind !== 'charge') {
-    return {
-      title: `The balance goes up by ${formatCents(entry.amountCents)}.`,
-      message: `Any charges it paid are open again. ${PERMANENCE_NOTE}`,
-    };
-  }
-  const charges = waivedFee ? [entry, waivedFee] : [entry];
-  const totalCents = sumCents(charges.map((charge) => charge.amountCents));
-  const paidCents = totalCents - sumCents(charges.map((charge) => charge.outstandingCents));
-  const paidNote = `The ${formatCents(paidCents)} already paid goes to other charges, or is kept as credit.`;
-  return {
-    title: `The balance goes down by ${formatCents(totalCents)}.`,
-    message: paidCents > 0 ? `${paidNote} ${PERMANENCE_NOTE}` : PERMANENCE_NOTE,
-  };
+function listPeriodOptions(
+  { amountCents, dueDate }: RegularBill,
+  today: CalendarDate,
+): ChoiceOption<boolean>[] {
+  const timing = dueDate > today ? `on ${formatRecentDate(dueDate, today)}` : 'now';
+  return [
+    { value: false, label: `Yes, bill ${formatCents(amountCents)} ${timing}` },
+    { value: true, label: 'No, they are forgiven' },
+  ];
 }
 
 function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
+  const { today } = useMembership();
   const { showSuccess } = useFeedback();
   const voidLedgerEntry = useEndpointMutation(endpoints.voidLedgerEntry);
   const { actionLabel, pastTense } = getVoidWording(entry);
-  const lateFee = entry.relatedEntries.find(isWaivableFee);
+  const target = { entryId: entry.id, shouldVoidLateFee: true };
   const form = useSubmitForm({
     schema: endpoints.voidLedgerEntry.request,
-    values: { reason: '', shouldVoidLateFee: lateFee !== undefined },
+    defaultValues: { reason: '' },
     async onSubmit(values) {
-      await voidLedgerEntry({ ...values, entryId: entry.id });
-      const feeNote = values.shouldVoidLateFee ? ' Its late fee is waived too.' : '';
+      await voidLedgerEntry({ ...values, ...target, previewHash: previewState.preview?.previewHash });
+      const feeNote = entry.relatedEntries.some(isWaivableFee) ? ' Its late fee is waived too.' : '';
       showSuccess(`${entry.title} ${pastTense}: ${formatCents(entry.amountCents)}.${feeNote}`);
       navigation.goBack();
     },
   });
-  const { field } = useController({ control: form.control, name: 'shouldVoidLateFee' });
-  const { value: shouldVoidLateFee = false, onChange: setShouldVoidLateFee } = field;
+  const { control } = form;
+  const shouldForgivePeriod = useWatch({ control, name: 'shouldForgivePeriod' });
+  const previewState = useLedgerPreview(endpoints.previewVoid, { ...target, shouldForgivePeriod });
+  const regularBill = useLastDefined(previewState.preview)?.regularBill ?? null;
+  const isUnanswered = regularBill !== null && shouldForgivePeriod === undefined;
   return (
-    <FormScreen form={form} submitLabel={actionLabel} submitVariant="destructive">
+    <FormScreen
+      form={form}
+      submitLabel={actionLabel}
+      submitVariant="destructive"
+      submitNote={summarizePreview(previewState)}
+      disabledReason={
+        isUnanswered ? 'Say whether the dues are still owed.' : getPreviewDisabledReason(previewState)
+      }
+    >
       <TitleBlock title={`${actionLabel}?`} subtitle={formatUnitName(entry.unitLabel)} />
-      <RowGroup>
-        <EntryRow entry={entry} />
-        {lateFee && (
-          <SwitchRow
-            title={`Waive its ${formatCents(lateFee.amountCents)} late fee too`}
-            value={shouldVoidLateFee}
-            onChange={setShouldVoidLateFee}
-          />
-        )}
-      </RowGroup>
-      <TextField control={form.control} name="reason" label="Reason" hint={VISIBLE_TO_OWNER_HINT} />
-      <Banner tone="warning" {...describeEffect(entry, shouldVoidLateFee ? lateFee : undefined)} />
+      <VStack gap="sm">
+        <RowGroup>
+          <EntryRow entry={entry} />
+        </RowGroup>
+        <Footnote>It stays on the ledger, marked void. This can&apos;t be undone.</Footnote>
+      </VStack>
+      {regularBill && (
+        <ChoiceField
+          control={control}
+          name="shouldForgivePeriod"
+          label={`Does the owner still owe ${regularBill.periodName} dues?`}
+          options={listPeriodOptions(regularBill, today)}
+          columnCount={1}
+        />
+      )}
+      <TextField control={control} name="reason" label="Reason" hint={VISIBLE_TO_OWNER_HINT} />
+      {(!isUnanswered || previewState.status === 'failed') && <LedgerPreviewSections state={previewState} />}
     </FormScreen>
   );
 }

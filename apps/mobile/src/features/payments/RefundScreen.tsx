@@ -2,7 +2,6 @@ import {
   endpoints,
   formatCents,
   formatDate,
-  formatNames,
   formatPaymentMethod,
   formatUnitName,
   getRefundableCents,
@@ -11,40 +10,25 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { summarizePreview } from '../../components/ledger-preview/LedgerPreviewSections';
+import { RefundEffect, useRefundPreview } from '../../components/ledger-preview/RefundEffect';
 import { QueryGate } from '../../components/screens/QueryScreen';
-import { useToggledIds } from '../../components/toggled-ids';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import {
-  EmptyState,
-  Footnote,
-  RowGroup,
-  RowValue,
-  Section,
-  SelectionRow,
-  TextField,
-  TitleBlock,
-} from '../../ui';
+import { EmptyState, TextField, TitleBlock } from '../../ui';
 import { MessageLayout } from './MessageLayout';
-
-function describeVoidedCharges({ allocations }: LedgerEntryDetail, voidChargeIds: string[]): string {
-  const titles = allocations
-    .filter(({ entry }) => voidChargeIds.includes(entry.id))
-    .map(({ entry }) => entry.title);
-  return titles.length > 0 ? `${formatNames(titles)} will be voided.` : 'No charge will be voided.';
-}
 
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const refundPayment = useEndpointMutation(endpoints.refundPayment);
   const id = useCreateId();
-  const [voidChargeIds, toggleCharge] = useToggledIds();
   const method = formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail);
   const refundableCents = getRefundableCents(payment);
   const isBankPayment = payment.paymentMethod === 'bank';
@@ -52,23 +36,29 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const form = useSubmitForm({
     schema: endpoints.refundPayment.request,
     values: { amountCents: creditCents > 0 && !isBankPayment ? creditCents : refundableCents, reason: '' },
-    getConfirmation: ({ amountCents }) => ({
-      title: `Refund ${formatCents(amountCents)}?`,
-      message: `It goes from the association's account back to ${method}. ${describeVoidedCharges(payment, voidChargeIds)} This can't be undone.`,
+    getConfirmation: (values) => ({
+      title: `Refund ${formatCents(values.amountCents)}?`,
+      message: `It goes from the association's account back to ${method}. This can't be undone.`,
       confirmLabel: 'Refund',
       isDestructive: true,
     }),
     async onSubmit(values) {
-      await refundPayment({ ...values, id, voidChargeIds, entryId: payment.id });
+      await refundPayment({ ...values, ...refund.previewedFields, id, entryId: payment.id });
       showSuccess(`${formatCents(values.amountCents)} refunded to ${method}.`);
       navigation.goBack();
     },
   });
+  const [amountCents, isStillOwed] = useWatch({
+    control: form.control,
+    name: ['amountCents', 'isStillOwed'],
+  });
+  const refund = useRefundPreview(payment, { amountCents, isStillOwed });
   return (
     <FormScreen
       form={form}
       submitLabel="Send refund"
-      hasOtherChanges={voidChargeIds.length > 0}
+      submitNote={summarizePreview(refund.state)}
+      disabledReason={refund.disabledReason}
       offlineReason="Connect to the internet to send a refund."
     >
       <TitleBlock
@@ -87,6 +77,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
             : `Up to ${formatCents(refundableCents)}.`
         }
       />
+      <RefundEffect control={form.control} name="isStillOwed" refund={refund} />
       <TextField
         control={form.control}
         name="reason"
@@ -98,25 +89,6 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         submitBehavior="blurAndSubmit"
         hint="The owner sees this on their ledger."
       />
-      {payment.allocations.length > 0 && (
-        <Section title="Void the charge too?">
-          <RowGroup>
-            {payment.allocations.map(({ entry }) => (
-              <SelectionRow
-                key={entry.id}
-                role="checkbox"
-                title={entry.title}
-                trailing={<RowValue value={formatCents(entry.amountCents)} />}
-                isSelected={voidChargeIds.includes(entry.id)}
-                onPress={() => toggleCharge(entry.id)}
-              />
-            ))}
-          </RowGroup>
-          <Footnote>
-            Void a charge that was a mistake. Otherwise the owner owes the refunded amount again.
-          </Footnote>
-        </Section>
-      )}
     </FormScreen>
   );
 }

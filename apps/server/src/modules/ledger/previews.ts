@@ -66,10 +66,9 @@ function listBalanceChanges(changedEntries: ChangedEntry[]): LedgerPreview['entr
 function listChargeChanges(changedEntries: ChangedEntry[]): LedgerPreview['charges'] {
   return changedEntries
     .filter((entry) => entry.kind === 'charge' && entry.status !== 'void')
-    .map(({ id, type, title, dueDate, postedOn, amountCents, outstandingCents, previous }) => ({
+    .map(({ id, title, dueDate, postedOn, amountCents, outstandingCents, previous }) => ({
       // The id of a new charge is random, and would change the hash.
       id: previous === undefined ? null : id,
-      type,
       title,
       dueDate: dueDate ?? postedOn,
       paidCents: (previous?.outstandingCents ?? amountCents) - outstandingCents,
