@@ -1,4 +1,5 @@
 import {
+  chooseOption,
   createCharge,
   createCommunity,
   createResident,
@@ -19,6 +20,7 @@ test('check 3: a dues charge that the board posts is owed by the resident', asyn
   await openTab(boardPage, 'Dues');
   await tapButton(boardPage, /4B/);
   await tapButton(boardPage, 'Add charge');
+  await chooseOption(boardPage, 'Dues');
 
   await tapButton(boardPage, 'Post charge');
 

@@ -79,7 +79,7 @@ test('NotificationSettings with extreme content', async ({ openApp, server }) =>
 test('reminder e-mail and its unsubscribe pages', async ({ page, server }) => {
   const unit = await createUnit(await createCommunity(server));
   const resident = await createResident(unit);
-  await createCharge(unit);
+  await createCharge(unit, { dueDate: '2027-02-01' });
   await unit.community.board.call(endpoints.remindUnit, { unitId: unit.id });
   await showEmail(page, server, resident, 'reminder');
   await captureDocument(page, 'Email', 'reminder');
@@ -89,6 +89,15 @@ test('reminder e-mail and its unsubscribe pages', async ({ page, server }) => {
   await tapButton(page, 'Unsubscribe');
   await expect(getText(page, "You're unsubscribed")).toBeVisible();
   await captureDocument(page, 'Unsubscribe', 'success');
+});
+
+test('late fee e-mail', async ({ page, server, request }) => {
+  const unit = await createUnit(await createCommunity(server));
+  const resident = await createResident(unit);
+  await createCharge(unit, { dueDate: '2027-02-01' });
+  await request.post(`${server.context.settings.publicUrl}/dev/jobs/late-fees`, { failOnStatusCode: true });
+  await showEmail(page, server, resident, 'Late fee');
+  await captureDocument(page, 'Email', 'late-fee');
 });
 
 test('announcement e-mail on a wide screen', async ({ page, server }) => {

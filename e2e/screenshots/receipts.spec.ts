@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { payOnline } from '../../apps/server/dev/payment-factories';
-import { fillFields, openFromTab, tapButton } from '../support';
+import { chooseOption, fillFields, openFromTab, tapButton } from '../support';
 import { createOwingUnit, openPaymentSheet } from '../support/payments';
 import {
   captureExtremeContent,
@@ -50,7 +50,9 @@ test('Receipt of a refunded payment', async ({ openApp, server }) => {
 test('Refund', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/, /^Refund/);
-  await captureWithText(page, 'Void the charge too?', 'Refund');
+  await captureWithText(page, 'Does the owner still owe it?', 'Refund');
+  await chooseOption(page, 'Yes, the charges stand');
+  await captureWithText(page, /^Balance after this/, 'Refund', 'still-owed');
   await tapButton(page, 'Send refund');
   await captureWithText(page, 'Give a reason.', 'Refund', 'invalid');
   await fillFields(page, { Reason: 'Billed by mistake' });
@@ -63,6 +65,7 @@ test('Refund with extreme content, then sent', async ({ openApp, server }) => {
   const page = await openApp(community.board);
   await openFromTab(page, 'Dues', /^1428/, /^Payment.*Visa/, /^Refund/);
   await fillFields(page, { Reason: `Also paid by ${LONG_NAME}` });
+  await chooseOption(page, 'Yes, the charges stand');
   await captureExtremeContent(page, 'Refund');
   await tapButton(page, 'Send refund');
   await captureWithText(page, 'refunded to', 'Refund', 'success');

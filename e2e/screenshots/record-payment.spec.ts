@@ -1,6 +1,13 @@
+import { endpoints } from '@hoa/contract';
 import { createCommunity, fillFields, getText, openFromTab, pickDateTime, tapButton } from '../support';
 import { createLedger } from '../support/ledger';
-import { captureExtremeContent, captureWithText, test } from '../support/screenshots';
+import {
+  captureExtremeContent,
+  captureScrolledToText,
+  captureWithText,
+  interceptEndpoint,
+  test,
+} from '../support/screenshots';
 
 const RECORD_PAYMENT_PATH = ['Dues', 'Manage dues', 'Record a payment'];
 
@@ -13,7 +20,7 @@ test('RecordPayment while choosing the unit and its charges', async ({ openApp, 
   await tapButton(page, 'Clear search');
   await tapButton(page, /^7A/);
   await fillFields(page, { Amount: '200' });
-  await tapButton(page, 'Choose');
+  await tapButton(page, 'Choose what it pays first');
   await page.getByRole('checkbox', { name: /^March dues/ }).click();
   await captureWithText(page, 'Pay these first', 'RecordPayment', 'choosing');
   await captureExtremeContent(page, 'RecordPayment', 'choosing');
@@ -37,7 +44,24 @@ test('RecordPayment of a check that predates its late fee', async ({ openApp, de
   await openFromTab(page, 'Dues', /^7A/, 'Record payment');
   await pickDateTime(page, 'Date received', '2027-02-10');
   await tapButton(page, /^Date received,/);
-  await captureWithText(page, 'This arrived before the late fee.', 'RecordPayment', 'on-time');
+  await getText(page, 'Late fee for February dues removed').waitFor();
+  await captureScrolledToText(page, 'Kept as credit', 'RecordPayment', 'on-time');
+});
+
+test('RecordPayment of an assessment that is not due', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await openFromTab(page, ...RECORD_PAYMENT_PATH);
+  await page.getByRole('searchbox').fill('8C');
+  await tapButton(page, /^8C/);
+  await fillFields(page, { Amount: '1,500' });
+  await captureWithText(page, 'Balance after this: $0.00', 'RecordPayment', 'later-charge');
+});
+
+test('RecordPayment when its preview fails', async ({ openApp, demo }) => {
+  const page = await openApp(demo.board);
+  await interceptEndpoint(page, endpoints.previewOfflinePayment, 500);
+  await openFromTab(page, 'Dues', /^7A/, 'Record payment');
+  await captureScrolledToText(page, 'Retry', 'RecordPayment', 'preview-error');
 });
 
 test('RecordPayment edited after a lost response', async ({ openApp, server }) => {

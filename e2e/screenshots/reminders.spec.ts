@@ -21,8 +21,8 @@ import {
 
 const OVERDUE_OWNERS = [
   { label: '7A', dueDate: '2027-02-01', name: 'Tom Ortiz', email: 'tom@example.com' },
-  { label: '4B', dueDate: '2027-03-01', name: 'Dana Reyes', email: 'dana@example.com' },
-  { label: '9D', dueDate: '2027-03-01', name: 'Walter Boyd', email: null },
+  { label: '4B', dueDate: '2027-02-20', name: 'Dana Reyes', email: 'dana@example.com' },
+  { label: '9D', dueDate: '2027-02-20', name: 'Walter Boyd', email: null },
 ];
 
 function openReminders(page) {

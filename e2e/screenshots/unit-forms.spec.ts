@@ -1,7 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { mapValues } from 'es-toolkit';
-import { fillFields, openFromTab, tapButton } from '../support';
-import { createExtremeLedger, LARGE_AMOUNT, LONG_MAILING_ADDRESS, LONG_TEXT } from '../support/ledger';
+import { chooseOption, fillFields, getButton, openFromTab, tapButton } from '../support';
+import {
+  createExtremeLedger,
+  LARGE_AMOUNT,
+  LONG_MAILING_ADDRESS,
+  LONG_TEXT,
+  waitForLedgerPreview,
+} from '../support/ledger';
 import {
   captureExtremeContent,
   captureQueryStates,
@@ -13,6 +19,7 @@ import {
 
 /**
  * `buttonNames` lead from a unit's ledger to the form, which is invalid while the fields of `values` are blank.
+ * `optionName` answers the form's question, and `demoOptionName` one that only the demo's data raises.
  * A form without `queryEndpoint` shows the response that the previous screen has loaded.
  */
 const FORMS = {
@@ -21,6 +28,7 @@ const FORMS = {
     queryEndpoint: endpoints.getDuesProposal,
     submitEndpoint: endpoints.createCharge,
     submitLabel: 'Post charge',
+    optionName: 'Dues',
     values: { Amount: '200' },
     extremeValues: { Memo: LONG_TEXT },
     successText: /^April dues$/,
@@ -47,6 +55,7 @@ const FORMS = {
     buttonNames: [/^February dues/, 'Void this charge'],
     submitEndpoint: endpoints.voidLedgerEntry,
     submitLabel: 'Void this charge',
+    demoOptionName: 'No, they are forgiven',
     values: { Reason: 'Posted to the wrong unit' },
     extremeValues: { Reason: LONG_TEXT },
     successText: 'Voided by',
@@ -65,6 +74,7 @@ const FORMS = {
     buttonNames: [/^Payment/, 'Record a refund'],
     submitEndpoint: endpoints.reversePayment,
     submitLabel: 'Save refund',
+    optionName: 'No, they were overcharged',
     values: { Reason: 'Paid twice', 'Check number': '2210' },
     extremeValues: { Reason: LONG_TEXT },
     successText: 'Related',
@@ -98,6 +108,7 @@ const FORMS = {
 
 for (const [routeName, form] of Object.entries(FORMS)) {
   const { demoUnitName = /^7A/, queryEndpoint, submitLabel, values } = form;
+  const { optionName, demoOptionName = optionName } = form;
   const openForm = (page, unitName = demoUnitName) =>
     openFromTab(page, 'Dues', unitName, ...form.buttonNames);
 
@@ -118,7 +129,12 @@ for (const [routeName, form] of Object.entries(FORMS)) {
     const page = await openApp(demo.board);
     await openForm(page);
     if (queryEndpoint === undefined) {
+      await getButton(page, submitLabel).waitFor();
+      await waitForLedgerPreview(page);
       await captureWithText(page, /^Cancel$/, routeName, form.initialState);
+    }
+    if (demoOptionName !== undefined) {
+      await chooseOption(page, demoOptionName);
     }
     await fillFields(
       page,
@@ -133,7 +149,11 @@ for (const [routeName, form] of Object.entries(FORMS)) {
   test(`${routeName} with extreme content, then saved`, async ({ openApp, server }) => {
     const page = await openApp((await createExtremeLedger(server)).board);
     await openForm(page, /^1428/);
+    if (optionName !== undefined) {
+      await chooseOption(page, optionName);
+    }
     await fillFields(page, form.extremeValues);
+    await waitForLedgerPreview(page);
     await captureExtremeContent(page, routeName);
     await tapButton(page, submitLabel);
     await captureWithText(page, form.successText, routeName, 'success');

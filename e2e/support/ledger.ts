@@ -63,3 +63,7 @@ export async function createLargeCommunity(server) {
   await board.call(endpoints.createBulkCharge, { ...charge, selection: { type: 'all' } });
   return board;
 }
+
+export function waitForLedgerPreview(page) {
+  return page.getByText(/^Working out/).waitFor({ state: 'hidden' });
+}

@@ -34,6 +34,11 @@ const AUTOPAY_LABELS = ['1A', '1D', '3A', '3D', '5C', '6A', '7D', '12A'];
 const BANK_PAYER_LABELS = ['8B', '8D', '9A', '9C', '12B'];
 const BANK_SETTLEMENT_DAY_COUNT = 4;
 
+/** These units share an assessment that is not due yet. */
+const ASSESSED_UNIT_LABELS = ['8B', '8C', '8D'];
+const ASSESSMENT_CENTS = 150000;
+const ASSESSMENT_NOTICE_MONTH_COUNT = 4;
+
 async function payByCheck(
   demo: Demo,
   unit: UnitHandle,
@@ -74,7 +79,7 @@ async function enrollAutopayUnits(demo: Demo, firstDueDate: CalendarDate): Promi
 async function seedMonth(demo: Demo, monthAge: number): Promise<void> {
   const dueDate = addCalendarMonths(getMonthStart(demo.today), -monthAge);
   const lateLabels = LATE_LABELS_BY_MONTH_AGE[monthAge] ?? [];
-  const punctualUnits = demo.units.filter(
+  const nonDelinquentUnits = demo.units.filter(
     ({ label }) => monthAge >= (UNPAID_MONTH_COUNTS[label] ?? 0) && !lateLabels.includes(label),
   );
 
@@ -84,10 +89,10 @@ async function seedMonth(demo: Demo, monthAge: number): Promise<void> {
   demo.setClock(dueDate, '00:05');
   await runDuesJob(demo.server.context);
   await runAutopayJob(demo.server.context);
-  for (const [index, unit] of punctualUnits.entries()) {
+  for (const [index, unit] of nonDelinquentUnits.entries()) {
     const date = addCalendarDays(
       dueDate,
-      Math.floor((index * ON_TIME_PAYMENT_DAY_COUNT) / punctualUnits.length),
+      Math.floor((index * ON_TIME_PAYMENT_DAY_COUNT) / nonDelinquentUnits.length),
     );
     await payBalance(demo, unit, date < demo.today ? date : demo.today, monthAge);
   }
@@ -107,6 +112,13 @@ export async function seedLedgerHistory(demo: Demo): Promise<void> {
   await recordCheck(prepaidUnit, {
     amountCents: prepaidUnit.duesCents * PREPAID_MONTH_COUNT,
     receivedOn: demo.today,
+  });
+  await demo.community.board.call(endpoints.createBulkCharge, {
+    selection: { type: 'units', unitIds: ASSESSED_UNIT_LABELS.map((label) => demo.getUnit(label).id) },
+    type: 'special_assessment',
+    memo: 'Balcony repair',
+    amountCents: ASSESSMENT_CENTS,
+    dueDate: addCalendarMonths(getMonthStart(demo.today), ASSESSMENT_NOTICE_MONTH_COUNT),
   });
   // Delivering eight months of receipts would only slow the seed down.
   await demo.server.context.jobQueue.deleteAllJobs();

@@ -30,7 +30,7 @@ async function seedRefund(demo: Demo): Promise<void> {
     entryId: outcome.entryId,
     amountCents: RENTAL_CENTS,
     reason: 'Booking canceled',
-    voidChargeIds: [rental.id],
+    isStillOwed: false,
   });
 }
 
