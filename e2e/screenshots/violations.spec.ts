@@ -22,7 +22,7 @@ import {
   interceptEndpoint,
   test,
 } from '../support/screenshots';
-import { buildTrashBinFields, createHousehold, LONG_RULE } from '../support/violations';
+import { buildTrashBinFields, createHousehold, createOverdueNotice, LONG_RULE } from '../support/violations';
 
 async function createCompleteDraft(server) {
   const { board, unit } = await createHousehold(server);
@@ -142,4 +142,21 @@ test('a violation with extreme content, from its rule to its notice', async ({ o
   await tapButton(page, 'Issue notice');
   await page.getByText('What was observed').waitFor();
   await captureExtremeContent(page, 'NoticePreview');
+});
+
+test('Violation with a waived fine, and the delivery of its notice', async ({ openApp, server }) => {
+  const { board, unit } = await createHousehold(server);
+  const { violationId } = await createOverdueNotice(unit);
+  const { fine } = await board.call(endpoints.setViolationStatus, {
+    violationId,
+    status: 'escalated',
+    fineCents: 5000,
+  });
+  await board.call(endpoints.voidLedgerEntry, { entryId: fine.entryId, reason: 'Lowered at the hearing' });
+  await board.call(endpoints.addViolationFine, { violationId, amountCents: 2500 });
+  const page = await openApp(board);
+  await openFromTab(page, 'Violations', /^Fence/);
+  await captureScrolledToText(page, 'Close violation', 'Violation', 'fine-waived');
+  await tapButton(page, /^Notice 1/);
+  await captureWithText(page, /^Sent$/, 'Notice', 'sent');
 });
