@@ -199,7 +199,7 @@ test("shows a unit's tenant and the age of its debt", async () => {
 
   await openReview(buildPreview({ units: [unit] }));
 
-  expect(screen.getByText('Rented to Bo Lund · Owes $600.00, 99 days late')).toBeOnTheScreen();
+  expect(screen.getByText('Rented to Bo Lund\nOwes $600.00, 99 days late')).toBeOnTheScreen();
 });
 
 test('imports with the chosen and the proposed answers', async () => {

@@ -47,6 +47,14 @@ test('dates the part of a balance outside the buckets at the as-of date', async 
   expect(await parseCentsByAge('Balance,Over 90 days', '500,300')).toEqual({ 0: 20000, 91: 30000 });
 });
 
+test("reads the buckets that follow a tenant's column", async () => {
+  expect(await parseCentsByAge('Tenant,Current,31-60', 'Bo Lund,1,2')).toEqual({ 0: 100, 31: 200 });
+});
+
+test('ignores the age in a row without a debt', async () => {
+  expect((await parseLines(['Unit,Balance,Days late', '1,0,Paid up'])).errors).toEqual([]);
+});
+
 test('gives a credit no charges', async () => {
   expect(await parseCentsByAge('Current,31-60,Total', '-75,25,-50')).toEqual({});
 });

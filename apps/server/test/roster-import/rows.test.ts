@@ -126,6 +126,14 @@ describe('owners', () => {
     expect(listLabels(await parseLines(['Unit,Owner', '1-A,Ana', '1–a,Bo']))).toEqual(['1-A']);
   });
 
+  test('reports a 21st person', async () => {
+    const names = Array.from({ length: 21 }, (_, index) => `Person ${index}`);
+
+    const { errors } = await parseLines(['Unit,Owner', `1,${names.join(';')}`]);
+
+    expect(errors).toEqual([matchRowMessage(2, 'at most 20 people')]);
+  });
+
   test('reads placeholders as no owner', async () => {
     expect(await parseOwners(['Unit,Owner,Email', '1,Vacant,N/A'])).toEqual([]);
   });

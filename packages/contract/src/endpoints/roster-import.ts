@@ -35,7 +35,7 @@ export type RosterDecisionKind = (typeof ROSTER_DECISION_KINDS)[number];
 
 export const ROSTER_ANSWER_LABELS: Record<RosterDecisionKind, { accept: string; decline: string }> = {
   row: { accept: 'Import', decline: 'Leave out' },
-  names: { accept: 'Separate people', decline: 'One name' },
+  names: { accept: 'Separate', decline: 'One name' },
   unit_match: { accept: 'Same home', decline: 'New home' },
   addition: { accept: 'Add', decline: 'Leave out' },
   overwrite: { accept: 'Use the file', decline: 'Keep as is' },

@@ -37,19 +37,19 @@ interface KindTexts {
 
 const KIND_TEXTS: Record<RosterDecisionKind, KindTexts> = {
   row: {
-    heading: 'Rows in doubt',
+    heading: 'Rows to check',
     question: 'Import this row?',
     acceptAll: 'Import all',
     declineAll: 'Leave all out',
   },
   names: {
     heading: 'Names on several lines',
-    question: 'Is each line a person?',
+    question: 'One name or separate people?',
     acceptAll: 'Separate all',
     declineAll: 'Join all',
   },
   unit_match: {
-    heading: 'Homes you may have',
+    heading: 'Homes you may already have',
     question: 'Is it the same home?',
     acceptAll: 'All the same',
     declineAll: 'All new',
@@ -78,7 +78,7 @@ function DecisionCard({ decision, onChange }: DecisionCardProps): ReactNode {
   const { control, getValues } = useForm({ values: { isAccepted } });
   return (
     <Card>
-      <VStack>
+      <VStack gap="xs" style={styles.details}>
         <HStack justify="space-between" align="flex-start" canWrap>
           <Text weight="semibold">{title}</Text>
           <Text variant="caption" color="textMuted">
@@ -172,4 +172,8 @@ export function DecisionsStep({
   );
 }
 
-const styles = StyleSheet.create({ cell: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  cell: { paddingBottom: spacing.md },
+  // Lines up with the inset label of the choice below.
+  details: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
+});

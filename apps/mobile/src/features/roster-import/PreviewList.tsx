@@ -4,7 +4,6 @@ import {
   formatCents,
   formatCount,
   formatNames,
-  joinDetails,
   type CalendarDate,
   type ResidentType,
   type RosterPreview,
@@ -57,15 +56,16 @@ function listNames({ residents }: RosterUnit, residentType: ResidentType): strin
 function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
   const { today } = useMembership();
   const tenantNames = listNames(unit, 'tenant');
+  const details = [
+    !unit.isNew && 'Already here',
+    tenantNames.length > 0 && `Rented to ${formatNames(tenantNames)}`,
+    unit.shouldPostBalance && describeBalance(unit, today),
+  ];
   return (
     <UnitRow
       label={unit.label}
       ownerNames={listNames(unit, 'owner')}
-      detail={joinDetails([
-        !unit.isNew && 'Already here',
-        tenantNames.length > 0 && `Rented to ${formatNames(tenantNames)}`,
-        unit.shouldPostBalance && describeBalance(unit, today),
-      ])}
+      detail={details.filter(Boolean).join('\n')}
       trailing={<RowValue value={formatCents(unit.duesCents)} caption="dues" />}
     />
   );

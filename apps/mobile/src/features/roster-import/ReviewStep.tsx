@@ -28,6 +28,9 @@ import { StepHeader } from './StepHeader';
 import { UnbilledDuesSwitch } from './UnbilledDuesSwitch';
 import type { PreviewRequest, RosterDraft } from './use-roster-draft';
 
+/** A retry after a lost response also outdates the preview, so this does not claim that nothing was imported. */
+const OUTDATED_MESSAGE = 'Your units have changed, or this file is already imported. Check the new totals.';
+
 const reviewSchema = v.object({ asOfDate: calendarDateField });
 
 interface ReviewStepProps {
@@ -96,7 +99,7 @@ export function ReviewStep({
     if (!(error instanceof ApiError && error.code === 'preview_outdated')) {
       throw error;
     }
-    showError(error);
+    showError(new ApiError(error.status, { code: error.code, message: OUTDATED_MESSAGE }));
     onPreviewOutdated();
   }
 

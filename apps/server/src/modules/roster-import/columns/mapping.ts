@@ -94,6 +94,10 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
       return hasAccountActivity(columns) ? 'ignored' : 'credit';
     case 'dues':
       return isBestDuesColumn(column, columns, billingPeriodMonths) ? 'dues' : 'ignored';
+    case 'balance':
+    case 'aging_bucket':
+    case 'notes':
+      return column.kind;
     case 'end_date':
       return 'status';
     default:

@@ -130,9 +130,9 @@ export function readBalance(row: RowContext): { balanceCents: number | null; cha
   const totalCents = readAmountCents(row, filterByField(row.layout.columns, 'balance')[0]);
   const bucketCents = sumBy(buckets, (bucket) => bucket.amountCents);
   const balanceCents = applyCredit(row, totalCents ?? (bucketCents || null));
-  const remainder = { ageDays: readAgeDays(row), amountCents: Infinity };
   const centsByAge = new Map<number, number>();
   let remainingCents = Math.max(balanceCents ?? 0, 0);
+  const remainder = { ageDays: remainingCents > 0 ? readAgeDays(row) : 0, amountCents: Infinity };
   for (const { ageDays, amountCents } of [...sortBy(buckets, ['ageDays']), remainder]) {
     const cents = clamp(amountCents, 0, remainingCents);
     centsByAge.set(ageDays, (centsByAge.get(ageDays) ?? 0) + cents);

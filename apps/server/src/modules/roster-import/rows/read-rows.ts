@@ -21,7 +21,7 @@ const PAST_STATUS_PATTERN =
 const SALE_NOTE_PATTERN = /^(sold|(former|previous|past) owner$)\b/i;
 /** A name that ends with "(tenant)" is not in doubt, unless the cell lists others too. */
 const NAME_REMARK_PATTERN =
-  /(\(| [-–] )(sold|former|previous|past)\b|\b(tenant|renter)s?\b\)?[^)]|[;\n].*\b(tenant|renter)/i;
+  /(\(| [-–] )(sold|former|previous|past)\b|\b(tenant|renter)s?\b\)?[^)]|^[^;\n]*[;\n].*\b(tenant|renter)/is;
 
 /** Labels of one style, such as "12 Elm St" and "7 Oak Ave" or "Lot 1" and "Lot 2", get the same result. */
 function getLabelStyle({ label }: RowContext): string {

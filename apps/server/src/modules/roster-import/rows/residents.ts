@@ -22,7 +22,7 @@ const RESIDENT_LIMIT_MESSAGE = `A unit can have at most ${MAX_RESIDENT_COUNT} pe
 
 /** "Tenant occupied" describes the home of an owner. */
 const TENANT_STATUS_PATTERN = /^(current )?(tenant|renter|lessee|rents?$)\b(?!.*occup)/i;
-const TENANT_SUFFIX_PATTERN = /^([^;\n]+)(?: \(| [-–] )(?:tenant|renter)s?\)?$/i;
+const TENANT_SUFFIX_PATTERN = /^([^;\n]+?) ?[(,–-] ?(?:tenant|renter)s?\)?$/i;
 
 const phoneField = createTextField(LIMITS.phoneLength);
 
@@ -72,7 +72,7 @@ function buildResidents(row: RowContext, cells: PersonCells): RosterResident[] {
     const message = `${quoteText(extraText)} is left out. Each name has one e-mail address and one phone number.`;
     addMessage(row, 'warnings', message);
   }
-  return listedNames.map((name, index) => ({
+  return listedNames.slice(0, MAX_RESIDENT_COUNT + 1).map((name, index) => ({
     name: parseField(row, personNameField, name),
     email: emails[index] ? parseField(row, emailField, emails[index]) : null,
     phone: phones[index] ? parseField(row, phoneField, phones[index]) : null,

@@ -107,10 +107,10 @@ function toCell({ value, formula, style }: WorksheetCell): Cell {
   return value instanceof Date ? getCalendarDate(value.toISOString(), 'UTC') : String(value);
 }
 
-function toSheet({ name, cells = new Map(), rowDefs, columns = [] }: Worksheet): Sheet {
+function toSheet({ name, cells, rowDefs, columns = [] }: Worksheet): Sheet {
   const valuesByRowIndex: (Cell | undefined)[][] = [];
   const struckRowIndexes = new Set<number>();
-  for (const [position, cell] of cells) {
+  for (const [position, cell] of cells ?? []) {
     const [rowIndex = 0, columnIndex = 0] = position.split(',').map(Number);
     const value = toCell(cell);
     if (value === '') {
