@@ -17,7 +17,7 @@ import {
   tapButton,
 } from '../support';
 import { START_TIME } from '../support/fixtures';
-import { createOwingUnit, openPaymentSheet } from '../support/payments';
+import { createOwingUnit, openPaymentSheet, overrideResponse } from '../support/payments';
 import { captureWithText, createExtremeCommunity, test } from '../support/screenshots';
 
 async function createAutopayUnit(server, testNumber) {
@@ -91,6 +91,17 @@ test("the board's view of a processing payment", async ({ openApp, server }) => 
   await captureWithText(page, 'Processing', 'UnitsTab', 'processing');
   await tapButton(page, /^4B/);
   await captureWithText(page, 'February dues', 'Ledger', 'processing');
+});
+
+test('a payment whose refund waits for Stripe', async ({ openApp, server }) => {
+  const { community, unit, resident } = await createOwingUnit(server);
+  const { entryId } = await payOnline(unit, resident);
+  const page = await openApp(community.board);
+  await overrideResponse(page, `/ledger-entries/${entryId}`, { pendingRefundCents: 5000 });
+  await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/);
+  await captureWithText(page, 'refund is being sent', 'LedgerEntry', 'refund-pending');
+  await tapButton(page, /^Refund/);
+  await captureWithText(page, "We'll keep trying", 'Refund', 'pending');
 });
 
 test('BillingSettings with a due day that is too soon', async ({ openApp, server }) => {

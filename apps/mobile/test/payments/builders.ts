@@ -21,6 +21,7 @@ export function buildPayment(fields = {}) {
     createdAt: '2027-03-10T14:41:00.000Z',
     authorName: null,
     voiding: null,
+    pendingRefundCents: 0,
     allocations: [{ entry: DUES, amountCents: 20000 }],
     ...fields,
   });

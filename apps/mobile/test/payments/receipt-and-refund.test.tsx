@@ -128,6 +128,26 @@ describe('Refund', () => {
     expect(server.getRequests(endpoints.refundPayment)).toEqual([]);
   });
 
+  test('closes, without an offer to discard it, when the refund waits for Stripe', async () => {
+    const { server } = await openPayment('Refund', { outstandingCents: 20000 });
+    server.setError(endpoints.refundPayment, 409, {
+      code: 'refund_pending',
+      message: 'It is waiting for Stripe.',
+    });
+    await fillField('Reason', 'Paid twice');
+
+    await pressButtonAndFlush('Send refund');
+
+    expect(screen.getByText('It is waiting for Stripe.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
+
+  test('has no form while a refund of the payment waits for Stripe', async () => {
+    await openPayment('Refund', { pendingRefundCents: 5000 });
+
+    expect(screen.getByText('A $50.00 refund is being sent')).toBeVisible();
+  });
+
   test('has no form for a payment that was refunded in full', async () => {
     await openPayment('Refund', { reversedCents: 20000 });
 

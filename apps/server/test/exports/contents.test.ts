@@ -161,7 +161,13 @@ test('contains no credential, invite code or processor reference', async () => {
   await enrollInAutopay(unit, resident);
   const secrets = await server.context.database
     .selectFrom(['autopayEnrollments', 'paymentAttempts', 'communities', 'users', 'refreshTokens'])
-    .select(['autopayEnrollments.accountRef', 'customerRef', 'methodRef', 'setupRef', 'paymentRef'])
+    .select([
+      'autopayEnrollments.accountRef',
+      'autopayEnrollments.customerRef',
+      'methodRef',
+      'setupRef',
+      'paymentRef',
+    ])
     .select(['inviteCode', 'passwordHash', 'tokenHash'])
     .executeTakeFirstOrThrow();
 

@@ -66,6 +66,17 @@ describe.each(['resident', 'board'])('the ledger shows the %s', (viewerName) => 
   });
 });
 
+test('a refund that waits for Stripe shows on its payment', async () => {
+  const { stripe, board, resident, entryId } = await createPaidStripeUnit();
+  stripe.failNextRequest('POST /v1/refunds');
+
+  await board.send(endpoints.refundPayment, { entryId, amountCents: 5000, reason: 'Overpaid' });
+
+  expect(await resident.call(endpoints.getLedgerEntry, { entryId })).toMatchObject({
+    pendingRefundCents: 5000,
+  });
+});
+
 test("the ledger leaves out a debit that failed on the association's side", async () => {
   const { server, unit } = await createAutopayUnit({ testNumber: TEST_NUMBERS.overLimitBank });
 

@@ -95,6 +95,8 @@ const ledgerEntryDetailSchema = v.object({
   /** Null for an entry that a job or the processor created. */
   authorName: v.nullable(v.string()),
   voiding: v.nullable(v.object({ voidedAt: v.string(), authorName: v.string(), reason: v.string() })),
+  /** A refund of this payment that waits for the processor; 0 if there is none. */
+  pendingRefundCents: v.number(),
   /** The charges that this entry paid, or the entries that paid this charge. */
   allocations: v.array(v.object({ entry: ledgerEntrySchema, amountCents: v.number() })),
   /** The late fee of dues, the reversals of a payment, or the other side of either. */

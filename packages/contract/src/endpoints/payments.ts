@@ -52,6 +52,9 @@ export type PaymentOutcome = v.InferOutput<typeof paymentOutcomeSchema>;
 /** The error code for a payment that would cancel one that someone else has just started. */
 export const OTHER_PAYER_CODE = 'other_payer';
 
+/** The error code for a refund that is stored and will be sent, although the processor has not answered yet. */
+export const REFUND_PENDING_CODE = 'refund_pending';
+
 /** Every field but `payment` is as it was when the receipt was issued. */
 const receiptSchema = v.object({
   payment: ledgerEntrySchema,

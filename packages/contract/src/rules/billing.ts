@@ -111,7 +111,7 @@ export function prorateDuesCents(duesCents: number, fromMonthCount: number, toMo
   return Math.round((duesCents * toMonthCount) / fromMonthCount);
 }
 
-export interface ScheduledDues extends BillingPeriod {
+interface ScheduledDues extends BillingPeriod {
   dueDate: CalendarDate;
   amountCents: number;
 }

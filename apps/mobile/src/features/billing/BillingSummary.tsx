@@ -49,7 +49,7 @@ export function BillingSummary({
         <Banner
           tone="info"
           title={`The new due day starts ${formatDate(followingDueDate, 'short')}`}
-          message={`Owners get ${DEBIT_NOTICE_DAYS} days' notice of an earlier date, so the next dues keep theirs.`}
+          message={`The next due date stays, because owners need ${DEBIT_NOTICE_DAYS} days' notice of an earlier one.`}
         />
       )}
       <RowGroup>

@@ -136,7 +136,12 @@ function ScheduledBalance({ balance, today }: BalanceCardProps): ReactNode {
       <VStack accessible>
         <Text color="onHeroMuted">Autopay will pay</Text>
         <DisplayText color="onHero">{formatCents(balance.scheduledDebitCents)}</DisplayText>
-        <AutopayLine balance={balance} today={today} />
+        {balance.nextDebit && (
+          <StatusLine
+            icon={Repeat}
+            text={`Next autopay ${formatRecentDate(balance.nextDebit.date, today)}`}
+          />
+        )}
       </VStack>
       <PayAction balance={balance} label="Pay now instead" />
     </>

@@ -1,4 +1,10 @@
-import { endpoints, formatInstant, type LedgerEntry, type LedgerEntryDetail } from '@hoa/contract';
+import {
+  endpoints,
+  formatCents,
+  formatInstant,
+  type LedgerEntry,
+  type LedgerEntryDetail,
+} from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
@@ -64,6 +70,13 @@ export function LedgerEntryScreen({ route }: ScreenProps<'LedgerEntry'>): ReactN
         <>
           <EntryHeading entry={entry} />
           {entry.voiding && <VoidBanner {...entry.voiding} />}
+          {entry.pendingRefundCents > 0 && (
+            <Banner
+              tone="info"
+              title={`A ${formatCents(entry.pendingRefundCents)} refund is being sent.`}
+              message="The payment service hasn't confirmed it yet. The balance updates when it does."
+            />
+          )}
           <EntryDetails entry={entry} />
           <LinkedEntries
             title={entry.kind === 'charge' ? 'Paid by' : 'What it paid'}

@@ -5,12 +5,14 @@ import {
   formatPaymentMethod,
   formatUnitName,
   getRefundableCents,
+  REFUND_PENDING_CODE,
   type LedgerEntryDetail,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ApiError } from '../../api/errors';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -21,13 +23,14 @@ import { RefundEffect, useRefundPreview } from '../../components/ledger-preview/
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { EmptyState, TextField, TitleBlock } from '../../ui';
+import { EmptyState, TextField, TitleBlock, useSetToast } from '../../ui';
 import { MessageLayout } from './MessageLayout';
 
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const refundPayment = useEndpointMutation(endpoints.refundPayment);
+  const setToast = useSetToast();
   const id = useCreateId();
   const method = formatPaymentMethod(payment.paymentMethod ?? 'other', payment.paymentDetail);
   const refundableCents = getRefundableCents(payment);
@@ -43,8 +46,17 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
       isDestructive: true,
     }),
     async onSubmit(values) {
-      await refundPayment({ ...values, ...refund.previewedFields, id, entryId: payment.id });
-      showSuccess(`${formatCents(values.amountCents)} refunded to ${method}.`);
+      const amount = formatCents(values.amountCents);
+      try {
+        await refundPayment({ ...values, ...refund.previewedFields, id, entryId: payment.id });
+        showSuccess(`${amount} refunded to ${method}.`);
+      } catch (error) {
+        if (!(error instanceof ApiError && error.code === REFUND_PENDING_CODE)) {
+          throw error;
+        }
+        // The server will send the refund, so an open form would offer a Discard that stops nothing.
+        setToast({ message: error.message });
+      }
       navigation.goBack();
     },
   });
@@ -93,23 +105,36 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   );
 }
 
+function RefundContent({ payment }: { payment: LedgerEntryDetail }): ReactNode {
+  if (payment.pendingRefundCents > 0) {
+    return (
+      <MessageLayout>
+        <EmptyState
+          icon={Undo}
+          title={`A ${formatCents(payment.pendingRefundCents)} refund is being sent`}
+          message="We'll keep trying until Stripe confirms it, so don't repay it another way."
+        />
+      </MessageLayout>
+    );
+  }
+  return getRefundableCents(payment) > 0 ? (
+    <RefundForm payment={payment} />
+  ) : (
+    <MessageLayout>
+      <EmptyState
+        icon={Undo}
+        title="Nothing left to refund"
+        message="This payment was already refunded or returned."
+      />
+    </MessageLayout>
+  );
+}
+
 export function RefundScreen({ route }: ScreenProps<'Refund'>): ReactNode {
   const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
   return (
     <QueryGate query={query} subject="this payment">
-      {(payment) =>
-        getRefundableCents(payment) > 0 ? (
-          <RefundForm payment={payment} />
-        ) : (
-          <MessageLayout>
-            <EmptyState
-              icon={Undo}
-              title="Nothing left to refund"
-              message="This payment was already refunded or returned."
-            />
-          </MessageLayout>
-        )
-      }
+      {(payment) => <RefundContent payment={payment} />}
     </QueryGate>
   );
 }

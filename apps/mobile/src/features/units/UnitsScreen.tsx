@@ -30,8 +30,8 @@ function describeSummary({ counts, overdueCents }: UnitSummary): string {
 }
 
 function describeActivity(unit: Unit, today: CalendarDate): string {
-  if (unit.processingPaymentCents > 0 && unit.processingPaymentCents < unit.balanceCents) {
-    return `${formatCents(unit.processingPaymentCents)} processing`;
+  if (unit.processingPaymentCents > 0) {
+    return `${formatCents(unit.processingPaymentCents)} on its way`;
   }
   if (unit.isAutopayEnrolled) {
     return 'Autopay';

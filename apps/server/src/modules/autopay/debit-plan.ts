@@ -70,7 +70,7 @@ export interface Excess extends BillingPeriod {
   amountCents: number;
 }
 
-export interface DebitPlan {
+interface DebitPlan {
   /** In date order: one for each open dues charge that autopay takes, and one for the next dues to be posted. */
   debits: Debit[];
   excesses: Excess[];

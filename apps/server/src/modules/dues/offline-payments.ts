@@ -28,7 +28,7 @@ import {
   previewLedgerChange,
   type NewPayment,
 } from '../ledger';
-import { enqueueReceipt } from '../payments';
+import { issueReceipt } from '../payments';
 
 type PaymentInput = EndpointRequest<typeof endpoints.recordOfflinePayment>;
 
@@ -116,7 +116,7 @@ export function recordOfflinePayment(
       await recordAuditEvent(transaction, member, 'money', summary);
       const payment = { ...input, ...ownership, ...toMethodDetails(input), id, selectedChargeIds: chargeIds };
       await postOfflinePayment(transaction, jobQueue, member, payment);
-      await enqueueReceipt(transaction, jobQueue, member, id);
+      await issueReceipt(transaction, jobQueue, member, id);
     }
     const entry = await getLedgerEntry(transaction, member.communityId, id);
     return { ...entry, voidedLateFeeCents: await getVoidedLateFeeCents(transaction, id) };

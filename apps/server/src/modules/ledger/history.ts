@@ -86,6 +86,12 @@ export function selectVoidedByName(): RawBuilder<string> {
   end`;
 }
 
+/** A reinstated payment's reference is that of the original, followed by a colon and a suffix. */
+const pendingRefundCents = sql<number>`coalesce((
+  select refund_requests.amount_cents from refund_requests
+  where refund_requests.payment_ref = split_part(ledger_entries.payment_ref, ':', 1) and recorded_at is null
+), 0)`;
+
 export async function getLedgerEntryDetail(
   database: Database,
   member: Member,
@@ -94,7 +100,13 @@ export async function getLedgerEntryDetail(
   const row = await database
     .selectFrom('ledgerEntries')
     .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber', 'balanceChangeCents'])
-    .select(['isAutomatic', 'createdAt', 'voidedAt', 'voidReason'])
+    .select([
+      'isAutomatic',
+      'createdAt',
+      'voidedAt',
+      'voidReason',
+      pendingRefundCents.as('pendingRefundCents'),
+    ])
     .select([selectAuthorName('createdBy').as('createdByName'), selectVoidedByName().as('voidedByName')])
     .where('communityId', '=', member.communityId)
     .where('id', '=', entryId)

@@ -28,7 +28,7 @@ export {
   type StoredLedgerEntry,
 } from './entries';
 export { markPeriodBillable } from './entry-writes';
-export { getLedgerEntryDetail, listLedgerItems, selectVoidedByName } from './history';
+export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';

@@ -9,8 +9,7 @@ import type { Attempt } from './attempts';
 import { enqueuePaymentMessage } from './notifications';
 
 /** The processor's own message is addressed to the association, and would read as the payer's fault. */
-export const PROCESSOR_FAILURE_MESSAGE =
-  "The association's payment service couldn't take this payment. The card or bank account is fine.";
+export const PROCESSOR_FAILURE_MESSAGE = "The association couldn't accept this payment.";
 
 const NOTIFICATION_INTERVAL_SECONDS = 7 * 24 * 60 * 60;
 
@@ -53,7 +52,9 @@ export async function enqueueProcessorFailureNotification(
 
 function getOwnerAdvice(isAutopay: boolean, cause: FailureCause): string {
   if (!isAutopay) {
-    return 'Nothing was paid, so please try again in the app or pay by check.';
+    return cause === 'processor'
+      ? 'Your bank account is fine. Nothing was paid, so please try again later, or pay by card or check.'
+      : 'Nothing was paid, so please try again in the app or pay by check.';
   }
   const advice = "Autopay won't try these dues again, so please pay them in the app or by check.";
   return cause === 'unusable_method' ? advice : `${advice} It stays on for your next dues.`;

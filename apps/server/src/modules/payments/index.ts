@@ -6,7 +6,7 @@ export {
 } from './accounts';
 export { createProcessorActor, isConclusiveAttempt, selectProcessingPaymentCents } from './attempts';
 export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
-export { enqueueReceipt } from './receipts';
+export { issueReceipt } from './receipts';
 export { reconcilePaymentEvent, runPaymentReconciliationJob } from './reconciliation-job';
 export { recoverMissingPayments } from './recovery';
 export { paymentRoutes } from './routes';

@@ -11,15 +11,10 @@ import type { MethodDescription } from '../../interfaces/payment-processor';
 import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
-import {
-  markChargesProcessing,
-  postPayment,
-  unmarkProcessingCharges,
-  applyLateFees,
-} from '../ledger';
+import { markChargesProcessing, postPayment, unmarkProcessingCharges, applyLateFees } from '../ledger';
 import { createProcessorActor, findActiveAttempt, getAttempt, type Attempt } from './attempts';
 import { handleFailure, type Failure } from './failures';
-import { enqueueReceipt } from './receipts';
+import { issueReceipt } from './receipts';
 
 const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_DAY = 24 * SECONDS_PER_HOUR;
@@ -78,7 +73,7 @@ async function postOnlinePayment(
     ownershipIds: [ownershipId],
     payment: { id: entryId, receivedOn },
   });
-  await enqueueReceipt(transaction, jobQueue, actor, entryId);
+  await issueReceipt(transaction, jobQueue, actor, entryId);
 }
 
 /** Captured money is recorded from any status. Every other outcome applies only to an active attempt. */

@@ -18,21 +18,6 @@ import { enqueueNotification } from '../notifications';
 
 type ReceiptContent = Omit<Receipt, 'payment'>;
 
-export async function listPaidCharges(database: Database, paymentId: string): Promise<LedgerEntry[]> {
-  const chargeIds = database
-    .selectFrom('allocations')
-    .select('chargeId')
-    .where('sourceEntryId', '=', paymentId);
-  const rows = await database
-    .selectFrom('ledgerEntries')
-    .select(LEDGER_ENTRY_COLUMNS)
-    .where('id', 'in', chargeIds)
-    .orderBy('postedOn')
-    .orderBy('sequenceNumber')
-    .execute();
-  return rows.map(toLedgerEntry);
-}
-
 async function listReceiptCharges(
   database: Database,
   paymentId: string,
@@ -114,7 +99,7 @@ export async function getReceipt(database: Database, member: Member, entryId: st
 }
 
 /** Stores the receipt of the payment `entryId` and sends it to the owners. Call it after every effect of the payment. */
-export async function enqueueReceipt(
+export async function issueReceipt(
   transaction: Transaction,
   jobQueue: JobQueue,
   { communityId }: Actor,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   formatCents,
   getRefundableCents,
+  REFUND_PENDING_CODE,
   type EndpointRequest,
   type endpoints,
   type LedgerEntry,
@@ -17,7 +18,6 @@ import { getLedgerEntry, previewReversal } from '../ledger';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
 import { enqueueRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
-import { listPaidCharges } from './receipts';
 import { findPendingRefundRequest } from './refund-requests';
 import { reconcileReversals } from './reversals';
 
@@ -25,7 +25,7 @@ type RefundInput = EndpointRequest<typeof endpoints.refundPayment>;
 
 function createPendingError(): ConflictError {
   return new ConflictError(
-    'refund_pending',
+    REFUND_PENDING_CODE,
     "A refund of this payment is waiting for Stripe. We'll keep trying, so don't repay it another way.",
   );
 }
@@ -50,7 +50,12 @@ async function assertRefundable(
       'amountCents',
     );
   }
-  const paidChargeIds = (await listPaidCharges(transaction, payment.id)).map((charge) => charge.id);
+  const allocations = await transaction
+    .selectFrom('allocations')
+    .select('chargeId')
+    .where('sourceEntryId', '=', payment.id)
+    .execute();
+  const paidChargeIds = allocations.map((allocation) => allocation.chargeId);
   if (!voidChargeIds.every((chargeId) => paidChargeIds.includes(chargeId))) {
     throw new ConflictError('charges_changed', 'You can only void charges that this payment paid.');
   }

@@ -5,7 +5,7 @@ import { ConflictError } from '../../errors';
 import { getOwnership } from '../communities';
 import { listReminderAccounts } from './accounts';
 import type { OverdueReminder } from './notifications';
-import { recordReminders } from './queries';
+import { findPayingAccounts, recordReminders } from './queries';
 import { overdueReminderQueue } from './queue';
 
 const REFUSAL_MESSAGES = {
@@ -47,6 +47,10 @@ export async function remindUnit(
   ownershipKey: { unitId: string; ownershipId?: string },
 ): Promise<void> {
   const { ownershipId } = await getOwnership(context.database, member, ownershipKey);
+  // The charges that a processing payment covers are not overdue, so its account may not be listed.
+  if ((await findPayingAccounts(context.database, [ownershipId])).has(ownershipId)) {
+    throw new ConflictError('payment_processing', REFUSAL_MESSAGES.payment_processing);
+  }
   const [account] = await listReminderAccounts(context.database, member, ownershipId);
   if (account === undefined) {
     throw new ConflictError('not_overdue', 'This unit has nothing overdue.');
