@@ -4,7 +4,7 @@ import {
   INVITE_CODE_LENGTH,
   normalizeInviteCode,
   parseAppLink,
-  SIGN_IN_CODE_LENGTH,
+  EMAIL_CODE_LENGTH,
   type AppLink,
 } from '@hoa/contract';
 import { HttpError } from '../errors';
@@ -47,7 +47,7 @@ function describeLink(link: AppLink): LinkDescription {
     case 'sign-in':
       return {
         title: 'Sign in on your phone',
-        message: `Open this link on the phone that has the app, or type the ${SIGN_IN_CODE_LENGTH}-digit code from the e-mail into the app.`,
+        message: `Open this link on the phone that has the app, or type the ${EMAIL_CODE_LENGTH}-digit code from the e-mail into the app.`,
       };
     case 'join':
       return describeInvitation(normalizeInviteCode(link.inviteCode));

@@ -63,6 +63,17 @@ test('a member who leaves gets the push for their other phones, and no e-mail', 
   expect(await getSentEmails(server)).toEqual([]);
 });
 
+test('a member who archives the community gets the push for their other phones', async () => {
+  const { server, community, board } = await createCommunityWithUnit();
+  await board.call(endpoints.registerDeviceToken, { token: DANA_TOKEN });
+
+  await board.call(endpoints.archiveCommunity);
+
+  expect(await getSentPushes(server)).toMatchObject([
+    { data: { kind: 'access_revoked', communityId: community.id } },
+  ]);
+});
+
 test('setting the role that a member already has tells nobody', async () => {
   const { server, board, ids } = await createNotifiedMember('owner');
 

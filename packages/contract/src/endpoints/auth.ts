@@ -3,8 +3,8 @@ import { defineEndpoints } from '../endpoint';
 import { emailField, personNameField } from '../fields';
 import { LIMITS } from '../rules/limits';
 
-export const SIGN_IN_CODE_LENGTH = 6;
-export const SIGN_IN_LINK_LIFETIME_MINUTES = 15;
+export const EMAIL_CODE_LENGTH = 6;
+export const EMAIL_CODE_LIFETIME_MINUTES = 15;
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
@@ -22,13 +22,13 @@ export const newPasswordField = v.pipe(
   passwordField,
 );
 
-const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`;
+const CODE_MESSAGE = `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`;
 
-export const signInCodeField = v.pipe(
+export const emailCodeField = v.pipe(
   v.string(CODE_MESSAGE),
   v.transform((text) => text.replace(/[\s-]/g, '')),
   v.digits(CODE_MESSAGE),
-  v.length(SIGN_IN_CODE_LENGTH, CODE_MESSAGE),
+  v.length(EMAIL_CODE_LENGTH, CODE_MESSAGE),
 );
 
 /** The name of an account that a sign-in link created, until its user enters one. */
@@ -87,7 +87,7 @@ export const authEndpoints = defineEndpoints({
     url: '/auth/link/verify',
     access: 'public',
     request: v.union(
-      [v.object({ token: v.string() }), v.object({ email: emailField, code: signInCodeField })],
+      [v.object({ token: v.string() }), v.object({ email: emailField, code: emailCodeField })],
       CODE_MESSAGE,
     ),
     response: sessionSchema,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { emailField } from '../fields';
-import { passwordField, signInCodeField, userSchema } from './auth';
+import { passwordField, emailCodeField, userSchema } from './auth';
 
 export const emailChangeEndpoints = defineEndpoints({
   /** E-mails a code to the new address `email`. Nothing changes until it is confirmed. */
@@ -16,7 +16,7 @@ export const emailChangeEndpoints = defineEndpoints({
     method: 'POST',
     url: '/me/email-change/confirm',
     access: 'user',
-    request: v.object({ email: emailField, code: signInCodeField }),
+    request: v.object({ email: emailField, code: emailCodeField }),
     response: userSchema,
   },
 });

@@ -35,7 +35,7 @@ function CodeStep({ email, onResend, onEdit }: CodeStepProps): ReactNode {
 
   return (
     <EmailCodeForm
-      message={`We sent a code to ${email}. Your address changes once you type it here.`}
+      message={`We sent a code to ${email}. Type it here to change your address.`}
       submitLabel="Change my e-mail"
       onSubmit={confirmChange}
       onResend={onResend}

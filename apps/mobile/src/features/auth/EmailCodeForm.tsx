@@ -1,9 +1,4 @@
-import {
-  endpoints,
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_LINK_LIFETIME_MINUTES,
-  signInCodeField,
-} from '@hoa/contract';
+import { endpoints, EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES, emailCodeField } from '@hoa/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -20,7 +15,7 @@ import { ActionPrompt } from './ActionPrompt';
 import { SignInFormScreen } from './SignInFormScreen';
 import { useLinkVerification } from './use-sign-in-link';
 
-const codeFormSchema = v.object({ code: signInCodeField });
+const codeFormSchema = v.object({ code: emailCodeField });
 
 interface EmailCodeFormProps {
   message: string;
@@ -55,8 +50,8 @@ export function EmailCodeForm({
       <CodeField
         control={form.control}
         name="code"
-        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-        hint={`It works for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes. Check your spam folder too.`}
+        label={`${EMAIL_CODE_LENGTH}-digit code`}
+        hint={`It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes. Check your spam folder too.`}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -1,6 +1,7 @@
 import { createHmac, randomInt } from 'node:crypto';
-import { addSecondsToInstant, SIGN_IN_CODE_LENGTH, SIGN_IN_LINK_LIFETIME_MINUTES } from '@hoa/contract';
+import { addSecondsToInstant, EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@hoa/contract';
 import type { Context } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
 import type { EmailCodePurpose } from '../../db/schema';
 import type { EmailContent } from '../../email/render-email';
 import { HttpError } from '../../errors';
@@ -20,6 +21,7 @@ const CODE_ATTEMPTS_PER_EMAIL = 20;
 const CODE_WINDOW_MINUTES = 24 * 60;
 
 const MAX_WRONG_CODE_COUNT = 5;
+const EXPIRED_CODE_MESSAGE = 'That code no longer works. Ask for a new one.';
 
 /** A code is valid only for the key that it was sent with. */
 interface CodeKey {
@@ -52,7 +54,7 @@ export async function sendEmailCode(
   const rateLimitKey = `link-request:${email}`;
   await limitAttemptsByAddress(context, 'link-request', ipAddress);
   await limitAttempts(context, rateLimitKey, CODE_REQUESTS_PER_EMAIL);
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   try {
     await sendUserEmail(context, { to: email, content: { ...content, highlight: code } });
   } catch (error) {
@@ -69,7 +71,8 @@ export async function sendEmailCode(
     tokenHash,
     codeHash: hashCode(context, email, code),
     wrongCodeCount: 0,
-    expiresAt: addSecondsToInstant(context.clock.getNow(), SIGN_IN_LINK_LIFETIME_MINUTES * 60),
+    isUsed: false,
+    expiresAt: addSecondsToInstant(context.clock.getNow(), EMAIL_CODE_LIFETIME_MINUTES * 60),
   };
   await context.database
     .insertInto('emailCodes')
@@ -82,8 +85,8 @@ function createCodeError(message: string): HttpError {
   return new HttpError(400, 'invalid_code', message, { code: message });
 }
 
-/** Deletes `code`, or throws a 400. The row lock serializes guesses, and a wrong one commits before it is refused. */
-export async function consumeEmailCode(
+/** Throws a 400 unless `code` is valid. The row lock serializes guesses, and a wrong one commits before it is refused. */
+export async function verifyEmailCode(
   context: Context,
   { purpose, email, sessionId }: CodeKey,
   code: string,
@@ -103,7 +106,7 @@ export async function consumeEmailCode(
       .forUpdate()
       .executeTakeFirst();
     if (storedCode === undefined || storedCode.wrongCodeCount >= MAX_WRONG_CODE_COUNT) {
-      return 'That code no longer works. Ask for a new one.';
+      return EXPIRED_CODE_MESSAGE;
     }
     if (storedCode.codeHash !== hashCode(context, email, code)) {
       await transaction
@@ -113,14 +116,42 @@ export async function consumeEmailCode(
         .execute();
       return "That code isn't right. Check the newest e-mail.";
     }
-    await transaction
-      .deleteFrom('emailCodes')
-      .where((builder) => builder.and({ email, purpose }))
-      .execute();
     await resetAttempts(transaction, rateLimitKey);
     return undefined;
   });
   if (errorMessage !== undefined) {
     throw createCodeError(errorMessage);
   }
+}
+
+/** Verifies and deletes `code`. Of two concurrent calls, one throws. */
+export async function consumeEmailCode(context: Context, key: CodeKey, code: string): Promise<void> {
+  const { email, purpose } = key;
+  await verifyEmailCode(context, key, code);
+  await context.database
+    .deleteFrom('emailCodes')
+    .where((builder) => builder.and({ email, purpose, codeHash: hashCode(context, email, code) }))
+    .returning('email')
+    .executeTakeFirstOrThrow(() => createCodeError(EXPIRED_CODE_MESSAGE));
+}
+
+export async function isEmailCodeUsed(database: Database, { email, purpose }: CodeKey): Promise<boolean> {
+  const usedCode = await database
+    .selectFrom('emailCodes')
+    .select('email')
+    .where((builder) => builder.and({ email, purpose, isUsed: true }))
+    .executeTakeFirst();
+  return usedCode !== undefined;
+}
+
+/** Unlike a consumed code, a used one still passes `verifyEmailCode`, so its caller can recognize a repeat. */
+export async function markEmailCodeUsed(
+  transaction: Transaction,
+  { email, purpose }: CodeKey,
+): Promise<void> {
+  await transaction
+    .updateTable('emailCodes')
+    .set({ isUsed: true })
+    .where((builder) => builder.and({ email, purpose }))
+    .execute();
 }

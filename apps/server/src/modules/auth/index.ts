@@ -1,5 +1,11 @@
 export { deleteExpiredTokens } from './cleanup';
-export { consumeEmailCode, sendEmailCode } from './email-codes';
+export {
+  consumeEmailCode,
+  isEmailCodeUsed,
+  markEmailCodeUsed,
+  sendEmailCode,
+  verifyEmailCode,
+} from './email-codes';
 export { verifySignInLink } from './email-verification';
 export { assertCurrentPassword } from './password-changes';
 export { hashPassword } from './password-hashing';
@@ -21,6 +27,7 @@ export {
   getUser,
   insertUser,
   lockUser,
+  lockUserByEmail,
   selectAuthorName,
   setUserEmail,
 } from './users';

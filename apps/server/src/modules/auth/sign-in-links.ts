@@ -1,6 +1,6 @@
 import {
   getAppLinkPath,
-  SIGN_IN_LINK_LIFETIME_MINUTES,
+  EMAIL_CODE_LIFETIME_MINUTES,
   type EndpointRequest,
   type EndpointResponse,
   type endpoints,
@@ -23,7 +23,7 @@ export function sendSignInLink(context: Context, email: string, ipAddress: strin
       subject: 'Your sign-in link for HOA Board',
       heading: 'Sign in to HOA Board',
       paragraphs: [
-        `Type this code into the app, or open the link on your phone. Either works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`,
+        `Type this code into the app, or open the link on your phone. Either works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
         "If you didn't ask for this, you can ignore it. Never give the code to anyone.",
       ],
       action: {

@@ -40,6 +40,17 @@ export function lockUser(transaction: Transaction, userId: string): Promise<{ pa
     .executeTakeFirstOrThrow(() => new UnauthorizedError());
 }
 
+/** Like `lockUser`. Returns undefined when no user has `email` once the lock is held. */
+export async function lockUserByEmail(transaction: Transaction, email: string): Promise<string | undefined> {
+  const user = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .forUpdate()
+    .executeTakeFirst();
+  return user?.id;
+}
+
 export async function renameUser(database: Database, userId: string, name: string): Promise<User> {
   await database.updateTable('users').set({ name }).where('id', '=', userId).execute();
   return getUser(database, userId);

@@ -1,6 +1,6 @@
 import {
   getCalendarDate,
-  SIGN_IN_LINK_LIFETIME_MINUTES,
+  EMAIL_CODE_LIFETIME_MINUTES,
   type EndpointRequest,
   type endpoints,
   type Instant,
@@ -31,7 +31,7 @@ const CODE_EMAIL = {
   subject: 'Confirm your new address for HOA Board',
   heading: 'Confirm your new address',
   paragraphs: [
-    `Type this code into the app to use this address for your account. It works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`,
+    `Type this code into the app to use this address for your account. It works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
     "If you didn't ask for this, you can ignore it. Never give the code to anyone.",
   ],
 };
@@ -66,7 +66,7 @@ function buildChangeNotice({ operatorEmail }: Settings, user: User, newEmail: st
         ]
       : [
           'An account that was created with this address now uses another one.',
-          "If the account isn't yours, someone mistyped their address, and you can ignore this.",
+          "If the account isn't yours, someone probably mistyped their address. If your own association writes to you here, ask its board to check the address that it has for you.",
         ],
   };
 }

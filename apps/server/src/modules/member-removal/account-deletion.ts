@@ -1,14 +1,16 @@
-import { getCalendarDate, SIGN_IN_LINK_LIFETIME_MINUTES, type Community, type Instant } from '@hoa/contract';
+import { getCalendarDate, EMAIL_CODE_LIFETIME_MINUTES, type Community, type Instant } from '@hoa/contract';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { recordAuditEvent } from '../audit-log';
 import {
-  consumeEmailCode,
   deleteUser,
   enqueueUserEmail,
-  findUserIdByEmail,
+  isEmailCodeUsed,
   lockUser,
+  lockUserByEmail,
+  markEmailCodeUsed,
   sendEmailCode,
+  verifyEmailCode,
 } from '../auth';
 import { assertBoardRemains, lockCommunitiesOfUser, selectActiveMembers } from '../communities';
 import { endOnlyMembership, isOnlyMember } from './archiving';
@@ -18,7 +20,7 @@ const CODE_EMAIL = {
   subject: 'Your code to delete your HOA Board account',
   heading: 'Delete your account?',
   paragraphs: [
-    `Type this code on the page where you asked for it, to delete the account with this address for good. It works once, for ${SIGN_IN_LINK_LIFETIME_MINUTES} minutes.`,
+    `Type this code on the page where you asked for it, to delete the account with this address for good. It works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
     "If you didn't ask for this, ignore it and nothing will change. Never give the code to anyone.",
   ],
 };
@@ -55,12 +57,12 @@ async function endMembershipOfDeletedUser(
   await recordAuditEvent(transaction, actor, 'members', 'Deleted their account');
 }
 
+/** The caller holds the user lock. */
 async function deleteUserAndMemberships(
   transaction: Transaction,
   userId: string,
   now: Instant,
 ): Promise<void> {
-  await lockUser(transaction, userId);
   for (const community of await lockCommunitiesOfUser(transaction, userId)) {
     await endMembershipOfDeletedUser(transaction, community, userId, now);
   }
@@ -68,9 +70,10 @@ async function deleteUserAndMemberships(
 }
 
 export function deleteAccount({ database, clock }: Context, userId: string): Promise<void> {
-  return database
-    .transaction()
-    .execute((transaction) => deleteUserAndMemberships(transaction, userId, clock.getNow()));
+  return database.transaction().execute(async (transaction) => {
+    await lockUser(transaction, userId);
+    await deleteUserAndMemberships(transaction, userId, clock.getNow());
+  });
 }
 
 /** The response is the same for any `email`, with or without an account. */
@@ -78,16 +81,22 @@ export function sendDeletionCode(context: Context, email: string, ipAddress: str
   return sendEmailCode(context, { purpose: 'account_deletion', email, ipAddress, content: CODE_EMAIL });
 }
 
-/** Returns false when `code` is valid and `email` has no account. */
+/** Returns false when `code` is valid and `email` has no account. A repeat gets the same result and deletes nothing. */
 export async function deleteAccountByCode(context: Context, email: string, code: string): Promise<boolean> {
   const { database, jobQueue, clock } = context;
-  await consumeEmailCode(context, { purpose: 'account_deletion', email }, code);
+  const codeKey = { purpose: 'account_deletion', email } as const;
+  await verifyEmailCode(context, codeKey, code);
   return database.transaction().execute(async (transaction) => {
-    const userId = await findUserIdByEmail(transaction, email);
+    // The lock makes a concurrent repeat wait until the code is marked as used.
+    const userId = await lockUserByEmail(transaction, email);
+    if (await isEmailCodeUsed(transaction, codeKey)) {
+      return true;
+    }
     if (userId === undefined) {
       return false;
     }
     await deleteUserAndMemberships(transaction, userId, clock.getNow());
+    await markEmailCodeUsed(transaction, codeKey);
     await enqueueUserEmail(transaction, jobQueue, { to: email, content: CONFIRMATION_EMAIL });
     return true;
   });

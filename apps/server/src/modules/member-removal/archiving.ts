@@ -1,6 +1,6 @@
 import type { ArchivePreview, CommunityMember } from '@hoa/contract';
 import { sql } from 'kysely';
-import type { Actor, Member } from '../../context';
+import type { Actor, Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
 import { addPreviewHash, assertPreviewCurrent } from '../../previews';
@@ -8,6 +8,7 @@ import { recordAuditEvent } from '../audit-log';
 import { getActiveMember, lockCommunity, markCommunityArchived, selectActiveMembers } from '../communities';
 import { countJoinRequests, deleteJoinRequestsOf } from '../join-requests';
 import { selectAccountBalances } from '../ledger';
+import { notifyAccessChange } from './notifications';
 import { endMembership } from './removal';
 
 export async function isOnlyMember(
@@ -55,7 +56,7 @@ export async function getArchivePreview(database: Database, member: Member): Pro
 }
 
 export function archiveCommunity(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   previewHash: string | undefined,
 ): Promise<void> {
@@ -71,5 +72,11 @@ export function archiveCommunity(
     }
     assertPreviewCurrent(preview, previewHash);
     await endOnlyMembership(transaction, member, onlyMember);
+    await notifyAccessChange(transaction, jobQueue, member, {
+      kind: 'access_revoked',
+      userId: member.userId,
+      headline: 'This community is archived',
+      message: 'The app no longer shows it.',
+    });
   });
 }

@@ -2,14 +2,14 @@ import {
   ACCOUNT_DELETION_PATH,
   ACCOUNT_DELETION_WARNINGS,
   BOARD_MEMBER_DELETION_WARNING,
+  EMAIL_CODE_LENGTH,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  emailCodeField,
   emailField,
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_LINK_LIFETIME_MINUTES,
-  signInCodeField,
 } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context } from '../../context';
-import { ConflictError, HttpError } from '../../errors';
+import { HttpError } from '../../errors';
 import type { Route } from '../../http/route';
 import { parseRequest } from '../../http/validation';
 import { definePage } from '../../pages/page';
@@ -20,6 +20,7 @@ import { deleteAccountByCode, sendDeletionCode } from './account-deletion';
 interface FormState {
   step: 'email' | 'code';
   email: string;
+  code?: string;
   error?: HttpError;
 }
 
@@ -27,8 +28,8 @@ const FORM_CONTENT = {
   title: 'Delete your account',
   warnings: ACCOUNT_DELETION_WARNINGS,
   boardMemberWarning: BOARD_MEMBER_DELETION_WARNING,
-  codeLength: SIGN_IN_CODE_LENGTH,
-  codeLifetimeMinutes: SIGN_IN_LINK_LIFETIME_MINUTES,
+  codeLength: EMAIL_CODE_LENGTH,
+  codeLifetimeMinutes: EMAIL_CODE_LIFETIME_MINUTES,
   path: ACCOUNT_DELETION_PATH,
 };
 
@@ -51,7 +52,7 @@ async function submitEmail(context: Context, submission: Submission, ipAddress: 
 }
 
 async function submitCode(context: Context, submission: Submission, ipAddress: string): Promise<PageView> {
-  const { email, code } = parseRequest(v.object({ email: emailField, code: signInCodeField }), submission);
+  const { email, code } = parseRequest(v.object({ email: emailField, code: emailCodeField }), submission);
   await limitAttemptsByAddress(context, 'link-verify', ipAddress);
   if (await deleteAccountByCode(context, email, code)) {
     return renderMessagePage({
@@ -77,12 +78,7 @@ export const deletionPages: Route[] = [
         if (!(error instanceof HttpError)) {
           throw error;
         }
-        // A refused deletion has consumed its code, so the next attempt starts over.
-        return renderForm({
-          step: error instanceof ConflictError ? 'email' : step,
-          email: input.email,
-          error,
-        });
+        return renderForm({ ...input, step, error });
       });
     },
   ),

@@ -19,8 +19,8 @@ export const memberRemovalRoutes: Route[] = [
   ),
   defineRoute(endpoints.deleteAccount, (context, { user }) => deleteAccount(context, user.userId)),
   defineRoute(endpoints.getArchivePreview, ({ database }, { member }) => getArchivePreview(database, member)),
-  defineRoute(endpoints.archiveCommunity, ({ database }, { member, input }) =>
-    archiveCommunity(database, member, input.previewHash),
+  defineRoute(endpoints.archiveCommunity, (context, { member, input }) =>
+    archiveCommunity(context, member, input.previewHash),
   ),
   ...deletionPages,
 ];
