@@ -18,8 +18,7 @@ import type { FileTransfer } from '../interfaces/file-transfer';
 import type { Services } from '../interfaces/services';
 import type { Account } from '../session/contexts';
 import { listOwnedUnits } from '../session/selection';
-import { storedSessionSchema } from '../session/session-manager';
-import { SESSION_STORAGE_KEY } from '../session/storage-key';
+import { loadStoredSession } from '../session/stored-session';
 import { cache } from './cache';
 import { invalidateQueries } from './invalidation';
 import { deletePersistedResponses, isCommunityPath, type CacheState } from './persistence';
@@ -117,9 +116,9 @@ export async function handleBackgroundPush(services: Services, data: unknown): P
   if (communityId === undefined) {
     return;
   }
-  const session = v.safeParse(storedSessionSchema, await services.secureStorage.getItem(SESSION_STORAGE_KEY));
-  if (session.success) {
-    deletePersistedResponses(services.keyValueStorage, session.output.user.id, communityId);
+  const session = await loadStoredSession(services);
+  if (session !== undefined) {
+    deletePersistedResponses(services.keyValueStorage, session.user.id, communityId);
   }
   await services.fileTransfer.clearDownloads(communityId);
 }

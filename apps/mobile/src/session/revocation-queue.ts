@@ -22,10 +22,13 @@ export function createRevocationQueue(services: Services): RevocationQueue {
   const { secureStorage } = services;
   const refreshTokens = new Set<string>();
 
+  /** If the keystore fails, the tokens are kept only until the app exits. */
   function saveTokens(): Promise<void> {
-    return refreshTokens.size === 0
-      ? secureStorage.removeItem(STORAGE_KEY)
-      : secureStorage.setItem(STORAGE_KEY, JSON.stringify([...refreshTokens]));
+    const write =
+      refreshTokens.size === 0
+        ? secureStorage.removeItem(STORAGE_KEY)
+        : secureStorage.setItem(STORAGE_KEY, JSON.stringify([...refreshTokens]));
+    return write.catch(() => undefined);
   }
 
   async function revokeToken(refreshToken: string): Promise<void> {
@@ -40,7 +43,7 @@ export function createRevocationQueue(services: Services): RevocationQueue {
 
   return {
     async restoreTokens() {
-      const storedTokens = await secureStorage.getItem(STORAGE_KEY);
+      const storedTokens = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
       v.parse(storedTokensSchema, storedTokens).forEach((refreshToken) => refreshTokens.add(refreshToken));
       flushQueue();
     },

@@ -1,14 +1,15 @@
-import { sessionSchema, type Session } from '@hoa/contract';
-import * as v from 'valibot';
+import type { Session } from '@hoa/contract';
 import { clearPersistedState } from '../api/persistence';
 import type { Services } from '../interfaces/services';
-import type { SecureStorage } from '../interfaces/storage';
 import { createObservable } from '../observable';
 import { createRevocationQueue } from './revocation-queue';
-import { SESSION_STORAGE_KEY, STALE_SESSION_STORAGE_KEY } from './storage-key';
+import {
+  deleteStoredSession,
+  isStoredSessionStale,
+  loadStoredSession,
+  saveStoredSession,
+} from './stored-session';
 import { createUserSession, type UserSession } from './user-session';
-
-export const storedSessionSchema = v.pipe(v.string(), v.parseJson(), sessionSchema);
 
 /** Absent when the user chose to sign out or was never signed in. */
 type SignOutReason = 'expired' | 'account_deleted';
@@ -32,19 +33,9 @@ export interface SessionManager {
   getSignOutReason: () => SignOutReason | undefined;
 }
 
-/** The keystore can reject any call. The app then starts signed out, and a new session lasts until it exits. */
-function suppressErrors(storage: SecureStorage): SecureStorage {
-  return {
-    getItem: (key) => storage.getItem(key).catch(() => null),
-    setItem: (key, value) => storage.setItem(key, value).catch(() => undefined),
-    removeItem: (key) => storage.removeItem(key).catch(() => undefined),
-  };
-}
-
 export function createSessionManager(services: Services): SessionManager {
-  const secureStorage = suppressErrors(services.secureStorage);
   const state = createObservable<SessionState>({ status: 'restoring' });
-  const revocationQueue = createRevocationQueue({ ...services, secureStorage });
+  const revocationQueue = createRevocationQueue(services);
 
   function getCurrentSession(): UserSession | undefined {
     const currentState = state.getValue();
@@ -62,8 +53,7 @@ export function createSessionManager(services: Services): SessionManager {
 
   async function saveTokens(session: UserSession): Promise<void> {
     if (isCurrentSession(session)) {
-      await secureStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session.getTokens()));
-      services.keyValueStorage.removeItem(STALE_SESSION_STORAGE_KEY);
+      await saveStoredSession(services, session.getTokens());
     }
   }
 
@@ -71,7 +61,7 @@ export function createSessionManager(services: Services): SessionManager {
     if (isCurrentSession(session)) {
       state.setValue({ status: 'signed_out', reason });
       clearPersistedState(services.keyValueStorage, session.userId);
-      await secureStorage.removeItem(SESSION_STORAGE_KEY);
+      await deleteStoredSession(services);
       await services.fileTransfer.clearDownloads();
     }
   }
@@ -87,19 +77,19 @@ export function createSessionManager(services: Services): SessionManager {
 
   async function discardStaleSession({ refreshToken }: Session): Promise<void> {
     await revocationQueue.enqueueToken(refreshToken);
-    await secureStorage.removeItem(SESSION_STORAGE_KEY);
+    await deleteStoredSession(services);
     state.setValue({ status: 'signed_out' });
   }
 
   async function restoreSession(): Promise<void> {
     await revocationQueue.restoreTokens();
-    const result = v.safeParse(storedSessionSchema, await secureStorage.getItem(SESSION_STORAGE_KEY));
-    if (!result.success) {
+    const tokens = await loadStoredSession(services);
+    if (tokens === undefined) {
       state.setValue({ status: 'signed_out' });
-    } else if (services.keyValueStorage.getItem(STALE_SESSION_STORAGE_KEY) === null) {
-      activateSession(result.output);
+    } else if (isStoredSessionStale(services)) {
+      await discardStaleSession(tokens);
     } else {
-      await discardStaleSession(result.output);
+      activateSession(tokens);
     }
   }
 

@@ -2,7 +2,7 @@
 export const SESSION_STORAGE_KEY = 'session.v1';
 
 /**
- * Is set in a new key-value storage until the first sign-in. A session found meanwhile belongs to an earlier
- * installation: deleting an iOS app deletes its files, but not its keychain entries.
+ * Is set in the key-value storage while the stored session must not be used. That is so after a sign-out that could
+ * not delete it, and in a new installation: deleting an iOS app deletes its files, but not its keychain entries.
  */
 export const STALE_SESSION_STORAGE_KEY = 'is-session-stale';

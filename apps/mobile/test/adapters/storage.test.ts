@@ -160,6 +160,34 @@ describe('an unavailable keystore', () => {
     expect(clearDownloads).toHaveBeenCalledTimes(1);
   });
 
+  async function signOutDuringFailure(phone) {
+    const { sessionManager } = await simulateLaunch(phone);
+    phone.keystore.isFailing.mockReturnValue(true);
+    await sessionManager.signOut();
+    return sessionManager;
+  }
+
+  test('does not undo a sign-out once it recovers', async () => {
+    const phone = createPhone();
+    await signOutDuringFailure(phone);
+    phone.keystore.isFailing.mockReturnValue(false);
+
+    const { sessionStatus } = await simulateLaunch(phone);
+
+    expect(sessionStatus).toBe('signed_out');
+  });
+
+  test("does not give the next user the previous user's session once it recovers", async () => {
+    const phone = createPhone();
+    const sessionManager = await signOutDuringFailure(phone);
+    await sessionManager.startSession(buildSession({ id: 'user-2' }));
+    phone.keystore.isFailing.mockReturnValue(false);
+
+    const { sessionStatus } = await simulateLaunch(phone);
+
+    expect(sessionStatus).toBe('signed_out');
+  });
+
   test('leaves unsent work for the launch after it recovers', async () => {
     const phone = createFailingPhone();
     await simulateLaunch(phone);
