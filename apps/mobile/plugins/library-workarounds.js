@@ -6,6 +6,7 @@ const {
   withAndroidManifest,
   withDangerousMod,
   withInfoPlist,
+  withMainActivity,
   withPlugins,
   withProjectBuildGradle,
 } = require('expo/config-plugins');
@@ -42,6 +43,10 @@ project(':app') {
 }
 `;
 
+const SPLASH_LISTENER_REMOVAL = `    if (Build.VERSION.SDK_INT in Build.VERSION_CODES.S..Build.VERSION_CODES.TIRAMISU) {
+      splashScreen.clearOnExitAnimationListener()
+    }`;
+
 /** The root plugins evaluate `:app`, so the exclusions must come before them. */
 function withGradleExclusions(config) {
   return withProjectBuildGradle(config, (gradleConfig) => {
@@ -63,6 +68,24 @@ function withAllowBackupOverride(config) {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(manifestConfig.modResults);
     AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$['tools:replace'] = 'android:allowBackup';
     return manifestConfig;
+  });
+}
+
+/**
+ * The splash screen's exit animation can crash the launch on Android 12 and 13, so those use the system's.
+ * expo-splash-screen 59 has the option `android.exitAnimation` for this.
+ */
+function withSystemSplashExit(config) {
+  return withMainActivity(config, (activityConfig) => {
+    activityConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: activityConfig.modResults.contents,
+      newSrc: SPLASH_LISTENER_REMOVAL,
+      anchor: /super\.onCreate\(/,
+      offset: 1,
+      tag: 'system-splash-exit',
+      comment: '//',
+    }).contents;
+    return activityConfig;
   });
 }
 
@@ -105,6 +128,7 @@ module.exports = function withLibraryWorkarounds(config) {
     [withBuildProperties, { android: { extraProguardRules: R8_RULES.join('\n') } }],
     withGradleExclusions,
     withAllowBackupOverride,
+    withSystemSplashExit,
     withoutBackgroundFetch,
     [withDangerousMod, ['ios', patchCompressorOptions]],
   ]);

@@ -72,6 +72,8 @@ async function downloadFile(target: DownloadTarget, accessToken: string): Promis
   try {
     await File.downloadFileAsync(target.url, partialFile, {
       headers: { authorization: `Bearer ${accessToken}` },
+      // Without a listener, Android blocks other Expo modules until the download ends. Fixed in expo-file-system 59.
+      onProgress: () => undefined,
     });
   } catch (error) {
     // The status is only in the message: "response has status 401" on iOS, "response has status: 401" on Android.

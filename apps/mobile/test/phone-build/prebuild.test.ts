@@ -79,12 +79,18 @@ describe.each([PRODUCTION, DEVELOPMENT])('the $name iOS project', (build) => {
       'NSCameraUsageDescription',
       // Expo adds this for debug builds, with a build phase that removes it from release builds.
       'NSLocalNetworkUsageDescription',
+      // Without this, iOS ends the app when the share sheet saves an image.
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
 
-  test('does not declare the unused background fetch mode', async () => {
-    expect(await readProjectFile(build, infoPlistPath)).not.toContain('<string>fetch</string>');
+  test('runs in the background only for pushes', async () => {
+    const pattern = /<key>UIBackgroundModes<\/key>\s*<array>\s*(.*?)\s*<\/array>/gs;
+
+    expect(await findMatches(build, infoPlistPath, pattern)).toEqual([
+      '<string>remote-notification</string>',
+    ]);
   });
 
   test("installs Stripe's SDK with CocoaPods", async () => {
@@ -159,6 +165,12 @@ describe.each([PRODUCTION, DEVELOPMENT])('the $name Android project', (build) =>
   test('clears a replayed link before React Native starts', async () => {
     expect(await readMainActivity(build)).toMatch(
       /savedInstanceState != null.*LAUNCHED_FROM_HISTORY.*intent\.data = null.*super\.onCreate/s,
+    );
+  });
+
+  test("leaves the splash screen's exit to Android 12 and 13", async () => {
+    expect(await readMainActivity(build)).toMatch(
+      /import android\.os\.Build.*registerOnActivity.*TIRAMISU\) {\s+splashScreen\.clearOnExitAnimationListener/s,
     );
   });
 
