@@ -50,7 +50,7 @@ test('Receipt of a refunded payment', async ({ openApp, server }) => {
 test('Refund', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/, /^Refund/);
-  await captureWithText(page, 'Does the owner still owe it?', 'Refund');
+  await captureWithText(page, 'Does the owner still owe', 'Refund');
   await chooseOption(page, 'Yes, the charges stand');
   await captureWithText(page, /^Balance after this/, 'Refund', 'still-owed');
   await tapButton(page, 'Send refund');

@@ -265,6 +265,6 @@ describe('recording a refund', () => {
 
     await fillField('Amount', '80');
 
-    expect(screen.getByText('$30.00 of this paid charges. Does the owner still owe it?')).toBeVisible();
+    expect(screen.getByText('Does the owner still owe the $30.00 that went to charges?')).toBeVisible();
   });
 });

@@ -14,7 +14,7 @@ import { HISTORY_MONTH_COUNT, type Demo } from './demo';
 import { DEMO_HOUSEHOLDS } from './roster';
 
 /** How many of the latest months each delinquent unit has left unpaid. */
-const UNPAID_MONTH_COUNTS: Record<string, number> = { '12C': 4, '7A': 2, '4B': 1, '9D': 1, '6B': 1, '3C': 1 };
+const UNPAID_MONTH_COUNTS: Record<string, number> = { '12C': 4, '7A': 2, '4B': 1, '9D': 2, '6B': 1, '3C': 1 };
 /** The units that paid after their late fee, by the age of the month. */
 const LATE_LABELS_BY_MONTH_AGE: Record<number, string[]> = {
   1: ['4B'],

@@ -6,10 +6,21 @@ import type { LedgerPreviewState } from './use-ledger-preview';
 
 type PreviewedCharge = LedgerPreview['charges'][number];
 
-const LOADING_HEIGHT = 146;
+const LOADING_HEIGHT = 162;
 
-function formatBalanceChange(changeCents: number): string {
-  return `${changeCents > 0 ? '+' : ''}${formatCents(changeCents)}`;
+function BalanceChangeRow({
+  title,
+  isVoided,
+  balanceChangeCents,
+}: LedgerPreview['entries'][number]): ReactNode {
+  const isIncrease = balanceChangeCents > 0;
+  const value = `${isIncrease ? '+' : ''}${formatCents(balanceChangeCents)}`;
+  return (
+    <Row
+      title={isVoided ? `${title} removed` : title}
+      trailing={<RowValue value={value} color={isIncrease ? 'text' : 'primary'} />}
+    />
+  );
 }
 
 function describeRemainder({ paidCents, outstandingCents }: PreviewedCharge): string | undefined {
@@ -44,12 +55,8 @@ function PreviewDetails({ preview }: { preview: LedgerPreview }): ReactNode {
       <Section title="What happens">
         <RowGroup>
           <DetailRow label="Balance now" value={formatBalance(preview.previousBalanceCents)} />
-          {entries.map(({ title, isVoided, balanceChangeCents }, index) => (
-            <DetailRow
-              key={index}
-              label={isVoided ? `${title} removed` : title}
-              value={formatBalanceChange(balanceChangeCents)}
-            />
+          {entries.map((entry, index) => (
+            <BalanceChangeRow key={index} {...entry} />
           ))}
           <DetailRow label="New balance" value={formatBalance(preview.balanceCents)} isTotal />
         </RowGroup>

@@ -46,9 +46,7 @@ export function ChargeSelection({
           />
         ))}
       </RowGroup>
-      {futureCharges.length > 0 && (
-        <Footnote>A charge that isn&apos;t due yet is paid only if you check it.</Footnote>
-      )}
+      {futureCharges.length > 0 && <Footnote>A later charge is paid early only if you check it.</Footnote>}
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import {
   endpoints,
   formatCents,
   formatUnitName,
+  isPayableWithoutSelection,
   proposeSelectedChargeIds,
   type CalendarDate,
   type EndpointResponse,
@@ -117,6 +118,13 @@ export function OfflinePaymentForm({
     receivedOn: selectedDate,
     chargeIds,
   });
+  // The selection comes first only when it is a question that the user must see.
+  const hasFutureCharge = proposal.openCharges.some(
+    (charge) => !isPayableWithoutSelection(charge, proposal.today),
+  );
+  const chargeSelection = (
+    <ChargeSelection proposal={proposal} selectedChargeIds={chargeIds} onChange={setChosenChargeIds} />
+  );
 
   return (
     <FormScreen
@@ -137,7 +145,7 @@ export function OfflinePaymentForm({
         label="Amount"
         onNext={isCheck ? () => form.setFocus('checkNumber') : undefined}
       />
-      <ChargeSelection proposal={proposal} selectedChargeIds={chargeIds} onChange={setChosenChargeIds} />
+      {hasFutureCharge && chargeSelection}
       <ChoiceField
         control={control}
         name="paymentMethod"
@@ -149,8 +157,9 @@ export function OfflinePaymentForm({
         <TextField control={control} name="checkNumber" label="Check number" inputMode="numeric" isOptional />
       )}
       <DateField control={control} name="receivedOn" label="Date received" maximumDate={proposal.today} />
-      <LedgerPreviewSections state={previewState} />
       <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
+      {!hasFutureCharge && chargeSelection}
+      <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );
 }

@@ -7,8 +7,11 @@ import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { summarizePreview } from '../../components/ledger-preview/LedgerPreviewSections';
-import { RefundEffect, useRefundPreview } from '../../components/ledger-preview/RefundEffect';
+import {
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { RefundQuestion, useRefundPreview } from '../../components/ledger-preview/RefundQuestion';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -68,7 +71,7 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
         label="Amount"
         onNext={() => form.setFocus(isCheck ? 'refund.checkNumber' : 'reason')}
       />
-      <RefundEffect control={control} name="isStillOwed" refund={refund} />
+      <RefundQuestion control={control} name="isStillOwed" refund={refund} />
       <ChoiceField
         control={control}
         name="refund.paymentMethod"
@@ -97,6 +100,7 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
         submitBehavior="blurAndSubmit"
         hint="We'll send the owner this reason."
       />
+      <LedgerPreviewSections state={refund.state} />
     </FormScreen>
   );
 }

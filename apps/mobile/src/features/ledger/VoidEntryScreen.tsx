@@ -86,7 +86,7 @@ function VoidEntryForm({ entry }: { entry: LedgerEntryDetail }): ReactNode {
         <RowGroup>
           <EntryRow entry={entry} />
         </RowGroup>
-        <Footnote>It stays on the ledger, marked void. This can&apos;t be undone.</Footnote>
+        <Footnote>It stays listed as void. This can&apos;t be undone.</Footnote>
       </VStack>
       {regularBill && (
         <ChoiceField

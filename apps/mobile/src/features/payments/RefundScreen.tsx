@@ -18,8 +18,11 @@ import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
-import { summarizePreview } from '../../components/ledger-preview/LedgerPreviewSections';
-import { RefundEffect, useRefundPreview } from '../../components/ledger-preview/RefundEffect';
+import {
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../components/ledger-preview/LedgerPreviewSections';
+import { RefundQuestion, useRefundPreview } from '../../components/ledger-preview/RefundQuestion';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
@@ -89,7 +92,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
             : `Up to ${formatCents(refundableCents)}.`
         }
       />
-      <RefundEffect control={form.control} name="isStillOwed" refund={refund} />
+      <RefundQuestion control={form.control} name="isStillOwed" refund={refund} />
       <TextField
         control={form.control}
         name="reason"
@@ -101,6 +104,7 @@ function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
         submitBehavior="blurAndSubmit"
         hint="The owner sees this on their ledger."
       />
+      <LedgerPreviewSections state={refund.state} />
     </FormScreen>
   );
 }

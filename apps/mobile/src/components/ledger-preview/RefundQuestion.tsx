@@ -2,7 +2,7 @@ import { endpoints, formatCents, getReopenedCents, type LedgerEntry } from '@hoa
 import type { ReactNode } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { ChoiceField, type ChoiceOption } from '../../ui';
-import { getPreviewDisabledReason, LedgerPreviewSections } from './LedgerPreviewSections';
+import { getPreviewDisabledReason } from './LedgerPreviewSections';
 import { useLedgerPreview, type LedgerPreviewState } from './use-ledger-preview';
 
 const STILL_OWED_OPTIONS: ChoiceOption<boolean>[] = [
@@ -14,7 +14,6 @@ interface RefundPreview {
   state: LedgerPreviewState;
   /** The part of the refund that had paid charges. Only that part raises the question whether it is still owed. */
   reopenedCents: number;
-  isUnanswered: boolean;
   /** The request fields that make the refund what was previewed. */
   previewedFields: { isStillOwed: boolean; previewHash: string | undefined };
   disabledReason: string | undefined;
@@ -35,37 +34,34 @@ export function useRefundPreview(
     isStillOwed,
   });
   return {
-    state,
+    state: isUnanswered ? { status: 'unavailable' } : state,
     reopenedCents,
-    isUnanswered,
     previewedFields: { isStillOwed, previewHash: state.preview?.previewHash },
     disabledReason: isUnanswered ? 'Say whether the owner still owes it.' : getPreviewDisabledReason(state),
   };
 }
 
-interface RefundEffectProps<Values extends FieldValues> {
+interface RefundQuestionProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
   name: FieldPathByValue<Values, ChoiceOption['value'] | null | undefined>;
   refund: RefundPreview;
 }
 
-/** Asks whether the refunded money is still owed, if any of it had paid charges, and shows the result. */
-export function RefundEffect<Values extends FieldValues>({
+/** Asks whether the refunded money is still owed, if any of it had paid charges. */
+export function RefundQuestion<Values extends FieldValues>({
   refund,
   ...fieldProps
-}: RefundEffectProps<Values>): ReactNode {
-  return (
-    <>
-      {refund.reopenedCents > 0 && (
-        <ChoiceField
-          {...fieldProps}
-          label={`${formatCents(refund.reopenedCents)} of this paid charges. Does the owner still owe it?`}
-          hint="If they paid twice, choose Yes. Their other payment then covers the charges."
-          options={STILL_OWED_OPTIONS}
-          columnCount={1}
-        />
-      )}
-      {!refund.isUnanswered && <LedgerPreviewSections state={refund.state} />}
-    </>
-  );
+}: RefundQuestionProps<Values>): ReactNode {
+  if (refund.reopenedCents > 0) {
+    return (
+      <ChoiceField
+        {...fieldProps}
+        label={`Does the owner still owe the ${formatCents(refund.reopenedCents)} that went to charges?`}
+        hint="If they paid twice, choose Yes. Their other payment then covers the charges."
+        options={STILL_OWED_OPTIONS}
+        columnCount={1}
+      />
+    );
+  }
+  return null;
 }
