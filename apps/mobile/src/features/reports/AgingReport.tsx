@@ -34,7 +34,8 @@ function getSectionTitle(account: AgingAccount): string {
 
 function describeAccount(account: AgingAccount): string {
   const bucketName = findOldestBucket(account);
-  const hasNewerCharges = bucketName !== undefined && account[bucketName] < account.balanceCents;
+  const shownCents = account.overdueCents > 0 ? account.overdueCents : account.balanceCents;
+  const hasNewerCharges = bucketName !== undefined && account[bucketName] < shownCents;
   const details = [
     account.isFormerOwner && 'Former owner',
     hasNewerCharges && `Oldest: ${formatCents(account[bucketName])}`,

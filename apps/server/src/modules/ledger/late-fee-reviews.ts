@@ -72,5 +72,6 @@ export async function restartGracePeriod(
     .where('communityId', '=', actor.communityId)
     .where('id', '=', chargeId)
     .where('lateFeeDate', '<', lateFeeDate)
+    .where('legacyPaymentStart', 'is', null)
     .execute();
 }
