@@ -97,11 +97,12 @@ function buildDebts(entries: DatedEntry[], endDate: CalendarDate): Debt[] {
         type === charge.type && dueDate === charge.dueDate && amountCents >= charge.amountCents,
     );
     const sequenceNumber = Math.min(charge.sequenceNumber, original?.sequenceNumber ?? Infinity);
+    const { date } = getDuePosition(charge);
     const checkpointDates = checkpoints
-      .filter((checkpoint) => checkpoint.sequenceNumber < sequenceNumber)
+      .filter((checkpoint) => checkpoint.sequenceNumber < sequenceNumber && checkpoint.date > date)
       .map((checkpoint) => checkpoint.date);
     return {
-      date: getLatestDate(getDuePosition(charge).date, ...checkpointDates),
+      date: getLatestDate(date, ...checkpointDates),
       sequenceNumber,
       chargeIds: [charge.id],
       priorityDate: getDuesPriorityDate(charge),

@@ -16,7 +16,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 
 /** Each ownership's whole history is loaded, so this bounds memory and the time between two awaits. */
-const OWNERSHIP_BATCH_SIZE = 10;
+const OWNERSHIP_BATCH_SIZE = 5;
 /** No grace period ends before the earliest date that a request can contain. */
 const EARLIEST_DATE = '1970-01-01';
 
