@@ -278,3 +278,9 @@ test('disables Pay offline and says why', async () => {
   expect(screen.getByRole('button', { name: 'Pay $225.00' })).toBeDisabled();
   expect(screen.getByText('Connect to the internet to pay.')).toBeVisible();
 });
+
+test('counts credit that waits for a later charge in the balance after paying', async () => {
+  await openPayScreen({ charges: [{ ...FINE, dueDate: '2027-05-01' }], balanceCents: 1500 });
+
+  expect(await screen.findByText('$10.00 credit')).toBeVisible();
+});

@@ -88,7 +88,7 @@ test('groups the overdue charges of a unit into one item', async () => {
 test("an account's amount includes its recently overdue charges", async () => {
   const { community, unit } = await createCommunityWithUnit();
   await createCharge(unit, { amountCents: 20000, dueDate: '2027-02-01' });
-  await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  await createCharge(unit, { type: 'fine', amountCents: 20000, dueDate: '2027-03-01' });
 
   expect((await rebuildReport(community)).items).toMatchObject([{ title: '$400.00 overdue' }]);
 });
