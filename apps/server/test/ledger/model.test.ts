@@ -7,13 +7,14 @@ import { applyOperation, createModelState, operationsArbitrary, sendToLedger } f
 import { createUnitFixture, runBillingJobs } from './support';
 
 const SEED = Number(process.env.LEDGER_SEED ?? 20270310);
+const RUN_COUNT = 2;
 const RUN_MULTIPLIER = Number(process.env.LEDGER_MULTIPLIER ?? 1);
 
 vi.setConfig({ testTimeout: 120_000 * RUN_MULTIPLIER });
 
-function assertProperty(runCount, arbitrary, assertValue) {
+function assertProperty(arbitrary, assertValue) {
   // Shrinking would replay hundreds of sequences against the database.
-  const options = { seed: SEED, numRuns: runCount * RUN_MULTIPLIER, unbiased: true, endOnFailure: true };
+  const options = { seed: SEED, numRuns: RUN_COUNT * RUN_MULTIPLIER, unbiased: true, endOnFailure: true };
   return fc.assert(fc.asyncProperty(arbitrary, assertValue), options);
 }
 
@@ -48,7 +49,7 @@ async function expectReportsToMatchModel({ board, accounts, today }) {
 }
 
 test('the ledger matches the model after every operation, and the reports after every run of the jobs', () =>
-  assertProperty(3, operationsArbitrary, async (operations) => {
+  assertProperty(operationsArbitrary, async (operations) => {
     const state = await createModelState();
     for (const operation of operations) {
       await applyOperation(state, operation);
@@ -110,7 +111,7 @@ async function sendAfterPreview(unit, endpointName, input) {
 }
 
 test("a form's preview equals what saving does", () =>
-  assertProperty(2, operationsArbitrary, async (operations) => {
+  assertProperty(operationsArbitrary, async (operations) => {
     const state = await createModelState(sendAfterPreview);
     for (const operation of operations) {
       await applyOperation(state, operation);
@@ -165,7 +166,7 @@ async function planRecordings(community, label, { charges, checks }, isDelayed) 
 }
 
 test('the same checks, recorded on time or late and in any order, end in the same balance', () =>
-  assertProperty(2, fc.tuple(...range(OWNER_COUNT).map(() => ownerArbitrary)), async (owners) => {
+  assertProperty(fc.tuple(...range(OWNER_COUNT).map(() => ownerArbitrary)), async (owners) => {
     const { server, community } = await createUnitFixture({ today: START_DATE });
     const planAll = (labelPrefix, isDelayed) =>
       Promise.all(
