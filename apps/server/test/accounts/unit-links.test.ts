@@ -66,6 +66,26 @@ describe.each(['removeMember', 'unlinkUnit'])('after a wrong join, %s', (endpoin
     expect(await listUnitLabels(user)).toEqual(['9']);
   });
 
+  test('keeps the only name on a ledger with payments', async () => {
+    const { user, unit, link } = await createSelfJoin();
+    await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-10' });
+
+    await user.call(endpoints[endpointName], link);
+
+    expect((await getLedger(unit)).ownerNames).toEqual(['Dana Reyes']);
+  });
+
+  test('makes a new join wait for the board, also after the board edits the row that stayed', async () => {
+    const { board, user, unit, link } = await createSelfJoin();
+    await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-10' });
+    await user.call(endpoints[endpointName], link);
+    const [{ id: residentId }] = await listResidents(unit);
+
+    await board.call(endpoints.updateResident, { residentId, name: 'Tom Ortiz', email: EMAIL });
+
+    expect(await joinUnit(user, unit)).toBe('pending');
+  });
+
   test('keeps a row that the board has since edited', async () => {
     const { board, user, unit, link } = await createSelfJoin();
     const [{ id: residentId }] = await listResidents(unit);
@@ -176,6 +196,27 @@ describe('unlinking', () => {
   });
 });
 
+test('a removed member who is approved for another unit needs approval for their former one', async () => {
+  const { community, board, unit, resident } = await createCommunityWithResident();
+  await board.call(endpoints.removeMember, { membershipId: resident.membershipId });
+  await joinUnit(resident, await createUnit(community, { label: '9' }));
+  const [{ id: joinRequestId }] = await listJoinRequests(community);
+
+  await board.call(endpoints.approveJoinRequest, { joinRequestId, residentType: 'tenant' });
+
+  expect(await joinUnit(resident, unit)).toBe('pending');
+});
+
+test('a listed tenant needs approval to join an unused unit', async () => {
+  const { community, unit } = await createCommunityWithUnit();
+  await addRosterOwner(unit, { email: EMAIL, residentType: 'tenant' });
+  const tenant = await createApplicant(community, { email: EMAIL });
+
+  const status = await joinUnit(tenant, await createUnit(community, { label: '9' }));
+
+  expect(status).toBe('pending');
+});
+
 describe('revoking access to a sold unit', () => {
   async function createRevokedSeller() {
     const fixture = await createCommunityWithResident();
@@ -215,8 +256,9 @@ describe('when two owners share an address', () => {
     const fixture = await createCommunityWithUnit();
     await addRosterOwner(fixture.unit, { name: 'Marco Reyes', email: EMAIL });
     await addRosterOwner(fixture.unit, { name: 'Dana Reyes', email: secondEmail });
-    await joinUnit(await createApplicant(fixture.community, { name: userName, email: EMAIL }), fixture.unit);
-    return fixture;
+    const user = await createApplicant(fixture.community, { name: userName, email: EMAIL });
+    await joinUnit(user, fixture.unit);
+    return { ...fixture, user };
   }
 
   test.each([
@@ -243,6 +285,14 @@ describe('when two owners share an address', () => {
 
     const { items } = await board.call(endpoints.listPeople, { filter: 'board' });
     expect(items.map(({ name }) => name)).toEqual(['Grace Kim', 'Dana Reyes']);
+  });
+
+  test("the one who is unlinked cannot come back through the other's row", async () => {
+    const { board, unit, user } = await createHousehold('Dana Reyes');
+
+    await board.call(endpoints.unlinkUnit, { membershipId: await getMembershipId(user), unitId: unit.id });
+
+    expect(await joinUnit(user, unit)).toBe('pending');
   });
 
   test('the address is not invited again', async () => {

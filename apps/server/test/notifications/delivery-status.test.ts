@@ -171,3 +171,12 @@ describe.each(Object.entries(MESSAGE_SENDERS))('%s', (_name, sendMessage) => {
     expect(await getStatus()).toBe('failed');
   });
 });
+
+test('an invitation is sending before any worker has run', async () => {
+  const { board, unit } = await createCommunityWithUnit();
+  const { id: personId } = await addRosterOwner(unit, { email: 'marco@example.com' });
+
+  await board.call(endpoints.sendInvitations);
+
+  expect((await board.call(endpoints.getPerson, { personId })).invitationStatus).toBe('sending');
+});

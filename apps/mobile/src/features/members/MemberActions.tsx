@@ -56,6 +56,10 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
   const isCurrentUser = useMembership().id === membershipId;
   const updateMember = useEndpointMutation(endpoints.updateMember);
   const removeMember = useEndpointMutation(endpoints.removeMember);
+  const remainingAccess =
+    unit === null
+      ? 'A member without a home here still sees the minutes and shared finances, until they leave or are removed.'
+      : 'A resident sees only their own home.';
 
   async function promoteMember(): Promise<void> {
     await updateMember({ membershipId, role: 'board' });
@@ -83,8 +87,7 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
             title={isCurrentUser ? 'Step down from the board' : 'Take off the board'}
             confirmation={{
               title: isCurrentUser ? 'Step down from the board?' : `Take ${name} off the board?`,
-              message:
-                "A resident sees only their own home, and the board's records leave their phone. Another board member can undo this.",
+              message: `${remainingAccess} The board's records leave their phone. Another board member can undo this.`,
               confirmLabel: isCurrentUser ? 'Step down' : 'Take off the board',
               isDestructive: true,
             }}

@@ -5,6 +5,7 @@ import { DeliveryPoller } from '../../components/DeliveryStatus';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { SendInvitationsButton } from '../../components/SendInvitationsButton';
 import type { ScreenProps } from '../../navigation/stack';
+import { Banner } from '../../ui';
 import { ContactRows } from './ContactRows';
 import { MemberActions } from './MemberActions';
 import { PersonHeader, PersonSkeleton } from './PersonHeader';
@@ -29,6 +30,13 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
         <>
           {person.invitationStatus === 'sending' && <DeliveryPoller onPoll={query.refresh} />}
           <PersonHeader person={person} />
+          {person.isInvitable && person.invitationStatus === 'failed' && (
+            <Banner
+              tone="warning"
+              title="Check the e-mail address."
+              message="Correct it, then invite them again."
+            />
+          )}
           <ContactRows person={person} />
           {person.member !== null && <MemberActions member={person.member} unit={person.unit} />}
         </>

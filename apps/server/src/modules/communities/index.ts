@@ -39,6 +39,7 @@ export {
   hasUnitLink,
   isMatchable,
   linkMemberToOwnership,
+  requireJoinApproval,
   unlinkResident,
   unlinkResidents,
   unlinkSeller,

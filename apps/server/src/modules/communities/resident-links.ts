@@ -119,14 +119,17 @@ export async function linkMemberToOwnership(
   return residentType;
 }
 
-/** A condition on a `residents` row: its name is on an account with payments, or is the only one on a debt. */
-const isNamedOnLedger = sql<SqlBool>`residents.resident_type = 'owner' and exists (
-  select from ledger_entries
-  where ledger_entries.ownership_id = residents.ownership_id and (kind = 'payment' or not exists (
-    select from residents as others
-    where others.ownership_id = residents.ownership_id and others.resident_type = 'owner' and others.id <> residents.id
-  ))
+// Conditions on a `residents` row.
+const isOwner = sql<SqlBool>`residents.resident_type = 'owner'`;
+const isOnlyOwner = sql<SqlBool>`${isOwner} and not exists (
+  select from residents as others
+  where others.ownership_id = residents.ownership_id and others.resident_type = 'owner' and others.id <> residents.id
 )`;
+const hasEntries = sql<SqlBool>`exists (select from ledger_entries where ownership_id = residents.ownership_id)`;
+const hasPayments = sql<SqlBool>`exists (
+  select from ledger_entries where ownership_id = residents.ownership_id and kind = 'payment'
+)`;
+const isNamedOnLedger = sql<SqlBool>`(${isOwner} and ${hasPayments}) or (${isOnlyOwner} and ${hasEntries})`;
 
 const isSeller = sql<SqlBool>`exists (
   select from ownerships where ownerships.id = residents.ownership_id and closed_on is not null
@@ -155,7 +158,12 @@ export async function unlinkResidents(
     .execute();
   await transaction
     .updateTable('residents')
-    .set({ membershipId: null, removedAt: selectRemovedAt(now) })
+    .set({
+      membershipId: null,
+      removedAt: selectRemovedAt(now),
+      // An edit by the board clears `is_created_by_join`, which would otherwise make the row match again.
+      needsJoinApproval: sql`needs_join_approval or is_created_by_join`,
+    })
     .where('membershipId', '=', membershipId)
     .execute();
 }
@@ -174,17 +182,39 @@ export async function hasUnitLink(database: Database, link: UnitLink): Promise<b
   return resident !== undefined;
 }
 
-/** For a unit that is not, or no longer, the member's home. A row that only their join created goes. */
+/** Keeps the member's address from opening the units that list it, or only that of `ownershipId`, without approval. */
+export async function requireJoinApproval(
+  transaction: Transaction,
+  { membershipId, ownershipId }: { membershipId: string; ownershipId?: string },
+): Promise<void> {
+  const query = transaction
+    .updateTable('residents')
+    .from(['memberships', 'users'])
+    .set({ needsJoinApproval: true })
+    .where('memberships.id', '=', membershipId)
+    .whereRef('users.id', '=', 'memberships.userId')
+    .whereRef('residents.communityId', '=', 'memberships.communityId')
+    .whereRef('residents.email', '=', 'users.email')
+    .where('residents.membershipId', 'is distinct from', membershipId);
+  await (ownershipId === undefined ? query : query.where('ownershipId', '=', ownershipId)).execute();
+}
+
+/**
+ * For a unit that is not, or no longer, the member's home. A row that only their join created goes, unless it is the
+ * only name on a ledger with payments.
+ */
 export async function unlinkResident(transaction: Transaction, link: UnitLink, now: Instant): Promise<void> {
   await transaction
     .deleteFrom('residents')
     .where((builder) => builder.and({ ...link, isCreatedByJoin: true }))
+    .where(sql<SqlBool>`not (${isOnlyOwner} and ${hasPayments})`)
     .execute();
   await transaction
     .updateTable('residents')
     .set({ membershipId: null, removedAt: selectRemovedAt(now), needsJoinApproval: true })
     .where((builder) => builder.and(link))
     .execute();
+  await requireJoinApproval(transaction, link);
 }
 
 /** For a unit that was sold. The row stays, and keeps getting mail about its own ledger. */

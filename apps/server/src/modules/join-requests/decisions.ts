@@ -9,6 +9,7 @@ import {
   lockCommunity,
   lockOwnerships,
   markJoinDeclined,
+  requireJoinApproval,
 } from '../communities';
 import { enqueueNotification } from '../notifications';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
@@ -51,7 +52,10 @@ export function approveJoinRequest(
     const membershipId = await activateMembership(transaction, attempt);
     const identity = { ...attempt, membershipId };
     const residentType = await linkMemberToOwnership(transaction, identity, attempt.ownershipId, choice);
-    await deleteRemoval(transaction, attempt);
+    if (await deleteRemoval(transaction, attempt)) {
+      // The board has approved one unit, not those from which it removed the user.
+      await requireJoinApproval(transaction, { membershipId });
+    }
     const summary = `Approved ${describeAttempt(attempt)}${residentType === 'tenant' ? ' as a tenant' : ''}`;
     await recordAuditEvent(transaction, member, 'members', summary);
     await enqueueNotification(

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../db/connection';
 import { isMatchable, lockOwnerships } from '../communities';
 import type { JoinAttempt } from './join-attempt';
@@ -13,6 +13,15 @@ const hasUnitHistory = sql<boolean>`(
   or exists (select from requests where ownership_id = ownerships.id)
   or exists (select from violations where ownership_id = ownerships.id)
 )`;
+
+/** Joining an unused unit makes the user its owner, which would open minutes and finances to a tenant. */
+function selectIsListedAsTenant({ communityId, user }: JoinAttempt): RawBuilder<boolean> {
+  return sql`exists (
+    select from residents left join memberships on memberships.id = residents.membership_id
+    where residents.community_id = ${communityId} and residents.resident_type = 'tenant'
+      and (residents.email = ${user.email} or memberships.user_id = ${user.id})
+  )`;
+}
 
 async function listOwnershipIdsByEmail(
   transaction: Transaction,
@@ -39,9 +48,10 @@ export async function listEligibleOwnershipIds(
   const { communityId, user, ownershipId } = attempt;
   const matchingIds = user.isEmailVerified ? await listOwnershipIdsByEmail(transaction, attempt) : [];
   await lockOwnerships(transaction, [ownershipId, ...matchingIds]);
-  const { wasRemoved, hasHistory } = await transaction
+  const { wasRemoved, hasHistory, isListedAsTenant } = await transaction
     .selectFrom('ownerships')
     .select([selectWasRemoved(communityId, user.id).as('wasRemoved'), hasUnitHistory.as('hasHistory')])
+    .select(selectIsListedAsTenant(attempt).as('isListedAsTenant'))
     .where('id', '=', ownershipId)
     .executeTakeFirstOrThrow();
   if (wasRemoved) {
@@ -50,5 +60,5 @@ export async function listEligibleOwnershipIds(
   if (matchingIds.includes(ownershipId)) {
     return matchingIds;
   }
-  return hasHistory ? [] : [ownershipId];
+  return hasHistory || isListedAsTenant ? [] : [ownershipId];
 }

@@ -10,15 +10,16 @@ import {
 import { uniq, uniqBy } from 'es-toolkit';
 import type { Context, Member } from '../../context';
 import { countInvitedEmails, getCommunity, markResidentsInvited } from '../communities';
-import { enqueueNotifications, type Notification } from '../notifications';
+import { enqueueDeliveries, listRecipients, type IdentifiedNotification } from '../notifications';
 import { APP_USES } from './notifications';
 
 function buildInvitation(
   { id, name, inviteCode }: Community,
   { residentIds, residentType }: { residentIds: string[]; residentType: ResidentType },
   publicUrl: string,
-): Notification {
+): IdentifiedNotification {
   return {
+    id: randomUUID(),
     communityId: id,
     kind: 'invitation',
     refId: id,
@@ -41,11 +42,11 @@ function buildInvitation(
 
 /** Returns the number of e-mails: residents who share an address get one. */
 export function sendInvitations(
-  { database, jobQueue, settings }: Context,
+  context: Context,
   member: Member,
   { id: invitationId = randomUUID(), residentIds }: EndpointRequest<typeof endpoints.sendInvitations>,
 ): Promise<number> {
-  return database.transaction().execute(async (transaction) => {
+  return context.database.transaction().execute(async (transaction) => {
     const residents = await markResidentsInvited(transaction, member, invitationId, residentIds);
     const recipients = uniqBy(residents, (resident) => resident.email);
     const community = await getCommunity(transaction, member.communityId);
@@ -53,9 +54,17 @@ export function sendInvitations(
       const residentIds = recipients
         .filter((resident) => resident.residentType === residentType)
         .map(({ id }) => id);
-      return buildInvitation(community, { residentIds, residentType }, settings.publicUrl);
+      return buildInvitation(community, { residentIds, residentType }, context.settings.publicUrl);
     });
-    await enqueueNotifications(transaction, jobQueue, invitations);
+    // The deliveries are recorded at once, because an invited resident without one counts as reached.
+    for (const invitation of invitations) {
+      await enqueueDeliveries(
+        transaction,
+        context,
+        invitation,
+        await listRecipients(transaction, invitation),
+      );
+    }
     return countInvitedEmails(transaction, member.communityId, invitationId);
   });
 }

@@ -54,13 +54,15 @@ export async function copyRemovals(
     .execute();
 }
 
+/** Returns true when there was a removal. */
 export async function deleteRemoval(
   transaction: Transaction,
   { communityId, userId }: MemberKey,
-): Promise<void> {
-  await transaction
+): Promise<boolean> {
+  const { numDeletedRows } = await transaction
     .deleteFrom('memberRemovals')
     .where('communityId', '=', communityId)
     .where('emailHash', '=', selectEmailHash(userId))
-    .execute();
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
 }
