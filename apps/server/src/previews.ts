@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { PREVIEW_OUTDATED_CODE } from '@hoa/contract';
 import { ConflictError } from './errors';
 
 /** Returns `preview` with a hash of its JSON. It must hold all that the action depends on, and no current time. */
@@ -13,7 +14,7 @@ export function assertPreviewCurrent(
 ): void {
   if (previewHash !== undefined && previewHash !== currentPreview.previewHash) {
     throw new ConflictError(
-      'preview_outdated',
+      PREVIEW_OUTDATED_CODE,
       'Something just changed, so nothing was done. Check the new preview first.',
     );
   }

@@ -1,4 +1,4 @@
-import { formatNames, formatRecentDate, type CalendarDate, type Unit } from '@hoa/contract';
+import { formatNames, formatRecentDate, formatUnitName, type CalendarDate, type Unit } from '@hoa/contract';
 
 export function listOwnerNames({ residents }: Pick<Unit, 'residents'>): string[] {
   return residents.filter(({ residentType }) => residentType === 'owner').map(({ name }) => name);
@@ -16,4 +16,8 @@ export function formatOwnerNames(ownerNames: string[]): string {
 
 export function describeLastPayment({ lastPaidOn }: Unit, today: CalendarDate): string {
   return lastPaidOn === null ? 'No payments yet' : `Last paid ${formatRecentDate(lastPaidOn, today)}`;
+}
+
+export function formatUnitWithOwners(unit: Unit): string {
+  return `${formatUnitName(unit.label)} · ${formatOwnerNames(listOwnerNames(unit))}`;
 }

@@ -241,3 +241,17 @@ test('offers to add units when there are none to charge', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add units' })).toBeVisible();
 });
+
+test('merged settings are reviewed again before they are saved', async () => {
+  const { server } = await openForm('BillingSettings');
+  await chooseOption('Quarterly');
+  await pressButtonAndFlush('Review changes');
+  server.setResponse(endpoints.getBillingSettings, { ...SETTINGS, lateFeeCents: 4000, revision: 1 });
+  server.setError(endpoints.updateBillingSettings, 409, { code: 'edit_conflict' });
+  await pressButtonAndFlush('Save changes');
+
+  await pressButtonAndFlush('Review changes');
+
+  expect(screen.getByText('$40.00 on Apr 17')).toBeVisible();
+  expect(server.getRequests(endpoints.updateBillingSettings)).toHaveLength(1);
+});

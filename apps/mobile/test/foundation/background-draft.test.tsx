@@ -1,3 +1,4 @@
+import { endpoints } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getFormDraftKey } from '../../src/api/persistence';
@@ -5,17 +6,23 @@ import {
   buildSession,
   createDevice,
   fillField,
+  flushPendingWork,
   launchApp,
   openScreen,
   pressButtonAndFlush,
 } from '../support';
+import { buildViolation } from '../violations/builders';
+
+function leaveApp() {
+  return act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+}
 
 async function typeAndLeaveApp(routeName, label) {
   const device = createDevice({ role: 'board' });
   AppState.addEventListener.mockClear();
   await launchApp(device, routeName);
   await fillField(label, 'Broken gate');
-  await act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await leaveApp();
   return device;
 }
 
@@ -56,4 +63,25 @@ test('does not restore a form that was discarded', async () => {
   await openScreen('NewRequest');
 
   expect(await screen.findByLabelText('What needs fixing?')).toHaveDisplayValue('');
+});
+
+test('asks about a restored field that someone else has changed since', async () => {
+  const device = createDevice({ role: 'board' });
+  const params = { violationId: 'violation-1' };
+  device.server.setResponse(endpoints.getViolation, buildViolation());
+  AppState.addEventListener.mockClear();
+  await launchApp(device, 'ViolationEditor', params);
+  await fillField('Category', 'Broken gate');
+  await leaveApp();
+  await terminateApp(device);
+  device.server.setResponse(endpoints.getViolation, buildViolation({ category: 'Parking', revision: 1 }));
+  device.server.setError(endpoints.updateViolation, 409, { code: 'edit_conflict' });
+  await launchApp(device, 'Violation', params);
+  await flushPendingWork();
+  await openScreen('ViolationEditor', params);
+
+  await pressButtonAndFlush('Save changes');
+
+  expect(device.server.getRequests(endpoints.updateViolation)).toMatchObject([{ baseRevision: 0 }]);
+  expect(screen.getByRole('radio', { name: /Parking/ })).toBeVisible();
 });

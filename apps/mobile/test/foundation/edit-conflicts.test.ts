@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from '../documents/support';
 import {
   chooseOption,
+  createDeferred,
   ErrorResponse,
   fillField,
   flushPendingWork,
@@ -18,11 +19,11 @@ async function openEditor() {
   return device;
 }
 
-function saveAsOtherUser({ server }, changes) {
+function saveAsOtherUser({ server }, changes, mergedResponse = buildDocument()) {
   const document = buildDocument({ ...changes, revision: 1 });
   server.setResponse(endpoints.getDocument, document);
   server.setResponse(endpoints.updateDocument, ({ baseRevision }) =>
-    baseRevision === 1 ? document : Promise.reject(new ErrorResponse(409, { code: 'edit_conflict' })),
+    baseRevision === 1 ? mergedResponse : Promise.reject(new ErrorResponse(409, { code: 'edit_conflict' })),
   );
 }
 
@@ -53,6 +54,20 @@ test("keeps someone else's change to another field", async () => {
     visibility: 'board',
     baseRevision: 1,
   });
+});
+
+test('closes without a question after a merged save', async () => {
+  const device = await openEditor();
+  await fillField('Title', 'Pool hours');
+  const response = createDeferred();
+  saveAsOtherUser(device, { visibility: 'board' }, response.promise);
+  await pressButtonAndFlush('Save changes');
+
+  response.resolve(buildDocument());
+
+  await flushPendingWork();
+  expect(device.services.dialogs.requestConfirmation).not.toHaveBeenCalled();
+  expect(screen.queryByLabelText('Title')).toBeNull();
 });
 
 test('saves nothing until the user has chosen between two values of one field', async () => {

@@ -13,6 +13,7 @@ import {
   pressButton,
   pressButtonAndFlush,
   restartApp,
+  setSwitch,
   UNIT_ID,
 } from '../support';
 import { buildViolation, PHOTO, RULE_FIELDS } from './builders';
@@ -90,6 +91,20 @@ test('saves an edit made after the response to the first attempt was lost', asyn
   await pressButtonAndFlush('Save and review');
 
   expect(server.getRequests(endpoints.updateViolation)).toMatchObject([{ category: 'Parking' }]);
+});
+
+test('quotes a saved rule before replacing it', async () => {
+  const { server, services } = await openBoardScreen('ViolationEditor');
+  await fillViolationForm();
+  await fillField('Bylaw reference', 'Bylaws § 9');
+  await setSwitch('Save this rule for next time', true);
+
+  await pressButtonAndFlush('Save and review');
+
+  expect(services.dialogs.requestConfirmation).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining(RULE.bylawRef) }),
+  );
+  expect(server.getRequests(endpoints.createViolation)).toMatchObject([{ baseRuleRevision: RULE.revision }]);
 });
 
 test('asks for a unit and a category', async () => {

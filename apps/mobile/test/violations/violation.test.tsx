@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   buildPage,
+  createDeferred,
   createDevice,
   fillField,
   flushPendingWork,
@@ -169,6 +170,32 @@ test('the notice preview names a character that the PDF cannot print', async () 
   await pressButton('Issue notice');
 
   expect(await screen.findByText("The PDF can't print “ሰ”.")).toBeVisible();
+});
+
+test('a preview that a refresh replaced is issued only after one refusal', async () => {
+  const device = await openViolation();
+  const { server } = device;
+  const firstResponse = createDeferred();
+  server.setResponse(endpoints.getNoticePreview, () => firstResponse.promise);
+  server.setError(endpoints.issueNotice, 409, { code: 'preview_outdated' });
+  await pressButtonAndFlush('Issue notice');
+  firstResponse.resolve(buildNotice({ unprintableCharacters: [], previewHash: 'first' }));
+  await flushPendingWork();
+  server.setResponse(
+    endpoints.getNoticePreview,
+    buildNotice({ unprintableCharacters: [], previewHash: 'second' }),
+  );
+  await setOnline(device, false);
+  await setOnline(device, true);
+  await flushPendingWork();
+
+  await pressButtonAndFlush('Issue this notice');
+  await pressButtonAndFlush('Issue this notice');
+
+  expect(server.getRequests(endpoints.issueNotice)).toMatchObject([
+    { previewHash: 'first' },
+    { previewHash: 'second' },
+  ]);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
+import { createCommunity } from '../../dev/factories';
 import { operations } from '../access/expectations';
 import { createPopulatedCommunity } from '../access/support/community';
 import { createIsolatedRunner } from '../access/support/isolated-runner';
@@ -94,4 +95,15 @@ test('an update without baseRevision overwrites', async () => {
   );
 
   expect(body.title).toBe('Second');
+});
+
+test('a change to the late fee does not undo a later change to the first month of billing', async () => {
+  const { board } = await createCommunity(server);
+  const settings = await board.call(endpoints.getBillingSettings);
+  const input = { ...settings, baseRevision: settings.revision, firstDueMonth: settings.nextDueDate };
+  await board.call(endpoints.updateBillingSettings, { ...input, firstDueMonth: '2027-12-01' });
+
+  const { body } = await board.send(endpoints.updateBillingSettings, { ...input, lateFeeCents: 1100 });
+
+  expect(body.code).toBe('edit_conflict');
 });

@@ -47,3 +47,19 @@ test('a notice is refused when its violation was edited after the preview', asyn
 
   expect(response.body.code).toBe('preview_outdated');
 });
+
+test.each([
+  ['issueNotice', 'getNoticePreview'],
+  ['publishMeeting', 'getMinutesPreview'],
+])('%s is refused when the letterhead changed after the preview', async (actionName, previewName) => {
+  const { violationId, meetingId } = records;
+  const { previewHash } = await callers.board.call(endpoints[previewName], { violationId, meetingId });
+  const community = await callers.board.call(endpoints.getCommunity);
+
+  const response = await runIsolated(async () => {
+    await callers.board.call(endpoints.updateCommunity, { ...community, name: 'Other name' });
+    return callers.board.send(endpoints[actionName], { violationId, meetingId, previewHash });
+  });
+
+  expect(response.body.code).toBe('preview_outdated');
+});

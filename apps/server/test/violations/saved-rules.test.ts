@@ -16,11 +16,16 @@ test('pages saved rules in alphabetical order', async () => {
   expect(items.map((rule) => rule.category)).toEqual(['lawn', 'Trash']);
 });
 
-test('refuses a second rule with the same category in another case', async () => {
+test.each([
+  ['createSavedRule', "OWNER'S PETS"],
+  ['createSavedRule', 'Owner’s pets'],
+  ['updateSavedRule', 'Owner’s pets'],
+])("%s refuses the category %s beside Owner's pets", async (endpointName, category) => {
   const { board } = await createCommunityWithResident();
-  await board.call(endpoints.createSavedRule, { category: 'Trash' });
+  await board.call(endpoints.createSavedRule, { category: "Owner's pets" });
+  const { id: ruleId } = await board.call(endpoints.createSavedRule, { category: 'Trash' });
 
-  const { body } = await board.send(endpoints.createSavedRule, { category: 'TRASH' });
+  const { body } = await board.send(endpoints[endpointName], { ruleId, category });
 
   expect(body.fieldErrors).toEqual({ category: 'A saved rule already has this category.' });
 });
@@ -35,6 +40,28 @@ test('replaces the saved rule of a category with the one typed into a violation'
     { category: 'Trash', bylawRef: '§ 2' },
   ]);
 });
+
+test.each([
+  [null, 'rule_changed', '§ 2'],
+  [0, 'rule_changed', '§ 2'],
+  [1, undefined, '§ 3'],
+])(
+  'saving a rule of revision 1 with baseRuleRevision=%s answers %s and leaves %s',
+  async (baseRuleRevision, expectedCode, expectedBylawRef) => {
+    const { board, unit } = await createCommunityWithResident();
+    const { id: ruleId } = await board.call(endpoints.createSavedRule, {
+      category: 'Trash',
+      bylawRef: '§ 1',
+    });
+    await board.call(endpoints.updateSavedRule, { ruleId, category: 'Trash', bylawRef: '§ 2' });
+    const violation = { unitId: unit.id, category: 'Trash', bylawRef: '§ 3', shouldSaveRule: true };
+
+    const { body } = await board.send(endpoints.createViolation, { ...violation, baseRuleRevision });
+
+    expect(body.code).toBe(expectedCode);
+    expect((await board.call(endpoints.getSavedRule, { ruleId })).bylawRef).toBe(expectedBylawRef);
+  },
+);
 
 test('updates a rule', async () => {
   const { board } = await createCommunityWithResident();

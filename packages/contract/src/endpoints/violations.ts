@@ -3,6 +3,7 @@ import { defineEndpoints } from '../endpoint';
 import {
   baseRevisionField,
   calendarDateField,
+  counterField,
   createRequiredTextField,
   createTextField,
   idField,
@@ -37,6 +38,8 @@ const violationFields = {
   cureBy: v.nullish(calendarDateField, null),
   /** Also saves the rule fields as a saved rule, replacing one with the same category. */
   shouldSaveRule: v.optional(v.boolean(), false),
+  /** The `revision` of that saved rule as the user saw it, or null if they saw none. Another one gets `rule_changed`. */
+  baseRuleRevision: v.nullish(counterField),
 };
 
 const savedRuleSchema = v.object({
@@ -48,6 +51,10 @@ const savedRuleSchema = v.object({
   revision: v.number(),
 });
 export type SavedRule = v.InferOutput<typeof savedRuleSchema>;
+
+/** The fields that a violation shares with a saved rule. */
+export const RULE_FIELD_NAMES = ['category', 'bylawRef', 'ruleText', 'correctiveAction'] as const;
+export type RuleFields = Pick<SavedRule, (typeof RULE_FIELD_NAMES)[number]>;
 
 export const violationSummarySchema = v.object({
   id: v.string(),

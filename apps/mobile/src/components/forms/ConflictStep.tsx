@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { Button, RowGroup, Section, SelectionRow, TitleBlock } from '../../ui';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { Button, Footnote, RadioListField, TitleBlock } from '../../ui';
 import { FormLayout } from './FormLayout';
 
 /** A field to which the user and someone else gave different values. */
@@ -11,50 +12,56 @@ export interface FieldConflict {
   acceptSavedValue: () => void;
 }
 
-type Choice = 'saved' | 'edited';
-
 interface ConflictStepProps {
   conflicts: FieldConflict[];
+  submitLabel: string;
+  /** Called once the form holds the chosen values. */
   onResolved: () => void;
+  onSubmit: () => void;
 }
 
 /** Shows both values of each conflict. Neither is preselected, so that a hurried tap cannot overwrite one. */
-export function ConflictStep({ conflicts, onResolved }: ConflictStepProps): ReactNode {
-  const [choices, setChoices] = useState<Record<string, Choice>>({});
+export function ConflictStep({ conflicts, submitLabel, onResolved, onSubmit }: ConflictStepProps): ReactNode {
+  const { control } = useForm({ defaultValues: { choices: conflicts.map(() => '') } });
+  const choices = useWatch({ control, name: 'choices' });
+  const isIncomplete = choices.includes('');
 
   function applyChoices(): void {
     conflicts
-      .filter(({ label }) => choices[label] === 'saved')
+      .filter((_conflict, index) => choices[index] === 'saved')
       .forEach((conflict) => conflict.acceptSavedValue());
     onResolved();
   }
 
-  const isIncomplete = conflicts.some(({ label }) => choices[label] === undefined);
+  function submitChoices(): void {
+    applyChoices();
+    onSubmit();
+  }
+
+  const footer = (
+    <>
+      {isIncomplete && <Footnote align="center">Choose what to keep first.</Footnote>}
+      <Button label={submitLabel} isDisabled={isIncomplete} onPress={submitChoices} />
+      <Button label="Keep editing" variant="secondary" isDisabled={isIncomplete} onPress={applyChoices} />
+    </>
+  );
   return (
-    <FormLayout footer={<Button label="Save changes" isDisabled={isIncomplete} onPress={applyChoices} />}>
+    <FormLayout footer={footer}>
       <TitleBlock
         title="Someone else changed this too"
-        subtitle="They saved while you were editing. Choose what to keep. Your other changes stay."
+        subtitle="They saved while you were editing. Your other changes stay."
       />
-      {conflicts.map(({ label, savedText, editedText }) => (
-        <Section key={label} title={label}>
-          <RowGroup>
-            <SelectionRow
-              role="radio"
-              title={savedText}
-              subtitle="Their change"
-              isSelected={choices[label] === 'saved'}
-              onPress={() => setChoices({ ...choices, [label]: 'saved' })}
-            />
-            <SelectionRow
-              role="radio"
-              title={editedText}
-              subtitle="Your change"
-              isSelected={choices[label] === 'edited'}
-              onPress={() => setChoices({ ...choices, [label]: 'edited' })}
-            />
-          </RowGroup>
-        </Section>
+      {conflicts.map(({ label, savedText, editedText }, index) => (
+        <RadioListField
+          key={label}
+          control={control}
+          name={`choices.${index}`}
+          label={label}
+          options={[
+            { value: 'saved', title: savedText, subtitle: 'Their change' },
+            { value: 'edited', title: editedText, subtitle: 'Your change' },
+          ]}
+        />
       ))}
     </FormLayout>
   );

@@ -55,8 +55,15 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { dirtyFields, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const hasChanges = hasOtherChanges || Object.keys(dirtyFields).length > 0;
   useDiscardConfirmation(hasChanges && !isSubmitting && !isSubmitSuccessful);
-  if (form.conflicts?.length) {
-    return <ConflictStep conflicts={form.conflicts} onResolved={form.submit} />;
+  if (form.recordMerge?.conflicts.length) {
+    return (
+      <ConflictStep
+        conflicts={form.recordMerge.conflicts}
+        submitLabel={submitLabel}
+        onResolved={form.recordMerge.clearConflicts}
+        onSubmit={form.submit}
+      />
+    );
   }
   const footer = (
     <>

@@ -1,10 +1,10 @@
-import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
+import { endpoints, type Unit } from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
 import { Field, Footnote, PickerButton, type ControlledFieldProps } from '../../ui';
-import { formatOwnerNames, listOwnerNames } from '../unit-text';
+import { formatUnitWithOwners, listOwnerNames } from '../unit-text';
 import { UnitRow } from '../UnitRow';
 import { InlineUnitSearch } from './InlineUnitSearch';
 
@@ -50,7 +50,7 @@ export function UnitField<Values extends FieldValues>({
       ) : (
         <PickerButton
           label={label}
-          valueText={unit && `${formatUnitName(unit.label)} · ${formatOwnerNames(listOwnerNames(unit))}`}
+          valueText={unit && formatUnitWithOwners(unit)}
           placeholder="Change the unit"
           icon={ChevronDown}
           isOpen={false}

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import * as v from 'valibot';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useRecordMerge, type RecordMergeOptions } from './use-record-merge';
 import { useSubmitForm, type SubmitForm } from './use-submit-form';
 
 interface EditorFormOptions<Saved, Input extends FieldValues, Output> extends RecordMergeOptions<
   Saved,
-  Input,
-  Output
+  Input
 > {
-  getConfirmation?: (values: Output) => Confirmation;
-  /** Must pass `baseRevision` to the update. */
+  schema: v.GenericSchema<Input, Output>;
+  getConfirmation?: (values: Output) => Confirmation | undefined;
+  /** Must pass `baseRevision` to the update. It is called again with the merged values after an edit conflict. */
   onSubmit: (values: Output, baseRevision: number) => Promise<void>;
 }
 
@@ -25,17 +26,21 @@ export function useEditorForm<
 >(options: EditorFormOptions<Saved, Input, Output>): SubmitForm<Input, Output> {
   const { schema, record, getFormValues, getConfirmation, onSubmit } = options;
   const [initialValues] = useState(() => getFormValues(record));
-  const unmergedForm = useSubmitForm({
-    schema,
-    values: initialValues,
-    getConfirmation,
-    onSubmit: saveValues,
-  });
-  const { form, saveRecord } = useRecordMerge(unmergedForm, options);
+  const form = useSubmitForm({ schema, values: initialValues, getConfirmation, onSubmit: saveValues });
+  const recordMerge = useRecordMerge(form, options);
 
-  function saveValues(values: Output): Promise<void> {
-    return saveRecord(values, onSubmit);
+  async function saveValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values, recordMerge.getBase().revision);
+    } catch (error) {
+      const conflicts = await recordMerge.mergeLatestRecord(error);
+      const mergedValues = v.safeParse(schema, form.getValues());
+      if (conflicts.length > 0 || !mergedValues.success) {
+        throw error;
+      }
+      await saveValues(mergedValues.output);
+    }
   }
 
-  return form;
+  return { ...form, recordMerge };
 }

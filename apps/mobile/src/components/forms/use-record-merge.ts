@@ -1,23 +1,20 @@
 import { EDIT_CONFLICT_CODE } from '@hoa/contract';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
-import * as v from 'valibot';
+import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { hasErrorCode } from '../../api/errors';
 import type { FieldConflict } from './ConflictStep';
-import type { SubmitForm } from './use-submit-form';
 
 interface FieldDescription<Value> {
   label: string;
-  /** Needed for a value that is not the text that the user typed. */
-  formatValue?: (value: NonNullable<Value>) => string;
+  /** Needed for a value that is not the text that the user typed. For an id, it fetches the record's name. */
+  formatValue?: (value: NonNullable<Value>) => string | Promise<string>;
 }
 
 /** Describes each field that is stored in the record. The other fields keep what the user entered. */
 export type RecordFields<Input> = { [Name in keyof Input]?: FieldDescription<Input[Name]> };
 
-export interface RecordMergeOptions<Saved, Input extends FieldValues, Output> {
-  schema: v.GenericSchema<Input, Output>;
+export interface RecordMergeOptions<Saved, Input extends FieldValues> {
   /** Undefined in a form for a new record. */
   record: Saved;
   /** Reads the record from the server after an update was refused. Undefined means that it has been deleted. */
@@ -26,17 +23,30 @@ export interface RecordMergeOptions<Saved, Input extends FieldValues, Output> {
   fields: RecordFields<NoInfer<Input>>;
 }
 
-type SaveValues<Output, Result> = (values: Output, baseRevision: number) => Promise<Result>;
-
-interface RecordMerge<Input extends FieldValues, Output> {
-  /** The form, with the conflicts that `FormScreen` asks about. */
-  form: SubmitForm<Input, Output>;
-  /** Calls `saveValues`, and again with merged values after an edit conflict. It throws if the user must decide. */
-  saveRecord: <Result>(values: Output, saveValues: SaveValues<Output, Result>) => Promise<Result>;
+/** The saved state on which the user's edits are based. */
+export interface EditBase<Input> {
+  revision: number;
+  values: Input;
 }
 
-function formatFieldValue<Value>({ formatValue = String }: FieldDescription<Value>, value: Value): string {
-  return value === null || value === undefined || value === '' ? 'Left empty' : formatValue(value);
+export interface RecordMerge<Input> {
+  /** `FormScreen` asks about them before the next submission. */
+  conflicts: FieldConflict[];
+  clearConflicts: () => void;
+  getBase: () => EditBase<Input>;
+  setBase: (base: EditBase<Input>) => void;
+  /**
+   * Copies into the form what only others have changed, and returns the fields that the user changed too.
+   * It rethrows `saveError` unless that is an edit conflict.
+   */
+  mergeLatestRecord: (saveError: unknown) => Promise<FieldConflict[]>;
+}
+
+async function formatFieldValue<Value>(
+  { formatValue = String }: FieldDescription<Value>,
+  value: Value,
+): Promise<string> {
+  return value === null || value === undefined || value === '' ? 'Left empty' : await formatValue(value);
 }
 
 /** Keeps `form` from overwriting what others saved to `record`. A one-step editor uses it through `useEditorForm`. */
@@ -45,75 +55,78 @@ export function useRecordMerge<
   Input extends FieldValues,
   Output,
 >(
-  form: SubmitForm<Input, Output>,
-  { schema, record, fetchRecord, getFormValues, fields }: RecordMergeOptions<Saved, Input, Output>,
-): RecordMerge<Input, Output> {
-  const baseRecord = useRef(record);
+  form: UseFormReturn<Input, unknown, Output>,
+  { record, fetchRecord, getFormValues, fields }: RecordMergeOptions<Saved, Input>,
+): RecordMerge<Input> {
+  const base = useRef<EditBase<Input>>({ revision: record?.revision ?? 0, values: getFormValues(record) });
   const [conflicts, setConflicts] = useState<FieldConflict[]>([]);
 
-  // Until the first edit, the form follows the cache. Afterwards only `mergeRecord` moves the base.
+  // Until the first edit, the form follows the cache.
   useEffect(() => {
-    const isNewer = (record?.revision ?? 0) > (baseRecord.current?.revision ?? 0);
-    if (isNewer && isEqual(form.getValues(), getFormValues(baseRecord.current))) {
-      baseRecord.current = record;
-      form.reset(getFormValues(record));
+    const revision = record?.revision ?? 0;
+    if (revision > base.current.revision && isEqual(form.getValues(), base.current.values)) {
+      base.current = { revision, values: getFormValues(record) };
+      form.reset(base.current.values, { keepDirtyValues: false });
     }
   }, [form, getFormValues, record]);
 
-  function replaceValue(name: string, value: unknown): void {
-    form.reset({ ...form.getValues(), [name]: value }, { keepDefaultValues: true, keepDirtyValues: false });
+  function isRecordField(name: string): name is Path<Input> {
+    return name in fields;
   }
 
-  /** Copies into the form what only `latestRecord` changed, and returns the fields that the user changed too. */
-  function mergeRecord(latestRecord: Saved): FieldConflict[] {
-    const baseValues = getFormValues(baseRecord.current);
-    const savedValues = getFormValues(latestRecord);
-    const editedValues = form.getValues();
-    baseRecord.current = latestRecord;
+  /** `form.reset` would end the submission in progress, so that closing the saved form would ask to discard it. */
+  function copyValue(savedValues: Input, name: string): void {
+    if (isRecordField(name)) {
+      form.setValue(name, get(savedValues, name), { shouldDirty: true });
+    }
+  }
+
+  async function listConflicts(savedValues: Input, editedValues: Input): Promise<FieldConflict[]> {
     const fieldConflicts: FieldConflict[] = [];
     for (const name in savedValues) {
       const field = fields[name];
-      if (field === undefined || isEqual(savedValues[name], baseValues[name])) {
-        continue;
-      }
-      const acceptSavedValue = (): void => replaceValue(name, savedValues[name]);
-      if (isEqual(editedValues[name], baseValues[name])) {
-        acceptSavedValue();
-      } else if (!isEqual(editedValues[name], savedValues[name])) {
+      const baseValue = base.current.values[name];
+      const isChangedByBoth =
+        !isEqual(savedValues[name], baseValue) && !isEqual(editedValues[name], baseValue);
+      if (field !== undefined && isChangedByBoth && !isEqual(editedValues[name], savedValues[name])) {
         fieldConflicts.push({
           label: field.label,
-          savedText: formatFieldValue(field, savedValues[name]),
-          editedText: formatFieldValue(field, editedValues[name]),
-          acceptSavedValue,
+          savedText: await formatFieldValue(field, savedValues[name]),
+          editedText: await formatFieldValue(field, editedValues[name]),
+          acceptSavedValue: () => copyValue(savedValues, name),
         });
       }
     }
     return fieldConflicts;
   }
 
-  async function saveRecord<Result>(values: Output, saveValues: SaveValues<Output, Result>): Promise<Result> {
-    const baseRevision = baseRecord.current?.revision ?? 0;
-    try {
-      return await saveValues(values, baseRevision);
-    } catch (error) {
-      const latestRecord = hasErrorCode(error, EDIT_CONFLICT_CODE) ? await fetchRecord() : undefined;
-      if (latestRecord === undefined || latestRecord.revision === baseRevision) {
-        throw error;
-      }
-      const fieldConflicts = mergeRecord(latestRecord);
-      const mergedValues = v.safeParse(schema, form.getValues());
-      setConflicts(fieldConflicts);
-      if (fieldConflicts.length > 0 || !mergedValues.success) {
-        throw error;
-      }
-      return saveRecord(mergedValues.output, saveValues);
+  async function mergeLatestRecord(saveError: unknown): Promise<FieldConflict[]> {
+    const latestRecord = hasErrorCode(saveError, EDIT_CONFLICT_CODE) ? await fetchRecord() : undefined;
+    if (latestRecord === undefined || latestRecord.revision === base.current.revision) {
+      throw saveError;
     }
+    const savedValues = getFormValues(latestRecord);
+    const editedValues = form.getValues();
+    // This can fail, so it comes before the base moves: the next save would otherwise overwrite without asking.
+    const fieldConflicts = await listConflicts(savedValues, editedValues);
+    Object.keys(savedValues)
+      .filter((name) => isEqual(editedValues[name], base.current.values[name]))
+      .forEach((name) => copyValue(savedValues, name));
+    base.current = { revision: latestRecord.revision, values: savedValues };
+    setConflicts(fieldConflicts);
+    return fieldConflicts;
   }
 
-  function submitForm(): void {
-    setConflicts([]);
-    form.submit();
-  }
-
-  return { form: { ...form, conflicts, submit: submitForm }, saveRecord };
+  return {
+    conflicts,
+    clearConflicts() {
+      form.clearErrors('root');
+      setConflicts([]);
+    },
+    getBase: () => base.current,
+    setBase(newBase) {
+      base.current = newBase;
+    },
+    mergeLatestRecord,
+  };
 }

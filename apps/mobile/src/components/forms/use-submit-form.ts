@@ -15,7 +15,7 @@ import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
 import { useAnnounceResult } from '../use-announce-result';
 import { useFeedback } from '../use-feedback';
-import type { FieldConflict } from './ConflictStep';
+import type { RecordMerge } from './use-record-merge';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {
   /** Usually an endpoint's `request`, so that the form and the server apply the same rules. */
@@ -24,16 +24,16 @@ interface SubmitFormOptions<Input extends FieldValues, Output> {
   defaultValues?: DefaultValues<NoInfer<Input>>;
   /** Use instead of `defaultValues` for data from a query: unedited fields follow it when the cache refreshes. */
   values?: NoInfer<Input>;
-  /** Asked after validation; `onSubmit` runs only if the user confirms. */
-  getConfirmation?: (values: Output) => Confirmation;
+  /** Called after validation. When it returns a confirmation, `onSubmit` runs only if the user confirms. */
+  getConfirmation?: (values: Output) => Confirmation | undefined;
   onSubmit: (values: Output) => Promise<void>;
 }
 
 export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Validates and calls `onSubmit`. It does nothing while a submission is in progress. */
   submit: () => void;
-  /** Set by `useEditorForm`. The user resolves them before the next submission. */
-  conflicts?: FieldConflict[];
+  /** Set for a record that others can edit too. */
+  recordMerge?: RecordMerge<Input>;
 };
 
 /** An error thrown by `onSubmit` appears under its field or in `FormError`. The typed values are kept. */
@@ -79,7 +79,8 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   }
 
   async function confirmAndSubmit(output: Output): Promise<void> {
-    if (getConfirmation === undefined || (await dialogs.requestConfirmation(getConfirmation(output)))) {
+    const confirmation = getConfirmation?.(output);
+    if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
       await onSubmit(output).catch(showSubmitError);
     } else {
       // An error without a message marks the submission as unsuccessful, so leaving still asks before discarding.

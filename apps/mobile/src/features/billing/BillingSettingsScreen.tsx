@@ -23,7 +23,7 @@ import { ReviewStep } from '../../components/forms/ReviewStep';
 import { useRecordMerge, type RecordFields } from '../../components/forms/use-record-merge';
 import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
-import { ChoiceField, NumberField, type ChoiceOption } from '../../ui';
+import { ChoiceField, getOptionLabel, NumberField, type ChoiceOption } from '../../ui';
 import { BillingSummary, type BillingChange } from './BillingSummary';
 
 const PERIOD_OPTIONS: ChoiceOption<number>[] = [
@@ -74,7 +74,11 @@ type BillingFormValues = v.InferInput<typeof endpoints.updateBillingSettings.req
 const RECORD_FIELDS: RecordFields<BillingFormValues> = {
   billingPeriodMonths: {
     label: 'How often',
-    formatValue: (months) => `Every ${formatCount(months, 'month')}`,
+    formatValue: (months) => getOptionLabel(PERIOD_OPTIONS, months),
+  },
+  firstDueMonth: {
+    label: 'When does billing start?',
+    formatValue: (month) => formatDate(month, 'monthYear'),
   },
   dueDay: { label: 'Due day', formatValue: formatDueDay },
   lateFeeCents: { label: 'Late fee', formatValue: formatCents },
@@ -97,11 +101,11 @@ function getFormValues(settings: BillingSettings): BillingFormValues {
 function BillingSettingsForm({ settings }: { settings: BillingSettings }): ReactNode {
   const updateBillingSettings = useEndpointMutation(endpoints.updateBillingSettings);
   const getBillingSettings = useEndpointCall(endpoints.getBillingSettings);
-  const schema = endpoints.updateBillingSettings.request;
-  const review = useReviewedForm({ schema, defaultValues: getFormValues(settings) });
-  const { reviewedValues, resumeEditing } = review;
-  const { form, saveRecord } = useRecordMerge(review.form, {
-    schema,
+  const { form, reviewedValues, resumeEditing } = useReviewedForm({
+    schema: endpoints.updateBillingSettings.request,
+    defaultValues: getFormValues(settings),
+  });
+  const recordMerge = useRecordMerge(form, {
     record: settings,
     fetchRecord: () => getBillingSettings({}),
     getFormValues,
@@ -115,16 +119,24 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
     name: ['billingPeriodMonths', 'dueDay', 'firstDueMonth'],
   });
 
-  async function saveSettings(change: BillingChange, baseRevision: number): Promise<string> {
-    const { nextDueDate } = await updateBillingSettings({ ...change, baseRevision });
-    return `Saved. The next dues are due ${formatDate(nextDueDate, 'long')}.`;
+  async function saveSettings(change: BillingChange): Promise<string> {
+    try {
+      const baseRevision = recordMerge.getBase().revision;
+      const { nextDueDate } = await updateBillingSettings({ ...change, baseRevision });
+      return `Saved. The next dues are due ${formatDate(nextDueDate, 'long')}.`;
+    } catch (error) {
+      // Merged settings give other dates or amounts than the reviewed ones, so they are reviewed again.
+      await recordMerge.mergeLatestRecord(error);
+      resumeEditing();
+      throw error;
+    }
   }
 
-  if (reviewedValues !== undefined && !form.conflicts?.length) {
+  if (reviewedValues !== undefined) {
     return (
       <ReviewStep
         confirmLabel="Save changes"
-        onConfirm={() => saveRecord(reviewedValues, saveSettings)}
+        onConfirm={() => saveSettings(reviewedValues)}
         onEdit={resumeEditing}
       >
         <BillingSummary settings={settings} change={reviewedValues} />
@@ -132,7 +144,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
     );
   }
   return (
-    <FormScreen form={form} submitLabel="Review changes" offlineReason={null}>
+    <FormScreen form={{ ...form, recordMerge }} submitLabel="Review changes" offlineReason={null}>
       <ChoiceField
         control={control}
         name="billingPeriodMonths"

@@ -19,6 +19,7 @@ import { OnlineButton } from '../../components/OnlineButton';
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import { usePreviewCheck } from '../../components/use-preview-check';
 import type { Confirmation } from '../../interfaces/dialogs';
 import type { ScreenProps } from '../../navigation/stack';
 import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
@@ -83,12 +84,13 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
   // The preview waits for the last keystroke to be saved, so that publishing cannot omit it.
   const query = useEndpointQuery(endpoints.getMinutesPreview, saveStatus === 'saved' ? { meetingId } : null);
   const publishMeeting = useEndpointMutation(endpoints.publishMeeting);
+  const callWithPreviewHash = usePreviewCheck(query);
   const { dialogs } = useServices();
   const publishAction = useAction(async (preview: MinutesPreview) => {
     if (!(await dialogs.requestConfirmation(buildConfirmation(preview)))) {
       return;
     }
-    await publishMeeting({ meetingId, previewHash: preview.previewHash });
+    await callWithPreviewHash((previewHash) => publishMeeting({ meetingId, previewHash }));
     showSuccess('Minutes published.');
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -4,6 +4,7 @@ import {
   formatCount,
   formatNames,
   getEarliestAsOfDate,
+  PREVIEW_OUTDATED_CODE,
   type CalendarDate,
   type RosterImportResult,
   type RosterPreview,
@@ -96,7 +97,7 @@ export function ReviewStep({
   }
 
   function handleOutdatedPreview(error: unknown): void {
-    if (!(error instanceof ApiError && error.code === 'preview_outdated')) {
+    if (!(error instanceof ApiError && error.code === PREVIEW_OUTDATED_CODE)) {
       throw error;
     }
     showError(new ApiError(error.status, { code: error.code, message: OUTDATED_MESSAGE }));

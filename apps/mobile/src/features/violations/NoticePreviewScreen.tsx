@@ -13,6 +13,7 @@ import { PhotoRecordSkeleton } from '../../components/photos/PhotoRecordSkeleton
 import { QueryScreen } from '../../components/screens/QueryScreen';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
+import { usePreviewCheck } from '../../components/use-preview-check';
 import type { ScreenProps } from '../../navigation/stack';
 import { Badge, Banner, Footnote, TitleBlock } from '../../ui';
 import { IssueNoticeButton } from './IssueNoticeButton';
@@ -51,8 +52,9 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
   const query = useEndpointQuery(endpoints.getNoticePreview, { violationId });
   const issueNotice = useEndpointMutation(endpoints.issueNotice);
   const id = useCreateId();
-  const issueAction = useAction(async (previewHash: string) => {
-    const notice = await issueNotice({ id, violationId, previewHash });
+  const callWithPreviewHash = usePreviewCheck(query);
+  const issueAction = useAction(async () => {
+    const notice = await callWithPreviewHash((previewHash) => issueNotice({ id, violationId, previewHash }));
     const delivery = notice.needsMailing ? 'is ready to mail' : 'is on its way';
     showSuccess(`Notice ${notice.number} ${notice.id === id ? delivery : 'was already issued today'}.`);
     if (navigation.isFocused()) {
@@ -64,11 +66,11 @@ export function NoticePreviewScreen({ navigation, route }: ScreenProps<'NoticePr
       query={query}
       subject="the preview"
       skeleton={<PhotoRecordSkeleton />}
-      renderFooter={({ previewHash }) => (
+      renderFooter={() => (
         <IssueNoticeButton
           label="Issue this notice"
           isLoading={issueAction.isRunning}
-          onPress={() => issueAction.run(previewHash)}
+          onPress={issueAction.run}
         />
       )}
     >

@@ -1,17 +1,16 @@
-import { endpoints, MAX_PAGE_SIZE, type SavedRule } from '@hoa/contract';
+import { RULE_FIELD_NAMES, type SavedRule } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointQuery } from '../../api/hooks';
 import { Button, Field, HStack, useIsLargeText } from '../../ui';
+import { useSavedRules } from './use-saved-rules';
 import type { ViolationForm } from './use-violation-form';
 
 const COLLAPSED_RULE_COUNT = 8;
-const RULE_FIELD_NAMES = ['category', 'bylawRef', 'ruleText', 'correctiveAction'] as const;
 
 /** Fills the rule fields of `form` from a saved rule. It renders nothing until the board has saved one. */
 export function SavedRulePicker({ form }: { form: ViolationForm }): ReactNode {
-  const rules = useEndpointQuery(endpoints.listSavedRules, { limit: MAX_PAGE_SIZE }).data?.items ?? [];
+  const rules = useSavedRules();
   const category = useWatch({ control: form.control, name: 'category' });
   const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);

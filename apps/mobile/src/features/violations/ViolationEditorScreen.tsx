@@ -1,7 +1,7 @@
 import { endpoints, getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
@@ -22,13 +22,15 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
   const [isPickingPhotos, setIsPickingPhotos] = useState(false);
   const { control } = form;
   const latestNotice = violation?.notices[0];
+  // When someone else issues a notice meanwhile, the user must still be able to change the unit back.
+  const hasOtherUnit = useWatch({ control, name: 'unitId' }) !== violation?.unitId;
   return (
     <FormScreen
       form={form}
       submitLabel={violation ? 'Save changes' : 'Save and review'}
       disabledReason={isPickingPhotos ? PICKING_PHOTOS_REASON : undefined}
     >
-      {latestNotice ? (
+      {latestNotice && !hasOtherUnit ? (
         <Banner
           tone="neutral"
           icon={Lock}
@@ -69,7 +71,7 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
           <RowGroup>
             <SwitchRow
               title="Save this rule for next time"
-              subtitle="Replaces a rule in this category"
+              subtitle="We ask before replacing one"
               value={field.value ?? false}
               onChange={field.onChange}
             />

@@ -14,10 +14,12 @@ import { useEditorForm } from '../../components/forms/use-editor-form';
 import type { SubmitForm } from '../../components/forms/use-submit-form';
 import { useUpsert } from '../../components/forms/use-upsert';
 import { localPhotosSchema } from '../../components/photos/photo';
+import { formatUnitWithOwners } from '../../components/unit-text';
 import { useFeedback } from '../../components/use-feedback';
 import { useMembership } from '../../session/contexts';
 import { RULE_INPUTS } from './rule-inputs';
 import { usePhotoChanges } from './use-photo-changes';
+import { useRuleReplacement } from './use-saved-rules';
 
 const violationFormSchema = v.object({
   ...endpoints.updateViolation.request.entries,
@@ -53,8 +55,9 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
   const updateViolation = useEndpointMutation(endpoints.updateViolation);
   const { id, upsertRecord } = useUpsert(violation?.id);
   const { addPhotos, removePhoto } = usePhotoChanges();
-
+  const { getConfirmation, getBaseRuleRevision } = useRuleReplacement();
   const getViolation = useEndpointCall(endpoints.getViolation);
+  const getUnit = useEndpointCall(endpoints.getUnit);
 
   const form: ViolationForm = useEditorForm({
     schema: violationFormSchema,
@@ -65,14 +68,15 @@ export function useViolationForm(violation: Violation | undefined): ViolationFor
       ...RULE_INPUTS,
       unitId: {
         label: 'Unit',
-        formatValue: (unitId) =>
-          unitId === form.getValues('unitId') ? 'The unit you chose' : 'The unit they chose',
+        formatValue: async (unitId) => formatUnitWithOwners(await getUnit({ unitId })),
       },
       description: { label: 'What did you see?' },
       observedOn: { label: 'Observed', formatValue: (date) => formatDate(date, 'long') },
       cureBy: { label: 'Fix by', formatValue: (date) => formatDate(date, 'long') },
     },
-    async onSubmit({ newPhotos, removedPhotoIds, ...fields }, baseRevision) {
+    getConfirmation,
+    async onSubmit({ newPhotos, removedPhotoIds, ...values }, baseRevision) {
+      const fields = { ...values, baseRuleRevision: getBaseRuleRevision(values.category) };
       const savedViolation = await upsertRecord({
         create: () => createViolation({ ...fields, id }),
         update: () => updateViolation({ ...fields, violationId: id, baseRevision }),

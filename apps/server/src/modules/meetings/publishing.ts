@@ -29,6 +29,8 @@ export async function getMinutesPreview(
   const { letter } = await buildMinutesLetter(database, member, minutes, 'preview');
   return addPreviewHash({
     ...minutes,
+    // Not in the response. It adds the PDF's letterhead to the hash.
+    sender: letter.sender,
     confidentialMentions: await listConfidentialMentions(database, communityId, meeting, minutes),
     unprintableCharacters: listUnprintableCharacters(letter),
     pdfUrl: buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path,

@@ -87,14 +87,14 @@ export function updateBillingSettings(
 ): Promise<BillingSettings> {
   const { shouldProrateDues, firstDueMonth, baseRevision, ...settings } = change;
   return database.transaction().execute(async (transaction) => {
-    // This takes the community lock. Dues that fell due before the change keep the previous terms.
-    await postScheduledDues(transaction, jobQueue, { ...member, userId: null });
-    const previous = await getBillingSettings(transaction, member);
     await assertNoEditConflict(transaction, 'communities', {
       id: member.communityId,
       baseRevision,
-      changes: settings,
+      changes: { ...settings, nextDueDate: firstDueMonth && setDayOfMonth(firstDueMonth, settings.dueDay) },
     });
+    // This takes the community lock. Dues that fell due before the change keep the previous terms.
+    await postScheduledDues(transaction, jobQueue, { ...member, userId: null });
+    const previous = await getBillingSettings(transaction, member);
     assertValidFirstDueMonth(previous, change);
 
     const terms = {

@@ -12,12 +12,15 @@ import { getViolationRecord } from './violation-record';
 export function buildNoticePreview(draft: NoticeDraft): NoticePreview {
   const { violation, content } = draft;
   const { communityId, id: violationId } = violation;
+  const letter = buildNoticeLetter(draft, null, []);
   return addPreviewHash({
     ...content,
+    // Not in the response. It adds the PDF's letterhead, date and signature to the hash.
+    letter,
     unitLabel: violation.unitLabel,
     photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
     pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
-    unprintableCharacters: listUnprintableCharacters(buildNoticeLetter(draft, null, [])),
+    unprintableCharacters: listUnprintableCharacters(letter),
   });
 }
 

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import {
   createTextField,
+  isSameText,
   LIMITS,
+  normalizeText,
+  RULE_FIELD_NAMES,
   type EndpointRequest,
   type endpoints,
   type Page,
   type PageRequest,
+  type RuleFields,
   type SavedRule,
 } from '@hoa/contract';
 import { pick } from 'es-toolkit';
@@ -19,13 +23,40 @@ import { createPage, decodeCursor } from '../../db/pagination';
 import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
 
-type RuleFields = Omit<SavedRule, 'id' | 'revision'>;
+function createRuleExistsError(): ConflictError {
+  return new ConflictError('rule_exists', 'A saved rule already has this category.', 'category');
+}
 
 function throwRuleWriteError(error: unknown): never {
   if (error instanceof pg.DatabaseError && error.constraint === 'saved_rules_category_key') {
-    throw new ConflictError('rule_exists', 'A saved rule already has this category.', 'category');
+    throw createRuleExistsError();
   }
   throw error;
+}
+
+function lockRuleOfCategory(
+  transaction: Transaction,
+  communityId: string,
+  category: string,
+): Promise<SavedRule | undefined> {
+  return transaction
+    .selectFrom('savedRules')
+    .selectAll()
+    .where('communityId', '=', communityId)
+    .where(sql`normalize_text(category)`, '=', normalizeText(category))
+    .orderBy('category')
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+async function assertCategoryAvailable(
+  transaction: Transaction,
+  communityId: string,
+  category: string,
+): Promise<void> {
+  if ((await lockRuleOfCategory(transaction, communityId, category)) !== undefined) {
+    throw createRuleExistsError();
+  }
 }
 
 export async function listSavedRules(
@@ -60,6 +91,7 @@ export function createSavedRule(
   const id = input.id ?? randomUUID();
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'savedRules', input.id))) {
+      await assertCategoryAvailable(transaction, member.communityId, input.category);
       await transaction
         .insertInto('savedRules')
         .values({ ...input, id, communityId: member.communityId, createdBy: member.userId })
@@ -71,18 +103,28 @@ export function createSavedRule(
   });
 }
 
-/** Replaces the saved rule that has the same category, ignoring case. */
+/** Replaces the saved rule that has the same category, unless `baseRevision` shows that its wording is unseen. */
 export async function upsertSavedRule(
   transaction: Transaction,
   member: Member,
   source: RuleFields,
+  baseRevision: number | null | undefined,
 ): Promise<void> {
-  const fields = pick(source, ['category', 'bylawRef', 'ruleText', 'correctiveAction']);
+  const fields = pick(source, RULE_FIELD_NAMES);
+  const rule = await lockRuleOfCategory(transaction, member.communityId, fields.category);
+  const isReplacement = rule !== undefined && RULE_FIELD_NAMES.some((name) => rule[name] !== fields[name]);
+  if (isReplacement && baseRevision !== undefined && baseRevision !== rule.revision) {
+    throw new ConflictError(
+      'rule_changed',
+      `Someone else just changed the saved rule “${rule.category}”. Save again to see it first.`,
+    );
+  }
   await transaction
     .insertInto('savedRules')
-    .values({ ...fields, communityId: member.communityId, createdBy: member.userId })
-    .onConflict((conflict) => conflict.expression(sql`community_id, lower(category)`).doUpdateSet(fields))
-    .execute();
+    .values({ ...fields, id: rule?.id, communityId: member.communityId, createdBy: member.userId })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
+    .execute()
+    .catch(throwRuleWriteError);
   await recordAuditEvent(transaction, member, 'settings', `Saved the rule “${fields.category}”`);
 }
 
@@ -93,8 +135,11 @@ export function updateSavedRule(
   { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateSavedRule>,
 ): Promise<SavedRule> {
   return database.transaction().execute(async (transaction) => {
-    const { id } = await getSavedRule(transaction, member.communityId, ruleId);
+    const { id, category } = await getSavedRule(transaction, member.communityId, ruleId);
     await assertNoEditConflict(transaction, 'savedRules', { id, baseRevision, changes });
+    if (!isSameText(changes.category, category)) {
+      await assertCategoryAvailable(transaction, member.communityId, changes.category);
+    }
     const rule = await transaction
       .updateTable('savedRules')
       .set(changes)

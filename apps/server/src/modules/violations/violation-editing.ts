@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   formatDate,
   formatNames,
+  formatUnitName,
   type CalendarDate,
   type EndpointRequest,
   type endpoints,
@@ -49,7 +50,10 @@ async function assertConsistentWithNotice(
     return;
   }
   if (unitId !== violation.unitId) {
-    throw new ConflictError('notice_issued', "The unit can't be changed after a notice is issued.");
+    throw new ConflictError(
+      'notice_issued',
+      `A notice went to ${formatUnitName(violation.unitLabel)}, so the unit can't be changed.`,
+    );
   }
   if (cureBy === null || cureBy < latestNotice.cureBy) {
     const date = formatDate(latestNotice.cureBy, 'long');
@@ -63,7 +67,7 @@ export async function createViolation(
   input: EndpointRequest<typeof endpoints.createViolation>,
 ): Promise<Violation> {
   const { communityId, userId: createdBy, now: createdAt, today } = member;
-  const { id = randomUUID(), observedOn = today, shouldSaveRule, ...fields } = input;
+  const { id = randomUUID(), observedOn = today, shouldSaveRule, baseRuleRevision, ...fields } = input;
   assertObservedByToday(observedOn, today);
   await database.transaction().execute(async (transaction) => {
     if (await isRepeatedCreate(transaction, member, 'violations', input.id)) {
@@ -76,7 +80,7 @@ export async function createViolation(
       .execute();
     await recordViolationEvent(transaction, member, { violationId: id, kind: 'logged' });
     if (shouldSaveRule) {
-      await upsertSavedRule(transaction, member, fields);
+      await upsertSavedRule(transaction, member, fields, baseRuleRevision);
     }
   });
   return getViolation(database, member, id);
@@ -86,7 +90,7 @@ export async function updateViolation(
   database: Database,
   member: Member,
   violationId: string,
-  { shouldSaveRule, baseRevision, ...input }: ViolationInput,
+  { shouldSaveRule, baseRuleRevision, baseRevision, ...input }: ViolationInput,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
     const violation = await lockViolation(transaction, member.communityId, violationId);
@@ -111,7 +115,7 @@ export async function updateViolation(
       await recordViolationEvent(transaction, member, { violationId, kind: 'edited', detail });
     }
     if (shouldSaveRule) {
-      await upsertSavedRule(transaction, member, fields);
+      await upsertSavedRule(transaction, member, fields, baseRuleRevision);
     }
   });
   return getViolation(database, member, violationId);
