@@ -131,6 +131,26 @@ export function createCharge(
   });
 }
 
+export function createBulkCharge(
+  community: CommunityHandle,
+  fields: Partial<EndpointInput<typeof endpoints.createBulkCharge>> = {},
+): Promise<EndpointResponse<typeof endpoints.createBulkCharge>> {
+  return community.board.call(endpoints.createBulkCharge, {
+    selection: { type: 'all' },
+    memo: 'Roof assessment',
+    amountCents: 50000,
+    dueDate: '2027-04-15',
+    ...fields,
+  });
+}
+
+/** Gives `unit` a note first, so that it is archived even if it has no other record. */
+export async function archiveUnit(unit: UnitHandle, reason = 'Entered twice'): Promise<void> {
+  const { board } = unit.community;
+  await board.call(endpoints.createUnitNote, { unitId: unit.id, text: 'Checked against the county plat.' });
+  await board.call(endpoints.removeUnit, { unitId: unit.id, reason });
+}
+
 export function recordCheck(
   unit: UnitHandle,
   fields: Partial<EndpointInput<typeof endpoints.recordOfflinePayment>> & {

@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 import { PREVIEW_OUTDATED_CODE } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Transaction } from './db/connection';
 import { ConflictError } from './errors';
 
 /** Returns `preview` with a hash of its JSON. It must hold all that the action depends on, and no current time. */
@@ -18,4 +20,15 @@ export function assertPreviewCurrent(
       'Something just changed, so nothing was done. Check the new preview first.',
     );
   }
+}
+
+/** Returns the result of `applyChange` and undoes its writes, queued notifications included. */
+export async function runAndRollBack<Result>(
+  transaction: Transaction,
+  applyChange: () => Promise<Result>,
+): Promise<Result> {
+  await sql`savepoint preview`.execute(transaction);
+  const result = await applyChange();
+  await sql`rollback to savepoint preview`.execute(transaction);
+  return result;
 }

@@ -23,6 +23,7 @@ import { requestRoutes } from './modules/requests';
 import { rosterImportRoutes } from './modules/roster-import';
 import { statementRoutes } from './modules/statements';
 import { unitAccountRoutes } from './modules/unit-accounts';
+import { unitRemovalRoutes } from './modules/unit-removal';
 import { unitTransferRoutes } from './modules/unit-transfers';
 import { violationRoutes } from './modules/violations';
 import { appLinkPage } from './pages/app-link-page';
@@ -59,6 +60,7 @@ export const routes: Route[] = [
   ...statementRoutes,
   ...unitRoutes,
   ...unitAccountRoutes,
+  ...unitRemovalRoutes,
   ...unitTransferRoutes,
   ...violationRoutes,
 ];

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
 import { IconTile, Row, RowGroup, type IconGlyph, type Tone } from '../ui';
 
+export interface IconRow {
+  icon: IconGlyph;
+  title: string;
+  subtitle: string;
+}
+
 interface IconRowsProps {
-  rows: { icon: IconGlyph; title: string; subtitle: string }[];
+  rows: IconRow[];
   tone?: Tone;
 }
 

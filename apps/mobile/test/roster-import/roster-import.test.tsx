@@ -50,6 +50,7 @@ function buildPreview(fields = {}) {
       },
     ],
     totals: TOTALS,
+    asOfDate: '2027-03-10',
     unbilledDues: { dueDates: [], totalCents: 0 },
     errors: [],
     warnings: [],

@@ -50,6 +50,8 @@ export function buildUnit(fields = {}) {
     lastPaidOn: null,
     processingPaymentCents: 0,
     isAutopayEnrolled: false,
+    archivedOn: null,
+    archiveReason: '',
     billingPeriodMonths: 1,
     residents: [
       {
@@ -69,7 +71,7 @@ export function buildUnit(fields = {}) {
 }
 
 export function buildUnitPage(units, summaryFields = {}) {
-  const counts = { all: units.length, overdue: 0, paid_up: units.length, credit: 0 };
+  const counts = { all: units.length, overdue: 0, paid_up: units.length, credit: 0, archived: 0 };
   return buildPage(units, {
     summary: { overdueCents: 0, formerOwnerOverdueCents: 0, counts, ...summaryFields },
   });
@@ -115,6 +117,7 @@ export function buildLedgerEntry(fields = {}) {
     paymentDetail: null,
     receiptNumber: null,
     violationId: null,
+    bulkChargeId: null,
     unitLabel: '4B',
     createdAt: '2027-03-01T05:05:00.000Z',
     authorName: null,
@@ -131,6 +134,7 @@ export function buildLedger(fields = {}) {
     unitLabel: '4B',
     ownerNames: ['Dana Reyes'],
     closedOn: null,
+    archivedOn: null,
     balanceCents: 20000,
     overdueCents: 0,
     processingPaymentCents: 0,

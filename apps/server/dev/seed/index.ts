@@ -3,6 +3,7 @@ import type { Database } from '../../src/db/connection';
 import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
 import { seedAnnouncements } from './announcements';
+import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
 import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, TENANT_EMAIL, type Demo } from './demo';
 import { seedDocuments } from './documents';
@@ -17,6 +18,7 @@ import { seedViolations } from './violations';
 
 const SEED_STEPS = [
   seedLedgerHistory,
+  seedCorrections,
   seedPayments,
   seedRequests,
   seedViolations,

@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const DISK_FULL_CODE = '53100';
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 const CONNECTION_FAILURE_SYSCALLS = ['connect', 'getaddrinfo'];
 const SOCKET_FAILURE_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'EPIPE', 'ETIMEDOUT'];
 /** node-postgres gives these errors no code. */
@@ -8,6 +9,10 @@ const CONNECTION_FAILURE_MESSAGE = /^Connection terminated|is not queryable$|^ti
 
 export function isDatabaseFull(error: Error): boolean {
   return error instanceof pg.DatabaseError && error.code === DISK_FULL_CODE;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION_CODE;
 }
 
 /** True when a connection was refused or lost, or none became free in time. Other clients wrap their socket errors. */

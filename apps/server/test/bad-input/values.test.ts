@@ -4,6 +4,7 @@ import { get } from 'es-toolkit/compat';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { drainQueues } from '../../dev/context';
+import { createBulkCharge } from '../../dev/factories';
 import { createNotice } from '../../dev/violation-factories';
 import { listRequestFieldNames, operations } from '../access/expectations';
 import { createPendingJoiner, createPopulatedCommunity } from '../access/support/community';
@@ -22,6 +23,7 @@ const RUNS_PER_CURSOR = 20;
 async function extendLists({ unit, callers, records }) {
   await createPendingJoiner(unit);
   await createNotice(unit);
+  await createBulkCharge(unit.community, { selection: { type: 'units', unitIds: [unit.id] } });
   await createBoardRecords(unit, 'Another draft');
   await createSharedRecords(unit.community);
   for (const caller of [callers.buyer, callers.neighbor]) {

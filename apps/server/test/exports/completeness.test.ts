@@ -18,6 +18,7 @@ const TABLES_WITHOUT_CSV = {
   noticeReads: "Unread badges; the violation's history has the read event",
   joinOutcomes: 'Explains a late decision; Activity has each decision',
   memberRemovals: 'Holds only hashes of e-mail addresses',
+  bulkCharges: 'Each groups entries of Ledger.csv, which has its id',
   bulkOperations: 'Idempotency keys',
   communityCounters: 'The next receipt and notice numbers',
   lateFeePauses: 'The activity log has each change of the late fee',

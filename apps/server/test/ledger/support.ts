@@ -40,6 +40,22 @@ export function voidEntry(unit, entry, fields = {}) {
   });
 }
 
+export async function listBulkCharges(community) {
+  return (await community.board.call(endpoints.listBulkCharges)).items;
+}
+
+export async function voidLatestBulkCharge(community, fields = {}) {
+  const [{ id }] = await listBulkCharges(community);
+  return community.board.call(endpoints.voidBulkCharge, { bulkChargeId: id, reason: 'Mistake', ...fields });
+}
+
+export function setAllDues(community, duesCents) {
+  return community.board.call(endpoints.createBulkDuesChange, {
+    selection: { type: 'all' },
+    change: { type: 'amount', duesCents },
+  });
+}
+
 export function reversePayment(unit, payment, fields = {}) {
   return unit.community.board.call(endpoints.reversePayment, {
     entryId: payment.id,

@@ -51,7 +51,7 @@ test('summarizes all units whatever the search', async () => {
   expect(summary).toEqual({
     overdueCents: 40000,
     formerOwnerOverdueCents: 0,
-    counts: { all: 5, overdue: 2, paid_up: 1, credit: 1 },
+    counts: { all: 5, overdue: 2, paid_up: 1, credit: 1, archived: 0 },
   });
 });
 

@@ -4,13 +4,12 @@ import {
   baseRevisionField,
   calendarDateField,
   centsField,
-  createRequiredTextField,
   createTextField,
   idField,
   positiveCentsField,
   previewHashField,
 } from '../fields';
-import { BASIS_POINTS_PER_WHOLE, BILLING_PERIOD_MONTHS } from '../rules/billing';
+import { BILLING_PERIOD_MONTHS } from '../rules/billing';
 import { CHARGE_TYPES } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
 import { dueDayField, gracePeriodDaysField } from './communities';
@@ -22,43 +21,12 @@ import {
   openChargeSchema,
   reasonField,
 } from './ledger';
-import { UNIT_LIMIT_MESSAGE } from './units';
 
 const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
-const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
-
-export const NO_UNITS_SELECTED_MESSAGE = 'Choose at least one unit.';
 
 export const DUPLICATE_CHECK_CODE = 'duplicate_check';
 
-const unitSelectionSchema = v.variant('type', [
-  v.object({ type: v.literal('all') }),
-  v.object({ type: v.literal('dues'), duesCents: centsField }),
-  v.object({
-    type: v.literal('units'),
-    unitIds: v.pipe(v.array(idField), v.maxLength(LIMITS.unitCount, UNIT_LIMIT_MESSAGE)),
-  }),
-]);
-export type UnitSelection = v.InferOutput<typeof unitSelectionSchema>;
-
-export const duesChangeSchema = v.variant('type', [
-  v.object({ type: v.literal('amount'), duesCents: centsField }),
-  v.object({
-    type: v.literal('increase'),
-    basisPoints: v.pipe(
-      v.number(INCREASE_MESSAGE),
-      v.integer(INCREASE_MESSAGE),
-      v.minValue(1, INCREASE_MESSAGE),
-      v.maxValue(BASIS_POINTS_PER_WHOLE, INCREASE_MESSAGE),
-    ),
-  }),
-]);
-
-const bulkOperationFields = { id: v.optional(idField), selection: unitSelectionSchema };
-const bulkResultSchema = v.object({ unitCount: v.number() });
-export type BulkResult = v.InferOutput<typeof bulkResultSchema>;
-
-const duesGroupSchema = v.object({ duesCents: v.number(), unitCount: v.number() });
+export const duesGroupSchema = v.object({ duesCents: v.number(), unitCount: v.number() });
 export type DuesGroup = v.InferOutput<typeof duesGroupSchema>;
 
 const billingSettingsSchema = v.object({
@@ -212,25 +180,5 @@ export const duesEndpoints = defineEndpoints({
       baseRevision: baseRevisionField,
     }),
     response: billingSettingsSchema,
-  },
-  createBulkDuesChange: {
-    method: 'POST',
-    url: '/communities/:communityId/bulk-dues-changes',
-    access: 'board',
-    request: v.object({ ...bulkOperationFields, change: duesChangeSchema }),
-    response: bulkResultSchema,
-  },
-  createBulkCharge: {
-    method: 'POST',
-    url: '/communities/:communityId/bulk-charges',
-    access: 'board',
-    request: v.object({
-      ...bulkOperationFields,
-      type: v.optional(v.picklist(['special_assessment', 'other'], 'Choose a type.'), 'other'),
-      memo: createRequiredTextField(LIMITS.titleLength, 'Say what the charge is for.'),
-      amountCents: positiveCentsField,
-      dueDate: calendarDateField,
-    }),
-    response: bulkResultSchema,
   },
 });

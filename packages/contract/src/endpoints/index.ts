@@ -2,6 +2,7 @@ import { announcementEndpoints } from './announcements';
 import { auditLogEndpoints } from './audit-log';
 import { authEndpoints } from './auth';
 import { autopayEndpoints } from './autopay';
+import { bulkBillingEndpoints } from './bulk-billing';
 import { communityEndpoints } from './communities';
 import { dailyReportEndpoints } from './daily-reports';
 import { dashboardEndpoints } from './dashboards';
@@ -23,6 +24,7 @@ import { requestEndpoints } from './requests';
 import { rosterImportEndpoints } from './roster-import';
 import { statementEndpoints } from './statements';
 import { unitNoteEndpoints } from './unit-notes';
+import { unitRemovalEndpoints } from './unit-removal';
 import { unitTransferEndpoints } from './unit-transfers';
 import { unitEndpoints } from './units';
 import { violationEndpoints } from './violations';
@@ -33,6 +35,7 @@ export const endpoints = {
   ...auditLogEndpoints,
   ...authEndpoints,
   ...autopayEndpoints,
+  ...bulkBillingEndpoints,
   ...communityEndpoints,
   ...dailyReportEndpoints,
   ...dashboardEndpoints,
@@ -54,6 +57,7 @@ export const endpoints = {
   ...rosterImportEndpoints,
   ...statementEndpoints,
   ...unitNoteEndpoints,
+  ...unitRemovalEndpoints,
   ...unitTransferEndpoints,
   ...unitEndpoints,
   ...violationEndpoints,

@@ -77,6 +77,7 @@ const ledgerSchema = v.object({
   unitLabel: v.string(),
   ownerNames: v.array(v.string()),
   closedOn: v.nullable(v.string()),
+  archivedOn: v.nullable(v.string()),
   balanceCents: v.number(),
   overdueCents: v.number(),
   /** A bank payment that has not cleared, and so is not in the balance. */
@@ -91,6 +92,8 @@ export type Ledger = v.InferOutput<typeof ledgerSchema>;
 const ledgerEntryDetailSchema = v.object({
   ...ledgerItemSchema.entries,
   unitLabel: v.string(),
+  /** Null unless one action posted entries like this to many units. */
+  bulkChargeId: v.nullable(v.string()),
   createdAt: v.string(),
   /** Null for an entry that a job or the processor created. */
   authorName: v.nullable(v.string()),

@@ -58,7 +58,7 @@ const rosterOptionsSchema = v.object({
   /** Ids of the preview's `decisions`, separated by commas. A decision in neither list gets its proposed answer. */
   acceptedDecisionIds: v.optional(commaSeparatedField),
   declinedDecisionIds: v.optional(commaSeparatedField),
-  /** The last day that the file's balances include. Defaults to today. */
+  /** The last day that the file's balances include. Defaults to today, or to that of a voided import. */
   asOfDate: v.optional(calendarDateField),
 });
 export type RosterOptions = v.InferOutput<typeof rosterOptionsSchema>;
@@ -135,6 +135,7 @@ const rosterPreviewSchema = v.object({
   columns: v.array(rosterColumnSchema),
   units: v.array(rosterUnitSchema),
   totals: rosterTotalsSchema,
+  asOfDate: v.string(),
   /** The dues that fell due after the as-of date and are not posted yet. */
   unbilledDues: v.object({ dueDates: v.array(v.string()), totalCents: v.number() }),
   /** Any error prevents the whole import. An error in the mapping has `headerRowNumber`. */

@@ -18,7 +18,8 @@ import { balanceStatusSchema } from './ledger';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
 
-export const UNIT_FILTERS = ['all', 'overdue', 'paid_up', 'credit'] as const;
+/** Only `archived` includes archived units. */
+export const UNIT_FILTERS = ['all', 'overdue', 'paid_up', 'credit', 'archived'] as const;
 export type UnitFilter = (typeof UNIT_FILTERS)[number];
 
 const addressField = createNullableField(createTextField(LIMITS.addressLength));
@@ -79,6 +80,8 @@ const unitSchema = v.object({
   processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),
   residents: v.array(residentSchema),
+  archivedOn: v.nullable(v.string()),
+  archiveReason: v.string(),
   revision: v.number(),
 });
 export type Unit = v.InferOutput<typeof unitSchema>;

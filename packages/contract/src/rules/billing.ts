@@ -161,6 +161,10 @@ export function formatBillingPeriod({ periodStart, periodEnd }: BillingPeriod): 
   return firstLabel === lastLabel ? firstLabel : `${firstLabel}–${lastLabel}`;
 }
 
+export function formatDuesTitle(period: BillingPeriod): string {
+  return `${formatBillingPeriod(period)} dues`;
+}
+
 /** Returns the date on which unpaid dues get their late fee: the day after the grace period ends. */
 export function getLateFeeDate(dueDate: CalendarDate, gracePeriodDays: number): CalendarDate {
   return addCalendarDays(dueDate, gracePeriodDays + 1);

@@ -1,4 +1,4 @@
-import { formatBillingPeriod } from './billing';
+import { formatDuesTitle } from './billing';
 import { countDaysBetween, type CalendarDate } from './calendar-dates';
 
 export const LEDGER_ENTRY_KINDS = ['charge', 'payment', 'credit', 'reversal'] as const;
@@ -56,7 +56,7 @@ interface TitleFields {
 
 function getChargeTitle({ type, memo, periodStart, periodEnd }: TitleFields): string {
   if (periodStart !== null && periodEnd !== null) {
-    return `${formatBillingPeriod({ periodStart, periodEnd })} dues`;
+    return formatDuesTitle({ periodStart, periodEnd });
   }
   const isTitledByMemo = type === 'other' || type === 'special_assessment';
   return isTitledByMemo && memo !== '' ? memo : CHARGE_TITLES[type];

@@ -12,11 +12,19 @@ interface ReviewStepProps {
   /** Saves the change and returns the success message. */
   onConfirm: () => Promise<string>;
   onEdit: () => void;
+  /** Disables the confirm button, as while a preview loads. */
+  isDisabled?: boolean;
   children: ReactNode;
 }
 
 /** The second step of a billing form: it shows the result of the change and saves nothing until confirmed. */
-export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: ReviewStepProps): ReactNode {
+export function ReviewStep({
+  confirmLabel,
+  onConfirm,
+  onEdit,
+  isDisabled,
+  children,
+}: ReviewStepProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const saveAction = useAction(async () => {
@@ -31,6 +39,7 @@ export function ReviewStep({ confirmLabel, onConfirm, onEdit, children }: Review
       <OnlineButton
         label={confirmLabel}
         offlineReason="Connect to the internet to save this."
+        isDisabled={isDisabled}
         isLoading={saveAction.isRunning}
         onPress={saveAction.run}
       />

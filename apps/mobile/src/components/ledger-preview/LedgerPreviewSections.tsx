@@ -1,14 +1,15 @@
 import { formatBalance, formatCents, formatRecentDate, type LedgerPreview } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
-import { Banner, DetailRow, Row, RowGroup, RowValue, Section, SkeletonBlock } from '../../ui';
+import { DetailRow, Row, RowGroup, RowValue, Section, SkeletonBlock } from '../../ui';
+import { PreviewGate } from './PreviewGate';
 import type { LedgerPreviewState } from './use-ledger-preview';
 
 type PreviewedCharge = LedgerPreview['charges'][number];
 
 const LOADING_HEIGHT = 162;
 
-function BalanceChangeRow({
+export function BalanceChangeRow({
   title,
   isVoided,
   balanceChangeCents,
@@ -86,24 +87,15 @@ function PreviewDetails({ preview }: { preview: LedgerPreview }): ReactNode {
 
 /** Says in dollars what saving a form will do to the ledger. */
 export function LedgerPreviewSections({ state }: { state: LedgerPreviewState }): ReactNode {
-  if (state.status === 'unavailable') {
-    return null;
-  }
-  if (state.status === 'failed') {
-    return (
-      <Banner
-        tone="warning"
-        title={state.message}
-        action={state.retry && { label: 'Retry', onPress: state.retry }}
-      />
-    );
-  }
-  return state.preview === undefined ? (
+  const skeleton = (
     <Section title="What happens">
       <SkeletonBlock height={LOADING_HEIGHT} />
     </Section>
-  ) : (
-    <PreviewDetails preview={state.preview} />
+  );
+  return (
+    <PreviewGate state={state} skeleton={skeleton}>
+      {(preview) => <PreviewDetails preview={preview} />}
+    </PreviewGate>
   );
 }
 

@@ -4,8 +4,9 @@ import {
   formatCents,
   formatCount,
   formatDate,
-  NO_UNITS_SELECTED_MESSAGE,
+  formatInstant,
   type BillingSettings,
+  type BulkChargePreview,
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
@@ -16,25 +17,23 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { ReviewStep } from '../../components/forms/ReviewStep';
 import { useCreateId } from '../../components/forms/use-create-id';
 import { useReviewedForm } from '../../components/forms/use-reviewed-form';
+import { PreviewGate } from '../../components/ledger-preview/PreviewGate';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
 import { useMembership } from '../../session/contexts';
 import {
+  Banner,
   ChoiceField,
   DetailRow,
   Footnote,
   getOptionLabel,
   RowGroup,
+  SkeletonRows,
   TextField,
   TitleBlock,
   type ChoiceOption,
 } from '../../ui';
 import { BulkFormGate } from './BulkFormGate';
-import {
-  countUnits,
-  formatChosenUnits,
-  listChosenGroups,
-  toUnitSelection,
-  type UnitChoice,
-} from './unit-choice';
+import { formatChosenUnits, getChoiceError, toUnitSelection, type UnitChoice } from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
 
 const DEFAULT_NOTICE_DAYS = 30;
@@ -44,21 +43,62 @@ const TYPE_OPTIONS: ChoiceOption<Charge['type']>[] = [
   { value: 'other', label: 'Another charge' },
 ];
 
-const chargeSchema = v.omit(endpoints.createBulkCharge.request, ['id', 'selection']);
+const chargeSchema = v.omit(endpoints.previewBulkCharge.request, ['selection']);
 type Charge = v.InferOutput<typeof chargeSchema>;
 
-function ChargeSummary({ charge, unitCount }: { charge: Charge; unitCount: number }): ReactNode {
+function ChargeSummary({ charge, preview }: { charge: Charge; preview: BulkChargePreview }): ReactNode {
+  const { timeZone } = useMembership();
+  const { unitCount, totalCents, duplicate } = preview;
   return (
     <>
+      {duplicate && (
+        <Banner
+          tone="warning"
+          title="This may be posted already"
+          message={`“${duplicate.title}”, posted ${formatInstant(duplicate.createdAt, timeZone, 'short')}, has the same total and due date.`}
+        />
+      )}
       <RowGroup>
         <DetailRow label="Type" value={getOptionLabel(TYPE_OPTIONS, charge.type)} />
         <DetailRow label="Goes to" value={formatCount(unitCount, 'unit')} />
         <DetailRow label="Each pays" value={formatCents(charge.amountCents)} />
         <DetailRow label="Due" value={formatDate(charge.dueDate, 'long')} />
-        <DetailRow label="Total" value={formatCents(charge.amountCents * unitCount)} isTotal />
+        <DetailRow label="Total" value={formatCents(totalCents)} isTotal />
       </RowGroup>
-      <Footnote>Owners are notified right away. To take it back, you would void it on each ledger.</Footnote>
+      <Footnote>
+        Owners are notified right away. If it turns out wrong, you can void it for all of them at once.
+      </Footnote>
     </>
+  );
+}
+
+interface ChargeReviewProps {
+  charge: Charge;
+  choice: UnitChoice;
+  onConfirm: (charge: Charge, previewHash: string | undefined) => Promise<string>;
+  onEdit: () => void;
+}
+
+function ChargeReview({ charge, choice, onConfirm, onEdit }: ChargeReviewProps): ReactNode {
+  const state = useLedgerPreview(endpoints.previewBulkCharge, {
+    ...charge,
+    selection: toUnitSelection(choice),
+  });
+  return (
+    <ReviewStep
+      confirmLabel={state.preview ? `Charge ${formatCount(state.preview.unitCount, 'unit')}` : 'Charge units'}
+      isDisabled={state.status !== 'ready'}
+      onConfirm={() => onConfirm(charge, state.preview?.previewHash)}
+      onEdit={onEdit}
+    >
+      <TitleBlock
+        title={charge.memo}
+        subtitle={formatChosenUnits(choice) ?? 'Check the total before you post it.'}
+      />
+      <PreviewGate state={state} skeleton={<SkeletonRows rowCount={4} />}>
+        {(preview) => <ChargeSummary charge={charge} preview={preview} />}
+      </PreviewGate>
+    </ReviewStep>
   );
 }
 
@@ -67,7 +107,6 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
   const { today } = useMembership();
   const id = useCreateId();
   const [choice, setChoice] = useState<UnitChoice>({ type: 'all' });
-  const unitCount = countUnits(listChosenGroups(choice, settings.duesGroups));
   const { form, reviewedValues, resumeEditing } = useReviewedForm({
     schema: chargeSchema,
     defaultValues: {
@@ -78,24 +117,14 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
     },
   });
 
-  async function postCharge(charge: Charge): Promise<string> {
-    const result = await createBulkCharge({ ...charge, id, selection: toUnitSelection(choice) });
+  async function postCharge(charge: Charge, previewHash: string | undefined): Promise<string> {
+    const result = await createBulkCharge({ ...charge, id, previewHash, selection: toUnitSelection(choice) });
     return `Charged ${formatCount(result.unitCount, 'unit')}: ${formatCents(charge.amountCents * result.unitCount)} in all.`;
   }
 
   if (reviewedValues !== undefined) {
     return (
-      <ReviewStep
-        confirmLabel={`Charge ${formatCount(unitCount, 'unit')}`}
-        onConfirm={() => postCharge(reviewedValues)}
-        onEdit={resumeEditing}
-      >
-        <TitleBlock
-          title={reviewedValues.memo}
-          subtitle={formatChosenUnits(choice) ?? 'Check the total before you post it.'}
-        />
-        <ChargeSummary charge={reviewedValues} unitCount={unitCount} />
-      </ReviewStep>
+      <ChargeReview charge={reviewedValues} choice={choice} onConfirm={postCharge} onEdit={resumeEditing} />
     );
   }
   return (
@@ -104,7 +133,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
       submitLabel="Review the total"
       offlineReason={null}
       hasOtherChanges={choice.type !== 'all'}
-      disabledReason={unitCount === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
+      disabledReason={getChoiceError(choice)}
     >
       <TextField
         control={form.control}

@@ -5,7 +5,6 @@ import {
   formatCount,
   formatDate,
   formatPercentage,
-  NO_UNITS_SELECTED_MESSAGE,
   parseBasisPoints,
   type BillingSettings,
   type DuesChange,
@@ -15,63 +14,89 @@ import { useWatch } from 'react-hook-form';
 import { useEndpointMutation } from '../../api/hooks';
 import { AmountField } from '../../components/forms/AmountField';
 import { FormScreen } from '../../components/forms/FormScreen';
+import { ReviewStep } from '../../components/forms/ReviewStep';
 import { useCreateId } from '../../components/forms/use-create-id';
-import { ChoiceField, Footnote, NumberField, TitleBlock, type ChoiceOption } from '../../ui';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
+import { PreviewGate } from '../../components/ledger-preview/PreviewGate';
+import { useLedgerPreview } from '../../components/ledger-preview/use-ledger-preview';
+import { ChoiceField, Footnote, NumberField, SkeletonRows, TitleBlock, type ChoiceOption } from '../../ui';
 import { BulkFormGate } from './BulkFormGate';
 import { DuesComparison } from './DuesComparison';
-import { ReviewStep } from '../../components/forms/ReviewStep';
 import {
   countUnits,
   formatChosenUnits,
-  listChosenGroups,
+  getChoiceError,
   toUnitSelection,
   type UnitChoice,
 } from './unit-choice';
 import { UnitChoiceField } from './UnitChoiceField';
-import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 
 const TYPE_OPTIONS: ChoiceOption<DuesChange['type']>[] = [
   { value: 'amount', label: 'Set an amount' },
   { value: 'increase', label: 'Raise by %' },
 ];
 
-function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
-  const { billingPeriodMonths, duesGroups, nextDueDate } = settings;
+interface DuesReviewProps {
+  change: DuesChange;
+  choice: UnitChoice;
+  onConfirm: (change: DuesChange, previewHash: string | undefined) => Promise<string>;
+  onEdit: () => void;
+}
+
+function DuesReview({ change, choice, onConfirm, onEdit }: DuesReviewProps): ReactNode {
+  const state = useLedgerPreview(endpoints.previewBulkDuesChange, {
+    change,
+    selection: toUnitSelection(choice),
+  });
+  const { preview } = state;
+  return (
+    <ReviewStep
+      confirmLabel={
+        preview ? `Change dues for ${formatCount(countUnits(preview.duesGroups), 'unit')}` : 'Change dues'
+      }
+      isDisabled={state.status !== 'ready'}
+      onConfirm={() => onConfirm(change, preview?.previewHash)}
+      onEdit={onEdit}
+    >
+      <TitleBlock
+        title={preview ? `New dues from ${formatDate(preview.nextDueDate, 'medium')}` : 'New dues'}
+        subtitle={formatChosenUnits(choice)}
+      />
+      <PreviewGate state={state} skeleton={<SkeletonRows rowCount={3} />}>
+        {({ duesGroups, billingPeriodMonths }) => (
+          <DuesComparison
+            groups={duesGroups}
+            getNewDuesCents={(duesCents) => applyDuesChange(duesCents, change)}
+            billingPeriodMonths={billingPeriodMonths}
+          />
+        )}
+      </PreviewGate>
+      <Footnote>
+        Dues that are already posted stay as they are. Owners on autopay are told the new amount.
+      </Footnote>
+    </ReviewStep>
+  );
+}
+
+function BulkDuesForm({ settings: { duesGroups } }: { settings: BillingSettings }): ReactNode {
   const createBulkDuesChange = useEndpointMutation(endpoints.createBulkDuesChange);
   const id = useCreateId();
   const [choice, setChoice] = useState<UnitChoice>({ type: 'all' });
-  const groups = listChosenGroups(choice, duesGroups);
   const { form, reviewedValues, resumeEditing } = useReviewedForm({
     schema: duesChangeSchema,
     defaultValues: { type: 'amount' },
   });
   const changeType = useWatch({ control: form.control, name: 'type' });
 
-  async function changeDues(change: DuesChange): Promise<string> {
-    const { unitCount } = await createBulkDuesChange({ id, change, selection: toUnitSelection(choice) });
+  async function changeDues(change: DuesChange, previewHash: string | undefined): Promise<string> {
+    const selection = toUnitSelection(choice);
+    const { unitCount } = await createBulkDuesChange({ id, change, selection, previewHash });
     return `Dues changed for ${formatCount(unitCount, 'unit')}.`;
   }
 
   if (reviewedValues !== undefined) {
     return (
-      <ReviewStep
-        confirmLabel={`Change dues for ${formatCount(countUnits(groups), 'unit')}`}
-        onConfirm={() => changeDues(reviewedValues)}
-        onEdit={resumeEditing}
-      >
-        <TitleBlock
-          title={`New dues from ${formatDate(nextDueDate, 'medium')}`}
-          subtitle={formatChosenUnits(choice)}
-        />
-        <DuesComparison
-          groups={groups}
-          getNewDuesCents={(duesCents) => applyDuesChange(duesCents, reviewedValues)}
-          billingPeriodMonths={billingPeriodMonths}
-        />
-        <Footnote>
-          Dues that are already posted stay as they are. Owners on autopay are told the new amount.
-        </Footnote>
-      </ReviewStep>
+      <DuesReview change={reviewedValues} choice={choice} onConfirm={changeDues} onEdit={resumeEditing} />
     );
   }
   return (
@@ -80,7 +105,7 @@ function BulkDuesForm({ settings }: { settings: BillingSettings }): ReactNode {
       submitLabel="Review the new dues"
       offlineReason={null}
       hasOtherChanges={choice.type !== 'all'}
-      disabledReason={groups.length === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined}
+      disabledReason={getChoiceError(choice)}
     >
       <ChoiceField
         control={form.control}

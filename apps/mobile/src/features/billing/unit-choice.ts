@@ -1,13 +1,14 @@
 import {
   formatNames,
   formatUnitName,
+  NO_UNITS_SELECTED_MESSAGE,
   sumCents,
   type DuesGroup,
   type Unit,
   type UnitSelection,
 } from '@hoa/contract';
 
-/** Like `UnitSelection`, but it holds the chosen units themselves, whose dues a preview needs. */
+/** Like `UnitSelection`, but it holds the chosen units themselves, which the review names. */
 export type UnitChoice = Exclude<UnitSelection, { type: 'units' }> | { type: 'units'; units: Unit[] };
 
 export function toUnitSelection(choice: UnitChoice): UnitSelection {
@@ -21,22 +22,8 @@ export function formatChosenUnits(choice: UnitChoice): string | undefined {
     : undefined;
 }
 
-function groupUnitsByDues(units: Unit[]): DuesGroup[] {
-  return [...new Set(units.map((unit) => unit.duesCents))].map((duesCents) => ({
-    duesCents,
-    unitCount: units.filter((unit) => unit.duesCents === duesCents).length,
-  }));
-}
-
-export function listChosenGroups(choice: UnitChoice, allGroups: DuesGroup[]): DuesGroup[] {
-  switch (choice.type) {
-    case 'all':
-      return allGroups;
-    case 'dues':
-      return allGroups.filter((group) => group.duesCents === choice.duesCents);
-    case 'units':
-      return groupUnitsByDues(choice.units);
-  }
+export function getChoiceError(choice: UnitChoice): string | undefined {
+  return choice.type === 'units' && choice.units.length === 0 ? NO_UNITS_SELECTED_MESSAGE : undefined;
 }
 
 export function countUnits(groups: DuesGroup[]): number {

@@ -1,8 +1,9 @@
-import { canManageCommunity, type LedgerEntry } from '@hoa/contract';
+import { canManageCommunity, type LedgerEntryDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Layers from 'lucide-react-native/icons/layers';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -10,10 +11,10 @@ import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, type MenuAction } from '../../ui';
 import { getVoidWording } from './entry-appearance';
 
-function useEntryActions(entry: LedgerEntry): MenuAction[] {
+function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
   const { navigate } = useNavigation();
   const canManage = canManageCommunity(useMembership());
-  const { id: entryId, violationId } = entry;
+  const { id: entryId, violationId, bulkChargeId } = entry;
   const isPayment = entry.kind === 'payment' && entry.status !== 'void';
   const isOnlinePayment = entry.paymentRef !== null;
   const isCredit = entry.kind === 'credit' && entry.status !== 'void';
@@ -62,10 +63,18 @@ function useEntryActions(entry: LedgerEntry): MenuAction[] {
       onPress: () => navigate('VoidEntry', { entryId }),
     });
   }
+  if (isVoidable && bulkChargeId !== null) {
+    actions.push({
+      label: 'Void for every unit',
+      icon: Layers,
+      isDestructive: true,
+      onPress: () => navigate('VoidBulkCharge', { bulkChargeId }),
+    });
+  }
   return actions;
 }
 
-export function EntryActions({ entry }: { entry: LedgerEntry }): ReactNode {
+export function EntryActions({ entry }: { entry: LedgerEntryDetail }): ReactNode {
   const actions = useEntryActions(entry);
   if (actions.length === 0) {
     return null;

@@ -22,13 +22,14 @@ function LinkButton(props: ButtonProps): ReactNode {
 export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const { navigate } = useNavigation();
   const canManage = canManageCommunity(useMembership());
+  const canPost = canManage && ledger.archivedOn === null;
   const ownership = { unitId, ownershipId: ledger.ownershipId };
   return (
     <HStack gap="sm" canWrap>
-      {canManage && ledger.closedOn === null && (
+      {canPost && ledger.closedOn === null && (
         <LinkButton label="Add charge" icon={Receipt} onPress={() => navigate('AddCharge', { unitId })} />
       )}
-      {canManage && (
+      {canPost && (
         <LinkButton label="Add credit" icon={HandCoins} onPress={() => navigate('AddCredit', ownership)} />
       )}
       <LinkButton label="Statement" icon={FileDown} onPress={() => navigate('Statement', ownership)} />

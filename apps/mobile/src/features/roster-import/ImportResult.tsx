@@ -1,6 +1,7 @@
 import { formatCount, type RosterImportResult } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { FormResultScreen } from '../../components/forms/FormResultScreen';
+import { Footnote } from '../../ui';
 import { ImportTotals } from './ImportTotals';
 import { InvitationOffer } from './InvitationOffer';
 
@@ -12,6 +13,9 @@ export function ImportResult({ result }: { result: RosterImportResult }): ReactN
     >
       <InvitationOffer />
       <ImportTotals totals={result} postedDuesCents={result.postedDuesCents} />
+      {result.owedCents + result.creditCents > 0 && (
+        <Footnote>Wrong balances? Under Dues, tap + and then “Undo a bill or import”.</Footnote>
+      )}
     </FormResultScreen>
   );
 }

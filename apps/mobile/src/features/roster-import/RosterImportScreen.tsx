@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '../../components/use-action';
 import type { PickedDocument } from '../../interfaces/document-picker';
 import { useServices } from '../../services';
-import { useMembership } from '../../session/contexts';
 import { ColumnsStep, type FieldChoices } from './ColumnsStep';
 import { DecisionsStep, type DecisionAnswers } from './DecisionsStep';
 import { FileStep } from './FileStep';
@@ -24,7 +23,6 @@ function joinDecisionIds(answers: DecisionAnswers, isAccepted: boolean): string 
 
 export function RosterImportScreen(): ReactNode {
   const { documentPicker } = useServices();
-  const { today } = useMembership();
   const { draft, request, loadPreview } = useRosterDraft();
   const [step, setStep] = useState<Step>({ name: 'columns' });
   // Kept here, so that a corrected file gets the same choices.
@@ -33,7 +31,7 @@ export function RosterImportScreen(): ReactNode {
 
   const pickAction = useAction(async () => {
     const file = await documentPicker.pickDocument('spreadsheet');
-    const preview = file && (await loadPreview(file, { asOfDate: draft?.options.asOfDate ?? today }));
+    const preview = file && (await loadPreview(file, { asOfDate: draft?.options.asOfDate }));
     if (preview) {
       setStep({ name: 'columns' });
     }

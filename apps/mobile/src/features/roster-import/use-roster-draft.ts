@@ -56,7 +56,11 @@ export function useRosterDraft(): RosterDraftState {
       reportFailure(getErrorMessage(result.reason));
       return null;
     }
-    setDraft({ file, options, preview: result.value });
+    setDraft({
+      file,
+      options: { ...options, asOfDate: options.asOfDate ?? result.value.asOfDate },
+      preview: result.value,
+    });
     setRequest({ status: 'idle' });
     return result.value;
   }

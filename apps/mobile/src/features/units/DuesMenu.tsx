@@ -7,6 +7,7 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { ActionMenu } from '../../ui';
 
@@ -33,6 +34,7 @@ export function DuesMenu(): ReactNode {
           icon: FileSpreadsheet,
           onPress: () => navigation.navigate('RosterImport'),
         },
+        { label: 'Undo a bill or import', icon: Undo2, onPress: () => navigation.navigate('BulkCharges') },
       ]}
     />
   );

@@ -1,5 +1,6 @@
 import type { UnitFilter } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
@@ -47,5 +48,7 @@ export function NoUnits({ filter, search, onClearFilter }: NoUnitsProps): ReactN
       return <EmptyState icon={Wallet} tone="neutral" title="Nobody is paid up yet." />;
     case 'credit':
       return <EmptyState icon={Wallet} tone="neutral" title="Nobody has paid ahead." />;
+    case 'archived':
+      return <EmptyState icon={Archive} tone="neutral" title="No unit is archived." />;
   }
 }

@@ -7,11 +7,11 @@ import { useEditorForm } from '../../components/forms/use-editor-form';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
 import type { ScreenProps } from '../../navigation/stack';
-import { SkeletonForm } from '../../ui';
+import { Button, SkeletonForm } from '../../ui';
 import { UnitFields } from './UnitFields';
 
 function UnitForm({ unit }: { unit: Unit }): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<'UnitEditor'>['navigation']>();
   const { showSuccess } = useFeedback();
   const updateUnit = useEndpointMutation(endpoints.updateUnit);
   const getUnit = useEndpointCall(endpoints.getUnit);
@@ -37,6 +37,13 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
         form={form}
         duesHint="A new amount starts with the next dues. Posted dues stay as they are."
       />
+      {unit.archivedOn === null && (
+        <Button
+          label="Remove this unit"
+          variant="danger"
+          onPress={() => navigation.replace('RemoveUnit', { unitId: unit.id })}
+        />
+      )}
     </FormScreen>
   );
 }

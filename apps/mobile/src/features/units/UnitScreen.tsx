@@ -1,5 +1,6 @@
-import { endpoints, formatDuesSchedule, formatUnitName, type UnitDetail } from '@hoa/contract';
+import { endpoints, formatDate, formatDuesSchedule, formatUnitName, type UnitDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -69,6 +70,15 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
             <HeaderButton label="Edit" onPress={() => navigation.navigate('UnitEditor', { unitId })} />
           </HeaderRight>
           <TitleBlock title={formatUnitName(unit.label)} subtitle={unit.streetAddress ?? undefined} />
+          {unit.archivedOn !== null && (
+            <Banner
+              tone="neutral"
+              icon={Archive}
+              title={`Archived ${formatDate(unit.archivedOn, 'medium')}`}
+              message={unit.archiveReason}
+              action={{ label: 'Restore', onPress: () => navigation.navigate('RestoreUnit', { unitId }) }}
+            />
+          )}
           <RowGroup>
             <Row
               leading={<IconTile icon={Wallet} tone={getOverdueTone(unit.daysOverdue)} />}

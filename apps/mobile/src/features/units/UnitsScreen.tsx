@@ -2,6 +2,7 @@ import {
   formatCents,
   formatCentsCompact,
   formatCount,
+  formatRecentDate,
   UNIT_FILTERS,
   type CalendarDate,
   type Unit,
@@ -30,6 +31,9 @@ function describeSummary({ counts, overdueCents }: UnitSummary): string {
 }
 
 function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.archivedOn !== null) {
+    return `Archived ${formatRecentDate(unit.archivedOn, today)}`;
+  }
   if (unit.processingPaymentCents > 0) {
     return `${formatCents(unit.processingPaymentCents)} on its way`;
   }
@@ -48,13 +52,16 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
   const [filter, setFilter] = useState(initialFilter);
   const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
   const summary = useLastDefined(query.data?.[0].summary);
-  const hasNoUnits = summary?.counts.all === 0;
+  const hasNoUnits = summary?.counts.all === 0 && summary.counts.archived === 0;
+  const showsArchivedFilter = filter === 'archived' || Boolean(summary?.counts.archived);
   const showsAllOverdueUnits = search === '' && (filter === 'all' || filter === 'overdue');
-  const filterOptions = UNIT_FILTERS.map((value) => ({
-    value,
-    label: FILTER_LABELS[value],
-    count: summary?.counts[value],
-  }));
+  const filterOptions = UNIT_FILTERS.filter((value) => value !== 'archived' || showsArchivedFilter).map(
+    (value) => ({
+      value,
+      label: FILTER_LABELS[value],
+      count: summary?.counts[value],
+    }),
+  );
 
   return (
     <ListScreen

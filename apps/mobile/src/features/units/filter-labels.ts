@@ -5,4 +5,5 @@ export const FILTER_LABELS: Record<UnitFilter, string> = {
   overdue: 'Overdue',
   paid_up: 'Paid up',
   credit: 'Credit',
+  archived: 'Archived',
 };

@@ -1,7 +1,9 @@
 import type { UnitNote } from '@hoa/contract';
 import { AddUnitsScreen } from '../../features/units/AddUnitsScreen';
 import { LinkUnitScreen } from '../../features/units/LinkUnitScreen';
+import { RemoveUnitScreen } from '../../features/units/RemoveUnitScreen';
 import { ResidentEditorScreen } from '../../features/units/ResidentEditorScreen';
+import { RestoreUnitScreen } from '../../features/units/RestoreUnitScreen';
 import { UnitEditorScreen } from '../../features/units/UnitEditorScreen';
 import { UnitNoteEditorScreen } from '../../features/units/UnitNoteEditorScreen';
 import { UnitScreen } from '../../features/units/UnitScreen';
@@ -12,6 +14,8 @@ export type UnitRoutes = {
   AddUnits: undefined;
   Unit: { unitId: string };
   UnitEditor: { unitId: string };
+  RemoveUnit: { unitId: string };
+  RestoreUnit: { unitId: string };
   ResidentEditor: { unitId: string; residentId?: string };
   UnitNoteEditor: { unitId: string; note?: UnitNote };
   LinkUnit: { unitId: string; label: string } | undefined;
@@ -22,6 +26,8 @@ export const unitScreens = (
     <Stack.Screen name="AddUnits" component={AddUnitsScreen} options={getFormOptions('Add units')} />
     <Stack.Screen name="Unit" component={UnitScreen} options={{ title: 'Unit' }} />
     <Stack.Screen name="UnitEditor" component={UnitEditorScreen} options={getFormOptions('Edit unit')} />
+    <Stack.Screen name="RemoveUnit" component={RemoveUnitScreen} options={getFormOptions('Remove unit')} />
+    <Stack.Screen name="RestoreUnit" component={RestoreUnitScreen} options={getFormOptions('Restore unit')} />
     <Stack.Screen
       name="ResidentEditor"
       component={ResidentEditorScreen}

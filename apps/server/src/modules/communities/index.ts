@@ -1,4 +1,13 @@
-export { listDuesGroups, recalculateUnitDues, setBillingTerms, type BillingTerms } from './billing-settings';
+export {
+  describeDuesChange,
+  listDuesGroups,
+  listUnitDues,
+  planDuesChanges,
+  setBillingTerms,
+  updateUnitDues,
+  type BillingTerms,
+  type UnitDuesChange,
+} from './billing-settings';
 export {
   getCommunity,
   getNextNumber,
@@ -29,6 +38,7 @@ export {
   assertOwnershipAccess,
   getOwnership,
   getOwnershipOfResident,
+  isCurrentOwnership,
   listOpenOwnerships,
   lockOwnership,
   lockOwnerships,
@@ -49,4 +59,4 @@ export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } 
 export { communityRoutes } from './routes';
 export { insertUnitNotes } from './unit-notes';
 export { unitRoutes } from './unit-routes';
-export { createUnits, insertUnits, updateUnit } from './units';
+export { createUnits, deleteUnit, insertUnits, setUnitArchiving, updateUnit } from './units';

@@ -3,11 +3,12 @@ import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
+import { isCurrentOwnership } from './ownerships';
 
 /** A condition on joined `residents` and `ownerships` rows. A shared address that has joined cannot join again. */
 export const isInvitable = sql<SqlBool>`(
   residents.email is not null and residents.membership_id is null and residents.removed_at is null
-  and ownerships.closed_on is null
+  and ${isCurrentOwnership}
   and not exists (
     select from residents as joined
     where joined.ownership_id = residents.ownership_id and joined.email = residents.email

@@ -1,10 +1,10 @@
-import { canViewLedger, type CalendarDate } from '@hoa/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { canViewLedger, formatUnitName, type CalendarDate } from '@hoa/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { DB } from '../../db/schema';
-import { ForbiddenError, NotFoundError } from '../../errors';
+import { ConflictError, ForbiddenError, NotFoundError } from '../../errors';
 
 export interface Ownership {
   ownershipId: string;
@@ -13,6 +13,8 @@ export interface Ownership {
   unitLabel: string;
   unitAddedOn: CalendarDate;
   duesCents: number;
+  /** The date on which the unit was archived. */
+  archivedOn: CalendarDate | null;
 }
 
 /** Without `ownershipId`, identifies the unit's open ownership. */
@@ -22,6 +24,13 @@ interface OwnershipKey {
 }
 
 type OwnershipQuery = SelectQueryBuilder<DB, 'ownerships' | 'units', Ownership>;
+
+/** A condition on an `ownerships` row: it is open, and its unit is not archived. */
+export const isCurrentOwnership = sql<SqlBool>`(ownerships.closed_on is null and not exists (
+  select from units as archived
+  where archived.community_id = ownerships.community_id and archived.id = ownerships.unit_id
+    and archived.archived_on is not null
+))`;
 
 function selectOwnerships(database: Database, communityId: string): OwnershipQuery {
   return database
@@ -34,6 +43,7 @@ function selectOwnerships(database: Database, communityId: string): OwnershipQue
       'label as unitLabel',
       'addedOn as unitAddedOn',
       'duesCents',
+      'archivedOn',
     ])
     .where('ownerships.communityId', '=', communityId);
 }
@@ -67,14 +77,27 @@ export function getOwnership(database: Database, member: Member, key: OwnershipK
   return getAccessibleOwnership(selectOwnerships(database, member.communityId), member, key);
 }
 
-/** Like `getOwnership`, and takes the lock that every ledger write requires. */
-export function lockOwnership(
+/** Like `getOwnership`, and takes the lock that every ledger write requires. It refuses an archived unit. */
+export async function lockOwnership(
   transaction: Transaction,
   member: Member,
   key: OwnershipKey,
 ): Promise<Ownership> {
   const query = selectOwnerships(transaction, member.communityId).forNoKeyUpdate('ownerships');
-  return getAccessibleOwnership(query, member, key);
+  const ownership = await getAccessibleOwnership(query, member, key);
+  // A statement that waited for the lock still has the unit as it was before the holder committed.
+  const { archivedOn } = await transaction
+    .selectFrom('units')
+    .select('archivedOn')
+    .where('id', '=', ownership.unitId)
+    .executeTakeFirstOrThrow();
+  if (archivedOn !== null) {
+    throw new ConflictError(
+      'unit_archived',
+      `${formatUnitName(ownership.unitLabel)} is archived. Restore it first.`,
+    );
+  }
+  return ownership;
 }
 
 export function getOwnershipOfResident(
@@ -99,12 +122,15 @@ export async function lockOwnerships(transaction: Transaction, ownershipIds: str
     .execute();
 }
 
-/** Without `unitIds`, returns those of every unit. */
+/** Without `unitIds`, returns those of every unit. Archived units are always left out. */
 export function listOpenOwnerships(
   database: Database,
   communityId: string,
   unitIds?: string[],
 ): Promise<Ownership[]> {
-  const query = selectOwnerships(database, communityId).where('closedOn', 'is', null).orderBy('label');
+  const query = selectOwnerships(database, communityId)
+    .where('closedOn', 'is', null)
+    .where('archivedOn', 'is', null)
+    .orderBy('label');
   return (unitIds === undefined ? query : query.where(isAnyOf('unitId', unitIds))).execute();
 }

@@ -19,6 +19,7 @@ import { matchesSearch, matchesUnitLabel } from '../../db/search';
 import { NotFoundError } from '../../errors';
 import { isInvitable } from './invitees';
 import { selectActiveMembers } from './members';
+import { isCurrentOwnership } from './ownerships';
 
 interface PersonRow extends Omit<Person, 'unit' | 'member' | 'isEmptyUnit' | 'invitationStatus'> {
   /** Null for a unit without residents. */
@@ -55,7 +56,7 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
     from units
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
     left join residents on residents.ownership_id = ownerships.id
-    where units.community_id = ${communityId}
+    where units.community_id = ${communityId} and units.archived_on is null
   )`;
 }
 
@@ -160,7 +161,7 @@ export async function countPeople(database: Database, communityId: string): Prom
     .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
     .select(['normalizedName', 'email'])
     .where('residents.communityId', '=', communityId)
-    .where('closedOn', 'is', null)
+    .where(isCurrentOwnership)
     .groupBy(['normalizedName', 'email'])
     .having(({ fn }) => fn.count('membershipId'), '=', 0);
   const { board, onApp, notOnApp } = await database

@@ -217,7 +217,7 @@ export async function unlinkResident(transaction: Transaction, link: UnitLink, n
   await requireJoinApproval(transaction, link);
 }
 
-/** For a unit that was sold. The row stays, and keeps getting mail about its own ledger. */
+/** For a unit that was sold or archived. The row stays, and keeps getting mail about its own ledger. */
 export async function unlinkSeller(transaction: Transaction, link: UnitLink): Promise<void> {
   await transaction
     .updateTable('residents')

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import {
-  formatCents,
   formatCount,
   formatUnitName,
   LIMITS,
   UNIT_LIMIT_MESSAGE,
+  type CalendarDate,
   type EndpointRequest,
   type endpoints,
 } from '@hoa/contract';
@@ -17,7 +17,9 @@ import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
 import { insertRows } from '../../db/insert-rows';
 import { ConflictError, NotFoundError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
+import { describeDuesChange } from './billing-settings';
 import { lockCommunity } from './communities';
+import type { Ownership } from './ownerships';
 
 type NewUnit = EndpointRequest<typeof endpoints.createUnit>;
 
@@ -28,8 +30,8 @@ async function assertLabelsAvailable(
   labels: string[],
   ignoredUnitId: string | null,
 ): Promise<void> {
-  const { rows } = await sql<{ label: string }>`
-    select min(candidate.label) as label
+  const { rows } = await sql<{ label: string; isArchived: boolean }>`
+    select min(candidate.label) as label, count(units.archived_on) > 0 as is_archived
     from unnest(${labels}::text[]) as candidate (label)
     left join units on units.community_id = ${communityId}
       and units.normalized_label = normalize_text(candidate.label)
@@ -40,11 +42,10 @@ async function assertLabelsAvailable(
   `.execute(transaction);
   const [duplicate] = rows;
   if (duplicate !== undefined) {
-    throw new ConflictError(
-      'label_in_use',
-      `${formatUnitName(duplicate.label)} is already on the list.`,
-      'label',
-    );
+    const state = duplicate.isArchived
+      ? 'archived. Restore or rename it under Dues, in Archived'
+      : 'already on the list';
+    throw new ConflictError('label_in_use', `${formatUnitName(duplicate.label)} is ${state}.`, 'label');
   }
 }
 
@@ -161,12 +162,26 @@ export async function updateUnit(
     );
   }
   if (duesCents !== previous.duesCents) {
-    const amounts = `from ${formatCents(previous.duesCents)} to ${formatCents(duesCents)}`;
-    await recordAuditEvent(
-      transaction,
-      member,
-      'money',
-      `Changed the dues of ${formatUnitName(label)} ${amounts}`,
-    );
+    const summary = describeDuesChange({ ...previous, unitLabel: label, newDuesCents: duesCents });
+    await recordAuditEvent(transaction, member, 'money', summary);
   }
+}
+
+/** The caller must hold the locks of the community and of each of the unit's ownerships. */
+export async function setUnitArchiving(
+  transaction: Transaction,
+  unitId: string,
+  archiving: { archivedOn: CalendarDate | null; archiveReason: string },
+): Promise<void> {
+  await transaction.updateTable('units').set(archiving).where('id', '=', unitId).execute();
+}
+
+/** Deletes the unit with its roster. Any other record of the unit makes it fail with a foreign key violation. */
+export async function deleteUnit(
+  transaction: Transaction,
+  { unitId, ownershipId }: Ownership,
+): Promise<void> {
+  await transaction.deleteFrom('residents').where('ownershipId', '=', ownershipId).execute();
+  await transaction.deleteFrom('ownerships').where('id', '=', ownershipId).execute();
+  await transaction.deleteFrom('units').where('id', '=', unitId).execute();
 }

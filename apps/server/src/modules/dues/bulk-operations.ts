@@ -5,7 +5,8 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { NotFoundError, ValidationError } from '../../errors';
 import { listOpenOwnerships, lockCommunity, type Ownership } from '../communities';
 
-async function listSelectedOwnerships(
+/** Throws when `selection` has no units. */
+export async function listSelectedOwnerships(
   database: Database,
   communityId: string,
   selection: UnitSelection,
@@ -15,7 +16,13 @@ async function listSelectedOwnerships(
   if (ownerships.length < new Set(unitIds).size) {
     throw new NotFoundError();
   }
-  return ownerships.filter(({ duesCents }) => selection.type !== 'dues' || duesCents === selection.duesCents);
+  const selectedOwnerships = ownerships.filter(
+    ({ duesCents }) => selection.type !== 'dues' || duesCents === selection.duesCents,
+  );
+  if (selectedOwnerships.length === 0) {
+    throw new ValidationError({ selection: NO_UNITS_SELECTED_MESSAGE });
+  }
+  return selectedOwnerships;
 }
 
 /** Calls `applyChange` with the open ownerships of the selected units, under the community lock, once per `id`. */
@@ -30,20 +37,17 @@ export function runBulkOperation(
     if (id !== undefined && (await isRepeatedCreate(transaction, member, 'bulkOperations', id))) {
       return transaction
         .selectFrom('bulkOperations')
-        .select('unitCount')
+        .select(['id', 'unitCount'])
         .where('id', '=', id)
         .executeTakeFirstOrThrow();
     }
     await lockCommunity(transaction, communityId);
     const ownerships = await listSelectedOwnerships(transaction, communityId, selection);
-    if (ownerships.length === 0) {
-      throw new ValidationError({ selection: NO_UNITS_SELECTED_MESSAGE });
-    }
     await applyChange(transaction, ownerships);
     return transaction
       .insertInto('bulkOperations')
       .values({ id, communityId, unitCount: ownerships.length, createdBy: userId })
-      .returning('unitCount')
+      .returning(['id', 'unitCount'])
       .executeTakeFirstOrThrow();
   });
 }

@@ -25,7 +25,7 @@ import {
   type Ownership,
 } from '../communities';
 import { allocateOpenCredits, notifyOfCharges, selectCreditForDueCharges, type NewCharge } from '../ledger';
-import { postDuesForPeriod } from './posting';
+import { postDuesRun } from './posting';
 
 function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
   const unitCount = new Set(charges.map((charge) => charge.unitId)).size;
@@ -66,7 +66,12 @@ export async function postScheduledDues(
   let dueDate = community.nextDueDate;
   while (dueDate <= actor.today) {
     const ownerships = listOwnershipsToBill(openOwnerships, sellers, dueDate);
-    const charges = await postDuesForPeriod(transaction, actor, { community, ownerships, dueDate });
+    const charges = await postDuesRun(transaction, actor, {
+      community,
+      ownerships,
+      dueDate,
+      notifiesOwners: true,
+    });
     if (charges.length > 0) {
       const summary = describeDuesRun(getBillingPeriod(community, dueDate), charges);
       await recordAuditEvent(transaction, actor, 'money', summary);

@@ -1,5 +1,6 @@
-export { runBulkOperation } from './bulk-operations';
+export { postBulkCharge } from './bulk-charge-records';
+export { listSelectedOwnerships, runBulkOperation } from './bulk-operations';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
-export { buildDuesCharge, listDuesInPeriod, postDuesForPeriod } from './posting';
+export { buildDuesCharge, listDuesInPeriod, postDuesRun, postMissedDues, type DuesCharge } from './posting';
 export { duesRoutes } from './routes';

@@ -21,10 +21,11 @@ import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { LedgerEntryStatus } from '../../db/schema';
-import type { Ownership } from '../communities';
+import { getCommunity, type Ownership } from '../communities';
 import { postCharges, type NewCharge } from '../ledger';
+import { listDuesRunsSince, postBulkCharge } from './bulk-charge-records';
 
-type DuesCharge = NewCharge & { id: string };
+export type DuesCharge = NewCharge & { id: string; period: BillingPeriod };
 type BillableOwnership = Pick<Ownership, 'ownershipId' | 'unitId' | 'duesCents'>;
 
 interface DuesRun {
@@ -32,6 +33,8 @@ interface DuesRun {
   /** The caller must hold the lock of each. */
   ownerships: BillableOwnership[];
   dueDate: CalendarDate;
+  /** Defaults to the billing period of `dueDate`. */
+  period?: BillingPeriod;
 }
 
 /**
@@ -86,23 +89,72 @@ function buildScheduledCharge(
   return buildDuesCharge(community, charge, today);
 }
 
-/** Charges each unit for the months of the period that are neither billed nor forgiven. Returns the new charges. */
-export async function postDuesForPeriod(
-  transaction: Transaction,
-  actor: Actor,
-  run: DuesRun,
-): Promise<DuesCharge[]> {
-  const period = getBillingPeriod(run.community, run.dueDate);
+function getRunPeriod({ community, dueDate, period }: DuesRun): BillingPeriod {
+  return period ?? getBillingPeriod(community, dueDate);
+}
+
+/** Returns each unit's charges for the months of the period that are neither billed nor forgiven. */
+async function planDues(transaction: Transaction, actor: Actor, run: DuesRun): Promise<DuesCharge[]> {
+  const period = getRunPeriod(run);
   const unitIds = run.ownerships.map((ownership) => ownership.unitId);
   const duesByUnit = groupBy(await listDuesInPeriod(transaction, unitIds, period), (dues) => dues.unitId);
-  const charges = run.ownerships
+  return run.ownerships
     .flatMap((ownership) =>
       listUnbilledPeriods(period, duesByUnit[ownership.unitId] ?? []).map((unbilledPeriod) =>
         buildScheduledCharge(run, ownership, unbilledPeriod, actor.today),
       ),
     )
     .filter((charge) => charge.amountCents > 0);
-  await postCharges(transaction, actor, charges);
+}
+
+/** Posts the unbilled dues of `run`, as part of the earlier run `bulkChargeId` if there is one. Returns them. */
+export async function postDuesForPeriod(
+  transaction: Transaction,
+  actor: Actor,
+  { bulkChargeId, ...run }: DuesRun & Pick<NewCharge, 'bulkChargeId'>,
+): Promise<DuesCharge[]> {
+  const charges = await planDues(transaction, actor, run);
+  await postCharges(
+    transaction,
+    actor,
+    charges.map((charge) => ({ ...charge, bulkChargeId })),
+  );
+  return charges;
+}
+
+/** Posts the unbilled dues of `run` as a new bulk charge, and returns them. The caller sends any notifications. */
+export async function postDuesRun(
+  transaction: Transaction,
+  actor: Actor,
+  { notifiesOwners, ...run }: DuesRun & { notifiesOwners: boolean },
+): Promise<DuesCharge[]> {
+  const charges = await planDues(transaction, actor, run);
+  const period = getRunPeriod(run);
+  await postBulkCharge(transaction, actor, {
+    kind: 'dues',
+    date: run.dueDate,
+    period,
+    notifiesOwners,
+    charges,
+  });
+  return charges;
+}
+
+/** Adds `ownership`, whose lock the caller holds, to the dues runs that fell due from `startDate` on. */
+export async function postMissedDues(
+  transaction: Transaction,
+  actor: Actor,
+  ownership: Ownership,
+  startDate: CalendarDate,
+): Promise<DuesCharge[]> {
+  const community = await getCommunity(transaction, actor.communityId);
+  const runs = await listDuesRunsSince(transaction, actor.communityId, startDate);
+  const charges: DuesCharge[] = [];
+  for (const run of runs.filter(({ dueDate }) => dueDate > ownership.unitAddedOn)) {
+    charges.push(
+      ...(await postDuesForPeriod(transaction, actor, { ...run, community, ownerships: [ownership] })),
+    );
+  }
   return charges;
 }
 

@@ -1,6 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { createBulkCharge } from './bulk-charges';
+import { getBulkCharge, listBulkCharges } from './bulk-charge-records';
+import { createBulkCharge, previewBulkCharge } from './bulk-charges';
+import { previewBulkVoid, voidBulkCharge } from './bulk-voiding';
 import { createCharge, getDuesProposal, previewCharge } from './charges';
 import { previewOfflinePayment, recordOfflinePayment } from './offline-payments';
 import { previewVoid, voidEntry } from './voiding';
@@ -20,6 +22,21 @@ export const duesRoutes: Route[] = [
   ),
   defineRoute(endpoints.createBulkCharge, (context, { member, input }) =>
     createBulkCharge(context, member, input),
+  ),
+  defineRoute(endpoints.previewBulkCharge, ({ database }, { member, input }) =>
+    previewBulkCharge(database, member, input),
+  ),
+  defineRoute(endpoints.listBulkCharges, ({ database }, { member, input }) =>
+    listBulkCharges(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.getBulkCharge, ({ database }, { member, params }) =>
+    getBulkCharge(database, member.communityId, params.bulkChargeId),
+  ),
+  defineRoute(endpoints.voidBulkCharge, (context, { member, params, input }) =>
+    voidBulkCharge(context, member, params.bulkChargeId, input),
+  ),
+  defineRoute(endpoints.previewBulkVoid, (context, { member, params, input }) =>
+    previewBulkVoid(context, member, params.bulkChargeId, input),
   ),
   defineRoute(endpoints.getDuesProposal, ({ database }, { member, params }) =>
     getDuesProposal(database, member, params.unitId),

@@ -19,7 +19,7 @@ import {
   applyLateFees,
   getLedgerEntry,
   listRelatedEntries,
-  markPeriodBillable,
+  markPeriodsBillable,
   measureLedgerChange,
   notifyOfCharges,
   previewLedgerChange,
@@ -57,14 +57,15 @@ async function lockVoidScope(
 
 /** The job bills the due dates of `period` that it has yet to reach. Those that it has passed are billed here. */
 async function billPeriodNormally(scope: VoidScope, period: BillingPeriod): Promise<void> {
-  const { transaction, jobQueue, member, community, ownership } = scope;
-  await markPeriodBillable(transaction, ownership.unitId, period);
+  const { transaction, jobQueue, member, community, ownership, entry } = scope;
+  await markPeriodsBillable(transaction, [entry.id]);
   const dueDates = listRegularDueDates(community, ownership, period);
   for (const dueDate of dueDates.filter((date) => date < community.nextDueDate)) {
     const charges = await postDuesForPeriod(transaction, member, {
       community,
       ownerships: [ownership],
       dueDate,
+      bulkChargeId: entry.bulkChargeId,
     });
     const chargeIds = charges.map((charge) => charge.id);
     await notifyOfCharges(transaction, jobQueue, member, chargeIds);

@@ -2,6 +2,7 @@ import { formatUnitName, type RosterChoice } from '@hoa/contract';
 import type { Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { NotFoundError } from '../../errors';
+import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import {
   activateMembership,
@@ -66,13 +67,27 @@ export function approveJoinRequest(
   });
 }
 
-export function declineJoinRequest(context: Context, member: Member, joinRequestId: string): Promise<void> {
-  return context.database.transaction().execute(async (transaction) => {
-    const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'declined');
-    await markJoinDeclined(transaction, attempt);
-    await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
-    await enqueueNotification(transaction, context.jobQueue, buildDeclinedNotification(attempt));
-  });
+export async function declineJoinRequest(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  joinRequestId: string,
+): Promise<void> {
+  const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'declined');
+  await markJoinDeclined(transaction, attempt);
+  await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
+  await enqueueNotification(transaction, jobQueue, buildDeclinedNotification(attempt));
+}
+
+export async function declineJoinRequestsOfUnit(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  unitId: string,
+): Promise<void> {
+  for (const { id } of await selectJoinRequestKeys(transaction).where('unitId', '=', unitId).execute()) {
+    await declineJoinRequest(transaction, jobQueue, member, id);
+  }
 }
 
 export function cancelJoinRequest(database: Database, userId: string, joinRequestId: string): Promise<void> {

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Transaction } from '../../db/connection';
-import { isMatchable, lockOwnerships } from '../communities';
+import { isCurrentOwnership, isMatchable, lockOwnerships } from '../communities';
 import type { JoinAttempt } from './join-attempt';
 import { selectWasRemoved } from './removals';
 
@@ -35,7 +35,7 @@ async function listOwnershipIdsByEmail(
     .where('residents.communityId', '=', communityId)
     .where('email', '=', user.email)
     .where(isMatchable)
-    .where('closedOn', 'is', null)
+    .where(isCurrentOwnership)
     .execute();
   return rows.map((row) => row.ownershipId);
 }

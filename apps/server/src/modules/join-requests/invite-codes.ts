@@ -35,6 +35,7 @@ export async function getInvite(context: Context, attempt: InviteAttempt): Promi
     .selectFrom('units')
     .select(['id', 'label'])
     .where('communityId', '=', community.id)
+    .where('archivedOn', 'is', null)
     .orderBy('label')
     .execute();
   return { communityName: community.name, units };

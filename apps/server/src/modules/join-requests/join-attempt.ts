@@ -3,7 +3,7 @@ import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { NotFoundError } from '../../errors';
 import { getUser } from '../auth';
-import { lockCommunity } from '../communities';
+import { isCurrentOwnership, lockCommunity } from '../communities';
 
 /** A user and the unit that they want to join. As an `Actor`, it attributes changes to that user. */
 export interface JoinAttempt extends Actor {
@@ -29,7 +29,7 @@ export async function lockJoinAttempt(
     .select(['ownerships.id as ownershipId', 'unitId', 'label as unitLabel'])
     .where('units.communityId', '=', communityId)
     .where('unitId', '=', unitId)
-    .where('closedOn', 'is', null)
+    .where(isCurrentOwnership)
     .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const user = await getUser(transaction, userId);

@@ -30,8 +30,10 @@ export const joinRequestRoutes: Route[] = [
   defineRoute(endpoints.approveJoinRequest, (context, { member, params, input }) =>
     approveJoinRequest(context, member, params.joinRequestId, input),
   ),
-  defineRoute(endpoints.declineJoinRequest, (context, { member, params }) =>
-    declineJoinRequest(context, member, params.joinRequestId),
+  defineRoute(endpoints.declineJoinRequest, ({ database, jobQueue }, { member, params }) =>
+    database
+      .transaction()
+      .execute((transaction) => declineJoinRequest(transaction, jobQueue, member, params.joinRequestId)),
   ),
   defineRoute(endpoints.getMemberSummary, ({ database }, { member }) =>
     getMemberSummary(database, member.communityId),

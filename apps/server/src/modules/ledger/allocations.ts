@@ -111,6 +111,16 @@ export function selectCreditForDueCharges(
     .where(hasDueCharge);
 }
 
+/** Undoes every allocation from or to any of `entryIds`. */
+export async function releaseAllAllocations(transaction: Transaction, entryIds: string[]): Promise<void> {
+  const allocations = await transaction
+    .deleteFrom('allocations')
+    .where(({ or }) => or([isAnyOf('sourceEntryId', entryIds), isAnyOf('chargeId', entryIds)]))
+    .returning(['sourceEntryId', 'chargeId', 'amountCents'])
+    .execute();
+  await adjustOutstandingAmounts(transaction, allocations, 1);
+}
+
 /** Undoes `amountCents` of the allocations from or to `entryId`, newest first. Returns the ids of their charges. */
 export async function releaseAllocations(
   transaction: Transaction,

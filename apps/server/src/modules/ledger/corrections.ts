@@ -14,9 +14,15 @@ import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
-import { allocateOpenCredits, releaseAllocations } from './allocations';
+import { allocateOpenCredits, releaseAllAllocations, releaseAllocations } from './allocations';
 import { getLedgerEntry } from './entries';
-import { buildEntryRow, insertEntries, markEntryReversed, markEntryVoid, type Voiding } from './entry-writes';
+import {
+  buildEntryRow,
+  insertEntries,
+  markEntriesVoid,
+  markEntryReversed,
+  type Voiding,
+} from './entry-writes';
 import { postCredits, postPayment } from './posting';
 
 export interface NewReversal {
@@ -56,16 +62,28 @@ function assertVoidable(entry: LedgerEntry): void {
   }
 }
 
+/** Voids any number of `entries` with a fixed number of statements. Each must satisfy `assertVoidable`. */
+export async function voidLedgerEntries(
+  transaction: Transaction,
+  actor: Actor,
+  entries: Pick<LedgerEntry, 'id' | 'ownershipId'>[],
+  voiding: Voiding,
+): Promise<void> {
+  const entryIds = entries.map((entry) => entry.id);
+  const ownershipIds = entries.map((entry) => entry.ownershipId);
+  await releaseAllAllocations(transaction, entryIds);
+  await markEntriesVoid(transaction, actor, entryIds, voiding);
+  await allocateOpenCredits(transaction, actor, ownershipIds);
+}
+
 export async function voidLedgerEntry(
   transaction: Transaction,
   actor: Actor,
-  voiding: Voiding,
+  voiding: Voiding & { entryId: string },
 ): Promise<void> {
   const entry = await getLedgerEntry(transaction, actor.communityId, voiding.entryId);
   assertVoidable(entry);
-  await releaseAllocations(transaction, entry.id, entry.amountCents - entry.outstandingCents);
-  await markEntryVoid(transaction, actor, voiding);
-  await allocateOpenCredits(transaction, actor, [entry.ownershipId]);
+  await voidLedgerEntries(transaction, actor, [entry], voiding);
 }
 
 export async function voidAndAuditEntry(

@@ -25,6 +25,7 @@ export const LEDGER_ENTRY_COLUMNS = [
   'periodStart',
   'periodEnd',
   'violationId',
+  'bulkChargeId',
   'paymentRef',
   'paymentMethod',
   'paymentDetail',

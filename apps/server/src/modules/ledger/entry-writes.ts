@@ -1,10 +1,11 @@
-// Every change of a balance goes through `insertEntries` or `markEntryVoid`. The caller holds the ownership's lock.
+// Every change of a balance goes through `insertEntries` or `markEntriesVoid`. The caller holds the ownership's lock.
 
 import { randomUUID } from 'node:crypto';
-import type { BillingPeriod, ReversalType } from '@hoa/contract';
+import type { ReversalType } from '@hoa/contract';
 import type { Insertable } from 'kysely';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { insertRows } from '../../db/insert-rows';
 import type { LedgerEntries } from '../../db/schema';
 import { allocateOpenCredits } from './allocations';
@@ -16,10 +17,11 @@ export interface NewEntry {
   ownershipId: string;
   amountCents: number;
   memo?: string;
+  /** An entry that replaces another, as for a buyer, takes the other's, so that it is voided with the rest. */
+  bulkChargeId?: string | null;
 }
 
 export interface Voiding {
-  entryId: string;
   reason: string;
   /** For a late fee, true unless the board waives it. */
   isVoidedAutomatically?: boolean;
@@ -39,6 +41,7 @@ export function buildEntryRow(
     amountCents: entry.amountCents,
     outstandingCents: entry.amountCents,
     memo: entry.memo ?? '',
+    bulkChargeId: entry.bulkChargeId,
     isAutomatic: actor.userId === null,
     createdBy: actor.userId,
     createdAt: actor.now,
@@ -60,11 +63,12 @@ export async function insertEntries(
   await allocateOpenCredits(transaction, actor, ownershipIds);
 }
 
-/** The entry must have no allocations left. */
-export async function markEntryVoid(
+/** The entries must have no allocations left. */
+export async function markEntriesVoid(
   transaction: Transaction,
   actor: Actor,
-  { entryId, reason, isVoidedAutomatically, timelyPaymentId }: Voiding,
+  entryIds: string[],
+  { reason, isVoidedAutomatically, timelyPaymentId }: Voiding,
 ): Promise<void> {
   await transaction
     .updateTable('ledgerEntries')
@@ -77,9 +81,9 @@ export async function markEntryVoid(
       isVoidedAutomatically,
       timelyPaymentId,
     })
-    .where('id', '=', entryId)
+    .where(isAnyOf('id', entryIds))
     .execute();
-  await scheduleLateFeeReviews(transaction, actor, [entryId]);
+  await scheduleLateFeeReviews(transaction, actor, entryIds);
 }
 
 /** Takes `amountCents`, which must be unallocated, from the payment or credit `entryId`. */
@@ -103,18 +107,16 @@ export async function markEntryReversed(
   }
 }
 
-/** Lets the dues job bill the months of `period` in which the unit has only void dues. */
-export async function markPeriodBillable(
-  transaction: Transaction,
-  unitId: string,
-  period: BillingPeriod,
-): Promise<void> {
+/** Lets the months of the void `duesIds` be billed again, also where older void dues of the unit cover them. */
+export async function markPeriodsBillable(transaction: Transaction, duesIds: string[]): Promise<void> {
   await transaction
     .updateTable('ledgerEntries')
+    .from('ledgerEntries as dues')
     .set({ isPeriodBillable: true })
-    .where('unitId', '=', unitId)
-    .where('periodEnd', '>', period.periodStart)
-    .where('periodStart', '<', period.periodEnd)
-    .where('voidedAt', 'is not', null)
+    .where(isAnyOf('dues.id', duesIds))
+    .whereRef('ledgerEntries.unitId', '=', 'dues.unitId')
+    .whereRef('ledgerEntries.periodEnd', '>', 'dues.periodStart')
+    .whereRef('ledgerEntries.periodStart', '<', 'dues.periodEnd')
+    .where('ledgerEntries.voidedAt', 'is not', null)
     .execute();
 }

@@ -15,6 +15,7 @@ export {
   reinstatePayment,
   reversePayment,
   voidAndAuditEntry,
+  voidLedgerEntries,
   voidLedgerEntry,
 } from './corrections';
 export {
@@ -27,13 +28,20 @@ export {
   toLedgerEntry,
   type StoredLedgerEntry,
 } from './entries';
-export { markPeriodBillable } from './entry-writes';
+export { markPeriodsBillable } from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';
 export { previewReversal } from './offline-reversals';
-export { postCharges, postCredits, postPayment, type NewCharge, type NewPayment } from './posting';
+export {
+  postCharges,
+  postCredits,
+  postPayment,
+  type NewCharge,
+  type NewCredit,
+  type NewPayment,
+} from './posting';
 export { measureLedgerChange, previewLedgerChange } from './previews';
 export { markChargesProcessing, unmarkProcessingCharges } from './processing-charges';
 export { ledgerRoutes } from './routes';

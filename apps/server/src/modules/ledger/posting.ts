@@ -21,7 +21,7 @@ export interface NewCharge extends NewEntry {
   violationId?: string;
 }
 
-interface NewCredit extends NewEntry {
+export interface NewCredit extends NewEntry {
   postedOn: CalendarDate;
   isOpeningBalance?: boolean;
   selectedChargeIds?: string[];

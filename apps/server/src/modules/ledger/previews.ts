@@ -2,10 +2,9 @@
 
 import type { LedgerPreview } from '@hoa/contract';
 import { isEqual, lowerFirst, sortBy, sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
-import { addPreviewHash } from '../../previews';
+import { addPreviewHash, runAndRollBack } from '../../previews';
 import { LEDGER_ENTRY_COLUMNS, toLedgerEntry, type StoredLedgerEntry } from './entries';
 
 interface EntryAmounts {
@@ -101,13 +100,10 @@ export async function measureLedgerChange(
 }
 
 /** Like `measureLedgerChange`, and then undoes every write of `applyChange`, queued notifications included. */
-export async function previewLedgerChange(
+export function previewLedgerChange(
   transaction: Transaction,
   ownershipId: string,
   applyChange: () => Promise<unknown>,
 ): Promise<LedgerPreview> {
-  await sql`savepoint ledger_preview`.execute(transaction);
-  const preview = await measureLedgerChange(transaction, ownershipId, applyChange);
-  await sql`rollback to savepoint ledger_preview`.execute(transaction);
-  return preview;
+  return runAndRollBack(transaction, () => measureLedgerChange(transaction, ownershipId, applyChange));
 }

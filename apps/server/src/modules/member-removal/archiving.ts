@@ -41,6 +41,7 @@ export async function getArchivePreview(database: Database, member: Member): Pro
     .selectFrom('units')
     .select(({ fn }) => fn.countAll<number>().as('unitCount'))
     .where('communityId', '=', communityId)
+    .where('archivedOn', 'is', null)
     .executeTakeFirstOrThrow();
   const { owedCents } = await database
     .selectFrom(selectAccountBalances(database, member).as('balances'))

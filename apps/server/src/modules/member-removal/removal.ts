@@ -31,9 +31,9 @@ import { deleteRsvpsOfUser } from '../events';
 import { deleteJoinRequestsOf, hasJoinRequest, recordRemoval } from '../join-requests';
 import { notifyAccessChange } from './notifications';
 
-/** `sold` leaves the member on the closed ownership's roster, with its mail. `unlinked` ends that too. */
+/** `sold` and `archived` leave the member on the ownership's roster. `unlinked` ends that too. */
 interface UnitRevocation {
-  reason: 'unlinked' | 'sold';
+  reason: 'unlinked' | 'sold' | 'archived';
   ownership: Pick<Ownership, 'ownershipId' | 'unitLabel'>;
 }
 
@@ -63,7 +63,7 @@ async function endUnitLink(
 ): Promise<void> {
   const { id: membershipId, userId } = target;
   await endAutopayOfUser(transaction, { userId, ownershipId });
-  if (reason === 'sold') {
+  if (reason === 'sold' || reason === 'archived') {
     await unlinkSeller(transaction, { membershipId, ownershipId });
   } else {
     await unlinkResident(transaction, { membershipId, ownershipId }, now);

@@ -2,6 +2,7 @@ import type { NotificationKind } from '@hoa/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
+import { isCurrentOwnership } from '../communities';
 import type { Notification } from './notification';
 import { loadPreferenceCheck } from './preferences';
 
@@ -77,7 +78,7 @@ function selectCommunityContacts(communityId: string): RawBuilder<Contact> {
     where residents.membership_id = memberships.id
   )`;
   return sql`
-    ${selectResidentContacts(communityId, sql`ownerships.closed_on is null`)}
+    ${selectResidentContacts(communityId, isCurrentOwnership)}
     union all ${selectMemberContacts(communityId, hasNoUnit)}
   `;
 }

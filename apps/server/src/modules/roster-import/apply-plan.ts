@@ -8,7 +8,7 @@ import {
   updateResidentDetails,
   updateUnitDetails,
 } from '../communities';
-import { postCharges, postCredits } from '../ledger';
+import { postBulkCharge } from '../dues';
 import type { ImportPlan, PlannedUnit } from './plan';
 
 export type SavedUnit = PlannedUnit & { unitId: string; ownershipId: string };
@@ -54,7 +54,12 @@ export async function applyPlan(
   const credits = entries
     .filter((entry) => entry.openingBalanceCents < 0)
     .map((entry) => ({ ...entry, amountCents: -entry.openingBalanceCents, postedOn: plan.asOfDate }));
-  await postCharges(transaction, actor, charges);
-  await postCredits(transaction, actor, credits);
+  await postBulkCharge(transaction, actor, {
+    kind: 'opening_balances',
+    date: plan.asOfDate,
+    notifiesOwners: false,
+    charges,
+    credits,
+  });
   return units;
 }

@@ -5,6 +5,7 @@ import {
   formatUnitName,
   isSameText,
   LIMITS,
+  normalizeText,
   sumCents,
   UNIT_LIMIT_MESSAGE,
   type CalendarDate,
@@ -12,7 +13,7 @@ import {
   type RosterTotals,
   type RosterUnit,
 } from '@hoa/contract';
-import { differenceWith, sortBy, sumBy } from 'es-toolkit';
+import { differenceWith, partition, sortBy, sumBy } from 'es-toolkit';
 import { matchResidents, type MatchedRow, type ResidentChanges } from './match-residents';
 import { matchUnits } from './match-units';
 import type { ParsedRoster } from './parse-roster';
@@ -110,13 +111,19 @@ function calculateTotals(units: PlannedUnit[]): RosterTotals {
 /** Decides what importing `roster` would change, adding to its report. The preview shows the plan that is applied. */
 export function planImport(roster: ParsedRoster, existingUnits: ExistingUnit[]): ImportPlan {
   const { table, report, asOfDate } = roster;
-  const matches = matchUnits(roster, existingUnits);
+  const [archivedUnits, activeUnits] = partition(existingUnits, (unit) => unit.archivedOn !== null);
+  const archivedLabels = new Set(archivedUnits.map((unit) => normalizeText(unit.label)));
+  const matches = matchUnits(roster, activeUnits);
   const hasDues = roster.units.some((unit) => unit.duesCents !== null);
   const units = roster.units.flatMap((unit) => {
     const existing = matches.get(unit);
     const row = { rowNumber: unit.rowNumber, report, unitName: formatUnitName((existing ?? unit).label) };
     if (existing?.isSold) {
       addMessage(row, 'skippedRows', `${row.unitName} has been sold, so the file may list the seller.`);
+      return [];
+    }
+    if (existing === undefined && archivedLabels.has(normalizeText(unit.label))) {
+      addMessage(row, 'skippedRows', `${row.unitName} is archived. Restore it first to import this row.`);
       return [];
     }
     if (existing === undefined && hasDues && unit.duesCents === null) {

@@ -1,5 +1,6 @@
-import type { CalendarDate, Resident } from '@hoa/contract';
+import { getEarliestAsOfDate, type CalendarDate, type Resident } from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
+import type { Actor } from '../../context';
 import type { Database } from '../../db/connection';
 import { selectResidents } from '../communities';
 
@@ -16,9 +17,17 @@ export interface ExistingUnit {
   hasDeletedResident: boolean;
   notes: string[];
   isSold: boolean;
+  archivedOn: CalendarDate | null;
   openingBalanceCents: number | null;
+  /** Leaves out the balances of an import that was voided as a whole, which a corrected file replaces. */
   voidBalanceCents: number | null;
   firstEntryDate: CalendarDate | null;
+}
+
+interface VoidImport {
+  asOfDate: CalendarDate;
+  /** Of its ledger entries. */
+  lastSequenceNumber: number;
 }
 
 const isSold = sql<boolean>`exists (select from ownerships where unit_id = units.id and closed_on is not null)`;
@@ -27,19 +36,50 @@ function selectOpeningBalanceCents({ isVoid }: { isVoid: boolean }): RawBuilder<
   return sql`(
     select sum(case when kind = 'charge' then amount_cents else -amount_cents end) from ledger_entries
     where ownership_id = ownerships.id and is_opening_balance and (voided_at is not null) = ${isVoid}
+      and not exists (
+        select from bulk_charges where id = bulk_charge_id and bulk_charges.voided_at >= ledger_entries.voided_at
+      )
   )`;
 }
 
-const firstEntryDate = sql<CalendarDate | null>`(
-  select min(posted_on) from ledger_entries where ownership_id = ownerships.id and voided_at is null
-)`;
+/** Returns the latest import of opening balances if it was voided, and a file can still have its date. */
+export async function findVoidImport(
+  database: Database,
+  { communityId, today }: Actor,
+): Promise<VoidImport | undefined> {
+  const lastSequenceNumber = sql<number>`(
+    select max(sequence_number) from ledger_entries where bulk_charge_id = bulk_charges.id
+  )`;
+  const latestImport = await database
+    .selectFrom('bulkCharges')
+    .select(['date as asOfDate', 'voidedAt', lastSequenceNumber.as('lastSequenceNumber')])
+    .where((builder) => builder.and({ communityId, kind: 'opening_balances' }))
+    .where('date', '>=', getEarliestAsOfDate(today))
+    .orderBy('sequenceNumber', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return latestImport?.voidedAt === null ? undefined : latestImport;
+}
 
-export function listExistingUnits(database: Database, communityId: string): Promise<ExistingUnit[]> {
+/** An entry that was recorded after `voidImport` was not in its balances, whatever the entry's date. */
+function selectFirstEntryDate(voidImport: VoidImport | undefined): RawBuilder<CalendarDate | null> {
+  const entryDate =
+    voidImport === undefined
+      ? sql`posted_on`
+      : sql`case
+          when sequence_number > ${voidImport.lastSequenceNumber} then greatest(posted_on, ${voidImport.asOfDate}::date + 1)
+          else posted_on
+        end`;
+  return sql`(select min(${entryDate}) from ledger_entries where ownership_id = ownerships.id and voided_at is null)`;
+}
+
+export async function listExistingUnits(database: Database, actor: Actor): Promise<ExistingUnit[]> {
+  const firstEntryDate = selectFirstEntryDate(await findVoidImport(database, actor));
   return database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
     .select(['unitId', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents'])
-    .select(['formerLabels', 'hasDeletedResident'])
+    .select(['formerLabels', 'hasDeletedResident', 'archivedOn'])
     .select([
       sql<string[]>`array(select jsonb_object_keys(units.column_revisions))`.as('editedColumns'),
       sql<string[]>`array(
@@ -51,7 +91,7 @@ export function listExistingUnits(database: Database, communityId: string): Prom
       selectOpeningBalanceCents({ isVoid: true }).as('voidBalanceCents'),
       firstEntryDate.as('firstEntryDate'),
     ])
-    .where('units.communityId', '=', communityId)
+    .where('units.communityId', '=', actor.communityId)
     .where('closedOn', 'is', null)
     .orderBy('label')
     .execute();

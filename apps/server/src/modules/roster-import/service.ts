@@ -2,7 +2,6 @@ import {
   formatCents,
   formatCount,
   formatDate,
-  formatUnitName,
   getEarliestAsOfDate,
   LIMITS,
   type EndpointRequest,
@@ -18,11 +17,17 @@ import { readUploadBytes, type UploadedFile } from '../../http/file-transfer';
 import { addPreviewHash, assertPreviewCurrent } from '../../previews';
 import { recordAuditEvents } from '../audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
-import { getCommunity, listOpenOwnerships, lockCommunity, lockOwnerships } from '../communities';
+import {
+  describeDuesChange,
+  getCommunity,
+  listOpenOwnerships,
+  lockCommunity,
+  lockOwnerships,
+} from '../communities';
 import { applyPlan } from './apply-plan';
 import { parseRoster, type ParsedRoster } from './parse-roster';
 import { planImport, type ImportPlan, type PlannedUnit } from './plan';
-import { listExistingUnits } from './queries';
+import { findVoidImport, listExistingUnits } from './queries';
 import { createFileError } from './spreadsheet/sheet';
 import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
 
@@ -45,7 +50,7 @@ function describeResult(result: RosterImportResult): string {
 function describeDuesChanges(units: PlannedUnit[]): string[] {
   return units.flatMap(({ label, existing, duesCents }) =>
     existing && existing.duesCents !== duesCents
-      ? `Changed the dues of ${formatUnitName(label)} from ${formatCents(existing.duesCents)} to ${formatCents(duesCents)} by import`
+      ? `${describeDuesChange({ ...existing, unitLabel: label, newDuesCents: duesCents })} by import`
       : [],
   );
 }
@@ -54,9 +59,10 @@ export async function readRoster(
   database: Database,
   member: Member,
   file: UploadedFile,
-  { asOfDate = member.today, ...options }: RosterOptions,
+  options: RosterOptions,
 ): Promise<ParsedRoster> {
   const bytes = await readUploadBytes(file, LIMITS.rosterFileBytes);
+  const asOfDate = options.asOfDate ?? (await findVoidImport(database, member))?.asOfDate ?? member.today;
   const minDate = getEarliestAsOfDate(member.today);
   if (asOfDate < minDate || asOfDate > member.today) {
     throw new ValidationError({ asOfDate: `Choose a date from ${formatDate(minDate, 'long')} to today.` });
@@ -70,7 +76,7 @@ export async function previewRosterImport(
   member: Member,
   roster: ParsedRoster,
 ): Promise<ImportPlan & Omit<RosterPreview, 'units'>> {
-  const plan = planImport(roster, await listExistingUnits(database, member.communityId));
+  const plan = planImport(roster, await listExistingUnits(database, member));
   return addPreviewHash({ ...plan, unbilledDues: await previewUnbilledDues(database, member, plan) });
 }
 

@@ -10,7 +10,7 @@ import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { getCommunity } from '../communities';
-import { listDuesInPeriod, postDuesForPeriod } from '../dues';
+import { listDuesInPeriod, postDuesRun } from '../dues';
 import type { SavedUnit } from './apply-plan';
 import type { ImportPlan } from './plan';
 
@@ -57,7 +57,8 @@ export async function postUnbilledDues(
   const community = await getCommunity(transaction, actor.communityId);
   let totalCents = 0;
   for (const dueDate of listDueDates(community, asOfDate, actor.today)) {
-    const charges = await postDuesForPeriod(transaction, actor, { community, ownerships: units, dueDate });
+    const run = { community, ownerships: units, dueDate, notifiesOwners: false };
+    const charges = await postDuesRun(transaction, actor, run);
     totalCents += sumBy(charges, (charge) => charge.amountCents);
   }
   return totalCents;

@@ -21,9 +21,10 @@ import { countAutopayEnrollments, notifyAutopayDuesChanges } from '../autopay';
 import {
   getCommunity,
   listDuesGroups,
-  listOpenOwnerships,
-  recalculateUnitDues,
+  listUnitDues,
+  planDuesChanges,
   setBillingTerms,
+  updateUnitDues,
   type BillingTerms,
 } from '../communities';
 import { postScheduledDues } from '../dues';
@@ -107,10 +108,11 @@ export function updateBillingSettings(
       newCents: terms.lateFeeCents,
     });
     if (shouldProrateDues && terms.billingPeriodMonths !== previous.billingPeriodMonths) {
-      const ownerships = await listOpenOwnerships(transaction, member.communityId);
-      await recalculateUnitDues(transaction, ownerships, (duesCents) =>
+      const units = await listUnitDues(transaction, member.communityId);
+      const unitChanges = planDuesChanges(units, (duesCents) =>
         prorateDuesCents(duesCents, previous.billingPeriodMonths, terms.billingPeriodMonths),
       );
+      await updateUnitDues(transaction, member, unitChanges);
       await recordAuditEvent(
         transaction,
         member,

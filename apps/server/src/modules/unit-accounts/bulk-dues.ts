@@ -3,22 +3,59 @@ import {
   formatCents,
   formatCount,
   formatPercentage,
+  getUpcomingDueDate,
   type BulkResult,
   type DuesChange,
   type EndpointRequest,
+  type EndpointResponse,
   type endpoints,
 } from '@hoa/contract';
 import type { Context, Member } from '../../context';
+import type { Database } from '../../db/connection';
+import { addPreviewHash, assertPreviewCurrent } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
-import { recalculateUnitDues } from '../communities';
-import { runBulkOperation } from '../dues';
+import {
+  getCommunity,
+  listDuesGroups,
+  planDuesChanges,
+  updateUnitDues,
+  type UnitDuesChange,
+} from '../communities';
+import { listSelectedOwnerships, postScheduledDues, runBulkOperation } from '../dues';
+
+type DuesChangePreview = EndpointResponse<typeof endpoints.previewBulkDuesChange>;
 
 function describeChange(change: DuesChange, unitCount: number): string {
   const units = formatCount(unitCount, 'unit');
   return change.type === 'amount'
     ? `Changed the dues of ${units} to ${formatCents(change.duesCents)}`
     : `Raised the dues of ${units} by ${formatPercentage(change.basisPoints)}`;
+}
+
+async function buildPreview(
+  database: Database,
+  { communityId, today }: Member,
+  unitChanges: UnitDuesChange[],
+): Promise<DuesChangePreview> {
+  const community = await getCommunity(database, communityId);
+  const unitIds = unitChanges.map((unitChange) => unitChange.unitId);
+  return addPreviewHash({
+    unitChanges,
+    duesGroups: await listDuesGroups(database, communityId, unitIds),
+    billingPeriodMonths: community.billingPeriodMonths,
+    nextDueDate: getUpcomingDueDate(community, today),
+  });
+}
+
+export async function previewBulkDuesChange(
+  database: Database,
+  member: Member,
+  { selection, change }: EndpointRequest<typeof endpoints.previewBulkDuesChange>,
+): Promise<DuesChangePreview> {
+  const ownerships = await listSelectedOwnerships(database, member.communityId, selection);
+  const unitChanges = planDuesChanges(ownerships, (duesCents) => applyDuesChange(duesCents, change));
+  return buildPreview(database, member, unitChanges);
 }
 
 export function createBulkDuesChange(
@@ -28,7 +65,11 @@ export function createBulkDuesChange(
 ): Promise<BulkResult> {
   const { change } = input;
   return runBulkOperation(database, member, input, async (transaction, ownerships) => {
-    await recalculateUnitDues(transaction, ownerships, (duesCents) => applyDuesChange(duesCents, change));
+    const unitChanges = planDuesChanges(ownerships, (duesCents) => applyDuesChange(duesCents, change));
+    assertPreviewCurrent(await buildPreview(transaction, member, unitChanges), input.previewHash);
+    // Dues that fell due before the change keep the previous amounts.
+    await postScheduledDues(transaction, jobQueue, { ...member, userId: null });
+    await updateUnitDues(transaction, member, unitChanges);
     await notifyAutopayDuesChanges(transaction, jobQueue, member);
     await recordAuditEvent(transaction, member, 'money', describeChange(change, ownerships.length));
   });

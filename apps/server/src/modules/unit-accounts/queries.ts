@@ -32,6 +32,7 @@ const FILTER_CONDITIONS: Record<UnitFilter, RawBuilder<SqlBool>> = {
   overdue: sql`balances.days_overdue > 0`,
   paid_up: sql`balances.ownership_id is null`,
   credit: sql`balances.balance_cents < 0`,
+  archived: sql`true`,
 };
 const isNotOverdue = sql<SqlBool>`${FILTER_CONDITIONS.overdue} is not true`;
 
@@ -52,6 +53,7 @@ function selectUnitColumns(database: Database): UnitQuery {
     .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents', 'revision'])
     .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
     .select([overdueCents.as('overdueCents'), earliestDueDate.as('earliestDueDate')])
+    .select(['archivedOn', 'archiveReason'])
     .select(selectResidents('ownerships.id').as('residents'))
     .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
@@ -111,6 +113,7 @@ export async function listUnits(
   async function appendMatches(query: UnitQuery): Promise<void> {
     const matches = await query
       .where(FILTER_CONDITIONS[filter])
+      .where('archivedOn', filter === 'archived' ? 'is not' : 'is', null)
       .orderBy('label')
       .limit(limit + 1 - rows.length)
       .execute();
@@ -145,17 +148,27 @@ export async function countUnitsByFilter(database: Database, member: Member): Pr
     .select('id')
     .where('communityId', '=', member.communityId)
     .where('closedOn', 'is not', null);
-  const { withBalance, ...counts } = await database
+  const archivedOwnershipIds = database
+    .selectFrom('units')
+    .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
+    .select('ownerships.id')
+    .where('units.communityId', '=', member.communityId)
+    .where('archivedOn', 'is not', null)
+    .where('closedOn', 'is', null);
+  const { unitCount, withBalance, ...counts } = await database
     .selectFrom(selectAccountBalances(database, member).as('balances'))
     .select(({ fn }) => [
-      sql<number>`(select count(*) from units where community_id = ${member.communityId})`.as('all'),
+      sql<number>`(select count(*) from units where community_id = ${member.communityId})`.as('unitCount'),
+      sql<number>`(select count(*) from ${archivedOwnershipIds} as archived)`.as('archived'),
       fn.countAll<number>().as('withBalance'),
       fn.countAll<number>().filterWhere(FILTER_CONDITIONS.overdue).as('overdue'),
       fn.countAll<number>().filterWhere(FILTER_CONDITIONS.credit).as('credit'),
     ])
     .where('ownershipId', 'not in', closedOwnershipIds)
+    .where('ownershipId', 'not in', archivedOwnershipIds)
     .executeTakeFirstOrThrow();
-  return { ...counts, paid_up: counts.all - withBalance };
+  const activeCount = unitCount - counts.archived;
+  return { ...counts, all: activeCount, paid_up: activeCount - withBalance };
 }
 
 export function getUnit(database: Database, member: Member, unitId: string): Promise<Unit> {

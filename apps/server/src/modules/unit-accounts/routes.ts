@@ -1,8 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
 import { getLedger, getOfflinePaymentProposal } from './accounts';
-import { updateBillingSettings, getBillingSettings } from './billing-settings';
-import { createBulkDuesChange } from './bulk-dues';
+import { getBillingSettings, updateBillingSettings } from './billing-settings';
+import { createBulkDuesChange, previewBulkDuesChange } from './bulk-dues';
 import { createUnit, editUnit, getUnitDetail, listUnitsWithSummary } from './service';
 
 export const unitAccountRoutes: Route[] = [
@@ -27,6 +27,9 @@ export const unitAccountRoutes: Route[] = [
   ),
   defineRoute(endpoints.updateBillingSettings, (context, { member, input }) =>
     updateBillingSettings(context, member, input),
+  ),
+  defineRoute(endpoints.previewBulkDuesChange, ({ database }, { member, input }) =>
+    previewBulkDuesChange(database, member, input),
   ),
   defineRoute(endpoints.createBulkDuesChange, (context, { member, input }) =>
     createBulkDuesChange(context, member, input),

@@ -7,6 +7,7 @@ interface DuesAfterClosing {
   id: string;
   amountCents: number;
   memo: string;
+  bulkChargeId: string | null;
   dueDate: CalendarDate;
   periodStart: CalendarDate;
   periodEnd: CalendarDate;
@@ -29,6 +30,7 @@ export function listDuesAfterClosing(
       'dues.id',
       'dues.amountCents',
       'dues.memo',
+      'dues.bulkChargeId',
       'dues.dueDate',
       'dues.periodStart',
       'dues.periodEnd',

@@ -66,10 +66,16 @@ async function moveDuesToBuyer(transaction: Transaction, member: Member, sale: S
   for (const entryId of voidedEntryIds) {
     await voidLedgerEntry(transaction, member, { entryId, reason: VOID_REASON });
   }
-  const buyerCharges = movedDues.map(({ amountCents, memo, dueDate, periodStart, periodEnd }) => {
-    const charge = { unitId: seller.unitId, ownershipId: buyerOwnershipId, amountCents, memo, dueDate };
-    return buildDuesCharge(community, { ...charge, period: { periodStart, periodEnd } }, member.today);
-  });
+  const buyerCharges = movedDues.map(
+    ({ amountCents, memo, dueDate, periodStart, periodEnd, bulkChargeId }) => {
+      const charge = { unitId: seller.unitId, ownershipId: buyerOwnershipId, amountCents, memo, dueDate };
+      return buildDuesCharge(
+        community,
+        { ...charge, bulkChargeId, period: { periodStart, periodEnd } },
+        member.today,
+      );
+    },
+  );
   await postCharges(transaction, member, buyerCharges);
 }
 

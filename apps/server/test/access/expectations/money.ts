@@ -6,6 +6,17 @@ const amountCents = 1000;
 const buildDateRange = ({ today }) => ({ startDate: '2027-01-01', endDate: today });
 const buildOwnershipFields = ({ ownershipId }) => ({ ownershipId });
 const buildStatementFields = (records) => ({ ...buildDateRange(records), ...buildOwnershipFields(records) });
+const buildBulkDuesChange = ({ unitId }) => ({
+  selection: { type: 'units', unitIds: [unitId] },
+  change: { type: 'increase', basisPoints: 500 },
+});
+const buildBulkCharge = ({ unitId, today }) => ({
+  selection: { type: 'units', unitIds: [unitId] },
+  type: 'special_assessment',
+  memo: 'New roof',
+  amountCents,
+  dueDate: today,
+});
 
 export const moneyExpectations = {
   getLedger: allowCallers(OWNER_AND_BOARD, ({ formerOwnershipId }) => ({ ownershipId: formerOwnershipId })),
@@ -77,17 +88,14 @@ export const moneyExpectations = {
     gracePeriodDays: 10,
     shouldProrateDues: true,
   })),
-  createBulkDuesChange: allowCallers(BOARD, ({ unitId }) => ({
-    selection: { type: 'units', unitIds: [unitId] },
-    change: { type: 'increase', basisPoints: 500 },
-  })),
-  createBulkCharge: allowCallers(BOARD, ({ unitId, today }) => ({
-    selection: { type: 'units', unitIds: [unitId] },
-    type: 'special_assessment',
-    memo: 'New roof',
-    amountCents,
-    dueDate: today,
-  })),
+  previewBulkDuesChange: allowCallers(BOARD, buildBulkDuesChange),
+  createBulkDuesChange: allowCallers(BOARD, buildBulkDuesChange),
+  previewBulkCharge: allowCallers(BOARD, buildBulkCharge),
+  createBulkCharge: allowCallers(BOARD, buildBulkCharge),
+  listBulkCharges: allowCallers(BOARD),
+  getBulkCharge: allowCallers(BOARD),
+  previewBulkVoid: allowCallers(BOARD, () => ({ shouldForgivePeriod: false })),
+  voidBulkCharge: allowCallers(BOARD, () => ({ reason, shouldForgivePeriod: false })),
 
   getCheckout: allowCallers(OWNER_AND_BOARD),
   createPayment: allowCallers(OWNER_AND_BOARD, ({ chargeId }) => ({

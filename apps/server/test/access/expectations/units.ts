@@ -14,6 +14,13 @@ export const unitExpectations = {
   createUnit: allowCallers(BOARD, () => UNIT),
   createUnits: allowCallers(BOARD, () => ({ units: [{ label: '9Y', duesCents: 0 }, UNIT] })),
   updateUnit: allowCallers(BOARD, () => UNIT),
+  previewUnitRemoval: allowCallers(BOARD),
+  removeUnit: allowCallers(BOARD, ({ vacantUnitId }) => ({ unitId: vacantUnitId, reason: 'Entered twice' })),
+  previewUnitRestoration: allowCallers(BOARD, ({ archivedUnitId }) => ({ unitId: archivedUnitId })),
+  restoreUnit: allowCallers(BOARD, ({ archivedUnitId }) => ({
+    unitId: archivedUnitId,
+    shouldBillMissedDues: true,
+  })),
 
   listUnitNotes: allowCallers(BOARD),
   createUnitNote: allowCallers(BOARD, () => ({ text: 'Spare key is with 5A.' })),

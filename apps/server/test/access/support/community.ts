@@ -1,7 +1,14 @@
 import { endpoints } from '@hoa/contract';
 import { createApiClient } from '../../../dev/api-client';
 import { drainQueues } from '../../../dev/context';
-import { createCommunity, createResident, createUnit, createUser } from '../../../dev/factories';
+import {
+  archiveUnit,
+  createBulkCharge,
+  createCommunity,
+  createResident,
+  createUnit,
+  createUser,
+} from '../../../dev/factories';
 import { requestEmailChange, requestSignInLink } from '../../../dev/sign-in-links';
 import { createBoardMember, sellUnit } from '../../support/units';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
@@ -44,7 +51,12 @@ export async function createPopulatedCommunity(server) {
 
   // No announcement reaches a vacant unit.
   await createUnit(community, { label: '7A' });
-  await createUnit(community, { label: '7B' });
+  const vacantUnit = await createUnit(community, { label: '7B' });
+  const archivedUnit = await createUnit(community, { label: '7C' });
+  await archiveUnit(archivedUnit);
+  const bulkCharge = await createBulkCharge(community, {
+    selection: { type: 'units', unitIds: [boardUnit.id] },
+  });
 
   const seller = await createResident(unit, { name: SELLER_NAME });
   const sellerRecords = await createOwnershipRecords(unit, seller);
@@ -94,6 +106,9 @@ export async function createPopulatedCommunity(server) {
       communityId: community.id,
       inviteCode: community.inviteCode,
       unitId: unit.id,
+      vacantUnitId: vacantUnit.id,
+      archivedUnitId: archivedUnit.id,
+      bulkChargeId: bulkCharge.id,
       membershipId: buyer.membershipId,
       inviteeId: invitee.id,
       tenantId: tenant.residentId,

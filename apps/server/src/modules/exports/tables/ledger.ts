@@ -50,6 +50,7 @@ const ledgerEntryExport = defineCsvExport({
     'Account ID': (row) => row.ownershipId,
     'Related entry ID': (row) => row.duesChargeId ?? row.reversedPaymentId,
     'Violation ID': (row) => row.violationId,
+    'Bulk charge ID': (row) => row.bulkChargeId,
   },
 });
 

@@ -15,6 +15,8 @@ const unitExport = defineCsvExport({
     'Street address': (row) => row.streetAddress,
     Dues: (row) => toDollars(row.duesCents),
     Added: (row) => row.addedOn,
+    Archived: (row) => row.archivedOn,
+    'Archive reason': (row) => row.archiveReason,
   },
 });
 

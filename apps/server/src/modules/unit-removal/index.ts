@@ -1,0 +1,1 @@
+export { unitRemovalRoutes } from './routes';
