@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { mapValues } from 'es-toolkit';
 import {
   chooseOption,
+  createBulkCharge,
   createCommunity,
   createUnit,
   expect,
@@ -76,7 +77,7 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
     await captureWithText(page, 'Enter an amount', routeName, 'invalid');
     await fillFields(page, values);
     await tapButton(page, reviewLabel);
-    await captureWithText(page, 'Keep editing', routeName, 'review');
+    await captureWithText(page, confirmLabel, routeName, 'review');
     await captureSubmitStates(page, routeName, endpoint, confirmLabel);
   });
 
@@ -87,7 +88,7 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
     await fillFields(page, extremeValues);
     await captureExtremeContent(page, routeName);
     await tapButton(page, reviewLabel);
-    await expect(getText(page, 'Keep editing')).toBeVisible();
+    await expect(getText(page, confirmLabel)).toBeVisible();
     await captureExtremeContent(page, routeName, 'review');
     await tapButton(page, confirmLabel);
     await captureWithText(page, 'No payments yet', routeName, 'success');
@@ -122,7 +123,17 @@ test('BulkDues with an increase for chosen units', async ({ openApp, demo }) => 
   await page.getByRole('checkbox', { name: /^Unit 1A/ }).click();
   await page.getByRole('checkbox', { name: /^Unit 1D/ }).click();
   await tapButton(page, 'Review the new dues');
-  await captureWithText(page, 'Unit 1A and Unit 1D', 'BulkDues', 'review-chosen');
+  await captureWithText(page, 'Change dues for 2 units', 'BulkDues', 'review-chosen');
+});
+
+test('BulkCharge that repeats another', async ({ openApp, server }) => {
+  const { community } = await createUnit(await createCommunity(server));
+  await createBulkCharge(community, { amountCents: 50000, dueDate: '2027-04-09' });
+  const page = await openApp(community.board);
+  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
+  await fillFields(page, { 'What is it for?': 'New roof', 'Amount for each unit': '500' });
+  await tapButton(page, 'Review the total');
+  await captureWithText(page, 'This may be posted already', 'BulkCharge', 'duplicate');
 });
 
 test('BulkCharge without units', async ({ openApp, server }) => {

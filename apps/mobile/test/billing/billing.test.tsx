@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
+  buildBulkCharge,
   buildUnit,
   buildUnitPage,
   chooseOption,
@@ -32,13 +33,16 @@ const SETTINGS = {
   today: TODAY,
 };
 
+const CHARGE_PREVIEW = { unitCount: 40, totalCents: 2000000, duplicate: null, previewHash: 'hash-1' };
+
 async function openForm(routeName, settingsFields) {
   const device = createDevice({ role: 'board' });
   const { server } = device;
   server.setResponse(endpoints.getBillingSettings, { ...SETTINGS, ...settingsFields });
   server.setResponse(endpoints.updateBillingSettings, SETTINGS);
-  server.setResponse(endpoints.createBulkCharge, { unitCount: 40 });
-  server.setResponse(endpoints.createBulkDuesChange, { unitCount: 40 });
+  server.setResponse(endpoints.previewBulkCharge, CHARGE_PREVIEW);
+  server.setResponse(endpoints.createBulkCharge, { id: 'bulk-1', unitCount: 40 });
+  server.setResponse(endpoints.createBulkDuesChange, { id: 'bulk-1', unitCount: 40 });
   server.setResponse(endpoints.listUnits, buildUnitPage([buildUnit()]));
   await launchApp(device, routeName);
   return device;
@@ -112,8 +116,38 @@ test('previews the total of a bulk charge', async () => {
   expect(await screen.findByText('$20,000.00')).toBeVisible();
 });
 
+test('posts a bulk charge with the hash of its preview', async () => {
+  const { server } = await openAssessment();
+  await pressButton('Review the total');
+
+  await pressButtonAndFlush('Charge 40 units');
+
+  expect(server.getRequests(endpoints.createBulkCharge)).toMatchObject([
+    { type: 'special_assessment', previewHash: 'hash-1' },
+  ]);
+});
+
+test('cannot post a bulk charge whose preview failed', async () => {
+  const { server } = await openAssessment();
+  server.setError(endpoints.previewBulkCharge, 500);
+
+  await pressButtonAndFlush('Review the total');
+
+  expect(screen.getByRole('button', { name: 'Charge units' })).toBeDisabled();
+});
+
+test('warns of a bulk charge that may be posted already', async () => {
+  const { server } = await openAssessment();
+  server.setResponse(endpoints.previewBulkCharge, { ...CHARGE_PREVIEW, duplicate: buildBulkCharge() });
+
+  await pressButton('Review the total');
+
+  expect(await screen.findByText('This may be posted already')).toBeVisible();
+});
+
 test('charges only the chosen units', async () => {
   const { server } = await openAssessment();
+  server.setResponse(endpoints.previewBulkCharge, { ...CHARGE_PREVIEW, unitCount: 1 });
   await chooseOption('Let me choose');
   await toggleCheckbox(/Unit 4B/);
   await pressButton('Review the total');
@@ -224,6 +258,8 @@ test.each([
 
 test('raises the dues of one group by a percentage', async () => {
   const { server } = await openForm('BulkDues');
+  const duesGroups = [{ duesCents: 17500, unitCount: 10 }];
+  server.setResponse(endpoints.previewBulkDuesChange, { ...SETTINGS, duesGroups, previewHash: 'hash-1' });
   await chooseOption('Raise by %');
   await fillField('Percent increase', '3.5%');
   await chooseOption(/Those paying \$175\.00/);
@@ -232,7 +268,11 @@ test('raises the dues of one group by a percentage', async () => {
   await pressButtonAndFlush('Change dues for 10 units');
 
   expect(server.getRequests(endpoints.createBulkDuesChange)).toMatchObject([
-    { selection: { type: 'dues', duesCents: 17500 }, change: { type: 'increase', basisPoints: 350 } },
+    {
+      selection: { type: 'dues', duesCents: 17500 },
+      change: { type: 'increase', basisPoints: 350 },
+      previewHash: 'hash-1',
+    },
   ]);
 });
 

@@ -158,6 +158,14 @@ test('lists skipped rows', async () => {
   expect(await screen.findByText('A past owner.')).toBeOnTheScreen();
 });
 
+test('imports as of the date that the server proposes', async () => {
+  const { server } = await openReview(buildPreview({ asOfDate: '2027-02-28' }));
+
+  await pressButtonAndFlush('Import 1 unit');
+
+  expect(server.getRequests(endpoints.importRoster)).toMatchObject([{ asOfDate: '2027-02-28' }]);
+});
+
 test.each([
   { isSwitchOn: true, expectedAction: 'post' },
   { isSwitchOn: false, expectedAction: 'skip' },

@@ -128,6 +128,21 @@ export function buildLedgerEntry(fields = {}) {
   };
 }
 
+export function buildBulkCharge(fields = {}) {
+  return {
+    id: 'bulk-1',
+    kind: 'charge',
+    title: 'Roof assessment',
+    date: '2027-04-15',
+    unitCount: 40,
+    totalCents: 2000000,
+    createdAt: '2027-03-09T17:00:00.000Z',
+    isVoid: false,
+    voidReason: '',
+    ...fields,
+  };
+}
+
 export function buildLedger(fields = {}) {
   return buildPage([buildLedgerEntry()], {
     ownershipId: OWNERSHIP_ID,

@@ -17,6 +17,7 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../components/IconRows';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
+import { usePreviewCheck } from '../../components/use-preview-check';
 import type { ScreenProps } from '../../navigation/stack';
 import { Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../ui';
 import { RemovalObstacles } from './RemovalObstacles';
@@ -57,17 +58,21 @@ function listConsequences({ outcome, residentNames, memberNames }: UnitRemovalPr
   return rows;
 }
 
-function RemoveUnitForm({ unitId, preview }: { unitId: string; preview: UnitRemovalPreview }): ReactNode {
+interface RemoveUnitFormProps {
+  preview: UnitRemovalPreview;
+  removeUnit: (reason: string) => Promise<{ outcome: RemovalOutcome }>;
+}
+
+function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
   const { showSuccess } = useFeedback();
-  const removeUnit = useEndpointMutation(endpoints.removeUnit);
   const unitName = formatUnitName(preview.unitLabel);
   const { verb, explanation } = WORDINGS[preview.outcome];
   const form = useSubmitForm({
     schema: endpoints.removeUnit.request,
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      const { outcome } = await removeUnit({ unitId, reason, previewHash: preview.previewHash });
+      const { outcome } = await removeUnit(reason);
       showSuccess(`${unitName} ${outcome}.`);
       navigation.popTo('Tabs');
     },
@@ -87,13 +92,20 @@ function RemoveUnitForm({ unitId, preview }: { unitId: string; preview: UnitRemo
 export function RemoveUnitScreen({ route }: ScreenProps<'RemoveUnit'>): ReactNode {
   const { unitId } = route.params;
   const query = useEndpointQuery(endpoints.previewUnitRemoval, { unitId });
+  const callWithPreviewHash = usePreviewCheck(query);
+  const removeUnit = useEndpointMutation(endpoints.removeUnit);
   return (
     <QueryGate query={query} subject="this unit" skeleton={<SkeletonDetail />}>
       {(preview) =>
         preview.obstacles.length > 0 ? (
           <RemovalObstacles unitId={unitId} preview={preview} />
         ) : (
-          <RemoveUnitForm unitId={unitId} preview={preview} />
+          <RemoveUnitForm
+            preview={preview}
+            removeUnit={(reason) =>
+              callWithPreviewHash((previewHash) => removeUnit({ unitId, reason, previewHash }))
+            }
+          />
         )
       }
     </QueryGate>
