@@ -140,7 +140,7 @@ const MESSAGE_SENDERS = {
 describe.each(Object.entries(MESSAGE_SENDERS))('%s', (_name, sendMessage) => {
   async function createQueuedMessage() {
     const fixture = await createCommunityWithUnit();
-    await createCharge(fixture.unit, { dueDate: '2027-03-01' });
+    await createCharge(fixture.unit, { dueDate: '2027-02-01' });
     await drainQueues(fixture.server.context);
     await addRosterOwner(fixture.unit, { name: 'Marco Reyes', email: 'marco@example.com' });
     return { server: fixture.server, getStatus: await sendMessage(fixture) };
