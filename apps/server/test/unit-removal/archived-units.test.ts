@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import { lockOwnerships, setUnitArchiving } from '../../src/modules/communities';
+import { lockOwnerships, markUnitArchived } from '../../src/modules/communities';
 import { canReadLedger, createApplicant, joinUnit } from '../accounts/support';
 import { listAuditEvents } from '../audit-log/support';
 import { downloadExport, parseCsv } from '../exports/support';
@@ -71,7 +71,11 @@ describe('an archived unit', () => {
       await lockOwnerships(transaction, [unit.ownershipId]);
       const pendingResponse = board.send(endpoints.createCharge, charge);
       await waitForBlockedQueries(database, 1);
-      await setUnitArchiving(transaction, unit.id, { archivedOn: '2027-03-10', archiveReason: 'Merged' });
+      await markUnitArchived(
+        transaction,
+        { ...unit, unitId: unit.id },
+        { archivedOn: '2027-03-10', archiveReason: 'Merged' },
+      );
       return { response: pendingResponse };
     });
 

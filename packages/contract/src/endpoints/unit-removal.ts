@@ -37,6 +37,8 @@ const unitRestorationPreviewSchema = v.object({
   nextDueDate: v.string(),
   /** What the unit would have been billed while it was archived. */
   missedDues: v.array(v.object({ title: v.string(), amountCents: v.number() })),
+  /** The residents who had the unit in the app. */
+  memberNames: v.array(v.string()),
   previewHash: v.string(),
 });
 export type UnitRestorationPreview = v.InferOutput<typeof unitRestorationPreviewSchema>;

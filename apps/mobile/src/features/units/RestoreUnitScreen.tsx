@@ -18,21 +18,24 @@ import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../components/IconRows';
 import { QueryGate } from '../../components/screens/QueryScreen';
 import { useFeedback } from '../../components/use-feedback';
+import { usePreviewCheck } from '../../components/use-preview-check';
 import type { ScreenProps } from '../../navigation/stack';
 import { ChoiceField, SkeletonDetail, TitleBlock, type ChoiceOption } from '../../ui';
 
-function listConsequences({ duesCents, nextDueDate }: UnitRestorationPreview): IconRow[] {
-  return [
+function listConsequences({ duesCents, nextDueDate, memberNames }: UnitRestorationPreview): IconRow[] {
+  const nextBill = `Next ${formatCents(duesCents)} on ${formatDate(nextDueDate, 'medium')}`;
+  const rows = [
     {
       icon: CalendarClock,
       title: 'Bills and mail start again',
-      subtitle:
-        duesCents > 0
-          ? `Next ${formatCents(duesCents)} on ${formatDate(nextDueDate, 'medium')}`
-          : 'It has no dues',
+      subtitle: duesCents > 0 ? nextBill : 'It has no dues for now',
     },
-    { icon: Smartphone, title: 'Its residents can join again', subtitle: 'Autopay has to be set up anew' },
   ];
+  if (memberNames.length > 0) {
+    const subtitle = `For ${formatNames(memberNames)}. Autopay has to be set up again.`;
+    rows.push({ icon: Smartphone, title: 'App access comes back', subtitle });
+  }
+  return rows;
 }
 
 function listBillingOptions({ missedDues }: UnitRestorationPreview): ChoiceOption<boolean>[] {
@@ -43,22 +46,20 @@ function listBillingOptions({ missedDues }: UnitRestorationPreview): ChoiceOptio
   ];
 }
 
-function RestoreUnitForm({
-  unitId,
-  preview,
-}: {
-  unitId: string;
+interface RestoreUnitFormProps {
   preview: UnitRestorationPreview;
-}): ReactNode {
-  const { missedDues, previewHash } = preview;
+  restoreUnit: (choices: { shouldBillMissedDues?: boolean }) => Promise<void>;
+}
+
+function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactNode {
+  const { missedDues } = preview;
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const restoreUnit = useEndpointMutation(endpoints.restoreUnit);
   const unitName = formatUnitName(preview.unitLabel);
   const form = useSubmitForm({
     schema: endpoints.restoreUnit.request,
     async onSubmit(values) {
-      await restoreUnit({ ...values, unitId, previewHash });
+      await restoreUnit(values);
       showSuccess(`${unitName} restored.`);
       navigation.goBack();
     },
@@ -90,9 +91,18 @@ function RestoreUnitForm({
 export function RestoreUnitScreen({ route }: ScreenProps<'RestoreUnit'>): ReactNode {
   const { unitId } = route.params;
   const query = useEndpointQuery(endpoints.previewUnitRestoration, { unitId });
+  const callWithPreviewHash = usePreviewCheck(query);
+  const restoreUnit = useEndpointMutation(endpoints.restoreUnit);
   return (
     <QueryGate query={query} subject="this unit" skeleton={<SkeletonDetail />}>
-      {(preview) => <RestoreUnitForm unitId={unitId} preview={preview} />}
+      {(preview) => (
+        <RestoreUnitForm
+          preview={preview}
+          restoreUnit={(choices) =>
+            callWithPreviewHash((previewHash) => restoreUnit({ ...choices, unitId, previewHash }))
+          }
+        />
+      )}
     </QueryGate>
   );
 }

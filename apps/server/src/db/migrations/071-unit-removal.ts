@@ -5,6 +5,12 @@ const SCRIPT = `
   alter table units add column archived_on date, add column archive_reason text not null default '';
   create index units_archived_index on units (community_id, id) where archived_on is not null;
 
+  -- While the resident's unit is archived, the membership that gets its access back when the unit is restored.
+  alter table residents add column archived_membership_id uuid,
+    add foreign key (community_id, archived_membership_id) references memberships (community_id, id)
+      on delete set null (archived_membership_id);
+  create index on residents (archived_membership_id) where archived_membership_id is not null;
+
   -- A row whose foreign key does not cascade is a record of its unit, which is then archived instead of deleted.
   alter table unit_notes drop constraint unit_notes_community_id_unit_id_fkey,
     add foreign key (community_id, unit_id) references units (community_id, id);

@@ -59,4 +59,11 @@ export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } 
 export { communityRoutes } from './routes';
 export { insertUnitNotes } from './unit-notes';
 export { unitRoutes } from './unit-routes';
-export { createUnits, deleteUnit, insertUnits, setUnitArchiving, updateUnit } from './units';
+export {
+  createUnits,
+  deleteUnit,
+  insertUnits,
+  markUnitArchived,
+  markUnitRestored,
+  updateUnit,
+} from './units';

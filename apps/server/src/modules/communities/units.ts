@@ -22,6 +22,7 @@ import { lockCommunity } from './communities';
 import type { Ownership } from './ownerships';
 
 type NewUnit = EndpointRequest<typeof endpoints.createUnit>;
+type UnitKey = Pick<Ownership, 'unitId' | 'ownershipId'>;
 
 /** Throws when one of `labels` repeats another or the label of an existing unit, after normalization. */
 async function assertLabelsAvailable(
@@ -167,20 +168,41 @@ export async function updateUnit(
   }
 }
 
-/** The caller must hold the locks of the community and of each of the unit's ownerships. */
-export async function setUnitArchiving(
+/**
+ * Call it before the unit's members are unlinked, since it stores their links. The caller must hold the locks of the
+ * community and of each of the unit's ownerships.
+ */
+export async function markUnitArchived(
   transaction: Transaction,
-  unitId: string,
-  archiving: { archivedOn: CalendarDate | null; archiveReason: string },
+  { unitId, ownershipId }: UnitKey,
+  archiving: { archivedOn: CalendarDate; archiveReason: string },
 ): Promise<void> {
   await transaction.updateTable('units').set(archiving).where('id', '=', unitId).execute();
+  await transaction
+    .updateTable('residents')
+    .set((builder) => ({ archivedMembershipId: builder.ref('membershipId') }))
+    .where('ownershipId', '=', ownershipId)
+    .execute();
+}
+
+export async function markUnitRestored(
+  transaction: Transaction,
+  { unitId, ownershipId }: UnitKey,
+): Promise<void> {
+  await transaction
+    .updateTable('units')
+    .set({ archivedOn: null, archiveReason: '' })
+    .where('id', '=', unitId)
+    .execute();
+  await transaction
+    .updateTable('residents')
+    .set({ archivedMembershipId: null })
+    .where('ownershipId', '=', ownershipId)
+    .execute();
 }
 
 /** Deletes the unit with its roster. Any other record of the unit makes it fail with a foreign key violation. */
-export async function deleteUnit(
-  transaction: Transaction,
-  { unitId, ownershipId }: Ownership,
-): Promise<void> {
+export async function deleteUnit(transaction: Transaction, { unitId, ownershipId }: UnitKey): Promise<void> {
   await transaction.deleteFrom('residents').where('ownershipId', '=', ownershipId).execute();
   await transaction.deleteFrom('ownerships').where('id', '=', ownershipId).execute();
   await transaction.deleteFrom('units').where('id', '=', unitId).execute();

@@ -1,5 +1,11 @@
 export { declineJoinRequestsOfUnit } from './decisions';
 export { completeEligibleJoinRequests } from './joining';
-export { countJoinRequests, deleteJoinRequestsOf, hasJoinRequest, listJoinRequests } from './queries';
-export { copyRemovals, recordRemoval } from './removals';
+export {
+  countJoinRequests,
+  deleteFulfilledJoinRequests,
+  deleteJoinRequestsOf,
+  hasJoinRequest,
+  listJoinRequests,
+} from './queries';
+export { copyRemovals, recordRemoval, selectWasRemoved } from './removals';
 export { joinRequestRoutes } from './routes';

@@ -1,2 +1,2 @@
-export { revokeAccess } from './removal';
+export { restoreAccess, revokeAccess } from './removal';
 export { memberRemovalRoutes } from './routes';

@@ -6,6 +6,7 @@ import {
   type CommunityMember,
   type PathParameters,
 } from '@hoa/contract';
+import { sql } from 'kysely';
 import type { Actor, Context, Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../errors';
@@ -13,11 +14,13 @@ import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { endAutopayOfUser } from '../autopay';
 import {
+  activateMembership,
   assertBoardRemains,
   deactivateMembership,
   getActiveMember,
   hasLinkedUnit,
   hasUnitLink,
+  linkMemberToOwnership,
   listOpenOwnerships,
   lockCommunity,
   lockOwnerships,
@@ -28,7 +31,13 @@ import {
   type Ownership,
 } from '../communities';
 import { deleteRsvpsOfUser } from '../events';
-import { deleteJoinRequestsOf, hasJoinRequest, recordRemoval } from '../join-requests';
+import {
+  deleteFulfilledJoinRequests,
+  deleteJoinRequestsOf,
+  hasJoinRequest,
+  recordRemoval,
+  selectWasRemoved,
+} from '../join-requests';
 import { notifyAccessChange } from './notifications';
 
 /** `sold` and `archived` leave the member on the ownership's roster. `unlinked` ends that too. */
@@ -102,6 +111,41 @@ export async function revokeAccess(
     headline: `Your access to ${subject} has ended`,
     message: `The app no longer shows ${subject}, and any autopay of yours for it has ended. ${MISTAKE_ADVICE}`,
   });
+}
+
+/**
+ * Undoes `revokeAccess` for a sale, once `ownership` is open again. Returns false, and changes nothing, when the
+ * account has been deleted since or the board has removed it. The caller holds the community and ownership locks.
+ */
+export async function restoreAccess(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  { membershipId, residentId, ownership }: { membershipId: string; residentId: string; ownership: Ownership },
+): Promise<boolean> {
+  const { communityId, now } = actor;
+  const membership = await transaction
+    .selectFrom('memberships')
+    .select(['userId', selectWasRemoved(communityId, sql.ref('memberships.userId')).as('wasRemoved')])
+    .where('id', '=', membershipId)
+    .executeTakeFirst();
+  if (membership === undefined || membership.wasRemoved) {
+    return false;
+  }
+  const { userId } = membership;
+  await activateMembership(transaction, { communityId, userId, now });
+  await linkMemberToOwnership(transaction, { communityId, userId, membershipId }, ownership.ownershipId, {
+    residentId,
+    emailSource: 'roster',
+  });
+  await deleteFulfilledJoinRequests(transaction, membershipId);
+  await notifyAccessChange(transaction, jobQueue, actor, {
+    kind: 'access_granted',
+    userId,
+    headline: `Your access to ${formatUnitName(ownership.unitLabel)} is back`,
+    message: 'The app shows your home again. If you used autopay, please set it up again.',
+  });
+  return true;
 }
 
 function assertSelfOrBoard(member: Member, membershipId: string): void {

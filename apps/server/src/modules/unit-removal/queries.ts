@@ -1,4 +1,4 @@
-import { isViolationOpen, type RemovalObstacle, type Resident } from '@hoa/contract';
+import { isViolationOpen, type RemovalObstacle } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
@@ -13,6 +13,13 @@ import { selectBalanceCents } from '../ledger';
 import { listUnsettledPayments } from '../payments';
 import { isOpenRequest } from '../requests';
 
+interface ResidentLink {
+  residentId: string;
+  name: string;
+  membershipId: string | null;
+  archivedMembershipId: string | null;
+}
+
 /** Takes the locks of the community and of the unit's ownerships, former ones included. Returns the open one. */
 export async function lockUnit(transaction: Transaction, member: Member, unitId: string): Promise<Ownership> {
   await lockCommunity(transaction, member.communityId);
@@ -23,13 +30,10 @@ export async function lockUnit(transaction: Transaction, member: Member, unitId:
   return ownership;
 }
 
-export function listResidents(
-  database: Database,
-  ownershipId: string,
-): Promise<Pick<Resident, 'name' | 'membershipId'>[]> {
+export function listResidentLinks(database: Database, ownershipId: string): Promise<ResidentLink[]> {
   return database
     .selectFrom('residents')
-    .select(['name', 'membershipId'])
+    .select(['id as residentId', 'name', 'membershipId', 'archivedMembershipId'])
     .where('ownershipId', '=', ownershipId)
     .orderBy('sequenceNumber')
     .execute();

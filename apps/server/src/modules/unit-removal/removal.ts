@@ -14,10 +14,10 @@ import { ConflictError } from '../../errors';
 import type { JobQueue } from '../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
-import { deleteUnit, getActiveMember, setUnitArchiving, type Ownership } from '../communities';
+import { deleteUnit, getActiveMember, markUnitArchived, type Ownership } from '../communities';
 import { declineJoinRequestsOfUnit } from '../join-requests';
 import { revokeAccess } from '../member-removal';
-import { listObstacles, listResidents, lockUnit } from './queries';
+import { listObstacles, listResidentLinks, lockUnit } from './queries';
 
 const OBSTACLE_DESCRIPTIONS: Record<RemovalObstacle['type'], string> = {
   balance: 'a balance. Bring it to $0.00 first',
@@ -46,7 +46,7 @@ async function buildPreview(
   member: Member,
   ownership: Ownership,
 ): Promise<UnitRemovalPreview> {
-  const residents = await listResidents(transaction, ownership.ownershipId);
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
   const outcome: RemovalOutcome = (await hasRecords(transaction, ownership)) ? 'archived' : 'deleted';
   return addPreviewHash({
     unitLabel: ownership.unitLabel,
@@ -85,7 +85,7 @@ async function revokeUnitAccess(
   ownership: Ownership,
 ): Promise<void> {
   await declineJoinRequestsOfUnit(transaction, jobQueue, member, ownership.unitId);
-  const residents = await listResidents(transaction, ownership.ownershipId);
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
   for (const membershipId of residents.flatMap((resident) => resident.membershipId ?? [])) {
     const target = await getActiveMember(transaction, member.communityId, membershipId);
     await revokeAccess(transaction, jobQueue, member, { target, reason: 'archived', ownership });
@@ -105,11 +105,12 @@ export function removeUnit(
     assertRemovable(ownership, preview.obstacles);
     assertPreviewCurrent(preview, previewHash);
 
-    await revokeUnitAccess(transaction, jobQueue, member, ownership);
     if (outcome === 'deleted') {
+      await revokeUnitAccess(transaction, jobQueue, member, ownership);
       await deleteUnit(transaction, ownership);
     } else {
-      await setUnitArchiving(transaction, unitId, { archivedOn: member.today, archiveReason: reason });
+      await markUnitArchived(transaction, ownership, { archivedOn: member.today, archiveReason: reason });
+      await revokeUnitAccess(transaction, jobQueue, member, ownership);
     }
     const summary = `${upperFirst(outcome)} ${formatUnitName(ownership.unitLabel)}: ${reason}`;
     await recordAuditEvent(transaction, member, 'settings', summary);

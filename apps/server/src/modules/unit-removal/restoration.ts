@@ -10,12 +10,14 @@ import { sumBy } from 'es-toolkit';
 import type { Context, Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { ConflictError } from '../../errors';
+import type { JobQueue } from '../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
-import { getCommunity, setUnitArchiving, type Ownership } from '../communities';
+import { getCommunity, markUnitRestored, type Ownership } from '../communities';
 import { postMissedDues, type DuesCharge } from '../dues';
 import { notifyOfCharges } from '../ledger';
-import { lockUnit } from './queries';
+import { restoreAccess } from '../member-removal';
+import { listResidentLinks, lockUnit } from './queries';
 
 async function buildPreview(
   transaction: Transaction,
@@ -32,7 +34,11 @@ async function buildPreview(
     title: formatDuesTitle(period),
     amountCents,
   }));
-  return addPreviewHash({ unitLabel, duesCents, nextDueDate, missedDues });
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
+  const memberNames = residents
+    .filter((resident) => resident.archivedMembershipId !== null)
+    .map(({ name }) => name);
+  return addPreviewHash({ unitLabel, duesCents, nextDueDate, missedDues, memberNames });
 }
 
 export function previewUnitRestoration(
@@ -44,6 +50,20 @@ export function previewUnitRestoration(
     const ownership = await lockUnit(transaction, member, unitId);
     return buildPreview(transaction, member, ownership);
   });
+}
+
+async function restoreUnitAccess(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  ownership: Ownership,
+): Promise<void> {
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
+  for (const { residentId, archivedMembershipId: membershipId } of residents) {
+    if (membershipId !== null) {
+      await restoreAccess(transaction, jobQueue, member, { membershipId, residentId, ownership });
+    }
+  }
 }
 
 function describeRestoration(unitName: string, charges: DuesCharge[]): string {
@@ -68,7 +88,8 @@ export function restoreUnit(
     }
     assertPreviewCurrent(await buildPreview(transaction, member, ownership), previewHash);
 
-    await setUnitArchiving(transaction, unitId, { archivedOn: null, archiveReason: '' });
+    await restoreUnitAccess(transaction, jobQueue, member, ownership);
+    await markUnitRestored(transaction, ownership);
     const charges = shouldBillMissedDues
       ? await postMissedDues(transaction, member, ownership, archivedOn)
       : [];
