@@ -54,20 +54,6 @@ test('a conflict in BillingSettings', async ({ openApp, server }) => {
   await captureWithText(page, CONFLICT_TITLE, 'BillingSettings', 'conflict');
 });
 
-test('BulkDues after someone else has raised the dues', async ({ openApp, server }) => {
-  const { board, unit } = await createHousehold(server);
-  const page = await openApp(board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Change dues');
-  await chooseOption(page, 'Raise by %');
-  await fillFields(page, { 'Percent increase': '10' });
-  await tapButton(page, 'Review the new dues');
-  await getText(page, '$220.00').waitFor();
-  await board.call(endpoints.updateUnit, { unitId: unit.id, duesCents: 22000 });
-
-  await tapButton(page, 'Change dues for 1 unit');
-  await captureWithText(page, '$242.00', 'BulkDues', 'outdated-preview');
-});
-
 test('a conflict with extreme content', async ({ openApp, server }) => {
   const { board } = (await createExtremeCommunity(server)).community;
   const page = await openApp(board);

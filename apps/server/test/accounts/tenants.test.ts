@@ -182,7 +182,9 @@ describe('of the documents that are visible to all', () => {
 
   test('a tenant who owns another unit lists every one', async () => {
     const { community, tenant } = await createLibrary();
-    await joinUnit(tenant, await createUnit(community, { label: '7A' }));
+    const ownUnit = await createUnit(community, { label: '7A' });
+    await addRosterOwner(ownUnit, { ...TENANT, residentType: 'owner' });
+    await joinUnit(tenant, ownUnit);
 
     expect(await listTitles(tenant)).toEqual(['other', 'financial', 'minutes', 'bylaws']);
   });
