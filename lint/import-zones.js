@@ -6,7 +6,7 @@ const APP_SOURCE = 'apps/mobile/src';
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
   ['dashboards', 'unit-accounts', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
-  ['member-removal', 'email-changes'],
+  ['member-removal', 'email-changes', 'payment-moves'],
   ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
   ['dues', 'join-requests'],
   ['autopay'],

@@ -16,6 +16,7 @@ import { ledgerRoutes } from './modules/ledger';
 import { meetingRoutes } from './modules/meetings';
 import { memberRemovalRoutes } from './modules/member-removal';
 import { notificationRoutes } from './modules/notifications';
+import { paymentMoveRoutes } from './modules/payment-moves';
 import { registerWebhookRoute } from './modules/payment-webhooks';
 import { paymentRoutes } from './modules/payments';
 import { reminderRoutes } from './modules/reminders';
@@ -53,6 +54,7 @@ export const routes: Route[] = [
   ...memberRemovalRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
+  ...paymentMoveRoutes,
   registerWebhookRoute,
   ...reminderRoutes,
   ...requestRoutes,

@@ -21,6 +21,7 @@ export * from './endpoints/members';
 export * from './endpoints/notices';
 export * from './endpoints/notifications';
 export * from './endpoints/payment-activity';
+export * from './endpoints/payment-moves';
 export * from './endpoints/payments';
 export * from './endpoints/reminders';
 export * from './endpoints/requests';

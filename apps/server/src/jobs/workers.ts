@@ -3,6 +3,7 @@ import { announcementWorkers } from '../modules/announcements';
 import { authWorkers } from '../modules/auth';
 import { notificationWorkers } from '../modules/notifications';
 import { reminderWorkers } from '../modules/reminders';
+import { unitTransferWorkers } from '../modules/unit-transfers';
 import { violationWorkers } from '../modules/violations';
 import type { Worker } from './job-queue';
 
@@ -10,6 +11,7 @@ export const workers: Worker[] = [
   ...authWorkers,
   ...announcementWorkers,
   ...reminderWorkers,
+  ...unitTransferWorkers,
   ...notificationWorkers,
   ...violationWorkers,
 ];

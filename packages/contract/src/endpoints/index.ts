@@ -18,6 +18,7 @@ import { memberRemovalEndpoints } from './member-removal';
 import { memberEndpoints } from './members';
 import { noticeEndpoints } from './notices';
 import { notificationEndpoints } from './notifications';
+import { paymentMoveEndpoints } from './payment-moves';
 import { paymentEndpoints } from './payments';
 import { reminderEndpoints } from './reminders';
 import { requestEndpoints } from './requests';
@@ -52,6 +53,7 @@ export const endpoints = {
   ...noticeEndpoints,
   ...notificationEndpoints,
   ...paymentEndpoints,
+  ...paymentMoveEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,
   ...rosterImportEndpoints,

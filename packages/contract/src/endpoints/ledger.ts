@@ -104,6 +104,8 @@ const ledgerEntryDetailSchema = v.object({
   allocations: v.array(v.object({ entry: ledgerEntrySchema, amountCents: v.number() })),
   /** The late fee of dues, the reversals of a payment, or the other side of either. */
   relatedEntries: v.array(ledgerEntrySchema),
+  /** True for a payment that `movePayment` accepts. */
+  isMovable: v.boolean(),
 });
 export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
 

@@ -97,14 +97,20 @@ export type UnitSummary = v.InferOutput<typeof unitSummarySchema>;
 const formerOwnershipSchema = v.object({
   id: v.string(),
   closedOn: v.string(),
+  unitId: v.string(),
+  unitLabel: v.string(),
+  /** The sale that ended it. */
+  transferId: v.string(),
   ownerNames: v.array(v.string()),
-  balanceCents: v.number(),
+  residents: v.array(residentSchema),
+  ...balanceStatusSchema.entries,
 });
 export type FormerOwnership = v.InferOutput<typeof formerOwnershipSchema>;
 
 const unitDetailSchema = v.object({
   ...unitSchema.entries,
   billingPeriodMonths: v.number(),
+  /** The latest seller first. */
   formerOwnerships: v.array(formerOwnershipSchema),
 });
 export type UnitDetail = v.InferOutput<typeof unitDetailSchema>;
@@ -120,7 +126,12 @@ export const unitEndpoints = defineEndpoints({
       filter: v.optional(v.picklist(UNIT_FILTERS), 'all'),
       sort: v.optional(v.picklist(['label', 'overdue']), 'label'),
     }),
-    response: v.object({ ...createPageEntries(unitSchema), summary: unitSummarySchema }),
+    response: v.object({
+      ...createPageEntries(unitSchema),
+      summary: unitSummarySchema,
+      /** The former owners whose name matches `search`. */
+      formerOwnerships: v.array(formerOwnershipSchema),
+    }),
   },
   getUnit: {
     method: 'GET',

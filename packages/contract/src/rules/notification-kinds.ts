@@ -19,6 +19,7 @@ export const NOTIFICATION_KINDS = [
   'announcement', // announcement
   'event', // event
   'invitation', // community
+  'final_statement', // unit
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -83,6 +84,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   announcement: { push: 'opt_out', email: 'opt_out' },
   event: { push: 'opt_out', email: 'opt_out' },
   invitation: { push: 'never', email: 'always' },
+  final_statement: { push: 'never', email: 'always', isOwnerOnly: true },
 };
 
 /** Plural noun phrases: each is the title of a toggle, and completes "Unsubscribe from". */
@@ -106,6 +108,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   announcement: 'Announcements',
   event: 'Event changes',
   invitation: 'Invitations',
+  final_statement: 'Final statements',
 };
 
 export function isNotificationOptional(kind: NotificationKind, channel: NotificationChannel): boolean {

@@ -34,6 +34,7 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
     case 'access_granted':
     case 'access_revoked':
     case 'invitation':
+    case 'final_statement':
       return null;
   }
 }

@@ -80,6 +80,19 @@ async function handleDelays(scope: ExceptionScope, debits: PostedDebit[]): Promi
   }
 }
 
+/** For dues that a correction has reopened: those that autopay will now take earn no fee meanwhile. */
+export async function restartGraceOfDelayedDebits(
+  transaction: Transaction,
+  actor: Actor,
+  ownershipId: string,
+): Promise<void> {
+  const enrollment = await findEnrollment(transaction, ownershipId);
+  const debits = enrollment === undefined ? [] : listExceptions(enrollment, actor.today).delayedDebits;
+  for (const { chargeId, date } of debits) {
+    await restartGracePeriod(transaction, actor, { chargeId, startDate: date });
+  }
+}
+
 /** Tells the payer of dues that autopay takes late or only in part, and restarts their grace period. */
 export async function handleExceptions(
   { database, jobQueue }: Context,

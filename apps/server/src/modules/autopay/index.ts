@@ -6,6 +6,7 @@ export {
   endAutopayOfUser,
   selectIsAutopayEnrolled,
 } from './enrollments';
+export { restartGraceOfDelayedDebits } from './exceptions';
 export { getAutopayForecast } from './overview';
 export { autopayRoutes } from './routes';
 export { checkSavedMethod } from './saved-methods';

@@ -30,8 +30,11 @@ export {
 export {
   findLastClosingDate,
   listOwnershipsClosedSince,
+  listResidents,
+  moveResidents,
+  reopenOwnership,
   replaceOwnership,
-  setOwnersMailingAddress,
+  setMailingAddress,
   type ClosedOwnership,
 } from './ownership-transfers';
 export {

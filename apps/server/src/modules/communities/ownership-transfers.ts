@@ -1,6 +1,7 @@
-import type { CalendarDate } from '@hoa/contract';
+import type { CalendarDate, Resident } from '@hoa/contract';
 import type { NotNull } from 'kysely';
 import type { Database, Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 
 /** Returns null for a unit that has never been sold. */
 export async function findLastClosingDate(database: Database, unitId: string): Promise<CalendarDate | null> {
@@ -55,15 +56,41 @@ export async function replaceOwnership(
   return id;
 }
 
-export async function setOwnersMailingAddress(
+/** Undoes `replaceOwnership`. The buyer's ownership is deleted with the residents that it still has. */
+export async function reopenOwnership(
   transaction: Transaction,
-  ownershipId: string,
-  mailingAddress: string,
+  { sellerOwnershipId, buyerOwnershipId }: { sellerOwnershipId: string; buyerOwnershipId: string },
 ): Promise<void> {
+  await transaction.deleteFrom('residents').where('ownershipId', '=', buyerOwnershipId).execute();
+  await transaction.deleteFrom('ownerships').where('id', '=', buyerOwnershipId).execute();
   await transaction
-    .updateTable('residents')
-    .set({ mailingAddress })
-    .where('ownershipId', '=', ownershipId)
-    .where('residentType', '=', 'owner')
+    .updateTable('ownerships')
+    .set({ closedOn: null })
+    .where('id', '=', sellerOwnershipId)
     .execute();
+}
+
+export function listResidents(database: Database, ownershipId: string): Promise<Resident[]> {
+  return database
+    .selectFrom('residents')
+    .selectAll()
+    .where('ownershipId', '=', ownershipId)
+    .orderBy('sequenceNumber')
+    .execute();
+}
+
+export async function moveResidents(
+  transaction: Transaction,
+  residentIds: string[],
+  ownershipId: string,
+): Promise<void> {
+  await transaction.updateTable('residents').set({ ownershipId }).where(isAnyOf('id', residentIds)).execute();
+}
+
+export async function setMailingAddress(
+  transaction: Transaction,
+  residentId: string,
+  mailingAddress: string | null,
+): Promise<void> {
+  await transaction.updateTable('residents').set({ mailingAddress }).where('id', '=', residentId).execute();
 }

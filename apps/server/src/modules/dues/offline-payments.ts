@@ -9,7 +9,9 @@ import {
   type EndpointRequest,
   type EndpointResponse,
   type endpoints,
+  type LedgerEntry,
   type LedgerPreview,
+  type MethodDetails,
 } from '@hoa/contract';
 import type { NotNull } from 'kysely';
 import type { Context, Member } from '../../context';
@@ -33,7 +35,11 @@ import { issueReceipt } from '../payments';
 type PaymentInput = EndpointRequest<typeof endpoints.recordOfflinePayment>;
 
 /** A charge that was paid or voided since the form loaded is accepted: the money moves on to the next one. */
-async function assertOwnCharges(database: Database, ownershipId: string, chargeIds: string[]): Promise<void> {
+export async function assertOwnCharges(
+  database: Database,
+  ownershipId: string,
+  chargeIds: string[],
+): Promise<void> {
   if (chargeIds.length === 0) {
     return;
   }
@@ -53,11 +59,18 @@ function normalizeCheckNumber(checkNumber: string): string {
   return normalizeText(checkNumber.replace(/^[#\s0]+/, ''));
 }
 
-/** A check that was voided or returned does not count, since it may be recorded again. */
-async function assertNewCheck(database: Database, ownershipId: string, input: PaymentInput): Promise<void> {
-  const { paymentDetail: checkNumber } = toMethodDetails(input);
-  if (checkNumber === null) {
-    return;
+/** Returns null for a new check. One that was voided or returned does not count, since it may be recorded again. */
+export async function describeDuplicateCheck(
+  database: Database,
+  ownershipId: string,
+  {
+    paymentMethod,
+    paymentDetail: checkNumber,
+    amountCents,
+  }: Pick<LedgerEntry, keyof MethodDetails | 'amountCents'>,
+): Promise<string | null> {
+  if (paymentMethod !== 'check' || checkNumber === null) {
+    return null;
   }
   const checks = await database
     .selectFrom('ledgerEntries')
@@ -66,7 +79,7 @@ async function assertNewCheck(database: Database, ownershipId: string, input: Pa
     .where('kind', '=', 'payment')
     .where('paymentMethod', '=', 'check')
     .where('paymentDetail', 'is not', null)
-    .where('amountCents', '=', input.amountCents)
+    .where('amountCents', '=', amountCents)
     .where('voidedAt', 'is', null)
     .where('reversalType', 'is distinct from', 'return')
     .$narrowType<{ paymentDetail: NotNull }>()
@@ -74,9 +87,19 @@ async function assertNewCheck(database: Database, ownershipId: string, input: Pa
   const duplicate = checks.find(
     (check) => normalizeCheckNumber(check.paymentDetail) === normalizeCheckNumber(checkNumber),
   );
-  if (duplicate !== undefined) {
-    const description = `Check ${duplicate.paymentDetail} for ${formatCents(input.amountCents)}`;
-    const message = `${description} is already on this ledger, received ${formatDate(duplicate.postedOn, 'medium')}.`;
+  if (duplicate === undefined) {
+    return null;
+  }
+  const description = `Check ${duplicate.paymentDetail} for ${formatCents(amountCents)}`;
+  return `${description} is already on this ledger, received ${formatDate(duplicate.postedOn, 'medium')}.`;
+}
+
+async function assertNewCheck(database: Database, ownershipId: string, input: PaymentInput): Promise<void> {
+  const message = await describeDuplicateCheck(database, ownershipId, {
+    ...input,
+    ...toMethodDetails(input),
+  });
+  if (message !== null) {
     throw new ConflictError(DUPLICATE_CHECK_CODE, message, 'checkNumber');
   }
 }

@@ -14,11 +14,12 @@ import type { Transaction } from '../../db/connection';
 import type { JobQueue } from '../../jobs/job-queue';
 import { assertPreviewCurrent } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
-import { getCommunity, lockOwnership, type Ownership } from '../communities';
+import { getCommunity, type Ownership } from '../communities';
 import {
   applyLateFees,
   getLedgerEntry,
   listRelatedEntries,
+  lockOwnershipOfEntry,
   markPeriodsBillable,
   measureLedgerChange,
   notifyOfCharges,
@@ -48,7 +49,7 @@ async function lockVoidScope(
   entryId: string,
 ): Promise<VoidScope> {
   const entry = await getLedgerEntry(transaction, member.communityId, entryId);
-  const ownership = await lockOwnership(transaction, member, entry);
+  const ownership = await lockOwnershipOfEntry(transaction, member, entry);
   const community = await getCommunity(transaction, member.communityId);
   const { periodStart, periodEnd } = entry;
   const period = periodStart !== null && periodEnd !== null ? { periodStart, periodEnd } : null;

@@ -7,7 +7,7 @@ import { createStorageFullError } from '../../http/error-handler';
 import type { FileResponse } from '../../http/file-transfer';
 import type { FileContent, FileStore } from '../../interfaces/file-store';
 
-type FileDirectory = 'requests' | 'violations' | 'documents' | 'notices';
+type FileDirectory = 'requests' | 'violations' | 'documents' | 'notices' | 'statements';
 
 export interface NewFile {
   content: FileContent;

@@ -1,4 +1,5 @@
 export { declineJoinRequestsOfUnit } from './decisions';
+export { inviteResidents } from './invitations';
 export { completeEligibleJoinRequests } from './joining';
 export {
   countJoinRequests,

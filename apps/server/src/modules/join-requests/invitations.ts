@@ -9,6 +9,7 @@ import {
 } from '@hoa/contract';
 import { uniq, uniqBy } from 'es-toolkit';
 import type { Context, Member } from '../../context';
+import type { Transaction } from '../../db/connection';
 import { countInvitedEmails, getCommunity, markResidentsInvited } from '../communities';
 import { enqueueDeliveries, listRecipients, type IdentifiedNotification } from '../notifications';
 import { APP_USES } from './notifications';
@@ -40,6 +41,28 @@ function buildInvitation(
   };
 }
 
+/** Invites those of `residentIds`, or of all residents when it is undefined, who have an address and have not joined. */
+export async function inviteResidents(
+  transaction: Transaction,
+  context: Context,
+  member: Member,
+  { invitationId, residentIds }: { invitationId: string; residentIds: string[] | undefined },
+): Promise<void> {
+  const residents = await markResidentsInvited(transaction, member, invitationId, residentIds);
+  const recipients = uniqBy(residents, (resident) => resident.email);
+  const community = await getCommunity(transaction, member.communityId);
+  const invitations = uniq(recipients.map(({ residentType }) => residentType)).map((residentType) => {
+    const residentIds = recipients
+      .filter((resident) => resident.residentType === residentType)
+      .map(({ id }) => id);
+    return buildInvitation(community, { residentIds, residentType }, context.settings.publicUrl);
+  });
+  // The deliveries are recorded at once, because an invited resident without one counts as reached.
+  for (const invitation of invitations) {
+    await enqueueDeliveries(transaction, context, invitation, await listRecipients(transaction, invitation));
+  }
+}
+
 /** Returns the number of e-mails: residents who share an address get one. */
 export function sendInvitations(
   context: Context,
@@ -47,24 +70,7 @@ export function sendInvitations(
   { id: invitationId = randomUUID(), residentIds }: EndpointRequest<typeof endpoints.sendInvitations>,
 ): Promise<number> {
   return context.database.transaction().execute(async (transaction) => {
-    const residents = await markResidentsInvited(transaction, member, invitationId, residentIds);
-    const recipients = uniqBy(residents, (resident) => resident.email);
-    const community = await getCommunity(transaction, member.communityId);
-    const invitations = uniq(recipients.map(({ residentType }) => residentType)).map((residentType) => {
-      const residentIds = recipients
-        .filter((resident) => resident.residentType === residentType)
-        .map(({ id }) => id);
-      return buildInvitation(community, { residentIds, residentType }, context.settings.publicUrl);
-    });
-    // The deliveries are recorded at once, because an invited resident without one counts as reached.
-    for (const invitation of invitations) {
-      await enqueueDeliveries(
-        transaction,
-        context,
-        invitation,
-        await listRecipients(transaction, invitation),
-      );
-    }
+    await inviteResidents(transaction, context, member, { invitationId, residentIds });
     return countInvitedEmails(transaction, member.communityId, invitationId);
   });
 }

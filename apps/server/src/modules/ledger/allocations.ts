@@ -8,7 +8,7 @@ import { insertRows } from '../../db/insert-rows';
 import type { DB } from '../../db/schema';
 import { hasOutstandingAmount, listOpenCharges } from './entries';
 
-interface Allocation {
+export interface Allocation {
   sourceEntryId: string;
   chargeId: string;
   amountCents: number;
@@ -24,7 +24,7 @@ interface AllocationSource {
 }
 
 /** Adds `sign` times the amount of each allocation to the outstanding amount of both of its entries. */
-async function adjustOutstandingAmounts(
+export async function adjustOutstandingAmounts(
   transaction: Transaction,
   allocations: Allocation[],
   sign: 1 | -1,
@@ -40,6 +40,18 @@ async function adjustOutstandingAmounts(
     ) as totals
     where ledger_entries.id = totals.entry_id
   `.execute(transaction);
+}
+
+export async function insertAllocations(
+  transaction: Transaction,
+  { communityId }: Actor,
+  allocations: Allocation[],
+): Promise<void> {
+  if (allocations.length > 0) {
+    const rows = allocations.map((allocation) => ({ ...allocation, communityId }));
+    await insertRows(transaction, 'allocations', rows);
+    await adjustOutstandingAmounts(transaction, allocations, -1);
+  }
 }
 
 /** Allocates each of `sources`, in order, to the open charges of its ownership. */
@@ -66,11 +78,7 @@ async function allocateSources(
       allocations.push({ sourceEntryId: source.id, chargeId: charge.id, amountCents });
     }
   }
-  if (allocations.length > 0) {
-    const rows = allocations.map((allocation) => ({ ...allocation, communityId: actor.communityId }));
-    await insertRows(transaction, 'allocations', rows);
-    await adjustOutstandingAmounts(transaction, allocations, -1);
-  }
+  await insertAllocations(transaction, actor, allocations);
 }
 
 /** Restores the invariant that unallocated money is left only beside charges that are not due yet. */

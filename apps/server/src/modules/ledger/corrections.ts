@@ -20,7 +20,9 @@ import {
   buildEntryRow,
   insertEntries,
   markEntriesVoid,
+  markEntryMoved,
   markEntryReversed,
+  type EntryMove,
   type Voiding,
 } from './entry-writes';
 import { postCredits, postPayment } from './posting';
@@ -95,6 +97,18 @@ export async function voidAndAuditEntry(
   await voidLedgerEntry(transaction, actor, { entryId: id, reason });
   const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
   await recordAuditEvent(transaction, actor, 'money', `Voided ${description}: ${reason}`);
+}
+
+/** Moves a payment or a void charge. Follow it with `applyLateFees` and `reallocateMoney` on both ledgers. */
+export async function moveLedgerEntry(
+  transaction: Transaction,
+  actor: Actor,
+  move: EntryMove,
+): Promise<void> {
+  const entry = await getLedgerEntry(transaction, actor.communityId, move.entryId);
+  await releaseAllocations(transaction, entry.id, entry.amountCents - entry.outstandingCents);
+  await markEntryMoved(transaction, actor, move);
+  await allocateOpenCredits(transaction, actor, [entry.ownershipId, move.target.ownershipId]);
 }
 
 function getReversalCents(payment: LedgerEntry, { type, amountCents }: NewReversal): number {

@@ -1,9 +1,11 @@
 import { getLedgerEntryTitle, type BillingPeriod, type LedgerEntry, type OpenCharge } from '@hoa/contract';
 import { sql, type NotNull, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
-import type { Database } from '../../db/connection';
+import type { Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { LedgerEntries } from '../../db/schema';
-import { NotFoundError } from '../../errors';
+import { ConflictError, NotFoundError } from '../../errors';
+import { lockOwnership, type Ownership } from '../communities';
 
 export const LEDGER_ENTRY_COLUMNS = [
   'id',
@@ -40,6 +42,18 @@ export type StoredLedgerEntry = LedgerEntryRow & { title: string };
 /** A literal, not a parameter, so that a prepared statement can use the partial indexes on open entries. */
 export const hasOutstandingAmount = sql<SqlBool>`ledger_entries.outstanding_cents > 0`;
 
+/** A condition on a `ledger_entries` row. Autopay never debits the wrong owner, and a reversal pins its payment. */
+export const isMovablePayment = sql<boolean>`(
+  kind = 'payment' and voided_at is null and reversed_cents = 0 and reinstated_type is null
+  and not exists (
+    select from payment_attempts
+    where payment_attempts.payment_ref = ledger_entries.payment_ref and autopay_period_start is not null
+  )
+  and not exists (
+    select from refund_requests where refund_requests.payment_ref = ledger_entries.payment_ref and recorded_at is null
+  )
+)`;
+
 export function toLedgerEntry<Row extends LedgerEntryRow>(row: Row): Row & { title: string } {
   return { ...row, title: getLedgerEntryTitle(row) };
 }
@@ -56,6 +70,23 @@ export async function getLedgerEntry(
     .where('id', '=', entryId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   return toLedgerEntry(row);
+}
+
+/** Takes the lock of the ownership that `entry` was read with. Throws if the entry has left that ledger since. */
+export async function lockOwnershipOfEntry(
+  transaction: Transaction,
+  member: Member,
+  entry: LedgerEntry,
+): Promise<Ownership> {
+  const ownership = await lockOwnership(transaction, member, entry);
+  const { ownershipId } = await getLedgerEntry(transaction, member.communityId, entry.id);
+  if (ownershipId !== entry.ownershipId) {
+    throw new ConflictError(
+      'payment_moved',
+      'This payment was just moved to another ledger, so nothing was done.',
+    );
+  }
+  return ownership;
 }
 
 /** Returns the late fee of dues and the reversals of a payment, or for those the dues or the payment. */

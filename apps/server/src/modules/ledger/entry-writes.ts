@@ -1,9 +1,9 @@
-// Every change of a balance goes through `insertEntries` or `markEntriesVoid`. The caller holds the ownership's lock.
+// Every change of a balance goes through this file. The caller holds the ownership's lock.
 
 import { randomUUID } from 'node:crypto';
 import type { ReversalType } from '@hoa/contract';
-import type { Insertable } from 'kysely';
-import type { Actor } from '../../context';
+import { sql, type Insertable } from 'kysely';
+import type { Actor, Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { insertRows } from '../../db/insert-rows';
@@ -27,6 +27,14 @@ export interface Voiding {
   isVoidedAutomatically?: boolean;
   /** For a late fee, the payment that turned out to have arrived in time. */
   timelyPaymentId?: string;
+}
+
+export interface EntryMove {
+  entryId: string;
+  target: { unitId: string; ownershipId: string };
+  /** Added to a payment's selection. The earlier one stays, and applies again if the payment moves back. */
+  chargeIds?: string[];
+  memo?: string;
 }
 
 export function buildEntryRow(
@@ -84,6 +92,47 @@ export async function markEntriesVoid(
     .where(isAnyOf('id', entryIds))
     .execute();
   await scheduleLateFeeReviews(transaction, actor, entryIds);
+}
+
+/** Undoes the voiding of `chargeIds`. Dues get back the days of grace that they had left. */
+export async function restoreCharges(
+  transaction: Transaction,
+  member: Member,
+  chargeIds: string[],
+): Promise<void> {
+  const voidDate = sql`(voided_at at time zone ${member.timeZone})::date`;
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({
+      outstandingCents: sql`amount_cents`,
+      lateFeeDate: sql`late_fee_date
+        + case when late_fee_date > ${voidDate} then ${member.today}::date - ${voidDate} else 0 end`,
+      lateFeeReviewOn: sql`case
+        when late_fee_cents is not null and legacy_payment_start is null then ${member.today}::date
+      end`,
+      voidedAt: null,
+      voidedBy: null,
+      voidReason: '',
+    })
+    .where(isAnyOf('id', chargeIds))
+    .execute();
+  await scheduleLateFeeReviews(transaction, member, chargeIds);
+}
+
+/** The entry must have no allocations left. */
+export async function markEntryMoved(
+  transaction: Transaction,
+  actor: Actor,
+  { entryId, target: { unitId, ownershipId }, chargeIds = [], memo }: EntryMove,
+): Promise<void> {
+  // The first call covers the ledger that the entry leaves, and the second the one that it joins.
+  await scheduleLateFeeReviews(transaction, actor, [entryId]);
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ unitId, ownershipId, memo, selectedChargeIds: sql`selected_charge_ids || ${chargeIds}::uuid[]` })
+    .where('id', '=', entryId)
+    .execute();
+  await scheduleLateFeeReviews(transaction, actor, [entryId]);
 }
 
 /** Takes `amountCents`, which must be unallocated, from the payment or credit `entryId`. */

@@ -14,7 +14,7 @@ import { NotFoundError } from '../../errors';
 import { selectAuthorName } from '../auth';
 import { getOwnership } from '../communities';
 import { selectBalanceCents } from './balances';
-import { LEDGER_ENTRY_COLUMNS, listRelatedEntries, toLedgerEntry } from './entries';
+import { isMovablePayment, LEDGER_ENTRY_COLUMNS, listRelatedEntries, toLedgerEntry } from './entries';
 
 const positionSchema = v.object({ postedOn: calendarDateField, sequenceNumber: sequenceNumberKey });
 type LedgerPosition = v.InferOutput<typeof positionSchema>;
@@ -105,6 +105,7 @@ export async function getLedgerEntryDetail(
       'createdAt',
       'voidedAt',
       'voidReason',
+      isMovablePayment.as('isMovable'),
       pendingRefundCents.as('pendingRefundCents'),
     ])
     .select([selectAuthorName('createdBy').as('createdByName'), selectVoidedByName().as('voidedByName')])

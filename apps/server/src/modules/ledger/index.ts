@@ -12,6 +12,7 @@ export {
 export { notifyOfCharges } from './charge-notifications';
 export {
   auditReversal,
+  moveLedgerEntry,
   reinstatePayment,
   reversePayment,
   voidAndAuditEntry,
@@ -21,14 +22,16 @@ export {
 export {
   getLedgerEntry,
   hasOutstandingAmount,
+  isMovablePayment,
   LEDGER_ENTRY_COLUMNS,
   listOpenCharges,
+  lockOwnershipOfEntry,
   selectBilledPeriods,
   listRelatedEntries,
   toLedgerEntry,
   type StoredLedgerEntry,
 } from './entries';
-export { markPeriodsBillable } from './entry-writes';
+export { markPeriodsBillable, restoreCharges, type EntryMove } from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
@@ -42,6 +45,7 @@ export {
   type NewCredit,
   type NewPayment,
 } from './posting';
-export { measureLedgerChange, previewLedgerChange } from './previews';
+export { measureLedgerChange, previewLedgerChange, startLedgerMeasurement } from './previews';
 export { markChargesProcessing, unmarkProcessingCharges } from './processing-charges';
+export { reallocateMoney } from './reallocation';
 export { ledgerRoutes } from './routes';

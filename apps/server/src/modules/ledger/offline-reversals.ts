@@ -12,10 +12,9 @@ import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import type { JobQueue } from '../../jobs/job-queue';
 import { assertPreviewCurrent } from '../../previews';
-import { lockOwnership } from '../communities';
 import { enqueueNotification } from '../notifications';
 import { auditReversal, reversePayment, type NewReversal } from './corrections';
-import { getLedgerEntry } from './entries';
+import { getLedgerEntry, lockOwnershipOfEntry } from './entries';
 import { applyLateFees } from './late-fees';
 import { buildReversalNotification } from './notifications';
 import { postCharges } from './posting';
@@ -53,7 +52,7 @@ export async function previewReversal(
   reversal: ReversalPreviewInput & { paymentId: string },
 ): Promise<LedgerPreview> {
   const payment = await getLedgerEntry(transaction, member.communityId, reversal.paymentId);
-  await lockOwnership(transaction, member, payment);
+  await lockOwnershipOfEntry(transaction, member, payment);
   return previewLedgerChange(transaction, payment.ownershipId, () =>
     reverseWithFees(transaction, jobQueue, member, { ...reversal, reason: '' }),
   );
@@ -77,7 +76,7 @@ export function reverseOfflinePayment(
     if (payment.paymentRef !== null) {
       throw new ConflictError('online_payment_not_reversible', 'Refund this payment instead.');
     }
-    const ownership = await lockOwnership(transaction, member, payment);
+    const ownership = await lockOwnershipOfEntry(transaction, member, payment);
     const result = await measureLedgerChange(transaction, payment.ownershipId, () =>
       reverseWithFees(transaction, jobQueue, member, { ...input, id, paymentId, type, method }),
     );

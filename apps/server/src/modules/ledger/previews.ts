@@ -17,6 +17,9 @@ interface ChangedEntry extends StoredLedgerEntry, EntryAmounts {
   previous: EntryAmounts | undefined;
 }
 
+/** An entry that has moved to another ledger counts here as a void one. */
+const MOVED_ENTRY = { status: 'void', balanceChangeCents: 0, outstandingCents: 0 } as const;
+
 async function getAmountsByEntryId(
   database: Database,
   ownershipId: string,
@@ -34,9 +37,10 @@ async function listChangedEntries(
   ownershipId: string,
   previousAmounts: Map<string, EntryAmounts>,
 ): Promise<ChangedEntry[]> {
-  const changedIds = [...(await getAmountsByEntryId(database, ownershipId))]
-    .filter(([id, amounts]) => !isEqual(amounts, previousAmounts.get(id)))
-    .map(([id]) => id);
+  const amounts = await getAmountsByEntryId(database, ownershipId);
+  const changedIds = [...amounts.keys(), ...previousAmounts.keys()].filter(
+    (id) => !isEqual(amounts.get(id), previousAmounts.get(id)),
+  );
   const rows = await database
     .selectFrom('ledgerEntries')
     .select([...LEDGER_ENTRY_COLUMNS, 'balanceChangeCents', 'duesChargeId'])
@@ -45,6 +49,7 @@ async function listChangedEntries(
     .execute();
   return rows.map(toLedgerEntry).map((entry) => ({
     ...entry,
+    ...(entry.ownershipId !== ownershipId && MOVED_ENTRY),
     // The memo of an automatic fee is "For March dues".
     title: entry.duesChargeId === null ? entry.title : `${entry.title} ${lowerFirst(entry.memo)}`,
     previous: previousAmounts.get(entry.id),
@@ -76,14 +81,11 @@ function listChargeChanges(changedEntries: ChangedEntry[]): LedgerPreview['charg
     .filter((charge) => charge.paidCents !== 0);
 }
 
-/** Runs `applyChange` and returns what it did to the ledger of `ownershipId`, whose lock the caller must hold. */
-export async function measureLedgerChange(
+async function describeChanges(
   transaction: Transaction,
   ownershipId: string,
-  applyChange: () => Promise<unknown>,
+  previousAmounts: Map<string, EntryAmounts>,
 ): Promise<LedgerPreview> {
-  const previousAmounts = await getAmountsByEntryId(transaction, ownershipId);
-  await applyChange();
   const changedEntries = await listChangedEntries(transaction, ownershipId, previousAmounts);
   const previousBalanceCents = sumBy([...previousAmounts.values()], (entry) => entry.balanceChangeCents);
   const entries = listBalanceChanges(changedEntries);
@@ -97,6 +99,26 @@ export async function measureLedgerChange(
       (entry) => entry.outstandingCents - (entry.previous?.outstandingCents ?? 0),
     ),
   });
+}
+
+/** Returns a function that says what has since happened to the ledger of `ownershipId`. The caller holds its lock. */
+export async function startLedgerMeasurement(
+  transaction: Transaction,
+  ownershipId: string,
+): Promise<() => Promise<LedgerPreview>> {
+  const previousAmounts = await getAmountsByEntryId(transaction, ownershipId);
+  return () => describeChanges(transaction, ownershipId, previousAmounts);
+}
+
+/** Runs `applyChange` and returns what it did to the ledger of `ownershipId`, whose lock the caller must hold. */
+export async function measureLedgerChange(
+  transaction: Transaction,
+  ownershipId: string,
+  applyChange: () => Promise<unknown>,
+): Promise<LedgerPreview> {
+  const finishMeasurement = await startLedgerMeasurement(transaction, ownershipId);
+  await applyChange();
+  return finishMeasurement();
 }
 
 /** Like `measureLedgerChange`, and then undoes every write of `applyChange`, queued notifications included. */

@@ -6,6 +6,8 @@ import type { EmailContent } from '../../email/render-email';
  * An ownership's audience is its owners: a tenant is reached through `community`, `residents` or `users`.
  */
 export type Audience =
+  /** People who are no longer on the roster. */
+  | { type: 'addresses'; emails: string[] }
   | { type: 'board' }
   | { type: 'community' }
   | { type: 'ownership'; ownershipId: string }

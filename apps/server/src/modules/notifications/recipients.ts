@@ -85,6 +85,11 @@ function selectCommunityContacts(communityId: string): RawBuilder<Contact> {
 
 function selectContacts({ communityId, kind, audience }: RecipientQuery): RawBuilder<Contact> {
   switch (audience.type) {
+    case 'addresses':
+      return sql`
+        select null::uuid as ownership_id, null::uuid as user_id, email, email as subscriber_email
+        from unnest(${audience.emails}::text[]) as email
+      `;
     case 'board':
       return selectMemberContacts(communityId, sql`role = 'board'`);
     case 'community':

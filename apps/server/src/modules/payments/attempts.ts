@@ -9,9 +9,10 @@ import {
   type SqlBool,
 } from 'kysely';
 import type { Actor } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import type { DB, PaymentAttempts } from '../../db/schema';
 import { NotFoundError } from '../../errors';
+import { moveLedgerEntry, type EntryMove } from '../ledger';
 
 /** How long after starting a payment its payer is assumed to be in the payment sheet. */
 const SHEET_DURATION_SECONDS = 10 * 60;
@@ -83,6 +84,24 @@ export async function insertAttempt(
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** The attempt of an online payment moves too, so that a later refund or dispute reaches the new ledger. */
+export async function movePaymentWithAttempt(
+  transaction: Transaction,
+  actor: Actor,
+  move: EntryMove,
+): Promise<void> {
+  await moveLedgerEntry(transaction, actor, move);
+  const paymentRef = transaction
+    .selectFrom('ledgerEntries')
+    .select('paymentRef')
+    .where('id', '=', move.entryId);
+  await transaction
+    .updateTable('paymentAttempts')
+    .set({ ownershipId: move.target.ownershipId })
+    .where('paymentRef', '=', paymentRef)
+    .execute();
 }
 
 /** Outcomes have no author, whichever caller records them. */

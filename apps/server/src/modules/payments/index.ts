@@ -4,7 +4,12 @@ export {
   getActiveProcessorAccount,
   refreshProcessorAccount,
 } from './accounts';
-export { createProcessorActor, isConclusiveAttempt, selectProcessingPaymentCents } from './attempts';
+export {
+  createProcessorActor,
+  isConclusiveAttempt,
+  movePaymentWithAttempt,
+  selectProcessingPaymentCents,
+} from './attempts';
 export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
 export { issueReceipt } from './receipts';
 export { reconcilePaymentEvent, runPaymentReconciliationJob } from './reconciliation-job';

@@ -13,7 +13,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { NotFoundError } from '../../errors';
 import type { JobQueue } from '../../jobs/job-queue';
 import { assertOwnershipAccess, selectOwnerNames } from '../communities';
-import { getLedgerEntry, LEDGER_ENTRY_COLUMNS, toLedgerEntry } from '../ledger';
+import { getBalanceCents, getLedgerEntry, LEDGER_ENTRY_COLUMNS, toLedgerEntry } from '../ledger';
 import { enqueueNotification } from '../notifications';
 
 type ReceiptContent = Omit<Receipt, 'payment'>;
@@ -107,10 +107,17 @@ export async function issueReceipt(
 ): Promise<void> {
   const payment = await getLedgerEntry(transaction, communityId, entryId);
   const { ownershipId } = payment;
-  const content = await buildReceiptContent(transaction, payment, Number.MAX_SAFE_INTEGER);
+  // A payment that was moved here is older than its receipt, so the entries voided in between must not count.
+  const content = {
+    ...(await buildReceiptContent(transaction, payment, Number.MAX_SAFE_INTEGER)),
+    balanceCents: await getBalanceCents(transaction, ownershipId),
+  };
   await transaction
     .insertInto('receipts')
     .values({ paymentId: entryId, ownershipId, communityId, content: JSON.stringify(content) })
+    .onConflict((conflict) =>
+      conflict.columns(['paymentId', 'ownershipId']).doUpdateSet({ content: sql`excluded.content` }),
+    )
     .execute();
   const amount = formatCents(payment.amountCents);
   await enqueueNotification(transaction, jobQueue, {

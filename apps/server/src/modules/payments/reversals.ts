@@ -14,7 +14,7 @@ import {
   reversePayment,
   toLedgerEntry,
 } from '../ledger';
-import { createProcessorActor, type Attempt } from './attempts';
+import { createProcessorActor, getAttempt, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
 import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
 import { completeRefundRequest } from './refund-requests';
@@ -140,7 +140,10 @@ export async function reconcileReversals(context: Context, attempt: Attempt): Pr
   ];
   await database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [attempt.ownershipId]);
-    const scope = { transaction, jobQueue, actor, attempt, paymentRefs };
+    // The board may have moved the payment to another ledger since `attempt` was read.
+    const currentAttempt = await getAttempt(transaction, attempt.communityId, attempt.paymentRef);
+    await lockOwnerships(transaction, [currentAttempt.ownershipId]);
+    const scope = { transaction, jobQueue, actor, attempt: currentAttempt, paymentRefs };
     for (const reversal of reversals) {
       await recordReversal(scope, reversal);
       if (reversal.isReinstated) {

@@ -19,7 +19,7 @@ import { notifyViewers, shouldNotifyBoard } from './notifications';
 
 const RECENT_ASSIGNMENT_COUNT = 200;
 
-async function applyAssignment(
+export async function applyAssignment(
   transaction: Transaction,
   jobQueue: JobQueue,
   member: Member,

@@ -1,3 +1,10 @@
 export { runRequestClosingJob } from './closing-job';
 export { countOpenRequests, isOpenRequest, listOpenRequests } from './open-requests';
 export { requestRoutes } from './routes';
+export {
+  copyRequestToBuyer,
+  lockUnfinishedRequests,
+  returnRequestsToSeller,
+  type RequestCopy,
+  type UnfinishedRequest,
+} from './sales';

@@ -51,7 +51,11 @@ function getDefaultOwnershipId(member: Member): string | null {
 }
 
 /** Inserts the request and the first step of its timeline with one statement. */
-async function insertRequest(transaction: Transaction, member: Member, fields: RequestFields): Promise<void> {
+export async function insertRequest(
+  transaction: Transaction,
+  member: Member,
+  fields: RequestFields,
+): Promise<void> {
   const { communityId, userId, now } = member;
   const submission = { communityId, status: 'submitted', createdBy: userId, createdAt: now } as const;
   await transaction

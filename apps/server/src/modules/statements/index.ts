@@ -1,1 +1,3 @@
 export { statementRoutes } from './routes';
+export { buildStatementLetter, describeBalance } from './statement-letter';
+export { getStatementOfOwnership, type PrintableStatement } from './statements';

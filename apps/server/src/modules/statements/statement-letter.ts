@@ -94,7 +94,11 @@ function buildActivityTable(statement: Statement): Block {
   return { type: 'table', columns: COLUMNS, rows: [openingRow, ...lineRows], totalRow };
 }
 
-function describeBalance({ closingBalanceCents, upcomingCents, closedOn }: PrintableStatement): string {
+export function describeBalance({
+  closingBalanceCents,
+  upcomingCents,
+  closedOn,
+}: PrintableStatement): string {
   if (closingBalanceCents === 0) {
     return "You're all paid up. Thank you.";
   }

@@ -117,8 +117,17 @@ export async function getStatement(
   request: StatementRequest,
 ): Promise<PrintableStatement> {
   const { ownershipId } = await getOwnership(database, member, { unitId, ownershipId: request.ownershipId });
-  const { startDate, endDate } = resolveDateRange(request, member.today);
-  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate, member.today)
+  return getStatementOfOwnership(database, { ...request, ownershipId }, member.today);
+}
+
+/** Checks no access. */
+export async function getStatementOfOwnership(
+  database: Database,
+  { ownershipId, ...request }: StatementRequest & { ownershipId: string },
+  today: CalendarDate,
+): Promise<PrintableStatement> {
+  const { startDate, endDate } = resolveDateRange(request, today);
+  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate, today)
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
   const firstDate = request.startDate ?? activity.entries[0]?.postedOn ?? endDate;

@@ -4,17 +4,15 @@ import {
   type CalendarDate,
   type EndpointRequest,
   type endpoints,
-  type FormerOwnership,
   type Ledger,
   type OfflinePaymentProposal,
 } from '@hoa/contract';
-import { sql, type NotNull } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
 import { ForbiddenError } from '../../errors';
 import { getAutopayForecast, selectIsAutopayEnrolled } from '../autopay';
 import { getOwnership, selectOwnerNames } from '../communities';
-import { listLedgerItems, listOpenCharges, selectBalanceCents, selectBalanceStatus } from '../ledger';
+import { listLedgerItems, listOpenCharges, selectBalanceStatus } from '../ledger';
 import { listUnsettledPayments, selectProcessingPaymentCents } from '../payments';
 
 type AccountOverview = Pick<
@@ -37,18 +35,6 @@ function getAccountOverview(
     ])
     .where('id', '=', ownershipId)
     .executeTakeFirstOrThrow();
-}
-
-export function listFormerOwnerships(database: Database, unitId: string): Promise<FormerOwnership[]> {
-  return database
-    .selectFrom('ownerships')
-    .select(['id', 'closedOn', selectOwnerNames('ownerships.id').as('ownerNames')])
-    .select(selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'))
-    .where('unitId', '=', unitId)
-    .where('closedOn', 'is not', null)
-    .$narrowType<{ closedOn: NotNull }>()
-    .orderBy('closedOn', 'desc')
-    .execute();
 }
 
 export async function getLedger(

@@ -5,7 +5,7 @@ import type { Database } from '../../db/connection';
 import { notifyAutopayDuesChanges } from '../autopay';
 import { createUnits, getCommunity, updateUnit } from '../communities';
 import { getOverdueTotals } from '../ledger';
-import { listFormerOwnerships } from './accounts';
+import { listFormerOwnerships, searchFormerOwnerships } from './former-owners';
 import { countUnitsByFilter, getUnit, listUnits } from './queries';
 
 export async function listUnitsWithSummary(
@@ -13,19 +13,20 @@ export async function listUnitsWithSummary(
   member: Member,
   input: EndpointRequest<typeof endpoints.listUnits>,
 ): Promise<EndpointResponse<typeof endpoints.listUnits>> {
-  const [page, counts, { overdueCents, formerOwnerOverdueCents }] = await Promise.all([
+  const [page, counts, { overdueCents, formerOwnerOverdueCents }, formerOwnerships] = await Promise.all([
     listUnits(database, member, input),
     countUnitsByFilter(database, member),
     getOverdueTotals(database, member),
+    searchFormerOwnerships(database, member, input.search),
   ]);
-  return { ...page, summary: { counts, overdueCents, formerOwnerOverdueCents } };
+  return { ...page, formerOwnerships, summary: { counts, overdueCents, formerOwnerOverdueCents } };
 }
 
 export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
   const unit = await getUnit(database, member, unitId);
   const [{ billingPeriodMonths }, formerOwnerships] = await Promise.all([
     getCommunity(database, member.communityId),
-    listFormerOwnerships(database, unit.id),
+    listFormerOwnerships(database, member, unit.id),
   ]);
   return { ...unit, billingPeriodMonths, formerOwnerships };
 }

@@ -1,1 +1,2 @@
+export { unitTransferWorkers } from './final-statements';
 export { unitTransferRoutes } from './routes';

@@ -1,48 +1,92 @@
-import type { CalendarDate, UnitTransfer } from '@hoa/contract';
-import { sql, type NotNull } from 'kysely';
-import type { Database } from '../../db/connection';
+import type { Resident, UnitTransfer } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Member } from '../../context';
+import type { Database, Transaction } from '../../db/connection';
+import { NotFoundError } from '../../errors';
+import type { JobQueue } from '../../jobs/job-queue';
+import type { Ownership } from '../communities';
+import { releaseFiles } from '../files';
 import { selectBalanceCents } from '../ledger';
+import type { RequestCopy } from '../requests';
+import type { ViolationCopy } from '../violations';
 
-interface DuesAfterClosing {
-  id: string;
-  amountCents: number;
-  memo: string;
-  bulkChargeId: string | null;
-  dueDate: CalendarDate;
-  periodStart: CalendarDate;
-  periodEnd: CalendarDate;
-  /** Null unless the dues have a late fee that is not void. */
-  feeId: string | null;
-  feeCents: number | null;
+/** What every step of a sale or its undo works with. `transaction` holds the locks of the community and the unit. */
+export interface SaleScope {
+  transaction: Transaction;
+  jobQueue: JobQueue;
+  member: Member;
+  seller: Ownership;
+  buyerOwnershipId: string;
 }
 
-export function listDuesAfterClosing(
-  database: Database,
-  ownershipId: string,
-  closingDate: CalendarDate,
-): Promise<DuesAfterClosing[]> {
-  return database
-    .selectFrom('ledgerEntries as dues')
-    .leftJoin('ledgerEntries as fee', (join) =>
-      join.onRef('fee.duesChargeId', '=', 'dues.id').on('fee.voidedAt', 'is', null),
-    )
-    .select([
-      'dues.id',
-      'dues.amountCents',
-      'dues.memo',
-      'dues.bulkChargeId',
-      'dues.dueDate',
-      'dues.periodStart',
-      'dues.periodEnd',
-    ])
-    .select(['fee.id as feeId', 'fee.amountCents as feeCents'])
-    .where('dues.ownershipId', '=', ownershipId)
-    .where('dues.type', '=', 'dues')
-    .where('dues.voidedAt', 'is', null)
-    .where('dues.dueDate', '>', closingDate)
-    .$narrowType<{ dueDate: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
-    .orderBy('dues.dueDate')
+/** What an undo needs to know about a sale. It is stored as JSON, so a new field must be optional. */
+export interface SaleChanges {
+  /** Each charge that was voided for the seller, with its late fee, and posted to the buyer. */
+  charges: { originalId: string; copyId: string; lateFeeId: string | null }[];
+  paymentIds: string[];
+  /** The residents who left, as they were before the sale. */
+  residents: Pick<Resident, 'id' | 'membershipId' | 'mailingAddress'>[];
+  sellerMailingAddress?: string;
+  requests: RequestCopy[];
+  violations: ViolationCopy[];
+  wasAutopayEnrolled: boolean;
+}
+
+interface StoredSale {
+  id: string;
+  sellerOwnershipId: string;
+  buyerOwnershipId: string;
+  unitId: string;
+  changes: SaleChanges;
+}
+
+export async function insertUnitTransfer(
+  { transaction, member, seller, buyerOwnershipId }: SaleScope,
+  id: string,
+  changes: SaleChanges,
+): Promise<void> {
+  await transaction
+    .insertInto('unitTransfers')
+    .values({
+      id,
+      communityId: member.communityId,
+      sellerOwnershipId: seller.ownershipId,
+      buyerOwnershipId,
+      changes: JSON.stringify(changes),
+      createdBy: member.userId,
+      createdAt: member.now,
+    })
     .execute();
+}
+
+export async function deleteUnitTransfer({
+  transaction,
+  member,
+  buyerOwnershipId,
+}: SaleScope): Promise<void> {
+  const { statementFileId } = await transaction
+    .deleteFrom('unitTransfers')
+    .where('buyerOwnershipId', '=', buyerOwnershipId)
+    .returning('statementFileId')
+    .executeTakeFirstOrThrow();
+  if (statementFileId !== null) {
+    await releaseFiles(transaction, member, [statementFileId]);
+  }
+}
+
+export function getStoredSale(
+  database: Database,
+  communityId: string,
+  transferId: string,
+): Promise<StoredSale> {
+  return database
+    .selectFrom('unitTransfers')
+    .innerJoin('ownerships', 'ownerships.id', 'unitTransfers.sellerOwnershipId')
+    .select(['unitTransfers.id', 'sellerOwnershipId', 'buyerOwnershipId', 'unitId'])
+    .select(sql<SaleChanges>`changes`.as('changes'))
+    .where('unitTransfers.communityId', '=', communityId)
+    .where('unitTransfers.id', '=', transferId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
 export function getUnitTransfer(database: Database, transferId: string): Promise<UnitTransfer> {

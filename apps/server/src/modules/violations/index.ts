@@ -8,3 +8,11 @@ export {
 export { listNoticesToMail, listUnreadNotices } from './notice-lists';
 export { violationWorkers } from './notice-rejections';
 export { violationRoutes } from './routes';
+export {
+  copyViolationToBuyer,
+  listUnfinishedViolations,
+  lockViolationsOfUnit,
+  returnViolationsToSeller,
+  type UnfinishedViolation,
+  type ViolationCopy,
+} from './sales';

@@ -10,6 +10,7 @@ import {
 } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ValidationError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
@@ -30,11 +31,25 @@ export async function markNoticeDelivered(transaction: Transaction, noticeId: st
   await transaction.updateTable('notices').set({ needsMailing: false }).where('id', '=', noticeId).execute();
 }
 
-export async function cancelPendingMailings(transaction: Transaction, violationId: string): Promise<void> {
-  await transaction
+/** Returns the ids of the notices that were waiting to be mailed. */
+export async function cancelPendingMailings(
+  transaction: Transaction,
+  violationId: string,
+): Promise<string[]> {
+  const notices = await transaction
     .updateTable('notices')
     .set({ needsMailing: false })
-    .where('violationId', '=', violationId)
+    .where((builder) => builder.and({ violationId, needsMailing: true }))
+    .returning('id')
+    .execute();
+  return notices.map((notice) => notice.id);
+}
+
+export async function restorePendingMailings(transaction: Transaction, noticeIds: string[]): Promise<void> {
+  await transaction
+    .updateTable('notices')
+    .set({ needsMailing: true })
+    .where(isAnyOf('id', noticeIds))
     .execute();
 }
 

@@ -18,6 +18,10 @@ const buildBulkCharge = ({ unitId, today }) => ({
   dueDate: today,
 });
 
+function buildMoveFields({ checkId, neighborUnitId, neighborOwnershipId }) {
+  return { entryId: checkId, unitId: neighborUnitId, ownershipId: neighborOwnershipId };
+}
+
 export const moneyExpectations = {
   getLedger: allowCallers(OWNER_AND_BOARD, ({ formerOwnershipId }) => ({ ownershipId: formerOwnershipId })),
   getLedgerEntry: allowCallers(OWNER_AND_BOARD),
@@ -49,6 +53,9 @@ export const moneyExpectations = {
     isStillOwed: false,
     refund: { paymentMethod: 'check', checkNumber: '2210' },
   })),
+
+  previewPaymentMove: allowCallers(BOARD, buildMoveFields),
+  movePayment: allowCallers(BOARD, (records) => ({ ...buildMoveFields(records), memo: 'March', reason })),
 
   getDuesProposal: allowCallers(BOARD),
   createCharge: allowCallers(BOARD, ({ today }) => ({

@@ -8,6 +8,16 @@ function buildRosterFields({ today }) {
   return { columnFields: 'label,owner_name,dues,balance', asOfDate: today, file };
 }
 
+function buildSaleFields({ ownershipId, today, tenantId, requestId, violationId }) {
+  return {
+    sellerOwnershipId: ownershipId,
+    closingDate: today,
+    tenantIds: [tenantId],
+    requestIds: [requestId],
+    violationIds: [violationId],
+  };
+}
+
 export const unitExpectations = {
   listUnits: allowCallers(BOARD, () => ({ search: '', filter: 'all', sort: 'overdue' })),
   getUnit: allowCallers(BOARD),
@@ -33,12 +43,14 @@ export const unitExpectations = {
   deleteResident: allowCallers(BOARD, ({ inviteeId }) => ({ residentId: inviteeId })),
 
   previewUnitTransfer: allowCallers(BOARD, ({ today }) => ({ closingDate: today })),
-  transferUnit: allowCallers(BOARD, ({ ownershipId, today }) => ({
-    sellerOwnershipId: ownershipId,
-    closingDate: today,
+  previewSale: allowCallers(BOARD, buildSaleFields),
+  transferUnit: allowCallers(BOARD, (records) => ({
+    ...buildSaleFields(records),
     buyer: RESIDENT,
     sellerMailingAddress: 'Box 8',
   })),
+  previewSaleUndo: allowCallers(BOARD),
+  undoSale: allowCallers(BOARD, () => ({ reason: 'Wrong unit' })),
 
   previewRosterImport: allowCallers(BOARD, buildRosterFields),
   importRoster: allowCallers(BOARD, (records) => ({

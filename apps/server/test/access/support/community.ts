@@ -30,15 +30,16 @@ export async function createPendingJoiner(unit) {
  * records, and `sellerRecords` has the seller's under the same keys.
  *
  * Each caller has the strongest claim that must still fail: the demoted board member founded the community and
- * wrote its records, the removed member was on the board and lived in 4B, the pending joiner asked for 4B, and
- * the tenant rents it from the buyer.
+ * wrote its records, the removed member was on the board and lived in 4B, the pending joiner asked for 4B, the
+ * seller still owns another unit, and the tenant rents 4B from the buyer.
  */
 export async function createPopulatedCommunity(server) {
   server.context.clock.freezeAt('2027-01-07T17:00:00Z');
   const community = await createCommunity(server);
   const founder = community.board;
   const unit = await createUnit(community, { label: '4B' });
-  const neighbor = await createResident(await createUnit(community, { label: '5A' }));
+  const neighborUnit = await createUnit(community, { label: '5A' });
+  const neighbor = await createResident(neighborUnit);
   const boardUnit = await createUnit(community, { label: '6C' });
   const board = await createBoardMember(boardUnit);
   // The last board member could not delete their account.
@@ -60,6 +61,9 @@ export async function createPopulatedCommunity(server) {
 
   const seller = await createResident(unit, { name: SELLER_NAME });
   const sellerRecords = await createOwnershipRecords(unit, seller);
+  const { id: keptUnitId } = await createUnit(community, { label: '3S' });
+  await seller.call(endpoints.joinCommunity, { inviteCode: community.inviteCode, unitId: keptUnitId });
+  const undoableSale = await sellUnit(await createUnit(community, { label: '3T' }), getToday(server));
   await founder.call(endpoints.rebuildDailyReport);
   const buyerFields = { name: BUYER_NAME, email: `buyer-${community.id}@example.com` };
   const { buyerOwnershipId } = await sellUnit(unit, getToday(server), { buyer: buyerFields });
@@ -111,6 +115,9 @@ export async function createPopulatedCommunity(server) {
       bulkChargeId: bulkCharge.id,
       membershipId: buyer.membershipId,
       inviteeId: invitee.id,
+      transferId: undoableSale.id,
+      neighborUnitId: neighborUnit.id,
+      neighborOwnershipId: neighborUnit.ownershipId,
       tenantId: tenant.residentId,
       unlinkedResidentId: removedMember.residentId,
       joinRequestId: pendingJoiner.joinRequestId,

@@ -1,10 +1,11 @@
 import { formatNames } from '@hoa/contract';
 import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { toDollars } from '../../../csv';
 import { selectOwnerNames } from '../../communities';
 import { selectBalanceCents } from '../../ledger';
 import { defineCsvExport } from '../csv-export';
-import { selectAuthorship, selectUnitLabel } from './cells';
+import { FILE_COLUMNS, selectAuthorship, selectUnitLabel } from './cells';
 
 const unitExport = defineCsvExport({
   entryPath: 'Units and owners/Units.csv',
@@ -71,6 +72,14 @@ const unitTransferExport = defineCsvExport({
       .select([selectUnitLabel('sellerOwnershipId'), ...selectAuthorship('unitTransfers')])
       .select(selectOwnerNames('sellerOwnershipId').as('sellerNames'))
       .select(selectOwnerNames('buyerOwnershipId').as('buyerNames'))
+      .select((builder) =>
+        jsonObjectFrom(
+          builder
+            .selectFrom('files')
+            .select(FILE_COLUMNS)
+            .whereRef('files.id', '=', 'unitTransfers.statementFileId'),
+        ).as('statementFile'),
+      )
       .orderBy('unitTransfers.createdAt'),
   columns: {
     Unit: (row) => row.unitLabel,
@@ -81,6 +90,9 @@ const unitTransferExport = defineCsvExport({
     'Recorded by': (row) => row.authorName,
     'Seller account ID': (row) => row.sellerOwnershipId,
     'Buyer account ID': (row) => row.buyerOwnershipId,
+    'Final statement': ({ statementFile: file, unitLabel }, { addAttachment }) =>
+      file &&
+      addAttachment({ directory: 'Money/Final statements', title: `Final statement ${unitLabel}`, file }),
   },
 });
 

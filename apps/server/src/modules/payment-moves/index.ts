@@ -1,0 +1,1 @@
+export { paymentMoveRoutes } from './routes';
