@@ -1,7 +1,7 @@
 // After an entry joins or leaves a ledger, the money that came later pays what it would have paid at the time.
 
 import { planAllocations, type CalendarDate, type ChargeType } from '@hoa/contract';
-import { sortBy } from 'es-toolkit';
+import { sortBy, union } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
@@ -96,15 +96,19 @@ function allocateOnDate(entries: OpenEntry[], date: CalendarDate): Allocation[] 
 
 /** Allocates as each of `entries` is recorded, and as each charge falls due. */
 function replayAllocations(entries: OpenEntry[], today: CalendarDate): Allocation[] {
-  const recordings = entries.map((entry) => ({ date: entry.recordedOn, newEntries: [entry] }));
+  // A move can select a charge that is newer than the payment.
+  const recordings = entries.map((entry) => ({
+    date: entry.recordedOn,
+    newEntries: [entry, ...entries.filter(({ id }) => entry.selectedChargeIds.includes(id))],
+  }));
   const dueDates = entries
     .filter(isCharge)
     .filter(({ recordedOn, dueDate }) => recordedOn < dueDate && dueDate <= today)
     .map(({ dueDate }) => ({ date: dueDate, newEntries: [] }));
-  const recordedEntries: OpenEntry[] = [];
+  let recordedEntries: OpenEntry[] = [];
   const allocations: Allocation[] = [];
   for (const { date, newEntries } of sortBy([...recordings, ...dueDates], ['date'])) {
-    recordedEntries.push(...newEntries);
+    recordedEntries = union(recordedEntries, newEntries);
     allocations.push(...allocateOnDate(recordedEntries, date));
   }
   return allocations;
