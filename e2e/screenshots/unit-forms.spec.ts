@@ -13,7 +13,6 @@ import {
   captureQueryStates,
   captureSubmitStates,
   captureWithText,
-  LONG_NAME,
   test,
 } from '../support/screenshots';
 
@@ -95,14 +94,6 @@ const FORMS = {
     values: { Name: 'Ana Ortiz' },
     extremeValues: { Phone: '(614) 555-0124', 'Mailing address': LONG_MAILING_ADDRESS },
     successText: 'María saved',
-  },
-  SellUnit: {
-    buttonNames: ['Unit details', /^Record a sale/],
-    submitEndpoint: endpoints.transferUnit,
-    submitLabel: 'Record sale',
-    values: { "Buyer's name": 'Ines Duarte' },
-    extremeValues: { "Buyer's name": LONG_NAME, "Seller's new address": LONG_MAILING_ADDRESS },
-    successText: 'Sale recorded',
   },
 };
 

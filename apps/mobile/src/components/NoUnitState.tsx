@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useMembership } from '../session/contexts';
 import { EmptyState } from '../ui';
 
-/** For a member who is a resident of no unit: a board member who has not linked one, or a seller. */
+/** For a member who is a resident of no unit: a board member who has not linked one, or has sold theirs. */
 export function NoUnitState(): ReactNode {
   const navigation = useNavigation();
   if (isBoardMember(useMembership())) {

@@ -73,8 +73,27 @@ export function buildUnit(fields = {}) {
 export function buildUnitPage(units, summaryFields = {}) {
   const counts = { all: units.length, overdue: 0, paid_up: units.length, credit: 0, archived: 0 };
   return buildPage(units, {
+    formerOwnerships: [],
     summary: { overdueCents: 0, formerOwnerOverdueCents: 0, counts, ...summaryFields },
   });
+}
+
+/** Ruth Adler sold Unit 4B and owes $50. */
+export function buildFormerOwnership() {
+  const [resident] = buildUnit().residents;
+  return {
+    id: '00000000-0000-4000-8000-0000000000b0',
+    closedOn: '2026-11-15',
+    unitId: UNIT_ID,
+    unitLabel: '4B',
+    transferId: 'transfer-1',
+    ownerNames: ['Ruth Adler'],
+    residents: [{ ...resident, id: 'resident-0', name: 'Ruth Adler', email: null, membershipId: null }],
+    balanceCents: 5000,
+    overdueCents: 5000,
+    daysOverdue: 129,
+    earliestDueDate: '2026-11-01',
+  };
 }
 
 export function buildPerson(fields = {}) {
@@ -124,6 +143,7 @@ export function buildLedgerEntry(fields = {}) {
     voiding: null,
     allocations: [],
     relatedEntries: [],
+    isMovable: false,
     ...fields,
   };
 }

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
+  buildFormerOwnership,
   buildUnit,
   buildUnitPage,
   chooseOption,
@@ -116,12 +117,7 @@ test('shows the dues with their period', async () => {
 });
 
 test("opens a former owner's ledger", async () => {
-  const seller = {
-    id: 'ownership-0',
-    closedOn: '2026-11-15',
-    ownerNames: ['Ruth Adler'],
-    balanceCents: 5000,
-  };
+  const seller = buildFormerOwnership();
   await openUnitScreen('Unit', { unitId: UNIT_ID }, { formerOwnerships: [seller] });
 
   await pressButtonAndFlush(/Ruth Adler.*owes \$50\.00/);

@@ -9,8 +9,8 @@ import { Button, ScrollScreen } from '../../ui';
 
 interface ReviewStepProps {
   confirmLabel: string;
-  /** Saves the change and returns the success message. */
-  onConfirm: () => Promise<string>;
+  /** Saves the change and returns the success message, or null when the caller shows a result screen instead. */
+  onConfirm: () => Promise<string | null>;
   onEdit: () => void;
   /** Disables the confirm button, as while a preview loads. */
   isDisabled?: boolean;
@@ -28,8 +28,11 @@ export function ReviewStep({
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const saveAction = useAction(async () => {
-    showSuccess(await onConfirm());
-    navigation.dispatch(FORCED_GO_BACK);
+    const successMessage = await onConfirm();
+    if (successMessage !== null) {
+      showSuccess(successMessage);
+      navigation.dispatch(FORCED_GO_BACK);
+    }
   });
   useDiscardConfirmation(!saveAction.isRunning);
   useAndroidBack(saveAction.isRunning ? undefined : onEdit);

@@ -44,7 +44,13 @@ function ChargeRow({ charge }: { charge: PreviewedCharge }): ReactNode {
   );
 }
 
-function PreviewDetails({ preview }: { preview: LedgerPreview }): ReactNode {
+export function PreviewDetails({
+  preview,
+  title = 'What happens',
+}: {
+  preview: LedgerPreview;
+  title?: string;
+}): ReactNode {
   const { entries, charges, creditChangeCents } = preview;
   const paidCharges = charges.filter((charge) => charge.paidCents > 0);
   const reopenedCharges = charges.filter((charge) => charge.paidCents < 0);
@@ -53,7 +59,7 @@ function PreviewDetails({ preview }: { preview: LedgerPreview }): ReactNode {
   );
   return (
     <>
-      <Section title="What happens">
+      <Section title={title}>
         <RowGroup>
           <DetailRow label="Balance now" value={formatBalance(preview.previousBalanceCents)} />
           {entries.map((entry, index) => (
@@ -114,6 +120,6 @@ export function summarizePreview(state: LedgerPreviewState): string | undefined 
 }
 
 /** The `disabledReason` of a form that cannot be undone, which waits until its preview is on screen. */
-export function getPreviewDisabledReason(state: LedgerPreviewState): string | undefined {
-  return state.status === 'ready' ? undefined : summarizePreview(state);
+export function getPreviewDisabledReason(state: LedgerPreviewState<unknown>): string | undefined {
+  return state.status === 'ready' ? undefined : summarizePreview({ ...state, preview: undefined });
 }

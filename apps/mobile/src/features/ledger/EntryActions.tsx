@@ -1,5 +1,6 @@
 import { canManageCommunity, type LedgerEntryDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -39,6 +40,13 @@ function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
       label: 'View violation',
       icon: Flag,
       onPress: () => navigate('Violation', { violationId }),
+    });
+  }
+  if (canManage && entry.isMovable) {
+    actions.push({
+      label: 'Move to another unit or owner',
+      icon: ArrowRightLeft,
+      onPress: () => navigate('MovePayment', { entryId }),
     });
   }
   if (isReversible && isOnlinePayment) {

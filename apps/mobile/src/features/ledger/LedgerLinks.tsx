@@ -4,6 +4,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import House from 'lucide-react-native/icons/house';
 import Receipt from 'lucide-react-native/icons/receipt';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../../session/contexts';
@@ -35,6 +36,13 @@ export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger
       <LinkButton label="Statement" icon={FileDown} onPress={() => navigate('Statement', ownership)} />
       {canManage && (
         <LinkButton label="Unit details" icon={House} onPress={() => navigate('Unit', { unitId })} />
+      )}
+      {canManage && ledger.closedOn !== null && (
+        <LinkButton
+          label="Contact info"
+          icon={UserRound}
+          onPress={() => navigate('FormerOwner', ownership)}
+        />
       )}
     </HStack>
   );

@@ -8,12 +8,17 @@ import { UnitSearchScreen } from '../../components/UnitSearchScreen';
 import { useMembership } from '../../session/contexts';
 import { Banner, TitleBlock } from '../../ui';
 
+export interface Payer {
+  unitId: string;
+  ownershipId: string;
+}
+
 interface PayerListProps {
   /** The payments recorded since the screen was opened. */
   payments: LedgerEntry[];
   /** Sets the date that each payment of the batch starts with. */
   dateField: ReactNode;
-  onSelect: (unit: Unit) => void;
+  onSelect: (payer: Payer) => void;
 }
 
 function formatTotal(payments: LedgerEntry[]): string {
@@ -25,7 +30,7 @@ export function PayerList({ payments, dateField, onSelect }: PayerListProps): Re
   const hasPayments = payments.length > 0;
 
   function describePayments(unit: Unit): string {
-    const unitPayments = payments.filter((payment) => payment.unitId === unit.id);
+    const unitPayments = payments.filter((payment) => payment.ownershipId === unit.ownershipId);
     return unitPayments.length > 0
       ? `Paid ${formatTotal(unitPayments)} just now`
       : describeLastPayment(unit, today);
@@ -48,8 +53,13 @@ export function PayerList({ payments, dateField, onSelect }: PayerListProps): Re
         </>
       }
       renderUnit={(unit) => (
-        <UnitAccountRow unit={unit} detail={describePayments(unit)} onPress={() => onSelect(unit)} />
+        <UnitAccountRow
+          unit={unit}
+          detail={describePayments(unit)}
+          onPress={() => onSelect({ unitId: unit.id, ownershipId: unit.ownershipId })}
+        />
       )}
+      onSelectFormerOwner={({ id, unitId }) => onSelect({ unitId, ownershipId: id })}
       footer={hasPayments && <DoneButton />}
     />
   );

@@ -38,7 +38,7 @@ export function RecordPaymentScreen({ navigation, route }: ScreenProps<'RecordPa
             maximumDate={today}
           />
         }
-        onSelect={(unit) => setPayer({ unitId: unit.id, ownershipId: unit.ownershipId })}
+        onSelect={setPayer}
       />
     );
   }

@@ -1,52 +1,54 @@
-import { endpoints, formatUnitName, type Unit } from '@hoa/contract';
-import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useEndpointMutation } from '../../api/hooks';
+import {
+  endpoints,
+  formatUnitName,
+  type CalendarDate,
+  type SaleSelection,
+  type UnitDetail,
+} from '@hoa/contract';
+import { useState, type ReactNode } from 'react';
 import { DateField } from '../../components/forms/DateField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useCreateId } from '../../components/forms/use-create-id';
-import { useSubmitForm } from '../../components/forms/use-submit-form';
+import { useReviewedForm } from '../../components/forms/use-reviewed-form';
 import { formatOwnerNames, listOwnerNames } from '../../components/unit-text';
 import { useMembership } from '../../session/contexts';
 import { EmailField, TextField, TitleBlock } from '../../ui';
-import { SalePreview } from './SalePreview';
 import type { RecordedSale } from './SaleResult';
+import { SaleReview } from './SaleReview';
 
 interface SaleFormProps {
-  unit: Unit;
+  unit: UnitDetail;
   onRecorded: (sale: RecordedSale) => void;
 }
 
 export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
   const { today } = useMembership();
-  const transferUnit = useEndpointMutation(endpoints.transferUnit);
   const id = useCreateId();
   const sellerNames = listOwnerNames(unit);
-  const form = useSubmitForm({
+  // Another closing date offers other entries, so each date has its own selection.
+  const [selections, setSelections] = useState<Record<CalendarDate, SaleSelection>>({});
+  const { form, reviewedValues, resumeEditing } = useReviewedForm({
     schema: endpoints.transferUnit.request,
     defaultValues: { closingDate: today, buyer: { name: '', email: '' }, sellerMailingAddress: '' },
-    getConfirmation: (values) => ({
-      title: `Record the sale of ${formatUnitName(unit.label)}?`,
-      message: `${values.buyer.name} becomes the owner. The seller's access to this home and their autopay end. This can't be undone.`,
-      confirmLabel: 'Record sale',
-      isDestructive: true,
-    }),
-    async onSubmit(values) {
-      const transfer = await transferUnit({
-        ...values,
-        id,
-        unitId: unit.id,
-        sellerOwnershipId: unit.ownershipId,
-      });
-      onRecorded({ ...transfer, unitId: unit.id, unitLabel: unit.label, buyerName: values.buyer.name });
-    },
   });
-  const closingDate = useWatch({ control: form.control, name: 'closingDate' });
 
+  if (reviewedValues !== undefined) {
+    const { closingDate } = reviewedValues;
+    return (
+      <SaleReview
+        unit={unit}
+        values={{ ...reviewedValues, id }}
+        selection={selections[closingDate] ?? {}}
+        onSelect={(selection) => setSelections({ ...selections, [closingDate]: selection })}
+        onEdit={resumeEditing}
+        onRecorded={onRecorded}
+      />
+    );
+  }
   return (
     <FormScreen
       form={form}
-      submitLabel="Record sale"
+      submitLabel="Review sale"
       offlineReason="Connect to the internet to record a sale."
     >
       <TitleBlock
@@ -66,12 +68,17 @@ export function SaleForm({ unit, onRecorded }: SaleFormProps): ReactNode {
         control={form.control}
         name="buyer.email"
         label="Buyer's e-mail"
-        hint="With it, they can join without waiting for approval."
+        hint="Their invitation and bills go here."
         autoComplete="off"
         isOptional
       />
-      <DateField control={form.control} name="closingDate" label="Closing date" maximumDate={today} />
-      <SalePreview unitId={unit.id} closingDate={closingDate} />
+      <DateField
+        control={form.control}
+        name="closingDate"
+        label="Closing date"
+        minimumDate={unit.formerOwnerships[0]?.closedOn}
+        maximumDate={today}
+      />
       <TextField
         control={form.control}
         name="sellerMailingAddress"

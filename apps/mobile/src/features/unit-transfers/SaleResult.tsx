@@ -5,12 +5,13 @@ import { useEndpointPath } from '../../components/files/use-endpoint-path';
 import { useOpenFile } from '../../components/files/use-remote-file';
 import { FormResultScreen } from '../../components/forms/FormResultScreen';
 import { OnlineButton } from '../../components/OnlineButton';
-import { DetailRow, Footnote, RowGroup } from '../../ui';
+import { Banner, DetailRow, Footnote, RowGroup } from '../../ui';
 
 export interface RecordedSale extends UnitTransfer {
   unitId: string;
   unitLabel: string;
   buyerName: string;
+  sellerEmails: string[];
 }
 
 export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
@@ -26,6 +27,12 @@ export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
         <DetailRow label="Buyer's balance" value={formatBalance(sale.buyerBalanceCents)} />
         <DetailRow label="Seller's balance" value={formatBalance(sale.sellerBalanceCents)} />
       </RowGroup>
+      {sale.sellerEmails.length === 0 && (
+        <Banner
+          tone="warning"
+          title="The seller has no e-mail address. Print their final statement and mail it."
+        />
+      )}
       <OnlineButton
         label="Seller's final statement"
         icon={FileText}
@@ -35,7 +42,9 @@ export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
         onPress={() => run({ url, title: `Final statement ${unitName}`, extension: 'pdf' })}
       />
       <Footnote align="center">
-        {"The seller's ledger stays on the unit's page, where you can still record their payments."}
+        {
+          "The seller's ledger stays on the unit's page, where you can record their payments or undo this sale."
+        }
       </Footnote>
     </FormResultScreen>
   );

@@ -2,9 +2,10 @@ import { formatBalance, formatDate, type FormerOwnership, type UnitDetail } from
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { formatOwnerNames } from '../../components/unit-text';
+import { formatOwnerNames, listOwnerNames } from '../../components/unit-text';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 
@@ -19,6 +20,7 @@ function describeFormerOwnership({ closedOn, balanceCents }: FormerOwnership): s
 export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
   const isOwnUnit = useMembership().units.some(({ id }) => id === unit.id);
+  const [latestSeller] = unit.formerOwnerships;
   return (
     <Section title="Ownership">
       <RowGroup>
@@ -37,6 +39,16 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             onPress={() => navigation.navigate('Ledger', { unitId: unit.id, ownershipId: ownership.id })}
           />
         ))}
+        {latestSeller && (
+          <Row
+            leading={<IconTile icon={Undo2} />}
+            title="Undo the sale"
+            subtitle="If it was recorded by mistake"
+            onPress={() =>
+              navigation.navigate('UndoSale', { seller: latestSeller, buyerNames: listOwnerNames(unit) })
+            }
+          />
+        )}
         {!isOwnUnit && (
           <Row
             leading={<IconTile icon={House} />}

@@ -45,7 +45,14 @@ function ContactLink({ icon, text, url }: { icon: IconGlyph; text: string; url: 
   );
 }
 
-export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit: () => void }): ReactNode {
+interface ResidentCardProps {
+  resident: Resident;
+  /** Defaults to the resident's type and whether they are on the app. */
+  subtitle?: string;
+  onEdit: () => void;
+}
+
+export function ResidentCard({ resident, subtitle, onEdit }: ResidentCardProps): ReactNode {
   const { name, email, phone, mailingAddress } = resident;
   const isOnApp = resident.membershipId !== null;
   return (
@@ -53,10 +60,13 @@ export function ResidentCard({ resident, onEdit }: { resident: Resident; onEdit:
       <Row
         leading={<Avatar name={name} tone={isOnApp ? 'primary' : 'neutral'} />}
         title={name}
-        subtitle={joinDetails([
-          RESIDENT_TYPE_LABELS[resident.residentType],
-          isOnApp ? 'On the app' : 'Not on the app yet',
-        ])}
+        subtitle={
+          subtitle ??
+          joinDetails([
+            RESIDENT_TYPE_LABELS[resident.residentType],
+            isOnApp ? 'On the app' : 'Not on the app yet',
+          ])
+        }
         onPress={onEdit}
       />
       {email !== null && <ContactLink icon={Mail} text={email} url={getEmailUrl(email)} />}

@@ -4,7 +4,7 @@ import {
   RESIDENT_TYPE_LABELS,
   type Resident,
   type ResidentType,
-  type Unit,
+  type UnitDetail,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -33,21 +33,30 @@ function getFormValues(resident: Resident | undefined): Pick<Resident, keyof typ
   return { name, email, phone, mailingAddress, residentType };
 }
 
-function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | undefined }): ReactNode {
+/** Includes the people who lived in `unit` before a sale. */
+function findResident(unit: UnitDetail, residentId: string | undefined): Resident | undefined {
+  return [unit, ...unit.formerOwnerships]
+    .flatMap(({ residents }) => residents)
+    .find(({ id }) => id === residentId);
+}
+
+function ResidentForm({ unit, residentId }: { unit: UnitDetail; residentId: string | undefined }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const createResident = useEndpointMutation(endpoints.createResident);
   const updateResident = useEndpointMutation(endpoints.updateResident);
   const { id, upsertRecord } = useUpsert(residentId);
   // After a deletion the unit refreshes while this form is still closing.
-  const resident = useLastDefined(unit.residents.find((candidate) => candidate.id === residentId));
+  const resident = useLastDefined(findResident(unit, residentId));
+  const isFormerOwner = unit.formerOwnerships.some(({ residents }) =>
+    residents.some((candidate) => candidate.id === residentId),
+  );
   const getUnit = useEndpointCall(endpoints.getUnit);
   const unitName = formatUnitName(unit.label);
   const form = useEditorForm({
     schema: endpoints.updateResident.request,
     record: resident,
-    fetchRecord: async () =>
-      (await getUnit({ unitId: unit.id })).residents.find((record) => record.id === id),
+    fetchRecord: async () => findResident(await getUnit({ unitId: unit.id }), id),
     getFormValues,
     fields: {
       name: { label: 'Name' },
@@ -69,14 +78,16 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
   const residentType = useWatch({ control, name: 'residentType' }) ?? 'owner';
   return (
     <FormScreen form={form} submitLabel={residentId === undefined ? 'Add resident' : 'Save changes'}>
-      <TitleBlock title={unitName} />
-      <ChoiceField
-        control={control}
-        name="residentType"
-        label="Owner or tenant?"
-        hint={RESIDENT_TYPE_HINT}
-        options={RESIDENT_TYPE_OPTIONS}
-      />
+      <TitleBlock title={unitName} subtitle={isFormerOwner ? 'Former owner' : undefined} />
+      {!isFormerOwner && (
+        <ChoiceField
+          control={control}
+          name="residentType"
+          label="Owner or tenant?"
+          hint={RESIDENT_TYPE_HINT}
+          options={RESIDENT_TYPE_OPTIONS}
+        />
+      )}
       <TextField
         control={control}
         name="name"
@@ -90,7 +101,7 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         control={control}
         name="email"
         label="E-mail"
-        hint={EMAIL_HINTS[residentType]}
+        hint={isFormerOwner ? 'Receipts and reminders go here.' : EMAIL_HINTS[residentType]}
         autoComplete="off"
         isOptional
         onNext={() => setFocus('phone')}
@@ -108,14 +119,14 @@ function ResidentForm({ unit, residentId }: { unit: Unit; residentId: string | u
         control={control}
         name="mailingAddress"
         label="Mailing address"
-        hint="Only if their mail goes somewhere else."
+        hint={isFormerOwner ? 'Goes on their statements.' : 'Only if their mail goes somewhere else.'}
         autoComplete="off"
         autoCapitalize="words"
         isOptional
         multiline
         minLineCount={3}
       />
-      {resident && <DeleteResidentButton resident={resident} unit={unit} />}
+      {resident && !isFormerOwner && <DeleteResidentButton resident={resident} unit={unit} />}
     </FormScreen>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { FormerOwnerMatches } from '../../components/FormerOwnerMatches';
 import { ListScreen } from '../../components/screens/ListScreen';
 import { describeLastPayment } from '../../components/unit-text';
 import { UnitAccountRow } from '../../components/UnitAccountRow';
@@ -51,6 +52,7 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
   const { communityName, today } = useMembership();
   const [filter, setFilter] = useState(initialFilter);
   const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
+  const formerOwnerships = filter === 'all' ? (query.data?.[0].formerOwnerships ?? []) : [];
   const summary = useLastDefined(query.data?.[0].summary);
   const hasNoUnits = summary?.counts.all === 0 && summary.counts.archived === 0;
   const showsArchivedFilter = filter === 'archived' || Boolean(summary?.counts.archived);
@@ -83,7 +85,15 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
         )
       }
       renderSummary={(page) =>
-        showsAllOverdueUnits && <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
+        showsAllOverdueUnits ? (
+          <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
+        ) : (
+          <FormerOwnerMatches
+            ownerships={formerOwnerships}
+            hasUnits={page.items.length > 0}
+            onSelect={({ id, unitId }) => navigation.navigate('Ledger', { unitId, ownershipId: id })}
+          />
+        )
       }
       renderItem={(unit) => (
         <UnitAccountRow
@@ -93,11 +103,13 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
         />
       )}
       emptyState={
-        <NoUnits
-          filter={hasNoUnits ? 'all' : filter}
-          search={search}
-          onClearFilter={() => setFilter('all')}
-        />
+        formerOwnerships.length === 0 && (
+          <NoUnits
+            filter={hasNoUnits ? 'all' : filter}
+            search={search}
+            onClearFilter={() => setFilter('all')}
+          />
+        )
       }
     />
   );

@@ -2,6 +2,7 @@ import { AddChargeScreen } from '../../features/ledger/AddChargeScreen';
 import { AddCreditScreen } from '../../features/ledger/AddCreditScreen';
 import { LedgerEntryScreen } from '../../features/ledger/LedgerEntryScreen';
 import { LedgerScreen } from '../../features/ledger/LedgerScreen';
+import { MovePaymentScreen } from '../../features/ledger/MovePaymentScreen';
 import { RecordPaymentScreen } from '../../features/ledger/RecordPaymentScreen';
 import { RecordRefundScreen } from '../../features/ledger/RecordRefundScreen';
 import { ReversePaymentScreen } from '../../features/ledger/ReversePaymentScreen';
@@ -15,6 +16,7 @@ export type LedgerRoutes = {
   AddCharge: { unitId: string };
   AddCredit: { unitId: string; ownershipId?: string };
   RecordPayment: { unitId: string; ownershipId?: string } | undefined;
+  MovePayment: { entryId: string };
   RecordRefund: { entryId: string };
   ReversePayment: { entryId: string };
   VoidEntry: { entryId: string };
@@ -40,6 +42,11 @@ export const ledgerScreens = (
       name="ReversePayment"
       component={ReversePaymentScreen}
       options={getFormOptions('Record a return')}
+    />
+    <Stack.Screen
+      name="MovePayment"
+      component={MovePaymentScreen}
+      options={getFormOptions('Move a payment')}
     />
     <Stack.Screen name="VoidEntry" component={VoidEntryScreen} options={getFormOptions('Correction')} />
   </>

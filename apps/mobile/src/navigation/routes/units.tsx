@@ -1,5 +1,6 @@
 import type { UnitNote } from '@hoa/contract';
 import { AddUnitsScreen } from '../../features/units/AddUnitsScreen';
+import { FormerOwnerScreen } from '../../features/units/FormerOwnerScreen';
 import { LinkUnitScreen } from '../../features/units/LinkUnitScreen';
 import { RemoveUnitScreen } from '../../features/units/RemoveUnitScreen';
 import { ResidentEditorScreen } from '../../features/units/ResidentEditorScreen';
@@ -12,6 +13,7 @@ import { Stack } from '../stack';
 
 export type UnitRoutes = {
   AddUnits: undefined;
+  FormerOwner: { unitId: string; ownershipId: string };
   Unit: { unitId: string };
   UnitEditor: { unitId: string };
   RemoveUnit: { unitId: string };
@@ -24,6 +26,7 @@ export type UnitRoutes = {
 export const unitScreens = (
   <>
     <Stack.Screen name="AddUnits" component={AddUnitsScreen} options={getFormOptions('Add units')} />
+    <Stack.Screen name="FormerOwner" component={FormerOwnerScreen} options={{ title: 'Former owner' }} />
     <Stack.Screen name="Unit" component={UnitScreen} options={{ title: 'Unit' }} />
     <Stack.Screen name="UnitEditor" component={UnitEditorScreen} options={getFormOptions('Edit unit')} />
     <Stack.Screen name="RemoveUnit" component={RemoveUnitScreen} options={getFormOptions('Remove unit')} />

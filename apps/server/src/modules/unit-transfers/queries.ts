@@ -2,7 +2,7 @@ import type { Resident, UnitTransfer } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
-import { NotFoundError } from '../../errors';
+import { HttpError } from '../../errors';
 import type { JobQueue } from '../../jobs/job-queue';
 import type { Ownership } from '../communities';
 import { releaseFiles } from '../files';
@@ -74,6 +74,7 @@ export async function deleteUnitTransfer({
   }
 }
 
+/** Only an undo deletes a sale, which is why the error for an unknown id says so. */
 export function getStoredSale(
   database: Database,
   communityId: string,
@@ -86,7 +87,7 @@ export function getStoredSale(
     .select(sql<SaleChanges>`changes`.as('changes'))
     .where('unitTransfers.communityId', '=', communityId)
     .where('unitTransfers.id', '=', transferId)
-    .executeTakeFirstOrThrow(() => new NotFoundError());
+    .executeTakeFirstOrThrow(() => new HttpError(404, 'not_found', 'This sale was already undone.'));
 }
 
 export function getUnitTransfer(database: Database, transferId: string): Promise<UnitTransfer> {

@@ -39,7 +39,10 @@ export const UNDO_REFUSALS = {
 } satisfies Partial<Record<keyof DB, string>>;
 
 function createRefusalError(reason: string): ConflictError {
-  return new ConflictError('sale_not_undoable', reason);
+  return new ConflictError(
+    'sale_not_undoable',
+    `${reason} To make the seller the owner again, record a sale to them.`,
+  );
 }
 
 function listOwners(residents: Resident[]): Resident[] {
