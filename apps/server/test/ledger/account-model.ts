@@ -1,11 +1,14 @@
-import { addCalendarDays } from '@hoa/contract';
-import { sortBy, sumBy } from 'es-toolkit';
+import { addCalendarDays, getLatestDate } from '@hoa/contract';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { getPriorityDate, isLateFeeEarned, LATE_FEE_CENTS } from './late-fee-model';
 
 const LATE_FEE_DAY_OFFSET = 16;
 const TYPE_ORDER = ['dues', 'special_assessment', 'late_fee', 'other', 'fine'];
 
-/** One unit's ledger in memory, with monthly dues. It derives every amount from allocations and shares no money logic with the server. */
+/** The order of recording is shared by all ledgers, since a payment keeps its index when it moves. */
+let entryCount = 0;
+
+/** One ownership's ledger in memory, with monthly dues. It derives every amount from allocations and shares no money logic with the server. */
 export class AccountModel {
   entries = [];
   allocations = [];
@@ -80,12 +83,14 @@ export class AccountModel {
     const defaults = {
       type: 'other',
       postedOn: today,
+      recordedOn: today,
       reversedCents: 0,
       returnedCents: 0,
       isVoid: false,
       selectedCharges: [],
     };
-    const entry = { ...defaults, index: this.entries.length, ...fields };
+    entryCount += 1;
+    const entry = { ...defaults, index: entryCount, ...fields };
     this.entries.push(entry);
     this.allocateCredit(today);
     return entry;
@@ -110,6 +115,48 @@ export class AccountModel {
     this.allocateCredit(today);
   }
 
+  movePayment(payment, targetModel, today) {
+    this.entries = this.entries.filter((entry) => entry !== payment);
+    this.allocations = this.allocations.filter(({ source }) => source !== payment);
+    this.allocateCredit(today);
+    targetModel.entries = sortBy([...targetModel.entries, payment], ['index']);
+    targetModel.allocateCredit(today);
+  }
+
+  /** Records the open entries again, each on its own day, from the oldest of `changedEntries` or the last reversal. */
+  reallocateMoney(changedEntries, today) {
+    const { entries } = this;
+    const startIndex = Math.max(
+      Math.min(...changedEntries.map(({ index }) => index)),
+      entries.findLast(({ kind }) => kind === 'reversal')?.index ?? 0,
+    );
+    this.allocations = this.allocations.filter(
+      ({ source, charge }) => Math.max(source.index, charge.index) < startIndex,
+    );
+    const replay = new AccountModel();
+    const copies = entries
+      .filter((entry) => this.getOutstandingCents(entry) > 0)
+      .map((entry) => ({
+        ...entry,
+        original: entry,
+        amountCents: this.getOutstandingCents(entry),
+        reversedCents: 0,
+        dueDate: entry.isAutomaticFee ? entry.recordedOn : entry.dueDate,
+      }));
+    const dates = uniq(copies.flatMap(({ recordedOn, dueDate }) => [recordedOn, dueDate]));
+    for (const date of dates.filter((candidate) => candidate <= today).sort()) {
+      for (const copy of copies.filter(({ recordedOn }) => recordedOn === date)) {
+        copy.selectedCharges = copies.filter(({ original }) => copy.selectedCharges.includes(original));
+        replay.entries = uniq([...replay.entries, copy, ...copy.selectedCharges]);
+        replay.allocateCredit(date);
+      }
+      replay.allocateCredit(date);
+    }
+    for (const { source, charge, amountCents } of replay.allocations) {
+      this.allocations.push({ source: source.original, charge: charge.original, amountCents });
+    }
+  }
+
   reversePayment(payment, { amountCents, isRefund, isStillOwed }, today) {
     const paidCents = Math.max(0, amountCents - this.getOutstandingCents(payment));
     const reopenedCharges = [];
@@ -131,26 +178,29 @@ export class AccountModel {
 
   /** Decides every fee again, where the server reconsiders only those that a change can affect. */
   applyLateFees(today, { isJob = false } = {}) {
-    const expiredDues = this.entries.filter((entry) => !entry.isVoid && entry.lateFeeDate <= today);
+    const isExpired = (dues) => dues.lateFeeDate <= today;
     const allDues = sortBy(
-      expiredDues.filter((dues) => isJob || dues.decidedIndex !== undefined),
+      this.entries.filter(
+        (dues) => !dues.isVoid && (dues.decidedIndex !== undefined || (isJob && isExpired(dues))),
+      ),
       ['dueDate'],
     );
     for (const dues of sortBy(allDues, ['lateFeeDate'])) {
-      dues.isFeeEarned = !dues.fee?.isVoid && isLateFeeEarned(this.entries, dues);
+      dues.isFeeEarned = isExpired(dues) && !dues.fee?.isVoid && isLateFeeEarned(this.entries, dues);
     }
     for (const dues of allDues.filter(({ isFeeEarned, fee }) => !isFeeEarned && fee?.isVoid === false)) {
       this.voidEntry(dues.fee, today);
       dues.fee = undefined;
     }
     for (const dues of allDues.filter(({ isFeeEarned, fee }) => isFeeEarned && !fee)) {
+      const recordedOn = getLatestDate(dues.lateFeeDate, dues.recordedOn);
       dues.fee = this.addCharge(
-        { type: 'late_fee', amountCents: LATE_FEE_CENTS, dueDate: today, isAutomaticFee: true },
+        { type: 'late_fee', amountCents: LATE_FEE_CENTS, dueDate: today, recordedOn, isAutomaticFee: true },
         today,
       );
     }
     for (const dues of allDues) {
-      dues.decidedIndex ??= this.entries.length - 1;
+      dues.decidedIndex ??= this.entries.at(-1).index;
     }
   }
 }

@@ -11,11 +11,11 @@ const START_DATE = '2027-03-10';
 const OPERATION_COUNT = 40;
 
 /** Returns undefined when `items` is empty. */
-function pickItem(items, index) {
+export function pickItem(items, index) {
   return items[index % items.length];
 }
 
-async function getServerEntryId({ unit, model }, entry) {
+export async function getServerEntryId({ unit, model }, entry) {
   return (await getLedger(unit)).items[model.listEntriesNewestFirst().indexOf(entry)].id;
 }
 

@@ -1,52 +1,18 @@
-import { addCalendarDays, endpoints } from '@hoa/contract';
-import { range, sortBy, sumBy, uniq } from 'es-toolkit';
+import { addCalendarDays } from '@hoa/contract';
+import { range, sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { createCharge, createUnit, getBalanceCents, getLedger, recordCheck } from '../support';
+import {
+  assertProperty,
+  expectLedgerToMatchModel,
+  expectReportsToMatchModel,
+  PROPERTY_TIMEOUT_MS,
+} from './model-assertions';
 import { applyOperation, createModelState, operationsArbitrary, sendToLedger } from './model-operations';
 import { createUnitFixture, runBillingJobs } from './support';
 
-const SEED = Number(process.env.LEDGER_SEED ?? 20270310);
-const RUN_COUNT = 2;
-const RUN_MULTIPLIER = Number(process.env.LEDGER_MULTIPLIER ?? 1);
-
-vi.setConfig({ testTimeout: 120_000 * RUN_MULTIPLIER });
-
-function assertProperty(arbitrary, assertValue) {
-  // Shrinking would replay hundreds of sequences against the database.
-  const options = { seed: SEED, numRuns: RUN_COUNT * RUN_MULTIPLIER, unbiased: true, endOnFailure: true };
-  return fc.assert(fc.asyncProperty(arbitrary, assertValue), options);
-}
-
-async function expectLedgerToMatchModel({ unit, model }) {
-  const { items, balanceCents } = await getLedger(unit);
-  const expectedItems = model.listEntriesNewestFirst().map((entry) => ({
-    kind: entry.kind,
-    type: entry.type,
-    amountCents: entry.amountCents,
-    outstandingCents: model.getOutstandingCents(entry),
-  }));
-  expect(items).toMatchObject(expectedItems);
-  expect(balanceCents).toBe(model.getBalanceCents());
-  expect(balanceCents).toBe(
-    sumBy(items, (item) => (item.kind === 'charge' ? 1 : -1) * item.outstandingCents),
-  );
-}
-
-async function expectReportsToMatchModel({ board, accounts, today }) {
-  const sumModels = (getCents) => sumBy(accounts, ({ model }) => getCents(model));
-  for (const { unit, model } of accounts) {
-    const statement = await board.call(endpoints.getStatement, { unitId: unit.id });
-    expect(statement.closingBalanceCents).toBe(model.getBalanceCents());
-  }
-  const { totals } = await board.call(endpoints.getAgingReport);
-  expect(totals.balanceCents).toBe(sumModels((model) => model.getBalanceCents()));
-  expect(
-    totals.days1To30Cents + totals.days31To60Cents + totals.days61To90Cents + totals.over90DaysCents,
-  ).toBe(sumModels((model) => model.sumOpenCents((charge) => charge.dueDate < today)));
-  const { overdue } = await board.call(endpoints.getBoardDashboard);
-  expect(overdue.overdueCents).toBe(sumModels((model) => model.getOverdueCents(today)));
-}
+vi.setConfig({ testTimeout: PROPERTY_TIMEOUT_MS });
 
 test('the ledger matches the model after every operation, and the reports after every run of the jobs', () =>
   assertProperty(operationsArbitrary, async (operations) => {

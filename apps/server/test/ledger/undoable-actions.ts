@@ -1,7 +1,7 @@
 import { addCalendarDays, endpoints } from '@hoa/contract';
 import { expect } from 'vitest';
 import { importLines } from '../roster-import/support';
-import { archiveUnit, createBulkCharge, createCharge, createUnit, recordCheck } from '../support';
+import { archiveUnit, createBulkCharge, createCharge, createUnit, recordCheck, sellUnit } from '../support';
 import { removeUnit, restoreUnit } from '../unit-removal/support';
 import {
   listBulkCharges,
@@ -26,6 +26,10 @@ async function postToEachUnit(units, createEntry) {
 
 function voidBulkCharge({ board }, { id }) {
   return board.call(endpoints.voidBulkCharge, { bulkChargeId: id, reason: 'Mistake' });
+}
+
+function recordCheckOfLastUnit({ units, today, amountCents }) {
+  return recordCheck(units.at(-1), { amountCents, receivedOn: today });
 }
 
 /**
@@ -116,6 +120,34 @@ export const UNDOABLE_ACTIONS = [
       expect(body.owedCents + body.creditCents).toBe(amountCents * units.length);
       const [bulkCharge] = await listBulkCharges(community);
       return () => voidBulkCharge(community, bulkCharge);
+    },
+  },
+  {
+    name: 'moving a payment',
+    async perform(scenario) {
+      const { community, units } = scenario;
+      const { id: entryId } = await recordCheckOfLastUnit(scenario);
+      const moveTo = (unit) =>
+        community.board.call(endpoints.movePayment, { entryId, unitId: unit.id, reason: 'Mistake' });
+      await moveTo(units[0]);
+      return () => moveTo(units.at(-1));
+    },
+    async performInControl(scenario) {
+      await recordCheckOfLastUnit(scenario);
+    },
+  },
+  {
+    name: 'a sale',
+    // It moves April's dues, which have a late fee, and is undone before the buyer is billed for May.
+    dates: { actionDate: '2027-04-19', undoDate: '2027-04-29' },
+    async perform(scenario) {
+      const { community, units } = scenario;
+      const check = await recordCheckOfLastUnit(scenario);
+      const sale = await sellUnit(units.at(-1), '2027-03-20', { paymentIds: [check.id] });
+      return () => community.board.call(endpoints.undoSale, { transferId: sale.id, reason: 'Mistake' });
+    },
+    async performInControl(scenario) {
+      await recordCheckOfLastUnit(scenario);
     },
   },
   {

@@ -28,17 +28,9 @@ const SCRIPT = `
   alter table latest_reminders
     drop constraint latest_reminders_community_id_ownership_id_fkey,
     add foreign key (community_id, ownership_id) references ownerships (community_id, id) on delete cascade;
-  alter table unreached_ownerships
-    drop constraint unreached_ownerships_community_id_ownership_id_fkey,
-    add foreign key (community_id, ownership_id) references ownerships (community_id, id) on delete cascade;
   alter table daily_report_items
     drop constraint daily_report_items_community_id_ownership_id_fkey,
     add foreign key (community_id, ownership_id) references ownerships (community_id, id) on delete cascade;
-  create index if not exists unreached_ownerships_ownership_id_idx on unreached_ownerships (ownership_id);
-  create index if not exists daily_report_items_ownership_id_idx on daily_report_items (ownership_id)
-    where ownership_id is not null;
-  create index if not exists agenda_items_ownership_id_idx on agenda_items (ownership_id)
-    where ownership_id is not null;
 `;
 
 export function up(database: Kysely<unknown>): Promise<void> {

@@ -106,7 +106,7 @@ export async function moveLedgerEntry(
   move: EntryMove,
 ): Promise<void> {
   const entry = await getLedgerEntry(transaction, actor.communityId, move.entryId);
-  await releaseAllocations(transaction, entry.id, entry.amountCents - entry.outstandingCents);
+  await releaseAllAllocations(transaction, [entry.id]);
   await markEntryMoved(transaction, actor, move);
   await allocateOpenCredits(transaction, actor, [entry.ownershipId, move.target.ownershipId]);
 }

@@ -12,7 +12,7 @@ import {
   postCharges,
   reallocateMoney,
   restoreCharges,
-  voidLedgerEntry,
+  voidLedgerEntries,
   type NewCharge,
 } from '../ledger';
 import { movePaymentWithAttempt } from '../payments';
@@ -32,7 +32,15 @@ function buildBuyerCharge(
 ): NewCharge & { id: string } {
   const { periodStart, periodEnd } = original;
   const charge = {
-    ...pick(original, ['type', 'unitId', 'amountCents', 'memo', 'dueDate', 'isOpeningBalance']),
+    ...pick(original, [
+      'type',
+      'unitId',
+      'amountCents',
+      'memo',
+      'dueDate',
+      'isOpeningBalance',
+      'bulkChargeId',
+    ]),
     id: randomUUID(),
     ownershipId: buyerOwnershipId,
   };
@@ -48,17 +56,21 @@ async function moveCharges(
   originals: LaterCharge[],
 ): Promise<MovedEntries['charges']> {
   const { transaction, member } = scope;
-  const movedCharges: MovedEntries['charges'] = [];
-  for (const original of originals) {
-    const lateFeeId = original.lateFee?.id ?? null;
-    for (const entryId of compact([original.id, lateFeeId])) {
-      await voidLedgerEntry(transaction, member, { entryId, reason: SALE_VOID_REASON });
-    }
-    const copy = buildBuyerCharge(scope, community, original);
-    await postCharges(transaction, member, [copy]);
-    movedCharges.push({ originalId: original.id, copyId: copy.id, lateFeeId });
-  }
-  return movedCharges;
+  const pairs = originals.map((original) => ({
+    original,
+    copy: buildBuyerCharge(scope, community, original),
+  }));
+  const copies = pairs.map(({ copy }) => copy);
+  const voidedEntries = originals.flatMap(({ id, lateFee, ownershipId }) =>
+    compact([id, lateFee?.id]).map((entryId) => ({ id: entryId, ownershipId })),
+  );
+  await voidLedgerEntries(transaction, member, voidedEntries, { reason: SALE_VOID_REASON });
+  await postCharges(transaction, member, copies);
+  return pairs.map(({ original, copy }) => ({
+    originalId: original.id,
+    copyId: copy.id,
+    lateFeeId: original.lateFee?.id ?? null,
+  }));
 }
 
 export async function moveEntriesToBuyer(
@@ -115,9 +127,8 @@ export async function returnEntriesToSeller(
   for (const payment of payments) {
     await movePaymentWithAttempt(transaction, member, { entryId: payment.id, target: seller });
   }
-  for (const { copyId } of activeCharges) {
-    await voidLedgerEntry(transaction, member, { entryId: copyId, reason: UNDO_VOID_REASON });
-  }
+  const activeCopies = activeCharges.map(({ copyId }) => ({ id: copyId, ownershipId: buyerOwnershipId }));
+  await voidLedgerEntries(transaction, member, activeCopies, { reason: UNDO_VOID_REASON });
   for (const { copyId } of charges) {
     await moveLedgerEntry(transaction, member, { entryId: copyId, target: seller });
   }
