@@ -21,15 +21,21 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
   const isOwnUnit = useMembership().units.some(({ id }) => id === unit.id);
   const [latestSeller] = unit.formerOwnerships;
+  const isActive = unit.archivedOn === null;
+  if (!isActive && unit.formerOwnerships.length === 0) {
+    return null;
+  }
   return (
     <Section title="Ownership">
       <RowGroup>
-        <Row
-          leading={<IconTile icon={KeyRound} />}
-          title="Record a sale"
-          subtitle="The buyer starts a fresh ledger"
-          onPress={() => navigation.navigate('SellUnit', { unitId: unit.id })}
-        />
+        {isActive && (
+          <Row
+            leading={<IconTile icon={KeyRound} />}
+            title="Record a sale"
+            subtitle="The buyer starts a fresh ledger"
+            onPress={() => navigation.navigate('SellUnit', { unitId: unit.id })}
+          />
+        )}
         {unit.formerOwnerships.map((ownership) => (
           <Row
             key={ownership.id}
@@ -39,7 +45,7 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             onPress={() => navigation.navigate('Ledger', { unitId: unit.id, ownershipId: ownership.id })}
           />
         ))}
-        {latestSeller && (
+        {isActive && latestSeller && (
           <Row
             leading={<IconTile icon={Undo2} />}
             title="Undo the sale"
@@ -49,7 +55,7 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             }
           />
         )}
-        {!isOwnUnit && (
+        {isActive && !isOwnUnit && (
           <Row
             leading={<IconTile icon={House} />}
             title="This is my home"

@@ -15,6 +15,10 @@ import { formatOwnerNames } from '../../components/unit-text';
 import type { ScreenProps } from '../../navigation/stack';
 import { IconTile, Row, RowGroup, ScrollScreen, TitleBlock } from '../../ui';
 
+function describeRemedy(balanceCents: number): string {
+  return balanceCents > 0 ? 'Collect it, or void the charges' : 'Refund or void the credit';
+}
+
 function ObstacleRow({ unitId, obstacle }: { unitId: string; obstacle: RemovalObstacle }): ReactNode {
   const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
   const openLedger = (ownershipId: string): void => navigation.replace('Ledger', { unitId, ownershipId });
@@ -24,7 +28,7 @@ function ObstacleRow({ unitId, obstacle }: { unitId: string; obstacle: RemovalOb
         <Row
           leading={<IconTile icon={Wallet} tone="warning" />}
           title={`A balance of ${formatBalance(obstacle.amountCents)}`}
-          subtitle={`${formatOwnerNames(obstacle.ownerNames)}\n${obstacle.amountCents > 0 ? 'Void the charges, or record a payment' : 'Refund or void the credit'}`}
+          subtitle={`${formatOwnerNames(obstacle.ownerNames)}\n${describeRemedy(obstacle.amountCents)}`}
           onPress={() => openLedger(obstacle.ownershipId)}
         />
       );

@@ -28,23 +28,29 @@ function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
   const openEditor = (residentId?: string): void =>
     navigation.navigate('ResidentEditor', { unitId: unit.id, residentId });
+  const isActive = unit.archivedOn === null;
 
   if (unit.residents.length === 0) {
     return (
-      <Section title="Residents">
-        <RowGroup>
-          <Row
-            leading={<IconTile icon={UserPlus} tone="primary" />}
-            title="Add a resident"
-            subtitle="Nobody gets this unit's bills yet"
-            onPress={openEditor}
-          />
-        </RowGroup>
-      </Section>
+      isActive && (
+        <Section title="Residents">
+          <RowGroup>
+            <Row
+              leading={<IconTile icon={UserPlus} tone="primary" />}
+              title="Add a resident"
+              subtitle="Nobody gets this unit's bills yet"
+              onPress={openEditor}
+            />
+          </RowGroup>
+        </Section>
+      )
     );
   }
   return (
-    <Section title="Residents" action={{ label: 'Add a resident', onPress: openEditor }}>
+    <Section
+      title="Residents"
+      action={isActive ? { label: 'Add a resident', onPress: openEditor } : undefined}
+    >
       {listOwnerNames(unit).length === 0 && (
         <Banner
           tone="warning"

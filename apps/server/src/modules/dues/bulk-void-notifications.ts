@@ -49,7 +49,7 @@ function listPaymentNotes({ entries }: OwnerVoid): string[] {
   return paidCents === 0
     ? []
     : [
-        `The ${formatCents(paidCents)} that you already paid stays on your account, and goes toward what you owe next.`,
+        `The ${formatCents(paidCents)} that you already paid stays on your account, and counts toward whatever is due.`,
       ];
 }
 
