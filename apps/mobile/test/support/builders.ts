@@ -141,6 +141,7 @@ export function buildLedgerEntry(fields = {}) {
     createdAt: '2027-03-01T05:05:00.000Z',
     authorName: null,
     voiding: null,
+    pendingRefundCents: 0,
     allocations: [],
     relatedEntries: [],
     isMovable: false,

@@ -114,7 +114,7 @@ export async function revokeAccess(
 }
 
 /**
- * Undoes `revokeAccess` for a sale, once `ownership` is open again. Returns false, and changes nothing, when the
+ * Undoes `revokeAccess` for a sale or archiving; `ownership` must be open. Returns false, and changes nothing, when the
  * account has been deleted since or the board has removed it. The caller holds the community and ownership locks.
  */
 export async function restoreAccess(
