@@ -8,8 +8,6 @@ import type { Services } from './interfaces/services';
 import { AppLinkProvider } from './navigation/AppLinkProvider';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
-import { DocumentUploadProvider } from './outbox/documents/DocumentUploadProvider';
-import { MinutesDraftProvider } from './outbox/minutes/MinutesDraftProvider';
 import { OutboxProvider } from './outbox/OutboxProvider';
 import { subscribeToReconnect } from './reconnect';
 import { ServicesContext } from './services';
@@ -36,11 +34,7 @@ function SessionSwitch(): ReactNode {
           <ToastProvider>
             <UserStoreProvider>
               <OutboxProvider>
-                <MinutesDraftProvider>
-                  <DocumentUploadProvider>
-                    <SignedInNavigator />
-                  </DocumentUploadProvider>
-                </MinutesDraftProvider>
+                <SignedInNavigator />
               </OutboxProvider>
             </UserStoreProvider>
           </ToastProvider>

@@ -16,6 +16,9 @@ import { useAppDispatch } from './store';
 
 // The cache stores every response as unknown. These hooks assert the type that `endpoint` declares.
 
+/** A refetch drops later pages, which load again as the user scrolls. */
+const MAX_REFETCHED_PAGE_COUNT = 5;
+
 /** `communityId` defaults to the selected community. */
 export type HookInput<Target extends Endpoint> = Omit<EndpointInput<Target>, 'communityId'> & {
   communityId?: string;
@@ -53,8 +56,20 @@ export function useEndpointPages<Target extends Endpoint>(
   input: HookInput<Target>,
 ): PagedQuery<EndpointResponse<Target>> {
   const buildRequest = useRequestBuilder(endpoint);
-  const result = cache.useGetPagesInfiniteQuery(buildRequest(input).path);
-  const query = useQueryState<unknown[]>({ ...result, currentData: result.currentData?.pages });
+  const dispatch = useAppDispatch();
+  const { path } = buildRequest(input);
+  const result = cache.useGetPagesInfiniteQuery(path);
+  const { refetch: refetchLoadedPages } = result;
+  const refetch = useCallback(() => {
+    dispatch(
+      cache.util.updateQueryData('getPages', path, ({ pages, pageParams }) => {
+        pages.splice(MAX_REFETCHED_PAGE_COUNT);
+        pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
+      }),
+    );
+    return refetchLoadedPages();
+  }, [dispatch, path, refetchLoadedPages]);
+  const query = useQueryState<unknown[]>({ ...result, refetch, currentData: result.currentData?.pages });
 
   function loadNextPage(): void {
     if (result.hasNextPage && !result.isFetching) {
@@ -77,7 +92,7 @@ export function useEndpointCall<Target extends Endpoint>(endpoint: Target): Call
   return useCallback((input) => sendRequest(buildRequest(input)), [buildRequest, sendRequest]);
 }
 
-/** Like `useEndpointCall`, and then refreshes every mounted query: a write can commit although its call fails. */
+/** Like `useEndpointCall`, and then invalidates every query: a write can commit although its call fails. */
 export function useEndpointMutation<Target extends Endpoint>(endpoint: Target): CallEndpoint<Target> {
   const callEndpoint = useEndpointCall(endpoint);
   const dispatch = useAppDispatch();

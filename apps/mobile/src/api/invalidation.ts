@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** A counter. Every mounted query refetches when it changes: after a write, a push, a reconnect or a foreground. */
+/** A counter. Every query is outdated when it changes: after a write, a push, a reconnect or a foreground. */
 export const invalidationSlice = createSlice({
   name: 'invalidationCount',
   initialState: 0,

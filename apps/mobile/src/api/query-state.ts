@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
-import { useCallback, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useRef, useSyncExternalStore } from 'react';
 import { useIsOnline } from '../services';
 import { cache, getErrorStatus } from './cache';
 import { useAppDispatch, useAppSelector } from './store';
@@ -51,7 +52,23 @@ function getQueryState<Data>(result: CacheResult<Data>, isOnline: boolean): Quer
   return { status: result.isError ? 'error' : 'loading' };
 }
 
-/** Maps an RTK Query result to a `Query`, and refetches it after `invalidateQueries`. */
+/** True on the focused screen, and outside every screen. */
+function useIsScreenFocused(): boolean {
+  const navigation = use(NavigationContext);
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const unsubscribers = [
+        navigation?.addListener('focus', onChange),
+        navigation?.addListener('blur', onChange),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}
+
+/** Maps an RTK Query result to a `Query`. After `invalidateQueries`, it refetches once its screen has the focus. */
 export function useQueryState<Data>(result: CacheResult<Data>): Query<Data> {
   const { isFetching, isUninitialized, refetch } = result;
   const dispatch = useAppDispatch();
@@ -63,14 +80,15 @@ export function useQueryState<Data>(result: CacheResult<Data>): Query<Data> {
   }, [isUninitialized, refetch]);
 
   const invalidationCount = useAppSelector((rootState) => rootState.invalidationCount);
+  const isFocused = useIsScreenFocused();
   const handledInvalidationCount = useRef(invalidationCount);
   useEffect(() => {
     // A request in flight may predate the change, so the refetch waits for it.
-    if (!isFetching && handledInvalidationCount.current !== invalidationCount) {
+    if (isFocused && !isFetching && handledInvalidationCount.current !== invalidationCount) {
       handledInvalidationCount.current = invalidationCount;
       void refresh();
     }
-  }, [invalidationCount, isFetching, refresh]);
+  }, [invalidationCount, isFetching, isFocused, refresh]);
 
   useEffect(() => {
     // A refusal can mean that the user was demoted or removed, which changes the navigation.

@@ -2,15 +2,15 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { useConfirmedAction } from './use-action';
-import { getItemNoun, getParentRecord, isRejected, type OutboxItem } from '../outbox/items';
+import { getItemNoun, isRejected, type OutboxItem } from '../outbox/items';
 import { useOutboxActions } from '../outbox/use-outbox';
 import { Button, ButtonRow, Card, createThemedStyles, HStack, Icon, Text, VStack } from '../ui';
+import { useConfirmedAction } from './use-action';
 
 const COMMENT_PREVIEW_LINE_COUNT = 3;
 
 function getItemName(item: OutboxItem): string {
-  const { title } = getParentRecord(item);
+  const title = item.recordTitle;
   return item.type === 'request' ? `“${title}”` : `Your ${getItemNoun(item)} on “${title}”`;
 }
 
@@ -38,7 +38,7 @@ function RejectedItemCard({ item }: { item: OutboxItem }): ReactNode {
         <Icon glyph={CircleAlert} color="danger" />
         <VStack flex={1} gap="xs">
           <Text weight="semibold" color="danger">{`${getItemName(item)} wasn't sent.`}</Text>
-          <Text variant="caption">{item.rejectionMessage}</Text>
+          <Text variant="caption">{item.rejection?.message}</Text>
           {item.type === 'comment' && (
             <Text selectable variant="caption" color="textMuted" numberOfLines={COMMENT_PREVIEW_LINE_COUNT}>
               “{item.text}”

@@ -2,7 +2,8 @@ import type { RequestDetail, RequestSummary } from '@hoa/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { isRejected, type OutboxItem, type RequestItem } from '../outbox/items';
-import { useOutboxItems, useSenderState } from '../outbox/use-outbox';
+import { getQueueName } from '../outbox/outbox-sender';
+import { useOutboxItems, useSenderStates } from '../outbox/use-outbox';
 import { useIsOnline } from '../services';
 import { useMembership } from '../session/contexts';
 import type { BadgeProps } from '../ui';
@@ -16,7 +17,7 @@ export function buildQueuedRequest(item: RequestItem): RequestDetail {
     category,
     location,
     description,
-    title: item.requestTitle,
+    title: item.recordTitle,
     status: 'submitted',
     isDeclined: false,
     isMine: true,
@@ -54,7 +55,7 @@ export function getQueuedBadge(item: OutboxItem): BadgeProps {
 /** Says what `item` is waiting for. */
 export function useQueuedDetail(item: OutboxItem): string {
   const isOnline = useIsOnline();
-  const { status } = useSenderState();
+  const { status } = useSenderStates()[getQueueName(item)];
   if (isRejected(item)) {
     return 'Retry or discard it';
   }

@@ -1,42 +1,50 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { invalidateQueries } from '../api/invalidation';
 import { useAppDispatch } from '../api/store';
 import { useFeedback } from '../components/use-feedback';
-import { subscribeToReconnect } from '../reconnect';
 import { useServices } from '../services';
 import { useUserSession } from '../session/contexts';
+import { useSetToast } from '../ui';
+import { listMinutesDrafts } from './minutes-drafts';
 import { createOutboxSender, type SendItem } from './outbox-sender';
 import { createOutboxStore } from './outbox-store';
 import { sendItem } from './send-item';
 import { OutboxContext, type Outbox } from './use-outbox';
 
-/** Sends the signed-in user's items at launch, on reconnect and on a return to the foreground. */
+/** Sends the signed-in user's items at launch, on reconnect, and as the app leaves or returns to the foreground. */
 export function OutboxProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const session = useUserSession();
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
+  const setToast = useSetToast();
   const { networkMonitor } = services;
 
   const [outbox] = useState((): Outbox => {
+    const store = createOutboxStore(services, session.userId);
+    // A refused draft has no Retry button, so it is sent again at each launch.
+    listMinutesDrafts(store).forEach((draft) =>
+      store.replaceItem(draft.id, { ...draft, rejection: undefined }),
+    );
     const sendAndRefresh: SendItem = async (item, onProgress) => {
-      await sendItem({ services, session, dispatch }, item, onProgress);
-      dispatch(invalidateQueries());
-      if (item.type === 'request') {
-        showSuccess('Your request was sent.');
+      await sendItem({ services, session, dispatch, store, showSuccess, setToast }, item, onProgress);
+      if (item.type !== 'minutes') {
+        dispatch(invalidateQueries());
       }
     };
-    const store = createOutboxStore(services, session.userId);
     return { store, sender: createOutboxSender(store, sendAndRefresh, networkMonitor.isOnline) };
   });
 
   useEffect(() => {
     const { sender } = outbox;
-    const unsubscribe = subscribeToReconnect(networkMonitor, sender.flushQueue);
+    const unsubscribeFromNetwork = networkMonitor.subscribe(sender.flushQueues);
+    const appStateSubscription = AppState.addEventListener('change', sender.flushQueues);
     sender.start();
     return () => {
       sender.stop();
-      unsubscribe();
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
     };
   }, [networkMonitor, outbox]);
 

@@ -1,81 +1,90 @@
 import { formatCount, formatNames, REQUEST_CATEGORIES } from '@hoa/contract';
 import * as v from 'valibot';
 
-const commonEntries = {
-  /** Sent as the record's `id`, so that a repeated send creates nothing. */
-  id: v.string(),
-  communityId: v.string(),
-  queuedAt: v.string(),
-  /** The server's reason, when it has rejected the item. */
-  rejectionMessage: v.optional(v.string()),
+/** The upload endpoints that the outbox calls, each with the user's word for its file. */
+const ATTACHMENT_NOUNS = {
+  uploadRequestPhoto: 'photo',
+  uploadViolationPhoto: 'photo',
+  uploadDocument: 'document',
 };
 
-const requestEntries = {
-  ...commonEntries,
-  /** Equals `id` for an item of the type `request`. */
-  requestId: v.string(),
-  requestTitle: v.string(),
+const commonEntries = {
+  /** Sent as the new record's `id` or the minutes' `draftId`, so that a repeated send creates nothing. */
+  id: v.string(),
+  communityId: v.string(),
+  /** The request, violation, document or meeting that the item creates or belongs to. */
+  recordId: v.string(),
+  recordTitle: v.string(),
+  queuedAt: v.string(),
+  /** The server's answer, when it has refused the item. */
+  rejection: v.optional(v.object({ code: v.string(), message: v.string() })),
 };
 
 export const outboxItemSchema = v.variant('type', [
   v.object({
-    ...requestEntries,
+    ...commonEntries,
     type: v.literal('request'),
     unitId: v.nullable(v.string()),
     category: v.picklist(REQUEST_CATEGORIES),
     location: v.string(),
     description: v.string(),
   }),
-  v.object({ ...requestEntries, type: v.literal('photo'), fileName: v.string() }),
-  v.object({ ...requestEntries, type: v.literal('comment'), text: v.string() }),
+  v.object({ ...commonEntries, type: v.literal('comment'), text: v.string() }),
   v.object({
     ...commonEntries,
-    type: v.literal('violation_photo'),
-    violationId: v.string(),
-    violationTitle: v.string(),
+    type: v.literal('attachment'),
+    endpointName: v.picklist(['uploadRequestPhoto', 'uploadViolationPhoto', 'uploadDocument']),
+    /** The endpoint's input, apart from `id` and `communityId`. */
+    fields: v.record(v.string(), v.string()),
+    /** Names the file in `outboxFiles`. */
     fileName: v.string(),
+  }),
+  v.object({
+    ...commonEntries,
+    type: v.literal('minutes'),
+    text: v.string(),
+    editNumber: v.number(),
+    baseRevision: v.number(),
+    /** The text at `baseRevision`. A draft from format version 1 lacks it. */
+    baseText: v.optional(v.string()),
   }),
 ]);
 
 export type OutboxItem = v.InferOutput<typeof outboxItemSchema>;
-export type ItemOfType<Type extends OutboxItem['type']> = Extract<OutboxItem, { type: Type }>;
-export type RequestItem = ItemOfType<'request'>;
-export type PhotoItem = ItemOfType<'photo' | 'violation_photo'>;
+export type RequestItem = Extract<OutboxItem, { type: 'request' }>;
+export type AttachmentItem = Extract<OutboxItem, { type: 'attachment' }>;
+export type MinutesDraft = Extract<OutboxItem, { type: 'minutes' }>;
 
-/** The request or violation that an item belongs to. */
-export interface ParentRecord {
-  id: string;
-  title: string;
+export function isAttachmentItem(item: OutboxItem): item is AttachmentItem {
+  return item.type === 'attachment';
 }
 
-export function getParentRecord(item: OutboxItem): ParentRecord {
-  return item.type === 'violation_photo'
-    ? { id: item.violationId, title: item.violationTitle }
-    : { id: item.requestId, title: item.requestTitle };
-}
-
-export function isPhotoItem(item: OutboxItem): item is PhotoItem {
-  return 'fileName' in item;
+export function isUploadTo(
+  item: OutboxItem,
+  endpointName: AttachmentItem['endpointName'],
+): item is AttachmentItem {
+  return isAttachmentItem(item) && item.endpointName === endpointName;
 }
 
 export function isRejected(item: OutboxItem): boolean {
-  return item.rejectionMessage !== undefined;
+  return item.rejection !== undefined;
 }
 
-/** Returns the oldest item that is not rejected and does not belong to a rejected request. */
-export function findNextItem(items: OutboxItem[]): OutboxItem | undefined {
-  const rejectedIds = new Set(items.filter(isRejected).map((item) => item.id));
-  return items.find((item) => !rejectedIds.has(item.id) && !rejectedIds.has(getParentRecord(item).id));
+export function getItemNoun(item: OutboxItem): string {
+  return isAttachmentItem(item) ? ATTACHMENT_NOUNS[item.endpointName] : item.type;
 }
 
-export function getItemNoun(item: OutboxItem): 'request' | 'photo' | 'comment' {
-  return isPhotoItem(item) ? 'photo' : item.type;
-}
-
-/** Formats "1 request and 2 photos". */
+/** Formats "meeting minutes, 1 request and 2 photos". */
 export function describeItems(items: OutboxItem[]): string {
   const nouns = items.map(getItemNoun);
-  return formatNames(
-    [...new Set(nouns)].map((noun) => formatCount(nouns.filter((other) => other === noun).length, noun)),
-  );
+  const describeNoun = (noun: string): string =>
+    noun === 'minutes'
+      ? 'meeting minutes'
+      : formatCount(nouns.filter((other) => other === noun).length, noun);
+  return formatNames([...new Set(nouns)].map(describeNoun));
+}
+
+/** Returns `records`, followed by those of `newRecords` whose id is not among them. */
+export function mergeById<Entry extends { id: string }>(records: Entry[], newRecords: Entry[]): Entry[] {
+  return [...records, ...newRecords.filter(({ id }) => !records.some((record) => record.id === id))];
 }

@@ -1,10 +1,15 @@
 import { ApiError, isRetryableError } from '../api/errors';
 import { createObservable } from '../observable';
-import { findNextItem, type OutboxItem } from './items';
+import { isRejected, isUploadTo, type OutboxItem } from './items';
 import type { OutboxStore } from './outbox-store';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 60_000;
+const TYPING_DEBOUNCE_MS = 700;
+
+/** Each queue is sent in order and beside the others, so that a large document delays nothing else. */
+const QUEUE_NAMES = ['default', 'documents', 'minutes'] as const;
+type QueueName = (typeof QUEUE_NAMES)[number];
 
 export type SenderState =
   | { status: 'idle' }
@@ -14,14 +19,32 @@ export type SenderState =
 /** Resolves once the server has confirmed `item`. */
 export type SendItem = (item: OutboxItem, onProgress: (fraction: number) => void) => Promise<void>;
 
-/** Sends the items of a store one at a time, in order. */
 export interface OutboxSender {
-  getState: () => SenderState;
+  getStates: () => Record<QueueName, SenderState>;
   subscribe: (onChange: () => void) => () => void;
   start: () => void;
   stop: () => void;
-  /** Sends at once, without waiting for the retry delay. */
-  flushQueue: () => void;
+  /** Sends at once, without waiting for a retry delay or a pause in typing. */
+  flushQueues: () => void;
+  /** Sends the queue of `item` once typing has paused. */
+  debounceSending: (item: OutboxItem) => void;
+}
+
+const IDLE_STATE: SenderState = { status: 'idle' };
+
+export function getQueueName(item: OutboxItem): QueueName {
+  if (item.type === 'minutes') {
+    return 'minutes';
+  }
+  return isUploadTo(item, 'uploadDocument') ? 'documents' : 'default';
+}
+
+/** Returns the oldest item of the queue that is not rejected and does not belong to a rejected request. */
+function findNextItem(items: OutboxItem[], queueName: QueueName): OutboxItem | undefined {
+  const rejectedIds = new Set(items.filter(isRejected).map((item) => item.id));
+  return items.find(
+    (item) => getQueueName(item) === queueName && !isRejected(item) && !rejectedIds.has(item.recordId),
+  );
 }
 
 /** Any other failure, such as a captive portal's redirect or HTML page, says nothing about the item. */
@@ -36,67 +59,87 @@ export function createOutboxSender(
   sendItem: SendItem,
   isOnline: () => boolean,
 ): OutboxSender {
-  const state = createObservable<SenderState>({ status: 'idle' });
+  const states = createObservable<Record<QueueName, SenderState>>({
+    default: IDLE_STATE,
+    documents: IDLE_STATE,
+    minutes: IDLE_STATE,
+  });
+  const timers = new Map<QueueName, ReturnType<typeof setTimeout>>();
   let isStarted = false;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function flushQueue(): void {
-    retryDelayMs = FIRST_RETRY_DELAY_MS;
-    void sendNextItem();
+  function setState(queueName: QueueName, state: SenderState): void {
+    states.setValue({ ...states.getValue(), [queueName]: state });
   }
 
-  function handleFailure(item: OutboxItem, error: unknown): void {
-    if (!isClientError(error)) {
-      state.setValue({ status: 'waiting_to_retry', itemId: item.id });
-      retryTimer = setTimeout(() => void sendNextItem(), retryDelayMs);
-      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-    } else if (error.status !== 401) {
-      store.setRejection(item.id, error.message);
-      flushQueue();
-    }
+  function scheduleSending(queueName: QueueName, delayMs: number, retryDelayMs?: number): void {
+    clearTimeout(timers.get(queueName));
+    const timer = setTimeout(() => void sendNextItem(queueName, retryDelayMs), delayMs);
+    timers.set(queueName, timer);
   }
 
-  async function sendNextItem(): Promise<void> {
-    const item = findNextItem(store.getItems());
-    if (item === undefined || !isStarted || !isOnline() || state.getValue().status === 'sending') {
-      return;
-    }
-    clearTimeout(retryTimer);
+  async function sendWithProgress(item: OutboxItem): Promise<PromiseSettledResult<void>> {
     let isSettled = false;
     const reportProgress = (fraction: number): void => {
       // A native progress event can arrive after the upload's result.
       if (!isSettled) {
-        state.setValue({ status: 'sending', itemId: item.id, fraction });
+        setState(getQueueName(item), { status: 'sending', itemId: item.id, fraction });
       }
     };
     reportProgress(0);
     const [result] = await Promise.allSettled([sendItem(item, reportProgress)]);
     isSettled = true;
-    state.setValue({ status: 'idle' });
+    return result;
+  }
+
+  async function sendNextItem(queueName: QueueName, retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<void> {
+    const item = findNextItem(store.getItems(), queueName);
+    if (
+      item === undefined ||
+      !isStarted ||
+      !isOnline() ||
+      states.getValue()[queueName].status === 'sending'
+    ) {
+      return;
+    }
+    clearTimeout(timers.get(queueName));
+    const result = await sendWithProgress(item);
+    setState(queueName, IDLE_STATE);
     if (!isStarted) {
       // The user's next session owns the stored items now, and sends this one again.
       return;
     }
-    if (result.status === 'fulfilled') {
+    if (!store.getItems().includes(item)) {
+      // The item was edited or discarded while it was being sent.
+      scheduleSending(queueName, TYPING_DEBOUNCE_MS);
+    } else if (result.status === 'fulfilled') {
       store.removeItems(({ id }) => id === item.id);
-      flushQueue();
-    } else {
-      handleFailure(item, result.reason);
+      void sendNextItem(queueName);
+    } else if (!isClientError(result.reason)) {
+      setState(queueName, { status: 'waiting_to_retry', itemId: item.id });
+      scheduleSending(queueName, retryDelayMs, Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS));
+    } else if (result.reason.status !== 401) {
+      const { code, message } = result.reason;
+      store.replaceItem(item.id, { ...item, rejection: { code, message } });
+      void sendNextItem(queueName);
     }
   }
 
+  function flushQueues(): void {
+    QUEUE_NAMES.forEach((queueName) => void sendNextItem(queueName));
+  }
+
   return {
-    getState: state.getValue,
-    subscribe: state.subscribe,
-    flushQueue,
+    getStates: states.getValue,
+    subscribe: states.subscribe,
+    flushQueues,
+    debounceSending: (item) => scheduleSending(getQueueName(item), TYPING_DEBOUNCE_MS),
     start() {
       isStarted = true;
-      flushQueue();
+      flushQueues();
     },
     stop() {
       isStarted = false;
-      clearTimeout(retryTimer);
+      timers.forEach((timer) => clearTimeout(timer));
     },
   };
 }

@@ -1,80 +1,47 @@
-import {
-  buildHttpRequest,
-  endpoints,
-  type RequestComment,
-  type RequestDetail,
-  type StoredPhoto,
-} from '@hoa/contract';
+import { buildHttpRequest, type Endpoint } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
-import type { useAppDispatch } from '../api/store';
-import { mergeById } from './merge-by-id';
+import { useAppDispatch } from '../api/store';
 
 // A confirmed record enters the cache before its item leaves the outbox, so it is never missing from a screen.
 // Each update first awaits the fetch in flight, whose response may predate the record and would overwrite it.
 
 export type Dispatch = ReturnType<typeof useAppDispatch>;
 
-interface RequestKey {
-  communityId: string;
-  requestId: string;
-}
+type ReadEndpoint<Data> = Endpoint & { response: v.GenericSchema<Data, unknown> };
 
-export async function cacheRequest(
+/** Lets `updateData` mutate the cached response of `endpoint` for `input`, if there is one. */
+export async function updateCachedRecord<Data>(
   dispatch: Dispatch,
-  key: RequestKey,
-  request: RequestDetail,
+  endpoint: ReadEndpoint<Data>,
+  input: object,
+  updateData: (data: Data) => void,
 ): Promise<void> {
-  const { path: listPath } = buildHttpRequest(endpoints.listRequests, {
-    communityId: key.communityId,
-    filter: 'open',
-  });
-  const { path: detailPath } = buildHttpRequest(endpoints.getRequest, key);
-  await dispatch(cache.util.getRunningQueryThunk('getPages', listPath));
-  dispatch(cache.util.upsertQueryEntries([{ endpointName: 'getResource', arg: detailPath, value: request }]));
+  const { path } = buildHttpRequest(endpoint, input);
+  await dispatch(cache.util.getRunningQueryThunk('getResource', path));
   dispatch(
-    cache.util.updateQueryData('getPages', listPath, ({ pages: [firstPage] }) => {
-      if (
-        v.is(endpoints.listRequests.response, firstPage) &&
-        !firstPage.items.some(({ id }) => id === request.id)
-      ) {
-        firstPage.items.unshift(request);
-        firstPage.counts.open += 1;
+    cache.util.updateQueryData('getResource', path, (data) => {
+      if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, data)) {
+        updateData(data);
       }
     }),
   );
 }
 
-async function updateResource(
+/** Like `updateCachedRecord`, for the first page of a list. */
+export async function updateCachedList<Data>(
   dispatch: Dispatch,
-  path: string,
-  updateData: (data: unknown) => void,
+  endpoint: ReadEndpoint<Data>,
+  input: object,
+  updatePage: (page: Data) => void,
 ): Promise<void> {
-  await dispatch(cache.util.getRunningQueryThunk('getResource', path));
-  dispatch(cache.util.updateQueryData('getResource', path, updateData));
-}
-
-export function cacheAttachments(
-  dispatch: Dispatch,
-  key: RequestKey,
-  { photos = [], comments = [] }: { photos?: StoredPhoto[]; comments?: RequestComment[] },
-): Promise<void> {
-  return updateResource(dispatch, buildHttpRequest(endpoints.getRequest, key).path, (request) => {
-    if (v.is(endpoints.getRequest.response, request)) {
-      request.photos = mergeById(request.photos, photos);
-      request.comments = mergeById(request.comments, comments);
-    }
-  });
-}
-
-export function cacheViolationPhoto(
-  dispatch: Dispatch,
-  key: { communityId: string; violationId: string },
-  photo: StoredPhoto,
-): Promise<void> {
-  return updateResource(dispatch, buildHttpRequest(endpoints.getViolation, key).path, (violation) => {
-    if (v.is(endpoints.getViolation.response, violation)) {
-      violation.photos = mergeById(violation.photos, [photo]);
-    }
-  });
+  const { path } = buildHttpRequest(endpoint, input);
+  await dispatch(cache.util.getRunningQueryThunk('getPages', path));
+  dispatch(
+    cache.util.updateQueryData('getPages', path, ({ pages: [firstPage] }) => {
+      if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, firstPage)) {
+        updatePage(firstPage);
+      }
+    }),
+  );
 }

@@ -1,53 +1,111 @@
-import { buildHttpRequest, endpoints } from '@hoa/contract';
+import { buildHttpRequest, endpoints, type CommunityDocument, type StoredPhoto } from '@hoa/contract';
 import * as v from 'valibot';
-import { uploadFile, type UploadSource } from '../components/files/upload-file';
+import { cache } from '../api/cache';
+import { uploadFile, type UploadEndpoint } from '../components/files/upload-file';
 import type { Services } from '../interfaces/services';
 import type { UserSession } from '../session/user-session';
-import type { OutboxItem } from './items';
-import { cacheAttachments, cacheRequest, cacheViolationPhoto, type Dispatch } from './record-cache';
+import { useSetToast } from '../ui';
+import { mergeById, type AttachmentItem, type OutboxItem, type RequestItem } from './items';
+import type { OutboxStore } from './outbox-store';
+import { updateCachedList, updateCachedRecord, type Dispatch } from './record-cache';
+import { sendMinutes } from './send-minutes';
 
-interface SendContext {
+export interface SendContext {
   services: Services;
   session: UserSession;
   dispatch: Dispatch;
+  store: OutboxStore;
+  showSuccess: (message: string) => void;
+  setToast: ReturnType<typeof useSetToast>;
+}
+
+async function sendNewRequest(
+  { session, dispatch, showSuccess }: SendContext,
+  item: RequestItem,
+): Promise<void> {
+  const { id, communityId, unitId, recordTitle: title, category, location, description } = item;
+  const input = { id, communityId, unitId, title, category, location, description };
+  const body = await session.sendRequest(buildHttpRequest(endpoints.createRequest, input));
+  const request = v.parse(endpoints.createRequest.response, body);
+  const { path } = buildHttpRequest(endpoints.getRequest, { communityId, requestId: id });
+  dispatch(cache.util.upsertQueryEntries([{ endpointName: 'getResource', arg: path, value: request }]));
+  await updateCachedList(dispatch, endpoints.listRequests, { communityId, filter: 'open' }, (page) => {
+    if (!page.items.some((listedRequest) => listedRequest.id === id)) {
+      page.items.unshift(request);
+      page.counts.open += 1;
+    }
+  });
+  showSuccess('Your request was sent.');
+}
+
+async function sendComment(
+  { session, dispatch }: SendContext,
+  item: OutboxItem & { text: string },
+): Promise<void> {
+  const key = { communityId: item.communityId, requestId: item.recordId };
+  const endpoint = endpoints.createRequestComment;
+  const body = await session.sendRequest(
+    buildHttpRequest(endpoint, { ...key, id: item.id, text: item.text }),
+  );
+  const comment = v.parse(endpoint.response, body);
+  await updateCachedRecord(dispatch, endpoints.getRequest, key, (request) => {
+    request.comments = mergeById(request.comments, [comment]);
+  });
+}
+
+async function cacheDocument(
+  dispatch: Dispatch,
+  communityId: string,
+  document: CommunityDocument,
+): Promise<void> {
+  for (const category of [undefined, document.category]) {
+    await updateCachedList(
+      dispatch,
+      endpoints.listDocuments,
+      { communityId, category, search: '' },
+      (page) => {
+        page.items = mergeById([document], page.items);
+      },
+    );
+  }
+}
+
+async function sendAttachment(
+  { services, session, dispatch, showSuccess }: SendContext,
+  { id, communityId, endpointName, fields, fileName }: AttachmentItem,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const input = { ...fields, id, communityId };
+  const source = { fileUri: services.outboxFiles.getFileUri(fileName), onProgress };
+  const body = await uploadFile<UploadEndpoint>(services, session, endpoints[endpointName], input, source);
+  if (endpointName === 'uploadDocument') {
+    const document = v.parse(endpoints.uploadDocument.response, body);
+    await cacheDocument(dispatch, communityId, document);
+    showSuccess(`“${document.title}” uploaded.`);
+    return;
+  }
+  const photo = v.parse(endpoints[endpointName].response, body);
+  const recordEndpoint =
+    endpointName === 'uploadRequestPhoto' ? endpoints.getRequest : endpoints.getViolation;
+  await updateCachedRecord<{ photos: StoredPhoto[] }>(dispatch, recordEndpoint, input, (record) => {
+    record.photos = mergeById(record.photos, [photo]);
+  });
 }
 
 /** Sends `item` and caches the result. Only a response that matches the contract counts as a confirmation. */
-export async function sendItem(
-  { services, session, dispatch }: SendContext,
+export function sendItem(
+  context: SendContext,
   item: OutboxItem,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const { id, communityId } = item;
-  const buildSource = (fileName: string): UploadSource => ({
-    fileUri: services.outboxFiles.getFileUri(fileName),
-    onProgress,
-  });
   switch (item.type) {
-    case 'request': {
-      const key = { communityId, requestId: id };
-      const { unitId, requestTitle: title, category, location, description } = item;
-      const input = { id, communityId, unitId, title, category, location, description };
-      const body = await session.sendRequest(buildHttpRequest(endpoints.createRequest, input));
-      return cacheRequest(dispatch, key, v.parse(endpoints.createRequest.response, body));
-    }
-    case 'comment': {
-      const key = { communityId, requestId: item.requestId };
-      const endpoint = endpoints.createRequestComment;
-      const body = await session.sendRequest(buildHttpRequest(endpoint, { ...key, id, text: item.text }));
-      return cacheAttachments(dispatch, key, { comments: [v.parse(endpoint.response, body)] });
-    }
-    case 'photo': {
-      const key = { communityId, requestId: item.requestId };
-      const endpoint = endpoints.uploadRequestPhoto;
-      const body = await uploadFile(services, session, endpoint, { ...key, id }, buildSource(item.fileName));
-      return cacheAttachments(dispatch, key, { photos: [v.parse(endpoint.response, body)] });
-    }
-    case 'violation_photo': {
-      const key = { communityId, violationId: item.violationId };
-      const endpoint = endpoints.uploadViolationPhoto;
-      const body = await uploadFile(services, session, endpoint, { ...key, id }, buildSource(item.fileName));
-      return cacheViolationPhoto(dispatch, key, v.parse(endpoint.response, body));
-    }
+    case 'request':
+      return sendNewRequest(context, item);
+    case 'comment':
+      return sendComment(context, item);
+    case 'attachment':
+      return sendAttachment(context, item, onProgress);
+    case 'minutes':
+      return sendMinutes(context, item);
   }
 }

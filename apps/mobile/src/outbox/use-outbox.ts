@@ -1,7 +1,9 @@
 import { createContext, useSyncExternalStore } from 'react';
+import { useIsOnline, useServices } from '../services';
+import { useMembership } from '../session/contexts';
 import { useRequiredContext } from '../ui';
-import { getParentRecord, type OutboxItem } from './items';
-import type { OutboxSender, SenderState } from './outbox-sender';
+import { isRejected, type AttachmentItem, type OutboxItem } from './items';
+import { getQueueName, type OutboxSender } from './outbox-sender';
 import type { OutboxStore } from './outbox-store';
 
 export interface Outbox {
@@ -9,17 +11,41 @@ export interface Outbox {
   sender: OutboxSender;
 }
 
+/** The record that an item creates or belongs to. */
+export interface ParentRecord {
+  id: string;
+  title: string;
+}
+
+export type UploadState =
+  { status: 'queued' } | { status: 'uploading'; fraction: number } | { status: 'failed' };
+
+type CommonFields = Pick<OutboxItem, 'communityId' | 'recordId' | 'recordTitle' | 'queuedAt'>;
+
+interface NewAttachments extends Pick<AttachmentItem, 'endpointName' | 'fields'> {
+  record: ParentRecord;
+  files: { id: string; uri: string }[];
+  /** Queued first, and only together with the files. */
+  precedingItems?: OutboxItem[];
+}
+
 interface OutboxActions {
-  enqueueItems: (items: OutboxItem[]) => void;
   retryItem: (itemId: string) => void;
   /** Discarding a request also discards its photos and comments. */
   discardItem: (itemId: string) => void;
   discardAllItems: () => void;
 }
 
+interface OutboxQueue {
+  buildCommonFields: (record: ParentRecord) => CommonFields;
+  enqueueItems: (items: OutboxItem[]) => void;
+  /** Copies the files to durable storage and queues them. A failure queues nothing and leaves no copy. */
+  enqueueAttachments: (attachments: NewAttachments) => Promise<void>;
+}
+
 export const OutboxContext = createContext<Outbox | null>(null);
 
-function useOutbox(): Outbox {
+export function useOutbox(): Outbox {
   return useRequiredContext(OutboxContext, 'OutboxProvider');
 }
 
@@ -29,29 +55,82 @@ export function useOutboxItems(): OutboxItem[] {
   return useSyncExternalStore(store.subscribe, store.getItems);
 }
 
-/** Returns the unsent items of a request or violation, including a request itself while it is queued. */
+/** Returns the unsent items of a record, including the record itself while it is queued. */
 export function useUnsentItems(recordId: string | undefined): OutboxItem[] {
-  return useOutboxItems().filter((item) => getParentRecord(item).id === recordId);
+  return useOutboxItems().filter((item) => item.recordId === recordId);
 }
 
-export function useSenderState(): SenderState {
+export function useSenderStates(): ReturnType<OutboxSender['getStates']> {
   const { sender } = useOutbox();
-  return useSyncExternalStore(sender.subscribe, sender.getState);
+  return useSyncExternalStore(sender.subscribe, sender.getStates);
+}
+
+export function useUploadStateGetter(): (item: AttachmentItem) => UploadState {
+  const senderStates = useSenderStates();
+  const isOnline = useIsOnline();
+  return (item) => {
+    const state = senderStates[getQueueName(item)];
+    if (isRejected(item)) {
+      return { status: 'failed' };
+    }
+    if (!isOnline || state.status === 'idle' || state.itemId !== item.id) {
+      return { status: 'queued' };
+    }
+    return state.status === 'sending'
+      ? { status: 'uploading', fraction: state.fraction }
+      : { status: 'failed' };
+  };
 }
 
 export function useOutboxActions(): OutboxActions {
   const { store, sender } = useOutbox();
   return {
-    enqueueItems(items) {
-      store.addItems(items);
-      sender.flushQueue();
-    },
     retryItem(itemId) {
-      store.setRejection(itemId, undefined);
-      sender.flushQueue();
+      const item = store.getItems().find(({ id }) => id === itemId);
+      if (item !== undefined && isRejected(item)) {
+        store.replaceItem(itemId, { ...item, rejection: undefined });
+      }
+      sender.flushQueues();
     },
-    discardItem: (itemId) =>
-      store.removeItems((item) => item.id === itemId || getParentRecord(item).id === itemId),
+    discardItem: (itemId) => store.removeItems((item) => item.id === itemId || item.recordId === itemId),
     discardAllItems: () => store.removeItems(() => true),
   };
+}
+
+/** Queues items for the selected community. When a call completes, they are on disk. */
+export function useOutboxQueue(): OutboxQueue {
+  const { store, sender } = useOutbox();
+  const { outboxFiles } = useServices();
+  const { communityId } = useMembership();
+
+  function buildCommonFields({ id, title }: ParentRecord): CommonFields {
+    return { communityId, recordId: id, recordTitle: title, queuedAt: new Date().toISOString() };
+  }
+
+  function enqueueItems(items: OutboxItem[]): void {
+    store.addItems(items);
+    sender.flushQueues();
+  }
+
+  async function enqueueAttachments({
+    record,
+    files,
+    precedingItems = [],
+    ...target
+  }: NewAttachments): Promise<void> {
+    const items: AttachmentItem[] = [];
+    try {
+      for (const { id, uri } of files) {
+        const fileName = target.endpointName === 'uploadDocument' ? id : `${id}.jpg`;
+        items.push({ ...buildCommonFields(record), ...target, type: 'attachment', id, fileName });
+        await outboxFiles.saveFile(uri, fileName);
+      }
+      enqueueItems([...precedingItems, ...items]);
+    } catch (error) {
+      items.forEach(({ fileName }) => outboxFiles.deleteFile(fileName));
+      throw error;
+    }
+  }
+
+  return { buildCommonFields, enqueueItems, enqueueAttachments };
 }

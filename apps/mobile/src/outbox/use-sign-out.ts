@@ -1,12 +1,14 @@
 import { useServices } from '../services';
 import { useSessionManager } from '../session/contexts';
-import { useUnsentData } from './use-unsent-data';
+import { describeItems } from './items';
+import { useOutbox, useOutboxActions } from './use-outbox';
 
 /** Returns a function that signs out. When data is unsent, it first asks whether to discard it. */
 export function useSignOut(): () => Promise<void> {
   const { dialogs } = useServices();
   const { signOut } = useSessionManager();
-  const { describeUnsentData, discardUnsentData } = useUnsentData();
+  const { store } = useOutbox();
+  const { discardAllItems } = useOutboxActions();
 
   function confirmDiscarding(description: string): Promise<boolean> {
     return dialogs.requestConfirmation({
@@ -19,9 +21,9 @@ export function useSignOut(): () => Promise<void> {
   }
 
   return async () => {
-    const description = describeUnsentData();
+    const description = describeItems(store.getItems());
     if (description === '' || (await confirmDiscarding(description))) {
-      discardUnsentData();
+      discardAllItems();
       await signOut();
     }
   };

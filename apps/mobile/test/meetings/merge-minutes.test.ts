@@ -1,4 +1,4 @@
-import { joinMergedParts, listConflicts, mergeMinutes } from '../../src/outbox/minutes/merge-minutes';
+import { joinMergedParts, listConflicts, mergeMinutes } from '../../src/outbox/merge-minutes';
 
 test.each([
   ['changes to distant lines', 'a\nb\nc', 'A\nb\nc', 'a\nb\nC', 'A\nb\nC'],

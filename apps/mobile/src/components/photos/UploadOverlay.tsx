@@ -2,9 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useOutboxActions } from '../../outbox/use-outbox';
+import { useOutboxActions, type UploadState } from '../../outbox/use-outbox';
 import { Badge, createThemedStyles, ProgressBar, radii, spacing, Touchable, useIsLargeText } from '../../ui';
-import type { PhotoUpload } from './photo';
 
 /** An empty bar would not look like progress. */
 const MIN_SHOWN_FRACTION = 0.05;
@@ -12,7 +11,7 @@ const MIN_SHOWN_FRACTION = 0.05;
 interface UploadOverlayProps {
   photoId: string;
   photoName: string;
-  upload: PhotoUpload;
+  upload: UploadState;
 }
 
 /** The state of a photo in the outbox, over the bottom of its tile. */

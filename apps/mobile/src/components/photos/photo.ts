@@ -1,14 +1,12 @@
 import type { StoredPhoto } from '@hoa/contract';
 import * as v from 'valibot';
-
-export type PhotoUpload =
-  { status: 'queued' } | { status: 'uploading'; fraction: number } | { status: 'failed' };
+import type { UploadState } from '../../outbox/use-outbox';
 
 /** A photo on the phone. The server stores it under the same `id`. */
 export interface LocalPhoto {
   id: string;
   uri: string;
-  upload?: PhotoUpload;
+  upload?: UploadState;
 }
 
 /** The picked photos of a form. */
@@ -21,6 +19,6 @@ export function isStoredPhoto(photo: Photo): photo is StoredPhoto {
 }
 
 /** Returns undefined unless `photo` is in the outbox. */
-export function getPhotoUpload(photo: Photo): PhotoUpload | undefined {
+export function getPhotoUpload(photo: Photo): UploadState | undefined {
   return isStoredPhoto(photo) ? undefined : photo.upload;
 }

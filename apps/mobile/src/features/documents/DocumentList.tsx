@@ -9,10 +9,10 @@ import { useMembership } from '../../session/contexts';
 import { HeaderRight, SearchField, SkeletonRows } from '../../ui';
 import { CategoryGrid, CategoryGridSkeleton } from './CategoryGrid';
 import { NoDocuments } from './NoDocuments';
+import { UPLOAD_OFFLINE_REASON } from './upload-form';
 import { UploadButton } from './UploadButton';
 import { UploadRow } from './UploadRow';
 import { useDocumentsWithUploads } from './use-documents-with-uploads';
-import { UPLOAD_OFFLINE_REASON } from './use-upload-actions';
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */
 export function DocumentList({ category }: { category?: DocumentCategory }): ReactNode {

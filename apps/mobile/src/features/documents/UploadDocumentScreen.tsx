@@ -6,24 +6,27 @@ import { useCreateId } from '../../components/forms/use-create-id';
 import { FORCED_GO_BACK } from '../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../navigation/stack';
-import { useMembership } from '../../session/contexts';
+import { useOutboxQueue } from '../../outbox/use-outbox';
 import { ChoiceField, TextField } from '../../ui';
 import { FileField } from './FileField';
 import { CATEGORY_OPTIONS, listVisibilityOptions } from './options';
-import { uploadFormSchema } from './upload-form';
-import { UPLOAD_OFFLINE_REASON, useUploadActions } from './use-upload-actions';
+import { UPLOAD_OFFLINE_REASON, uploadFormSchema } from './upload-form';
 
 export function UploadDocumentScreen({ navigation, route }: ScreenProps<'UploadDocument'>): ReactNode {
   const { category } = route.params;
-  const { communityId } = useMembership();
-  const { startUpload } = useUploadActions();
+  const { enqueueAttachments } = useOutboxQueue();
   const id = useCreateId();
   const [hasChosenVisibility, setHasChosenVisibility] = useState(false);
   const form = useSubmitForm({
     schema: uploadFormSchema,
     defaultValues: { file: null, title: '', category, visibility: getDefaultVisibility(category) },
     async onSubmit({ file, ...fields }) {
-      await startUpload({ ...fields, id, communityId, fileName: file.name }, file.uri);
+      await enqueueAttachments({
+        endpointName: 'uploadDocument',
+        fields: { ...fields, fileName: file.name },
+        record: { id, title: fields.title },
+        files: [{ id, uri: file.uri }],
+      });
       navigation.dispatch(FORCED_GO_BACK);
     },
   });

@@ -3,11 +3,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RemoveButton } from '../../components/RemoveButton';
-import type { DocumentUpload } from '../../outbox/documents/upload-store';
-import { useUploadProgress, useUploadStore } from '../../outbox/documents/use-uploads';
+import type { AttachmentItem } from '../../outbox/items';
+import { useOutboxActions, useUploadStateGetter } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { HStack, IconTile, ProgressBar, Row, sizes, spacing, Text, TextButton } from '../../ui';
-import { useUploadActions } from './use-upload-actions';
 
 function RunningUploadRow({ title, fraction }: { title: string; fraction: number }): ReactNode {
   return (
@@ -27,32 +26,40 @@ function RunningUploadRow({ title, fraction }: { title: string; fraction: number
   );
 }
 
-function FailedUploadRow({ upload }: { upload: DocumentUpload }): ReactNode {
+function FailedUploadRow({ upload }: { upload: AttachmentItem }): ReactNode {
   const isOnline = useIsOnline();
-  const { retryUpload } = useUploadActions();
-  const { removeUpload } = useUploadStore();
-  const { message, isTemporary } = upload.failure ?? { message: 'Upload did not finish', isTemporary: true };
+  const { retryItem, discardItem } = useOutboxActions();
   return (
     <Row
-      title={upload.title}
-      subtitle={message}
+      title={upload.recordTitle}
+      subtitle={upload.rejection?.message ?? 'Upload did not finish'}
       leading={<IconTile icon={CircleAlert} tone="danger" />}
       trailing={
         <HStack gap="sm" canWrap style={styles.actions}>
-          {isOnline && isTemporary && <TextButton label="Retry" onPress={() => retryUpload(upload)} />}
-          <RemoveButton label="Discard" itemName={upload.title} onPress={() => removeUpload(upload.id)} />
+          {isOnline && <TextButton label="Retry" onPress={() => retryItem(upload.id)} />}
+          <RemoveButton
+            label="Discard"
+            itemName={upload.recordTitle}
+            onPress={() => discardItem(upload.id)}
+          />
         </HStack>
       }
     />
   );
 }
 
-export function UploadRow({ upload }: { upload: DocumentUpload }): ReactNode {
-  const fraction = useUploadProgress(upload.id);
-  return fraction === null ? (
-    <FailedUploadRow upload={upload} />
-  ) : (
-    <RunningUploadRow title={upload.title} fraction={fraction} />
+export function UploadRow({ upload }: { upload: AttachmentItem }): ReactNode {
+  const isOnline = useIsOnline();
+  const getUploadState = useUploadStateGetter();
+  const state = getUploadState(upload);
+  if (state.status === 'failed' || !isOnline) {
+    return <FailedUploadRow upload={upload} />;
+  }
+  return (
+    <RunningUploadRow
+      title={upload.recordTitle}
+      fraction={state.status === 'uploading' ? state.fraction : 0}
+    />
   );
 }
 

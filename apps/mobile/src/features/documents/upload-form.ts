@@ -1,6 +1,8 @@
 import { documentFields, formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import * as v from 'valibot';
 
+export const UPLOAD_OFFLINE_REASON = 'Connect to the internet to upload.';
+
 const pickedFileSchema = v.object(
   { uri: v.string(), name: v.string(), sizeBytes: v.number() },
   'Choose a file.',

@@ -2,7 +2,7 @@ import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meetin
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
-import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
+import { useMinutesSaveStatus } from '../../outbox/minutes-drafts';
 import { useMembership } from '../../session/contexts';
 import { Banner, SegmentedControl, TitleBlock } from '../../ui';
 import { MeetingStatusBadge } from './MeetingStatusBadge';

@@ -2,7 +2,7 @@ import { formatInstant, formatMeetingTitle, joinDetails, type MeetingSummary } f
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { DatedRow } from '../../components/DatedRow';
-import { useIsMinutesDraftRejected } from '../../outbox/minutes/use-drafts';
+import { useIsMinutesDraftRejected } from '../../outbox/minutes-drafts';
 import { useMembership } from '../../session/contexts';
 import { Text } from '../../ui';
 import { MeetingStatusBadge } from './MeetingStatusBadge';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../api/hooks';
 import { ListScreen } from '../../components/screens/ListScreen';
 import type { ScreenProps } from '../../navigation/stack';
-import { useOrphanedMinutesDraft } from '../../outbox/minutes/use-drafts';
+import { useOrphanedMinutesDraft } from '../../outbox/minutes-drafts';
 import { useMembership } from '../../session/contexts';
 import { EmptyState, HeaderRight, IconButton } from '../../ui';
 import { MeetingRow } from './MeetingRow';

@@ -1,14 +1,14 @@
 import type { Meeting } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import type { MinutesDraft } from '../../outbox/minutes/draft-store';
+import type { MinutesDraft } from '../../outbox/items';
 import {
   joinMergedParts,
   listConflicts,
   mergeMinutes,
   type ConflictChoice,
   type LineConflict,
-} from '../../outbox/minutes/merge-minutes';
-import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
+} from '../../outbox/merge-minutes';
+import { useMinutesDraftActions } from '../../outbox/minutes-drafts';
 import { Banner, Button, RowGroup, Section, SelectionRow } from '../../ui';
 
 interface ConflictOptionsProps {
@@ -46,16 +46,17 @@ function ConflictOptions({ conflict, choice, onChoose }: ConflictOptionsProps): 
 
 /** Asks about each part that both authors changed. Nothing is preselected, so a hurried tap loses no text. */
 export function MinutesConflict({ meeting, draft }: { meeting: Meeting; draft: MinutesDraft }): ReactNode {
-  const { communityId, meetingId, baseText } = draft;
-  const { minutesText: savedText, minutesRevision: baseRevision } = meeting;
-  const { startDraft } = useMinutesDraftStore();
+  const { rebaseDraft } = useMinutesDraftActions(meeting);
   const [choices, setChoices] = useState<Record<number, ConflictChoice>>({});
-  const parts = mergeMinutes({ baseText, savedText, draftText: draft.text });
+  const parts = mergeMinutes({
+    baseText: draft.baseText,
+    savedText: meeting.minutesText,
+    draftText: draft.text,
+  });
   const conflicts = listConflicts(parts);
 
   function saveChoices(): void {
-    const text = joinMergedParts(parts, choices);
-    startDraft({ communityId, meetingId, text, baseText: savedText, baseRevision });
+    rebaseDraft(joinMergedParts(parts, choices));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { MEETING_PUBLISHED_CODE, MINUTES_CONFLICT_CODE, type Meeting } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useMinutesDraft, useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
-import { useMembership } from '../../session/contexts';
+import { useMinutesDraft, useMinutesDraftActions, useMinutesSaveStatus } from '../../outbox/minutes-drafts';
 import { Banner, LabeledInput } from '../../ui';
 import { MinutesConflict } from './MinutesConflict';
 import { useKeystrokeRebase } from './use-keystroke-rebase';
@@ -12,20 +11,16 @@ const QUEUED_HINT = "Your text is safe on this phone. We'll send it as soon as w
 
 export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {
   const { id: meetingId, minutesText, minutesRevision } = meeting;
-  const { communityId } = useMembership();
-  const { recordEdit } = useMinutesDraftStore();
+  const { recordEdit } = useMinutesDraftActions(meeting);
+  const saveStatus = useMinutesSaveStatus(meetingId);
   const draft = useMinutesDraft(meetingId);
-  const rejection = draft?.failure?.isTemporary === false ? draft.failure : undefined;
+  const rejection = draft?.rejection;
   // A conflict can be resolved only once the newer text has loaded.
   const isConflictShown =
     draft !== undefined && rejection?.code === MINUTES_CONFLICT_CODE && minutesRevision > draft.baseRevision;
   const wasPublished = rejection?.code === MEETING_PUBLISHED_CODE;
   const shownText = draft?.text ?? minutesText;
   const rebaseKeystroke = useKeystrokeRebase(shownText);
-
-  function saveText(text: string): void {
-    recordEdit({ communityId, meetingId, text, baseText: minutesText, baseRevision: minutesRevision });
-  }
 
   return (
     <>
@@ -36,16 +31,16 @@ export function MinutesEditor({ meeting }: { meeting: Meeting }): ReactNode {
         <Banner
           tone="warning"
           title="These minutes were published before your text was saved."
-          action={{ label: 'Save now', onPress: () => saveText(shownText) }}
+          action={{ label: 'Save now', onPress: () => recordEdit(shownText) }}
         />
       )}
       <LabeledInput
         label={isConflictShown ? 'Your whole text' : 'What was discussed?'}
         placeholder="Start with when the meeting was called to order"
-        hint={draft?.failure?.isTemporary ? QUEUED_HINT : DEFAULT_HINT}
+        hint={saveStatus === 'queued' ? QUEUED_HINT : DEFAULT_HINT}
         errorMessage={isConflictShown || wasPublished ? undefined : rejection?.message}
         value={shownText}
-        onChangeText={(text) => saveText(rebaseKeystroke(text))}
+        onChangeText={(text) => recordEdit(rebaseKeystroke(text))}
         multiline
         scrollEnabled={false}
         minLineCount={MIN_LINE_COUNT}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
+import { useMinutesSaveStatus } from '../../outbox/minutes-drafts';
 import { Button, Footnote, HStack } from '../../ui';
 import { SAVE_STATUS_LABELS } from './save-status-labels';
 

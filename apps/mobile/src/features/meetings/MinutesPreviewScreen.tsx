@@ -22,7 +22,7 @@ import { useFeedback } from '../../components/use-feedback';
 import { usePreviewCheck } from '../../components/use-preview-check';
 import type { Confirmation } from '../../interfaces/dialogs';
 import type { ScreenProps } from '../../navigation/stack';
-import { useMinutesSaveStatus } from '../../outbox/minutes/use-drafts';
+import { useMinutesSaveStatus } from '../../outbox/minutes-drafts';
 import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
 import { Banner, EmptyState, ScrollScreen, TitleBlock } from '../../ui';

@@ -2,7 +2,7 @@ import type { Meeting } from '@hoa/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useMinutesDraft } from '../../outbox/minutes/use-drafts';
+import { useMinutesDraft } from '../../outbox/minutes-drafts';
 import { Card, EmptyState, ScrollScreen, Section, Text } from '../../ui';
 import { MinutesEditor } from './MinutesEditor';
 import { MinutesKeyboardToolbar } from './MinutesKeyboardToolbar';

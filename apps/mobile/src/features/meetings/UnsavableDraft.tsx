@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useAction, useConfirmedAction } from '../../components/use-action';
-import type { MinutesDraft } from '../../outbox/minutes/draft-store';
-import { useMinutesDraftStore } from '../../outbox/minutes/use-drafts';
+import type { MinutesDraft } from '../../outbox/items';
+import { useOutboxActions } from '../../outbox/use-outbox';
 import { useServices } from '../../services';
 import { Banner, Button, ButtonRow, Card, Text, VStack } from '../../ui';
 
 /** Shows text that its meeting can no longer accept, until the author discards it. */
 export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
   const { dialogs } = useServices();
-  const { removeDraft } = useMinutesDraftStore();
+  const { discardItem } = useOutboxActions();
   const shareAction = useAction(() => dialogs.shareText(draft.text));
   const confirmation = {
     title: 'Discard your text?',
@@ -16,9 +16,7 @@ export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason:
     confirmLabel: 'Discard',
     isDestructive: true,
   };
-  const discardAction = useConfirmedAction(confirmation, () => {
-    removeDraft(draft.meetingId);
-  });
+  const discardAction = useConfirmedAction(confirmation, () => discardItem(draft.id));
   return (
     <>
       <Banner tone="warning" title={reason} message="Share what you typed to keep a copy." />

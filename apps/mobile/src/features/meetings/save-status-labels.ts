@@ -1,4 +1,4 @@
-import type { SaveStatus } from '../../outbox/minutes/use-drafts';
+import type { SaveStatus } from '../../outbox/minutes-drafts';
 
 export const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
   saved: 'Saved',

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { joinMergedParts, mergeMinutes } from '../../outbox/minutes/merge-minutes';
+import { joinMergedParts, mergeMinutes } from '../../outbox/merge-minutes';
 
 /** Far longer than a new value takes to reach the native input. */
 const NATIVE_UPDATE_TIMEOUT_MS = 500;

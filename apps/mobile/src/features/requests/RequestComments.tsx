@@ -2,7 +2,7 @@ import { isBoardMember, type RequestDetail } from '@hoa/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { ScrollAnchor } from '../../components/ScrollAnchor';
-import { mergeById } from '../../outbox/merge-by-id';
+import { mergeById } from '../../outbox/items';
 import { useUnsentItems } from '../../outbox/use-outbox';
 import { useAccount, useMembership } from '../../session/contexts';
 import { Footnote, Section } from '../../ui';

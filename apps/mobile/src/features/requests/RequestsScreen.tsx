@@ -15,6 +15,7 @@ import { ListScreen } from '../../components/screens/ListScreen';
 import { NoMatches } from '../../components/screens/NoMatches';
 import { useChangeCount } from '../../components/use-change-count';
 import type { TabScreenProps } from '../../navigation/stack';
+import { isUploadTo } from '../../outbox/items';
 import { useOutboxItems } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { useMembership, type CurrentMembership } from '../../session/contexts';
@@ -43,7 +44,9 @@ function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter
   const isOnline = useIsOnline();
   const membership = useMembership();
   // Every member has this tab, so it also shows rejected items whose record the user can no longer open.
-  const outboxItems = useOutboxItems();
+  const outboxItems = useOutboxItems().filter(
+    (item) => item.type === 'request' || item.type === 'comment' || isUploadTo(item, 'uploadRequestPhoto'),
+  );
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
   const { query, queuedRequests, counts } = useRequestList(filter, search);

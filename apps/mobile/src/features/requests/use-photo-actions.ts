@@ -3,8 +3,7 @@ import { PHOTO_SOURCE_OPTIONS } from '../../components/photos/photo-sources';
 import { usePhotoPicker } from '../../components/photos/use-photo-picker';
 import { useDenialToast } from '../../components/use-denial-toast';
 import { useFeedback } from '../../components/use-feedback';
-import { isPhotoItem } from '../../outbox/items';
-import { mergeById } from '../../outbox/merge-by-id';
+import { isAttachmentItem, mergeById } from '../../outbox/items';
 import { useUnsentItems } from '../../outbox/use-outbox';
 import type { MenuAction } from '../../ui';
 import { useRequestQueue } from './use-request-queue';
@@ -14,7 +13,10 @@ export function usePhotoActions(request: RequestDetail): MenuAction[] {
   const showDenial = useDenialToast();
   const { showSuccess } = useFeedback();
   const { enqueuePhotos } = useRequestQueue();
-  const photos = mergeById<{ id: string }>(request.photos, useUnsentItems(request.id).filter(isPhotoItem));
+  const photos = mergeById<{ id: string }>(
+    request.photos,
+    useUnsentItems(request.id).filter(isAttachmentItem),
+  );
   const remainingCount = LIMITS.requestPhotoCount - photos.length;
   const pickAction = usePhotoPicker({
     remainingCount,

@@ -1,12 +1,9 @@
-import type { EndpointRequest, endpoints } from '@hoa/contract';
+import { endpoints, type EndpointRequest } from '@hoa/contract';
 import type { LocalPhoto } from '../../components/photos/photo';
-import type { ParentRecord, RequestItem } from '../../outbox/items';
-import { useOutboxActions } from '../../outbox/use-outbox';
-import { usePhotoQueue } from '../../outbox/use-photo-queue';
-import { useMembership } from '../../session/contexts';
+import type { OutboxItem } from '../../outbox/items';
+import { useOutboxQueue, type ParentRecord } from '../../outbox/use-outbox';
 
 type NewRequest = EndpointRequest<typeof endpoints.createRequest> & ParentRecord;
-type CommonFields = Pick<RequestItem, 'communityId' | 'requestId' | 'requestTitle' | 'queuedAt'>;
 
 /** When a call completes, its items and their photos are on disk. */
 interface RequestQueue {
@@ -16,24 +13,25 @@ interface RequestQueue {
 }
 
 export function useRequestQueue(): RequestQueue {
-  const { communityId } = useMembership();
-  const { enqueueItems } = useOutboxActions();
-  const enqueuePhotos = usePhotoQueue();
+  const { buildCommonFields, enqueueItems, enqueueAttachments } = useOutboxQueue();
 
-  function buildCommonFields({ id, title }: ParentRecord): CommonFields {
-    return { communityId, requestId: id, requestTitle: title, queuedAt: new Date().toISOString() };
+  function enqueuePhotos(
+    record: ParentRecord,
+    files: LocalPhoto[],
+    precedingItems?: OutboxItem[],
+  ): Promise<void> {
+    const fields = { requestId: record.id };
+    return enqueueAttachments({ endpointName: 'uploadRequestPhoto', fields, record, files, precedingItems });
   }
 
   return {
     enqueueRequest(request, photos) {
       const { id, unitId = null, category, location, description } = request;
-      const commonFields = buildCommonFields(request);
-      return enqueuePhotos(photos, { ...commonFields, type: 'photo' }, [
-        { ...commonFields, type: 'request', id, unitId, category, location, description },
+      return enqueuePhotos(request, photos, [
+        { ...buildCommonFields(request), type: 'request', id, unitId, category, location, description },
       ]);
     },
-    enqueuePhotos: (request, photos) =>
-      enqueuePhotos(photos, { ...buildCommonFields(request), type: 'photo' }),
+    enqueuePhotos,
     enqueueComment: (request, comment) =>
       enqueueItems([{ ...buildCommonFields(request), type: 'comment', ...comment }]),
   };

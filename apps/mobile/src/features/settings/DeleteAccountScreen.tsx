@@ -16,7 +16,7 @@ import { useEndpointCall } from '../../api/hooks';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSubmitForm } from '../../components/forms/use-submit-form';
 import { IconRows } from '../../components/IconRows';
-import { useUnsentData } from '../../outbox/use-unsent-data';
+import { useOutboxActions } from '../../outbox/use-outbox';
 import { useAccount, useSessionManager } from '../../session/contexts';
 import { Footnote, Section, TitleBlock } from '../../ui';
 
@@ -36,7 +36,7 @@ const RETAINED_DATA = [
 export function DeleteAccountScreen(): ReactNode {
   const { user, memberships } = useAccount();
   const { signOut } = useSessionManager();
-  const { discardUnsentData } = useUnsentData();
+  const { discardAllItems } = useOutboxActions();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
   const form = useSubmitForm({
     schema: emptyFormSchema,
@@ -48,7 +48,7 @@ export function DeleteAccountScreen(): ReactNode {
     }),
     async onSubmit() {
       await deleteAccount({});
-      discardUnsentData();
+      discardAllItems();
       await signOut('account_deleted');
     },
   });

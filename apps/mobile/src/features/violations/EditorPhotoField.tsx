@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import type { Photo } from '../../components/photos/photo';
 import type { PhotoFieldProps } from '../../components/photos/PhotoField';
 import { useRecordPhotos } from '../../components/photos/use-record-photos';
-import { mergeById } from '../../outbox/merge-by-id';
+import { mergeById } from '../../outbox/items';
 import type { ViolationForm } from './use-violation-form';
 import { ViolationPhotoField } from './ViolationPhotoField';
 

@@ -12,6 +12,7 @@ import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useLastDefined } from '../../components/use-last-defined';
 import { ViolationRow } from '../../components/ViolationRow';
 import type { TabScreenProps } from '../../navigation/stack';
+import { isUploadTo } from '../../outbox/items';
 import { useOutboxItems } from '../../outbox/use-outbox';
 import { useIsOnline } from '../../services';
 import { useMembership } from '../../session/contexts';
@@ -27,7 +28,7 @@ function ViolationList({
   const isOnline = useIsOnline();
   const { communityName } = useMembership();
   const isNarrowScreen = useIsNarrowScreen();
-  const unsentPhotos = useOutboxItems().filter((item) => item.type === 'violation_photo');
+  const unsentPhotos = useOutboxItems().filter((item) => isUploadTo(item, 'uploadViolationPhoto'));
   const [filter, setFilter] = useState(initialFilter);
   const [search, setSearch] = useState('');
   const isSearching = search !== '';

@@ -1,9 +1,7 @@
 import { endpoints, type Violation } from '@hoa/contract';
 import { useEndpointMutation } from '../../api/hooks';
 import type { LocalPhoto } from '../../components/photos/photo';
-import { useOutboxActions } from '../../outbox/use-outbox';
-import { usePhotoQueue } from '../../outbox/use-photo-queue';
-import { useMembership } from '../../session/contexts';
+import { useOutboxActions, useOutboxQueue } from '../../outbox/use-outbox';
 
 interface PhotoChanges {
   /** When it completes, `photos` are in the outbox, so they outlast the screen and the app. */
@@ -12,18 +10,16 @@ interface PhotoChanges {
 }
 
 export function usePhotoChanges(): PhotoChanges {
-  const { communityId } = useMembership();
   const { discardItem } = useOutboxActions();
-  const enqueuePhotos = usePhotoQueue();
+  const { enqueueAttachments } = useOutboxQueue();
   const deletePhoto = useEndpointMutation(endpoints.deleteViolationPhoto);
   return {
     addPhotos: (violation, photos) =>
-      enqueuePhotos(photos, {
-        type: 'violation_photo',
-        communityId,
-        violationId: violation.id,
-        violationTitle: violation.category,
-        queuedAt: new Date().toISOString(),
+      enqueueAttachments({
+        endpointName: 'uploadViolationPhoto',
+        fields: { violationId: violation.id },
+        record: { id: violation.id, title: violation.category },
+        files: photos,
       }),
     async removePhoto(violation, photoId) {
       // After a lost response, a photo is both in the outbox and on the server.

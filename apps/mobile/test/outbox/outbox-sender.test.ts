@@ -5,14 +5,14 @@ import { createDeferred } from '../support';
 import { createFakeServer } from '../support/fake-server';
 import { createFakeServices } from '../support/fake-services';
 
-const COMMON_FIELDS = { communityId: 'community', requestTitle: 'Leak', queuedAt: '2027-03-10T17:00:00Z' };
+const COMMON_FIELDS = { communityId: 'community', recordTitle: 'Leak', queuedAt: '2027-03-10T17:00:00Z' };
 
 function buildRequestItem(id) {
   return {
     ...COMMON_FIELDS,
     type: 'request',
     id,
-    requestId: id,
+    recordId: id,
     unitId: null,
     category: 'other',
     location: '',
@@ -20,8 +20,8 @@ function buildRequestItem(id) {
   };
 }
 
-function buildCommentItem(id, requestId) {
-  return { ...COMMON_FIELDS, type: 'comment', id, requestId, text: 'Any news?' };
+function buildCommentItem(id, recordId) {
+  return { ...COMMON_FIELDS, type: 'comment', id, recordId, text: 'Any news?' };
 }
 
 function createOutbox(items) {
@@ -53,7 +53,7 @@ test('waits for one item before it sends the next', async () => {
   sendItem.mockReturnValueOnce(new Promise(() => undefined));
   sender.start();
 
-  sender.flushQueue();
+  sender.flushQueues();
 
   await jest.advanceTimersByTimeAsync(10_000);
   expect(getSentIds()).toEqual(['first']);

@@ -1,0 +1,85 @@
+import { buildHttpRequest, endpoints, MINUTES_CONFLICT_CODE } from '@hoa/contract';
+import * as v from 'valibot';
+import { ApiError, hasErrorCode, isRetryableError } from '../api/errors';
+import { invalidateQueries } from '../api/invalidation';
+import { navigationRef } from '../navigation/stack';
+import type { MinutesDraft } from './items';
+import { joinMergedParts, listConflicts, mergeMinutes } from './merge-minutes';
+import { buildMinutesDraft, findMinutesDraft, ORPHANED_DRAFT_CODES } from './minutes-drafts';
+import { updateCachedRecord } from './record-cache';
+import type { SendContext } from './send-item';
+
+/** The Meetings screen shows an orphaned draft, and a former board member has no other way to open it. */
+const REVIEW_ACTION = {
+  label: 'Review',
+  onPress: () => navigationRef.navigate('Meetings', undefined, { pop: true }),
+};
+
+/** The text enters the cache before the draft leaves the outbox, so the editor never shows older text. */
+async function saveDraft({ session, dispatch, store }: SendContext, draft: MinutesDraft): Promise<void> {
+  const { id: draftId, communityId, recordId: meetingId, text, baseRevision, editNumber } = draft;
+  const input = { communityId, meetingId, text, baseRevision, draftId, editNumber };
+  const body = await session.sendRequest(buildHttpRequest(endpoints.saveMinutes, input));
+  const { minutesRevision } = v.parse(endpoints.saveMinutes.response, body);
+  await updateCachedRecord(dispatch, endpoints.getMeeting, input, (meeting) => {
+    if (meeting.minutesRevision < minutesRevision) {
+      meeting.minutesText = text;
+      meeting.minutesRevision = minutesRevision;
+      meeting.minutesEditorName = session.getTokens().user.name;
+    }
+  });
+  const latestDraft = findMinutesDraft(store, meetingId);
+  if (latestDraft?.id === draftId && latestDraft.editNumber > editNumber) {
+    store.replaceItem(draftId, { ...latestDraft, baseRevision: minutesRevision, baseText: text });
+  }
+}
+
+/** Merges the saved text into the latest draft, which may be newer than `sentDraft`. Returns false if lines conflict. */
+async function mergeSavedText(
+  { services, session, store, setToast }: SendContext,
+  sentDraft: MinutesDraft,
+): Promise<boolean> {
+  const { communityId, recordId: meetingId } = sentDraft;
+  const body = await session.sendRequest(buildHttpRequest(endpoints.getMeeting, { communityId, meetingId }));
+  const meeting = v.parse(endpoints.getMeeting.response, body);
+  const draft = findMinutesDraft(store, meetingId);
+  if (draft?.id !== sentDraft.id) {
+    return true;
+  }
+  const parts = mergeMinutes({
+    baseText: draft.baseText,
+    savedText: meeting.minutesText,
+    draftText: draft.text,
+  });
+  if (listConflicts(parts).length > 0) {
+    return false;
+  }
+  const text = joinMergedParts(parts);
+  store.replaceItem(draft.id, buildMinutesDraft(meeting, { id: services.generateId(), communityId, text }));
+  setToast({
+    message: `${meeting.minutesEditorName ?? 'Someone'} also edited the minutes. We kept both sets of changes.`,
+  });
+  return true;
+}
+
+function reportRejection({ dispatch, setToast }: SendContext, error: ApiError): void {
+  dispatch(invalidateQueries());
+  setToast({
+    message: "Your meeting minutes weren't saved. What you typed is kept on this phone.",
+    action: ORPHANED_DRAFT_CODES.includes(error.code) ? REVIEW_ACTION : undefined,
+  });
+}
+
+export async function sendMinutes(context: SendContext, draft: MinutesDraft): Promise<void> {
+  try {
+    await saveDraft(context, draft);
+  } catch (error) {
+    if (hasErrorCode(error, MINUTES_CONFLICT_CODE) && (await mergeSavedText(context, draft))) {
+      return;
+    }
+    if (error instanceof ApiError && !isRetryableError(error)) {
+      reportRejection(context, error);
+    }
+    throw error;
+  }
+}
