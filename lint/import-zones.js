@@ -11,10 +11,10 @@ const SERVER_MODULE_LAYERS = [
   ['dues', 'join-requests'],
   ['autopay'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
-  ['ledger', 'documents'],
+  ['ledger', 'documents', 'letters'],
   ['notifications'],
   ['communities'],
-  ['audit-log'],
+  ['audit-log', 'attachments'],
   ['auth', 'files'],
 ];
 

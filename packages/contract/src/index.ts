@@ -47,6 +47,7 @@ export * from './rules/files';
 export * from './rules/invite-codes';
 export * from './rules/late-fees';
 export * from './rules/ledger-entries';
+export * from './rules/letters';
 export * from './rules/limits';
 export * from './rules/meetings';
 export * from './rules/money';

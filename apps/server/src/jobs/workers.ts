@@ -1,10 +1,10 @@
 import type { Context } from '../context';
 import { announcementWorkers } from '../modules/announcements';
 import { authWorkers } from '../modules/auth';
+import { letterWorkers } from '../modules/letters';
 import { notificationWorkers } from '../modules/notifications';
 import { reminderWorkers } from '../modules/reminders';
 import { unitTransferWorkers } from '../modules/unit-transfers';
-import { violationWorkers } from '../modules/violations';
 import type { Worker } from './job-queue';
 
 export const workers: Worker[] = [
@@ -13,7 +13,7 @@ export const workers: Worker[] = [
   ...reminderWorkers,
   ...unitTransferWorkers,
   ...notificationWorkers,
-  ...violationWorkers,
+  ...letterWorkers,
 ];
 
 export async function startWorkers(context: Context): Promise<void> {

@@ -15,7 +15,7 @@ const TABLE_RULES = {
   dailyReportItems: { sale: 'Stay', undo: 'cascade' },
   latestReminders: { sale: 'Stay', undo: 'cascade' },
   ledgerEntries: { sale: 'The selected ones go to the buyer; debts stay', undo: 'refuse' },
-  notices: { sale: 'Stay', undo: 'refuse' },
+  letters: { sale: 'Stay', undo: 'refuse' },
   notificationDeliveries: { sale: 'Stay', undo: 'cascade' },
   paymentAttempts: { sale: 'Follow their payment', undo: 'refuse' },
   receipts: { sale: 'Stay; the buyer gets their own for a payment that moves', undo: 'cascade' },

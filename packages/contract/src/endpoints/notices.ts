@@ -8,6 +8,7 @@ import {
   previewHashField,
 } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
+import { letterSectionSchema } from '../rules/letters';
 import { LIMITS } from '../rules/limits';
 import { DELIVERY_STATUSES } from '../rules/notification-kinds';
 import { MAILING_METHODS, VIOLATION_STATUSES } from '../rules/violations';
@@ -53,8 +54,7 @@ const noticeContentSchema = v.object({
   cureBy: v.string(),
   recipients: v.array(noticeRecipientSchema),
   mailingAddress: v.nullable(v.string()),
-  /** The body of the letter, as the screen and the PDF both show it. */
-  sections: v.array(v.object({ heading: v.string(), text: v.string(), quote: v.optional(v.string()) })),
+  sections: v.array(letterSectionSchema),
 });
 export type NoticeContent = v.InferOutput<typeof noticeContentSchema>;
 
@@ -75,7 +75,7 @@ export const noticeResponseSchema = v.object({
   authorName: v.string(),
   createdAt: v.string(),
 });
-export type NoticeResponse = v.InferOutput<typeof noticeResponseSchema>;
+export type LetterResponse = v.InferOutput<typeof noticeResponseSchema>;
 
 const noticeMailingSchema = v.object({
   id: v.string(),
@@ -83,7 +83,7 @@ const noticeMailingSchema = v.object({
   method: v.picklist(MAILING_METHODS),
   trackingNumber: v.string(),
 });
-export type NoticeMailing = v.InferOutput<typeof noticeMailingSchema>;
+export type LetterMailing = v.InferOutput<typeof noticeMailingSchema>;
 
 const noticeTenantSchema = v.object({
   residentId: v.string(),

@@ -1,4 +1,4 @@
-import { formatDate, MAILING_METHOD_LABELS, type NoticeContent, type NoticeMailing } from '@hoa/contract';
+import { formatDate, MAILING_METHOD_LABELS, type NoticeContent, type LetterMailing } from '@hoa/contract';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][num
 
 interface NoticeDeliveryProps {
   recipients: NoticeContent['recipients'];
-  mailings?: NoticeMailing[];
+  mailings?: LetterMailing[];
 }
 
 /** Who gets a notice, and how. */

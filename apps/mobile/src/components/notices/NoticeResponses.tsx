@@ -1,9 +1,9 @@
-import { formatInstant, type NoticeResponse } from '@hoa/contract';
+import { formatInstant, type LetterResponse } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { Card, Section, Text } from '../../ui';
 
-export function NoticeResponses({ responses }: { responses: NoticeResponse[] }): ReactNode {
+export function NoticeResponses({ responses }: { responses: LetterResponse[] }): ReactNode {
   const { timeZone } = useMembership();
   if (responses.length === 0) {
     return null;

@@ -131,7 +131,7 @@ export async function setNextDueDate(
 export async function getNextNumber(
   transaction: Transaction,
   communityId: string,
-  name: 'receipt' | 'notice',
+  name: 'receipt' | 'letter',
 ): Promise<number> {
   const { value } = await transaction
     .insertInto('communityCounters')

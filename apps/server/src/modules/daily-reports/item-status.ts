@@ -30,7 +30,7 @@ export function selectIsDone(
     overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,
     old_request: sql`ref_id in (select id from ${openRequests})`,
     new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,
-    notice_to_mail: sql`ref_id in (select id from notices where ${isInCommunity} and needs_mailing)`,
+    notice_to_mail: sql`ref_id in (select id from letters where ${isInCommunity} and needs_mailing)`,
     join_request: sql`ref_id in (select id from join_requests where ${isInCommunity})`,
     event: sql`(ref_id, record_status = 'scheduled') in (
       select id, published from events where ${isInCommunity} and canceled_at is null and ends_at > ${now}

@@ -48,6 +48,7 @@ async function* fetchBatches<Row>(
     yield batch.rows;
     batch = await fetchStatement.execute(transaction);
   }
+  await sql`close ${sql.id(cursorName)}`.execute(transaction);
 }
 
 export function defineCsvExport<Schema, Tables extends keyof Schema, Row>({

@@ -1,4 +1,11 @@
-export { buildPhoto } from './photo-urls';
 export { deleteOrphanedFiles } from './cleanup';
-export { insertFile, openDownload, openPhotoDownload, releaseFiles, storeFile, writeFile } from './storage';
+export {
+  insertFile,
+  openDownload,
+  openPhotoDownload,
+  releaseFiles,
+  storeFile,
+  writeFile,
+  type FileDirectory,
+} from './storage';
 export { readDocumentUpload, readPhotoUpload } from './uploads';

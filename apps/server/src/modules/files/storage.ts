@@ -7,7 +7,8 @@ import { createStorageFullError } from '../../http/error-handler';
 import type { FileResponse } from '../../http/file-transfer';
 import type { FileContent, FileStore } from '../../interfaces/file-store';
 
-type FileDirectory = 'requests' | 'violations' | 'documents' | 'notices' | 'statements';
+export type FileDirectory =
+  'requests' | 'violations' | 'documents' | 'notices' | 'statements' | 'attachments';
 
 export interface NewFile {
   content: FileContent;
@@ -85,7 +86,11 @@ export async function storeFile(
 }
 
 /** Call when deleting a record that references `fileIds`. A file that another record still references is kept. */
-export async function releaseFiles(transaction: Transaction, actor: Actor, fileIds: string[]): Promise<void> {
+export async function releaseFiles(
+  transaction: Transaction,
+  actor: Pick<Actor, 'now'>,
+  fileIds: string[],
+): Promise<void> {
   await transaction
     .updateTable('files')
     .set({ releasedAt: actor.now })

@@ -8,7 +8,7 @@ import type { DB } from '../../db/schema';
 import { NotFoundError } from '../../errors';
 import { selectAuthorName } from '../auth';
 import { creatorResidentType, isVisibleTo } from './access';
-import { addPhotoUrls, photoIds } from './photo-urls';
+import { addPhotoUrls, photoIds } from './photos';
 import { selectSummaries } from './summaries';
 
 /** Inside JSON, PostgreSQL writes a timestamp with an offset and the driver's parser does not run. */

@@ -12,7 +12,7 @@ import type { Database } from '../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import { matchesOwnership, matchesSearch } from '../../db/search';
 import { hasStatus, isVisibleTo } from './access';
-import { addPhotoUrls, photoIds } from './photo-urls';
+import { addPhotoUrls, photoIds } from './photos';
 import { selectSummaries } from './summaries';
 
 function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {

@@ -1,71 +1,55 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints, LIMITS, type PathParameters, type PhotoSize, type StoredPhoto } from '@hoa/contract';
 import type { Context, Member } from '../../context';
-import type { Transaction } from '../../db/connection';
-import { createIdConflictError, isRepeatedCreate } from '../../db/idempotency';
-import { ConflictError, NotFoundError } from '../../errors';
+import { NotFoundError } from '../../errors';
 import type { FileResponse, UploadedFile } from '../../http/file-transfer';
-import { buildPhoto, openPhotoDownload, readPhotoUpload, storeFile } from '../files';
+import { buildPhoto, openAttachment, selectAttachmentIds, uploadAttachment } from '../attachments';
 import { isVisibleTo, lockRequest } from './access';
 
-async function listPhotoIds(transaction: Transaction, requestId: string): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('requestPhotos')
-    .select('id')
-    .where('requestId', '=', requestId)
-    .execute();
-  return rows.map((row) => row.id);
+/** The photos of the enclosing query's `requests` row. */
+export const photoIds = selectAttachmentIds('requestId', 'requests.id');
+
+export function addPhotoUrls<Row extends { id: string; photoIds: string[] }>(
+  communityId: string,
+  row: Row,
+): Row & { photos: StoredPhoto[] } {
+  return {
+    ...row,
+    photos: row.photoIds.map((photoId) =>
+      buildPhoto(endpoints.downloadRequestPhoto, { communityId, requestId: row.id, photoId }),
+    ),
+  };
 }
 
 /** A closed request still takes photos, because one may have been queued before it closed. */
 export async function uploadRequestPhoto(
-  { database, fileStore }: Context,
+  context: Context,
   member: Member,
   requestId: string,
-  input: { id?: string; file: UploadedFile },
+  { id, file }: { id?: string; file: UploadedFile },
 ): Promise<StoredPhoto> {
-  const { communityId, userId } = member;
-  const id = input.id ?? randomUUID();
-  const photo = await readPhotoUpload(input.file);
-  await database.transaction().execute(async (transaction) => {
-    const isRepeat = await isRepeatedCreate(transaction, member, 'requestPhotos', input.id);
-    await lockRequest(transaction, member, requestId);
-    const photoIds = await listPhotoIds(transaction, requestId);
-    if (photoIds.includes(id)) {
-      return;
-    }
-    if (isRepeat) {
-      throw createIdConflictError();
-    }
-    if (photoIds.length >= LIMITS.requestPhotoCount) {
-      throw new ConflictError(
-        'too_many_photos',
-        `A request can have up to ${LIMITS.requestPhotoCount} photos.`,
-      );
-    }
-    const file = await storeFile(transaction, fileStore, member, 'requests', photo);
-    await transaction
-      .insertInto('requestPhotos')
-      .values({ id, communityId, requestId, fileId: file.id, createdBy: userId })
-      .execute();
+  const photoId = await uploadAttachment(context, member, {
+    id,
+    file,
+    directory: 'requests',
+    parent: { column: 'requestId', id: requestId },
+    maxCount: LIMITS.requestPhotoCount,
+    limitMessage: `A request can have up to ${LIMITS.requestPhotoCount} photos.`,
+    lockParent: (transaction) => lockRequest(transaction, member, requestId),
   });
-  return buildPhoto(endpoints.downloadRequestPhoto, { communityId, requestId, photoId: id });
+  return buildPhoto(endpoints.downloadRequestPhoto, { communityId: member.communityId, requestId, photoId });
 }
 
 export async function downloadRequestPhoto(
-  { database, fileStore }: Context,
+  context: Context,
   member: Member,
   { requestId, photoId }: PathParameters<typeof endpoints.downloadRequestPhoto>,
   size: PhotoSize,
 ): Promise<FileResponse> {
-  const file = await database
-    .selectFrom('requestPhotos')
-    .innerJoin('requests', 'requests.id', 'requestPhotos.requestId')
-    .innerJoin('files', 'files.id', 'requestPhotos.fileId')
-    .select(['path', 'thumbnailPath'])
-    .where('requestPhotos.id', '=', photoId)
-    .where('requestId', '=', requestId)
+  const { id } = await context.database
+    .selectFrom('requests')
+    .select('id')
+    .where('id', '=', requestId)
     .where(isVisibleTo(member))
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  return openPhotoDownload(fileStore, file, size);
+  return openAttachment(context, { column: 'requestId', id }, photoId, size);
 }

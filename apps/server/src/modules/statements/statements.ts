@@ -20,10 +20,10 @@ import {
   selectBalanceCents,
   toLedgerEntry,
 } from '../ledger';
+import { selectMailingAddress } from '../letters';
 import { resolveDateRange } from './date-range';
 
 export interface PrintableStatement extends Statement {
-  /** The first owner's mailing address that is known, or else the unit's street address. */
   mailingAddress: string | null;
   /** The unpaid part of the charges that are not due yet. */
   upcomingCents: number;
@@ -31,7 +31,7 @@ export interface PrintableStatement extends Statement {
 
 interface AccountActivity {
   unitLabel: string;
-  streetAddress: string | null;
+  mailingAddress: string | null;
   closedOn: CalendarDate | null;
   residents: Resident[];
   startDate: CalendarDate;
@@ -65,7 +65,7 @@ function selectAccountActivity(
   return database
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .select(['label as unitLabel', 'streetAddress', 'closedOn'])
+    .select(['label as unitLabel', 'closedOn', selectMailingAddress().as('mailingAddress')])
     .select([
       selectResidents('ownerships.id').as('residents'),
       sql<CalendarDate>`${startDate}`.as('startDate'),
@@ -86,10 +86,8 @@ function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
 }
 
 function buildStatement(activity: AccountActivity, endDate: CalendarDate): PrintableStatement {
-  const { residents, streetAddress, entries, ...account } = activity;
+  const { residents, entries, ...account } = activity;
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
-  // After a sale, mail to the unit would reach the buyer.
-  const homeAddress = account.closedOn === null ? streetAddress : null;
   let runningBalanceCents = account.openingBalanceCents;
   const lines = entries.map((entry): StatementLine => {
     runningBalanceCents += entry.balanceChangeCents;
@@ -99,7 +97,6 @@ function buildStatement(activity: AccountActivity, endDate: CalendarDate): Print
   return {
     ...account,
     ownerNames: owners.map((owner) => owner.name),
-    mailingAddress: owners.find((owner) => owner.mailingAddress)?.mailingAddress ?? homeAddress,
     endDate,
     chargedCents: sumBy(chargeLines, (line) => line.amountCents),
     paidCents: sumBy(moneyLines, (line) => -line.balanceChangeCents),

@@ -34,7 +34,7 @@ export const UNDO_REFUSALS = {
   ledgerEntries: "The buyer's ledger has entries from after the sale.",
   paymentAttempts: 'An online payment was started for the buyer.',
   autopayEnrollments: 'The buyer has set up autopay.',
-  notices: 'The buyer was sent a notice.',
+  letters: 'The buyer was sent a notice.',
   agendaItems: "The buyer's account is on a meeting's agenda.",
 } satisfies Partial<Record<keyof DB, string>>;
 

@@ -14,9 +14,12 @@ interface NewViolationEvent {
 
 type HistoryRow = Omit<Selectable<DB['violationEvents']>, 'kind'> & { kind: ViolationEventKind };
 
-/** The stored events of all violations, and the waivers of their fines, which the ledger records as voids. */
+/** The stored events of all violations and their letters, and the waivers of their fines, which the ledger records as voids. */
 export const violationHistory = sql<HistoryRow>`(
   select id, community_id, violation_id, kind::text, detail, created_by, created_at from violation_events
+  union all
+  select events.id, events.community_id, matter_id, events.kind::text, detail, events.created_by, events.created_at
+  from letter_events as events join letters on letters.id = events.letter_id
   union all
   select sequence_number, community_id, violation_id, 'fine_waived',
     concat_ws(' · ', to_char(amount_cents / 100.0, 'FM$999,990.00'), nullif(void_reason, '')), voided_by, voided_at

@@ -6,7 +6,7 @@ export {
   listViolationsAwaitingAction,
 } from './violation-lists';
 export { listNoticesToMail, listUnreadNotices } from './notice-lists';
-export { violationWorkers } from './notice-rejections';
+
 export { violationRoutes } from './routes';
 export {
   copyViolationToBuyer,

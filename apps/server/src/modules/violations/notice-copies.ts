@@ -1,8 +1,9 @@
 import {
+  formatDate,
+  formatUnitName,
   isDeliverableOnline,
   joinDetails,
   TENANT_COPY_EXPLANATION,
-  type NoticeContent,
   type NoticeTenant,
 } from '@hoa/contract';
 import { sql } from 'kysely';
@@ -11,15 +12,11 @@ import type { Database } from '../../db/connection';
 import { ConflictError } from '../../errors';
 import { PDF_CONTENT_TYPE } from '../../pdf';
 import { recordAuditEvent } from '../audit-log';
-import { selectAuthorName } from '../auth';
-import { getCommunity } from '../communities';
 import { storeFile } from '../files';
-import { enqueueNotification, listDeliveries } from '../notifications';
+import { getLetterContent, renderLetterPdf } from '../letters';
+import { enqueueNotification, listDeliveries, type Notification } from '../notifications';
 import { recordViolationEvent } from './history';
-import { getAccessibleNotice } from './notice-access';
-import type { NoticeRow } from './notice-lists';
-import { renderNoticePdf } from './notice-pdf';
-import { buildCopyNotification } from './notifications';
+import { getAccessibleNotice, type NoticeRow } from './notice-lists';
 import { getViolationRecord, lockViolation } from './violation-record';
 
 /** Lists the tenants of the notice's ownership, while it is open. */
@@ -61,31 +58,43 @@ async function renderCopyPdf(
   notice: NoticeRow,
   tenantName: string,
 ): Promise<Buffer> {
-  const violation = await getViolationRecord(database, member.communityId, notice.violationId);
-  const community = await getCommunity(database, member.communityId);
-  const { issuerName, ...content } = await database
-    .selectFrom('notices')
-    .select(['category', 'observedOn', 'cureBy', 'sections'])
-    .select(selectAuthorName('notices.createdBy').as('issuerName'))
-    .where('id', '=', notice.id)
-    .$narrowType<Pick<NoticeContent, 'sections'>>()
-    .executeTakeFirstOrThrow();
-  const photos = await database
-    .selectFrom('noticePhotos')
-    .innerJoin('files', 'files.id', 'noticePhotos.fileId')
-    .select(['files.id', 'fileId', 'path'])
-    .where('noticeId', '=', notice.id)
-    .orderBy('position')
-    .execute();
-  const sections = [{ heading: 'Copy for the tenant', text: TENANT_COPY_EXPLANATION }, ...content.sections];
-  const draft = {
-    violation: { ...violation, ownerNames: [tenantName], photos },
-    content: { ...content, sections, recipients: [], mailingAddress: violation.streetAddress },
-    issuedOn: notice.issuedOn,
-    issuerName,
-    sender: { name: community.name, address: community.mailingAddress },
+  const { streetAddress } = await getViolationRecord(database, member.communityId, notice.violationId);
+  const content = await getLetterContent(database, member.communityId, notice.id);
+  const copy = {
+    ...content,
+    recipients: [{ name: tenantName, email: null, isOnApp: false, hasEmail: false }],
+    mailingAddress: streetAddress,
+    sections: [{ heading: 'Copy for the tenant', text: TENANT_COPY_EXPLANATION }, ...content.sections],
   };
-  return renderNoticePdf(fileStore, draft, { number: notice.number, createdAt: member.now });
+  return renderLetterPdf(fileStore, copy, { number: notice.number, createdAt: member.now });
+}
+
+function buildCopyNotification(
+  sender: Member,
+  notice: NoticeRow,
+  { copyId, residentId, pdfPath }: { copyId: string; residentId: string; pdfPath: string },
+): Notification {
+  return {
+    id: copyId,
+    communityId: sender.communityId,
+    kind: 'notice',
+    refId: notice.id,
+    audience: { type: 'residents', residentIds: [residentId] },
+    push: { title: sender.communityName, body: 'The board sent you a copy of a notice.' },
+    email: {
+      subject: `A copy of a notice from ${sender.communityName}`,
+      heading: `A notice about ${formatUnitName(notice.unitLabel)}`,
+      paragraphs: [
+        TENANT_COPY_EXPLANATION,
+        'Your copy is attached. It explains what was observed, which rule applies and what to do.',
+      ],
+      details: [
+        { label: 'About', value: notice.category },
+        { label: 'Fix by', value: formatDate(notice.cureBy, 'long') },
+      ],
+      attachments: [{ fileName: `Notice ${notice.number}.pdf`, filePath: pdfPath }],
+    },
+  };
 }
 
 export function sendNoticeCopy(

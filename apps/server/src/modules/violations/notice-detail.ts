@@ -1,60 +1,112 @@
-import { canActAsOwner, canManageCommunity, endpoints, type Notice, type NoticeContent } from '@hoa/contract';
-import { sql } from 'kysely';
-import type { Member } from '../../context';
+import {
+  canActAsOwner,
+  canManageCommunity,
+  endpoints,
+  type EndpointRequest,
+  type Notice,
+  type NoticeSummary,
+  type PathParameters,
+} from '@hoa/contract';
+import type { Context, Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { selectAuthorName } from '../auth';
-import { buildPhoto } from '../files';
+import { NotFoundError } from '../../errors';
+import type { FileResponse } from '../../http/file-transfer';
+import { buildPhoto } from '../attachments';
+import { openDownload, openPhotoDownload } from '../files';
+import {
+  acknowledgeLetter,
+  getLetterContent,
+  listLetterMailings,
+  listLetterResponses,
+  markLetterRead,
+} from '../letters';
 import { listDeliveries } from '../notifications';
-import { getAccessibleNotice } from './notice-access';
 import { listNoticeTenants } from './notice-copies';
-import { addPdfUrl, selectIsUnread } from './notice-lists';
-import { listNoticeMailings } from './notice-mailings';
-import type { StoredRecipient } from './notice-rejections';
-import { listNoticeResponses } from './notice-responses';
-
-/** The files of the photos of the enclosing query's `notices` row, in order. */
-export const photoFileIdsOfNotice = sql<string[]>`array(
-  select file_id from notice_photos where notice_id = notices.id order by position
-)`;
+import { addPdfUrl, getAccessibleNotice } from './notice-lists';
 
 export async function getNotice(database: Database, member: Member, noticeId: string): Promise<Notice> {
+  const { communityId } = member;
   const notice = await getAccessibleNotice(database, member, noticeId);
-  const contentQuery = database
-    .selectFrom('notices')
-    .select([
-      'observedOn',
-      'recipients',
-      'mailingAddress',
-      'sections',
-      photoFileIdsOfNotice.as('photoIds'),
-      selectAuthorName('notices.createdBy').as('authorName'),
-      selectIsUnread(member).as('isUnread'),
-    ])
-    .where('id', '=', noticeId)
-    .$narrowType<Pick<NoticeContent, 'sections'> & { recipients: StoredRecipient[] }>();
   const [content, responses, mailings, deliveries, tenants] = await Promise.all([
-    contentQuery.executeTakeFirstOrThrow(),
-    listNoticeResponses(database, 'notices.id', noticeId),
-    listNoticeMailings(database, noticeId),
-    listDeliveries(database, member.communityId, [noticeId]),
+    getLetterContent(database, communityId, noticeId),
+    listLetterResponses(database, 'letters.id', noticeId),
+    listLetterMailings(database, noticeId),
+    listDeliveries(database, communityId, [noticeId]),
     canManageCommunity(member) ? listNoticeTenants(database, notice) : [],
   ]);
   const isRecipient = canActAsOwner(member, notice.ownershipId);
   const letter = {
-    ...addPdfUrl(notice),
     ...content,
+    ...addPdfUrl(notice),
+    authorName: content.issuerName,
     recipients: content.recipients.map((recipient) => ({
       ...recipient,
       emailStatus: deliveries.find(({ destination }) => destination === recipient.email)?.status,
     })),
     isRecipient,
-    isUnread: (isRecipient || notice.copyId !== null) && content.isUnread,
-    photos: content.photoIds.map((photoId) =>
-      buildPhoto(endpoints.downloadNoticePhoto, { communityId: member.communityId, noticeId, photoId }),
+    isUnread: (isRecipient || notice.copyId !== null) && notice.isUnread,
+    photos: content.photos.map(({ fileId: photoId }) =>
+      buildPhoto(endpoints.downloadNoticePhoto, { communityId, noticeId, photoId }),
     ),
     tenants,
   };
   return notice.isTenantCopy
     ? { ...letter, recipients: [], mailingAddress: null, responses: [], mailings: [] }
     : { ...letter, responses, mailings };
+}
+
+export async function downloadNotice(
+  { database, fileStore }: Context,
+  member: Member,
+  noticeId: string,
+): Promise<FileResponse> {
+  const notice = await getAccessibleNotice(database, member, noticeId);
+  const file = await database
+    .selectFrom('files')
+    .select(['path', 'contentType', 'sizeBytes'])
+    .where('id', '=', notice.fileId)
+    .executeTakeFirstOrThrow();
+  return openDownload(fileStore, file, `Notice ${notice.number}`);
+}
+
+export async function downloadNoticePhoto(
+  { database, fileStore }: Context,
+  member: Member,
+  { noticeId, photoId }: PathParameters<typeof endpoints.downloadNoticePhoto>,
+  { size }: EndpointRequest<typeof endpoints.downloadNoticePhoto>,
+): Promise<FileResponse> {
+  const notice = await getAccessibleNotice(database, member, noticeId);
+  const { photos } = await getLetterContent(database, member.communityId, notice.id);
+  if (!photos.some(({ fileId }) => fileId === photoId)) {
+    throw new NotFoundError();
+  }
+  const file = await database
+    .selectFrom('files')
+    .select(['path', 'thumbnailPath'])
+    .where('id', '=', photoId)
+    .executeTakeFirstOrThrow();
+  return openPhotoDownload(fileStore, file, size);
+}
+
+/** A tenant's reading marks only their copy: it does not deliver the notice to the owners. */
+export async function markNoticeRead(database: Database, member: Member, noticeId: string): Promise<void> {
+  const { copyId } = await getAccessibleNotice(database, member, noticeId);
+  if (copyId === null) {
+    return markLetterRead(database, member, noticeId);
+  }
+  await database
+    .updateTable('noticeCopies')
+    .set({ readAt: member.now })
+    .where('id', '=', copyId)
+    .where('readAt', 'is', null)
+    .execute();
+}
+
+export async function acknowledgeNotice(
+  database: Database,
+  member: Member,
+  noticeId: string,
+): Promise<NoticeSummary> {
+  await acknowledgeLetter(database, member, noticeId);
+  return addPdfUrl(await getAccessibleNotice(database, member, noticeId));
 }

@@ -1,140 +1,163 @@
 import { randomUUID } from 'node:crypto';
 import {
+  buildHttpRequest,
+  endpoints,
   formatDate,
   formatUnitName,
-  isDeliverableOnline,
+  getNoticeErrors,
+  type CalendarDate,
   type EndpointRequest,
-  type endpoints,
+  type NoticePreview,
   type NoticeSummary,
 } from '@hoa/contract';
-import { isEqual } from 'es-toolkit';
 import type { Context, Member } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
-import { insertRows } from '../../db/insert-rows';
-import { PDF_CONTENT_TYPE } from '../../pdf';
-import { assertPreviewCurrent } from '../../previews';
+import { ConflictError, ValidationError } from '../../errors';
+import type { FileResponse } from '../../http/file-transfer';
+import { addPreviewHash, assertPreviewCurrent } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
-import { getNextNumber } from '../communities';
-import { storeFile } from '../files';
-import { enqueueNotification } from '../notifications';
+import { getCommunity } from '../communities';
+import {
+  addressLetter,
+  issueLetter,
+  listUnprintableLetterCharacters,
+  openLetterPreview,
+  type AddressedLetter,
+  type LetterDraft,
+} from '../letters';
 import { recordViolationEvent } from './history';
-import { getAccessibleNotice } from './notice-access';
-import { photoFileIdsOfNotice } from './notice-detail';
-import { buildNoticeDraft, type NoticeDraft } from './notice-draft';
-import { addPdfUrl } from './notice-lists';
-import { renderNoticePdf } from './notice-pdf';
-import { buildNoticePreview } from './notice-preview';
-import { buildNoticeNotification } from './notifications';
-import { lockViolation } from './violation-record';
+import { addPdfUrl, getAccessibleNotice } from './notice-lists';
+import { buildNoticeSections } from './notice-text';
+import { buildViolationPhoto } from './photos';
+import {
+  assertViolationOpen,
+  getViolationRecord,
+  lockViolation,
+  type ViolationRecord,
+} from './violation-record';
 
-/** Returns the latest notice's id if it has the draft's date and content, as after a duplicate submission. */
-async function findIdenticalNoticeId(
-  transaction: Transaction,
-  { violation, content, issuedOn }: NoticeDraft,
-): Promise<string | undefined> {
-  const latestNotice = await transaction
-    .selectFrom('notices')
-    .select([
-      'id',
-      'issuedOn',
-      'category',
-      'observedOn',
-      'cureBy',
-      'recipients',
-      'mailingAddress',
-      'sections',
-    ])
-    .select(photoFileIdsOfNotice.as('photoFileIds'))
-    .where('violationId', '=', violation.id)
-    .orderBy('number', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  const id = latestNotice?.id;
-  const photoFileIds = violation.photos.map((photo) => photo.fileId);
-  return isEqual(latestNotice, { ...content, id, issuedOn, photoFileIds }) ? id : undefined;
+/** Everything that a notice would say if it were issued now. */
+interface NoticeDraft {
+  violation: ViolationRecord;
+  cureBy: CalendarDate;
+  letter: AddressedLetter;
 }
 
-async function insertNotice(
-  transaction: Transaction,
-  { communityId, userId, now }: Member,
-  { violation, content, issuedOn }: NoticeDraft,
-  identifiers: { id: string; number: number; fileId: string },
-): Promise<void> {
-  await transaction
-    .insertInto('notices')
-    .values({
-      ...identifiers,
-      ...content,
-      recipients: JSON.stringify(content.recipients),
-      sections: JSON.stringify(content.sections),
-      communityId,
-      violationId: violation.id,
-      ownershipId: violation.ownershipId,
-      issuedOn,
-      needsMailing: !isDeliverableOnline(content.recipients),
-      createdBy: userId,
-      createdAt: now,
-    })
-    .execute();
-  const noticeId = identifiers.id;
-  const photos = violation.photos.map(({ fileId }, position) => ({
-    communityId,
-    noticeId,
-    position,
-    fileId,
-  }));
-  await insertRows(transaction, 'noticePhotos', photos);
+/** Throws when `violation` cannot get a notice today. */
+async function buildNoticeDraft(
+  database: Database,
+  member: Member,
+  violation: ViolationRecord,
+): Promise<NoticeDraft> {
+  const { category, observedOn, cureBy } = violation;
+  const issuedOn = member.today;
+  assertViolationOpen(violation);
+  if (violation.isFormerOwner) {
+    throw new ConflictError('unit_sold', 'This home has been sold. Log a new violation for the new owner.');
+  }
+  const errors = getNoticeErrors(violation, issuedOn);
+  if (cureBy === null || Object.keys(errors).length > 0) {
+    throw new ValidationError(errors);
+  }
+
+  const { mailingAddress: boardAddress } = await getCommunity(database, member.communityId);
+  const deadline = { label: 'Fix by', value: formatDate(cureBy, 'long') };
+  const draft: LetterDraft = {
+    kind: 'violation_notice',
+    ownershipId: violation.ownershipId,
+    matterId: violation.id,
+    title: 'Notice of violation',
+    subject: category,
+    details: [{ label: 'Observed', value: formatDate(observedOn, 'long') }, deadline],
+    sections: buildNoticeSections(violation, { issuedOn, cureBy, boardAddress }),
+    photos: violation.photos.map(({ fileId, path }) => ({ fileId, path })),
+    email: {
+      subject: `A notice from ${member.communityName}`,
+      heading: `A notice about ${formatUnitName(violation.unitLabel)}`,
+      paragraphs: [
+        'The board has sent you the attached letter. It explains what was observed, which rule applies and what to do.',
+        'The notice is not a fine. The letter also says how to respond or request a hearing.',
+      ],
+      details: [{ label: 'About', value: category }, deadline],
+    },
+  };
+  return { violation, cureBy, letter: await addressLetter(database, member, draft) };
 }
 
-async function markViolationNoticed(
+function buildNoticePreview({ violation, cureBy, letter }: NoticeDraft): NoticePreview {
+  const { communityId, id: violationId, category, observedOn } = violation;
+  return addPreviewHash({
+    ...letter,
+    category,
+    observedOn,
+    cureBy,
+    photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
+    pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
+    unprintableCharacters: listUnprintableLetterCharacters(letter),
+  });
+}
+
+export async function getNoticePreview(
+  database: Database,
+  member: Member,
+  violationId: string,
+): Promise<NoticePreview> {
+  const violation = await getViolationRecord(database, member.communityId, violationId);
+  return buildNoticePreview(await buildNoticeDraft(database, member, violation));
+}
+
+export async function downloadNoticePreview(
+  context: Context,
+  member: Member,
+  violationId: string,
+): Promise<FileResponse> {
+  const violation = await getViolationRecord(context.database, member.communityId, violationId);
+  const { letter } = await buildNoticeDraft(context.database, member, violation);
+  return openLetterPreview(context, member, letter);
+}
+
+async function recordNotice(
   transaction: Transaction,
   member: Member,
-  { violation, content }: NoticeDraft,
-  number: number,
+  { violation, cureBy }: NoticeDraft,
+  { id, number }: { id: string; number: number },
 ): Promise<void> {
-  const { id: violationId, unitLabel, category } = violation;
+  const { communityId, id: violationId, unitLabel, category, observedOn } = violation;
+  await transaction
+    .insertInto('notices')
+    .values({ id, communityId, violationId, observedOn, cureBy })
+    .execute();
   await transaction
     .updateTable('violations')
     .set({ status: 'noticed' })
     .where((builder) => builder.and({ id: violationId, status: 'draft' }))
     .execute();
-  const detail = `Notice ${number}, fix by ${formatDate(content.cureBy, 'medium')}`;
+  const detail = `Notice ${number}, fix by ${formatDate(cureBy, 'medium')}`;
   await recordViolationEvent(transaction, member, { violationId, kind: 'noticed', detail });
   const summary = `Issued notice ${number} to ${formatUnitName(unitLabel)}: ${category}`;
   await recordAuditEvent(transaction, member, 'notices', summary);
 }
 
-/** One transaction covers the number, the PDF and the delivery, so a failure leaves the violation as it was. */
 export async function issueNotice(
-  { database, fileStore, jobQueue }: Context,
+  context: Context,
   member: Member,
   violationId: string,
   input: EndpointRequest<typeof endpoints.issueNotice>,
 ): Promise<NoticeSummary> {
   const id = input.id ?? randomUUID();
-  const issuedNotice = await database.transaction().execute(async (transaction) => {
-    if (await isRepeatedCreate(transaction, member, 'notices', input.id)) {
-      return getAccessibleNotice(transaction, member, id);
+  const noticeId = await context.database.transaction().execute(async (transaction) => {
+    if (await isRepeatedCreate(transaction, member, 'letters', input.id)) {
+      return id;
     }
     const violation = await lockViolation(transaction, member.communityId, violationId);
     const draft = await buildNoticeDraft(transaction, member, violation);
     assertPreviewCurrent(buildNoticePreview(draft), input.previewHash);
-    const identicalNoticeId = await findIdenticalNoticeId(transaction, draft);
-    if (identicalNoticeId !== undefined) {
-      return getAccessibleNotice(transaction, member, identicalNoticeId);
+    const letter = await issueLetter(transaction, context, member, draft.letter, id);
+    if (letter.isNew) {
+      await recordNotice(transaction, member, draft, letter);
     }
-
-    const number = await getNextNumber(transaction, member.communityId, 'notice');
-    const file = await storeFile(transaction, fileStore, member, 'notices', {
-      content: await renderNoticePdf(fileStore, draft, { number, createdAt: member.now }),
-      contentType: PDF_CONTENT_TYPE,
-    });
-    await insertNotice(transaction, member, draft, { id, number, fileId: file.id });
-    await markViolationNoticed(transaction, member, draft, number);
-    const notice = await getAccessibleNotice(transaction, member, id);
-    await enqueueNotification(transaction, jobQueue, buildNoticeNotification(member, notice, file.path));
-    return notice;
+    return letter.id;
   });
-  return addPdfUrl(issuedNotice);
+  return addPdfUrl(await getAccessibleNotice(context.database, member, noticeId));
 }

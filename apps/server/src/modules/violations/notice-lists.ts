@@ -1,8 +1,10 @@
 import {
   buildHttpRequest,
   canActAsOwner,
+  canViewLedger,
   endpoints,
   isViolationOpen,
+  type CalendarDate,
   type NoticeSummary,
   type Page,
   type PageRequest,
@@ -14,24 +16,36 @@ import type { Database } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../db/pagination';
 import type { DB } from '../../db/schema';
+import { ForbiddenError, NotFoundError } from '../../errors';
 
 export interface NoticeRow extends Omit<NoticeSummary, 'pdfUrl'> {
   communityId: string;
   ownershipId: string;
   fileId: string;
+  observedOn: CalendarDate;
 }
 
-type NoticeQuery<Row> = SelectQueryBuilder<DB, 'notices' | 'violations' | 'units', Row>;
+interface AccessibleNotice extends NoticeRow {
+  isUnread: boolean;
+  /** The copy that the board sent to the member as a tenant, if any. */
+  copyId: string | null;
+  /** True when that copy is all that the member may see. `fileId` is then the copy's PDF. */
+  isTenantCopy: boolean;
+}
+
+type NoticeQuery<Row> = SelectQueryBuilder<DB, 'notices' | 'letters' | 'violations' | 'units', Row>;
 
 export function selectNotices(database: Database, communityId: string): NoticeQuery<NoticeRow> {
   return database
     .selectFrom('notices')
+    .innerJoin('letters', 'letters.id', 'notices.id')
     .innerJoin('violations', 'violations.id', 'notices.violationId')
     .innerJoin('units', 'units.id', 'violations.unitId')
-    .select(['notices.id', 'notices.communityId', 'notices.ownershipId', 'fileId', 'violationId', 'number'])
-    .select(['notices.category', 'notices.cureBy', 'issuedOn', 'notices.createdAt as issuedAt'])
+    .select(['notices.id', 'notices.communityId', 'letters.ownershipId', 'fileId', 'violationId', 'number'])
+    .select(['subject as category', 'notices.observedOn', 'notices.cureBy'])
+    .select(['issuedOn', 'letters.createdAt as issuedAt'])
     .select(['status as violationStatus', 'label as unitLabel', 'acknowledgedAt', 'needsMailing'])
-    .where('notices.communityId', '=', communityId);
+    .where('letters.communityId', '=', communityId);
 }
 
 /** A `from` clause for the copy of the enclosing query's notice that `member` has as a current tenant. */
@@ -49,7 +63,7 @@ export function selectOwnCopy(member: Member): RawBuilder<{ id: string; fileId: 
 
 export function selectIsUnread(member: Member): RawBuilder<boolean> {
   return sql`(
-    not exists (select from notice_reads where user_id = ${member.userId} and notice_id = notices.id)
+    not exists (select from letter_reads where user_id = ${member.userId} and letter_id = notices.id)
     and not exists (select ${fromOwnCopy(member)} and notice_copies.read_at is not null)
   )`;
 }
@@ -65,8 +79,24 @@ export function addPdfUrl<Row extends NoticeRow>(row: Row): Row & { pdfUrl: stri
   return { ...row, pdfUrl: buildHttpRequest(endpoints.downloadNotice, parameters).path };
 }
 
-/** Keeps PostgreSQL off the index of numbers, on which it would read the notices of every unit. */
-const unindexedNumber = sql<number>`number + 0`;
+/** Throws unless `member` is on the board, is a recipient of the notice or was sent a copy. */
+export async function getAccessibleNotice(
+  database: Database,
+  member: Member,
+  noticeId: string,
+): Promise<AccessibleNotice> {
+  const { copy, ...notice } = await selectNotices(database, member.communityId)
+    .select([selectOwnCopy(member).as('copy'), selectIsUnread(member).as('isUnread')])
+    .where('notices.id', '=', noticeId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  if (canViewLedger(member, notice.ownershipId)) {
+    return { ...notice, copyId: copy?.id ?? null, isTenantCopy: false };
+  }
+  if (copy === null) {
+    throw new ForbiddenError();
+  }
+  return { ...toTenantCopy(notice), fileId: copy.fileId, copyId: copy.id };
+}
 
 function selectReceivedNotices(
   database: Database,
@@ -74,11 +104,11 @@ function selectReceivedNotices(
 ): NoticeQuery<NoticeRow & { isUnread: boolean }> {
   return selectNotices(database, member.communityId)
     .select(selectIsUnread(member).as('isUnread'))
-    .where(isAnyOf('notices.ownershipId', [...member.ownershipIds, ...member.rentedOwnershipIds]))
+    .where(isAnyOf('letters.ownershipId', [...member.ownershipIds, ...member.rentedOwnershipIds]))
     .where(
-      sql<SqlBool>`(${isAnyOf('notices.ownershipId', member.ownershipIds)} or exists (select ${fromOwnCopy(member)}))`,
+      sql<SqlBool>`(${isAnyOf('letters.ownershipId', member.ownershipIds)} or exists (select ${fromOwnCopy(member)}))`,
     )
-    .orderBy(unindexedNumber, 'desc');
+    .orderBy('number', 'desc');
 }
 
 function toReceivedNotice(member: Member, row: NoticeRow & { isUnread: boolean }): ReceivedNotice {
@@ -94,7 +124,7 @@ export async function listReceivedNotices(
 ): Promise<Page<ReceivedNotice>> {
   const lastNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
   const rows = await selectReceivedNotices(database, member)
-    .where(unindexedNumber, '<', sql<number>`${lastNumber}::bigint`)
+    .where('number', '<', sql<number>`${lastNumber}::bigint`)
     .limit(limit + 1)
     .execute();
   const notices = rows.map((row) => toReceivedNotice(member, row));

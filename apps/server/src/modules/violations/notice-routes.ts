@@ -1,14 +1,16 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { acknowledgeNotice, markNoticeRead } from './notice-acknowledgments';
+import { createLetterResponse, recordLetterMailing } from '../letters';
 import { sendNoticeCopy } from './notice-copies';
-import { getNotice } from './notice-detail';
-import { downloadNotice, downloadNoticePhoto } from './notice-downloads';
-import { issueNotice } from './notice-issuing';
+import {
+  acknowledgeNotice,
+  downloadNotice,
+  downloadNoticePhoto,
+  getNotice,
+  markNoticeRead,
+} from './notice-detail';
+import { downloadNoticePreview, getNoticePreview, issueNotice } from './notice-issuing';
 import { listReceivedNotices } from './notice-lists';
-import { recordNoticeMailing } from './notice-mailings';
-import { downloadNoticePreview, getNoticePreview } from './notice-preview';
-import { createNoticeResponse } from './notice-responses';
 
 export const noticeRoutes: Route[] = [
   defineRoute(endpoints.getNoticePreview, ({ database }, { member, params }) =>
@@ -39,12 +41,12 @@ export const noticeRoutes: Route[] = [
     acknowledgeNotice(database, member, params.noticeId),
   ),
   defineRoute(endpoints.createNoticeResponse, (context, { member, params, input }) =>
-    createNoticeResponse(context, member, params.noticeId, input),
+    createLetterResponse(context, member, params.noticeId, input),
   ),
   defineRoute(endpoints.sendNoticeCopy, (context, { member, params, input }) =>
     sendNoticeCopy(context, member, params.noticeId, input.residentId),
   ),
   defineRoute(endpoints.recordNoticeMailing, ({ database }, { member, params, input }) =>
-    recordNoticeMailing(database, member, params.noticeId, input),
+    recordLetterMailing(database, member, params.noticeId, input),
   ),
 ];

@@ -19,8 +19,8 @@ import type { JobQueue } from '../../jobs/job-queue';
 import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
 import { notifyOfCharges, postCharges } from '../ledger';
+import { cancelPendingMailings } from '../letters';
 import { recordViolationEvent } from './history';
-import { cancelPendingMailings } from './notice-mailings';
 import { getViolation } from './violation-detail';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
 

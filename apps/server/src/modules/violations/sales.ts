@@ -8,9 +8,9 @@ import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
 import type { Violations } from '../../db/schema';
-import { releaseFiles } from '../files';
+import { deleteAttachments, listAttachments } from '../attachments';
+import { cancelPendingMailings, restorePendingMailings } from '../letters';
 import { recordViolationEvent } from './history';
-import { cancelPendingMailings, restorePendingMailings } from './notice-mailings';
 
 export type UnfinishedViolation = Selectable<Violations>;
 
@@ -104,13 +104,9 @@ async function deleteViolation(
   member: Member,
   violationId: string,
 ): Promise<ViolationStatus> {
-  const photos = await transaction
-    .deleteFrom('violationPhotos')
-    .where('violationId', '=', violationId)
-    .returning('fileId')
-    .execute();
-  const fileIds = photos.map((photo) => photo.fileId);
-  await releaseFiles(transaction, member, fileIds);
+  const photos = await listAttachments(transaction, { column: 'violationId', id: violationId });
+  const photoIds = photos.map((photo) => photo.id);
+  await deleteAttachments(transaction, member, photoIds);
   await transaction.deleteFrom('violationEvents').where('violationId', '=', violationId).execute();
   const { status } = await transaction
     .deleteFrom('violations')
@@ -125,7 +121,7 @@ async function reopenOriginal(transaction: Transaction, member: Member, copy: Vi
   const copyStatus = await deleteViolation(transaction, member, copy.copyId);
   if (isViolationOpen(copyStatus)) {
     await setStatus(transaction, copy.originalId, copy.originalStatus);
-    await restorePendingMailings(transaction, copy.unmailedNoticeIds);
+    await restorePendingMailings(transaction, copy.originalId, copy.unmailedNoticeIds);
     await recordViolationEvent(transaction, member, {
       violationId: copy.originalId,
       kind: 'edited',

@@ -1,9 +1,9 @@
 import type { Violation, ViolationSummary } from '@hoa/contract';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
+import { listLetterResponses } from '../letters';
 import { listViolationEvents } from './history';
 import { listNoticesOfViolation } from './notice-lists';
-import { listNoticeResponses } from './notice-responses';
 import { buildViolationPhoto } from './photos';
 import { selectViolationSummaries } from './violation-lists';
 import { getViolationRecord, type ViolationRecord } from './violation-record';
@@ -27,7 +27,7 @@ export async function getViolation(
   const violation = await getViolationRecord(database, communityId, violationId);
   const [notices, responses, history, earlierViolations] = await Promise.all([
     listNoticesOfViolation(database, communityId, violationId),
-    listNoticeResponses(database, 'notices.violationId', violationId),
+    listLetterResponses(database, 'letters.matterId', violationId),
     listViolationEvents(database, violationId),
     listEarlierViolations(database, violation),
   ]);

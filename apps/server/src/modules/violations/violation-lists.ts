@@ -29,7 +29,10 @@ const isDraft = sql<boolean>`violations.status = 'draft'`;
 export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 
 function selectIdsToMail(communityId: string): RawBuilder<string> {
-  return sql`(select violation_id from notices where notices.community_id = ${communityId} and needs_mailing)`;
+  return sql`(
+    select matter_id from letters
+    where letters.community_id = ${communityId} and needs_mailing and kind = 'violation_notice'
+  )`;
 }
 
 function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {

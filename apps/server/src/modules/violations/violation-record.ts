@@ -23,11 +23,11 @@ export function getViolationRecord(
   violationId: string,
 ): Promise<ViolationRecord> {
   const photos = database
-    .selectFrom('violationPhotos')
-    .innerJoin('files', 'files.id', 'violationPhotos.fileId')
-    .select(['violationPhotos.id', 'fileId', 'path'])
+    .selectFrom('attachments')
+    .innerJoin('files', 'files.id', 'attachments.fileId')
+    .select(['attachments.id', 'fileId', 'path'])
     .where('violationId', '=', violationId)
-    .orderBy('violationPhotos.sequenceNumber');
+    .orderBy('attachments.sequenceNumber');
   const fine = database
     .selectFrom('ledgerEntries')
     .select(['ledgerEntries.id as entryId', 'amountCents', 'outstandingCents'])

@@ -6,21 +6,22 @@ import { FILE_COLUMNS, selectAuthorship, selectLocalTime, selectUnitLabel } from
 
 const noticeExport = defineCsvExport({
   entryPath: 'Notices/Notices.csv',
-  table: 'notices',
+  table: 'letters',
   selectRows: (database) =>
     database
-      .selectFrom('notices')
-      .innerJoin('ownerships', 'ownerships.id', 'notices.ownershipId')
+      .selectFrom('letters')
+      .leftJoin('notices', 'notices.id', 'letters.id')
+      .innerJoin('ownerships', 'ownerships.id', 'letters.ownershipId')
       .innerJoin('units', 'units.id', 'ownerships.unitId')
-      .innerJoin('files', 'files.id', 'notices.fileId')
-      .select(['violationId', 'number', 'label', 'category', 'cureBy', 'mailingAddress', 'needsMailing'])
-      .select([...FILE_COLUMNS, ...selectAuthorship('notices')])
+      .innerJoin('files', 'files.id', 'letters.fileId')
+      .select(['violationId', 'number', 'label', 'subject', 'cureBy', 'mailingAddress', 'needsMailing'])
+      .select([...FILE_COLUMNS, ...selectAuthorship('letters')])
       .select(selectLocalTime('acknowledgedAt').as('acknowledgedTime'))
       .orderBy('number'),
   columns: {
     Notice: (row) => row.number,
     Unit: (row) => row.label,
-    Violation: (row) => row.category,
+    Violation: (row) => row.subject,
     'Fix by': (row) => row.cureBy,
     Issued: (row) => row.createdTime,
     'Issued by': (row) => row.authorName,
@@ -39,13 +40,13 @@ const noticeExport = defineCsvExport({
 
 const mailingExport = defineCsvExport({
   entryPath: 'Notices/Mailings.csv',
-  table: 'noticeMailings',
+  table: 'letterMailings',
   selectRows: (database) =>
     database
-      .selectFrom('noticeMailings')
-      .innerJoin('notices', 'notices.id', 'noticeMailings.noticeId')
+      .selectFrom('letterMailings')
+      .innerJoin('letters', 'letters.id', 'letterMailings.letterId')
       .select(['number', 'mailedOn', 'method', 'trackingNumber', selectUnitLabel('ownershipId')])
-      .select(selectAuthorName('noticeMailings.createdBy').as('authorName'))
+      .select(selectAuthorName('letterMailings.createdBy').as('authorName'))
       .orderBy('number')
       .orderBy('mailedOn'),
   columns: {
@@ -65,7 +66,7 @@ const copyExport = defineCsvExport({
   selectRows: (database) =>
     database
       .selectFrom('noticeCopies')
-      .innerJoin('notices', 'notices.id', 'noticeCopies.noticeId')
+      .innerJoin('letters', 'letters.id', 'noticeCopies.noticeId')
       .innerJoin('files', 'files.id', 'noticeCopies.fileId')
       .select(['number', 'tenantName', selectUnitLabel('ownershipId')])
       .select([...FILE_COLUMNS, ...selectAuthorship('noticeCopies')])
@@ -88,13 +89,13 @@ const copyExport = defineCsvExport({
 
 const responseExport = defineCsvExport({
   entryPath: 'Notices/Responses.csv',
-  table: 'noticeResponses',
+  table: 'letterResponses',
   selectRows: (database) =>
     database
-      .selectFrom('noticeResponses')
-      .innerJoin('notices', 'notices.id', 'noticeResponses.noticeId')
-      .select(['number', 'text', selectUnitLabel('ownershipId'), ...selectAuthorship('noticeResponses')])
-      .orderBy('noticeResponses.sequenceNumber'),
+      .selectFrom('letterResponses')
+      .innerJoin('letters', 'letters.id', 'letterResponses.letterId')
+      .select(['number', 'text', selectUnitLabel('ownershipId'), ...selectAuthorship('letterResponses')])
+      .orderBy('letterResponses.sequenceNumber'),
   columns: {
     Notice: (row) => row.number,
     Unit: (row) => row.unitLabel,

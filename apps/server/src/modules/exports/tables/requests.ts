@@ -72,14 +72,14 @@ const commentExport = defineCsvExport({
 
 const photoExport = defineCsvExport({
   entryPath: 'Requests/Photos.csv',
-  table: 'requestPhotos',
+  table: 'attachments',
   selectRows: (database) =>
     database
-      .selectFrom('requestPhotos')
-      .innerJoin('requests', 'requests.id', 'requestPhotos.requestId')
-      .innerJoin('files', 'files.id', 'requestPhotos.fileId')
+      .selectFrom('attachments')
+      .innerJoin('requests', 'requests.id', 'attachments.requestId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
       .select(['requestId', 'title', ...FILE_COLUMNS, selectLocalDate('files.createdAt').as('createdOn')])
-      .orderBy('requestPhotos.sequenceNumber'),
+      .orderBy('attachments.sequenceNumber'),
   columns: {
     Request: (row) => row.title,
     Added: (row) => row.createdOn,

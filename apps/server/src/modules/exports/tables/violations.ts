@@ -56,16 +56,16 @@ const violationEventExport = defineCsvExport({
 
 const photoExport = defineCsvExport({
   entryPath: 'Violations/Photos.csv',
-  table: 'violationPhotos',
+  table: 'attachments',
   selectRows: (database) =>
     database
-      .selectFrom('violationPhotos')
-      .innerJoin('violations', 'violations.id', 'violationPhotos.violationId')
+      .selectFrom('attachments')
+      .innerJoin('violations', 'violations.id', 'attachments.violationId')
       .innerJoin('units', 'units.id', 'violations.unitId')
-      .innerJoin('files', 'files.id', 'violationPhotos.fileId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
       .select(['violationId', 'label', 'category', ...FILE_COLUMNS])
       .select(selectLocalDate('files.createdAt').as('createdOn'))
-      .orderBy('violationPhotos.sequenceNumber'),
+      .orderBy('attachments.sequenceNumber'),
   columns: {
     Unit: (row) => row.label,
     Violation: (row) => row.category,
