@@ -68,7 +68,7 @@ function useIsScreenFocused(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
-/** Maps an RTK Query result to a `Query`. After `invalidateQueries`, it refetches once its screen has the focus. */
+/** Maps an RTK Query result to a `Query`. It refetches after `invalidateQueries`, or when its screen regains focus. */
 export function useQueryState<Data>(result: CacheResult<Data>): Query<Data> {
   const { isFetching, isUninitialized, refetch } = result;
   const dispatch = useAppDispatch();
@@ -81,10 +81,12 @@ export function useQueryState<Data>(result: CacheResult<Data>): Query<Data> {
 
   const invalidationCount = useAppSelector((rootState) => rootState.invalidationCount);
   const isFocused = useIsScreenFocused();
-  const handledInvalidationCount = useRef(invalidationCount);
+  const handledInvalidationCount = useRef<number | null>(invalidationCount);
   useEffect(() => {
-    // A request in flight may predate the change, so the refetch waits for it.
-    if (isFocused && !isFetching && handledInvalidationCount.current !== invalidationCount) {
+    if (!isFocused) {
+      handledInvalidationCount.current = null;
+    } else if (!isFetching && handledInvalidationCount.current !== invalidationCount) {
+      // A request in flight may predate the change, so the refetch waits for it.
       handledInvalidationCount.current = invalidationCount;
       void refresh();
     }

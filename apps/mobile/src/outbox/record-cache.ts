@@ -4,7 +4,7 @@ import { cache } from '../api/cache';
 import { useAppDispatch } from '../api/store';
 
 // A confirmed record enters the cache before its item leaves the outbox, so it is never missing from a screen.
-// Each update first awaits the fetch in flight, whose response may predate the record and would overwrite it.
+// Each update is idempotent, and is repeated after the fetch in flight, whose response may predate the record.
 
 export type Dispatch = ReturnType<typeof useAppDispatch>;
 
@@ -18,14 +18,14 @@ export async function updateCachedRecord<Data>(
   updateData: (data: Data) => void,
 ): Promise<void> {
   const { path } = buildHttpRequest(endpoint, input);
+  const update = cache.util.updateQueryData('getResource', path, (data) => {
+    if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, data)) {
+      updateData(data);
+    }
+  });
+  dispatch(update);
   await dispatch(cache.util.getRunningQueryThunk('getResource', path));
-  dispatch(
-    cache.util.updateQueryData('getResource', path, (data) => {
-      if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, data)) {
-        updateData(data);
-      }
-    }),
-  );
+  dispatch(update);
 }
 
 /** Like `updateCachedRecord`, for the first page of a list. */
@@ -36,12 +36,12 @@ export async function updateCachedList<Data>(
   updatePage: (page: Data) => void,
 ): Promise<void> {
   const { path } = buildHttpRequest(endpoint, input);
+  const update = cache.util.updateQueryData('getPages', path, ({ pages: [firstPage] }) => {
+    if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, firstPage)) {
+      updatePage(firstPage);
+    }
+  });
+  dispatch(update);
   await dispatch(cache.util.getRunningQueryThunk('getPages', path));
-  dispatch(
-    cache.util.updateQueryData('getPages', path, ({ pages: [firstPage] }) => {
-      if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, firstPage)) {
-        updatePage(firstPage);
-      }
-    }),
-  );
+  dispatch(update);
 }

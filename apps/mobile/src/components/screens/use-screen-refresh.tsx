@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import type { Query } from '../../api/query-state';
@@ -7,18 +7,15 @@ import { useColors, useSetToast } from '../../ui';
 /** A query is briefly stale between a reconnect or focus and the start of its refetch. */
 const STALE_TOAST_DELAY_MS = 150;
 
-/** Refreshes `query` when its screen regains focus, offers Retry when that fails, and returns pull to refresh. */
+/** Offers Retry when a refresh of `query` fails, and returns pull to refresh. */
 export function useScreenRefresh(
   { status, refresh }: Query<unknown>,
   subject: string,
 ): ReactElement<RefreshControlProps> {
   const colors = useColors();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const setToast = useSetToast();
   const [isPulling, setIsPulling] = useState(false);
-
-  useEffect(() => navigation.addListener('focus', () => void refresh()), [navigation, refresh]);
 
   useEffect(() => {
     if (status !== 'stale' || !isFocused) {
