@@ -1,32 +1,33 @@
 import type { Route } from './http/route';
-import { announcementRoutes } from './modules/announcements';
-import { auditLogRoutes } from './modules/audit-log';
-import { authRoutes } from './modules/auth';
-import { autopayRoutes } from './modules/autopay';
-import { communityRoutes, unitRoutes } from './modules/communities';
-import { dailyReportRoutes } from './modules/daily-reports';
-import { dashboardRoutes } from './modules/dashboards';
-import { documentRoutes } from './modules/documents';
-import { duesRoutes } from './modules/dues';
-import { emailChangeRoutes } from './modules/email-changes';
-import { eventRoutes } from './modules/events';
-import { exportRoutes } from './modules/exports';
-import { joinRequestRoutes } from './modules/join-requests';
-import { ledgerRoutes } from './modules/ledger';
-import { meetingRoutes } from './modules/meetings';
-import { memberRemovalRoutes } from './modules/member-removal';
-import { notificationRoutes } from './modules/notifications';
-import { paymentMoveRoutes } from './modules/payment-moves';
-import { registerWebhookRoute } from './modules/payment-webhooks';
-import { paymentRoutes } from './modules/payments';
-import { reminderRoutes } from './modules/reminders';
-import { requestRoutes } from './modules/requests';
-import { rosterImportRoutes } from './modules/roster-import';
-import { statementRoutes } from './modules/statements';
-import { unitAccountRoutes } from './modules/unit-accounts';
-import { unitRemovalRoutes } from './modules/unit-removal';
-import { unitTransferRoutes } from './modules/unit-transfers';
-import { violationRoutes } from './modules/violations';
+import { announcementRoutes } from './modules/announcements/routes';
+import { auditLogRoutes } from './modules/audit-log/routes';
+import { authRoutes } from './modules/auth/routes';
+import { autopayRoutes } from './modules/autopay/routes';
+import { communityRoutes } from './modules/communities/routes';
+import { dailyReportRoutes } from './modules/daily-reports/routes';
+import { dashboardRoutes } from './modules/dashboards/routes';
+import { documentRoutes } from './modules/documents/routes';
+import { duesRoutes } from './modules/dues/routes';
+import { emailChangeRoutes } from './modules/email-changes/routes';
+import { eventRoutes } from './modules/events/routes';
+import { exportRoutes } from './modules/exports/routes';
+import { joinRequestRoutes } from './modules/join-requests/routes';
+import { ledgerRoutes } from './modules/ledger/routes';
+import { meetingRoutes } from './modules/meetings/routes';
+import { memberRoutes } from './modules/members/routes';
+import { notificationRoutes } from './modules/notifications/routes';
+import { paymentMoveRoutes } from './modules/payment-moves/routes';
+import { registerWebhookRoute } from './modules/payment-webhooks/routes';
+import { paymentRoutes } from './modules/payments/routes';
+import { reminderRoutes } from './modules/reminders/routes';
+import { requestRoutes } from './modules/requests/routes';
+import { rosterImportRoutes } from './modules/roster-import/routes';
+import { statementRoutes } from './modules/statements/routes';
+import { unitNoteRoutes } from './modules/unit-notes/routes';
+import { unitRemovalRoutes } from './modules/unit-removal/routes';
+import { unitTransferRoutes } from './modules/unit-transfers/routes';
+import { unitRoutes } from './modules/units/routes';
+import { violationRoutes } from './modules/violations/routes';
 import { appLinkPage } from './pages/app-link-page';
 import { privacyPage } from './pages/privacy-page';
 import { registerAppAssociations, registerPageAssets } from './pages/static-files';
@@ -51,7 +52,7 @@ export const routes: Route[] = [
   ...joinRequestRoutes,
   ...ledgerRoutes,
   ...meetingRoutes,
-  ...memberRemovalRoutes,
+  ...memberRoutes,
   ...notificationRoutes,
   ...paymentRoutes,
   ...paymentMoveRoutes,
@@ -60,8 +61,8 @@ export const routes: Route[] = [
   ...requestRoutes,
   ...rosterImportRoutes,
   ...statementRoutes,
+  ...unitNoteRoutes,
   ...unitRoutes,
-  ...unitAccountRoutes,
   ...unitRemovalRoutes,
   ...unitTransferRoutes,
   ...violationRoutes,

@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
 import { getActiveMember, replaceOwnership } from '../../src/modules/communities';
-import { revokeAccess } from '../../src/modules/member-removal';
+import { revokeAccess } from '../../src/modules/members';
 import { enqueueTestNotification } from '../notifications/support';
 import {
   addRosterOwner,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { insertUnitNotes } from '../../src/modules/communities';
+import { insertUnitNotes } from '../../src/modules/unit-notes';
 import { downloadCsvRows } from '../exports/support';
 import { createCommunityWithUnit, createUnit, sellUnit } from '../support';
 

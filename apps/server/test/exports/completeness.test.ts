@@ -1,6 +1,6 @@
 import { camelCase } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { CSV_EXPORTS } from '../../src/modules/exports/tables';
+import { CSV_EXPORTS } from '../../src/modules/exports';
 import { createTestServer } from '../support';
 
 /** Each community-owned table that has no CSV file of its own, with the reason. */

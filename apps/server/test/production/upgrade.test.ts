@@ -7,7 +7,7 @@ import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
 import { listAuditEvents } from '../../src/modules/audit-log/queries';
 import { listRequests } from '../../src/modules/requests/list';
-import { listViolations } from '../../src/modules/violations/violation-lists';
+import { listViolations } from '../../src/modules/violations/lists';
 
 const OLD_SCHEMA_VERSION = '021-meetings';
 const ID = '00000000-0000-4000-8000-000000000001';

@@ -3,8 +3,8 @@ import { defineEndpoints } from '../endpoint';
 import { createRequiredTextField } from '../fields';
 import { LIMITS } from '../rules/limits';
 import { ONLINE_PAYMENT_METHODS } from '../rules/payments';
-import { autopayDebitSchema } from './payment-activity';
-import { sheetCredentialsSchema } from './payments';
+import { autopayDebitSchema } from './payments/activity';
+import { sheetCredentialsSchema } from './payments/online-payments';
 
 const enrollmentSchema = v.object({
   paymentMethod: v.picklist(ONLINE_PAYMENT_METHODS),

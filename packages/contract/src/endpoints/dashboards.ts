@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { announcementSchema } from './announcements';
-import { autopayDebitSchema } from './payment-activity';
 import { dailyReportSchema } from './daily-reports';
 import { documentSchema } from './documents';
 import { eventSchema } from './events';
 import { balanceStatusSchema, monthlyCollectionSchema, overdueAccountSchema } from './ledger';
-import { noticeSummarySchema, receivedNoticeSchema } from './notices';
+import { autopayDebitSchema } from './payments/activity';
 import { openRequestCountsSchema, requestSummarySchema } from './requests';
-import { violationSummarySchema } from './violations';
+import { noticeSummarySchema, receivedNoticeSchema } from './violations/notices';
+import { violationSummarySchema } from './violations/violations';
 
 const ownBalanceSchema = v.object({
   unitId: v.string(),

@@ -2,24 +2,24 @@ import { announcementEndpoints } from './announcements';
 import { auditLogEndpoints } from './audit-log';
 import { authEndpoints } from './auth';
 import { autopayEndpoints } from './autopay';
-import { bulkBillingEndpoints } from './bulk-billing';
 import { communityEndpoints } from './communities';
 import { dailyReportEndpoints } from './daily-reports';
 import { dashboardEndpoints } from './dashboards';
 import { documentEndpoints } from './documents';
-import { duesEndpoints } from './dues';
+import { bulkBillingEndpoints } from './dues/bulk-billing';
+import { duesEndpoints } from './dues/dues';
 import { emailChangeEndpoints } from './email-changes';
 import { eventEndpoints } from './events';
 import { exportEndpoints } from './exports';
 import { joinRequestEndpoints } from './join-requests';
 import { ledgerEndpoints } from './ledger';
 import { meetingEndpoints } from './meetings';
-import { memberRemovalEndpoints } from './member-removal';
-import { memberEndpoints } from './members';
-import { noticeEndpoints } from './notices';
+import { archivingEndpoints } from './members/archiving';
+import { memberEndpoints } from './members/members';
 import { notificationEndpoints } from './notifications';
 import { paymentMoveEndpoints } from './payment-moves';
-import { paymentEndpoints } from './payments';
+import { offlinePaymentEndpoints } from './payments/offline-payments';
+import { onlinePaymentEndpoints } from './payments/online-payments';
 import { reminderEndpoints } from './reminders';
 import { requestEndpoints } from './requests';
 import { rosterImportEndpoints } from './roster-import';
@@ -28,7 +28,8 @@ import { unitNoteEndpoints } from './unit-notes';
 import { unitRemovalEndpoints } from './unit-removal';
 import { unitTransferEndpoints } from './unit-transfers';
 import { unitEndpoints } from './units';
-import { violationEndpoints } from './violations';
+import { noticeEndpoints } from './violations/notices';
+import { violationEndpoints } from './violations/violations';
 
 /** Every endpoint of the API, by operation name. */
 export const endpoints = {
@@ -49,10 +50,11 @@ export const endpoints = {
   ...ledgerEndpoints,
   ...meetingEndpoints,
   ...memberEndpoints,
-  ...memberRemovalEndpoints,
+  ...archivingEndpoints,
   ...noticeEndpoints,
   ...notificationEndpoints,
-  ...paymentEndpoints,
+  ...offlinePaymentEndpoints,
+  ...onlinePaymentEndpoints,
   ...paymentMoveEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import { idField } from '../fields';
 import { createPageEntries, pageFields } from '../pagination';
+import { LIMITS } from '../rules/limits';
 import { residentSchema, rosterChoiceSchema } from './units';
 
 const inviteSchema = v.object({
@@ -53,5 +54,16 @@ export const joinRequestEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/join-requests/:joinRequestId/decline',
     access: 'board',
+  },
+  /** Without `residentIds`, invites every resident who has an e-mail address and is not on the app. */
+  sendInvitations: {
+    method: 'POST',
+    url: '/communities/:communityId/invitations',
+    access: 'board',
+    request: v.object({
+      id: v.optional(idField),
+      residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.rosterRowCount))),
+    }),
+    response: v.object({ sentCount: v.number() }),
   },
 });

@@ -1,15 +1,13 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../endpoint';
 import {
-  centsField,
   createNullableField,
   createRequiredTextField,
   createTextField,
   idField,
   positiveCentsField,
-  previewHashField,
 } from '../fields';
-import { createPageEntries, pageFields } from '../pagination';
+import { createPageEntries } from '../pagination';
 import {
   CHARGE_TYPES,
   LEDGER_ENTRY_KINDS,
@@ -18,7 +16,7 @@ import {
   REVERSAL_TYPES,
 } from '../rules/ledger-entries';
 import { LIMITS } from '../rules/limits';
-import { autopayDebitSchema, unsettledPaymentSchema } from './payment-activity';
+import { autopayDebitSchema, unsettledPaymentSchema } from './payments/activity';
 
 const CHECK_NUMBER_LENGTH = 30;
 
@@ -71,7 +69,7 @@ export type LedgerEntry = v.InferOutput<typeof ledgerEntrySchema>;
 const ledgerItemSchema = v.object({ ...ledgerEntrySchema.entries, runningBalanceCents: v.number() });
 export type LedgerItem = v.InferOutput<typeof ledgerItemSchema>;
 
-const ledgerSchema = v.object({
+export const ledgerSchema = v.object({
   ...createPageEntries(ledgerItemSchema),
   ownershipId: v.string(),
   unitLabel: v.string(),
@@ -167,20 +165,7 @@ export type LedgerPreview = v.InferOutput<typeof ledgerPreviewSchema>;
 
 const creditFields = { ownershipId: v.optional(idField), amountCents: positiveCentsField };
 
-const reversalFields = {
-  amountCents: v.optional(positiveCentsField),
-  bankFeeCents: v.nullish(centsField, 0),
-  isStillOwed: isStillOwedField,
-};
-
 export const ledgerEndpoints = defineEndpoints({
-  getLedger: {
-    method: 'GET',
-    url: '/communities/:communityId/units/:unitId/ledger',
-    access: 'member',
-    request: v.object({ ...pageFields, ownershipId: v.optional(idField) }),
-    response: ledgerSchema,
-  },
   getLedgerEntry: {
     method: 'GET',
     url: '/communities/:communityId/ledger-entries/:entryId',
@@ -200,27 +185,5 @@ export const ledgerEndpoints = defineEndpoints({
     access: 'board',
     request: v.object(creditFields),
     response: ledgerPreviewSchema,
-  },
-  /** Previews `reversePayment`, and `refundPayment` too. */
-  previewReversal: {
-    method: 'POST',
-    url: '/communities/:communityId/ledger-entries/:entryId/reverse/preview',
-    access: 'board',
-    request: v.object({ type: v.picklist(REVERSAL_TYPES), ...reversalFields }),
-    response: ledgerPreviewSchema,
-  },
-  reversePayment: {
-    method: 'POST',
-    url: '/communities/:communityId/ledger-entries/:entryId/reverse',
-    access: 'board',
-    request: v.object({
-      id: v.optional(idField),
-      reason: reasonField,
-      ...reversalFields,
-      previewHash: previewHashField,
-      /** How the association paid the money back. Without it, the reversal is a return by the bank. */
-      refund: v.optional(v.object(offlineMethodFields)),
-    }),
-    response: ledgerEntrySchema,
   },
 });

@@ -16,7 +16,7 @@ import {
   REQUEST_FILTERS,
   REQUEST_STATUSES,
 } from '../rules/requests';
-import { photoDownloadSchema, photoSchema } from './photos';
+import { photoDownloadSchema, photoSchema } from './attachments';
 
 export const requestSummarySchema = v.object({
   id: v.string(),

@@ -14,7 +14,7 @@ import { createPageEntries, pageFields } from '../pagination';
 import { LIMITS } from '../rules/limits';
 import { RESIDENT_TYPES } from '../rules/permissions';
 import { formatNumber } from '../rules/text';
-import { balanceStatusSchema } from './ledger';
+import { balanceStatusSchema, ledgerSchema } from './ledger';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
 
@@ -197,5 +197,12 @@ export const unitEndpoints = defineEndpoints({
     url: '/communities/:communityId/units/:unitId/link',
     access: 'board',
     request: rosterChoiceSchema,
+  },
+  getLedger: {
+    method: 'GET',
+    url: '/communities/:communityId/units/:unitId/ledger',
+    access: 'member',
+    request: v.object({ ...pageFields, ownershipId: v.optional(idField) }),
+    response: ledgerSchema,
   },
 });

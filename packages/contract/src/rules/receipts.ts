@@ -1,4 +1,4 @@
-import type { Receipt } from '../endpoints/payments';
+import type { Receipt } from '../endpoints/payments/online-payments';
 import { formatDate, formatInstant } from './date-formats';
 import { formatPaymentMethod } from './ledger-entries';
 import { formatBalance } from './money';

@@ -1,4 +1,3 @@
-export { announcementWorkers } from './delivery';
 export { selectSentCount } from './delivery-queries';
+export { announcementWorkers } from './delivery';
 export { listDashboardAnnouncements } from './queries';
-export { announcementRoutes } from './routes';

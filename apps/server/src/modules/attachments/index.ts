@@ -1,8 +1,2 @@
-export {
-  buildPhoto,
-  listAttachments,
-  openAttachment,
-  selectAttachmentIds,
-  type StoredAttachment,
-} from './queries';
+export { buildPhoto, listAttachments, openAttachment, selectAttachmentIds } from './queries';
 export { deleteAttachments, uploadAttachment } from './service';

@@ -1,2 +1,1 @@
 export { recordAuditEvent, recordAuditEvents } from './queries';
-export { auditLogRoutes } from './routes';

@@ -6,11 +6,9 @@ export {
   sendEmailCode,
   verifyEmailCode,
 } from './email-codes';
-export { verifySignInLink } from './email-verification';
 export { assertCurrentPassword } from './password-changes';
 export { hashPassword } from './password-hashing';
 export { ATTEMPTS_PER_ADDRESS, limitAttempts, limitAttemptsByAddress } from './rate-limits';
-export { authRoutes } from './routes';
 export {
   ACCESS_TOKEN_LIFETIME_SECONDS,
   createSession,

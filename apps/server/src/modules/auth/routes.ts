@@ -1,5 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
+import { completeEligibleJoinRequests } from '../join-requests';
+import { verifySignInLink } from './email-verification';
 import { setPassword } from './password-changes';
 import { signIn, signUp } from './passwords';
 import { refreshSession, revokeSession } from './sessions';
@@ -21,4 +23,9 @@ export const authRoutes: Route[] = [
     renameUser(database, user.userId, input.name),
   ),
   defineRoute(endpoints.setPassword, (context, { user, input }) => setPassword(context, user, input)),
+  defineRoute(endpoints.verifySignInLink, async (context, { input, ipAddress, accessToken }) => {
+    const session = await verifySignInLink(context, input, { ipAddress, accessToken });
+    await completeEligibleJoinRequests(context, session.user.id);
+    return session;
+  }),
 ];

@@ -8,5 +8,4 @@ export {
 } from './enrollments';
 export { restartGraceOfDelayedDebits } from './exceptions';
 export { getAutopayForecast } from './overview';
-export { autopayRoutes } from './routes';
 export { checkSavedMethod } from './saved-methods';

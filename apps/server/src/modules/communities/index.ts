@@ -17,8 +17,8 @@ export {
   setNextDueDate,
 } from './communities';
 export { markJoinDeclined } from './declined-joins';
-export { countInvitableEmails, countInvitedEmails, markResidentsInvited } from './invitees';
-export { assertBoardRemains, getActiveMember, selectActiveMembers } from './members';
+export { countInvitableEmails, countInvitedEmails, isInvitable, markResidentsInvited } from './invitees';
+export { assertBoardRemains, getActiveMember, listMembers, selectActiveMembers } from './members';
 export {
   activateMembership,
   deactivateMembership,
@@ -47,7 +47,6 @@ export {
   lockOwnerships,
   type Ownership,
 } from './ownerships';
-export { countPeople } from './people';
 export {
   hasUnitLink,
   isMatchable,
@@ -57,11 +56,16 @@ export {
   unlinkResidents,
   unlinkSeller,
 } from './resident-links';
-export { insertResidents, selectOwnerNames, selectResidents, updateResident } from './residents';
+export {
+  createResident,
+  deleteResident,
+  insertResidents,
+  linkMyUnit,
+  selectOwnerNames,
+  selectResidents,
+  updateResident,
+} from './residents';
 export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';
-export { communityRoutes } from './routes';
-export { insertUnitNotes } from './unit-notes';
-export { unitRoutes } from './unit-routes';
 export {
   createUnits,
   deleteUnit,

@@ -3,9 +3,7 @@ import { defineRoute, type Route } from '../../http/route';
 import { getSessionState, getUser } from '../auth';
 import { createCommunity, getCommunity } from './communities';
 import { listDeclinedJoins } from './declined-joins';
-import { listMembers } from './members';
 import { listMemberships } from './memberships';
-import { getPerson, listPeople } from './people';
 import { rotateInviteCode, updateCommunity } from './settings';
 
 export const communityRoutes: Route[] = [
@@ -23,13 +21,4 @@ export const communityRoutes: Route[] = [
     updateCommunity(database, member, input),
   ),
   defineRoute(endpoints.rotateInviteCode, ({ database }, { member }) => rotateInviteCode(database, member)),
-  defineRoute(endpoints.listMembers, ({ database }, { member, input }) =>
-    listMembers(database, member.communityId, input),
-  ),
-  defineRoute(endpoints.listPeople, ({ database }, { member, input }) =>
-    listPeople(database, member.communityId, input),
-  ),
-  defineRoute(endpoints.getPerson, ({ database }, { member, params }) =>
-    getPerson(database, member.communityId, params.personId),
-  ),
 ];

@@ -1,3 +1,2 @@
 export { runDailyReportJob } from './daily-report-job';
 export { findLatestReport } from './queries';
-export { dailyReportRoutes } from './routes';

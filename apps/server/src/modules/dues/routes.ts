@@ -1,10 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
+import { getBillingSettings, updateBillingSettings } from './billing-settings';
 import { getBulkCharge, listBulkCharges } from './bulk-charge-records';
 import { createBulkCharge, previewBulkCharge } from './bulk-charges';
+import { createBulkDuesChange, previewBulkDuesChange } from './bulk-dues';
 import { previewBulkVoid, voidBulkCharge } from './bulk-voiding';
 import { createCharge, getDuesProposal, previewCharge } from './charges';
-import { previewOfflinePayment, recordOfflinePayment } from './offline-payments';
 import { previewVoid, voidEntry } from './voiding';
 
 export const duesRoutes: Route[] = [
@@ -41,10 +42,16 @@ export const duesRoutes: Route[] = [
   defineRoute(endpoints.getDuesProposal, ({ database }, { member, params }) =>
     getDuesProposal(database, member, params.unitId),
   ),
-  defineRoute(endpoints.recordOfflinePayment, (context, { member, params, input }) =>
-    recordOfflinePayment(context, member, params.unitId, input),
+  defineRoute(endpoints.getBillingSettings, ({ database }, { member }) =>
+    getBillingSettings(database, member),
   ),
-  defineRoute(endpoints.previewOfflinePayment, (context, { member, params, input }) =>
-    previewOfflinePayment(context, member, params.unitId, input),
+  defineRoute(endpoints.updateBillingSettings, (context, { member, input }) =>
+    updateBillingSettings(context, member, input),
+  ),
+  defineRoute(endpoints.previewBulkDuesChange, ({ database }, { member, input }) =>
+    previewBulkDuesChange(database, member, input),
+  ),
+  defineRoute(endpoints.createBulkDuesChange, (context, { member, input }) =>
+    createBulkDuesChange(context, member, input),
   ),
 ];

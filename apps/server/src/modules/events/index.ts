@@ -1,3 +1,2 @@
 export { listUpcomingEvents } from './queries';
-export { eventRoutes } from './routes';
 export { deleteRsvpsOfUser } from './rsvps';

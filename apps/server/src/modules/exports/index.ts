@@ -1,1 +1,1 @@
-export { exportRoutes } from './routes';
+export { CSV_EXPORTS } from './tables';

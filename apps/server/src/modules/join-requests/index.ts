@@ -9,4 +9,3 @@ export {
   listJoinRequests,
 } from './queries';
 export { copyRemovals, recordRemoval, selectWasRemoved } from './removals';
-export { joinRequestRoutes } from './routes';

@@ -17,7 +17,7 @@ export {
   reversePayment,
   voidAndAuditEntry,
   voidLedgerEntries,
-  voidLedgerEntry,
+  type NewReversal,
 } from './corrections';
 export {
   getLedgerEntry,
@@ -25,9 +25,9 @@ export {
   isMovablePayment,
   LEDGER_ENTRY_COLUMNS,
   listOpenCharges,
+  listRelatedEntries,
   lockOwnershipOfEntry,
   selectBilledPeriods,
-  listRelatedEntries,
   toLedgerEntry,
   type StoredLedgerEntry,
 } from './entries';
@@ -36,7 +36,7 @@ export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';
-export { previewReversal } from './offline-reversals';
+export { buildReversalNotification } from './notifications';
 export {
   postCharges,
   postCredits,
@@ -48,4 +48,3 @@ export {
 export { measureLedgerChange, previewLedgerChange, startLedgerMeasurement } from './previews';
 export { markChargesProcessing, unmarkProcessingCharges } from './processing-charges';
 export { reallocateMoney } from './reallocation';
-export { ledgerRoutes } from './routes';

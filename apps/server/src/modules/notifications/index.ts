@@ -5,9 +5,13 @@ export {
   selectFailedOwnerships,
 } from './deliveries';
 export { enqueueDeliveries } from './dispatch';
-export type { Audience, EmailRejection, IdentifiedNotification, Notification } from './notification';
+export {
+  type Audience,
+  type EmailRejection,
+  type IdentifiedNotification,
+  type Notification,
+} from './notification';
 export { copyPreferences } from './preferences';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
 export { findUnreachableOwnerships } from './reachability';
 export { listRecipients, type Recipient } from './recipients';
-export { notificationRoutes } from './routes';

@@ -16,7 +16,6 @@ import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../prev
 import { recordAuditEvent } from '../audit-log';
 import { restartGraceOfDelayedDebits } from '../autopay';
 import { getOwnership, lockOwnership, lockOwnerships, type Ownership } from '../communities';
-import { assertOwnCharges, describeDuplicateCheck } from '../dues';
 import {
   applyLateFees,
   getLedgerEntry,
@@ -26,7 +25,7 @@ import {
   startLedgerMeasurement,
 } from '../ledger';
 import { enqueueNotification, type Notification } from '../notifications';
-import { issueReceipt, movePaymentWithAttempt } from '../payments';
+import { assertOwnCharges, describeDuplicateCheck, issueReceipt, movePaymentWithAttempt } from '../payments';
 
 type MoveInput = EndpointRequest<typeof endpoints.previewPaymentMove> & { memo?: string };
 

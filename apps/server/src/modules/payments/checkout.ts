@@ -11,8 +11,8 @@ import type { Database } from '../../db/connection';
 import { ConflictError, ValidationError } from '../../errors';
 import { getOwnership } from '../communities';
 import { listOpenCharges, selectBalanceCents } from '../ledger';
-import { acceptsOnlinePayments } from './accounts';
 import { selectProcessingPaymentCents } from './attempts';
+import { acceptsOnlinePayments } from './processor-accounts';
 
 export type PaymentRequest = EndpointRequest<typeof endpoints.createPayment>;
 

@@ -1,18 +1,18 @@
 export {
-  acceptsOnlinePayments,
-  findProcessorAccount,
-  getActiveProcessorAccount,
-  refreshProcessorAccount,
-} from './accounts';
-export {
   createProcessorActor,
   isConclusiveAttempt,
   movePaymentWithAttempt,
   selectProcessingPaymentCents,
 } from './attempts';
 export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
+export { assertOwnCharges, describeDuplicateCheck } from './offline-payments';
+export {
+  acceptsOnlinePayments,
+  findProcessorAccount,
+  getActiveProcessorAccount,
+  refreshProcessorAccount,
+} from './processor-accounts';
 export { issueReceipt } from './receipts';
 export { reconcilePaymentEvent, runPaymentReconciliationJob } from './reconciliation-job';
 export { recoverMissingPayments } from './recovery';
-export { paymentRoutes } from './routes';
-export { listUnsettledPayments } from './unsettled-payments';
+export { getBalanceOverview, listUnsettledPayments } from './unsettled-payments';

@@ -7,7 +7,7 @@ import { renderMessagePage, type MessagePage } from '../../pages/templates';
 import { recordAuditEvent } from '../audit-log';
 import { getUser, signToken, verifySignedToken } from '../auth';
 import { findMember, lockCommunity } from '../communities';
-import { findProcessorAccount } from './accounts';
+import { findProcessorAccount } from './processor-accounts';
 
 const RETURN_PATH = '/payment-onboarding/return';
 const REFRESH_PATH = '/payment-onboarding/refresh';

@@ -15,7 +15,6 @@ import type { ActivityFilter, ConfirmedPayment } from '../../interfaces/payment-
 import type { JobQueue } from '../../jobs/job-queue';
 import { getCommunity } from '../communities';
 import { enqueueNotification } from '../notifications';
-import { findProcessorAccount } from './accounts';
 import {
   createProcessorActor,
   findActiveAttempt,
@@ -23,6 +22,7 @@ import {
   insertAttempt,
   selectAttempts,
 } from './attempts';
+import { findProcessorAccount } from './processor-accounts';
 import { cancelAttempt, reconcilePayment } from './reconciliation';
 import { reconcileReversals } from './reversals';
 

@@ -14,10 +14,11 @@ import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertPreviewCurrent } from '../../previews';
 import { lockOwnerships } from '../communities';
-import { getLedgerEntry, previewReversal } from '../ledger';
+import { getLedgerEntry } from '../ledger';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
 import { enqueueRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
+import { previewReversal } from './offline-reversals';
 import { findPendingRefundRequest } from './refund-requests';
 import { reconcileReversals } from './reversals';
 

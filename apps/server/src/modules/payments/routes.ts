@@ -1,8 +1,10 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { getPaymentAccount } from './accounts';
 import { getCheckout } from './checkout';
+import { getOfflinePaymentProposal, previewOfflinePayment, recordOfflinePayment } from './offline-payments';
+import { previewReversal, reverseOfflinePayment } from './offline-reversals';
 import { createOnboardingUrl, onboardingPages } from './onboarding';
+import { getPaymentAccount } from './processor-accounts';
 import { createReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipts';
 import { refundPayment } from './refunds';
@@ -34,4 +36,23 @@ export const paymentRoutes: Route[] = [
     onboardingUrl: await createOnboardingUrl(context, member),
   })),
   ...onboardingPages,
+  defineRoute(endpoints.getOfflinePaymentProposal, ({ database }, { member, params, input }) =>
+    getOfflinePaymentProposal(database, member, params.unitId, input.ownershipId),
+  ),
+  defineRoute(endpoints.reversePayment, (context, { member, params, input }) =>
+    reverseOfflinePayment(context, member, params.entryId, input),
+  ),
+  defineRoute(endpoints.previewReversal, ({ database, jobQueue }, { member, params, input }) =>
+    database
+      .transaction()
+      .execute((transaction) =>
+        previewReversal(transaction, jobQueue, member, { ...input, paymentId: params.entryId }),
+      ),
+  ),
+  defineRoute(endpoints.recordOfflinePayment, (context, { member, params, input }) =>
+    recordOfflinePayment(context, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.previewOfflinePayment, (context, { member, params, input }) =>
+    previewOfflinePayment(context, member, params.unitId, input),
+  ),
 ];

@@ -11,7 +11,6 @@ import { createIdConflictError } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../communities';
-import { getActiveProcessorAccount } from './accounts';
 import {
   findActiveAttempt,
   getAttempt,
@@ -21,6 +20,7 @@ import {
   type Attempt,
 } from './attempts';
 import { getPaymentCents, listSelectedChargeIds, type PaymentRequest } from './checkout';
+import { getActiveProcessorAccount } from './processor-accounts';
 import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
 
 function createPendingError(): ConflictError {

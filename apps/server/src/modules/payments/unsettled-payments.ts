@@ -1,8 +1,10 @@
-import { getCalendarDate, type UnsettledPayment } from '@hoa/contract';
+import { getCalendarDate, type CalendarDate, type Ledger, type UnsettledPayment } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Member } from '../../context';
 import type { Database } from '../../db/connection';
-import { isConclusiveAttempt } from './attempts';
+import { selectOwnerNames } from '../communities';
+import { selectBalanceStatus } from '../ledger';
+import { isConclusiveAttempt, selectProcessingPaymentCents } from './attempts';
 
 const MAX_ATTEMPT_COUNT = 50;
 
@@ -49,4 +51,23 @@ export async function listUnsettledPayments(
       isAutopay: attempt.autopayPeriodStart !== null,
     })),
   ];
+}
+
+type BalanceOverview = Pick<
+  Ledger,
+  'ownerNames' | 'balanceCents' | 'overdueCents' | 'processingPaymentCents'
+>;
+
+export function getBalanceOverview(
+  database: Database,
+  ownershipId: string,
+  today: CalendarDate,
+): Promise<BalanceOverview> {
+  const balance = selectBalanceStatus(database, today).where('ownershipId', '=', ownershipId);
+  return database
+    .selectFrom(['ownerships', balance.as('balance')])
+    .select(['balanceCents', 'overdueCents', selectOwnerNames('ownerships.id').as('ownerNames')])
+    .select([selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents')])
+    .where('id', '=', ownershipId)
+    .executeTakeFirstOrThrow();
 }

@@ -1,3 +1,2 @@
 export { reminderWorkers } from './queue';
 export { runReminderJob } from './reminder-job';
-export { reminderRoutes } from './routes';

@@ -1,6 +1,5 @@
 export { runRequestClosingJob } from './closing-job';
 export { countOpenRequests, isOpenRequest, listOpenRequests } from './open-requests';
-export { requestRoutes } from './routes';
 export {
   copyRequestToBuyer,
   lockUnfinishedRequests,

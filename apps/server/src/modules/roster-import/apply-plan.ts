@@ -1,14 +1,9 @@
 import { differenceWith, isEqual } from 'es-toolkit';
 import type { Actor } from '../../context';
 import type { Transaction } from '../../db/connection';
-import {
-  insertResidents,
-  insertUnitNotes,
-  insertUnits,
-  updateResidentDetails,
-  updateUnitDetails,
-} from '../communities';
+import { insertResidents, insertUnits, updateResidentDetails, updateUnitDetails } from '../communities';
 import { postBulkCharge } from '../dues';
+import { insertUnitNotes } from '../unit-notes';
 import type { ImportPlan, PlannedUnit } from './plan';
 
 export type SavedUnit = PlannedUnit & { unitId: string; ownershipId: string };

@@ -1,3 +1,2 @@
-export { statementRoutes } from './routes';
 export { buildStatementLetter, describeBalance } from './statement-letter';
 export { getStatementOfOwnership, type PrintableStatement } from './statements';

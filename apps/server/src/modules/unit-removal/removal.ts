@@ -16,7 +16,7 @@ import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../prev
 import { recordAuditEvent } from '../audit-log';
 import { deleteUnit, getActiveMember, markUnitArchived, type Ownership } from '../communities';
 import { declineJoinRequestsOfUnit } from '../join-requests';
-import { revokeAccess } from '../member-removal';
+import { revokeAccess } from '../members';
 import { listObstacles, listResidentLinks, lockUnit } from './queries';
 
 const OBSTACLE_DESCRIPTIONS: Record<RemovalObstacle['type'], string> = {

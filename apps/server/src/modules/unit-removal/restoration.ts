@@ -16,7 +16,7 @@ import { recordAuditEvent } from '../audit-log';
 import { getCommunity, markUnitRestored, type Ownership } from '../communities';
 import { postMissedDues, type DuesCharge } from '../dues';
 import { notifyOfCharges } from '../ledger';
-import { restoreAccess } from '../member-removal';
+import { restoreAccess } from '../members';
 import { listResidentLinks, lockUnit } from './queries';
 
 async function buildPreview(

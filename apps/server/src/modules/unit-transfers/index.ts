@@ -1,2 +1,1 @@
 export { unitTransferWorkers } from './final-statements';
-export { unitTransferRoutes } from './routes';

@@ -9,7 +9,7 @@ import {
   reopenOwnership,
   setMailingAddress,
 } from '../communities';
-import { restoreAccess, revokeAccess } from '../member-removal';
+import { restoreAccess, revokeAccess } from '../members';
 import type { SaleChanges, SaleScope } from './queries';
 import { listSelected, type SaleItems } from './sale-items';
 

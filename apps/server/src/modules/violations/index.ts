@@ -1,13 +1,6 @@
 export { violationHistory } from './history';
-export {
-  countViolations,
-  isAwaitingCure,
-  listCureDeadlines,
-  listViolationsAwaitingAction,
-} from './violation-lists';
-export { listNoticesToMail, listUnreadNotices } from './notice-lists';
-
-export { violationRoutes } from './routes';
+export { countViolations, isAwaitingCure, listCureDeadlines, listViolationsAwaitingAction } from './lists';
+export { listNoticesToMail, listUnreadNotices } from './notices/lists';
 export {
   copyViolationToBuyer,
   listUnfinishedViolations,

@@ -20,9 +20,9 @@ import { recordAuditEvent } from '../audit-log';
 import { lockOwnerships } from '../communities';
 import { notifyOfCharges, postCharges } from '../ledger';
 import { cancelPendingMailings } from '../letters';
+import { getViolation } from './detail';
 import { recordViolationEvent } from './history';
-import { getViolation } from './violation-detail';
-import { assertViolationOpen, lockViolation, type ViolationRecord } from './violation-record';
+import { assertViolationOpen, lockViolation, type ViolationRecord } from './record';
 
 const AUDIT_VERBS: Record<ViolationOutcome, string> = {
   cured: 'Marked as fixed',

@@ -10,12 +10,7 @@ import type { Database, Transaction } from '../../db/connection';
 import type { FileResponse, UploadedFile } from '../../http/file-transfer';
 import { buildPhoto, deleteAttachments, openAttachment, uploadAttachment } from '../attachments';
 import { recordViolationEvent } from './history';
-import {
-  assertViolationOpen,
-  getViolationRecord,
-  lockViolation,
-  type ViolationRecord,
-} from './violation-record';
+import { assertViolationOpen, getViolationRecord, lockViolation, type ViolationRecord } from './record';
 
 export function buildViolationPhoto({ communityId, id }: ViolationRecord, photoId: string): StoredPhoto {
   return buildPhoto(endpoints.downloadViolationPhoto, { communityId, violationId: id, photoId });

@@ -1,6 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../http/route';
-import { noticeRoutes } from './notice-routes';
+import { getViolation } from './detail';
+import { createViolation, updateViolation } from './editing';
+import { listViolations } from './lists';
+import { noticeRoutes } from './notices/routes';
 import { addViolationFine, setViolationStatus } from './outcomes';
 import { deleteViolationPhoto, downloadViolationPhoto, uploadViolationPhoto } from './photos';
 import {
@@ -10,9 +13,6 @@ import {
   listSavedRules,
   updateSavedRule,
 } from './saved-rules';
-import { getViolation } from './violation-detail';
-import { createViolation, updateViolation } from './violation-editing';
-import { listViolations } from './violation-lists';
 
 export const violationRoutes: Route[] = [
   defineRoute(endpoints.listViolations, ({ database }, { member, input }) =>

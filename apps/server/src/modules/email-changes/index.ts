@@ -1,1 +1,0 @@
-export { emailChangeRoutes } from './routes';

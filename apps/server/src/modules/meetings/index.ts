@@ -1,1 +1,0 @@
-export { meetingRoutes } from './routes';

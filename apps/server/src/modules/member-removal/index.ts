@@ -1,2 +1,0 @@
-export { restoreAccess, revokeAccess } from './removal';
-export { memberRemovalRoutes } from './routes';

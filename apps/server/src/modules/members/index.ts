@@ -1,0 +1,2 @@
+export { restoreAccess, revokeAccess } from './removal';
+export { updateResidentAndAccess } from './roles';

@@ -1,1 +1,0 @@
-export { paymentMoveRoutes } from './routes';

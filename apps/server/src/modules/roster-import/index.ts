@@ -1,1 +1,0 @@
-export { rosterImportRoutes } from './routes';

@@ -1,1 +1,0 @@
-export { unitAccountRoutes } from './routes';

@@ -1,0 +1,1 @@
+export { insertUnitNotes } from './service';

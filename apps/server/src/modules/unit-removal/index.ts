@@ -1,1 +1,0 @@
-export { unitRemovalRoutes } from './routes';

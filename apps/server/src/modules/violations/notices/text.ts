@@ -1,0 +1,56 @@
+import {
+  addCalendarDays,
+  formatDate,
+  formatUnitName,
+  type CalendarDate,
+  type NoticeContent,
+} from '@hoa/contract';
+import { compact } from 'es-toolkit';
+import type { ViolationRecord } from '../record';
+
+const HEARING_REQUEST_DAYS = 30;
+
+interface NoticeTerms {
+  issuedOn: CalendarDate;
+  cureBy: CalendarDate;
+  /** Empty when the community has none. */
+  boardAddress: string;
+}
+
+export function buildNoticeSections(
+  violation: ViolationRecord,
+  { issuedOn, cureBy, boardAddress }: NoticeTerms,
+): NoticeContent['sections'] {
+  const observedDate = formatDate(violation.observedOn, 'long');
+  const hearingDate = formatDate(addCalendarDays(issuedOn, HEARING_REQUEST_DAYS), 'long');
+  const board = compact(['the board', boardAddress.replace(/\s*\n\s*/g, ', ')]).join(' at ');
+  return [
+    {
+      heading: 'What was observed',
+      text:
+        `On ${observedDate}, the board noted the following at ${formatUnitName(violation.unitLabel)}:\n` +
+        (violation.description || `${violation.category}, as pictured.`),
+    },
+    { heading: 'The rule that applies', text: violation.bylawRef, quote: violation.ruleText },
+    {
+      heading: 'What to do',
+      text: compact([
+        violation.correctiveAction,
+        `Please correct this by ${formatDate(cureBy, 'long')}, and tell the board once you have.`,
+      ]).join('\n'),
+    },
+    {
+      heading: 'What may follow',
+      text:
+        'This notice is not a fine. If the matter is not corrected by that date, the board may impose a fine ' +
+        "or take other steps that the association's governing documents allow.",
+    },
+    {
+      heading: 'How to respond',
+      text:
+        `If you disagree or need more time, respond in the HOA Board app or write to ${board}. ` +
+        `You may request a hearing in the same way within ${HEARING_REQUEST_DAYS} days, by ${hearingDate}. ` +
+        'Active-duty service members may have additional rights, so tell the board if you are one.',
+    },
+  ];
+}
