@@ -1,8 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { TEST_NUMBERS } from '../../apps/server/dev/fakes/test-payment-methods';
 import { enrollInAutopay, payOnline } from '../../apps/server/dev/payment-factories';
-import { runAutopayJob } from '../../apps/server/src/modules/autopay';
-import { runDuesJob } from '../../apps/server/src/modules/dues';
+import { runAutopayJob } from '../../apps/server/src/modules/money/autopay';
+import { runDuesJob } from '../../apps/server/src/modules/money/dues';
 import {
   chooseOption,
   createCharge,

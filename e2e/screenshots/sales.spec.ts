@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { createCharge, createResident, createUnit, recordCheck } from '../../apps/server/dev/factories';
 import { enrollInAutopay } from '../../apps/server/dev/payment-factories';
 import { createViolation } from '../../apps/server/dev/violation-factories';
-import { runLateFeeJob } from '../../apps/server/src/modules/dues';
+import { runLateFeeJob } from '../../apps/server/src/modules/money/dues';
 import {
   fillFields,
   getText,

@@ -1,6 +1,6 @@
 import { endpoints, getAppLinkPath } from '@hoa/contract';
 import { readEmailCode } from '../../apps/server/dev/sign-in-links';
-import { createUnsubscribeLink } from '../../apps/server/src/modules/notifications/subscriptions';
+import { createUnsubscribeLink } from '../../apps/server/src/modules/platform/notifications/subscriptions';
 import { listRoutes } from '../../apps/server/test/access/support/routes';
 import { REQUIRED_PAGE_STATES } from '../required-states';
 import {

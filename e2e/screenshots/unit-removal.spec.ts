@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { postScheduledDues } from '../../apps/server/src/modules/dues';
+import { postScheduledDues } from '../../apps/server/src/modules/money/dues';
 import {
   archiveUnit,
   chooseOption,

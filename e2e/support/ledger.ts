@@ -1,7 +1,7 @@
 import { addCalendarDays, endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { DEMO_HOUSEHOLDS } from '../../apps/server/dev/seed/roster';
-import { postCharges } from '../../apps/server/src/modules/ledger';
+import { postCharges } from '../../apps/server/src/modules/money/ledger';
 import { createCharge, createCommunity, createResident, createUnit, recordCheck, START_TIME } from '.';
 import { createExtremeCommunity } from './screenshots';
 

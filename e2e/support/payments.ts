@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createCharge, createCommunity, createResident, createUnit } from '../../apps/server/dev/factories';
-import { runLateFeeJob } from '../../apps/server/src/modules/dues';
+import { runLateFeeJob } from '../../apps/server/src/modules/money/dues';
 import { getText, tapButton } from './actions';
 
 /** The unit owes $225.00: February's dues and their late fee. */

@@ -2,7 +2,7 @@ import { APP_URL_SCHEME } from '@hoa/contract';
 import { createDiskFileStore } from '../src/adapters/disk-file-store';
 import type { Context, Settings } from '../src/context';
 import { workers } from '../src/jobs/workers';
-import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../src/modules/auth';
+import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../src/modules/people/auth';
 import type { Storage } from '../src/storage';
 import { createAdjustableClock, type AdjustableClock } from './fakes/adjustable-clock';
 import { createFakePaymentProcessor, type FakePaymentProcessor } from './fakes/fake-payment-processor';

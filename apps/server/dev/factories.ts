@@ -9,8 +9,8 @@ import {
   type Unit,
 } from '@hoa/contract';
 import { once } from 'es-toolkit';
-import { createSession, hashPassword, insertUser } from '../src/modules/auth';
-import { activateMembership, linkMemberToOwnership } from '../src/modules/communities';
+import { createSession, hashPassword, insertUser } from '../src/modules/people/auth';
+import { activateMembership, linkMemberToOwnership } from '../src/modules/people/communities';
 import { createApiClient, type ApiClient, type Transport } from './api-client';
 import type { DevContext } from './context';
 

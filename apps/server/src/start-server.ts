@@ -6,7 +6,7 @@ import { ConfigurationError } from './errors';
 import { startScheduler } from './jobs/schedule';
 import { startWorkers } from './jobs/workers';
 import { createLogger } from './logger';
-import { ACCESS_TOKEN_LIFETIME_SECONDS, ATTEMPTS_PER_ADDRESS } from './modules/auth';
+import { ACCESS_TOKEN_LIFETIME_SECONDS, ATTEMPTS_PER_ADDRESS } from './modules/people/auth';
 import type { RunningServer } from './run-process';
 import { openStorage } from './storage';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
+import { formatCents } from './rules/amounts';
 import { isCalendarDate, isTimeZone } from './rules/calendar-dates';
 import { LIMITS } from './rules/limits';
-import { formatCents } from './rules/money';
 import { formatNumber } from './rules/text';
 import { cleanPastedText } from './rules/text-matching';
 

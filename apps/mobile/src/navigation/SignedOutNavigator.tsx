@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useSignInLink } from '../features/auth/use-sign-in-link';
+import { useSignInLink } from '../features/people/auth/use-sign-in-link';
 import { authScreens } from './routes/auth';
 import { StackNavigator } from './StackNavigator';
 

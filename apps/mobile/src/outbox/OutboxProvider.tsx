@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { invalidateQueries } from '../api/invalidation';
 import { useAppDispatch } from '../api/store';
-import { useFeedback } from '../components/use-feedback';
+import { useFeedback } from '../components/actions/use-feedback';
 import { useServices } from '../services';
 import { useUserSession } from '../session/contexts';
 import { useSetToast } from '../ui';

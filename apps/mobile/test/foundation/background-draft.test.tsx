@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getFormDraftKey } from '../../src/api/persistence';
+import { buildViolation } from '../property/violations/builders';
 import {
   buildSession,
   createDevice,
@@ -11,7 +12,6 @@ import {
   openScreen,
   pressButtonAndFlush,
 } from '../support';
-import { buildViolation } from '../violations/builders';
 
 function leaveApp() {
   return act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from '../documents/support';
+import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from '../governance/documents/support';
 import {
   chooseOption,
   createDeferred,

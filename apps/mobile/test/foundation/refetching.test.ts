@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../src/navigation/stack';
-import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from '../documents/support';
+import { buildDocument, createDeviceWithDocument, DOCUMENT_ID } from '../governance/documents/support';
 import { buildPage, flushPendingWork, launchApp, openScreen, setOnline } from '../support';
 
 async function reconnectDevice(device) {

@@ -1,5 +1,5 @@
 import { DAILY_REPORT_TIME, endpoints } from '@hoa/contract';
-import { runDailyReportJob } from '../../src/modules/daily-reports';
+import { runDailyReportJob } from '../../src/modules/governance/daily-reports';
 import type { Demo } from './demo';
 
 const EARLIER_DAY_COUNT = 4;

@@ -5,8 +5,8 @@ import {
   getMonthStart,
   type CalendarDate,
 } from '@hoa/contract';
-import { runAutopayJob } from '../../src/modules/autopay';
-import { runDuesJob, runLateFeeJob } from '../../src/modules/dues';
+import { runAutopayJob } from '../../src/modules/money/autopay';
+import { runDuesJob, runLateFeeJob } from '../../src/modules/money/dues';
 import { getBalanceCents, recordCheck, type UnitHandle } from '../factories';
 import { TEST_NUMBERS } from '../fakes/test-payment-methods';
 import { enrollInAutopay, payOnline, submitPayment } from '../payment-factories';

@@ -1,5 +1,5 @@
 import { endpoints, REQUEST_REOPEN_DAYS } from '@hoa/contract';
-import { runRequestClosingJob } from '../../src/modules/requests';
+import { runRequestClosingJob } from '../../src/modules/property/requests';
 import type { UserHandle } from '../factories';
 import type { Demo } from './demo';
 import { renderDemoPhoto } from './photos';

@@ -2,8 +2,8 @@ import { canManageCommunity, EDITED_RETRY_HEADER, type Access } from '@hoa/contr
 import type { FastifyRequest } from 'fastify';
 import type { AuthenticatedUser, Context, Member } from '../context';
 import { ForbiddenError } from '../errors';
-import { getSessionUser, verifyAccessToken } from '../modules/auth';
-import { findMember } from '../modules/communities';
+import { getSessionUser, verifyAccessToken } from '../modules/people/auth';
+import { findMember } from '../modules/people/communities';
 import { parsePathParameters } from './validation';
 
 export interface CallerByAccess {

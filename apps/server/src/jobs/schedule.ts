@@ -1,12 +1,12 @@
 import type { Context } from '../context';
-import { deleteExpiredTokens } from '../modules/auth';
-import { runAutopayJob } from '../modules/autopay';
-import { runDailyReportJob } from '../modules/daily-reports';
-import { runDuesJob, runLateFeeJob } from '../modules/dues';
-import { deleteOrphanedFiles } from '../modules/files';
-import { runPaymentReconciliationJob } from '../modules/payments';
-import { runReminderJob } from '../modules/reminders';
-import { runRequestClosingJob } from '../modules/requests';
+import { runDailyReportJob } from '../modules/governance/daily-reports';
+import { runAutopayJob } from '../modules/money/autopay';
+import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
+import { runPaymentReconciliationJob } from '../modules/money/payments';
+import { runReminderJob } from '../modules/money/reminders';
+import { deleteExpiredTokens } from '../modules/people/auth';
+import { deleteOrphanedFiles } from '../modules/platform/files';
+import { runRequestClosingJob } from '../modules/property/requests';
 
 const SCHEDULER_QUEUE_NAME = 'scheduler';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';

@@ -1,10 +1,10 @@
 import type { Context } from '../context';
-import { announcementWorkers } from '../modules/announcements';
-import { authWorkers } from '../modules/auth';
-import { letterWorkers } from '../modules/letters';
-import { notificationWorkers } from '../modules/notifications';
-import { reminderWorkers } from '../modules/reminders';
-import { unitTransferWorkers } from '../modules/unit-transfers';
+import { announcementWorkers } from '../modules/governance/announcements';
+import { reminderWorkers } from '../modules/money/reminders';
+import { authWorkers } from '../modules/people/auth';
+import { unitTransferWorkers } from '../modules/people/unit-transfers';
+import { letterWorkers } from '../modules/platform/letters';
+import { notificationWorkers } from '../modules/platform/notifications';
 import type { Worker } from './job-queue';
 
 export const workers: Worker[] = [

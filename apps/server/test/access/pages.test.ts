@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { signToken } from '../../src/modules/auth';
+import { signToken } from '../../src/modules/people/auth';
 import { generateMalformedValue } from '../bad-input/support/malformed-values';
 import { assertProperty } from '../bad-input/support/property';
 import { createPopulatedCommunity } from './support/community';

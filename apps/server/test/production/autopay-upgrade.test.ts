@@ -4,7 +4,7 @@ import { connectDatabase } from '../../src/db/connection';
 import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
-import { getAutopayForecast } from '../../src/modules/autopay';
+import { getAutopayForecast } from '../../src/modules/money/autopay';
 
 const RELEASED_SCHEMA_VERSION = '023-search-indexes';
 const ID = '00000000-0000-4000-8000-000000000001';

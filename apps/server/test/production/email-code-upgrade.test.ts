@@ -3,8 +3,8 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
 import { connectDatabase } from '../../src/db/connection';
 import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { createLogger } from '../../src/logger';
-import { consumeSignInLink } from '../../src/modules/auth/sign-in-links';
-import { hashToken } from '../../src/modules/auth/tokens';
+import { consumeSignInLink } from '../../src/modules/people/auth/sign-in-links';
+import { hashToken } from '../../src/modules/people/auth/tokens';
 
 test('a sign-in link from before an upgrade still works', async () => {
   const databaseUrl = await createTemporaryDatabase();

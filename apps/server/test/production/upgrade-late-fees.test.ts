@@ -10,7 +10,7 @@ import {
   getLedgerEntry,
   postPayment,
   reversePayment,
-} from '../../src/modules/ledger';
+} from '../../src/modules/money/ledger';
 
 const RELEASED_SCHEMA_VERSION = '023-search-indexes';
 

@@ -4,9 +4,9 @@ import { connectDatabase } from '../../src/db/connection';
 import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
-import { getDocument } from '../../src/modules/documents/queries';
-import { getMeeting } from '../../src/modules/meetings/queries';
-import { withdrawMinutes } from '../../src/modules/meetings/withdrawal';
+import { getDocument } from '../../src/modules/governance/documents/queries';
+import { getMeeting } from '../../src/modules/governance/meetings/queries';
+import { withdrawMinutes } from '../../src/modules/governance/meetings/withdrawal';
 
 const RELEASED_SCHEMA_VERSION = '023-search-indexes';
 const [ID, BOARD_REQUEST_ID, DRAFT_ID, PUBLISHED_ID, WITHDRAWN_ID] = [1, 2, 3, 4, 5].map(

@@ -5,9 +5,9 @@ import { connectDatabase } from '../../src/db/connection';
 import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
-import { listAuditEvents } from '../../src/modules/audit-log/queries';
-import { listRequests } from '../../src/modules/requests/list';
-import { listViolations } from '../../src/modules/violations/lists';
+import { listAuditEvents } from '../../src/modules/platform/audit-log/queries';
+import { listRequests } from '../../src/modules/property/requests/list';
+import { listViolations } from '../../src/modules/property/violations/lists';
 
 const OLD_SCHEMA_VERSION = '021-meetings';
 const ID = '00000000-0000-4000-8000-000000000001';

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { createResident } from '../../dev/factories';
-import { setMembershipRole } from '../../src/modules/communities';
+import { setMembershipRole } from '../../src/modules/people/communities';
 
 /** Adds an owner who is not on the app. */
 export function addRosterOwner(unit, fields) {

@@ -2,7 +2,7 @@ import { formatDailyReportHeadline, type DailyReport } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, HousesMotif, spacing, Text } from '../../ui';
-import { useIsNarrowScreen } from '../use-is-narrow-screen';
+import { useIsNarrowScreen } from '../screens/use-is-narrow-screen';
 
 const MOTIF_WIDTH = 116;
 

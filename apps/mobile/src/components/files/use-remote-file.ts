@@ -3,7 +3,7 @@ import { createNetworkError, isRetryableError } from '../../api/errors';
 import type { DownloadedFile } from '../../interfaces/file-transfer';
 import { useServices } from '../../services';
 import { useMembership, useSessionManager, useUserSession } from '../../session/contexts';
-import { useAction, type AsyncAction } from '../use-action';
+import { useAction, type AsyncAction } from '../actions/use-action';
 
 export interface RemoteFile {
   /** A path on the server: a `url` or `pdfUrl` from a response, or the `path` from `buildHttpRequest`. */

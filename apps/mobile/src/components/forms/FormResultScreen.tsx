@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollScreen } from '../../ui';
-import { DoneButton } from '../DoneButton';
-import { StatusHeader } from '../StatusHeader';
-import { useAnnounceResult } from '../use-announce-result';
+import { DoneButton } from '../actions/DoneButton';
+import { useAnnounceResult } from '../actions/use-announce-result';
+import { StatusHeader } from '../details/StatusHeader';
 
 interface FormResultScreenProps {
   title: string;

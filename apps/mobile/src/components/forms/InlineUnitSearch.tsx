@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
 import { Footnote, RowGroup, SkeletonRows } from '../../ui';
 import { QueryFallback } from '../screens/QueryFallback';
-import { useUnitSearch } from '../use-unit-search';
+import { useUnitSearch } from '../units/use-unit-search';
 
 interface InlineUnitSearchProps {
   pageSize: number;

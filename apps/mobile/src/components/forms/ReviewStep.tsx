@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FORCED_GO_BACK, useDiscardConfirmation } from './use-discard-confirmation';
-import { OnlineButton } from '../OnlineButton';
-import { useAction } from '../use-action';
-import { useAndroidBack } from '../use-android-back';
-import { useFeedback } from '../use-feedback';
 import { Button, ScrollScreen } from '../../ui';
+import { OnlineButton } from '../actions/OnlineButton';
+import { useAction } from '../actions/use-action';
+import { useFeedback } from '../actions/use-feedback';
+import { useAndroidBack } from '../screens/use-android-back';
+import { FORCED_GO_BACK, useDiscardConfirmation } from './use-discard-confirmation';
 
 interface ReviewStepProps {
   confirmLabel: string;

@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { RowGroup, SelectionRow, Text, type ControlledFieldProps } from '../../ui';
-import { formatTimeZone, getDeviceTimeZone, TIME_ZONE_NAMES } from '../time-zones';
 import { InlinePickerField, type PickerProps } from './InlinePickerField';
+import { formatTimeZone, getDeviceTimeZone, TIME_ZONE_NAMES } from './time-zones';
 
 function TimeZoneList({ value, onSelect }: PickerProps<string>): ReactNode {
   const [now] = useState(() => new Date().toISOString());

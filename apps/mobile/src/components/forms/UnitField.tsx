@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useEndpointQuery } from '../../api/hooks';
 import { Field, Footnote, PickerButton, type ControlledFieldProps } from '../../ui';
-import { formatUnitWithOwners, listOwnerNames } from '../unit-text';
-import { UnitRow } from '../UnitRow';
+import { formatUnitWithOwners, listOwnerNames } from '../units/unit-text';
+import { UnitRow } from '../units/UnitRow';
 import { InlineUnitSearch } from './InlineUnitSearch';
 
 const SUGGESTION_COUNT = 5;

@@ -13,8 +13,8 @@ import * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
-import { useAnnounceResult } from '../use-announce-result';
-import { useFeedback } from '../use-feedback';
+import { useAnnounceResult } from '../actions/use-announce-result';
+import { useFeedback } from '../actions/use-feedback';
 import type { RecordMerge } from './use-record-merge';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {

@@ -3,7 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup } from '../../ui';
-import { describeTimeToCure } from '../violation-appearance';
+import { describeTimeToCure } from './violation-appearance';
 
 /** A past `cureBy` is not called late, because a later notice may have extended it. */
 export function NoticeDeadline({ cureBy }: { cureBy: CalendarDate }): ReactNode {

@@ -3,7 +3,7 @@ import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { Avatar, IconTile, Row, RowGroup, Text } from '../../ui';
-import { DeliveryBadge } from '../DeliveryStatus';
+import { DeliveryBadge } from '../details/DeliveryStatus';
 
 function describeChannels({ isOnApp, hasEmail }: NoticeContent['recipients'][number]): string {
   if (isOnApp) {

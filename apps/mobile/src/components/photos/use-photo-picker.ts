@@ -1,6 +1,6 @@
 import { Keyboard } from 'react-native';
 import { useServices } from '../../services';
-import { useAction, type AsyncAction } from '../use-action';
+import { useAction, type AsyncAction } from '../actions/use-action';
 import type { LocalPhoto } from './photo';
 import type { PhotoSourceOption } from './photo-sources';
 

@@ -1,14 +1,14 @@
-import { ChangeEmailScreen } from '../../features/auth/ChangeEmailScreen';
-import { ChangePasswordScreen } from '../../features/auth/ChangePasswordScreen';
-import { FinishAccountScreen } from '../../features/auth/FinishAccountScreen';
-import { VerifyEmailScreen } from '../../features/auth/VerifyEmailScreen';
-import { CreateCommunityScreen } from '../../features/onboarding/CreateCommunityScreen';
-import { JoinCommunityScreen } from '../../features/onboarding/JoinCommunityScreen';
-import { JoinOrCreateScreen } from '../../features/onboarding/JoinOrCreateScreen';
-import { PendingJoinsScreen } from '../../features/onboarding/PendingJoinsScreen';
-import { DeleteAccountScreen } from '../../features/settings/DeleteAccountScreen';
-import { EditNameScreen } from '../../features/settings/EditNameScreen';
-import { SettingsScreen } from '../../features/settings/SettingsScreen';
+import { ChangeEmailScreen } from '../../features/people/auth/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../../features/people/auth/ChangePasswordScreen';
+import { FinishAccountScreen } from '../../features/people/auth/FinishAccountScreen';
+import { VerifyEmailScreen } from '../../features/people/auth/VerifyEmailScreen';
+import { CreateCommunityScreen } from '../../features/people/onboarding/CreateCommunityScreen';
+import { JoinCommunityScreen } from '../../features/people/onboarding/JoinCommunityScreen';
+import { JoinOrCreateScreen } from '../../features/people/onboarding/JoinOrCreateScreen';
+import { PendingJoinsScreen } from '../../features/people/onboarding/PendingJoinsScreen';
+import { DeleteAccountScreen } from '../../features/people/settings/DeleteAccountScreen';
+import { EditNameScreen } from '../../features/people/settings/EditNameScreen';
+import { SettingsScreen } from '../../features/people/settings/SettingsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,8 +1,8 @@
-import { AnnouncementScreen } from '../../features/announcements/AnnouncementScreen';
-import { AnnouncementsScreen } from '../../features/announcements/AnnouncementsScreen';
-import { EditAnnouncementScreen } from '../../features/announcements/EditAnnouncementScreen';
-import { NewAnnouncementScreen } from '../../features/announcements/NewAnnouncementScreen';
-import { UnreachedUnitsScreen } from '../../features/announcements/UnreachedUnitsScreen';
+import { AnnouncementScreen } from '../../features/governance/announcements/AnnouncementScreen';
+import { AnnouncementsScreen } from '../../features/governance/announcements/AnnouncementsScreen';
+import { EditAnnouncementScreen } from '../../features/governance/announcements/EditAnnouncementScreen';
+import { NewAnnouncementScreen } from '../../features/governance/announcements/NewAnnouncementScreen';
+import { UnreachedUnitsScreen } from '../../features/governance/announcements/UnreachedUnitsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,6 +1,6 @@
-import { SignInCodeScreen } from '../../features/auth/SignInCodeScreen';
-import { SignInScreen } from '../../features/auth/SignInScreen';
-import { SignUpScreen } from '../../features/auth/SignUpScreen';
+import { SignInCodeScreen } from '../../features/people/auth/SignInCodeScreen';
+import { SignInScreen } from '../../features/people/auth/SignInScreen';
+import { SignUpScreen } from '../../features/people/auth/SignUpScreen';
 import { Stack } from '../stack';
 
 export type AuthRoutes = {

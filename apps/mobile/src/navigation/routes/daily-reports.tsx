@@ -1,5 +1,5 @@
-import { DailyReportScreen } from '../../features/daily-reports/DailyReportScreen';
-import { DailyReportsScreen } from '../../features/daily-reports/DailyReportsScreen';
+import { DailyReportScreen } from '../../features/governance/daily-reports/DailyReportScreen';
+import { DailyReportsScreen } from '../../features/governance/daily-reports/DailyReportsScreen';
 import { Stack } from '../stack';
 
 export type DailyReportRoutes = {

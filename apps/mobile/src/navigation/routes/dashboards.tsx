@@ -1,4 +1,4 @@
-import { MyHomeScreen } from '../../features/dashboards/MyHomeScreen';
+import { MyHomeScreen } from '../../features/governance/dashboards/MyHomeScreen';
 import { Stack } from '../stack';
 
 export type DashboardRoutes = {

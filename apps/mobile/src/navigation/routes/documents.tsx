@@ -1,9 +1,9 @@
 import { DOCUMENT_CATEGORY_LABELS, type DocumentCategory } from '@hoa/contract';
-import { DocumentCategoryScreen } from '../../features/documents/DocumentCategoryScreen';
-import { DocumentScreen } from '../../features/documents/DocumentScreen';
-import { DocumentsScreen } from '../../features/documents/DocumentsScreen';
-import { EditDocumentScreen } from '../../features/documents/EditDocumentScreen';
-import { UploadDocumentScreen } from '../../features/documents/UploadDocumentScreen';
+import { DocumentCategoryScreen } from '../../features/governance/documents/DocumentCategoryScreen';
+import { DocumentScreen } from '../../features/governance/documents/DocumentScreen';
+import { DocumentsScreen } from '../../features/governance/documents/DocumentsScreen';
+import { EditDocumentScreen } from '../../features/governance/documents/EditDocumentScreen';
+import { UploadDocumentScreen } from '../../features/governance/documents/UploadDocumentScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,7 +1,7 @@
-import { EventEditorScreen } from '../../features/events/EventEditorScreen';
-import { EventRsvpsScreen } from '../../features/events/EventRsvpsScreen';
-import { EventScreen } from '../../features/events/EventScreen';
-import { EventsScreen } from '../../features/events/EventsScreen';
+import { EventEditorScreen } from '../../features/governance/events/EventEditorScreen';
+import { EventRsvpsScreen } from '../../features/governance/events/EventRsvpsScreen';
+import { EventScreen } from '../../features/governance/events/EventScreen';
+import { EventsScreen } from '../../features/governance/events/EventsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

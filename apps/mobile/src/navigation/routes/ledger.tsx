@@ -1,12 +1,12 @@
-import { AddChargeScreen } from '../../features/ledger/AddChargeScreen';
-import { AddCreditScreen } from '../../features/ledger/AddCreditScreen';
-import { LedgerEntryScreen } from '../../features/ledger/LedgerEntryScreen';
-import { LedgerScreen } from '../../features/ledger/LedgerScreen';
-import { MovePaymentScreen } from '../../features/ledger/MovePaymentScreen';
-import { RecordPaymentScreen } from '../../features/ledger/RecordPaymentScreen';
-import { RecordRefundScreen } from '../../features/ledger/RecordRefundScreen';
-import { ReversePaymentScreen } from '../../features/ledger/ReversePaymentScreen';
-import { VoidEntryScreen } from '../../features/ledger/VoidEntryScreen';
+import { AddChargeScreen } from '../../features/money/ledger/AddChargeScreen';
+import { AddCreditScreen } from '../../features/money/ledger/AddCreditScreen';
+import { LedgerEntryScreen } from '../../features/money/ledger/LedgerEntryScreen';
+import { LedgerScreen } from '../../features/money/ledger/LedgerScreen';
+import { MovePaymentScreen } from '../../features/money/ledger/MovePaymentScreen';
+import { RecordPaymentScreen } from '../../features/money/ledger/RecordPaymentScreen';
+import { RecordRefundScreen } from '../../features/money/ledger/RecordRefundScreen';
+import { ReversePaymentScreen } from '../../features/money/ledger/ReversePaymentScreen';
+import { VoidEntryScreen } from '../../features/money/ledger/VoidEntryScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

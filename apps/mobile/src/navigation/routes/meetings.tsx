@@ -1,12 +1,12 @@
 import type { AgendaItem, MeetingSummary, Motion } from '@hoa/contract';
-import { AgendaItemEditorScreen } from '../../features/meetings/AgendaItemEditorScreen';
-import { AttendanceScreen } from '../../features/meetings/AttendanceScreen';
-import { MeetingEditorScreen } from '../../features/meetings/MeetingEditorScreen';
-import { MeetingScreen } from '../../features/meetings/MeetingScreen';
-import { MeetingsScreen } from '../../features/meetings/MeetingsScreen';
-import { MinutesPreviewScreen } from '../../features/meetings/MinutesPreviewScreen';
-import { MotionEditorScreen } from '../../features/meetings/MotionEditorScreen';
-import { WithdrawMinutesScreen } from '../../features/meetings/WithdrawMinutesScreen';
+import { AgendaItemEditorScreen } from '../../features/governance/meetings/AgendaItemEditorScreen';
+import { AttendanceScreen } from '../../features/governance/meetings/AttendanceScreen';
+import { MeetingEditorScreen } from '../../features/governance/meetings/MeetingEditorScreen';
+import { MeetingScreen } from '../../features/governance/meetings/MeetingScreen';
+import { MeetingsScreen } from '../../features/governance/meetings/MeetingsScreen';
+import { MinutesPreviewScreen } from '../../features/governance/meetings/MinutesPreviewScreen';
+import { MotionEditorScreen } from '../../features/governance/meetings/MotionEditorScreen';
+import { WithdrawMinutesScreen } from '../../features/governance/meetings/WithdrawMinutesScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

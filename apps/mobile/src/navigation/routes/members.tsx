@@ -1,9 +1,9 @@
 import type { JoinRequest } from '@hoa/contract';
-import { ApproveJoinScreen } from '../../features/members/ApproveJoinScreen';
-import { InviteScreen } from '../../features/members/InviteScreen';
-import { JoinRequestsScreen } from '../../features/members/JoinRequestsScreen';
-import { MembersScreen } from '../../features/members/MembersScreen';
-import { PersonScreen } from '../../features/members/PersonScreen';
+import { ApproveJoinScreen } from '../../features/people/members/ApproveJoinScreen';
+import { InviteScreen } from '../../features/people/members/InviteScreen';
+import { JoinRequestsScreen } from '../../features/people/members/JoinRequestsScreen';
+import { MembersScreen } from '../../features/people/members/MembersScreen';
+import { PersonScreen } from '../../features/people/members/PersonScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,7 +1,7 @@
-import { NoticeResponseScreen } from '../../features/notices/NoticeResponseScreen';
-import { NoticeScreen } from '../../features/notices/NoticeScreen';
-import { NoticesScreen } from '../../features/notices/NoticesScreen';
-import { RecordMailingScreen } from '../../features/notices/RecordMailingScreen';
+import { NoticeResponseScreen } from '../../features/property/notices/NoticeResponseScreen';
+import { NoticeScreen } from '../../features/property/notices/NoticeScreen';
+import { NoticesScreen } from '../../features/property/notices/NoticesScreen';
+import { RecordMailingScreen } from '../../features/property/notices/RecordMailingScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,4 +1,4 @@
-import { NotificationSettingsScreen } from '../../features/notifications/NotificationSettingsScreen';
+import { NotificationSettingsScreen } from '../../features/platform/notifications/NotificationSettingsScreen';
 import { Stack } from '../stack';
 
 export type NotificationRoutes = {

@@ -1,8 +1,8 @@
-import { AutopayScreen } from '../../features/payments/AutopayScreen';
-import { OnlinePaymentsScreen } from '../../features/payments/OnlinePaymentsScreen';
-import { PayScreen } from '../../features/payments/PayScreen';
-import { ReceiptScreen } from '../../features/payments/ReceiptScreen';
-import { RefundScreen } from '../../features/payments/RefundScreen';
+import { AutopayScreen } from '../../features/money/payments/AutopayScreen';
+import { OnlinePaymentsScreen } from '../../features/money/payments/OnlinePaymentsScreen';
+import { PayScreen } from '../../features/money/payments/PayScreen';
+import { ReceiptScreen } from '../../features/money/payments/ReceiptScreen';
+import { RefundScreen } from '../../features/money/payments/RefundScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

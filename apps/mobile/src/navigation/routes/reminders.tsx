@@ -1,4 +1,4 @@
-import { RemindersScreen } from '../../features/reminders/RemindersScreen';
+import { RemindersScreen } from '../../features/money/reminders/RemindersScreen';
 import { Stack } from '../stack';
 
 export type ReminderRoutes = {

@@ -1,8 +1,11 @@
 import type { RequestActionWithReason, RequestDetail, RequestStatus, RequestSummary } from '@hoa/contract';
-import { AssignRequestScreen } from '../../features/requests/AssignRequestScreen';
-import { NewRequestScreen } from '../../features/requests/NewRequestScreen';
-import { REASON_FORM_WORDINGS, RequestReasonScreen } from '../../features/requests/RequestReasonScreen';
-import { RequestScreen } from '../../features/requests/RequestScreen';
+import { AssignRequestScreen } from '../../features/property/requests/AssignRequestScreen';
+import { NewRequestScreen } from '../../features/property/requests/NewRequestScreen';
+import {
+  REASON_FORM_WORDINGS,
+  RequestReasonScreen,
+} from '../../features/property/requests/RequestReasonScreen';
+import { RequestScreen } from '../../features/property/requests/RequestScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,4 +1,4 @@
-import { RosterImportScreen } from '../../features/roster-import/RosterImportScreen';
+import { RosterImportScreen } from '../../features/people/roster-import/RosterImportScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,6 +1,6 @@
 import type { FormerOwnership } from '@hoa/contract';
-import { SellUnitScreen } from '../../features/unit-transfers/SellUnitScreen';
-import { UndoSaleScreen } from '../../features/unit-transfers/UndoSaleScreen';
+import { SellUnitScreen } from '../../features/people/unit-transfers/SellUnitScreen';
+import { UndoSaleScreen } from '../../features/people/unit-transfers/UndoSaleScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,13 +1,13 @@
 import type { UnitNote } from '@hoa/contract';
-import { AddUnitsScreen } from '../../features/units/AddUnitsScreen';
-import { FormerOwnerScreen } from '../../features/units/FormerOwnerScreen';
-import { LinkUnitScreen } from '../../features/units/LinkUnitScreen';
-import { RemoveUnitScreen } from '../../features/units/RemoveUnitScreen';
-import { ResidentEditorScreen } from '../../features/units/ResidentEditorScreen';
-import { RestoreUnitScreen } from '../../features/units/RestoreUnitScreen';
-import { UnitEditorScreen } from '../../features/units/UnitEditorScreen';
-import { UnitNoteEditorScreen } from '../../features/units/UnitNoteEditorScreen';
-import { UnitScreen } from '../../features/units/UnitScreen';
+import { AddUnitsScreen } from '../../features/people/units/AddUnitsScreen';
+import { FormerOwnerScreen } from '../../features/people/units/FormerOwnerScreen';
+import { LinkUnitScreen } from '../../features/people/units/LinkUnitScreen';
+import { RemoveUnitScreen } from '../../features/people/units/RemoveUnitScreen';
+import { ResidentEditorScreen } from '../../features/people/units/ResidentEditorScreen';
+import { RestoreUnitScreen } from '../../features/people/units/RestoreUnitScreen';
+import { UnitEditorScreen } from '../../features/people/units/UnitEditorScreen';
+import { UnitNoteEditorScreen } from '../../features/people/units/UnitNoteEditorScreen';
+import { UnitScreen } from '../../features/people/units/UnitScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

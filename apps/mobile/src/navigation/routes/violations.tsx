@@ -1,11 +1,14 @@
 import type { SavedRule, ViolationOutcome } from '@hoa/contract';
-import { AddFineScreen } from '../../features/violations/AddFineScreen';
-import { NoticePreviewScreen } from '../../features/violations/NoticePreviewScreen';
-import { SavedRuleEditorScreen } from '../../features/violations/SavedRuleEditorScreen';
-import { SavedRulesScreen } from '../../features/violations/SavedRulesScreen';
-import { ViolationEditorScreen } from '../../features/violations/ViolationEditorScreen';
-import { OUTCOME_TEXTS, ViolationOutcomeScreen } from '../../features/violations/ViolationOutcomeScreen';
-import { ViolationScreen } from '../../features/violations/ViolationScreen';
+import { AddFineScreen } from '../../features/property/violations/AddFineScreen';
+import { NoticePreviewScreen } from '../../features/property/violations/NoticePreviewScreen';
+import { SavedRuleEditorScreen } from '../../features/property/violations/SavedRuleEditorScreen';
+import { SavedRulesScreen } from '../../features/property/violations/SavedRulesScreen';
+import { ViolationEditorScreen } from '../../features/property/violations/ViolationEditorScreen';
+import {
+  OUTCOME_TEXTS,
+  ViolationOutcomeScreen,
+} from '../../features/property/violations/ViolationOutcomeScreen';
+import { ViolationScreen } from '../../features/property/violations/ViolationScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

@@ -1,0 +1,92 @@
+import { formatCount, formatNumber, type AnnouncementDelivery } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
+import { Banner, DetailRow, Footnote, RowGroup, Section } from '../../../ui';
+import { UnreachedUnitRow } from './UnreachedUnitRow';
+
+interface DeliveryReportProps {
+  announcementId: string;
+  /** Null until the server has resolved the recipients. */
+  delivery: AnnouncementDelivery | null;
+  onPoll: () => Promise<void>;
+}
+
+function SendingBanner({ onPoll }: Pick<DeliveryReportProps, 'onPoll'>): ReactNode {
+  return (
+    <>
+      <DeliveryPoller onPoll={onPoll} />
+      <Banner
+        tone="info"
+        icon={Send}
+        title="Sending now"
+        message="You can leave this screen while it goes out."
+      />
+    </>
+  );
+}
+
+/** Formats `13 addresses`, or `4 of 13 addresses` while the rest are on their way. */
+function formatProgress(sentCount: number, sendingCount: number, singular: string, plural?: string): string {
+  const total = formatCount(sentCount + sendingCount, singular, plural);
+  return sendingCount > 0 ? `${formatNumber(sentCount)} of ${total}` : total;
+}
+
+function DeliveryCounts({ delivery }: { delivery: AnnouncementDelivery }): ReactNode {
+  const { emailCount, sendingEmailCount, failedEmailCount, deviceCount, sendingDeviceCount } = delivery;
+  return (
+    <RowGroup>
+      <DetailRow
+        label="By e-mail"
+        value={formatProgress(emailCount, sendingEmailCount, 'address', 'addresses')}
+      />
+      {deviceCount + sendingDeviceCount > 0 && (
+        <DetailRow label="By notification" value={formatProgress(deviceCount, sendingDeviceCount, 'phone')} />
+      )}
+      {failedEmailCount > 0 && (
+        <DetailRow
+          label="Couldn't be e-mailed"
+          value={formatCount(failedEmailCount, 'address', 'addresses')}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+export function DeliveryReport({ announcementId, delivery, onPoll }: DeliveryReportProps): ReactNode {
+  const navigation = useNavigation();
+  if (delivery === null) {
+    return <SendingBanner onPoll={onPoll} />;
+  }
+  const { unreachedUnitCount, unreachedUnits } = delivery;
+  const isSending = delivery.sendingEmailCount + delivery.sendingDeviceCount > 0;
+  const seeAllAction = {
+    label: 'See all',
+    onPress: () => navigation.navigate('UnreachedUnits', { announcementId }),
+  };
+  return (
+    <>
+      {isSending && <SendingBanner onPoll={onPoll} />}
+      <Section title={isSending ? 'So far' : 'Sent to'}>
+        <DeliveryCounts delivery={delivery} />
+        {!isSending && unreachedUnitCount === 0 && (
+          <Footnote icon={CircleCheck}>It went to every unit.</Footnote>
+        )}
+      </Section>
+      {unreachedUnitCount > 0 && (
+        <Section
+          title={`${formatCount(unreachedUnitCount, 'unit')} not reached`}
+          action={unreachedUnitCount > unreachedUnits.length ? seeAllAction : undefined}
+        >
+          <RowGroup>
+            {unreachedUnits.map((unit) => (
+              <UnreachedUnitRow key={unit.id} unit={unit} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

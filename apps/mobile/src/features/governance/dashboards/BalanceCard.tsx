@@ -1,0 +1,203 @@
+import {
+  BELOW_MINIMUM_MESSAGE,
+  formatCents,
+  formatRecentDate,
+  isBelowOnlineMinimum,
+  joinDetails,
+  type CalendarDate,
+  type OwnBalance,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coins from 'lucide-react-native/icons/coins';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
+import { useIsOnline } from '../../../services';
+import {
+  Button,
+  DisplayText,
+  HeroCard,
+  HStack,
+  Icon,
+  sizes,
+  Text,
+  VStack,
+  type IconGlyph,
+} from '../../../ui';
+import { isPaidUp } from './empty-dashboard';
+
+/** A larger amount would overlap the motif. */
+const MAX_CENTS_BESIDE_MOTIF = 99_999;
+
+interface BalanceCardProps {
+  balance: OwnBalance;
+  today: CalendarDate;
+}
+
+function StatusLine({ icon, text }: { icon: IconGlyph; text: string }): ReactNode {
+  return (
+    <HStack gap="sm">
+      <Icon glyph={icon} color="accent" size={sizes.smallIcon} />
+      <Text variant="caption" color="accent" style={{ flexShrink: 1 }}>
+        {text}
+      </Text>
+    </HStack>
+  );
+}
+
+function ProcessingLine({ amountCents }: { amountCents: number }): ReactNode {
+  const text = `Your ${formatCents(amountCents)} bank payment is processing. It clears in a few business days.`;
+  return <StatusLine icon={Landmark} text={text} />;
+}
+
+function AutopayLine({ balance: { nextDebit }, today }: BalanceCardProps): ReactNode {
+  const text =
+    nextDebit === null
+      ? 'Autopay is on'
+      : joinDetails([
+          `Next autopay ${formatRecentDate(nextDebit.date, today)}`,
+          formatCents(nextDebit.amountCents),
+        ]);
+  return <StatusLine icon={Repeat} text={text} />;
+}
+
+function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
+  const { balanceCents, processingPaymentCents, nextDues, nextDebit, isAutopayEnrolled } = balance;
+  const nextDuesText =
+    nextDebit === null &&
+    nextDues &&
+    `Next dues ${formatCents(nextDues.amountCents)} on ${formatRecentDate(nextDues.dueDate, today)}`;
+  return (
+    <VStack accessible>
+      <Text color="onHeroMuted">{balanceCents < 0 ? 'Your credit' : 'Balance'}</Text>
+      <DisplayText color="onHero">{formatCents(Math.abs(balanceCents))}</DisplayText>
+      <VStack gap="xs">
+        <StatusLine icon={CircleCheck} text={joinDetails(['Paid up', nextDuesText])} />
+        {isAutopayEnrolled && <AutopayLine balance={balance} today={today} />}
+        {processingPaymentCents > 0 && <ProcessingLine amountCents={processingPaymentCents} />}
+      </VStack>
+    </VStack>
+  );
+}
+
+/** For a balance that a processing payment covers in full. */
+function PaymentOnItsWay({ balance, today }: BalanceCardProps): ReactNode {
+  return (
+    <VStack accessible>
+      <Text color="onHeroMuted">Payment on its way</Text>
+      <DisplayText color="onHero">{formatCents(balance.processingPaymentCents)}</DisplayText>
+      <VStack gap="xs">
+        <StatusLine icon={Landmark} text="Your bank payment is processing" />
+        {balance.isAutopayEnrolled ? (
+          <AutopayLine balance={balance} today={today} />
+        ) : (
+          <StatusLine icon={CircleCheck} text="Nothing else to pay" />
+        )}
+      </VStack>
+    </VStack>
+  );
+}
+
+function PayAction({ balance, label }: { balance: OwnBalance; label: string }): ReactNode {
+  const { unitId, balanceCents, processingPaymentCents } = balance;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  if (processingPaymentCents > 0) {
+    return <ProcessingLine amountCents={processingPaymentCents} />;
+  }
+  if (isBelowOnlineMinimum(balanceCents)) {
+    return <StatusLine icon={Coins} text={BELOW_MINIMUM_MESSAGE} />;
+  }
+  return (
+    <VStack gap="sm">
+      <Button
+        label={label}
+        variant="accent"
+        isDisabled={!isOnline}
+        onPress={() => navigation.navigate('Pay', { unitId })}
+      />
+      {!isOnline && (
+        <Text variant="caption" color="onHeroMuted" align="center">
+          Connect to the internet to pay.
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+function describeDueDate(
+  { balanceCents, overdueCents }: OwnBalance,
+  dueDate: CalendarDate,
+  today: CalendarDate,
+): string {
+  const dateText = dueDate === today ? 'today' : formatRecentDate(dueDate, today);
+  if (overdueCents === 0) {
+    return `Due ${dateText}`;
+  }
+  return overdueCents < balanceCents ? `${formatCents(overdueCents)} overdue` : `Due since ${dateText}`;
+}
+
+/** For a balance that autopay is going to take in full. */
+function ScheduledBalance({ balance, today }: BalanceCardProps): ReactNode {
+  return (
+    <>
+      <VStack accessible>
+        <Text color="onHeroMuted">Autopay will pay</Text>
+        <DisplayText color="onHero">{formatCents(balance.scheduledDebitCents)}</DisplayText>
+        {balance.nextDebit && (
+          <StatusLine
+            icon={Repeat}
+            text={`Next autopay ${formatRecentDate(balance.nextDebit.date, today)}`}
+          />
+        )}
+      </VStack>
+      <PayAction balance={balance} label="Pay now instead" />
+    </>
+  );
+}
+
+function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
+  const { balanceCents, processingPaymentCents, earliestDueDate, nextDues, nextDebit } = balance;
+  const dates = [
+    // The processing payment may be for the oldest charge.
+    earliestDueDate && processingPaymentCents === 0 && describeDueDate(balance, earliestDueDate, today),
+    nextDebit
+      ? `Next autopay ${formatRecentDate(nextDebit.date, today)}`
+      : nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`,
+  ];
+  return (
+    <>
+      <VStack accessible>
+        <Text color="onHeroMuted">Amount due</Text>
+        <DisplayText color="onHero">{formatCents(balanceCents - processingPaymentCents)}</DisplayText>
+        <Text variant="caption" color="onHeroMuted">
+          {joinDetails(dates)}
+        </Text>
+      </VStack>
+      <PayAction balance={balance} label={`Pay ${formatCents(balanceCents)}`} />
+    </>
+  );
+}
+
+function BalanceContent(props: BalanceCardProps): ReactNode {
+  const { balanceCents, processingPaymentCents } = props.balance;
+  if (balanceCents <= 0) {
+    return <PaidUp {...props} />;
+  }
+  if (balanceCents <= processingPaymentCents) {
+    return <PaymentOnItsWay {...props} />;
+  }
+  return isPaidUp([props.balance]) ? <ScheduledBalance {...props} /> : <AmountDue {...props} />;
+}
+
+export function BalanceCard(props: BalanceCardProps): ReactNode {
+  const isNarrowScreen = useIsNarrowScreen();
+  const { balanceCents } = props.balance;
+  return (
+    <HeroCard hasMotif={!isNarrowScreen && Math.abs(balanceCents) <= MAX_CENTS_BESIDE_MOTIF}>
+      <BalanceContent {...props} />
+    </HeroCard>
+  );
+}

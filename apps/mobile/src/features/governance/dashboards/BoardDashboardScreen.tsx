@@ -1,0 +1,91 @@
+import { endpoints, formatCount, formatDate, type BoardDashboard } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { InviteCard } from '../../../components/people/InviteCard';
+import { PasswordOffer } from '../../../components/people/PasswordOffer';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { useMembership } from '../../../session/contexts';
+import { IconTile, Row, RowGroup, Section, TabHeader } from '../../../ui';
+import { hasCollections, hasOpenItems } from './board-totals';
+import { BoardSkeleton } from './BoardSkeleton';
+import { CollectionChart } from './CollectionChart';
+import { CreateMenu } from './CreateMenu';
+import { DailyReportCard } from './DailyReportCard';
+import { OpenRequests } from './OpenRequests';
+import { OverdueAccounts } from './OverdueAccounts';
+import { OwnUnitAlerts } from './OwnUnitAlerts';
+import { SetupChecklist } from './SetupChecklist';
+import { StatTiles } from './StatTiles';
+import { ViolationSections } from './ViolationSections';
+
+function JoinRequestsCard({ requestCount }: { requestCount: number }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        title={`${formatCount(requestCount, 'request')} to join`}
+        subtitle="Waiting for your approval"
+        leading={<IconTile icon={UserPlus} tone="info" />}
+        onPress={() => navigation.navigate('JoinRequests')}
+      />
+    </RowGroup>
+  );
+}
+
+function NoCollections(): ReactNode {
+  return (
+    <Section title="Collections">
+      <RowGroup>
+        <Row
+          title="Nothing to chart yet."
+          subtitle="Dues and payments will show up here."
+          leading={<IconTile icon={ChartColumn} />}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
+  const { setup, joinRequestCount } = dashboard;
+  const hasChart = hasCollections(dashboard);
+  return (
+    <>
+      {setup && !setup.hasOtherMembers && <InviteCard inviteCode={dashboard.inviteCode} />}
+      {setup && <SetupChecklist setup={setup} />}
+      <DailyReportCard dashboard={dashboard} />
+      {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
+      <OwnUnitAlerts balances={dashboard.balances} unreadNotices={dashboard.unreadNotices} />
+      {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
+      {hasChart && <CollectionChart collections={dashboard.collections} />}
+      <OverdueAccounts overdue={dashboard.overdue} />
+      <OpenRequests counts={dashboard.openRequestCounts} />
+      <ViolationSections dashboard={dashboard} />
+      {!hasChart && <NoCollections />}
+    </>
+  );
+}
+
+export function BoardDashboardScreen(): ReactNode {
+  const { communityName, today } = useMembership();
+  const query = useEndpointQuery(endpoints.getBoardDashboard, {});
+  const caption = `${communityName} · ${formatDate(query.data?.today ?? today, 'weekday')}`;
+  return (
+    <QueryScreen
+      query={query}
+      subject="today's overview"
+      header={
+        <>
+          <TabHeader caption={caption} title="Today" action={<CreateMenu />} />
+          <PasswordOffer />
+        </>
+      }
+      skeleton={<BoardSkeleton />}
+    >
+      {(dashboard) => <BoardSections dashboard={dashboard} />}
+    </QueryScreen>
+  );
+}

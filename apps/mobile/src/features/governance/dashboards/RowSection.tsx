@@ -1,0 +1,26 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactElement, ReactNode } from 'react';
+import { IconTile, Row, RowGroup, Section, type Action } from '../../../ui';
+
+interface RowSectionProps {
+  title: string;
+  action?: Action;
+  /** Without it, a section that has no rows is hidden. */
+  emptyMessage?: string;
+  children: ReactElement[];
+}
+
+export function RowSection({ children: rows, emptyMessage, ...headerProps }: RowSectionProps): ReactNode {
+  const emptyRow = emptyMessage !== undefined && (
+    <Row leading={<IconTile icon={CircleCheck} tone="primary" />} title={emptyMessage} />
+  );
+  const content = rows.length > 0 ? rows : emptyRow;
+  if (!content) {
+    return null;
+  }
+  return (
+    <Section {...headerProps}>
+      <RowGroup>{content}</RowGroup>
+    </Section>
+  );
+}

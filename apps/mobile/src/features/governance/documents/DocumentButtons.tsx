@@ -1,0 +1,38 @@
+import type { CommunityDocument } from '@hoa/contract';
+import Eye from 'lucide-react-native/icons/eye';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { useShareFile, type FileAction } from '../../../components/files/use-remote-file';
+import { Button, ButtonRow } from '../../../ui';
+import { toRemoteFile } from './remote-file';
+
+interface DocumentButtonsProps {
+  document: CommunityDocument;
+  openAction: FileAction;
+}
+
+export function DocumentButtons({ document, openAction }: DocumentButtonsProps): ReactNode {
+  const shareAction = useShareFile();
+  const file = toRemoteFile(document);
+  return (
+    <>
+      <OfflineNote>{"This opens offline if you've opened it before."}</OfflineNote>
+      <ButtonRow>
+        <Button
+          label="Save or share"
+          icon={Share}
+          variant="secondary"
+          isLoading={shareAction.isRunning}
+          onPress={() => shareAction.run(file)}
+        />
+        <Button
+          label="Open"
+          icon={Eye}
+          isLoading={openAction.isRunning}
+          onPress={() => openAction.run(file)}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import type { AgendaItem, AgendaItemKind } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
+import Flag from 'lucide-react-native/icons/flag';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HStack, IconButton, IconTile, Row, spacing, Text, type IconGlyph, type Tone } from '../../../ui';
+
+const TILES: Record<AgendaItemKind, { icon: IconGlyph; tone: Tone }> = {
+  request: { icon: Wrench, tone: 'info' },
+  event: { icon: CalendarIcon, tone: 'primary' },
+  violation: { icon: Flag, tone: 'danger' },
+  overdue_account: { icon: Wallet, tone: 'warning' },
+  custom: { icon: MessageSquare, tone: 'neutral' },
+};
+
+/** Returns a function that opens the record of `item`, or undefined when it has none. */
+function useRecordOpener({ kind, refId, ownershipId }: AgendaItem): (() => void) | undefined {
+  const navigation = useNavigation();
+  if (kind === 'custom' || refId === null) {
+    return undefined;
+  }
+  switch (kind) {
+    case 'request':
+      return () => navigation.navigate('Request', { requestId: refId });
+    case 'event':
+      return () => navigation.navigate('Event', { eventId: refId });
+    case 'violation':
+      return () => navigation.navigate('Violation', { violationId: refId });
+    case 'overdue_account':
+      return () => navigation.navigate('Ledger', { unitId: refId, ownershipId: ownershipId ?? undefined });
+  }
+}
+
+interface AgendaItemRowProps {
+  meetingId: string;
+  item: AgendaItem;
+  isEditable: boolean;
+}
+
+export function AgendaItemRow({ meetingId, item, isEditable }: AgendaItemRowProps): ReactNode {
+  const navigation = useNavigation();
+  const openRecord = useRecordOpener(item);
+  const openEditor = (): void => navigation.navigate('AgendaItemEditor', { meetingId, item });
+  const rowProps = {
+    title: item.summary,
+    subtitle: item.detail,
+    leading: <IconTile {...TILES[item.kind]} />,
+    children: item.note !== '' && (
+      <Text variant="caption" style={styles.note}>
+        {item.note}
+      </Text>
+    ),
+  };
+  if (!isEditable) {
+    return <Row {...rowProps} onPress={openRecord} />;
+  }
+  // The note button is the row's sibling: a screen reader cannot reach a button inside another.
+  return (
+    <HStack style={styles.container}>
+      <View style={styles.row}>
+        <Row {...rowProps} trailing={null} onPress={openRecord ?? openEditor} />
+      </View>
+      <IconButton icon={SquarePen} label={`Note on ${item.summary}`} variant="muted" onPress={openEditor} />
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingRight: spacing.xs },
+  row: { flex: 1, marginRight: -spacing.lg },
+  note: { paddingTop: spacing.xs },
+});

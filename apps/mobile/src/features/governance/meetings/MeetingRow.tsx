@@ -1,0 +1,32 @@
+import { formatInstant, formatMeetingTitle, joinDetails, type MeetingSummary } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { DatedRow } from '../../../components/rows/DatedRow';
+import { useIsMinutesDraftRejected } from '../../../outbox/minutes-drafts';
+import { useMembership } from '../../../session/contexts';
+import { Text } from '../../../ui';
+import { MeetingStatusBadge } from './MeetingStatusBadge';
+
+export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const isDraftRejected = useIsMinutesDraftRejected(meeting.id);
+  const isPublished = meeting.status === 'published';
+  const time = formatInstant(meeting.date, timeZone, 'weekdayTime');
+  return (
+    <DatedRow
+      title={formatMeetingTitle(meeting.date, timeZone)}
+      subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
+      instant={meeting.date}
+      tone={isPublished ? 'neutral' : 'primary'}
+      trailing={isPublished ? undefined : <MeetingStatusBadge meeting={meeting} />}
+      onPress={() => navigation.navigate('Meeting', { meetingId: meeting.id })}
+    >
+      {isDraftRejected && (
+        <Text variant="caption" weight="medium" color="danger">
+          {"Your text isn't saved"}
+        </Text>
+      )}
+    </DatedRow>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  DEBIT_NOTICE_DAYS,
+  formatBillingPeriod,
+  formatCents,
+  formatCount,
+  formatDate,
+  getBillingPeriod,
+  getFollowingDueDate,
+  getLateFeeDate,
+  getRescheduledDueDate,
+  prorateDuesCents,
+  setDayOfMonth,
+  type BillingSettings,
+  type EndpointRequest,
+  type endpoints,
+} from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { Banner, DetailRow, Footnote, RowGroup, Section, TitleBlock } from '../../../ui';
+import { DuesComparison } from './DuesComparison';
+
+export type BillingChange = EndpointRequest<typeof endpoints.updateBillingSettings>;
+
+/** The schedule and amounts that result from `change`, by the rules that the server applies. */
+export function BillingSummary({
+  settings,
+  change,
+}: {
+  settings: BillingSettings;
+  change: BillingChange;
+}): ReactNode {
+  const { billingPeriodMonths, lateFeeCents, gracePeriodDays, shouldProrateDues } = change;
+  const nextDueDate = getRescheduledDueDate(settings.nextDueDate, change, settings.today);
+  const schedule = { ...change, nextDueDate };
+  const followingDueDate = getFollowingDueDate(schedule, nextDueDate);
+  const hasNewDueDay = change.dueDay !== settings.dueDay;
+  const hasNewSchedule =
+    hasNewDueDay ||
+    billingPeriodMonths !== settings.billingPeriodMonths ||
+    nextDueDate < settings.nextDueDate;
+  const lateFeeDate = formatDate(getLateFeeDate(nextDueDate, gracePeriodDays), 'short');
+  const getNewDuesCents = (duesCents: number): number =>
+    shouldProrateDues
+      ? prorateDuesCents(duesCents, settings.billingPeriodMonths, billingPeriodMonths)
+      : duesCents;
+  return (
+    <>
+      <TitleBlock title="Does this look right?" />
+      {hasNewDueDay && nextDueDate !== setDayOfMonth(nextDueDate, change.dueDay) && (
+        <Banner
+          tone="info"
+          title={`The new due day starts ${formatDate(followingDueDate, 'short')}`}
+          message={`The next due date stays, because owners need ${DEBIT_NOTICE_DAYS} days' notice of an earlier one.`}
+        />
+      )}
+      <RowGroup>
+        <DetailRow label="Next due date" value={formatDate(nextDueDate, 'long')} />
+        <DetailRow
+          label="Those dues cover"
+          value={formatBillingPeriod(getBillingPeriod(schedule, nextDueDate))}
+        />
+        <DetailRow
+          label="Late fee if unpaid"
+          value={lateFeeCents > 0 ? `${formatCents(lateFeeCents)} on ${lateFeeDate}` : 'None'}
+        />
+        <DetailRow label="Due again" value={formatDate(followingDueDate, 'long')} />
+      </RowGroup>
+      {settings.duesGroups.length > 0 && (
+        <Section title="What each unit pays">
+          <DuesComparison
+            groups={settings.duesGroups}
+            getNewDuesCents={getNewDuesCents}
+            billingPeriodMonths={billingPeriodMonths}
+          />
+        </Section>
+      )}
+      <Footnote>
+        Dues that are already posted keep their amount and due date. No month is billed twice.
+      </Footnote>
+      {hasNewSchedule && settings.autopayUnitCount > 0 && (
+        <Footnote>
+          {`We'll e-mail ${formatCount(settings.autopayUnitCount, 'owner')} on autopay. It waits ${DEBIT_NOTICE_DAYS} days before it takes more or takes it earlier, and that wait adds no late fee.`}
+        </Footnote>
+      )}
+    </>
+  );
+}

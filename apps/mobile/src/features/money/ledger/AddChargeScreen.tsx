@@ -1,0 +1,166 @@
+import {
+  addCalendarDays,
+  endpoints,
+  formatCents,
+  formatUnitName,
+  type ChargeType,
+  type EndpointResponse,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Hammer from 'lucide-react-native/icons/hammer';
+import Receipt from 'lucide-react-native/icons/receipt';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { AmountField } from '../../../components/forms/AmountField';
+import { DateField } from '../../../components/forms/DateField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useCreateId } from '../../../components/forms/use-create-id';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import {
+  LedgerPreviewSections,
+  summarizePreview,
+} from '../../../components/ledger-preview/LedgerPreviewSections';
+import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
+import { QueryGate } from '../../../components/screens/QueryScreen';
+import { useLastDefined } from '../../../components/screens/use-last-defined';
+import type { ScreenProps } from '../../../navigation/stack';
+import { Banner, ChoiceField, TextField, TitleBlock, type ChoiceOption } from '../../../ui';
+import { VISIBLE_TO_OWNER_HINT } from './entry-appearance';
+
+const MAX_NOTICE_DAYS = 30;
+
+const TYPE_OPTIONS: ChoiceOption<ChargeType>[] = [
+  { value: 'dues', label: 'Dues', icon: Receipt },
+  { value: 'late_fee', label: 'Late fee', icon: Clock },
+  { value: 'fine', label: 'Fine', icon: Flag },
+  { value: 'other', label: 'Other', icon: Ellipsis },
+  { value: 'special_assessment', label: 'Special assessment', icon: Hammer },
+];
+
+const { entries: chargeEntries } = endpoints.previewCharge.request;
+
+/** A memo says what a charge is for, so with one the type can stay unchosen. It is then `other`. */
+const formSchema = v.pipe(
+  v.object({ ...chargeEntries, type: v.nullable(chargeEntries.type) }),
+  v.forward(
+    v.partialCheck([['type'], ['memo']], ({ type, memo }) => type !== null || memo !== '', 'Choose a type.'),
+    ['type'],
+  ),
+);
+
+type ChargePreview = EndpointResponse<typeof endpoints.previewCharge>;
+
+interface AddChargeFormProps {
+  unitId: string;
+  proposal: EndpointResponse<typeof endpoints.getDuesProposal>;
+}
+
+function ReplacedBillBanner({ regularBill }: ChargePreview): ReactNode {
+  if (regularBill === null) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="info"
+      title={`This replaces the ${formatCents(regularBill.amountCents)} bill for ${regularBill.periodName}.`}
+      message="For a charge on top of the dues, choose another type."
+    />
+  );
+}
+
+function PendingFeeBanner({ pendingLateFeeCents }: ChargePreview): ReactNode {
+  if (pendingLateFeeCents === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={`${formatCents(pendingLateFeeCents)} in late fees will follow within minutes.`}
+      message="The grace period for that date is already over."
+    />
+  );
+}
+
+function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const createCharge = useEndpointMutation(endpoints.createCharge);
+  const id = useCreateId();
+  const latestDueDate = addCalendarDays(proposal.today, MAX_NOTICE_DAYS);
+  const duesDefaults = { amountCents: proposal.duesCents, dueDate: proposal.dueDate };
+  const otherDefaults = {
+    amountCents: 0,
+    dueDate: proposal.dueDate < latestDueDate ? proposal.dueDate : latestDueDate,
+  };
+  const form = useSubmitForm({
+    schema: formSchema,
+    values: { ...otherDefaults, type: null, memo: '' },
+    async onSubmit(values) {
+      const entry = await createCharge({ ...values, type: values.type ?? 'other', id, unitId });
+      showSuccess(`${entry.title} added: ${formatCents(entry.amountCents)}.`);
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const [type, amountCents, dueDate, memo] = useWatch({
+    control,
+    name: ['type', 'amountCents', 'dueDate', 'memo'],
+  });
+  const previewState = useLedgerPreview(endpoints.previewCharge, {
+    unitId,
+    type: type ?? 'other',
+    amountCents,
+    dueDate,
+    memo,
+  });
+  // The banners stay while the amount is retyped, so that its field does not move.
+  const lastPreview = useLastDefined(previewState.preview);
+  const duesPreview = type === 'dues' && previewState.status !== 'failed' ? lastPreview : undefined;
+
+  function applyTypeDefaults(): void {
+    const defaults = form.getValues('type') === 'dues' ? duesDefaults : otherDefaults;
+    for (const name of ['amountCents', 'dueDate'] as const) {
+      if (!form.getFieldState(name).isDirty) {
+        form.resetField(name, { defaultValue: defaults[name] });
+      }
+    }
+  }
+
+  return (
+    <FormScreen form={form} submitLabel="Post charge" submitNote={summarizePreview(previewState)}>
+      <TitleBlock
+        title={formatUnitName(proposal.unitLabel)}
+        subtitle={proposal.duesCents > 0 ? `Regular dues are ${formatCents(proposal.duesCents)}.` : undefined}
+      />
+      <ChoiceField
+        control={control}
+        name="type"
+        label="What is it for?"
+        options={TYPE_OPTIONS}
+        onSelect={applyTypeDefaults}
+      />
+      {duesPreview && <ReplacedBillBanner {...duesPreview} />}
+      <AmountField control={control} name="amountCents" label="Amount" />
+      <DateField control={control} name="dueDate" label="Due date" />
+      {duesPreview && <PendingFeeBanner {...duesPreview} />}
+      <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
+      <LedgerPreviewSections state={previewState} />
+    </FormScreen>
+  );
+}
+
+export function AddChargeScreen({ route }: ScreenProps<'AddCharge'>): ReactNode {
+  const { unitId } = route.params;
+  const query = useEndpointQuery(endpoints.getDuesProposal, { unitId });
+  return (
+    <QueryGate query={query} subject="this unit">
+      {(proposal) => <AddChargeForm unitId={unitId} proposal={proposal} />}
+    </QueryGate>
+  );
+}

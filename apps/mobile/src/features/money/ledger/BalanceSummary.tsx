@@ -1,0 +1,144 @@
+import { canManageCommunity, formatCents, formatRecentDate, type Ledger } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
+import { useIsOnline } from '../../../services';
+import { useMembership } from '../../../session/contexts';
+import { listOwnedUnits } from '../../../session/selection';
+import {
+  Badge,
+  Button,
+  Card,
+  HStack,
+  Icon,
+  RowGroup,
+  sizes,
+  spacing,
+  Text,
+  TextButton,
+  useIsLargeText,
+  VStack,
+  type Action,
+} from '../../../ui';
+import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
+
+/** Keeps a six-digit amount on one line of a 320-point screen. */
+const MAX_BALANCE_FONT_SCALE = 1.4;
+
+function BalanceLine({ balanceCents, children }: { balanceCents: number; children: ReactNode }): ReactNode {
+  const hasCredit = balanceCents < 0;
+  return (
+    <HStack gap="md" justify="space-between" canWrap>
+      <VStack accessible>
+        <Text variant="caption" color="textMuted">
+          {hasCredit ? 'Credit' : 'Balance'}
+        </Text>
+        <Text
+          variant="largeTitle"
+          color={hasCredit ? 'primary' : 'text'}
+          maxFontSizeMultiplier={MAX_BALANCE_FONT_SCALE}
+        >
+          {formatCents(Math.abs(balanceCents))}
+        </Text>
+      </VStack>
+      {children}
+    </HStack>
+  );
+}
+
+function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents: number }): ReactNode {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
+  const payButton = (
+    <Button label="Pay" isDisabled={!isOnline} onPress={() => navigation.navigate('Pay', { unitId })} />
+  );
+  return (
+    <Card>
+      <BalanceLine balanceCents={balanceCents}>{!isNarrowScreen && payButton}</BalanceLine>
+      {isNarrowScreen && payButton}
+      {!isOnline && (
+        <Text variant="caption" color="textMuted">
+          Connect to the internet to pay.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger }): ReactNode {
+  const navigation = useNavigation();
+  const canManage = canManageCommunity(useMembership());
+  return (
+    <Card>
+      <BalanceLine balanceCents={balanceCents}>
+        {balanceCents <= 0 && <Badge label="Paid up" tone="primary" icon={Check} />}
+        {canManage && overdueCents > 0 && (
+          <Button
+            label="Reminders"
+            icon={BellRing}
+            variant="secondary"
+            shape="pill"
+            onPress={() => navigation.navigate('Reminders')}
+          />
+        )}
+      </BalanceLine>
+    </Card>
+  );
+}
+
+function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): ReactNode {
+  const { isAutopayEnrolled: isEnrolled, nextDebit, today } = ledger;
+  const isLargeText = useIsLargeText();
+  return (
+    <HStack gap="md" style={styles.autopayRow}>
+      {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
+      <VStack accessible style={styles.autopayStatus}>
+        <Text>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
+        {nextDebit !== null && (
+          <Text variant="caption" color="textMuted">
+            {`Next ${formatCents(nextDebit.amountCents)} on ${formatRecentDate(nextDebit.date, today)}`}
+          </Text>
+        )}
+      </VStack>
+      {action && <TextButton {...action} align="right" />}
+    </HStack>
+  );
+}
+
+/** The balance of a ledger, with Pay and autopay when it is the user's own. */
+export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
+  const navigation = useNavigation();
+  const { balanceCents, processingPaymentCents, isAutopayEnrolled } = ledger;
+  const isOwnLedger =
+    listOwnedUnits(useMembership()).some((unit) => unit.id === unitId) && ledger.closedOn === null;
+  const isPayable = isOwnLedger && balanceCents > 0 && processingPaymentCents === 0;
+  const autopayAction = {
+    label: isAutopayEnrolled ? 'Manage' : 'Set up',
+    onPress: () => navigation.navigate('Autopay', { unitId }),
+  };
+  return (
+    <>
+      <RowGroup>
+        {isPayable ? (
+          <PayableBalance unitId={unitId} balanceCents={balanceCents} />
+        ) : (
+          <Balance ledger={ledger} />
+        )}
+        {(isOwnLedger || isAutopayEnrolled) && (
+          <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
+        )}
+      </RowGroup>
+      <ProcessingPaymentBanner amountCents={processingPaymentCents} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  autopayRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
+  autopayStatus: { flex: 1, paddingVertical: spacing.md },
+});

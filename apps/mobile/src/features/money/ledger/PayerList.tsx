@@ -1,0 +1,66 @@
+import { formatCents, formatCount, sumCents, type LedgerEntry, type Unit } from '@hoa/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { DoneButton } from '../../../components/actions/DoneButton';
+import { describeLastPayment } from '../../../components/units/unit-text';
+import { UnitAccountRow } from '../../../components/units/UnitAccountRow';
+import { UnitSearchScreen } from '../../../components/units/UnitSearchScreen';
+import { useMembership } from '../../../session/contexts';
+import { Banner, TitleBlock } from '../../../ui';
+
+export interface Payer {
+  unitId: string;
+  ownershipId: string;
+}
+
+interface PayerListProps {
+  /** The payments recorded since the screen was opened. */
+  payments: LedgerEntry[];
+  /** Sets the date that each payment of the batch starts with. */
+  dateField: ReactNode;
+  onSelect: (payer: Payer) => void;
+}
+
+function formatTotal(payments: LedgerEntry[]): string {
+  return formatCents(sumCents(payments.map((payment) => payment.amountCents)));
+}
+
+export function PayerList({ payments, dateField, onSelect }: PayerListProps): ReactNode {
+  const { today } = useMembership();
+  const hasPayments = payments.length > 0;
+
+  function describePayments(unit: Unit): string {
+    const unitPayments = payments.filter((payment) => payment.ownershipId === unit.ownershipId);
+    return unitPayments.length > 0
+      ? `Paid ${formatTotal(unitPayments)} just now`
+      : describeLastPayment(unit, today);
+  }
+
+  return (
+    <UnitSearchScreen
+      sort="overdue"
+      header={
+        <>
+          {hasPayments && (
+            <Banner
+              tone="primary"
+              icon={CircleCheck}
+              title={`${formatCount(payments.length, 'payment')} recorded · ${formatTotal(payments)}`}
+            />
+          )}
+          <TitleBlock title={hasPayments ? "Who's next?" : 'Who paid?'} />
+          {dateField}
+        </>
+      }
+      renderUnit={(unit) => (
+        <UnitAccountRow
+          unit={unit}
+          detail={describePayments(unit)}
+          onPress={() => onSelect({ unitId: unit.id, ownershipId: unit.ownershipId })}
+        />
+      )}
+      onSelectFormerOwner={({ id, unitId }) => onSelect({ unitId, ownershipId: id })}
+      footer={hasPayments && <DoneButton />}
+    />
+  );
+}

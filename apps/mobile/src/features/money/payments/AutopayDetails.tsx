@@ -1,0 +1,46 @@
+import {
+  formatCents,
+  formatDate,
+  formatDuesSchedule,
+  formatInstant,
+  formatUnitName,
+  type Autopay,
+  type AutopayEnrollment,
+} from '@hoa/contract';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+import { useMembership } from '../../../session/contexts';
+import { DetailRow, IconTile, Row, RowGroup, TitleBlock } from '../../../ui';
+
+const METHOD_ICONS = { card: CreditCard, bank: Landmark };
+
+export function AutopayDetails({
+  autopay,
+  enrollment,
+}: {
+  autopay: Autopay;
+  enrollment: AutopayEnrollment;
+}): ReactNode {
+  const { timeZone } = useMembership();
+  const { nextDebit } = autopay;
+  const nextDebitText =
+    nextDebit === null
+      ? 'Nothing to take'
+      : `${formatCents(nextDebit.amountCents)} on ${formatDate(nextDebit.date, 'medium')}`;
+  return (
+    <>
+      <TitleBlock title="Autopay is on" subtitle={formatUnitName(autopay.unitLabel)} />
+      <RowGroup>
+        <Row
+          title={enrollment.paymentDetail}
+          subtitle={enrollment.payerName}
+          leading={<IconTile icon={METHOD_ICONS[enrollment.paymentMethod]} tone="primary" />}
+        />
+        <DetailRow label="Next autopay" value={nextDebitText} />
+        <DetailRow label="Dues" value={formatDuesSchedule(autopay)} />
+        <DetailRow label="Agreed on" value={formatInstant(enrollment.consentedAt, timeZone, 'medium')} />
+      </RowGroup>
+    </>
+  );
+}

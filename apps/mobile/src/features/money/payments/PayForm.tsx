@@ -1,0 +1,139 @@
+import {
+  centsField,
+  formatBalance,
+  formatCents,
+  formatUnitName,
+  getPaymentAmountError,
+  joinDetails,
+  sumOutstandingCents,
+  type Checkout,
+} from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { OnlineButton } from '../../../components/actions/OnlineButton';
+import { AmountField } from '../../../components/forms/AmountField';
+import { FormError } from '../../../components/forms/FormScreen';
+import { useToggledIds } from '../../../components/forms/toggled-ids';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useMembership } from '../../../session/contexts';
+import {
+  Banner,
+  DetailRow,
+  DisplayText,
+  Footnote,
+  RowGroup,
+  ScrollScreen,
+  spacing,
+  Text,
+  TextButton,
+  VStack,
+} from '../../../ui';
+import { OpenChargeList } from './OpenChargeList';
+import { PaymentProblemBanner } from './PaymentProblemBanner';
+import type { PaymentFlow } from './use-payment-flow';
+
+interface PayFormProps {
+  checkout: Checkout;
+  flow: PaymentFlow;
+  header: ReactNode;
+}
+
+function createAmountSchema(openCents: number): v.GenericSchema<{ amountCents: number }> {
+  const isPayable = v.check(
+    (amountCents: number) => getPaymentAmountError(amountCents, openCents) === null,
+    ({ input }) => getPaymentAmountError(input, openCents) ?? '',
+  );
+  return v.object({ amountCents: v.pipe(centsField, isPayable) });
+}
+
+export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
+  const { communityName, units } = useMembership();
+  const [deselectedIds, toggleDeselectedId] = useToggledIds();
+  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
+  const selectedCents = sumOutstandingCents(selectedCharges);
+  const openCents = sumOutstandingCents(checkout.charges);
+  const creditCents = openCents - checkout.balanceCents;
+  const form = useSubmitForm({
+    schema: createAmountSchema(openCents),
+    defaultValues: { amountCents: selectedCents },
+    onSubmit: (values) => flow.startPayment({ ...values, chargeIds: selectedCharges.map(({ id }) => id) }),
+  });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  // The field holds null for blank text and NaN for text that does not parse.
+  const typedCents = useWatch({ control: form.control, name: 'amountCents' }) || 0;
+  const amountCents = isAmountTyped ? typedCents : selectedCents;
+  const totalError = isAmountTyped ? undefined : errors.amountCents?.message;
+
+  const { clearErrors } = form;
+  const toggleCharge = useCallback(
+    (chargeId: string) => {
+      clearErrors();
+      toggleDeselectedId(chargeId);
+    },
+    [clearErrors, toggleDeselectedId],
+  );
+
+  function toggleAmountField(): void {
+    clearErrors();
+    form.setValue('amountCents', selectedCents);
+    setIsAmountTyped(!isAmountTyped);
+  }
+
+  function submitPayment(): void {
+    if (!isAmountTyped) {
+      form.setValue('amountCents', selectedCents);
+    }
+    form.submit();
+  }
+
+  const payLabel = `Pay ${formatCents(amountCents)}${flow.shouldReplaceOtherPayment ? ' anyway' : ''}`;
+  const footer = (
+    <>
+      <FormError form={form} />
+      {totalError !== undefined && <Banner tone="danger" title={totalError} />}
+      <OnlineButton
+        label={amountCents > 0 || isAmountTyped ? payLabel : 'Choose a charge to pay'}
+        offlineReason="Connect to the internet to pay."
+        isDisabled={amountCents === 0 && !isAmountTyped}
+        isLoading={isSubmitting}
+        onPress={submitPayment}
+      />
+    </>
+  );
+  return (
+    <ScrollScreen footer={footer}>
+      {header}
+      <VStack style={{ paddingTop: spacing.md }}>
+        <Text color="textMuted" align="center">
+          {joinDetails([`To ${communityName}`, units.length > 1 && formatUnitName(checkout.unitLabel)])}
+        </Text>
+        <DisplayText align="center">{formatCents(amountCents)}</DisplayText>
+        <TextButton
+          label={isAmountTyped ? 'Pay the total instead' : 'Pay a different amount'}
+          onPress={toggleAmountField}
+        />
+      </VStack>
+      {isAmountTyped && <AmountField control={form.control} name="amountCents" label="Amount" autoFocus />}
+      {flow.state.status === 'problem' && <PaymentProblemBanner problem={flow.state} />}
+      <OpenChargeList
+        checkout={checkout}
+        deselectedIds={deselectedIds}
+        selectedCents={selectedCents}
+        onToggle={toggleCharge}
+      />
+      <RowGroup>
+        {creditCents > 0 && <DetailRow label="Credit kept for dues" value={formatCents(creditCents)} />}
+        <DetailRow
+          label="Balance after paying"
+          value={formatBalance(Math.max(0, openCents - amountCents) - creditCents)}
+        />
+      </RowGroup>
+      <Footnote icon={Lock} align="center">
+        Your board never sees your card number.
+      </Footnote>
+    </ScrollScreen>
+  );
+}

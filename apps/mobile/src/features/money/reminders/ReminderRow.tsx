@@ -1,0 +1,99 @@
+import {
+  endpoints,
+  formatCents,
+  formatCount,
+  formatRecentDate,
+  formatUnitName,
+  isUnreachableReason,
+  UNREACHABLE_REASON_LABELS,
+  type CalendarDate,
+  type ReminderAccount,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../../api/hooks';
+import { useAction } from '../../../components/actions/use-action';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { DeliveryBadge } from '../../../components/details/DeliveryStatus';
+import { getOverdueTone } from '../../../components/units/UnitBalance';
+import { UnitRow } from '../../../components/units/UnitRow';
+import { useIsOnline } from '../../../services';
+import { useMembership } from '../../../session/contexts';
+import { Badge, Button } from '../../../ui';
+
+function describeStatus(
+  { status, lastRemindedOn, deliveryStatus }: ReminderAccount,
+  today: CalendarDate,
+): string {
+  if (isUnreachableReason(status)) {
+    return UNREACHABLE_REASON_LABELS[status];
+  }
+  if (status === 'payment_processing') {
+    return 'Bank payment on its way';
+  }
+  if (lastRemindedOn === null) {
+    return 'Not reminded yet';
+  }
+  if (deliveryStatus === 'sending') {
+    return 'Reminder on its way';
+  }
+  if (deliveryStatus === 'failed') {
+    return "The last reminder couldn't be delivered";
+  }
+  return `Reminded ${lastRemindedOn === today ? 'today' : formatRecentDate(lastRemindedOn, today)}`;
+}
+
+function describeAccount(account: ReminderAccount, today: CalendarDate): string {
+  const { overdueCents, daysOverdue, isFormerOwner } = account;
+  const lines = [
+    isFormerOwner && 'Former owner',
+    `${formatCents(overdueCents)} · ${formatCount(daysOverdue, 'day')} late`,
+    describeStatus(account, today),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
+  const isOnline = useIsOnline();
+  const { showSuccess } = useFeedback();
+  const remindUnit = useEndpointMutation(endpoints.remindUnit);
+  const remindAction = useAction(async () => {
+    await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
+    showSuccess(`Sending a reminder to ${formatUnitName(account.unitLabel)}.`);
+  });
+  return (
+    <Button
+      label="Remind"
+      accessibilityLabel={`Remind ${formatUnitName(account.unitLabel)}`}
+      variant="secondary"
+      shape="pill"
+      isDisabled={!isOnline}
+      isLoading={remindAction.isRunning}
+      onPress={remindAction.run}
+    />
+  );
+}
+
+export function ReminderRow({ account }: { account: ReminderAccount }): ReactNode {
+  const navigation = useNavigation();
+  const { today } = useMembership();
+  const rowProps = {
+    label: account.unitLabel,
+    ownerNames: account.ownerNames,
+    detail: describeAccount(account, today),
+    tone: getOverdueTone(account.daysOverdue),
+  };
+  switch (account.status) {
+    case 'ready':
+      return <UnitRow {...rowProps} trailing={<RemindButton account={account} />} />;
+    case 'reminded_today':
+      return <UnitRow {...rowProps} trailing={<DeliveryBadge status={account.deliveryStatus} />} />;
+    case 'payment_processing':
+      return <UnitRow {...rowProps} trailing={<Badge label="Paying" tone="info" />} />;
+    case 'no_address':
+    case 'unsubscribed':
+      return (
+        <UnitRow {...rowProps} onPress={() => navigation.navigate('Unit', { unitId: account.unitId })} />
+      );
+  }
+}

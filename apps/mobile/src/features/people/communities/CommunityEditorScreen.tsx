@@ -1,0 +1,83 @@
+import { endpoints, type Community } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { formatTimeZone } from '../../../components/forms/time-zones';
+import { TimeZoneField } from '../../../components/forms/TimeZoneField';
+import { useEditorForm } from '../../../components/forms/use-editor-form';
+import { QueryGate } from '../../../components/screens/QueryScreen';
+import { TextField } from '../../../ui';
+
+function CommunityForm({ community }: { community: Community }): ReactNode {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  const updateCommunity = useEndpointMutation(endpoints.updateCommunity);
+  const getCommunity = useEndpointCall(endpoints.getCommunity);
+  const form = useEditorForm({
+    schema: endpoints.updateCommunity.request,
+    record: community,
+    fetchRecord: () => getCommunity({}),
+    getFormValues: ({ name, mailingAddress, timeZone, checkInstructions }) => ({
+      name,
+      mailingAddress,
+      timeZone,
+      checkInstructions,
+    }),
+    fields: {
+      name: { label: 'Community name' },
+      mailingAddress: { label: 'Mailing address' },
+      timeZone: { label: 'Time zone', formatValue: formatTimeZone },
+      checkInstructions: { label: 'How to pay by check' },
+    },
+    async onSubmit(values, baseRevision) {
+      await updateCommunity({ ...values, baseRevision });
+      showSuccess('Changes saved.');
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save changes">
+      <TextField
+        control={form.control}
+        name="name"
+        label="Community name"
+        autoCapitalize="words"
+        onNext={() => form.setFocus('mailingAddress')}
+      />
+      <TextField
+        control={form.control}
+        name="mailingAddress"
+        label="Mailing address"
+        hint="Printed on notices and statements."
+        autoCapitalize="words"
+        multiline
+        isOptional
+      />
+      <TimeZoneField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        hint="Due dates and the daily report follow it."
+      />
+      <TextField
+        control={form.control}
+        name="checkInstructions"
+        label="How to pay by check"
+        hint="Say who to make it out to and where to send it."
+        multiline
+        isOptional
+      />
+    </FormScreen>
+  );
+}
+
+export function CommunityEditorScreen(): ReactNode {
+  const query = useEndpointQuery(endpoints.getCommunity, {});
+  return (
+    <QueryGate query={query} subject="the community's settings">
+      {(community) => <CommunityForm community={community} />}
+    </QueryGate>
+  );
+}

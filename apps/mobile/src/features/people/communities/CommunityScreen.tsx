@@ -1,0 +1,62 @@
+import { endpoints } from '@hoa/contract';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Clock from 'lucide-react-native/icons/clock';
+import Download from 'lucide-react-native/icons/download';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { formatTimeZone } from '../../../components/forms/time-zones';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../../navigation/stack';
+import { HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
+import { DuesSection } from './DuesSection';
+
+const UNSET_TEXT = 'Not added yet';
+
+export function CommunityScreen({ navigation }: ScreenProps<'Community'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getCommunity, {});
+  const openEditor = (): void => navigation.navigate('CommunityEditor');
+  return (
+    <QueryScreen query={query} subject="the community's settings">
+      {(community) => (
+        <>
+          <HeaderRight>
+            <HeaderButton label="Edit" onPress={openEditor} />
+          </HeaderRight>
+          <TitleBlock title={community.name} />
+          <RowGroup>
+            <Row
+              leading={<IconTile icon={MapPin} tone="primary" />}
+              title="Mailing address"
+              subtitle={community.mailingAddress || UNSET_TEXT}
+              onPress={openEditor}
+            />
+            <Row
+              leading={<IconTile icon={Clock} tone="primary" />}
+              title="Time zone"
+              subtitle={formatTimeZone(community.timeZone)}
+              onPress={openEditor}
+            />
+            <Row
+              leading={<IconTile icon={Banknote} tone="primary" />}
+              title="Paying by check"
+              subtitle={community.checkInstructions || UNSET_TEXT}
+              onPress={openEditor}
+            />
+          </RowGroup>
+          <DuesSection community={community} />
+          <Section title="Records">
+            <RowGroup>
+              <Row
+                leading={<IconTile icon={Download} tone="primary" />}
+                title="Export everything"
+                subtitle="All your records, in one file"
+                onPress={() => navigation.navigate('Export')}
+              />
+            </RowGroup>
+          </Section>
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  endpoints,
+  formatCents,
+  formatCount,
+  formatDate,
+  formatDueDay,
+  type Community,
+  type PaymentOnboardingStatus,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Landmark from 'lucide-react-native/icons/landmark';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { IconTile, Row, RowGroup, Section } from '../../../ui';
+
+const PAYMENT_STATUS_TEXTS: Record<PaymentOnboardingStatus, string> = {
+  not_started: "Connect the HOA's bank account",
+  incomplete: 'Setup is not finished',
+  in_review: 'Being reviewed',
+  active: 'On for cards and bank accounts',
+};
+
+function describeSchedule({ billingPeriodMonths, dueDay, nextDueDate }: Community): string {
+  const frequency = billingPeriodMonths === 1 ? 'Monthly' : `Every ${billingPeriodMonths} months`;
+  return `${frequency} on the ${formatDueDay(dueDay)} · Next ${formatDate(nextDueDate, 'short')}`;
+}
+
+function describeLateFee({ lateFeeCents, gracePeriodDays }: Community): string {
+  if (lateFeeCents === 0) {
+    return 'No late fee';
+  }
+  const lateness = gracePeriodDays === 0 ? 'late' : `over ${formatCount(gracePeriodDays, 'day')} late`;
+  return `${formatCents(lateFeeCents)} when ${lateness}`;
+}
+
+export function DuesSection({ community }: { community: Community }): ReactNode {
+  const navigation = useNavigation();
+  const paymentAccount = useEndpointQuery(endpoints.getPaymentAccount, {}).data;
+  return (
+    <Section title="Dues">
+      <RowGroup>
+        <Row
+          leading={<IconTile icon={Calendar} tone="primary" />}
+          title="Due day"
+          subtitle={describeSchedule(community)}
+          onPress={() => navigation.navigate('BillingSettings')}
+        />
+        <Row
+          leading={<IconTile icon={AlarmClock} tone="primary" />}
+          title="Late fee"
+          subtitle={describeLateFee(community)}
+          onPress={() => navigation.navigate('BillingSettings')}
+        />
+        <Row
+          leading={<IconTile icon={Landmark} tone="primary" />}
+          title="Online payments"
+          subtitle={paymentAccount && PAYMENT_STATUS_TEXTS[paymentAccount.status]}
+          onPress={() => navigation.navigate('OnlinePayments')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,42 @@
+import { isBoardMember, joinDetails, type Person } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { UnitRow } from '../../../components/units/UnitRow';
+import { useMembership } from '../../../session/contexts';
+import { Avatar, Badge, Row } from '../../../ui';
+import { describeAppStatus } from './person-status';
+
+export function PersonRow({ person }: { person: Person }): ReactNode {
+  const navigation = useNavigation();
+  const { timeZone } = useMembership();
+  const { id, name, unit, member } = person;
+  const rowProps = {
+    trailing: isBoardMember(member) ? <Badge label="Board" tone="info" /> : undefined,
+    onPress: () => navigation.navigate('Person', { personId: id }),
+  };
+  if (unit === null) {
+    return <Row leading={<Avatar name={name} />} title={name} subtitle="No unit linked" {...rowProps} />;
+  }
+  if (person.isEmptyUnit) {
+    return (
+      <UnitRow
+        label={unit.label}
+        ownerNames={[]}
+        detail="Add an owner"
+        onPress={() => navigation.navigate('ResidentEditor', { unitId: unit.id })}
+      />
+    );
+  }
+  return (
+    <UnitRow
+      label={unit.label}
+      ownerNames={[name]}
+      detail={joinDetails([
+        person.residentType === 'tenant' && 'Tenant',
+        describeAppStatus(person, timeZone),
+      ])}
+      tone={member === null ? 'neutral' : 'primary'}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { DEFAULT_GRACE_PERIOD_DAYS, endpoints } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../../api/hooks';
+import { useAppDispatch } from '../../../api/store';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { AmountField } from '../../../components/forms/AmountField';
+import { DueDayField } from '../../../components/forms/DueDayField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { getDeviceTimeZone } from '../../../components/forms/time-zones';
+import { TimeZoneField } from '../../../components/forms/TimeZoneField';
+import { useCreateId } from '../../../components/forms/use-create-id';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import type { ScreenProps } from '../../../navigation/stack';
+import { setSelection } from '../../../session/selection';
+import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../../ui';
+
+const PROPOSED_LATE_FEE_CENTS = 2500;
+
+export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommunity'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const { showSuccess } = useFeedback();
+  const createCommunity = useEndpointMutation(endpoints.createCommunity);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: endpoints.createCommunity.request,
+    defaultValues: {
+      name: '',
+      timeZone: getDeviceTimeZone(),
+      dueDay: 1,
+      lateFeeCents: PROPOSED_LATE_FEE_CENTS,
+    },
+    async onSubmit(values) {
+      const community = await createCommunity({ ...values, id });
+      showSuccess(`${community.name} is ready.`);
+      navigation.goBack();
+      dispatch(setSelection({ communityId: community.id }));
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Create community">
+      <TitleBlock title="Set up your community" subtitle="You'll be its founder and first board member." />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Community name"
+        placeholder="As your neighbors know it"
+        autoCapitalize="words"
+      />
+      <TimeZoneField control={form.control} name="timeZone" label="Time zone" />
+      <DueDayField control={form.control} name="dueDay" label="Due day" />
+      <AmountField
+        control={form.control}
+        name="lateFeeCents"
+        label="Late fee"
+        hint={`Added when dues are over ${DEFAULT_GRACE_PERIOD_DAYS} days late. Enter 0 for no fee.`}
+      />
+      <RowGroup>
+        <DetailRow label="Currency" value="US dollars (USD)" />
+      </RowGroup>
+      <Footnote>You can change the due day and late fee later, or bill by the quarter or year.</Footnote>
+    </FormScreen>
+  );
+}

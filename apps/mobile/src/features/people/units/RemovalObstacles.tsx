@@ -1,0 +1,85 @@
+import {
+  formatBalance,
+  formatCents,
+  formatUnitName,
+  type RemovalObstacle,
+  type UnitRemovalPreview,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import { formatOwnerNames } from '../../../components/units/unit-text';
+import type { ScreenProps } from '../../../navigation/stack';
+import { IconTile, Row, RowGroup, ScrollScreen, TitleBlock } from '../../../ui';
+
+function describeRemedy(balanceCents: number): string {
+  return balanceCents > 0 ? 'Collect it, or void the charges' : 'Refund or void the credit';
+}
+
+function ObstacleRow({ unitId, obstacle }: { unitId: string; obstacle: RemovalObstacle }): ReactNode {
+  const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
+  const openLedger = (ownershipId: string): void => navigation.replace('Ledger', { unitId, ownershipId });
+  switch (obstacle.type) {
+    case 'balance':
+      return (
+        <Row
+          leading={<IconTile icon={Wallet} tone="warning" />}
+          title={`A balance of ${formatBalance(obstacle.amountCents)}`}
+          subtitle={`${formatOwnerNames(obstacle.ownerNames)}\n${describeRemedy(obstacle.amountCents)}`}
+          onPress={() => openLedger(obstacle.ownershipId)}
+        />
+      );
+    case 'unsettled_payment':
+      return (
+        <Row
+          leading={<IconTile icon={Clock} tone="warning" />}
+          title={`${formatCents(obstacle.amountCents)} is on its way`}
+          subtitle="Wait until the bank has finished"
+          onPress={() => openLedger(obstacle.ownershipId)}
+        />
+      );
+    case 'request':
+      return (
+        <Row
+          leading={<IconTile icon={Wrench} tone="warning" />}
+          title={obstacle.title}
+          subtitle="Resolve or decline this request"
+          onPress={() => navigation.replace('Request', { requestId: obstacle.id })}
+        />
+      );
+    case 'violation':
+      return (
+        <Row
+          leading={<IconTile icon={Flag} tone="warning" />}
+          title={obstacle.title}
+          subtitle="Close this violation"
+          onPress={() => navigation.replace('Violation', { violationId: obstacle.id })}
+        />
+      );
+  }
+}
+
+export function RemovalObstacles({
+  unitId,
+  preview,
+}: {
+  unitId: string;
+  preview: UnitRemovalPreview;
+}): ReactNode {
+  return (
+    <ScrollScreen gap="lg">
+      <TitleBlock
+        title={`${formatUnitName(preview.unitLabel)} can't be removed yet`}
+        subtitle="It needs a balance of $0.00 and nothing left open. Then you can archive it."
+      />
+      <RowGroup>
+        {preview.obstacles.map((obstacle, index) => (
+          <ObstacleRow key={index} unitId={unitId} obstacle={obstacle} />
+        ))}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,122 @@
+import {
+  formatCents,
+  formatCentsCompact,
+  formatCount,
+  formatRecentDate,
+  UNIT_FILTERS,
+  type CalendarDate,
+  type Unit,
+  type UnitFilter,
+  type UnitSummary,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { FormerOwnerMatches } from '../../../components/FormerOwnerMatches';
+import { ListScreen } from '../../../components/screens/ListScreen';
+import { useChangeCount } from '../../../components/screens/use-change-count';
+import { useLastDefined } from '../../../components/screens/use-last-defined';
+import { describeLastPayment } from '../../../components/units/unit-text';
+import { UnitAccountRow } from '../../../components/units/UnitAccountRow';
+import { useUnitSearch } from '../../../components/units/use-unit-search';
+import type { TabScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
+import { FilterChips, TabHeader } from '../../../ui';
+import { DuesMenu } from './DuesMenu';
+import { FILTER_LABELS } from './filter-labels';
+import { FormerOwnersRow } from './FormerOwnersRow';
+import { NoUnits } from './NoUnits';
+
+function describeSummary({ counts, overdueCents }: UnitSummary): string {
+  const overdueText = overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing';
+  return `${formatCount(counts.all, 'unit')} · ${overdueText} overdue`;
+}
+
+function describeActivity(unit: Unit, today: CalendarDate): string {
+  if (unit.archivedOn !== null) {
+    return `Archived ${formatRecentDate(unit.archivedOn, today)}`;
+  }
+  if (unit.processingPaymentCents > 0) {
+    return `${formatCents(unit.processingPaymentCents)} on its way`;
+  }
+  if (unit.isAutopayEnrolled) {
+    return 'Autopay';
+  }
+  if (unit.residents.length > 0 && unit.residents.every((resident) => resident.membershipId === null)) {
+    return 'Not on the app yet';
+  }
+  return describeLastPayment(unit, today);
+}
+
+function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): ReactNode {
+  const navigation = useNavigation();
+  const { communityName, today } = useMembership();
+  const [filter, setFilter] = useState(initialFilter);
+  const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
+  const formerOwnerships = filter === 'all' ? (query.data?.[0].formerOwnerships ?? []) : [];
+  const summary = useLastDefined(query.data?.[0].summary);
+  const hasNoUnits = summary?.counts.all === 0 && summary.counts.archived === 0;
+  const showsArchivedFilter = filter === 'archived' || Boolean(summary?.counts.archived);
+  const showsAllOverdueUnits = search === '' && (filter === 'all' || filter === 'overdue');
+  const filterOptions = UNIT_FILTERS.filter((value) => value !== 'archived' || showsArchivedFilter).map(
+    (value) => ({
+      value,
+      label: FILTER_LABELS[value],
+      count: summary?.counts[value],
+    }),
+  );
+
+  return (
+    <ListScreen
+      query={query}
+      subject="the units"
+      header={
+        <TabHeader
+          caption={summary && !hasNoUnits ? describeSummary(summary) : communityName}
+          title="Dues"
+          action={<DuesMenu />}
+        />
+      }
+      toolbar={
+        !hasNoUnits && (
+          <>
+            {searchField}
+            <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+          </>
+        )
+      }
+      renderSummary={(page) =>
+        showsAllOverdueUnits ? (
+          <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
+        ) : (
+          <FormerOwnerMatches
+            ownerships={formerOwnerships}
+            hasUnits={page.items.length > 0}
+            onSelect={({ id, unitId }) => navigation.navigate('Ledger', { unitId, ownershipId: id })}
+          />
+        )
+      }
+      renderItem={(unit) => (
+        <UnitAccountRow
+          unit={unit}
+          detail={describeActivity(unit, today)}
+          onPress={() => navigation.navigate('Ledger', { unitId: unit.id })}
+        />
+      )}
+      emptyState={
+        formerOwnerships.length === 0 && (
+          <NoUnits
+            filter={hasNoUnits ? 'all' : filter}
+            search={search}
+            onClearFilter={() => setFilter('all')}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
+export function UnitsScreen({ route: { params } }: TabScreenProps<'UnitsTab'>): ReactNode {
+  const linkCount = useChangeCount(params);
+  return <UnitList key={linkCount} initialFilter={params?.filter} />;
+}

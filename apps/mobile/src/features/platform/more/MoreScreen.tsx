@@ -1,0 +1,104 @@
+import { canManageCommunity, formatUnitName } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Folder from 'lucide-react-native/icons/folder';
+import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useMembership } from '../../../session/contexts';
+import { IconTile, Row, RowGroup, ScrollScreen, TabHeader } from '../../../ui';
+import { HomeCard } from './HomeCard';
+
+const DESTINATIONS = {
+  MyHome: { title: 'My home', icon: House },
+  Notices: { title: 'Notices', icon: Mail },
+  Events: { title: 'Events', icon: Calendar },
+  Meetings: { title: 'Meetings', icon: NotebookPen },
+  Announcements: { title: 'Announcements', icon: Megaphone },
+  Documents: { title: 'Documents', icon: Folder },
+  Members: { title: 'Members', icon: Users },
+  Reports: { title: 'Reports', icon: ChartColumn },
+  Activity: { title: 'Activity', icon: ScrollText },
+  Community: { title: 'Community', icon: Building2 },
+  Settings: { title: 'Settings', icon: Settings },
+};
+
+function DestinationRow({
+  route,
+  subtitle,
+}: {
+  route: keyof typeof DESTINATIONS;
+  subtitle?: string;
+}): ReactNode {
+  const navigation = useNavigation();
+  const { title, icon } = DESTINATIONS[route];
+  return (
+    <Row
+      title={title}
+      subtitle={subtitle}
+      leading={<IconTile icon={icon} tone="primary" />}
+      onPress={() => navigation.navigate(route)}
+    />
+  );
+}
+
+function BoardDestinations(): ReactNode {
+  const { unit } = useMembership();
+  return (
+    <>
+      <RowGroup>
+        <DestinationRow route="MyHome" subtitle={unit ? formatUnitName(unit.label) : 'Link your own unit'} />
+      </RowGroup>
+      <RowGroup>
+        <DestinationRow route="Events" />
+        <DestinationRow route="Meetings" />
+        <DestinationRow route="Announcements" />
+        <DestinationRow route="Documents" />
+      </RowGroup>
+      <RowGroup>
+        <DestinationRow route="Members" subtitle="Owners, tenants and the board" />
+        <DestinationRow route="Reports" subtitle="Who owes, and what came in" />
+        <DestinationRow route="Activity" subtitle="Who changed what, and when" />
+        <DestinationRow route="Community" subtitle="Address, due day and bank account" />
+      </RowGroup>
+    </>
+  );
+}
+
+function ResidentDestinations(): ReactNode {
+  const { unit, isTenant } = useMembership();
+  return (
+    <>
+      {unit && <HomeCard unitLabel={unit.label} />}
+      <RowGroup>
+        <DestinationRow route="Notices" subtitle="Letters about your home" />
+        <DestinationRow route="Announcements" subtitle="News from the board" />
+        <DestinationRow
+          route="Documents"
+          subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  const membership = useMembership();
+  const { communityName } = membership;
+  return (
+    <ScrollScreen>
+      <TabHeader caption={communityName} title="More" />
+      {canManageCommunity(membership) ? <BoardDestinations /> : <ResidentDestinations />}
+      <RowGroup>
+        <DestinationRow route="Settings" subtitle="Account, notifications and homes" />
+      </RowGroup>
+    </ScrollScreen>
+  );
+}

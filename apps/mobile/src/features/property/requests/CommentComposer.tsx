@@ -1,0 +1,90 @@
+import { endpoints, type RequestDetail } from '@hoa/contract';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import { useAnnounceResult } from '../../../components/actions/use-announce-result';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
+import { useServices } from '../../../services';
+import {
+  createThemedStyles,
+  HStack,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  TextInput,
+  Touchable,
+  useIsLargeText,
+} from '../../../ui';
+import { useRequestQueue } from './use-request-queue';
+
+/** Owns its text, so a keystroke does not render the rest of the screen. */
+export function CommentComposer({ request }: { request: RequestDetail }): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { generateId } = useServices();
+  const announceResult = useAnnounceResult();
+  const { showError } = useFeedback();
+  const { enqueueComment } = useRequestQueue();
+  const [text, setText] = useState('');
+  // Two taps before the next render carry the same id, so they queue one comment.
+  const [commentId, setCommentId] = useState(generateId);
+  const isBlank = text.trim() === '';
+  const validation = v.safeParse(endpoints.createRequestComment.request.entries.text, text);
+  useDiscardConfirmation(!isBlank);
+
+  function sendComment(): void {
+    try {
+      enqueueComment(request, { id: commentId, text: text.trim() });
+    } catch (error) {
+      showError(error);
+      return;
+    }
+    setText('');
+    setCommentId(generateId());
+    announceResult('success', 'Comment added.');
+  }
+
+  return (
+    <>
+      {!isBlank && !validation.success && (
+        <Text role="alert" variant="caption" weight="medium" color="danger">
+          {validation.issues[0].message}
+        </Text>
+      )}
+      <HStack gap="sm" align="flex-end">
+        <TextInput
+          aria-label="Add a comment"
+          placeholder={isLargeText ? 'Comment' : 'Add a comment'}
+          multiline
+          value={text}
+          onChangeText={setText}
+          style={styles.input}
+        />
+        <Touchable
+          aria-label="Send comment"
+          disabled={!validation.success}
+          onPress={sendComment}
+          style={[styles.button, validation.success && styles.enabledButton]}
+        >
+          <Icon glyph={ArrowUp} color={validation.success ? 'onPrimary' : 'textMuted'} />
+        </Touchable>
+      </HStack>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    maxHeight: 2 * sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderRadius: radii.hero,
+    backgroundColor: colors.surfaceMuted,
+  },
+  button: { alignItems: 'center', borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
+  enabledButton: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,49 @@
+import { canManageCommunity, formatUnitName, OPEN_REQUEST_STATUSES, type RequestDetail } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import House from 'lucide-react-native/icons/house';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useMembership } from '../../../session/contexts';
+import { IconTile, Row, RowGroup } from '../../../ui';
+
+function UnitLinkRow({ request: { unitId, unitLabel } }: { request: RequestDetail }): ReactNode {
+  const navigation = useNavigation();
+  if (unitId === null || unitLabel === null) {
+    return (
+      <Row title="No unit" subtitle="Only the board sees this request" leading={<IconTile icon={Lock} />} />
+    );
+  }
+  return (
+    <Row
+      title={formatUnitName(unitLabel)}
+      subtitle="Owners and contact details"
+      leading={<IconTile icon={House} />}
+      onPress={() => navigation.navigate('Unit', { unitId })}
+    />
+  );
+}
+
+/** The contractor of a request and, for the board, its unit. */
+export function RequestRows({ request }: { request: RequestDetail }): ReactNode {
+  const navigation = useNavigation();
+  const canManage = canManageCommunity(useMembership());
+  const canAssign = canManage && OPEN_REQUEST_STATUSES.includes(request.status);
+  const { assignee } = request;
+  if (!canManage && assignee === null) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {(canAssign || assignee !== null) && (
+        <Row
+          title={assignee ?? 'Assign a contractor'}
+          subtitle={assignee === null ? 'Nobody is assigned yet' : 'Contractor'}
+          leading={<IconTile icon={HardHat} />}
+          onPress={canAssign ? () => navigation.navigate('AssignRequest', { request }) : undefined}
+        />
+      )}
+      {canManage && <UnitLinkRow request={request} />}
+    </RowGroup>
+  );
+}

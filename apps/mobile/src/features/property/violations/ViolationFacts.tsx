@@ -1,0 +1,46 @@
+import { formatDate, isViolationAwaitingCure, joinDetails, type Violation } from '@hoa/contract';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { describeTimeToCure } from '../../../components/notices/violation-appearance';
+import { Card, DetailRow, HStack, Icon, RowGroup, sizes, Text, useIsLargeText } from '../../../ui';
+
+function describeCureDate({ cureBy, status, today }: Violation): string {
+  if (cureBy === null) {
+    return 'Not set';
+  }
+  return joinDetails([
+    formatDate(cureBy, 'medium'),
+    isViolationAwaitingCure(status) && describeTimeToCure(cureBy, today),
+  ]);
+}
+
+export function ViolationFacts({ violation }: { violation: Violation }): ReactNode {
+  const { bylawRef, description, ruleText } = violation;
+  const isLargeText = useIsLargeText();
+  const referenceColor = bylawRef === '' ? 'textMuted' : 'primary';
+  return (
+    <>
+      <Card>
+        <HStack gap="sm">
+          {!isLargeText && <Icon glyph={BookOpen} color={referenceColor} size={sizes.smallIcon} />}
+          <Text variant="caption" weight="semibold" color={referenceColor}>
+            {bylawRef || 'No bylaw reference'}
+          </Text>
+        </HStack>
+        {description !== '' && <Text selectable>{description}</Text>}
+        {ruleText !== '' && (
+          <Text variant="caption" color="textMuted">
+            “{ruleText}”
+          </Text>
+        )}
+      </Card>
+      <RowGroup>
+        <DetailRow label="Observed" value={formatDate(violation.observedOn, 'medium')} />
+        <DetailRow label="Fix by" value={describeCureDate(violation)} />
+        {violation.correctiveAction !== '' && (
+          <DetailRow label="What to do" value={violation.correctiveAction} />
+        )}
+      </RowGroup>
+    </>
+  );
+}

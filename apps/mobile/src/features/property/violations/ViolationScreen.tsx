@@ -1,0 +1,64 @@
+import { endpoints, isViolationOpen } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { NoticeResponses } from '../../../components/notices/NoticeResponses';
+import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
+import { RejectedItems } from '../../../components/requests/RejectedItems';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { ScrollAnchor } from '../../../components/screens/ScrollAnchor';
+import type { ScreenProps } from '../../../navigation/stack';
+import { useUnsentItems } from '../../../outbox/use-outbox';
+import { HeaderButton, HeaderRight } from '../../../ui';
+import { EarlierViolations } from './EarlierViolations';
+import { useNoticeCheck } from './use-notice-check';
+import { ViolationActions } from './ViolationActions';
+import { ViolationBanner } from './ViolationBanner';
+import { ViolationFacts } from './ViolationFacts';
+import { ViolationFooter } from './ViolationFooter';
+import { ViolationHistory } from './ViolationHistory';
+import { ViolationPhotos } from './ViolationPhotos';
+import { ViolationRecords } from './ViolationRecords';
+import { ViolationTitle } from './ViolationTitle';
+
+export function ViolationScreen({ navigation, route }: ScreenProps<'Violation'>): ReactNode {
+  const { violationId } = route.params;
+  const query = useEndpointQuery(endpoints.getViolation, { violationId });
+  const unsentItems = useUnsentItems(violationId);
+  const { failureCount, openPreview } = useNoticeCheck(violationId);
+  const openEditor = (): void => navigation.navigate('ViolationEditor', { violationId });
+
+  return (
+    <QueryScreen
+      query={query}
+      subject="this violation"
+      skeleton={<PhotoRecordSkeleton />}
+      renderFooter={(violation) =>
+        isViolationOpen(violation.status) && (
+          <ViolationFooter violation={violation} onIssueNotice={() => openPreview(violation)} />
+        )
+      }
+    >
+      {(violation) => (
+        <>
+          {isViolationOpen(violation.status) && (
+            <HeaderRight>
+              <HeaderButton label="Edit" onPress={openEditor} />
+            </HeaderRight>
+          )}
+          <ScrollAnchor count={failureCount}>
+            <ViolationTitle violation={violation} />
+          </ScrollAnchor>
+          <RejectedItems items={unsentItems} />
+          <ViolationBanner violation={violation} />
+          <ViolationPhotos violation={violation} areErrorsShown={failureCount > 0} onEdit={openEditor} />
+          <ViolationFacts violation={violation} />
+          <ViolationRecords violation={violation} onPreview={() => openPreview(violation)} />
+          <NoticeResponses responses={violation.responses} />
+          <EarlierViolations violations={violation.earlierViolations} />
+          <ViolationHistory events={violation.history} />
+          <ViolationActions violation={violation} />
+        </>
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { TODAY, UNIT_ID } from '../../support';
+
+export function buildBalance(fields = {}) {
+  return {
+    unitId: UNIT_ID,
+    unitLabel: '4B',
+    balanceCents: 0,
+    processingPaymentCents: 0,
+    isAutopayEnrolled: false,
+    nextDebit: null,
+    scheduledDebitCents: 0,
+    overdueCents: 0,
+    daysOverdue: 0,
+    earliestDueDate: null,
+    nextDues: { dueDate: '2027-04-01', amountCents: 20000 },
+    ...fields,
+  };
+}
+
+export function buildReportItem(fields = {}) {
+  return {
+    id: 'record-1',
+    kind: 'old_request',
+    refId: 'record-1',
+    formerOwnershipId: null,
+    title: 'Pool gate',
+    detail: 'Unit 2A · open 8 days',
+    summary: 'Pool gate · Unit 2A · open 8 days',
+    ageDays: 8,
+    isDone: false,
+    ...fields,
+  };
+}
+
+export function buildReport(items, fields = {}) {
+  return {
+    id: 'report-1',
+    date: TODAY,
+    builtAt: '2027-03-10T12:00:00.000Z',
+    itemCount: items.length,
+    updatedAt: '2027-03-10T12:00:00.000Z',
+    pendingCount: items.filter((item) => !item.isDone).length,
+    items,
+    nextCursor: null,
+    ...fields,
+  };
+}

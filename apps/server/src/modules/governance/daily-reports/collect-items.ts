@@ -1,0 +1,86 @@
+import {
+  addCalendarDays,
+  addSecondsToInstant,
+  DAILY_REPORT_ITEM_KINDS,
+  DAILY_REPORT_TIME,
+  getZonedInstant,
+  LIMITS,
+  type CalendarDate,
+  type Instant,
+} from '@hoa/contract';
+import { sortBy, uniqBy } from 'es-toolkit';
+import type { Actor } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { listOverdueAccounts } from '../../money/ledger';
+import { listJoinRequests } from '../../people/join-requests';
+import { listOpenRequests } from '../../property/requests';
+import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
+import { listUpcomingEvents } from '../events';
+import {
+  buildCureItem,
+  buildEventItem,
+  buildJoinItem,
+  buildNoticeItem,
+  buildOverdueItem,
+  buildRequestItem,
+  getItemId,
+  type ReportItem,
+} from './item-builders';
+import {
+  CURE_LEAD_DAYS,
+  EVENT_LEAD_DAYS,
+  MIN_DAYS_OVERDUE,
+  NEW_REQUEST_AGE_SECONDS,
+  OLD_REQUEST_AGE_DAYS,
+} from './thresholds';
+
+interface ReportPeriod {
+  date: CalendarDate;
+  timeZone: string;
+}
+
+/** The start does not advance during the day, so that a request stays in the report that first listed it. */
+function getNewRequestPeriodStart({ date, timeZone }: ReportPeriod, now: Instant): Instant {
+  const previousReportTime = getZonedInstant(addCalendarDays(date, -1), DAILY_REPORT_TIME, timeZone);
+  const oneDayAgo = addSecondsToInstant(now, -NEW_REQUEST_AGE_SECONDS);
+  return previousReportTime < oneDayAgo ? previousReportTime : oneDayAgo;
+}
+
+/** Sorts by urgency of kind, and then oldest first. */
+export function sortItems(items: ReportItem[]): ReportItem[] {
+  return sortBy(items, [(item) => DAILY_REPORT_ITEM_KINDS.indexOf(item.kind), (item) => -item.ageDays]);
+}
+
+/** Returns what needs the board's attention at `actor.now`, for the report of `period`. */
+export async function collectItems(
+  database: Database,
+  actor: Actor,
+  period: ReportPeriod,
+): Promise<ReportItem[]> {
+  const { communityId, now, today } = actor;
+  const { timeZone } = period;
+  const createdSince = getNewRequestPeriodStart(period, now);
+  const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
+  const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
+    listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
+    listOverdueAccounts(database, actor),
+    listOpenRequests(database, { communityId, createdBefore }),
+    listOpenRequests(database, { communityId, createdSince }),
+    listNoticesToMail(database, communityId),
+    listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
+    listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
+  ]);
+
+  const zonedDate = { today, timeZone };
+  const items = [
+    ...violations.map((violation) => buildCureItem(violation, zonedDate)),
+    ...accounts.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
+    ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
+    ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
+    ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
+    ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
+    ...events.map((event) => buildEventItem(event, zonedDate)),
+  ];
+  // After a week without a report, a request can be both old and new.
+  return sortItems(uniqBy(items, getItemId));
+}

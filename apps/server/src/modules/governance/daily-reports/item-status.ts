@@ -1,0 +1,43 @@
+import { addCalendarDays, type CalendarDate, type DailyReportItemKind } from '@hoa/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { selectOverdueCharges } from '../../money/ledger';
+import { isOpenRequest } from '../../property/requests';
+import { isAwaitingCure } from '../../property/violations';
+import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './thresholds';
+
+/**
+ * Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built.
+ * No subquery refers to the row, so each runs at most once however long the report is.
+ */
+export function selectIsDone(
+  database: Database,
+  { communityId, now }: Actor,
+  reportDate: CalendarDate,
+): RawBuilder<boolean> {
+  const isInCommunity = sql`community_id = ${communityId}`;
+  const openRequests = sql`requests where ${isInCommunity} and ${isOpenRequest}`;
+  const uncuredViolations = sql`violations where ${isInCommunity} and ${isAwaitingCure}`;
+  const overdueCharges = selectOverdueCharges(database, { communityId, today: reportDate }, MIN_DAYS_OVERDUE);
+  const isCurePending = sql`(ref_id, record_status) in (
+    select id, status::text from ${uncuredViolations} and cure_by <= ${addCalendarDays(reportDate, CURE_LEAD_DAYS)}
+  )`;
+
+  const pendingConditions: Record<DailyReportItemKind, RawBuilder<unknown>> = {
+    cure_passed: isCurePending,
+    cure_due: isCurePending,
+    overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,
+    old_request: sql`ref_id in (select id from ${openRequests})`,
+    new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,
+    notice_to_mail: sql`ref_id in (select id from letters where ${isInCommunity} and needs_mailing)`,
+    join_request: sql`ref_id in (select id from join_requests where ${isInCommunity})`,
+    event: sql`(ref_id, record_status = 'scheduled') in (
+      select id, published from events where ${isInCommunity} and canceled_at is null and ends_at > ${now}
+    )`,
+  };
+  const branches = Object.entries(pendingConditions).map(
+    ([kind, isPending]) => sql`when ${sql.lit(kind)} then ${isPending}`,
+  );
+  return sql`not case kind ${sql.join(branches, sql` `)} end`;
+}

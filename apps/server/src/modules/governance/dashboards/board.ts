@@ -1,0 +1,74 @@
+import type { BoardDashboard } from '@hoa/contract';
+import type { Context, Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { getOverdueTotals, listMonthlyCollections, listOverdueAccounts } from '../../money/ledger';
+import { countJoinRequests } from '../../people/join-requests';
+import { countOpenRequests } from '../../property/requests';
+import {
+  countViolations,
+  listNoticesToMail,
+  listUnreadNotices,
+  listViolationsAwaitingAction,
+} from '../../property/violations';
+import { findLatestReport } from '../daily-reports';
+import { listOwnBalances } from './own-balances';
+import { getSetupState } from './setup';
+
+const CHART_MONTH_COUNT = 6;
+const OVERDUE_ACCOUNT_LIMIT = 5;
+const REPORT_ITEM_LIMIT = 3;
+const VIOLATION_LIMIT = 3;
+const NOTICE_LIMIT = 3;
+
+async function getLedgerSections(
+  database: Database,
+  member: Member,
+): Promise<Pick<BoardDashboard, 'collections' | 'overdue' | 'balances'>> {
+  const [collections, totals, accounts, balances] = await Promise.all([
+    listMonthlyCollections(database, member, CHART_MONTH_COUNT),
+    getOverdueTotals(database, member),
+    listOverdueAccounts(database, member, { limit: OVERDUE_ACCOUNT_LIMIT }),
+    listOwnBalances(database, member),
+  ]);
+  return { collections, overdue: { ...totals, accounts }, balances };
+}
+
+async function getViolationSections(
+  database: Database,
+  member: Member,
+): Promise<Pick<BoardDashboard, 'violationsAwaitingAction' | 'noticesToMail' | 'unreadNotices'>> {
+  const [counts, violations, notices, unreadNotices] = await Promise.all([
+    countViolations(database, member),
+    listViolationsAwaitingAction(database, member, VIOLATION_LIMIT),
+    listNoticesToMail(database, member.communityId),
+    listUnreadNotices(database, member),
+  ]);
+  return {
+    violationsAwaitingAction: { count: counts.awaitingAction, items: violations },
+    noticesToMail: { count: notices.length, items: notices.slice(0, NOTICE_LIMIT) },
+    unreadNotices,
+  };
+}
+
+export async function getBoardDashboard(context: Context, member: Member): Promise<BoardDashboard> {
+  const { database } = context;
+  const { communityId, today } = member;
+  const [dailyReport, ledgerSections, setupState, violationSections, openRequestCounts, joinRequestCount] =
+    await Promise.all([
+      findLatestReport(database, member, REPORT_ITEM_LIMIT),
+      getLedgerSections(database, member),
+      getSetupState(context, member),
+      getViolationSections(database, member),
+      countOpenRequests(database, { communityId }),
+      countJoinRequests(database, communityId),
+    ]);
+  return {
+    ...ledgerSections,
+    ...setupState,
+    ...violationSections,
+    today,
+    dailyReport,
+    openRequestCounts,
+    joinRequestCount,
+  };
+}

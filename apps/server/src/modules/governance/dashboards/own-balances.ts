@@ -1,0 +1,38 @@
+import { getNextScheduledDues, type OwnBalance } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
+import { selectBalanceStatus, selectBilledPeriods } from '../../money/ledger';
+import { selectProcessingPaymentCents } from '../../money/payments';
+
+/** Returns the balance of each unit that `member` owns. */
+export async function listOwnBalances(database: Database, member: Member): Promise<OwnBalance[]> {
+  const balance = selectBalanceStatus(database, member.today).where(
+    'ownershipId',
+    '=',
+    sql.ref<string>('ownerships.id'),
+  );
+  const rows = await database
+    .selectFrom('ownerships')
+    .innerJoin('units', 'units.id', 'ownerships.unitId')
+    .innerJoin('communities', 'communities.id', 'units.communityId')
+    .crossJoinLateral(balance.as('balance'))
+    .select(['unitId', 'label as unitLabel', 'duesCents', 'nextDueDate', 'dueDay', 'billingPeriodMonths'])
+    .select('ownerships.id as ownershipId')
+    .selectAll('balance')
+    .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
+    .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
+    .select(selectBilledPeriods().as('billedPeriods'))
+    .where(isAnyOf('ownerships.id', member.ownershipIds))
+    .orderBy('label')
+    .execute();
+  return Promise.all(
+    rows.map(async (row) => ({
+      ...row,
+      ...(await getAutopayForecast(database, row, member.today)),
+      nextDues: row.duesCents > 0 ? getNextScheduledDues(row, row.duesCents, row.billedPeriods) : null,
+    })),
+  );
+}

@@ -1,0 +1,34 @@
+import { addSecondsToInstant, type ResidentDashboard } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { listOpenRequests } from '../../property/requests';
+import { listUnreadNotices } from '../../property/violations';
+import { listDashboardAnnouncements } from '../announcements';
+import { listRecentDocuments } from '../documents';
+import { listUpcomingEvents } from '../events';
+import { listOwnBalances } from './own-balances';
+
+const REQUEST_LIMIT = 10;
+const EVENT_LIMIT = 3;
+const DOCUMENT_LIMIT = 3;
+const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
+
+/** Covers all of the caller's own units, so that switching among them needs no request. */
+export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
+  const { communityId, now, today } = member;
+  const [balances, unreadNotices, announcements, openRequests, events, latestDocuments] = await Promise.all([
+    listOwnBalances(database, member),
+    listUnreadNotices(database, member),
+    listDashboardAnnouncements(database, member),
+    listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
+    listUpcomingEvents(database, member, {
+      status: 'scheduled',
+      shouldIncludeCanceled: true,
+      limit: EVENT_LIMIT,
+    }),
+    listRecentDocuments(database, member, DOCUMENT_LIMIT),
+  ]);
+  const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);
+  const documents = latestDocuments.filter((document) => document.createdAt >= recentSince);
+  return { today, balances, unreadNotices, announcements, openRequests, events, documents };
+}

@@ -1,0 +1,140 @@
+import {
+  addCalendarDays,
+  canViewBoardRecords,
+  idField,
+  instantField,
+  type CommunityEvent,
+  type EndpointRequest,
+  type endpoints,
+  type EventDetail,
+  type EventStatus,
+  type Page,
+  type RsvpAnswer,
+} from '@hoa/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import * as v from 'valibot';
+import type { Actor, Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { createPage, decodeCursor } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { NotFoundError } from '../../../errors';
+
+const cursorSchema = v.strictTuple([instantField, idField]);
+
+const ASCENDING_ORDER = { column: 'startsAt', field: 'start', direction: 'asc', operator: '>' } as const;
+const DESCENDING_ORDER = { column: 'endsAt', field: 'end', direction: 'desc', operator: '<' } as const;
+
+type EventQuery = SelectQueryBuilder<DB, 'events', CommunityEvent>;
+
+function selectEvents(database: Database, { communityId, userId, now }: Actor): EventQuery {
+  const status = sql<EventStatus>`case
+    when not published then 'draft'
+    when canceled_at is not null then 'canceled'
+    when ends_at <= ${now} then 'ended'
+    else 'scheduled'
+  end`;
+  const attendeeCount = sql<number>`(
+    select coalesce(sum(head_count), 0) from rsvps where event_id = events.id and answer = 'yes'
+  )`;
+  const myHeadCount = sql<number>`coalesce(
+    (select head_count from rsvps where event_id = events.id and user_id = ${userId} and answer = 'yes'), 0
+  )`;
+  const myAnswer = sql<RsvpAnswer | null>`(select answer from rsvps where event_id = events.id and user_id = ${userId})`;
+  return database
+    .selectFrom('events')
+    .select([
+      'id',
+      'title',
+      'startsAt as start',
+      'endsAt as end',
+      'location',
+      'capacity',
+      'published',
+      'revision',
+    ])
+    .select([status.as('status'), attendeeCount.as('attendeeCount')])
+    .select([myAnswer.as('myAnswer'), myHeadCount.as('myHeadCount')])
+    .where('communityId', '=', communityId);
+}
+
+function selectVisibleEvents(database: Database, member: Member): EventQuery {
+  const query = selectEvents(database, member);
+  return canViewBoardRecords(member) ? query : query.where('published', '=', true);
+}
+
+/** An event is upcoming until it ends. Without `period`, every event is listed, latest first. */
+export async function listEvents(
+  database: Database,
+  member: Member,
+  { period, cursor, limit }: EndpointRequest<typeof endpoints.listEvents>,
+): Promise<Page<CommunityEvent>> {
+  const { column, field, direction, operator } = period === 'upcoming' ? ASCENDING_ORDER : DESCENDING_ORDER;
+  const cursorKey = decodeCursor(cursorSchema, cursor);
+  let query = selectVisibleEvents(database, member).orderBy(column, direction).orderBy('id', direction);
+  if (period !== undefined) {
+    query = query.where('endsAt', period === 'upcoming' ? '>' : '<=', member.now);
+  }
+  if (cursorKey !== undefined) {
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple(column, 'id'), operator, tuple(...cursorKey)),
+    );
+  }
+  const events = await query.limit(limit + 1).execute();
+  return createPage(events, limit, (event) => [event[field], event.id]);
+}
+
+interface UpcomingEventFilter {
+  /** `draft` and `any` include drafts, which only the board may see. */
+  status: 'scheduled' | 'draft' | 'any';
+  shouldIncludeCanceled?: boolean;
+  /** Keeps events that start no later than this many calendar days after `actor.today`. */
+  withinDayCount?: number;
+  limit?: number;
+}
+
+/** Returns the events that have not ended, soonest first, with the answer of `actor`. */
+export function listUpcomingEvents(
+  database: Database,
+  actor: Actor,
+  { status, shouldIncludeCanceled, withinDayCount, limit }: UpcomingEventFilter,
+): Promise<CommunityEvent[]> {
+  let query = selectEvents(database, actor).where('endsAt', '>', actor.now);
+  if (!shouldIncludeCanceled) {
+    query = query.where('canceledAt', 'is', null);
+  }
+  if (status !== 'any') {
+    query = query.where('published', '=', status === 'scheduled');
+  }
+  if (withinDayCount !== undefined) {
+    const startDate = sql`(starts_at at time zone (select time_zone from communities where id = ${actor.communityId}))::date`;
+    query = query.where(startDate, '<=', addCalendarDays(actor.today, withinDayCount));
+  }
+  return query
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(limit ?? null)
+    .execute();
+}
+
+export function getEvent(database: Database, member: Member, eventId: string): Promise<EventDetail> {
+  return selectVisibleEvents(database, member)
+    .select('description')
+    .where('id', '=', eventId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+/** Reads in a second statement, whose snapshot includes the answers committed while it waited for the lock. */
+export async function lockEvent(
+  transaction: Transaction,
+  member: Member,
+  eventId: string,
+): Promise<EventDetail> {
+  await transaction
+    .selectFrom('events')
+    .select('id')
+    .where('communityId', '=', member.communityId)
+    .where('id', '=', eventId)
+    .forUpdate()
+    .execute();
+  return getEvent(transaction, member, eventId);
+}

@@ -1,0 +1,99 @@
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatCents,
+  formatCount,
+  formatUnitName,
+  getCalendarDate,
+  joinDetails,
+  type AgendaItem,
+  type RequestCategory,
+} from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { listOverdueAccounts } from '../../money/ledger';
+import { listOpenRequests } from '../../property/requests';
+import { listCureDeadlines } from '../../property/violations';
+import { listUpcomingEvents } from '../events';
+
+const MIN_DAYS_OVERDUE = 61;
+const PUBLIC_REQUEST_CATEGORIES: RequestCategory[] = ['common_area', 'landscaping'];
+
+/** `isConfidential` is the default, which applies until the board marks the item. */
+export type OpenItem = Omit<AgendaItem, 'id' | 'revision' | 'note'>;
+
+/** Only the board can file a request without a unit, so every request that a resident wrote starts confidential. */
+async function listRequestItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const requests = await listOpenRequests(database, { communityId: member.communityId });
+  return requests.toReversed().map(({ id, title, category, unitLabel, assignee, createdAt }) => {
+    const ageDays = countDaysBetween(getCalendarDate(createdAt, member.timeZone), member.today);
+    const isAlwaysConfidential = !PUBLIC_REQUEST_CATEGORIES.includes(category);
+    const detail = joinDetails([
+      unitLabel !== null && formatUnitName(unitLabel),
+      ageDays > 0 ? `Open ${formatCount(ageDays, 'day')}` : 'New request',
+      assignee,
+    ]);
+    return {
+      kind: 'request',
+      refId: id,
+      ownershipId: null,
+      summary: title,
+      detail,
+      isConfidential: isAlwaysConfidential || unitLabel !== null,
+      isAlwaysConfidential,
+    };
+  });
+}
+
+async function listEventItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const events = await listUpcomingEvents(database, member, { status: 'draft' });
+  return events.map(({ id, title }) => ({
+    kind: 'event',
+    refId: id,
+    ownershipId: null,
+    summary: title,
+    detail: 'Not published yet',
+    isConfidential: true,
+    isAlwaysConfidential: false,
+  }));
+}
+
+async function listViolationItems(database: Database, { communityId, today }: Member): Promise<OpenItem[]> {
+  const violations = await listCureDeadlines(database, communityId, addCalendarDays(today, -1));
+  return violations.map(({ id, unitLabel, category, cureBy }) => ({
+    kind: 'violation',
+    refId: id,
+    ownershipId: null,
+    summary: joinDetails([formatUnitName(unitLabel), category]),
+    detail: `${formatCount(countDaysBetween(cureBy, today), 'day')} past the fix-by date`,
+    isConfidential: true,
+    isAlwaysConfidential: true,
+  }));
+}
+
+/** The oldest charge qualifies an account. Its amount is everything overdue, as on the dashboard. */
+async function listAccountItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const accounts = await listOverdueAccounts(database, member);
+  return accounts
+    .filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE)
+    .map(({ unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner }) => ({
+      kind: 'overdue_account',
+      refId: unitId,
+      ownershipId,
+      summary: joinDetails([formatUnitName(unitLabel), formatCents(overdueCents)]),
+      detail: joinDetails([`${formatCount(daysOverdue, 'day')} overdue`, isFormerOwner && 'Former owner']),
+      isConfidential: true,
+      isAlwaysConfidential: true,
+    }));
+}
+
+/** Returns one item for each record that the board should discuss, with one query per kind. */
+export async function listOpenItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const itemLists = await Promise.all([
+    listRequestItems(database, member),
+    listEventItems(database, member),
+    listViolationItems(database, member),
+    listAccountItems(database, member),
+  ]);
+  return itemLists.flat();
+}

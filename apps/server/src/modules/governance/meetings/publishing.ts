@@ -1,0 +1,71 @@
+import {
+  buildFileName,
+  buildHttpRequest,
+  endpoints,
+  type EndpointRequest,
+  type EndpointResponse,
+  type MinutesPreview,
+} from '@hoa/contract';
+import type { Context, Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import type { FileResponse } from '../../../http/file-transfer';
+import { listUnprintableCharacters, PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
+import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
+import { createMinutesDocument } from '../documents';
+import { listConfidentialMentions } from './confidential-mentions';
+import { lockMeeting } from './locking';
+import { buildMinutesLetter } from './minutes-pdf';
+import { buildPublicMinutes } from './public-minutes';
+import { getMeeting } from './queries';
+
+export async function getMinutesPreview(
+  database: Database,
+  member: Member,
+  meetingId: string,
+): Promise<MinutesPreview> {
+  const { communityId, timeZone } = member;
+  const meeting = await getMeeting(database, member, meetingId);
+  const minutes = buildPublicMinutes(meeting, timeZone);
+  const { letter } = await buildMinutesLetter(database, member, minutes, 'preview');
+  return addPreviewHash({
+    ...minutes,
+    // Not in the response. It adds the PDF's letterhead to the hash.
+    sender: letter.sender,
+    confidentialMentions: await listConfidentialMentions(database, communityId, meeting, minutes),
+    unprintableCharacters: listUnprintableCharacters(letter),
+    pdfUrl: buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path,
+  });
+}
+
+export async function downloadMinutesPreview(
+  database: Database,
+  member: Member,
+  meetingId: string,
+): Promise<FileResponse> {
+  const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId), member.timeZone);
+  const { title, letter } = await buildMinutesLetter(database, member, minutes, 'preview');
+  const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
+  return { content: pdf, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
+}
+
+/** A repeated or concurrent call returns the document of the first. */
+export function publishMeeting(
+  { database, fileStore }: Context,
+  member: Member,
+  meetingId: string,
+  { previewHash }: EndpointRequest<typeof endpoints.publishMeeting>,
+): Promise<EndpointResponse<typeof endpoints.publishMeeting>> {
+  return database.transaction().execute(async (transaction) => {
+    const meeting = await lockMeeting(transaction, member, meetingId);
+    if (meeting.documentId !== null) {
+      return { documentId: meeting.documentId };
+    }
+    const minutes = await getMinutesPreview(transaction, member, meetingId);
+    assertPreviewCurrent(minutes, previewHash);
+    const { title, letter } = await buildMinutesLetter(transaction, member, minutes, 'published');
+    const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
+    const documentId = await createMinutesDocument(transaction, fileStore, member, { title, pdf });
+    await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();
+    return { documentId };
+  });
+}

@@ -1,0 +1,107 @@
+import {
+  idField,
+  instantField,
+  type AgendaItem,
+  type Meeting,
+  type MeetingSummary,
+  type Motion,
+  type Page,
+  type PageRequest,
+  type WithdrawnMinutes,
+} from '@hoa/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import * as v from 'valibot';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { createPage, decodeCursor } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { NotFoundError } from '../../../errors';
+import { selectAuthorName } from '../../people/auth';
+
+const cursorSchema = v.strictTuple([instantField, idField]);
+
+function selectMeetings(
+  database: Database,
+  { communityId }: Member,
+): SelectQueryBuilder<DB, 'meetings', MeetingSummary> {
+  const status = sql<Meeting['status']>`case when document_id is null then 'draft' else 'published' end`;
+  const isWithdrawn = sql<boolean>`meetings.document_id is null
+    and exists (select from withdrawn_minutes where meeting_id = meetings.id)`;
+  return database
+    .selectFrom('meetings')
+    .select(['meetings.id', 'date', 'location', 'documentId', 'revision'])
+    .select([status.as('status'), isWithdrawn.as('isWithdrawn')])
+    .where('communityId', '=', communityId);
+}
+
+export function selectAgendaItems(
+  database: Database,
+  { communityId }: Member,
+  meetingId: string,
+): SelectQueryBuilder<DB, 'agendaItems', AgendaItem> {
+  return database
+    .selectFrom('agendaItems')
+    .select(['id', 'kind', 'refId', 'ownershipId', 'summary', 'detail', 'note'])
+    .select(['isConfidential', 'isAlwaysConfidential', 'revision'])
+    .where((builder) => builder.and({ communityId, meetingId }))
+    .orderBy('kind')
+    .orderBy('sequenceNumber');
+}
+
+export function selectMotions(
+  database: Database,
+  { communityId }: Member,
+  meetingId: string,
+): SelectQueryBuilder<DB, 'motions', Motion> {
+  return database
+    .selectFrom('motions')
+    .select(['id', 'text', 'result', 'isConfidential', 'revision'])
+    .where((builder) => builder.and({ communityId, meetingId }))
+    .orderBy('sequenceNumber');
+}
+
+/** Lists the latest meeting first. */
+export async function listMeetings(
+  database: Database,
+  member: Member,
+  { cursor, limit }: PageRequest,
+): Promise<Page<MeetingSummary>> {
+  const cursorKey = decodeCursor(cursorSchema, cursor);
+  let query = selectMeetings(database, member).orderBy('date', 'desc').orderBy('id', 'desc');
+  if (cursorKey !== undefined) {
+    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'id'), '<', tuple(...cursorKey)));
+  }
+  const meetings = await query.limit(limit + 1).execute();
+  return createPage(meetings, limit, (meeting) => [meeting.date, meeting.id]);
+}
+
+export function listWithdrawnVersions(
+  database: Database,
+  { communityId }: Member,
+  meetingId: string,
+): Promise<WithdrawnMinutes[]> {
+  return database
+    .selectFrom('withdrawnMinutes')
+    .innerJoin('documents', 'documents.id', 'withdrawnMinutes.documentId')
+    .select(['versionNumber', 'documentId', 'reason'])
+    .select(['documents.createdAt as publishedAt', 'withdrawnMinutes.createdAt as withdrawnAt'])
+    .select(selectAuthorName('withdrawnMinutes.createdBy').as('withdrawnByName'))
+    .where('withdrawnMinutes.communityId', '=', communityId)
+    .where('meetingId', '=', meetingId)
+    .orderBy('versionNumber', 'desc')
+    .execute();
+}
+
+export async function getMeeting(database: Database, member: Member, meetingId: string): Promise<Meeting> {
+  const meeting = await selectMeetings(database, member)
+    .leftJoin('users', 'users.id', 'meetings.minutesEditedBy')
+    .select(['agendaBuiltAt', 'attendees', 'minutesText', 'minutesRevision', 'name as minutesEditorName'])
+    .select([
+      jsonArrayFrom(selectAgendaItems(database, member, meetingId)).as('agendaItems'),
+      jsonArrayFrom(selectMotions(database, member, meetingId)).as('motions'),
+    ])
+    .where('meetings.id', '=', meetingId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  return { ...meeting, withdrawnVersions: await listWithdrawnVersions(database, member, meetingId) };
+}

@@ -1,0 +1,67 @@
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../../http/route';
+import { refreshAgenda } from './agenda';
+import { createAgendaItem, deleteAgendaItem, updateAgendaItem } from './agenda-items';
+import { saveMinutes } from './minutes-text';
+import { createMotion, deleteMotion, updateMotion } from './motions';
+import { downloadMinutesPreview, getMinutesPreview, publishMeeting } from './publishing';
+import { getMeeting, listMeetings } from './queries';
+import { createMeeting, deleteMeeting, setAttendance, updateMeeting } from './service';
+import { withdrawMinutes } from './withdrawal';
+
+export const meetingRoutes: Route[] = [
+  defineRoute(endpoints.listMeetings, ({ database }, { member, input }) =>
+    listMeetings(database, member, input),
+  ),
+  defineRoute(endpoints.createMeeting, ({ database }, { member, input }) =>
+    createMeeting(database, member, input),
+  ),
+  defineRoute(endpoints.getMeeting, ({ database }, { member, params }) =>
+    getMeeting(database, member, params.meetingId),
+  ),
+  defineRoute(endpoints.updateMeeting, ({ database }, { member, params, input }) =>
+    updateMeeting(database, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.deleteMeeting, ({ database }, { member, params }) =>
+    deleteMeeting(database, member, params.meetingId),
+  ),
+  defineRoute(endpoints.refreshAgenda, ({ database }, { member, params }) =>
+    refreshAgenda(database, member, params.meetingId),
+  ),
+  defineRoute(endpoints.createAgendaItem, ({ database }, { member, params, input }) =>
+    createAgendaItem(database, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.updateAgendaItem, ({ database }, { member, params, input }) =>
+    updateAgendaItem(database, member, params, input),
+  ),
+  defineRoute(endpoints.deleteAgendaItem, ({ database }, { member, params }) =>
+    deleteAgendaItem(database, member, params),
+  ),
+  defineRoute(endpoints.createMotion, ({ database }, { member, params, input }) =>
+    createMotion(database, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.updateMotion, ({ database }, { member, params, input }) =>
+    updateMotion(database, member, params, input),
+  ),
+  defineRoute(endpoints.deleteMotion, ({ database }, { member, params }) =>
+    deleteMotion(database, member, params),
+  ),
+  defineRoute(endpoints.setAttendance, ({ database }, { member, params, input }) =>
+    setAttendance(database, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.saveMinutes, ({ database }, { member, params, input }) =>
+    saveMinutes(database, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.getMinutesPreview, ({ database }, { member, params }) =>
+    getMinutesPreview(database, member, params.meetingId),
+  ),
+  defineRoute(endpoints.downloadMinutesPreview, ({ database }, { member, params }) =>
+    downloadMinutesPreview(database, member, params.meetingId),
+  ),
+  defineRoute(endpoints.publishMeeting, (context, { member, params, input }) =>
+    publishMeeting(context, member, params.meetingId, input),
+  ),
+  defineRoute(endpoints.withdrawMinutes, ({ database }, { member, params, input }) =>
+    withdrawMinutes(database, member, params.meetingId, input),
+  ),
+];

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import {
+  applyAttendance,
+  DEFAULT_MEETING_TIME,
+  getZonedInstant,
+  isCalendarDate,
+  type Attendance,
+  type EndpointRequest,
+  type endpoints,
+  type Instant,
+  type Meeting,
+} from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { assertNoEditConflict } from '../../../db/edit-conflicts';
+import { isRepeatedCreate } from '../../../db/idempotency';
+import { ConflictError } from '../../../errors';
+import { createAgenda } from './agenda';
+import { listOpenItems } from './agenda-sources';
+import { lockDraftMeeting } from './locking';
+import { getMeeting, listWithdrawnVersions } from './queries';
+
+function toInstant(date: string, timeZone: string): Instant {
+  return isCalendarDate(date) ? getZonedInstant(date, DEFAULT_MEETING_TIME, timeZone) : date;
+}
+
+export async function createMeeting(
+  database: Database,
+  member: Member,
+  input: EndpointRequest<typeof endpoints.createMeeting>,
+): Promise<Meeting> {
+  const { id = randomUUID(), location } = input;
+  const { communityId, userId: createdBy, now } = member;
+  const date = toInstant(input.date, member.timeZone);
+  const openItems = await listOpenItems(database, member);
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'meetings', input.id))) {
+      await transaction
+        .insertInto('meetings')
+        .values({ id, communityId, date, location, agendaBuiltAt: now, createdBy, createdAt: now })
+        .execute();
+      await createAgenda(transaction, member, id, openItems);
+    }
+    return getMeeting(transaction, member, id);
+  });
+}
+
+export function updateMeeting(
+  database: Database,
+  member: Member,
+  meetingId: string,
+  { date, location, baseRevision }: EndpointRequest<typeof endpoints.updateMeeting>,
+): Promise<void> {
+  const changes = { date: toInstant(date, member.timeZone), location };
+  return database.transaction().execute(async (transaction) => {
+    await lockDraftMeeting(transaction, member, meetingId);
+    await assertNoEditConflict(transaction, 'meetings', { id: meetingId, baseRevision, changes });
+    await transaction.updateTable('meetings').set(changes).where('id', '=', meetingId).execute();
+  });
+}
+
+export function deleteMeeting(database: Database, member: Member, meetingId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    await lockDraftMeeting(transaction, member, meetingId);
+    if ((await listWithdrawnVersions(transaction, member, meetingId)).length > 0) {
+      throw new ConflictError(
+        'meeting_has_versions',
+        "This meeting's minutes were published once, so it can't be deleted.",
+      );
+    }
+    await transaction.deleteFrom('meetings').where('id', '=', meetingId).execute();
+  });
+}
+
+export function setAttendance(
+  database: Database,
+  member: Member,
+  meetingId: string,
+  attendance: Attendance,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { attendees } = await lockDraftMeeting(transaction, member, meetingId);
+    await transaction
+      .updateTable('meetings')
+      .set({ attendees: applyAttendance(attendees, attendance) })
+      .where('id', '=', meetingId)
+      .execute();
+  });
+}

@@ -1,0 +1,94 @@
+import { formatBalance, formatCents, formatDate, formatUnitName, type OpenCharge } from '@hoa/contract';
+import { lowerFirst } from 'es-toolkit';
+import { sql, type NotNull } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { enqueueNotifications, type Notification } from '../../platform/notifications';
+import { selectBalanceCents } from './balances';
+import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
+
+interface PostedCharge extends OpenCharge {
+  duesChargeId: string | null;
+  unitLabel: string;
+  balanceCents: number;
+}
+
+/** The memo of an automatic fee is "For March dues". */
+function listReasons({ duesChargeId, memo }: PostedCharge): string[] {
+  return duesChargeId === null
+    ? []
+    : [
+        `This fee is ${lowerFirst(memo)}, which weren't paid in time. If you did pay in time, tell the board.`,
+      ];
+}
+
+/** The title of most charges is the board's memo, which may name an amount. */
+function getPushTitle({ type, title }: PostedCharge): string {
+  if (type === 'dues') {
+    return `${title} are posted`;
+  }
+  return type === 'late_fee' ? 'A late fee was added' : 'You have a new charge';
+}
+
+function listParagraphs({ type, amountCents, outstandingCents, balanceCents }: PostedCharge): string[] {
+  if (outstandingCents === 0) {
+    return ['The credit on your account covers this, so there is nothing to pay.'];
+  }
+  if (balanceCents <= 0) {
+    return ['Your credit will pay this when it is due, unless dues use the credit first.'];
+  }
+  const nextStep =
+    type === 'dues'
+      ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
+      : 'This is now on your account. Pay in the app or the way you usually do.';
+  return outstandingCents < amountCents
+    ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
+    : [nextStep];
+}
+
+function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): Notification {
+  const unitName = formatUnitName(charge.unitLabel);
+  const isCovered = charge.outstandingCents === 0;
+  const status = isCovered ? 'covered by your credit' : `due ${formatDate(charge.dueDate, 'short')}`;
+  return {
+    communityId,
+    kind: 'dues',
+    refId: charge.unitId,
+    audience: { type: 'ownership', ownershipId: charge.ownershipId },
+    push: { title: getPushTitle(charge), body: `${unitName}: ${status}.` },
+    email: {
+      subject: `${charge.title} for ${unitName}`,
+      heading: charge.title,
+      highlight: formatCents(charge.amountCents),
+      paragraphs: [...listReasons(charge), ...listParagraphs(charge)],
+      details: [
+        { label: 'Home', value: unitName },
+        { label: 'Due', value: formatDate(charge.dueDate, 'long') },
+        { label: 'Your balance', value: formatBalance(charge.balanceCents) },
+      ],
+    },
+  };
+}
+
+/** Tells the residents who owe each of `chargeIds` that it was posted. */
+export async function notifyOfCharges(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  chargeIds: string[],
+): Promise<void> {
+  const rows = await transaction
+    .selectFrom('ledgerEntries as charges')
+    .select([...LEDGER_ENTRY_COLUMNS, 'duesChargeId'])
+    .select([
+      sql<string>`(select label from units where units.id = charges.unit_id)`.as('unitLabel'),
+      selectBalanceCents(sql.ref('charges.ownershipId')).as('balanceCents'),
+    ])
+    .where(isAnyOf('id', chargeIds))
+    .$narrowType<{ dueDate: NotNull }>()
+    .execute();
+  const notifications = rows.map((row) => buildChargeNotification(actor, toLedgerEntry(row)));
+  await enqueueNotifications(transaction, jobQueue, notifications);
+}

@@ -1,0 +1,77 @@
+// When the late fee of a dues charge is next decided. The caller of each write must hold the ownership's lock.
+
+import { getLateFeeDate, type CalendarDate, type LateFeeDecision } from '@hoa/contract';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import type { DB } from '../../../db/schema';
+import { getCommunity } from '../../people/communities';
+
+/** The dues, in every community, whose late fee has to be decided by `today`. */
+export function selectDuesToReview(
+  database: Database,
+  today: CalendarDate | Expression<CalendarDate>,
+): SelectQueryBuilder<DB, 'ledgerEntries', object> {
+  return database.selectFrom('ledgerEntries').where('lateFeeReviewOn', '<=', today);
+}
+
+/** Reopens the decisions that depend on `entryIds`: those of dues whose grace period ended on their date or later. */
+export async function scheduleLateFeeReviews(
+  transaction: Transaction,
+  { today }: Actor,
+  entryIds: string[],
+): Promise<void> {
+  if (entryIds.length === 0) {
+    return;
+  }
+  await sql`
+    update ledger_entries as dues set late_fee_review_on = ${today}
+    from (
+      select ownership_id, kind, coalesce(effective_on, posted_on) as date
+      from ledger_entries where ${isAnyOf('id', entryIds)}
+    ) as changed
+    where dues.ownership_id = changed.ownership_id and dues.late_fee_cents is not null and dues.voided_at is null
+      and dues.late_fee_review_on is null and changed.date < dues.late_fee_date
+      and (dues.legacy_payment_start is null or (changed.kind = 'payment' and changed.date >= dues.legacy_payment_start))
+  `.execute(transaction);
+}
+
+/** Closes the review of each final decision. The others stay open, from the end of their grace period. */
+export async function completeLateFeeReviews(
+  transaction: Transaction,
+  decisions: LateFeeDecision[],
+): Promise<void> {
+  const duesIds = decisions.map((decision) => decision.duesId);
+  const finalFlags = decisions.map((decision) => decision.isFinal);
+  await sql`
+    update ledger_entries as dues set
+      late_fee_review_on = case when not is_final then late_fee_date end,
+      decided_sequence_number = coalesce(decided_sequence_number, (
+        select max(sequence_number) from ledger_entries where is_final and ownership_id = dues.ownership_id
+      ))
+    from unnest(${duesIds}::uuid[], ${finalFlags}::boolean[]) as decisions (dues_id, is_final)
+    where dues.id = dues_id
+  `.execute(transaction);
+}
+
+/**
+ * Gives the dues `chargeId` a whole grace period from `startDate`, unless theirs already ends later.
+ * The next `applyLateFees`, or the late-fee job, removes a fee that they no longer earn.
+ */
+export async function restartGracePeriod(
+  transaction: Transaction,
+  actor: Actor,
+  { chargeId, startDate }: { chargeId: string; startDate: CalendarDate },
+): Promise<void> {
+  const { gracePeriodDays } = await getCommunity(transaction, actor.communityId);
+  const lateFeeDate = getLateFeeDate(startDate, gracePeriodDays);
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ lateFeeDate, lateFeeReviewOn: actor.today })
+    .where('communityId', '=', actor.communityId)
+    .where('id', '=', chargeId)
+    .where('lateFeeDate', '<', lateFeeDate)
+    .where('legacyPaymentStart', 'is', null)
+    .execute();
+}

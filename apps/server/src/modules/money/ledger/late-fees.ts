@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import {
+  formatBillingPeriod,
+  formatCents,
+  formatCount,
+  formatDate,
+  formatUnitName,
+  sumCents,
+  type BillingPeriod,
+  type CalendarDate,
+  type LateFeeDecision,
+} from '@hoa/contract';
+import { sql, type NotNull } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { recordAuditEvent } from '../../platform/audit-log';
+import { notifyOfCharges } from './charge-notifications';
+import { voidLedgerEntry } from './corrections';
+import { listLateFeeDecisions } from './late-fee-inputs';
+import { completeLateFeeReviews, selectDuesToReview } from './late-fee-reviews';
+import { postCharges } from './posting';
+
+interface ReviewedDues extends LateFeeDecision, BillingPeriod {
+  unitId: string;
+  unitLabel: string;
+  ownershipId: string;
+  lateFeeDate: CalendarDate;
+}
+
+interface LateFeeScope {
+  ownershipIds: string[];
+  /** Only the job makes a first decision, so a change never posts a fee that it did not cause. */
+  includesUndecidedDues?: boolean;
+  /** The payment that was just recorded, which is then named as the reason for removing a fee. */
+  payment?: { id: string; receivedOn: CalendarDate };
+}
+
+async function reviewLateFees(
+  database: Database,
+  actor: Actor,
+  { ownershipIds, includesUndecidedDues = false }: LateFeeScope,
+): Promise<ReviewedDues[]> {
+  const dues = await selectDuesToReview(database, actor.today)
+    .select(['id', 'unitId', 'ownershipId', 'periodStart', 'periodEnd', 'lateFeeDate'])
+    .select(sql<string>`(select label from units where units.id = ledger_entries.unit_id)`.as('unitLabel'))
+    .where('communityId', '=', actor.communityId)
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .$if(!includesUndecidedDues, (query) => query.where('decidedSequenceNumber', 'is not', null))
+    .$narrowType<{ periodStart: NotNull; periodEnd: NotNull; lateFeeDate: NotNull }>()
+    .orderBy('dueDate')
+    .execute();
+  return listLateFeeDecisions(database, dues, actor.today);
+}
+
+function isFeeChanged({ feeCents, postedFee }: LateFeeDecision): boolean {
+  return feeCents !== (postedFee?.amountCents ?? 0);
+}
+
+async function removePostedFee(
+  transaction: Transaction,
+  actor: Actor,
+  dues: ReviewedDues,
+  payment: LateFeeScope['payment'],
+): Promise<void> {
+  if (dues.postedFee === undefined) {
+    return;
+  }
+  const reason = payment
+    ? `The payment arrived on time, on ${formatDate(payment.receivedOn, 'medium')}.`
+    : `${formatBillingPeriod(dues)} dues were not late.`;
+  await voidLedgerEntry(transaction, actor, {
+    entryId: dues.postedFee.id,
+    reason,
+    isVoidedAutomatically: true,
+    timelyPaymentId: payment?.id,
+  });
+  const description = `a ${formatCents(dues.postedFee.amountCents)} late fee from ${formatUnitName(dues.unitLabel)}`;
+  await recordAuditEvent(transaction, actor, 'money', `Removed ${description}: ${reason}`);
+}
+
+async function postFees(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  lateDues: ReviewedDues[],
+): Promise<void> {
+  if (lateDues.length === 0) {
+    return;
+  }
+  const fees = lateDues.map((dues) => ({
+    id: randomUUID(),
+    type: 'late_fee' as const,
+    unitId: dues.unitId,
+    ownershipId: dues.ownershipId,
+    duesChargeId: dues.duesId,
+    amountCents: dues.feeCents,
+    dueDate: actor.today,
+    effectiveOn: dues.lateFeeDate,
+    memo: `For ${formatBillingPeriod(dues)} dues`,
+  }));
+  const feeIds = fees.map((fee) => fee.id);
+  await postCharges(transaction, actor, fees);
+  await notifyOfCharges(transaction, jobQueue, actor, feeIds);
+  const total = formatCents(sumCents(fees.map((fee) => fee.amountCents)));
+  await recordAuditEvent(
+    transaction,
+    actor,
+    'money',
+    `Added ${formatCount(fees.length, 'late fee')}: ${total}`,
+  );
+}
+
+/**
+ * Makes the ledgers of `scope` agree with `decideLateFees`. A fee that comes back is posted as a new entry.
+ * Call it under the ownership locks, after the last write of a change. What a caller leaves, the job applies.
+ */
+export async function applyLateFees(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  scope: LateFeeScope,
+): Promise<void> {
+  const reviewedDues = await reviewLateFees(transaction, actor, scope);
+  if (reviewedDues.length === 0) {
+    return;
+  }
+  const systemActor = { ...actor, userId: null };
+  const changedDues = reviewedDues.filter(isFeeChanged);
+  const lateDues = changedDues.filter((dues) => dues.feeCents > 0);
+  for (const dues of changedDues) {
+    await removePostedFee(transaction, systemActor, dues, scope.payment);
+  }
+  await postFees(transaction, jobQueue, systemActor, lateDues);
+  await completeLateFeeReviews(transaction, reviewedDues);
+}
+
+/** Returns the total of the fees that `applyLateFees` would post now. */
+export async function getPendingLateFeeCents(
+  database: Database,
+  actor: Actor,
+  ownershipId: string,
+): Promise<number> {
+  const reviewedDues = await reviewLateFees(database, actor, {
+    ownershipIds: [ownershipId],
+    includesUndecidedDues: true,
+  });
+  return sumCents(reviewedDues.filter(isFeeChanged).map((dues) => dues.feeCents));
+}
+
+/** Returns the total of the fees that recording `paymentId` removed. */
+export async function getVoidedLateFeeCents(database: Database, paymentId: string): Promise<number> {
+  const { totalCents } = await database
+    .selectFrom('ledgerEntries')
+    .select(sql<number>`coalesce(sum(amount_cents), 0)`.as('totalCents'))
+    .where('timelyPaymentId', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  return totalCents;
+}

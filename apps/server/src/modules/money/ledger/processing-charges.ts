@@ -1,0 +1,33 @@
+import { planAllocations } from '@hoa/contract';
+import type { Actor } from '../../../context';
+import type { Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import { listOpenCharges } from './entries';
+
+// A charge is not overdue while a payment that covers it is processing. The caller holds the ownership's lock.
+
+/** Marks the charges that `payment` will pay in full when it clears. */
+export async function markChargesProcessing(
+  transaction: Transaction,
+  { today }: Actor,
+  payment: { ownershipId: string; amountCents: number; selectedChargeIds: string[] },
+): Promise<void> {
+  const charges = await listOpenCharges(transaction, [payment.ownershipId]);
+  const coveredChargeIds = planAllocations({ ...payment, charges, today })
+    .filter(({ charge, amountCents }) => amountCents === charge.outstandingCents)
+    .map(({ charge }) => charge.id);
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ isPaymentProcessing: true })
+    .where(isAnyOf('id', coveredChargeIds))
+    .execute();
+}
+
+export async function unmarkProcessingCharges(transaction: Transaction, ownershipId: string): Promise<void> {
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ isPaymentProcessing: false })
+    .where('ownershipId', '=', ownershipId)
+    .where('isPaymentProcessing', '=', true)
+    .execute();
+}

@@ -1,0 +1,74 @@
+import { ONLINE_PAYMENT_METHODS, type OnlinePaymentMethod, type PaymentAccount } from '@hoa/contract';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../../context';
+import type { Database } from '../../../db/connection';
+import type { PaymentAccounts } from '../../../db/schema';
+import { ConflictError } from '../../../errors';
+import type { AccountState } from '../../../interfaces/payment-processor';
+
+type AccountContext = Pick<Context, 'database' | 'paymentProcessor'>;
+
+interface ActiveAccount {
+  accountRef: string;
+  paymentMethods: readonly OnlinePaymentMethod[];
+}
+
+export function findProcessorAccount(
+  database: Database,
+  key: { communityId: string } | { accountRef: string },
+): Promise<Selectable<PaymentAccounts> | undefined> {
+  return database
+    .selectFrom('paymentAccounts')
+    .selectAll()
+    .where((builder) => builder.and(key))
+    .executeTakeFirst();
+}
+
+async function findActiveAccount(
+  context: AccountContext,
+  communityId: string,
+): Promise<ActiveAccount | null> {
+  const account = await findProcessorAccount(context.database, { communityId });
+  if (account === undefined) {
+    const accountRef = context.paymentProcessor.defaultAccountRef;
+    return accountRef === null ? null : { accountRef, paymentMethods: ONLINE_PAYMENT_METHODS };
+  }
+  const { accountRef, status, acceptsBankPayments } = account;
+  const paymentMethods = ONLINE_PAYMENT_METHODS.filter((method) => method === 'card' || acceptsBankPayments);
+  return status === 'active' ? { accountRef, paymentMethods } : null;
+}
+
+/** One primary-key lookup, without a call to the processor. */
+export async function acceptsOnlinePayments(context: AccountContext, communityId: string): Promise<boolean> {
+  return (await findActiveAccount(context, communityId)) !== null;
+}
+
+export async function getActiveProcessorAccount(
+  context: AccountContext,
+  communityId: string,
+): Promise<ActiveAccount> {
+  const activeAccount = await findActiveAccount(context, communityId);
+  if (activeAccount === null) {
+    throw new ConflictError('online_payments_unavailable', "Your board hasn't set up online payments yet.");
+  }
+  return activeAccount;
+}
+
+export async function refreshProcessorAccount(context: Context, accountRef: string): Promise<AccountState> {
+  const state = await context.paymentProcessor.getAccountState(accountRef);
+  await context.database
+    .updateTable('paymentAccounts')
+    .set(state)
+    .where('accountRef', '=', accountRef)
+    .execute();
+  return state;
+}
+
+export async function getPaymentAccount(context: Context, communityId: string): Promise<PaymentAccount> {
+  const account = await findProcessorAccount(context.database, { communityId });
+  if (account === undefined) {
+    const isActive = context.paymentProcessor.defaultAccountRef !== null;
+    return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive };
+  }
+  return refreshProcessorAccount(context, account.accountRef);
+}

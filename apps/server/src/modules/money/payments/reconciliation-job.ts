@@ -1,0 +1,84 @@
+import { addSecondsToInstant } from '@hoa/contract';
+import { compact, unionBy } from 'es-toolkit';
+import type { Context } from '../../../context';
+import type { PaymentKey, WebhookEvent } from '../../../interfaces/payment-processor';
+import { selectAttempts, type Attempt } from './attempts';
+import { getNextReconcileTime } from './outcomes';
+import { cancelAttempt, reconcilePayment } from './reconciliation';
+import { recoverMissingPayments } from './recovery';
+import { reconcileRefunds } from './refunds';
+import { reconcileReversals } from './reversals';
+
+const UNCONFIRMED_LIFETIME_SECONDS = 6 * 60 * 60;
+
+async function listDueAttempts({ database, clock }: Context): Promise<Attempt[]> {
+  const scheduledAttempts = await selectAttempts(database)
+    .where('reconcileAt', '<=', clock.getNow())
+    .orderBy('reconcileAt')
+    .execute();
+  const pendingRefunds = database
+    .selectFrom('refundRequests')
+    .select('paymentRef')
+    .where('recordedAt', 'is', null);
+  const refundedAttempts = await selectAttempts(database).where('paymentRef', 'in', pendingRefunds).execute();
+  return unionBy(scheduledAttempts, refundedAttempts, (attempt) => attempt.id);
+}
+
+async function reconcileAttempt(context: Context, dueAttempt: Attempt): Promise<void> {
+  const now = context.clock.getNow();
+  const attempt = await reconcilePayment(context, dueAttempt);
+  if (attempt.status === 'unconfirmed') {
+    if (addSecondsToInstant(attempt.createdAt, UNCONFIRMED_LIFETIME_SECONDS) <= now) {
+      await cancelAttempt(context, attempt);
+    }
+    return;
+  }
+  if (attempt.status === 'succeeded') {
+    await reconcileRefunds(context, attempt);
+  }
+  await context.database
+    .updateTable('paymentAttempts')
+    .set({ reconcileAt: getNextReconcileTime(attempt, now) })
+    .where('id', '=', attempt.id)
+    .where('status', '=', attempt.status)
+    .execute();
+}
+
+/** Records the current state of the payment that a webhook names. One that this app did not start is ignored. */
+export async function reconcilePaymentEvent(
+  context: Context,
+  event: Extract<WebhookEvent, PaymentKey>,
+): Promise<void> {
+  const storedAttempt = await selectAttempts(context.database)
+    .where('paymentRef', '=', event.paymentRef)
+    .where('accountRef', '=', event.accountRef)
+    .executeTakeFirst();
+  // The event of a refund can arrive before the event of its payment.
+  const attempt = storedAttempt && (await reconcilePayment(context, storedAttempt));
+  if (event.type === 'reversal' && attempt?.status === 'succeeded') {
+    await reconcileReversals(context, attempt);
+  }
+}
+
+async function listAccountRefs({ database, paymentProcessor }: Context): Promise<string[]> {
+  const rows = await database.selectFrom('paymentAccounts').select('accountRef').execute();
+  return compact([paymentProcessor.defaultAccountRef, ...rows.map((row) => row.accountRef)]);
+}
+
+/** Records what neither the app nor a webhook reported. It includes archived communities, whose money still moves. */
+export async function runPaymentReconciliationJob(context: Context): Promise<void> {
+  for (const attempt of await listDueAttempts(context)) {
+    try {
+      await reconcileAttempt(context, attempt);
+    } catch (error) {
+      context.logger.error({ err: error, paymentRef: attempt.paymentRef }, 'Payment reconciliation failed');
+    }
+  }
+  for (const accountRef of await listAccountRefs(context)) {
+    try {
+      await recoverMissingPayments(context, accountRef);
+    } catch (error) {
+      context.logger.error({ err: error, accountRef }, 'Payment recovery failed');
+    }
+  }
+}

@@ -1,0 +1,107 @@
+import type { CalendarDate, DeliveryStatus, UnreachableReason } from '@hoa/contract';
+import { groupBy } from 'es-toolkit';
+import { sql, type NotNull } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import {
+  findUnreachableOwnerships,
+  getCombinedStatus,
+  listDeliveries,
+  listRecipients,
+} from '../../platform/notifications';
+import { selectProcessingPaymentCents } from '../payments';
+
+/** Returns the status of each ownership's latest reminder, if its delivery was recorded. */
+export async function getLatestReminderStatuses(
+  database: Database,
+  { communityId }: Actor,
+  ownershipIds: string[],
+): Promise<Map<string, DeliveryStatus>> {
+  const reminders = await database
+    .selectFrom('latestReminders')
+    .select(['ownershipId', 'notificationId'])
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .where('notificationId', 'is not', null)
+    .$narrowType<{ notificationId: NotNull }>()
+    .execute();
+  const notificationIds = reminders.map((reminder) => reminder.notificationId);
+  const deliveries = await listDeliveries(database, communityId, notificationIds);
+  const deliveriesById = groupBy(deliveries, (delivery) => delivery.notificationId);
+  return new Map(
+    reminders.map(({ ownershipId, notificationId }) => [
+      ownershipId,
+      getCombinedStatus(deliveriesById[notificationId] ?? []),
+    ]),
+  );
+}
+
+export async function getLatestReminderDates(
+  database: Database,
+  ownershipIds: string[],
+): Promise<Map<string, CalendarDate>> {
+  const rows = await database
+    .selectFrom('latestReminders')
+    .select(['ownershipId', 'remindedOn'])
+    .where(isAnyOf('ownershipId', ownershipIds))
+    .execute();
+  return new Map(rows.map((row) => [row.ownershipId, row.remindedOn]));
+}
+
+/** Returns those of `ownershipIds` that have a bank payment processing. */
+export async function findPayingAccounts(database: Database, ownershipIds: string[]): Promise<Set<string>> {
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${ownershipIds}::uuid[]) as accounts (id)
+    where ${selectProcessingPaymentCents('accounts.id')} > 0
+  `.execute(database);
+  return new Set(rows.map((row) => row.id));
+}
+
+export async function findUnreachableAccounts(
+  database: Database,
+  { communityId }: Actor,
+  ownershipIds: string[],
+): Promise<Map<string, UnreachableReason>> {
+  const recipients = await listRecipients(database, {
+    communityId,
+    kind: 'reminder',
+    audience: { type: 'ownerships', ownershipIds },
+  });
+  return findUnreachableOwnerships(recipients, ownershipIds);
+}
+
+/**
+ * Returns a new notification id for each of `ownershipIds` that had no reminder yet today.
+ * Writing in id order prevents deadlocks.
+ */
+export async function recordReminders(
+  transaction: Transaction,
+  { communityId, today }: Actor,
+  ownershipIds: string[],
+): Promise<Map<string, string>> {
+  const { rows } = await sql<{ ownershipId: string; notificationId: string }>`
+    insert into latest_reminders (ownership_id, community_id, reminded_on, notification_id)
+    select id, ${communityId}::uuid, ${today}::date, gen_random_uuid()
+    from unnest(${ownershipIds}::uuid[]) as id order by id
+    on conflict (ownership_id) do update
+      set reminded_on = excluded.reminded_on, notification_id = excluded.notification_id
+      where latest_reminders.reminded_on <> excluded.reminded_on
+    returning ownership_id, notification_id
+  `.execute(transaction);
+  return new Map(rows.map((row) => [row.ownershipId, row.notificationId]));
+}
+
+/** Returns those of `duesChargeIds` that no other run has recorded. */
+export async function recordLateFeeReminders(
+  transaction: Transaction,
+  { communityId }: Actor,
+  duesChargeIds: string[],
+): Promise<Set<string>> {
+  const { rows } = await sql<{ duesChargeId: string }>`
+    insert into late_fee_reminders (dues_charge_id, community_id)
+    select id, ${communityId}::uuid from unnest(${duesChargeIds}::uuid[]) as id order by id
+    on conflict do nothing
+    returning dues_charge_id
+  `.execute(transaction);
+  return new Set(rows.map((row) => row.duesChargeId));
+}

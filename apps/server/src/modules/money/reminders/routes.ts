@@ -1,0 +1,16 @@
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../../http/route';
+import { getReminderAccountPage } from './accounts';
+import { remindAllUnits, remindUnit } from './service';
+
+export const reminderRoutes: Route[] = [
+  defineRoute(endpoints.listReminderAccounts, ({ database }, { member, input }) =>
+    getReminderAccountPage(database, member, input),
+  ),
+  defineRoute(endpoints.remindAllUnits, async (context, { member }) => ({
+    remindedCount: await remindAllUnits(context, member),
+  })),
+  defineRoute(endpoints.remindUnit, (context, { member, params, input }) =>
+    remindUnit(context, member, { unitId: params.unitId, ownershipId: input.ownershipId }),
+  ),
+];

@@ -1,0 +1,62 @@
+import type { ReminderAccount } from '@hoa/contract';
+import { omit } from 'es-toolkit';
+import type { Context, Member } from '../../../context';
+import { ConflictError } from '../../../errors';
+import { getOwnership } from '../../people/communities';
+import { listReminderAccounts } from './accounts';
+import type { OverdueReminder } from './notifications';
+import { findPayingAccounts, recordReminders } from './queries';
+import { overdueReminderQueue } from './queue';
+
+const REFUSAL_MESSAGES = {
+  payment_processing: "This unit's payment is on its way, so no reminder was sent.",
+  no_address: 'This unit has no e-mail address. Add one to send a reminder.',
+  unsubscribed: 'These owners have turned reminders off.',
+};
+
+function toReminder(account: ReminderAccount, notificationId: string): OverdueReminder {
+  return {
+    ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
+    notificationId,
+  };
+}
+
+/** Skips an account that was already reminded today, and returns the number reminded. */
+function sendReminders(context: Context, member: Member, accounts: ReminderAccount[]): Promise<number> {
+  const readyIds = accounts.filter(({ status }) => status === 'ready').map(({ id }) => id);
+  return context.database.transaction().execute(async (transaction) => {
+    const notificationIds = await recordReminders(transaction, member, readyIds);
+    const reminders = accounts.flatMap((account) => {
+      const notificationId = notificationIds.get(account.id);
+      return notificationId === undefined ? [] : toReminder(account, notificationId);
+    });
+    await overdueReminderQueue.enqueue(transaction, context.jobQueue, [
+      { communityId: member.communityId, reminders },
+    ]);
+    return reminders.length;
+  });
+}
+
+export async function remindAllUnits(context: Context, member: Member): Promise<number> {
+  return sendReminders(context, member, await listReminderAccounts(context.database, member));
+}
+
+export async function remindUnit(
+  context: Context,
+  member: Member,
+  ownershipKey: { unitId: string; ownershipId?: string },
+): Promise<void> {
+  const { ownershipId } = await getOwnership(context.database, member, ownershipKey);
+  // The charges that a processing payment covers are not overdue, so its account may not be listed.
+  if ((await findPayingAccounts(context.database, [ownershipId])).has(ownershipId)) {
+    throw new ConflictError('payment_processing', REFUSAL_MESSAGES.payment_processing);
+  }
+  const [account] = await listReminderAccounts(context.database, member, ownershipId);
+  if (account === undefined) {
+    throw new ConflictError('not_overdue', 'This unit has nothing overdue.');
+  }
+  if (account.status !== 'ready' && account.status !== 'reminded_today') {
+    throw new ConflictError(account.status, REFUSAL_MESSAGES[account.status]);
+  }
+  await sendReminders(context, member, [account]);
+}

@@ -1,0 +1,103 @@
+import {
+  calendarDateField,
+  type Page,
+  type PageRequest,
+  type PaymentFilter,
+  type PaymentMethodTotal,
+  type ReceivedPayment,
+} from '@hoa/contract';
+import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import * as v from 'valibot';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { selectOwnerNames } from '../../people/communities';
+import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from '../ledger';
+import { resolveDateRange } from './date-range';
+
+const positionSchema = v.tuple([calendarDateField, sequenceNumberKey]);
+type Position = v.InferOutput<typeof positionSchema>;
+
+/** A literal, not a parameter, so that a prepared statement can use the partial index. */
+const isPaymentOrReversal = sql<SqlBool>`kind in ('payment', 'reversal')`;
+
+const isNewPayment = sql<SqlBool>`(kind = 'payment' and reinstated_type is null)`;
+
+function selectEntriesInRange(
+  database: Database,
+  member: Member,
+  filter: PaymentFilter,
+): SelectQueryBuilder<DB, 'ledgerEntries', object> {
+  const { startDate, endDate } = resolveDateRange(filter, member.today);
+  return database
+    .selectFrom('ledgerEntries')
+    .where('communityId', '=', member.communityId)
+    .where(isPaymentOrReversal)
+    .where('voidedAt', 'is', null)
+    .where('postedOn', '>=', startDate)
+    .where('postedOn', '<=', endDate);
+}
+
+/** Returns payments and reversals, newest first. */
+export async function listReceivedPayments(
+  database: Database,
+  member: Member,
+  { position, limit, ...filter }: PaymentFilter & { position?: Position; limit?: number },
+): Promise<(ReceivedPayment & { sequenceNumber: number })[]> {
+  let query = selectEntriesInRange(database, member, filter);
+  if (filter.paymentMethod !== undefined) {
+    query = query.where('paymentMethod', '=', filter.paymentMethod);
+  }
+  if (position !== undefined) {
+    query = query.where(sql<SqlBool>`(posted_on, sequence_number) < (${sql.join(position)})`);
+  }
+  const rows = await query
+    .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber'])
+    .select([
+      sql<number>`-balance_change_cents`.as('receivedCents'),
+      sql<string>`(select label from units where units.id = ledger_entries.unit_id)`.as('unitLabel'),
+      selectOwnerNames('ledgerEntries.ownershipId').as('ownerNames'),
+    ])
+    .$narrowType<{ paymentMethod: NotNull }>()
+    .orderBy('postedOn', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit ?? null)
+    .execute();
+  return rows.map(toLedgerEntry);
+}
+
+async function listMethodTotals(
+  database: Database,
+  member: Member,
+  filter: PaymentFilter,
+): Promise<PaymentMethodTotal[]> {
+  return selectEntriesInRange(database, member, filter)
+    .select([
+      'paymentMethod',
+      sql<number>`count(*) filter (where ${isNewPayment})`.as('paymentCount'),
+      sql<number>`-sum(balance_change_cents)`.as('receivedCents'),
+      sql<number>`coalesce(sum(balance_change_cents) filter (where not ${isNewPayment}), 0)`.as(
+        'returnedCents',
+      ),
+    ])
+    .$narrowType<{ paymentMethod: NotNull }>()
+    .groupBy('paymentMethod')
+    .orderBy('receivedCents', 'desc')
+    .orderBy('paymentMethod')
+    .execute();
+}
+
+export async function getPaymentReport(
+  database: Database,
+  member: Member,
+  { cursor, limit, ...filter }: PaymentFilter & PageRequest,
+): Promise<Page<ReceivedPayment> & { methodTotals: PaymentMethodTotal[] }> {
+  const position = decodeCursor(positionSchema, cursor);
+  const [payments, methodTotals] = await Promise.all([
+    listReceivedPayments(database, member, { ...filter, position, limit: limit + 1 }),
+    listMethodTotals(database, member, filter),
+  ]);
+  const page = createPage(payments, limit, ({ postedOn, sequenceNumber }) => [postedOn, sequenceNumber]);
+  return { ...page, methodTotals };
+}

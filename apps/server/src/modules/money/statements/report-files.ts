@@ -1,0 +1,58 @@
+import {
+  AGING_BUCKET_NAMES,
+  AGING_BUCKETS,
+  formatNames,
+  formatPaymentMethod,
+  type AgingAccount,
+  type PaymentFilter,
+  type ReceivedPayment,
+} from '@hoa/contract';
+import type { Member } from '../../../context';
+import { createCsvResponse, formatBoolean, toDollars, type CsvColumns } from '../../../csv';
+import type { Database } from '../../../db/connection';
+import type { FileResponse } from '../../../http/file-transfer';
+import { listAgingAccounts } from './aging-report';
+import { listReceivedPayments } from './payment-report';
+
+const BUCKET_COLUMNS: CsvColumns<AgingAccount> = Object.fromEntries(
+  AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (account) => toDollars(account[name])]),
+);
+
+const AGING_COLUMNS: CsvColumns<AgingAccount> = {
+  Unit: (account) => account.unitLabel,
+  Owners: (account) => formatNames(account.ownerNames),
+  'Former owner': (account) => formatBoolean(account.isFormerOwner),
+  ...BUCKET_COLUMNS,
+  Credit: (account) => toDollars(-account.creditCents),
+  Balance: (account) => toDollars(account.balanceCents),
+};
+
+const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
+  Date: (payment) => payment.postedOn,
+  Unit: (payment) => payment.unitLabel,
+  Owners: (payment) => formatNames(payment.ownerNames),
+  Type: (payment) => payment.title,
+  Method: (payment) => formatPaymentMethod(payment.paymentMethod),
+  'Check or account': (payment) => payment.paymentDetail,
+  Receipt: (payment) => payment.receiptNumber,
+  Memo: (payment) => payment.memo,
+  Amount: (payment) => toDollars(payment.receivedCents),
+};
+
+export async function createAgingCsv(database: Database, member: Member): Promise<FileResponse> {
+  const accounts = await listAgingAccounts(database, member);
+  return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, accounts);
+}
+
+export async function createPaymentCsv(
+  database: Database,
+  member: Member,
+  filter: PaymentFilter,
+): Promise<FileResponse> {
+  const payments = await listReceivedPayments(database, member, filter);
+  return createCsvResponse(
+    `Payments ${filter.endDate ?? member.today}.csv`,
+    PAYMENT_COLUMNS,
+    payments.toReversed(),
+  );
+}

@@ -1,0 +1,29 @@
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../../http/route';
+import { getAgingReport } from './aging-report';
+import { getPaymentReport } from './payment-report';
+import { createAgingCsv, createPaymentCsv } from './report-files';
+import { createOwingStatementsPdf, createStatementPdf } from './statement-files';
+import { getStatement } from './statements';
+
+export const statementRoutes: Route[] = [
+  defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
+    getStatement(database, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.downloadStatement, ({ database }, { member, params, input }) =>
+    createStatementPdf(database, member, params.unitId, input),
+  ),
+  defineRoute(endpoints.downloadOwingStatements, ({ database }, { member }) =>
+    createOwingStatementsPdf(database, member),
+  ),
+  defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
+    getAgingReport(database, member, input),
+  ),
+  defineRoute(endpoints.downloadAgingReport, ({ database }, { member }) => createAgingCsv(database, member)),
+  defineRoute(endpoints.getPaymentReport, ({ database }, { member, input }) =>
+    getPaymentReport(database, member, input),
+  ),
+  defineRoute(endpoints.downloadPaymentReport, ({ database }, { member, input }) =>
+    createPaymentCsv(database, member, input),
+  ),
+];

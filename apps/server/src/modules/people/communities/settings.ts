@@ -1,0 +1,50 @@
+import { formatNames, type Community, type EndpointRequest, type endpoints } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { assertNoEditConflict } from '../../../db/edit-conflicts';
+import { recordAuditEvent } from '../../platform/audit-log';
+import { generateInviteCode, getCommunity, lockCommunity } from './communities';
+import { assertTimeZoneSupported } from './time-zones';
+
+const SETTING_LABELS = [
+  ['name', 'name'],
+  ['mailingAddress', 'mailing address'],
+  ['timeZone', 'time zone'],
+  ['checkInstructions', 'instructions for paying by check'],
+] as const;
+
+export function updateCommunity(
+  database: Database,
+  member: Member,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateCommunity>,
+): Promise<Community> {
+  return database.transaction().execute(async (transaction) => {
+    if (changes.timeZone !== undefined) {
+      await assertTimeZoneSupported(transaction, changes.timeZone);
+    }
+    const previous = await lockCommunity(transaction, member.communityId);
+    await assertNoEditConflict(transaction, 'communities', { id: previous.id, baseRevision, changes });
+    const changedLabels = SETTING_LABELS.filter(
+      ([key]) => changes[key] !== undefined && changes[key] !== previous[key],
+    ).map(([, label]) => label);
+    if (changedLabels.length > 0) {
+      await transaction.updateTable('communities').set(changes).where('id', '=', previous.id).execute();
+      const summary = `Changed the community's ${formatNames(changedLabels)}`;
+      await recordAuditEvent(transaction, member, 'settings', summary);
+    }
+    return getCommunity(transaction, previous.id);
+  });
+}
+
+export function rotateInviteCode(database: Database, member: Member): Promise<Community> {
+  return database.transaction().execute(async (transaction) => {
+    const community = await transaction
+      .updateTable('communities')
+      .set({ inviteCode: generateInviteCode() })
+      .where('id', '=', member.communityId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recordAuditEvent(transaction, member, 'members', 'Replaced the invite code');
+    return community;
+  });
+}

@@ -1,0 +1,12 @@
+import { endpoints } from '@hoa/contract';
+import { defineRoute, type Route } from '../../../http/route';
+import { importRoster, previewRosterImport, readRoster } from './service';
+
+export const rosterImportRoutes: Route[] = [
+  defineRoute(endpoints.previewRosterImport, async ({ database }, { member, file, input }) =>
+    previewRosterImport(database, member, await readRoster(database, member, file, input)),
+  ),
+  defineRoute(endpoints.importRoster, async (context, { member, file, input }) =>
+    importRoster(context, member, await readRoster(context.database, member, file, input), input),
+  ),
+];

@@ -1,0 +1,152 @@
+import { randomUUID } from 'node:crypto';
+import {
+  endpoints,
+  formatUnitName,
+  normalizeText,
+  type EndpointRequest,
+  type Page,
+  type PageRequest,
+  type UnitNote,
+} from '@hoa/contract';
+import { differenceBy, uniqBy } from 'es-toolkit';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Actor, Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { assertNoEditConflict } from '../../../db/edit-conflicts';
+import { isAnyOf } from '../../../db/expressions';
+import { isRepeatedCreate } from '../../../db/idempotency';
+import { insertRows } from '../../../db/insert-rows';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { NotFoundError } from '../../../errors';
+import { recordAuditEvent } from '../../platform/audit-log';
+import { selectAuthorName } from '../auth';
+import { getOwnership } from '../communities';
+
+interface NewUnitNote {
+  unitId: string;
+  text: string;
+}
+
+interface UnitNoteRow extends UnitNote {
+  sequenceNumber: number;
+  unitLabel: string;
+}
+
+function selectUnitNotes(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'unitNotes' | 'units', UnitNoteRow> {
+  return database
+    .selectFrom('unitNotes')
+    .innerJoin('units', 'units.id', 'unitNotes.unitId')
+    .select(['unitNotes.id', 'text', 'unitNotes.createdAt', 'unitNotes.revision', 'unitNotes.sequenceNumber'])
+    .select(['label as unitLabel', selectAuthorName('unitNotes.createdBy').as('authorName')])
+    .where('unitNotes.communityId', '=', communityId);
+}
+
+export function getUnitNote(database: Database, communityId: string, noteId: string): Promise<UnitNoteRow> {
+  return selectUnitNotes(database, communityId)
+    .where('unitNotes.id', '=', noteId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+/** Lists the newest note first. */
+export async function listUnitNotes(
+  database: Database,
+  member: Member,
+  unitId: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<UnitNote>> {
+  await getOwnership(database, member, { unitId });
+  const rows = await selectUnitNotes(database, member.communityId)
+    .where('unitId', '=', unitId)
+    .where(
+      'unitNotes.sequenceNumber',
+      '<',
+      decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER,
+    )
+    .orderBy('unitNotes.sequenceNumber', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, (row) => row.sequenceNumber);
+}
+
+export function createUnitNote(
+  database: Database,
+  member: Member,
+  unitId: string,
+  input: EndpointRequest<typeof endpoints.createUnitNote>,
+): Promise<UnitNote> {
+  const { communityId, userId: createdBy, now: createdAt } = member;
+  const { id = randomUUID(), text } = input;
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'unitNotes', input.id))) {
+      const { unitLabel } = await getOwnership(transaction, member, { unitId });
+      await transaction
+        .insertInto('unitNotes')
+        .values({ id, communityId, unitId, text, createdBy, createdAt })
+        .execute();
+      await recordAuditEvent(transaction, member, 'members', `Added a note to ${formatUnitName(unitLabel)}`);
+    }
+    return getUnitNote(transaction, communityId, id);
+  });
+}
+
+export function updateUnitNote(
+  database: Database,
+  member: Member,
+  noteId: string,
+  { text, baseRevision }: EndpointRequest<typeof endpoints.updateUnitNote>,
+): Promise<UnitNote> {
+  return database.transaction().execute(async (transaction) => {
+    const note = await getUnitNote(transaction, member.communityId, noteId);
+    await assertNoEditConflict(transaction, 'unitNotes', { id: noteId, baseRevision, changes: { text } });
+    if (text !== note.text) {
+      await transaction.updateTable('unitNotes').set({ text }).where('id', '=', noteId).execute();
+      await recordAuditEvent(
+        transaction,
+        member,
+        'members',
+        `Edited a note on ${formatUnitName(note.unitLabel)}`,
+      );
+    }
+    return getUnitNote(transaction, member.communityId, noteId);
+  });
+}
+
+export function deleteUnitNote(database: Database, member: Member, noteId: string): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { unitLabel } = await getUnitNote(transaction, member.communityId, noteId);
+    await transaction.deleteFrom('unitNotes').where('id', '=', noteId).execute();
+    await recordAuditEvent(transaction, member, 'members', `Deleted a note on ${formatUnitName(unitLabel)}`);
+  });
+}
+
+function getNoteKey({ unitId, text }: NewUnitNote): string {
+  return `${unitId} ${normalizeText(text)}`;
+}
+
+/** Skips each of `notes` whose text its unit already has, and returns the number inserted. */
+export async function insertUnitNotes(
+  transaction: Transaction,
+  { communityId, userId, now }: Actor,
+  notes: NewUnitNote[],
+): Promise<number> {
+  const unitIds = notes.map((note) => note.unitId);
+  const existingNotes = await transaction
+    .selectFrom('unitNotes')
+    .select(['unitId', 'text'])
+    .where('communityId', '=', communityId)
+    .where(isAnyOf('unitId', unitIds))
+    .execute();
+  const rows = differenceBy(uniqBy(notes, getNoteKey), existingNotes, getNoteKey).map(({ unitId, text }) => ({
+    communityId,
+    unitId,
+    text,
+    createdBy: userId,
+    createdAt: now,
+  }));
+  await insertRows(transaction, 'unitNotes', rows);
+  return rows.length;
+}

@@ -1,0 +1,91 @@
+import { isViolationOpen, type RemovalObstacle } from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { selectBalanceCents } from '../../money/ledger';
+import { listUnsettledPayments } from '../../money/payments';
+import { isOpenRequest } from '../../property/requests';
+import {
+  getOwnership,
+  lockCommunity,
+  lockOwnerships,
+  selectOwnerNames,
+  type Ownership,
+} from '../communities';
+
+interface ResidentLink {
+  residentId: string;
+  name: string;
+  membershipId: string | null;
+  archivedMembershipId: string | null;
+}
+
+/** Takes the locks of the community and of the unit's ownerships, former ones included. Returns the open one. */
+export async function lockUnit(transaction: Transaction, member: Member, unitId: string): Promise<Ownership> {
+  await lockCommunity(transaction, member.communityId);
+  const ownership = await getOwnership(transaction, member, { unitId });
+  const rows = await transaction.selectFrom('ownerships').select('id').where('unitId', '=', unitId).execute();
+  const ownershipIds = rows.map((row) => row.id);
+  await lockOwnerships(transaction, ownershipIds);
+  return ownership;
+}
+
+export function listResidentLinks(database: Database, ownershipId: string): Promise<ResidentLink[]> {
+  return database
+    .selectFrom('residents')
+    .select(['id as residentId', 'name', 'membershipId', 'archivedMembershipId'])
+    .where('ownershipId', '=', ownershipId)
+    .orderBy('sequenceNumber')
+    .execute();
+}
+
+async function listLedgerObstacles(
+  database: Database,
+  member: Member,
+  unitId: string,
+): Promise<RemovalObstacle[]> {
+  const ledgers = await database
+    .selectFrom('ownerships')
+    .select(['id as ownershipId', selectOwnerNames('ownerships.id').as('ownerNames')])
+    .select(selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'))
+    .where('unitId', '=', unitId)
+    .orderBy('closedOn', 'desc')
+    .execute();
+  const obstacles: RemovalObstacle[] = [];
+  for (const { balanceCents, ...ledger } of ledgers) {
+    const payments = await listUnsettledPayments(database, member, ledger.ownershipId);
+    const unsettledPayment = payments.find((payment) => payment.status !== 'failed');
+    if (unsettledPayment !== undefined) {
+      obstacles.push({ ...ledger, type: 'unsettled_payment', amountCents: unsettledPayment.amountCents });
+    } else if (balanceCents !== 0) {
+      obstacles.push({ ...ledger, type: 'balance', amountCents: balanceCents });
+    }
+  }
+  return obstacles;
+}
+
+export async function listObstacles(
+  database: Database,
+  member: Member,
+  unitId: string,
+): Promise<RemovalObstacle[]> {
+  const requests = await database
+    .selectFrom('requests')
+    .select(['id', 'title'])
+    .where('ownershipId', 'in', database.selectFrom('ownerships').select('id').where('unitId', '=', unitId))
+    .where(isOpenRequest)
+    .orderBy('sequenceNumber')
+    .execute();
+  const violations = await database
+    .selectFrom('violations')
+    .select(['id', 'category as title', 'status'])
+    .where('unitId', '=', unitId)
+    .orderBy('sequenceNumber')
+    .execute();
+  const openViolations = violations.filter((violation) => isViolationOpen(violation.status));
+  return [
+    ...(await listLedgerObstacles(database, member, unitId)),
+    ...requests.map((request) => ({ ...request, type: 'request' as const })),
+    ...openViolations.map((violation) => ({ ...violation, type: 'violation' as const })),
+  ];
+}

@@ -1,0 +1,119 @@
+import {
+  endpoints,
+  formatUnitName,
+  type EndpointRequest,
+  type RemovalObstacle,
+  type RemovalOutcome,
+  type UnitRemovalPreview,
+} from '@hoa/contract';
+import { upperFirst } from 'es-toolkit';
+import type { Context, Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { isForeignKeyViolation } from '../../../db/failures';
+import { ConflictError } from '../../../errors';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
+import { recordAuditEvent } from '../../platform/audit-log';
+import { deleteUnit, getActiveMember, markUnitArchived, type Ownership } from '../communities';
+import { declineJoinRequestsOfUnit } from '../join-requests';
+import { revokeAccess } from '../members';
+import { listObstacles, listResidentLinks, lockUnit } from './queries';
+
+const OBSTACLE_DESCRIPTIONS: Record<RemovalObstacle['type'], string> = {
+  balance: 'a balance. Bring it to $0.00 first',
+  unsettled_payment: 'a payment or refund on its way. Wait for that first',
+  request: 'an open request. Close it first',
+  violation: 'an open violation. Close it first',
+};
+
+/** The foreign keys decide, so that a table which is added later counts without being listed here. */
+function hasRecords(transaction: Transaction, ownership: Ownership): Promise<boolean> {
+  return runAndRollBack(transaction, async () => {
+    try {
+      await deleteUnit(transaction, ownership);
+      return false;
+    } catch (error) {
+      if (!isForeignKeyViolation(error)) {
+        throw error;
+      }
+      return true;
+    }
+  });
+}
+
+async function buildPreview(
+  transaction: Transaction,
+  member: Member,
+  ownership: Ownership,
+): Promise<UnitRemovalPreview> {
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
+  const outcome: RemovalOutcome = (await hasRecords(transaction, ownership)) ? 'archived' : 'deleted';
+  return addPreviewHash({
+    unitLabel: ownership.unitLabel,
+    outcome,
+    obstacles: await listObstacles(transaction, member, ownership.unitId),
+    residentNames: residents.map(({ name }) => name),
+    memberNames: residents.filter(({ membershipId }) => membershipId !== null).map(({ name }) => name),
+  });
+}
+
+export function previewUnitRemoval(
+  database: Database,
+  member: Member,
+  unitId: string,
+): Promise<UnitRemovalPreview> {
+  return database.transaction().execute(async (transaction) => {
+    const ownership = await lockUnit(transaction, member, unitId);
+    return buildPreview(transaction, member, ownership);
+  });
+}
+
+function assertRemovable({ unitLabel, archivedOn }: Ownership, [obstacle]: RemovalObstacle[]): void {
+  const unitName = formatUnitName(unitLabel);
+  if (archivedOn !== null) {
+    throw new ConflictError('unit_archived', `${unitName} is already archived.`);
+  }
+  if (obstacle !== undefined) {
+    throw new ConflictError('unit_not_removable', `${unitName} has ${OBSTACLE_DESCRIPTIONS[obstacle.type]}.`);
+  }
+}
+
+async function revokeUnitAccess(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  ownership: Ownership,
+): Promise<void> {
+  await declineJoinRequestsOfUnit(transaction, jobQueue, member, ownership.unitId);
+  const residents = await listResidentLinks(transaction, ownership.ownershipId);
+  for (const membershipId of residents.flatMap((resident) => resident.membershipId ?? [])) {
+    const target = await getActiveMember(transaction, member.communityId, membershipId);
+    await revokeAccess(transaction, jobQueue, member, { target, reason: 'archived', ownership });
+  }
+}
+
+export function removeUnit(
+  { database, jobQueue }: Context,
+  member: Member,
+  unitId: string,
+  { reason, previewHash }: EndpointRequest<typeof endpoints.removeUnit>,
+): Promise<{ outcome: RemovalOutcome }> {
+  return database.transaction().execute(async (transaction) => {
+    const ownership = await lockUnit(transaction, member, unitId);
+    const preview = await buildPreview(transaction, member, ownership);
+    const { outcome } = preview;
+    assertRemovable(ownership, preview.obstacles);
+    assertPreviewCurrent(preview, previewHash);
+
+    if (outcome === 'deleted') {
+      await revokeUnitAccess(transaction, jobQueue, member, ownership);
+      await deleteUnit(transaction, ownership);
+    } else {
+      await markUnitArchived(transaction, ownership, { archivedOn: member.today, archiveReason: reason });
+      await revokeUnitAccess(transaction, jobQueue, member, ownership);
+    }
+    const summary = `${upperFirst(outcome)} ${formatUnitName(ownership.unitLabel)}: ${reason}`;
+    await recordAuditEvent(transaction, member, 'settings', summary);
+    return { outcome };
+  });
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import type { EndpointRequest, EndpointResponse, endpoints, Unit, UnitDetail } from '@hoa/contract';
+import type { Context, Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { notifyAutopayDuesChanges } from '../../money/autopay';
+import { getOverdueTotals } from '../../money/ledger';
+import { createUnits, getCommunity, updateUnit } from '../communities';
+import { listFormerOwnerships, searchFormerOwnerships } from './former-owners';
+import { countUnitsByFilter, getUnit, listUnits } from './queries';
+
+export async function listUnitsWithSummary(
+  database: Database,
+  member: Member,
+  input: EndpointRequest<typeof endpoints.listUnits>,
+): Promise<EndpointResponse<typeof endpoints.listUnits>> {
+  const [page, counts, { overdueCents, formerOwnerOverdueCents }, formerOwnerships] = await Promise.all([
+    listUnits(database, member, input),
+    countUnitsByFilter(database, member),
+    getOverdueTotals(database, member),
+    searchFormerOwnerships(database, member, input.search),
+  ]);
+  return { ...page, formerOwnerships, summary: { counts, overdueCents, formerOwnerOverdueCents } };
+}
+
+export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
+  const unit = await getUnit(database, member, unitId);
+  const [{ billingPeriodMonths }, formerOwnerships] = await Promise.all([
+    getCommunity(database, member.communityId),
+    listFormerOwnerships(database, member, unit.id),
+  ]);
+  return { ...unit, billingPeriodMonths, formerOwnerships };
+}
+
+export async function createUnit(
+  database: Database,
+  member: Member,
+  input: EndpointRequest<typeof endpoints.createUnit>,
+): Promise<Unit> {
+  const id = input.id ?? randomUUID();
+  await createUnits(database, member, [{ ...input, id }]);
+  return getUnit(database, member, id);
+}
+
+export function editUnit(
+  { database, jobQueue }: Context,
+  member: Member,
+  unitId: string,
+  changes: EndpointRequest<typeof endpoints.updateUnit>,
+): Promise<Unit> {
+  return database.transaction().execute(async (transaction) => {
+    await updateUnit(transaction, member, unitId, changes);
+    await notifyAutopayDuesChanges(transaction, jobQueue, member);
+    return getUnit(transaction, member, unitId);
+  });
+}

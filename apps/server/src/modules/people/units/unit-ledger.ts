@@ -1,0 +1,33 @@
+import { canViewBoardRecords, type EndpointRequest, type endpoints, type Ledger } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { ForbiddenError } from '../../../errors';
+import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
+import { listLedgerItems } from '../../money/ledger';
+import { getBalanceOverview, listUnsettledPayments } from '../../money/payments';
+import { getOwnership } from '../communities';
+
+export async function getLedger(
+  database: Database,
+  member: Member,
+  unitId: string,
+  input: EndpointRequest<typeof endpoints.getLedger>,
+): Promise<Ledger> {
+  if (input.ownershipId !== undefined && !canViewBoardRecords(member)) {
+    throw new ForbiddenError();
+  }
+  const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
+  const [page, unsettledPayments, balance, enrollment] = await Promise.all([
+    listLedgerItems(database, ownership.ownershipId, input),
+    listUnsettledPayments(database, member, ownership.ownershipId),
+    getBalanceOverview(database, ownership.ownershipId, member.today),
+    database
+      .selectFrom('ownerships')
+      .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
+      .where('id', '=', ownership.ownershipId)
+      .executeTakeFirstOrThrow(),
+  ]);
+  const overview = { ...balance, ...enrollment };
+  const { nextDebit } = await getAutopayForecast(database, { ...ownership, ...overview }, member.today);
+  return { ...page, ...ownership, ...overview, unsettledPayments, nextDebit, today: member.today };
+}

@@ -1,0 +1,77 @@
+import {
+  instantField,
+  type AuditCategory,
+  type AuditEvent,
+  type EndpointRequest,
+  type endpoints,
+  type Page,
+} from '@hoa/contract';
+import * as v from 'valibot';
+import type { Actor } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { insertRows } from '../../../db/insert-rows';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { matchesSearch } from '../../../db/search';
+
+const cursorSchema = v.strictTuple([instantField, sequenceNumberKey]);
+
+/** `summary` is shown to the board with the author's name, such as "Recorded a $200.00 payment for Unit 4B". */
+export async function recordAuditEvent(
+  transaction: Transaction,
+  { communityId, userId, now }: Actor,
+  category: AuditCategory,
+  summary: string,
+): Promise<void> {
+  const authorName = transaction.selectFrom('users').select('name').where('id', '=', userId);
+  await transaction
+    .insertInto('auditEvents')
+    .values({ communityId, userId, authorName, category, summary, createdAt: now })
+    .execute();
+}
+
+/** Records any number of `summaries` with one insert. */
+export async function recordAuditEvents(
+  transaction: Transaction,
+  { communityId, userId, now }: Actor,
+  category: AuditCategory,
+  summaries: string[],
+): Promise<void> {
+  const author = await transaction
+    .selectFrom('users')
+    .select('name')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  const event = { communityId, userId, authorName: author?.name, category, createdAt: now };
+  const rows = summaries.map((summary) => ({ ...event, summary }));
+  await insertRows(transaction, 'auditEvents', rows);
+}
+
+export async function listAuditEvents(
+  database: Database,
+  communityId: string,
+  { category, search, cursor, limit }: EndpointRequest<typeof endpoints.listAuditEvents>,
+): Promise<Page<AuditEvent>> {
+  let query = database
+    .selectFrom('auditEvents')
+    .select(['id', 'category', 'summary', 'createdAt', 'authorName'])
+    .where('communityId', '=', communityId);
+  if (category !== undefined) {
+    query = query.where('category', '=', category);
+  }
+  if (search !== '') {
+    query = query.where(matchesSearch('searchText', search));
+  }
+  const cursorKey = decodeCursor(cursorSchema, cursor);
+  if (cursorKey !== undefined) {
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('createdAt', 'id'), '<', tuple(...cursorKey)),
+    );
+  }
+  const rows = await query
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const { items, nextCursor } = createPage(rows, limit, (row) => [row.createdAt, row.id]);
+  return { items: items.map((row) => ({ ...row, id: String(row.id) })), nextCursor };
+}

@@ -1,0 +1,70 @@
+import { FILE_EXTENSIONS } from '@hoa/contract';
+import { Mutex } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { Context, Member } from '../../../context';
+import type { Transaction } from '../../../db/connection';
+import type { FileStore } from '../../../interfaces/file-store';
+import type { Attachment } from './csv-export';
+import { createEntryPathAllocator } from './entry-paths';
+import type { SpoolFile } from './spool-file';
+import { CSV_EXPORTS } from './tables';
+import type { ZipArchive } from './zip-archive';
+
+interface Destination {
+  archive: ZipArchive;
+  spoolFile: SpoolFile;
+}
+
+/** Limits all exports of this process to one database connection. */
+const snapshotMutex = new Mutex();
+
+/** Opens `filePath` only when the first chunk is requested. */
+async function* readStoredFile(fileStore: FileStore, filePath: string): AsyncGenerator<Buffer> {
+  yield* await fileStore.openFile(filePath);
+}
+
+async function addEntries(
+  transaction: Transaction,
+  fileStore: FileStore,
+  { communityId, timeZone }: Member,
+  { archive, spoolFile }: Destination,
+): Promise<void> {
+  const allocateEntryPath = createEntryPathAllocator();
+
+  function addAttachment({ directory, title, file }: Attachment): string {
+    const entryPath = allocateEntryPath(directory, title, FILE_EXTENSIONS[file.contentType]);
+    archive.addEntry(entryPath, readStoredFile(fileStore, file.path), file.sizeBytes);
+    return entryPath;
+  }
+
+  // By default, PostgreSQL plans a cursor for its first rows, not for all of them.
+  await sql`
+    select set_config('TimeZone', ${timeZone}, true), set_config('cursor_tuple_fraction', '1', true)
+  `.execute(transaction);
+  for (const { entryPath, generateText } of CSV_EXPORTS) {
+    const queue = spoolFile.createQueue();
+    archive.addEntry(entryPath, queue.readChunks());
+    await queue.writeChunks(generateText({ transaction, communityId, addAttachment }));
+  }
+}
+
+/**
+ * Adds every entry to the archive from one database snapshot, without waiting for the download: CSV text goes
+ * through the spool file, and a stored file, which never changes and outlives its record by a day, is read later.
+ */
+export async function writeSnapshot(
+  { database, fileStore }: Context,
+  member: Member,
+  destination: Destination,
+): Promise<void> {
+  await snapshotMutex.acquire();
+  try {
+    await database
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute((transaction) => addEntries(transaction, fileStore, member, destination));
+  } finally {
+    snapshotMutex.release();
+  }
+}

@@ -1,0 +1,70 @@
+import { AUDIT_CATEGORY_LABELS, AUTOMATIC_AUTHOR_NAME, DOCUMENT_CATEGORY_LABELS } from '@hoa/contract';
+import { formatBoolean, toDollars } from '../../../../csv';
+import { defineCsvExport } from '../csv-export';
+import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
+
+const settingsExport = defineCsvExport({
+  entryPath: 'Community.csv',
+  table: 'communities',
+  selectRows: (database) =>
+    database.selectFrom('communities').selectAll().select(selectAuthorship('communities')),
+  columns: {
+    Name: (row) => row.name,
+    'Mailing address': (row) => row.mailingAddress,
+    'Time zone': (row) => row.timeZone,
+    Currency: (row) => row.currency.toUpperCase(),
+    'Months per billing period': (row) => row.billingPeriodMonths,
+    'Due day': (row) => row.dueDay,
+    'Next due date': (row) => row.nextDueDate,
+    'Late fee': (row) => toDollars(row.lateFeeCents),
+    'Grace days': (row) => row.gracePeriodDays,
+    'Paying by check': (row) => row.checkInstructions,
+    Created: (row) => row.createdTime,
+    'Created by': (row) => row.authorName,
+  },
+});
+
+const auditEventExport = defineCsvExport({
+  entryPath: 'Activity.csv',
+  table: 'auditEvents',
+  selectRows: (database) =>
+    database
+      .selectFrom('auditEvents')
+      .select(['category', 'summary', 'authorName'])
+      .select(selectLocalTime('createdAt').as('createdTime'))
+      .orderBy('createdAt')
+      .orderBy('id'),
+  columns: {
+    When: (row) => row.createdTime,
+    Who: (row) => row.authorName ?? AUTOMATIC_AUTHOR_NAME,
+    Category: (row) => AUDIT_CATEGORY_LABELS[row.category],
+    Change: (row) => row.summary,
+  },
+});
+
+const documentExport = defineCsvExport({
+  entryPath: 'Documents/Documents.csv',
+  table: 'documents',
+  selectRows: (database) =>
+    database
+      .selectFrom('documents')
+      .innerJoin('files', 'files.id', 'documents.fileId')
+      .select(['title', 'category', 'visibility', ...FILE_COLUMNS, ...selectAuthorship('documents')])
+      .select(selectLocalDate('documents.createdAt').as('createdOn'))
+      .orderBy('sequenceNumber'),
+  columns: {
+    Title: (row) => row.title,
+    Category: (row) => DOCUMENT_CATEGORY_LABELS[row.category],
+    'Board only': (row) => formatBoolean(row.visibility === 'board'),
+    Added: (row) => row.createdTime,
+    'Added by': (row) => row.authorName,
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: `Documents/${DOCUMENT_CATEGORY_LABELS[row.category]}`,
+        title: `${row.createdOn} ${row.title}`,
+        file: row,
+      }),
+  },
+});
+
+export const COMMUNITY_EXPORTS = [settingsExport, auditEventExport, documentExport];

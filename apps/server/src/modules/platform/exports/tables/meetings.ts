@@ -1,0 +1,85 @@
+import { formatNames, MOTION_RESULT_LABELS } from '@hoa/contract';
+import { formatBoolean } from '../../../../csv';
+import { defineCsvExport } from '../csv-export';
+import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
+
+const meetingTime = selectLocalTime('meetings.date').as('meetingTime');
+
+const meetingExport = defineCsvExport({
+  entryPath: 'Meetings/Meetings.csv',
+  table: 'meetings',
+  selectRows: (database) => database.selectFrom('meetings').selectAll().select(meetingTime).orderBy('date'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    Location: (row) => row.location,
+    Present: (row) => formatNames(row.attendees),
+    Published: (row) => formatBoolean(row.documentId !== null),
+    'Meeting ID': (row) => row.id,
+    Minutes: (row) => row.minutesText,
+  },
+});
+
+const agendaItemExport = defineCsvExport({
+  entryPath: 'Meetings/Agendas.csv',
+  table: 'agendaItems',
+  selectRows: (database) =>
+    database
+      .selectFrom('agendaItems')
+      .innerJoin('meetings', 'meetings.id', 'agendaItems.meetingId')
+      .select(['meetingId', 'kind', 'summary', 'detail', 'note', 'isConfidential', meetingTime])
+      .orderBy('date')
+      .orderBy('sequenceNumber'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    Kind: (row) => formatEnumValue(row.kind),
+    Item: (row) => row.summary,
+    Details: (row) => row.detail,
+    Note: (row) => row.note,
+    Confidential: (row) => formatBoolean(row.isConfidential),
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+const motionExport = defineCsvExport({
+  entryPath: 'Meetings/Motions.csv',
+  table: 'motions',
+  selectRows: (database) =>
+    database
+      .selectFrom('motions')
+      .innerJoin('meetings', 'meetings.id', 'motions.meetingId')
+      .select(['meetingId', 'text', 'result', 'isConfidential', meetingTime])
+      .orderBy('date')
+      .orderBy('sequenceNumber'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    Motion: (row) => row.text,
+    Result: (row) => MOTION_RESULT_LABELS[row.result],
+    Confidential: (row) => formatBoolean(row.isConfidential),
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+const withdrawnMinutesExport = defineCsvExport({
+  entryPath: 'Meetings/Withdrawn minutes.csv',
+  table: 'withdrawnMinutes',
+  selectRows: (database) =>
+    database
+      .selectFrom('withdrawnMinutes')
+      .innerJoin('meetings', 'meetings.id', 'withdrawnMinutes.meetingId')
+      .innerJoin('documents', 'documents.id', 'withdrawnMinutes.documentId')
+      .select(['meetingId', 'versionNumber', 'documents.title', 'reason', meetingTime])
+      .select(selectAuthorship('withdrawnMinutes'))
+      .orderBy('date')
+      .orderBy('versionNumber'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    Version: (row) => row.versionNumber,
+    Document: (row) => row.title,
+    Reason: (row) => row.reason,
+    Withdrawn: (row) => row.createdTime,
+    'Withdrawn by': (row) => row.authorName,
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+export const MEETING_EXPORTS = [meetingExport, agendaItemExport, motionExport, withdrawnMinutesExport];

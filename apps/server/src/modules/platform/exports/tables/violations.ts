@@ -1,0 +1,95 @@
+import { formatNames, formatUnitName } from '@hoa/contract';
+import { selectOwnerNames } from '../../../people/communities';
+import { violationHistory } from '../../../property/violations';
+import { defineCsvExport } from '../csv-export';
+import { FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalDate, selectUnitLabel } from './cells';
+
+const violationExport = defineCsvExport({
+  entryPath: 'Violations/Violations.csv',
+  table: 'violations',
+  selectRows: (database) =>
+    database
+      .selectFrom('violations')
+      .selectAll()
+      .select([selectUnitLabel('ownershipId'), ...selectAuthorship('violations')])
+      .select(selectOwnerNames('violations.ownershipId').as('ownerNames'))
+      .orderBy('sequenceNumber'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    Owners: (row) => formatNames(row.ownerNames),
+    Violation: (row) => row.category,
+    Status: (row) => formatEnumValue(row.status),
+    Observed: (row) => row.observedOn,
+    'Fix by': (row) => row.cureBy,
+    Description: (row) => row.description,
+    Bylaw: (row) => row.bylawRef,
+    Rule: (row) => row.ruleText,
+    'What to do': (row) => row.correctiveAction,
+    Logged: (row) => row.createdTime,
+    'Logged by': (row) => row.authorName,
+    'Violation ID': (row) => row.id,
+    'Account ID': (row) => row.ownershipId,
+  },
+});
+
+const violationEventExport = defineCsvExport({
+  entryPath: 'Violations/History.csv',
+  table: 'violationEvents',
+  selectRows: (database) =>
+    database
+      .selectFrom(violationHistory.as('violationEvents'))
+      .innerJoin('violations', 'violations.id', 'violationEvents.violationId')
+      .select(['violationId', 'category', 'kind', 'detail'])
+      .select([selectUnitLabel('ownershipId'), ...selectAuthorship('violationEvents')])
+      .orderBy('violationEvents.createdAt')
+      .orderBy('violationEvents.id'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    Violation: (row) => row.category,
+    When: (row) => row.createdTime,
+    Who: (row) => row.authorName,
+    Change: (row) => formatEnumValue(row.kind),
+    Details: (row) => row.detail,
+    'Violation ID': (row) => row.violationId,
+  },
+});
+
+const photoExport = defineCsvExport({
+  entryPath: 'Violations/Photos.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('violations', 'violations.id', 'attachments.violationId')
+      .innerJoin('units', 'units.id', 'violations.unitId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['violationId', 'label', 'category', ...FILE_COLUMNS])
+      .select(selectLocalDate('files.createdAt').as('createdOn'))
+      .orderBy('attachments.sequenceNumber'),
+  columns: {
+    Unit: (row) => row.label,
+    Violation: (row) => row.category,
+    Added: (row) => row.createdOn,
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Violations/Photos',
+        title: `${row.createdOn} ${formatUnitName(row.label)} ${row.category}`,
+        file: row,
+      }),
+    'Violation ID': (row) => row.violationId,
+  },
+});
+
+const savedRuleExport = defineCsvExport({
+  entryPath: 'Violations/Saved rules.csv',
+  table: 'savedRules',
+  selectRows: (database) => database.selectFrom('savedRules').selectAll().orderBy('category'),
+  columns: {
+    Category: (row) => row.category,
+    Bylaw: (row) => row.bylawRef,
+    Rule: (row) => row.ruleText,
+    'What to do': (row) => row.correctiveAction,
+  },
+});
+
+export const VIOLATION_EXPORTS = [violationExport, violationEventExport, photoExport, savedRuleExport];

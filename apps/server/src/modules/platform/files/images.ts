@@ -1,0 +1,89 @@
+import { LIMITS } from '@hoa/contract';
+import sharp, { type Sharp } from 'sharp';
+import { HttpError } from '../../../errors';
+import { detectMimeType } from './mime-types';
+
+const DECODABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+const THUMBNAIL_EDGE_PIXELS = 480;
+const PHOTO_QUALITY = 82;
+const DOCUMENT_QUALITY = 90;
+const PIXELS_PER_MEGAPIXEL = 1_000_000;
+
+// No image is decoded twice, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
+interface EncodedImage {
+  content: Buffer;
+  contentType: 'image/jpeg' | 'image/png';
+  width: number;
+  height: number;
+}
+
+export interface EncodedPhoto extends EncodedImage {
+  thumbnail: Buffer;
+}
+
+function throwDamagedImageError(): never {
+  throw new HttpError(422, 'damaged_image', "This image is damaged and can't be opened. Choose another.");
+}
+
+/** Identifies `bytes` before sharp sees them, because sharp would also render SVG. */
+async function identifyImage(bytes: Buffer, wrongTypeMessage: string): Promise<string> {
+  const mimeType = await detectMimeType(bytes);
+  if (/^image\/hei[cf]/.test(mimeType)) {
+    throw new HttpError(415, 'heic_not_supported', "HEIC images can't be used. Save it as a JPEG first.");
+  }
+  if (!DECODABLE_TYPES.includes(mimeType)) {
+    throw new HttpError(415, 'unsupported_file_type', wrongTypeMessage);
+  }
+  return mimeType;
+}
+
+/** Reads only the header, so an image that would expand past the pixel limit is never decoded. */
+async function openUprightImage(bytes: Buffer): Promise<Sharp> {
+  // The default, `warning`, refuses valid photos from some phone cameras.
+  const image = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  const { width, height } = await image.metadata().catch(throwDamagedImageError);
+  if (width * height > LIMITS.imagePixels) {
+    const megapixels = LIMITS.imagePixels / PIXELS_PER_MEGAPIXEL;
+    throw new HttpError(
+      413,
+      'image_too_large',
+      `This image is too large. The limit is ${megapixels} megapixels.`,
+    );
+  }
+  return image;
+}
+
+/** sharp writes no metadata unless asked to. */
+async function encodeImage(image: Sharp): Promise<EncodedImage> {
+  const { data, info } = await image.toBuffer({ resolveWithObject: true }).catch(throwDamagedImageError);
+  const contentType = info.format === 'png' ? 'image/png' : 'image/jpeg';
+  return { content: data, contentType, width: info.width, height: info.height };
+}
+
+function encodeJpeg(image: Sharp, quality: number): Promise<EncodedImage> {
+  return encodeImage(image.flatten({ background: 'white' }).jpeg({ quality }));
+}
+
+function resizeImage(image: Sharp, edgePixels: number): Sharp {
+  return image.resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true });
+}
+
+export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
+  await identifyImage(bytes, "This file isn't a photo. Choose a JPEG or PNG image.");
+  const image = await openUprightImage(bytes);
+  const photo = await encodeJpeg(resizeImage(image, LIMITS.photoEdgePixels), PHOTO_QUALITY);
+  const thumbnail = await encodeJpeg(resizeImage(sharp(photo.content), THUMBNAIL_EDGE_PIXELS), PHOTO_QUALITY);
+  return { ...photo, thumbnail: thumbnail.content };
+}
+
+/** Keeps the full resolution, and keeps a PNG lossless, so that the small print of a scan stays legible. */
+export async function encodeDocumentImage(bytes: Buffer): Promise<EncodedImage> {
+  const mimeType = await identifyImage(
+    bytes,
+    "This kind of file can't be added. Choose a PDF, image, Word, Excel or CSV file.",
+  );
+  const image = await openUprightImage(bytes);
+  return mimeType === 'image/png' ? encodeImage(image.png()) : encodeJpeg(image, DOCUMENT_QUALITY);
+}

@@ -1,0 +1,116 @@
+import { addSecondsToInstant, type Instant } from '@hoa/contract';
+import { chunk, uniq, uniqBy } from 'es-toolkit';
+import { truncate } from 'es-toolkit/compat';
+import type { Context } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
+import { MAX_PUSH_BATCH_SIZE } from '../../../interfaces/push-sender';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { getCommunity } from '../../people/communities';
+import { failExpiredDeliveries, insertDeliveries } from './deliveries';
+import { emailQueue } from './email-delivery';
+import type { IdentifiedNotification } from './notification';
+import { pushQueue } from './push-delivery';
+import { listRecipients, type Recipient } from './recipients';
+
+/** A title and a body of this length stay under the push service's 4,096 bytes in any script. */
+const MAX_PUSH_TEXT_LENGTH = 300;
+/** Each job holds the e-mail's text, so this bounds the size of one insert statement. */
+const EMAIL_JOBS_PER_INSERT = 250;
+/** Longer than the job queue retries a job. */
+const DISPATCH_RETENTION_SECONDS = 30 * 24 * 60 * 60;
+
+/** Returns false when an earlier attempt at the job has already committed. */
+async function recordDispatch(transaction: Transaction, id: string, now: Instant): Promise<boolean> {
+  const insertedRows = await transaction
+    .insertInto('dispatchedNotifications')
+    .values({ id, dispatchedAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .execute();
+  return insertedRows.length > 0;
+}
+
+async function deleteExpiredDispatches(database: Database, now: Instant): Promise<void> {
+  await database
+    .deleteFrom('dispatchedNotifications')
+    .where('dispatchedAt', '<', addSecondsToInstant(now, -DISPATCH_RETENTION_SECONDS))
+    .execute();
+}
+
+async function enqueuePushes(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  { id: notificationId, kind, refId, communityId, push }: IdentifiedNotification,
+  recipients: Recipient[],
+): Promise<number> {
+  if (push === undefined) {
+    return 0;
+  }
+  const content = {
+    title: truncate(push.title, { length: MAX_PUSH_TEXT_LENGTH }),
+    body: truncate(push.body, { length: MAX_PUSH_TEXT_LENGTH }),
+    data: { kind, refId, communityId },
+  };
+  const deviceTokenIds = uniq(recipients.flatMap((recipient) => recipient.deviceTokenIds));
+  const jobs = chunk(deviceTokenIds, MAX_PUSH_BATCH_SIZE).map((batch) => ({
+    notificationId,
+    content,
+    deviceTokenIds: batch,
+    deferralCount: 0,
+  }));
+  await pushQueue.enqueue(transaction, jobQueue, jobs);
+  return deviceTokenIds.length;
+}
+
+async function enqueueEmails(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  { id: notificationId, kind, refId, communityId, email }: IdentifiedNotification,
+  recipients: Recipient[],
+): Promise<number> {
+  if (email === undefined) {
+    return 0;
+  }
+  const community = await getCommunity(transaction, communityId);
+  const sharedFields = {
+    notificationId,
+    record: { kind, refId, communityId },
+    communityName: community.name,
+    content: email,
+  };
+  const emailRecipients = recipients.flatMap((recipient) => recipient.email ?? []);
+  const jobs = uniqBy(emailRecipients, ({ to }) => to).map((recipient) => ({ ...sharedFields, recipient }));
+  for (const batch of chunk(jobs, EMAIL_JOBS_PER_INSERT)) {
+    await emailQueue.enqueue(transaction, jobQueue, batch);
+  }
+  return jobs.length;
+}
+
+/** Fans out into one job per e-mail address and per batch of devices, so that a retry repeats only what failed. */
+export async function enqueueDeliveries(
+  transaction: Transaction,
+  { jobQueue, clock }: Context,
+  notification: IdentifiedNotification,
+  recipients: Recipient[],
+): Promise<{ deviceCount: number; emailCount: number }> {
+  await insertDeliveries(transaction, notification, recipients, clock.getNow());
+  return {
+    deviceCount: await enqueuePushes(transaction, jobQueue, notification, recipients),
+    emailCount: await enqueueEmails(transaction, jobQueue, notification, recipients),
+  };
+}
+
+export async function dispatchNotification(
+  context: Context,
+  notification: IdentifiedNotification,
+): Promise<void> {
+  const { database, clock } = context;
+  await database.transaction().execute(async (transaction) => {
+    if (await recordDispatch(transaction, notification.id, clock.getNow())) {
+      const recipients = await listRecipients(transaction, notification);
+      await enqueueDeliveries(transaction, context, notification, recipients);
+    }
+  });
+  await deleteExpiredDispatches(database, clock.getNow());
+  await failExpiredDeliveries(database, clock.getNow());
+}

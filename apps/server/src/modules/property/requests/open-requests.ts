@@ -1,0 +1,65 @@
+import {
+  OPEN_REQUEST_STATUSES,
+  type Instant,
+  type OpenRequestCounts,
+  type RequestSummary,
+} from '@hoa/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import type { DB } from '../../../db/schema';
+import { hasStatus, isVisibleToResident } from './access';
+import { selectSummaries } from './summaries';
+
+interface OpenRequestFilter {
+  communityId: string;
+  /** Keeps what this member sees as a resident. Without it, every request matches, common areas included. */
+  resident?: Member;
+  createdBefore?: Instant;
+  createdSince?: Instant;
+}
+
+export const isOpenRequest = hasStatus(OPEN_REQUEST_STATUSES);
+
+function filterOpenRequests<Row>(
+  requests: SelectQueryBuilder<DB, 'requests', Row>,
+  { communityId, resident, createdBefore, createdSince }: OpenRequestFilter,
+): SelectQueryBuilder<DB, 'requests', Row> {
+  let query = requests.where('communityId', '=', communityId).where(isOpenRequest);
+  if (resident !== undefined) {
+    query = query.where(isVisibleToResident(resident));
+  }
+  if (createdBefore !== undefined) {
+    query = query.where('createdAt', '<', createdBefore);
+  }
+  if (createdSince !== undefined) {
+    query = query.where('createdAt', '>=', createdSince);
+  }
+  return query;
+}
+
+/** Returns the matching open requests, newest first. Without `filter.resident`, it checks no access. */
+export function listOpenRequests(
+  database: Database,
+  filter: OpenRequestFilter & { limit?: number },
+): Promise<RequestSummary[]> {
+  return filterOpenRequests(selectSummaries(database), filter)
+    .orderBy('sequenceNumber', 'desc')
+    .limit(filter.limit ?? null)
+    .execute();
+}
+
+export function countOpenRequests(database: Database, filter: OpenRequestFilter): Promise<OpenRequestCounts> {
+  return filterOpenRequests(database.selectFrom('requests'), filter)
+    .select(({ fn }) => [
+      fn
+        .countAll<number>()
+        .filterWhere(hasStatus(['submitted']))
+        .as('submitted'),
+      fn
+        .countAll<number>()
+        .filterWhere(hasStatus(['in_progress']))
+        .as('inProgress'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,140 @@
+import {
+  addCalendarDays,
+  type CalendarDate,
+  type CureDeadline,
+  type EndpointRequest,
+  type EndpointResponse,
+  type endpoints,
+  type ViolationCounts,
+  type ViolationFilter,
+  type ViolationSummary,
+} from '@hoa/contract';
+import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { matchesOwnership, matchesSearch } from '../../../db/search';
+
+type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
+type SummaryQuery = SelectQueryBuilder<
+  DB,
+  'violations' | 'units',
+  ViolationSummary & { sequenceNumber: number }
+>;
+
+// The statuses are literals, so that a prepared statement can use the partial index of open violations.
+const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
+const isDraft = sql<boolean>`violations.status = 'draft'`;
+export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+
+function selectIdsToMail(communityId: string): RawBuilder<string> {
+  return sql`(
+    select matter_id from letters
+    where letters.community_id = ${communityId} and needs_mailing and kind = 'violation_notice'
+  )`;
+}
+
+function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
+  return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate})`;
+}
+
+function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string[]> {
+  const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
+  return sql`array(
+    select id from violations where community_id = ${communityId} and ${isOpen} and (${isDraft} or ${isPastCureDate})
+    union ${selectIdsToMail(communityId)}
+  )`;
+}
+
+function matchesFilter(filter: ViolationFilter | undefined, scope: CommunityDate): RawBuilder<boolean> {
+  switch (filter) {
+    case undefined:
+      return sql`true`;
+    case 'awaiting_action':
+      return sql`violations.id = any(${selectIdsAwaitingAction(scope)})`;
+    case 'noticed':
+      return isAwaitingCure;
+    case 'draft':
+      return isDraft;
+    case 'done':
+      return sql`not ${isOpen}`;
+  }
+}
+
+function matchesViolation(communityId: string, search: string): RawBuilder<boolean> {
+  return sql`(
+    ${matchesSearch('violations.searchText', search)}
+    or ${matchesOwnership('violations.ownershipId', communityId, search)}
+  )`;
+}
+
+export function selectViolationSummaries(database: Database, communityId: string): SummaryQuery {
+  return database
+    .selectFrom('violations')
+    .innerJoin('units', 'units.id', 'violations.unitId')
+    .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn', 'cureBy', 'unitId'])
+    .select([
+      'label as unitLabel',
+      sql<boolean>`violations.id in ${selectIdsToMail(communityId)}`.as('needsMailing'),
+    ])
+    .where('violations.communityId', '=', communityId);
+}
+
+export function countViolations(database: Database, scope: CommunityDate): Promise<ViolationCounts> {
+  return database
+    .selectFrom('violations')
+    .select([
+      sql<number>`cardinality(${selectIdsAwaitingAction(scope)})`.as('awaitingAction'),
+      sql<number>`count(*) filter (where ${isAwaitingCure})`.as('noticed'),
+      sql<number>`count(*) filter (where ${isDraft})`.as('draft'),
+    ])
+    .where('communityId', '=', scope.communityId)
+    .where(isOpen)
+    .executeTakeFirstOrThrow();
+}
+
+export async function listViolations(
+  database: Database,
+  scope: CommunityDate,
+  { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listViolations>,
+): Promise<EndpointResponse<typeof endpoints.listViolations>> {
+  const { communityId } = scope;
+  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
+
+  const query = selectViolationSummaries(database, communityId)
+    .where(matchesFilter(filter, scope))
+    .where('sequenceNumber', '<', lastSequenceNumber)
+    .$if(search !== '', (violations) => violations.where(matchesViolation(communityId, search)))
+    .orderBy('sequenceNumber', 'desc')
+    .limit(limit + 1);
+  const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);
+  return { ...createPage(rows, limit, (row) => row.sequenceNumber), counts };
+}
+
+/** Returns drafts, violations past their cure date and those with a notice to mail, oldest first. */
+export function listViolationsAwaitingAction(
+  database: Database,
+  scope: CommunityDate,
+  limit: number,
+): Promise<ViolationSummary[]> {
+  return selectViolationSummaries(database, scope.communityId)
+    .where(matchesFilter('awaiting_action', scope))
+    .orderBy('sequenceNumber')
+    .limit(limit)
+    .execute();
+}
+
+/** Returns the unmet cure deadlines on or before `lastCureDate`, earliest first. Yesterday gives the passed ones. */
+export function listCureDeadlines(
+  database: Database,
+  communityId: string,
+  lastCureDate: CalendarDate,
+): Promise<CureDeadline[]> {
+  return selectViolationSummaries(database, communityId)
+    .where(selectIsCureDue(lastCureDate))
+    .$narrowType<{ cureBy: NotNull }>()
+    .orderBy('cureBy')
+    .orderBy('sequenceNumber')
+    .execute();
+}

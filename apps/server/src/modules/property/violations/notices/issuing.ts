@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import {
+  buildHttpRequest,
+  endpoints,
+  formatDate,
+  formatUnitName,
+  getNoticeErrors,
+  type CalendarDate,
+  type EndpointRequest,
+  type NoticePreview,
+  type NoticeSummary,
+} from '@hoa/contract';
+import type { Context, Member } from '../../../../context';
+import type { Database, Transaction } from '../../../../db/connection';
+import { isRepeatedCreate } from '../../../../db/idempotency';
+import { ConflictError, ValidationError } from '../../../../errors';
+import type { FileResponse } from '../../../../http/file-transfer';
+import { addPreviewHash, assertPreviewCurrent } from '../../../../previews';
+import { getCommunity } from '../../../people/communities';
+import { recordAuditEvent } from '../../../platform/audit-log';
+import {
+  addressLetter,
+  issueLetter,
+  listUnprintableLetterCharacters,
+  openLetterPreview,
+  type AddressedLetter,
+  type LetterDraft,
+} from '../../../platform/letters';
+import { recordViolationEvent } from '../history';
+import { buildViolationPhoto } from '../photos';
+import { assertViolationOpen, getViolationRecord, lockViolation, type ViolationRecord } from '../record';
+import { addPdfUrl, getAccessibleNotice } from './lists';
+import { buildNoticeSections } from './text';
+
+/** Everything that a notice would say if it were issued now. */
+interface NoticeDraft {
+  violation: ViolationRecord;
+  cureBy: CalendarDate;
+  letter: AddressedLetter;
+}
+
+/** Throws when `violation` cannot get a notice today. */
+async function buildNoticeDraft(
+  database: Database,
+  member: Member,
+  violation: ViolationRecord,
+): Promise<NoticeDraft> {
+  const { category, observedOn, cureBy } = violation;
+  const issuedOn = member.today;
+  assertViolationOpen(violation);
+  if (violation.isFormerOwner) {
+    throw new ConflictError('unit_sold', 'This home has been sold. Log a new violation for the new owner.');
+  }
+  const errors = getNoticeErrors(violation, issuedOn);
+  if (cureBy === null || Object.keys(errors).length > 0) {
+    throw new ValidationError(errors);
+  }
+
+  const { mailingAddress: boardAddress } = await getCommunity(database, member.communityId);
+  const deadline = { label: 'Fix by', value: formatDate(cureBy, 'long') };
+  const draft: LetterDraft = {
+    kind: 'violation_notice',
+    ownershipId: violation.ownershipId,
+    matterId: violation.id,
+    title: 'Notice of violation',
+    subject: category,
+    details: [{ label: 'Observed', value: formatDate(observedOn, 'long') }, deadline],
+    sections: buildNoticeSections(violation, { issuedOn, cureBy, boardAddress }),
+    photos: violation.photos.map(({ fileId, path }) => ({ fileId, path })),
+    email: {
+      subject: `A notice from ${member.communityName}`,
+      heading: `A notice about ${formatUnitName(violation.unitLabel)}`,
+      paragraphs: [
+        'The board has sent you the attached letter. It explains what was observed, which rule applies and what to do.',
+        'The notice is not a fine. The letter also says how to respond or request a hearing.',
+      ],
+      details: [{ label: 'About', value: category }, deadline],
+    },
+  };
+  return { violation, cureBy, letter: await addressLetter(database, member, draft) };
+}
+
+function buildNoticePreview({ violation, cureBy, letter }: NoticeDraft): NoticePreview {
+  const { communityId, id: violationId, category, observedOn } = violation;
+  return addPreviewHash({
+    ...letter,
+    category,
+    observedOn,
+    cureBy,
+    photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
+    pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
+    unprintableCharacters: listUnprintableLetterCharacters(letter),
+  });
+}
+
+export async function getNoticePreview(
+  database: Database,
+  member: Member,
+  violationId: string,
+): Promise<NoticePreview> {
+  const violation = await getViolationRecord(database, member.communityId, violationId);
+  return buildNoticePreview(await buildNoticeDraft(database, member, violation));
+}
+
+export async function downloadNoticePreview(
+  context: Context,
+  member: Member,
+  violationId: string,
+): Promise<FileResponse> {
+  const violation = await getViolationRecord(context.database, member.communityId, violationId);
+  const { letter } = await buildNoticeDraft(context.database, member, violation);
+  return openLetterPreview(context, member, letter);
+}
+
+async function recordNotice(
+  transaction: Transaction,
+  member: Member,
+  { violation, cureBy }: NoticeDraft,
+  { id, number }: { id: string; number: number },
+): Promise<void> {
+  const { communityId, id: violationId, unitLabel, category, observedOn } = violation;
+  await transaction
+    .insertInto('notices')
+    .values({ id, communityId, violationId, observedOn, cureBy })
+    .execute();
+  await transaction
+    .updateTable('violations')
+    .set({ status: 'noticed' })
+    .where((builder) => builder.and({ id: violationId, status: 'draft' }))
+    .execute();
+  const detail = `Notice ${number}, fix by ${formatDate(cureBy, 'medium')}`;
+  await recordViolationEvent(transaction, member, { violationId, kind: 'noticed', detail });
+  const summary = `Issued notice ${number} to ${formatUnitName(unitLabel)}: ${category}`;
+  await recordAuditEvent(transaction, member, 'notices', summary);
+}
+
+export async function issueNotice(
+  context: Context,
+  member: Member,
+  violationId: string,
+  input: EndpointRequest<typeof endpoints.issueNotice>,
+): Promise<NoticeSummary> {
+  const id = input.id ?? randomUUID();
+  const noticeId = await context.database.transaction().execute(async (transaction) => {
+    if (await isRepeatedCreate(transaction, member, 'letters', input.id)) {
+      return id;
+    }
+    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const draft = await buildNoticeDraft(transaction, member, violation);
+    assertPreviewCurrent(buildNoticePreview(draft), input.previewHash);
+    const letter = await issueLetter(transaction, context, member, draft.letter, id);
+    if (letter.isNew) {
+      await recordNotice(transaction, member, draft, letter);
+    }
+    return letter.id;
+  });
+  return addPdfUrl(await getAccessibleNotice(context.database, member, noticeId));
+}

@@ -1,0 +1,42 @@
+import { camelCase } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { CSV_EXPORTS } from '../../../src/modules/platform/exports';
+import { createTestServer } from '../../support';
+
+/** Each community-owned table that has no CSV file of its own, with the reason. */
+const TABLES_WITHOUT_CSV = {
+  announcementDeliveries: 'Joined into Announcements.csv',
+  dailyReportItems: 'Joined into Daily reports.csv',
+  files: 'Exported as the files themselves',
+  letterPhotos: "Contained in the letter's PDF",
+  letterEvents: "Joined into the violations' history",
+  notices: 'Joined into Notices.csv',
+  refundRequests: 'A completed refund is a reversal in Ledger.csv',
+  receipts: 'Each repeats a payment in Ledger.csv',
+  autopayExceptions: 'Prevents duplicate e-mails',
+  paymentAccounts: 'Holds only a processor reference and its status',
+  notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
+  notificationPreferences: "Each person's private settings",
+  letterReads: "Unread badges; the violation's history has the read event",
+  joinOutcomes: 'Explains a late decision; Activity has each decision',
+  memberRemovals: 'Holds only hashes of e-mail addresses',
+  bulkCharges: 'Each groups entries of Ledger.csv, which has its id',
+  bulkOperations: 'Idempotency keys',
+  communityCounters: 'The next receipt and notice numbers',
+  lateFeePauses: 'The activity log has each change of the late fee',
+  lateFeeReminders: 'Prevents duplicate reminders',
+  latestReminders: 'Prevents duplicate reminders',
+  setupDismissals: 'Hides the setup checklist',
+};
+
+test('every community-owned table is exported or listed with a reason', async () => {
+  const { context } = await createTestServer();
+  const tables = await context.database.introspection.getTables();
+
+  const ownedTableNames = tables
+    .filter(({ columns }) => columns.some((column) => column.name === 'community_id'))
+    .map((table) => camelCase(table.name));
+
+  const coveredTableNames = [...CSV_EXPORTS.map(({ table }) => table), ...Object.keys(TABLES_WITHOUT_CSV)];
+  expect([...new Set(coveredTableNames)].sort()).toEqual(['communities', ...ownedTableNames].sort());
+});

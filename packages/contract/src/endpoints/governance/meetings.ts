@@ -1,0 +1,270 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../../endpoint';
+import {
+  baseRevisionField,
+  calendarDateField,
+  counterField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  instantField,
+  personNameField,
+  previewHashField,
+} from '../../fields';
+import { createPageEntries, pageFields } from '../../pagination';
+import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../../rules/governance/meetings';
+import { LIMITS } from '../../rules/limits';
+import { formatNumber } from '../../rules/text';
+import { reasonField } from '../money/ledger';
+
+export const meetingFields = {
+  /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
+  date: v.union([instantField, calendarDateField], 'Choose a date and time.'),
+  location: v.optional(createTextField(LIMITS.titleLength), ''),
+};
+
+export const agendaItemFields = {
+  summary: createRequiredTextField(LIMITS.titleLength, 'Say what the item is about.'),
+  note: v.optional(createTextField(LIMITS.descriptionLength)),
+  isConfidential: v.optional(v.boolean()),
+};
+
+const motionFields = {
+  text: createRequiredTextField(LIMITS.descriptionLength, 'Write down what was moved.'),
+  result: v.picklist(MOTION_RESULTS, 'Choose how the vote went.'),
+  isConfidential: v.optional(v.boolean()),
+};
+
+/** Not trimmed: it is saved in mid-sentence, and the editor shows what was saved. */
+const minutesTextField = v.pipe(
+  v.string('Enter some text.'),
+  v.maxLength(LIMITS.minutesLength, `Use at most ${formatNumber(LIMITS.minutesLength)} characters.`),
+  v.check(
+    (text) => v.is(createTextField(LIMITS.minutesLength), text),
+    "This has a character that can't be saved.",
+  ),
+);
+
+const agendaItemSchema = v.object({
+  id: v.string(),
+  kind: v.picklist(AGENDA_ITEM_KINDS),
+  /** The id of the request, event, violation or overdue unit. Null for a custom item. */
+  refId: v.nullable(v.string()),
+  /** Set for an overdue account, which may be that of a former owner. */
+  ownershipId: v.nullable(v.string()),
+  summary: v.string(),
+  /** The state of the record when the agenda was built, such as "Open 16 days". */
+  detail: v.string(),
+  note: v.string(),
+  isConfidential: v.boolean(),
+  isAlwaysConfidential: v.boolean(),
+  revision: v.number(),
+});
+export type AgendaItem = v.InferOutput<typeof agendaItemSchema>;
+
+const motionSchema = v.object({
+  id: v.string(),
+  text: v.string(),
+  result: v.picklist(MOTION_RESULTS),
+  isConfidential: v.boolean(),
+  revision: v.number(),
+});
+export type Motion = v.InferOutput<typeof motionSchema>;
+
+const meetingSummarySchema = v.object({
+  id: v.string(),
+  date: v.string(),
+  location: v.string(),
+  status: v.picklist(['draft', 'published']),
+  documentId: v.nullable(v.string()),
+  /** True for a draft whose minutes were published and then withdrawn. */
+  isWithdrawn: v.boolean(),
+  revision: v.number(),
+});
+export type MeetingSummary = v.InferOutput<typeof meetingSummarySchema>;
+
+const withdrawnMinutesSchema = v.object({
+  versionNumber: v.number(),
+  documentId: v.string(),
+  publishedAt: v.string(),
+  withdrawnAt: v.string(),
+  withdrawnByName: v.string(),
+  reason: v.string(),
+});
+export type WithdrawnMinutes = v.InferOutput<typeof withdrawnMinutesSchema>;
+
+const meetingSchema = v.object({
+  ...meetingSummarySchema.entries,
+  agendaItems: v.array(agendaItemSchema),
+  agendaBuiltAt: v.string(),
+  attendees: v.array(v.string()),
+  motions: v.array(motionSchema),
+  minutesText: v.string(),
+  /** Increases with every save of `minutesText`. */
+  minutesRevision: v.number(),
+  /** Who saved `minutesText` last. Null before the first save, and once that account is deleted. */
+  minutesEditorName: v.nullable(v.string()),
+  /** The latest first. */
+  withdrawnVersions: v.array(withdrawnMinutesSchema),
+});
+export type Meeting = v.InferOutput<typeof meetingSchema>;
+
+/** Everything about a meeting that residents may read. */
+const publicMinutesSchema = v.object({
+  ...v.pick(meetingSchema, ['date', 'location', 'attendees', 'minutesText']).entries,
+  agendaItems: v.array(v.pick(agendaItemSchema, ['id', 'summary', 'note'])),
+  motions: v.array(v.omit(motionSchema, ['revision'])),
+  /** One sentence that counts the confidential items and motions. Null when there are none. */
+  confidentialSummary: v.nullable(v.string()),
+  /** One sentence that says which version these minutes correct. Null for the first. */
+  correctionNote: v.nullable(v.string()),
+});
+export type PublicMinutes = v.InferOutput<typeof publicMinutesSchema>;
+
+/** A line of the public minutes that names a person or unit from a confidential item or motion. */
+const confidentialMentionSchema = v.object({
+  section: v.picklist(['agenda', 'minutes', 'motions']),
+  /** As the line spells them. */
+  names: v.array(v.string()),
+  excerpt: v.string(),
+});
+export type ConfidentialMention = v.InferOutput<typeof confidentialMentionSchema>;
+
+const minutesPreviewSchema = v.object({
+  ...publicMinutesSchema.entries,
+  confidentialMentions: v.array(confidentialMentionSchema),
+  /** The characters that the PDF shows as empty boxes. */
+  unprintableCharacters: v.array(v.string()),
+  previewHash: v.string(),
+  pdfUrl: v.string(),
+});
+export type MinutesPreview = v.InferOutput<typeof minutesPreviewSchema>;
+
+export const meetingEndpoints = defineEndpoints({
+  listMeetings: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings',
+    access: 'board',
+    request: v.object(pageFields),
+    response: v.object({ ...createPageEntries(meetingSummarySchema) }),
+  },
+  createMeeting: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings',
+    access: 'board',
+    request: v.object({ ...meetingFields, id: v.optional(idField) }),
+    response: meetingSchema,
+  },
+  getMeeting: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+    response: meetingSchema,
+  },
+  updateMeeting: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+    request: v.object({ ...meetingFields, baseRevision: baseRevisionField }),
+  },
+  deleteMeeting: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId',
+    access: 'board',
+  },
+  refreshAgenda: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/refresh-agenda',
+    access: 'board',
+  },
+  createAgendaItem: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items',
+    access: 'board',
+    request: v.object({ ...agendaItemFields, id: v.optional(idField) }),
+    response: agendaItemSchema,
+  },
+  /** `summary` can change on a custom item only. */
+  updateAgendaItem: {
+    method: 'PATCH',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items/:agendaItemId',
+    access: 'board',
+    request: v.partial(v.object({ ...agendaItemFields, baseRevision: baseRevisionField })),
+  },
+  deleteAgendaItem: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId/agenda-items/:agendaItemId',
+    access: 'board',
+  },
+  createMotion: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/motions',
+    access: 'board',
+    request: v.object({ ...motionFields, id: v.optional(idField) }),
+    response: motionSchema,
+  },
+  updateMotion: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/motions/:motionId',
+    access: 'board',
+    request: v.object({ ...motionFields, baseRevision: baseRevisionField }),
+  },
+  deleteMotion: {
+    method: 'DELETE',
+    url: '/communities/:communityId/meetings/:meetingId/motions/:motionId',
+    access: 'board',
+  },
+  setAttendance: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/attendance',
+    access: 'board',
+    request: v.object({ name: personNameField, isPresent: v.boolean() }),
+  },
+  saveMinutes: {
+    method: 'PUT',
+    url: '/communities/:communityId/meetings/:meetingId/minutes',
+    access: 'board',
+    request: v.object({
+      text: minutesTextField,
+      /** The `minutesRevision` that `text` was edited from. */
+      baseRevision: counterField,
+      /** Client-generated. Saves of one draft never conflict with each other, so a lost response is harmless. */
+      draftId: idField,
+      /** Increases with every edit of the draft, so that a delayed save cannot replace a later one. */
+      editNumber: counterField,
+    }),
+    response: v.pick(meetingSchema, ['minutesRevision']),
+  },
+  getMinutesPreview: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId/preview',
+    access: 'board',
+    response: minutesPreviewSchema,
+  },
+  downloadMinutesPreview: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId/preview/pdf',
+    access: 'board',
+    response: 'file',
+  },
+  /** With `previewHash`, publishing is refused if the public minutes differ from that preview. */
+  publishMeeting: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/publish',
+    access: 'board',
+    request: v.object({ previewHash: previewHashField }),
+    response: v.object({ documentId: v.string() }),
+  },
+  /** Makes the published document board-only, and the meeting a draft again. */
+  withdrawMinutes: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/withdraw-minutes',
+    access: 'board',
+    request: v.object({
+      reason: reasonField,
+      /** The version to withdraw, so that a late request cannot withdraw its correction. */
+      documentId: v.optional(idField),
+    }),
+    response: meetingSchema,
+  },
+});

@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../../endpoint';
+import { idField } from '../../fields';
+import { createPageEntries, pageFields } from '../../pagination';
+import { DELIVERY_STATUSES, UNREACHABLE_REASONS } from '../../rules/platform/notification-kinds';
+import { overdueAccountSchema } from './ledger';
+
+const reminderAccountSchema = v.object({
+  ...overdueAccountSchema.entries,
+  /** The ownership's id. */
+  id: v.string(),
+  /** Only a `ready` account can be reminded. */
+  status: v.picklist(['ready', 'reminded_today', 'payment_processing', ...UNREACHABLE_REASONS]),
+  lastRemindedOn: v.nullable(v.string()),
+  /** That of the latest reminder. Null when there is none, or its delivery was not recorded. */
+  deliveryStatus: v.nullable(v.picklist(DELIVERY_STATUSES)),
+});
+export type ReminderAccount = v.InferOutput<typeof reminderAccountSchema>;
+
+const reminderSummarySchema = v.object({
+  accountCount: v.number(),
+  overdueCents: v.number(),
+  readyCount: v.number(),
+  unreachableCount: v.number(),
+});
+export type ReminderSummary = v.InferOutput<typeof reminderSummarySchema>;
+
+export const reminderEndpoints = defineEndpoints({
+  listReminderAccounts: {
+    method: 'GET',
+    url: '/communities/:communityId/reminders',
+    access: 'board',
+    request: v.object(pageFields),
+    response: v.object({ ...createPageEntries(reminderAccountSchema), summary: reminderSummarySchema }),
+  },
+  remindAllUnits: {
+    method: 'POST',
+    url: '/communities/:communityId/reminders',
+    access: 'board',
+    response: v.object({ remindedCount: v.number() }),
+  },
+  remindUnit: {
+    method: 'POST',
+    url: '/communities/:communityId/units/:unitId/reminders',
+    access: 'board',
+    request: v.object({ ownershipId: v.optional(idField) }),
+  },
+});

@@ -1,0 +1,134 @@
+import * as v from 'valibot';
+import { defineEndpoints } from '../../endpoint';
+import {
+  baseRevisionField,
+  centsField,
+  createRequiredTextField,
+  createTextField,
+  idField,
+  timeZoneField,
+} from '../../fields';
+import { LIMITS } from '../../rules/limits';
+import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../../rules/money/billing';
+import { ROLES } from '../../rules/people/permissions';
+import { userSchema } from './auth';
+import { residentTypeField } from './units';
+
+const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
+const GRACE_PERIOD_MESSAGE = `Enter 0 to ${MAX_GRACE_PERIOD_DAYS} days.`;
+
+export const dueDayField = v.pipe(
+  v.number(DUE_DAY_MESSAGE),
+  v.integer(DUE_DAY_MESSAGE),
+  v.minValue(1, DUE_DAY_MESSAGE),
+  v.maxValue(MAX_DUE_DAY, DUE_DAY_MESSAGE),
+);
+
+export const gracePeriodDaysField = v.pipe(
+  v.number(GRACE_PERIOD_MESSAGE),
+  v.integer(GRACE_PERIOD_MESSAGE),
+  v.minValue(0, GRACE_PERIOD_MESSAGE),
+  v.maxValue(MAX_GRACE_PERIOD_DAYS, GRACE_PERIOD_MESSAGE),
+);
+
+const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
+
+export const roleSchema = v.picklist(ROLES);
+
+const membershipSchema = v.object({
+  id: v.string(),
+  communityId: v.string(),
+  communityName: v.string(),
+  timeZone: v.string(),
+  today: v.string(),
+  role: roleSchema,
+  isFounder: v.boolean(),
+  /** True when the member rents a unit and owns none. */
+  isTenant: v.boolean(),
+  status: v.picklist(['pending', 'active']),
+  units: v.array(
+    v.object({ id: v.string(), label: v.string(), residentType: v.optional(residentTypeField, 'owner') }),
+  ),
+  /** The units that the user asked to join and the board has yet to approve. */
+  joinRequests: v.optional(v.array(v.object({ id: v.string(), unitLabel: v.string() })), []),
+});
+export type Membership = v.InferOutput<typeof membershipSchema>;
+
+const declinedJoinSchema = v.object({ communityId: v.string(), communityName: v.string() });
+export type DeclinedJoin = v.InferOutput<typeof declinedJoinSchema>;
+
+const communitySchema = v.object({
+  id: v.string(),
+  name: v.string(),
+  timeZone: v.string(),
+  currency: v.string(),
+  mailingAddress: v.string(),
+  checkInstructions: v.string(),
+  dueDay: v.number(),
+  billingPeriodMonths: v.number(),
+  nextDueDate: v.string(),
+  lateFeeCents: v.number(),
+  gracePeriodDays: v.number(),
+  inviteCode: v.string(),
+  revision: v.number(),
+});
+export type Community = v.InferOutput<typeof communitySchema>;
+
+export const communityEndpoints = defineEndpoints({
+  getMe: {
+    method: 'GET',
+    url: '/me',
+    access: 'user',
+    response: v.object({
+      user: userSchema,
+      memberships: v.array(membershipSchema),
+      /** The communities whose board recently declined a request of this user. */
+      declinedJoins: v.optional(v.array(declinedJoinSchema), []),
+      /** True while this session may set a password without the current one. */
+      canResetPassword: v.optional(v.boolean(), false),
+      /** True when an e-mailed link or code started this session. */
+      isLinkSession: v.optional(v.boolean(), false),
+    }),
+  },
+  createCommunity: {
+    method: 'POST',
+    url: '/communities',
+    access: 'user',
+    request: v.object({
+      id: v.optional(idField),
+      name: communityNameField,
+      timeZone: timeZoneField,
+      dueDay: dueDayField,
+      lateFeeCents: centsField,
+      gracePeriodDays: v.optional(gracePeriodDaysField, DEFAULT_GRACE_PERIOD_DAYS),
+    }),
+    response: communitySchema,
+  },
+  getCommunity: {
+    method: 'GET',
+    url: '/communities/:communityId',
+    access: 'board',
+    response: communitySchema,
+  },
+  updateCommunity: {
+    method: 'PATCH',
+    url: '/communities/:communityId',
+    access: 'board',
+    request: v.partial(
+      v.object({
+        name: communityNameField,
+        mailingAddress: createTextField(LIMITS.addressLength),
+        timeZone: timeZoneField,
+        checkInstructions: createTextField(LIMITS.descriptionLength),
+        baseRevision: baseRevisionField,
+      }),
+    ),
+    response: communitySchema,
+  },
+  rotateInviteCode: {
+    method: 'POST',
+    url: '/communities/:communityId/invite-code',
+    access: 'board',
+    response: communitySchema,
+  },
+});

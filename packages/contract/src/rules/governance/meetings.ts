@@ -1,0 +1,46 @@
+import type { Instant } from '../calendar-dates';
+import { formatInstant } from '../date-formats';
+import { isSameText } from '../text-matching';
+import type { TimeOfDay } from '../times-of-day';
+
+export const DEFAULT_MEETING_TIME: TimeOfDay = '19:00';
+export const MINUTES_CONFLICT_CODE = 'minutes_conflict';
+export const MEETING_PUBLISHED_CODE = 'meeting_published';
+
+/** `custom` is an item that the board added. The server generates the others from open records. */
+export const AGENDA_ITEM_KINDS = ['request', 'event', 'violation', 'overdue_account', 'custom'] as const;
+export type AgendaItemKind = (typeof AGENDA_ITEM_KINDS)[number];
+
+export const MOTION_RESULTS = ['passed', 'failed', 'tabled'] as const;
+export type MotionResult = (typeof MOTION_RESULTS)[number];
+
+export const MOTION_RESULT_LABELS: Record<MotionResult, string> = {
+  passed: 'Passed',
+  failed: 'Failed',
+  tabled: 'Tabled',
+};
+
+export function formatMeetingTitle(date: Instant, timeZone: string): string {
+  return `${formatInstant(date, timeZone, 'month')} board meeting`;
+}
+
+/** A generated item is published by title at most, so only a custom item's note can reach residents. */
+export function isAgendaNotePublic(item: { kind: AgendaItemKind; isConfidential: boolean }): boolean {
+  return item.kind === 'custom' && !item.isConfidential;
+}
+
+export function hasAttendee(attendees: string[], name: string): boolean {
+  return attendees.some((attendee) => isSameText(attendee, name));
+}
+
+export interface Attendance {
+  name: string;
+  isPresent: boolean;
+}
+
+export function applyAttendance(attendees: string[], { name, isPresent }: Attendance): string[] {
+  if (!isPresent) {
+    return attendees.filter((attendee) => !isSameText(attendee, name));
+  }
+  return hasAttendee(attendees, name) ? attendees : [...attendees, name];
+}

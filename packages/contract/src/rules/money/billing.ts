@@ -1,0 +1,171 @@
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  countMonthsBetween,
+  getMonthStart,
+  setDayOfMonth,
+  type CalendarDate,
+} from '../calendar-dates';
+import { formatDate } from '../date-formats';
+import { DEBIT_NOTICE_DAYS } from './autopay';
+
+export const BILLING_PERIOD_MONTHS = [1, 3, 6, 12] as const;
+export const MAX_DUE_DAY = 28;
+export const DEFAULT_GRACE_PERIOD_DAYS = 15;
+export const MAX_GRACE_PERIOD_DAYS = 90;
+export const BASIS_POINTS_PER_WHOLE = 10_000;
+
+const MONTHS_PER_YEAR = 12;
+
+interface BillingSchedule {
+  nextDueDate: CalendarDate;
+  billingPeriodMonths: number;
+}
+
+/** After a change of `dueDay`, `nextDueDate` can fall on the previous due day once more. */
+export interface DueSchedule extends BillingSchedule {
+  dueDay: number;
+}
+
+/** Whole months, from `periodStart` up to but not including `periodEnd`. */
+export interface BillingPeriod {
+  periodStart: CalendarDate;
+  periodEnd: CalendarDate;
+}
+
+/** Returns the first date after `date` that falls on `dueDay`. */
+export function getFirstDueDateAfter(date: CalendarDate, dueDay: number): CalendarDate {
+  const dueDate = setDayOfMonth(date, dueDay);
+  return dueDate > date ? dueDate : addCalendarMonths(dueDate, 1);
+}
+
+/** Returns the period that contains `date`. Periods are aligned to the month of `schedule.nextDueDate`. */
+export function getBillingPeriod(schedule: BillingSchedule, date: CalendarDate): BillingPeriod {
+  const { nextDueDate, billingPeriodMonths } = schedule;
+  const periodIndex = Math.floor(countMonthsBetween(nextDueDate, date) / billingPeriodMonths);
+  const periodStart = addCalendarMonths(getMonthStart(nextDueDate), periodIndex * billingPeriodMonths);
+  return { periodStart, periodEnd: addCalendarMonths(periodStart, billingPeriodMonths) };
+}
+
+/** Returns the due date of the period that contains `date`. */
+export function getScheduledDueDate(schedule: DueSchedule, date: CalendarDate): CalendarDate {
+  const { periodStart } = getBillingPeriod(schedule, date);
+  return periodStart === getMonthStart(schedule.nextDueDate)
+    ? schedule.nextDueDate
+    : setDayOfMonth(periodStart, schedule.dueDay);
+}
+
+/** Returns the due date of the period after the one that contains `dueDate`. */
+export function getFollowingDueDate(schedule: DueSchedule, dueDate: CalendarDate): CalendarDate {
+  return getScheduledDueDate(schedule, addCalendarMonths(dueDate, schedule.billingPeriodMonths));
+}
+
+/** Returns the value that `schedule.nextDueDate` has once the dues job has run on `today`. */
+export function getUpcomingDueDate(schedule: DueSchedule, today: CalendarDate): CalendarDate {
+  let dueDate = schedule.nextDueDate;
+  while (dueDate <= today) {
+    dueDate = getFollowingDueDate(schedule, dueDate);
+  }
+  return dueDate;
+}
+
+/**
+ * Moves `nextDueDate` to `dueDay` of its own month, so that no month is repeated or skipped, or of
+ * `firstDueMonth` if that is given. `nextDueDate` stays when the move would backdate the dues. Unless the board
+ * chose `firstDueMonth`, it also stays when the move would advance them to fewer than `DEBIT_NOTICE_DAYS` from `today`.
+ */
+export function getRescheduledDueDate(
+  nextDueDate: CalendarDate,
+  { dueDay, firstDueMonth }: { dueDay: number; firstDueMonth?: CalendarDate },
+  today: CalendarDate,
+): CalendarDate {
+  const dueDate = setDayOfMonth(firstDueMonth ?? nextDueDate, dueDay);
+  const minNoticeDays = firstDueMonth === undefined && dueDate < nextDueDate ? DEBIT_NOTICE_DAYS : 1;
+  return countDaysBetween(today, dueDate) >= minNoticeDays ? dueDate : nextDueDate;
+}
+
+export function isDateInPeriod(date: CalendarDate, { periodStart, periodEnd }: BillingPeriod): boolean {
+  return periodStart <= date && date < periodEnd;
+}
+
+/** Returns the parts of `period` that none of `billedPeriods` covers. Each of those must overlap `period`. */
+export function listUnbilledPeriods(period: BillingPeriod, billedPeriods: BillingPeriod[]): BillingPeriod[] {
+  const sortedPeriods = [...billedPeriods].sort((first, second) =>
+    first.periodStart.localeCompare(second.periodStart),
+  );
+  const gaps: BillingPeriod[] = [];
+  let { periodStart } = period;
+  for (const billedPeriod of sortedPeriods) {
+    gaps.push({ periodStart, periodEnd: billedPeriod.periodStart });
+    if (billedPeriod.periodEnd > periodStart) {
+      periodStart = billedPeriod.periodEnd;
+    }
+  }
+  gaps.push({ periodStart, periodEnd: period.periodEnd });
+  return gaps.filter((gap) => gap.periodStart < gap.periodEnd);
+}
+
+/** Converts dues for `fromMonthCount` months to dues for `toMonthCount` months, to the nearest cent. */
+export function prorateDuesCents(duesCents: number, fromMonthCount: number, toMonthCount: number): number {
+  return Math.round((duesCents * toMonthCount) / fromMonthCount);
+}
+
+interface ScheduledDues extends BillingPeriod {
+  dueDate: CalendarDate;
+  amountCents: number;
+}
+
+/** Returns the first dues that the job has yet to post for a unit whose `billedPeriods` already have dues. */
+export function getNextScheduledDues(
+  schedule: DueSchedule,
+  duesCents: number,
+  billedPeriods: BillingPeriod[],
+): ScheduledDues {
+  const { nextDueDate, dueDay, billingPeriodMonths } = schedule;
+  const period = getBillingPeriod(schedule, nextDueDate);
+  const overlappingPeriods = billedPeriods.filter(
+    ({ periodStart, periodEnd }) => periodStart < period.periodEnd && periodEnd > period.periodStart,
+  );
+  const [gap] = listUnbilledPeriods(period, overlappingPeriods);
+  if (gap === undefined) {
+    const followingSchedule = { ...schedule, nextDueDate: getFollowingDueDate(schedule, nextDueDate) };
+    return getNextScheduledDues(followingSchedule, duesCents, billedPeriods);
+  }
+  const monthCount = countMonthsBetween(gap.periodStart, gap.periodEnd);
+  return {
+    ...gap,
+    dueDate: isDateInPeriod(nextDueDate, gap) ? nextDueDate : setDayOfMonth(gap.periodStart, dueDay),
+    amountCents: prorateDuesCents(duesCents, billingPeriodMonths, monthCount),
+  };
+}
+
+/** A basis point is a hundredth of a percent. */
+export type DuesChange = { type: 'amount'; duesCents: number } | { type: 'increase'; basisPoints: number };
+
+export function applyDuesChange(duesCents: number, change: DuesChange): number {
+  return change.type === 'amount'
+    ? change.duesCents
+    : duesCents + Math.round((duesCents * change.basisPoints) / BASIS_POINTS_PER_WHOLE);
+}
+
+/** Formats a period as `March`, `Jan–Mar`, `2027` or `2027–2028`. */
+export function formatBillingPeriod({ periodStart, periodEnd }: BillingPeriod): string {
+  const monthCount = countMonthsBetween(periodStart, periodEnd);
+  if (monthCount === 1) {
+    return formatDate(periodStart, 'month');
+  }
+  const style = monthCount === MONTHS_PER_YEAR ? 'year' : 'shortMonth';
+  const firstLabel = formatDate(periodStart, style);
+  const lastLabel = formatDate(addCalendarDays(periodEnd, -1), style);
+  return firstLabel === lastLabel ? firstLabel : `${firstLabel}–${lastLabel}`;
+}
+
+export function formatDuesTitle(period: BillingPeriod): string {
+  return `${formatBillingPeriod(period)} dues`;
+}
+
+/** Returns the date on which unpaid dues get their late fee: the day after the grace period ends. */
+export function getLateFeeDate(dueDate: CalendarDate, gracePeriodDays: number): CalendarDate {
+  return addCalendarDays(dueDate, gracePeriodDays + 1);
+}

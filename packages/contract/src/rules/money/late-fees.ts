@@ -1,0 +1,114 @@
+import { addCalendarDays, type CalendarDate } from '../calendar-dates';
+import { getUnpaidDuesCents, type DatedEntry } from './ledger-replay';
+
+export interface LateFeeEntry extends DatedEntry {
+  /** For dues, the fee that applied when they were posted; null if it was zero. */
+  lateFeeCents: number | null;
+  /** For a late fee, the dues that earned it; null if the board added it by hand. */
+  duesChargeId: string | null;
+  /** For a void late fee, false when the board waived it. */
+  isVoidedAutomatically: boolean;
+}
+
+type DuesEntry = LateFeeEntry & { lateFeeDate: CalendarDate };
+
+/** Both dates are inclusive. `endDate` is null until the range ends. */
+export interface FeeFreeRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate | null;
+}
+
+interface LateFeeInput {
+  /** Every entry of one ownership, void ones included, in any order. */
+  entries: LateFeeEntry[];
+  /** The dues to decide. The others keep the fee that they have. */
+  duesIds: string[];
+  today: CalendarDate;
+  isPaymentProcessing: boolean;
+  /** Dues whose last day of grace is in one of these never earn a fee. */
+  feeFreeRanges: FeeFreeRange[];
+}
+
+export interface LateFeeDecision {
+  duesId: string;
+  /** The fee that the ledger has for these dues, unless it is void. */
+  postedFee: { id: string; amountCents: number } | undefined;
+  /** The fee that the ledger should have; 0 for none. */
+  feeCents: number;
+  /** False while the grace period lasts or a processing payment defers the fee. */
+  isFinal: boolean;
+}
+
+function isActiveDues(entry: LateFeeEntry): entry is DuesEntry {
+  return entry.lateFeeDate !== null && !entry.isVoid;
+}
+
+/** Money that went to an earlier fee leaves the next dues short by that fee, which must not cause another. */
+function getEarnedFeeCents(dues: DuesEntry, unpaidCents: number): number {
+  const feeCents = dues.lateFeeCents ?? 0;
+  const isSmallRemainder = unpaidCents < dues.amountCents && unpaidCents <= feeCents;
+  return isSmallRemainder ? 0 : feeCents;
+}
+
+function isFeeFree(dues: DuesEntry, feeFreeRanges: FeeFreeRange[]): boolean {
+  const lastGraceDate = addCalendarDays(dues.lateFeeDate, -1);
+  return feeFreeRanges.some(
+    ({ startDate, endDate }) => startDate <= lastGraceDate && (endDate === null || lastGraceDate <= endDate),
+  );
+}
+
+/** A fee takes money from the day after the grace period, on whichever day it reached the ledger. */
+function buildDatedFee(dues: DuesEntry, { postedFee, feeCents }: LateFeeDecision): DatedEntry {
+  return {
+    ...dues,
+    id: postedFee?.id ?? `${dues.id}:fee`,
+    type: 'late_fee',
+    amountCents: feeCents,
+    date: dues.lateFeeDate,
+    dueDate: dues.lateFeeDate,
+    periodStart: null,
+    periodEnd: null,
+    lateFeeDate: null,
+  };
+}
+
+/** Decides the late fee of each of `duesIds`. Nothing else in the product does. */
+export function decideLateFees(input: LateFeeInput): LateFeeDecision[] {
+  const { entries, duesIds, today, isPaymentProcessing, feeFreeRanges } = input;
+  const allDues = entries
+    .filter(isActiveDues)
+    .sort((first, second) => first.lateFeeDate.localeCompare(second.lateFeeDate));
+  const activeDuesIds = new Set<string | null>(allDues.map((dues) => dues.id));
+  const allFees = entries.filter((entry) => activeDuesIds.has(entry.duesChargeId));
+  // A fee competes with later dues for money, so each decision adds its fee before the next is made.
+  const replayedEntries: DatedEntry[] = entries.filter((entry) => !activeDuesIds.has(entry.duesChargeId));
+
+  function decideLateFee(dues: DuesEntry): LateFeeDecision {
+    const fees = allFees.filter((fee) => fee.duesChargeId === dues.id);
+    const postedFee = fees.find((fee) => !fee.isVoid);
+    const noFee = { duesId: dues.id, postedFee, feeCents: 0, isFinal: true };
+    if (!duesIds.includes(dues.id)) {
+      return { ...noFee, feeCents: postedFee?.amountCents ?? 0 };
+    }
+    if (today < dues.lateFeeDate) {
+      return { ...noFee, isFinal: false };
+    }
+    const isWaived = fees.some((fee) => fee.isVoid && !fee.isVoidedAutomatically);
+    if (isWaived || isFeeFree(dues, feeFreeRanges)) {
+      return noFee;
+    }
+    const feeCents = getEarnedFeeCents(dues, getUnpaidDuesCents(replayedEntries, dues.id, dues.lateFeeDate));
+    const isDeferred = feeCents > 0 && postedFee === undefined && isPaymentProcessing;
+    return isDeferred ? { ...noFee, isFinal: false } : { ...noFee, feeCents };
+  }
+
+  const decisions: LateFeeDecision[] = [];
+  for (const dues of allDues) {
+    const decision = decideLateFee(dues);
+    decisions.push(decision);
+    if (decision.feeCents > 0) {
+      replayedEntries.push(buildDatedFee(dues, decision));
+    }
+  }
+  return decisions.filter((decision) => duesIds.includes(decision.duesId));
+}

@@ -1,0 +1,60 @@
+import type { LedgerEntry } from '../../endpoints/money/ledger';
+import { formatCents, sumCents } from '../amounts';
+import { LIMITS } from '../limits';
+
+export const MIN_ONLINE_PAYMENT_CENTS = 100;
+export const PAYMENT_PENDING_MESSAGE = 'Payment pending';
+export const BELOW_MINIMUM_MESSAGE = "That's too little to pay online. Add it to your next payment.";
+export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
+
+export const ONLINE_PAYMENT_METHODS = ['card', 'bank'] as const;
+export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
+
+/** Returns the reason why `amountCents` cannot be paid online, or null when it can. */
+export function getPaymentAmountError(amountCents: number, openCents: number): string | null {
+  if (amountCents < MIN_ONLINE_PAYMENT_CENTS) {
+    return `The minimum payment is ${formatCents(MIN_ONLINE_PAYMENT_CENTS)}.`;
+  }
+  const maxCents = Math.min(openCents, LIMITS.amountCents);
+  if (amountCents > maxCents) {
+    return `The most you can pay is ${formatCents(maxCents)}.`;
+  }
+  const remainingCents = openCents - amountCents;
+  return isBelowOnlineMinimum(remainingCents)
+    ? `That leaves ${formatCents(remainingCents)}, which is too little to pay online. Pay it all, or leave at least ${formatCents(MIN_ONLINE_PAYMENT_CENTS)}.`
+    : null;
+}
+
+/** True when something is owed, but too little for an online payment. */
+export function isBelowOnlineMinimum(owedCents: number): boolean {
+  return owedCents > 0 && owedCents < MIN_ONLINE_PAYMENT_CENTS;
+}
+
+export function sumOutstandingCents(charges: { outstandingCents: number }[]): number {
+  return sumCents(charges.map((charge) => charge.outstandingCents));
+}
+
+/** Returns 0 for any entry but an online payment. */
+export function getRefundableCents(entry: LedgerEntry): number {
+  return entry.kind === 'payment' && entry.paymentRef !== null ? entry.amountCents - entry.reversedCents : 0;
+}
+
+/** Returns null for an entry that has no reversal. */
+export function getReversalLabel({ amountCents, reversedCents, reversalType }: LedgerEntry): string | null {
+  if (reversedCents === 0) {
+    return null;
+  }
+  const label = reversalType === 'refund' ? 'Refunded' : 'Returned';
+  return reversedCents < amountCents ? `Partly ${label.toLowerCase()}` : label;
+}
+
+/** Returns what a receipt must add when `payment` no longer stands in full, or null. */
+export function getReceiptWarning(payment: LedgerEntry): string | null {
+  if (payment.status === 'void') {
+    return 'This payment no longer counts toward the balance.';
+  }
+  const outcome = payment.reversalType === 'refund' ? 'refunded' : 'returned';
+  return payment.reversedCents > 0
+    ? `${formatCents(payment.reversedCents)} of this payment was ${outcome}.`
+    : null;
+}

@@ -1,0 +1,17 @@
+import { FORMER_MEMBER_NAME } from '../text';
+
+// Pages on the server's origin. The stores' listings link to both.
+export const PRIVACY_POLICY_PATH = '/privacy';
+export const ACCOUNT_DELETION_PATH = '/delete-account';
+
+/** What the app and the deletion page both say before an account is deleted. */
+export const ACCOUNT_DELETION_WARNINGS = {
+  access: { title: 'Your sign-in and access', subtitle: 'In every community, on every device' },
+  autopay: { title: 'Autopay, RSVPs and e-mails', subtitle: "You'll need to pay dues another way" },
+  balance: { title: "Your home's balance", subtitle: 'And your details on the owner list' },
+  records: { title: 'Payments, notices and requests', subtitle: `You appear as “${FORMER_MEMBER_NAME}”` },
+  activity: { title: "The board's activity log", subtitle: 'With your name on what you did' },
+};
+
+export const BOARD_MEMBER_DELETION_WARNING =
+  'If you are the last board member, promote someone first. If you are the only member, the community is archived: its billing and invite code stop.';
