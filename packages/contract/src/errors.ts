@@ -1,5 +1,11 @@
 import * as v from 'valibot';
 
+/** Marks a create whose fields differ from an earlier, unconfirmed attempt with the same `id`. */
+export const EDITED_RETRY_HEADER = 'edited-retry';
+
+/** The error code for a request with `EDITED_RETRY_HEADER` whose earlier attempt had committed. */
+export const ALREADY_SAVED_CODE = 'already_saved';
+
 export const errorBodySchema = v.object({
   code: v.string(),
   message: v.string(),

@@ -11,8 +11,20 @@ import { MembershipContext, useUserSession } from '../session/contexts';
 import { cache } from './cache';
 import { markEditedRetries } from './edited-retry';
 import { invalidateQueries } from './invalidation';
-import { useQueryState, type Query } from './query-state';
+import { hasData, useQueryState, type Query } from './query-state';
 import { useAppDispatch } from './store';
+
+/** Returns `query` with `localItems`, which the server does not have yet, at the start of its first page. */
+export function prependItems<Page extends { items: unknown[] }>(
+  query: PagedQuery<Page>,
+  localItems: Page['items'],
+): PagedQuery<Page> {
+  if (!hasData(query)) {
+    return query;
+  }
+  const [firstPage, ...laterPages] = query.data;
+  return { ...query, data: [{ ...firstPage, items: [...localItems, ...firstPage.items] }, ...laterPages] };
+}
 
 // The cache stores every response as unknown. These hooks assert the type that `endpoint` declares.
 

@@ -1,7 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../services';
 import { Button } from '../../ui';
-import { useDeletion, type DeletionOptions } from './use-deletion';
+import { FORCED_GO_BACK } from '../forms/use-discard-confirmation';
+import { useConfirmedAction, type AsyncAction } from './use-action';
+import { useFeedback } from './use-feedback';
+
+export interface DeletionOptions {
+  title: string;
+  message: string;
+  /** Defaults to "Delete". */
+  confirmLabel?: string;
+  successMessage: string;
+  deleteRecord: () => Promise<void>;
+}
+
+/** Asks for confirmation with `title` and `message`, deletes the screen's record and closes the screen. */
+export function useDeletion({ successMessage, deleteRecord, ...confirmation }: DeletionOptions): AsyncAction {
+  const navigation = useNavigation();
+  const { showSuccess } = useFeedback();
+  return useConfirmedAction({ confirmLabel: 'Delete', isDestructive: true, ...confirmation }, async () => {
+    await deleteRecord();
+    showSuccess(successMessage);
+    if (navigation.isFocused()) {
+      navigation.dispatch(FORCED_GO_BACK);
+    }
+  });
+}
 
 /** Deletes the record of the open form, and closes the form. */
 export function DeleteButton({ label, ...options }: DeletionOptions & { label: string }): ReactNode {

@@ -1,7 +1,19 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../services';
-import { Button, VStack, type ButtonProps } from '../../ui';
-import { OfflineNote } from './OfflineNote';
+import { Button, Footnote, VStack, type ButtonProps } from '../../ui';
+
+/** Says what needs a connection. It renders nothing while online. */
+export function OfflineNote({ children }: { children: string }): ReactNode {
+  if (useIsOnline()) {
+    return null;
+  }
+  return (
+    <Footnote icon={CloudOff} align="center">
+      {children}
+    </Footnote>
+  );
+}
 
 /** A button that is disabled offline, with `offlineReason` above it. */
 export function OnlineButton({

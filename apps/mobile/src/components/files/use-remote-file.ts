@@ -1,9 +1,16 @@
-import { buildFileName } from '@hoa/contract';
+import { buildFileName, buildHttpRequest, type Endpoint } from '@hoa/contract';
 import { createNetworkError, isRetryableError } from '../../api/errors';
+import type { HookInput } from '../../api/hooks';
 import type { DownloadedFile } from '../../interfaces/file-transfer';
 import { useServices } from '../../services';
 import { useMembership, useSessionManager, useUserSession } from '../../session/contexts';
 import { useAction, type AsyncAction } from '../actions/use-action';
+
+/** Returns the path of a download in the selected community, for the `url` of a `RemoteFile`. */
+export function useEndpointPath<Target extends Endpoint>(endpoint: Target, input: HookInput<Target>): string {
+  const { communityId } = useMembership();
+  return buildHttpRequest(endpoint, { communityId, ...input }).path;
+}
 
 export interface RemoteFile {
   /** A path on the server: a `url` or `pdfUrl` from a response, or the `path` from `buildHttpRequest`. */

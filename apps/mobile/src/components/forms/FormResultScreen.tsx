@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollScreen } from '../../ui';
 import { DoneButton } from '../actions/DoneButton';
-import { useAnnounceResult } from '../actions/use-announce-result';
+import { useAnnounceResult } from '../actions/use-feedback';
 import { StatusHeader } from '../details/StatusHeader';
 
 interface FormResultScreenProps {

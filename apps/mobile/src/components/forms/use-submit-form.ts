@@ -13,8 +13,7 @@ import * as v from 'valibot';
 import { ApiError, getErrorMessage } from '../../api/errors';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useServices } from '../../services';
-import { useAnnounceResult } from '../actions/use-announce-result';
-import { useFeedback } from '../actions/use-feedback';
+import { useAnnounceResult, useFeedback } from '../actions/use-feedback';
 import type { RecordMerge } from './use-record-merge';
 
 interface SubmitFormOptions<Input extends FieldValues, Output> {

@@ -1,7 +1,14 @@
 import { ALREADY_SAVED_CODE } from '@hoa/contract';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { hasErrorCode } from '../../api/errors';
-import { useCreateId } from './use-create-id';
+import { useServices } from '../../services';
+
+/** Returns the `id` for a create request. It is stable while the form is open, so a retry creates nothing twice. */
+export function useCreateId(): string {
+  const { generateId } = useServices();
+  const [id] = useState(generateId);
+  return id;
+}
 
 interface Upsert {
   id: string;

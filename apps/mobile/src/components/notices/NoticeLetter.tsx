@@ -1,7 +1,36 @@
-import type { NoticePreview } from '@hoa/contract';
+import { formatDate, isPastCureDate, type CalendarDate, type NoticePreview } from '@hoa/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { Card, createThemedStyles, Section, sizes, spacing, Text, VStack } from '../../ui';
+import { useMembership } from '../../session/contexts';
+import {
+  Card,
+  createThemedStyles,
+  IconTile,
+  Row,
+  RowGroup,
+  Section,
+  sizes,
+  spacing,
+  Text,
+  VStack,
+} from '../../ui';
 import { PhotoGrid } from '../photos/PhotoGrid';
+import { describeTimeToCure } from './violation-appearance';
+
+/** A past `cureBy` is not called late, because a later notice may have extended it. */
+export function NoticeDeadline({ cureBy }: { cureBy: CalendarDate }): ReactNode {
+  const { today } = useMembership();
+  const isPast = isPastCureDate(cureBy, today);
+  return (
+    <RowGroup>
+      <Row
+        title={`Fix by ${formatDate(cureBy, 'long')}`}
+        subtitle={isPast ? 'This date has passed' : describeTimeToCure(cureBy, today)}
+        leading={<IconTile icon={CalendarClock} tone={isPast ? 'danger' : 'warning'} />}
+      />
+    </RowGroup>
+  );
+}
 
 /** The photos and wording of a notice, as its PDF has them. */
 export function NoticeLetter({

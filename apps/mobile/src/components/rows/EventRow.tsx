@@ -1,10 +1,29 @@
-import { formatDate, formatEventEnd, formatInstant, joinDetails, type CommunityEvent } from '@hoa/contract';
+import {
+  formatDate,
+  formatEventEnd,
+  formatInstant,
+  joinDetails,
+  type CommunityEvent,
+  type EventStatus,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { Badge } from '../../ui';
 import { DatedRow } from './DatedRow';
-import { EventStatusBadge } from './EventStatusBadge';
+
+export function EventStatusBadge({ status }: { status: EventStatus }): ReactNode {
+  switch (status) {
+    case 'scheduled':
+      return null;
+    case 'draft':
+      return <Badge label="Draft" />;
+    case 'canceled':
+      return <Badge label="Canceled" tone="danger" />;
+    case 'ended':
+      return <Badge label="Ended" />;
+  }
+}
 
 interface EventRowProps {
   event: CommunityEvent;

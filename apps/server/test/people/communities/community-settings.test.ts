@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { assertTimeZoneSupported } from '../../../src/modules/people/communities/time-zones';
+import { assertTimeZoneSupported } from '../../../src/modules/people/communities/communities';
 import { createCommunity, createTestServer, createUser } from '../../support';
 
 const SETTINGS = { name: 'Maple Court', timeZone: 'America/Denver', dueDay: 1, lateFeeCents: 2500 };

@@ -5,7 +5,7 @@ import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
 import { Banner, DetailRow, Footnote, RowGroup, Section } from '../../../ui';
-import { UnreachedUnitRow } from './UnreachedUnitRow';
+import { UnreachedUnitRow } from './UnreachedUnitsScreen';
 
 interface DeliveryReportProps {
   announcementId: string;

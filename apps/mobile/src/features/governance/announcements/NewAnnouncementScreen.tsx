@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useCreateId } from '../../../components/forms/use-create-id';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
 import { AnnouncementForm, type AnnouncementValues } from './AnnouncementForm';
 

@@ -8,9 +8,17 @@ import { InviteCard } from '../../../components/people/InviteCard';
 import { PasswordOffer } from '../../../components/people/PasswordOffer';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { useMembership } from '../../../session/contexts';
-import { IconTile, Row, RowGroup, Section, TabHeader } from '../../../ui';
+import {
+  HStack,
+  IconTile,
+  Row,
+  RowGroup,
+  Section,
+  SkeletonBlock,
+  SkeletonRows,
+  TabHeader,
+} from '../../../ui';
 import { hasCollections, hasOpenItems } from './board-totals';
-import { BoardSkeleton } from './BoardSkeleton';
 import { CollectionChart } from './CollectionChart';
 import { CreateMenu } from './CreateMenu';
 import { DailyReportCard } from './DailyReportCard';
@@ -20,6 +28,25 @@ import { OwnUnitAlerts } from './OwnUnitAlerts';
 import { SetupChecklist } from './SetupChecklist';
 import { StatTiles } from './StatTiles';
 import { ViolationSections } from './ViolationSections';
+
+const TILE_HEIGHT = 72;
+const CHART_HEIGHT = 196;
+
+/** The shape of the daily report, the three totals and the chart. */
+export function BoardSkeleton(): ReactNode {
+  const tile = <SkeletonBlock width="32%" height={TILE_HEIGHT} />;
+  return (
+    <>
+      <SkeletonRows rowCount={5} />
+      <HStack justify="space-between">
+        {tile}
+        {tile}
+        {tile}
+      </HStack>
+      <SkeletonBlock height={CHART_HEIGHT} />
+    </>
+  );
+}
 
 function JoinRequestsCard({ requestCount }: { requestCount: number }): ReactNode {
   const navigation = useNavigation();

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { getOverdueTone, OverdueAmount } from '../../../components/units/UnitBalance';
 import { UnitRow } from '../../../components/units/UnitRow';
-import { RowSection } from './RowSection';
-import { buildSeeAllAction } from './see-all-action';
+import { buildSeeAllAction, RowSection } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
 export function OverdueAccounts({

@@ -2,8 +2,7 @@ import type { BoardDashboard } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { NoticeRow } from '../../../components/notices/NoticeRow';
 import { ViolationRow } from '../../../components/notices/ViolationRow';
-import { RowSection } from './RowSection';
-import { buildSeeAllAction } from './see-all-action';
+import { buildSeeAllAction, RowSection } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
 export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode {

@@ -1,11 +1,14 @@
-import type { CommunityDocument } from '@hoa/contract';
+import { FILE_EXTENSIONS, type CommunityDocument } from '@hoa/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
-import { useShareFile, type FileAction } from '../../../components/files/use-remote-file';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
+import { useShareFile, type FileAction, type RemoteFile } from '../../../components/files/use-remote-file';
 import { Button, ButtonRow } from '../../../ui';
-import { toRemoteFile } from './remote-file';
+
+export function toRemoteFile({ url, title, contentType }: CommunityDocument): RemoteFile {
+  return { url, title, extension: FILE_EXTENSIONS[contentType], isImmutable: true };
+}
 
 interface DocumentButtonsProps {
   document: CommunityDocument;

@@ -1,18 +1,32 @@
 import { canManageCommunity, type DocumentCategory } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { DocumentRow } from '../../../components/rows/DocumentRow';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { NoMatches } from '../../../components/screens/NoMatches';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import { HeaderRight, SearchField, SkeletonRows } from '../../../ui';
+import { HeaderRight, IconButton, SearchField, SkeletonRows } from '../../../ui';
 import { CategoryGrid, CategoryGridSkeleton } from './CategoryGrid';
 import { NoDocuments } from './NoDocuments';
 import { UPLOAD_OFFLINE_REASON } from './upload-form';
-import { UploadButton } from './UploadButton';
 import { UploadRow } from './UploadRow';
 import { useDocumentsWithUploads } from './use-documents-with-uploads';
+
+export function UploadButton({ category }: { category?: DocumentCategory }): ReactNode {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <IconButton
+      icon={Upload}
+      label="Upload a document"
+      isDisabled={!isOnline}
+      onPress={() => navigation.navigate('UploadDocument', { category })}
+    />
+  );
+}
 
 /** Lists the documents of `category` or, without one, the categories above all documents. */
 export function DocumentList({ category }: { category?: DocumentCategory }): ReactNode {

@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { useDeletion } from '../../../components/actions/use-deletion';
+import { useDeletion } from '../../../components/actions/DeleteButton';
 import { ActionMenu } from '../../../ui';
 
 export function DocumentMenu({ document }: { document: CommunityDocument }): ReactNode {

@@ -14,12 +14,11 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { DetailRow, Footnote, getOptionLabel, HeaderRight, RowGroup } from '../../../ui';
-import { DocumentButtons } from './DocumentButtons';
+import { DocumentButtons, toRemoteFile } from './DocumentButtons';
 import { DocumentCover } from './DocumentCover';
 import { DocumentMenu } from './DocumentMenu';
 import { DocumentSkeleton } from './DocumentSkeleton';
 import { listVisibilityOptions } from './options';
-import { toRemoteFile } from './remote-file';
 
 function describeAudience(document: CommunityDocument): string {
   return getOptionLabel(listVisibilityOptions(isHiddenFromTenants(document)), document.visibility);

@@ -2,9 +2,9 @@ import { getDefaultVisibility, TENANT_DOCUMENT_CATEGORIES } from '@hoa/contract'
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { FORCED_GO_BACK } from '../../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useOutboxQueue } from '../../../outbox/use-outbox';
 import { ChoiceField, TextField } from '../../../ui';

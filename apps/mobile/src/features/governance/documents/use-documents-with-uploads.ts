@@ -1,7 +1,6 @@
 import { endpoints, type CommunityDocument, type DocumentCategory, type DocumentPage } from '@hoa/contract';
 import { useEffect } from 'react';
-import { useEndpointPages, type PagedQuery } from '../../../api/hooks';
-import { prependItems } from '../../../api/prepend-items';
+import { prependItems, useEndpointPages, type PagedQuery } from '../../../api/hooks';
 import { isUploadTo, type AttachmentItem } from '../../../outbox/items';
 import { useOutbox, useOutboxItems } from '../../../outbox/use-outbox';
 import { useMembership } from '../../../session/contexts';

@@ -2,8 +2,7 @@ import type { EventDetail } from '@hoa/contract';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useAction } from '../../../components/actions/use-action';
-import { useDenialToast } from '../../../components/actions/use-denial-toast';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useDenialToast, useFeedback } from '../../../components/actions/use-feedback';
 import { useServices } from '../../../services';
 import { Button } from '../../../ui';
 

@@ -2,9 +2,27 @@ import type { CommunityEvent } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { EventRow } from '../../../components/rows/EventRow';
-import { createThemedStyles, radii, spacing, VStack } from '../../../ui';
+import { Card, createThemedStyles, HStack, radii, sizes, SkeletonBlock, spacing, VStack } from '../../../ui';
 import { AttendanceMeter } from './AttendanceMeter';
 import { RsvpButtons } from './RsvpButtons';
+
+export function EventCardSkeleton(): ReactNode {
+  return (
+    <Card>
+      <VStack gap="md">
+        <HStack gap="md">
+          <SkeletonBlock width={sizes.touchTarget} height={sizes.touchTarget} radius="tile" />
+          <VStack gap="sm" flex={1}>
+            <SkeletonBlock width="55%" height={spacing.lg} />
+            <SkeletonBlock width="80%" height={spacing.md} />
+          </VStack>
+        </HStack>
+        <SkeletonBlock width="40%" height={spacing.lg} />
+        <SkeletonBlock height={sizes.control} radius="control" />
+      </VStack>
+    </Card>
+  );
+}
 
 export function EventCard({ event }: { event: CommunityEvent }): ReactNode {
   const styles = useStyles();

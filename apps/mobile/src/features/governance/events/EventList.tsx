@@ -4,12 +4,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, FilterChips } from '../../../ui';
-import { EventCard } from './EventCard';
-import { EventCardSkeleton } from './EventCardSkeleton';
+import { EventCard, EventCardSkeleton } from './EventCard';
 import { RSVP_OFFLINE_REASON } from './use-rsvp';
 
 const PERIOD_OPTIONS = [

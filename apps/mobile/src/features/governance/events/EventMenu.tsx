@@ -6,8 +6,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
+import { useDeletion } from '../../../components/actions/DeleteButton';
 import { useConfirmedAction } from '../../../components/actions/use-action';
-import { useDeletion } from '../../../components/actions/use-deletion';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { ActionMenu, type MenuAction } from '../../../ui';
 

@@ -1,8 +1,7 @@
 import { applyRsvp, endpoints, formatCount, type CommunityEvent, type Rsvp } from '@hoa/contract';
 import { useCacheUpdate, useEndpointMutation } from '../../../api/hooks';
 import { useAction } from '../../../components/actions/use-action';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useAnnounceResult, useFeedback } from '../../../components/actions/use-feedback';
 
 export const RSVP_OFFLINE_REASON = 'Connect to the internet to answer.';
 

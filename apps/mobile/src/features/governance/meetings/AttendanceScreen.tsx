@@ -10,7 +10,7 @@ import {
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Button, FilterChips, RowGroup, SearchField, SelectionRow } from '../../../ui';

@@ -2,7 +2,7 @@ import type { Meeting } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useIsOnline } from '../../../services';
 import { Button, ButtonRow, useIsLargeText } from '../../../ui';
 

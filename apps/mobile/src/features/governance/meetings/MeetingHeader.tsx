@@ -2,12 +2,18 @@ import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meetin
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { OfflineBanner } from '../../../components/screens/OfflineBanner';
-import { useMinutesSaveStatus } from '../../../outbox/minutes-drafts';
+import { useMinutesSaveStatus, type SaveStatus } from '../../../outbox/minutes-drafts';
 import { useMembership } from '../../../session/contexts';
 import { Banner, SegmentedControl, TitleBlock } from '../../../ui';
-import { MeetingStatusBadge } from './MeetingStatusBadge';
-import { SAVE_STATUS_LABELS } from './save-status-labels';
+import { MeetingStatusBadge } from './MeetingRow';
 import type { TabName } from './tabs';
+
+export const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
+  saved: 'Saved',
+  saving: 'Saving…',
+  queued: 'Not sent yet',
+  rejected: 'Not saved',
+};
 
 interface MeetingHeaderProps {
   meeting: Meeting;

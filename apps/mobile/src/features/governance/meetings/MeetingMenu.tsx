@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { useDeletion } from '../../../components/actions/use-deletion';
+import { useDeletion } from '../../../components/actions/DeleteButton';
 import { useMembership } from '../../../session/contexts';
 import { ActionMenu, type MenuAction } from '../../../ui';
 

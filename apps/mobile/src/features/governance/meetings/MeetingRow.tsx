@@ -4,8 +4,14 @@ import type { ReactNode } from 'react';
 import { DatedRow } from '../../../components/rows/DatedRow';
 import { useIsMinutesDraftRejected } from '../../../outbox/minutes-drafts';
 import { useMembership } from '../../../session/contexts';
-import { Text } from '../../../ui';
-import { MeetingStatusBadge } from './MeetingStatusBadge';
+import { Badge, Text } from '../../../ui';
+
+export function MeetingStatusBadge({ meeting }: { meeting: MeetingSummary }): ReactNode {
+  if (meeting.isWithdrawn) {
+    return <Badge label="Withdrawn" tone="warning" />;
+  }
+  return meeting.status === 'draft' ? <Badge label="Draft" /> : <Badge label="Published" tone="primary" />;
+}
 
 export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
   const navigation = useNavigation();

@@ -5,16 +5,27 @@ import { hasData } from '../../../api/query-state';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { useScreenRefresh } from '../../../components/screens/use-screen-refresh';
 import type { ScreenProps } from '../../../navigation/stack';
-import { HeaderRight, ScrollScreen } from '../../../ui';
+import { HeaderRight, ScrollScreen, sizes, SkeletonBlock, SkeletonRows, spacing } from '../../../ui';
 import { AgendaTab } from './AgendaTab';
 import { AttendeesTab } from './AttendeesTab';
 import { MeetingFooter } from './MeetingFooter';
 import { MeetingHeader } from './MeetingHeader';
 import { MeetingMenu } from './MeetingMenu';
-import { MeetingSkeleton } from './MeetingSkeleton';
 import { MinutesTab } from './MinutesTab';
 import { MotionsTab } from './MotionsTab';
 import type { TabName, TabProps } from './tabs';
+
+export function MeetingSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock width="60%" height={spacing.xxl} />
+      <SkeletonBlock width="70%" height={spacing.lg} />
+      <SkeletonBlock height={sizes.control} radius="control" />
+      <SkeletonBlock width="30%" height={spacing.xl} />
+      <SkeletonRows />
+    </>
+  );
+}
 
 const TAB_COMPONENTS: Record<TabName, ComponentType<TabProps>> = {
   agenda: AgendaTab,

@@ -1,14 +1,26 @@
 import type { Meeting } from '@hoa/contract';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useMinutesDraft } from '../../../outbox/minutes-drafts';
-import { Card, EmptyState, ScrollScreen, Section, Text } from '../../../ui';
+import { useMinutesDraft, useMinutesSaveStatus } from '../../../outbox/minutes-drafts';
+import { Button, Card, EmptyState, Footnote, HStack, ScrollScreen, Section, Text } from '../../../ui';
+import { SAVE_STATUS_LABELS } from './MeetingHeader';
 import { MinutesEditor } from './MinutesEditor';
-import { MinutesKeyboardToolbar } from './MinutesKeyboardToolbar';
 import type { TabProps } from './tabs';
 import { UnsavableDraft } from './UnsavableDraft';
 import { WithdrawnVersions } from './WithdrawnVersions';
+
+/** The keyboard of a multiline input has no Done key, and long text scrolls the header's status out of view. */
+export function MinutesKeyboardToolbar({ meetingId }: { meetingId: string }): ReactNode {
+  const saveStatus = useMinutesSaveStatus(meetingId);
+  return (
+    <HStack gap="md" justify="space-between">
+      <Footnote>{SAVE_STATUS_LABELS[saveStatus]}</Footnote>
+      <Button label="Done" shape="pill" onPress={() => Keyboard.dismiss()} />
+    </HStack>
+  );
+}
 
 function PublishedText({ text }: { text: string }): ReactNode {
   if (text === '') {

@@ -2,7 +2,7 @@ import { endpoints, type BillingSettings } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { AddUnitsPrompt } from '../../../components/units/AddUnitsPrompt';
+import { AddUnitsPrompt } from '../../../components/units/UnitSearchScreen';
 import { ScrollScreen } from '../../../ui';
 
 /** Renders `children` once the billing settings have loaded and the community has units. */

@@ -20,8 +20,8 @@ import { useFeedback } from '../../../components/actions/use-feedback';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import {
   LedgerPreviewSections,
   summarizePreview,

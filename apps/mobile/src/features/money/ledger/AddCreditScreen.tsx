@@ -12,8 +12,8 @@ import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import {
   LedgerPreviewSections,
   summarizePreview,

@@ -1,5 +1,6 @@
 import {
   BELOW_MINIMUM_MESSAGE,
+  endpoints,
   formatCents,
   isBelowOnlineMinimum,
   sumOutstandingCents,
@@ -7,19 +8,43 @@ import {
 } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Coins from 'lucide-react-native/icons/coins';
-import type { ReactNode } from 'react';
-import { hasData } from '../../../api/query-state';
+import { useState, type ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { hasData, type Query } from '../../../api/query-state';
 import { OfflineBanner } from '../../../components/screens/OfflineBanner';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState } from '../../../ui';
+import { useIsOnline } from '../../../services';
+import { EmptyState, sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../../ui';
 import { CheckInstructions } from './CheckInstructions';
 import { MessageLayout } from './MessageLayout';
 import { PayForm } from './PayForm';
-import { PaySkeleton } from './PaySkeleton';
 import { PendingPayment } from './PendingPayment';
-import { useCheckout } from './use-checkout';
 import { usePaymentFlow } from './use-payment-flow';
+
+/** The shape of a centered amount above rows. */
+export function PaySkeleton(): ReactNode {
+  return (
+    <>
+      <VStack gap="sm" align="center" style={{ paddingVertical: spacing.xxl }}>
+        <SkeletonBlock width="40%" height={spacing.lg} />
+        <SkeletonBlock width="55%" height={sizes.control} />
+      </VStack>
+      <SkeletonRows rowCount={3} />
+    </>
+  );
+}
+
+/** While online, hides the response cached by an earlier visit, which holds the charges of the previous payment. */
+export function useCheckout(unitId: string): Query<Checkout> {
+  const query = useEndpointQuery(endpoints.getCheckout, { unitId });
+  const isOnline = useIsOnline();
+  const [initialSavedAtMs] = useState(hasData(query) ? query.savedAtMs : null);
+  if (isOnline && hasData(query) && query.savedAtMs === initialSavedAtMs) {
+    return { status: query.status === 'stale' ? 'error' : 'loading', refresh: query.refresh };
+  }
+  return query;
+}
 
 export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   const { unitId } = route.params;

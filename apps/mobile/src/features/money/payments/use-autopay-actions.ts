@@ -2,8 +2,7 @@ import { endpoints, formatUnitName, type Autopay } from '@hoa/contract';
 import { useState } from 'react';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import { useAction, type AsyncAction } from '../../../components/actions/use-action';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useAnnounceResult, useFeedback } from '../../../components/actions/use-feedback';
 import { useServices } from '../../../services';
 import { usePaymentSheet } from './use-payment-sheet';
 

@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ApiError } from '../../../api/errors';
 import { useEndpointMutation } from '../../../api/hooks';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
+import { useAnnounceResult } from '../../../components/actions/use-feedback';
 import type { PaymentSheetResult } from '../../../interfaces/payment-sheet';
 import { useSetToast } from '../../../ui';
 import { usePaymentSheet } from './use-payment-sheet';

@@ -1,5 +1,6 @@
 import {
   AGING_BUCKET_NAMES,
+  AGING_BUCKETS,
   formatCents,
   formatCount,
   joinDetails,
@@ -9,8 +10,12 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, HStack, radii, spacing, Text, useColors, type ColorName } from '../../../ui';
-import { formatBucketLabel } from './bucket-label';
 import { ReportTotal } from './ReportTotal';
+
+/** Buckets count from the due date, so they hold dues that are still in their grace period and not late. */
+export function formatBucketLabel(bucketName: AgingBucketName): string {
+  return bucketName === 'currentCents' ? 'Due today or later' : `Due ${AGING_BUCKETS[bucketName].label} ago`;
+}
 
 const BUCKET_SHADES: Record<AgingBucketName, { color: ColorName; opacity: number }> = {
   currentCents: { color: 'primaryMuted', opacity: 1 },

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
-import { useEndpointPath } from '../../../components/files/use-endpoint-path';
+import { useEndpointPath } from '../../../components/files/use-remote-file';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { UnitRow } from '../../../components/units/UnitRow';
 import { useMembership } from '../../../session/contexts';

@@ -1,8 +1,7 @@
 import { endpoints, type StatementRequest } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
-import { useEndpointPath } from '../../../components/files/use-endpoint-path';
-import { useOpenFile, useShareFile } from '../../../components/files/use-remote-file';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
+import { useEndpointPath, useOpenFile, useShareFile } from '../../../components/files/use-remote-file';
 import { useIsOnline } from '../../../services';
 import { Button, ButtonRow } from '../../../ui';
 

@@ -8,8 +8,7 @@ import { SubmitButton } from '../../../components/forms/FormScreen';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
 import { useServices } from '../../../services';
 import { Button, EmailField, PasswordField, VStack } from '../../../ui';
-import { throwSignInError } from './sign-in-error';
-import { SignInFormError } from './SignInFormError';
+import { SignInFormError, throwSignInError } from './SignInFormError';
 
 type SignInValues = EndpointRequest<typeof endpoints.signIn>;
 

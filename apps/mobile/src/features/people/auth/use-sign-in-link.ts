@@ -14,7 +14,7 @@ import { useServices } from '../../../services';
 import { useSessionManager } from '../../../session/contexts';
 import type { SessionManager } from '../../../session/session-manager';
 import { useSetToast } from '../../../ui';
-import { throwSignInError } from './sign-in-error';
+import { throwSignInError } from './SignInFormError';
 
 type LinkInput = EndpointInput<typeof endpoints.verifySignInLink>;
 type LinkPreview = EndpointResponse<typeof endpoints.previewSignInLink>;

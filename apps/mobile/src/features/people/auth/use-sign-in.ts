@@ -2,7 +2,7 @@ import type { EndpointInput, endpoints } from '@hoa/contract';
 import { callPublicEndpoint } from '../../../api/http';
 import { useServices } from '../../../services';
 import { useSessionManager } from '../../../session/contexts';
-import { throwSignInError } from './sign-in-error';
+import { throwSignInError } from './SignInFormError';
 
 type SignInEndpoint = typeof endpoints.signIn | typeof endpoints.signUp;
 

@@ -2,7 +2,7 @@ import { endpoints, formatUnitName, type JoinRequest } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useConfirmedAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { useRelativeTime } from '../../../components/rows/relative-time';

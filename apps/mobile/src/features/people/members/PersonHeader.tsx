@@ -13,7 +13,7 @@ import {
   Text,
   VStack,
 } from '../../../ui';
-import { describeAppStatus } from './person-status';
+import { describeAppStatus } from './PersonRow';
 
 const AVATAR_SIZE = 80;
 

@@ -1,10 +1,28 @@
-import { isBoardMember, joinDetails, type Person } from '@hoa/contract';
+import { formatInstant, isBoardMember, joinDetails, type Person } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { UnitRow } from '../../../components/units/UnitRow';
 import { useMembership } from '../../../session/contexts';
 import { Avatar, Badge, Row } from '../../../ui';
-import { describeAppStatus } from './person-status';
+
+export function describeAppStatus(
+  { member, isFormerMember, invitedAt, invitationStatus }: Person,
+  timeZone: string,
+): string {
+  if (member !== null) {
+    return 'On the app';
+  }
+  if (isFormerMember) {
+    return 'No longer on the app · Gets no e-mail';
+  }
+  if (invitationStatus === 'sending') {
+    return 'Sending the invitation';
+  }
+  if (invitationStatus === 'failed') {
+    return "The invitation couldn't be delivered";
+  }
+  return invitedAt === null ? 'Not on the app yet' : `Invited ${formatInstant(invitedAt, timeZone, 'short')}`;
+}
 
 export function PersonRow({ person }: { person: Person }): ReactNode {
   const navigation = useNavigation();

@@ -11,8 +11,7 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { useAccount } from '../../../session/contexts';
 import { listPendingJoins } from '../../../session/pending-joins';
 import { IconButton, IconTile, Row, RowGroup, Section, TabHeader } from '../../../ui';
-import { DeclinedJoins } from './DeclinedJoins';
-import { PendingJoins } from './PendingJoins';
+import { DeclinedJoins, PendingJoins } from './PendingJoins';
 
 export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});

@@ -11,7 +11,18 @@ import { useEmailVerification } from '../../../components/people/use-email-verif
 import { usePolling } from '../../../components/screens/use-polling';
 import { useAccount } from '../../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../../session/pending-joins';
-import { Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, VStack } from '../../../ui';
+import { Banner, Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, VStack } from '../../../ui';
+
+export function DeclinedJoins(): ReactNode {
+  return useAccount().declinedJoins.map(({ communityId, communityName }) => (
+    <Banner
+      key={communityId}
+      tone="warning"
+      title={`${communityName} didn't approve your request.`}
+      message="If that is your home, talk to a board member, then ask again with the invite code."
+    />
+  ));
+}
 
 /** The board's answer also arrives as a push, but the user may have declined those. */
 const POLL_INTERVAL_MS = 15_000;

@@ -6,8 +6,7 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { listPendingJoins } from '../../../session/pending-joins';
 import { EmptyState } from '../../../ui';
-import { DeclinedJoins } from './DeclinedJoins';
-import { PendingJoins } from './PendingJoins';
+import { DeclinedJoins, PendingJoins } from './PendingJoins';
 
 /** The waiting screen of a user who is already a member somewhere. */
 export function PendingJoinsScreen({ navigation }: ScreenProps<'PendingJoins'>): ReactNode {

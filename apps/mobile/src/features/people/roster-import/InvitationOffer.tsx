@@ -2,7 +2,7 @@ import { endpoints, formatCount } from '@hoa/contract';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
+import { useAnnounceResult } from '../../../components/actions/use-feedback';
 import { SendInvitationsButton } from '../../../components/people/SendInvitationsButton';
 import { Banner, Footnote } from '../../../ui';
 

@@ -15,7 +15,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { ApiError } from '../../../api/errors';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useEndpointUpload } from '../../../components/files/use-endpoint-upload';
+import { useEndpointUpload } from '../../../components/files/upload-file';
 import { DateField } from '../../../components/forms/DateField';
 import { FormError } from '../../../components/forms/FormScreen';
 import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';

@@ -1,14 +1,32 @@
-import type { RosterDecision, RosterImportResult } from '@hoa/contract';
+import { formatCount, type RosterDecision, type RosterImportResult } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../../components/actions/use-action';
+import { FormResultScreen } from '../../../components/forms/FormResultScreen';
 import type { PickedDocument } from '../../../interfaces/document-picker';
 import { useServices } from '../../../services';
+import { Footnote } from '../../../ui';
 import { ColumnsStep, type FieldChoices } from './ColumnsStep';
 import { DecisionsStep, type DecisionAnswers } from './DecisionsStep';
 import { FileStep } from './FileStep';
-import { ImportResult } from './ImportResult';
+import { ImportTotals } from './ImportTotals';
+import { InvitationOffer } from './InvitationOffer';
 import { ReviewStep } from './ReviewStep';
 import { findMappingError, useRosterDraft, type PreviewOptions } from './use-roster-draft';
+
+export function ImportResult({ result }: { result: RosterImportResult }): ReactNode {
+  return (
+    <FormResultScreen
+      title={`${formatCount(result.unitCount, 'unit')} imported`}
+      message="You'll find them under Dues."
+    >
+      <InvitationOffer />
+      <ImportTotals totals={result} postedDuesCents={result.postedDuesCents} />
+      {result.owedCents + result.creditCents > 0 && (
+        <Footnote>Wrong balances? Under Dues, tap + and then “Undo a bill or import”.</Footnote>
+      )}
+    </FormResultScreen>
+  );
+}
 
 type Step =
   | { name: 'columns' }

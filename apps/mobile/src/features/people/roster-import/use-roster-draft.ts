@@ -2,8 +2,8 @@ import { endpoints, formatFileTooLargeMessage, LIMITS, type RosterPreview } from
 import { useRef, useState } from 'react';
 import { getErrorMessage } from '../../../api/errors';
 import type { HookInput } from '../../../api/hooks';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
-import { useEndpointUpload } from '../../../components/files/use-endpoint-upload';
+import { useAnnounceResult } from '../../../components/actions/use-feedback';
+import { useEndpointUpload } from '../../../components/files/upload-file';
 import type { PickedDocument } from '../../../interfaces/document-picker';
 
 export type PreviewOptions = HookInput<typeof endpoints.previewRosterImport>;

@@ -8,8 +8,8 @@ import {
 import { useState, type ReactNode } from 'react';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import { formatOwnerNames, listOwnerNames } from '../../../components/units/unit-text';
 import { useMembership } from '../../../session/contexts';
 import { EmailField, TextField, TitleBlock } from '../../../ui';

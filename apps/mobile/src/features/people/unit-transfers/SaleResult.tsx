@@ -2,8 +2,7 @@ import { endpoints, formatBalance, formatUnitName, type UnitTransfer } from '@ho
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
-import { useEndpointPath } from '../../../components/files/use-endpoint-path';
-import { useOpenFile } from '../../../components/files/use-remote-file';
+import { useEndpointPath, useOpenFile } from '../../../components/files/use-remote-file';
 import { FormResultScreen } from '../../../components/forms/FormResultScreen';
 import { Banner, DetailRow, Footnote, RowGroup } from '../../../ui';
 

@@ -9,7 +9,14 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { NoMatches } from '../../../components/screens/NoMatches';
 import { EmptyState } from '../../../ui';
-import { FILTER_LABELS } from './filter-labels';
+
+export const FILTER_LABELS: Record<UnitFilter, string> = {
+  all: 'All',
+  overdue: 'Overdue',
+  paid_up: 'Paid up',
+  credit: 'Credit',
+  archived: 'Archived',
+};
 
 interface NoUnitsProps {
   filter: UnitFilter;

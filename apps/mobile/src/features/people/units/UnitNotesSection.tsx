@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointPages } from '../../../api/hooks';
 import { hasData, type Query } from '../../../api/query-state';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
-import { OnlineButton } from '../../../components/actions/OnlineButton';
+import { OfflineNote, OnlineButton } from '../../../components/actions/OnlineButton';
 import { useMembership } from '../../../session/contexts';
 import {
   Banner,

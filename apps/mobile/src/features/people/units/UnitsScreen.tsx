@@ -22,9 +22,8 @@ import type { TabScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { FilterChips, TabHeader } from '../../../ui';
 import { DuesMenu } from './DuesMenu';
-import { FILTER_LABELS } from './filter-labels';
 import { FormerOwnersRow } from './FormerOwnersRow';
-import { NoUnits } from './NoUnits';
+import { FILTER_LABELS, NoUnits } from './NoUnits';
 
 function describeSummary({ counts, overdueCents }: UnitSummary): string {
   const overdueText = overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing';

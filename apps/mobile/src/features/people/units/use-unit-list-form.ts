@@ -1,8 +1,8 @@
 import { centsField, endpoints, formatCount } from '@hoa/contract';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../../api/hooks';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { useSubmitForm, type SubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import { parseUnitList } from './parse-unit-list';
 
 const unitListSchema = v.pipe(

@@ -1,9 +1,12 @@
 import {
   AUDIT_CATEGORIES,
   AUDIT_CATEGORY_LABELS,
+  countDaysBetween,
   endpoints,
+  formatDate,
   getCalendarDate,
   type AuditCategory,
+  type CalendarDate,
 } from '@hoa/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +16,17 @@ import { NoMatches } from '../../../components/screens/NoMatches';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, FilterChips, SearchField } from '../../../ui';
 import { AuditEventRow } from './AuditEventRow';
-import { formatDayTitle } from './day-titles';
+
+export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
+  if (date === today) {
+    return 'Today';
+  }
+  if (countDaysBetween(date, today) === 1) {
+    return 'Yesterday';
+  }
+  const isCurrentYear = formatDate(date, 'year') === formatDate(today, 'year');
+  return formatDate(date, isCurrentYear ? 'weekday' : 'medium');
+}
 
 type CategoryFilter = AuditCategory | 'all';
 

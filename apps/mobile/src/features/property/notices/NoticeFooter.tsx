@@ -2,7 +2,7 @@ import { endpoints, formatInstant, type Notice } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { useIsOnline } from '../../../services';

@@ -1,7 +1,7 @@
 import { endpoints, formatInstant, isDeliverableOnline, type Notice, type NoticeTenant } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useConfirmedAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { DeliveryBadge } from '../../../components/details/DeliveryStatus';

@@ -2,8 +2,7 @@ import { endpoints, type RequestDetail } from '@hoa/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useAnnounceResult, useFeedback } from '../../../components/actions/use-feedback';
 import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
 import { useServices } from '../../../services';
 import {

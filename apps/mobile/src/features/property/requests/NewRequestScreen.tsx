@@ -1,12 +1,12 @@
 import { canManageCommunity, LIMITS, REQUEST_CATEGORIES, REQUEST_CATEGORY_LABELS } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useBackgroundDraft } from '../../../components/forms/use-background-draft';
-import { useCreateId } from '../../../components/forms/use-create-id';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import { PhotoField, PICKING_PHOTOS_REASON } from '../../../components/photos/PhotoField';
 import { REQUEST_CATEGORY_ICONS } from '../../../components/requests/request-appearance';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
@@ -15,8 +15,7 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session/contexts';
 import { ChoiceField, ScrollScreen, TextField } from '../../../ui';
-import { NO_UNIT_CHOICE, requestFormSchema } from './request-form';
-import { RequestUnitFields } from './RequestUnitFields';
+import { NO_UNIT_CHOICE, requestFormSchema, RequestUnitFields } from './RequestUnitFields';
 import { useRequestQueue } from './use-request-queue';
 
 const CATEGORY_OPTIONS = REQUEST_CATEGORIES.map((value) => ({

@@ -5,7 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useEndpointQuery } from '../../../api/hooks';
 import type { Query } from '../../../api/query-state';
 import { LinkedText } from '../../../components/details/LinkedText';
+import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
+import { useRecordPhotos } from '../../../components/photos/use-record-photos';
 import { buildQueuedRequest, getQueuedBadge } from '../../../components/requests/queued-requests';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { getRequestStatusBadge } from '../../../components/requests/request-appearance';
@@ -16,12 +18,16 @@ import { Badge, Banner, spacing, TitleBlock } from '../../../ui';
 import { CommentComposer } from './CommentComposer';
 import { RequestComments } from './RequestComments';
 import { RequestMenu } from './RequestMenu';
-import { RequestPhotos } from './RequestPhotos';
 import { RequestRows } from './RequestRows';
 import { RequestTimeline } from './RequestTimeline';
 import { ResolutionPrompt } from './ResolutionPrompt';
 import { StatusButton } from './StatusButton';
 import { useReasonForm } from './use-status-change';
+
+/** A component of its own, so that upload progress does not render the rest of the screen. */
+export function RequestPhotos({ request }: { request: RequestDetail }): ReactNode {
+  return <PhotoGrid photos={useRecordPhotos(request)} />;
+}
 
 /** Reads the request from the outbox until the server has it. */
 function useRequest(requestId: string): Query<RequestDetail> {

@@ -1,11 +1,28 @@
-import { canManageCommunity, formatUnitName, isShortUnitLabel } from '@hoa/contract';
+import { canManageCommunity, endpoints, formatUnitName, isShortUnitLabel } from '@hoa/contract';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 import { UnitField } from '../../../components/forms/UnitField';
+import type { SubmitForm } from '../../../components/forms/use-submit-form';
+import { localPhotosSchema } from '../../../components/photos/photo';
 import { useMembership } from '../../../session/contexts';
 import { ChoiceField, Footnote } from '../../../ui';
-import { NO_UNIT_CHOICE, OTHER_UNIT_CHOICE, type RequestForm } from './request-form';
+
+export const NO_UNIT_CHOICE = 'no_unit';
+export const OTHER_UNIT_CHOICE = 'other_unit';
+
+export const requestFormSchema = v.object({
+  ...endpoints.createRequest.request.entries,
+  /** The id of one of the user's own units, `NO_UNIT_CHOICE` or `OTHER_UNIT_CHOICE`. */
+  unitChoice: v.string(),
+  photos: localPhotosSchema,
+});
+
+export type RequestForm = SubmitForm<
+  v.InferInput<typeof requestFormSchema>,
+  v.InferOutput<typeof requestFormSchema>
+>;
 
 const UNIT_VISIBILITY_NOTE = "The unit's owners and the board see this request.";
 

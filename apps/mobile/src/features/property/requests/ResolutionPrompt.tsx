@@ -1,7 +1,7 @@
 import { formatInstant, type RequestDetail } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { OfflineNote } from '../../../components/actions/OfflineNote';
+import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
 import { Banner, Button, ButtonRow, Card, Text } from '../../../ui';

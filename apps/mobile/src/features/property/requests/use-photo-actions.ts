@@ -1,6 +1,5 @@
 import { formatCount, LIMITS, type RequestDetail } from '@hoa/contract';
-import { useDenialToast } from '../../../components/actions/use-denial-toast';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useDenialToast, useFeedback } from '../../../components/actions/use-feedback';
 import { PHOTO_SOURCE_OPTIONS } from '../../../components/photos/photo-sources';
 import { usePhotoPicker } from '../../../components/photos/use-photo-picker';
 import { isAttachmentItem, mergeById } from '../../../outbox/items';

@@ -1,6 +1,5 @@
 import { endpoints, type RequestFilter, type RequestPage, type RequestSummary } from '@hoa/contract';
-import { useEndpointPages, type PagedQuery } from '../../../api/hooks';
-import { prependItems } from '../../../api/prepend-items';
+import { prependItems, useEndpointPages, type PagedQuery } from '../../../api/hooks';
 import { useQueuedRequests } from '../../../components/requests/queued-requests';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
 

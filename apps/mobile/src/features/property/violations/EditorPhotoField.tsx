@@ -6,7 +6,7 @@ import type { PhotoFieldProps } from '../../../components/photos/PhotoField';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
 import { mergeById } from '../../../outbox/items';
 import type { ViolationForm } from './use-violation-form';
-import { ViolationPhotoField } from './ViolationPhotoField';
+import { ViolationPhotoField } from './ViolationPhotos';
 
 interface EditorPhotoFieldProps extends Pick<PhotoFieldProps, 'onPickingChange'> {
   control: ViolationForm['control'];

@@ -7,16 +7,15 @@ import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { PdfPreviewButton } from '../../../components/files/PdfPreviewButton';
 import { UnprintableCharactersBanner } from '../../../components/files/UnprintableCharactersBanner';
-import { useCreateId } from '../../../components/forms/use-create-id';
-import { NoticeDeadline } from '../../../components/notices/NoticeDeadline';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import { NoticeDelivery } from '../../../components/notices/NoticeDelivery';
-import { NoticeLetter } from '../../../components/notices/NoticeLetter';
+import { NoticeDeadline, NoticeLetter } from '../../../components/notices/NoticeLetter';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { usePreviewCheck } from '../../../components/use-preview-check';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Badge, Banner, Footnote, TitleBlock } from '../../../ui';
-import { IssueNoticeButton } from './IssueNoticeButton';
+import { IssueNoticeButton } from './ViolationFooter';
 
 function PreviewContent({ preview }: { preview: NoticePreview }): ReactNode {
   return (

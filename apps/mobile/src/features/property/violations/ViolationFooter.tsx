@@ -1,10 +1,15 @@
 import { isPastCureDate, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { getPhotoUpload } from '../../../components/photos/photo';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
-import { Button, ButtonRow } from '../../../ui';
-import { IssueNoticeButton } from './IssueNoticeButton';
+import { Button, ButtonRow, type ButtonProps } from '../../../ui';
+
+export function IssueNoticeButton(props: ButtonProps): ReactNode {
+  return <OnlineButton icon={Send} offlineReason="Connect to the internet to issue a notice." {...props} />;
+}
 
 interface ViolationFooterProps {
   violation: Violation;

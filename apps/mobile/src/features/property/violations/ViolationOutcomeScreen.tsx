@@ -10,7 +10,7 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, TextField } from '../../../ui';
-import { FineField } from './FineField';
+import { FineField } from './AddFineScreen';
 import { ViolationTitle } from './ViolationTitle';
 
 export const OUTCOME_TEXTS: Record<

@@ -1,14 +1,26 @@
-import { getNoticeErrors, type Violation } from '@hoa/contract';
+import { getNoticeErrors, LIMITS, type Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useConfirmedAction } from '../../../components/actions/use-action';
 import { isStoredPhoto, type Photo } from '../../../components/photos/photo';
+import { PhotoField, type PhotoFieldProps } from '../../../components/photos/PhotoField';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
 import type { Confirmation } from '../../../interfaces/dialogs';
+import { useIsOnline } from '../../../services';
 import { Banner } from '../../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
 import { usePhotoChanges } from './use-photo-changes';
-import { ViolationPhotoField } from './ViolationPhotoField';
+
+export function ViolationPhotoField(props: Omit<PhotoFieldProps, 'maxCount'>): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <PhotoField
+      maxCount={LIMITS.violationPhotoCount}
+      disabledReason={isOnline ? undefined : 'Connect to the internet to add photos.'}
+      {...props}
+    />
+  );
+}
 
 const REMOVAL_CONFIRMATION: Confirmation = {
   title: 'Remove this photo?',

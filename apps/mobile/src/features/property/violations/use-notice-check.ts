@@ -1,7 +1,7 @@
 import { getNoticeErrors, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useAnnounceResult } from '../../../components/actions/use-announce-result';
+import { useAnnounceResult } from '../../../components/actions/use-feedback';
 import { useUnsentItems } from '../../../outbox/use-outbox';
 
 export const UNSENT_PHOTO_MESSAGE = "A photo hasn't finished uploading.";

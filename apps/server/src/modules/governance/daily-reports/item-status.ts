@@ -5,7 +5,7 @@ import type { Database } from '../../../db/connection';
 import { selectOverdueCharges } from '../../money/ledger';
 import { isOpenRequest } from '../../property/requests';
 import { isAwaitingCure } from '../../property/violations';
-import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './thresholds';
+import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './collect-items';
 
 /**
  * Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built.

@@ -17,7 +17,20 @@ import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { createPage, decodeCursor } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
-import { NotFoundError } from '../../../errors';
+import { ConflictError, NotFoundError } from '../../../errors';
+
+const REFUSAL_MESSAGES: Record<EventStatus, string> = {
+  draft: "This event isn't published yet.",
+  scheduled: 'Cancel this event first, so that everyone who is going finds out.',
+  canceled: 'This event was canceled.',
+  ended: 'This event has ended.',
+};
+
+export function assertEventStatus({ status }: CommunityEvent, allowedStatuses: EventStatus[]): void {
+  if (!allowedStatuses.includes(status)) {
+    throw new ConflictError(`event_${status}`, REFUSAL_MESSAGES[status]);
+  }
+}
 
 const cursorSchema = v.strictTuple([instantField, idField]);
 

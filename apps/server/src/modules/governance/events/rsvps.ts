@@ -18,8 +18,7 @@ import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { createPage, decodeCursor } from '../../../db/pagination';
 import { ConflictError } from '../../../errors';
-import { getEvent, lockEvent } from './queries';
-import { assertEventStatus } from './statuses';
+import { assertEventStatus, getEvent, lockEvent } from './queries';
 
 const cursorSchema = v.strictTuple([v.picklist(RSVP_ANSWERS), createTextField(LIMITS.titleLength), idField]);
 

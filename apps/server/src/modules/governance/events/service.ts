@@ -13,8 +13,7 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, ValidationError } from '../../../errors';
 import { notifyAttendees } from './notifications';
-import { getEvent, lockEvent } from './queries';
-import { assertEventStatus } from './statuses';
+import { assertEventStatus, getEvent, lockEvent } from './queries';
 
 const FIELDS_THAT_NOTIFY = ['start', 'end', 'location'] as const;
 

@@ -10,10 +10,25 @@ import {
   type endpoints,
 } from '@hoa/contract';
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Actor, AuthenticatedUser, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { assertRetryUnedited, createIdConflictError } from '../../../db/idempotency';
-import { assertTimeZoneSupported } from './time-zones';
+import { ValidationError } from '../../../errors';
+
+const INVALID_PARAMETER_VALUE = '22023';
+
+/** Node accepts legacy names that PostgreSQL may lack. One such name would fail the jobs' queries for everyone. */
+export async function assertTimeZoneSupported(database: Database, timeZone: string): Promise<void> {
+  try {
+    await sql`select timestamptz 'epoch' at time zone ${timeZone}::text`.execute(database);
+  } catch (error) {
+    if (error instanceof pg.DatabaseError && error.code === INVALID_PARAMETER_VALUE) {
+      throw new ValidationError({ timeZone: "We can't use that time zone. Choose another." });
+    }
+    throw error;
+  }
+}
 
 export function generateInviteCode(): string {
   const pickCharacter = (): string => INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length));

@@ -3,8 +3,7 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { generateInviteCode, getCommunity, lockCommunity } from './communities';
-import { assertTimeZoneSupported } from './time-zones';
+import { assertTimeZoneSupported, generateInviteCode, getCommunity, lockCommunity } from './communities';
 
 const SETTING_LABELS = [
   ['name', 'name'],

@@ -1,7 +1,13 @@
 import { LIMITS } from '@hoa/contract';
+import { fileTypeFromBuffer } from 'file-type';
 import sharp, { type Sharp } from 'sharp';
 import { HttpError } from '../../../errors';
-import { detectMimeType } from './mime-types';
+
+export async function detectMimeType(bytes: Buffer): Promise<string> {
+  // file-type parses into archives and containers, and rejects when one is cut short.
+  const fileType = await fileTypeFromBuffer(bytes).catch(() => undefined);
+  return fileType?.mime ?? 'application/octet-stream';
+}
 
 const DECODABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 const THUMBNAIL_EDGE_PIXELS = 480;

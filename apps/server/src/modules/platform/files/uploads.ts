@@ -3,8 +3,7 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { DOCX_CONTENT_TYPE, XLSX_CONTENT_TYPE } from '@hoa/contract';
 import { HttpError } from '../../../errors';
 import { readUploadBytes, readUploadChunks, type UploadedFile } from '../../../http/file-transfer';
-import { encodeDocumentImage, encodePhoto, type EncodedPhoto } from './images';
-import { detectMimeType } from './mime-types';
+import { detectMimeType, encodeDocumentImage, encodePhoto, type EncodedPhoto } from './images';
 import type { NewFile } from './storage';
 
 /** PDF viewers look this far for the signature. */

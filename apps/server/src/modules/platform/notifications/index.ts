@@ -13,5 +13,4 @@ export {
 } from './notification';
 export { copyPreferences } from './preferences';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
-export { findUnreachableOwnerships } from './reachability';
-export { listRecipients, type Recipient } from './recipients';
+export { findUnreachableOwnerships, listRecipients, type Recipient } from './recipients';

@@ -1,10 +1,30 @@
-import type { NotificationKind } from '@hoa/contract';
+import type { NotificationKind, UnreachableReason } from '@hoa/contract';
+import { groupBy } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { isCurrentOwnership } from '../../people/communities';
 import type { Notification } from './notification';
 import { loadPreferenceCheck } from './preferences';
+
+/** Returns those of `ownershipIds` on which none of `recipients` gets a push or an e-mail, each with the reason. */
+export function findUnreachableOwnerships(
+  recipients: Recipient[],
+  ownershipIds: string[],
+): Map<string, UnreachableReason> {
+  const recipientsByOwnership = groupBy(recipients, (recipient) => recipient.ownershipId ?? '');
+  const reasons = new Map<string, UnreachableReason>();
+  for (const ownershipId of ownershipIds) {
+    const residents = recipientsByOwnership[ownershipId] ?? [];
+    if (residents.every(({ email, deviceTokenIds }) => email === null && deviceTokenIds.length === 0)) {
+      reasons.set(
+        ownershipId,
+        residents.some(({ hasAddress }) => hasAddress) ? 'unsubscribed' : 'no_address',
+      );
+    }
+  }
+  return reasons;
+}
 
 type RecipientQuery = Pick<Notification, 'communityId' | 'kind' | 'audience' | 'excludedUserId'>;
 

@@ -1,10 +1,27 @@
-import { canViewBoardRecords, type RequestStatus, type ResidentType } from '@hoa/contract';
-import { sql, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import {
+  canViewBoardRecords,
+  type RequestStatus,
+  type RequestSummary,
+  type ResidentType,
+} from '@hoa/contract';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
-import type { Transaction } from '../../../db/connection';
+import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
-import type { Requests } from '../../../db/schema';
+import type { DB, Requests } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
+
+const unitLabel = sql<string | null>`(
+  select units.label from ownerships join units on units.id = ownerships.unit_id
+  where ownerships.id = requests.ownership_id
+)`;
+
+export function selectSummaries(database: Database): SelectQueryBuilder<DB, 'requests', RequestSummary> {
+  return database
+    .selectFrom('requests')
+    .select(['id', 'title', 'category', 'status', 'isDeclined', 'assignee', 'createdAt', 'updatedAt'])
+    .select(unitLabel.as('unitLabel'));
+}
 
 export type RequestRecord = Selectable<Requests>;
 

@@ -7,9 +7,8 @@ import { isAnyOf } from '../../../db/expressions';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
-import { creatorResidentType, isVisibleTo } from './access';
+import { creatorResidentType, isVisibleTo, selectSummaries } from './access';
 import { addPhotoUrls, photoIds } from './photos';
-import { selectSummaries } from './summaries';
 
 /** Inside JSON, PostgreSQL writes a timestamp with an offset and the driver's parser does not run. */
 const createdAt = sql<Instant>`to_char(created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`.as('createdAt');

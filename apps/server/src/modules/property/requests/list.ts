@@ -11,9 +11,8 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
-import { hasStatus, isVisibleTo } from './access';
+import { hasStatus, isVisibleTo, selectSummaries } from './access';
 import { addPhotoUrls, photoIds } from './photos';
-import { selectSummaries } from './summaries';
 
 function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
   if (filter === undefined) {

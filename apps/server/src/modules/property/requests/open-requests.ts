@@ -8,8 +8,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
-import { hasStatus, isVisibleToResident } from './access';
-import { selectSummaries } from './summaries';
+import { hasStatus, isVisibleToResident, selectSummaries } from './access';
 
 interface OpenRequestFilter {
   communityId: string;
