@@ -16,7 +16,7 @@ import { QueryStatus } from '@reduxjs/toolkit/query/react';
 import * as v from 'valibot';
 import type { FileTransfer } from '../interfaces/file-transfer';
 import type { Services } from '../interfaces/services';
-import type { Account } from '../session/contexts';
+import type { CurrentUser } from '../session/contexts';
 import { listOwnedUnits } from '../session/selection';
 import { loadStoredSession } from '../session/stored-session';
 import { cache } from './cache';
@@ -45,7 +45,7 @@ function listGrants(membership: Membership | undefined): string[] {
   ].filter((grant) => grant !== false);
 }
 
-function listShrunkMemberships(previousAccount: Account, account: Account): Membership[] {
+function listShrunkMemberships(previousAccount: CurrentUser, account: CurrentUser): Membership[] {
   return previousAccount.memberships.filter((previous) => {
     const grants = listGrants(
       account.memberships.find(({ communityId }) => communityId === previous.communityId),
@@ -72,7 +72,7 @@ export function reduceCache(state: CacheState | undefined, action: UnknownAction
   });
 }
 
-function findCachedAccount(state: { cache: CacheState }): Account | undefined {
+function findCachedUser(state: { cache: CacheState }): CurrentUser | undefined {
   const { data } = cache.endpoints.getResource.select(endpoints.getMe.url)(state);
   const result = v.safeParse(endpoints.getMe.response, data);
   return result.success ? result.output : undefined;
@@ -88,8 +88,8 @@ export function createAccessLossMiddleware(
       cache.endpoints.getResource.matchFulfilled(action) &&
       action.meta.arg.originalArgs === endpoints.getMe.url,
     async effect(_action, { getOriginalState, getState, dispatch }) {
-      const previousAccount = findCachedAccount(getOriginalState());
-      const account = findCachedAccount(getState());
+      const previousAccount = findCachedUser(getOriginalState());
+      const account = findCachedUser(getState());
       if (previousAccount === undefined || account === undefined) {
         // After the cache has expired or changed its format, nothing says under which access the files were saved.
         await fileTransfer.clearDownloads();

@@ -8,7 +8,7 @@ import { useMidnightRefresh } from '../api/use-midnight-refresh';
 import { AccountLoadingScreen } from '../features/people/auth/AccountLoadingScreen';
 import { useSignInLink } from '../features/people/auth/use-sign-in-link';
 import { usePushNotifications } from '../features/platform/notifications/use-push-notifications';
-import { AccountContext, MembershipContext, useAccount } from '../session/contexts';
+import { CurrentUserContext, MembershipContext, useCurrentUser } from '../session/contexts';
 import { getCurrentMembership } from '../session/selection';
 import { buildLinkAction } from './link-action';
 import { RenderErrorBoundary } from './RenderErrorBoundary';
@@ -28,7 +28,7 @@ function openInvitation(inviteCode: string): void {
 
 /** The `key` closes every open screen when the community or the user's tabs in it change. */
 function AccountNavigator(): ReactNode {
-  const account = useAccount();
+  const account = useCurrentUser();
   const selection = useAppSelector((state) => state.selection);
   const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
   usePushNotifications(account);
@@ -63,13 +63,13 @@ function AccountGate(): ReactNode {
   useSignInLink(() => dispatch(invalidateQueries()));
   if (hasData(query)) {
     return (
-      <AccountContext value={query.data}>
+      <CurrentUserContext value={query.data}>
         {query.data.user.hasPassword ? (
           <AccountNavigator />
         ) : (
           <StackNavigator>{finishAccountScreen}</StackNavigator>
         )}
-      </AccountContext>
+      </CurrentUserContext>
     );
   }
   return (

@@ -4,7 +4,7 @@ import { useRequiredContext } from '../ui';
 import type { SessionManager } from './session-manager';
 import type { UserSession } from './user-session';
 
-export type Account = EndpointResponse<typeof endpoints.getMe>;
+export type CurrentUser = EndpointResponse<typeof endpoints.getMe>;
 
 export interface CurrentMembership extends Membership {
   /** The selected one of the user's own `units`. A board member may have none. */
@@ -13,7 +13,7 @@ export interface CurrentMembership extends Membership {
 
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const UserSessionContext = createContext<UserSession | null>(null);
-export const AccountContext = createContext<Account | null>(null);
+export const CurrentUserContext = createContext<CurrentUser | null>(null);
 export const MembershipContext = createContext<CurrentMembership | null>(null);
 
 export function useSessionManager(): SessionManager {
@@ -24,8 +24,8 @@ export function useUserSession(): UserSession {
   return useRequiredContext(UserSessionContext, 'UserSessionContext');
 }
 
-export function useAccount(): Account {
-  return useRequiredContext(AccountContext, 'AccountContext');
+export function useCurrentUser(): CurrentUser {
+  return useRequiredContext(CurrentUserContext, 'CurrentUserContext');
 }
 
 /** Returns the active membership in the selected community. */

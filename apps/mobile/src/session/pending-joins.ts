@@ -1,4 +1,4 @@
-import type { Account } from './contexts';
+import type { CurrentUser } from './contexts';
 
 export interface PendingJoin {
   id: string;
@@ -7,7 +7,7 @@ export interface PendingJoin {
 }
 
 /** Lists the user's requests that wait for a board, in every community. */
-export function listPendingJoins({ memberships }: Account): PendingJoin[] {
+export function listPendingJoins({ memberships }: CurrentUser): PendingJoin[] {
   return memberships.flatMap(({ communityName, joinRequests }) =>
     joinRequests.map((joinRequest) => ({ ...joinRequest, communityName })),
   );

@@ -1,6 +1,6 @@
 import type { Membership } from '@hoa/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Account, CurrentMembership } from './contexts';
+import type { CurrentUser, CurrentMembership } from './contexts';
 
 interface Selection {
   communityId?: string;
@@ -26,7 +26,7 @@ export function listOwnedUnits({ units }: Membership): Membership['units'] {
 }
 
 /** Falls back to the first active membership and its first unit when `selection` names neither. */
-export function getCurrentMembership(account: Account, selection: Selection): CurrentMembership | null {
+export function getCurrentMembership(account: CurrentUser, selection: Selection): CurrentMembership | null {
   const memberships = account.memberships.filter(({ status }) => status === 'active');
   const membership =
     memberships.find(({ communityId }) => communityId === selection.communityId) ?? memberships[0];

@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { startCluster } from './cluster';
-import { expectNoRepeatedNotifications, expectNothingLost } from './guarantees';
+import { expectNoRepeatedNotifications, expectConfirmedWritesPersisted } from './guarantees';
 import { deliverWebhook } from './operations';
 import { OPERATION_COUNT, runWorkload } from './workload';
 
@@ -12,7 +12,7 @@ test('loses nothing when processes are killed', async () => {
     injectFault: cluster.killAndReplaceProcess,
   });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
 });
 
 test('loses nothing when database connections are cut', async () => {
@@ -20,10 +20,10 @@ test('loses nothing when database connections are cut', async () => {
 
   const expected = await runWorkload(cluster, {
     faultInterval: 40,
-    injectFault: cluster.databaseProxy.cutConnections,
+    injectFault: cluster.databaseProxy.destroyConnections,
   });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
 });
 
 test('loses nothing when PostgreSQL terminates its sessions', async () => {
@@ -34,7 +34,7 @@ test('loses nothing when PostgreSQL terminates its sessions', async () => {
     injectFault: cluster.terminateDatabaseSessions,
   });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
 });
 
 test('loses and repeats nothing when responses are dropped', async () => {
@@ -46,7 +46,7 @@ test('loses and repeats nothing when responses are dropped', async () => {
 
   const expected = await runWorkload(cluster, { faultInterval: 7, injectFault: dropResponses });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
   expectNoRepeatedNotifications(cluster, expected);
 });
 
@@ -60,7 +60,7 @@ test('loses and repeats nothing when webhooks arrive twice and in reverse order'
 
   const expected = await runWorkload(cluster, { faultInterval: 5, injectFault: deliverReversedDuplicates });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
   expectNoRepeatedNotifications(cluster, expected);
 });
 
@@ -78,6 +78,6 @@ test('loses and repeats nothing when SMTP and push are down for half of the work
     injectFault: endOutages,
   });
 
-  await expectNothingLost(cluster, expected);
+  await expectConfirmedWritesPersisted(cluster, expected);
   expectNoRepeatedNotifications(cluster, expected);
 });

@@ -58,7 +58,7 @@ async function expectNotificationsDelivered(cluster, { emails, pushes }) {
 }
 
 /** `expected` is the result of `runWorkload`. */
-export async function expectNothingLost(cluster, expected) {
+export async function expectConfirmedWritesPersisted(cluster, expected) {
   await expectRecordsOnce(cluster, expected);
   await expectLedgerToMatchStripe(cluster, expected);
   await expectStoredFiles(cluster);

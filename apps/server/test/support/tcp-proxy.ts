@@ -19,7 +19,7 @@ export async function startTcpProxy(target) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
-  function cutConnections() {
+  function destroyConnections() {
     for (const socket of sockets) {
       socket.destroy();
     }
@@ -27,14 +27,14 @@ export async function startTcpProxy(target) {
 
   onTestFinished(() => {
     server.close();
-    cutConnections();
+    destroyConnections();
   });
   return {
     port: server.address().port,
-    cutConnections,
+    destroyConnections,
     startOutage() {
       isDown = true;
-      cutConnections();
+      destroyConnections();
     },
     endOutage() {
       isDown = false;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
-import { useAccount } from '../../session/contexts';
+import { useCurrentUser } from '../../session/contexts';
 import { IconTile, Row, RowGroup } from '../../ui';
 
 /** Shown after a sign-in by link or code, for as long as a password can be set without the current one. */
 export function PasswordOffer(): ReactNode {
   const navigation = useNavigation();
-  const { isLinkSession, canResetPassword } = useAccount();
+  const { isLinkSession, canResetPassword } = useCurrentUser();
   if (!isLinkSession || !canResetPassword) {
     return null;
   }

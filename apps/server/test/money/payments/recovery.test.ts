@@ -26,7 +26,7 @@ import {
 const RESTORE_TIME = '2027-04-03T12:00:00Z';
 
 /** Returns a function that puts the app's tables back as they are now. The processor keeps its records. */
-async function takeBackup(database) {
+async function createBackup(database) {
   const { rows: tables } = await sql`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as column_list
     from information_schema.columns
@@ -53,7 +53,7 @@ describe('reconciliation on a restored database', () => {
   test('records the payment of an owner without autopay, on the day that it was made', async () => {
     const { server, database, unit, resident } = await createOwingUnit({ now: '2027-03-10T17:00:00Z' });
     await runJob(server, 'payment-reconciliation');
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await payOnline(unit, resident);
     await restoreBackup();
 
@@ -65,7 +65,7 @@ describe('reconciliation on a restored database', () => {
 
   test('records a lost payment once a newer one has finished processing', async () => {
     const { server, database, unit, resident } = await createOwingUnit();
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await payOnline(unit, resident);
     await restoreBackup();
     await payOnline(unit, resident, { testNumber: TEST_NUMBERS.approvedBank });
@@ -77,7 +77,7 @@ describe('reconciliation on a restored database', () => {
 
   test('does not repeat a payment that the board has entered again by hand', async () => {
     const { server, database, unit, resident } = await createOwingUnit({ now: '2027-03-10T17:00:00Z' });
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await payOnline(unit, resident, { amountCents: 15000 });
     await restoreBackup();
     await recordCheck(unit, { paymentMethod: 'other', amountCents: 15000, receivedOn: '2027-03-10' });
@@ -90,7 +90,7 @@ describe('reconciliation on a restored database', () => {
   test('records a refund that was made after the backup', async () => {
     const { server, database, board, unit, entryId } = await createPaidStripeUnit();
     await runJob(server, 'payment-reconciliation');
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await board.call(endpoints.refundPayment, { entryId, amountCents: 5000, reason: 'Overpaid' });
     await restoreBackup();
 
@@ -148,7 +148,7 @@ describe('reconciliation on a restored database', () => {
 describe('autopay on a restored database', () => {
   test('records its earlier debit as the payment of the dues that are posted again', async () => {
     const { server, database, unit } = await createEnrolledUnit();
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await runAprilJobs(server);
     await restoreBackup();
 
@@ -162,7 +162,7 @@ describe('autopay on a restored database', () => {
 
   test('waits for its earlier bank debit', async () => {
     const { server, database, unit } = await createEnrolledUnit(TEST_NUMBERS.approvedBank);
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await runAprilJobs(server);
     await restoreBackup();
 
@@ -174,7 +174,7 @@ describe('autopay on a restored database', () => {
   test("takes only what the owner's own payment left", async () => {
     const { server, database, unit, resident } = await createEnrolledUnit();
     await runJob(server, 'dues', APRIL_DUE_TIME);
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await payOnline(unit, resident, { amountCents: 35000 });
     await restoreBackup();
 
@@ -186,7 +186,7 @@ describe('autopay on a restored database', () => {
 
   test('makes no second charge at Stripe', async () => {
     const { server, database, stripe } = await createDueStripeAutopay();
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await runJob(server, 'autopay');
     await restoreBackup();
 
@@ -198,7 +198,7 @@ describe('autopay on a restored database', () => {
 
   test('ends again without a debit when it was turned off after the backup', async () => {
     const { server, database, stripe, unit, resident } = await createDueStripeAutopay();
-    const restoreBackup = await takeBackup(database);
+    const restoreBackup = await createBackup(database);
     await resident.call(endpoints.disableAutopay, { unitId: unit.id });
     await restoreBackup();
 

@@ -21,7 +21,7 @@ async function sendAnnouncement(community) {
   return (await getSentEmails(community.server)).slice(earlierEmailCount);
 }
 
-function unsubscribe(server, { unsubscribeUrl }) {
+function postUnsubscribeForm(server, { unsubscribeUrl }) {
   return server.app.inject({ method: 'POST', url: unsubscribeUrl });
 }
 
@@ -129,7 +129,7 @@ describe('notification choices', () => {
     const { server, community, resident, unit } = await createCommunityWithResident();
     await addRosterOwner(unit, { name: 'Lee Reyes', email: OLD_EMAIL });
     const [email] = await sendAnnouncement(community);
-    await unsubscribe(server, email);
+    await postUnsubscribeForm(server, email);
 
     await changeEmail(server, resident);
 
@@ -141,7 +141,7 @@ describe('notification choices', () => {
     const [email] = await sendAnnouncement(community);
     await changeEmail(server, resident);
 
-    await unsubscribe(server, email);
+    await postUnsubscribeForm(server, email);
 
     expect(await sendAnnouncement(community)).toEqual([]);
   });
@@ -152,7 +152,7 @@ describe('notification choices', () => {
     const [email] = await sendAnnouncement(community);
     await changeEmail(server, resident);
 
-    await unsubscribe(server, email);
+    await postUnsubscribeForm(server, email);
 
     expect(await sendAnnouncement(community)).toMatchObject([{ to: NEW_EMAIL }]);
   });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
-import { balanceStatusSchema, monthlyCollectionSchema, overdueAccountSchema } from '../money/ledger';
+import { balanceStatusSchema, monthlyCollectionSchema, overdueOwnershipSchema } from '../money/ledger';
 import { autopayDebitSchema } from '../money/payments/activity';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
@@ -57,7 +57,7 @@ const boardDashboardSchema = v.object({
   overdue: v.object({
     accountCount: v.number(),
     overdueCents: v.number(),
-    accounts: v.array(overdueAccountSchema),
+    accounts: v.array(overdueOwnershipSchema),
   }),
   collections: v.array(monthlyCollectionSchema),
   openRequestCounts: openRequestCountsSchema,

@@ -110,7 +110,7 @@ export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
 export const openChargeSchema = v.object({ ...ledgerEntrySchema.entries, dueDate: v.string() });
 export type OpenCharge = v.InferOutput<typeof openChargeSchema>;
 
-export const overdueAccountSchema = v.object({
+export const overdueOwnershipSchema = v.object({
   ownershipId: v.string(),
   unitId: v.string(),
   unitLabel: v.string(),
@@ -119,7 +119,7 @@ export const overdueAccountSchema = v.object({
   overdueCents: v.number(),
   daysOverdue: v.number(),
 });
-export type OverdueAccount = v.InferOutput<typeof overdueAccountSchema>;
+export type OverdueOwnership = v.InferOutput<typeof overdueOwnershipSchema>;
 
 export const monthlyCollectionSchema = v.object({
   monthStart: v.string(),

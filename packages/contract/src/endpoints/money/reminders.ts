@@ -3,10 +3,10 @@ import { defineEndpoints } from '../../endpoint';
 import { idField } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { DELIVERY_STATUSES, UNREACHABLE_REASONS } from '../../rules/platform/notification-kinds';
-import { overdueAccountSchema } from './ledger';
+import { overdueOwnershipSchema } from './ledger';
 
-const reminderAccountSchema = v.object({
-  ...overdueAccountSchema.entries,
+const reminderCandidateSchema = v.object({
+  ...overdueOwnershipSchema.entries,
   /** The ownership's id. */
   id: v.string(),
   /** Only a `ready` account can be reminded. */
@@ -15,7 +15,7 @@ const reminderAccountSchema = v.object({
   /** That of the latest reminder. Null when there is none, or its delivery was not recorded. */
   deliveryStatus: v.nullable(v.picklist(DELIVERY_STATUSES)),
 });
-export type ReminderAccount = v.InferOutput<typeof reminderAccountSchema>;
+export type ReminderCandidate = v.InferOutput<typeof reminderCandidateSchema>;
 
 const reminderSummarySchema = v.object({
   accountCount: v.number(),
@@ -31,7 +31,7 @@ export const reminderEndpoints = defineEndpoints({
     url: '/communities/:communityId/reminders',
     access: 'board',
     request: v.object(pageFields),
-    response: v.object({ ...createPageEntries(reminderAccountSchema), summary: reminderSummarySchema }),
+    response: v.object({ ...createPageEntries(reminderCandidateSchema), summary: reminderSummarySchema }),
   },
   remindAllUnits: {
     method: 'POST',

@@ -51,7 +51,7 @@ const agingAmountsSchema = v.object({
 });
 export type AgingAmounts = v.InferOutput<typeof agingAmountsSchema>;
 
-const agingAccountSchema = v.object({
+const agingRowSchema = v.object({
   ...agingAmountsSchema.entries,
   /** The id of the ownership. */
   id: v.string(),
@@ -61,7 +61,7 @@ const agingAccountSchema = v.object({
   isFormerOwner: v.boolean(),
   ...balanceStatusSchema.entries,
 });
-export type AgingAccount = v.InferOutput<typeof agingAccountSchema>;
+export type AgingRow = v.InferOutput<typeof agingRowSchema>;
 
 const agingTotalsSchema = v.object({ ...agingAmountsSchema.entries, owingAccountCount: v.number() });
 export type AgingTotals = v.InferOutput<typeof agingTotalsSchema>;
@@ -117,7 +117,7 @@ export const statementEndpoints = defineEndpoints({
     url: '/communities/:communityId/reports/aging',
     access: 'board',
     request: v.object(pageFields),
-    response: v.object({ ...createPageEntries(agingAccountSchema), totals: agingTotalsSchema }),
+    response: v.object({ ...createPageEntries(agingRowSchema), totals: agingTotalsSchema }),
   },
   downloadAgingReport: {
     method: 'GET',

@@ -23,7 +23,7 @@ import { CollectionChart } from './CollectionChart';
 import { CreateMenu } from './CreateMenu';
 import { DailyReportCard } from './DailyReportCard';
 import { OpenRequests } from './OpenRequests';
-import { OverdueAccounts } from './OverdueAccounts';
+import { OverdueOwnerships } from './OverdueOwnerships';
 import { OwnUnitAlerts } from './OwnUnitAlerts';
 import { SetupChecklist } from './SetupChecklist';
 import { StatTiles } from './StatTiles';
@@ -88,7 +88,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       <OwnUnitAlerts balances={dashboard.balances} unreadNotices={dashboard.unreadNotices} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}
-      <OverdueAccounts overdue={dashboard.overdue} />
+      <OverdueOwnerships overdue={dashboard.overdue} />
       <OpenRequests counts={dashboard.openRequestCounts} />
       <ViolationSections dashboard={dashboard} />
       {!hasChart && <NoCollections />}

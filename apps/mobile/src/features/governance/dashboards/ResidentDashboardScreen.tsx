@@ -5,7 +5,7 @@ import { useEndpointQuery } from '../../../api/hooks';
 import { PasswordOffer } from '../../../components/people/PasswordOffer';
 import { DashboardSkeleton } from '../../../components/screens/DashboardSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { useAccount, useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { Avatar, getInitials, TabHeader, Touchable, useIsLargeText } from '../../../ui';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { ResidentSections } from './ResidentSections';
@@ -24,7 +24,7 @@ function SettingsButton({ userName }: { userName: string }): ReactNode {
 }
 
 function Greeting(): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const { communityName, unit } = useMembership();
   const isLargeText = useIsLargeText();
   const [firstName] = user.name.split(' ');

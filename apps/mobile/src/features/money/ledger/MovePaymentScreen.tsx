@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { describeLastPayment, listOwnerNames } from '../../../components/units/unit-text';
-import { UnitAccountRow } from '../../../components/units/UnitAccountRow';
+import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { UnitRow } from '../../../components/units/UnitRow';
 import { UnitSearchScreen } from '../../../components/units/UnitSearchScreen';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -29,7 +29,7 @@ function TargetList({
       );
     }
     return (
-      <UnitAccountRow
+      <UnitBalanceRow
         unit={unit}
         detail={describeLastPayment(unit, today)}
         onPress={() => onSelect({ unitId, ownershipId })}

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { DoneButton } from '../../../components/actions/DoneButton';
 import { describeLastPayment } from '../../../components/units/unit-text';
-import { UnitAccountRow } from '../../../components/units/UnitAccountRow';
+import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { UnitSearchScreen } from '../../../components/units/UnitSearchScreen';
 import { useMembership } from '../../../session/contexts';
 import { Banner, TitleBlock } from '../../../ui';
@@ -53,7 +53,7 @@ export function PayerList({ payments, dateField, onSelect }: PayerListProps): Re
         </>
       }
       renderUnit={(unit) => (
-        <UnitAccountRow
+        <UnitBalanceRow
           unit={unit}
           detail={describePayments(unit)}
           onPress={() => onSelect({ unitId: unit.id, ownershipId: unit.ownershipId })}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import type { PaymentSheetRequest, PaymentSheetResult } from '../../../interfaces/payment-sheet';
 import { useServices } from '../../../services';
-import { useAccount, useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 
 type PresentSheet = (
   intent: PaymentSheetRequest['intent'],
@@ -13,7 +13,7 @@ type PresentSheet = (
 export function usePaymentSheet(): PresentSheet {
   const navigation = useNavigation();
   const { paymentSheet } = useServices();
-  const { name, email } = useAccount().user;
+  const { name, email } = useCurrentUser().user;
   const { communityName } = useMembership();
   return async (intent, credentials) => {
     // The user can leave the screen while the server prepares the sheet.

@@ -7,7 +7,7 @@ import {
   isUnreachableReason,
   UNREACHABLE_REASON_LABELS,
   type CalendarDate,
-  type ReminderAccount,
+  type ReminderCandidate,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -22,7 +22,7 @@ import { useMembership } from '../../../session/contexts';
 import { Badge, Button } from '../../../ui';
 
 function describeStatus(
-  { status, lastRemindedOn, deliveryStatus }: ReminderAccount,
+  { status, lastRemindedOn, deliveryStatus }: ReminderCandidate,
   today: CalendarDate,
 ): string {
   if (isUnreachableReason(status)) {
@@ -43,7 +43,7 @@ function describeStatus(
   return `Reminded ${lastRemindedOn === today ? 'today' : formatRecentDate(lastRemindedOn, today)}`;
 }
 
-function describeAccount(account: ReminderAccount, today: CalendarDate): string {
+function describeAccount(account: ReminderCandidate, today: CalendarDate): string {
   const { overdueCents, daysOverdue, isFormerOwner } = account;
   const lines = [
     isFormerOwner && 'Former owner',
@@ -53,7 +53,7 @@ function describeAccount(account: ReminderAccount, today: CalendarDate): string 
   return lines.filter(Boolean).join('\n');
 }
 
-function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
+function RemindButton({ account }: { account: ReminderCandidate }): ReactNode {
   const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
@@ -74,7 +74,7 @@ function RemindButton({ account }: { account: ReminderAccount }): ReactNode {
   );
 }
 
-export function ReminderRow({ account }: { account: ReminderAccount }): ReactNode {
+export function ReminderRow({ account }: { account: ReminderCandidate }): ReactNode {
   const navigation = useNavigation();
   const { today } = useMembership();
   const rowProps = {

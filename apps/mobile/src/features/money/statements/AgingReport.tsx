@@ -3,7 +3,7 @@ import {
   endpoints,
   formatCents,
   joinDetails,
-  type AgingAccount,
+  type AgingRow,
   type AgingBucketName,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -21,17 +21,17 @@ import { OwingStatementsRow } from './OwingStatementsRow';
 import { ReportSkeleton } from './ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 
-function findOldestBucket(account: AgingAccount): AgingBucketName | undefined {
+function findOldestBucket(account: AgingRow): AgingBucketName | undefined {
   // An account with a credit can have a charge that is not due yet.
   return AGING_BUCKET_NAMES.filter((name) => account.balanceCents > 0 && account[name] > 0).pop();
 }
 
-function getSectionTitle(account: AgingAccount): string {
+function getSectionTitle(account: AgingRow): string {
   const bucketName = findOldestBucket(account);
   return bucketName === undefined ? 'Paid ahead' : formatBucketLabel(bucketName);
 }
 
-function describeAccount(account: AgingAccount): string {
+function describeAccount(account: AgingRow): string {
   const bucketName = findOldestBucket(account);
   const shownCents = account.overdueCents > 0 ? account.overdueCents : account.balanceCents;
   const hasNewerCharges = bucketName !== undefined && account[bucketName] < shownCents;
@@ -42,7 +42,7 @@ function describeAccount(account: AgingAccount): string {
   return [joinDetails(details), describeWholeBalance(account)].filter(Boolean).join('\n');
 }
 
-function AccountRow({ account }: { account: AgingAccount }): ReactNode {
+function AccountRow({ account }: { account: AgingRow }): ReactNode {
   const navigation = useNavigation();
   return (
     <UnitRow

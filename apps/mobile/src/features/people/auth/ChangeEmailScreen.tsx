@@ -9,7 +9,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { FORCED_GO_BACK, useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useAndroidBack } from '../../../components/screens/use-android-back';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { EmailField, PasswordField } from '../../../ui';
 import { ActionPrompt } from './ActionPrompt';
 import { EmailCodeForm } from './EmailCodeForm';
@@ -46,7 +46,7 @@ function CodeStep({ email, onResend, onEdit }: CodeStepProps): ReactNode {
 }
 
 export function ChangeEmailScreen(): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const requestEmailChange = useEndpointCall(endpoints.requestEmailChange);
   const [sentRequest, setSentRequest] = useState<EndpointRequest<typeof endpoints.requestEmailChange>>();
   const form = useSubmitForm({

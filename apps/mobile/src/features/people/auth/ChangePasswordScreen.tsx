@@ -10,7 +10,7 @@ import { useFeedback } from '../../../components/actions/use-feedback';
 import { StatusHeader } from '../../../components/details/StatusHeader';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { PasswordField } from '../../../ui';
 import { ActionPrompt } from './ActionPrompt';
 import { SignInCodeForm } from './EmailCodeForm';
@@ -18,7 +18,7 @@ import { NewPasswordField } from './NewPasswordField';
 
 function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
   const navigation = useNavigation();
-  const { user, canResetPassword } = useAccount();
+  const { user, canResetPassword } = useCurrentUser();
   const { showSuccess } = useFeedback();
   const setPassword = useEndpointMutation(endpoints.setPassword);
   const requestSignInLink = useEndpointCall(endpoints.requestSignInLink);
@@ -67,7 +67,7 @@ function PasswordForm({ onCodeSent }: { onCodeSent: () => void }): ReactNode {
 }
 
 export function ChangePasswordScreen(): ReactNode {
-  const { user, canResetPassword } = useAccount();
+  const { user, canResetPassword } = useCurrentUser();
   const dispatch = useAppDispatch();
   const [isCodeSent, setIsCodeSent] = useState(false);
   if (isCodeSent && !canResetPassword) {

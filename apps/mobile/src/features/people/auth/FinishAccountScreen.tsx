@@ -10,7 +10,7 @@ import { NameField } from '../../../components/forms/NameField';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { PrivacyPolicyButton } from '../../../components/people/PrivacyPolicyLinks';
 import { useSignOut } from '../../../outbox/use-sign-out';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { VStack } from '../../../ui';
 import { ActionPrompt } from './ActionPrompt';
 import { NewPasswordField } from './NewPasswordField';
@@ -19,7 +19,7 @@ const formSchema = v.object({ name: personNameField, password: newPasswordField 
 
 /** Follows a link sign-in that created the account or revoked its password. In neither case is the name trusted. */
 export function FinishAccountScreen(): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const isNewAccount = user.name === getDefaultUserName(user.email);
   const explanation = isNewAccount
     ? 'Add your name and a password.'

@@ -3,12 +3,12 @@ import { invalidateQueries } from '../../../api/invalidation';
 import { useAppDispatch } from '../../../api/store';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { ActionPrompt } from './ActionPrompt';
 import { SignInCodeForm } from './EmailCodeForm';
 
 export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): ReactNode {
-  const { email, isEmailVerified } = useAccount().user;
+  const { email, isEmailVerified } = useCurrentUser().user;
   const { showSuccess } = useFeedback();
   const dispatch = useAppDispatch();
 

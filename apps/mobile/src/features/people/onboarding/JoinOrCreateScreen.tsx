@@ -8,14 +8,14 @@ import { PasswordOffer } from '../../../components/people/PasswordOffer';
 import { WelcomeCard } from '../../../components/people/WelcomeCard';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { listPendingJoins } from '../../../session/pending-joins';
 import { IconButton, IconTile, Row, RowGroup, Section, TabHeader } from '../../../ui';
 import { DeclinedJoins, PendingJoins } from './PendingJoins';
 
 export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});
-  const account = useAccount();
+  const account = useCurrentUser();
   const [firstName] = account.user.name.split(' ');
   const isWaiting = listPendingJoins(account).length > 0;
   const openJoinForm = (): void => navigation.navigate('JoinCommunity');

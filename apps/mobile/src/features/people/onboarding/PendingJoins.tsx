@@ -9,12 +9,12 @@ import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { useEmailVerification } from '../../../components/people/use-email-verification';
 import { usePolling } from '../../../components/screens/use-polling';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../../session/pending-joins';
 import { Banner, Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, VStack } from '../../../ui';
 
 export function DeclinedJoins(): ReactNode {
-  return useAccount().declinedJoins.map(({ communityId, communityName }) => (
+  return useCurrentUser().declinedJoins.map(({ communityId, communityName }) => (
     <Banner
       key={communityId}
       tone="warning"
@@ -82,7 +82,7 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
 
 /** The content of the waiting screen. */
 export function PendingJoins(): ReactNode {
-  const account = useAccount();
+  const account = useCurrentUser();
   const { refresh } = useEndpointQuery(endpoints.getMe, {});
   usePolling(refresh, POLL_INTERVAL_MS);
 

@@ -17,7 +17,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows } from '../../../components/rows/IconRows';
 import { useOutboxActions } from '../../../outbox/use-outbox';
-import { useAccount, useSessionManager } from '../../../session/contexts';
+import { useCurrentUser, useSessionManager } from '../../../session/contexts';
 import { Footnote, Section, TitleBlock } from '../../../ui';
 
 const emptyFormSchema = v.object({});
@@ -34,7 +34,7 @@ const RETAINED_DATA = [
 ];
 
 export function DeleteAccountScreen(): ReactNode {
-  const { user, memberships } = useAccount();
+  const { user, memberships } = useCurrentUser();
   const { signOut } = useSessionManager();
   const { discardAllItems } = useOutboxActions();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);

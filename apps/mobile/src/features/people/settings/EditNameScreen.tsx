@@ -8,10 +8,10 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { NameField } from '../../../components/forms/NameField';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 
 export function EditNameScreen({ navigation }: ScreenProps<'EditName'>): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const { showSuccess } = useFeedback();
   const updateMe = useEndpointMutation(endpoints.updateMe);
   const form = useSubmitForm({

@@ -21,7 +21,7 @@ import { ActionRow } from '../../../components/actions/ActionRow';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import {
   MembershipContext,
-  useAccount,
+  useCurrentUser,
   useMembership,
   type CurrentMembership,
 } from '../../../session/contexts';
@@ -108,7 +108,7 @@ function UnlinkHomeRow({ unit }: { unit: Membership['units'][number] }): ReactNo
 export function HomesSection(): ReactNode {
   const selectedUnit = use(MembershipContext)?.unit;
   const navigation = useNavigation();
-  const account = useAccount();
+  const account = useCurrentUser();
   const homes = listHomes(account.memberships);
   const pendingCount = listPendingJoins(account).length;
   return (

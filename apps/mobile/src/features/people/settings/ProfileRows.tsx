@@ -6,12 +6,12 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { use, type ReactNode } from 'react';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { useEmailVerification } from '../../../components/people/use-email-verification';
-import { MembershipContext, useAccount } from '../../../session/contexts';
+import { MembershipContext, useCurrentUser } from '../../../session/contexts';
 import { Avatar, IconTile, Row, RowGroup } from '../../../ui';
 
 export function ProfileRows(): ReactNode {
   const navigation = useNavigation();
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const hasMembership = use(MembershipContext) !== null;
   const startVerification = useEmailVerification();
   return (

@@ -9,7 +9,7 @@ import { useAndroidBack } from '../../../components/screens/use-android-back';
 import { formatOwnerNames, listOwnerNames } from '../../../components/units/unit-text';
 import { UnitSearchScreen } from '../../../components/units/UnitSearchScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useAccount, useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { SelectionRow, TitleBlock } from '../../../ui';
 
 /** Returns undefined when the roster does not say which of its people the user with `email` is. */
@@ -28,7 +28,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
   const { showSuccess } = useFeedback();
   const linkMyUnit = useEndpointMutation(endpoints.linkMyUnit);
   const getUnit = useEndpointCall(endpoints.getUnit);
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const { units: linkedUnits } = useMembership();
   const [ambiguousUnit, setAmbiguousUnit] = useState<Unit>();
   useAndroidBack(ambiguousUnit && (() => setAmbiguousUnit(undefined)));

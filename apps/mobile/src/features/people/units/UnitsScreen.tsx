@@ -16,7 +16,7 @@ import { ListScreen } from '../../../components/screens/ListScreen';
 import { useChangeCount } from '../../../components/screens/use-change-count';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
 import { describeLastPayment } from '../../../components/units/unit-text';
-import { UnitAccountRow } from '../../../components/units/UnitAccountRow';
+import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { useUnitSearch } from '../../../components/units/use-unit-search';
 import type { TabScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
@@ -95,7 +95,7 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
         )
       }
       renderItem={(unit) => (
-        <UnitAccountRow
+        <UnitBalanceRow
           unit={unit}
           detail={describeActivity(unit, today)}
           onPress={() => navigation.navigate('Ledger', { unitId: unit.id })}

@@ -2,11 +2,11 @@ import { formatUnitName } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
-import { useAccount } from '../../../session/contexts';
+import { useCurrentUser } from '../../../session/contexts';
 import { HeroCard, Text, VStack } from '../../../ui';
 
 export function HomeCard({ unitLabel }: { unitLabel: string }): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const hasMotif = !useIsNarrowScreen();
   return (
     <HeroCard hasMotif={hasMotif}>

@@ -6,12 +6,12 @@ import { invalidateQueries } from '../../../api/invalidation';
 import { useAppDispatch } from '../../../api/store';
 import { useOpenAppLink } from '../../../navigation/AppLinkProvider';
 import { useServices } from '../../../services';
-import type { Account } from '../../../session/contexts';
+import type { CurrentUser } from '../../../session/contexts';
 import { useDeviceRegistration } from './use-device-registration';
 import { usePermissionPrompt } from './use-push-permission';
 
 /** Registers the phone, refreshes the open screens when a push arrives, and opens a tapped push as a record link. */
-export function usePushNotifications(account: Account): void {
+export function usePushNotifications(account: CurrentUser): void {
   const { pushNotifications } = useServices();
   const dispatch = useAppDispatch();
   const openAppLink = useOpenAppLink();

@@ -8,12 +8,12 @@ import { useFeedback } from '../../../components/actions/use-feedback';
 import { useOpenAppLink } from '../../../navigation/AppLinkProvider';
 import { buildLinkAction, type StackRoute } from '../../../navigation/link-action';
 import { useSignedInLink } from '../../../navigation/use-signed-in-link';
-import { useAccount, useMembership, type Account } from '../../../session/contexts';
+import { useCurrentUser, useMembership, type CurrentUser } from '../../../session/contexts';
 import { setSelection } from '../../../session/selection';
 import { useSetToast } from '../../../ui';
 import { getRecordRoute } from './record-routes';
 
-function isActiveMember({ memberships }: Account, communityId: string): boolean {
+function isActiveMember({ memberships }: CurrentUser, communityId: string): boolean {
   return memberships.some(
     (membership) => membership.communityId === communityId && membership.status === 'active',
   );
@@ -23,7 +23,7 @@ function isActiveMember({ memberships }: Account, communityId: string): boolean 
 export function useRecordLinks(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const account = useAccount();
+  const account = useCurrentUser();
   const currentCommunityId = useMembership().communityId;
   const fetchAccount = useEndpointCall(endpoints.getMe);
   const openAppLink = useOpenAppLink();

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { ScrollAnchor } from '../../../components/screens/ScrollAnchor';
 import { mergeById } from '../../../outbox/items';
 import { useUnsentItems } from '../../../outbox/use-outbox';
-import { useAccount, useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { Footnote, Section } from '../../../ui';
 import { CommentBubble } from './CommentBubble';
 
 export function RequestComments({ request }: { request: RequestDetail }): ReactNode {
-  const { user } = useAccount();
+  const { user } = useCurrentUser();
   const isFromBoard = isBoardMember(useMembership());
   const unsentItems = useUnsentItems(request.id).filter((item) => item.type === 'comment');
   const unsentComments = unsentItems.map(({ id, text, queuedAt }) => ({

@@ -11,7 +11,7 @@ import {
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { listOverdueAccounts } from '../../money/ledger';
+import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
@@ -64,7 +64,7 @@ export async function collectItems(
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
   const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
     listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
-    listOverdueAccounts(database, actor),
+    listOverdueOwnerships(database, actor),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
     listNoticesToMail(database, communityId),

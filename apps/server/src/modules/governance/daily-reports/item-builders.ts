@@ -15,7 +15,7 @@ import {
   type Instant,
   type JoinRequest,
   type NoticeSummary,
-  type OverdueAccount,
+  type OverdueOwnership,
   type RequestSummary,
 } from '@hoa/contract';
 
@@ -60,7 +60,7 @@ export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): Re
   };
 }
 
-export function buildOverdueItem(account: OverdueAccount): ReportItem {
+export function buildOverdueItem(account: OverdueOwnership): ReportItem {
   return {
     kind: 'overdue_account',
     refId: account.unitId,

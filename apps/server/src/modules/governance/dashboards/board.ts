@@ -1,7 +1,7 @@
 import type { BoardDashboard } from '@hoa/contract';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { getOverdueTotals, listMonthlyCollections, listOverdueAccounts } from '../../money/ledger';
+import { getOverdueTotals, listMonthlyCollections, listOverdueOwnerships } from '../../money/ledger';
 import { countJoinRequests } from '../../people/join-requests';
 import { countOpenRequests } from '../../property/requests';
 import {
@@ -27,7 +27,7 @@ async function getLedgerSections(
   const [collections, totals, accounts, balances] = await Promise.all([
     listMonthlyCollections(database, member, CHART_MONTH_COUNT),
     getOverdueTotals(database, member),
-    listOverdueAccounts(database, member, { limit: OVERDUE_ACCOUNT_LIMIT }),
+    listOverdueOwnerships(database, member, { limit: OVERDUE_ACCOUNT_LIMIT }),
     listOwnBalances(database, member),
   ]);
   return { collections, overdue: { ...totals, accounts }, balances };

@@ -11,7 +11,7 @@ import {
 } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { listOverdueAccounts } from '../../money/ledger';
+import { listOverdueOwnerships } from '../../money/ledger';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
@@ -73,7 +73,7 @@ async function listViolationItems(database: Database, { communityId, today }: Me
 
 /** The oldest charge qualifies an account. Its amount is everything overdue, as on the dashboard. */
 async function listAccountItems(database: Database, member: Member): Promise<OpenItem[]> {
-  const accounts = await listOverdueAccounts(database, member);
+  const accounts = await listOverdueOwnerships(database, member);
   return accounts
     .filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE)
     .map(({ unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner }) => ({

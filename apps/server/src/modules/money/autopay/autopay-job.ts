@@ -46,7 +46,7 @@ function getDueDebit(enrollment: Enrollment | undefined, today: CalendarDate): N
   };
 }
 
-async function takeDebit(
+async function executeDebit(
   context: Context,
   actor: Actor,
   debit: NewDebit,
@@ -83,7 +83,7 @@ export async function runAutopayJob(context: Context): Promise<void> {
       await handleExceptions(context, actor, enrollment);
       const debit = getDueDebit(enrollment, actor.today);
       if (debit !== null) {
-        await takeDebit(context, actor, debit, recoverPaymentsOnce);
+        await executeDebit(context, actor, debit, recoverPaymentsOnce);
       }
     },
   );

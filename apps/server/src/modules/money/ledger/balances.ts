@@ -4,7 +4,7 @@ import {
   type BalanceStatus,
   type CalendarDate,
   type MonthlyCollection,
-  type OverdueAccount,
+  type OverdueOwnership,
 } from '@hoa/contract';
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../../context';
@@ -59,7 +59,7 @@ export async function getBalanceCents(database: Database, ownershipId: string): 
 }
 
 /** Has one row for each ownership, open or closed, whose balance is not zero. */
-export function selectAccountBalances(
+export function selectOwnershipBalances(
   database: Database,
   { communityId, today }: CommunityDate,
 ): SelectQueryBuilder<DB, 'ledgerEntries', BalanceStatus & { ownershipId: string }> {
@@ -85,11 +85,11 @@ export function selectOverdueCharges(
 }
 
 /** Groups overdue charges by ownership, former owners included, longest overdue first. */
-export function listOverdueAccounts(
+export function listOverdueOwnerships(
   database: Database,
   communityDate: CommunityDate,
   { ownershipId, limit }: { ownershipId?: string; limit?: number } = {},
-): Promise<OverdueAccount[]> {
+): Promise<OverdueOwnership[]> {
   const accounts = selectOverdueCharges(database, communityDate)
     .where((builder) => builder.and({ ownershipId }))
     .select(['ownershipId', selectDaysOverdue(communityDate.today).as('daysOverdue')])

@@ -1,4 +1,4 @@
-import { ONLINE_PAYMENT_METHODS, type OnlinePaymentMethod, type PaymentAccount } from '@hoa/contract';
+import { ONLINE_PAYMENT_METHODS, type OnlinePaymentMethod, type ProcessorAccountState } from '@hoa/contract';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -6,9 +6,9 @@ import type { PaymentAccounts } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { AccountState } from '../../../interfaces/payment-processor';
 
-type AccountContext = Pick<Context, 'database' | 'paymentProcessor'>;
+type CurrentUserContext = Pick<Context, 'database' | 'paymentProcessor'>;
 
-interface ActiveAccount {
+interface ActiveProcessorAccount {
   accountRef: string;
   paymentMethods: readonly OnlinePaymentMethod[];
 }
@@ -24,10 +24,10 @@ export function findProcessorAccount(
     .executeTakeFirst();
 }
 
-async function findActiveAccount(
-  context: AccountContext,
+async function findActiveProcessorAccount(
+  context: CurrentUserContext,
   communityId: string,
-): Promise<ActiveAccount | null> {
+): Promise<ActiveProcessorAccount | null> {
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
     const accountRef = context.paymentProcessor.defaultAccountRef;
@@ -39,15 +39,18 @@ async function findActiveAccount(
 }
 
 /** One primary-key lookup, without a call to the processor. */
-export async function acceptsOnlinePayments(context: AccountContext, communityId: string): Promise<boolean> {
-  return (await findActiveAccount(context, communityId)) !== null;
+export async function acceptsOnlinePayments(
+  context: CurrentUserContext,
+  communityId: string,
+): Promise<boolean> {
+  return (await findActiveProcessorAccount(context, communityId)) !== null;
 }
 
 export async function getActiveProcessorAccount(
-  context: AccountContext,
+  context: CurrentUserContext,
   communityId: string,
-): Promise<ActiveAccount> {
-  const activeAccount = await findActiveAccount(context, communityId);
+): Promise<ActiveProcessorAccount> {
+  const activeAccount = await findActiveProcessorAccount(context, communityId);
   if (activeAccount === null) {
     throw new ConflictError('online_payments_unavailable', "Your board hasn't set up online payments yet.");
   }
@@ -64,7 +67,10 @@ export async function refreshProcessorAccount(context: Context, accountRef: stri
   return state;
 }
 
-export async function getPaymentAccount(context: Context, communityId: string): Promise<PaymentAccount> {
+export async function getPaymentAccount(
+  context: Context,
+  communityId: string,
+): Promise<ProcessorAccountState> {
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
     const isActive = context.paymentProcessor.defaultAccountRef !== null;

@@ -7,7 +7,7 @@ import {
   formatUnitName,
   type BillingPeriod,
   type CalendarDate,
-  type OverdueAccount,
+  type OverdueOwnership,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
@@ -21,7 +21,7 @@ interface Payee {
   checkInstructions: string;
 }
 
-export interface OverdueReminder extends Omit<OverdueAccount, 'ownerNames'> {
+export interface OverdueReminder extends Omit<OverdueOwnership, 'ownerNames'> {
   /** Chosen before the job is queued, so that a retry delivers nothing twice. */
   notificationId: string;
 }

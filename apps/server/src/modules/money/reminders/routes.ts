@@ -1,11 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
-import { getReminderAccountPage } from './accounts';
+import { getReminderPage } from './overdue-ownerships';
 import { remindAllUnits, remindUnit } from './service';
 
 export const reminderRoutes: Route[] = [
   defineRoute(endpoints.listReminderAccounts, ({ database }, { member, input }) =>
-    getReminderAccountPage(database, member, input),
+    getReminderPage(database, member, input),
   ),
   defineRoute(endpoints.remindAllUnits, async (context, { member }) => ({
     remindedCount: await remindAllUnits(context, member),

@@ -1,10 +1,10 @@
-import type { ReminderAccount } from '@hoa/contract';
+import type { ReminderCandidate } from '@hoa/contract';
 import { omit } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import { getOwnership } from '../../people/communities';
-import { listReminderAccounts } from './accounts';
 import type { OverdueReminder } from './notifications';
+import { listReminderAccounts } from './overdue-ownerships';
 import { findPayingAccounts, recordReminders } from './queries';
 import { overdueReminderQueue } from './queue';
 
@@ -14,7 +14,7 @@ const REFUSAL_MESSAGES = {
   unsubscribed: 'These owners have turned reminders off.',
 };
 
-function toReminder(account: ReminderAccount, notificationId: string): OverdueReminder {
+function toReminder(account: ReminderCandidate, notificationId: string): OverdueReminder {
   return {
     ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
     notificationId,
@@ -22,7 +22,7 @@ function toReminder(account: ReminderAccount, notificationId: string): OverdueRe
 }
 
 /** Skips an account that was already reminded today, and returns the number reminded. */
-function sendReminders(context: Context, member: Member, accounts: ReminderAccount[]): Promise<number> {
+function sendReminders(context: Context, member: Member, accounts: ReminderCandidate[]): Promise<number> {
   const readyIds = accounts.filter(({ status }) => status === 'ready').map(({ id }) => id);
   return context.database.transaction().execute(async (transaction) => {
     const notificationIds = await recordReminders(transaction, member, readyIds);

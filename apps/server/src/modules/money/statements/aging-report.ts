@@ -5,7 +5,7 @@ import {
   countDaysBetween,
   idField,
   unitFields,
-  type AgingAccount,
+  type AgingRow,
   type AgingAmounts,
   type AgingBucketName,
   type AgingTotals,
@@ -21,7 +21,7 @@ import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { selectOwnerNames } from '../../people/communities';
-import { selectAccountBalances } from '../ledger';
+import { selectOwnershipBalances } from '../ledger';
 
 type AgedBalance = AgingAmounts & BalanceStatus & { ownershipId: string };
 
@@ -34,7 +34,7 @@ function selectSortKey(today: CalendarDate): RawBuilder<unknown> {
   return sql`balance_cents < 0, least(earliest_due_date - ${today}::date, 0)::bigint, units.label, ownerships.id`;
 }
 
-function getSortKey(account: AgingAccount, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
+function getSortKey(account: AgingRow, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
   const dueDayOffset = Math.min(countDaysBetween(today, account.earliestDueDate ?? today), 0);
   return [account.balanceCents < 0, dueDayOffset, account.unitLabel, account.id];
 }
@@ -55,15 +55,12 @@ function selectAgedBalances(
   database: Database,
   member: Member,
 ): SelectQueryBuilder<DB, 'ledgerEntries', AgedBalance> {
-  return selectAccountBalances(database, member)
+  return selectOwnershipBalances(database, member)
     .select(AGING_BUCKET_NAMES.map((name) => sumBucketCents(name, member.today).as(name)))
     .select(sumOutstandingCents(sql`kind <> 'charge'`).as('creditCents'));
 }
 
-function selectAgingAccounts(
-  database: Database,
-  member: Member,
-): SelectQueryBuilder<DB, 'units', AgingAccount> {
+function selectAgingRows(database: Database, member: Member): SelectQueryBuilder<DB, 'units', AgingRow> {
   return database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
@@ -85,17 +82,17 @@ function getAgingTotals(database: Database, member: Member): Promise<AgingTotals
     .executeTakeFirstOrThrow();
 }
 
-export function listAgingAccounts(database: Database, member: Member): Promise<AgingAccount[]> {
-  return selectAgingAccounts(database, member).execute();
+export function listAgingRows(database: Database, member: Member): Promise<AgingRow[]> {
+  return selectAgingRows(database, member).execute();
 }
 
 export async function getAgingReport(
   database: Database,
   member: Member,
   { cursor, limit }: PageRequest,
-): Promise<Page<AgingAccount> & { totals: AgingTotals }> {
+): Promise<Page<AgingRow> & { totals: AgingTotals }> {
   const position = decodeCursor(sortKeySchema, cursor);
-  let query = selectAgingAccounts(database, member).limit(limit + 1);
+  let query = selectAgingRows(database, member).limit(limit + 1);
   if (position !== undefined) {
     query = query.where(sql<SqlBool>`(${selectSortKey(member.today)}) > (${sql.join(position)})`);
   }

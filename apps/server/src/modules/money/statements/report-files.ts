@@ -3,7 +3,7 @@ import {
   AGING_BUCKETS,
   formatNames,
   formatPaymentMethod,
-  type AgingAccount,
+  type AgingRow,
   type PaymentFilter,
   type ReceivedPayment,
 } from '@hoa/contract';
@@ -11,14 +11,14 @@ import type { Member } from '../../../context';
 import { createCsvResponse, formatBoolean, toDollars, type CsvColumns } from '../../../csv';
 import type { Database } from '../../../db/connection';
 import type { FileResponse } from '../../../http/file-transfer';
-import { listAgingAccounts } from './aging-report';
+import { listAgingRows } from './aging-report';
 import { listReceivedPayments } from './payment-report';
 
-const BUCKET_COLUMNS: CsvColumns<AgingAccount> = Object.fromEntries(
+const BUCKET_COLUMNS: CsvColumns<AgingRow> = Object.fromEntries(
   AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (account) => toDollars(account[name])]),
 );
 
-const AGING_COLUMNS: CsvColumns<AgingAccount> = {
+const AGING_COLUMNS: CsvColumns<AgingRow> = {
   Unit: (account) => account.unitLabel,
   Owners: (account) => formatNames(account.ownerNames),
   'Former owner': (account) => formatBoolean(account.isFormerOwner),
@@ -40,7 +40,7 @@ const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
 };
 
 export async function createAgingCsv(database: Database, member: Member): Promise<FileResponse> {
-  const accounts = await listAgingAccounts(database, member);
+  const accounts = await listAgingRows(database, member);
   return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, accounts);
 }
 

@@ -17,7 +17,7 @@ import { selectMailingAddress } from '../../platform/letters';
 import {
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
-  selectAccountBalances,
+  selectOwnershipBalances,
   selectBalanceCents,
   toLedgerEntry,
 } from '../ledger';
@@ -29,7 +29,7 @@ export interface PrintableStatement extends Statement {
   upcomingCents: number;
 }
 
-interface AccountActivity {
+interface LedgerActivity {
   unitLabel: string;
   mailingAddress: string | null;
   closedOn: CalendarDate | null;
@@ -41,12 +41,12 @@ interface AccountActivity {
 }
 
 /** One SQL statement reads the balance and the entries, so a concurrent payment cannot make them disagree. */
-function selectAccountActivity(
+function selectLedgerActivity(
   database: Database,
   startDate: Expression<CalendarDate>,
   endDate: CalendarDate,
   today: CalendarDate,
-): SelectQueryBuilder<DB, 'ownerships' | 'units', AccountActivity> {
+): SelectQueryBuilder<DB, 'ownerships' | 'units', LedgerActivity> {
   const ownEntries = database
     .selectFrom('ledgerEntries')
     .where('ledgerEntries.ownershipId', '=', sql.ref<string>('ownerships.id'));
@@ -85,7 +85,7 @@ function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
   return sumBy(reversalLines, (line) => line.balanceChangeCents);
 }
 
-function buildStatement(activity: AccountActivity, endDate: CalendarDate): PrintableStatement {
+function buildStatement(activity: LedgerActivity, endDate: CalendarDate): PrintableStatement {
   const { residents, entries, ...account } = activity;
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
   let runningBalanceCents = account.openingBalanceCents;
@@ -124,7 +124,7 @@ export async function getStatementOfOwnership(
   today: CalendarDate,
 ): Promise<PrintableStatement> {
   const { startDate, endDate } = resolveDateRange(request, today);
-  const activity = await selectAccountActivity(database, sql`${startDate}::date`, endDate, today)
+  const activity = await selectLedgerActivity(database, sql`${startDate}::date`, endDate, today)
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
   const firstDate = request.startDate ?? activity.entries[0]?.postedOn ?? endDate;
@@ -137,9 +137,9 @@ export async function listOwingStatements(database: Database, member: Member): P
     select date_trunc('month', min(posted_on))::date from ledger_entries
     where ownership_id = ownerships.id and ${hasOutstandingAmount}
   )`;
-  const activities = await selectAccountActivity(database, startDate, member.today, member.today)
+  const activities = await selectLedgerActivity(database, startDate, member.today, member.today)
     .innerJoin(
-      selectAccountBalances(database, member).as('balances'),
+      selectOwnershipBalances(database, member).as('balances'),
       'balances.ownershipId',
       'ownerships.id',
     )

@@ -6,7 +6,7 @@ import { setPassword } from './password-changes';
 import { signIn, signUp } from './passwords';
 import { refreshSession, revokeSession } from './sessions';
 import { previewSignInLink, sendSignInLink } from './sign-in-links';
-import { renameUser } from './users';
+import { updateUserName } from './users';
 
 export const authRoutes: Route[] = [
   defineRoute(endpoints.signUp, (context, { input, ipAddress }) => signUp(context, input, ipAddress)),
@@ -20,7 +20,7 @@ export const authRoutes: Route[] = [
   defineRoute(endpoints.refreshSession, (context, { input }) => refreshSession(context, input.refreshToken)),
   defineRoute(endpoints.signOut, (context, { input }) => revokeSession(context.database, input.refreshToken)),
   defineRoute(endpoints.updateMe, ({ database }, { user, input }) =>
-    renameUser(database, user.userId, input.name),
+    updateUserName(database, user.userId, input.name),
   ),
   defineRoute(endpoints.setPassword, (context, { user, input }) => setPassword(context, user, input)),
   defineRoute(endpoints.verifySignInLink, async (context, { input, ipAddress, accessToken }) => {

@@ -51,7 +51,7 @@ export async function lockUserByEmail(transaction: Transaction, email: string): 
   return user?.id;
 }
 
-export async function renameUser(database: Database, userId: string, name: string): Promise<User> {
+export async function updateUserName(database: Database, userId: string, name: string): Promise<User> {
   await database.updateTable('users').set({ name }).where('id', '=', userId).execute();
   return getUser(database, userId);
 }

@@ -63,7 +63,7 @@ export {
   linkMyUnit,
   selectOwnerNames,
   selectResidents,
-  updateResident,
+  updateResidentFields,
 } from './residents';
 export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';
 export {
@@ -72,5 +72,5 @@ export {
   insertUnits,
   markUnitArchived,
   markUnitRestored,
-  updateUnit,
+  updateUnitFields,
 } from './units';

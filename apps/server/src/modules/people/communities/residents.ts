@@ -105,7 +105,7 @@ export function createResident(
 }
 
 /** When `hasTypeChanged`, the caller must apply the change to the access of the resident's member. */
-export async function updateResident(
+export async function updateResidentFields(
   transaction: Transaction,
   member: Member,
   residentId: string,

@@ -121,7 +121,7 @@ export function createUnits(database: Database, member: Member, units: NewUnit[]
   });
 }
 
-export async function updateUnit(
+export async function updateUnitFields(
   transaction: Transaction,
   member: Member,
   unitId: string,

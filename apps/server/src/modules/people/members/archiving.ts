@@ -4,7 +4,7 @@ import type { Actor, Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
-import { selectAccountBalances } from '../../money/ledger';
+import { selectOwnershipBalances } from '../../money/ledger';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getActiveMember, lockCommunity, markCommunityArchived, selectActiveMembers } from '../communities';
 import { countJoinRequests, deleteJoinRequestsOf } from '../join-requests';
@@ -44,7 +44,7 @@ export async function getArchivePreview(database: Database, member: Member): Pro
     .where('archivedOn', 'is', null)
     .executeTakeFirstOrThrow();
   const { owedCents } = await database
-    .selectFrom(selectAccountBalances(database, member).as('balances'))
+    .selectFrom(selectOwnershipBalances(database, member).as('balances'))
     .select(sql<number>`coalesce(sum(balance_cents), 0)::bigint`.as('owedCents'))
     .where('balanceCents', '>', 0)
     .executeTakeFirstOrThrow();

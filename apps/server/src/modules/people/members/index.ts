@@ -1,2 +1,2 @@
 export { restoreAccess, revokeAccess } from './removal';
-export { updateResidentAndAccess } from './roles';
+export { updateResident } from './roles';

@@ -20,7 +20,7 @@ import {
   lockCommunity,
   lockOwnerships,
   setMembershipRole,
-  updateResident,
+  updateResidentFields,
   type Ownership,
 } from '../communities';
 import { notifyAccessChange } from './notifications';
@@ -38,7 +38,7 @@ const ROLE_CHANGES = {
   },
 } as const;
 
-export function changeRole(
+export function updateMemberRole(
   { database, jobQueue }: Context,
   member: Member,
   membershipId: string,
@@ -94,7 +94,7 @@ async function applyResidentType(
 }
 
 /** Updates the resident and, when one who is on the app becomes a tenant or an owner, their access. */
-export function updateResidentAndAccess(
+export function updateResident(
   { database, jobQueue }: Context,
   member: Member,
   residentId: string,
@@ -105,7 +105,7 @@ export function updateResidentAndAccess(
     await lockCommunity(transaction, communityId);
     const ownership = await getOwnershipOfResident(transaction, communityId, residentId);
     await lockOwnerships(transaction, [ownership.ownershipId]);
-    const { resident, hasTypeChanged } = await updateResident(transaction, member, residentId, input);
+    const { resident, hasTypeChanged } = await updateResidentFields(transaction, member, residentId, input);
     const { membershipId, residentType } = resident;
     if (hasTypeChanged && membershipId !== null && ownership.closedOn === null) {
       const { userId } = await getActiveMember(transaction, communityId, membershipId);

@@ -6,11 +6,11 @@ import { archiveCommunity, getArchivePreview } from './archiving';
 import { deletionPages } from './deletion-pages';
 import { getMemberSummary, getPerson, listPeople } from './people';
 import { removeMember, unlinkUnit } from './removal';
-import { changeRole } from './roles';
+import { updateMemberRole } from './roles';
 
 export const memberRoutes: Route[] = [
   defineRoute(endpoints.updateMember, (context, { member, params, input }) =>
-    changeRole(context, member, params.membershipId, input.role),
+    updateMemberRole(context, member, params.membershipId, input.role),
   ),
   defineRoute(endpoints.unlinkUnit, (context, { member, params }) => unlinkUnit(context, member, params)),
   defineRoute(endpoints.removeMember, (context, { member, params }) =>

@@ -16,7 +16,7 @@ import type { DB } from '../../../db/schema';
 import { matchesSearch, matchesUnitLabel } from '../../../db/search';
 import { NotFoundError } from '../../../errors';
 import { selectIsAutopayEnrolled } from '../../money/autopay';
-import { selectAccountBalances } from '../../money/ledger';
+import { selectOwnershipBalances } from '../../money/ledger';
 import { selectProcessingPaymentCents } from '../../money/payments';
 import { selectResidents } from '../communities';
 
@@ -73,7 +73,7 @@ function matchesUnit(search: string, hasMatchingResident: RawBuilder<SqlBool>): 
 
 /** With a plain join, a plan made for a small community would sum every balance again for each unit. */
 function selectAllUnits(database: Database, member: Member, search = ''): UnitQuery {
-  const balance = selectAccountBalances(database, member).where(
+  const balance = selectOwnershipBalances(database, member).where(
     'ownershipId',
     '=',
     sql.ref<string>('ownerships.id'),
@@ -91,7 +91,7 @@ function selectAllUnits(database: Database, member: Member, search = ''): UnitQu
 
 /** The balances are sorted before the join, so that for the same order it ends once the page is full. */
 function selectUnitsWithBalance(database: Database, member: Member, search: string): UnitQuery {
-  const balances = selectAccountBalances(database, member).orderBy('daysOverdue', 'desc');
+  const balances = selectOwnershipBalances(database, member).orderBy('daysOverdue', 'desc');
   // Given a condition on `units` alone, PostgreSQL would test the units of every community before the join.
   const hasMatchingResident = sql<SqlBool>`(
     select bool_or(${matchesSearch('normalizedName', search)}) from residents where ownership_id = ownerships.id
@@ -156,7 +156,7 @@ export async function countUnitsByFilter(database: Database, member: Member): Pr
     .where('archivedOn', 'is not', null)
     .where('closedOn', 'is', null);
   const { unitCount, withBalance, ...counts } = await database
-    .selectFrom(selectAccountBalances(database, member).as('balances'))
+    .selectFrom(selectOwnershipBalances(database, member).as('balances'))
     .select(({ fn }) => [
       sql<number>`(select count(*) from units where community_id = ${member.communityId})`.as('unitCount'),
       sql<number>`(select count(*) from ${archivedOwnershipIds} as archived)`.as('archived'),

@@ -1,8 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
 import { createResident, createUnits, deleteResident, linkMyUnit } from '../communities';
-import { updateResidentAndAccess } from '../members';
-import { createUnit, editUnit, getUnitDetail, listUnitsWithSummary } from './service';
+import { updateResident } from '../members';
+import { createUnit, updateUnit, getUnitDetail, listUnitsWithSummary } from './service';
 import { getLedger } from './unit-ledger';
 
 export const unitRoutes: Route[] = [
@@ -14,7 +14,7 @@ export const unitRoutes: Route[] = [
   ),
   defineRoute(endpoints.createUnit, ({ database }, { member, input }) => createUnit(database, member, input)),
   defineRoute(endpoints.updateUnit, (context, { member, params, input }) =>
-    editUnit(context, member, params.unitId, input),
+    updateUnit(context, member, params.unitId, input),
   ),
   defineRoute(endpoints.getLedger, ({ database }, { member, params, input }) =>
     getLedger(database, member, params.unitId, input),
@@ -32,6 +32,6 @@ export const unitRoutes: Route[] = [
     linkMyUnit(database, member, params.unitId, input),
   ),
   defineRoute(endpoints.updateResident, (context, { member, params, input }) =>
-    updateResidentAndAccess(context, member, params.residentId, input),
+    updateResident(context, member, params.residentId, input),
   ),
 ];

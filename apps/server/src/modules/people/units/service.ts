@@ -4,7 +4,7 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { notifyAutopayDuesChanges } from '../../money/autopay';
 import { getOverdueTotals } from '../../money/ledger';
-import { createUnits, getCommunity, updateUnit } from '../communities';
+import { createUnits, getCommunity, updateUnitFields } from '../communities';
 import { listFormerOwnerships, searchFormerOwnerships } from './former-owners';
 import { countUnitsByFilter, getUnit, listUnits } from './queries';
 
@@ -41,14 +41,14 @@ export async function createUnit(
   return getUnit(database, member, id);
 }
 
-export function editUnit(
+export function updateUnit(
   { database, jobQueue }: Context,
   member: Member,
   unitId: string,
   changes: EndpointRequest<typeof endpoints.updateUnit>,
 ): Promise<Unit> {
   return database.transaction().execute(async (transaction) => {
-    await updateUnit(transaction, member, unitId, changes);
+    await updateUnitFields(transaction, member, unitId, changes);
     await notifyAutopayDuesChanges(transaction, jobQueue, member);
     return getUnit(transaction, member, unitId);
   });

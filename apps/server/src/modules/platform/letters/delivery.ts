@@ -7,7 +7,7 @@ import type { EmailRejection, Notification } from '../notifications';
 import type { AddressedLetter, LetterRecipient } from './drafts';
 
 /** Does nothing for a letter that has been read or mailed, or whose mailing was canceled. */
-async function flagLetterForMailing(transaction: Transaction, letterId: string): Promise<void> {
+async function markLetterForMailing(transaction: Transaction, letterId: string): Promise<void> {
   await sql`
     update letters set needs_mailing = true
     where id = ${letterId}
@@ -35,7 +35,7 @@ function recordRejection({ database }: Context, { refId: letterId, address }: Em
       .where('id', '=', letterId)
       .execute();
     if (!isDeliverableOnline(recipients)) {
-      await flagLetterForMailing(transaction, letterId);
+      await markLetterForMailing(transaction, letterId);
     }
   });
 }

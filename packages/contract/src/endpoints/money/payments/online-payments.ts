@@ -87,12 +87,12 @@ export type Receipt = v.InferOutput<typeof receiptSchema>;
 const onboardingStatusSchema = v.picklist(['not_started', 'incomplete', 'in_review', 'active']);
 export type PaymentOnboardingStatus = v.InferOutput<typeof onboardingStatusSchema>;
 
-const paymentAccountSchema = v.object({
+const processorAccountStateSchema = v.object({
   status: onboardingStatusSchema,
   /** The processor can approve cards before it approves bank payments. */
   acceptsBankPayments: v.boolean(),
 });
-export type PaymentAccount = v.InferOutput<typeof paymentAccountSchema>;
+export type ProcessorAccountState = v.InferOutput<typeof processorAccountStateSchema>;
 
 export const onlinePaymentEndpoints = defineEndpoints({
   getCheckout: {
@@ -152,7 +152,7 @@ export const onlinePaymentEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/payment-account',
     access: 'board',
-    response: paymentAccountSchema,
+    response: processorAccountStateSchema,
   },
   createOnboardingLink: {
     method: 'POST',

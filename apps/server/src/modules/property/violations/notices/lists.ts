@@ -49,7 +49,7 @@ export function selectNotices(database: Database, communityId: string): NoticeQu
 }
 
 /** A `from` clause for the copy of the enclosing query's notice that `member` has as a current tenant. */
-function fromOwnCopy({ membershipId, rentedOwnershipIds }: Member): RawBuilder<unknown> {
+function buildOwnCopyFromClause({ membershipId, rentedOwnershipIds }: Member): RawBuilder<unknown> {
   return sql`
     from notice_copies join residents on residents.id = notice_copies.resident_id
     where notice_copies.notice_id = notices.id and residents.membership_id = ${membershipId}
@@ -58,13 +58,13 @@ function fromOwnCopy({ membershipId, rentedOwnershipIds }: Member): RawBuilder<u
 }
 
 export function selectOwnCopy(member: Member): RawBuilder<{ id: string; fileId: string } | null> {
-  return sql`(select json_build_object('id', notice_copies.id, 'fileId', notice_copies.file_id) ${fromOwnCopy(member)})`;
+  return sql`(select json_build_object('id', notice_copies.id, 'fileId', notice_copies.file_id) ${buildOwnCopyFromClause(member)})`;
 }
 
 export function selectIsUnread(member: Member): RawBuilder<boolean> {
   return sql`(
     not exists (select from letter_reads where user_id = ${member.userId} and letter_id = notices.id)
-    and not exists (select ${fromOwnCopy(member)} and notice_copies.read_at is not null)
+    and not exists (select ${buildOwnCopyFromClause(member)} and notice_copies.read_at is not null)
   )`;
 }
 
@@ -106,7 +106,7 @@ function selectReceivedNotices(
     .select(selectIsUnread(member).as('isUnread'))
     .where(isAnyOf('letters.ownershipId', [...member.ownershipIds, ...member.rentedOwnershipIds]))
     .where(
-      sql<SqlBool>`(${isAnyOf('letters.ownershipId', member.ownershipIds)} or exists (select ${fromOwnCopy(member)}))`,
+      sql<SqlBool>`(${isAnyOf('letters.ownershipId', member.ownershipIds)} or exists (select ${buildOwnCopyFromClause(member)}))`,
     )
     .orderBy('number', 'desc');
 }

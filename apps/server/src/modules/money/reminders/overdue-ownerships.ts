@@ -3,7 +3,7 @@ import {
   sumCents,
   type Page,
   type PageRequest,
-  type ReminderAccount,
+  type ReminderCandidate,
   type ReminderSummary,
 } from '@hoa/contract';
 import { partition } from 'es-toolkit';
@@ -11,7 +11,7 @@ import * as v from 'valibot';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
-import { listOverdueAccounts } from '../ledger';
+import { listOverdueOwnerships } from '../ledger';
 import {
   findPayingAccounts,
   findUnreachableAccounts,
@@ -26,8 +26,8 @@ export async function listReminderAccounts(
   database: Database,
   actor: Actor,
   ownershipId?: string,
-): Promise<ReminderAccount[]> {
-  const accounts = await listOverdueAccounts(database, actor, { ownershipId });
+): Promise<ReminderCandidate[]> {
+  const accounts = await listOverdueOwnerships(database, actor, { ownershipId });
   const ownershipIds = accounts.map((account) => account.ownershipId);
   const [reminderDates, deliveryStatuses, payingIds, unreachableReasons] = await Promise.all([
     getLatestReminderDates(database, ownershipIds),
@@ -36,7 +36,7 @@ export async function listReminderAccounts(
     findUnreachableAccounts(database, actor, ownershipIds),
   ]);
 
-  function getReachableStatus(id: string): ReminderAccount['status'] {
+  function getReachableStatus(id: string): ReminderCandidate['status'] {
     if (payingIds.has(id)) {
       return 'payment_processing';
     }
@@ -57,11 +57,11 @@ export async function listReminderAccounts(
 }
 
 /** Unreachable accounts come last. The summary needs the status of every account, so the page is cut in memory. */
-export async function getReminderAccountPage(
+export async function getReminderPage(
   database: Database,
   actor: Actor,
   { cursor, limit }: PageRequest,
-): Promise<Page<ReminderAccount> & { summary: ReminderSummary }> {
+): Promise<Page<ReminderCandidate> & { summary: ReminderSummary }> {
   const offset = decodeCursor(offsetKey, cursor) ?? 0;
   const accounts = await listReminderAccounts(database, actor);
   const [unreachable, reachable] = partition(accounts, ({ status }) => isUnreachableReason(status));

@@ -6,7 +6,7 @@ import { UnitRow } from '../../../components/units/UnitRow';
 import { buildSeeAllAction, RowSection } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
-export function OverdueAccounts({
+export function OverdueOwnerships({
   overdue: { accountCount, accounts },
 }: Pick<BoardDashboard, 'overdue'>): ReactNode {
   const navigation = useNavigation();

@@ -4,13 +4,13 @@ import { listOwnerNames } from './unit-text';
 import { describeWholeBalance, getOverdueTone, UnitBalance } from './UnitBalance';
 import { UnitRow } from './UnitRow';
 
-interface UnitAccountRowProps {
+interface UnitBalanceRowProps {
   unit: Unit;
   detail: string;
   onPress: () => void;
 }
 
-export function UnitAccountRow({ unit, detail, onPress }: UnitAccountRowProps): ReactNode {
+export function UnitBalanceRow({ unit, detail, onPress }: UnitBalanceRowProps): ReactNode {
   return (
     <UnitRow
       label={unit.label}
