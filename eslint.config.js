@@ -78,6 +78,7 @@ export default defineConfig(
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
     },
   },
+  { files: ['{apps,packages}/*/src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   { files: ['apps/server/src/**'], rules: { 'no-restricted-syntax': ['error', roleRestriction] } },
   {
     files: ['apps/mobile/src/**', 'packages/contract/src/**'],

@@ -1,52 +1,68 @@
 import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 
 const SERVER_MODULES = 'apps/server/src/modules';
 const APP_SOURCE = 'apps/mobile/src';
 
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
-  ['dashboards', 'unit-accounts', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
-  ['member-removal', 'email-changes', 'payment-moves'],
+  ['dashboards', 'units', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
+  ['members', 'email-changes', 'payment-moves'],
   ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
   ['dues', 'join-requests'],
   ['autopay'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
-  ['ledger', 'documents', 'letters'],
+  ['ledger', 'documents', 'letters', 'unit-notes'],
   ['notifications'],
   ['communities'],
   ['audit-log', 'attachments'],
   ['auth', 'files'],
 ];
 
-function listEntries(directory) {
-  return readdirSync(new URL(`../${directory}`, import.meta.url));
-}
-
-function listOtherEntries(directory, excludedNames) {
-  return listEntries(directory)
+function listPaths(directory, excludedNames = []) {
+  return readdirSync(new URL(`../${directory}`, import.meta.url))
     .filter((name) => !excludedNames.includes(name))
     .map((name) => `${directory}/${name}`);
 }
 
-function createServerModuleZone(moduleName) {
-  const layerIndex = SERVER_MODULE_LAYERS.findIndex((layer) => layer.includes(moduleName));
-  if (layerIndex < 0) {
-    throw new Error(`SERVER_MODULE_LAYERS does not list a module: moduleName=${moduleName}`);
-  }
-  const lowerModules = SERVER_MODULE_LAYERS.slice(layerIndex + 1).flat();
-  return {
-    target: `${SERVER_MODULES}/${moduleName}`,
-    from: SERVER_MODULES,
-    except: [moduleName, ...lowerModules.map((name) => `${name}/index.ts`)],
-    message: 'Import only the index.ts of a module in a lower layer (see lint/import-zones.js).',
-  };
+/** Lists `<directory>/<area>/<name>`. */
+function listPathsInAreas(directory) {
+  return listPaths(directory).flatMap((areaPath) => listPaths(areaPath));
 }
 
-function createAppFeatureZone(featureName) {
+const modulePaths = listPathsInAreas(SERVER_MODULES);
+const featurePaths = listPathsInAreas(`${APP_SOURCE}/features`);
+
+function getLayerIndex(modulePath) {
+  const layerIndex = SERVER_MODULE_LAYERS.findIndex((layer) => layer.includes(basename(modulePath)));
+  if (layerIndex < 0) {
+    throw new Error(`SERVER_MODULE_LAYERS does not list a module: modulePath=${modulePath}`);
+  }
+  return layerIndex;
+}
+
+/** No module imports a `routes.ts`, so one may combine modules of any layer. */
+function createServerModuleZones(modulePath) {
+  const lowerPaths = modulePaths.filter((otherPath) => getLayerIndex(otherPath) > getLayerIndex(modulePath));
+  const createZone = (target, allowedPaths) => ({
+    target,
+    from: SERVER_MODULES,
+    except: [modulePath, ...allowedPaths.map((path) => `${path}/index.ts`)].map((path) =>
+      path.replace(SERVER_MODULES, '.'),
+    ),
+    message: 'Import only the index.ts of a module in a lower layer (see lint/import-zones.js).',
+  });
+  return [
+    createZone([`${modulePath}/index.ts`, ...listPaths(modulePath, ['index.ts', 'routes.ts'])], lowerPaths),
+    createZone(`${modulePath}/routes.ts`, modulePaths),
+  ];
+}
+
+function createAppFeatureZone(featurePath) {
   return {
-    target: `${APP_SOURCE}/features/${featureName}`,
+    target: featurePath,
     from: `${APP_SOURCE}/features`,
-    except: [featureName],
+    except: [featurePath.replace(`${APP_SOURCE}/features`, '.')],
     message: 'Features must not import each other. Move shared code to components/.',
   };
 }
@@ -59,7 +75,7 @@ function createEntryPointZones(workspace) {
       message: 'src/ must not import dev/ or test/.',
     },
     {
-      target: listOtherEntries(`${workspace}/src`, ['adapters', 'main.ts']),
+      target: listPaths(`${workspace}/src`, ['adapters', 'main.ts']),
       from: `${workspace}/src/adapters`,
       message: 'Only entry points import adapters.',
     },
@@ -67,17 +83,17 @@ function createEntryPointZones(workspace) {
 }
 
 export const importZones = [
-  ...listEntries(SERVER_MODULES).map(createServerModuleZone),
-  ...listEntries(`${APP_SOURCE}/features`).map(createAppFeatureZone),
+  ...modulePaths.flatMap(createServerModuleZones),
+  ...featurePaths.map(createAppFeatureZone),
   ...['apps/server', 'apps/mobile'].flatMap(createEntryPointZones),
   {
-    target: listOtherEntries(APP_SOURCE, ['features', 'navigation']),
+    target: listPaths(APP_SOURCE, ['features', 'navigation']),
     from: `${APP_SOURCE}/features`,
     message: 'Only navigation/ imports features.',
   },
   {
     target: `${APP_SOURCE}/ui`,
-    from: listOtherEntries(APP_SOURCE, ['ui']),
+    from: listPaths(APP_SOURCE, ['ui']),
     message: 'ui/ must not depend on the rest of the app.',
   },
 ];
