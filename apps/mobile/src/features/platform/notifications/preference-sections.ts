@@ -5,53 +5,45 @@ export interface PreferenceToggle {
   description: string;
 }
 
-const SECTIONS: { title: string; kinds: { kind: NotificationKind; description: string }[] }[] = [
-  {
-    title: 'For the board',
-    kinds: [
-      { kind: 'daily_report', description: 'What needs you, each morning' },
-      { kind: 'new_request', description: 'Someone reports a problem' },
-      { kind: 'notice_response', description: 'An owner writes back' },
-      { kind: 'join', description: 'Someone joins or asks to' },
-    ],
-  },
-  {
-    title: 'Community',
-    kinds: [
-      { kind: 'announcement', description: 'News from the board' },
-      { kind: 'event', description: "For events you're going to" },
-      { kind: 'notice', description: 'A formal notice about your home' },
-    ],
-  },
-  {
-    title: 'Dues',
-    kinds: [
-      { kind: 'dues', description: 'Each time dues are posted' },
-      { kind: 'reminder', description: 'Before a late fee, or if overdue' },
-      { kind: 'receipt', description: 'Your payment is received' },
-      { kind: 'payment_problem', description: "A payment doesn't go through" },
-      { kind: 'payment_reversal', description: 'A payment is sent back' },
-      { kind: 'autopay', description: 'The amount or setup changes' },
-    ],
-  },
-  {
-    title: 'Requests',
-    kinds: [
-      { kind: 'request', description: 'Work starts or is finished' },
-      { kind: 'comment', description: 'Someone adds a comment' },
-    ],
-  },
-];
+const SECTION_TITLES = ['For the board', 'Community', 'Dues', 'Requests'] as const;
+
+interface ToggleText {
+  section: (typeof SECTION_TITLES)[number];
+  description: string;
+}
+
+/** In the order shown. Null marks a kind that cannot be turned off. */
+const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
+  daily_report: { section: 'For the board', description: 'What needs you, each morning' },
+  new_request: { section: 'For the board', description: 'Someone reports a problem' },
+  notice_response: { section: 'For the board', description: 'An owner writes back' },
+  join: { section: 'For the board', description: 'Someone joins or asks to' },
+  announcement: { section: 'Community', description: 'News from the board' },
+  event: { section: 'Community', description: "For events you're going to" },
+  notice: { section: 'Community', description: 'A formal notice about your home' },
+  dues: { section: 'Dues', description: 'Each time dues are posted' },
+  reminder: { section: 'Dues', description: 'Before a late fee, or if overdue' },
+  receipt: { section: 'Dues', description: 'Your payment is received' },
+  payment_problem: { section: 'Dues', description: "A payment doesn't go through" },
+  payment_reversal: { section: 'Dues', description: 'A payment is sent back' },
+  autopay: { section: 'Dues', description: 'The amount or setup changes' },
+  request: { section: 'Requests', description: 'Work starts or is finished' },
+  comment: { section: 'Requests', description: 'Someone adds a comment' },
+  join_decision: null,
+  access_granted: null,
+  access_revoked: null,
+  invitation: null,
+};
 
 /** Arranges the `preferences` of one channel in sections, and omits the empty sections. */
 export function groupPreferences(
   preferences: NotificationPreference[],
 ): { title: string; toggles: PreferenceToggle[] }[] {
-  return SECTIONS.map(({ title, kinds }) => ({
+  return SECTION_TITLES.map((title) => ({
     title,
-    toggles: kinds.flatMap(({ kind, description }) => {
+    toggles: Object.entries(TOGGLE_TEXTS).flatMap(([kind, text]) => {
       const preference = preferences.find((candidate) => candidate.kind === kind);
-      return preference ? [{ preference, description }] : [];
+      return preference && text?.section === title ? [{ preference, description: text.description }] : [];
     }),
   })).filter((section) => section.toggles.length > 0);
 }
