@@ -23,6 +23,7 @@ import { unitNoteRoutes } from './modules/people/unit-notes/routes';
 import { unitRemovalRoutes } from './modules/people/unit-removal/routes';
 import { unitTransferRoutes } from './modules/people/unit-transfers/routes';
 import { unitRoutes } from './modules/people/units/routes';
+import { attachmentRoutes } from './modules/platform/attachments/routes';
 import { auditLogRoutes } from './modules/platform/audit-log/routes';
 import { exportRoutes } from './modules/platform/exports/routes';
 import { notificationRoutes } from './modules/platform/notifications/routes';
@@ -38,6 +39,7 @@ export const routes: Route[] = [
   registerAppAssociations,
   registerPageAssets,
   ...announcementRoutes,
+  ...attachmentRoutes,
   ...auditLogRoutes,
   ...authRoutes,
   ...autopayRoutes,

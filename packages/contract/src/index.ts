@@ -27,6 +27,7 @@ export * from './endpoints/people/unit-notes';
 export * from './endpoints/people/unit-removal';
 export * from './endpoints/people/unit-transfers';
 export * from './endpoints/people/units';
+export * from './endpoints/platform/attachments';
 export * from './endpoints/platform/audit-log';
 export * from './endpoints/platform/exports';
 export * from './endpoints/platform/notifications';

@@ -5,6 +5,7 @@ import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
 import { runPaymentReconciliationJob } from '../modules/money/payments';
 import { runReminderJob } from '../modules/money/reminders';
 import { deleteExpiredTokens } from '../modules/people/auth';
+import { deleteUnclaimedAttachments } from '../modules/platform/attachments';
 import { deleteOrphanedFiles } from '../modules/platform/files';
 import { runRequestClosingJob } from '../modules/property/requests';
 
@@ -25,6 +26,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['request-closing', runRequestClosingJob],
   ['daily-reports', runDailyReportJob],
   ['expired-tokens', deleteExpiredTokens],
+  ['unclaimed-attachments', deleteUnclaimedAttachments],
   ['orphaned-files', deleteOrphanedFiles],
 ]);
 

@@ -24,6 +24,7 @@ import { unitNoteEndpoints } from './people/unit-notes';
 import { unitRemovalEndpoints } from './people/unit-removal';
 import { unitTransferEndpoints } from './people/unit-transfers';
 import { unitEndpoints } from './people/units';
+import { attachmentEndpoints } from './platform/attachments';
 import { auditLogEndpoints } from './platform/audit-log';
 import { exportEndpoints } from './platform/exports';
 import { notificationEndpoints } from './platform/notifications';
@@ -34,6 +35,7 @@ import { violationEndpoints } from './property/violations/violations';
 /** Every endpoint of the API, by operation name. */
 export const endpoints = {
   ...announcementEndpoints,
+  ...attachmentEndpoints,
   ...auditLogEndpoints,
   ...authEndpoints,
   ...autopayEndpoints,

@@ -1,2 +1,2 @@
 export { buildPhoto, listAttachments, openAttachment, selectAttachmentIds } from './queries';
-export { deleteAttachments, uploadAttachment } from './service';
+export { deleteAttachments, deleteUnclaimedAttachments, setAttachments, uploadAttachment } from './service';

@@ -1,12 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import {
+  addSecondsToInstant,
+  buildFileName,
+  endpoints,
+  FILE_EXTENSIONS,
+  type EndpointRequest,
+} from '@hoa/contract';
+import { difference, uniq } from 'es-toolkit';
 import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { createIdConflictError, isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
 import type { UploadedFile } from '../../../http/file-transfer';
-import { readPhotoUpload, releaseFiles, storeFile, type FileDirectory } from '../files';
+import {
+  insertFile,
+  readDocumentUpload,
+  readPhotoUpload,
+  releaseFiles,
+  storeFile,
+  writeFile,
+  type FileDirectory,
+} from '../files';
 import { listAttachments, type AttachmentParent } from './queries';
+
+const UNCLAIMED_LIFETIME_SECONDS = 24 * 60 * 60;
 
 interface AttachmentUpload<Parent> {
   /** Client-generated. A repeat adds nothing. */
@@ -67,4 +86,75 @@ export async function deleteAttachments(
     .execute();
   const fileIds = rows.map((row) => row.fileId);
   await releaseFiles(transaction, actor, fileIds);
+}
+
+/** Stores a file without a parent. Nobody can download it until `setAttachments` gives it one. */
+export async function createAttachment(
+  { database, fileStore }: Context,
+  member: Member,
+  input: EndpointRequest<typeof endpoints.createAttachment>,
+  upload: UploadedFile,
+): Promise<{ id: string }> {
+  const { communityId, userId: createdBy } = member;
+  const { id = randomUUID(), fileName = upload.fileName } = input;
+  const file = await writeFile(
+    fileStore,
+    member,
+    'attachments',
+    await readDocumentUpload({ ...upload, fileName }),
+  );
+  const { name } = path.parse(buildFileName(path.parse(fileName).name, FILE_EXTENSIONS[file.contentType]));
+  const expiresAt = addSecondsToInstant(member.now, UNCLAIMED_LIFETIME_SECONDS);
+  await database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'attachments', input.id))) {
+      await insertFile(transaction, member, file);
+      await transaction
+        .insertInto('attachments')
+        .values({ id, communityId, fileId: file.id, name, expiresAt, createdBy })
+        .execute();
+    }
+  });
+  return { id };
+}
+
+/** Makes `attachmentIds` the attachments of `parent`. Undefined changes nothing. The caller holds the parent's lock. */
+export async function setAttachments(
+  transaction: Transaction,
+  member: Member,
+  parent: AttachmentParent,
+  attachmentIds: string[] | undefined,
+): Promise<void> {
+  if (attachmentIds === undefined) {
+    return;
+  }
+  const previousIds = (await listAttachments(transaction, parent)).map(({ id }) => id);
+  const newIds = difference(uniq(attachmentIds), previousIds);
+  const claimedRows = await transaction
+    .updateTable('attachments')
+    .set({ [parent.column]: parent.id, expiresAt: null })
+    .where(isAnyOf('id', newIds))
+    .where((builder) => builder.and({ communityId: member.communityId, createdBy: member.userId }))
+    .where('expiresAt', 'is not', null)
+    .returning('id')
+    .execute();
+  if (claimedRows.length < newIds.length) {
+    throw new ConflictError(
+      'attachment_missing',
+      'One of the files is no longer there. Remove it and add it again.',
+    );
+  }
+  await deleteAttachments(transaction, member, difference(previousIds, attachmentIds));
+}
+
+export async function deleteUnclaimedAttachments({ database, clock }: Context): Promise<void> {
+  const now = clock.getNow();
+  await database
+    .with('expired', (query) =>
+      query.deleteFrom('attachments').where('expiresAt', '<=', now).returning('fileId'),
+    )
+    .updateTable('files')
+    .from('expired')
+    .set({ releasedAt: now })
+    .whereRef('files.id', '=', 'expired.fileId')
+    .execute();
 }
