@@ -47,3 +47,16 @@ export function parseBasisPoints(text: string): number | null {
 export function formatPercentage(basisPoints: number): string {
   return `${basisPoints / BASIS_POINTS_PER_PERCENT}%`;
 }
+
+/** Splits `totalCents` in proportion to the integer `weights`, by largest remainder with ties in order. */
+export function splitCents(totalCents: number, weights: number[]): number[] {
+  const totalWeight = weights.reduce((sum, weight) => sum + BigInt(weight), BigInt(0));
+  const parts = weights.map((weight) => {
+    const product = BigInt(totalCents) * BigInt(weight);
+    return { cents: Number(product / totalWeight), remainder: product % totalWeight };
+  });
+  const leftoverCents = totalCents - sumCents(parts.map((part) => part.cents));
+  const sortedParts = [...parts].sort((first, second) => Number(second.remainder - first.remainder));
+  const roundedUpParts = new Set(sortedParts.slice(0, leftoverCents));
+  return parts.map((part) => (roundedUpParts.has(part) ? part.cents + 1 : part.cents));
+}

@@ -2,7 +2,7 @@ import { isDeliverableOnline } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
-import { defineQueue, type Worker } from '../../../jobs/job-queue';
+import { defineQueue } from '../../../jobs/job-queue';
 import type { EmailRejection, Notification } from '../notifications';
 import type { AddressedLetter, LetterRecipient } from './drafts';
 
@@ -40,9 +40,7 @@ function recordRejection({ database }: Context, { refId: letterId, address }: Em
   });
 }
 
-const rejectionQueue = defineQueue('notice-rejections', recordRejection);
-
-export const letterWorkers: Worker[] = [rejectionQueue];
+export const rejectionQueue = defineQueue('notice-rejections', recordRejection);
 
 export function buildLetterNotification(
   actor: Actor,

@@ -1,7 +1,6 @@
 export { acknowledgeLetter, markLetterRead } from './acknowledgments';
-export { letterWorkers } from './delivery';
 export { addressLetter, selectMailingAddress, type AddressedLetter, type LetterDraft } from './drafts';
-export { issueLetter } from './issuing';
+export { enqueueLetters, issueLetter, letterWorkers } from './issuing';
 export { listUnprintableLetterCharacters, openLetterPreview, renderLetterPdf } from './letter-pdf';
 export {
   cancelPendingMailings,

@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { isDeliverableOnline } from '@hoa/contract';
+import { getCalendarDate, isDeliverableOnline } from '@hoa/contract';
 import { isEqual, pick } from 'es-toolkit';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
+import { defineQueue, type JobQueue, type Worker } from '../../../jobs/job-queue';
 import { PDF_CONTENT_TYPE } from '../../../pdf';
-import { getNextNumber } from '../../people/communities';
+import { getCommunity, getNextNumber, lockOwnerships } from '../../people/communities';
 import { storeFile } from '../files';
 import { enqueueNotification } from '../notifications';
-import { buildLetterNotification } from './delivery';
-import type { AddressedLetter } from './drafts';
+import { buildLetterNotification, rejectionQueue } from './delivery';
+import { addressLetter, type AddressedLetter, type LetterDraft } from './drafts';
 import { renderLetterPdf } from './letter-pdf';
 import { getLetterContent } from './queries';
 
@@ -107,4 +108,48 @@ export async function issueLetter(
     buildLetterNotification(actor, letter, { id, number, pdfPath: file.path }),
   );
   return { id, number, isNew: true };
+}
+
+interface LetterJob {
+  id: string;
+  actor: Actor;
+  draft: LetterDraft;
+}
+
+async function issueQueuedLetter(context: Context, { id, actor, draft }: LetterJob): Promise<void> {
+  await context.database.transaction().execute(async (transaction) => {
+    await lockOwnerships(transaction, [draft.ownershipId]);
+    if (await transaction.selectFrom('letters').select('id').where('id', '=', id).executeTakeFirst()) {
+      return;
+    }
+    // The job can run on a later day, or after its author has deleted their account.
+    const author = await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', actor.userId)
+      .executeTakeFirst();
+    const { timeZone } = await getCommunity(transaction, actor.communityId);
+    const now = context.clock.getNow();
+    const issuer = { ...actor, userId: author?.id ?? null, now, today: getCalendarDate(now, timeZone) };
+    await issueLetter(transaction, context, issuer, await addressLetter(transaction, issuer, draft), id);
+  });
+}
+
+const letterQueue = defineQueue('letters', issueQueuedLetter);
+
+export const letterWorkers: Worker[] = [letterQueue, rejectionQueue];
+
+/** Like `issueLetter`, for many ownerships: a worker issues each of `drafts` after `transaction` commits. */
+export function enqueueLetters(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  { communityId, userId, now, today }: Actor,
+  drafts: LetterDraft[],
+): Promise<void> {
+  const jobs = drafts.map((draft) => ({
+    id: randomUUID(),
+    actor: { communityId, userId, now, today },
+    draft,
+  }));
+  return letterQueue.enqueue(transaction, jobQueue, jobs);
 }
