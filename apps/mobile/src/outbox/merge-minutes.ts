@@ -6,7 +6,7 @@ export type ConflictChoice = 'saved' | 'draft' | 'both';
 export type LineConflict = Record<ConflictChoice, string[]>;
 
 /** A merged line, or a conflict. */
-export type MergedPart = string | LineConflict;
+type MergedPart = string | LineConflict;
 
 interface MinutesVersions {
   /** The text that both authors started from, if it is known. */

@@ -9,7 +9,7 @@ const MAX_CACHED_WORD_COUNT = 5000;
  * Returns a replacement for a font's `layout`, which pdfkit calls for each word. Layout is the slowest step of a
  * letter, and pdfkit's own cache lasts for one file, although most words are the same in every letter.
  */
-export function createCachedLayout(layOutWord: (word: string) => GlyphRun): Font['layout'] {
+function createCachedLayout(layOutWord: (word: string) => GlyphRun): Font['layout'] {
   const runsByWord = new Map<string, GlyphRun>();
   return (word) => {
     if (runsByWord.size >= MAX_CACHED_WORD_COUNT) {

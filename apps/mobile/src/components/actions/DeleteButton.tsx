@@ -6,7 +6,7 @@ import { FORCED_GO_BACK } from '../forms/use-discard-confirmation';
 import { useConfirmedAction, type AsyncAction } from './use-action';
 import { useFeedback } from './use-feedback';
 
-export interface DeletionOptions {
+interface DeletionOptions {
   title: string;
   message: string;
   /** Defaults to "Delete". */

@@ -24,7 +24,7 @@ export function useEndpointUpload<Target extends UploadEndpoint>(
 }
 
 export type UploadEndpoint = Endpoint & { isUpload: true };
-export type UploadSource = Pick<UploadRequest, 'fileUri' | 'onProgress'>;
+type UploadSource = Pick<UploadRequest, 'fileUri' | 'onProgress'>;
 
 /** Returns the response body, which the server has validated against the contract, or throws an `ApiError`. */
 export async function uploadFile<Target extends UploadEndpoint>(

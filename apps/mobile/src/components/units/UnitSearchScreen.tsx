@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui';
-import { FormerOwnerMatches } from '../FormerOwnerMatches';
+import { FormerOwnerMatches } from './FormerOwnerMatches';
 import { ListScreen } from '../screens/ListScreen';
 import { NoMatches } from '../screens/NoMatches';
 import { useUnitSearch } from './use-unit-search';

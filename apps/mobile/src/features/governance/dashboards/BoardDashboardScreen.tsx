@@ -33,7 +33,7 @@ const TILE_HEIGHT = 72;
 const CHART_HEIGHT = 196;
 
 /** The shape of the daily report, the three totals and the chart. */
-export function BoardSkeleton(): ReactNode {
+function BoardSkeleton(): ReactNode {
   const tile = <SkeletonBlock width="32%" height={TILE_HEIGHT} />;
   return (
     <>

@@ -15,7 +15,7 @@ import { UPLOAD_OFFLINE_REASON } from './upload-form';
 import { UploadRow } from './UploadRow';
 import { useDocumentsWithUploads } from './use-documents-with-uploads';
 
-export function UploadButton({ category }: { category?: DocumentCategory }): ReactNode {
+function UploadButton({ category }: { category?: DocumentCategory }): ReactNode {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (

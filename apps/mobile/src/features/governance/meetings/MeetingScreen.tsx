@@ -15,7 +15,7 @@ import { MinutesTab } from './MinutesTab';
 import { MotionsTab } from './MotionsTab';
 import type { TabName, TabProps } from './tabs';
 
-export function MeetingSkeleton(): ReactNode {
+function MeetingSkeleton(): ReactNode {
   return (
     <>
       <SkeletonBlock width="60%" height={spacing.xxl} />

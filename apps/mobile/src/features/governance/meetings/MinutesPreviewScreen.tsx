@@ -19,7 +19,7 @@ import { PdfPreviewButton } from '../../../components/files/PdfPreviewButton';
 import { UnprintableCharactersBanner } from '../../../components/files/UnprintableCharactersBanner';
 import { ArticleSkeleton } from '../../../components/screens/ArticleSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/use-preview-check';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import type { Confirmation } from '../../../interfaces/dialogs';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMinutesSaveStatus } from '../../../outbox/minutes-drafts';

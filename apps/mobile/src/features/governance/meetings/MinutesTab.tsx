@@ -12,7 +12,7 @@ import { UnsavableDraft } from './UnsavableDraft';
 import { WithdrawnVersions } from './WithdrawnVersions';
 
 /** The keyboard of a multiline input has no Done key, and long text scrolls the header's status out of view. */
-export function MinutesKeyboardToolbar({ meetingId }: { meetingId: string }): ReactNode {
+function MinutesKeyboardToolbar({ meetingId }: { meetingId: string }): ReactNode {
   const saveStatus = useMinutesSaveStatus(meetingId);
   return (
     <HStack gap="md" justify="space-between">

@@ -23,7 +23,7 @@ import { PendingPayment } from './PendingPayment';
 import { usePaymentFlow } from './use-payment-flow';
 
 /** The shape of a centered amount above rows. */
-export function PaySkeleton(): ReactNode {
+function PaySkeleton(): ReactNode {
   return (
     <>
       <VStack gap="sm" align="center" style={{ paddingVertical: spacing.xxl }}>
@@ -36,7 +36,7 @@ export function PaySkeleton(): ReactNode {
 }
 
 /** While online, hides the response cached by an earlier visit, which holds the charges of the previous payment. */
-export function useCheckout(unitId: string): Query<Checkout> {
+function useCheckout(unitId: string): Query<Checkout> {
   const query = useEndpointQuery(endpoints.getCheckout, { unitId });
   const isOnline = useIsOnline();
   const [initialSavedAtMs] = useState(hasData(query) ? query.savedAtMs : null);

@@ -5,7 +5,7 @@ import { FormError } from '../../../components/forms/FormScreen';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
 import { Banner } from '../../../ui';
 
-export const SERVER_UNREACHABLE_MESSAGE = "Can't sign in, retry";
+const SERVER_UNREACHABLE_MESSAGE = "Can't sign in, retry";
 
 /** A proxy answers with a 5xx status while the server is down. A failed e-mail has its own message. */
 function isServerUnreachable({ status, code }: ApiError): boolean {

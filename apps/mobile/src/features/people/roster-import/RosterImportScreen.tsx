@@ -13,7 +13,7 @@ import { InvitationOffer } from './InvitationOffer';
 import { ReviewStep } from './ReviewStep';
 import { findMappingError, useRosterDraft, type PreviewOptions } from './use-roster-draft';
 
-export function ImportResult({ result }: { result: RosterImportResult }): ReactNode {
+function ImportResult({ result }: { result: RosterImportResult }): ReactNode {
   return (
     <FormResultScreen
       title={`${formatCount(result.unitCount, 'unit')} imported`}

@@ -17,7 +17,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/use-preview-check';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
 import { RemovalObstacles } from './RemovalObstacles';

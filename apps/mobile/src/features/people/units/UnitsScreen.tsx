@@ -11,7 +11,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { FormerOwnerMatches } from '../../../components/FormerOwnerMatches';
+import { FormerOwnerMatches } from '../../../components/units/FormerOwnerMatches';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { useChangeCount } from '../../../components/screens/use-change-count';
 import { useLastDefined } from '../../../components/screens/use-last-defined';

@@ -17,7 +17,7 @@ import { useMembership } from '../../../session/contexts';
 import { EmptyState, FilterChips, SearchField } from '../../../ui';
 import { AuditEventRow } from './AuditEventRow';
 
-export function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
+function formatDayTitle(date: CalendarDate, today: CalendarDate): string {
   if (date === today) {
     return 'Today';
   }

@@ -25,7 +25,7 @@ import { StatusButton } from './StatusButton';
 import { useReasonForm } from './use-status-change';
 
 /** A component of its own, so that upload progress does not render the rest of the screen. */
-export function RequestPhotos({ request }: { request: RequestDetail }): ReactNode {
+function RequestPhotos({ request }: { request: RequestDetail }): ReactNode {
   return <PhotoGrid photos={useRecordPhotos(request)} />;
 }
 

@@ -10,7 +10,7 @@ import { useMembership } from '../../../session/contexts';
 import { ChoiceField, Footnote } from '../../../ui';
 
 export const NO_UNIT_CHOICE = 'no_unit';
-export const OTHER_UNIT_CHOICE = 'other_unit';
+const OTHER_UNIT_CHOICE = 'other_unit';
 
 export const requestFormSchema = v.object({
   ...endpoints.createRequest.request.entries,
@@ -19,7 +19,7 @@ export const requestFormSchema = v.object({
   photos: localPhotosSchema,
 });
 
-export type RequestForm = SubmitForm<
+type RequestForm = SubmitForm<
   v.InferInput<typeof requestFormSchema>,
   v.InferOutput<typeof requestFormSchema>
 >;

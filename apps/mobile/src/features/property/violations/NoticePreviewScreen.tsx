@@ -12,7 +12,7 @@ import { NoticeDelivery } from '../../../components/notices/NoticeDelivery';
 import { NoticeDeadline, NoticeLetter } from '../../../components/notices/NoticeLetter';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/use-preview-check';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Badge, Banner, Footnote, TitleBlock } from '../../../ui';
 import { IssueNoticeButton } from './ViolationFooter';

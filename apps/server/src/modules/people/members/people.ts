@@ -160,7 +160,7 @@ export function getPerson(database: Database, communityId: string, personId: str
 }
 
 /** A person has a row for each of their units. Rows are one person when they share a membership, or a name and address. */
-export async function countPeople(database: Database, communityId: string): Promise<MemberSummary['counts']> {
+async function countPeople(database: Database, communityId: string): Promise<MemberSummary['counts']> {
   const peopleNotOnApp = database
     .selectFrom('residents')
     .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')

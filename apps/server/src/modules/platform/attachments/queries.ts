@@ -22,7 +22,7 @@ export interface AttachmentParent {
   id: string;
 }
 
-export interface StoredAttachment {
+interface StoredAttachment {
   id: string;
   name: string;
   fileId: string;

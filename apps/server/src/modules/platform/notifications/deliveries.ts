@@ -14,7 +14,7 @@ import { MAX_RETRY_PERIOD_SECONDS } from '../../../jobs/job-queue';
 import type { IdentifiedNotification } from './notification';
 import type { Recipient } from './recipients';
 
-export type Delivery = Selectable<NotificationDeliveries>;
+type Delivery = Selectable<NotificationDeliveries>;
 
 type DeliveryTarget = Pick<
   Insertable<NotificationDeliveries>,

@@ -35,7 +35,7 @@ interface AccessibleNotice extends NoticeRow {
 
 type NoticeQuery<Row> = SelectQueryBuilder<DB, 'notices' | 'letters' | 'violations' | 'units', Row>;
 
-export function selectNotices(database: Database, communityId: string): NoticeQuery<NoticeRow> {
+function selectNotices(database: Database, communityId: string): NoticeQuery<NoticeRow> {
   return database
     .selectFrom('notices')
     .innerJoin('letters', 'letters.id', 'notices.id')
@@ -57,11 +57,11 @@ function buildOwnCopyFromClause({ membershipId, rentedOwnershipIds }: Member): R
   `;
 }
 
-export function selectOwnCopy(member: Member): RawBuilder<{ id: string; fileId: string } | null> {
+function selectOwnCopy(member: Member): RawBuilder<{ id: string; fileId: string } | null> {
   return sql`(select json_build_object('id', notice_copies.id, 'fileId', notice_copies.file_id) ${buildOwnCopyFromClause(member)})`;
 }
 
-export function selectIsUnread(member: Member): RawBuilder<boolean> {
+function selectIsUnread(member: Member): RawBuilder<boolean> {
   return sql`(
     not exists (select from letter_reads where user_id = ${member.userId} and letter_id = notices.id)
     and not exists (select ${buildOwnCopyFromClause(member)} and notice_copies.read_at is not null)
@@ -69,7 +69,7 @@ export function selectIsUnread(member: Member): RawBuilder<boolean> {
 }
 
 /** Removes what passed between the board and the owners: delivery, acknowledgment and escalation. */
-export function toTenantCopy<Row extends NoticeRow>(notice: Row): Row & { isTenantCopy: boolean } {
+function toTenantCopy<Row extends NoticeRow>(notice: Row): Row & { isTenantCopy: boolean } {
   const violationStatus = isViolationOpen(notice.violationStatus) ? 'noticed' : notice.violationStatus;
   return { ...notice, violationStatus, acknowledgedAt: null, needsMailing: false, isTenantCopy: true };
 }

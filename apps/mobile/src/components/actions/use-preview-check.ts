@@ -1,7 +1,7 @@
 import { PREVIEW_OUTDATED_CODE } from '@hoa/contract';
 import { useState } from 'react';
-import { hasErrorCode } from '../api/errors';
-import { hasData, type Query } from '../api/query-state';
+import { hasErrorCode } from '../../api/errors';
+import { hasData, type Query } from '../../api/query-state';
 
 type CallWithPreviewHash = <Result>(
   callAction: (previewHash: string | undefined) => Promise<Result>,

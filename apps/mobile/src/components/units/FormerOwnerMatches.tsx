@@ -1,8 +1,8 @@
 import { formatDate, type FormerOwnership } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { RowGroup, Section, SectionHeader } from '../ui';
-import { UnitBalance } from './units/UnitBalance';
-import { UnitRow } from './units/UnitRow';
+import { RowGroup, Section, SectionHeader } from '../../ui';
+import { UnitBalance } from './UnitBalance';
+import { UnitRow } from './UnitRow';
 
 interface FormerOwnerMatchesProps {
   ownerships: FormerOwnership[];
