@@ -1,7 +1,7 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
 export { Badge, type BadgeProps } from './Badge';
 export { Banner } from './Banner';
-export { Button, ButtonRow, type ButtonProps } from './Button';
+export { Button, type ButtonProps } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card, Divider, RowGroup } from './Card';
 export { DetailRow } from './DetailRow';

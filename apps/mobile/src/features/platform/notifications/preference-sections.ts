@@ -33,6 +33,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   access_granted: null,
   access_revoked: null,
   invitation: null,
+  final_statement: null,
 };
 
 /** Arranges the `preferences` of one channel in sections, and omits the empty sections. */
