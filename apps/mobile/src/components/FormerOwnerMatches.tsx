@@ -1,6 +1,7 @@
 import { formatDate, type FormerOwnership } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { RowGroup, Section, SectionHeader } from '../ui';
+import { StyleSheet, View } from 'react-native';
+import { RowGroup, Section, SectionHeader, spacing } from '../ui';
 import { UnitBalance } from './UnitBalance';
 import { UnitRow } from './UnitRow';
 
@@ -32,7 +33,14 @@ export function FormerOwnerMatches({ ownerships, hasUnits, onSelect }: FormerOwn
           ))}
         </RowGroup>
       </Section>
-      {hasUnits && <SectionHeader title="Current owners" />}
+      {hasUnits && (
+        <View style={styles.listHeading}>
+          <SectionHeader title="Current owners" />
+        </View>
+      )}
     </>
   );
 }
+
+// The margin cancels the gap that a list leaves under its header.
+const styles = StyleSheet.create({ listHeading: { marginBottom: -spacing.md } });

@@ -1,10 +1,12 @@
 import {
   endpoints,
+  formatBalance,
   formatCents,
   formatUnitName,
   proposeSelectedChargeIds,
   type LedgerEntryDetail,
   type OfflinePaymentProposal,
+  type PaymentMovePreview,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -27,6 +29,11 @@ import { EntryRow } from './EntryRow';
 import type { Payer } from './PayerList';
 
 const formSchema = v.pick(endpoints.movePayment.request, ['reason', 'memo']);
+
+/** The ledger that loses the payment is usually scrolled out of view. */
+function summarizeMove({ source, target }: PaymentMovePreview): string {
+  return `New balances: ${formatBalance(target.balanceCents)} here, ${formatBalance(source.balanceCents)} where it was`;
+}
 
 interface MovePaymentFormProps {
   payment: LedgerEntryDetail;
@@ -74,6 +81,7 @@ export function MovePaymentForm({
     <FormScreen
       form={form}
       submitLabel="Move payment"
+      submitNote={previewState.preview && summarizeMove(previewState.preview)}
       disabledReason={getPreviewDisabledReason(previewState)}
       hasOtherChanges={chosenChargeIds !== undefined}
     >
