@@ -32,6 +32,10 @@ function isProxyAddress(text: string): boolean {
   return text === 'loopback' || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
 }
 
+function areSetTogether(...values: unknown[]): boolean {
+  return values.every((value) => value === undefined) || !values.includes(undefined);
+}
+
 const productionFieldsSchema = v.object({
   DATABASE_URL: textSetting,
   HOST: v.optional(textSetting, '127.0.0.1'),
@@ -58,10 +62,10 @@ const productionFieldsSchema = v.object({
   SMTP_USER: v.optional(textSetting),
   SMTP_PASSWORD: v.optional(textSetting),
   MAIL_FROM: textSetting,
-  STRIPE_SECRET_KEY: textSetting,
+  STRIPE_SECRET_KEY: v.optional(textSetting),
   // Every payer's phone receives this key, so a secret key must never pass for it.
-  STRIPE_PUBLISHABLE_KEY: v.pipe(textSetting, v.startsWith('pk_', 'must start with pk_')),
-  STRIPE_WEBHOOK_SECRET: textSetting,
+  STRIPE_PUBLISHABLE_KEY: v.optional(v.pipe(textSetting, v.startsWith('pk_', 'must start with pk_'))),
+  STRIPE_WEBHOOK_SECRET: v.optional(textSetting),
   EXPO_ACCESS_TOKEN: v.optional(textSetting),
   OPERATOR_NAME: v.optional(textSetting),
   OPERATOR_EMAIL: v.optional(v.pipe(textSetting, v.rfcEmail('must be an e-mail address'))),
@@ -90,14 +94,24 @@ export const productionSettingsSchema = v.pipe(
   productionFieldsSchema,
   v.forward(
     v.check(
-      ({ SMTP_USER, SMTP_PASSWORD }) => (SMTP_USER === undefined) === (SMTP_PASSWORD === undefined),
+      ({ SMTP_USER, SMTP_PASSWORD }) => areSetTogether(SMTP_USER, SMTP_PASSWORD),
       'must be set together with SMTP_USER',
     ),
     ['SMTP_PASSWORD'],
   ),
   v.forward(
     v.check(
+      ({ STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY, STRIPE_WEBHOOK_SECRET }) =>
+        areSetTogether(STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY, STRIPE_WEBHOOK_SECRET),
+      'must be set together with STRIPE_PUBLISHABLE_KEY and STRIPE_WEBHOOK_SECRET',
+    ),
+    ['STRIPE_SECRET_KEY'],
+  ),
+  v.forward(
+    v.check(
       ({ STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY }) =>
+        STRIPE_SECRET_KEY === undefined ||
+        STRIPE_PUBLISHABLE_KEY === undefined ||
         STRIPE_SECRET_KEY.includes('_live_') === STRIPE_PUBLISHABLE_KEY.includes('_live_'),
       'must have the mode of STRIPE_SECRET_KEY: both live or both test',
     ),
@@ -106,7 +120,7 @@ export const productionSettingsSchema = v.pipe(
   v.forward(
     v.check(
       ({ ANDROID_PACKAGE_NAME, ANDROID_CERTIFICATE_FINGERPRINTS }) =>
-        (ANDROID_PACKAGE_NAME === undefined) === (ANDROID_CERTIFICATE_FINGERPRINTS === undefined),
+        areSetTogether(ANDROID_PACKAGE_NAME, ANDROID_CERTIFICATE_FINGERPRINTS),
       'must be set together with ANDROID_PACKAGE_NAME',
     ),
     ['ANDROID_CERTIFICATE_FINGERPRINTS'],

@@ -40,7 +40,8 @@ export interface Context {
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
-  paymentProcessor: PaymentProcessor;
+  /** Null on a server that takes no online payments. Call it through `getPaymentProcessor`. */
+  paymentProcessor: PaymentProcessor | null;
   fileStore: FileStore;
 }
 

@@ -4,14 +4,26 @@ import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { createStripePaymentProcessor } from './adapters/stripe';
 import { systemClock } from './adapters/system-clock';
-import { parseConfiguration, productionSettingsSchema } from './configuration';
+import { parseConfiguration, productionSettingsSchema, type ProductionConfiguration } from './configuration';
 import { ConfigurationError } from './errors';
+import type { PaymentProcessor } from './interfaces/payment-processor';
 import { runProcess, type RunningServer } from './run-process';
 import { startServer } from './start-server';
 
 async function prepareMediaDirectory(directory: string): Promise<void> {
   await mkdir(directory, { recursive: true });
   await access(directory, constants.W_OK);
+}
+
+function createPaymentProcessor({
+  STRIPE_SECRET_KEY: secretKey,
+  STRIPE_PUBLISHABLE_KEY: publishableKey,
+  STRIPE_WEBHOOK_SECRET: webhookSecret,
+}: ProductionConfiguration): PaymentProcessor | null {
+  if (secretKey === undefined || publishableKey === undefined || webhookSecret === undefined) {
+    return null;
+  }
+  return createStripePaymentProcessor({ secretKey, publishableKey, webhookSecret });
 }
 
 async function startProductionServer(): Promise<RunningServer> {
@@ -29,11 +41,7 @@ async function startProductionServer(): Promise<RunningServer> {
       from: configuration.MAIL_FROM,
     }),
     pushSender: createExpoPushSender({ accessToken: configuration.EXPO_ACCESS_TOKEN }),
-    paymentProcessor: createStripePaymentProcessor({
-      secretKey: configuration.STRIPE_SECRET_KEY,
-      publishableKey: configuration.STRIPE_PUBLISHABLE_KEY,
-      webhookSecret: configuration.STRIPE_WEBHOOK_SECRET,
-    }),
+    paymentProcessor: createPaymentProcessor(configuration),
     fileStore: createDiskFileStore(configuration.MEDIA_DIRECTORY),
   });
 }

@@ -1,7 +1,9 @@
 import { APP_URL_SCHEME } from '@hoa/contract';
+import { sql } from 'kysely';
 import { createApp } from './app';
 import type { ProductionConfiguration } from './configuration';
 import type { Context } from './context';
+import type { Database } from './db/connection';
 import { ConfigurationError } from './errors';
 import { startScheduler } from './jobs/schedule';
 import { startWorkers } from './jobs/workers';
@@ -12,6 +14,24 @@ import { openStorage } from './storage';
 
 type Adapters = Pick<Context, 'clock' | 'mailer' | 'pushSender' | 'paymentProcessor' | 'fileStore'>;
 
+/** Without this check, a server that lost its Stripe keys would skip every debit and then add late fees. */
+async function assertProcessorUnused(database: Database): Promise<void> {
+  const { isInUse } = await database
+    .selectNoFrom(
+      sql<boolean>`
+        exists (select from autopay_enrollments where status = 'active')
+        or exists (select from payment_attempts where status in ('unconfirmed', 'processing'))
+        or exists (select from refund_requests where recorded_at is null)
+      `.as('isInUse'),
+    )
+    .executeTakeFirstOrThrow();
+  if (isInUse) {
+    throw new ConfigurationError(
+      'STRIPE_SECRET_KEY is not set, but an owner has autopay on or an online payment or refund under way',
+    );
+  }
+}
+
 /** Migrates the database, then starts the HTTP listener, the queue workers and the scheduler. */
 export async function startServer(
   configuration: ProductionConfiguration,
@@ -19,6 +39,9 @@ export async function startServer(
 ): Promise<RunningServer> {
   const logger = createLogger(configuration.LOG_LEVEL);
   const storage = await openStorage(configuration.DATABASE_URL, logger);
+  if (adapters.paymentProcessor === null) {
+    await assertProcessorUnused(storage.database);
+  }
   const context: Context = {
     ...adapters,
     settings: {

@@ -13,7 +13,7 @@ export function NoUnitState(): ReactNode {
       <EmptyState
         icon={House}
         title="Which home is yours?"
-        message="Link your unit to see your balance and pay your dues."
+        message="Link your unit to see your balance and keep up with your dues."
         action={{ label: 'Link my unit', onPress: () => navigation.navigate('LinkUnit') }}
       />
     );

@@ -7,30 +7,11 @@ import {
   launchApp,
   openScreen,
   pressButton,
-  TODAY,
 } from '../support';
 import { buildNotice, buildViolation } from '../violations/builders';
-import { buildBalance, buildReport, buildReportItem } from './support';
+import { buildBalance, buildDashboard, buildReport, buildReportItem } from './support';
 
 const NEW_SETUP = { hasOtherMembers: false, hasUnits: false, acceptsOnlinePayments: false, hasBylaws: false };
-
-function buildDashboard(fields = {}) {
-  return {
-    today: TODAY,
-    inviteCode: 'K7MP4XQD',
-    setup: null,
-    dailyReport: null,
-    balances: [],
-    unreadNotices: [],
-    overdue: { accountCount: 0, overdueCents: 0, accounts: [] },
-    collections: [],
-    openRequestCounts: { submitted: 0, inProgress: 0 },
-    violationsAwaitingAction: { count: 0, items: [] },
-    noticesToMail: { count: 0, items: [] },
-    joinRequestCount: 0,
-    ...fields,
-  };
-}
 
 async function launchWithDashboard(fields) {
   const device = createDevice({ role: 'board' });

@@ -45,3 +45,21 @@ export function buildReport(items, fields = {}) {
     ...fields,
   };
 }
+
+export function buildDashboard(fields = {}) {
+  return {
+    today: TODAY,
+    inviteCode: 'K7MP4XQD',
+    setup: null,
+    dailyReport: null,
+    balances: [],
+    unreadNotices: [],
+    overdue: { accountCount: 0, overdueCents: 0, accounts: [] },
+    collections: [],
+    openRequestCounts: { submitted: 0, inProgress: 0 },
+    violationsAwaitingAction: { count: 0, items: [] },
+    noticesToMail: { count: 0, items: [] },
+    joinRequestCount: 0,
+    ...fields,
+  };
+}

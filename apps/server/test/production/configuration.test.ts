@@ -50,6 +50,10 @@ test.each([
   ],
   [{ TOKEN_SECRET: 'short' }, 'TOKEN_SECRET must have at least 32 characters'],
   [{ SMTP_USER: 'board' }, 'SMTP_PASSWORD must be set together with SMTP_USER'],
+  [
+    { STRIPE_WEBHOOK_SECRET: '' },
+    'STRIPE_SECRET_KEY must be set together with STRIPE_PUBLISHABLE_KEY and STRIPE_WEBHOOK_SECRET',
+  ],
   [{ STRIPE_PUBLISHABLE_KEY: 'sk_test_secret' }, 'STRIPE_PUBLISHABLE_KEY must start with pk_'],
   [
     { STRIPE_SECRET_KEY: 'sk_live_secret' },

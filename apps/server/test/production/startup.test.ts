@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
-import { createProductionSettings } from '../support/server-process';
+import { enrollInAutopay } from '../../dev/payment-factories';
+import { createCommunityWithResident } from '../support';
+import { createProductionSettings, FIXED_SETTINGS } from '../support/server-process';
 import { startDatabaseProxy } from '../support/tcp-proxy';
 import { runNpmStart } from './support';
+
+const NO_STRIPE_KEYS = { STRIPE_SECRET_KEY: '', STRIPE_PUBLISHABLE_KEY: '', STRIPE_WEBHOOK_SECRET: '' };
 
 const DEV_ROUTES = [
   ['GET', '/dev'],
@@ -25,11 +29,30 @@ test('names each missing setting', async () => {
       'TOKEN_SECRET is not set',
       'SMTP_HOST is not set',
       'MAIL_FROM is not set',
-      'STRIPE_SECRET_KEY is not set',
-      'STRIPE_PUBLISHABLE_KEY is not set',
-      'STRIPE_WEBHOOK_SECRET is not set',
     ],
   });
+});
+
+test('starts without Stripe keys', async () => {
+  const settings = { ...(await createProductionSettings()), ...NO_STRIPE_KEYS };
+
+  const url = await runNpmStart(settings).waitForUrl();
+
+  expect((await fetch(`${url}/health`)).status).toBe(200);
+});
+
+test('refuses to start without Stripe keys while an owner has autopay on', async () => {
+  const { server, unit, resident } = await createCommunityWithResident();
+  await enrollInAutopay(unit, resident);
+  const storageSettings = { DATABASE_URL: server.databaseUrl, MEDIA_DIRECTORY: server.mediaDirectory };
+
+  const result = await runNpmStart({
+    ...FIXED_SETTINGS,
+    ...storageSettings,
+    ...NO_STRIPE_KEYS,
+  }).waitForExit();
+
+  expect(result).toEqual({ exitCode: 1, errorLines: [expect.stringContaining('an owner has autopay on')] });
 });
 
 test('reports an unreachable database in one line', async () => {

@@ -88,6 +88,8 @@ export const communityEndpoints = defineEndpoints({
       canResetPassword: v.optional(v.boolean(), false),
       /** True when an e-mailed link or code started this session. */
       isLinkSession: v.optional(v.boolean(), false),
+      /** False on a server without a payment processor, where the app offers neither online payments nor autopay. */
+      supportsOnlinePayments: v.optional(v.boolean(), true),
     }),
   },
   createCommunity: {

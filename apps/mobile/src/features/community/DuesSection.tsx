@@ -5,6 +5,7 @@ import {
   formatDate,
   formatDueDay,
   type Community,
+  type EndpointResponse,
   type PaymentOnboardingStatus,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -13,6 +14,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
+import { useAccount } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 
 const PAYMENT_STATUS_TEXTS: Record<PaymentOnboardingStatus, string> = {
@@ -35,9 +37,29 @@ function describeLateFee({ lateFeeCents, gracePeriodDays }: Community): string {
   return `${formatCents(lateFeeCents)} when ${lateness}`;
 }
 
+function describeOnlinePayments({
+  status,
+  acceptsBankPayments,
+}: EndpointResponse<typeof endpoints.getPaymentAccount>): string {
+  return status === 'active' && !acceptsBankPayments ? 'On for cards only' : PAYMENT_STATUS_TEXTS[status];
+}
+
+function OnlinePaymentsRow(): ReactNode {
+  const navigation = useNavigation();
+  const processorAccount = useEndpointQuery(endpoints.getPaymentAccount, {}).data;
+  return (
+    <Row
+      leading={<IconTile icon={Landmark} tone="primary" />}
+      title="Online payments"
+      subtitle={processorAccount && describeOnlinePayments(processorAccount)}
+      onPress={() => navigation.navigate('OnlinePayments')}
+    />
+  );
+}
+
 export function DuesSection({ community }: { community: Community }): ReactNode {
   const navigation = useNavigation();
-  const paymentAccount = useEndpointQuery(endpoints.getPaymentAccount, {}).data;
+  const { supportsOnlinePayments } = useAccount();
   return (
     <Section title="Dues">
       <RowGroup>
@@ -53,12 +75,7 @@ export function DuesSection({ community }: { community: Community }): ReactNode 
           subtitle={describeLateFee(community)}
           onPress={() => navigation.navigate('BillingSettings')}
         />
-        <Row
-          leading={<IconTile icon={Landmark} tone="primary" />}
-          title="Online payments"
-          subtitle={paymentAccount && PAYMENT_STATUS_TEXTS[paymentAccount.status]}
-          onPress={() => navigation.navigate('OnlinePayments')}
-        />
+        {supportsOnlinePayments && <OnlinePaymentsRow />}
       </RowGroup>
     </Section>
   );

@@ -15,6 +15,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
+import { useAccount } from '../../session/contexts';
 import { Button, DisplayText, HeroCard, HStack, Icon, sizes, Text, VStack, type IconGlyph } from '../../ui';
 import { isPaidUp } from './empty-dashboard';
 
@@ -94,16 +95,17 @@ function PayAction({ balance, label }: { balance: OwnBalance; label: string }): 
   const { unitId, balanceCents, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { supportsOnlinePayments } = useAccount();
   if (processingPaymentCents > 0) {
     return <ProcessingLine amountCents={processingPaymentCents} />;
   }
-  if (isBelowOnlineMinimum(balanceCents)) {
+  if (supportsOnlinePayments && isBelowOnlineMinimum(balanceCents)) {
     return <StatusLine icon={Coins} text={BELOW_MINIMUM_MESSAGE} />;
   }
   return (
     <VStack gap="sm">
       <Button
-        label={label}
+        label={supportsOnlinePayments ? label : 'How to pay'}
         variant="accent"
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('Pay', { unitId })}

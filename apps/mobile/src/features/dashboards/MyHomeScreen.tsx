@@ -9,7 +9,7 @@ import { useEndpointQuery } from '../../api/hooks';
 import { DashboardSkeleton } from '../../components/DashboardSkeleton';
 import { RequestListRow } from '../../components/RequestListRow';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../ui';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { RowSection } from './RowSection';
@@ -19,6 +19,7 @@ function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
   const navigation = useNavigation();
   const balance = useSelectedBalance(balances);
   const { unit } = useMembership();
+  const { supportsOnlinePayments } = useAccount();
   if (unit === undefined) {
     return null;
   }
@@ -34,7 +35,7 @@ function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
             onPress={() => navigation.navigate('Ledger', { unitId })}
           />
         )}
-        {balance && (
+        {balance && supportsOnlinePayments && (
           <Row
             title="Autopay"
             subtitle={balance.isAutopayEnrolled ? 'On' : 'Off'}

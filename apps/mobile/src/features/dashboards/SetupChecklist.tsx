@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useEndpointMutation } from '../../api/hooks';
 import { useAction } from '../../components/use-action';
 import { useFeedback } from '../../components/use-feedback';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import {
   Card,
   CheckMark,
@@ -29,6 +29,7 @@ interface SetupStep {
 function useSetupSteps(setup: SetupProgress): SetupStep[] {
   const navigation = useNavigation();
   const { units } = useMembership();
+  const { supportsOnlinePayments } = useAccount();
   return [
     {
       title: 'Add your units',
@@ -38,11 +39,11 @@ function useSetupSteps(setup: SetupProgress): SetupStep[] {
     },
     {
       title: 'Choose your own home',
-      subtitle: 'To get its bills and pay them here',
+      subtitle: 'To get its bills and notices here',
       isDone: units.length > 0,
       onPress: () => navigation.navigate('LinkUnit'),
     },
-    {
+    supportsOnlinePayments && {
       title: 'Accept online payments',
       subtitle: "Connect the HOA's bank account",
       isDone: setup.acceptsOnlinePayments,
@@ -54,7 +55,7 @@ function useSetupSteps(setup: SetupProgress): SetupStep[] {
       isDone: setup.hasBylaws,
       onPress: () => navigation.navigate('DocumentCategory', { category: 'bylaws' }),
     },
-  ];
+  ].filter((step) => step !== false);
 }
 
 function DoneStep({ title }: { title: string }): ReactNode {

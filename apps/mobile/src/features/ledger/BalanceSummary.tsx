@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../components/use-is-narrow-screen';
 import { useIsOnline } from '../../services';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { listOwnedUnits } from '../../session/selection';
 import {
   Badge,
@@ -54,8 +54,13 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
+  const { supportsOnlinePayments } = useAccount();
   const payButton = (
-    <Button label="Pay" isDisabled={!isOnline} onPress={() => navigation.navigate('Pay', { unitId })} />
+    <Button
+      label={supportsOnlinePayments ? 'Pay' : 'How to pay'}
+      isDisabled={!isOnline}
+      onPress={() => navigation.navigate('Pay', { unitId })}
+    />
   );
   return (
     <Card>
@@ -113,6 +118,7 @@ function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): Re
 /** The balance of a ledger, with Pay and autopay when it is the user's own. */
 export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
+  const { supportsOnlinePayments } = useAccount();
   const { balanceCents, processingPaymentCents, isAutopayEnrolled } = ledger;
   const isOwnLedger =
     listOwnedUnits(useMembership()).some((unit) => unit.id === unitId) && ledger.closedOn === null;
@@ -129,7 +135,7 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
         ) : (
           <Balance ledger={ledger} />
         )}
-        {(isOwnLedger || isAutopayEnrolled) && (
+        {supportsOnlinePayments && (isOwnLedger || isAutopayEnrolled) && (
           <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
         )}
       </RowGroup>

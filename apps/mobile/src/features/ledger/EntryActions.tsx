@@ -8,13 +8,14 @@ import Layers from 'lucide-react-native/icons/layers';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { IconTile, Row, RowGroup, type MenuAction } from '../../ui';
 import { getVoidWording } from './entry-appearance';
 
 function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
   const { navigate } = useNavigation();
   const canManage = canManageCommunity(useMembership());
+  const { supportsOnlinePayments } = useAccount();
   const { id: entryId, violationId, bulkChargeId } = entry;
   const isPayment = entry.kind === 'payment' && entry.status !== 'void';
   const isOnlinePayment = entry.paymentRef !== null;
@@ -49,7 +50,7 @@ function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
       onPress: () => navigate('MovePayment', { entryId }),
     });
   }
-  if (isReversible && isOnlinePayment) {
+  if (isReversible && isOnlinePayment && supportsOnlinePayments) {
     actions.push({ label: 'Refund', icon: Undo2, onPress: () => navigate('Refund', { entryId }) });
   }
   if (isReversible && !isOnlinePayment) {

@@ -1,8 +1,8 @@
-import { endpoints, type NotificationChannel } from '@hoa/contract';
+import { endpoints, type NotificationChannel, type NotificationPreference } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../api/hooks';
 import { QueryScreen } from '../../components/screens/QueryScreen';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { Footnote, RowGroup, Section, SegmentedControl, SkeletonRows } from '../../ui';
 import { groupPreferences } from './preference-sections';
 import { PreferenceRow } from './PreferenceRow';
@@ -15,13 +15,16 @@ const CHANNEL_OPTIONS: { value: NotificationChannel; label: string }[] = [
 
 const CHANNEL_NOTES: Record<NotificationChannel, string> = {
   push: 'Your lock screen never shows what you owe or what a notice is about.',
-  email: 'Notices, receipts, refunds, payment problems and autopay changes are always e-mailed.',
+  email: 'Notices, receipts and other news about your payments are always e-mailed.',
 };
 
 export function NotificationSettingsScreen(): ReactNode {
   const { communityName } = useMembership();
   const [channel, setChannel] = useState<NotificationChannel>('push');
+  const { supportsOnlinePayments } = useAccount();
   const query = useEndpointQuery(endpoints.getNotificationPreferences, {});
+  const isShown = (preference: NotificationPreference): boolean =>
+    preference.channel === channel && (supportsOnlinePayments || preference.kind !== 'autopay');
   return (
     <QueryScreen
       query={query}
@@ -32,17 +35,15 @@ export function NotificationSettingsScreen(): ReactNode {
       {({ preferences }) => (
         <>
           {channel === 'push' && <PushPermissionBanner />}
-          {groupPreferences(preferences.filter((preference) => preference.channel === channel)).map(
-            ({ title, toggles }) => (
-              <Section key={`${channel}:${title}`} title={title}>
-                <RowGroup>
-                  {toggles.map((toggle) => (
-                    <PreferenceRow key={toggle.preference.kind} {...toggle} />
-                  ))}
-                </RowGroup>
-              </Section>
-            ),
-          )}
+          {groupPreferences(preferences.filter(isShown)).map(({ title, toggles }) => (
+            <Section key={`${channel}:${title}`} title={title}>
+              <RowGroup>
+                {toggles.map((toggle) => (
+                  <PreferenceRow key={toggle.preference.kind} {...toggle} />
+                ))}
+              </RowGroup>
+            </Section>
+          ))}
           <Footnote>
             These choices are for {communityName}. {CHANNEL_NOTES[channel]}
           </Footnote>

@@ -2,11 +2,12 @@ import { formatCents, formatUnitName, sumOutstandingCents, type Checkout } from 
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StatusHeader } from '../../components/StatusHeader';
-import { useMembership } from '../../session/contexts';
+import { useAccount, useMembership } from '../../session/contexts';
 import { Card, DetailRow, Footnote, RowGroup, Section, Text } from '../../ui';
 
 export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNode {
   const { communityName } = useMembership();
+  const { supportsOnlinePayments } = useAccount();
   const { charges, checkInstructions, mailingAddress, unitLabel } = checkout;
   return (
     <>
@@ -14,7 +15,11 @@ export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNo
         icon={Mail}
         title="Pay by check"
         amount={formatCents(sumOutstandingCents(charges))}
-        message="Online payments aren't set up yet."
+        message={
+          supportsOnlinePayments
+            ? "Online payments aren't set up yet."
+            : 'You get a receipt when the board records it.'
+        }
       />
       {checkInstructions !== '' && (
         <Section title="From your board">

@@ -67,9 +67,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
   return (
     <UnitSearchScreen
       sort="label"
-      header={
-        <TitleBlock title="Which home is yours?" subtitle="You'll get its bills and can pay them here." />
-      }
+      header={<TitleBlock title="Which home is yours?" subtitle="You'll get its bills and notices here." />}
       renderUnit={(unit) => (
         <SelectionRow
           role="radio"

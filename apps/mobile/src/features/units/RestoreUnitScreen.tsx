@@ -32,7 +32,7 @@ function listConsequences({ duesCents, nextDueDate, memberNames }: UnitRestorati
     },
   ];
   if (memberNames.length > 0) {
-    const subtitle = `For ${formatNames(memberNames)}. Autopay has to be set up again.`;
+    const subtitle = `For ${formatNames(memberNames)}. Any autopay stays off.`;
     rows.push({ icon: Smartphone, title: 'App access comes back', subtitle });
   }
   return rows;

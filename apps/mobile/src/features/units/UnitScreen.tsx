@@ -9,6 +9,7 @@ import { QueryScreen } from '../../components/screens/QueryScreen';
 import { listOwnerNames } from '../../components/unit-text';
 import { describeWholeBalance, getOverdueTone, UnitBalance } from '../../components/UnitBalance';
 import type { ScreenProps } from '../../navigation/stack';
+import { useAccount } from '../../session/contexts';
 import {
   Banner,
   DetailRow,
@@ -67,6 +68,7 @@ function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
 
 export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNode {
   const { unitId } = route.params;
+  const { supportsOnlinePayments } = useAccount();
   const query = useEndpointQuery(endpoints.getUnit, { unitId });
   return (
     <QueryScreen query={query} subject="this unit">
@@ -94,7 +96,9 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
               onPress={() => navigation.navigate('Ledger', { unitId }, { pop: true })}
             />
             <DetailRow label="Dues" value={unit.duesCents > 0 ? formatDuesSchedule(unit) : 'None'} />
-            <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
+            {supportsOnlinePayments && (
+              <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
+            )}
           </RowGroup>
           <ResidentSection unit={unit} />
           <UnitNotesSection unitId={unitId} />

@@ -6,7 +6,13 @@ import type { Database } from '../../db/connection';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { runForCommunities } from '../../jobs/run-for-communities';
 import { hasOutstandingAmount } from '../ledger';
-import { debitSavedMethod, recordRejectedDebit, recoverMissingPayments, type NewDebit } from '../payments';
+import {
+  debitSavedMethod,
+  getPaymentProcessor,
+  recordRejectedDebit,
+  recoverMissingPayments,
+  type NewDebit,
+} from '../payments';
 import { isPostedDebit, planDebits } from './debit-plan';
 import { findEnrollment, selectEnrollments, type Enrollment } from './debit-states';
 import { endOrphanedEnrollments } from './enrollments';
@@ -57,7 +63,7 @@ async function takeDebit(
   try {
     // After a restore, the dues may have been paid, or the method detached, without the database knowing.
     await recoverPayments(debit.accountRef);
-    if (!(await context.paymentProcessor.isSavedMethodUsable(debit))) {
+    if (!(await getPaymentProcessor(context).isSavedMethodUsable(debit))) {
       await endUnusableEnrollment(context, debit.setupRef);
     } else if (await isStillDue(context.database)) {
       await debitSavedMethod(context, actor, debit, isStillDue);
@@ -73,6 +79,9 @@ async function takeDebit(
 
 /** Takes each debit that `planDebits` dates today, and ends the enrollments that can take no more. */
 export async function runAutopayJob(context: Context): Promise<void> {
+  if (context.paymentProcessor === null) {
+    return;
+  }
   await endOrphanedEnrollments(context.database);
   const recoverPaymentsOnce = memoize((accountRef: string) => recoverMissingPayments(context, accountRef));
   await runForCommunities(

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { ProcessorRejectionError, type SavedMethodKey } from '../../interfaces/payment-processor';
 import { recordAuditEvent } from '../audit-log';
 import { enqueueNotification } from '../notifications';
-import { createProcessorActor } from '../payments';
+import { createProcessorActor, getPaymentProcessor } from '../payments';
 import { isActiveEnrollment } from './enrollments';
 import { buildUnusableMethodNotification } from './notifications';
 
@@ -54,7 +54,7 @@ export async function checkSavedMethod(
     .executeTakeFirst();
   if (
     enrollment &&
-    !(await context.paymentProcessor.isSavedMethodUsable({ ...enrollment, accountRef, methodRef }))
+    !(await getPaymentProcessor(context).isSavedMethodUsable({ ...enrollment, accountRef, methodRef }))
   ) {
     await endUnusableEnrollment(context, enrollment.setupRef);
   }
@@ -83,12 +83,10 @@ export async function endEnrollmentsWithFailedMethod(context: Context): Promise<
   }
 }
 
-async function detachMethod(
-  { database, logger, paymentProcessor }: Context,
-  method: SavedMethodKey,
-): Promise<void> {
+async function detachMethod(context: Context, method: SavedMethodKey): Promise<void> {
+  const { database, logger } = context;
   try {
-    await paymentProcessor.detachSavedMethod(method);
+    await getPaymentProcessor(context).detachSavedMethod(method);
   } catch (error) {
     logger.warn({ err: error, setupRef: method.setupRef }, 'Detaching a payment method failed');
     // A rejection is final: the method is already detached, or its account is closed.

@@ -13,7 +13,7 @@ import {
   type Ownership,
 } from '../communities';
 import { enqueueNotification } from '../notifications';
-import { getActiveProcessorAccount } from '../payments';
+import { getActiveProcessorAccount, getPaymentProcessor } from '../payments';
 import { buildConsentAnnouncement, insertAnnouncements, moveAnnouncements } from './announcements';
 import { notifyAutopayDuesChanges } from './dues-changes';
 import { endAutopayOfOwnership } from './enrollments';
@@ -35,7 +35,8 @@ export async function createAutopaySetup(
   member: Member,
   unitId: string,
 ): Promise<SheetCredentials & { setupRef: string }> {
-  const { database, paymentProcessor } = context;
+  const { database } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const { communityId, communityName, userId } = member;
   const ownership = await getOwnOwnership(database, member, unitId);
   const { accountRef, paymentMethods } = await getActiveProcessorAccount(context, communityId);
@@ -91,7 +92,8 @@ export async function enableAutopay(
   unitId: string,
   setupRef: string,
 ): Promise<void> {
-  const { database, jobQueue, paymentProcessor } = context;
+  const { database, jobQueue } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const { ownershipId, unitLabel } = await getOwnOwnership(database, member, unitId);
   const setupKey = { setupRef, ownershipId, createdBy: member.userId };
   const { accountRef, consentText } = await getUsableSetup(database, setupKey);

@@ -9,11 +9,12 @@ import { getPerson, listPeople } from './people';
 import { rotateInviteCode, updateCommunity } from './settings';
 
 export const communityRoutes: Route[] = [
-  defineRoute(endpoints.getMe, async ({ database, clock }, { user }) => ({
+  defineRoute(endpoints.getMe, async ({ database, clock, paymentProcessor }, { user }) => ({
     user: await getUser(database, user.userId),
     memberships: await listMemberships(database, user.userId, clock.getNow()),
     declinedJoins: await listDeclinedJoins(database, user.userId, clock.getNow()),
     ...(await getSessionState(database, user.sessionId, clock.getNow())),
+    supportsOnlinePayments: paymentProcessor !== null,
   })),
   defineRoute(endpoints.createCommunity, (context, { user, input }) => createCommunity(context, user, input)),
   defineRoute(endpoints.getCommunity, ({ database }, { member }) =>

@@ -4,7 +4,7 @@ import type { JoinAttempt } from './join-attempt';
 
 /** Completes "You can …". */
 export const APP_USES: Record<ResidentType, string> = {
-  owner: 'see your balance, pay dues, report problems and read community news',
+  owner: 'keep up with your dues, report problems and read community news',
   tenant: 'report problems, sign up for events and read community news',
 };
 

@@ -13,6 +13,7 @@ interface PostedCharge extends OpenCharge {
   duesChargeId: string | null;
   unitLabel: string;
   balanceCents: number;
+  isAutopayEnrolled: boolean;
 }
 
 /** The memo of an automatic fee is "For March dues". */
@@ -32,7 +33,8 @@ function getPushTitle({ type, title }: PostedCharge): string {
   return type === 'late_fee' ? 'A late fee was added' : 'You have a new charge';
 }
 
-function listParagraphs({ type, amountCents, outstandingCents, balanceCents }: PostedCharge): string[] {
+function listParagraphs(charge: PostedCharge): string[] {
+  const { type, amountCents, outstandingCents, balanceCents, isAutopayEnrolled } = charge;
   if (outstandingCents === 0) {
     return ['The credit on your account covers this, so there is nothing to pay.'];
   }
@@ -40,9 +42,9 @@ function listParagraphs({ type, amountCents, outstandingCents, balanceCents }: P
     return ['Your credit will pay this when it is due, unless dues use the credit first.'];
   }
   const nextStep =
-    type === 'dues'
+    type === 'dues' && isAutopayEnrolled
       ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
-      : 'This is now on your account. Pay in the app or the way you usually do.';
+      : 'This is now on your account. Pay the way you usually do, or open the app to see how.';
   return outstandingCents < amountCents
     ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
     : [nextStep];
@@ -85,6 +87,9 @@ export async function notifyOfCharges(
     .select([
       sql<string>`(select label from units where units.id = charges.unit_id)`.as('unitLabel'),
       selectBalanceCents(sql.ref('charges.ownershipId')).as('balanceCents'),
+      sql<boolean>`exists (
+        select from autopay_enrollments where ownership_id = charges.ownership_id and status = 'active'
+      )`.as('isAutopayEnrolled'),
     ])
     .where(isAnyOf('id', chargeIds))
     .$narrowType<{ dueDate: NotNull }>()

@@ -3,7 +3,12 @@ import type { Context } from '../../context';
 import { HttpError } from '../../errors';
 import type { WebhookEvent } from '../../interfaces/payment-processor';
 import { checkSavedMethod } from '../autopay';
-import { findProcessorAccount, reconcilePaymentEvent, refreshProcessorAccount } from '../payments';
+import {
+  findProcessorAccount,
+  getPaymentProcessor,
+  reconcilePaymentEvent,
+  refreshProcessorAccount,
+} from '../payments';
 
 async function handleEvent(context: Context, event: WebhookEvent): Promise<void> {
   switch (event.type) {
@@ -33,7 +38,7 @@ export function registerWebhookRoute(app: FastifyInstance, context: Context): vo
       onParsed(null, body),
     );
     scope.post<{ Body: Buffer | undefined }>('/webhooks/payments', async ({ body, headers }, reply) => {
-      await handleEvent(context, context.paymentProcessor.parseWebhook(body ?? Buffer.alloc(0), headers));
+      await handleEvent(context, getPaymentProcessor(context).parseWebhook(body ?? Buffer.alloc(0), headers));
       return reply.status(204).send();
     });
     done();

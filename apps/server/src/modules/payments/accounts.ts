@@ -4,13 +4,23 @@ import type { Context } from '../../context';
 import type { Database } from '../../db/connection';
 import type { PaymentAccounts } from '../../db/schema';
 import { ConflictError } from '../../errors';
-import type { AccountState } from '../../interfaces/payment-processor';
+import type { AccountState, PaymentProcessor } from '../../interfaces/payment-processor';
 
 type AccountContext = Pick<Context, 'database' | 'paymentProcessor'>;
 
 interface ActiveAccount {
   accountRef: string;
   paymentMethods: readonly OnlinePaymentMethod[];
+}
+
+/** Throws on a server without a processor. A job or a read that must work there checks for null first. */
+export function getPaymentProcessor({
+  paymentProcessor,
+}: Pick<Context, 'paymentProcessor'>): PaymentProcessor {
+  if (paymentProcessor === null) {
+    throw new ConflictError('online_payments_unavailable', "Online payments aren't available here.");
+  }
+  return paymentProcessor;
 }
 
 export function findProcessorAccount(
@@ -28,6 +38,9 @@ async function findActiveAccount(
   context: AccountContext,
   communityId: string,
 ): Promise<ActiveAccount | null> {
+  if (context.paymentProcessor === null) {
+    return null;
+  }
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
     const accountRef = context.paymentProcessor.defaultAccountRef;
@@ -55,7 +68,7 @@ export async function getActiveProcessorAccount(
 }
 
 export async function refreshProcessorAccount(context: Context, accountRef: string): Promise<AccountState> {
-  const state = await context.paymentProcessor.getAccountState(accountRef);
+  const state = await getPaymentProcessor(context).getAccountState(accountRef);
   await context.database
     .updateTable('paymentAccounts')
     .set(state)
@@ -67,7 +80,7 @@ export async function refreshProcessorAccount(context: Context, accountRef: stri
 export async function getPaymentAccount(context: Context, communityId: string): Promise<PaymentAccount> {
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
-    const isActive = context.paymentProcessor.defaultAccountRef !== null;
+    const isActive = getPaymentProcessor(context).defaultAccountRef !== null;
     return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive };
   }
   return refreshProcessorAccount(context, account.accountRef);

@@ -7,6 +7,7 @@ import type { Transaction } from '../../db/connection';
 import type { PaymentAttempts } from '../../db/schema';
 import type { DebitReference, SavedMethodKey } from '../../interfaces/payment-processor';
 import { lockOwnerships } from '../communities';
+import { getPaymentProcessor } from './accounts';
 import { findActiveAttempt, getAttempt, insertAttempt, isPayerInSheet } from './attempts';
 import { enqueueProcessorFailureNotification, PROCESSOR_FAILURE_MESSAGE } from './failures';
 import { applyPaymentState, cancelAttempt } from './reconciliation';
@@ -54,7 +55,8 @@ export async function debitSavedMethod(
   debit: NewDebit,
   isStillDue: DueCheck,
 ): Promise<void> {
-  const { database, paymentProcessor } = context;
+  const { database } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   if (!(await endActiveAttempt(context, actor, debit.ownershipId))) {
     return;
   }

@@ -2,6 +2,7 @@ export {
   acceptsOnlinePayments,
   findProcessorAccount,
   getActiveProcessorAccount,
+  getPaymentProcessor,
   refreshProcessorAccount,
 } from './accounts';
 export {

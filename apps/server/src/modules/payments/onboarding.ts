@@ -7,7 +7,7 @@ import { renderMessagePage, type MessagePage } from '../../pages/templates';
 import { recordAuditEvent } from '../audit-log';
 import { getUser, signToken, verifySignedToken } from '../auth';
 import { findMember, lockCommunity } from '../communities';
-import { findProcessorAccount } from './accounts';
+import { findProcessorAccount, getPaymentProcessor } from './accounts';
 
 const RETURN_PATH = '/payment-onboarding/return';
 const REFRESH_PATH = '/payment-onboarding/refresh';
@@ -15,10 +15,14 @@ const TOKEN_PURPOSE = 'payment-onboarding';
 const TOKEN_LIFETIME_SECONDS = 3600;
 
 /** When two board members start at once, the first account to be stored wins and the other stays empty. */
-async function createAccount({ database, paymentProcessor }: Context, member: Member): Promise<string> {
+async function createAccount(context: Context, member: Member): Promise<string> {
+  const { database } = context;
   const { communityId, communityName } = member;
   const { email } = await getUser(database, member.userId);
-  const accountRef = await paymentProcessor.createAccount({ name: communityName, contactEmail: email });
+  const accountRef = await getPaymentProcessor(context).createAccount({
+    name: communityName,
+    contactEmail: email,
+  });
   return database.transaction().execute(async (transaction) => {
     await lockCommunity(transaction, communityId);
     const storedAccount = await findProcessorAccount(transaction, { communityId });
@@ -34,7 +38,8 @@ async function createAccount({ database, paymentProcessor }: Context, member: Me
 }
 
 export async function createOnboardingUrl(context: Context, member: Member): Promise<string> {
-  const { database, paymentProcessor, settings } = context;
+  const { database, settings } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const account = await findProcessorAccount(database, { communityId: member.communityId });
   const token = await signToken(context, {
     purpose: TOKEN_PURPOSE,

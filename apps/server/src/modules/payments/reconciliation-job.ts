@@ -1,7 +1,8 @@
 import { addSecondsToInstant } from '@hoa/contract';
 import { compact, unionBy } from 'es-toolkit';
 import type { Context } from '../../context';
-import type { PaymentKey, WebhookEvent } from '../../interfaces/payment-processor';
+import type { Database } from '../../db/connection';
+import type { PaymentKey, PaymentProcessor, WebhookEvent } from '../../interfaces/payment-processor';
 import { selectAttempts, type Attempt } from './attempts';
 import { getNextReconcileTime } from './outcomes';
 import { cancelAttempt, reconcilePayment } from './reconciliation';
@@ -60,13 +61,16 @@ export async function reconcilePaymentEvent(
   }
 }
 
-async function listAccountRefs({ database, paymentProcessor }: Context): Promise<string[]> {
+async function listAccountRefs(database: Database, paymentProcessor: PaymentProcessor): Promise<string[]> {
   const rows = await database.selectFrom('paymentAccounts').select('accountRef').execute();
   return compact([paymentProcessor.defaultAccountRef, ...rows.map((row) => row.accountRef)]);
 }
 
 /** Records what neither the app nor a webhook reported. It includes archived communities, whose money still moves. */
 export async function runPaymentReconciliationJob(context: Context): Promise<void> {
+  if (context.paymentProcessor === null) {
+    return;
+  }
   for (const attempt of await listDueAttempts(context)) {
     try {
       await reconcileAttempt(context, attempt);
@@ -74,7 +78,7 @@ export async function runPaymentReconciliationJob(context: Context): Promise<voi
       context.logger.error({ err: error, paymentRef: attempt.paymentRef }, 'Payment reconciliation failed');
     }
   }
-  for (const accountRef of await listAccountRefs(context)) {
+  for (const accountRef of await listAccountRefs(context.database, context.paymentProcessor)) {
     try {
       await recoverMissingPayments(context, accountRef);
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { PaymentState } from '../../interfaces/payment-processor';
+import { getPaymentProcessor } from './accounts';
 import type { Attempt } from './attempts';
 import { PROCESSOR_FAILURE_MESSAGE } from './failures';
 import { recordOutcome } from './outcomes';
@@ -15,7 +16,7 @@ async function applyDecline(context: Context, attempt: Attempt, decline: Decline
     // The sheet lets the payer try another card on the same payment, so the attempt stays active.
     return { ...attempt, failureMessage: message };
   }
-  const state = await context.paymentProcessor.cancelPayment(attempt);
+  const state = await getPaymentProcessor(context).cancelPayment(attempt);
   return state.status === 'canceled'
     ? recordOutcome(context, attempt, { status: 'failed', cause, message })
     : applyPaymentState(context, attempt, state);
@@ -52,7 +53,7 @@ export async function reconcilePayment(context: Context, attempt: Attempt): Prom
   if (attempt.status === 'succeeded') {
     return attempt;
   }
-  return applyPaymentState(context, attempt, await context.paymentProcessor.getPaymentState(attempt));
+  return applyPaymentState(context, attempt, await getPaymentProcessor(context).getPaymentState(attempt));
 }
 
 /** Ends `attempt` so that another can start. Returns false when it is processing or has just succeeded. */
@@ -62,7 +63,7 @@ export async function cancelAttempt(context: Context, attempt: Attempt): Promise
     current = await applyPaymentState(
       context,
       current,
-      await context.paymentProcessor.cancelPayment(current),
+      await getPaymentProcessor(context).cancelPayment(current),
     );
   }
   return current.status === 'canceled' || current.status === 'failed';

@@ -15,7 +15,7 @@ import type { ActivityFilter, ConfirmedPayment } from '../../interfaces/payment-
 import type { JobQueue } from '../../jobs/job-queue';
 import { getCommunity } from '../communities';
 import { enqueueNotification } from '../notifications';
-import { findProcessorAccount } from './accounts';
+import { findProcessorAccount, getPaymentProcessor } from './accounts';
 import {
   createProcessorActor,
   findActiveAttempt,
@@ -38,12 +38,12 @@ interface PayingOwnership {
 }
 
 async function listPaymentsWithoutAttempt(
-  { database, paymentProcessor }: Context,
+  context: Context,
   filter: ActivityFilter,
 ): Promise<ConfirmedPayment[]> {
-  const payments = await paymentProcessor.listConfirmedPayments(filter);
+  const payments = await getPaymentProcessor(context).listConfirmedPayments(filter);
   const paymentRefs = payments.map((payment) => payment.paymentRef);
-  const attempts = await database
+  const attempts = await context.database
     .selectFrom('paymentAttempts')
     .select('paymentRef')
     .where(isAnyOf('paymentRef', paymentRefs))
@@ -134,7 +134,7 @@ async function recoverPayment(
 }
 
 async function recoverReversals(context: Context, filter: ActivityFilter): Promise<void> {
-  const paymentRefs = await context.paymentProcessor.listReversedPaymentRefs(filter);
+  const paymentRefs = await getPaymentProcessor(context).listReversedPaymentRefs(filter);
   const attempts = await selectAttempts(context.database)
     .where(isAnyOf('paymentRef', paymentRefs))
     .where('paymentAttempts.status', '=', 'succeeded')

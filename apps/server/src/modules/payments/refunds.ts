@@ -15,6 +15,7 @@ import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertPreviewCurrent } from '../../previews';
 import { lockOwnerships } from '../communities';
 import { getLedgerEntry, previewReversal } from '../ledger';
+import { getPaymentProcessor } from './accounts';
 import { getAttempt, type Attempt } from './attempts';
 import { getProcessorRef } from './entry-refs';
 import { enqueueRefundRejectionNotification, REFUND_REJECTED_MESSAGE } from './notifications';
@@ -80,7 +81,8 @@ function discardRefundRequest({ database, jobQueue }: Context, attempt: Attempt,
  * a crashed run may have sent the request with an idempotency key that has since expired.
  */
 export async function reconcileRefunds(context: Context, attempt: Attempt): Promise<void> {
-  const { database, logger, paymentProcessor } = context;
+  const { database, logger } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   await reconcileReversals(context, attempt);
   const request = await findPendingRefundRequest(database, attempt.paymentRef);
   if (request === undefined) {
@@ -111,6 +113,9 @@ export async function refundPayment(
   const entry = await getLedgerEntry(database, communityId, entryId);
   if (entry.kind !== 'payment' || entry.paymentRef === null) {
     throw new ConflictError('not_refundable', 'Only an online payment can be refunded.');
+  }
+  if (context.paymentProcessor === null) {
+    throw new ConflictError('not_refundable', "Online payments are off, so this one can't be refunded here.");
   }
   const paymentRef = getProcessorRef(entry.paymentRef);
   const attempt = await getAttempt(database, communityId, paymentRef);

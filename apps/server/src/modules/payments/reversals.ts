@@ -14,6 +14,7 @@ import {
   reversePayment,
   toLedgerEntry,
 } from '../ledger';
+import { getPaymentProcessor } from './accounts';
 import { createProcessorActor, getAttempt, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
 import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
@@ -128,7 +129,8 @@ async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReve
 
 /** Records each refund and dispute of a succeeded `attempt` that the ledger does not have yet. */
 export async function reconcileReversals(context: Context, attempt: Attempt): Promise<void> {
-  const { database, jobQueue, clock, paymentProcessor } = context;
+  const { database, jobQueue, clock } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const reversals = await paymentProcessor.listReversals(attempt);
   if (reversals.length === 0) {
     return;

@@ -11,7 +11,7 @@ import { createIdConflictError } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { ProcessorRejectionError } from '../../interfaces/payment-processor';
 import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../communities';
-import { getActiveProcessorAccount } from './accounts';
+import { getActiveProcessorAccount, getPaymentProcessor } from './accounts';
 import {
   findActiveAttempt,
   getAttempt,
@@ -51,7 +51,7 @@ async function assertNoOtherPayer(context: Context, member: Member, attempt: Att
   if (attempt.createdBy === member.userId || !isPayerInSheet(attempt, member.now)) {
     return;
   }
-  const { status } = await context.paymentProcessor.getPaymentState(attempt);
+  const { status } = await getPaymentProcessor(context).getPaymentState(attempt);
   if (status === 'unconfirmed' || status === 'declined') {
     const payerName = (await findOtherPayerName(context.database, member, attempt)) ?? 'Someone else';
     throw new ConflictError(OTHER_PAYER_CODE, `${payerName} is paying for this home right now.`);
@@ -70,20 +70,23 @@ function throwPaymentsUnavailable({ logger }: Context, error: unknown): never {
 }
 
 async function findRepeatedSession(
-  { database, paymentProcessor }: Context,
+  context: Context,
   member: Member,
   id: string | undefined,
 ): Promise<PaymentSession | undefined> {
   if (id === undefined) {
     return undefined;
   }
-  const attempt = await selectAttempts(database).where('paymentAttempts.id', '=', id).executeTakeFirst();
+  const attempt = await selectAttempts(context.database)
+    .where('paymentAttempts.id', '=', id)
+    .executeTakeFirst();
   if (attempt === undefined) {
     return undefined;
   }
   if (attempt.communityId !== member.communityId || attempt.createdBy !== member.userId) {
     throw createIdConflictError();
   }
+  const paymentProcessor = getPaymentProcessor(context);
   const clientSecret = await paymentProcessor.getClientSecret(attempt);
   return { ...attempt, clientSecret, publishableKey: paymentProcessor.publishableKey };
 }
@@ -98,7 +101,8 @@ export async function createPaymentSession(
   unitId: string,
   request: PaymentRequest,
 ): Promise<PaymentSession> {
-  const { database, paymentProcessor } = context;
+  const { database } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const { ownershipId, unitLabel } = await getOwnership(database, member, { unitId });
   const { accountRef, paymentMethods } = await getActiveProcessorAccount(context, member.communityId);
   // Read before the check for a repeat, so that a concurrent repeat never cancels its own attempt.

@@ -1,0 +1,90 @@
+import { endpoints } from '@hoa/contract';
+import { screen } from '@testing-library/react-native';
+import { buildCommunity } from '../accounts/support';
+import { buildBalance, buildDashboard } from '../dashboards/support';
+import {
+  buildLedger,
+  buildMembership,
+  buildSession,
+  createDevice,
+  flushPendingWork,
+  launchApp,
+  TODAY,
+  UNIT_ID,
+} from '../support';
+import { DUES } from './builders';
+
+const ONLINE_PAYMENT_WORDS = /online|autopay|stripe/i;
+
+function createDeviceWithoutProcessor(role) {
+  const device = createDevice({ role });
+  device.server.setResponse(endpoints.getMe, {
+    user: buildSession().user,
+    memberships: [buildMembership({ role })],
+    supportsOnlinePayments: false,
+  });
+  return device;
+}
+
+async function openWithResponse(role, [routeName, params], endpoint, response) {
+  const device = createDeviceWithoutProcessor(role);
+  device.server.setResponse(endpoint, response);
+  await launchApp(device, routeName, params);
+  await flushPendingWork();
+}
+
+test('the setup checklist has no step for online payments', async () => {
+  const setup = { hasOtherMembers: false, hasUnits: false, acceptsOnlinePayments: false, hasBylaws: false };
+
+  await openWithResponse('board', [], endpoints.getBoardDashboard, buildDashboard({ setup }));
+
+  expect(screen.getByText('2 of 4')).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test("the community's settings have no row for online payments", async () => {
+  await openWithResponse('board', ['Community'], endpoints.getCommunity, buildCommunity());
+
+  expect(screen.getByText('Late fee')).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test.each([20000, 50])('My home says how to pay a balance of %i cents', async (balanceCents) => {
+  await openWithResponse('board', ['MyHome'], endpoints.getResidentDashboard, {
+    today: TODAY,
+    balances: [buildBalance({ balanceCents })],
+    unreadNotices: [],
+    announcements: [],
+    openRequests: [],
+    events: [],
+    documents: [],
+  });
+
+  expect(screen.getByRole('button', { name: 'How to pay' })).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test('a ledger offers no autopay', async () => {
+  const ledger = buildLedger({ balanceCents: 20000 });
+
+  await openWithResponse('resident', ['Ledger', { unitId: UNIT_ID }], endpoints.getLedger, ledger);
+
+  expect(screen.getByRole('button', { name: 'How to pay' })).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test('the instructions for a check promise no online payments', async () => {
+  await openWithResponse('resident', ['Pay', { unitId: UNIT_ID }], endpoints.getCheckout, {
+    today: TODAY,
+    unitLabel: '4B',
+    charges: [DUES],
+    balanceCents: 20000,
+    processingCents: 0,
+    acceptsOnlinePayments: false,
+    checkInstructions: '',
+    mailingAddress: '',
+  });
+
+  expect(screen.getByText('Pay by check')).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
