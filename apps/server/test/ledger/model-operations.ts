@@ -19,6 +19,20 @@ export async function getServerEntryId({ unit, model }, entry) {
   return (await getLedger(unit)).items[model.listEntriesNewestFirst().indexOf(entry)].id;
 }
 
+export function findActiveDues(model, date) {
+  return model.listDuesInMonth(date).find((dues) => !dues.isVoid);
+}
+
+/** Autopay restarts the grace period of dues that it takes late or in part. */
+export async function readGracePeriods({ unit, model, isAutopayEnrolled }) {
+  const items = isAutopayEnrolled ? (await getLedger(unit)).items : [];
+  for (const { dueDate, overdueOn } of items.filter(
+    ({ type, status }) => type === 'dues' && status !== 'void',
+  )) {
+    findActiveDues(model, dueDate).lateFeeDate = overdueOn;
+  }
+}
+
 async function postCharge({ sendChange, today }, { unit, model }, { type, amountCents, dayOffset }) {
   const charge = { type, amountCents, dueDate: addCalendarDays(today, dayOffset) };
   const isAllowed = type !== 'dues' || model.listDuesInMonth(charge.dueDate).every((dues) => dues.isVoid);
@@ -90,6 +104,7 @@ async function voidEntry({ sendChange, today }, account, { entryIndex, shouldFor
   if (entry.type === 'dues' && !shouldForgivePeriod) {
     billMonthNormally(account, entry.dueDate, today);
   }
+  await readGracePeriods(account);
   model.applyLateFees(today);
 }
 

@@ -4,28 +4,21 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
 import { runMoneyJobs } from '../payments/support';
-import { createResident, getLedger, sellUnit } from '../support';
+import { createResident, sellUnit } from '../support';
 import { AccountModel } from './account-model';
-import { applyOperation, getServerEntryId, operationsArbitrary, pickItem } from './model-operations';
+import {
+  applyOperation,
+  findActiveDues,
+  getServerEntryId,
+  operationsArbitrary,
+  pickItem,
+  readGracePeriods,
+} from './model-operations';
 
 // More operations for the model: sales, moved payments and autopay. What autopay takes, and when, is read from the
 // server, since `autopay-property.test.ts` checks that. The model predicts what it then does to the ledger.
 
 const MAX_CLOSING_AGE_DAYS = 45;
-
-function findActiveDues(model, date) {
-  return model.listDuesInMonth(date).find((dues) => !dues.isVoid);
-}
-
-/** Autopay restarts the grace period of dues that it takes late or in part. */
-async function readGracePeriods({ unit, model, isAutopayEnrolled }) {
-  const items = isAutopayEnrolled ? (await getLedger(unit)).items : [];
-  for (const { dueDate, overdueOn } of items.filter(
-    ({ type, status }) => type === 'dues' && status !== 'void',
-  )) {
-    findActiveDues(model, dueDate).lateFeeDate = overdueOn;
-  }
-}
 
 async function readNewDebits({ server, today, counts }, { unit, model, isAutopayEnrolled }) {
   const { paymentProcessor, clock } = server.context;

@@ -249,13 +249,13 @@ describe('dues that autopay skipped because of the payment', () => {
     expect(await listCharges(unit, 'late_fee')).toEqual([]);
   });
 
-  test('are then taken by autopay', async () => {
+  test("are taken by autopay after 10 days' notice", async () => {
     const { server, unit, check, target } = await createSkippedDebit();
     await sendMove(check, target);
 
-    await runMoneyJobs(server, '2027-04-20');
+    await runMoneyJobs(server, '2027-04-29', '2027-04-30');
 
-    expect(await listDebits(unit)).toEqual([{ date: '2027-04-20', amountCents: 20000 }]);
+    expect(await listDebits(unit)).toEqual([{ date: '2027-04-30', amountCents: 20000 }]);
   });
 });
 

@@ -2,7 +2,14 @@ import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../dev/payment-factories';
-import { getNoonInstant, reversePayment, updateBillingSettings, voidEntry } from '../ledger/support';
+import {
+  getNoonInstant,
+  listBulkCharges,
+  reversePayment,
+  updateBillingSettings,
+  voidEntry,
+} from '../ledger/support';
+import { importLines } from '../roster-import/support';
 import { createCharge, recordCheck, runJob, setClock } from '../support';
 import {
   createAutopayUnit,
@@ -190,16 +197,90 @@ test('autopay does not take back $50 that the board refunded', async () => {
   expect(await listDebits(unit)).toEqual([{ date: '2027-08-01', amountCents: 20000 }]);
 });
 
-test('a check that is returned after the grace period earns its fee although autopay pays the dues', async () => {
-  const { server, unit } = await createAutopayUnit();
-  const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-10' });
+describe('on April 20, after a check has paid April dues', () => {
+  async function createSkippedDebit() {
+    const { server, unit } = await createAutopayUnit();
+    const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-03-10' });
+    await runMoneyJobs(server, '2027-04-01', '2027-04-20');
+    return { server, unit, check };
+  }
+
+  describe.each([
+    ['voiding', voidEntry],
+    ['returning', reversePayment],
+  ])('%s it', (_description, undoCheck) => {
+    test('causes no debit for 10 days', async () => {
+      const { server, unit, check } = await createSkippedDebit();
+      await undoCheck(unit, check);
+
+      await runMoneyJobs(server, '2027-04-29', '2027-04-30');
+
+      expect(await listDebits(unit)).toEqual([{ date: '2027-04-30', amountCents: 20000 }]);
+    });
+
+    test('announces the debit to the payer', async () => {
+      const { server, unit, check } = await createSkippedDebit();
+      await undoCheck(unit, check);
+
+      await runMoneyJobs(server, '2027-04-20');
+
+      expect(await listEmails(server, 'Autopay is delayed')).toMatchObject([
+        { to: OWNER_EMAIL, text: expect.stringContaining('$200.00 on April 30, 2027') },
+      ]);
+    });
+  });
+
+  test('voiding it adds no late fee', async () => {
+    const { server, unit, check } = await createSkippedDebit();
+    await voidEntry(unit, check);
+
+    await runMoneyJobs(server, '2027-04-30');
+
+    expect(await listLateFees(unit)).toEqual([]);
+  });
+
+  test('returning it adds a late fee, although autopay pays the dues', async () => {
+    const { server, unit, check } = await createSkippedDebit();
+    await reversePayment(unit, check);
+
+    await runMoneyJobs(server, '2027-04-30');
+
+    expect(await listLateFees(unit)).toMatchObject([{ status: 'open' }]);
+  });
+});
+
+test('voiding an imported credit that had paid dues in place of autopay adds no late fee', async () => {
+  const { server, community, board, unit } = await createAutopayUnit();
+  await importLines(community, ['4B,,,,-200']);
+  const [openingBalances] = await listBulkCharges(community);
   await runMoneyJobs(server, '2027-04-01', '2027-04-20');
-  await reversePayment(unit, check);
 
-  await runMoneyJobs(server, '2027-04-20');
+  await board.call(endpoints.voidBulkCharge, { bulkChargeId: openingBalances.id, reason: 'Wrong file' });
 
-  expect(await listDebits(unit)).toEqual([{ date: '2027-04-20', amountCents: 20000 }]);
-  expect(await listLateFees(unit)).toMatchObject([{ status: 'open' }]);
+  expect(await listLateFees(unit)).toEqual([]);
+});
+
+describe('April dues that the board posts on April 20', () => {
+  const DUES = { type: 'dues', amountCents: 20000, dueDate: '2027-04-01' };
+
+  test('are taken 10 days later', async () => {
+    const { server, unit } = await createAutopayUnit();
+    setClock(server, getNoonInstant('2027-04-20'));
+    await createCharge(unit, DUES);
+
+    await runMoneyJobs(server, '2027-04-29', '2027-04-30');
+
+    expect(await listDebits(unit)).toEqual([{ date: '2027-04-30', amountCents: 20000 }]);
+  });
+
+  test('are previewed without a late fee', async () => {
+    const { server, board, unit } = await createAutopayUnit();
+    setClock(server, getNoonInstant('2027-04-20'));
+
+    const preview = await board.call(endpoints.previewCharge, { ...DUES, unitId: unit.id });
+
+    expect(preview.pendingLateFeeCents).toBe(0);
+  });
 });
 
 describe('the next debit on screen', () => {

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  DEBIT_NOTICE_DAYS,
   getLatestDate,
   getNextScheduledDues,
   MIN_ONLINE_PAYMENT_CENTS,
@@ -28,6 +29,8 @@ export interface UnpaidCharge extends Pick<
 > {
   /** Null for anything but dues. */
   period: BillingPeriod | null;
+  /** The day on which this charge was last reopened, or else posted by the board. Null if it was neither. */
+  openedOn: CalendarDate | null;
   /** The total of the refunds that reopened this charge. */
   refundedCents: number;
   /** True when this charge is overdue because a payment of it was returned. */
@@ -51,10 +54,9 @@ export interface DebitState extends DuesTerms, DueSchedule {
   lastProcessorFailureDate: CalendarDate | null;
 }
 
-interface Dues extends BillingPeriod {
+interface Dues extends BillingPeriod, Pick<UnpaidCharge, 'dueDate' | 'openedOn'> {
   /** Null for dues that are not posted yet. */
   chargeId: string | null;
-  dueDate: CalendarDate;
 }
 
 export interface Debit extends Dues {
@@ -113,7 +115,12 @@ function planPostedDues(
     if (charge.period === null || charge.dueDate <= state.enrolledOn || charge.hasDebit) {
       continue;
     }
-    const dues = { ...charge.period, chargeId: charge.id, dueDate: charge.dueDate };
+    const dues = {
+      ...charge.period,
+      chargeId: charge.id,
+      dueDate: charge.dueDate,
+      openedOn: charge.openedOn,
+    };
     const unpaidCents = charge.outstandingCents - charge.refundedCents;
     const debit = charge.hasDebitForPeriod ? null : buildDebit(state, dues, unpaidCents);
     if (debit !== null) {
@@ -135,7 +142,7 @@ function forecastDebit(state: DebitState): UndatedDebit | null {
     const { amountCents, ...dues } = getNextScheduledDues(state, state.duesCents, billedPeriods);
     const earlierCharges = state.charges.filter((charge) => charge.dueDate < dues.dueDate);
     const creditCents = Math.max(0, state.creditCents - coveredCents - sumOutstandingCents(earlierCharges));
-    const debit = buildDebit(state, { ...dues, chargeId: null }, amountCents - creditCents);
+    const debit = buildDebit(state, { ...dues, chargeId: null, openedOn: null }, amountCents - creditCents);
     if (debit !== null) {
       return debit;
     }
@@ -143,6 +150,13 @@ function forecastDebit(state: DebitState): UndatedDebit | null {
     coveredCents += amountCents;
   }
   return null;
+}
+
+/** The payer no longer expects a debit of dues that open after their announced date, so it needs new notice. */
+function getNoticeEndDate({ announcedDate, openedOn }: UndatedDebit): CalendarDate {
+  return openedOn !== null && openedOn > announcedDate
+    ? addCalendarDays(openedOn, DEBIT_NOTICE_DAYS)
+    : announcedDate;
 }
 
 /** Returns what autopay will take from one ownership and when, and what it must leave to the payer. */
@@ -156,7 +170,7 @@ export function planDebits(state: DebitState, today: CalendarDate): DebitPlan {
   );
   const debits: Debit[] = [];
   for (const debit of sortBy(compact([...posted.debits, forecastDebit(state)]), ['dueDate'])) {
-    const date = getLatestDate(debit.announcedDate, earliestDate);
+    const date = getLatestDate(getNoticeEndDate(debit), earliestDate);
     debits.push({ ...debit, date });
     earliestDate = addCalendarDays(date, MIN_DAYS_BETWEEN_DEBITS);
   }

@@ -38,6 +38,9 @@ const charges = sql<UnpaidCharge[]>`(
   select coalesce(json_agg(json_build_object(
     'id', id, 'type', type, 'dueDate', due_date, 'amountCents', amount_cents, 'outstandingCents', outstanding_cents,
     'period', case when type = 'dues' then json_build_object('periodStart', period_start, 'periodEnd', period_end) end,
+    'openedOn', coalesce(reopened_on, case
+      when not is_automatic then (ledger_entries.created_at at time zone communities.time_zone)::date
+    end),
     'refundedCents', (select coalesce(sum(amount_cents), 0) from ${reopeningReversals} and reversal_type = 'refund'),
     'isOverdueAfterReturn', exists (
       select from ${reopeningReversals} and reversal_type = 'return' and posted_on >= ledger_entries.late_fee_date

@@ -3,13 +3,14 @@ import { intersectionBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Actor, Context } from '../../context';
 import type { Transaction } from '../../db/connection';
+import { isAnyOf } from '../../db/expressions';
 import type { AutopayExceptionType } from '../../db/schema';
 import type { JobQueue } from '../../jobs/job-queue';
 import { lockOwnerships } from '../communities';
 import { restartGracePeriod } from '../ledger';
 import { enqueueNotification } from '../notifications';
 import { isPostedDebit, planDebits, type Excess, type PostedDebit } from './debit-plan';
-import { findEnrollment, type Enrollment } from './debit-states';
+import { findEnrollment, selectEnrollments, type Enrollment } from './debit-states';
 import { buildDelayNotification, buildExcessNotification } from './notifications';
 
 interface Exceptions {
@@ -27,10 +28,23 @@ interface ExceptionScope {
 
 function listExceptions(enrollment: Enrollment, today: CalendarDate): Exceptions {
   const { debits, excesses } = planDebits(enrollment, today);
-  const isDelayedByAutopay = ({ chargeId, date, dueDate }: PostedDebit): boolean =>
-    date > dueDate &&
-    !enrollment.charges.some(({ id, isOverdueAfterReturn }) => id === chargeId && isOverdueAfterReturn);
-  return { excesses, delayedDebits: debits.filter(isPostedDebit).filter(isDelayedByAutopay) };
+  return {
+    excesses,
+    delayedDebits: debits.filter(isPostedDebit).filter(({ date, dueDate }) => date > dueDate),
+  };
+}
+
+/** Leaves out dues that a returned payment made overdue, since autopay did not cause that. */
+async function restartGracePeriods(
+  transaction: Transaction,
+  actor: Actor,
+  enrollment: Enrollment,
+): Promise<void> {
+  for (const { chargeId, date } of listExceptions(enrollment, actor.today).delayedDebits) {
+    if (!enrollment.charges.some(({ id, isOverdueAfterReturn }) => id === chargeId && isOverdueAfterReturn)) {
+      await restartGracePeriod(transaction, actor, { chargeId, startDate: date });
+    }
+  }
 }
 
 /** Returns those of `exceptions` that the payer has not been told of, and marks them as told. */
@@ -68,9 +82,7 @@ async function handleExcesses(scope: ExceptionScope, excesses: Excess[]): Promis
 
 async function handleDelays(scope: ExceptionScope, debits: PostedDebit[]): Promise<void> {
   const { transaction, jobQueue, actor, enrollment } = scope;
-  for (const { chargeId, date } of debits) {
-    await restartGracePeriod(transaction, actor, { chargeId, startDate: date });
-  }
+  await restartGracePeriods(transaction, actor, enrollment);
   const unexpectedDebits = debits.filter(
     ({ date, announcedDate }) => date > getLatestDate(announcedDate, actor.today),
   );
@@ -80,16 +92,17 @@ async function handleDelays(scope: ExceptionScope, debits: PostedDebit[]): Promi
   }
 }
 
-/** For dues that a correction has reopened: those that autopay will now take earn no fee meanwhile. */
+/** For dues that the board has backdated or reopened: those that autopay will now take earn no fee meanwhile. */
 export async function restartGraceOfDelayedDebits(
   transaction: Transaction,
   actor: Actor,
-  ownershipId: string,
+  ownershipIds: string[],
 ): Promise<void> {
-  const enrollment = await findEnrollment(transaction, ownershipId);
-  const debits = enrollment === undefined ? [] : listExceptions(enrollment, actor.today).delayedDebits;
-  for (const { chargeId, date } of debits) {
-    await restartGracePeriod(transaction, actor, { chargeId, startDate: date });
+  const enrollments = await selectEnrollments(transaction)
+    .where(isAnyOf('ownerships.id', ownershipIds))
+    .execute();
+  for (const enrollment of enrollments) {
+    await restartGracePeriods(transaction, actor, enrollment);
   }
 }
 

@@ -113,6 +113,7 @@ export function buildDelayNotification(payer: Payer, debits: Debit[]): Notificat
     heading: 'Autopay is delayed',
     paragraphs: [
       "Autopay will take these dues later than usual. You don't need to do anything, and the delay adds no late fee.",
+      'If you have already paid them, tell your board before then.',
     ],
     items: debits.map((debit) => ({
       title: `${formatBillingPeriod(debit)} dues`,

@@ -18,7 +18,7 @@ import { ConflictError } from '../../errors';
 import type { JobQueue } from '../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../previews';
 import { recordAuditEvents } from '../audit-log';
-import { notifyAutopayDuesChanges } from '../autopay';
+import { notifyAutopayDuesChanges, restartGraceOfDelayedDebits } from '../autopay';
 import { lockCommunity, setNextDueDate } from '../communities';
 import { applyLateFees, markPeriodsBillable, voidLedgerEntries } from '../ledger';
 import { getBulkCharge, markBulkChargeVoid, type StoredBulkCharge } from './bulk-charge-records';
@@ -113,6 +113,7 @@ async function applyVoid(
   await markBulkChargeVoid(transaction, member, bulkCharge.id, reason);
   const newDues =
     bulkCharge.period === null || shouldForgivePeriod ? [] : await billPeriodAgain(scope, bulkCharge.period);
+  await restartGraceOfDelayedDebits(transaction, member, ownershipIds);
   await applyLateFees(transaction, jobQueue, member, { ownershipIds });
   return { newDues, balanceChangeCents: (await sumBalanceCents(transaction, ownershipIds)) - previousCents };
 }

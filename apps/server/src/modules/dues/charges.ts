@@ -20,6 +20,7 @@ import type { Database, Transaction } from '../../db/connection';
 import { isRepeatedCreate } from '../../db/idempotency';
 import { ConflictError } from '../../errors';
 import { recordAuditEvent } from '../audit-log';
+import { restartGraceOfDelayedDebits } from '../autopay';
 import { getCommunity, getOwnership, lockOwnership } from '../communities';
 import {
   getLedgerEntry,
@@ -101,6 +102,8 @@ export function previewCharge(
     let pendingLateFeeCents = 0;
     const preview = await previewLedgerChange(transaction, ownershipId, async () => {
       await postCharges(transaction, member, [charge]);
+      // The autopay job does this before the late-fee job runs.
+      await restartGraceOfDelayedDebits(transaction, member, [ownershipId]);
       pendingLateFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
     });
     const regularBill = charge.period ? getRegularBill(community, ownership, charge.period) : null;

@@ -14,6 +14,7 @@ import type { Transaction } from '../../db/connection';
 import type { JobQueue } from '../../jobs/job-queue';
 import { assertPreviewCurrent } from '../../previews';
 import { recordAuditEvent } from '../audit-log';
+import { restartGraceOfDelayedDebits } from '../autopay';
 import { getCommunity, type Ownership } from '../communities';
 import {
   applyLateFees,
@@ -86,6 +87,7 @@ async function applyVoid(scope: VoidScope, choices: VoidChoices, reason: string)
   if (period !== null && !shouldForgivePeriod) {
     await billPeriodNormally(scope, period);
   }
+  await restartGraceOfDelayedDebits(transaction, member, [entry.ownershipId]);
   await applyLateFees(transaction, jobQueue, member, { ownershipIds: [entry.ownershipId] });
 }
 

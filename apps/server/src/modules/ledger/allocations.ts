@@ -24,7 +24,7 @@ interface AllocationSource {
 }
 
 /** Adds `sign` times the amount of each allocation to the outstanding amount of both of its entries. */
-export async function adjustOutstandingAmounts(
+async function adjustOutstandingAmounts(
   transaction: Transaction,
   allocations: Allocation[],
   sign: 1 | -1,
@@ -52,6 +52,21 @@ export async function insertAllocations(
     await insertRows(transaction, 'allocations', rows);
     await adjustOutstandingAmounts(transaction, allocations, -1);
   }
+}
+
+/** Gives the amount of each of the deleted `allocations` back to both of its entries. */
+export async function reopenEntries(
+  transaction: Transaction,
+  { today }: Actor,
+  allocations: Allocation[],
+): Promise<void> {
+  const chargeIds = allocations.map((allocation) => allocation.chargeId);
+  await adjustOutstandingAmounts(transaction, allocations, 1);
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ reopenedOn: today })
+    .where(isAnyOf('id', chargeIds))
+    .execute();
 }
 
 /** Allocates each of `sources`, in order, to the open charges of its ownership. */
@@ -120,18 +135,23 @@ export function selectCreditForDueCharges(
 }
 
 /** Undoes every allocation from or to any of `entryIds`. */
-export async function releaseAllAllocations(transaction: Transaction, entryIds: string[]): Promise<void> {
+export async function releaseAllAllocations(
+  transaction: Transaction,
+  actor: Actor,
+  entryIds: string[],
+): Promise<void> {
   const allocations = await transaction
     .deleteFrom('allocations')
     .where(({ or }) => or([isAnyOf('sourceEntryId', entryIds), isAnyOf('chargeId', entryIds)]))
     .returning(['sourceEntryId', 'chargeId', 'amountCents'])
     .execute();
-  await adjustOutstandingAmounts(transaction, allocations, 1);
+  await reopenEntries(transaction, actor, allocations);
 }
 
 /** Undoes `amountCents` of the allocations from or to `entryId`, newest first. Returns the ids of their charges. */
 export async function releaseAllocations(
   transaction: Transaction,
+  actor: Actor,
   entryId: string,
   amountCents: number,
 ): Promise<string[]> {
@@ -158,6 +178,7 @@ export async function releaseAllocations(
     releases.push({ ...allocation, amountCents: releasedCents });
     remainingCents -= releasedCents;
   }
-  await adjustOutstandingAmounts(transaction, releases, 1);
-  return uniq(releases.filter((release) => release.amountCents > 0).map((release) => release.chargeId));
+  const nonZeroReleases = releases.filter((release) => release.amountCents > 0);
+  await reopenEntries(transaction, actor, nonZeroReleases);
+  return uniq(nonZeroReleases.map((release) => release.chargeId));
 }

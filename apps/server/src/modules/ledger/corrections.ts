@@ -73,7 +73,7 @@ export async function voidLedgerEntries(
 ): Promise<void> {
   const entryIds = entries.map((entry) => entry.id);
   const ownershipIds = entries.map((entry) => entry.ownershipId);
-  await releaseAllAllocations(transaction, entryIds);
+  await releaseAllAllocations(transaction, actor, entryIds);
   await markEntriesVoid(transaction, actor, entryIds, voiding);
   await allocateOpenCredits(transaction, actor, ownershipIds);
 }
@@ -106,7 +106,7 @@ export async function moveLedgerEntry(
   move: EntryMove,
 ): Promise<void> {
   const entry = await getLedgerEntry(transaction, actor.communityId, move.entryId);
-  await releaseAllAllocations(transaction, [entry.id]);
+  await releaseAllAllocations(transaction, actor, [entry.id]);
   await markEntryMoved(transaction, actor, move);
   await allocateOpenCredits(transaction, actor, [entry.ownershipId, move.target.ownershipId]);
 }
@@ -141,7 +141,7 @@ export async function reversePayment(
   const { unitId, ownershipId } = payment;
   const amountCents = getReversalCents(payment, reversal);
   const reopenedCents = getReopenedCents(payment, amountCents);
-  const reopenedChargeIds = await releaseAllocations(transaction, payment.id, reopenedCents);
+  const reopenedChargeIds = await releaseAllocations(transaction, actor, payment.id, reopenedCents);
   await markEntryReversed(transaction, actor, { entryId: payment.id, type, amountCents });
 
   const { paymentMethod, paymentDetail } = reversal.method ?? payment;

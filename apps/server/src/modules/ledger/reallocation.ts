@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Member } from '../../context';
 import type { Transaction } from '../../db/connection';
 import { isAnyOf } from '../../db/expressions';
-import { adjustOutstandingAmounts, insertAllocations, type Allocation } from './allocations';
+import { insertAllocations, reopenEntries, type Allocation } from './allocations';
 import { hasOutstandingAmount } from './entries';
 
 interface OpenEntry {
@@ -29,6 +29,7 @@ function isCharge(entry: OpenEntry): entry is OpenEntry & { dueDate: CalendarDat
 /** Stops at the latest reversal, because autopay relies on the charges that it reopened staying open. */
 async function releaseLaterAllocations(
   transaction: Transaction,
+  member: Member,
   ownershipId: string,
   entryIds: string[],
 ): Promise<void> {
@@ -44,7 +45,7 @@ async function releaseLaterAllocations(
     where source_entry_id = any(array(table later_entries)) or charge_id = any(array(table later_entries))
     returning source_entry_id, charge_id, amount_cents
   `.execute(transaction);
-  await adjustOutstandingAmounts(transaction, rows, 1);
+  await reopenEntries(transaction, member, rows);
 }
 
 /** A late fee counts as recorded, and due, on the first day on which the job could have posted it. */
@@ -124,7 +125,7 @@ export async function reallocateMoney(
   if (entryIds.length === 0) {
     return;
   }
-  await releaseLaterAllocations(transaction, ownershipId, entryIds);
+  await releaseLaterAllocations(transaction, member, ownershipId, entryIds);
   const openEntries = await listOpenEntries(transaction, member, ownershipId);
   await insertAllocations(transaction, member, replayAllocations(openEntries, member.today));
 }

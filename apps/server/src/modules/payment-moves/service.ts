@@ -83,7 +83,7 @@ async function applyMove(
   const measureTarget = await startLedgerMeasurement(transaction, targetId);
 
   await movePaymentWithAttempt(transaction, member, { ...move, entryId: payment.id });
-  await restartGraceOfDelayedDebits(transaction, member, sourceId);
+  await restartGraceOfDelayedDebits(transaction, member, [sourceId]);
   await applyLateFees(transaction, jobQueue, member, { ownershipIds: [sourceId, targetId] });
   await reallocateMoney(transaction, member, sourceId, [payment.id]);
   await reallocateMoney(transaction, member, targetId, [payment.id]);
@@ -113,7 +113,7 @@ function buildRemovalNotification(
       highlightTone: 'warning',
       paragraphs: [
         'This payment was on your account by mistake, so the board has taken it off. Please disregard its receipt.',
-        'Whatever it paid is owed again. If you use autopay, that takes the dues. Talk to the board if this looks wrong.',
+        'Whatever it paid is owed again. If you use autopay, you will be told before it takes the dues. Talk to the board if this looks wrong.',
       ],
       details: [
         { label: 'Home', value: unitName },
