@@ -261,8 +261,8 @@ describe('a check that is already on the ledger', () => {
     const device = createDevice({ role: 'board' });
     device.services.dialogs.requestConfirmation.mockResolvedValue(isConfirmed);
     const server = await openForm('RecordPayment', { unitId: UNIT_ID }, device);
-    server.setResponse(endpoints.recordOfflinePayment, ({ shouldRefuseDuplicate, amountCents }) => {
-      if (shouldRefuseDuplicate) {
+    server.setResponse(endpoints.recordOfflinePayment, ({ shouldAllowDuplicate, amountCents }) => {
+      if (!shouldAllowDuplicate) {
         throw new ErrorResponse(409, {
           code: 'duplicate_check',
           message: MESSAGE,

@@ -159,7 +159,6 @@ describe('after check 55 for $200', () => {
         ...CHECK,
         unitId: unit.id,
         checkNumber: '55',
-        shouldRefuseDuplicate: true,
         ...fields,
       });
     return { unit, check, sendCheck };
@@ -179,7 +178,7 @@ describe('after check 55 for $200', () => {
     },
   );
 
-  test.each([{ checkNumber: '56' }, { amountCents: 20001 }, { shouldRefuseDuplicate: false }])(
+  test.each([{ checkNumber: '56' }, { amountCents: 20001 }, { shouldAllowDuplicate: true }])(
     'accepts the same check with %j',
     async (fields) => {
       const { sendCheck } = await createFirstCheck();

@@ -146,8 +146,8 @@ export const duesEndpoints = defineEndpoints({
       ...offlinePaymentFields,
       ...offlineMethodFields,
       memo: v.optional(createTextField(LIMITS.titleLength), ''),
-      /** True answers `DUPLICATE_CHECK_CODE` when the ledger has a check with this number and amount. */
-      shouldRefuseDuplicate: v.optional(v.boolean(), false),
+      /** Unless true, a check whose number and amount the ledger already has gets `DUPLICATE_CHECK_CODE`. */
+      shouldAllowDuplicate: v.optional(v.boolean(), false),
     }),
     response: v.object({ ...ledgerEntrySchema.entries, voidedLateFeeCents: v.number() }),
   },

@@ -57,14 +57,14 @@ function useRecordPayment(): (
   const { dialogs } = useServices();
   const recordPayment = useEndpointMutation(endpoints.recordOfflinePayment);
   return (input) =>
-    recordPayment({ ...input, shouldRefuseDuplicate: true }).catch(async (error: unknown) => {
+    recordPayment(input).catch(async (error: unknown) => {
       const confirmation = {
         title: 'Record this check again?',
         message: getErrorMessage(error),
         confirmLabel: 'Record again',
       };
       if (hasErrorCode(error, DUPLICATE_CHECK_CODE) && (await dialogs.requestConfirmation(confirmation))) {
-        return recordPayment(input);
+        return recordPayment({ ...input, shouldAllowDuplicate: true });
       }
       throw error;
     });

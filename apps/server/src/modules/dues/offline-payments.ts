@@ -132,7 +132,7 @@ export function recordOfflinePayment(
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id))) {
       const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
-      if (input.shouldRefuseDuplicate) {
+      if (!input.shouldAllowDuplicate) {
         await assertNewCheck(transaction, ownership.ownershipId, input);
       }
       const summary = `Recorded a ${formatCents(amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;

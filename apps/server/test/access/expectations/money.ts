@@ -83,7 +83,7 @@ export const moneyExpectations = {
     receivedOn: today,
     paymentMethod: 'check',
     checkNumber: '1042',
-    shouldRefuseDuplicate: true,
+    shouldAllowDuplicate: false,
     memo: 'March',
     chargeIds: [chargeId],
   })),
