@@ -1,5 +1,6 @@
 import {
   buildHttpRequest,
+  PREVIEW_OUTDATED_CODE,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
@@ -10,7 +11,8 @@ import { use, useCallback, useState } from 'react';
 import { MembershipContext, useUserSession } from '../session/contexts';
 import { cache } from './cache';
 import { markEditedRetries } from './edited-retry';
-import { invalidateQueries } from './invalidation';
+import { hasErrorCode } from './errors';
+import { invalidateQueries, recordPreviewRefusal } from './invalidation';
 import { useQueryState, type Query } from './query-state';
 import { useAppDispatch } from './store';
 
@@ -82,7 +84,18 @@ export function useEndpointMutation<Target extends Endpoint>(endpoint: Target): 
   const callEndpoint = useEndpointCall(endpoint);
   const dispatch = useAppDispatch();
   return useCallback(
-    (input) => callEndpoint(input).finally(() => dispatch(invalidateQueries())),
+    async (input) => {
+      try {
+        return await callEndpoint(input);
+      } catch (error) {
+        if (hasErrorCode(error, PREVIEW_OUTDATED_CODE)) {
+          dispatch(recordPreviewRefusal());
+        }
+        throw error;
+      } finally {
+        dispatch(invalidateQueries());
+      }
+    },
     [callEndpoint, dispatch],
   );
 }

@@ -8,3 +8,12 @@ export const invalidationSlice = createSlice({
 });
 
 export const { invalidateQueries } = invalidationSlice.actions;
+
+/** Counts the actions that the server refused because their preview was outdated. */
+export const previewRefusalSlice = createSlice({
+  name: 'previewRefusalCount',
+  initialState: 0,
+  reducers: { recordPreviewRefusal: (count) => count + 1 },
+});
+
+export const { recordPreviewRefusal } = previewRefusalSlice.actions;

@@ -13,7 +13,7 @@ import { selectionSlice } from '../session/selection';
 import type { UserSession } from '../session/user-session';
 import { createAccessLossMiddleware, reduceCache } from './access-loss';
 import { cache } from './cache';
-import { invalidationSlice } from './invalidation';
+import { invalidationSlice, previewRefusalSlice } from './invalidation';
 import { PERSISTED_SLICE_NAMES, serializeCache, type CacheState } from './persistence';
 
 const PERSIST_THROTTLE_MS = 300;
@@ -22,6 +22,7 @@ const rootReducer = combineReducers({
   cache: reduceCache,
   selection: selectionSlice.reducer,
   invalidationCount: invalidationSlice.reducer,
+  previewRefusalCount: previewRefusalSlice.reducer,
   isRehydrated: createReducer(false, (builder) => builder.addCase(REMEMBER_REHYDRATED, () => true)),
 });
 

@@ -12,6 +12,7 @@ import {
   launchApp,
   pressButton,
   pressButtonAndFlush,
+  setOnline,
   UNIT_ID,
 } from '../support';
 
@@ -205,6 +206,26 @@ test('shows the new preview after the server refuses an outdated one', async () 
   await pressButtonAndFlush('Waive this fee');
 
   expect(await screen.findByText('Balance after this: $25.00 credit')).toBeVisible();
+});
+
+test('sends the hash of a preview that a refresh replaced until the server has refused it', async () => {
+  const device = await openEntry('board', LATE_FEE, 'VoidEntry');
+  const { server } = device;
+  await fillField('Reason', 'First time late');
+  server.setError(endpoints.voidLedgerEntry, 409, { code: 'preview_outdated' });
+  server.setResponse(endpoints.previewVoid, buildLedgerPreview({ previewHash: 'hash-2' }));
+  await setOnline(device, false);
+  await setOnline(device, true);
+  await flushPendingWork();
+
+  await pressButtonAndFlush('Waive this fee');
+  await flushPendingWork();
+  await pressButtonAndFlush('Waive this fee');
+
+  expect(server.getRequests(endpoints.voidLedgerEntry)).toMatchObject([
+    { previewHash: 'hash-1' },
+    { previewHash: 'hash-2' },
+  ]);
 });
 
 describe('voiding dues that the schedule would bill', () => {

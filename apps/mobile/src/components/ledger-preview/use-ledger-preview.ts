@@ -1,4 +1,5 @@
 import type { Endpoint, EndpointResponse, LedgerPreview } from '@hoa/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import * as v from 'valibot';
 import { getErrorMessage, isRetryableError } from '../../api/errors';
@@ -20,12 +21,36 @@ export type LedgerPreviewState<Preview = LedgerPreview> =
 type PreviewEndpoint = Endpoint & { request: v.GenericSchema };
 
 interface PreviewResult<Preview> {
+  inputKey: string;
+  /** Unlike `inputKey`, it also changes with each refresh. */
   requestKey: string;
+  firstHash?: string;
   preview?: Preview;
   error?: unknown;
 }
 
-/** Asks the server what saving `input` would do. A preview is never cached, since an old one would mislead. */
+function hasPreviewHash(preview: unknown): preview is { previewHash: string } {
+  return v.is(v.object({ previewHash: v.string() }), preview);
+}
+
+/** Gives the preview of `result` the hash of the first one for its `inputKey`. */
+function keepFirstHash<Preview>(
+  result: PreviewResult<Preview>,
+  previous: PreviewResult<Preview> | undefined,
+): PreviewResult<Preview> {
+  const previousHash = previous?.inputKey === result.inputKey ? previous.firstHash : undefined;
+  if (!hasPreviewHash(result.preview)) {
+    return { ...result, firstHash: previousHash };
+  }
+  const firstHash = previousHash ?? result.preview.previewHash;
+  return { ...result, firstHash, preview: { ...result.preview, previewHash: firstHash } };
+}
+
+/**
+ * Asks the server what saving `input` would do. A preview is never cached, since an old one would mislead.
+ * A refresh can replace a preview that the user has already read, so `previewHash` stays that of the first response,
+ * until the user changes `input`, returns from another screen, or is refused by the server.
+ */
 export function useLedgerPreview<Target extends PreviewEndpoint>(
   endpoint: Target,
   input: HookInput<Target>,
@@ -33,10 +58,12 @@ export function useLedgerPreview<Target extends PreviewEndpoint>(
   const callEndpoint = useEndpointCall(endpoint);
   const isOnline = useIsOnline();
   const invalidationCount = useAppSelector((state) => state.invalidationCount);
+  const refusalCount = useAppSelector((state) => state.previewRefusalCount);
+  const isFocused = useIsFocused();
   const [retryCount, setRetryCount] = useState(0);
   const [result, setResult] = useState<PreviewResult<EndpointResponse<Target>>>();
-  const requestKey =
-    isOnline && v.is(endpoint.request, input) ? JSON.stringify([input, invalidationCount, retryCount]) : null;
+  const inputKey = JSON.stringify([input, isFocused, refusalCount, retryCount]);
+  const requestKey = isOnline && v.is(endpoint.request, input) ? `${inputKey}:${invalidationCount}` : null;
   const requestPreview = useEffectEvent(() => callEndpoint(input));
 
   useEffect(() => {
@@ -44,17 +71,22 @@ export function useLedgerPreview<Target extends PreviewEndpoint>(
       return undefined;
     }
     let isCurrent = true;
+    const storeOutcome = (outcome: { preview?: EndpointResponse<Target>; error?: unknown }): void => {
+      if (isCurrent) {
+        setResult((previous) => keepFirstHash({ ...outcome, inputKey, requestKey }, previous));
+      }
+    };
     const timer = setTimeout(() => {
       requestPreview().then(
-        (preview) => isCurrent && setResult({ requestKey, preview }),
-        (error: unknown) => isCurrent && setResult({ requestKey, error }),
+        (preview) => storeOutcome({ preview }),
+        (error: unknown) => storeOutcome({ error }),
       );
     }, TYPING_DEBOUNCE_MS);
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [requestKey]);
+  }, [inputKey, requestKey]);
 
   if (requestKey === null) {
     return { status: 'unavailable' };
