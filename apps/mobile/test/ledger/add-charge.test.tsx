@@ -61,14 +61,22 @@ test("posts nothing with the form's defaults", async () => {
   expect(server.getRequests(endpoints.createCharge)).toEqual([]);
 });
 
-test('asks for the type when no memo says what the charge is for', async () => {
-  await openChargeForm();
-  await fillField('Amount', '35');
+test.each([
+  ['35', ''],
+  ['150', 'April dues'],
+  ['200', 'April'],
+])(
+  'asks for the type of a charge of %s dollars with the memo %j, which may be dues',
+  async (amount, memo) => {
+    await openChargeForm();
+    await fillField('Amount', amount);
+    await fillField('Memo', memo);
 
-  await pressButtonAndFlush('Post charge');
+    await pressButtonAndFlush('Post charge');
 
-  expect(screen.getByText('Choose a type.')).toBeVisible();
-});
+    expect(screen.getByText('Choose a type.')).toBeVisible();
+  },
+);
 
 test('posts a pool key beside the dues when the type is left alone', async () => {
   const { server } = await openChargeForm();

@@ -45,14 +45,25 @@ const TYPE_OPTIONS: ChoiceOption<ChargeType>[] = [
 
 const { entries: chargeEntries } = endpoints.previewCharge.request;
 
-/** A memo says what a charge is for, so with one the type can stay unchosen. It is then `other`. */
-const formSchema = v.pipe(
-  v.object({ ...chargeEntries, type: v.nullable(chargeEntries.type) }),
-  v.forward(
-    v.partialCheck([['type'], ['memo']], ({ type, memo }) => type !== null || memo !== '', 'Choose a type.'),
-    ['type'],
-  ),
-);
+const fieldsSchema = v.object({ ...chargeEntries, type: v.nullable(chargeEntries.type) });
+
+/** The type can stay unchosen when the memo and the amount show that the charge is not dues. It is then `other`. */
+function createFormSchema(
+  duesCents: number,
+): v.GenericSchema<v.InferInput<typeof fieldsSchema>, v.InferOutput<typeof fieldsSchema>> {
+  return v.pipe(
+    fieldsSchema,
+    v.forward(
+      v.partialCheck(
+        [['type'], ['memo'], ['amountCents']],
+        ({ type, memo, amountCents }) =>
+          type !== null || (memo !== '' && !/\bdues\b/i.test(memo) && amountCents !== duesCents),
+        'Choose a type.',
+      ),
+      ['type'],
+    ),
+  );
+}
 
 type ChargePreview = EndpointResponse<typeof endpoints.previewCharge>;
 
@@ -99,7 +110,7 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
     dueDate: proposal.dueDate < latestDueDate ? proposal.dueDate : latestDueDate,
   };
   const form = useSubmitForm({
-    schema: formSchema,
+    schema: createFormSchema(proposal.duesCents),
     values: { ...otherDefaults, type: null, memo: '' },
     async onSubmit(values) {
       const entry = await createCharge({ ...values, type: values.type ?? 'other', id, unitId });
