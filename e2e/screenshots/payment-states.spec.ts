@@ -62,10 +62,13 @@ test('Home and Dues with a large payment that covers part of the balance', async
   await captureWithText(page, 'Failed', 'MyDuesTab', 'unsettled');
 });
 
-test('Home with less than the minimum payment', async ({ openApp, server }) => {
+test('Home and Pay with less than the minimum payment', async ({ openApp, server }) => {
   const { unit, resident } = await createOwingUnit(server);
   await recordCheck(unit, { amountCents: 22450, receivedOn: '2027-03-10' });
-  await captureWithText(await openApp(resident), 'too little to pay online', 'HomeTab', 'below-minimum');
+  const page = await openApp(resident);
+  await captureWithText(page, 'Pay $1.00', 'HomeTab', 'below-minimum');
+  await tapButton(page, 'Pay $1.00');
+  await captureWithText(page, '$0.50 credit', 'Pay', 'below-minimum');
 });
 
 test('Pay while a co-owner is paying', async ({ openApp, server }) => {

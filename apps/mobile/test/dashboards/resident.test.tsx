@@ -92,11 +92,10 @@ describe('Home', () => {
     expect(await screen.findByText('$25.00')).toBeVisible();
   });
 
-  test('offers no Pay for less than the minimum payment', async () => {
+  test('offers the minimum payment for a smaller balance', async () => {
     await launchWithDashboard({ balances: [buildBalance({ balanceCents: 50 })] });
 
-    expect(await screen.findByText(/too little to pay online/)).toBeVisible();
-    expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Pay $1.00' })).toBeVisible();
   });
 
   test('disables Pay offline', async () => {

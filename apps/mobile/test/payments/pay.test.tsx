@@ -250,11 +250,12 @@ test('does not blame the card when a co-owner has replaced the payment', async (
   expect(screen.queryByText(/Try another card/)).toBeNull();
 });
 
-test('offers no payment for less than the minimum', async () => {
-  await openPayScreen({ charges: [{ ...DUES, outstandingCents: 50 }] });
+test('pays the minimum when less is owed', async () => {
+  const { server } = await openPayScreen({ charges: [{ ...DUES, outstandingCents: 50 }], balanceCents: 50 });
 
-  expect(screen.getByText('Only $0.50 is left')).toBeVisible();
-  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+  await pressButtonAndFlush('Pay $1.00');
+
+  expect(server.getRequests(endpoints.createPayment)).toMatchObject([{ amountCents: 100 }]);
 });
 
 test('offers no payment while a bank payment is processing', async () => {

@@ -134,6 +134,15 @@ describe('a payment made in the last minutes of the grace period and recorded th
   });
 });
 
+test('the $0.50 that a check left can be paid with $1.00, and the rest is credit', async () => {
+  const { unit, resident } = await createOwingUnit();
+  await recordCheck(unit, { amountCents: 19950, receivedOn: '2027-03-10' });
+
+  await payOnline(unit, resident, { amountCents: 100 });
+
+  expect(await getBalanceCents(unit)).toBe(-50);
+});
+
 describe('starting a payment', () => {
   test.each([
     [99, 'The minimum payment is $1.00.'],

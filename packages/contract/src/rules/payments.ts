@@ -4,18 +4,22 @@ import { formatCents, sumCents } from './money';
 
 export const MIN_ONLINE_PAYMENT_CENTS = 100;
 export const PAYMENT_PENDING_MESSAGE = 'Payment pending';
-export const BELOW_MINIMUM_MESSAGE = "That's too little to pay online. Add it to your next payment.";
 export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 
 export const ONLINE_PAYMENT_METHODS = ['card', 'bank'] as const;
 export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
+
+/** A payment exceeds `openCents` only to reach the minimum, so that every remainder can be paid. */
+export function getMaxPaymentCents(openCents: number): number {
+  return Math.min(Math.max(openCents, MIN_ONLINE_PAYMENT_CENTS), LIMITS.amountCents);
+}
 
 /** Returns the reason why `amountCents` cannot be paid online, or null when it can. */
 export function getPaymentAmountError(amountCents: number, openCents: number): string | null {
   if (amountCents < MIN_ONLINE_PAYMENT_CENTS) {
     return `The minimum payment is ${formatCents(MIN_ONLINE_PAYMENT_CENTS)}.`;
   }
-  const maxCents = Math.min(openCents, LIMITS.amountCents);
+  const maxCents = getMaxPaymentCents(openCents);
   if (amountCents > maxCents) {
     return `The most you can pay is ${formatCents(maxCents)}.`;
   }
@@ -25,7 +29,7 @@ export function getPaymentAmountError(amountCents: number, openCents: number): s
     : null;
 }
 
-/** True when something is owed, but too little for an online payment. */
+/** True when something is owed, but less than the minimum online payment. */
 export function isBelowOnlineMinimum(owedCents: number): boolean {
   return owedCents > 0 && owedCents < MIN_ONLINE_PAYMENT_CENTS;
 }

@@ -1,15 +1,13 @@
 import {
-  BELOW_MINIMUM_MESSAGE,
   formatCents,
   formatRecentDate,
-  isBelowOnlineMinimum,
   joinDetails,
+  MIN_ONLINE_PAYMENT_CENTS,
   type CalendarDate,
   type OwnBalance,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Coins from 'lucide-react-native/icons/coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
@@ -92,15 +90,12 @@ function PaymentOnItsWay({ balance, today }: BalanceCardProps): ReactNode {
 }
 
 function PayAction({ balance, label }: { balance: OwnBalance; label: string }): ReactNode {
-  const { unitId, balanceCents, processingPaymentCents } = balance;
+  const { unitId, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { supportsOnlinePayments } = useAccount();
   if (processingPaymentCents > 0) {
     return <ProcessingLine amountCents={processingPaymentCents} />;
-  }
-  if (supportsOnlinePayments && isBelowOnlineMinimum(balanceCents)) {
-    return <StatusLine icon={Coins} text={BELOW_MINIMUM_MESSAGE} />;
   }
   return (
     <VStack gap="sm">
@@ -168,7 +163,10 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
           {joinDetails(dates)}
         </Text>
       </VStack>
-      <PayAction balance={balance} label={`Pay ${formatCents(balanceCents)}`} />
+      <PayAction
+        balance={balance}
+        label={`Pay ${formatCents(Math.max(balanceCents, MIN_ONLINE_PAYMENT_CENTS))}`}
+      />
     </>
   );
 }

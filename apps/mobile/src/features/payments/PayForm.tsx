@@ -3,8 +3,11 @@ import {
   formatBalance,
   formatCents,
   formatUnitName,
+  getMaxPaymentCents,
   getPaymentAmountError,
+  isBelowOnlineMinimum,
   joinDetails,
+  MIN_ONLINE_PAYMENT_CENTS,
   sumOutstandingCents,
   type Checkout,
 } from '@hoa/contract';
@@ -55,16 +58,18 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
   const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
   const selectedCents = sumOutstandingCents(selectedCharges);
   const openCents = sumOutstandingCents(checkout.charges);
+  const isBelowMinimum = isBelowOnlineMinimum(openCents);
+  const totalCents = isBelowMinimum && selectedCents > 0 ? MIN_ONLINE_PAYMENT_CENTS : selectedCents;
   const creditCents = openCents - checkout.balanceCents;
   const form = useSubmitForm({
     schema: createAmountSchema(openCents),
-    defaultValues: { amountCents: selectedCents },
+    defaultValues: { amountCents: totalCents },
     onSubmit: (values) => flow.startPayment({ ...values, chargeIds: selectedCharges.map(({ id }) => id) }),
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
   // The field holds null for blank text and NaN for text that does not parse.
   const typedCents = useWatch({ control: form.control, name: 'amountCents' }) || 0;
-  const amountCents = isAmountTyped ? typedCents : selectedCents;
+  const amountCents = isAmountTyped ? typedCents : totalCents;
   const totalError = isAmountTyped ? undefined : errors.amountCents?.message;
 
   const { clearErrors } = form;
@@ -78,13 +83,13 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
 
   function toggleAmountField(): void {
     clearErrors();
-    form.setValue('amountCents', selectedCents);
+    form.setValue('amountCents', totalCents);
     setIsAmountTyped(!isAmountTyped);
   }
 
   function submitPayment(): void {
     if (!isAmountTyped) {
-      form.setValue('amountCents', selectedCents);
+      form.setValue('amountCents', totalCents);
     }
     form.submit();
   }
@@ -111,10 +116,16 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
           {joinDetails([`To ${communityName}`, units.length > 1 && formatUnitName(checkout.unitLabel)])}
         </Text>
         <DisplayText align="center">{formatCents(amountCents)}</DisplayText>
-        <TextButton
-          label={isAmountTyped ? 'Pay the total instead' : 'Pay a different amount'}
-          onPress={toggleAmountField}
-        />
+        {isBelowMinimum ? (
+          <Text variant="caption" color="textMuted" align="center">
+            That&apos;s the least you can pay online. The extra goes toward your next dues.
+          </Text>
+        ) : (
+          <TextButton
+            label={isAmountTyped ? 'Pay the total instead' : 'Pay a different amount'}
+            onPress={toggleAmountField}
+          />
+        )}
       </VStack>
       {isAmountTyped && <AmountField control={form.control} name="amountCents" label="Amount" autoFocus />}
       {flow.state.status === 'problem' && <PaymentProblemBanner problem={flow.state} />}
@@ -128,7 +139,7 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         {creditCents > 0 && <DetailRow label="Credit kept for dues" value={formatCents(creditCents)} />}
         <DetailRow
           label="Balance after paying"
-          value={formatBalance(Math.max(0, openCents - amountCents) - creditCents)}
+          value={formatBalance(checkout.balanceCents - Math.min(amountCents, getMaxPaymentCents(openCents)))}
         />
       </RowGroup>
       <Footnote icon={Lock} align="center">

@@ -1,12 +1,5 @@
-import {
-  BELOW_MINIMUM_MESSAGE,
-  formatCents,
-  isBelowOnlineMinimum,
-  sumOutstandingCents,
-  type Checkout,
-} from '@hoa/contract';
+import type { Checkout } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Coins from 'lucide-react-native/icons/coins';
 import type { ReactNode } from 'react';
 import { hasData } from '../../api/query-state';
 import { OfflineBanner } from '../../components/screens/OfflineBanner';
@@ -45,17 +38,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
         />
       );
     }
-    if (!checkout.acceptsOnlinePayments) {
-      return <CheckInstructions checkout={checkout} />;
-    }
-    const openCents = sumOutstandingCents(checkout.charges);
-    return isBelowOnlineMinimum(openCents) ? (
-      <EmptyState
-        icon={Coins}
-        title={`Only ${formatCents(openCents)} is left`}
-        message={BELOW_MINIMUM_MESSAGE}
-      />
-    ) : null;
+    return checkout.acceptsOnlinePayments ? null : <CheckInstructions checkout={checkout} />;
   }
 
   return (

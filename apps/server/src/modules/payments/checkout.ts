@@ -63,7 +63,5 @@ export async function listSelectedChargeIds(
   { chargeIds, amountCents }: { chargeIds: string[]; amountCents: number },
 ): Promise<string[]> {
   const openCharges = await listOpenCharges(database, [ownershipId]);
-  return amountCents === sumOutstandingCents(openCharges)
-    ? openCharges.map((charge) => charge.id)
-    : chargeIds;
+  return amountCents >= sumOutstandingCents(openCharges) ? openCharges.map((charge) => charge.id) : chargeIds;
 }
