@@ -1,20 +1,19 @@
 import {
-  BELOW_MINIMUM_MESSAGE,
   formatCents,
   formatRecentDate,
-  isBelowOnlineMinimum,
   joinDetails,
+  MIN_ONLINE_PAYMENT_CENTS,
   type CalendarDate,
   type OwnBalance,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Coins from 'lucide-react-native/icons/coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import { useIsOnline } from '../../../services';
+import { useCurrentUser } from '../../../session/contexts';
 import {
   Button,
   DisplayText,
@@ -101,19 +100,17 @@ function PaymentOnItsWay({ balance, today }: BalanceCardProps): ReactNode {
 }
 
 function PayAction({ balance, label }: { balance: OwnBalance; label: string }): ReactNode {
-  const { unitId, balanceCents, processingPaymentCents } = balance;
+  const { unitId, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const { supportsOnlinePayments } = useCurrentUser();
   if (processingPaymentCents > 0) {
     return <ProcessingLine amountCents={processingPaymentCents} />;
-  }
-  if (isBelowOnlineMinimum(balanceCents)) {
-    return <StatusLine icon={Coins} text={BELOW_MINIMUM_MESSAGE} />;
   }
   return (
     <VStack gap="sm">
       <Button
-        label={label}
+        label={supportsOnlinePayments ? label : 'How to pay'}
         variant="accent"
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('Pay', { unitId })}
@@ -176,7 +173,10 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
           {joinDetails(dates)}
         </Text>
       </VStack>
-      <PayAction balance={balance} label={`Pay ${formatCents(balanceCents)}`} />
+      <PayAction
+        balance={balance}
+        label={`Pay ${formatCents(Math.max(balanceCents, MIN_ONLINE_PAYMENT_CENTS))}`}
+      />
     </>
   );
 }

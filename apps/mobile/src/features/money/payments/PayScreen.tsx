@@ -1,13 +1,5 @@
-import {
-  BELOW_MINIMUM_MESSAGE,
-  endpoints,
-  formatCents,
-  isBelowOnlineMinimum,
-  sumOutstandingCents,
-  type Checkout,
-} from '@hoa/contract';
+import { endpoints, type Checkout } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { hasData, type Query } from '../../../api/query-state';
@@ -70,17 +62,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
         />
       );
     }
-    if (!checkout.acceptsOnlinePayments) {
-      return <CheckInstructions checkout={checkout} />;
-    }
-    const openCents = sumOutstandingCents(checkout.charges);
-    return isBelowOnlineMinimum(openCents) ? (
-      <EmptyState
-        icon={Coins}
-        title={`Only ${formatCents(openCents)} is left`}
-        message={BELOW_MINIMUM_MESSAGE}
-      />
-    ) : null;
+    return checkout.acceptsOnlinePayments ? null : <CheckInstructions checkout={checkout} />;
   }
 
   return (

@@ -14,11 +14,11 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ChoiceField, SkeletonDetail, TitleBlock, type ChoiceOption } from '../../../ui';
 
@@ -32,7 +32,7 @@ function listConsequences({ duesCents, nextDueDate, memberNames }: UnitRestorati
     },
   ];
   if (memberNames.length > 0) {
-    const subtitle = `For ${formatNames(memberNames)}. Autopay has to be set up again.`;
+    const subtitle = `For ${formatNames(memberNames)}. Any autopay stays off.`;
     rows.push({ icon: Smartphone, title: 'App access comes back', subtitle });
   }
   return rows;

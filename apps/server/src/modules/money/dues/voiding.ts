@@ -15,6 +15,7 @@ import type { JobQueue } from '../../../jobs/job-queue';
 import { assertPreviewCurrent } from '../../../previews';
 import { getCommunity, type Ownership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { restartGraceOfDelayedDebits } from '../autopay';
 import {
   applyLateFees,
   getLedgerEntry,
@@ -86,6 +87,7 @@ async function applyVoid(scope: VoidScope, choices: VoidChoices, reason: string)
   if (period !== null && !shouldForgivePeriod) {
     await billPeriodNormally(scope, period);
   }
+  await restartGraceOfDelayedDebits(transaction, member, [entry.ownershipId]);
   await applyLateFees(transaction, jobQueue, member, { ownershipIds: [entry.ownershipId] });
 }
 

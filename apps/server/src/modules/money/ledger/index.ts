@@ -4,10 +4,10 @@ export {
   getOverdueTotals,
   listMonthlyCollections,
   listOverdueOwnerships,
-  selectOwnershipBalances,
   selectBalanceCents,
   selectBalanceStatus,
   selectOverdueCharges,
+  selectOwnershipBalances,
 } from './balances';
 export { notifyOfCharges } from './charge-notifications';
 export {

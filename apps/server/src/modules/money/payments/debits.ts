@@ -9,6 +9,7 @@ import type { DebitReference, SavedMethodKey } from '../../../interfaces/payment
 import { lockOwnerships } from '../../people/communities';
 import { findActiveAttempt, getAttempt, insertAttempt, isPayerInSheet } from './attempts';
 import { enqueueProcessorFailureNotification, PROCESSOR_FAILURE_MESSAGE } from './failures';
+import { getPaymentProcessor } from './processor-accounts';
 import { applyPaymentState, cancelAttempt } from './reconciliation';
 
 export interface NewDebit extends SavedMethodKey, DebitReference {
@@ -54,7 +55,8 @@ export async function debitSavedMethod(
   debit: NewDebit,
   isStillDue: DueCheck,
 ): Promise<void> {
-  const { database, paymentProcessor } = context;
+  const { database } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   if (!(await endActiveAttempt(context, actor, debit.ownershipId))) {
     return;
   }

@@ -10,6 +10,7 @@ export {
   acceptsOnlinePayments,
   findProcessorAccount,
   getActiveProcessorAccount,
+  getPaymentProcessor,
   refreshProcessorAccount,
 } from './processor-accounts';
 export { issueReceipt } from './receipts';

@@ -4,13 +4,23 @@ import type { Context } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { PaymentAccounts } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
-import type { AccountState } from '../../../interfaces/payment-processor';
+import type { AccountState, PaymentProcessor } from '../../../interfaces/payment-processor';
 
 type CurrentUserContext = Pick<Context, 'database' | 'paymentProcessor'>;
 
 interface ActiveProcessorAccount {
   accountRef: string;
   paymentMethods: readonly OnlinePaymentMethod[];
+}
+
+/** Throws on a server without a processor. A job or a read that must work there checks for null first. */
+export function getPaymentProcessor({
+  paymentProcessor,
+}: Pick<Context, 'paymentProcessor'>): PaymentProcessor {
+  if (paymentProcessor === null) {
+    throw new ConflictError('online_payments_unavailable', "Online payments aren't available here.");
+  }
+  return paymentProcessor;
 }
 
 export function findProcessorAccount(
@@ -28,6 +38,9 @@ async function findActiveProcessorAccount(
   context: CurrentUserContext,
   communityId: string,
 ): Promise<ActiveProcessorAccount | null> {
+  if (context.paymentProcessor === null) {
+    return null;
+  }
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
     const accountRef = context.paymentProcessor.defaultAccountRef;
@@ -58,7 +71,7 @@ export async function getActiveProcessorAccount(
 }
 
 export async function refreshProcessorAccount(context: Context, accountRef: string): Promise<AccountState> {
-  const state = await context.paymentProcessor.getAccountState(accountRef);
+  const state = await getPaymentProcessor(context).getAccountState(accountRef);
   await context.database
     .updateTable('paymentAccounts')
     .set(state)
@@ -73,7 +86,7 @@ export async function getPaymentAccount(
 ): Promise<ProcessorAccountState> {
   const account = await findProcessorAccount(context.database, { communityId });
   if (account === undefined) {
-    const isActive = context.paymentProcessor.defaultAccountRef !== null;
+    const isActive = getPaymentProcessor(context).defaultAccountRef !== null;
     return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive };
   }
   return refreshProcessorAccount(context, account.accountRef);

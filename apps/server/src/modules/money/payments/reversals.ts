@@ -17,6 +17,7 @@ import {
 import { createProcessorActor, getAttempt, type Attempt } from './attempts';
 import { deriveEntryRef } from './entry-refs';
 import { enqueueReinstatementNotifications, enqueueReversalNotifications } from './notifications';
+import { getPaymentProcessor } from './processor-accounts';
 import { completeRefundRequest } from './refund-requests';
 
 const DEFAULT_REASONS = { refund: 'Refunded in Stripe', return: 'Taken back by the bank' };
@@ -128,7 +129,8 @@ async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReve
 
 /** Records each refund and dispute of a succeeded `attempt` that the ledger does not have yet. */
 export async function reconcileReversals(context: Context, attempt: Attempt): Promise<void> {
-  const { database, jobQueue, clock, paymentProcessor } = context;
+  const { database, jobQueue, clock } = context;
+  const paymentProcessor = getPaymentProcessor(context);
   const reversals = await paymentProcessor.listReversals(attempt);
   if (reversals.length === 0) {
     return;
