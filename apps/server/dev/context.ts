@@ -1,5 +1,6 @@
 import { APP_URL_SCHEME } from '@hoa/contract';
 import { createDiskFileStore } from '../src/adapters/disk-file-store';
+import { createTaskPool } from '../src/concurrency/task-pool';
 import type { Context, Settings } from '../src/context';
 import { workers } from '../src/jobs/workers';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../src/modules/people/auth';
@@ -36,6 +37,9 @@ const DEV_SETTINGS: Settings = {
   playStoreUrl: 'https://example.com/google-play',
 };
 
+/** All the servers of a test process share these threads, which take long to start. */
+const taskPool = createTaskPool();
+
 export function createDevContext({
   storage,
   logger,
@@ -48,6 +52,7 @@ export function createDevContext({
     logger,
     database: storage.database,
     jobQueue: storage.jobQueue,
+    taskPool,
     clock,
     mailer: createRecordingMailer(),
     pushSender: createRecordingPushSender(),

@@ -1,5 +1,6 @@
 import type { CalendarDate, Instant, Role } from '@hoa/contract';
 import type { FastifyBaseLogger } from 'fastify';
+import type { TaskPool } from './concurrency/task-pool';
 import type { Database } from './db/connection';
 import type { Clock } from './interfaces/clock';
 import type { FileStore } from './interfaces/file-store';
@@ -37,6 +38,7 @@ export interface Context {
   logger: FastifyBaseLogger;
   database: Database;
   jobQueue: JobQueue;
+  taskPool: TaskPool;
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender;
@@ -52,6 +54,8 @@ export interface Actor {
   now: Instant;
   /** The date at `now` in the community's time zone. */
   today: CalendarDate;
+  /** Aborts when the client of a request disconnects. */
+  signal?: AbortSignal;
 }
 
 export interface AuthenticatedUser {

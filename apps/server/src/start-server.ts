@@ -1,6 +1,7 @@
 import { APP_URL_SCHEME } from '@hoa/contract';
 import { sql } from 'kysely';
 import { createApp } from './app';
+import { createTaskPool } from './concurrency/task-pool';
 import type { ProductionConfiguration } from './configuration';
 import type { Context } from './context';
 import type { Database } from './db/connection';
@@ -62,6 +63,7 @@ export async function startServer(
     logger,
     database: storage.database,
     jobQueue: storage.jobQueue,
+    taskPool: createTaskPool(),
   };
 
   const app = await createApp(context);

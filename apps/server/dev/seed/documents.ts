@@ -17,11 +17,15 @@ export async function seedDocuments(demo: Demo): Promise<void> {
   });
   for (const { title, category, visibility, daysAgo, blocks } of DEMO_DOCUMENTS) {
     demo.setClockDaysAgo(daysAgo);
-    const pdf = await renderPdf({
-      title,
-      createdAt: demo.server.context.clock.getNow(),
-      letters: [{ sender: SENDER, footer: title, blocks: [{ type: 'title', text: title }, ...blocks] }],
-    });
+    const pdf = await renderPdf(
+      demo.server.context,
+      { communityId: demo.community.id },
+      {
+        title,
+        createdAt: demo.server.context.clock.getNow(),
+        letters: [{ sender: SENDER, footer: title, blocks: [{ type: 'title', text: title }, ...blocks] }],
+      },
+    );
     const file = new File([new Uint8Array(pdf)], `${title}.pdf`);
     await demo.community.board.call(endpoints.uploadDocument, { title, category, visibility, file });
   }

@@ -19,6 +19,7 @@ export async function authorizeRequest(
   context: Context,
   access: Access,
   request: FastifyRequest,
+  signal: AbortSignal,
 ): Promise<CallerByAccess[Access]> {
   const accessToken = request.headers.authorization?.replace(/^Bearer /i, '');
   if (access === 'public') {
@@ -45,5 +46,5 @@ export async function authorizeRequest(
   if (access === 'board' && !canManageCommunity(member)) {
     throw new ForbiddenError();
   }
-  return { member: { ...member, isEditedRetry } };
+  return { member: { ...member, isEditedRetry, signal } };
 }

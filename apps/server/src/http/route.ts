@@ -2,6 +2,7 @@ import type { Endpoint, EndpointRequest, EndpointResponse, PathParameters } from
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Context } from '../context';
+import { HttpError } from '../errors';
 import { authorizeRequest, type CallerByAccess } from './access';
 import {
   discardUnreadUpload,
@@ -41,6 +42,17 @@ function hasLargeBody({ method, headers }: FastifyRequest): boolean {
   return method !== 'GET' && Number(headers['content-length'] ?? Infinity) > MAX_FULLY_REPORTED_BODY_BYTES;
 }
 
+/** Fastify's own `request.signal` also aborts when a request's body has been read. */
+function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  response.once('close', () => {
+    if (!response.writableEnded) {
+      controller.abort(new HttpError(499, 'client_disconnected', 'The connection was closed.'));
+    }
+  });
+  return controller.signal;
+}
+
 async function readHandlerArguments(endpoint: Endpoint, request: FastifyRequest): Promise<object> {
   const params = parsePathParameters(request.params);
   const { fields, file } = endpoint.isUpload
@@ -72,8 +84,9 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
       method: endpoint.method,
       url: endpoint.url,
       config: { endpoint },
-      async onRequest(request) {
-        request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request));
+      async onRequest(request, reply) {
+        const signal = createDisconnectSignal(reply);
+        request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request, signal));
       },
       onResponse(request, _reply, done) {
         if (endpoint.isUpload) {

@@ -1,3 +1,16 @@
+import { defineTask } from '../concurrency/task-pool';
+import type { drawPdf } from './draw-pdf';
+import type { findUnprintableCharacters } from './unprintable-characters';
+
+// The other files of this directory load pdfkit and the fonts, so only worker threads import their values.
+
 export type { Block, Detail, Letter, TableColumn } from './letter';
-export { PDF_CONTENT_TYPE, renderPdf } from './render-pdf';
-export { listUnprintableCharacters } from './unprintable-characters';
+
+export const PDF_CONTENT_TYPE = 'application/pdf';
+
+export const renderPdf = defineTask<typeof drawPdf>(new URL('draw-pdf.ts', import.meta.url), 'drawPdf');
+
+export const listUnprintableCharacters = defineTask<typeof findUnprintableCharacters>(
+  new URL('unprintable-characters.ts', import.meta.url),
+  'findUnprintableCharacters',
+);

@@ -31,7 +31,7 @@ function listBlockTexts(block: Block): string[] {
 }
 
 /** Returns each character of `letter` that would print as an empty box, once. Every preview of a PDF reports them. */
-export function listUnprintableCharacters({ sender, blocks, footer }: Letter): string[] {
+export function findUnprintableCharacters({ sender, blocks, footer }: Letter): string[] {
   const words = [sender.name, sender.address, ...blocks.flatMap(listBlockTexts), footer]
     .flatMap(splitParagraphs)
     .filter((paragraph) => !isBasicLatin(paragraph))

@@ -1,7 +1,8 @@
 import { getDocumentProxy } from 'unpdf';
 import { describe, expect, test } from 'vitest';
-import { listUnprintableCharacters, renderPdf } from '../../src/pdf';
+import { drawPdf } from '../../src/pdf/draw-pdf';
 import { findFontFamily, openFont } from '../../src/pdf/fonts';
+import { findUnprintableCharacters } from '../../src/pdf/unprintable-characters';
 import { extractPdfText } from '../support/pdf';
 
 function buildLetter(block) {
@@ -10,7 +11,7 @@ function buildLetter(block) {
 
 function renderParagraph(text) {
   const letters = [buildLetter({ type: 'paragraph', text })];
-  return renderPdf({ title: 'Letter', createdAt: '2027-03-10T17:00:00.000Z', letters });
+  return drawPdf({ title: 'Letter', createdAt: '2027-03-10T17:00:00.000Z', letters });
 }
 
 /** Returns the pieces in which the one-line `text` is drawn, from the left edge of the page to the right. */
@@ -92,7 +93,7 @@ describe('unprintable characters', () => {
     ['a repeated Ethiopic letter', 'ሰላም ሰ', ['ሰ', 'ላ', 'ም']],
     ['an unknown private-use character', 'Roof \uE123', ['\uE123']],
   ])('%s', (_description, text, expectedCharacters) => {
-    expect(listUnprintableCharacters(buildLetter({ type: 'paragraph', text }))).toEqual(expectedCharacters);
+    expect(findUnprintableCharacters(buildLetter({ type: 'paragraph', text }))).toEqual(expectedCharacters);
   });
 
   test.each([
@@ -102,6 +103,6 @@ describe('unprintable characters', () => {
     { type: 'details', details: [{ label: 'Owner', value: 'ሰ' }] },
     { type: 'table', columns: [{ label: 'Motion' }], rows: [['ሰ']] },
   ])('finds one in a $type block', (block) => {
-    expect(listUnprintableCharacters(buildLetter(block))).toEqual(['ሰ']);
+    expect(findUnprintableCharacters(buildLetter(block))).toEqual(['ሰ']);
   });
 });

@@ -7,7 +7,6 @@ import {
   type MinutesPreview,
 } from '@hoa/contract';
 import type { Context, Member } from '../../../context';
-import type { Database } from '../../../db/connection';
 import type { FileResponse } from '../../../http/file-transfer';
 import { listUnprintableCharacters, PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
@@ -19,7 +18,7 @@ import { buildPublicMinutes } from './public-minutes';
 import { getMeeting } from './queries';
 
 export async function getMinutesPreview(
-  database: Database,
+  { database, taskPool }: Pick<Context, 'database' | 'taskPool'>,
   member: Member,
   meetingId: string,
 ): Promise<MinutesPreview> {
@@ -32,25 +31,25 @@ export async function getMinutesPreview(
     // Not in the response. It adds the PDF's letterhead to the hash.
     sender: letter.sender,
     confidentialMentions: await listConfidentialMentions(database, communityId, meeting, minutes),
-    unprintableCharacters: listUnprintableCharacters(letter),
+    unprintableCharacters: await listUnprintableCharacters({ taskPool }, member, letter),
     pdfUrl: buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path,
   });
 }
 
 export async function downloadMinutesPreview(
-  database: Database,
+  { database, taskPool }: Context,
   member: Member,
   meetingId: string,
 ): Promise<FileResponse> {
   const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId), member.timeZone);
   const { title, letter } = await buildMinutesLetter(database, member, minutes, 'preview');
-  const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
+  const pdf = await renderPdf({ taskPool }, member, { title, createdAt: member.now, letters: [letter] });
   return { content: pdf, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }
 
 /** A repeated or concurrent call returns the document of the first. */
 export function publishMeeting(
-  { database, fileStore }: Context,
+  { database, taskPool, fileStore }: Context,
   member: Member,
   meetingId: string,
   { previewHash }: EndpointRequest<typeof endpoints.publishMeeting>,
@@ -60,10 +59,10 @@ export function publishMeeting(
     if (meeting.documentId !== null) {
       return { documentId: meeting.documentId };
     }
-    const minutes = await getMinutesPreview(transaction, member, meetingId);
+    const minutes = await getMinutesPreview({ database: transaction, taskPool }, member, meetingId);
     assertPreviewCurrent(minutes, previewHash);
     const { title, letter } = await buildMinutesLetter(transaction, member, minutes, 'published');
-    const pdf = await renderPdf({ title, createdAt: member.now, letters: [letter] });
+    const pdf = await renderPdf({ taskPool }, member, { title, createdAt: member.now, letters: [letter] });
     const documentId = await createMinutesDocument(transaction, fileStore, member, { title, pdf });
     await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();
     return { documentId };

@@ -52,11 +52,11 @@ export const meetingRoutes: Route[] = [
   defineRoute(endpoints.saveMinutes, ({ database }, { member, params, input }) =>
     saveMinutes(database, member, params.meetingId, input),
   ),
-  defineRoute(endpoints.getMinutesPreview, ({ database }, { member, params }) =>
-    getMinutesPreview(database, member, params.meetingId),
+  defineRoute(endpoints.getMinutesPreview, (context, { member, params }) =>
+    getMinutesPreview(context, member, params.meetingId),
   ),
-  defineRoute(endpoints.downloadMinutesPreview, ({ database }, { member, params }) =>
-    downloadMinutesPreview(database, member, params.meetingId),
+  defineRoute(endpoints.downloadMinutesPreview, (context, { member, params }) =>
+    downloadMinutesPreview(context, member, params.meetingId),
   ),
   defineRoute(endpoints.publishMeeting, (context, { member, params, input }) =>
     publishMeeting(context, member, params.meetingId, input),

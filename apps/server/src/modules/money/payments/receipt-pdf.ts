@@ -11,8 +11,7 @@ import {
   sumCents,
   type Receipt,
 } from '@hoa/contract';
-import type { Member } from '../../../context';
-import type { Database } from '../../../db/connection';
+import type { Context, Member } from '../../../context';
 import type { FileResponse } from '../../../http/file-transfer';
 import { PDF_CONTENT_TYPE, renderPdf, type Block, type TableColumn } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
@@ -75,17 +74,17 @@ function buildReceiptBlocks(receipt: Receipt): Block[] {
 }
 
 export async function createReceiptPdf(
-  database: Database,
+  context: Context,
   member: Member,
   entryId: string,
 ): Promise<FileResponse> {
-  const receipt = await getReceipt(database, member, entryId);
-  const { mailingAddress } = await getCommunity(database, member.communityId);
+  const receipt = await getReceipt(context.database, member, entryId);
+  const { mailingAddress } = await getCommunity(context.database, member.communityId);
   const sender = { name: receipt.communityName, address: mailingAddress };
   const title = `Receipt ${receipt.payment.receiptNumber}`;
   const letter = { sender, footer: title, blocks: buildReceiptBlocks(receipt) };
   return {
-    content: await renderPdf({ title, createdAt: member.now, letters: [letter] }),
+    content: await renderPdf(context, member, { title, createdAt: member.now, letters: [letter] }),
     contentType: PDF_CONTENT_TYPE,
     fileName: buildFileName(title, 'pdf'),
   };

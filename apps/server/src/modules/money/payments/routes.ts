@@ -23,8 +23,8 @@ export const paymentRoutes: Route[] = [
   defineRoute(endpoints.getReceipt, ({ database }, { member, params }) =>
     getReceipt(database, member, params.entryId),
   ),
-  defineRoute(endpoints.getReceiptPdf, ({ database }, { member, params }) =>
-    createReceiptPdf(database, member, params.entryId),
+  defineRoute(endpoints.getReceiptPdf, (context, { member, params }) =>
+    createReceiptPdf(context, member, params.entryId),
   ),
   defineRoute(endpoints.refundPayment, (context, { member, params, input }) =>
     refundPayment(context, member, params.entryId, input),

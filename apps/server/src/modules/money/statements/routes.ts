@@ -10,11 +10,11 @@ export const statementRoutes: Route[] = [
   defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
     getStatement(database, member, params.unitId, input),
   ),
-  defineRoute(endpoints.downloadStatement, ({ database }, { member, params, input }) =>
-    createStatementPdf(database, member, params.unitId, input),
+  defineRoute(endpoints.downloadStatement, (context, { member, params, input }) =>
+    createStatementPdf(context, member, params.unitId, input),
   ),
-  defineRoute(endpoints.downloadOwingStatements, ({ database }, { member }) =>
-    createOwingStatementsPdf(database, member),
+  defineRoute(endpoints.downloadOwingStatements, (context, { member }) =>
+    createOwingStatementsPdf(context, member),
   ),
   defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
     getAgingReport(database, member, input),

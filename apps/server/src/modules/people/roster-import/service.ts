@@ -10,6 +10,7 @@ import {
   type RosterOptions,
   type RosterPreview,
 } from '@hoa/contract';
+import { defineTask } from '../../../concurrency/task-pool';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ValidationError } from '../../../errors';
@@ -25,11 +26,16 @@ import {
   lockOwnerships,
 } from '../communities';
 import { applyPlan } from './apply-plan';
-import { parseRoster, type ParsedRoster } from './parse-roster';
+import type { ParsedRoster, parseRoster } from './parse-roster';
 import { planImport, type ImportPlan, type PlannedUnit } from './plan';
 import { findVoidImport, listExistingUnits } from './queries';
 import { createFileError } from './spreadsheet/sheet';
 import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
+
+const runRosterParser = defineTask<typeof parseRoster>(
+  new URL('parse-roster.ts', import.meta.url),
+  'parseRoster',
+);
 
 function assertImportable({ errors: [firstError], units }: ImportPlan): void {
   if (firstError !== undefined) {
@@ -56,7 +62,7 @@ function describeDuesChanges(units: PlannedUnit[]): string[] {
 }
 
 export async function readRoster(
-  database: Database,
+  { database, taskPool }: Context,
   member: Member,
   file: UploadedFile,
   options: RosterOptions,
@@ -68,7 +74,7 @@ export async function readRoster(
     throw new ValidationError({ asOfDate: `Choose a date from ${formatDate(minDate, 'long')} to today.` });
   }
   const { billingPeriodMonths } = await getCommunity(database, member.communityId);
-  return parseRoster(bytes, { ...options, asOfDate, billingPeriodMonths });
+  return runRosterParser({ taskPool }, member, bytes, { ...options, asOfDate, billingPeriodMonths });
 }
 
 export async function previewRosterImport(

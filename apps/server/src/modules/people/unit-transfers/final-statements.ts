@@ -58,7 +58,7 @@ function buildNotification(
 }
 
 async function sendFinalStatement(
-  { database, jobQueue, fileStore, clock }: Context,
+  { database, jobQueue, taskPool, fileStore, clock }: Context,
   { transferId }: { transferId: string },
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
@@ -73,7 +73,7 @@ async function sendFinalStatement(
     const letters = [buildStatementLetter(statement, community, today)];
     const actor = { communityId: community.id, userId: null, now, today };
     const file = await storeFile(transaction, fileStore, actor, 'statements', {
-      content: await renderPdf({ title: TITLE, createdAt: now, letters }),
+      content: await renderPdf({ taskPool }, actor, { title: TITLE, createdAt: now, letters }),
       contentType: PDF_CONTENT_TYPE,
     });
     await transaction

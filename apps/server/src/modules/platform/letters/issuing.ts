@@ -87,18 +87,19 @@ async function insertLetter(
  */
 export async function issueLetter(
   transaction: Transaction,
-  { fileStore, jobQueue }: Context,
+  context: Context,
   actor: Actor,
   letter: AddressedLetter,
   id: string = randomUUID(),
 ): Promise<IssuedLetter> {
+  const { fileStore, jobQueue } = context;
   const identicalLetter = await findIdenticalLetter(transaction, actor.communityId, letter);
   if (identicalLetter !== undefined) {
     return identicalLetter;
   }
   const number = await getNextNumber(transaction, actor.communityId, 'letter');
   const file = await storeFile(transaction, fileStore, actor, 'notices', {
-    content: await renderLetterPdf(fileStore, letter, { number, createdAt: actor.now }),
+    content: await renderLetterPdf(context, actor, letter, number),
     contentType: PDF_CONTENT_TYPE,
   });
   await insertLetter(transaction, actor, letter, { id, number, fileId: file.id });

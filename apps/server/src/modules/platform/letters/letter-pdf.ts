@@ -1,14 +1,6 @@
-import {
-  buildFileName,
-  formatCount,
-  formatDate,
-  formatNames,
-  formatUnitName,
-  type Instant,
-} from '@hoa/contract';
+import { buildFileName, formatCount, formatDate, formatNames, formatUnitName } from '@hoa/contract';
 import type { Actor, Context } from '../../../context';
 import type { FileResponse } from '../../../http/file-transfer';
-import type { FileStore } from '../../../interfaces/file-store';
 import {
   listUnprintableCharacters,
   PDF_CONTENT_TYPE,
@@ -75,31 +67,36 @@ function buildPdfLetter(content: LetterContent, number: number | null, jpegs: Bu
   };
 }
 
-export function listUnprintableLetterCharacters(content: LetterContent): string[] {
-  return listUnprintableCharacters(buildPdfLetter(content, null, []));
+export function listUnprintableLetterCharacters(
+  context: Context,
+  actor: Actor,
+  content: LetterContent,
+): Promise<string[]> {
+  return listUnprintableCharacters(context, actor, buildPdfLetter(content, null, []));
 }
 
 /** With `number` null, the letter is marked as a preview. */
 export async function renderLetterPdf(
-  fileStore: FileStore,
+  context: Context,
+  actor: Actor,
   content: LetterContent,
-  { number, createdAt }: { number: number | null; createdAt: Instant },
+  number: number | null,
 ): Promise<Buffer> {
-  const jpegs = await Promise.all(content.photos.map((photo) => fileStore.readFile(photo.path)));
-  return renderPdf({
+  const jpegs = await Promise.all(content.photos.map((photo) => context.fileStore.readFile(photo.path)));
+  return renderPdf(context, actor, {
     title: formatPdfTitle(number),
-    createdAt,
+    createdAt: actor.now,
     letters: [buildPdfLetter(content, number, jpegs)],
   });
 }
 
 export async function openLetterPreview(
-  { fileStore }: Context,
+  context: Context,
   actor: Actor,
   content: LetterContent,
 ): Promise<FileResponse> {
   return {
-    content: await renderLetterPdf(fileStore, content, { number: null, createdAt: actor.now }),
+    content: await renderLetterPdf(context, actor, content, null),
     contentType: PDF_CONTENT_TYPE,
     fileName: buildFileName(formatPdfTitle(null), 'pdf'),
   };

@@ -53,7 +53,8 @@ export async function listNoticeTenants(database: Database, notice: NoticeRow): 
 
 /** The owner's PDF has their name and mailing address, so a tenant gets the same wording under their own. */
 async function renderCopyPdf(
-  { database, fileStore }: Pick<Context, 'database' | 'fileStore'>,
+  database: Database,
+  context: Context,
   member: Member,
   notice: NoticeRow,
   tenantName: string,
@@ -66,7 +67,7 @@ async function renderCopyPdf(
     mailingAddress: streetAddress,
     sections: [{ heading: 'Copy for the tenant', text: TENANT_COPY_EXPLANATION }, ...content.sections],
   };
-  return renderLetterPdf(fileStore, copy, { number: notice.number, createdAt: member.now });
+  return renderLetterPdf(context, member, copy, notice.number);
 }
 
 function buildCopyNotification(
@@ -98,11 +99,12 @@ function buildCopyNotification(
 }
 
 export function sendNoticeCopy(
-  { database, fileStore, jobQueue }: Context,
+  context: Context,
   member: Member,
   noticeId: string,
   residentId: string,
 ): Promise<void> {
+  const { database, fileStore, jobQueue } = context;
   const { communityId, userId: createdBy, now: createdAt } = member;
   return database.transaction().execute(async (transaction) => {
     const notice = await getAccessibleNotice(transaction, member, noticeId);
@@ -121,7 +123,7 @@ export function sendNoticeCopy(
     }
 
     const file = await storeFile(transaction, fileStore, member, 'notices', {
-      content: await renderCopyPdf({ database: transaction, fileStore }, member, notice, tenant.name),
+      content: await renderCopyPdf(transaction, context, member, notice, tenant.name),
       contentType: PDF_CONTENT_TYPE,
     });
     const { id: copyId } = await transaction

@@ -80,7 +80,11 @@ async function buildNoticeDraft(
   return { violation, cureBy, letter: await addressLetter(database, member, draft) };
 }
 
-function buildNoticePreview({ violation, cureBy, letter }: NoticeDraft): NoticePreview {
+function buildNoticePreview({
+  violation,
+  cureBy,
+  letter,
+}: NoticeDraft): Omit<NoticePreview, 'unprintableCharacters'> {
   const { communityId, id: violationId, category, observedOn } = violation;
   return addPreviewHash({
     ...letter,
@@ -89,17 +93,18 @@ function buildNoticePreview({ violation, cureBy, letter }: NoticeDraft): NoticeP
     cureBy,
     photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
     pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
-    unprintableCharacters: listUnprintableLetterCharacters(letter),
   });
 }
 
 export async function getNoticePreview(
-  database: Database,
+  context: Context,
   member: Member,
   violationId: string,
 ): Promise<NoticePreview> {
-  const violation = await getViolationRecord(database, member.communityId, violationId);
-  return buildNoticePreview(await buildNoticeDraft(database, member, violation));
+  const violation = await getViolationRecord(context.database, member.communityId, violationId);
+  const draft = await buildNoticeDraft(context.database, member, violation);
+  const unprintableCharacters = await listUnprintableLetterCharacters(context, member, draft.letter);
+  return { ...buildNoticePreview(draft), unprintableCharacters };
 }
 
 export async function downloadNoticePreview(

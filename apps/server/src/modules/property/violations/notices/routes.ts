@@ -7,8 +7,8 @@ import { downloadNoticePreview, getNoticePreview, issueNotice } from './issuing'
 import { listReceivedNotices } from './lists';
 
 export const noticeRoutes: Route[] = [
-  defineRoute(endpoints.getNoticePreview, ({ database }, { member, params }) =>
-    getNoticePreview(database, member, params.violationId),
+  defineRoute(endpoints.getNoticePreview, (context, { member, params }) =>
+    getNoticePreview(context, member, params.violationId),
   ),
   defineRoute(endpoints.downloadNoticePreview, (context, { member, params }) =>
     downloadNoticePreview(context, member, params.violationId),

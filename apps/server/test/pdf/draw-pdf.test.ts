@@ -1,13 +1,13 @@
 import { range } from 'es-toolkit';
 import { getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
-import { renderPdf } from '../../src/pdf';
+import { drawPdf } from '../../src/pdf/draw-pdf';
 import { extractPdfPages, extractPdfText } from '../support/pdf';
 
 function renderLetters(...blockLists) {
   const sender = { name: 'Maple Court', address: 'PO Box 12' };
   const letters = blockLists.map((blocks) => ({ sender, footer: 'Footer', blocks }));
-  return renderPdf({ title: 'Letter', createdAt: '2027-03-10T17:00:00.000Z', letters });
+  return drawPdf({ title: 'Letter', createdAt: '2027-03-10T17:00:00.000Z', letters });
 }
 
 function renderParagraph(text) {

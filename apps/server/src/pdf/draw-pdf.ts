@@ -1,5 +1,4 @@
 import { finished } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
 import type { Instant } from '@hoa/contract';
 import PDFDocument from 'pdfkit';
 import { layOutBlock } from './blocks';
@@ -9,8 +8,6 @@ import { drawFooter, layOutLetterhead } from './letterhead';
 import { paginateBoxes } from './pagination';
 import type { Document } from './text';
 import { PAGE } from './theme';
-
-export const PDF_CONTENT_TYPE = 'application/pdf';
 
 interface PdfInput {
   /** Shown by PDF viewers in place of the file name. */
@@ -31,7 +28,7 @@ function drawLetter(document: Document, letter: Letter): void {
   }
 }
 
-export async function renderPdf({ title, createdAt, letters }: PdfInput): Promise<Buffer> {
+export async function drawPdf({ title, createdAt, letters }: PdfInput): Promise<Buffer> {
   const document = new PDFDocument({
     autoFirstPage: false,
     // An empty name keeps pdfkit from loading Helvetica, which no letter uses.
@@ -44,8 +41,6 @@ export async function renderPdf({ title, createdAt, letters }: PdfInput): Promis
   document.on('data', (chunk: Buffer) => chunks.push(chunk));
   for (const letter of letters) {
     drawLetter(document, letter);
-    // Drawing is synchronous; other requests run between the letters of a long file.
-    await setImmediate();
   }
   document.end();
   await finished(document);
