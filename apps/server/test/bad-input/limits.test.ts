@@ -111,7 +111,7 @@ test('saveMinutes refuses more than 100,000 characters', async () => {
   const draft = { meetingId, draftId: randomUUID(), baseRevision: 0, editNumber: 1 };
 
   expectRefusal(
-    await board.send(endpoints.saveMinutes, { ...draft, text: 'a'.repeat(90_001) }),
+    await board.send(endpoints.saveMinutes, { ...draft, text: 'a'.repeat(100_001) }),
     '100,000 characters',
   );
 });

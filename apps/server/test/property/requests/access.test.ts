@@ -21,7 +21,9 @@ const OUTSIDER_FACTORIES = {
   'a neighbor': async ({ community }) => createResident(await createUnit(community, { label: '7A' })),
   "another community's board": async ({ server }) => (await createCommunity(server)).board,
   "the unit's tenant": ({ unit }) => createTenant(unit),
-  'the seller': async ({ unit, resident }) => {
+  'a seller who has another unit': async ({ community, unit, resident }) => {
+    const otherUnit = await createUnit(community, { label: '7A' });
+    await resident.call(endpoints.joinCommunity, { inviteCode: community.inviteCode, unitId: otherUnit.id });
     await sellUnit(unit, '2027-03-10');
     return resident;
   },
