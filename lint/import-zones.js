@@ -14,6 +14,7 @@ const SERVER_MODULE_LAYERS = [
   ['payments', 'requests', 'violations', 'events', 'announcements'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['notifications'],
+  ['links'],
   ['communities'],
   ['audit-log', 'attachments'],
   ['auth', 'files'],

@@ -26,6 +26,7 @@ import { unitRoutes } from './modules/people/units/routes';
 import { attachmentRoutes } from './modules/platform/attachments/routes';
 import { auditLogRoutes } from './modules/platform/audit-log/routes';
 import { exportRoutes } from './modules/platform/exports/routes';
+import { linkRoutes } from './modules/platform/links/routes';
 import { notificationRoutes } from './modules/platform/notifications/routes';
 import { requestRoutes } from './modules/property/requests/routes';
 import { violationRoutes } from './modules/property/violations/routes';
@@ -53,6 +54,7 @@ export const routes: Route[] = [
   ...exportRoutes,
   ...joinRequestRoutes,
   ...ledgerRoutes,
+  ...linkRoutes,
   ...meetingRoutes,
   ...memberRoutes,
   ...notificationRoutes,

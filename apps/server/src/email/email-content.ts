@@ -25,5 +25,7 @@ export interface EmailContent {
   items?: EmailItem[];
   details?: EmailDetail[];
   action?: EmailLink;
+  /** A plain link under the button of `action`. */
+  secondaryAction?: EmailLink;
   unsubscribe?: EmailLink;
 }

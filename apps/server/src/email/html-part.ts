@@ -45,6 +45,13 @@ function renderButton({ label, url }: EmailLink): string {
   </tr></table>`;
 }
 
+function renderSecondaryLink({ label, url }: EmailLink): string {
+  const linkStyle = 'display:inline-block;padding:10px;font-weight:600;text-decoration:none';
+  return `<p style="margin:8px 0 0;text-align:center">
+    <a href="${escapeHtml(url)}" ${renderStyle('link', linkStyle)}>${renderText(label)}</a>
+  </p>`;
+}
+
 function renderFooterLink({ label, url }: EmailLink): string {
   return `<br><a href="${escapeHtml(url)}" ${renderStyle('muted')}>${renderText(label)}</a>`;
 }
@@ -57,7 +64,8 @@ function renderCardContent(content: EmailContent): string {
     ${highlight ? renderHighlight(highlight, highlightTone) : ''}
     ${paragraphs.map(renderParagraph).join('')}
     ${rows.length > 0 ? `<table ${LAYOUT_TABLE} style="margin-top:20px">${rows.join('')}</table>` : ''}
-    ${action ? renderButton(action) : ''}`;
+    ${action ? renderButton(action) : ''}
+    ${content.secondaryAction ? renderSecondaryLink(content.secondaryAction) : ''}`;
 }
 
 export function renderHtmlPart(senderName: string, content: EmailContent): string {

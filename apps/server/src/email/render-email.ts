@@ -5,7 +5,7 @@ import { renderHtmlPart } from './html-part';
 export type { EmailContent };
 
 function renderTextPart(senderName: string, content: EmailContent): string {
-  const { heading, highlight, paragraphs, items, details, action, unsubscribe } = content;
+  const { heading, highlight, paragraphs, items, details, action, secondaryAction, unsubscribe } = content;
   return [
     heading,
     highlight,
@@ -13,6 +13,7 @@ function renderTextPart(senderName: string, content: EmailContent): string {
     items?.map(({ title, detail }) => `- ${title} (${detail})`).join('\n'),
     details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     action && `${action.label}: ${action.url}`,
+    secondaryAction && `${secondaryAction.label}: ${secondaryAction.url}`,
     `-- \n${senderName}`,
     unsubscribe && `${unsubscribe.label}: ${unsubscribe.url}`,
   ]

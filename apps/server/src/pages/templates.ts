@@ -9,13 +9,15 @@ export interface PageView {
   title: string;
   html: string;
   statusCode?: number;
+  /** Replaces the product's name. Such a page is opened once from a message, so it loads no web font. */
+  letterhead?: { communityName: string; unitName: string };
 }
 
 export interface MessagePage {
   title: string;
   message: string;
-  /** With `url` the button is a link; without, it posts to the page's own URL. */
-  action?: { label: string; url?: string };
+  /** With `url` the button is a link; without, it posts to `formUrl` or else to the page's own URL. */
+  action?: { label: string; url?: string; formUrl?: string };
 }
 
 const eta = new Eta();

@@ -16,6 +16,7 @@ const TABLE_RULES = {
   latestReminders: { sale: 'Stay', undo: 'cascade' },
   ledgerEntries: { sale: 'The selected ones go to the buyer; debts stay', undo: 'refuse' },
   letters: { sale: 'Stay', undo: 'refuse' },
+  linkRevocations: { sale: "One is added, which ends the seller's links", undo: 'cascade' },
   notificationDeliveries: { sale: 'Stay', undo: 'cascade' },
   paymentAttempts: { sale: 'Follow their payment', undo: 'refuse' },
   receipts: { sale: 'Stay; the buyer gets their own for a payment that moves', undo: 'cascade' },

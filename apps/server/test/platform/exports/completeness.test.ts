@@ -26,6 +26,7 @@ const TABLES_WITHOUT_CSV = {
   lateFeePauses: 'The activity log has each change of the late fee',
   lateFeeReminders: 'Prevents duplicate reminders',
   latestReminders: 'Prevents duplicate reminders',
+  linkRevocations: 'Ends old pay and letter links',
   setupDismissals: 'Hides the setup checklist',
 };
 

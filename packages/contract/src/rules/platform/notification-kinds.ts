@@ -20,6 +20,7 @@ export const NOTIFICATION_KINDS = [
   'event', // event
   'invitation', // community
   'final_statement', // unit
+  'new_link', // unit
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
@@ -85,6 +86,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   event: { push: 'opt_out', email: 'opt_out' },
   invitation: { push: 'never', email: 'always' },
   final_statement: { push: 'never', email: 'always', isOwnerOnly: true },
+  new_link: { push: 'never', email: 'always', isOwnerOnly: true },
 };
 
 /** Plural noun phrases: each is the title of a toggle, and completes "Unsubscribe from". */
@@ -109,6 +111,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   event: 'Event changes',
   invitation: 'Invitations',
   final_statement: 'Final statements',
+  new_link: 'New links',
 };
 
 export function isNotificationOptional(kind: NotificationKind, channel: NotificationChannel): boolean {

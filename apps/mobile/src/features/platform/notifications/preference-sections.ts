@@ -34,6 +34,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   access_revoked: null,
   invitation: null,
   final_statement: null,
+  new_link: null,
 };
 
 /** Arranges the `preferences` of one channel in sections, and omits the empty sections. */

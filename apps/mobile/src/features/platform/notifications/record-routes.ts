@@ -35,6 +35,7 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
     case 'access_revoked':
     case 'invitation':
     case 'final_statement':
+    case 'new_link':
       return null;
   }
 }

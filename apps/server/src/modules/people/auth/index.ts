@@ -8,7 +8,7 @@ export {
 } from './email-codes';
 export { assertCurrentPassword } from './password-changes';
 export { hashPassword } from './password-hashing';
-export { ATTEMPTS_PER_ADDRESS, limitAttempts, limitAttemptsByAddress } from './rate-limits';
+export { ATTEMPTS_PER_ADDRESS, countAttempt, limitAttempts, limitAttemptsByAddress } from './rate-limits';
 export {
   ACCESS_TOKEN_LIFETIME_SECONDS,
   createSession,
@@ -16,7 +16,7 @@ export {
   getSessionUser,
   verifyAccessToken,
 } from './sessions';
-export { signToken, verifySignedToken } from './tokens';
+export { readSignedToken, signToken, verifySignedToken } from './tokens';
 export { authWorkers, enqueueUserEmail } from './user-emails';
 export {
   createEmailInUseError,

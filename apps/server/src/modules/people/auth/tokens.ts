@@ -1,5 +1,6 @@
 import { createHash, randomBytes, subtle } from 'node:crypto';
 import { addSecondsToInstant } from '@hoa/contract';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { memoize } from 'es-toolkit';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../../../context';
@@ -35,23 +36,43 @@ export async function signToken(context: Context, claims: TokenClaims): Promise<
     .sign(await getSigningKey(context.settings.tokenSecret));
 }
 
-/** Returns the subject of `token`, or undefined when it is malformed, expired or signed for another `purpose`. */
-export async function verifySignedToken(
+/** A base64 decoder ignores whitespace and the spare bits of the last character, so it accepts altered text. */
+function isCanonicalBase64Url(text: string): boolean {
+  return Buffer.from(text, 'base64url').toString('base64url') === text;
+}
+
+/** Accepts an expired `token`. Returns undefined when it is malformed or signed for another `purpose`. */
+export async function readSignedToken(
   context: Context,
   purpose: string,
   token: string,
-): Promise<string | undefined> {
+): Promise<{ subject: string; isExpired: boolean } | undefined> {
+  if (!token.split('.').every(isCanonicalBase64Url)) {
+    return undefined;
+  }
   try {
-    const { payload } = await jwtVerify(token, await getSigningKey(context.settings.tokenSecret), {
+    const key = await getSigningKey(context.settings.tokenSecret);
+    const { payload } = await jwtVerify<{ sub: string; exp: number }>(token, key, {
       algorithms: [ALGORITHM],
       audience: purpose,
-      currentDate: new Date(context.clock.getNow()),
+      requiredClaims: ['sub', 'exp'],
+      currentDate: new Date(0),
     });
-    return payload.sub;
+    return { subject: payload.sub, isExpired: payload.exp <= getUnixTime(context.clock.getNow()) };
   } catch (error) {
     if (error instanceof errors.JOSEError) {
       return undefined;
     }
     throw error;
   }
+}
+
+/** Returns the subject of `token`, or undefined when it is malformed, expired or signed for another `purpose`. */
+export async function verifySignedToken(
+  context: Context,
+  purpose: string,
+  token: string,
+): Promise<string | undefined> {
+  const claims = await readSignedToken(context, purpose, token);
+  return claims?.isExpired ? undefined : claims?.subject;
 }

@@ -1,8 +1,11 @@
 import { getAppLinkPath, isNotificationOptional, type PushData } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
+import type { EmailLink } from '../../../email/email-content';
 import { renderEmail, type EmailContent } from '../../../email/render-email';
 import { EmailRejectedError, type Email } from '../../../interfaces/mailer';
 import { defineQueue } from '../../../jobs/job-queue';
+import { createEmailedLinkUrl } from '../links';
 import { setDeliveryStatus } from './deliveries';
 import type { EmailRejection, NotificationEmail } from './notification';
 import type { EmailRecipient } from './recipients';
@@ -16,15 +19,25 @@ interface EmailJob {
   content: NotificationEmail;
 }
 
-/** The unsubscribe link holds a token, so it is signed here and not stored in the job. */
-async function addLinks(context: Context, { record, recipient, content }: EmailJob): Promise<EmailContent> {
+async function signLink(context: Context, { recipient, content }: EmailJob): Promise<EmailLink | undefined> {
+  if (content.link === undefined) {
+    return undefined;
+  }
+  const url = await createEmailedLinkUrl(context, content.link.target, recipient.to);
+  return url === undefined ? undefined : { label: content.link.label, url };
+}
+
+/** The links that hold a token are signed here and not stored in the job. */
+async function addLinks(context: Context, job: EmailJob): Promise<EmailContent> {
+  const { record, recipient, content } = job;
   const { communityId, kind } = record;
   const recordUrl = context.settings.publicUrl + getAppLinkPath({ type: 'record', ...record });
   const recordLink = recipient.isOnApp ? { label: 'Open in HOA Board', url: recordUrl } : undefined;
   const unsubscribe = isNotificationOptional(kind, 'email')
     ? await createUnsubscribeLink(context, { communityId, kind, subscriberEmail: recipient.subscriberEmail })
     : undefined;
-  return { ...content, action: content.action ?? recordLink, unsubscribe };
+  const [action, secondaryAction] = compact([await signLink(context, job), content.action ?? recordLink]);
+  return { ...content, action, secondaryAction, unsubscribe };
 }
 
 function readAttachments(

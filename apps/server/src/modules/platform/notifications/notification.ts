@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@hoa/contract';
 import type { EmailContent } from '../../../email/render-email';
+import type { LinkTarget } from '../links';
 
 /**
  * Resolved when the job runs, so a member who was removed in the meantime receives nothing.
@@ -16,7 +17,9 @@ export type Audience =
   | { type: 'users'; userIds: string[] };
 
 /** Without an `action`, a recipient who is on the app gets a link that opens the record. */
-export interface NotificationEmail extends Omit<EmailContent, 'unsubscribe'> {
+export interface NotificationEmail extends Omit<EmailContent, 'secondaryAction' | 'unsubscribe'> {
+  /** Becomes the e-mail's button. It is signed when the e-mail is sent, so no job holds its token. */
+  link?: { label: string; target: LinkTarget };
   attachments?: { fileName: string; filePath: string }[];
   /** This queue gets an `EmailRejection` for each address that the mail server permanently refuses. */
   rejectionQueueName?: string;
