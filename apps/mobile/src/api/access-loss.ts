@@ -45,10 +45,10 @@ function listGrants(membership: Membership | undefined): string[] {
   ].filter((grant) => grant !== false);
 }
 
-function listShrunkMemberships(previousAccount: CurrentUser, account: CurrentUser): Membership[] {
-  return previousAccount.memberships.filter((previous) => {
+function listShrunkMemberships(previousUser: CurrentUser, currentUser: CurrentUser): Membership[] {
+  return previousUser.memberships.filter((previous) => {
     const grants = listGrants(
-      account.memberships.find(({ communityId }) => communityId === previous.communityId),
+      currentUser.memberships.find(({ communityId }) => communityId === previous.communityId),
     );
     return listGrants(previous).some((grant) => !grants.includes(grant));
   });
@@ -88,14 +88,14 @@ export function createAccessLossMiddleware(
       cache.endpoints.getResource.matchFulfilled(action) &&
       action.meta.arg.originalArgs === endpoints.getMe.url,
     async effect(_action, { getOriginalState, getState, dispatch }) {
-      const previousAccount = findCachedUser(getOriginalState());
-      const account = findCachedUser(getState());
-      if (previousAccount === undefined || account === undefined) {
+      const previousUser = findCachedUser(getOriginalState());
+      const currentUser = findCachedUser(getState());
+      if (previousUser === undefined || currentUser === undefined) {
         // After the cache has expired or changed its format, nothing says under which access the files were saved.
         await fileTransfer.clearDownloads();
         return;
       }
-      for (const { communityId } of listShrunkMemberships(previousAccount, account)) {
+      for (const { communityId } of listShrunkMemberships(previousUser, currentUser)) {
         dispatch(deleteCommunityData(communityId));
       }
     },

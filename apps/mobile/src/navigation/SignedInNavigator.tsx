@@ -28,10 +28,10 @@ function openInvitation(inviteCode: string): void {
 
 /** The `key` closes every open screen when the community or the user's tabs in it change. */
 function AccountNavigator(): ReactNode {
-  const account = useCurrentUser();
+  const currentUser = useCurrentUser();
   const selection = useAppSelector((state) => state.selection);
-  const membership = useMemo(() => getCurrentMembership(account, selection), [account, selection]);
-  usePushNotifications(account);
+  const membership = useMemo(() => getCurrentMembership(currentUser, selection), [currentUser, selection]);
+  usePushNotifications(currentUser);
   useMidnightRefresh(membership);
   useSignedInLink('join', ({ inviteCode }) => openInvitation(inviteCode));
   return (

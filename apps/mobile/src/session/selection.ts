@@ -26,8 +26,11 @@ export function listOwnedUnits({ units }: Membership): Membership['units'] {
 }
 
 /** Falls back to the first active membership and its first unit when `selection` names neither. */
-export function getCurrentMembership(account: CurrentUser, selection: Selection): CurrentMembership | null {
-  const memberships = account.memberships.filter(({ status }) => status === 'active');
+export function getCurrentMembership(
+  currentUser: CurrentUser,
+  selection: Selection,
+): CurrentMembership | null {
+  const memberships = currentUser.memberships.filter(({ status }) => status === 'active');
   const membership =
     memberships.find(({ communityId }) => communityId === selection.communityId) ?? memberships[0];
   if (membership === undefined) {

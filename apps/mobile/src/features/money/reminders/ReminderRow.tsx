@@ -43,28 +43,28 @@ function describeStatus(
   return `Reminded ${lastRemindedOn === today ? 'today' : formatRecentDate(lastRemindedOn, today)}`;
 }
 
-function describeAccount(account: ReminderCandidate, today: CalendarDate): string {
-  const { overdueCents, daysOverdue, isFormerOwner } = account;
+function describeCandidate(candidate: ReminderCandidate, today: CalendarDate): string {
+  const { overdueCents, daysOverdue, isFormerOwner } = candidate;
   const lines = [
     isFormerOwner && 'Former owner',
     `${formatCents(overdueCents)} · ${formatCount(daysOverdue, 'day')} late`,
-    describeStatus(account, today),
+    describeStatus(candidate, today),
   ];
   return lines.filter(Boolean).join('\n');
 }
 
-function RemindButton({ account }: { account: ReminderCandidate }): ReactNode {
+function RemindButton({ candidate }: { candidate: ReminderCandidate }): ReactNode {
   const isOnline = useIsOnline();
   const { showSuccess } = useFeedback();
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
   const remindAction = useAction(async () => {
-    await remindUnit({ unitId: account.unitId, ownershipId: account.ownershipId });
-    showSuccess(`Sending a reminder to ${formatUnitName(account.unitLabel)}.`);
+    await remindUnit({ unitId: candidate.unitId, ownershipId: candidate.ownershipId });
+    showSuccess(`Sending a reminder to ${formatUnitName(candidate.unitLabel)}.`);
   });
   return (
     <Button
       label="Remind"
-      accessibilityLabel={`Remind ${formatUnitName(account.unitLabel)}`}
+      accessibilityLabel={`Remind ${formatUnitName(candidate.unitLabel)}`}
       variant="secondary"
       shape="pill"
       isDisabled={!isOnline}
@@ -74,26 +74,26 @@ function RemindButton({ account }: { account: ReminderCandidate }): ReactNode {
   );
 }
 
-export function ReminderRow({ account }: { account: ReminderCandidate }): ReactNode {
+export function ReminderRow({ candidate }: { candidate: ReminderCandidate }): ReactNode {
   const navigation = useNavigation();
   const { today } = useMembership();
   const rowProps = {
-    label: account.unitLabel,
-    ownerNames: account.ownerNames,
-    detail: describeAccount(account, today),
-    tone: getOverdueTone(account.daysOverdue),
+    label: candidate.unitLabel,
+    ownerNames: candidate.ownerNames,
+    detail: describeCandidate(candidate, today),
+    tone: getOverdueTone(candidate.daysOverdue),
   };
-  switch (account.status) {
+  switch (candidate.status) {
     case 'ready':
-      return <UnitRow {...rowProps} trailing={<RemindButton account={account} />} />;
+      return <UnitRow {...rowProps} trailing={<RemindButton candidate={candidate} />} />;
     case 'reminded_today':
-      return <UnitRow {...rowProps} trailing={<DeliveryBadge status={account.deliveryStatus} />} />;
+      return <UnitRow {...rowProps} trailing={<DeliveryBadge status={candidate.deliveryStatus} />} />;
     case 'payment_processing':
       return <UnitRow {...rowProps} trailing={<Badge label="Paying" tone="info" />} />;
     case 'no_address':
     case 'unsubscribed':
       return (
-        <UnitRow {...rowProps} onPress={() => navigation.navigate('Unit', { unitId: account.unitId })} />
+        <UnitRow {...rowProps} onPress={() => navigation.navigate('Unit', { unitId: candidate.unitId })} />
       );
   }
 }

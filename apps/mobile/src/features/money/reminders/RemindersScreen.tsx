@@ -34,7 +34,7 @@ export function RemindersScreen(): ReactNode {
   const query = useEndpointPages(endpoints.listReminderAccounts, {});
   const readyCount = query.data?.[0].summary.readyCount ?? 0;
   const isSending = query.data?.some(({ items }) =>
-    items.some((account) => account.deliveryStatus === 'sending'),
+    items.some((candidate) => candidate.deliveryStatus === 'sending'),
   );
   return (
     <>
@@ -44,7 +44,7 @@ export function RemindersScreen(): ReactNode {
         subject="overdue units"
         renderSummary={({ summary }) => summary.accountCount > 0 && <OverdueSummary summary={summary} />}
         // The key keeps a recycled cell from showing another row's progress.
-        renderItem={(account) => <ReminderRow key={account.id} account={account} />}
+        renderItem={(candidate) => <ReminderRow key={candidate.id} candidate={candidate} />}
         getSectionTitle={({ status }) => (isUnreachableReason(status) ? "Can't be reached" : 'Overdue units')}
         emptyState={
           <EmptyState icon={CircleCheck} title="Nobody is overdue." message={AUTOMATIC_REMINDER_NOTE} />

@@ -21,40 +21,40 @@ import { OwingStatementsRow } from './OwingStatementsRow';
 import { ReportSkeleton } from './ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 
-function findOldestBucket(account: AgingRow): AgingBucketName | undefined {
+function findOldestBucket(row: AgingRow): AgingBucketName | undefined {
   // An account with a credit can have a charge that is not due yet.
-  return AGING_BUCKET_NAMES.filter((name) => account.balanceCents > 0 && account[name] > 0).pop();
+  return AGING_BUCKET_NAMES.filter((name) => row.balanceCents > 0 && row[name] > 0).pop();
 }
 
-function getSectionTitle(account: AgingRow): string {
-  const bucketName = findOldestBucket(account);
+function getSectionTitle(row: AgingRow): string {
+  const bucketName = findOldestBucket(row);
   return bucketName === undefined ? 'Paid ahead' : formatBucketLabel(bucketName);
 }
 
-function describeAccount(account: AgingRow): string {
-  const bucketName = findOldestBucket(account);
-  const shownCents = account.overdueCents > 0 ? account.overdueCents : account.balanceCents;
-  const hasNewerCharges = bucketName !== undefined && account[bucketName] < shownCents;
+function describeAgingRow(row: AgingRow): string {
+  const bucketName = findOldestBucket(row);
+  const shownCents = row.overdueCents > 0 ? row.overdueCents : row.balanceCents;
+  const hasNewerCharges = bucketName !== undefined && row[bucketName] < shownCents;
   const details = [
-    account.isFormerOwner && 'Former owner',
-    hasNewerCharges && `Oldest: ${formatCents(account[bucketName])}`,
+    row.isFormerOwner && 'Former owner',
+    hasNewerCharges && `Oldest: ${formatCents(row[bucketName])}`,
   ];
-  return [joinDetails(details), describeWholeBalance(account)].filter(Boolean).join('\n');
+  return [joinDetails(details), describeWholeBalance(row)].filter(Boolean).join('\n');
 }
 
-function AccountRow({ account }: { account: AgingRow }): ReactNode {
+function AgingReportRow({ row }: { row: AgingRow }): ReactNode {
   const navigation = useNavigation();
   return (
     <UnitRow
-      label={account.unitLabel}
-      ownerNames={account.ownerNames}
-      detail={describeAccount(account)}
-      tone={getOverdueTone(account.daysOverdue)}
-      trailing={<UnitBalance status={account} />}
+      label={row.unitLabel}
+      ownerNames={row.ownerNames}
+      detail={describeAgingRow(row)}
+      tone={getOverdueTone(row.daysOverdue)}
+      trailing={<UnitBalance status={row} />}
       onPress={() =>
         navigation.navigate('Ledger', {
-          unitId: account.unitId,
-          ownershipId: account.isFormerOwner ? account.id : undefined,
+          unitId: row.unitId,
+          ownershipId: row.isFormerOwner ? row.id : undefined,
         })
       }
     />
@@ -79,7 +79,7 @@ export function AgingReport({ header }: { header: ReactNode }): ReactNode {
         </>
       )}
       getSectionTitle={getSectionTitle}
-      renderItem={(account) => <AccountRow account={account} />}
+      renderItem={(row) => <AgingReportRow row={row} />}
       emptyState={
         <EmptyState
           icon={CircleCheck}

@@ -15,9 +15,9 @@ import { DeclinedJoins, PendingJoins } from './PendingJoins';
 
 export function JoinOrCreateScreen({ navigation }: ScreenProps<'JoinOrCreate'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMe, {});
-  const account = useCurrentUser();
-  const [firstName] = account.user.name.split(' ');
-  const isWaiting = listPendingJoins(account).length > 0;
+  const currentUser = useCurrentUser();
+  const [firstName] = currentUser.user.name.split(' ');
+  const isWaiting = listPendingJoins(currentUser).length > 0;
   const openJoinForm = (): void => navigation.navigate('JoinCommunity');
   const header = (
     <TabHeader

@@ -82,7 +82,7 @@ function VerificationOffer({ email }: { email: string }): ReactNode {
 
 /** The content of the waiting screen. */
 export function PendingJoins(): ReactNode {
-  const account = useCurrentUser();
+  const currentUser = useCurrentUser();
   const { refresh } = useEndpointQuery(endpoints.getMe, {});
   usePolling(refresh, POLL_INTERVAL_MS);
 
@@ -99,8 +99,8 @@ export function PendingJoins(): ReactNode {
           </Text>
         </VStack>
       </HeroCard>
-      {!account.user.isEmailVerified && <VerificationOffer email={account.user.email} />}
-      {listPendingJoins(account).map((pendingJoin) => (
+      {!currentUser.user.isEmailVerified && <VerificationOffer email={currentUser.user.email} />}
+      {listPendingJoins(currentUser).map((pendingJoin) => (
         <PendingJoinRows key={pendingJoin.id} {...pendingJoin} />
       ))}
     </>

@@ -13,10 +13,10 @@ export function PendingJoinsScreen({ navigation }: ScreenProps<'PendingJoins'>):
   const query = useEndpointQuery(endpoints.getMe, {});
   return (
     <QueryScreen query={query} subject="your requests">
-      {(account) => (
+      {(currentUser) => (
         <>
           <DeclinedJoins />
-          {listPendingJoins(account).length > 0 ? (
+          {listPendingJoins(currentUser).length > 0 ? (
             <PendingJoins />
           ) : (
             <EmptyState

@@ -18,7 +18,7 @@ export function useJoinUnit({
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
   const hasMembership = use(MembershipContext) !== null;
-  const accountQuery = useEndpointQuery(endpoints.getMe, {});
+  const userQuery = useEndpointQuery(endpoints.getMe, {});
   const joinCommunity = useEndpointMutation(endpoints.joinCommunity);
 
   return async (unitId) => {
@@ -29,7 +29,7 @@ export function useJoinUnit({
       dispatch(setSelection({ communityId, unitId }));
       return;
     }
-    await accountQuery.refresh();
+    await userQuery.refresh();
     showSuccess('Request sent to the board.');
     navigation.goBack();
     // Without a membership, the first screen is already the waiting screen.

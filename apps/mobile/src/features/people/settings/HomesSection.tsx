@@ -108,9 +108,9 @@ function UnlinkHomeRow({ unit }: { unit: Membership['units'][number] }): ReactNo
 export function HomesSection(): ReactNode {
   const selectedUnit = use(MembershipContext)?.unit;
   const navigation = useNavigation();
-  const account = useCurrentUser();
-  const homes = listHomes(account.memberships);
-  const pendingCount = listPendingJoins(account).length;
+  const currentUser = useCurrentUser();
+  const homes = listHomes(currentUser.memberships);
+  const pendingCount = listPendingJoins(currentUser).length;
   return (
     <Section title="My homes">
       <RowGroup>
@@ -125,7 +125,7 @@ export function HomesSection(): ReactNode {
             onPress={() => navigation.navigate('PendingJoins')}
           />
         )}
-        {account.declinedJoins.map(({ communityId, communityName }) => (
+        {currentUser.declinedJoins.map(({ communityId, communityName }) => (
           <Row
             key={communityId}
             leading={<IconTile icon={CircleAlert} tone="warning" />}

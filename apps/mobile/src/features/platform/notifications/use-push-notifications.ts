@@ -11,11 +11,11 @@ import { useDeviceRegistration } from './use-device-registration';
 import { usePermissionPrompt } from './use-push-permission';
 
 /** Registers the phone, refreshes the open screens when a push arrives, and opens a tapped push as a record link. */
-export function usePushNotifications(account: CurrentUser): void {
+export function usePushNotifications(currentUser: CurrentUser): void {
   const { pushNotifications } = useServices();
   const dispatch = useAppDispatch();
   const openAppLink = useOpenAppLink();
-  usePermissionPrompt(account.memberships.length > 0);
+  usePermissionPrompt(currentUser.memberships.length > 0);
   useDeviceRegistration();
 
   useEffect(() => {

@@ -23,9 +23,9 @@ function isActiveMember({ memberships }: CurrentUser, communityId: string): bool
 export function useRecordLinks(): void {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const account = useCurrentUser();
+  const currentUser = useCurrentUser();
   const currentCommunityId = useMembership().communityId;
-  const fetchAccount = useEndpointCall(endpoints.getMe);
+  const fetchCurrentUser = useEndpointCall(endpoints.getMe);
   const openAppLink = useOpenAppLink();
   const setToast = useSetToast();
   const { showError } = useFeedback();
@@ -38,7 +38,7 @@ export function useRecordLinks(): void {
   async function switchCommunity(record: PushData): Promise<void> {
     const { communityId } = record;
     // The cached account can predate the board's approval.
-    if (isActiveMember(account, communityId) || isActiveMember(await fetchAccount({}), communityId)) {
+    if (isActiveMember(currentUser, communityId) || isActiveMember(await fetchCurrentUser({}), communityId)) {
       deferredRecord.current = record;
       dispatch(setSelection({ communityId }));
       dispatch(invalidateQueries());

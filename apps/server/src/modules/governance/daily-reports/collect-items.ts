@@ -62,20 +62,22 @@ export async function collectItems(
   const { timeZone } = period;
   const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
-  const [violations, accounts, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all([
-    listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
-    listOverdueOwnerships(database, actor),
-    listOpenRequests(database, { communityId, createdBefore }),
-    listOpenRequests(database, { communityId, createdSince }),
-    listNoticesToMail(database, communityId),
-    listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
-    listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
-  ]);
+  const [violations, ownerships, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all(
+    [
+      listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
+      listOverdueOwnerships(database, actor),
+      listOpenRequests(database, { communityId, createdBefore }),
+      listOpenRequests(database, { communityId, createdSince }),
+      listNoticesToMail(database, communityId),
+      listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
+      listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
+    ],
+  );
 
   const zonedDate = { today, timeZone };
   const items = [
     ...violations.map((violation) => buildCureItem(violation, zonedDate)),
-    ...accounts.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
+    ...ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),

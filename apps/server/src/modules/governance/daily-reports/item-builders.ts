@@ -60,19 +60,19 @@ export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): Re
   };
 }
 
-export function buildOverdueItem(account: OverdueOwnership): ReportItem {
+export function buildOverdueItem(ownership: OverdueOwnership): ReportItem {
   return {
     kind: 'overdue_account',
-    refId: account.unitId,
-    ownershipId: account.ownershipId,
-    formerOwnershipId: account.isFormerOwner ? account.ownershipId : null,
-    title: `${formatCents(account.overdueCents)} overdue`,
+    refId: ownership.unitId,
+    ownershipId: ownership.ownershipId,
+    formerOwnershipId: ownership.isFormerOwner ? ownership.ownershipId : null,
+    title: `${formatCents(ownership.overdueCents)} overdue`,
     detail: joinDetails([
-      formatUnitName(account.unitLabel),
-      account.isFormerOwner && 'former owner',
-      formatCount(account.daysOverdue, 'day'),
+      formatUnitName(ownership.unitLabel),
+      ownership.isFormerOwner && 'former owner',
+      formatCount(ownership.daysOverdue, 'day'),
     ]),
-    ageDays: account.daysOverdue,
+    ageDays: ownership.daysOverdue,
   };
 }
 

@@ -15,7 +15,7 @@ import { listOwnBalances } from './own-balances';
 import { getSetupState } from './setup';
 
 const CHART_MONTH_COUNT = 6;
-const OVERDUE_ACCOUNT_LIMIT = 5;
+const OVERDUE_OWNERSHIP_LIMIT = 5;
 const REPORT_ITEM_LIMIT = 3;
 const VIOLATION_LIMIT = 3;
 const NOTICE_LIMIT = 3;
@@ -24,13 +24,13 @@ async function getLedgerSections(
   database: Database,
   member: Member,
 ): Promise<Pick<BoardDashboard, 'collections' | 'overdue' | 'balances'>> {
-  const [collections, totals, accounts, balances] = await Promise.all([
+  const [collections, totals, ownerships, balances] = await Promise.all([
     listMonthlyCollections(database, member, CHART_MONTH_COUNT),
     getOverdueTotals(database, member),
-    listOverdueOwnerships(database, member, { limit: OVERDUE_ACCOUNT_LIMIT }),
+    listOverdueOwnerships(database, member, { limit: OVERDUE_OWNERSHIP_LIMIT }),
     listOwnBalances(database, member),
   ]);
-  return { collections, overdue: { ...totals, accounts }, balances };
+  return { collections, overdue: { ...totals, accounts: ownerships }, balances };
 }
 
 async function getViolationSections(

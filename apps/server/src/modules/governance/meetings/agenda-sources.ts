@@ -72,9 +72,9 @@ async function listViolationItems(database: Database, { communityId, today }: Me
 }
 
 /** The oldest charge qualifies an account. Its amount is everything overdue, as on the dashboard. */
-async function listAccountItems(database: Database, member: Member): Promise<OpenItem[]> {
-  const accounts = await listOverdueOwnerships(database, member);
-  return accounts
+async function listOverdueItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const ownerships = await listOverdueOwnerships(database, member);
+  return ownerships
     .filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE)
     .map(({ unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner }) => ({
       kind: 'overdue_account',
@@ -93,7 +93,7 @@ export async function listOpenItems(database: Database, member: Member): Promise
     listRequestItems(database, member),
     listEventItems(database, member),
     listViolationItems(database, member),
-    listAccountItems(database, member),
+    listOverdueItems(database, member),
   ]);
   return itemLists.flat();
 }

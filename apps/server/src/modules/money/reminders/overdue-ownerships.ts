@@ -13,27 +13,27 @@ import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
 import { listOverdueOwnerships } from '../ledger';
 import {
-  findPayingAccounts,
-  findUnreachableAccounts,
+  findPayingOwnershipIds,
+  findUnreachableReasons,
   getLatestReminderDates,
   getLatestReminderStatuses,
 } from './queries';
 
 const offsetKey = v.pipe(sequenceNumberKey, v.minValue(0));
 
-/** Returns every overdue account, or only that of `ownershipId`, longest overdue first. */
-export async function listReminderAccounts(
+/** Returns every overdue ownership, or only that of `ownershipId`, longest overdue first. */
+export async function listReminderCandidates(
   database: Database,
   actor: Actor,
   ownershipId?: string,
 ): Promise<ReminderCandidate[]> {
-  const accounts = await listOverdueOwnerships(database, actor, { ownershipId });
-  const ownershipIds = accounts.map((account) => account.ownershipId);
+  const candidates = await listOverdueOwnerships(database, actor, { ownershipId });
+  const ownershipIds = candidates.map((candidate) => candidate.ownershipId);
   const [reminderDates, deliveryStatuses, payingIds, unreachableReasons] = await Promise.all([
     getLatestReminderDates(database, ownershipIds),
     getLatestReminderStatuses(database, actor, ownershipIds),
-    findPayingAccounts(database, ownershipIds),
-    findUnreachableAccounts(database, actor, ownershipIds),
+    findPayingOwnershipIds(database, ownershipIds),
+    findUnreachableReasons(database, actor, ownershipIds),
   ]);
 
   function getReachableStatus(id: string): ReminderCandidate['status'] {
@@ -43,11 +43,11 @@ export async function listReminderAccounts(
     return reminderDates.get(id) === actor.today ? 'reminded_today' : 'ready';
   }
 
-  return accounts.map((account) => {
-    const id = account.ownershipId;
+  return candidates.map((candidate) => {
+    const id = candidate.ownershipId;
     const status = unreachableReasons.get(id) ?? getReachableStatus(id);
     return {
-      ...account,
+      ...candidate,
       id,
       status,
       lastRemindedOn: reminderDates.get(id) ?? null,
@@ -56,21 +56,21 @@ export async function listReminderAccounts(
   });
 }
 
-/** Unreachable accounts come last. The summary needs the status of every account, so the page is cut in memory. */
+/** Unreachable ownerships come last. The summary needs the status of every ownership, so the page is cut in memory. */
 export async function getReminderPage(
   database: Database,
   actor: Actor,
   { cursor, limit }: PageRequest,
 ): Promise<Page<ReminderCandidate> & { summary: ReminderSummary }> {
   const offset = decodeCursor(offsetKey, cursor) ?? 0;
-  const accounts = await listReminderAccounts(database, actor);
-  const [unreachable, reachable] = partition(accounts, ({ status }) => isUnreachableReason(status));
+  const candidates = await listReminderCandidates(database, actor);
+  const [unreachable, reachable] = partition(candidates, ({ status }) => isUnreachableReason(status));
   return {
     ...createPage([...reachable, ...unreachable].slice(offset), limit, () => offset + limit),
     summary: {
-      accountCount: accounts.length,
-      overdueCents: sumCents(accounts.map((account) => account.overdueCents)),
-      readyCount: accounts.filter(({ status }) => status === 'ready').length,
+      accountCount: candidates.length,
+      overdueCents: sumCents(candidates.map((candidate) => candidate.overdueCents)),
+      readyCount: candidates.filter(({ status }) => status === 'ready').length,
       unreachableCount: unreachable.length,
     },
   };

@@ -49,15 +49,18 @@ export async function getLatestReminderDates(
 }
 
 /** Returns those of `ownershipIds` that have a bank payment processing. */
-export async function findPayingAccounts(database: Database, ownershipIds: string[]): Promise<Set<string>> {
+export async function findPayingOwnershipIds(
+  database: Database,
+  ownershipIds: string[],
+): Promise<Set<string>> {
   const { rows } = await sql<{ id: string }>`
-    select id from unnest(${ownershipIds}::uuid[]) as accounts (id)
-    where ${selectProcessingPaymentCents('accounts.id')} > 0
+    select id from unnest(${ownershipIds}::uuid[]) as candidates (id)
+    where ${selectProcessingPaymentCents('candidates.id')} > 0
   `.execute(database);
   return new Set(rows.map((row) => row.id));
 }
 
-export async function findUnreachableAccounts(
+export async function findUnreachableReasons(
   database: Database,
   { communityId }: Actor,
   ownershipIds: string[],

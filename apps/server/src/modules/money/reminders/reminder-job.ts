@@ -9,7 +9,7 @@ import { enqueueNotifications } from '../../platform/notifications';
 import { hasOutstandingAmount, listLateFeeDecisions, selectDuesToReview } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 import { buildLateFeeReminder, getPayee, type UnpaidDues } from './notifications';
-import { findUnreachableAccounts, recordLateFeeReminders, recordReminders } from './queries';
+import { findUnreachableReasons, recordLateFeeReminders, recordReminders } from './queries';
 
 const LEAD_DAY_COUNT = 5;
 /** In the community's time zone, so that no phone rings at midnight. */
@@ -65,7 +65,7 @@ async function sendLateFeeReminders(context: Context, actor: Actor): Promise<voi
   await context.database.transaction().execute(async (transaction) => {
     const unpaidDues = await claimUnpaidDues(transaction, actor);
     const ownershipIds = unpaidDues.map((dues) => dues.ownershipId);
-    const unreachableReasons = await findUnreachableAccounts(transaction, actor, ownershipIds);
+    const unreachableReasons = await findUnreachableReasons(transaction, actor, ownershipIds);
     const reachableIds = ownershipIds.filter((ownershipId) => !unreachableReasons.has(ownershipId));
     await recordReminders(transaction, actor, reachableIds);
     const reminders = unpaidDues.map((dues) => buildLateFeeReminder(payee, dues));

@@ -4,8 +4,8 @@ import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import { getOwnership } from '../../people/communities';
 import type { OverdueReminder } from './notifications';
-import { listReminderAccounts } from './overdue-ownerships';
-import { findPayingAccounts, recordReminders } from './queries';
+import { listReminderCandidates } from './overdue-ownerships';
+import { findPayingOwnershipIds, recordReminders } from './queries';
 import { overdueReminderQueue } from './queue';
 
 const REFUSAL_MESSAGES = {
@@ -14,21 +14,21 @@ const REFUSAL_MESSAGES = {
   unsubscribed: 'These owners have turned reminders off.',
 };
 
-function toReminder(account: ReminderCandidate, notificationId: string): OverdueReminder {
+function toReminder(candidate: ReminderCandidate, notificationId: string): OverdueReminder {
   return {
-    ...omit(account, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
+    ...omit(candidate, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
     notificationId,
   };
 }
 
-/** Skips an account that was already reminded today, and returns the number reminded. */
-function sendReminders(context: Context, member: Member, accounts: ReminderCandidate[]): Promise<number> {
-  const readyIds = accounts.filter(({ status }) => status === 'ready').map(({ id }) => id);
+/** Skips an ownership that was already reminded today, and returns the number reminded. */
+function sendReminders(context: Context, member: Member, candidates: ReminderCandidate[]): Promise<number> {
+  const readyIds = candidates.filter(({ status }) => status === 'ready').map(({ id }) => id);
   return context.database.transaction().execute(async (transaction) => {
     const notificationIds = await recordReminders(transaction, member, readyIds);
-    const reminders = accounts.flatMap((account) => {
-      const notificationId = notificationIds.get(account.id);
-      return notificationId === undefined ? [] : toReminder(account, notificationId);
+    const reminders = candidates.flatMap((candidate) => {
+      const notificationId = notificationIds.get(candidate.id);
+      return notificationId === undefined ? [] : toReminder(candidate, notificationId);
     });
     await overdueReminderQueue.enqueue(transaction, context.jobQueue, [
       { communityId: member.communityId, reminders },
@@ -38,7 +38,7 @@ function sendReminders(context: Context, member: Member, accounts: ReminderCandi
 }
 
 export async function remindAllUnits(context: Context, member: Member): Promise<number> {
-  return sendReminders(context, member, await listReminderAccounts(context.database, member));
+  return sendReminders(context, member, await listReminderCandidates(context.database, member));
 }
 
 export async function remindUnit(
@@ -47,16 +47,16 @@ export async function remindUnit(
   ownershipKey: { unitId: string; ownershipId?: string },
 ): Promise<void> {
   const { ownershipId } = await getOwnership(context.database, member, ownershipKey);
-  // The charges that a processing payment covers are not overdue, so its account may not be listed.
-  if ((await findPayingAccounts(context.database, [ownershipId])).has(ownershipId)) {
+  // The charges that a processing payment covers are not overdue, so its ownership may not be listed.
+  if ((await findPayingOwnershipIds(context.database, [ownershipId])).has(ownershipId)) {
     throw new ConflictError('payment_processing', REFUSAL_MESSAGES.payment_processing);
   }
-  const [account] = await listReminderAccounts(context.database, member, ownershipId);
-  if (account === undefined) {
+  const [candidate] = await listReminderCandidates(context.database, member, ownershipId);
+  if (candidate === undefined) {
     throw new ConflictError('not_overdue', 'This unit has nothing overdue.');
   }
-  if (account.status !== 'ready' && account.status !== 'reminded_today') {
-    throw new ConflictError(account.status, REFUSAL_MESSAGES[account.status]);
+  if (candidate.status !== 'ready' && candidate.status !== 'reminded_today') {
+    throw new ConflictError(candidate.status, REFUSAL_MESSAGES[candidate.status]);
   }
-  await sendReminders(context, member, [account]);
+  await sendReminders(context, member, [candidate]);
 }

@@ -29,14 +29,14 @@ const AMOUNT_NAMES = [...AGING_BUCKET_NAMES, 'creditCents', 'balanceCents'] as c
 
 const sortKeySchema = v.tuple([v.boolean(), v.pipe(v.number(), v.safeInteger()), unitFields.label, idField]);
 
-/** Longest past its due date first, as the buckets count, and accounts with a credit last. */
+/** Longest past its due date first, as the buckets count, and ownerships with a credit last. */
 function selectSortKey(today: CalendarDate): RawBuilder<unknown> {
   return sql`balance_cents < 0, least(earliest_due_date - ${today}::date, 0)::bigint, units.label, ownerships.id`;
 }
 
-function getSortKey(account: AgingRow, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
-  const dueDayOffset = Math.min(countDaysBetween(today, account.earliestDueDate ?? today), 0);
-  return [account.balanceCents < 0, dueDayOffset, account.unitLabel, account.id];
+function getSortKey(row: AgingRow, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
+  const dueDayOffset = Math.min(countDaysBetween(today, row.earliestDueDate ?? today), 0);
+  return [row.balanceCents < 0, dueDayOffset, row.unitLabel, row.id];
 }
 
 function sumOutstandingCents(condition: RawBuilder<unknown>): RawBuilder<number> {
@@ -96,6 +96,6 @@ export async function getAgingReport(
   if (position !== undefined) {
     query = query.where(sql<SqlBool>`(${selectSortKey(member.today)}) > (${sql.join(position)})`);
   }
-  const [accounts, totals] = await Promise.all([query.execute(), getAgingTotals(database, member)]);
-  return { ...createPage(accounts, limit, (account) => getSortKey(account, member.today)), totals };
+  const [rows, totals] = await Promise.all([query.execute(), getAgingTotals(database, member)]);
+  return { ...createPage(rows, limit, (row) => getSortKey(row, member.today)), totals };
 }

@@ -15,16 +15,16 @@ import { listAgingRows } from './aging-report';
 import { listReceivedPayments } from './payment-report';
 
 const BUCKET_COLUMNS: CsvColumns<AgingRow> = Object.fromEntries(
-  AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (account) => toDollars(account[name])]),
+  AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (row) => toDollars(row[name])]),
 );
 
 const AGING_COLUMNS: CsvColumns<AgingRow> = {
-  Unit: (account) => account.unitLabel,
-  Owners: (account) => formatNames(account.ownerNames),
-  'Former owner': (account) => formatBoolean(account.isFormerOwner),
+  Unit: (row) => row.unitLabel,
+  Owners: (row) => formatNames(row.ownerNames),
+  'Former owner': (row) => formatBoolean(row.isFormerOwner),
   ...BUCKET_COLUMNS,
-  Credit: (account) => toDollars(-account.creditCents),
-  Balance: (account) => toDollars(account.balanceCents),
+  Credit: (row) => toDollars(-row.creditCents),
+  Balance: (row) => toDollars(row.balanceCents),
 };
 
 const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
@@ -40,8 +40,8 @@ const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
 };
 
 export async function createAgingCsv(database: Database, member: Member): Promise<FileResponse> {
-  const accounts = await listAgingRows(database, member);
-  return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, accounts);
+  const rows = await listAgingRows(database, member);
+  return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, rows);
 }
 
 export async function createPaymentCsv(

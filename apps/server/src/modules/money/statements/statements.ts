@@ -86,16 +86,16 @@ function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
 }
 
 function buildStatement(activity: LedgerActivity, endDate: CalendarDate): PrintableStatement {
-  const { residents, entries, ...account } = activity;
+  const { residents, entries, ...ownership } = activity;
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
-  let runningBalanceCents = account.openingBalanceCents;
+  let runningBalanceCents = ownership.openingBalanceCents;
   const lines = entries.map((entry): StatementLine => {
     runningBalanceCents += entry.balanceChangeCents;
     return { ...toLedgerEntry(entry), runningBalanceCents };
   });
   const [chargeLines, moneyLines] = partition(lines, (line) => line.kind === 'charge');
   return {
-    ...account,
+    ...ownership,
     ownerNames: owners.map((owner) => owner.name),
     endDate,
     chargedCents: sumBy(chargeLines, (line) => line.amountCents),
