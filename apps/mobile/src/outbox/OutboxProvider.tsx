@@ -7,9 +7,9 @@ import { useServices } from '../services';
 import { useUserSession } from '../session/contexts';
 import { useSetToast } from '../ui';
 import { listMinutesDrafts } from './minutes-drafts';
-import { createOutboxSender, type SendItem } from './outbox-sender';
+import { createOutboxSender } from './outbox-sender';
 import { createOutboxStore } from './outbox-store';
-import { sendItem } from './send-item';
+import { reportRejection, sendItem } from './send-item';
 import { OutboxContext, type Outbox } from './use-outbox';
 
 /** Sends the signed-in user's items at launch, on reconnect, and as the app leaves or returns to the foreground. */
@@ -27,13 +27,18 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
     listMinutesDrafts(store).forEach((draft) =>
       store.replaceItem(draft.id, { ...draft, rejection: undefined }),
     );
-    const sendAndRefresh: SendItem = async (item, onProgress) => {
-      await sendItem({ services, session, dispatch, store, showSuccess, setToast }, item, onProgress);
-      if (item.type !== 'minutes') {
-        dispatch(invalidateQueries());
-      }
-    };
-    return { store, sender: createOutboxSender(store, sendAndRefresh, networkMonitor.isOnline) };
+    const context = { services, session, dispatch, store, showSuccess, setToast };
+    const sender = createOutboxSender(store, {
+      async sendItem(item, onProgress) {
+        await sendItem(context, item, onProgress);
+        if (item.type !== 'minutes') {
+          dispatch(invalidateQueries());
+        }
+      },
+      onRejection: (item, errorCode) => reportRejection(context, item, errorCode),
+      isOnline: networkMonitor.isOnline,
+    });
+    return { store, sender };
   });
 
   useEffect(() => {

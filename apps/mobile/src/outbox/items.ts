@@ -16,8 +16,10 @@ const commonEntries = {
   recordId: v.string(),
   recordTitle: v.string(),
   queuedAt: v.string(),
-  /** The server's answer, when it has refused the item. */
-  rejection: v.optional(v.object({ code: v.string(), message: v.string() })),
+  /** The server's answer, when it has refused the item. An edit outdates it: it stays shown, and the item is sent again. */
+  rejection: v.optional(
+    v.object({ code: v.string(), message: v.string(), isOutdated: v.optional(v.boolean()) }),
+  ),
 };
 
 export const outboxItemSchema = v.variant('type', [

@@ -67,7 +67,8 @@ export function useMinutesDraftActions(meeting: Meeting): DraftActions {
     if (draft === undefined) {
       rebaseDraft(text);
     } else {
-      storeDraft({ ...draft, text, editNumber: draft.editNumber + 1, rejection: undefined });
+      const rejection = draft.rejection && { ...draft.rejection, isOutdated: true };
+      storeDraft({ ...draft, text, editNumber: draft.editNumber + 1, rejection });
     }
   }
 

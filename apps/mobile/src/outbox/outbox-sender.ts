@@ -1,6 +1,6 @@
 import { ApiError, isRetryableError } from '../api/errors';
 import { createObservable } from '../observable';
-import { isRejected, isUploadTo, type OutboxItem } from './items';
+import { isUploadTo, type OutboxItem } from './items';
 import type { OutboxStore } from './outbox-store';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -16,8 +16,13 @@ export type SenderState =
   | { status: 'sending'; itemId: string; fraction: number }
   | { status: 'waiting_to_retry'; itemId: string };
 
-/** Resolves once the server has confirmed `item`. */
-export type SendItem = (item: OutboxItem, onProgress: (fraction: number) => void) => Promise<void>;
+interface SenderOptions {
+  /** Resolves once the server has confirmed `item`. */
+  sendItem: (item: OutboxItem, onProgress: (fraction: number) => void) => Promise<void>;
+  /** Not called when an edited item is refused with the same code again. */
+  onRejection: (item: OutboxItem, errorCode: string) => void;
+  isOnline: () => boolean;
+}
 
 export interface OutboxSender {
   getStates: () => Record<QueueName, SenderState>;
@@ -39,12 +44,12 @@ export function getQueueName(item: OutboxItem): QueueName {
   return isUploadTo(item, 'uploadDocument') ? 'documents' : 'default';
 }
 
-/** Returns the oldest item of the queue that is not rejected and does not belong to a rejected request. */
+/** Returns the oldest item of the queue, skipping a current rejection and whatever belongs to a rejected request. */
 function findNextItem(items: OutboxItem[], queueName: QueueName): OutboxItem | undefined {
-  const rejectedIds = new Set(items.filter(isRejected).map((item) => item.id));
-  return items.find(
-    (item) => getQueueName(item) === queueName && !isRejected(item) && !rejectedIds.has(item.recordId),
-  );
+  const rejectedItems = items.filter(({ rejection }) => rejection && !rejection.isOutdated);
+  return items
+    .filter((item) => getQueueName(item) === queueName)
+    .find((item) => !rejectedItems.some(({ id }) => id === item.id || id === item.recordId));
 }
 
 /** Any other failure, such as a captive portal's redirect or HTML page, says nothing about the item. */
@@ -56,8 +61,7 @@ function isClientError(error: unknown): error is ApiError {
 
 export function createOutboxSender(
   store: OutboxStore,
-  sendItem: SendItem,
-  isOnline: () => boolean,
+  { sendItem, onRejection, isOnline }: SenderOptions,
 ): OutboxSender {
   const states = createObservable<Record<QueueName, SenderState>>({
     default: IDLE_STATE,
@@ -93,12 +97,8 @@ export function createOutboxSender(
 
   async function sendNextItem(queueName: QueueName, retryDelayMs = FIRST_RETRY_DELAY_MS): Promise<void> {
     const item = findNextItem(store.getItems(), queueName);
-    if (
-      item === undefined ||
-      !isStarted ||
-      !isOnline() ||
-      states.getValue()[queueName].status === 'sending'
-    ) {
+    const isSending = states.getValue()[queueName].status === 'sending';
+    if (item === undefined || isSending || !isStarted || !isOnline()) {
       return;
     }
     clearTimeout(timers.get(queueName));
@@ -120,6 +120,9 @@ export function createOutboxSender(
     } else if (result.reason.status !== 401) {
       const { code, message } = result.reason;
       store.replaceItem(item.id, { ...item, rejection: { code, message } });
+      if (code !== item.rejection?.code) {
+        onRejection(item, code);
+      }
       void sendNextItem(queueName);
     }
   }

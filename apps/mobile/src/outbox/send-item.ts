@@ -1,11 +1,14 @@
 import { buildHttpRequest, endpoints, type CommunityDocument, type StoredPhoto } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
+import { invalidateQueries } from '../api/invalidation';
 import { uploadFile, type UploadEndpoint } from '../components/files/upload-file';
 import type { Services } from '../interfaces/services';
+import { navigationRef } from '../navigation/stack';
 import type { UserSession } from '../session/user-session';
 import { useSetToast } from '../ui';
-import { mergeById, type AttachmentItem, type OutboxItem, type RequestItem } from './items';
+import { isUploadTo, mergeById, type AttachmentItem, type OutboxItem, type RequestItem } from './items';
+import { ORPHANED_DRAFT_CODES } from './minutes-drafts';
 import type { OutboxStore } from './outbox-store';
 import { updateCachedList, updateCachedRecord, type Dispatch } from './record-cache';
 import { sendMinutes } from './send-minutes';
@@ -18,6 +21,12 @@ export interface SendContext {
   showSuccess: (message: string) => void;
   setToast: ReturnType<typeof useSetToast>;
 }
+
+/** The Meetings screen shows an orphaned draft, and a former board member has no other way to open it. */
+const REVIEW_MINUTES_ACTION = {
+  label: 'Review',
+  onPress: () => navigationRef.navigate('Meetings', undefined, { pop: true }),
+};
 
 async function sendNewRequest(
   { session, dispatch, showSuccess }: SendContext,
@@ -107,5 +116,19 @@ export function sendItem(
       return sendAttachment(context, item, onProgress);
     case 'minutes':
       return sendMinutes(context, item);
+  }
+}
+
+/** A rejected request, comment or photo has a card on its tab. Minutes and documents are on no tab, so they get a toast. */
+export function reportRejection(context: SendContext, item: OutboxItem, errorCode: string): void {
+  if (item.type === 'minutes') {
+    context.dispatch(invalidateQueries());
+    context.setToast({
+      message: "Your meeting minutes weren't saved. What you typed is kept on this phone.",
+      action: ORPHANED_DRAFT_CODES.includes(errorCode) ? REVIEW_MINUTES_ACTION : undefined,
+    });
+  } else if (isUploadTo(item, 'uploadDocument')) {
+    context.services.haptics.playFeedback('error');
+    context.setToast({ message: `“${item.recordTitle}” didn't upload.` });
   }
 }

@@ -1,19 +1,11 @@
 import { buildHttpRequest, endpoints, MINUTES_CONFLICT_CODE } from '@hoa/contract';
 import * as v from 'valibot';
-import { ApiError, hasErrorCode, isRetryableError } from '../api/errors';
-import { invalidateQueries } from '../api/invalidation';
-import { navigationRef } from '../navigation/stack';
+import { createNetworkError, hasErrorCode } from '../api/errors';
 import type { MinutesDraft } from './items';
 import { joinMergedParts, listConflicts, mergeMinutes } from './merge-minutes';
-import { buildMinutesDraft, findMinutesDraft, ORPHANED_DRAFT_CODES } from './minutes-drafts';
+import { buildMinutesDraft, findMinutesDraft } from './minutes-drafts';
 import { updateCachedRecord } from './record-cache';
 import type { SendContext } from './send-item';
-
-/** The Meetings screen shows an orphaned draft, and a former board member has no other way to open it. */
-const REVIEW_ACTION = {
-  label: 'Review',
-  onPress: () => navigationRef.navigate('Meetings', undefined, { pop: true }),
-};
 
 /** The text enters the cache before the draft leaves the outbox, so the editor never shows older text. */
 async function saveDraft({ session, dispatch, store }: SendContext, draft: MinutesDraft): Promise<void> {
@@ -30,7 +22,8 @@ async function saveDraft({ session, dispatch, store }: SendContext, draft: Minut
   });
   const latestDraft = findMinutesDraft(store, meetingId);
   if (latestDraft?.id === draftId && latestDraft.editNumber > editNumber) {
-    store.replaceItem(draftId, { ...latestDraft, baseRevision: minutesRevision, baseText: text });
+    const base = { baseRevision: minutesRevision, baseText: text };
+    store.replaceItem(draftId, { ...latestDraft, ...base, rejection: undefined });
   }
 }
 
@@ -62,14 +55,6 @@ async function mergeSavedText(
   return true;
 }
 
-function reportRejection({ dispatch, setToast }: SendContext, error: ApiError): void {
-  dispatch(invalidateQueries());
-  setToast({
-    message: "Your meeting minutes weren't saved. What you typed is kept on this phone.",
-    action: ORPHANED_DRAFT_CODES.includes(error.code) ? REVIEW_ACTION : undefined,
-  });
-}
-
 export async function sendMinutes(context: SendContext, draft: MinutesDraft): Promise<void> {
   try {
     await saveDraft(context, draft);
@@ -77,9 +62,7 @@ export async function sendMinutes(context: SendContext, draft: MinutesDraft): Pr
     if (hasErrorCode(error, MINUTES_CONFLICT_CODE) && (await mergeSavedText(context, draft))) {
       return;
     }
-    if (error instanceof ApiError && !isRetryableError(error)) {
-      reportRejection(context, error);
-    }
-    throw error;
+    // A rejected draft has no Retry button, so an error page from a proxy or captive portal must not reject it.
+    throw hasErrorCode(error, 'unexpected_response') ? createNetworkError() : error;
   }
 }

@@ -1,4 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { createContext, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useIsOnline, useServices } from '../services';
 import { useMembership } from '../session/contexts';
 import { useRequiredContext } from '../ui';
@@ -49,10 +51,18 @@ export function useOutbox(): Outbox {
   return useRequiredContext(OutboxContext, 'OutboxProvider');
 }
 
-/** Returns the user's unsent items in every community, oldest first. */
+/** An equal result keeps its identity, so that typing minutes renders no list of requests or violations. */
+const omitMinutesDrafts = lruMemoize(
+  (items: OutboxItem[]) => items.filter(({ type }) => type !== 'minutes'),
+  {
+    resultEqualityCheck: shallowEqual,
+  },
+);
+
+/** Returns the user's unsent items in every community, oldest first, except minutes. */
 export function useOutboxItems(): OutboxItem[] {
   const { store } = useOutbox();
-  return useSyncExternalStore(store.subscribe, store.getItems);
+  return useSyncExternalStore(store.subscribe, () => omitMinutesDrafts(store.getItems()));
 }
 
 /** Returns the unsent items of a record, including the record itself while it is queued. */
@@ -92,7 +102,10 @@ export function useOutboxActions(): OutboxActions {
       }
       sender.flushQueues();
     },
-    discardItem: (itemId) => store.removeItems((item) => item.id === itemId || item.recordId === itemId),
+    discardItem(itemId) {
+      store.removeItems((item) => item.id === itemId || item.recordId === itemId);
+      sender.flushQueues();
+    },
     discardAllItems: () => store.removeItems(() => true),
   };
 }

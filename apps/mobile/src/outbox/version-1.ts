@@ -1,4 +1,3 @@
-import { documentFields } from '@hoa/contract';
 import * as v from 'valibot';
 import { outboxItemSchema, type OutboxItem } from './items';
 
@@ -43,7 +42,9 @@ const documentUploadSchema = v.pipe(
   v.object({
     id: v.string(),
     communityId: v.string(),
-    ...documentFields,
+    title: v.string(),
+    category: v.string(),
+    visibility: v.string(),
     failure: v.optional(v.object({ message: v.string() })),
   }),
   v.transform(({ id, communityId, failure, ...fields }) => ({

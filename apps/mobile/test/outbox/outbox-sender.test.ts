@@ -29,7 +29,8 @@ function createOutbox(items) {
   const store = createOutboxStore(services, 'user-1');
   store.addItems(items);
   const sendItem = jest.fn(async () => undefined);
-  const sender = createOutboxSender(store, sendItem, services.networkMonitor.isOnline);
+  const { isOnline } = services.networkMonitor;
+  const sender = createOutboxSender(store, { sendItem, onRejection: jest.fn(), isOnline });
   return {
     services,
     store,

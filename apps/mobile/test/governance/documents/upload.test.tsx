@@ -213,7 +213,27 @@ test('discards a failed upload', async () => {
 
   await pressButton('Discard Reserve study');
 
-  expect(screen.queryByText('Upload did not finish')).toBeNull();
+  expect(screen.queryByText('Reserve study')).toBeNull();
+});
+
+test('reports a refused file with a toast', async () => {
+  const device = await openUploadForm();
+  device.server.setError(endpoints.uploadDocument, 415);
+
+  await uploadToFinancial(device);
+
+  expect(screen.getByText("“Reserve study” didn't upload.")).toBeOnTheScreen();
+});
+
+test.each([
+  [true, 'Trying again soon'],
+  [false, 'Uploads when online'],
+])('says that an interrupted upload will be repeated, with isOnline=%s', async (isOnline, expectedText) => {
+  const device = await createFailedUpload();
+
+  await setOnline(device, isOnline);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('signing out deletes the file of a failed upload', async () => {

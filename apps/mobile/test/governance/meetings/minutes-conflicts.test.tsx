@@ -101,6 +101,34 @@ test('saves nothing until a change to the same line is decided', async () => {
   expect(await screen.findByRole('button', { name: 'Save the minutes' })).toBeDisabled();
 });
 
+test('keeps the question on screen while the text is edited', async () => {
+  await openOutdatedEditor('Opened.\nRoof: yes.\nClosed.');
+  await typeAndPause('Opened.\nRoof: no.\nClosed.');
+
+  await fillField('Your whole text', 'Opened.\nRoof: no.\nClosed at 8.');
+
+  expect(screen.getByText('Which is right?')).toBeOnTheScreen();
+});
+
+test('saves an edit that removes the disagreement', async () => {
+  const device = await openOutdatedEditor('Opened.\nRoof: yes.\nClosed.');
+  await typeAndPause('Opened.\nRoof: no.\nClosed.');
+
+  await fillField('Your whole text', 'Opened.\nRoof: yes.\nClosed.');
+
+  await act(() => jest.advanceTimersByTimeAsync(2 * TYPING_DEBOUNCE_MS));
+  expect(getLastSave(device)).toMatchObject({ text: 'Opened.\nRoof: yes.\nClosed.', baseRevision: 2 });
+});
+
+test("keeps retrying after a captive portal's error page", async () => {
+  const { server } = await openOutdatedEditor('Opened.');
+  server.setError(endpoints.saveMinutes, 403, { code: 'unexpected_response' });
+
+  await typeAndPause('Opened at 7.');
+
+  expect(screen.getByText(/ · Not sent yet$/)).toBeOnTheScreen();
+});
+
 test.each([
   [/^Roof: yes/, 'Opened at 7.\nRoof: yes.\nClosed at 8.'],
   [/^Roof: no/, 'Opened at 7.\nRoof: no.\nClosed at 8.'],

@@ -29,11 +29,12 @@ function RunningUploadRow({ title, fraction }: { title: string; fraction: number
 function FailedUploadRow({ upload }: { upload: AttachmentItem }): ReactNode {
   const isOnline = useIsOnline();
   const { retryItem, discardItem } = useOutboxActions();
+  const waitingDetail = isOnline ? 'Trying again soon' : 'Uploads when online';
   return (
     <Row
       title={upload.recordTitle}
-      subtitle={upload.rejection?.message ?? 'Upload did not finish'}
-      leading={<IconTile icon={CircleAlert} tone="danger" />}
+      subtitle={upload.rejection?.message ?? waitingDetail}
+      leading={<IconTile icon={CircleAlert} tone={upload.rejection ? 'danger' : 'warning'} />}
       trailing={
         <HStack gap="sm" canWrap style={styles.actions}>
           {isOnline && <TextButton label="Retry" onPress={() => retryItem(upload.id)} />}
