@@ -4,7 +4,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 /** True when `normalizedColumn`, which holds a result of `normalize_text`, contains every word of `search`. */
 export function matchesSearch(normalizedColumn: string, search: string): RawBuilder<SqlBool> {
   const patterns = listSearchWords(search).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`${sql.ref(normalizedColumn)} like all(${patterns})`;
+  return patterns.length === 0 ? sql`true` : sql`${sql.ref(normalizedColumn)} like all(${patterns})`;
 }
 
 /** Like `matchesSearch`, but ignores the `Unit ` or `#` that users type before a label. */

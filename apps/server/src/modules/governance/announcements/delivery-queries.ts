@@ -1,15 +1,13 @@
-import {
-  createTextField,
-  LIMITS,
-  type AnnouncementDelivery,
-  type NotificationChannel,
-  type Page,
-  type PageRequest,
-  type UnreachedUnit,
+import type {
+  AnnouncementDelivery,
+  NotificationChannel,
+  Page,
+  PageRequest,
+  UnreachedUnit,
 } from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import { selectOwnerNames } from '../../people/communities';
 import { selectDestinationCount, selectFailedOwnerships } from '../../platform/notifications';
 
@@ -38,22 +36,17 @@ function selectUnreachedOwnerships(
   )`;
 }
 
-export async function listUnreachedUnits(
+export function listUnreachedUnits(
   database: Database,
   announcementId: string,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<UnreachedUnit>> {
-  const lastLabel = decodeCursor(createTextField(LIMITS.titleLength), cursor) ?? '';
-  const rows = await database
+  const query = database
     .selectFrom(selectUnreachedOwnerships(database, announcementId).as('unreached'))
     .innerJoin('ownerships', 'ownerships.id', 'unreached.ownershipId')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .select(['units.id', 'label', 'reason', selectOwnerNames('ownerships.id').as('ownerNames')])
-    .where('label', '>', lastLabel)
-    .orderBy('label')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.label);
+    .select(['units.id', 'label', 'reason', selectOwnerNames('ownerships.id').as('ownerNames')]);
+  return listPage(database, query, pageRequest, { direction: 'asc', columns: { label: textKey } });
 }
 
 export async function findDelivery(

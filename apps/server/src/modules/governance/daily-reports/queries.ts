@@ -10,7 +10,7 @@ import { groupBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Actor, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { createPage, decodeCursor, listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { collectItems, sortItems } from './collect-items';
@@ -24,12 +24,11 @@ function selectReports(
   return database
     .selectFrom('dailyReports')
     .select(['id', 'date', 'builtAt', 'itemCount'])
-    .where('communityId', '=', communityId)
-    .orderBy('date', 'desc');
+    .where('communityId', '=', communityId);
 }
 
 function findLatestSummary(database: Database, communityId: string): Promise<DailyReportSummary | undefined> {
-  return selectReports(database, communityId).limit(1).executeTakeFirst();
+  return selectReports(database, communityId).orderBy('date', 'desc').limit(1).executeTakeFirst();
 }
 
 async function listStoredItems(
@@ -69,19 +68,17 @@ async function listCurrentItems(
 export async function listReports(
   database: Database,
   member: Member,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<DailyReportSummary>> {
-  const lastDate = decodeCursor(calendarDateField, cursor);
-  let query = selectReports(database, member.communityId).limit(limit + 1);
-  if (lastDate !== undefined) {
-    query = query.where('date', '<', lastDate);
-  }
-  const reports = await query.execute();
-  const latestReport = lastDate === undefined ? reports[0] : undefined;
+  const page = await listPage(database, selectReports(database, member.communityId), pageRequest, {
+    direction: 'desc',
+    columns: { date: calendarDateField },
+  });
+  const latestReport = pageRequest.cursor === undefined ? page.items[0] : undefined;
   if (latestReport !== undefined) {
     latestReport.itemCount = (await listCurrentItems(database, member, latestReport)).length;
   }
-  return createPage(reports, limit, (report) => report.date);
+  return page;
 }
 
 /** The latest report follows its records until the next is built. An earlier one has its stored items. */

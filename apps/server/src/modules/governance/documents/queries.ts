@@ -13,17 +13,19 @@ import {
   type EndpointRequest,
 } from '@hoa/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import * as v from 'valibot';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesSearch } from '../../../db/search';
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
 
-const cursorSchema = v.strictTuple([instantField, sequenceNumberKey]);
+const SORT_ORDER = {
+  direction: 'desc',
+  columns: { createdAt: instantField, sequenceNumber: sequenceNumberKey },
+} as const;
 
 type DocumentRow = Omit<CommunityDocument, 'url'> & { sequenceNumber: number; fileId: string; path: string };
 
@@ -40,7 +42,7 @@ function isVisibleTo(member: Member): RawBuilder<SqlBool> {
   return sql`${isShared} and ${isInTenantCategory} and not documents.is_owners_only`;
 }
 
-/** Selects the documents that `member` may see, newest first. */
+/** Selects the documents that `member` may see. */
 function selectDocuments(
   database: Database,
   member: Member,
@@ -50,9 +52,7 @@ function selectDocuments(
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select(['documents.id', 'title', 'category', 'visibility', 'isReadOnly', 'documents.createdAt'])
     .select(['sequenceNumber', 'fileId', 'path', 'contentType', 'sizeBytes', 'revision', 'isOwnersOnly'])
-    .where(isVisibleTo(member))
-    .orderBy('documents.createdAt', 'desc')
-    .orderBy('sequenceNumber', 'desc');
+    .where(isVisibleTo(member));
 }
 
 function addUrl<Row extends { id: string }>({ communityId }: Member, row: Row): Row & { url: string } {
@@ -83,21 +83,14 @@ export async function listDocuments(
   member: Member,
   { category, search, cursor, limit }: EndpointRequest<typeof endpoints.listDocuments>,
 ): Promise<DocumentPage> {
-  const cursorKey = decodeCursor(cursorSchema, cursor);
-  let query = selectDocuments(database, member).limit(limit + 1);
-  if (category !== undefined) {
-    query = query.where('category', '=', category);
-  }
-  if (search !== '') {
-    query = query.where(matchesSearch('documents.searchText', search));
-  }
-  if (cursorKey !== undefined) {
-    query = query.where(sql<SqlBool>`(documents.created_at, sequence_number) < (${sql.join(cursorKey)})`);
-  }
-  const documents = (await query.execute()).map((row) => addUrl(member, row));
+  const query = selectDocuments(database, member)
+    .where((builder) => builder.and({ category }))
+    .where(matchesSearch('documents.searchText', search));
+  const { items, nextCursor } = await listPage(database, query, { cursor, limit }, SORT_ORDER);
   const isOverview = category === undefined && search === '' && cursor === undefined;
   return {
-    ...createPage(documents, limit, ({ createdAt, sequenceNumber }) => [createdAt, sequenceNumber]),
+    items: items.map((row) => addUrl(member, row)),
+    nextCursor,
     categories: isOverview ? await countDocumentsByCategory(database, member) : undefined,
   };
 }
@@ -107,8 +100,8 @@ export async function listRecentDocuments(
   member: Member,
   limit: number,
 ): Promise<CommunityDocument[]> {
-  const rows = await selectDocuments(database, member).limit(limit).execute();
-  return rows.map((row) => addUrl(member, row));
+  const { items } = await listPage(database, selectDocuments(database, member), { limit }, SORT_ORDER);
+  return items.map((row) => addUrl(member, row));
 }
 
 export async function getDocument(

@@ -12,10 +12,9 @@ import {
   type RsvpAnswer,
 } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import * as v from 'valibot';
 import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { ConflictError, NotFoundError } from '../../../errors';
 
@@ -32,10 +31,8 @@ export function assertEventStatus({ status }: CommunityEvent, allowedStatuses: E
   }
 }
 
-const cursorSchema = v.strictTuple([instantField, idField]);
-
-const ASCENDING_ORDER = { column: 'startsAt', field: 'start', direction: 'asc', operator: '>' } as const;
-const DESCENDING_ORDER = { column: 'endsAt', field: 'end', direction: 'desc', operator: '<' } as const;
+const ASCENDING_ORDER = { direction: 'asc', columns: { start: instantField, id: idField } } as const;
+const DESCENDING_ORDER = { direction: 'desc', columns: { end: instantField, id: idField } } as const;
 
 type EventQuery = SelectQueryBuilder<DB, 'events', CommunityEvent>;
 
@@ -76,24 +73,17 @@ function selectVisibleEvents(database: Database, member: Member): EventQuery {
 }
 
 /** An event is upcoming until it ends. Without `period`, every event is listed, latest first. */
-export async function listEvents(
+export function listEvents(
   database: Database,
   member: Member,
-  { period, cursor, limit }: EndpointRequest<typeof endpoints.listEvents>,
+  { period, ...pageRequest }: EndpointRequest<typeof endpoints.listEvents>,
 ): Promise<Page<CommunityEvent>> {
-  const { column, field, direction, operator } = period === 'upcoming' ? ASCENDING_ORDER : DESCENDING_ORDER;
-  const cursorKey = decodeCursor(cursorSchema, cursor);
-  let query = selectVisibleEvents(database, member).orderBy(column, direction).orderBy('id', direction);
-  if (period !== undefined) {
-    query = query.where('endsAt', period === 'upcoming' ? '>' : '<=', member.now);
+  const events = selectVisibleEvents(database, member);
+  if (period === 'upcoming') {
+    return listPage(database, events.where('endsAt', '>', member.now), pageRequest, ASCENDING_ORDER);
   }
-  if (cursorKey !== undefined) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple(column, 'id'), operator, tuple(...cursorKey)),
-    );
-  }
-  const events = await query.limit(limit + 1).execute();
-  return createPage(events, limit, (event) => [event[field], event.id]);
+  const query = period === 'past' ? events.where('endsAt', '<=', member.now) : events;
+  return listPage(database, query, pageRequest, DESCENDING_ORDER);
 }
 
 interface UpcomingEventFilter {

@@ -1,10 +1,8 @@
 import {
   applyRsvp,
-  createTextField,
   EVENT_FULL_MESSAGE,
   getMaxHeadCount,
   idField,
-  LIMITS,
   RSVP_ANSWERS,
   type EndpointResponse,
   type endpoints,
@@ -12,15 +10,13 @@ import {
   type PageRequest,
   type Rsvp,
 } from '@hoa/contract';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import { ConflictError } from '../../../errors';
 import { assertEventStatus, getEvent, lockEvent } from './queries';
-
-const cursorSchema = v.strictTuple([v.picklist(RSVP_ANSWERS), createTextField(LIMITS.titleLength), idField]);
 
 const unitLabelsOfMembership = sql<string[]>`array(
   select distinct units.label from residents
@@ -58,25 +54,23 @@ export async function listRsvps(
   database: Database,
   member: Member,
   eventId: string,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<EndpointResponse<typeof endpoints.listRsvps>> {
   const event = await getEvent(database, member, eventId);
-  const cursorKey = decodeCursor(cursorSchema, cursor);
-  const sortKey = sql`rsvps.answer, users.name collate natural_order, memberships.id`;
-  let query = database
+  const name = sql<string>`users.name collate natural_order`.as('name');
+  const query = database
     .selectFrom('rsvps')
     .innerJoin('users', 'users.id', 'rsvps.userId')
     .innerJoin('memberships', 'memberships.userId', 'rsvps.userId')
-    .select(['memberships.id', 'users.name', 'rsvps.answer', 'rsvps.headCount'])
+    .select(['memberships.id', name, 'rsvps.answer', 'rsvps.headCount'])
     .select(unitLabelsOfMembership.as('unitLabels'))
     .where('memberships.communityId', '=', member.communityId)
-    .where('rsvps.eventId', '=', eventId)
-    .orderBy(sortKey)
-    .limit(limit + 1);
-  if (cursorKey !== undefined) {
-    query = query.where(sql<SqlBool>`(${sortKey}) > (${sql.join(cursorKey)})`);
-  }
-  return { ...createPage(await query.execute(), limit, ({ answer, name, id }) => [answer, name, id]), event };
+    .where('rsvps.eventId', '=', eventId);
+  const page = await listPage(database, query, pageRequest, {
+    direction: 'asc',
+    columns: { answer: v.picklist(RSVP_ANSWERS), name: textKey, id: idField },
+  });
+  return { ...page, event };
 }
 
 /** Call when `userId` leaves or is removed, so that their answers stop counting toward capacity. */

@@ -11,15 +11,12 @@ import {
 } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import * as v from 'valibot';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
-
-const cursorSchema = v.strictTuple([instantField, idField]);
 
 function selectMeetings(
   database: Database,
@@ -62,18 +59,15 @@ export function selectMotions(
 }
 
 /** Lists the latest meeting first. */
-export async function listMeetings(
+export function listMeetings(
   database: Database,
   member: Member,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<MeetingSummary>> {
-  const cursorKey = decodeCursor(cursorSchema, cursor);
-  let query = selectMeetings(database, member).orderBy('date', 'desc').orderBy('id', 'desc');
-  if (cursorKey !== undefined) {
-    query = query.where(({ eb, refTuple, tuple }) => eb(refTuple('date', 'id'), '<', tuple(...cursorKey)));
-  }
-  const meetings = await query.limit(limit + 1).execute();
-  return createPage(meetings, limit, (meeting) => [meeting.date, meeting.id]);
+  return listPage(database, selectMeetings(database, member), pageRequest, {
+    direction: 'desc',
+    columns: { date: instantField, id: idField },
+  });
 }
 
 export function listWithdrawnVersions(

@@ -1,20 +1,15 @@
 import {
-  createTextField,
   idField,
-  LIMITS,
   type CommunityMember,
   type EndpointRequest,
   type endpoints,
   type Page,
 } from '@hoa/contract';
-import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import * as v from 'valibot';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { ConflictError, NotFoundError } from '../../../errors';
-
-const sortKeySchema = v.object({ name: createTextField(LIMITS.titleLength), id: idField });
 
 export function selectActiveMembers(
   database: Database,
@@ -38,25 +33,16 @@ export function getActiveMember(
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
-export async function listMembers(
+export function listMembers(
   database: Database,
   communityId: string,
-  { cursor, limit, role }: EndpointRequest<typeof endpoints.listMembers>,
+  { role, ...pageRequest }: EndpointRequest<typeof endpoints.listMembers>,
 ): Promise<Page<CommunityMember>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
-  let query = selectActiveMembers(database, communityId);
-  if (role !== undefined) {
-    query = query.where('role', '=', role);
-  }
-  if (sortKey !== undefined) {
-    query = query.where(sql<SqlBool>`(users.name, memberships.id) > (${sortKey.name}, ${sortKey.id})`);
-  }
-  const rows = await query
-    .orderBy('users.name')
-    .orderBy('memberships.id')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, ({ name, id }) => ({ name, id }));
+  const query = selectActiveMembers(database, communityId).where((builder) => builder.and({ role }));
+  return listPage(database, query, pageRequest, {
+    direction: 'asc',
+    columns: { name: textKey, id: idField },
+  });
 }
 
 /** Throws when `departingMember` is the only board member. The caller must hold the community lock. */

@@ -1,7 +1,7 @@
 import type { JoinRequest, Page, PageRequest } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Transaction } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB, JoinOutcome } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { deactivateMembership, selectOwnerNames, selectResidents } from '../communities';
@@ -25,12 +25,12 @@ export function selectJoinRequestKeys(
 }
 
 /** Lists the requests that wait for the board, oldest first. */
-export async function listJoinRequests(
+export function listJoinRequests(
   database: Database,
   communityId: string,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<JoinRequest>> {
-  const rows = await database
+  const query = database
     .selectFrom('joinRequests')
     .innerJoin('memberships', 'memberships.id', 'joinRequests.membershipId')
     .innerJoin('users', 'users.id', 'memberships.userId')
@@ -45,12 +45,11 @@ export async function listJoinRequests(
       selectResidents('ownerships.id').as('residents'),
     ])
     .where('joinRequests.communityId', '=', communityId)
-    .where('joinRequests.sequenceNumber', '>', decodeCursor(sequenceNumberKey, cursor) ?? 0)
-    .where('ownerships.closedOn', 'is', null)
-    .orderBy('joinRequests.sequenceNumber')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.sequenceNumber);
+    .where('ownerships.closedOn', 'is', null);
+  return listPage(database, query, pageRequest, {
+    direction: 'asc',
+    columns: { sequenceNumber: sequenceNumberKey },
+  });
 }
 
 export async function countJoinRequests(database: Database, communityId: string): Promise<number> {

@@ -16,7 +16,7 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { insertRows } from '../../../db/insert-rows';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
@@ -56,20 +56,11 @@ export async function listUnitNotes(
   database: Database,
   member: Member,
   unitId: string,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<UnitNote>> {
   await getOwnership(database, member, { unitId });
-  const rows = await selectUnitNotes(database, member.communityId)
-    .where('unitId', '=', unitId)
-    .where(
-      'unitNotes.sequenceNumber',
-      '<',
-      decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER,
-    )
-    .orderBy('unitNotes.sequenceNumber', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rows, limit, (row) => row.sequenceNumber);
+  const query = selectUnitNotes(database, member.communityId).where('unitId', '=', unitId);
+  return listPage(database, query, pageRequest, DESCENDING_SEQUENCE);
 }
 
 export function createUnitNote(

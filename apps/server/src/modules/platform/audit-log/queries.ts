@@ -6,14 +6,11 @@ import {
   type endpoints,
   type Page,
 } from '@hoa/contract';
-import * as v from 'valibot';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import { matchesSearch } from '../../../db/search';
-
-const cursorSchema = v.strictTuple([instantField, sequenceNumberKey]);
 
 /** `summary` is shown to the board with the author's name, such as "Recorded a $200.00 payment for Unit 4B". */
 export async function recordAuditEvent(
@@ -49,29 +46,16 @@ export async function recordAuditEvents(
 export async function listAuditEvents(
   database: Database,
   communityId: string,
-  { category, search, cursor, limit }: EndpointRequest<typeof endpoints.listAuditEvents>,
+  { category, search, ...pageRequest }: EndpointRequest<typeof endpoints.listAuditEvents>,
 ): Promise<Page<AuditEvent>> {
-  let query = database
+  const query = database
     .selectFrom('auditEvents')
     .select(['id', 'category', 'summary', 'createdAt', 'authorName'])
-    .where('communityId', '=', communityId);
-  if (category !== undefined) {
-    query = query.where('category', '=', category);
-  }
-  if (search !== '') {
-    query = query.where(matchesSearch('searchText', search));
-  }
-  const cursorKey = decodeCursor(cursorSchema, cursor);
-  if (cursorKey !== undefined) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('createdAt', 'id'), '<', tuple(...cursorKey)),
-    );
-  }
-  const rows = await query
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.createdAt, row.id]);
+    .where((builder) => builder.and({ communityId, category }))
+    .where(matchesSearch('searchText', search));
+  const { items, nextCursor } = await listPage(database, query, pageRequest, {
+    direction: 'desc',
+    columns: { createdAt: instantField, id: sequenceNumberKey },
+  });
   return { items: items.map((row) => ({ ...row, id: String(row.id) })), nextCursor };
 }

@@ -9,7 +9,7 @@ import {
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
 import { hasStatus, isVisibleTo, selectSummaries } from './access';
 import { addPhotoUrls, photoIds } from './photos';
@@ -56,20 +56,17 @@ function countByFilter(database: Database, member: Member): Promise<RequestPage[
 export async function listRequests(
   database: Database,
   member: Member,
-  { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listRequests>,
+  { filter, search, ...pageRequest }: EndpointRequest<typeof endpoints.listRequests>,
 ): Promise<RequestPage> {
   const { communityId } = member;
-  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
-
   const query = selectSummaries(database)
     .select(['sequenceNumber', photoIds.as('photoIds')])
     .where(isVisibleTo(member))
     .where(matchesFilter(filter))
-    .where('sequenceNumber', '<', lastSequenceNumber)
-    .$if(search !== '', (requests) => requests.where(matchesRequest(communityId, search)))
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1);
-  const [rows, counts] = await Promise.all([query.execute(), countByFilter(database, member)]);
-  const requests = rows.map((row) => addPhotoUrls(communityId, row));
-  return { ...createPage(requests, limit, (request) => request.sequenceNumber), counts };
+    .where(matchesRequest(communityId, search));
+  const [{ items, nextCursor }, counts] = await Promise.all([
+    listPage(database, query, pageRequest, DESCENDING_SEQUENCE),
+    countByFilter(database, member),
+  ]);
+  return { items: items.map((row) => addPhotoUrls(communityId, row)), nextCursor, counts };
 }

@@ -12,7 +12,7 @@ import {
 import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
 
@@ -97,19 +97,16 @@ export function countViolations(database: Database, scope: CommunityDate): Promi
 export async function listViolations(
   database: Database,
   scope: CommunityDate,
-  { filter, search, cursor, limit }: EndpointRequest<typeof endpoints.listViolations>,
+  { filter, search, ...pageRequest }: EndpointRequest<typeof endpoints.listViolations>,
 ): Promise<EndpointResponse<typeof endpoints.listViolations>> {
-  const { communityId } = scope;
-  const lastSequenceNumber = decodeCursor(sequenceNumberKey, cursor) ?? Number.MAX_SAFE_INTEGER;
-
-  const query = selectViolationSummaries(database, communityId)
+  const query = selectViolationSummaries(database, scope.communityId)
     .where(matchesFilter(filter, scope))
-    .where('sequenceNumber', '<', lastSequenceNumber)
-    .$if(search !== '', (violations) => violations.where(matchesViolation(communityId, search)))
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1);
-  const [rows, counts] = await Promise.all([query.execute(), countViolations(database, scope)]);
-  return { ...createPage(rows, limit, (row) => row.sequenceNumber), counts };
+    .where(matchesViolation(scope.communityId, search));
+  const [page, counts] = await Promise.all([
+    listPage(database, query, pageRequest, DESCENDING_SEQUENCE),
+    countViolations(database, scope),
+  ]);
+  return { ...page, counts };
 }
 
 /** Returns drafts, violations past their cure date and those with a notice to mail, oldest first. */

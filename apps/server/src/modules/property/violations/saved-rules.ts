@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  createTextField,
   isSameText,
-  LIMITS,
   normalizeText,
   RULE_FIELD_NAMES,
   type EndpointRequest,
@@ -19,7 +17,7 @@ import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 
@@ -59,20 +57,13 @@ async function assertCategoryAvailable(
   }
 }
 
-export async function listSavedRules(
+export function listSavedRules(
   database: Database,
   communityId: string,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<SavedRule>> {
-  const rules = await database
-    .selectFrom('savedRules')
-    .selectAll()
-    .where('communityId', '=', communityId)
-    .where('category', '>', decodeCursor(createTextField(LIMITS.titleLength), cursor) ?? '')
-    .orderBy('category')
-    .limit(limit + 1)
-    .execute();
-  return createPage(rules, limit, (rule) => rule.category);
+  const query = database.selectFrom('savedRules').selectAll().where('communityId', '=', communityId);
+  return listPage(database, query, pageRequest, { direction: 'asc', columns: { category: textKey } });
 }
 
 export function getSavedRule(database: Database, communityId: string, ruleId: string): Promise<SavedRule> {
