@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 /** Use instead of `in`: it accepts an empty list, and its SQL text does not grow with the list. */
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
-  // PostgreSQL's reusable plan for `any` assumes ten values, so with fewer than two it would plan every call anew.
+  // PostgreSQL plans `any` with fewer than two values anew on every call, which the dashboards' budgets cannot afford.
   switch (values.length) {
     case 0:
       return sql`false`;

@@ -47,7 +47,7 @@ function selectUnpinned(database: Database, actor: Actor): AnnouncementQuery {
   );
 }
 
-/** Each half has its own limit and index. One query ordered by `isPinned` would read the whole history. */
+/** Each half has its own limit. One query ordered by `isPinned` sorts the whole history, and misses the growth budget. */
 async function listPinnedFirst(
   database: Database,
   pinned: AnnouncementQuery,

@@ -70,7 +70,7 @@ async function countDocumentsByCategory(
     select category, (
       select count(*) from (
         select from documents where ${isVisibleTo(member)} and documents.category = categories.category
-        limit ${sql.lit(MAX_CATEGORY_DOCUMENT_COUNT)}
+        limit ${MAX_CATEGORY_DOCUMENT_COUNT}
       ) as counted_documents
     ) as document_count
     from unnest(${listViewableCategories(member)}::document_category[]) as categories (category)

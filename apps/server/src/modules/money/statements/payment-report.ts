@@ -19,9 +19,6 @@ import { resolveDateRange } from './date-range';
 const positionSchema = v.tuple([calendarDateField, sequenceNumberKey]);
 type Position = v.InferOutput<typeof positionSchema>;
 
-/** A literal, not a parameter, so that a prepared statement can use the partial index. */
-const isPaymentOrReversal = sql<SqlBool>`kind in ('payment', 'reversal')`;
-
 const isNewPayment = sql<SqlBool>`(kind = 'payment' and reinstated_type is null)`;
 
 function selectEntriesInRange(
@@ -33,7 +30,7 @@ function selectEntriesInRange(
   return database
     .selectFrom('ledgerEntries')
     .where('communityId', '=', member.communityId)
-    .where(isPaymentOrReversal)
+    .where('kind', 'in', ['payment', 'reversal'])
     .where('voidedAt', 'is', null)
     .where('postedOn', '>=', startDate)
     .where('postedOn', '<=', endDate);

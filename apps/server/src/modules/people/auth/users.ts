@@ -94,6 +94,6 @@ export async function deleteUser(transaction: Transaction, userId: string): Prom
 export function selectAuthorName(userIdColumn: string): RawBuilder<string> {
   return sql`coalesce(
     (select authors.name from users as authors where authors.id = ${sql.ref(userIdColumn)}),
-    ${sql.lit(FORMER_MEMBER_NAME)}
+    ${FORMER_MEMBER_NAME}
   )`;
 }

@@ -1,7 +1,5 @@
 import {
-  createTextField,
   idField,
-  LIMITS,
   type EndpointRequest,
   type endpoints,
   type MemberSummary,
@@ -11,9 +9,8 @@ import {
 } from '@hoa/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import * as v from 'valibot';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesSearch, matchesUnitLabel } from '../../../db/search';
 import { NotFoundError } from '../../../errors';
@@ -45,9 +42,6 @@ const FILTER_CONDITIONS: Record<PersonFilter, RawBuilder<SqlBool>> = {
   not_on_app: sql`membership_id is null`,
 };
 
-const sortTextField = createTextField(LIMITS.titleLength);
-const sortKeySchema = v.strictTuple([sortTextField, sortTextField, idField]);
-
 function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select coalesce(residents.id, units.id) as id, residents.id as person_id,
@@ -55,17 +49,15 @@ function selectRosterRows(communityId: string): RawBuilder<PersonRow> {
       residents.email, residents.phone, residents.resident_type, residents.invited_at,
       residents.removed_at is not null as is_former_member, ${isInvitable} as is_invitable,
       units.id as unit_id, units.label as unit_label, units.normalized_label, residents.membership_id,
-      residents.membership_id in (
-        select id from memberships where community_id = ${communityId} and role = 'board'
-      ) as is_board_member
+      role = 'board' as is_board_member
     from units
     join ownerships on ownerships.unit_id = units.id and ownerships.closed_on is null
     left join residents on residents.ownership_id = ownerships.id
-    where units.community_id = ${communityId} and units.archived_on is null
+    left join memberships on memberships.id = residents.membership_id
+    where units.community_id = ${communityId} and ownerships.community_id = ${communityId} and archived_on is null
   )`;
 }
 
-/** `not in` reads the roster once into a hash table, where `not exists` would search it for each member. */
 function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
   return sql`(
     select memberships.id, memberships.id as person_id, users.name, users.normalized_name, users.email, null as phone,
@@ -75,17 +67,11 @@ function selectMembersWithoutUnit(communityId: string): RawBuilder<PersonRow> {
       memberships.id as membership_id, role = 'board' as is_board_member
     from memberships
     join users on users.id = memberships.user_id
-    where memberships.community_id = ${communityId} and memberships.status = 'active' and memberships.id not in (
-      select membership_id from residents
-      where community_id = ${communityId} and membership_id is not null and ownership_id not in (
-        select id from ownerships where community_id = ${communityId} and closed_on is not null
-      )
+    where memberships.community_id = ${communityId} and memberships.status = 'active' and not exists (
+      select from residents join ownerships on ownerships.id = residents.ownership_id
+      where residents.membership_id = memberships.id and ownerships.closed_on is null
     )
   )`;
-}
-
-function selectPersonRows(communityId: string): RawBuilder<PersonRow> {
-  return sql`(${selectRosterRows(communityId)} union all ${selectMembersWithoutUnit(communityId)})`;
 }
 
 function selectInvitationStatus(communityId: string): RawBuilder<Person['invitationStatus']> {
@@ -97,7 +83,8 @@ function selectInvitationStatus(communityId: string): RawBuilder<Person['invitat
   )`;
 }
 
-function selectPeople(database: Database, communityId: string, rows: RawBuilder<PersonRow>): PeopleQuery {
+function selectPeople(database: Database, communityId: string): PeopleQuery {
+  const rows = sql<PersonRow>`(${selectRosterRows(communityId)} union all ${selectMembersWithoutUnit(communityId)})`;
   const member = selectActiveMembers(database, communityId).where(
     'memberships.id',
     '=',
@@ -122,39 +109,23 @@ function matchesPerson(search: string): RawBuilder<SqlBool> {
   )`;
 }
 
-export async function listPeople(
+export function listPeople(
   database: Database,
   communityId: string,
-  { cursor, limit, search, filter }: EndpointRequest<typeof endpoints.listPeople>,
+  { search, filter, ...pageRequest }: EndpointRequest<typeof endpoints.listPeople>,
 ): Promise<Page<Person>> {
-  const sortKey = decodeCursor(sortKeySchema, cursor);
-  function listMatches(rows: RawBuilder<PersonRow>): Promise<Person[]> {
-    let query = selectPeople(database, communityId, rows).where(FILTER_CONDITIONS[filter]);
-    if (search !== '') {
-      query = query.where(matchesPerson(search));
-    }
-    if (sortKey !== undefined) {
-      // The second condition implies the first, but only the first can use the label index.
-      query = query
-        .where('unitLabel', '>=', sortKey[0])
-        .where(sql<SqlBool>`(unit_label, name, id) > (${sql.join(sortKey)})`);
-    }
-    return query
-      .orderBy('unitLabel')
-      .orderBy('name')
-      .orderBy('id')
-      .limit(limit + 1)
-      .execute();
-  }
-  const rows = await Promise.all([
-    listMatches(selectMembersWithoutUnit(communityId)),
-    listMatches(selectRosterRows(communityId)),
-  ]);
-  return createPage(rows.flat(), limit, ({ unit, name, id }) => [unit?.label ?? '', name, id]);
+  const query = selectPeople(database, communityId)
+    .select('unitLabel')
+    .where(FILTER_CONDITIONS[filter])
+    .where(matchesPerson(search));
+  return listPage(database, query, pageRequest, {
+    direction: 'asc',
+    columns: { unitLabel: textKey, name: textKey, id: idField },
+  });
 }
 
 export function getPerson(database: Database, communityId: string, personId: string): Promise<Person> {
-  return selectPeople(database, communityId, selectPersonRows(communityId))
+  return selectPeople(database, communityId)
     .where('personId', '=', personId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }

@@ -1,9 +1,4 @@
-import {
-  canViewBoardRecords,
-  type RequestStatus,
-  type RequestSummary,
-  type ResidentType,
-} from '@hoa/contract';
+import { canViewBoardRecords, type RequestSummary, type ResidentType } from '@hoa/contract';
 import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -46,11 +41,6 @@ export function isVisibleTo(member: Member): RawBuilder<SqlBool> {
   return canViewBoardRecords(member)
     ? isInCommunity
     : sql`${isInCommunity} and ${isVisibleToResident(member)}`;
-}
-
-/** Writes `statuses` as literals, because a prepared statement cannot match a partial index to parameters. */
-export function hasStatus(statuses: readonly RequestStatus[]): RawBuilder<SqlBool> {
-  return sql`requests.status in (${sql.join(statuses.map((status) => sql.lit(status)))})`;
 }
 
 /** Throws unless the request exists and `member` may see it. */

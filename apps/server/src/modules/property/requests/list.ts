@@ -1,6 +1,5 @@
 import {
   MAX_REQUEST_FILTER_COUNT,
-  OPEN_REQUEST_STATUSES,
   type EndpointRequest,
   type endpoints,
   type RequestFilter,
@@ -11,14 +10,15 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
-import { hasStatus, isVisibleTo, selectSummaries } from './access';
+import { isVisibleTo, selectSummaries } from './access';
+import { isOpenRequest } from './open-requests';
 import { addPhotoUrls, photoIds } from './photos';
 
 function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
   if (filter === undefined) {
     return sql`true`;
   }
-  return hasStatus(filter === 'open' ? OPEN_REQUEST_STATUSES : [filter]);
+  return filter === 'open' ? isOpenRequest : sql`requests.status = ${filter}`;
 }
 
 function matchesCreator(communityId: string, search: string): RawBuilder<SqlBool> {
@@ -40,7 +40,7 @@ function countByFilter(database: Database, member: Member): Promise<RequestPage[
   const selectCount = (filter: RequestFilter): RawBuilder<number> => sql`(
     select count(*) from (
       select from requests where ${isVisibleTo(member)} and ${matchesFilter(filter)}
-      limit ${sql.lit(MAX_REQUEST_FILTER_COUNT)}
+      limit ${MAX_REQUEST_FILTER_COUNT}
     ) as matches
   )`;
   return database

@@ -1,14 +1,9 @@
-import {
-  OPEN_REQUEST_STATUSES,
-  type Instant,
-  type OpenRequestCounts,
-  type RequestSummary,
-} from '@hoa/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import type { Instant, OpenRequestCounts, RequestSummary } from '@hoa/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
-import { hasStatus, isVisibleToResident, selectSummaries } from './access';
+import { isVisibleToResident, selectSummaries } from './access';
 
 interface OpenRequestFilter {
   communityId: string;
@@ -18,7 +13,7 @@ interface OpenRequestFilter {
   createdSince?: Instant;
 }
 
-export const isOpenRequest = hasStatus(OPEN_REQUEST_STATUSES);
+export const isOpenRequest = sql<SqlBool>`requests.status in ('submitted', 'in_progress')`;
 
 function filterOpenRequests<Row>(
   requests: SelectQueryBuilder<DB, 'requests', Row>,
@@ -51,14 +46,8 @@ export function listOpenRequests(
 export function countOpenRequests(database: Database, filter: OpenRequestFilter): Promise<OpenRequestCounts> {
   return filterOpenRequests(database.selectFrom('requests'), filter)
     .select(({ fn }) => [
-      fn
-        .countAll<number>()
-        .filterWhere(hasStatus(['submitted']))
-        .as('submitted'),
-      fn
-        .countAll<number>()
-        .filterWhere(hasStatus(['in_progress']))
-        .as('inProgress'),
+      fn.countAll<number>().filterWhere('status', '=', 'submitted').as('submitted'),
+      fn.countAll<number>().filterWhere('status', '=', 'in_progress').as('inProgress'),
     ])
     .executeTakeFirstOrThrow();
 }

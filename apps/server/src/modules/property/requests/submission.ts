@@ -50,7 +50,7 @@ function getDefaultOwnershipId(member: Member): string | null {
   return ownershipId;
 }
 
-/** Inserts the request and the first step of its timeline with one statement. */
+/** Also inserts the first step of the request's timeline. */
 export async function insertRequest(
   transaction: Transaction,
   member: Member,
@@ -59,12 +59,10 @@ export async function insertRequest(
   const { communityId, userId, now } = member;
   const submission = { communityId, status: 'submitted', createdBy: userId, createdAt: now } as const;
   await transaction
-    .with('insertedRequest', (creator) =>
-      creator
-        .insertInto('requests')
-        .values({ ...fields, ...submission, updatedAt: now })
-        .returning('id'),
-    )
+    .insertInto('requests')
+    .values({ ...fields, ...submission, updatedAt: now })
+    .execute();
+  await transaction
     .insertInto('requestStatusChanges')
     .values({ ...submission, requestId: fields.id, event: 'submit' })
     .execute();

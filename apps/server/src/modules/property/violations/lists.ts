@@ -23,7 +23,6 @@ type SummaryQuery = SelectQueryBuilder<
   ViolationSummary & { sequenceNumber: number }
 >;
 
-// The statuses are literals, so that a prepared statement can use the partial index of open violations.
 const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
 export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
