@@ -1,100 +1,36 @@
+import { readFileSync } from 'node:fs';
 import escapeHtml from 'escape-html';
-import type { EmailContent, EmailDetail, EmailItem, EmailLink } from './email-content';
-import { DARK_STYLE_SHEET, renderStyle } from './html-styles';
+import { Eta } from 'eta';
+import type { EmailContent } from './email-content';
 
-const FONT_FAMILY = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
-/** Tables are the only layout that every mail client supports. */
-const LAYOUT_TABLE = 'role="presentation" width="100%" cellpadding="0" cellspacing="0"';
+/** The app's color tokens, by CSS class. */
+const COLOR_DECLARATIONS = {
+  page: { light: 'background:#F5F5F1;', dark: 'background:#0E1311;' },
+  header: { light: 'background:#103F32;color:#FFFFFF;', dark: 'background:#164838;color:#FFFFFF;' },
+  card: { light: 'background:#FFFFFF;color:#15201B;', dark: 'background:#19201D;color:#EDF2EF;' },
+  muted: { light: 'color:#56625C;', dark: 'color:#A2B0A9;' },
+  link: { light: 'color:#14634B;', dark: 'color:#6FD3AB;' },
+  row: { light: 'border-top:1px solid #E1E3DD;', dark: 'border-top-color:#2B3530;' },
+  button: { light: 'background:#14634B;color:#FFFFFF;', dark: 'background:#6FD3AB;color:#07261B;' },
+  primary: { light: 'background:#E0EFE7;color:#103F32;', dark: 'background:#17352A;color:#6FD3AB;' },
+  warning: { light: 'background:#FCF0D6;color:#855200;', dark: 'background:#372A10;color:#F2C165;' },
+  danger: { light: 'background:#FCE9E6;color:#B3261E;', dark: 'background:#3D1D1A;color:#FF9D92;' },
+};
 
-function renderText(text: string): string {
-  return escapeHtml(text).replace(/\r?\n/g, '<br>');
+const DARK_RULES = Object.entries(COLOR_DECLARATIONS).map(
+  ([className, { dark }]) => `.${className}{${dark.replaceAll(';', ' !important;')}}`,
+);
+
+const DARK_STYLE_SHEET = `@media (prefers-color-scheme: dark){${DARK_RULES.join('')}}`;
+
+/** Light colors are inline, because some mail clients drop style sheets. `DARK_STYLE_SHEET` overrides them. */
+function renderStyle(className: keyof typeof COLOR_DECLARATIONS, declarations = ''): string {
+  return `class="${className}" style="${COLOR_DECLARATIONS[className].light}${declarations}"`;
 }
 
-function renderHighlight(highlight: string, tone: EmailContent['highlightTone'] = 'primary'): string {
-  const box = 'margin:20px 0;padding:20px 12px;border-radius:14px';
-  const font = 'font-size:30px;line-height:38px;font-weight:700;text-align:center';
-  return `<p ${renderStyle(tone, `${box};${font}`)}>${renderText(highlight)}</p>`;
-}
-
-function renderParagraph(paragraph: string): string {
-  return `<p style="margin:16px 0 0">${renderText(paragraph)}</p>`;
-}
-
-function renderItemRow({ title, detail }: EmailItem): string {
-  return `<tr><td colspan="2" ${renderStyle('row', 'padding:12px 0')}>
-    <span style="font-weight:600">${renderText(title)}</span><br>
-    <span ${renderStyle('muted', 'font-size:14px')}>${renderText(detail)}</span>
-  </td></tr>`;
-}
-
-function renderDetailRow({ label, value }: EmailDetail): string {
-  return `<tr valign="top">
-    <td ${renderStyle('row', 'padding:12px 16px 12px 0;white-space:nowrap')}>
-      <span ${renderStyle('muted')}>${renderText(label)}</span>
-    </td>
-    <td align="right" ${renderStyle('row', 'padding:12px 0;font-weight:600')}>${renderText(value)}</td>
-  </tr>`;
-}
-
-function renderButton({ label, url }: EmailLink): string {
-  const linkStyle = 'display:block;padding:14px;border-radius:14px;font-weight:600;text-decoration:none';
-  return `<table ${LAYOUT_TABLE} style="margin-top:20px"><tr>
-    <td align="center" ${renderStyle('button', 'border-radius:14px;mso-padding-alt:14px')}>
-      <a href="${escapeHtml(url)}" ${renderStyle('button', linkStyle)}>${renderText(label)}</a>
-    </td>
-  </tr></table>`;
-}
-
-function renderSecondaryLink({ label, url }: EmailLink): string {
-  const linkStyle = 'display:inline-block;padding:10px;font-weight:600;text-decoration:none';
-  return `<p style="margin:8px 0 0;text-align:center">
-    <a href="${escapeHtml(url)}" ${renderStyle('link', linkStyle)}>${renderText(label)}</a>
-  </p>`;
-}
-
-function renderFooterLink({ label, url }: EmailLink): string {
-  return `<br><a href="${escapeHtml(url)}" ${renderStyle('muted')}>${renderText(label)}</a>`;
-}
-
-function renderCardContent(content: EmailContent): string {
-  const { heading, highlight, highlightTone, paragraphs, items = [], details = [], action } = content;
-  const rows = [...items.map(renderItemRow), ...details.map(renderDetailRow)];
-  return `
-    <h1 style="margin:0;font-size:22px;line-height:28px;letter-spacing:-0.02em">${renderText(heading)}</h1>
-    ${highlight ? renderHighlight(highlight, highlightTone) : ''}
-    ${paragraphs.map(renderParagraph).join('')}
-    ${rows.length > 0 ? `<table ${LAYOUT_TABLE} style="margin-top:20px">${rows.join('')}</table>` : ''}
-    ${action ? renderButton(action) : ''}
-    ${content.secondaryAction ? renderSecondaryLink(content.secondaryAction) : ''}`;
-}
+const eta = new Eta({ escapeFunction: (text) => escapeHtml(String(text)).replace(/\r?\n/g, '<br>') });
+const template = eta.compile(readFileSync(new URL('message.eta', import.meta.url), 'utf8'));
 
 export function renderHtmlPart(senderName: string, content: EmailContent): string {
-  return `<!doctype html>
-<html lang="en">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <meta name="color-scheme" content="light dark">
-  <title>${escapeHtml(content.subject)}</title>
-  <style>${DARK_STYLE_SHEET}</style>
-</head>
-<body ${renderStyle('page', 'margin:0')}>
-  <table ${LAYOUT_TABLE} ${renderStyle('page')}><tr>
-    <td align="center" style="padding:24px 12px">
-      <table ${LAYOUT_TABLE}
-        style="max-width:520px;font-family:${FONT_FAMILY};font-size:16px;line-height:24px;word-break:break-word">
-        <tr><td ${renderStyle('header', 'padding:20px 24px;border-radius:18px 18px 0 0;font-size:17px;font-weight:600')}>
-          ${renderText(senderName)}
-        </td></tr>
-        <tr><td ${renderStyle('card', 'padding:28px 24px 24px;border-radius:0 0 18px 18px')}>
-          ${renderCardContent(content)}
-        </td></tr>
-        <tr><td align="center" ${renderStyle('muted', 'padding:20px 24px;font-size:14px')}>
-          Sent with HOA Board${content.unsubscribe ? renderFooterLink(content.unsubscribe) : ''}
-        </td></tr>
-      </table>
-    </td>
-  </tr></table>
-</body>
-</html>`;
+  return eta.render(template, { ...content, senderName, renderStyle, darkStyleSheet: DARK_STYLE_SHEET });
 }
