@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { Switch } from 'react-native';
+import { RowGroup } from './Card';
+import type { ControlledFieldProps } from './form/Field';
 import { Row, type RowProps } from './Row';
 import { useColors } from './theme';
 
@@ -25,5 +28,18 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactN
       }
       {...props}
     />
+  );
+}
+
+type SwitchFieldProps<Values extends FieldValues> = Omit<SwitchRowProps, 'value' | 'onChange'> &
+  Pick<ControlledFieldProps<Values, boolean>, 'control' | 'name'>;
+
+export function SwitchField<Values extends FieldValues>(props: SwitchFieldProps<Values>): ReactNode {
+  const { control, name, ...rowProps } = props;
+  const { value, onChange } = useController({ control, name }).field;
+  return (
+    <RowGroup>
+      <SwitchRow value={value ?? false} onChange={onChange} {...rowProps} />
+    </RowGroup>
   );
 }

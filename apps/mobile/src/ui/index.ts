@@ -33,7 +33,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { CheckMark, SelectionRow } from './SelectionRow';
 export { SkeletonBlock, SkeletonDetail, SkeletonForm, SkeletonRows } from './Skeleton';
 export { HStack, VStack } from './Stack';
-export { SwitchRow } from './SwitchRow';
+export { SwitchField, SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { Text } from './Text';
 export { TextButton, type Action } from './TextButton';

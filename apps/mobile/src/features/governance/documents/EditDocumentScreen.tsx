@@ -7,14 +7,14 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { ChoiceField, RowGroup, SwitchRow, TextField } from '../../../ui';
+import { ChoiceField, SwitchField, TextField } from '../../../ui';
 import { CATEGORY_OPTIONS, listVisibilityOptions, VISIBILITY_LABELS } from './options';
 
 function EditDocumentForm({ document }: { document: CommunityDocument }): ReactNode {
@@ -48,30 +48,25 @@ function EditDocumentForm({ document }: { document: CommunityDocument }): ReactN
       navigation.goBack();
     },
   });
-  const { category = document.category, visibility } = useWatch({ control: form.control });
-  const { value: isOwnersOnly = false, onChange: setIsOwnersOnly } = useController({
-    control: form.control,
-    name: 'isOwnersOnly',
-  }).field;
+  const { control } = form;
+  const { category = document.category, visibility, isOwnersOnly = false } = useWatch({ control });
   return (
     <FormScreen form={form} submitLabel="Save changes">
-      <TextField control={form.control} name="title" label="Title" />
-      <ChoiceField control={form.control} name="category" label="Folder" options={CATEGORY_OPTIONS} />
+      <TextField control={control} name="title" label="Title" />
+      <ChoiceField control={control} name="category" label="Folder" options={CATEGORY_OPTIONS} />
       <ChoiceField
-        control={form.control}
+        control={control}
         name="visibility"
         label="Who can see it?"
         options={listVisibilityOptions(isHiddenFromTenants({ category, isOwnersOnly }))}
       />
       {visibility === 'all' && TENANT_DOCUMENT_CATEGORIES.includes(category) && (
-        <RowGroup>
-          <SwitchRow
-            title="Hide from tenants"
-            subtitle={isOwnersOnly ? 'Only owners can see it' : 'Tenants can see it too'}
-            value={isOwnersOnly}
-            onChange={setIsOwnersOnly}
-          />
-        </RowGroup>
+        <SwitchField
+          control={control}
+          name="isOwnersOnly"
+          title="Hide from tenants"
+          subtitle={isOwnersOnly ? 'Only owners can see it' : 'Tenants can see it too'}
+        />
       )}
     </FormScreen>
   );

@@ -1,9 +1,9 @@
 import { addCalendarDays, type CalendarDate, type TimeOfDay } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { DateField, TimeField } from '../../../components/forms/DateField';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
-import { RowGroup, SwitchRow } from '../../../ui';
+import { SwitchField } from '../../../ui';
 import { getMovedEndTime, type EventFormInput, type EventFormOutput } from './event-form';
 
 interface EventTimeFieldsProps {
@@ -13,8 +13,7 @@ interface EventTimeFieldsProps {
 
 export function EventTimeFields({ form, minimumDate }: EventTimeFieldsProps): ReactNode {
   const { control } = form;
-  const startDate = useWatch({ control, name: 'startDate' });
-  const { value: isMultiDay, onChange: setIsMultiDay } = useController({ control, name: 'isMultiDay' }).field;
+  const [startDate, isMultiDay] = useWatch({ control, name: ['startDate', 'isMultiDay'] });
 
   function moveEndTime(newStartTime: TimeOfDay): void {
     form.setValue('endTime', getMovedEndTime(form.getValues(), newStartTime), { shouldDirty: true });
@@ -30,9 +29,7 @@ export function EventTimeFields({ form, minimumDate }: EventTimeFieldsProps): Re
         label="Ends"
         hint="Times are in your community's time zone."
       />
-      <RowGroup>
-        <SwitchRow title="Ends on a later day" value={isMultiDay} onChange={setIsMultiDay} />
-      </RowGroup>
+      <SwitchField control={control} name="isMultiDay" title="Ends on a later day" />
       {isMultiDay && (
         <DateField
           control={control}

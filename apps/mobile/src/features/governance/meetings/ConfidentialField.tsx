@@ -1,7 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
-import { IconTile, Row, RowGroup, SwitchRow, type ControlledFieldProps } from '../../../ui';
+import { useWatch, type FieldValues } from 'react-hook-form';
+import { IconTile, Row, RowGroup, SwitchField, type ControlledFieldProps } from '../../../ui';
 
 type ConfidentialFieldProps<Values extends FieldValues> = Pick<
   ControlledFieldProps<Values, boolean>,
@@ -18,22 +18,14 @@ export function ConfidentialField<Values extends FieldValues>({
   name,
   isAlwaysConfidential,
 }: ConfidentialFieldProps<Values>): ReactNode {
-  const { value, onChange } = useController({ control, name }).field;
-  const subtitle = value ? 'Turn off to show it to residents' : 'Turn on to hide it from residents';
+  const isConfidential = useWatch({ control, name });
+  const subtitle = isConfidential ? 'Turn off to show it to residents' : 'Turn on to hide it from residents';
   const tile = <IconTile icon={Lock} />;
-  return (
+  return isAlwaysConfidential ? (
     <RowGroup>
-      {isAlwaysConfidential ? (
-        <Row title="Always confidential" subtitle="Hidden from residents" leading={tile} />
-      ) : (
-        <SwitchRow
-          title="Confidential"
-          value={value}
-          onChange={onChange}
-          subtitle={subtitle}
-          leading={tile}
-        />
-      )}
+      <Row title="Always confidential" subtitle="Hidden from residents" leading={tile} />
     </RowGroup>
+  ) : (
+    <SwitchField control={control} name={name} title="Confidential" subtitle={subtitle} leading={tile} />
   );
 }

@@ -1,7 +1,7 @@
 import { endpoints, getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useEndpointQuery } from '../../../api/hooks';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -10,7 +10,7 @@ import { PICKING_PHOTOS_REASON } from '../../../components/photos/PhotoField';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { Banner, RowGroup, Section, SwitchRow, TextField } from '../../../ui';
+import { Banner, Section, SwitchField, TextField } from '../../../ui';
 import { EditorPhotoField } from './EditorPhotoField';
 import { RULE_INPUTS } from './rule-inputs';
 import { SavedRulePicker } from './SavedRulePicker';
@@ -64,19 +64,11 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
       </Section>
       <TextField control={control} {...RULE_INPUTS.ruleText} />
       <TextField control={control} {...RULE_INPUTS.correctiveAction} />
-      <Controller
+      <SwitchField
         control={control}
         name="shouldSaveRule"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              title="Save this rule for next time"
-              subtitle="We ask before replacing one"
-              value={field.value ?? false}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
+        title="Save this rule for next time"
+        subtitle="We ask before replacing one"
       />
     </FormScreen>
   );
