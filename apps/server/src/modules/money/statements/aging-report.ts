@@ -2,23 +2,21 @@ import {
   addCalendarDays,
   AGING_BUCKET_NAMES,
   AGING_BUCKETS,
-  countDaysBetween,
   idField,
-  unitFields,
-  type AgingRow,
   type AgingAmounts,
   type AgingBucketName,
+  type AgingRow,
   type AgingTotals,
   type BalanceStatus,
   type CalendarDate,
   type Page,
   type PageRequest,
 } from '@hoa/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as v from 'valibot';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, sequenceNumberKey, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { selectOwnerNames } from '../../people/communities';
 import { selectOwnershipBalances } from '../ledger';
@@ -27,17 +25,11 @@ type AgedBalance = AgingAmounts & BalanceStatus & { ownershipId: string };
 
 const AMOUNT_NAMES = [...AGING_BUCKET_NAMES, 'creditCents', 'balanceCents'] as const;
 
-const sortKeySchema = v.tuple([v.boolean(), v.pipe(v.number(), v.safeInteger()), unitFields.label, idField]);
-
 /** Longest past its due date first, as the buckets count, and ownerships with a credit last. */
-function selectSortKey(today: CalendarDate): RawBuilder<unknown> {
-  return sql`balance_cents < 0, least(earliest_due_date - ${today}::date, 0)::bigint, units.label, ownerships.id`;
-}
-
-function getSortKey(row: AgingRow, today: CalendarDate): v.InferOutput<typeof sortKeySchema> {
-  const dueDayOffset = Math.min(countDaysBetween(today, row.earliestDueDate ?? today), 0);
-  return [row.balanceCents < 0, dueDayOffset, row.unitLabel, row.id];
-}
+const SORT_ORDER = {
+  direction: 'asc',
+  columns: { hasCredit: v.boolean(), dueDayOffset: sequenceNumberKey, unitLabel: textKey, id: idField },
+} as const;
 
 function sumOutstandingCents(condition: RawBuilder<unknown>): RawBuilder<number> {
   return sql`coalesce(sum(outstanding_cents) filter (where ${condition}), 0)`;
@@ -60,8 +52,12 @@ function selectAgedBalances(
     .select(sumOutstandingCents(sql`kind <> 'charge'`).as('creditCents'));
 }
 
-function selectAgingRows(database: Database, member: Member): SelectQueryBuilder<DB, 'units', AgingRow> {
-  return database
+export function listAgingRows(
+  database: Database,
+  member: Member,
+  pageRequest: PageRequest,
+): Promise<Page<AgingRow>> {
+  const query = database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
     .innerJoin(selectAgedBalances(database, member).as('balances'), 'balances.ownershipId', 'ownerships.id')
@@ -70,8 +66,10 @@ function selectAgingRows(database: Database, member: Member): SelectQueryBuilder
     .select([
       selectOwnerNames('ownerships.id').as('ownerNames'),
       sql<boolean>`closed_on is not null`.as('isFormerOwner'),
-    ])
-    .orderBy(selectSortKey(member.today));
+      sql<boolean>`balance_cents < 0`.as('hasCredit'),
+      sql<number>`least(earliest_due_date - ${member.today}::date, 0)::bigint`.as('dueDayOffset'),
+    ]);
+  return listPage(database, query, pageRequest, SORT_ORDER);
 }
 
 function getAgingTotals(database: Database, member: Member): Promise<AgingTotals> {
@@ -82,20 +80,14 @@ function getAgingTotals(database: Database, member: Member): Promise<AgingTotals
     .executeTakeFirstOrThrow();
 }
 
-export function listAgingRows(database: Database, member: Member): Promise<AgingRow[]> {
-  return selectAgingRows(database, member).execute();
-}
-
 export async function getAgingReport(
   database: Database,
   member: Member,
-  { cursor, limit }: PageRequest,
+  pageRequest: PageRequest,
 ): Promise<Page<AgingRow> & { totals: AgingTotals }> {
-  const position = decodeCursor(sortKeySchema, cursor);
-  let query = selectAgingRows(database, member).limit(limit + 1);
-  if (position !== undefined) {
-    query = query.where(sql<SqlBool>`(${selectSortKey(member.today)}) > (${sql.join(position)})`);
-  }
-  const [rows, totals] = await Promise.all([query.execute(), getAgingTotals(database, member)]);
-  return { ...createPage(rows, limit, (row) => getSortKey(row, member.today)), totals };
+  const [page, totals] = await Promise.all([
+    listAgingRows(database, member, pageRequest),
+    getAgingTotals(database, member),
+  ]);
+  return { ...page, totals };
 }

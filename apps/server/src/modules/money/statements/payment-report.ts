@@ -7,17 +7,13 @@ import {
   type ReceivedPayment,
 } from '@hoa/contract';
 import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import * as v from 'valibot';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { selectOwnerNames } from '../../people/communities';
 import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from '../ledger';
 import { resolveDateRange } from './date-range';
-
-const positionSchema = v.tuple([calendarDateField, sequenceNumberKey]);
-type Position = v.InferOutput<typeof positionSchema>;
 
 const isNewPayment = sql<SqlBool>`(kind = 'payment' and reinstated_type is null)`;
 
@@ -40,28 +36,22 @@ function selectEntriesInRange(
 export async function listReceivedPayments(
   database: Database,
   member: Member,
-  { position, limit, ...filter }: PaymentFilter & { position?: Position; limit?: number },
-): Promise<(ReceivedPayment & { sequenceNumber: number })[]> {
-  let query = selectEntriesInRange(database, member, filter);
-  if (filter.paymentMethod !== undefined) {
-    query = query.where('paymentMethod', '=', filter.paymentMethod);
-  }
-  if (position !== undefined) {
-    query = query.where(sql<SqlBool>`(posted_on, sequence_number) < (${sql.join(position)})`);
-  }
-  const rows = await query
+  input: PaymentFilter & PageRequest,
+): Promise<Page<ReceivedPayment>> {
+  const query = selectEntriesInRange(database, member, input)
+    .where((builder) => builder.and({ paymentMethod: input.paymentMethod }))
     .select([...LEDGER_ENTRY_COLUMNS, 'sequenceNumber'])
     .select([
       sql<number>`-balance_change_cents`.as('receivedCents'),
       sql<string>`(select label from units where units.id = ledger_entries.unit_id)`.as('unitLabel'),
       selectOwnerNames('ledgerEntries.ownershipId').as('ownerNames'),
     ])
-    .$narrowType<{ paymentMethod: NotNull }>()
-    .orderBy('postedOn', 'desc')
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit ?? null)
-    .execute();
-  return rows.map(toLedgerEntry);
+    .$narrowType<{ paymentMethod: NotNull }>();
+  const { items, nextCursor } = await listPage(database, query, input, {
+    direction: 'desc',
+    columns: { postedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+  });
+  return { items: items.map(toLedgerEntry), nextCursor };
 }
 
 async function listMethodTotals(
@@ -88,13 +78,11 @@ async function listMethodTotals(
 export async function getPaymentReport(
   database: Database,
   member: Member,
-  { cursor, limit, ...filter }: PaymentFilter & PageRequest,
+  input: PaymentFilter & PageRequest,
 ): Promise<Page<ReceivedPayment> & { methodTotals: PaymentMethodTotal[] }> {
-  const position = decodeCursor(positionSchema, cursor);
-  const [payments, methodTotals] = await Promise.all([
-    listReceivedPayments(database, member, { ...filter, position, limit: limit + 1 }),
-    listMethodTotals(database, member, filter),
+  const [page, methodTotals] = await Promise.all([
+    listReceivedPayments(database, member, input),
+    listMethodTotals(database, member, input),
   ]);
-  const page = createPage(payments, limit, ({ postedOn, sequenceNumber }) => [postedOn, sequenceNumber]);
   return { ...page, methodTotals };
 }

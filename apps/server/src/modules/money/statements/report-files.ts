@@ -14,6 +14,8 @@ import type { FileResponse } from '../../../http/file-transfer';
 import { listAgingRows } from './aging-report';
 import { listReceivedPayments } from './payment-report';
 
+const UNLIMITED_PAGE = { limit: Number.MAX_SAFE_INTEGER };
+
 const BUCKET_COLUMNS: CsvColumns<AgingRow> = Object.fromEntries(
   AGING_BUCKET_NAMES.map((name) => [AGING_BUCKETS[name].label, (row) => toDollars(row[name])]),
 );
@@ -40,7 +42,7 @@ const PAYMENT_COLUMNS: CsvColumns<ReceivedPayment> = {
 };
 
 export async function createAgingCsv(database: Database, member: Member): Promise<FileResponse> {
-  const rows = await listAgingRows(database, member);
+  const { items: rows } = await listAgingRows(database, member, UNLIMITED_PAGE);
   return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, rows);
 }
 
@@ -49,7 +51,7 @@ export async function createPaymentCsv(
   member: Member,
   filter: PaymentFilter,
 ): Promise<FileResponse> {
-  const payments = await listReceivedPayments(database, member, filter);
+  const { items: payments } = await listReceivedPayments(database, member, { ...filter, ...UNLIMITED_PAGE });
   return createCsvResponse(
     `Payments ${filter.endDate ?? member.today}.csv`,
     PAYMENT_COLUMNS,
