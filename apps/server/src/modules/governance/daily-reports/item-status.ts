@@ -7,10 +7,7 @@ import { isOpenRequest } from '../../property/requests';
 import { isAwaitingCure } from '../../property/violations';
 import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './collect-items';
 
-/**
- * Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built.
- * No subquery refers to the row, so each runs at most once however long the report is.
- */
+/** Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built. */
 export function selectIsDone(
   database: Database,
   { communityId, now }: Actor,

@@ -1,5 +1,4 @@
 import type { DailyReport } from '@hoa/contract';
-import { sql } from 'kysely';
 import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
@@ -32,19 +31,8 @@ export async function saveReport(
     detail,
     ageDays,
   }));
-  const onConflictClause = sql`
-    on conflict (report_id, position) do update
-    set kind = excluded.kind, ref_id = excluded.ref_id, ownership_id = excluded.ownership_id,
-      record_status = excluded.record_status, title = excluded.title, detail = excluded.detail,
-      age_days = excluded.age_days
-    where daily_report_items is distinct from excluded
-  `;
-  await insertRows(transaction, 'dailyReportItems', rows, onConflictClause);
-  await transaction
-    .deleteFrom('dailyReportItems')
-    .where('reportId', '=', reportId)
-    .where('position', '>=', items.length)
-    .execute();
+  await transaction.deleteFrom('dailyReportItems').where('reportId', '=', reportId).execute();
+  await insertRows(transaction, 'dailyReportItems', rows);
   return reportId;
 }
 

@@ -13,17 +13,13 @@ import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import { matchesSearch } from '../../../db/search';
 
 /** `summary` is shown to the board with the author's name, such as "Recorded a $200.00 payment for Unit 4B". */
-export async function recordAuditEvent(
+export function recordAuditEvent(
   transaction: Transaction,
-  { communityId, userId, now }: Actor,
+  actor: Actor,
   category: AuditCategory,
   summary: string,
 ): Promise<void> {
-  const authorName = transaction.selectFrom('users').select('name').where('id', '=', userId);
-  await transaction
-    .insertInto('auditEvents')
-    .values({ communityId, userId, authorName, category, summary, createdAt: now })
-    .execute();
+  return recordAuditEvents(transaction, actor, category, [summary]);
 }
 
 /** Records any number of `summaries` with one insert. */

@@ -38,9 +38,9 @@ function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
   return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate})`;
 }
 
-function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string[]> {
+function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string> {
   const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
-  return sql`array(
+  return sql`(
     select id from violations where community_id = ${communityId} and ${isOpen} and (${isDraft} or ${isPastCureDate})
     union ${selectIdsToMail(communityId)}
   )`;
@@ -51,7 +51,7 @@ function matchesFilter(filter: ViolationFilter | undefined, scope: CommunityDate
     case undefined:
       return sql`true`;
     case 'awaiting_action':
-      return sql`violations.id = any(${selectIdsAwaitingAction(scope)})`;
+      return sql`violations.id in ${selectIdsAwaitingAction(scope)}`;
     case 'noticed':
       return isAwaitingCure;
     case 'draft':
@@ -84,7 +84,7 @@ export function countViolations(database: Database, scope: CommunityDate): Promi
   return database
     .selectFrom('violations')
     .select([
-      sql<number>`cardinality(${selectIdsAwaitingAction(scope)})`.as('awaitingAction'),
+      sql<number>`(select count(*) from ${selectIdsAwaitingAction(scope)} as ids)`.as('awaitingAction'),
       sql<number>`count(*) filter (where ${isAwaitingCure})`.as('noticed'),
       sql<number>`count(*) filter (where ${isDraft})`.as('draft'),
     ])
