@@ -10,7 +10,7 @@ import {
 } from '@hoa/contract';
 import { once } from 'es-toolkit';
 import { createSession, hashPassword, insertUser } from '../src/modules/people/auth';
-import { activateMembership, linkMemberToOwnership } from '../src/modules/people/communities';
+import { linkMemberToOwnership, upsertMembership } from '../src/modules/people/communities';
 import { createApiClient, type ApiClient, type Transport } from './api-client';
 import type { DevContext } from './context';
 
@@ -104,7 +104,7 @@ export async function createResident(
   const account = await createUser(server, fields);
   const identity = { communityId, userId: account.user.id, now: server.context.clock.getNow() };
   return server.context.database.transaction().execute(async (transaction) => {
-    const membershipId = await activateMembership(transaction, identity);
+    const membershipId = await upsertMembership(transaction, identity, 'active');
     await linkMemberToOwnership(transaction, { ...identity, membershipId }, unit.ownershipId, {
       residentType,
     });

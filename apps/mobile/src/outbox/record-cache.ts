@@ -10,7 +10,7 @@ export type Dispatch = ReturnType<typeof useAppDispatch>;
 
 type ReadEndpoint<Data> = Endpoint & { response: v.GenericSchema<Data, unknown> };
 
-/** Lets `updateData` mutate the cached response of `endpoint` for `input`, if there is one. */
+/** Lets `updateData` mutate the cached response of `endpoint` for `input`, or a list's first page, if there is one. */
 export async function updateCachedRecord<Data>(
   dispatch: Dispatch,
   endpoint: ReadEndpoint<Data>,
@@ -18,30 +18,17 @@ export async function updateCachedRecord<Data>(
   updateData: (data: Data) => void,
 ): Promise<void> {
   const { path } = buildHttpRequest(endpoint, input);
-  const update = cache.util.updateQueryData('getResource', path, (data) => {
+  function updateResponse(data: unknown): void {
     if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, data)) {
       updateData(data);
     }
-  });
-  dispatch(update);
+  }
+  function updateCache(): void {
+    dispatch(cache.util.updateQueryData('getResource', path, updateResponse));
+    dispatch(cache.util.updateQueryData('getPages', path, ({ pages }) => updateResponse(pages[0])));
+  }
+  updateCache();
   await dispatch(cache.util.getRunningQueryThunk('getResource', path));
-  dispatch(update);
-}
-
-/** Like `updateCachedRecord`, for the first page of a list. */
-export async function updateCachedList<Data>(
-  dispatch: Dispatch,
-  endpoint: ReadEndpoint<Data>,
-  input: object,
-  updatePage: (page: Data) => void,
-): Promise<void> {
-  const { path } = buildHttpRequest(endpoint, input);
-  const update = cache.util.updateQueryData('getPages', path, ({ pages: [firstPage] }) => {
-    if (v.is<v.GenericSchema<Data, unknown>>(endpoint.response, firstPage)) {
-      updatePage(firstPage);
-    }
-  });
-  dispatch(update);
   await dispatch(cache.util.getRunningQueryThunk('getPages', path));
-  dispatch(update);
+  updateCache();
 }

@@ -1,4 +1,4 @@
-import { buildHttpRequest, endpoints, type CommunityDocument, type StoredPhoto } from '@hoa/contract';
+import { buildHttpRequest, endpoints, type StoredPhoto } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
 import { invalidateQueries } from '../api/invalidation';
@@ -10,7 +10,7 @@ import { useSetToast } from '../ui';
 import { isUploadTo, mergeById, type AttachmentItem, type OutboxItem, type RequestItem } from './items';
 import { ORPHANED_DRAFT_CODES } from './minutes-drafts';
 import type { OutboxStore } from './outbox-store';
-import { updateCachedList, updateCachedRecord, type Dispatch } from './record-cache';
+import { updateCachedRecord, type Dispatch } from './record-cache';
 import { sendMinutes } from './send-minutes';
 
 export interface SendContext {
@@ -38,7 +38,7 @@ async function sendNewRequest(
   const request = v.parse(endpoints.createRequest.response, body);
   const { path } = buildHttpRequest(endpoints.getRequest, { communityId, requestId: id });
   dispatch(cache.util.upsertQueryEntries([{ endpointName: 'getResource', arg: path, value: request }]));
-  await updateCachedList(dispatch, endpoints.listRequests, { communityId, filter: 'open' }, (page) => {
+  await updateCachedRecord(dispatch, endpoints.listRequests, { communityId, filter: 'open' }, (page) => {
     if (!page.items.some((listedRequest) => listedRequest.id === id)) {
       page.items.unshift(request);
       page.counts.open += 1;
@@ -62,23 +62,6 @@ async function sendComment(
   });
 }
 
-async function cacheDocument(
-  dispatch: Dispatch,
-  communityId: string,
-  document: CommunityDocument,
-): Promise<void> {
-  for (const category of [undefined, document.category]) {
-    await updateCachedList(
-      dispatch,
-      endpoints.listDocuments,
-      { communityId, category, search: '' },
-      (page) => {
-        page.items = mergeById([document], page.items);
-      },
-    );
-  }
-}
-
 async function sendAttachment(
   { services, session, dispatch, showSuccess }: SendContext,
   { id, communityId, endpointName, fields, fileName }: AttachmentItem,
@@ -89,7 +72,12 @@ async function sendAttachment(
   const body = await uploadFile<UploadEndpoint>(services, session, endpoints[endpointName], input, source);
   if (endpointName === 'uploadDocument') {
     const document = v.parse(endpoints.uploadDocument.response, body);
-    await cacheDocument(dispatch, communityId, document);
+    for (const category of [undefined, document.category]) {
+      const listInput = { communityId, category, search: '' };
+      await updateCachedRecord(dispatch, endpoints.listDocuments, listInput, (page) => {
+        page.items = mergeById([document], page.items);
+      });
+    }
     showSuccess(`“${document.title}” uploaded.`);
     return;
   }

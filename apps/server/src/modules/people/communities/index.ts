@@ -20,11 +20,10 @@ export { markJoinDeclined } from './declined-joins';
 export { countInvitableEmails, countInvitedEmails, isInvitable, markResidentsInvited } from './invitees';
 export { assertBoardRemains, getActiveMember, listMembers, selectActiveMembers } from './members';
 export {
-  activateMembership,
   deactivateMembership,
   findMember,
   hasLinkedUnit,
-  requestMembership,
+  upsertMembership,
   setMembershipRole,
 } from './memberships';
 export {

@@ -107,30 +107,15 @@ export interface MembershipChange {
   now: Instant;
 }
 
-/** Creates or activates the membership of `userId` and returns its id. An existing membership keeps its role. */
-export async function activateMembership(
+/** Creates or reopens the membership of `userId`, and returns its id. It keeps its role, and an active one stays active. */
+export async function upsertMembership(
   transaction: Transaction,
   { communityId, userId, now }: MembershipChange,
+  status: 'active' | 'pending',
 ): Promise<string> {
   const { id } = await transaction
     .insertInto('memberships')
-    .values({ communityId, userId, role: 'resident', status: 'active', createdAt: now })
-    .onConflict((conflict) =>
-      conflict.columns(['userId', 'communityId']).doUpdateSet({ status: 'active', declinedAt: null }),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return id;
-}
-
-/** Creates or reopens the membership of `userId` as pending, unless it is active, and returns its id. */
-export async function requestMembership(
-  transaction: Transaction,
-  { communityId, userId, now }: MembershipChange,
-): Promise<string> {
-  const { id } = await transaction
-    .insertInto('memberships')
-    .values({ communityId, userId, role: 'resident', status: 'pending', createdAt: now })
+    .values({ communityId, userId, role: 'resident', status, createdAt: now })
     .onConflict((conflict) =>
       conflict.columns(['userId', 'communityId']).doUpdateSet({
         status: sql`case when memberships.status = 'active' then memberships.status else excluded.status end`,

@@ -6,12 +6,12 @@ import type { JobQueue } from '../../../jobs/job-queue';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { enqueueNotification } from '../../platform/notifications';
 import {
-  activateMembership,
   linkMemberToOwnership,
   lockCommunity,
   lockOwnerships,
   markJoinDeclined,
   requireJoinApproval,
+  upsertMembership,
 } from '../communities';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
 import { buildApprovedNotification, buildDeclinedNotification } from './notifications';
@@ -50,7 +50,7 @@ export function approveJoinRequest(
   return context.database.transaction().execute(async (transaction) => {
     const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'approved');
     await lockOwnerships(transaction, [attempt.ownershipId]);
-    const membershipId = await activateMembership(transaction, attempt);
+    const membershipId = await upsertMembership(transaction, attempt, 'active');
     const identity = { ...attempt, membershipId };
     const residentType = await linkMemberToOwnership(transaction, identity, attempt.ownershipId, choice);
     if (await deleteRemoval(transaction, attempt)) {

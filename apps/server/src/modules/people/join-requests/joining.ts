@@ -4,7 +4,7 @@ import type { Transaction } from '../../../db/connection';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { enqueueNotification } from '../../platform/notifications';
-import { activateMembership, linkMemberToOwnership, requestMembership } from '../communities';
+import { linkMemberToOwnership, upsertMembership } from '../communities';
 import { listEligibleOwnershipIds } from './eligibility';
 import { getInvitingCommunity, type InviteAttempt } from './invite-codes';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
@@ -35,7 +35,7 @@ async function joinIfEligible(
   if (ownershipIds.length === 0) {
     return false;
   }
-  const membershipId = await activateMembership(transaction, attempt);
+  const membershipId = await upsertMembership(transaction, attempt, 'active');
   for (const ownershipId of ownershipIds) {
     await linkMemberToOwnership(transaction, { ...attempt, membershipId }, ownershipId);
   }
@@ -51,7 +51,7 @@ async function requestApproval(
   attempt: JoinAttempt,
 ): Promise<void> {
   const { communityId, unitId, now } = attempt;
-  const membershipId = await requestMembership(transaction, attempt);
+  const membershipId = await upsertMembership(transaction, attempt, 'pending');
   const newRequest = await transaction
     .insertInto('joinRequests')
     .values({ communityId, membershipId, unitId, createdAt: now })

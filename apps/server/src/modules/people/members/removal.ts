@@ -15,7 +15,6 @@ import { deleteRsvpsOfUser } from '../../governance/events';
 import { endAutopayOfUser } from '../../money/autopay';
 import { recordAuditEvent } from '../../platform/audit-log';
 import {
-  activateMembership,
   assertBoardRemains,
   deactivateMembership,
   getActiveMember,
@@ -25,7 +24,7 @@ import {
   listOpenOwnerships,
   lockCommunity,
   lockOwnerships,
-  requestMembership,
+  upsertMembership,
   unlinkResident,
   unlinkResidents,
   unlinkSeller,
@@ -83,7 +82,7 @@ async function endUnitLink(
   await deleteRsvpsOfUser(transaction, communityId, userId);
   await deactivateMembership(transaction, membershipId);
   if (await hasJoinRequest(transaction, membershipId)) {
-    await requestMembership(transaction, { communityId, userId, now });
+    await upsertMembership(transaction, { communityId, userId, now }, 'pending');
   }
 }
 
@@ -133,7 +132,7 @@ export async function restoreAccess(
     return false;
   }
   const { userId } = membership;
-  await activateMembership(transaction, { communityId, userId, now });
+  await upsertMembership(transaction, { communityId, userId, now }, 'active');
   await linkMemberToOwnership(transaction, { communityId, userId, membershipId }, ownership.ownershipId, {
     residentId,
     emailSource: 'roster',
