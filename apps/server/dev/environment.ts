@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { config as loadEnvironmentFiles } from 'dotenv';
 import * as v from 'valibot';
-import { parseConfiguration, portSetting, textSetting } from '../src/configuration';
+import { limitSettingsSchema, parseConfiguration, portSetting, textSetting } from '../src/configuration';
 
 export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../..');
 
@@ -9,6 +9,7 @@ const devSettingsSchema = v.object({
   DATABASE_URL: textSetting,
   PORT: portSetting,
   MEDIA_DIRECTORY: textSetting,
+  ...limitSettingsSchema.entries,
 });
 
 /** Reads each setting from the environment, else from `.env`, else from `.env.development`. */

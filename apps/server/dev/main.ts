@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { getLimitSettings } from '../src/configuration';
 import { ConfigurationError } from '../src/errors';
 import { startScheduler } from '../src/jobs/schedule';
 import { startWorkers } from '../src/jobs/workers';
@@ -29,11 +30,12 @@ function getNetworkAddress(): string {
 }
 
 async function startDevServer(): Promise<RunningServer> {
-  const { DATABASE_URL, MEDIA_DIRECTORY, PORT } = readDevConfiguration();
+  const { DATABASE_URL, MEDIA_DIRECTORY, PORT, ...limits } = readDevConfiguration();
   await createDatabaseIfMissing(DATABASE_URL);
   const server = await createDevServer({
     databaseUrl: DATABASE_URL,
     mediaDirectory: path.resolve(REPOSITORY_DIRECTORY, MEDIA_DIRECTORY),
+    settings: getLimitSettings(limits),
   });
   const { context } = server;
   await deleteUnfinishedDemo(context);

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import { createApp } from '../src/app';
+import type { Settings } from '../src/context';
 import { createLogger } from '../src/logger';
 import type { RunningServer } from '../src/run-process';
 import { openStorage } from '../src/storage';
@@ -11,6 +12,7 @@ import type { ServerHandle } from './factories';
 interface DevServerOptions {
   databaseUrl: string;
   mediaDirectory: string;
+  settings?: Partial<Settings>;
 }
 
 interface DevServer extends ServerHandle, RunningServer {
@@ -21,10 +23,14 @@ interface DevServer extends ServerHandle, RunningServer {
 const PREFLIGHT_CACHE_SECONDS = 3600;
 
 /** Builds the production app around the fakes, and adds the control routes and CORS for the browser preview. */
-export async function createDevServer({ databaseUrl, mediaDirectory }: DevServerOptions): Promise<DevServer> {
+export async function createDevServer({
+  databaseUrl,
+  mediaDirectory,
+  settings,
+}: DevServerOptions): Promise<DevServer> {
   const logger = createLogger('warn');
   const storage = await openStorage(databaseUrl, logger);
-  const context = createDevContext({ storage, logger, mediaDirectory });
+  const context = createDevContext({ storage, logger, mediaDirectory, settings });
   const app = await createApp(context);
   await app.register(cors, {
     origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,

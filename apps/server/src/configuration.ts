@@ -1,10 +1,13 @@
+import { BYTES_PER_GIGABYTE, BYTES_PER_MEGABYTE } from '@hoa/contract';
 import { pickBy } from 'es-toolkit';
 import ipaddr from 'ipaddr.js';
 import * as v from 'valibot';
+import type { Settings } from './context';
 import { ConfigurationError } from './errors';
 
 const MIN_SECRET_LENGTH = 32;
 const MAX_PORT = 65_535;
+const LIMIT_PATTERN = /^[1-9]\d{0,8}$/;
 const IOS_APP_ID_PATTERN = /^[A-Z0-9]{10}(\.[A-Za-z0-9-]+)+$/;
 const ANDROID_PACKAGE_PATTERN = /^[a-z]\w*(\.[a-z]\w*)+$/i;
 const SHA_256_FINGERPRINT_PATTERN = /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/;
@@ -27,6 +30,35 @@ const listSetting = v.pipe(
   textSetting,
   v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
 );
+
+const limitSetting = v.pipe(
+  textSetting,
+  v.regex(LIMIT_PATTERN, 'must be a whole number from 1 to 999999999'),
+  v.transform(Number),
+);
+
+export const limitSettingsSchema = v.object({
+  DAILY_EMAIL_LIMIT: v.optional(limitSetting, '25'),
+  VERIFIED_DAILY_EMAIL_LIMIT: v.optional(limitSetting, '500'),
+  DAILY_UPLOAD_LIMIT_MB: v.optional(limitSetting, '500'),
+  STORAGE_LIMIT_GB: v.optional(limitSetting, '20'),
+});
+
+export function getLimitSettings(
+  configuration: v.InferOutput<typeof limitSettingsSchema>,
+): Pick<
+  Settings,
+  'dailyEmailLimit' | 'verifiedDailyEmailLimit' | 'dailyUploadLimitBytes' | 'storageLimitBytes'
+> {
+  const { DAILY_EMAIL_LIMIT, VERIFIED_DAILY_EMAIL_LIMIT, DAILY_UPLOAD_LIMIT_MB, STORAGE_LIMIT_GB } =
+    configuration;
+  return {
+    dailyEmailLimit: DAILY_EMAIL_LIMIT,
+    verifiedDailyEmailLimit: Math.max(DAILY_EMAIL_LIMIT, VERIFIED_DAILY_EMAIL_LIMIT),
+    dailyUploadLimitBytes: DAILY_UPLOAD_LIMIT_MB * BYTES_PER_MEGABYTE,
+    storageLimitBytes: STORAGE_LIMIT_GB * BYTES_PER_GIGABYTE,
+  };
+}
 
 function isProxyAddress(text: string): boolean {
   return text === 'loopback' || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
@@ -66,6 +98,7 @@ const productionFieldsSchema = v.object({
   // Every payer's phone receives this key, so a secret key must never pass for it.
   STRIPE_PUBLISHABLE_KEY: v.optional(v.pipe(textSetting, v.startsWith('pk_', 'must start with pk_'))),
   STRIPE_WEBHOOK_SECRET: v.optional(textSetting),
+  ...limitSettingsSchema.entries,
   EXPO_ACCESS_TOKEN: v.optional(textSetting),
   OPERATOR_NAME: v.optional(textSetting),
   OPERATOR_EMAIL: v.optional(v.pipe(textSetting, v.rfcEmail('must be an e-mail address'))),

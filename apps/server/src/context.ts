@@ -16,6 +16,14 @@ export interface Settings {
   accessTokenLifetimeSeconds: number;
   /** Attempts that one IP address may make at each rate-limited action per window. */
   attemptsPerAddress: number;
+  /** The e-mails a day that the communities of one founder may send to people who are not members. */
+  dailyEmailLimit: number;
+  /** Replaces `dailyEmailLimit` for a community once one of its board members has verified their address. */
+  verifiedDailyEmailLimit: number;
+  /** What one user may upload in 24 hours, to all communities together. */
+  dailyUploadLimitBytes: number;
+  /** The total size of one community's files. */
+  storageLimitBytes: number;
   /** Addresses or CIDR ranges of the reverse proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** The URL scheme of the app build that uses this server. */

@@ -9,14 +9,14 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-function exitAfterFailedStart(error: unknown): never {
+export function exitWithError(error: unknown): never {
   console.error(error instanceof ConfigurationError ? error.message : error);
   process.exit(1);
 }
 
 /** Starts a server and, on SIGINT or SIGTERM, lets its requests and jobs finish before the process exits. */
 export async function runProcess(startServer: () => Promise<RunningServer>): Promise<void> {
-  const startup = startServer().catch(exitAfterFailedStart);
+  const startup = startServer().catch(exitWithError);
   const options = { delay: SHUTDOWN_TIMEOUT_MS, skip: [...STOP_SIGNALS] };
   const { close } = closeWithGrace(options, async ({ err: error }) => {
     if (error) {

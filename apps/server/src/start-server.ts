@@ -2,7 +2,7 @@ import { APP_URL_SCHEME } from '@hoa/contract';
 import { sql } from 'kysely';
 import { createApp } from './app';
 import { createTaskPool } from './concurrency/task-pool';
-import type { ProductionConfiguration } from './configuration';
+import { getLimitSettings, type ProductionConfiguration } from './configuration';
 import type { Context } from './context';
 import type { Database } from './db/connection';
 import { ConfigurationError } from './errors';
@@ -50,6 +50,7 @@ export async function startServer(
       tokenSecret: configuration.TOKEN_SECRET,
       accessTokenLifetimeSeconds: ACCESS_TOKEN_LIFETIME_SECONDS,
       attemptsPerAddress: ATTEMPTS_PER_ADDRESS,
+      ...getLimitSettings(configuration),
       trustedProxies: configuration.TRUSTED_PROXIES,
       appUrlScheme: APP_URL_SCHEME,
       operatorName: configuration.OPERATOR_NAME,

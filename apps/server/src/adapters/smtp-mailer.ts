@@ -15,26 +15,45 @@ interface SmtpOptions {
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 /** Mail services refuse a client that opens many connections at once. */
-const MAX_CONNECTION_COUNT = 3;
+export const MAX_CONNECTION_COUNT = 3;
 /** Bounds the whole send, with its wait for a pooled connection, as a multiple of `timeoutMs`. */
 const SEND_TIMEOUT_FACTOR = 2;
 
-/** Matches a missing login (530), a refused sender (5.1.7, 5.1.8), a sending quota (5.4.5) or a policy (5.7.x). */
-const SENDER_FAULT_PATTERN = /^530|^\d{3}[ -]5\.(1\.[78]|4\.5|7\.\d+)\b/;
+/** A missing login (530), a refused sender (5.1.7, 5.1.8), a sending quota (5.4.5) or a policy (5.7.x). */
+const SENDER_FAULT_CODE_PATTERN = /^530|^\d{3}[ -]5\.(1\.[78]|4\.5|7\.\d+)\b/;
+/** Not every server sends an enhanced status code. */
+const SENDER_FAULT_TEXT_PATTERN = /\b(sender|sending|from address|relay(ing)? |authenticat|unauthori[sz]ed)/i;
+/** An unknown mailbox or domain, or a malformed address. */
+const RECIPIENT_FAULT_CODE_PATTERN = /^\d{3}[ -]5\.1\.[123]\b/;
+/** 552 without an enhanced status code, either code for an oversized message, or words to that effect. */
+const SIZE_FAULT_PATTERN =
+  /^552(?![ -]5\.)|^\d{3}[ -]5\.(2\.3|3\.4)\b|message (size|length|(is )?too (big|large|long))/i;
+
+const refusalSchema = v.object({
+  command: v.picklist(['MAIL FROM', 'RCPT TO', 'DATA']),
+  response: v.string(),
+});
 
 /**
- * A permanent refusal of the recipient or the message. A fault of the sender is retried instead, because the
- * e-mail can go out once the settings are fixed. Servers often delay such a refusal until RCPT TO or DATA.
+ * True for a 5xx reply about the recipient or the message's size. Anything else can succeed once the operator has
+ * fixed the account. Servers often delay a refusal of the sender until RCPT TO or the end of DATA.
  */
-const rejectionSchema = v.object({
-  permanent: v.literal(true),
-  command: v.picklist(['RCPT TO', 'DATA']),
-  responseCode: v.number(),
-  response: v.pipe(
-    v.string(),
-    v.check((response) => !SENDER_FAULT_PATTERN.test(response)),
-  ),
-});
+function isPermanentRefusal(command: string, reply: string): boolean {
+  const isSenderFault = SENDER_FAULT_CODE_PATTERN.test(reply) || SENDER_FAULT_TEXT_PATTERN.test(reply);
+  const isRecipientFault =
+    command === 'RCPT TO' && (RECIPIENT_FAULT_CODE_PATTERN.test(reply) || !isSenderFault);
+  return reply.startsWith('5') && (isRecipientFault || SIZE_FAULT_PATTERN.test(reply));
+}
+
+/** The error of a refusal has the server's reply for the log, without `recipientAddress`. */
+function throwSendError(error: unknown, recipientAddress: string): never {
+  if (!v.is(refusalSchema, error)) {
+    throw error;
+  }
+  const reply = error.response.replaceAll(recipientAddress, '[recipient]');
+  const message = `SMTP server refused the e-mail: command=${error.command}, reply=${reply}`;
+  throw isPermanentRefusal(error.command, reply) ? new EmailRejectedError(message) : new Error(message);
+}
 
 function toMailOptions(email: Email, senderAddress: string): SendMailOptions {
   const { to, senderName, subject, text, html, unsubscribeUrl, attachments = [] } = email;
@@ -79,12 +98,7 @@ export function createSmtpMailer(options: SmtpOptions): Mailer {
       try {
         await transport.sendMail({ ...toMailOptions(email, senderAddress), signal });
       } catch (error) {
-        if (v.is(rejectionSchema, error)) {
-          throw new EmailRejectedError(
-            `SMTP server rejected the e-mail: command=${error.command}, responseCode=${error.responseCode}`,
-          );
-        }
-        throw error;
+        throwSendError(error, email.to);
       }
     },
   };

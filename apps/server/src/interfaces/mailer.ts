@@ -10,7 +10,7 @@ export interface Email {
   attachments?: { fileName: string; content: Buffer }[];
 }
 
-/** The mail server permanently refused the recipient or the message, so a retry cannot succeed. */
+/** The mail server permanently refused the recipient or the message's size, so a retry cannot succeed. */
 export class EmailRejectedError extends Error {}
 
 export interface Mailer {

@@ -6,7 +6,10 @@ import type { Database } from '../db/connection';
 export type JobQueue = PgBoss;
 
 const POOL_SIZE = 3;
-const WORKER_CONCURRENCY = 2;
+/** The jobs of one queue that a process runs at once. Two groups with a backlog still leave a worker idle. */
+const WORKER_CONCURRENCY = 5;
+/** The most of those that one group gets. It is below the mailer's connection count, for sign-in e-mails. */
+const GROUP_CONCURRENCY = 2;
 const BATCH_SIZE = 10;
 /** A new job wakes a worker through NOTIFY. A retried or delayed job is found only by polling. */
 const POLLING_INTERVAL_SECONDS = 10;
@@ -24,6 +27,17 @@ const QUEUE_OPTIONS = {
 };
 
 export const MAX_RETRY_PERIOD_SECONDS = QUEUE_OPTIONS.retryLimit * QUEUE_OPTIONS.retryDelayMax;
+
+/** A job that an earlier version queued has the priority 0 and no group. */
+export const JOB_PRIORITIES = { high: 1, normal: 0, bulk: -1 };
+export type JobPriority = keyof typeof JOB_PRIORITIES;
+
+export interface JobScheduling {
+  /** Whose job it is, usually a community's id. Workers skip the backlog of a group that is at its concurrency. */
+  groupId: string;
+  /** Defaults to `normal`. */
+  priority?: JobPriority;
+}
 
 export interface Worker {
   queueName: string;
@@ -43,28 +57,43 @@ interface Queue<Payload> extends Worker {
   ): Promise<void>;
 }
 
+export function scheduleByCommunity({ communityId }: { communityId: string }): JobScheduling {
+  return { groupId: communityId };
+}
+
 /** A job whose handler throws is retried, so `handleJob` must be safe to repeat. */
 export function defineQueue<Payload extends object>(
   queueName: string,
   handleJob: (context: Context, payload: Payload) => Promise<void>,
+  getScheduling: (payload: Payload) => JobScheduling,
 ): Queue<Payload> {
   return {
     queueName,
 
     async enqueue(transaction, jobQueue, payloads, delaySeconds) {
       if (payloads.length > 0) {
-        const jobs = payloads.map((data) => ({ data, startAfter: delaySeconds }));
+        const jobs = payloads.map((data) => {
+          const { groupId, priority = 'normal' } = getScheduling(data);
+          return {
+            data,
+            group: { id: groupId },
+            priority: JOB_PRIORITIES[priority],
+            startAfter: delaySeconds,
+          };
+        });
         await jobQueue.insert(queueName, jobs, { db: fromKysely(transaction) });
       }
     },
 
     async start(context) {
       const options = {
-        batchSize: BATCH_SIZE,
+        // With larger batches, the jobs of one group could occupy every worker.
+        batchSize: 1,
         burstWhenBatchFull: true,
         notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
         perJobResults: true,
         localConcurrency: WORKER_CONCURRENCY,
+        localGroupConcurrency: GROUP_CONCURRENCY,
       } as const;
       await context.jobQueue.work<Payload, unknown, typeof options>(queueName, options, (jobs) =>
         Promise.all(

@@ -7,6 +7,7 @@ import { runReminderJob } from '../modules/money/reminders';
 import { deleteExpiredTokens } from '../modules/people/auth';
 import { deleteUnclaimedAttachments } from '../modules/platform/attachments';
 import { deleteOrphanedFiles } from '../modules/platform/files';
+import { runHeldEmailJob } from '../modules/platform/notifications';
 import { runRequestClosingJob } from '../modules/property/requests';
 
 const SCHEDULER_QUEUE_NAME = 'scheduler';
@@ -25,6 +26,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['reminders', runReminderJob],
   ['request-closing', runRequestClosingJob],
   ['daily-reports', runDailyReportJob],
+  ['held-emails', runHeldEmailJob],
   ['expired-tokens', deleteExpiredTokens],
   ['unclaimed-attachments', deleteUnclaimedAttachments],
   ['orphaned-files', deleteOrphanedFiles],

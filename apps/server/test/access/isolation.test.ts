@@ -85,7 +85,7 @@ describe("with the caller's own communityId", () => {
       return callers.board.send(endpoints.sendInvitations, { id, residentIds: [records.inviteeId] });
     });
 
-    expect(body).toEqual({ sentCount: 1 });
+    expect(body).toEqual({ sentCount: 1, heldCount: 0 });
   });
 });
 

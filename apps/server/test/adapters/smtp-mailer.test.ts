@@ -27,6 +27,11 @@ function createRefusal(responseCode, message = 'Refused') {
   return (_address, _session, respond) => respond(Object.assign(new Error(message), { responseCode }));
 }
 
+function createDataRefusal(responseCode, message) {
+  const refuse = createRefusal(responseCode, message);
+  return (stream, session, respond) => stream.resume().on('end', () => refuse(stream, session, respond));
+}
+
 test('sends a plain-text part and an HTML part', async () => {
   const { mailer, messages } = await createMailerWithServer();
 
@@ -78,8 +83,13 @@ test.each(['subject', 'senderName'])('adds no header for a line break in %s', as
   expect(messages[0].headers.has('cc')).toBe(false);
 });
 
-test('reports a 5xx reply to the recipient as permanent', async () => {
-  const { mailer } = await createMailerWithServer({ onRcptTo: createRefusal(550) });
+test.each([
+  ['a 5xx reply to the recipient', { onRcptTo: createRefusal(550) }],
+  ['an unknown mailbox', { onRcptTo: createRefusal(550, '5.1.1 User unknown in relay recipient table') }],
+  ['an oversized message', { onData: createDataRefusal(552, '5.3.4 Error: message file too big') }],
+  ["SES's size limit", { onData: createDataRefusal(554, 'Message length is more than 10485760 bytes long') }],
+])('reports %s as permanent', async (_description, handlers) => {
+  const { mailer } = await createMailerWithServer(handlers);
 
   await expect(mailer.sendEmail(EMAIL)).rejects.toBeInstanceOf(EmailRejectedError);
 });
@@ -90,11 +100,34 @@ test.each([
   ['a missing login', { onRcptTo: createRefusal(530, 'Authentication required') }],
   ['a refusal to relay', { onRcptTo: createRefusal(554, '5.7.1 Relay access denied') }],
   ['an exhausted quota', { onRcptTo: createRefusal(550, '5.4.5 Daily sending limit exceeded') }],
+  ['a delayed refusal of the sender', { onRcptTo: createRefusal(550, 'Sender verify failed') }],
+  ['a bare refusal to relay', { onRcptTo: createRefusal(550, 'relay not permitted') }],
+  [
+    "SendGrid's unverified sender",
+    { onData: createDataRefusal(550, 'The from address does not match a verified Sender Identity.') },
+  ],
+  [
+    "SES's unverified sender",
+    { onData: createDataRefusal(554, 'Message rejected: Email address is not verified.') },
+  ],
+  ['a content filter', { onData: createDataRefusal(552, '5.7.0 This message was blocked') }],
 ])('reports %s as temporary', async (_description, handlers) => {
   const { mailer } = await createMailerWithServer(handlers);
 
   await expect(mailer.sendEmail(EMAIL)).rejects.not.toBeInstanceOf(EmailRejectedError);
 });
+
+test.each([451, 550])(
+  "puts a %i reply in the error, without the recipient's address",
+  async (responseCode) => {
+    const onRcptTo = createRefusal(responseCode, '<dana@example.com> is unavailable');
+    const { mailer } = await createMailerWithServer({ onRcptTo });
+
+    await expect(mailer.sendEmail(EMAIL)).rejects.toThrow(
+      `reply=${responseCode} <[recipient]> is unavailable`,
+    );
+  },
+);
 
 test('times out when the server stops replying', async () => {
   const { mailer } = await createMailerWithServer({ onRcptTo: () => undefined }, { timeoutMs: 300 });

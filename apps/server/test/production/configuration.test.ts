@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseConfiguration, productionSettingsSchema } from '../../src/configuration';
+import { getLimitSettings, parseConfiguration, productionSettingsSchema } from '../../src/configuration';
 import { FIXED_SETTINGS } from '../support/server-process';
 
 function parseSettings(overrides) {
@@ -11,6 +11,19 @@ test('treats a blank optional setting as unset', () => {
   const configuration = parseSettings({ SMTP_PORT: '', SMTP_USER: '' });
 
   expect([configuration.SMTP_PORT, configuration.SMTP_USER]).toEqual([587, undefined]);
+});
+
+test('limits e-mails, uploads and storage by default', () => {
+  expect(getLimitSettings(parseSettings({}))).toEqual({
+    dailyEmailLimit: 25,
+    verifiedDailyEmailLimit: 500,
+    dailyUploadLimitBytes: 500 * 1024 ** 2,
+    storageLimitBytes: 20 * 1024 ** 3,
+  });
+});
+
+test('never gives a verified board the lower e-mail limit', () => {
+  expect(getLimitSettings(parseSettings({ DAILY_EMAIL_LIMIT: '2000' })).verifiedDailyEmailLimit).toBe(2000);
 });
 
 test('removes the trailing slash of PUBLIC_URL', () => {
@@ -42,6 +55,8 @@ test.each([
     { ANDROID_PACKAGE_NAME: 'org.hoaboard.app', ANDROID_CERTIFICATE_FINGERPRINTS: 'AB:CD' },
     'ANDROID_CERTIFICATE_FINGERPRINTS must list SHA-256 fingerprints, each 32 hexadecimal pairs with colons',
   ],
+  [{ STORAGE_LIMIT_GB: '20 GB' }, 'STORAGE_LIMIT_GB must be a whole number from 1 to 999999999'],
+  [{ DAILY_EMAIL_LIMIT: '0' }, 'DAILY_EMAIL_LIMIT must be a whole number from 1 to 999999999'],
   [{ PORT: '70000' }, 'PORT must be a port number'],
   [{ PUBLIC_URL: 'hoa.example.com:3000' }, 'PUBLIC_URL must start with https:// or http://'],
   [

@@ -31,6 +31,8 @@ export async function createProductionSettings() {
   return {
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
+    DAILY_EMAIL_LIMIT: '1000000',
+    DAILY_UPLOAD_LIMIT_MB: '1000000',
     ...FIXED_SETTINGS,
   };
 }

@@ -1,4 +1,4 @@
-import { endpoints, formatCount } from '@hoa/contract';
+import { endpoints, formatCount, formatNumber, type EndpointResponse } from '@hoa/contract';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../api/hooks';
@@ -9,12 +9,23 @@ import { OnlineButton } from '../actions/OnlineButton';
 import { useConfirmedAction } from '../actions/use-action';
 import { useFeedback } from '../actions/use-feedback';
 
+export type InvitationResult = EndpointResponse<typeof endpoints.sendInvitations>;
+
+export function describeInvitations({ sentCount, heldCount }: InvitationResult): string {
+  if (heldCount === 0) {
+    return `Sending ${formatCount(sentCount, 'invitation')}`;
+  }
+  return heldCount === sentCount
+    ? `${formatCount(heldCount, 'invitation is', 'invitations are')} on hold`
+    : `Sending ${formatCount(sentCount - heldCount, 'invitation')}, with ${formatNumber(heldCount)} on hold`;
+}
+
 interface SendInvitationsButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   /** Omit to invite everyone who is not on the app. */
   residentIds?: string[];
   confirmation?: Confirmation;
   /** Takes the place of the toast that reports the result. */
-  onSuccess?: (invitationCount: number) => void;
+  onSuccess?: (result: InvitationResult) => void;
 }
 
 export function SendInvitationsButton({
@@ -29,12 +40,12 @@ export function SendInvitationsButton({
   const { showSuccess } = useFeedback();
   const sendInvitations = useEndpointMutation(endpoints.sendInvitations);
   const sendAction = useConfirmedAction(confirmation, async () => {
-    const { sentCount } = await sendInvitations({ id, residentIds });
+    const result = await sendInvitations({ id, residentIds });
     setId(generateId());
     if (onSuccess === undefined) {
-      showSuccess(`Sending ${formatCount(sentCount, 'invitation')}.`);
+      showSuccess(`${describeInvitations(result)}.${result.heldCount > 0 ? ' Open Today to see why.' : ''}`);
     } else {
-      onSuccess(sentCount);
+      onSuccess(result);
     }
   });
   return (

@@ -19,6 +19,7 @@ export function buildDelivery(fields = {}) {
     deviceCount: 31,
     sendingEmailCount: 0,
     sendingDeviceCount: 0,
+    heldEmailCount: 0,
     failedEmailCount: 0,
     unreachedUnitCount: 0,
     unreachedUnits: [],

@@ -60,6 +60,7 @@ export function buildDashboard(fields = {}) {
     violationsAwaitingAction: { count: 0, items: [] },
     noticesToMail: { count: 0, items: [] },
     joinRequestCount: 0,
+    heldEmails: null,
     ...fields,
   };
 }

@@ -128,7 +128,7 @@ describe('a person', () => {
 
   test('who is not on the app is invited alone', async () => {
     const { server } = await launchWithPerson('Person', { member: null, isInvitable: true });
-    server.setResponse(endpoints.sendInvitations, { sentCount: 1 });
+    server.setResponse(endpoints.sendInvitations, { sentCount: 1, heldCount: 0 });
 
     await pressButton('E-mail an invitation');
 
@@ -150,7 +150,7 @@ describe('Invite', () => {
 
   test('e-mails everyone who is not on the app', async () => {
     const { server } = await launchWithPerson('Invite');
-    server.setResponse(endpoints.sendInvitations, { sentCount: 3 });
+    server.setResponse(endpoints.sendInvitations, { sentCount: 3, heldCount: 0 });
 
     await pressButton('E-mail 3 invitations');
 

@@ -89,7 +89,7 @@ async function openImport({ preview = buildPreview(), sizeBytes = 900 } = {}) {
     invitableCount: 2,
     counts,
   });
-  device.server.setResponse(endpoints.sendInvitations, { sentCount: 2 });
+  device.server.setResponse(endpoints.sendInvitations, { sentCount: 2, heldCount: 0 });
   await launchApp(device, 'RosterImport');
   return device;
 }

@@ -28,6 +28,7 @@ export const accountExpectations = {
   })),
   deleteAccount: allowCallers(USERS),
   registerDeviceToken: allowCallers(USERS, () => ({ token: 'ExponentPushToken[phone]' })),
+  getHeldEmails: allowCallers(BOARD),
   getNotificationPreferences: allowCallers(MEMBERS),
   setNotificationPreference: allowCallers(MEMBERS, () => ({
     kind: 'request',

@@ -107,6 +107,7 @@ test('shows the board how many it went to', async () => {
     deviceCount: 1,
     sendingEmailCount: 0,
     sendingDeviceCount: 0,
+    heldEmailCount: 0,
     failedEmailCount: 0,
     unreachedUnitCount: 0,
     unreachedUnits: [],
@@ -152,6 +153,7 @@ test('shows the board each unit whose only address was refused', async () => {
   const { delivery } = await deliverAnnouncement(community);
 
   expect(delivery).toMatchObject({
+    heldEmailCount: 0,
     failedEmailCount: 3,
     unreachedUnits: [
       { label: '8A', reason: 'failed' },

@@ -72,7 +72,7 @@ test('inviting everyone e-mails each address that is not on the app once', async
   await addRosterOwner(unit, { name: 'Tom Ortiz', email: EMAIL });
   await addRosterOwner(unit, { name: 'Walter Boyd' });
 
-  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
+  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1, heldCount: 0 });
   expect(await getSentEmails(server)).toMatchObject([{ to: EMAIL }]);
 });
 
@@ -83,7 +83,10 @@ test('concurrent repeats of an invitation id send one e-mail', async () => {
 
   const responses = await Promise.all(range(2).map(() => board.call(endpoints.sendInvitations, { id })));
 
-  expect(responses).toEqual([{ sentCount: 1 }, { sentCount: 1 }]);
+  expect(responses).toEqual([
+    { sentCount: 1, heldCount: 0 },
+    { sentCount: 1, heldCount: 0 },
+  ]);
   expect(await getSentEmails(server)).toHaveLength(1);
 });
 
@@ -116,6 +119,7 @@ test("another community's resident is not invited", async () => {
 
   expect(await board.call(endpoints.sendInvitations, { residentIds: [resident.id] })).toEqual({
     sentCount: 0,
+    heldCount: 0,
   });
 });
 
@@ -124,7 +128,7 @@ test('a removed member is not invited', async () => {
   const { membershipId } = await createResident(unit);
   await board.call(endpoints.removeMember, { membershipId });
 
-  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 0 });
+  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 0, heldCount: 0 });
 });
 
 test("a former member's row is invited once the board gives it another address", async () => {
@@ -135,5 +139,5 @@ test("a former member's row is invited once the board gives it another address",
 
   await board.call(endpoints.updateResident, { residentId, name, email: EMAIL });
 
-  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
+  expect(await board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1, heldCount: 0 });
 });

@@ -204,7 +204,7 @@ test("makes a former member's row invitable at a new address", async () => {
 
   await importLines(community, ['1,Ana,new@x.org,200,0']);
 
-  expect(await community.board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1 });
+  expect(await community.board.call(endpoints.sendInvitations)).toEqual({ sentCount: 1, heldCount: 0 });
 });
 
 test('erases nothing for a blank cell', async () => {

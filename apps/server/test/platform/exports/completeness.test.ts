@@ -16,6 +16,8 @@ const TABLES_WITHOUT_CSV = {
   autopayExceptions: 'Prevents duplicate e-mails',
   paymentAccounts: 'Holds only a processor reference and its status',
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
+  heldNotifications: 'E-mails that wait for the daily limit',
+  emailLimitExemptions: 'Marks a community without a daily e-mail limit',
   notificationPreferences: "Each person's private settings",
   letterReads: "Unread badges; the violation's history has the read event",
   joinOutcomes: 'Explains a late decision; Activity has each decision',

@@ -7,6 +7,7 @@ test.each([
   [1_048_575, '1 MB'],
   [3_250_586, '3.1 MB'],
   [26_214_400, '25 MB'],
+  [21_474_836_480, '20 GB'],
 ])('formats %i bytes as %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(sizeBytes)).toBe(expectedText);
 });

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { releaseFiles, storeFile, writeFile } from '../../../src/modules/platform/files';
+import { releaseFiles, storeFile, writeFile } from '../../../src/modules/platform/files/storage';
 import { uploadDocument } from '../../governance/documents/support';
 import { createCommunity, createTestServer, runJob } from '../../support';
 import { listStoredFiles } from '../../support/files';
@@ -64,8 +64,8 @@ test('keeps a recent file whose record may still commit', async () => {
 });
 
 test('keeps a committed photo and its thumbnail', async () => {
-  const { server, database, fileStore, actor } = await createFixture();
-  await storeFile(database, fileStore, actor, 'requests', PHOTO);
+  const { server, database, actor } = await createFixture();
+  await storeFile(database, server.context, actor, 'requests', PHOTO);
 
   await runJob(server, 'orphaned-files', TWO_DAYS_LATER);
 
@@ -74,7 +74,7 @@ test('keeps a committed photo and its thumbnail', async () => {
 
 test('examines a committed file only once', async () => {
   const { server, database, fileStore, actor } = await createFixture();
-  await storeFile(database, fileStore, actor, 'requests', PHOTO);
+  await storeFile(database, server.context, actor, 'requests', PHOTO);
 
   await runJob(server, 'orphaned-files');
 

@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { vi } from 'vitest';
 import { EmailRejectedError } from '../../../src/interfaces/mailer';
@@ -13,6 +14,23 @@ export async function createNotifiedResident(serverOptions) {
   const fixture = await createCommunityWithResident(serverOptions);
   await fixture.resident.call(endpoints.registerDeviceToken, { token: DANA_TOKEN });
   return fixture;
+}
+
+export const LOW_EMAIL_LIMITS = { dailyEmailLimit: 2, verifiedDailyEmailLimit: 4 };
+
+/** Returns `count` addresses that belong to no member, in alphabetical order up to 10. */
+export function buildAddresses(count, prefix = 'owner') {
+  return range(count).map((index) => `${prefix}${index}@example.org`);
+}
+
+/** Queues an e-mail to `count` non-members. */
+export function enqueueMailing(community, count, { prefix, ...fields } = {}) {
+  const audience = { type: 'addresses', emails: buildAddresses(count, prefix) };
+  return enqueueTestNotification(community, { audience, ...fields });
+}
+
+export async function listEmailedNonMembers(server) {
+  return (await getEmailedAddresses(server)).filter((address) => address.endsWith('@example.org'));
 }
 
 export function enqueueTestNotification(community, fields = {}) {

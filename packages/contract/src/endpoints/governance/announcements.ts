@@ -45,6 +45,7 @@ const announcementDeliverySchema = v.object({
   deviceCount: v.number(),
   sendingEmailCount: v.number(),
   sendingDeviceCount: v.number(),
+  heldEmailCount: v.number(),
   failedEmailCount: v.number(),
   unreachedUnitCount: v.number(),
   /** The first few; `listUnreachedUnits` has them all. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import { balanceStatusSchema, monthlyCollectionSchema, overdueOwnershipSchema } from '../money/ledger';
 import { autopayDebitSchema } from '../money/payments/activity';
+import { heldEmailSummarySchema } from '../platform/notifications';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
 import { violationSummarySchema } from '../property/violations/violations';
@@ -64,6 +65,8 @@ const boardDashboardSchema = v.object({
   violationsAwaitingAction: v.object({ count: v.number(), items: v.array(violationSummarySchema) }),
   noticesToMail: v.object({ count: v.number(), items: v.array(noticeSummarySchema) }),
   joinRequestCount: v.number(),
+  /** Null while no e-mail is held. */
+  heldEmails: v.nullable(heldEmailSummarySchema),
 });
 export type BoardDashboard = v.InferOutput<typeof boardDashboardSchema>;
 

@@ -64,6 +64,10 @@ export const joinRequestEndpoints = defineEndpoints({
       id: v.optional(idField),
       residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.rosterRowCount))),
     }),
-    response: v.object({ sentCount: v.number() }),
+    response: v.object({
+      sentCount: v.number(),
+      /** The part of `sentCount` that the daily e-mail limit holds. */
+      heldCount: v.number(),
+    }),
   },
 });

@@ -20,6 +20,29 @@ const notificationPreferenceSchema = v.object({
 });
 export type NotificationPreference = v.InferOutput<typeof notificationPreferenceSchema>;
 
+const emailAllowanceSchema = v.object({
+  /** The e-mails a day to people who are not members; null once the limit has ended. */
+  dailyLimit: v.nullable(v.number()),
+  /** What `dailyLimit` becomes when a board member verifies their address; null if that would not raise it. */
+  verifiedDailyLimit: v.nullable(v.number()),
+  /** When the next day's allowance starts; null while some of the current one is left. */
+  exhaustedUntil: v.nullable(v.string()),
+});
+export type EmailAllowance = v.InferOutput<typeof emailAllowanceSchema>;
+
+export const heldEmailSummarySchema = v.object({ ...emailAllowanceSchema.entries, heldCount: v.number() });
+export type HeldEmailSummary = v.InferOutput<typeof heldEmailSummarySchema>;
+
+const heldEmailsSchema = v.object({
+  ...heldEmailSummarySchema.entries,
+  /** In the order in which their release starts. */
+  kinds: v.array(v.object({ kind: v.picklist(NOTIFICATION_KINDS), heldCount: v.number() })),
+  /** Who can lift the limit, as far as the server's settings name them. */
+  operatorName: v.nullable(v.string()),
+  operatorEmail: v.nullable(v.string()),
+});
+export type HeldEmails = v.InferOutput<typeof heldEmailsSchema>;
+
 export const notificationEndpoints = defineEndpoints({
   registerDeviceToken: {
     method: 'POST',
@@ -40,5 +63,11 @@ export const notificationEndpoints = defineEndpoints({
     url: '/communities/:communityId/notification-preferences',
     access: 'member',
     request: notificationPreferenceSchema,
+  },
+  getHeldEmails: {
+    method: 'GET',
+    url: '/communities/:communityId/held-emails',
+    access: 'board',
+    response: heldEmailsSchema,
   },
 });

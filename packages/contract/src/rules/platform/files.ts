@@ -1,5 +1,6 @@
 const BYTES_PER_KILOBYTE = 1024;
-const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
+export const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
+export const BYTES_PER_GIGABYTE = 1024 * BYTES_PER_MEGABYTE;
 
 /** File systems allow 255 bytes a name, and a character takes up to four. */
 const MAX_BASE_NAME_LENGTH = 60;
@@ -39,6 +40,9 @@ export interface StoredPhoto {
 
 /** Formats `84 KB`, `1.2 MB` or `25 MB`. */
 export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes >= BYTES_PER_GIGABYTE) {
+    return `${Number((sizeBytes / BYTES_PER_GIGABYTE).toFixed(1))} GB`;
+  }
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
   return kilobytes < BYTES_PER_KILOBYTE
     ? `${kilobytes} KB`

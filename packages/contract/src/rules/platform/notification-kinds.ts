@@ -1,3 +1,5 @@
+import { formatCount } from '../text';
+
 /** The `data.kind` of a push. The comment on each kind names the record that `data.refId` identifies. */
 export const NOTIFICATION_KINDS = [
   'notice', // notice
@@ -6,6 +8,7 @@ export const NOTIFICATION_KINDS = [
   'new_request', // request
   'comment', // request
   'daily_report', // daily report
+  'held_emails', // community
   'join', // unit
   'join_decision', // community
   'access_granted', // community
@@ -33,6 +36,7 @@ export const SILENT_NOTIFICATION_KINDS: NotificationKind[] = [
   'receipt',
   'payment_problem',
   'autopay',
+  'held_emails',
 ];
 
 /** Why nobody in a unit gets a notification. */
@@ -51,9 +55,19 @@ export function isUnreachableReason(status: string): status is UnreachableReason
 export const NOTIFICATION_CHANNELS = ['push', 'email'] as const;
 export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
 
-/** `sent` means that the mail or push service accepted the message, and `failed` that it will not be retried. */
-export const DELIVERY_STATUSES = ['sending', 'sent', 'failed'] as const;
+/**
+ * `held` means that an e-mail is past the community's daily limit, `sent` that the mail or push service accepted
+ * the message, and `failed` that it will not be retried.
+ */
+export const DELIVERY_STATUSES = ['held', 'sending', 'sent', 'failed'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
+
+/** `dailyLimit` is null once the limit has ended. */
+export function describeEmailLimit(dailyLimit: number | null): string {
+  return dailyLimit === null
+    ? 'Your community has no daily limit on e-mails.'
+    : `To prevent spam, your community can send ${formatCount(dailyLimit, 'e-mail')} a day to people who aren't on the app.`;
+}
 
 /** `opt_out` is on until the recipient turns it off; `opt_in` is off until they turn it on. */
 type DeliveryRule = 'always' | 'opt_out' | 'opt_in' | 'never';
@@ -72,6 +86,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   new_request: { push: 'opt_out', email: 'never', isBoardOnly: true },
   comment: { push: 'opt_out', email: 'never' },
   daily_report: { push: 'opt_out', email: 'opt_in', isBoardOnly: true },
+  held_emails: { push: 'always', email: 'always', isBoardOnly: true },
   join: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   join_decision: { push: 'always', email: 'always' },
   access_granted: { push: 'always', email: 'always' },
@@ -97,6 +112,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   new_request: 'New requests',
   comment: 'Comments on requests',
   daily_report: 'Daily reports',
+  held_emails: 'E-mails on hold',
   join: 'New members',
   join_decision: 'Your requests to join',
   access_granted: 'New roles',

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
+import { DeliveryPoller, formatHeldCount, HeldEmailsRow } from '../../../components/details/DeliveryStatus';
 import { Banner, DetailRow, Footnote, RowGroup, Section } from '../../../ui';
 import { UnreachedUnitRow } from './UnreachedUnitsScreen';
 
@@ -35,12 +35,13 @@ function formatProgress(sentCount: number, sendingCount: number, singular: strin
 }
 
 function DeliveryCounts({ delivery }: { delivery: AnnouncementDelivery }): ReactNode {
-  const { emailCount, sendingEmailCount, failedEmailCount, deviceCount, sendingDeviceCount } = delivery;
+  const { emailCount, sendingEmailCount, heldEmailCount, failedEmailCount, deviceCount, sendingDeviceCount } =
+    delivery;
   return (
     <RowGroup>
       <DetailRow
         label="By e-mail"
-        value={formatProgress(emailCount, sendingEmailCount, 'address', 'addresses')}
+        value={formatProgress(emailCount, sendingEmailCount + heldEmailCount, 'address', 'addresses')}
       />
       {deviceCount + sendingDeviceCount > 0 && (
         <DetailRow label="By notification" value={formatProgress(deviceCount, sendingDeviceCount, 'phone')} />
@@ -60,8 +61,9 @@ export function DeliveryReport({ announcementId, delivery, onPoll }: DeliveryRep
   if (delivery === null) {
     return <SendingBanner onPoll={onPoll} />;
   }
-  const { unreachedUnitCount, unreachedUnits } = delivery;
+  const { heldEmailCount, unreachedUnitCount, unreachedUnits } = delivery;
   const isSending = delivery.sendingEmailCount + delivery.sendingDeviceCount > 0;
+  const isComplete = !isSending && heldEmailCount === 0;
   const seeAllAction = {
     label: 'See all',
     onPress: () => navigation.navigate('UnreachedUnits', { announcementId }),
@@ -69,9 +71,10 @@ export function DeliveryReport({ announcementId, delivery, onPoll }: DeliveryRep
   return (
     <>
       {isSending && <SendingBanner onPoll={onPoll} />}
-      <Section title={isSending ? 'So far' : 'Sent to'}>
+      {heldEmailCount > 0 && <HeldEmailsRow title={formatHeldCount(heldEmailCount)} />}
+      <Section title={isComplete ? 'Sent to' : 'So far'}>
         <DeliveryCounts delivery={delivery} />
-        {!isSending && unreachedUnitCount === 0 && (
+        {isComplete && unreachedUnitCount === 0 && (
           <Footnote icon={CircleCheck}>It went to every unit.</Footnote>
         )}
       </Section>

@@ -1,9 +1,17 @@
-import { endpoints, formatCount, formatDate, type BoardDashboard } from '@hoa/contract';
+import {
+  endpoints,
+  formatCount,
+  formatDate,
+  formatInstant,
+  type BoardDashboard,
+  type HeldEmailSummary,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
+import { formatHeldCount, HeldEmailsRow } from '../../../components/details/DeliveryStatus';
 import { InviteCard } from '../../../components/people/InviteCard';
 import { PasswordOffer } from '../../../components/people/PasswordOffer';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
@@ -62,6 +70,23 @@ function JoinRequestsCard({ requestCount }: { requestCount: number }): ReactNode
   );
 }
 
+function describeRelease({ verifiedDailyLimit, exhaustedUntil }: HeldEmailSummary, timeZone: string): string {
+  if (exhaustedUntil === null) {
+    return 'More are about to go out';
+  }
+  const releaseTime = formatInstant(exhaustedUntil, timeZone, 'weekdayTime');
+  return verifiedDailyLimit === null
+    ? `More go out ${releaseTime}, or have the daily limit lifted`
+    : `Verify your e-mail address to send more now, or wait until ${releaseTime}`;
+}
+
+function HeldEmailsCard({ summary }: { summary: HeldEmailSummary }): ReactNode {
+  const { timeZone } = useMembership();
+  return (
+    <HeldEmailsRow title={formatHeldCount(summary.heldCount)} subtitle={describeRelease(summary, timeZone)} />
+  );
+}
+
 function NoCollections(): ReactNode {
   return (
     <Section title="Collections">
@@ -81,6 +106,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
   const hasChart = hasCollections(dashboard);
   return (
     <>
+      {dashboard.heldEmails && <HeldEmailsCard summary={dashboard.heldEmails} />}
       {setup && !setup.hasOtherMembers && <InviteCard inviteCode={dashboard.inviteCode} />}
       {setup && <SetupChecklist setup={setup} />}
       <DailyReportCard dashboard={dashboard} />

@@ -12,6 +12,7 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
     countOpenRequests(dashboard),
     violationsAwaitingAction.count,
     joinRequestCount,
+    dashboard.heldEmails?.heldCount ?? 0,
   ];
   return counts.some((count) => count > 0);
 }

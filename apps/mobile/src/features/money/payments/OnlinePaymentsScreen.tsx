@@ -14,9 +14,9 @@ import { useAction } from '../../../components/actions/use-action';
 import { StatusHeader } from '../../../components/details/StatusHeader';
 import { IconRows } from '../../../components/rows/IconRows';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { StatusSkeleton } from '../../../components/screens/StatusSkeleton';
 import { useServices } from '../../../services';
 import { Banner, Footnote, Section } from '../../../ui';
-import { StatusSkeleton } from './StatusSkeleton';
 
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';
 

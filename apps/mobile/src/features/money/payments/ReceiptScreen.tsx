@@ -17,9 +17,9 @@ import { DoneButton } from '../../../components/actions/DoneButton';
 import { StatusHeader } from '../../../components/details/StatusHeader';
 import { useEndpointPath, useShareFile } from '../../../components/files/use-remote-file';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { StatusSkeleton } from '../../../components/screens/StatusSkeleton';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, DetailRow, HeaderRight, IconButton, RowGroup, sizes, useColors } from '../../../ui';
-import { StatusSkeleton } from './StatusSkeleton';
 
 const EMAIL_MESSAGE = 'A receipt is on its way to your inbox.';
 

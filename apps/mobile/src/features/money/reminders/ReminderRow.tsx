@@ -34,6 +34,9 @@ function describeStatus(
   if (lastRemindedOn === null) {
     return 'Not reminded yet';
   }
+  if (deliveryStatus === 'held') {
+    return 'Reminder on hold: daily e-mail limit';
+  }
   if (deliveryStatus === 'sending') {
     return 'Reminder on its way';
   }

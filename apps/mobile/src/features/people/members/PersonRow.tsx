@@ -15,6 +15,9 @@ export function describeAppStatus(
   if (isFormerMember) {
     return 'No longer on the app · Gets no e-mail';
   }
+  if (invitationStatus === 'held') {
+    return 'Invitation on hold';
+  }
   if (invitationStatus === 'sending') {
     return 'Sending the invitation';
   }

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
-import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
+import { DeliveryPoller, HeldEmailsRow } from '../../../components/details/DeliveryStatus';
 import { SendInvitationsButton } from '../../../components/people/SendInvitationsButton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -17,8 +17,9 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
       query={query}
       subject="this member"
       skeleton={<PersonSkeleton />}
-      renderFooter={({ id, isInvitable, invitedAt }) =>
-        isInvitable && (
+      renderFooter={({ id, isInvitable, invitedAt, invitationStatus }) =>
+        isInvitable &&
+        invitationStatus !== 'held' && (
           <SendInvitationsButton
             label={invitedAt === null ? 'E-mail an invitation' : 'E-mail the invitation again'}
             residentIds={[id]}
@@ -36,6 +37,9 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
               title="Check the e-mail address."
               message="Correct it, then invite them again."
             />
+          )}
+          {person.isInvitable && person.invitationStatus === 'held' && (
+            <HeldEmailsRow title="The invitation goes out later" />
           )}
           <ContactRows person={person} />
           {person.member !== null && <MemberActions member={person.member} unit={person.unit} />}

@@ -3,26 +3,35 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { useAnnounceResult } from '../../../components/actions/use-feedback';
-import { SendInvitationsButton } from '../../../components/people/SendInvitationsButton';
+import {
+  describeInvitations,
+  SendInvitationsButton,
+  type InvitationResult,
+} from '../../../components/people/SendInvitationsButton';
 import { Banner, Footnote } from '../../../ui';
 
 export function InvitationOffer(): ReactNode {
   const invitableCount = useEndpointQuery(endpoints.getMemberSummary, {}).data?.invitableCount ?? 0;
   const announceResult = useAnnounceResult();
-  const [sentCount, setSentCount] = useState<number>();
+  const [result, setResult] = useState<InvitationResult>();
 
-  function showResult(invitationCount: number): void {
-    setSentCount(invitationCount);
-    announceResult('success', 'Sending the invitations.');
+  function showResult(newResult: InvitationResult): void {
+    setResult(newResult);
+    announceResult('success', describeInvitations(newResult));
   }
 
-  if (sentCount !== undefined) {
+  if (result !== undefined) {
+    const isHeld = result.heldCount > 0;
     return (
       <Banner
-        tone="primary"
+        tone={isHeld ? 'warning' : 'primary'}
         icon={MailCheck}
-        title={`Sending ${formatCount(sentCount, 'invitation')}`}
-        message="You'll hear when someone joins."
+        title={describeInvitations(result)}
+        message={
+          isHeld
+            ? "You've reached the daily e-mail limit. Open Today to send the rest sooner."
+            : "You'll hear when someone joins."
+        }
       />
     );
   }

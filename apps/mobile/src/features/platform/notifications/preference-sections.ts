@@ -29,6 +29,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   autopay: { section: 'Dues', description: 'The amount or setup changes' },
   request: { section: 'Requests', description: 'Work starts or is finished' },
   comment: { section: 'Requests', description: 'Someone adds a comment' },
+  held_emails: null,
   join_decision: null,
   access_granted: null,
   access_revoked: null,

@@ -14,6 +14,8 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
       return { name: 'Request', params: { requestId: refId } };
     case 'daily_report':
       return { name: 'DailyReport', params: { reportId: refId } };
+    case 'held_emails':
+      return { name: 'HeldEmails', params: undefined };
     case 'join':
       return { name: 'Members', params: undefined };
     case 'dues':

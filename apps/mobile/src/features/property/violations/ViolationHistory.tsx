@@ -19,7 +19,7 @@ const STEPS_BY_KIND: Record<ViolationEventKind, Omit<TimelineStep, 'key'>> = {
   edited: { title: 'Edited', icon: Pencil, tone: 'neutral' },
   noticed: { title: 'Notice issued', icon: Send, tone: 'info' },
   mailed: { title: 'Notice mailed', icon: Mail, tone: 'info' },
-  copied: { title: 'Copy sent to a tenant', icon: Send, tone: 'info' },
+  copied: { title: 'Copied to a tenant', icon: Send, tone: 'info' },
   read: { title: 'Opened in the app', icon: Eye, tone: 'info' },
   acknowledged: { title: 'Acknowledged', tone: 'info' },
   responded: { title: 'Owner responded', icon: MessageSquare, tone: 'info' },

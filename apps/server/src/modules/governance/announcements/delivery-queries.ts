@@ -20,7 +20,7 @@ const QUEUED_COUNT_COLUMNS = { email: 'emailCount', push: 'deviceCount' };
  * It subtracts from the queued count, because an announcement can be older than the record of deliveries.
  */
 export function selectSentCount(channel: NotificationChannel): RawBuilder<number> {
-  const unsentCount = selectDestinationCount('announcementId', channel, ['sending', 'failed']);
+  const unsentCount = selectDestinationCount('announcementId', channel, ['held', 'sending', 'failed']);
   return sql`${sql.ref(QUEUED_COUNT_COLUMNS[channel])} - ${unsentCount}`;
 }
 
@@ -61,6 +61,7 @@ export async function findDelivery(
       selectSentCount('push').as('deviceCount'),
       selectDestinationCount('announcementId', 'email', ['sending']).as('sendingEmailCount'),
       selectDestinationCount('announcementId', 'push', ['sending']).as('sendingDeviceCount'),
+      selectDestinationCount('announcementId', 'email', ['held']).as('heldEmailCount'),
       selectDestinationCount('announcementId', 'email', ['failed']).as('failedEmailCount'),
       sql<number>`(select count(*) from ${unreachedOwnerships} as unreached)`.as('unreachedUnitCount'),
     ])

@@ -2,7 +2,7 @@ import type { Announcement } from '@hoa/contract';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
-import { defineQueue, type Worker } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity, type Worker } from '../../../jobs/job-queue';
 import { selectAuthorName } from '../../people/auth';
 import { listOpenOwnerships } from '../../people/communities';
 import {
@@ -80,7 +80,10 @@ async function recordUnreachedUnits(
 }
 
 /** Does nothing for an announcement that was deleted or has already been sent. */
-function sendAnnouncement(context: Context, { announcementId }: { announcementId: string }): Promise<void> {
+function sendAnnouncement(
+  context: Context,
+  { announcementId }: { announcementId: string; communityId: string },
+): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     const announcement = await lockAnnouncement(transaction, announcementId);
     if (announcement === undefined || (await findDelivery(transaction, announcementId)) !== null) {
@@ -100,6 +103,6 @@ function sendAnnouncement(context: Context, { announcementId }: { announcementId
   });
 }
 
-export const announcementQueue = defineQueue('announcements', sendAnnouncement);
+export const announcementQueue = defineQueue('announcements', sendAnnouncement, scheduleByCommunity);
 
 export const announcementWorkers: Worker[] = [announcementQueue];

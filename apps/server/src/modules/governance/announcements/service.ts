@@ -6,6 +6,7 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { NotFoundError, ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { cancelHeldEmails } from '../../platform/notifications';
 import { announcementQueue } from './delivery';
 import { getAnnouncement } from './queries';
 
@@ -36,7 +37,9 @@ export function createAnnouncement(
         })
         .execute();
       await recordAuditEvent(transaction, member, 'notices', `Posted the announcement “${input.title}”`);
-      await announcementQueue.enqueue(transaction, jobQueue, [{ announcementId: id }]);
+      await announcementQueue.enqueue(transaction, jobQueue, [
+        { announcementId: id, communityId: member.communityId },
+      ]);
     }
     return getAnnouncement(transaction, member, id);
   });
@@ -76,6 +79,7 @@ export function deleteAnnouncement(
       .where('id', '=', announcementId)
       .returning('title')
       .executeTakeFirstOrThrow(() => new NotFoundError());
+    await cancelHeldEmails(transaction, announcementId);
     await recordAuditEvent(transaction, member, 'notices', `Deleted the announcement “${title}”`);
   });
 }

@@ -3,6 +3,7 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { getOverdueTotals, listMonthlyCollections, listOverdueOwnerships } from '../../money/ledger';
 import { countJoinRequests } from '../../people/join-requests';
+import { findHeldEmailSummary } from '../../platform/notifications';
 import { countOpenRequests } from '../../property/requests';
 import {
   countViolations,
@@ -53,15 +54,23 @@ async function getViolationSections(
 export async function getBoardDashboard(context: Context, member: Member): Promise<BoardDashboard> {
   const { database } = context;
   const { communityId, today } = member;
-  const [dailyReport, ledgerSections, setupState, violationSections, openRequestCounts, joinRequestCount] =
-    await Promise.all([
-      findLatestReport(database, member, REPORT_ITEM_LIMIT),
-      getLedgerSections(database, member),
-      getSetupState(context, member),
-      getViolationSections(database, member),
-      countOpenRequests(database, { communityId }),
-      countJoinRequests(database, communityId),
-    ]);
+  const [
+    dailyReport,
+    ledgerSections,
+    setupState,
+    violationSections,
+    openRequestCounts,
+    joinRequestCount,
+    heldEmails,
+  ] = await Promise.all([
+    findLatestReport(database, member, REPORT_ITEM_LIMIT),
+    getLedgerSections(database, member),
+    getSetupState(context, member),
+    getViolationSections(database, member),
+    countOpenRequests(database, { communityId }),
+    countJoinRequests(database, communityId),
+    findHeldEmailSummary(context, communityId),
+  ]);
   return {
     ...ledgerSections,
     ...setupState,
@@ -70,5 +79,6 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     dailyReport,
     openRequestCounts,
     joinRequestCount,
+    heldEmails,
   };
 }

@@ -15,9 +15,14 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../../errors';
 import type { UploadedFile } from '../../../http/file-transfer';
-import type { FileStore } from '../../../interfaces/file-store';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { insertFile, readDocumentUpload, releaseFiles, storeFile, writeFile } from '../../platform/files';
+import {
+  readDocumentUpload,
+  releaseFiles,
+  storeFile,
+  storeStreamedUpload,
+  type FileContext,
+} from '../../platform/files';
 import { getDocument } from './queries';
 
 type DocumentFields = Pick<CommunityDocument, 'title' | 'category' | 'visibility'>;
@@ -40,36 +45,31 @@ async function insertDocument(
 }
 
 export async function uploadDocument(
-  { database, fileStore }: Context,
+  context: Context,
   member: Member,
   input: EndpointRequest<typeof endpoints.uploadDocument>,
   upload: UploadedFile,
 ): Promise<DocumentDetail> {
   const { id = randomUUID(), title, category, visibility = getDefaultVisibility(category) } = input;
-  const newFile = await readDocumentUpload({ ...upload, fileName: input.fileName ?? upload.fileName });
-  const file = await writeFile(fileStore, member, 'documents', newFile);
-  const document = await database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'documents', input.id))) {
-      await insertFile(transaction, member, file);
-      await insertDocument(transaction, member, { id, fileId: file.id, title, category, visibility });
-    }
-    return getDocument(transaction, member, id);
+  await storeStreamedUpload(context, member, {
+    directory: 'documents',
+    newFile: await readDocumentUpload({ ...upload, fileName: input.fileName ?? upload.fileName }),
+    isRepeat: (transaction) => isRepeatedCreate(transaction, member, 'documents', input.id),
+    insertRecord: (transaction, file) =>
+      insertDocument(transaction, member, { id, fileId: file.id, title, category, visibility }),
   });
-  if (document.fileId !== file.id) {
-    await fileStore.deleteFile(file.path);
-  }
-  return document;
+  return getDocument(context.database, member, id);
 }
 
 /** Files a server-generated `pdf` in Minutes, read-only and visible to everyone. Returns the document's id. */
 export async function createMinutesDocument(
   transaction: Transaction,
-  fileStore: FileStore,
+  context: FileContext,
   actor: Actor,
   { title, pdf }: { title: string; pdf: Buffer },
 ): Promise<string> {
   const id = randomUUID();
-  const file = await storeFile(transaction, fileStore, actor, 'documents', {
+  const file = await storeFile(transaction, context, actor, 'documents', {
     content: pdf,
     contentType: 'application/pdf',
   });

@@ -49,21 +49,25 @@ export async function downloadMinutesPreview(
 
 /** A repeated or concurrent call returns the document of the first. */
 export function publishMeeting(
-  { database, taskPool, fileStore }: Context,
+  context: Context,
   member: Member,
   meetingId: string,
   { previewHash }: EndpointRequest<typeof endpoints.publishMeeting>,
 ): Promise<EndpointResponse<typeof endpoints.publishMeeting>> {
-  return database.transaction().execute(async (transaction) => {
+  return context.database.transaction().execute(async (transaction) => {
     const meeting = await lockMeeting(transaction, member, meetingId);
     if (meeting.documentId !== null) {
       return { documentId: meeting.documentId };
     }
-    const minutes = await getMinutesPreview({ database: transaction, taskPool }, member, meetingId);
+    const minutes = await getMinutesPreview(
+      { database: transaction, taskPool: context.taskPool },
+      member,
+      meetingId,
+    );
     assertPreviewCurrent(minutes, previewHash);
     const { title, letter } = await buildMinutesLetter(transaction, member, minutes, 'published');
-    const pdf = await renderPdf({ taskPool }, member, { title, createdAt: member.now, letters: [letter] });
-    const documentId = await createMinutesDocument(transaction, fileStore, member, { title, pdf });
+    const pdf = await renderPdf(context, member, { title, createdAt: member.now, letters: [letter] });
+    const documentId = await createMinutesDocument(transaction, context, member, { title, pdf });
     await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();
     return { documentId };
   });

@@ -5,6 +5,7 @@ import type { Database } from '../../../db/connection';
 import type { PaymentAccounts } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { AccountState, PaymentProcessor } from '../../../interfaces/payment-processor';
+import { liftEmailLimit } from '../../platform/notifications';
 
 type CurrentUserContext = Pick<Context, 'database' | 'paymentProcessor'>;
 
@@ -72,11 +73,15 @@ export async function getActiveProcessorAccount(
 
 export async function refreshProcessorAccount(context: Context, accountRef: string): Promise<AccountState> {
   const state = await getPaymentProcessor(context).getAccountState(accountRef);
-  await context.database
+  const { communityId } = await context.database
     .updateTable('paymentAccounts')
     .set(state)
     .where('accountRef', '=', accountRef)
-    .execute();
+    .returning('communityId')
+    .executeTakeFirstOrThrow();
+  if (state.status === 'active') {
+    await liftEmailLimit(context.database, context.jobQueue, communityId);
+  }
   return state;
 }
 

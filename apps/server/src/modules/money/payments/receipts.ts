@@ -125,6 +125,7 @@ export async function issueReceipt(
     kind: 'receipt',
     refId: entryId,
     audience: { type: 'ownership', ownershipId },
+    isExemptFromLimit: payment.paymentRef !== null,
     push: { title: 'Payment received', body: 'Thank you. Your receipt is ready.' },
     email: {
       subject: `Receipt for your ${amount} payment`,

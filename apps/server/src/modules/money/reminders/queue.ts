@@ -1,5 +1,5 @@
 import type { Context } from '../../../context';
-import { defineQueue, type Worker } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity, type Worker } from '../../../jobs/job-queue';
 import { enqueueNotifications } from '../../platform/notifications';
 import { buildOverdueReminder, getPayee, type OverdueReminder } from './notifications';
 
@@ -20,6 +20,10 @@ async function sendOverdueReminders(
 }
 
 /** One job covers all accounts, so that the board does not wait for a notification to be queued for each. */
-export const overdueReminderQueue = defineQueue('overdue-reminders', sendOverdueReminders);
+export const overdueReminderQueue = defineQueue(
+  'overdue-reminders',
+  sendOverdueReminders,
+  scheduleByCommunity,
+);
 
 export const reminderWorkers: Worker[] = [overdueReminderQueue];

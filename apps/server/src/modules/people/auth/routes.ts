@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
+import { releaseEmailsOfBoardMember } from '../../platform/notifications';
 import { completeEligibleJoinRequests } from '../join-requests';
 import { verifySignInLink } from './email-verification';
 import { setPassword } from './password-changes';
@@ -26,6 +27,7 @@ export const authRoutes: Route[] = [
   defineRoute(endpoints.verifySignInLink, async (context, { input, ipAddress, accessToken }) => {
     const session = await verifySignInLink(context, input, { ipAddress, accessToken });
     await completeEligibleJoinRequests(context, session.user.id);
+    await releaseEmailsOfBoardMember(context, session.user.id);
     return session;
   }),
 ];

@@ -15,7 +15,7 @@ export function sendUserEmail({ mailer }: Context, { to, content }: UserEmail): 
   return mailer.sendEmail({ to, ...renderEmail('HOA Board', content) });
 }
 
-const userEmailQueue = defineQueue<UserEmail>('user-emails', async (context, email) => {
+async function sendQueuedEmail(context: Context, email: UserEmail): Promise<void> {
   try {
     await sendUserEmail(context, email);
   } catch (error) {
@@ -24,7 +24,9 @@ const userEmailQueue = defineQueue<UserEmail>('user-emails', async (context, ema
     }
     context.logger.warn({ err: error }, 'E-mail was not delivered');
   }
-});
+}
+
+const userEmailQueue = defineQueue('user-emails', sendQueuedEmail, ({ to }) => ({ groupId: to }));
 
 export const authWorkers: Worker[] = [userEmailQueue];
 

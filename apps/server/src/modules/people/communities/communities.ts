@@ -87,6 +87,7 @@ export function createCommunity(
         nextDueDate,
         inviteCode: generateInviteCode(),
         createdBy: userId,
+        founderId: userId,
         createdAt,
       })
       .onConflict((conflict) => conflict.column('id').doNothing())

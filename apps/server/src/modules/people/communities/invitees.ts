@@ -1,4 +1,4 @@
-import type { Resident } from '@hoa/contract';
+import { endpoints, type EndpointResponse, type Resident } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -27,18 +27,24 @@ export async function countInvitableEmails(database: Database, communityId: stri
   return emailCount;
 }
 
-export async function countInvitedEmails(
+export function countInvitedEmails(
   database: Database,
   communityId: string,
   invitationId: string,
-): Promise<number> {
-  const { emailCount } = await database
+): Promise<EndpointResponse<typeof endpoints.sendInvitations>> {
+  const isHeld = sql<SqlBool>`email in (
+    select destination from notification_deliveries
+    where community_id = ${communityId} and kind = 'invitation' and status = 'held'
+  )`;
+  return database
     .selectFrom('residents')
-    .select(({ fn }) => fn.count<number>('email').distinct().as('emailCount'))
+    .select(({ fn }) => [
+      fn.count<number>('email').distinct().as('sentCount'),
+      fn.count<number>('email').distinct().filterWhere(isHeld).as('heldCount'),
+    ])
     .where('communityId', '=', communityId)
     .where('invitationId', '=', invitationId)
     .executeTakeFirstOrThrow();
-  return emailCount;
 }
 
 /**

@@ -11,7 +11,7 @@ import type { Transaction } from '../../../db/connection';
 import type { EmailContent } from '../../../email/render-email';
 import { ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { copyPreferences } from '../../platform/notifications';
+import { copyPreferences, releaseEmailsOfBoardMember } from '../../platform/notifications';
 import {
   assertCurrentPassword,
   consumeEmailCode,
@@ -121,5 +121,6 @@ export async function confirmEmailChange(
     await changeEmail(context, caller, email);
   }
   await completeEligibleJoinRequests(context, userId);
+  await releaseEmailsOfBoardMember(context, userId);
   return getUser(context.database, userId);
 }

@@ -4,6 +4,7 @@ import {
   getAppLinkPath,
   type Community,
   type EndpointRequest,
+  type EndpointResponse,
   type endpoints,
   type ResidentType,
 } from '@hoa/contract';
@@ -63,12 +64,12 @@ export async function inviteResidents(
   }
 }
 
-/** Returns the number of e-mails: residents who share an address get one. */
+/** Counts e-mails: residents who share an address get one. */
 export function sendInvitations(
   context: Context,
   member: Member,
   { id: invitationId = randomUUID(), residentIds }: EndpointRequest<typeof endpoints.sendInvitations>,
-): Promise<number> {
+): Promise<EndpointResponse<typeof endpoints.sendInvitations>> {
   return context.database.transaction().execute(async (transaction) => {
     await inviteResidents(transaction, context, member, { invitationId, residentIds });
     return countInvitedEmails(transaction, member.communityId, invitationId);

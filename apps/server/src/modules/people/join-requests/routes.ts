@@ -27,7 +27,7 @@ export const joinRequestRoutes: Route[] = [
       .transaction()
       .execute((transaction) => declineJoinRequest(transaction, jobQueue, member, params.joinRequestId)),
   ),
-  defineRoute(endpoints.sendInvitations, async (context, { member, input }) => ({
-    sentCount: await sendInvitations(context, member, input),
-  })),
+  defineRoute(endpoints.sendInvitations, (context, { member, input }) =>
+    sendInvitations(context, member, input),
+  ),
 ];

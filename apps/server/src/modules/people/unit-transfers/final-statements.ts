@@ -1,7 +1,7 @@
 import { formatBalance, formatUnitName, getCalendarDate } from '@hoa/contract';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
-import { defineQueue, type Worker } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity, type Worker } from '../../../jobs/job-queue';
 import { PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
 import {
   buildStatementLetter,
@@ -58,8 +58,8 @@ function buildNotification(
 }
 
 async function sendFinalStatement(
-  { database, jobQueue, taskPool, fileStore, clock }: Context,
-  { transferId }: { transferId: string },
+  { database, jobQueue, taskPool, fileStore, settings, clock }: Context,
+  { transferId }: { transferId: string; communityId: string },
 ): Promise<void> {
   await database.transaction().execute(async (transaction) => {
     const seller = await lockUnsentSale(transaction, transferId);
@@ -72,7 +72,7 @@ async function sendFinalStatement(
     const statement = await getStatementOfOwnership(transaction, seller, today);
     const letters = [buildStatementLetter(statement, community, today)];
     const actor = { communityId: community.id, userId: null, now, today };
-    const file = await storeFile(transaction, fileStore, actor, 'statements', {
+    const file = await storeFile(transaction, { fileStore, settings }, actor, 'statements', {
       content: await renderPdf({ taskPool }, actor, { title: TITLE, createdAt: now, letters }),
       contentType: PDF_CONTENT_TYPE,
     });
@@ -86,6 +86,6 @@ async function sendFinalStatement(
 }
 
 /** The PDF is rendered here, so that a sale does not hold the community lock meanwhile. */
-export const finalStatementQueue = defineQueue('final-statements', sendFinalStatement);
+export const finalStatementQueue = defineQueue('final-statements', sendFinalStatement, scheduleByCommunity);
 
 export const unitTransferWorkers: Worker[] = [finalStatementQueue];

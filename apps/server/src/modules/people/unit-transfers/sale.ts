@@ -230,7 +230,9 @@ export function transferUnit(
       sellerMailingAddress,
       wasAutopayEnrolled: preview.isAutopayEnrolled,
     });
-    await finalStatementQueue.enqueue(transaction, jobQueue, [{ transferId }]);
+    await finalStatementQueue.enqueue(transaction, jobQueue, [
+      { transferId, communityId: member.communityId },
+    ]);
     await auditSale(scope, input, sale.items);
     return getUnitTransfer(transaction, transferId);
   });

@@ -15,12 +15,11 @@ import { createIdConflictError, isRepeatedCreate } from '../../../db/idempotency
 import { ConflictError } from '../../../errors';
 import type { UploadedFile } from '../../../http/file-transfer';
 import {
-  insertFile,
   readDocumentUpload,
   readPhotoUpload,
   releaseFiles,
-  storeFile,
-  writeFile,
+  storeStreamedUpload,
+  storeUpload,
   type FileDirectory,
 } from '../files';
 import { listAttachments, type AttachmentParent } from './queries';
@@ -43,14 +42,14 @@ interface AttachmentUpload<Parent> {
 
 /** Adds a photo to a saved record, and returns the attachment's id. */
 export async function uploadAttachment<Parent>(
-  { database, fileStore }: Context,
+  context: Context,
   member: Member,
   upload: AttachmentUpload<Parent>,
 ): Promise<string> {
   const { communityId, userId: createdBy } = member;
   const { id = randomUUID(), parent } = upload;
   const photo = await readPhotoUpload(upload.file);
-  await database.transaction().execute(async (transaction) => {
+  await context.database.transaction().execute(async (transaction) => {
     const isRepeat = await isRepeatedCreate(transaction, member, 'attachments', upload.id);
     const parentRecord = await upload.lockParent(transaction);
     const attachments = await listAttachments(transaction, parent);
@@ -64,7 +63,7 @@ export async function uploadAttachment<Parent>(
     if (attachments.length >= upload.maxCount) {
       throw new ConflictError('too_many_photos', upload.limitMessage);
     }
-    const file = await storeFile(transaction, fileStore, member, upload.directory, photo);
+    const file = await storeUpload(transaction, context, member, upload.directory, photo);
     await transaction
       .insertInto('attachments')
       .values({ id, communityId, fileId: file.id, [parent.column]: parent.id, createdBy })
@@ -90,29 +89,25 @@ export async function deleteAttachments(
 
 /** Stores a file without a parent. Nobody can download it until `setAttachments` gives it one. */
 export async function createAttachment(
-  { database, fileStore }: Context,
+  context: Context,
   member: Member,
   input: EndpointRequest<typeof endpoints.createAttachment>,
   upload: UploadedFile,
 ): Promise<{ id: string }> {
   const { communityId, userId: createdBy } = member;
   const { id = randomUUID(), fileName = upload.fileName } = input;
-  const file = await writeFile(
-    fileStore,
-    member,
-    'attachments',
-    await readDocumentUpload({ ...upload, fileName }),
-  );
-  const { name } = path.parse(buildFileName(path.parse(fileName).name, FILE_EXTENSIONS[file.contentType]));
+  const newFile = await readDocumentUpload({ ...upload, fileName });
+  const { name } = path.parse(buildFileName(path.parse(fileName).name, FILE_EXTENSIONS[newFile.contentType]));
   const expiresAt = addSecondsToInstant(member.now, UNCLAIMED_LIFETIME_SECONDS);
-  await database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'attachments', input.id))) {
-      await insertFile(transaction, member, file);
-      await transaction
+  await storeStreamedUpload(context, member, {
+    directory: 'attachments',
+    newFile,
+    isRepeat: (transaction) => isRepeatedCreate(transaction, member, 'attachments', input.id),
+    insertRecord: (transaction, file) =>
+      transaction
         .insertInto('attachments')
         .values({ id, communityId, fileId: file.id, name, expiresAt, createdBy })
-        .execute();
-    }
+        .execute(),
   });
   return { id };
 }

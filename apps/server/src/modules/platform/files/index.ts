@@ -1,11 +1,12 @@
 export { deleteOrphanedFiles } from './cleanup';
 export {
-  insertFile,
   openDownload,
   openPhotoDownload,
   releaseFiles,
   storeFile,
-  writeFile,
+  storeStreamedUpload,
+  storeUpload,
+  type FileContext,
   type FileDirectory,
 } from './storage';
 export { readDocumentUpload, readPhotoUpload } from './uploads';

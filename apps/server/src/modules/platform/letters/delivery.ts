@@ -2,7 +2,7 @@ import { isDeliverableOnline } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
-import { defineQueue } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity } from '../../../jobs/job-queue';
 import type { EmailRejection, Notification } from '../notifications';
 import type { AddressedLetter, LetterRecipient } from './drafts';
 
@@ -40,7 +40,7 @@ function recordRejection({ database }: Context, { refId: letterId, address }: Em
   });
 }
 
-export const rejectionQueue = defineQueue('notice-rejections', recordRejection);
+export const rejectionQueue = defineQueue('notice-rejections', recordRejection, scheduleByCommunity);
 
 export function buildLetterNotification(
   actor: Actor,

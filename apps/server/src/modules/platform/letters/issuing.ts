@@ -4,7 +4,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
-import { defineQueue, type JobQueue, type Worker } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity, type JobQueue, type Worker } from '../../../jobs/job-queue';
 import { PDF_CONTENT_TYPE } from '../../../pdf';
 import { getCommunity, getNextNumber, lockOwnerships } from '../../people/communities';
 import { storeFile } from '../files';
@@ -92,13 +92,13 @@ export async function issueLetter(
   letter: AddressedLetter,
   id: string = randomUUID(),
 ): Promise<IssuedLetter> {
-  const { fileStore, jobQueue } = context;
+  const { jobQueue } = context;
   const identicalLetter = await findIdenticalLetter(transaction, actor.communityId, letter);
   if (identicalLetter !== undefined) {
     return identicalLetter;
   }
   const number = await getNextNumber(transaction, actor.communityId, 'letter');
-  const file = await storeFile(transaction, fileStore, actor, 'notices', {
+  const file = await storeFile(transaction, context, actor, 'notices', {
     content: await renderLetterPdf(context, actor, letter, number),
     contentType: PDF_CONTENT_TYPE,
   });
@@ -136,7 +136,7 @@ async function issueQueuedLetter(context: Context, { id, actor, draft }: LetterJ
   });
 }
 
-const letterQueue = defineQueue('letters', issueQueuedLetter);
+const letterQueue = defineQueue('letters', issueQueuedLetter, ({ actor }) => scheduleByCommunity(actor));
 
 export const letterWorkers: Worker[] = [letterQueue, rejectionQueue];
 

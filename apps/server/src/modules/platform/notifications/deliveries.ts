@@ -21,6 +21,8 @@ type DeliveryTarget = Pick<
   'ownershipId' | 'userId' | 'channel' | 'destination'
 >;
 
+const STATUSES_BY_PRECEDENCE: DeliveryStatus[] = ['sent', 'sending', 'held', 'failed'];
+
 function listTargets({ ownershipId, userId, deviceTokenIds, email }: Recipient): DeliveryTarget[] {
   const targets = deviceTokenIds.map((destination): DeliveryTarget => ({
     ownershipId,
@@ -101,10 +103,7 @@ export function listDeliveries(
 /** Returns `sent` once any of `deliveries` is, and `failed` once all are. */
 export function getCombinedStatus(deliveries: Delivery[]): DeliveryStatus {
   const statuses = new Set(deliveries.map((delivery) => delivery.status));
-  if (statuses.has('sent')) {
-    return 'sent';
-  }
-  return statuses.has('failed') && !statuses.has('sending') ? 'failed' : 'sending';
+  return STATUSES_BY_PRECEDENCE.find((status) => statuses.has(status)) ?? 'sending';
 }
 
 /** The number of destinations on `channel` whose delivery has one of `statuses`. */

@@ -1,21 +1,20 @@
 import { addSecondsToInstant, type Instant } from '@hoa/contract';
-import { chunk, uniq, uniqBy } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { truncate } from 'es-toolkit/compat';
 import type { Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { MAX_PUSH_BATCH_SIZE } from '../../../interfaces/push-sender';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { getCommunity } from '../../people/communities';
 import { failExpiredDeliveries, insertDeliveries } from './deliveries';
-import { emailQueue } from './email-delivery';
+import { enqueueEmailJobs } from './email-delivery';
+import { applyEmailLimit } from './email-limit';
+import { buildHoldNotification, hasHeldEmails, holdEmails } from './held-emails';
 import type { IdentifiedNotification } from './notification';
 import { pushQueue } from './push-delivery';
-import { listRecipients, type Recipient } from './recipients';
+import { listEmailRecipients, listRecipients, type Recipient } from './recipients';
 
 /** A title and a body of this length stay under the push service's 4,096 bytes in any script. */
 const MAX_PUSH_TEXT_LENGTH = 300;
-/** Each job holds the e-mail's text, so this bounds the size of one insert statement. */
-const EMAIL_JOBS_PER_INSERT = 250;
 /** Longer than the job queue retries a job. */
 const DISPATCH_RETENTION_SECONDS = 30 * 24 * 60 * 60;
 
@@ -62,41 +61,61 @@ async function enqueuePushes(
   return deviceTokenIds.length;
 }
 
+async function notifyBoardOfHold(
+  transaction: Transaction,
+  context: Context,
+  communityId: string,
+): Promise<void> {
+  context.logger.warn({ communityId }, 'A community reached its daily e-mail limit');
+  const notification = await buildHoldNotification(transaction, context, communityId);
+  await enqueueDeliveries(
+    transaction,
+    context,
+    notification,
+    await listRecipients(transaction, notification),
+  );
+}
+
+/** Returns the number of addresses, including those whose e-mail is held. */
 async function enqueueEmails(
   transaction: Transaction,
-  jobQueue: JobQueue,
-  { id: notificationId, kind, refId, communityId, email }: IdentifiedNotification,
+  context: Context,
+  { email, ...fields }: IdentifiedNotification,
   recipients: Recipient[],
 ): Promise<number> {
-  if (email === undefined) {
+  const emailRecipients = listEmailRecipients(recipients);
+  if (email === undefined || emailRecipients.length === 0) {
     return 0;
   }
-  const community = await getCommunity(transaction, communityId);
-  const sharedFields = {
-    notificationId,
-    record: { kind, refId, communityId },
-    communityName: community.name,
-    content: email,
-  };
-  const emailRecipients = recipients.flatMap((recipient) => recipient.email ?? []);
-  const jobs = uniqBy(emailRecipients, ({ to }) => to).map((recipient) => ({ ...sharedFields, recipient }));
-  for (const batch of chunk(jobs, EMAIL_JOBS_PER_INSERT)) {
-    await emailQueue.enqueue(transaction, jobQueue, batch);
+  const notification = { ...fields, email };
+  const { allowedRecipients, heldAddresses } = await applyEmailLimit(
+    transaction,
+    context,
+    notification,
+    emailRecipients,
+  );
+  await enqueueEmailJobs(transaction, context.jobQueue, notification, allowedRecipients);
+  if (heldAddresses.length > 0) {
+    if (!(await hasHeldEmails(transaction, notification.communityId))) {
+      await notifyBoardOfHold(transaction, context, notification.communityId);
+    }
+    await holdEmails(transaction, notification, heldAddresses, context.clock.getNow());
   }
-  return jobs.length;
+  return emailRecipients.length;
 }
 
 /** Fans out into one job per e-mail address and per batch of devices, so that a retry repeats only what failed. */
 export async function enqueueDeliveries(
   transaction: Transaction,
-  { jobQueue, clock }: Context,
+  context: Context,
   notification: IdentifiedNotification,
   recipients: Recipient[],
 ): Promise<{ deviceCount: number; emailCount: number }> {
+  const { jobQueue, clock } = context;
   await insertDeliveries(transaction, notification, recipients, clock.getNow());
   return {
     deviceCount: await enqueuePushes(transaction, jobQueue, notification, recipients),
-    emailCount: await enqueueEmails(transaction, jobQueue, notification, recipients),
+    emailCount: await enqueueEmails(transaction, context, notification, recipients),
   };
 }
 

@@ -1,15 +1,30 @@
 import { getAppLinkPath, isNotificationOptional, type PushData } from '@hoa/contract';
-import { compact } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
+import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
+import type { Transaction } from '../../../db/connection';
 import type { EmailLink } from '../../../email/email-content';
 import { renderEmail, type EmailContent } from '../../../email/render-email';
 import { EmailRejectedError, type Email } from '../../../interfaces/mailer';
-import { defineQueue } from '../../../jobs/job-queue';
+import { defineQueue, type JobQueue } from '../../../jobs/job-queue';
+import { getCommunity } from '../../people/communities';
 import { createEmailedLinkUrl } from '../links';
 import { setDeliveryStatus } from './deliveries';
-import type { EmailRejection, NotificationEmail } from './notification';
+import {
+  scheduleByKind,
+  type EmailRejection,
+  type IdentifiedNotification,
+  type NotificationEmail,
+} from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
+
+/** Each job holds the e-mail's text, so this bounds the size of one insert statement. */
+const JOBS_PER_INSERT = 250;
+
+export interface EmailNotification extends IdentifiedNotification {
+  email: NotificationEmail;
+}
 
 interface EmailJob {
   notificationId?: string;
@@ -52,14 +67,21 @@ function readAttachments(
   );
 }
 
-async function reportRejection(
+/** Records that `addresses` will never get the e-mail. */
+export async function reportRejections(
   context: Context,
-  { notificationId, record, recipient, content }: EmailJob,
+  { notificationId, record, content }: Pick<EmailJob, 'notificationId' | 'record' | 'content'>,
+  addresses: string[],
 ): Promise<void> {
-  await setDeliveryStatus(context, notificationId, [recipient.to], 'failed');
-  if (content.rejectionQueueName !== undefined) {
-    const rejection: EmailRejection = { refId: record.refId, address: recipient.to };
-    await context.jobQueue.send(content.rejectionQueueName, rejection);
+  await setDeliveryStatus(context, notificationId, addresses, 'failed');
+  if (content.rejectionQueueName === undefined) {
+    return;
+  }
+  const { communityId, refId } = record;
+  const options = { group: { id: communityId }, db: fromKysely(context.database) };
+  for (const address of addresses) {
+    const rejection: EmailRejection = { communityId, refId, address };
+    await context.jobQueue.send(content.rejectionQueueName, rejection, options);
   }
 }
 
@@ -74,8 +96,30 @@ async function sendNotificationEmail(context: Context, job: EmailJob): Promise<v
       throw error;
     }
     context.logger.warn({ err: error, ...job.record }, 'E-mail was not delivered');
-    await reportRejection(context, job);
+    await reportRejections(context, job, [job.recipient.to]);
   }
 }
 
-export const emailQueue = defineQueue<EmailJob>('emails', sendNotificationEmail);
+export const emailQueue = defineQueue<EmailJob>('emails', sendNotificationEmail, ({ record }) =>
+  scheduleByKind(record),
+);
+
+/** Queues one job for each of `recipients`. The caller has applied the daily limit. */
+export async function enqueueEmailJobs(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  { id: notificationId, kind, refId, communityId, email }: EmailNotification,
+  recipients: EmailRecipient[],
+): Promise<void> {
+  const community = await getCommunity(transaction, communityId);
+  const sharedFields = {
+    notificationId,
+    record: { kind, refId, communityId },
+    communityName: community.name,
+    content: email,
+  };
+  const jobs = recipients.map((recipient) => ({ ...sharedFields, recipient }));
+  for (const batch of chunk(jobs, JOBS_PER_INSERT)) {
+    await emailQueue.enqueue(transaction, jobQueue, batch);
+  }
+}

@@ -5,6 +5,9 @@ export {
   selectFailedOwnerships,
 } from './deliveries';
 export { enqueueDeliveries } from './dispatch';
+export { restoreEmailLimit } from './email-limit';
+export { liftEmailLimit, releaseEmailsOfBoardMember, runHeldEmailJob } from './email-release';
+export { cancelHeldEmails, findHeldEmailSummary } from './held-emails';
 export {
   type Audience,
   type EmailRejection,

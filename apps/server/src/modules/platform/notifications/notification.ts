@@ -1,5 +1,6 @@
 import type { NotificationKind } from '@hoa/contract';
 import type { EmailContent } from '../../../email/render-email';
+import type { JobPriority, JobScheduling } from '../../../jobs/job-queue';
 import type { LinkTarget } from '../links';
 
 /**
@@ -26,6 +27,7 @@ export interface NotificationEmail extends Omit<EmailContent, 'secondaryAction' 
 }
 
 export interface EmailRejection {
+  communityId: string;
   refId: string;
   address: string;
 }
@@ -43,8 +45,42 @@ export interface Notification {
   /** Shown on a lock screen: it must hold no amount owed and no violation details. */
   push?: { title: string; body: string };
   email?: NotificationEmail;
+  /** The daily e-mail limit neither holds nor counts it. Only for an e-mail that the board cannot cause at will. */
+  isExemptFromLimit?: boolean;
 }
 
 export interface IdentifiedNotification extends Notification {
   id: string;
+}
+
+const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
+  receipt: 'high',
+  payment_problem: 'high',
+  payment_reversal: 'high',
+  join_decision: 'high',
+  access_granted: 'high',
+  access_revoked: 'high',
+  new_link: 'high',
+  notice: 'normal',
+  notice_response: 'normal',
+  final_statement: 'normal',
+  autopay: 'normal',
+  request: 'normal',
+  new_request: 'normal',
+  comment: 'normal',
+  join: 'normal',
+  held_emails: 'normal',
+  announcement: 'bulk',
+  event: 'bulk',
+  invitation: 'bulk',
+  dues: 'bulk',
+  reminder: 'bulk',
+  daily_report: 'bulk',
+};
+
+export function scheduleByKind({
+  communityId,
+  kind,
+}: Pick<Notification, 'communityId' | 'kind'>): Required<JobScheduling> {
+  return { groupId: communityId, priority: PRIORITY_BY_KIND[kind] };
 }

@@ -3,6 +3,7 @@ import type { PushFailure, PushMessage } from '../../../interfaces/push-sender';
 import { defineQueue } from '../../../jobs/job-queue';
 import { setDeliveryStatus } from './deliveries';
 import { deleteDeviceToken, listDeviceTokens } from './device-tokens';
+import { scheduleByKind } from './notification';
 
 type PushContent = Omit<PushMessage, 'to'>;
 
@@ -23,8 +24,12 @@ const RECEIPT_DELAY_SECONDS = 30 * 60;
 const FIRST_DEFERRAL_DELAY_SECONDS = 30;
 const MAX_DEFERRAL_COUNT = 8;
 
-export const pushQueue = defineQueue<PushJob>('pushes', sendPushBatch);
-export const pushReceiptQueue = defineQueue<ReceiptJob>('push-receipts', checkPushReceipts);
+export const pushQueue = defineQueue<PushJob>('pushes', sendPushBatch, ({ content }) =>
+  scheduleByKind(content.data),
+);
+export const pushReceiptQueue = defineQueue<ReceiptJob>('push-receipts', checkPushReceipts, ({ content }) =>
+  scheduleByKind(content.data),
+);
 
 async function handlePushFailure(
   context: Context,

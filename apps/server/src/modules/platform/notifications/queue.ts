@@ -3,12 +3,23 @@ import type { Transaction } from '../../../db/connection';
 import { defineQueue, type JobQueue, type Worker } from '../../../jobs/job-queue';
 import { dispatchNotification } from './dispatch';
 import { emailQueue } from './email-delivery';
-import type { IdentifiedNotification, Notification } from './notification';
+import { releaseQueue } from './email-release';
+import { scheduleByKind, type IdentifiedNotification, type Notification } from './notification';
 import { pushQueue, pushReceiptQueue } from './push-delivery';
 
-const notificationQueue = defineQueue<IdentifiedNotification>('notifications', dispatchNotification);
+const notificationQueue = defineQueue<IdentifiedNotification>(
+  'notifications',
+  dispatchNotification,
+  scheduleByKind,
+);
 
-export const notificationWorkers: Worker[] = [notificationQueue, pushQueue, emailQueue, pushReceiptQueue];
+export const notificationWorkers: Worker[] = [
+  notificationQueue,
+  pushQueue,
+  emailQueue,
+  pushReceiptQueue,
+  releaseQueue,
+];
 
 /** Queues delivery in `transaction`: a rolled-back change sends nothing, and a failed send loses no change. */
 export function enqueueNotifications(

@@ -1,5 +1,5 @@
 import type { NotificationKind, UnreachableReason } from '@hoa/contract';
-import { groupBy } from 'es-toolkit';
+import { groupBy, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -151,4 +151,10 @@ export async function listRecipients(database: Database, query: RecipientQuery):
       email: isEnabled(subscriberEmail, query.kind, 'email') ? emailRecipient : null,
     };
   });
+}
+
+/** An address that several of `recipients` share appears once. */
+export function listEmailRecipients(recipients: Recipient[]): EmailRecipient[] {
+  const emailRecipients = recipients.flatMap((recipient) => recipient.email ?? []);
+  return uniqBy(emailRecipients, ({ to }) => to);
 }

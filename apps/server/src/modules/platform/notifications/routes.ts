@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
 import { registerDeviceToken } from './device-tokens';
+import { getHeldEmails } from './held-emails';
 import { listMemberPreferences, setMemberPreference } from './preferences';
 import { subscriptionPages } from './subscription-pages';
 
@@ -14,5 +15,6 @@ export const notificationRoutes: Route[] = [
   defineRoute(endpoints.setNotificationPreference, ({ database }, { member, input }) =>
     setMemberPreference(database, member, input),
   ),
+  defineRoute(endpoints.getHeldEmails, (context, { member }) => getHeldEmails(context, member.communityId)),
   ...subscriptionPages,
 ];

@@ -104,7 +104,7 @@ export function sendNoticeCopy(
   noticeId: string,
   residentId: string,
 ): Promise<void> {
-  const { database, fileStore, jobQueue } = context;
+  const { database, jobQueue } = context;
   const { communityId, userId: createdBy, now: createdAt } = member;
   return database.transaction().execute(async (transaction) => {
     const notice = await getAccessibleNotice(transaction, member, noticeId);
@@ -122,7 +122,7 @@ export function sendNoticeCopy(
       throw new ConflictError('tenant_unreachable', `Add an e-mail address for ${tenant.name} first.`);
     }
 
-    const file = await storeFile(transaction, fileStore, member, 'notices', {
+    const file = await storeFile(transaction, context, member, 'notices', {
       content: await renderCopyPdf(transaction, context, member, notice, tenant.name),
       contentType: PDF_CONTENT_TYPE,
     });
@@ -141,7 +141,7 @@ export function sendNoticeCopy(
       .executeTakeFirstOrThrow();
     const detail = joinDetails([`Notice ${number}`, tenant.name]);
     await recordViolationEvent(transaction, member, { violationId, kind: 'copied', detail });
-    await recordAuditEvent(transaction, member, 'notices', `Sent ${tenant.name} a copy of notice ${number}`);
+    await recordAuditEvent(transaction, member, 'notices', `Copied notice ${number} to ${tenant.name}`);
     const notification = buildCopyNotification(member, notice, { copyId, residentId, pdfPath: file.path });
     await enqueueNotification(transaction, jobQueue, notification);
   });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../../ui';
+import { sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../ui';
 
 const CIRCLE_SIZE = 104;
 
