@@ -8,6 +8,7 @@ import { meetingRoutes } from './modules/governance/meetings/routes';
 import { autopayRoutes } from './modules/money/autopay/routes';
 import { duesRoutes } from './modules/money/dues/routes';
 import { ledgerRoutes } from './modules/money/ledger/routes';
+import { payLinkRoutes } from './modules/money/pay-links/routes';
 import { paymentMoveRoutes } from './modules/money/payment-moves/routes';
 import { registerWebhookRoute } from './modules/money/payment-webhooks/routes';
 import { paymentRoutes } from './modules/money/payments/routes';
@@ -58,6 +59,7 @@ export const routes: Route[] = [
   ...meetingRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...payLinkRoutes,
   ...paymentRoutes,
   ...paymentMoveRoutes,
   registerWebhookRoute,

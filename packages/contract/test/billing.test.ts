@@ -80,9 +80,11 @@ test.each([
   ['the quarter', buildPeriod('2027-04', '2027-07'), { dueDate: '2027-07-15', amountCents: 60000 }],
   ['a later quarter', buildPeriod('2027-10', '2028-01'), { dueDate: '2027-04-15', amountCents: 60000 }],
 ])('finds the next quarterly dues after %s was billed by hand', (_, billedPeriod, expectedDues) => {
-  const schedule = { nextDueDate: '2027-04-15', dueDay: 15, billingPeriodMonths: 3 };
+  const schedule = { nextDueDate: '2027-04-15', dueDay: 15, billingPeriodMonths: 3, duesCents: 60000 };
 
-  expect(getNextScheduledDues(schedule, 60000, [billedPeriod])).toMatchObject(expectedDues);
+  const dues = getNextScheduledDues({ ...schedule, billedPeriods: [billedPeriod], pendingBill: null });
+
+  expect(dues).toMatchObject(expectedDues);
 });
 
 test.each([

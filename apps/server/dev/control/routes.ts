@@ -7,6 +7,7 @@ import { parseRequest } from '../../src/http/validation';
 import { scheduledJobs } from '../../src/jobs/schedule';
 import type { DevContext } from '../context';
 import { describeDemo } from '../seed';
+import { registerCheckoutPage } from './checkout-page';
 import { registerPaymentControlRoutes } from './payment-routes';
 
 export function registerControlRoutes(app: FastifyInstance, context: DevContext): void {
@@ -48,4 +49,5 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
   app.get('/dev/pushes', () => ({ items: context.pushSender.sentMessages }));
 
   registerPaymentControlRoutes(app, context);
+  registerCheckoutPage(app, context);
 }

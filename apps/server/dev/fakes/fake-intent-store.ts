@@ -1,10 +1,11 @@
-import type { Instant } from '@hoa/contract';
+import type { Instant, OnlinePaymentMethod } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../src/db/connection';
 import { NotFoundError } from '../../src/errors';
 import type {
   ActivityFilter,
   DebitReference,
+  NewHostedPayment,
   ProcessorReversal,
 } from '../../src/interfaces/payment-processor';
 
@@ -21,6 +22,10 @@ interface NewFakeIntent extends Partial<DebitReference> {
   amountCents: number;
   accountRef?: string;
   ownershipId?: string;
+  /** Absent when the intent takes any. */
+  paymentMethods?: readonly OnlinePaymentMethod[];
+  /** Present for a payment on the hosted page. */
+  hostedPage?: Pick<NewHostedPayment, 'description' | 'successUrl' | 'cancelUrl'>;
 }
 
 export interface FakeIntent extends NewFakeIntent {

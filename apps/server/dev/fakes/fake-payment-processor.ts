@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sumCents } from '@hoa/contract';
-import { sortBy } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import type { Database } from '../../src/db/connection';
 import type { Clock } from '../../src/interfaces/clock';
 import {
@@ -18,12 +18,15 @@ import {
   toConfirmedPayment,
 } from './fake-intent-states';
 import { createFakeIntentStore, type FakeIntent } from './fake-intent-store';
+import { describeTestNumber } from './test-payment-methods';
 
 const SETUP_PREFIX = 'setup_';
+const HOSTED_PREFIX = 'checkout_';
 
 export interface FakePaymentProcessor extends PaymentProcessor {
   /** The status of every connected account. To require onboarding, set `defaultAccountRef` to null. */
   accountStatus: AccountStatus;
+  getIntent(processorRef: string): Promise<FakeIntent>;
   /** Does what the payment sheet does, for a payment or a setup. It does not tell the app's server. */
   confirmIntent(processorRef: string, testNumber: string): Promise<PaymentState | SetupState>;
 }
@@ -45,15 +48,20 @@ function addRefund(
   return { reversals: [...intent.reversals, { ...refund, type: 'refund' }] };
 }
 
+function getHostedUrl(hostedRef: string, cancelUrl: string): string {
+  return new URL(`/dev/checkout/${hostedRef}`, cancelUrl).href;
+}
+
 /** An intent's client secret is its reference. The fake sends no webhooks: the reconciliation job reads its outcomes. */
 export function createFakePaymentProcessor(clock: Clock, database: Database): FakePaymentProcessor {
   const store = createFakeIntentStore(database);
   const getState = (intent: FakeIntent): PaymentState => getFakePaymentState(intent, clock.getNow());
 
+  const isOpen = (intent: FakeIntent): boolean =>
+    ['unconfirmed', 'declined'].includes(getState(intent).status);
+
   function updateOpenIntent(ref: string, changes: Partial<FakeIntent>): Promise<FakeIntent> {
-    return store.updateIntent(ref, (intent) =>
-      ['unconfirmed', 'declined'].includes(getState(intent).status) ? changes : {},
-    );
+    return store.updateIntent(ref, (intent) => (isOpen(intent) ? changes : {}));
   }
 
   function storeConfirmation(ref: string, testNumber: string): Promise<FakeIntent> {
@@ -69,9 +77,15 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
     getAccountState: () => Promise.resolve({ status: processor.accountStatus, acceptsBankPayments: true }),
     createOnboardingUrl: ({ returnUrl }) => Promise.resolve(returnUrl),
 
-    async createPayment({ accountRef, amountCents, ownershipId, debit }) {
+    async createPayment({ accountRef, amountCents, ownershipId, paymentMethods, debit }) {
       const paymentRef = `payment_${randomUUID()}`;
-      await store.insertIntent(paymentRef, { accountRef, amountCents, ownershipId, ...debit });
+      await store.insertIntent(paymentRef, {
+        accountRef,
+        amountCents,
+        ownershipId,
+        paymentMethods,
+        ...debit,
+      });
       return { paymentRef, clientSecret: paymentRef };
     },
     getClientSecret: ({ paymentRef }) => Promise.resolve(paymentRef),
@@ -92,9 +106,26 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
       return sortBy(payments, ['createdAt']).filter((payment) => payment.createdAt >= filter.since);
     },
 
-    async createSetup() {
+    async createHostedPayment(payment) {
+      const hostedRef = `${HOSTED_PREFIX}${randomUUID()}`;
+      await store.insertIntent(hostedRef, {
+        ...pick(payment, ['accountRef', 'amountCents', 'ownershipId', 'paymentMethods']),
+        hostedPage: pick(payment, ['description', 'successUrl', 'cancelUrl']),
+      });
+      return { hostedRef, url: getHostedUrl(hostedRef, payment.cancelUrl) };
+    },
+    async findHostedUrl({ hostedRef }) {
+      const intent = await store.getIntent(hostedRef);
+      return intent.hostedPage && isOpen(intent)
+        ? getHostedUrl(hostedRef, intent.hostedPage.cancelUrl)
+        : null;
+    },
+    findHostedRef: ({ paymentRef }) =>
+      Promise.resolve(paymentRef.startsWith(HOSTED_PREFIX) ? paymentRef : null),
+
+    async createSetup({ paymentMethods }) {
       const setupRef = `${SETUP_PREFIX}${randomUUID()}`;
-      await store.insertIntent(setupRef, { amountCents: 0 });
+      await store.insertIntent(setupRef, { amountCents: 0, paymentMethods });
       return { setupRef, customerRef: `customer_${randomUUID()}`, clientSecret: setupRef };
     },
     getSetupState: async ({ setupRef }) => getFakeSetupState(await store.getIntent(setupRef)),
@@ -119,7 +150,14 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
 
     parseWebhook: () => ({ type: 'invalid_signature' }),
 
+    getIntent: (processorRef) => store.getIntent(processorRef),
     async confirmIntent(processorRef, testNumber) {
+      const { paymentMethods } = await store.getIntent(processorRef);
+      const { paymentMethod } = describeTestNumber(testNumber);
+      if (paymentMethods?.includes(paymentMethod) === false) {
+        const methodName = paymentMethod === 'card' ? 'cards' : 'bank accounts';
+        return { status: 'incomplete', message: `The association doesn't take ${methodName}.` };
+      }
       const intent = await storeConfirmation(processorRef, testNumber);
       return processorRef.startsWith(SETUP_PREFIX) ? getFakeSetupState(intent) : getState(intent);
     },

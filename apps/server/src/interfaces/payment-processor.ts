@@ -15,6 +15,8 @@ export interface AccountState {
 export interface PaymentKey {
   accountRef: string;
   paymentRef: string;
+  /** Identifies the hosted page on which the payment is made, if it is. */
+  hostedRef?: string | null;
 }
 
 export interface MethodDescription {
@@ -36,10 +38,14 @@ export interface SavedMethodKey {
 export type FailureCause = 'payer' | 'unusable_method' | 'processor';
 
 /** An `unconfirmed` or `declined` payment can still succeed until it is canceled. */
-export type PaymentState =
+export type PaymentState = (
   | { status: 'unconfirmed' | 'processing' | 'canceled' }
   | { status: 'declined'; cause: FailureCause; message: string; isBankDebit: boolean }
-  | ({ status: 'succeeded' } & MethodDescription);
+  | ({ status: 'succeeded' } & MethodDescription)
+) & {
+  /** The payment that a hosted page has created. It has none until the payer first confirms. */
+  paymentRef?: string;
+};
 
 export type SetupState =
   | { status: 'incomplete'; message?: string }
@@ -82,6 +88,13 @@ export interface NewProcessorPayment {
   debit?: DebitReference;
 }
 
+export interface NewHostedPayment extends Omit<NewProcessorPayment, 'debit'> {
+  /** Where the page sends a payer who has paid. They may never arrive. */
+  successUrl: string;
+  cancelUrl: string;
+  expiresAt: Instant;
+}
+
 /** A payment that is processing or has succeeded. A debit by an earlier version lacks `autopayPeriodStart`. */
 export interface ConfirmedPayment extends Partial<DebitReference> {
   paymentRef: string;
@@ -109,8 +122,18 @@ export interface PaymentOperations {
   /** Returns the resulting state, which is `processing` or `succeeded` when a confirmation came first. */
   cancelPayment(key: PaymentKey): Promise<PaymentState>;
   chargeSavedMethod(key: PaymentKey, method: SavedMethodKey): Promise<PaymentState>;
-  /** Those that `createPayment` created at or after `since`, oldest first. */
+  /** Those that this app created, on a hosted page too, at or after `since`, oldest first. */
   listConfirmedPayments(filter: ActivityFilter): Promise<ConfirmedPayment[]>;
+}
+
+/** The processor's own payment page. With a `hostedRef` in the key, `PaymentOperations` read and cancel its payment. */
+export interface HostedPaymentOperations {
+  /** Moves no money. */
+  createHostedPayment(payment: NewHostedPayment): Promise<{ hostedRef: string; url: string }>;
+  /** Returns null once the page takes no payment. */
+  findHostedUrl(key: { accountRef: string; hostedRef: string }): Promise<string | null>;
+  /** Returns null for a payment that no hosted page created. */
+  findHostedRef(key: PaymentKey): Promise<string | null>;
 }
 
 export interface SetupOperations {
@@ -137,7 +160,7 @@ export interface ReversalOperations {
 
 /** Never call these inside a transaction: a slow processor would hold every pooled connection. */
 export interface PaymentProcessor
-  extends AccountOperations, PaymentOperations, SetupOperations, ReversalOperations {
+  extends AccountOperations, PaymentOperations, HostedPaymentOperations, SetupOperations, ReversalOperations {
   publishableKey: string;
   /** The account of a community that has connected none; null when the processor requires onboarding. */
   defaultAccountRef: string | null;

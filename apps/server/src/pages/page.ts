@@ -42,7 +42,9 @@ const PAGE_HEADERS = {
 
 function sendPage(reply: FastifyReply, response: PageResponse): FastifyReply {
   if ('redirectUrl' in response) {
-    return reply.headers(PAGE_HEADERS).redirect(response.redirectUrl);
+    return reply
+      .headers(PAGE_HEADERS)
+      .redirect(response.redirectUrl, reply.request.method === 'POST' ? 303 : 302);
   }
   return reply
     .status(response.statusCode ?? 200)

@@ -27,7 +27,10 @@ const readIcon = memoize((iconName: string) =>
 );
 
 /** Returns the HTML of a Lucide icon in a tinted tile. Neither parameter is escaped. */
-function renderTile(iconName: string, tone: 'primary' | 'neutral' | 'danger' | 'brand' = 'primary'): string {
+function renderTile(
+  iconName: string,
+  tone: 'primary' | 'neutral' | 'danger' | 'brand' | 'plain' = 'primary',
+): string {
   return `<span class="tile ${tone}" aria-hidden="true">${readIcon(iconName)}</span>`;
 }
 

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { registerControlRoutes } from '../../dev/control/routes';
+import { startLinkPayment } from '../money/pay-links/support';
 import {
   createCharge,
   createCommunity,
@@ -9,6 +10,7 @@ import {
   getBalanceCents,
   setClock,
 } from '../support';
+import { postForm } from '../support/pages';
 
 async function createControlledServer() {
   const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
@@ -81,4 +83,33 @@ test.each([
   const response = await server.app.inject({ method: 'POST', url, payload: { cardNumber } });
 
   expect(response.json()).toMatchObject(expectedBody);
+});
+
+test("the fake processor's hosted page takes a payment and leads back to the pay link", async () => {
+  const server = await createControlledServer();
+  const unit = await createUnit(await createCommunity(server));
+  await createCharge(unit);
+  const processorRef = await startLinkPayment(unit);
+
+  const { headers } = await postForm(server, `/dev/checkout/${processorRef}`, {
+    cardNumber: '4242424242424242',
+  });
+
+  expect(headers.location).toContain('/pay/');
+  expect(await getBalanceCents(unit)).toBe(0);
+});
+
+test('the confirm route accepts the reference of a hosted page', async () => {
+  const server = await createControlledServer();
+  const unit = await createUnit(await createCommunity(server));
+  await createCharge(unit);
+  const url = `/dev/payments/${await startLinkPayment(unit)}/confirm`;
+
+  const response = await server.app.inject({
+    method: 'POST',
+    url,
+    payload: { cardNumber: '4242424242424242' },
+  });
+
+  expect(response.json()).toEqual({ status: 'completed' });
 });

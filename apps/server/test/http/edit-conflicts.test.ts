@@ -31,6 +31,7 @@ const UPDATES_WITHOUT_REVISION = {
   setAttendance: 'Sets one two-state value',
   setNotificationPreference: "Sets one of the caller's own values",
   setPassword: "Sets one of the caller's own values",
+  setPaymentMethods: 'Sets one choice, and logs each change',
   setRsvp: "Sets one of the caller's own values",
   updateMe: "Sets one of the caller's own values",
   updateMember: 'Sets one two-state value',

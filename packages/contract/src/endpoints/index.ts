@@ -8,6 +8,7 @@ import { autopayEndpoints } from './money/autopay';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
 import { ledgerEndpoints } from './money/ledger';
+import { payLinkEndpoints } from './money/pay-links';
 import { paymentMoveEndpoints } from './money/payment-moves';
 import { offlinePaymentEndpoints } from './money/payments/offline-payments';
 import { onlinePaymentEndpoints } from './money/payments/online-payments';
@@ -57,6 +58,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...offlinePaymentEndpoints,
   ...onlinePaymentEndpoints,
+  ...payLinkEndpoints,
   ...paymentMoveEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,

@@ -1,30 +1,16 @@
 import { formatInviteCode, getAppLinkPath } from '@hoa/contract';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-qr-code';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../services';
 import { useMembership } from '../../session/contexts';
-import { Button, HeroCard, HStack, lightColors, radii, Text, VStack } from '../../ui';
+import { Button, HeroCard, HStack, Text, VStack } from '../../ui';
 import { useAction } from '../actions/use-action';
+import { QrCode } from '../details/QrCode';
 import { useIsNarrowScreen } from '../screens/use-is-narrow-screen';
 
 const QR_CODE_SIZES = { row: 80, column: 150 };
-/** The blank margin that a scanner needs, as a fraction of the code's size. */
-const QUIET_ZONE_FRACTION = 0.1;
-
-function InviteQrCode({ url, size }: { url: string; size: number }): ReactNode {
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label="QR code of the invitation"
-      style={[styles.qrCode, { padding: size * QUIET_ZONE_FRACTION }]}
-    >
-      <QRCode value={url} size={size} fgColor={lightColors.hero} />
-    </View>
-  );
-}
+const QR_CODE_LABEL = 'QR code of the invitation';
 
 function InviteCodeText({ inviteCode, align }: { inviteCode: string; align?: 'center' }): ReactNode {
   return (
@@ -70,13 +56,13 @@ export function InviteCard({ inviteCode, layout = 'row' }: InviteCardProps): Rea
     <HeroCard hasMotif={false}>
       {layout === 'column' || isNarrowScreen ? (
         <>
-          <InviteQrCode url={url} size={QR_CODE_SIZES.column} />
+          <QrCode url={url} size={QR_CODE_SIZES.column} label={QR_CODE_LABEL} />
           <InviteCodeText inviteCode={inviteCode} align="center" />
         </>
       ) : (
         <HStack gap="md" justify="space-between" canWrap>
           <InviteCodeText inviteCode={inviteCode} />
-          <InviteQrCode url={url} size={QR_CODE_SIZES.row} />
+          <QrCode url={url} size={QR_CODE_SIZES.row} label={QR_CODE_LABEL} />
         </HStack>
       )}
       <Button label="Share invite" icon={Share} variant="accent" onPress={shareAction.run} />
@@ -86,6 +72,4 @@ export function InviteCard({ inviteCode, layout = 'row' }: InviteCardProps): Rea
 
 const styles = StyleSheet.create({
   code: { letterSpacing: 0 },
-  // Scanners need dark modules on a light background in both color schemes.
-  qrCode: { alignSelf: 'center', borderRadius: radii.tile, backgroundColor: lightColors.surface },
 });

@@ -1,3 +1,4 @@
+import { PayLinkScreen } from '../../features/money/pay-links/PayLinkScreen';
 import { AutopayScreen } from '../../features/money/payments/AutopayScreen';
 import { OnlinePaymentsScreen } from '../../features/money/payments/OnlinePaymentsScreen';
 import { PayScreen } from '../../features/money/payments/PayScreen';
@@ -13,6 +14,7 @@ export type PaymentRoutes = {
   Refund: { entryId: string };
   OnlinePayments: undefined;
   Autopay: { unitId: string };
+  PayLink: { unitId: string; ownershipId: string };
 };
 
 export const paymentScreens = (
@@ -26,5 +28,6 @@ export const paymentScreens = (
       options={{ title: 'Online payments' }}
     />
     <Stack.Screen name="Autopay" component={AutopayScreen} options={{ title: 'Autopay' }} />
+    <Stack.Screen name="PayLink" component={PayLinkScreen} options={{ title: 'Pay link' }} />
   </>
 );

@@ -1,6 +1,7 @@
 import Stripe from 'stripe';
 import type { PaymentProcessor } from '../../interfaces/payment-processor';
 import { createAccountOperations } from './accounts';
+import { createHostedPaymentOperations } from './checkout';
 import { createPaymentOperations } from './payments';
 import { createReversalOperations } from './reversals';
 import { createSetupOperations } from './setups';
@@ -24,6 +25,7 @@ export function createStripePaymentProcessor(options: StripeOptions): PaymentPro
     defaultAccountRef: null,
     ...createAccountOperations(stripe),
     ...createPaymentOperations(stripe),
+    ...createHostedPaymentOperations(stripe),
     ...createSetupOperations(stripe),
     ...createReversalOperations(stripe),
     parseWebhook: (body, headers) => parseWebhook(body, headers, { webhookSecret, isLiveMode }),

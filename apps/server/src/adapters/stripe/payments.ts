@@ -22,6 +22,7 @@ import {
 } from './objects';
 
 const EXPAND_CHARGE = { expand: ['latest_charge'] };
+const EXPAND_INTENT = { expand: ['payment_intent.latest_charge'] };
 const DEFAULT_DECLINE_MESSAGE = "Your card or bank account couldn't be charged.";
 
 /** An association can edit a payment's metadata in its dashboard, and take payments outside this app. */
@@ -55,6 +56,19 @@ function toPaymentState(intent: Stripe.PaymentIntent): PaymentState {
   }
 }
 
+function isOpenState({ status }: PaymentState): boolean {
+  return status === 'unconfirmed' || status === 'declined';
+}
+
+/** The intent decides: a session is `complete` and `unpaid` both while a bank debit is processing and after it fails. */
+function toHostedPaymentState(session: Stripe.Checkout.Session): PaymentState {
+  const intent = getExpanded(session.payment_intent);
+  const state: PaymentState = intent ? toPaymentState(intent) : { status: 'unconfirmed' };
+  return session.status === 'expired' && isOpenState(state)
+    ? { status: 'canceled' }
+    : { ...state, paymentRef: intent?.id };
+}
+
 /** Returns null unless `intent` is this app's, and is processing or has succeeded. */
 function toConfirmedPayment(intent: Stripe.PaymentIntent): ConfirmedPayment | null {
   const metadata = v.safeParse(metadataSchema, intent.metadata);
@@ -71,13 +85,41 @@ function toConfirmedPayment(intent: Stripe.PaymentIntent): ConfirmedPayment | nu
   };
 }
 
-export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOperations {
+export function createPaymentOperations({ paymentIntents, checkout }: Stripe): PaymentOperations {
   function retrieveIntent({ accountRef, paymentRef }: PaymentKey): Promise<Stripe.PaymentIntent> {
     return paymentIntents.retrieve(paymentRef, EXPAND_CHARGE, { stripeAccount: accountRef });
   }
 
+  function retrieveSession(accountRef: string, hostedRef: string): Promise<Stripe.Checkout.Session> {
+    return checkout.sessions.retrieve(hostedRef, EXPAND_INTENT, { stripeAccount: accountRef });
+  }
+
   async function getPaymentState(key: PaymentKey): Promise<PaymentState> {
-    return toPaymentState(await retrieveIntent(key));
+    return key.hostedRef
+      ? toHostedPaymentState(await retrieveSession(key.accountRef, key.hostedRef))
+      : toPaymentState(await retrieveIntent(key));
+  }
+
+  /** Stripe refuses to cancel the intent of a session, and expires only a session that is open. */
+  async function expireSession(accountRef: string, hostedRef: string): Promise<PaymentState> {
+    try {
+      assertSuccessfulResponse(await checkout.sessions.expire(hostedRef, {}, { stripeAccount: accountRef }));
+      return { status: 'canceled' };
+    } catch (error) {
+      if (!isRejection(error)) {
+        throw error;
+      }
+      const session = await retrieveSession(accountRef, hostedRef);
+      const state = toHostedPaymentState(session);
+      // Nobody can confirm the intent of a complete session again after its bank debit has failed.
+      if (session.status === 'complete' && state.status === 'declined') {
+        return { status: 'canceled' };
+      }
+      if (isOpenState(state)) {
+        throw error;
+      }
+      return state;
+    }
   }
 
   return {
@@ -104,6 +146,9 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
     getPaymentState,
 
     async cancelPayment(key) {
+      if (key.hostedRef) {
+        return expireSession(key.accountRef, key.hostedRef);
+      }
       try {
         const intent = await paymentIntents.cancel(key.paymentRef, {}, { stripeAccount: key.accountRef });
         assertSuccessfulResponse(intent);
@@ -113,7 +158,7 @@ export function createPaymentOperations({ paymentIntents }: Stripe): PaymentOper
           throw error;
         }
         const state = await getPaymentState(key);
-        if (state.status === 'unconfirmed' || state.status === 'declined') {
+        if (isOpenState(state)) {
           throw error;
         }
         return state;

@@ -121,6 +121,9 @@ export const moneyExpectations = {
   })),
   getPaymentAccount: allowCallers(BOARD),
   createOnboardingLink: allowCallers(BOARD),
+  setPaymentMethods: allowCallers(BOARD, () => ({ paymentMethods: ['card'] })),
+  getPayLink: allowCallers(BOARD, buildOwnershipFields),
+  resetLinks: allowCallers(BOARD, buildOwnershipFields),
 
   getAutopay: allowCallers(OWNER_AND_BOARD),
   createAutopaySetup: allowCallers(OWNER),

@@ -12,6 +12,7 @@ import { createTestServer } from '../../support';
 const TABLE_RULES = {
   agendaItems: { sale: 'Stay', undo: 'refuse' },
   autopayEnrollments: { sale: 'End', undo: 'refuse' },
+  bills: { sale: 'Stay; the job sends the buyer one for the same amount', undo: 'cascade' },
   dailyReportItems: { sale: 'Stay', undo: 'cascade' },
   latestReminders: { sale: 'Stay', undo: 'cascade' },
   ledgerEntries: { sale: 'The selected ones go to the buyer; debts stay', undo: 'refuse' },

@@ -15,6 +15,7 @@ const TABLES_WITHOUT_CSV = {
   receipts: 'Each repeats a payment in Ledger.csv',
   autopayExceptions: 'Prevents duplicate e-mails',
   paymentAccounts: 'Holds only a processor reference and its status',
+  paymentSettings: 'The activity log has each change of the payment methods',
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   heldNotifications: 'E-mails that wait for the daily limit',
   emailLimitExemptions: 'Marks a community without a daily e-mail limit',

@@ -10,12 +10,24 @@ const KEYS = {
 };
 const SERVER_ERROR = { statusCode: 500, body: { error: { type: 'api_error', message: 'Injected failure' } } };
 
+/** Replaces each id along the dotted `fieldPath` with a copy of its object. */
+function expandField(state, object, fieldPath) {
+  let parent = object;
+  for (const fieldName of fieldPath.split('.')) {
+    if (!parent[fieldName]) {
+      return;
+    }
+    parent[fieldName] = structuredClone(state.objects.get(parent[fieldName]));
+    parent = parent[fieldName];
+  }
+}
+
 function runHandler(state, handler, request) {
   try {
     const body = structuredClone(handler(request));
-    for (const [name, fieldName] of Object.entries(request.fields)) {
-      if (name.startsWith('expand[') && body[fieldName]) {
-        body[fieldName] = state.objects.get(body[fieldName]);
+    for (const [name, fieldPath] of Object.entries(request.fields)) {
+      if (name.startsWith('expand[')) {
+        expandField(state, body, fieldPath);
       }
     }
     return { statusCode: 200, body };

@@ -81,6 +81,22 @@ export function createStripeRoutes(state) {
       }
       return intent;
     },
+    'POST /v1/checkout/sessions': ({ account, fields }) => {
+      const session = state.createObject('cs', {
+        object: 'checkout.session',
+        account,
+        status: 'open',
+        payment_status: 'unpaid',
+        payment_intent: null,
+        amount_total: Number(fields['line_items[0][price_data][unit_amount]']),
+        success_url: fields.success_url,
+        intentMetadata: { ownership_id: fields['payment_intent_data[metadata][ownership_id]'] },
+      });
+      return Object.assign(session, { url: `https://checkout.stripe.example/${session.id}` });
+    },
+    'GET /v1/checkout/sessions': (request) => getPage('checkout.session', request),
+    'GET /v1/checkout/sessions/:id': getObject,
+    'POST /v1/checkout/sessions/:id/expire': (request) => state.expireCheckout(getObject(request).id),
     'POST /v1/refunds': ({ fields, account }) =>
       state.createRefund(getObject({ id: fields.payment_intent, account }).id, Number(fields.amount), {
         idempotency_key: fields['metadata[idempotency_key]'],

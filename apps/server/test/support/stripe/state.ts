@@ -72,8 +72,41 @@ export function createStripeState(getNow) {
     return updateObject(paymentRef, 'payment_intent.payment_failed', changes);
   }
 
+  const findSession = (paymentRef) =>
+    listObjects('checkout.session').find((session) => session.payment_intent === paymentRef);
+
+  function getOpenSession(sessionRef) {
+    const session = objects.get(sessionRef);
+    if (session.status !== 'open') {
+      throw new StripeErrorResponse(400, { code: 'checkout_session_not_open' });
+    }
+    return session;
+  }
+
   function advancePayment(paymentRef, status) {
+    const session = findSession(paymentRef);
+    if (session !== undefined) {
+      const eventName = session.status === 'open' ? 'completed' : 'async_payment_succeeded';
+      const changes = {
+        status: 'complete',
+        payment_status: status === 'succeeded' ? 'paid' : 'unpaid',
+        url: null,
+      };
+      updateObject(session.id, `checkout.session.${eventName}`, changes);
+    }
     return updateObject(paymentRef, `payment_intent.${status}`, { status, last_payment_error: null });
+  }
+
+  /** Does what the payment sheet does. */
+  function confirmPayment(paymentRef, testNumber = TEST_NUMBERS.approvedCard) {
+    const intent = objects.get(paymentRef);
+    assertOpen(intent);
+    const details = buildMethodDetails(testNumber);
+    intent.latest_charge = createObject('ch', { object: 'charge', payment_method_details: details }).id;
+    if (testNumber in ERRORS_BY_TEST_NUMBER) {
+      return failPayment(paymentRef, ERRORS_BY_TEST_NUMBER[testNumber]);
+    }
+    return advancePayment(paymentRef, details.type === 'card' ? 'succeeded' : 'processing');
   }
 
   const findMandate = (methodRef) =>
@@ -102,20 +135,32 @@ export function createStripeState(getNow) {
         },
       }),
 
-    /** Does what the payment sheet does. */
-    confirmPayment(paymentRef, testNumber = TEST_NUMBERS.approvedCard) {
-      const intent = objects.get(paymentRef);
-      assertOpen(intent);
-      const details = buildMethodDetails(testNumber);
-      intent.latest_charge = createObject('ch', { object: 'charge', payment_method_details: details }).id;
-      if (testNumber in ERRORS_BY_TEST_NUMBER) {
-        return failPayment(paymentRef, ERRORS_BY_TEST_NUMBER[testNumber]);
-      }
-      return advancePayment(paymentRef, details.type === 'card' ? 'succeeded' : 'processing');
+    confirmPayment,
+    /** Does what the hosted page does, which creates the intent at the first confirmation. Returns the intent. */
+    confirmCheckout(sessionRef, testNumber) {
+      const session = getOpenSession(sessionRef);
+      session.payment_intent ??= createObject('pi', {
+        object: 'payment_intent',
+        account: session.account,
+        status: 'requires_payment_method',
+        amount: session.amount_total,
+        metadata: session.intentMetadata,
+        customer: null,
+        last_payment_error: null,
+      }).id;
+      return confirmPayment(session.payment_intent, testNumber);
     },
+    expireCheckout: (sessionRef) =>
+      updateObject(getOpenSession(sessionRef).id, 'checkout.session.expired', {
+        status: 'expired',
+        url: null,
+      }),
     settleBankDebit: (paymentRef) => advancePayment(paymentRef, 'succeeded'),
     failBankDebit: (paymentRef, errorFields) => failPayment(paymentRef, { ...BANK_ERROR, ...errorFields }),
     cancelPayment(paymentRef) {
+      if (findSession(paymentRef) !== undefined) {
+        throw new StripeErrorResponse(400, { code: 'payment_intent_created_by_checkout' });
+      }
       assertOpen(objects.get(paymentRef));
       return advancePayment(paymentRef, 'canceled');
     },

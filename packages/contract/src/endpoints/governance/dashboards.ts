@@ -1,6 +1,11 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
-import { balanceStatusSchema, monthlyCollectionSchema, overdueOwnershipSchema } from '../money/ledger';
+import {
+  balanceStatusSchema,
+  billedDuesSchema,
+  monthlyCollectionSchema,
+  overdueOwnershipSchema,
+} from '../money/ledger';
 import { autopayDebitSchema } from '../money/payments/activity';
 import { heldEmailSummarySchema } from '../platform/notifications';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
@@ -21,6 +26,8 @@ const ownBalanceSchema = v.object({
   nextDebit: v.nullable(autopayDebitSchema),
   /** The part of the open charges that autopay is going to take. */
   scheduledDebitCents: v.number(),
+  /** Dues that are billed but not posted, and so are not in `balanceCents`. */
+  billedDues: v.nullable(billedDuesSchema),
   /** The first dues that are not posted yet; null for a unit without dues. */
   nextDues: v.nullable(v.object({ dueDate: v.string(), amountCents: v.number() })),
 });

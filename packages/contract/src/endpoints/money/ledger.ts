@@ -69,6 +69,14 @@ export type LedgerEntry = v.InferOutput<typeof ledgerEntrySchema>;
 const ledgerItemSchema = v.object({ ...ledgerEntrySchema.entries, runningBalanceCents: v.number() });
 export type LedgerItem = v.InferOutput<typeof ledgerItemSchema>;
 
+/** `outstandingCents` is what credit leaves to pay. */
+export const billedDuesSchema = v.object({
+  title: v.string(),
+  dueDate: v.string(),
+  outstandingCents: v.number(),
+});
+export type BilledDues = v.InferOutput<typeof billedDuesSchema>;
+
 export const ledgerSchema = v.object({
   ...createPageEntries(ledgerItemSchema),
   ownershipId: v.string(),
@@ -80,6 +88,8 @@ export const ledgerSchema = v.object({
   overdueCents: v.number(),
   /** A bank payment that has not cleared, and so is not in the balance. */
   processingPaymentCents: v.number(),
+  /** Dues that are billed but not posted, and so are not in the balance. */
+  billedDues: v.nullable(billedDuesSchema),
   unsettledPayments: v.array(unsettledPaymentSchema),
   isAutopayEnrolled: v.boolean(),
   nextDebit: v.nullable(autopayDebitSchema),
@@ -109,6 +119,19 @@ export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
 
 export const openChargeSchema = v.object({ ...ledgerEntrySchema.entries, dueDate: v.string() });
 export type OpenCharge = v.InferOutput<typeof openChargeSchema>;
+
+/** An open charge, or dues whose bill has gone out and that paying will post. */
+export const payableChargeSchema = v.pick(openChargeSchema, [
+  'id',
+  'type',
+  'title',
+  'memo',
+  'amountCents',
+  'outstandingCents',
+  'dueDate',
+  'overdueOn',
+]);
+export type PayableCharge = v.InferOutput<typeof payableChargeSchema>;
 
 export const overdueOwnershipSchema = v.object({
   ownershipId: v.string(),

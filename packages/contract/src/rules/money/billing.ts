@@ -16,6 +16,9 @@ export const DEFAULT_GRACE_PERIOD_DAYS = 15;
 export const MAX_GRACE_PERIOD_DAYS = 90;
 export const BASIS_POINTS_PER_WHOLE = 10_000;
 
+/** How many days before its due date a bill goes out. */
+export const BILL_LEAD_DAYS = { monthly: 10, longer: 30 };
+
 const MONTHS_PER_YEAR = 12;
 
 interface BillingSchedule {
@@ -111,33 +114,68 @@ export function prorateDuesCents(duesCents: number, fromMonthCount: number, toMo
   return Math.round((duesCents * toMonthCount) / fromMonthCount);
 }
 
-interface ScheduledDues extends BillingPeriod {
+export interface ScheduledDues extends BillingPeriod {
   dueDate: CalendarDate;
   amountCents: number;
 }
 
-/** Returns the first dues that the job has yet to post for a unit whose `billedPeriods` already have dues. */
-export function getNextScheduledDues(
-  schedule: DueSchedule,
-  duesCents: number,
-  billedPeriods: BillingPeriod[],
-): ScheduledDues {
-  const { nextDueDate, dueDay, billingPeriodMonths } = schedule;
-  const period = getBillingPeriod(schedule, nextDueDate);
-  const overlappingPeriods = billedPeriods.filter(
-    ({ periodStart, periodEnd }) => periodStart < period.periodEnd && periodEnd > period.periodStart,
-  );
-  const [gap] = listUnbilledPeriods(period, overlappingPeriods);
-  if (gap === undefined) {
-    const followingSchedule = { ...schedule, nextDueDate: getFollowingDueDate(schedule, nextDueDate) };
-    return getNextScheduledDues(followingSchedule, duesCents, billedPeriods);
-  }
-  const monthCount = countMonthsBetween(gap.periodStart, gap.periodEnd);
-  return {
+/** All that decides the dues of one unit. */
+export interface UnitDuesSchedule extends DueSchedule {
+  duesCents: number;
+  /** The periods that already have dues, or were forgiven. */
+  billedPeriods: BillingPeriod[];
+  /** The dues that a bill has fixed and that are not posted yet. */
+  pendingBill: ScheduledDues | null;
+}
+
+function isOverlapping(first: BillingPeriod, second: BillingPeriod): boolean {
+  return first.periodStart < second.periodEnd && first.periodEnd > second.periodStart;
+}
+
+/**
+ * Returns a unit's dues for the months of `period` that have none, earliest first. Bills, the dues job and every
+ * forecast take their amounts from here. A bill keeps its amount, whatever has changed since it went out.
+ */
+export function listUnpostedDues(
+  schedule: UnitDuesSchedule,
+  dueDate: CalendarDate,
+  period: BillingPeriod = getBillingPeriod(schedule, dueDate),
+): ScheduledDues[] {
+  const { duesCents, billingPeriodMonths, dueDay, billedPeriods, pendingBill } = schedule;
+  const fixedDues =
+    pendingBill?.periodStart === period.periodStart &&
+    !billedPeriods.some((billedPeriod) => isOverlapping(billedPeriod, pendingBill))
+      ? [pendingBill]
+      : [];
+  const coveredPeriods = [...billedPeriods, ...fixedDues].filter((covered) => isOverlapping(covered, period));
+  const otherDues = listUnbilledPeriods(period, coveredPeriods).map((gap) => ({
     ...gap,
-    dueDate: isDateInPeriod(nextDueDate, gap) ? nextDueDate : setDayOfMonth(gap.periodStart, dueDay),
-    amountCents: prorateDuesCents(duesCents, billingPeriodMonths, monthCount),
-  };
+    dueDate: isDateInPeriod(dueDate, gap) ? dueDate : setDayOfMonth(gap.periodStart, dueDay),
+    amountCents: prorateDuesCents(
+      duesCents,
+      billingPeriodMonths,
+      countMonthsBetween(gap.periodStart, gap.periodEnd),
+    ),
+  }));
+  return [...fixedDues, ...otherDues];
+}
+
+/** Returns the first dues that the job has yet to post for a unit. */
+export function getNextScheduledDues(schedule: UnitDuesSchedule): ScheduledDues {
+  const [dues] = listUnpostedDues(schedule, schedule.nextDueDate);
+  return (
+    dues ??
+    getNextScheduledDues({ ...schedule, nextDueDate: getFollowingDueDate(schedule, schedule.nextDueDate) })
+  );
+}
+
+/** Returns the first dues that a change of the amount or schedule reaches: those that are neither posted nor billed. */
+export function getFirstChangeableDues(schedule: UnitDuesSchedule): ScheduledDues {
+  const { billedPeriods, pendingBill } = schedule;
+  return getNextScheduledDues({
+    ...schedule,
+    billedPeriods: pendingBill === null ? billedPeriods : [...billedPeriods, pendingBill],
+  });
 }
 
 /** A basis point is a hundredth of a percent. */

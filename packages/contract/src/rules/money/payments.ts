@@ -1,4 +1,5 @@
-import type { LedgerEntry } from '../../endpoints/money/ledger';
+import type { LedgerEntry, PayableCharge } from '../../endpoints/money/ledger';
+import type { Checkout, ProcessorAccountState } from '../../endpoints/money/payments/online-payments';
 import { formatCents, sumCents } from '../amounts';
 import { LIMITS } from '../limits';
 
@@ -8,6 +9,21 @@ export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 
 export const ONLINE_PAYMENT_METHODS = ['card', 'bank'] as const;
 export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
+
+/** Returns those of the board's `paymentMethods` that the processor has approved. */
+export function listOfferedMethods({
+  paymentMethods,
+  acceptsBankPayments,
+}: Omit<ProcessorAccountState, 'status'>): OnlinePaymentMethod[] {
+  return paymentMethods.filter((method) => method === 'card' || acceptsBankPayments);
+}
+
+export function describePaymentMethods(methods: readonly OnlinePaymentMethod[]): string {
+  if (!methods.includes('bank')) {
+    return 'cards only';
+  }
+  return methods.includes('card') ? 'cards and bank accounts' : 'bank accounts only';
+}
 
 /** A payment exceeds `openCents` only to reach the minimum, so that every remainder can be paid. */
 export function getMaxPaymentCents(openCents: number): number {
@@ -36,6 +52,10 @@ export function isBelowOnlineMinimum(owedCents: number): boolean {
 
 export function sumOutstandingCents(charges: { outstandingCents: number }[]): number {
   return sumCents(charges.map((charge) => charge.outstandingCents));
+}
+
+export function listPayableCharges({ charges, billedDues }: Checkout): PayableCharge[] {
+  return billedDues ? [...charges, billedDues] : charges;
 }
 
 /** Returns 0 for any entry but an online payment. */

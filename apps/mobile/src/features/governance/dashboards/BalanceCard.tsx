@@ -3,6 +3,7 @@ import {
   formatRecentDate,
   joinDetails,
   MIN_ONLINE_PAYMENT_CENTS,
+  type BilledDues,
   type CalendarDate,
   type OwnBalance,
 } from '@hoa/contract';
@@ -25,7 +26,7 @@ import {
   VStack,
   type IconGlyph,
 } from '../../../ui';
-import { isPaidUp } from './empty-dashboard';
+import { findDuesToPay, isPaidUp } from './empty-dashboard';
 
 /** A larger amount would overlap the motif. */
 const MAX_CENTS_BESIDE_MOTIF = 99_999;
@@ -181,8 +182,32 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
   );
 }
 
+function UpcomingDues({ balance, today, dues }: BalanceCardProps & { dues: BilledDues }): ReactNode {
+  const amount = formatCents(dues.outstandingCents);
+  const notes = [
+    `Due ${formatRecentDate(dues.dueDate, today)}`,
+    balance.balanceCents < 0 && `After your ${formatCents(-balance.balanceCents)} credit`,
+  ];
+  return (
+    <>
+      <VStack accessible>
+        <Text color="onHeroMuted">{dues.title}</Text>
+        <DisplayText color="onHero">{amount}</DisplayText>
+        <Text variant="caption" color="onHeroMuted">
+          {joinDetails(notes)}
+        </Text>
+      </VStack>
+      <PayAction balance={balance} label={`Pay ${amount}`} />
+    </>
+  );
+}
+
 function BalanceContent(props: BalanceCardProps): ReactNode {
   const { balanceCents, processingPaymentCents } = props.balance;
+  const dues = findDuesToPay(props.balance);
+  if (dues !== null) {
+    return <UpcomingDues {...props} dues={dues} />;
+  }
   if (balanceCents <= 0) {
     return <PaidUp {...props} />;
   }
@@ -194,9 +219,9 @@ function BalanceContent(props: BalanceCardProps): ReactNode {
 
 export function BalanceCard(props: BalanceCardProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
-  const { balanceCents } = props.balance;
+  const shownCents = findDuesToPay(props.balance)?.outstandingCents ?? Math.abs(props.balance.balanceCents);
   return (
-    <HeroCard hasMotif={!isNarrowScreen && Math.abs(balanceCents) <= MAX_CENTS_BESIDE_MOTIF}>
+    <HeroCard hasMotif={!isNarrowScreen && shownCents <= MAX_CENTS_BESIDE_MOTIF}>
       <BalanceContent {...props} />
     </HeroCard>
   );

@@ -4,14 +4,19 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { NoticeRow } from '../../../components/notices/NoticeRow';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
+import { findDuesToPay } from './empty-dashboard';
 
 function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   const { unitId, unitLabel, balanceCents, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isProcessing = processingPaymentCents > 0;
+  const dues = findDuesToPay(balance);
+  const owedText = dues
+    ? `Your ${dues.title} are ${formatCents(dues.outstandingCents)}`
+    : `You owe ${formatCents(balanceCents)}`;
   return (
     <Row
-      title={isProcessing ? 'Your bank payment is processing' : `You owe ${formatCents(balanceCents)}`}
+      title={isProcessing ? 'Your bank payment is processing' : owedText}
       subtitle={formatUnitName(unitLabel)}
       leading={<IconTile icon={House} tone={isProcessing ? 'info' : 'warning'} />}
       trailing={isProcessing ? undefined : <Badge label="Pay" tone="primary" />}
@@ -25,7 +30,9 @@ export function OwnUnitAlerts({
   balances,
   unreadNotices,
 }: Pick<ResidentDashboard, 'balances' | 'unreadNotices'>): ReactNode {
-  const owedBalances = balances.filter((balance) => balance.balanceCents > balance.scheduledDebitCents);
+  const owedBalances = balances.filter(
+    (balance) => balance.balanceCents > balance.scheduledDebitCents || findDuesToPay(balance) !== null,
+  );
   if (owedBalances.length === 0 && unreadNotices.length === 0) {
     return null;
   }

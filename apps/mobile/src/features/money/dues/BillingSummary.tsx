@@ -52,6 +52,13 @@ export function BillingSummary({
           message={`The next due date stays, because owners need ${DEBIT_NOTICE_DAYS} days' notice of an earlier one.`}
         />
       )}
+      {settings.billedPeriod && (
+        <Banner
+          tone="info"
+          title={`The ${formatBillingPeriod(settings.billedPeriod)} bills are already out`}
+          message="They keep their amount and the months they cover. Their dates can move later, but not earlier."
+        />
+      )}
       <RowGroup>
         <DetailRow label="Next due date" value={formatDate(nextDueDate, 'long')} />
         <DetailRow

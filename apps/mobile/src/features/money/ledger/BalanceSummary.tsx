@@ -1,7 +1,15 @@
-import { canManageCommunity, formatCents, formatRecentDate, type Ledger } from '@hoa/contract';
+import {
+  canManageCommunity,
+  formatCents,
+  formatRecentDate,
+  type BilledDues,
+  type CalendarDate,
+  type Ledger,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -96,13 +104,28 @@ function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger })
   );
 }
 
+function BilledDuesRow({ dues, today }: { dues: BilledDues; today: CalendarDate }): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <HStack gap="md" style={styles.statusRow}>
+      {!isLargeText && <Icon glyph={ReceiptText} color="textMuted" />}
+      <VStack accessible style={styles.statusText}>
+        <Text>{`${dues.title} are billed`}</Text>
+        <Text variant="caption" color="textMuted">
+          {`${formatCents(dues.outstandingCents)} due ${formatRecentDate(dues.dueDate, today)}, not in the balance yet`}
+        </Text>
+      </VStack>
+    </HStack>
+  );
+}
+
 function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): ReactNode {
   const { isAutopayEnrolled: isEnrolled, nextDebit, today } = ledger;
   const isLargeText = useIsLargeText();
   return (
-    <HStack gap="md" style={styles.autopayRow}>
+    <HStack gap="md" style={styles.statusRow}>
       {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
-      <VStack accessible style={styles.autopayStatus}>
+      <VStack accessible style={styles.statusText}>
         <Text>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
         {nextDebit !== null && (
           <Text variant="caption" color="textMuted">
@@ -119,10 +142,10 @@ function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): Re
 export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
   const { supportsOnlinePayments } = useCurrentUser();
-  const { balanceCents, processingPaymentCents, isAutopayEnrolled } = ledger;
+  const { balanceCents, billedDues, processingPaymentCents, isAutopayEnrolled } = ledger;
   const isOwnLedger =
     listOwnedUnits(useMembership()).some((unit) => unit.id === unitId) && ledger.closedOn === null;
-  const isPayable = isOwnLedger && balanceCents > 0 && processingPaymentCents === 0;
+  const isPayable = isOwnLedger && (balanceCents > 0 || billedDues !== null) && processingPaymentCents === 0;
   const autopayAction = {
     label: isAutopayEnrolled ? 'Manage' : 'Set up',
     onPress: () => navigation.navigate('Autopay', { unitId }),
@@ -135,6 +158,7 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
         ) : (
           <Balance ledger={ledger} />
         )}
+        {billedDues && <BilledDuesRow dues={billedDues} today={ledger.today} />}
         {supportsOnlinePayments && (isOwnLedger || isAutopayEnrolled) && (
           <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
         )}
@@ -145,6 +169,6 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
 }
 
 const styles = StyleSheet.create({
-  autopayRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
-  autopayStatus: { flex: 1, paddingVertical: spacing.md },
+  statusRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
+  statusText: { flex: 1, paddingVertical: spacing.md },
 });

@@ -8,13 +8,17 @@ import { Card, DetailRow, Footnote, RowGroup, Section, Text } from '../../../ui'
 export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNode {
   const { communityName } = useMembership();
   const { supportsOnlinePayments } = useCurrentUser();
-  const { charges, checkInstructions, mailingAddress, unitLabel } = checkout;
+  const { charges, billedDues, checkInstructions, mailingAddress, unitLabel } = checkout;
   return (
     <>
       <StatusHeader
         icon={Mail}
         title="Pay by check"
-        amount={formatCents(sumOutstandingCents(charges))}
+        amount={formatCents(
+          billedDues && checkout.balanceCents <= 0
+            ? billedDues.outstandingCents
+            : sumOutstandingCents(charges),
+        )}
         message={
           supportsOnlinePayments
             ? "Online payments aren't set up yet."

@@ -1,7 +1,6 @@
 import { endpoints, STRIPE_DASHBOARD_URL, type PaymentOnboardingStatus } from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
-import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -17,6 +16,7 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { StatusSkeleton } from '../../../components/screens/StatusSkeleton';
 import { useServices } from '../../../services';
 import { Banner, Footnote, Section } from '../../../ui';
+import { PaymentMethodChoice } from './PaymentMethodChoice';
 
 const OFFLINE_REASON = 'Connect to the internet to open Stripe.';
 
@@ -42,7 +42,7 @@ const HEADERS: Record<PaymentOnboardingStatus, ComponentProps<typeof StatusHeade
   active: {
     icon: Check,
     title: 'Online payments are on',
-    message: 'Owners can pay their dues in the app, or set up autopay and never miss a date.',
+    message: 'Owners can pay from their bill or in the app, or set up autopay.',
   },
 };
 
@@ -55,7 +55,6 @@ const REQUIREMENTS = [
 const FEATURES = [
   { icon: Landmark, title: 'Straight to the association', subtitle: 'Stripe deposits payments in your bank' },
   { icon: Receipt, title: 'Recorded for you', subtitle: 'And the owner gets a receipt' },
-  { icon: CreditCard, title: 'Card or bank account', subtitle: 'Bank payments have much lower fees' },
 ];
 
 export function OnlinePaymentsScreen(): ReactNode {
@@ -94,16 +93,21 @@ export function OnlinePaymentsScreen(): ReactNode {
       skeleton={<StatusSkeleton />}
       renderFooter={renderFooter}
     >
-      {({ status, acceptsBankPayments }) => (
+      {({ status, acceptsBankPayments, paymentMethods }) => (
         <>
           <StatusHeader {...HEADERS[status]} />
           {status === 'active' && !acceptsBankPayments && (
             <Banner
               tone="warning"
-              title="Owners can only pay by card for now"
+              title={
+                paymentMethods.includes('card')
+                  ? 'Owners can only pay by card for now'
+                  : "Owners can't pay online until you take cards"
+              }
               message="Stripe hasn't approved bank payments. Its dashboard shows what it still needs."
             />
           )}
+          {status === 'active' && <PaymentMethodChoice savedMethods={paymentMethods} />}
           <Section title={needsDetails ? 'Have these ready' : 'How it works'}>
             <IconRows rows={needsDetails ? REQUIREMENTS : FEATURES} />
             <Footnote>Stripe takes its fee out of each payment. Owners pay nothing extra.</Footnote>

@@ -1,4 +1,4 @@
-import { formatCents, type Checkout } from '@hoa/contract';
+import { formatCents, listPayableCharges, type Checkout } from '@hoa/contract';
 import { memo, type ReactNode } from 'react';
 import { DetailRow, RowGroup, Section } from '../../../ui';
 import { OpenChargeRow } from './OpenChargeRow';
@@ -20,7 +20,7 @@ export const OpenChargeList = memo(function OpenChargeList({
   return (
     <Section title="Open charges">
       <RowGroup>
-        {checkout.charges.map((charge) => (
+        {listPayableCharges(checkout).map((charge) => (
           <OpenChargeRow
             key={charge.id}
             charge={charge}

@@ -4,19 +4,19 @@ import {
   formatCount,
   formatRecentDate,
   type CalendarDate,
-  type OpenCharge,
+  type PayableCharge,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { RowValue, SelectionRow, Text } from '../../../ui';
 
 interface OpenChargeRowProps {
-  charge: OpenCharge;
+  charge: PayableCharge;
   today: CalendarDate;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function renderSubtitle(charge: OpenCharge, today: CalendarDate): ReactNode {
+function renderSubtitle(charge: PayableCharge, today: CalendarDate): ReactNode {
   const { type, memo, dueDate } = charge;
   if (type === 'late_fee' && memo !== '') {
     return memo;

@@ -7,9 +7,12 @@ import {
   getPaymentAmountError,
   isBelowOnlineMinimum,
   joinDetails,
+  listPayableCharges,
   MIN_ONLINE_PAYMENT_CENTS,
+  planAllocations,
   sumOutstandingCents,
   type Checkout,
+  type PayableCharge,
 } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -51,16 +54,43 @@ function createAmountSchema(openCents: number): v.GenericSchema<{ amountCents: n
   return v.object({ amountCents: v.pipe(centsField, isPayable) });
 }
 
+/** Billed dues join the balance once any of the payment goes to them. */
+function getBalanceAfterPayment(
+  checkout: Checkout,
+  amountCents: number,
+  selectedCharges: PayableCharge[],
+): number {
+  const { balanceCents, billedDues, today } = checkout;
+  const selectedChargeIds = selectedCharges.map(({ id }) => id);
+  const allocations = planAllocations({
+    amountCents,
+    selectedChargeIds,
+    charges: listPayableCharges(checkout),
+    today,
+  });
+  const postedCents = allocations.find(({ charge }) => charge === billedDues)?.charge.amountCents ?? 0;
+  return balanceCents + postedCents - amountCents;
+}
+
+/** The form starts with the amount on the button that opened it: the balance, or else the billed dues. */
+function listInitiallyDeselectedIds({ charges, billedDues, balanceCents }: Checkout): string[] {
+  if (!billedDues) {
+    return [];
+  }
+  return balanceCents > 0 ? [billedDues.id] : charges.map(({ id }) => id);
+}
+
 export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
   const { communityName, units } = useMembership();
-  const [deselectedIds, toggleDeselectedId] = useToggledIds();
+  const [deselectedIds, toggleDeselectedId] = useToggledIds(listInitiallyDeselectedIds(checkout));
   const [isAmountTyped, setIsAmountTyped] = useState(false);
-  const selectedCharges = checkout.charges.filter((charge) => !deselectedIds.includes(charge.id));
+  const charges = listPayableCharges(checkout);
+  const selectedCharges = charges.filter((charge) => !deselectedIds.includes(charge.id));
   const selectedCents = sumOutstandingCents(selectedCharges);
-  const openCents = sumOutstandingCents(checkout.charges);
+  const openCents = sumOutstandingCents(charges);
   const isBelowMinimum = isBelowOnlineMinimum(openCents);
   const totalCents = isBelowMinimum && selectedCents > 0 ? MIN_ONLINE_PAYMENT_CENTS : selectedCents;
-  const creditCents = openCents - checkout.balanceCents;
+  const creditCents = sumOutstandingCents(checkout.charges) - checkout.balanceCents;
   const form = useSubmitForm({
     schema: createAmountSchema(openCents),
     defaultValues: { amountCents: totalCents },
@@ -139,7 +169,13 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         {creditCents > 0 && <DetailRow label="Credit kept for dues" value={formatCents(creditCents)} />}
         <DetailRow
           label="Balance after paying"
-          value={formatBalance(checkout.balanceCents - Math.min(amountCents, getMaxPaymentCents(openCents)))}
+          value={formatBalance(
+            getBalanceAfterPayment(
+              checkout,
+              Math.min(amountCents, getMaxPaymentCents(openCents)),
+              selectedCharges,
+            ),
+          )}
         />
       </RowGroup>
       <Footnote icon={Lock} align="center">

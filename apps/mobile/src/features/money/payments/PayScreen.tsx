@@ -1,4 +1,4 @@
-import { endpoints, type Checkout } from '@hoa/contract';
+import { endpoints, listPayableCharges, type Checkout } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
@@ -53,7 +53,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
     if (status !== 'idle' && status !== 'problem') {
       return <PendingPayment reason={status} checkout={checkout} />;
     }
-    if (checkout.charges.length === 0) {
+    if (listPayableCharges(checkout).length === 0) {
       return (
         <EmptyState
           icon={CircleCheck}

@@ -1,9 +1,12 @@
 import {
+  describePaymentMethods,
   endpoints,
   formatCents,
   formatCount,
   formatDate,
   formatDueDay,
+  listOfferedMethods,
+  ONLINE_PAYMENT_METHODS,
   type Community,
   type EndpointResponse,
   type PaymentOnboardingStatus,
@@ -40,8 +43,15 @@ function describeLateFee({ lateFeeCents, gracePeriodDays }: Community): string {
 function describeOnlinePayments({
   status,
   acceptsBankPayments,
+  paymentMethods,
 }: EndpointResponse<typeof endpoints.getPaymentAccount>): string {
-  return status === 'active' && !acceptsBankPayments ? 'On for cards only' : PAYMENT_STATUS_TEXTS[status];
+  const offeredMethods = listOfferedMethods({ acceptsBankPayments, paymentMethods });
+  if (status !== 'active' || offeredMethods.length === ONLINE_PAYMENT_METHODS.length) {
+    return PAYMENT_STATUS_TEXTS[status];
+  }
+  return offeredMethods.length === 0
+    ? 'Waiting for Stripe to approve bank payments'
+    : `On for ${describePaymentMethods(offeredMethods)}`;
 }
 
 function OnlinePaymentsRow(): ReactNode {

@@ -35,7 +35,7 @@ function UnitForm({ unit }: { unit: Unit }): ReactNode {
     <FormScreen form={form} submitLabel="Save changes">
       <UnitFields
         form={form}
-        duesHint="A new amount starts with the next dues. Posted dues stay as they are."
+        duesHint="A new amount starts with the next bill. Dues that are already billed stay as they are."
       />
       {unit.archivedOn === null && (
         <Button

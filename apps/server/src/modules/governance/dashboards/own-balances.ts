@@ -4,6 +4,7 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
+import { selectPendingBill, toBilledDues } from '../../money/billed-dues';
 import { selectBalanceStatus, selectBilledPeriods } from '../../money/ledger';
 import { selectProcessingPaymentCents } from '../../money/payments';
 
@@ -24,7 +25,7 @@ export async function listOwnBalances(database: Database, member: Member): Promi
     .selectAll('balance')
     .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
-    .select(selectBilledPeriods().as('billedPeriods'))
+    .select([selectBilledPeriods().as('billedPeriods'), selectPendingBill().as('pendingBill')])
     .where(isAnyOf('ownerships.id', member.ownershipIds))
     .orderBy('label')
     .execute();
@@ -32,7 +33,8 @@ export async function listOwnBalances(database: Database, member: Member): Promi
     rows.map(async (row) => ({
       ...row,
       ...(await getAutopayForecast(database, row, member.today)),
-      nextDues: row.duesCents > 0 ? getNextScheduledDues(row, row.duesCents, row.billedPeriods) : null,
+      billedDues: toBilledDues(row.pendingBill),
+      nextDues: row.duesCents > 0 ? getNextScheduledDues(row) : row.pendingBill,
     })),
   );
 }

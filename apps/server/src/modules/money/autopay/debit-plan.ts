@@ -10,8 +10,8 @@ import {
   sumOutstandingCents,
   type BillingPeriod,
   type CalendarDate,
-  type DueSchedule,
   type OpenCharge,
+  type UnitDuesSchedule,
 } from '@hoa/contract';
 import { compact, sortBy } from 'es-toolkit';
 import type { Announcement, DuesTerms } from './announcements';
@@ -40,13 +40,11 @@ export interface UnpaidCharge extends Pick<
   hasDebitForPeriod: boolean;
 }
 
-export interface DebitState extends DuesTerms, DueSchedule {
+export interface DebitState extends DuesTerms, UnitDuesSchedule {
   enrolledOn: CalendarDate;
   /** Oldest first. */
   announcements: Announcement[];
   charges: UnpaidCharge[];
-  /** The periods from `nextDueDate` on that already have dues. */
-  billedPeriods: BillingPeriod[];
   creditCents: number;
   processingPayment: { amountCents: number; selectedChargeIds: string[] } | null;
   /** The date of the last debit that reached the payer's bank. */
@@ -139,7 +137,7 @@ function forecastDebit(state: DebitState): UndatedDebit | null {
   const billedPeriods = [...state.billedPeriods];
   let coveredCents = 0;
   for (let periodIndex = 0; periodIndex < FORECAST_PERIOD_COUNT; periodIndex += 1) {
-    const { amountCents, ...dues } = getNextScheduledDues(state, state.duesCents, billedPeriods);
+    const { amountCents, ...dues } = getNextScheduledDues({ ...state, billedPeriods });
     const earlierCharges = state.charges.filter((charge) => charge.dueDate < dues.dueDate);
     const creditCents = Math.max(0, state.creditCents - coveredCents - sumOutstandingCents(earlierCharges));
     const debit = buildDebit(state, { ...dues, chargeId: null, openedOn: null }, amountCents - creditCents);

@@ -3,7 +3,8 @@ import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
 import type { SavedMethodKey } from '../../../interfaces/payment-processor';
-import { hasOutstandingAmount, selectBilledPeriods } from '../ledger';
+import { selectPendingBill } from '../billed-dues';
+import { hasOutstandingAmount, selectBilledPeriods, selectCreditCents } from '../ledger';
 import { isConclusiveAttempt } from '../payments';
 import type { Announcement } from './announcements';
 import type { DebitState, UnpaidCharge } from './debit-plan';
@@ -53,10 +54,7 @@ const charges = sql<UnpaidCharge[]>`(
   from ledger_entries where ownership_id = ownerships.id and ${hasOutstandingAmount} and kind = 'charge'
 )`;
 
-const creditCents = sql<number>`(
-  select coalesce(sum(outstanding_cents), 0) from ledger_entries
-  where ownership_id = ownerships.id and ${hasOutstandingAmount} and kind <> 'charge'
-)`;
+const creditCents = selectCreditCents(sql.ref('ownerships.id'));
 
 const processingPayment = sql<DebitState['processingPayment']>`(
   select json_build_object('amountCents', amount_cents, 'selectedChargeIds', charge_ids) from payment_attempts
@@ -91,7 +89,7 @@ function selectLedgerStates(
     .select(['duesCents', 'billingPeriodMonths', 'dueDay', 'nextDueDate'])
     .select([charges.as('charges'), selectBilledPeriods().as('billedPeriods'), creditCents.as('creditCents')])
     .select([processingPayment.as('processingPayment'), lastDebitDate.as('lastDebitDate')])
-    .select(lastProcessorFailureDate.as('lastProcessorFailureDate'));
+    .select([lastProcessorFailureDate.as('lastProcessorFailureDate'), selectPendingBill().as('pendingBill')]);
 }
 
 export function getLedgerState(database: Database, ownershipId: string): Promise<LedgerState> {

@@ -1,4 +1,4 @@
-import { getNextScheduledDues, type CalendarDate } from '@hoa/contract';
+import { getFirstChangeableDues, type CalendarDate } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
@@ -22,8 +22,7 @@ function getNewAnnouncement(enrollment: Enrollment, today: CalendarDate): Announ
   if (previous === undefined) {
     throw new Error(`Enrollment has no announcement: setupRef=${enrollment.setupRef}`);
   }
-  // Dues that are already posted keep their amount and date.
-  const { dueDate } = getNextScheduledDues(enrollment, enrollment.duesCents, enrollment.billedPeriods);
+  const { dueDate } = getFirstChangeableDues(enrollment);
   return buildChangeAnnouncement(previous, { ...enrollment, firstDueDate: dueDate }, today);
 }
 

@@ -27,6 +27,7 @@ import {
 } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { countAutopayEnrollments, notifyAutopayDuesChanges } from '../autopay';
+import { findBilledPeriod } from '../billed-dues';
 import { recordLateFeeChange } from '../ledger';
 import { postScheduledDues } from './dues-job';
 
@@ -51,6 +52,7 @@ export async function getBillingSettings(
     ...community,
     nextDueDate: getUpcomingDueDate(community, today),
     hasPostedDues: duesCharge !== undefined,
+    billedPeriod: (await findBilledPeriod(database, communityId)) ?? null,
     duesGroups: await listDuesGroups(database, communityId),
     autopayUnitCount: await countAutopayEnrollments(database, communityId),
     today,

@@ -4,6 +4,7 @@ import {
   type BulkCharge,
   type BulkChargeKind,
   type CalendarDate,
+  type LedgerEntry,
   type Page,
   type PageRequest,
 } from '@hoa/contract';
@@ -14,7 +15,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
 import type { BulkCharges, DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
-import { postCharges, postCredits, type NewCharge, type NewCredit } from '../ledger';
+import { postCharges, postCredits, setBulkChargeId, type NewCharge, type NewCredit } from '../ledger';
 
 interface NewBulkCharge {
   id?: string;
@@ -26,6 +27,8 @@ interface NewBulkCharge {
   notifiesOwners: boolean;
   charges: NewCharge[];
   credits?: NewCredit[];
+  /** Charges that are already posted and become part of it. */
+  postedCharges?: Pick<LedgerEntry, 'id' | 'unitId' | 'amountCents'>[];
 }
 
 type BulkChargeRow = Selectable<BulkCharges> & { isVoid: boolean };
@@ -40,14 +43,15 @@ const isVoid = sql<boolean>`(bulk_charges.voided_at is not null or not exists (
 export async function postBulkCharge(
   transaction: Transaction,
   actor: Actor,
-  { charges, credits = [], period, ...fields }: NewBulkCharge,
+  { charges, credits = [], postedCharges = [], period, ...fields }: NewBulkCharge,
 ): Promise<void> {
-  const unitCount = new Set([...charges, ...credits].map((entry) => entry.unitId)).size;
+  const allCharges = [...charges, ...postedCharges];
+  const unitCount = new Set([...allCharges, ...credits].map((entry) => entry.unitId)).size;
   if (unitCount === 0) {
     return;
   }
   const totalCents =
-    sumBy(charges, (charge) => charge.amountCents) - sumBy(credits, (credit) => credit.amountCents);
+    sumBy(allCharges, (charge) => charge.amountCents) - sumBy(credits, (credit) => credit.amountCents);
   const { id: bulkChargeId } = await transaction
     .insertInto('bulkCharges')
     .values({
@@ -60,6 +64,11 @@ export async function postBulkCharge(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
+  await setBulkChargeId(
+    transaction,
+    postedCharges.map((charge) => charge.id),
+    bulkChargeId,
+  );
   await postCharges(
     transaction,
     actor,

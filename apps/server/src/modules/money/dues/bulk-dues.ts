@@ -1,8 +1,10 @@
 import {
+  addCalendarDays,
   applyDuesChange,
   formatCents,
   formatCount,
   formatPercentage,
+  getLatestDate,
   getUpcomingDueDate,
   type BulkResult,
   type DuesChange,
@@ -22,6 +24,7 @@ import {
 } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
+import { findBilledPeriod } from '../billed-dues';
 import { listSelectedOwnerships, runBulkOperation } from './bulk-operations';
 import { postScheduledDues } from './dues-job';
 
@@ -41,11 +44,13 @@ async function buildPreview(
 ): Promise<DuesChangePreview> {
   const community = await getCommunity(database, communityId);
   const unitIds = unitChanges.map((unitChange) => unitChange.unitId);
+  const billedPeriod = await findBilledPeriod(database, communityId);
+  const lastFixedDate = billedPeriod ? addCalendarDays(billedPeriod.periodEnd, -1) : today;
   return addPreviewHash({
     unitChanges,
     duesGroups: await listDuesGroups(database, communityId, unitIds),
     billingPeriodMonths: community.billingPeriodMonths,
-    nextDueDate: getUpcomingDueDate(community, today),
+    nextDueDate: getUpcomingDueDate(community, getLatestDate(today, lastFixedDate)),
   });
 }
 

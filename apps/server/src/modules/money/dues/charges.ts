@@ -106,7 +106,9 @@ export function previewCharge(
       await restartGraceOfDelayedDebits(transaction, member, [ownershipId]);
       pendingLateFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
     });
-    const regularBill = charge.period ? getRegularBill(community, ownership, charge.period) : null;
+    const regularBill = charge.period
+      ? await getRegularBill(transaction, community, ownership, charge.period)
+      : null;
     return { ...preview, pendingLateFeeCents, regularBill };
   });
 }

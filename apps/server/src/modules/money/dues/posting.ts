@@ -1,31 +1,29 @@
 import { randomUUID } from 'node:crypto';
 import {
-  countMonthsBetween,
   formatBillingPeriod,
   getBillingPeriod,
   getFollowingDueDate,
   getLateFeeDate,
+  getLatestDate,
   getScheduledDueDate,
-  isDateInPeriod,
-  listUnbilledPeriods,
-  prorateDuesCents,
-  setDayOfMonth,
+  listUnpostedDues,
   type BillingPeriod,
   type CalendarDate,
   type Community,
   type RegularBill,
 } from '@hoa/contract';
-import { groupBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { LedgerEntryStatus } from '../../../db/schema';
 import { getCommunity, type Ownership } from '../../people/communities';
+import { findUnpostedBill, listEarlyPostedDues, listPendingBills, type PendingBill } from '../billed-dues';
 import { postCharges, type NewCharge } from '../ledger';
 import { listDuesRunsSince, postBulkCharge } from './bulk-charge-records';
 
-export type DuesCharge = NewCharge & { id: string; period: BillingPeriod };
+export type DuesCharge = NewCharge & Required<Pick<NewCharge, 'id' | 'period' | 'lateFee'>>;
 type BillableOwnership = Pick<Ownership, 'ownershipId' | 'unitId' | 'duesCents'>;
 
 interface DuesRun {
@@ -71,22 +69,10 @@ export function listDuesInPeriod(
     .execute();
 }
 
-/** `period` is shorter than the community's when some months were billed by hand before the period was lengthened. */
-function buildScheduledCharge(
-  { community, dueDate }: DuesRun,
-  { unitId, ownershipId, duesCents }: BillableOwnership,
-  period: BillingPeriod,
-  today: CalendarDate,
-): DuesCharge {
-  const monthCount = countMonthsBetween(period.periodStart, period.periodEnd);
-  const charge = {
-    unitId,
-    ownershipId,
-    period,
-    amountCents: prorateDuesCents(duesCents, community.billingPeriodMonths, monthCount),
-    dueDate: isDateInPeriod(dueDate, period) ? dueDate : setDayOfMonth(period.periodStart, community.dueDay),
-  };
-  return buildDuesCharge(community, charge, today);
+/** Dues keep the id of their bill, and the last day without a fee that it promised. */
+function applyBill(charge: DuesCharge, bill: PendingBill): DuesCharge {
+  const lateFee = { ...charge.lateFee, date: getLatestDate(charge.lateFee.date, bill.lateFeeDate) };
+  return { ...charge, id: bill.chargeId ?? charge.id, lateFee };
 }
 
 function getRunPeriod({ community, dueDate, period }: DuesRun): BillingPeriod {
@@ -98,12 +84,21 @@ async function planDues(transaction: Transaction, actor: Actor, run: DuesRun): P
   const period = getRunPeriod(run);
   const unitIds = run.ownerships.map((ownership) => ownership.unitId);
   const duesByUnit = groupBy(await listDuesInPeriod(transaction, unitIds, period), (dues) => dues.unitId);
+  const bills = await listPendingBills(
+    transaction,
+    run.ownerships.map((ownership) => ownership.ownershipId),
+  );
   return run.ownerships
-    .flatMap((ownership) =>
-      listUnbilledPeriods(period, duesByUnit[ownership.unitId] ?? []).map((unbilledPeriod) =>
-        buildScheduledCharge(run, ownership, unbilledPeriod, actor.today),
-      ),
-    )
+    .flatMap(({ unitId, ownershipId, duesCents }) => {
+      const pendingBill = bills.get(ownershipId) ?? null;
+      const schedule = { ...run.community, duesCents, billedPeriods: duesByUnit[unitId] ?? [], pendingBill };
+      return listUnpostedDues(schedule, run.dueDate, period).map((dues) => {
+        const { amountCents, dueDate, periodStart, periodEnd } = dues;
+        const fields = { unitId, ownershipId, amountCents, dueDate, period: { periodStart, periodEnd } };
+        const charge = buildDuesCharge(run.community, fields, actor.today);
+        return pendingBill !== null && dues === pendingBill ? applyBill(charge, pendingBill) : charge;
+      });
+    })
     .filter((charge) => charge.amountCents > 0);
 }
 
@@ -136,6 +131,7 @@ export async function postDuesRun(
     period,
     notifiesOwners,
     charges,
+    postedCharges: await listEarlyPostedDues(transaction, actor.communityId, period.periodStart),
   });
   return charges;
 }
@@ -177,13 +173,18 @@ export function listRegularDueDates(
 }
 
 /** Returns what the schedule bills `ownership` for `period`, or null if it bills nothing. */
-export function getRegularBill(
+export async function getRegularBill(
+  database: Database,
   community: Community,
   ownership: Ownership,
   period: BillingPeriod,
-): RegularBill | null {
+): Promise<RegularBill | null> {
   const [dueDate] = listRegularDueDates(community, ownership, period);
-  const monthCount = countMonthsBetween(period.periodStart, period.periodEnd);
-  const amountCents = prorateDuesCents(ownership.duesCents, community.billingPeriodMonths, monthCount);
-  return dueDate === undefined ? null : { periodName: formatBillingPeriod(period), dueDate, amountCents };
+  if (dueDate === undefined) {
+    return null;
+  }
+  const pendingBill = await findUnpostedBill(database, ownership.unitId);
+  const schedule = { ...community, duesCents: ownership.duesCents, billedPeriods: [], pendingBill };
+  const amountCents = sumBy(listUnpostedDues(schedule, dueDate, period), (dues) => dues.amountCents);
+  return { periodName: formatBillingPeriod(period), dueDate, amountCents };
 }

@@ -119,6 +119,9 @@ export function previewVoid(
     const preview = await previewLedgerChange(transaction, ownership.ownershipId, () =>
       applyVoid(scope, choices, ''),
     );
-    return { ...preview, regularBill: period && getRegularBill(community, ownership, period) };
+    return {
+      ...preview,
+      regularBill: period && (await getRegularBill(transaction, community, ownership, period)),
+    };
   });
 }

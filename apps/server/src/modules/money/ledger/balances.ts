@@ -51,6 +51,14 @@ export function selectBalanceCents(ownershipId: Expression<string>): RawBuilder<
   )`;
 }
 
+/** The ownership's unallocated money. */
+export function selectCreditCents(ownershipId: Expression<string>): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(outstanding_cents), 0) from ledger_entries
+    where ledger_entries.ownership_id = ${ownershipId} and ${hasOutstandingAmount} and kind <> 'charge'
+  )`;
+}
+
 export async function getBalanceCents(database: Database, ownershipId: string): Promise<number> {
   const { balanceCents } = await database
     .selectNoFrom(selectBalanceCents(sql.val(ownershipId)).as('balanceCents'))

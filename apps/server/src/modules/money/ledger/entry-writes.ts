@@ -169,3 +169,15 @@ export async function markPeriodsBillable(transaction: Transaction, duesIds: str
     .where('ledgerEntries.voidedAt', 'is not', null)
     .execute();
 }
+
+export async function setBulkChargeId(
+  transaction: Transaction,
+  entryIds: string[],
+  bulkChargeId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ bulkChargeId })
+    .where(isAnyOf('id', entryIds))
+    .execute();
+}

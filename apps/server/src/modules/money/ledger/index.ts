@@ -6,6 +6,7 @@ export {
   listOverdueOwnerships,
   selectBalanceCents,
   selectBalanceStatus,
+  selectCreditCents,
   selectOverdueCharges,
   selectOwnershipBalances,
 } from './balances';
@@ -31,7 +32,7 @@ export {
   toLedgerEntry,
   type StoredLedgerEntry,
 } from './entries';
-export { markPeriodsBillable, restoreCharges, type EntryMove } from './entry-writes';
+export { markPeriodsBillable, setBulkChargeId, restoreCharges, type EntryMove } from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';

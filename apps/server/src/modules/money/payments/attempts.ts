@@ -14,8 +14,10 @@ import type { DB, PaymentAttempts } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { moveLedgerEntry, type EntryMove } from '../ledger';
 
-/** How long after starting a payment its payer is assumed to be in the payment sheet. */
+/** How long after starting a payment its payer is assumed to be in the payment sheet or on the hosted page. */
 const SHEET_DURATION_SECONDS = 10 * 60;
+
+export const UNCONFIRMED_LIFETIME_SECONDS = 6 * 60 * 60;
 
 export interface Attempt extends Selectable<PaymentAttempts> {
   paymentRef: string;
@@ -84,6 +86,18 @@ export async function insertAttempt(
     .returning('id')
     .executeTakeFirst();
   return row !== undefined;
+}
+
+/** Replaces the reference of a hosted page with that of the payment that it has created. */
+export async function setPaymentRef(
+  database: Database,
+  attempt: Attempt,
+  paymentRef: string,
+): Promise<Attempt> {
+  if (paymentRef !== attempt.paymentRef) {
+    await database.updateTable('paymentAttempts').set({ paymentRef }).where('id', '=', attempt.id).execute();
+  }
+  return { ...attempt, paymentRef };
 }
 
 /** The attempt of an online payment moves too, so that a later refund or dispute reaches the new ledger. */

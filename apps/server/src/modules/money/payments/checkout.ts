@@ -10,6 +10,7 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ConflictError, ValidationError } from '../../../errors';
 import { getOwnership } from '../../people/communities';
+import { findBilledDues, getPayableLedger } from '../billed-dues';
 import { listOpenCharges, selectBalanceCents } from '../ledger';
 import { selectProcessingPaymentCents } from './attempts';
 import { acceptsOnlinePayments } from './processor-accounts';
@@ -32,6 +33,7 @@ export async function getCheckout(context: Context, member: Member, unitId: stri
     today: member.today,
     unitLabel,
     charges: await listOpenCharges(database, [ownershipId]),
+    billedDues: await findBilledDues(database, ownershipId),
     acceptsOnlinePayments: await acceptsOnlinePayments(context, member.communityId),
   };
 }
@@ -42,7 +44,7 @@ export async function getPaymentCents(
   ownershipId: string,
   request: Pick<PaymentRequest, 'chargeIds' | 'amountCents'>,
 ): Promise<number> {
-  const openCharges = await listOpenCharges(database, [ownershipId]);
+  const { charges: openCharges } = await getPayableLedger(database, ownershipId);
   const selectedIds = new Set(request.chargeIds);
   const selectedCharges = openCharges.filter(({ id }) => selectedIds.size === 0 || selectedIds.has(id));
   if (openCharges.length === 0 || selectedCharges.length < selectedIds.size) {
@@ -62,6 +64,6 @@ export async function listSelectedChargeIds(
   ownershipId: string,
   { chargeIds, amountCents }: { chargeIds: string[]; amountCents: number },
 ): Promise<string[]> {
-  const openCharges = await listOpenCharges(database, [ownershipId]);
+  const { charges: openCharges } = await getPayableLedger(database, ownershipId);
   return amountCents >= sumOutstandingCents(openCharges) ? openCharges.map((charge) => charge.id) : chargeIds;
 }

@@ -5,6 +5,7 @@ export {
   selectProcessingPaymentCents,
 } from './attempts';
 export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
+export { createHostedPayment, findHostedPaymentResult, type HostedPaymentResult } from './hosted-payments';
 export { assertOwnCharges, describeDuplicateCheck } from './offline-payments';
 export {
   acceptsOnlinePayments,

@@ -11,8 +11,9 @@ import type { MethodDescription } from '../../../interfaces/payment-processor';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { lockOwnerships } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { postBilledDuesPaidBy } from '../billed-dues';
 import { applyLateFees, markChargesProcessing, postPayment, unmarkProcessingCharges } from '../ledger';
-import { createProcessorActor, findActiveAttempt, getAttempt, type Attempt } from './attempts';
+import { createProcessorActor, findActiveAttempt, selectAttempts, type Attempt } from './attempts';
 import { handleFailure, type Failure } from './failures';
 import { issueReceipt } from './receipts';
 
@@ -46,6 +47,13 @@ export function getNextReconcileTime(
   }
 }
 
+function getPaymentMemo({ autopayPeriodStart, hostedRef }: Attempt): string {
+  if (autopayPeriodStart !== null) {
+    return 'Autopay';
+  }
+  return hostedRef === null ? '' : 'By pay link';
+}
+
 /** Dates the payment by its start, so that a delayed outcome never costs the payer a late fee. */
 async function postOnlinePayment(
   transaction: Transaction,
@@ -62,12 +70,13 @@ async function postOnlinePayment(
     paymentRef,
     paymentMethod,
     paymentDetail,
-    memo: payment.autopayPeriodStart === null ? '' : 'Autopay',
+    memo: getPaymentMemo(payment),
     receivedOn,
     selectedChargeIds: payment.chargeIds,
   });
   const unitName = formatUnitName(payment.unitLabel);
-  const summary = `Received ${formatCents(amountCents)} online from ${unitName}`;
+  const channel = payment.hostedRef === null ? 'online' : 'by pay link';
+  const summary = `Received ${formatCents(amountCents)} ${channel} from ${unitName}`;
   await recordAuditEvent(transaction, actor, 'money', summary);
   await applyLateFees(transaction, jobQueue, actor, {
     ownershipIds: [ownershipId],
@@ -120,6 +129,9 @@ export function recordOutcome(context: Context, attempt: Attempt, outcome: Outco
   return database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [attempt.ownershipId]);
     const isAdvanced = await advanceStatus(transaction, attempt, outcome, actor.now);
+    if (isAdvanced && (outcome.status === 'processing' || outcome.status === 'succeeded')) {
+      await postBilledDuesPaidBy(transaction, actor, attempt);
+    }
     if (isAdvanced) {
       await updateProcessingCharges(transaction, actor, attempt.ownershipId);
     }
@@ -129,6 +141,6 @@ export function recordOutcome(context: Context, attempt: Attempt, outcome: Outco
     if (isAdvanced && outcome.status === 'failed') {
       await handleFailure(transaction, jobQueue, actor, { ...attempt, ...outcome });
     }
-    return getAttempt(transaction, attempt.communityId, attempt.paymentRef);
+    return selectAttempts(transaction).where('paymentAttempts.id', '=', attempt.id).executeTakeFirstOrThrow();
   });
 }

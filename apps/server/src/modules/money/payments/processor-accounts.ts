@@ -1,10 +1,19 @@
-import { ONLINE_PAYMENT_METHODS, type OnlinePaymentMethod, type ProcessorAccountState } from '@hoa/contract';
-import type { Selectable } from 'kysely';
-import type { Context } from '../../../context';
+import {
+  describePaymentMethods,
+  listOfferedMethods,
+  ONLINE_PAYMENT_METHODS,
+  type OnlinePaymentMethod,
+  type ProcessorAccountState,
+} from '@hoa/contract';
+import { intersection, isEqual } from 'es-toolkit';
+import type { Nullable, Selectable } from 'kysely';
+import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { PaymentAccounts } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { AccountState, PaymentProcessor } from '../../../interfaces/payment-processor';
+import { lockCommunity } from '../../people/communities';
+import { recordAuditEvent } from '../../platform/audit-log';
 import { liftEmailLimit } from '../../platform/notifications';
 
 type CurrentUserContext = Pick<Context, 'database' | 'paymentProcessor'>;
@@ -35,6 +44,26 @@ export function findProcessorAccount(
     .executeTakeFirst();
 }
 
+/** The fields of the account are null for a community that has connected none. */
+interface PaymentSettings extends Nullable<AccountState & { accountRef: string }> {
+  /** The board's choice. */
+  paymentMethods: OnlinePaymentMethod[];
+}
+
+async function getPaymentSettings(database: Database, communityId: string): Promise<PaymentSettings> {
+  const settings = await database
+    .selectFrom('communities')
+    .leftJoin('paymentAccounts', 'paymentAccounts.communityId', 'communities.id')
+    .leftJoin('paymentSettings', 'paymentSettings.communityId', 'communities.id')
+    .select(['accountRef', 'status', 'acceptsBankPayments', 'paymentMethods'])
+    .where('communities.id', '=', communityId)
+    .executeTakeFirstOrThrow();
+  const paymentMethods = ONLINE_PAYMENT_METHODS.filter(
+    (method) => settings.paymentMethods?.includes(method) ?? true,
+  );
+  return { ...settings, paymentMethods };
+}
+
 async function findActiveProcessorAccount(
   context: CurrentUserContext,
   communityId: string,
@@ -42,17 +71,17 @@ async function findActiveProcessorAccount(
   if (context.paymentProcessor === null) {
     return null;
   }
-  const account = await findProcessorAccount(context.database, { communityId });
-  if (account === undefined) {
-    const accountRef = context.paymentProcessor.defaultAccountRef;
-    return accountRef === null ? null : { accountRef, paymentMethods: ONLINE_PAYMENT_METHODS };
-  }
-  const { accountRef, status, acceptsBankPayments } = account;
-  const paymentMethods = ONLINE_PAYMENT_METHODS.filter((method) => method === 'card' || acceptsBankPayments);
-  return status === 'active' ? { accountRef, paymentMethods } : null;
+  const settings = await getPaymentSettings(context.database, communityId);
+  const accountRef = settings.accountRef ?? context.paymentProcessor.defaultAccountRef;
+  const isActive = settings.status === null || settings.status === 'active';
+  const paymentMethods = listOfferedMethods({
+    ...settings,
+    acceptsBankPayments: settings.acceptsBankPayments ?? true,
+  });
+  return accountRef !== null && isActive && paymentMethods.length > 0 ? { accountRef, paymentMethods } : null;
 }
 
-/** One primary-key lookup, without a call to the processor. */
+/** One query by primary keys, without a call to the processor. */
 export async function acceptsOnlinePayments(
   context: CurrentUserContext,
   communityId: string,
@@ -89,10 +118,44 @@ export async function getPaymentAccount(
   context: Context,
   communityId: string,
 ): Promise<ProcessorAccountState> {
-  const account = await findProcessorAccount(context.database, { communityId });
-  if (account === undefined) {
+  const { accountRef, paymentMethods } = await getPaymentSettings(context.database, communityId);
+  if (accountRef === null) {
     const isActive = getPaymentProcessor(context).defaultAccountRef !== null;
-    return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive };
+    return { status: isActive ? 'active' : 'not_started', acceptsBankPayments: isActive, paymentMethods };
   }
-  return refreshProcessorAccount(context, account.accountRef);
+  return { ...(await refreshProcessorAccount(context, accountRef)), paymentMethods };
+}
+
+/** Applies to new payments and new autopay. An enrollment keeps its method, so that no owner misses dues over it. */
+export function setPaymentMethods(
+  database: Database,
+  member: Member,
+  requestedMethods: OnlinePaymentMethod[],
+): Promise<void> {
+  const { communityId } = member;
+  const paymentMethods = intersection(ONLINE_PAYMENT_METHODS, requestedMethods);
+  return database.transaction().execute(async (transaction) => {
+    await lockCommunity(transaction, communityId);
+    const settings = await getPaymentSettings(transaction, communityId);
+    if (isEqual(paymentMethods, settings.paymentMethods)) {
+      return;
+    }
+    if (!paymentMethods.includes('card') && settings.acceptsBankPayments === false) {
+      throw new ConflictError(
+        'bank_payments_unavailable',
+        "Stripe hasn't approved bank payments, so keep cards for now.",
+      );
+    }
+    await transaction
+      .insertInto('paymentSettings')
+      .values({ communityId, paymentMethods })
+      .onConflict((conflict) => conflict.column('communityId').doUpdateSet({ paymentMethods }))
+      .execute();
+    await recordAuditEvent(
+      transaction,
+      member,
+      'settings',
+      `Set online payments to ${describePaymentMethods(paymentMethods)}`,
+    );
+  });
 }

@@ -1,16 +1,15 @@
 import { addSecondsToInstant } from '@hoa/contract';
-import { compact, unionBy } from 'es-toolkit';
+import { compact, pick, unionBy } from 'es-toolkit';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { PaymentKey, PaymentProcessor, WebhookEvent } from '../../../interfaces/payment-processor';
-import { selectAttempts, type Attempt } from './attempts';
+import { selectAttempts, UNCONFIRMED_LIFETIME_SECONDS, type Attempt } from './attempts';
 import { getNextReconcileTime } from './outcomes';
+import { findProcessorAccount, getPaymentProcessor } from './processor-accounts';
 import { cancelAttempt, reconcilePayment } from './reconciliation';
 import { recoverMissingPayments } from './recovery';
 import { reconcileRefunds } from './refunds';
 import { reconcileReversals } from './reversals';
-
-const UNCONFIRMED_LIFETIME_SECONDS = 6 * 60 * 60;
 
 async function listDueAttempts({ database, clock }: Context): Promise<Attempt[]> {
   const scheduledAttempts = await selectAttempts(database)
@@ -45,15 +44,23 @@ async function reconcileAttempt(context: Context, dueAttempt: Attempt): Promise<
     .execute();
 }
 
+/** A payment that a hosted page has just created is stored under the page's reference. */
+async function findAttemptOfPayment(context: Context, key: PaymentKey): Promise<Attempt | undefined> {
+  const attempts = selectAttempts(context.database).where('accountRef', '=', key.accountRef);
+  const attempt = await attempts.where('paymentRef', '=', key.paymentRef).executeTakeFirst();
+  if (attempt !== undefined || !(await findProcessorAccount(context.database, pick(key, ['accountRef'])))) {
+    return attempt;
+  }
+  const hostedRef = await getPaymentProcessor(context).findHostedRef(key);
+  return hostedRef === null ? undefined : attempts.where('hostedRef', '=', hostedRef).executeTakeFirst();
+}
+
 /** Records the current state of the payment that a webhook names. One that this app did not start is ignored. */
 export async function reconcilePaymentEvent(
   context: Context,
   event: Extract<WebhookEvent, PaymentKey>,
 ): Promise<void> {
-  const storedAttempt = await selectAttempts(context.database)
-    .where('paymentRef', '=', event.paymentRef)
-    .where('accountRef', '=', event.accountRef)
-    .executeTakeFirst();
+  const storedAttempt = await findAttemptOfPayment(context, event);
   // The event of a refund can arrive before the event of its payment.
   const attempt = storedAttempt && (await reconcilePayment(context, storedAttempt));
   if (event.type === 'reversal' && attempt?.status === 'succeeded') {

@@ -1,6 +1,6 @@
 import type { Context } from '../../../context';
 import type { PaymentState } from '../../../interfaces/payment-processor';
-import type { Attempt } from './attempts';
+import { setPaymentRef, type Attempt } from './attempts';
 import { PROCESSOR_FAILURE_MESSAGE } from './failures';
 import { recordOutcome } from './outcomes';
 import { getPaymentProcessor } from './processor-accounts';
@@ -22,12 +22,17 @@ async function applyDecline(context: Context, attempt: Attempt, decline: Decline
     : applyPaymentState(context, attempt, state);
 }
 
-/** Brings `attempt` and the ledger up to the processor's `state`, and returns the updated attempt. */
+/** Brings `storedAttempt` and the ledger up to the processor's `state`, and returns the updated attempt. */
 export async function applyPaymentState(
   context: Context,
-  attempt: Attempt,
+  storedAttempt: Attempt,
   state: PaymentState,
 ): Promise<Attempt> {
+  const attempt = await setPaymentRef(
+    context.database,
+    storedAttempt,
+    state.paymentRef ?? storedAttempt.paymentRef,
+  );
   switch (state.status) {
     case 'unconfirmed':
       return attempt;

@@ -123,6 +123,7 @@ async function recoverPayment(
   const isInserted = await insertAttempt(database, createProcessorActor(payment, clock.getNow()), {
     ...fields,
     chargeIds,
+    hostedRef: await getPaymentProcessor(context).findHostedRef(payment),
     autopayPeriodStart: isAutopay ? periodStart : null,
     status: 'unconfirmed',
   });

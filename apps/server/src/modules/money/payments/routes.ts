@@ -4,7 +4,7 @@ import { getCheckout } from './checkout';
 import { getOfflinePaymentProposal, previewOfflinePayment, recordOfflinePayment } from './offline-payments';
 import { previewReversal, reverseOfflinePayment } from './offline-reversals';
 import { createOnboardingUrl, onboardingPages } from './onboarding';
-import { getPaymentAccount } from './processor-accounts';
+import { getPaymentAccount, setPaymentMethods } from './processor-accounts';
 import { createReceiptPdf } from './receipt-pdf';
 import { getReceipt } from './receipts';
 import { refundPayment } from './refunds';
@@ -31,6 +31,9 @@ export const paymentRoutes: Route[] = [
   ),
   defineRoute(endpoints.getPaymentAccount, (context, { member }) =>
     getPaymentAccount(context, member.communityId),
+  ),
+  defineRoute(endpoints.setPaymentMethods, ({ database }, { member, input }) =>
+    setPaymentMethods(database, member, input.paymentMethods),
   ),
   defineRoute(endpoints.createOnboardingLink, async (context, { member }) => ({
     onboardingUrl: await createOnboardingUrl(context, member),

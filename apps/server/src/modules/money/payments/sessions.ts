@@ -1,64 +1,44 @@
 import {
   formatUnitName,
-  OTHER_PAYER_CODE,
   PAYMENT_PENDING_MESSAGE,
   type PaymentOutcome,
   type PaymentSession,
 } from '@hoa/contract';
-import type { Context, Member } from '../../../context';
+import type { Actor, Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createIdConflictError } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
 import { ProcessorRejectionError } from '../../../interfaces/payment-processor';
 import { assertOwnershipAccess, getOwnership, lockOwnerships } from '../../people/communities';
-import {
-  findActiveAttempt,
-  getAttempt,
-  insertAttempt,
-  isPayerInSheet,
-  selectAttempts,
-  type Attempt,
-} from './attempts';
+import { findActiveAttempt, getAttempt, insertAttempt, selectAttempts, type Attempt } from './attempts';
 import { getPaymentCents, listSelectedChargeIds, type PaymentRequest } from './checkout';
+import { assertNoOtherPayer, createPendingError, findOtherPayerName, replaceAttempt } from './other-payers';
 import { getActiveProcessorAccount, getPaymentProcessor } from './processor-accounts';
-import { cancelAttempt, CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
+import { CANCELED_MESSAGE, reconcilePayment } from './reconciliation';
 
-function createPendingError(): ConflictError {
-  return new ConflictError('payment_pending', PAYMENT_PENDING_MESSAGE);
+type PayerAttempt = Pick<Attempt, 'ownershipId' | 'accountRef' | 'paymentRef' | 'amountCents' | 'chargeIds'> &
+  Partial<Pick<Attempt, 'id' | 'hostedRef'>>;
+
+/** The payer sees this at the processor. */
+export function describePayment(unitLabel: string): string {
+  return `Payment for ${formatUnitName(unitLabel)}`;
 }
 
-/** Returns the name of whoever else has a payment of the ownership under way, or made, since `since`. */
-async function findOtherPayerName(
+/** Returns false when another attempt came first. */
+export function insertPayerAttempt(
   database: Database,
-  { userId }: Member,
-  { ownershipId, createdAt: since }: Attempt,
-): Promise<string | undefined> {
-  const payer = await database
-    .selectFrom('paymentAttempts')
-    .innerJoin('users', 'users.id', 'paymentAttempts.createdBy')
-    .select('name')
-    .where('ownershipId', '=', ownershipId)
-    .where('paymentAttempts.createdAt', '>=', since)
-    .where('status', 'in', ['unconfirmed', 'processing', 'succeeded'])
-    .where('createdBy', '!=', userId)
-    .orderBy('paymentAttempts.createdAt', 'desc')
-    .executeTakeFirst();
-  return payer?.name;
+  payer: Actor,
+  attempt: PayerAttempt,
+): Promise<boolean> {
+  return database.transaction().execute(async (transaction) => {
+    await lockOwnerships(transaction, [attempt.ownershipId]);
+    // Validates again, because another payment may have been recorded during the processor call.
+    await getPaymentCents(transaction, attempt.ownershipId, attempt);
+    return insertAttempt(transaction, payer, { ...attempt, status: 'unconfirmed' });
+  });
 }
 
-/** Throws when someone other than `member` may still be filling in the payment sheet of `attempt`. */
-async function assertNoOtherPayer(context: Context, member: Member, attempt: Attempt): Promise<void> {
-  if (attempt.createdBy === member.userId || !isPayerInSheet(attempt, member.now)) {
-    return;
-  }
-  const { status } = await getPaymentProcessor(context).getPaymentState(attempt);
-  if (status === 'unconfirmed' || status === 'declined') {
-    const payerName = (await findOtherPayerName(context.database, member, attempt)) ?? 'Someone else';
-    throw new ConflictError(OTHER_PAYER_CODE, `${payerName} is paying for this home right now.`);
-  }
-}
-
-function throwPaymentsUnavailable({ logger }: Context, error: unknown): never {
+export function throwPaymentsUnavailable({ logger }: Context, error: unknown): never {
   if (!(error instanceof ProcessorRejectionError)) {
     throw error;
   }
@@ -111,27 +91,19 @@ export async function createPaymentSession(
   if (repeatedSession !== undefined) {
     return repeatedSession;
   }
-  if (activeAttempt !== undefined && !request.shouldReplaceOtherPayment) {
-    await assertNoOtherPayer(context, member, activeAttempt);
-  }
-  if (activeAttempt !== undefined && !(await cancelAttempt(context, activeAttempt))) {
-    throw createPendingError();
+  if (activeAttempt !== undefined) {
+    await replaceAttempt(context, member, activeAttempt, request);
   }
 
   const amountCents = await getPaymentCents(database, ownershipId, request);
   const chargeIds = await listSelectedChargeIds(database, ownershipId, { ...request, amountCents });
-  const description = `Payment for ${formatUnitName(unitLabel)}`;
+  const description = describePayment(unitLabel);
   const payment = await paymentProcessor
     .createPayment({ accountRef, ownershipId, amountCents, description, paymentMethods })
     .catch((error: unknown) => throwPaymentsUnavailable(context, error));
   const { id } = request;
   const attempt = { id, chargeIds, ownershipId, accountRef, amountCents, paymentRef: payment.paymentRef };
-  const isInserted = await database.transaction().execute(async (transaction) => {
-    await lockOwnerships(transaction, [ownershipId]);
-    // Validates again, because another payment may have been recorded during the processor call.
-    await getPaymentCents(transaction, ownershipId, attempt);
-    return insertAttempt(transaction, member, { ...attempt, status: 'unconfirmed' });
-  });
+  const isInserted = await insertPayerAttempt(database, member, attempt);
 
   const session = isInserted
     ? { ...payment, accountRef, amountCents, publishableKey: paymentProcessor.publishableKey }

@@ -3,6 +3,7 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ForbiddenError } from '../../../errors';
 import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
+import { findBilledDues } from '../../money/billed-dues';
 import { listLedgerItems } from '../../money/ledger';
 import { getBalanceOverview, listUnsettledPayments } from '../../money/payments';
 import { getOwnership } from '../communities';
@@ -17,7 +18,8 @@ export async function getLedger(
     throw new ForbiddenError();
   }
   const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
-  const [page, unsettledPayments, balance, enrollment] = await Promise.all([
+  const [billedDues, page, unsettledPayments, balance, enrollment] = await Promise.all([
+    findBilledDues(database, ownership.ownershipId),
     listLedgerItems(database, ownership.ownershipId, input),
     listUnsettledPayments(database, member, ownership.ownershipId),
     getBalanceOverview(database, ownership.ownershipId, member.today),
@@ -29,5 +31,13 @@ export async function getLedger(
   ]);
   const overview = { ...balance, ...enrollment };
   const { nextDebit } = await getAutopayForecast(database, { ...ownership, ...overview }, member.today);
-  return { ...page, ...ownership, ...overview, unsettledPayments, nextDebit, today: member.today };
+  return {
+    ...page,
+    ...ownership,
+    ...overview,
+    billedDues,
+    unsettledPayments,
+    nextDebit,
+    today: member.today,
+  };
 }

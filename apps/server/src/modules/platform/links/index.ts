@@ -1,2 +1,10 @@
-export { createEmailedLinkUrl, createLinkUrl, revokeLinks, type Link, type LinkTarget } from './links';
+export {
+  buildPayLink,
+  createEmailedLinkUrl,
+  LINK_LIFETIME_DAYS,
+  createLinkUrl,
+  revokeLinks,
+  type Link,
+  type LinkTarget,
+} from './links';
 export { defineRenewalPage, getLinkUrlPattern, respondToLink } from './pages';

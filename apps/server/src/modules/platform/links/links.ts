@@ -5,7 +5,8 @@ import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { readSignedToken, signToken } from '../../people/auth';
 
-const LINK_LIFETIME_SECONDS = 180 * 24 * 60 * 60;
+export const LINK_LIFETIME_DAYS = 180;
+const LINK_LIFETIME_SECONDS = LINK_LIFETIME_DAYS * 24 * 60 * 60;
 const VERSION_LENGTH = 8;
 
 /** With `requiresRosterAddress`, a link is e-mailed only to an owner's current address. A voter roll has its own. */
@@ -37,6 +38,11 @@ export interface Link extends LinkTarget {
   timeZone: string;
   unitId: string;
   unitLabel: string;
+}
+
+/** The `email.link` of a notification about money. The page also says how to pay by check. */
+export function buildPayLink(ownershipId: string): { label: string; target: LinkTarget } {
+  return { label: 'View and pay', target: { purpose: 'pay', ownershipId } };
 }
 
 /** A token holds this hash of its ownership's revocations. Unlike a count, it never repeats after a restore. */

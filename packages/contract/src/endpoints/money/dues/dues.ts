@@ -28,6 +28,8 @@ const billingSettingsSchema = v.object({
   gracePeriodDays: v.number(),
   /** Until dues are posted, the board can choose the month in which billing starts. */
   hasPostedDues: v.boolean(),
+  /** The period of the bills for `nextDueDate`, once they have gone out. */
+  billedPeriod: v.nullable(v.object({ periodStart: v.string(), periodEnd: v.string() })),
   /** The units counted by their dues, largest group first. */
   duesGroups: v.array(duesGroupSchema),
   autopayUnitCount: v.number(),

@@ -1,11 +1,13 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../../endpoint';
 import { idField, positiveCentsField, previewHashField } from '../../../fields';
+import { ONLINE_PAYMENT_METHODS } from '../../../rules/money/payments';
 import {
   chargeIdsField,
   isStillOwedField,
   ledgerEntrySchema,
   openChargeSchema,
+  payableChargeSchema,
   reasonField,
 } from '../ledger';
 
@@ -21,6 +23,8 @@ const checkoutSchema = v.object({
   today: v.string(),
   unitLabel: v.string(),
   charges: v.array(openChargeSchema),
+  /** Can be selected like one of `charges`. It is not in `balanceCents`, and any credit is already taken off it. */
+  billedDues: v.nullable(payableChargeSchema),
   /** Less than the total of `charges` while credit waits for one of them to fall due. */
   balanceCents: v.number(),
   /** The amount of a payment that the bank has not cleared yet; 0 if there is none. */
@@ -91,6 +95,8 @@ const processorAccountStateSchema = v.object({
   status: onboardingStatusSchema,
   /** The processor can approve cards before it approves bank payments. */
   acceptsBankPayments: v.boolean(),
+  /** The board's choice. */
+  paymentMethods: v.array(v.picklist(ONLINE_PAYMENT_METHODS)),
 });
 export type ProcessorAccountState = v.InferOutput<typeof processorAccountStateSchema>;
 
@@ -107,7 +113,7 @@ export const onlinePaymentEndpoints = defineEndpoints({
     access: 'member',
     request: v.object({
       id: v.optional(idField),
-      /** An empty list selects every open charge. */
+      /** An empty list selects every open charge, and any billed dues. */
       chargeIds: chargeIdsField,
       amountCents: v.optional(positiveCentsField),
       /** Cancels a payment that someone else has started, instead of failing with `OTHER_PAYER_CODE`. */
@@ -153,6 +159,18 @@ export const onlinePaymentEndpoints = defineEndpoints({
     url: '/communities/:communityId/payment-account',
     access: 'board',
     response: processorAccountStateSchema,
+  },
+  setPaymentMethods: {
+    method: 'PUT',
+    url: '/communities/:communityId/payment-account/methods',
+    access: 'board',
+    request: v.object({
+      paymentMethods: v.pipe(
+        v.array(v.picklist(ONLINE_PAYMENT_METHODS)),
+        v.minLength(1, 'Choose cards, bank accounts or both.'),
+        v.maxLength(ONLINE_PAYMENT_METHODS.length),
+      ),
+    }),
   },
   createOnboardingLink: {
     method: 'POST',

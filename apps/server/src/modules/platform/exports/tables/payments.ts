@@ -1,3 +1,4 @@
+import { formatBillingPeriod } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
@@ -9,7 +10,7 @@ const paymentAttemptExport = defineCsvExport({
   selectRows: (database) =>
     database
       .selectFrom('paymentAttempts')
-      .select(['ownershipId', 'amountCents', 'status', 'failureMessage', 'autopayPeriodStart'])
+      .select(['ownershipId', 'amountCents', 'status', 'failureMessage', 'autopayPeriodStart', 'hostedRef'])
       .select([selectUnitLabel('ownershipId'), selectLocalTime('createdAt').as('createdTime')])
       .orderBy('createdAt'),
   columns: {
@@ -19,6 +20,7 @@ const paymentAttemptExport = defineCsvExport({
     Status: (row) => formatEnumValue(row.status),
     Problem: (row) => row.failureMessage,
     Autopay: (row) => formatBoolean(row.autopayPeriodStart !== null),
+    'Pay link': (row) => formatBoolean(row.hostedRef !== null),
     'Account ID': (row) => row.ownershipId,
   },
 });
@@ -67,4 +69,25 @@ const autopayAnnouncementExport = defineCsvExport({
   },
 });
 
-export const PAYMENT_EXPORTS = [paymentAttemptExport, autopayExport, autopayAnnouncementExport];
+const billExport = defineCsvExport({
+  entryPath: 'Money/Bills.csv',
+  table: 'bills',
+  selectRows: (database) =>
+    database
+      .selectFrom('bills')
+      .select(['ownershipId', 'billedOn', 'periodStart', 'periodEnd', 'dueDate', 'amountCents', 'isSent'])
+      .select(selectUnitLabel('ownershipId'))
+      .orderBy('billedOn')
+      .orderBy('unitLabel'),
+  columns: {
+    Billed: (row) => row.billedOn,
+    Unit: (row) => row.unitLabel,
+    Period: (row) => formatBillingPeriod(row),
+    Dues: (row) => toDollars(row.amountCents),
+    Due: (row) => row.dueDate,
+    'Covered by credit': (row) => formatBoolean(!row.isSent),
+    'Account ID': (row) => row.ownershipId,
+  },
+});
+
+export const PAYMENT_EXPORTS = [billExport, paymentAttemptExport, autopayExport, autopayAnnouncementExport];
