@@ -175,6 +175,7 @@ export function buildLedger(fields = {}) {
     overdueCents: 0,
     processingPaymentCents: 0,
     unsettledPayments: [],
+    billedDues: null,
     isAutopayEnrolled: false,
     nextDebit: null,
     today: TODAY,

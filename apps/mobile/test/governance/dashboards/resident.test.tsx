@@ -118,6 +118,14 @@ describe('Home', () => {
       '$0.01 overdue · Next dues Apr 1',
       { balanceCents: 150001, overdueCents: 1, earliestDueDate: '2027-02-01' },
     ],
+    ['Pay $200.00', { billedDues: { title: 'April dues', dueDate: '2027-04-01', outstandingCents: 20000 } }],
+    [
+      'Due Apr 1 · After your $50.00 credit',
+      {
+        balanceCents: -5000,
+        billedDues: { title: 'April dues', dueDate: '2027-04-01', outstandingCents: 15000 },
+      },
+    ],
     ['Autopay is on', { isAutopayEnrolled: true }],
     [
       'Next autopay Apr 7 · $215.00',

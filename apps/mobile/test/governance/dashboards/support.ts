@@ -6,6 +6,7 @@ export function buildBalance(fields = {}) {
     unitLabel: '4B',
     balanceCents: 0,
     processingPaymentCents: 0,
+    billedDues: null,
     isAutopayEnrolled: false,
     nextDebit: null,
     scheduledDebitCents: 0,

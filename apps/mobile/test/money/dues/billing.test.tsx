@@ -25,6 +25,7 @@ const SETTINGS = {
   lateFeeCents: 2500,
   gracePeriodDays: 15,
   hasPostedDues: true,
+  billedPeriod: null,
   autopayUnitCount: 0,
   duesGroups: [
     { duesCents: 20000, unitCount: 30 },

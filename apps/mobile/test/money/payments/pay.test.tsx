@@ -25,11 +25,18 @@ const FINE = buildLedgerEntry({
   amountCents: 2500,
   outstandingCents: 2500,
 });
+const BILLED_DUES = buildLedgerEntry({
+  id: 'bill-1',
+  title: 'April dues',
+  amountCents: 20000,
+  dueDate: '2027-04-01',
+});
 const SUCCESS = { status: 'succeeded', entryId: PAYMENT_ID };
 const CHECKOUT = {
   today: TODAY,
   unitLabel: '4B',
   charges: [DUES, FINE],
+  billedDues: null,
   balanceCents: 22500,
   processingCents: 0,
   acceptsOnlinePayments: true,
@@ -284,4 +291,28 @@ test('counts credit that waits for a later charge in the balance after paying', 
   await openPayScreen({ charges: [{ ...FINE, dueDate: '2027-05-01' }], balanceCents: 1500 });
 
   expect(await screen.findByText('$10.00 credit')).toBeVisible();
+});
+
+test('pays billed dues when nothing else is owed', async () => {
+  const { server } = await openPayScreen({ charges: [], balanceCents: 0, billedDues: BILLED_DUES });
+
+  await pressButtonAndFlush('Pay $200.00');
+
+  expect(server.getRequests(endpoints.createPayment)).toMatchObject([{ chargeIds: ['bill-1'] }]);
+});
+
+test('offers billed dues beside a balance, without selecting them', async () => {
+  await openPayScreen({ billedDues: BILLED_DUES });
+
+  expect(screen.getByRole('checkbox', { name: /^April dues/ })).not.toBeChecked();
+});
+
+test('counts credit toward billed dues in the balance after paying', async () => {
+  await openPayScreen({
+    charges: [],
+    balanceCents: -5000,
+    billedDues: { ...BILLED_DUES, outstandingCents: 15000 },
+  });
+
+  expect(screen.getByText('$0.00')).toBeVisible();
 });

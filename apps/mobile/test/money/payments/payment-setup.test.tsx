@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createDevice,
   flushPendingWork,
@@ -17,6 +17,7 @@ const ENROLLMENT = {
   consentText: 'The earlier terms.',
   consentedAt: '2027-01-10T14:41:00.000Z',
 };
+const ACTIVE_ACCOUNT = { status: 'active', acceptsBankPayments: true, paymentMethods: ['card', 'bank'] };
 const AUTOPAY = {
   unitLabel: '4B',
   duesCents: 20000,
@@ -121,6 +122,7 @@ test.each([
   device.server.setResponse(endpoints.getPaymentAccount, {
     status,
     acceptsBankPayments: status === 'active',
+    paymentMethods: ['card', 'bank'],
   });
   device.server.setResponse(endpoints.createOnboardingLink, {
     onboardingUrl: 'https://connect.stripe.example/link',
@@ -134,9 +136,41 @@ test.each([
 
 test('Online payments says when only cards are approved', async () => {
   const device = createDevice({ role: 'board' });
-  device.server.setResponse(endpoints.getPaymentAccount, { status: 'active', acceptsBankPayments: false });
+  device.server.setResponse(endpoints.getPaymentAccount, { ...ACTIVE_ACCOUNT, acceptsBankPayments: false });
 
   await launchApp(device, 'OnlinePayments');
 
   expect(await screen.findByText('Owners can only pay by card for now')).toBeVisible();
+});
+
+describe('the choice of payment methods', () => {
+  async function openOnlinePayments() {
+    const device = createDevice({ role: 'board' });
+    device.server.setResponse(endpoints.getPaymentAccount, ACTIVE_ACCOUNT);
+    device.server.setResponse(endpoints.setPaymentMethods);
+    await launchApp(device, 'OnlinePayments');
+    return device;
+  }
+
+  async function chooseBankAccounts() {
+    await fireEvent.press(await screen.findByRole('radio', { name: /^Bank accounts only/ }));
+    await flushPendingWork();
+  }
+
+  test('is saved with one tap', async () => {
+    const { server } = await openOnlinePayments();
+
+    await chooseBankAccounts();
+
+    expect(server.getRequests(endpoints.setPaymentMethods)).toMatchObject([{ paymentMethods: ['bank'] }]);
+  });
+
+  test('moves back when saving fails', async () => {
+    const { server } = await openOnlinePayments();
+    server.setNetworkError(endpoints.setPaymentMethods);
+
+    await chooseBankAccounts();
+
+    expect(screen.getByRole('radio', { name: /^Cards and bank accounts/ })).toBeChecked();
+  });
 });

@@ -1,6 +1,7 @@
 import {
   formatCents,
   formatRecentDate,
+  getMaxPaymentCents,
   joinDetails,
   MIN_ONLINE_PAYMENT_CENTS,
   type BilledDues,
@@ -183,7 +184,6 @@ function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
 }
 
 function UpcomingDues({ balance, today, dues }: BalanceCardProps & { dues: BilledDues }): ReactNode {
-  const amount = formatCents(dues.outstandingCents);
   const notes = [
     `Due ${formatRecentDate(dues.dueDate, today)}`,
     balance.balanceCents < 0 && `After your ${formatCents(-balance.balanceCents)} credit`,
@@ -192,12 +192,12 @@ function UpcomingDues({ balance, today, dues }: BalanceCardProps & { dues: Bille
     <>
       <VStack accessible>
         <Text color="onHeroMuted">{dues.title}</Text>
-        <DisplayText color="onHero">{amount}</DisplayText>
+        <DisplayText color="onHero">{formatCents(dues.outstandingCents)}</DisplayText>
         <Text variant="caption" color="onHeroMuted">
           {joinDetails(notes)}
         </Text>
       </VStack>
-      <PayAction balance={balance} label={`Pay ${amount}`} />
+      <PayAction balance={balance} label={`Pay ${formatCents(getMaxPaymentCents(dues.outstandingCents))}`} />
     </>
   );
 }

@@ -8,8 +8,9 @@ import {
   type AutopayDebit,
   type CalendarDate,
 } from '@hoa/contract';
-import type { EmailContent, EmailDetail } from '../../../email/email-content';
-import type { Notification } from '../../platform/notifications';
+import type { EmailDetail } from '../../../email/email-content';
+import { buildPayLink } from '../../platform/links';
+import type { Notification, NotificationEmail } from '../../platform/notifications';
 import type { Announcement } from './announcements';
 import type { Debit, Excess } from './debit-plan';
 
@@ -20,7 +21,9 @@ interface Payer {
   userId: string | null;
 }
 
-function buildNotification(payer: Payer, content: Omit<EmailContent, 'subject'>): Notification {
+type OwingPayer = Payer & { ownershipId: string };
+
+function buildNotification(payer: Payer, content: Omit<NotificationEmail, 'subject'>): Notification {
   const unitName = formatUnitName(payer.unitLabel);
   return {
     communityId: payer.communityId,
@@ -68,13 +71,14 @@ export function buildDisabledNotification(payer: Payer): Notification {
   });
 }
 
-export function buildUnusableMethodNotification(payer: Payer, paymentDetail: string): Notification {
+export function buildUnusableMethodNotification(payer: OwingPayer, paymentDetail: string): Notification {
   return buildNotification(payer, {
     heading: 'Your autopay is off',
     paragraphs: [
       `${paymentDetail} can no longer be charged, so autopay has stopped.`,
-      'Pay any open dues in the app or by check. You can turn autopay on again with another card or bank account.',
+      'Pay any open dues online or by check. You can turn autopay on again with another card or bank account.',
     ],
+    link: buildPayLink(payer.ownershipId),
   });
 }
 
@@ -95,15 +99,20 @@ export function buildChangeNotification(
   });
 }
 
-export function buildExcessNotification(payer: Payer, excess: Excess, payByDate: CalendarDate): Notification {
+export function buildExcessNotification(
+  payer: OwingPayer,
+  excess: Excess,
+  payByDate: CalendarDate,
+): Notification {
   return buildNotification(payer, {
     heading: "Autopay won't cover all the dues",
     highlight: formatCents(excess.amountCents),
     highlightTone: 'warning',
     paragraphs: [
       `This much of your ${formatBillingPeriod(excess)} dues is beyond what you agreed to, so autopay won't take it.`,
-      'Please pay it in the app or by check, or ask your board if it looks wrong.',
+      'Please pay it online or by check, or ask your board if it looks wrong.',
     ],
+    link: buildPayLink(payer.ownershipId),
     details: [{ label: 'Pay by', value: formatDate(payByDate, 'long') }],
   });
 }

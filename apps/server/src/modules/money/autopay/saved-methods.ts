@@ -23,7 +23,7 @@ export function endUnusableEnrollment(
       .whereRef('ownerships.id', '=', 'autopayEnrollments.ownershipId')
       .where('setupRef', '=', setupRef)
       .where(isActiveEnrollment)
-      .returning(['ownerships.communityId', 'timeZone', 'unitId', 'label as unitLabel'])
+      .returning(['ownerships.communityId', 'timeZone', 'ownershipId', 'unitId', 'label as unitLabel'])
       .returning(['autopayEnrollments.createdBy as userId', 'paymentDetail'])
       .$narrowType<{ paymentDetail: NotNull }>()
       .executeTakeFirst();

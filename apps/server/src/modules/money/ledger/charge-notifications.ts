@@ -5,6 +5,7 @@ import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { JobQueue } from '../../../jobs/job-queue';
+import { buildPayLink } from '../../platform/links';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
 import { selectBalanceCents } from './balances';
 import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
@@ -43,8 +44,8 @@ function listParagraphs(charge: PostedCharge): string[] {
   }
   const nextStep =
     type === 'dues' && isAutopayEnrolled
-      ? 'If you use autopay, there is nothing to do. Otherwise, pay in the app or the way you usually do.'
-      : 'This is now on your account. Pay the way you usually do, or open the app to see how.';
+      ? 'If you use autopay, there is nothing to do. Otherwise, use the link below or pay the way you usually do.'
+      : 'This is now on your account. Pay the way you usually do, or use the link below.';
   return outstandingCents < amountCents
     ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
     : [nextStep];
@@ -64,6 +65,7 @@ function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): 
       subject: `${charge.title} for ${unitName}`,
       heading: charge.title,
       highlight: formatCents(charge.amountCents),
+      link: charge.balanceCents > 0 ? buildPayLink(charge.ownershipId) : undefined,
       paragraphs: [...listReasons(charge), ...listParagraphs(charge)],
       details: [
         { label: 'Home', value: unitName },

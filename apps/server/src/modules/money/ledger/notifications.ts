@@ -5,6 +5,7 @@ import {
   formatUnitName,
   type LedgerEntry,
 } from '@hoa/contract';
+import { buildPayLink } from '../../platform/links';
 import type { Notification } from '../../platform/notifications';
 
 const REFUND_TEXT = "The board is paying this back to you. Talk to them if it doesn't arrive or looks wrong.";
@@ -47,6 +48,7 @@ export function buildReversalNotification(
       highlight: formatCents(reversal.amountCents),
       highlightTone: tone,
       paragraphs: [text],
+      link: payment.balanceCents > 0 ? buildPayLink(reversal.ownershipId) : undefined,
       details: [
         { label: 'Home', value: unitName },
         {

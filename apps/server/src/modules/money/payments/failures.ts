@@ -54,9 +54,9 @@ function getOwnerAdvice(isAutopay: boolean, cause: FailureCause): string {
   if (!isAutopay) {
     return cause === 'processor'
       ? 'Your bank account is fine. Nothing was paid, so please try again later, or pay by card or check.'
-      : 'Nothing was paid, so please try again in the app or pay by check.';
+      : 'Nothing was paid, so please try again online or pay by check.';
   }
-  const advice = "Autopay won't try these dues again, so please pay them in the app or by check.";
+  const advice = "Autopay won't try these dues again, so please pay them online or by check.";
   return cause === 'unusable_method' ? advice : `${advice} It stays on for your next dues.`;
 }
 

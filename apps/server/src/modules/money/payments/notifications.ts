@@ -2,6 +2,7 @@ import { formatBalance, formatCents, formatUnitName, type ReversalType } from '@
 import type { Transaction } from '../../../db/connection';
 import type { ProcessorReversal } from '../../../interfaces/payment-processor';
 import type { JobQueue } from '../../../jobs/job-queue';
+import { buildPayLink } from '../../platform/links';
 import { enqueueNotifications, type Audience, type Notification } from '../../platform/notifications';
 import { getBalanceCents } from '../ledger';
 import type { Attempt } from './attempts';
@@ -29,7 +30,7 @@ const REVERSAL_MESSAGES: Record<ReversalType, PaymentMessage> = {
     title: 'Payment returned',
     tone: 'danger',
     ownerText:
-      'Your bank took this payment back, so it no longer counts as paid. Please pay what you owe in the app or by check.',
+      'Your bank took this payment back, so it no longer counts as paid. Please pay what you owe online or by check.',
     boardText:
       "The owner's bank took this payment back, so its charges are open again. Your Stripe dashboard has the reason and any deadline to respond.",
   },
@@ -81,6 +82,7 @@ export async function enqueuePaymentMessage(
       highlight: formatCents(payment.amountCents),
       highlightTone: tone,
       paragraphs: [text],
+      link: audience.type === 'ownership' && balanceCents > 0 ? buildPayLink(ownershipId) : undefined,
       details: [
         { label: 'Home', value: unitName },
         { label: 'Balance', value: formatBalance(balanceCents) },

@@ -13,6 +13,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { assertOwnershipAccess, selectOwnerNames } from '../../people/communities';
+import { buildPayLink } from '../../platform/links';
 import { enqueueNotification } from '../../platform/notifications';
 import { getBalanceCents, getLedgerEntry, LEDGER_ENTRY_COLUMNS, toLedgerEntry } from '../ledger';
 
@@ -133,6 +134,10 @@ export async function issueReceipt(
       highlight: amount,
       paragraphs: [`Thank you. This is your receipt for ${formatUnitName(content.unitLabel)}.`],
       details: listReceiptDetails({ ...content, payment }),
+      link:
+        content.balanceCents > 0
+          ? { ...buildPayLink(ownershipId), label: "See what's left to pay" }
+          : undefined,
     },
   });
 }

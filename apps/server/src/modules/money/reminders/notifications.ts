@@ -12,6 +12,7 @@ import {
 import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
 import { getCommunity } from '../../people/communities';
+import { buildPayLink } from '../../platform/links';
 import type { Notification } from '../../platform/notifications';
 import { acceptsOnlinePayments } from '../payments';
 
@@ -69,6 +70,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): N
     email: {
       subject: `A payment reminder for ${unitName}`,
       heading: 'A payment is overdue',
+      link: buildPayLink(reminder.ownershipId),
       highlight: formatCents(reminder.overdueCents),
       highlightTone: 'warning',
       paragraphs: [
@@ -98,6 +100,7 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notificati
     email: {
       subject: `Reminder: ${duesName} for ${unitName}`,
       heading: `Pay ${deadlineText}`,
+      link: buildPayLink(dues.ownershipId),
       highlight: formatCents(dues.outstandingCents),
       highlightTone: 'warning',
       paragraphs: [

@@ -10,6 +10,7 @@ import {
   type PrintableStatement,
 } from '../../money/statements';
 import { storeFile } from '../../platform/files';
+import { buildPayLink } from '../../platform/links';
 import { enqueueNotification, type Notification } from '../../platform/notifications';
 import { getCommunity } from '../communities';
 
@@ -52,6 +53,7 @@ function buildNotification(
         `The board has recorded the sale of ${unitName}. Your statement is attached.`,
         describeBalance(statement),
       ],
+      link: statement.closingBalanceCents > 0 ? buildPayLink(ownershipId) : undefined,
       attachments: [{ fileName: `${TITLE}.pdf`, filePath }],
     },
   };

@@ -13,6 +13,7 @@ export {
   type EmailRejection,
   type IdentifiedNotification,
   type Notification,
+  type NotificationEmail,
 } from './notification';
 export { copyPreferences } from './preferences';
 export { enqueueNotification, enqueueNotifications, notificationWorkers } from './queue';
