@@ -17,6 +17,7 @@ test('reports a new community as not started', async () => {
   expect(await board.call(endpoints.getPaymentAccount)).toEqual({
     status: 'not_started',
     acceptsBankPayments: false,
+    paymentMethods: ['card', 'bank'],
   });
 });
 
@@ -57,6 +58,7 @@ test.each([
   expect(await board.call(endpoints.getPaymentAccount)).toEqual({
     status: expectedStatus,
     acceptsBankPayments: capabilityStatus === 'active',
+    paymentMethods: ['card', 'bank'],
   });
 });
 
