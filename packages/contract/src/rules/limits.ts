@@ -5,7 +5,7 @@ export const LIMITS = {
   photoEdgePixels: 1600,
   imagePixels: 100_000_000,
   unitCount: 10_000,
-  rosterRowCount: 20_000,
+  importRowCount: 20_000,
   rosterFileBytes: 5_242_880,
   amountCents: 99_999_999,
   titleLength: 200,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseAmountCents } from '../../../src/modules/people/roster-import/rows/amounts';
+import { parseAmountCents } from '../../../src/spreadsheets/cell-values';
 
 test.each([
   ['$1,250.00', 125000],

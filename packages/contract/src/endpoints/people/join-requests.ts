@@ -62,7 +62,7 @@ export const joinRequestEndpoints = defineEndpoints({
     access: 'board',
     request: v.object({
       id: v.optional(idField),
-      residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.rosterRowCount))),
+      residentIds: v.optional(v.pipe(v.array(idField), v.maxLength(LIMITS.importRowCount))),
     }),
     response: v.object({
       sentCount: v.number(),

@@ -1,4 +1,7 @@
 import type { CalendarDate, RosterColumn, RosterPreview } from '@hoa/contract';
+import { readSheets, type SheetFormat } from '../../../spreadsheets/read-sheets';
+import { getCellText, joinCellTexts, truncateText } from '../../../spreadsheets/sheet';
+import { countHeaderKinds } from './columns/headers';
 import { buildRowLayout } from './columns/layout';
 import { applyMapping, listMappingErrors, proposeMapping } from './columns/mapping';
 import { selectTable, type MappedColumn, type Table } from './columns/table';
@@ -6,10 +9,14 @@ import { createReport, type ImportReport } from './report';
 import { readRows } from './rows/read-rows';
 import type { FileUnit } from './rows/read-unit';
 import type { ParseOptions } from './rows/row-context';
-import { readSheets } from './spreadsheet/read-sheets';
-import { getCellText, joinCellTexts, truncateText } from './spreadsheet/sheet';
 
 const AMBIGUOUS_SHEET_MESSAGE = 'More than one sheet looks like an owner list. Choose the sheet to import.';
+
+const ROSTER_FORMAT: SheetFormat = {
+  countHeaders: countHeaderKinds,
+  encodingMessage:
+    "This isn't an .xlsx file or UTF-8 text. In your spreadsheet program, save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, without a password.",
+};
 
 export interface ParsedRoster {
   table: Pick<RosterPreview, 'sheetNames' | 'sheetName' | 'headerRowNumber' | 'columns'>;
@@ -27,7 +34,8 @@ function describeColumn(table: Table, column: MappedColumn): RosterColumn {
 /** A pure function from a CSV or XLSX file to plain data. No row is read while the sheet or mapping is unclear. */
 export async function parseRoster(bytes: Uint8Array, options: ParseOptions): Promise<ParsedRoster> {
   const { columnFields, billingPeriodMonths } = options;
-  const { table, sheetNames, isAmbiguous } = selectTable(await readSheets(bytes), options.sheetName);
+  const sheets = await readSheets(bytes, ROSTER_FORMAT);
+  const { table, sheetNames, isAmbiguous } = selectTable(sheets, options.sheetName);
   const { headerRowNumber } = table;
   const mapping = columnFields
     ? applyMapping(table, columnFields)

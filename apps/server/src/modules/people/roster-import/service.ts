@@ -29,7 +29,7 @@ import { applyPlan } from './apply-plan';
 import type { ParsedRoster, parseRoster } from './parse-roster';
 import { planImport, type ImportPlan, type PlannedUnit } from './plan';
 import { findVoidImport, listExistingUnits } from './queries';
-import { createFileError } from './spreadsheet/sheet';
+import { createFileError } from '../../../spreadsheets/sheet';
 import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
 
 const runRosterParser = defineTask<typeof parseRoster>(

@@ -6,7 +6,7 @@ import {
   listFilledTexts,
   type Sheet,
   type SheetRow,
-} from '../spreadsheet/sheet';
+} from '../../../../spreadsheets/sheet';
 import { countHeaderKinds, getHeaderKind, getHeaderRole, isNonOwnerHeader, type HeaderKind } from './headers';
 
 const AMOUNT_KINDS: (HeaderKind | null)[] = ['dues', 'balance', 'arrears', 'credit'];

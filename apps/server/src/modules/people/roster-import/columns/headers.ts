@@ -1,5 +1,5 @@
 import { normalizeText } from '@hoa/contract';
-import type { Cell } from '../spreadsheet/sheet';
+import type { Cell } from '../../../../spreadsheets/sheet';
 
 const MAX_HEADER_LENGTH = 60;
 const AGING_BUCKET_DAYS = 30;

@@ -1,5 +1,5 @@
 import { normalizeText } from '@hoa/contract';
-import { hasAccountValues, joinCellTexts, type SheetRow } from '../spreadsheet/sheet';
+import { hasDataValues, joinCellTexts, type SheetRow } from '../../../../spreadsheets/sheet';
 import { filterByKind, type Column, type Table } from './table';
 
 /** Below 1, so that a few mistyped or missing values become row errors instead of changing every label. */
@@ -20,7 +20,7 @@ function findDistinguishingColumns(rows: SheetRow[], candidates: Column[][]): Co
 /** Returns the simplest set of columns whose values tell the homes apart, or none. */
 export function proposeLabelColumns(table: Table): Column[] {
   const columns = table.columns.filter((column) => !column.isHidden);
-  const sampleRows = table.rows.some(hasAccountValues) ? table.rows.filter(hasAccountValues) : table.rows;
+  const sampleRows = table.rows.some(hasDataValues) ? table.rows.filter(hasDataValues) : table.rows;
   const units = filterByKind(columns, 'unit').map((column) => [column]);
   const building = filterByKind(columns, 'building');
   const houseNumber = filterByKind(columns, 'house_number');

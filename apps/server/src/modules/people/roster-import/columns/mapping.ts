@@ -1,6 +1,6 @@
 import { formatCount, formatNames, type RosterField } from '@hoa/contract';
 import { ValidationError } from '../../../../errors';
-import { quoteText } from '../spreadsheet/sheet';
+import { quoteText } from '../../../../spreadsheets/sheet';
 import {
   getHeaderLetters,
   getHeaderOwnerNumber,

@@ -2,13 +2,13 @@ import { isShortUnitLabel, LIMITS, type RosterField } from '@hoa/contract';
 import {
   createFileError,
   getCellText,
-  hasAccountValues,
+  hasDataValues,
   isBlankText,
   ROW_LIMIT_MESSAGE,
   truncateText,
   type Sheet,
   type SheetRow,
-} from '../spreadsheet/sheet';
+} from '../../../../spreadsheets/sheet';
 import { findHeader } from './find-header';
 import {
   countHeaderKinds,
@@ -74,7 +74,7 @@ function getAgingReportKind(headers: string[], rows: SheetRow[], index: number):
   const header = headers[index] ?? '';
   // QuickBooks lists its customers under a blank header. They can be homes.
   if (headers.slice(0, index + 1).every((text) => text === '')) {
-    return areAllMatching(listValues(rows.filter(hasAccountValues), index), HOME_PATTERN) ? 'account' : null;
+    return areAllMatching(listValues(rows.filter(hasDataValues), index), HOME_PATTERN) ? 'account' : null;
   }
   if (getBucketAgeDays(header) !== null) {
     return 'aging_bucket';
@@ -124,7 +124,7 @@ function fillMergedCells(rows: SheetRow[], groupColumn?: Column, homeColumn?: Co
   return rows.map((row) => {
     groupName = getCellText(row, groupColumn) || groupName;
     const homeText = getCellText(row, homeColumn);
-    const isHome = homeText !== '' && (isShortUnitLabel(homeText) || hasAccountValues(row));
+    const isHome = homeText !== '' && (isShortUnitLabel(homeText) || hasDataValues(row));
     const isMerged = isHome && row.cells[groupColumn.index] === '';
     return isMerged ? { ...row, cells: row.cells.with(groupColumn.index, groupName) } : row;
   });
@@ -160,7 +160,7 @@ export function selectTable(sheets: Sheet[], sheetName: string | undefined): Tab
   if (table === undefined) {
     throw createFileError(NO_TABLE_MESSAGE);
   }
-  if (table.rows.length > LIMITS.rosterRowCount) {
+  if (table.rows.length > LIMITS.importRowCount) {
     throw createFileError(ROW_LIMIT_MESSAGE);
   }
   const sheetNames = tables.map((candidate) => candidate.sheetName);

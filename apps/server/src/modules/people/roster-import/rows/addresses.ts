@@ -1,7 +1,7 @@
 import { createTextField, LIMITS } from '@hoa/contract';
 import { difference } from 'es-toolkit';
 import { filterByKind, type Column } from '../columns/table';
-import { getCellText, isBlankText, joinCellTexts } from '../spreadsheet/sheet';
+import { getCellText, isBlankText, joinCellTexts } from '../../../../spreadsheets/sheet';
 import { parseField, type RowContext } from './row-context';
 
 const OMITTED_PART_PATTERN = /^(same( as .*)?|u\.?s\.?(a\.?)?|united states( of america)?)$/i;

@@ -1,66 +1,17 @@
-import {
-  addCalendarDays,
-  countDaysBetween,
-  formatCents,
-  isCalendarDate,
-  LIMITS,
-  parseCents,
-  toCalendarDate,
-  type OpeningCharge,
-} from '@hoa/contract';
-import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
+import { addCalendarDays, countDaysBetween, formatCents, LIMITS, type OpeningCharge } from '@hoa/contract';
 import { clamp, sortBy, sumBy } from 'es-toolkit';
+import { DATE_FORMATS, parseAmountCents, parseDate } from '../../../../spreadsheets/cell-values';
+import { isBlankText, joinCellTexts, quoteText } from '../../../../spreadsheets/sheet';
 import { getBucketAgeDays } from '../columns/headers';
 import { describePeriodMismatch } from '../columns/mapping';
 import { filterByField, filterByKind, type Column } from '../columns/table';
 import { addMessage } from '../report';
-import { isBlankText, joinCellTexts, quoteText, type Cell } from '../spreadsheet/sheet';
 import { getFieldText, type RowContext } from './row-context';
 
-const CURRENCY_PATTERN = /us\$|\$|usd/g;
-const DEBIT_SIGN_PATTERN = /^\+|dr\.?$/;
-const CREDIT_PATTERNS = [
-  /^\(-?(.+)\)$/,
-  /^<(.+)>$/,
-  /^(?:-|(?:credit|prepaid|cr)[.:]?)(.+)$/,
-  /^(.+?)(?:-|\(?(?:credit|prepaid|cr\.?)\)?)$/,
-];
-const SPACE_GROUPING_PATTERN = /^\d{1,3}([ '’]\d{3})+([.,]\d+)?$/;
-const DECIMAL_COMMA_PATTERN = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/;
-/** A formula's unrounded result. Exactly three decimals could be a thousands group, so they do not match. */
-const UNROUNDED_PATTERN = /^\d+\.\d{4,}$/;
 /** The end of "$85/mo" or "255 per quarter". */
 const PERIOD_SUFFIX_PATTERN = /(\/| per | a | ) ?(mo|month|qtr|quarter|yr|year|annual)(ly|\.)?$/i;
 const CREDIT_MARKER_PATTERN = /^(cr?|credit|prepaid)\.?$/i;
 const DEBIT_MARKER_PATTERN = /^(dr?|debit|due|owed)\.?$/i;
-const DATE_FORMATS = ['yyyy-MM-dd', 'M/d/yy', 'M/d/yyyy', 'MMMM d, yyyy', 'd-MMM-yy', 'MMMM yyyy'];
-
-const twoDecimalFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
-
-function parseUnsignedCents(text: string): number | null {
-  const digits = SPACE_GROUPING_PATTERN.test(text) ? text.replace(/[ '’]/g, '') : text;
-  if (DECIMAL_COMMA_PATTERN.test(digits)) {
-    return parseCents(digits.replaceAll('.', '').replace(',', '.'));
-  }
-  return parseCents(UNROUNDED_PATTERN.test(digits) ? twoDecimalFormat.format(Number(digits)) : digits);
-}
-
-/** Returns signed cents, or null unless `cell` has exactly one reading as an amount. */
-export function parseAmountCents(cell: Cell): number | null {
-  const cellText = typeof cell === 'number' ? twoDecimalFormat.format(cell) : cell;
-  const text = cellText.toLowerCase().replace(/[−–—]/g, '-').replace(CURRENCY_PATTERN, '').trim();
-  // Accountants write zero as "$ -" or "-0-".
-  if (text === '-' || text === '-0-') {
-    return 0;
-  }
-  const creditText = CREDIT_PATTERNS.map((pattern) => pattern.exec(text)?.[1]).find(Boolean);
-  if (creditText === undefined) {
-    return parseUnsignedCents(text.replace(DEBIT_SIGN_PATTERN, '').trim());
-  }
-  const creditCents = parseUnsignedCents(creditText.trim());
-  return creditCents && -creditCents;
-}
 
 /** Returns null without a column, for a blank cell, and for an unclear amount, which is reported as an error. */
 function readAmountCents(row: RowContext, column: Column | undefined, suffix?: RegExp): number | null {
@@ -113,12 +64,12 @@ function readAgeDays(row: RowContext): number {
   if (/^\d{1,4}( days?)?$/i.test(text)) {
     return Number.parseInt(text);
   }
-  const dates = DATE_FORMATS.map((format) => parse(text, format, asOfDate)).filter(isValid);
-  const dueDate = dates.map(toCalendarDate).find((date) => isCalendarDate(date) && date <= asOfDate);
-  if (dueDate === undefined) {
+  const dueDate = parseDate(text, asOfDate, [...DATE_FORMATS, 'MMMM yyyy']);
+  if (dueDate === null || dueDate > asOfDate) {
     addMessage(row, 'errors', `${quoteText(text)} isn't a number of days or a past date like 11/30/2026.`);
+    return 0;
   }
-  return countDaysBetween(dueDate ?? asOfDate, asOfDate);
+  return countDaysBetween(dueDate, asOfDate);
 }
 
 /** Fills the aging buckets newest first, because a credit pays the oldest debt. The rest takes the row's own age. */

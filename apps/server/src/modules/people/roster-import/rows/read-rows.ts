@@ -5,14 +5,14 @@ import { filterByField, type Column } from '../columns/table';
 import { addMessage, resolveDecision } from '../report';
 import {
   getCellText,
-  hasAccountValues,
+  hasDataValues,
   isTotalRow,
   joinCellTexts,
   listFilledTexts,
   quoteText,
   truncateText,
   type SheetRow,
-} from '../spreadsheet/sheet';
+} from '../../../../spreadsheets/sheet';
 import { mergeUnits, readUnit, type FileUnit } from './read-unit';
 import { getFieldText, type RowContext } from './row-context';
 
@@ -32,7 +32,7 @@ function getLabelStyle({ label }: RowContext): string {
 /** Returns the likely headings and footnotes: rows of one cell, or below the last total, with an unusual label. */
 function findNoteRows(rows: RowContext[]): Set<RowContext> {
   const totalRowNumber = rows.findLast(isTotalRow)?.rowNumber ?? Infinity;
-  const isDataRow = (row: RowContext): boolean => hasAccountValues(row) && row.rowNumber < totalRowNumber;
+  const isDataRow = (row: RowContext): boolean => hasDataValues(row) && row.rowNumber < totalRowNumber;
   const [dataRows, otherRows] = partition(rows, isDataRow);
   const labelStyles = new Set(dataRows.map(getLabelStyle).filter(Boolean));
   const unusualRows = otherRows.filter((row) => labelStyles.size > 0 && !labelStyles.has(getLabelStyle(row)));

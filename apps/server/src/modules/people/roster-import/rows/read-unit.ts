@@ -9,7 +9,7 @@ import {
 import { union } from 'es-toolkit';
 import { filterByField } from '../columns/table';
 import { addMessage } from '../report';
-import { getCellText, isBlankText, truncateText } from '../spreadsheet/sheet';
+import { getCellText, isBlankText, truncateText } from '../../../../spreadsheets/sheet';
 import { readAddress } from './addresses';
 import { readBalance, readDuesCents } from './amounts';
 import { isTenantRow, mergeRepeatedResidents, readPeople } from './residents';

@@ -1,5 +1,5 @@
 import { resolveDecision, type ReportedRow } from '../report';
-import { isBlankText, truncateText } from '../spreadsheet/sheet';
+import { isBlankText, truncateText } from '../../../../spreadsheets/sheet';
 
 const NO_VALUE_PATTERN =
   /^\(?(vacant|unknown|unsold|tbd|\?+|same|self|yes|rented|owner([ -]occupied)?|no( (owner|tenant|e-?mail|phone))?)\)?$/i;

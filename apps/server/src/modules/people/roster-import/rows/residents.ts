@@ -12,7 +12,7 @@ import { partition } from 'es-toolkit';
 import { getHeaderLetters } from '../columns/headers';
 import { filterByField, type MappedColumn } from '../columns/table';
 import { addMessage } from '../report';
-import { getCellText, quoteText } from '../spreadsheet/sheet';
+import { getCellText, quoteText } from '../../../../spreadsheets/sheet';
 import { readAddress } from './addresses';
 import { splitEmails, splitNames, splitPhones } from './resident-cells';
 import { parseField, type RowContext } from './row-context';

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { RowLayout } from '../columns/layout';
 import { filterByField } from '../columns/table';
 import { addMessage, type ReportedRow } from '../report';
-import { isBlankText, joinCellTexts, quoteText, type SheetRow } from '../spreadsheet/sheet';
+import { isBlankText, joinCellTexts, quoteText, type SheetRow } from '../../../../spreadsheets/sheet';
 
 export type ParseOptions = RosterOptions & { asOfDate: CalendarDate; billingPeriodMonths: number };
 

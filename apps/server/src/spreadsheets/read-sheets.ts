@@ -4,8 +4,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readXlsx, type Cell as WorksheetCell, type Sheet as Worksheet } from 'hucre/xlsx';
 import Papa from 'papaparse';
-import { HttpError } from '../../../../errors';
-import { countHeaderKinds } from '../columns/headers';
+import { HttpError } from '../errors';
 import {
   createFileError,
   createSheetRow,
@@ -25,29 +24,41 @@ const MAX_SHEET_COUNT = 100;
 const MAX_CELL_COUNT = 500_000;
 const CELL_TAG_PATTERN = /[<:]c\s/g;
 
-const ENCODING_MESSAGE =
-  "This isn't an .xlsx file or UTF-8 text. In your spreadsheet program, save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”, without a password.";
 const TOO_LARGE_MESSAGE =
-  'This workbook is too large to open: over 16 MB unpacked, or over 500,000 cells. Copy the owner list into a new workbook, or save it as CSV.';
+  'This workbook is too large to open: over 16 MB unpacked, or over 500,000 cells. Copy the rows to import into a new workbook, or save it as CSV.';
 const UNREADABLE_MESSAGE =
   "We couldn't open this workbook. In your spreadsheet program, save it again as “Excel Workbook (.xlsx)” or “CSV UTF-8”.";
 
+export interface SheetFormat {
+  /** Scores how much the `cells` of a row look like the expected header. */
+  countHeaders: (cells: Cell[]) => number;
+  /** Shown for a file that is neither a workbook nor UTF-8 text. */
+  encodingMessage: string;
+}
+
 /** Papa Parse guesses from row lengths, which title rows distort, so a delimiter that reveals headers wins. */
-function detectDelimiter(text: string): string {
+function detectDelimiter(text: string, { countHeaders }: SheetFormat): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const guessedDelimiter = Papa.parse(sample, { delimitersToGuess: [...DELIMITERS], skipEmptyLines: true })
     .meta.delimiter;
   return maxBy([guessedDelimiter, ...DELIMITERS], (delimiter) =>
-    Math.max(0, ...Papa.parse<string[]>(sample, { delimiter }).data.map(countHeaderKinds)),
+    Math.max(0, ...Papa.parse<string[]>(sample, { delimiter }).data.map(countHeaders)),
   );
 }
 
-function readCsvSheet(bytes: Uint8Array): Sheet {
+function describeQuoteError(rowNumber: number, { code }: Papa.ParseError, cells: string[]): string {
+  const isOpenOnLastLine = code === 'MissingQuotes' && !cells.at(-1)?.includes('\n');
+  return isOpenOnLastLine
+    ? `This file is cut short: it ends inside the quotation marks of row ${rowNumber}. Download or save it again.`
+    : `Row ${rowNumber} has a stray quotation mark ("). Remove it or add its pair.`;
+}
+
+function readCsvSheet(bytes: Uint8Array, format: SheetFormat): Sheet {
   const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
   if (/[\0\uFFFD]/.test(text)) {
-    throw createFileError(ENCODING_MESSAGE);
+    throw createFileError(format.encodingMessage);
   }
-  const delimiter = detectDelimiter(text);
+  const delimiter = detectDelimiter(text, format);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   // Papa Parse recognizes a quote only as the first character of a cell.
@@ -56,10 +67,10 @@ function readCsvSheet(bytes: Uint8Array): Sheet {
     newline: '\n',
     // Fast mode splits the whole text into lines before the row limit can apply.
     fastMode: false,
-    step({ data, errors }) {
+    step({ data, errors: [error] }) {
       rowNumber += 1;
-      if (errors.length > 0) {
-        throw createFileError(`Row ${rowNumber} has a stray quotation mark ("). Remove it or add its pair.`);
+      if (error !== undefined) {
+        throw createFileError(describeQuoteError(rowNumber, error, data));
       }
       const row = createSheetRow(rowNumber, data);
       if (row !== null) {
@@ -70,7 +81,7 @@ function readCsvSheet(bytes: Uint8Array): Sheet {
       }
     },
   });
-  return { name: '', rows, hiddenColumnIndexes: [] };
+  return { name: '', rows, hiddenColumnIndexes: [], isLastRowTerminated: text.endsWith('\n') };
 }
 
 /** Returns an uncompressed copy of the archive. fflate never inflates an entry past its declared size. */
@@ -127,7 +138,8 @@ function toSheet({ name, cells, rowDefs, columns = [] }: Worksheet): Sheet {
       ? { ...row, isHidden: rowDefs?.get(index)?.hidden, isStruck: struckRowIndexes.has(index) }
       : [];
   });
-  return { name, rows, hiddenColumnIndexes: columns.flatMap(({ hidden }, index) => (hidden ? index : [])) };
+  const hiddenColumnIndexes = columns.flatMap(({ hidden }, index) => (hidden ? index : []));
+  return { name, rows, hiddenColumnIndexes, isLastRowTerminated: true };
 }
 
 /** Returns the visible sheets. */
@@ -146,7 +158,7 @@ async function readXlsxSheets(bytes: Uint8Array): Promise<Sheet[]> {
   }
 }
 
-export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+export async function readSheets(bytes: Uint8Array, format: SheetFormat): Promise<Sheet[]> {
   const isZipArchive = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-  return isZipArchive ? readXlsxSheets(bytes) : [readCsvSheet(bytes)];
+  return isZipArchive ? readXlsxSheets(bytes) : [readCsvSheet(bytes, format)];
 }

@@ -1,5 +1,5 @@
 import { formatNumber, LIMITS } from '@hoa/contract';
-import { ValidationError } from '../../../../errors';
+import { ValidationError } from '../errors';
 
 const MAX_COLUMN_COUNT = 200;
 const MAX_EXCERPT_LENGTH = 60;
@@ -10,9 +10,9 @@ const TOTAL_CELL_PATTERN =
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
 /** A sheet with more non-empty rows exceeds the row limit wherever its header is. */
-export const MAX_SHEET_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + LIMITS.rosterRowCount;
+export const MAX_SHEET_ROW_COUNT = HEADER_SEARCH_ROW_COUNT + LIMITS.importRowCount;
 
-export const ROW_LIMIT_MESSAGE = `A spreadsheet can have at most ${formatNumber(LIMITS.rosterRowCount)} rows. Split it into smaller files.`;
+export const ROW_LIMIT_MESSAGE = `A spreadsheet can have at most ${formatNumber(LIMITS.importRowCount)} rows. Split it into smaller files.`;
 
 /** Only XLSX has numeric cells. An empty cell is an empty string. */
 export type Cell = string | number;
@@ -31,6 +31,8 @@ export interface Sheet {
   /** Without empty rows. */
   rows: SheetRow[];
   hiddenColumnIndexes: number[];
+  /** False when no line break follows the last row of a CSV file, so that the row can be incomplete. */
+  isLastRowTerminated: boolean;
 }
 
 export function createFileError(message: string): ValidationError {
@@ -38,7 +40,7 @@ export function createFileError(message: string): ValidationError {
 }
 
 /** Removes invisible characters, extra spaces, the end of `12.0`, and the `="007"` or `'007` that keeps a value as text. */
-function cleanText(text: string): string {
+export function cleanText(text: string): string {
   return text
     .normalize()
     .replace(/[\uFF01-\uFF5E]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))
@@ -86,7 +88,7 @@ export function isTotalRow(row: SheetRow): boolean {
 }
 
 /** False for a total, and for a row of one cell, such as a heading or a footnote. */
-export function hasAccountValues(row: SheetRow): boolean {
+export function hasDataValues(row: SheetRow): boolean {
   return listFilledTexts(row).length > 1 && !isTotalRow(row);
 }
 
