@@ -5,6 +5,15 @@ import { migrateDatabase } from '../src/db/migrate';
 import { createLogger } from '../src/logger';
 import { createTemporaryDatabase, dropDatabase } from './databases';
 
+/** The generator reads neither a check constraint nor the shape of JSON. */
+const CONTRACT_TYPES = {
+  'accounting_setups.category_totals': 'CategoryTotals',
+  'accounting_setups.opening_balances': 'OpeningBalances',
+  'accounting_setups.vendor_totals': 'VendorTotals',
+  'expenses.lines': 'ExpenseLines',
+  'files.content_type': 'StoredContentType',
+};
+
 const databaseUrl = await createTemporaryDatabase();
 const database = await connectDatabase(databaseUrl, createLogger('error'));
 try {
@@ -16,9 +25,8 @@ try {
     outFile: path.join(import.meta.dirname, '../src/db/schema.ts'),
     // These match the type parsers in `connection.ts`.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
-    // A check constraint, which the generator does not read, limits this column to the contract's values.
-    overrides: { columns: { 'files.content_type': 'StoredContentType' } },
-    customImports: { StoredContentType: '@hoa/contract' },
+    overrides: { columns: CONTRACT_TYPES },
+    customImports: Object.fromEntries(Object.values(CONTRACT_TYPES).map((name) => [name, '@hoa/contract'])),
   });
 } finally {
   await database.destroy();

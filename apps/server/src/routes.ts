@@ -5,15 +5,23 @@ import { dashboardRoutes } from './modules/governance/dashboards/routes';
 import { documentRoutes } from './modules/governance/documents/routes';
 import { eventRoutes } from './modules/governance/events/routes';
 import { meetingRoutes } from './modules/governance/meetings/routes';
+import { accountingSetupRoutes } from './modules/money/accounting-setup/routes';
 import { autopayRoutes } from './modules/money/autopay/routes';
+import { bankAccountRoutes } from './modules/money/bank-accounts/routes';
+import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
+import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
+import { expenseRoutes } from './modules/money/expenses/routes';
+import { glAccountRoutes } from './modules/money/gl-accounts/routes';
 import { ledgerRoutes } from './modules/money/ledger/routes';
+import { otherIncomeRoutes } from './modules/money/other-income/routes';
 import { payLinkRoutes } from './modules/money/pay-links/routes';
 import { paymentMoveRoutes } from './modules/money/payment-moves/routes';
 import { registerWebhookRoute } from './modules/money/payment-webhooks/routes';
 import { paymentRoutes } from './modules/money/payments/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
 import { statementRoutes } from './modules/money/statements/routes';
+import { vendorRoutes } from './modules/money/vendors/routes';
 import { authRoutes } from './modules/people/auth/routes';
 import { communityRoutes } from './modules/people/communities/routes';
 import { emailChangeRoutes } from './modules/people/email-changes/routes';
@@ -40,25 +48,32 @@ export const routes: Route[] = [
   privacyPage,
   registerAppAssociations,
   registerPageAssets,
+  ...accountingSetupRoutes,
   ...announcementRoutes,
   ...attachmentRoutes,
   ...auditLogRoutes,
   ...authRoutes,
   ...autopayRoutes,
+  ...bankAccountRoutes,
+  ...bankTransferRoutes,
   ...communityRoutes,
   ...dailyReportRoutes,
   ...dashboardRoutes,
+  ...depositRoutes,
   ...documentRoutes,
   ...duesRoutes,
   ...emailChangeRoutes,
   ...eventRoutes,
+  ...expenseRoutes,
   ...exportRoutes,
+  ...glAccountRoutes,
   ...joinRequestRoutes,
   ...ledgerRoutes,
   ...linkRoutes,
   ...meetingRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...otherIncomeRoutes,
   ...payLinkRoutes,
   ...paymentRoutes,
   ...paymentMoveRoutes,
@@ -71,5 +86,6 @@ export const routes: Route[] = [
   ...unitRoutes,
   ...unitRemovalRoutes,
   ...unitTransferRoutes,
+  ...vendorRoutes,
   ...violationRoutes,
 ];

@@ -14,6 +14,11 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
   }
 }
 
+/** node-postgres would send an array as a PostgreSQL array. */
+export function toJsonb<Value>(value: Value): RawBuilder<Value> {
+  return sql`${JSON.stringify(value)}::jsonb`;
+}
+
 /** The date at `now` in the time zone of the joined `communities` row. */
 export function selectCommunityDate(now: Instant): RawBuilder<CalendarDate> {
   return sql`(${now}::timestamptz at time zone communities.time_zone)::date`;

@@ -9,18 +9,27 @@ import { createSharedServer } from '../access/support/shared-server';
 /** For each update, a field and two values that two people give it. */
 const COMPETING_EDITS = {
   assignRequest: ['assignee', 'Ace Plumbing', 'Best Plumbing'],
+  updateAccountingSetup: ['reserveTransferCents', 1100, 1200],
   updateAgendaItem: ['note', 'First', 'Second'],
   updateAnnouncement: ['title', 'First', 'Second'],
+  updateBankAccount: ['name', 'First', 'Second'],
+  updateBankTransfer: ['amountCents', 1100, 1200],
   updateBillingSettings: ['lateFeeCents', 1100, 1200],
   updateCommunity: ['name', 'First', 'Second'],
+  updateDeposit: ['memo', 'First', 'Second'],
   updateDocument: ['title', 'First', 'Second'],
+  updateEntryAccounting: ['bankDate', '2027-02-03', '2027-02-04'],
   updateEvent: ['start', '2027-06-05T14:00:00Z', '2027-06-05T15:00:00Z'],
+  updateExpense: ['payeeName', 'First', 'Second'],
+  updateGlAccount: ['name', 'First', 'Second'],
   updateMeeting: ['location', 'First', 'Second'],
   updateMotion: ['text', 'First', 'Second'],
+  updateOtherIncome: ['amountCents', 1100, 1200],
   updateResident: ['mailingAddress', 'Box 1', 'Box 2'],
   updateSavedRule: ['ruleText', 'First', 'Second'],
   updateUnit: ['duesCents', 1100, 1200],
   updateUnitNote: ['text', 'First', 'Second'],
+  updateVendor: ['name', 'First', 'Second'],
   updateViolation: ['description', 'First', 'Second'],
 };
 

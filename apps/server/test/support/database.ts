@@ -13,7 +13,10 @@ async function buildClearScript(database) {
     select tablename from pg_tables
     where schemaname = 'public' and tablename !~ '^(kysely_|audit_events$)'`.execute(database);
   const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
-  return `truncate audit_events; with ${deletions.join(', ')} delete from pgboss.job`;
+  return `
+    truncate audit_events;
+    do $$ begin if exists (select from journal_entries) then truncate journal_entries cascade; end if; end $$;
+    with ${deletions.join(', ')} delete from pgboss.job`;
 }
 
 async function openFileDatabase() {

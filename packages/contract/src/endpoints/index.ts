@@ -4,16 +4,24 @@ import { dashboardEndpoints } from './governance/dashboards';
 import { documentEndpoints } from './governance/documents';
 import { eventEndpoints } from './governance/events';
 import { meetingEndpoints } from './governance/meetings';
+import { accountingSetupEndpoints } from './money/accounting-setup';
 import { autopayEndpoints } from './money/autopay';
+import { bankAccountEndpoints } from './money/bank-accounts';
+import { bankTransferEndpoints } from './money/bank-transfers';
+import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
+import { expenseEndpoints } from './money/expenses';
+import { glAccountEndpoints } from './money/gl-accounts';
 import { ledgerEndpoints } from './money/ledger';
+import { otherIncomeEndpoints } from './money/other-income';
 import { payLinkEndpoints } from './money/pay-links';
 import { paymentMoveEndpoints } from './money/payment-moves';
 import { offlinePaymentEndpoints } from './money/payments/offline-payments';
 import { onlinePaymentEndpoints } from './money/payments/online-payments';
 import { reminderEndpoints } from './money/reminders';
 import { statementEndpoints } from './money/statements';
+import { vendorEndpoints } from './money/vendors';
 import { authEndpoints } from './people/auth';
 import { communityEndpoints } from './people/communities';
 import { emailChangeEndpoints } from './people/email-changes';
@@ -35,20 +43,26 @@ import { violationEndpoints } from './property/violations/violations';
 
 /** Every endpoint of the API, by operation name. */
 export const endpoints = {
+  ...accountingSetupEndpoints,
   ...announcementEndpoints,
   ...attachmentEndpoints,
   ...auditLogEndpoints,
   ...authEndpoints,
   ...autopayEndpoints,
+  ...bankAccountEndpoints,
+  ...bankTransferEndpoints,
   ...bulkBillingEndpoints,
   ...communityEndpoints,
   ...dailyReportEndpoints,
   ...dashboardEndpoints,
+  ...depositEndpoints,
   ...documentEndpoints,
   ...duesEndpoints,
   ...emailChangeEndpoints,
   ...eventEndpoints,
+  ...expenseEndpoints,
   ...exportEndpoints,
+  ...glAccountEndpoints,
   ...joinRequestEndpoints,
   ...ledgerEndpoints,
   ...meetingEndpoints,
@@ -58,6 +72,7 @@ export const endpoints = {
   ...notificationEndpoints,
   ...offlinePaymentEndpoints,
   ...onlinePaymentEndpoints,
+  ...otherIncomeEndpoints,
   ...payLinkEndpoints,
   ...paymentMoveEndpoints,
   ...reminderEndpoints,
@@ -68,5 +83,6 @@ export const endpoints = {
   ...unitRemovalEndpoints,
   ...unitTransferEndpoints,
   ...unitEndpoints,
+  ...vendorEndpoints,
   ...violationEndpoints,
 };

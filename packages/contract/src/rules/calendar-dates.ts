@@ -73,6 +73,10 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return setDayOfMonth(date, 1);
 }
 
+export function getYearStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 'YYYY'.length)}-01-01`;
+}
+
 export function getLatestDate(firstDate: CalendarDate, ...otherDates: CalendarDate[]): CalendarDate {
   return otherDates.reduce((latestDate, date) => (date > latestDate ? date : latestDate), firstDate);
 }

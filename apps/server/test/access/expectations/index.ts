@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { pick } from 'es-toolkit';
+import { accountingExpectations } from './accounting';
 import { accountExpectations } from './accounts';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
@@ -8,6 +9,7 @@ import { unitExpectations } from './units';
 import { violationExpectations } from './violations';
 
 const expectations = {
+  ...accountingExpectations,
   ...accountExpectations,
   ...boardExpectations,
   ...communityExpectations,

@@ -45,8 +45,10 @@ export const moneyExpectations = {
     bankFeeCents: 1200,
     isStillOwed: false,
   })),
-  reversePayment: allowCallers(BOARD, ({ checkId }) => ({
+  reversePayment: allowCallers(BOARD, ({ checkId, bankAccountId, today }) => ({
     entryId: checkId,
+    bankAccountId,
+    bankDate: today,
     reason,
     amountCents,
     bankFeeCents: 1200,
@@ -58,7 +60,8 @@ export const moneyExpectations = {
   movePayment: allowCallers(BOARD, (records) => ({ ...buildMoveFields(records), memo: 'March', reason })),
 
   getDuesProposal: allowCallers(BOARD),
-  createCharge: allowCallers(BOARD, ({ today }) => ({
+  createCharge: allowCallers(BOARD, ({ today, glAccountId }) => ({
+    glAccountId,
     type: 'dues',
     amountCents,
     dueDate: today,

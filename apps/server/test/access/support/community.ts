@@ -11,6 +11,7 @@ import {
 } from '../../../dev/factories';
 import { requestEmailChange, requestSignInLink } from '../../../dev/sign-in-links';
 import { createBoardMember, sellUnit } from '../../support/units';
+import { createAccountingRecords } from './accounting-records';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
 
 export const SELLER_NAME = 'Sam Seller';
@@ -74,6 +75,7 @@ export async function createPopulatedCommunity(server) {
     { name: 'Theo Tenant', residentType: 'tenant' },
   );
   const boardRecords = await createBoardRecords(unit, BOARD_ONLY_TITLE);
+  const accountingRecords = await createAccountingRecords(boardUnit, BOARD_ONLY_TITLE);
   const sharedRecords = await createSharedRecords(community);
 
   const pendingJoiner = await createPendingJoiner(unit);
@@ -106,6 +108,7 @@ export async function createPopulatedCommunity(server) {
     records: {
       ...buyerRecords,
       ...boardRecords,
+      ...accountingRecords,
       ...sharedRecords,
       communityId: community.id,
       inviteCode: community.inviteCode,

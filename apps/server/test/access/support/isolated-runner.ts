@@ -21,8 +21,10 @@ const CHANGE_LOG_SCRIPT = `
       return null;
     end
   $$;
-  -- Restoring has to delete audit events.
+  -- Restoring has to delete and insert the rows of append-only tables.
   alter table audit_events disable trigger user;
+  alter table journal_entries disable trigger user;
+  alter table journal_lines disable trigger user;
 `;
 
 function buildTableScript({ name }) {

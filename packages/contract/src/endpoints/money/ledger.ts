@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import {
+  baseRevisionField,
+  calendarDateField,
   createNullableField,
   createRequiredTextField,
   createTextField,
@@ -97,6 +99,32 @@ export const ledgerSchema = v.object({
 });
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
 
+const entryAccountingSchema = v.variant('type', [
+  v.object({ type: v.literal('category'), glAccountId: v.string(), glAccountName: v.string() }),
+  v.object({
+    type: v.literal('deposit'),
+    /** Null while the payment is undeposited. */
+    deposit: v.nullable(v.object({ id: v.string(), depositedOn: v.string() })),
+  }),
+  v.object({
+    type: v.literal('withdrawal'),
+    bankAccountId: v.string(),
+    bankAccountName: v.string(),
+    bankDate: v.string(),
+    lockMessage: v.nullable(v.string()),
+  }),
+]);
+export type EntryAccounting = v.InferOutput<typeof entryAccountingSchema>;
+
+/** For a charge. By default, its income goes to the category of its type. */
+export const chargeCategoryField = v.nullish(idField);
+
+/** For a return or a recorded refund. By default, the money leaves the main bank account today. */
+export const withdrawalFields = {
+  bankAccountId: v.optional(idField),
+  bankDate: v.optional(calendarDateField),
+};
+
 const ledgerEntryDetailSchema = v.object({
   ...ledgerItemSchema.entries,
   unitLabel: v.string(),
@@ -114,6 +142,9 @@ const ledgerEntryDetailSchema = v.object({
   relatedEntries: v.array(ledgerEntrySchema),
   /** True for a payment that `movePayment` accepts. */
   isMovable: v.boolean(),
+  /** For the board: a charge's category, a recorded payment's deposit, or where a reversal left the bank. */
+  accounting: v.optional(entryAccountingSchema),
+  revision: v.optional(v.number(), 0),
 });
 export type LedgerEntryDetail = v.InferOutput<typeof ledgerEntryDetailSchema>;
 
@@ -193,6 +224,18 @@ export const ledgerEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/ledger-entries/:entryId',
     access: 'member',
+    response: ledgerEntryDetailSchema,
+  },
+  /** Changes the entry's `accounting`. The owner's ledger stays as it is. */
+  updateEntryAccounting: {
+    method: 'PATCH',
+    url: '/communities/:communityId/ledger-entries/:entryId',
+    access: 'board',
+    request: v.object({
+      glAccountId: v.optional(idField),
+      ...withdrawalFields,
+      baseRevision: baseRevisionField,
+    }),
     response: ledgerEntryDetailSchema,
   },
   createCredit: {

@@ -45,6 +45,8 @@ const membershipSchema = v.object({
   isFounder: v.boolean(),
   /** True when the member rents a unit and owns none. */
   isTenant: v.boolean(),
+  /** True once the community has set up accounting. */
+  hasAccounting: v.optional(v.boolean(), false),
   status: v.picklist(['pending', 'active']),
   units: v.array(
     v.object({ id: v.string(), label: v.string(), residentType: v.optional(residentTypeField, 'owner') }),

@@ -48,7 +48,7 @@ export function createBulkCharge(
   member: Member,
   input: EndpointRequest<typeof endpoints.createBulkCharge>,
 ): Promise<BulkResult> {
-  const { id = randomUUID(), type, amountCents, dueDate, memo } = input;
+  const { id = randomUUID(), type, amountCents, dueDate, memo, glAccountId } = input;
   return runBulkOperation(database, member, { ...input, id }, async (transaction, ownerships) => {
     const preview = await buildPreview(transaction, member.communityId, ownerships, input);
     assertPreviewCurrent(preview, input.previewHash);
@@ -60,6 +60,7 @@ export function createBulkCharge(
       amountCents,
       dueDate,
       memo,
+      glAccountId,
     }));
     const ownershipIds = charges.map((charge) => charge.ownershipId);
     const chargeIds = charges.map((charge) => charge.id);

@@ -16,6 +16,7 @@ import { ConflictError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { allocateOpenCredits, releaseAllAllocations, releaseAllocations } from './allocations';
 import { getLedgerEntry } from './entries';
+import { assertValidWithdrawal, type Withdrawal } from './entry-accounting';
 import {
   buildEntryRow,
   insertEntries,
@@ -27,7 +28,7 @@ import {
 } from './entry-writes';
 import { postCredits, postPayment } from './posting';
 
-export interface NewReversal {
+export interface NewReversal extends Withdrawal {
   id?: string;
   /** A payment, or for a refund also a credit. */
   paymentId: string;
@@ -107,7 +108,7 @@ export async function moveLedgerEntry(
 ): Promise<void> {
   const entry = await getLedgerEntry(transaction, actor.communityId, move.entryId);
   await releaseAllAllocations(transaction, actor, [entry.id]);
-  await markEntryMoved(transaction, actor, move);
+  await markEntryMoved(transaction, actor, move, entry.ownershipId);
   await allocateOpenCredits(transaction, actor, [entry.ownershipId, move.target.ownershipId]);
 }
 
@@ -140,6 +141,7 @@ export async function reversePayment(
   const payment = await getLedgerEntry(transaction, actor.communityId, reversal.paymentId);
   const { unitId, ownershipId } = payment;
   const amountCents = getReversalCents(payment, reversal);
+  await assertValidWithdrawal(transaction, actor, payment, reversal);
   const reopenedCents = getReopenedCents(payment, amountCents);
   const reopenedChargeIds = await releaseAllocations(transaction, actor, payment.id, reopenedCents);
   await markEntryReversed(transaction, actor, { entryId: payment.id, type, amountCents });
@@ -154,6 +156,8 @@ export async function reversePayment(
     reversalType: type,
     reopenedChargeIds,
     paymentRef: reversal.paymentRef,
+    bankAccountId: reversal.bankAccountId,
+    bankDate: reversal.bankDate,
     paymentMethod,
     paymentDetail,
   };

@@ -28,6 +28,7 @@ export const LEDGER_ENTRY_COLUMNS = [
   'periodEnd',
   'violationId',
   'bulkChargeId',
+  'glAccountId',
   'paymentRef',
   'paymentMethod',
   'paymentDetail',

@@ -1,4 +1,4 @@
-// Every change of a balance goes through this file. The caller holds the ownership's lock.
+// Every change of a balance goes through this file, and from here into the journal. The caller holds the ownership's lock.
 
 import { randomUUID } from 'node:crypto';
 import type { ReversalType } from '@hoa/contract';
@@ -8,6 +8,7 @@ import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { LedgerEntries } from '../../../db/schema';
+import { journalLedgerEntries } from '../ledger-journal';
 import { allocateOpenCredits } from './allocations';
 import { scheduleLateFeeReviews } from './late-fee-reviews';
 
@@ -62,11 +63,13 @@ export async function insertEntries(
   actor: Actor,
   rows: Insertable<LedgerEntries>[],
 ): Promise<void> {
+  const entryIds = rows.map((row) => row.id);
   const ownershipIds = rows.map((row) => row.ownershipId);
   const backdatedIds = rows
     .filter((row) => (row.effectiveOn ?? row.postedOn) < actor.today)
     .map((row) => row.id);
   await insertRows(transaction, 'ledgerEntries', rows);
+  await journalLedgerEntries(transaction, actor, entryIds);
   await scheduleLateFeeReviews(transaction, actor, backdatedIds);
   await allocateOpenCredits(transaction, actor, ownershipIds);
 }
@@ -91,6 +94,7 @@ export async function markEntriesVoid(
     })
     .where(isAnyOf('id', entryIds))
     .execute();
+  await journalLedgerEntries(transaction, actor, entryIds);
   await scheduleLateFeeReviews(transaction, actor, entryIds);
 }
 
@@ -116,6 +120,7 @@ export async function restoreCharges(
     })
     .where(isAnyOf('id', chargeIds))
     .execute();
+  await journalLedgerEntries(transaction, member, chargeIds);
   await scheduleLateFeeReviews(transaction, member, chargeIds);
 }
 
@@ -124,6 +129,7 @@ export async function markEntryMoved(
   transaction: Transaction,
   actor: Actor,
   { entryId, target: { unitId, ownershipId }, chargeIds = [], memo }: EntryMove,
+  previousOwnershipId: string,
 ): Promise<void> {
   // The first call covers the ledger that the entry leaves, and the second the one that it joins.
   await scheduleLateFeeReviews(transaction, actor, [entryId]);
@@ -132,6 +138,7 @@ export async function markEntryMoved(
     .set({ unitId, ownershipId, memo, selectedChargeIds: sql`selected_charge_ids || ${chargeIds}::uuid[]` })
     .where('id', '=', entryId)
     .execute();
+  await journalLedgerEntries(transaction, actor, [entryId], [previousOwnershipId]);
   await scheduleLateFeeReviews(transaction, actor, [entryId]);
 }
 

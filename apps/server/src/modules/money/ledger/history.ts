@@ -1,5 +1,6 @@
 import {
   calendarDateField,
+  canViewBoardRecords,
   type LedgerEntryDetail,
   type LedgerItem,
   type Page,
@@ -13,6 +14,7 @@ import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/paginat
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
 import { getOwnership } from '../../people/communities';
+import { findEntryAccounting } from '../ledger-journal';
 import { selectBalanceCents } from './balances';
 import { isMovablePayment, LEDGER_ENTRY_COLUMNS, listRelatedEntries, toLedgerEntry } from './entries';
 
@@ -105,6 +107,7 @@ export async function getLedgerEntryDetail(
       'createdAt',
       'voidedAt',
       'voidReason',
+      'revision',
       isMovablePayment.as('isMovable'),
       pendingRefundCents.as('pendingRefundCents'),
     ])
@@ -113,12 +116,13 @@ export async function getLedgerEntryDetail(
     .where('id', '=', entryId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const { unitLabel } = await getOwnership(database, member, row);
-  const [{ previousBalanceCents }, allocations, relatedEntries] = await Promise.all([
+  const [{ previousBalanceCents }, allocations, relatedEntries, accounting] = await Promise.all([
     database
       .selectNoFrom(selectBalanceBefore(row.ownershipId, row).as('previousBalanceCents'))
       .executeTakeFirstOrThrow(),
     listAllocatedEntries(database, entryId),
     listRelatedEntries(database, entryId),
+    canViewBoardRecords(member) ? findEntryAccounting(database, member.communityId, row) : undefined,
   ]);
   return {
     ...toLedgerEntry(row),
@@ -131,5 +135,6 @@ export async function getLedgerEntryDetail(
         : { voidedAt: row.voidedAt, authorName: row.voidedByName, reason: row.voidReason },
     allocations,
     relatedEntries,
+    accounting,
   };
 }

@@ -4,6 +4,8 @@ import type { BillingPeriod, CalendarDate, ChargeType, MethodDetails, ReversalTy
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { getNextNumber } from '../../people/communities';
+import { assertCategoriesExist } from '../gl-accounts';
+import { takeSharedJournalLock } from '../journal';
 import { buildEntryRow, insertEntries, type NewEntry } from './entry-writes';
 
 export interface NewCharge extends NewEntry {
@@ -19,6 +21,8 @@ export interface NewCharge extends NewEntry {
   /** For a late fee, the day after the grace period, on which it would have posted at the earliest. */
   effectiveOn?: CalendarDate;
   violationId?: string;
+  /** The category that replaces the one of `type`. */
+  glAccountId?: string | null;
 }
 
 export interface NewCredit extends NewEntry {
@@ -35,7 +39,12 @@ export interface NewPayment extends NewEntry, MethodDetails {
   reinstatement?: { type: ReversalType; effectiveOn: CalendarDate };
 }
 
-export function postCharges(transaction: Transaction, actor: Actor, charges: NewCharge[]): Promise<void> {
+export async function postCharges(
+  transaction: Transaction,
+  actor: Actor,
+  charges: NewCharge[],
+): Promise<void> {
+  await assertCategoriesExist(transaction, actor.communityId, charges);
   const rows = charges.map((charge) => {
     const nonZeroFee = charge.lateFee?.amountCents === 0 ? undefined : charge.lateFee;
     return {
@@ -54,6 +63,7 @@ export function postCharges(transaction: Transaction, actor: Actor, charges: New
       duesChargeId: charge.duesChargeId,
       effectiveOn: charge.effectiveOn,
       violationId: charge.violationId,
+      glAccountId: charge.glAccountId,
     };
   });
   return insertEntries(transaction, actor, rows);
@@ -76,6 +86,8 @@ export async function postPayment(
   actor: Actor,
   payment: NewPayment,
 ): Promise<string> {
+  // The lock order puts the journal before the receipt counter.
+  await takeSharedJournalLock(transaction, actor.communityId);
   const row = {
     ...buildEntryRow(actor, payment),
     kind: 'payment' as const,

@@ -82,6 +82,9 @@ export async function listMemberships(
       'isFounder',
       'status',
       isTenant.as('isTenant'),
+      sql<boolean>`exists (select from accounting_setups where community_id = communities.id)`.as(
+        'hasAccounting',
+      ),
     ])
     .select([jsonArrayFrom(units).as('units'), jsonArrayFrom(joinRequests).as('joinRequests')])
     .where('userId', '=', userId)

@@ -40,6 +40,7 @@ function buildBuyerCharge(
       'dueDate',
       'isOpeningBalance',
       'bulkChargeId',
+      'glAccountId',
     ]),
     id: randomUUID(),
     ownershipId: buyerOwnershipId,

@@ -12,7 +12,7 @@ import { createPageEntries, pageFields } from '../../../pagination';
 import { LIMITS } from '../../../rules/limits';
 import { BASIS_POINTS_PER_WHOLE } from '../../../rules/money/billing';
 import { UNIT_LIMIT_MESSAGE } from '../../people/units';
-import { reasonField } from '../ledger';
+import { chargeCategoryField, reasonField } from '../ledger';
 import { duesGroupSchema } from './dues';
 
 const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
@@ -141,7 +141,7 @@ export const bulkBillingEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/bulk-charges',
     access: 'board',
-    request: v.object({ ...confirmationFields, ...chargeFields }),
+    request: v.object({ ...confirmationFields, ...chargeFields, glAccountId: chargeCategoryField }),
     response: bulkResultSchema,
   },
   listBulkCharges: {

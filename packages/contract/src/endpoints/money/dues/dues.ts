@@ -13,7 +13,7 @@ import { LIMITS } from '../../../rules/limits';
 import { BILLING_PERIOD_MONTHS } from '../../../rules/money/billing';
 import { CHARGE_TYPES } from '../../../rules/money/ledger-entries';
 import { dueDayField, gracePeriodDaysField } from '../../people/communities';
-import { ledgerEntrySchema, ledgerPreviewSchema, reasonField } from '../ledger';
+import { chargeCategoryField, ledgerEntrySchema, ledgerPreviewSchema, reasonField } from '../ledger';
 
 const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
 
@@ -63,7 +63,7 @@ export const duesEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/charges',
     access: 'board',
-    request: v.object({ id: v.optional(idField), ...chargeFields }),
+    request: v.object({ id: v.optional(idField), ...chargeFields, glAccountId: chargeCategoryField }),
     response: ledgerEntrySchema,
   },
   previewCharge: {

@@ -18,6 +18,7 @@ import {
   offlineMethodFields,
   openChargeSchema,
   reasonField,
+  withdrawalFields,
 } from '../ledger';
 
 export const DUPLICATE_CHECK_CODE = 'duplicate_check';
@@ -94,6 +95,7 @@ export const offlinePaymentEndpoints = defineEndpoints({
       id: v.optional(idField),
       reason: reasonField,
       ...reversalFields,
+      ...withdrawalFields,
       previewHash: previewHashField,
       /** How the association paid the money back. Without it, the reversal is a return by the bank. */
       refund: v.optional(v.object(offlineMethodFields)),

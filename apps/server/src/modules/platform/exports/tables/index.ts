@@ -1,5 +1,7 @@
 import type { CsvExport } from '../csv-export';
+import { ACCOUNTING_EXPORTS } from './accounting';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
+import { BANK_RECORD_EXPORTS } from './bank-records';
 import { COMMUNITY_EXPORTS } from './community';
 import { DAILY_REPORT_EXPORTS } from './daily-reports';
 import { EVENT_EXPORTS } from './events';
@@ -18,6 +20,8 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...PEOPLE_EXPORTS,
   ...LEDGER_EXPORTS,
   ...PAYMENT_EXPORTS,
+  ...ACCOUNTING_EXPORTS,
+  ...BANK_RECORD_EXPORTS,
   ...REQUEST_EXPORTS,
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,

@@ -1,0 +1,158 @@
+import {
+  endpoints,
+  formatDate,
+  getLatestDate,
+  type AccountingSetup,
+  type CalendarDate,
+  type EndpointRequest,
+  type OpeningBalances,
+  type VendorTotals,
+} from '@hoa/contract';
+import { isEqual, pick, sumBy } from 'es-toolkit';
+import { sql, type Selectable } from 'kysely';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { assertNoEditConflict } from '../../../db/edit-conflicts';
+import { toJsonb } from '../../../db/expressions';
+import type { AccountingSetups } from '../../../db/schema';
+import { ConflictError } from '../../../errors';
+import { recordAuditEvent } from '../../platform/audit-log';
+import { hasBankRecordsBefore } from '../bank-records';
+import { lockJournal, type JournalScope } from '../journal';
+import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
+import { upsertVendor } from '../vendors';
+import { assertStartNotInFuture, describeStart } from './creation';
+import { postOpeningEntry, setUndepositedPayments } from './opening-entries';
+import { getAccountingSetup, getStoredSetup, listOpeningDepositItems } from './queries';
+
+type SetupChanges = EndpointRequest<typeof endpoints.updateAccountingSetup>;
+
+/** Returns the bank accounts that have a cleared line. */
+function listClearedBankAccounts({
+  transaction,
+  actor,
+}: JournalScope): Promise<{ id: string; name: string; isReconciled: boolean }[]> {
+  return transaction
+    .selectFrom('clearedLines')
+    .innerJoin('journalLines', 'journalLines.id', 'clearedLines.journalLineId')
+    .innerJoin('bankAccounts', 'bankAccounts.id', 'journalLines.bankAccountId')
+    .select(['bankAccounts.id', 'name', sql<boolean>`bool_or(statement_date is not null)`.as('isReconciled')])
+    .where('clearedLines.communityId', '=', actor.communityId)
+    .groupBy('bankAccounts.id')
+    .execute();
+}
+
+async function assertStartMovable(journal: JournalScope, startDate: CalendarDate): Promise<void> {
+  assertStartNotInFuture(journal.actor, startDate);
+  if (journal.closedThrough !== null || (await listClearedBankAccounts(journal)).length > 0) {
+    const message =
+      "The first month can't change once something is matched to the bank's file or reconciled.";
+    throw new ConflictError('start_not_movable', message, 'startDate');
+  }
+  const laterDate = getLatestDate(startDate, journal.startDate);
+  if (await hasBankRecordsBefore(journal, laterDate)) {
+    const records = `expenses, deposits, other income and transfers from before ${formatDate(laterDate, 'medium')}`;
+    throw new ConflictError('start_not_movable', `First void the ${records}.`, 'startDate');
+  }
+}
+
+function getOpeningCents(openingBalances: OpeningBalances, bankAccountId: string): number {
+  return sumBy(openingBalances, (balance) =>
+    balance.bankAccountId === bankAccountId ? balance.balanceCents : 0,
+  );
+}
+
+/** A reconciliation starts from the opening balance. */
+async function assertReconciledBalancesUnchanged(
+  journal: JournalScope,
+  previousBalances: OpeningBalances,
+  openingBalances: OpeningBalances,
+): Promise<void> {
+  const changedBankAccount = (await listClearedBankAccounts(journal)).find(
+    ({ id, isReconciled }) =>
+      isReconciled && getOpeningCents(openingBalances, id) !== getOpeningCents(previousBalances, id),
+  );
+  if (changedBankAccount !== undefined) {
+    const message = `${changedBankAccount.name} is reconciled. Undo its reconciliations to change its starting balance.`;
+    throw new ConflictError('record_cleared', message);
+  }
+}
+
+async function resolveVendorTotals(
+  journal: JournalScope,
+  totals: NonNullable<SetupChanges['vendorTotals']>,
+): Promise<VendorTotals> {
+  const vendorTotals: VendorTotals = [];
+  for (const { payeeName, amountCents } of totals) {
+    vendorTotals.push({ vendorId: await upsertVendor(journal, payeeName), amountCents });
+  }
+  return vendorTotals;
+}
+
+/** Validates and stores `input`. Returns the set-up as it was before. */
+async function storeChanges(
+  journal: JournalScope,
+  { baseRevision, vendorTotals, ...input }: SetupChanges,
+): Promise<Selectable<AccountingSetups>> {
+  const { transaction, actor } = journal;
+  const previous = await getStoredSetup(transaction, actor.communityId);
+  const changes = {
+    ...input,
+    ...(vendorTotals && { vendorTotals: await resolveVendorTotals(journal, vendorTotals) }),
+  };
+  await assertNoEditConflict(transaction, 'accountingSetups', { id: previous.id, baseRevision, changes });
+  const setup = { ...previous, ...changes };
+  if (setup.startDate !== previous.startDate) {
+    await assertStartMovable(journal, setup.startDate);
+  }
+  if (!isEqual(setup.openingBalances, previous.openingBalances)) {
+    await assertReconciledBalancesUnchanged(journal, previous.openingBalances, setup.openingBalances);
+  }
+  await transaction
+    .updateTable('accountingSetups')
+    .set({
+      ...pick(setup, ['startDate', 'undepositedPaymentIds', 'reserveTransferCents']),
+      openingBalances: toJsonb(setup.openingBalances),
+      categoryTotals: toJsonb(setup.categoryTotals),
+      vendorTotals: toJsonb(setup.vendorTotals),
+    })
+    .where('id', '=', previous.id)
+    .execute();
+  return previous;
+}
+
+export function updateAccountingSetup(
+  database: Database,
+  member: Member,
+  input: SetupChanges,
+): Promise<AccountingSetup> {
+  return database.transaction().execute(async (transaction) => {
+    const previous = await storeChanges(await lockJournal(transaction, member), input);
+    const setup = await getStoredSetup(transaction, member.communityId);
+    // Unlike the first, this scope has the new start date.
+    const journal = await lockJournal(transaction, member);
+    await postOpeningEntry(journal);
+    const depositItems = await listOpeningDepositItems(transaction, member.communityId, setup.startDate);
+    await setUndepositedPayments(
+      journal,
+      input.undepositedPaymentIds ?? depositItems.map((item) => item.paymentId),
+    );
+    if (setup.startDate !== previous.startDate) {
+      const [startDate, endDate] =
+        setup.startDate < previous.startDate
+          ? [setup.startDate, previous.startDate]
+          : [previous.startDate, setup.startDate];
+      await postOpeningReceivables(journal);
+      await postLedgerPeriod(journal, { startDate, endDate });
+    }
+    if (setup.revision !== previous.revision) {
+      await recordAuditEvent(
+        transaction,
+        member,
+        'money',
+        `Changed the starting figures: now ${describeStart(setup)}`,
+      );
+    }
+    return getAccountingSetup(transaction, member.communityId);
+  });
+}

@@ -1,0 +1,8 @@
+export {
+  getBankAccountKey,
+  listBankAccountKeys,
+  listBankAccounts,
+  selectBankAccountName,
+  type BankAccountKey,
+} from './queries';
+export { insertBankAccount } from './service';

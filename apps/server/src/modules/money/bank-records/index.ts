@@ -1,0 +1,8 @@
+export {
+  assertBankDate,
+  assertRecordEditable,
+  auditRecordChange,
+  getBankRecord,
+  hasBankRecordsBefore,
+  voidBankRecord,
+} from './service';

@@ -1,0 +1,1 @@
+export { insertBankTransfer } from './service';

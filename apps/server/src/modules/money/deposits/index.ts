@@ -1,0 +1,3 @@
+export { addDepositItems, removeDepositItems } from './items';
+export { findUndepositedSummary, listDepositPayments } from './queries';
+export { insertDeposit } from './service';

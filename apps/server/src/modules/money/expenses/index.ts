@@ -1,0 +1,2 @@
+export { namedExpenseLines } from './queries';
+export { insertExpense } from './service';

@@ -1,0 +1,2 @@
+export { insertBuiltInChart } from './built-in-chart';
+export { assertCategoriesExist, listCategories } from './service';

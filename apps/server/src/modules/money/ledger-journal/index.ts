@@ -1,0 +1,3 @@
+export { findEntryAccounting } from './entry-accounting';
+export { listOpeningBalances, postOpeningReceivables } from './opening-receivables';
+export { journalLedgerEntries, postLedgerEntries, postLedgerPeriod } from './postings';

@@ -1,0 +1,1 @@
+export { insertOtherIncome } from './service';

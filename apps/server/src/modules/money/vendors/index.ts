@@ -1,0 +1,2 @@
+export { priorVendorCents } from './queries';
+export { upsertVendor } from './service';

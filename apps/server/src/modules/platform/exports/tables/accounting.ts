@@ -1,0 +1,121 @@
+import { BANK_ACCOUNT_TYPE_LABELS, formatDate, FUND_LABELS } from '@hoa/contract';
+import { formatBoolean, toDollars } from '../../../../csv';
+import { selectBankAccountName } from '../../../money/bank-accounts';
+import { describedLines, formatLineTitle } from '../../../money/journal';
+import { priorVendorCents } from '../../../money/vendors';
+import { defineCsvExport } from '../csv-export';
+import { formatEnumValue, selectAuthorship } from './cells';
+
+const setupExport = defineCsvExport({
+  entryPath: 'Accounting/Set-up.csv',
+  table: 'accountingSetups',
+  selectRows: (database) =>
+    database.selectFrom('accountingSetups').select(['startDate', ...selectAuthorship('accountingSetups')]),
+  columns: {
+    'First day': (row) => row.startDate,
+    'Set up': (row) => row.createdTime,
+    'Set up by': (row) => row.authorName,
+  },
+});
+
+const glAccountExport = defineCsvExport({
+  entryPath: 'Accounting/Chart of accounts.csv',
+  table: 'glAccounts',
+  selectRows: (database) => database.selectFrom('glAccounts').selectAll().orderBy('type').orderBy('name'),
+  columns: {
+    Name: (row) => row.name,
+    Type: (row) => formatEnumValue(row.type),
+    'Tax class': (row) => row.taxClass && formatEnumValue(row.taxClass),
+    Archived: (row) => formatBoolean(row.isArchived),
+  },
+});
+
+const bankAccountExport = defineCsvExport({
+  entryPath: 'Accounting/Bank accounts.csv',
+  table: 'bankAccounts',
+  selectRows: (database) => database.selectFrom('bankAccounts').selectAll().orderBy('sequenceNumber'),
+  columns: {
+    Name: (row) => row.name,
+    Fund: (row) => FUND_LABELS[row.fund],
+    Type: (row) => BANK_ACCOUNT_TYPE_LABELS[row.type],
+    'Last four digits': (row) => row.lastFourDigits,
+    Closed: (row) => row.closedOn,
+    'Bank account ID': (row) => row.id,
+  },
+});
+
+const journalExport = defineCsvExport({
+  entryPath: 'Accounting/Journal.csv',
+  table: 'journalLines',
+  selectRows: (database) =>
+    database
+      .selectFrom(describedLines.as('journalLines'))
+      .innerJoin('glAccounts', 'glAccounts.id', 'journalLines.glAccountId')
+      .selectAll('journalLines')
+      .select([
+        'glAccounts.name as glAccountName',
+        selectBankAccountName('bankAccountId').as('bankAccountName'),
+      ])
+      .orderBy('postedOn')
+      .orderBy('sequenceNumber'),
+  columns: {
+    Date: (row) => row.postedOn,
+    Description: (row) => formatLineTitle(row),
+    Details: (row) => row.detail,
+    Check: (row) => row.checkNumber,
+    Fund: (row) => FUND_LABELS[row.fund],
+    Account: (row) => row.glAccountName,
+    'Bank account': (row) => row.bankAccountName,
+    Debit: (row) => (row.amountCents > 0 ? toDollars(row.amountCents) : null),
+    Credit: (row) => (row.amountCents < 0 ? toDollars(-row.amountCents) : null),
+    Cleared: (row) => row.bankAccountId && formatEnumValue(row.clearingStatus),
+    Kind: (row) => formatEnumValue(row.entryKind),
+    'Record date': (row) => row.occurredOn,
+    'Record type': (row) => formatEnumValue(row.recordType),
+    'Record ID': (row) => row.recordId,
+    'Journal entry ID': (row) => row.journalEntryId,
+    'Account ID': (row) => row.ownershipId,
+  },
+});
+
+const closedMonthExport = defineCsvExport({
+  entryPath: 'Accounting/Closed months.csv',
+  table: 'closedMonths',
+  selectRows: (database) =>
+    database
+      .selectFrom('closedMonths')
+      .select(['monthStart', ...selectAuthorship('closedMonths')])
+      .orderBy('monthStart'),
+  columns: {
+    Month: (row) => formatDate(row.monthStart, 'monthYear'),
+    Closed: (row) => row.createdTime,
+    'Closed by': (row) => row.authorName,
+  },
+});
+
+const vendorExport = defineCsvExport({
+  entryPath: 'Accounting/Vendors.csv',
+  table: 'vendors',
+  selectRows: (database) =>
+    database.selectFrom('vendors').selectAll().select(priorVendorCents.as('priorCents')).orderBy('name'),
+  columns: {
+    Name: (row) => row.name,
+    'E-mail': (row) => row.email,
+    Phone: (row) => row.phone,
+    'Mailing address': (row) => row.mailingAddress,
+    'Kind of business': (row) => formatEnumValue(row.businessType),
+    'W-9 on file': (row) => formatBoolean(row.hasW9),
+    'Related to the board': (row) => formatBoolean(row.isBoardRelated),
+    'Paid in the first year, before the first day': (row) => toDollars(row.priorCents),
+    Archived: (row) => formatBoolean(row.isArchived),
+  },
+});
+
+export const ACCOUNTING_EXPORTS = [
+  setupExport,
+  glAccountExport,
+  bankAccountExport,
+  journalExport,
+  closedMonthExport,
+  vendorExport,
+];

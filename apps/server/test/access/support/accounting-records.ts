@@ -1,0 +1,52 @@
+import { endpoints } from '@hoa/contract';
+import {
+  createBankTransfer,
+  createDeposit,
+  createExpense,
+  createOtherIncome,
+  setUpAccounting,
+} from '../../../dev/accounting-factories';
+import { recordCheck } from '../../support';
+import { getToday, PHOTO_FILE } from './records';
+
+export const ACCOUNTING_SETUP = {
+  startDate: '2027-02-01',
+  bankAccounts: [
+    { name: 'Operating', fund: 'operating', lastFourDigits: '4821', openingBalanceCents: 1000000 },
+    { name: 'Reserves', fund: 'reserve', openingBalanceCents: 5000000 },
+  ],
+};
+
+async function createReturn(unit, reason) {
+  const check = await recordCheck(unit, { amountCents: 700, receivedOn: ACCOUNTING_SETUP.startDate });
+  return unit.community.board.call(endpoints.reversePayment, { entryId: check.id, reason });
+}
+
+/** Sets up accounting, and creates each of its records with the text `memo`. Every list gets two items. */
+export async function createAccountingRecords(unit, memo) {
+  const { board, server } = unit.community;
+  const today = getToday(server);
+  const accounting = await setUpAccounting(unit.community, ACCOUNTING_SETUP);
+  const createCheck = () => recordCheck(unit, { amountCents: 700, receivedOn: today });
+  const attachment = await board.call(endpoints.createAttachment, { file: PHOTO_FILE });
+  const expense = await createExpense(accounting, {
+    paidOn: today,
+    payeeName: memo,
+    attachmentIds: [attachment.id],
+  });
+  await createExpense(accounting, { paidOn: today });
+  await createCheck();
+  return {
+    bankAccountId: accounting.operatingId,
+    reserveBankAccountId: accounting.reserveId,
+    glAccountId: accounting.getCategoryId('Landscaping'),
+    vendorId: expense.vendorId,
+    expenseId: expense.id,
+    expenseAttachmentId: attachment.id,
+    otherIncomeId: (await createOtherIncome(accounting, { receivedOn: today, memo })).id,
+    bankTransferId: (await createBankTransfer(accounting, { transferredOn: today, memo })).id,
+    depositId: (await createDeposit(accounting, [await createCheck()], { depositedOn: today, memo })).id,
+    undepositedPaymentId: (await createCheck()).id,
+    returnId: (await createReturn(unit, memo)).id,
+  };
+}
