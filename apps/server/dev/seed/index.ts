@@ -2,6 +2,7 @@ import { formatInviteCode } from '@hoa/contract';
 import type { Database } from '../../src/db/connection';
 import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
+import { seedAccounting } from './accounting';
 import { seedAnnouncements } from './announcements';
 import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
@@ -27,6 +28,7 @@ const SEED_STEPS = [
   seedAnnouncements,
   seedMembers,
   seedUnitTransfers,
+  seedAccounting,
   seedMeetings,
   seedDailyReports,
 ];

@@ -15,8 +15,11 @@ async function buildClearScript(database) {
   const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
   return `
     truncate audit_events;
-    do $$ begin if exists (select from journal_entries) then truncate journal_entries cascade; end if; end $$;
-    with ${deletions.join(', ')} delete from pgboss.job`;
+    alter table journal_entries disable trigger reject_change;
+    alter table journal_lines disable trigger reject_change;
+    with ${deletions.join(', ')} delete from pgboss.job;
+    alter table journal_entries enable trigger reject_change;
+    alter table journal_lines enable trigger reject_change`;
 }
 
 async function openFileDatabase() {

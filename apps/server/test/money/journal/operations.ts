@@ -3,8 +3,8 @@
 import { addCalendarDays, addCalendarMonths, CHARGE_TYPES, endpoints, getMonthStart } from '@hoa/contract';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { payOnline } from '../../../dev/payment-factories';
-import { createCommunity, createResident, createUnit } from '../../support';
+import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
+import { createCharge, createCommunity, createResident, createUnit } from '../../support';
 import { pickItem } from '../ledger/model-operations';
 import { listBulkCharges } from '../ledger/support';
 import { insertClosedMonth } from './support';
@@ -22,6 +22,7 @@ export async function createAssociation(server) {
   for (const label of ['A', 'B', 'C']) {
     units.push(await createUnit(community, { label }));
   }
+  await createCharge(units[2], { type: 'other', amountCents: 150000, dueDate: FOUNDING_DATE });
   const payer = await createResident(units[2]);
   return { community, board: community.board, units, payer, saleIds: [], records: new Map() };
 }
@@ -67,9 +68,18 @@ export const LEDGER_OPERATIONS = {
       amountCents,
       receivedOn: pastDate,
     }),
-  async payOnline({ payer, units }, { amountCents }) {
-    await payOnline(units[2], payer, { amountCents });
-    return { statusCode: 200 };
+  async payOnline({ community, payer, units }, { amountCents }) {
+    const response = await payer.send(endpoints.createPayment, {
+      unitId: units[2].id,
+      chargeIds: [],
+      amountCents,
+    });
+    if (response.statusCode === 200) {
+      const { paymentRef } = response.body;
+      await community.server.context.paymentProcessor.confirmIntent(paymentRef, TEST_NUMBERS.approvedCard);
+      await payer.call(endpoints.confirmPayment, { paymentRef });
+    }
+    return response;
   },
   refundOnline: async (association, { index, isChosen }) =>
     association.board.send(endpoints.refundPayment, {

@@ -22,6 +22,7 @@ import {
 import {
   createUnitFixture,
   getEntry,
+  listCharges,
   recordRefund,
   reversePayment,
   setDate,
@@ -68,8 +69,9 @@ test('a charge goes to its chosen category', async () => {
 test('a bulk charge keeps its chosen category when a sale gives it to the buyer', async () => {
   const { community, unit, getCategoryId } = await createAccountingFixture();
   await createBulkCharge(community, { amountCents: 7500, glAccountId: getCategoryId('Other income') });
+  const [charge] = await listCharges(unit, 'other');
 
-  const { buyerOwnershipId } = await sellUnit(unit, '2027-03-10');
+  const { buyerOwnershipId } = await sellUnit(unit, '2027-03-10', { chargeIds: [charge.id] });
 
   expect(await getReceivables(community)).toEqual({ [buyerOwnershipId]: 7500 });
   expect(await getTotals(community)).toEqual({ Receivables: 7500, 'Other income': -7500 });
