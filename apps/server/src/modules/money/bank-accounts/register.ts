@@ -5,38 +5,27 @@ import {
   type EndpointResponse,
   type PageRequest,
 } from '@hoa/contract';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
-import * as v from 'valibot';
+import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
-import { formatLineTitle, selectJournalLines } from '../journal';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
+import { formatLineTitle, selectJournalLines, type JournalLine } from '../journal';
 import { getBankAccount } from './queries';
 
-const positionSchema = v.object({ postedOn: calendarDateField, sequenceNumber: sequenceNumberKey });
-type RegisterPosition = v.InferOutput<typeof positionSchema>;
-
-const END_OF_REGISTER: RegisterPosition = { postedOn: '9999-01-01', sequenceNumber: 0 };
-
-function isBefore({ postedOn, sequenceNumber }: RegisterPosition): RawBuilder<SqlBool> {
-  return sql`(posted_on, sequence_number) < (${postedOn}, ${sequenceNumber})`;
-}
-
-/** A canceled line and its reversal share a date, so only the month of `position` can have one without the other. */
-function selectBalanceBefore(
-  database: Database,
-  { communityId, bankAccountId }: { communityId: string; bankAccountId: string },
-  position: RegisterPosition,
-): RawBuilder<number> {
-  const monthStart = getMonthStart(position.postedOn);
-  const monthTotal = selectJournalLines(database, communityId)
-    .select(sql`coalesce(sum(amount_cents), 0)`.as('totalCents'))
-    .where((builder) => builder.and({ bankAccountId, isCanceled: false }))
-    .where('postedOn', '>=', monthStart)
-    .where(isBefore(position));
-  return sql`(${monthTotal} + (
+/** A canceled line and its reversal share a date, so only the month of `line` can have one without the other. */
+async function getBalanceAfter(database: Database, line: JournalLine): Promise<number> {
+  const { communityId, bankAccountId, postedOn, sequenceNumber } = line;
+  const monthStart = getMonthStart(postedOn);
+  const earlierMonthsCents = sql`(
     select coalesce(sum(amount_cents), 0) from monthly_totals
     where bank_account_id = ${bankAccountId} and month_start < ${monthStart}
-  ))::bigint`;
+  )`;
+  const { balanceCents } = await selectJournalLines(database, communityId)
+    .select(sql<number>`(${earlierMonthsCents} + coalesce(sum(amount_cents), 0))::bigint`.as('balanceCents'))
+    .where((builder) => builder.and({ bankAccountId, isCanceled: false }))
+    .where('postedOn', '>=', monthStart)
+    .where(sql<SqlBool>`(posted_on, sequence_number) <= (${postedOn}, ${sequenceNumber})`)
+    .executeTakeFirstOrThrow();
+  return balanceCents;
 }
 
 /** An edited record appears once, as it is now. A void record stays, so that its check number is accounted for. */
@@ -44,28 +33,24 @@ export async function getRegister(
   database: Database,
   communityId: string,
   bankAccountId: string,
-  { cursor, limit }: PageRequest,
+  page: PageRequest,
 ): Promise<EndpointResponse<typeof endpoints.getRegister>> {
-  const position = decodeCursor(positionSchema, cursor) ?? END_OF_REGISTER;
   const bankAccount = await getBankAccount(database, communityId, bankAccountId);
-  const lines = await selectJournalLines(database, communityId)
+  const query = selectJournalLines(database, communityId)
     .selectAll()
-    .select(selectBalanceBefore(database, { communityId, bankAccountId }, position).as('pageBalanceCents'))
     .where('bankAccountId', '=', bankAccountId)
-    .where((builder) => builder.or({ isCanceled: false, reversalKind: 'void' }))
-    .where(isBefore(position))
-    .orderBy('postedOn', 'desc')
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1)
-    .execute();
+    .where((builder) => builder.or({ isCanceled: false, reversalKind: 'void' }));
+  const { items: lines, nextCursor } = await listPage(database, query, page, {
+    direction: 'desc',
+    columns: { postedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+  });
 
-  let newerChangesCents = 0;
+  let balanceCents = lines[0] === undefined ? 0 : await getBalanceAfter(database, lines[0]);
   const items = lines.map((line) => {
-    const runningBalanceCents = line.pageBalanceCents - newerChangesCents;
-    newerChangesCents += line.isCanceled ? 0 : line.amountCents;
+    const runningBalanceCents = balanceCents;
+    balanceCents -= line.isCanceled ? 0 : line.amountCents;
     const status = { isVoid: line.isCanceled, isReversal: line.reversedLineId !== null };
     return { ...line, ...status, title: formatLineTitle(line), runningBalanceCents };
   });
-  const page = createPage(items, limit, ({ postedOn, sequenceNumber }) => ({ postedOn, sequenceNumber }));
-  return { ...page, bankAccount };
+  return { items, nextCursor, bankAccount };
 }

@@ -7,17 +7,14 @@ import {
   type PageRequest,
   type UndepositedSummary,
 } from '@hoa/contract';
-import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import * as v from 'valibot';
+import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { selectOwnerNames } from '../../people/communities';
 import { selectBankAccountName } from '../bank-accounts';
 import { getBankRecord } from '../bank-records';
-
-const cursorSchema = v.strictTuple([calendarDateField, sequenceNumberKey]);
 
 /** Returns those of `paymentIds` that the board recorded as payments, void ones included, oldest first. */
 export function listDepositPayments(
@@ -59,17 +56,17 @@ function selectUndepositedItems(
 export async function listUndepositedPayments(
   database: Database,
   communityId: string,
-  { cursor, limit }: PageRequest,
+  page: PageRequest,
 ): Promise<Page<DepositPayment>> {
-  const [receivedOn, sequenceNumber] = decodeCursor(cursorSchema, cursor) ?? ['-infinity', 0];
-  const rows = await selectUndepositedItems(database, communityId)
-    .select(['paymentId', 'receivedOn', 'sequenceNumber'])
-    .where(sql<SqlBool>`(received_on, sequence_number) > (${receivedOn}, ${sequenceNumber})`)
-    .orderBy('receivedOn')
-    .orderBy('sequenceNumber')
-    .limit(limit + 1)
-    .execute();
-  const { items, nextCursor } = createPage(rows, limit, (row) => [row.receivedOn, row.sequenceNumber]);
+  const query = selectUndepositedItems(database, communityId).select([
+    'paymentId',
+    'receivedOn',
+    'sequenceNumber',
+  ]);
+  const { items, nextCursor } = await listPage(database, query, page, {
+    direction: 'asc',
+    columns: { receivedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+  });
   const paymentIds = items.map((item) => item.paymentId);
   return { items: await listDepositPayments(database, communityId, paymentIds), nextCursor };
 }

@@ -10,18 +10,15 @@ import {
 } from '@hoa/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import * as v from 'valibot';
 import type { Context } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesSearch } from '../../../db/search';
 import type { FileResponse } from '../../../http/file-transfer';
 import { listAttachments, openAttachment } from '../../platform/attachments';
 import { selectBankAccountName } from '../bank-accounts';
 import { getBankRecord } from '../bank-records';
-
-const cursorSchema = v.strictTuple([calendarDateField, sequenceNumberKey]);
 
 /** The lines of the enclosing query's expense, each with the name of its category. */
 export const namedExpenseLines = sql<ExpenseSummary['lines']>`(
@@ -55,22 +52,19 @@ function matchesExpense(search: string): RawBuilder<SqlBool> {
   return sql`${sql.join([sql`true`, ...conditions], sql` and `)}`;
 }
 
-export async function listExpenses(
+export function listExpenses(
   database: Database,
   communityId: string,
-  { search, vendorId, requestId, cursor, limit }: EndpointRequest<typeof endpoints.listExpenses>,
+  { search, vendorId, requestId, ...page }: EndpointRequest<typeof endpoints.listExpenses>,
 ): Promise<Page<ExpenseSummary>> {
-  const [paidOn, sequenceNumber] = decodeCursor(cursorSchema, cursor) ?? ['infinity', 0];
-  const expenses = await selectSummaries(database, communityId)
+  const query = selectSummaries(database, communityId)
     .select('sequenceNumber')
     .where((builder) => builder.and({ vendorId, requestId }))
-    .where(matchesExpense(search))
-    .where(sql<SqlBool>`(paid_on, sequence_number) < (${paidOn}, ${sequenceNumber})`)
-    .orderBy('paidOn', 'desc')
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return createPage(expenses, limit, (expense) => [expense.paidOn, expense.sequenceNumber]);
+    .where(matchesExpense(search));
+  return listPage(database, query, page, {
+    direction: 'desc',
+    columns: { paidOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+  });
 }
 
 export async function getExpense(

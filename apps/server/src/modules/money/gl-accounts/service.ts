@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   CATEGORY_TYPES,
-  createTextField,
   endpoints,
   isSameText,
   LIMITS,
@@ -19,7 +18,7 @@ import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors';
 import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
@@ -66,16 +65,15 @@ export async function assertCategoriesExist(
   }
 }
 
-export async function listGlAccounts(
+export function listGlAccounts(
   database: Database,
   communityId: string,
-  { cursor, limit }: PageRequest,
+  page: PageRequest,
 ): Promise<Page<GlAccount>> {
-  const categories = await selectCategories(database, communityId)
-    .where('name', '>', decodeCursor(createTextField(LIMITS.titleLength), cursor) ?? '')
-    .limit(limit + 1)
-    .execute();
-  return createPage(categories, limit, (category) => category.name);
+  return listPage(database, selectCategories(database, communityId), page, {
+    direction: 'asc',
+    columns: { name: textKey },
+  });
 }
 
 async function assertValidCategory(

@@ -23,7 +23,7 @@
 // payouts must lower it that way. `updateAccountingSetup` can move `startDate` until a line is cleared.
 
 export { getClearingState } from './clearing';
-export { describedLines, formatLineTitle, selectJournalLines } from './lines';
+export { describedLines, formatLineTitle, selectJournalLines, type JournalLine } from './lines';
 export { buildBankLine, buildRoleLine, postRecords, type NewJournalLine, type Posting } from './posting';
 export {
   createNotSetUpError,

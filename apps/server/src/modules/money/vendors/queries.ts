@@ -1,23 +1,19 @@
 import {
-  createTextField,
   endpoints,
   getYearStart,
-  LIMITS,
   type CalendarDate,
   type EndpointRequest,
   type Page,
   type Vendor,
 } from '@hoa/contract';
-import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as v from 'valibot';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { createPage, decodeCursor } from '../../../db/pagination';
+import { listPage, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesSearch } from '../../../db/search';
 import { NotFoundError } from '../../../errors';
-
-const cursorSchema = v.strictTuple([v.boolean(), createTextField(LIMITS.titleLength)]);
 
 const lastExpense = sql<Vendor['lastExpense']>`(
   select to_json(latest) from (
@@ -63,18 +59,14 @@ export function getVendor(database: Database, actor: Actor, vendorId: string): P
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
-export async function listVendors(
+export function listVendors(
   database: Database,
   actor: Actor,
-  { search, cursor, limit }: EndpointRequest<typeof endpoints.listVendors>,
+  { search, ...page }: EndpointRequest<typeof endpoints.listVendors>,
 ): Promise<Page<Vendor>> {
-  const [isArchived, name] = decodeCursor(cursorSchema, cursor) ?? [false, ''];
-  const vendors = await selectVendors(database, actor)
-    .where(matchesSearch('normalizedName', search))
-    .where(sql<SqlBool>`(is_archived, name) > (${isArchived}, ${name})`)
-    .orderBy('isArchived')
-    .orderBy('name')
-    .limit(limit + 1)
-    .execute();
-  return createPage(vendors, limit, (vendor) => [vendor.isArchived, vendor.name]);
+  const query = selectVendors(database, actor).where(matchesSearch('normalizedName', search));
+  return listPage(database, query, page, {
+    direction: 'asc',
+    columns: { isArchived: v.boolean(), name: textKey },
+  });
 }
