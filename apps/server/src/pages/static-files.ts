@@ -14,6 +14,12 @@ const ASSETS = [
     content: readFileSync(createRequire(import.meta.url).resolve(FONT_MODULE_PATH)),
   },
   {
+    // The font above, cut down with fontTools to weights 400 to 700, kerning, ASCII and "·áéíñóúü–’−".
+    url: '/assets/inter-basic.woff2',
+    contentType: 'font/woff2',
+    content: readFileSync(new URL('inter-basic.woff2', import.meta.url)),
+  },
+  {
     url: '/assets/houses.svg',
     contentType: 'image/svg+xml',
     content: readFileSync(new URL('houses.svg', import.meta.url)),

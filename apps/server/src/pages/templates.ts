@@ -9,7 +9,7 @@ export interface PageView {
   title: string;
   html: string;
   statusCode?: number;
-  /** Replaces the product's name. Such a page is opened once from a message, so it loads no web font. */
+  /** Replaces the product's name. Such a page is opened once from a message, so it loads the small font. */
   letterhead?: { communityName: string; unitName: string };
 }
 

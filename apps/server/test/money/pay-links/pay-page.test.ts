@@ -55,7 +55,7 @@ describe('the page', () => {
 
     const assetUrls = uniq([...page.body.matchAll(/(?:src="|url\()([^")]+)/g)].map(([, url]) => url));
     const assets = await Promise.all(assetUrls.map((url) => server.app.inject(url)));
-    expect(assets.map(({ statusCode }) => statusCode)).toEqual([200]);
+    expect(assets.map(({ statusCode }) => statusCode)).toEqual([200, 200]);
     expect(sum([page, ...assets].map(({ rawPayload }) => rawPayload.length))).toBeLessThan(30_000);
   });
 
