@@ -53,6 +53,7 @@ export const REQUIRED_STATES = {
   Export: [...BASE, 'submitting', 'offline', 'submit-error'],
   FinishAccount: FORM,
   FormerOwner: QUERY,
+  HeldEmails: LIST,
   HomeTab: LIST,
   Invite: [...LIST, 'success'],
   JoinCommunity: [...FORM, 'empty', 'no-match', 'long-list'],

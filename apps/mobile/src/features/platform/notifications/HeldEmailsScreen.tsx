@@ -48,6 +48,7 @@ function OperatorRow({
       tone="primary"
       title={title}
       subtitle={`Write to ${operatorEmail} to end the limit`}
+      hasChevron
       onPress={() => links.openUrl(`${getEmailUrl(operatorEmail)}?subject=${subject}&body=${body}`)}
     />
   );
@@ -67,6 +68,7 @@ function ReleaseOptions({ heldEmails }: { heldEmails: HeldEmails }): ReactNode {
             tone="primary"
             title="Verify your e-mail address"
             subtitle={`Raises the limit to ${formatNumber(verifiedDailyLimit)} a day`}
+            hasChevron
             onPress={startVerification}
           />
         )}

@@ -119,7 +119,7 @@ export async function buildHoldNotification(
       heading,
       paragraphs: [
         describeEmailLimit(dailyLimit),
-        'Nothing is lost: more go out each day. To send them sooner, do one of these:',
+        'Nothing is lost: more go out each day. To send them sooner:',
       ],
       items: compact([
         verifiedDailyLimit !== null && {
