@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { createNetworkError, createResponseError } from '../api/errors';
 import { createDownloadError, createMissingFileError } from '../components/files/transfer-errors';
 import type {
+  DownloadControls,
   DownloadedFile,
   DownloadTarget,
   FileTransfer,
@@ -64,7 +65,10 @@ async function getDestination({ communityId, url, fileName }: DownloadTarget): P
   return new File(getTransferDirectory(communityId, urlHash), fileName);
 }
 
-async function downloadFile(target: DownloadTarget, accessToken: string): Promise<DownloadedFile> {
+async function downloadFile(
+  { signal, onProgress, ...target }: DownloadTarget & DownloadControls,
+  accessToken: string,
+): Promise<DownloadedFile> {
   const destination = await getDestination(target);
   destination.parentDirectory.create({ intermediates: true, idempotent: true });
   // Android leaves a partial file behind when a download fails, which `findDownload` must never return.
@@ -72,10 +76,15 @@ async function downloadFile(target: DownloadTarget, accessToken: string): Promis
   try {
     await File.downloadFileAsync(target.url, partialFile, {
       headers: { authorization: `Bearer ${accessToken}` },
+      signal,
       // Without a listener, Android blocks other Expo modules until the download ends. Fixed in expo-file-system 59.
-      onProgress: () => undefined,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.({ receivedBytes: bytesWritten, totalBytes: totalBytes > 0 ? totalBytes : null }),
     });
   } catch (error) {
+    if (partialFile.exists) {
+      partialFile.delete();
+    }
     // The status is only in the message: "response has status 401" on iOS, "response has status: 401" on Android.
     const status = /response has status:? (\d+)/.exec(String(error))?.[1];
     throw status === undefined ? createNetworkError() : createDownloadError(Number(status));

@@ -13,6 +13,17 @@ export interface DownloadTarget {
   fileName: string;
 }
 
+export interface DownloadProgress {
+  receivedBytes: number;
+  /** Null for a file that the server sends while it is still making it. */
+  totalBytes: number | null;
+}
+
+export interface DownloadControls {
+  signal?: AbortSignal;
+  onProgress?: (progress: DownloadProgress) => void;
+}
+
 export interface DownloadedFile {
   uri: string;
   name: string;
@@ -22,7 +33,7 @@ export interface DownloadedFile {
 export interface FileTransfer {
   /** Posts `fields` and then the file as `multipart/form-data`, and returns the response text. */
   uploadFile(request: UploadRequest): Promise<string>;
-  downloadFile(target: DownloadTarget, accessToken: string): Promise<DownloadedFile>;
+  downloadFile(request: DownloadTarget & DownloadControls, accessToken: string): Promise<DownloadedFile>;
   /** Returns the copy that an earlier `downloadFile` left on this device, if any. */
   findDownload(target: DownloadTarget): Promise<DownloadedFile | null>;
   /** Opens the system's viewer. */

@@ -1,13 +1,25 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles } from './theme';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from './theme';
 import { radii } from './tokens';
 
 const BAR_HEIGHT = 6;
 
-/** `fraction` runs from 0 to 1. */
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactNode {
-  const styles = useStyles();
+const VARIANT_COLORS = {
+  onSurface: { track: 'surfaceMuted', fill: 'primary' },
+  onHero: { track: 'inputBorder', fill: 'accent' },
+} as const;
+
+interface ProgressBarProps {
+  /** From 0 to 1. */
+  fraction: number;
+  label: string;
+  variant?: keyof typeof VARIANT_COLORS;
+}
+
+export function ProgressBar({ fraction, label, variant = 'onSurface' }: ProgressBarProps): ReactNode {
+  const colors = useColors();
+  const { track, fill } = VARIANT_COLORS[variant];
   const percent = Math.round(Math.min(fraction, 1) * 100);
   return (
     <View
@@ -17,14 +29,13 @@ export function ProgressBar({ fraction, label }: { fraction: number; label: stri
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.bar, { backgroundColor: colors[track] }]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[fill] }]} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  track: { borderRadius: radii.full, backgroundColor: colors.surfaceMuted },
-  fill: { height: BAR_HEIGHT, borderRadius: radii.full, backgroundColor: colors.primary },
-}));
+const styles = StyleSheet.create({
+  bar: { height: BAR_HEIGHT, borderRadius: radii.full },
+});

@@ -7,9 +7,10 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView, type KeyboardStickyViewProps } from 'react-native-keyboard-controller';
 import { AdaptiveStack } from './AdaptiveStack';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { TextButton, type Action } from './TextButton';
 import { createThemedStyles } from './theme';
@@ -19,8 +20,16 @@ import { useRequiredContext } from './use-required-context';
 const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 10_000;
 
+export interface ToastProgress {
+  text: string;
+  /** From 0 to 1, or null when the total is unknown. */
+  fraction: number | null;
+}
+
 interface Toast {
   message: string;
+  /** A toast with progress stays until it is replaced, and is announced only once. */
+  progress?: ToastProgress;
   action?: Action;
 }
 
@@ -31,8 +40,14 @@ const SetToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const progressMessage = toast?.progress && toast.message;
   useEffect(() => {
-    if (toast === null) {
+    if (progressMessage) {
+      AccessibilityInfo.announceForAccessibility(progressMessage);
+    }
+  }, [progressMessage]);
+  useEffect(() => {
+    if (toast === null || toast.progress) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -51,6 +66,22 @@ export function useSetToast(): SetToast {
   return useRequiredContext(SetToastContext, 'ToastProvider');
 }
 
+function ProgressDetail({ text, fraction, label }: ToastProgress & { label: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Text variant="caption" color="onHeroMuted" isTabular>
+        {text}
+      </Text>
+      {fraction !== null && (
+        <View style={styles.bar}>
+          <ProgressBar fraction={fraction} label={label} variant="onHero" />
+        </View>
+      )}
+    </>
+  );
+}
+
 interface ToastOutletProps {
   bottomInset: number;
   keyboardOffset: KeyboardStickyViewProps['offset'];
@@ -64,7 +95,7 @@ export function ToastOutlet({ bottomInset, keyboardOffset }: ToastOutletProps): 
   if (toast === null) {
     return null;
   }
-  const { message, action } = toast;
+  const { message, progress, action } = toast;
 
   function runAction(): void {
     setToast(null);
@@ -77,9 +108,10 @@ export function ToastOutlet({ bottomInset, keyboardOffset }: ToastOutletProps): 
       style={[styles.overlay, { bottom: bottomInset + spacing.md, pointerEvents: action ? 'auto' : 'none' }]}
     >
       <AdaptiveStack role="status" style={styles.toast}>
-        <Text color="onHero" style={styles.message}>
-          {message}
-        </Text>
+        <View style={styles.message}>
+          <Text color="onHero">{message}</Text>
+          {progress && <ProgressDetail {...progress} label={message} />}
+        </View>
         {action && <TextButton label={action.label} variant="body" color="accent" onPress={runAction} />}
       </AdaptiveStack>
     </KeyboardStickyView>
@@ -95,5 +127,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.toast,
   },
-  message: { flexGrow: 1, minWidth: 0, maxWidth: '100%', paddingVertical: spacing.md },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+  },
+  bar: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
 }));

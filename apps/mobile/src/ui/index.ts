@@ -41,7 +41,7 @@ export { TextInput } from './TextInput';
 export { createThemedStyles, useColors, useIsLargeText } from './theme';
 export { Avatar, getInitials, IconTile, TextTile } from './Tile';
 export { TitleBlock } from './TitleBlock';
-export { ToastProvider, useSetToast } from './Toast';
+export { ToastProvider, useSetToast, type ToastProgress } from './Toast';
 export * from './tokens';
 export { Touchable } from './Touchable';
 export { useRequiredContext } from './use-required-context';

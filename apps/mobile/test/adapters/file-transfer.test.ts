@@ -16,13 +16,13 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 
-function downloadBylaws() {
+function downloadBylaws(controls) {
   const target = {
     communityId: 'community-1',
     url: 'https://hoa.example.com/bylaws',
     fileName: 'Bylaws.pdf',
   };
-  return createFileTransfer().downloadFile(target, 'access-token');
+  return createFileTransfer().downloadFile({ ...target, ...controls }, 'access-token');
 }
 
 test("a download has a progress listener, which moves it off Android's module queue", async () => {
@@ -30,6 +30,17 @@ test("a download has a progress listener, which moves it off Android's module qu
 
   const [, , options] = File.downloadFileAsync.mock.lastCall;
   expect(options.onProgress).toBeInstanceOf(Function);
+});
+
+test('a download of unknown size reports no total', async () => {
+  const onProgress = jest.fn();
+  File.downloadFileAsync.mockImplementationOnce((_url, _file, options) =>
+    options.onProgress({ bytesWritten: 2048, totalBytes: -1 }),
+  );
+
+  await downloadBylaws({ onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith({ receivedBytes: 2048, totalBytes: null });
 });
 
 test.each(['response has status 401', 'response has status: 401'])(

@@ -1,6 +1,11 @@
 import { createNetworkError, createResponseError } from '../../../src/api/errors';
 import { createDownloadError, createMissingFileError } from '../../../src/components/files/transfer-errors';
-import type { DownloadedFile, FileTransfer, UploadRequest } from '../../../src/interfaces/file-transfer';
+import type {
+  DownloadControls,
+  DownloadedFile,
+  FileTransfer,
+  UploadRequest,
+} from '../../../src/interfaces/file-transfer';
 
 async function buildForm({ fields, fileUri }: UploadRequest): Promise<FormData> {
   const form = new FormData();
@@ -30,6 +35,23 @@ async function uploadFile(upload: UploadRequest): Promise<string> {
   return request.responseText;
 }
 
+function readBlob(response: Response, onProgress: DownloadControls['onProgress']): Promise<Blob> {
+  const totalBytes = Number(response.headers.get('content-length')) || null;
+  let receivedBytes = 0;
+  const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      receivedBytes += chunk.length;
+      onProgress?.({ receivedBytes, totalBytes });
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(byteCounter), { headers: response.headers }).blob();
+}
+
+function throwNetworkError(): never {
+  throw createNetworkError();
+}
+
 /** Stands in for both the viewer and the share sheet. */
 function saveFile({ uri, name }: DownloadedFile): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
@@ -40,13 +62,14 @@ export function createBrowserFileTransfer(): FileTransfer {
   const downloadsByUrl = new Map<string, DownloadedFile>();
   return {
     uploadFile,
-    async downloadFile({ url, fileName }, accessToken) {
+    async downloadFile({ url, fileName, signal, onProgress }, accessToken) {
       const headers = { authorization: `Bearer ${accessToken}` };
-      const response = await fetch(url, { headers }).catch(() => Promise.reject(createNetworkError()));
+      const response = await fetch(url, { headers, signal }).catch(throwNetworkError);
       if (!response.ok) {
         throw createDownloadError(response.status);
       }
-      const file = { uri: URL.createObjectURL(await response.blob()), name: fileName };
+      const blob = await readBlob(response, onProgress).catch(throwNetworkError);
+      const file = { uri: URL.createObjectURL(blob), name: fileName };
       downloadsByUrl.set(url, file);
       return file;
     },

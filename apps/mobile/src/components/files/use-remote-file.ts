@@ -1,10 +1,11 @@
 import { buildFileName, buildHttpRequest, type Endpoint } from '@hoa/contract';
 import { createNetworkError, isRetryableError } from '../../api/errors';
 import type { HookInput } from '../../api/hooks';
-import type { DownloadedFile } from '../../interfaces/file-transfer';
+import type { DownloadControls, DownloadedFile } from '../../interfaces/file-transfer';
 import { useServices } from '../../services';
 import { useMembership, useSessionManager, useUserSession } from '../../session/contexts';
 import { useAction, type AsyncAction } from '../actions/use-action';
+import { useDownloadProgress } from './use-download-progress';
 
 /** Returns the path of a download in the selected community, for the `url` of a `RemoteFile`. */
 export function useEndpointPath<Target extends Endpoint>(endpoint: Target, input: HookInput<Target>): string {
@@ -29,15 +30,19 @@ function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
   const sessionManager = useSessionManager();
   const session = useUserSession();
   const { communityId } = useMembership();
+  const runWithProgress = useDownloadProgress();
 
-  async function getLocalCopy({ url, title, extension, isImmutable }: RemoteFile): Promise<DownloadedFile> {
+  async function getLocalCopy(
+    { url, title, extension, isImmutable }: RemoteFile,
+    controls: DownloadControls,
+  ): Promise<DownloadedFile> {
     const target = { communityId, url: apiUrl + url, fileName: buildFileName(title, extension) };
     try {
       if (!networkMonitor.isOnline()) {
         throw createNetworkError();
       }
       return await session.runWithAccessToken((accessToken) =>
-        fileTransfer.downloadFile(target, accessToken),
+        fileTransfer.downloadFile({ ...target, ...controls }, accessToken),
       );
     } catch (error) {
       const earlierCopy = isImmutable && isRetryableError(error) && (await fileTransfer.findDownload(target));
@@ -49,9 +54,9 @@ function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
   }
 
   return useAction(async (file: RemoteFile) => {
-    const localCopy = await getLocalCopy(file);
+    const localCopy = await runWithProgress((controls) => getLocalCopy(file, controls));
     // The user may have signed out during the download.
-    if (sessionManager.isCurrentSession(session)) {
+    if (localCopy !== null && sessionManager.isCurrentSession(session)) {
       await fileTransfer[methodName](localCopy);
     }
   });
