@@ -57,7 +57,7 @@ const ASSESSMENT = buildCharge('roof', '2027-10-01', 150000, { date: '2027-01-20
 
 /** Decides all dues among `entries`, which are in the order of recording. */
 function decideAllDues(entries, options) {
-  return decideLateFees({
+  const decisions = decideLateFees({
     entries: entries.map((entry, sequenceNumber) => ({ ...EMPTY_FIELDS, sequenceNumber, ...entry })),
     duesIds: entries.map((entry) => entry.id),
     today: '2027-06-01',
@@ -65,6 +65,7 @@ function decideAllDues(entries, options) {
     feeFreeRanges: [],
     ...options,
   });
+  return [...decisions];
 }
 
 function listLateDuesIds(entries, options) {

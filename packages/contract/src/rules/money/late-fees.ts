@@ -1,5 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '../calendar-dates';
-import { getUnpaidDuesCents, type DatedEntry } from './ledger-replay';
+import { getDuesPriorityDate } from './allocation';
+import { getUnpaidDuesCents, type DatedEntry, type ReplayedEntry } from './ledger-replay';
 
 export interface LateFeeEntry extends DatedEntry {
   /** For dues, the fee that applied when they were posted; null if it was zero. */
@@ -58,7 +59,7 @@ function isFeeFree(dues: DuesEntry, feeFreeRanges: FeeFreeRange[]): boolean {
 }
 
 /** A fee takes money from the day after the grace period, on whichever day it reached the ledger. */
-function buildDatedFee(dues: DuesEntry, { postedFee, feeCents }: LateFeeDecision): DatedEntry {
+function buildDatedFee(dues: DuesEntry, { postedFee, feeCents }: LateFeeDecision): ReplayedEntry {
   return {
     ...dues,
     id: postedFee?.id ?? `${dues.id}:fee`,
@@ -69,11 +70,15 @@ function buildDatedFee(dues: DuesEntry, { postedFee, feeCents }: LateFeeDecision
     periodStart: null,
     periodEnd: null,
     lateFeeDate: null,
+    priorityDate: null,
   };
 }
 
-/** Decides the late fee of each of `duesIds`. Nothing else in the product does. */
-export function decideLateFees(input: LateFeeInput): LateFeeDecision[] {
+/**
+ * Decides the late fee of each of `duesIds`. Nothing else in the product does.
+ * Each decision replays the ledger, so it is yielded before the next is made.
+ */
+export function* decideLateFees(input: LateFeeInput): Generator<LateFeeDecision> {
   const { entries, duesIds, today, isPaymentProcessing, feeFreeRanges } = input;
   const allDues = entries
     .filter(isActiveDues)
@@ -81,7 +86,9 @@ export function decideLateFees(input: LateFeeInput): LateFeeDecision[] {
   const activeDuesIds = new Set<string | null>(allDues.map((dues) => dues.id));
   const allFees = entries.filter((entry) => activeDuesIds.has(entry.duesChargeId));
   // A fee competes with later dues for money, so each decision adds its fee before the next is made.
-  const replayedEntries: DatedEntry[] = entries.filter((entry) => !activeDuesIds.has(entry.duesChargeId));
+  const replayedEntries: ReplayedEntry[] = entries
+    .filter((entry) => !activeDuesIds.has(entry.duesChargeId))
+    .map((entry) => ({ ...entry, priorityDate: getDuesPriorityDate(entry) }));
 
   function decideLateFee(dues: DuesEntry): LateFeeDecision {
     const fees = allFees.filter((fee) => fee.duesChargeId === dues.id);
@@ -102,13 +109,13 @@ export function decideLateFees(input: LateFeeInput): LateFeeDecision[] {
     return isDeferred ? { ...noFee, isFinal: false } : { ...noFee, feeCents };
   }
 
-  const decisions: LateFeeDecision[] = [];
   for (const dues of allDues) {
     const decision = decideLateFee(dues);
-    decisions.push(decision);
     if (decision.feeCents > 0) {
       replayedEntries.push(buildDatedFee(dues, decision));
     }
+    if (duesIds.includes(dues.id)) {
+      yield decision;
+    }
   }
-  return decisions.filter((decision) => duesIds.includes(decision.duesId));
 }

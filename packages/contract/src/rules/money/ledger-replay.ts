@@ -2,7 +2,6 @@
 
 import { sumCents } from '../amounts';
 import { getLatestDate, type CalendarDate } from '../calendar-dates';
-import { getDuesPriorityDate } from './allocation';
 import type { ChargeType, LedgerEntryKind, ReversalType } from './ledger-entries';
 
 interface Position {
@@ -29,6 +28,11 @@ export interface DatedEntry extends Position {
   chargeIds: string[];
   reversalType: ReversalType | null;
   reversedPaymentId: string | null;
+}
+
+export interface ReplayedEntry extends DatedEntry {
+  /** The result of `getDuesPriorityDate`, which takes longer than the rest of a replay. */
+  priorityDate: CalendarDate | null;
 }
 
 /** From its position on, a debt takes any credit. */
@@ -83,14 +87,14 @@ function listCheckpoints(entries: DatedEntry[], endDate: CalendarDate): Position
   return [...decisions, ...entries.filter(isRefund)];
 }
 
-function buildDebts(entries: DatedEntry[], endDate: CalendarDate): Debt[] {
+function buildDebts(entries: ReplayedEntry[], endDate: CalendarDate): Debt[] {
   const checkpoints = listCheckpoints(entries, endDate);
   const charges = entries
     .filter((entry) => entry.kind === 'charge')
     .sort((first, second) => comparePositions(getDuePosition(first), getDuePosition(second)));
   const voidCharges = charges.filter((charge) => charge.isVoid);
 
-  function buildDebt(charge: DatedEntry): Debt {
+  function buildDebt(charge: ReplayedEntry): Debt {
     // A charge that is voided and posted again, for no more, counts as recorded the first time.
     const original = voidCharges.find(
       ({ type, dueDate, amountCents }) =>
@@ -105,7 +109,7 @@ function buildDebts(entries: DatedEntry[], endDate: CalendarDate): Debt[] {
       date: getLatestDate(date, ...checkpointDates),
       sequenceNumber,
       chargeIds: [charge.id],
-      priorityDate: getDuesPriorityDate(charge),
+      priorityDate: charge.priorityDate,
       unpaidCents: charge.amountCents,
     };
   }
@@ -150,7 +154,7 @@ function applyCredit(state: ReplayState, position: Position): void {
 }
 
 /** Returns what the money dated before `endDate`, and not since returned or voided, leaves unpaid of `duesId`. */
-export function getUnpaidDuesCents(entries: DatedEntry[], duesId: string, endDate: CalendarDate): number {
+export function getUnpaidDuesCents(entries: ReplayedEntry[], duesId: string, endDate: CalendarDate): number {
   const returns = entries.filter((entry) => entry.kind === 'reversal' && !isRefund(entry));
   const earlierEntries = entries.filter((entry) => entry.date < endDate);
   const moneyEntries = earlierEntries.filter((entry) => entry.kind !== 'charge' && !entry.isVoid);

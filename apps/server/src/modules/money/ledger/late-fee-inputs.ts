@@ -1,5 +1,6 @@
 // Stores and loads what `decideLateFees` needs.
 
+import { setImmediate } from 'node:timers/promises';
 import {
   addCalendarDays,
   decideLateFees,
@@ -15,7 +16,7 @@ import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 
-/** Each ownership's whole history is loaded, so this bounds memory and the time between two awaits. */
+/** Each ownership's whole history is loaded, so this bounds memory. */
 const OWNERSHIP_BATCH_SIZE = 5;
 /** No grace period ends before the earliest date that a request can contain. */
 const EARLIEST_DATE = '1970-01-01';
@@ -104,7 +105,11 @@ export async function listLateFeeDecisions<Dues extends DuesKey>(
         duesIds: duesByOwnership[ownershipId]?.map((charge) => charge.id) ?? [],
         today: date,
       });
-      decisions.forEach((decision) => decisionsByDuesId.set(decision.duesId, decision));
+      for (const decision of decisions) {
+        decisionsByDuesId.set(decision.duesId, decision);
+        // Other requests run between the decisions of a long history.
+        await setImmediate();
+      }
     }
   }
   return dues.flatMap((charge) => {
