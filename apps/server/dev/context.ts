@@ -55,6 +55,7 @@ export function createDevContext({
     settings: { ...DEV_SETTINGS, ...settings },
     logger,
     database: storage.database,
+    getDatabaseShare: storage.getDatabaseShare,
     jobQueue: storage.jobQueue,
     taskPool,
     clock,

@@ -10,6 +10,10 @@ import { routes } from './routes';
 
 const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
+/** Closes a connection on which no byte has moved, such as a stalled upload or download. */
+const IDLE_TIMEOUT_MS = 60_000;
+/** Ends an upload that trickles. The largest file needs about 120 kbit/s to arrive in this time. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 /** Fits a signed token. */
 const MAX_PATH_PARAMETER_LENGTH = 1000;
 
@@ -41,6 +45,8 @@ export async function createApp(context: Context): Promise<FastifyInstance> {
     loggerInstance: context.logger,
     trustProxy: context.settings.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
+    connectionTimeout: IDLE_TIMEOUT_MS,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
   });

@@ -1,7 +1,7 @@
 import type { CalendarDate, Instant, Role } from '@hoa/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { TaskPool } from './concurrency/task-pool';
-import type { Database } from './db/connection';
+import type { ConnectionPool } from './db/connection';
 import type { Clock } from './interfaces/clock';
 import type { FileStore } from './interfaces/file-store';
 import type { Mailer } from './interfaces/mailer';
@@ -41,10 +41,9 @@ export interface Settings {
 }
 
 /** Everything that an entry point constructs and passes to `createApp`. */
-export interface Context {
+export interface Context extends ConnectionPool {
   settings: Settings;
   logger: FastifyBaseLogger;
-  database: Database;
   jobQueue: JobQueue;
   taskPool: TaskPool;
   clock: Clock;
@@ -62,7 +61,7 @@ export interface Actor {
   now: Instant;
   /** The date at `now` in the community's time zone. */
   today: CalendarDate;
-  /** Aborts when the client of a request disconnects. */
+  /** Aborts when a request's response has ended or its client has disconnected. */
   signal?: AbortSignal;
 }
 

@@ -63,6 +63,7 @@ export async function startServer(
     },
     logger,
     database: storage.database,
+    getDatabaseShare: storage.getDatabaseShare,
     jobQueue: storage.jobQueue,
     taskPool: createTaskPool(),
   };

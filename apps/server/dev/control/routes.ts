@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { instantField } from '@hoa/contract';
+import { noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import { NotFoundError } from '../../src/errors';
@@ -27,7 +28,9 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
     return { now };
   });
 
-  app.post<{ Params: { jobName: string } }>('/dev/jobs/:jobName', async (request) => {
+  app.post<{ Params: { jobName: string } }>('/dev/jobs/:jobName', async (request, reply) => {
+    // A job for thousands of communities outlasts the idle timeout.
+    reply.raw.setTimeout(0, noop);
     const runJob = scheduledJobs.get(request.params.jobName);
     if (runJob === undefined) {
       throw new NotFoundError();

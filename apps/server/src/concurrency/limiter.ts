@@ -11,13 +11,19 @@ interface LimiterOptions {
 export type Release = () => void;
 
 /** Bounds concurrent work, in all and for each key. A key is usually a community's id. */
-export interface Limiter {
+interface Limiter {
   /** The caller must call the result exactly once. */
   acquirePermit(key: string): Promise<Release>;
   runWithPermit<Result>(key: string, runWork: () => Promise<Result>): Promise<Result>;
 }
 
-export function createBusyError(): HttpError {
+/** Bounds how much of a resource the unfinished work of each key holds. */
+interface Quota {
+  /** Throws `createBusyError()` when the key's other work already holds the maximum. */
+  runWithAmount<Result>(key: string, amount: number, runWork: () => Promise<Result>): Promise<Result>;
+}
+
+function createBusyError(): HttpError {
   return new HttpError(503, 'server_busy', 'HOA Board is busy with earlier work. Try again in a moment.');
 }
 
@@ -64,6 +70,33 @@ export function createLimiter({ maxCount, maxCountPerKey, timeoutMs }: LimiterOp
         return await runWork();
       } finally {
         release();
+      }
+    },
+  };
+}
+
+export function createQuota(maxAmountPerKey: number): Quota {
+  const amountsByKey = new Map<string, number>();
+
+  function addAmount(key: string, amount: number): void {
+    const totalAmount = (amountsByKey.get(key) ?? 0) + amount;
+    if (totalAmount === 0) {
+      amountsByKey.delete(key);
+    } else {
+      amountsByKey.set(key, totalAmount);
+    }
+  }
+
+  return {
+    async runWithAmount(key, amount, runWork) {
+      if ((amountsByKey.get(key) ?? 0) >= maxAmountPerKey) {
+        throw createBusyError();
+      }
+      addAmount(key, amount);
+      try {
+        return await runWork();
+      } finally {
+        addAmount(key, -amount);
       }
     },
   };

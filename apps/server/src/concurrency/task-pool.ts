@@ -3,22 +3,29 @@ import { once } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import type { Actor, Context } from '../context';
 import { HttpError } from '../errors';
-import { createLimiter } from './limiter';
+import { createLimiter, createQuota } from './limiter';
 import type { TaskOutcome, TaskRequest } from './task-thread';
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 const THREAD_COUNT = 2;
 const QUEUE_TIMEOUT_MS = 45_000;
+const MAX_QUEUED_BYTES_PER_COMMUNITY = 32 * BYTES_PER_MEGABYTE;
 const SPARE_THREAD_IDLE_TIMEOUT_MS = 60_000;
+const MEMORY_CHECK_INTERVAL_MS = 50;
+
+/** These make V8 collect early. A thread that filled its heap could abort the process, so `watchTask` acts far sooner. */
+const HEAP_SIZES = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1024 };
 
 const DEFAULT_LIMITS = {
   timeoutMs: 30_000,
-  heapMegabytes: 192,
+  /** How much the process may grow during one task. Node 20 cannot read the heap size of a busy thread. */
+  addedMegabytes: 320,
   /** Stopping a task ends its thread, so a task gets about as long to finish as a new thread takes to start. */
   cancellationDelayMs: 1000,
 };
 
 /** The community whose turn a task takes, and the signal that cancels it. */
-type TaskCaller = Pick<Actor, 'communityId' | 'signal'>;
+export type TaskCaller = Pick<Actor, 'communityId' | 'signal'>;
 
 /** Runs tasks on worker threads. A community runs one at a time, so another always finds a thread. */
 export interface TaskPool {
@@ -38,10 +45,44 @@ function createTaskLimitError(limit: string): HttpError {
   return new HttpError(413, 'too_large_to_process', message);
 }
 
+/** Returns a signal that aborts when the task exceeds one of `limits`, or soon after `callerSignal` does. */
+function watchTask(
+  { timeoutMs, addedMegabytes, cancellationDelayMs }: typeof DEFAULT_LIMITS,
+  callerSignal: AbortSignal | undefined,
+): { signal: AbortSignal; stopWatching: () => void } {
+  const controller = new AbortController();
+  const maxResidentBytes = process.memoryUsage.rss() + addedMegabytes * BYTES_PER_MEGABYTE;
+
+  function checkMemory(): void {
+    if (process.memoryUsage.rss() > maxResidentBytes) {
+      controller.abort(createTaskLimitError(`${addedMegabytes} MB of memory`));
+    }
+  }
+
+  function abortAfterDelay(): void {
+    setTimeout(() => controller.abort(callerSignal?.reason), cancellationDelayMs).unref();
+  }
+
+  const memoryTimer = setInterval(checkMemory, MEMORY_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(
+    () => controller.abort(createTaskLimitError(`${timeoutMs / 1000} seconds`)),
+    timeoutMs,
+  );
+  callerSignal?.addEventListener('abort', abortAfterDelay);
+  return {
+    signal: controller.signal,
+    stopWatching() {
+      clearInterval(memoryTimer);
+      clearTimeout(deadlineTimer);
+      callerSignal?.removeEventListener('abort', abortAfterDelay);
+    },
+  };
+}
+
 /** No thread starts before the first task, and an idle thread does not keep the process running. */
 export function createTaskPool(limits: Partial<typeof DEFAULT_LIMITS> = {}): TaskPool {
-  const { timeoutMs, heapMegabytes, cancellationDelayMs } = { ...DEFAULT_LIMITS, ...limits };
   const limiter = createLimiter({ maxCount: THREAD_COUNT, maxCountPerKey: 1, timeoutMs: QUEUE_TIMEOUT_MS });
+  const memoryQuota = createQuota(MAX_QUEUED_BYTES_PER_COMMUNITY);
   const getThreads = once(
     () =>
       new Piscina<TaskRequest, Uint8Array>({
@@ -51,37 +92,33 @@ export function createTaskPool(limits: Partial<typeof DEFAULT_LIMITS> = {}): Tas
         minThreads: 1,
         maxThreads: THREAD_COUNT,
         idleTimeout: SPARE_THREAD_IDLE_TIMEOUT_MS,
-        resourceLimits: { maxOldGenerationSizeMb: heapMegabytes },
+        resourceLimits: HEAP_SIZES,
         // A thread that waits in `Atomics.wait` collects no garbage.
         atomics: 'disabled',
       }),
   );
 
-  async function runOnThread(request: TaskRequest, signal: AbortSignal | undefined): Promise<Uint8Array> {
-    signal?.throwIfAborted();
-    const controller = new AbortController();
-    const abortForTimeout = (): void => controller.abort(createTaskLimitError(`${timeoutMs / 1000} seconds`));
-    const abortAfterDelay = (): void => {
-      setTimeout(() => controller.abort(signal?.reason), cancellationDelayMs).unref();
-    };
-    const timer = setTimeout(abortForTimeout, timeoutMs);
-    signal?.addEventListener('abort', abortAfterDelay);
+  async function runOnThread(
+    request: TaskRequest,
+    callerSignal: AbortSignal | undefined,
+  ): Promise<Uint8Array> {
+    callerSignal?.throwIfAborted();
+    const { signal, stopWatching } = watchTask({ ...DEFAULT_LIMITS, ...limits }, callerSignal);
     try {
-      return await getThreads().run(request, { signal: controller.signal });
+      return await getThreads().run(request, { signal });
     } catch (error) {
-      controller.signal.throwIfAborted();
-      const isOutOfMemory =
-        error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
-      throw isOutOfMemory ? createTaskLimitError(`${heapMegabytes} MB of memory`) : error;
+      signal.throwIfAborted();
+      throw error;
     } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', abortAfterDelay);
+      stopWatching();
     }
   }
 
   return {
     runTask: ({ communityId, signal }, request) =>
-      limiter.runWithPermit(communityId, () => runOnThread(request, signal)),
+      memoryQuota.runWithAmount(communityId, request.serializedArguments.length, () =>
+        limiter.runWithPermit(communityId, () => runOnThread(request, signal)),
+      ),
   };
 }
 

@@ -1,5 +1,6 @@
 import { keyBy, mapValues, snakeCase } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { mapInSlices } from '../concurrency/slices';
 import type { Database } from './connection';
 import type { DB } from './schema';
 
@@ -18,11 +19,14 @@ export async function insertRows<Table extends keyof DB>(
     return;
   }
   const keysByColumn = keyBy(Object.keys(firstRow), snakeCase);
-  const records = rows.map((row: Record<string, unknown>) => mapValues(keysByColumn, (key) => row[key]));
+  const records = await mapInSlices(rows, (row: Record<string, unknown>) =>
+    JSON.stringify(mapValues(keysByColumn, (key) => row[key])),
+  );
+  const recordsJson = `[${records.join()}]`;
   const columnList = sql.join(Object.keys(keysByColumn).map((column) => sql.id(column)));
   await sql`
     insert into ${sql.table(table)} (${columnList})
-    select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})
+    select ${columnList} from json_populate_recordset(null::${sql.table(table)}, ${recordsJson})
     ${onConflictClause}
   `.execute(database);
 }

@@ -4,9 +4,17 @@ import { isDatabaseFull, isDatabaseUnavailable } from '../db/failures';
 import { HttpError } from '../errors';
 import { ProcessorRejectionError } from '../interfaces/payment-processor';
 
-export function createStorageFullError(): HttpError {
+function createStorageFullError(): HttpError {
   const message = "The server is out of storage space, so this wasn't saved. Tell whoever runs it.";
   return new HttpError(507, 'storage_full', message);
+}
+
+/** Rethrows the failure of a write to disk, as a message for the user if the disk is full. */
+export function throwWriteError(error: NodeJS.ErrnoException): never {
+  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
+    throw createStorageFullError();
+  }
+  throw error;
 }
 
 /** Fastify's own messages echo received values, so only their status code is kept. */

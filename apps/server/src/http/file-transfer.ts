@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { HttpError, ValidationError } from '../errors';
+import { spoolChunks } from '../temporary-files';
 
 export interface UploadedFile {
   fileName: string;
@@ -62,8 +62,9 @@ export async function* readUploadChunks(
   }
 }
 
+/** The file takes no memory until its last byte has arrived. */
 export function readUploadBytes(upload: UploadedFile, maxBytes?: number): Promise<Buffer> {
-  return buffer(readUploadChunks(upload, maxBytes));
+  return spoolChunks(readUploadChunks(upload, maxBytes), (readBytes) => readBytes());
 }
 
 /** A phone reads the response only after it has sent the whole body, so a refused upload must still be consumed. */

@@ -1,6 +1,6 @@
-import type { Endpoint, EndpointRequest, EndpointResponse, PathParameters } from '@hoa/contract';
+import type { Access, Endpoint, EndpointRequest, EndpointResponse, PathParameters } from '@hoa/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import * as v from 'valibot';
+import { createQuota } from '../concurrency/limiter';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
 import { authorizeRequest, type CallerByAccess } from './access';
@@ -11,7 +11,7 @@ import {
   type FileResponse,
   type UploadedFile,
 } from './file-transfer';
-import { parsePathParameters, parseRequest } from './validation';
+import { parsePathParameters, parseRequest, parseResponse } from './validation';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -21,6 +21,13 @@ declare module 'fastify' {
 
 /** A larger body can hold so many invalid list items that an error for each would exhaust the heap. */
 const MAX_FULLY_REPORTED_BODY_BYTES = 32 * 1024;
+
+/** Each holds up to `LIMITS.fileBytes` of disk. */
+const MAX_UNFINISHED_UPLOAD_COUNT = 40;
+
+const RESPONSE_CLOSED_ERROR = new HttpError(499, 'client_disconnected', 'The connection was closed.');
+
+const uploadQuota = createQuota(MAX_UNFINISHED_UPLOAD_COUNT);
 
 /** Registers one or more URLs. A page or webhook outside the contract implements this type directly. */
 export type Route = (app: FastifyInstance, context: Context) => void;
@@ -43,14 +50,16 @@ function hasLargeBody({ method, headers }: FastifyRequest): boolean {
 }
 
 /** Fastify's own `request.signal` also aborts when a request's body has been read. */
-function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
+function createResponseSignal(reply: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  response.once('close', () => {
-    if (!response.writableEnded) {
-      controller.abort(new HttpError(499, 'client_disconnected', 'The connection was closed.'));
-    }
-  });
+  reply.raw.once('close', () => controller.abort(RESPONSE_CLOSED_ERROR));
   return controller.signal;
+}
+
+/** Returns whose share of the server a request uses: its community's, or else its address's. */
+function getShareKey(request: FastifyRequest): string {
+  const caller = request.getDecorator<CallerByAccess[Access]>('caller');
+  return 'member' in caller ? caller.member.communityId : request.ip;
 }
 
 async function readHandlerArguments(endpoint: Endpoint, request: FastifyRequest): Promise<object> {
@@ -63,15 +72,15 @@ async function readHandlerArguments(endpoint: Endpoint, request: FastifyRequest)
   return { ...request.getDecorator<object>('caller'), params, input, file, ipAddress: request.ip };
 }
 
-function sendResult(endpoint: Endpoint, reply: FastifyReply, result: unknown): FastifyReply {
+async function sendResult(endpoint: Endpoint, reply: FastifyReply, result: unknown): Promise<FastifyReply> {
   if (endpoint.response === undefined) {
     return reply.status(204).send();
   }
   if (endpoint.response === 'file') {
     return sendFile(reply, result as FileResponse);
   }
-  // Parsing drops every property that the contract does not declare.
-  return reply.header('cache-control', 'no-store').send(v.parse(endpoint.response, result));
+  const response = await parseResponse(endpoint.response, result);
+  return reply.header('cache-control', 'no-store').send(response);
 }
 
 /**
@@ -85,7 +94,7 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
       url: endpoint.url,
       config: { endpoint },
       async onRequest(request, reply) {
-        const signal = createDisconnectSignal(reply);
+        const signal = createResponseSignal(reply);
         request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request, signal));
       },
       onResponse(request, _reply, done) {
@@ -96,11 +105,12 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
       },
       async handler(request, reply) {
         const handlerArguments = await readHandlerArguments(endpoint, request);
-        return sendResult(
-          endpoint,
-          reply,
-          await handler(context, handlerArguments as HandlerArguments<Target>),
-        );
+        const shareKey = getShareKey(request);
+        const database = context.getDatabaseShare(shareKey);
+        const runHandler = (): Promise<unknown> =>
+          handler({ ...context, database }, handlerArguments as HandlerArguments<Target>);
+        const result = endpoint.isUpload ? uploadQuota.runWithAmount(shareKey, 1, runHandler) : runHandler();
+        return sendResult(endpoint, reply, await result);
       },
     });
   };

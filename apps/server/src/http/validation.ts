@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
 import { idField } from '@hoa/contract';
+import { chunk, isPlainObject, mapValues } from 'es-toolkit';
 import * as v from 'valibot';
+import { SLICE_LENGTH } from '../concurrency/slices';
 import { NotFoundError, ValidationError } from '../errors';
 
 const MAX_FIELD_ERROR_COUNT = 50;
@@ -45,4 +48,31 @@ export function parsePathParameters(input: unknown): Record<string, string> {
     parameters[name] = result.output;
   }
   return parameters;
+}
+
+function isLongList(value: unknown): value is unknown[] {
+  return Array.isArray(value) && value.length > SLICE_LENGTH;
+}
+
+/** Drops every property that `schema` does not declare. Other requests run between the slices of a long list. */
+export async function parseResponse(schema: v.GenericSchema, result: unknown): Promise<unknown> {
+  if (!isPlainObject(result) || !Object.values(result).some(isLongList)) {
+    return v.parse(schema, result);
+  }
+  const shortResult = mapValues(result, (value: unknown) => (isLongList(value) ? value.slice(0, 1) : value));
+  const parseWithFields = (fields: object): Record<string, unknown> =>
+    v.parse(schema, { ...shortResult, ...fields }) as Record<string, unknown>;
+
+  const response = parseWithFields({});
+  for (const [fieldName, value] of Object.entries(result)) {
+    if (isLongList(value) && fieldName in response) {
+      const parsedSlices: unknown[] = [];
+      for (const slice of chunk(value, SLICE_LENGTH)) {
+        parsedSlices.push(parseWithFields({ [fieldName]: slice })[fieldName]);
+        await setImmediate();
+      }
+      response[fieldName] = parsedSlices.flat();
+    }
+  }
+  return response;
 }

@@ -71,9 +71,10 @@ export function definePage<Page extends PageDefinition>(page: Page, handler: Pag
         errorHandler: handlePageError,
         async handler({ body, query, params, url, ip }, reply) {
           const input = page.request && parseRequest(page.request, { ...body, ...query, ...params });
+          const database = context.getDatabaseShare(ip);
           return sendPage(
             reply,
-            await handler(context, { input: input as PageInput<Page>, url, ipAddress: ip }),
+            await handler({ ...context, database }, { input: input as PageInput<Page>, url, ipAddress: ip }),
           );
         },
       });

@@ -2,8 +2,9 @@ import { defineTask } from '../concurrency/task-pool';
 import type { drawPdf } from './draw-pdf';
 import type { findUnprintableCharacters } from './unprintable-characters';
 
-// The other files of this directory load pdfkit and the fonts, so only worker threads import their values.
+// Only worker threads load pdfkit and the fonts, so this file imports only types from the files that use them.
 
+export { concatenatePdfs } from './concatenation';
 export type { Block, Detail, Letter, TableColumn } from './letter';
 
 export const PDF_CONTENT_TYPE = 'application/pdf';

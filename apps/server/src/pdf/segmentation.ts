@@ -19,11 +19,18 @@ const WORD_SYMBOLS: Record<string, string> = {
   '\uF0FE': '☑',
 };
 
+/** Normalizing a run of marks takes quadratic time. No language stacks more than Unicode's stream-safe 30. */
+const EXCESS_MARKS_PATTERN = /(\p{Mark}{30})\p{Mark}+/gu;
+
+/** In UTF-16 code units. Only an endless chain of joined emoji or letters is longer. */
+const MAX_GRAPHEME_LENGTH = 64;
+
 const graphemeSegmenter = new Intl.Segmenter();
 
 /** Returns the paragraphs of `text` as they print. Control characters become spaces. */
 export function splitParagraphs(text: string): string[] {
   return text
+    .replace(EXCESS_MARKS_PATTERN, '$1')
     .normalize('NFC')
     .replace(/\p{Private_Use}/gu, (character) => WORD_SYMBOLS[character] ?? character)
     .split(/\r\n|[\n\v\r\u2028\u2029]/)
@@ -42,6 +49,15 @@ export function splitWords(paragraph: string): string[] {
   return words;
 }
 
+/** Segments one short slice at a time, because Node 20 copies the whole input for each segment. */
 export function splitGraphemes(text: string): string[] {
-  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+  const graphemes: string[] = [];
+  let startIndex = 0;
+  while (startIndex < text.length) {
+    const slice = text.slice(startIndex, startIndex + MAX_GRAPHEME_LENGTH);
+    const grapheme = graphemeSegmenter.segment(slice).containing(0)?.segment ?? slice;
+    graphemes.push(grapheme);
+    startIndex += grapheme.length;
+  }
+  return graphemes;
 }

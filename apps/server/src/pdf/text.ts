@@ -15,6 +15,9 @@ interface TextRun {
 /** The baseline's offset below the middle of a line, as a fraction of the font size. */
 const BASELINE_OFFSET_RATIO = 0.36;
 
+/** In UTF-16 code units. Shaping takes quadratic time, and characters without width would never fill a line. */
+const MAX_LINE_LENGTH = 500;
+
 const INVISIBLE_PATTERN = /^\p{Default_Ignorable_Code_Point}+$/u;
 
 /** True for the text of most letters, which needs neither font fallback nor reordering. */
@@ -59,14 +62,15 @@ function wrapParagraph(
   const direction = getParagraphDirection(paragraph);
   const measureSegment = (text: string): number => measureText(document, { text, direction }, style);
   const segments = splitWords(paragraph).flatMap((word) =>
-    measureSegment(word) > maxWidth ? splitGraphemes(word) : word,
+    word.length > MAX_LINE_LENGTH || measureSegment(word) > maxWidth ? splitGraphemes(word) : word,
   );
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
   for (const segment of segments) {
     const segmentWidth = measureSegment(segment);
-    if (line !== '' && lineWidth + segmentWidth > maxWidth) {
+    const isLineFull = lineWidth + segmentWidth > maxWidth || line.length + segment.length > MAX_LINE_LENGTH;
+    if (line !== '' && isLineFull) {
       lines.push(line);
       line = '';
       lineWidth = 0;

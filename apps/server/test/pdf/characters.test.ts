@@ -68,6 +68,24 @@ describe('printing', () => {
   });
 });
 
+describe('text without a place to break', () => {
+  /** CPU time, unlike elapsed time, depends little on the machine's load. */
+  const MAX_CPU_SECONDS = 5;
+
+  test.each([
+    ['one accent', '\u0301'],
+    ['accents that normalization reorders', '\u0301\u0316'],
+    ['accents between joiners', '\u0301\u200D'],
+    ['accents between invisible spaces', '\u0301\u200B'],
+  ])('prints 100,000 characters of %s in linear time', async (_description, characters) => {
+    const initialUsage = process.cpuUsage();
+
+    await renderParagraph('x'.padEnd(100_000, characters));
+
+    expect(process.cpuUsage(initialUsage).user / 1e6).toBeLessThan(MAX_CPU_SECONDS);
+  });
+});
+
 describe('direction', () => {
   const [GIVEN_NAME, FAMILY_NAME] = ['محمد', 'حداد'];
   const NAME = `${GIVEN_NAME} ${FAMILY_NAME}`;

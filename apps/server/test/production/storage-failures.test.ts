@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { connectDatabase } from '../../src/db/connection';
+import { openConnectionPool } from '../../src/db/connection';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
 import { createCommunity, createTestServer, createUnit, getLedger } from '../support';
@@ -17,9 +17,9 @@ const STORAGE_FULL_RESPONSE = {
 
 async function createProxiedCommunity() {
   const proxy = await startDatabaseProxy((await createTestServer()).databaseUrl);
-  const database = await connectDatabase(proxy.url, logger);
-  onTestFinished(() => database.destroy());
-  const server = await createTestServer({ database, logger });
+  const connectionPool = await openConnectionPool(proxy.url, logger);
+  onTestFinished(() => connectionPool.database.destroy());
+  const server = await createTestServer({ ...connectionPool, logger });
   return { proxy, server, community: await createCommunity(server) };
 }
 

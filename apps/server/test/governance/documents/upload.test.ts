@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { endpoints } from '@hoa/contract';
+import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
+import { createLogger } from '../../../src/logger';
 import { createCommunity, createTestServer } from '../../support';
 import { createImage, createPdfFile, listStoredFiles } from '../../support/files';
 import { buildUpload, listTitles, uploadDocument } from './support';
@@ -25,9 +27,21 @@ async function encodeMultipartRequest(community, fields) {
 }
 
 async function openLoopbackRequest(server, { method, path, headers }) {
-  const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
-  const request = http.request(origin + path, { method, headers }).on('error', () => undefined);
+  if (!server.app.server.listening) {
+    await server.app.listen({ host: '127.0.0.1', port: 0 });
+  }
+  const request = http
+    .request(server.app.listeningOrigin + path, { method, headers })
+    .on('error', () => undefined);
   onTestFinished(() => request.destroy());
+  return request;
+}
+
+/** Sends half of a file and leaves the connection open. */
+async function startStalledUpload(community) {
+  const upload = await encodeMultipartRequest(community, { file: createPdfFile(200_000) });
+  const request = await openLoopbackRequest(community.server, upload);
+  request.write(upload.body.subarray(0, 100_000));
   return request;
 }
 
@@ -120,16 +134,40 @@ test.each([100, 1000, 100_000])('refuses a body that ends after %i bytes', async
 
 test('leaves no partial file when the connection drops', async () => {
   const server = await createTestServer();
-  const upload = await encodeMultipartRequest(await createCommunity(server), {
-    file: createPdfFile(200_000),
-  });
-  const request = await openLoopbackRequest(server, upload);
-  request.write(upload.body.subarray(0, 100_000));
+  const request = await startStalledUpload(await createCommunity(server));
   await expect.poll(() => listStoredFiles(server), { timeout: 10_000 }).toHaveLength(1);
 
   request.destroy();
 
   await expect.poll(() => listStoredFiles(server), { timeout: 10_000 }).toEqual([]);
+});
+
+test('has an idle timeout of one minute', async () => {
+  const { app } = await createTestServer();
+
+  expect(app.server.timeout).toBe(60_000);
+});
+
+test('closes the connection of an upload that stalls past the idle timeout', async () => {
+  const server = await createTestServer();
+  server.app.server.timeout = 200;
+
+  const request = await startStalledUpload(await createCommunity(server));
+
+  const [error] = await once(request, 'error');
+  expect(error.code).toBe('ECONNRESET');
+});
+
+test('refuses an upload while the community has 40 unfinished ones', async () => {
+  const server = await createTestServer({ logger: createLogger('silent') });
+  const community = await createCommunity(server);
+  await server.app.listen({ host: '127.0.0.1', port: 0 });
+  await Promise.all(range(40).map(() => startStalledUpload(community)));
+  await expect.poll(() => listStoredFiles(server), { timeout: 20_000 }).toHaveLength(40);
+
+  const response = await community.board.send(endpoints.uploadDocument, buildUpload());
+
+  expect(response).toMatchObject({ statusCode: 503, body: { code: 'server_busy' } });
 });
 
 test('lets a client finish sending a large upload that was refused early', async () => {

@@ -1,6 +1,8 @@
 import { endpoints } from '@hoa/contract';
+import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import {
+  createBulkCharge,
   createCharge,
   createCommunity,
   createResident,
@@ -144,6 +146,20 @@ describe('statements of all who owe', () => {
       expect.stringContaining('Final statement · Unit 9'),
       expect.stringContaining('Statement · Unit 10'),
     ]);
+  });
+
+  test('keeps the order of 70 letters, which print in two batches', async () => {
+    const community = await createCommunity(await createTestServer());
+    const labels = range(1, 71).map(String);
+    await community.board.call(endpoints.createUnits, {
+      units: labels.map((label) => ({ label, duesCents: 0 })),
+    });
+    await createBulkCharge(community);
+
+    const response = await community.board.send(endpoints.downloadOwingStatements);
+
+    const pages = await extractPdfPages(response.bytes);
+    expect(pages.map((page) => page.match(/Statement · Unit (\d+)/)[1])).toEqual(labels);
   });
 
   test('starts with the month of the oldest unpaid charge', async () => {

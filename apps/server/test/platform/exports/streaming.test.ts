@@ -11,8 +11,9 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../../src/logger';
 import { uploadDocument } from '../../governance/documents/support';
 import { createRequest } from '../../property/requests/support';
-import { createCommunityWithResident } from '../../support';
+import { createCommunity, createCommunityWithResident } from '../../support';
 import { createPdfFile, listStoredFiles } from '../../support/files';
+import { waitForBlockedQueries } from '../../support/locks';
 import { downloadExport, listAttachmentPaths, parseCsv } from './support';
 
 const POLL_OPTIONS = { timeout: 20_000 };
@@ -61,6 +62,21 @@ test('omits a change that commits while the export is being read', async () => {
   });
 
   expect(parseCsv(unzipSync(await buffer(response))['Requests/Requests.csv'])).toEqual([]);
+});
+
+test("reads one export of each community at a time, so none waits for another community's", async () => {
+  const { server, community } = await createCommunityWithResident();
+  const otherCommunity = await createCommunity(server);
+  let downloads;
+
+  const processIds = await runWithAllocationsLocked(server, async () => {
+    downloads = [community, community, otherCommunity].map((exporter) => downloadExport(exporter));
+    await waitForBlockedQueries(server.context.database, 2);
+    return listExportProcessIds(server);
+  });
+
+  await Promise.all(downloads);
+  expect(processIds).toHaveLength(2);
 });
 
 test('aborts the download when its database connection is lost', async () => {

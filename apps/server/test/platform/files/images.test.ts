@@ -8,9 +8,9 @@ const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
 const SVG = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="10" height="10"/>');
 
 /** Returns a small JPEG whose start-of-frame segment declares `width` and `height`. */
-async function createJpegDeclaringSize(width, height) {
-  const bytes = await createImage().jpeg().toBuffer();
-  const frameOffset = bytes.indexOf(Buffer.from([0xff, 0xc0]));
+async function createJpegDeclaringSize(width, height, { progressive = false } = {}) {
+  const bytes = await createImage().jpeg({ progressive }).toBuffer();
+  const frameOffset = bytes.indexOf(Buffer.from([0xff, progressive ? 0xc2 : 0xc0]));
   bytes.writeUInt16BE(height, frameOffset + 5);
   bytes.writeUInt16BE(width, frameOffset + 7);
   return bytes;
@@ -46,6 +46,18 @@ describe.each([
     const bytes = await createJpegDeclaringSize(10_001, 10_000);
 
     await expect(encodeImage(bytes)).rejects.toThrow('The limit is 100 megapixels.');
+  });
+
+  test('is refused over 33 megapixels as a progressive JPEG, which is decoded whole', async () => {
+    const bytes = await createJpegDeclaringSize(6000, 6000, { progressive: true });
+
+    await expect(encodeImage(bytes)).rejects.toThrow('The limit is 33 megapixels');
+  });
+
+  test('is refused over 20,000 pixels wide', async () => {
+    const bytes = await createJpegDeclaringSize(20_001, 600);
+
+    await expect(encodeImage(bytes)).rejects.toThrow('The limit is 20,000 pixels across.');
   });
 
   test('is refused as HEIC, with what to do', async () => {

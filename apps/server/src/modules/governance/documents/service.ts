@@ -53,7 +53,7 @@ export async function uploadDocument(
   const { id = randomUUID(), title, category, visibility = getDefaultVisibility(category) } = input;
   await storeStreamedUpload(context, member, {
     directory: 'documents',
-    newFile: await readDocumentUpload({ ...upload, fileName: input.fileName ?? upload.fileName }),
+    newFile: await readDocumentUpload(member, { ...upload, fileName: input.fileName ?? upload.fileName }),
     isRepeat: (transaction) => isRepeatedCreate(transaction, member, 'documents', input.id),
     insertRecord: (transaction, file) =>
       insertDocument(transaction, member, { id, fileId: file.id, title, category, visibility }),

@@ -1,16 +1,15 @@
 import type { ConfidentialMention, Meeting, PublicMinutes } from '@hoa/contract';
-import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
+import { defineTask } from '../../../concurrency/task-pool';
+import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { buildNameIndex, findTerms, type Household, type NameIndex, type TermMatch } from './name-index';
+import type { findMentions } from './mention-search';
+import type { Household } from './name-index';
 
-/** The number of characters that an excerpt keeps on each side of a name. */
-const EXCERPT_CONTEXT_LENGTH = 50;
-
-interface PublicLine {
-  section: ConfidentialMention['section'];
-  text: string;
-}
+const runMentionSearch = defineTask<typeof findMentions>(
+  new URL('mention-search.ts', import.meta.url),
+  'findMentions',
+);
 
 /** Includes tenants and former owners. */
 function listHouseholds(database: Database, communityId: string): Promise<Household[]> {
@@ -48,41 +47,10 @@ function listConfidentialTexts({ agendaItems, motions }: Meeting): string[] {
   ];
 }
 
-function listPublicLines({ agendaItems, minutesText, motions }: PublicMinutes): PublicLine[] {
-  const splitLines = (section: PublicLine['section'], texts: string[]): PublicLine[] =>
-    texts.flatMap((text) => text.split('\n')).map((text) => ({ section, text }));
-  return [
-    ...agendaItems.flatMap(({ summary, note }) => splitLines('agenda', [summary, note])),
-    ...splitLines('minutes', [minutesText]),
-    ...motions.flatMap(({ text }) => splitLines('motions', [text])),
-  ];
-}
-
-/** Returns the terms in `texts`, and all terms of each household that is linked or that a text names unambiguously. */
-function listConfidentialTerms(index: NameIndex, texts: string[], linkedOwnershipIds: string[]): Set<string> {
-  const namedTerms = texts.flatMap((text) => findTerms(index, text)).map(({ term }) => term);
-  const namedOwnershipIds = namedTerms
-    .map((term) => [...(index.get(term) ?? [])])
-    .filter((ownershipIds) => ownershipIds.length === 1)
-    .flat();
-  const confidentialIds = new Set([...linkedOwnershipIds, ...namedOwnershipIds]);
-  const householdTerms = [...index]
-    .filter(([, ownershipIds]) => [...ownershipIds].some((id) => confidentialIds.has(id)))
-    .map(([term]) => term);
-  return new Set([...namedTerms, ...householdTerms]);
-}
-
-function buildExcerpt(text: string, match: TermMatch): string {
-  const startIndex = text.lastIndexOf(' ', match.startIndex - EXCERPT_CONTEXT_LENGTH) + 1;
-  const endIndex = text.indexOf(' ', match.endIndex + EXCERPT_CONTEXT_LENGTH);
-  const excerpt = endIndex === -1 ? text.slice(startIndex) : `${text.slice(startIndex, endIndex)}…`;
-  return text.slice(0, startIndex).trim() === '' ? excerpt : `…${excerpt}`;
-}
-
 /** Returns each line of `minutes` that names someone on the roster, or a unit, from a confidential item or motion. */
 export async function listConfidentialMentions(
-  database: Database,
-  communityId: string,
+  { database, taskPool }: Pick<Context, 'database' | 'taskPool'>,
+  member: Member,
   meeting: Meeting,
   minutes: PublicMinutes,
 ): Promise<ConfidentialMention[]> {
@@ -90,13 +58,10 @@ export async function listConfidentialMentions(
   if (confidentialTexts.length === 0) {
     return [];
   }
-  const index = buildNameIndex(await listHouseholds(database, communityId));
-  const linkedOwnershipIds = await listLinkedOwnershipIds(database, meeting.id);
-  const confidentialTerms = listConfidentialTerms(index, confidentialTexts, linkedOwnershipIds);
-  return listPublicLines(minutes).flatMap(({ section, text }) => {
-    const matches = findTerms(index, text).filter(({ term }) => confidentialTerms.has(term));
-    const [firstMatch] = matches;
-    const names = uniq(matches.map(({ startIndex, endIndex }) => text.slice(startIndex, endIndex)));
-    return firstMatch === undefined ? [] : [{ section, names, excerpt: buildExcerpt(text, firstMatch) }];
+  return runMentionSearch({ taskPool }, member, {
+    minutes,
+    confidentialTexts,
+    households: await listHouseholds(database, member.communityId),
+    linkedOwnershipIds: await listLinkedOwnershipIds(database, meeting.id),
   });
 }

@@ -21,6 +21,8 @@ export interface TermMatch {
 
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*|#/gu;
 const MAX_TERM_WORD_COUNT = 8;
+/** Normalizing a long run of accents takes quadratic time. */
+const MAX_TERM_LENGTH = 500;
 
 /** A label such as `12` or `A` names a unit only after one of these. */
 const UNIT_PREFIXES = ['unit', 'units', 'lot', 'apt', 'apartment', 'home', 'house', '#'];
@@ -33,7 +35,8 @@ const GENERIC_NAME_PARTS = new Set([
 ]);
 
 function buildTerm(text: string): string {
-  return (normalizeText(text).match(WORD_PATTERN) ?? []).slice(0, MAX_TERM_WORD_COUNT).join(' ');
+  const words = normalizeText(text.slice(0, MAX_TERM_LENGTH)).match(WORD_PATTERN) ?? [];
+  return words.slice(0, MAX_TERM_WORD_COUNT).join(' ');
 }
 
 /** Returns the whole name, the given and family names together, and each of the two alone. */

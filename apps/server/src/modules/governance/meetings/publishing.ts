@@ -30,7 +30,7 @@ export async function getMinutesPreview(
     ...minutes,
     // Not in the response. It adds the PDF's letterhead to the hash.
     sender: letter.sender,
-    confidentialMentions: await listConfidentialMentions(database, communityId, meeting, minutes),
+    confidentialMentions: await listConfidentialMentions({ database, taskPool }, member, meeting, minutes),
     unprintableCharacters: await listUnprintableCharacters({ taskPool }, member, letter),
     pdfUrl: buildHttpRequest(endpoints.downloadMinutesPreview, { communityId, meetingId }).path,
   });

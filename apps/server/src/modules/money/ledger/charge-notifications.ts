@@ -1,6 +1,7 @@
 import { formatBalance, formatCents, formatDate, formatUnitName, type OpenCharge } from '@hoa/contract';
-import { lowerFirst } from 'es-toolkit';
+import { chunk, lowerFirst } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
+import { SLICE_LENGTH } from '../../../concurrency/slices';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -76,13 +77,7 @@ function buildChargeNotification({ communityId }: Actor, charge: PostedCharge): 
   };
 }
 
-/** Tells the residents who owe each of `chargeIds` that it was posted. */
-export async function notifyOfCharges(
-  transaction: Transaction,
-  jobQueue: JobQueue,
-  actor: Actor,
-  chargeIds: string[],
-): Promise<void> {
+async function listPostedCharges(transaction: Transaction, chargeIds: string[]): Promise<PostedCharge[]> {
   const rows = await transaction
     .selectFrom('ledgerEntries as charges')
     .select([...LEDGER_ENTRY_COLUMNS, 'duesChargeId'])
@@ -96,6 +91,19 @@ export async function notifyOfCharges(
     .where(isAnyOf('id', chargeIds))
     .$narrowType<{ dueDate: NotNull }>()
     .execute();
-  const notifications = rows.map((row) => buildChargeNotification(actor, toLedgerEntry(row)));
-  await enqueueNotifications(transaction, jobQueue, notifications);
+  return rows.map(toLedgerEntry);
+}
+
+/** Tells the residents who owe each of `chargeIds` that it was posted. */
+export async function notifyOfCharges(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  chargeIds: string[],
+): Promise<void> {
+  for (const sliceIds of chunk(chargeIds, SLICE_LENGTH)) {
+    const charges = await listPostedCharges(transaction, sliceIds);
+    const notifications = charges.map((charge) => buildChargeNotification(actor, charge));
+    await enqueueNotifications(transaction, jobQueue, notifications);
+  }
 }

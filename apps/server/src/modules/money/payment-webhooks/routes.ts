@@ -37,8 +37,9 @@ export function registerWebhookRoute(app: FastifyInstance, context: Context): vo
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, onParsed) =>
       onParsed(null, body),
     );
-    scope.post<{ Body: Buffer | undefined }>('/webhooks/payments', async ({ body, headers }, reply) => {
-      await handleEvent(context, getPaymentProcessor(context).parseWebhook(body ?? Buffer.alloc(0), headers));
+    scope.post<{ Body: Buffer | undefined }>('/webhooks/payments', async ({ body, headers, ip }, reply) => {
+      const event = getPaymentProcessor(context).parseWebhook(body ?? Buffer.alloc(0), headers);
+      await handleEvent({ ...context, database: context.getDatabaseShare(ip) }, event);
       return reply.status(204).send();
     });
     done();

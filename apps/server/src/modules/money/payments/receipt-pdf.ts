@@ -11,6 +11,7 @@ import {
   sumCents,
   type Receipt,
 } from '@hoa/contract';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Context, Member } from '../../../context';
 import type { FileResponse } from '../../../http/file-transfer';
 import { PDF_CONTENT_TYPE, renderPdf, type Block, type TableColumn } from '../../../pdf';
@@ -23,8 +24,8 @@ const COLUMNS: TableColumn[] = [
   { label: 'Amount', width: 90, align: 'right' },
 ];
 
-function buildAllocationTable({ payment, paidCharges, creditCents }: Receipt): Block {
-  const rows = paidCharges.map(({ title, dueDate, amountCents }) => [
+async function buildAllocationTable({ payment, paidCharges, creditCents }: Receipt): Promise<Block> {
+  const rows = await mapInSlices(paidCharges, ({ title, dueDate, amountCents }) => [
     title,
     formatDate(dueDate, 'medium'),
     formatCents(amountCents),
@@ -41,7 +42,7 @@ function buildAllocationTable({ payment, paidCharges, creditCents }: Receipt): B
   return { type: 'table', columns: COLUMNS, rows, totalRow: ['Total', '', formatCents(payment.amountCents)] };
 }
 
-function buildReceiptBlocks(receipt: Receipt): Block[] {
+async function buildReceiptBlocks(receipt: Receipt): Promise<Block[]> {
   const { payment, ownerNames, unitLabel, balanceCents } = receipt;
   const isVoid = payment.status === 'void';
   return [
@@ -69,7 +70,7 @@ function buildReceiptBlocks(receipt: Receipt): Block[] {
         { label: 'Balance after paying', value: formatBalance(balanceCents) },
       ],
     },
-    ...(isVoid ? [] : [buildAllocationTable(receipt)]),
+    ...(isVoid ? [] : [await buildAllocationTable(receipt)]),
   ];
 }
 
@@ -82,7 +83,7 @@ export async function createReceiptPdf(
   const { mailingAddress } = await getCommunity(context.database, member.communityId);
   const sender = { name: receipt.communityName, address: mailingAddress };
   const title = `Receipt ${receipt.payment.receiptNumber}`;
-  const letter = { sender, footer: title, blocks: buildReceiptBlocks(receipt) };
+  const letter = { sender, footer: title, blocks: await buildReceiptBlocks(receipt) };
   return {
     content: await renderPdf(context, member, { title, createdAt: member.now, letters: [letter] }),
     contentType: PDF_CONTENT_TYPE,

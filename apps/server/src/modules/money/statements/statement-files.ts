@@ -2,21 +2,22 @@ import { buildFileName, getStatementTitle, type StatementRequest } from '@hoa/co
 import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
-import { PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
+import { concatenatePdfs, PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
 import { buildStatementLetter } from './statement-letter';
-import { getStatement, listOwingStatements, type PrintableStatement } from './statements';
+import { getStatement, listOwingBatches, listOwingStatements, type PrintableStatement } from './statements';
 
 async function renderStatements(
   context: Context,
   member: Member,
   title: string,
   statements: PrintableStatement[],
-): Promise<FileResponse> {
+): Promise<Buffer> {
   const community = await getCommunity(context.database, member.communityId);
-  const letters = statements.map((statement) => buildStatementLetter(statement, community, member.today));
-  const content = await renderPdf(context, member, { title, createdAt: member.now, letters });
-  return { content, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
+  const letters = await Promise.all(
+    statements.map((statement) => buildStatementLetter(statement, community, member.today)),
+  );
+  return renderPdf(context, member, { title, createdAt: member.now, letters });
 }
 
 export async function createStatementPdf(
@@ -26,13 +27,26 @@ export async function createStatementPdf(
   request: StatementRequest,
 ): Promise<FileResponse> {
   const statement = await getStatement(context.database, member, unitId, request);
-  return renderStatements(context, member, getStatementTitle(statement), [statement]);
+  const title = getStatementTitle(statement);
+  const content = await renderStatements(context, member, title, [statement]);
+  return { content, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }
 
+/** Reads and prints one batch at a time, as fast as the client downloads. */
 export async function createOwingStatementsPdf(context: Context, member: Member): Promise<FileResponse> {
-  const statements = await listOwingStatements(context.database, member);
-  if (statements.length === 0) {
+  const batches = await listOwingBatches(context.database, member);
+  if (batches.length === 0) {
     throw new ConflictError('nothing_owed', 'Nobody owes anything, so there are no statements to print.');
   }
-  return renderStatements(context, member, `Statements ${member.today}`, statements);
+  const title = `Statements ${member.today}`;
+
+  async function* renderBatches(): AsyncGenerator<Buffer> {
+    for (const ownershipIds of batches) {
+      const statements = await listOwingStatements(context.database, ownershipIds, member.today);
+      yield await renderStatements(context, member, title, statements);
+    }
+  }
+
+  const content = concatenatePdfs(context, member, { title, pdfs: renderBatches() });
+  return { content, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }

@@ -14,6 +14,7 @@ import {
   type StatementLine,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Block, Detail, Letter, TableColumn } from '../../../pdf';
 import type { PrintableStatement } from './statements';
 
@@ -69,7 +70,7 @@ function buildSummary(statement: Statement): Block[] {
   return [totals, { type: 'paragraph', text }];
 }
 
-function buildActivityTable(statement: Statement): Block {
+async function buildActivityTable(statement: Statement): Promise<Block> {
   const openingRow = [
     formatDate(statement.startDate, 'medium'),
     'Starting balance',
@@ -77,7 +78,7 @@ function buildActivityTable(statement: Statement): Block {
     '',
     formatBalance(statement.openingBalanceCents),
   ];
-  const lineRows = statement.lines.map((line) => [
+  const lineRows = await mapInSlices(statement.lines, (line) => [
     formatDate(line.postedOn, 'medium'),
     describeLine(line),
     line.kind === 'charge' ? formatCents(line.amountCents) : '',
@@ -133,11 +134,11 @@ function buildPaymentInstructions(statement: PrintableStatement, community: Comm
 }
 
 /** Only a statement that reaches `today` asks for payment, since an earlier balance may have been paid. */
-export function buildStatementLetter(
+export async function buildStatementLetter(
   statement: PrintableStatement,
   community: Community,
   today: CalendarDate,
-): Letter {
+): Promise<Letter> {
   const { closedOn } = statement;
   const unitName = formatUnitName(statement.unitLabel);
   const isCurrent = statement.endDate >= today;
@@ -163,7 +164,7 @@ export function buildStatementLetter(
       ...buildSummary(statement),
       ...(isCurrent ? buildPaymentInstructions(statement, community) : []),
       { type: 'heading', text: 'Activity' },
-      buildActivityTable(statement),
+      await buildActivityTable(statement),
     ],
   };
 }

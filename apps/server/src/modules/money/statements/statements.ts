@@ -8,26 +8,35 @@ import type {
 } from '@hoa/contract';
 import { partition, sumBy } from 'es-toolkit';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import { parseJsonLines, selectJsonLines } from '../../../db/json-lines';
 import type { DB } from '../../../db/schema';
 import { getOwnership, selectResidents } from '../../people/communities';
 import { selectMailingAddress } from '../../platform/letters';
 import {
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
-  selectOwnershipBalances,
   selectBalanceCents,
+  selectOwnershipBalances,
   toLedgerEntry,
 } from '../ledger';
 import { resolveDateRange } from './date-range';
+
+/** A batch of statements takes about half a second to print. */
+const BATCH_ROW_COUNT = 1000;
+/** The rest of a statement takes as long to print as this many entries. */
+const FIXED_ROW_COUNT = 15;
 
 export interface PrintableStatement extends Statement {
   mailingAddress: string | null;
   /** The unpaid part of the charges that are not due yet. */
   upcomingCents: number;
 }
+
+type ActivityEntry = Parameters<typeof toLedgerEntry>[0] & { balanceChangeCents: number };
 
 interface LedgerActivity {
   unitLabel: string;
@@ -37,7 +46,7 @@ interface LedgerActivity {
   startDate: CalendarDate;
   openingBalanceCents: number;
   upcomingCents: number;
-  entries: (Parameters<typeof toLedgerEntry>[0] & { balanceChangeCents: number })[];
+  entriesJson: string | null;
 }
 
 /** One SQL statement reads the balance and the entries, so a concurrent payment cannot make them disagree. */
@@ -73,7 +82,7 @@ function selectLedgerActivity(
         'openingBalanceCents',
       ),
       sql<number>`${upcomingCents}`.as('upcomingCents'),
-      jsonArrayFrom(entries).as('entries'),
+      selectJsonLines(entries).as('entriesJson'),
     ]);
 }
 
@@ -85,11 +94,12 @@ function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
   return sumBy(reversalLines, (line) => line.balanceChangeCents);
 }
 
-function buildStatement(activity: LedgerActivity, endDate: CalendarDate): PrintableStatement {
-  const { residents, entries, ...ownership } = activity;
+async function buildStatement(activity: LedgerActivity, endDate: CalendarDate): Promise<PrintableStatement> {
+  const { residents, entriesJson, ...ownership } = activity;
+  const entries = await parseJsonLines<ActivityEntry>(entriesJson);
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
   let runningBalanceCents = ownership.openingBalanceCents;
-  const lines = entries.map((entry): StatementLine => {
+  const lines = await mapInSlices(entries, (entry): StatementLine => {
     runningBalanceCents += entry.balanceChangeCents;
     return { ...toLedgerEntry(entry), runningBalanceCents };
   });
@@ -127,25 +137,58 @@ export async function getStatementOfOwnership(
   const activity = await selectLedgerActivity(database, sql`${startDate}::date`, endDate, today)
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
-  const firstDate = request.startDate ?? activity.entries[0]?.postedOn ?? endDate;
-  return buildStatement({ ...activity, startDate: firstDate }, endDate);
+  const statement = await buildStatement(activity, endDate);
+  return { ...statement, startDate: request.startDate ?? statement.lines[0]?.postedOn ?? endDate };
 }
 
-/** Each statement starts with the month of the account's oldest unpaid charge, so it explains the whole balance. */
-export async function listOwingStatements(database: Database, member: Member): Promise<PrintableStatement[]> {
-  const startDate = sql<CalendarDate>`(
-    select date_trunc('month', min(posted_on))::date from ledger_entries
-    where ownership_id = ownerships.id and ${hasOutstandingAmount}
+/** The month of the ownership's oldest unpaid charge. A statement that starts there explains the whole balance. */
+const firstUnpaidMonth = sql<CalendarDate>`(
+  select date_trunc('month', min(posted_on))::date from ledger_entries
+  where ownership_id = ownerships.id and ${hasOutstandingAmount}
+)`;
+
+/** Returns the ids of the ownerships that owe, in the order of their units, in batches of similar printing time. */
+export async function listOwingBatches(database: Database, member: Member): Promise<string[][]> {
+  const entryCount = sql<number>`(
+    select count(*) from ledger_entries where ownership_id = ownerships.id and posted_on >= ${firstUnpaidMonth}
   )`;
-  const activities = await selectLedgerActivity(database, startDate, member.today, member.today)
+  const ownerships = await database
+    .selectFrom('ownerships')
+    .innerJoin('units', 'units.id', 'ownerships.unitId')
     .innerJoin(
       selectOwnershipBalances(database, member).as('balances'),
       'balances.ownershipId',
       'ownerships.id',
     )
+    .select(['ownerships.id', entryCount.as('entryCount')])
     .where('balances.balanceCents', '>', 0)
     .orderBy('label')
     .orderBy('closedOn', 'desc')
     .execute();
-  return activities.map((activity) => buildStatement(activity, member.today));
+  const batches: string[][] = [];
+  let rowCount = BATCH_ROW_COUNT;
+  for (const ownership of ownerships) {
+    if (rowCount >= BATCH_ROW_COUNT) {
+      batches.push([]);
+      rowCount = 0;
+    }
+    batches.at(-1)?.push(ownership.id);
+    rowCount += FIXED_ROW_COUNT + ownership.entryCount;
+  }
+  return batches;
+}
+
+/** Returns the statements of those of `ownershipIds` that still owe. Checks no access. */
+export async function listOwingStatements(
+  database: Database,
+  ownershipIds: string[],
+  today: CalendarDate,
+): Promise<PrintableStatement[]> {
+  const activities = await selectLedgerActivity(database, firstUnpaidMonth, today, today)
+    .where(isAnyOf('ownerships.id', ownershipIds))
+    .where(selectBalanceCents(sql.ref('ownerships.id')), '>', 0)
+    .orderBy('label')
+    .orderBy('closedOn', 'desc')
+    .execute();
+  return Promise.all(activities.map((activity) => buildStatement(activity, today)));
 }

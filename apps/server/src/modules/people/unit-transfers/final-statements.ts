@@ -72,7 +72,7 @@ async function sendFinalStatement(
     const now = clock.getNow();
     const today = getCalendarDate(now, community.timeZone);
     const statement = await getStatementOfOwnership(transaction, seller, today);
-    const letters = [buildStatementLetter(statement, community, today)];
+    const letters = [await buildStatementLetter(statement, community, today)];
     const actor = { communityId: community.id, userId: null, now, today };
     const file = await storeFile(transaction, { fileStore, settings }, actor, 'statements', {
       content: await renderPdf({ taskPool }, actor, { title: TITLE, createdAt: now, letters }),

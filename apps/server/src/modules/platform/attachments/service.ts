@@ -48,7 +48,7 @@ export async function uploadAttachment<Parent>(
 ): Promise<string> {
   const { communityId, userId: createdBy } = member;
   const { id = randomUUID(), parent } = upload;
-  const photo = await readPhotoUpload(upload.file);
+  const photo = await readPhotoUpload(member, upload.file);
   await context.database.transaction().execute(async (transaction) => {
     const isRepeat = await isRepeatedCreate(transaction, member, 'attachments', upload.id);
     const parentRecord = await upload.lockParent(transaction);
@@ -96,7 +96,7 @@ export async function createAttachment(
 ): Promise<{ id: string }> {
   const { communityId, userId: createdBy } = member;
   const { id = randomUUID(), fileName = upload.fileName } = input;
-  const newFile = await readDocumentUpload({ ...upload, fileName });
+  const newFile = await readDocumentUpload(member, { ...upload, fileName });
   const { name } = path.parse(buildFileName(path.parse(fileName).name, FILE_EXTENSIONS[newFile.contentType]));
   const expiresAt = addSecondsToInstant(member.now, UNCLAIMED_LIFETIME_SECONDS);
   await storeStreamedUpload(context, member, {

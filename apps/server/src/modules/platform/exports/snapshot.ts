@@ -1,6 +1,6 @@
 import { FILE_EXTENSIONS } from '@hoa/contract';
-import { Mutex } from 'es-toolkit';
 import { sql } from 'kysely';
+import { createLimiter } from '../../../concurrency/limiter';
 import type { Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { FileStore } from '../../../interfaces/file-store';
@@ -15,8 +15,8 @@ interface Destination {
   spoolFile: SpoolFile;
 }
 
-/** Limits all exports of this process to one database connection. */
-const snapshotMutex = new Mutex();
+/** Each snapshot holds a database connection until it has been read. */
+const snapshotLimiter = createLimiter({ maxCount: 4, maxCountPerKey: 1, timeoutMs: 45_000 });
 
 /** Opens `filePath` only when the first chunk is requested. */
 async function* readStoredFile(fileStore: FileStore, filePath: string): AsyncGenerator<Buffer> {
@@ -26,7 +26,7 @@ async function* readStoredFile(fileStore: FileStore, filePath: string): AsyncGen
 async function addEntries(
   transaction: Transaction,
   fileStore: FileStore,
-  { communityId, timeZone }: Member,
+  { communityId, timeZone, signal }: Member,
   { archive, spoolFile }: Destination,
 ): Promise<void> {
   const allocateEntryPath = createEntryPathAllocator();
@@ -42,6 +42,7 @@ async function addEntries(
     select set_config('TimeZone', ${timeZone}, true), set_config('cursor_tuple_fraction', '1', true)
   `.execute(transaction);
   for (const { entryPath, generateText } of CSV_EXPORTS) {
+    signal?.throwIfAborted();
     const queue = spoolFile.createQueue();
     archive.addEntry(entryPath, queue.readChunks());
     await queue.writeChunks(generateText({ transaction, communityId, addAttachment }));
@@ -52,19 +53,16 @@ async function addEntries(
  * Adds every entry to the archive from one database snapshot, without waiting for the download: CSV text goes
  * through the spool file, and a stored file, which never changes and outlives its record by a day, is read later.
  */
-export async function writeSnapshot(
+export function writeSnapshot(
   { database, fileStore }: Context,
   member: Member,
   destination: Destination,
 ): Promise<void> {
-  await snapshotMutex.acquire();
-  try {
-    await database
+  return snapshotLimiter.runWithPermit(member.communityId, () =>
+    database
       .transaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')
-      .execute((transaction) => addEntries(transaction, fileStore, member, destination));
-  } finally {
-    snapshotMutex.release();
-  }
+      .execute((transaction) => addEntries(transaction, fileStore, member, destination)),
+  );
 }

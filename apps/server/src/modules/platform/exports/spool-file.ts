@@ -1,10 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import fs from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { PassThrough } from 'node:stream';
-
-const OWNER_ONLY_MODE = 0o600;
+import { openTemporaryFile } from '../../../temporary-files';
 
 interface ByteRange {
   position: number;
@@ -23,11 +18,8 @@ export interface SpoolFile {
   close(): Promise<void>;
 }
 
-/** Opens a temporary file and unlinks it, so that even a killed process leaves no copy of the records. */
 export async function createSpoolFile(): Promise<SpoolFile> {
-  const filePath = path.join(tmpdir(), `hoa-export-${randomUUID()}`);
-  const handle = await fs.open(filePath, 'ax+', OWNER_ONLY_MODE);
-  await fs.unlink(filePath);
+  const handle = await openTemporaryFile();
   let sizeBytes = 0;
 
   function createQueue(): SpoolQueue {

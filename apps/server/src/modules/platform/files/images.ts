@@ -1,6 +1,6 @@
-import { LIMITS } from '@hoa/contract';
+import { formatNumber, LIMITS } from '@hoa/contract';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type JpegOptions, type Metadata, type Sharp } from 'sharp';
 import { HttpError } from '../../../errors';
 
 export async function detectMimeType(bytes: Buffer): Promise<string> {
@@ -11,9 +11,16 @@ export async function detectMimeType(bytes: Buffer): Promise<string> {
 
 const DECODABLE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 const THUMBNAIL_EDGE_PIXELS = 480;
-const PHOTO_QUALITY = 82;
-const DOCUMENT_QUALITY = 90;
+const PHOTO_OPTIONS = { quality: 82 };
+/** Optimized coding would hold all of a full-size image in memory. */
+const DOCUMENT_OPTIONS = { quality: 90, optimizeCoding: false };
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
+const MAX_BUFFERED_BYTES = 200_000_000;
+/** libvips holds a few hundred rows even of an image that it streams. */
+const MAX_WIDTH_PIXELS = 20_000;
+/** WebP and GIF decoders hold up to three frames of four channels. */
+const FRAME_BYTES_PER_PIXEL = 12;
+const JPEG_COEFFICIENT_BYTES = 2;
 
 // No image is decoded twice, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -45,19 +52,50 @@ async function identifyImage(bytes: Buffer, wrongTypeMessage: string): Promise<s
   return mimeType;
 }
 
-/** Reads only the header, so an image that would expand past the pixel limit is never decoded. */
+/** Returns 0 for an image that is decoded a few rows at a time. */
+function getBufferedBytesPerPixel({
+  format,
+  channels,
+  depth,
+  isProgressive,
+  orientation = 1,
+}: Metadata): number {
+  const pixelBytes = depth === 'ushort' ? 2 * channels : channels;
+  const rotationBytes = orientation === 1 ? 0 : pixelBytes;
+  switch (format) {
+    case 'jpeg':
+      return rotationBytes + (isProgressive ? JPEG_COEFFICIENT_BYTES * channels : 0);
+    case 'png':
+      return rotationBytes + (isProgressive ? pixelBytes : 0);
+    default:
+      return rotationBytes + FRAME_BYTES_PER_PIXEL;
+  }
+}
+
+function createImageTooLargeError(limit: string): HttpError {
+  return new HttpError(413, 'image_too_large', `This image is too large. The limit is ${limit}.`);
+}
+
+function assertDecodableSize(metadata: Metadata): void {
+  const pixelCount = metadata.width * metadata.height;
+  if (pixelCount > LIMITS.imagePixels) {
+    throw createImageTooLargeError(`${LIMITS.imagePixels / PIXELS_PER_MEGAPIXEL} megapixels`);
+  }
+  if (metadata.width > MAX_WIDTH_PIXELS) {
+    throw createImageTooLargeError(`${formatNumber(MAX_WIDTH_PIXELS)} pixels across`);
+  }
+  const bytesPerPixel = getBufferedBytesPerPixel(metadata);
+  if (pixelCount * bytesPerPixel > MAX_BUFFERED_BYTES) {
+    const megapixels = Math.floor(MAX_BUFFERED_BYTES / bytesPerPixel / PIXELS_PER_MEGAPIXEL);
+    throw createImageTooLargeError(`${megapixels} megapixels for an image that is saved this way`);
+  }
+}
+
+/** Reads only the header, so an image that would expand past a limit is never decoded. */
 async function openUprightImage(bytes: Buffer): Promise<Sharp> {
   // The default, `warning`, refuses valid photos from some phone cameras.
   const image = sharp(bytes, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  const { width, height } = await image.metadata().catch(throwDamagedImageError);
-  if (width * height > LIMITS.imagePixels) {
-    const megapixels = LIMITS.imagePixels / PIXELS_PER_MEGAPIXEL;
-    throw new HttpError(
-      413,
-      'image_too_large',
-      `This image is too large. The limit is ${megapixels} megapixels.`,
-    );
-  }
+  assertDecodableSize(await image.metadata().catch(throwDamagedImageError));
   return image;
 }
 
@@ -68,8 +106,8 @@ async function encodeImage(image: Sharp): Promise<EncodedImage> {
   return { content: data, contentType, width: info.width, height: info.height };
 }
 
-function encodeJpeg(image: Sharp, quality: number): Promise<EncodedImage> {
-  return encodeImage(image.flatten({ background: 'white' }).jpeg({ quality }));
+function encodeJpeg(image: Sharp, options: JpegOptions): Promise<EncodedImage> {
+  return encodeImage(image.flatten({ background: 'white' }).jpeg(options));
 }
 
 function resizeImage(image: Sharp, edgePixels: number): Sharp {
@@ -79,8 +117,8 @@ function resizeImage(image: Sharp, edgePixels: number): Sharp {
 export async function encodePhoto(bytes: Buffer): Promise<EncodedPhoto> {
   await identifyImage(bytes, "This file isn't a photo. Choose a JPEG or PNG image.");
   const image = await openUprightImage(bytes);
-  const photo = await encodeJpeg(resizeImage(image, LIMITS.photoEdgePixels), PHOTO_QUALITY);
-  const thumbnail = await encodeJpeg(resizeImage(sharp(photo.content), THUMBNAIL_EDGE_PIXELS), PHOTO_QUALITY);
+  const photo = await encodeJpeg(resizeImage(image, LIMITS.photoEdgePixels), PHOTO_OPTIONS);
+  const thumbnail = await encodeJpeg(resizeImage(sharp(photo.content), THUMBNAIL_EDGE_PIXELS), PHOTO_OPTIONS);
   return { ...photo, thumbnail: thumbnail.content };
 }
 
@@ -91,5 +129,5 @@ export async function encodeDocumentImage(bytes: Buffer): Promise<EncodedImage> 
     "This kind of file can't be added. Choose a PDF, image, Word, Excel or CSV file.",
   );
   const image = await openUprightImage(bytes);
-  return mimeType === 'image/png' ? encodeImage(image.png()) : encodeJpeg(image, DOCUMENT_QUALITY);
+  return mimeType === 'image/png' ? encodeImage(image.png()) : encodeJpeg(image, DOCUMENT_OPTIONS);
 }

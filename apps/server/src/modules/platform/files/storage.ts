@@ -4,7 +4,7 @@ import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { HttpError } from '../../../errors';
-import { createStorageFullError } from '../../../http/error-handler';
+import { throwWriteError } from '../../../http/error-handler';
 import type { FileResponse } from '../../../http/file-transfer';
 import type { FileContent, FileStore } from '../../../interfaces/file-store';
 import { assertGeneratedFileFits, assertUploadFits } from './quotas';
@@ -35,13 +35,6 @@ interface StoredFile {
   sizeBytes: number;
   width: number;
   height: number;
-}
-
-function throwWriteError(error: NodeJS.ErrnoException): never {
-  if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
-    throw createStorageFullError();
-  }
-  throw error;
 }
 
 /** Writes the bytes durably. Unless a `files` row commits for them, the cleanup job deletes them after a day. */

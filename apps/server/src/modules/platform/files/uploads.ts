@@ -1,8 +1,10 @@
-import { buffer } from 'node:stream/consumers';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { DOCX_CONTENT_TYPE, XLSX_CONTENT_TYPE } from '@hoa/contract';
+import { createLimiter } from '../../../concurrency/limiter';
+import type { Actor } from '../../../context';
 import { HttpError } from '../../../errors';
-import { readUploadBytes, readUploadChunks, type UploadedFile } from '../../../http/file-transfer';
+import { readUploadChunks, type UploadedFile } from '../../../http/file-transfer';
+import { spoolChunks } from '../../../temporary-files';
 import { detectMimeType, encodeDocumentImage, encodePhoto, type EncodedPhoto } from './images';
 import type { NewFile } from './storage';
 
@@ -14,6 +16,23 @@ const PDF_SIGNATURE_PATTERN = /^\s*%PDF-/m;
 
 /** The container of .doc and .xls files, and of every Office file that has a password. */
 const COMPOUND_FILE_TYPE = 'application/x-cfb';
+
+/** sharp runs on Node's four-thread pool, which every request needs to verify its access token. */
+const decodingLimiter = createLimiter({ maxCount: 2, maxCountPerKey: 1, timeoutMs: 45_000 });
+
+/** Keeps `chunks` on disk until all have arrived and it is the community's turn. */
+function decodeInTurn<Result>(
+  { communityId, signal }: Actor,
+  chunks: AsyncIterable<Buffer>,
+  decodeBytes: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
+  return spoolChunks(chunks, (readBytes) =>
+    decodingLimiter.runWithPermit(communityId, async () => {
+      signal?.throwIfAborted();
+      return decodeBytes(await readBytes());
+    }),
+  );
+}
 
 /** Returns the first bytes of `chunks`, and an iterable that still yields all of them. */
 async function peekHeader(
@@ -35,8 +54,8 @@ async function peekHeader(
 }
 
 /** Returns `upload` as an upright JPEG of at most 1600 px with a thumbnail. Call it before opening a transaction. */
-export async function readPhotoUpload(upload: UploadedFile): Promise<EncodedPhoto> {
-  return encodePhoto(await readUploadBytes(upload));
+export function readPhotoUpload(actor: Actor, upload: UploadedFile): Promise<EncodedPhoto> {
+  return decodeInTurn(actor, readUploadChunks(upload), encodePhoto);
 }
 
 async function readBinaryDocument(bytes: Buffer): Promise<NewFile> {
@@ -55,7 +74,7 @@ async function readBinaryDocument(bytes: Buffer): Promise<NewFile> {
 }
 
 /** Re-encodes an image and leaves other types unchanged. A PDF or CSV file is still streaming from the client. */
-export async function readDocumentUpload(upload: UploadedFile): Promise<NewFile> {
+export async function readDocumentUpload(actor: Actor, upload: UploadedFile): Promise<NewFile> {
   const { header, content } = await peekHeader(readUploadChunks(upload));
   if (header.length === 0) {
     throw new HttpError(415, 'unsupported_file_type', 'This file is empty. Choose another.');
@@ -70,5 +89,5 @@ export async function readDocumentUpload(upload: UploadedFile): Promise<NewFile>
   if (leadingText === headerText && /\.csv$/i.test(upload.fileName)) {
     return { content, contentType: 'text/csv' };
   }
-  return readBinaryDocument(await buffer(content));
+  return decodeInTurn(actor, content, readBinaryDocument);
 }

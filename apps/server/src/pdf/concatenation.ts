@@ -1,0 +1,87 @@
+// pdfkit and pdf-lib each need a whole file on one thread, so this writes the frame around the pages itself.
+
+import { Readable } from 'node:stream';
+import { defineTask, type TaskCaller } from '../concurrency/task-pool';
+import type { Context } from '../context';
+import type { extractPageObjects } from './page-objects';
+
+/** The comment's bytes above 127 mark the file as binary. */
+const FILE_HEADER = Buffer.from('%PDF-1.7\n%\xFF\xFF\xFF\xFF\n', 'latin1');
+const OBJECT_NUMBERS = { info: 1, catalog: 2, pageTree: 3 };
+const OFFSET_DIGIT_COUNT = 10;
+
+const CATALOG = `<< /Type /Catalog /Pages ${OBJECT_NUMBERS.pageTree} 0 R /Lang (en-US) /ViewerPreferences << /DisplayDocTitle true >> >>`;
+
+const runPageExtraction = defineTask<typeof extractPageObjects>(
+  new URL('page-objects.ts', import.meta.url),
+  'extractPageObjects',
+);
+
+interface Concatenation {
+  /** Shown by PDF viewers in place of the file name. */
+  title: string;
+  pdfs: AsyncIterable<Buffer>;
+}
+
+function formatInfo(title: string): string {
+  return `<< /Title <FEFF${Buffer.from(title, 'utf16le').swap16().toString('hex')}> >>`;
+}
+
+function formatPageTree(pageObjectNumbers: number[]): string {
+  const references = pageObjectNumbers.map((objectNumber) => `${objectNumber} 0 R`);
+  return `<< /Type /Pages /Count ${references.length} /Kids [${references.join('\n')}] >>`;
+}
+
+/** `objectOffsets` starts with that of object 1. The result is written at `trailerOffset`. */
+function formatTrailer(objectOffsets: number[], trailerOffset: number): string {
+  const size = objectOffsets.length + 1;
+  return [
+    `xref\n0 ${size}\n0000000000 65535 f `,
+    ...objectOffsets.map((offset) => `${String(offset).padStart(OFFSET_DIGIT_COUNT, '0')} 00000 n `),
+    `trailer\n<< /Size ${size} /Root ${OBJECT_NUMBERS.catalog} 0 R /Info ${OBJECT_NUMBERS.info} 0 R >>`,
+    `startxref\n${trailerOffset}\n%%EOF\n`,
+  ].join('\n');
+}
+
+async function* generateChunks(
+  context: Pick<Context, 'taskPool'>,
+  caller: TaskCaller,
+  { title, pdfs }: Concatenation,
+): AsyncGenerator<Buffer> {
+  const objectOffsets = Object.values(OBJECT_NUMBERS).map(() => 0);
+  const pageObjectNumbers: number[] = [];
+  let fileLength = FILE_HEADER.length;
+
+  function appendObject(objectNumber: number, content: Buffer | string): Buffer {
+    const bytes = Buffer.concat(
+      [`${objectNumber} 0 obj\n`, content, '\nendobj\n'].map((part) => Buffer.from(part)),
+    );
+    objectOffsets[objectNumber - 1] = fileLength;
+    fileLength += bytes.length;
+    return bytes;
+  }
+
+  yield FILE_HEADER;
+  for await (const pdf of pdfs) {
+    const firstObjectNumber = objectOffsets.length + 1;
+    const numbering = { firstObjectNumber, pageTreeObjectNumber: OBJECT_NUMBERS.pageTree };
+    const pages = await runPageExtraction(context, caller, pdf, numbering);
+    pageObjectNumbers.push(...pages.pageObjectNumbers);
+    yield Buffer.concat(
+      pages.objects.map((object, index) => appendObject(firstObjectNumber + index, object)),
+    );
+  }
+  yield appendObject(OBJECT_NUMBERS.info, formatInfo(title));
+  yield appendObject(OBJECT_NUMBERS.catalog, CATALOG);
+  yield appendObject(OBJECT_NUMBERS.pageTree, formatPageTree(pageObjectNumbers));
+  yield Buffer.from(formatTrailer(objectOffsets, fileLength));
+}
+
+/** Streams the pages of `pdfs` as one file. It asks for the next PDF only as its output is read. */
+export function concatenatePdfs(
+  context: Pick<Context, 'taskPool'>,
+  caller: TaskCaller,
+  concatenation: Concatenation,
+): Readable {
+  return Readable.from(generateChunks(context, caller, concatenation), { objectMode: false });
+}

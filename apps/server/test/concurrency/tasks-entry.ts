@@ -1,0 +1,21 @@
+// The tasks of task-pool.test.ts. A worker thread loads this file.
+import { ValidationError } from '../../src/errors';
+
+export function returnValue(value) {
+  return value;
+}
+
+export function refuseFile() {
+  throw new ValidationError({ file: 'Row 2 has no unit.' });
+}
+
+export function loopForever() {
+  for (;;) {}
+}
+
+export function fillHeap() {
+  const arrays = [];
+  for (;;) {
+    arrays.push(Array(1000).fill(0));
+  }
+}
