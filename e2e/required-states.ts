@@ -50,7 +50,7 @@ export const REQUIRED_STATES = {
   EventRsvps: PAGED_LIST,
   Events: PAGED_LIST,
   EventsTab: LIST,
-  Export: [...BASE, 'submitting', 'offline', 'submit-error'],
+  Export: [...BASE, 'downloading', 'submitting', 'offline', 'submit-error'],
   FinishAccount: FORM,
   FormerOwner: QUERY,
   HeldEmails: LIST,

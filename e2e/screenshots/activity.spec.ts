@@ -1,5 +1,5 @@
 import { addSecondsToInstant, endpoints } from '@hoa/contract';
-import { createCommunity, fillFields, getText, openFromTab, openTab } from '../support';
+import { createCommunity, fillFields, getText, openFromTab, openTab, tapButton } from '../support';
 import {
   captureExtremeContent,
   captureLongList,
@@ -76,3 +76,30 @@ test('Export', async ({ openApp, server }) => {
   await captureExtremeContent(page, 'Export');
   await captureSubmitStates(page, 'Export', endpoints.exportCommunity, 'Download everything');
 });
+
+/** Runs in the page. Playwright can fulfill a request only with its whole body. */
+function stallExportAfter3Megabytes(headers) {
+  const nativeFetch = fetch;
+  globalThis.fetch = async (resource, options) => {
+    if (!String(resource).endsWith('/export')) {
+      return nativeFetch(resource, options);
+    }
+    const body = new ReadableStream({
+      start: (controller) => controller.enqueue(new Uint8Array(3 * 1024 * 1024)),
+    });
+    return new Response(body, { headers });
+  };
+}
+
+for (const [state, headers, expectedText] of [
+  ['downloading', {}, '3 MB so far'],
+  ['downloading-known-size', { 'content-length': '12582912' }, '3 MB of 12 MB'],
+]) {
+  test(`Export, ${state}`, async ({ openApp, server }) => {
+    const page = await openApp((await createCommunity(server)).board);
+    await openExport(page);
+    await page.evaluate(stallExportAfter3Megabytes, headers);
+    await tapButton(page, 'Download everything');
+    await captureWithText(page, expectedText, 'Export', state);
+  });
+}
