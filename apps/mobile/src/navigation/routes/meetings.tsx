@@ -18,7 +18,7 @@ export type MeetingRoutes = {
   MotionEditor: { meetingId: string; motion?: Motion };
   Attendance: { meetingId: string };
   MinutesPreview: { meetingId: string };
-  WithdrawMinutes: { meetingId: string; documentId: string; date: string };
+  WithdrawMinutes: { meeting: MeetingSummary; documentId: string };
 };
 
 export const meetingScreens = (

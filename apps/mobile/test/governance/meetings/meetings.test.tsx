@@ -2,6 +2,7 @@ import { endpoints, parseCalendarDate } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
   chooseMenuAction,
+  chooseOption,
   fillField,
   pickDate,
   pressButton,
@@ -26,10 +27,24 @@ test("creates a meeting in the community's time zone and shows its agenda", asyn
   expect(server.getRequests(endpoints.createMeeting)).toMatchObject([{ date: '2027-03-18T23:00:00.000Z' }]);
 });
 
+test('creates an annual meeting with a title', async () => {
+  const { server } = await launchWithMeeting('Meetings');
+  server.setResponse(endpoints.createMeeting, buildMeeting());
+  await pressButton('New meeting');
+  await chooseOption('Annual');
+  await fillField('Title', 'Spring gathering');
+
+  await pressButtonAndFlush('Create meeting');
+
+  expect(server.getRequests(endpoints.createMeeting)).toMatchObject([
+    { type: 'annual', title: 'Spring gathering' },
+  ]);
+});
+
 test('keeps the date when the location changes', async () => {
   const { server } = await launchWithMeeting('Meeting', { date: '2027-04-01T00:30:00.000Z' });
   server.setResponse(endpoints.updateMeeting);
-  await chooseMenuAction('Manage meeting', 'Change date or place');
+  await chooseMenuAction('Manage meeting', 'Edit meeting');
   await fillField('Where is it?', 'Library');
 
   await pressButtonAndFlush('Save changes');

@@ -27,6 +27,8 @@ export function buildMeeting(fields = {}) {
   return {
     id: MEETING_ID,
     revision: 0,
+    title: '',
+    type: 'board',
     date: '2027-03-18T23:00:00.000Z',
     location: 'Clubhouse',
     status: 'draft',

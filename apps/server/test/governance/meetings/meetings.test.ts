@@ -48,6 +48,21 @@ describe('meetings', () => {
     expect(secondPage).toMatchObject({ items: [{ id: february.id }], nextCursor: null });
   });
 
+  test('a meeting is an untitled board meeting by default', async () => {
+    const { board } = await createCommunityWithResident();
+
+    expect(await createMeeting(board)).toMatchObject({ title: '', type: 'board' });
+  });
+
+  test('an update without a title and a type keeps them', async () => {
+    const { board } = await createCommunityWithResident();
+    const { id: meetingId } = await createMeeting(board, { title: 'Roof vote', type: 'special' });
+
+    await board.call(endpoints.updateMeeting, { meetingId, date: MEETING_DATE, location: 'Library' });
+
+    expect(await getMeeting(board, meetingId)).toMatchObject({ title: 'Roof vote', type: 'special' });
+  });
+
   test("reads a calendar date as 7 PM in the community's time zone", async () => {
     const { board } = await createCommunityWithResident();
 

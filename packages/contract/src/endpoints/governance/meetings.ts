@@ -12,12 +12,15 @@ import {
   previewHashField,
 } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
-import { AGENDA_ITEM_KINDS, MOTION_RESULTS } from '../../rules/governance/meetings';
+import { AGENDA_ITEM_KINDS, MEETING_TYPES, MOTION_RESULTS } from '../../rules/governance/meetings';
 import { LIMITS } from '../../rules/limits';
 import { formatNumber } from '../../rules/text';
 import { reasonField } from '../money/ledger';
 
 export const meetingFields = {
+  title: v.optional(createTextField(LIMITS.titleLength)),
+  /** A new meeting defaults to `board`. */
+  type: v.optional(v.picklist(MEETING_TYPES, 'Choose the kind of meeting.')),
   /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
   date: v.union([instantField, calendarDateField], 'Choose a date and time.'),
   location: v.optional(createTextField(LIMITS.titleLength), ''),
@@ -73,6 +76,9 @@ export type Motion = v.InferOutput<typeof motionSchema>;
 
 const meetingSummarySchema = v.object({
   id: v.string(),
+  /** Empty unless the board has named the meeting. `formatMeetingTitle` supplies the default. */
+  title: v.string(),
+  type: v.picklist(MEETING_TYPES),
   date: v.string(),
   location: v.string(),
   status: v.picklist(['draft', 'published']),
@@ -111,7 +117,7 @@ export type Meeting = v.InferOutput<typeof meetingSchema>;
 
 /** Everything about a meeting that residents may read. */
 const publicMinutesSchema = v.object({
-  ...v.pick(meetingSchema, ['date', 'location', 'attendees', 'minutesText']).entries,
+  ...v.pick(meetingSchema, ['title', 'type', 'date', 'location', 'attendees', 'minutesText']).entries,
   agendaItems: v.array(v.pick(agendaItemSchema, ['id', 'summary', 'note'])),
   motions: v.array(v.omit(motionSchema, ['revision'])),
   /** One sentence that counts the confidential items and motions. Null when there are none. */

@@ -7,6 +7,15 @@ export const DEFAULT_MEETING_TIME: TimeOfDay = '19:00';
 export const MINUTES_CONFLICT_CODE = 'minutes_conflict';
 export const MEETING_PUBLISHED_CODE = 'meeting_published';
 
+export const MEETING_TYPES = ['board', 'annual', 'special'] as const;
+export type MeetingType = (typeof MEETING_TYPES)[number];
+
+export const MEETING_TYPE_LABELS: Record<MeetingType, string> = {
+  board: 'Board',
+  annual: 'Annual',
+  special: 'Special',
+};
+
 /** `custom` is an item that the board added. The server generates the others from open records. */
 export const AGENDA_ITEM_KINDS = ['request', 'event', 'violation', 'overdue_account', 'custom'] as const;
 export type AgendaItemKind = (typeof AGENDA_ITEM_KINDS)[number];
@@ -20,8 +29,12 @@ export const MOTION_RESULT_LABELS: Record<MotionResult, string> = {
   tabled: 'Tabled',
 };
 
-export function formatMeetingTitle(date: Instant, timeZone: string): string {
-  return `${formatInstant(date, timeZone, 'month')} board meeting`;
+/** An empty `title` gives `March board meeting`, `March special meeting` or `2027 annual meeting`. */
+export function formatMeetingTitle(
+  { title, type, date }: { title: string; type: MeetingType; date: Instant },
+  timeZone: string,
+): string {
+  return title || `${formatInstant(date, timeZone, type === 'annual' ? 'year' : 'month')} ${type} meeting`;
 }
 
 /** A generated item is published by title at most, so only a custom item's note can reach residents. */

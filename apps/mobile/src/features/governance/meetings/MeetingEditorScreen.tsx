@@ -4,13 +4,17 @@ import {
   endpoints,
   formatDate,
   formatInstant,
+  formatMeetingTitle,
   formatTimeOfDay,
   getCalendarDate,
   getZonedInstant,
+  MEETING_TYPE_LABELS,
+  MEETING_TYPES,
   meetingFields,
 } from '@hoa/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -21,7 +25,7 @@ import { useUpsert } from '../../../components/forms/use-upsert';
 import { IconRows } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { TextField } from '../../../ui';
+import { ChoiceField, TextField } from '../../../ui';
 
 const AGENDA_EXPLANATION = {
   icon: ListChecks,
@@ -30,7 +34,9 @@ const AGENDA_EXPLANATION = {
     'From open requests, violations not fixed in time, accounts over 60 days overdue and unpublished events.',
 };
 
-const formSchema = v.object({ date: calendarDateField, time: v.string(), location: meetingFields.location });
+const TYPE_OPTIONS = MEETING_TYPES.map((type) => ({ value: type, label: MEETING_TYPE_LABELS[type] }));
+
+const formSchema = v.object({ ...meetingFields, date: calendarDateField, time: v.string() });
 
 export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingEditor'>): ReactNode {
   const meeting = route.params?.meeting;
@@ -45,17 +51,21 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     record: meeting,
     fetchRecord: () => getMeeting({ meetingId: id }),
     getFormValues: (record) => ({
+      title: record?.title ?? '',
+      type: record?.type ?? 'board',
       date: record ? getCalendarDate(record.date, timeZone) : today,
       time: record ? formatInstant(record.date, timeZone, 'timeOfDay') : DEFAULT_MEETING_TIME,
       location: record?.location ?? '',
     }),
     fields: {
+      title: { label: 'Title' },
+      type: { label: 'Kind of meeting', formatValue: (type) => MEETING_TYPE_LABELS[type] },
       date: { label: 'Date', formatValue: (date) => formatDate(date, 'full') },
       time: { label: 'Starts', formatValue: formatTimeOfDay },
       location: { label: 'Where is it?' },
     },
-    async onSubmit({ date, time, location }, baseRevision) {
-      const fields = { date: getZonedInstant(date, time, timeZone), location };
+    async onSubmit({ date, time, ...otherFields }, baseRevision) {
+      const fields = { ...otherFields, date: getZonedInstant(date, time, timeZone) };
       await upsertRecord({
         create: () => createMeeting({ ...fields, id }),
         update: () => updateMeeting({ ...fields, meetingId: id, baseRevision }),
@@ -70,9 +80,19 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
     },
   });
   const { control } = form;
+  const [type = 'board', date, time] = useWatch({ control, name: ['type', 'date', 'time'] });
+  const untitledMeeting = { title: '', type, date: getZonedInstant(date, time, timeZone) };
 
   return (
     <FormScreen form={form} submitLabel={meeting ? 'Save changes' : 'Create meeting'}>
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Kind of meeting"
+        options={TYPE_OPTIONS}
+        columnCount={3}
+        hint={type === 'board' ? undefined : 'A meeting of all the owners.'}
+      />
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />
       <TextField
@@ -80,6 +100,13 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
         name="location"
         label="Where is it?"
         placeholder="Such as the clubhouse"
+        isOptional
+      />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder={formatMeetingTitle(untitledMeeting, timeZone)}
         isOptional
       />
       {meeting === undefined && <IconRows rows={[AGENDA_EXPLANATION]} />}

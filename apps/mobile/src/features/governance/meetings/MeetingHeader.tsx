@@ -35,7 +35,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
   return (
     <>
       <TitleBlock
-        title={formatMeetingTitle(date, timeZone)}
+        title={formatMeetingTitle(meeting, timeZone)}
         subtitle={joinDetails(details)}
         badge={<MeetingStatusBadge meeting={meeting} />}
       />

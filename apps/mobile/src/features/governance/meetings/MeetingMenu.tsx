@@ -12,12 +12,12 @@ import { useMembership } from '../../../session/contexts';
 import { ActionMenu, type MenuAction } from '../../../ui';
 
 export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
-  const { id: meetingId, date, documentId } = meeting;
+  const { id: meetingId, documentId } = meeting;
   const navigation = useNavigation();
   const { timeZone } = useMembership();
   const deleteMeeting = useEndpointMutation(endpoints.deleteMeeting);
   const deleteAction = useDeletion({
-    title: `Delete the ${formatMeetingTitle(date, timeZone)}?`,
+    title: `Delete “${formatMeetingTitle(meeting, timeZone)}”?`,
     message: "Its agenda, notes, minutes and motions go with it. This can't be undone.",
     successMessage: 'Meeting deleted.',
     deleteRecord: () => deleteMeeting({ meetingId }),
@@ -25,7 +25,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
 
   function listActions(): MenuAction[] {
     if (documentId !== null) {
-      const openForm = (): void => navigation.navigate('WithdrawMinutes', { meetingId, documentId, date });
+      const openForm = (): void => navigation.navigate('WithdrawMinutes', { meeting, documentId });
       return [
         { label: 'Withdraw or correct the minutes', icon: EyeOff, isDestructive: true, onPress: openForm },
       ];
@@ -37,7 +37,7 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
         onPress: () => navigation.navigate('AgendaItemEditor', { meetingId }),
       },
       {
-        label: 'Change date or place',
+        label: 'Edit meeting',
         icon: Pencil,
         onPress: () => navigation.navigate('MeetingEditor', { meeting }),
       },

@@ -21,7 +21,7 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
   const time = formatInstant(meeting.date, timeZone, 'weekdayTime');
   return (
     <DatedRow
-      title={formatMeetingTitle(meeting.date, timeZone)}
+      title={formatMeetingTitle(meeting, timeZone)}
       subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
       instant={meeting.date}
       tone={isPublished ? 'neutral' : 'primary'}

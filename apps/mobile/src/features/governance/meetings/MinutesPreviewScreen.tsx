@@ -40,7 +40,7 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
   return (
     <>
       <TitleBlock
-        title={formatMeetingTitle(date, timeZone)}
+        title={formatMeetingTitle(preview, timeZone)}
         subtitle={joinDetails([formatInstant(date, timeZone, 'dateTime'), location])}
       />
       <ConfidentialMentions mentions={preview.confidentialMentions} />

@@ -23,7 +23,8 @@ const EFFECTS = [
 ];
 
 export function WithdrawMinutesScreen({ navigation, route }: ScreenProps<'WithdrawMinutes'>): ReactNode {
-  const { meetingId, documentId, date } = route.params;
+  const { meeting, documentId } = route.params;
+  const { id: meetingId, date } = meeting;
   const { timeZone } = useMembership();
   const { showSuccess } = useFeedback();
   const withdrawMinutes = useEndpointMutation(endpoints.withdrawMinutes);
@@ -32,8 +33,8 @@ export function WithdrawMinutesScreen({ navigation, route }: ScreenProps<'Withdr
     schema: endpoints.withdrawMinutes.request,
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      const meeting = await withdrawMinutes({ meetingId, documentId, reason });
-      updateCachedMeeting({ meetingId }, () => meeting);
+      const withdrawnMeeting = await withdrawMinutes({ meetingId, documentId, reason });
+      updateCachedMeeting({ meetingId }, () => withdrawnMeeting);
       showSuccess('Minutes withdrawn.');
       navigation.goBack();
     },
@@ -46,7 +47,7 @@ export function WithdrawMinutesScreen({ navigation, route }: ScreenProps<'Withdr
       offlineReason="Connect to the internet to withdraw them."
     >
       <TitleBlock
-        title={formatMeetingTitle(date, timeZone)}
+        title={formatMeetingTitle(meeting, timeZone)}
         subtitle={formatInstant(date, timeZone, 'full')}
       />
       <TextField

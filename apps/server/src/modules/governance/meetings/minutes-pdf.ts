@@ -55,16 +55,16 @@ export async function buildMinutesLetter(
   const suffix = variant === 'preview' ? ' (draft)' : publishedSuffix;
   const title = `Minutes of ${formatInstant(date, timeZone, 'long')}${suffix}`;
   const details = [formatInstant(date, timeZone, 'full'), formatInstant(date, timeZone, 'time'), location];
+  const heading =
+    minutes.title === ''
+      ? `Minutes of the ${formatMeetingTitle(minutes, timeZone)}`
+      : `Minutes: ${minutes.title}`;
   const closingText =
     variant === 'preview'
       ? 'This is a draft. The board has not published it.'
       : `Published on ${formatDate(today, 'long')} by the board of ${name}.`;
   const blocks: Block[] = [
-    {
-      type: 'title',
-      text: `Minutes of the ${formatMeetingTitle(date, timeZone)}${suffix}`,
-      subtitle: joinDetails(details),
-    },
+    { type: 'title', text: `${heading}${suffix}`, subtitle: joinDetails(details) },
     ...buildSection('Correction', buildParagraph(minutes.correctionNote)),
     ...buildBody(minutes),
     { type: 'paragraph', style: 'caption', text: closingText },

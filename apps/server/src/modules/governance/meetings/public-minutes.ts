@@ -42,6 +42,8 @@ function describeCorrection({ withdrawnVersions }: Meeting, timeZone: string): s
 /** The confidentiality boundary: the preview and the PDF take their text only from this result. */
 export function buildPublicMinutes(meeting: Meeting, timeZone: string): PublicMinutes {
   return {
+    title: meeting.title,
+    type: meeting.type,
     date: meeting.date,
     location: meeting.location,
     attendees: meeting.attendees,

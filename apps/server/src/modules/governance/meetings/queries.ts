@@ -27,7 +27,7 @@ function selectMeetings(
     and exists (select from withdrawn_minutes where meeting_id = meetings.id)`;
   return database
     .selectFrom('meetings')
-    .select(['meetings.id', 'date', 'location', 'documentId', 'revision'])
+    .select(['meetings.id', 'title', 'type', 'date', 'location', 'documentId', 'revision'])
     .select([status.as('status'), isWithdrawn.as('isWithdrawn')])
     .where('communityId', '=', communityId);
 }

@@ -29,7 +29,7 @@ export async function createMeeting(
   member: Member,
   input: EndpointRequest<typeof endpoints.createMeeting>,
 ): Promise<Meeting> {
-  const { id = randomUUID(), location } = input;
+  const { id = randomUUID(), ...fields } = input;
   const { communityId, userId: createdBy, now } = member;
   const date = toInstant(input.date, member.timeZone);
   const openItems = await listOpenItems(database, member);
@@ -37,7 +37,7 @@ export async function createMeeting(
     if (!(await isRepeatedCreate(transaction, member, 'meetings', input.id))) {
       await transaction
         .insertInto('meetings')
-        .values({ id, communityId, date, location, agendaBuiltAt: now, createdBy, createdAt: now })
+        .values({ ...fields, id, communityId, date, agendaBuiltAt: now, createdBy, createdAt: now })
         .execute();
       await createAgenda(transaction, member, id, openItems);
     }
@@ -49,9 +49,9 @@ export function updateMeeting(
   database: Database,
   member: Member,
   meetingId: string,
-  { date, location, baseRevision }: EndpointRequest<typeof endpoints.updateMeeting>,
+  { baseRevision, ...fields }: EndpointRequest<typeof endpoints.updateMeeting>,
 ): Promise<void> {
-  const changes = { date: toInstant(date, member.timeZone), location };
+  const changes = { ...fields, date: toInstant(fields.date, member.timeZone) };
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
     await assertNoEditConflict(transaction, 'meetings', { id: meetingId, baseRevision, changes });

@@ -1,4 +1,4 @@
-import { formatNames, MOTION_RESULT_LABELS } from '@hoa/contract';
+import { formatNames, MEETING_TYPE_LABELS, MOTION_RESULT_LABELS } from '@hoa/contract';
 import { formatBoolean } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
 import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
@@ -11,6 +11,8 @@ const meetingExport = defineCsvExport({
   selectRows: (database) => database.selectFrom('meetings').selectAll().select(meetingTime).orderBy('date'),
   columns: {
     Meeting: (row) => row.meetingTime,
+    Title: (row) => row.title,
+    Type: (row) => MEETING_TYPE_LABELS[row.type],
     Location: (row) => row.location,
     Present: (row) => formatNames(row.attendees),
     Published: (row) => formatBoolean(row.documentId !== null),
