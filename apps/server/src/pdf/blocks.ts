@@ -1,4 +1,5 @@
 import { createSpace, keepWithNext, layOutCells, type Box } from './boxes';
+import { layOutCharts } from './charts';
 import { layOutAddress, layOutDetails, layOutHighlight } from './details';
 import type { Block, ListItem } from './letter';
 import { layOutPhotos } from './photos';
@@ -57,6 +58,10 @@ export function layOutBlock(document: Document, block: Block): Box[] {
       return [...layOutDetails(document, block.details), createSpace(SPACING.small)];
     case 'highlight':
       return [layOutHighlight(document, block.details), createSpace(SPACING.medium)];
+    case 'charts':
+      return [layOutCharts(document, block.charts), createSpace(SPACING.medium)];
+    case 'pageBreak':
+      return [{ height: 0, startsPage: true }];
     case 'table':
       return layOutTable(document, block);
     case 'photos':

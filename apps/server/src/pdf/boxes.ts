@@ -8,6 +8,7 @@ export interface Box {
   /** Absent for vertical space, which is dropped at the top of a page. */
   draw?: (top: number) => void;
   keepsWithNext?: boolean;
+  startsPage?: boolean;
   /** Drawn above this box when it starts a page. */
   repeatedHeader?: Box;
 }

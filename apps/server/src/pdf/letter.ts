@@ -16,13 +16,36 @@ export interface TableColumn {
   align?: 'left' | 'right';
 }
 
+/** A `heading` starts a group of rows, and has one cell as wide as the table. A `total` ends the group. */
+export type TableRow = string[] | { style: 'heading' | 'total'; cells: string[] };
+
 export interface TableBlock {
   type: 'table';
   columns: TableColumn[];
-  rows: string[][];
+  rows: TableRow[];
   /** A last row in bold. */
   totalRow?: string[];
+  /** Uses smaller type and less space, for a table of many rows. */
+  isCompact?: boolean;
 }
+
+/** Has room for six `bars`. */
+export interface BarChart {
+  type: 'bars';
+  title: string;
+  bars: { label: string; amountCents: number }[];
+  emptyText: string;
+}
+
+/** Stacks one amount for each of at most two `seriesLabels`. */
+export interface ColumnChart {
+  type: 'columns';
+  title: string;
+  seriesLabels: string[];
+  columns: { label: string; amountsCents: number[] }[];
+}
+
+export type Chart = BarChart | ColumnChart;
 
 export interface PhotosBlock {
   type: 'photos';
@@ -41,6 +64,9 @@ export type Block =
   | { type: 'details'; details: Detail[] }
   /** A tinted box with the letter's key values side by side in large type. */
   | { type: 'highlight'; details: Detail[] }
+  /** Charts of equal width, side by side. */
+  | { type: 'charts'; charts: Chart[] }
+  | { type: 'pageBreak' }
   | TableBlock
   | PhotosBlock;
 

@@ -27,8 +27,10 @@ export function paginateBoxes(boxes: Box[]): Box[][] {
   const pages = [page];
   for (const group of groupBoxes(boxes)) {
     const firstVisibleBox = group.find((box) => box.draw !== undefined);
-    if (firstVisibleBox !== undefined && sumHeights(page) + sumHeights(group) > CONTENT_HEIGHT) {
-      page = firstVisibleBox.repeatedHeader ? [firstVisibleBox.repeatedHeader] : [];
+    const isOverflowing =
+      firstVisibleBox !== undefined && sumHeights(page) + sumHeights(group) > CONTENT_HEIGHT;
+    if (isOverflowing || group.some((box) => box.startsPage)) {
+      page = firstVisibleBox?.repeatedHeader ? [firstVisibleBox.repeatedHeader] : [];
       pages.push(page);
     }
     page.push(...group);

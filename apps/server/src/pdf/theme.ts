@@ -10,6 +10,7 @@ export const COLORS = {
   text: '#15201B',
   textMuted: '#56625C',
   primary: '#14634B',
+  primaryLight: '#9CCDB6',
   primarySoft: '#E0EFE7',
   hero: '#103F32',
   border: '#D5D8D0',
@@ -36,4 +37,8 @@ export const TEXT_STYLES = {
   tableHeader: { weight: 'bold', size: 9, lineHeight: 13, color: COLORS.hero },
   tableCell: { weight: 'regular', size: 9.5, lineHeight: 13, color: COLORS.text },
   tableTotal: { weight: 'bold', size: 9.5, lineHeight: 13, color: COLORS.text },
+  tableHeading: { weight: 'bold', size: 9.5, lineHeight: 13, color: COLORS.primary },
+  compactCell: { weight: 'regular', size: 8.5, lineHeight: 12, color: COLORS.text },
+  compactTotal: { weight: 'bold', size: 8.5, lineHeight: 12, color: COLORS.text },
+  axis: { weight: 'regular', size: 8, lineHeight: 11, color: COLORS.textMuted },
 } as const satisfies Record<string, TextStyle>;

@@ -24,7 +24,17 @@ function listBlockTexts(block: Block): string[] {
     case 'highlight':
       return listDetailTexts(block.details);
     case 'table':
-      return [...block.columns.map(({ label }) => label), ...block.rows.flat(), ...(block.totalRow ?? [])];
+      return [
+        ...block.columns.map(({ label }) => label),
+        ...block.rows.flatMap((row) => (Array.isArray(row) ? row : row.cells)),
+        ...(block.totalRow ?? []),
+      ];
+    case 'charts':
+      return block.charts.flatMap((chart) =>
+        chart.type === 'bars' ? chart.bars.map(({ label }) => label) : [],
+      );
+    case 'pageBreak':
+      return [];
     case 'photos':
       return block.photos.map(({ caption }) => caption);
   }
