@@ -12,6 +12,7 @@ import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
 import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
 import { expenseRoutes } from './modules/money/expenses/routes';
+import { financialReportRoutes } from './modules/money/financial-reports/routes';
 import { glAccountRoutes } from './modules/money/gl-accounts/routes';
 import { ledgerRoutes } from './modules/money/ledger/routes';
 import { otherIncomeRoutes } from './modules/money/other-income/routes';
@@ -19,6 +20,7 @@ import { payLinkRoutes } from './modules/money/pay-links/routes';
 import { paymentMoveRoutes } from './modules/money/payment-moves/routes';
 import { registerWebhookRoute } from './modules/money/payment-webhooks/routes';
 import { paymentRoutes } from './modules/money/payments/routes';
+import { processorTransactionRoutes } from './modules/money/processor-transactions/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
 import { statementRoutes } from './modules/money/statements/routes';
 import { vendorRoutes } from './modules/money/vendors/routes';
@@ -66,6 +68,7 @@ export const routes: Route[] = [
   ...eventRoutes,
   ...expenseRoutes,
   ...exportRoutes,
+  ...financialReportRoutes,
   ...glAccountRoutes,
   ...joinRequestRoutes,
   ...ledgerRoutes,
@@ -78,6 +81,7 @@ export const routes: Route[] = [
   ...paymentRoutes,
   ...paymentMoveRoutes,
   registerWebhookRoute,
+  ...processorTransactionRoutes,
   ...reminderRoutes,
   ...requestRoutes,
   ...rosterImportRoutes,

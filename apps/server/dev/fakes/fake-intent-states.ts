@@ -3,15 +3,14 @@ import type {
   ConfirmedPayment,
   FailureCause,
   PaymentState,
-  ProcessorReversal,
   SetupState,
 } from '../../src/interfaces/payment-processor';
-import type { FakeIntent } from './fake-intent-store';
+import type { FakeIntent, FakeReversal } from './fake-intent-store';
 import { describeTestNumber, TEST_NUMBERS } from './test-payment-methods';
 
 const SECONDS_PER_DAY = 24 * 60 * 60;
-const BANK_SETTLEMENT_SECONDS = 4 * SECONDS_PER_DAY;
-const BANK_RETURN_SECONDS = 7 * SECONDS_PER_DAY;
+export const BANK_SETTLEMENT_SECONDS = 4 * SECONDS_PER_DAY;
+export const BANK_RETURN_SECONDS = 7 * SECONDS_PER_DAY;
 const CARD_DECLINE_MESSAGE = 'Your card was declined.';
 
 const DECLINES: Record<string, { cause: FailureCause; message: string }> = {
@@ -83,15 +82,16 @@ export function isFakeMethodUsable(
   return !isCanceled && !hasEndedMandate;
 }
 
-export function listFakeReversals(paymentRef: string, intent: FakeIntent, now: Instant): ProcessorReversal[] {
+export function listFakeReversals(paymentRef: string, intent: FakeIntent, now: Instant): FakeReversal[] {
   const { confirmation, amountCents, reversals } = intent;
-  const isReturned =
-    confirmation?.testNumber === TEST_NUMBERS.returnedBank &&
-    addSecondsToInstant(confirmation.confirmedAt, BANK_RETURN_SECONDS) <= now;
-  return isReturned
+  if (confirmation?.testNumber !== TEST_NUMBERS.returnedBank) {
+    return reversals;
+  }
+  const createdAt = addSecondsToInstant(confirmation.confirmedAt, BANK_RETURN_SECONDS);
+  return createdAt <= now
     ? [
         ...reversals,
-        { reversalRef: `return_${paymentRef}`, type: 'return', amountCents, isReinstated: false },
+        { reversalRef: `return_${paymentRef}`, type: 'return', amountCents, isReinstated: false, createdAt },
       ]
     : reversals;
 }

@@ -28,6 +28,9 @@ interface NewFakeIntent extends Partial<DebitReference> {
   hostedPage?: Pick<NewHostedPayment, 'description' | 'successUrl' | 'cancelUrl'>;
 }
 
+/** A refund that an earlier version stored has no `createdAt`. */
+export type FakeReversal = ProcessorReversal & { createdAt?: Instant };
+
 export interface FakeIntent extends NewFakeIntent {
   /** For a setup, true once its method is detached. */
   isCanceled: boolean;
@@ -36,12 +39,14 @@ export interface FakeIntent extends NewFakeIntent {
   /** The time of the latest confirmation or refund. */
   lastActiveAt?: Instant;
   confirmation: { testNumber: string; confirmedAt: Instant } | null;
-  reversals: ProcessorReversal[];
+  reversals: FakeReversal[];
 }
 
 interface FakeIntentStore {
   insertIntent(ref: string, fields: NewFakeIntent): Promise<void>;
-  listActiveIntents(filter: ActivityFilter): Promise<{ ref: string; intent: FakeIntent }[]>;
+  listActiveIntents(
+    filter: ActivityFilter & { communityId?: string },
+  ): Promise<{ ref: string; intent: FakeIntent }[]>;
   getIntent(ref: string): Promise<FakeIntent>;
   /** Applies the changes that `getChanges` returns, atomically, and returns the result. */
   updateIntent(ref: string, getChanges: (intent: FakeIntent) => Partial<FakeIntent>): Promise<FakeIntent>;
@@ -82,11 +87,13 @@ export function createFakeIntentStore(database: Database): FakeIntentStore {
   return {
     getIntent,
     updateIntent,
-    async listActiveIntents({ accountRef, since }) {
+    async listActiveIntents({ accountRef, since, communityId }) {
       await createTableOnce();
+      const isInCommunity = sql`(select community_id from payment_attempts where payment_ref = ref) = ${communityId}`;
       const { rows } = await sql<{ ref: string; intent: FakeIntent }>`
         select ref, intent from fake_processor.intents
         where intent->>'accountRef' = ${accountRef} and intent->>'lastActiveAt' >= ${since}
+          and ${communityId === undefined ? sql`true` : isInCommunity}
       `.execute(database);
       return rows;
     },

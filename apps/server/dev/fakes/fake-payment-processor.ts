@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { sumCents } from '@hoa/contract';
+import { addSecondsToInstant, sumCents, type Instant } from '@hoa/contract';
 import { pick, sortBy } from 'es-toolkit';
 import type { Database } from '../../src/db/connection';
 import type { Clock } from '../../src/interfaces/clock';
@@ -10,6 +10,7 @@ import {
   type PaymentState,
   type SetupState,
 } from '../../src/interfaces/payment-processor';
+import { BALANCE_EFFECT_SECONDS, listFakeBalanceTransactions } from './fake-balance';
 import {
   getFakePaymentState,
   getFakeSetupState,
@@ -34,6 +35,7 @@ export interface FakePaymentProcessor extends PaymentProcessor {
 function addRefund(
   intent: FakeIntent,
   { amountCents, idempotencyKey }: { amountCents: number; idempotencyKey: string },
+  createdAt: Instant,
 ): Partial<FakeIntent> {
   if (intent.reversals.some((reversal) => reversal.idempotencyKey === idempotencyKey)) {
     return {};
@@ -45,7 +47,7 @@ function addRefund(
     );
   }
   const refund = { reversalRef: `refund_${randomUUID()}`, amountCents, idempotencyKey, isReinstated: false };
-  return { reversals: [...intent.reversals, { ...refund, type: 'refund' }] };
+  return { reversals: [...intent.reversals, { ...refund, type: 'refund', createdAt }] };
 }
 
 function getHostedUrl(hostedRef: string, cancelUrl: string): string {
@@ -137,7 +139,7 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
 
     async createRefund({ paymentRef }, refund) {
       await store.updateIntent(paymentRef, (intent) => ({
-        ...addRefund(intent, refund),
+        ...addRefund(intent, refund, clock.getNow()),
         lastActiveAt: clock.getNow(),
       }));
     },
@@ -146,6 +148,14 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
     async listReversedPaymentRefs(filter) {
       const rows = await store.listActiveIntents(filter);
       return rows.filter(({ intent }) => intent.reversals.length > 0).map(({ ref }) => ref);
+    },
+
+    async listBalanceTransactions(filter) {
+      const since = addSecondsToInstant(filter.since, -BALANCE_EFFECT_SECONDS);
+      const intents = await store.listActiveIntents({ ...filter, since });
+      return listFakeBalanceTransactions(intents, clock.getNow()).filter(
+        (item) => item.createdAt >= filter.since,
+      );
     },
 
     parseWebhook: () => ({ type: 'invalid_signature' }),

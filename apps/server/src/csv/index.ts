@@ -1,5 +1,6 @@
 export {
   createCsvResponse,
+  CSV_CONTENT_TYPE,
   formatBoolean,
   formatCsvFile,
   formatCsvRecords,

@@ -3,6 +3,8 @@ import type { FileResponse } from '../http/file-transfer';
 
 const CENTS_PER_DOLLAR = 100;
 
+export const CSV_CONTENT_TYPE = 'text/csv; charset=utf-8';
+
 /** Papa Parse's default pattern misses a formula that contains a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
@@ -37,5 +39,5 @@ export function createCsvResponse<Row>(
 ): FileResponse {
   const records = rows.map((row) => Object.values(columns).map((getCell) => getCell(row)));
   const content = Buffer.from(formatCsvFile(Object.keys(columns), records));
-  return { fileName, contentType: 'text/csv; charset=utf-8', content };
+  return { fileName, contentType: CSV_CONTENT_TYPE, content };
 }

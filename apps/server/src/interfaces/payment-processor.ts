@@ -1,5 +1,11 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { CalendarDate, Instant, OnlinePaymentMethod, ReversalType } from '@hoa/contract';
+import type {
+  CalendarDate,
+  Instant,
+  OnlinePaymentMethod,
+  ProcessorTransactionType,
+  ReversalType,
+} from '@hoa/contract';
 
 /** The processor refused a call and did nothing. After any other error the outcome is unknown. */
 export class ProcessorRejectionError extends Error {}
@@ -158,9 +164,36 @@ export interface ReversalOperations {
   listReversedPaymentRefs(filter: ActivityFilter): Promise<string[]>;
 }
 
+/** One change of the money that the processor holds for an association. */
+export interface BalanceTransaction {
+  transactionRef: string;
+  /** `payment` covers every payment on the account, also one that this app did not start. */
+  type: ProcessorTransactionType;
+  /** The payment or the payout that it belongs to. */
+  sourceRef: string | null;
+  createdAt: Instant;
+  /** For a payout and its failure, the day on which the payout is due at the bank. */
+  arrivalDate?: CalendarDate;
+  /** The balance changes by `amountCents` less `feeCents`. Either can be negative. */
+  amountCents: number;
+  feeCents: number;
+  description: string;
+}
+
+export interface BalanceOperations {
+  /** Those created at or after `since`, oldest first. `communityId` selects its part of the default account. */
+  listBalanceTransactions(filter: ActivityFilter & { communityId: string }): Promise<BalanceTransaction[]>;
+}
+
 /** Never call these inside a transaction: a slow processor would hold every pooled connection. */
 export interface PaymentProcessor
-  extends AccountOperations, PaymentOperations, HostedPaymentOperations, SetupOperations, ReversalOperations {
+  extends
+    AccountOperations,
+    PaymentOperations,
+    HostedPaymentOperations,
+    SetupOperations,
+    ReversalOperations,
+    BalanceOperations {
   publishableKey: string;
   /** The account of a community that has connected none; null when the processor requires onboarding. */
   defaultAccountRef: string | null;

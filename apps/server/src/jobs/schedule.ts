@@ -3,6 +3,7 @@ import { runDailyReportJob } from '../modules/governance/daily-reports';
 import { runAutopayJob } from '../modules/money/autopay';
 import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
 import { runPaymentReconciliationJob } from '../modules/money/payments';
+import { runProcessorSyncJob } from '../modules/money/processor-transactions';
 import { runReminderJob } from '../modules/money/reminders';
 import { deleteExpiredTokens } from '../modules/people/auth';
 import { deleteUnclaimedAttachments } from '../modules/platform/attachments';
@@ -22,6 +23,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['dues', runDuesJob],
   ['payment-reconciliation', runPaymentReconciliationJob],
   ['autopay', runAutopayJob],
+  ['processor-sync', runProcessorSyncJob],
   ['late-fees', runLateFeeJob],
   ['reminders', runReminderJob],
   ['request-closing', runRequestClosingJob],

@@ -12,6 +12,7 @@ import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
 import { expenseEndpoints } from './money/expenses';
+import { financialReportEndpoints } from './money/financial-reports';
 import { glAccountEndpoints } from './money/gl-accounts';
 import { ledgerEndpoints } from './money/ledger';
 import { otherIncomeEndpoints } from './money/other-income';
@@ -19,6 +20,7 @@ import { payLinkEndpoints } from './money/pay-links';
 import { paymentMoveEndpoints } from './money/payment-moves';
 import { offlinePaymentEndpoints } from './money/payments/offline-payments';
 import { onlinePaymentEndpoints } from './money/payments/online-payments';
+import { processorTransactionEndpoints } from './money/processor-transactions';
 import { reminderEndpoints } from './money/reminders';
 import { statementEndpoints } from './money/statements';
 import { vendorEndpoints } from './money/vendors';
@@ -62,6 +64,7 @@ export const endpoints = {
   ...eventEndpoints,
   ...expenseEndpoints,
   ...exportEndpoints,
+  ...financialReportEndpoints,
   ...glAccountEndpoints,
   ...joinRequestEndpoints,
   ...ledgerEndpoints,
@@ -75,6 +78,7 @@ export const endpoints = {
   ...otherIncomeEndpoints,
   ...payLinkEndpoints,
   ...paymentMoveEndpoints,
+  ...processorTransactionEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,
   ...rosterImportEndpoints,

@@ -1,6 +1,7 @@
 import Stripe from 'stripe';
 import type { PaymentProcessor } from '../../interfaces/payment-processor';
 import { createAccountOperations } from './accounts';
+import { createBalanceOperations } from './balance-transactions';
 import { createHostedPaymentOperations } from './checkout';
 import { createPaymentOperations } from './payments';
 import { createReversalOperations } from './reversals';
@@ -28,6 +29,7 @@ export function createStripePaymentProcessor(options: StripeOptions): PaymentPro
     ...createHostedPaymentOperations(stripe),
     ...createSetupOperations(stripe),
     ...createReversalOperations(stripe),
+    ...createBalanceOperations(stripe),
     parseWebhook: (body, headers) => parseWebhook(body, headers, { webhookSecret, isLiveMode }),
   };
 }

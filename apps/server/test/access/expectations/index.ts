@@ -4,6 +4,7 @@ import { accountingExpectations } from './accounting';
 import { accountExpectations } from './accounts';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
+import { financialReportExpectations } from './financial-reports';
 import { moneyExpectations } from './money';
 import { unitExpectations } from './units';
 import { violationExpectations } from './violations';
@@ -13,6 +14,7 @@ const expectations = {
   ...accountExpectations,
   ...boardExpectations,
   ...communityExpectations,
+  ...financialReportExpectations,
   ...moneyExpectations,
   ...unitExpectations,
   ...violationExpectations,

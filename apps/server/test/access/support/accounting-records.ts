@@ -6,7 +6,7 @@ import {
   createOtherIncome,
   setUpAccounting,
 } from '../../../dev/accounting-factories';
-import { recordCheck } from '../../support';
+import { recordCheck, runJob } from '../../support';
 import { getToday, PHOTO_FILE } from './records';
 
 export const ACCOUNTING_SETUP = {
@@ -20,6 +20,11 @@ export const ACCOUNTING_SETUP = {
 async function createReturn(unit, reason) {
   const check = await recordCheck(unit, { amountCents: 700, receivedOn: ACCOUNTING_SETUP.startDate });
   return unit.community.board.call(endpoints.reversePayment, { entryId: check.id, reason });
+}
+
+async function getPayoutId({ server, board }) {
+  await runJob(server, 'processor-sync');
+  return (await board.call(endpoints.listProcessorTransactions, { filter: 'payouts' })).items[0].id;
 }
 
 /** Sets up accounting, and creates each of its records with the text `memo`. Every list gets two items. */
@@ -47,6 +52,7 @@ export async function createAccountingRecords(unit, memo) {
     bankTransferId: (await createBankTransfer(accounting, { transferredOn: today, memo })).id,
     depositId: (await createDeposit(accounting, [await createCheck()], { depositedOn: today, memo })).id,
     undepositedPaymentId: (await createCheck()).id,
+    processorTransactionId: await getPayoutId(unit.community),
     returnId: (await createReturn(unit, memo)).id,
   };
 }

@@ -16,6 +16,7 @@ const TABLES_WITHOUT_CSV = {
   autopayExceptions: 'Prevents duplicate e-mails',
   paymentAccounts: 'Holds only a processor reference and its status',
   paymentSettings: 'The activity log has each change of the payment methods',
+  processorSyncs: "How far the processor's activity has been read",
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   heldNotifications: 'E-mails that wait for the daily limit',
   emailLimitExemptions: 'Marks a community without a daily e-mail limit',

@@ -10,15 +10,13 @@ const KEYS = {
 };
 const SERVER_ERROR = { statusCode: 500, body: { error: { type: 'api_error', message: 'Injected failure' } } };
 
-/** Replaces each id along the dotted `fieldPath` with a copy of its object. */
-function expandField(state, object, fieldPath) {
-  let parent = object;
-  for (const fieldName of fieldPath.split('.')) {
-    if (!parent[fieldName]) {
-      return;
-    }
-    parent[fieldName] = structuredClone(state.objects.get(parent[fieldName]));
-    parent = parent[fieldName];
+/** Replaces each id along a path of field names with a copy of its object. `data` stands for each item of a list. */
+function expandField(state, object, [fieldName, ...nestedNames]) {
+  if (fieldName === 'data') {
+    object.data.forEach((item) => expandField(state, item, nestedNames));
+  } else if (object[fieldName]) {
+    object[fieldName] = structuredClone(state.objects.get(object[fieldName]));
+    expandField(state, object[fieldName], nestedNames);
   }
 }
 
@@ -27,7 +25,7 @@ function runHandler(state, handler, request) {
     const body = structuredClone(handler(request));
     for (const [name, fieldPath] of Object.entries(request.fields)) {
       if (name.startsWith('expand[')) {
-        expandField(state, body, fieldPath);
+        expandField(state, body, fieldPath.split('.'));
       }
     }
     return { statusCode: 200, body };

@@ -103,5 +103,6 @@ export function createStripeRoutes(state) {
       }),
     'GET /v1/refunds': (request) => getPage('refund', request),
     'GET /v1/disputes': (request) => getPage('dispute', request),
+    'GET /v1/balance_transactions': (request) => getPage('balance_transaction', request),
   };
 }

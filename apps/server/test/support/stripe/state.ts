@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { describeTestNumber, TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
+import { createStripeBalance } from './balance';
 
+const DISPUTE_FEE_CENTS = 1500;
 const CARD_ERROR = { type: 'card_error', code: 'card_declined', message: 'Your card was declined.' };
 const BANK_ERROR = {
   type: 'card_error',
@@ -53,6 +55,8 @@ export function createStripeState(getNow) {
     objects.set(id, { id, created: getUnixTime(getNow()) + objects.size, ...fields });
     return objects.get(id);
   }
+
+  const balance = createStripeBalance({ objects, createObject, listObjects });
 
   function updateObject(id, eventType, changes = {}) {
     const object = Object.assign(objects.get(id), changes);
@@ -106,6 +110,7 @@ export function createStripeState(getNow) {
     if (testNumber in ERRORS_BY_TEST_NUMBER) {
       return failPayment(paymentRef, ERRORS_BY_TEST_NUMBER[testNumber]);
     }
+    balance.addCharge(intent);
     return advancePayment(paymentRef, details.type === 'card' ? 'succeeded' : 'processing');
   }
 
@@ -120,6 +125,7 @@ export function createStripeState(getNow) {
   }
 
   return {
+    ...balance,
     objects,
     events,
     createObject,
@@ -156,7 +162,10 @@ export function createStripeState(getNow) {
         url: null,
       }),
     settleBankDebit: (paymentRef) => advancePayment(paymentRef, 'succeeded'),
-    failBankDebit: (paymentRef, errorFields) => failPayment(paymentRef, { ...BANK_ERROR, ...errorFields }),
+    failBankDebit(paymentRef, errorFields) {
+      balance.addChargeFailure(objects.get(paymentRef));
+      return failPayment(paymentRef, { ...BANK_ERROR, ...errorFields });
+    },
     cancelPayment(paymentRef) {
       if (findSession(paymentRef) !== undefined) {
         throw new StripeErrorResponse(400, { code: 'payment_intent_created_by_checkout' });
@@ -206,20 +215,31 @@ export function createStripeState(getNow) {
         metadata,
         status: 'succeeded',
       };
-      return updateObject(createObject('re', { object: 'refund', ...fields }).id, 'refund.created');
+      const refund = createObject('re', { object: 'refund', ...fields });
+      balance.addBalanceTransaction(refund, 'refund', -amount);
+      return updateObject(refund.id, 'refund.created');
     },
-    failRefund: (refundRef) => updateObject(refundRef, 'refund.failed', { status: 'failed' }),
+    failRefund(refundRef) {
+      const refund = updateObject(refundRef, 'refund.failed', { status: 'failed' });
+      balance.addBalanceTransaction(refund, 'refund_failure', refund.amount);
+      return refund;
+    },
 
     createDispute(paymentRef, { isInquiry = false } = {}) {
       const { account, amount, payment_method: methodRef } = objects.get(paymentRef);
       endMandate(methodRef);
       const dispute = createObject('du', { object: 'dispute', account, amount, payment_intent: paymentRef });
-      const changes = { balance_transactions: isInquiry ? [] : [{ amount: -amount }] };
+      const changes = {
+        balance_transactions: isInquiry
+          ? []
+          : [balance.addBalanceTransaction(dispute, 'dispute', -amount, { fee: DISPUTE_FEE_CENTS })],
+      };
       return updateObject(dispute.id, 'charge.dispute.created', changes);
     },
     winDispute(disputeRef) {
-      const { amount } = objects.get(disputeRef);
-      const changes = { balance_transactions: [{ amount: -amount }, { amount }] };
+      const dispute = objects.get(disputeRef);
+      const reinstatement = balance.addBalanceTransaction(dispute, 'dispute_reversal', dispute.amount);
+      const changes = { balance_transactions: [...dispute.balance_transactions, reinstatement] };
       return updateObject(disputeRef, 'charge.dispute.funds_reinstated', changes);
     },
   };

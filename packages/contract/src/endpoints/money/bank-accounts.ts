@@ -35,6 +35,8 @@ const bankOverviewSchema = v.object({
   /** The total of all bank accounts at the end of each recent month, and today. */
   history: v.array(v.object({ date: v.string(), balanceCents: v.number() })),
   undeposited: v.nullable(undepositedSummarySchema),
+  /** What the processor holds, and how many of its rows need a review. Null without online payments. */
+  processor: v.nullish(v.object({ balanceCents: v.number(), reviewCount: v.number() })),
   /** True after a mid-year start, until the totals so far are entered or a month is closed. */
   needsPriorTotals: v.boolean(),
 });

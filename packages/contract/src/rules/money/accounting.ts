@@ -72,6 +72,8 @@ export const JOURNAL_RECORD_TYPES = [
   'other_income',
   'deposit',
   'bank_transfer',
+  'processor_transaction',
+  'opening_processor_balance',
 ] as const;
 export type JournalRecordType = (typeof JOURNAL_RECORD_TYPES)[number];
 

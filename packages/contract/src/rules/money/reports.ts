@@ -41,6 +41,11 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${formatDate(startDate, isOneYear ? 'short' : 'medium')} – ${formatDate(endDate, 'medium')}`;
 }
 
+/** Returns the name of a report's file, without the extension. */
+export function getReportFileTitle(reportName: string, { startDate, endDate }: DateRange): string {
+  return `${reportName} ${startDate} to ${endDate}`;
+}
+
 /** Returns the name of a statement's PDF file, without the extension. */
 export function getStatementTitle({
   unitLabel,

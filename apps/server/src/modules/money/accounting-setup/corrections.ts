@@ -20,6 +20,7 @@ import { recordAuditEvent } from '../../platform/audit-log';
 import { hasBankRecordsBefore } from '../bank-records';
 import { lockJournal, type JournalScope } from '../journal';
 import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
+import { postProcessorHistory } from '../processor-transactions';
 import { upsertVendor } from '../vendors';
 import { assertStartNotInFuture, describeStart } from './creation';
 import { postOpeningEntry, setUndepositedPayments } from './opening-entries';
@@ -144,6 +145,7 @@ export function updateAccountingSetup(
           : [previous.startDate, setup.startDate];
       await postOpeningReceivables(journal);
       await postLedgerPeriod(journal, { startDate, endDate });
+      await postProcessorHistory(journal, startDate);
     }
     if (setup.revision !== previous.revision) {
       await recordAuditEvent(

@@ -19,6 +19,7 @@ import { insertExpense } from '../expenses';
 import { insertBuiltInChart } from '../gl-accounts';
 import { lockJournal, takeExclusiveJournalLock, type JournalScope } from '../journal';
 import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
+import { postProcessorHistory } from '../processor-transactions';
 import { postOpeningEntry, setUndepositedPayments } from './opening-entries';
 import { getAccountingSetup } from './queries';
 
@@ -100,6 +101,7 @@ async function insertSetup(
   await postOpeningReceivables(journal);
   await setUndepositedPayments(journal, undepositedPaymentIds);
   await postLedgerPeriod(journal, { startDate });
+  await postProcessorHistory(journal, startDate);
   await recordAuditEvent(
     transaction,
     member,

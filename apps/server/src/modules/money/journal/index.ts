@@ -20,7 +20,7 @@
 //
 // What happened before `startDate` posts on the day before it, against the fund balance instead of a bank account or
 // category. Every earlier online payment opens the processor balance that way, so the processor's earlier fees and
-// payouts must lower it that way. `updateAccountingSetup` can move `startDate` until a line is cleared.
+// payouts lower it that way. `updateAccountingSetup` can move `startDate` until a line is cleared.
 
 export { getClearingState } from './clearing';
 export { describedLines, formatLineTitle, selectJournalLines, type JournalLine } from './lines';
@@ -34,4 +34,4 @@ export {
   takeSharedJournalLock,
   type JournalScope,
 } from './scope';
-export { listAccountTotals, listReceivableBalances } from './totals';
+export { listAccountTotals, listReceivableBalances, type AccountTotal } from './totals';

@@ -79,6 +79,22 @@ const RECORD_DESCRIPTIONS: Record<JournalRecordType, RawBuilder<unknown>> = {
       null::text, null::uuid
     from bank_transfers where id = entries.record_id
   `,
+  processor_transaction: sql`
+    select
+      case type
+        when 'payout' then 'Stripe payout'
+        when 'payout_failure' then 'Returned Stripe payout'
+        when 'other' then 'Stripe item'
+        else 'Stripe fee'
+      end,
+      case when type in ('fee', 'other') then description else '' end,
+      null::text,
+      (select unit_id from ledger_entries where payment_ref = source_ref)
+    from processor_transactions where id = entries.record_id
+  `,
+  opening_processor_balance: sql`
+    select 'Starting balance'::text, 'Earlier Stripe fees and payouts'::text, null::text, null::uuid
+  `,
 };
 
 /** PostgreSQL runs only the branch of the entry's own type. */

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
 import type { GlAccountType } from '../../../db/schema';
 
-interface AccountTotal {
+export interface AccountTotal {
   glAccountId: string;
   name: string;
   type: GlAccountType;

@@ -78,6 +78,34 @@ const journalExport = defineCsvExport({
   },
 });
 
+const processorExport = defineCsvExport({
+  entryPath: 'Accounting/Stripe activity.csv',
+  table: 'processorTransactions',
+  selectRows: (database) =>
+    database
+      .selectFrom('processorTransactions')
+      .leftJoin('glAccounts', 'glAccounts.id', 'processorTransactions.glAccountId')
+      .selectAll('processorTransactions')
+      .select([
+        'glAccounts.name as glAccountName',
+        selectBankAccountName('bankAccountId').as('bankAccountName'),
+      ])
+      .orderBy('occurredOn')
+      .orderBy('sequenceNumber'),
+  columns: {
+    Date: (row) => row.occurredOn,
+    Type: (row) => formatEnumValue(row.type),
+    Description: (row) => row.description,
+    Amount: (row) => toDollars(row.amountCents),
+    Fee: (row) => toDollars(row.feeCents),
+    'Bank account': (row) => row.bankAccountName,
+    Category: (row) => row.glAccountName,
+    Canceled: (row) => formatBoolean(row.isCanceled),
+    'Stripe ID': (row) => row.transactionRef,
+    'Payment or payout ID': (row) => row.sourceRef,
+  },
+});
+
 const closedMonthExport = defineCsvExport({
   entryPath: 'Accounting/Closed months.csv',
   table: 'closedMonths',
@@ -116,6 +144,7 @@ export const ACCOUNTING_EXPORTS = [
   glAccountExport,
   bankAccountExport,
   journalExport,
+  processorExport,
   closedMonthExport,
   vendorExport,
 ];

@@ -1,0 +1,94 @@
+import {
+  calendarDateField,
+  type LineFilter,
+  type Page,
+  type PageRequest,
+  type ReportLine,
+} from '@hoa/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { isAnyOf } from '../../../db/expressions';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
+import type { DB, GlAccountType } from '../../../db/schema';
+import { NotFoundError } from '../../../errors';
+import { getBankAccountKey } from '../bank-accounts';
+import {
+  formatLineTitle,
+  listAccountTotals,
+  selectJournalLines,
+  type AccountTotal,
+  type JournalLine,
+} from '../journal';
+import { getFigureSign, GROUP_TYPES, sumByFund } from './figures';
+import { assertDatesInOrder, type ReportScope } from './scope';
+
+/** Leaves out a line and its reversal on the same day, which no figure has. */
+export function selectFilteredLines(
+  { database, communityId }: ReportScope,
+  { startDate = '-infinity', endDate, group, glAccountId, bankAccountId, fund }: LineFilter,
+): SelectQueryBuilder<DB & { lines: JournalLine }, 'lines', object> {
+  const lines = selectJournalLines(database, communityId)
+    .where((builder) => builder.and({ glAccountId, bankAccountId, fund, isCanceled: false }))
+    .where('postedOn', '>=', startDate)
+    .where('postedOn', '<=', endDate);
+  if (group === undefined) {
+    return lines;
+  }
+  const glAccountIds = database
+    .selectFrom('glAccounts')
+    .select('id')
+    .where('communityId', '=', communityId)
+    .where(isAnyOf('type', GROUP_TYPES[group]));
+  return lines.where('glAccountId', 'in', glAccountIds);
+}
+
+async function listFilteredTypes(
+  { database, communityId }: ReportScope,
+  { group, glAccountId }: LineFilter,
+): Promise<GlAccountType[]> {
+  if (glAccountId === undefined) {
+    return group === undefined ? ['asset'] : GROUP_TYPES[group];
+  }
+  const { type } = await database
+    .selectFrom('glAccounts')
+    .select('type')
+    .where((builder) => builder.and({ communityId, id: glAccountId }))
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  return [type];
+}
+
+function isInFilter(total: AccountTotal, filter: LineFilter): boolean {
+  const keys = ['glAccountId', 'bankAccountId', 'fund'] as const;
+  const isInGroup = filter.group === undefined || GROUP_TYPES[filter.group].includes(total.type);
+  return isInGroup && keys.every((key) => filter[key] === undefined || filter[key] === total[key]);
+}
+
+export async function listReportLines(
+  scope: ReportScope,
+  { cursor, limit, ...filter }: LineFilter & PageRequest,
+): Promise<Page<ReportLine> & { totalCents: number }> {
+  const { database, communityId } = scope;
+  assertDatesInOrder(filter);
+  if (filter.bankAccountId !== undefined) {
+    await getBankAccountKey(database, communityId, filter.bankAccountId);
+  }
+  const sign = getFigureSign(await listFilteredTypes(scope, filter));
+  const totals = (await listAccountTotals(database, communityId, filter)).filter((total) =>
+    isInFilter(total, filter),
+  );
+  const { items: lines, nextCursor } = await listPage(
+    database,
+    selectFilteredLines(scope, filter).selectAll(),
+    { cursor, limit },
+    {
+      direction: 'desc',
+      columns: { postedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+    },
+  );
+  const items = lines.map((line) => ({
+    ...line,
+    title: formatLineTitle(line),
+    amountCents: sign * line.amountCents,
+    isReversal: line.reversedLineId !== null,
+  }));
+  return { items, nextCursor, totalCents: sumByFund(totals, sign).totalCents };
+}

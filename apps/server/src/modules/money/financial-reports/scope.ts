@@ -1,0 +1,50 @@
+import { getYearStart, type CalendarDate, type DateRange, type LineFilter } from '@hoa/contract';
+import type { Actor } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { ValidationError } from '../../../errors';
+import { createNotSetUpError, findAccountingPeriod } from '../journal';
+
+/** One community's journal, which no posting changes while `database` is read. */
+export interface ReportScope {
+  database: Database;
+  communityId: string;
+  /** The first day of accounting. */
+  startDate: CalendarDate;
+}
+
+export async function getReportScope(database: Database, communityId: string): Promise<ReportScope> {
+  const period = await findAccountingPeriod(database, communityId);
+  if (period === undefined) {
+    throw createNotSetUpError();
+  }
+  return { database, communityId, startDate: period.startDate };
+}
+
+/** Runs the queries of `readReport` on one snapshot, so that its figures agree with each other. */
+export function readSnapshot<Report>(
+  database: Database,
+  { communityId }: Actor,
+  readReport: (scope: ReportScope) => Promise<Report>,
+): Promise<Report> {
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (transaction) => readReport(await getReportScope(transaction, communityId)));
+}
+
+export function getYearToDate(endDate: CalendarDate): DateRange {
+  return { startDate: getYearStart(endDate), endDate };
+}
+
+export function assertDatesInOrder({ startDate, endDate }: Pick<LineFilter, 'startDate' | 'endDate'>): void {
+  if (startDate !== undefined && startDate > endDate) {
+    throw new ValidationError({ endDate: "The end date can't be before the start date." });
+  }
+}
+
+export function resolveReportRange(request: Partial<DateRange>, today: CalendarDate): DateRange {
+  const { endDate = today, startDate = getYearToDate(endDate).startDate } = request;
+  assertDatesInOrder({ startDate, endDate });
+  return { startDate, endDate };
+}

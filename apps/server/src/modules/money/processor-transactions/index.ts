@@ -1,0 +1,3 @@
+export { postProcessorHistory } from './postings';
+export { findProcessorSummary, selectUnreviewedTransactions } from './queries';
+export { runProcessorSyncJob } from './sync-job';

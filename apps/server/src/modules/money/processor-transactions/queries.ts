@@ -1,0 +1,114 @@
+import {
+  calendarDateField,
+  endpoints,
+  type BankOverview,
+  type EndpointRequest,
+  type Page,
+  type ProcessorTransaction,
+} from '@hoa/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Database } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { NotFoundError } from '../../../errors';
+import { selectBankAccountName } from '../bank-accounts';
+import { PAYOUT_TYPES } from './postings';
+
+const needsReview = sql<boolean>`(processor_transactions.type = 'other' and not is_reviewed)`;
+
+const FILTER_CONDITIONS = {
+  all: sql<SqlBool>`true`,
+  payouts: isAnyOf('processorTransactions.type', PAYOUT_TYPES),
+  needs_review: needsReview,
+};
+
+/** Leaves out what the opening balance has, which before set-up is everything. */
+function selectSinceStart(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'processorTransactions', object> {
+  const startDate = database
+    .selectFrom('accountingSetups')
+    .select('startDate')
+    .where('communityId', '=', communityId);
+  return database
+    .selectFrom('processorTransactions')
+    .where('processorTransactions.communityId', '=', communityId)
+    .where('occurredOn', '>=', startDate);
+}
+
+function selectTransactions(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'processorTransactions', ProcessorTransaction & { sequenceNumber: number }> {
+  const unitLabel = sql<string | null>`(
+    select label from payment_attempts
+    join ownerships on ownerships.id = ownership_id join units on units.id = unit_id
+    where payment_ref = source_ref
+  )`;
+  return selectSinceStart(database, communityId)
+    .select(['id', 'sequenceNumber', 'type', 'occurredOn', 'amountCents', 'feeCents', 'description'])
+    .select(['bankAccountId', 'glAccountId', 'isCanceled', 'revision'])
+    .select([
+      sql<string | null>`(select id from ledger_entries where payment_ref = source_ref)`.as('entryId'),
+      sql<string | null>`(select name from gl_accounts where id = gl_account_id)`.as('glAccountName'),
+      selectBankAccountName('bankAccountId').as('bankAccountName'),
+      unitLabel.as('unitLabel'),
+      needsReview.as('needsReview'),
+    ]);
+}
+
+export function selectUnreviewedTransactions(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'processorTransactions', object> {
+  return selectSinceStart(database, communityId).where(needsReview);
+}
+
+export function getProcessorTransaction(
+  database: Database,
+  communityId: string,
+  id: string,
+): Promise<ProcessorTransaction> {
+  return selectTransactions(database, communityId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+export function listProcessorTransactions(
+  database: Database,
+  communityId: string,
+  { filter, ...page }: EndpointRequest<typeof endpoints.listProcessorTransactions>,
+): Promise<Page<ProcessorTransaction>> {
+  return listPage(
+    database,
+    selectTransactions(database, communityId).where(FILTER_CONDITIONS[filter]),
+    page,
+    {
+      direction: 'desc',
+      columns: { occurredOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+    },
+  );
+}
+
+/** Returns null for a community whose journal has never had money at the processor. */
+export async function findProcessorSummary(
+  database: Database,
+  communityId: string,
+): Promise<BankOverview['processor']> {
+  const reviewCount = selectUnreviewedTransactions(database, communityId).select(sql`count(*)`.as('count'));
+  const summary = await database
+    .selectFrom('glAccounts')
+    .innerJoin('monthlyTotals', 'monthlyTotals.glAccountId', 'glAccounts.id')
+    .select([
+      sql<number>`sum(amount_cents)::bigint`.as('balanceCents'),
+      sql<number>`${reviewCount}`.as('reviewCount'),
+    ])
+    .where('glAccounts.communityId', '=', communityId)
+    .where('monthlyTotals.communityId', '=', communityId)
+    .where('role', '=', 'processor_balance')
+    .groupBy('glAccounts.id')
+    .executeTakeFirst();
+  return summary ?? null;
+}
