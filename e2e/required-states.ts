@@ -111,7 +111,7 @@ export const REQUIRED_STATES = {
   Unit: QUERY,
   UnitEditor: FORM,
   UnitNoteEditor: FORM,
-  UnitsTab: [...PAGED_LIST, 'no-match'],
+  MoneyTab: [...PAGED_LIST, 'no-match'],
   UnreachedUnits: PAGED_LIST,
   UploadDocument: QUEUED_FORM,
   VerifyEmail: FORM,

@@ -17,7 +17,7 @@ test('check 3: a dues charge that the board posts is owed by the resident', asyn
   const community = await createCommunity(server);
   const resident = await createResident(await createUnit(community, { label: '4B', duesCents: 20000 }));
   const boardPage = await openApp(community.board);
-  await openTab(boardPage, 'Dues');
+  await openTab(boardPage, 'Money');
   await tapButton(boardPage, /4B/);
   await tapButton(boardPage, 'Add charge');
   await chooseOption(boardPage, 'Dues');

@@ -52,7 +52,7 @@ const FORMS = [
 ];
 
 for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLabel, endpoint } of FORMS) {
-  const openForm = (page) => openFromTab(page, 'Dues', 'Manage dues', menuLabel);
+  const openForm = (page) => openFromTab(page, 'Money', 'Manage dues', menuLabel);
 
   test(routeName, ({ openApp, demo }) =>
     captureQueryStates({
@@ -98,14 +98,14 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
 test('BillingSettings for a new community', async ({ openApp, server }) => {
   const unit = await createUnit(await createCommunity(server));
   const page = await openApp(unit.community.board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Due dates and late fees');
+  await openFromTab(page, 'Money', 'Manage dues', 'Due dates and late fees');
   await chooseOption(page, 'Quarterly');
   await captureWithText(page, 'When does billing start?', 'BillingSettings', 'new-community');
 });
 
 test('BulkCharge with chosen units', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
+  await openFromTab(page, 'Money', 'Manage dues', 'Charge many units');
   await chooseOption(page, 'Let me choose');
   await page.getByRole('checkbox', { name: /^Unit 2A/ }).click();
   await captureWithText(page, '1 unit', 'BulkCharge', 'choosing');
@@ -115,7 +115,7 @@ test('BulkCharge with chosen units', async ({ openApp, demo }) => {
 
 test('BulkDues with an increase for chosen units', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Change dues');
+  await openFromTab(page, 'Money', 'Manage dues', 'Change dues');
   await chooseOption(page, 'Raise by %');
   await fillFields(page, { 'Percent increase': '3.5' });
   await chooseOption(page, 'Let me choose');
@@ -130,7 +130,7 @@ test('BulkCharge that repeats another', async ({ openApp, server }) => {
   const { community } = await createUnit(await createCommunity(server));
   await createBulkCharge(community, { amountCents: 50000, dueDate: '2027-04-09' });
   const page = await openApp(community.board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
+  await openFromTab(page, 'Money', 'Manage dues', 'Charge many units');
   await fillFields(page, { 'What is it for?': 'New roof', 'Amount for each unit': '500' });
   await tapButton(page, 'Review the total');
   await captureWithText(page, 'This may be posted already', 'BulkCharge', 'duplicate');
@@ -138,6 +138,6 @@ test('BulkCharge that repeats another', async ({ openApp, server }) => {
 
 test('BulkCharge without units', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Charge many units');
+  await openFromTab(page, 'Money', 'Manage dues', 'Charge many units');
   await captureWithText(page, 'Add your homes first', 'BulkCharge', 'empty');
 });

@@ -25,7 +25,7 @@ const SUBMIT_LABEL = /^Void for \d/;
 const LONG_LIST_LENGTH = 55;
 
 function openList(page, ...buttonNames) {
-  return openFromTab(page, 'Dues', 'Manage dues', 'Undo a bill or import', ...buttonNames);
+  return openFromTab(page, 'Money', 'Manage dues', 'Undo a bill or import', ...buttonNames);
 }
 
 test('BulkCharges', ({ openApp, demo }) =>
@@ -67,7 +67,7 @@ test('VoidBulkCharge while it loads', ({ openApp, demo }) =>
 
 test('VoidBulkCharge for dues, when invalid and while submitting', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', /^7A/, /^February dues/, 'Void for every unit');
+  await openFromTab(page, 'Money', /^7A/, /^February dues/, 'Void for every unit');
   await captureWithText(page, 'Say whether', 'VoidBulkCharge', 'dues');
   await chooseOption(page, 'Yes, bill them again');
   await getText(page, 'New February dues').waitFor();

@@ -44,7 +44,7 @@ test('a conflict in ViolationEditor', async ({ openApp, server }) => {
 test('a conflict in BillingSettings', async ({ openApp, server }) => {
   const { board } = await createHousehold(server);
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Due dates and late fees');
+  await openFromTab(page, 'Money', 'Manage dues', 'Due dates and late fees');
   await fillFields(page, { 'Late fee': '30' });
   await tapButton(page, 'Review changes');
   const settings = await board.call(endpoints.getBillingSettings);

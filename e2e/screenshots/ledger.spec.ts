@@ -43,14 +43,14 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
       account: demo.board,
       routeName,
       endpoint,
-      navigate: (page) => openFromTab(page, 'Dues', /^4B/, ...buttonNames),
+      navigate: (page) => openFromTab(page, 'Money', /^4B/, ...buttonNames),
       expectedText,
     }),
   );
 
   test(`${routeName} with extreme content`, async ({ openApp, server }) => {
     const page = await openApp((await createExtremeLedger(server)).board);
-    await openFromTab(page, 'Dues', /^1428/, ...buttonNames);
+    await openFromTab(page, 'Money', /^1428/, ...buttonNames);
     await expect(getText(page, expectedText)).toBeVisible();
     await captureExtremeContent(page, routeName);
   });
@@ -79,22 +79,22 @@ for (const [routeName, role, buttonNames] of [
     const unit = await createUnit(await createCommunity(server));
     const accounts = { board: unit.community.board, resident: await createResident(unit) };
     const page = await openApp(accounts[role]);
-    await openFromTab(page, 'Dues', ...buttonNames);
+    await openFromTab(page, role === 'board' ? 'Money' : 'Dues', ...buttonNames);
     await captureWithText(page, 'No charges or payments yet.', routeName, 'empty');
   });
 
   test(`${routeName} with a long list`, async ({ openApp, server }) => {
     const page = await openApp((await createLongLedger(server))[role]);
-    await openFromTab(page, 'Dues', ...buttonNames);
+    await openFromTab(page, role === 'board' ? 'Money' : 'Dues', ...buttonNames);
     await captureLongList(page, routeName, /^\w+ 2024$/);
   });
 }
 
 test('Ledger of a former owner', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await fillFields(page, { 'Unit or name': '9B' });
-  await openFromTab(page, 'Dues', /^9B/, 'Unit details', /^Irene Kowalski/);
+  await openFromTab(page, 'Money', /^9B/, 'Unit details', /^Irene Kowalski/);
   await captureWithText(page, /^Sold \w+ \d+, \d+$/, 'Ledger', 'former-owner');
 });
 
@@ -111,7 +111,7 @@ test('Ledger and LedgerEntry after corrections', async ({ openApp, server }) => 
   const fine = await createCharge(unit, { type: 'fine', amountCents: 5000 });
   await board.call(endpoints.voidLedgerEntry, { entryId: fine.id, reason: 'Fixed in time' });
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^4B/);
+  await openFromTab(page, 'Money', /^4B/);
   await captureWithText(page, 'Returned check', 'Ledger', 'corrections');
   await tapButton(page, /^Payment.*Visa/);
   await captureWithText(page, 'Related', 'LedgerEntry', 'refunded');
@@ -119,6 +119,6 @@ test('Ledger and LedgerEntry after corrections', async ({ openApp, server }) => 
 
 test('LedgerEntry of overdue dues', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', /^7A/, /^February dues/);
+  await openFromTab(page, 'Money', /^7A/, /^February dues/);
   await captureWithText(page, 'Related', 'LedgerEntry', 'overdue');
 });

@@ -90,8 +90,8 @@ test("the board's view of a processing payment", async ({ openApp, server }) => 
   const { community, unit, resident } = await createOwingUnit(server);
   await payOnline(unit, resident, { testNumber: TEST_NUMBERS.approvedBank });
   const page = await openApp(community.board);
-  await openTab(page, 'Dues');
-  await captureWithText(page, 'Processing', 'UnitsTab', 'processing');
+  await openTab(page, 'Money');
+  await captureWithText(page, 'Processing', 'MoneyTab', 'processing');
   await tapButton(page, /^4B/);
   await captureWithText(page, 'February dues', 'Ledger', 'processing');
 });
@@ -101,7 +101,7 @@ test('a payment whose refund waits for Stripe', async ({ openApp, server }) => {
   const { entryId } = await payOnline(unit, resident);
   const page = await openApp(community.board);
   await overrideResponse(page, `/ledger-entries/${entryId}`, { pendingRefundCents: 5000 });
-  await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/);
+  await openFromTab(page, 'Money', /^4B/, /^Payment.*Visa/);
   await captureWithText(page, 'refund is being sent', 'LedgerEntry', 'refund-pending');
   await tapButton(page, /^Refund/);
   await captureWithText(page, "We'll keep trying", 'Refund', 'pending');
@@ -113,7 +113,7 @@ test('BillingSettings with a due day that is too soon', async ({ openApp, server
   await createCharge(unit, { type: 'dues', dueDate: '2027-02-28' });
   await enrollInAutopay(unit, await createResident(unit));
   const page = await openApp(community.board);
-  await openFromTab(page, 'Dues', 'Manage dues', 'Due dates and late fees', /^Due day,/);
+  await openFromTab(page, 'Money', 'Manage dues', 'Due dates and late fees', /^Due day,/);
   await chooseOption(page, '12');
   await tapButton(page, 'Review changes');
   await captureWithText(page, 'The new due day starts', 'BillingSettings', 'new-due-day');

@@ -49,7 +49,7 @@ test('Receipt of a refunded payment', async ({ openApp, server }) => {
 
 test('Refund', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', /^4B/, /^Payment.*Visa/, /^Refund/);
+  await openFromTab(page, 'Money', /^4B/, /^Payment.*Visa/, /^Refund/);
   await captureWithText(page, 'Does the owner still owe', 'Refund');
   await chooseOption(page, 'Yes, the charges stand');
   await captureWithText(page, /^Balance after this/, 'Refund', 'still-owed');
@@ -63,7 +63,7 @@ test('Refund with extreme content, then sent', async ({ openApp, server }) => {
   const { community, unit, resident } = await createExtremeCommunity(server);
   await payOnline(unit, resident);
   const page = await openApp(community.board);
-  await openFromTab(page, 'Dues', /^1428/, /^Payment.*Visa/, /^Refund/);
+  await openFromTab(page, 'Money', /^1428/, /^Payment.*Visa/, /^Refund/);
   await fillFields(page, { Reason: `Also paid by ${LONG_NAME}` });
   await chooseOption(page, 'Yes, the charges stand');
   await captureExtremeContent(page, 'Refund');

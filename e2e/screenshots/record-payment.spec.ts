@@ -9,7 +9,7 @@ import {
   test,
 } from '../support/screenshots';
 
-const RECORD_PAYMENT_PATH = ['Dues', 'Manage dues', 'Record a payment'];
+const RECORD_PAYMENT_PATH = ['Money', 'Manage dues', 'Record a payment'];
 
 test('RecordPayment while choosing the unit and its charges', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
@@ -41,7 +41,7 @@ test('RecordPayment without units', async ({ openApp, server }) => {
 
 test('RecordPayment of a check that predates its late fee', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', /^7A/, 'Record payment');
+  await openFromTab(page, 'Money', /^7A/, 'Record payment');
   await pickDateTime(page, 'Date received', '2027-02-10');
   await tapButton(page, /^Date received,/);
   await getText(page, 'Late fee for February dues removed').waitFor();
@@ -60,13 +60,13 @@ test('RecordPayment of an assessment that is not due', async ({ openApp, demo })
 test('RecordPayment when its preview fails', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await interceptEndpoint(page, endpoints.previewOfflinePayment, 500);
-  await openFromTab(page, 'Dues', /^7A/, 'Record payment');
+  await openFromTab(page, 'Money', /^7A/, 'Record payment');
   await captureScrolledToText(page, 'Retry', 'RecordPayment', 'preview-error');
 });
 
 test('RecordPayment edited after a lost response', async ({ openApp, server }) => {
   const page = await openApp((await createLedger(server)).board);
-  await openFromTab(page, 'Dues', /^4B/, 'Record payment');
+  await openFromTab(page, 'Money', /^4B/, 'Record payment');
   await page.route('**/offline-payments', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await tapButton(page, 'Save payment');
   await getText(page, /^Couldn't connect/).waitFor();

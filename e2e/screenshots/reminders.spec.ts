@@ -26,7 +26,7 @@ const OVERDUE_OWNERS = [
 ];
 
 function openReminders(page) {
-  return openFromTab(page, 'Dues', 'Manage dues', 'Remind overdue units');
+  return openFromTab(page, 'Money', 'Manage dues', 'Remind overdue units');
 }
 
 test('Reminders', ({ openApp, demo }) =>

@@ -12,7 +12,7 @@ import {
 } from '../support/screenshots';
 
 function openReports(page) {
-  return openFromTab(page, 'More', /^Reports/);
+  return openFromTab(page, ['Money', 'Reports'], /^Who owes/);
 }
 
 function openStatement(page) {

@@ -54,7 +54,7 @@ function sellUnit(unit, fields) {
 
 test('SellUnit', async ({ openApp, server }) => {
   const page = await openApp((await createUnitForSale(server)).board);
-  await openFromTab(page, 'Dues', /^4B/, 'Unit details', /^Record a sale/);
+  await openFromTab(page, 'Money', /^4B/, 'Unit details', /^Record a sale/);
   await captureWithText(page, 'Review sale', 'SellUnit');
   await tapButton(page, 'Review sale');
   await captureWithText(page, 'Enter a name.', 'SellUnit', 'invalid');
@@ -68,7 +68,7 @@ test('SellUnit', async ({ openApp, server }) => {
 
 test('SellUnit with extreme content, then saved', async ({ openApp, server }) => {
   const page = await openApp((await createExtremeLedger(server)).board);
-  await openFromTab(page, 'Dues', /^1428/, 'Unit details', /^Record a sale/);
+  await openFromTab(page, 'Money', /^1428/, 'Unit details', /^Record a sale/);
   await fillFields(page, { "Buyer's name": LONG_NAME, "Seller's new address": LONG_MAILING_ADDRESS });
   await captureExtremeContent(page, 'SellUnit');
   await pickDateTime(page, 'Closing date', '2027-01-15');
@@ -83,7 +83,7 @@ test('UndoSale', async ({ openApp, server }) => {
   const { board, unit, check } = await createUnitForSale(server);
   await sellUnit(unit, { paymentIds: [check.id] });
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^4B/, 'Unit details');
+  await openFromTab(page, 'Money', /^4B/, 'Unit details');
   await captureScrolledToText(page, 'This is my home', 'Unit', 'sold');
   await tapButton(page, /^Undo the sale/);
   await captureWithText(page, "The seller's ledger", 'UndoSale');
@@ -98,7 +98,7 @@ test('UndoSale after the buyer has joined', async ({ openApp, server }) => {
   const { buyerOwnershipId } = await sellUnit(unit);
   await createResident({ ...unit, ownershipId: buyerOwnershipId }, { name: BUYER.name });
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^4B/, 'Unit details', /^Undo the sale/);
+  await openFromTab(page, 'Money', /^4B/, 'Unit details', /^Undo the sale/);
   await captureWithText(page, 'too late to undo', 'UndoSale', 'refused');
 });
 
@@ -107,7 +107,7 @@ test('FormerOwner and UndoSale with extreme content, then undone', async ({ open
   const buyer = { name: BUYER.name };
   await sellUnit(unit, { closingDate: '2027-01-15', buyer, sellerMailingAddress: LONG_MAILING_ADDRESS });
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^1428/, 'Unit details', /Sold Jan 15/, 'Contact info');
+  await openFromTab(page, 'Money', /^1428/, 'Unit details', /Sold Jan 15/, 'Contact info');
   await getText(page, 'only about their own ledger').waitFor();
   await captureExtremeContent(page, 'FormerOwner');
   await tapBackButton(page);
@@ -129,9 +129,9 @@ test('FormerOwner', async ({ openApp, server }) => {
     routeName: 'FormerOwner',
     endpoint: endpoints.getUnit,
     async navigate(page) {
-      await openTab(page, 'Dues');
+      await openTab(page, 'Money');
       await fillFields(page, { 'Unit or name': 'Reyes' });
-      await openFromTab(page, 'Dues', /Dana Reyes/, 'Contact info');
+      await openFromTab(page, 'Money', /Dana Reyes/, 'Contact info');
     },
     expectedText: '8 Harbor Road',
   });
@@ -141,10 +141,10 @@ test('a former owner in a search and in the editor', async ({ openApp, server })
   const { board, unit } = await createLedger(server);
   await sellUnit(unit, { closingDate: '2027-03-05', buyer: { name: 'Marco Reyes' } });
   const page = await openApp(board);
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await fillFields(page, { 'Unit or name': 'Reyes' });
-  await captureWithText(page, 'Current owners', 'UnitsTab', 'former-owner');
-  await openFromTab(page, 'Dues', /Dana Reyes/, 'Contact info', /Edit e-mail/);
+  await captureWithText(page, 'Current owners', 'MoneyTab', 'former-owner');
+  await openFromTab(page, 'Money', /Dana Reyes/, 'Contact info', /Edit e-mail/);
   await captureWithText(page, 'Receipts and reminders go here.', 'ResidentEditor', 'former-owner');
 });
 
@@ -155,7 +155,7 @@ test('MovePayment', async ({ openApp, server }) => {
   await createCharge(target, { dueDate: '2027-02-01' });
   await runLateFeeJob(server.context);
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^4B/, /^Payment/, MOVE_LABEL);
+  await openFromTab(page, 'Money', /^4B/, /^Payment/, MOVE_LABEL);
   await captureWithText(page, 'The payment is here now', 'MovePayment');
   await tapButton(page, /^7A/);
   await captureWithText(page, 'Added to Unit 7A', 'MovePayment', 'preview');
@@ -171,7 +171,7 @@ test('MovePayment with extreme content, then saved', async ({ openApp, server })
     name: LONG_NAME,
   });
   const page = await openApp(board);
-  await openFromTab(page, 'Dues', /^1428/, /^Payment/, MOVE_LABEL, /^1430/);
+  await openFromTab(page, 'Money', /^1428/, /^Payment/, MOVE_LABEL, /^1430/);
   await fillFields(page, { Reason: LONG_TEXT });
   await getText(page, /^Added to/).waitFor();
   await captureExtremeContent(page, 'MovePayment');

@@ -63,7 +63,7 @@ test('a copy of a Notice for a tenant', async ({ openApp, server }) => {
 
 test('notes on a Unit, and UnitNoteEditor', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'Dues', /^7A/, 'Unit details');
+  await openFromTab(page, 'Money', /^7A/, 'Unit details');
   await captureScrolledToText(page, 'Record a sale', 'Unit', 'notes');
   await tapButton(page, /^Gave Jordan/);
   await captureWithText(page, 'Delete note', 'UnitNoteEditor');
@@ -76,7 +76,7 @@ test('notes on a Unit, and UnitNoteEditor', async ({ openApp, demo }) => {
 
 test('UnitNoteEditor with extreme content, then saved', async ({ openApp, server }) => {
   const page = await openApp((await createExtremeCommunity(server)).community.board);
-  await openFromTab(page, 'Dues', /^1428/, 'Unit details', /^Add a note/);
+  await openFromTab(page, 'Money', /^1428/, 'Unit details', /^Add a note/);
   await fillFields(page, { Note: LONG_TEXT });
   await captureExtremeContent(page, 'UnitNoteEditor');
   await tapButton(page, 'Save note');

@@ -101,7 +101,7 @@ for (const [routeName, form] of Object.entries(FORMS)) {
   const { demoUnitName = /^7A/, queryEndpoint, submitLabel, values } = form;
   const { optionName, demoOptionName = optionName } = form;
   const openForm = (page, unitName = demoUnitName) =>
-    openFromTab(page, 'Dues', unitName, ...form.buttonNames);
+    openFromTab(page, 'Money', unitName, ...form.buttonNames);
 
   if (queryEndpoint !== undefined) {
     test(`${routeName} while it loads`, ({ openApp, demo }) =>

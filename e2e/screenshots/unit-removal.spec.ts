@@ -28,11 +28,11 @@ const TODAY = '2027-03-10';
 const RESTORE_LABEL = 'Put it back on the list';
 
 function openRemoval(page, unitName) {
-  return openFromTab(page, 'Dues', unitName, 'Unit details', 'Edit', 'Remove this unit');
+  return openFromTab(page, 'Money', unitName, 'Unit details', 'Edit', 'Remove this unit');
 }
 
 async function openArchivedUnits(page, ...buttonNames) {
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await openFromTab(page, /^Archived/, ...buttonNames);
 }
 
@@ -95,7 +95,7 @@ test('RestoreUnit with missed dues and while submitting', async ({ openApp, serv
   const unit = await createUnitThatMissedDues(server);
   const page = await openApp(unit.community.board);
   await openArchivedUnits(page);
-  await captureWithText(page, 'Archived Feb 10', 'UnitsTab', 'archived');
+  await captureWithText(page, 'Archived Feb 10', 'MoneyTab', 'archived');
   await tapButton(page, /^4B/);
   await captureWithText(page, 'Restore this unit', 'Ledger', 'archived');
   await tapButton(page, 'Unit details');

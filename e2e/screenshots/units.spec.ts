@@ -25,7 +25,7 @@ import {
 const LINK_UNIT_PATH = ['More', /My home/, 'Link my unit'];
 
 for (const [routeName, endpoint, buttonNames, expectedText] of [
-  ['UnitsTab', endpoints.listUnits, [], 'Last paid'],
+  ['MoneyTab', endpoints.listUnits, [], 'Last paid'],
   ['Unit', endpoints.getUnit, [/^7A/, 'Unit details'], 'Residents'],
 ]) {
   test(routeName, ({ openApp, demo }) =>
@@ -34,39 +34,39 @@ for (const [routeName, endpoint, buttonNames, expectedText] of [
       account: demo.board,
       routeName,
       endpoint,
-      navigate: (page) => openFromTab(page, 'Dues', ...buttonNames),
+      navigate: (page) => openFromTab(page, 'Money', ...buttonNames),
       expectedText,
     }),
   );
 }
 
-test('UnitsTab with a filter, a search and its menu', async ({ openApp, demo }) => {
+test('MoneyTab with a filter, a search and its menu', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await openTab(page, /^Credit/);
-  await captureWithText(page, /^credit$/, 'UnitsTab', 'credit');
+  await captureWithText(page, /^credit$/, 'MoneyTab', 'credit');
   await fillFields(page, { 'Unit or name': 'Zelda' });
-  await captureWithText(page, 'Nothing under', 'UnitsTab', 'no-match-in-filter');
+  await captureWithText(page, 'Nothing under', 'MoneyTab', 'no-match-in-filter');
   await tapButton(page, 'Search all units');
-  await captureWithText(page, 'Nothing matches', 'UnitsTab', 'no-match');
+  await captureWithText(page, 'Nothing matches', 'MoneyTab', 'no-match');
   await tapButton(page, 'Clear search');
   await tapButton(page, 'Manage dues');
-  await captureWithText(page, 'Last paid', 'UnitsTab', 'menu');
+  await captureWithText(page, 'Last paid', 'MoneyTab', 'menu');
 });
 
-test('UnitsTab with a long list', async ({ openApp, server }) => {
+test('MoneyTab with a long list', async ({ openApp, server }) => {
   const page = await openApp(await createLargeCommunity(server));
-  await openTab(page, 'Dues');
-  await captureLongList(page, 'UnitsTab', /^1[23]\d$/);
+  await openTab(page, 'Money');
+  await captureLongList(page, 'MoneyTab', /^1[23]\d$/);
 });
 
-test('UnitsTab, Unit and LinkUnit with extreme content', async ({ openApp, server }) => {
+test('MoneyTab, Unit and LinkUnit with extreme content', async ({ openApp, server }) => {
   const { community } = await createExtremeCommunity(server);
   const page = await openApp(community.board);
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await expect(getText(page, 'No payments yet')).toBeVisible();
-  await captureExtremeContent(page, 'UnitsTab');
-  await openFromTab(page, 'Dues', /^1428/, 'Unit details');
+  await captureExtremeContent(page, 'MoneyTab');
+  await openFromTab(page, 'Money', /^1428/, 'Unit details');
   await expect(getText(page, 'Add a resident')).toBeVisible();
   await captureExtremeContent(page, 'Unit');
   await tapButton(page, /^This is my home/);
@@ -80,8 +80,8 @@ test('UnitsTab, Unit and LinkUnit with extreme content', async ({ openApp, serve
 
 test('AddUnits with one unit', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openTab(page, 'Dues');
-  await captureWithText(page, 'No units yet.', 'UnitsTab', 'empty');
+  await openTab(page, 'Money');
+  await captureWithText(page, 'No units yet.', 'MoneyTab', 'empty');
   await tapButton(page, 'Add units');
   await captureWithText(page, 'Street address', 'AddUnits');
   await tapButton(page, 'Add unit');
@@ -97,14 +97,14 @@ test('AddUnits with one unit', async ({ openApp, server }) => {
 
 test('AddUnits with a list, then a Unit without residents', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openFromTab(page, 'Dues', 'Add units');
+  await openFromTab(page, 'Money', 'Add units');
   await openTab(page, 'A list');
   await fillFields(page, { 'Dues for each': '200', Units: `1A, 1B\n2A $175\n${LONG_ADDRESS}` });
   await captureWithText(page, '4 units to add', 'AddUnits', 'list');
   await captureExtremeContent(page, 'AddUnits', 'list');
   await tapButton(page, 'Add these units');
   await captureWithText(page, 'No owner listed', 'AddUnits', 'success');
-  await openFromTab(page, 'Dues', /^1A/, 'Unit details');
+  await openFromTab(page, 'Money', /^1A/, 'Unit details');
   await captureWithText(page, 'Nobody gets', 'Unit', 'empty');
 });
 

@@ -20,9 +20,11 @@ export function chooseOption(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-/** Opens a bottom tab, a filter chip or a segment. */
-export function openTab(page, name) {
-  return page.getByRole('tab', { name, exact: true }).click();
+/** Opens a bottom tab, a filter chip or a segment. `names` is one name, or several to open in turn. */
+export async function openTab(page, names) {
+  for (const name of [names].flat()) {
+    await page.getByRole('tab', { name, exact: true }).click();
+  }
 }
 
 /** Opens the tab `tabName` and taps each of `buttonNames` in turn. */

@@ -1,7 +1,7 @@
 import { openTab, tapButton } from './actions';
 
 export async function openRosterImport(page) {
-  await openTab(page, 'Dues');
+  await openTab(page, 'Money');
   await tapButton(page, 'Manage dues');
   await page.getByRole('dialog').getByRole('button', { name: 'Import a spreadsheet' }).click();
 }

@@ -14,13 +14,13 @@ import { BoardDashboardScreen } from '../features/governance/dashboards/BoardDas
 import { ResidentDashboardScreen } from '../features/governance/dashboards/ResidentDashboardScreen';
 import { EventsTabScreen } from '../features/governance/events/EventsTabScreen';
 import { MyDuesScreen } from '../features/money/ledger/MyDuesScreen';
-import { UnitsScreen } from '../features/people/units/UnitsScreen';
 import { MoreScreen } from '../features/platform/more/MoreScreen';
 import { useRecordLinks } from '../features/platform/notifications/use-record-links';
 import { RequestsScreen } from '../features/property/requests/RequestsScreen';
 import { ViolationsScreen } from '../features/property/violations/ViolationsScreen';
 import { useMembership } from '../session/contexts';
 import { Icon, sizes, spacing, Text, useColors, type IconGlyph } from '../ui';
+import { MoneyTab } from './MoneyTab';
 import type { TabRoutes } from './stack';
 
 const TAB_BAR_HEIGHT = 58;
@@ -71,7 +71,7 @@ export function TabNavigator(): ReactNode {
             component={BoardDashboardScreen}
             options={getTabOptions('Today', Sunrise)}
           />
-          <Tabs.Screen name="UnitsTab" component={UnitsScreen} options={getTabOptions('Dues', Wallet)} />
+          <Tabs.Screen name="MoneyTab" component={MoneyTab} options={getTabOptions('Money', Wallet)} />
         </>
       ) : (
         <>

@@ -10,11 +10,13 @@ import type { MembershipRoutes } from './routes';
 import type { AccountRoutes } from './routes/account';
 import type { AuthRoutes } from './routes/auth';
 
+export type MoneySection = 'dues' | 'bank' | 'reports';
+
 export type TabRoutes = {
   HomeTab: undefined;
   TodayTab: undefined;
   MyDuesTab: undefined;
-  UnitsTab: { filter: UnitFilter } | undefined;
+  MoneyTab: { section?: MoneySection; filter?: UnitFilter } | undefined;
   RequestsTab: { filter: RequestFilter } | undefined;
   EventsTab: undefined;
   ViolationsTab: { filter: ViolationFilter } | undefined;

@@ -12,7 +12,7 @@ import {
   setOnline,
 } from '../support';
 
-const UNITS_TAB = ['Tabs', { screen: 'UnitsTab' }];
+const UNITS_TAB = ['Tabs', { screen: 'MoneyTab' }];
 
 async function launchWithCachedUnits() {
   const device = createDevice({ role: 'board' });

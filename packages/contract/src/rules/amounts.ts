@@ -19,6 +19,11 @@ export function formatCents(cents: number): string {
   return sign + currencyFormat.format(Math.abs(cents) / CENTS_PER_DOLLAR);
 }
 
+/** Formats money in as `+$175.00`, and money out as `−$175.00`. */
+export function formatSignedCents(cents: number): string {
+  return `${cents > 0 ? '+' : ''}${formatCents(cents)}`;
+}
+
 /** Formats a headline figure: 285000 is `$2,850`, and 285050 keeps its cents. */
 export function formatCentsCompact(cents: number): string {
   return formatCents(cents).replace(/\.00$/, '');

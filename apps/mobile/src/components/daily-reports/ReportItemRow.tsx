@@ -1,5 +1,6 @@
 import type { DailyReportItem, DailyReportItemKind } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
@@ -15,6 +16,7 @@ const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> =
   overdue_account: { icon: Wallet, tone: 'warning' },
   old_request: { icon: Wrench, tone: 'info' },
   notice_to_mail: { icon: Mail, tone: 'warning' },
+  undeposited_payments: { icon: Banknote, tone: 'primary' },
   join_request: { icon: UserPlus, tone: 'info' },
   cure_due: { icon: Flag, tone: 'warning' },
   new_request: { icon: Wrench, tone: 'info' },
@@ -38,6 +40,8 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
         return navigation.navigate('Request', { requestId: refId });
       case 'notice_to_mail':
         return navigation.navigate('Notice', { noticeId: refId });
+      case 'undeposited_payments':
+        return navigation.navigate('DepositEditor');
       case 'join_request':
         return navigation.navigate('JoinRequests');
       case 'event':

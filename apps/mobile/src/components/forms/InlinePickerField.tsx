@@ -12,11 +12,12 @@ interface InlinePickerFieldProps<Values extends FieldValues, Value> extends Cont
   Value
 > {
   icon: IconGlyph;
-  formatValue: (value: Value) => string;
+  /** Returns undefined while nothing is chosen. */
+  formatValue: (value: Value) => string | undefined;
   Picker: (props: PickerProps<Value>) => ReactNode;
 }
 
-/** For a value that is never empty. `Picker` opens under the field, because the form is already a modal. */
+/** `Picker` opens under the field, because the form is already a modal. */
 export function InlinePickerField<Values extends FieldValues, Value>({
   control,
   name,

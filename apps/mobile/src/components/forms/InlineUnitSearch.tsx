@@ -27,7 +27,7 @@ export function InlineUnitSearch({ pageSize, renderUnit, renderOverflow }: Inlin
       )}
       {units?.length === 0 && (
         <Footnote>
-          {search === '' ? 'Add your units on the Dues tab first.' : `Nothing matches “${search}”.`}
+          {search === '' ? 'Add your units on the Money tab first.' : `Nothing matches “${search}”.`}
         </Footnote>
       )}
       {typeof query.data?.at(-1)?.nextCursor === 'string' && renderOverflow(query.loadNextPage)}

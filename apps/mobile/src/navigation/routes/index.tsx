@@ -1,5 +1,7 @@
+import { accountingScreens, type AccountingRoutes } from './accounting';
 import { announcementScreens, type AnnouncementRoutes } from './announcements';
 import { activityScreens, type ActivityRoutes } from './audit-log';
+import { bankRecordScreens, type BankRecordRoutes } from './bank-records';
 import { communityScreens, type CommunityRoutes } from './communities';
 import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
 import { dashboardScreens, type DashboardRoutes } from './dashboards';
@@ -20,8 +22,10 @@ import { unitTransferScreens, type UnitTransferRoutes } from './unit-transfers';
 import { unitScreens, type UnitRoutes } from './units';
 import { violationScreens, type ViolationRoutes } from './violations';
 
-export type MembershipRoutes = ActivityRoutes &
+export type MembershipRoutes = AccountingRoutes &
+  ActivityRoutes &
   AnnouncementRoutes &
+  BankRecordRoutes &
   BillingRoutes &
   CommunityRoutes &
   DailyReportRoutes &
@@ -45,8 +49,10 @@ export type MembershipRoutes = ActivityRoutes &
 /** The screens that need an active membership. */
 export const membershipScreens = (
   <>
+    {accountingScreens}
     {activityScreens}
     {announcementScreens}
+    {bankRecordScreens}
     {billingScreens}
     {communityScreens}
     {dailyReportScreens}

@@ -1,5 +1,7 @@
+import type { LedgerEntryDetail } from '@hoa/contract';
 import { AddChargeScreen } from '../../features/money/ledger/AddChargeScreen';
 import { AddCreditScreen } from '../../features/money/ledger/AddCreditScreen';
+import { EntryAccountingEditorScreen } from '../../features/money/ledger/EntryAccountingEditorScreen';
 import { LedgerEntryScreen } from '../../features/money/ledger/LedgerEntryScreen';
 import { LedgerScreen } from '../../features/money/ledger/LedgerScreen';
 import { MovePaymentScreen } from '../../features/money/ledger/MovePaymentScreen';
@@ -13,6 +15,7 @@ import { Stack } from '../stack';
 export type LedgerRoutes = {
   Ledger: { unitId: string; ownershipId?: string };
   LedgerEntry: { entryId: string };
+  EntryAccountingEditor: { entry: LedgerEntryDetail };
   AddCharge: { unitId: string };
   AddCredit: { unitId: string; ownershipId?: string };
   RecordPayment: { unitId: string; ownershipId?: string } | undefined;
@@ -26,6 +29,11 @@ export const ledgerScreens = (
   <>
     <Stack.Screen name="Ledger" component={LedgerScreen} options={{ title: 'Ledger' }} />
     <Stack.Screen name="LedgerEntry" component={LedgerEntryScreen} options={{ title: 'Details' }} />
+    <Stack.Screen
+      name="EntryAccountingEditor"
+      component={EntryAccountingEditorScreen}
+      options={getFormOptions('In your books')}
+    />
     <Stack.Screen name="AddCharge" component={AddChargeScreen} options={getFormOptions('Add a charge')} />
     <Stack.Screen name="AddCredit" component={AddCreditScreen} options={getFormOptions('Add a credit')} />
     <Stack.Screen

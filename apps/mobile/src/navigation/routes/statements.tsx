@@ -3,7 +3,7 @@ import { StatementScreen } from '../../features/money/statements/StatementScreen
 import { Stack } from '../stack';
 
 export type ReportRoutes = {
-  Reports: undefined;
+  Reports: { reportName: 'aging' | 'payments' } | undefined;
   Statement: { unitId: string; ownershipId?: string };
 };
 

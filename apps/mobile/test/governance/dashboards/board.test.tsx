@@ -98,7 +98,7 @@ test.each([
   [/Notice from the board/, 'Notice', { unreadNotices: [buildNotice({ isUnread: true })] }],
   [/2 requests to join/, 'JoinRequests', { joinRequestCount: 2 }],
   ['5 Requests', 'RequestsTab', { openRequestCounts: { submitted: 2, inProgress: 3 } }],
-  ['$2,850 Overdue', 'UnitsTab', { overdue: { accountCount: 11, overdueCents: 285000, accounts: [] } }],
+  ['$2,850 Overdue', 'MoneyTab', { overdue: { accountCount: 11, overdueCents: 285000, accounts: [] } }],
   [
     /Fence/,
     'Violation',
@@ -116,7 +116,7 @@ test.each([
 test.each([
   ['1 Request', 'RequestsTab', 'closed', 'Open'],
   ['0 Violations', 'ViolationsTab', 'done', 'Needs action'],
-  ['$0 Overdue', 'UnitsTab', 'credit', 'Overdue'],
+  ['$0 Overdue', 'MoneyTab', 'credit', 'Overdue'],
 ])('the tile "%s" changes the filter of %s from %s to "%s"', async (tileName, tabName, filter, name) => {
   await launchWithDashboard({ openRequestCounts: { submitted: 1, inProgress: 0 } });
   await openScreen('Tabs', { screen: tabName, params: { filter } });

@@ -217,7 +217,7 @@ describe('a former owner', () => {
   }
 
   test('is found by name under Dues', async () => {
-    await launchApp(createDeviceWithSoldUnit(), 'Tabs', { screen: 'UnitsTab' });
+    await launchApp(createDeviceWithSoldUnit(), 'Tabs', { screen: 'MoneyTab' });
 
     await selectSeller();
 

@@ -14,7 +14,7 @@ import {
 async function openUnitsTab(unitPage, params) {
   const device = createDevice({ role: 'board' });
   device.server.setResponse(endpoints.listUnits, unitPage);
-  await launchApp(device, 'Tabs', { screen: 'UnitsTab', params });
+  await launchApp(device, 'Tabs', { screen: 'MoneyTab', params });
   return device;
 }
 
@@ -41,7 +41,7 @@ test('clears an earlier search when a link opens the same filter again', async (
   await fillField('Unit or name', 'Dana');
   await flushPendingWork();
 
-  await openScreen('Tabs', { screen: 'UnitsTab', params: { filter: 'overdue' } });
+  await openScreen('Tabs', { screen: 'MoneyTab', params: { filter: 'overdue' } });
   await flushPendingWork();
 
   expect(screen.getByLabelText('Unit or name')).toHaveDisplayValue('');

@@ -15,6 +15,7 @@ export const DAILY_REPORT_ITEM_KINDS = [
   'old_request', // request
   'notice_to_mail', // notice
   'join_request', // join request
+  'undeposited_payments', // the oldest of them
   'cure_due', // violation
   'new_request', // request
   'event', // event

@@ -11,6 +11,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { useEndpointMutation } from '../../../api/hooks';
+import { ChargeCategoryField } from '../../../components/accounting/CategoryField';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -43,7 +44,7 @@ const TYPE_OPTIONS: ChoiceOption<Charge['type']>[] = [
   { value: 'other', label: 'Another charge' },
 ];
 
-const chargeSchema = v.omit(endpoints.previewBulkCharge.request, ['selection']);
+const chargeSchema = v.omit(endpoints.createBulkCharge.request, ['id', 'previewHash', 'selection']);
 type Charge = v.InferOutput<typeof chargeSchema>;
 
 function ChargeSummary({ charge, preview }: { charge: Charge; preview: BulkChargePreview }): ReactNode {
@@ -145,6 +146,7 @@ function BulkChargeForm({ settings }: { settings: BillingSettings }): ReactNode 
       <AmountField control={form.control} name="amountCents" label="Amount for each unit" />
       <DateField control={form.control} name="dueDate" label="Due date" />
       <ChoiceField control={form.control} name="type" label="Type" options={TYPE_OPTIONS} columnCount={1} />
+      <ChargeCategoryField control={form.control} name="glAccountId" />
       <UnitChoiceField groups={settings.duesGroups} choice={choice} onChange={setChoice} />
     </FormScreen>
   );

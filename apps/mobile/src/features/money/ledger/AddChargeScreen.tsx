@@ -16,6 +16,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { ChargeCategoryField } from '../../../components/accounting/CategoryField';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DateField } from '../../../components/forms/DateField';
@@ -43,7 +44,7 @@ const TYPE_OPTIONS: ChoiceOption<ChargeType>[] = [
   { value: 'special_assessment', label: 'Special assessment', icon: Hammer },
 ];
 
-const { entries: chargeEntries } = endpoints.previewCharge.request;
+const { entries: chargeEntries } = endpoints.createCharge.request;
 
 const fieldsSchema = v.object({ ...chargeEntries, type: v.nullable(chargeEntries.type) });
 
@@ -161,6 +162,7 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
       <DateField control={control} name="dueDate" label="Due date" />
       {duesPreview && <PendingFeeBanner {...duesPreview} />}
       <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
+      <ChargeCategoryField control={control} name="glAccountId" />
       <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );

@@ -8,8 +8,9 @@ import Layers from 'lucide-react-native/icons/layers';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
+import { ActionList } from '../../../components/actions/ActionList';
 import { useCurrentUser, useMembership } from '../../../session/contexts';
-import { IconTile, Row, RowGroup, type MenuAction } from '../../../ui';
+import type { MenuAction } from '../../../ui';
 import { getVoidWording } from './entry-appearance';
 
 function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
@@ -84,21 +85,5 @@ function useEntryActions(entry: LedgerEntryDetail): MenuAction[] {
 }
 
 export function EntryActions({ entry }: { entry: LedgerEntryDetail }): ReactNode {
-  const actions = useEntryActions(entry);
-  if (actions.length === 0) {
-    return null;
-  }
-  return (
-    <RowGroup>
-      {actions.map(({ label, icon, isDestructive, onPress }) => (
-        <Row
-          key={label}
-          leading={<IconTile icon={icon} tone={isDestructive ? 'danger' : 'neutral'} />}
-          title={label}
-          titleColor={isDestructive ? 'danger' : 'text'}
-          onPress={onPress}
-        />
-      ))}
-    </RowGroup>
-  );
+  return <ActionList actions={useEntryActions(entry)} />;
 }

@@ -1,6 +1,5 @@
 import {
   countDaysOverdue,
-  formatCents,
   formatCount,
   formatRecentDate,
   formatUnitName,
@@ -10,10 +9,10 @@ import {
   type LedgerEntryDetail,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AmountHeading } from '../../../components/details/AmountHeading';
 import { getOverdueTone } from '../../../components/units/UnitBalance';
 import { useMembership } from '../../../session/contexts';
-import { Badge, DisplayText, spacing, Text, VStack, type BadgeProps } from '../../../ui';
+import type { BadgeProps } from '../../../ui';
 import { getReversalTone } from './entry-appearance';
 
 function getStatusBadge(entry: LedgerEntry, today: CalendarDate): BadgeProps | undefined {
@@ -37,23 +36,14 @@ function getStatusBadge(entry: LedgerEntry, today: CalendarDate): BadgeProps | u
 }
 
 export function EntryHeading({ entry }: { entry: LedgerEntryDetail }): ReactNode {
-  const badge = getStatusBadge(entry, useMembership().today);
+  const { today } = useMembership();
   return (
-    <VStack gap="xs" style={styles.heading}>
-      <Text role="heading" variant="heading" align="center">
-        {entry.title}
-      </Text>
-      <DisplayText align="center" color={entry.status === 'void' ? 'textMuted' : 'text'}>
-        {formatCents(entry.amountCents)}
-      </DisplayText>
-      <VStack gap="sm" align="center">
-        <Text color="textMuted" align="center">
-          {formatUnitName(entry.unitLabel)}
-        </Text>
-        {badge && <Badge {...badge} />}
-      </VStack>
-    </VStack>
+    <AmountHeading
+      title={entry.title}
+      amountCents={entry.amountCents}
+      subtitle={formatUnitName(entry.unitLabel)}
+      isVoid={entry.status === 'void'}
+      badge={getStatusBadge(entry, today)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingVertical: spacing.sm } });

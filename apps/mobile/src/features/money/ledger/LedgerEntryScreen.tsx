@@ -1,18 +1,12 @@
-import {
-  endpoints,
-  formatCents,
-  formatInstant,
-  type LedgerEntry,
-  type LedgerEntryDetail,
-} from '@hoa/contract';
+import { endpoints, formatCents, type LedgerEntry } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
+import { AmountScreenSkeleton, VoidBanner } from '../../../components/details/AmountHeading';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useMembership } from '../../../session/contexts';
-import { Banner, RowGroup, Section, sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../../ui';
+import { Banner, RowGroup, Section } from '../../../ui';
+import { EntryAccountingRow } from './EntryAccountingRow';
 import { EntryActions } from './EntryActions';
 import { EntryDetails } from './EntryDetails';
 import { EntryHeading } from './EntryHeading';
@@ -44,28 +38,10 @@ function LinkedEntries({ title, links }: LinkedEntriesProps): ReactNode {
   );
 }
 
-function VoidBanner({ voidedAt, authorName, reason }: NonNullable<LedgerEntryDetail['voiding']>): ReactNode {
-  const date = formatInstant(voidedAt, useMembership().timeZone, 'medium');
-  return <Banner tone="neutral" icon={Ban} title={`Voided by ${authorName} on ${date}`} message={reason} />;
-}
-
-function EntrySkeleton(): ReactNode {
-  return (
-    <>
-      <VStack gap="md" align="center" style={{ paddingVertical: spacing.md }}>
-        <SkeletonBlock width="30%" height={spacing.lg} />
-        <SkeletonBlock width="50%" height={sizes.tile} radius="tile" />
-        <SkeletonBlock width="20%" height={spacing.lg} />
-      </VStack>
-      <SkeletonRows rowCount={4} />
-    </>
-  );
-}
-
 export function LedgerEntryScreen({ route }: ScreenProps<'LedgerEntry'>): ReactNode {
   const query = useEndpointQuery(endpoints.getLedgerEntry, route.params);
   return (
-    <QueryScreen query={query} subject="this entry" skeleton={<EntrySkeleton />}>
+    <QueryScreen query={query} subject="this entry" skeleton={<AmountScreenSkeleton />}>
       {(entry) => (
         <>
           <EntryHeading entry={entry} />
@@ -78,6 +54,11 @@ export function LedgerEntryScreen({ route }: ScreenProps<'LedgerEntry'>): ReactN
             />
           )}
           <EntryDetails entry={entry} />
+          {entry.accounting && (
+            <RowGroup>
+              <EntryAccountingRow entry={entry} />
+            </RowGroup>
+          )}
           <LinkedEntries
             title={entry.kind === 'charge' ? 'Paid by' : 'What it paid'}
             links={entry.allocations}

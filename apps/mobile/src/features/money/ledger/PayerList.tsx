@@ -1,4 +1,5 @@
 import { formatCents, formatCount, sumCents, type LedgerEntry, type Unit } from '@hoa/contract';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { DoneButton } from '../../../components/actions/DoneButton';
@@ -6,7 +7,7 @@ import { describeLastPayment } from '../../../components/units/unit-text';
 import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { UnitSearchScreen } from '../../../components/units/UnitSearchScreen';
 import { useMembership } from '../../../session/contexts';
-import { Banner, TitleBlock } from '../../../ui';
+import { Banner, Button, ButtonRow, TitleBlock } from '../../../ui';
 
 export interface Payer {
   unitId: string;
@@ -23,6 +24,19 @@ interface PayerListProps {
 
 function formatTotal(payments: LedgerEntry[]): string {
   return formatCents(sumCents(payments.map((payment) => payment.amountCents)));
+}
+
+function BatchFooter({ payments }: { payments: LedgerEntry[] }): ReactNode {
+  const navigation = useNavigation();
+  const { hasAccounting } = useMembership();
+  const openDeposit = (): void =>
+    navigation.dispatch(StackActions.replace('DepositEditor', { template: { payments } }));
+  return (
+    <ButtonRow>
+      {hasAccounting && <Button label="Record the deposit" variant="secondary" onPress={openDeposit} />}
+      <DoneButton />
+    </ButtonRow>
+  );
 }
 
 export function PayerList({ payments, dateField, onSelect }: PayerListProps): ReactNode {
@@ -60,7 +74,7 @@ export function PayerList({ payments, dateField, onSelect }: PayerListProps): Re
         />
       )}
       onSelectFormerOwner={({ id, unitId }) => onSelect({ unitId, ownershipId: id })}
-      footer={hasPayments && <DoneButton />}
+      footer={hasPayments && <BatchFooter payments={payments} />}
     />
   );
 }

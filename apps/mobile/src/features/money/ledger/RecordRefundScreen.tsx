@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { ChoiceField, RowGroup, TextField, TitleBlock } from '../../../ui';
 import { METHOD_OPTIONS } from './entry-appearance';
 import { EntryRow } from './EntryRow';
+import { WithdrawalFields } from './WithdrawalFields';
 
 /** `payment` is a recorded payment or a credit. */
 function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
@@ -100,6 +101,7 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
         submitBehavior="blurAndSubmit"
         hint="We'll send the owner this reason."
       />
+      <WithdrawalFields form={form} />
       <LedgerPreviewSections state={refund.state} />
     </FormScreen>
   );

@@ -18,6 +18,7 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { RowGroup, TextField, TitleBlock } from '../../../ui';
 import { EntryRow } from './EntryRow';
+import { WithdrawalFields } from './WithdrawalFields';
 
 function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();
@@ -80,6 +81,7 @@ function ReversePaymentForm({ payment }: { payment: LedgerEntryDetail }): ReactN
         hint="Charged to the owner, due today."
         isOptional
       />
+      <WithdrawalFields form={form} />
       <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );

@@ -2,7 +2,6 @@ import { canManageCommunity, formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
@@ -24,7 +23,6 @@ const DESTINATIONS = {
   Announcements: { title: 'Announcements', icon: Megaphone },
   Documents: { title: 'Documents', icon: Folder },
   Members: { title: 'Members', icon: Users },
-  Reports: { title: 'Reports', icon: ChartColumn },
   Activity: { title: 'Activity', icon: ScrollText },
   Community: { title: 'Community', icon: Building2 },
   Settings: { title: 'Settings', icon: Settings },
@@ -64,7 +62,6 @@ function BoardDestinations(): ReactNode {
       </RowGroup>
       <RowGroup>
         <DestinationRow route="Members" subtitle="Owners, tenants and the board" />
-        <DestinationRow route="Reports" subtitle="Who owes, and what came in" />
         <DestinationRow route="Activity" subtitle="Who changed what, and when" />
         <DestinationRow route="Community" subtitle="Address, due day and bank account" />
       </RowGroup>

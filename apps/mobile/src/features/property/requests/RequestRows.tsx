@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import HardHat from 'lucide-react-native/icons/hard-hat';
 import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup } from '../../../ui';
@@ -24,10 +25,11 @@ function UnitLinkRow({ request: { unitId, unitLabel } }: { request: RequestDetai
   );
 }
 
-/** The contractor of a request and, for the board, its unit. */
+/** The contractor of a request and, for the board, its unit and expenses. */
 export function RequestRows({ request }: { request: RequestDetail }): ReactNode {
   const navigation = useNavigation();
-  const canManage = canManageCommunity(useMembership());
+  const membership = useMembership();
+  const canManage = canManageCommunity(membership);
   const canAssign = canManage && OPEN_REQUEST_STATUSES.includes(request.status);
   const { assignee } = request;
   if (!canManage && assignee === null) {
@@ -44,6 +46,16 @@ export function RequestRows({ request }: { request: RequestDetail }): ReactNode 
         />
       )}
       {canManage && <UnitLinkRow request={request} />}
+      {canManage && membership.hasAccounting && (
+        <Row
+          title="Expenses"
+          subtitle="What the association paid for this"
+          leading={<IconTile icon={ReceiptText} />}
+          onPress={() =>
+            navigation.navigate('Expenses', { request: { id: request.id, title: request.title, assignee } })
+          }
+        />
+      )}
     </RowGroup>
   );
 }

@@ -11,6 +11,7 @@ import {
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { findUndepositedSummary } from '../../money/deposits';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
 import { listOpenRequests } from '../../property/requests';
@@ -18,6 +19,7 @@ import { listCureDeadlines, listNoticesToMail } from '../../property/violations'
 import { listUpcomingEvents } from '../events';
 import {
   buildCureItem,
+  buildDepositItem,
   buildEventItem,
   buildJoinItem,
   buildNoticeItem,
@@ -62,17 +64,17 @@ export async function collectItems(
   const { timeZone } = period;
   const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
-  const [violations, ownerships, oldRequests, newRequests, notices, joinRequests, events] = await Promise.all(
-    [
+  const [violations, ownerships, oldRequests, newRequests, notices, joinRequests, undeposited, events] =
+    await Promise.all([
       listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
       listOverdueOwnerships(database, actor),
       listOpenRequests(database, { communityId, createdBefore }),
       listOpenRequests(database, { communityId, createdSince }),
       listNoticesToMail(database, communityId),
       listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
+      findUndepositedSummary(database, communityId),
       listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
-    ],
-  );
+    ]);
 
   const zonedDate = { today, timeZone };
   const items = [
@@ -82,6 +84,7 @@ export async function collectItems(
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
+    ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
     ...events.map((event) => buildEventItem(event, zonedDate)),
   ];
   // After a week without a report, a request can be both old and new.

@@ -3,6 +3,8 @@ import {
   formatCents,
   formatCount,
   formatInstant,
+  formatRecentDate,
+  formatUndepositedTitle,
   formatUnitName,
   getCalendarDate,
   isPastCureDate,
@@ -17,6 +19,7 @@ import {
   type NoticeSummary,
   type OverdueOwnership,
   type RequestSummary,
+  type UndepositedSummary,
 } from '@hoa/contract';
 
 // An item names no person, because its text is kept after they delete their account.
@@ -112,6 +115,23 @@ export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): R
     refId: joinRequest.id,
     title: 'Request to join',
     detail: joinDetails([formatUnitName(joinRequest.unitLabel), `asked ${formatAge(ageDays)}`]),
+    ageDays,
+  };
+}
+
+export function buildDepositItem(
+  undeposited: UndepositedSummary & { oldestPaymentId: string },
+  { today }: ZonedDate,
+): ReportItem {
+  const ageDays = countDaysBetween(undeposited.oldestReceivedOn, today);
+  return {
+    kind: 'undeposited_payments',
+    refId: undeposited.oldestPaymentId,
+    title: formatUndepositedTitle(undeposited),
+    detail: joinDetails([
+      formatCents(undeposited.totalCents),
+      `since ${formatRecentDate(undeposited.oldestReceivedOn, today)}`,
+    ]),
     ageDays,
   };
 }

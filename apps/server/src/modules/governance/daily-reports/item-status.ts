@@ -28,6 +28,9 @@ export function selectIsDone(
     old_request: sql`ref_id in (select id from ${openRequests})`,
     new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,
     notice_to_mail: sql`ref_id in (select id from letters where ${isInCommunity} and needs_mailing)`,
+    undeposited_payments: sql`ref_id in (
+      select payment_id from deposit_items where ${isInCommunity} and deposit_id is null
+    )`,
     join_request: sql`ref_id in (select id from join_requests where ${isInCommunity})`,
     event: sql`(ref_id, record_status = 'scheduled') in (
       select id, published from events where ${isInCommunity} and canceled_at is null and ends_at > ${now}

@@ -11,14 +11,12 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { FormerOwnerMatches } from '../../../components/units/FormerOwnerMatches';
 import { ListScreen } from '../../../components/screens/ListScreen';
-import { useChangeCount } from '../../../components/screens/use-change-count';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
+import { FormerOwnerMatches } from '../../../components/units/FormerOwnerMatches';
 import { describeLastPayment } from '../../../components/units/unit-text';
 import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { useUnitSearch } from '../../../components/units/use-unit-search';
-import type { TabScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { FilterChips, TabHeader } from '../../../ui';
 import { DuesMenu } from './DuesMenu';
@@ -46,7 +44,12 @@ function describeActivity(unit: Unit, today: CalendarDate): string {
   return describeLastPayment(unit, today);
 }
 
-function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): ReactNode {
+interface UnitsSectionProps {
+  sectionControl: ReactNode;
+  initialFilter?: UnitFilter;
+}
+
+export function UnitsSection({ sectionControl, initialFilter = 'all' }: UnitsSectionProps): ReactNode {
   const navigation = useNavigation();
   const { communityName, today } = useMembership();
   const [filter, setFilter] = useState(initialFilter);
@@ -69,11 +72,14 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
       query={query}
       subject="the units"
       header={
-        <TabHeader
-          caption={summary && !hasNoUnits ? describeSummary(summary) : communityName}
-          title="Dues"
-          action={<DuesMenu />}
-        />
+        <>
+          <TabHeader
+            caption={summary && !hasNoUnits ? describeSummary(summary) : communityName}
+            title="Money"
+            action={<DuesMenu />}
+          />
+          {sectionControl}
+        </>
       }
       toolbar={
         !hasNoUnits && (
@@ -112,10 +118,4 @@ function UnitList({ initialFilter = 'all' }: { initialFilter?: UnitFilter }): Re
       }
     />
   );
-}
-
-/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
-export function UnitsScreen({ route: { params } }: TabScreenProps<'UnitsTab'>): ReactNode {
-  const linkCount = useChangeCount(params);
-  return <UnitList key={linkCount} initialFilter={params?.filter} />;
 }

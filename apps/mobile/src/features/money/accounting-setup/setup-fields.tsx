@@ -1,0 +1,114 @@
+import {
+  addCalendarMonths,
+  bankBalanceField,
+  formatDate,
+  getMonthStart,
+  getOpeningDate,
+  parseCents,
+  type AccountingProposal,
+  type CalendarDate,
+} from '@hoa/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
+import * as v from 'valibot';
+import { hasData, type Query } from '../../../api/query-state';
+import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
+import { AmountField } from '../../../components/forms/AmountField';
+import { InlinePickerField, type PickerProps } from '../../../components/forms/InlinePickerField';
+import { QueryFallback } from '../../../components/screens/QueryFallback';
+import { useMembership } from '../../../session/contexts';
+import {
+  Footnote,
+  RowGroup,
+  Section,
+  SelectionRow,
+  SkeletonRows,
+  type ControlledFieldProps,
+  type NumberFieldProps,
+} from '../../../ui';
+
+const OFFERED_MONTH_COUNT = 36;
+const MINUS_SIGN_PATTERN = /^\s*[-−–]/;
+
+/** A bank balance that a form can start without. */
+export const balanceDraftField = v.pipe(
+  v.nullable(v.number('Enter an amount, like 200.00.')),
+  bankBalanceField,
+);
+
+function parseBalanceCents(text: string): number | null {
+  const cents = parseCents(text.replace(MINUS_SIGN_PATTERN, ''));
+  return cents && MINUS_SIGN_PATTERN.test(text) ? -cents : cents;
+}
+
+/** Like `AmountField`, with a keyboard that has a minus sign for an overdrawn account. */
+export function BalanceField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactNode {
+  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  return (
+    <AmountField inputMode={undefined} keyboardType={keyboardType} parseText={parseBalanceCents} {...props} />
+  );
+}
+
+export function formatMonth(monthStart: CalendarDate): string {
+  return formatDate(monthStart, 'monthYear');
+}
+
+function MonthList({ value, onSelect }: PickerProps<CalendarDate>): ReactNode {
+  const currentMonth = getMonthStart(useMembership().today);
+  const months = Array.from({ length: OFFERED_MONTH_COUNT }, (_, age) =>
+    addCalendarMonths(currentMonth, -age),
+  );
+  return (
+    <RowGroup>
+      {months.map((month) => (
+        <SelectionRow
+          key={month}
+          role="radio"
+          title={formatMonth(month)}
+          isSelected={month === value}
+          onPress={() => onSelect(month)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function FirstMonthField<Values extends FieldValues>(
+  props: Omit<ControlledFieldProps<Values, CalendarDate>, 'label'>,
+): ReactNode {
+  return (
+    <InlinePickerField<Values, CalendarDate>
+      label="First month"
+      icon={ChevronDown}
+      formatValue={formatMonth}
+      Picker={MonthList}
+      {...props}
+    />
+  );
+}
+
+interface OpeningPaymentsProps {
+  query: Query<AccountingProposal>;
+  startDate: CalendarDate;
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+/** Asks which of the payments from just before `startDate` were not yet on the statement. */
+export function OpeningPayments({ query, startDate, ...selection }: OpeningPaymentsProps): ReactNode {
+  if (!hasData(query)) {
+    return <QueryFallback query={query} subject="recent payments" skeleton={<SkeletonRows rowCount={2} />} />;
+  }
+  const payments = query.data.recentPayments.filter(({ depositId }) => depositId === null);
+  if (payments.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="Payments you received">
+      <Footnote>{`Tick any that hadn't reached the bank by ${formatDate(getOpeningDate(startDate), 'short')}. They'll wait for a deposit.`}</Footnote>
+      <PaymentChecklist payments={payments} {...selection} />
+    </Section>
+  );
+}

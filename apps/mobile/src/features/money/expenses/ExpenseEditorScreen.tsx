@@ -1,0 +1,114 @@
+import { formatCents, formatDate, getOpeningDate, sumCents, type AccountingSetup } from '@hoa/contract';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { AccountingGate } from '../../../components/accounting/AccountingGate';
+import { BankAccountField, BankDateField, LockBanner } from '../../../components/accounting/bank-fields';
+import { AttachmentField } from '../../../components/files/attachments';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { InlinePickerField } from '../../../components/forms/InlinePickerField';
+import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
+import { Button, ChoiceField, SwitchField, TextField } from '../../../ui';
+import { ExpenseLinesField } from './ExpenseLinesField';
+import { PayeeField } from './PayeeField';
+import { RequestPicker } from './RequestPicker';
+import {
+  EXPENSE_METHOD_OPTIONS,
+  PURPOSE_OPTIONS,
+  useExpenseForm,
+  type ExpenseForm,
+} from './use-expense-form';
+
+interface ExpenseEditorProps {
+  setup: AccountingSetup;
+  params: StackRoutes['ExpenseEditor'];
+}
+
+function CheckNumberField({ form, setup }: { form: ExpenseForm; setup: AccountingSetup }): ReactNode {
+  const { control } = form;
+  const [bankAccountId, checkNumber] = useWatch({ control, name: ['bankAccountId', 'checkNumber'] });
+  const nextNumber = setup.bankAccounts.find(({ id }) => id === bankAccountId)?.nextCheckNumber;
+  const suggestion =
+    nextNumber && checkNumber === '' ? (
+      <Button
+        label={`Use ${nextNumber}`}
+        variant="surface"
+        shape="pill"
+        onPress={() => form.setValue('checkNumber', nextNumber, { shouldDirty: true })}
+      />
+    ) : undefined;
+  return (
+    <TextField
+      control={control}
+      name="checkNumber"
+      label="Check number"
+      inputMode="numeric"
+      trailing={suggestion}
+      isOptional
+    />
+  );
+}
+
+function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
+  const form = useExpenseForm(setup, params);
+  const { control } = form;
+  const [lines, paidOn, paymentMethod] = useWatch({ control, name: ['lines', 'paidOn', 'paymentMethod'] });
+  const totalCents = sumCents(lines.map((line) => line.amountCents || 0));
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel="Save expense"
+      submitNote={lines.length > 1 ? `${formatCents(totalCents)} in all` : undefined}
+    >
+      <LockBanner lockMessage={params?.record?.lockMessage} />
+      <PayeeField form={form} setup={setup} />
+      <ExpenseLinesField form={form} setup={setup} />
+      <BankDateField control={control} name="paidOn" label="Date paid" setup={setup} />
+      {paidOn < setup.startDate && (
+        <SwitchField
+          control={control}
+          name="isOutstandingCheck"
+          title={`It hadn't cleared by ${formatDate(getOpeningDate(setup.startDate), 'short')}`}
+          subtitle="It then comes off your starting balance."
+        />
+      )}
+      <BankAccountField control={control} name="bankAccountId" label="Paid from" setup={setup} />
+      <ChoiceField
+        control={control}
+        name="paymentMethod"
+        label="Paid by"
+        options={EXPENSE_METHOD_OPTIONS}
+        columnCount={3}
+      />
+      {paymentMethod === 'check' && <CheckNumberField form={form} setup={setup} />}
+      <AttachmentField control={control} name="attachments" label="Receipt" />
+      <TextField
+        control={control}
+        name="memo"
+        label="Memo"
+        placeholder="Such as an invoice number"
+        isOptional
+      />
+      <ChoiceField
+        control={control}
+        name="purpose"
+        label="Paid for"
+        hint="Only work done counts toward a vendor's 1099."
+        options={PURPOSE_OPTIONS}
+      />
+      <InlinePickerField
+        control={control}
+        name="request"
+        label="Request it paid for"
+        icon={ChevronDown}
+        formatValue={(request) => request?.title ?? 'None'}
+        Picker={RequestPicker}
+      />
+    </FormScreen>
+  );
+}
+
+export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>): ReactNode {
+  return <AccountingGate>{(setup) => <ExpenseEditor setup={setup} params={route.params} />}</AccountingGate>;
+}

@@ -1,0 +1,102 @@
+import {
+  endpoints,
+  formatCents,
+  isSearchMatch,
+  joinDetails,
+  MAX_PAGE_SIZE,
+  type AccountingSetup,
+  type Vendor,
+} from '@hoa/contract';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useEndpointPages } from '../../../api/hooks';
+import { findCategoryName } from '../../../components/accounting/CategoryField';
+import { useAllItems } from '../../../components/screens/use-all-items';
+import { Avatar, Row, RowGroup, TextField, VStack } from '../../../ui';
+import type { ExpenseForm } from './use-expense-form';
+
+const SUGGESTION_COUNT = 4;
+
+function useVendorSuggestions(search: string): Vendor[] {
+  const vendors = useAllItems(useEndpointPages(endpoints.listVendors, { limit: MAX_PAGE_SIZE }));
+  const getLastDate = (vendor: Vendor): string => vendor.lastExpense?.paidOn ?? '';
+  return vendors
+    .filter(({ name, isArchived }) => !isArchived && isSearchMatch(name, search))
+    .sort((first, second) => getLastDate(second).localeCompare(getLastDate(first)))
+    .slice(0, SUGGESTION_COUNT);
+}
+
+interface PayeeFieldProps {
+  form: ExpenseForm;
+  setup: AccountingSetup;
+}
+
+/** Offers the vendors that were paid last. Choosing one fills in how it was paid then, unless a category is chosen. */
+export function PayeeField({ form, setup }: PayeeFieldProps): ReactNode {
+  const { control } = form;
+  const payeeName = useWatch({ control, name: 'payeeName' });
+  const hasCategory = (): boolean => form.getValues('lines.0.glAccountId') !== '';
+  const [chosenName, setChosenName] = useState(() => (hasCategory() ? payeeName : undefined));
+  const [isPrefilled, setIsPrefilled] = useState(false);
+  const suggestions = useVendorSuggestions(payeeName);
+
+  function copyLastExpense({
+    glAccountId,
+    bankAccountId,
+    paymentMethod,
+    purpose,
+  }: NonNullable<Vendor['lastExpense']>): void {
+    form.setValue('paymentMethod', paymentMethod);
+    form.setValue('purpose', purpose);
+    if (setup.glAccounts.some(({ id, isArchived }) => id === glAccountId && !isArchived)) {
+      form.setValue('lines.0.glAccountId', glAccountId, { shouldValidate: true });
+    }
+    if (setup.bankAccounts.some(({ id, closedOn }) => id === bankAccountId && closedOn === null)) {
+      form.setValue('bankAccountId', bankAccountId);
+    }
+    setIsPrefilled(true);
+  }
+
+  function selectVendor({ name, lastExpense }: Vendor): void {
+    setChosenName(name);
+    form.setValue('payeeName', name, { shouldDirty: true, shouldValidate: true });
+    if (lastExpense !== null && (isPrefilled || !hasCategory())) {
+      copyLastExpense(lastExpense);
+    }
+    form.setFocus('lines.0.amountCents');
+  }
+
+  return (
+    <VStack gap="sm">
+      <TextField
+        control={control}
+        name="payeeName"
+        label="Paid to"
+        placeholder="A business or a person"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onNext={() => form.setFocus('lines.0.amountCents')}
+      />
+      {payeeName !== chosenName && suggestions.length > 0 && (
+        <RowGroup>
+          {suggestions.map((vendor) => (
+            <Row
+              key={vendor.id}
+              title={vendor.name}
+              subtitle={
+                vendor.lastExpense &&
+                joinDetails([
+                  findCategoryName(setup, vendor.lastExpense.glAccountId),
+                  `last ${formatCents(vendor.lastExpense.amountCents)}`,
+                ])
+              }
+              leading={<Avatar name={vendor.name} />}
+              trailing={null}
+              onPress={() => selectVendor(vendor)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </VStack>
+  );
+}

@@ -1,0 +1,12 @@
+import type { TaxClass } from '@hoa/contract';
+
+export const TAX_CLASS_TEXTS: Record<TaxClass, { title: string; subtitle: string }> = {
+  exempt_income: { title: 'Not taxed', subtitle: 'What owners pay as members, such as dues' },
+  taxable_income: { title: 'Taxed', subtitle: 'Such as interest, and fees for renting a room' },
+  property_expense: { title: 'Runs the property', subtitle: 'Upkeep, repairs and managing the association' },
+  connected_expense: {
+    title: 'Earns taxed income',
+    subtitle: 'Such as cleaning after a rental. It lowers the tax',
+  },
+  other_expense: { title: 'Other spending', subtitle: 'Such as parties, gifts and income tax' },
+};
