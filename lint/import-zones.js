@@ -13,7 +13,7 @@ const SERVER_MODULE_LAYERS = [
   ['dues', 'pay-links', 'join-requests'],
   ['autopay', 'processor-transactions'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
-  ['billed-dues'],
+  ['billed-dues', 'shares'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['ledger-journal', 'financial-reports'],
   ['expenses', 'other-income', 'deposits', 'bank-transfers'],

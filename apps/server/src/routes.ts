@@ -22,6 +22,7 @@ import { registerWebhookRoute } from './modules/money/payment-webhooks/routes';
 import { paymentRoutes } from './modules/money/payments/routes';
 import { processorTransactionRoutes } from './modules/money/processor-transactions/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
+import { shareRoutes } from './modules/money/shares/routes';
 import { statementRoutes } from './modules/money/statements/routes';
 import { vendorRoutes } from './modules/money/vendors/routes';
 import { authRoutes } from './modules/people/auth/routes';
@@ -85,6 +86,7 @@ export const routes: Route[] = [
   ...reminderRoutes,
   ...requestRoutes,
   ...rosterImportRoutes,
+  ...shareRoutes,
   ...statementRoutes,
   ...unitNoteRoutes,
   ...unitRoutes,

@@ -43,6 +43,8 @@ export function buildUnit(fields = {}) {
     label: '4B',
     streetAddress: null,
     duesCents: 20000,
+    assessmentShare: null,
+    otherShares: { total: 0, unitCount: 0, missingCount: 0 },
     balanceCents: 0,
     overdueCents: 0,
     daysOverdue: 0,

@@ -18,6 +18,10 @@ interface Edit<Table extends RevisedTable> {
   changes: Updateable<DB[Table]>;
 }
 
+export function createEditConflictError(): ConflictError {
+  return new ConflictError(EDIT_CONFLICT_CODE, 'Someone else just changed this. Check it, then save again.');
+}
+
 /**
  * Locks the row, and throws when one of `changes` would replace a value that was saved after `baseRevision`.
  * Call it after checking access to the row, and before updating it.
@@ -42,6 +46,6 @@ export async function assertNoEditConflict<Table extends RevisedTable>(
     return isChange && (row.columnRevisions[column] ?? 0) > baseRevision;
   });
   if (hasConflict) {
-    throw new ConflictError(EDIT_CONFLICT_CODE, 'Someone else just changed this. Check it, then save again.');
+    throw createEditConflictError();
   }
 }

@@ -17,6 +17,10 @@ const DECIMAL_COMMA_PATTERN = /^(\d+|\d{1,3}(\.\d{3})+),\d{1,2}$/;
 const UNROUNDED_PATTERN = /^\d+\.\d{4,}$/;
 const TIME_SUFFIX_PATTERN = /,?[ T]\d{1,2}:\d\d.*$/;
 
+/** What a spreadsheet program makes of text such as `1-2` or `3 A`. */
+export const DATE_OR_TIME_PATTERN =
+  /^(\d{4}-\d\d-\d\d|\d\d?:\d\d(:00)?( [AP]M)?|\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))$/;
+
 /** None has a numeric day before its month. */
 export const DATE_FORMATS = [
   ...['M/d/yyyy', 'M/d/yy', 'M-d-yyyy', 'M-d-yy', 'yyyy-M-d', 'yyyy/M/d', 'yyyyMMdd'],

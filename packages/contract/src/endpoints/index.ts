@@ -22,6 +22,7 @@ import { offlinePaymentEndpoints } from './money/payments/offline-payments';
 import { onlinePaymentEndpoints } from './money/payments/online-payments';
 import { processorTransactionEndpoints } from './money/processor-transactions';
 import { reminderEndpoints } from './money/reminders';
+import { shareEndpoints } from './money/shares';
 import { statementEndpoints } from './money/statements';
 import { vendorEndpoints } from './money/vendors';
 import { authEndpoints } from './people/auth';
@@ -82,6 +83,7 @@ export const endpoints = {
   ...reminderEndpoints,
   ...requestEndpoints,
   ...rosterImportEndpoints,
+  ...shareEndpoints,
   ...statementEndpoints,
   ...unitNoteEndpoints,
   ...unitRemovalEndpoints,

@@ -54,8 +54,8 @@ export function formatPercentage(basisPoints: number): string {
 }
 
 /** Splits `totalCents` in proportion to the integer `weights`, by largest remainder with ties in order. */
-export function splitCents(totalCents: number, weights: number[]): number[] {
-  const totalWeight = weights.reduce((sum, weight) => sum + BigInt(weight), BigInt(0));
+export function splitCents(totalCents: number, weights: (number | bigint)[]): number[] {
+  const totalWeight = weights.reduce<bigint>((sum, weight) => sum + BigInt(weight), BigInt(0));
   const parts = weights.map((weight) => {
     const product = BigInt(totalCents) * BigInt(weight);
     return { cents: Number(product / totalWeight), remainder: product % totalWeight };

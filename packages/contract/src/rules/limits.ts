@@ -12,6 +12,7 @@ export const LIMITS = {
   bankAccountCount: 100,
   categoryCount: 200,
   expenseLineCount: 50,
+  installmentCount: 36,
   depositPaymentCount: 1000,
   outstandingCheckCount: 50,
   setupItemCount: 1000,

@@ -43,6 +43,7 @@ function buildPreview(fields = {}) {
         streetAddress: null,
         duesCents: 20000,
         openingBalanceCents: -7550,
+        assessmentShare: null,
         shouldPostBalance: true,
         openingCharges: [],
         residents: [],
@@ -50,6 +51,7 @@ function buildPreview(fields = {}) {
       },
     ],
     totals: TOTALS,
+    shares: null,
     asOfDate: '2027-03-10',
     unbilledDues: { dueDates: [], totalCents: 0 },
     errors: [],
@@ -196,6 +198,12 @@ test('offers no import while the preview is for another as-of date', async () =>
 
   await flushPendingWork();
   expect(screen.getByRole('button', { name: 'Update totals' })).toBeEnabled();
+});
+
+test('warns when the shares do not total 100%', async () => {
+  await openReview(buildPreview({ shares: { total: 99.96, unitCount: 12, missingCount: 0 } }));
+
+  expect(screen.getByText('Shares add up to 99.96%, not 100%.')).toBeOnTheScreen();
 });
 
 test("shows a unit's tenant and the age of its debt", async () => {

@@ -1,6 +1,6 @@
 import { allowCallers, BOARD } from './audiences';
 
-const UNIT = { label: '9Z', duesCents: 21000, streetAddress: '9 Maple Court' };
+const UNIT = { label: '9Z', duesCents: 21000, streetAddress: '9 Maple Court', assessmentShare: '8.33' };
 const RESIDENT = { name: 'Noor Aziz', email: 'noor@example.com', phone: '555-0100', mailingAddress: 'Box 7' };
 
 function buildRosterFields({ today }) {
@@ -31,6 +31,9 @@ export const unitExpectations = {
     unitId: archivedUnitId,
     shouldBillMissedDues: true,
   })),
+
+  getShares: allowCallers(BOARD),
+  updateShares: allowCallers(BOARD, ({ unitId }) => ({ units: [{ unitId, assessmentShare: '8.33' }] })),
 
   listUnitNotes: allowCallers(BOARD),
   createUnitNote: allowCallers(BOARD, () => ({ text: 'Spare key is with 5A.' })),

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import { calendarDateField, previewHashField } from '../../fields';
 import { addCalendarMonths, type CalendarDate } from '../../rules/calendar-dates';
+import { shareSummarySchema } from '../money/shares';
 import { residentTypeField } from './units';
 
 const MAX_BALANCE_AGE_MONTHS = 24;
@@ -18,6 +19,7 @@ export const ROSTER_FIELDS = [
   'phone',
   'mailing_address',
   'dues',
+  'share',
   'balance',
   'credit',
   'aging_bucket',
@@ -103,6 +105,7 @@ const rosterUnitSchema = v.object({
   isNew: v.boolean(),
   streetAddress: v.nullable(v.string()),
   duesCents: v.number(),
+  assessmentShare: v.nullable(v.string()),
   /** The file's balance, which is negative for a credit. */
   openingBalanceCents: v.number(),
   /** A positive `openingBalanceCents`, split by age, oldest first. */
@@ -135,6 +138,8 @@ const rosterPreviewSchema = v.object({
   columns: v.array(rosterColumnSchema),
   units: v.array(rosterUnitSchema),
   totals: rosterTotalsSchema,
+  /** The shares of all units after the import. Null when the file has none. */
+  shares: v.nullable(shareSummarySchema),
   asOfDate: v.string(),
   /** The dues that fell due after the as-of date and are not posted yet. */
   unbilledDues: v.object({ dueDates: v.array(v.string()), totalCents: v.number() }),

@@ -15,6 +15,7 @@ import { LIMITS } from '../../rules/limits';
 import { RESIDENT_TYPES } from '../../rules/people/permissions';
 import { formatNumber } from '../../rules/text';
 import { balanceStatusSchema, ledgerSchema } from '../money/ledger';
+import { assessmentShareField, shareSummarySchema } from '../money/shares';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
 
@@ -28,6 +29,7 @@ export const unitFields = {
   label: createRequiredTextField(LIMITS.titleLength, 'Enter a unit number or address.'),
   duesCents: centsField,
   streetAddress: v.optional(addressField),
+  assessmentShare: v.optional(assessmentShareField),
 };
 
 export const residentFields = {
@@ -75,6 +77,7 @@ const unitSchema = v.object({
   label: v.string(),
   streetAddress: v.nullable(v.string()),
   duesCents: v.number(),
+  assessmentShare: v.nullable(v.string()),
   ...balanceStatusSchema.entries,
   lastPaidOn: v.nullable(v.string()),
   processingPaymentCents: v.number(),
@@ -110,6 +113,8 @@ export type FormerOwnership = v.InferOutput<typeof formerOwnershipSchema>;
 const unitDetailSchema = v.object({
   ...unitSchema.entries,
   billingPeriodMonths: v.number(),
+  /** The shares of the community's other units. */
+  otherShares: shareSummarySchema,
   /** The latest seller first. */
   formerOwnerships: v.array(formerOwnershipSchema),
 });

@@ -17,6 +17,7 @@ const FIELD_LABELS: Record<RosterField, string> = {
   phone: 'Phone',
   mailing_address: 'Mailing address',
   dues: 'Dues',
+  share: 'Share (%)',
   balance: 'Balance',
   credit: 'Credit',
   aging_bucket: '30/60/90 days',

@@ -4,6 +4,7 @@ import {
   formatCents,
   formatCount,
   formatNames,
+  formatShare,
   type CalendarDate,
   type ResidentType,
   type RosterPreview,
@@ -58,6 +59,7 @@ function ImportedUnitRow({ unit }: { unit: RosterUnit }): ReactNode {
   const tenantNames = listNames(unit, 'tenant');
   const details = [
     !unit.isNew && 'Already here',
+    unit.assessmentShare !== null && `Share of ${formatShare(unit.assessmentShare)}`,
     tenantNames.length > 0 && `Rented to ${formatNames(tenantNames)}`,
     unit.shouldPostBalance && describeBalance(unit, today),
   ];

@@ -20,6 +20,7 @@ import { DateField } from '../../../components/forms/DateField';
 import { FormError } from '../../../components/forms/FormScreen';
 import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { ShareWarning } from '../../../components/units/shares';
 import { useMembership } from '../../../session/contexts';
 import { Banner, Screen, type Action } from '../../../ui';
 import { ImportTotals } from './ImportTotals';
@@ -151,6 +152,7 @@ export function ReviewStep({
                 message="Pick the dues column, or set dues after the import."
               />
             )}
+            {preview.shares && <ShareWarning shares={preview.shares} />}
             <ImportTotals totals={preview.totals} />
             <DateField
               control={form.control}

@@ -1,4 +1,11 @@
-import { formatCents, formatUnitName, LIMITS, type Community, type DuesGroup } from '@hoa/contract';
+import {
+  formatCents,
+  formatShare,
+  formatUnitName,
+  LIMITS,
+  type Community,
+  type DuesGroup,
+} from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -16,6 +23,11 @@ type UnitDues = Pick<Ownership, 'unitId' | 'unitLabel' | 'duesCents'>;
 
 export interface UnitDuesChange extends UnitDues {
   newDuesCents: number;
+}
+
+interface UnitShareChange extends Pick<Ownership, 'unitId' | 'unitLabel'> {
+  assessmentShare: string | null;
+  newShare: string | null;
 }
 
 /** Without `unitIds`, counts every unit that is not archived. */
@@ -97,4 +109,28 @@ export async function updateUnitDues(
     where units.id = changes.unit_id
   `.execute(transaction);
   await recordAuditEvents(transaction, actor, 'money', changedUnits.map(describeDuesChange));
+}
+
+function describeShareChange({ unitLabel, assessmentShare, newShare }: UnitShareChange): string {
+  const [previousText, newText] = [assessmentShare, newShare].map((share) =>
+    share === null ? 'none' : formatShare(share),
+  );
+  return `Changed the share of ${formatUnitName(unitLabel)} from ${previousText} to ${newText}`;
+}
+
+/** Saves `changes`, and records an audit event for each new share. The caller must hold the community lock. */
+export async function updateUnitShares(
+  transaction: Transaction,
+  actor: Actor,
+  changes: UnitShareChange[],
+): Promise<void> {
+  const changedUnits = changes.filter((unit) => unit.newShare !== unit.assessmentShare);
+  const unitIds = changedUnits.map((unit) => unit.unitId);
+  const shares = changedUnits.map((unit) => unit.newShare);
+  await sql`
+    update units set assessment_share = changes.share
+    from unnest(${unitIds}::uuid[], ${shares}::numeric[]) as changes (unit_id, share)
+    where units.id = changes.unit_id
+  `.execute(transaction);
+  await recordAuditEvents(transaction, actor, 'money', changedUnits.map(describeShareChange));
 }

@@ -5,6 +5,7 @@ export {
   planDuesChanges,
   setBillingTerms,
   updateUnitDues,
+  updateUnitShares,
   type BillingTerms,
   type UnitDuesChange,
 } from './billing-settings';

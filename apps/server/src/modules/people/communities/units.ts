@@ -17,7 +17,7 @@ import { createIdConflictError, isRepeatedCreate } from '../../../db/idempotency
 import { insertRows } from '../../../db/insert-rows';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { describeDuesChange } from './billing-settings';
+import { describeDuesChange, updateUnitShares } from './billing-settings';
 import { lockCommunity } from './communities';
 import type { Ownership } from './ownerships';
 
@@ -86,12 +86,13 @@ export async function insertUnits<Unit extends NewUnit>(
     unitId: unit.id ?? randomUUID(),
     ownershipId: randomUUID(),
   }));
-  const unitRows = newUnits.map(({ unitId, label, streetAddress, duesCents }) => ({
+  const unitRows = newUnits.map(({ unitId, label, streetAddress, duesCents, assessmentShare }) => ({
     id: unitId,
     communityId,
     label,
     streetAddress,
     duesCents,
+    assessmentShare,
     addedOn: today,
     createdBy: actor.userId,
   }));
@@ -130,7 +131,7 @@ export async function updateUnitFields(
   await lockCommunity(transaction, member.communityId);
   const previous = await transaction
     .selectFrom('units')
-    .select(['label', 'formerLabels', 'duesCents', 'streetAddress'])
+    .select(['label', 'formerLabels', 'duesCents', 'streetAddress', 'assessmentShare'])
     .where('communityId', '=', member.communityId)
     .where('id', '=', unitId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
@@ -165,6 +166,10 @@ export async function updateUnitFields(
   if (duesCents !== previous.duesCents) {
     const summary = describeDuesChange({ ...previous, unitLabel: label, newDuesCents: duesCents });
     await recordAuditEvent(transaction, member, 'money', summary);
+  }
+  if (changes.assessmentShare !== undefined) {
+    const shareChange = { ...previous, unitId, unitLabel: label, newShare: changes.assessmentShare };
+    await updateUnitShares(transaction, member, [shareChange]);
   }
 }
 

@@ -2,7 +2,13 @@ import { differenceWith, isEqual } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { postBulkCharge } from '../../money/dues';
-import { insertResidents, insertUnits, updateResidentDetails, updateUnitDetails } from '../communities';
+import {
+  insertResidents,
+  insertUnits,
+  updateResidentDetails,
+  updateUnitDetails,
+  updateUnitShares,
+} from '../communities';
 import { insertUnitNotes } from '../unit-notes';
 import type { ImportPlan, PlannedUnit } from './plan';
 
@@ -17,7 +23,11 @@ async function saveUnits(transaction: Transaction, actor: Actor, units: PlannedU
       duesCents !== existing?.duesCents || streetAddress !== existing.streetAddress,
   );
   const newUnits = units.filter((unit) => unit.isNew);
+  const shareChanges = units.flatMap(({ existing, assessmentShare }) =>
+    existing ? { ...existing, unitLabel: existing.label, newShare: assessmentShare } : [],
+  );
   await updateUnitDetails(transaction, changedUnits);
+  await updateUnitShares(transaction, actor, shareChanges);
   return [...matchedUnits, ...(await insertUnits(transaction, actor, newUnits))];
 }
 

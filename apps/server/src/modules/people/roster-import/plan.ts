@@ -17,6 +17,7 @@ import { differenceWith, partition, sortBy, sumBy } from 'es-toolkit';
 import { matchResidents, type MatchedRow, type ResidentChanges } from './match-residents';
 import { matchUnits } from './match-units';
 import type { ParsedRoster } from './parse-roster';
+import { planShares } from './plan-shares';
 import type { ExistingUnit } from './queries';
 import { addMessage, resolveDecision, resolveOverwrite } from './report';
 import type { FileUnit } from './rows/read-unit';
@@ -27,12 +28,15 @@ export interface PlannedUnit extends RosterUnit {
   residentChanges: ResidentChanges;
 }
 
+/** A share depends on those of the other rows, so it is planned last. */
+type UnitWithoutShare = Omit<PlannedUnit, 'assessmentShare'> & Pick<FileUnit, 'share'>;
+
 export type ImportPlan = Omit<RosterPreview, 'units' | 'unbilledDues' | 'previewHash'> & {
   units: PlannedUnit[];
   asOfDate: CalendarDate;
 };
 
-function planNewUnit({ balanceCents, ...unit }: FileUnit): PlannedUnit {
+function planNewUnit({ balanceCents, ...unit }: FileUnit): UnitWithoutShare {
   return {
     ...unit,
     isNew: true,
@@ -63,7 +67,7 @@ function confirmBalance(row: MatchedRow, cents: number, asOfDate: CalendarDate):
   return voidBalanceCents === null || resolveDecision(row, { ...question, proposedAnswer });
 }
 
-function planExistingUnit(row: MatchedRow, unit: FileUnit, asOfDate: CalendarDate): PlannedUnit {
+function planExistingUnit(row: MatchedRow, unit: FileUnit, asOfDate: CalendarDate): UnitWithoutShare {
   const { existing, unitName } = row;
   const streetAddress = resolveOverwrite(row, `${unitName} · Street address`, {
     currentValue: existing.streetAddress,
@@ -115,7 +119,7 @@ export function planImport(roster: ParsedRoster, existingUnits: ExistingUnit[]):
   const archivedLabels = new Set(archivedUnits.map((unit) => normalizeText(unit.label)));
   const matches = matchUnits(roster, activeUnits);
   const hasDues = roster.units.some((unit) => unit.duesCents !== null);
-  const units = roster.units.flatMap((unit) => {
+  const importedUnits = roster.units.flatMap((unit) => {
     const existing = matches.get(unit);
     const row = { rowNumber: unit.rowNumber, report, unitName: formatUnitName((existing ?? unit).label) };
     if (existing?.isSold) {
@@ -131,6 +135,7 @@ export function planImport(roster: ParsedRoster, existingUnits: ExistingUnit[]):
     }
     return existing ? planExistingUnit({ ...row, existing }, unit, asOfDate) : planNewUnit(unit);
   });
+  const { units, shares } = planShares(roster, importedUnits, activeUnits);
   const firstExcessUnit = units.filter((unit) => unit.isNew)[LIMITS.unitCount - existingUnits.length];
   if (firstExcessUnit !== undefined) {
     report.errors.unshift({ rowNumber: firstExcessUnit.rowNumber, message: UNIT_LIMIT_MESSAGE });
@@ -140,6 +145,7 @@ export function planImport(roster: ParsedRoster, existingUnits: ExistingUnit[]):
     asOfDate,
     units,
     totals: calculateTotals(units),
+    shares,
     errors: report.errors,
     warnings: sortBy(report.warnings, ['rowNumber']),
     skippedRows: sortBy(report.skippedRows, ['rowNumber']),

@@ -13,6 +13,7 @@ export interface ExistingUnit {
   editedColumns: string[];
   streetAddress: string | null;
   duesCents: number;
+  assessmentShare: string | null;
   residents: Resident[];
   hasDeletedResident: boolean;
   notes: string[];
@@ -79,7 +80,7 @@ export async function listExistingUnits(database: Database, actor: Actor): Promi
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
     .select(['unitId', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents'])
-    .select(['formerLabels', 'hasDeletedResident', 'archivedOn'])
+    .select(['assessmentShare', 'formerLabels', 'hasDeletedResident', 'archivedOn'])
     .select([
       sql<string[]>`array(select jsonb_object_keys(units.column_revisions))`.as('editedColumns'),
       sql<string[]>`array(

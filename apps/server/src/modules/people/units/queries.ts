@@ -41,7 +41,7 @@ function selectUnits(database: Database, member: Member): UnitQuery {
     .select(['units.id', 'ownerships.id as ownershipId', 'label', 'streetAddress', 'duesCents', 'revision'])
     .select([balanceCents.as('balanceCents'), daysOverdue.as('daysOverdue'), lastPaidOn.as('lastPaidOn')])
     .select([overdueCents.as('overdueCents'), earliestDueDate.as('earliestDueDate')])
-    .select(['archivedOn', 'archiveReason'])
+    .select(['assessmentShare', 'archivedOn', 'archiveReason'])
     .select(selectResidents('ownerships.id').as('residents'))
     .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))

@@ -4,6 +4,7 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { notifyAutopayDuesChanges } from '../../money/autopay';
 import { getOverdueTotals } from '../../money/ledger';
+import { getShareSummary } from '../../money/shares';
 import { createUnits, getCommunity, updateUnitFields } from '../communities';
 import { listFormerOwnerships, searchFormerOwnerships } from './former-owners';
 import { countUnitsByFilter, getUnit, listUnits } from './queries';
@@ -24,11 +25,12 @@ export async function listUnitsWithSummary(
 
 export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
   const unit = await getUnit(database, member, unitId);
-  const [{ billingPeriodMonths }, formerOwnerships] = await Promise.all([
+  const [{ billingPeriodMonths }, formerOwnerships, otherShares] = await Promise.all([
     getCommunity(database, member.communityId),
     listFormerOwnerships(database, member, unit.id),
+    getShareSummary(database, member.communityId, unit.id),
   ]);
-  return { ...unit, billingPeriodMonths, formerOwnerships };
+  return { ...unit, billingPeriodMonths, formerOwnerships, otherShares };
 }
 
 export async function createUnit(

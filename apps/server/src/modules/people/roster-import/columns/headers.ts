@@ -56,6 +56,13 @@ const HEADER_PATTERNS = [
   ['status', createPattern('status|type|role', `${PERSON}|ownership`)],
   ['end_date', /^(date)?(moved?out|ownershipend)(date)?$/],
   ['notes', createPattern('notes?|comments?|remarks?|memo', 'unit|board|owner|account|additional|other')],
+  [
+    'share',
+    createPattern(
+      'shares?|percent(age)?|pct|fraction(al)?|prorata|parvalue|entitlement|allocation|(common|undivided|allocated|ownership|elements?)interests?',
+      'unit|owner(ship)?|owned|of|in|the|common|elements?|expenses?|areas?|undivided|interests?|assessment|dues|total|condo|hoa',
+    ),
+  ],
   ['late_since', new RegExp(`^(days(${LATE})|(${LATE}|due|balance)(since|days)|oldest(${LATE}|due)date)$`)],
   ['frequency', createPattern('frequency|cycle|period', 'billing|dues|assessment|fee')],
   ['credit', /^(drcr|crdr|balancetype)$/],
@@ -106,6 +113,7 @@ export type PersonRole = (typeof ROLE_PATTERNS)[number][0];
 export function getHeaderLetters(header: string): string {
   return normalizeText(header)
     .replace(/#(?! ?\d)/g, 'number')
+    .replace(/(?<!\d ?)%/g, 'percent')
     .replace(/[^a-z]/g, '');
 }
 

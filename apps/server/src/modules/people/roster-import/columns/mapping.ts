@@ -94,6 +94,7 @@ function proposeField(column: Column, columns: Column[], billingPeriodMonths: nu
       return hasAccountActivity(columns) ? 'ignored' : 'credit';
     case 'dues':
       return isBestDuesColumn(column, columns, billingPeriodMonths) ? 'dues' : 'ignored';
+    case 'share':
     case 'balance':
     case 'aging_bucket':
     case 'notes':
@@ -140,7 +141,7 @@ export function listMappingErrors(columns: MappedColumn[], billingPeriodMonths: 
   if (filterByField(columns, 'label').length === 0) {
     messages.push("Choose the column that has each home's unit number or address.");
   }
-  for (const field of AMOUNT_FIELDS) {
+  for (const field of [...AMOUNT_FIELDS, 'share'] as const) {
     const headers = filterByField(columns, field).map((column) => quoteText(column.header));
     if (headers.length > 1) {
       messages.push(`${formatNames(headers)} could each be the ${field}. Import only one of these columns.`);

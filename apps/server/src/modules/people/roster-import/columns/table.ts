@@ -22,6 +22,8 @@ import {
 } from './headers';
 
 const FLAG_OR_COUNT_PATTERN = /^(y|yes|true|x|n|no|false|\d\d?)$/i;
+/** Unlike an amount of dollars: `8.33%`, `1/12` or `0.0833`. */
+const PROPORTION_PATTERN = /%$|^\d+\/\d+$|^0?\.\d{3}/;
 const HOME_PATTERN = /^((unit|lot|apt) )?\S*\d/i;
 
 /** "Contact" and "Resident" read like name columns, so their values decide. */
@@ -96,6 +98,9 @@ function getColumnKind(headers: string[], rows: SheetRow[], index: number): Head
   const values = listValues(rows, index);
   if (isNonOwnerHeader(header) && values.every((value) => FLAG_OR_COUNT_PATTERN.test(value))) {
     return null;
+  }
+  if (/^(ownership|interest)$/.test(getHeaderLetters(header)) && areAllMatching(values, PROPORTION_PATTERN)) {
+    return 'share';
   }
   if (kind !== 'owner_name') {
     return kind ?? (isNonOwnerHeader(header) ? 'other_person' : null);

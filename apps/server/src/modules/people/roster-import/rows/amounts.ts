@@ -1,6 +1,19 @@
-import { addCalendarDays, countDaysBetween, formatCents, LIMITS, type OpeningCharge } from '@hoa/contract';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  formatCents,
+  LIMITS,
+  parseShare,
+  type OpeningCharge,
+  type TypedShare,
+} from '@hoa/contract';
 import { clamp, sortBy, sumBy } from 'es-toolkit';
-import { DATE_FORMATS, parseAmountCents, parseDate } from '../../../../spreadsheets/cell-values';
+import {
+  DATE_FORMATS,
+  DATE_OR_TIME_PATTERN,
+  parseAmountCents,
+  parseDate,
+} from '../../../../spreadsheets/cell-values';
 import { isBlankText, joinCellTexts, quoteText } from '../../../../spreadsheets/sheet';
 import { getBucketAgeDays } from '../columns/headers';
 import { describePeriodMismatch } from '../columns/mapping';
@@ -40,6 +53,20 @@ export function readDuesCents(row: RowContext): number | null {
     addMessage(row, 'errors', "Dues can't be negative. Put a credit in the balance column.");
   }
   return duesCents;
+}
+
+/** Returns null for a blank cell, and for an unclear share, which is reported as an error. */
+export function readShare(row: RowContext): TypedShare | null {
+  const text = getFieldText(row, 'share');
+  const share = parseShare(text);
+  if (text !== '' && share === null) {
+    // A spreadsheet program turns 1/12 into January 12.
+    const remedy = DATE_OR_TIME_PATTERN.test(text)
+      ? 'It was saved as a date. Format the column as text and type it again.'
+      : 'Write it like 8.33% or 1/12.';
+    addMessage(row, 'errors', `${quoteText(text)} isn't a clear share. ${remedy}`);
+  }
+  return share;
 }
 
 /** The credit column holds either an amount or a marker, such as "CR", that gives the sign of `balanceCents`. */

@@ -99,7 +99,8 @@ function findDoubt(row: RowContext, isNote: boolean): string | null {
 function readRow(row: RowContext, isNote: boolean, unitAbove: FileUnit | undefined): FileUnit | null {
   const isContinuation =
     unitAbove !== undefined &&
-    getFieldText(row, 'label', 'street_address', 'dues', 'balance', 'credit', 'aging_bucket') === '' &&
+    getFieldText(row, 'label', 'street_address', 'dues', 'share', 'balance', 'credit', 'aging_bucket') ===
+      '' &&
     getFieldText(row, 'owner_name', 'first_name', 'tenant_name') !== '';
   const doubt = findDoubt(row, isNote && !isContinuation);
   if (doubt !== null && !confirmRow(row, doubt, false)) {

@@ -5,23 +5,24 @@ import {
   LIMITS,
   unitFields,
   type RosterUnit,
+  type TypedShare,
 } from '@hoa/contract';
-import { union } from 'es-toolkit';
+import { isEqual, union } from 'es-toolkit';
+import { DATE_OR_TIME_PATTERN } from '../../../../spreadsheets/cell-values';
+import { getCellText, isBlankText, truncateText } from '../../../../spreadsheets/sheet';
 import { filterByField } from '../columns/table';
 import { addMessage } from '../report';
-import { getCellText, isBlankText, truncateText } from '../../../../spreadsheets/sheet';
 import { readAddress } from './addresses';
-import { readBalance, readDuesCents } from './amounts';
+import { readBalance, readDuesCents, readShare } from './amounts';
 import { isTenantRow, mergeRepeatedResidents, readPeople } from './residents';
 import { parseField, type RowContext } from './row-context';
 
 const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?])$/;
-const DATE_OR_TIME_PATTERN =
-  /^(\d{4}-\d\d-\d\d|\d\d?:\d\d(:00)?( [AP]M)?|\d\d?-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))$/;
 
 const SHARED_VALUES = [
   { key: 'streetAddress', description: 'a different street address' },
   { key: 'duesCents', description: 'different dues' },
+  { key: 'share', description: 'a different share' },
   { key: 'balanceCents', description: 'a different balance' },
 ] as const;
 
@@ -34,6 +35,7 @@ export interface FileUnit extends Pick<
 > {
   rowNumber: number;
   duesCents: number | null;
+  share: TypedShare | null;
   balanceCents: number | null;
 }
 
@@ -67,6 +69,7 @@ export function readUnit(row: RowContext): FileUnit | null {
   const rowType = isTenantRow(row) ? 'tenant' : 'owner';
   const residents = [...readPeople(row, owners, rowType), ...readPeople(row, tenants, 'tenant')];
   const duesCents = readDuesCents(row);
+  const share = readShare(row);
   const { balanceCents, charges } = readBalance(row);
   const notes = filterByField(columns, 'notes').map((column) => getCellText(row, column));
   return {
@@ -75,6 +78,7 @@ export function readUnit(row: RowContext): FileUnit | null {
     streetAddress: readAddress(row, streetAddress),
     // A zero in a tenant's row says nothing about what the owner owes.
     duesCents: rowType === 'tenant' && duesCents === 0 ? null : duesCents,
+    share: rowType === 'tenant' && share?.value === 0 ? null : share,
     balanceCents: rowType === 'tenant' && balanceCents === 0 ? null : balanceCents,
     openingCharges: charges,
     residents: mergeRepeatedResidents(row, residents),
@@ -82,14 +86,16 @@ export function readUnit(row: RowContext): FileUnit | null {
   };
 }
 
+function isSameValue(first: unknown, second: unknown): boolean {
+  return typeof first === 'string' && typeof second === 'string'
+    ? isSameText(first, second)
+    : isEqual(first, second);
+}
+
 /** Adds a further row of a unit, which lists another person and may repeat the unit's values but not change them. */
 export function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit): FileUnit {
   for (const { key, description } of SHARED_VALUES) {
-    if (
-      unit[key] !== null &&
-      addition[key] !== null &&
-      !isSameText(String(unit[key]), String(addition[key]))
-    ) {
+    if (unit[key] !== null && addition[key] !== null && !isSameValue(unit[key], addition[key])) {
       const message = `${truncateText(formatUnitName(unit.label))} has ${description} in row ${unit.rowNumber}. Make the two rows agree, or give each home its own unit number.`;
       addMessage(row, 'errors', message);
     }
@@ -98,6 +104,7 @@ export function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit):
     ...unit,
     streetAddress: unit.streetAddress ?? addition.streetAddress,
     duesCents: unit.duesCents ?? addition.duesCents,
+    share: unit.share ?? addition.share,
     balanceCents: unit.balanceCents ?? addition.balanceCents,
     openingCharges: unit.balanceCents === null ? addition.openingCharges : unit.openingCharges,
     residents: mergeRepeatedResidents(row, [...unit.residents, ...addition.residents]),

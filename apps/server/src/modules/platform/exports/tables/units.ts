@@ -15,6 +15,7 @@ const unitExport = defineCsvExport({
     Unit: (row) => row.label,
     'Street address': (row) => row.streetAddress,
     Dues: (row) => toDollars(row.duesCents),
+    Share: (row) => row.assessmentShare,
     Added: (row) => row.addedOn,
     Archived: (row) => row.archivedOn,
     'Archive reason': (row) => row.archiveReason,

@@ -1,0 +1,1 @@
+export { assertSharesUsable, getShares, getShareSummary } from './service';
