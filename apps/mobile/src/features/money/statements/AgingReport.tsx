@@ -18,7 +18,7 @@ import { useMembership } from '../../../session/contexts';
 import { EmptyState } from '../../../ui';
 import { AgingSummary, formatBucketLabel } from './AgingSummary';
 import { OwingStatementsRow } from './OwingStatementsRow';
-import { ReportSkeleton } from './ReportSkeleton';
+import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 
 function findOldestBucket(row: AgingRow): AgingBucketName | undefined {

@@ -10,7 +10,7 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, HStack, radii, spacing, Text, useColors, type ColorName } from '../../../ui';
-import { ReportTotal } from './ReportTotal';
+import { ReportTotal } from '../../../components/reports/ReportTotal';
 
 /** Buckets count from the due date, so they hold dues that are still in their grace period and not late. */
 export function formatBucketLabel(bucketName: AgingBucketName): string {

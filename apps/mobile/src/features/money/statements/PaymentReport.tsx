@@ -9,10 +9,10 @@ import { UnitRow } from '../../../components/units/UnitRow';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, RowValue } from '../../../ui';
 import { PaymentSummary, type MethodFilter } from './PaymentSummary';
-import { PeriodPicker } from './PeriodPicker';
-import { ReportSkeleton } from './ReportSkeleton';
+import { PeriodPicker } from '../../../components/reports/PeriodPicker';
+import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
-import { usePeriod } from './use-period';
+import { usePeriod } from '../../../components/reports/use-period';
 
 const REVERSAL_CAPTIONS = { refund: 'refunded', return: 'returned' };
 const REINSTATEMENT_CAPTIONS = { refund: 'refund failed', return: 'restored' };

@@ -8,7 +8,7 @@ import {
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { Card, DetailRow, FilterChips, RowGroup } from '../../../ui';
-import { ReportTotal } from './ReportTotal';
+import { ReportTotal } from '../../../components/reports/ReportTotal';
 
 export type MethodFilter = PaymentMethod | 'all';
 

@@ -13,12 +13,12 @@ import { useLastDefined } from '../../../components/screens/use-last-defined';
 import { OwnershipTitle } from '../../../components/units/OwnershipTitle';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Card, DetailRow, RowGroup, sizes, SkeletonBlock } from '../../../ui';
-import { PeriodPicker } from './PeriodPicker';
-import { ReportSkeleton } from './ReportSkeleton';
-import { ReportTotal } from './ReportTotal';
+import { PeriodPicker } from '../../../components/reports/PeriodPicker';
+import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
+import { ReportTotal } from '../../../components/reports/ReportTotal';
 import { StatementActions } from './StatementActions';
 import { StatementLines } from './StatementLines';
-import { usePeriod } from './use-period';
+import { usePeriod } from '../../../components/reports/use-period';
 
 function StatementSummary({ statement }: { statement: Statement }): ReactNode {
   const { closingBalanceCents, refundedCents, returnedCents, lines } = statement;

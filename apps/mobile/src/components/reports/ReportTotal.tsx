@@ -1,6 +1,6 @@
 import { formatCents } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { Text, VStack } from '../../../ui';
+import { Text, VStack } from '../../ui';
 
 interface ReportTotalProps {
   label: string;

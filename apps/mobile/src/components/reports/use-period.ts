@@ -1,14 +1,14 @@
 import {
   addCalendarDays,
   getMonthStart,
+  getYearStart,
   type CalendarDate,
   type DateRange,
   type DateRangeRequest,
-  formatDate,
 } from '@hoa/contract';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useMembership } from '../../../session/contexts';
+import { useMembership } from '../../session/contexts';
 
 export type PeriodName = 'this_month' | 'last_month' | 'this_year' | 'last_year' | 'all_time' | 'custom';
 
@@ -18,10 +18,6 @@ export interface Period {
   /** Holds the dates of the `custom` period. */
   control: Control<DateRange>;
   range: DateRangeRequest;
-}
-
-function getYearStart(date: CalendarDate): CalendarDate {
-  return `${formatDate(date, 'year')}-01-01`;
 }
 
 function getPreviousRange(getStart: (date: CalendarDate) => CalendarDate, today: CalendarDate): DateRange {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { SkeletonBlock, SkeletonRows } from '../../../ui';
+import { SkeletonBlock, SkeletonRows } from '../../ui';
 
 const SUMMARY_HEIGHT = 200;
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { DateField } from '../../../components/forms/DateField';
-import { useMembership } from '../../../session/contexts';
-import { FilterChips } from '../../../ui';
+import { DateField } from '../forms/DateField';
+import { useMembership } from '../../session/contexts';
+import { FilterChips } from '../../ui';
 import type { Period, PeriodName } from './use-period';
 
 const PERIOD_LABELS: Record<PeriodName, string> = {
