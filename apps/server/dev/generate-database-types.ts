@@ -10,6 +10,7 @@ const CONTRACT_TYPES = {
   'accounting_setups.category_totals': 'CategoryTotals',
   'accounting_setups.opening_balances': 'OpeningBalances',
   'accounting_setups.vendor_totals': 'VendorTotals',
+  'communities.state_code': 'StateCode | null',
   'expenses.lines': 'ExpenseLines',
   'files.content_type': 'StoredContentType',
 };
@@ -26,7 +27,9 @@ try {
     // These match the type parsers in `connection.ts`.
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
     overrides: { columns: CONTRACT_TYPES },
-    customImports: Object.fromEntries(Object.values(CONTRACT_TYPES).map((name) => [name, '@hoa/contract'])),
+    customImports: Object.fromEntries(
+      Object.values(CONTRACT_TYPES).map((type) => [type.replace(/\W.*/, ''), '@hoa/contract']),
+    ),
   });
 } finally {
   await database.destroy();

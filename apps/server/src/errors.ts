@@ -1,4 +1,4 @@
-import { NO_ACCESS_MESSAGE } from '@hoa/contract';
+import { NO_ACCESS_MESSAGE, type Refusal } from '@hoa/contract';
 
 /** A refusal whose `message` is shown to the user. */
 export class HttpError extends Error {
@@ -41,6 +41,13 @@ export class ConflictError extends HttpError {
   /** With `fieldName`, a form shows `message` under that field. */
   constructor(code: string, message: string, fieldName?: string) {
     super(409, code, message, fieldName === undefined ? undefined : { [fieldName]: message });
+  }
+}
+
+/** Throws the result of `getActionRefusal`, or of another rule of the contract, unless it is null. */
+export function assertNoRefusal(refusal: Refusal | null, fieldName?: string): void {
+  if (refusal !== null) {
+    throw new ConflictError(refusal.code, refusal.message, fieldName);
   }
 }
 

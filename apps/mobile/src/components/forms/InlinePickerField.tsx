@@ -12,6 +12,7 @@ interface InlinePickerFieldProps<Values extends FieldValues, Value> extends Cont
   Value
 > {
   icon: IconGlyph;
+  isOptional?: boolean;
   /** Returns undefined while nothing is chosen. */
   formatValue: (value: Value) => string | undefined;
   Picker: (props: PickerProps<Value>) => ReactNode;
@@ -24,6 +25,7 @@ export function InlinePickerField<Values extends FieldValues, Value>({
   label,
   hint,
   icon,
+  isOptional,
   formatValue,
   Picker,
 }: InlinePickerFieldProps<Values, Value>): ReactNode {
@@ -39,6 +41,7 @@ export function InlinePickerField<Values extends FieldValues, Value>({
   return (
     <Field
       label={label}
+      labelDetail={isOptional ? 'Optional' : undefined}
       hint={hint}
       errorMessage={fieldState.error?.message}
       focusRef={ref}

@@ -25,7 +25,7 @@ test('a new community shows the invite code, the checklist and "All clear."', as
   await launchWithDashboard({ setup: NEW_SETUP });
 
   expect(screen.getByText('K7MP 4XQD')).toBeVisible();
-  expect(screen.getByText('2 of 5')).toBeVisible();
+  expect(screen.getByText('2 of 6')).toBeVisible();
   expect(screen.getByText('All clear.')).toBeVisible();
 });
 
@@ -52,7 +52,7 @@ test('does not say "All clear." before the first report while a request is open'
 
 test('hides the checklist when every step is done', async () => {
   await launchWithDashboard({
-    setup: { ...NEW_SETUP, hasUnits: true, acceptsOnlinePayments: true, hasBylaws: true },
+    setup: { ...NEW_SETUP, hasUnits: true, acceptsOnlinePayments: true, hasBylaws: true, hasState: true },
   });
 
   expect(screen.queryByText('Finish setting up')).toBeNull();

@@ -38,7 +38,7 @@ test('the setup checklist has no step for online payments', async () => {
 
   await openWithResponse('board', [], endpoints.getBoardDashboard, buildDashboard({ setup }));
 
-  expect(screen.getByText('2 of 4')).toBeVisible();
+  expect(screen.getByText('2 of 5')).toBeVisible();
   expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
 });
 

@@ -49,6 +49,8 @@ export function buildCommunity(fields) {
     nextDueDate: '2027-04-01',
     lateFeeCents: 2500,
     gracePeriodDays: 15,
+    stateCode: null,
+    associationType: null,
     inviteCode: 'K7MP4XQD',
     ...fields,
   };

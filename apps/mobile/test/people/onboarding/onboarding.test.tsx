@@ -66,6 +66,20 @@ describe('creating a community', () => {
       { timeZone: 'America/Phoenix', dueDay: 22 },
     ]);
   });
+
+  test('sends the picked state and type of association', async () => {
+    const { server } = await launchWithMemberships([], 'CreateCommunity');
+    await fillField('Community name', 'Maple Court');
+    await pressButton(/^State,/);
+    await chooseOption('FL, Florida');
+    await chooseOption('Condominium');
+
+    await pressButtonAndFlush('Create community');
+
+    expect(server.getRequests(endpoints.createCommunity)).toMatchObject([
+      { stateCode: 'FL', associationType: 'condominium' },
+    ]);
+  });
 });
 
 describe('joining', () => {

@@ -24,7 +24,7 @@ test('a new community has its setup ahead and no report', async () => {
 
   expect(await getDashboard(board)).toMatchObject({
     inviteCode,
-    setup: { hasUnits: false, hasBylaws: false, hasOtherMembers: false },
+    setup: { hasUnits: false, hasBylaws: false, hasOtherMembers: false, hasState: false },
     dailyReport: null,
   });
 });
@@ -33,11 +33,13 @@ test('the setup progress follows what the board has done', async () => {
   const { community, board, unit } = await createCommunityWithUnit();
   await createResident(unit);
   await uploadDocument(community, { category: 'bylaws' });
+  await board.call(endpoints.updateCommunity, { stateCode: 'OH' });
 
   expect((await getDashboard(board)).setup).toMatchObject({
     hasUnits: true,
     hasBylaws: true,
     hasOtherMembers: true,
+    hasState: true,
   });
 });
 

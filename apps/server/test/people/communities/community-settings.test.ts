@@ -32,12 +32,34 @@ test.each([
   ['timeZone', 'Mars/Olympus'],
   ['dueDay', 29],
   ['lateFeeCents', -1],
+  ['stateCode', 'ZZ'],
+  ['associationType', 'cooperative'],
 ])('creating a community refuses %s=%j', async (fieldName, value) => {
   const user = await createUser(await createTestServer());
 
   const { body } = await user.send(endpoints.createCommunity, { ...SETTINGS, [fieldName]: value });
 
   expect(Object.keys(body.fieldErrors)).toEqual([fieldName]);
+});
+
+test.each([
+  [{}, { stateCode: null, associationType: null }],
+  [
+    { stateCode: 'FL', associationType: 'condominium' },
+    { stateCode: 'FL', associationType: 'condominium' },
+  ],
+])('a community created with %j has the jurisdiction %j', async (fields, expectedJurisdiction) => {
+  const user = await createUser(await createTestServer());
+
+  const community = await user.call(endpoints.createCommunity, { ...SETTINGS, ...fields });
+
+  expect(community).toMatchObject(expectedJurisdiction);
+});
+
+test('the board can clear the state', async () => {
+  const { board } = await createCommunity(await createTestServer(), { stateCode: 'CA' });
+
+  expect(await board.call(endpoints.updateCommunity, { stateCode: null })).toMatchObject({ stateCode: null });
 });
 
 test('a time zone that PostgreSQL lacks is a field error', async () => {
@@ -61,6 +83,7 @@ test('an update keeps the settings that it omits', async () => {
 
 test.each([
   [{ name: 'Maple Court', timeZone: 'America/Chicago' }, ["Changed the community's time zone"]],
+  [{ stateCode: 'OH', associationType: 'hoa' }, ["Changed the community's state and type of association"]],
   [{}, []],
 ])('the audit log names only what %j changed', async (changes, expectedSummaries) => {
   const { server, board } = await createCommunity(await createTestServer(), SETTINGS);

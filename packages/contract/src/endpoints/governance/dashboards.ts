@@ -51,6 +51,7 @@ const setupProgressSchema = v.object({
   hasUnits: v.boolean(),
   acceptsOnlinePayments: v.boolean(),
   hasBylaws: v.boolean(),
+  hasState: v.optional(v.boolean(), false),
 });
 export type SetupProgress = v.InferOutput<typeof setupProgressSchema>;
 

@@ -10,6 +10,7 @@ import {
 } from '../../fields';
 import { LIMITS } from '../../rules/limits';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../../rules/money/billing';
+import { ASSOCIATION_TYPES, STATE_CODES } from '../../rules/people/jurisdictions';
 import { ROLES } from '../../rules/people/permissions';
 import { userSchema } from './auth';
 import { residentTypeField } from './units';
@@ -32,6 +33,11 @@ export const gracePeriodDaysField = v.pipe(
 );
 
 const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
+
+export const jurisdictionEntries = {
+  stateCode: v.nullable(v.picklist(STATE_CODES, 'Choose a state.')),
+  associationType: v.nullable(v.picklist(ASSOCIATION_TYPES, 'Choose HOA or condominium.')),
+};
 
 export const roleSchema = v.picklist(ROLES);
 
@@ -71,6 +77,7 @@ const communitySchema = v.object({
   nextDueDate: v.string(),
   lateFeeCents: v.number(),
   gracePeriodDays: v.number(),
+  ...jurisdictionEntries,
   inviteCode: v.string(),
   revision: v.number(),
 });
@@ -105,6 +112,7 @@ export const communityEndpoints = defineEndpoints({
       dueDay: dueDayField,
       lateFeeCents: centsField,
       gracePeriodDays: v.optional(gracePeriodDaysField, DEFAULT_GRACE_PERIOD_DAYS),
+      ...v.partial(v.object(jurisdictionEntries)).entries,
     }),
     response: communitySchema,
   },
@@ -124,6 +132,7 @@ export const communityEndpoints = defineEndpoints({
         mailingAddress: createTextField(LIMITS.addressLength),
         timeZone: timeZoneField,
         checkInstructions: createTextField(LIMITS.descriptionLength),
+        ...jurisdictionEntries,
         baseRevision: baseRevisionField,
       }),
     ),

@@ -52,11 +52,25 @@ export function canCreateRequest(
   member: OwnershipViewer & { rentedOwnershipIds: string[] },
   ownershipId: string,
 ): boolean {
-  return (
-    isBoardMember(member) ||
-    canActAsOwner(member, ownershipId) ||
-    member.rentedOwnershipIds.includes(ownershipId)
-  );
+  return isBoardMember(member) || isOwnUnit(member, ownershipId);
+}
+
+/** True when `member` owns or rents the unit of `ownershipId`. */
+export function isOwnUnit(
+  member: OwnershipViewer & { rentedOwnershipIds: string[] },
+  ownershipId: string,
+): boolean {
+  return canActAsOwner(member, ownershipId) || member.rentedOwnershipIds.includes(ownershipId);
+}
+
+export const OWN_MATTER_MESSAGE = 'This is your own home, so another board member must decide.';
+
+/** Covers deciding a unit's violation or application. A board without anyone from another unit decides its own. */
+export function canDecideMatter(
+  member: RoleHolder,
+  matter: { isOwnUnit: boolean; hasBoardMemberFromOtherUnit: boolean },
+): boolean {
+  return isBoardMember(member) && !(matter.isOwnUnit && matter.hasBoardMemberFromOtherUnit);
 }
 
 /** Covers an ownership's entries, statements, receipts and letters. */

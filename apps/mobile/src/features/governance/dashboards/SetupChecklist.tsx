@@ -43,6 +43,12 @@ function useSetupSteps(setup: SetupProgress): SetupStep[] {
       isDone: units.length > 0,
       onPress: () => navigation.navigate('LinkUnit'),
     },
+    {
+      title: 'Name your state',
+      subtitle: 'To stay within its limits on fees and fines',
+      isDone: setup.hasState,
+      onPress: () => navigation.navigate('CommunityEditor'),
+    },
     supportsOnlinePayments && {
       title: 'Accept online payments',
       subtitle: "Connect the HOA's bank account",

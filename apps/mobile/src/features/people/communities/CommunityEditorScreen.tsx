@@ -1,9 +1,10 @@
-import { endpoints, type Community } from '@hoa/contract';
+import { ASSOCIATION_TYPE_LABELS, endpoints, STATE_NAMES, type Community } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { AssociationTypeField, StateField } from '../../../components/forms/JurisdictionFields';
 import { formatTimeZone } from '../../../components/forms/time-zones';
 import { TimeZoneField } from '../../../components/forms/TimeZoneField';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
@@ -19,17 +20,21 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
     schema: endpoints.updateCommunity.request,
     record: community,
     fetchRecord: () => getCommunity({}),
-    getFormValues: ({ name, mailingAddress, timeZone, checkInstructions }) => ({
+    getFormValues: ({ name, mailingAddress, timeZone, checkInstructions, stateCode, associationType }) => ({
       name,
       mailingAddress,
       timeZone,
       checkInstructions,
+      stateCode,
+      associationType,
     }),
     fields: {
       name: { label: 'Community name' },
       mailingAddress: { label: 'Mailing address' },
       timeZone: { label: 'Time zone', formatValue: formatTimeZone },
       checkInstructions: { label: 'How to pay by check' },
+      stateCode: { label: 'State', formatValue: (stateCode) => STATE_NAMES[stateCode] },
+      associationType: { label: 'Type of association', formatValue: (type) => ASSOCIATION_TYPE_LABELS[type] },
     },
     async onSubmit(values, baseRevision) {
       await updateCommunity({ ...values, baseRevision });
@@ -39,13 +44,9 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
   });
   return (
     <FormScreen form={form} submitLabel="Save changes">
-      <TextField
-        control={form.control}
-        name="name"
-        label="Community name"
-        autoCapitalize="words"
-        onNext={() => form.setFocus('mailingAddress')}
-      />
+      <TextField control={form.control} name="name" label="Community name" autoCapitalize="words" />
+      <StateField control={form.control} name="stateCode" label="State" />
+      <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
       <TextField
         control={form.control}
         name="mailingAddress"

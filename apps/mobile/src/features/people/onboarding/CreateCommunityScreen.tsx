@@ -1,11 +1,13 @@
 import { DEFAULT_GRACE_PERIOD_DAYS, endpoints } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useAppDispatch } from '../../../api/store';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DueDayField } from '../../../components/forms/DueDayField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { AssociationTypeField, StateField } from '../../../components/forms/JurisdictionFields';
 import { getDeviceTimeZone } from '../../../components/forms/time-zones';
 import { TimeZoneField } from '../../../components/forms/TimeZoneField';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
@@ -26,6 +28,8 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
     defaultValues: {
       name: '',
       timeZone: getDeviceTimeZone(),
+      stateCode: null,
+      associationType: null,
       dueDay: 1,
       lateFeeCents: PROPOSED_LATE_FEE_CENTS,
     },
@@ -36,6 +40,7 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
       dispatch(setSelection({ communityId: community.id }));
     },
   });
+  const stateCode = useWatch({ control: form.control, name: 'stateCode' });
   return (
     <FormScreen form={form} submitLabel="Create community">
       <TitleBlock title="Set up your community" subtitle="You'll be its founder and first board member." />
@@ -47,6 +52,10 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
         autoCapitalize="words"
       />
       <TimeZoneField control={form.control} name="timeZone" label="Time zone" />
+      <StateField control={form.control} name="stateCode" label="State" />
+      {stateCode && (
+        <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
+      )}
       <DueDayField control={form.control} name="dueDay" label="Due day" />
       <AmountField
         control={form.control}

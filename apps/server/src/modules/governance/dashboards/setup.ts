@@ -17,6 +17,7 @@ export async function getSetupState(
     .select([
       'inviteCode',
       'createdAt',
+      sql<boolean>`state_code is not null`.as('hasState'),
       sql<boolean>`exists (select from setup_dismissals where community_id = communities.id)`.as(
         'isDismissed',
       ),

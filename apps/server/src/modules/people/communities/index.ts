@@ -19,7 +19,14 @@ export {
 } from './communities';
 export { markJoinDeclined } from './declined-joins';
 export { countInvitableEmails, countInvitedEmails, isInvitable, markResidentsInvited } from './invitees';
-export { assertBoardRemains, getActiveMember, listMembers, selectActiveMembers } from './members';
+export {
+  assertBoardRemains,
+  assertCanDecideMatter,
+  canMemberDecideMatter,
+  getActiveMember,
+  listMembers,
+  selectActiveMembers,
+} from './members';
 export {
   deactivateMembership,
   findMember,

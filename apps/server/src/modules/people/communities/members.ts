@@ -1,11 +1,15 @@
 import {
+  canDecideMatter,
   idField,
+  isOwnUnit,
+  OWN_MATTER_MESSAGE,
   type CommunityMember,
   type EndpointRequest,
   type endpoints,
   type Page,
 } from '@hoa/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { listPage, textKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
@@ -57,4 +61,44 @@ export async function assertBoardRemains(
     .where('memberships.id', '!=', departingMember.id)
     .limit(1)
     .executeTakeFirstOrThrow(() => new ConflictError('last_board_member', message));
+}
+
+async function hasBoardMemberFromOtherUnit(
+  database: Database,
+  communityId: string,
+  ownershipId: string,
+): Promise<boolean> {
+  const isFromOtherUnit = sql<boolean>`not exists (
+    select from residents where membership_id = memberships.id and ownership_id = ${ownershipId}
+  )`;
+  const otherMember = await selectActiveMembers(database, communityId)
+    .where('role', '=', 'board')
+    .where(isFromOtherUnit)
+    .limit(1)
+    .executeTakeFirst();
+  return otherMember !== undefined;
+}
+
+/** Applies `canDecideMatter` to a matter of `ownershipId`. It runs a query only for the member's own unit. */
+export async function canMemberDecideMatter(
+  database: Database,
+  member: Member,
+  ownershipId: string,
+): Promise<boolean> {
+  const isOwnMatter = isOwnUnit(member, ownershipId);
+  return canDecideMatter(member, {
+    isOwnUnit: isOwnMatter,
+    hasBoardMemberFromOtherUnit:
+      isOwnMatter && (await hasBoardMemberFromOtherUnit(database, member.communityId, ownershipId)),
+  });
+}
+
+export async function assertCanDecideMatter(
+  database: Database,
+  member: Member,
+  ownershipId: string,
+): Promise<void> {
+  if (!(await canMemberDecideMatter(database, member, ownershipId))) {
+    throw new ConflictError('own_matter', OWN_MATTER_MESSAGE);
+  }
 }

@@ -10,6 +10,8 @@ const SETTING_LABELS = [
   ['mailingAddress', 'mailing address'],
   ['timeZone', 'time zone'],
   ['checkInstructions', 'instructions for paying by check'],
+  ['stateCode', 'state'],
+  ['associationType', 'type of association'],
 ] as const;
 
 export function updateCommunity(

@@ -1,4 +1,9 @@
-import { AUDIT_CATEGORY_LABELS, AUTOMATIC_AUTHOR_NAME, DOCUMENT_CATEGORY_LABELS } from '@hoa/contract';
+import {
+  ASSOCIATION_TYPE_LABELS,
+  AUDIT_CATEGORY_LABELS,
+  AUTOMATIC_AUTHOR_NAME,
+  DOCUMENT_CATEGORY_LABELS,
+} from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
 import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
@@ -12,6 +17,8 @@ const settingsExport = defineCsvExport({
     Name: (row) => row.name,
     'Mailing address': (row) => row.mailingAddress,
     'Time zone': (row) => row.timeZone,
+    State: (row) => row.stateCode,
+    'Type of association': (row) => row.associationType && ASSOCIATION_TYPE_LABELS[row.associationType],
     Currency: (row) => row.currency.toUpperCase(),
     'Months per billing period': (row) => row.billingPeriodMonths,
     'Due day': (row) => row.dueDay,
