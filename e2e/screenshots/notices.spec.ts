@@ -36,7 +36,7 @@ test('Notices', ({ openApp, demo }) =>
     openApp,
     account: demo.owners['4B'],
     routeName: 'Notices',
-    endpoint: endpoints.listNotices,
+    endpoint: endpoints.listLetters,
     navigate: openNotices,
     expectedText: 'Trash bins',
   }));
@@ -47,43 +47,42 @@ test('Notices when there are none', async ({ openApp, server }) => {
   await captureWithText(page, 'You have no notices.', 'Notices', 'empty');
 });
 
-test('Notice', async ({ openApp, server }) =>
+test('Letter', async ({ openApp, server }) =>
   captureQueryStates({
     openApp,
     account: await createRecipient(server),
-    routeName: 'Notice',
-    endpoint: endpoints.getNotice,
+    routeName: 'Letter',
+    endpoint: endpoints.getLetter,
     navigate: openNotice,
     expectedText: 'What was observed',
   }));
 
-test('acknowledging a notice, and NoticeResponse', async ({ openApp, server }) => {
+test('acknowledging a notice, and LetterResponse', async ({ openApp, server }) => {
   const page = await openApp(await createRecipient(server));
   await openNotice(page);
   await tapButton(page, 'Acknowledge');
-  await captureWithText(page, 'Acknowledged on', 'Notice', 'success');
+  await captureWithText(page, 'Acknowledged on', 'Letter', 'success');
   await getText(page, 'you received this').waitFor({ state: 'hidden' });
   await tapButton(page, 'Respond');
-  await captureWithText(page, 'Your response', 'NoticeResponse');
+  await captureWithText(page, 'Your response', 'LetterResponse');
   await tapButton(page, 'Send response');
-  await captureWithText(page, 'Write your response.', 'NoticeResponse', 'invalid');
+  await captureWithText(page, 'Write your response.', 'LetterResponse', 'invalid');
   await tapButton(page, 'I need more time.');
-  await captureSubmitStates(page, 'NoticeResponse', endpoints.createNoticeResponse, 'Send response');
-  await captureRevokedAccess(page, 'NoticeResponse', endpoints.getNotice);
+  await captureSubmitStates(page, 'LetterResponse', endpoints.createLetterResponse, 'Send response');
+  await captureRevokedAccess(page, 'LetterResponse', endpoints.getLetter);
 });
 
 test('RecordMailing', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Lawn care/, 'Mail notice');
-  await captureWithText(page, 'Print the PDF', 'Notice', 'needs-mailing');
+  await captureWithText(page, 'Print this and mail it.', 'Letter', 'needs-mailing');
   await tapButton(page, 'Record a mailing');
   await captureWithText(page, 'How was it sent?', 'RecordMailing');
   await fillFields(page, { 'Tracking number': '9'.repeat(LIMITS.titleLength + 1) });
   await tapButton(page, 'Save mailing');
   await captureWithText(page, 'Use at most', 'RecordMailing', 'invalid');
   await fillFields(page, { 'Tracking number': TRACKING_NUMBER });
-  await captureSubmitStates(page, 'RecordMailing', endpoints.recordNoticeMailing, 'Save mailing');
-  await captureRevokedAccess(page, 'RecordMailing', endpoints.getNotice);
+  await captureSubmitStates(page, 'RecordMailing', endpoints.createMailing, 'Save mailing');
 });
 
 test('a mailing with extreme content', async ({ openApp, server }) => {
@@ -108,11 +107,11 @@ test('a notice with extreme content', async ({ openApp, server }) => {
   await captureExtremeContent(page, 'Notices');
   await tapButton(page, /^Unapproved/);
   await getText(page, 'Open PDF').waitFor();
-  await captureExtremeContent(page, 'Notice');
+  await captureExtremeContent(page, 'Letter');
   await tapButton(page, 'Respond');
   await fillFields(page, { 'Your response': 'The previous board approved this fence in writing in 2019.' });
   await tapButton(page, 'I request a hearing.');
-  await captureExtremeContent(page, 'NoticeResponse');
+  await captureExtremeContent(page, 'LetterResponse');
   await tapButton(page, 'Send response');
-  await captureWithText(page, /^Responses/, 'NoticeResponse', 'success');
+  await captureWithText(page, /^Responses/, 'LetterResponse', 'success');
 });

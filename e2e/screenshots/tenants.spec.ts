@@ -51,14 +51,14 @@ test('a copy of a Notice for a tenant', async ({ openApp, server }) => {
   const { id: noticeId } = await createNotice(unit, await buildTrashBinFields());
   const boardPage = await openApp(unit.community.board);
   await boardPage.goto(`${boardPage.url()}#/open/record/${unit.community.id}/notice/${noticeId}`);
-  await captureScrolledToText(boardPage, 'Has no copy', 'Notice', 'tenant-without-copy');
-  await captureExtremeContent(boardPage, 'Notice', 'tenant');
+  await captureScrolledToText(boardPage, 'Has no copy', 'Letter', 'tenant-without-copy');
+  await captureExtremeContent(boardPage, 'Letter', 'tenant');
   await tapButton(boardPage, /^Send a copy/);
-  await captureScrolledToText(boardPage, 'Copied on', 'Notice', 'tenant-with-copy');
+  await captureScrolledToText(boardPage, 'Copied on', 'Letter', 'tenant-with-copy');
 
   const tenantPage = await openApp(tenant);
   await tapButton(tenantPage, /Notice from the board/);
-  await captureWithText(tenantPage, 'This is your copy.', 'Notice', 'tenant');
+  await captureWithText(tenantPage, 'This is your copy.', 'Letter', 'tenant');
 });
 
 test('notes on a Unit, and UnitNoteEditor', async ({ openApp, demo }) => {

@@ -68,7 +68,7 @@ test('ViolationOutcome', async ({ openApp, demo }) => {
 test('a violation whose notice needs mailing', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Lawn care/);
-  await captureWithText(page, 'Print it and mail it.', 'Violation', 'needs-mailing');
+  await captureWithText(page, 'starts when you mail it', 'Violation', 'needs-mailing');
   await tapButton(page, /Close violation/);
   await captureWithText(page, 'reminded to mail it', 'ViolationOutcome', 'needs-mailing');
 });

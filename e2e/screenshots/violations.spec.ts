@@ -158,5 +158,5 @@ test('Violation with a waived fine, and the delivery of its notice', async ({ op
   await openFromTab(page, 'Violations', /^Fence/);
   await captureScrolledToText(page, 'Close violation', 'Violation', 'fine-waived');
   await tapButton(page, /^Notice 1/);
-  await captureWithText(page, /^Sent$/, 'Notice', 'sent');
+  await captureWithText(page, /^Sent$/, 'Letter', 'sent');
 });

@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { createCommunity, createResident, createUnit } from '../../apps/server/dev/factories';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { DEMO_RULES } from '../../apps/server/dev/seed/violation-rules';
-import { createNotice } from '../../apps/server/dev/violation-factories';
+import { createMailedNotice } from '../../apps/server/dev/violation-factories';
 import { START_TIME } from './fixtures';
 
 export const LONG_RULE = {
@@ -26,7 +26,7 @@ export async function buildTrashBinFields() {
 export async function createOverdueNotice(unit, rule = DEMO_RULES.fence) {
   const { clock } = unit.community.server.context;
   clock.runFrom('2027-02-01T14:00:00.000Z');
-  const notice = await createNotice(unit, { ...rule, photos: [await renderDemoPhoto('fence')] });
+  const notice = await createMailedNotice(unit, { ...rule, photos: [await renderDemoPhoto('fence')] });
   clock.runFrom(START_TIME);
   return notice;
 }

@@ -43,3 +43,17 @@ export async function createNotice(unit: UnitHandle, fields: ViolationFields = {
   const violation = await createViolation(unit, fields);
   return unit.community.board.call(endpoints.issueNotice, { violationId: violation.id });
 }
+
+/** Like `createNotice`, and mails the notice on the same day, so that it can lead to a fine. */
+export async function createMailedNotice(
+  unit: UnitHandle,
+  fields: ViolationFields = {},
+): Promise<NoticeSummary> {
+  const notice = await createNotice(unit, fields);
+  await unit.community.board.call(endpoints.createMailing, {
+    letterIds: [notice.id],
+    mailedOn: notice.issuedOn,
+    method: 'first_class',
+  });
+  return notice;
+}

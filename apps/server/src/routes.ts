@@ -38,6 +38,7 @@ import { unitRoutes } from './modules/people/units/routes';
 import { attachmentRoutes } from './modules/platform/attachments/routes';
 import { auditLogRoutes } from './modules/platform/audit-log/routes';
 import { exportRoutes } from './modules/platform/exports/routes';
+import { letterRoutes } from './modules/platform/letters/routes';
 import { linkRoutes } from './modules/platform/links/routes';
 import { notificationRoutes } from './modules/platform/notifications/routes';
 import { requestRoutes } from './modules/property/requests/routes';
@@ -73,6 +74,7 @@ export const routes: Route[] = [
   ...glAccountRoutes,
   ...joinRequestRoutes,
   ...ledgerRoutes,
+  ...letterRoutes,
   ...linkRoutes,
   ...meetingRoutes,
   ...memberRoutes,

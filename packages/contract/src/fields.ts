@@ -74,6 +74,12 @@ export const centsField = v.pipe(
 
 export const positiveCentsField = v.pipe(centsField, v.minValue(1, 'Enter an amount above $0.00.'));
 
+/** A query string carries a boolean as text. */
+export const queryBooleanField = v.pipe(
+  v.union([v.boolean(), v.picklist(['true', 'false'])], 'Use true or false.'),
+  v.transform((value) => value === true || value === 'true'),
+);
+
 const COUNTER_MESSAGE = 'Use a whole number from 0 up.';
 
 export const counterField = v.pipe(

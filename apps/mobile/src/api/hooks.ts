@@ -28,6 +28,12 @@ export function prependItems<Page extends { items: unknown[] }>(
   return { ...query, data: [{ ...firstPage, items: [...localItems, ...firstPage.items] }, ...laterPages] };
 }
 
+/** Lets `ListScreen` show `items` that were derived from `query`, which has no pages. */
+export function toSinglePageQuery<Item>(query: Query<object>, items: Item[]): PagedQuery<{ items: Item[] }> {
+  const paging = { refresh: query.refresh, loadNextPage: () => undefined, isLoadingNextPage: false };
+  return hasData(query) ? { ...query, ...paging, data: [{ items }] } : { ...query, ...paging };
+}
+
 // The cache stores every response as unknown. These hooks assert the type that `endpoint` declares.
 
 /** A refetch drops later pages, which load again as the user scrolls. */

@@ -40,8 +40,9 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
   });
 
   app.get('/dev/emails', () => ({
-    items: context.mailer.sentEmails.map(({ to, subject, text, html, attachments = [] }) => ({
+    items: context.mailer.sentEmails.map(({ to, replyTo = null, subject, text, html, attachments = [] }) => ({
       to,
+      replyTo,
       subject,
       text,
       html,

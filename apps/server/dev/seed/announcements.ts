@@ -1,5 +1,7 @@
 import { addCalendarDays, endpoints, formatDate } from '@hoa/contract';
+import { drainQueues } from '../context';
 import type { Demo } from './demo';
+import { renderDemoPhoto } from './photos';
 import { DEMO_HOUSEHOLDS } from './roster';
 
 const EARLIER_ANNOUNCEMENTS = [
@@ -42,11 +44,18 @@ export async function seedAnnouncements(demo: Demo): Promise<void> {
 
   const repavingDate = addCalendarDays(demo.today, DAYS_UNTIL_REPAVING);
   demo.setClockDaysAgo(REPAVING_NOTICE_AGE_DAYS, '09:15');
+  const photo = await board.call(endpoints.createAttachment, {
+    file: await renderDemoPhoto('puddle'),
+    fileName: 'North lot.jpg',
+  });
   await board.call(endpoints.createAnnouncement, {
     title: `North lot repaving on ${formatDate(repavingDate, 'short')}`,
     text: 'Please move your car out of the north lot by 7 AM that day. The lot reopens the next morning.\n\nYou can park along Maple Court or behind the clubhouse. If you will be away, leave a key with a neighbor.',
     pinnedUntil: repavingDate,
+    attachmentIds: [photo.id],
+    isOnPaper: true,
   });
+  await drainQueues(demo.server.context);
 
   demo.setClockDaysAgo(REMINDER_AGE_DAYS);
   for (const label of REMINDED_UNIT_LABELS) {

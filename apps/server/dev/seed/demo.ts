@@ -31,6 +31,7 @@ export const HISTORY_MONTH_COUNT = 8;
 
 const FOUNDER_UNIT_LABEL = '1A';
 const LABELS_WITHOUT_EMAIL = ['8A', '9D'];
+const LABELS_PREFERRING_PAPER = ['1C', '2C'];
 const FOUNDING_DAY_OF_MONTH = 20;
 
 export interface Demo {
@@ -69,6 +70,7 @@ async function addOwnersToRoster(unit: UnitHandle, ownerNames: string[], unitInd
       unitId: unit.id,
       name,
       email: LABELS_WITHOUT_EMAIL.includes(unit.label) ? null : getDemoEmail(name),
+      deliveryPreference: LABELS_PREFERRING_PAPER.includes(unit.label) ? 'paper' : 'electronic',
       phone: `(614) 555-01${String(unitIndex).padStart(2, '0')}`,
     });
   }
@@ -91,6 +93,7 @@ export async function createDemo(server: ServerHandle): Promise<Demo> {
   });
   await community.board.call(endpoints.updateCommunity, {
     mailingAddress: 'PO Box 4127\nColumbus, OH 43215',
+    contactEmail: 'board@example.com',
     checkInstructions:
       'Make your check out to Maple Court HOA and write your unit on the memo line. Mail it, or leave it in the locked box in the clubhouse.',
   });

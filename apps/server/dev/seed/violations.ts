@@ -43,11 +43,21 @@ async function seedCuredViolation(demo: Demo): Promise<void> {
 
 async function seedFinedViolation(demo: Demo): Promise<void> {
   const { board } = demo.community;
-  const { id: noticeId, violationId } = await issueDemoNotice(demo, {
+  const {
+    id: noticeId,
+    violationId,
+    issuedOn,
+  } = await issueDemoNotice(demo, {
     unitLabel: '7C',
     ruleName: 'trailer',
     daysAgo: 80,
     description: 'A boat on a trailer had been in the driveway for two weeks.',
+  });
+  await board.call(endpoints.createMailing, {
+    letterIds: [noticeId],
+    mailedOn: issuedOn,
+    method: 'certified',
+    trackingNumber: '9407 1000 0000 0000 0000 00',
   });
   demo.setClockDaysAgo(78, '07:45');
   await demo.getOwner('7C').call(endpoints.markNoticeRead, { noticeId });
@@ -77,13 +87,22 @@ async function seedOverdueViolation(demo: Demo): Promise<void> {
     daysAgo: CURE_DAYS + 2,
     description: 'Several boards of the fence along the walkway are broken or missing.',
   });
-  await demo.community.board.call(endpoints.sendNoticeCopy, { noticeId, residentId: demo.tenant.residentId });
+  await demo.community.board.call(endpoints.sendLetterCopy, {
+    letterId: noticeId,
+    residentId: demo.tenant.residentId,
+  });
   demo.setClockDaysAgo(CURE_DAYS, '19:30');
   await demo.getOwner('7A').call(endpoints.acknowledgeNotice, { noticeId });
   await demo.getOwner('7A').call(endpoints.createNoticeResponse, {
     noticeId,
     text: 'The storm did that. We are waiting for a quote and hope to have it done next week.',
   });
+  demo.setClockDaysAgo(CURE_DAYS - 1, '08:40');
+  await demo.community.board.call(endpoints.createLetterReply, {
+    letterId: noticeId,
+    text: 'Thanks for letting us know. Tell us when the work is booked.',
+  });
+  await demo.getOwner('7A').call(endpoints.markLetterRead, { letterId: noticeId });
 }
 
 export async function seedViolations(demo: Demo): Promise<void> {

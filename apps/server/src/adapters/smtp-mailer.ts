@@ -56,10 +56,11 @@ function throwSendError(error: unknown, recipientAddress: string): never {
 }
 
 function toMailOptions(email: Email, senderAddress: string): SendMailOptions {
-  const { to, senderName, subject, text, html, unsubscribeUrl, attachments = [] } = email;
+  const { to, senderName, replyTo, subject, text, html, unsubscribeUrl, attachments = [] } = email;
   return {
     from: { name: senderName, address: senderAddress },
     to: { name: '', address: to },
+    replyTo: replyTo && { name: senderName, address: replyTo },
     subject,
     text,
     html,

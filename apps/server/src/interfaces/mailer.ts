@@ -2,6 +2,7 @@ export interface Email {
   to: string;
   /** The display name in the From header. */
   senderName: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html: string;

@@ -3,6 +3,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type * as v from 'valibot';
 import type { Context } from '../context';
 import { reportError } from '../http/error-handler';
+import { sendFile, type FileResponse } from '../http/file-transfer';
 import type { Route } from '../http/route';
 import { parseRequest } from '../http/validation';
 import { renderDocument, renderMessagePage, type PageView } from './templates';
@@ -21,7 +22,7 @@ interface PageDefinition {
   request?: v.GenericSchema;
 }
 
-export type PageResponse = PageView | { redirectUrl: string };
+export type PageResponse = PageView | { redirectUrl: string } | { file: FileResponse };
 
 type PageInput<Page extends PageDefinition> = Page['request'] extends v.GenericSchema
   ? v.InferOutput<Page['request']>
@@ -41,6 +42,9 @@ const PAGE_HEADERS = {
 };
 
 function sendPage(reply: FastifyReply, response: PageResponse): FastifyReply {
+  if ('file' in response) {
+    return sendFile(reply.headers(PAGE_HEADERS), response.file);
+  }
   if ('redirectUrl' in response) {
     return reply
       .headers(PAGE_HEADERS)

@@ -2,6 +2,8 @@ import { range, sumBy } from 'es-toolkit';
 import { drawTextLine, measureText, wrapText, type Document } from './text';
 import { CONTENT_WIDTH, PAGE, type TextStyle } from './theme';
 
+const FONT_SCALE_STEP = 0.9;
+
 /** The unit of pagination: content as wide as the page that no page break divides, such as one line. */
 export interface Box {
   height: number;
@@ -79,4 +81,15 @@ export function layOutCells(document: Document, cells: Cell[]): Box[] {
     // A page break leaves neither the first nor the last line alone.
     keepsWithNext: lineCount > 1 && (lineIndex === 0 || lineIndex === lineCount - 2),
   }));
+}
+
+/** Like `layOutCells`, with the type of `cell` reduced until its lines fit in `maxHeight`. */
+export function layOutToFit(document: Document, cell: Cell, maxHeight: number): Box[] {
+  const lines = layOutCells(document, [cell]);
+  if (sumHeights(lines) <= maxHeight) {
+    return lines;
+  }
+  const { size, lineHeight } = cell.style;
+  const style = { ...cell.style, size: size * FONT_SCALE_STEP, lineHeight: lineHeight * FONT_SCALE_STEP };
+  return layOutToFit(document, { ...cell, style }, maxHeight);
 }

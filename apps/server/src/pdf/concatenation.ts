@@ -3,7 +3,9 @@
 import { Readable } from 'node:stream';
 import { defineTask, type TaskCaller } from '../concurrency/task-pool';
 import type { Context } from '../context';
-import type { extractPageObjects } from './page-objects';
+import { HttpError } from '../errors';
+import type { extractPageObjects, PageObjects } from './page-objects';
+import { PAGE } from './theme';
 
 /** The comment's bytes above 127 mark the file as binary. */
 const FILE_HEADER = Buffer.from('%PDF-1.7\n%\xFF\xFF\xFF\xFF\n', 'latin1');
@@ -17,10 +19,26 @@ const runPageExtraction = defineTask<typeof extractPageObjects>(
   'extractPageObjects',
 );
 
+const BLANK_PAGE = `<< /Type /Page /Parent ${OBJECT_NUMBERS.pageTree} 0 R /MediaBox [0 0 ${PAGE.width} ${PAGE.height}] /Resources << >> >>`;
+
+export interface UploadedPdf {
+  pdf: Buffer;
+  /** Its result takes the place of a `pdf` that is damaged, too complex or locked with a password. */
+  renderFallback: () => Promise<Buffer>;
+}
+
+/** A file that can appear many times. It is read and embedded once for each `key`. */
+export interface RepeatedPdf {
+  key: string;
+  read: () => Promise<UploadedPdf>;
+}
+
 interface Concatenation {
   /** Shown by PDF viewers in place of the file name. */
   title: string;
-  pdfs: AsyncIterable<Buffer>;
+  pdfs: AsyncIterable<Buffer | RepeatedPdf>;
+  /** Adds a blank page after each of `pdfs` that has an odd page count, so that no two share a sheet. */
+  isDuplex?: boolean;
 }
 
 function formatInfo(title: string): string {
@@ -43,13 +61,29 @@ function formatTrailer(objectOffsets: number[], trailerOffset: number): string {
   ].join('\n');
 }
 
+async function extractUploadedPages(
+  { pdf, renderFallback }: UploadedPdf,
+  extractPages: (pdf: Buffer) => Promise<PageObjects>,
+): Promise<PageObjects> {
+  try {
+    return await extractPages(pdf);
+  } catch (error) {
+    // A busy server says nothing about the file.
+    if (error instanceof HttpError && error.code !== 'too_large_to_process') {
+      throw error;
+    }
+    return extractPages(await renderFallback());
+  }
+}
+
 async function* generateChunks(
   context: Pick<Context, 'taskPool'>,
   caller: TaskCaller,
-  { title, pdfs }: Concatenation,
+  { title, pdfs, isDuplex = false }: Concatenation,
 ): AsyncGenerator<Buffer> {
   const objectOffsets = Object.values(OBJECT_NUMBERS).map(() => 0);
   const pageObjectNumbers: number[] = [];
+  const repeatedPagesByKey = new Map<string, Buffer[]>();
   let fileLength = FILE_HEADER.length;
 
   function appendObject(objectNumber: number, content: Buffer | string): Buffer {
@@ -61,15 +95,41 @@ async function* generateChunks(
     return bytes;
   }
 
+  function extractPages(pdf: Buffer): Promise<PageObjects> {
+    const numbering = {
+      firstObjectNumber: objectOffsets.length + 1,
+      pageTreeObjectNumber: OBJECT_NUMBERS.pageTree,
+    };
+    return runPageExtraction(context, caller, pdf, numbering);
+  }
+
+  function appendExtractedPages(pages: PageObjects): Buffer {
+    pageObjectNumbers.push(...pages.pageObjectNumbers);
+    return Buffer.concat(pages.objects.map((object) => appendObject(objectOffsets.length + 1, object)));
+  }
+
+  /** `page` refers only to objects that the file already has. */
+  function appendPage(page: Buffer | string): Buffer {
+    pageObjectNumbers.push(objectOffsets.length + 1);
+    return appendObject(objectOffsets.length + 1, page);
+  }
+
+  async function appendRepeatedPdf({ key, read }: RepeatedPdf): Promise<Buffer> {
+    const repeatedPages = repeatedPagesByKey.get(key);
+    if (repeatedPages !== undefined) {
+      return Buffer.concat(repeatedPages.map(appendPage));
+    }
+    const pages = await extractUploadedPages(await read(), extractPages);
+    repeatedPagesByKey.set(key, pages.pageObjects);
+    return appendExtractedPages(pages);
+  }
+
   yield FILE_HEADER;
   for await (const pdf of pdfs) {
-    const firstObjectNumber = objectOffsets.length + 1;
-    const numbering = { firstObjectNumber, pageTreeObjectNumber: OBJECT_NUMBERS.pageTree };
-    const pages = await runPageExtraction(context, caller, pdf, numbering);
-    pageObjectNumbers.push(...pages.pageObjectNumbers);
-    yield Buffer.concat(
-      pages.objects.map((object, index) => appendObject(firstObjectNumber + index, object)),
-    );
+    yield 'key' in pdf ? await appendRepeatedPdf(pdf) : appendExtractedPages(await extractPages(pdf));
+    if (isDuplex && pageObjectNumbers.length % 2 === 1) {
+      yield appendPage(BLANK_PAGE);
+    }
   }
   yield appendObject(OBJECT_NUMBERS.info, formatInfo(title));
   yield appendObject(OBJECT_NUMBERS.catalog, CATALOG);

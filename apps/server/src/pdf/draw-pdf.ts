@@ -1,13 +1,15 @@
+import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import type { Instant } from '@hoa/contract';
 import PDFDocument from 'pdfkit';
+import { layOutAddressPanel } from './address-window';
 import { layOutBlock } from './blocks';
 import { drawBoxes } from './boxes';
 import type { Letter } from './letter';
 import { drawFooter, layOutLetterhead } from './letterhead';
 import { paginateBoxes } from './pagination';
 import type { Document } from './text';
-import { PAGE } from './theme';
+import { CONTENT_WIDTH, PAGE } from './theme';
 
 interface PdfInput {
   /** Shown by PDF viewers in place of the file name. */
@@ -17,8 +19,9 @@ interface PdfInput {
 }
 
 function drawLetter(document: Document, letter: Letter): void {
+  const { sender, recipient } = letter;
   const pages = paginateBoxes([
-    ...layOutLetterhead(document, letter.sender),
+    ...(recipient ? layOutAddressPanel(document, sender, recipient) : layOutLetterhead(document, sender)),
     ...letter.blocks.flatMap((block) => layOutBlock(document, block)),
   ]);
   for (const [pageIndex, boxes] of pages.entries()) {
@@ -45,4 +48,12 @@ export async function drawPdf({ title, createdAt, letters }: PdfInput): Promise<
   document.end();
   await finished(document);
   return Buffer.concat(chunks);
+}
+
+/** Returns one page that `jpeg` fills. */
+export function drawImagePdf(jpeg: Buffer): Promise<Buffer> {
+  const document = new PDFDocument({ size: [PAGE.width, PAGE.height], font: '' });
+  const fit: [number, number] = [CONTENT_WIDTH, PAGE.height - 2 * PAGE.top];
+  document.image(jpeg, PAGE.left, PAGE.top, { fit, align: 'center', valign: 'center' }).end();
+  return buffer(document);
 }

@@ -70,9 +70,17 @@ export type Block =
   | TableBlock
   | PhotosBlock;
 
+export interface LetterAddress {
+  addressLines: string[];
+  /** At most three, such as the date. */
+  details: Detail[];
+}
+
 /** One document in a PDF file. It starts on a new page, under the letterhead, and numbers its own pages. */
 export interface Letter {
   sender: { name: string; address: string };
+  /** For a letter that is mailed. A #10 envelope's window shows `addressLines`, and neither `details` nor `blocks`. */
+  recipient?: LetterAddress;
   /** Identifies the letter beside each page number. Only its first line is printed. */
   footer: string;
   blocks: Block[];

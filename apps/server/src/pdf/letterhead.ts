@@ -1,4 +1,4 @@
-import { createRule, createSpace, layOutCells, sumHeights, type Box } from './boxes';
+import { createRule, createSpace, layOutCells, layOutToFit, sumHeights, type Box } from './boxes';
 import type { Letter } from './letter';
 import type { Document } from './text';
 import { COLORS, CONTENT_WIDTH, PAGE, SPACING, TEXT_STYLES } from './theme';
@@ -15,6 +15,9 @@ const MOTIF = {
 };
 const RULE_THICKNESS = 1.5;
 const PAGE_NUMBER_WIDTH = 90;
+// These keep the letterhead above an envelope's window.
+const MAX_NAME_HEIGHT = 48;
+const MAX_ADDRESS_HEIGHT = 26;
 
 function drawMotif(document: Document, top: number): void {
   document
@@ -33,8 +36,8 @@ export function layOutLetterhead(document: Document, { name, address }: Letter['
   const width = CONTENT_WIDTH - MOTIF.width - SPACING.large;
   const addressLine = address.replace(/\s*\n\s*/g, ' · ');
   const lines = [
-    ...layOutCells(document, [{ text: name, style: TEXT_STYLES.sender, width }]),
-    ...layOutCells(document, [{ text: addressLine, style: TEXT_STYLES.caption, width }]),
+    ...layOutToFit(document, { text: name, style: TEXT_STYLES.sender, width }, MAX_NAME_HEIGHT),
+    ...layOutToFit(document, { text: addressLine, style: TEXT_STYLES.caption, width }, MAX_ADDRESS_HEIGHT),
   ];
   return [
     { height: 0, draw: (top) => drawMotif(document, top + sumHeights(lines) - MOTIF.height) },

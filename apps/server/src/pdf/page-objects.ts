@@ -16,10 +16,12 @@ interface ObjectNumbering {
   pageTreeObjectNumber: number;
 }
 
-interface PageObjects {
+export interface PageObjects {
   /** The pages and all that they refer to, numbered consecutively from `firstObjectNumber`. */
   objects: Buffer[];
   pageObjectNumbers: number[];
+  /** The pages alone, in order. */
+  pageObjects: Buffer[];
 }
 
 function serializeObject(object: PDFObject): Buffer {
@@ -33,7 +35,8 @@ export async function extractPageObjects(
   pdf: Buffer,
   { firstObjectNumber, pageTreeObjectNumber }: ObjectNumbering,
 ): Promise<PageObjects> {
-  const source = await PDFDocument.load(pdf, { parseSpeed: ParseSpeeds.Fastest });
+  // The empty password opens a file that restricts only editing.
+  const source = await PDFDocument.load(pdf, { parseSpeed: ParseSpeeds.Fastest, password: '' });
   const target = PDFContext.create();
   target.largestObjectNumber = firstObjectNumber - 1;
   const copier = PDFObjectCopier.for(source.context, target);
@@ -46,5 +49,6 @@ export async function extractPageObjects(
       serializeObject(target.lookup(PDFRef.of(objectNumber)) ?? PDFNull),
     ),
     pageObjectNumbers: pageRefs.map((pageRef) => pageRef.objectNumber),
+    pageObjects: pageRefs.map((pageRef) => serializeObject(target.lookup(pageRef, PDFDict))),
   };
 }

@@ -31,6 +31,7 @@ export const TEXT_STYLES = {
   highlight: { weight: 'bold', size: 14, lineHeight: 20, color: COLORS.hero },
   heading: { weight: 'bold', size: 11.5, lineHeight: 18, color: COLORS.primary },
   body: { weight: 'regular', size: 10.5, lineHeight: 15, color: COLORS.text },
+  address: { weight: 'regular', size: 10.5, lineHeight: 13.5, color: COLORS.text },
   strong: { weight: 'bold', size: 10.5, lineHeight: 15, color: COLORS.text },
   label: { weight: 'regular', size: 10.5, lineHeight: 15, color: COLORS.textMuted },
   caption: { weight: 'regular', size: 9, lineHeight: 13, color: COLORS.textMuted },

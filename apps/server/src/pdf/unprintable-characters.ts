@@ -41,8 +41,9 @@ function listBlockTexts(block: Block): string[] {
 }
 
 /** Returns each character of `letter` that would print as an empty box, once. Every preview of a PDF reports them. */
-export function findUnprintableCharacters({ sender, blocks, footer }: Letter): string[] {
-  const words = [sender.name, sender.address, ...blocks.flatMap(listBlockTexts), footer]
+export function findUnprintableCharacters({ sender, recipient, blocks, footer }: Letter): string[] {
+  const recipientTexts = recipient ? [...recipient.addressLines, ...listDetailTexts(recipient.details)] : [];
+  const words = [sender.name, sender.address, ...recipientTexts, ...blocks.flatMap(listBlockTexts), footer]
     .flatMap(splitParagraphs)
     .filter((paragraph) => !isBasicLatin(paragraph))
     .flatMap(splitWords);

@@ -50,6 +50,14 @@ test("sends from the configured address under the community's name", async () =>
   expect(messages[0].from.value).toEqual([{ name: 'Cañada, "East" <HOA>', address: 'mail@example.com' }]);
 });
 
+test('sends the Reply-To address', async () => {
+  const { mailer, messages } = await createMailerWithServer();
+
+  await mailer.sendEmail({ ...EMAIL, replyTo: 'board@example.com' });
+
+  expect(messages[0].replyTo.value).toMatchObject([{ address: 'board@example.com' }]);
+});
+
 test('sends an attachment', async () => {
   const { mailer, messages } = await createMailerWithServer();
   const content = Buffer.from('%PDF-1.7');

@@ -5,9 +5,10 @@ import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
 import { getNextNumber } from '../../src/modules/people/communities';
+import { acknowledgeLetter } from '../../src/modules/platform/letters';
 import { getRequestDetail } from '../../src/modules/property/requests/detail';
 import { getViolation } from '../../src/modules/property/violations/detail';
-import { acknowledgeNotice, getNotice } from '../../src/modules/property/violations/notices/detail';
+import { getNotice } from '../../src/modules/property/violations/notices/queries';
 
 const RELEASED_SCHEMA_VERSION = '023-search-indexes';
 const [ID, CLOSED_ID, UNMAILED_ID, FIRST_PHOTO_ID, SECOND_PHOTO_ID, VIOLATION_PHOTO_ID] = [
@@ -109,11 +110,8 @@ test('an upgrade keeps a notice as it was issued', async () => {
     number: 1,
     category: 'Trash bins',
     observedOn: '2027-03-01',
-    cureBy: '2027-03-22',
-    details: [
-      { label: 'Observed', value: 'March 1, 2027' },
-      { label: 'Fix by', value: 'March 22, 2027' },
-    ],
+    deadline: { label: 'Fix by', printedDate: '2027-03-22' },
+    details: [{ label: 'Observed', value: 'March 1, 2027' }],
     recipients: [{ name: 'Dana Reyes' }],
     mailingAddress: 'PO Box 7',
     sections: [{ heading: 'The rule', text: 'Store bins out of sight.' }],
@@ -137,7 +135,7 @@ test("an upgrade cancels the mailing of only a closed violation's notice", async
   const letters = await database
     .selectFrom('letters')
     .select('id')
-    .where('isMailingCanceled', '=', true)
+    .where('matterStatus', '=', 'closed')
     .execute();
 
   expect(letters).toEqual([{ id: CLOSED_ID }]);
@@ -148,7 +146,7 @@ test('letter numbers continue from the last notice before an upgrade', async () 
 });
 
 test("a letter's event follows the events from before an upgrade in a violation's history", async () => {
-  await acknowledgeNotice(database, OWNER_ON_BOARD, CLOSED_ID);
+  await acknowledgeLetter(database, OWNER_ON_BOARD, CLOSED_ID);
 
   const { history } = await getViolation(database, OWNER_ON_BOARD, CLOSED_ID);
   expect(history.map(({ kind }) => kind)).toEqual(['noticed', 'read', 'acknowledged']);

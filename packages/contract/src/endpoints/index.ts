@@ -39,6 +39,9 @@ import { unitEndpoints } from './people/units';
 import { attachmentEndpoints } from './platform/attachments';
 import { auditLogEndpoints } from './platform/audit-log';
 import { exportEndpoints } from './platform/exports';
+import { letterEndpoints } from './platform/letters/letters';
+import { mailingEndpoints } from './platform/letters/mailings';
+import { letterSettingsEndpoints } from './platform/letters/settings';
 import { notificationEndpoints } from './platform/notifications';
 import { requestEndpoints } from './property/requests';
 import { noticeEndpoints } from './property/violations/notices';
@@ -69,6 +72,9 @@ export const endpoints = {
   ...glAccountEndpoints,
   ...joinRequestEndpoints,
   ...ledgerEndpoints,
+  ...letterEndpoints,
+  ...letterSettingsEndpoints,
+  ...mailingEndpoints,
   ...meetingEndpoints,
   ...memberEndpoints,
   ...archivingEndpoints,

@@ -10,11 +10,17 @@ type CallWithPreviewHash = <Result>(
 /**
  * For a screen that shows `query` as the preview of an irreversible action. A refresh can replace a preview that the user
  * has already read, so the action gets the hash of the first response, until the server has refused it once.
+ * Increase `editCount` when the user leaves to edit what is previewed: the next response then counts as the first.
  */
-export function usePreviewCheck(query: Query<{ previewHash: string }>): CallWithPreviewHash {
+export function usePreviewCheck(query: Query<{ previewHash: string }>, editCount = 0): CallWithPreviewHash {
   const [requestedAtMs, setRequestedAtMs] = useState(Date.now);
   const [firstHash, setFirstHash] = useState<string>();
-  if (firstHash === undefined && hasData(query) && query.savedAtMs > requestedAtMs) {
+  const [handledEditCount, setHandledEditCount] = useState(editCount);
+  if (handledEditCount !== editCount && hasData(query)) {
+    setHandledEditCount(editCount);
+    setRequestedAtMs(query.savedAtMs);
+    setFirstHash(undefined);
+  } else if (firstHash === undefined && hasData(query) && query.savedAtMs > requestedAtMs) {
     setFirstHash(query.data.previewHash);
   }
 

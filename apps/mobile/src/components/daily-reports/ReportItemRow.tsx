@@ -5,6 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -16,6 +17,7 @@ const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> =
   overdue_account: { icon: Wallet, tone: 'warning' },
   old_request: { icon: Wrench, tone: 'info' },
   notice_to_mail: { icon: Mail, tone: 'warning' },
+  letters_to_mail: { icon: Mailbox, tone: 'warning' },
   undeposited_payments: { icon: Banknote, tone: 'primary' },
   join_request: { icon: UserPlus, tone: 'info' },
   cure_due: { icon: Flag, tone: 'warning' },
@@ -39,7 +41,9 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
       case 'new_request':
         return navigation.navigate('Request', { requestId: refId });
       case 'notice_to_mail':
-        return navigation.navigate('Notice', { noticeId: refId });
+        return navigation.navigate('Letter', { letterId: refId });
+      case 'letters_to_mail':
+        return navigation.navigate('ToMail');
       case 'undeposited_payments':
         return navigation.navigate('DepositEditor');
       case 'join_request':

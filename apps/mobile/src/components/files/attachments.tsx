@@ -3,6 +3,7 @@ import {
   FILE_EXTENSIONS,
   formatFileSize,
   formatFileTooLargeMessage,
+  formatNames,
   joinDetails,
   LIMITS,
   MAX_ATTACHMENT_COUNT,
@@ -27,6 +28,19 @@ export const attachmentDraftsSchema = v.array(
   v.object({ id: v.string(), name: v.string(), uri: v.optional(v.string()) }),
 );
 type AttachmentDrafts = v.InferOutput<typeof attachmentDraftsSchema>;
+
+/** Returns the form value of a saved record's `attachments`. */
+export function toAttachmentDrafts(attachments: Attachment[]): AttachmentDrafts {
+  return attachments.map(({ id, name, contentType }) => ({
+    id,
+    name: `${name}.${FILE_EXTENSIONS[contentType]}`,
+  }));
+}
+
+/** The `formatValue` of the field in an edit conflict. */
+export function formatAttachmentDrafts(drafts: AttachmentDrafts): string {
+  return formatNames(drafts.map(({ name }) => name)) || 'None';
+}
 
 /** Returns a function that uploads the new ones of `drafts`, and resolves to the record's `attachmentIds`. */
 export function useAttachmentUpload(): (drafts: AttachmentDrafts) => Promise<string[]> {

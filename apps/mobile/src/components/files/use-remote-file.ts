@@ -25,7 +25,8 @@ export interface RemoteFile {
 
 export type FileAction = AsyncAction<[RemoteFile]>;
 
-function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
+/** Like `useOpenFile` and `useShareFile`, for a step of another action. The function resolves to false after Cancel. */
+export function useFileCall(methodName: 'previewFile' | 'shareFile'): (file: RemoteFile) => Promise<boolean> {
   const { apiUrl, fileTransfer, networkMonitor } = useServices();
   const sessionManager = useSessionManager();
   const session = useUserSession();
@@ -53,21 +54,23 @@ function useFileAction(methodName: 'previewFile' | 'shareFile'): FileAction {
     }
   }
 
-  return useAction(async (file: RemoteFile) => {
+  return async (file) => {
     const localCopy = await runWithProgress((controls) => getLocalCopy(file, controls));
     // The user may have signed out during the download.
-    if (localCopy !== null && sessionManager.isCurrentSession(session)) {
-      await fileTransfer[methodName](localCopy);
+    if (localCopy === null || !sessionManager.isCurrentSession(session)) {
+      return false;
     }
-  });
+    await fileTransfer[methodName](localCopy);
+    return true;
+  };
 }
 
 /** `run` downloads a file and opens it in the system's viewer. A failure shows a toast. */
 export function useOpenFile(): FileAction {
-  return useFileAction('previewFile');
+  return useAction(useFileCall('previewFile'));
 }
 
 /** `run` downloads a file and opens the share sheet, which also saves and prints. A failure shows a toast. */
 export function useShareFile(): FileAction {
-  return useFileAction('shareFile');
+  return useAction(useFileCall('shareFile'));
 }

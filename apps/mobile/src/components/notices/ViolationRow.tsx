@@ -11,15 +11,16 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
+import { describeTimeLeft } from '../letters/letter-appearance';
 import { BadgeRow } from '../rows/BadgeRow';
-import { describeTimeToCure, getViolationBadge } from './violation-appearance';
+import { getViolationBadge } from './violation-appearance';
 
 function describeDate({ status, observedOn, cureBy }: ViolationSummary, today: CalendarDate): string {
   if (!isViolationAwaitingCure(status) || cureBy === null) {
     return `Seen ${formatRecentDate(observedOn, today)}`;
   }
   return isPastCureDate(cureBy, today)
-    ? describeTimeToCure(cureBy, today)
+    ? describeTimeLeft(cureBy, today)
     : `Fix by ${formatRecentDate(cureBy, today)}`;
 }
 

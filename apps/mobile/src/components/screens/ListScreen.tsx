@@ -25,6 +25,8 @@ interface ListScreenProps<Page extends { items: { id: string }[] }> {
   getSectionTitle?: (item: Page['items'][number]) => string;
   /** `rows` joins the items of a section on one surface; with `cards`, each item draws its own. */
   layout?: 'rows' | 'cards';
+  /** Scrolls with the list, under its last row. */
+  listFooter?: ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
   footer?: ReactNode;
@@ -40,6 +42,7 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
   renderItem,
   getSectionTitle,
   layout = 'rows',
+  listFooter,
   emptyState,
   skeleton = <SkeletonRows />,
   footer,
@@ -77,7 +80,9 @@ export function ListScreen<Page extends { items: { id: string }[] }>({
         ListFooterComponent={
           query.isLoadingNextPage ? (
             <ActivityIndicator aria-label="Loading more" color={colors.textMuted} />
-          ) : null
+          ) : (
+            <>{listFooter}</>
+          )
         }
         // Near the end, FlashList calls this after every render. That resumes paging after a refresh, and
         // would repeat a failed request without pause.

@@ -9,9 +9,9 @@ import { documentScreens, type DocumentRoutes } from './documents';
 import { billingScreens, type BillingRoutes } from './dues';
 import { eventScreens, type EventRoutes } from './events';
 import { ledgerScreens, type LedgerRoutes } from './ledger';
+import { letterScreens, type LetterRoutes } from './letters';
 import { meetingScreens, type MeetingRoutes } from './meetings';
 import { memberScreens, type MemberRoutes } from './members';
-import { noticeScreens, type NoticeRoutes } from './notices';
 import { notificationScreens, type NotificationRoutes } from './notifications';
 import { paymentScreens, type PaymentRoutes } from './payments';
 import { reminderScreens, type ReminderRoutes } from './reminders';
@@ -33,9 +33,9 @@ export type MembershipRoutes = AccountingRoutes &
   DocumentRoutes &
   EventRoutes &
   LedgerRoutes &
+  LetterRoutes &
   MeetingRoutes &
   MemberRoutes &
-  NoticeRoutes &
   NotificationRoutes &
   PaymentRoutes &
   ReminderRoutes &
@@ -60,9 +60,9 @@ export const membershipScreens = (
     {documentScreens}
     {eventScreens}
     {ledgerScreens}
+    {letterScreens}
     {meetingScreens}
     {memberScreens}
-    {noticeScreens}
     {notificationScreens}
     {paymentScreens}
     {reminderScreens}

@@ -52,6 +52,25 @@ test.each([
   expect(screen.queryByRole('button', { name })).toBeNull();
 });
 
+test('posts an announcement with a file, also on paper', async () => {
+  const { server, services } = await openFilledForm();
+  server.setResponse(endpoints.createAttachment, ({ id }) => ({ id }));
+  services.documentPicker.pickDocument.mockResolvedValue({
+    uri: 'file:///map',
+    name: 'Map.pdf',
+    sizeBytes: 1000,
+  });
+  await pressButtonAndFlush('Choose a file');
+  await setSwitch('Also on paper', true);
+
+  await pressButtonAndFlush('Send to everyone');
+
+  const [{ id: attachmentId }] = server.getRequests(endpoints.createAttachment);
+  expect(server.getRequests(endpoints.createAnnouncement)).toMatchObject([
+    { attachmentIds: [attachmentId], isOnPaper: true },
+  ]);
+});
+
 test('posts an announcement pinned for a week', async () => {
   const { server } = await openFilledForm();
   await setSwitch('Pin to the top', true);

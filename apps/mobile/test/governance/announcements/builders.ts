@@ -8,6 +8,8 @@ export function buildAnnouncement(fields = {}) {
     authorName: 'Grace Kim',
     createdAt: '2027-03-08T14:00:00.000Z',
     editedAt: null,
+    attachments: [],
+    isOnPaper: false,
     delivery: null,
     ...fields,
   };
@@ -21,6 +23,8 @@ export function buildDelivery(fields = {}) {
     sendingDeviceCount: 0,
     heldEmailCount: 0,
     failedEmailCount: 0,
+    mailedCount: 0,
+    toMailCount: 0,
     unreachedUnitCount: 0,
     unreachedUnits: [],
     ...fields,

@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
+import { buildLetter } from '../../platform/letters/builders';
 import { buildNotice, buildViolation } from '../../property/violations/builders';
 import {
   createDevice,
@@ -95,7 +96,7 @@ test.each([
   [/Upload your bylaws/, 'DocumentCategory', { setup: NEW_SETUP }],
   ['See the full report', 'DailyReport', { dailyReport: buildReport([buildReportItem()]) }],
   [/You owe \$200.00/, 'Pay', { balances: [buildBalance({ balanceCents: 20000 })] }],
-  [/Notice from the board/, 'Notice', { unreadNotices: [buildNotice({ isUnread: true })] }],
+  [/Notice from the board/, 'Letter', { unreadLetters: [buildLetter({ isUnread: true })] }],
   [/2 requests to join/, 'JoinRequests', { joinRequestCount: 2 }],
   ['5 Requests', 'RequestsTab', { openRequestCounts: { submitted: 2, inProgress: 3 } }],
   ['$2,850 Overdue', 'MoneyTab', { overdue: { accountCount: 11, overdueCents: 285000, accounts: [] } }],
@@ -104,7 +105,7 @@ test.each([
     'Violation',
     { violationsAwaitingAction: { count: 1, items: [buildViolation({ category: 'Fence' })] } },
   ],
-  [/Needs mailing/, 'Notice', { noticesToMail: { count: 1, items: [buildNotice({ needsMailing: true })] } }],
+  [/Needs mailing/, 'Letter', { noticesToMail: { count: 1, items: [buildNotice({ needsMailing: true })] } }],
 ])('%s opens %s', async (buttonName, expectedRouteName, fields) => {
   await launchWithDashboard(fields);
 

@@ -40,7 +40,7 @@ test.each([
     { unitId: 'record-1', ownershipId: 'sold' },
   ],
   [{ kind: 'new_request' }, 'Request', { requestId: 'record-1' }],
-  [{ kind: 'notice_to_mail' }, 'Notice', { noticeId: 'record-1' }],
+  [{ kind: 'notice_to_mail' }, 'Letter', { letterId: 'record-1' }],
   [{ kind: 'join_request' }, 'JoinRequests', undefined],
   [{ kind: 'event' }, 'Event', { eventId: 'record-1' }],
 ])('the item %j opens %s', async (itemFields, name, params) => {

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
+import { buildLetter } from '../../platform/letters/builders';
 import { buildRequest, submitRequest } from '../../property/requests/support';
-import { buildNotice } from '../../property/violations/builders';
 import {
   createDevice,
   getCurrentRoute,
@@ -26,6 +26,7 @@ async function launchWithDashboard({ role = 'resident', balances = [buildBalance
   device.server.setResponse(endpoints.getResidentDashboard, {
     today: TODAY,
     balances,
+    unreadLetters: [],
     unreadNotices: [],
     announcements: [],
     openRequests: [],
@@ -52,7 +53,7 @@ describe('Home', () => {
   });
 
   test.each([
-    ['Notice', /Notice from the board/, { unreadNotices: [buildNotice({ isUnread: true })] }],
+    ['Letter', /Notice from the board/, { unreadLetters: [buildLetter({ isUnread: true })] }],
     ['Announcement', /Pool opens/, { announcements: [buildAnnouncement({ title: 'Pool opens' })] }],
     ['Request', /Sprinkler leak/, { openRequests: [buildRequest({ title: 'Sprinkler leak' })] }],
     ['Event', /Picnic/, { events: [buildEvent({ title: 'Picnic' })] }],

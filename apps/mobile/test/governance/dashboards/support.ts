@@ -54,6 +54,7 @@ export function buildDashboard(fields = {}) {
     setup: null,
     dailyReport: null,
     balances: [],
+    unreadLetters: [],
     unreadNotices: [],
     overdue: { accountCount: 0, overdueCents: 0, accounts: [] },
     collections: [],

@@ -24,6 +24,8 @@ async function openReminders(accountFields = {}) {
     status: 'ready',
     lastRemindedOn: null,
     deliveryStatus: null,
+    isOnPaper: false,
+    needsMailing: false,
     ...accountFields,
   };
   const summary = { accountCount: 3, overdueCents: 60000, readyCount: 2, unreachableCount: 1 };

@@ -43,6 +43,7 @@ export function buildCommunity(fields) {
     timeZone: 'America/New_York',
     currency: 'USD',
     mailingAddress: '',
+    contactEmail: null,
     checkInstructions: '',
     dueDay: 1,
     billingPeriodMonths: 1,

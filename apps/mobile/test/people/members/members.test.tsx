@@ -44,6 +44,7 @@ const JOIN_REQUEST = {
       phone: null,
       mailingAddress: null,
       residentType: 'owner',
+      deliveryPreference: 'electronic',
       membershipId: null,
     },
   ],

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
-import { buildNotice } from '../../property/violations/builders';
+import { buildLetter } from '../../platform/letters/builders';
 import {
   buildLedger,
   createDevice,
@@ -21,6 +21,7 @@ function createTenantDevice() {
   const device = createDevice({ role: 'resident', isTenant: true, units: [RENTED_UNIT] });
   const emptyLists = {
     balances: [],
+    unreadLetters: [],
     unreadNotices: [],
     announcements: [],
     openRequests: [],
@@ -49,9 +50,9 @@ describe('a tenant', () => {
 
   test('can only read a copy of a notice', async () => {
     const device = createTenantDevice();
-    device.server.setResponse(endpoints.getNotice, buildNotice({ isRecipient: false, isTenantCopy: true }));
+    device.server.setResponse(endpoints.getLetter, buildLetter({ isRecipient: false, isTenantCopy: true }));
 
-    await launchApp(device, 'Notice', { noticeId: 'notice-1' });
+    await launchApp(device, 'Letter', { letterId: 'notice-1' });
 
     expect(await screen.findByText('This is your copy.')).toBeVisible();
     expect(screen.queryByText(/^(Respond|Acknowledge|Record a mailing|Delivery)$/)).toBeNull();
@@ -99,9 +100,9 @@ describe("the board's view of a notice", () => {
   async function openNotice(tenantFields) {
     const device = createDevice({ role: 'board' });
     const tenants = [{ ...TENANT, ...tenantFields }];
-    device.server.setResponse(endpoints.getNotice, buildNotice({ isRecipient: false, tenants }));
-    device.server.setResponse(endpoints.sendNoticeCopy);
-    await launchApp(device, 'Notice', { noticeId: 'notice-1' });
+    device.server.setResponse(endpoints.getLetter, buildLetter({ isRecipient: false, tenants }));
+    device.server.setResponse(endpoints.sendLetterCopy);
+    await launchApp(device, 'Letter', { letterId: 'notice-1' });
     return device;
   }
 
@@ -110,7 +111,7 @@ describe("the board's view of a notice", () => {
 
     await pressButtonAndFlush('Send a copy to Theo Park');
 
-    expect(server.getRequests(endpoints.sendNoticeCopy)).toMatchObject([{ residentId: TENANT.residentId }]);
+    expect(server.getRequests(endpoints.sendLetterCopy)).toMatchObject([{ residentId: TENANT.residentId }]);
   });
 
   test.each([

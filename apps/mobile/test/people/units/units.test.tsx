@@ -22,6 +22,7 @@ const WALTER = {
   phone: null,
   mailingAddress: null,
   residentType: 'owner',
+  deliveryPreference: 'electronic',
   membershipId: null,
 };
 

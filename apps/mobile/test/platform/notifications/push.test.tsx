@@ -115,7 +115,7 @@ test('refreshes the open screen when a push arrives', async () => {
 
 describe('opening a record', () => {
   test.each([
-    ['notice', 'Notice', { noticeId: 'record-1' }],
+    ['notice', 'Letter', { letterId: 'record-1' }],
     ['notice_response', 'Violation', { violationId: 'record-1' }],
     ['request', 'Request', { requestId: 'record-1' }],
     ['new_request', 'Request', { requestId: 'record-1' }],

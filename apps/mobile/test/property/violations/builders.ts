@@ -1,3 +1,4 @@
+import { buildLetter } from '../../platform/letters/builders';
 import { TODAY, UNIT_ID } from '../../support';
 
 export const PHOTO = { id: 'photo-1', url: '/photo-1', thumbnailUrl: '/photo-1?size=thumbnail' };
@@ -35,30 +36,13 @@ export function buildViolation(fields = {}) {
 }
 
 export function buildNotice(fields = {}) {
-  return {
-    id: 'notice-1',
-    revision: 0,
-    number: 12,
+  return buildLetter({
     violationId: 'violation-1',
     violationStatus: 'noticed',
-    unitLabel: '4B',
     category: 'Trash bins',
     observedOn: '2027-03-08',
-    issuedOn: '2027-03-08',
-    issuedAt: '2027-03-08T15:00:00.000Z',
     cureBy: '2027-03-31',
-    pdfUrl: '/notice-1/pdf',
-    acknowledgedAt: null,
-    needsMailing: false,
-    isUnread: false,
-    isRecipient: true,
-    authorName: 'Grace Kim',
-    mailingAddress: '40 Maple Court',
-    recipients: [{ name: 'Dana Reyes', isOnApp: true, hasEmail: true }],
-    sections: [{ heading: 'What was observed', text: 'Two bins were at the curb.' }],
     photos: [PHOTO],
-    responses: [],
-    mailings: [],
     ...fields,
-  };
+  });
 }

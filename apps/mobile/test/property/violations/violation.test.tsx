@@ -124,10 +124,15 @@ test('offers no further notice while a new photo is uploading', async () => {
 });
 
 test.each([
-  ['Escalate', 'The owner may not know about the deadline.'],
+  ['Escalate', 'Mail it or hand it over before you fine.'],
   [/Close violation/, "Once this is closed, you won't be reminded to mail it."],
 ])('warns on %s when the notice has reached nobody', async (buttonName, expectedWarning) => {
-  await openViolation({ status: 'noticed', cureBy: '2027-03-09', needsMailing: true });
+  await openViolation({
+    status: 'noticed',
+    cureBy: '2027-03-09',
+    needsMailing: true,
+    notices: [buildNotice({ openedOn: null })],
+  });
 
   await pressButton(buttonName);
 
@@ -141,8 +146,20 @@ test('offers no escalation on the cure date', async () => {
   expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
 });
 
+test('offers no escalation while the notice waits to be mailed', async () => {
+  const notices = [buildNotice({ needsMailing: true, deliveredOn: null, openedOn: null })];
+  await openViolation({ status: 'noticed', cureBy: '2027-03-09', notices });
+
+  expect(screen.getByRole('button', { name: 'Mail notice' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
+});
+
 test('escalates with a fine after the cure date', async () => {
-  const { server } = await openViolation({ status: 'noticed', cureBy: '2027-03-09' });
+  const { server } = await openViolation({
+    status: 'noticed',
+    cureBy: '2027-03-09',
+    notices: [buildNotice()],
+  });
   await pressButton('Escalate');
   await fillField('Fine', '50');
 
@@ -154,7 +171,7 @@ test('escalates with a fine after the cure date', async () => {
 });
 
 test('adds a fine to an escalated violation', async () => {
-  const { server } = await openViolation({ status: 'escalated' });
+  const { server } = await openViolation({ status: 'escalated', notices: [buildNotice()] });
   await pressButton('Add a fine');
   await fillField('Fine', '75.50');
 

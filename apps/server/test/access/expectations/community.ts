@@ -36,6 +36,9 @@ export const communityExpectations = {
 
   listAnnouncements: allowCallers(MEMBERS),
   getAnnouncement: allowCallers(MEMBERS),
+  downloadAnnouncementAttachment: allowCallers(MEMBERS, ({ announcementAttachmentId }) => ({
+    attachmentId: announcementAttachmentId,
+  })),
   createAnnouncement: allowCallers(BOARD, () => ANNOUNCEMENT),
   updateAnnouncement: allowCallers(BOARD, () => ANNOUNCEMENT),
   deleteAnnouncement: allowCallers(BOARD),

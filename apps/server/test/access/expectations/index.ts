@@ -5,6 +5,7 @@ import { accountExpectations } from './accounts';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
 import { financialReportExpectations } from './financial-reports';
+import { letterExpectations } from './letters';
 import { moneyExpectations } from './money';
 import { unitExpectations } from './units';
 import { violationExpectations } from './violations';
@@ -14,6 +15,7 @@ const expectations = {
   ...accountExpectations,
   ...boardExpectations,
   ...communityExpectations,
+  ...letterExpectations,
   ...financialReportExpectations,
   ...moneyExpectations,
   ...unitExpectations,

@@ -52,7 +52,6 @@ export const violationExpectations = {
     method: 'certified',
     trackingNumber: '9400',
   })),
-  sendNoticeCopy: allowCallers(BOARD, ({ tenantId }) => ({ residentId: tenantId })),
   listNotices: allowCallers(MEMBERS),
   getNotice: allowCallers(OWNER_AND_BOARD),
   downloadNotice: allowCallers(OWNER_AND_BOARD),

@@ -1,6 +1,7 @@
 import { addSecondsToInstant, endpoints } from '@hoa/contract';
 import { secondsInDay } from 'date-fns/constants';
 import { createCharge, recordCheck } from '../../../dev/factories';
+import { createLetter } from '../../../dev/letter-factories';
 import { submitAutopaySetup, submitPayment } from '../../../dev/payment-factories';
 import { createNotice, createViolation } from '../../../dev/violation-factories';
 import { createPdfFile, createPhotoFile } from '../../support/files';
@@ -44,9 +45,26 @@ async function createViolationRecords(unit, owner) {
   const category = `Violation of ${owner.user.name}`;
   const { id: noticeId, violationId } = await createNotice(unit, { category });
   const { photos } = await board.call(endpoints.getNotice, { noticeId });
+  await owner.call(endpoints.createLetterResponse, { letterId: noticeId, text: 'I need more time.' });
+  const mailing = await board.call(endpoints.createMailing, {
+    letterIds: [noticeId],
+    mailedOn: getToday(server),
+    method: 'first_class',
+  });
   advanceClock(server, 31);
   await board.call(endpoints.setViolationStatus, { violationId, status: 'escalated' });
-  return { noticeId, noticePhotoId: photos[0].id, escalatedViolationId: violationId };
+  return {
+    noticeId,
+    letterId: noticeId,
+    mailingId: mailing.id,
+    noticePhotoId: photos[0].id,
+    escalatedViolationId: violationId,
+  };
+}
+
+async function createLetterRecords(unit) {
+  const { id, attachments } = await createLetter(unit, { forms: [{ name: 'Form', blocks: [] }] });
+  return { routineLetterId: id, letterAttachmentId: attachments[0].id };
 }
 
 /** Creates one of each record that belongs to the open ownership of `unit`. Their texts name `owner`. */
@@ -58,6 +76,7 @@ export async function createOwnershipRecords(unit, owner) {
     ...(await createMoneyRecords(unit, owner)),
     ...(await createRequestRecords(unit, owner)),
     ...(await createViolationRecords(unit, owner)),
+    ...(await createLetterRecords({ ...unit, ownershipId })),
   };
 }
 
@@ -96,7 +115,9 @@ export async function createBoardRecords(unit, title) {
 
 /** Creates one of each record that every member may see, and a document that every owner may. */
 export async function createSharedRecords({ board }) {
+  const attachment = await board.call(endpoints.createAttachment, { file: createPdfFile() });
   const announcement = await board.call(endpoints.createAnnouncement, {
+    attachmentIds: [attachment.id],
     title: 'Paving',
     text: 'On Monday.',
   });
@@ -116,6 +137,7 @@ export async function createSharedRecords({ board }) {
   const minutes = await board.call(endpoints.publishMeeting, { meetingId: publishedMeetingId });
   return {
     announcementId: announcement.id,
+    announcementAttachmentId: attachment.id,
     eventId: event.id,
     documentId: document.id,
     ownerDocumentId: budget.id,

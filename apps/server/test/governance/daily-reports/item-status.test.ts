@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createNotice } from '../../../dev/violation-factories';
+import { createMailedNotice, createNotice } from '../../../dev/violation-factories';
 import { createRequest, sendStatus } from '../../property/requests/support';
 import { createCharge, createCommunityWithUnit, createResident, recordCheck } from '../../support';
 import { createEventId } from '../events/support';
@@ -51,7 +51,7 @@ test.each([
 test.each(['cured', 'escalated', 'closed'])('a passed cure deadline is done once %s', async (status) => {
   const { community, board, unit } = await createCommunityWithUnit({ now: LAST_MONTH });
   await createResident(unit);
-  const { violationId } = await createNotice(unit, { cureBy: '2027-03-01' });
+  const { violationId } = await createMailedNotice(unit, { cureBy: '2027-03-01' });
 
   const isDone = await isDoneAfter(community, () =>
     board.call(endpoints.setViolationStatus, { violationId, status }),

@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
-import { createNotice } from '../../../dev/violation-factories';
+import { createMailedNotice } from '../../../dev/violation-factories';
 import { listCharges, reversePayment, setDate } from '../../money/ledger/support';
 import { listRecipients } from '../../money/payments/support';
 import { createCharge, getLedger, recordCheck } from '../../support';
@@ -50,7 +50,7 @@ describe('the preview', () => {
 
   test("does not offer the fine for the seller's violation", async () => {
     const { server, board, unit, previewSale } = await createLateSale();
-    const { violationId } = await createNotice(unit);
+    const { violationId } = await createMailedNotice(unit);
     setDate(server, '2027-06-20');
     await board.call(endpoints.setViolationStatus, { violationId, status: 'escalated', fineCents: 5000 });
 

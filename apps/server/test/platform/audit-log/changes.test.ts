@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { enrollInAutopay, payOnline } from '../../../dev/payment-factories';
-import { createNotice, createViolation } from '../../../dev/violation-factories';
+import { createMailedNotice, createNotice, createViolation } from '../../../dev/violation-factories';
 import { buildUpload, uploadDocument } from '../../governance/documents/support';
 import { createOwingUnit, createUnconnectedStripeUnit } from '../../money/payments/support';
 import { createApplicant, joinUnit, listJoinRequests } from '../../people/members/support';
@@ -121,7 +121,7 @@ describe('a change by the board', () => {
 
   test('a fine on escalation leaves a money event', async () => {
     const { server, community, unit } = await createOwingUnit();
-    const { violationId } = await createNotice(unit, { cureBy: '2027-03-20' });
+    const { violationId } = await createMailedNotice(unit, { cureBy: '2027-03-20' });
     setClock(server, '2027-03-21T17:00:00Z');
 
     await expectBoardEvent(community, 'money', 'setViolationStatus', {

@@ -9,7 +9,7 @@ const TABLES_WITHOUT_CSV = {
   dailyReportItems: 'Joined into Daily reports.csv',
   files: 'Exported as the files themselves',
   letterPhotos: "Contained in the letter's PDF",
-  letterEvents: "Joined into the violations' history",
+  letterMailings: 'Joined into Mailings.csv',
   notices: 'Joined into Notices.csv',
   refundRequests: 'A completed refund is a reversal in Ledger.csv',
   receipts: 'Each repeats a payment in Ledger.csv',

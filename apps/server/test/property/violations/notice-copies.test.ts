@@ -24,7 +24,7 @@ async function createNoticeToRentedUnit() {
   });
   const { id: noticeId, violationId } = await createNotice(unit);
   const sendCopy = (residentId = tenant.residentId) =>
-    fixture.board.send(endpoints.sendNoticeCopy, { noticeId, residentId });
+    fixture.board.send(endpoints.sendLetterCopy, { letterId: noticeId, residentId });
   return { ...fixture, owner, tenant, noticeId, violationId, sendCopy };
 }
 

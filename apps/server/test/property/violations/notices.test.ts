@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice } from '../../../dev/violation-factories';
-import { listUnreadNotices } from '../../../src/modules/property/violations';
 import {
   createCommunityWithResident,
   createResident,
@@ -26,20 +25,14 @@ async function createUnmailedNotice() {
 }
 
 test('lists only the notices that a member has not opened as unread', async () => {
-  const { server, community, resident, unit } = await createCommunityWithResident();
+  const { resident, unit } = await createCommunityWithResident();
   const readNotice = await createNotice(unit);
   const unreadNotice = await createNotice(unit);
 
   await resident.call(endpoints.markNoticeRead, { noticeId: readNotice.id });
 
-  const member = {
-    communityId: community.id,
-    userId: resident.user.id,
-    ownershipIds: [unit.ownershipId],
-    membershipId: resident.membershipId,
-    rentedOwnershipIds: [],
-  };
-  expect(await listUnreadNotices(server.context.database, member)).toMatchObject([{ id: unreadNotice.id }]);
+  const { unreadNotices } = await resident.call(endpoints.getResidentDashboard);
+  expect(unreadNotices).toMatchObject([{ id: unreadNotice.id }]);
 });
 
 test('keeps a notice unread for a co-owner', async () => {

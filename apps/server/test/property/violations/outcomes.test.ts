@@ -12,8 +12,9 @@ import {
 
 /** A violation whose cure date, March 31, ended a minute ago in New York. */
 async function createOverdueViolation() {
-  const { server, board, unit } = await createCommunityWithResident();
-  const { violationId } = await createNotice(unit, { cureBy: '2027-03-31' });
+  const { server, board, resident, unit } = await createCommunityWithResident();
+  const { id: noticeId, violationId } = await createNotice(unit, { cureBy: '2027-03-31' });
+  await resident.call(endpoints.markNoticeRead, { noticeId });
   setClock(server, '2027-04-01T04:01:00Z');
   return {
     server,

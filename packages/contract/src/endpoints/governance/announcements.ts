@@ -10,11 +10,15 @@ import {
 import { createPageEntries, pageFields } from '../../pagination';
 import { LIMITS } from '../../rules/limits';
 import { UNREACHABLE_REASONS } from '../../rules/platform/notification-kinds';
+import { attachmentIdsField, attachmentSchema } from '../platform/attachments';
 
 const announcementFields = {
   title: createRequiredTextField(LIMITS.titleLength, 'Give it a title.'),
   text: createRequiredTextField(LIMITS.descriptionLength, 'Write your message.'),
   pinnedUntil: v.optional(createNullableField(calendarDateField), null),
+  attachmentIds: attachmentIdsField,
+  /** Puts a copy in To mail for each home that prefers paper, or that nothing else reaches. */
+  isOnPaper: v.optional(v.boolean()),
 };
 
 export const announcementSchema = v.object({
@@ -47,11 +51,23 @@ const announcementDeliverySchema = v.object({
   sendingDeviceCount: v.number(),
   heldEmailCount: v.number(),
   failedEmailCount: v.number(),
+  mailedCount: v.number(),
+  toMailCount: v.number(),
+  /** A unit counts as reached once its paper copy is mailed. */
   unreachedUnitCount: v.number(),
   /** The first few; `listUnreachedUnits` has them all. */
   unreachedUnits: v.array(unreachedUnitSchema),
 });
 export type AnnouncementDelivery = v.InferOutput<typeof announcementDeliverySchema>;
+
+const announcementDetailSchema = v.object({
+  ...announcementSchema.entries,
+  attachments: v.array(attachmentSchema),
+  isOnPaper: v.boolean(),
+  /** Null for a resident, and until the worker has resolved the recipients. */
+  delivery: v.nullable(announcementDeliverySchema),
+});
+export type AnnouncementDetail = v.InferOutput<typeof announcementDetailSchema>;
 
 export const announcementEndpoints = defineEndpoints({
   createAnnouncement: {
@@ -72,11 +88,13 @@ export const announcementEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/announcements/:announcementId',
     access: 'member',
-    response: v.object({
-      ...announcementSchema.entries,
-      /** Null for a resident, and until the worker has resolved the recipients. */
-      delivery: v.nullable(announcementDeliverySchema),
-    }),
+    response: announcementDetailSchema,
+  },
+  downloadAnnouncementAttachment: {
+    method: 'GET',
+    url: '/communities/:communityId/announcements/:announcementId/attachments/:attachmentId',
+    access: 'member',
+    response: 'file',
   },
   updateAnnouncement: {
     method: 'PUT',

@@ -14,6 +14,7 @@ export const DAILY_REPORT_ITEM_KINDS = [
   'overdue_account', // unit
   'old_request', // request
   'notice_to_mail', // notice
+  'letters_to_mail', // community
   'join_request', // join request
   'undeposited_payments', // the oldest of them
   'cure_due', // violation

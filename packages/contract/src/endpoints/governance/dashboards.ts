@@ -7,6 +7,7 @@ import {
   overdueOwnershipSchema,
 } from '../money/ledger';
 import { autopayDebitSchema } from '../money/payments/activity';
+import { letterSummarySchema } from '../platform/letters/letters';
 import { heldEmailSummarySchema } from '../platform/notifications';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
@@ -34,7 +35,12 @@ const ownBalanceSchema = v.object({
 export type OwnBalance = v.InferOutput<typeof ownBalanceSchema>;
 
 /** What both dashboards show of the caller's own units. */
-const ownUnitEntries = { balances: v.array(ownBalanceSchema), unreadNotices: v.array(receivedNoticeSchema) };
+const ownUnitEntries = {
+  balances: v.array(ownBalanceSchema),
+  unreadLetters: v.array(letterSummarySchema),
+  /** The violation notices among `unreadLetters`. */
+  unreadNotices: v.array(receivedNoticeSchema),
+};
 
 const residentDashboardSchema = v.object({
   ...ownUnitEntries,

@@ -12,6 +12,10 @@ const reminderCandidateSchema = v.object({
   /** Only a `ready` account can be reminded. */
   status: v.picklist(['ready', 'reminded_today', 'payment_processing', ...UNREACHABLE_REASONS]),
   lastRemindedOn: v.nullable(v.string()),
+  /** True when a reminder also, or only, goes on paper. */
+  isOnPaper: v.boolean(),
+  /** True while an earlier reminder is in To mail. */
+  needsMailing: v.boolean(),
   /** That of the latest reminder. Null when there is none, or its delivery was not recorded. */
   deliveryStatus: v.nullable(v.picklist(DELIVERY_STATUSES)),
 });

@@ -3,8 +3,10 @@ import { defineEndpoints } from '../../endpoint';
 import {
   baseRevisionField,
   centsField,
+  createNullableField,
   createRequiredTextField,
   createTextField,
+  emailField,
   idField,
   timeZoneField,
 } from '../../fields';
@@ -71,6 +73,8 @@ const communitySchema = v.object({
   timeZone: v.string(),
   currency: v.string(),
   mailingAddress: v.string(),
+  /** The Reply-To of the community's e-mails. While it is null, replies go to a board member. */
+  contactEmail: v.nullable(v.string()),
   checkInstructions: v.string(),
   dueDay: v.number(),
   billingPeriodMonths: v.number(),
@@ -130,6 +134,7 @@ export const communityEndpoints = defineEndpoints({
       v.object({
         name: communityNameField,
         mailingAddress: createTextField(LIMITS.addressLength),
+        contactEmail: createNullableField(emailField),
         timeZone: timeZoneField,
         checkInstructions: createTextField(LIMITS.descriptionLength),
         ...jurisdictionEntries,

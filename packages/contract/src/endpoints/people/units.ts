@@ -13,6 +13,7 @@ import {
 import { createPageEntries, pageFields } from '../../pagination';
 import { LIMITS } from '../../rules/limits';
 import { RESIDENT_TYPES } from '../../rules/people/permissions';
+import { DELIVERY_PREFERENCES } from '../../rules/platform/letters';
 import { formatNumber } from '../../rules/text';
 import { balanceStatusSchema, ledgerSchema } from '../money/ledger';
 import { assessmentShareField, shareSummarySchema } from '../money/shares';
@@ -41,6 +42,8 @@ export const residentFields = {
 
 export const residentTypeField = v.picklist(RESIDENT_TYPES, 'Choose owner or tenant.');
 
+export const deliveryPreferenceField = v.picklist(DELIVERY_PREFERENCES, 'Choose e-mail or paper.');
+
 const newUnitSchema = v.object({ id: v.optional(idField), ...unitFields });
 
 export const residentSchema = v.object({
@@ -50,6 +53,7 @@ export const residentSchema = v.object({
   phone: v.nullable(v.string()),
   mailingAddress: v.nullable(v.string()),
   residentType: residentTypeField,
+  deliveryPreference: deliveryPreferenceField,
   /** Null until the resident joins the app. */
   membershipId: v.nullable(v.string()),
   revision: v.number(),
@@ -178,6 +182,7 @@ export const unitEndpoints = defineEndpoints({
       id: v.optional(idField),
       ...residentFields,
       residentType: v.optional(residentTypeField),
+      deliveryPreference: v.optional(deliveryPreferenceField),
     }),
     response: residentSchema,
   },
@@ -188,6 +193,7 @@ export const unitEndpoints = defineEndpoints({
     request: v.object({
       ...residentFields,
       residentType: v.optional(residentTypeField),
+      deliveryPreference: v.optional(deliveryPreferenceField),
       baseRevision: baseRevisionField,
     }),
     response: residentSchema,

@@ -2,8 +2,9 @@ import { formatCount } from '../text';
 
 /** The `data.kind` of a push. The comment on each kind names the record that `data.refId` identifies. */
 export const NOTIFICATION_KINDS = [
-  'notice', // notice
+  'notice', // letter
   'notice_response', // violation
+  'letter_response', // letter that is not about a violation
   'request', // request whose status changed
   'new_request', // request
   'comment', // request
@@ -82,6 +83,7 @@ interface NotificationPolicy extends Record<NotificationChannel, DeliveryRule> {
 export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy> = {
   notice: { push: 'opt_out', email: 'always' },
   notice_response: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
+  letter_response: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   request: { push: 'opt_out', email: 'never' },
   new_request: { push: 'opt_out', email: 'never', isBoardOnly: true },
   comment: { push: 'opt_out', email: 'never' },
@@ -108,6 +110,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
 export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   notice: 'Notices',
   notice_response: 'Responses to notices',
+  letter_response: 'Responses to other letters',
   request: 'Request updates',
   new_request: 'New requests',
   comment: 'Comments on requests',

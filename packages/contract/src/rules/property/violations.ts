@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '../calendar-dates';
+import { hasProofOfDelivery, LETTER_EVENT_KINDS } from '../platform/letters';
 
 export const VIOLATION_STATUSES = ['draft', 'noticed', 'cured', 'escalated', 'closed'] as const;
 export type ViolationStatus = (typeof VIOLATION_STATUSES)[number];
@@ -14,28 +15,12 @@ export const VIOLATION_EVENT_KINDS = [
   'logged',
   'edited',
   'noticed',
-  'mailed',
-  'copied',
-  'read',
-  'acknowledged',
-  'responded',
+  ...LETTER_EVENT_KINDS,
   'fined',
   'fine_waived',
   ...VIOLATION_OUTCOMES,
 ] as const;
 export type ViolationEventKind = (typeof VIOLATION_EVENT_KINDS)[number];
-
-export const MAILING_METHODS = ['first_class', 'certified', 'hand_delivery'] as const;
-type MailingMethod = (typeof MAILING_METHODS)[number];
-
-export const MAILING_METHOD_LABELS: Record<MailingMethod, string> = {
-  first_class: 'First-class mail',
-  certified: 'Certified mail',
-  hand_delivery: 'Hand delivery',
-};
-
-export const TENANT_COPY_EXPLANATION =
-  'The board sent this notice to the owner of your home. Only the owner can respond or ask for a hearing.';
 
 export const MIN_CURE_DAYS = 7;
 export const PROPOSED_CURE_DAYS = 30;
@@ -92,7 +77,36 @@ export function getNoticeErrors(
   return errors;
 }
 
-/** False when a notice to `recipients` has to be mailed. */
-export function isDeliverableOnline(recipients: { isOnApp: boolean; hasEmail: boolean }[]): boolean {
-  return recipients.some(({ isOnApp, hasEmail }) => isOnApp || hasEmail);
+interface EnforcementState {
+  cureBy: CalendarDate | null;
+  /** Newest first. */
+  notices: Record<'deliveredOn' | 'openedOn' | 'mailedOn', CalendarDate | null>[];
+}
+
+interface Refusal {
+  code: string;
+  message: string;
+}
+
+/** Returns why a violation with a notice cannot be escalated `today`, or null when it can. */
+export function getEscalationRefusal(
+  { cureBy, notices }: EnforcementState,
+  today: CalendarDate,
+): Refusal | null {
+  if (notices[0]?.deliveredOn === null) {
+    return {
+      code: 'notice_not_delivered',
+      message: "Mail the notice first. The owner's time starts on that day.",
+    };
+  }
+  return isPastCureDate(cureBy, today)
+    ? null
+    : { code: 'cure_date_not_passed', message: 'You can escalate once the fix-by date has passed.' };
+}
+
+/** Returns why an escalated violation cannot be fined, or null when it can. */
+export function getFineRefusal({ notices: [latestNotice] }: EnforcementState): Refusal | null {
+  return latestNotice !== undefined && latestNotice.deliveredOn !== null && hasProofOfDelivery(latestNotice)
+    ? null
+    : { code: 'notice_not_delivered', message: 'Mail the notice or hand it over before you fine.' };
 }

@@ -1,6 +1,7 @@
 import { formatCount, formatNumber, type AnnouncementDelivery } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { DeliveryPoller, formatHeldCount, HeldEmailsRow } from '../../../components/details/DeliveryStatus';
@@ -46,6 +47,12 @@ function DeliveryCounts({ delivery }: { delivery: AnnouncementDelivery }): React
       {deviceCount + sendingDeviceCount > 0 && (
         <DetailRow label="By notification" value={formatProgress(deviceCount, sendingDeviceCount, 'phone')} />
       )}
+      {delivery.mailedCount + delivery.toMailCount > 0 && (
+        <DetailRow
+          label="On paper"
+          value={formatProgress(delivery.mailedCount, delivery.toMailCount, 'home')}
+        />
+      )}
       {failedEmailCount > 0 && (
         <DetailRow
           label="Couldn't be e-mailed"
@@ -71,6 +78,14 @@ export function DeliveryReport({ announcementId, delivery, onPoll }: DeliveryRep
   return (
     <>
       {isSending && <SendingBanner onPoll={onPoll} />}
+      {delivery.toMailCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={Mailbox}
+          title={`${formatCount(delivery.toMailCount, 'paper copy is', 'paper copies are')} waiting.`}
+          action={{ label: 'To mail', onPress: () => navigation.navigate('ToMail') }}
+        />
+      )}
       {heldEmailCount > 0 && <HeldEmailsRow title={formatHeldCount(heldEmailCount)} />}
       <Section title={isComplete ? 'Sent to' : 'So far'}>
         <DeliveryCounts delivery={delivery} />

@@ -23,7 +23,7 @@ export function EditAnnouncementScreen({ navigation, route }: ScreenProps<'EditA
       {(announcement) => (
         <AnnouncementForm
           announcement={announcement}
-          note="Changes show in the app. Nothing is sent again."
+          note="Changes show in the app, and on paper that isn't mailed yet. Nothing is sent again."
           submitLabel="Save changes"
           onSubmit={saveAnnouncement}
         />

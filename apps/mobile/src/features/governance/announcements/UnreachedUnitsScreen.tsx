@@ -32,7 +32,8 @@ export function UnreachedUnitsScreen({ route }: ScreenProps<'UnreachedUnits'>): 
       renderSummary={({ items }) =>
         items.length > 0 && (
           <Footnote>
-            These owners may need a paper copy. Open a unit to add an e-mail address for next time.
+            To mail them a copy, edit the announcement and turn on “Also on paper”. Open a unit to add an
+            e-mail address for next time.
           </Footnote>
         )
       }

@@ -33,6 +33,7 @@ const SECTION_TITLES: Record<DailyReportItemKind, string> = {
   overdue_account: 'Overdue accounts',
   old_request: 'Requests open over a week',
   notice_to_mail: 'Notices to mail',
+  letters_to_mail: 'Other mail',
   undeposited_payments: 'To take to the bank',
   join_request: 'Waiting to join',
   cure_due: 'Fix-by date coming up',

@@ -111,7 +111,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       {setup && <SetupChecklist setup={setup} />}
       <DailyReportCard dashboard={dashboard} />
       {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
-      <OwnUnitAlerts balances={dashboard.balances} unreadNotices={dashboard.unreadNotices} />
+      <OwnUnitAlerts balances={dashboard.balances} unreadLetters={dashboard.unreadLetters} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}
       <OverdueOwnerships overdue={dashboard.overdue} />

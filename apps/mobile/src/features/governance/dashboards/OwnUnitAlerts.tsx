@@ -1,8 +1,14 @@
-import { formatCents, formatUnitName, type OwnBalance, type ResidentDashboard } from '@hoa/contract';
+import {
+  formatCents,
+  formatUnitName,
+  getLetterNoun,
+  type OwnBalance,
+  type ResidentDashboard,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
-import { NoticeRow } from '../../../components/notices/NoticeRow';
+import { LetterRow } from '../../../components/letters/LetterRow';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
 import { findDuesToPay } from './empty-dashboard';
 
@@ -25,15 +31,15 @@ function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
-/** One row for each of `balances` that autopay does not cover, and one for each unread notice. */
+/** One row for each of `balances` that autopay does not cover, and one for each unread letter. */
 export function OwnUnitAlerts({
   balances,
-  unreadNotices,
-}: Pick<ResidentDashboard, 'balances' | 'unreadNotices'>): ReactNode {
+  unreadLetters,
+}: Pick<ResidentDashboard, 'balances' | 'unreadLetters'>): ReactNode {
   const owedBalances = balances.filter(
     (balance) => balance.balanceCents > balance.scheduledDebitCents || findDuesToPay(balance) !== null,
   );
-  if (owedBalances.length === 0 && unreadNotices.length === 0) {
+  if (owedBalances.length === 0 && unreadLetters.length === 0) {
     return null;
   }
   return (
@@ -41,8 +47,8 @@ export function OwnUnitAlerts({
       {owedBalances.map((balance) => (
         <AmountDueRow key={balance.unitId} balance={balance} />
       ))}
-      {unreadNotices.map((notice) => (
-        <NoticeRow key={notice.id} notice={notice} title="Notice from the board" />
+      {unreadLetters.map((letter) => (
+        <LetterRow key={letter.id} letter={letter} title={`${getLetterNoun(letter.kind)} from the board`} />
       ))}
     </RowGroup>
   );

@@ -14,12 +14,12 @@ import { EMPTY_DASHBOARD_MESSAGE, isPaidUp } from './empty-dashboard';
 import { RowSection } from './RowSection';
 
 export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
-  const { balances, unreadNotices, openRequests, announcements, events, documents } = dashboard;
+  const { balances, unreadLetters, openRequests, announcements, events, documents } = dashboard;
   const navigation = useNavigation();
   const requests = [...useQueuedRequests(openRequests), ...openRequests];
   const { unit } = useMembership();
   const hasUnit = unit !== undefined;
-  const hasRows = [unreadNotices, requests, announcements, events, documents].some((rows) => rows.length > 0);
+  const hasRows = [unreadLetters, requests, announcements, events, documents].some((rows) => rows.length > 0);
   const openNewRequest = (): void => navigation.navigate('NewRequest');
 
   if (hasUnit && isPaidUp(balances) && !hasRows) {

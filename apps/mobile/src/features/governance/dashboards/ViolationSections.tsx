@@ -1,12 +1,16 @@
-import type { BoardDashboard } from '@hoa/contract';
+import { formatRecentDate, formatUnitName, joinDetails, type BoardDashboard } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { NoticeRow } from '../../../components/notices/NoticeRow';
+import { NEEDS_MAILING_BADGE } from '../../../components/letters/letter-appearance';
 import { ViolationRow } from '../../../components/notices/ViolationRow';
+import { BadgeRow } from '../../../components/rows/BadgeRow';
 import { buildSeeAllAction, RowSection } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
 export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode {
   const { violationsAwaitingAction, noticesToMail } = dashboard;
+  const navigation = useNavigation();
   const { openViolations } = useBoardTabs();
   // A violation whose notice is listed for mailing gets no second row.
   const violations = violationsAwaitingAction.items.filter(
@@ -23,9 +27,22 @@ export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }):
           <ViolationRow key={violation.id} violation={violation} />
         ))}
       </RowSection>
-      <RowSection title="Notices to mail" action={buildSeeAllAction(noticesToMail, openViolations)}>
+      <RowSection
+        title="Notices to mail"
+        action={{ label: 'Print', onPress: () => navigation.navigate('ToMail') }}
+      >
         {noticesToMail.items.map((notice) => (
-          <NoticeRow key={notice.id} notice={notice} />
+          <BadgeRow
+            key={notice.id}
+            icon={Mail}
+            title={notice.category}
+            subtitle={joinDetails([
+              formatUnitName(notice.unitLabel),
+              `Issued ${formatRecentDate(notice.issuedOn, dashboard.today)}`,
+            ])}
+            badge={NEEDS_MAILING_BADGE}
+            onPress={() => navigation.navigate('Letter', { letterId: notice.id })}
+          />
         ))}
       </RowSection>
     </>

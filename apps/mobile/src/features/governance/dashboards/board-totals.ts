@@ -19,7 +19,7 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
 
 /** Unlike `hasOpenItems`, this includes the board member's own units. */
 export function needsAttention(dashboard: BoardDashboard): boolean {
-  return hasOpenItems(dashboard) || !isPaidUp(dashboard.balances) || dashboard.unreadNotices.length > 0;
+  return hasOpenItems(dashboard) || !isPaidUp(dashboard.balances) || dashboard.unreadLetters.length > 0;
 }
 
 export function hasCollections({ collections }: BoardDashboard): boolean {

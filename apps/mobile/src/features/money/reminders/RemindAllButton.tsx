@@ -12,7 +12,8 @@ export function RemindAllButton({ readyCount }: { readyCount: number }): ReactNo
   const label = `Remind ${formatCount(readyCount, 'unit')}`;
   const confirmation = {
     title: `${label}?`,
-    message: 'Each gets a private reminder of what they owe and how to pay.',
+    message:
+      'Each gets a private reminder of what they owe and how to pay. Those that need paper go to To mail.',
     confirmLabel: 'Send',
   };
   const remindAction = useConfirmedAction(confirmation, async () => {

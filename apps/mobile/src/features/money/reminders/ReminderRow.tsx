@@ -22,7 +22,7 @@ import { useMembership } from '../../../session/contexts';
 import { Badge, Button } from '../../../ui';
 
 function describeStatus(
-  { status, lastRemindedOn, deliveryStatus }: ReminderCandidate,
+  { status, lastRemindedOn, deliveryStatus, needsMailing }: ReminderCandidate,
   today: CalendarDate,
 ): string {
   if (isUnreachableReason(status)) {
@@ -30,6 +30,9 @@ function describeStatus(
   }
   if (status === 'payment_processing') {
     return 'Bank payment on its way';
+  }
+  if (needsMailing) {
+    return 'Reminder waiting in To mail';
   }
   if (lastRemindedOn === null) {
     return 'Not reminded yet';
@@ -62,7 +65,12 @@ function RemindButton({ candidate }: { candidate: ReminderCandidate }): ReactNod
   const remindUnit = useEndpointMutation(endpoints.remindUnit);
   const remindAction = useAction(async () => {
     await remindUnit({ unitId: candidate.unitId, ownershipId: candidate.ownershipId });
-    showSuccess(`Sending a reminder to ${formatUnitName(candidate.unitLabel)}.`);
+    const unitName = formatUnitName(candidate.unitLabel);
+    showSuccess(
+      candidate.isOnPaper
+        ? `The reminder for ${unitName} will be in To mail.`
+        : `Sending a reminder to ${unitName}.`,
+    );
   });
   return (
     <Button

@@ -9,7 +9,7 @@ import { formatTimeZone } from '../../../components/forms/time-zones';
 import { TimeZoneField } from '../../../components/forms/TimeZoneField';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { TextField } from '../../../ui';
+import { EmailField, TextField } from '../../../ui';
 
 function CommunityForm({ community }: { community: Community }): ReactNode {
   const navigation = useNavigation();
@@ -20,9 +20,18 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
     schema: endpoints.updateCommunity.request,
     record: community,
     fetchRecord: () => getCommunity({}),
-    getFormValues: ({ name, mailingAddress, timeZone, checkInstructions, stateCode, associationType }) => ({
+    getFormValues: ({
       name,
       mailingAddress,
+      contactEmail,
+      timeZone,
+      checkInstructions,
+      stateCode,
+      associationType,
+    }) => ({
+      name,
+      mailingAddress,
+      contactEmail,
       timeZone,
       checkInstructions,
       stateCode,
@@ -31,6 +40,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
     fields: {
       name: { label: 'Community name' },
       mailingAddress: { label: 'Mailing address' },
+      contactEmail: { label: 'Contact e-mail' },
       timeZone: { label: 'Time zone', formatValue: formatTimeZone },
       checkInstructions: { label: 'How to pay by check' },
       stateCode: { label: 'State', formatValue: (stateCode) => STATE_NAMES[stateCode] },
@@ -54,6 +64,14 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         hint="Printed on notices and statements."
         autoCapitalize="words"
         multiline
+        isOptional
+      />
+      <EmailField
+        control={form.control}
+        name="contactEmail"
+        label="Contact e-mail"
+        hint="Replies to e-mails go here. Without it, they go to a board member."
+        autoComplete="off"
         isOptional
       />
       <TimeZoneField

@@ -2,6 +2,8 @@ import { endpoints } from '@hoa/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
@@ -32,6 +34,12 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
               onPress={openEditor}
             />
             <Row
+              leading={<IconTile icon={Mail} tone="primary" />}
+              title="Contact e-mail"
+              subtitle={community.contactEmail ?? 'Replies go to a board member'}
+              onPress={openEditor}
+            />
+            <Row
               leading={<IconTile icon={Clock} tone="primary" />}
               title="Time zone"
               subtitle={formatTimeZone(community.timeZone)}
@@ -45,6 +53,16 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
             />
           </RowGroup>
           <DuesSection community={community} />
+          <Section title="Letters">
+            <RowGroup>
+              <Row
+                leading={<IconTile icon={FilePen} tone="primary" />}
+                title="Letter wording"
+                subtitle="Put letters in your own words"
+                onPress={() => navigation.navigate('LetterKinds')}
+              />
+            </RowGroup>
+          </Section>
           <Section title="Records">
             <RowGroup>
               <Row

@@ -13,6 +13,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import House from 'lucide-react-native/icons/house';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { use, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
@@ -117,6 +118,19 @@ export function HomesSection(): ReactNode {
         {homes.map((home) => (
           <HomeRow key={home.unit?.id ?? home.communityId} home={home} canSwitch={homes.length > 1} />
         ))}
+        {selectedUnit?.residentType === 'owner' && (
+          <Row
+            leading={<IconTile icon={Mailbox} />}
+            title="Paper or e-mail"
+            subtitle="How you get bills and notices"
+            onPress={() =>
+              navigation.navigate('DeliveryPreference', {
+                unitId: selectedUnit.id,
+                unitLabel: selectedUnit.label,
+              })
+            }
+          />
+        )}
         {pendingCount > 0 && (
           <Row
             leading={<IconTile icon={Hourglass} tone="warning" />}

@@ -65,6 +65,7 @@ export function ResidentCard({ resident, subtitle, onEdit }: ResidentCardProps):
           joinDetails([
             RESIDENT_TYPE_LABELS[resident.residentType],
             isOnApp ? 'On the app' : 'Not on the app yet',
+            resident.residentType === 'owner' && resident.deliveryPreference === 'paper' && 'Gets paper',
           ])
         }
         onPress={onEdit}

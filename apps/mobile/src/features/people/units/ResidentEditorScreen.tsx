@@ -1,4 +1,6 @@
 import {
+  DELIVERY_PREFERENCE_LABELS,
+  DELIVERY_PREFERENCES,
   endpoints,
   formatUnitName,
   RESIDENT_TYPE_LABELS,
@@ -15,13 +17,27 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { RESIDENT_TYPE_HINT, RESIDENT_TYPE_OPTIONS } from '../../../components/forms/RosterChoiceForm';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
+import { describePreferenceChange } from '../../../components/letters/letter-appearance';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
 import { ChoiceField, EmailField, TextField, TitleBlock } from '../../../ui';
 import { DeleteResidentButton } from './DeleteResidentButton';
 
-const BLANK_RESIDENT = { name: '', email: '', phone: '', mailingAddress: '', residentType: 'owner' } as const;
+const BLANK_RESIDENT = {
+  name: '',
+  email: '',
+  phone: '',
+  mailingAddress: '',
+  residentType: 'owner',
+  deliveryPreference: 'electronic',
+} as const;
+
+const DELIVERY_OPTIONS = DELIVERY_PREFERENCES.map((value) => ({
+  value,
+  label: DELIVERY_PREFERENCE_LABELS[value],
+}));
 
 const EMAIL_HINTS: Record<ResidentType, string> = {
   owner: 'Bills and notices go here. With it they can join the app without waiting for approval.',
@@ -29,8 +45,22 @@ const EMAIL_HINTS: Record<ResidentType, string> = {
 };
 
 function getFormValues(resident: Resident | undefined): Pick<Resident, keyof typeof BLANK_RESIDENT> {
-  const { name, email, phone, mailingAddress, residentType } = resident ?? BLANK_RESIDENT;
-  return { name, email, phone, mailingAddress, residentType };
+  const { name, email, phone, mailingAddress, residentType, deliveryPreference } = resident ?? BLANK_RESIDENT;
+  return { name, email, phone, mailingAddress, residentType, deliveryPreference };
+}
+
+/** Says who asked for paper, and when. */
+function useDeliveryHint(unitId: string, resident: Resident | undefined): string {
+  const { timeZone } = useMembership();
+  const query = useEndpointQuery(
+    endpoints.getDeliveryPreferences,
+    resident?.deliveryPreference === 'paper' ? { unitId } : null,
+  );
+  const owner = query.data?.owners.find(({ residentId }) => residentId === resident?.id);
+  return (
+    (owner && describePreferenceChange(owner, timeZone)) ??
+    'Change it only when they ask. Your name and the date are kept.'
+  );
 }
 
 /** Includes the people who lived in `unit` before a sale. */
@@ -64,6 +94,10 @@ function ResidentForm({ unit, residentId }: { unit: UnitDetail; residentId: stri
       email: { label: 'E-mail' },
       phone: { label: 'Phone' },
       mailingAddress: { label: 'Mailing address' },
+      deliveryPreference: {
+        label: 'Bills and notices',
+        formatValue: (value) => DELIVERY_PREFERENCE_LABELS[value],
+      },
     },
     async onSubmit(values, baseRevision) {
       await upsertRecord({
@@ -76,6 +110,7 @@ function ResidentForm({ unit, residentId }: { unit: UnitDetail; residentId: stri
   });
   const { control, setFocus } = form;
   const residentType = useWatch({ control, name: 'residentType' }) ?? 'owner';
+  const deliveryHint = useDeliveryHint(unit.id, resident);
   return (
     <FormScreen form={form} submitLabel={residentId === undefined ? 'Add resident' : 'Save changes'}>
       <TitleBlock title={unitName} subtitle={isFormerOwner ? 'Former owner' : undefined} />
@@ -126,6 +161,15 @@ function ResidentForm({ unit, residentId }: { unit: UnitDetail; residentId: stri
         multiline
         minLineCount={3}
       />
+      {residentType === 'owner' && (
+        <ChoiceField
+          control={control}
+          name="deliveryPreference"
+          label="Bills and notices"
+          hint={deliveryHint}
+          options={DELIVERY_OPTIONS}
+        />
+      )}
       {resident && !isFormerOwner && <DeleteResidentButton resident={resident} unit={unit} />}
     </FormScreen>
   );

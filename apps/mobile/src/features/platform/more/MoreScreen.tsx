@@ -5,6 +5,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
+import Mailbox from 'lucide-react-native/icons/mailbox';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
@@ -21,6 +22,7 @@ const DESTINATIONS = {
   Events: { title: 'Events', icon: Calendar },
   Meetings: { title: 'Meetings', icon: NotebookPen },
   Announcements: { title: 'Announcements', icon: Megaphone },
+  ToMail: { title: 'To mail', icon: Mailbox },
   Documents: { title: 'Documents', icon: Folder },
   Members: { title: 'Members', icon: Users },
   Activity: { title: 'Activity', icon: ScrollText },
@@ -58,6 +60,7 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="Events" />
         <DestinationRow route="Meetings" />
         <DestinationRow route="Announcements" />
+        <DestinationRow route="ToMail" />
         <DestinationRow route="Documents" />
       </RowGroup>
       <RowGroup>

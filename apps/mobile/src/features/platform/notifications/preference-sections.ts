@@ -16,7 +16,8 @@ interface ToggleText {
 const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   daily_report: { section: 'For the board', description: 'What needs you, each morning' },
   new_request: { section: 'For the board', description: 'Someone reports a problem' },
-  notice_response: { section: 'For the board', description: 'An owner writes back' },
+  notice_response: { section: 'For the board', description: 'An owner writes about a violation' },
+  letter_response: { section: 'For the board', description: 'An owner writes about anything else' },
   join: { section: 'For the board', description: 'Someone joins or asks to' },
   announcement: { section: 'Community', description: 'News from the board' },
   event: { section: 'Community', description: "For events you're going to" },

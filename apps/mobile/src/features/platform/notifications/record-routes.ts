@@ -5,7 +5,8 @@ import type { StackRoute } from '../../../navigation/link-action';
 export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
   switch (kind) {
     case 'notice':
-      return { name: 'Notice', params: { noticeId: refId } };
+    case 'letter_response':
+      return { name: 'Letter', params: { letterId: refId } };
     case 'notice_response':
       return { name: 'Violation', params: { violationId: refId } };
     case 'request':

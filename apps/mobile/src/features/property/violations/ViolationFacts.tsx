@@ -1,17 +1,15 @@
 import { formatDate, isViolationAwaitingCure, joinDetails, type Violation } from '@hoa/contract';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { describeTimeToCure } from '../../../components/notices/violation-appearance';
+import { describeTimeLeft } from '../../../components/letters/letter-appearance';
 import { Card, DetailRow, HStack, Icon, RowGroup, sizes, Text, useIsLargeText } from '../../../ui';
 
-function describeCureDate({ cureBy, status, today }: Violation): string {
+function describeCureDate({ cureBy, status, notices, today }: Violation): string {
   if (cureBy === null) {
     return 'Not set';
   }
-  return joinDetails([
-    formatDate(cureBy, 'medium'),
-    isViolationAwaitingCure(status) && describeTimeToCure(cureBy, today),
-  ]);
+  const timeText = notices[0]?.deliveredOn === null ? 'moves until mailed' : describeTimeLeft(cureBy, today);
+  return joinDetails([formatDate(cureBy, 'medium'), isViolationAwaitingCure(status) && timeText]);
 }
 
 export function ViolationFacts({ violation }: { violation: Violation }): ReactNode {

@@ -1,15 +1,11 @@
-import { isPastCureDate, type Violation } from '@hoa/contract';
+import { getEscalationRefusal, getFineRefusal, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { getPhotoUpload } from '../../../components/photos/photo';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
-import { Button, ButtonRow, type ButtonProps } from '../../../ui';
-
-export function IssueNoticeButton(props: ButtonProps): ReactNode {
-  return <OnlineButton icon={Send} offlineReason="Connect to the internet to issue a notice." {...props} />;
-}
+import { Button, ButtonRow } from '../../../ui';
 
 interface ViolationFooterProps {
   violation: Violation;
@@ -21,7 +17,9 @@ function DraftFooter({ violation, onIssueNotice }: ViolationFooterProps): ReactN
     (photo) => getPhotoUpload(photo)?.status === 'uploading',
   );
   return (
-    <IssueNoticeButton
+    <OnlineButton
+      icon={Send}
+      offlineReason="Connect to the internet to issue a notice."
       label={isUploading ? 'Sending photos…' : 'Issue notice'}
       isLoading={isUploading}
       isDisabled={violation.isFormerOwner}
@@ -40,14 +38,14 @@ export function ViolationFooter({ violation, onIssueNotice }: ViolationFooterPro
   const unmailedNotice = violation.notices.find(({ needsMailing }) => needsMailing);
   return (
     <ButtonRow>
-      {status === 'noticed' && isPastCureDate(violation.cureBy, violation.today) && (
+      {status === 'noticed' && getEscalationRefusal(violation, violation.today) === null && (
         <Button
           label="Escalate"
           variant="danger"
           onPress={() => navigation.navigate('ViolationOutcome', { violationId, outcome: 'escalated' })}
         />
       )}
-      {status === 'escalated' && violation.fine === null && (
+      {status === 'escalated' && violation.fine === null && getFineRefusal(violation) === null && (
         <Button
           label="Add a fine"
           variant="secondary"
@@ -62,7 +60,7 @@ export function ViolationFooter({ violation, onIssueNotice }: ViolationFooterPro
       {unmailedNotice && (
         <Button
           label="Mail notice"
-          onPress={() => navigation.navigate('Notice', { noticeId: unmailedNotice.id })}
+          onPress={() => navigation.navigate('Letter', { letterId: unmailedNotice.id })}
         />
       )}
     </ButtonRow>

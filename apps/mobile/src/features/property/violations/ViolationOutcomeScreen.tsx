@@ -1,4 +1,4 @@
-import { endpoints, type Violation, type ViolationOutcome } from '@hoa/contract';
+import { endpoints, getFineRefusal, type Violation, type ViolationOutcome } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -28,7 +28,7 @@ export const OUTCOME_TEXTS: Record<
     action: 'Escalate',
     title: 'Check your bylaws before you fine.',
     message: 'They may call for a hearing first. You can add the fine later.',
-    unmailedWarning: 'The owner may not know about the deadline.',
+    unmailedWarning: 'Mail it or hand it over before you fine.',
     result: 'Violation escalated.',
   },
   closed: {
@@ -45,6 +45,8 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
   const { showSuccess } = useFeedback();
   const setStatus = useEndpointMutation(endpoints.setViolationStatus);
   const { action, title, message, unmailedWarning, result } = OUTCOME_TEXTS[outcome];
+  const canFine = outcome === 'escalated' && getFineRefusal(violation) === null;
+  const isUndelivered = outcome === 'escalated' ? !canFine : violation.needsMailing;
   const form = useSubmitForm({
     schema: endpoints.setViolationStatus.request,
     defaultValues: { status: outcome, note: '', fineCents: null },
@@ -57,7 +59,7 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
   return (
     <FormScreen form={form} submitLabel={action}>
       <ViolationTitle violation={violation} />
-      {violation.needsMailing && (
+      {isUndelivered && (
         <Banner
           tone="warning"
           icon={Mailbox}
@@ -66,7 +68,7 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
         />
       )}
       <Banner tone="neutral" icon={Info} title={title} message={message} />
-      {outcome === 'escalated' && <FineField control={form.control} name="fineCents" isOptional />}
+      {canFine && <FineField control={form.control} name="fineCents" isOptional />}
       <TextField
         control={form.control}
         name="note"

@@ -11,7 +11,10 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { IconTile, Row, RowGroup } from '../../../ui';
 
-function describeNoticeState({ needsMailing, acknowledgedAt }: NoticeSummary): string {
+function describeNoticeState({ isReplaced, needsMailing, acknowledgedAt }: NoticeSummary): string {
+  if (isReplaced) {
+    return 'Replaced';
+  }
   if (needsMailing) {
     return 'Not mailed yet';
   }
@@ -47,7 +50,7 @@ export function ViolationRecords({ violation, onPreview }: ViolationRecordsProps
           title={`Notice ${notice.number}`}
           subtitle={`${formatRecentDate(notice.issuedOn, today)} · ${describeNoticeState(notice)}`}
           leading={<IconTile icon={FileText} tone={notice.needsMailing ? 'warning' : 'info'} />}
-          onPress={() => navigation.navigate('Notice', { noticeId: notice.id })}
+          onPress={() => navigation.navigate('Letter', { letterId: notice.id })}
         />
       ))}
       {fine && (

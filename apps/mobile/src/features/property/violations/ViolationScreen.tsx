@@ -1,7 +1,7 @@
 import { endpoints, isViolationOpen } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
-import { NoticeResponses } from '../../../components/notices/NoticeResponses';
+import { LetterResponses } from '../../../components/letters/LetterResponses';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
@@ -53,7 +53,7 @@ export function ViolationScreen({ navigation, route }: ScreenProps<'Violation'>)
           <ViolationPhotos violation={violation} areErrorsShown={failureCount > 0} onEdit={openEditor} />
           <ViolationFacts violation={violation} />
           <ViolationRecords violation={violation} onPreview={() => openPreview(violation)} />
-          <NoticeResponses responses={violation.responses} />
+          <LetterResponses responses={violation.responses} />
           <EarlierViolations violations={violation.earlierViolations} />
           <ViolationHistory events={violation.history} />
           <ViolationActions violation={violation} />

@@ -24,15 +24,22 @@ export function selectSentCount(channel: NotificationChannel): RawBuilder<number
   return sql`${sql.ref(QUEUED_COUNT_COLUMNS[channel])} - ${unsentCount}`;
 }
 
-/** The ownerships that had no destination, and those whose every delivery failed. */
+function buildPaperCopyFromClause(announcementId: string): RawBuilder<unknown> {
+  return sql`from letters where matter_id = ${announcementId} and kind = 'announcement'`;
+}
+
+/** The ownerships that had no destination, and those whose every delivery failed, unless a copy was mailed. */
 function selectUnreachedOwnerships(
   database: Database,
   announcementId: string,
 ): RawBuilder<{ ownershipId: string; reason: UnreachedUnit['reason'] }> {
   return sql`(
-    select ownership_id, reason::text from unreached_ownerships where announcement_id = ${announcementId}
-    union all
-    select ownership_id, 'failed' from ${selectFailedOwnerships(database, announcementId)} as failures
+    select * from (
+      select ownership_id, reason::text from unreached_ownerships where announcement_id = ${announcementId}
+      union all
+      select ownership_id, 'failed' from ${selectFailedOwnerships(database, announcementId)} as failures
+    ) as missed
+    where ownership_id not in (select ownership_id ${buildPaperCopyFromClause(announcementId)} and mailed_on is not null)
   )`;
 }
 
@@ -54,6 +61,7 @@ export async function findDelivery(
   announcementId: string,
 ): Promise<AnnouncementDelivery | null> {
   const unreachedOwnerships = selectUnreachedOwnerships(database, announcementId);
+  const fromPaperCopies = buildPaperCopyFromClause(announcementId);
   const counts = await database
     .selectFrom('announcementDeliveries')
     .select([
@@ -63,6 +71,10 @@ export async function findDelivery(
       selectDestinationCount('announcementId', 'push', ['sending']).as('sendingDeviceCount'),
       selectDestinationCount('announcementId', 'email', ['held']).as('heldEmailCount'),
       selectDestinationCount('announcementId', 'email', ['failed']).as('failedEmailCount'),
+      sql<number>`(select count(distinct ownership_id) ${fromPaperCopies} and mailed_on is not null)`.as(
+        'mailedCount',
+      ),
+      sql<number>`(select count(needs_mailing_from) ${fromPaperCopies})`.as('toMailCount'),
       sql<number>`(select count(*) from ${unreachedOwnerships} as unreached)`.as('unreachedUnitCount'),
     ])
     .where('announcementId', '=', announcementId)

@@ -5,6 +5,7 @@ import { insertRows } from '../../../db/insert-rows';
 import { defineQueue, scheduleByCommunity, type Worker } from '../../../jobs/job-queue';
 import { selectAuthorName } from '../../people/auth';
 import { listOpenOwnerships } from '../../people/communities';
+import { buildEmailAttachments, listAttachments, type AttachedFile } from '../../platform/attachments';
 import {
   enqueueDeliveries,
   findUnreachableOwnerships,
@@ -13,6 +14,7 @@ import {
   type Recipient,
 } from '../../platform/notifications';
 import { findDelivery } from './delivery-queries';
+import { paperCopyQueue } from './paper-copies';
 
 interface OutgoingAnnouncement extends Pick<Announcement, 'id' | 'title' | 'text' | 'authorName'> {
   communityId: string;
@@ -34,8 +36,12 @@ function lockAnnouncement(
     .executeTakeFirst();
 }
 
-function buildNotification(announcement: OutgoingAnnouncement): IdentifiedNotification {
+function buildNotification(
+  announcement: OutgoingAnnouncement,
+  files: AttachedFile[],
+): IdentifiedNotification {
   const { id, communityId, communityName, title, text, authorName } = announcement;
+  const { attachments, paragraphs } = buildEmailAttachments(files);
   return {
     id,
     communityId,
@@ -46,7 +52,8 @@ function buildNotification(announcement: OutgoingAnnouncement): IdentifiedNotifi
     email: {
       subject: title,
       heading: title,
-      paragraphs: [...text.split(/\n\s*\n/), `Posted by ${authorName} for the board.`],
+      paragraphs: [...text.split(/\n\s*\n/), ...paragraphs, `Posted by ${authorName} for the board.`],
+      attachments,
     },
   };
 }
@@ -89,7 +96,8 @@ function sendAnnouncement(
     if (announcement === undefined || (await findDelivery(transaction, announcementId)) !== null) {
       return;
     }
-    const notification = buildNotification(announcement);
+    const files = await listAttachments(transaction, { column: 'announcementId', id: announcementId });
+    const notification = buildNotification(announcement, files);
     const recipients = omitAuthorDevices(
       await listRecipients(transaction, notification),
       announcement.createdBy,
@@ -105,4 +113,4 @@ function sendAnnouncement(
 
 export const announcementQueue = defineQueue('announcements', sendAnnouncement, scheduleByCommunity);
 
-export const announcementWorkers: Worker[] = [announcementQueue];
+export const announcementWorkers: Worker[] = [announcementQueue, paperCopyQueue];

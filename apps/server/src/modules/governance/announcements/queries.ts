@@ -1,20 +1,26 @@
 import {
   addSecondsToInstant,
+  buildHttpRequest,
+  canViewBoardRecords,
+  endpoints,
   type Announcement,
+  type AnnouncementDetail,
   type CalendarDate,
   type Page,
   type PageRequest,
 } from '@hoa/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import * as v from 'valibot';
-import type { Actor } from '../../../context';
+import type { Actor, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
+import { listAttachments } from '../../platform/attachments';
+import { findDelivery } from './delivery-queries';
 
-type AnnouncementRow = Announcement & { sequenceNumber: number; isPinned: boolean };
+type AnnouncementRow = Announcement & { sequenceNumber: number; isPinned: boolean; isOnPaper: boolean };
 type AnnouncementQuery = SelectQueryBuilder<DB, 'announcements', AnnouncementRow>;
 
 const DASHBOARD_PINNED_LIMIT = 3;
@@ -27,7 +33,7 @@ function selectAnnouncements(database: Database, { communityId, today }: Actor):
   const isPinned = sql<boolean>`coalesce(pinned_until >= ${today}, false)`;
   return database
     .selectFrom('announcements')
-    .select(['id', 'sequenceNumber', 'title', 'text', 'createdAt', 'editedAt', 'revision'])
+    .select(['id', 'sequenceNumber', 'title', 'text', 'createdAt', 'editedAt', 'isOnPaper', 'revision'])
     .select([
       isPinned.as('isPinned'),
       sql<CalendarDate | null>`case when ${isPinned} then pinned_until end`.as('pinnedUntil'),
@@ -63,10 +69,27 @@ export function getAnnouncement(
   database: Database,
   actor: Actor,
   announcementId: string,
-): Promise<Announcement> {
+): Promise<AnnouncementRow> {
   return selectAnnouncements(database, actor)
     .where('id', '=', announcementId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+export async function getAnnouncementDetail(
+  database: Database,
+  member: Member,
+  announcementId: string,
+): Promise<AnnouncementDetail> {
+  const announcement = await getAnnouncement(database, member, announcementId);
+  const [files, delivery] = await Promise.all([
+    listAttachments(database, { column: 'announcementId', id: announcementId }),
+    canViewBoardRecords(member) ? findDelivery(database, announcementId) : null,
+  ]);
+  const attachments = files.map((file) => {
+    const parameters = { communityId: member.communityId, announcementId, attachmentId: file.id };
+    return { ...file, url: buildHttpRequest(endpoints.downloadAnnouncementAttachment, parameters).path };
+  });
+  return { ...announcement, attachments, delivery };
 }
 
 export async function listAnnouncements(

@@ -1,7 +1,8 @@
-import { canViewBoardRecords, endpoints } from '@hoa/contract';
+import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
-import { findDelivery, listUnreachedUnits } from './delivery-queries';
-import { getAnnouncement, listAnnouncements } from './queries';
+import { openAttachment } from '../../platform/attachments';
+import { listUnreachedUnits } from './delivery-queries';
+import { getAnnouncement, getAnnouncementDetail, listAnnouncements } from './queries';
 import { createAnnouncement, deleteAnnouncement, updateAnnouncement } from './service';
 
 export const announcementRoutes: Route[] = [
@@ -11,13 +12,15 @@ export const announcementRoutes: Route[] = [
   defineRoute(endpoints.listAnnouncements, ({ database }, { member, input }) =>
     listAnnouncements(database, member, input),
   ),
-  defineRoute(endpoints.getAnnouncement, async ({ database }, { member, params }) => {
-    const announcement = await getAnnouncement(database, member, params.announcementId);
-    const delivery = canViewBoardRecords(member) ? await findDelivery(database, announcement.id) : null;
-    return { ...announcement, delivery };
+  defineRoute(endpoints.getAnnouncement, ({ database }, { member, params }) =>
+    getAnnouncementDetail(database, member, params.announcementId),
+  ),
+  defineRoute(endpoints.downloadAnnouncementAttachment, async (context, { member, params }) => {
+    const { id } = await getAnnouncement(context.database, member, params.announcementId);
+    return openAttachment(context, { column: 'announcementId', id }, params.attachmentId);
   }),
-  defineRoute(endpoints.updateAnnouncement, ({ database }, { member, params, input }) =>
-    updateAnnouncement(database, member, params.announcementId, input),
+  defineRoute(endpoints.updateAnnouncement, (context, { member, params, input }) =>
+    updateAnnouncement(context, member, params.announcementId, input),
   ),
   defineRoute(endpoints.deleteAnnouncement, ({ database }, { member, params }) =>
     deleteAnnouncement(database, member, params.announcementId),

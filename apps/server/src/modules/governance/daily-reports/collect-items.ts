@@ -14,6 +14,7 @@ import type { Database } from '../../../db/connection';
 import { findUndepositedSummary } from '../../money/deposits';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
+import { countLettersToMail } from '../../platform/letters';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
@@ -25,6 +26,7 @@ import {
   buildNoticeItem,
   buildOverdueItem,
   buildRequestItem,
+  buildToMailItems,
   getItemId,
   type ReportItem,
 } from './item-builders';
@@ -64,17 +66,27 @@ export async function collectItems(
   const { timeZone } = period;
   const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
-  const [violations, ownerships, oldRequests, newRequests, notices, joinRequests, undeposited, events] =
-    await Promise.all([
-      listCureDeadlines(database, communityId, addCalendarDays(today, CURE_LEAD_DAYS)),
-      listOverdueOwnerships(database, actor),
-      listOpenRequests(database, { communityId, createdBefore }),
-      listOpenRequests(database, { communityId, createdSince }),
-      listNoticesToMail(database, communityId),
-      listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
-      findUndepositedSummary(database, communityId),
-      listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
-    ]);
+  const [
+    violations,
+    ownerships,
+    oldRequests,
+    newRequests,
+    notices,
+    letterCounts,
+    joinRequests,
+    undeposited,
+    events,
+  ] = await Promise.all([
+    listCureDeadlines(database, actor, addCalendarDays(today, CURE_LEAD_DAYS)),
+    listOverdueOwnerships(database, actor),
+    listOpenRequests(database, { communityId, createdBefore }),
+    listOpenRequests(database, { communityId, createdSince }),
+    listNoticesToMail(database, actor),
+    countLettersToMail(database, actor),
+    listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
+    findUndepositedSummary(database, communityId),
+    listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
+  ]);
 
   const zonedDate = { today, timeZone };
   const items = [
@@ -83,6 +95,7 @@ export async function collectItems(
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
+    ...buildToMailItems(letterCounts, actor),
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
     ...events.map((event) => buildEventItem(event, zonedDate)),

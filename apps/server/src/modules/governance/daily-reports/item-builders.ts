@@ -9,6 +9,7 @@ import {
   getCalendarDate,
   isPastCureDate,
   joinDetails,
+  LETTER_POLICIES,
   type CalendarDate,
   type CommunityEvent,
   type CureDeadline,
@@ -21,6 +22,8 @@ import {
   type RequestSummary,
   type UndepositedSummary,
 } from '@hoa/contract';
+import { sumBy } from 'es-toolkit';
+import type { CommunityDate, ToMailCount } from '../../platform/letters';
 
 // An item names no person, because its text is kept after they delete their account.
 
@@ -106,6 +109,24 @@ export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): Re
     detail: joinDetails([formatUnitName(notice.unitLabel), 'Needs mailing']),
     ageDays: countDaysBetween(notice.issuedOn, today),
   };
+}
+
+/** Returns one item for all letters to mail, apart from violation notices, which have their own. */
+export function buildToMailItems(counts: ToMailCount[], { communityId, today }: CommunityDate): ReportItem[] {
+  const otherCounts = counts.filter(({ kind }) => kind !== 'violation_notice');
+  if (otherCounts.length === 0) {
+    return [];
+  }
+  const letterCount = sumBy(otherCounts, (count) => count.letterCount);
+  return [
+    {
+      kind: 'letters_to_mail',
+      refId: communityId,
+      title: `${formatCount(letterCount, 'letter')} to mail`,
+      detail: joinDetails(otherCounts.map(({ kind }) => LETTER_POLICIES[kind].label)),
+      ageDays: Math.max(...otherCounts.map(({ earliestDate }) => countDaysBetween(earliestDate, today))),
+    },
+  ];
 }
 
 export function buildJoinItem(joinRequest: JoinRequest, zonedDate: ZonedDate): ReportItem {

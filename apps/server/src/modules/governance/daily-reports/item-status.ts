@@ -3,22 +3,24 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { selectOverdueCharges } from '../../money/ledger';
+import { selectNeedsMailing } from '../../platform/letters';
 import { isOpenRequest } from '../../property/requests';
-import { isAwaitingCure } from '../../property/violations';
+import { selectIsCureDue } from '../../property/violations';
 import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './collect-items';
 
 /** Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built. */
 export function selectIsDone(
   database: Database,
-  { communityId, now }: Actor,
+  { communityId, now, today }: Actor,
   reportDate: CalendarDate,
 ): RawBuilder<boolean> {
   const isInCommunity = sql`community_id = ${communityId}`;
   const openRequests = sql`requests where ${isInCommunity} and ${isOpenRequest}`;
-  const uncuredViolations = sql`violations where ${isInCommunity} and ${isAwaitingCure}`;
+  const lettersToMail = sql`letters where ${isInCommunity} and ${selectNeedsMailing(today)}`;
   const overdueCharges = selectOverdueCharges(database, { communityId, today: reportDate }, MIN_DAYS_OVERDUE);
   const isCurePending = sql`(ref_id, record_status) in (
-    select id, status::text from ${uncuredViolations} and cure_by <= ${addCalendarDays(reportDate, CURE_LEAD_DAYS)}
+    select id, status::text from violations
+    where ${isInCommunity} and ${selectIsCureDue(addCalendarDays(reportDate, CURE_LEAD_DAYS))}
   )`;
 
   const pendingConditions: Record<DailyReportItemKind, RawBuilder<unknown>> = {
@@ -27,7 +29,8 @@ export function selectIsDone(
     overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,
     old_request: sql`ref_id in (select id from ${openRequests})`,
     new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,
-    notice_to_mail: sql`ref_id in (select id from letters where ${isInCommunity} and needs_mailing)`,
+    notice_to_mail: sql`ref_id in (select id from ${lettersToMail})`,
+    letters_to_mail: sql`exists (select from ${lettersToMail} and letters.kind <> 'violation_notice')`,
     undeposited_payments: sql`ref_id in (
       select payment_id from deposit_items where ${isInCommunity} and deposit_id is null
     )`,

@@ -3,12 +3,13 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { getOverdueTotals, listMonthlyCollections, listOverdueOwnerships } from '../../money/ledger';
 import { countJoinRequests } from '../../people/join-requests';
+import { listUnreadLetters } from '../../platform/letters';
 import { findHeldEmailSummary } from '../../platform/notifications';
 import { countOpenRequests } from '../../property/requests';
 import {
   countViolations,
+  filterNotices,
   listNoticesToMail,
-  listUnreadNotices,
   listViolationsAwaitingAction,
 } from '../../property/violations';
 import { findLatestReport } from '../daily-reports';
@@ -37,17 +38,20 @@ async function getLedgerSections(
 async function getViolationSections(
   database: Database,
   member: Member,
-): Promise<Pick<BoardDashboard, 'violationsAwaitingAction' | 'noticesToMail' | 'unreadNotices'>> {
-  const [counts, violations, notices, unreadNotices] = await Promise.all([
+): Promise<
+  Pick<BoardDashboard, 'violationsAwaitingAction' | 'noticesToMail' | 'unreadLetters' | 'unreadNotices'>
+> {
+  const [counts, violations, notices, unreadLetters] = await Promise.all([
     countViolations(database, member),
     listViolationsAwaitingAction(database, member, VIOLATION_LIMIT),
-    listNoticesToMail(database, member.communityId),
-    listUnreadNotices(database, member),
+    listNoticesToMail(database, member),
+    listUnreadLetters(database, member),
   ]);
   return {
     violationsAwaitingAction: { count: counts.awaitingAction, items: violations },
     noticesToMail: { count: notices.length, items: notices.slice(0, NOTICE_LIMIT) },
-    unreadNotices,
+    unreadLetters,
+    unreadNotices: filterNotices(unreadLetters),
   };
 }
 

@@ -1,8 +1,9 @@
 import { addSecondsToInstant, type ResidentDashboard } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { listUnreadLetters } from '../../platform/letters';
 import { listOpenRequests } from '../../property/requests';
-import { listUnreadNotices } from '../../property/violations';
+import { filterNotices } from '../../property/violations';
 import { listDashboardAnnouncements } from '../announcements';
 import { listRecentDocuments } from '../documents';
 import { listUpcomingEvents } from '../events';
@@ -16,9 +17,9 @@ const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
 /** Covers all of the caller's own units, so that switching among them needs no request. */
 export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
   const { communityId, now, today } = member;
-  const [balances, unreadNotices, announcements, openRequests, events, latestDocuments] = await Promise.all([
+  const [balances, unreadLetters, announcements, openRequests, events, latestDocuments] = await Promise.all([
     listOwnBalances(database, member),
-    listUnreadNotices(database, member),
+    listUnreadLetters(database, member),
     listDashboardAnnouncements(database, member),
     listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
     listUpcomingEvents(database, member, {
@@ -30,5 +31,6 @@ export async function getResidentDashboard(database: Database, member: Member): 
   ]);
   const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);
   const documents = latestDocuments.filter((document) => document.createdAt >= recentSince);
-  return { today, balances, unreadNotices, announcements, openRequests, events, documents };
+  const unreadNotices = filterNotices(unreadLetters);
+  return { today, balances, unreadLetters, unreadNotices, announcements, openRequests, events, documents };
 }

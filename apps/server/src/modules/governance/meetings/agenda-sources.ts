@@ -59,7 +59,7 @@ async function listEventItems(database: Database, member: Member): Promise<OpenI
 }
 
 async function listViolationItems(database: Database, { communityId, today }: Member): Promise<OpenItem[]> {
-  const violations = await listCureDeadlines(database, communityId, addCalendarDays(today, -1));
+  const violations = await listCureDeadlines(database, { communityId, today }, addCalendarDays(today, -1));
   return violations.map(({ id, unitLabel, category, cureBy }) => ({
     kind: 'violation',
     refId: id,

@@ -11,12 +11,15 @@ import {
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
+import type { EmailContent } from '../../../email/email-content';
 import { getCommunity } from '../../people/communities';
 import { buildPayLink } from '../../platform/links';
 import type { Notification } from '../../platform/notifications';
 import { acceptsOnlinePayments } from '../payments';
 
-interface Payee {
+type Reminder = Notification & { email: EmailContent };
+
+export interface Payee {
   communityId: string;
   canPayOnline: boolean;
   checkInstructions: string;
@@ -25,6 +28,7 @@ interface Payee {
 export interface OverdueReminder extends Omit<OverdueOwnership, 'ownerNames'> {
   /** Chosen before the job is queued, so that a retry delivers nothing twice. */
   notificationId: string;
+  isOnPaper?: boolean;
 }
 
 export interface UnpaidDues extends BillingPeriod {
@@ -57,7 +61,7 @@ function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): st
   ]);
 }
 
-export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): Notification {
+export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): Reminder {
   const unitName = formatUnitName(reminder.unitLabel);
   const canPayOnline = payee.canPayOnline && !reminder.isFormerOwner;
   return {
@@ -86,7 +90,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): N
   };
 }
 
-export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Notification {
+export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Reminder {
   const unitName = formatUnitName(dues.unitLabel);
   const duesName = `${formatBillingPeriod(dues)} dues`;
   const lastOnTimeDate = addCalendarDays(dues.lateFeeDate, -1);

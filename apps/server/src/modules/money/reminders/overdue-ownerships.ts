@@ -12,6 +12,7 @@ import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
 import { listOverdueOwnerships } from '../ledger';
+import { findPaperOwnershipIds, findUnmailedOwnershipIds } from './paper-reminders';
 import {
   findPayingOwnershipIds,
   findUnreachableReasons,
@@ -29,12 +30,15 @@ export async function listReminderCandidates(
 ): Promise<ReminderCandidate[]> {
   const candidates = await listOverdueOwnerships(database, actor, { ownershipId });
   const ownershipIds = candidates.map((candidate) => candidate.ownershipId);
-  const [reminderDates, deliveryStatuses, payingIds, unreachableReasons] = await Promise.all([
-    getLatestReminderDates(database, ownershipIds),
-    getLatestReminderStatuses(database, actor, ownershipIds),
-    findPayingOwnershipIds(database, ownershipIds),
-    findUnreachableReasons(database, actor, ownershipIds),
-  ]);
+  const [reminderDates, deliveryStatuses, payingIds, unreachableReasons, paperIds, unmailedIds] =
+    await Promise.all([
+      getLatestReminderDates(database, ownershipIds),
+      getLatestReminderStatuses(database, actor, ownershipIds),
+      findPayingOwnershipIds(database, ownershipIds),
+      findUnreachableReasons(database, actor, ownershipIds),
+      findPaperOwnershipIds(database, actor, ownershipIds),
+      findUnmailedOwnershipIds(database, actor),
+    ]);
 
   function getReachableStatus(id: string): ReminderCandidate['status'] {
     if (payingIds.has(id)) {
@@ -45,11 +49,13 @@ export async function listReminderCandidates(
 
   return candidates.map((candidate) => {
     const id = candidate.ownershipId;
-    const status = unreachableReasons.get(id) ?? getReachableStatus(id);
+    const unreachableReason = paperIds.has(id) ? undefined : unreachableReasons.get(id);
     return {
       ...candidate,
       id,
-      status,
+      status: unreachableReason ?? getReachableStatus(id),
+      isOnPaper: paperIds.has(id),
+      needsMailing: unmailedIds.has(id),
       lastRemindedOn: reminderDates.get(id) ?? null,
       deliveryStatus: deliveryStatuses.get(id) ?? null,
     };

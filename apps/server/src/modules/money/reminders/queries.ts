@@ -75,21 +75,24 @@ export async function findUnreachableReasons(
 
 /**
  * Returns a new notification id for each of `ownershipIds` that had no reminder yet today.
+ * A reminder that goes only on paper stores none, since no delivery would ever have it.
  * Writing in id order prevents deadlocks.
  */
 export async function recordReminders(
   transaction: Transaction,
-  { communityId, today }: Actor,
+  actor: Actor,
   ownershipIds: string[],
 ): Promise<Map<string, string>> {
+  const unreachableReasons = await findUnreachableReasons(transaction, actor, ownershipIds);
   const { rows } = await sql<{ ownershipId: string; notificationId: string }>`
     insert into latest_reminders (ownership_id, community_id, reminded_on, notification_id)
-    select id, ${communityId}::uuid, ${today}::date, gen_random_uuid()
+    select id, ${actor.communityId}::uuid, ${actor.today}::date,
+      case when not ${isAnyOf('id', [...unreachableReasons.keys()])} then gen_random_uuid() end
     from unnest(${ownershipIds}::uuid[]) as id order by id
     on conflict (ownership_id) do update
       set reminded_on = excluded.reminded_on, notification_id = excluded.notification_id
       where latest_reminders.reminded_on <> excluded.reminded_on
-    returning ownership_id, notification_id
+    returning ownership_id, coalesce(notification_id, gen_random_uuid()) as notification_id
   `.execute(transaction);
   return new Map(rows.map((row) => [row.ownershipId, row.notificationId]));
 }

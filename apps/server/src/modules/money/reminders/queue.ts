@@ -1,22 +1,32 @@
-import type { Context } from '../../../context';
+import type { Actor, Context } from '../../../context';
 import { defineQueue, scheduleByCommunity, type Worker } from '../../../jobs/job-queue';
+import { enqueueLetters } from '../../platform/letters';
 import { enqueueNotifications } from '../../platform/notifications';
 import { buildOverdueReminder, getPayee, type OverdueReminder } from './notifications';
+import { buildOverdueLetter } from './paper-reminders';
 
 interface OverdueReminderJob {
   communityId: string;
   reminders: OverdueReminder[];
+  /** Absent from a job of an earlier release, which has no reminder on paper. */
+  actor?: Actor;
 }
 
 async function sendOverdueReminders(
   context: Context,
-  { communityId, reminders }: OverdueReminderJob,
+  { communityId, reminders, actor }: OverdueReminderJob,
 ): Promise<void> {
   const payee = await getPayee(context, communityId);
   const notifications = reminders.map((reminder) => buildOverdueReminder(payee, reminder));
-  await context.database
-    .transaction()
-    .execute((transaction) => enqueueNotifications(transaction, context.jobQueue, notifications));
+  const drafts = reminders
+    .filter(({ isOnPaper }) => isOnPaper)
+    .map((reminder) => buildOverdueLetter(payee, reminder));
+  await context.database.transaction().execute(async (transaction) => {
+    await enqueueNotifications(transaction, context.jobQueue, notifications);
+    if (actor !== undefined) {
+      await enqueueLetters(transaction, context.jobQueue, actor, drafts);
+    }
+  });
 }
 
 /** One job covers all accounts, so that the board does not wait for a notification to be queued for each. */

@@ -1,14 +1,17 @@
 import { addCalendarDays, type CalendarDate, type Instant } from '@hoa/contract';
+import { uniq, uniqBy } from 'es-toolkit';
 import { sql, type NotNull, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { selectCommunityDate, selectCommunityTime } from '../../../db/expressions';
 import type { DB } from '../../../db/schema';
 import { runForCommunities } from '../../../jobs/run-for-communities';
+import { enqueueLetters } from '../../platform/letters';
 import { enqueueNotifications } from '../../platform/notifications';
 import { hasOutstandingAmount, listLateFeeDecisions, selectDuesToReview } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 import { buildLateFeeReminder, getPayee, type UnpaidDues } from './notifications';
+import { buildLateFeeLetter, cancelObsoleteReminders, findPaperOwnershipIds } from './paper-reminders';
 import { findUnreachableReasons, recordLateFeeReminders, recordReminders } from './queries';
 
 const LEAD_DAY_COUNT = 5;
@@ -66,10 +69,20 @@ async function sendLateFeeReminders(context: Context, actor: Actor): Promise<voi
     const unpaidDues = await claimUnpaidDues(transaction, actor);
     const ownershipIds = unpaidDues.map((dues) => dues.ownershipId);
     const unreachableReasons = await findUnreachableReasons(transaction, actor, ownershipIds);
-    const reachableIds = ownershipIds.filter((ownershipId) => !unreachableReasons.has(ownershipId));
-    await recordReminders(transaction, actor, reachableIds);
-    const reminders = unpaidDues.map((dues) => buildLateFeeReminder(payee, dues));
+    const paperIds = await findPaperOwnershipIds(transaction, actor, ownershipIds);
+    const reachableIds = uniq(ownershipIds).filter((id) => paperIds.has(id) || !unreachableReasons.has(id));
+    const notificationIds = await recordReminders(transaction, actor, reachableIds);
+    // An ownership's first reminder is the one whose delivery the board sees.
+    const firstDues = new Set(uniqBy(unpaidDues, (dues) => dues.ownershipId));
+    const reminders = unpaidDues.map((dues) => ({
+      ...buildLateFeeReminder(payee, dues),
+      id: firstDues.has(dues) ? notificationIds.get(dues.ownershipId) : undefined,
+    }));
     await enqueueNotifications(transaction, context.jobQueue, reminders);
+    const drafts = unpaidDues
+      .filter((dues) => paperIds.has(dues.ownershipId))
+      .map((dues) => buildLateFeeLetter(payee, dues));
+    await enqueueLetters(transaction, context.jobQueue, actor, drafts);
   });
 }
 
@@ -80,4 +93,5 @@ export async function runReminderJob(context: Context): Promise<void> {
     .distinct()
     .execute();
   await runForCommunities(context, communities, (actor) => sendLateFeeReminders(context, actor));
+  await cancelObsoleteReminders(context.database, context.clock.getNow());
 }

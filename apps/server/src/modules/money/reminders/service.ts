@@ -1,5 +1,5 @@
 import type { ReminderCandidate } from '@hoa/contract';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import { getOwnership } from '../../people/communities';
@@ -10,13 +10,13 @@ import { overdueReminderQueue } from './queue';
 
 const REFUSAL_MESSAGES = {
   payment_processing: "This unit's payment is on its way, so no reminder was sent.",
-  no_address: 'This unit has no e-mail address. Add one to send a reminder.',
+  no_address: 'This unit has no e-mail or mailing address. Add one to send a reminder.',
   unsubscribed: 'These owners have turned reminders off.',
 };
 
 function toReminder(candidate: ReminderCandidate, notificationId: string): OverdueReminder {
   return {
-    ...omit(candidate, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus']),
+    ...omit(candidate, ['id', 'ownerNames', 'status', 'lastRemindedOn', 'deliveryStatus', 'needsMailing']),
     notificationId,
   };
 }
@@ -26,12 +26,13 @@ function sendReminders(context: Context, member: Member, candidates: ReminderCan
   const readyIds = candidates.filter(({ status }) => status === 'ready').map(({ id }) => id);
   return context.database.transaction().execute(async (transaction) => {
     const notificationIds = await recordReminders(transaction, member, readyIds);
+    const actor = pick(member, ['communityId', 'userId', 'now', 'today']);
     const reminders = candidates.flatMap((candidate) => {
       const notificationId = notificationIds.get(candidate.id);
       return notificationId === undefined ? [] : toReminder(candidate, notificationId);
     });
     await overdueReminderQueue.enqueue(transaction, context.jobQueue, [
-      { communityId: member.communityId, reminders },
+      { communityId: member.communityId, reminders, actor },
     ]);
     return reminders.length;
   });

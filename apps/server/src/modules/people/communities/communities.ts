@@ -43,6 +43,28 @@ export function getCommunity(database: Database, communityId: string): Promise<C
     .executeTakeFirstOrThrow();
 }
 
+/** Where replies to the community's e-mails go. It can be a board member's own address, so no page may show it. */
+export async function findReplyAddress(
+  database: Database,
+  { id, contactEmail }: Community,
+): Promise<string | undefined> {
+  if (contactEmail !== null) {
+    return contactEmail;
+  }
+  const boardMember = await database
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select('email')
+    .where((builder) => builder.and({ communityId: id, role: 'board', status: 'active' }))
+    // An unverified address can be mistyped, and would send owners' replies to a stranger.
+    .where('emailVerifiedAt', 'is not', null)
+    .orderBy('isFounder', 'desc')
+    .orderBy('memberships.createdAt')
+    .limit(1)
+    .executeTakeFirst();
+  return boardMember?.email;
+}
+
 /** Serializes changes to settings, roles and the set of units. Take this lock before any ownership lock. */
 export function lockCommunity(transaction: Transaction, communityId: string): Promise<Community> {
   return transaction

@@ -10,6 +10,7 @@ export {
   type UnitDuesChange,
 } from './billing-settings';
 export {
+  findReplyAddress,
   getCommunity,
   getNextNumber,
   lockCommunitiesOfUser,
@@ -70,6 +71,7 @@ export {
   linkMyUnit,
   selectOwnerNames,
   selectResidents,
+  setResidentDeliveryPreference,
   updateResidentFields,
 } from './residents';
 export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';

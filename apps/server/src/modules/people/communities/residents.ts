@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   formatUnitName,
+  type DeliveryPreference,
   type EndpointRequest,
   type endpoints,
   type Resident,
@@ -30,6 +31,7 @@ const RESIDENT_COLUMNS = [
   'phone',
   'mailingAddress',
   'residentType',
+  'deliveryPreference',
   'membershipId',
   'revision',
 ] as const;
@@ -82,6 +84,29 @@ export function insertResidents(
   return insertRows(transaction, 'residents', rows);
 }
 
+/** Keeps who changed the preference, and when. Undefined changes nothing. */
+export async function setResidentDeliveryPreference(
+  transaction: Transaction,
+  member: Member,
+  residentId: string,
+  deliveryPreference: DeliveryPreference | undefined,
+): Promise<void> {
+  if (deliveryPreference === undefined) {
+    return;
+  }
+  const changedResident = await transaction
+    .updateTable('residents')
+    .set({ deliveryPreference, deliveryPreferenceSetBy: member.userId, deliveryPreferenceSetAt: member.now })
+    .where('id', '=', residentId)
+    .where('deliveryPreference', '!=', deliveryPreference)
+    .returning('name')
+    .executeTakeFirst();
+  if (changedResident !== undefined) {
+    const summary = `Turned ${deliveryPreference === 'paper' ? 'on' : 'off'} paper letters for ${changedResident.name}`;
+    await recordAuditEvent(transaction, member, 'members', summary);
+  }
+}
+
 export function createResident(
   database: Database,
   member: Member,
@@ -99,6 +124,7 @@ export function createResident(
         'members',
         `Added ${input.name} to ${formatUnitName(unitLabel)}`,
       );
+      await setResidentDeliveryPreference(transaction, member, id, input.deliveryPreference);
     }
     return lockResident(transaction, member.communityId, id);
   });
@@ -113,7 +139,8 @@ export async function updateResidentFields(
 ): Promise<{ resident: Resident; hasTypeChanged: boolean }> {
   const resident = await lockResident(transaction, member.communityId, residentId);
   await assertNoEditConflict(transaction, 'residents', { id: residentId, baseRevision, changes });
-  const { residentType = resident.residentType, ...details } = changes;
+  const { residentType = resident.residentType, deliveryPreference, ...details } = changes;
+  await setResidentDeliveryPreference(transaction, member, residentId, deliveryPreference);
   const updatedResident = { ...resident, ...details };
   if (!isEqual(updatedResident, resident)) {
     await updateResidentDetails(transaction, [updatedResident]);

@@ -8,6 +8,7 @@ import { assertTimeZoneSupported, generateInviteCode, getCommunity, lockCommunit
 const SETTING_LABELS = [
   ['name', 'name'],
   ['mailingAddress', 'mailing address'],
+  ['contactEmail', 'contact e-mail'],
   ['timeZone', 'time zone'],
   ['checkInstructions', 'instructions for paying by check'],
   ['stateCode', 'state'],

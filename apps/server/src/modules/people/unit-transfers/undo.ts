@@ -16,6 +16,7 @@ import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
 import { startLedgerMeasurement } from '../../money/ledger';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { deleteRoutineLetters } from '../../platform/letters';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
 import { returnRequestsToSeller } from '../../property/requests';
 import { lockViolationsOfUnit, returnViolationsToSeller } from '../../property/violations';
@@ -104,6 +105,7 @@ async function applyUndo(scope: UndoScope): Promise<SaleUndoPreview> {
   const { transaction, seller, changes } = scope;
   const measureLedger = await startLedgerMeasurement(transaction, seller.ownershipId);
   const returnedEntries = await returnEntriesToSeller(scope, changes);
+  await deleteRoutineLetters(transaction, scope.member, scope.buyerOwnershipId);
   await assertNoBuyerRecords(scope);
   await restoreSellerCharges(scope, returnedEntries);
   await recalculateSellerLedger(scope, returnedEntries);

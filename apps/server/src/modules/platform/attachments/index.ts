@@ -1,2 +1,15 @@
-export { buildPhoto, listAttachments, openAttachment, selectAttachmentIds } from './queries';
-export { deleteAttachments, deleteUnclaimedAttachments, setAttachments, uploadAttachment } from './service';
+export {
+  buildEmailAttachments,
+  buildPhoto,
+  listAttachments,
+  openAttachment,
+  selectAttachmentIds,
+  type AttachedFile,
+} from './queries';
+export {
+  copyAttachments,
+  deleteAttachments,
+  deleteUnclaimedAttachments,
+  setAttachments,
+  uploadAttachment,
+} from './service';

@@ -1,5 +1,8 @@
 import {
+  buildFileName,
   buildHttpRequest,
+  FILE_EXTENSIONS,
+  formatNames,
   type Endpoint,
   type PathParameters,
   type PhotoSize,
@@ -14,6 +17,9 @@ import { NotFoundError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
 import { openDownload, openPhotoDownload } from '../files';
 
+/** Encoding adds a third, and some mail services refuse a message over 10 MB. */
+const MAX_EMAILED_BYTES = 7 * 1024 * 1024;
+
 type ParentColumn = Exclude<Extract<keyof DB['attachments'], `${string}Id`>, 'communityId' | 'fileId'>;
 
 /** The record that an attachment belongs to. Whoever passes one has checked the member's access to it. */
@@ -22,14 +28,17 @@ export interface AttachmentParent {
   id: string;
 }
 
-interface StoredAttachment {
-  id: string;
+export interface AttachedFile {
   name: string;
   fileId: string;
   path: string;
-  thumbnailPath: string | null;
   contentType: StoredContentType;
   sizeBytes: number;
+}
+
+interface StoredAttachment extends AttachedFile {
+  id: string;
+  thumbnailPath: string | null;
 }
 
 /** Returns the oldest first. */
@@ -74,4 +83,24 @@ export function buildPhoto<Target extends Endpoint>(
     url: buildHttpRequest(downloadEndpoint, parameters).path,
     thumbnailUrl: buildHttpRequest(downloadEndpoint, { ...parameters, size: 'thumbnail' }).path,
   };
+}
+
+/** Returns those of `files` that fit in an e-mail after `usedBytes`, and a paragraph that names the others, if any. */
+export function buildEmailAttachments(
+  files: AttachedFile[],
+  usedBytes = 0,
+): { attachments: { fileName: string; filePath: string }[]; paragraphs: string[] } {
+  const attachments = [];
+  const omittedNames = [];
+  let remainingBytes = MAX_EMAILED_BYTES - usedBytes;
+  for (const { name, path, contentType, sizeBytes } of files) {
+    if (sizeBytes <= remainingBytes) {
+      remainingBytes -= sizeBytes;
+      attachments.push({ fileName: buildFileName(name, FILE_EXTENSIONS[contentType]), filePath: path });
+    } else {
+      omittedNames.push(`“${name}”`);
+    }
+  }
+  const note = `Too large to e-mail: ${formatNames(omittedNames)}. Look in the HOA Board app, or ask the board for a copy.`;
+  return { attachments, paragraphs: omittedNames.length > 0 ? [note] : [] };
 }

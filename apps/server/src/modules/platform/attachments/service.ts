@@ -12,6 +12,7 @@ import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { createIdConflictError, isRepeatedCreate } from '../../../db/idempotency';
+import { insertRows } from '../../../db/insert-rows';
 import { ConflictError } from '../../../errors';
 import type { UploadedFile } from '../../../http/file-transfer';
 import {
@@ -22,7 +23,7 @@ import {
   storeUpload,
   type FileDirectory,
 } from '../files';
-import { listAttachments, type AttachmentParent } from './queries';
+import { listAttachments, type AttachedFile, type AttachmentParent } from './queries';
 
 const UNCLAIMED_LIFETIME_SECONDS = 24 * 60 * 60;
 
@@ -70,6 +71,23 @@ export async function uploadAttachment<Parent>(
       .execute();
   });
   return id;
+}
+
+/** Gives `parent` its own attachments of `files`, which then outlast those of the record that they came from. */
+export function copyAttachments(
+  transaction: Transaction,
+  { communityId }: Actor,
+  parent: AttachmentParent,
+  files: AttachedFile[],
+): Promise<void> {
+  const rows = files.map(({ fileId, name }) => ({
+    id: randomUUID(),
+    communityId,
+    fileId,
+    name,
+    [parent.column]: parent.id,
+  }));
+  return insertRows(transaction, 'attachments', rows);
 }
 
 /** A letter that shows one of the files keeps it. */

@@ -1,63 +1,112 @@
-import { isDeliverableOnline } from '@hoa/contract';
+import {
+  buildFileName,
+  getLetterNoun,
+  isDeliverableOnline,
+  LETTER_POLICIES,
+  type LetterKind,
+  type MatterStatus,
+} from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
-import type { Transaction } from '../../../db/connection';
-import { defineQueue, scheduleByCommunity } from '../../../jobs/job-queue';
-import type { EmailRejection, Notification } from '../notifications';
-import type { AddressedLetter, LetterRecipient } from './drafts';
+import type { Database, Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
+import { defineQueue, scheduleByCommunity, type JobQueue } from '../../../jobs/job-queue';
+import { buildEmailAttachments, type AttachedFile } from '../attachments';
+import { enqueueNotification, type EmailRejection, type NotificationEmail } from '../notifications';
+import type { LetterRecipient } from './addressees';
+import type { AddressedLetter } from './drafts';
+import type { LetterRecord } from './queries';
 
-/** Does nothing for a letter that has been read or mailed, or whose mailing was canceled. */
-async function markLetterForMailing(transaction: Transaction, letterId: string): Promise<void> {
-  await sql`
-    update letters set needs_mailing = true
-    where id = ${letterId}
-      and not exists (select from letter_reads where letter_id = letters.id)
-      and not exists (select from letter_mailings where letter_id = letters.id)
-      and not is_mailing_canceled
-  `.execute(transaction);
-}
-
-function recordRejection({ database }: Context, { refId: letterId, address }: EmailRejection): Promise<void> {
+/** A letter that the mail server refuses for every owner was never delivered, so it needs paper as from its issue. */
+function recordRejection(
+  { database }: Context,
+  { notificationId, refId, address }: EmailRejection,
+): Promise<void> {
+  // In a job from an earlier release, only `refId` is the letter's id.
+  const candidateIds = compact([notificationId, refId]);
   return database.transaction().execute(async (transaction) => {
     const letter = await transaction
       .selectFrom('letters')
-      .select('recipients')
-      .where('id', '=', letterId)
+      .select(['id', 'paperRule', 'paperNeed', sql<LetterRecipient[]>`recipients`.as('recipients')])
+      .where(isAnyOf('id', candidateIds))
       .forNoKeyUpdate()
-      .$castTo<{ recipients: LetterRecipient[] }>()
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (letter === undefined) {
+      return;
+    }
     const recipients = letter.recipients.map((recipient) =>
       recipient.email === address ? { ...recipient, hasEmail: false } : recipient,
     );
+    const isUnreachable = letter.paperRule !== 'on_request' && !isDeliverableOnline(recipients);
     await transaction
       .updateTable('letters')
-      .set({ recipients: JSON.stringify(recipients) })
-      .where('id', '=', letterId)
+      .set({
+        recipients: JSON.stringify(recipients),
+        paperNeed: letter.paperNeed ?? (isUnreachable ? 'unreachable' : null),
+      })
+      .where('id', '=', letter.id)
       .execute();
-    if (!isDeliverableOnline(recipients)) {
-      await markLetterForMailing(transaction, letterId);
-    }
   });
 }
 
 export const rejectionQueue = defineQueue('notice-rejections', recordRejection, scheduleByCommunity);
 
-export function buildLetterNotification(
-  actor: Actor,
-  letter: AddressedLetter,
-  { id, number, pdfPath }: { id: string; number: number; pdfPath: string },
-): Notification {
-  return {
+export function buildLetterLink(
+  { id, ownershipId }: Pick<LetterRecord, 'id' | 'ownershipId'>,
+  label: string,
+): NotificationEmail['link'] {
+  return { label, target: { purpose: 'letter', ownershipId, recordId: id } };
+}
+
+/** The notification has the id of `letter`. */
+export async function notifyOfLetter(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  { communityId }: Actor,
+  letter: AddressedLetter & { id: string; pdf: AttachedFile; enclosures: AttachedFile[] },
+): Promise<void> {
+  const { id, kind, email, pdf } = letter;
+  if (email === undefined) {
+    return;
+  }
+  const enclosures = buildEmailAttachments(letter.enclosures, pdf.sizeBytes);
+  await enqueueNotification(transaction, jobQueue, {
     id,
-    communityId: actor.communityId,
-    kind: 'notice',
-    refId: id,
+    communityId,
+    kind: LETTER_POLICIES[kind].notificationKind,
     audience: { type: 'ownership', ownershipId: letter.ownershipId },
-    push: { title: letter.communityName, body: 'You have a new notice from the board.' },
+    refId: id,
+    push: {
+      title: letter.communityName,
+      body: `You have a new ${getLetterNoun(kind).toLowerCase()} from the board.`,
+    },
+    ...letter.notification,
     email: {
-      ...letter.email,
-      attachments: [{ fileName: `Notice ${number}.pdf`, filePath: pdfPath }],
+      link: buildLetterLink(letter, 'Read and respond'),
+      ...email,
+      paragraphs: [...email.paragraphs, ...enclosures.paragraphs],
+      attachments: [
+        { fileName: buildFileName(pdf.name, 'pdf'), filePath: pdf.path },
+        ...enclosures.attachments,
+      ],
       rejectionQueueName: rejectionQueue.queueName,
     },
-  };
+  });
+}
+
+/** Shows `matterStatus` on every letter about `matterId`, or only on those of `kind`. */
+export async function setMatterStatus(
+  database: Database,
+  matter: { communityId: string; matterId: string; kind?: LetterKind },
+  matterStatus: MatterStatus,
+): Promise<void> {
+  // Locking in id order prevents a deadlock with a mailing.
+  const letterIds = database
+    .selectFrom('letters')
+    .select('id')
+    .where((builder) => builder.and(matter))
+    .orderBy('id')
+    .forNoKeyUpdate();
+  await database.updateTable('letters').set({ matterStatus }).where('id', 'in', letterIds).execute();
 }

@@ -1,12 +1,21 @@
-import type { CalendarDate, LetterKind, LetterSection } from '@hoa/contract';
-import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import {
+  LETTER_POLICIES,
+  type CalendarDate,
+  type LetterKind,
+  type LetterSection,
+  type PaperRule,
+} from '@hoa/contract';
+import { pick } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
-import type { EmailContent } from '../../../email/email-content';
-import type { Detail } from '../../../pdf';
+import { NotFoundError } from '../../../errors';
+import type { Block, Detail } from '../../../pdf';
+import type { AttachedFile } from '../attachments';
+import type { Notification, NotificationEmail } from '../notifications';
+import { getPaperNeed, listAddressees, type Addressee, type PaperNeed } from './addressees';
+import { applyWording, listWordings } from './wording';
 
-/** What a feature supplies: the kind and wording of a letter to one ownership. */
+/** What a feature supplies: the kind and facts of a letter to one ownership. It must survive `JSON.stringify`. */
 export interface LetterDraft {
   kind: LetterKind;
   ownershipId: string;
@@ -18,78 +27,84 @@ export interface LetterDraft {
   subject: string;
   /** The key dates and amounts, shown in a box under the title. */
   details: Detail[];
+  /** The end of the time that the letter gives its owner. A late delivery extends it. */
+  deadline?: { label: string; date: CalendarDate };
+  /** Each passage of the kind follows the text of the section with its heading, or else ends the letter. */
   sections: LetterSection[];
-  photos: { fileId: string; path: string }[];
-  /** The message to which the PDF is attached. */
-  email: Pick<EmailContent, 'subject' | 'heading' | 'paragraphs' | 'details'>;
-}
-
-/** Responses omit `email`. */
-export interface LetterRecipient {
-  name: string;
-  email: string | null;
-  isOnApp: boolean;
-  hasEmail: boolean;
+  photos?: { fileId: string; path: string }[];
+  /** Results of `listAttachments`. */
+  attachments?: AttachedFile[];
+  /** Extra pages, such as a proxy form. Each becomes an attachment, and so prints on its own sheet. */
+  forms?: { name: string; blocks: Exclude<Block, { type: 'photos' }>[] }[];
+  /** Replaces the rule of the kind, as when state law requires certified mail. */
+  paperRule?: PaperRule;
+  /** The last day on which a mailing is in time. To mail shows it. */
+  mailBy?: CalendarDate;
+  /**
+   * The message to which the PDF is attached. Its `link` defaults to the letter's own.
+   * Omit it for the paper copy of a message that was sent separately.
+   */
+  email?: Omit<NotificationEmail, 'attachments' | 'rejectionQueueName'>;
+  /** Replaces the default push, and the letter's id as what the notification opens. */
+  notification?: Pick<Notification, 'refId' | 'push'>;
 }
 
 /** All that a letter's PDF prints, apart from its number. */
-export interface LetterContent extends Pick<
-  LetterDraft,
-  'title' | 'subject' | 'details' | 'sections' | 'photos'
-> {
+export interface LetterContent
+  extends
+    Pick<LetterDraft, 'kind' | 'title' | 'subject' | 'details' | 'deadline' | 'sections'>,
+    Pick<Addressee, 'unitLabel' | 'recipients' | 'mailingAddress'> {
+  photos: NonNullable<LetterDraft['photos']>;
+  enclosureNames: string[];
   issuedOn: CalendarDate;
   /** Null when a job issues the letter. */
   issuerName: string | null;
   communityName: string;
   communityAddress: string;
-  unitLabel: string;
-  recipients: LetterRecipient[];
-  mailingAddress: string | null;
+  paperNeed: PaperNeed | null;
 }
 
 /** A letter as it would be issued now. */
-export type AddressedLetter = LetterDraft & LetterContent;
+export type AddressedLetter = LetterDraft & LetterContent & { unitId: string; paperRule: PaperRule };
 
-/**
- * Where paper goes for the enclosing query's `ownerships` and `units` rows: to an owner's address, or else the unit's.
- * After a sale, mail to the unit would reach the buyer.
- */
-export function selectMailingAddress(): RawBuilder<string | null> {
-  return sql`coalesce((
-    select residents.mailing_address from residents
-    where residents.ownership_id = ownerships.id and resident_type = 'owner' and residents.mailing_address is not null
-    order by residents.sequence_number limit 1
-  ), case when ownerships.closed_on is null then units.street_address end)`;
+/** Like `addressLetter`, for a result of `applyWording`. */
+export async function addressWordedLetter(
+  database: Database,
+  actor: Actor,
+  draft: LetterDraft,
+): Promise<AddressedLetter> {
+  const { kind, ownershipId, photos = [], forms = [], attachments = [] } = draft;
+  const [addressee] = await listAddressees(database, actor.communityId, kind, [ownershipId]);
+  if (addressee === undefined) {
+    throw new NotFoundError();
+  }
+  const sender = await database
+    .selectFrom('communities')
+    .select(['name as communityName', 'mailingAddress as communityAddress'])
+    .select(
+      database.selectFrom('users').select('users.name').where('users.id', '=', actor.userId).as('issuerName'),
+    )
+    .where('id', '=', actor.communityId)
+    .executeTakeFirstOrThrow();
+  const paperRule = draft.paperRule ?? LETTER_POLICIES[kind].paperRule;
+  return {
+    ...draft,
+    ...sender,
+    ...pick(addressee, ['unitId', 'unitLabel', 'recipients', 'mailingAddress']),
+    photos,
+    enclosureNames: [...forms, ...attachments].map(({ name }) => name),
+    paperRule,
+    paperNeed: getPaperNeed(paperRule, addressee),
+    issuedOn: actor.today,
+  };
 }
 
+/** Adds the board's wording, the sender and the recipients to `draft`, and decides whether it needs paper. */
 export async function addressLetter(
   database: Database,
   actor: Actor,
   draft: LetterDraft,
 ): Promise<AddressedLetter> {
-  const recipients = database
-    .selectFrom('residents')
-    .select([
-      'residents.name',
-      'email',
-      sql<boolean>`removed_at is null and membership_id is not null`.as('isOnApp'),
-      sql<boolean>`removed_at is null and email is not null`.as('hasEmail'),
-    ])
-    .where('ownershipId', '=', draft.ownershipId)
-    .where('residentType', '=', 'owner')
-    .orderBy('sequenceNumber');
-  const parties = await database
-    .selectFrom('ownerships')
-    .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select(['communities.name as communityName', 'communities.mailingAddress as communityAddress'])
-    .select(['label as unitLabel', selectMailingAddress().as('mailingAddress')])
-    .select(jsonArrayFrom(recipients).as('recipients'))
-    .select(
-      database.selectFrom('users').select('users.name').where('users.id', '=', actor.userId).as('issuerName'),
-    )
-    .where('ownerships.communityId', '=', actor.communityId)
-    .where('ownerships.id', '=', draft.ownershipId)
-    .executeTakeFirstOrThrow();
-  return { ...draft, ...parties, issuedOn: actor.today };
+  const wordings = await listWordings(database, actor.communityId, [draft]);
+  return addressWordedLetter(database, actor, applyWording(draft, wordings, actor.today));
 }

@@ -1,12 +1,22 @@
 export { acknowledgeLetter, markLetterRead } from './acknowledgments';
-export { addressLetter, selectMailingAddress, type AddressedLetter, type LetterDraft } from './drafts';
+export { listPaperAddressees, selectMailingAddress } from './addressees';
+export { deleteRoutineLetters } from './deletion';
+export { setMatterStatus } from './delivery';
+export { getLetter, openLetterPdf, openLetterPhoto } from './detail';
+export { addressLetter, type AddressedLetter, type LetterDraft } from './drafts';
+export { selectLetterAuthorName } from './history';
 export { enqueueLetters, issueLetter, letterWorkers } from './issuing';
-export { listUnprintableLetterCharacters, openLetterPreview, renderLetterPdf } from './letter-pdf';
+export { openLetterPreview } from './letter-pdf';
+export { getAccessibleLetter, listLetters, listUnreadLetters, type AccessibleLetter } from './lists';
+export { createMailing } from './mailings';
+export { buildBatchPreview, buildLetterPreview } from './previews';
 export {
-  cancelPendingMailings,
-  listLetterMailings,
-  recordLetterMailing,
-  restorePendingMailings,
-} from './mailings';
-export { getLetterContent } from './queries';
+  extendedDeadline,
+  isCurrentLetter,
+  listLettersOfMatter,
+  selectNeedsMailing,
+  type CommunityDate,
+  type LetterRecord,
+} from './queries';
 export { createLetterResponse, listLetterResponses } from './responses';
+export { countLettersToMail, listUnmailedLetters, type ToMailCount } from './to-mail';

@@ -1,18 +1,27 @@
-import { randomUUID } from 'node:crypto';
-import { getCalendarDate, isDeliverableOnline } from '@hoa/contract';
-import { isEqual, pick } from 'es-toolkit';
+import { hash, randomUUID } from 'node:crypto';
+import {
+  addCalendarDays,
+  formatLetterName,
+  getCalendarDate,
+  LETTER_POLICIES,
+  UNOPENED_LETTER_DAYS,
+} from '@hoa/contract';
+import { omit, pick } from 'es-toolkit';
+import type { Selectable } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
+import type { DB } from '../../../db/schema';
 import { defineQueue, scheduleByCommunity, type JobQueue, type Worker } from '../../../jobs/job-queue';
 import { PDF_CONTENT_TYPE } from '../../../pdf';
 import { getCommunity, getNextNumber, lockOwnerships } from '../../people/communities';
+import { copyAttachments, type AttachedFile } from '../attachments';
 import { storeFile } from '../files';
-import { enqueueNotification } from '../notifications';
-import { buildLetterNotification, rejectionQueue } from './delivery';
-import { addressLetter, type AddressedLetter, type LetterDraft } from './drafts';
-import { renderLetterPdf } from './letter-pdf';
-import { getLetterContent } from './queries';
+import { notifyOfLetter, rejectionQueue } from './delivery';
+import { addressWordedLetter, type AddressedLetter, type LetterDraft } from './drafts';
+import { renderFormPdf, renderLetterPdf } from './letter-pdf';
+import { isCurrentLetter } from './queries';
+import { applyWording, listWordings, markWordingUsed } from './wording';
 
 interface IssuedLetter {
   id: string;
@@ -21,35 +30,51 @@ interface IssuedLetter {
   isNew: boolean;
 }
 
-const FROZEN_FIELDS = [
-  'issuedOn',
-  'title',
-  'subject',
-  'details',
-  'sections',
-  'photos',
-  'recipients',
-  'mailingAddress',
-] as const;
+const KEY_FIELDS = ['kind', 'matterId', 'ownershipId'] as const;
 
-async function findIdenticalLetter(
+/** Two board members who send the same letter get the same hash. */
+function hashContent(letter: AddressedLetter): string {
+  return hash('sha256', JSON.stringify(omit(letter, ['issuerName'])));
+}
+
+/** Returns the letter that `draft` would replace. */
+function findCurrentLetter(
   database: Database,
-  communityId: string,
-  letter: AddressedLetter,
-): Promise<IssuedLetter | undefined> {
-  const latestLetter = await database
+  draft: LetterDraft,
+): Promise<Pick<Selectable<DB['letters']>, 'id' | 'number' | 'contentHash' | 'draftedAt'> | undefined> {
+  return database
     .selectFrom('letters')
-    .select(['id', 'number'])
-    .where((builder) => builder.and(pick(letter, ['kind', 'matterId', 'ownershipId'])))
-    .orderBy('number', 'desc')
-    .limit(1)
+    .select(['id', 'number', 'contentHash', 'draftedAt'])
+    .where((builder) => builder.and(pick(draft, KEY_FIELDS)))
+    .where(isCurrentLetter)
     .executeTakeFirst();
-  if (latestLetter === undefined) {
-    return undefined;
+}
+
+async function storePdf(
+  transaction: Transaction,
+  context: Context,
+  actor: Actor,
+  { name, content }: { name: string; content: Buffer },
+): Promise<AttachedFile> {
+  const file = await storeFile(transaction, context, actor, 'notices', {
+    content,
+    contentType: PDF_CONTENT_TYPE,
+  });
+  return { ...file, fileId: file.id, name };
+}
+
+async function storeForms(
+  transaction: Transaction,
+  context: Context,
+  actor: Actor,
+  letter: AddressedLetter,
+): Promise<AttachedFile[]> {
+  const files = [];
+  for (const form of letter.forms ?? []) {
+    const content = await renderFormPdf(context, actor, letter, form);
+    files.push(await storePdf(transaction, context, actor, { name: form.name, content }));
   }
-  const content = await getLetterContent(database, communityId, latestLetter.id);
-  const isIdentical = isEqual(pick(content, FROZEN_FIELDS), pick(letter, FROZEN_FIELDS));
-  return isIdentical ? { ...latestLetter, isNew: false } : undefined;
+  return files;
 }
 
 async function insertLetter(
@@ -58,18 +83,25 @@ async function insertLetter(
   letter: AddressedLetter,
   identifiers: { id: string; number: number; fileId: string },
 ): Promise<void> {
+  const mustBeOpened = LETTER_POLICIES[letter.kind].isFormal && letter.paperRule !== 'on_request';
   await transaction
     .insertInto('letters')
     .values({
       ...identifiers,
-      ...pick(letter, ['kind', 'ownershipId', 'matterId', 'title', 'subject', 'mailingAddress', 'issuedOn']),
+      ...pick(letter, [...KEY_FIELDS, 'title', 'subject', 'mailingAddress', 'issuedOn']),
+      ...pick(letter, ['paperRule', 'paperNeed', 'mailBy']),
       details: JSON.stringify(letter.details),
       sections: JSON.stringify(letter.sections),
       recipients: JSON.stringify(letter.recipients),
-      needsMailing: !isDeliverableOnline(letter.recipients),
+      deadlineLabel: letter.deadline?.label,
+      deadlineDate: letter.deadline?.date,
+      openBy: mustBeOpened ? addCalendarDays(letter.issuedOn, UNOPENED_LETTER_DAYS) : null,
+      contentHash: hashContent(letter),
+      isAutomatic: userId === null,
       communityId,
       createdBy: userId,
       createdAt: now,
+      draftedAt: now,
     })
     .execute();
   const photos = letter.photos.map(({ fileId }, position) => ({
@@ -82,8 +114,8 @@ async function insertLetter(
 }
 
 /**
- * Numbers `letter`, freezes it with its PDF and queues its delivery, all in `transaction`.
- * The caller holds the lock of the letter's matter.
+ * Numbers `letter`, freezes it with its PDF and attachments and queues its delivery, all in `transaction`.
+ * It replaces the ownership's letter of the same kind and matter. The caller holds the lock of that matter.
  */
 export async function issueLetter(
   transaction: Transaction,
@@ -93,34 +125,60 @@ export async function issueLetter(
   id: string = randomUUID(),
 ): Promise<IssuedLetter> {
   const { jobQueue } = context;
-  const identicalLetter = await findIdenticalLetter(transaction, actor.communityId, letter);
-  if (identicalLetter !== undefined) {
-    return identicalLetter;
+  const currentLetter = await findCurrentLetter(transaction, letter);
+  if (currentLetter?.contentHash === hashContent(letter)) {
+    return { id: currentLetter.id, number: currentLetter.number, isNew: false };
   }
+  if (currentLetter !== undefined) {
+    await transaction
+      .updateTable('letters')
+      .set({ isReplaced: true })
+      .where('id', '=', currentLetter.id)
+      .execute();
+  }
+  await markWordingUsed(transaction, actor, letter);
+
   const number = await getNextNumber(transaction, actor.communityId, 'letter');
-  const file = await storeFile(transaction, context, actor, 'notices', {
+  const pdf = await storePdf(transaction, context, actor, {
+    name: formatLetterName({ kind: letter.kind, number }),
     content: await renderLetterPdf(context, actor, letter, number),
-    contentType: PDF_CONTENT_TYPE,
   });
-  await insertLetter(transaction, actor, letter, { id, number, fileId: file.id });
-  await enqueueNotification(
-    transaction,
-    jobQueue,
-    buildLetterNotification(actor, letter, { id, number, pdfPath: file.path }),
-  );
+  const enclosures = [
+    ...(await storeForms(transaction, context, actor, letter)),
+    ...(letter.attachments ?? []),
+  ];
+  await insertLetter(transaction, actor, letter, { id, number, fileId: pdf.fileId });
+  await copyAttachments(transaction, actor, { column: 'letterId', id }, enclosures);
+  await notifyOfLetter(transaction, jobQueue, actor, { ...letter, id, pdf, enclosures });
   return { id, number, isNew: true };
 }
 
 interface LetterJob {
   id: string;
   actor: Actor;
+  /** Has the board's wording. */
   draft: LetterDraft;
 }
 
-async function issueQueuedLetter(context: Context, { id, actor, draft }: LetterJob): Promise<void> {
+/** True after an earlier attempt, when the ownership has been deleted, and when a later draft was issued first. */
+async function isJobObsolete(database: Database, { id, actor, draft }: LetterJob): Promise<boolean> {
+  const ownLetter = await database.selectFrom('letters').select('id').where('id', '=', id).executeTakeFirst();
+  const ownership = await database
+    .selectFrom('ownerships')
+    .select('id')
+    .where('id', '=', draft.ownershipId)
+    .executeTakeFirst();
+  const currentLetter = await findCurrentLetter(database, draft);
+  return (
+    ownLetter !== undefined || ownership === undefined || (currentLetter?.draftedAt ?? actor.now) > actor.now
+  );
+}
+
+async function issueQueuedLetter(context: Context, job: LetterJob): Promise<void> {
+  const { id, actor, draft } = job;
   await context.database.transaction().execute(async (transaction) => {
     await lockOwnerships(transaction, [draft.ownershipId]);
-    if (await transaction.selectFrom('letters').select('id').where('id', '=', id).executeTakeFirst()) {
+    if (await isJobObsolete(transaction, job)) {
       return;
     }
     // The job can run on a later day, or after its author has deleted their account.
@@ -132,7 +190,14 @@ async function issueQueuedLetter(context: Context, { id, actor, draft }: LetterJ
     const { timeZone } = await getCommunity(transaction, actor.communityId);
     const now = context.clock.getNow();
     const issuer = { ...actor, userId: author?.id ?? null, now, today: getCalendarDate(now, timeZone) };
-    await issueLetter(transaction, context, issuer, await addressLetter(transaction, issuer, draft), id);
+    await issueLetter(
+      transaction,
+      context,
+      issuer,
+      await addressWordedLetter(transaction, issuer, draft),
+      id,
+    );
+    await transaction.updateTable('letters').set({ draftedAt: actor.now }).where('id', '=', id).execute();
   });
 }
 
@@ -141,16 +206,20 @@ const letterQueue = defineQueue('letters', issueQueuedLetter, ({ actor }) => sch
 export const letterWorkers: Worker[] = [letterQueue, rejectionQueue];
 
 /** Like `issueLetter`, for many ownerships: a worker issues each of `drafts` after `transaction` commits. */
-export function enqueueLetters(
+export async function enqueueLetters(
   transaction: Transaction,
   jobQueue: JobQueue,
   { communityId, userId, now, today }: Actor,
   drafts: LetterDraft[],
 ): Promise<void> {
+  if (drafts.length === 0) {
+    return;
+  }
+  const wordings = await listWordings(transaction, communityId, drafts);
   const jobs = drafts.map((draft) => ({
     id: randomUUID(),
     actor: { communityId, userId, now, today },
-    draft,
+    draft: applyWording(draft, wordings, today),
   }));
-  return letterQueue.enqueue(transaction, jobQueue, jobs);
+  await letterQueue.enqueue(transaction, jobQueue, jobs);
 }

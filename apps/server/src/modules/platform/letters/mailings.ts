@@ -1,98 +1,231 @@
 import { randomUUID } from 'node:crypto';
 import {
+  endpoints,
   formatDate,
-  formatUnitName,
   MAILING_METHOD_LABELS,
+  type CalendarDate,
   type EndpointRequest,
-  type endpoints,
-  type LetterMailing,
+  type LetterEventKind,
+  type Mailing,
+  type MailingSummary,
+  type Page,
+  type PageRequest,
 } from '@hoa/contract';
+import { isEqual, uniq } from 'es-toolkit';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
+import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
-import { ValidationError } from '../../../errors';
-import { recordAuditEvent } from '../audit-log';
-import { getLetter, recordLetterEvent, type LetterRecord } from './queries';
+import { insertRows } from '../../../db/insert-rows';
+import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
+import type { DB } from '../../../db/schema';
+import { NotFoundError, ValidationError } from '../../../errors';
+import { selectAuthorName } from '../../people/auth';
+import { recordLetterAuditEvent, recordLetterEvents } from './history';
+import { lockLetters, type LetterRecord } from './queries';
 
-export function listLetterMailings(database: Database, letterId: string): Promise<LetterMailing[]> {
+type MailingFields = Omit<MailingSummary, 'id'>;
+
+const MAILING_COLUMNS = ['mailings.id', 'mailings.mailedOn', 'method', 'trackingNumber'] as const;
+
+const AUDIT_VERBS = {
+  mailed: 'Mailed',
+  mailing_corrected: 'Corrected the mailing of',
+  mailing_removed: 'Removed the record of mailing',
+} satisfies Partial<Record<LetterEventKind, string>>;
+
+function selectMailings(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'mailings', Mailing & { sequenceNumber: number }> {
+  const letterCount = sql<number>`(select count(*) from letter_mailings where mailing_id = mailings.id)`;
+  const unitLabel = sql<string | null>`(
+    select min(label) from letter_mailings
+    join letters on letters.id = letter_id
+    join ownerships on ownerships.id = letters.ownership_id
+    join units on units.id = ownerships.unit_id
+    where mailing_id = mailings.id having count(distinct units.id) = 1
+  )`;
+  return database
+    .selectFrom('mailings')
+    .select([...MAILING_COLUMNS, 'sequenceNumber', 'revision', letterCount.as('letterCount')])
+    .select([unitLabel.as('unitLabel'), selectAuthorName('mailings.createdBy').as('authorName')])
+    .where('communityId', '=', communityId);
+}
+
+export function getMailing(database: Database, communityId: string, mailingId: string): Promise<Mailing> {
+  return selectMailings(database, communityId)
+    .where('id', '=', mailingId)
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+/** Returns the latest record first. */
+export function listMailings(
+  database: Database,
+  communityId: string,
+  pageRequest: PageRequest,
+): Promise<Page<Mailing>> {
+  return listPage(database, selectMailings(database, communityId), pageRequest, DESCENDING_SEQUENCE);
+}
+
+export function listLetterMailings(database: Database, letterId: string): Promise<MailingSummary[]> {
   return database
     .selectFrom('letterMailings')
-    .selectAll()
+    .innerJoin('mailings', 'mailings.id', 'letterMailings.mailingId')
+    .select(MAILING_COLUMNS)
     .where('letterId', '=', letterId)
     .orderBy('mailedOn')
+    .orderBy('sequenceNumber')
     .execute();
 }
 
-export async function markLetterDelivered(transaction: Transaction, letterId: string): Promise<void> {
-  await transaction.updateTable('letters').set({ needsMailing: false }).where('id', '=', letterId).execute();
+function assertMailingDate(mailedOn: CalendarDate, letters: LetterRecord[], today: CalendarDate): void {
+  const earliestDate =
+    letters
+      .map(({ issuedOn }) => issuedOn)
+      .sort()
+      .at(-1) ?? today;
+  if (mailedOn < earliestDate || mailedOn > today) {
+    throw new ValidationError({
+      mailedOn: `Choose a date from ${formatDate(earliestDate, 'long')} to today.`,
+    });
+  }
 }
 
-async function insertMailing(
+/** Copies to each of `letters`, which the caller has locked, the first mailing that delivers it, and logs the change. */
+async function applyMailingChange(
   transaction: Transaction,
   member: Member,
-  letter: LetterRecord,
-  mailing: LetterMailing,
+  letters: LetterRecord[],
+  { kind, mailing }: { kind: keyof typeof AUDIT_VERBS; mailing: MailingFields },
 ): Promise<void> {
-  const { mailedOn, method, trackingNumber } = mailing;
-  if (mailedOn < letter.issuedOn || mailedOn > member.today) {
-    const message = `Choose a date from ${formatDate(letter.issuedOn, 'long')} to today.`;
-    throw new ValidationError({ mailedOn: message });
-  }
-  await transaction
-    .insertInto('letterMailings')
-    .values({ ...mailing, communityId: member.communityId, letterId: letter.id, createdBy: member.userId })
-    .execute();
-  await markLetterDelivered(transaction, letter.id);
-
-  const delivery = `${MAILING_METHOD_LABELS[method]} on ${formatDate(mailedOn, 'medium')}`;
-  await recordLetterEvent(transaction, member, letter, {
-    kind: 'mailed',
-    details: [delivery, trackingNumber],
-  });
-  const summary = `Mailed notice ${letter.number} to ${formatUnitName(letter.unitLabel)}: ${delivery}`;
-  await recordAuditEvent(transaction, member, 'notices', summary);
+  const letterIds = letters.map(({ id }) => id);
+  await sql`
+    update letters set (mailed_on, mailing_method) = (
+      select mailings.mailed_on, method from letter_mailings join mailings on mailings.id = mailing_id
+      where letter_id = letters.id and (paper_rule <> 'certified' or method <> 'first_class')
+      order by mailings.mailed_on, sequence_number limit 1
+    )
+    where ${isAnyOf('id', letterIds)}
+  `.execute(transaction);
+  const detail = `${MAILING_METHOD_LABELS[mailing.method]} on ${formatDate(mailing.mailedOn, 'medium')}`;
+  await recordLetterEvents(transaction, member, letters, { kind, details: [detail, mailing.trackingNumber] });
+  await recordLetterAuditEvent(transaction, member, letters, { verb: AUDIT_VERBS[kind], detail });
 }
 
-export function recordLetterMailing(
+/** Leaves out a letter that already has the same record, as when two board members record one batch. */
+export function createMailing(
   database: Database,
   member: Member,
-  letterId: string,
-  input: EndpointRequest<typeof endpoints.recordNoticeMailing>,
-): Promise<LetterMailing> {
-  const id = input.id ?? randomUUID();
+  input: EndpointRequest<typeof endpoints.createMailing>,
+): Promise<Mailing> {
+  const { communityId, userId: createdBy } = member;
+  const { id = randomUUID(), letterIds, ...mailing } = input;
   return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'letterMailings', input.id))) {
-      const letter = await getLetter(transaction, member.communityId, letterId);
-      await insertMailing(transaction, member, letter, { ...input, id });
+    if (await isRepeatedCreate(transaction, member, 'mailings', input.id)) {
+      return getMailing(transaction, communityId, id);
     }
-    return transaction
+    const letters = await lockLetters(transaction, member, letterIds);
+    assertMailingDate(mailing.mailedOn, letters, member.today);
+    const duplicates = await transaction
       .selectFrom('letterMailings')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
+      .innerJoin('mailings', 'mailings.id', 'letterMailings.mailingId')
+      .select(['letterId', 'mailingId'])
+      .where(isAnyOf('letterId', letterIds))
+      .where((builder) => builder.and(mailing))
+      .execute();
+    const duplicateIds = new Set(duplicates.map(({ letterId }) => letterId));
+    const newLetters = letters.filter((letter) => !duplicateIds.has(letter.id));
+    const [firstDuplicate] = duplicates;
+    if (firstDuplicate !== undefined && newLetters.length === 0) {
+      return getMailing(transaction, communityId, firstDuplicate.mailingId);
+    }
+
+    await transaction
+      .insertInto('mailings')
+      .values({ ...mailing, id, communityId, createdBy })
+      .execute();
+    const rows = newLetters.map((letter) => ({ communityId, mailingId: id, letterId: letter.id }));
+    await insertRows(transaction, 'letterMailings', rows);
+    await applyMailingChange(transaction, member, newLetters, { kind: 'mailed', mailing });
+    return getMailing(transaction, communityId, id);
   });
 }
 
-/** Returns the ids of the letters that were waiting to be mailed. */
-export async function cancelPendingMailings(transaction: Transaction, matterId: string): Promise<string[]> {
-  const letters = transaction.updateTable('letters').where('matterId', '=', matterId);
-  await letters.set({ isMailingCanceled: true }).execute();
-  const unmailedLetters = await letters
-    .set({ needsMailing: false })
-    .where('needsMailing', '=', true)
-    .returning('id')
+async function lockMailing(
+  transaction: Transaction,
+  member: Member,
+  mailingId: string,
+): Promise<{ mailing: MailingFields; letters: LetterRecord[] }> {
+  const mailing = await transaction
+    .selectFrom('mailings')
+    .select(['mailedOn', 'method', 'trackingNumber'])
+    .where((builder) => builder.and({ communityId: member.communityId, id: mailingId }))
+    .forUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+  const rows = await transaction
+    .selectFrom('letterMailings')
+    .select('letterId')
+    .where('mailingId', '=', mailingId)
     .execute();
-  return unmailedLetters.map((letter) => letter.id);
+  const letterIds = rows.map(({ letterId }) => letterId);
+  return { mailing, letters: await lockLetters(transaction, member, letterIds) };
 }
 
-/** Undoes the `cancelPendingMailings` that returned `letterIds`. */
-export async function restorePendingMailings(
+export function updateMailing(
+  database: Database,
+  member: Member,
+  mailingId: string,
+  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateMailing>,
+): Promise<Mailing> {
+  return database.transaction().execute(async (transaction) => {
+    const { mailing, letters } = await lockMailing(transaction, member, mailingId);
+    await assertNoEditConflict(transaction, 'mailings', { id: mailingId, baseRevision, changes });
+    assertMailingDate(changes.mailedOn, letters, member.today);
+    if (!isEqual(changes, mailing)) {
+      await transaction.updateTable('mailings').set(changes).where('id', '=', mailingId).execute();
+      await applyMailingChange(transaction, member, letters, { kind: 'mailing_corrected', mailing: changes });
+    }
+    return getMailing(transaction, member.communityId, mailingId);
+  });
+}
+
+/** Takes `letterIds` out of the record `mailingId`, or out of all records, and deletes a record that is left empty. */
+export async function deleteLetterMailings(
   transaction: Transaction,
-  matterId: string,
   letterIds: string[],
+  mailingId?: string,
 ): Promise<void> {
-  const letters = transaction.updateTable('letters').where('matterId', '=', matterId);
-  await letters.set({ isMailingCanceled: false }).execute();
-  await letters.set({ needsMailing: true }).where(isAnyOf('id', letterIds)).execute();
+  const rows = await transaction
+    .deleteFrom('letterMailings')
+    .where(isAnyOf('letterId', letterIds))
+    .where((builder) => builder.and({ mailingId }))
+    .returning('mailingId')
+    .execute();
+  await transaction
+    .deleteFrom('mailings')
+    .where(isAnyOf('id', uniq(rows.map((row) => row.mailingId))))
+    .where(sql<SqlBool>`not exists (select from letter_mailings where mailing_id = mailings.id)`)
+    .execute();
+}
+
+/** With `letterId`, takes only that letter out of the record. A letter that needs paper returns to To mail. */
+export function deleteMailing(
+  database: Database,
+  member: Member,
+  mailingId: string,
+  letterId?: string,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const { mailing, letters } = await lockMailing(transaction, member, mailingId);
+    const removedLetters = letters.filter(({ id }) => letterId === undefined || id === letterId);
+    if (removedLetters.length === 0) {
+      throw new NotFoundError();
+    }
+    const removedIds = removedLetters.map(({ id }) => id);
+    await deleteLetterMailings(transaction, removedIds, mailingId);
+    await applyMailingChange(transaction, member, removedLetters, { kind: 'mailing_removed', mailing });
+  });
 }

@@ -7,7 +7,7 @@ import type { EmailLink } from '../../../email/email-content';
 import { renderEmail, type EmailContent } from '../../../email/render-email';
 import { EmailRejectedError, type Email } from '../../../interfaces/mailer';
 import { defineQueue, type JobQueue } from '../../../jobs/job-queue';
-import { getCommunity } from '../../people/communities';
+import { findReplyAddress, getCommunity } from '../../people/communities';
 import { createEmailedLinkUrl } from '../links';
 import { setDeliveryStatus } from './deliveries';
 import {
@@ -30,6 +30,7 @@ interface EmailJob {
   notificationId?: string;
   record: PushData;
   communityName: string;
+  replyTo?: string;
   recipient: EmailRecipient;
   content: NotificationEmail;
 }
@@ -80,7 +81,7 @@ export async function reportRejections(
   const { communityId, refId } = record;
   const options = { group: { id: communityId }, db: fromKysely(context.database) };
   for (const address of addresses) {
-    const rejection: EmailRejection = { communityId, refId, address };
+    const rejection: EmailRejection = { communityId, notificationId, refId, address };
     await context.jobQueue.send(content.rejectionQueueName, rejection, options);
   }
 }
@@ -89,7 +90,7 @@ async function sendNotificationEmail(context: Context, job: EmailJob): Promise<v
   const email = renderEmail(job.communityName, await addLinks(context, job));
   const attachments = await readAttachments(context, job.content);
   try {
-    await context.mailer.sendEmail({ ...email, to: job.recipient.to, attachments });
+    await context.mailer.sendEmail({ ...email, to: job.recipient.to, replyTo: job.replyTo, attachments });
     await setDeliveryStatus(context, job.notificationId, [job.recipient.to], 'sent');
   } catch (error) {
     if (!(error instanceof EmailRejectedError)) {
@@ -116,6 +117,7 @@ export async function enqueueEmailJobs(
     notificationId,
     record: { kind, refId, communityId },
     communityName: community.name,
+    replyTo: email.hasNoReplyTo ? undefined : await findReplyAddress(transaction, community),
     content: email,
   };
   const jobs = recipients.map((recipient) => ({ ...sharedFields, recipient }));

@@ -24,9 +24,13 @@ export interface NotificationEmail extends Omit<EmailContent, 'secondaryAction' 
   attachments?: { fileName: string; filePath: string }[];
   /** This queue gets an `EmailRejection` for each address that the mail server permanently refuses. */
   rejectionQueueName?: string;
+  /** For a message with a link that the board must not get, as a reply that quotes it would give them. */
+  hasNoReplyTo?: true;
 }
 
 export interface EmailRejection {
+  /** Undefined in a job that was queued before deliveries were recorded. */
+  notificationId?: string;
   communityId: string;
   refId: string;
   address: string;
@@ -63,6 +67,7 @@ const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
   new_link: 'high',
   notice: 'normal',
   notice_response: 'normal',
+  letter_response: 'normal',
   final_statement: 'normal',
   autopay: 'normal',
   request: 'normal',

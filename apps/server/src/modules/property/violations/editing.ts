@@ -16,7 +16,7 @@ import { ConflictError, ValidationError } from '../../../errors';
 import { lockOwnership } from '../../people/communities';
 import { getViolation } from './detail';
 import { recordViolationEvent } from './history';
-import { listNoticesOfViolation } from './notices/lists';
+import { listNoticesOfViolation } from './notices/queries';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './record';
 import { upsertSavedRule } from './saved-rules';
 
@@ -42,10 +42,11 @@ function assertObservedByToday(observedOn: CalendarDate, today: CalendarDate): v
 /** An edit must not move an issued notice to another owner, or shorten the time that it gave. */
 async function assertConsistentWithNotice(
   database: Database,
+  member: Member,
   violation: ViolationRecord,
   { unitId, cureBy }: Pick<ViolationInput, 'unitId' | 'cureBy'>,
 ): Promise<void> {
-  const [latestNotice] = await listNoticesOfViolation(database, violation.communityId, violation.id);
+  const [latestNotice] = await listNoticesOfViolation(database, member, violation.id);
   if (latestNotice === undefined) {
     return;
   }
@@ -93,19 +94,21 @@ export async function updateViolation(
   { shouldSaveRule, baseRuleRevision, baseRevision, ...input }: ViolationInput,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
-    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const violation = await lockViolation(transaction, member, violationId);
     const fields = { ...input, observedOn: input.observedOn ?? violation.observedOn };
     assertViolationOpen(violation);
-    await assertNoEditConflict(transaction, 'violations', { id: violationId, baseRevision, changes: fields });
+    // An unedited date can include the days of a late mailing, which must still follow a correction of that mailing.
+    const changes = { ...fields, cureBy: fields.cureBy === violation.cureBy ? undefined : fields.cureBy };
+    await assertNoEditConflict(transaction, 'violations', { id: violationId, baseRevision, changes });
     assertObservedByToday(fields.observedOn, member.today);
-    await assertConsistentWithNotice(transaction, violation, fields);
+    await assertConsistentWithNotice(transaction, member, violation, fields);
 
     const { unitId } = fields;
     const { ownershipId } =
       unitId === violation.unitId ? violation : await lockOwnership(transaction, member, { unitId });
     await transaction
       .updateTable('violations')
-      .set({ ...fields, ownershipId })
+      .set({ ...changes, ownershipId })
       .where('id', '=', violationId)
       .execute();
 

@@ -1,6 +1,12 @@
 export { violationHistory } from './history';
-export { countViolations, isAwaitingCure, listCureDeadlines, listViolationsAwaitingAction } from './lists';
-export { listNoticesToMail, listUnreadNotices } from './notices/lists';
+export {
+  countViolations,
+  cureDate,
+  listCureDeadlines,
+  listViolationsAwaitingAction,
+  selectIsCureDue,
+} from './lists';
+export { filterNotices, listNoticesToMail } from './notices/queries';
 export {
   copyViolationToBuyer,
   listUnfinishedViolations,

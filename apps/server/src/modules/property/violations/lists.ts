@@ -10,13 +10,17 @@ import {
   type ViolationSummary,
 } from '@hoa/contract';
 import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
+import {
+  extendedDeadline,
+  isCurrentLetter,
+  selectNeedsMailing,
+  type CommunityDate,
+} from '../../platform/letters';
 
-type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
 type SummaryQuery = SelectQueryBuilder<
   DB,
   'violations' | 'units',
@@ -25,24 +29,31 @@ type SummaryQuery = SelectQueryBuilder<
 
 const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
-export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 
-function selectIdsToMail(communityId: string): RawBuilder<string> {
+/** The cure date of a `violations` row, or that of its latest notice if a late delivery has made that later. */
+export const cureDate = sql<CalendarDate | null>`greatest(violations.cure_by, (
+  select ${extendedDeadline} from letters
+  where matter_id = violations.id and letters.kind = 'violation_notice' and ${isCurrentLetter}
+))`;
+
+function selectIdsToMail({ communityId, today }: CommunityDate): RawBuilder<string> {
   return sql`(
     select matter_id from letters
-    where letters.community_id = ${communityId} and needs_mailing and kind = 'violation_notice'
+    where letters.community_id = ${communityId} and ${selectNeedsMailing(today)} and kind = 'violation_notice'
   )`;
 }
 
-function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
-  return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate})`;
+/** Comparing `cure_by` first spares most rows the subquery. */
+export function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean> {
+  return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate} and ${cureDate} <= ${lastCureDate})`;
 }
 
 function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string> {
   const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
   return sql`(
     select id from violations where community_id = ${communityId} and ${isOpen} and (${isDraft} or ${isPastCureDate})
-    union ${selectIdsToMail(communityId)}
+    union ${selectIdsToMail({ communityId, today })}
   )`;
 }
 
@@ -68,16 +79,24 @@ function matchesViolation(communityId: string, search: string): RawBuilder<boole
   )`;
 }
 
-export function selectViolationSummaries(database: Database, communityId: string): SummaryQuery {
+export function selectViolationSummaries(database: Database, scope: CommunityDate): SummaryQuery {
   return database
     .selectFrom('violations')
     .innerJoin('units', 'units.id', 'violations.unitId')
-    .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn', 'cureBy', 'unitId'])
     .select([
+      'violations.id',
+      'sequenceNumber',
+      'status',
+      'category',
+      'observedOn',
+      'unitId',
       'label as unitLabel',
-      sql<boolean>`violations.id in ${selectIdsToMail(communityId)}`.as('needsMailing'),
     ])
-    .where('violations.communityId', '=', communityId);
+    .select([
+      cureDate.as('cureBy'),
+      sql<boolean>`violations.id in ${selectIdsToMail(scope)}`.as('needsMailing'),
+    ])
+    .where('violations.communityId', '=', scope.communityId);
 }
 
 export function countViolations(database: Database, scope: CommunityDate): Promise<ViolationCounts> {
@@ -98,7 +117,7 @@ export async function listViolations(
   scope: CommunityDate,
   { filter, search, ...pageRequest }: EndpointRequest<typeof endpoints.listViolations>,
 ): Promise<EndpointResponse<typeof endpoints.listViolations>> {
-  const query = selectViolationSummaries(database, scope.communityId)
+  const query = selectViolationSummaries(database, scope)
     .where(matchesFilter(filter, scope))
     .where(matchesViolation(scope.communityId, search));
   const [page, counts] = await Promise.all([
@@ -114,7 +133,7 @@ export function listViolationsAwaitingAction(
   scope: CommunityDate,
   limit: number,
 ): Promise<ViolationSummary[]> {
-  return selectViolationSummaries(database, scope.communityId)
+  return selectViolationSummaries(database, scope)
     .where(matchesFilter('awaiting_action', scope))
     .orderBy('sequenceNumber')
     .limit(limit)
@@ -124,10 +143,10 @@ export function listViolationsAwaitingAction(
 /** Returns the unmet cure deadlines on or before `lastCureDate`, earliest first. Yesterday gives the passed ones. */
 export function listCureDeadlines(
   database: Database,
-  communityId: string,
+  scope: CommunityDate,
   lastCureDate: CalendarDate,
 ): Promise<CureDeadline[]> {
-  return selectViolationSummaries(database, communityId)
+  return selectViolationSummaries(database, scope)
     .where(selectIsCureDue(lastCureDate))
     .$narrowType<{ cureBy: NotNull }>()
     .orderBy('cureBy')

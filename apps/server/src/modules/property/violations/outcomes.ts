@@ -4,25 +4,25 @@ import {
   FINE_DUE_DAYS,
   formatCents,
   formatUnitName,
-  isPastCureDate,
+  getEscalationRefusal,
+  getFineRefusal,
   isViolationTransition,
-  type CalendarDate,
   type EndpointRequest,
   type endpoints,
   type Violation,
   type ViolationOutcome,
 } from '@hoa/contract';
 import type { Context, Member } from '../../../context';
-import type { Transaction } from '../../../db/connection';
+import type { Database, Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { notifyOfCharges, postCharges } from '../../money/ledger';
 import { lockOwnerships } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { cancelPendingMailings } from '../../platform/letters';
 import { getViolation } from './detail';
 import { recordViolationEvent } from './history';
-import { assertViolationOpen, lockViolation, type ViolationRecord } from './record';
+import { listNoticesOfViolation } from './notices/queries';
+import { assertViolationOpen, lockViolation, saveViolationStatus, type ViolationRecord } from './record';
 
 const AUDIT_VERBS: Record<ViolationOutcome, string> = {
   cured: 'Marked as fixed',
@@ -30,13 +30,22 @@ const AUDIT_VERBS: Record<ViolationOutcome, string> = {
   closed: 'Closed',
 };
 
-function assertTransition(violation: ViolationRecord, outcome: ViolationOutcome, today: CalendarDate): void {
+async function assertTransition(
+  database: Database,
+  member: Member,
+  violation: ViolationRecord,
+  outcome: ViolationOutcome,
+): Promise<void> {
   if (!isViolationTransition(violation.status, outcome)) {
     assertViolationOpen(violation);
     throw new ConflictError('notice_required', 'Issue a notice first.');
   }
-  if (outcome === 'escalated' && !isPastCureDate(violation.cureBy, today)) {
-    throw new ConflictError('cure_date_not_passed', 'You can escalate once the fix-by date has passed.');
+  if (outcome === 'escalated') {
+    const notices = await listNoticesOfViolation(database, member, violation.id);
+    const refusal = getEscalationRefusal({ ...violation, notices }, member.today);
+    if (refusal !== null) {
+      throw new ConflictError(refusal.code, refusal.message);
+    }
   }
 }
 
@@ -59,6 +68,11 @@ async function postFine(
     const message = `This violation already has a ${formatCents(fine.amountCents)} fine.`;
     throw new ConflictError('violation_already_fined', message);
   }
+  const notices = await listNoticesOfViolation(transaction, member, violationId);
+  const refusal = getFineRefusal({ ...violation, notices });
+  if (refusal !== null) {
+    throw new ConflictError(refusal.code, refusal.message);
+  }
 
   const id = randomUUID();
   const dueDate = addCalendarDays(member.today, FINE_DUE_DAYS);
@@ -80,18 +94,15 @@ export async function setViolationStatus(
   { status, note, fineCents }: EndpointRequest<typeof endpoints.setViolationStatus>,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
-    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const violation = await lockViolation(transaction, member, violationId);
     if (violation.status !== status) {
-      assertTransition(violation, status, member.today);
-      await transaction.updateTable('violations').set({ status }).where('id', '=', violationId).execute();
+      await assertTransition(transaction, member, violation, status);
+      await saveViolationStatus(transaction, violationId, status);
       await recordViolationEvent(transaction, member, { violationId, kind: status, detail: note });
       const subject = `a violation at ${formatUnitName(violation.unitLabel)}: ${violation.category}`;
       await recordAuditEvent(transaction, member, 'notices', `${AUDIT_VERBS[status]} ${subject}`);
     }
-    // Otherwise only a false mailing record could clear a notice that was issued by mistake.
-    if (status === 'closed') {
-      await cancelPendingMailings(transaction, violationId);
-    }
+
     if (fineCents !== null) {
       await postFine(transaction, jobQueue, member, { ...violation, status }, fineCents);
     }
@@ -106,7 +117,7 @@ export async function addViolationFine(
   amountCents: number,
 ): Promise<Violation> {
   await database.transaction().execute(async (transaction) => {
-    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const violation = await lockViolation(transaction, member, violationId);
     await postFine(transaction, jobQueue, member, violation, amountCents);
   });
   return getViolation(database, member, violationId);

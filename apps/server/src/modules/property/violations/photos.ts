@@ -42,7 +42,7 @@ export async function uploadViolationPhoto(
     parent: { column: 'violationId', id: violationId },
     maxCount: LIMITS.violationPhotoCount,
     limitMessage: `A violation can have at most ${LIMITS.violationPhotoCount} photos.`,
-    lockParent: (transaction) => lockViolation(transaction, communityId, violationId),
+    lockParent: (transaction) => lockViolation(transaction, member, violationId),
     async onAdd(transaction, violation) {
       assertViolationOpen(violation);
       await recordPhotoChange(transaction, member, violation, 'Added a photo');
@@ -58,7 +58,7 @@ export function deleteViolationPhoto(
   photoId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const violation = await lockViolation(transaction, member, violationId);
     assertViolationOpen(violation);
     if (violation.photos.some(({ id }) => id === photoId)) {
       await deleteAttachments(transaction, member, [photoId]);
@@ -69,9 +69,10 @@ export function deleteViolationPhoto(
 
 export async function downloadViolationPhoto(
   context: Context,
-  { communityId, violationId, photoId }: PathParameters<typeof endpoints.downloadViolationPhoto>,
+  member: Member,
+  { violationId, photoId }: PathParameters<typeof endpoints.downloadViolationPhoto>,
   { size }: EndpointRequest<typeof endpoints.downloadViolationPhoto>,
 ): Promise<FileResponse> {
-  const { id } = await getViolationRecord(context.database, communityId, violationId);
+  const { id } = await getViolationRecord(context.database, member, violationId);
   return openAttachment(context, { column: 'violationId', id }, photoId, size);
 }

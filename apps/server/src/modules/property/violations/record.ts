@@ -1,9 +1,10 @@
-import { isViolationOpen, type Violation } from '@hoa/contract';
+import { isViolationOpen, type MatterStatus, type Violation, type ViolationStatus } from '@hoa/contract';
 import { sql } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Transaction } from '../../../db/connection';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { selectOwnerNames } from '../../people/communities';
+import { setMatterStatus, type CommunityDate } from '../../platform/letters';
 import { selectViolationSummaries } from './lists';
 
 export interface ViolationRecord extends Omit<
@@ -17,9 +18,17 @@ export interface ViolationRecord extends Omit<
   photos: { id: string; fileId: string; path: string }[];
 }
 
+const MATTER_STATUSES_BY_STATUS: Record<ViolationStatus, MatterStatus> = {
+  draft: 'open',
+  noticed: 'open',
+  escalated: 'escalated',
+  cured: 'fixed',
+  closed: 'closed',
+};
+
 export function getViolationRecord(
   database: Database,
-  communityId: string,
+  scope: CommunityDate,
   violationId: string,
 ): Promise<ViolationRecord> {
   const photos = database
@@ -36,7 +45,7 @@ export function getViolationRecord(
   const isFormerOwner = sql<boolean>`(
     select closed_on is not null from ownerships where ownerships.id = violations.ownership_id
   )`;
-  return selectViolationSummaries(database, communityId)
+  return selectViolationSummaries(database, scope)
     .select(['violations.communityId', 'ownershipId', 'streetAddress'])
     .select(['bylawRef', 'ruleText', 'correctiveAction', 'description', 'violations.revision'])
     .select([
@@ -55,16 +64,31 @@ export function getViolationRecord(
  */
 export async function lockViolation(
   transaction: Transaction,
-  communityId: string,
+  scope: CommunityDate,
   violationId: string,
 ): Promise<ViolationRecord> {
   await transaction
     .selectFrom('violations')
     .select('id')
-    .where((builder) => builder.and({ communityId, id: violationId }))
+    .where((builder) => builder.and({ communityId: scope.communityId, id: violationId }))
     .forNoKeyUpdate()
     .execute();
-  return getViolationRecord(transaction, communityId, violationId);
+  return getViolationRecord(transaction, scope, violationId);
+}
+
+/** The violation's letters show the status too. */
+export async function saveViolationStatus(
+  transaction: Transaction,
+  violationId: string,
+  status: ViolationStatus,
+): Promise<void> {
+  const matter = await transaction
+    .updateTable('violations')
+    .set({ status })
+    .where('id', '=', violationId)
+    .returning(['communityId', 'id as matterId'])
+    .executeTakeFirstOrThrow();
+  await setMatterStatus(transaction, matter, MATTER_STATUSES_BY_STATUS[status]);
 }
 
 export function assertViolationOpen({ status }: ViolationRecord): void {

@@ -36,8 +36,8 @@ export const violationRoutes: Route[] = [
   defineRoute(endpoints.uploadViolationPhoto, (context, { member, params, input, file }) =>
     uploadViolationPhoto(context, member, params.violationId, { ...input, file }),
   ),
-  defineRoute(endpoints.downloadViolationPhoto, (context, { params, input }) =>
-    downloadViolationPhoto(context, params, input),
+  defineRoute(endpoints.downloadViolationPhoto, (context, { member, params, input }) =>
+    downloadViolationPhoto(context, member, params, input),
   ),
   defineRoute(endpoints.deleteViolationPhoto, ({ database }, { member, params }) =>
     deleteViolationPhoto(database, member, params.violationId, params.photoId),

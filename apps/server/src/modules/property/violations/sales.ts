@@ -9,8 +9,8 @@ import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { Violations } from '../../../db/schema';
 import { deleteAttachments, listAttachments } from '../../platform/attachments';
-import { cancelPendingMailings, restorePendingMailings } from '../../platform/letters';
 import { recordViolationEvent } from './history';
+import { saveViolationStatus } from './record';
 
 export type UnfinishedViolation = Selectable<Violations>;
 
@@ -18,7 +18,6 @@ export interface ViolationCopy {
   originalId: string;
   copyId: string;
   originalStatus: ViolationStatus;
-  unmailedNoticeIds: string[];
 }
 
 interface UndoneSale {
@@ -54,14 +53,6 @@ export function listUnfinishedViolations(
     .execute();
 }
 
-async function setStatus(
-  transaction: Transaction,
-  violationId: string,
-  status: ViolationStatus,
-): Promise<void> {
-  await transaction.updateTable('violations').set({ status }).where('id', '=', violationId).execute();
-}
-
 /** Closes `violation` and logs it anew as a draft, so that the buyer gets their own notice and time to fix it. */
 export async function copyViolationToBuyer(
   transaction: Transaction,
@@ -88,14 +79,13 @@ export async function copyViolationToBuyer(
     detail: 'Unfinished when the home was sold',
   });
 
-  await setStatus(transaction, originalId, 'closed');
+  await saveViolationStatus(transaction, originalId, 'closed');
   await recordViolationEvent(transaction, member, {
     violationId: originalId,
     kind: 'closed',
     detail: 'Logged anew for the buyer',
   });
-  const unmailedNoticeIds = await cancelPendingMailings(transaction, originalId);
-  return { originalId, copyId, originalStatus, unmailedNoticeIds };
+  return { originalId, copyId, originalStatus };
 }
 
 /** The violation must have no notice. Returns its last status. */
@@ -120,8 +110,7 @@ async function deleteViolation(
 async function reopenOriginal(transaction: Transaction, member: Member, copy: ViolationCopy): Promise<void> {
   const copyStatus = await deleteViolation(transaction, member, copy.copyId);
   if (isViolationOpen(copyStatus)) {
-    await setStatus(transaction, copy.originalId, copy.originalStatus);
-    await restorePendingMailings(transaction, copy.originalId, copy.unmailedNoticeIds);
+    await saveViolationStatus(transaction, copy.originalId, copy.originalStatus);
     await recordViolationEvent(transaction, member, {
       violationId: copy.originalId,
       kind: 'edited',

@@ -18,7 +18,8 @@ import {
   VIOLATION_STATUSES,
 } from '../../../rules/property/violations';
 import { photoDownloadSchema, photoSchema } from '../../platform/attachments';
-import { noticeResponseSchema, noticeSummarySchema } from './notices';
+import { letterResponseSchema } from '../../platform/letters/letters';
+import { noticeSummarySchema } from './notices';
 
 const longTextField = v.optional(createTextField(LIMITS.descriptionLength), '');
 
@@ -63,6 +64,7 @@ export const violationSummarySchema = v.object({
   unitId: v.string(),
   unitLabel: v.string(),
   observedOn: v.string(),
+  /** Includes the days by which a late delivery has extended the latest notice. */
   cureBy: v.nullable(v.string()),
   needsMailing: v.boolean(),
 });
@@ -90,7 +92,7 @@ const violationSchema = v.object({
   fine: v.nullable(v.object({ entryId: v.string(), amountCents: v.number(), outstandingCents: v.number() })),
   /** Newest first. */
   notices: v.array(noticeSummarySchema),
-  responses: v.array(noticeResponseSchema),
+  responses: v.array(letterResponseSchema),
   history: v.array(violationEventSchema),
   /** The latest violations that were logged for the same ownership before this one. */
   earlierViolations: v.array(violationSummarySchema),

@@ -1,7 +1,7 @@
 import { UNREACHABLE_REASON_LABELS } from '@hoa/contract';
 import { selectSentCount } from '../../../governance/announcements';
 import { defineCsvExport } from '../csv-export';
-import { selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
+import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime, selectUnitLabel } from './cells';
 
 const announcementExport = defineCsvExport({
   entryPath: 'Announcements/Announcements.csv',
@@ -45,4 +45,27 @@ const unreachedOwnershipExport = defineCsvExport({
   },
 });
 
-export const ANNOUNCEMENT_EXPORTS = [announcementExport, unreachedOwnershipExport];
+const attachmentExport = defineCsvExport({
+  entryPath: 'Announcements/Attachments.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('announcements', 'announcements.id', 'attachments.announcementId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['announcementId', 'title', 'name', ...FILE_COLUMNS])
+      .select(selectLocalDate('files.createdAt').as('createdOn'))
+      .orderBy('attachments.sequenceNumber'),
+  columns: {
+    Announcement: (row) => row.title,
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Announcements/Attachments',
+        title: `${row.createdOn} ${row.name}`,
+        file: row,
+      }),
+    'Announcement ID': (row) => row.announcementId,
+  },
+});
+
+export const ANNOUNCEMENT_EXPORTS = [announcementExport, attachmentExport, unreachedOwnershipExport];

@@ -16,6 +16,7 @@ const settingsExport = defineCsvExport({
   columns: {
     Name: (row) => row.name,
     'Mailing address': (row) => row.mailingAddress,
+    'Contact e-mail': (row) => row.contactEmail,
     'Time zone': (row) => row.timeZone,
     State: (row) => row.stateCode,
     'Type of association': (row) => row.associationType && ASSOCIATION_TYPE_LABELS[row.associationType],

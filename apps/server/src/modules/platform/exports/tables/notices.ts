@@ -1,8 +1,17 @@
-import { formatUnitName, MAILING_METHOD_LABELS } from '@hoa/contract';
+import { AUTOMATIC_AUTHOR_NAME, formatUnitName, MAILING_METHOD_LABELS } from '@hoa/contract';
+import { sql } from 'kysely';
 import { formatBoolean } from '../../../../csv';
 import { selectAuthorName } from '../../../people/auth';
+import { extendedDeadline, selectLetterAuthorName } from '../../letters';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, selectAuthorship, selectLocalTime, selectUnitLabel } from './cells';
+import {
+  FILE_COLUMNS,
+  formatEnumValue,
+  selectAuthorship,
+  selectLocalDate,
+  selectLocalTime,
+  selectUnitLabel,
+} from './cells';
 
 const noticeExport = defineCsvExport({
   entryPath: 'Notices/Notices.csv',
@@ -14,19 +23,30 @@ const noticeExport = defineCsvExport({
       .innerJoin('ownerships', 'ownerships.id', 'letters.ownershipId')
       .innerJoin('units', 'units.id', 'ownerships.unitId')
       .innerJoin('files', 'files.id', 'letters.fileId')
-      .select(['violationId', 'number', 'label', 'subject', 'cureBy', 'mailingAddress', 'needsMailing'])
+      .select(['violationId', 'number', 'label', 'title', 'subject', 'mailingAddress', 'isAutomatic'])
+      .select([
+        extendedDeadline.as('deadline'),
+        'deliveredOn',
+        'letters.openedOn',
+        'needsMailingFrom',
+        'isReplaced',
+      ])
       .select([...FILE_COLUMNS, ...selectAuthorship('letters')])
       .select(selectLocalTime('acknowledgedAt').as('acknowledgedTime'))
       .orderBy('number'),
   columns: {
     Notice: (row) => row.number,
     Unit: (row) => row.label,
-    Violation: (row) => row.subject,
-    'Fix by': (row) => row.cureBy,
+    Title: (row) => row.title,
+    About: (row) => row.subject,
+    Deadline: (row) => row.deadline,
     Issued: (row) => row.createdTime,
-    'Issued by': (row) => row.authorName,
+    'Issued by': (row) => (row.isAutomatic ? AUTOMATIC_AUTHOR_NAME : row.authorName),
     'Mailing address': (row) => row.mailingAddress,
-    'Needs mailing': (row) => formatBoolean(row.needsMailing),
+    'Needs mailing from': (row) => row.needsMailingFrom,
+    Replaced: (row) => formatBoolean(row.isReplaced),
+    Delivered: (row) => row.deliveredOn,
+    Opened: (row) => row.openedOn,
     Acknowledged: (row) => row.acknowledgedTime,
     File: (row, { addAttachment }) =>
       addAttachment({
@@ -40,15 +60,16 @@ const noticeExport = defineCsvExport({
 
 const mailingExport = defineCsvExport({
   entryPath: 'Notices/Mailings.csv',
-  table: 'letterMailings',
+  table: 'mailings',
   selectRows: (database) =>
     database
-      .selectFrom('letterMailings')
+      .selectFrom('mailings')
+      .innerJoin('letterMailings', 'letterMailings.mailingId', 'mailings.id')
       .innerJoin('letters', 'letters.id', 'letterMailings.letterId')
-      .select(['number', 'mailedOn', 'method', 'trackingNumber', selectUnitLabel('ownershipId')])
-      .select(selectAuthorName('letterMailings.createdBy').as('authorName'))
+      .select(['number', 'mailings.mailedOn', 'method', 'trackingNumber', selectUnitLabel('ownershipId')])
+      .select(selectAuthorName('mailings.createdBy').as('authorName'))
       .orderBy('number')
-      .orderBy('mailedOn'),
+      .orderBy('mailings.mailedOn'),
   columns: {
     Notice: (row) => row.number,
     Unit: (row) => row.unitLabel,
@@ -62,16 +83,16 @@ const mailingExport = defineCsvExport({
 
 const copyExport = defineCsvExport({
   entryPath: 'Notices/Copies to tenants.csv',
-  table: 'noticeCopies',
+  table: 'letterCopies',
   selectRows: (database) =>
     database
-      .selectFrom('noticeCopies')
-      .innerJoin('letters', 'letters.id', 'noticeCopies.noticeId')
-      .innerJoin('files', 'files.id', 'noticeCopies.fileId')
+      .selectFrom('letterCopies')
+      .innerJoin('letters', 'letters.id', 'letterCopies.letterId')
+      .innerJoin('files', 'files.id', 'letterCopies.fileId')
       .select(['number', 'tenantName', selectUnitLabel('ownershipId')])
-      .select([...FILE_COLUMNS, ...selectAuthorship('noticeCopies')])
+      .select([...FILE_COLUMNS, ...selectAuthorship('letterCopies')])
       .orderBy('number')
-      .orderBy('noticeCopies.createdAt'),
+      .orderBy('letterCopies.createdAt'),
   columns: {
     Notice: (row) => row.number,
     Unit: (row) => row.unitLabel,
@@ -94,7 +115,9 @@ const responseExport = defineCsvExport({
     database
       .selectFrom('letterResponses')
       .innerJoin('letters', 'letters.id', 'letterResponses.letterId')
-      .select(['number', 'text', selectUnitLabel('ownershipId'), ...selectAuthorship('letterResponses')])
+      .select(['number', 'text', 'isFromBoard', selectUnitLabel('ownershipId')])
+      .select(selectLetterAuthorName('letterResponses').as('authorName'))
+      .select(selectLocalTime('letterResponses.createdAt').as('createdTime'))
       .orderBy('letterResponses.sequenceNumber'),
   columns: {
     Notice: (row) => row.number,
@@ -102,7 +125,77 @@ const responseExport = defineCsvExport({
     When: (row) => row.createdTime,
     Who: (row) => row.authorName,
     Response: (row) => row.text,
+    'From the board': (row) => formatBoolean(row.isFromBoard),
   },
 });
 
-export const NOTICE_EXPORTS = [noticeExport, mailingExport, copyExport, responseExport];
+const historyExport = defineCsvExport({
+  entryPath: 'Notices/History.csv',
+  table: 'letterEvents',
+  selectRows: (database) =>
+    database
+      .selectFrom('letterEvents')
+      .innerJoin('letters', 'letters.id', 'letterEvents.letterId')
+      .select(['number', 'letterEvents.kind', 'detail', selectUnitLabel('ownershipId')])
+      .select(selectLetterAuthorName('letterEvents').as('authorName'))
+      .select(selectLocalTime('letterEvents.createdAt').as('createdTime'))
+      .orderBy('letterEvents.id'),
+  columns: {
+    Notice: (row) => row.number,
+    Unit: (row) => row.unitLabel,
+    When: (row) => row.createdTime,
+    Who: (row) => row.authorName,
+    Change: (row) => formatEnumValue(row.kind),
+    Details: (row) => row.detail,
+  },
+});
+
+/** A file that went with many letters is exported once. */
+const enclosureExport = defineCsvExport({
+  entryPath: 'Notices/Enclosures.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('letters', 'letters.id', 'attachments.letterId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['name', ...FILE_COLUMNS, selectLocalDate('files.createdAt').as('createdOn')])
+      .select(sql<string>`string_agg(number::text, '; ' order by number)`.as('numbers'))
+      .groupBy(['files.id', 'name'])
+      .orderBy(sql`min(number)`),
+  columns: {
+    Notices: (row) => row.numbers,
+    File: (row, { addAttachment }) =>
+      addAttachment({ directory: 'Notices/Enclosures', title: `${row.createdOn} ${row.name}`, file: row }),
+  },
+});
+
+const wordingExport = defineCsvExport({
+  entryPath: 'Notices/Wording.csv',
+  table: 'letterWordings',
+  selectRows: (database) =>
+    database
+      .selectFrom([
+        'letterWordings',
+        sql<{ key: string; value: string }>`jsonb_each_text(texts)`.as('passages'),
+      ])
+      .select(['kind', 'key', 'value'])
+      .where('matterId', 'is', null)
+      .orderBy('kind')
+      .orderBy('key'),
+  columns: {
+    Letter: (row) => formatEnumValue(row.kind),
+    Passage: (row) => formatEnumValue(row.key),
+    Wording: (row) => row.value,
+  },
+});
+
+export const NOTICE_EXPORTS = [
+  noticeExport,
+  mailingExport,
+  copyExport,
+  responseExport,
+  historyExport,
+  enclosureExport,
+  wordingExport,
+];

@@ -1,5 +1,6 @@
 import { RESIDENT_TYPE_LABELS } from '@hoa/contract';
 import { formatBoolean } from '../../../../csv';
+import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
 import { formatEnumValue, selectLocalTime } from './cells';
 
@@ -12,7 +13,8 @@ const residentExport = defineCsvExport({
       .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
       .innerJoin('units', 'units.id', 'ownerships.unitId')
       .selectAll('residents')
-      .select(['label', 'closedOn'])
+      .select(['label', 'closedOn', selectLocalTime('deliveryPreferenceSetAt').as('preferenceTime')])
+      .select(selectAuthorName('residents.deliveryPreferenceSetBy').as('preferenceAuthorName'))
       .orderBy('label')
       .orderBy('residents.sequenceNumber'),
   columns: {
@@ -25,6 +27,9 @@ const residentExport = defineCsvExport({
     'On the app': (row) => formatBoolean(row.membershipId !== null),
     'Former owner': (row) => formatBoolean(row.closedOn !== null && row.residentType === 'owner'),
     'Account ID': (row) => row.ownershipId,
+    'Prefers paper': (row) => formatBoolean(row.deliveryPreference === 'paper'),
+    'Preference set': (row) => row.preferenceTime,
+    'Preference set by': (row) => row.preferenceTime && row.preferenceAuthorName,
   },
 });
 

@@ -1,8 +1,16 @@
 import { formatNames, formatUnitName } from '@hoa/contract';
 import { selectOwnerNames } from '../../../people/communities';
-import { violationHistory } from '../../../property/violations';
+import { cureDate, violationHistory } from '../../../property/violations';
+import { selectLetterAuthorName } from '../../letters';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalDate, selectUnitLabel } from './cells';
+import {
+  FILE_COLUMNS,
+  formatEnumValue,
+  selectAuthorship,
+  selectLocalDate,
+  selectLocalTime,
+  selectUnitLabel,
+} from './cells';
 
 const violationExport = defineCsvExport({
   entryPath: 'Violations/Violations.csv',
@@ -12,7 +20,7 @@ const violationExport = defineCsvExport({
       .selectFrom('violations')
       .selectAll()
       .select([selectUnitLabel('ownershipId'), ...selectAuthorship('violations')])
-      .select(selectOwnerNames('violations.ownershipId').as('ownerNames'))
+      .select([selectOwnerNames('violations.ownershipId').as('ownerNames'), cureDate.as('cureDate')])
       .orderBy('sequenceNumber'),
   columns: {
     Unit: (row) => row.unitLabel,
@@ -20,7 +28,7 @@ const violationExport = defineCsvExport({
     Violation: (row) => row.category,
     Status: (row) => formatEnumValue(row.status),
     Observed: (row) => row.observedOn,
-    'Fix by': (row) => row.cureBy,
+    'Fix by': (row) => row.cureDate,
     Description: (row) => row.description,
     Bylaw: (row) => row.bylawRef,
     Rule: (row) => row.ruleText,
@@ -40,7 +48,8 @@ const violationEventExport = defineCsvExport({
       .selectFrom(violationHistory.as('violationEvents'))
       .innerJoin('violations', 'violations.id', 'violationEvents.violationId')
       .select(['violationId', 'category', 'kind', 'detail'])
-      .select([selectUnitLabel('ownershipId'), ...selectAuthorship('violationEvents')])
+      .select([selectUnitLabel('ownershipId'), selectLetterAuthorName('violationEvents').as('authorName')])
+      .select(selectLocalTime('violationEvents.createdAt').as('createdTime'))
       .orderBy('violationEvents.createdAt')
       .orderBy('violationEvents.id'),
   columns: {

@@ -15,21 +15,27 @@ import type { Database, Transaction } from '../../../../db/connection';
 import { isRepeatedCreate } from '../../../../db/idempotency';
 import { ConflictError, ValidationError } from '../../../../errors';
 import type { FileResponse } from '../../../../http/file-transfer';
-import { addPreviewHash, assertPreviewCurrent } from '../../../../previews';
+import { assertPreviewCurrent } from '../../../../previews';
 import { getCommunity } from '../../../people/communities';
 import { recordAuditEvent } from '../../../platform/audit-log';
 import {
   addressLetter,
+  buildLetterPreview,
   issueLetter,
-  listUnprintableLetterCharacters,
   openLetterPreview,
   type AddressedLetter,
   type LetterDraft,
 } from '../../../platform/letters';
 import { recordViolationEvent } from '../history';
 import { buildViolationPhoto } from '../photos';
-import { assertViolationOpen, getViolationRecord, lockViolation, type ViolationRecord } from '../record';
-import { addPdfUrl, getAccessibleNotice } from './lists';
+import {
+  assertViolationOpen,
+  getViolationRecord,
+  lockViolation,
+  saveViolationStatus,
+  type ViolationRecord,
+} from '../record';
+import { getAccessibleNotice } from './queries';
 import { buildNoticeSections } from './text';
 
 /** Everything that a notice would say if it were issued now. */
@@ -57,14 +63,15 @@ async function buildNoticeDraft(
   }
 
   const { mailingAddress: boardAddress } = await getCommunity(database, member.communityId);
-  const deadline = { label: 'Fix by', value: formatDate(cureBy, 'long') };
+  const deadline = { label: 'Fix by', date: cureBy };
   const draft: LetterDraft = {
     kind: 'violation_notice',
     ownershipId: violation.ownershipId,
     matterId: violation.id,
     title: 'Notice of violation',
     subject: category,
-    details: [{ label: 'Observed', value: formatDate(observedOn, 'long') }, deadline],
+    details: [{ label: 'Observed', value: formatDate(observedOn, 'long') }],
+    deadline,
     sections: buildNoticeSections(violation, { issuedOn, cureBy, boardAddress }),
     photos: violation.photos.map(({ fileId, path }) => ({ fileId, path })),
     email: {
@@ -74,26 +81,25 @@ async function buildNoticeDraft(
         'The board has sent you the attached letter. It explains what was observed, which rule applies and what to do.',
         'The notice is not a fine. The letter also says how to respond or request a hearing.',
       ],
-      details: [{ label: 'About', value: category }, deadline],
+      details: [
+        { label: 'About', value: category },
+        { label: deadline.label, value: formatDate(cureBy, 'long') },
+      ],
     },
   };
   return { violation, cureBy, letter: await addressLetter(database, member, draft) };
 }
 
-function buildNoticePreview({
-  violation,
-  cureBy,
-  letter,
-}: NoticeDraft): Omit<NoticePreview, 'unprintableCharacters'> {
+async function buildNoticePreview(
+  context: Context,
+  member: Member,
+  { violation, cureBy, letter }: NoticeDraft,
+): Promise<NoticePreview> {
   const { communityId, id: violationId, category, observedOn } = violation;
-  return addPreviewHash({
-    ...letter,
-    category,
-    observedOn,
-    cureBy,
-    photos: violation.photos.map((photo) => buildViolationPhoto(violation, photo.id)),
-    pdfUrl: buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path,
-  });
+  const pdfUrl = buildHttpRequest(endpoints.downloadNoticePreview, { communityId, violationId }).path;
+  const photos = violation.photos.map((photo) => buildViolationPhoto(violation, photo.id));
+  const preview = await buildLetterPreview(context, member, letter, { pdfUrl, photos });
+  return { ...preview, pdfUrl, category, observedOn, cureBy };
 }
 
 export async function getNoticePreview(
@@ -101,10 +107,8 @@ export async function getNoticePreview(
   member: Member,
   violationId: string,
 ): Promise<NoticePreview> {
-  const violation = await getViolationRecord(context.database, member.communityId, violationId);
-  const draft = await buildNoticeDraft(context.database, member, violation);
-  const unprintableCharacters = await listUnprintableLetterCharacters(context, member, draft.letter);
-  return { ...buildNoticePreview(draft), unprintableCharacters };
+  const violation = await getViolationRecord(context.database, member, violationId);
+  return buildNoticePreview(context, member, await buildNoticeDraft(context.database, member, violation));
 }
 
 export async function downloadNoticePreview(
@@ -112,7 +116,7 @@ export async function downloadNoticePreview(
   member: Member,
   violationId: string,
 ): Promise<FileResponse> {
-  const violation = await getViolationRecord(context.database, member.communityId, violationId);
+  const violation = await getViolationRecord(context.database, member, violationId);
   const { letter } = await buildNoticeDraft(context.database, member, violation);
   return openLetterPreview(context, member, letter);
 }
@@ -124,15 +128,12 @@ async function recordNotice(
   { id, number }: { id: string; number: number },
 ): Promise<void> {
   const { communityId, id: violationId, unitLabel, category, observedOn } = violation;
-  await transaction
-    .insertInto('notices')
-    .values({ id, communityId, violationId, observedOn, cureBy })
-    .execute();
-  await transaction
-    .updateTable('violations')
-    .set({ status: 'noticed' })
-    .where((builder) => builder.and({ id: violationId, status: 'draft' }))
-    .execute();
+  await transaction.insertInto('notices').values({ id, communityId, violationId, observedOn }).execute();
+  await saveViolationStatus(
+    transaction,
+    violationId,
+    violation.status === 'draft' ? 'noticed' : violation.status,
+  );
   const detail = `Notice ${number}, fix by ${formatDate(cureBy, 'medium')}`;
   await recordViolationEvent(transaction, member, { violationId, kind: 'noticed', detail });
   const summary = `Issued notice ${number} to ${formatUnitName(unitLabel)}: ${category}`;
@@ -150,14 +151,14 @@ export async function issueNotice(
     if (await isRepeatedCreate(transaction, member, 'letters', input.id)) {
       return id;
     }
-    const violation = await lockViolation(transaction, member.communityId, violationId);
+    const violation = await lockViolation(transaction, member, violationId);
     const draft = await buildNoticeDraft(transaction, member, violation);
-    assertPreviewCurrent(buildNoticePreview(draft), input.previewHash);
+    assertPreviewCurrent(await buildNoticePreview(context, member, draft), input.previewHash);
     const letter = await issueLetter(transaction, context, member, draft.letter, id);
     if (letter.isNew) {
       await recordNotice(transaction, member, draft, letter);
     }
     return letter.id;
   });
-  return addPdfUrl(await getAccessibleNotice(context.database, member, noticeId));
+  return getAccessibleNotice(context.database, member, noticeId);
 }

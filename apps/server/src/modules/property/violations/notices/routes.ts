@@ -1,10 +1,15 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../../http/route';
-import { createLetterResponse, recordLetterMailing } from '../../../platform/letters';
-import { sendNoticeCopy } from './copies';
-import { acknowledgeNotice, downloadNotice, downloadNoticePhoto, getNotice, markNoticeRead } from './detail';
+import {
+  acknowledgeLetter,
+  createLetterResponse,
+  createMailing,
+  markLetterRead,
+  openLetterPdf,
+  openLetterPhoto,
+} from '../../../platform/letters';
 import { downloadNoticePreview, getNoticePreview, issueNotice } from './issuing';
-import { listReceivedNotices } from './lists';
+import { getAccessibleNotice, getNotice, listReceivedNotices } from './queries';
 
 export const noticeRoutes: Route[] = [
   defineRoute(endpoints.getNoticePreview, (context, { member, params }) =>
@@ -22,25 +27,28 @@ export const noticeRoutes: Route[] = [
   defineRoute(endpoints.getNotice, ({ database }, { member, params }) =>
     getNotice(database, member, params.noticeId),
   ),
-  defineRoute(endpoints.downloadNotice, (context, { member, params }) =>
-    downloadNotice(context, member, params.noticeId),
+  defineRoute(endpoints.downloadNotice, async (context, { member, params }) =>
+    openLetterPdf(context, await getAccessibleNotice(context.database, member, params.noticeId)),
   ),
-  defineRoute(endpoints.downloadNoticePhoto, (context, { member, params, input }) =>
-    downloadNoticePhoto(context, member, params, input),
-  ),
-  defineRoute(endpoints.markNoticeRead, ({ database }, { member, params }) =>
-    markNoticeRead(database, member, params.noticeId),
-  ),
-  defineRoute(endpoints.acknowledgeNotice, ({ database }, { member, params }) =>
-    acknowledgeNotice(database, member, params.noticeId),
-  ),
-  defineRoute(endpoints.createNoticeResponse, (context, { member, params, input }) =>
-    createLetterResponse(context, member, params.noticeId, input),
-  ),
-  defineRoute(endpoints.sendNoticeCopy, (context, { member, params, input }) =>
-    sendNoticeCopy(context, member, params.noticeId, input.residentId),
-  ),
-  defineRoute(endpoints.recordNoticeMailing, ({ database }, { member, params, input }) =>
-    recordLetterMailing(database, member, params.noticeId, input),
-  ),
+  defineRoute(endpoints.downloadNoticePhoto, async (context, { member, params, input }) => {
+    const notice = await getAccessibleNotice(context.database, member, params.noticeId);
+    return openLetterPhoto(context, notice, params.photoId, input.size);
+  }),
+  defineRoute(endpoints.markNoticeRead, async ({ database }, { member, params }) => {
+    const { id } = await getAccessibleNotice(database, member, params.noticeId);
+    await markLetterRead(database, member, id);
+  }),
+  defineRoute(endpoints.acknowledgeNotice, async ({ database }, { member, params }) => {
+    const { id } = await getAccessibleNotice(database, member, params.noticeId);
+    await acknowledgeLetter(database, member, id);
+    return getAccessibleNotice(database, member, id);
+  }),
+  defineRoute(endpoints.createNoticeResponse, async (context, { member, params, input }) => {
+    const { id } = await getAccessibleNotice(context.database, member, params.noticeId);
+    return createLetterResponse(context, member, id, input);
+  }),
+  defineRoute(endpoints.recordNoticeMailing, async ({ database }, { member, params, input }) => {
+    const { id } = await getAccessibleNotice(database, member, params.noticeId);
+    return createMailing(database, member, { ...input, letterIds: [id] });
+  }),
 ];

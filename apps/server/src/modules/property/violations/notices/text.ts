@@ -3,7 +3,7 @@ import {
   formatDate,
   formatUnitName,
   type CalendarDate,
-  type NoticeContent,
+  type LetterSection,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import type { ViolationRecord } from '../record';
@@ -20,7 +20,7 @@ interface NoticeTerms {
 export function buildNoticeSections(
   violation: ViolationRecord,
   { issuedOn, cureBy, boardAddress }: NoticeTerms,
-): NoticeContent['sections'] {
+): LetterSection[] {
   const observedDate = formatDate(violation.observedOn, 'long');
   const hearingDate = formatDate(addCalendarDays(issuedOn, HEARING_REQUEST_DAYS), 'long');
   const board = compact(['the board', boardAddress.replace(/\s*\n\s*/g, ', ')]).join(' at ');
@@ -39,18 +39,13 @@ export function buildNoticeSections(
         `Please correct this by ${formatDate(cureBy, 'long')}, and tell the board once you have.`,
       ]).join('\n'),
     },
-    {
-      heading: 'What may follow',
-      text:
-        'This notice is not a fine. If the matter is not corrected by that date, the board may impose a fine ' +
-        "or take other steps that the association's governing documents allow.",
-    },
+    // The board's wording fills this section.
+    { heading: 'What may follow', text: '' },
     {
       heading: 'How to respond',
       text:
         `If you disagree or need more time, respond in the HOA Board app or write to ${board}. ` +
-        `You may request a hearing in the same way within ${HEARING_REQUEST_DAYS} days, by ${hearingDate}. ` +
-        'Active-duty service members may have additional rights, so tell the board if you are one.',
+        `You may request a hearing in the same way within ${HEARING_REQUEST_DAYS} days, by ${hearingDate}.`,
     },
   ];
 }

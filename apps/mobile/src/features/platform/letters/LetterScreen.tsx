@@ -1,0 +1,90 @@
+import { canManageCommunity, describeLetterOutcome, endpoints, type LetterDetail } from '@hoa/contract';
+import { useEffect, type ReactNode } from 'react';
+import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
+import { AttachmentList } from '../../../components/files/attachments';
+import { LetterKeyFacts, LetterText } from '../../../components/letters/LetterContent';
+import { LetterResponses } from '../../../components/letters/LetterResponses';
+import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../../navigation/stack';
+import { useIsOnline } from '../../../services';
+import { useMembership } from '../../../session/contexts';
+import { Footnote, useIsLargeText } from '../../../ui';
+import { LetterActions, LetterDeliverySection, LetterHistory } from './LetterBoardSections';
+import { LetterFooter } from './LetterFooter';
+import { LetterBanners, LetterPdfButtons, LetterTitle } from './LetterHeader';
+import { TenantCopies } from './TenantCopies';
+
+/** An owner's first visit is recorded even without an unread mark, since it proves delivery. */
+function useReadReceipt(letterId: string, letter: LetterDetail | undefined): void {
+  const isOnline = useIsOnline();
+  const markLetterRead = useEndpointMutation(endpoints.markLetterRead);
+  const needsReceipt =
+    letter !== undefined && (letter.isUnread || (letter.isRecipient && letter.openedOn === null));
+  useEffect(() => {
+    if (needsReceipt && isOnline) {
+      // After a failure the letter stays unread, and the next visit tries again.
+      markLetterRead({ letterId }).catch(() => undefined);
+    }
+  }, [isOnline, letterId, markLetterRead, needsReceipt]);
+}
+
+function isDeliveryPending({ recipients, tenants }: LetterDetail): boolean {
+  return [...recipients, ...tenants].some(({ emailStatus }) => emailStatus === 'sending');
+}
+
+function LetterSections({
+  letter,
+  onPoll,
+}: {
+  letter: LetterDetail;
+  onPoll: () => Promise<void>;
+}): ReactNode {
+  const isBoardView = canManageCommunity(useMembership());
+  const deadline = describeLetterOutcome(letter) === null ? letter.deadline : null;
+  return (
+    <>
+      <LetterTitle letter={letter} />
+      <LetterBanners letter={letter} />
+      <LetterKeyFacts
+        deadline={deadline}
+        details={letter.details}
+        isDelivered={letter.deliveredOn !== null}
+      />
+      <LetterPdfButtons letter={letter} />
+      {isBoardView && <LetterDeliverySection letter={letter} />}
+      <TenantCopies letter={letter} />
+      <LetterResponses responses={letter.responses} />
+      <LetterText letter={letter} />
+      <AttachmentList attachments={letter.attachments} />
+      {letter.authorName !== null && <Footnote>Issued by {letter.authorName} for the board.</Footnote>}
+      <LetterHistory events={letter.history} />
+      {isBoardView && <LetterActions letter={letter} />}
+      {isBoardView && isDeliveryPending(letter) && <DeliveryPoller onPoll={onPoll} />}
+    </>
+  );
+}
+
+export function LetterScreen({ route }: ScreenProps<'Letter'>): ReactNode {
+  const { letterId } = route.params;
+  const query = useEndpointQuery(endpoints.getLetter, { letterId });
+  const isLargeText = useIsLargeText();
+  useReadReceipt(letterId, query.data);
+  // With large text, a fixed footer would cover nearly half of the letter.
+  return (
+    <QueryScreen
+      query={query}
+      subject="this letter"
+      skeleton={<PhotoRecordSkeleton />}
+      renderFooter={(letter) => !isLargeText && !letter.isTenantCopy && <LetterFooter letter={letter} />}
+    >
+      {(letter) => (
+        <>
+          <LetterSections letter={letter} onPoll={query.refresh} />
+          {isLargeText && !letter.isTenantCopy && <LetterFooter letter={letter} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

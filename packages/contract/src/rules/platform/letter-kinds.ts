@@ -1,0 +1,94 @@
+import type { NotificationKind } from './notification-kinds';
+
+/** The comment on each kind names the record that a letter's `matterId` identifies. */
+export const LETTER_KINDS = [
+  'violation_notice', // violation
+  'reminder', // ownership, or dues charge before its late fee
+  'announcement', // announcement
+  'reply', // the board's reply
+] as const;
+export type LetterKind = (typeof LETTER_KINDS)[number];
+
+/**
+ * When a letter goes on paper. `when_needed` is when an owner prefers paper or nothing else reaches them.
+ * `on_request` is never, unless the draft names another rule. `certified` is always, by certified mail.
+ */
+export type PaperRule = 'on_request' | 'when_needed' | 'always' | 'certified';
+
+/** Text that the board can edit. It holds no date or amount: those come from the draft. */
+export interface LetterPassage {
+  /** In camelCase. Edits are stored under it. */
+  key: string;
+  heading: string;
+  text: string;
+}
+
+interface LetterPolicy {
+  label: string;
+  /** A formal letter can be acknowledged, and goes on paper when nobody opens it in time. */
+  isFormal: boolean;
+  paperRule: PaperRule;
+  /** Its row in `NOTIFICATION_POLICIES` decides who gets the push and the e-mail. */
+  notificationKind: NotificationKind;
+  /** False when Home already shows the matter, such as a balance. */
+  isShownOnHome: boolean;
+  passages: LetterPassage[];
+  /** The board's notification of a response then opens the violation, and not the letter. */
+  isAboutViolation?: true;
+  /** Sentences that an owner adds to a response with one tap. */
+  suggestedResponses?: string[];
+  canRequestHearing?: true;
+  canCopyToTenant?: true;
+}
+
+const NOTE_PASSAGE = { key: 'note', heading: 'A note from the board', text: '' };
+
+const FORMAL_DEFAULTS = {
+  isFormal: true,
+  paperRule: 'when_needed',
+  notificationKind: 'notice',
+  isShownOnHome: true,
+  passages: [NOTE_PASSAGE],
+} satisfies Partial<LetterPolicy>;
+
+const ROUTINE_DEFAULTS = {
+  isFormal: false,
+  paperRule: 'when_needed',
+  isShownOnHome: false,
+  passages: [NOTE_PASSAGE],
+} satisfies Partial<LetterPolicy>;
+
+export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
+  violation_notice: {
+    ...FORMAL_DEFAULTS,
+    label: 'Violation notice',
+    passages: [
+      {
+        key: 'consequences',
+        heading: 'What may follow',
+        text:
+          'This notice is not a fine. If the matter is not corrected by that date, the board may impose a fine ' +
+          "or take other steps that the association's governing documents allow.",
+      },
+      {
+        key: 'rights',
+        heading: 'How to respond',
+        text: 'Active-duty service members may have additional rights, so tell the board if you are one.',
+      },
+      NOTE_PASSAGE,
+    ],
+    isAboutViolation: true,
+    suggestedResponses: ["It's fixed.", 'I need more time.'],
+    canRequestHearing: true,
+    canCopyToTenant: true,
+  },
+  reminder: { ...ROUTINE_DEFAULTS, label: 'Payment reminder', notificationKind: 'reminder' },
+  announcement: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Announcement',
+    notificationKind: 'announcement',
+    paperRule: 'on_request',
+    passages: [],
+  },
+  reply: { ...ROUTINE_DEFAULTS, label: 'Reply', notificationKind: 'notice', passages: [] },
+};
