@@ -10,7 +10,7 @@ const SERVER_MODULE_LAYERS = [
   ['members', 'email-changes', 'payment-moves'],
   ['accounting-setup'],
   ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
-  ['dues', 'pay-links', 'join-requests'],
+  ['dues', 'bills', 'pay-links', 'join-requests'],
   ['autopay', 'processor-transactions'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
   ['billed-dues', 'shares'],

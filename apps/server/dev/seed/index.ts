@@ -4,6 +4,7 @@ import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
 import { seedAccounting } from './accounting';
 import { seedAnnouncements } from './announcements';
+import { seedBills } from './bills';
 import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
 import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, TENANT_EMAIL, type Demo } from './demo';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedUnitTransfers,
   seedAccounting,
   seedMeetings,
+  seedBills,
   seedDailyReports,
 ];
 

@@ -27,5 +27,7 @@ export interface EmailContent {
   action?: EmailLink;
   /** A plain link under the button of `action`. */
   secondaryAction?: EmailLink;
+  /** Smaller text under the actions. */
+  closingParagraphs?: string[];
   unsubscribe?: EmailLink;
 }

@@ -14,6 +14,7 @@ function renderTextPart(senderName: string, content: EmailContent): string {
     details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
     action && `${action.label}: ${action.url}`,
     secondaryAction && `${secondaryAction.label}: ${secondaryAction.url}`,
+    ...(content.closingParagraphs ?? []),
     `-- \n${senderName}`,
     unsubscribe && `${unsubscribe.label}: ${unsubscribe.url}`,
   ]

@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import { runDailyReportJob } from '../modules/governance/daily-reports';
 import { runAutopayJob } from '../modules/money/autopay';
+import { runBillJob } from '../modules/money/bills';
 import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
 import { runPaymentReconciliationJob } from '../modules/money/payments';
 import { runProcessorSyncJob } from '../modules/money/processor-transactions';
@@ -25,6 +26,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['autopay', runAutopayJob],
   ['processor-sync', runProcessorSyncJob],
   ['late-fees', runLateFeeJob],
+  ['bills', runBillJob],
   ['reminders', runReminderJob],
   ['request-closing', runRequestClosingJob],
   ['daily-reports', runDailyReportJob],

@@ -10,7 +10,7 @@ export interface PageView {
   html: string;
   statusCode?: number;
   /** Replaces the product's name. Such a page is opened once from a message, so it loads the small font. */
-  letterhead?: { communityName: string; unitName: string };
+  letterhead?: { communityName: string; unitName: string; contactUrl: string | null };
 }
 
 export interface MessagePage {

@@ -3,6 +3,7 @@ import { layOutCharts } from './charts';
 import { layOutAddress, layOutDetails, layOutHighlight } from './details';
 import type { Block, ListItem } from './letter';
 import { layOutPhotos } from './photos';
+import { layOutQrCode } from './qr-code';
 import { layOutTable } from './table';
 import type { Document } from './text';
 import { COLORS, PAGE, SPACING, TEXT_STYLES } from './theme';
@@ -62,6 +63,8 @@ export function layOutBlock(document: Document, block: Block): Box[] {
       return [layOutCharts(document, block.charts), createSpace(SPACING.medium)];
     case 'pageBreak':
       return [{ height: 0, startsPage: true }];
+    case 'qrCode':
+      return [...layOutQrCode(document, block), createSpace(SPACING.medium)];
     case 'table':
       return layOutTable(document, block);
     case 'photos':

@@ -5,7 +5,7 @@ import type { findUnprintableCharacters } from './unprintable-characters';
 // Only worker threads load pdfkit and the fonts, so this file imports only types from the files that use them.
 
 export { concatenatePdfs, type RepeatedPdf, type UploadedPdf } from './concatenation';
-export type { Block, Chart, Detail, Letter, TableColumn, TableRow } from './letter';
+export type { Block, Chart, Detail, Letter, QrCodeBlock, TableColumn, TableRow } from './letter';
 
 export const PDF_CONTENT_TYPE = 'application/pdf';
 

@@ -52,6 +52,13 @@ export interface PhotosBlock {
   photos: { jpeg: Buffer; caption: string }[];
 }
 
+/** A QR code of `url`, with `sections` beside it. */
+export interface QrCodeBlock {
+  type: 'qrCode';
+  url: string;
+  sections: { heading: string; text: string }[];
+}
+
 /** All text is plain. It wraps, keeps its line breaks and continues on the next page. */
 export type Block =
   | { type: 'title'; text: string; subtitle?: string }
@@ -67,6 +74,7 @@ export type Block =
   /** Charts of equal width, side by side. */
   | { type: 'charts'; charts: Chart[] }
   | { type: 'pageBreak' }
+  | QrCodeBlock
   | TableBlock
   | PhotosBlock;
 

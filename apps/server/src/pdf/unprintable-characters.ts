@@ -23,6 +23,8 @@ function listBlockTexts(block: Block): string[] {
     case 'details':
     case 'highlight':
       return listDetailTexts(block.details);
+    case 'qrCode':
+      return block.sections.flatMap(({ heading, text }) => [heading, text]);
     case 'table':
       return [
         ...block.columns.map(({ label }) => label),

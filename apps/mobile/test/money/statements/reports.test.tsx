@@ -51,8 +51,9 @@ describe('Reports', () => {
     ];
     device.server.setResponse(
       endpoints.getAgingReport,
-      buildPage([account], { totals: { ...AMOUNTS, owingAccountCount: 1 } }),
+      buildPage([account], { totals: { ...AMOUNTS, owingAccountCount: 3 } }),
     );
+    device.server.setResponse(endpoints.countPaperStatements, { statementCount: 1 });
     device.server.setResponse(endpoints.getPaymentReport, buildPage([payment], { methodTotals }));
     await launchApp(device, 'Reports');
     await flushPendingWork();
@@ -77,6 +78,16 @@ describe('Reports', () => {
       uri: expect.stringMatching(/\/statements\/pdf$/),
       name: 'Statements 2027-03-10.pdf',
     });
+  });
+
+  test('opens the statements of paper owners alone', async () => {
+    const { services } = await openReports();
+
+    await pressButtonAndFlush(/^Print for paper owners only/);
+
+    expect(services.fileTransfer.previewFile).toHaveBeenCalledWith(
+      expect.objectContaining({ uri: expect.stringContaining('isPaperOnly=true') }),
+    );
   });
 
   test('totals the payments of every method', async () => {

@@ -139,7 +139,8 @@ export const moneyExpectations = {
 
   getStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
   downloadStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
-  downloadOwingStatements: allowCallers(BOARD),
+  countPaperStatements: allowCallers(BOARD),
+  downloadOwingStatements: allowCallers(BOARD, () => ({ isPaperOnly: false })),
   getAgingReport: allowCallers(BOARD),
   downloadAgingReport: allowCallers(BOARD),
   getPaymentReport: allowCallers(BOARD, buildDateRange),

@@ -99,13 +99,14 @@ test("reminds the seller, not the buyer, of the seller's debt", async () => {
   expect(await getRemindedAddresses(server)).toEqual(['dana@example.com']);
 });
 
-test('does not tell a seller to pay in the app', async () => {
+test('gives a seller a pay link, and does not send them to the app', async () => {
   const { server, community, unit } = await createOverdueSeller();
 
   await community.board.call(endpoints.remindUnit, { unitId: unit.id, ownershipId: unit.ownershipId });
 
   const [email] = await getReminderEmails(server);
-  expect(email.text).not.toContain('HOA Board app');
+  expect(email.text).toContain('/pay/');
+  expect(email.text).not.toContain('HOA Board');
 });
 
 test('refuses to remind a unit that has nothing overdue', async () => {

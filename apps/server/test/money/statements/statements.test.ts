@@ -88,7 +88,7 @@ describe('PDF', () => {
     const unit = await createTestUnit();
     await createCharge(unit);
 
-    expect((await getStatementText(unit, { endDate })).includes('How to pay')).toBe(isPaymentRequested);
+    expect((await getStatementText(unit, { endDate })).includes('To pay by check')).toBe(isPaymentRequested);
   });
 
   test('does not ask now for a charge that is due later', async () => {

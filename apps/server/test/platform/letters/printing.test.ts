@@ -1,17 +1,17 @@
 import { endpoints } from '@hoa/contract';
-import { getDocumentProxy } from 'unpdf';
 import { describe, expect, test } from 'vitest';
 import { createLetter } from '../../../dev/letter-factories';
+import {
+  getClearance,
+  getWindowBounds,
+  isOverlapping,
+  joinText,
+  listTextBoxes,
+  MAX_SHIFT,
+  REQUIRED_CLEARANCE,
+} from '../../support/envelope';
 import { extractPdfPages } from '../../support/pdf';
 import { createCommunityWithOwner, createPaperUnit, mailLetters } from './support';
-
-const POINTS_PER_INCH = 72;
-const PAGE_HEIGHT = 11;
-/** A #10 window envelope and a letter page folded in thirds, in inches. */
-const WINDOW = { left: 7 / 8, bottom: 1 / 2, width: 4.5, height: 9 / 8 };
-const FOLDED_HEIGHT = PAGE_HEIGHT / 3;
-const MAX_SHIFT = { right: 9.5 - 8.5, up: 4.125 - FOLDED_HEIGHT };
-const REQUIRED_CLEARANCE = 1 / 8;
 
 const TWO_PAGE_SECTIONS = [{ heading: '', text: 'No glass at the pool.\n'.repeat(40) }];
 
@@ -23,52 +23,6 @@ async function printLetters(board, input) {
 async function listPageNames(board, input) {
   const pages = await extractPdfPages(await printLetters(board, input));
   return pages.map((text) => /(Letter \d+|Proxy form) · Unit/.exec(text)?.[1] ?? null);
-}
-
-/** Returns the text of the first page with its bounds, in inches from the top left. */
-async function listTextBoxes(bytes) {
-  const page = await (await getDocumentProxy(new Uint8Array(bytes))).getPage(1);
-  const { items } = await page.getTextContent();
-  return items
-    .filter(({ str }) => str.trim() !== '')
-    .map(({ str: text, transform, width, height }) => {
-      const left = transform[4] / POINTS_PER_INCH;
-      const baseline = PAGE_HEIGHT - transform[5] / POINTS_PER_INCH;
-      const fontSize = height / POINTS_PER_INCH;
-      return {
-        text,
-        left,
-        right: left + width / POINTS_PER_INCH,
-        top: baseline - 0.8 * fontSize,
-        bottom: baseline + 0.25 * fontSize,
-      };
-    });
-}
-
-/** Returns the part of the page behind the window, after the page has slid by `shift` from the bottom left corner. */
-function getWindowBounds(shift) {
-  const left = WINDOW.left - shift.right;
-  const bottom = FOLDED_HEIGHT - WINDOW.bottom + shift.up;
-  return { left, right: left + WINDOW.width, top: bottom - WINDOW.height, bottom };
-}
-
-function getClearance(box, bounds) {
-  return Math.min(
-    box.left - bounds.left,
-    bounds.right - box.right,
-    box.top - bounds.top,
-    bounds.bottom - box.bottom,
-  );
-}
-
-function isOverlapping(box, bounds) {
-  return (
-    box.left < bounds.right && box.right > bounds.left && box.top < bounds.bottom && box.bottom > bounds.top
-  );
-}
-
-function joinText(boxes) {
-  return boxes.map(({ text }) => text).join(' ');
 }
 
 describe.each([

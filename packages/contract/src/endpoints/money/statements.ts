@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
-import { calendarDateField, idField } from '../../fields';
+import { calendarDateField, idField, queryBooleanField } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { PAYMENT_METHODS } from '../../rules/money/ledger-entries';
 import { AGING_BUCKET_NAMES } from '../../rules/money/reports';
@@ -106,10 +106,18 @@ export const statementEndpoints = defineEndpoints({
     request: statementRequestSchema,
     response: 'file',
   },
+  countPaperStatements: {
+    method: 'GET',
+    url: '/communities/:communityId/statements/paper-count',
+    access: 'board',
+    response: v.object({ statementCount: v.number() }),
+  },
   downloadOwingStatements: {
     method: 'GET',
     url: '/communities/:communityId/statements/pdf',
     access: 'board',
+    /** With `isPaperOnly`, only for the owners who get their bills on paper. */
+    request: v.object({ isPaperOnly: v.optional(queryBooleanField) }),
     response: 'file',
   },
   getAgingReport: {

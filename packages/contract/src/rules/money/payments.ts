@@ -1,7 +1,9 @@
 import type { LedgerEntry, PayableCharge } from '../../endpoints/money/ledger';
 import type { Checkout, ProcessorAccountState } from '../../endpoints/money/payments/online-payments';
+import type { Community } from '../../endpoints/people/communities';
 import { formatCents, sumCents } from '../amounts';
 import { LIMITS } from '../limits';
+import { normalizeText } from '../text-matching';
 
 export const MIN_ONLINE_PAYMENT_CENTS = 100;
 export const PAYMENT_PENDING_MESSAGE = 'Payment pending';
@@ -9,6 +11,34 @@ export const STRIPE_DASHBOARD_URL = 'https://dashboard.stripe.com';
 
 export const ONLINE_PAYMENT_METHODS = ['card', 'bank'] as const;
 export type OnlinePaymentMethod = (typeof ONLINE_PAYMENT_METHODS)[number];
+
+const ZIP_CODE_PATTERN = /\b[A-Z]{2},? \d{5}\b/;
+
+export interface CheckInstructions {
+  text: string;
+  /** Empty when the association has none, or `text` names an address, which may be another. */
+  mailingAddress: string;
+}
+
+export function getCheckInstructions(
+  {
+    name,
+    checkInstructions,
+    mailingAddress,
+  }: Pick<Community, 'name' | 'checkInstructions' | 'mailingAddress'>,
+  unitLabel: string,
+): CheckInstructions {
+  if (checkInstructions === '') {
+    const destination = mailingAddress === '' ? 'ask your board where to send it.' : 'mail it to:';
+    return { text: `Make it out to ${name}, write ${unitLabel} on it, and ${destination}`, mailingAddress };
+  }
+  const [streetLine = ''] = mailingAddress.split(/[\n,]/);
+  const hasAddress = normalizeText(checkInstructions).includes(normalizeText(streetLine));
+  return {
+    text: checkInstructions,
+    mailingAddress: hasAddress || ZIP_CODE_PATTERN.test(checkInstructions) ? '' : mailingAddress,
+  };
+}
 
 /** Returns those of the board's `paymentMethods` that the processor has approved. */
 export function listOfferedMethods({

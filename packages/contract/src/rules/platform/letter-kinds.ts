@@ -3,6 +3,7 @@ import type { NotificationKind } from './notification-kinds';
 /** The comment on each kind names the record that a letter's `matterId` identifies. */
 export const LETTER_KINDS = [
   'violation_notice', // violation
+  'bill', // ownership
   'reminder', // ownership, or dues charge before its late fee
   'announcement', // announcement
   'reply', // the board's reply
@@ -37,6 +38,8 @@ interface LetterPolicy {
   isAboutViolation?: true;
   /** Sentences that an owner adds to a response with one tap. */
   suggestedResponses?: string[];
+  /** Its PDF has the pay link as a QR code. It is rendered when it is opened or printed, so that the link works. */
+  hasPayLink?: true;
   canRequestHearing?: true;
   canCopyToTenant?: true;
 }
@@ -82,7 +85,13 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     canRequestHearing: true,
     canCopyToTenant: true,
   },
-  reminder: { ...ROUTINE_DEFAULTS, label: 'Payment reminder', notificationKind: 'reminder' },
+  bill: { ...ROUTINE_DEFAULTS, label: 'Bill', notificationKind: 'dues', hasPayLink: true },
+  reminder: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Payment reminder',
+    notificationKind: 'reminder',
+    hasPayLink: true,
+  },
   announcement: {
     ...ROUTINE_DEFAULTS,
     label: 'Announcement',

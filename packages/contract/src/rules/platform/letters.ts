@@ -82,6 +82,8 @@ export const letterSectionSchema = v.object({
   text: v.string(),
   quote: v.optional(v.string()),
   table: v.optional(letterTableSchema),
+  /** On paper, the heading and text stand beside the pay link's QR code. */
+  isBesidePayLink: v.optional(v.boolean()),
 });
 export type LetterSection = v.InferOutput<typeof letterSectionSchema>;
 

@@ -17,7 +17,7 @@ import { UnitRow } from '../../../components/units/UnitRow';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState } from '../../../ui';
 import { AgingSummary, formatBucketLabel } from './AgingSummary';
-import { OwingStatementsRow } from './OwingStatementsRow';
+import { OwingStatementRows } from './OwingStatementRows';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ShareCsvButton } from './ShareCsvButton';
 
@@ -75,7 +75,7 @@ export function AgingReport({ header }: { header: ReactNode }): ReactNode {
       renderSummary={({ totals }) => (
         <>
           {hasAccounts && <AgingSummary totals={totals} />}
-          {totals.owingAccountCount > 0 && <OwingStatementsRow accountCount={totals.owingAccountCount} />}
+          {totals.owingAccountCount > 0 && <OwingStatementRows owingCount={totals.owingAccountCount} />}
         </>
       )}
       getSectionTitle={getSectionTitle}

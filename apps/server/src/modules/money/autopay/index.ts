@@ -7,5 +7,6 @@ export {
   selectIsAutopayEnrolled,
 } from './enrollments';
 export { restartGraceOfDelayedDebits } from './exceptions';
-export { getAutopayForecast } from './overview';
+export { type Debit } from './debit-plan';
+export { getAutopayForecast, listPlannedDebits } from './overview';
 export { checkSavedMethod } from './saved-methods';

@@ -11,13 +11,14 @@ import {
 import type { NotNull } from 'kysely';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
 import type { AutopayStatus } from '../../../db/schema';
 import { selectAuthorName } from '../../people/auth';
 import { getOwnership } from '../../people/communities';
 import { acceptsOnlinePayments } from '../payments';
 import { buildConsentAnnouncement } from './announcements';
-import { planDebits, sumScheduledCents, type DebitState } from './debit-plan';
-import { findEnrollment, getLedgerState } from './debit-states';
+import { planDebits, sumScheduledCents, type Debit, type DebitState } from './debit-plan';
+import { findEnrollment, getLedgerState, selectEnrollments } from './debit-states';
 import { isActiveEnrollment } from './enrollments';
 
 type AutopayForecast = Pick<OwnBalance, 'nextDebit' | 'scheduledDebitCents'>;
@@ -86,4 +87,16 @@ export async function getAutopayForecast(
   }
   const plan = planDebits(enrollment, today);
   return { nextDebit: plan.debits[0] ?? null, scheduledDebitCents: sumScheduledCents(plan) };
+}
+
+/** Returns what autopay is going to take from each of `ownershipIds` that has it, by ownership. */
+export async function listPlannedDebits(
+  database: Database,
+  ownershipIds: string[],
+  today: CalendarDate,
+): Promise<Map<string, Debit[]>> {
+  const enrollments = await selectEnrollments(database).where(isAnyOf('ownershipId', ownershipIds)).execute();
+  return new Map(
+    enrollments.map((enrollment) => [enrollment.ownershipId, planDebits(enrollment, today).debits]),
+  );
 }

@@ -9,9 +9,9 @@ export {
   findBilledPeriod,
   findUnpostedBill,
   insertBills,
+  listBilledChargeIds,
   listEarlyPostedDues,
   listPendingBills,
-  listSentBillIds,
   selectPendingBill,
   type PendingBill,
 } from './queries';

@@ -87,13 +87,14 @@ export function findBilledPeriod(
     .executeTakeFirst();
 }
 
-/** Returns those of `chargeIds` that a bill has announced. */
-export async function listSentBillIds(database: Database, chargeIds: string[]): Promise<string[]> {
+/** Returns those of `chargeIds` that need no notification: their bill was sent, or credit still covers them. */
+export async function listBilledChargeIds(database: Database, chargeIds: string[]): Promise<string[]> {
   const rows = await database
     .selectFrom('bills')
-    .select('id')
-    .where(isAnyOf('id', chargeIds))
-    .where('isSent', '=', true)
+    .innerJoin('ledgerEntries', 'ledgerEntries.id', 'bills.id')
+    .select('bills.id')
+    .where(isAnyOf('bills.id', chargeIds))
+    .where((builder) => builder.or({ isSent: true, outstandingCents: 0 }))
     .execute();
   return rows.map((row) => row.id);
 }

@@ -8,6 +8,7 @@ import {
   type BillingPeriod,
   type CalendarDate,
 } from '@hoa/contract';
+import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
@@ -24,6 +25,7 @@ import {
   type Ownership,
 } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { listBilledChargeIds } from '../billed-dues';
 import { allocateOpenCredits, notifyOfCharges, selectCreditForDueCharges, type NewCharge } from '../ledger';
 import { postDuesRun } from './posting';
 
@@ -75,12 +77,9 @@ export async function postScheduledDues(
     if (charges.length > 0) {
       const summary = describeDuesRun(getBillingPeriod(community, dueDate), charges);
       await recordAuditEvent(transaction, actor, 'money', summary);
-      await notifyOfCharges(
-        transaction,
-        jobQueue,
-        actor,
-        charges.map((charge) => charge.id),
-      );
+      const chargeIds = charges.map((charge) => charge.id);
+      const billedIds = await listBilledChargeIds(transaction, chargeIds);
+      await notifyOfCharges(transaction, jobQueue, actor, difference(chargeIds, billedIds));
     }
     dueDate = getFollowingDueDate(community, dueDate);
   }

@@ -3,6 +3,7 @@ import {
   formatRecentDate,
   getAmountDue,
   getAppLinkPath,
+  getCheckInstructions,
   getMaxPaymentCents,
   isBelowOnlineMinimum,
   joinDetails,
@@ -11,6 +12,7 @@ import {
   sumOutstandingCents,
   type AmountDue,
   type CalendarDate,
+  type CheckInstructions,
   type PayableLedger,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
@@ -49,7 +51,7 @@ interface PayPage extends Summary {
   /** Absent when nothing can be paid online. */
   form?: PayForm;
   /** Absent when nothing is owed. */
-  check?: { instructions: string; payeeName: string; unitLabel: string; mailingAddress: string };
+  check?: CheckInstructions;
   appPath: string;
   appUses: string;
 }
@@ -133,11 +135,11 @@ export function renderResultPage(link: Link, { status, amountCents }: HostedPaym
 }
 
 export async function renderPayPage(context: Context, link: Link, refusal?: Refusal): Promise<PageView> {
-  const { actor, ownershipId, communityName: payeeName, unitLabel } = link;
-  const { processingCents, ...checkDetails } = await context.database
+  const { actor, ownershipId, unitLabel } = link;
+  const { processingCents, ...community } = await context.database
     .selectFrom('ownerships')
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select(['checkInstructions as instructions', 'mailingAddress'])
+    .select(['name', 'checkInstructions', 'mailingAddress'])
     .select(selectProcessingPaymentCents('ownerships.id').as('processingCents'))
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
@@ -157,7 +159,7 @@ export async function renderPayPage(context: Context, link: Link, refusal?: Refu
     return renderPage(link, { ...sharedFields, heading: 'Amount due', amount: formatCents(0), notes });
   }
   const summary = summarizeAmountDue(ledger, amountDue, actor.today);
-  const page = { ...sharedFields, ...summary, check: { ...checkDetails, payeeName, unitLabel } };
+  const page = { ...sharedFields, ...summary, check: getCheckInstructions(community, unitLabel) };
   if (!isOnline) {
     return renderPage(link, page);
   }

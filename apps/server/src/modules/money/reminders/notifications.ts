@@ -56,14 +56,13 @@ export async function getPayee(context: Context, communityId: string): Promise<P
 
 function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): string[] {
   return compact([
-    canPayOnline && 'You can pay by card or bank account in the HOA Board app.',
+    canPayOnline && 'You can pay online with the link below, and need no account.',
     checkInstructions !== '' && `To pay by check:\n${checkInstructions}`,
   ]);
 }
 
 export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): Reminder {
   const unitName = formatUnitName(reminder.unitLabel);
-  const canPayOnline = payee.canPayOnline && !reminder.isFormerOwner;
   return {
     id: reminder.notificationId,
     communityId: payee.communityId,
@@ -79,7 +78,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
       highlightTone: 'warning',
       paragraphs: [
         'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
-        ...listPaymentInstructions({ ...payee, canPayOnline }),
+        ...listPaymentInstructions(payee),
         ALREADY_PAID_TEXT,
       ],
       details: [

@@ -4,7 +4,7 @@ import { getAgingReport } from './aging-report';
 import { getPaymentReport } from './payment-report';
 import { createAgingCsv, createPaymentCsv } from './report-files';
 import { createOwingStatementsPdf, createStatementPdf } from './statement-files';
-import { getStatement } from './statements';
+import { getStatement, listOwingOwnershipIds } from './statements';
 
 export const statementRoutes: Route[] = [
   defineRoute(endpoints.getStatement, ({ database }, { member, params, input }) =>
@@ -13,8 +13,11 @@ export const statementRoutes: Route[] = [
   defineRoute(endpoints.downloadStatement, (context, { member, params, input }) =>
     createStatementPdf(context, member, params.unitId, input),
   ),
-  defineRoute(endpoints.downloadOwingStatements, (context, { member }) =>
-    createOwingStatementsPdf(context, member),
+  defineRoute(endpoints.countPaperStatements, async ({ database }, { member }) => ({
+    statementCount: (await listOwingOwnershipIds(database, member, { isPaperOnly: true })).length,
+  })),
+  defineRoute(endpoints.downloadOwingStatements, (context, { member, input }) =>
+    createOwingStatementsPdf(context, member, input),
   ),
   defineRoute(endpoints.getAgingReport, ({ database }, { member, input }) =>
     getAgingReport(database, member, input),

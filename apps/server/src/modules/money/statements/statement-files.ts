@@ -2,10 +2,17 @@ import { buildFileName, getStatementTitle, type StatementRequest } from '@hoa/co
 import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
-import { concatenatePdfs, PDF_CONTENT_TYPE, renderPdf } from '../../../pdf';
+import { concatenatePdfs, PDF_CONTENT_TYPE, renderPdf, type Letter } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
+import { createPayLinkBlock } from '../../platform/links';
 import { buildStatementLetter } from './statement-letter';
-import { getStatement, listOwingBatches, listOwingStatements, type PrintableStatement } from './statements';
+import {
+  getStatement,
+  listOwingBatches,
+  listOwingStatements,
+  type OwingFilter,
+  type PrintableStatement,
+} from './statements';
 
 async function renderStatements(
   context: Context,
@@ -14,9 +21,11 @@ async function renderStatements(
   statements: PrintableStatement[],
 ): Promise<Buffer> {
   const community = await getCommunity(context.database, member.communityId);
-  const letters = await Promise.all(
-    statements.map((statement) => buildStatementLetter(statement, community, member.today)),
-  );
+  const letters: Letter[] = [];
+  for (const statement of statements) {
+    const payLink = await createPayLinkBlock(context, statement.ownershipId);
+    letters.push(await buildStatementLetter(statement, community, member.today, payLink));
+  }
   return renderPdf(context, member, { title, createdAt: member.now, letters });
 }
 
@@ -33,10 +42,15 @@ export async function createStatementPdf(
 }
 
 /** Reads and prints one batch at a time, as fast as the client downloads. */
-export async function createOwingStatementsPdf(context: Context, member: Member): Promise<FileResponse> {
-  const batches = await listOwingBatches(context.database, member);
+export async function createOwingStatementsPdf(
+  context: Context,
+  member: Member,
+  filter: OwingFilter,
+): Promise<FileResponse> {
+  const batches = await listOwingBatches(context.database, member, filter);
   if (batches.length === 0) {
-    throw new ConflictError('nothing_owed', 'Nobody owes anything, so there are no statements to print.');
+    const subject = filter.isPaperOnly ? 'Nobody who gets paper' : 'Nobody';
+    throw new ConflictError('nothing_owed', `${subject} owes anything, so there are no statements to print.`);
   }
   const title = `Statements ${member.today}`;
 

@@ -7,6 +7,7 @@ import {
   formatPaymentMethod,
   formatRecentDate,
   formatUnitName,
+  getCheckInstructions,
   joinDetails,
   type CalendarDate,
   type Community,
@@ -15,7 +16,7 @@ import {
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import { mapInSlices } from '../../../concurrency/slices';
-import type { Block, Detail, Letter, TableColumn } from '../../../pdf';
+import type { Block, Detail, Letter, QrCodeBlock, TableColumn } from '../../../pdf';
 import type { PrintableStatement } from './statements';
 
 const COLUMNS: TableColumn[] = [
@@ -117,20 +118,24 @@ export function describeBalance({
   return `${dueText}${upcomingText}. If you've already paid, thank you.`;
 }
 
-function buildPaymentInstructions(statement: PrintableStatement, community: Community): Block[] {
+function buildPaymentInstructions(
+  statement: PrintableStatement,
+  community: Community,
+  payLink?: QrCodeBlock,
+): Block[] {
   const summary: Block = { type: 'paragraph', style: 'strong', text: describeBalance(statement) };
   if (statement.closingBalanceCents <= 0) {
     return [summary];
   }
-  const checkInstructions =
-    community.checkInstructions || `Make it payable to ${community.name}, with your unit on the memo line.`;
-  const appDetails =
-    statement.closedOn === null ? [{ label: 'In the app', value: 'Open HOA Board and tap Pay.' }] : [];
-  return [
-    summary,
-    { type: 'heading', text: 'How to pay' },
-    { type: 'details', details: [{ label: 'By check', value: checkInstructions }, ...appDetails] },
-  ];
+  const { text, mailingAddress } = getCheckInstructions(community, statement.unitLabel);
+  const checkSection = { heading: 'To pay by check', text: compact([text, mailingAddress]).join('\n') };
+  return payLink === undefined
+    ? [
+        summary,
+        { type: 'heading', text: checkSection.heading },
+        { type: 'paragraph', text: checkSection.text },
+      ]
+    : [summary, { ...payLink, sections: [...payLink.sections, checkSection] }];
 }
 
 /** Only a statement that reaches `today` asks for payment, since an earlier balance may have been paid. */
@@ -138,6 +143,7 @@ export async function buildStatementLetter(
   statement: PrintableStatement,
   community: Community,
   today: CalendarDate,
+  payLink?: QrCodeBlock,
 ): Promise<Letter> {
   const { closedOn } = statement;
   const unitName = formatUnitName(statement.unitLabel);
@@ -162,7 +168,7 @@ export async function buildStatementLetter(
       },
       { type: 'title', text: title, subtitle: formatDateRange(statement) },
       ...buildSummary(statement),
-      ...(isCurrent ? buildPaymentInstructions(statement, community) : []),
+      ...(isCurrent ? buildPaymentInstructions(statement, community, payLink) : []),
       { type: 'heading', text: 'Activity' },
       await buildActivityTable(statement),
     ],

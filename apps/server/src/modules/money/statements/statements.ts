@@ -1,10 +1,12 @@
-import type {
-  CalendarDate,
-  Resident,
-  ReversalType,
-  Statement,
-  StatementLine,
-  StatementRequest,
+import {
+  endpoints,
+  type CalendarDate,
+  type EndpointRequest,
+  type Resident,
+  type ReversalType,
+  type Statement,
+  type StatementLine,
+  type StatementRequest,
 } from '@hoa/contract';
 import { partition, sumBy } from 'es-toolkit';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
@@ -15,7 +17,7 @@ import { isAnyOf } from '../../../db/expressions';
 import { parseJsonLines, selectJsonLines } from '../../../db/json-lines';
 import type { DB } from '../../../db/schema';
 import { getOwnership, selectResidents } from '../../people/communities';
-import { selectMailingAddress } from '../../platform/letters';
+import { listPaperAddressees, selectMailingAddress } from '../../platform/letters';
 import {
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
@@ -30,7 +32,10 @@ const BATCH_ROW_COUNT = 1000;
 /** The rest of a statement takes as long to print as this many entries. */
 const FIXED_ROW_COUNT = 15;
 
+export type OwingFilter = EndpointRequest<typeof endpoints.downloadOwingStatements>;
+
 export interface PrintableStatement extends Statement {
+  ownershipId: string;
   mailingAddress: string | null;
   /** The unpaid part of the charges that are not due yet. */
   upcomingCents: number;
@@ -39,6 +44,7 @@ export interface PrintableStatement extends Statement {
 type ActivityEntry = Parameters<typeof toLedgerEntry>[0] & { balanceChangeCents: number };
 
 interface LedgerActivity {
+  ownershipId: string;
   unitLabel: string;
   mailingAddress: string | null;
   closedOn: CalendarDate | null;
@@ -74,6 +80,7 @@ function selectLedgerActivity(
   return database
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
+    .select('ownerships.id as ownershipId')
     .select(['label as unitLabel', 'closedOn', selectMailingAddress().as('mailingAddress')])
     .select([
       selectResidents('ownerships.id').as('residents'),
@@ -147,21 +154,36 @@ const firstUnpaidMonth = sql<CalendarDate>`(
   where ownership_id = ownerships.id and ${hasOutstandingAmount}
 )`;
 
+export async function listOwingOwnershipIds(
+  database: Database,
+  member: Member,
+  { isPaperOnly }: OwingFilter,
+): Promise<string[]> {
+  const balances = await selectOwnershipBalances(database, member).execute();
+  const owingIds = balances
+    .filter(({ balanceCents }) => balanceCents > 0)
+    .map(({ ownershipId }) => ownershipId);
+  if (!isPaperOnly) {
+    return owingIds;
+  }
+  const addressees = await listPaperAddressees(database, member.communityId, 'bill', owingIds);
+  return addressees.map(({ ownershipId }) => ownershipId);
+}
+
 /** Returns the ids of the ownerships that owe, in the order of their units, in batches of similar printing time. */
-export async function listOwingBatches(database: Database, member: Member): Promise<string[][]> {
+export async function listOwingBatches(
+  database: Database,
+  member: Member,
+  filter: OwingFilter,
+): Promise<string[][]> {
   const entryCount = sql<number>`(
     select count(*) from ledger_entries where ownership_id = ownerships.id and posted_on >= ${firstUnpaidMonth}
   )`;
   const ownerships = await database
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .innerJoin(
-      selectOwnershipBalances(database, member).as('balances'),
-      'balances.ownershipId',
-      'ownerships.id',
-    )
     .select(['ownerships.id', entryCount.as('entryCount')])
-    .where('balances.balanceCents', '>', 0)
+    .where(isAnyOf('ownerships.id', await listOwingOwnershipIds(database, member, filter)))
     .orderBy('label')
     .orderBy('closedOn', 'desc')
     .execute();

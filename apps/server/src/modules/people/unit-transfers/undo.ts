@@ -14,6 +14,7 @@ import type { DB } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
+import { reopenBills } from '../../money/bills';
 import { startLedgerMeasurement } from '../../money/ledger';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { deleteRoutineLetters } from '../../platform/letters';
@@ -107,6 +108,7 @@ async function applyUndo(scope: UndoScope): Promise<SaleUndoPreview> {
   const returnedEntries = await returnEntriesToSeller(scope, changes);
   await deleteRoutineLetters(transaction, scope.member, scope.buyerOwnershipId);
   await assertNoBuyerRecords(scope);
+  await reopenBills(transaction, scope.member, seller.ownershipId);
   await restoreSellerCharges(scope, returnedEntries);
   await recalculateSellerLedger(scope, returnedEntries);
   const addedRecordTitles = await returnRecordsToSeller(scope);

@@ -26,7 +26,7 @@ export async function deleteRoutineLetters(
     .execute();
   const letterIds = letters.map(({ id }) => id);
   const attachmentIds = letters.flatMap((letter) => letter.attachmentIds);
-  const fileIds = letters.map(({ fileId }) => fileId);
+  const fileIds = letters.flatMap(({ fileId }) => fileId ?? []);
 
   await deleteLetterMailings(transaction, letterIds);
   await deleteAttachments(transaction, actor, attachmentIds);

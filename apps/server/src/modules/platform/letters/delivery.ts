@@ -6,7 +6,7 @@ import {
   type LetterKind,
   type MatterStatus,
 } from '@hoa/contract';
-import { compact } from 'es-toolkit';
+import { compact, intersectionBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -59,18 +59,25 @@ export function buildLetterLink(
   return { label, target: { purpose: 'letter', ownershipId, recordId: id } };
 }
 
+/** The board's wording, for an e-mail that has no PDF to carry it. */
+function listPassageTexts({ kind, sections }: AddressedLetter): string[] {
+  return intersectionBy(sections, LETTER_POLICIES[kind].passages, ({ heading }) => heading).map(
+    ({ heading, text }) => `${heading}: ${text}`,
+  );
+}
+
 /** The notification has the id of `letter`. */
 export async function notifyOfLetter(
   transaction: Transaction,
   jobQueue: JobQueue,
   { communityId }: Actor,
-  letter: AddressedLetter & { id: string; pdf: AttachedFile; enclosures: AttachedFile[] },
+  letter: AddressedLetter & { id: string; pdf: AttachedFile | null; enclosures: AttachedFile[] },
 ): Promise<void> {
   const { id, kind, email, pdf } = letter;
   if (email === undefined) {
     return;
   }
-  const enclosures = buildEmailAttachments(letter.enclosures, pdf.sizeBytes);
+  const enclosures = buildEmailAttachments(letter.enclosures, pdf?.sizeBytes ?? 0);
   await enqueueNotification(transaction, jobQueue, {
     id,
     communityId,
@@ -85,9 +92,9 @@ export async function notifyOfLetter(
     email: {
       link: buildLetterLink(letter, 'Read and respond'),
       ...email,
-      paragraphs: [...email.paragraphs, ...enclosures.paragraphs],
+      paragraphs: [...email.paragraphs, ...(pdf ? [] : listPassageTexts(letter)), ...enclosures.paragraphs],
       attachments: [
-        { fileName: buildFileName(pdf.name, 'pdf'), filePath: pdf.path },
+        ...(pdf ? [{ fileName: buildFileName(pdf.name, 'pdf'), filePath: pdf.path }] : []),
         ...enclosures.attachments,
       ],
       rejectionQueueName: rejectionQueue.queueName,

@@ -1,4 +1,5 @@
 import {
+  buildFileName,
   buildHttpRequest,
   canActAsOwner,
   canViewBoardRecords,
@@ -8,15 +9,17 @@ import {
   type PhotoSize,
 } from '@hoa/contract';
 import { pick } from 'es-toolkit';
-import type { Context, Member } from '../../../context';
+import type { Actor, Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { NotFoundError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
+import { PDF_CONTENT_TYPE } from '../../../pdf';
 import { buildPhoto, listAttachments } from '../attachments';
 import { openDownload, openPhotoDownload } from '../files';
 import { listDeliveries } from '../notifications';
 import { listLetterTenants } from './copies';
 import { listLetterEvents } from './history';
+import { renderIssuedLetter } from './letter-pdf';
 import { getAccessibleLetter, type AccessibleLetter } from './lists';
 import { listLetterMailings } from './mailings';
 import { getLetterContent, isCurrentLetter, type LetterRecord } from './queries';
@@ -112,9 +115,18 @@ export async function getLetter(
 
 /** The caller has checked access to `letter`. */
 export async function openLetterPdf(
-  { database, fileStore }: Context,
+  context: Context,
+  actor: Actor,
   letter: LetterRecord,
 ): Promise<FileResponse> {
+  const { database, fileStore } = context;
+  if (letter.fileId === null) {
+    return {
+      content: await renderIssuedLetter(context, actor, letter),
+      contentType: PDF_CONTENT_TYPE,
+      fileName: buildFileName(formatLetterName(letter), 'pdf'),
+    };
+  }
   const file = await database
     .selectFrom('files')
     .select(['path', 'contentType', 'sizeBytes'])

@@ -81,7 +81,7 @@ async function insertLetter(
   transaction: Transaction,
   { communityId, userId, now }: Actor,
   letter: AddressedLetter,
-  identifiers: { id: string; number: number; fileId: string },
+  identifiers: { id: string; number: number; fileId?: string },
 ): Promise<void> {
   const mustBeOpened = LETTER_POLICIES[letter.kind].isFormal && letter.paperRule !== 'on_request';
   await transaction
@@ -139,15 +139,17 @@ export async function issueLetter(
   await markWordingUsed(transaction, actor, letter);
 
   const number = await getNextNumber(transaction, actor.communityId, 'letter');
-  const pdf = await storePdf(transaction, context, actor, {
-    name: formatLetterName({ kind: letter.kind, number }),
-    content: await renderLetterPdf(context, actor, letter, number),
-  });
+  const pdf = LETTER_POLICIES[letter.kind].hasPayLink
+    ? null
+    : await storePdf(transaction, context, actor, {
+        name: formatLetterName({ kind: letter.kind, number }),
+        content: await renderLetterPdf(context, actor, letter, number),
+      });
   const enclosures = [
     ...(await storeForms(transaction, context, actor, letter)),
     ...(letter.attachments ?? []),
   ];
-  await insertLetter(transaction, actor, letter, { id, number, fileId: pdf.fileId });
+  await insertLetter(transaction, actor, letter, { id, number, fileId: pdf?.fileId });
   await copyAttachments(transaction, actor, { column: 'letterId', id }, enclosures);
   await notifyOfLetter(transaction, jobQueue, actor, { ...letter, id, pdf, enclosures });
   return { id, number, isNew: true };

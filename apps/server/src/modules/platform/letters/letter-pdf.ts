@@ -8,7 +8,7 @@ import {
   joinDetails,
   type LetterSection,
 } from '@hoa/contract';
-import { compact, uniq } from 'es-toolkit';
+import { compact, partition, uniq } from 'es-toolkit';
 import type { Actor, Context } from '../../../context';
 import type { FileResponse } from '../../../http/file-transfer';
 import type { FileStore } from '../../../interfaces/file-store';
@@ -19,8 +19,12 @@ import {
   type Block,
   type Detail,
   type Letter,
+  type QrCodeBlock,
 } from '../../../pdf';
+import { listAttachments } from '../attachments';
+import { createPayLinkBlock } from '../links';
 import type { AddressedLetter, LetterContent, LetterDraft } from './drafts';
+import { getLetterContent, type LetterRecord } from './queries';
 
 type LetterForm = NonNullable<LetterDraft['forms']>[number];
 
@@ -73,6 +77,20 @@ function buildSection({ heading, text, quote = '', table }: LetterSection): Bloc
   ]);
 }
 
+function buildBody(sections: LetterSection[], payLink: QrCodeBlock | undefined): Block[] {
+  if (payLink === undefined) {
+    return sections.flatMap(buildSection);
+  }
+  const [adjacentSections, otherSections] = partition(
+    sections,
+    (section) => section.isBesidePayLink === true,
+  );
+  return [
+    ...otherSections.flatMap(buildSection),
+    { ...payLink, sections: [...payLink.sections, ...adjacentSections] },
+  ];
+}
+
 function buildClosing(content: LetterContent, jpegs: Buffer[]): Block[] {
   const { enclosureNames } = content;
   const blocks: Block[] = [{ type: 'paragraph', style: 'strong', text: formatSignature(content) }];
@@ -89,7 +107,12 @@ function buildClosing(content: LetterContent, jpegs: Buffer[]): Block[] {
   return blocks;
 }
 
-function buildPdfLetter(content: LetterContent, number: number | null, jpegs: Buffer[]): Letter {
+function buildPdfLetter(
+  content: LetterContent,
+  number: number | null,
+  jpegs: Buffer[],
+  payLink?: QrCodeBlock,
+): Letter {
   const { kind, title, subject, recipients, mailingAddress } = content;
   const unitName = formatUnitName(content.unitLabel);
   const ownerNames = recipients.map(({ name }) => name);
@@ -109,7 +132,7 @@ function buildPdfLetter(content: LetterContent, number: number | null, jpegs: Bu
     blocks: [
       { type: 'title', text: number === null ? `${title} (preview)` : title, subtitle: subject },
       ...buildKeyFacts(content),
-      ...content.sections.flatMap(buildSection),
+      ...buildBody(content.sections, payLink),
       ...buildClosing(content, jpegs),
     ],
   };
@@ -145,13 +168,39 @@ export async function renderLetterPdf(
   actor: Actor,
   content: LetterContent,
   number: number,
+  payLink?: QrCodeBlock,
 ): Promise<Buffer> {
-  const letter = buildPdfLetter(content, number, await readPhotos(context.fileStore, content));
+  const letter = buildPdfLetter(content, number, await readPhotos(context.fileStore, content), payLink);
   return renderPdf(context, actor, {
     title: formatPdfTitle(content, number),
     createdAt: actor.now,
     letters: [letter],
   });
+}
+
+/** Renders a letter that has no stored PDF, from the content that was frozen when it was issued. */
+export async function renderIssuedLetter(
+  context: Context,
+  actor: Actor,
+  letter: LetterRecord,
+): Promise<Buffer> {
+  const [content, attachments] = await Promise.all([
+    getLetterContent(context.database, letter),
+    listAttachments(context.database, { column: 'letterId', id: letter.id }),
+  ]);
+  const { ownershipId, deadline, number } = letter;
+  const printedContent = {
+    ...content,
+    deadline: deadline ? { label: deadline.label, date: deadline.printedDate } : undefined,
+    enclosureNames: attachments.map(({ name }) => name),
+  };
+  return renderLetterPdf(
+    context,
+    actor,
+    printedContent,
+    number,
+    await createPayLinkBlock(context, ownershipId),
+  );
 }
 
 export function renderFormPdf(

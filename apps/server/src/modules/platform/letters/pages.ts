@@ -155,8 +155,8 @@ export const letterPages: Route[] = [
   definePage(
     { method: 'GET', url: `${URL_PATTERN}/pdf`, request: v.object({ token }) },
     (context, { input }) =>
-      respondToLetterLink(context, input, async (_link, letter) => ({
-        file: await openLetterPdf(context, letter),
+      respondToLetterLink(context, input, async (link, letter) => ({
+        file: await openLetterPdf(context, link.actor, letter),
       })),
   ),
   defineFilePage('photos', (context, letter, { fileId, size }) =>

@@ -27,8 +27,8 @@ import {
 import { getCommunity } from '../../people/communities';
 import type { AttachedFile } from '../attachments';
 import { selectMailingAddress } from './addressees';
-import { buildAddressLines } from './letter-pdf';
-import { selectNeedsMailing } from './queries';
+import { buildAddressLines, renderIssuedLetter } from './letter-pdf';
+import { getLetterRecord, selectNeedsMailing } from './queries';
 import { selectEnvelopes } from './to-mail';
 
 /** About 250 dots an inch on a full page. */
@@ -37,7 +37,8 @@ const MAX_IMAGE_EDGE_PIXELS = 2500;
 interface Envelope extends LetterToMail {
   /** False when the PDF has another address, or has it outside the window. */
   showsAddress: boolean;
-  pdfPath: string;
+  /** Null for a letter that is rendered when it is printed. */
+  pdfPath: string | null;
   enclosures: AttachedFile[];
 }
 
@@ -52,7 +53,7 @@ function listEnvelopes(
   member: Member,
   numbers: number[] | undefined,
 ): Promise<Envelope[]> {
-  const pdfPath = sql<string>`(select path from files where files.id = letters.file_id)`;
+  const pdfPath = sql<string | null>`(select path from files where files.id = letters.file_id)`;
   const enclosures = database
     .selectFrom('attachments')
     .innerJoin('files', 'files.id', 'attachments.fileId')
@@ -98,6 +99,12 @@ function renderAddressSheet(run: PrintRun, envelope: Envelope): Promise<Buffer> 
   });
 }
 
+async function readLetter({ context, member }: PrintRun, { id, pdfPath }: Envelope): Promise<Buffer> {
+  return pdfPath === null
+    ? renderIssuedLetter(context, member, await getLetterRecord(context.database, member, id))
+    : context.fileStore.readFile(pdfPath);
+}
+
 async function readEnclosure(run: PrintRun, { name, path, contentType }: AttachedFile): Promise<UploadedPdf> {
   const { context, member } = run;
   const renderFallback = (): Promise<Buffer> =>
@@ -130,7 +137,7 @@ async function* generateParts(run: PrintRun, envelopes: Envelope[]): AsyncGenera
     if (!envelope.showsAddress) {
       yield await renderAddressSheet(run, envelope);
     }
-    yield await run.context.fileStore.readFile(envelope.pdfPath);
+    yield await readLetter(run, envelope);
     yield* envelope.enclosures.map((file) => ({ key: file.fileId, read: () => readEnclosure(run, file) }));
   }
 }

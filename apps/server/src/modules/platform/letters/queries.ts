@@ -23,7 +23,8 @@ export type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
 export interface LetterRecord extends Omit<LetterSummary, 'pdfUrl' | 'isUnread' | 'isTenantCopy'> {
   communityId: string;
   ownershipId: string;
-  fileId: string;
+  /** Null for a kind with `hasPayLink`. */
+  fileId: string | null;
 }
 
 export type LetterQuery<Row = LetterRecord> = SelectQueryBuilder<DB, 'letters' | 'ownerships' | 'units', Row>;

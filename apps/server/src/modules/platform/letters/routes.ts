@@ -70,7 +70,7 @@ export const letterRoutes: Route[] = [
     getLetter(database, member, params.letterId),
   ),
   defineRoute(endpoints.downloadLetter, async (context, { member, params }) =>
-    openLetterPdf(context, await getAccessibleLetter(context.database, member, params.letterId)),
+    openLetterPdf(context, member, await getAccessibleLetter(context.database, member, params.letterId)),
   ),
   defineRoute(endpoints.downloadLetterPhoto, async (context, { member, params, input }) => {
     const letter = await getAccessibleLetter(context.database, member, params.letterId);

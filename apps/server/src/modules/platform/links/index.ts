@@ -3,6 +3,7 @@ export {
   createEmailedLinkUrl,
   LINK_LIFETIME_DAYS,
   createLinkUrl,
+  createPayLinkBlock,
   revokeLinks,
   type Link,
   type LinkTarget,

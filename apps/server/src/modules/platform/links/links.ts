@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
+import type { QrCodeBlock } from '../../../pdf';
 import { readSignedToken, signToken } from '../../people/auth';
 
 export const LINK_LIFETIME_DAYS = 180;
@@ -35,6 +36,8 @@ export interface Link extends LinkTarget {
   /** Whoever holds the link, so `userId` is null. */
   actor: Actor;
   communityName: string;
+  /** Null until the board sets it. A board member's own address is never shown. */
+  contactEmail: string | null;
   timeZone: string;
   unitId: string;
   unitLabel: string;
@@ -74,6 +77,20 @@ export async function createLinkUrl(
   return signLinkUrl(context, target, version);
 }
 
+/** The pay link for a PDF that is rendered when it is opened or printed. A stored PDF must not hold it. */
+export async function createPayLinkBlock(context: Context, ownershipId: string): Promise<QrCodeBlock> {
+  return {
+    type: 'qrCode',
+    url: await createLinkUrl(context.database, context, { purpose: 'pay', ownershipId }),
+    sections: [
+      {
+        heading: 'Scan to view and pay',
+        text: "Point your phone's camera at this code. You need no app or account.",
+      },
+    ],
+  };
+}
+
 /** Returns undefined when `address` has lost its right to the link since its e-mail was queued. */
 export async function createEmailedLinkUrl(
   context: Context,
@@ -111,7 +128,7 @@ export async function verifyLink(
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select(['ownerships.communityId', 'communities.name as communityName', 'timeZone'])
+    .select(['ownerships.communityId', 'communities.name as communityName', 'contactEmail', 'timeZone'])
     .select(['unitId', 'label as unitLabel', linkVersion.as('version')])
     .where('ownerships.id', '=', ownershipId)
     .where('communities.archivedAt', 'is', null)

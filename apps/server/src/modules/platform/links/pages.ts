@@ -49,7 +49,12 @@ export async function respondToLink(
   if (link.isEnded) {
     return renderEndedLinkPage(link);
   }
-  const letterhead = { communityName: link.communityName, unitName: formatUnitName(link.unitLabel) };
+  const letterhead = {
+    communityName: link.communityName,
+    unitName: formatUnitName(link.unitLabel),
+    contactUrl:
+      link.contactEmail && `mailto:${link.contactEmail.split('@').map(encodeURIComponent).join('@')}`,
+  };
   return { letterhead, ...(await respond(link)) };
 }
 

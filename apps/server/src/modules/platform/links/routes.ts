@@ -32,7 +32,7 @@ function sendLinkToOwners(
 
 export const linkRoutes: Route[] = [
   defineRenewalPage('pay', (context, link) =>
-    sendLinkToOwners(context, link, { heading: 'Your new pay link', label: 'Pay online' }),
+    sendLinkToOwners(context, link, { heading: 'Your new pay link', label: 'View and pay' }),
   ),
   defineRenewalPage('letter', (context, link) =>
     sendLinkToOwners(context, link, { heading: 'A new link to your letter', label: 'Read the letter' }),

@@ -1,8 +1,9 @@
 import { AUTOMATIC_AUTHOR_NAME, formatUnitName, MAILING_METHOD_LABELS } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import { formatBoolean } from '../../../../csv';
 import { selectAuthorName } from '../../../people/auth';
-import { extendedDeadline, selectLetterAuthorName } from '../../letters';
+import { extendedDeadline, selectLetterAuthorName, type LetterDraft } from '../../letters';
 import { defineCsvExport } from '../csv-export';
 import {
   FILE_COLUMNS,
@@ -55,6 +56,45 @@ const noticeExport = defineCsvExport({
         file: row,
       }),
     'Violation ID': (row) => row.violationId,
+  },
+});
+
+function formatLetterText({ details, sections }: Pick<LetterDraft, 'details' | 'sections'>): string {
+  const sectionLines = sections.flatMap(({ heading, text, table }) => [
+    heading,
+    text,
+    ...(table?.rows ?? []).map((cells) => cells.join(': ')),
+  ]);
+  return compact([...details.map(({ label, value }) => `${label}: ${value}`), ...sectionLines]).join('\n');
+}
+
+/** These letters have no stored PDF, which would hold a pay link. */
+const paymentLetterExport = defineCsvExport({
+  entryPath: 'Notices/Bills and reminders.csv',
+  table: 'letters',
+  selectRows: (database) =>
+    database
+      .selectFrom('letters')
+      .select([
+        'number',
+        'title',
+        'issuedOn',
+        'mailingAddress',
+        'deliveredOn',
+        selectUnitLabel('ownershipId'),
+      ])
+      .select(sql<LetterDraft['details']>`details`.as('details'))
+      .select(sql<LetterDraft['sections']>`sections`.as('sections'))
+      .where('fileId', 'is', null)
+      .orderBy('number'),
+  columns: {
+    Notice: (row) => row.number,
+    Unit: (row) => row.unitLabel,
+    Title: (row) => row.title,
+    Issued: (row) => row.issuedOn,
+    'Mailing address': (row) => row.mailingAddress,
+    Delivered: (row) => row.deliveredOn,
+    Text: formatLetterText,
   },
 });
 
@@ -192,6 +232,7 @@ const wordingExport = defineCsvExport({
 
 export const NOTICE_EXPORTS = [
   noticeExport,
+  paymentLetterExport,
   mailingExport,
   copyExport,
   responseExport,

@@ -28,7 +28,7 @@ export const noticeRoutes: Route[] = [
     getNotice(database, member, params.noticeId),
   ),
   defineRoute(endpoints.downloadNotice, async (context, { member, params }) =>
-    openLetterPdf(context, await getAccessibleNotice(context.database, member, params.noticeId)),
+    openLetterPdf(context, member, await getAccessibleNotice(context.database, member, params.noticeId)),
   ),
   defineRoute(endpoints.downloadNoticePhoto, async (context, { member, params, input }) => {
     const notice = await getAccessibleNotice(context.database, member, params.noticeId);

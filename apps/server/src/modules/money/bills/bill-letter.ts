@@ -1,0 +1,144 @@
+import {
+  addCalendarDays,
+  formatBillingPeriod,
+  formatCents,
+  formatDate,
+  formatDuesTitle,
+  formatNames,
+  formatUnitName,
+  getCheckInstructions,
+  type AmountDue,
+  type CalendarDate,
+  type Community,
+  type LetterSection,
+  type LetterTable,
+  type ScheduledDues,
+} from '@hoa/contract';
+import { compact, sumBy } from 'es-toolkit';
+import type { Detail } from '../../../pdf';
+import type { LetterDraft } from '../../platform/letters';
+import { buildPayLink } from '../../platform/links';
+import type { Debit } from '../autopay';
+
+export interface Bill extends ScheduledDues {
+  ownershipId: string;
+  unitId: string;
+  unitLabel: string;
+  lateFeeDate: CalendarDate;
+  /** A payment that the bank has not cleared yet. */
+  processingCents: number;
+}
+
+interface BillFacts {
+  bill: Bill;
+  amountDue: AmountDue;
+  community: Community;
+  /** What autopay is going to take; empty without it. */
+  debits: Debit[];
+}
+
+function getTotalCents({ amountDue, bill }: BillFacts): number {
+  return Math.max(0, amountDue.amountCents - bill.processingCents);
+}
+
+function listLines({ bill, amountDue }: BillFacts): Detail[] {
+  const earlierCents = amountDue.amountCents - bill.amountCents;
+  return compact([
+    { label: formatDuesTitle(bill), value: formatCents(bill.amountCents) },
+    { label: earlierCents < 0 ? 'Your credit' : 'Earlier balance', value: formatCents(earlierCents) },
+    bill.processingCents > 0 && { label: 'Payment on its way', value: formatCents(-bill.processingCents) },
+  ]);
+}
+
+function listDates({ bill, community }: BillFacts): Detail[] {
+  const lastDateWithoutFee = formatDate(addCalendarDays(bill.lateFeeDate, -1), 'long');
+  return compact([
+    { label: 'Due', value: formatDate(bill.dueDate, 'long') },
+    community.lateFeeCents > 0 && { label: 'No late fee through', value: lastDateWithoutFee },
+  ]);
+}
+
+function listBilledDebits({ bill, debits }: BillFacts): Debit[] {
+  return debits.filter((debit) => debit.dueDate <= bill.dueDate);
+}
+
+function describeAutopay(facts: BillFacts): string | null {
+  const debits = listBilledDebits(facts);
+  if (debits.length === 0) {
+    return null;
+  }
+  const schedule = debits.map(
+    ({ amountCents, date }) => `${formatCents(amountCents)} on ${formatDate(date, 'long')}`,
+  );
+  const remainingCents = getTotalCents(facts) - sumBy(debits, (debit) => debit.amountCents);
+  const nextStep =
+    remainingCents > 0
+      ? `It won't take the other ${formatCents(remainingCents)}, so please pay that yourself.`
+      : 'There is nothing for you to do.';
+  return `Autopay will take ${formatNames(schedule)}. ${nextStep}`;
+}
+
+function listNotes(facts: BillFacts): string[] {
+  const { bill, amountDue } = facts;
+  const hasEarlierDebt = amountDue.dueDate < bill.dueDate && getTotalCents(facts) > bill.amountCents;
+  return compact([
+    describeAutopay(facts),
+    hasEarlierDebt && `The earlier balance keeps its own due date, ${formatDate(amountDue.dueDate, 'long')}.`,
+  ]);
+}
+
+function describeCheckPayment({ community, bill }: BillFacts): string {
+  const { text, mailingAddress } = getCheckInstructions(community, bill.unitLabel);
+  return compact([text, mailingAddress]).join('\n');
+}
+
+function buildEmail(facts: BillFacts): LetterDraft['email'] {
+  const { bill } = facts;
+  const unitName = formatUnitName(bill.unitLabel);
+  return {
+    subject: `${formatDuesTitle(bill)} for ${unitName}, due ${formatDate(bill.dueDate, 'short')}`,
+    heading: `Your ${formatBillingPeriod(bill)} bill`,
+    highlight: formatCents(getTotalCents(facts)),
+    paragraphs: listNotes(facts),
+    details: [{ label: 'Home', value: unitName }, ...listLines(facts), ...listDates(facts)],
+    link: buildPayLink(bill.ownershipId),
+    closingParagraphs: [`To pay by check: ${describeCheckPayment(facts)}`],
+  };
+}
+
+function listSections(facts: BillFacts): LetterSection[] {
+  const table: LetterTable = {
+    columns: [{ label: 'Description' }, { label: 'Amount', width: 100, align: 'right' }],
+    rows: listLines(facts).map(({ label, value }) => [label, value]),
+    totalRow: ['Amount due', formatCents(getTotalCents(facts))],
+  };
+  return [
+    { heading: '', text: '', table },
+    ...listNotes(facts).map((text) => ({ heading: '', text })),
+    { heading: 'To pay by check', text: describeCheckPayment(facts), isBesidePayLink: true },
+  ];
+}
+
+/** Its matter is the ownership, so each bill replaces the one before, whose balance it includes. */
+export function buildBillLetter(facts: BillFacts): LetterDraft {
+  const { bill } = facts;
+  const unitName = formatUnitName(bill.unitLabel);
+  const [debit] = listBilledDebits(facts);
+  const pushText = debit
+    ? `autopay on ${formatDate(debit.date, 'short')}`
+    : `due ${formatDate(bill.dueDate, 'short')}`;
+  return {
+    kind: 'bill',
+    ownershipId: bill.ownershipId,
+    matterId: bill.ownershipId,
+    title: `${formatBillingPeriod(bill)} bill`,
+    subject: `Dues for ${unitName}`,
+    details: [{ label: 'Amount due', value: formatCents(getTotalCents(facts)) }, ...listDates(facts)],
+    sections: listSections(facts),
+    email: buildEmail(facts),
+    notification: {
+      refId: bill.unitId,
+      push: { title: `Your ${formatBillingPeriod(bill)} bill is ready`, body: `${unitName}: ${pushText}.` },
+    },
+  };
+}

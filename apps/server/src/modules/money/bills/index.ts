@@ -1,0 +1,1 @@
+export { reopenBills, runBillJob } from './bill-job';

@@ -1,0 +1,186 @@
+import { endpoints } from '@hoa/contract';
+import { describe, expect, test, vi } from 'vitest';
+import { createCommunityWithOwner } from '../../platform/letters/support';
+import { addRosterOwner, createCharge, createUnit, recordCheck, sellUnit } from '../../support';
+import {
+  getClearance,
+  getWindowBounds,
+  joinText,
+  listTextBoxes,
+  REQUIRED_CLEARANCE,
+} from '../../support/envelope';
+import { extractPdfPages } from '../../support/pdf';
+import { decodeQrCode } from '../../support/qr-code';
+import { runBillingJobs } from '../ledger/support';
+import { getPageText } from '../pay-links/support';
+import {
+  BILL_DATE,
+  createBilledUnit,
+  createOwnedUnit,
+  listBillsToMail,
+  listDuesEmails,
+  runBillJob,
+} from './support';
+
+/** Doris Vance has only a mailing address, and April's bill is in To mail. */
+async function createPaperBill() {
+  const fixture = await createCommunityWithOwner();
+  await runBillJob(fixture.server);
+  return fixture;
+}
+
+async function printLetters(board) {
+  return (await board.send(endpoints.downloadLettersToMail, { isOneSided: true })).bytes;
+}
+
+async function readScannedPage(server, pdfBytes) {
+  return getPageText(await server.app.inject(await decodeQrCode(pdfBytes)));
+}
+
+test("a printed bill's QR code opens the pay page", async () => {
+  const { server, board } = await createPaperBill();
+
+  const pageText = await readScannedPage(server, await printLetters(board));
+
+  expect(pageText).toContain('Unit 4B Amount due $200.00 Due Apr 1');
+});
+
+test('a bill that is opened after a reset has a QR code that works', async () => {
+  const { server, board, unit } = await createPaperBill();
+  const [bill] = await listBillsToMail(board);
+  await board.call(endpoints.resetLinks, { unitId: unit.id });
+
+  const { bytes } = await board.send(endpoints.downloadLetter, { letterId: bill.id });
+
+  expect(await readScannedPage(server, bytes)).toContain('Pay $200.00');
+});
+
+test('a bill prints on one page, as it was issued', async () => {
+  const { board, unit } = await createPaperBill();
+  await createCharge(unit, { type: 'fine', amountCents: 5000 });
+
+  const pages = await extractPdfPages(await printLetters(board));
+
+  expect(pages).toEqual([
+    expect.stringContaining('April dues $200.00 Earlier balance $0.00 Amount due $200.00'),
+  ]);
+});
+
+test("an envelope's window shows a bill's address", async () => {
+  const { board } = await createPaperBill();
+  const bounds = getWindowBounds({ right: 0, up: 0 });
+
+  const boxes = await listTextBoxes(await printLetters(board));
+
+  const visibleBoxes = boxes.filter((box) => getClearance(box, bounds) >= REQUIRED_CLEARANCE);
+  expect(joinText(visibleBoxes)).toBe('Doris Vance 8 Elm Street Columbus, OH 43215');
+});
+
+test('sending bills renders no PDF', async () => {
+  const { server } = await createCommunityWithOwner();
+  const runTask = vi.spyOn(server.context.taskPool, 'runTask');
+
+  await runBillJob(server);
+
+  expect(runTask).not.toHaveBeenCalled();
+});
+
+test('the bill of an owner with e-mail needs no paper', async () => {
+  const { board } = await createBilledUnit();
+
+  expect(await listBillsToMail(board)).toEqual([]);
+});
+
+test("the board's note is in the e-mail, which has no PDF", async () => {
+  const { server, board } = await createOwnedUnit();
+  await board.call(endpoints.updateLetterWording, {
+    kind: 'bill',
+    passages: [{ key: 'note', text: 'The pool opens May 1.' }],
+  });
+
+  await runBillJob(server);
+
+  expect(await listDuesEmails(server)).toMatchObject([
+    { text: expect.stringContaining('The pool opens May 1.'), attachments: [] },
+  ]);
+});
+
+describe('To mail', () => {
+  test.each([
+    ['is paid', (unit) => recordCheck(unit, { amountCents: 20000, receivedOn: BILL_DATE })],
+    [
+      "is a seller's",
+      (unit) => sellUnit(unit, BILL_DATE, { buyer: { name: 'Ines Duarte', email: 'ines@example.com' } }),
+    ],
+  ])('loses a bill that %s', async (_, changeUnit) => {
+    const { server, board, unit } = await createPaperBill();
+    await changeUnit(unit);
+
+    await runBillJob(server);
+
+    expect(await listBillsToMail(board)).toEqual([]);
+  });
+
+  test("has the seller's bill again after a sale is undone", async () => {
+    const { server, board, unit } = await createPaperBill();
+    const [sellerBill] = await listBillsToMail(board);
+    const sale = await sellUnit(unit, BILL_DATE);
+    await runBillJob(server);
+
+    await board.call(endpoints.undoSale, { transferId: sale.id, reason: 'Wrong unit' });
+
+    expect(await listBillsToMail(board)).toMatchObject([{ id: sellerBill.id }]);
+  });
+
+  test('holds only the newest bill', async () => {
+    const { server, board } = await createPaperBill();
+    await runBillingJobs(server, '2027-04-01');
+
+    await runBillJob(server, '2027-04-21');
+
+    expect(await listBillsToMail(board)).toMatchObject([{ title: 'May bill' }]);
+  });
+});
+
+describe('statements for paper owners', () => {
+  /** 4B has only a mailing address, 5A has e-mail, and 6A has e-mail but prefers paper. All three owe. */
+  async function createOwingOwners() {
+    const fixture = await createCommunityWithOwner();
+    await createCharge(fixture.unit);
+    for (const [label, deliveryPreference] of Object.entries({ '5A': 'electronic', '6A': 'paper' })) {
+      const unit = await createUnit(fixture.community, { label });
+      await addRosterOwner(unit, {
+        email: `owner-${label}@example.com`,
+        mailingAddress: 'PO Box 1',
+        deliveryPreference,
+      });
+      await createCharge(unit);
+    }
+    return fixture;
+  }
+
+  test('leave out the owners whom e-mail reaches', async () => {
+    const { board } = await createOwingOwners();
+
+    const { bytes } = await board.send(endpoints.downloadOwingStatements, { isPaperOnly: true });
+
+    expect(await extractPdfPages(bytes)).toEqual([
+      expect.stringContaining('Unit 4B'),
+      expect.stringContaining('Unit 6A'),
+    ]);
+  });
+
+  test('are counted', async () => {
+    const { board } = await createOwingOwners();
+
+    expect(await board.call(endpoints.countPaperStatements)).toEqual({ statementCount: 2 });
+  });
+
+  test('have a QR code that opens the pay page', async () => {
+    const { server, board } = await createOwingOwners();
+
+    const { bytes } = await board.send(endpoints.downloadOwingStatements, { isPaperOnly: true });
+
+    expect(await readScannedPage(server, bytes)).toContain('Unit 4B Amount due $200.00');
+  });
+});
