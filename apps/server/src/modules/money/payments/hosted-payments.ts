@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addSecondsToInstant } from '@hoa/contract';
 import type { Actor, Context } from '../../../context';
+import type { PaymentState } from '../../../interfaces/payment-processor';
 import {
   findActiveAttempt,
   isPayerInSheet,
@@ -91,7 +92,10 @@ export async function createHostedPayment(
   throw createPendingError();
 }
 
-async function getCurrentStatus(context: Context, attempt: Attempt): Promise<string> {
+async function getCurrentStatus(
+  context: Context,
+  attempt: Attempt,
+): Promise<Attempt['status'] | PaymentState['status'] | 'unknown'> {
   if (attempt.status !== 'unconfirmed') {
     return attempt.status;
   }
