@@ -49,8 +49,8 @@ export function useOpenJournalRecord(): (record: JournalRecordKey) => void {
       other_income: () => navigate('OtherIncome', { otherIncomeId: recordId }),
       deposit: () => navigate('Deposit', { depositId: recordId }),
       bank_transfer: () => navigate('BankTransfer', { bankTransferId: recordId }),
-      processor_transaction: () => navigate('OnlinePayments'),
-      opening_processor_balance: () => navigate('OnlinePayments'),
+      processor_transaction: () => navigate('ProcessorTransaction', { processorTransactionId: recordId }),
+      opening_processor_balance: () => navigate('ProcessorActivity'),
     };
     openers[recordType]();
   };

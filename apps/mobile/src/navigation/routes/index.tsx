@@ -8,6 +8,7 @@ import { dashboardScreens, type DashboardRoutes } from './dashboards';
 import { documentScreens, type DocumentRoutes } from './documents';
 import { billingScreens, type BillingRoutes } from './dues';
 import { eventScreens, type EventRoutes } from './events';
+import { financialReportScreens, type FinancialReportRoutes } from './financial-reports';
 import { ledgerScreens, type LedgerRoutes } from './ledger';
 import { letterScreens, type LetterRoutes } from './letters';
 import { meetingScreens, type MeetingRoutes } from './meetings';
@@ -32,6 +33,7 @@ export type MembershipRoutes = AccountingRoutes &
   DashboardRoutes &
   DocumentRoutes &
   EventRoutes &
+  FinancialReportRoutes &
   LedgerRoutes &
   LetterRoutes &
   MeetingRoutes &
@@ -59,6 +61,7 @@ export const membershipScreens = (
     {dashboardScreens}
     {documentScreens}
     {eventScreens}
+    {financialReportScreens}
     {ledgerScreens}
     {letterScreens}
     {meetingScreens}

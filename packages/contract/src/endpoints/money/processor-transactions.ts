@@ -10,6 +10,9 @@ import { createPageEntries, pageFields } from '../../pagination';
 const PROCESSOR_TRANSACTION_TYPES = ['payment', 'fee', 'payout', 'payout_failure', 'other'] as const;
 export type ProcessorTransactionType = (typeof PROCESSOR_TRANSACTION_TYPES)[number];
 
+const PROCESSOR_FILTERS = ['all', 'payouts', 'needs_review'] as const;
+export type ProcessorFilter = (typeof PROCESSOR_FILTERS)[number];
+
 const processorTransactionSchema = v.object({
   id: v.string(),
   type: v.picklist(PROCESSOR_TRANSACTION_TYPES),
@@ -35,14 +38,14 @@ const processorTransactionSchema = v.object({
 export type ProcessorTransaction = v.InferOutput<typeof processorTransactionSchema>;
 
 export const processorTransactionEndpoints = defineEndpoints({
-  /** Newest first, from the start of accounting. */
+  /** Newest first, including those from before the start of accounting. */
   listProcessorTransactions: {
     method: 'GET',
     url: '/communities/:communityId/processor-transactions',
     access: 'board',
     request: v.object({
       ...pageFields,
-      filter: v.optional(v.picklist(['all', 'payouts', 'needs_review'], 'Choose what to show.'), 'all'),
+      filter: v.optional(v.picklist(PROCESSOR_FILTERS, 'Choose what to show.'), 'all'),
     }),
     response: v.object({ ...createPageEntries(processorTransactionSchema) }),
   },

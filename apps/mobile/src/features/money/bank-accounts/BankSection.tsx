@@ -1,4 +1,4 @@
-import { endpoints, formatDate } from '@hoa/contract';
+import { endpoints, formatCents, formatDate } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -13,7 +13,7 @@ import { ActionList } from '../../../components/actions/ActionList';
 import { DashboardSkeleton } from '../../../components/screens/DashboardSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { useMembership } from '../../../session/contexts';
-import { ActionMenu, RowGroup, Section, TabHeader } from '../../../ui';
+import { ActionMenu, IconTile, Row, RowGroup, RowValue, Section, TabHeader } from '../../../ui';
 import { AccountingIntroduction } from './AccountingIntroduction';
 import { BalanceHistoryCard } from './BalanceHistoryCard';
 import { BankAccountRow } from './BankAccountRow';
@@ -58,6 +58,19 @@ function RecordLinks(): ReactNode {
   );
 }
 
+function ProcessorRow({ balanceCents }: { balanceCents: number }): ReactNode {
+  const { navigate } = useNavigation();
+  return (
+    <Row
+      title="Stripe"
+      subtitle="Not in the bank yet"
+      leading={<IconTile icon={JOURNAL_RECORD_ICONS.processor_transaction} />}
+      trailing={<RowValue value={formatCents(balanceCents)} />}
+      onPress={() => navigate('ProcessorActivity')}
+    />
+  );
+}
+
 export function BankSection({ sectionControl }: { sectionControl: ReactNode }): ReactNode {
   const { communityName } = useMembership();
   const query = useEndpointQuery(endpoints.getBankOverview, {});
@@ -84,6 +97,7 @@ export function BankSection({ sectionControl }: { sectionControl: ReactNode }): 
               {overview.bankAccounts.map((bankAccount) => (
                 <BankAccountRow key={bankAccount.id} bankAccount={bankAccount} />
               ))}
+              {overview.processor && <ProcessorRow balanceCents={overview.processor.balanceCents} />}
             </RowGroup>
             <BankTasks overview={overview} />
             <RecordLinks />

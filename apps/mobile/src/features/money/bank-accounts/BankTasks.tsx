@@ -1,5 +1,6 @@
 import {
   formatCents,
+  formatCount,
   formatRecentDate,
   formatUndepositedTitle,
   type BankOverview,
@@ -8,6 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, RowValue, Section } from '../../../ui';
@@ -39,13 +41,26 @@ function PriorTotalsTask(): ReactNode {
   );
 }
 
+function ProcessorTask({ reviewCount }: { reviewCount: number }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={`${formatCount(reviewCount, 'Stripe item')} to review`}
+      subtitle="Not in your books yet"
+      leading={<IconTile icon={CreditCard} tone="warning" />}
+      onPress={() => navigation.navigate('ProcessorActivity', { filter: 'needs_review' })}
+    />
+  );
+}
+
 export function BankTasks({
-  overview: { undeposited, needsPriorTotals },
+  overview: { undeposited, processor, needsPriorTotals },
 }: {
   overview: BankOverview;
 }): ReactNode {
   const tasks = [
     undeposited && <DepositTask key="deposit" undeposited={undeposited} />,
+    processor?.reviewCount && <ProcessorTask key="processor" reviewCount={processor.reviewCount} />,
     needsPriorTotals && <PriorTotalsTask key="totals" />,
   ].filter(Boolean);
   if (tasks.length === 0) {

@@ -1,17 +1,50 @@
+import Scale from 'lucide-react-native/icons/scale';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
-import { IconTile, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../../ui';
+import { Footnote, IconTile, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../../ui';
+
+const ACCOUNTING_REPORTS = [
+  {
+    route: 'IncomeStatement',
+    title: 'Income statement',
+    subtitle: 'What came in and what went out',
+    icon: ChartColumn,
+  },
+  { route: 'BalanceSheet', title: 'Balance sheet', subtitle: 'What the association has', icon: Scale },
+  { route: 'GeneralLedger', title: 'General ledger', subtitle: 'Every record, by category', icon: BookOpen },
+] as const;
+
+function AccountingReports(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Section title="Your books">
+      <RowGroup>
+        {ACCOUNTING_REPORTS.map(({ route, icon, ...texts }) => (
+          <Row
+            key={route}
+            leading={<IconTile icon={icon} tone="primary" />}
+            onPress={() => navigation.navigate(route)}
+            {...texts}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
 
 export function ReportsSection({ sectionControl }: { sectionControl: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const { communityName } = useMembership();
+  const { communityName, hasAccounting } = useMembership();
   return (
     <ScrollScreen>
       <TabHeader caption={communityName} title="Money" />
       {sectionControl}
+      {hasAccounting && <AccountingReports />}
       <Section title="Owners">
         <RowGroup>
           <Row
@@ -28,6 +61,13 @@ export function ReportsSection({ sectionControl }: { sectionControl: ReactNode }
           />
         </RowGroup>
       </Section>
+      {!hasAccounting && (
+        <Footnote>
+          {
+            "For a balance sheet, an income statement and a monthly treasurer's report, set up accounting under Bank."
+          }
+        </Footnote>
+      )}
     </ScrollScreen>
   );
 }

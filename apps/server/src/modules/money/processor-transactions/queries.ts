@@ -15,28 +15,16 @@ import { NotFoundError } from '../../../errors';
 import { selectBankAccountName } from '../bank-accounts';
 import { PAYOUT_TYPES } from './postings';
 
-const needsReview = sql<boolean>`(processor_transactions.type = 'other' and not is_reviewed)`;
+/** The opening balance has whatever came before the start of accounting. */
+const needsReview = sql<boolean>`(processor_transactions.type = 'other' and not is_reviewed and exists (
+  select from accounting_setups where community_id = processor_transactions.community_id and start_date <= occurred_on
+))`;
 
 const FILTER_CONDITIONS = {
   all: sql<SqlBool>`true`,
   payouts: isAnyOf('processorTransactions.type', PAYOUT_TYPES),
   needs_review: needsReview,
 };
-
-/** Leaves out what the opening balance has, which before set-up is everything. */
-function selectSinceStart(
-  database: Database,
-  communityId: string,
-): SelectQueryBuilder<DB, 'processorTransactions', object> {
-  const startDate = database
-    .selectFrom('accountingSetups')
-    .select('startDate')
-    .where('communityId', '=', communityId);
-  return database
-    .selectFrom('processorTransactions')
-    .where('processorTransactions.communityId', '=', communityId)
-    .where('occurredOn', '>=', startDate);
-}
 
 function selectTransactions(
   database: Database,
@@ -47,7 +35,9 @@ function selectTransactions(
     join ownerships on ownerships.id = ownership_id join units on units.id = unit_id
     where payment_ref = source_ref
   )`;
-  return selectSinceStart(database, communityId)
+  return database
+    .selectFrom('processorTransactions')
+    .where('communityId', '=', communityId)
     .select(['id', 'sequenceNumber', 'type', 'occurredOn', 'amountCents', 'feeCents', 'description'])
     .select(['bankAccountId', 'glAccountId', 'isCanceled', 'revision'])
     .select([
@@ -63,7 +53,10 @@ export function selectUnreviewedTransactions(
   database: Database,
   communityId: string,
 ): SelectQueryBuilder<DB, 'processorTransactions', object> {
-  return selectSinceStart(database, communityId).where(needsReview);
+  return database
+    .selectFrom('processorTransactions')
+    .where('communityId', '=', communityId)
+    .where(needsReview);
 }
 
 export function getProcessorTransaction(
