@@ -8,6 +8,8 @@ const APP_SOURCE = 'apps/mobile/src';
 const SERVER_MODULE_LAYERS = [
   ['dashboards', 'units', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
   ['members', 'email-changes', 'payment-moves'],
+  ['bank-imports'],
+  ['bank-transactions'],
   ['accounting-setup'],
   ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
   ['dues', 'bills', 'pay-links', 'join-requests'],
@@ -16,7 +18,7 @@ const SERVER_MODULE_LAYERS = [
   ['billed-dues', 'shares'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['ledger-journal', 'financial-reports'],
-  ['expenses', 'other-income', 'deposits', 'bank-transfers'],
+  ['expenses', 'other-income', 'deposits', 'bank-transfers', 'reconciliations'],
   ['bank-accounts', 'bank-records', 'gl-accounts', 'vendors'],
   ['journal'],
   ['notifications'],

@@ -11,6 +11,8 @@ const CONTRACT_TYPES = {
   'accounting_setups.opening_balances': 'OpeningBalances',
   'accounting_setups.vendor_totals': 'VendorTotals',
   'communities.state_code': 'StateCode | null',
+  'bank_imports.column_layout': 'BankColumnLayout',
+  'bank_imports.month_end_balances': 'MonthEndBalances',
   'expenses.lines': 'ExpenseLines',
   'files.content_type': 'StoredContentType',
 };

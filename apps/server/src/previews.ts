@@ -9,16 +9,20 @@ export function addPreviewHash<Preview extends object>(preview: Preview): Previe
   return { ...preview, previewHash: hash('sha256', JSON.stringify(preview)) };
 }
 
+export function createPreviewOutdatedError(): ConflictError {
+  return new ConflictError(
+    PREVIEW_OUTDATED_CODE,
+    'Something just changed, so nothing was done. Check the new preview first.',
+  );
+}
+
 /** Refuses an irreversible action that is not what its author saw. Build `currentPreview` under the action's locks. */
 export function assertPreviewCurrent(
   currentPreview: { previewHash: string },
   previewHash: string | undefined,
 ): void {
   if (previewHash !== undefined && previewHash !== currentPreview.previewHash) {
-    throw new ConflictError(
-      PREVIEW_OUTDATED_CODE,
-      'Something just changed, so nothing was done. Check the new preview first.',
-    );
+    throw createPreviewOutdatedError();
   }
 }
 

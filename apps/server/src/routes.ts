@@ -8,6 +8,8 @@ import { meetingRoutes } from './modules/governance/meetings/routes';
 import { accountingSetupRoutes } from './modules/money/accounting-setup/routes';
 import { autopayRoutes } from './modules/money/autopay/routes';
 import { bankAccountRoutes } from './modules/money/bank-accounts/routes';
+import { bankImportRoutes } from './modules/money/bank-imports/routes';
+import { bankTransactionRoutes } from './modules/money/bank-transactions/routes';
 import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
 import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
@@ -21,6 +23,7 @@ import { paymentMoveRoutes } from './modules/money/payment-moves/routes';
 import { registerWebhookRoute } from './modules/money/payment-webhooks/routes';
 import { paymentRoutes } from './modules/money/payments/routes';
 import { processorTransactionRoutes } from './modules/money/processor-transactions/routes';
+import { reconciliationRoutes } from './modules/money/reconciliations/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
 import { shareRoutes } from './modules/money/shares/routes';
 import { statementRoutes } from './modules/money/statements/routes';
@@ -59,6 +62,8 @@ export const routes: Route[] = [
   ...authRoutes,
   ...autopayRoutes,
   ...bankAccountRoutes,
+  ...bankImportRoutes,
+  ...bankTransactionRoutes,
   ...bankTransferRoutes,
   ...communityRoutes,
   ...dailyReportRoutes,
@@ -85,6 +90,7 @@ export const routes: Route[] = [
   ...paymentMoveRoutes,
   registerWebhookRoute,
   ...processorTransactionRoutes,
+  ...reconciliationRoutes,
   ...reminderRoutes,
   ...requestRoutes,
   ...rosterImportRoutes,

@@ -93,3 +93,9 @@ export const baseRevisionField = v.optional(counterField);
 
 /** The `previewHash` of the preview that the user confirmed. Every irreversible action takes it. */
 export const previewHashField = v.optional(createTextField(LIMITS.titleLength));
+
+/** A list in a field of an upload, which can hold only text. */
+export const commaSeparatedField = v.pipe(
+  v.string(),
+  v.transform((text) => text.split(',')),
+);

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createBankCsvFile, createOfxFile } from '../../dev/bank-file-factories';
 import { createIsolatedRunner } from '../access/support/isolated-runner';
 import { createSharedServer } from '../access/support/shared-server';
 import { createImage, createPdfFile, listStoredFiles } from '../support/files';
@@ -22,7 +23,15 @@ const images = await Promise.all(
   ),
 );
 const rosters = [encodeCsv(ROSTER_ROWS), await createWorkbook()];
+const bankFiles = await Promise.all(
+  [createBankCsvFile, createOfxFile].map(async (createFile) =>
+    Buffer.from(await createFile([{ checkNumber: '1041' }, { amountCents: 40000 }]).arrayBuffer()),
+  ),
+);
 const validFilesByName = {
+  previewBankImport: bankFiles,
+  listBankFileColumns: bankFiles,
+  importBankFile: bankFiles,
   uploadDocument: [Buffer.from(await createPdfFile().arrayBuffer()), ...images],
   uploadRequestPhoto: images,
   uploadViolationPhoto: images,

@@ -7,6 +7,8 @@ import { meetingEndpoints } from './governance/meetings';
 import { accountingSetupEndpoints } from './money/accounting-setup';
 import { autopayEndpoints } from './money/autopay';
 import { bankAccountEndpoints } from './money/bank-accounts';
+import { bankImportEndpoints } from './money/bank-imports';
+import { bankTransactionEndpoints } from './money/bank-transactions';
 import { bankTransferEndpoints } from './money/bank-transfers';
 import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
@@ -21,6 +23,7 @@ import { paymentMoveEndpoints } from './money/payment-moves';
 import { offlinePaymentEndpoints } from './money/payments/offline-payments';
 import { onlinePaymentEndpoints } from './money/payments/online-payments';
 import { processorTransactionEndpoints } from './money/processor-transactions';
+import { reconciliationEndpoints } from './money/reconciliations';
 import { reminderEndpoints } from './money/reminders';
 import { shareEndpoints } from './money/shares';
 import { statementEndpoints } from './money/statements';
@@ -56,6 +59,8 @@ export const endpoints = {
   ...authEndpoints,
   ...autopayEndpoints,
   ...bankAccountEndpoints,
+  ...bankImportEndpoints,
+  ...bankTransactionEndpoints,
   ...bankTransferEndpoints,
   ...bulkBillingEndpoints,
   ...communityEndpoints,
@@ -86,6 +91,7 @@ export const endpoints = {
   ...payLinkEndpoints,
   ...paymentMoveEndpoints,
   ...processorTransactionEndpoints,
+  ...reconciliationEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,
   ...rosterImportEndpoints,

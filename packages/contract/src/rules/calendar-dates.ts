@@ -73,6 +73,10 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return setDayOfMonth(date, 1);
 }
 
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return addCalendarDays(addCalendarMonths(getMonthStart(date), 1), -1);
+}
+
 export function getYearStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 'YYYY'.length)}-01-01`;
 }

@@ -9,6 +9,7 @@ export const LIMITS = {
   rosterFileBytes: 5_242_880,
   amountCents: 99_999_999,
   bankAmountCents: 9_999_999_999,
+  bankFileBytes: 5_242_880,
   bankAccountCount: 100,
   categoryCount: 200,
   expenseLineCount: 50,

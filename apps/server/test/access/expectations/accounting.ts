@@ -53,7 +53,7 @@ export const accountingExpectations = {
   createAccountingSetup: allowCallers(BOARD, () => ACCOUNTING_SETUP),
   getAccountingSetup: allowCallers(BOARD),
   updateAccountingSetup: allowCallers(BOARD, ({ bankAccountId, glAccountId, undepositedPaymentId }) => ({
-    startDate: '2027-01-01',
+    startDate: ACCOUNTING_SETUP.startDate,
     openingBalances: [{ bankAccountId, balanceCents: amountCents }],
     undepositedPaymentIds: [undepositedPaymentId],
     categoryTotals: [{ glAccountId, fund: 'operating', amountCents }],

@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { pick } from 'es-toolkit';
 import { accountingExpectations } from './accounting';
 import { accountExpectations } from './accounts';
+import { bankFileExpectations } from './bank-files';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
 import { financialReportExpectations } from './financial-reports';
@@ -13,6 +14,7 @@ import { violationExpectations } from './violations';
 const expectations = {
   ...accountingExpectations,
   ...accountExpectations,
+  ...bankFileExpectations,
   ...boardExpectations,
   ...communityExpectations,
   ...letterExpectations,

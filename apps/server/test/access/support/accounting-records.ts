@@ -7,6 +7,7 @@ import {
   setUpAccounting,
 } from '../../../dev/accounting-factories';
 import { recordCheck, runJob } from '../../support';
+import { createBankFileRecords } from './bank-file-records';
 import { getToday, PHOTO_FILE } from './records';
 
 export const ACCOUNTING_SETUP = {
@@ -42,6 +43,7 @@ export async function createAccountingRecords(unit, memo) {
   await createExpense(accounting, { paidOn: today });
   await createCheck();
   return {
+    ...(await createBankFileRecords(accounting, today, memo)),
     bankAccountId: accounting.operatingId,
     reserveBankAccountId: accounting.reserveId,
     glAccountId: accounting.getCategoryId('Landscaping'),

@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { setUpAccounting } from '../../../dev/accounting-factories';
 import { createCommunity, createUnit } from '../../../dev/factories';
 
 /** Creates a community with a record for each upload endpoint. `sendUpload` takes the name of the endpoint. */
@@ -8,7 +9,11 @@ export async function createUploadTargets(server) {
   const { id: unitId } = await createUnit(community);
   const request = await board.call(endpoints.createRequest, { title: 'Leaking tap', category: 'plumbing' });
   const violation = await board.call(endpoints.createViolation, { unitId, category: 'Trash bins' });
+  const { operatingId: bankAccountId } = await setUpAccounting(community, { startDate: '2020-01-01' });
   const fieldsByName = {
+    previewBankImport: { bankAccountId },
+    listBankFileColumns: { bankAccountId },
+    importBankFile: { bankAccountId },
     uploadDocument: { title: 'Budget', category: 'other' },
     uploadRequestPhoto: { requestId: request.id },
     uploadViolationPhoto: { violationId: violation.id },

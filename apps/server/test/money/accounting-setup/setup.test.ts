@@ -227,8 +227,9 @@ test('a mistyped opening balance can be corrected', async () => {
 });
 
 test('the opening balance of a reconciled account cannot change', async () => {
-  const { accounting, board, community, operatingId } = await createAccountingFixture();
-  await markRecordCleared(community, await createExpense(accounting), '2027-03-10');
+  const { board, operatingId } = await createAccountingFixture();
+  const statement = { statementDate: '2027-03-10', statementBalanceCents: 1000000 };
+  await board.call(endpoints.createReconciliation, { ...statement, bankAccountId: operatingId });
 
   const { body } = await board.send(endpoints.updateAccountingSetup, {
     openingBalances: [{ bankAccountId: operatingId, balanceCents: 100000 }],

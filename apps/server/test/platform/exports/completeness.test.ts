@@ -25,6 +25,8 @@ const TABLES_WITHOUT_CSV = {
   joinOutcomes: 'Explains a late decision; Activity has each decision',
   memberRemovals: 'Holds only hashes of e-mail addresses',
   bulkCharges: 'Each groups entries of Ledger.csv, which has its id',
+  bankImports: 'The activity log has each import',
+  bankMatches: 'Joined into Lines from the bank.csv',
   clearedLines: 'Joined into Journal.csv',
   journalEntries: 'Joined into Journal.csv',
   monthlyTotals: 'Sums of Journal.csv',

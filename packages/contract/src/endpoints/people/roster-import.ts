@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
-import { calendarDateField, previewHashField } from '../../fields';
+import { calendarDateField, commaSeparatedField, previewHashField } from '../../fields';
 import { addCalendarMonths, type CalendarDate } from '../../rules/calendar-dates';
 import { shareSummarySchema } from '../money/shares';
 import { residentTypeField } from './units';
@@ -47,11 +47,6 @@ export const ROSTER_ANSWER_LABELS: Record<RosterDecisionKind, { accept: string; 
 export function getEarliestAsOfDate(today: CalendarDate): CalendarDate {
   return addCalendarMonths(today, -MAX_BALANCE_AGE_MONTHS);
 }
-
-const commaSeparatedField = v.pipe(
-  v.string(),
-  v.transform((text) => text.split(',')),
-);
 
 const rosterOptionsSchema = v.object({
   sheetName: v.optional(v.string()),

@@ -9,7 +9,7 @@ import {
   type VendorTotals,
 } from '@hoa/contract';
 import { isEqual, pick, sumBy } from 'es-toolkit';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
@@ -21,6 +21,7 @@ import { hasBankRecordsBefore } from '../bank-records';
 import { lockJournal, type JournalScope } from '../journal';
 import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
 import { postProcessorHistory } from '../processor-transactions';
+import { selectReconciledThrough } from '../reconciliations';
 import { upsertVendor } from '../vendors';
 import { assertStartNotInFuture, describeStart } from './creation';
 import { postOpeningEntry, setUndepositedPayments } from './opening-entries';
@@ -28,24 +29,31 @@ import { getAccountingSetup, getStoredSetup, listOpeningDepositItems } from './q
 
 type SetupChanges = EndpointRequest<typeof endpoints.updateAccountingSetup>;
 
-/** Returns the bank accounts that have a cleared line. */
-function listClearedBankAccounts({
+function listReconciledBankAccounts({
   transaction,
   actor,
-}: JournalScope): Promise<{ id: string; name: string; isReconciled: boolean }[]> {
+}: JournalScope): Promise<{ id: string; name: string }[]> {
   return transaction
-    .selectFrom('clearedLines')
-    .innerJoin('journalLines', 'journalLines.id', 'clearedLines.journalLineId')
-    .innerJoin('bankAccounts', 'bankAccounts.id', 'journalLines.bankAccountId')
-    .select(['bankAccounts.id', 'name', sql<boolean>`bool_or(statement_date is not null)`.as('isReconciled')])
-    .where('clearedLines.communityId', '=', actor.communityId)
-    .groupBy('bankAccounts.id')
+    .selectFrom('bankAccounts')
+    .select(['id', 'name'])
+    .where('communityId', '=', actor.communityId)
+    .where(selectReconciledThrough('bankAccounts.id'), 'is not', null)
     .execute();
+}
+
+async function hasMatchOrReconciliation(journal: JournalScope): Promise<boolean> {
+  const clearedLine = await journal.transaction
+    .selectFrom('clearedLines')
+    .select('journalLineId')
+    .where('communityId', '=', journal.actor.communityId)
+    .limit(1)
+    .executeTakeFirst();
+  return clearedLine !== undefined || (await listReconciledBankAccounts(journal)).length > 0;
 }
 
 async function assertStartMovable(journal: JournalScope, startDate: CalendarDate): Promise<void> {
   assertStartNotInFuture(journal.actor, startDate);
-  if (journal.closedThrough !== null || (await listClearedBankAccounts(journal)).length > 0) {
+  if (journal.closedThrough !== null || (await hasMatchOrReconciliation(journal))) {
     const message =
       "The first month can't change once something is matched to the bank's file or reconciled.";
     throw new ConflictError('start_not_movable', message, 'startDate');
@@ -69,9 +77,8 @@ async function assertReconciledBalancesUnchanged(
   previousBalances: OpeningBalances,
   openingBalances: OpeningBalances,
 ): Promise<void> {
-  const changedBankAccount = (await listClearedBankAccounts(journal)).find(
-    ({ id, isReconciled }) =>
-      isReconciled && getOpeningCents(openingBalances, id) !== getOpeningCents(previousBalances, id),
+  const changedBankAccount = (await listReconciledBankAccounts(journal)).find(
+    ({ id }) => getOpeningCents(openingBalances, id) !== getOpeningCents(previousBalances, id),
   );
   if (changedBankAccount !== undefined) {
     const message = `${changedBankAccount.name} is reconciled. Undo its reconciliations to change its starting balance.`;

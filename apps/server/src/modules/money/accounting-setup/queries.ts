@@ -47,7 +47,7 @@ export function listOpeningDepositItems(
     .execute();
 }
 
-async function findRosterBalanceDate(
+export async function findRosterBalanceDate(
   database: Database,
   communityId: string,
   startDate: CalendarDate,

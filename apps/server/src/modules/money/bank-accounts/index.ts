@@ -1,4 +1,5 @@
 export {
+  getBankAccount,
   getBankAccountKey,
   listBankAccountKeys,
   listBankAccounts,

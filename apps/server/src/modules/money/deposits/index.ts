@@ -1,3 +1,3 @@
-export { addDepositItems, removeDepositItems } from './items';
+export { addDepositItems, assignDepositItems, removeDepositItems } from './items';
 export { findUndepositedSummary, listDepositPayments } from './queries';
 export { insertDeposit } from './service';

@@ -107,6 +107,20 @@ export function voidEntry(
   });
 }
 
+/** Voids a recorded payment in the caller's transaction. */
+export async function voidPayment(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  { entryId, reason }: { entryId: string; reason: string },
+): Promise<void> {
+  await applyVoid(
+    await lockVoidScope(transaction, jobQueue, member, entryId),
+    { shouldVoidLateFee: false },
+    reason,
+  );
+}
+
 export function previewVoid(
   { database, jobQueue }: Context,
   member: Member,

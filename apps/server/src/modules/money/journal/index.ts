@@ -23,7 +23,7 @@
 // payouts lower it that way. `updateAccountingSetup` can move `startDate` until a line is cleared.
 
 export { getClearingState } from './clearing';
-export { describedLines, formatLineTitle, selectJournalLines, type JournalLine } from './lines';
+export { describedLines, formatLineTitle, isActiveLine, selectJournalLines, type JournalLine } from './lines';
 export { buildBankLine, buildRoleLine, postRecords, type NewJournalLine, type Posting } from './posting';
 export {
   createNotSetUpError,

@@ -6,7 +6,7 @@ export {
 } from './attempts';
 export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
 export { createHostedPayment, findHostedPaymentResult, type HostedPaymentResult } from './hosted-payments';
-export { assertOwnCharges, describeDuplicateCheck } from './offline-payments';
+export { assertOwnCharges, describeDuplicateCheck, insertOfflinePayment } from './offline-payments';
 export {
   acceptsOnlinePayments,
   findProcessorAccount,

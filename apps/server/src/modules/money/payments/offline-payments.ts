@@ -126,24 +126,35 @@ async function postOfflinePayment(
   });
 }
 
+/** Records the payment, and issues its receipt, in the caller's transaction. */
+export async function insertOfflinePayment(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  unitId: string,
+  input: PaymentInput & { id: string },
+): Promise<void> {
+  const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
+  if (!input.shouldAllowDuplicate) {
+    await assertNewCheck(transaction, ownership.ownershipId, input);
+  }
+  const summary = `Recorded a ${formatCents(input.amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;
+  await recordAuditEvent(transaction, member, 'money', summary);
+  const payment = { ...input, ...ownership, ...toMethodDetails(input), selectedChargeIds: input.chargeIds };
+  await postOfflinePayment(transaction, jobQueue, member, payment);
+  await issueReceipt(transaction, jobQueue, member, input.id);
+}
+
 export function recordOfflinePayment(
   { database, jobQueue }: Context,
   member: Member,
   unitId: string,
   input: PaymentInput,
 ): Promise<EndpointResponse<typeof endpoints.recordOfflinePayment>> {
-  const { id = randomUUID(), amountCents, chargeIds } = input;
+  const { id = randomUUID() } = input;
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id))) {
-      const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
-      if (!input.shouldAllowDuplicate) {
-        await assertNewCheck(transaction, ownership.ownershipId, input);
-      }
-      const summary = `Recorded a ${formatCents(amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;
-      await recordAuditEvent(transaction, member, 'money', summary);
-      const payment = { ...input, ...ownership, ...toMethodDetails(input), id, selectedChargeIds: chargeIds };
-      await postOfflinePayment(transaction, jobQueue, member, payment);
-      await issueReceipt(transaction, jobQueue, member, id);
+      await insertOfflinePayment(transaction, jobQueue, member, unitId, { ...input, id });
     }
     const entry = await getLedgerEntry(transaction, member.communityId, id);
     return { ...entry, voidedLateFeeCents: await getVoidedLateFeeCents(transaction, id) };

@@ -1,6 +1,7 @@
 import type { CsvExport } from '../csv-export';
 import { ACCOUNTING_EXPORTS } from './accounting';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
+import { BANK_FILE_EXPORTS } from './bank-files';
 import { BANK_RECORD_EXPORTS } from './bank-records';
 import { COMMUNITY_EXPORTS } from './community';
 import { DAILY_REPORT_EXPORTS } from './daily-reports';
@@ -22,6 +23,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...PAYMENT_EXPORTS,
   ...ACCOUNTING_EXPORTS,
   ...BANK_RECORD_EXPORTS,
+  ...BANK_FILE_EXPORTS,
   ...REQUEST_EXPORTS,
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,

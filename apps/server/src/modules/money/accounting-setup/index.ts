@@ -1,0 +1,1 @@
+export { findRosterBalanceDate, getStoredSetup } from './queries';

@@ -1,0 +1,1 @@
+export { findLatestImport } from './service';

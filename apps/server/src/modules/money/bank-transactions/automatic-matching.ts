@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import type { BankLine } from '@hoa/contract';
+import { chunk, groupBy, pick } from 'es-toolkit';
+import { insertRows } from '../../../db/insert-rows';
+import type { JournalScope } from '../journal';
+import { getDescriptionKey } from './analysis/descriptions';
+import { analyzeLines, weighEvidence } from './analysis/evidence';
+import { listUnclearedPayments } from './analysis/payments';
+import { insertMatches } from './matches';
+import {
+  CHECK_WINDOW_DAYS,
+  DATE_WINDOW_DAYS,
+  listUnmatchedRecords,
+  selectUnmatchedLines,
+  type UnmatchedLine,
+  type UnmatchedRecord,
+} from './unmatched';
+
+/** Bounds the time for which a large file blocks the event loop. */
+const BATCH_LINE_COUNT = 1000;
+
+type PairedLine = UnmatchedLine & { record: UnmatchedRecord };
+type PairingRule = (line: UnmatchedLine, record: UnmatchedRecord) => boolean;
+
+function isSameCheck(line: UnmatchedLine, record: UnmatchedRecord): boolean {
+  return (
+    line.checkNumber !== null &&
+    line.checkNumber === record.checkNumber &&
+    Math.abs(line.dayNumber - record.dayNumber) <= CHECK_WINDOW_DAYS
+  );
+}
+
+/** A line of a statement that was reconciled by hand can only be a record that was ticked by then. */
+function isNearInDate(line: UnmatchedLine, record: UnmatchedRecord): boolean {
+  return (
+    Math.abs(line.dayNumber - record.dayNumber) <= DATE_WINDOW_DAYS &&
+    (line.checkNumber === null || record.checkNumber === null || line.checkNumber === record.checkNumber) &&
+    (record.statementDate === null ? !line.isInReconciledPeriod : line.postedOn <= record.statementDate)
+  );
+}
+
+/** Pairs each line with the only record of its amount that `rule` allows, unless it allows that record another line. */
+function listUniquePairs(
+  lines: UnmatchedLine[],
+  records: UnmatchedRecord[],
+  rule: PairingRule,
+): PairedLine[] {
+  const recordsByAmount = groupBy(records, (record) => record.amountCents);
+  const lineCounts = new Map<UnmatchedRecord, number>();
+  const pairs = lines.flatMap((line) => {
+    const candidates = (recordsByAmount[line.amountCents] ?? []).filter(
+      (record) => rule(line, record) && !line.rejectedLineIds.includes(record.id),
+    );
+    for (const record of candidates) {
+      lineCounts.set(record, (lineCounts.get(record) ?? 0) + 1);
+    }
+    return candidates.length === 1 ? candidates.map((record) => ({ ...line, record })) : [];
+  });
+  return pairs.filter(({ record }) => lineCounts.get(record) === 1);
+}
+
+function pairLines(lines: UnmatchedLine[], records: UnmatchedRecord[]): PairedLine[] {
+  const checkPairs = listUniquePairs(lines, records, isSameCheck);
+  const pairedIds = new Set(checkPairs.flatMap(({ id, record }) => [id, record.id]));
+  const isUnpaired = ({ id }: { id: string }): boolean => !pairedIds.has(id);
+  return [
+    ...checkPairs,
+    ...listUniquePairs(lines.filter(isUnpaired), records.filter(isUnpaired), isNearInDate),
+  ];
+}
+
+/**
+ * Matches the unique pairs of the account, and returns their number. A pair can be unique by chance, when the
+ * record's own line is in the next file, so one whose description contradicts the record is left for the user.
+ */
+export async function matchAutomatically(journal: JournalScope, bankAccountId: string): Promise<number> {
+  const { transaction, actor } = journal;
+  const lines = await selectUnmatchedLines(transaction, [bankAccountId]).execute();
+  const pairs = pairLines(lines, await listUnmatchedRecords(transaction, lines));
+  const payments = await listUnclearedPayments(transaction, lines);
+  let matchedCount = 0;
+  for (const batch of chunk(pairs, BATCH_LINE_COUNT)) {
+    const matches = (await analyzeLines(transaction, actor.communityId, batch))
+      .filter((line) => weighEvidence(line, line.record, payments) !== 'contradicts')
+      .map((line) => ({
+        id: randomUUID(),
+        lines: [line],
+        journalLineIds: [line.record.id],
+        createdBy: null,
+      }));
+    await insertMatches(journal, bankAccountId, matches);
+    matchedCount += matches.length;
+  }
+  return matchedCount;
+}
+
+/** Stores `lines` as unmatched. */
+export async function insertBankTransactions(
+  { transaction, actor: { communityId } }: JournalScope,
+  source: { bankAccountId: string; bankImportId: string },
+  lines: BankLine[],
+): Promise<void> {
+  for (const batch of chunk(lines, BATCH_LINE_COUNT)) {
+    const rows = batch.map((line) => ({
+      ...pick(line, ['postedOn', 'amountCents', 'description', 'checkNumber']),
+      ...source,
+      communityId,
+      descriptionKey: getDescriptionKey(line),
+    }));
+    await insertRows(transaction, 'bankTransactions', rows);
+  }
+}

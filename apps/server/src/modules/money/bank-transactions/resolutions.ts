@@ -1,0 +1,261 @@
+import { randomUUID } from 'node:crypto';
+import {
+  endpoints,
+  formatCents,
+  formatDate,
+  getLatestDate,
+  LIMITS,
+  type BankLine,
+  type BankResolution,
+  type BankTransaction,
+  type EndpointRequest,
+} from '@hoa/contract';
+import { omit } from 'es-toolkit';
+import type { Context, Member } from '../../../context';
+import type { Transaction } from '../../../db/connection';
+import { isRepeatedCreate } from '../../../db/idempotency';
+import { ConflictError } from '../../../errors';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { assertPreviewCurrent, createPreviewOutdatedError } from '../../../previews';
+import { getOwnership, lockOwnerships } from '../../people/communities';
+import { findRosterBalanceDate } from '../accounting-setup';
+import { getBankAccountKey } from '../bank-accounts';
+import { insertBankTransfer } from '../bank-transfers';
+import { insertDeposit, listDepositPayments } from '../deposits';
+import { insertExpense } from '../expenses';
+import { lockJournal, selectJournalLines, type JournalScope } from '../journal';
+import { insertOtherIncome } from '../other-income';
+import { insertOfflinePayment } from '../payments';
+import { classifyDescription, getExpenseMethod } from './analysis/descriptions';
+import { matchAutomatically } from './automatic-matching';
+import {
+  assertUnmatched,
+  getStoredTransaction,
+  insertManualMatch,
+  listStoredTransactions,
+  type CreatedRecord,
+  type StoredBankTransaction,
+} from './matches';
+import { getBankTransaction } from './queries';
+import { listSuggestions } from './suggestions/list-suggestions';
+
+interface ResolutionScope {
+  journal: JournalScope;
+  jobQueue: JobQueue;
+  member: Member;
+}
+
+type NewRecordResolution = Exclude<BankResolution, { kind: 'match' }>;
+
+/** Ownership locks come before the journal's. */
+async function lockScope(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  resolutions: BankResolution[],
+): Promise<ResolutionScope> {
+  const ownershipIds: string[] = [];
+  for (const resolution of resolutions) {
+    if (resolution.kind === 'owner_payment') {
+      ownershipIds.push((await getOwnership(transaction, member, resolution)).ownershipId);
+    }
+  }
+  await lockOwnerships(transaction, ownershipIds);
+  return { journal: await lockJournal(transaction, member), jobQueue, member };
+}
+
+async function insertOwnerPayment(
+  { journal: { transaction, startDate }, jobQueue, member }: ResolutionScope,
+  line: BankLine,
+  { unitId, ownershipId }: Extract<BankResolution, { kind: 'owner_payment' }>,
+): Promise<string> {
+  const { postedOn: receivedOn, amountCents } = line;
+  const rosterBalanceDate = await findRosterBalanceDate(transaction, member.communityId, startDate);
+  if (rosterBalanceDate !== null && receivedOn <= rosterBalanceDate) {
+    throw new ConflictError(
+      'payment_in_imported_balance',
+      `Your owners' imported balances already count what they paid through ${formatDate(rosterBalanceDate, 'medium')}. Record this as other money in, under Dues.`,
+    );
+  }
+  if (amountCents > LIMITS.amountCents) {
+    throw new ConflictError(
+      'payment_too_large',
+      `An owner's payment can be at most ${formatCents(LIMITS.amountCents)}.`,
+    );
+  }
+  const id = randomUUID();
+  const paymentMethod = classifyDescription(line) === 'deposit' ? 'check' : 'other';
+  const payment = { id, ownershipId, amountCents, receivedOn, chargeIds: [], checkNumber: null, memo: '' };
+  await insertOfflinePayment(transaction, jobQueue, member, unitId, {
+    ...payment,
+    paymentMethod,
+    shouldAllowDuplicate: true,
+  });
+  return id;
+}
+
+async function insertRecord(
+  scope: ResolutionScope,
+  line: StoredBankTransaction,
+  resolution: NewRecordResolution,
+): Promise<CreatedRecord> {
+  const {
+    member,
+    journal: { transaction },
+  } = scope;
+  const { bankAccountId, postedOn: date, checkNumber } = line;
+  const amountCents = Math.abs(line.amountCents);
+  switch (resolution.kind) {
+    case 'expense': {
+      const details = {
+        bankAccountId,
+        paidOn: date,
+        checkNumber,
+        requestId: null,
+        isOutstandingCheck: false,
+      };
+      const expense = { ...omit(resolution, ['kind']), ...details, paymentMethod: getExpenseMethod(line) };
+      return {
+        createdRecordType: 'expense',
+        createdRecordId: await insertExpense(transaction, member, expense),
+      };
+    }
+    case 'other_income': {
+      const income = {
+        ...omit(resolution, ['kind']),
+        bankAccountId,
+        receivedOn: date,
+        amountCents,
+        memo: '',
+      };
+      return {
+        createdRecordType: 'other_income',
+        createdRecordId: await insertOtherIncome(transaction, member, income),
+      };
+    }
+    case 'deposit': {
+      const { paymentIds } = resolution;
+      const payments = await listDepositPayments(transaction, member.communityId, paymentIds);
+      // A deposit cannot precede its payments, and those are often recorded for the day on which they were typed.
+      const depositedOn = getLatestDate(date, ...payments.map((payment) => payment.receivedOn));
+      const deposit = { bankAccountId, depositedOn, paymentIds, memo: '' };
+      return {
+        createdRecordType: 'deposit',
+        createdRecordId: await insertDeposit(transaction, member, deposit),
+      };
+    }
+    case 'owner_payment': {
+      const createdPaymentId = await insertOwnerPayment(scope, line, resolution);
+      return {
+        ...(await insertRecord(scope, line, { kind: 'deposit', paymentIds: [createdPaymentId] })),
+        createdPaymentId,
+      };
+    }
+    case 'bank_transfer': {
+      const { otherBankAccountId, transferredOn = date } = resolution;
+      const [fromBankAccountId, toBankAccountId] =
+        line.amountCents < 0 ? [bankAccountId, otherBankAccountId] : [otherBankAccountId, bankAccountId];
+      const transfer = { fromBankAccountId, toBankAccountId, transferredOn, amountCents, memo: '' };
+      return {
+        createdRecordType: 'bank_transfer',
+        createdRecordId: await insertBankTransfer(transaction, member, transfer),
+      };
+    }
+  }
+}
+
+function assertDirection({ amountCents }: BankLine, { kind }: NewRecordResolution): void {
+  if (kind !== 'bank_transfer' && (kind === 'expense') !== amountCents < 0) {
+    throw new ConflictError(
+      'wrong_direction',
+      `The bank has this as money ${amountCents < 0 ? 'out' : 'in'}.`,
+    );
+  }
+}
+
+/** Creates the record that `resolution` describes, if it is new, and matches `line` to it. */
+async function applyResolution(
+  scope: ResolutionScope,
+  line: StoredBankTransaction,
+  resolution: BankResolution,
+  matchId: string = randomUUID(),
+): Promise<void> {
+  const { journal, member } = scope;
+  const { bankAccountId } = line;
+  const match = { id: matchId, lines: [line] };
+  if (resolution.kind === 'match') {
+    return insertManualMatch(journal, bankAccountId, {
+      ...match,
+      journalLineIds: [resolution.journalLineId],
+    });
+  }
+  assertUnmatched(line);
+  assertDirection(line, resolution);
+  // Some banks date a weekend's transactions on the next business day.
+  const postedOn = line.postedOn < member.today ? line.postedOn : member.today;
+  const createdRecord = await insertRecord(scope, { ...line, postedOn }, resolution);
+  const journalLine = await selectJournalLines(journal.transaction, member.communityId)
+    .select('id')
+    .where((builder) => builder.and({ recordId: createdRecord.createdRecordId, bankAccountId }))
+    .executeTakeFirstOrThrow();
+  await insertManualMatch(journal, bankAccountId, {
+    ...match,
+    ...createdRecord,
+    journalLineIds: [journalLine.id],
+  });
+  if (resolution.kind === 'bank_transfer') {
+    await matchAutomatically(journal, resolution.otherBankAccountId);
+  }
+}
+
+export function resolveBankTransaction(
+  { database, jobQueue }: Context,
+  member: Member,
+  bankTransactionId: string,
+  { id, resolution }: EndpointRequest<typeof endpoints.resolveBankTransaction>,
+): Promise<BankTransaction> {
+  return database.transaction().execute(async (transaction) => {
+    if (!(await isRepeatedCreate(transaction, member, 'bankMatches', id))) {
+      const scope = await lockScope(transaction, jobQueue, member, [resolution]);
+      const line = await getStoredTransaction(transaction, member.communityId, bankTransactionId);
+      await applyResolution(scope, line, resolution, id);
+    }
+    return getBankTransaction(transaction, member.communityId, bankTransactionId);
+  });
+}
+
+/** The suggestions are computed twice: to learn which ownerships to lock, and again under the locks. */
+export function acceptBankSuggestions(
+  { database, jobQueue }: Context,
+  member: Member,
+  bankAccountId: string,
+  { suggestions: accepted }: EndpointRequest<typeof endpoints.acceptBankSuggestions>,
+): Promise<{ acceptedCount: number }> {
+  const bankAccount = { communityId: member.communityId, bankAccountId };
+  const hashesById = new Map(
+    accepted.map(({ bankTransactionId, previewHash }) => [bankTransactionId, previewHash]),
+  );
+  const ids = [...hashesById.keys()];
+  return database.transaction().execute(async (transaction) => {
+    await getBankAccountKey(transaction, member.communityId, bankAccountId);
+    const unlockedSuggestions = await listSuggestions(transaction, bankAccount);
+    const resolutions = ids.flatMap((id) => unlockedSuggestions.get(id)?.resolution ?? []);
+    const scope = await lockScope(transaction, jobQueue, member, resolutions);
+    const suggestions = await listSuggestions(transaction, bankAccount);
+    const lines = (await listStoredTransactions(transaction, bankAccount, ids)).filter(
+      ({ status }) => status === 'unmatched',
+    );
+    for (const line of lines) {
+      const suggestion = suggestions.get(line.id);
+      if (
+        suggestion === undefined ||
+        suggestion.previewHash !== unlockedSuggestions.get(line.id)?.previewHash
+      ) {
+        throw createPreviewOutdatedError();
+      }
+      assertPreviewCurrent(suggestion, hashesById.get(line.id));
+      await applyResolution(scope, line, suggestion.resolution);
+    }
+    return { acceptedCount: lines.length };
+  });
+}

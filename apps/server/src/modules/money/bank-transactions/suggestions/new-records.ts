@@ -1,0 +1,127 @@
+import {
+  countMonthsBetween,
+  formatUnitName,
+  joinDetails,
+  LIMITS,
+  type BankSuggestion,
+  type CalendarDate,
+  type GlAccount,
+} from '@hoa/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../../../db/connection';
+import { findRosterBalanceDate, getStoredSetup } from '../../accounting-setup';
+import { listCategories } from '../../gl-accounts';
+import { hasWord, listDistinctiveWords } from '../analysis/descriptions';
+import type { AnalyzedLine } from '../analysis/evidence';
+import type { Precedent } from '../analysis/precedents';
+
+const BANK_PAYEE_NAME = 'The bank';
+const VENDOR_NAME_WORD_COUNT = 2;
+
+export type Suggestion = Omit<BankSuggestion, 'previewHash'>;
+
+type PreviousExpense = NonNullable<Precedent['expense']>;
+
+/** What the suggestion of an expense, other income or an owner's payment depends on. */
+export interface RecordFacts {
+  /** Without archived ones. */
+  categories: GlAccount[];
+  /** Each vendor's latest expense, with the first distinctive words of its name. */
+  vendors: (PreviousExpense & { words: string[] })[];
+  /** Owners' money through this day is already in the imported balances. */
+  rosterBalanceDate: CalendarDate | null;
+}
+
+export async function getRecordFacts(database: Database, communityId: string): Promise<RecordFacts> {
+  const { rows: vendors } = await sql<PreviousExpense>`
+    select name as payee_name, lines, purpose from vendors
+    cross join lateral (
+      select lines, purpose from expenses where vendor_id = vendors.id and voided_at is null and not is_outstanding_check
+      order by paid_on desc, sequence_number desc limit 1
+    ) as latest
+    where community_id = ${communityId} and not is_archived
+  `.execute(database);
+  const { startDate } = await getStoredSetup(database, communityId);
+  return {
+    categories: (await listCategories(database, communityId)).filter((category) => !category.isArchived),
+    vendors: vendors.map((vendor) => ({
+      ...vendor,
+      words: listDistinctiveWords(vendor.payeeName).slice(0, VENDOR_NAME_WORD_COUNT),
+    })),
+    rosterBalanceDate: await findRosterBalanceDate(database, communityId, startDate),
+  };
+}
+
+/** Returns `, like last month`, or nothing without a precedent. */
+function describeRecurrence({ postedOn, precedent }: AnalyzedLine): string {
+  if (precedent === undefined) {
+    return '';
+  }
+  return countMonthsBetween(precedent.postedOn, postedOn) === 1 ? ', like last month' : ', like last time';
+}
+
+function findNamedVendor(line: AnalyzedLine, { vendors }: RecordFacts): PreviousExpense | undefined {
+  const namedVendors = vendors.filter(
+    ({ words }) => words.length > 0 && words.every((word) => hasWord(line.words, word)),
+  );
+  return namedVendors.length === 1 ? namedVendors[0] : undefined;
+}
+
+/** A split expense, such as a credit card's bill, has other parts each time, so it is no guide. */
+export function suggestExpense(line: AnalyzedLine, facts: RecordFacts): Suggestion | undefined {
+  const previous = line.precedent === undefined ? findNamedVendor(line, facts) : line.precedent.expense;
+  const category = facts.categories.find(({ id, role }) =>
+    previous
+      ? previous.lines.every(({ glAccountId }) => glAccountId === id)
+      : line.kind === 'fee' && role === 'bank_fees',
+  );
+  if (category === undefined || line.kind === 'return') {
+    return undefined;
+  }
+  const { payeeName, purpose } = previous ?? { payeeName: BANK_PAYEE_NAME, purpose: 'services' };
+  const lines = [{ glAccountId: category.id, amountCents: -line.amountCents }];
+  return {
+    label:
+      joinDetails([category.name, payeeName !== BANK_PAYEE_NAME && payeeName]) + describeRecurrence(line),
+    resolution: { kind: 'expense', payeeName, lines, purpose, memo: '' },
+  };
+}
+
+function suggestOwnerPayment(
+  { payers, postedOn, amountCents }: AnalyzedLine,
+  facts: RecordFacts,
+): Suggestion | undefined {
+  const [payer] = payers;
+  if (payer === undefined || payers.length > 1 || amountCents > LIMITS.amountCents) {
+    return undefined;
+  }
+  const { unitId, ownershipId } = payer;
+  const payerName = formatUnitName(payer.unitLabel);
+  if (facts.rosterBalanceDate === null || postedOn > facts.rosterBalanceDate) {
+    return { label: `Payment from ${payerName}`, resolution: { kind: 'owner_payment', unitId, ownershipId } };
+  }
+  const dues = facts.categories.find(({ role }) => role === 'dues');
+  return (
+    dues && {
+      label: `${dues.name} · ${payerName}, already in its imported balance`,
+      resolution: { kind: 'other_income', glAccountId: dues.id, payerName },
+    }
+  );
+}
+
+export function suggestIncome(line: AnalyzedLine, facts: RecordFacts): Suggestion | undefined {
+  if (line.payers.length > 0) {
+    return suggestOwnerPayment(line, facts);
+  }
+  const previous = line.precedent?.income;
+  const category = facts.categories.find(({ id, role }) =>
+    previous ? id === previous.glAccountId : line.kind === 'interest' && role === 'interest',
+  );
+  const payerName = previous?.payerName ?? '';
+  return (
+    category && {
+      label: joinDetails([category.name, payerName]) + describeRecurrence(line),
+      resolution: { kind: 'other_income', glAccountId: category.id, payerName },
+    }
+  );
+}

@@ -1,0 +1,4 @@
+export { isUnmatchedLine, listBookItems, toBookItem } from './book-items';
+export { markLinesMatched, unmarkMatchedLines } from './cleared-lines';
+export { getReconciliation, listCoveringReconciliations } from './details';
+export { listReconciliationStatuses, selectReconciledThrough, type BankAccountScope } from './queries';
