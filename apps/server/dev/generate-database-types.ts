@@ -10,6 +10,7 @@ const CONTRACT_TYPES = {
   'accounting_setups.category_totals': 'CategoryTotals',
   'accounting_setups.opening_balances': 'OpeningBalances',
   'accounting_setups.vendor_totals': 'VendorTotals',
+  'communities.lifted_limits': 'Generated<LiftedLimit[]>',
   'communities.state_code': 'StateCode | null',
   'bank_imports.column_layout': 'BankColumnLayout',
   'bank_imports.month_end_balances': 'MonthEndBalances',
@@ -30,7 +31,7 @@ try {
     typeMapping: { date: 'string', timestamptz: 'string', int8: 'number' },
     overrides: { columns: CONTRACT_TYPES },
     customImports: Object.fromEntries(
-      Object.values(CONTRACT_TYPES).map((type) => [type.replace(/\W.*/, ''), '@hoa/contract']),
+      Object.values(CONTRACT_TYPES).map((type) => [type.replace(/^Generated<|\W.*/g, ''), '@hoa/contract']),
     ),
   });
 } finally {

@@ -79,6 +79,7 @@ export * from './rules/people/invite-codes';
 export * from './rules/people/jurisdictions';
 export * from './rules/people/permissions';
 export * from './rules/people/privacy';
+export * from './rules/people/state-limits';
 export * from './rules/platform/app-links';
 export * from './rules/platform/files';
 export * from './rules/platform/letter-kinds';

@@ -63,6 +63,7 @@ function decideAllDues(entries, options) {
     today: '2027-06-01',
     isPaymentProcessing: false,
     feeFreeRanges: [],
+    limitSettings: { stateCode: null, associationType: null, liftedLimits: [] },
     ...options,
   });
   return [...decisions];
@@ -249,4 +250,102 @@ test.each([
 
 test('decides only the dues that it is asked about', () => {
   expect(listLateDuesIds([MARCH, APRIL], { duesIds: ['april'] })).toEqual(['april']);
+});
+
+describe('state limits', () => {
+  /** The board's fee is $500, so that only the limit decides. */
+  function getFeeCents(limitSettings, duesCents, paidCents = 0) {
+    const dues = buildDues('march', '2027-03-01', { amountCents: duesCents, lateFeeCents: 50000 });
+    const entries = [dues, buildPayment('2027-03-16', paidCents)];
+    return decideAllDues(entries, { limitSettings: { liftedLimits: [], ...limitSettings } })[0].feeCents;
+  }
+
+  describe.each([
+    ['CA', 'hoa', 1000, 10],
+    ['CA', 'condominium', 1000, 10],
+    ['FL', 'hoa', 2500, 5],
+    ['FL', 'condominium', 2500, 5],
+    ['AZ', 'hoa', 1500, 10],
+    ['NC', 'hoa', 2000, 10],
+    ['NC', 'condominium', 2000, 10],
+    ['MD', 'hoa', 1500, 10],
+    ['UT', 'hoa', 5000, 10],
+  ])('%s, %s: the greater of %i cents and %i percent', (stateCode, associationType, flatCents, percent) => {
+    const firstHigherDuesCents = ((flatCents + 1) * 100) / percent;
+
+    test.each([
+      [flatCents, flatCents],
+      [firstHigherDuesCents - 1, flatCents],
+      [firstHigherDuesCents, flatCents + 1],
+    ])('dues of %i cents earn %i cents', (duesCents, expectedFeeCents) => {
+      expect(getFeeCents({ stateCode, associationType }, duesCents)).toBe(expectedFeeCents);
+    });
+  });
+
+  test.each([
+    ['hoa', 19, 0],
+    ['hoa', 20019, 1000],
+    ['hoa', 20020, 1001],
+    ['condominium', 20019, 1000],
+    ['condominium', 20020, 1001],
+  ])('VA, %s: dues of %i cents earn %i cents', (associationType, duesCents, expectedFeeCents) => {
+    expect(getFeeCents({ stateCode: 'VA', associationType }, duesCents)).toBe(expectedFeeCents);
+  });
+
+  test.each([
+    ['CA', 6000],
+    ['AZ', 6000],
+    ['NC', 6000],
+    ['MD', 6000],
+    ['VA', 3000],
+    ['FL', 5000],
+    ['UT', 10000],
+  ])('in %s, $1,000 of dues with $400 paid in time earn %i cents', (stateCode, expectedFeeCents) => {
+    expect(getFeeCents({ stateCode, associationType: 'hoa' }, 100000, 40000)).toBe(expectedFeeCents);
+  });
+
+  test.each([
+    [null, null],
+    ['OH', 'hoa'],
+    ['CO', 'hoa'],
+    ['TX', 'hoa'],
+    ['AZ', 'condominium'],
+    ['MD', 'condominium'],
+    ['UT', 'condominium'],
+  ])('stateCode=%s with associationType=%s has no limit', (stateCode, associationType) => {
+    expect(getFeeCents({ stateCode, associationType }, 20000)).toBe(50000);
+  });
+
+  test('a community without a type gets the limit for HOAs', () => {
+    expect(getFeeCents({ stateCode: 'AZ', associationType: null }, 20000)).toBe(2000);
+  });
+
+  test("a limit never raises the board's fee", () => {
+    const limitSettings = { stateCode: 'UT', associationType: 'hoa', liftedLimits: [] };
+
+    expect(decideAllDues([MARCH], { limitSettings })).toMatchObject([{ feeCents: 2500 }]);
+  });
+
+  test.each([
+    [18000, 0],
+    [17999, 1000],
+  ])(
+    'a remainder is small up to the limited fee: paying %i cents earns %i',
+    (paidCents, expectedFeeCents) => {
+      expect(getFeeCents({ stateCode: 'CA', associationType: 'hoa' }, 20000, paidCents)).toBe(
+        expectedFeeCents,
+      );
+    },
+  );
+
+  test.each([
+    ['2027-03-17', 50000],
+    ['2027-03-18', 2000],
+  ])('with the limit lifted on %s, the fee of March 17 is %i cents', (liftedOn, expectedFeeCents) => {
+    const liftedLimits = [{ kind: 'late_fee', authority: 'Declaration 7.2', liftedOn }];
+
+    expect(getFeeCents({ stateCode: 'CA', associationType: 'hoa', liftedLimits }, 20000)).toBe(
+      expectedFeeCents,
+    );
+  });
 });

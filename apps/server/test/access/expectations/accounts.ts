@@ -50,6 +50,12 @@ export const accountExpectations = {
     timeZone: 'America/Denver',
     checkInstructions: 'Mail it to the treasurer.',
   })),
+  liftStateLimit: allowCallers(BOARD, () => ({
+    kind: 'late_fee',
+    stateCode: 'UT',
+    authority: 'Declaration 7.2',
+  })),
+  restoreStateLimit: allowCallers(BOARD, () => ({ kind: 'late_fee' })),
   rotateInviteCode: allowCallers(BOARD),
   getArchivePreview: allowCallers(BOARD),
   // The outsider is the only caller who is alone in a community.

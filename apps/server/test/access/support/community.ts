@@ -36,7 +36,7 @@ export async function createPendingJoiner(unit) {
  */
 export async function createPopulatedCommunity(server) {
   server.context.clock.freezeAt('2027-01-07T17:00:00Z');
-  const community = await createCommunity(server);
+  const community = await createCommunity(server, { stateCode: 'UT' });
   const founder = community.board;
   const unit = await createUnit(community, { label: '4B' });
   const neighborUnit = await createUnit(community, { label: '5A' });

@@ -148,6 +148,12 @@ describe('what a bill says', () => {
     return (await listDuesEmails(server)).at(-1).text;
   }
 
+  test("the last day of the state's longer grace period", async () => {
+    const { server } = await createOwnedUnit({ stateCode: 'VA' });
+
+    expect(await getBillText(server)).toContain('No late fee through: May 31, 2027');
+  });
+
   test('the dues, the earlier balance and the last day without a fee', async () => {
     const { server, unit } = await createOwnedUnit();
     await createCharge(unit, { type: 'fine', amountCents: 5000 });

@@ -14,6 +14,7 @@ import { LIMITS } from '../../rules/limits';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../../rules/money/billing';
 import { ASSOCIATION_TYPES, STATE_CODES } from '../../rules/people/jurisdictions';
 import { ROLES } from '../../rules/people/permissions';
+import { STATE_LIMIT_KINDS } from '../../rules/people/state-limits';
 import { userSchema } from './auth';
 import { residentTypeField } from './units';
 
@@ -36,9 +37,21 @@ export const gracePeriodDaysField = v.pipe(
 
 const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
 
-export const jurisdictionEntries = {
+const jurisdictionEntries = {
   stateCode: v.nullable(v.picklist(STATE_CODES, 'Choose a state.')),
   associationType: v.nullable(v.picklist(ASSOCIATION_TYPES, 'Choose HOA or condominium.')),
+};
+
+const limitKindField = v.picklist(STATE_LIMIT_KINDS, 'Choose a limit.');
+
+/** The `StateLimitSettings` of a response whose screen applies a limit. */
+export const stateLimitEntries = {
+  stateCode: v.optional(jurisdictionEntries.stateCode, null),
+  associationType: v.optional(jurisdictionEntries.associationType, null),
+  liftedLimits: v.optional(
+    v.array(v.object({ kind: limitKindField, authority: v.string(), liftedOn: v.string() })),
+    [],
+  ),
 };
 
 export const roleSchema = v.picklist(ROLES);
@@ -81,7 +94,7 @@ const communitySchema = v.object({
   nextDueDate: v.string(),
   lateFeeCents: v.number(),
   gracePeriodDays: v.number(),
-  ...jurisdictionEntries,
+  ...stateLimitEntries,
   inviteCode: v.string(),
   revision: v.number(),
 });
@@ -141,6 +154,25 @@ export const communityEndpoints = defineEndpoints({
         baseRevision: baseRevisionField,
       }),
     ),
+    response: communitySchema,
+  },
+  liftStateLimit: {
+    method: 'POST',
+    url: '/communities/:communityId/lift-limit',
+    access: 'board',
+    request: v.object({
+      kind: limitKindField,
+      /** The state that the user saw. The request is refused if the community now names another. */
+      stateCode: v.picklist(STATE_CODES, 'Choose a state.'),
+      authority: createRequiredTextField(LIMITS.addressLength, 'Say what allows this.'),
+    }),
+    response: communitySchema,
+  },
+  restoreStateLimit: {
+    method: 'POST',
+    url: '/communities/:communityId/restore-limit',
+    access: 'board',
+    request: v.object({ kind: limitKindField }),
     response: communitySchema,
   },
   rotateInviteCode: {

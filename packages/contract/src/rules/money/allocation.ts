@@ -26,6 +26,8 @@ interface AllocationInput<Charge> {
   /** The date of the money. Defaults to `today`. */
   receivedOn?: CalendarDate;
   selectedChargeIds?: string[];
+  /** The result of `getPaymentOrder`. It can be omitted to learn only how much is left for later charges. */
+  paymentOrder?: readonly ChargeType[];
 }
 
 interface PlannedAllocation<Charge> {
@@ -61,13 +63,13 @@ export function isPayableWithoutSelection(charge: AllocatableCharge, today: Cale
 export function planAllocations<Charge extends AllocatableCharge>(
   input: AllocationInput<Charge>,
 ): PlannedAllocation<Charge>[] {
-  const { today, receivedOn = today } = input;
+  const { today, receivedOn = today, paymentOrder = CHARGE_TYPES } = input;
   const selectedChargeIds = new Set(input.selectedChargeIds);
   const getSelectionRank = (charge: Charge): number => (selectedChargeIds.has(charge.id) ? 0 : 1);
   const getDateRank = (charge: Charge): number =>
     charge.dueDate <= today && (getDuesPriorityDate(charge) ?? charge.dueDate) <= receivedOn ? 0 : 1;
   const getTypeRank = (charge: Charge): number =>
-    charge.dueDate <= today ? CHARGE_TYPES.indexOf(charge.type) : CHARGE_TYPES.length;
+    charge.dueDate <= today ? paymentOrder.indexOf(charge.type) : paymentOrder.length;
   const orderedCharges = input.charges
     .filter((charge) => selectedChargeIds.has(charge.id) || isPayableWithoutSelection(charge, today))
     .sort(

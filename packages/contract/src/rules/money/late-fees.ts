@@ -1,4 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '../calendar-dates';
+import { getStateLimits, limitLateFeeCents, type StateLimitSettings } from '../people/state-limits';
 import { getDuesPriorityDate } from './allocation';
 import { getUnpaidDuesCents, type DatedEntry, type ReplayedEntry } from './ledger-replay';
 
@@ -28,6 +29,7 @@ interface LateFeeInput {
   isPaymentProcessing: boolean;
   /** Dues whose last day of grace is in one of these never earn a fee. */
   feeFreeRanges: FeeFreeRange[];
+  limitSettings: StateLimitSettings;
 }
 
 export interface LateFeeDecision {
@@ -45,10 +47,12 @@ function isActiveDues(entry: LateFeeEntry): entry is DuesEntry {
 }
 
 /** Money that went to an earlier fee leaves the next dues short by that fee, which must not cause another. */
-function getEarnedFeeCents(dues: DuesEntry, unpaidCents: number): number {
-  const feeCents = dues.lateFeeCents ?? 0;
-  const isSmallRemainder = unpaidCents < dues.amountCents && unpaidCents <= feeCents;
-  return isSmallRemainder ? 0 : feeCents;
+function getEarnedFeeCents(dues: DuesEntry, unpaidCents: number, limitSettings: StateLimitSettings): number {
+  const { amountCents } = dues;
+  const limit = getStateLimits(limitSettings, dues.lateFeeDate).late_fee;
+  const fullFeeCents = limitLateFeeCents(limit, dues.lateFeeCents ?? 0, { amountCents });
+  const isSmallRemainder = unpaidCents < amountCents && unpaidCents <= fullFeeCents;
+  return isSmallRemainder ? 0 : limitLateFeeCents(limit, fullFeeCents, { amountCents, unpaidCents });
 }
 
 function isFeeFree(dues: DuesEntry, feeFreeRanges: FeeFreeRange[]): boolean {
@@ -79,7 +83,7 @@ function buildDatedFee(dues: DuesEntry, { postedFee, feeCents }: LateFeeDecision
  * Each decision replays the ledger, so it is yielded before the next is made.
  */
 export function* decideLateFees(input: LateFeeInput): Generator<LateFeeDecision> {
-  const { entries, duesIds, today, isPaymentProcessing, feeFreeRanges } = input;
+  const { entries, duesIds, today, isPaymentProcessing, feeFreeRanges, limitSettings } = input;
   const allDues = entries
     .filter(isActiveDues)
     .sort((first, second) => first.lateFeeDate.localeCompare(second.lateFeeDate));
@@ -104,7 +108,8 @@ export function* decideLateFees(input: LateFeeInput): Generator<LateFeeDecision>
     if (isWaived || isFeeFree(dues, feeFreeRanges)) {
       return noFee;
     }
-    const feeCents = getEarnedFeeCents(dues, getUnpaidDuesCents(replayedEntries, dues.id, dues.lateFeeDate));
+    const unpaidCents = getUnpaidDuesCents(replayedEntries, dues.id, dues.lateFeeDate);
+    const feeCents = getEarnedFeeCents(dues, unpaidCents, limitSettings);
     const isDeferred = feeCents > 0 && postedFee === undefined && isPaymentProcessing;
     return isDeferred ? { ...noFee, isFinal: false } : { ...noFee, feeCents };
   }

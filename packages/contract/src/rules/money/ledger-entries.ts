@@ -4,7 +4,7 @@ import { formatDuesTitle } from './billing';
 export const LEDGER_ENTRY_KINDS = ['charge', 'payment', 'credit', 'reversal'] as const;
 export type LedgerEntryKind = (typeof LEDGER_ENTRY_KINDS)[number];
 
-/** In the order in which money pays charges that are already due. */
+/** In the order in which money pays charges that are already due, unless a state sets another. */
 export const CHARGE_TYPES = ['dues', 'special_assessment', 'late_fee', 'other', 'fine'] as const;
 export type ChargeType = (typeof CHARGE_TYPES)[number];
 

@@ -82,10 +82,7 @@ export function getAssociationType({ associationType }: Jurisdiction): Associati
   return associationType ?? 'hoa';
 }
 
-/** Formats `Ohio · HOA`. Returns null for a community that has not named its state. */
-export function formatJurisdiction(jurisdiction: Jurisdiction): string | null {
-  const { stateCode } = jurisdiction;
-  return (
-    stateCode && `${STATE_NAMES[stateCode]} · ${ASSOCIATION_TYPE_LABELS[getAssociationType(jurisdiction)]}`
-  );
+/** Formats `Ohio · HOA`. */
+export function formatJurisdiction(jurisdiction: Jurisdiction & { stateCode: StateCode }): string {
+  return `${STATE_NAMES[jurisdiction.stateCode]} · ${ASSOCIATION_TYPE_LABELS[getAssociationType(jurisdiction)]}`;
 }

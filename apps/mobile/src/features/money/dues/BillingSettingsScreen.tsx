@@ -16,6 +16,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DueDayField } from '../../../components/forms/DueDayField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -184,6 +185,7 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
         label="Grace period in days"
         hint="How long after the due date a payment still counts as on time."
       />
+      <StateLimitNote settings={settings} kinds={['late_fee', 'grace_period']} />
     </FormScreen>
   );
 }

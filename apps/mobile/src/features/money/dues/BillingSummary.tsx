@@ -6,8 +6,11 @@ import {
   formatDate,
   getBillingPeriod,
   getFollowingDueDate,
+  getGracePeriodDays,
   getLateFeeDate,
   getRescheduledDueDate,
+  getStateLimits,
+  limitLateFeeCents,
   prorateDuesCents,
   setDayOfMonth,
   type BillingSettings,
@@ -15,10 +18,22 @@ import {
   type endpoints,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { Banner, DetailRow, Footnote, RowGroup, Section, TitleBlock } from '../../../ui';
 import { DuesComparison } from './DuesComparison';
 
 export type BillingChange = EndpointRequest<typeof endpoints.updateBillingSettings>;
+
+/** A state's limit depends on the dues, so units can get different fees. */
+function formatLateFees(settings: BillingSettings, lateFeeCents: number, duesAmountsCents: number[]): string {
+  const limit = getStateLimits(settings).late_fee;
+  const feesCents = duesAmountsCents
+    .filter((amountCents) => amountCents > 0)
+    .map((amountCents) => limitLateFeeCents(limit, lateFeeCents, { amountCents }));
+  const lowestCents = Math.min(lateFeeCents, ...feesCents);
+  const highestCents = Math.max(lowestCents, ...feesCents);
+  return [...new Set([lowestCents, highestCents])].map(formatCents).join(' to ');
+}
 
 /** The schedule and amounts that result from `change`, by the rules that the server applies. */
 export function BillingSummary({
@@ -28,7 +43,8 @@ export function BillingSummary({
   settings: BillingSettings;
   change: BillingChange;
 }): ReactNode {
-  const { billingPeriodMonths, lateFeeCents, gracePeriodDays, shouldProrateDues } = change;
+  const { billingPeriodMonths, lateFeeCents, shouldProrateDues } = change;
+  const gracePeriodDays = getGracePeriodDays({ ...settings, ...change });
   const nextDueDate = getRescheduledDueDate(settings.nextDueDate, change, settings.today);
   const schedule = { ...change, nextDueDate };
   const followingDueDate = getFollowingDueDate(schedule, nextDueDate);
@@ -42,6 +58,8 @@ export function BillingSummary({
     shouldProrateDues
       ? prorateDuesCents(duesCents, settings.billingPeriodMonths, billingPeriodMonths)
       : duesCents;
+  const newDuesAmountsCents = settings.duesGroups.map(({ duesCents }) => getNewDuesCents(duesCents));
+  const lateFees = formatLateFees(settings, lateFeeCents, newDuesAmountsCents);
   return (
     <>
       <TitleBlock title="Does this look right?" />
@@ -67,10 +85,11 @@ export function BillingSummary({
         />
         <DetailRow
           label="Late fee if unpaid"
-          value={lateFeeCents > 0 ? `${formatCents(lateFeeCents)} on ${lateFeeDate}` : 'None'}
+          value={lateFeeCents > 0 ? `${lateFees} on ${lateFeeDate}` : 'None'}
         />
         <DetailRow label="Due again" value={formatDate(followingDueDate, 'long')} />
       </RowGroup>
+      {lateFeeCents > 0 && <StateLimitNote settings={settings} kinds={['late_fee', 'grace_period']} />}
       {settings.duesGroups.length > 0 && (
         <Section title="What each unit pays">
           <DuesComparison

@@ -18,6 +18,7 @@ import * as v from 'valibot';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { ChargeCategoryField } from '../../../components/accounting/CategoryField';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -158,7 +159,15 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
         onSelect={applyTypeDefaults}
       />
       {duesPreview && <ReplacedBillBanner {...duesPreview} />}
+      {type === 'fine' && (
+        <Banner
+          tone="info"
+          title="This sends no notice and offers no hearing."
+          message="To fine for a broken rule, log a violation."
+        />
+      )}
       <AmountField control={control} name="amountCents" label="Amount" />
+      {(type === 'fine' || type === 'late_fee') && <StateLimitNote settings={proposal} kinds={[type]} />}
       <DateField control={control} name="dueDate" label="Due date" />
       {duesPreview && <PendingFeeBanner {...duesPreview} />}
       <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />

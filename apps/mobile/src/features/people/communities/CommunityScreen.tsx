@@ -1,10 +1,11 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, STATE_NAMES } from '@hoa/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { formatTimeZone } from '../../../components/forms/time-zones';
@@ -44,6 +45,12 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
               title="Time zone"
               subtitle={formatTimeZone(community.timeZone)}
               onPress={openEditor}
+            />
+            <Row
+              leading={<IconTile icon={Scale} tone="primary" />}
+              title="State limits"
+              subtitle={community.stateCode ? STATE_NAMES[community.stateCode] : 'No state named yet'}
+              onPress={() => navigation.navigate('StateLimits')}
             />
             <Row
               leading={<IconTile icon={Banknote} tone="primary" />}

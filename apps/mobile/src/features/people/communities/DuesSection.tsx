@@ -5,6 +5,8 @@ import {
   formatCount,
   formatDate,
   formatDueDay,
+  getGracePeriodDays,
+  getStateLimits,
   listOfferedMethods,
   ONLINE_PAYMENT_METHODS,
   type Community,
@@ -32,12 +34,15 @@ function describeSchedule({ billingPeriodMonths, dueDay, nextDueDate }: Communit
   return `${frequency} on the ${formatDueDay(dueDay)} · Next ${formatDate(nextDueDate, 'short')}`;
 }
 
-function describeLateFee({ lateFeeCents, gracePeriodDays }: Community): string {
+function describeLateFee(community: Community): string {
+  const { lateFeeCents } = community;
   if (lateFeeCents === 0) {
     return 'No late fee';
   }
+  const gracePeriodDays = getGracePeriodDays(community);
+  const isLimited = lateFeeCents > (getStateLimits(community).late_fee?.flatCents ?? Infinity);
   const lateness = gracePeriodDays === 0 ? 'late' : `over ${formatCount(gracePeriodDays, 'day')} late`;
-  return `${formatCents(lateFeeCents)} when ${lateness}`;
+  return `${isLimited ? 'Up to ' : ''}${formatCents(lateFeeCents)} when ${lateness}`;
 }
 
 function describeOnlinePayments({

@@ -1,9 +1,10 @@
-import { DEFAULT_GRACE_PERIOD_DAYS, endpoints } from '@hoa/contract';
+import { DEFAULT_GRACE_PERIOD_DAYS, endpoints, getGracePeriodDays } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useAppDispatch } from '../../../api/store';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { AmountField } from '../../../components/forms/AmountField';
 import { DueDayField } from '../../../components/forms/DueDayField';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -40,7 +41,15 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
       dispatch(setSelection({ communityId: community.id }));
     },
   });
-  const stateCode = useWatch({ control: form.control, name: 'stateCode' });
+  const [stateCode = null, associationType = null] = useWatch({
+    control: form.control,
+    name: ['stateCode', 'associationType'],
+  });
+  const limitSettings = { stateCode, associationType, liftedLimits: [] };
+  const gracePeriodDays = getGracePeriodDays({
+    ...limitSettings,
+    gracePeriodDays: DEFAULT_GRACE_PERIOD_DAYS,
+  });
   return (
     <FormScreen form={form} submitLabel="Create community">
       <TitleBlock title="Set up your community" subtitle="You'll be its founder and first board member." />
@@ -61,8 +70,9 @@ export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommuni
         control={form.control}
         name="lateFeeCents"
         label="Late fee"
-        hint={`Added when dues are over ${DEFAULT_GRACE_PERIOD_DAYS} days late. Enter 0 for no fee.`}
+        hint={`Added when dues are over ${gracePeriodDays} days late. Enter 0 for no fee.`}
       />
+      <StateLimitNote settings={limitSettings} kinds={['late_fee', 'grace_period']} />
       <RowGroup>
         <DetailRow label="Currency" value="US dollars (USD)" />
       </RowGroup>

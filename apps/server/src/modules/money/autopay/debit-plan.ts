@@ -3,6 +3,7 @@ import {
   DEBIT_NOTICE_DAYS,
   getLatestDate,
   getNextScheduledDues,
+  getPaymentOrder,
   MIN_ONLINE_PAYMENT_CENTS,
   planAllocations,
   setDayOfMonth,
@@ -11,6 +12,7 @@ import {
   type BillingPeriod,
   type CalendarDate,
   type OpenCharge,
+  type StateLimitSettings,
   type UnitDuesSchedule,
 } from '@hoa/contract';
 import { compact, sortBy } from 'es-toolkit';
@@ -47,6 +49,7 @@ export interface DebitState extends DuesTerms, UnitDuesSchedule {
   charges: UnpaidCharge[];
   creditCents: number;
   processingPayment: { amountCents: number; selectedChargeIds: string[] } | null;
+  limitSettings: StateLimitSettings;
   /** The date of the last debit that reached the payer's bank. */
   lastDebitDate: CalendarDate | null;
   lastProcessorFailureDate: CalendarDate | null;
@@ -92,11 +95,12 @@ function buildDebit({ announcements }: DebitState, dues: Dues, unpaidCents: numb
 
 /** Returns the charges as they will be once the payment that is processing has cleared. */
 function listChargesAfterClearing(
-  { charges, processingPayment }: DebitState,
+  { charges, processingPayment, limitSettings }: DebitState,
   today: CalendarDate,
 ): UnpaidCharge[] {
+  const paymentOrder = getPaymentOrder(limitSettings);
   const allocations =
-    processingPayment === null ? [] : planAllocations({ ...processingPayment, charges, today });
+    processingPayment === null ? [] : planAllocations({ ...processingPayment, charges, today, paymentOrder });
   return charges.map((charge) => {
     const clearingCents = allocations.find((allocation) => allocation.charge === charge)?.amountCents ?? 0;
     return { ...charge, outstandingCents: charge.outstandingCents - clearingCents };

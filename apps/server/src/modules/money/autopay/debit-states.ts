@@ -3,6 +3,7 @@ import { sql, type NotNull, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
 import type { SavedMethodKey } from '../../../interfaces/payment-processor';
+import { stateLimitSettings } from '../../people/communities';
 import { selectPendingBill } from '../billed-dues';
 import { hasOutstandingAmount, selectBilledPeriods, selectCreditCents } from '../ledger';
 import { isConclusiveAttempt } from '../payments';
@@ -86,7 +87,13 @@ function selectLedgerStates(
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select(['duesCents', 'billingPeriodMonths', 'dueDay', 'nextDueDate'])
+    .select([
+      'duesCents',
+      'billingPeriodMonths',
+      'dueDay',
+      'nextDueDate',
+      stateLimitSettings.as('limitSettings'),
+    ])
     .select([charges.as('charges'), selectBilledPeriods().as('billedPeriods'), creditCents.as('creditCents')])
     .select([processingPayment.as('processingPayment'), lastDebitDate.as('lastDebitDate')])
     .select([lastProcessorFailureDate.as('lastProcessorFailureDate'), selectPendingBill().as('pendingBill')]);

@@ -5,6 +5,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { Bills } from '../../../db/schema';
+import { selectGracePeriodDays } from '../../people/communities';
 import { selectCreditCents } from '../ledger';
 
 /** A bill whose dues are not posted yet. A change of the terms can only move its dates later. */
@@ -35,7 +36,7 @@ export function selectPendingBill(): RawBuilder<PendingBill | null> {
       'chargeId', case when bills.ownership_id = ownerships.id then bills.id end,
       'periodStart', bills.period_start, 'periodEnd', bills.period_end,
       'amountCents', bills.amount_cents, 'dueDate', ${dueDate},
-      'lateFeeDate', greatest(bills.late_fee_date, ${dueDate} + communities.grace_period_days + 1),
+      'lateFeeDate', greatest(bills.late_fee_date, ${dueDate} + ${selectGracePeriodDays()} + 1),
       'lateFeeCents', communities.late_fee_cents,
       'creditCents', ${selectCreditCents(sql.ref('ownerships.id'))}
     )

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   BILL_LEAD_DAYS,
   getAmountDue,
+  getGracePeriodDays,
   getLateFeeDate,
   getNextScheduledDues,
   type CalendarDate,
@@ -71,7 +72,7 @@ async function insertDueBills(transaction: Transaction, actor: Actor, community:
       ...pick(row, ['ownershipId', 'unitId', 'unitLabel', 'processingCents']),
       ...pick(dues, ['periodStart', 'periodEnd', 'dueDate', 'amountCents']),
       id: randomUUID(),
-      lateFeeDate: getLateFeeDate(dues.dueDate, community.gracePeriodDays),
+      lateFeeDate: getLateFeeDate(dues.dueDate, getGracePeriodDays(community)),
       isSent: row.creditCents < dues.amountCents,
     };
   });

@@ -19,7 +19,7 @@ import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
-import { getCommunity, getOwnership, lockOwnership } from '../../people/communities';
+import { assertFineWithinLimit, getCommunity, getOwnership, lockOwnership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { restartGraceOfDelayedDebits } from '../autopay';
 import {
@@ -50,6 +50,9 @@ async function buildManualCharge(
   community: Community,
   charge: NewCharge,
 ): Promise<NewCharge> {
+  if (charge.type === 'fine') {
+    assertFineWithinLimit(community, charge.amountCents, 'amountCents');
+  }
   if (charge.type !== 'dues') {
     return charge;
   }
@@ -126,5 +129,5 @@ export async function getDuesProposal(
   while (dueDate < today || !(await findUnbilledPeriod(database, community, { unitId, dueDate }))) {
     dueDate = getFollowingDueDate(community, dueDate);
   }
-  return { unitLabel, duesCents, dueDate, today };
+  return { ...community, unitLabel, duesCents, dueDate, today };
 }

@@ -3,6 +3,7 @@ import {
   formatBillingPeriod,
   getBillingPeriod,
   getFollowingDueDate,
+  getGracePeriodDays,
   getLateFeeDate,
   getLatestDate,
   getScheduledDueDate,
@@ -47,7 +48,7 @@ export function buildDuesCharge(
   const graceStartDate = billedOn > charge.dueDate ? billedOn : charge.dueDate;
   const lateFee = {
     amountCents: community.lateFeeCents,
-    date: getLateFeeDate(graceStartDate, community.gracePeriodDays),
+    date: getLateFeeDate(graceStartDate, getGracePeriodDays(community)),
   };
   return { ...charge, id: charge.id ?? randomUUID(), type: 'dues', lateFee };
 }

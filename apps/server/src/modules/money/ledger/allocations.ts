@@ -1,4 +1,4 @@
-import { planAllocations, type CalendarDate } from '@hoa/contract';
+import { getPaymentOrder, planAllocations, type CalendarDate } from '@hoa/contract';
 import { groupBy, uniq } from 'es-toolkit';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor } from '../../../context';
@@ -6,6 +6,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { DB } from '../../../db/schema';
+import { getCommunity } from '../../people/communities';
 import { hasOutstandingAmount, listOpenCharges } from './entries';
 
 export interface Allocation {
@@ -78,6 +79,7 @@ async function allocateSources(
   const ownershipIds = sources.map((source) => source.ownershipId);
   const openCharges = await listOpenCharges(transaction, ownershipIds);
   const chargesByOwnership = groupBy(openCharges, (charge) => charge.ownershipId);
+  const paymentOrder = getPaymentOrder(await getCommunity(transaction, actor.communityId));
 
   const allocations: Allocation[] = [];
   for (const source of sources) {
@@ -87,6 +89,7 @@ async function allocateSources(
       selectedChargeIds: source.selectedChargeIds,
       receivedOn: source.postedOn,
       today: actor.today,
+      paymentOrder,
     });
     for (const { charge, amountCents } of plan) {
       charge.outstandingCents -= amountCents;

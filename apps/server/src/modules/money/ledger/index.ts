@@ -35,7 +35,7 @@ export {
 export { markPeriodsBillable, setBulkChargeId, restoreCharges, type EntryMove } from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
-export { restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
+export { extendGracePeriods, restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';
 export { buildReversalNotification } from './notifications';
 export {

@@ -8,6 +8,7 @@ import {
   type FeeFreeRange,
   type LateFeeDecision,
   type LateFeeEntry,
+  type StateLimitSettings,
 } from '@hoa/contract';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -15,6 +16,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
+import { stateLimitSettings } from '../../people/communities';
 
 /** Each ownership's whole history is loaded, so this bounds memory. */
 const OWNERSHIP_BATCH_SIZE = 5;
@@ -51,10 +53,14 @@ export async function recordLateFeeChange(
   }
 }
 
-function listFeeConditions(
-  database: Database,
-  ownershipIds: string[],
-): Promise<{ ownershipId: string; isPaymentProcessing: boolean; feeFreeRanges: FeeFreeRange[] }[]> {
+interface FeeConditions {
+  ownershipId: string;
+  isPaymentProcessing: boolean;
+  feeFreeRanges: FeeFreeRange[];
+  limitSettings: StateLimitSettings;
+}
+
+function listFeeConditions(database: Database, ownershipIds: string[]): Promise<FeeConditions[]> {
   const isPaymentProcessing = sql<boolean>`exists (
     select from payment_attempts where ownership_id = ownerships.id and status = 'processing'
   )`;
@@ -64,9 +70,10 @@ function listFeeConditions(
     .where('lateFeePauses.communityId', '=', sql.ref<string>('ownerships.communityId'));
   return database
     .selectFrom('ownerships')
-    .select(['id as ownershipId', isPaymentProcessing.as('isPaymentProcessing')])
-    .select(jsonArrayFrom(feeFreeRanges).as('feeFreeRanges'))
-    .where(isAnyOf('id', ownershipIds))
+    .innerJoin('communities', 'communities.id', 'ownerships.communityId')
+    .select(['ownerships.id as ownershipId', isPaymentProcessing.as('isPaymentProcessing')])
+    .select([jsonArrayFrom(feeFreeRanges).as('feeFreeRanges'), stateLimitSettings.as('limitSettings')])
+    .where(isAnyOf('ownerships.id', ownershipIds))
     .execute();
 }
 

@@ -1,12 +1,12 @@
 // When the late fee of a dues charge is next decided. The caller of each write must hold the ownership's lock.
 
-import { getLateFeeDate, type CalendarDate, type LateFeeDecision } from '@hoa/contract';
+import { getGracePeriodDays, getLateFeeDate, type CalendarDate, type LateFeeDecision } from '@hoa/contract';
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { DB } from '../../../db/schema';
-import { getCommunity } from '../../people/communities';
+import { getCommunity, lockOwnerships } from '../../people/communities';
 
 /** The dues, in every community, whose late fee has to be decided by `today`. */
 export function selectDuesToReview(
@@ -64,7 +64,7 @@ export async function restartGracePeriod(
   actor: Actor,
   { chargeId, startDate }: { chargeId: string; startDate: CalendarDate },
 ): Promise<void> {
-  const { gracePeriodDays } = await getCommunity(transaction, actor.communityId);
+  const gracePeriodDays = getGracePeriodDays(await getCommunity(transaction, actor.communityId));
   const lateFeeDate = getLateFeeDate(startDate, gracePeriodDays);
   await transaction
     .updateTable('ledgerEntries')
@@ -73,5 +73,37 @@ export async function restartGracePeriod(
     .where('id', '=', chargeId)
     .where('lateFeeDate', '<', lateFeeDate)
     .where('legacyPaymentStart', 'is', null)
+    .execute();
+}
+
+/**
+ * Gives at least `minDays` of grace to the dues that could still earn a fee within them. A posted fee stays.
+ * The caller holds the community lock. Unlike the other writes here, this one takes the ownership locks.
+ */
+export async function extendGracePeriods(
+  transaction: Transaction,
+  { communityId, today }: Actor,
+  minDays: number,
+): Promise<void> {
+  const lateFeeDate = sql<CalendarDate>`due_date + ${sql.lit(minDays + 1)}`;
+  const isTooShort = sql<boolean>`
+    community_id = ${communityId} and voided_at is null and late_fee_date < ${lateFeeDate}
+    and (late_fee_review_on is not null or ${lateFeeDate} > ${today}) and legacy_payment_start is null
+    and not exists (
+      select from ledger_entries as fees where fees.dues_charge_id = ledger_entries.id and fees.voided_at is null
+    )`;
+  const ownerships = await transaction
+    .selectFrom('ownerships')
+    .select('id')
+    .where('communityId', '=', communityId)
+    .execute();
+  await lockOwnerships(
+    transaction,
+    ownerships.map(({ id }) => id),
+  );
+  await transaction
+    .updateTable('ledgerEntries')
+    .set({ lateFeeDate, lateFeeReviewOn: sql`case when late_fee_cents is not null then ${lateFeeDate} end` })
+    .where(isTooShort)
     .execute();
 }

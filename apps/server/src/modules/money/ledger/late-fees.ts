@@ -58,6 +58,16 @@ function isFeeChanged({ feeCents, postedFee }: LateFeeDecision): boolean {
   return feeCents !== (postedFee?.amountCents ?? 0);
 }
 
+/** A fee that a state limits to a share of the unpaid dues can change, and is then replaced. */
+function describeRemoval(dues: ReviewedDues, timelyPayment: LateFeeScope['payment']): string {
+  if (timelyPayment !== undefined) {
+    return `The payment arrived on time, on ${formatDate(timelyPayment.receivedOn, 'medium')}.`;
+  }
+  return dues.feeCents > 0
+    ? `The fee for ${formatBillingPeriod(dues)} dues is now ${formatCents(dues.feeCents)}.`
+    : `${formatBillingPeriod(dues)} dues were not late.`;
+}
+
 async function removePostedFee(
   transaction: Transaction,
   actor: Actor,
@@ -67,14 +77,13 @@ async function removePostedFee(
   if (dues.postedFee === undefined) {
     return;
   }
-  const reason = payment
-    ? `The payment arrived on time, on ${formatDate(payment.receivedOn, 'medium')}.`
-    : `${formatBillingPeriod(dues)} dues were not late.`;
+  const timelyPayment = dues.feeCents === 0 ? payment : undefined;
+  const reason = describeRemoval(dues, timelyPayment);
   await voidLedgerEntry(transaction, actor, {
     entryId: dues.postedFee.id,
     reason,
     isVoidedAutomatically: true,
-    timelyPaymentId: payment?.id,
+    timelyPaymentId: timelyPayment?.id,
   });
   const description = `a ${formatCents(dues.postedFee.amountCents)} late fee from ${formatUnitName(dues.unitLabel)}`;
   await recordAuditEvent(transaction, actor, 'money', `Removed ${description}: ${reason}`);
@@ -99,10 +108,11 @@ async function postFees(
     dueDate: actor.today,
     effectiveOn: dues.lateFeeDate,
     memo: `For ${formatBillingPeriod(dues)} dues`,
+    isReduction: dues.feeCents < (dues.postedFee?.amountCents ?? 0),
   }));
-  const feeIds = fees.map((fee) => fee.id);
+  const newFeeIds = fees.filter((fee) => !fee.isReduction).map((fee) => fee.id);
   await postCharges(transaction, actor, fees);
-  await notifyOfCharges(transaction, jobQueue, actor, feeIds);
+  await notifyOfCharges(transaction, jobQueue, actor, newFeeIds);
   const total = formatCents(sumCents(fees.map((fee) => fee.amountCents)));
   await recordAuditEvent(
     transaction,

@@ -1,7 +1,8 @@
-import { planAllocations } from '@hoa/contract';
+import { getPaymentOrder, planAllocations } from '@hoa/contract';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
+import { getCommunity } from '../../people/communities';
 import { listOpenCharges } from './entries';
 
 // A charge is not overdue while a payment that covers it is processing. The caller holds the ownership's lock.
@@ -9,11 +10,12 @@ import { listOpenCharges } from './entries';
 /** Marks the charges that `payment` will pay in full when it clears. */
 export async function markChargesProcessing(
   transaction: Transaction,
-  { today }: Actor,
+  { communityId, today }: Actor,
   payment: { ownershipId: string; amountCents: number; selectedChargeIds: string[] },
 ): Promise<void> {
   const charges = await listOpenCharges(transaction, [payment.ownershipId]);
-  const coveredChargeIds = planAllocations({ ...payment, charges, today })
+  const paymentOrder = getPaymentOrder(await getCommunity(transaction, communityId));
+  const coveredChargeIds = planAllocations({ ...payment, charges, today, paymentOrder })
     .filter(({ charge, amountCents }) => amountCents === charge.outstandingCents)
     .map(({ charge }) => charge.id);
   await transaction

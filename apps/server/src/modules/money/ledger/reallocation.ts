@@ -1,11 +1,12 @@
 // After an entry joins or leaves a ledger, the money that came later pays what it would have paid at the time.
 
-import { planAllocations, type CalendarDate, type ChargeType } from '@hoa/contract';
+import { getPaymentOrder, planAllocations, type CalendarDate, type ChargeType } from '@hoa/contract';
 import { sortBy, union } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
+import { getCommunity } from '../../people/communities';
 import { insertAllocations, reopenEntries, type Allocation } from './allocations';
 import { hasOutstandingAmount } from './entries';
 
@@ -74,7 +75,11 @@ function listOpenEntries(
 }
 
 /** Does in memory what `allocateOpenCredits` does on `date`, and lowers the outstanding amounts of `entries`. */
-function allocateOnDate(entries: OpenEntry[], date: CalendarDate): Allocation[] {
+function allocateOnDate(
+  entries: OpenEntry[],
+  date: CalendarDate,
+  paymentOrder: readonly ChargeType[],
+): Allocation[] {
   const openEntries = entries.filter((entry) => entry.outstandingCents > 0);
   const sources = openEntries.filter((entry) => !isCharge(entry));
   const allocations: Allocation[] = [];
@@ -85,6 +90,7 @@ function allocateOnDate(entries: OpenEntry[], date: CalendarDate): Allocation[] 
       selectedChargeIds: source.selectedChargeIds,
       receivedOn: source.postedOn,
       today: date,
+      paymentOrder,
     });
     for (const { charge, amountCents } of plan) {
       source.outstandingCents -= amountCents;
@@ -96,7 +102,11 @@ function allocateOnDate(entries: OpenEntry[], date: CalendarDate): Allocation[] 
 }
 
 /** Allocates as each of `entries` is recorded, and as each charge falls due. */
-function replayAllocations(entries: OpenEntry[], today: CalendarDate): Allocation[] {
+function replayAllocations(
+  entries: OpenEntry[],
+  today: CalendarDate,
+  paymentOrder: readonly ChargeType[],
+): Allocation[] {
   // A move can select a charge that is newer than the payment.
   const recordings = entries.map((entry) => ({
     date: entry.recordedOn,
@@ -110,7 +120,7 @@ function replayAllocations(entries: OpenEntry[], today: CalendarDate): Allocatio
   const allocations: Allocation[] = [];
   for (const { date, newEntries } of sortBy([...recordings, ...dueDates], ['date'])) {
     recordedEntries = union(recordedEntries, newEntries);
-    allocations.push(...allocateOnDate(recordedEntries, date));
+    allocations.push(...allocateOnDate(recordedEntries, date, paymentOrder));
   }
   return allocations;
 }
@@ -127,5 +137,6 @@ export async function reallocateMoney(
   }
   await releaseLaterAllocations(transaction, member, ownershipId, entryIds);
   const openEntries = await listOpenEntries(transaction, member, ownershipId);
-  await insertAllocations(transaction, member, replayAllocations(openEntries, member.today));
+  const paymentOrder = getPaymentOrder(await getCommunity(transaction, member.communityId));
+  await insertAllocations(transaction, member, replayAllocations(openEntries, member.today, paymentOrder));
 }

@@ -75,6 +75,7 @@ export {
   updateResidentFields,
 } from './residents';
 export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';
+export { assertFineWithinLimit, selectGracePeriodDays, stateLimitSettings } from './state-limits';
 export {
   createUnits,
   deleteUnit,

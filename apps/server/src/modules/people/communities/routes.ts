@@ -1,10 +1,32 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, getStateLimits, type Community } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
 import { defineRoute, type Route } from '../../../http/route';
+import { extendGracePeriods } from '../../money/ledger';
 import { getSessionState, getUser } from '../auth';
-import { createCommunity, getCommunity } from './communities';
+import { createCommunity, getCommunity, lockCommunity } from './communities';
 import { listDeclinedJoins } from './declined-joins';
 import { listMemberships } from './memberships';
 import { rotateInviteCode, updateCommunity } from './settings';
+import { liftStateLimit, restoreStateLimit } from './state-limits';
+
+/** Runs a change that can bring a state's grace period into force, and gives that period to the dues already posted. */
+function changeStateLimits(
+  database: Database,
+  member: Member,
+  applyChange: (transaction: Transaction) => Promise<Community>,
+): Promise<Community> {
+  return database.transaction().execute(async (transaction) => {
+    const previousDays = getStateLimits(await lockCommunity(transaction, member.communityId)).grace_period
+      ?.minDays;
+    const community = await applyChange(transaction);
+    const minDays = getStateLimits(community).grace_period?.minDays;
+    if (minDays !== undefined && minDays !== previousDays) {
+      await extendGracePeriods(transaction, member, minDays);
+    }
+    return community;
+  });
+}
 
 export const communityRoutes: Route[] = [
   defineRoute(endpoints.getMe, async ({ database, clock, paymentProcessor }, { user }) => ({
@@ -19,7 +41,13 @@ export const communityRoutes: Route[] = [
     getCommunity(database, member.communityId),
   ),
   defineRoute(endpoints.updateCommunity, ({ database }, { member, input }) =>
-    updateCommunity(database, member, input),
+    changeStateLimits(database, member, (transaction) => updateCommunity(transaction, member, input)),
+  ),
+  defineRoute(endpoints.liftStateLimit, ({ database }, { member, input }) =>
+    liftStateLimit(database, member, input),
+  ),
+  defineRoute(endpoints.restoreStateLimit, ({ database }, { member, input }) =>
+    changeStateLimits(database, member, (transaction) => restoreStateLimit(transaction, member, input.kind)),
   ),
   defineRoute(endpoints.rotateInviteCode, ({ database }, { member }) => rotateInviteCode(database, member)),
 ];

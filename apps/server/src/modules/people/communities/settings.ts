@@ -1,9 +1,10 @@
 import { formatNames, type Community, type EndpointRequest, type endpoints } from '@hoa/contract';
 import type { Member } from '../../../context';
-import type { Database } from '../../../db/connection';
+import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { assertTimeZoneSupported, generateInviteCode, getCommunity, lockCommunity } from './communities';
+import { assertTimeZoneSupported, generateInviteCode, lockCommunity } from './communities';
+import { restoreReplacedLimits } from './state-limits';
 
 const SETTING_LABELS = [
   ['name', 'name'],
@@ -15,27 +16,25 @@ const SETTING_LABELS = [
   ['associationType', 'type of association'],
 ] as const;
 
-export function updateCommunity(
-  database: Database,
+export async function updateCommunity(
+  transaction: Transaction,
   member: Member,
   { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateCommunity>,
 ): Promise<Community> {
-  return database.transaction().execute(async (transaction) => {
-    if (changes.timeZone !== undefined) {
-      await assertTimeZoneSupported(transaction, changes.timeZone);
-    }
-    const previous = await lockCommunity(transaction, member.communityId);
-    await assertNoEditConflict(transaction, 'communities', { id: previous.id, baseRevision, changes });
-    const changedLabels = SETTING_LABELS.filter(
-      ([key]) => changes[key] !== undefined && changes[key] !== previous[key],
-    ).map(([, label]) => label);
-    if (changedLabels.length > 0) {
-      await transaction.updateTable('communities').set(changes).where('id', '=', previous.id).execute();
-      const summary = `Changed the community's ${formatNames(changedLabels)}`;
-      await recordAuditEvent(transaction, member, 'settings', summary);
-    }
-    return getCommunity(transaction, previous.id);
-  });
+  if (changes.timeZone !== undefined) {
+    await assertTimeZoneSupported(transaction, changes.timeZone);
+  }
+  const previous = await lockCommunity(transaction, member.communityId);
+  await assertNoEditConflict(transaction, 'communities', { id: previous.id, baseRevision, changes });
+  const changedLabels = SETTING_LABELS.filter(
+    ([key]) => changes[key] !== undefined && changes[key] !== previous[key],
+  ).map(([, label]) => label);
+  if (changedLabels.length > 0) {
+    await transaction.updateTable('communities').set(changes).where('id', '=', previous.id).execute();
+    const summary = `Changed the community's ${formatNames(changedLabels)}`;
+    await recordAuditEvent(transaction, member, 'settings', summary);
+  }
+  return restoreReplacedLimits(transaction, member, previous);
 }
 
 export function rotateInviteCode(database: Database, member: Member): Promise<Community> {

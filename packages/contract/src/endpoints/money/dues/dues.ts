@@ -12,7 +12,7 @@ import {
 import { LIMITS } from '../../../rules/limits';
 import { BILLING_PERIOD_MONTHS } from '../../../rules/money/billing';
 import { CHARGE_TYPES } from '../../../rules/money/ledger-entries';
-import { dueDayField, gracePeriodDaysField } from '../../people/communities';
+import { dueDayField, gracePeriodDaysField, stateLimitEntries } from '../../people/communities';
 import { chargeCategoryField, ledgerEntrySchema, ledgerPreviewSchema, reasonField } from '../ledger';
 
 const PERIOD_MESSAGE = 'Choose every 1, 3, 6 or 12 months.';
@@ -26,6 +26,7 @@ const billingSettingsSchema = v.object({
   nextDueDate: v.string(),
   lateFeeCents: v.number(),
   gracePeriodDays: v.number(),
+  ...stateLimitEntries,
   /** Until dues are posted, the board can choose the month in which billing starts. */
   hasPostedDues: v.boolean(),
   /** The period of the bills for `nextDueDate`, once they have gone out. */
@@ -100,6 +101,7 @@ export const duesEndpoints = defineEndpoints({
       duesCents: v.number(),
       dueDate: v.string(),
       today: v.string(),
+      ...stateLimitEntries,
     }),
   },
   getBillingSettings: {

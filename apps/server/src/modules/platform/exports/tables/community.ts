@@ -3,6 +3,7 @@ import {
   AUDIT_CATEGORY_LABELS,
   AUTOMATIC_AUTHOR_NAME,
   DOCUMENT_CATEGORY_LABELS,
+  STATE_LIMIT_LABELS,
 } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
@@ -20,6 +21,10 @@ const settingsExport = defineCsvExport({
     'Time zone': (row) => row.timeZone,
     State: (row) => row.stateCode,
     'Type of association': (row) => row.associationType && ASSOCIATION_TYPE_LABELS[row.associationType],
+    'Lifted state limits': (row) =>
+      row.liftedLimits
+        .map(({ kind, liftedOn, authority }) => `${STATE_LIMIT_LABELS[kind]}, from ${liftedOn}: ${authority}`)
+        .join('\n'),
     Currency: (row) => row.currency.toUpperCase(),
     'Months per billing period': (row) => row.billingPeriodMonths,
     'Due day': (row) => row.dueDay,
