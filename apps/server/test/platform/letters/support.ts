@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { addRosterOwner, createCommunityWithUnit, createUnit, setClock } from '../../support';
 
-export const ADDRESS = '8 Elm Street\nColumbus, OH 43215';
+const ADDRESS = '8 Elm Street\nColumbus, OH 43215';
 
 /** Unit 4B belongs to Doris Vance, who is not on the app and by default has only a mailing address. */
 export async function createCommunityWithOwner(ownerFields, serverOptions) {

@@ -17,7 +17,7 @@ export type LetterKind = (typeof LETTER_KINDS)[number];
 export type PaperRule = 'on_request' | 'when_needed' | 'always' | 'certified';
 
 /** Text that the board can edit. It holds no date or amount: those come from the draft. */
-export interface LetterPassage {
+interface LetterPassage {
   /** In camelCase. Edits are stored under it. */
   key: string;
   heading: string;

@@ -82,7 +82,7 @@ function ToMailFooter({ letters, isDuplex }: { letters: LetterToMail[]; isDuplex
           onPress={() => navigation.navigate('RecordMailing', { letters })}
         />
         <Button
-          label={`Print ${letters.length}`}
+          label={letters.length > 0 ? `Print ${letters.length}` : 'Print'}
           icon={Printer}
           variant={isPrinted ? 'secondary' : 'primary'}
           isDisabled={isDisabled}
@@ -115,7 +115,7 @@ export function ToMailScreen({ navigation }: ScreenProps<'ToMail'>): ReactNode {
   const options = (
     <VStack gap="md">
       <Footnote icon={Clock}>
-        {"When a letter has to go on paper, the owner's time starts on the day you mail it."}
+        {"If a letter needed paper from the start, the owner's time begins on the day you mail it."}
       </Footnote>
       <RowGroup>
         <SwitchRow
