@@ -163,7 +163,7 @@ test('the forms with extreme content', async ({ openApp, server }) => {
 
 test('ExpenseEditor with a split, a receipt and its pickers', async ({ openApp, server }) => {
   const page = await openApp((await createBankActivity(server)).board);
-  await openBank(page, /^Operating/, /^Ace Plumbing/, 'Edit this expense');
+  await openBank(page, /^Operating/, /^Ace Plumbing/, 'Edit');
   await captureWithText(page, 'Part 2', 'ExpenseEditor', 'split');
   await tapButton(page, /^Request it paid for/);
   await captureScrolledToText(page, 'Receipt', 'ExpenseEditor', 'receipt');

@@ -25,7 +25,7 @@ const SCREENS = [
   ['Expense', endpoints.getExpense, [/^Operating/, /^Ace Plumbing/], 'Split between'],
   ['Deposit', endpoints.getDeposit, [/^Operating/, /^Deposit/], 'Check 500'],
   ['BankTransfer', endpoints.getBankTransfer, [/^Operating/, /^Transfer/], 'Moved to Reserves'],
-  ['OtherIncome', endpoints.getOtherIncome, [/^Operating/, /^Interest/], 'Edit this income'],
+  ['OtherIncome', endpoints.getOtherIncome, [/^Operating/, /^Interest/], 'Void this income'],
   ['Expenses', endpoints.listExpenses, ['Expenses'], 'Split 2 ways'],
   ['Vendors', endpoints.listVendors, ['Vendors'], 'Last paid Mar 9'],
   ['Vendor', endpoints.listExpenses, ['Vendors', /Ace Plumbing/], 'Paid in 2027'],

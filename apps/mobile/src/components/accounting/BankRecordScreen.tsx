@@ -10,12 +10,11 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import type { Query } from '../../api/query-state';
 import { useMembership } from '../../session/contexts';
-import { DetailRow, Footnote, RowGroup, type BadgeProps } from '../../ui';
+import { DetailRow, Footnote, HeaderButton, HeaderRight, RowGroup, type BadgeProps } from '../../ui';
 import { ActionList } from '../actions/ActionList';
 import { AmountHeading, AmountScreenSkeleton, VoidBanner } from '../details/AmountHeading';
 import { QueryScreen } from '../screens/QueryScreen';
@@ -67,7 +66,6 @@ function RecordContent<Saved extends BankRecord>({
   const { id: recordId, amountCents, memo, postedOn, voiding, lockMessage } = record;
   const { title, subtitle, date } = getSummary(record);
   const noun = BANK_RECORD_NOUNS[recordType];
-  const editAction = { label: `Edit this ${noun}`, icon: Pencil, onPress: () => onEdit(record) };
   const copyAction = { label: 'Enter it again', icon: RotateCcw, onPress: () => onCopy(record) };
   const voidAction = {
     label: `Void this ${noun}`,
@@ -75,7 +73,6 @@ function RecordContent<Saved extends BankRecord>({
     isDestructive: true,
     onPress: () => navigation.navigate('VoidBankRecord', { recordType, recordId, title, date, amountCents }),
   };
-  const changeActions = lockMessage === null ? [editAction, voidAction] : [editAction];
 
   return (
     <>
@@ -86,7 +83,13 @@ function RecordContent<Saved extends BankRecord>({
         isVoid={voiding !== null}
         badge={getStatusBadge(record)}
       />
-      {voiding && <VoidBanner {...voiding} />}
+      {voiding ? (
+        <VoidBanner {...voiding} />
+      ) : (
+        <HeaderRight>
+          <HeaderButton label="Edit" onPress={() => onEdit(record)} />
+        </HeaderRight>
+      )}
       <RowGroup>
         <DetailRow label="Date" value={formatDate(date, 'medium')} />
         {postedOn !== null && postedOn !== date && (
@@ -100,7 +103,7 @@ function RecordContent<Saved extends BankRecord>({
         />
       </RowGroup>
       {renderSections?.(record)}
-      <ActionList actions={voiding ? [copyAction] : changeActions} />
+      {lockMessage === null && <ActionList actions={[voiding ? copyAction : voidAction]} />}
       {lockMessage !== null && <Footnote icon={Lock}>{lockMessage}</Footnote>}
     </>
   );

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type ComponentRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useScrollIntoView } from '../ScrollScreen';
 import { HStack } from '../Stack';
@@ -41,6 +41,7 @@ export function Field({
   const styles = useStyles();
   const container = useRef<ComponentRef<typeof View>>(null);
   const previousHeight = useRef(0);
+  const { height: windowHeight } = useWindowDimensions();
   const scrollIntoView = useScrollIntoView();
   useImperativeHandle(focusRef, () => ({
     focus: () => container.current && scrollIntoView?.(container.current),
@@ -57,6 +58,10 @@ export function Field({
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (isExpanded && Math.round(layout.height - previousHeight.current) > 0) {
       void revealPicker();
+    }
+    // Closing a picker that is taller than the screen can leave the field far above it.
+    if (previousHeight.current - layout.height > windowHeight && container.current) {
+      scrollIntoView?.(container.current);
     }
     previousHeight.current = layout.height;
   }

@@ -123,3 +123,23 @@ test('the payments of a void deposit are undeposited again', async () => {
 
   expect(await listUndepositedIds(board)).toEqual([check.id]);
 });
+
+test('Today lists the undeposited checks as one item', async () => {
+  const { board, unit } = await createCheckFixture();
+  await recordCheck(unit, { amountCents: 500, receivedOn: '2027-03-06' });
+
+  const { items } = await board.call(endpoints.rebuildDailyReport);
+
+  expect(items).toMatchObject([
+    { kind: 'undeposited_payments', summary: '2 checks to deposit · $405.00 · since Mar 5' },
+  ]);
+});
+
+test("Today's item is done once its checks are deposited", async () => {
+  const { accounting, board, check } = await createCheckFixture();
+  await board.call(endpoints.rebuildDailyReport);
+
+  await createDeposit(accounting, [check]);
+
+  expect((await board.call(endpoints.getBoardDashboard)).dailyReport.items).toMatchObject([{ isDone: true }]);
+});

@@ -10,12 +10,12 @@ const BENEFITS: IconRow[] = [
   {
     icon: Banknote,
     title: 'Nothing to type twice',
-    subtitle: 'Dues and payments go into the books by themselves.',
+    subtitle: 'Dues and payments are filled in.',
   },
   {
     icon: ReceiptText,
     title: 'Every bill in one place',
-    subtitle: 'With its receipt, and the request it paid for.',
+    subtitle: 'With its receipt and its vendor.',
   },
   { icon: ChartColumn, title: 'Reports for the board', subtitle: 'Operating and reserve money stay apart.' },
 ];

@@ -9,13 +9,15 @@ const LINE_WIDTH = 2.5;
 const DOT_RADIUS = 4.5;
 /** The lowest balance is drawn this far above the bottom, so that it does not look like zero. */
 const BASE_HEIGHT = 12;
+/** The chart's height stands for at least this part of the balance, so that a small change looks small. */
+const MIN_RANGE_RATIO = 0.02;
 
 type History = BankOverview['history'];
 
 function getChartPoints(history: History, width: number): { left: number; top: number }[] {
   const balances = history.map(({ balanceCents }) => balanceCents);
   const minCents = Math.min(...balances);
-  const rangeCents = Math.max(...balances) - minCents;
+  const rangeCents = Math.max(Math.max(...balances) - minCents, minCents * MIN_RANGE_RATIO);
   return balances.map((balanceCents, index) => {
     const heightRatio = rangeCents === 0 ? 0 : (balanceCents - minCents) / rangeCents;
     return {

@@ -36,22 +36,24 @@ function ExpenseSections({ expense }: { expense: Expense }): ReactNode {
           <AttachmentList attachments={attachments} />
         </Section>
       )}
-      <RowGroup>
-        <Row
-          title={expense.payeeName}
-          subtitle="Vendor"
-          leading={<IconTile icon={Store} />}
-          onPress={() => navigation.navigate('Vendor', { vendorId })}
-        />
-        {request && (
+      <Section title="Related">
+        <RowGroup>
           <Row
-            title={request.title}
-            subtitle="The request that this paid for"
-            leading={<IconTile icon={Wrench} />}
-            onPress={() => navigation.navigate('Request', { requestId: request.id })}
+            title={expense.payeeName}
+            subtitle="Vendor"
+            leading={<IconTile icon={Store} />}
+            onPress={() => navigation.navigate('Vendor', { vendorId })}
           />
-        )}
-      </RowGroup>
+          {request && (
+            <Row
+              title={request.title}
+              subtitle="The request that this paid for"
+              leading={<IconTile icon={Wrench} />}
+              onPress={() => navigation.navigate('Request', { requestId: request.id })}
+            />
+          )}
+        </RowGroup>
+      </Section>
     </>
   );
 }

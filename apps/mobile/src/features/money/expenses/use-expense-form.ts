@@ -35,7 +35,7 @@ import { getOptionLabel, type ChoiceOption } from '../../../ui';
 
 export const EXPENSE_METHOD_OPTIONS: ChoiceOption<PaymentMethod>[] = [
   { value: 'check', label: 'Check' },
-  { value: 'bank', label: 'Online' },
+  { value: 'bank', label: 'Bank' },
   { value: 'card', label: 'Card' },
   { value: 'cash', label: 'Cash' },
   { value: 'other', label: 'Other' },
