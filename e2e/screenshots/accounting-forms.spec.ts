@@ -134,6 +134,13 @@ for (const [routeName, form] of Object.entries(FORMS)) {
     await captureSubmission(page, routeName, submit, form.successText);
   });
 
+  test(`${routeName} with extreme content`, async ({ openApp, server }) => {
+    const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
+    await navigate(page);
+    await getButton(page, submitLabel).click({ trial: true });
+    await captureExtremeContent(page, routeName);
+  });
+
   if (query !== undefined) {
     test(`${routeName} while it loads`, async ({ openApp, server }) => {
       const { board: account } = await createBankActivity(server);
@@ -150,16 +157,6 @@ for (const [routeName, form] of Object.entries(FORMS)) {
     });
   }
 }
-
-test('the forms with extreme content', async ({ openApp, server }) => {
-  const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
-  for (const [routeName, { navigate, submit }] of Object.entries(FORMS)) {
-    await navigate(page);
-    await getButton(page, submit[1]).click({ trial: true });
-    await captureExtremeContent(page, routeName);
-    await page.reload();
-  }
-});
 
 test('ExpenseEditor with a split, a receipt and its pickers', async ({ openApp, server }) => {
   const page = await openApp((await createBankActivity(server)).board);

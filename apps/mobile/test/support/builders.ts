@@ -63,6 +63,7 @@ export function buildUnit(fields = {}) {
         email: 'dana@example.com',
         phone: null,
         mailingAddress: null,
+        deliveryPreference: 'electronic',
         residentType: 'owner',
         membershipId: 'membership-1',
       },

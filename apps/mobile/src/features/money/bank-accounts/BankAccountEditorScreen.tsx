@@ -62,13 +62,7 @@ export function BankAccountEditorScreen({ navigation, route }: ScreenProps<'Bank
         onNext={() => form.setFocus('lastFourDigits')}
       />
       <TextField control={control} name="lastFourDigits" {...LAST_FOUR_DIGITS_INPUT} />
-      <ChoiceField
-        control={control}
-        name="type"
-        label="Type"
-        options={BANK_ACCOUNT_TYPE_OPTIONS}
-        columnCount={3}
-      />
+      <ChoiceField control={control} name="type" label="Type" options={BANK_ACCOUNT_TYPE_OPTIONS} />
       {bankAccount ? (
         <SwitchField
           control={control}

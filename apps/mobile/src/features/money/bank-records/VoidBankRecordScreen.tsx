@@ -62,8 +62,8 @@ export function VoidBankRecordScreen({ navigation, route }: ScreenProps<'VoidBan
         control={form.control}
         name="reason"
         label="Reason"
-        placeholder="Such as entered twice"
-        hint="The rest of the board can see this."
+
+        hint="Such as “Entered twice”. The whole board can see it."
       />
     </FormScreen>
   );

@@ -83,13 +83,7 @@ function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
       />
       {paymentMethod === 'check' && <CheckNumberField form={form} setup={setup} />}
       <AttachmentField control={control} name="attachments" label="Receipt" />
-      <TextField
-        control={control}
-        name="memo"
-        label="Memo"
-        placeholder="Such as an invoice number"
-        isOptional
-      />
+      <TextField control={control} name="memo" label="Memo" placeholder="Invoice number" isOptional />
       <ChoiceField
         control={control}
         name="purpose"

@@ -72,7 +72,7 @@ export function PayeeField({ form, setup }: PayeeFieldProps): ReactNode {
         control={control}
         name="payeeName"
         label="Paid to"
-        placeholder="A business or a person"
+        placeholder="Their name"
         autoCapitalize="words"
         autoCorrect={false}
         onNext={() => form.setFocus('lines.0.amountCents')}

@@ -49,7 +49,7 @@ export function CategoryEditorScreen({ navigation, route }: ScreenProps<'Categor
 
   return (
     <FormScreen form={form} submitLabel="Save category">
-      <TextField control={control} name="name" label="Name" placeholder="Such as Pest control" />
+      <TextField control={control} name="name" label="Name" placeholder="Such as Gate" />
       {category === undefined && (
         <ChoiceField
           control={control}
