@@ -144,6 +144,35 @@ export function createBulkCharge(
   });
 }
 
+/** By default, $220 for every unit from June 1, 2027. */
+export function createDuesChange(
+  community: CommunityHandle,
+  {
+    duesCents = 22000,
+    ...fields
+  }: Partial<EndpointInput<typeof endpoints.createBulkDuesChange>> & { duesCents?: number } = {},
+): Promise<EndpointResponse<typeof endpoints.createBulkDuesChange>> {
+  return community.board.call(endpoints.createBulkDuesChange, {
+    selection: { type: 'all' },
+    change: { type: 'amount', duesCents },
+    effectiveDate: '2027-06-01',
+    ...fields,
+  });
+}
+
+export function createSpecialAssessment(
+  community: CommunityHandle,
+  fields: Partial<EndpointInput<typeof endpoints.createSpecialAssessment>> = {},
+): Promise<EndpointResponse<typeof endpoints.createSpecialAssessment>> {
+  return community.board.call(endpoints.createSpecialAssessment, {
+    memo: 'New roof',
+    totalCents: 300000,
+    allocationMethod: 'equal',
+    dueDates: ['2027-04-01', '2027-06-01', '2027-08-01'],
+    ...fields,
+  });
+}
+
 /** Gives `unit` a note first, so that it is archived even if it has no other record. */
 export async function archiveUnit(unit: UnitHandle, reason = 'Entered twice'): Promise<void> {
   const { board } = unit.community;

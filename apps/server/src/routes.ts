@@ -26,6 +26,7 @@ import { processorTransactionRoutes } from './modules/money/processor-transactio
 import { reconciliationRoutes } from './modules/money/reconciliations/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
 import { shareRoutes } from './modules/money/shares/routes';
+import { specialAssessmentRoutes } from './modules/money/special-assessments/routes';
 import { statementRoutes } from './modules/money/statements/routes';
 import { vendorRoutes } from './modules/money/vendors/routes';
 import { authRoutes } from './modules/people/auth/routes';
@@ -95,6 +96,7 @@ export const routes: Route[] = [
   ...requestRoutes,
   ...rosterImportRoutes,
   ...shareRoutes,
+  ...specialAssessmentRoutes,
   ...statementRoutes,
   ...unitNoteRoutes,
   ...unitRoutes,

@@ -82,7 +82,12 @@ test.each([
 ])('finds the next quarterly dues after %s was billed by hand', (_, billedPeriod, expectedDues) => {
   const schedule = { nextDueDate: '2027-04-15', dueDay: 15, billingPeriodMonths: 3, duesCents: 60000 };
 
-  const dues = getNextScheduledDues({ ...schedule, billedPeriods: [billedPeriod], pendingBill: null });
+  const dues = getNextScheduledDues({
+    ...schedule,
+    scheduledChanges: [],
+    billedPeriods: [billedPeriod],
+    pendingBill: null,
+  });
 
   expect(dues).toMatchObject(expectedDues);
 });

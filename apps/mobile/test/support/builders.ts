@@ -43,6 +43,7 @@ export function buildUnit(fields = {}) {
     label: '4B',
     streetAddress: null,
     duesCents: 20000,
+    duesSteps: [],
     assessmentShare: null,
     otherShares: { total: 0, unitCount: 0, missingCount: 0 },
     balanceCents: 0,
@@ -163,6 +164,7 @@ export function buildBulkCharge(fields = {}) {
     createdAt: '2027-03-09T17:00:00.000Z',
     isVoid: false,
     voidReason: '',
+    specialAssessmentId: null,
     ...fields,
   };
 }
@@ -179,6 +181,8 @@ export function buildLedger(fields = {}) {
     processingPaymentCents: 0,
     unsettledPayments: [],
     billedDues: null,
+    duesSteps: [],
+    upcomingInstallments: [],
     isAutopayEnrolled: false,
     nextDebit: null,
     today: TODAY,

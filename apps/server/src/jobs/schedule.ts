@@ -6,6 +6,7 @@ import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
 import { runPaymentReconciliationJob } from '../modules/money/payments';
 import { runProcessorSyncJob } from '../modules/money/processor-transactions';
 import { runReminderJob } from '../modules/money/reminders';
+import { runInstallmentJob } from '../modules/money/special-assessments';
 import { deleteExpiredTokens } from '../modules/people/auth';
 import { deleteUnclaimedAttachments } from '../modules/platform/attachments';
 import { deleteOrphanedFiles } from '../modules/platform/files';
@@ -15,13 +16,19 @@ import { runRequestClosingJob } from '../modules/property/requests';
 const SCHEDULER_QUEUE_NAME = 'scheduler';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
 
+/** Dues come first, so that an owner's credit pays them first. */
+async function postDuesAndInstallments(context: Context): Promise<void> {
+  await runDuesJob(context);
+  await runInstallmentJob(context);
+}
+
 /**
  * In execution order: dues are posted before their payments are recorded, payments before late fees are assessed,
  * and the daily report sees all three.
  * Each job processes everything that is due at `context.clock` and is idempotent.
  */
 export const scheduledJobs = new Map<string, (context: Context) => Promise<void>>([
-  ['dues', runDuesJob],
+  ['dues', postDuesAndInstallments],
   ['payment-reconciliation', runPaymentReconciliationJob],
   ['autopay', runAutopayJob],
   ['processor-sync', runProcessorSyncJob],

@@ -47,6 +47,7 @@ const UPDATES_WITHOUT_REVISION = {
   setRsvp: "Sets one of the caller's own values",
   updateMe: "Sets one of the caller's own values",
   updateMember: 'Sets one two-state value',
+  updateSpecialAssessment: 'Sets one two-state value',
   updateShares: 'Has the revision of a whole list, which the tests of shares cover',
   updateProcessorTransaction: 'Takes only ids, so its own tests cover its edit conflict',
   updateReconciliation: 'Changes only attachments; reconciliations.test.ts checks its conflict',

@@ -13,6 +13,7 @@ import { bankTransferEndpoints } from './money/bank-transfers';
 import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
+import { duesChangeEndpoints } from './money/dues/dues-changes';
 import { expenseEndpoints } from './money/expenses';
 import { financialReportEndpoints } from './money/financial-reports';
 import { glAccountEndpoints } from './money/gl-accounts';
@@ -26,6 +27,7 @@ import { processorTransactionEndpoints } from './money/processor-transactions';
 import { reconciliationEndpoints } from './money/reconciliations';
 import { reminderEndpoints } from './money/reminders';
 import { shareEndpoints } from './money/shares';
+import { specialAssessmentEndpoints } from './money/special-assessments';
 import { statementEndpoints } from './money/statements';
 import { vendorEndpoints } from './money/vendors';
 import { authEndpoints } from './people/auth';
@@ -68,6 +70,7 @@ export const endpoints = {
   ...dashboardEndpoints,
   ...depositEndpoints,
   ...documentEndpoints,
+  ...duesChangeEndpoints,
   ...duesEndpoints,
   ...emailChangeEndpoints,
   ...eventEndpoints,
@@ -96,6 +99,7 @@ export const endpoints = {
   ...requestEndpoints,
   ...rosterImportEndpoints,
   ...shareEndpoints,
+  ...specialAssessmentEndpoints,
   ...statementEndpoints,
   ...unitNoteEndpoints,
   ...unitRemovalEndpoints,

@@ -43,6 +43,7 @@ function buildSalePreview({ paymentIds = [] }) {
     sellerBalanceCents: isCheckSelected ? 12450 : -7550,
     buyerBalanceCents: isCheckSelected ? 0 : 20000,
     sellerEmails: [],
+    upcomingInstallments: [],
     isAutopayEnrolled: false,
     previewHash: isCheckSelected ? 'hash-with-check' : 'hash-without-check',
   };

@@ -40,7 +40,8 @@ const buildDeposit = ({ bankAccountId, undepositedPaymentId, today }) => ({
   paymentIds: [undepositedPaymentId],
   memo,
 });
-const buildBankTransfer = ({ bankAccountId, reserveBankAccountId, today }) => ({
+const buildBankTransfer = ({ bankAccountId, reserveBankAccountId, specialAssessmentId, today }) => ({
+  specialAssessmentId,
   fromBankAccountId: bankAccountId,
   toBankAccountId: reserveBankAccountId,
   transferredOn: today,

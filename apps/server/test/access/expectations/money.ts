@@ -9,6 +9,17 @@ const buildStatementFields = (records) => ({ ...buildDateRange(records), ...buil
 const buildBulkDuesChange = ({ unitId }) => ({
   selection: { type: 'units', unitIds: [unitId] },
   change: { type: 'increase', basisPoints: 500 },
+  effectiveDate: '2028-01-01',
+  note: 'Insurance went up.',
+});
+const buildSpecialAssessment = ({ unitId, today }) => ({
+  selection: { type: 'units', unitIds: [unitId] },
+  memo: 'New roof',
+  totalCents: amountCents,
+  allocationMethod: 'equal',
+  dueDates: [today, '2028-01-01'],
+  isForReserves: true,
+  note: 'The bids are under Documents.',
 });
 const buildBulkCharge = ({ unitId, today }) => ({
   selection: { type: 'units', unitIds: [unitId] },
@@ -58,6 +69,18 @@ export const moneyExpectations = {
 
   previewPaymentMove: allowCallers(BOARD, buildMoveFields),
   movePayment: allowCallers(BOARD, (records) => ({ ...buildMoveFields(records), memo: 'March', reason })),
+
+  listDuesChanges: allowCallers(BOARD),
+  getDuesChange: allowCallers(BOARD),
+  cancelDuesChange: allowCallers(BOARD, () => ({ reason })),
+
+  previewSpecialAssessment: allowCallers(BOARD, buildSpecialAssessment),
+  createSpecialAssessment: allowCallers(BOARD, buildSpecialAssessment),
+  listSpecialAssessments: allowCallers(BOARD, () => ({ filter: 'upcoming' })),
+  getSpecialAssessment: allowCallers(BOARD),
+  updateSpecialAssessment: allowCallers(BOARD, () => ({ isForReserves: true })),
+  previewAssessmentCancellation: allowCallers(BOARD, () => ({ shouldVoidPosted: true })),
+  cancelSpecialAssessment: allowCallers(BOARD, () => ({ reason, shouldVoidPosted: true })),
 
   getDuesProposal: allowCallers(BOARD),
   createCharge: allowCallers(BOARD, ({ today, glAccountId }) => ({

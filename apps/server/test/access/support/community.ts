@@ -5,7 +5,9 @@ import {
   archiveUnit,
   createBulkCharge,
   createCommunity,
+  createDuesChange,
   createResident,
+  createSpecialAssessment,
   createUnit,
   createUser,
 } from '../../../dev/factories';
@@ -58,6 +60,13 @@ export async function createPopulatedCommunity(server) {
   await archiveUnit(archivedUnit);
   const bulkCharge = await createBulkCharge(community, {
     selection: { type: 'units', unitIds: [boardUnit.id] },
+  });
+
+  const selection = { type: 'units', unitIds: [boardUnit.id] };
+  const duesChange = await createDuesChange(community, { selection, effectiveDate: '2028-01-01' });
+  const specialAssessment = await createSpecialAssessment(community, {
+    selection,
+    dueDates: ['2027-02-01', '2028-01-01'],
   });
 
   const seller = await createResident(unit, { name: SELLER_NAME });
@@ -116,6 +125,8 @@ export async function createPopulatedCommunity(server) {
       vacantUnitId: vacantUnit.id,
       archivedUnitId: archivedUnit.id,
       bulkChargeId: bulkCharge.id,
+      duesChangeId: duesChange.id,
+      specialAssessmentId: specialAssessment.id,
       membershipId: buyer.membershipId,
       inviteeId: invitee.id,
       transferId: undoableSale.id,

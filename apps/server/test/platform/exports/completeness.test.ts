@@ -31,6 +31,8 @@ const TABLES_WITHOUT_CSV = {
   journalEntries: 'Joined into Journal.csv',
   monthlyTotals: 'Sums of Journal.csv',
   receivableTotals: 'Sums of Journal.csv',
+  duesChanges: 'Joined into Dues changes.csv',
+  assessmentInstallments: 'Joined into Assessment installments.csv',
   bulkOperations: 'Idempotency keys',
   communityCounters: 'The next receipt and notice numbers',
   lateFeePauses: 'The activity log has each change of the late fee',

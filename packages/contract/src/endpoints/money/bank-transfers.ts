@@ -10,6 +10,7 @@ const bankTransferSchema = v.object({
   toBankAccountId: v.string(),
   toBankAccountName: v.string(),
   transferredOn: v.string(),
+  specialAssessmentId: v.nullable(v.string()),
 });
 export type BankTransfer = v.InferOutput<typeof bankTransferSchema>;
 
@@ -19,6 +20,8 @@ const bankTransferFields = {
   transferredOn: calendarDateField,
   amountCents: bankAmountField,
   memo: bankMemoField,
+  /** The special assessment whose money this moves to reserves. */
+  specialAssessmentId: v.optional(v.nullable(idField)),
 };
 
 export const bankTransferEndpoints = defineEndpoints({

@@ -79,6 +79,21 @@ export const billedDuesSchema = v.object({
 });
 export type BilledDues = v.InferOutput<typeof billedDuesSchema>;
 
+/** An amount that a unit's dues will have from `effectiveDate` on. */
+export const duesStepSchema = v.object({
+  effectiveDate: v.string(),
+  duesCents: v.number(),
+  billingPeriodMonths: v.number(),
+});
+
+/** An installment of a special assessment that is not posted yet. */
+export const upcomingInstallmentSchema = v.object({
+  title: v.string(),
+  dueDate: v.string(),
+  amountCents: v.number(),
+});
+export type UpcomingInstallment = v.InferOutput<typeof upcomingInstallmentSchema>;
+
 export const ledgerSchema = v.object({
   ...createPageEntries(ledgerItemSchema),
   ownershipId: v.string(),
@@ -92,6 +107,9 @@ export const ledgerSchema = v.object({
   processingPaymentCents: v.number(),
   /** Dues that are billed but not posted, and so are not in the balance. */
   billedDues: v.nullable(billedDuesSchema),
+  /** These two are empty for a former owner and an archived unit. */
+  duesSteps: v.array(duesStepSchema),
+  upcomingInstallments: v.array(upcomingInstallmentSchema),
   unsettledPayments: v.array(unsettledPaymentSchema),
   isAutopayEnrolled: v.boolean(),
   nextDebit: v.nullable(autopayDebitSchema),

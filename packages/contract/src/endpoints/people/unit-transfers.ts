@@ -2,7 +2,13 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import { calendarDateField, idField, previewHashField } from '../../fields';
 import { LIMITS } from '../../rules/limits';
-import { ledgerEntrySchema, ledgerPreviewSchema, openChargeSchema, reasonField } from '../money/ledger';
+import {
+  ledgerEntrySchema,
+  ledgerPreviewSchema,
+  openChargeSchema,
+  reasonField,
+  upcomingInstallmentSchema,
+} from '../money/ledger';
 import { residentFields } from './units';
 
 const unitTransferSchema = v.object({
@@ -54,6 +60,8 @@ const salePreviewSchema = v.object({
   payments: v.array(v.object({ ...ledgerEntrySchema.entries, ...saleItemSchema.entries })),
   /** Due after closing. */
   charges: v.array(v.object({ ...openChargeSchema.entries, ...saleItemSchema.entries })),
+  /** They go to the buyer when they are posted. */
+  upcomingInstallments: v.array(upcomingInstallmentSchema),
   tenants: v.array(saleItemSchema),
   /** Unfinished, with the title that the buyer would see. */
   requests: v.array(saleItemSchema),

@@ -15,7 +15,7 @@ import { LIMITS } from '../../rules/limits';
 import { RESIDENT_TYPES } from '../../rules/people/permissions';
 import { DELIVERY_PREFERENCES } from '../../rules/platform/letters';
 import { formatNumber } from '../../rules/text';
-import { balanceStatusSchema, ledgerSchema } from '../money/ledger';
+import { balanceStatusSchema, duesStepSchema, ledgerSchema } from '../money/ledger';
 import { assessmentShareField, shareSummarySchema } from '../money/shares';
 
 export const UNIT_LIMIT_MESSAGE = `A community can have at most ${formatNumber(LIMITS.unitCount)} units.`;
@@ -117,6 +117,7 @@ export type FormerOwnership = v.InferOutput<typeof formerOwnershipSchema>;
 const unitDetailSchema = v.object({
   ...unitSchema.entries,
   billingPeriodMonths: v.number(),
+  duesSteps: v.array(duesStepSchema),
   /** The shares of the community's other units. */
   otherShares: shareSummarySchema,
   /** The latest seller first. */

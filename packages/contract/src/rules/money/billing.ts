@@ -119,9 +119,28 @@ export interface ScheduledDues extends BillingPeriod {
   amountCents: number;
 }
 
-/** All that decides the dues of one unit. */
-export interface UnitDuesSchedule extends DueSchedule {
+/** New dues for every period that starts in `firstMonth` or later. */
+export interface ScheduledDuesChange {
+  firstMonth: CalendarDate;
   duesCents: number;
+}
+
+export interface UnitDuesAmounts {
+  duesCents: number;
+  /** By `firstMonth`. Of two for one month, the newer is last and replaces the other. */
+  scheduledChanges: ScheduledDuesChange[];
+}
+
+/** Returns a unit's regular dues for the billing period that begins on `periodStart`. */
+export function getPeriodDuesCents(
+  { duesCents, scheduledChanges }: UnitDuesAmounts,
+  periodStart: CalendarDate,
+): number {
+  return scheduledChanges.findLast(({ firstMonth }) => firstMonth <= periodStart)?.duesCents ?? duesCents;
+}
+
+/** All that decides the dues of one unit. */
+export interface UnitDuesSchedule extends DueSchedule, UnitDuesAmounts {
   /** The periods that already have dues, or were forgiven. */
   billedPeriods: BillingPeriod[];
   /** The dues that a bill has fixed and that are not posted yet. */
@@ -141,7 +160,8 @@ export function listUnpostedDues(
   dueDate: CalendarDate,
   period: BillingPeriod = getBillingPeriod(schedule, dueDate),
 ): ScheduledDues[] {
-  const { duesCents, billingPeriodMonths, dueDay, billedPeriods, pendingBill } = schedule;
+  const { billingPeriodMonths, dueDay, billedPeriods, pendingBill } = schedule;
+  const duesCents = getPeriodDuesCents(schedule, period.periodStart);
   const fixedDues =
     pendingBill?.periodStart === period.periodStart &&
     !billedPeriods.some((billedPeriod) => isOverlapping(billedPeriod, pendingBill))

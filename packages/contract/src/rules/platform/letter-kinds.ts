@@ -4,6 +4,8 @@ import type { NotificationKind } from './notification-kinds';
 export const LETTER_KINDS = [
   'violation_notice', // violation
   'bill', // ownership
+  'dues_change', // community
+  'special_assessment', // special assessment
   'reminder', // ownership, or dues charge before its late fee
   'announcement', // announcement
   'reply', // the board's reply
@@ -86,6 +88,18 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     canCopyToTenant: true,
   },
   bill: { ...ROUTINE_DEFAULTS, label: 'Bill', notificationKind: 'dues', hasPayLink: true },
+  dues_change: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Change of dues',
+    notificationKind: 'dues',
+    isShownOnHome: true,
+  },
+  special_assessment: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Special assessment',
+    notificationKind: 'dues',
+    isShownOnHome: true,
+  },
   reminder: {
     ...ROUTINE_DEFAULTS,
     label: 'Payment reminder',

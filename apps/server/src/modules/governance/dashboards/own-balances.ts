@@ -1,4 +1,9 @@
-import { getNextScheduledDues, type OwnBalance } from '@hoa/contract';
+import {
+  getNextScheduledDues,
+  type OwnBalance,
+  type ScheduledDues,
+  type UnitDuesSchedule,
+} from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -7,6 +12,12 @@ import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay
 import { selectPendingBill, toBilledDues } from '../../money/billed-dues';
 import { selectBalanceStatus, selectBilledPeriods } from '../../money/ledger';
 import { selectProcessingPaymentCents } from '../../money/payments';
+import { selectScheduledChanges } from '../../money/scheduled-dues';
+
+function findNextDues(schedule: UnitDuesSchedule): ScheduledDues | null {
+  const dues = getNextScheduledDues(schedule);
+  return dues.amountCents > 0 ? dues : null;
+}
 
 /** Returns the balance of each unit that `member` owns. */
 export async function listOwnBalances(database: Database, member: Member): Promise<OwnBalance[]> {
@@ -26,6 +37,7 @@ export async function listOwnBalances(database: Database, member: Member): Promi
     .select(selectProcessingPaymentCents('ownerships.id').as('processingPaymentCents'))
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
     .select([selectBilledPeriods().as('billedPeriods'), selectPendingBill().as('pendingBill')])
+    .select(selectScheduledChanges().as('scheduledChanges'))
     .where(isAnyOf('ownerships.id', member.ownershipIds))
     .orderBy('label')
     .execute();
@@ -34,7 +46,7 @@ export async function listOwnBalances(database: Database, member: Member): Promi
       ...row,
       ...(await getAutopayForecast(database, row, member.today)),
       billedDues: toBilledDues(row.pendingBill),
-      nextDues: row.duesCents > 0 ? getNextScheduledDues(row) : row.pendingBill,
+      nextDues: findNextDues(row),
     })),
   );
 }

@@ -1,11 +1,14 @@
 import {
   addCalendarDays,
   DEBIT_NOTICE_DAYS,
+  getBillingPeriod,
   getLatestDate,
   getMonthStart,
+  getPeriodDuesCents,
   getUpcomingDueDate,
   type CalendarDate,
   type DueSchedule,
+  type UnitDuesAmounts,
 } from '@hoa/contract';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -38,9 +41,21 @@ function buildAnnouncement(
   };
 }
 
+/** Returns the terms of the billing period that contains `date`, after any change that is scheduled by then. */
+export function getDuesTerms(schedule: DueSchedule & UnitDuesAmounts, date: CalendarDate): DuesTerms {
+  return {
+    ...schedule,
+    duesCents: getPeriodDuesCents(schedule, getBillingPeriod(schedule, date).periodStart),
+  };
+}
+
 /** A consent needs no notice period, and starts with the first due date after `today`. */
-export function buildConsentAnnouncement(terms: DuesTerms & DueSchedule, today: CalendarDate): Announcement {
-  return buildAnnouncement(terms, getUpcomingDueDate(terms, today), today);
+export function buildConsentAnnouncement(
+  schedule: DueSchedule & UnitDuesAmounts,
+  today: CalendarDate,
+): Announcement {
+  const dueDate = getUpcomingDueDate(schedule, today);
+  return buildAnnouncement(getDuesTerms(schedule, dueDate), dueDate, today);
 }
 
 /** Returns null when `previous` already covers `terms` from `firstDueDate` on. */

@@ -82,7 +82,7 @@ interface DebitPlan {
 type UndatedDebit = Omit<Debit, 'date'>;
 
 /** Limits `unpaidCents` of `dues` to what was announced. Returns null when too little is left to take. */
-function buildDebit({ announcements }: DebitState, dues: Dues, unpaidCents: number): UndatedDebit | null {
+function buildDebit(announcements: Announcement[], dues: Dues, unpaidCents: number): UndatedDebit | null {
   const announcement = announcements.findLast(({ firstMonth }) => firstMonth <= dues.dueDate);
   if (announcement === undefined) {
     return null;
@@ -124,7 +124,7 @@ function planPostedDues(
       openedOn: charge.openedOn,
     };
     const unpaidCents = charge.outstandingCents - charge.refundedCents;
-    const debit = charge.hasDebitForPeriod ? null : buildDebit(state, dues, unpaidCents);
+    const debit = charge.hasDebitForPeriod ? null : buildDebit(state.announcements, dues, unpaidCents);
     if (debit !== null) {
       debits.push(debit);
     }
@@ -136,15 +136,33 @@ function planPostedDues(
   return { debits, excesses };
 }
 
+/** Adds what the dues job is going to announce: each scheduled change, a period before it starts. */
+function listExpectedAnnouncements({
+  announcements,
+  scheduledChanges,
+  nextDueDate,
+}: DebitState): Announcement[] {
+  const laterChanges = scheduledChanges.filter(({ firstMonth }) => firstMonth > nextDueDate);
+  const laterAnnouncements = announcements
+    .slice(-1)
+    .flatMap((latest) => laterChanges.map((change) => ({ ...latest, ...change })));
+  return [...announcements, ...laterAnnouncements];
+}
+
 /** Returns the debit of the first dues to be posted that credit will not cover. */
 function forecastDebit(state: DebitState): UndatedDebit | null {
   const billedPeriods = [...state.billedPeriods];
+  const announcements = listExpectedAnnouncements(state);
   let coveredCents = 0;
   for (let periodIndex = 0; periodIndex < FORECAST_PERIOD_COUNT; periodIndex += 1) {
     const { amountCents, ...dues } = getNextScheduledDues({ ...state, billedPeriods });
     const earlierCharges = state.charges.filter((charge) => charge.dueDate < dues.dueDate);
     const creditCents = Math.max(0, state.creditCents - coveredCents - sumOutstandingCents(earlierCharges));
-    const debit = buildDebit(state, { ...dues, chargeId: null, openedOn: null }, amountCents - creditCents);
+    const debit = buildDebit(
+      announcements,
+      { ...dues, chargeId: null, openedOn: null },
+      amountCents - creditCents,
+    );
     if (debit !== null) {
       return debit;
     }

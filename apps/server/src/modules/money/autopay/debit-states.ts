@@ -7,6 +7,7 @@ import { stateLimitSettings } from '../../people/communities';
 import { selectPendingBill } from '../billed-dues';
 import { hasOutstandingAmount, selectBilledPeriods, selectCreditCents } from '../ledger';
 import { isConclusiveAttempt } from '../payments';
+import { selectScheduledChanges } from '../scheduled-dues';
 import type { Announcement } from './announcements';
 import type { DebitState, UnpaidCharge } from './debit-plan';
 import { isActiveEnrollment } from './enrollments';
@@ -87,13 +88,8 @@ function selectLedgerStates(
     .selectFrom('ownerships')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
-    .select([
-      'duesCents',
-      'billingPeriodMonths',
-      'dueDay',
-      'nextDueDate',
-      stateLimitSettings.as('limitSettings'),
-    ])
+    .select(['duesCents', 'billingPeriodMonths', 'dueDay', 'nextDueDate'])
+    .select([stateLimitSettings.as('limitSettings'), selectScheduledChanges().as('scheduledChanges')])
     .select([charges.as('charges'), selectBilledPeriods().as('billedPeriods'), creditCents.as('creditCents')])
     .select([processingPayment.as('processingPayment'), lastDebitDate.as('lastDebitDate')])
     .select([lastProcessorFailureDate.as('lastProcessorFailureDate'), selectPendingBill().as('pendingBill')]);

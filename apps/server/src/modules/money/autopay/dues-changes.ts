@@ -4,7 +4,13 @@ import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { enqueueNotifications } from '../../platform/notifications';
-import { buildChangeAnnouncement, insertAnnouncements, type Announcement } from './announcements';
+import { selectScheduledChanges } from '../scheduled-dues';
+import {
+  buildChangeAnnouncement,
+  getDuesTerms,
+  insertAnnouncements,
+  type Announcement,
+} from './announcements';
 import { planDebits } from './debit-plan';
 import { selectEnrollments, type Enrollment } from './debit-states';
 import { buildChangeNotification } from './notifications';
@@ -13,7 +19,7 @@ import { buildChangeNotification } from './notifications';
 const mayHaveChangedTerms = sql<SqlBool>`(
   select (dues_cents, billing_period_months, due_day)
       <> (units.dues_cents, communities.billing_period_months, communities.due_day)
-    or communities.next_due_date < first_month
+    or communities.next_due_date < first_month or json_array_length(${selectScheduledChanges()}) > 0
   from autopay_announcements where setup_ref = autopay_enrollments.setup_ref order by id desc limit 1
 )`;
 
@@ -23,12 +29,16 @@ function getNewAnnouncement(enrollment: Enrollment, today: CalendarDate): Announ
     throw new Error(`Enrollment has no announcement: setupRef=${enrollment.setupRef}`);
   }
   const { dueDate } = getFirstChangeableDues(enrollment);
-  return buildChangeAnnouncement(previous, { ...enrollment, firstDueDate: dueDate }, today);
+  return buildChangeAnnouncement(
+    previous,
+    { ...getDuesTerms(enrollment, dueDate), firstDueDate: dueDate },
+    today,
+  );
 }
 
 /**
- * E-mails each payer whose dues amount or schedule differs from what they were last told, which lets autopay follow.
- * Call it in the transaction of every such change, under the community lock.
+ * E-mails each payer whose next unbilled dues differ, in amount or schedule, from what they were last told.
+ * That lets autopay follow. Call it in the transaction of every such change, under the community lock.
  */
 export async function notifyAutopayDuesChanges(
   transaction: Transaction,

@@ -69,7 +69,11 @@ export async function getAutopay(context: Context, member: Member, unitId: strin
     excludedCents: Math.max(0, sumOutstandingCents(state.charges) - state.creditCents - coveredCents),
     acceptsOnlinePayments: await acceptsOnlinePayments(context, member.communityId),
     canEnroll: canActAsOwner(member, ownershipId),
-    consentText: getAutopayConsentText({ ...state, unitLabel, communityName }),
+    consentText: getAutopayConsentText({
+      ...buildConsentAnnouncement(state, today),
+      unitLabel,
+      communityName,
+    }),
     enrollment: consent?.status === 'active' ? consent : null,
     unusablePaymentDetail: consent?.isMethodUnusable ? consent.paymentDetail : null,
   };

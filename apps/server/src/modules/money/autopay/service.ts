@@ -4,7 +4,6 @@ import type { Database } from '../../../db/connection';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../errors';
 import { getUser } from '../../people/auth';
 import {
-  getCommunity,
   getOwnership,
   lockCommunity,
   lockOwnership,
@@ -15,6 +14,7 @@ import { recordAuditEvent } from '../../platform/audit-log';
 import { enqueueNotification } from '../../platform/notifications';
 import { getActiveProcessorAccount, getPaymentProcessor } from '../payments';
 import { buildConsentAnnouncement, insertAnnouncements, moveAnnouncements } from './announcements';
+import { getLedgerState } from './debit-states';
 import { notifyAutopayDuesChanges } from './dues-changes';
 import { endAutopayOfOwnership } from './enrollments';
 import { buildDisabledNotification, buildEnabledNotification } from './notifications';
@@ -40,7 +40,10 @@ export async function createAutopaySetup(
   const { communityId, communityName, userId } = member;
   const ownership = await getOwnOwnership(database, member, unitId);
   const { accountRef, paymentMethods } = await getActiveProcessorAccount(context, communityId);
-  const terms = { ...(await getCommunity(database, communityId)), ...ownership, communityName };
+  const announcement = buildConsentAnnouncement(
+    await getLedgerState(database, ownership.ownershipId),
+    member.today,
+  );
   const { name, email } = await getUser(database, userId);
   const { setupRef, customerRef, clientSecret } = await paymentProcessor.createSetup({
     accountRef,
@@ -58,13 +61,15 @@ export async function createAutopaySetup(
         status: 'pending',
         accountRef,
         customerRef,
-        consentText: getAutopayConsentText(terms),
+        consentText: getAutopayConsentText({
+          ...announcement,
+          unitLabel: ownership.unitLabel,
+          communityName,
+        }),
         createdBy: userId,
       })
       .execute();
-    await insertAnnouncements(transaction, member, [
-      { ...buildConsentAnnouncement(terms, member.today), setupRef },
-    ]);
+    await insertAnnouncements(transaction, member, [{ ...announcement, setupRef }]);
   });
   return { setupRef, clientSecret, accountRef, publishableKey: paymentProcessor.publishableKey };
 }

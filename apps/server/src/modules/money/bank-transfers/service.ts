@@ -4,7 +4,7 @@ import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
-import { ValidationError } from '../../../errors';
+import { NotFoundError, ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey, selectBankAccountName } from '../bank-accounts';
 import {
@@ -28,7 +28,7 @@ export async function getBankTransfer(
     .selectFrom('bankTransfers')
     .select(['fromBankAccountId', selectBankAccountName('fromBankAccountId').as('fromBankAccountName')])
     .select(['toBankAccountId', selectBankAccountName('toBankAccountId').as('toBankAccountName')])
-    .select('transferredOn')
+    .select(['transferredOn', 'specialAssessmentId'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   return { ...record, ...transfer };
@@ -39,6 +39,14 @@ function describeBankTransfer(transfer: BankTransfer): string {
   return `${formatCents(transfer.amountCents)} moved ${direction} on ${formatDate(transfer.transferredOn, 'medium')}`;
 }
 
+async function assertAssessmentExists(database: Database, communityId: string, id: string): Promise<void> {
+  await database
+    .selectFrom('specialAssessments')
+    .select('id')
+    .where((builder) => builder.and({ communityId, id }))
+    .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
 /** Validates `input`, and journals it as the transfer `id`. */
 async function postBankTransfer(journal: JournalScope, id: string, input: BankTransferInput): Promise<void> {
   const { transaction, actor } = journal;
@@ -47,6 +55,9 @@ async function postBankTransfer(journal: JournalScope, id: string, input: BankTr
   const target = await getBankAccountKey(transaction, actor.communityId, input.toBankAccountId);
   if (source.id === target.id) {
     throw new ValidationError({ toBankAccountId: 'Choose two different accounts.' });
+  }
+  if (input.specialAssessmentId) {
+    await assertAssessmentExists(transaction, actor.communityId, input.specialAssessmentId);
   }
   assertBankDate(journal, 'transferredOn', transferredOn);
   const lines = [buildBankLine(journal, target, amountCents), buildBankLine(journal, source, -amountCents)];

@@ -22,6 +22,7 @@ import { listPlannedDebits } from '../autopay';
 import { insertBills, listPayableLedgers, selectPendingBill } from '../billed-dues';
 import { selectBalanceCents, selectBilledPeriods, selectCreditCents } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
+import { selectPeriodDuesCents, selectScheduledChanges } from '../scheduled-dues';
 import { buildBillLetter, type Bill } from './bill-letter';
 
 /** The current ownerships whose bill for their community's next due date should be out at `now`, and is not. */
@@ -52,7 +53,7 @@ function selectOwnershipsToBill(
     .where(billDate, '<=', today)
     .where('closedOn', 'is', null)
     .where('archivedOn', 'is', null)
-    .where('duesCents', '>', 0)
+    .where(selectPeriodDuesCents(periodStart), '>', 0)
     .where((builder) => builder.and([isUnitSettled, hasNoBill, hasNoDues]));
 }
 
@@ -61,6 +62,7 @@ async function insertDueBills(transaction: Transaction, actor: Actor, community:
   const rows = await selectOwnershipsToBill(transaction, actor.now)
     .select(['ownerships.id as ownershipId', 'unitId', 'label as unitLabel', 'duesCents'])
     .select([selectBilledPeriods().as('billedPeriods'), selectPendingBill().as('pendingBill')])
+    .select(selectScheduledChanges().as('scheduledChanges'))
     .select(selectCreditCents(sql.ref('ownerships.id')).as('creditCents'))
     .select(selectProcessingPaymentCents('ownerships.id').as('processingCents'))
     .where('communities.id', '=', actor.communityId)

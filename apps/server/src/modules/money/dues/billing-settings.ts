@@ -29,6 +29,8 @@ import { recordAuditEvent } from '../../platform/audit-log';
 import { countAutopayEnrollments, notifyAutopayDuesChanges } from '../autopay';
 import { findBilledPeriod } from '../billed-dues';
 import { recordLateFeeChange } from '../ledger';
+import { convertScheduledDues } from '../scheduled-dues';
+import { sendRescheduledDues } from './changes/letters';
 import { postScheduledDues } from './dues-job';
 
 type SettingsChange = EndpointRequest<typeof endpoints.updateBillingSettings>;
@@ -111,10 +113,10 @@ export function updateBillingSettings(
     });
     if (shouldProrateDues && terms.billingPeriodMonths !== previous.billingPeriodMonths) {
       const units = await listUnitDues(transaction, member.communityId);
-      const unitChanges = planDuesChanges(units, (duesCents) =>
-        prorateDuesCents(duesCents, previous.billingPeriodMonths, terms.billingPeriodMonths),
-      );
-      await updateUnitDues(transaction, member, unitChanges);
+      const convertCents = (duesCents: number): number =>
+        prorateDuesCents(duesCents, previous.billingPeriodMonths, terms.billingPeriodMonths);
+      await updateUnitDues(transaction, member, planDuesChanges(units, convertCents));
+      await convertScheduledDues(transaction, member.communityId, convertCents);
       await recordAuditEvent(
         transaction,
         member,
@@ -122,6 +124,7 @@ export function updateBillingSettings(
         "Converted every unit's dues to the new billing period",
       );
     }
+    await sendRescheduledDues(transaction, jobQueue, member, previous);
     await notifyAutopayDuesChanges(transaction, jobQueue, member);
     await recordAuditEvent(transaction, member, 'settings', describeTerms(terms));
     return getBillingSettings(transaction, member);

@@ -31,11 +31,16 @@ interface NewBulkCharge {
   postedCharges?: Pick<LedgerEntry, 'id' | 'unitId' | 'amountCents'>[];
 }
 
-type BulkChargeRow = Selectable<BulkCharges> & { isVoid: boolean };
+type BulkChargeRow = Selectable<BulkCharges> & Pick<BulkCharge, 'isVoid' | 'specialAssessmentId'>;
 
 export type StoredBulkCharge = BulkChargeRow & { title: string; period: BillingPeriod | null };
 
-const isVoid = sql<boolean>`(bulk_charges.voided_at is not null or not exists (
+const specialAssessmentId = sql<string | null>`(
+  select special_assessment_id from assessment_installments where bulk_charge_id = bulk_charges.id
+)`;
+
+/** A condition on a `bulk_charges` row. */
+export const isBulkChargeVoid = sql<boolean>`(bulk_charges.voided_at is not null or not exists (
   select from ledger_entries where bulk_charge_id = bulk_charges.id and ledger_entries.voided_at is null
 ))`;
 
@@ -89,7 +94,7 @@ function selectBulkCharges(
   return database
     .selectFrom('bulkCharges')
     .selectAll()
-    .select(isVoid.as('isVoid'))
+    .select([isBulkChargeVoid.as('isVoid'), specialAssessmentId.as('specialAssessmentId')])
     .where('communityId', '=', communityId)
     .orderBy('sequenceNumber', 'desc');
 }
@@ -133,7 +138,7 @@ export async function findDuplicateCharge(
 ): Promise<BulkCharge | null> {
   const row = await selectBulkCharges(database, communityId)
     .where((builder) => builder.and({ ...fields, kind: 'charge' }))
-    .where(isVoid, '=', false)
+    .where(isBulkChargeVoid, '=', false)
     .limit(1)
     .executeTakeFirst();
   return row === undefined ? null : toBulkCharge(row);

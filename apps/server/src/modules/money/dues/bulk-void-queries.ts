@@ -17,13 +17,13 @@ const skipReason = sql<BulkEntry['skipReason']>`
   case when archived_on is not null then 'archived' when reversed_cents > 0 then 'refunded' end
 `;
 
-function listBulkEntries(database: Database, bulkChargeId: string): Promise<BulkEntry[]> {
+function listBulkEntries(database: Database, bulkChargeIds: string[]): Promise<BulkEntry[]> {
   return database
     .selectFrom('ledgerEntries')
     .innerJoin('units', 'units.id', 'ledgerEntries.unitId')
     .select(['ledgerEntries.id', 'kind', 'amountCents', 'outstandingCents'])
     .select(['ownershipId', 'unitId', 'label as unitLabel', 'duesCents', skipReason.as('skipReason')])
-    .where('bulkChargeId', '=', bulkChargeId)
+    .where(isAnyOf('bulkChargeId', bulkChargeIds))
     .where('voidedAt', 'is', null)
     .orderBy('label')
     .orderBy('sequenceNumber')
@@ -31,10 +31,13 @@ function listBulkEntries(database: Database, bulkChargeId: string): Promise<Bulk
 }
 
 /** Returns the entries that are not void, read again once their ownerships are locked. */
-export async function lockBulkEntries(transaction: Transaction, bulkChargeId: string): Promise<BulkEntry[]> {
-  const ownershipIds = (await listBulkEntries(transaction, bulkChargeId)).map((entry) => entry.ownershipId);
+export async function lockBulkEntries(
+  transaction: Transaction,
+  bulkChargeIds: string[],
+): Promise<BulkEntry[]> {
+  const ownershipIds = (await listBulkEntries(transaction, bulkChargeIds)).map((entry) => entry.ownershipId);
   await lockOwnerships(transaction, ownershipIds);
-  return listBulkEntries(transaction, bulkChargeId);
+  return listBulkEntries(transaction, bulkChargeIds);
 }
 
 export function listLateFees(

@@ -51,7 +51,7 @@ async function lockVoidScope(
 ): Promise<VoidScope> {
   const community = await lockCommunity(transaction, member.communityId);
   const bulkCharge = await getBulkCharge(transaction, member.communityId, bulkChargeId);
-  const allEntries = await lockBulkEntries(transaction, bulkChargeId);
+  const allEntries = await lockBulkEntries(transaction, [bulkChargeId]);
   const entries = allEntries.filter((entry) => entry.skipReason === null);
   if (entries.length === 0) {
     throw bulkCharge.isVoid

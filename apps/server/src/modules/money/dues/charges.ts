@@ -30,6 +30,7 @@ import {
   previewLedgerChange,
   type NewCharge,
 } from '../ledger';
+import { getFutureDues } from './changes/queries';
 import { buildDuesCharge, getRegularBill, listDuesInPeriod } from './posting';
 
 /** Returns the months around `dueDate`, within its billing period, for which the unit has only void dues or none. */
@@ -123,11 +124,12 @@ export async function getDuesProposal(
   unitId: string,
 ): Promise<EndpointResponse<typeof endpoints.getDuesProposal>> {
   const { today } = member;
-  const { unitLabel, duesCents } = await getOwnership(database, member, { unitId });
+  const { unitLabel } = await getOwnership(database, member, { unitId });
   const community = await getCommunity(database, member.communityId);
   let dueDate = getScheduledDueDate(community, today);
   while (dueDate < today || !(await findUnbilledPeriod(database, community, { unitId, dueDate }))) {
     dueDate = getFollowingDueDate(community, dueDate);
   }
+  const { duesCents } = await getFutureDues(database, member.communityId, unitId, dueDate);
   return { ...community, unitLabel, duesCents, dueDate, today };
 }

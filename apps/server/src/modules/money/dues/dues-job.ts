@@ -4,6 +4,7 @@ import {
   formatCount,
   getBillingPeriod,
   getFollowingDueDate,
+  getMonthStart,
   sumCents,
   type BillingPeriod,
   type CalendarDate,
@@ -25,8 +26,10 @@ import {
   type Ownership,
 } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { notifyAutopayDuesChanges } from '../autopay';
 import { listBilledChargeIds } from '../billed-dues';
 import { allocateOpenCredits, notifyOfCharges, selectCreditForDueCharges, type NewCharge } from '../ledger';
+import { applyDuesChanges } from '../scheduled-dues';
 import { postDuesRun } from './posting';
 
 function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
@@ -66,6 +69,7 @@ export async function postScheduledDues(
   await lockOwnerships(transaction, ownershipIds);
 
   let dueDate = community.nextDueDate;
+  let lastDueDate = dueDate;
   while (dueDate <= actor.today) {
     const ownerships = listOwnershipsToBill(openOwnerships, sellers, dueDate);
     const charges = await postDuesRun(transaction, actor, {
@@ -81,9 +85,13 @@ export async function postScheduledDues(
       const billedIds = await listBilledChargeIds(transaction, chargeIds);
       await notifyOfCharges(transaction, jobQueue, actor, difference(chargeIds, billedIds));
     }
+    lastDueDate = dueDate;
     dueDate = getFollowingDueDate(community, dueDate);
+    await setNextDueDate(transaction, actor.communityId, dueDate);
+    // Autopay announces a scheduled change once it concerns the next dues.
+    await notifyAutopayDuesChanges(transaction, jobQueue, actor);
   }
-  await setNextDueDate(transaction, actor.communityId, dueDate);
+  await applyDuesChanges(transaction, actor, getMonthStart(lastDueDate));
 }
 
 async function payChargesThatFellDue(transaction: Transaction, actor: Actor): Promise<void> {

@@ -1,4 +1,14 @@
-export { postBulkCharge } from './bulk-charge-records';
+export { isBulkChargeVoid, markBulkChargeVoid, postBulkCharge } from './bulk-charge-records';
+export { listSelectedOwnerships } from './bulk-operations';
+export { lockBulkEntries, type BulkEntry } from './bulk-void-queries';
+export { sendScheduledDuesToNewOwner } from './changes/letters';
+export { getFutureDues } from './changes/queries';
+export {
+  applyOverdueDuesChanges,
+  cancelDuesChange,
+  planDuesChange,
+  scheduleDuesChange,
+} from './changes/scheduling';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
 export { buildDuesCharge, listDuesInPeriod, postDuesRun, postMissedDues, type DuesCharge } from './posting';

@@ -13,7 +13,7 @@ import {
   type Community,
   type RegularBill,
 } from '@hoa/contract';
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, keyBy, sumBy } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -22,6 +22,7 @@ import type { LedgerEntryStatus } from '../../../db/schema';
 import { getCommunity, type Ownership } from '../../people/communities';
 import { findUnpostedBill, listEarlyPostedDues, listPendingBills, type PendingBill } from '../billed-dues';
 import { postCharges, type NewCharge } from '../ledger';
+import { listUnitDuesAmounts, rewindDues } from '../scheduled-dues';
 import { listDuesRunsSince, postBulkCharge } from './bulk-charge-records';
 
 export type DuesCharge = NewCharge & Required<Pick<NewCharge, 'id' | 'period' | 'lateFee'>>;
@@ -89,10 +90,17 @@ async function planDues(transaction: Transaction, actor: Actor, run: DuesRun): P
     transaction,
     run.ownerships.map((ownership) => ownership.ownershipId),
   );
-  return run.ownerships
+  const units = keyBy(
+    await listUnitDuesAmounts(transaction, actor.communityId, unitIds),
+    (unit) => unit.unitId,
+  );
+  const ownerships = await rewindDues(transaction, actor.communityId, run.ownerships, period.periodStart);
+  return ownerships
     .flatMap(({ unitId, ownershipId, duesCents }) => {
       const pendingBill = bills.get(ownershipId) ?? null;
-      const schedule = { ...run.community, duesCents, billedPeriods: duesByUnit[unitId] ?? [], pendingBill };
+      const scheduledChanges = units[unitId]?.scheduledChanges ?? [];
+      const billedPeriods = duesByUnit[unitId] ?? [];
+      const schedule = { ...run.community, duesCents, scheduledChanges, billedPeriods, pendingBill };
       return listUnpostedDues(schedule, run.dueDate, period).map((dues) => {
         const { amountCents, dueDate, periodStart, periodEnd } = dues;
         const fields = { unitId, ownershipId, amountCents, dueDate, period: { periodStart, periodEnd } };
@@ -161,16 +169,14 @@ export function listRegularDueDates(
   ownership: Ownership,
   period: BillingPeriod,
 ): CalendarDate[] {
-  const { unitAddedOn, closedOn, duesCents } = ownership;
+  const { unitAddedOn, closedOn } = ownership;
   const dueDates: CalendarDate[] = [];
   let dueDate = getScheduledDueDate(community, period.periodStart);
   while (dueDate < period.periodEnd) {
     dueDates.push(dueDate);
     dueDate = getFollowingDueDate(community, dueDate);
   }
-  return dueDates.filter(
-    (date) => duesCents > 0 && unitAddedOn < date && (closedOn === null || date <= closedOn),
-  );
+  return dueDates.filter((date) => unitAddedOn < date && (closedOn === null || date <= closedOn));
 }
 
 /** Returns what the schedule bills `ownership` for `period`, or null if it bills nothing. */
@@ -180,12 +186,14 @@ export async function getRegularBill(
   ownership: Ownership,
   period: BillingPeriod,
 ): Promise<RegularBill | null> {
+  const units = await listUnitDuesAmounts(database, community.id, [ownership.unitId]);
+  const [unit] = await rewindDues(database, community.id, units, period.periodStart);
   const [dueDate] = listRegularDueDates(community, ownership, period);
-  if (dueDate === undefined) {
+  if (unit === undefined || dueDate === undefined) {
     return null;
   }
   const pendingBill = await findUnpostedBill(database, ownership.unitId);
-  const schedule = { ...community, duesCents: ownership.duesCents, billedPeriods: [], pendingBill };
+  const schedule = { ...community, ...unit, billedPeriods: [], pendingBill };
   const amountCents = sumBy(listUnpostedDues(schedule, dueDate, period), (dues) => dues.amountCents);
-  return { periodName: formatBillingPeriod(period), dueDate, amountCents };
+  return amountCents === 0 ? null : { periodName: formatBillingPeriod(period), dueDate, amountCents };
 }

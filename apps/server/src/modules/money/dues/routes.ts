@@ -5,6 +5,8 @@ import { getBulkCharge, listBulkCharges } from './bulk-charge-records';
 import { createBulkCharge, previewBulkCharge } from './bulk-charges';
 import { createBulkDuesChange, previewBulkDuesChange } from './bulk-dues';
 import { previewBulkVoid, voidBulkCharge } from './bulk-voiding';
+import { getDuesChange, listDuesChanges } from './changes/queries';
+import { cancelDuesChange } from './changes/scheduling';
 import { createCharge, getDuesProposal, previewCharge } from './charges';
 import { previewVoid, voidEntry } from './voiding';
 
@@ -48,10 +50,23 @@ export const duesRoutes: Route[] = [
   defineRoute(endpoints.updateBillingSettings, (context, { member, input }) =>
     updateBillingSettings(context, member, input),
   ),
-  defineRoute(endpoints.previewBulkDuesChange, ({ database }, { member, input }) =>
-    previewBulkDuesChange(database, member, input),
+  defineRoute(endpoints.previewBulkDuesChange, (context, { member, input }) =>
+    previewBulkDuesChange(context, member, input),
   ),
   defineRoute(endpoints.createBulkDuesChange, (context, { member, input }) =>
     createBulkDuesChange(context, member, input),
+  ),
+  defineRoute(endpoints.listDuesChanges, ({ database }, { member, input }) =>
+    listDuesChanges(database, member.communityId, input),
+  ),
+  defineRoute(endpoints.getDuesChange, ({ database }, { member, params, input }) =>
+    getDuesChange(database, member.communityId, params.duesChangeId, input),
+  ),
+  defineRoute(endpoints.cancelDuesChange, ({ database, jobQueue }, { member, params, input }) =>
+    database
+      .transaction()
+      .execute((transaction) =>
+        cancelDuesChange(transaction, jobQueue, member, { ...input, id: params.duesChangeId }),
+      ),
   ),
 ];

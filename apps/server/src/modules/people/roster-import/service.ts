@@ -16,7 +16,9 @@ import type { Database } from '../../../db/connection';
 import { ValidationError } from '../../../errors';
 import { readUploadBytes, type UploadedFile } from '../../../http/file-transfer';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
+import { createFileError } from '../../../spreadsheets/sheet';
 import { notifyAutopayDuesChanges } from '../../money/autopay';
+import { applyOverdueDuesChanges } from '../../money/dues';
 import { recordAuditEvents } from '../../platform/audit-log';
 import {
   describeDuesChange,
@@ -29,7 +31,6 @@ import { applyPlan } from './apply-plan';
 import type { ParsedRoster, parseRoster } from './parse-roster';
 import { planImport, type ImportPlan, type PlannedUnit } from './plan';
 import { findVoidImport, listExistingUnits } from './queries';
-import { createFileError } from '../../../spreadsheets/sheet';
 import { postUnbilledDues, previewUnbilledDues } from './unbilled-dues';
 
 const runRosterParser = defineTask<typeof parseRoster>(
@@ -62,17 +63,19 @@ function describeDuesChanges(units: PlannedUnit[]): string[] {
 }
 
 export async function readRoster(
-  { database, taskPool }: Context,
+  context: Context,
   member: Member,
   file: UploadedFile,
   options: RosterOptions,
 ): Promise<ParsedRoster> {
+  const { database, taskPool } = context;
   const bytes = await readUploadBytes(file, LIMITS.rosterFileBytes);
   const asOfDate = options.asOfDate ?? (await findVoidImport(database, member))?.asOfDate ?? member.today;
   const minDate = getEarliestAsOfDate(member.today);
   if (asOfDate < minDate || asOfDate > member.today) {
     throw new ValidationError({ asOfDate: `Choose a date from ${formatDate(minDate, 'long')} to today.` });
   }
+  await applyOverdueDuesChanges(context, member);
   const { billingPeriodMonths } = await getCommunity(database, member.communityId);
   return runRosterParser({ taskPool }, member, bytes, { ...options, asOfDate, billingPeriodMonths });
 }

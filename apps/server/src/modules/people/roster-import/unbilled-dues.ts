@@ -10,6 +10,7 @@ import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { listDuesInPeriod, postDuesRun } from '../../money/dues';
+import { rewindDues } from '../../money/scheduled-dues';
 import { getCommunity } from '../communities';
 import type { SavedUnit } from './apply-plan';
 import type { ImportPlan } from './plan';
@@ -31,14 +32,20 @@ export async function previewUnbilledDues(
   { units, asOfDate }: ImportPlan,
 ): Promise<RosterPreview['unbilledDues']> {
   const community = await getCommunity(database, actor.communityId);
-  const unitIds = units.flatMap((unit) => unit.existing?.unitId ?? []);
+  const newUnits = units.filter((unit) => unit.isNew);
+  const matchedUnits = units.flatMap(({ existing, duesCents }) =>
+    existing ? { unitId: existing.unitId, duesCents } : [],
+  );
+  const unitIds = matchedUnits.map((unit) => unit.unitId);
   const dueDates: CalendarDate[] = [];
   let totalCents = 0;
   for (const dueDate of listDueDates(community, asOfDate, actor.today)) {
-    const postedDues = await listDuesInPeriod(database, unitIds, getBillingPeriod(community, dueDate));
+    const period = getBillingPeriod(community, dueDate);
+    const postedDues = await listDuesInPeriod(database, unitIds, period);
     const billedUnitIds = new Set(postedDues.map((dues) => dues.unitId));
-    const unbilledUnits = units.filter(({ existing }) => !existing || !billedUnitIds.has(existing.unitId));
-    const periodCents = sumBy(unbilledUnits, (unit) => unit.duesCents);
+    const unbilledUnits = matchedUnits.filter(({ unitId }) => !billedUnitIds.has(unitId));
+    const pastDues = await rewindDues(database, actor.communityId, unbilledUnits, period.periodStart);
+    const periodCents = sumBy([...newUnits, ...pastDues], (unit) => unit.duesCents);
     if (periodCents > 0) {
       dueDates.push(dueDate);
       totalCents += periodCents;

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatDuesTitle,
   formatUnitName,
+  type CalendarDate,
   type EndpointRequest,
   type UnitRestorationPreview,
 } from '@hoa/contract';
@@ -12,8 +13,9 @@ import type { Database, Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
-import { postMissedDues, type DuesCharge } from '../../money/dues';
-import { notifyOfCharges } from '../../money/ledger';
+import { postMissedDues } from '../../money/dues';
+import { notifyOfCharges, postCharges, type NewCharge } from '../../money/ledger';
+import { planMissedInstallments } from '../../money/special-assessments';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getCommunity, markUnitRestored, type Ownership } from '../communities';
 import { restoreAccess } from '../members';
@@ -30,10 +32,11 @@ async function buildPreview(
     archivedOn === null
       ? []
       : await runAndRollBack(transaction, () => postMissedDues(transaction, member, ownership, archivedOn));
-  const missedDues = charges.map(({ period, amountCents }) => ({
-    title: formatDuesTitle(period),
-    amountCents,
-  }));
+  const installments = archivedOn === null ? [] : await planMissedInstallments(transaction, ownership);
+  const missedDues = [
+    ...charges.map(({ period, amountCents }) => ({ title: formatDuesTitle(period), amountCents })),
+    ...installments.map(({ memo, amountCents }) => ({ title: memo, amountCents })),
+  ];
   const residents = await listResidentLinks(transaction, ownership.ownershipId);
   const memberNames = residents
     .filter((resident) => resident.archivedMembershipId !== null)
@@ -66,7 +69,19 @@ async function restoreUnitAccess(
   }
 }
 
-function describeRestoration(unitName: string, charges: DuesCharge[]): string {
+async function postMissedCharges(
+  transaction: Transaction,
+  member: Member,
+  ownership: Ownership,
+  archivedOn: CalendarDate,
+): Promise<(NewCharge & { id: string })[]> {
+  const dues = await postMissedDues(transaction, member, ownership, archivedOn);
+  const installments = await planMissedInstallments(transaction, ownership);
+  await postCharges(transaction, member, installments);
+  return [...dues, ...installments];
+}
+
+function describeRestoration(unitName: string, charges: NewCharge[]): string {
   const total = formatCents(sumBy(charges, (charge) => charge.amountCents));
   return charges.length === 0
     ? `Restored ${unitName}`
@@ -91,7 +106,7 @@ export function restoreUnit(
     await restoreUnitAccess(transaction, jobQueue, member, ownership);
     await markUnitRestored(transaction, ownership);
     const charges = shouldBillMissedDues
-      ? await postMissedDues(transaction, member, ownership, archivedOn)
+      ? await postMissedCharges(transaction, member, ownership, archivedOn)
       : [];
     const chargeIds = charges.map((charge) => charge.id);
     await notifyOfCharges(transaction, jobQueue, member, chargeIds);

@@ -19,8 +19,10 @@ import { ConflictError, ValidationError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
 import { endAutopayOfOwnership } from '../../money/autopay';
+import { sendScheduledDuesToNewOwner } from '../../money/dues';
 import { getBalanceCents, listOpenCharges, notifyOfCharges } from '../../money/ledger';
 import { issueReceipt } from '../../money/payments';
+import { listUpcomingInstallments, sendInstallmentsToNewOwner } from '../../money/special-assessments';
 import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
 import { listRecipients } from '../../platform/notifications';
 import { copyRequestToBuyer } from '../../property/requests';
@@ -122,6 +124,7 @@ async function divideLedger(
     closingDate,
     payments: items.payments,
     charges: items.charges,
+    upcomingInstallments: await listUpcomingInstallments(transaction, seller.unitId),
     tenants: items.tenants.map(toSaleItem),
     requests: items.requests.map(toSaleItem),
     violations: items.violations.map(toSaleItem),
@@ -152,10 +155,10 @@ async function copyUnfinishedRecords(
   return { requests, violations };
 }
 
-/** Puts the buyer on the roster, and sends them an invitation, their receipts and their unpaid bills. */
+/** Puts the buyer on the roster, and sends them an invitation, their receipts, their unpaid bills and what is to come. */
 async function addBuyer(
   context: Context,
-  { transaction, jobQueue, member, buyerOwnershipId }: SaleScope,
+  { transaction, jobQueue, member, seller, buyerOwnershipId }: SaleScope,
   buyer: SaleInput['buyer'],
   paymentIds: string[],
 ): Promise<void> {
@@ -171,6 +174,8 @@ async function addBuyer(
   const openCharges = await listOpenCharges(transaction, [buyerOwnershipId]);
   const openChargeIds = openCharges.map((charge) => charge.id);
   await notifyOfCharges(transaction, jobQueue, member, openChargeIds);
+  await sendScheduledDuesToNewOwner(transaction, jobQueue, member, seller.unitId);
+  await sendInstallmentsToNewOwner(transaction, jobQueue, member, seller.unitId);
 }
 
 async function auditSale(

@@ -15,7 +15,9 @@ import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
 import { reopenBills } from '../../money/bills';
+import { sendScheduledDuesToNewOwner } from '../../money/dues';
 import { startLedgerMeasurement } from '../../money/ledger';
+import { sendInstallmentsToNewOwner } from '../../money/special-assessments';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { deleteRoutineLetters } from '../../platform/letters';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
@@ -194,5 +196,8 @@ export function undoSale(
       buildSellerNotification(scope, result.ledger.balanceCents),
       buildBuyerNotification(scope),
     ]);
+    // Letters since the sale went to the buyer.
+    await sendScheduledDuesToNewOwner(transaction, jobQueue, member, scope.seller.unitId);
+    await sendInstallmentsToNewOwner(transaction, jobQueue, member, scope.seller.unitId);
   });
 }

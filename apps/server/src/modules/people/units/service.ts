@@ -3,7 +3,9 @@ import type { EndpointRequest, EndpointResponse, endpoints, Unit, UnitDetail } f
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { notifyAutopayDuesChanges } from '../../money/autopay';
+import { applyOverdueDuesChanges } from '../../money/dues';
 import { getOverdueTotals } from '../../money/ledger';
+import { listUnitDuesSteps } from '../../money/scheduled-dues';
 import { getShareSummary } from '../../money/shares';
 import { createUnits, getCommunity, updateUnitFields } from '../communities';
 import { listFormerOwnerships, searchFormerOwnerships } from './former-owners';
@@ -25,12 +27,13 @@ export async function listUnitsWithSummary(
 
 export async function getUnitDetail(database: Database, member: Member, unitId: string): Promise<UnitDetail> {
   const unit = await getUnit(database, member, unitId);
-  const [{ billingPeriodMonths }, formerOwnerships, otherShares] = await Promise.all([
+  const [{ billingPeriodMonths }, formerOwnerships, otherShares, duesSteps] = await Promise.all([
     getCommunity(database, member.communityId),
     listFormerOwnerships(database, member, unit.id),
     getShareSummary(database, member.communityId, unit.id),
+    listUnitDuesSteps(database, unit.id),
   ]);
-  return { ...unit, billingPeriodMonths, formerOwnerships, otherShares };
+  return { ...unit, billingPeriodMonths, formerOwnerships, otherShares, duesSteps };
 }
 
 export async function createUnit(
@@ -43,12 +46,14 @@ export async function createUnit(
   return getUnit(database, member, id);
 }
 
-export function updateUnit(
-  { database, jobQueue }: Context,
+export async function updateUnit(
+  context: Context,
   member: Member,
   unitId: string,
   changes: EndpointRequest<typeof endpoints.updateUnit>,
 ): Promise<Unit> {
+  const { database, jobQueue } = context;
+  await applyOverdueDuesChanges(context, member);
   return database.transaction().execute(async (transaction) => {
     await updateUnitFields(transaction, member, unitId, changes);
     await notifyAutopayDuesChanges(transaction, jobQueue, member);

@@ -6,6 +6,8 @@ import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay
 import { findBilledDues } from '../../money/billed-dues';
 import { listLedgerItems } from '../../money/ledger';
 import { getBalanceOverview, listUnsettledPayments } from '../../money/payments';
+import { listUnitDuesSteps } from '../../money/scheduled-dues';
+import { listUpcomingInstallments } from '../../money/special-assessments';
 import { getOwnership } from '../communities';
 
 export async function getLedger(
@@ -18,17 +20,21 @@ export async function getLedger(
     throw new ForbiddenError();
   }
   const ownership = await getOwnership(database, member, { unitId, ownershipId: input.ownershipId });
-  const [billedDues, page, unsettledPayments, balance, enrollment] = await Promise.all([
-    findBilledDues(database, ownership.ownershipId),
-    listLedgerItems(database, ownership.ownershipId, input),
-    listUnsettledPayments(database, member, ownership.ownershipId),
-    getBalanceOverview(database, ownership.ownershipId, member.today),
-    database
-      .selectFrom('ownerships')
-      .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
-      .where('id', '=', ownership.ownershipId)
-      .executeTakeFirstOrThrow(),
-  ]);
+  const isCurrent = ownership.closedOn === null && ownership.archivedOn === null;
+  const [duesSteps, upcomingInstallments, billedDues, page, unsettledPayments, balance, enrollment] =
+    await Promise.all([
+      isCurrent ? listUnitDuesSteps(database, unitId) : [],
+      isCurrent ? listUpcomingInstallments(database, unitId) : [],
+      findBilledDues(database, ownership.ownershipId),
+      listLedgerItems(database, ownership.ownershipId, input),
+      listUnsettledPayments(database, member, ownership.ownershipId),
+      getBalanceOverview(database, ownership.ownershipId, member.today),
+      database
+        .selectFrom('ownerships')
+        .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
+        .where('id', '=', ownership.ownershipId)
+        .executeTakeFirstOrThrow(),
+    ]);
   const overview = { ...balance, ...enrollment };
   const { nextDebit } = await getAutopayForecast(database, { ...ownership, ...overview }, member.today);
   return {
@@ -36,6 +42,8 @@ export async function getLedger(
     ...ownership,
     ...overview,
     billedDues,
+    duesSteps,
+    upcomingInstallments,
     unsettledPayments,
     nextDebit,
     today: member.today,

@@ -38,6 +38,8 @@ export interface LetterDraft {
   forms?: { name: string; blocks: Exclude<Block, { type: 'photos' }>[] }[];
   /** Replaces the rule of the kind, as when state law requires certified mail. */
   paperRule?: PaperRule;
+  /** Prints the pay link although the kind does not. */
+  hasPayLink?: boolean;
   /** The last day on which a mailing is in time. To mail shows it. */
   mailBy?: CalendarDate;
   /**

@@ -139,7 +139,8 @@ export async function issueLetter(
   await markWordingUsed(transaction, actor, letter);
 
   const number = await getNextNumber(transaction, actor.communityId, 'letter');
-  const pdf = LETTER_POLICIES[letter.kind].hasPayLink
+  const hasPayLink = letter.hasPayLink ?? LETTER_POLICIES[letter.kind].hasPayLink;
+  const pdf = hasPayLink
     ? null
     : await storePdf(transaction, context, actor, {
         name: formatLetterName({ kind: letter.kind, number }),

@@ -4,6 +4,7 @@ import {
   calendarDateField,
   centsField,
   createRequiredTextField,
+  createTextField,
   idField,
   positiveCentsField,
   previewHashField,
@@ -12,6 +13,7 @@ import { createPageEntries, pageFields } from '../../../pagination';
 import { LIMITS } from '../../../rules/limits';
 import { BASIS_POINTS_PER_WHOLE } from '../../../rules/money/billing';
 import { UNIT_LIMIT_MESSAGE } from '../../people/units';
+import { letterPreviewSchema } from '../../platform/letters/letters';
 import { chargeCategoryField, reasonField } from '../ledger';
 import { duesGroupSchema } from './dues';
 
@@ -19,7 +21,10 @@ const INCREASE_MESSAGE = 'Enter a percentage from 0.01 to 100.';
 
 export const NO_UNITS_SELECTED_MESSAGE = 'Choose at least one unit.';
 
-const unitSelectionSchema = v.variant('type', [
+/** Text of the board's that is added to the letter of each owner. */
+export const ownerNoteField = v.optional(createTextField(LIMITS.descriptionLength), '');
+
+export const unitSelectionSchema = v.variant('type', [
   v.object({ type: v.literal('all') }),
   v.object({ type: v.literal('dues'), duesCents: centsField }),
   v.object({
@@ -61,6 +66,8 @@ const bulkChargeSchema = v.object({
   /** Also true when each entry was voided on its own, which leaves `voidReason` empty. */
   isVoid: v.boolean(),
   voidReason: v.string(),
+  /** Set for an installment. */
+  specialAssessmentId: v.nullable(v.string()),
 });
 export type BulkCharge = v.InferOutput<typeof bulkChargeSchema>;
 
@@ -94,7 +101,16 @@ export type BulkVoidPreview = v.InferOutput<typeof bulkVoidPreviewSchema>;
 
 const confirmationFields = { id: v.optional(idField), previewHash: previewHashField };
 
-const duesChangeFields = { selection: unitSelectionSchema, change: duesChangeSchema };
+const duesChangeFields = {
+  selection: unitSelectionSchema,
+  change: duesChangeSchema,
+  /**
+   * Schedules the change for the first unbilled dues on or after this date, and sends each owner a letter.
+   * Without it, the dues are corrected at once and no letter is sent.
+   */
+  effectiveDate: v.optional(calendarDateField),
+  note: ownerNoteField,
+};
 
 const chargeFields = {
   selection: unitSelectionSchema,
@@ -119,7 +135,14 @@ export const bulkBillingEndpoints = defineEndpoints({
       /** The selected units, counted by their dues before the change. */
       duesGroups: v.array(duesGroupSchema),
       billingPeriodMonths: v.number(),
+      /** The first due date with the new amounts. */
       nextDueDate: v.string(),
+      /** The selected units that already have a change scheduled for that date. */
+      sameDateUnitCount: v.number(),
+      /** The date of the first change after that which is scheduled for a selected unit. */
+      laterChangeDate: v.nullable(v.string()),
+      /** Null without `effectiveDate`. */
+      letter: v.nullable(letterPreviewSchema),
       previewHash: v.string(),
     }),
   },

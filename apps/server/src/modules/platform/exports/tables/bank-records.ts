@@ -156,6 +156,7 @@ const bankTransferExport = defineCsvExport({
     From: (row) => row.fromName,
     To: (row) => row.toName,
     ...RECORD_COLUMNS,
+    'Assessment ID': (row) => row.specialAssessmentId,
   },
 });
 

@@ -2,6 +2,7 @@ import type { CsvExport } from '../csv-export';
 import { ACCOUNTING_EXPORTS } from './accounting';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
 import { BANK_FILE_EXPORTS } from './bank-files';
+import { ASSESSMENT_EXPORTS } from './assessments';
 import { BANK_RECORD_EXPORTS } from './bank-records';
 import { COMMUNITY_EXPORTS } from './community';
 import { DAILY_REPORT_EXPORTS } from './daily-reports';
@@ -20,6 +21,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...UNIT_EXPORTS,
   ...PEOPLE_EXPORTS,
   ...LEDGER_EXPORTS,
+  ...ASSESSMENT_EXPORTS,
   ...PAYMENT_EXPORTS,
   ...ACCOUNTING_EXPORTS,
   ...BANK_RECORD_EXPORTS,
