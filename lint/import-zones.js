@@ -16,7 +16,7 @@ const SERVER_MODULE_LAYERS = [
   ['dues', 'bills', 'pay-links', 'join-requests'],
   ['autopay', 'processor-transactions'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
-  ['billed-dues', 'scheduled-dues', 'shares'],
+  ['billed-dues', 'scheduled-dues', 'shares', 'treasurer-reports'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['ledger-journal', 'financial-reports'],
   ['expenses', 'other-income', 'deposits', 'bank-transfers', 'reconciliations'],

@@ -16,6 +16,7 @@ const CONTRACT_TYPES = {
   'bank_imports.month_end_balances': 'MonthEndBalances',
   'expenses.lines': 'ExpenseLines',
   'files.content_type': 'StoredContentType',
+  'treasurer_reports.figures': 'MonthFigures',
 };
 
 const databaseUrl = await createTemporaryDatabase();

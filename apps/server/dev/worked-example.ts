@@ -24,6 +24,21 @@ import {
 } from './factories';
 import { payOnline } from './payment-factories';
 
+/** The text of each account's download for March. Check 1042 has not cleared. */
+export const EXAMPLE_BANK_FILES = {
+  operating: `Date,Description,Check,Amount,Balance
+03/04/2027,STRIPE TRANSFER,,193.90,10193.90
+03/08/2027,DEPOSIT,,400.00,10593.90
+03/15/2027,TRANSFER TO SAVINGS,,-150.00,10443.90
+03/19/2027,CHECK 1041,1041,-180.00,10263.90
+`,
+  reserve: `Date,Description,Amount,Balance
+03/15/2027,TRANSFER FROM CHECKING,150.00,50150.00
+03/22/2027,SUMMIT ROOFING,-1000.00,49150.00
+03/31/2027,INTEREST PAYMENT,41.67,49191.67
+`,
+};
+
 interface ExampleCommunity {
   community: CommunityHandle;
   board: UserHandle;

@@ -11,6 +11,7 @@ import { bankAccountRoutes } from './modules/money/bank-accounts/routes';
 import { bankImportRoutes } from './modules/money/bank-imports/routes';
 import { bankTransactionRoutes } from './modules/money/bank-transactions/routes';
 import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
+import { closedMonthRoutes } from './modules/money/closed-months/routes';
 import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
 import { expenseRoutes } from './modules/money/expenses/routes';
@@ -66,6 +67,7 @@ export const routes: Route[] = [
   ...bankImportRoutes,
   ...bankTransactionRoutes,
   ...bankTransferRoutes,
+  ...closedMonthRoutes,
   ...communityRoutes,
   ...dailyReportRoutes,
   ...dashboardRoutes,

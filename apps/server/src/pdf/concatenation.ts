@@ -36,7 +36,7 @@ export interface RepeatedPdf {
 interface Concatenation {
   /** Shown by PDF viewers in place of the file name. */
   title: string;
-  pdfs: AsyncIterable<Buffer | RepeatedPdf>;
+  pdfs: AsyncIterable<Buffer | RepeatedPdf> | (Buffer | RepeatedPdf)[];
   /** Adds a blank page after each of `pdfs` that has an odd page count, so that no two share a sheet. */
   isDuplex?: boolean;
 }

@@ -10,6 +10,7 @@ import { bankAccountEndpoints } from './money/bank-accounts';
 import { bankImportEndpoints } from './money/bank-imports';
 import { bankTransactionEndpoints } from './money/bank-transactions';
 import { bankTransferEndpoints } from './money/bank-transfers';
+import { closedMonthEndpoints } from './money/closed-months';
 import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
@@ -65,6 +66,7 @@ export const endpoints = {
   ...bankTransactionEndpoints,
   ...bankTransferEndpoints,
   ...bulkBillingEndpoints,
+  ...closedMonthEndpoints,
   ...communityEndpoints,
   ...dailyReportEndpoints,
   ...dashboardEndpoints,

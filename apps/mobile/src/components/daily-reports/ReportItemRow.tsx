@@ -3,6 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Check from 'lucide-react-native/icons/check';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -20,6 +23,9 @@ const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> =
   letters_to_mail: { icon: Mailbox, tone: 'warning' },
   undeposited_payments: { icon: Banknote, tone: 'primary' },
   join_request: { icon: UserPlus, tone: 'info' },
+  month_to_close: { icon: FileDown, tone: 'warning' },
+  report_to_review: { icon: FileText, tone: 'info' },
+  processor_review: { icon: CreditCard, tone: 'warning' },
   cure_due: { icon: Flag, tone: 'warning' },
   new_request: { icon: Wrench, tone: 'info' },
   event: { icon: Calendar, tone: 'primary' },
@@ -48,6 +54,12 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
         return navigation.navigate('DepositEditor');
       case 'join_request':
         return navigation.navigate('JoinRequests');
+      case 'month_to_close':
+        return navigation.navigate('CloseMonth');
+      case 'report_to_review':
+        return navigation.navigate('ClosedMonth', { closedMonthId: refId });
+      case 'processor_review':
+        return navigation.navigate('ProcessorActivity', { filter: 'needs_review' });
       case 'event':
         return navigation.navigate('Event', { eventId: refId });
     }

@@ -2,6 +2,7 @@ import { accountingScreens, type AccountingRoutes } from './accounting';
 import { announcementScreens, type AnnouncementRoutes } from './announcements';
 import { activityScreens, type ActivityRoutes } from './audit-log';
 import { bankRecordScreens, type BankRecordRoutes } from './bank-records';
+import { closedMonthScreens, type ClosedMonthRoutes } from './closed-months';
 import { communityScreens, type CommunityRoutes } from './communities';
 import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
 import { dashboardScreens, type DashboardRoutes } from './dashboards';
@@ -28,6 +29,7 @@ export type MembershipRoutes = AccountingRoutes &
   AnnouncementRoutes &
   BankRecordRoutes &
   BillingRoutes &
+  ClosedMonthRoutes &
   CommunityRoutes &
   DailyReportRoutes &
   DashboardRoutes &
@@ -56,6 +58,7 @@ export const membershipScreens = (
     {announcementScreens}
     {bankRecordScreens}
     {billingScreens}
+    {closedMonthScreens}
     {communityScreens}
     {dailyReportScreens}
     {dashboardScreens}

@@ -53,14 +53,20 @@ export const accountingExpectations = {
   getAccountingProposal: allowCallers(BOARD, () => ({ startDate: '2027-03-01' })),
   createAccountingSetup: allowCallers(BOARD, () => ACCOUNTING_SETUP),
   getAccountingSetup: allowCallers(BOARD),
-  updateAccountingSetup: allowCallers(BOARD, ({ bankAccountId, glAccountId, undepositedPaymentId }) => ({
-    startDate: ACCOUNTING_SETUP.startDate,
-    openingBalances: [{ bankAccountId, balanceCents: amountCents }],
-    undepositedPaymentIds: [undepositedPaymentId],
-    categoryTotals: [{ glAccountId, fund: 'operating', amountCents }],
-    vendorTotals: [{ payeeName: 'Ace Plumbing', amountCents }],
-    reserveTransferCents: amountCents,
-  })),
+  updateAccountingSetup: allowCallers(
+    BOARD,
+    ({ bankAccountId, reserveBankAccountId, glAccountId, undepositedPaymentId }) => ({
+      startDate: ACCOUNTING_SETUP.startDate,
+      openingBalances: [
+        { bankAccountId, balanceCents: 1000000 },
+        { bankAccountId: reserveBankAccountId, balanceCents: 5000000 },
+      ],
+      undepositedPaymentIds: [undepositedPaymentId],
+      categoryTotals: [{ glAccountId, fund: 'operating', amountCents }],
+      vendorTotals: [{ payeeName: 'Ace Plumbing', amountCents }],
+      reserveTransferCents: amountCents,
+    }),
+  ),
   updateEntryAccounting: allowCallers(BOARD, ({ returnId, reserveBankAccountId, today }) => ({
     entryId: returnId,
     bankAccountId: reserveBankAccountId,

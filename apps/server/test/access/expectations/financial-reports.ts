@@ -1,4 +1,4 @@
-import { allowCallers, BOARD } from './audiences';
+import { allowCallers, BOARD, MEMBERS_EXCEPT_TENANT } from './audiences';
 
 const buildDate = ({ today }) => ({ date: today });
 const buildRange = ({ today }) => ({ startDate: '2027-01-01', endDate: today });
@@ -27,4 +27,15 @@ export const financialReportExpectations = {
     fund: 'operating',
   })),
   listOwnerBalances: allowCallers(BOARD, ({ today }) => ({ date: today, balanceType: 'receivable' })),
+
+  getOpenMonth: allowCallers(BOARD),
+  closeMonth: allowCallers(BOARD, () => ({ month: '2027-02' })),
+  listClosedMonths: allowCallers(BOARD),
+  getClosedMonth: allowCallers(BOARD),
+  reviewClosedMonth: allowCallers(BOARD, () => ({ note: 'Saw the statements' })),
+  undoMonthReview: allowCallers(BOARD),
+  reopenMonth: allowCallers(BOARD, () => ({ reason: 'A bill was missing' })),
+  downloadTreasurerReport: allowCallers(BOARD),
+  listOwnerReports: allowCallers(MEMBERS_EXCEPT_TENANT),
+  downloadOwnerReport: allowCallers(MEMBERS_EXCEPT_TENANT),
 };

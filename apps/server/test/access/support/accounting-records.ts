@@ -6,12 +6,13 @@ import {
   createOtherIncome,
   setUpAccounting,
 } from '../../../dev/accounting-factories';
+import { reconcileWithoutRecords } from '../../../dev/closing-factories';
 import { recordCheck, runJob } from '../../support';
 import { createBankFileRecords } from './bank-file-records';
 import { getToday, PHOTO_FILE } from './records';
 
 export const ACCOUNTING_SETUP = {
-  startDate: '2027-02-01',
+  startDate: '2026-12-01',
   bankAccounts: [
     { name: 'Operating', fund: 'operating', lastFourDigits: '4821', openingBalanceCents: 1000000 },
     { name: 'Reserves', fund: 'reserve', openingBalanceCents: 5000000 },
@@ -19,13 +20,25 @@ export const ACCOUNTING_SETUP = {
 };
 
 async function createReturn(unit, reason) {
-  const check = await recordCheck(unit, { amountCents: 700, receivedOn: ACCOUNTING_SETUP.startDate });
+  const check = await recordCheck(unit, { amountCents: 700, receivedOn: '2027-02-01' });
   return unit.community.board.call(endpoints.reversePayment, { entryId: check.id, reason });
 }
 
 async function getPayoutId({ server, board }) {
   await runJob(server, 'processor-sync');
   return (await board.call(endpoints.listProcessorTransactions, { filter: 'payouts' })).items[0].id;
+}
+
+/** Closes December and January, and leaves February ready to close. Returns January's id. */
+async function createClosedMonths(accounting) {
+  const closeMonth = async () =>
+    accounting.community.board.call(endpoints.closeMonth, {
+      month: await reconcileWithoutRecords(accounting),
+    });
+  await closeMonth();
+  const { id } = await closeMonth();
+  await reconcileWithoutRecords(accounting);
+  return id;
 }
 
 /** Sets up accounting, and creates each of its records with the text `memo`. Every list gets two items. */
@@ -44,6 +57,7 @@ export async function createAccountingRecords(unit, memo) {
   await createCheck();
   return {
     ...(await createBankFileRecords(accounting, today, memo)),
+    closedMonthId: await createClosedMonths(accounting),
     bankAccountId: accounting.operatingId,
     reserveBankAccountId: accounting.reserveId,
     glAccountId: accounting.getCategoryId('Landscaping'),

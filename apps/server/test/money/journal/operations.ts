@@ -1,13 +1,13 @@
 // Random activity for the journal's properties. An operation that the server refuses must change nothing.
 
-import { addCalendarDays, addCalendarMonths, CHARGE_TYPES, endpoints, getMonthStart } from '@hoa/contract';
+import { addCalendarDays, CHARGE_TYPES, endpoints, getMonthRange } from '@hoa/contract';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { reconcileWithoutRecords } from '../../../dev/closing-factories';
 import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
 import { createCharge, createCommunity, createResident, createUnit } from '../../support';
 import { pickItem } from '../ledger/model-operations';
 import { listBulkCharges } from '../ledger/support';
-import { insertClosedMonth } from './support';
 
 export const FOUNDING_DATE = '2027-02-10';
 export const START_DATE = '2027-03-01';
@@ -193,15 +193,14 @@ export const BANK_OPERATIONS = {
 };
 
 /** Closes last month, unless it is closed or before the start. Returns its last day. */
-export async function closeLastMonth({ board, community }, today) {
-  const monthStart = addCalendarMonths(getMonthStart(today), -1);
-  const monthEnd = addCalendarDays(getMonthStart(today), -1);
-  const { closedThrough } = await board.call(endpoints.getBankOverview);
-  if (monthStart < START_DATE || closedThrough === monthEnd) {
+export async function closeLastMonth({ board, accounting }) {
+  if (!(await board.call(endpoints.getOpenMonth)).hasEnded) {
     return undefined;
   }
-  await insertClosedMonth(community, monthStart);
-  return monthEnd;
+  const { month } = await board.call(endpoints.closeMonth, {
+    month: await reconcileWithoutRecords(accounting),
+  });
+  return getMonthRange(month).endDate;
 }
 
 /** Returns the response, and adds the name of an operation that succeeded to `appliedNames`. */

@@ -2,7 +2,8 @@ import { addCalendarDays, endpoints, FUNDS } from '@hoa/contract';
 import { sum, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
-import { createTestServer } from '../../support';
+import { createTestServer, runJob } from '../../support';
+import { getAmounts, getBalanceSheet, getIncomeStatement } from '../financial-reports/support';
 import { assertProperty, PROPERTY_TIMEOUT_MS } from '../ledger/model-assertions';
 import { getNoonInstant, runBillingJobs } from '../ledger/support';
 import {
@@ -24,8 +25,8 @@ const EARLY_OPERATION_COUNT = 15;
 
 async function getFigures({ community }, date) {
   return {
-    operating: await getBalances(community, date, 'operating'),
-    reserve: await getBalances(community, date, 'reserve'),
+    balanceSheet: getAmounts(await getBalanceSheet(community, date)),
+    incomeStatement: getAmounts(await getIncomeStatement(community, { endDate: date })),
     receivables: Object.values(await getReceivables(community, date)).sort(),
   };
 }
@@ -47,6 +48,7 @@ async function createAssociations(count, operations, appliedNames) {
 async function advanceClock(state, { dayCount }) {
   state.today = addCalendarDays(state.today, dayCount);
   await runBillingJobs(state.server, state.today);
+  await runJob(state.server, 'processor-sync');
 }
 
 /** Calls `assertState` after each of a series of random operations, among which months are closed. */
@@ -59,7 +61,7 @@ async function assertAfterEachOperation(assertState) {
     for (const operation of operations.slice(EARLY_OPERATION_COUNT)) {
       if (operation.name === 'advanceClock') {
         await advanceClock(state, operation);
-        const monthEnd = await closeLastMonth(association, state.today);
+        const monthEnd = await closeLastMonth(association);
         if (monthEnd !== undefined) {
           closedFigures.set(monthEnd, await getFigures(association, monthEnd));
         }
@@ -126,7 +128,7 @@ async function copyBankRecords(source, target) {
   }
 }
 
-test('setting up before or after the activity gives the same balances on every date', () =>
+test('setting up before or after the activity gives the same reports on every date', () =>
   assertProperty(operationsArbitrary, async (operations) => {
     const { associations, state } = await createAssociations(2, operations, new Set());
     const early = { ...associations[0], accounting: await setUpAccounting(associations[0].community) };
@@ -144,6 +146,7 @@ test('setting up before or after the activity gives the same balances on every d
 
     await setUpAccounting(late.community);
     await copyBankRecords(early, late);
+    await runJob(state.server, 'processor-sync');
 
     for (let date = '2027-02-28'; date < addCalendarDays(state.today, 80); date = addCalendarDays(date, 3)) {
       expect(await getFigures(late, date), date).toEqual(await getFigures(early, date));

@@ -231,6 +231,14 @@ describe('review', () => {
     expect(await listTransactions(board, 'needs_review')).toEqual([]);
   });
 
+  test('is a row on Today', async () => {
+    const { board } = await createUnexplainedPayment();
+
+    const { items } = await board.call(endpoints.rebuildDailyReport);
+
+    expect(items).toMatchObject([{ kind: 'processor_review', title: '1 Stripe item to review' }]);
+  });
+
   test("refuses to overwrite someone else's choice", async () => {
     const { board, accounting, payment } = await createUnexplainedPayment();
     await sendUpdate(board, payment, {

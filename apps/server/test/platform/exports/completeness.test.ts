@@ -16,6 +16,7 @@ const TABLES_WITHOUT_CSV = {
   autopayExceptions: 'Prevents duplicate e-mails',
   paymentAccounts: 'Holds only a processor reference and its status',
   paymentSettings: 'The activity log has each change of the payment methods',
+  closedMonths: "Each has a treasurer's report, which Closed months.csv lists",
   processorSyncs: "How far the processor's activity has been read",
   notificationDeliveries: 'The mail and push log; Announcements.csv has its totals',
   heldNotifications: 'E-mails that wait for the daily limit',

@@ -17,6 +17,9 @@ export const DAILY_REPORT_ITEM_KINDS = [
   'letters_to_mail', // community
   'join_request', // join request
   'undeposited_payments', // the oldest of them
+  'month_to_close', // accounting set-up
+  'report_to_review', // closed month
+  'processor_review', // the processor's account in the chart of accounts
   'cure_due', // violation
   'new_request', // request
   'event', // event

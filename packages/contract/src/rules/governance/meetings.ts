@@ -17,7 +17,14 @@ export const MEETING_TYPE_LABELS: Record<MeetingType, string> = {
 };
 
 /** `custom` is an item that the board added. The server generates the others from open records. */
-export const AGENDA_ITEM_KINDS = ['request', 'event', 'violation', 'overdue_account', 'custom'] as const;
+export const AGENDA_ITEM_KINDS = [
+  'treasurer_report',
+  'request',
+  'event',
+  'violation',
+  'overdue_account',
+  'custom',
+] as const;
 export type AgendaItemKind = (typeof AGENDA_ITEM_KINDS)[number];
 
 export const MOTION_RESULTS = ['passed', 'failed', 'tabled'] as const;

@@ -9,6 +9,8 @@ export const NOTIFICATION_KINDS = [
   'new_request', // request
   'comment', // request
   'daily_report', // daily report
+  'month_closed', // closed month
+  'month_reopened', // closed month
   'held_emails', // community
   'join', // unit
   'join_decision', // community
@@ -88,6 +90,8 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   new_request: { push: 'opt_out', email: 'never', isBoardOnly: true },
   comment: { push: 'opt_out', email: 'never' },
   daily_report: { push: 'opt_out', email: 'opt_in', isBoardOnly: true },
+  month_closed: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
+  month_reopened: { push: 'always', email: 'always', isBoardOnly: true },
   held_emails: { push: 'always', email: 'always', isBoardOnly: true },
   join: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   join_decision: { push: 'always', email: 'always' },
@@ -115,6 +119,8 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   new_request: 'New requests',
   comment: 'Comments on requests',
   daily_report: 'Daily reports',
+  month_closed: "Treasurer's reports",
+  month_reopened: 'Reopened months',
   held_emails: 'E-mails on hold',
   join: 'New members',
   join_decision: 'Your requests to join',

@@ -1,6 +1,7 @@
 import type { AgendaItem, AgendaItemKind } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CalendarIcon from 'lucide-react-native/icons/calendar';
+import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -11,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { HStack, IconButton, IconTile, Row, spacing, Text, type IconGlyph, type Tone } from '../../../ui';
 
 const TILES: Record<AgendaItemKind, { icon: IconGlyph; tone: Tone }> = {
+  treasurer_report: { icon: FileText, tone: 'primary' },
   request: { icon: Wrench, tone: 'info' },
   event: { icon: CalendarIcon, tone: 'primary' },
   violation: { icon: Flag, tone: 'danger' },
@@ -25,6 +27,8 @@ function useRecordOpener({ kind, refId, ownershipId }: AgendaItem): (() => void)
     return undefined;
   }
   switch (kind) {
+    case 'treasurer_report':
+      return () => navigation.navigate('ClosedMonth', { closedMonthId: refId });
     case 'request':
       return () => navigation.navigate('Request', { requestId: refId });
     case 'event':

@@ -1,15 +1,20 @@
 import {
   formatCents,
   formatCount,
+  formatMonth,
   formatRecentDate,
   formatUndepositedTitle,
+  getFirstOpenMonth,
+  hasMonthEnded,
   type BankOverview,
+  type CalendarMonth,
   type UndepositedSummary,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, RowValue, Section } from '../../../ui';
@@ -41,6 +46,18 @@ function PriorTotalsTask(): ReactNode {
   );
 }
 
+function ClosingTask({ month }: { month: CalendarMonth }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={`Close ${formatMonth(month)}`}
+      subtitle="Start with the bank's file"
+      leading={<IconTile icon={FileDown} tone="warning" />}
+      onPress={() => navigation.navigate('CloseMonth')}
+    />
+  );
+}
+
 function ProcessorTask({ reviewCount }: { reviewCount: number }): ReactNode {
   const navigation = useNavigation();
   return (
@@ -54,11 +71,14 @@ function ProcessorTask({ reviewCount }: { reviewCount: number }): ReactNode {
 }
 
 export function BankTasks({
-  overview: { undeposited, processor, needsPriorTotals },
+  overview: { startDate, closedThrough, undeposited, processor, needsPriorTotals },
 }: {
   overview: BankOverview;
 }): ReactNode {
+  const { today } = useMembership();
+  const openMonth = startDate && getFirstOpenMonth({ startDate, closedThrough });
   const tasks = [
+    openMonth && hasMonthEnded(openMonth, today) && <ClosingTask key="closing" month={openMonth} />,
     undeposited && <DepositTask key="deposit" undeposited={undeposited} />,
     processor?.reviewCount && <ProcessorTask key="processor" reviewCount={processor.reviewCount} />,
     needsPriorTotals && <PriorTotalsTask key="totals" />,

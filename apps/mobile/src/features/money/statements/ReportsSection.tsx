@@ -1,14 +1,21 @@
-import Scale from 'lucide-react-native/icons/scale';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { Footnote, IconTile, Row, RowGroup, ScrollScreen, Section, TabHeader } from '../../../ui';
 
 const ACCOUNTING_REPORTS = [
+  {
+    route: 'ClosedMonths',
+    title: "Treasurer's reports",
+    subtitle: 'One for each closed month',
+    icon: FileText,
+  },
   {
     route: 'IncomeStatement',
     title: 'Income statement',

@@ -1,7 +1,8 @@
-import { canManageCommunity, formatUnitName } from '@hoa/contract';
+import { canManageCommunity, canViewOwnerRecords, formatUnitName } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Folder from 'lucide-react-native/icons/folder';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
@@ -24,6 +25,7 @@ const DESTINATIONS = {
   Announcements: { title: 'Announcements', icon: Megaphone },
   ToMail: { title: 'To mail', icon: Mailbox },
   Documents: { title: 'Documents', icon: Folder },
+  OwnerReports: { title: 'Where dues go', icon: ChartPie },
   Members: { title: 'Members', icon: Users },
   Activity: { title: 'Activity', icon: ScrollText },
   Community: { title: 'Community', icon: Building2 },
@@ -73,7 +75,8 @@ function BoardDestinations(): ReactNode {
 }
 
 function ResidentDestinations(): ReactNode {
-  const { unit, isTenant } = useMembership();
+  const membership = useMembership();
+  const { unit, isTenant, hasAccounting } = membership;
   return (
     <>
       {unit && <HomeCard unitLabel={unit.label} />}
@@ -84,6 +87,9 @@ function ResidentDestinations(): ReactNode {
           route="Documents"
           subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
         />
+        {hasAccounting && canViewOwnerRecords(membership) && (
+          <DestinationRow route="OwnerReports" subtitle="The treasurer's monthly reports" />
+        )}
       </RowGroup>
     </>
   );

@@ -15,6 +15,9 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
       return { name: 'Request', params: { requestId: refId } };
     case 'daily_report':
       return { name: 'DailyReport', params: { reportId: refId } };
+    case 'month_closed':
+    case 'month_reopened':
+      return { name: 'ClosedMonth', params: { closedMonthId: refId } };
     case 'held_emails':
       return { name: 'HeldEmails', params: undefined };
     case 'join':

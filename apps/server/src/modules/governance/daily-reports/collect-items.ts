@@ -18,6 +18,7 @@ import { countLettersToMail } from '../../platform/letters';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
+import { listClosingItems } from './closing-items';
 import {
   buildCureItem,
   buildDepositItem,
@@ -75,6 +76,7 @@ export async function collectItems(
     letterCounts,
     joinRequests,
     undeposited,
+    closingItems,
     events,
   ] = await Promise.all([
     listCureDeadlines(database, actor, addCalendarDays(today, CURE_LEAD_DAYS)),
@@ -85,6 +87,7 @@ export async function collectItems(
     countLettersToMail(database, actor),
     listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
     findUndepositedSummary(database, communityId),
+    listClosingItems(database, actor),
     listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
   ]);
 
@@ -98,6 +101,7 @@ export async function collectItems(
     ...buildToMailItems(letterCounts, actor),
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
+    ...closingItems,
     ...events.map((event) => buildEventItem(event, zonedDate)),
   ];
   // After a week without a report, a request can be both old and new.

@@ -6,6 +6,7 @@ import { selectOverdueCharges } from '../../money/ledger';
 import { selectNeedsMailing } from '../../platform/letters';
 import { isOpenRequest } from '../../property/requests';
 import { selectIsCureDue } from '../../property/violations';
+import { buildClosingConditions } from './closing-items';
 import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './collect-items';
 
 /** Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built. */
@@ -34,6 +35,7 @@ export function selectIsDone(
     undeposited_payments: sql`ref_id in (
       select payment_id from deposit_items where ${isInCommunity} and deposit_id is null
     )`,
+    ...buildClosingConditions(database, communityId, reportDate),
     join_request: sql`ref_id in (select id from join_requests where ${isInCommunity})`,
     event: sql`(ref_id, record_status = 'scheduled') in (
       select id, published from events where ${isInCommunity} and canceled_at is null and ends_at > ${now}

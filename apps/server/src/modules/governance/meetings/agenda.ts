@@ -9,6 +9,7 @@ import { insertRows } from '../../../db/insert-rows';
 import { listOpenItems, type OpenItem } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
 import { selectAgendaItems } from './queries';
+import { listReportItems } from './report-items';
 
 /** The seller and the buyer of one unit can both be overdue, so `refId` alone does not identify an account. */
 function getRecordId(item: OpenItem): string | null {
@@ -53,13 +54,40 @@ function saveItems(
   return insertRows(transaction, 'agendaItems', rows, onConflictClause);
 }
 
-export function createAgenda(
+async function replaceItems(
+  transaction: Transaction,
+  member: Member,
+  meetingId: string,
+  { previousItems, openItems }: { previousItems: AgendaItem[]; openItems: OpenItem[] },
+): Promise<void> {
+  const items = mergeItems(previousItems, openItems);
+  const removedIds = differenceBy(previousItems, items, (item) => item.id).map((item) => item.id);
+  await transaction.deleteFrom('agendaItems').where(isAnyOf('id', removedIds)).execute();
+  await saveItems(transaction, member, meetingId, items);
+}
+
+/** Brings only the treasurer's reports up to date. The caller holds the lock of a draft meeting. */
+export async function refreshReportItems(
+  transaction: Transaction,
+  member: Member,
+  meetingId: string,
+): Promise<void> {
+  await replaceItems(transaction, member, meetingId, {
+    previousItems: await selectAgendaItems(transaction, member, meetingId)
+      .where('kind', '=', 'treasurer_report')
+      .execute(),
+    openItems: await listReportItems(transaction, member.communityId, meetingId),
+  });
+}
+
+export async function createAgenda(
   transaction: Transaction,
   member: Member,
   meetingId: string,
   openItems: OpenItem[],
 ): Promise<void> {
-  return saveItems(transaction, member, meetingId, mergeItems([], openItems));
+  await saveItems(transaction, member, meetingId, mergeItems([], openItems));
+  await refreshReportItems(transaction, member, meetingId);
 }
 
 /** Leaves the custom items as they are. */
@@ -68,12 +96,10 @@ export async function refreshAgenda(database: Database, member: Member, meetingI
   await database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
     const previousItems = await selectAgendaItems(transaction, member, meetingId)
-      .where('kind', '!=', 'custom')
+      .where('kind', 'not in', ['custom', 'treasurer_report'])
       .execute();
-    const items = mergeItems(previousItems, openItems);
-    const removedIds = differenceBy(previousItems, items, (item) => item.id).map((item) => item.id);
-    await transaction.deleteFrom('agendaItems').where(isAnyOf('id', removedIds)).execute();
-    await saveItems(transaction, member, meetingId, items);
+    await replaceItems(transaction, member, meetingId, { previousItems, openItems });
+    await refreshReportItems(transaction, member, meetingId);
     await transaction
       .updateTable('meetings')
       .set({ agendaBuiltAt: member.now })

@@ -10,6 +10,7 @@ import {
 } from '@hoa/contract';
 
 const ITEM_NOUNS: Record<AgendaItemKind, string> = {
+  treasurer_report: "treasurer's report",
   request: 'maintenance request',
   event: 'planned event',
   violation: 'violation',

@@ -2,14 +2,12 @@ import { getYearStart, type CalendarDate, type DateRange, type LineFilter } from
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ValidationError } from '../../../errors';
-import { createNotSetUpError, findAccountingPeriod } from '../journal';
+import { createNotSetUpError, findAccountingPeriod, type AccountingPeriod } from '../journal';
 
 /** One community's journal, which no posting changes while `database` is read. */
-export interface ReportScope {
+export interface ReportScope extends AccountingPeriod {
   database: Database;
   communityId: string;
-  /** The first day of accounting. */
-  startDate: CalendarDate;
 }
 
 export async function getReportScope(database: Database, communityId: string): Promise<ReportScope> {
@@ -17,7 +15,7 @@ export async function getReportScope(database: Database, communityId: string): P
   if (period === undefined) {
     throw createNotSetUpError();
   }
-  return { database, communityId, startDate: period.startDate };
+  return { database, communityId, ...period };
 }
 
 /** Runs the queries of `readReport` on one snapshot, so that its figures agree with each other. */

@@ -32,6 +32,7 @@ export {
   lockJournal,
   takeExclusiveJournalLock,
   takeSharedJournalLock,
+  type AccountingPeriod,
   type JournalScope,
 } from './scope';
 export { listAccountTotals, listReceivableBalances, type AccountTotal } from './totals';

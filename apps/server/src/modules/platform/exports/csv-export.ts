@@ -1,5 +1,6 @@
 import type { StoredContentType } from '@hoa/contract';
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import type { Context, Member } from '../../../context';
 import { formatCsvFile, formatCsvRecords, type CsvValue } from '../../../csv';
 import type { Database, Transaction } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
@@ -14,11 +15,17 @@ export interface Attachment {
   file: { path: string; contentType: StoredContentType; sizeBytes: number };
 }
 
+export interface GeneratedPdf extends Omit<Attachment, 'file'> {
+  render: (context: Context, member: Member) => Promise<Buffer>;
+}
+
 interface ExportScope {
   transaction: Transaction;
   communityId: string;
   /** Adds a stored file to the ZIP and returns its path there. */
   addAttachment: (attachment: Attachment) => string;
+  /** Like `addAttachment`, for a PDF that is drawn when the download reaches it. */
+  addGeneratedPdf: (pdf: GeneratedPdf) => string;
 }
 
 export interface CsvExport {

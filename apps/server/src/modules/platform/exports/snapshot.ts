@@ -4,7 +4,7 @@ import { createLimiter } from '../../../concurrency/limiter';
 import type { Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { FileStore } from '../../../interfaces/file-store';
-import type { Attachment } from './csv-export';
+import type { Attachment, GeneratedPdf } from './csv-export';
 import { createEntryPathAllocator } from './entry-paths';
 import type { SpoolFile } from './spool-file';
 import { CSV_EXPORTS } from './tables';
@@ -25,15 +25,27 @@ async function* readStoredFile(fileStore: FileStore, filePath: string): AsyncGen
 
 async function addEntries(
   transaction: Transaction,
-  fileStore: FileStore,
-  { communityId, timeZone, signal }: Member,
+  context: Context,
+  member: Member,
   { archive, spoolFile }: Destination,
 ): Promise<void> {
+  const { fileStore } = context;
+  const { communityId, timeZone, signal } = member;
   const allocateEntryPath = createEntryPathAllocator();
 
   function addAttachment({ directory, title, file }: Attachment): string {
     const entryPath = allocateEntryPath(directory, title, FILE_EXTENSIONS[file.contentType]);
     archive.addEntry(entryPath, readStoredFile(fileStore, file.path), file.sizeBytes);
+    return entryPath;
+  }
+
+  async function* readGeneratedPdf({ render }: GeneratedPdf): AsyncGenerator<Buffer> {
+    yield await render(context, member);
+  }
+
+  function addGeneratedPdf(pdf: GeneratedPdf): string {
+    const entryPath = allocateEntryPath(pdf.directory, pdf.title, 'pdf');
+    archive.addEntry(entryPath, readGeneratedPdf(pdf));
     return entryPath;
   }
 
@@ -45,7 +57,7 @@ async function addEntries(
     signal?.throwIfAborted();
     const queue = spoolFile.createQueue();
     archive.addEntry(entryPath, queue.readChunks());
-    await queue.writeChunks(generateText({ transaction, communityId, addAttachment }));
+    await queue.writeChunks(generateText({ transaction, communityId, addAttachment, addGeneratedPdf }));
   }
 }
 
@@ -53,16 +65,12 @@ async function addEntries(
  * Adds every entry to the archive from one database snapshot, without waiting for the download: CSV text goes
  * through the spool file, and a stored file, which never changes and outlives its record by a day, is read later.
  */
-export function writeSnapshot(
-  { database, fileStore }: Context,
-  member: Member,
-  destination: Destination,
-): Promise<void> {
+export function writeSnapshot(context: Context, member: Member, destination: Destination): Promise<void> {
   return snapshotLimiter.runWithPermit(member.communityId, () =>
-    database
+    context.database
       .transaction()
       .setIsolationLevel('repeatable read')
       .setAccessMode('read only')
-      .execute((transaction) => addEntries(transaction, fileStore, member, destination)),
+      .execute((transaction) => addEntries(transaction, context, member, destination)),
   );
 }

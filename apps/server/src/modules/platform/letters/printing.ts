@@ -10,7 +10,6 @@ import {
 } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import sharp from 'sharp';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { NotFoundError } from '../../../errors';
@@ -18,7 +17,7 @@ import type { FileResponse } from '../../../http/file-transfer';
 import {
   concatenatePdfs,
   PDF_CONTENT_TYPE,
-  renderImagePdf,
+  readUploadAsPdf,
   renderPdf,
   type Letter,
   type RepeatedPdf,
@@ -30,9 +29,6 @@ import { selectMailingAddress } from './addressees';
 import { buildAddressLines, renderIssuedLetter } from './letter-pdf';
 import { getLetterRecord, selectNeedsMailing } from './queries';
 import { selectEnvelopes } from './to-mail';
-
-/** About 250 dots an inch on a full page. */
-const MAX_IMAGE_EDGE_PIXELS = 2500;
 
 interface Envelope extends LetterToMail {
   /** False when the PDF has another address, or has it outside the window. */
@@ -105,7 +101,7 @@ async function readLetter({ context, member }: PrintRun, { id, pdfPath }: Envelo
     : context.fileStore.readFile(pdfPath);
 }
 
-async function readEnclosure(run: PrintRun, { name, path, contentType }: AttachedFile): Promise<UploadedPdf> {
+function readEnclosure(run: PrintRun, { name, path, contentType }: AttachedFile): Promise<UploadedPdf> {
   const { context, member } = run;
   const renderFallback = (): Promise<Buffer> =>
     renderSheet(run, {
@@ -118,18 +114,7 @@ async function readEnclosure(run: PrintRun, { name, path, contentType }: Attache
         },
       ],
     });
-  if (contentType === PDF_CONTENT_TYPE) {
-    return { pdf: await context.fileStore.readFile(path), renderFallback };
-  }
-  if (!contentType.startsWith('image/')) {
-    return { pdf: await renderFallback(), renderFallback };
-  }
-  const jpeg = await sharp(await context.fileStore.readFile(path))
-    .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
-  return { pdf: await renderImagePdf(context, member, jpeg), renderFallback };
+  return readUploadAsPdf(context, member, { path, contentType }, renderFallback);
 }
 
 async function* generateParts(run: PrintRun, envelopes: Envelope[]): AsyncGenerator<Buffer | RepeatedPdf> {

@@ -74,6 +74,8 @@ const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
   new_request: 'normal',
   comment: 'normal',
   join: 'normal',
+  month_closed: 'normal',
+  month_reopened: 'normal',
   held_emails: 'normal',
   announcement: 'bulk',
   event: 'bulk',

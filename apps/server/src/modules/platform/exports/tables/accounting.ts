@@ -1,10 +1,12 @@
-import { BANK_ACCOUNT_TYPE_LABELS, formatDate, FUND_LABELS } from '@hoa/contract';
+import { BANK_ACCOUNT_TYPE_LABELS, formatDate, FUND_LABELS, toCalendarMonth } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { selectBankAccountName } from '../../../money/bank-accounts';
 import { describedLines, formatLineTitle } from '../../../money/journal';
+import { renderTreasurerReport } from '../../../money/treasurer-reports';
 import { priorVendorCents } from '../../../money/vendors';
+import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectAuthorship } from './cells';
+import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
 
 const setupExport = defineCsvExport({
   entryPath: 'Accounting/Set-up.csv',
@@ -108,16 +110,37 @@ const processorExport = defineCsvExport({
 
 const closedMonthExport = defineCsvExport({
   entryPath: 'Accounting/Closed months.csv',
-  table: 'closedMonths',
+  table: 'treasurerReports',
   selectRows: (database) =>
     database
-      .selectFrom('closedMonths')
-      .select(['monthStart', ...selectAuthorship('closedMonths')])
-      .orderBy('monthStart'),
+      .selectFrom('treasurerReports')
+      .select(['id', 'monthStart', 'reviewNote', 'reopenReason', ...selectAuthorship('treasurerReports')])
+      .select([
+        selectLocalTime('reviewedAt').as('reviewedTime'),
+        selectAuthorName('reviewedBy').as('reviewerName'),
+      ])
+      .select([
+        selectLocalTime('reopenedAt').as('reopenedTime'),
+        selectAuthorName('reopenedBy').as('reopenerName'),
+      ])
+      .orderBy('monthStart')
+      .orderBy('createdAt'),
   columns: {
     Month: (row) => formatDate(row.monthStart, 'monthYear'),
     Closed: (row) => row.createdTime,
     'Closed by': (row) => row.authorName,
+    Reviewed: (row) => row.reviewedTime,
+    'Reviewed by': (row) => row.reviewedTime && row.reviewerName,
+    'Review note': (row) => row.reviewNote,
+    Reopened: (row) => row.reopenedTime,
+    'Reopened by': (row) => row.reopenedTime && row.reopenerName,
+    'Reason for reopening': (row) => row.reopenReason,
+    Report: ({ id, monthStart, reopenedTime }, { addGeneratedPdf }) =>
+      addGeneratedPdf({
+        directory: "Accounting/Treasurer's reports",
+        title: toCalendarMonth(monthStart) + (reopenedTime === null ? '' : ' before reopening'),
+        render: (context, member) => renderTreasurerReport(context, member, id),
+      }),
   },
 });
 

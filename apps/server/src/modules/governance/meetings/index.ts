@@ -1,0 +1,2 @@
+export { refreshReportItems } from './agenda';
+export { lockNextMeeting } from './locking';

@@ -1,0 +1,3 @@
+export { buildTreasurerReport } from './content';
+export { createOwnerReportFile, createTreasurerReportFile, renderTreasurerReport } from './files';
+export { getMonthFigures } from './summary-blocks';
