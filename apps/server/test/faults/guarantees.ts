@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { ACCOUNTING_RECORDS_QUERY, expectConsistentAccounting } from './accounting';
 
 /** Covers the missed heartbeats of a killed worker and the retry backoff after an outage. */
 const DELIVERY_POLLING = { timeout: 900_000, interval: 500 };
@@ -19,6 +20,7 @@ async function expectRecordsOnce(cluster, expected) {
     union all select 'photo: ' || request_id from attachments where request_id is not null
     union all select 'document: ' || title from documents
     union all select 'announcement: ' || title from announcements
+    union all ${ACCOUNTING_RECORDS_QUERY}
   `;
   expect(await listTexts(cluster, query)).toEqual(expected.records.toSorted());
 }
@@ -61,6 +63,7 @@ async function expectNotificationsDelivered(cluster, { emails, pushes }) {
 export async function expectConfirmedWritesPersisted(cluster, expected) {
   await expectRecordsOnce(cluster, expected);
   await expectLedgerToMatchStripe(cluster, expected);
+  await expectConsistentAccounting(cluster, expected.board);
   await expectStoredFiles(cluster);
   await expectNotificationsDelivered(cluster, expected);
   expect(cluster.crashes).toEqual([]);

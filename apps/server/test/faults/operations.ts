@@ -4,6 +4,12 @@ import { createCharge, getLedger, recordCheck } from '../../dev/factories';
 import { TEST_NUMBERS } from '../../dev/fakes/test-payment-methods';
 import { createPdfFile, createPhotoFile } from '../support/files';
 import { buildWebhookRequest } from '../support/stripe';
+import {
+  closeMonthDuringPostings,
+  depositPayment,
+  matchExpenseToBankFile,
+  recordIncomeAndTransfer,
+} from './accounting';
 
 // An operation gets a unique `label` and `amountCents`, and adds to `expected` what its acknowledgment promises.
 
@@ -22,9 +28,10 @@ async function postCharge({ unit, label, amountCents, today, expected }) {
 
 async function payByCheck(step) {
   const { unit, label, amountCents, today, expected } = step;
-  await recordCheck(unit, { id: randomUUID(), memo: label, amountCents, receivedOn: today });
+  const check = await recordCheck(unit, { id: randomUUID(), memo: label, amountCents, receivedOn: today });
   expected.records.push(`payment: ${label}`);
   expectReceipt(step);
+  await depositPayment(step, check);
 }
 
 /** Completes the payment sheet without telling the server, as when the phone loses its connection. */
@@ -127,8 +134,11 @@ export const OPERATIONS = [
   payByCard,
   commentOnRequest,
   payByCheck,
+  closeMonthDuringPostings,
   uploadDocument,
   refundInApp,
+  matchExpenseToBankFile,
+  recordIncomeAndTransfer,
   postAnnouncement,
   payByBank,
   uploadRequestPhoto,

@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { endpoints, getCalendarDate } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { createCommunity, createResident, createUnit } from '../../dev/factories';
+import { createAccountingFixture } from './accounting';
 import { deliverPendingWebhooks, OPERATIONS } from './operations';
 
 export const OPERATION_COUNT = Number(process.env.FAULT_OPERATION_COUNT ?? 2000);
@@ -26,13 +27,17 @@ async function createFixture(cluster) {
   await community.board.call(endpoints.createOnboardingLink);
   stripe.setCapabilityStatus(stripe.listObjects('v2.core.account')[0].id, 'active');
   await deliverPendingWebhooks(cluster);
+  const today = getCalendarDate(context.clock.getNow(), TIME_ZONE);
+  // A household closes one month in each pass through `OPERATIONS`.
+  const maxPassCount = Math.ceil(OPERATION_COUNT / OPERATIONS.length) + HOUSEHOLD_COUNT;
   return {
+    ...(await createAccountingFixture(community, today, maxPassCount)),
     stripe,
     transport,
-    today: getCalendarDate(context.clock.getNow(), TIME_ZONE),
+    today,
     board: await registerDevice(community.board),
     households: await Promise.all(range(HOUSEHOLD_COUNT).map((index) => createHousehold(community, index))),
-    expected: { records: [], emails: [], pushes: [], refundCount: 0 },
+    expected: { board: community.board, records: [], emails: [], pushes: [], refundCount: 0 },
   };
 }
 
