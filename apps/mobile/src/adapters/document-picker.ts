@@ -14,6 +14,8 @@ const SPREADSHEET_TYPES = [types.csv, types.xlsx, types.xls, types.plainText].fl
 const PICKER_TYPES: Record<DocumentKind, string[]> = {
   document: [types.pdf, types.images, types.docx, ...SPREADSHEET_TYPES],
   spreadsheet: SPREADSHEET_TYPES,
+  // Neither system has a type for OFX, QFX or QBO.
+  bankFile: [types.allFiles],
 };
 
 async function copyToCache(uri: string): Promise<string> {

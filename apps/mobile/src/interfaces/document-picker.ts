@@ -1,5 +1,5 @@
-/** `document` is a PDF, an image, DOCX or a spreadsheet; `spreadsheet` is CSV or XLSX. */
-export type DocumentKind = 'document' | 'spreadsheet';
+/** `document` is a PDF, an image, DOCX or a spreadsheet; `spreadsheet` is CSV or XLSX; `bankFile` is any file. */
+export type DocumentKind = 'document' | 'spreadsheet' | 'bankFile';
 
 export interface PickedDocument {
   uri: string;

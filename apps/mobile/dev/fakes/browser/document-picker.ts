@@ -3,6 +3,7 @@ import type { DocumentKind, DocumentPicker } from '../../../src/interfaces/docum
 const ACCEPTED_TYPES: Record<DocumentKind, string> = {
   document: 'application/pdf,image/*,.docx,.xlsx,.csv',
   spreadsheet: '.csv,.tsv,.txt,.xlsx,.xls',
+  bankFile: '',
 };
 
 export function createBrowserDocumentPicker(): DocumentPicker {

@@ -1,6 +1,5 @@
 import {
   formatCents,
-  formatNumber,
   formatPaymentMethod,
   formatRecentDate,
   formatUnitName,
@@ -9,14 +8,12 @@ import {
   type DepositPayment,
   type ReversalType,
 } from '@hoa/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
-import { RowGroup, RowValue, SelectionRow, TextButton } from '../../ui';
+import { RowValue, SelectionRow } from '../../ui';
 import type { RowProps } from '../../ui/Row';
 import { toggleId } from '../forms/toggled-ids';
-
-/** A scroll view cannot hold a virtualized list, so the rows are added in steps. */
-const ROWS_PER_STEP = 50;
+import { SteppedRows } from '../rows/SteppedRows';
 
 const REVERSAL_LABELS: Record<ReversalType, string> = { refund: 'Refunded', return: 'Returned' };
 
@@ -43,20 +40,8 @@ interface PaymentRowsProps {
 
 export function PaymentRows({ payments, renderRow }: PaymentRowsProps): ReactNode {
   const { today } = useMembership();
-  const [rowCount, setRowCount] = useState(ROWS_PER_STEP);
-  const hiddenCount = payments.length - rowCount;
   return (
-    <>
-      <RowGroup>
-        {payments.slice(0, rowCount).map((payment) => renderRow(payment, getRowProps(payment, today)))}
-      </RowGroup>
-      {hiddenCount > 0 && (
-        <TextButton
-          label={`Show more (${formatNumber(hiddenCount)} left)`}
-          onPress={() => setRowCount(rowCount + ROWS_PER_STEP)}
-        />
-      )}
-    </>
+    <SteppedRows items={payments} renderRow={(payment) => renderRow(payment, getRowProps(payment, today))} />
   );
 }
 

@@ -2,19 +2,30 @@ import {
   addCalendarDays,
   bankAmountField,
   formatDate,
+  parseCents,
   type AccountingSetup,
   type CalendarDate,
 } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { useMembership } from '../../session/contexts';
-import { Banner, ChoiceField, type ChoiceOption, type ControlledFieldProps } from '../../ui';
+import {
+  Banner,
+  ChoiceField,
+  type ChoiceOption,
+  type ControlledFieldProps,
+  type NumberFieldProps,
+} from '../../ui';
+import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
 
 /** Two names of this length fit side by side. */
 const MAX_SHORT_NAME_LENGTH = 14;
+
+const MINUS_SIGN_PATTERN = /^\s*[-−–]/;
 
 /** An amount that a form can start without. */
 export const amountDraftField = v.pipe(
@@ -28,6 +39,19 @@ export function getBankAccountName({ bankAccounts }: AccountingSetup, bankAccoun
 
 export function getMainBankAccountId({ bankAccounts }: AccountingSetup): string {
   return bankAccounts[0]?.id ?? '';
+}
+
+function parseBalanceCents(text: string): number | null {
+  const cents = parseCents(text.replace(MINUS_SIGN_PATTERN, ''));
+  return cents && MINUS_SIGN_PATTERN.test(text) ? -cents : cents;
+}
+
+/** Like `AmountField`, with a keyboard that has a minus sign for an overdrawn account. */
+export function BalanceField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactNode {
+  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+  return (
+    <AmountField inputMode={undefined} keyboardType={keyboardType} parseText={parseBalanceCents} {...props} />
+  );
 }
 
 interface BankFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values, string> {
@@ -69,5 +93,27 @@ export function BankDateField<Values extends FieldValues>({
 export function LockBanner({ lockMessage }: { lockMessage: string | null | undefined }): ReactNode {
   return lockMessage ? (
     <Banner tone="info" icon={Lock} title="The bank has confirmed this." message={lockMessage} />
+  ) : null;
+}
+
+interface OwnerPaymentWarningProps {
+  setup: AccountingSetup;
+  glAccountId: string;
+  date: CalendarDate;
+}
+
+/** Dues are income when they are billed, so only money that imported balances already include is other income. */
+export function OwnerPaymentWarning({
+  setup: { glAccounts, rosterBalanceDate },
+  glAccountId,
+  date,
+}: OwnerPaymentWarningProps): ReactNode {
+  const isDues = glAccounts.some(({ id, role }) => id === glAccountId && role === 'dues');
+  return isDues && (rosterBalanceDate === null || date > rosterBalanceDate) ? (
+    <Banner
+      tone="warning"
+      title="Is this an owner's payment?"
+      message="Record it as their payment instead. Here it would count twice, and they would still owe it."
+    />
   ) : null;
 }

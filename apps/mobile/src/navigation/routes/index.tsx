@@ -1,6 +1,7 @@
 import { accountingScreens, type AccountingRoutes } from './accounting';
 import { announcementScreens, type AnnouncementRoutes } from './announcements';
 import { activityScreens, type ActivityRoutes } from './audit-log';
+import { bankFileScreens, type BankFileRoutes } from './bank-files';
 import { bankRecordScreens, type BankRecordRoutes } from './bank-records';
 import { closedMonthScreens, type ClosedMonthRoutes } from './closed-months';
 import { communityScreens, type CommunityRoutes } from './communities';
@@ -27,6 +28,7 @@ import { violationScreens, type ViolationRoutes } from './violations';
 export type MembershipRoutes = AccountingRoutes &
   ActivityRoutes &
   AnnouncementRoutes &
+  BankFileRoutes &
   BankRecordRoutes &
   BillingRoutes &
   ClosedMonthRoutes &
@@ -56,6 +58,7 @@ export const membershipScreens = (
     {accountingScreens}
     {activityScreens}
     {announcementScreens}
+    {bankFileScreens}
     {bankRecordScreens}
     {billingScreens}
     {closedMonthScreens}

@@ -15,12 +15,12 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
-import { getBankAccountName } from '../../../components/accounting/bank-fields';
+import { BalanceField, getBankAccountName } from '../../../components/accounting/bank-fields';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { Banner, Footnote, IconTile, Row, RowGroup, Section, VStack } from '../../../ui';
-import { BalanceField, FirstMonthField, formatMonth, OpeningPayments } from './setup-fields';
+import { FirstMonthField, formatMonth, OpeningPayments } from './setup-fields';
 
 const formSchema = v.required(
   v.pick(endpoints.updateAccountingSetup.request, ['startDate', 'openingBalances', 'undepositedPaymentIds']),

@@ -4,18 +4,15 @@ import {
   formatDate,
   getMonthStart,
   getOpeningDate,
-  parseCents,
   type AccountingProposal,
   type CalendarDate,
 } from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { hasData, type Query } from '../../../api/query-state';
 import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
-import { AmountField } from '../../../components/forms/AmountField';
 import { InlinePickerField, type PickerProps } from '../../../components/forms/InlinePickerField';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { useMembership } from '../../../session/contexts';
@@ -26,30 +23,15 @@ import {
   SelectionRow,
   SkeletonRows,
   type ControlledFieldProps,
-  type NumberFieldProps,
 } from '../../../ui';
 
 const OFFERED_MONTH_COUNT = 36;
-const MINUS_SIGN_PATTERN = /^\s*[-−–]/;
 
 /** A bank balance that a form can start without. */
 export const balanceDraftField = v.pipe(
   v.nullable(v.number('Enter an amount, like 200.00.')),
   bankBalanceField,
 );
-
-function parseBalanceCents(text: string): number | null {
-  const cents = parseCents(text.replace(MINUS_SIGN_PATTERN, ''));
-  return cents && MINUS_SIGN_PATTERN.test(text) ? -cents : cents;
-}
-
-/** Like `AmountField`, with a keyboard that has a minus sign for an overdrawn account. */
-export function BalanceField<Values extends FieldValues>(props: NumberFieldProps<Values>): ReactNode {
-  const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-  return (
-    <AmountField inputMode={undefined} keyboardType={keyboardType} parseText={parseBalanceCents} {...props} />
-  );
-}
 
 export function formatMonth(monthStart: CalendarDate): string {
   return formatDate(monthStart, 'monthYear');

@@ -20,6 +20,7 @@ import { AmountHeading, AmountScreenSkeleton } from '../../../components/details
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { EmptyState, HeaderButton, HeaderRight, IconTile, Row, RowValue } from '../../../ui';
+import { StatementLinks } from './StatementLinks';
 
 function RegisterAmount({
   item: { amountCents, runningBalanceCents, isVoid },
@@ -78,6 +79,7 @@ function BankAccountSummary({ bankAccount }: { bankAccount: BankAccount }): Reac
         subtitle={joinDetails([describeBankAccount(bankAccount), `${FUND_LABELS[fund]} fund`])}
         badge={closedOn === null ? undefined : { label: `Closed ${formatDate(closedOn, 'medium')}` }}
       />
+      <StatementLinks bankAccountId={bankAccount.id} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  endpoints,
   formatCents,
   formatCount,
   formatMonth,
@@ -6,6 +7,7 @@ import {
   formatUndepositedTitle,
   getFirstOpenMonth,
   hasMonthEnded,
+  type BankAccount,
   type BankOverview,
   type CalendarMonth,
   type UndepositedSummary,
@@ -15,7 +17,9 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileDown from 'lucide-react-native/icons/file-down';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, RowValue, Section } from '../../../ui';
 
@@ -70,15 +74,45 @@ function ProcessorTask({ reviewCount }: { reviewCount: number }): ReactNode {
   );
 }
 
+function ReviewTask({
+  bankAccount,
+  unmatchedCount,
+}: {
+  bankAccount: BankAccount;
+  unmatchedCount: number;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={`${formatCount(unmatchedCount, 'line')} to review`}
+      subtitle={`From the bank's file for ${bankAccount.name}`}
+      leading={<IconTile icon={ListChecks} tone="warning" />}
+      onPress={() => navigation.navigate('BankReview', { bankAccountId: bankAccount.id })}
+    />
+  );
+}
+
 export function BankTasks({
-  overview: { startDate, closedThrough, undeposited, processor, needsPriorTotals },
+  overview: { startDate, closedThrough, bankAccounts, undeposited, processor, needsPriorTotals },
 }: {
   overview: BankOverview;
 }): ReactNode {
   const { today } = useMembership();
   const openMonth = startDate && getFirstOpenMonth({ startDate, closedThrough });
+  const statuses = useEndpointQuery(endpoints.getReconciliationStatuses, {}).data?.statuses;
+  const reviewTasks = bankAccounts.map((bankAccount) => {
+    const unmatchedCount = statuses?.find(
+      ({ bankAccountId }) => bankAccountId === bankAccount.id,
+    )?.unmatchedCount;
+    return (
+      unmatchedCount && (
+        <ReviewTask key={bankAccount.id} bankAccount={bankAccount} unmatchedCount={unmatchedCount} />
+      )
+    );
+  });
   const tasks = [
     openMonth && hasMonthEnded(openMonth, today) && <ClosingTask key="closing" month={openMonth} />,
+    ...reviewTasks,
     undeposited && <DepositTask key="deposit" undeposited={undeposited} />,
     processor?.reviewCount && <ProcessorTask key="processor" reviewCount={processor.reviewCount} />,
     needsPriorTotals && <PriorTotalsTask key="totals" />,

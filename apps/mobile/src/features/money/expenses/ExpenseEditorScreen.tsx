@@ -1,15 +1,15 @@
 import { formatCents, formatDate, getOpeningDate, sumCents, type AccountingSetup } from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { BankAccountField, BankDateField, LockBanner } from '../../../components/accounting/bank-fields';
+import { ExpenseLinesField } from '../../../components/accounting/ExpenseLinesField';
 import { AttachmentField } from '../../../components/files/attachments';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { InlinePickerField } from '../../../components/forms/InlinePickerField';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { Button, ChoiceField, SwitchField, TextField } from '../../../ui';
-import { ExpenseLinesField } from './ExpenseLinesField';
 import { PayeeField } from './PayeeField';
 import { RequestPicker } from './RequestPicker';
 import {
@@ -63,7 +63,9 @@ function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
     >
       <LockBanner lockMessage={params?.record?.lockMessage} />
       <PayeeField form={form} setup={setup} />
-      <ExpenseLinesField form={form} setup={setup} />
+      <FormProvider {...form}>
+        <ExpenseLinesField setup={setup} />
+      </FormProvider>
       <BankDateField control={control} name="paidOn" label="Date paid" setup={setup} />
       {paidOn < setup.startDate && (
         <SwitchField

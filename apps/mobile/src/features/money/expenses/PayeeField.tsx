@@ -1,30 +1,9 @@
-import {
-  endpoints,
-  formatCents,
-  isSearchMatch,
-  joinDetails,
-  MAX_PAGE_SIZE,
-  type AccountingSetup,
-  type Vendor,
-} from '@hoa/contract';
+import type { AccountingSetup, Vendor } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointPages } from '../../../api/hooks';
-import { findCategoryName } from '../../../components/accounting/CategoryField';
-import { useAllItems } from '../../../components/screens/use-all-items';
-import { Avatar, Row, RowGroup, TextField, VStack } from '../../../ui';
+import { VendorSuggestions } from '../../../components/accounting/VendorSuggestions';
+import { TextField, VStack } from '../../../ui';
 import type { ExpenseForm } from './use-expense-form';
-
-const SUGGESTION_COUNT = 4;
-
-function useVendorSuggestions(search: string): Vendor[] {
-  const vendors = useAllItems(useEndpointPages(endpoints.listVendors, { limit: MAX_PAGE_SIZE }));
-  const getLastDate = (vendor: Vendor): string => vendor.lastExpense?.paidOn ?? '';
-  return vendors
-    .filter(({ name, isArchived }) => !isArchived && isSearchMatch(name, search))
-    .sort((first, second) => getLastDate(second).localeCompare(getLastDate(first)))
-    .slice(0, SUGGESTION_COUNT);
-}
 
 interface PayeeFieldProps {
   form: ExpenseForm;
@@ -38,7 +17,6 @@ export function PayeeField({ form, setup }: PayeeFieldProps): ReactNode {
   const hasCategory = (): boolean => form.getValues('lines.0.glAccountId') !== '';
   const [chosenName, setChosenName] = useState(() => (hasCategory() ? payeeName : undefined));
   const [isPrefilled, setIsPrefilled] = useState(false);
-  const suggestions = useVendorSuggestions(payeeName);
 
   function copyLastExpense({
     glAccountId,
@@ -77,25 +55,8 @@ export function PayeeField({ form, setup }: PayeeFieldProps): ReactNode {
         autoCorrect={false}
         onNext={() => form.setFocus('lines.0.amountCents')}
       />
-      {payeeName !== chosenName && suggestions.length > 0 && (
-        <RowGroup>
-          {suggestions.map((vendor) => (
-            <Row
-              key={vendor.id}
-              title={vendor.name}
-              subtitle={
-                vendor.lastExpense &&
-                joinDetails([
-                  findCategoryName(setup, vendor.lastExpense.glAccountId),
-                  `last ${formatCents(vendor.lastExpense.amountCents)}`,
-                ])
-              }
-              leading={<Avatar name={vendor.name} />}
-              trailing={null}
-              onPress={() => selectVendor(vendor)}
-            />
-          ))}
-        </RowGroup>
+      {payeeName !== chosenName && (
+        <VendorSuggestions setup={setup} search={payeeName} onSelect={selectVendor} />
       )}
     </VStack>
   );

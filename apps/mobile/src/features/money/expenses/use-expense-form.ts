@@ -4,7 +4,6 @@ import {
   formatCents,
   formatDate,
   formatNames,
-  idField,
   joinDetails,
   type AccountingSetup,
   type CalendarDate,
@@ -16,12 +15,9 @@ import { useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
 import { useEndpointCall, useEndpointMutation, type HookInput } from '../../../api/hooks';
-import {
-  amountDraftField,
-  getBankAccountName,
-  getMainBankAccountId,
-} from '../../../components/accounting/bank-fields';
+import { getBankAccountName, getMainBankAccountId } from '../../../components/accounting/bank-fields';
 import { findCategoryName } from '../../../components/accounting/CategoryField';
+import { EMPTY_EXPENSE_LINE, expenseLineDraftsField } from '../../../components/accounting/ExpenseLinesField';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { attachmentDraftsSchema, useAttachmentUpload } from '../../../components/files/attachments';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
@@ -49,15 +45,13 @@ export const PURPOSE_OPTIONS: ChoiceOption<ExpensePurpose>[] = [
 
 const formSchema = v.object({
   ...v.omit(endpoints.updateExpense.request, ['requestId', 'attachmentIds', 'baseRevision']).entries,
-  lines: v.array(v.object({ glAccountId: idField, amountCents: amountDraftField })),
+  lines: expenseLineDraftsField,
   request: v.nullable(v.object({ id: v.string(), title: v.string() })),
   attachments: attachmentDraftsSchema,
 });
 
 type ExpenseValues = v.InferInput<typeof formSchema>;
 export type ExpenseForm = SubmitForm<ExpenseValues, v.InferOutput<typeof formSchema>>;
-
-export const EMPTY_EXPENSE_LINE = { glAccountId: '', amountCents: null };
 
 function getFormValues(
   setup: AccountingSetup,

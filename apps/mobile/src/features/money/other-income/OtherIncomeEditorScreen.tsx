@@ -1,4 +1,4 @@
-import { endpoints, formatCents, formatDate, type AccountingSetup, type CalendarDate } from '@hoa/contract';
+import { endpoints, formatCents, formatDate, type AccountingSetup } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -12,6 +12,7 @@ import {
   getBankAccountName,
   getMainBankAccountId,
   LockBanner,
+  OwnerPaymentWarning,
 } from '../../../components/accounting/bank-fields';
 import { CategoryField, findCategoryName } from '../../../components/accounting/CategoryField';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -21,7 +22,7 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { Banner, TextField } from '../../../ui';
+import { TextField } from '../../../ui';
 
 const formSchema = v.object({
   ...endpoints.createOtherIncome.request.entries,
@@ -31,16 +32,6 @@ const formSchema = v.object({
 interface OtherIncomeEditorProps {
   setup: AccountingSetup;
   params: StackRoutes['OtherIncomeEditor'];
-}
-
-/** Dues are income when they are billed, so only money that imported balances already include belongs here. */
-function isOwnerPayment(
-  { glAccounts, rosterBalanceDate }: AccountingSetup,
-  glAccountId: string,
-  date: CalendarDate,
-): boolean {
-  const isDues = glAccounts.some(({ id, role }) => id === glAccountId && role === 'dues');
-  return isDues && (rosterBalanceDate === null || date > rosterBalanceDate);
 }
 
 function OtherIncomeEditor({ setup, params }: OtherIncomeEditorProps): ReactNode {
@@ -104,13 +95,7 @@ function OtherIncomeEditor({ setup, params }: OtherIncomeEditorProps): ReactNode
         setup={setup}
         type="income"
       />
-      {isOwnerPayment(setup, glAccountId, receivedOn) && (
-        <Banner
-          tone="warning"
-          title="Is this an owner's payment?"
-          message="Use Record a payment instead. Here it would count twice, and they would still owe it."
-        />
-      )}
+      <OwnerPaymentWarning setup={setup} glAccountId={glAccountId} date={receivedOn} />
       <BankDateField control={control} name="receivedOn" label="Date it reached the bank" setup={setup} />
       <BankAccountField control={control} name="bankAccountId" label="It went into" setup={setup} />
       <TextField

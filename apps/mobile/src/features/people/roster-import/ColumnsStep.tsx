@@ -1,6 +1,7 @@
-import type { RosterField } from '@hoa/contract';
+import { ROSTER_FIELDS, type RosterField } from '@hoa/contract';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
+import { ColumnRow } from '../../../components/files/ColumnRow';
 import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
 import {
   Banner,
@@ -12,10 +13,34 @@ import {
   SelectionRow,
   TextButton,
 } from '../../../ui';
-import { ColumnRow } from './ColumnRow';
 import { StepFooter } from './StepFooter';
 import { StepHeader } from './StepHeader';
 import { findMappingError, type PreviewRequest, type RosterDraft } from './use-roster-draft';
+
+const FIELD_LABELS: Record<RosterField, string> = {
+  ignored: 'Leave out',
+  label: 'Unit',
+  street_address: 'Street address',
+  owner_name: 'Owner name',
+  first_name: 'First name',
+  last_name: 'Last name',
+  email: 'E-mail',
+  phone: 'Phone',
+  mailing_address: 'Mailing address',
+  dues: 'Dues',
+  share: 'Share (%)',
+  balance: 'Balance',
+  credit: 'Credit',
+  aging_bucket: '30/60/90 days',
+  late_since: 'How late',
+  status: 'Owner status',
+  tenant_name: 'Tenant name',
+  tenant_email: 'Tenant e-mail',
+  tenant_phone: 'Tenant phone',
+  notes: 'Notes',
+};
+
+const FIELD_OPTIONS = ROSTER_FIELDS.map((value) => ({ value, label: FIELD_LABELS[value] }));
 
 /** The fields that the user chose, by a column's index and header. */
 export type FieldChoices = Record<string, RosterField>;
@@ -91,6 +116,7 @@ export function ColumnsStep({
             <ColumnRow
               key={column.key}
               column={column}
+              options={FIELD_OPTIONS}
               onChange={(field) => onChangeFieldChoices({ ...fieldChoices, [column.key]: field })}
             />
           ))}

@@ -1,19 +1,22 @@
-import { useFieldArray } from 'react-hook-form';
-import { LIMITS, type AccountingSetup } from '@hoa/contract';
+import { idField, LIMITS, type AccountingSetup } from '@hoa/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { CategoryField } from '../../../components/accounting/CategoryField';
-import { AmountField } from '../../../components/forms/AmountField';
-import { Button, SectionHeader, VStack } from '../../../ui';
-import { EMPTY_EXPENSE_LINE, type ExpenseForm } from './use-expense-form';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import * as v from 'valibot';
+import { Button, SectionHeader, VStack } from '../../ui';
+import { AmountField } from '../forms/AmountField';
+import { amountDraftField } from './bank-fields';
+import { CategoryField } from './CategoryField';
 
-interface ExpenseLinesFieldProps {
-  form: ExpenseForm;
-  setup: AccountingSetup;
-}
+export const expenseLineDraftsField = v.array(
+  v.object({ glAccountId: idField, amountCents: amountDraftField }),
+);
 
-/** One amount and its category, or several parts for a bill that is split. */
-export function ExpenseLinesField({ form: { control }, setup }: ExpenseLinesFieldProps): ReactNode {
+export const EMPTY_EXPENSE_LINE = { glAccountId: '', amountCents: null };
+
+/** One amount and its category, or several parts for a bill that is split. It edits `lines` of a `FormProvider`. */
+export function ExpenseLinesField({ setup }: { setup: AccountingSetup }): ReactNode {
+  const { control } = useFormContext<{ lines: v.InferInput<typeof expenseLineDraftsField> }>();
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const isSplit = fields.length > 1;
   return (
