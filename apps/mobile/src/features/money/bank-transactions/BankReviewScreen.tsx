@@ -50,7 +50,9 @@ function useUndoImport(
   const undoImport = useEndpointMutation(endpoints.undoBankImport);
   const removal = `This removes the ${formatCount(addedCount, 'line')} that ${authorName} imported on ${formatInstant(createdAt, timeZone, 'short')}`;
   const voiding =
-    createdRecordCount > 0 ? `, and voids ${formatCount(createdRecordCount, 'record')} added from them` : '';
+    createdRecordCount > 0
+      ? `, and voids ${formatCount(createdRecordCount, 'record')} added from that file`
+      : '';
   const confirmation = {
     title: 'Undo the last import?',
     message: `${removal}${voiding}.`,
