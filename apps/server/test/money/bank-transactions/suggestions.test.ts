@@ -92,6 +92,16 @@ describe('an expense', () => {
     ).toBeNull();
   });
 
+  test("is suggested beside another vendor's outstanding check of its amount", async () => {
+    const { accounting } = await createBankFixture();
+    await resolveAsExpense(accounting, await importLine(accounting, { description: 'GRNLN' }));
+    await createExpense(accounting, { paidOn: '2027-04-08', payeeName: 'Ace', checkNumber: '1041' });
+
+    expect(await getSuggestionLabel(accounting, { postedOn: '2027-04-09', description: 'GRNLN' })).toMatch(
+      /GreenLine/,
+    );
+  });
+
   test('is not suggested while an unmatched one has its amount', async () => {
     const { accounting } = await createBankFixture();
     await resolveAsExpense(accounting, await importLine(accounting, { description: 'GRNLN' }));
@@ -227,6 +237,42 @@ describe("an owner's name", () => {
     expect(await getSuggestionLabel(accounting, { ...line, postedOn: '2027-04-09' })).toBe(
       'Payment from Unit 9D',
     );
+  });
+
+  test("of a neighbor loses to the user's correction", async () => {
+    const { accounting, community } = await createBankFixture();
+    await createOwnedUnit(community);
+    const { id: unitId } = await createOwnedUnit(community, { label: '1A', name: 'Ana Boyd' });
+    await resolveLine(accounting, await importLine(accounting, ZELLE_LINE), {
+      kind: 'owner_payment',
+      unitId,
+    });
+
+    expect(await getSuggestionLabel(accounting, { ...ZELLE_LINE, postedOn: '2027-04-09' })).toBe(
+      'Payment from Unit 1A',
+    );
+  });
+
+  test('that paid for two units before gives each of them once', async () => {
+    const { accounting, community } = await createBankFixture();
+    for (const [label, postedOn] of [
+      ['9D', '2027-03-01'],
+      ['3C', '2027-03-02'],
+    ]) {
+      const { id: unitId } = await createOwnedUnit(community, { label });
+      await resolveLine(accounting, await importLine(accounting, { ...ZELLE_LINE, postedOn }), {
+        kind: 'owner_payment',
+        unitId,
+      });
+    }
+
+    await importBankLines(accounting, [ZELLE_LINE, ZELLE_LINE]);
+
+    const lines = (await listBankTransactions(accounting)).slice(2);
+    expect(lines.map(({ suggestion }) => suggestion.label)).toEqual([
+      'Payment from Unit 9D',
+      'Payment from Unit 3C',
+    ]);
   });
 
   test('gives the deposit of a payment that is already recorded', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BankLine } from '@hoa/contract';
 import { chunk, groupBy, pick } from 'es-toolkit';
+import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { JournalScope } from '../journal';
 import { getDescriptionKey } from './analysis/descriptions';
@@ -17,7 +18,7 @@ import {
 } from './unmatched';
 
 /** Bounds the time for which a large file blocks the event loop. */
-const BATCH_LINE_COUNT = 1000;
+const BATCH_SIZE = 1000;
 
 type PairedLine = UnmatchedLine & { record: UnmatchedRecord };
 type PairingRule = (line: UnmatchedLine, record: UnmatchedRecord) => boolean;
@@ -69,27 +70,34 @@ function pairLines(lines: UnmatchedLine[], records: UnmatchedRecord[]): PairedLi
   ];
 }
 
-/**
- * Matches the unique pairs of the account, and returns their number. A pair can be unique by chance, when the
- * record's own line is in the next file, so one whose description contradicts the record is left for the user.
- */
-export async function matchAutomatically(journal: JournalScope, bankAccountId: string): Promise<number> {
+/** A pair can be unique by chance, when the record's own line is in the next file, so a contradicted one is left. */
+async function matchLines(
+  journal: JournalScope,
+  bankAccountId: string,
+  lines: UnmatchedLine[],
+): Promise<number> {
   const { transaction, actor } = journal;
-  const lines = await selectUnmatchedLines(transaction, [bankAccountId]).execute();
   const pairs = pairLines(lines, await listUnmatchedRecords(transaction, lines));
   const payments = await listUnclearedPayments(transaction, lines);
+  const matches = (await analyzeLines(transaction, actor.communityId, pairs))
+    .filter((line) => weighEvidence(line, line.record, payments) !== 'contradicts')
+    .map((line) => ({ id: randomUUID(), lines: [line], journalLineIds: [line.record.id], createdBy: null }));
+  await insertMatches(journal, bankAccountId, matches);
+  return matches.length;
+}
+
+/** Matches the account's unique pairs, and returns their number. Lines of different amounts never affect each other. */
+export async function matchAutomatically(journal: JournalScope, bankAccountId: string): Promise<number> {
+  const query = selectUnmatchedLines(journal.transaction, [bankAccountId]);
+  const rows = await query.clearSelect().clearOrderBy().select('amountCents').distinct().execute();
+  const amounts = rows.map(({ amountCents }) => String(amountCents));
   let matchedCount = 0;
-  for (const batch of chunk(pairs, BATCH_LINE_COUNT)) {
-    const matches = (await analyzeLines(transaction, actor.communityId, batch))
-      .filter((line) => weighEvidence(line, line.record, payments) !== 'contradicts')
-      .map((line) => ({
-        id: randomUUID(),
-        lines: [line],
-        journalLineIds: [line.record.id],
-        createdBy: null,
-      }));
-    await insertMatches(journal, bankAccountId, matches);
-    matchedCount += matches.length;
+  for (const batch of chunk(amounts, BATCH_SIZE)) {
+    matchedCount += await matchLines(
+      journal,
+      bankAccountId,
+      await query.where(isAnyOf('amountCents', batch)).execute(),
+    );
   }
   return matchedCount;
 }
@@ -100,7 +108,7 @@ export async function insertBankTransactions(
   source: { bankAccountId: string; bankImportId: string },
   lines: BankLine[],
 ): Promise<void> {
-  for (const batch of chunk(lines, BATCH_LINE_COUNT)) {
+  for (const batch of chunk(lines, BATCH_SIZE)) {
     const rows = batch.map((line) => ({
       ...pick(line, ['postedOn', 'amountCents', 'description', 'checkNumber']),
       ...source,

@@ -12,7 +12,7 @@ const GENERIC_WORDS = new Set(
   item llc ltd made maintenance memo mobile monthly name no nsf number of on online orig overdraft paid paper pay payment
   payments paypal pin pmt pos ppd preauthorized pur purchase pymt recurring ref reference remote return returned sav
   savings sec sent service services share sq statement stop store svc teller tfr the to trace transaction transfer trn
-  type unpaid usbank venmo via visa web wire with withdrawal www xfer zelle
+  type unpaid usbank venmo via visa web wire with withdrawal www xfer zel zelle
   jan feb mar apr may jun jul aug sep sept oct nov dec january february march april june july august september october
   november december`.split(/\s+/),
 );

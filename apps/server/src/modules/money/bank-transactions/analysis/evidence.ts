@@ -1,4 +1,5 @@
-import { compact, groupBy, uniq } from 'es-toolkit';
+import type { BankLine } from '@hoa/contract';
+import { compact, groupBy, isEqual, uniq, uniqBy } from 'es-toolkit';
 import type { Database } from '../../../../db/connection';
 import { listAccountNumbers, type UnmatchedLine, type UnmatchedRecord } from '../unmatched';
 import {
@@ -7,9 +8,10 @@ import {
   hasWord,
   isElectronic,
   listDistinctiveWords,
+  listWords,
   type DescriptionKind,
 } from './descriptions';
-import { listNamedPayers, listOwnersByWords, type Payer } from './owner-names';
+import { hasUnitLabel, listNamedPayers, listOwnersByWords, type Owner, type Payer } from './owner-names';
 import { findDepositPayments, type UnclearedPayment } from './payments';
 import { listPrecedents, selectPrecedent, type Precedent } from './precedents';
 
@@ -17,7 +19,7 @@ import { listPrecedents, selectPrecedent, type Precedent } from './precedents';
 export interface AnalyzedLine extends UnmatchedLine {
   words: string[];
   kind: DescriptionKind;
-  /** The owners whom money in names, or else the one who paid under this description before. */
+  /** The owners whom money in can be from. */
   payers: Payer[];
   /** The association's other account whose last four digits the description has. */
   namedBankAccountId: string | undefined;
@@ -28,6 +30,26 @@ export type Evidence = 'supports' | 'neutral' | 'contradicts';
 
 /** The bank writes these descriptions itself, so a name in one is the treasurer's. */
 const KINDS_WITHOUT_PAYER: DescriptionKind[] = ['payout', 'interest'];
+
+/**
+ * A unit's label decides. Then come those who paid in the same words before, the least recent first, because a
+ * relative who pays can have a neighbor's name. Then come the named owners, and last whoever paid in similar words.
+ */
+function listPayers({ description }: BankLine, owners: Owner[], precedents: Precedent[]): Payer[] {
+  const words = listWords(description);
+  const previousPayers = uniqBy(
+    precedents.flatMap(({ payer, description: previous }) =>
+      payer && isEqual(listWords(previous), words) ? payer : [],
+    ),
+    ({ ownershipId }) => ownershipId,
+  ).reverse();
+  const namedPayers = listNamedPayers(description, owners);
+  const labeledPayers = namedPayers.filter(({ unitLabel }) => hasUnitLabel(description, unitLabel));
+  return (
+    [labeledPayers, previousPayers, namedPayers].find((payers) => payers.length > 0) ??
+    compact([precedents[0]?.payer])
+  );
+}
 
 export async function analyzeLines<Line extends UnmatchedLine>(
   database: Database,
@@ -60,21 +82,15 @@ export async function analyzeLines<Line extends UnmatchedLine>(
   const accountNumbers = await listAccountNumbers(database, communityId);
 
   return lines.map((line) => {
-    const precedent = selectPrecedent(line, precedentsByKey.get(line.descriptionKey) ?? []);
+    const keyPrecedents = precedentsByKey.get(line.descriptionKey) ?? [];
     const digits = findAccountDigits(line);
     const namedBankAccountId = accountNumbers.find(
       ({ bankAccountId, lastFourDigits }) =>
         lastFourDigits === digits && bankAccountId !== line.bankAccountId,
     )?.bankAccountId;
-    const namedPayers =
-      canHavePayer(line) && namedBankAccountId === undefined ? listNamedPayers(line.description, owners) : [];
-    const previousPayers = line.kind === 'deposit' ? [] : compact([precedent?.payer]);
-    return {
-      ...line,
-      precedent,
-      namedBankAccountId,
-      payers: namedPayers.length > 0 ? namedPayers : previousPayers,
-    };
+    const hasPayer = canHavePayer(line) && namedBankAccountId === undefined;
+    const payers = hasPayer ? listPayers(line, owners, line.kind === 'deposit' ? [] : keyPrecedents) : [];
+    return { ...line, precedent: selectPrecedent(line, keyPrecedents), namedBankAccountId, payers };
   });
 }
 

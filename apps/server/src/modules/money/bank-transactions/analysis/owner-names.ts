@@ -19,9 +19,10 @@ export interface Payer {
   ownershipId: string;
   unitId: string;
   unitLabel: string;
+  duesCents: number;
 }
 
-interface Owner extends Payer {
+export interface Owner extends Payer {
   nameWords: string[];
 }
 
@@ -39,25 +40,22 @@ function scoreName(words: string[], nameWords: string[]): number {
   return score >= Math.min(MIN_NAME_SCORE, nameWords.length) ? score : 0;
 }
 
-function hasUnitLabel(description: string, unitLabel: string): boolean {
+export function hasUnitLabel(description: string, unitLabel: string): boolean {
   const label = escapeRegExp(normalizeText(unitLabel));
   return new RegExp(`(^|[ #])${label}($|[ ,;"])`).test(normalizeText(description));
 }
 
-/** Returns the ownerships whose owners `description` names best. Among several, a unit's label decides. */
+/** Returns the ownerships whose owners `description` names best. */
 export function listNamedPayers(description: string, owners: Owner[]): Payer[] {
   const words = listWords(description);
   const scoredOwners = owners
     .filter(({ nameWords }) => nameWords.some((word) => words.includes(word)))
     .map((owner) => ({ ...owner, score: scoreName(words, owner.nameWords) }));
   const bestScore = Math.max(...scoredOwners.map(({ score }) => score));
-  const payers = uniqBy(
+  return uniqBy(
     scoredOwners.filter(({ score }) => score > 0 && score === bestScore),
     ({ ownershipId }) => ownershipId,
   );
-  const labeledPayers =
-    payers.length > 1 ? payers.filter(({ unitLabel }) => hasUnitLabel(description, unitLabel)) : [];
-  return labeledPayers.length > 0 ? labeledPayers : payers;
 }
 
 /** Returns the current owners whose names have one of `words`. */
@@ -73,7 +71,7 @@ export async function listOwnersByWords(
     .selectFrom('residents')
     .innerJoin('ownerships', 'ownerships.id', 'residents.ownershipId')
     .innerJoin('units', 'units.id', 'ownerships.unitId')
-    .select(['ownershipId', 'unitId', 'label as unitLabel', 'residents.name'])
+    .select(['ownershipId', 'unitId', 'label as unitLabel', 'duesCents', 'residents.name'])
     .where('residents.communityId', '=', communityId)
     .where('residentType', '=', 'owner')
     // Like `listWords`, this splits at hyphens and drops other punctuation.

@@ -44,7 +44,9 @@ export async function listPrecedents(
         from bank_transfers where id = record_id
       ) as other_bank_account_id,
       (
-        select json_build_object('ownershipId', ownerships.id, 'unitId', units.id, 'unitLabel', units.label)
+        select json_build_object(
+          'ownershipId', ownerships.id, 'unitId', units.id, 'unitLabel', units.label, 'duesCents', units.dues_cents
+        )
         from deposits
         join ledger_entries on ledger_entries.id = payment_ids[1]
         join ownerships on ownerships.id = ledger_entries.ownership_id

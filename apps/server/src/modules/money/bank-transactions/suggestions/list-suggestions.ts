@@ -48,7 +48,7 @@ interface SuggestionScope {
   claimedIds: Set<string>;
 }
 
-type RuleResult = (Suggestion & { claimedIds?: string[] }) | undefined;
+type RuleResult = Suggestion | undefined;
 type SuggestionRule = (line: AnalyzedLine, scope: SuggestionScope) => RuleResult;
 
 function listUnclaimed<Item extends { id: string }>(items: Item[], { claimedIds }: SuggestionScope): Item[] {
@@ -157,10 +157,10 @@ function suggestDeposit(line: AnalyzedLine, scope: SuggestionScope): RuleResult 
 }
 
 function suggestNewRecord(line: AnalyzedLine, scope: SuggestionScope): RuleResult {
-  // Another owner's deposit of the same dues is no sign that this owner's payment is recorded.
-  const isOtherDeposit = ({ recordType }: UnmatchedRecord): boolean =>
-    recordType === 'deposit' && line.payers.length > 0;
-  if (!listPossibleRecords(line, scope).every(isOtherDeposit)) {
+  // Any other record of this amount may be this line under another name, so the user decides.
+  const isClearlyOther = ({ recordType, checkNumber }: UnmatchedRecord): boolean =>
+    recordType === 'deposit' ? line.payers.length > 0 : checkNumber !== null && line.checkNumber === null;
+  if (!listPossibleRecords(line, scope).every(isClearlyOther)) {
     return undefined;
   }
   if (line.amountCents < 0) {
@@ -168,7 +168,7 @@ function suggestNewRecord(line: AnalyzedLine, scope: SuggestionScope): RuleResul
   }
   const canBeRecorded =
     line.kind !== 'interest' && canBeRecordedPayments(line, listUnclaimed(scope.payments, scope));
-  return canBeRecorded ? undefined : suggestIncome(line, scope.facts);
+  return canBeRecorded ? undefined : suggestIncome(line, scope.facts, scope.claimedIds);
 }
 
 /** A reconciled balance already has the line, and the processor's own report adds a payout. */

@@ -13,12 +13,14 @@ import { findRosterBalanceDate, getStoredSetup } from '../../accounting-setup';
 import { listCategories } from '../../gl-accounts';
 import { hasWord, listDistinctiveWords } from '../analysis/descriptions';
 import type { AnalyzedLine } from '../analysis/evidence';
+import type { Payer } from '../analysis/owner-names';
 import type { Precedent } from '../analysis/precedents';
 
 const BANK_PAYEE_NAME = 'The bank';
 const VENDOR_NAME_WORD_COUNT = 2;
 
-export type Suggestion = Omit<BankSuggestion, 'previewHash'>;
+/** `claimedIds` are what no other line's suggestion can use. */
+export type Suggestion = Omit<BankSuggestion, 'previewHash'> & { claimedIds?: string[] };
 
 type PreviousExpense = NonNullable<Precedent['expense']>;
 
@@ -87,18 +89,39 @@ export function suggestExpense(line: AnalyzedLine, facts: RecordFacts): Suggesti
   };
 }
 
+/** Among several payers, the amount decides by their dues. Units that paid the same dues this way before take turns. */
+function selectPayer(
+  { payers, amountCents, precedent }: AnalyzedLine,
+  claimedIds: Set<string>,
+): Payer | undefined {
+  const getRemainder = ({ duesCents }: Payer): number =>
+    duesCents === 0 ? amountCents : amountCents % duesCents;
+  const minRemainder = Math.min(...payers.map(getRemainder));
+  const candidates = payers.filter((payer) => getRemainder(payer) === minRemainder);
+  if (candidates.length > 1 && !precedent?.payer) {
+    return undefined;
+  }
+  return candidates.find(({ ownershipId }) => !claimedIds.has(ownershipId)) ?? candidates[0];
+}
+
 function suggestOwnerPayment(
-  { payers, postedOn, amountCents }: AnalyzedLine,
+  line: AnalyzedLine,
   facts: RecordFacts,
+  claimedIds: Set<string>,
 ): Suggestion | undefined {
-  const [payer] = payers;
-  if (payer === undefined || payers.length > 1 || amountCents > LIMITS.amountCents) {
+  const { postedOn, amountCents } = line;
+  const payer = selectPayer(line, claimedIds);
+  if (payer === undefined || amountCents > LIMITS.amountCents) {
     return undefined;
   }
   const { unitId, ownershipId } = payer;
   const payerName = formatUnitName(payer.unitLabel);
   if (facts.rosterBalanceDate === null || postedOn > facts.rosterBalanceDate) {
-    return { label: `Payment from ${payerName}`, resolution: { kind: 'owner_payment', unitId, ownershipId } };
+    return {
+      label: `Payment from ${payerName}`,
+      resolution: { kind: 'owner_payment', unitId, ownershipId },
+      claimedIds: [ownershipId],
+    };
   }
   const dues = facts.categories.find(({ role }) => role === 'dues');
   return (
@@ -109,9 +132,13 @@ function suggestOwnerPayment(
   );
 }
 
-export function suggestIncome(line: AnalyzedLine, facts: RecordFacts): Suggestion | undefined {
+export function suggestIncome(
+  line: AnalyzedLine,
+  facts: RecordFacts,
+  claimedIds: Set<string>,
+): Suggestion | undefined {
   if (line.payers.length > 0) {
-    return suggestOwnerPayment(line, facts);
+    return suggestOwnerPayment(line, facts, claimedIds);
   }
   const previous = line.precedent?.income;
   const category = facts.categories.find(({ id, role }) =>
