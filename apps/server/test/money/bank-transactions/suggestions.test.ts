@@ -286,6 +286,15 @@ describe("an owner's name", () => {
     expect(await getSuggestionLabel(accounting, ZELLE_LINE)).toBe('Deposit of 1 payment from Unit 9D');
   });
 
+  test('gives nothing when another unit has such a payment recorded for that day', async () => {
+    const { accounting, community } = await createBankFixture();
+    await createOwnedUnit(community);
+    const otherUnit = await createOwnedUnit(community, { label: '1A', name: 'Ana Silva' });
+    await recordCheck(otherUnit, { ...PAYMENT, receivedOn: '2027-03-10', paymentMethod: 'other' });
+
+    expect(await getSuggestionLabel(accounting, ZELLE_LINE)).toBeNull();
+  });
+
   test('gives nothing when the payment was put in a larger deposit', async () => {
     const { accounting, community } = await createBankFixture();
     const unit = await createOwnedUnit(community);

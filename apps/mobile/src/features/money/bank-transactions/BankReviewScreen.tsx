@@ -200,5 +200,5 @@ export function BankReviewScreen({ navigation, route }: ScreenProps<'BankReview'
 const styles = StyleSheet.create({
   line: { columnGap: spacing.md },
   // The link's touch target extends into the card's gap and padding.
-  linkLine: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  linkLine: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

@@ -29,9 +29,8 @@ export interface UnmatchedLine extends Selectable<BankTransactions>, Dated {
 export interface UnmatchedRecord extends BookItem, Dated {
   /** Set when it was ticked by hand in a reconciliation. */
   statementDate: CalendarDate | null;
-  /** These two describe the payments of a deposit. */
-  ownershipIds: string[];
-  hasDepositedCheck: boolean;
+  /** Empty unless it is a deposit. */
+  payments: { id: string; ownershipId: string; isCheck: boolean }[];
 }
 
 export function selectDayNumber(dateColumn: string): AliasedRawBuilder<number, 'dayNumber'> {
@@ -68,13 +67,11 @@ export async function listUnmatchedRecords(
   if (firstLine === undefined) {
     return [];
   }
-  const ownershipIds = sql<string[]>`array(
-    select ownership_id from deposit_items join ledger_entries on ledger_entries.id = payment_id
+  const payments = sql<UnmatchedRecord['payments']>`to_json(array(
+    select json_build_object('id', id, 'ownershipId', ownership_id, 'isCheck', is_check)
+    from deposit_items join ledger_entries on ledger_entries.id = payment_id
     where lines.record_type = 'deposit' and deposit_id = lines.record_id
-  )`;
-  const hasDepositedCheck = sql<boolean>`lines.record_type = 'deposit' and (
-    select bool_or(is_check) from deposit_items where deposit_id = lines.record_id
-  )`;
+  ))`;
   const records = await selectJournalLines(database, firstLine.communityId)
     .select(['id', 'recordType', 'recordId', 'occurredOn', 'amountCents', 'statementDate'])
     .select([
@@ -83,11 +80,7 @@ export async function listUnmatchedRecords(
       'unitLabel',
       sql<string | null>`nullif(ltrim(check_number, '# 0'), '')`.as('checkNumber'),
     ])
-    .select([
-      selectDayNumber('occurredOn'),
-      ownershipIds.as('ownershipIds'),
-      hasDepositedCheck.as('hasDepositedCheck'),
-    ])
+    .select([selectDayNumber('occurredOn'), payments.as('payments')])
     .where('bankAccountId', '=', firstLine.bankAccountId)
     .where('postedOn', '>=', addCalendarDays(firstLine.postedOn, -CHECK_WINDOW_DAYS))
     .where(isAnyOf('amountCents', uniq(lines.map((line) => String(line.amountCents)))))

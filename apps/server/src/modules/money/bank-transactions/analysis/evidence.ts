@@ -111,7 +111,8 @@ export function weighEvidence(
   }
   // An owner also pays for things that are no charge on their ledger, such as the clubhouse.
   if (payers.length > 0 && recordType !== 'other_income') {
-    return toEvidence(payers.some(({ ownershipId }) => record.ownershipIds.includes(ownershipId)));
+    const payerIds = payers.map((payer) => payer.ownershipId);
+    return toEvidence(record.payments.some(({ ownershipId }) => payerIds.includes(ownershipId)));
   }
   // A bank posts no deposit before it is made, so this line is rather an earlier one that nobody recorded.
   if (recordType === 'deposit' && line.dayNumber < record.dayNumber && findDepositPayments(line, payments)) {
@@ -132,5 +133,6 @@ export function weighEvidence(
     );
   }
   const isAnotherPayment = record.checkNumber !== null && (words.length > 0 || kind === 'fee');
-  return isAnotherPayment || (record.hasDepositedCheck && isElectronic(line)) ? 'contradicts' : 'neutral';
+  const isAnotherDeposit = isElectronic(line) && record.payments.some(({ isCheck }) => isCheck);
+  return isAnotherPayment || isAnotherDeposit ? 'contradicts' : 'neutral';
 }

@@ -11,6 +11,9 @@ const MAX_PAYMENT_AGE_DAYS = CHECK_WINDOW_DAYS;
 /** A payment that went straight to the bank is recorded within this many days of the bank's date. */
 const RECORDING_DELAY_DAYS = 10;
 
+/** A name can mislead, so any unit's payment that went straight to the bank this near in date can be the line. */
+const SAME_PAYMENT_WINDOW_DAYS = 3;
+
 /** Bounds the search for the payments that add up to one line. */
 const MAX_SEARCH_STEP_COUNT = 20_000;
 
@@ -120,10 +123,12 @@ export function findDepositPayments(
 
 /** True when `line` can be money that the ledger already has, which a new record would count twice. */
 export function canBeRecordedPayments(line: PayerLine, payments: UnclearedPayment[]): boolean {
-  const candidates = filterByDate(payments, line, RECORDING_DELAY_DAYS).filter(
-    ({ ownershipId, isDepositable, dayNumber }) =>
-      (line.payers.length === 0 || line.payers.some((payer) => payer.ownershipId === ownershipId)) &&
-      (isDepositable || line.payers.length === 0 || line.dayNumber - dayNumber <= RECORDING_DELAY_DAYS),
-  );
+  const candidates = filterByDate(payments, line, RECORDING_DELAY_DAYS).filter((payment) => {
+    const ageDays = line.dayNumber - payment.dayNumber;
+    if (line.payers.some(({ ownershipId }) => ownershipId === payment.ownershipId)) {
+      return payment.isDepositable || ageDays <= RECORDING_DELAY_DAYS;
+    }
+    return line.payers.length === 0 || (!payment.isPaper && Math.abs(ageDays) <= SAME_PAYMENT_WINDOW_DAYS);
+  });
   return findSubset(candidates, line.amountCents) !== 'none';
 }

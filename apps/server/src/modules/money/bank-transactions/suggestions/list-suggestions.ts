@@ -86,7 +86,7 @@ function suggestMatch(line: AnalyzedLine, scope: SuggestionScope, evidence: Evid
     record && {
       label: `${joinDetails([record.title, record.detail])}, recorded for ${formatDate(record.occurredOn, 'short')}`,
       resolution: { kind: 'match', journalLineId: record.id },
-      claimedIds: [record.id],
+      claimedIds: [record, ...record.payments].map(({ id }) => id),
     }
   );
 }
