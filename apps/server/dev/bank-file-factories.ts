@@ -11,7 +11,7 @@ import { escape, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import type { AccountingHandle } from './accounting-factories';
 
-export interface StatementFields {
+interface StatementFields {
   accountNumber: string;
   startDate: CalendarDate;
   endDate: CalendarDate;

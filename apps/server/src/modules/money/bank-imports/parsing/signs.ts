@@ -14,7 +14,7 @@ const DIRECTION_PATTERNS: [RegExp, 1 | -1 | null][] = [
   [/\b(interest|dividend)\b/i, 1],
 ];
 
-export interface SignedRow extends PostedRow {
+interface SignedRow extends PostedRow {
   /** Negative for money out. */
   amountCents: number;
 }
