@@ -6,7 +6,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 
-interface AccountingPeriod {
+export interface AccountingPeriod {
   startDate: CalendarDate;
   /** The last day of the latest closed month. */
   closedThrough: CalendarDate | null;
