@@ -6,17 +6,19 @@ const APP_SOURCE = 'apps/mobile/src';
 
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
-  ['dashboards', 'units', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
+  ['dashboards', 'closed-months', 'units', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
   ['members', 'email-changes', 'payment-moves'],
   ['bank-imports'],
   ['bank-transactions'],
   ['accounting-setup'],
   ['daily-reports', 'meetings', 'payment-webhooks', 'statements', 'reminders'],
+  ['treasurer-reports', 'year-end'],
+  ['budgets'],
   ['special-assessments'],
   ['dues', 'bills', 'pay-links', 'join-requests'],
   ['autopay', 'processor-transactions'],
   ['payments', 'requests', 'violations', 'events', 'announcements'],
-  ['billed-dues', 'scheduled-dues', 'shares', 'treasurer-reports'],
+  ['billed-dues', 'scheduled-dues', 'shares'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['ledger-journal', 'financial-reports'],
   ['expenses', 'other-income', 'deposits', 'bank-transfers', 'reconciliations'],

@@ -14,6 +14,7 @@ const CONTRACT_TYPES = {
   'communities.state_code': 'StateCode | null',
   'bank_imports.column_layout': 'BankColumnLayout',
   'bank_imports.month_end_balances': 'MonthEndBalances',
+  'budgets.lines': 'Generated<BudgetLines>',
   'expenses.lines': 'ExpenseLines',
   'files.content_type': 'StoredContentType',
   'treasurer_reports.figures': 'MonthFigures',

@@ -11,6 +11,7 @@ import { bankAccountRoutes } from './modules/money/bank-accounts/routes';
 import { bankImportRoutes } from './modules/money/bank-imports/routes';
 import { bankTransactionRoutes } from './modules/money/bank-transactions/routes';
 import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
+import { budgetRoutes } from './modules/money/budgets/routes';
 import { closedMonthRoutes } from './modules/money/closed-months/routes';
 import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
@@ -30,6 +31,7 @@ import { shareRoutes } from './modules/money/shares/routes';
 import { specialAssessmentRoutes } from './modules/money/special-assessments/routes';
 import { statementRoutes } from './modules/money/statements/routes';
 import { vendorRoutes } from './modules/money/vendors/routes';
+import { yearEndRoutes } from './modules/money/year-end/routes';
 import { authRoutes } from './modules/people/auth/routes';
 import { communityRoutes } from './modules/people/communities/routes';
 import { emailChangeRoutes } from './modules/people/email-changes/routes';
@@ -67,6 +69,7 @@ export const routes: Route[] = [
   ...bankImportRoutes,
   ...bankTransactionRoutes,
   ...bankTransferRoutes,
+  ...budgetRoutes,
   ...closedMonthRoutes,
   ...communityRoutes,
   ...dailyReportRoutes,
@@ -105,5 +108,6 @@ export const routes: Route[] = [
   ...unitRemovalRoutes,
   ...unitTransferRoutes,
   ...vendorRoutes,
+  ...yearEndRoutes,
   ...violationRoutes,
 ];

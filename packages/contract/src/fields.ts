@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { formatCents } from './rules/amounts';
-import { isCalendarDate, isTimeZone } from './rules/calendar-dates';
+import { isCalendarDate, isTimeZone, JANUARY, MONTHS_PER_YEAR } from './rules/calendar-dates';
 import { LIMITS } from './rules/limits';
 import { formatNumber } from './rules/text';
 import { cleanPastedText } from './rules/text-matching';
@@ -46,6 +46,16 @@ export const emailField = v.pipe(
 export const calendarDateField = v.pipe(
   v.string('Choose a date.'),
   v.check(isCalendarDate, 'Choose a date between 1970 and 2199.'),
+);
+
+const MONTH_NUMBER_MESSAGE = 'Choose a month.';
+
+/** From 1, for January, to 12. */
+export const monthNumberField = v.pipe(
+  v.number(MONTH_NUMBER_MESSAGE),
+  v.integer(MONTH_NUMBER_MESSAGE),
+  v.minValue(JANUARY, MONTH_NUMBER_MESSAGE),
+  v.maxValue(MONTHS_PER_YEAR, MONTH_NUMBER_MESSAGE),
 );
 
 /** An ISO 8601 instant with any offset, normalized to UTC. */

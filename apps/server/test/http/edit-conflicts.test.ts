@@ -9,6 +9,7 @@ import { createSharedServer } from '../access/support/shared-server';
 /** For each update, a field and two values that two people give it. */
 const COMPETING_EDITS = {
   assignRequest: ['assignee', 'Ace Plumbing', 'Best Plumbing'],
+  saveBudget: ['reserveContributionCents', 1100, 1200],
   updateAccountingSetup: ['reserveTransferCents', 1100, 1200],
   updateAgendaItem: ['note', 'First', 'Second'],
   updateAnnouncement: ['title', 'First', 'Second'],

@@ -10,6 +10,7 @@ import { bankAccountEndpoints } from './money/bank-accounts';
 import { bankImportEndpoints } from './money/bank-imports';
 import { bankTransactionEndpoints } from './money/bank-transactions';
 import { bankTransferEndpoints } from './money/bank-transfers';
+import { budgetEndpoints } from './money/budgets';
 import { closedMonthEndpoints } from './money/closed-months';
 import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
@@ -31,6 +32,7 @@ import { shareEndpoints } from './money/shares';
 import { specialAssessmentEndpoints } from './money/special-assessments';
 import { statementEndpoints } from './money/statements';
 import { vendorEndpoints } from './money/vendors';
+import { yearEndEndpoints } from './money/year-end';
 import { authEndpoints } from './people/auth';
 import { communityEndpoints } from './people/communities';
 import { emailChangeEndpoints } from './people/email-changes';
@@ -66,6 +68,7 @@ export const endpoints = {
   ...bankTransactionEndpoints,
   ...bankTransferEndpoints,
   ...bulkBillingEndpoints,
+  ...budgetEndpoints,
   ...closedMonthEndpoints,
   ...communityEndpoints,
   ...dailyReportEndpoints,
@@ -108,5 +111,6 @@ export const endpoints = {
   ...unitTransferEndpoints,
   ...unitEndpoints,
   ...vendorEndpoints,
+  ...yearEndEndpoints,
   ...violationEndpoints,
 };

@@ -29,6 +29,15 @@ export function formatCentsCompact(cents: number): string {
   return formatCents(cents).replace(/\.00$/, '');
 }
 
+export function roundToDollars(cents: number): number {
+  return Math.round(cents / CENTS_PER_DOLLAR) * CENTS_PER_DOLLAR;
+}
+
+/** Formats 285049 as `$2,850`. */
+export function formatWholeDollars(cents: number): string {
+  return formatCentsCompact(roundToDollars(cents));
+}
+
 /** Formats `cents` as the initial text of an amount field, which draws its own dollar sign. */
 export function formatCentsForInput(cents: number): string {
   return formatCents(cents).replace('$', '');

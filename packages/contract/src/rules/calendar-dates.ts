@@ -17,6 +17,9 @@ export type CalendarDate = string;
 /** ISO 8601 in UTC. */
 export type Instant = string;
 
+export const JANUARY = 1;
+export const MONTHS_PER_YEAR = 12;
+
 const CALENDAR_DATE_PATTERN = /^(19[7-9]\d|2[01]\d\d)-\d\d-\d\d$/;
 
 export function isCalendarDate(text: string): boolean {
@@ -77,8 +80,16 @@ export function getMonthEnd(date: CalendarDate): CalendarDate {
   return addCalendarDays(addCalendarMonths(getMonthStart(date), 1), -1);
 }
 
-export function getYearStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 'YYYY'.length)}-01-01`;
+/** `month` runs from 1, for January, to 12. */
+export function getFirstOfMonth(year: number, month: number): CalendarDate {
+  return toCalendarDate(new Date(year, month - 1));
+}
+
+/** Returns the first day of the year that contains `date`, where years start in `startMonth`. */
+export function getYearStart(date: CalendarDate, startMonth = JANUARY): CalendarDate {
+  const year = parseCalendarDate(date).getFullYear();
+  const yearStart = getFirstOfMonth(year, startMonth);
+  return yearStart <= date ? yearStart : getFirstOfMonth(year - 1, startMonth);
 }
 
 export function getLatestDate(firstDate: CalendarDate, ...otherDates: CalendarDate[]): CalendarDate {

@@ -5,6 +5,7 @@ import { accountExpectations } from './accounts';
 import { bankFileExpectations } from './bank-files';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
+import { budgetExpectations } from './budgets';
 import { financialReportExpectations } from './financial-reports';
 import { letterExpectations } from './letters';
 import { moneyExpectations } from './money';
@@ -16,6 +17,7 @@ const expectations = {
   ...accountExpectations,
   ...bankFileExpectations,
   ...boardExpectations,
+  ...budgetExpectations,
   ...communityExpectations,
   ...letterExpectations,
   ...financialReportExpectations,

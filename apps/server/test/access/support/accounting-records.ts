@@ -6,6 +6,7 @@ import {
   createOtherIncome,
   setUpAccounting,
 } from '../../../dev/accounting-factories';
+import { adoptBudget, saveBudget } from '../../../dev/budget-factories';
 import { reconcileWithoutRecords } from '../../../dev/closing-factories';
 import { recordCheck, runJob } from '../../support';
 import { createBankFileRecords } from './bank-file-records';
@@ -41,6 +42,13 @@ async function createClosedMonths(accounting) {
   return id;
 }
 
+/** Adopts a budget for 2026, and leaves a draft for 2027. Returns the adoption's id. */
+async function createBudgets(accounting) {
+  await saveBudget(accounting, { fiscalYear: '2026' });
+  await saveBudget(accounting, { fiscalYear: '2027' });
+  return (await adoptBudget(accounting, { fiscalYear: '2026' })).id;
+}
+
 /** Sets up accounting, and creates each of its records with the text `memo`. Every list gets two items. */
 export async function createAccountingRecords(unit, memo) {
   const { board, server } = unit.community;
@@ -58,6 +66,7 @@ export async function createAccountingRecords(unit, memo) {
   return {
     ...(await createBankFileRecords(accounting, today, memo)),
     closedMonthId: await createClosedMonths(accounting),
+    budgetAdoptionId: await createBudgets(accounting),
     bankAccountId: accounting.operatingId,
     reserveBankAccountId: accounting.reserveId,
     glAccountId: accounting.getCategoryId('Landscaping'),

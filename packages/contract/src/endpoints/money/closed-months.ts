@@ -10,7 +10,7 @@ import { reasonField } from './ledger';
 
 const MONTH_MESSAGE = 'Choose a month, like 2027-03.';
 
-const monthField = v.pipe(
+export const monthField = v.pipe(
   v.string(MONTH_MESSAGE),
   v.check((month) => isCalendarDate(`${month}-01`), MONTH_MESSAGE),
 );

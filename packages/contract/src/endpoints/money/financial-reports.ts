@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
-import { calendarDateField, idField } from '../../fields';
+import { calendarDateField, idField, queryBooleanField } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { FUNDS, JOURNAL_RECORD_TYPES } from '../../rules/money/accounting';
 import { fundField } from './bank-accounts';
@@ -12,7 +12,7 @@ export type LineGroup = (typeof LINE_GROUPS)[number];
 /** Defaults to today. */
 const reportDateSchema = v.object({ date: v.optional(calendarDateField) });
 
-/** Both dates are inclusive. By default a range ends today, and starts with the year of its end. */
+/** Both dates are inclusive. By default a range ends today, and starts with the fiscal year of its end. */
 const reportRangeSchema = v.object({
   startDate: v.optional(calendarDateField),
   endDate: v.optional(calendarDateField),
@@ -26,6 +26,8 @@ const lineFilterSchema = v.object({
   glAccountId: v.optional(idField),
   bankAccountId: v.optional(idField),
   fund: v.optional(fundField),
+  /** For the group `transfers`: true keeps only the transfers out of reserves, and false leaves those out. */
+  isReserveWithdrawal: v.optional(queryBooleanField),
 });
 export type LineFilter = v.InferOutput<typeof lineFilterSchema>;
 

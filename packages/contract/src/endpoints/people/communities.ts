@@ -8,8 +8,10 @@ import {
   createTextField,
   emailField,
   idField,
+  monthNumberField,
   timeZoneField,
 } from '../../fields';
+import { JANUARY } from '../../rules/calendar-dates';
 import { LIMITS } from '../../rules/limits';
 import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '../../rules/money/billing';
 import { ASSOCIATION_TYPES, STATE_CODES } from '../../rules/people/jurisdictions';
@@ -68,6 +70,7 @@ const membershipSchema = v.object({
   isTenant: v.boolean(),
   /** True once the community has set up accounting. */
   hasAccounting: v.optional(v.boolean(), false),
+  fiscalYearStartMonth: v.optional(v.number(), JANUARY),
   status: v.picklist(['pending', 'active']),
   units: v.array(
     v.object({ id: v.string(), label: v.string(), residentType: v.optional(residentTypeField, 'owner') }),
@@ -95,6 +98,7 @@ const communitySchema = v.object({
   lateFeeCents: v.number(),
   gracePeriodDays: v.number(),
   ...stateLimitEntries,
+  fiscalYearStartMonth: v.optional(v.number(), JANUARY),
   inviteCode: v.string(),
   revision: v.number(),
 });
@@ -151,6 +155,7 @@ export const communityEndpoints = defineEndpoints({
         timeZone: timeZoneField,
         checkInstructions: createTextField(LIMITS.descriptionLength),
         ...jurisdictionEntries,
+        fiscalYearStartMonth: monthNumberField,
         baseRevision: baseRevisionField,
       }),
     ),

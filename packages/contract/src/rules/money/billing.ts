@@ -4,6 +4,7 @@ import {
   countDaysBetween,
   countMonthsBetween,
   getMonthStart,
+  MONTHS_PER_YEAR,
   setDayOfMonth,
   type CalendarDate,
 } from '../calendar-dates';
@@ -18,8 +19,6 @@ export const BASIS_POINTS_PER_WHOLE = 10_000;
 
 /** How many days before its due date a bill goes out. */
 export const BILL_LEAD_DAYS = { monthly: 10, longer: 30 };
-
-const MONTHS_PER_YEAR = 12;
 
 interface BillingSchedule {
   nextDueDate: CalendarDate;

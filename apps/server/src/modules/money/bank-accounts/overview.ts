@@ -3,7 +3,7 @@ import {
   addCalendarMonths,
   getMonthStart,
   getOpeningDate,
-  getYearStart,
+  isMidYearStart,
   type BankOverview,
   type CalendarDate,
 } from '@hoa/contract';
@@ -53,12 +53,13 @@ export async function getBankOverview(
   if (period === undefined) {
     return { startDate: null, closedThrough: null, bankAccounts: [], history: [], needsPriorTotals: false };
   }
-  const { startDate, closedThrough } = period;
+  const { startDate, closedThrough, fiscalYearStartMonth } = period;
   const [bankAccounts, history, hasTotals] = await Promise.all([
     listBankAccounts(database, actor.communityId),
     listBalanceHistory(database, actor, startDate),
     hasCategoryTotals(database, actor.communityId),
   ]);
-  const needsPriorTotals = startDate !== getYearStart(startDate) && closedThrough === null && !hasTotals;
+  const needsPriorTotals =
+    isMidYearStart(startDate, fiscalYearStartMonth) && closedThrough === null && !hasTotals;
   return { ...period, bankAccounts, history, needsPriorTotals };
 }

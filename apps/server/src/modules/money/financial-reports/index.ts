@@ -1,12 +1,12 @@
 export { getBalanceSheet } from './balance-sheet';
-export { sumByFund, sumFundAmounts, sumGroup } from './figures';
+export { getFigureSign, hasAmount, sumByFund, sumFundAmounts, sumGroup } from './figures';
 export { getGeneralLedger } from './general-ledger';
 export { buildGeneralLedgerBlocks, describeLine } from './general-ledger-blocks';
 export { getIncomeStatement, listCategoryRows } from './income-statement';
 export { addOwnerDetails, listOwnershipAmounts } from './owner-balances';
-export { getReportSender } from './report-files';
-export { selectFilteredLines } from './report-lines';
-export { getReportScope, getYearToDate, readSnapshot, type ReportScope } from './scope';
+export { createReportPdf, getReportSender } from './report-files';
+export { selectFilteredLines, sumFilteredLines } from './report-lines';
+export { getFirstCoveredDate, getReportScope, getYearToDate, readSnapshot, type ReportScope } from './scope';
 export {
   buildBalanceSheetBlocks,
   buildIncomeStatementBlocks,

@@ -5,7 +5,8 @@ import {
   type PageRequest,
   type ReportLine,
 } from '@hoa/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { sumBy } from 'es-toolkit';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { isAnyOf } from '../../../db/expressions';
 import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB, GlAccountType } from '../../../db/schema';
@@ -18,18 +19,42 @@ import {
   type AccountTotal,
   type JournalLine,
 } from '../journal';
-import { getFigureSign, GROUP_TYPES, sumByFund } from './figures';
+import { getFigureSign, GROUP_TYPES } from './figures';
 import { assertDatesInOrder, type ReportScope } from './scope';
+
+/**
+ * A condition on a line of Transfers. A reversal counts with the line that it reverses. A transfer
+ * that names an assessment for reserves takes back that assessment's money, so it is no withdrawal.
+ */
+const isWithdrawalLine = sql<boolean>`(
+  record_type = 'bank_transfer'
+  and (case when reversed_line_id is null then amount_cents else -amount_cents end > 0) = (fund = 'reserve')
+  and not exists (
+    select from bank_transfers join special_assessments on special_assessments.id = special_assessment_id
+    where bank_transfers.id = lines.record_id and is_for_reserves
+  )
+)`;
 
 /** Leaves out a line and its reversal on the same day, which no figure has. */
 export function selectFilteredLines(
   { database, communityId }: ReportScope,
-  { startDate = '-infinity', endDate, group, glAccountId, bankAccountId, fund }: LineFilter,
+  {
+    startDate = '-infinity',
+    endDate,
+    group,
+    glAccountId,
+    bankAccountId,
+    fund,
+    isReserveWithdrawal,
+  }: LineFilter,
 ): SelectQueryBuilder<DB & { lines: JournalLine }, 'lines', object> {
   const lines = selectJournalLines(database, communityId)
     .where((builder) => builder.and({ glAccountId, bankAccountId, fund, isCanceled: false }))
     .where('postedOn', '>=', startDate)
-    .where('postedOn', '<=', endDate);
+    .where('postedOn', '<=', endDate)
+    .$if(group === 'transfers' && isReserveWithdrawal !== undefined, (query) =>
+      query.where(isWithdrawalLine, '=', isReserveWithdrawal === true),
+    );
   if (group === undefined) {
     return lines;
   }
@@ -62,6 +87,20 @@ function isInFilter(total: AccountTotal, filter: LineFilter): boolean {
   return isInGroup && keys.every((key) => filter[key] === undefined || filter[key] === total[key]);
 }
 
+/** Returns the journal's total for `filter`, in which a debit is positive. */
+export async function sumFilteredLines(scope: ReportScope, filter: LineFilter): Promise<number> {
+  // The stored totals are faster, but do not tell transfers apart.
+  const amounts: { amountCents: number }[] =
+    filter.isReserveWithdrawal === undefined
+      ? (await listAccountTotals(scope.database, scope.communityId, filter)).filter((total) =>
+          isInFilter(total, filter),
+        )
+      : await selectFilteredLines(scope, filter)
+          .select(sql<number>`coalesce(sum(amount_cents), 0)::bigint`.as('amountCents'))
+          .execute();
+  return sumBy(amounts, ({ amountCents }) => amountCents);
+}
+
 export async function listReportLines(
   scope: ReportScope,
   { cursor, limit, ...filter }: LineFilter & PageRequest,
@@ -72,9 +111,7 @@ export async function listReportLines(
     await getBankAccountKey(database, communityId, filter.bankAccountId);
   }
   const sign = getFigureSign(await listFilteredTypes(scope, filter));
-  const totals = (await listAccountTotals(database, communityId, filter)).filter((total) =>
-    isInFilter(total, filter),
-  );
+
   const { items: lines, nextCursor } = await listPage(
     database,
     selectFilteredLines(scope, filter).selectAll(),
@@ -90,5 +127,5 @@ export async function listReportLines(
     amountCents: sign * line.amountCents,
     isReversal: line.reversedLineId !== null,
   }));
-  return { items, nextCursor, totalCents: sumByFund(totals, sign).totalCents };
+  return { items, nextCursor, totalCents: sign * (await sumFilteredLines(scope, filter)) };
 }

@@ -17,7 +17,7 @@ import { createJournalText } from './journal-text';
 import { listOwnerBalances } from './owner-balances';
 import { createReportPdf, createStatementCsv } from './report-files';
 import { listReportLines } from './report-lines';
-import { readSnapshot, resolveReportRange } from './scope';
+import { getReportScope, readSnapshot, resolveReportRange } from './scope';
 import { buildBalanceSheetBlocks, buildIncomeStatementBlocks } from './statement-blocks';
 
 /** About 130 pages. */
@@ -32,8 +32,17 @@ function readIncomeStatement(
   member: Member,
   request: Partial<DateRange>,
 ): Promise<IncomeStatement> {
-  const range = resolveReportRange(request, member.today);
-  return readSnapshot(database, member, (scope) => getIncomeStatement(scope, range));
+  return readSnapshot(database, member, (scope) =>
+    getIncomeStatement(scope, resolveReportRange(scope, request, member.today)),
+  );
+}
+
+async function readReportRange(
+  database: Database,
+  member: Member,
+  request: Partial<DateRange>,
+): Promise<DateRange> {
+  return resolveReportRange(await getReportScope(database, member.communityId), request, member.today);
 }
 
 export const financialReportRoutes: Route[] = [
@@ -64,18 +73,18 @@ export const financialReportRoutes: Route[] = [
 
   defineRoute(endpoints.getGeneralLedger, ({ database }, { member, input }) =>
     readSnapshot(database, member, (scope) =>
-      getGeneralLedger(scope, resolveReportRange(input, member.today)),
+      getGeneralLedger(scope, resolveReportRange(scope, input, member.today)),
     ),
   ),
   defineRoute(endpoints.downloadGeneralLedgerPdf, async (context, { member, input }) => {
-    const range = resolveReportRange(input, member.today);
+    const range = await readReportRange(context.database, member, input);
     const blocks = await readSnapshot(context.database, member, (scope) =>
       buildGeneralLedgerBlocks(scope, range, MAX_LEDGER_ROW_COUNT),
     );
     return createReportPdf(context, member, getReportFileTitle('General ledger', range), blocks);
   }),
-  defineRoute(endpoints.downloadGeneralLedgerCsv, ({ database }, { member, input }) =>
-    createGeneralLedgerCsv(database, member, resolveReportRange(input, member.today)),
+  defineRoute(endpoints.downloadGeneralLedgerCsv, async ({ database }, { member, input }) =>
+    createGeneralLedgerCsv(database, member, await readReportRange(database, member, input)),
   ),
 
   defineRoute(endpoints.downloadJournal, ({ database }, { member }) => createJournalText(database, member)),

@@ -1,4 +1,10 @@
-import { getYearStart, type CalendarDate, type DateRange, type LineFilter } from '@hoa/contract';
+import {
+  getOpeningDate,
+  getYearStart,
+  type CalendarDate,
+  type DateRange,
+  type LineFilter,
+} from '@hoa/contract';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ValidationError } from '../../../errors';
@@ -31,8 +37,20 @@ export function readSnapshot<Report>(
     .execute(async (transaction) => readReport(await getReportScope(transaction, communityId)));
 }
 
-export function getYearToDate(endDate: CalendarDate): DateRange {
-  return { startDate: getYearStart(endDate), endDate };
+export function getYearToDate({ fiscalYearStartMonth }: ReportScope, endDate: CalendarDate): DateRange {
+  return { startDate: getYearStart(endDate, fiscalYearStartMonth), endDate };
+}
+
+/** Returns the first day that the books cover. Totals typed at set-up reach back to the start of their fiscal year. */
+export async function getFirstCoveredDate(scope: ReportScope): Promise<CalendarDate> {
+  const { categoryTotals } = await scope.database
+    .selectFrom('accountingSetups')
+    .select('categoryTotals')
+    .where('communityId', '=', scope.communityId)
+    .executeTakeFirstOrThrow();
+  return categoryTotals.length > 0
+    ? getYearToDate(scope, getOpeningDate(scope.startDate)).startDate
+    : scope.startDate;
 }
 
 export function assertDatesInOrder({ startDate, endDate }: Pick<LineFilter, 'startDate' | 'endDate'>): void {
@@ -41,8 +59,12 @@ export function assertDatesInOrder({ startDate, endDate }: Pick<LineFilter, 'sta
   }
 }
 
-export function resolveReportRange(request: Partial<DateRange>, today: CalendarDate): DateRange {
-  const { endDate = today, startDate = getYearToDate(endDate).startDate } = request;
+export function resolveReportRange(
+  scope: ReportScope,
+  request: Partial<DateRange>,
+  today: CalendarDate,
+): DateRange {
+  const { endDate = today, startDate = getYearToDate(scope, endDate).startDate } = request;
   assertDatesInOrder({ startDate, endDate });
   return { startDate, endDate };
 }

@@ -10,6 +10,7 @@ export interface AccountingPeriod {
   startDate: CalendarDate;
   /** The last day of the latest closed month. */
   closedThrough: CalendarDate | null;
+  fiscalYearStartMonth: number;
 }
 
 /** A transaction that holds the journal lock of `actor.communityId`, and what a posting needs to know. */
@@ -36,9 +37,10 @@ function selectAccountingPeriod(
   const closedThrough = sql<CalendarDate | null>`(
     select max(month_end) from closed_months where community_id = ${communityId}
   )`;
+  const fiscalYearStartMonth = sql<number>`(select fiscal_year_start_month from communities where id = ${communityId})`;
   return database
     .selectFrom('accountingSetups')
-    .select(['startDate', closedThrough.as('closedThrough')])
+    .select(['startDate', closedThrough.as('closedThrough'), fiscalYearStartMonth.as('fiscalYearStartMonth')])
     .where('communityId', '=', communityId);
 }
 
@@ -65,6 +67,7 @@ async function findJournal(transaction: Transaction, actor: Actor): Promise<Jour
       actor,
       startDate: row.startDate,
       closedThrough: row.closedThrough,
+      fiscalYearStartMonth: row.fiscalYearStartMonth,
       glAccountIds: v.parse(glAccountIdsSchema, row.idsByRole),
     }
   );

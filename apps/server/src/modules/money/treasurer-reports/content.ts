@@ -7,6 +7,7 @@ import {
 } from '@hoa/contract';
 import { partition, sumBy, uniqBy } from 'es-toolkit';
 import type { Block, Letter } from '../../../pdf';
+import { buildBudgetReportBlocks, findAdoptedBudgetReport } from '../budgets';
 import {
   buildBalanceSheetBlocks,
   buildGeneralLedgerBlocks,
@@ -48,9 +49,9 @@ interface TreasurerReport {
   exceptionCount: number;
 }
 
-/** The parts after the balance sheet that owners get too. A budget's comparison with the actual figures belongs here. */
+/** The parts after the balance sheet that owners get too. */
 async function listStatementParts(scope: ReportScope, range: DateRange): Promise<Part[]> {
-  const yearToDate = getYearToDate(range.endDate);
+  const yearToDate = getYearToDate(scope, range.endDate);
   const parts = [buildIncomeStatementBlocks(await getIncomeStatement(scope, range))];
   if (yearToDate.startDate !== range.startDate) {
     parts.push(
@@ -59,6 +60,10 @@ async function listStatementParts(scope: ReportScope, range: DateRange): Promise
         'Income statement, year to date',
       ),
     );
+  }
+  const budgetReport = await findAdoptedBudgetReport(scope, range.endDate);
+  if (budgetReport !== undefined) {
+    parts.push(buildBudgetReportBlocks(budgetReport));
   }
   return parts;
 }

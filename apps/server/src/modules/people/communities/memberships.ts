@@ -78,6 +78,7 @@ export async function listMemberships(
       'communityId',
       'name as communityName',
       'timeZone',
+      'fiscalYearStartMonth',
       'role',
       'isFounder',
       'status',

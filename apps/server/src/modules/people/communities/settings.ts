@@ -14,6 +14,7 @@ const SETTING_LABELS = [
   ['checkInstructions', 'instructions for paying by check'],
   ['stateCode', 'state'],
   ['associationType', 'type of association'],
+  ['fiscalYearStartMonth', 'fiscal year'],
 ] as const;
 
 export async function updateCommunity(

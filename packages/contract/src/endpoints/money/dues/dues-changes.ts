@@ -4,7 +4,7 @@ import { createPageEntries, pageFields } from '../../../pagination';
 import { reasonField } from '../ledger';
 
 /** A change of dues with an effective date. `createBulkDuesChange` creates it. */
-const duesChangeRecordSchema = v.object({
+export const duesChangeRecordSchema = v.object({
   id: v.string(),
   status: v.picklist(['scheduled', 'applied', 'canceled']),
   /** The first due date with the new amounts. */

@@ -7,6 +7,7 @@ import {
   type Community,
   type DueSchedule,
   type DuesStep,
+  type LetterSection,
 } from '@hoa/contract';
 import { compact, isEqual } from 'es-toolkit';
 import { mapInSlices } from '../../../../concurrency/slices';
@@ -24,6 +25,8 @@ export interface LetterOccasion {
   introduction: string;
   /** Paragraphs that follow the amounts. */
   remarks?: string[];
+  /** End the letter, and are not repeated in its e-mail. */
+  closingSections?: LetterSection[];
 }
 
 export const CHANGE_TITLE = 'Change of dues';
@@ -61,7 +64,7 @@ function listDetails(duesCents: number, firstStep: DuesStep | undefined): Letter
 
 /** Each letter has every scheduled amount of its unit. Its matter is the community, so it replaces the one before. */
 function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: LetterOccasion): LetterDraft {
-  const { title, introduction, remarks = [] } = occasion;
+  const { title, introduction, remarks = [], closingSections = [] } = occasion;
   const unitName = formatUnitName(unit.unitLabel);
   const steps = listDuesSteps(community, unit);
   const currentDues = formatDuesSchedule({ ...community, duesCents: unit.duesCents });
@@ -78,7 +81,7 @@ function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: Let
     title,
     subject: `Dues for ${unitName}`,
     details,
-    sections: paragraphs.map((text) => ({ heading: '', text })),
+    sections: [...paragraphs.map((text) => ({ heading: '', text })), ...closingSections],
     email: { subject: `${title} for ${unitName}`, heading: title, paragraphs, details },
     notification: { refId: unit.unitId, push: { title, body: `See the dues of ${unitName}.` } },
   };

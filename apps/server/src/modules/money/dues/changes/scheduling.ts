@@ -30,7 +30,7 @@ import {
   markDuesChangeCanceled,
 } from '../../scheduled-dues';
 import { postScheduledDues } from '../dues-job';
-import { buildDuesLetters, CHANGE_TITLE } from './letters';
+import { buildDuesLetters, CHANGE_TITLE, type LetterOccasion } from './letters';
 import { getDuesChangeRecord, listScheduledUnitIds } from './queries';
 
 export interface DuesChangeInput {
@@ -41,6 +41,8 @@ export interface DuesChangeInput {
   note: string;
   /** Each amount is for one billing period. A unit whose amount stays the same is told so. */
   units: { unitId: string; duesCents: number }[];
+  /** Replaces the letter's usual title and introduction. */
+  occasion?: Omit<LetterOccasion, 'remarks'>;
 }
 
 /** Returns the due date on which a change that is requested for `date` starts. */
@@ -82,6 +84,7 @@ export async function planDuesChange(
   const occasion = {
     title: CHANGE_TITLE,
     introduction: 'The board has set the dues.',
+    ...input.occasion,
     remarks: [input.note],
   };
   return { effectiveDate, drafts: await buildDuesLetters(community, changedUnits, occasion) };

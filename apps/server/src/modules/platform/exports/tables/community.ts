@@ -3,6 +3,7 @@ import {
   AUDIT_CATEGORY_LABELS,
   AUTOMATIC_AUTHOR_NAME,
   DOCUMENT_CATEGORY_LABELS,
+  formatFiscalMonths,
   STATE_LIMIT_LABELS,
 } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
@@ -26,6 +27,7 @@ const settingsExport = defineCsvExport({
         .map(({ kind, liftedOn, authority }) => `${STATE_LIMIT_LABELS[kind]}, from ${liftedOn}: ${authority}`)
         .join('\n'),
     Currency: (row) => row.currency.toUpperCase(),
+    'Fiscal year': (row) => formatFiscalMonths(row.fiscalYearStartMonth),
     'Months per billing period': (row) => row.billingPeriodMonths,
     'Due day': (row) => row.dueDay,
     'Next due date': (row) => row.nextDueDate,

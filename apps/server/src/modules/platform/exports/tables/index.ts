@@ -1,9 +1,10 @@
 import type { CsvExport } from '../csv-export';
 import { ACCOUNTING_EXPORTS } from './accounting';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
-import { BANK_FILE_EXPORTS } from './bank-files';
 import { ASSESSMENT_EXPORTS } from './assessments';
+import { BANK_FILE_EXPORTS } from './bank-files';
 import { BANK_RECORD_EXPORTS } from './bank-records';
+import { BUDGET_EXPORTS } from './budgets';
 import { COMMUNITY_EXPORTS } from './community';
 import { DAILY_REPORT_EXPORTS } from './daily-reports';
 import { EVENT_EXPORTS } from './events';
@@ -26,6 +27,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...ACCOUNTING_EXPORTS,
   ...BANK_RECORD_EXPORTS,
   ...BANK_FILE_EXPORTS,
+  ...BUDGET_EXPORTS,
   ...REQUEST_EXPORTS,
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,

@@ -1,0 +1,2 @@
+export { findAdoptedBudgetReport } from './report';
+export { buildBudgetReportBlocks } from './report-files';
