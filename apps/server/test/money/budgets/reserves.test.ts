@@ -72,9 +72,13 @@ test.each([
 test('a check that is deposited into reserves is a contribution', async () => {
   const { board, unit, accounting, reserveId } = await createBudgetFixture();
 
-  await createDeposit(accounting, [await recordCheck(unit, { amountCents: 7000 })], {
-    bankAccountId: reserveId,
-  });
+  await createDeposit(
+    accounting,
+    [await recordCheck(unit, { amountCents: 7000, receivedOn: '2027-03-10' })],
+    {
+      bankAccountId: reserveId,
+    },
+  );
 
   expect(await getTransferCents(board)).toEqual([7000, 0]);
 });
