@@ -66,6 +66,7 @@ export function buildUnit(fields = {}) {
         mailingAddress: null,
         deliveryPreference: 'electronic',
         residentType: 'owner',
+        deliveryPreference: 'electronic',
         membershipId: 'membership-1',
       },
     ],
