@@ -11,7 +11,7 @@ export { FilterChips } from './FilterChips';
 export { useAreFontsReady } from './fonts';
 export { Footnote } from './Footnote';
 export { ChoiceField, getOptionLabel, type ChoiceOption } from './form/ChoiceField';
-export { Field, type ControlledFieldProps } from './form/Field';
+export { Field, useInputBoxStyle, type ControlledFieldProps } from './form/Field';
 export { LabeledInput } from './form/LabeledInput';
 export { NumberField, type NumberFieldProps } from './form/NumberField';
 export { PickerButton } from './form/PickerButton';

@@ -154,6 +154,26 @@ export function buildLedgerEntry(fields = {}) {
   };
 }
 
+export function buildBillingSettings(fields = {}) {
+  return {
+    dueDay: 1,
+    revision: 0,
+    billingPeriodMonths: 1,
+    nextDueDate: '2027-04-01',
+    lateFeeCents: 2500,
+    gracePeriodDays: 15,
+    hasPostedDues: true,
+    billedPeriod: null,
+    autopayUnitCount: 0,
+    duesGroups: [
+      { duesCents: 20000, unitCount: 30 },
+      { duesCents: 17500, unitCount: 10 },
+    ],
+    today: TODAY,
+    ...fields,
+  };
+}
+
 export function buildBulkCharge(fields = {}) {
   return {
     id: 'bulk-1',

@@ -4,6 +4,7 @@ import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
 import { seedAccounting } from './accounting';
 import { seedAnnouncements } from './announcements';
+import { seedAssessments } from './assessments';
 import { seedBills } from './bills';
 import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
@@ -30,6 +31,7 @@ const SEED_STEPS = [
   seedMembers,
   seedUnitTransfers,
   seedAccounting,
+  seedAssessments,
   seedMeetings,
   seedBills,
   seedDailyReports,

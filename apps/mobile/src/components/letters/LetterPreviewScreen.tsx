@@ -65,7 +65,7 @@ function PaperBanner({ preview }: { preview: LetterPreview }): ReactNode {
   );
 }
 
-function BatchDelivery({ batch }: { batch: NonNullable<LetterPreview['batch']> }): ReactNode {
+export function BatchDelivery({ batch }: { batch: NonNullable<LetterPreview['batch']> }): ReactNode {
   const { letterCount, paperCount, missingAddressCount } = batch;
   return (
     <>

@@ -1,4 +1,4 @@
-import { getShareWarning, type ShareSummary } from '@hoa/contract';
+import { formatShare, getShareWarning, type ShareSummary } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { Banner, type Action } from '../../ui';
@@ -10,6 +10,17 @@ export const SHARE_INPUT_PROPS = {
   autoCorrect: false,
   selectTextOnFocus: true,
 } satisfies TextInputProps;
+
+/** Returns the initial text of a share's input. It is rounded, so a share is saved only when its text was edited. */
+export function getShareText(share: string | null): string {
+  return share === null ? '' : formatShare(share);
+}
+
+/** Says that `text` is read as `share`, unless that is obvious. */
+export function describeShareReading(text: string, share: string | null): string | undefined {
+  const isObvious = share === null || formatShare(share).replace('%', '') === text.replace('%', '').trim();
+  return isObvious ? undefined : `That is ${formatShare(share)}`;
+}
 
 /** Renders nothing unless `shares` miss 100%, or a unit lacks one. */
 export function ShareWarning({ shares, action }: { shares: ShareSummary; action?: Action }): ReactNode {

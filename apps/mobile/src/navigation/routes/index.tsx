@@ -20,6 +20,7 @@ import { paymentScreens, type PaymentRoutes } from './payments';
 import { reminderScreens, type ReminderRoutes } from './reminders';
 import { requestScreens, type RequestRoutes } from './requests';
 import { rosterImportScreens, type RosterImportRoutes } from './roster-import';
+import { specialAssessmentScreens, type SpecialAssessmentRoutes } from './special-assessments';
 import { reportScreens, type ReportRoutes } from './statements';
 import { unitTransferScreens, type UnitTransferRoutes } from './unit-transfers';
 import { unitScreens, type UnitRoutes } from './units';
@@ -48,6 +49,7 @@ export type MembershipRoutes = AccountingRoutes &
   ReportRoutes &
   RequestRoutes &
   RosterImportRoutes &
+  SpecialAssessmentRoutes &
   UnitTransferRoutes &
   UnitRoutes &
   ViolationRoutes;
@@ -78,6 +80,7 @@ export const membershipScreens = (
     {reportScreens}
     {requestScreens}
     {rosterImportScreens}
+    {specialAssessmentScreens}
     {unitTransferScreens}
     {unitScreens}
     {violationScreens}

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import {
+  buildBillingSettings,
   buildBulkCharge,
   buildUnit,
   buildUnitPage,
@@ -12,27 +13,11 @@ import {
   pressButton,
   pressButtonAndFlush,
   testOnAndroid,
-  TODAY,
   toggleCheckbox,
   UNIT_ID,
 } from '../../support';
 
-const SETTINGS = {
-  dueDay: 1,
-  revision: 0,
-  billingPeriodMonths: 1,
-  nextDueDate: '2027-04-01',
-  lateFeeCents: 2500,
-  gracePeriodDays: 15,
-  hasPostedDues: true,
-  billedPeriod: null,
-  autopayUnitCount: 0,
-  duesGroups: [
-    { duesCents: 20000, unitCount: 30 },
-    { duesCents: 17500, unitCount: 10 },
-  ],
-  today: TODAY,
-};
+const SETTINGS = buildBillingSettings();
 
 const CHARGE_PREVIEW = { unitCount: 40, totalCents: 2000000, duplicate: null, previewHash: 'hash-1' };
 
@@ -243,38 +228,6 @@ test('keeps the typed values after a review when the user declines to discard th
   await pressButtonAndFlush('Cancel');
 
   expect(screen.getByLabelText('What is it for?')).toHaveDisplayValue('Roof assessment');
-});
-
-test.each([
-  ['Set an amount', 'Enter an amount, like 200.00.'],
-  ['Raise by %', 'Enter a percentage from 0.01 to 100.'],
-])('asks for the missing value of %j', async (option, expectedMessage) => {
-  await openForm('BulkDues');
-  await chooseOption(option);
-
-  await pressButton('Review the new dues');
-
-  expect(await screen.findByText(expectedMessage)).toBeVisible();
-});
-
-test('raises the dues of one group by a percentage', async () => {
-  const { server } = await openForm('BulkDues');
-  const duesGroups = [{ duesCents: 17500, unitCount: 10 }];
-  server.setResponse(endpoints.previewBulkDuesChange, { ...SETTINGS, duesGroups, previewHash: 'hash-1' });
-  await chooseOption('Raise by %');
-  await fillField('Percent increase', '3.5%');
-  await chooseOption(/Those paying \$175\.00/);
-  await pressButton('Review the new dues');
-
-  await pressButtonAndFlush('Change dues for 10 units');
-
-  expect(server.getRequests(endpoints.createBulkDuesChange)).toMatchObject([
-    {
-      selection: { type: 'dues', duesCents: 17500 },
-      change: { type: 'increase', basisPoints: 350 },
-      previewHash: 'hash-1',
-    },
-  ]);
 });
 
 test('offers to add units when there are none to charge', async () => {

@@ -1,10 +1,18 @@
-import { endpoints, formatCents, formatDate, type AccountingSetup } from '@hoa/contract';
+import {
+  createNullableField,
+  endpoints,
+  formatCents,
+  formatDate,
+  getAssessmentStatus,
+  idField,
+  type AccountingSetup,
+} from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
-import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import {
   amountDraftField,
@@ -21,11 +29,13 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { EmptyState, ScrollScreen, TextField } from '../../../ui';
+import { EmptyState, RadioListField, ScrollScreen, TextField } from '../../../ui';
 
 const formSchema = v.object({
   ...endpoints.createBankTransfer.request.entries,
   amountCents: amountDraftField,
+  /** Empty for a regular transfer. */
+  specialAssessmentId: createNullableField(idField),
 });
 
 interface BankTransferEditorProps {
@@ -47,6 +57,22 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
   const { id, upsertRecord } = useUpsert(params?.record?.id);
   const openIds = listOpenBankAccountIds(setup);
   const formatBankAccount = (bankAccountId: string): string => getBankAccountName(setup, bankAccountId);
+  const assessments =
+    useEndpointQuery(endpoints.listSpecialAssessments, { filter: 'reserves' }).data?.items ?? [];
+  const sourceOptions = [
+    { value: '', title: 'A regular transfer' },
+    ...assessments
+      .filter(
+        (assessment) =>
+          getAssessmentStatus(assessment) !== 'canceled' ||
+          assessment.id === params?.record?.specialAssessmentId,
+      )
+      .map((assessment) => ({
+        value: assessment.id,
+        title: assessment.memo,
+        subtitle: 'Special assessment for reserves',
+      })),
+  ];
   const form = useEditorForm({
     schema: formSchema,
     record: params?.record,
@@ -59,6 +85,7 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
         toBankAccountId: transfer?.toBankAccountId ?? openIds[1] ?? '',
         transferredOn: transfer?.transferredOn ?? today,
         memo: transfer?.memo ?? '',
+        specialAssessmentId: transfer?.specialAssessmentId ?? '',
       };
     },
     fields: {
@@ -67,6 +94,11 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
       toBankAccountId: { label: 'To', formatValue: formatBankAccount },
       transferredOn: { label: 'Date', formatValue: (date) => formatDate(date, 'long') },
       memo: { label: 'Memo' },
+      specialAssessmentId: {
+        label: 'Special assessment',
+        formatValue: (assessmentId) =>
+          sourceOptions.find(({ value }) => value === assessmentId)?.title ?? 'Another one',
+      },
     },
     async onSubmit(values, baseRevision) {
       const transfer = await upsertRecord({
@@ -111,6 +143,14 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
         onSelect={() => replaceEqualChoice('fromBankAccountId')}
       />
       <BankDateField control={control} name="transferredOn" label="Date" setup={setup} />
+      {sourceOptions.length > 1 && (
+        <RadioListField
+          control={control}
+          name="specialAssessmentId"
+          label="Which money is this?"
+          options={sourceOptions}
+        />
+      )}
       <TextField control={control} name="memo" label="Memo" isOptional />
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatDate,
   getBillingPeriod,
+  getFirstDueDateFrom,
   getFollowingDueDate,
   getGracePeriodDays,
   getLateFeeDate,
@@ -15,9 +16,10 @@ import {
   setDayOfMonth,
   type BillingSettings,
   type EndpointRequest,
-  type endpoints,
+  endpoints,
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
 import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { Banner, DetailRow, Footnote, RowGroup, Section, TitleBlock } from '../../../ui';
 import { DuesComparison } from './DuesComparison';
@@ -47,6 +49,7 @@ export function BillingSummary({
   const gracePeriodDays = getGracePeriodDays({ ...settings, ...change });
   const nextDueDate = getRescheduledDueDate(settings.nextDueDate, change, settings.today);
   const schedule = { ...change, nextDueDate };
+  const scheduledChange = useEndpointQuery(endpoints.listDuesChanges, {}).data?.items[0];
   const followingDueDate = getFollowingDueDate(schedule, nextDueDate);
   const hasNewDueDay = change.dueDay !== settings.dueDay;
   const hasNewSchedule =
@@ -75,6 +78,13 @@ export function BillingSummary({
           tone="info"
           title={`The ${formatBillingPeriod(settings.billedPeriod)} bills are already out`}
           message="They keep their amount and the months they cover. Their dates can move later, but not earlier."
+        />
+      )}
+      {scheduledChange && hasNewSchedule && (
+        <Banner
+          tone="info"
+          title={`Your new dues then start ${formatDate(getFirstDueDateFrom(schedule, scheduledChange.firstMonth), 'medium')}`}
+          message="Their amounts change like those below, and those owners get a new letter."
         />
       )}
       <RowGroup>

@@ -33,9 +33,14 @@ import {
   TitleBlock,
   type ChoiceOption,
 } from '../../../ui';
-import { BulkFormGate } from './BulkFormGate';
-import { formatChosenUnits, getChoiceError, toUnitSelection, type UnitChoice } from './unit-choice';
-import { UnitChoiceField } from './UnitChoiceField';
+import { BulkFormGate } from '../../../components/billing/BulkFormGate';
+import {
+  formatChosenUnits,
+  getChoiceError,
+  toUnitSelection,
+  type UnitChoice,
+} from '../../../components/billing/unit-choice';
+import { UnitChoiceField } from '../../../components/billing/UnitChoiceField';
 
 const DEFAULT_NOTICE_DAYS = 30;
 

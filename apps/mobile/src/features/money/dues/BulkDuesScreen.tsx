@@ -1,102 +1,125 @@
 import {
-  applyDuesChange,
+  addCalendarMonths,
+  calendarDateField,
   duesChangeSchema,
   endpoints,
-  formatCount,
+  formatBillingPeriod,
   formatDate,
+  formatDuesSchedule,
   formatPercentage,
+  formatUnitName,
+  getFirstChangeableDueDate,
+  getFollowingDueDate,
+  MAX_DUES_CHANGE_MONTHS,
+  ownerNoteField,
   parseBasisPoints,
   type BillingSettings,
+  type CalendarDate,
   type DuesChange,
 } from '@hoa/contract';
+import CalendarIcon from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
-import { useEndpointMutation } from '../../../api/hooks';
+import { useForm, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointQuery } from '../../../api/hooks';
+import { BulkFormGate } from '../../../components/billing/BulkFormGate';
+import { getChoiceError, type UnitChoice } from '../../../components/billing/unit-choice';
+import { UnitChoiceField } from '../../../components/billing/UnitChoiceField';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { ReviewStep } from '../../../components/forms/ReviewStep';
+import { InlinePickerField, type PickerProps } from '../../../components/forms/InlinePickerField';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
-import { PreviewGate } from '../../../components/ledger-preview/PreviewGate';
-import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
-import { ChoiceField, Footnote, NumberField, SkeletonRows, TitleBlock, type ChoiceOption } from '../../../ui';
-import { BulkFormGate } from './BulkFormGate';
-import { DuesComparison } from './DuesComparison';
+import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import {
-  countUnits,
-  formatChosenUnits,
-  getChoiceError,
-  toUnitSelection,
-  type UnitChoice,
-} from './unit-choice';
-import { UnitChoiceField } from './UnitChoiceField';
+  ChoiceField,
+  NumberField,
+  RadioListField,
+  TextField,
+  TitleBlock,
+  type ChoiceOption,
+} from '../../../ui';
+import { BulkDuesReview } from './BulkDuesReview';
+
+const MAX_DATE_OPTION_COUNT = 15;
 
 const TYPE_OPTIONS: ChoiceOption<DuesChange['type']>[] = [
   { value: 'amount', label: 'Set an amount' },
   { value: 'increase', label: 'Raise by %' },
 ];
 
-interface DuesReviewProps {
-  change: DuesChange;
-  choice: UnitChoice;
-  onConfirm: (change: DuesChange, previewHash: string | undefined) => Promise<string>;
-  onEdit: () => void;
+const TIMING_OPTIONS = [
+  { value: 'scheduled', title: 'From a due date', subtitle: 'Owners get a letter' },
+  { value: 'correction', title: 'Now, to fix a mistake', subtitle: 'No letter goes out' },
+];
+
+const formSchema = v.intersect([
+  duesChangeSchema,
+  v.object({
+    timing: v.picklist(['scheduled', 'correction']),
+    effectiveDate: calendarDateField,
+    note: ownerNoteField,
+  }),
+]);
+
+function listDueDateOptions(settings: BillingSettings): ChoiceOption<CalendarDate>[] {
+  const lastDate = addCalendarMonths(settings.today, MAX_DUES_CHANGE_MONTHS);
+  const options = [];
+  let dueDate = getFirstChangeableDueDate(settings, settings.today);
+  while (dueDate <= lastDate && options.length < MAX_DATE_OPTION_COUNT) {
+    options.push({
+      value: dueDate,
+      label: `${formatDate(dueDate, 'shortMonth')} ${formatDate(dueDate, 'year')}`,
+    });
+    dueDate = getFollowingDueDate(settings, dueDate);
+  }
+  return options;
 }
 
-function DuesReview({ change, choice, onConfirm, onEdit }: DuesReviewProps): ReactNode {
-  const state = useLedgerPreview(endpoints.previewBulkDuesChange, {
-    change,
-    selection: toUnitSelection(choice),
-  });
-  const { preview } = state;
+function DueDatePicker({ value, onSelect }: PickerProps<CalendarDate>): ReactNode {
+  const settings = useEndpointQuery(endpoints.getBillingSettings, {}).data;
+  const { control, getValues } = useForm({ defaultValues: { dueDate: value } });
   return (
-    <ReviewStep
-      confirmLabel={
-        preview ? `Change dues for ${formatCount(countUnits(preview.duesGroups), 'unit')}` : 'Change dues'
-      }
-      isDisabled={state.status !== 'ready'}
-      onConfirm={() => onConfirm(change, preview?.previewHash)}
-      onEdit={onEdit}
-    >
-      <TitleBlock
-        title={preview ? `New dues from ${formatDate(preview.nextDueDate, 'medium')}` : 'New dues'}
-        subtitle={formatChosenUnits(choice)}
-      />
-      <PreviewGate state={state} skeleton={<SkeletonRows rowCount={3} />}>
-        {({ duesGroups, billingPeriodMonths }) => (
-          <DuesComparison
-            groups={duesGroups}
-            getNewDuesCents={(duesCents) => applyDuesChange(duesCents, change)}
-            billingPeriodMonths={billingPeriodMonths}
-          />
-        )}
-      </PreviewGate>
-      <Footnote>
-        Dues that are already posted stay as they are. Owners on autopay are told the new amount.
-      </Footnote>
-    </ReviewStep>
+    <ChoiceField
+      control={control}
+      name="dueDate"
+      label="Start with the dues of"
+      options={settings ? listDueDateOptions(settings) : []}
+      columnCount={3}
+      onSelect={() => onSelect(getValues('dueDate'))}
+    />
   );
 }
 
-function BulkDuesForm({ settings: { duesGroups } }: { settings: BillingSettings }): ReactNode {
-  const createBulkDuesChange = useEndpointMutation(endpoints.createBulkDuesChange);
-  const id = useCreateId();
-  const [choice, setChoice] = useState<UnitChoice>({ type: 'all' });
-  const { form, reviewedValues, resumeEditing } = useReviewedForm({
-    schema: duesChangeSchema,
-    defaultValues: { type: 'amount' },
-  });
-  const changeType = useWatch({ control: form.control, name: 'type' });
+interface BulkDuesFormProps extends NonNullable<StackRoutes['BulkDues']> {
+  settings: BillingSettings;
+}
 
-  async function changeDues(change: DuesChange, previewHash: string | undefined): Promise<string> {
-    const selection = toUnitSelection(choice);
-    const { unitCount } = await createBulkDuesChange({ id, change, selection, previewHash });
-    return `Dues changed for ${formatCount(unitCount, 'unit')}.`;
-  }
+function BulkDuesForm({
+  settings,
+  unit,
+  isCorrection = !settings.hasPostedDues,
+}: BulkDuesFormProps): ReactNode {
+  const { billedPeriod, billingPeriodMonths } = settings;
+  const id = useCreateId();
+  const [choice, setChoice] = useState<UnitChoice>(unit ? { type: 'units', units: [unit] } : { type: 'all' });
+  const { form, reviewedValues, resumeEditing } = useReviewedForm({
+    schema: formSchema,
+    defaultValues: {
+      type: 'amount',
+      timing: isCorrection ? 'correction' : 'scheduled',
+      effectiveDate: getFirstChangeableDueDate(settings, settings.today),
+      note: '',
+    },
+  });
+  const { control } = form;
+  const [changeType, timing] = useWatch({ control, name: ['type', 'timing'] });
 
   if (reviewedValues !== undefined) {
+    const { timing: reviewedTiming, effectiveDate, note, ...change } = reviewedValues;
+    const schedule = reviewedTiming === 'scheduled' ? { effectiveDate, note } : undefined;
     return (
-      <DuesReview change={reviewedValues} choice={choice} onConfirm={changeDues} onEdit={resumeEditing} />
+      <BulkDuesReview id={id} change={change} schedule={schedule} choice={choice} onEdit={resumeEditing} />
     );
   }
   return (
@@ -104,40 +127,66 @@ function BulkDuesForm({ settings: { duesGroups } }: { settings: BillingSettings 
       form={form}
       submitLabel="Review the new dues"
       offlineReason={null}
-      hasOtherChanges={choice.type !== 'all'}
+      hasOtherChanges={unit === undefined && choice.type !== 'all'}
       disabledReason={getChoiceError(choice)}
     >
-      <ChoiceField
-        control={form.control}
-        name="type"
-        label="How do the dues change?"
-        options={TYPE_OPTIONS}
-      />
+      {unit && (
+        <TitleBlock
+          title={formatUnitName(unit.label)}
+          subtitle={`Pays ${formatDuesSchedule({ ...unit, billingPeriodMonths })} now`}
+        />
+      )}
+      <ChoiceField control={control} name="type" label="How do the dues change?" options={TYPE_OPTIONS} />
       {changeType === 'amount' ? (
         <AmountField
-          control={form.control}
+          control={control}
           name="duesCents"
           label="New dues"
-          hint="What each unit pays on every due date."
+          hint={unit ? undefined : 'What each unit pays on every due date.'}
         />
       ) : (
         <NumberField
-          control={form.control}
+          control={control}
           name="basisPoints"
           label="Percent increase"
           placeholder="Such as 5%"
-          hint="Each unit's dues are rounded to the nearest cent."
+          hint="Dues are rounded to the nearest cent."
           inputMode="decimal"
           parseText={parseBasisPoints}
           formatValue={formatPercentage}
           selectTextOnFocus
         />
       )}
-      <UnitChoiceField groups={duesGroups} choice={choice} onChange={setChoice} />
+      <RadioListField control={control} name="timing" label="When?" options={TIMING_OPTIONS} />
+      {timing === 'scheduled' && (
+        <InlinePickerField
+          control={control}
+          name="effectiveDate"
+          label="First due date"
+          hint={billedPeriod ? `The ${formatBillingPeriod(billedPeriod)} bills are already out.` : undefined}
+          icon={CalendarIcon}
+          formatValue={(date: CalendarDate) => formatDate(date, 'long')}
+          Picker={DueDatePicker}
+        />
+      )}
+      {unit === undefined && (
+        <UnitChoiceField groups={settings.duesGroups} choice={choice} onChange={setChoice} />
+      )}
+      {timing === 'scheduled' && (
+        <TextField
+          control={control}
+          name="note"
+          label="Note for the letter"
+          placeholder="Such as why the dues change"
+          isOptional
+          multiline
+          minLineCount={3}
+        />
+      )}
     </FormScreen>
   );
 }
 
-export function BulkDuesScreen(): ReactNode {
-  return <BulkFormGate>{(settings) => <BulkDuesForm settings={settings} />}</BulkFormGate>;
+export function BulkDuesScreen({ route }: ScreenProps<'BulkDues'>): ReactNode {
+  return <BulkFormGate>{(settings) => <BulkDuesForm settings={settings} {...route.params} />}</BulkFormGate>;
 }

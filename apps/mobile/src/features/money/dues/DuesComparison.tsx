@@ -1,7 +1,7 @@
 import { formatCents, formatCount, formatDuesSchedule, type DuesGroup } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { DetailRow, Row, RowGroup, RowValue } from '../../../ui';
-import { countUnits, sumDuesCents } from './unit-choice';
+import { countUnits, sumDuesCents } from '../../../components/billing/unit-choice';
 
 const VISIBLE_GROUP_COUNT = 20;
 

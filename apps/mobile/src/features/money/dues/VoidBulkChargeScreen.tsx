@@ -48,8 +48,8 @@ function getDisabledReason(isUnanswered: boolean, state: LedgerPreviewState<unkn
 }
 
 function VoidBulkChargeForm({ bulkCharge }: { bulkCharge: BulkCharge }): ReactNode {
-  const { id: bulkChargeId, kind, title } = bulkCharge;
-  const navigation = useNavigation();
+  const { id: bulkChargeId, kind, title, specialAssessmentId } = bulkCharge;
+  const navigation = useNavigation<ScreenProps<'VoidBulkCharge'>['navigation']>();
   const { showSuccess } = useFeedback();
   const voidBulkCharge = useEndpointMutation(endpoints.voidBulkCharge);
   const form = useSubmitForm({
@@ -77,6 +77,16 @@ function VoidBulkChargeForm({ bulkCharge }: { bulkCharge: BulkCharge }): ReactNo
       <RowGroup>
         <BulkChargeRow bulkCharge={bulkCharge} />
       </RowGroup>
+      {specialAssessmentId !== null && (
+        <Banner
+          tone="info"
+          title="Any other payments of this assessment stay."
+          action={{
+            label: 'Cancel it all',
+            onPress: () => navigation.replace('CancelAssessment', { specialAssessmentId }),
+          }}
+        />
+      )}
       {kind === 'dues' && (
         <ChoiceField
           control={control}
@@ -90,7 +100,10 @@ function VoidBulkChargeForm({ bulkCharge }: { bulkCharge: BulkCharge }): ReactNo
         <Banner
           tone="info"
           title="Each unit is billed the dues that it has now."
-          action={{ label: 'Change dues', onPress: () => navigation.navigate('BulkDues') }}
+          action={{
+            label: 'Change dues',
+            onPress: () => navigation.navigate('BulkDues', { isCorrection: true }),
+          }}
         />
       )}
       <TextField

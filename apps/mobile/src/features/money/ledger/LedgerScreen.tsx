@@ -10,6 +10,7 @@ import { Banner, Button, SkeletonBlock, spacing } from '../../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerLinks } from './LedgerLinks';
 import { LedgerList } from './LedgerList';
+import { UpcomingCharges } from './UpcomingCharges';
 
 function TitleSkeleton(): ReactNode {
   return (
@@ -60,6 +61,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
           )}
           <BalanceSummary unitId={unitId} ledger={ledger} />
           <LedgerLinks unitId={unitId} ledger={ledger} />
+          <UpcomingCharges ledger={ledger} />
         </>
       )}
       footer={canManage && query.data && <PrimaryAction unitId={unitId} ledger={query.data[0]} />}

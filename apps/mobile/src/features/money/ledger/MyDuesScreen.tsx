@@ -10,6 +10,7 @@ import { listOwnedUnits } from '../../../session/selection';
 import { Button, IconButton, ScrollScreen, TabHeader, useIsLargeText } from '../../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerList } from './LedgerList';
+import { UpcomingCharges } from './UpcomingCharges';
 
 function StatementButton({ unitId }: { unitId: string }): ReactNode {
   const navigation = useNavigation();
@@ -42,7 +43,12 @@ function OwnLedger({ unitId, label }: { unitId: string; label: string }): ReactN
           <UnitSwitcher units={ownedUnits} selectedUnitId={unitId} />
         </>
       }
-      renderSummary={(ledger) => <BalanceSummary unitId={unitId} ledger={ledger} />}
+      renderSummary={(ledger) => (
+        <>
+          <BalanceSummary unitId={unitId} ledger={ledger} />
+          <UpcomingCharges ledger={ledger} />
+        </>
+      )}
     />
   );
 }

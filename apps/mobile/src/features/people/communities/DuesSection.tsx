@@ -16,6 +16,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Calendar from 'lucide-react-native/icons/calendar';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
@@ -89,6 +90,12 @@ export function DuesSection({ community }: { community: Community }): ReactNode 
           title="Late fee"
           subtitle={describeLateFee(community)}
           onPress={() => navigation.navigate('BillingSettings')}
+        />
+        <Row
+          leading={<IconTile icon={ChartPie} tone="primary" />}
+          title="Shares"
+          subtitle="If homes pay by percentage"
+          onPress={() => navigation.navigate('Shares')}
         />
         {supportsOnlinePayments && <OnlinePaymentsRow />}
       </RowGroup>

@@ -2,9 +2,11 @@ import {
   endpoints,
   formatBalance,
   formatCents,
+  formatCount,
   formatDate,
   formatNames,
   formatUnitName,
+  sumCents,
   type EndpointRequest,
   type SalePreview,
   type SaleSelection,
@@ -20,7 +22,7 @@ import { PreviewGate } from '../../../components/ledger-preview/PreviewGate';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
-import { DetailRow, RowGroup, Section, SkeletonRows, TitleBlock } from '../../../ui';
+import { Banner, DetailRow, RowGroup, Section, SkeletonRows, TitleBlock } from '../../../ui';
 import { getPreviewedSelection, SaleChoices } from './SaleChoices';
 import type { RecordedSale } from './SaleResult';
 
@@ -52,7 +54,8 @@ function listConsequences(
 }
 
 function SaleOutcome({ preview, buyer }: { preview: SalePreview; buyer: SaleValues['buyer'] }): ReactNode {
-  const { voidedLateFeeCents, addedLateFeeCents } = preview;
+  const { voidedLateFeeCents, addedLateFeeCents, upcomingInstallments } = preview;
+  const upcomingCents = sumCents(upcomingInstallments.map((installment) => installment.amountCents));
   return (
     <Section title="After the sale">
       <RowGroup>
@@ -65,6 +68,13 @@ function SaleOutcome({ preview, buyer }: { preview: SalePreview; buyer: SaleValu
         <DetailRow label="Seller's balance" value={formatBalance(preview.sellerBalanceCents)} isTotal />
         <DetailRow label="Buyer's balance" value={formatBalance(preview.buyerBalanceCents)} isTotal />
       </RowGroup>
+      {upcomingCents > 0 && (
+        <Banner
+          tone="info"
+          title={`${formatCents(upcomingCents)} of special assessments is still to come.`}
+          message={`The buyer gets a letter, and is billed for it in ${formatCount(upcomingInstallments.length, 'payment')}.`}
+        />
+      )}
       <IconRows rows={listConsequences(preview, buyer)} tone="neutral" />
     </Section>
   );

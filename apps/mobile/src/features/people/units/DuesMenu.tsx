@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Hammer from 'lucide-react-native/icons/hammer';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -22,6 +23,11 @@ export function DuesMenu(): ReactNode {
         { label: 'Record a payment', icon: Banknote, onPress: () => navigation.navigate('RecordPayment') },
         { label: 'Remind overdue units', icon: BellRing, onPress: () => navigation.navigate('Reminders') },
         { label: 'Charge many units', icon: Receipt, onPress: () => navigation.navigate('BulkCharge') },
+        {
+          label: 'Special assessments',
+          icon: Hammer,
+          onPress: () => navigation.navigate('SpecialAssessments'),
+        },
         { label: 'Change dues', icon: Pencil, onPress: () => navigation.navigate('BulkDues') },
         {
           label: 'Due dates and late fees',

@@ -1,6 +1,14 @@
-import { endpoints, formatDate, formatDuesSchedule, formatUnitName, type UnitDetail } from '@hoa/contract';
+import {
+  endpoints,
+  formatDate,
+  formatDuesSchedule,
+  formatShare,
+  formatUnitName,
+  type UnitDetail,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -96,8 +104,25 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
               onPress={() => navigation.navigate('Ledger', { unitId }, { pop: true })}
             />
             <DetailRow label="Dues" value={unit.duesCents > 0 ? formatDuesSchedule(unit) : 'None'} />
+            {unit.duesSteps.map((step) => (
+              <DetailRow
+                key={step.effectiveDate}
+                label={`From ${formatDate(step.effectiveDate, 'medium')}`}
+                value={formatDuesSchedule(step)}
+              />
+            ))}
+            {unit.assessmentShare !== null && (
+              <DetailRow label="Share" value={formatShare(unit.assessmentShare)} />
+            )}
             {supportsOnlinePayments && (
               <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
+            )}
+            {unit.archivedOn === null && (
+              <Row
+                leading={<IconTile icon={CalendarClock} tone="primary" />}
+                title="Change its dues"
+                onPress={() => navigation.navigate('BulkDues', { unit })}
+              />
             )}
           </RowGroup>
           <ResidentSection unit={unit} />

@@ -11,6 +11,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { PlannedBilling } from '../../../components/billing/PlannedBilling';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
 import { FormerOwnerMatches } from '../../../components/units/FormerOwnerMatches';
@@ -91,7 +92,10 @@ export function UnitsSection({ sectionControl, initialFilter = 'all' }: UnitsSec
       }
       renderSummary={(page) =>
         showsAllOverdueUnits ? (
-          <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
+          <>
+            {filter === 'all' && <PlannedBilling />}
+            <FormerOwnersRow overdueCents={page.summary.formerOwnerOverdueCents} />
+          </>
         ) : (
           <FormerOwnerMatches
             ownerships={formerOwnerships}

@@ -7,6 +7,8 @@ import { reasonField } from '../ledger';
 export const duesChangeRecordSchema = v.object({
   id: v.string(),
   status: v.picklist(['scheduled', 'applied', 'canceled']),
+  /** It covers every billing period that starts in this month or later. */
+  firstMonth: v.string(),
   /** The first due date with the new amounts. */
   effectiveDate: v.string(),
   /** Without the units for which a newer change replaces this one. */

@@ -1,9 +1,9 @@
 import { endpoints, type BillingSettings } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { useEndpointQuery } from '../../../api/hooks';
-import { QueryGate } from '../../../components/screens/QueryScreen';
-import { AddUnitsPrompt } from '../../../components/units/UnitSearchScreen';
-import { ScrollScreen } from '../../../ui';
+import { useEndpointQuery } from '../../api/hooks';
+import { QueryGate } from '../screens/QueryScreen';
+import { AddUnitsPrompt } from '../units/UnitSearchScreen';
+import { ScrollScreen } from '../../ui';
 
 /** Renders `children` once the billing settings have loaded and the community has units. */
 export function BulkFormGate({

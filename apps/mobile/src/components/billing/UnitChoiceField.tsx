@@ -1,6 +1,6 @@
 import { formatCents, formatCount, type DuesGroup } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { Field, RowGroup, SelectionRow, Text } from '../../../ui';
+import { Field, RowGroup, SelectionRow, Text } from '../../ui';
 import { countUnits, type UnitChoice } from './unit-choice';
 import { UnitChecklist } from './UnitChecklist';
 

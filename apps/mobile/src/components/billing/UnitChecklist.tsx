@@ -1,8 +1,8 @@
 import { formatCents, formatUnitName, type Unit } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { InlineUnitSearch } from '../../../components/forms/InlineUnitSearch';
-import { formatOwnerNames, listOwnerNames } from '../../../components/units/unit-text';
-import { RowValue, SelectionRow, TextButton } from '../../../ui';
+import { InlineUnitSearch } from '../forms/InlineUnitSearch';
+import { formatOwnerNames, listOwnerNames } from '../units/unit-text';
+import { RowValue, SelectionRow, TextButton } from '../../ui';
 
 const PAGE_SIZE = 8;
 
