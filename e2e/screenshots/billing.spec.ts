@@ -78,7 +78,8 @@ for (const { routeName, menuLabel, values, extremeValues, reviewLabel, confirmLa
     await fillFields(page, values);
     await tapButton(page, reviewLabel);
     await captureWithText(page, confirmLabel, routeName, 'review');
-    await captureSubmitStates(page, routeName, endpoint, confirmLabel);
+    // Offline there is no preview, so the label has no count.
+    await captureSubmitStates(page, routeName, endpoint, /^(Save changes|Change dues|Charge )/);
   });
 
   test(`${routeName} with extreme content`, async ({ openApp, server }) => {

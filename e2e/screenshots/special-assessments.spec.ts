@@ -101,7 +101,8 @@ test('NewAssessment when invalid, under review and submitting', async ({ openApp
   await tapButton(page, REVIEW_LABEL);
   await captureWithText(page, CONFIRM_LABEL, 'NewAssessment', 'review');
   await captureScrolledToText(page, 'Harriet Lowell', 'NewAssessment', 'review-units');
-  await captureSubmitStates(page, 'NewAssessment', endpoints.createSpecialAssessment, CONFIRM_LABEL);
+  // Offline there is no preview, so the label has no count.
+  await captureSubmitStates(page, 'NewAssessment', endpoints.createSpecialAssessment, /^Assess /);
 });
 
 test('SpecialAssessment that is partly paid, and its transfer', async ({ openApp, server }) => {

@@ -150,18 +150,20 @@ function describePart({ billedCents, paidCents, isArchived, installmentsCents }:
     : `Paid ${formatCents(paidCents)}`;
 }
 
-function PartRow({ part }: { part: AssessmentPart }): ReactNode {
+function PartRow({ part, isCanceled }: { part: AssessmentPart; isCanceled: boolean }): ReactNode {
   const navigation = useNavigation();
   const { assessmentShare } = part;
   return (
     <UnitRow
       label={part.label}
       ownerNames={part.ownerNames}
-      detail={describePart(part)}
+      detail={isCanceled ? undefined : describePart(part)}
       trailing={
         <RowValue
           value={formatCents(sumCents(part.installmentsCents))}
           caption={assessmentShare === null ? undefined : formatShare(assessmentShare)}
+          color={isCanceled ? 'textMuted' : 'text'}
+          isStruckThrough={isCanceled}
         />
       }
       onPress={() => navigation.navigate('Ledger', { unitId: part.id })}
@@ -171,6 +173,7 @@ function PartRow({ part }: { part: AssessmentPart }): ReactNode {
 
 export function SpecialAssessmentScreen({ route }: ScreenProps<'SpecialAssessment'>): ReactNode {
   const query = useEndpointPages(endpoints.getSpecialAssessment, route.params);
+  const isCanceled = query.data !== undefined && getAssessmentStatus(query.data[0]) === 'canceled';
   return (
     <ListScreen
       query={query}
@@ -178,7 +181,7 @@ export function SpecialAssessmentScreen({ route }: ScreenProps<'SpecialAssessmen
       skeleton={<SkeletonDetail />}
       renderSummary={(assessment) => <AssessmentSummary assessment={assessment} />}
       getSectionTitle={() => 'Units'}
-      renderItem={(part) => <PartRow part={part} />}
+      renderItem={(part) => <PartRow part={part} isCanceled={isCanceled} />}
       emptyState={null}
     />
   );
