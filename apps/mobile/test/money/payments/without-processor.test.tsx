@@ -79,6 +79,7 @@ test('the instructions for a check promise no online payments', async () => {
     today: TODAY,
     unitLabel: '4B',
     charges: [DUES],
+    billedDues: null,
     balanceCents: 20000,
     processingCents: 0,
     acceptsOnlinePayments: false,
