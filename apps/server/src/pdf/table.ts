@@ -1,5 +1,14 @@
 import { sum } from 'es-toolkit';
-import { createPanel, createRule, createSpace, keepWithNext, layOutCells, type Box } from './boxes';
+import {
+  createPanel,
+  createRule,
+  createSpace,
+  drawBoxes,
+  keepWithNext,
+  layOutCells,
+  sumHeights,
+  type Box,
+} from './boxes';
 import type { TableBlock, TableColumn, TableRow } from './letter';
 import type { Document } from './text';
 import { COLORS, CONTENT_WIDTH, SPACING, TEXT_STYLES, type TextStyle } from './theme';
@@ -62,9 +71,26 @@ export function layOutTable(document: Document, table: TableBlock): Box[] {
   const labels = columns.map((column) => column.label);
   const headerRow = layOutTexts(labels, TEXT_STYLES.tableHeader);
   const header = createPanel(document, headerRow, COLORS.primarySoft, SPACING.small);
-  return [
-    ...keepWithNext([createSpace(SPACING.small), header]),
-    ...rows.flatMap(layOutRow).map((box) => ({ ...box, repeatedHeader: header })),
-    createSpace(SPACING.large),
-  ];
+
+  /** A group that continues on the next page repeats its heading under the header. */
+  function layOutContinuation([heading = '']: string[]): Box {
+    const boxes = [
+      header,
+      ...layOutTexts([`${heading}, continued`], TEXT_STYLES.tableHeading, [CONTENT_WIDTH]),
+    ];
+    return { height: sumHeights(boxes), draw: (top) => drawBoxes(boxes, top) };
+  }
+
+  let groupHeader = header;
+  const body = rows.flatMap((row, rowIndex) => {
+    const isHeading = !Array.isArray(row) && row.style === 'heading';
+    if (isHeading) {
+      groupHeader = layOutContinuation(row.cells);
+    }
+    return layOutRow(row, rowIndex).map((box) => ({
+      ...box,
+      repeatedHeader: isHeading ? header : groupHeader,
+    }));
+  });
+  return [...keepWithNext([createSpace(SPACING.small), header]), ...body, createSpace(SPACING.large)];
 }

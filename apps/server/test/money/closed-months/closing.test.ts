@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
+import { importBankLines } from '../../../dev/bank-file-factories';
 import { takeSharedJournalLock } from '../../../src/modules/money/journal';
 import { createCharge, getSentEmails, setClock } from '../../support';
 import { waitForBlockedQueries } from '../../support/locks';
@@ -35,6 +36,19 @@ async function listTodayTitles(board) {
 async function listAgenda(board, { id: meetingId }) {
   return (await board.call(endpoints.getMeeting, { meetingId })).agendaItems.map(({ summary }) => summary);
 }
+
+test.each([
+  ['import', []],
+  ['review', [{ amountCents: -500 }]],
+  ['reconcile', [{ amountCents: -18000 }]],
+])('the next step of a bank account is to %s', async (expectedStep, lines) => {
+  const { board, accounting } = await createOpenMarch();
+  await createExpense(accounting, { amountCents: 18000 });
+
+  await Promise.all(lines.map((line) => importBankLines(accounting, [line])));
+
+  expect((await board.call(endpoints.getOpenMonth)).steps[0].step).toBe(expectedStep);
+});
 
 describe('closing', () => {
   test.each([

@@ -5,8 +5,16 @@ import { createPageEntries, pageFields } from '../../pagination';
 import { FUNDS, JOURNAL_RECORD_TYPES } from '../../rules/money/accounting';
 import { fundField } from './bank-accounts';
 
-/** `surplus` is income less expenses. `fund_balance` is everything that changes a fund's balance. */
-const LINE_GROUPS = ['income', 'expenses', 'transfers', 'adjustments', 'surplus', 'fund_balance'] as const;
+/** `surplus` is income less expenses, and `left_over` adds transfers. `fund_balance` is everything that changes a fund's balance. */
+const LINE_GROUPS = [
+  'income',
+  'expenses',
+  'transfers',
+  'adjustments',
+  'surplus',
+  'left_over',
+  'fund_balance',
+] as const;
 export type LineGroup = (typeof LINE_GROUPS)[number];
 
 /** Defaults to today. */

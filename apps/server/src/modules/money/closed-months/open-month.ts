@@ -22,10 +22,10 @@ function getStep(
   if (reconciledThrough !== null && reconciledThrough >= range.endDate) {
     return 'done';
   }
-  if (unmatchedCount > 0) {
-    return 'review';
+  if (importedThrough === null || importedThrough < range.startDate) {
+    return 'import';
   }
-  return importedThrough !== null && importedThrough >= range.startDate ? 'reconcile' : 'import';
+  return unmatchedCount > 0 ? 'review' : 'reconcile';
 }
 
 export async function getOpenMonth(scope: ReportScope, today: CalendarDate): Promise<OpenMonth> {

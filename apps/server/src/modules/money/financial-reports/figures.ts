@@ -9,6 +9,7 @@ export const GROUP_TYPES: Record<LineGroup, GlAccountType[]> = {
   transfers: ['transfer'],
   adjustments: ['equity'],
   surplus: ['income', 'expense'],
+  left_over: ['transfer', 'income', 'expense'],
   fund_balance: ['equity', 'transfer', 'income', 'expense'],
 };
 

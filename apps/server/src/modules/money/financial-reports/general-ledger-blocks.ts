@@ -21,11 +21,11 @@ import { selectFilteredLines } from './report-lines';
 import type { ReportScope } from './scope';
 
 const COLUMNS: TableColumn[] = [
-  { label: 'Date', width: 50 },
+  { label: 'Date', width: 46 },
   { label: 'Description' },
-  { label: 'Debit', width: 76, align: 'right' },
-  { label: 'Credit', width: 76, align: 'right' },
-  { label: 'Balance', width: 82, align: 'right' },
+  { label: 'Debit', width: 72, align: 'right' },
+  { label: 'Credit', width: 72, align: 'right' },
+  { label: 'Balance', width: 78, align: 'right' },
 ];
 
 /** The journal lines that one row of the PDF adds up. */
@@ -127,7 +127,7 @@ export async function buildGeneralLedgerBlocks(
     {
       type: 'paragraph',
       style: 'caption',
-      text: "Owners' charges, payments and processing fees are added up by day. The spreadsheet of this report has each one.",
+      text: "Owners' charges, payments and processing fees are added up by day. The spreadsheet has each one.",
     },
   ];
 }

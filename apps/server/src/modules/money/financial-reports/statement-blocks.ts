@@ -9,6 +9,7 @@ import {
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import type { Block, TableColumn, TableRow } from '../../../pdf';
+import { sumFundAmounts } from './figures';
 
 const BASIS_NOTE =
   "Modified accrual basis: owners' charges are income when they are due, and expenses count when they are paid. Not audited.";
@@ -31,6 +32,7 @@ function buildStatementBlocks(
   title: string,
   subtitle: string,
   { sections, note }: FinancialStatement,
+  totalRow?: string[],
 ): Block[] {
   const rows = sections.flatMap((section): TableRow[] => [
     { style: 'heading', cells: [section.title] },
@@ -39,13 +41,16 @@ function buildStatementBlocks(
   ]);
   return [
     { type: 'title', text: title, subtitle },
-    { type: 'table', columns: FUND_COLUMNS, rows },
+    { type: 'table', columns: FUND_COLUMNS, rows, totalRow },
     { type: 'paragraph', style: 'caption', text: compact([note, BASIS_NOTE]).join(' ') },
   ];
 }
 
 export function buildBalanceSheetBlocks(balanceSheet: BalanceSheet): Block[] {
-  return buildStatementBlocks('Balance sheet', formatDate(balanceSheet.date, 'long'), balanceSheet);
+  const [, ...claimSections] = balanceSheet.sections;
+  const claims = sumFundAmounts(claimSections.map(({ total }) => total));
+  const totalRow = listFundCells('Total liabilities and fund balance', claims);
+  return buildStatementBlocks('Balance sheet', formatDate(balanceSheet.date, 'long'), balanceSheet, totalRow);
 }
 
 export function buildIncomeStatementBlocks(statement: IncomeStatement, title = 'Income statement'): Block[] {

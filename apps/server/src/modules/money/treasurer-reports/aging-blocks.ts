@@ -11,7 +11,7 @@ import {
   type CalendarDate,
   type OwnerBalance,
 } from '@hoa/contract';
-import { groupBy, sumBy, unzip } from 'es-toolkit';
+import { groupBy, sumBy, unzip, zip } from 'es-toolkit';
 import { sql } from 'kysely';
 import { isAnyOf } from '../../../db/expressions';
 import type { Block, TableColumn } from '../../../pdf';
@@ -22,15 +22,13 @@ import {
   type ReportScope,
 } from '../financial-reports';
 
-const COLUMNS: TableColumn[] = [
-  { label: 'Owner' },
-  ...AGING_BUCKET_NAMES.map((name) => ({
-    label: AGING_BUCKETS[name].label,
-    width: 62,
-    align: 'right' as const,
-  })),
-  { label: 'Total', width: 68, align: 'right' },
+const AMOUNT_LABELS = [
+  ...AGING_BUCKET_NAMES.map((name) => AGING_BUCKETS[name].label.replace(' days', '')),
+  'Total',
 ];
+
+/** In points. */
+const AMOUNT_COLUMN = { minWidth: 50, padding: 12, characterWidth: 5 };
 
 interface UnpaidCharge {
   ownershipId: string;
@@ -79,6 +77,17 @@ function ageBalance(balanceCents: number, charges: UnpaidCharge[], date: Calenda
   return [currentCents + remainingCents, ...overdueAmounts];
 }
 
+/** Each amount column is as wide as its total, which leaves the rest to the owners' names. */
+function buildColumns(totals: number[]): TableColumn[] {
+  const { minWidth, padding, characterWidth } = AMOUNT_COLUMN;
+  const amountColumns = zip(AMOUNT_LABELS, totals).map(([label, totalCents]): TableColumn => ({
+    label,
+    width: Math.max(minWidth, padding + characterWidth * formatCents(totalCents).length),
+    align: 'right',
+  }));
+  return [{ label: 'Owner' }, ...amountColumns];
+}
+
 function describeOwner({ unitLabel, ownerNames, isFormerOwner }: OwnerBalance): string {
   return joinDetails([formatUnitName(unitLabel), formatNames(ownerNames), isFormerOwner && 'former owner']);
 }
@@ -103,7 +112,7 @@ async function buildReceivableTable(scope: ReportScope, date: CalendarDate): Pro
   const totals = unzip(rows.map(({ amounts }) => amounts)).map(sumCents);
   return {
     type: 'table',
-    columns: COLUMNS,
+    columns: buildColumns(totals),
     rows: rows.map(({ label, amounts }) => [label, ...amounts.map(formatTableAmount)]),
     totalRow: ['Total', ...totals.map(formatTableAmount)],
     isCompact: true,

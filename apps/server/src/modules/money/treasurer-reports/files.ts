@@ -91,7 +91,11 @@ function renderParts(
   const blocks = parts.flatMap((part, index): Block[] =>
     index === 0 ? part : [{ type: 'pageBreak' }, ...part],
   );
-  const footer = joinDetails([title, report.reopenedAt !== null && 'Reopened since']);
+  const footer = joinDetails([
+    title,
+    report.reopenedAt !== null && 'Reopened since',
+    report.content.sender.name,
+  ]);
   const letters = [{ sender: report.content.sender, footer, blocks }];
   return renderPdf(context, member, { title, createdAt: report.createdAt, letters });
 }

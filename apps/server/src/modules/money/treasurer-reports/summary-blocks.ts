@@ -102,7 +102,7 @@ export async function getMonthSummary(scope: ReportScope, month: CalendarMonth):
   };
 }
 
-/** Owners see these blocks too, so they name no person, unit or payee. With three notes they fit one page. */
+/** Owners see these blocks too, so they name no person, unit or payee. They leave room for the sign-off. */
 export function buildSummaryBlocks({ month, figures, balanceSheet, charts }: MonthSummary): Block[] {
   const { income, expenses, transfers, leftOver, bank } = figures;
   const [, ...amountColumns] = FUND_COLUMNS;
