@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
-import { Button, IconTile, Row, RowGroup, TextButton } from '../../../ui';
+import { Button, IconTile, Row, RowGroup, Text, TextButton } from '../../../ui';
+
+const STEP_ACTIONS = {
+  import: { route: 'BankImport', label: "Import the bank's file" },
+  review: { route: 'BankReview', label: 'Review the lines' },
+  reconcile: { route: 'Reconcile', label: 'Check the balance' },
+  done: { route: 'Reconciliations', label: 'See its statements' },
+} as const;
 
 function describeStep({ step, unmatchedCount, reconciledThrough }: ClosingStep): string {
   const descriptions: Record<ClosingStep['step'], string> = {
@@ -17,7 +24,7 @@ function describeStep({ step, unmatchedCount, reconciledThrough }: ClosingStep):
 
 function useStepOpener(): (step: ClosingStep) => void {
   const { navigate } = useNavigation();
-  return ({ id: bankAccountId }) => navigate('BankAccount', { bankAccountId });
+  return ({ id: bankAccountId, step }) => navigate(STEP_ACTIONS[step].route, { bankAccountId });
 }
 
 export function ClosingSteps({ steps }: { steps: ClosingStep[] }): ReactNode {
@@ -48,10 +55,10 @@ export function NextStepButtons({ step }: { step: ClosingStep }): ReactNode {
   const needsFile = step.step === 'import';
   return (
     <>
-      <Button
-        label={`${needsFile ? 'Check' : 'Continue with'} ${step.name}`}
-        onPress={() => openStep(step)}
-      />
+      <Text variant="caption" weight="semibold" align="center" numberOfLines={1}>
+        {`Next: ${step.name}`}
+      </Text>
+      <Button label={STEP_ACTIONS[step.step].label} onPress={() => openStep(step)} />
       {needsFile && (
         <TextButton
           label={step.type === 'checking' ? 'No file? Use the statement' : 'No file, or nothing changed?'}

@@ -54,6 +54,7 @@ export function MonthFigureRows({ month, figures }: MonthFigureRowsProps): React
         amountCents={Math.abs(leftOver)}
         color={leftOver < 0 ? 'danger' : 'primary'}
         isTotal
+        onPress={() => openLines('Left over', 'left_over')}
       />
     </RowGroup>
   );
@@ -61,7 +62,9 @@ export function MonthFigureRows({ month, figures }: MonthFigureRowsProps): React
 
 /** Renders nothing for an association without reserves. */
 export function ReserveFigureSection({ month, figures }: MonthFigureRowsProps): ReactNode {
+  const { navigate } = useNavigation();
   const openLines = useLineOpener(month, 'reserve');
+  const { endDate } = getMonthRange(month);
   const { income, expenses, bank } = pickFund(figures, 'reserve');
   if (income === 0 && expenses === 0 && bank === 0) {
     return null;
@@ -80,9 +83,15 @@ export function ReserveFigureSection({ month, figures }: MonthFigureRowsProps): 
           />
         )}
         <FigureRow
-          label={`In the bank, ${formatDate(getMonthRange(month).endDate, 'short')}`}
+          label={`In the bank, ${formatDate(endDate, 'short')}`}
           amountCents={bank}
           isTotal
+          onPress={() =>
+            navigate('ReportLines', {
+              title: 'Reserves',
+              filter: { endDate, group: 'fund_balance', fund: 'reserve' },
+            })
+          }
         />
       </RowGroup>
     </Section>
