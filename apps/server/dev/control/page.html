@@ -66,6 +66,13 @@
       <div id="demo"></div>
     </section>
     <section>
+      <h2>Bank files for the demo's open month</h2>
+      <p>
+        <a href="/dev/bank-files/operating.qfx">Operating (QFX)</a> ·
+        <a href="/dev/bank-files/reserves.csv">Reserves (CSV)</a>
+      </p>
+    </section>
+    <section>
       <h2>Clock</h2>
       <p id="now"></p>
       <form id="clock">

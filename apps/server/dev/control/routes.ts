@@ -3,11 +3,13 @@ import { instantField } from '@hoa/contract';
 import { noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
-import { NotFoundError } from '../../src/errors';
+import { HttpError, NotFoundError } from '../../src/errors';
 import { parseRequest } from '../../src/http/validation';
 import { scheduledJobs } from '../../src/jobs/schedule';
 import type { DevContext } from '../context';
+import { sendFile } from '../../src/http/file-transfer';
 import { describeDemo } from '../seed';
+import { DEMO_BANK_FILE_NAMES, getDemoBankFilePath } from '../seed/bank-files';
 import { registerCheckoutPage } from './checkout-page';
 import { registerPaymentControlRoutes } from './payment-routes';
 
@@ -37,6 +39,17 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
     }
     await runJob(context);
     return { jobName: request.params.jobName };
+  });
+
+  app.get<{ Params: { fileName: string } }>('/dev/bank-files/:fileName', async (request, reply) => {
+    const { fileName } = request.params;
+    if (!Object.values(DEMO_BANK_FILE_NAMES).includes(fileName)) {
+      throw new NotFoundError();
+    }
+    const content = await context.fileStore.readFile(getDemoBankFilePath(fileName)).catch(() => {
+      throw new HttpError(404, 'not_found', 'This database has no demo with bank files.');
+    });
+    return sendFile(reply, { content, contentType: 'text/plain', fileName });
   });
 
   app.get('/dev/emails', () => ({

@@ -1,50 +1,9 @@
-import {
-  addCalendarDays,
-  addCalendarMonths,
-  endpoints,
-  getMonthStart,
-  type CalendarDate,
-} from '@hoa/contract';
-import {
-  createBankTransfer,
-  createDeposit,
-  createExpense,
-  createOtherIncome,
-  setUpAccounting,
-  type AccountingHandle,
-} from '../accounting-factories';
+import { addCalendarMonths, endpoints, getMonthStart } from '@hoa/contract';
+import { createExpense, setUpAccounting, type AccountingHandle } from '../accounting-factories';
+import { ACCOUNTING_MONTH_COUNT, seedAccountingMonths } from './closed-months';
 import type { Demo } from './demo';
 
-const ACCOUNTING_MONTH_COUNT = 2;
-const DEPOSIT_DAY_OFFSET = 21;
-const INTEREST_DAY_OFFSET = 27;
 const FIRST_CHECK_NUMBER = 1041;
-
-const MONTHLY_BILLS = [
-  { dayOffset: 4, payeeName: 'GreenLine Lawn', categoryName: 'Landscaping', amountCents: 185000 },
-  { dayOffset: 11, payeeName: 'City of Columbus', categoryName: 'Water and sewer', amountCents: 115500 },
-];
-
-async function seedMonth(demo: Demo, accounting: AccountingHandle, monthStart: CalendarDate): Promise<void> {
-  function advanceToDay(dayOffset: number): CalendarDate {
-    const date = addCalendarDays(monthStart, dayOffset);
-    demo.setClock(date);
-    return date;
-  }
-
-  await createBankTransfer(accounting, { transferredOn: advanceToDay(1), amountCents: 150000 });
-  for (const { dayOffset, ...bill } of MONTHLY_BILLS) {
-    await createExpense(accounting, { ...bill, paidOn: advanceToDay(dayOffset), paymentMethod: 'bank' });
-  }
-  const depositedOn = advanceToDay(DEPOSIT_DAY_OFFSET);
-  const { items } = await demo.community.board.call(endpoints.listUndepositedPayments);
-  await createDeposit(
-    accounting,
-    items.filter(({ receivedOn }) => receivedOn <= depositedOn),
-    { depositedOn },
-  );
-  await createOtherIncome(accounting, { receivedOn: advanceToDay(INTEREST_DAY_OFFSET), amountCents: 29640 });
-}
 
 async function seedRepair(demo: Demo, accounting: AccountingHandle): Promise<void> {
   const { board } = demo.community;
@@ -77,11 +36,9 @@ export async function seedAccounting(demo: Demo): Promise<void> {
     startDate,
     bankAccounts: [
       { name: 'Operating', fund: 'operating', lastFourDigits: '4821', openingBalanceCents: 2390615 },
-      { name: 'Reserves', fund: 'reserve', lastFourDigits: '7730', openingBalanceCents: 11481945 },
+      { name: 'Reserves', fund: 'reserve', lastFourDigits: '7730', openingBalanceCents: 12016520 },
     ],
   });
-  for (let monthOffset = 0; monthOffset < ACCOUNTING_MONTH_COUNT; monthOffset += 1) {
-    await seedMonth(demo, accounting, addCalendarMonths(startDate, monthOffset));
-  }
+  await seedAccountingMonths(demo, accounting);
   await seedRepair(demo, accounting);
 }

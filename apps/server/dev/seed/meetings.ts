@@ -7,7 +7,7 @@ const NEXT_MEETING_DAYS_AHEAD = 8;
 const ATTENDEE_UNIT_LABELS = ['1A', '2B', '3B', '4B'];
 
 const PAST_ITEMS = [
-  { summary: "Treasurer's report", note: 'Spending is on budget, and the reserve fund is on schedule.' },
+  { summary: 'Budget and reserves', note: 'Spending is on budget, and the reserve fund is on schedule.' },
   { summary: 'Roof bids for Building 2', note: 'Two of the three bids are in. The last is due this month.' },
   { summary: 'Landscaping contract' },
   { summary: 'Guest parking' },
