@@ -1,6 +1,6 @@
 import { parseCalendarDate, type CalendarDate } from '@hoa/contract';
 
-export interface DemoBill {
+interface DemoBill {
   dayOffset: number;
   payeeName: string;
   categoryName: string;

@@ -23,7 +23,7 @@ export interface ExceptionItem {
   amountCents: number | null;
 }
 
-export interface ExceptionGroup {
+interface ExceptionGroup {
   title: string;
   items: ExceptionItem[];
 }

@@ -29,7 +29,7 @@ import { listAccountTotals } from '../journal';
 const CHART_MONTH_COUNT = 12;
 const MAX_BAR_COUNT = 6;
 
-export interface MonthSummary {
+interface MonthSummary {
   month: CalendarMonth;
   figures: MonthFigures;
   balanceSheet: BalanceSheet;
