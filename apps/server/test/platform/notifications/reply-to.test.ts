@@ -1,7 +1,15 @@
 import { endpoints } from '@hoa/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createLetter } from '../../../dev/letter-factories';
-import { createBoardMember, createCommunityWithResident, getSentEmails } from '../../support';
+import {
+  addRosterOwner,
+  createBoardMember,
+  createCommunity,
+  createCommunityWithResident,
+  createTestServer,
+  createUnit,
+  getSentEmails,
+} from '../../support';
 
 async function getReplyAddress(server) {
   return (await getSentEmails(server)).find(({ to }) => to === 'dana@example.com').replyTo;
@@ -22,6 +30,33 @@ test('without a contact address, replies go to the founder', async () => {
   await createLetter(unit);
 
   expect(await getReplyAddress(server)).toBe('grace@example.com');
+});
+
+describe('when the founder has not verified their address', () => {
+  async function createUnverifiedCommunity() {
+    const server = await createTestServer();
+    const founder = { email: 'grace@example.com', isEmailVerified: false };
+    const unit = await createUnit(await createCommunity(server, { founder }));
+    await addRosterOwner(unit, { email: 'dana@example.com' });
+    return { server, unit };
+  }
+
+  test('replies go to them, and not to the server', async () => {
+    const { server, unit } = await createUnverifiedCommunity();
+
+    await createLetter(unit);
+
+    expect(await getReplyAddress(server)).toBe('grace@example.com');
+  });
+
+  test('replies go to a board member who has verified theirs', async () => {
+    const { server, unit } = await createUnverifiedCommunity();
+    await createBoardMember(unit, { name: 'Sam Okafor', email: 'sam@example.com' });
+
+    await createLetter(unit);
+
+    expect(await getReplyAddress(server)).toBe('sam@example.com');
+  });
 });
 
 test('replies do not go to a founder who has left the board', async () => {

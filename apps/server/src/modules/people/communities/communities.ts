@@ -56,8 +56,8 @@ export async function findReplyAddress(
     .innerJoin('users', 'users.id', 'memberships.userId')
     .select('email')
     .where((builder) => builder.and({ communityId: id, role: 'board', status: 'active' }))
-    // An unverified address can be mistyped, and would send owners' replies to a stranger.
-    .where('emailVerifiedAt', 'is not', null)
+    // An unverified address can be mistyped, so it comes last.
+    .orderBy(({ eb }) => eb('emailVerifiedAt', 'is', null))
     .orderBy('isFounder', 'desc')
     .orderBy('memberships.createdAt')
     .limit(1)
