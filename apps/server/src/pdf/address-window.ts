@@ -2,7 +2,7 @@ import { createSpace, drawBoxes, layOutCells, layOutToFit, type Box } from './bo
 import type { Detail, Letter, LetterAddress } from './letter';
 import { layOutLetterhead } from './letterhead';
 import type { Document } from './text';
-import { COLORS, PAGE, SPACING, TEXT_STYLES } from './theme';
+import { COLORS, FOLD_TOPS, PAGE, SPACING, TEXT_STYLES } from './theme';
 
 /**
  * A #10 envelope has a window of 4 1/2 by 1 1/8 inches, 7/8 from its left edge and 1/2 from its bottom.
@@ -11,7 +11,7 @@ import { COLORS, PAGE, SPACING, TEXT_STYLES } from './theme';
 const ADDRESS_AREA = { left: 72, top: 156, width: 234, height: 63 };
 /** The window never shows anything to the right of this, or below the first fold. */
 const DETAILS_LEFT = 396;
-const PANEL_HEIGHT = PAGE.height / 3;
+const [PANEL_HEIGHT] = FOLD_TOPS;
 const FOLD_MARK = { left: 18, width: 12, thickness: 0.5 };
 
 function layOutStackedDetails(document: Document, details: Detail[]): Box[] {
@@ -38,7 +38,7 @@ export function layOutAddressPanel(
     drawBoxes(layOutLetterhead(document, sender), PAGE.top);
     drawBoxes(layOutStackedDetails(document, recipient.details), top);
     drawBoxes(layOutToFit(document, addressCell, height), top);
-    for (const foldTop of [PANEL_HEIGHT, 2 * PANEL_HEIGHT]) {
+    for (const foldTop of FOLD_TOPS) {
       document.rect(FOLD_MARK.left, foldTop, FOLD_MARK.width, FOLD_MARK.thickness).fill(COLORS.textMuted);
     }
   }

@@ -11,6 +11,8 @@ export interface Box {
   draw?: (top: number) => void;
   keepsWithNext?: boolean;
   startsPage?: boolean;
+  /** No fold may cross this much of the box, from its top. */
+  foldFreeHeight?: number;
   /** Drawn above this box when it starts a page. */
   repeatedHeader?: Box;
 }

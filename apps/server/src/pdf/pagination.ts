@@ -1,5 +1,5 @@
-import { sumHeights, type Box } from './boxes';
-import { PAGE } from './theme';
+import { createSpace, sumHeights, type Box } from './boxes';
+import { FOLD_TOPS, PAGE } from './theme';
 
 const CONTENT_HEIGHT = PAGE.bottom - PAGE.top;
 
@@ -21,6 +21,21 @@ function groupBoxes(boxes: Box[]): Box[][] {
   );
 }
 
+/** Returns `group` as it would follow `page`, with a space that moves a fold-free box below a fold. */
+function avoidFolds(page: Box[], group: Box[]): Box[] {
+  const boxes: Box[] = [];
+  for (const box of group) {
+    const { foldFreeHeight } = box;
+    if (foldFreeHeight !== undefined) {
+      const top = PAGE.top + sumHeights(page) + sumHeights(boxes);
+      const crossingFoldTop = FOLD_TOPS.find((foldTop) => top < foldTop && foldTop < top + foldFreeHeight);
+      boxes.push(createSpace((crossingFoldTop ?? top) - top));
+    }
+    boxes.push(box);
+  }
+  return boxes;
+}
+
 /** Returns the boxes of each page. */
 export function paginateBoxes(boxes: Box[]): Box[][] {
   let page: Box[] = [];
@@ -28,12 +43,13 @@ export function paginateBoxes(boxes: Box[]): Box[][] {
   for (const group of groupBoxes(boxes)) {
     const firstVisibleBox = group.find((box) => box.draw !== undefined);
     const isOverflowing =
-      firstVisibleBox !== undefined && sumHeights(page) + sumHeights(group) > CONTENT_HEIGHT;
+      firstVisibleBox !== undefined &&
+      sumHeights(page) + sumHeights(avoidFolds(page, group)) > CONTENT_HEIGHT;
     if (isOverflowing || group.some((box) => box.startsPage)) {
       page = firstVisibleBox?.repeatedHeader ? [firstVisibleBox.repeatedHeader] : [];
       pages.push(page);
     }
-    page.push(...group);
+    page.push(...avoidFolds(page, group));
   }
   return pages;
 }

@@ -36,6 +36,7 @@ export function layOutQrCode(document: Document, { url, sections }: QrCodeBlock)
   const adjacentLines = lines.filter((_line, index) => sumHeights(lines.slice(0, index)) < codeHeight);
   const codeBox: Box = {
     height: Math.max(codeHeight, sumHeights(adjacentLines)),
+    foldFreeHeight: codeHeight,
     draw(top) {
       drawQrCode(document, url, top + QUIET_ZONE);
       drawBoxes(adjacentLines, top);

@@ -3,6 +3,8 @@ import type { FontWeight } from './fonts';
 /** US Letter, in points. */
 export const PAGE = { width: 612, height: 792, left: 64, top: 56, bottom: 724, footerTop: 742 } as const;
 export const CONTENT_WIDTH = PAGE.width - 2 * PAGE.left;
+/** Where a page is folded for a #10 envelope, from its top. */
+export const FOLD_TOPS = [PAGE.height / 3, (2 * PAGE.height) / 3] as const;
 
 export const SPACING = { small: 4, medium: 8, large: 14, section: 20 } as const;
 

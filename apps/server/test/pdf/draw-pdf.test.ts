@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
 import { drawPdf } from '../../src/pdf/draw-pdf';
+import { getQrCodeBounds, isCrossedByFold } from '../support/envelope';
 import { extractPdfPages, extractPdfText } from '../support/pdf';
 
 function renderLetters(...blockLists) {
@@ -46,6 +47,15 @@ test('wraps a word that is wider than the page', async () => {
   const text = await extractPdfText(await renderParagraph('W'.repeat(500)));
 
   expect(text.match(/W/g)).toHaveLength(500);
+});
+
+test.each([2, 7, 20, 25])('keeps a QR code that follows %i lines clear of the folds', async (lineCount) => {
+  const pdf = await renderLetters([
+    { type: 'paragraph', text: range(lineCount).join('\n') },
+    { type: 'qrCode', url: 'https://hoa.example.org/pay', sections: [] },
+  ]);
+
+  expect(isCrossedByFold(await getQrCodeBounds(pdf))).toBe(false);
 });
 
 test('repeats the header of a table on each page', async () => {

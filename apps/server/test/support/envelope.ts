@@ -28,6 +28,17 @@ export async function listTextBoxes(bytes) {
     });
 }
 
+/** Returns the top and bottom of the first page's QR code, in inches. The code is also a link, which has its bounds. */
+export async function getQrCodeBounds(bytes) {
+  const page = await (await getDocumentProxy(new Uint8Array(bytes))).getPage(1);
+  const [{ rect }] = await page.getAnnotations();
+  return { top: PAGE_HEIGHT - rect[3] / POINTS_PER_INCH, bottom: PAGE_HEIGHT - rect[1] / POINTS_PER_INCH };
+}
+
+export function isCrossedByFold({ top, bottom }) {
+  return Math.floor(top / FOLDED_HEIGHT) !== Math.floor(bottom / FOLDED_HEIGHT);
+}
+
 /** Returns the part of the page behind the window, after the page has slid by `shift` from the bottom left corner. */
 export function getWindowBounds(shift) {
   const left = WINDOW.left - shift.right;

@@ -153,19 +153,18 @@ export async function buildStatementLetter(
   return {
     sender: { name: community.name, address: community.mailingAddress },
     footer: `${title} · ${unitName}`,
+    recipient: {
+      addressLines: [
+        formatNames(statement.ownerNames) || 'Owner',
+        statement.mailingAddress ?? (closedOn === null ? unitName : ''),
+      ],
+      details: [
+        { label: 'Date', value: formatDate(today, 'long') },
+        { label: 'Unit', value: statement.unitLabel },
+        ...saleDetails,
+      ],
+    },
     blocks: [
-      {
-        type: 'address',
-        lines: [
-          formatNames(statement.ownerNames) || 'Owner',
-          statement.mailingAddress ?? (closedOn === null ? unitName : ''),
-        ],
-        details: [
-          { label: 'Date', value: formatDate(today, 'long') },
-          { label: 'Unit', value: statement.unitLabel },
-          ...saleDetails,
-        ],
-      },
       { type: 'title', text: title, subtitle: formatDateRange(statement) },
       ...buildSummary(statement),
       ...(isCurrent ? buildPaymentInstructions(statement, community, payLink) : []),
