@@ -132,7 +132,7 @@ export function buildBillLetter(facts: BillFacts): LetterDraft {
     ownershipId: bill.ownershipId,
     matterId: bill.ownershipId,
     title: `${formatBillingPeriod(bill)} bill`,
-    subject: `Dues for ${unitName}`,
+    subject: `Dues for ${formatBillingPeriod(bill)}`,
     details: [{ label: 'Amount due', value: formatCents(getTotalCents(facts)) }, ...listDates(facts)],
     sections: listSections(facts),
     email: buildEmail(facts),

@@ -79,7 +79,7 @@ function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: Let
     ownershipId: unit.ownershipId,
     matterId: community.id,
     title,
-    subject: `Dues for ${unitName}`,
+    subject: 'Association dues',
     details,
     sections: [...paragraphs.map((text) => ({ heading: '', text })), ...closingSections],
     email: { subject: `${title} for ${unitName}`, heading: title, paragraphs, details },
