@@ -36,6 +36,7 @@ export const PAPER_REASON_TEXTS: Record<PaperReason, string> = {
   required: 'This kind of letter always goes by mail.',
   preferred: 'The owner asked for paper.',
   unreachable: "It can't reach the owner in the app or by e-mail.",
+  held: 'The daily limit has put its e-mail on hold. You can also wait until that goes out.',
   unopened: `Nobody opened it in ${UNOPENED_LETTER_DAYS} days.`,
 };
 

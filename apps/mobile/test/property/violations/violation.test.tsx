@@ -66,6 +66,16 @@ test('issues the notice from its preview', async () => {
   expect(await screen.findByText('Notice 12 is on its way.')).toBeOnTheScreen();
 });
 
+test("says so when the daily limit holds the notice's e-mail", async () => {
+  const { server } = await openViolation();
+  server.setResponse(endpoints.issueNotice, ({ id }) => buildNotice({ id, needsMailing: true }));
+  await pressButton('Issue notice');
+
+  await pressButton('Issue this notice');
+
+  expect(await screen.findByText('Notice 12 is issued, but its e-mail is on hold.')).toBeOnTheScreen();
+});
+
 test.each([
   ['Issue notice', 'Connect to the internet to issue a notice.'],
   ['Take photo', 'Connect to the internet to add photos.'],

@@ -1,10 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test, vi } from 'vitest';
-import { createCommunityWithOwner } from '../../platform/letters/support';
+import { createCommunityWithOwner, createPaperUnit } from '../../platform/letters/support';
 import { addRosterOwner, createCharge, createUnit, recordCheck, sellUnit } from '../../support';
 import {
   getClearance,
+  getQrCodeBounds,
   getWindowBounds,
+  isCrossedByFold,
   joinText,
   listTextBoxes,
   REQUIRED_CLEARANCE,
@@ -37,6 +39,12 @@ async function readScannedPage(server, pdfBytes) {
   return getPageText(await server.app.inject(await decodeQrCode(pdfBytes)));
 }
 
+async function readEnvelopeWindow(pdfBytes) {
+  const bounds = getWindowBounds({ right: 0, up: 0 });
+  const boxes = await listTextBoxes(pdfBytes);
+  return joinText(boxes.filter((box) => getClearance(box, bounds) >= REQUIRED_CLEARANCE));
+}
+
 test("a printed bill's QR code opens the pay page", async () => {
   const { server, board } = await createPaperBill();
 
@@ -66,14 +74,30 @@ test('a bill prints on one page, as it was issued', async () => {
   ]);
 });
 
+test('a bill keeps the names and the address that it was issued with', async () => {
+  const { board, unit } = await createPaperBill();
+  const issuedPages = await extractPdfPages(await printLetters(board));
+
+  await board.call(endpoints.updateCommunity, { name: 'Oak Row', mailingAddress: 'PO Box 77' });
+  await board.call(endpoints.updateUnit, { unitId: unit.id, label: '9Z' });
+
+  expect(await extractPdfPages(await printLetters(board))).toEqual(issuedPages);
+});
+
 test("an envelope's window shows a bill's address", async () => {
   const { board } = await createPaperBill();
-  const bounds = getWindowBounds({ right: 0, up: 0 });
 
-  const boxes = await listTextBoxes(await printLetters(board));
+  const visibleText = await readEnvelopeWindow(await printLetters(board));
 
-  const visibleBoxes = boxes.filter((box) => getClearance(box, bounds) >= REQUIRED_CLEARANCE);
-  expect(joinText(visibleBoxes)).toBe('Doris Vance 8 Elm Street Columbus, OH 43215');
+  expect(visibleText).toBe('Doris Vance 8 Elm Street Columbus, OH 43215');
+});
+
+test("no fold crosses a bill's QR code", async () => {
+  const { board } = await createPaperBill();
+
+  const bounds = await getQrCodeBounds(await printLetters(board));
+
+  expect(isCrossedByFold(bounds)).toBe(false);
 });
 
 test('sending bills renders no PDF', async () => {
@@ -132,6 +156,19 @@ describe('To mail', () => {
     expect(await listBillsToMail(board)).toMatchObject([{ id: sellerBill.id }]);
   });
 
+  test("can group a period's bills, since they share their title and subject", async () => {
+    const { server, board, community } = await createCommunityWithOwner();
+    await createPaperUnit(community, '5A');
+
+    await runBillJob(server);
+
+    const expectedLetter = { title: 'April bill', subject: 'Dues for April' };
+    expect((await board.call(endpoints.listLettersToMail)).letters).toMatchObject([
+      expectedLetter,
+      expectedLetter,
+    ]);
+  });
+
   test('holds only the newest bill', async () => {
     const { server, board } = await createPaperBill();
     await runBillingJobs(server, '2027-04-01');
@@ -168,6 +205,14 @@ describe('statements for paper owners', () => {
       expect.stringContaining('Unit 4B'),
       expect.stringContaining('Unit 6A'),
     ]);
+  });
+
+  test("have the address in an envelope's window", async () => {
+    const { board } = await createOwingOwners();
+
+    const { bytes } = await board.send(endpoints.downloadOwingStatements, { isPaperOnly: true });
+
+    expect(await readEnvelopeWindow(bytes)).toBe('Doris Vance 8 Elm Street Columbus, OH 43215');
   });
 
   test('are counted', async () => {

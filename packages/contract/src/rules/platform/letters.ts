@@ -22,8 +22,11 @@ export const DELIVERY_PREFERENCE_LABELS: Record<DeliveryPreference, string> = {
   paper: 'Paper too',
 };
 
-/** Why a letter goes on paper. All but `unopened` postpone its `deliveredOn` until it is mailed. */
-export const PAPER_REASONS = ['required', 'preferred', 'unreachable', 'unopened'] as const;
+/**
+ * Why a letter goes on paper. All but `unopened` postpone its `deliveredOn` until it is mailed.
+ * `held` also ends when the daily limit releases its e-mail.
+ */
+export const PAPER_REASONS = ['required', 'preferred', 'unreachable', 'held', 'unopened'] as const;
 export type PaperReason = (typeof PAPER_REASONS)[number];
 
 export const MAILING_METHODS = ['first_class', 'certified', 'hand_delivery'] as const;

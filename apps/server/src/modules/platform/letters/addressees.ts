@@ -28,7 +28,7 @@ import {
 import { findUnreachableOwnerships, listRecipients } from '../notifications';
 
 /** Why a letter needs paper from the day of its issue. */
-export type PaperNeed = Exclude<PaperReason, 'unopened'>;
+export type PaperNeed = Exclude<PaperReason, 'held' | 'unopened'>;
 
 /** Responses omit `email`. */
 export interface LetterRecipient {

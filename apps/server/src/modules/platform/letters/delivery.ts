@@ -11,9 +11,18 @@ import { sql } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
-import { defineQueue, scheduleByCommunity, type JobQueue } from '../../../jobs/job-queue';
+import { defineQueue, scheduleByCommunity } from '../../../jobs/job-queue';
 import { buildEmailAttachments, type AttachedFile } from '../attachments';
-import { enqueueNotification, type EmailRejection, type NotificationEmail } from '../notifications';
+import {
+  enqueueDeliveries,
+  getCombinedStatus,
+  listDeliveries,
+  listRecipients,
+  type EmailRejection,
+  type EmailRelease,
+  type IdentifiedNotification,
+  type NotificationEmail,
+} from '../notifications';
 import type { LetterRecipient } from './addressees';
 import type { AddressedLetter } from './drafts';
 import type { LetterRecord } from './queries';
@@ -52,6 +61,38 @@ function recordRejection(
 
 export const rejectionQueue = defineQueue('notice-rejections', recordRejection, scheduleByCommunity);
 
+async function recordRelease(
+  { database }: Context,
+  { notificationId, releasedOn }: EmailRelease,
+): Promise<void> {
+  await database
+    .updateTable('letters')
+    .set({ heldDayCount: sql`greatest(${releasedOn}::date - issued_on, 0)` })
+    .where('id', '=', notificationId)
+    .where('heldDayCount', 'is', null)
+    .execute();
+}
+
+export const letterReleaseQueue = defineQueue('letter-releases', recordRelease, scheduleByCommunity);
+
+/** While the daily e-mail limit keeps the letter from every owner, it is not delivered. */
+async function deliverLetter(
+  transaction: Transaction,
+  context: Context,
+  notification: IdentifiedNotification,
+): Promise<void> {
+  const { id, communityId } = notification;
+  await enqueueDeliveries(
+    transaction,
+    context,
+    notification,
+    await listRecipients(transaction, notification),
+  );
+  if (getCombinedStatus(await listDeliveries(transaction, communityId, [id])) === 'held') {
+    await transaction.updateTable('letters').set({ heldDayCount: null }).where('id', '=', id).execute();
+  }
+}
+
 export function buildLetterLink(
   { id, ownershipId }: Pick<LetterRecord, 'id' | 'ownershipId'>,
   label: string,
@@ -69,7 +110,7 @@ function listPassageTexts({ kind, sections }: AddressedLetter): string[] {
 /** The notification has the id of `letter`. */
 export async function notifyOfLetter(
   transaction: Transaction,
-  jobQueue: JobQueue,
+  context: Context,
   { communityId }: Actor,
   letter: AddressedLetter & { id: string; pdf: AttachedFile | null; enclosures: AttachedFile[] },
 ): Promise<void> {
@@ -78,7 +119,7 @@ export async function notifyOfLetter(
     return;
   }
   const enclosures = buildEmailAttachments(letter.enclosures, pdf?.sizeBytes ?? 0);
-  await enqueueNotification(transaction, jobQueue, {
+  await deliverLetter(transaction, context, {
     id,
     communityId,
     kind: LETTER_POLICIES[kind].notificationKind,
@@ -98,6 +139,7 @@ export async function notifyOfLetter(
         ...enclosures.attachments,
       ],
       rejectionQueueName: rejectionQueue.queueName,
+      releaseQueueName: letterReleaseQueue.queueName,
     },
   });
 }

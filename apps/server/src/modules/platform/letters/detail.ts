@@ -6,6 +6,7 @@ import {
   endpoints,
   formatLetterName,
   type LetterDetail,
+  type PaperReason,
   type PhotoSize,
 } from '@hoa/contract';
 import { pick } from 'es-toolkit';
@@ -69,6 +70,14 @@ async function getCorrespondence(
   return { responses, mailings, tenants, history, replacementId };
 }
 
+/** For a letter that needed no paper when it was addressed. */
+function getFallbackPaperReason({ needsMailing, deliveredOn }: LetterRecord): PaperReason | null {
+  if (!needsMailing) {
+    return null;
+  }
+  return deliveredOn === null ? 'held' : 'unopened';
+}
+
 export async function getLetter(
   database: Database,
   member: Member,
@@ -108,7 +117,7 @@ export async function getLetter(
       ...recipient,
       emailStatus: deliveries.find(({ destination }) => destination === recipient.email)?.status,
     })),
-    paperReason: content.paperNeed ?? (letter.needsMailing ? 'unopened' : null),
+    paperReason: content.paperNeed ?? getFallbackPaperReason(letter),
     isCertified: content.paperRule === 'certified',
   };
 }

@@ -23,7 +23,7 @@ export interface LetterDraft {
   matterId: string;
   /** Such as "Notice of violation". */
   title: string;
-  /** Such as "Trash bins". */
+  /** Such as "Trash bins". To mail groups letters by it, so it does not name the unit. */
   subject: string;
   /** The key dates and amounts, shown in a box under the title. */
   details: Detail[];
@@ -46,7 +46,7 @@ export interface LetterDraft {
    * The message to which the PDF is attached. Its `link` defaults to the letter's own.
    * Omit it for the paper copy of a message that was sent separately.
    */
-  email?: Omit<NotificationEmail, 'attachments' | 'rejectionQueueName'>;
+  email?: Omit<NotificationEmail, 'attachments' | 'rejectionQueueName' | 'releaseQueueName'>;
   /** Replaces the default push, and the letter's id as what the notification opens. */
   notification?: Pick<Notification, 'refId' | 'push'>;
 }

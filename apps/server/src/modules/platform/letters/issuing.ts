@@ -17,7 +17,7 @@ import { PDF_CONTENT_TYPE } from '../../../pdf';
 import { getCommunity, getNextNumber, lockOwnerships } from '../../people/communities';
 import { copyAttachments, type AttachedFile } from '../attachments';
 import { storeFile } from '../files';
-import { notifyOfLetter, rejectionQueue } from './delivery';
+import { letterReleaseQueue, notifyOfLetter, rejectionQueue } from './delivery';
 import { addressWordedLetter, type AddressedLetter, type LetterDraft } from './drafts';
 import { renderFormPdf, renderLetterPdf } from './letter-pdf';
 import { isCurrentLetter } from './queries';
@@ -31,6 +31,7 @@ interface IssuedLetter {
 }
 
 const KEY_FIELDS = ['kind', 'matterId', 'ownershipId'] as const;
+const PARTY_FIELDS = ['communityName', 'communityAddress', 'issuerName', 'unitLabel'] as const;
 
 /** Two board members who send the same letter get the same hash. */
 function hashContent(letter: AddressedLetter): string {
@@ -93,6 +94,7 @@ async function insertLetter(
       details: JSON.stringify(letter.details),
       sections: JSON.stringify(letter.sections),
       recipients: JSON.stringify(letter.recipients),
+      printedParties: identifiers.fileId === undefined ? JSON.stringify(pick(letter, PARTY_FIELDS)) : null,
       deadlineLabel: letter.deadline?.label,
       deadlineDate: letter.deadline?.date,
       openBy: mustBeOpened ? addCalendarDays(letter.issuedOn, UNOPENED_LETTER_DAYS) : null,
@@ -124,7 +126,6 @@ export async function issueLetter(
   letter: AddressedLetter,
   id: string = randomUUID(),
 ): Promise<IssuedLetter> {
-  const { jobQueue } = context;
   const currentLetter = await findCurrentLetter(transaction, letter);
   if (currentLetter?.contentHash === hashContent(letter)) {
     return { id: currentLetter.id, number: currentLetter.number, isNew: false };
@@ -152,7 +153,7 @@ export async function issueLetter(
   ];
   await insertLetter(transaction, actor, letter, { id, number, fileId: pdf?.fileId });
   await copyAttachments(transaction, actor, { column: 'letterId', id }, enclosures);
-  await notifyOfLetter(transaction, jobQueue, actor, { ...letter, id, pdf, enclosures });
+  await notifyOfLetter(transaction, context, actor, { ...letter, id, pdf, enclosures });
   return { id, number, isNew: true };
 }
 
@@ -206,7 +207,7 @@ async function issueQueuedLetter(context: Context, job: LetterJob): Promise<void
 
 const letterQueue = defineQueue('letters', issueQueuedLetter, ({ actor }) => scheduleByCommunity(actor));
 
-export const letterWorkers: Worker[] = [letterQueue, rejectionQueue];
+export const letterWorkers: Worker[] = [letterQueue, rejectionQueue, letterReleaseQueue];
 
 /** Like `issueLetter`, for many ownerships: a worker issues each of `drafts` after `transaction` commits. */
 export async function enqueueLetters(

@@ -178,7 +178,7 @@ export async function renderLetterPdf(
   });
 }
 
-/** Renders a letter that has no stored PDF, from the content that was frozen when it was issued. */
+/** Renders a letter that has no stored PDF, as it was issued. Only its pay link is new. */
 export async function renderIssuedLetter(
   context: Context,
   actor: Actor,
@@ -191,6 +191,7 @@ export async function renderIssuedLetter(
   const { ownershipId, deadline, number } = letter;
   const printedContent = {
     ...content,
+    ...content.printedParties,
     deadline: deadline ? { label: deadline.label, date: deadline.printedDate } : undefined,
     enclosureNames: attachments.map(({ name }) => name),
   };

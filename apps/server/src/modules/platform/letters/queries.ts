@@ -33,6 +33,8 @@ interface StoredContent extends Omit<LetterContent, 'deadline' | 'enclosureNames
   paperRule: PaperRule;
   isMailingCanceled: boolean;
   streetAddress: string | null;
+  /** The sender and unit as they were named at issue. Null when a stored PDF has them. */
+  printedParties: Partial<LetterContent> | null;
 }
 
 /** A condition on a `letters` row. It matches the partial index. */
@@ -156,7 +158,7 @@ export function getLetterContent(
     ])
     .select(['paperRule', 'paperNeed', 'isMailingCanceled', 'label as unitLabel', 'streetAddress'])
     .select(['communities.name as communityName', 'communities.mailingAddress as communityAddress'])
-    .select([issuerName.as('issuerName'), jsonArrayFrom(photos).as('photos')])
+    .select(['printedParties', issuerName.as('issuerName'), jsonArrayFrom(photos).as('photos')])
     .where('letters.id', '=', id)
     .$castTo<StoredContent>()
     .executeTakeFirstOrThrow();

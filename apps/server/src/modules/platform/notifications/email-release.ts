@@ -1,6 +1,7 @@
 import { formatDate, getCalendarDate, type Instant } from '@hoa/contract';
 import { difference, uniq } from 'es-toolkit';
 import type { SelectQueryBuilder } from 'kysely';
+import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -8,6 +9,7 @@ import type { DB } from '../../../db/schema';
 import { defineQueue, type JobQueue } from '../../../jobs/job-queue';
 import { enqueueEmailJobs, reportRejections, type EmailNotification } from './email-delivery';
 import { applyEmailLimit, getEmailAllowance, insertLimitExemption } from './email-limit';
+import type { EmailRelease } from './notification';
 import { listEmailRecipients, listRecipients, type EmailRecipient } from './recipients';
 
 interface HeldNotification {
@@ -70,6 +72,21 @@ function addDelayNote({ notification, heldAt, timeZone }: HeldNotification, now:
   return { ...notification, email: { ...email, paragraphs: [...email.paragraphs, note] } };
 }
 
+async function reportRelease(
+  transaction: Transaction,
+  { jobQueue, clock }: Context,
+  { notification, timeZone }: HeldNotification,
+): Promise<void> {
+  const { id: notificationId, communityId, email } = notification;
+  if (email.releaseQueueName === undefined) {
+    return;
+  }
+  const releasedOn = getCalendarDate(clock.getNow(), timeZone);
+  const release: EmailRelease = { notificationId, communityId, releasedOn };
+  const options = { group: { id: communityId }, db: fromKysely(transaction) };
+  await jobQueue.send(email.releaseQueueName, release, options);
+}
+
 /** Queues as many e-mails of `held` as the allowance permits, and returns the number that stay held. */
 async function releaseNotification(
   transaction: Transaction,
@@ -93,6 +110,9 @@ async function releaseNotification(
     .where('notificationId', '=', notification.id)
     .where(isAnyOf('destination', releasedAddresses))
     .execute();
+  if (releasedAddresses.length > 0) {
+    await reportRelease(transaction, context, held);
+  }
   const heldCount = heldAddresses.length;
   if (heldCount === 0) {
     await transaction.deleteFrom('heldNotifications').where('id', '=', notification.id).execute();

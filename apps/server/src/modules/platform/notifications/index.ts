@@ -11,6 +11,7 @@ export { cancelHeldEmails, findHeldEmailSummary } from './held-emails';
 export {
   type Audience,
   type EmailRejection,
+  type EmailRelease,
   type IdentifiedNotification,
   type Notification,
   type NotificationEmail,

@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@hoa/contract';
+import type { CalendarDate, NotificationKind } from '@hoa/contract';
 import type { EmailContent } from '../../../email/render-email';
 import type { JobPriority, JobScheduling } from '../../../jobs/job-queue';
 import type { LinkTarget } from '../links';
@@ -24,6 +24,8 @@ export interface NotificationEmail extends Omit<EmailContent, 'secondaryAction' 
   attachments?: { fileName: string; filePath: string }[];
   /** This queue gets an `EmailRejection` for each address that the mail server permanently refuses. */
   rejectionQueueName?: string;
+  /** This queue gets an `EmailRelease` whenever the daily limit releases the e-mail to more addresses. */
+  releaseQueueName?: string;
   /** For a message with a link that the board must not get, as a reply that quotes it would give them. */
   hasNoReplyTo?: true;
 }
@@ -34,6 +36,12 @@ export interface EmailRejection {
   communityId: string;
   refId: string;
   address: string;
+}
+
+export interface EmailRelease {
+  notificationId: string;
+  communityId: string;
+  releasedOn: CalendarDate;
 }
 
 export interface Notification {

@@ -36,7 +36,7 @@ const letterHeadEntries = {
 
 /** How and when a letter has reached its owners. */
 export const letterDeliveryEntries = {
-  /** The day from which the owner's time counts. Null while a letter that needed paper at issue is not mailed. */
+  /** The day from which the owner's time counts. Null while it waits to be mailed, or its e-mail is held. */
   deliveredOn: v.nullable(v.string()),
   /** When the mail service first accepted it. */
   emailedAt: v.nullable(v.string()),
