@@ -7,7 +7,7 @@ const APP_SOURCE = 'apps/mobile/src';
 /** A server module may import only modules in later layers, and only through their index.ts. */
 const SERVER_MODULE_LAYERS = [
   ['dashboards', 'closed-months', 'units', 'unit-removal', 'unit-transfers', 'exports', 'roster-import'],
-  ['members', 'email-changes', 'payment-moves'],
+  ['members', 'email-changes', 'payment-moves', 'resale-statements'],
   ['bank-imports'],
   ['bank-transactions'],
   ['accounting-setup'],
@@ -17,7 +17,7 @@ const SERVER_MODULE_LAYERS = [
   ['special-assessments'],
   ['dues', 'bills', 'pay-links', 'join-requests'],
   ['autopay', 'processor-transactions'],
-  ['payments', 'requests', 'violations', 'events', 'announcements'],
+  ['payments', 'requests', 'applications', 'violations', 'events', 'announcements'],
   ['billed-dues', 'scheduled-dues', 'shares'],
   ['ledger', 'documents', 'letters', 'unit-notes'],
   ['ledger-journal', 'financial-reports'],
@@ -27,7 +27,7 @@ const SERVER_MODULE_LAYERS = [
   ['notifications'],
   ['links'],
   ['communities'],
-  ['audit-log', 'attachments'],
+  ['audit-log', 'attachments', 'comments'],
   ['auth', 'files'],
 ];
 

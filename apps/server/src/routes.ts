@@ -27,6 +27,7 @@ import { paymentRoutes } from './modules/money/payments/routes';
 import { processorTransactionRoutes } from './modules/money/processor-transactions/routes';
 import { reconciliationRoutes } from './modules/money/reconciliations/routes';
 import { reminderRoutes } from './modules/money/reminders/routes';
+import { resaleStatementRoutes } from './modules/money/resale-statements/routes';
 import { shareRoutes } from './modules/money/shares/routes';
 import { specialAssessmentRoutes } from './modules/money/special-assessments/routes';
 import { statementRoutes } from './modules/money/statements/routes';
@@ -48,6 +49,7 @@ import { exportRoutes } from './modules/platform/exports/routes';
 import { letterRoutes } from './modules/platform/letters/routes';
 import { linkRoutes } from './modules/platform/links/routes';
 import { notificationRoutes } from './modules/platform/notifications/routes';
+import { applicationRoutes } from './modules/property/applications/routes';
 import { requestRoutes } from './modules/property/requests/routes';
 import { violationRoutes } from './modules/property/violations/routes';
 import { appLinkPage } from './pages/app-link-page';
@@ -61,6 +63,7 @@ export const routes: Route[] = [
   registerPageAssets,
   ...accountingSetupRoutes,
   ...announcementRoutes,
+  ...applicationRoutes,
   ...attachmentRoutes,
   ...auditLogRoutes,
   ...authRoutes,
@@ -99,6 +102,7 @@ export const routes: Route[] = [
   ...reconciliationRoutes,
   ...reminderRoutes,
   ...requestRoutes,
+  ...resaleStatementRoutes,
   ...rosterImportRoutes,
   ...shareRoutes,
   ...specialAssessmentRoutes,

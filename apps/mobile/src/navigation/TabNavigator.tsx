@@ -16,11 +16,11 @@ import { EventsTabScreen } from '../features/governance/events/EventsTabScreen';
 import { MyDuesScreen } from '../features/money/ledger/MyDuesScreen';
 import { MoreScreen } from '../features/platform/more/MoreScreen';
 import { useRecordLinks } from '../features/platform/notifications/use-record-links';
-import { RequestsScreen } from '../features/property/requests/RequestsScreen';
 import { ViolationsScreen } from '../features/property/violations/ViolationsScreen';
 import { useMembership } from '../session/contexts';
 import { Icon, sizes, spacing, Text, useColors, type IconGlyph } from '../ui';
 import { MoneyTab } from './MoneyTab';
+import { RequestsTab } from './RequestsTab';
 import type { TabRoutes } from './stack';
 
 const TAB_BAR_HEIGHT = 58;
@@ -85,11 +85,7 @@ export function TabNavigator(): ReactNode {
           )}
         </>
       )}
-      <Tabs.Screen
-        name="RequestsTab"
-        component={RequestsScreen}
-        options={getTabOptions('Requests', Wrench)}
-      />
+      <Tabs.Screen name="RequestsTab" component={RequestsTab} options={getTabOptions('Requests', Wrench)} />
       {canManage ? (
         <Tabs.Screen
           name="ViolationsTab"

@@ -12,7 +12,7 @@ const commonEntries = {
   /** Sent as the new record's `id` or the minutes' `draftId`, so that a repeated send creates nothing. */
   id: v.string(),
   communityId: v.string(),
-  /** The request, violation, document or meeting that the item creates or belongs to. */
+  /** The request, application, violation, document or meeting that the item creates or belongs to. */
   recordId: v.string(),
   recordTitle: v.string(),
   queuedAt: v.string(),
@@ -31,7 +31,13 @@ export const outboxItemSchema = v.variant('type', [
     location: v.string(),
     description: v.string(),
   }),
-  v.object({ ...commonEntries, type: v.literal('comment'), text: v.string() }),
+  v.object({
+    ...commonEntries,
+    type: v.literal('comment'),
+    /** A comment from format version 1 lacks it. */
+    recordType: v.optional(v.picklist(['request', 'application']), 'request'),
+    text: v.string(),
+  }),
   v.object({
     ...commonEntries,
     type: v.literal('attachment'),
@@ -54,6 +60,7 @@ export const outboxItemSchema = v.variant('type', [
 
 export type OutboxItem = v.InferOutput<typeof outboxItemSchema>;
 export type RequestItem = Extract<OutboxItem, { type: 'request' }>;
+export type CommentItem = Extract<OutboxItem, { type: 'comment' }>;
 export type AttachmentItem = Extract<OutboxItem, { type: 'attachment' }>;
 export type MinutesDraft = Extract<OutboxItem, { type: 'minutes' }>;
 

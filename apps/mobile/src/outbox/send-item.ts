@@ -1,4 +1,4 @@
-import { buildHttpRequest, endpoints, type StoredPhoto } from '@hoa/contract';
+import { buildHttpRequest, endpoints, type StoredPhoto, type ThreadComment } from '@hoa/contract';
 import * as v from 'valibot';
 import { cache } from '../api/cache';
 import { invalidateQueries } from '../api/invalidation';
@@ -7,7 +7,14 @@ import type { Services } from '../interfaces/services';
 import { navigationRef } from '../navigation/stack';
 import type { UserSession } from '../session/user-session';
 import { useSetToast } from '../ui';
-import { isUploadTo, mergeById, type AttachmentItem, type OutboxItem, type RequestItem } from './items';
+import {
+  isUploadTo,
+  mergeById,
+  type AttachmentItem,
+  type CommentItem,
+  type OutboxItem,
+  type RequestItem,
+} from './items';
 import { ORPHANED_DRAFT_CODES } from './minutes-drafts';
 import type { OutboxStore } from './outbox-store';
 import { updateCachedRecord, type Dispatch } from './record-cache';
@@ -26,6 +33,19 @@ export interface SendContext {
 const REVIEW_MINUTES_ACTION = {
   label: 'Review',
   onPress: () => navigationRef.navigate('Meetings', undefined, { pop: true }),
+};
+
+const COMMENT_TARGETS = {
+  request: {
+    idName: 'requestId',
+    endpoint: endpoints.createRequestComment,
+    recordEndpoint: endpoints.getRequest,
+  },
+  application: {
+    idName: 'applicationId',
+    endpoint: endpoints.createApplicationComment,
+    recordEndpoint: endpoints.getApplication,
+  },
 };
 
 async function sendNewRequest(
@@ -47,18 +67,15 @@ async function sendNewRequest(
   showSuccess('Your request was sent.');
 }
 
-async function sendComment(
-  { session, dispatch }: SendContext,
-  item: OutboxItem & { text: string },
-): Promise<void> {
-  const key = { communityId: item.communityId, requestId: item.recordId };
-  const endpoint = endpoints.createRequestComment;
+async function sendComment({ session, dispatch }: SendContext, item: CommentItem): Promise<void> {
+  const { idName, endpoint, recordEndpoint } = COMMENT_TARGETS[item.recordType];
+  const key = { communityId: item.communityId, [idName]: item.recordId };
   const body = await session.sendRequest(
     buildHttpRequest(endpoint, { ...key, id: item.id, text: item.text }),
   );
   const comment = v.parse(endpoint.response, body);
-  await updateCachedRecord(dispatch, endpoints.getRequest, key, (request) => {
-    request.comments = mergeById(request.comments, [comment]);
+  await updateCachedRecord<{ comments: ThreadComment[] }>(dispatch, recordEndpoint, key, (record) => {
+    record.comments = mergeById(record.comments, [comment]);
   });
 }
 

@@ -21,7 +21,7 @@ function buildRequestItem(id) {
 }
 
 function buildCommentItem(id, recordId) {
-  return { ...COMMON_FIELDS, type: 'comment', id, recordId, text: 'Any news?' };
+  return { ...COMMON_FIELDS, type: 'comment', id, recordType: 'request', recordId, text: 'Any news?' };
 }
 
 function createOutbox(items) {

@@ -32,7 +32,7 @@ test.each([
     'rejected comment',
     'outbox',
     { ...OF_REQUEST, type: 'comment', text: 'News?', rejectionMessage: 'Closed.' },
-    { recordId: 'request-1', text: 'News?', rejection: { message: 'Closed.' } },
+    { recordType: 'request', recordId: 'request-1', text: 'News?', rejection: { message: 'Closed.' } },
   ],
   [
     'request photo',

@@ -19,6 +19,16 @@ export function toJsonb<Value>(value: Value): RawBuilder<Value> {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
 
+/** Inside JSON, PostgreSQL writes a timestamp with an offset and the driver's parser does not run. */
+export function selectJsonInstant(column: string): RawBuilder<Instant> {
+  return sql`to_char(${sql.ref(column)}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** Whether `userId` created the enclosing query's row. */
+export function selectIsCreatedBy(userId: string): RawBuilder<boolean> {
+  return sql`created_by is not distinct from ${userId}`;
+}
+
 /** The date at `now` in the time zone of the joined `communities` row. */
 export function selectCommunityDate(now: Instant): RawBuilder<CalendarDate> {
   return sql`(${now}::timestamptz at time zone communities.time_zone)::date`;

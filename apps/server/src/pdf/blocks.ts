@@ -1,6 +1,7 @@
 import { createSpace, keepWithNext, layOutCells, type Box } from './boxes';
 import { layOutCharts } from './charts';
 import { layOutAddress, layOutDetails, layOutHighlight } from './details';
+import { layOutBlanks, layOutCheckbox } from './form-fields';
 import type { Block, ListItem } from './letter';
 import { layOutPhotos } from './photos';
 import { layOutQrCode } from './qr-code';
@@ -61,6 +62,10 @@ export function layOutBlock(document: Document, block: Block): Box[] {
       return [layOutHighlight(document, block.details), createSpace(SPACING.medium)];
     case 'charts':
       return [layOutCharts(document, block.charts), createSpace(SPACING.medium)];
+    case 'checkboxes':
+      return [...block.items.flatMap((item) => layOutCheckbox(document, item)), createSpace(SPACING.medium)];
+    case 'blanks':
+      return layOutBlanks(document, block.labels);
     case 'pageBreak':
       return [{ height: 0, startsPage: true }];
     case 'qrCode':

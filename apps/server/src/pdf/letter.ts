@@ -73,6 +73,9 @@ export type Block =
   | { type: 'highlight'; details: Detail[] }
   /** Charts of equal width, side by side. */
   | { type: 'charts'; charts: Chart[] }
+  | { type: 'checkboxes'; items: ListItem[] }
+  /** Lines to write on, side by side, each above its label. */
+  | { type: 'blanks'; labels: string[] }
   | { type: 'pageBreak' }
   | QrCodeBlock
   | TableBlock

@@ -17,7 +17,10 @@ function listBlockTexts(block: Block): string[] {
     case 'quote':
       return [block.text];
     case 'list':
+    case 'checkboxes':
       return block.items.flatMap(({ text, note }) => [text, note]);
+    case 'blanks':
+      return block.labels;
     case 'address':
       return [...block.lines, ...listDetailTexts(block.details)];
     case 'details':

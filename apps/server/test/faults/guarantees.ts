@@ -16,7 +16,7 @@ async function expectRecordsOnce(cluster, expected) {
   const query = sql`
     select kind || ': ' || memo as text from ledger_entries where memo like 'Operation %'
     union all select 'request: ' || title from requests
-    union all select 'comment: ' || text from request_comments
+    union all select 'comment: ' || text from comments
     union all select 'photo: ' || request_id from attachments where request_id is not null
     union all select 'document: ' || title from documents
     union all select 'announcement: ' || title from announcements

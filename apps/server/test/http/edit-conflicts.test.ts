@@ -13,6 +13,7 @@ const COMPETING_EDITS = {
   updateAccountingSetup: ['reserveTransferCents', 1100, 1200],
   updateAgendaItem: ['note', 'First', 'Second'],
   updateAnnouncement: ['title', 'First', 'Second'],
+  updateApplication: ['description', 'First', 'Second'],
   updateBankAccount: ['name', 'First', 'Second'],
   updateBankTransfer: ['amountCents', 1100, 1200],
   updateBillingSettings: ['lateFeeCents', 1100, 1200],

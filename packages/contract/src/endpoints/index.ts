@@ -28,6 +28,7 @@ import { onlinePaymentEndpoints } from './money/payments/online-payments';
 import { processorTransactionEndpoints } from './money/processor-transactions';
 import { reconciliationEndpoints } from './money/reconciliations';
 import { reminderEndpoints } from './money/reminders';
+import { resaleStatementEndpoints } from './money/resale-statements';
 import { shareEndpoints } from './money/shares';
 import { specialAssessmentEndpoints } from './money/special-assessments';
 import { statementEndpoints } from './money/statements';
@@ -51,6 +52,7 @@ import { letterEndpoints } from './platform/letters/letters';
 import { mailingEndpoints } from './platform/letters/mailings';
 import { letterSettingsEndpoints } from './platform/letters/settings';
 import { notificationEndpoints } from './platform/notifications';
+import { applicationEndpoints } from './property/applications';
 import { requestEndpoints } from './property/requests';
 import { noticeEndpoints } from './property/violations/notices';
 import { violationEndpoints } from './property/violations/violations';
@@ -59,6 +61,7 @@ import { violationEndpoints } from './property/violations/violations';
 export const endpoints = {
   ...accountingSetupEndpoints,
   ...announcementEndpoints,
+  ...applicationEndpoints,
   ...attachmentEndpoints,
   ...auditLogEndpoints,
   ...authEndpoints,
@@ -102,6 +105,7 @@ export const endpoints = {
   ...reconciliationEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,
+  ...resaleStatementEndpoints,
   ...rosterImportEndpoints,
   ...shareEndpoints,
   ...specialAssessmentEndpoints,

@@ -13,8 +13,8 @@ export interface Refusal {
 interface Transition<State, Stage extends string, Action extends string> {
   action: Action;
   from: readonly Stage[];
-  /** Absent for an action that keeps the stage. */
-  to?: Stage;
+  /** Absent for an action that keeps the stage, and a list for one whose result decides. */
+  to?: Stage | readonly Stage[];
   /** A further condition, such as a period that must have passed. Returns null when it is met. */
   getRefusal?: (state: State) => Refusal | null;
 }
@@ -25,6 +25,8 @@ export interface Process<State, Stage extends string, Action extends string> {
   transitions: readonly Transition<State, Stage, Action>[];
   /** Explains why an action that has no transition from a stage is refused there. */
   stageMessages: Record<Stage, string>;
+  /** The error code of that refusal, where it is not `invalid_transition`. */
+  stageCodes?: Partial<Record<Stage, string>>;
 }
 
 /** Lists the actions that a screen offers. `getActionRefusal` says which of them are not allowed yet. */
@@ -38,14 +40,14 @@ export function listOfferedActions<State, Stage extends string, Action extends s
 
 /** Returns why `action` is not allowed in `state`, or null when it is. The server and the app both call it. */
 export function getActionRefusal<State, Stage extends string, Action extends string>(
-  { getStage, transitions, stageMessages }: Process<State, Stage, Action>,
+  { getStage, transitions, stageMessages, stageCodes }: Process<State, Stage, Action>,
   state: NoInfer<State>,
   action: NoInfer<Action>,
 ): Refusal | null {
   const stage = getStage(state);
   const transition = transitions.find((row) => row.action === action && row.from.includes(stage));
   if (transition === undefined) {
-    return { code: 'invalid_transition', message: stageMessages[stage] };
+    return { code: stageCodes?.[stage] ?? 'invalid_transition', message: stageMessages[stage] };
   }
   return transition.getRefusal?.(state) ?? null;
 }
@@ -63,6 +65,11 @@ export const nextStepSchema = v.object({
   status: v.picklist(['waiting', 'due', 'late']),
 });
 export type NextStep = v.InferOutput<typeof nextStepSchema>;
+
+/** Returns the title of `step` without its period, for a row or a report. */
+export function getStepLabel(step: Pick<NextStep, 'title'>): string {
+  return step.title.replace(/\.$/, '');
+}
 
 /** The status of a step that can be taken now and must be taken by `dueDate`. */
 export function getDeadlineStatus(dueDate: CalendarDate, today: CalendarDate): NextStep['status'] {

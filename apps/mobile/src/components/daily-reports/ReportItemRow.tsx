@@ -9,6 +9,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -19,6 +20,7 @@ const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> =
   cure_passed: { icon: Flag, tone: 'danger' },
   overdue_account: { icon: Wallet, tone: 'warning' },
   old_request: { icon: Wrench, tone: 'info' },
+  application: { icon: PencilRuler, tone: 'warning' },
   notice_to_mail: { icon: Mail, tone: 'warning' },
   letters_to_mail: { icon: Mailbox, tone: 'warning' },
   undeposited_payments: { icon: Banknote, tone: 'primary' },
@@ -46,6 +48,8 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
       case 'old_request':
       case 'new_request':
         return navigation.navigate('Request', { requestId: refId });
+      case 'application':
+        return navigation.navigate('Application', { applicationId: refId });
       case 'notice_to_mail':
         return navigation.navigate('Letter', { letterId: refId });
       case 'letters_to_mail':

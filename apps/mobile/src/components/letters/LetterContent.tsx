@@ -109,7 +109,7 @@ function SectionTable({ table: { columns, rows, totalRow } }: { table: LetterTab
   );
 }
 
-function TextSection({
+export function TextSection({
   section: { heading, text, quote = '', table },
 }: {
   section: LetterSection;

@@ -33,7 +33,7 @@ interface SendProps {
   onSend: (previewHash: string | undefined) => Promise<void>;
 }
 
-function isAddressMissing({ batch, paperReason, mailingAddress }: LetterPreview): boolean {
+export function isAddressMissing({ batch, paperReason, mailingAddress }: LetterPreview): boolean {
   return batch === null && paperReason !== null && mailingAddress === null;
 }
 
@@ -88,7 +88,13 @@ export function BatchDelivery({ batch }: { batch: NonNullable<LetterPreview['bat
   );
 }
 
-function PreviewContent({ preview, onEdit }: { preview: LetterPreview; onEdit: () => void }): ReactNode {
+export function PreviewContent({
+  preview,
+  onEdit,
+}: {
+  preview: LetterPreview;
+  onEdit: () => void;
+}): ReactNode {
   const { kind, batch, pdfUrl, enclosureNames } = preview;
   const noun = getLetterNoun(kind);
   const unitName = formatUnitName(preview.unitLabel);

@@ -1,5 +1,6 @@
 import { accountingScreens, type AccountingRoutes } from './accounting';
 import { announcementScreens, type AnnouncementRoutes } from './announcements';
+import { applicationScreens, type ApplicationRoutes } from './applications';
 import { activityScreens, type ActivityRoutes } from './audit-log';
 import { bankFileScreens, type BankFileRoutes } from './bank-files';
 import { bankRecordScreens, type BankRecordRoutes } from './bank-records';
@@ -19,6 +20,7 @@ import { notificationScreens, type NotificationRoutes } from './notifications';
 import { paymentScreens, type PaymentRoutes } from './payments';
 import { reminderScreens, type ReminderRoutes } from './reminders';
 import { requestScreens, type RequestRoutes } from './requests';
+import { resaleStatementScreens, type ResaleStatementRoutes } from './resale-statements';
 import { rosterImportScreens, type RosterImportRoutes } from './roster-import';
 import { specialAssessmentScreens, type SpecialAssessmentRoutes } from './special-assessments';
 import { reportScreens, type ReportRoutes } from './statements';
@@ -29,6 +31,7 @@ import { violationScreens, type ViolationRoutes } from './violations';
 export type MembershipRoutes = AccountingRoutes &
   ActivityRoutes &
   AnnouncementRoutes &
+  ApplicationRoutes &
   BankFileRoutes &
   BankRecordRoutes &
   BillingRoutes &
@@ -48,6 +51,7 @@ export type MembershipRoutes = AccountingRoutes &
   ReminderRoutes &
   ReportRoutes &
   RequestRoutes &
+  ResaleStatementRoutes &
   RosterImportRoutes &
   SpecialAssessmentRoutes &
   UnitTransferRoutes &
@@ -60,6 +64,7 @@ export const membershipScreens = (
     {accountingScreens}
     {activityScreens}
     {announcementScreens}
+    {applicationScreens}
     {bankFileScreens}
     {bankRecordScreens}
     {billingScreens}
@@ -79,6 +84,7 @@ export const membershipScreens = (
     {reminderScreens}
     {reportScreens}
     {requestScreens}
+    {resaleStatementScreens}
     {rosterImportScreens}
     {specialAssessmentScreens}
     {unitTransferScreens}

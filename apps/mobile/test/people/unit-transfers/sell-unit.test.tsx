@@ -37,6 +37,7 @@ function buildSalePreview({ paymentIds = [] }) {
     tenants: [],
     requests: [],
     violations: [],
+    applicationTitles: [],
     movedDuesCents: 20000,
     voidedLateFeeCents: 0,
     addedLateFeeCents: 0,

@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { pick } from 'es-toolkit';
 import { accountingExpectations } from './accounting';
 import { accountExpectations } from './accounts';
+import { applicationExpectations } from './applications';
 import { bankFileExpectations } from './bank-files';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
@@ -15,6 +16,7 @@ import { violationExpectations } from './violations';
 const expectations = {
   ...accountingExpectations,
   ...accountExpectations,
+  ...applicationExpectations,
   ...bankFileExpectations,
   ...boardExpectations,
   ...budgetExpectations,

@@ -1,6 +1,7 @@
 import { addSecondsToInstant, endpoints } from '@hoa/contract';
 import { secondsInDay } from 'date-fns/constants';
 import { createCharge, recordCheck } from '../../../dev/factories';
+import { createApplication } from '../../../dev/application-factories';
 import { createLetter } from '../../../dev/letter-factories';
 import { submitAutopaySetup, submitPayment } from '../../../dev/payment-factories';
 import { createNotice, createViolation } from '../../../dev/violation-factories';
@@ -39,6 +40,15 @@ async function createRequestRecords(unit, owner) {
   return { requestId, requestPhotoId: photo.id };
 }
 
+/** The board enters it, so that both the board and the owner can edit it. */
+async function createApplicationRecords(unit, owner) {
+  const { board } = unit.community;
+  const attachment = await board.call(endpoints.createAttachment, { file: createPdfFile() });
+  const title = `Application of ${owner.user.name}`;
+  const application = await createApplication(board, unit, { title, attachmentIds: [attachment.id] });
+  return { applicationId: application.id, applicationAttachmentId: attachment.id };
+}
+
 /** Advances the clock past the cure date, so that the violation can be escalated. */
 async function createViolationRecords(unit, owner) {
   const { board, server } = unit.community;
@@ -75,6 +85,7 @@ export async function createOwnershipRecords(unit, owner) {
     residentId: residents.find(({ membershipId }) => membershipId === owner.membershipId).id,
     ...(await createMoneyRecords(unit, owner)),
     ...(await createRequestRecords(unit, owner)),
+    ...(await createApplicationRecords(unit, owner)),
     ...(await createViolationRecords(unit, owner)),
     ...(await createLetterRecords({ ...unit, ownershipId })),
   };
@@ -100,10 +111,13 @@ export async function createBoardRecords(unit, title) {
     file: createPdfFile(),
   });
   const note = await board.call(endpoints.createUnitNote, { unitId: unit.id, text: title });
+  const closingDate = getToday(unit.community.server);
+  const statement = await board.call(endpoints.createResaleStatement, { unitId: unit.id, closingDate });
   const report = await board.call(endpoints.rebuildDailyReport);
   return {
     ...(await createMeetingRecords(unit.community, title)),
     noteId: note.id,
+    resaleStatementId: statement.id,
     reportId: report.id,
     violationId: violation.id,
     violationPhotoId: violation.photos[0].id,

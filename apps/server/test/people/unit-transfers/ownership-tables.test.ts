@@ -11,6 +11,7 @@ import { createTestServer } from '../../support';
  */
 const TABLE_RULES = {
   agendaItems: { sale: 'Stay', undo: 'refuse' },
+  applications: { sale: 'Stay; the open ones are closed, and the buyer sees the approvals', undo: 'return' },
   autopayEnrollments: { sale: 'End', undo: 'refuse' },
   bills: { sale: 'Stay; the job sends the buyer one for the same amount', undo: 'cascade' },
   dailyReportItems: { sale: 'Stay', undo: 'cascade' },
@@ -24,6 +25,7 @@ const TABLE_RULES = {
   receipts: { sale: 'Stay; the buyer gets their own for a payment that moves', undo: 'cascade' },
   receivableTotals: { sale: 'Follow the journal', undo: 'return' },
   requests: { sale: 'Stay; the selected ones are closed and opened anew', undo: 'return' },
+  resaleStatements: { sale: 'Stay', undo: 'refuse' },
   residents: { sale: 'Owners lose their link; the selected tenants go to the buyer', undo: 'delete' },
   unitTransfers: { sale: 'One is added', undo: 'delete' },
   unreachedOwnerships: { sale: 'Stay', undo: 'cascade' },

@@ -9,6 +9,7 @@ import {
 import { autopayDebitSchema } from '../money/payments/activity';
 import { letterSummarySchema } from '../platform/letters/letters';
 import { heldEmailSummarySchema } from '../platform/notifications';
+import { applicationSummarySchema } from '../property/applications';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
 import { violationSummarySchema } from '../property/violations/violations';
@@ -36,6 +37,7 @@ export type OwnBalance = v.InferOutput<typeof ownBalanceSchema>;
 
 /** What both dashboards show of the caller's own units. */
 const ownUnitEntries = {
+  openApplications: v.optional(v.array(applicationSummarySchema), []),
   balances: v.array(ownBalanceSchema),
   unreadLetters: v.array(letterSummarySchema),
   /** The violation notices among `unreadLetters`. */

@@ -17,6 +17,10 @@ import { DEFAULT_GRACE_PERIOD_DAYS, MAX_DUE_DAY, MAX_GRACE_PERIOD_DAYS } from '.
 import { ASSOCIATION_TYPES, STATE_CODES } from '../../rules/people/jurisdictions';
 import { ROLES } from '../../rules/people/permissions';
 import { STATE_LIMIT_KINDS } from '../../rules/people/state-limits';
+import {
+  APPLICATION_REVIEW_DAY_RANGE,
+  DEFAULT_APPLICATION_REVIEW_DAYS,
+} from '../../rules/property/applications';
 import { userSchema } from './auth';
 import { residentTypeField } from './units';
 
@@ -35,6 +39,15 @@ export const gracePeriodDaysField = v.pipe(
   v.integer(GRACE_PERIOD_MESSAGE),
   v.minValue(0, GRACE_PERIOD_MESSAGE),
   v.maxValue(MAX_GRACE_PERIOD_DAYS, GRACE_PERIOD_MESSAGE),
+);
+
+const REVIEW_DAYS_MESSAGE = `Enter ${APPLICATION_REVIEW_DAY_RANGE.min} to ${APPLICATION_REVIEW_DAY_RANGE.max} days.`;
+
+const applicationReviewDaysField = v.pipe(
+  v.number(REVIEW_DAYS_MESSAGE),
+  v.integer(REVIEW_DAYS_MESSAGE),
+  v.minValue(APPLICATION_REVIEW_DAY_RANGE.min, REVIEW_DAYS_MESSAGE),
+  v.maxValue(APPLICATION_REVIEW_DAY_RANGE.max, REVIEW_DAYS_MESSAGE),
 );
 
 const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
@@ -92,6 +105,8 @@ const communitySchema = v.object({
   /** The Reply-To of the community's e-mails. While it is null, replies go to a board member. */
   contactEmail: v.nullable(v.string()),
   checkInstructions: v.string(),
+  /** The days that the board has to decide a new application. */
+  applicationReviewDays: v.optional(v.number(), DEFAULT_APPLICATION_REVIEW_DAYS),
   dueDay: v.number(),
   billingPeriodMonths: v.number(),
   nextDueDate: v.string(),
@@ -153,6 +168,7 @@ export const communityEndpoints = defineEndpoints({
         mailingAddress: createTextField(LIMITS.addressLength),
         contactEmail: createNullableField(emailField),
         timeZone: timeZoneField,
+        applicationReviewDays: applicationReviewDaysField,
         checkInstructions: createTextField(LIMITS.descriptionLength),
         ...jurisdictionEntries,
         fiscalYearStartMonth: monthNumberField,

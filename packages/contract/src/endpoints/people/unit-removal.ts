@@ -11,7 +11,7 @@ const removalObstacleSchema = v.variant('type', [
     /** Negative for a credit. */
     amountCents: v.number(),
   }),
-  v.object({ type: v.picklist(['request', 'violation']), id: v.string(), title: v.string() }),
+  v.object({ type: v.picklist(['request', 'application', 'violation']), id: v.string(), title: v.string() }),
 ]);
 export type RemovalObstacle = v.InferOutput<typeof removalObstacleSchema>;
 

@@ -66,6 +66,8 @@ const salePreviewSchema = v.object({
   /** Unfinished, with the title that the buyer would see. */
   requests: v.array(saleItemSchema),
   violations: v.array(saleItemSchema),
+  /** The seller's open applications, which the sale closes. */
+  applicationTitles: v.array(v.string()),
   ...saleTotalsSchema.entries,
   /** The late fees that the seller's dues earn without the payments that move. */
   addedLateFeeCents: v.number(),
@@ -83,7 +85,7 @@ const saleUndoPreviewSchema = v.object({
   /** The people who get the unit back in the app. */
   restoredMemberNames: v.array(v.string()),
   wasAutopayEnrolled: v.boolean(),
-  /** The requests and violations that were added after the sale, and become the seller's. */
+  /** The requests, applications and violations that were added after the sale, and become the seller's. */
   addedRecordTitles: v.array(v.string()),
   previewHash: v.string(),
 });

@@ -17,6 +17,7 @@ import {
   REQUEST_STATUSES,
 } from '../../rules/property/requests';
 import { photoDownloadSchema, photoSchema } from '../platform/attachments';
+import { authorshipEntries, commentRequestSchema, commentSchema } from '../platform/comments';
 
 export const requestSummarySchema = v.object({
   id: v.string(),
@@ -48,17 +49,6 @@ const requestPageSchema = v.object({
 });
 export type RequestPage = v.InferOutput<typeof requestPageSchema>;
 
-const authorshipEntries = { authorName: v.string(), isMine: v.boolean(), createdAt: v.string() };
-
-const requestCommentSchema = v.object({
-  ...authorshipEntries,
-  id: v.string(),
-  text: v.string(),
-  /** The author's role when they wrote it. */
-  isFromBoard: v.boolean(),
-});
-export type RequestComment = v.InferOutput<typeof requestCommentSchema>;
-
 const requestStatusChangeSchema = v.object({
   ...authorshipEntries,
   /** Null for the automatic closing. */
@@ -85,7 +75,7 @@ const requestDetailSchema = v.object({
   closesAt: v.nullable(v.string()),
   /** Oldest first, like `comments`. */
   timeline: v.array(requestStatusChangeSchema),
-  comments: v.array(requestCommentSchema),
+  comments: v.array(commentSchema),
   revision: v.number(),
 });
 export type RequestDetail = v.InferOutput<typeof requestDetailSchema>;
@@ -156,11 +146,8 @@ export const requestEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/requests/:requestId/comments',
     access: 'member',
-    request: v.object({
-      id: v.optional(idField),
-      text: createRequiredTextField(LIMITS.descriptionLength, 'Write a comment.'),
-    }),
-    response: requestCommentSchema,
+    request: commentRequestSchema,
+    response: commentSchema,
   },
   uploadRequestPhoto: {
     method: 'POST',

@@ -20,6 +20,7 @@ export const MEETING_TYPE_LABELS: Record<MeetingType, string> = {
 export const AGENDA_ITEM_KINDS = [
   'treasurer_report',
   'request',
+  'application',
   'event',
   'violation',
   'overdue_account',

@@ -119,3 +119,8 @@ export function formatPaymentMethod(
   }
   return paymentMethod === 'check' ? `Check ${paymentDetail}` : paymentDetail;
 }
+
+/** Whether a sale moves a charge that falls due after closing to the buyer, unless the board chooses otherwise. */
+export function isMovedToBuyerByDefault(charge: { type: ChargeType; outstandingCents: number }): boolean {
+  return charge.type === 'dues' || (charge.type === 'special_assessment' && charge.outstandingCents > 0);
+}

@@ -9,6 +9,9 @@ export const LETTER_KINDS = [
   'reminder', // ownership, or dues charge before its late fee
   'announcement', // announcement
   'reply', // the board's reply
+  'application_decision', // architectural application
+  'application_update', // architectural application, or a comment on it
+  'resale_statement', // ownership
 ] as const;
 export type LetterKind = (typeof LETTER_KINDS)[number];
 
@@ -114,4 +117,17 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     passages: [],
   },
   reply: { ...ROUTINE_DEFAULTS, label: 'Reply', notificationKind: 'notice', passages: [] },
+  resale_statement: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Copy of a resale statement',
+    notificationKind: 'notice',
+    isShownOnHome: true,
+  },
+  application_decision: { ...FORMAL_DEFAULTS, label: 'Application decision' },
+  application_update: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Application update',
+    notificationKind: 'application_update',
+    passages: [],
+  },
 };

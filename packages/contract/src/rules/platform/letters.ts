@@ -99,6 +99,11 @@ export function formatLetterName({ kind, number }: { kind: LetterKind; number: n
   return `${getLetterNoun(kind)} ${number}`;
 }
 
+/** Completes "write to". `mailingAddress` is empty when the community has none. */
+export function describeBoardAddress(mailingAddress: string): string {
+  return mailingAddress === '' ? 'the board' : `the board at ${mailingAddress.replace(/\s*\n\s*/g, ', ')}`;
+}
+
 /** Returns why a letter and its deadline no longer apply, or null while they do. */
 export function describeLetterOutcome(letter: {
   isReplaced: boolean;

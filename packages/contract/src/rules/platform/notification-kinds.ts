@@ -8,6 +8,8 @@ export const NOTIFICATION_KINDS = [
   'request', // request whose status changed
   'new_request', // request
   'comment', // request
+  'application', // architectural application
+  'application_update', // architectural application
   'daily_report', // daily report
   'month_closed', // closed month
   'month_reopened', // closed month
@@ -89,6 +91,8 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   request: { push: 'opt_out', email: 'never' },
   new_request: { push: 'opt_out', email: 'never', isBoardOnly: true },
   comment: { push: 'opt_out', email: 'never' },
+  application: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
+  application_update: { push: 'opt_out', email: 'always', isOwnerOnly: true },
   daily_report: { push: 'opt_out', email: 'opt_in', isBoardOnly: true },
   month_closed: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   month_reopened: { push: 'always', email: 'always', isBoardOnly: true },
@@ -118,6 +122,8 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   request: 'Request updates',
   new_request: 'New requests',
   comment: 'Comments on requests',
+  application: "Owners' applications",
+  application_update: 'Application updates',
   daily_report: 'Daily reports',
   month_closed: "Treasurer's reports",
   month_reopened: 'Reopened months',

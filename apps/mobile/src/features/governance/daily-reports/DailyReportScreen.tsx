@@ -30,6 +30,7 @@ import { RebuildButton } from './RebuildButton';
 
 const SECTION_TITLES: Record<DailyReportItemKind, string> = {
   cure_passed: 'Fix-by date passed',
+  application: 'Applications to decide',
   overdue_account: 'Overdue accounts',
   old_request: 'Requests open over a week',
   notice_to_mail: 'Notices to mail',

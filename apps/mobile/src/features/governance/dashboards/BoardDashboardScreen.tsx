@@ -26,12 +26,13 @@ import {
   SkeletonRows,
   TabHeader,
 } from '../../../ui';
-import { hasCollections, hasOpenItems } from './board-totals';
+import { hasCollections, hasOpenItems, listApplicationsToAnswer } from './board-totals';
 import { CollectionChart } from './CollectionChart';
 import { CreateMenu } from './CreateMenu';
 import { DailyReportCard } from './DailyReportCard';
 import { OpenRequests } from './OpenRequests';
 import { OverdueOwnerships } from './OverdueOwnerships';
+import { OwnApplications } from './OwnApplications';
 import { OwnUnitAlerts } from './OwnUnitAlerts';
 import { SetupChecklist } from './SetupChecklist';
 import { StatTiles } from './StatTiles';
@@ -112,6 +113,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       <DailyReportCard dashboard={dashboard} />
       {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
       <OwnUnitAlerts balances={dashboard.balances} unreadLetters={dashboard.unreadLetters} />
+      <OwnApplications applications={listApplicationsToAnswer(dashboard)} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}
       <OverdueOwnerships overdue={dashboard.overdue} />

@@ -11,6 +11,7 @@ import { DashboardSkeleton } from '../../../components/screens/DashboardSkeleton
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../../ui';
+import { OwnApplications } from './OwnApplications';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { RowSection } from './RowSection';
 import { useSelectedBalance } from './use-selected-balance';
@@ -69,6 +70,7 @@ export function MyHomeScreen(): ReactNode {
         <>
           <OwnUnitSummary dashboard={dashboard} />
           <UnitLinks balances={dashboard.balances} />
+          <OwnApplications applications={dashboard.openApplications} />
           <RowSection title="Your requests">
             {dashboard.openRequests.map((request) => (
               <RequestListRow key={request.id} request={request} />

@@ -11,6 +11,7 @@ import { EventRow } from '../../../components/rows/EventRow';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState } from '../../../ui';
 import { EMPTY_DASHBOARD_MESSAGE, isPaidUp } from './empty-dashboard';
+import { OwnApplications } from './OwnApplications';
 import { RowSection } from './RowSection';
 
 export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
@@ -22,7 +23,7 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   const hasRows = [unreadLetters, requests, announcements, events, documents].some((rows) => rows.length > 0);
   const openNewRequest = (): void => navigation.navigate('NewRequest');
 
-  if (hasUnit && isPaidUp(balances) && !hasRows) {
+  if (hasUnit && isPaidUp(balances) && !hasRows && dashboard.openApplications.length === 0) {
     const reportAction = { label: 'Report a problem', icon: Wrench, onPress: openNewRequest };
     return (
       <EmptyState
@@ -36,6 +37,7 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   }
   return (
     <>
+      <OwnApplications applications={dashboard.openApplications} />
       {hasUnit && (
         <RowSection
           title="Your requests"

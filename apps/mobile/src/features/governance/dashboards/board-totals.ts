@@ -1,4 +1,4 @@
-import type { BoardDashboard } from '@hoa/contract';
+import type { ApplicationSummary, BoardDashboard } from '@hoa/contract';
 import { isPaidUp } from './empty-dashboard';
 
 export function countOpenRequests({ openRequestCounts }: BoardDashboard): number {
@@ -17,9 +17,19 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
   return counts.some((count) => count > 0);
 }
 
+/** Returns the board member's own applications that wait for their answer. */
+export function listApplicationsToAnswer({ openApplications }: BoardDashboard): ApplicationSummary[] {
+  return openApplications.filter(({ nextStep }) => nextStep?.status === 'due');
+}
+
 /** Unlike `hasOpenItems`, this includes the board member's own units. */
 export function needsAttention(dashboard: BoardDashboard): boolean {
-  return hasOpenItems(dashboard) || !isPaidUp(dashboard.balances) || dashboard.unreadLetters.length > 0;
+  return (
+    hasOpenItems(dashboard) ||
+    !isPaidUp(dashboard.balances) ||
+    dashboard.unreadLetters.length > 0 ||
+    listApplicationsToAnswer(dashboard).length > 0
+  );
 }
 
 export function hasCollections({ collections }: BoardDashboard): boolean {

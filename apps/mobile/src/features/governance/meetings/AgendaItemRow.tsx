@@ -4,6 +4,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import MessageSquare from 'lucide-react-native/icons/message-square';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -14,6 +15,7 @@ import { HStack, IconButton, IconTile, Row, spacing, Text, type IconGlyph, type 
 const TILES: Record<AgendaItemKind, { icon: IconGlyph; tone: Tone }> = {
   treasurer_report: { icon: FileText, tone: 'primary' },
   request: { icon: Wrench, tone: 'info' },
+  application: { icon: PencilRuler, tone: 'info' },
   event: { icon: CalendarIcon, tone: 'primary' },
   violation: { icon: Flag, tone: 'danger' },
   overdue_account: { icon: Wallet, tone: 'warning' },
@@ -31,6 +33,8 @@ function useRecordOpener({ kind, refId, ownershipId }: AgendaItem): (() => void)
       return () => navigation.navigate('ClosedMonth', { closedMonthId: refId });
     case 'request':
       return () => navigation.navigate('Request', { requestId: refId });
+    case 'application':
+      return () => navigation.navigate('Application', { applicationId: refId });
     case 'event':
       return () => navigation.navigate('Event', { eventId: refId });
     case 'violation':

@@ -47,7 +47,7 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
       <View style={styles.explanation}>
         <Footnote icon={Lock}>
           {"Left out of residents' minutes."}
-          {canMarkPublic && ' To include a request or event, tap its pencil.'}
+          {canMarkPublic && ' To include a request, application or event, tap its pencil.'}
         </Footnote>
       </View>
     </View>

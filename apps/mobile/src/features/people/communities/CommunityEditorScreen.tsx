@@ -9,7 +9,7 @@ import { formatTimeZone } from '../../../components/forms/time-zones';
 import { TimeZoneField } from '../../../components/forms/TimeZoneField';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { EmailField, TextField } from '../../../ui';
+import { EmailField, NumberField, TextField } from '../../../ui';
 
 function CommunityForm({ community }: { community: Community }): ReactNode {
   const navigation = useNavigation();
@@ -25,6 +25,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       mailingAddress,
       contactEmail,
       timeZone,
+      applicationReviewDays,
       checkInstructions,
       stateCode,
       associationType,
@@ -33,6 +34,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       mailingAddress,
       contactEmail,
       timeZone,
+      applicationReviewDays,
       checkInstructions,
       stateCode,
       associationType,
@@ -42,6 +44,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       mailingAddress: { label: 'Mailing address' },
       contactEmail: { label: 'Contact e-mail' },
       timeZone: { label: 'Time zone', formatValue: formatTimeZone },
+      applicationReviewDays: { label: 'Days to decide an application' },
       checkInstructions: { label: 'How to pay by check' },
       stateCode: { label: 'State', formatValue: (stateCode) => STATE_NAMES[stateCode] },
       associationType: { label: 'Type of association', formatValue: (type) => ASSOCIATION_TYPE_LABELS[type] },
@@ -79,6 +82,12 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         name="timeZone"
         label="Time zone"
         hint="Due dates and the daily report follow it."
+      />
+      <NumberField
+        control={form.control}
+        name="applicationReviewDays"
+        label="Days to decide an application"
+        hint="Use the number in your declaration. It applies to new applications."
       />
       <TextField
         control={form.control}

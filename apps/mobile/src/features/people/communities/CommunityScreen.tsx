@@ -1,10 +1,11 @@
-import { endpoints, STATE_NAMES } from '@hoa/contract';
+import { endpoints, formatCount, STATE_NAMES } from '@hoa/contract';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
@@ -51,6 +52,12 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
               title="State limits"
               subtitle={community.stateCode ? STATE_NAMES[community.stateCode] : 'No state named yet'}
               onPress={() => navigation.navigate('StateLimits')}
+            />
+            <Row
+              leading={<IconTile icon={PencilRuler} tone="primary" />}
+              title="Time to decide an application"
+              subtitle={formatCount(community.applicationReviewDays, 'day')}
+              onPress={openEditor}
             />
             <Row
               leading={<IconTile icon={Banknote} tone="primary" />}

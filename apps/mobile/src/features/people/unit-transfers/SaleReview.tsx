@@ -15,6 +15,7 @@ import {
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { ReviewStep } from '../../../components/forms/ReviewStep';
@@ -29,7 +30,7 @@ import type { RecordedSale } from './SaleResult';
 type SaleValues = EndpointRequest<typeof endpoints.transferUnit>;
 
 function listConsequences(
-  { sellerEmails, isAutopayEnrolled }: SalePreview,
+  { sellerEmails, isAutopayEnrolled, applicationTitles }: SalePreview,
   { email }: SaleValues['buyer'],
 ): IconRow[] {
   const statementText =
@@ -48,6 +49,15 @@ function listConsequences(
       title: "The seller's access ends",
       subtitle: isAutopayEnrolled ? 'Their autopay ends too' : 'This home leaves their app',
     },
+    ...(applicationTitles.length > 0
+      ? [
+          {
+            icon: PencilRuler,
+            title: "The seller's open applications close",
+            subtitle: applicationTitles.join('\n'),
+          },
+        ]
+      : []),
     { icon: FileText, ...statementText },
     { icon: Mail, ...invitationText },
   ];

@@ -44,7 +44,7 @@ function listConsequences(preview: SaleUndoPreview, sellerNames: string[], buyer
     });
   }
   if (addedRecordTitles.length > 0) {
-    const title = 'Newer requests and violations go to the seller';
+    const title = 'Newer records go to the seller';
     rows.push({ icon: Wrench, title, subtitle: addedRecordTitles.join('\n') });
   }
   return rows;

@@ -1,7 +1,9 @@
 import { formatBalance, formatDate, type FormerOwnership, type UnitDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
@@ -20,6 +22,7 @@ function describeFormerOwnership({ closedOn, balanceCents }: FormerOwnership): s
 export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
   const isOwnUnit = useMembership().units.some(({ id }) => id === unit.id);
+  const unitParameters = { unitId: unit.id, unitLabel: unit.label };
   const [latestSeller] = unit.formerOwnerships;
   const isActive = unit.archivedOn === null;
   if (!isActive && unit.formerOwnerships.length === 0) {
@@ -28,6 +31,18 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   return (
     <Section title="Ownership">
       <RowGroup>
+        <Row
+          leading={<IconTile icon={PencilRuler} />}
+          title="Applications"
+          subtitle="Changes that its owners asked for"
+          onPress={() => navigation.navigate('UnitApplications', unitParameters)}
+        />
+        <Row
+          leading={<IconTile icon={FileText} />}
+          title="Resale statements"
+          subtitle="The payoff, for a title company"
+          onPress={() => navigation.navigate('ResaleStatements', unitParameters)}
+        />
         {isActive && (
           <Row
             leading={<IconTile icon={KeyRound} />}

@@ -8,6 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
@@ -48,6 +49,15 @@ function ObstacleRow({ unitId, obstacle }: { unitId: string; obstacle: RemovalOb
           title={obstacle.title}
           subtitle="Resolve or decline this request"
           onPress={() => navigation.replace('Request', { requestId: obstacle.id })}
+        />
+      );
+    case 'application':
+      return (
+        <Row
+          leading={<IconTile icon={PencilRuler} tone="warning" />}
+          title={obstacle.title}
+          subtitle="Decide or withdraw this application"
+          onPress={() => navigation.replace('Application', { applicationId: obstacle.id })}
         />
       );
     case 'violation':

@@ -1,4 +1,6 @@
 import { canManageCommunity, describeLetterOutcome, endpoints, type LetterDetail } from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { useEffect, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
@@ -10,7 +12,7 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import { Footnote, useIsLargeText } from '../../../ui';
+import { Footnote, IconTile, Row, RowGroup, useIsLargeText } from '../../../ui';
 import { LetterActions, LetterDeliverySection, LetterHistory } from './LetterBoardSections';
 import { LetterFooter } from './LetterFooter';
 import { LetterBanners, LetterPdfButtons, LetterTitle } from './LetterHeader';
@@ -32,6 +34,19 @@ function useReadReceipt(letterId: string, letter: LetterDetail | undefined): voi
 
 function isDeliveryPending({ recipients, tenants }: LetterDetail): boolean {
   return [...recipients, ...tenants].some(({ emailStatus }) => emailStatus === 'sending');
+}
+
+function ApplicationLink({ applicationId }: { applicationId: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        title="Open the application"
+        leading={<IconTile icon={PencilRuler} />}
+        onPress={() => navigation.navigate('Application', { applicationId }, { pop: true })}
+      />
+    </RowGroup>
+  );
 }
 
 function LetterSections({
@@ -58,6 +73,7 @@ function LetterSections({
       <LetterResponses responses={letter.responses} />
       <LetterText letter={letter} />
       <AttachmentList attachments={letter.attachments} />
+      {letter.kind === 'application_decision' && <ApplicationLink applicationId={letter.matterId} />}
       {letter.authorName !== null && <Footnote>Issued by {letter.authorName} for the board.</Footnote>}
       <LetterHistory events={letter.history} />
       {isBoardView && <LetterActions letter={letter} />}

@@ -16,6 +16,7 @@ interface ToggleText {
 const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   daily_report: { section: 'For the board', description: 'What needs you, each morning' },
   new_request: { section: 'For the board', description: 'Someone reports a problem' },
+  application: { section: 'For the board', description: 'An owner applies, answers or withdraws' },
   notice_response: { section: 'For the board', description: 'An owner writes about a violation' },
   letter_response: { section: 'For the board', description: 'An owner writes about anything else' },
   join: { section: 'For the board', description: 'Someone joins or asks to' },
@@ -31,6 +32,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   autopay: { section: 'Dues', description: 'The amount or setup changes' },
   request: { section: 'Requests', description: 'Work starts or is finished' },
   comment: { section: 'Requests', description: 'Someone adds a comment' },
+  application_update: { section: 'Requests', description: 'The board writes about yours' },
   held_emails: null,
   month_reopened: null,
   join_decision: null,

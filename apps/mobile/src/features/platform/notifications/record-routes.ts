@@ -13,6 +13,9 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
     case 'new_request':
     case 'comment':
       return { name: 'Request', params: { requestId: refId } };
+    case 'application':
+    case 'application_update':
+      return { name: 'Application', params: { applicationId: refId } };
     case 'daily_report':
       return { name: 'DailyReport', params: { reportId: refId } };
     case 'month_closed':

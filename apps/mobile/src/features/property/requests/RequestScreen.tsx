@@ -1,9 +1,12 @@
 import { endpoints, joinDetails, REQUEST_CATEGORY_LABELS, type RequestDetail } from '@hoa/contract';
 import Ban from 'lucide-react-native/icons/ban';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointQuery } from '../../../api/hooks';
 import type { Query } from '../../../api/query-state';
+import { CommentComposer } from '../../../components/comments/CommentComposer';
+import { CommentThread } from '../../../components/comments/CommentThread';
 import { LinkedText } from '../../../components/details/LinkedText';
 import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
@@ -14,9 +17,7 @@ import { getRequestStatusBadge } from '../../../components/requests/request-appe
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useUnsentItems } from '../../../outbox/use-outbox';
-import { Badge, Banner, spacing, TitleBlock } from '../../../ui';
-import { CommentComposer } from './CommentComposer';
-import { RequestComments } from './RequestComments';
+import { Badge, Banner, Footnote, spacing, TitleBlock } from '../../../ui';
 import { RequestMenu } from './RequestMenu';
 import { RequestRows } from './RequestRows';
 import { RequestTimeline } from './RequestTimeline';
@@ -81,7 +82,15 @@ function RequestContent({ request }: { request: RequestDetail }): ReactNode {
           <RequestRows request={request} />
         </>
       )}
-      <RequestComments request={request} />
+      <CommentThread record={request}>
+        {request.isFromTenant && (
+          <Footnote icon={Eye}>
+            {request.isMine
+              ? "The unit's owners and the board see these."
+              : 'A tenant reported this, and sees the comments.'}
+          </Footnote>
+        )}
+      </CommentThread>
     </>
   );
 }
@@ -93,7 +102,7 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
       query={query}
       subject="this request"
       skeleton={<PhotoRecordSkeleton />}
-      renderFooter={(request) => <CommentComposer request={request} />}
+      renderFooter={(request) => <CommentComposer recordType="request" record={request} />}
     >
       {(request) => <RequestContent request={request} />}
     </QueryScreen>

@@ -9,7 +9,6 @@ type NewRequest = EndpointRequest<typeof endpoints.createRequest> & ParentRecord
 interface RequestQueue {
   enqueueRequest: (request: NewRequest, photos: LocalPhoto[]) => Promise<void>;
   enqueuePhotos: (request: ParentRecord, photos: LocalPhoto[]) => Promise<void>;
-  enqueueComment: (request: ParentRecord, comment: { id: string; text: string }) => void;
 }
 
 export function useRequestQueue(): RequestQueue {
@@ -32,7 +31,5 @@ export function useRequestQueue(): RequestQueue {
       ]);
     },
     enqueuePhotos,
-    enqueueComment: (request, comment) =>
-      enqueueItems([{ ...buildCommonFields(request), type: 'comment', ...comment }]),
   };
 }

@@ -15,11 +15,13 @@ import { findUndepositedSummary } from '../../money/deposits';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
 import { countLettersToMail } from '../../platform/letters';
+import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
 import { listClosingItems } from './closing-items';
 import {
+  buildApplicationItems,
   buildCureItem,
   buildDepositItem,
   buildEventItem,
@@ -72,6 +74,7 @@ export async function collectItems(
     ownerships,
     oldRequests,
     newRequests,
+    applications,
     notices,
     letterCounts,
     joinRequests,
@@ -83,6 +86,7 @@ export async function collectItems(
     listOverdueOwnerships(database, actor),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
+    listOpenApplications(database, actor),
     listNoticesToMail(database, actor),
     countLettersToMail(database, actor),
     listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
@@ -97,6 +101,7 @@ export async function collectItems(
     ...ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
+    ...applications.flatMap((application) => buildApplicationItems(application, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
     ...buildToMailItems(letterCounts, actor),
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),

@@ -7,9 +7,11 @@ import {
   formatUndepositedTitle,
   formatUnitName,
   getCalendarDate,
+  getStepLabel,
   isPastCureDate,
   joinDetails,
   LETTER_POLICIES,
+  type ApplicationSummary,
   type CalendarDate,
   type CommunityEvent,
   type CureDeadline,
@@ -22,7 +24,7 @@ import {
   type RequestSummary,
   type UndepositedSummary,
 } from '@hoa/contract';
-import { sumBy } from 'es-toolkit';
+import { lowerFirst, sumBy } from 'es-toolkit';
 import type { CommunityDate, ToMailCount } from '../../platform/letters';
 
 // An item names no person, because its text is kept after they delete their account.
@@ -99,6 +101,19 @@ export function buildRequestItem(
     ]),
     ageDays,
   };
+}
+
+/** Returns no item until the decision needs the board. */
+export function buildApplicationItems(
+  { id, title, unitLabel, nextStep }: ApplicationSummary,
+  { today }: ZonedDate,
+): ReportItem[] {
+  if (nextStep === null || nextStep.status === 'waiting') {
+    return [];
+  }
+  const detail = joinDetails([formatUnitName(unitLabel), lowerFirst(getStepLabel(nextStep))]);
+  const ageDays = Math.max(countDaysBetween(nextStep.date ?? today, today), 0);
+  return [{ kind: 'application', refId: id, title, detail, ageDays }];
 }
 
 export function buildNoticeItem(notice: NoticeSummary, { today }: ZonedDate): ReportItem {

@@ -1,9 +1,15 @@
-import { addCalendarDays, type CalendarDate, type DailyReportItemKind } from '@hoa/contract';
+import {
+  addCalendarDays,
+  APPLICATION_LEAD_DAYS,
+  type CalendarDate,
+  type DailyReportItemKind,
+} from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { selectOverdueCharges } from '../../money/ledger';
 import { selectNeedsMailing } from '../../platform/letters';
+import { isOpenApplication } from '../../property/applications';
 import { isOpenRequest } from '../../property/requests';
 import { selectIsCureDue } from '../../property/violations';
 import { buildClosingConditions } from './closing-items';
@@ -30,6 +36,10 @@ export function selectIsDone(
     overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,
     old_request: sql`ref_id in (select id from ${openRequests})`,
     new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,
+    application: sql`ref_id in (
+      select id from applications where ${isInCommunity} and ${isOpenApplication}
+        and decision_due_date <= ${addCalendarDays(reportDate, APPLICATION_LEAD_DAYS)}
+    )`,
     notice_to_mail: sql`ref_id in (select id from ${lettersToMail})`,
     letters_to_mail: sql`exists (select from ${lettersToMail} and letters.kind <> 'violation_notice')`,
     undeposited_payments: sql`ref_id in (

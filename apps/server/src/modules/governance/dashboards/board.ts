@@ -5,6 +5,7 @@ import { getOverdueTotals, listMonthlyCollections, listOverdueOwnerships } from 
 import { countJoinRequests } from '../../people/join-requests';
 import { listUnreadLetters } from '../../platform/letters';
 import { findHeldEmailSummary } from '../../platform/notifications';
+import { listOwnOpenApplications } from '../../property/applications';
 import { countOpenRequests } from '../../property/requests';
 import {
   countViolations,
@@ -63,6 +64,7 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     ledgerSections,
     setupState,
     violationSections,
+    openApplications,
     openRequestCounts,
     joinRequestCount,
     heldEmails,
@@ -71,6 +73,7 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     getLedgerSections(database, member),
     getSetupState(context, member),
     getViolationSections(database, member),
+    listOwnOpenApplications(database, member),
     countOpenRequests(database, { communityId }),
     countJoinRequests(database, communityId),
     findHeldEmailSummary(context, communityId),
@@ -81,6 +84,7 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     ...violationSections,
     today,
     dailyReport,
+    openApplications,
     openRequestCounts,
     joinRequestCount,
     heldEmails,

@@ -2,6 +2,7 @@ import { addSecondsToInstant, type ResidentDashboard } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { listUnreadLetters } from '../../platform/letters';
+import { listOwnOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import { filterNotices } from '../../property/violations';
 import { listDashboardAnnouncements } from '../announcements';
@@ -17,20 +18,32 @@ const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
 /** Covers all of the caller's own units, so that switching among them needs no request. */
 export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
   const { communityId, now, today } = member;
-  const [balances, unreadLetters, announcements, openRequests, events, latestDocuments] = await Promise.all([
-    listOwnBalances(database, member),
-    listUnreadLetters(database, member),
-    listDashboardAnnouncements(database, member),
-    listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
-    listUpcomingEvents(database, member, {
-      status: 'scheduled',
-      shouldIncludeCanceled: true,
-      limit: EVENT_LIMIT,
-    }),
-    listRecentDocuments(database, member, DOCUMENT_LIMIT),
-  ]);
+  const [balances, unreadLetters, announcements, openRequests, openApplications, events, latestDocuments] =
+    await Promise.all([
+      listOwnBalances(database, member),
+      listUnreadLetters(database, member),
+      listDashboardAnnouncements(database, member),
+      listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
+      listOwnOpenApplications(database, member),
+      listUpcomingEvents(database, member, {
+        status: 'scheduled',
+        shouldIncludeCanceled: true,
+        limit: EVENT_LIMIT,
+      }),
+      listRecentDocuments(database, member, DOCUMENT_LIMIT),
+    ]);
   const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);
   const documents = latestDocuments.filter((document) => document.createdAt >= recentSince);
   const unreadNotices = filterNotices(unreadLetters);
-  return { today, balances, unreadLetters, unreadNotices, announcements, openRequests, events, documents };
+  return {
+    today,
+    balances,
+    unreadLetters,
+    unreadNotices,
+    announcements,
+    openRequests,
+    openApplications,
+    events,
+    documents,
+  };
 }

@@ -5,6 +5,7 @@ import {
   formatCount,
   formatUnitName,
   getCalendarDate,
+  getStepLabel,
   joinDetails,
   type AgendaItem,
   type RequestCategory,
@@ -12,6 +13,7 @@ import {
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { listOverdueOwnerships } from '../../money/ledger';
+import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import { listCureDeadlines } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
@@ -43,6 +45,19 @@ async function listRequestItems(database: Database, member: Member): Promise<Ope
       isAlwaysConfidential,
     };
   });
+}
+
+async function listApplicationItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const applications = await listOpenApplications(database, member);
+  return applications.map(({ id, title, unitLabel, nextStep }) => ({
+    kind: 'application',
+    refId: id,
+    ownershipId: null,
+    summary: title,
+    detail: joinDetails([formatUnitName(unitLabel), nextStep && getStepLabel(nextStep)]),
+    isConfidential: true,
+    isAlwaysConfidential: false,
+  }));
 }
 
 async function listEventItems(database: Database, member: Member): Promise<OpenItem[]> {
@@ -91,6 +106,7 @@ async function listOverdueItems(database: Database, member: Member): Promise<Ope
 export async function listOpenItems(database: Database, member: Member): Promise<OpenItem[]> {
   const itemLists = await Promise.all([
     listRequestItems(database, member),
+    listApplicationItems(database, member),
     listEventItems(database, member),
     listViolationItems(database, member),
     listOverdueItems(database, member),

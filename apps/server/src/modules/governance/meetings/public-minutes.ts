@@ -12,6 +12,7 @@ import {
 const ITEM_NOUNS: Record<AgendaItemKind, string> = {
   treasurer_report: "treasurer's report",
   request: 'maintenance request',
+  application: 'architectural application',
   event: 'planned event',
   violation: 'violation',
   overdue_account: 'overdue account',

@@ -13,5 +13,12 @@ export {
 } from './changes/scheduling';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
-export { buildDuesCharge, listDuesInPeriod, postDuesRun, postMissedDues, type DuesCharge } from './posting';
+export {
+  buildDuesCharge,
+  forecastDues,
+  listDuesInPeriod,
+  postDuesRun,
+  postMissedDues,
+  type DuesCharge,
+} from './posting';
 export { voidPayment } from './voiding';

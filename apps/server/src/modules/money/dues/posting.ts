@@ -111,6 +111,27 @@ async function planDues(transaction: Transaction, actor: Actor, run: DuesRun): P
     .filter((charge) => charge.amountCents > 0);
 }
 
+/** Returns the dues that the job has yet to post to `ownership` and that fall due by `endDate`. It writes nothing. */
+export async function forecastDues(
+  transaction: Transaction,
+  actor: Actor,
+  ownership: Ownership,
+  endDate: CalendarDate,
+): Promise<DuesCharge[]> {
+  const community = await getCommunity(transaction, actor.communityId);
+  const charges: DuesCharge[] = [];
+  for (
+    let dueDate = community.nextDueDate;
+    dueDate <= endDate;
+    dueDate = getFollowingDueDate(community, dueDate)
+  ) {
+    if (ownership.unitAddedOn < dueDate) {
+      charges.push(...(await planDues(transaction, actor, { community, ownerships: [ownership], dueDate })));
+    }
+  }
+  return charges.filter((charge) => charge.dueDate <= endDate);
+}
+
 /** Posts the unbilled dues of `run`, as part of the earlier run `bulkChargeId` if there is one. Returns them. */
 export async function postDuesForPeriod(
   transaction: Transaction,

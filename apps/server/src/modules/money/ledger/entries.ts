@@ -1,5 +1,12 @@
-import { getLedgerEntryTitle, type BillingPeriod, type LedgerEntry, type OpenCharge } from '@hoa/contract';
+import {
+  getLedgerEntryTitle,
+  type BillingPeriod,
+  type CalendarDate,
+  type LedgerEntry,
+  type OpenCharge,
+} from '@hoa/contract';
 import { sql, type NotNull, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -126,4 +133,36 @@ export function selectBilledPeriods(): RawBuilder<BillingPeriod[]> {
     from ledger_entries
     where unit_id = units.id and period_end > communities.next_due_date and not is_period_billable
   )`;
+}
+
+export interface LaterCharge extends StoredLedgerEntry {
+  dueDate: CalendarDate;
+  /** Null unless the charge is dues with a late fee that is not void. */
+  lateFee: { id: string; amountCents: number } | null;
+}
+
+/** Returns the charges that a sale can move. A late fee follows its dues, and a fine stays with whoever got the notice. */
+export async function listChargesDueAfter(
+  transaction: Transaction,
+  ownershipId: string,
+  closingDate: CalendarDate,
+): Promise<LaterCharge[]> {
+  const lateFee = transaction
+    .selectFrom('ledgerEntries as fee')
+    .select(['fee.id', 'fee.amountCents'])
+    .where('fee.duesChargeId', '=', sql.ref<string>('ledgerEntries.id'))
+    .where('fee.voidedAt', 'is', null);
+  const rows = await transaction
+    .selectFrom('ledgerEntries')
+    .select([...LEDGER_ENTRY_COLUMNS, jsonObjectFrom(lateFee).as('lateFee')])
+    .where('ownershipId', '=', ownershipId)
+    .where('dueDate', '>', closingDate)
+    .where('voidedAt', 'is', null)
+    .where('duesChargeId', 'is', null)
+    .where('violationId', 'is', null)
+    .$narrowType<{ dueDate: NotNull }>()
+    .orderBy('dueDate')
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(toLedgerEntry);
 }

@@ -25,15 +25,18 @@ export {
   hasOutstandingAmount,
   isMovablePayment,
   LEDGER_ENTRY_COLUMNS,
+  listChargesDueAfter,
   listOpenCharges,
   listRelatedEntries,
   lockOwnershipOfEntry,
   selectBilledPeriods,
   toLedgerEntry,
+  type LaterCharge,
   type StoredLedgerEntry,
 } from './entries';
 export { markPeriodsBillable, setBulkChargeId, restoreCharges, type EntryMove } from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
+export { forecastLateFees } from './late-fee-forecast';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
 export { extendGracePeriods, restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';

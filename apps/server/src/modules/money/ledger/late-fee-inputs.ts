@@ -60,7 +60,7 @@ interface FeeConditions {
   limitSettings: StateLimitSettings;
 }
 
-function listFeeConditions(database: Database, ownershipIds: string[]): Promise<FeeConditions[]> {
+export function listFeeConditions(database: Database, ownershipIds: string[]): Promise<FeeConditions[]> {
   const isPaymentProcessing = sql<boolean>`exists (
     select from payment_attempts where ownership_id = ownerships.id and status = 'processing'
   )`;
@@ -77,7 +77,7 @@ function listFeeConditions(database: Database, ownershipIds: string[]): Promise<
     .execute();
 }
 
-function listDatedEntries(
+export function listDatedEntries(
   database: Database,
   ownershipIds: string[],
 ): Promise<(LateFeeEntry & { ownershipId: string })[]> {

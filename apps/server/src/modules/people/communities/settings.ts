@@ -11,6 +11,7 @@ const SETTING_LABELS = [
   ['mailingAddress', 'mailing address'],
   ['contactEmail', 'contact e-mail'],
   ['timeZone', 'time zone'],
+  ['applicationReviewDays', 'time to decide an application'],
   ['checkInstructions', 'instructions for paying by check'],
   ['stateCode', 'state'],
   ['associationType', 'type of association'],

@@ -4,6 +4,7 @@ import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { selectBalanceCents } from '../../money/ledger';
 import { listUnsettledPayments } from '../../money/payments';
+import { isOpenApplication } from '../../property/applications';
 import { isOpenRequest } from '../../property/requests';
 import {
   getOwnership,
@@ -69,10 +70,18 @@ export async function listObstacles(
   member: Member,
   unitId: string,
 ): Promise<RemovalObstacle[]> {
+  const ownershipIds = database.selectFrom('ownerships').select('id').where('unitId', '=', unitId);
+  const applications = await database
+    .selectFrom('applications')
+    .select(['id', 'title'])
+    .where('ownershipId', 'in', ownershipIds)
+    .where(isOpenApplication)
+    .orderBy('sequenceNumber')
+    .execute();
   const requests = await database
     .selectFrom('requests')
     .select(['id', 'title'])
-    .where('ownershipId', 'in', database.selectFrom('ownerships').select('id').where('unitId', '=', unitId))
+    .where('ownershipId', 'in', ownershipIds)
     .where(isOpenRequest)
     .orderBy('sequenceNumber')
     .execute();
@@ -86,6 +95,7 @@ export async function listObstacles(
   return [
     ...(await listLedgerObstacles(database, member, unitId)),
     ...requests.map((request) => ({ ...request, type: 'request' as const })),
+    ...applications.map((application) => ({ ...application, type: 'application' as const })),
     ...openViolations.map((violation) => ({ ...violation, type: 'violation' as const })),
   ];
 }

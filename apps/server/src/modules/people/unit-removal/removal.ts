@@ -23,6 +23,7 @@ const OBSTACLE_DESCRIPTIONS: Record<RemovalObstacle['type'], string> = {
   balance: 'a balance. Bring it to $0.00 first',
   unsettled_payment: 'a payment or refund on its way. Wait for that first',
   request: 'an open request. Close it first',
+  application: 'an open application. Decide or withdraw it first',
   violation: 'an open violation. Close it first',
 };
 

@@ -13,11 +13,12 @@ import {
   reallocateMoney,
   restoreCharges,
   voidLedgerEntries,
+  type LaterCharge,
   type NewCharge,
 } from '../../money/ledger';
 import { movePaymentWithAttempt } from '../../money/payments';
 import type { SaleChanges, SaleScope } from './queries';
-import { listSelected, type LaterCharge, type SaleItems } from './sale-items';
+import { listSelected, type SaleItems } from './sale-items';
 
 export type MovedEntries = Pick<SaleChanges, 'charges' | 'paymentIds'>;
 

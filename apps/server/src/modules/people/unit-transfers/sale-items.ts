@@ -1,6 +1,7 @@
 // The seller's records that can go to the buyer, and which of them do.
 
 import {
+  isMovedToBuyerByDefault,
   normalizeText,
   PREVIEW_OUTDATED_CODE,
   type CalendarDate,
@@ -8,25 +9,20 @@ import {
   type SaleItem,
   type SaleSelection,
 } from '@hoa/contract';
-import { sql, type NotNull } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
 import {
   isMovablePayment,
   LEDGER_ENTRY_COLUMNS,
+  listChargesDueAfter,
   toLedgerEntry,
+  type LaterCharge,
   type StoredLedgerEntry,
 } from '../../money/ledger';
+import { listSellerApplications, type SellerApplication } from '../../property/applications';
 import { lockUnfinishedRequests, type UnfinishedRequest } from '../../property/requests';
 import { listUnfinishedViolations, type UnfinishedViolation } from '../../property/violations';
 import { listResidents } from '../communities';
-
-export interface LaterCharge extends StoredLedgerEntry {
-  dueDate: CalendarDate;
-  /** Null unless the charge is dues with a late fee that is not void. */
-  lateFee: { id: string; amountCents: number } | null;
-}
 
 interface LaterPayment extends StoredLedgerEntry {
   selectedChargeIds: string[];
@@ -37,6 +33,7 @@ export interface SaleItems {
   charges: (LaterCharge & SaleItem)[];
   owners: Resident[];
   tenants: (Resident & SaleItem)[];
+  applications: SellerApplication[];
   requests: (UnfinishedRequest & SaleItem)[];
   violations: (UnfinishedViolation & SaleItem)[];
 }
@@ -57,32 +54,6 @@ function removeNames(text: string, names: string[]): string {
     .replace(/\[seller\](\s+\[seller\])+/g, NAME_PLACEHOLDER);
 }
 
-/** A late fee follows its dues. A violation's fine stays with the seller, who got the notice. */
-async function listLaterCharges(
-  transaction: Transaction,
-  ownershipId: string,
-  closingDate: CalendarDate,
-): Promise<LaterCharge[]> {
-  const lateFee = transaction
-    .selectFrom('ledgerEntries as fee')
-    .select(['fee.id', 'fee.amountCents'])
-    .where('fee.duesChargeId', '=', sql.ref<string>('ledgerEntries.id'))
-    .where('fee.voidedAt', 'is', null);
-  const rows = await transaction
-    .selectFrom('ledgerEntries')
-    .select([...LEDGER_ENTRY_COLUMNS, jsonObjectFrom(lateFee).as('lateFee')])
-    .where('ownershipId', '=', ownershipId)
-    .where('dueDate', '>', closingDate)
-    .where('voidedAt', 'is', null)
-    .where('duesChargeId', 'is', null)
-    .where('violationId', 'is', null)
-    .$narrowType<{ dueDate: NotNull }>()
-    .orderBy('dueDate')
-    .orderBy('sequenceNumber')
-    .execute();
-  return rows.map(toLedgerEntry);
-}
-
 async function listLaterPayments(
   transaction: Transaction,
   ownershipId: string,
@@ -100,11 +71,7 @@ async function listLaterPayments(
   return rows.map(toLedgerEntry);
 }
 
-function isMovedByDefault({ type, outstandingCents }: LaterCharge): boolean {
-  return type === 'dues' || (type === 'special_assessment' && outstandingCents > 0);
-}
-
-/** The texts of requests and violations are returned without the sellers' names. */
+/** The texts of applications, requests and violations are returned without the sellers' names. */
 export async function listSaleItems(
   transaction: Transaction,
   ownershipId: string,
@@ -112,8 +79,9 @@ export async function listSaleItems(
 ): Promise<SaleItems> {
   const { chargeIds, tenantIds, paymentIds = [], requestIds = [], violationIds = [] } = selection;
   const payments = await listLaterPayments(transaction, ownershipId, closingDate);
-  const charges = await listLaterCharges(transaction, ownershipId, closingDate);
+  const charges = await listChargesDueAfter(transaction, ownershipId, closingDate);
   const residents = await listResidents(transaction, ownershipId);
+  const applications = await listSellerApplications(transaction, ownershipId);
   const requests = await lockUnfinishedRequests(transaction, ownershipId);
   const violations = await listUnfinishedViolations(transaction, ownershipId);
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
@@ -123,7 +91,7 @@ export async function listSaleItems(
     payments: payments.map((payment) => ({ ...payment, isSelected: paymentIds.includes(payment.id) })),
     charges: charges.map((charge) => ({
       ...charge,
-      isSelected: chargeIds?.includes(charge.id) ?? isMovedByDefault(charge),
+      isSelected: chargeIds?.includes(charge.id) ?? isMovedToBuyerByDefault(charge),
     })),
     tenants: residents
       .filter(({ residentType }) => residentType === 'tenant')
@@ -132,6 +100,11 @@ export async function listSaleItems(
         title: tenant.name,
         isSelected: tenantIds?.includes(tenant.id) ?? true,
       })),
+    applications: applications.map((application) => ({
+      ...application,
+      title: removeNames(application.title, sellerNames),
+      decisionText: removeNames(application.decisionText, sellerNames),
+    })),
     requests: requests.map((request) => ({
       ...request,
       title: removeNames(request.title, sellerNames),

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatDate,
   formatUnitName,
+  isApplicationOpen,
   type CalendarDate,
   type Community,
   type EndpointRequest,
@@ -25,6 +26,7 @@ import { issueReceipt } from '../../money/payments';
 import { listUpcomingInstallments, sendInstallmentsToNewOwner } from '../../money/special-assessments';
 import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
 import { listRecipients } from '../../platform/notifications';
+import { closeSellerApplications } from '../../property/applications';
 import { copyRequestToBuyer } from '../../property/requests';
 import { copyViolationToBuyer, lockViolationsOfUnit } from '../../property/violations';
 import {
@@ -126,6 +128,9 @@ async function divideLedger(
     charges: items.charges,
     upcomingInstallments: await listUpcomingInstallments(transaction, seller.unitId),
     tenants: items.tenants.map(toSaleItem),
+    applicationTitles: items.applications
+      .filter(({ status }) => isApplicationOpen(status))
+      .map(({ title }) => title),
     requests: items.requests.map(toSaleItem),
     violations: items.violations.map(toSaleItem),
     movedDuesCents: sumBy(movedDues, (dues) => dues.amountCents),
@@ -235,6 +240,7 @@ export function transferUnit(
       sellerMailingAddress,
       wasAutopayEnrolled: preview.isAutopayEnrolled,
     });
+    await closeSellerApplications(transaction, member, sale.items.applications);
     await finalStatementQueue.enqueue(transaction, jobQueue, [
       { transferId, communityId: member.communityId },
     ]);

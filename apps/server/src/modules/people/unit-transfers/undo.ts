@@ -21,6 +21,7 @@ import { sendInstallmentsToNewOwner } from '../../money/special-assessments';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { deleteRoutineLetters } from '../../platform/letters';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
+import { returnApplicationsToSeller } from '../../property/applications';
 import { returnRequestsToSeller } from '../../property/requests';
 import { lockViolationsOfUnit, returnViolationsToSeller } from '../../property/violations';
 import { getOwnership, listResidents, lockCommunity, lockOwnership, lockOwnerships } from '../communities';
@@ -38,6 +39,7 @@ export const UNDO_REFUSALS = {
   ledgerEntries: "The buyer's ledger has entries from after the sale.",
   paymentAttempts: 'An online payment was started for the buyer.',
   autopayEnrollments: 'The buyer has set up autopay.',
+  resaleStatements: 'A resale statement was issued for the buyer.',
   letters: 'The buyer was sent a notice.',
   agendaItems: "The buyer's account is on a meeting's agenda.",
 } satisfies Partial<Record<keyof DB, string>>;
@@ -88,7 +90,7 @@ async function assertNoBuyerRecords({ transaction, buyerOwnershipId }: SaleScope
   }
 }
 
-/** Returns the titles of the requests and violations that were added after the sale. */
+/** Returns the titles of the requests, applications and violations that were added after the sale. */
 async function returnRecordsToSeller(scope: UndoScope): Promise<string[]> {
   const { transaction, jobQueue, member, seller, buyerOwnershipId, changes } = scope;
   const ownerships = { sellerOwnershipId: seller.ownershipId, buyerOwnershipId };
@@ -100,7 +102,8 @@ async function returnRecordsToSeller(scope: UndoScope): Promise<string[]> {
     ...ownerships,
     copies: changes.violations,
   });
-  return [...requestTitles, ...violationTitles].sort();
+  const applicationTitles = await returnApplicationsToSeller(transaction, member, ownerships);
+  return [...requestTitles, ...applicationTitles, ...violationTitles].sort();
 }
 
 /** Returns what the undo did. */

@@ -81,6 +81,8 @@ const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
   request: 'normal',
   new_request: 'normal',
   comment: 'normal',
+  application: 'normal',
+  application_update: 'normal',
   join: 'normal',
   month_closed: 'normal',
   month_reopened: 'normal',

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
 import { assignRequest, listAssigneeNames } from './assignees';
-import { createComment } from './comments';
+import { createRequestComment } from './comments';
 import { getRequestDetail } from './detail';
 import { listRequests } from './list';
 import { downloadRequestPhoto, uploadRequestPhoto } from './photos';
@@ -26,7 +26,7 @@ export const requestRoutes: Route[] = [
     names: await listAssigneeNames(database, member.communityId),
   })),
   defineRoute(endpoints.createRequestComment, (context, { member, params, input }) =>
-    createComment(context, member, params.requestId, input),
+    createRequestComment(context, member, params.requestId, input),
   ),
   defineRoute(endpoints.uploadRequestPhoto, (context, { member, params, input, file }) =>
     uploadRequestPhoto(context, member, params.requestId, { ...input, file }),

@@ -34,6 +34,7 @@ const settingsExport = defineCsvExport({
     'Late fee': (row) => toDollars(row.lateFeeCents),
     'Grace days': (row) => row.gracePeriodDays,
     'Paying by check': (row) => row.checkInstructions,
+    'Days to decide an application': (row) => row.applicationReviewDays,
     Created: (row) => row.createdTime,
     'Created by': (row) => row.authorName,
   },

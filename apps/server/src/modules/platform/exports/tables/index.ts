@@ -1,6 +1,7 @@
 import type { CsvExport } from '../csv-export';
 import { ACCOUNTING_EXPORTS } from './accounting';
 import { ANNOUNCEMENT_EXPORTS } from './announcements';
+import { APPLICATION_EXPORTS } from './applications';
 import { ASSESSMENT_EXPORTS } from './assessments';
 import { BANK_FILE_EXPORTS } from './bank-files';
 import { BANK_RECORD_EXPORTS } from './bank-records';
@@ -29,6 +30,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...BANK_FILE_EXPORTS,
   ...BUDGET_EXPORTS,
   ...REQUEST_EXPORTS,
+  ...APPLICATION_EXPORTS,
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,
   ...MEETING_EXPORTS,

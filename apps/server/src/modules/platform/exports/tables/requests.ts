@@ -54,13 +54,13 @@ const statusChangeExport = defineCsvExport({
 
 const commentExport = defineCsvExport({
   entryPath: 'Requests/Comments.csv',
-  table: 'requestComments',
+  table: 'comments',
   selectRows: (database) =>
     database
-      .selectFrom('requestComments')
-      .innerJoin('requests', 'requests.id', 'requestComments.requestId')
-      .select(['requestId', 'title', 'text', ...selectAuthorship('requestComments')])
-      .orderBy('requestComments.sequenceNumber'),
+      .selectFrom('comments')
+      .innerJoin('requests', 'requests.id', 'comments.requestId')
+      .select(['requestId', 'title', 'text', ...selectAuthorship('comments')])
+      .orderBy('comments.sequenceNumber'),
   columns: {
     Request: (row) => row.title,
     When: (row) => row.createdTime,

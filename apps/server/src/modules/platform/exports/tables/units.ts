@@ -97,4 +97,37 @@ const unitTransferExport = defineCsvExport({
   },
 });
 
-export const UNIT_EXPORTS = [unitExport, unitNoteExport, ownershipExport, unitTransferExport];
+const resaleStatementExport = defineCsvExport({
+  entryPath: 'Units and owners/Resale statements.csv',
+  table: 'resaleStatements',
+  selectRows: (database) =>
+    database
+      .selectFrom('resaleStatements')
+      .innerJoin('files', 'files.id', 'resaleStatements.fileId')
+      .select(['ownershipId', 'issuedOn', 'closingDate', 'payoffCents', 'transferFeeCents', ...FILE_COLUMNS])
+      .select([selectUnitLabel('ownershipId'), ...selectAuthorship('resaleStatements')])
+      .orderBy('sequenceNumber'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    Issued: (row) => row.createdTime,
+    'Issued by': (row) => row.authorName,
+    'Closing date': (row) => row.closingDate,
+    Payoff: (row) => toDollars(row.payoffCents),
+    'Transfer fee': (row) => toDollars(row.transferFeeCents),
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Money/Resale statements',
+        title: `${row.issuedOn} ${row.unitLabel}`,
+        file: row,
+      }),
+    'Account ID': (row) => row.ownershipId,
+  },
+});
+
+export const UNIT_EXPORTS = [
+  unitExport,
+  unitNoteExport,
+  ownershipExport,
+  unitTransferExport,
+  resaleStatementExport,
+];

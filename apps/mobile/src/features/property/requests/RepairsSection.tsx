@@ -1,25 +1,14 @@
-import {
-  canViewBoardRecords,
-  formatUnitName,
-  MAX_REQUEST_FILTER_COUNT,
-  REQUEST_FILTERS,
-  type RequestFilter,
-} from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
+import { MAX_REQUEST_FILTER_COUNT, REQUEST_FILTERS, type RequestFilter } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { hasData } from '../../../api/query-state';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { RequestListRow } from '../../../components/requests/RequestListRow';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { NoMatches } from '../../../components/screens/NoMatches';
-import { useChangeCount } from '../../../components/screens/use-change-count';
-import type { TabScreenProps } from '../../../navigation/stack';
 import { isUploadTo } from '../../../outbox/items';
 import { useOutboxItems } from '../../../outbox/use-outbox';
 import { useIsOnline } from '../../../services';
-import { useMembership, type CurrentMembership } from '../../../session/contexts';
-import { FilterChips, IconButton, RowGroup, SearchField, TabHeader } from '../../../ui';
+import { FilterChips, RowGroup, SearchField } from '../../../ui';
 import { NoRequests } from './NoRequests';
 import { useRequestList } from './use-request-list';
 
@@ -33,16 +22,13 @@ function formatFilterLabel(filter: RequestFilter, count: number | undefined): st
   return count < MAX_REQUEST_FILTER_COUNT ? `${label} ${count}` : `${label} ${MAX_REQUEST_FILTER_COUNT - 1}+`;
 }
 
-function getCaption({ role, unit, units, communityName }: CurrentMembership): string {
-  return !canViewBoardRecords({ role }) && unit && units.length === 1
-    ? formatUnitName(unit.label)
-    : communityName;
+interface RepairsSectionProps {
+  header: ReactNode;
+  initialFilter?: RequestFilter;
 }
 
-function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter }): ReactNode {
-  const navigation = useNavigation();
+export function RepairsSection({ header, initialFilter = 'open' }: RepairsSectionProps): ReactNode {
   const isOnline = useIsOnline();
-  const membership = useMembership();
   // Every member has this tab, so it also shows rejected items whose record the user can no longer open.
   const outboxItems = useOutboxItems().filter(
     (item) => item.type === 'request' || item.type === 'comment' || isUploadTo(item, 'uploadRequestPhoto'),
@@ -57,20 +43,6 @@ function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter
     label: formatFilterLabel(value, counts?.[value]),
   }));
 
-  const header = (
-    <TabHeader
-      caption={getCaption(membership)}
-      title="Requests"
-      action={
-        <IconButton
-          icon={Plus}
-          label="New request"
-          variant="filled"
-          onPress={() => navigation.navigate('NewRequest')}
-        />
-      }
-    />
-  );
   const toolbar = (
     <>
       {(isSearching || (isOnline && !hasNoRequests)) && (
@@ -99,10 +71,4 @@ function RequestList({ initialFilter = 'open' }: { initialFilter?: RequestFilter
       emptyState={isSearching ? <NoMatches search={search} /> : <NoRequests filter={filter} />}
     />
   );
-}
-
-/** Each link to this tab passes new `params`. The `key` then discards the earlier search, filter and scroll offset. */
-export function RequestsScreen({ route: { params } }: TabScreenProps<'RequestsTab'>): ReactNode {
-  const linkCount = useChangeCount(params);
-  return <RequestList key={linkCount} initialFilter={params?.filter} />;
 }

@@ -1,10 +1,10 @@
-import { endpoints, type RequestDetail } from '@hoa/contract';
+import { commentRequestSchema } from '@hoa/contract';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { useAnnounceResult, useFeedback } from '../../../components/actions/use-feedback';
-import { useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
-import { useServices } from '../../../services';
+import type { CommentItem } from '../../outbox/items';
+import { useOutboxQueue, type ParentRecord } from '../../outbox/use-outbox';
+import { useServices } from '../../services';
 import {
   createThemedStyles,
   HStack,
@@ -16,27 +16,35 @@ import {
   TextInput,
   Touchable,
   useIsLargeText,
-} from '../../../ui';
-import { useRequestQueue } from './use-request-queue';
+} from '../../ui';
+import { useAnnounceResult, useFeedback } from '../actions/use-feedback';
+import { useDiscardConfirmation } from '../forms/use-discard-confirmation';
+
+interface CommentComposerProps {
+  recordType: CommentItem['recordType'];
+  record: ParentRecord;
+}
 
 /** Owns its text, so a keystroke does not render the rest of the screen. */
-export function CommentComposer({ request }: { request: RequestDetail }): ReactNode {
+export function CommentComposer({ recordType, record }: CommentComposerProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { generateId } = useServices();
   const announceResult = useAnnounceResult();
   const { showError } = useFeedback();
-  const { enqueueComment } = useRequestQueue();
+  const { buildCommonFields, enqueueItems } = useOutboxQueue();
   const [text, setText] = useState('');
   // Two taps before the next render carry the same id, so they queue one comment.
   const [commentId, setCommentId] = useState(generateId);
   const isBlank = text.trim() === '';
-  const validation = v.safeParse(endpoints.createRequestComment.request.entries.text, text);
+  const validation = v.safeParse(commentRequestSchema.entries.text, text);
   useDiscardConfirmation(!isBlank);
 
   function sendComment(): void {
     try {
-      enqueueComment(request, { id: commentId, text: text.trim() });
+      enqueueItems([
+        { ...buildCommonFields(record), type: 'comment', recordType, id: commentId, text: text.trim() },
+      ]);
     } catch (error) {
       showError(error);
       return;

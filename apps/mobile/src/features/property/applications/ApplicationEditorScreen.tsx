@@ -1,0 +1,181 @@
+import {
+  canManageCommunity,
+  endpoints,
+  formatDate,
+  formatUnitName,
+  isShortUnitLabel,
+  type ApplicationDetail,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import {
+  attachmentDraftsSchema,
+  AttachmentField,
+  formatAttachmentDrafts,
+  toAttachmentDrafts,
+  useAttachmentUpload,
+} from '../../../components/files/attachments';
+import { DateField } from '../../../components/forms/DateField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { UnitField } from '../../../components/forms/UnitField';
+import { useBackgroundDraft } from '../../../components/forms/use-background-draft';
+import { useEditorForm } from '../../../components/forms/use-editor-form';
+import { useUpsert } from '../../../components/forms/use-upsert';
+import { QueryGate } from '../../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership, type CurrentMembership } from '../../../session/contexts';
+import { ChoiceField, TextField } from '../../../ui';
+
+const DESCRIPTION_LINE_COUNT = 5;
+
+const formSchema = v.object({
+  ...endpoints.createApplication.request.entries,
+  attachments: attachmentDraftsSchema,
+});
+
+type FormControl = Control<v.InferInput<typeof formSchema>, unknown, v.InferOutput<typeof formSchema>>;
+
+function useOwnedUnits(): CurrentMembership['units'] {
+  return useMembership().units.filter(({ residentType }) => residentType === 'owner');
+}
+
+/** An owner of one unit has no choice to make. */
+function ApplicantField({ control }: { control: FormControl }): ReactNode {
+  const ownedUnits = useOwnedUnits();
+  if (canManageCommunity(useMembership())) {
+    return (
+      <UnitField
+        control={control}
+        name="unitId"
+        label="Unit"
+        hint="Your own, or one whose owner applied on paper."
+      />
+    );
+  }
+  if (ownedUnits.length === 1) {
+    return null;
+  }
+  return (
+    <ChoiceField
+      control={control}
+      name="unitId"
+      label="Which home is it for?"
+      options={ownedUnits.map(({ id, label }) => ({ value: id, label: formatUnitName(label) }))}
+      columnCount={ownedUnits.every(({ label }) => isShortUnitLabel(label)) ? 3 : 1}
+    />
+  );
+}
+
+interface ApplicationFormProps {
+  /** Undefined for a new application. */
+  application?: ApplicationDetail;
+  defaultUnitId?: string;
+}
+
+function ApplicationForm({ application, defaultUnitId = '' }: ApplicationFormProps): ReactNode {
+  const navigation = useNavigation<ScreenProps<'ApplicationEditor'>['navigation']>();
+  const { today } = useMembership();
+  const ownedUnits = useOwnedUnits();
+  const { showSuccess } = useFeedback();
+  const getApplication = useEndpointCall(endpoints.getApplication);
+  const createApplication = useEndpointMutation(endpoints.createApplication);
+  const updateApplication = useEndpointMutation(endpoints.updateApplication);
+  const uploadAttachments = useAttachmentUpload();
+  const { id: applicationId, upsertRecord } = useUpsert(application?.id);
+  const form = useEditorForm({
+    schema: formSchema,
+    record: application,
+    fetchRecord: async () => application && getApplication({ applicationId }),
+    getFormValues: (record) => ({
+      unitId: record?.unitId ?? defaultUnitId,
+      title: record?.title ?? '',
+      description: record?.description ?? '',
+      receivedOn: record?.receivedOn ?? today,
+      attachments: toAttachmentDrafts(record?.attachments ?? []),
+    }),
+    fields: {
+      unitId: { label: 'Unit' },
+      title: { label: 'The change' },
+      description: { label: 'Details' },
+      receivedOn: { label: 'Received on', formatValue: (date) => formatDate(date, 'long') },
+      attachments: { label: 'Photos and plans', formatValue: formatAttachmentDrafts },
+    },
+    async onSubmit({ attachments, unitId, ...values }, baseRevision) {
+      const fields = { ...values, attachmentIds: await uploadAttachments(attachments) };
+      const { isEnteredByBoard } = await upsertRecord({
+        create: () => createApplication({ ...fields, id: applicationId, unitId }),
+        update: () => updateApplication({ ...fields, applicationId, baseRevision }),
+      });
+      if (application === undefined) {
+        showSuccess(isEnteredByBoard ? 'Application entered.' : 'Your application was sent.');
+        navigation.replace('Application', { applicationId });
+      } else {
+        showSuccess('Changes saved.');
+        navigation.goBack();
+      }
+    },
+  });
+  useBackgroundDraft(form, `application.${application?.id ?? 'new'}`);
+  const { control } = form;
+  const unitId = useWatch({ control, name: 'unitId' });
+  const isOwner = ownedUnits.some(({ id }) => id === unitId);
+  const createLabel = isOwner ? 'Send application' : 'Enter application';
+
+  return (
+    <FormScreen
+      form={form}
+      submitLabel={application === undefined ? createLabel : 'Save changes'}
+      offlineReason="You're offline. Keep writing, and finish when you're back online."
+    >
+      {application === undefined && <ApplicantField control={control} />}
+      <TextField
+        control={control}
+        name="title"
+        label="The change"
+        placeholder="Such as a cedar fence, 6 feet"
+        onNext={() => form.setFocus('description')}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label="Details"
+        placeholder="Where it goes, its size, materials and color, and when work would start"
+        multiline
+        minLineCount={DESCRIPTION_LINE_COUNT}
+      />
+      {!isOwner && (
+        <DateField
+          control={control}
+          name="receivedOn"
+          label="Received on"
+          hint="The board's time to decide counts from this day."
+          maximumDate={today}
+        />
+      )}
+      <AttachmentField control={control} name="attachments" label="Photos and plans" />
+    </FormScreen>
+  );
+}
+
+export function ApplicationEditorScreen({ route }: ScreenProps<'ApplicationEditor'>): ReactNode {
+  const { applicationId, unitId } = route.params ?? {};
+  const membership = useMembership();
+  const ownedUnits = useOwnedUnits();
+  const query = useEndpointQuery(
+    endpoints.getApplication,
+    applicationId === undefined ? null : { applicationId },
+  );
+  if (applicationId === undefined) {
+    const ownUnit = ownedUnits.find(({ id }) => id === membership.unit?.id) ?? ownedUnits[0];
+    return <ApplicationForm defaultUnitId={canManageCommunity(membership) ? unitId : ownUnit?.id} />;
+  }
+  return (
+    <QueryGate query={query} subject="this application">
+      {(application) => <ApplicationForm application={application} />}
+    </QueryGate>
+  );
+}

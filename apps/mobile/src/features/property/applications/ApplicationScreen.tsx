@@ -1,0 +1,113 @@
+import {
+  canManageCommunity,
+  endpoints,
+  getApplicationNextStep,
+  getApplicationReader,
+  isApplicationOpen,
+  listApplicationMilestones,
+  OWN_MATTER_MESSAGE,
+  type ApplicationDetail,
+} from '@hoa/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { CommentComposer } from '../../../components/comments/CommentComposer';
+import { CommentThread } from '../../../components/comments/CommentThread';
+import { NextStepBanner, ProcessTimeline } from '../../../components/details/ProcessStatus';
+import { LetterResponses } from '../../../components/letters/LetterResponses';
+import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
+import { RejectedItems } from '../../../components/requests/RejectedItems';
+import { getApplicationBadge } from '../../../components/rows/ApplicationRow';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../../navigation/stack';
+import { useUnsentItems } from '../../../outbox/use-outbox';
+import { useMembership } from '../../../session/contexts';
+import { Badge, Footnote, TitleBlock } from '../../../ui';
+import {
+  ApplicationMenu,
+  ApplicationStepRows,
+  DecisionButtons,
+  isActionOffered,
+  type ApplicationProps,
+} from './ApplicationActions';
+import {
+  ApplicationProposal,
+  DecisionCard,
+  describeApplicant,
+  EarlierApplicationRow,
+} from './ApplicationDetails';
+
+function ApplicationContent({ application }: ApplicationProps): ReactNode {
+  const { status, decision, earlierApplication } = application;
+  const unsentItems = useUnsentItems(application.id);
+  const isBoardView = canManageCommunity(useMembership());
+  return (
+    <>
+      <ApplicationMenu application={application} />
+      <RejectedItems items={unsentItems} />
+      <TitleBlock
+        title={application.title}
+        subtitle={describeApplicant(application)}
+        badge={<Badge {...getApplicationBadge(status)} />}
+      />
+      <NextStepBanner
+        step={getApplicationNextStep(application, getApplicationReader(application))}
+        icon={CalendarClock}
+      />
+      {isBoardView && !application.canDecide && isApplicationOpen(status) && (
+        <Footnote>{OWN_MATTER_MESSAGE}</Footnote>
+      )}
+      {decision && <DecisionCard decision={decision} isApproved={status === 'approved'} />}
+      {!isApplicationOpen(status) && <ApplicationStepRows application={application} />}
+      <ApplicationProposal application={application} />
+      {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
+      {isApplicationOpen(status) && <ApplicationStepRows application={application} />}
+      <ProcessTimeline
+        milestones={listApplicationMilestones(application, application.events)}
+        icon={CalendarClock}
+      />
+      <LetterResponses responses={application.responses} />
+      <CommentThread record={application} />
+    </>
+  );
+}
+
+function Composer({ application }: ApplicationProps): ReactNode {
+  return (
+    isActionOffered(application, 'comment') && (
+      <CommentComposer recordType="application" record={application} />
+    )
+  );
+}
+
+/** The board's footer is for its decision, so it writes a comment under the thread. */
+export function ApplicationScreen({ route }: ScreenProps<'Application'>): ReactNode {
+  const membership = useMembership();
+  const query = useEndpointQuery(endpoints.getApplication, route.params);
+  const isBoardView = canManageCommunity(membership);
+  const { today } = membership;
+
+  function renderFooter(detail: ApplicationDetail): ReactNode {
+    const application = { ...detail, today };
+    if (!isBoardView) {
+      return <Composer application={application} />;
+    }
+    return isActionOffered(application, 'decide') && <DecisionButtons application={application} />;
+  }
+
+  return (
+    <QueryScreen
+      query={query}
+      subject="this application"
+      skeleton={<PhotoRecordSkeleton />}
+      renderFooter={renderFooter}
+    >
+      {(detail) => (
+        <>
+          <ApplicationContent application={{ ...detail, today }} />
+          {isBoardView && <Composer application={{ ...detail, today }} />}
+        </>
+      )}
+    </QueryScreen>
+  );
+}

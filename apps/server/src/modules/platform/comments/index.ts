@@ -1,0 +1,1 @@
+export { createComment, insertComment, selectComments } from './service';

@@ -1,0 +1,12 @@
+export {
+  isOpenApplication,
+  listApprovedChanges,
+  listOpenApplications,
+  listOwnOpenApplications,
+} from './lists';
+export {
+  closeSellerApplications,
+  listSellerApplications,
+  returnApplicationsToSeller,
+  type SellerApplication,
+} from './sales';
