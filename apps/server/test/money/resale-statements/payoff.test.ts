@@ -12,14 +12,22 @@ import {
   runJob,
   sellUnit,
 } from '../../support';
-import { buildBillingSettings, createUnitFixture, getNoonInstant, setAllDues } from '../ledger/support';
+import {
+  buildBillingSettings,
+  createUnitFixture,
+  getNoonInstant,
+  setAllDues,
+  setDate,
+} from '../ledger/support';
 
 const TODAY = '2027-03-25';
 const JOB_NAMES = ['dues', 'payment-reconciliation', 'late-fees', 'bills'];
 
 /** Unit 4B has dues of $200 on the 1st, with a fee of $25 on the 17th. Its next dues are those of April. */
-function createFixture(communityFields) {
-  return createUnitFixture({ today: TODAY, ...communityFields });
+async function createFixture(communityFields) {
+  const fixture = await createUnitFixture(communityFields);
+  setDate(fixture.server, TODAY);
+  return fixture;
 }
 
 async function getPayoffCents({ board, unit }, closingDate) {

@@ -12,7 +12,7 @@ import {
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useEndpointMutation, useEndpointPages } from '../../../api/hooks';
 import { FileRow } from '../../../components/files/FileRow';
 import { useOpenFile, useShareFile } from '../../../components/files/use-remote-file';
 import { AmountField } from '../../../components/forms/AmountField';
@@ -171,10 +171,10 @@ function StatementForm({ unit, defaults }: StatementFormProps): ReactNode {
 }
 
 export function NewResaleStatementScreen({ route }: ScreenProps<'NewResaleStatement'>): ReactNode {
-  const query = useEndpointQuery(endpoints.listResaleStatements, { unitId: route.params.unitId, limit: 1 });
+  const query = useEndpointPages(endpoints.listResaleStatements, { unitId: route.params.unitId });
   return (
     <QueryGate query={query} subject="this unit">
-      {(defaults) => <StatementForm unit={route.params} defaults={defaults} />}
+      {([defaults]) => <StatementForm unit={route.params} defaults={defaults} />}
     </QueryGate>
   );
 }

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  describeBoardAddress,
   formatDate,
   formatUnitName,
   type CalendarDate,
@@ -23,7 +24,7 @@ export function buildNoticeSections(
 ): LetterSection[] {
   const observedDate = formatDate(violation.observedOn, 'long');
   const hearingDate = formatDate(addCalendarDays(issuedOn, HEARING_REQUEST_DAYS), 'long');
-  const board = compact(['the board', boardAddress.replace(/\s*\n\s*/g, ', ')]).join(' at ');
+  const board = describeBoardAddress(boardAddress);
   return [
     {
       heading: 'What was observed',
