@@ -33,6 +33,7 @@ const validFilesByName = {
   listBankFileColumns: bankFiles,
   importBankFile: bankFiles,
   uploadDocument: [Buffer.from(await createPdfFile().arrayBuffer()), ...images],
+  createAttachment: images,
   uploadRequestPhoto: images,
   uploadViolationPhoto: images,
   previewRosterImport: rosters,

@@ -57,7 +57,7 @@ export const communityExpectations = {
   listDocuments: allowCallers(MEMBERS, () => ({ search: '' })),
   getDocument: allowCallers(MEMBERS),
   downloadDocument: allowCallers(MEMBERS),
-  createAttachment: allowCallers(MEMBERS, () => ({ fileName: 'Plan.pdf', file: createPdfFile() })),
+  createAttachment: allowCallers(MEMBERS, () => ({ fileName: 'Plan.jpg', file: PHOTO_FILE })),
   uploadDocument: allowCallers(BOARD, () => ({ ...DOCUMENT, file: createPdfFile() })),
   updateDocument: allowCallers(BOARD, () => DOCUMENT),
   deleteDocument: allowCallers(BOARD),

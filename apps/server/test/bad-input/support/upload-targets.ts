@@ -14,6 +14,7 @@ export async function createUploadTargets(server) {
     previewBankImport: { bankAccountId },
     listBankFileColumns: { bankAccountId },
     importBankFile: { bankAccountId },
+    createAttachment: {},
     uploadDocument: { title: 'Budget', category: 'other' },
     uploadRequestPhoto: { requestId: request.id },
     uploadViolationPhoto: { violationId: violation.id },
