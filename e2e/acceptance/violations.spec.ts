@@ -90,5 +90,5 @@ test('shows a March 31 cure date on a phone in Honolulu', async ({ server, openA
 
   await openNotice(page);
 
-  await expect(getText(page, 'Fix by March 31, 2027')).toBeVisible();
+  await expect(getText(page, 'Please fix this by Mar 31.')).toBeVisible();
 });

@@ -110,7 +110,7 @@ test('a notice with extreme content', async ({ openApp, server }) => {
   await captureExtremeContent(page, 'Letter');
   await tapButton(page, 'Respond');
   await fillFields(page, { 'Your response': 'The previous board approved this fence in writing in 2019.' });
-  await tapButton(page, 'I request a hearing.');
+  await tapButton(page, 'I need more time.');
   await captureExtremeContent(page, 'LetterResponse');
   await tapButton(page, 'Send response');
   await captureWithText(page, /^Responses/, 'LetterResponse', 'success');

@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { endpoints, LIMITS } from '@hoa/contract';
 import { fillFields, getText, openFromTab, openTab, tapButton } from '../support';
 import { choosePhotos } from '../support/photos';
 import {
@@ -56,11 +56,11 @@ test('ViolationOutcome', async ({ openApp, demo }) => {
   await captureWithText(page, 'This ends the violation.', 'ViolationOutcome', 'fixed');
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Escalate');
-  await captureWithText(page, 'Check your bylaws', 'ViolationOutcome');
-  await fillFields(page, { Fine: '5..0' });
+  await captureWithText(page, 'This is the step before a fine.', 'ViolationOutcome');
+  await fillFields(page, { Note: 'Still broken. '.repeat(LIMITS.descriptionLength / 10) });
   await tapButton(page, 'Escalate');
-  await captureWithText(page, 'Enter an amount', 'ViolationOutcome', 'invalid');
-  await fillFields(page, { Fine: '50' });
+  await captureWithText(page, 'Use at most', 'ViolationOutcome', 'invalid');
+  await fillFields(page, { Note: 'Still broken on Tuesday.' });
   await captureSubmitStates(page, 'ViolationOutcome', endpoints.setViolationStatus, 'Escalate');
   await captureRevokedAccess(page, 'ViolationOutcome', endpoints.getViolation);
 });
@@ -81,11 +81,13 @@ test('AddFine', async ({ openApp, server }) => {
   await openTab(page, 'Notice issued 1');
   await tapButton(page, /Fence repair/);
   await tapButton(page, 'Add a fine');
-  await captureWithText(page, 'Post fine', 'AddFine');
-  await tapButton(page, 'Post fine');
+  await captureWithText(page, 'Preview the letter', 'AddFine');
+  await tapButton(page, 'Preview the letter');
   await captureWithText(page, 'Enter an amount', 'AddFine', 'invalid');
-  await fillFields(page, { Fine: '50' });
-  await captureSubmitStates(page, 'AddFine', endpoints.addViolationFine, 'Post fine');
+  await fillFields(page, { Amount: '50' });
+  await tapButton(page, 'Preview the letter');
+  await captureWithText(page, 'Why there is a fine', 'AddFine', 'review');
+  await captureSubmitStates(page, 'AddFine', endpoints.addViolationFine, 'Send and post the fine');
   await captureRevokedAccess(page, 'AddFine', endpoints.getViolation);
 });
 
@@ -101,14 +103,15 @@ test('an escalation with extreme content', async ({ openApp, server }) => {
   await captureExtremeContent(page, 'Violation');
   await tapButton(page, 'Escalate');
   await fillFields(page, {
-    Note: 'The owner was heard on March 3, and the board voted four to one to go ahead.',
+    Note: 'Nothing had changed on March 9, and the board voted four to one to go ahead.',
   });
   await captureExtremeContent(page, 'ViolationOutcome');
   await tapButton(page, 'Escalate');
-  await captureWithText(page, 'Add a fine', 'ViolationOutcome', 'success');
+  await captureWithText(page, 'Add a fine, or close this.', 'ViolationOutcome', 'success');
   await tapButton(page, 'Add a fine');
-  await fillFields(page, { Fine: '123,456.78' });
+  await fillFields(page, { Amount: '123,456.78' });
   await captureExtremeContent(page, 'AddFine');
-  await tapButton(page, 'Post fine');
+  await tapButton(page, 'Preview the letter');
+  await tapButton(page, 'Send and post the fine');
   await captureScrolledToText(page, '$123,456.78 fine', 'AddFine', 'success');
 });

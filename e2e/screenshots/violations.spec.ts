@@ -115,7 +115,7 @@ test('Violation with its responses and history', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
   await openFromTab(page, 'Violations', /Fence repair/);
   await captureScrolledToText(page, 'Responses', 'Violation', 'responses');
-  await captureScrolledToText(page, 'Close violation', 'Violation', 'history');
+  await captureScrolledToText(page, 'Board replied', 'Violation', 'history');
 });
 
 test('a violation with extreme content, from its rule to its notice', async ({ openApp, server }) => {
@@ -152,11 +152,11 @@ test('Violation with a waived fine, and the delivery of its notice', async ({ op
     status: 'escalated',
     fineCents: 5000,
   });
-  await board.call(endpoints.voidLedgerEntry, { entryId: fine.entryId, reason: 'Lowered at the hearing' });
+  await board.call(endpoints.voidLedgerEntry, { entryId: fine.entryId, reason: 'Lowered by the board' });
   await board.call(endpoints.addViolationFine, { violationId, amountCents: 2500 });
   const page = await openApp(board);
-  await openFromTab(page, 'Violations', /^Fence/);
-  await captureScrolledToText(page, 'Close violation', 'Violation', 'fine-waived');
+  await openFromTab(page, ['Violations', 'Notice issued 1'], /^Fence/);
+  await captureScrolledToText(page, 'Fine waived', 'Violation', 'fine-waived');
   await tapButton(page, /^Notice 1/);
   await captureWithText(page, /^Sent$/, 'Letter', 'sent');
 });

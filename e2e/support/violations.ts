@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { createCommunity, createResident, createUnit } from '../../apps/server/dev/factories';
 import { renderDemoPhoto } from '../../apps/server/dev/seed/photos';
 import { DEMO_RULES } from '../../apps/server/dev/seed/violation-rules';
-import { createMailedNotice } from '../../apps/server/dev/violation-factories';
+import { createMailedHearing, createMailedNotice } from '../../apps/server/dev/violation-factories';
 import { START_TIME } from './fixtures';
 
 export const LONG_RULE = {
@@ -34,4 +34,16 @@ export async function createOverdueNotice(unit, rule = DEMO_RULES.fence) {
 export async function createEscalatedViolation(unit) {
   const { violationId } = await createOverdueNotice(unit);
   await unit.community.board.call(endpoints.setViolationStatus, { violationId, status: 'escalated' });
+}
+
+/** On February 20 `owner` asks for a hearing on an overdue notice, and the board sets it for `date`. */
+export async function createRequestedHearing(unit, owner, { rule, ...scheduleFields }) {
+  const { board, server } = unit.community;
+  const notice = await createOverdueNotice(unit, rule);
+  server.context.clock.runFrom('2027-02-20T14:00:00.000Z');
+  const text = 'The storm did this, and our insurer is slow. We would like to explain.';
+  await owner.call(endpoints.requestHearing, { noticeId: notice.id, text });
+  await createMailedHearing(board, { violationId: notice.violationId, ...scheduleFields });
+  server.context.clock.runFrom(START_TIME);
+  return notice;
 }

@@ -4,12 +4,13 @@ import {
   getCalendarDate,
   PROPOSED_CURE_DAYS,
   type EndpointInput,
+  type Hearing,
   type NoticeSummary,
   type Violation,
 } from '@hoa/contract';
 import { once } from 'es-toolkit';
 import sharp from 'sharp';
-import type { UnitHandle } from './factories';
+import type { UnitHandle, UserHandle } from './factories';
 
 type ViolationFields = Partial<EndpointInput<typeof endpoints.createViolation>> & { photos?: File[] };
 
@@ -56,4 +57,25 @@ export async function createMailedNotice(
     method: 'first_class',
   });
   return notice;
+}
+
+/** Sets a hearing, by default at 6:30 PM in the clubhouse, and sends its notice by certified mail on the same day. */
+export async function createMailedHearing(
+  board: UserHandle,
+  fields: Partial<EndpointInput<typeof endpoints.scheduleHearing>> & { violationId: string; date: string },
+): Promise<Hearing> {
+  const { facts } = await board.call(endpoints.scheduleHearing, {
+    time: '18:30',
+    location: 'Clubhouse',
+    ...fields,
+  });
+  if (!facts.hearing?.schedule) {
+    throw new Error(`The hearing was not scheduled: violationId=${fields.violationId}`);
+  }
+  await board.call(endpoints.createMailing, {
+    letterIds: [facts.hearing.schedule.letterId],
+    mailedOn: facts.today,
+    method: 'certified',
+  });
+  return facts.hearing;
 }

@@ -32,6 +32,16 @@ export function createNullableField(field: v.GenericSchema<string>): v.GenericSc
   );
 }
 
+/** Turns a rule that returns a message or null into a step of a pipe. */
+export function createErrorCheck<Value>(
+  getError: (value: Value) => string | null,
+): v.GenericValidation<Value> {
+  return v.check(
+    (value: Value) => getError(value) === null,
+    ({ input }) => getError(input) ?? '',
+  );
+}
+
 export const personNameField = createRequiredTextField(LIMITS.titleLength, 'Enter a name.');
 
 export const emailField = v.pipe(
@@ -67,6 +77,11 @@ export const instantField = v.pipe(
     'Choose a date between 1970 and 2199.',
   ),
   v.transform((text) => new Date(text).toISOString()),
+);
+
+export const timeOfDayField = v.pipe(
+  v.string('Choose a time.'),
+  v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Choose a time.'),
 );
 
 export const timeZoneField = v.pipe(

@@ -89,6 +89,8 @@ export async function createDemo(server: ServerHandle): Promise<Demo> {
   setClock(setDayOfMonth(addCalendarMonths(today, -HISTORY_MONTH_COUNT), FOUNDING_DAY_OF_MONTH));
   const community = await createCommunity(server, {
     timeZone: DEMO_TIME_ZONE,
+    stateCode: 'OH',
+    associationType: 'hoa',
     founder: { email: BOARD_EMAIL },
   });
   await community.board.call(endpoints.updateCommunity, {

@@ -1,5 +1,5 @@
 import { addCalendarDays, endpoints, type NoticeSummary } from '@hoa/contract';
-import { createNotice, createViolation } from '../violation-factories';
+import { createMailedHearing, createNotice, createViolation } from '../violation-factories';
 import type { Demo } from './demo';
 import { renderDemoPhoto } from './photos';
 import { DEMO_RULES } from './violation-rules';
@@ -37,6 +37,10 @@ async function seedCuredViolation(demo: Demo): Promise<void> {
   });
   demo.setClockDaysAgo(149, '18:05');
   await demo.getOwner('7A').call(endpoints.acknowledgeNotice, { noticeId });
+  demo.setClockDaysAgo(144, '17:20');
+  await demo
+    .getOwner('7A')
+    .call(endpoints.reportFix, { letterId: noticeId, text: 'Our mower is back from the shop.' });
   demo.setClockDaysAgo(143);
   await demo.community.board.call(endpoints.setViolationStatus, { violationId, status: 'cured' });
 }
@@ -105,9 +109,29 @@ async function seedOverdueViolation(demo: Demo): Promise<void> {
   await demo.getOwner('7A').call(endpoints.markLetterRead, { letterId: noticeId });
 }
 
+async function seedScheduledHearing(demo: Demo): Promise<void> {
+  const owner = demo.getOwner('3A');
+  const { id: noticeId, violationId } = await issueDemoNotice(demo, {
+    unitLabel: '3A',
+    ruleName: 'trailer',
+    daysAgo: 30,
+    description: 'A utility trailer has been parked beside the garage for three weeks.',
+  });
+  demo.setClockDaysAgo(29, '18:15');
+  await owner.call(endpoints.acknowledgeNotice, { noticeId });
+  demo.setClockDaysAgo(8, '20:05');
+  await owner.call(endpoints.requestHearing, {
+    noticeId,
+    text: 'The last board told us that it could stay behind the hedge. We would like to explain.',
+  });
+  demo.setClockDaysAgo(5);
+  await createMailedHearing(demo.community.board, { violationId, date: addCalendarDays(demo.today, 15) });
+}
+
 export async function seedViolations(demo: Demo): Promise<void> {
   await seedCuredViolation(demo);
   await seedFinedViolation(demo);
+  await seedScheduledHearing(demo);
   await seedOverdueViolation(demo);
   await issueDemoNotice(demo, {
     unitLabel: '4B',

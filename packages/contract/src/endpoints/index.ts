@@ -54,7 +54,9 @@ import { letterSettingsEndpoints } from './platform/letters/settings';
 import { notificationEndpoints } from './platform/notifications';
 import { applicationEndpoints } from './property/applications';
 import { requestEndpoints } from './property/requests';
+import { hearingEndpoints } from './property/violations/hearings';
 import { noticeEndpoints } from './property/violations/notices';
+import { ownerViolationEndpoints } from './property/violations/owner-view';
 import { violationEndpoints } from './property/violations/violations';
 
 /** Every endpoint of the API, by operation name. */
@@ -95,6 +97,8 @@ export const endpoints = {
   ...memberEndpoints,
   ...archivingEndpoints,
   ...noticeEndpoints,
+  ...hearingEndpoints,
+  ...ownerViolationEndpoints,
   ...notificationEndpoints,
   ...offlinePaymentEndpoints,
   ...onlinePaymentEndpoints,

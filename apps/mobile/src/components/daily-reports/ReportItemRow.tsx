@@ -6,7 +6,9 @@ import Check from 'lucide-react-native/icons/check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
+import Camera from 'lucide-react-native/icons/camera';
 import Flag from 'lucide-react-native/icons/flag';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
@@ -17,6 +19,8 @@ import type { ReactNode } from 'react';
 import { Badge, IconTile, Row, type IconGlyph, type Tone } from '../../ui';
 
 const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> = {
+  hearing: { icon: Gavel, tone: 'warning' },
+  fix_reported: { icon: Camera, tone: 'info' },
   cure_passed: { icon: Flag, tone: 'danger' },
   overdue_account: { icon: Wallet, tone: 'warning' },
   old_request: { icon: Wrench, tone: 'info' },
@@ -40,6 +44,8 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
 
   function openRecord(): void {
     switch (kind) {
+      case 'hearing':
+      case 'fix_reported':
       case 'cure_passed':
       case 'cure_due':
         return navigation.navigate('Violation', { violationId: refId });

@@ -11,6 +11,7 @@ import { FORCED_GO_BACK, useDiscardConfirmation } from '../forms/use-discard-con
 import { PreviewGate } from '../ledger-preview/PreviewGate';
 import type { LedgerPreviewState } from '../ledger-preview/use-ledger-preview';
 import { useAndroidBack } from '../screens/use-android-back';
+import { useLastDefined } from '../screens/use-last-defined';
 import { isAddressMissing, PreviewContent } from './LetterPreviewScreen';
 
 interface LetterReviewStepProps {
@@ -22,11 +23,23 @@ interface LetterReviewStepProps {
   onEdit: () => void;
 }
 
+/** Offline, the letter that was last loaded stays on screen. */
+function useDisplayedState(state: LedgerPreviewState<LetterPreview>): LedgerPreviewState<LetterPreview> {
+  const lastPreview = useLastDefined(state.preview);
+  if (state.status === 'unavailable') {
+    return { status: 'loading', preview: lastPreview };
+  }
+  return state.status === 'failed' && state.retry
+    ? { ...state, message: "Couldn't load the letter." }
+    : state;
+}
+
 /** Like `ReviewStep`, for a form whose result is a letter. */
 export function LetterReviewStep({ state, sendLabel, onSend, onEdit }: LetterReviewStepProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const { preview } = state;
+  const displayedState = useDisplayedState(state);
+  const { preview } = displayedState;
   const needsAddress = preview !== undefined && isAddressMissing(preview);
   const sendAction = useAction(async (readyPreview: LetterPreview) => {
     showSuccess(await onSend(readyPreview));
@@ -62,13 +75,9 @@ export function LetterReviewStep({ state, sendLabel, onSend, onEdit }: LetterRev
       <Button label="Keep editing" variant="secondary" isDisabled={sendAction.isRunning} onPress={onEdit} />
     </>
   );
-  const isLoadFailure = state.status === 'failed' && state.retry !== undefined;
   return (
     <FormLayout footer={footer}>
-      <PreviewGate
-        state={isLoadFailure ? { ...state, message: "Couldn't load the letter." } : state}
-        skeleton={<SkeletonDetail />}
-      >
+      <PreviewGate state={displayedState} skeleton={<SkeletonDetail />}>
         {(letter) => (
           <PreviewContent
             preview={letter}

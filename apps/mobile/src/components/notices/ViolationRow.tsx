@@ -1,8 +1,7 @@
 import {
   formatRecentDate,
   formatUnitName,
-  isPastCureDate,
-  isViolationAwaitingCure,
+  getStepLabel,
   joinDetails,
   type CalendarDate,
   type ViolationSummary,
@@ -11,17 +10,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
-import { describeTimeLeft } from '../letters/letter-appearance';
 import { BadgeRow } from '../rows/BadgeRow';
 import { getViolationBadge } from './violation-appearance';
 
-function describeDate({ status, observedOn, cureBy }: ViolationSummary, today: CalendarDate): string {
-  if (!isViolationAwaitingCure(status) || cureBy === null) {
-    return `Seen ${formatRecentDate(observedOn, today)}`;
-  }
-  return isPastCureDate(cureBy, today)
-    ? describeTimeLeft(cureBy, today)
-    : `Fix by ${formatRecentDate(cureBy, today)}`;
+function describeProgress({ nextStep, observedOn }: ViolationSummary, today: CalendarDate): string {
+  return nextStep === null ? `Seen ${formatRecentDate(observedOn, today)}` : getStepLabel(nextStep);
 }
 
 export function ViolationRow({ violation }: { violation: ViolationSummary }): ReactNode {
@@ -31,7 +24,7 @@ export function ViolationRow({ violation }: { violation: ViolationSummary }): Re
     <BadgeRow
       icon={Flag}
       title={violation.category}
-      subtitle={joinDetails([formatUnitName(violation.unitLabel), describeDate(violation, today)])}
+      subtitle={joinDetails([formatUnitName(violation.unitLabel), describeProgress(violation, today)])}
       badge={getViolationBadge(violation, today)}
       // From another violation, `navigate` would replace that screen's record instead of adding a screen.
       onPress={() => navigation.dispatch(StackActions.push('Violation', { violationId: violation.id }))}

@@ -1,16 +1,16 @@
-import {
-  isPastCureDate,
-  type CalendarDate,
-  type ViolationStatus,
-  type ViolationSummary,
-} from '@hoa/contract';
+import { isPastCureDate, type CalendarDate, type ViolationStage, type ViolationSummary } from '@hoa/contract';
 import type { BadgeProps } from '../../ui';
 import { NEEDS_MAILING_BADGE } from '../letters/letter-appearance';
 
-const STATUS_BADGES: Record<ViolationStatus, BadgeProps> = {
+const STAGE_BADGES: Record<ViolationStage, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral' },
+  undelivered: NEEDS_MAILING_BADGE,
   noticed: { label: 'Notice issued', tone: 'info' },
   escalated: { label: 'Escalated', tone: 'danger' },
+  hearing_requested: { label: 'Needs hearing', tone: 'warning' },
+  hearing_scheduled: { label: 'Hearing set', tone: 'info' },
+  fined: { label: 'Fined', tone: 'danger' },
+  sold: { label: 'Sold', tone: 'neutral' },
   cured: { label: 'Fixed', tone: 'primary' },
   closed: { label: 'Closed', tone: 'neutral' },
 };
@@ -19,8 +19,8 @@ export function getViolationBadge(violation: ViolationSummary, today: CalendarDa
   if (violation.needsMailing) {
     return NEEDS_MAILING_BADGE;
   }
-  if (violation.status === 'noticed' && isPastCureDate(violation.cureBy, today)) {
+  if (violation.stage === 'noticed' && isPastCureDate(violation.cureBy, today)) {
     return { label: 'Overdue', tone: 'danger' };
   }
-  return STATUS_BADGES[violation.status];
+  return STAGE_BADGES[violation.stage];
 }

@@ -100,14 +100,12 @@ test('keeps a typed response when sending fails', async () => {
   server.setNetworkError(endpoints.createLetterResponse);
   await pressButton('Respond');
   await fillField('Your response', 'Those are not mine.');
-  await pressButton('I request a hearing.');
+  await pressButton('I need more time.');
 
   await pressButton('Send response');
 
   await screen.findByText(/Couldn't connect/);
-  expect(screen.getByLabelText('Your response')).toHaveDisplayValue(
-    'Those are not mine. I request a hearing.',
-  );
+  expect(screen.getByLabelText('Your response')).toHaveDisplayValue('Those are not mine. I need more time.');
 });
 
 test('the board replies to a response', async () => {

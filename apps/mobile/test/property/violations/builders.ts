@@ -1,3 +1,4 @@
+import { getViolationNextStep, getViolationRules, getViolationStage } from '@hoa/contract';
 import { buildLetter } from '../../platform/letters/builders';
 import { TODAY, UNIT_ID } from '../../support';
 
@@ -10,8 +11,9 @@ export const RULE_FIELDS = {
   correctiveAction: 'Bring them in.',
 };
 
+/** `fields` can also hold those of `facts`. The facts, stage and next step follow from them, as on the server. */
 export function buildViolation(fields = {}) {
-  return {
+  const violation = {
     ...RULE_FIELDS,
     id: 'violation-1',
     revision: 0,
@@ -30,8 +32,26 @@ export function buildViolation(fields = {}) {
     responses: [],
     history: [],
     earlierViolations: [],
+    letters: [],
+    fixReports: [],
+    limitSettings: { stateCode: null, associationType: null, liftedLimits: [] },
+    canDecide: true,
+    hearing: null,
+    fixReport: null,
+    unmailedLetter: null,
     today: TODAY,
     ...fields,
+  };
+  const facts = {
+    ...violation,
+    notice: violation.notices[0] ?? null,
+    rules: getViolationRules(violation.limitSettings),
+  };
+  return {
+    ...violation,
+    facts,
+    stage: getViolationStage(facts),
+    nextStep: getViolationNextStep(facts, 'board'),
   };
 }
 
@@ -39,6 +59,8 @@ export function buildNotice(fields = {}) {
   return buildLetter({
     violationId: 'violation-1',
     violationStatus: 'noticed',
+    isEmailed: true,
+    hearingRequestDays: 30,
     category: 'Trash bins',
     observedOn: '2027-03-08',
     cureBy: '2027-03-31',

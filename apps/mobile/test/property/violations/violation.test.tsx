@@ -19,7 +19,6 @@ async function openViolation(fields) {
   const violation = buildViolation(fields);
   device.server.setResponse(endpoints.getViolation, violation);
   device.server.setResponse(endpoints.setViolationStatus, violation);
-  device.server.setResponse(endpoints.addViolationFine, violation);
   device.server.setResponse(
     endpoints.getNoticePreview,
     buildNotice({ previewHash: 'hash-1', unprintableCharacters: [] }),
@@ -134,14 +133,14 @@ test('offers no further notice while a new photo is uploading', async () => {
 });
 
 test.each([
-  ['Escalate', 'Mail it or hand it over before you fine.'],
+  [/^Escalate/, 'Mail it or hand it over before you fine.'],
   [/Close violation/, "Once this is closed, you won't be reminded to mail it."],
 ])('warns on %s when the notice has reached nobody', async (buttonName, expectedWarning) => {
   await openViolation({
     status: 'noticed',
     cureBy: '2027-03-09',
     needsMailing: true,
-    notices: [buildNotice({ openedOn: null })],
+    notices: [buildNotice({ openedOn: null, needsMailing: true })],
   });
 
   await pressButton(buttonName);
@@ -149,11 +148,11 @@ test.each([
   expect(await screen.findByText(expectedWarning)).toBeVisible();
 });
 
-test('offers no escalation on the cure date', async () => {
-  await openViolation({ status: 'noticed', cureBy: '2027-03-10' });
+test('on the cure date, says from when escalation is allowed', async () => {
+  await openViolation({ status: 'noticed', cureBy: '2027-03-10', notices: [buildNotice()] });
 
-  expect(screen.getByRole('button', { name: 'Mark as fixed' })).toBeVisible();
-  expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
+  expect(screen.getByText('You can escalate from Mar 11, after the fix-by date.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Escalate/ })).toBeNull();
 });
 
 test('offers no escalation while the notice waits to be mailed', async () => {
@@ -164,30 +163,20 @@ test('offers no escalation while the notice waits to be mailed', async () => {
   expect(screen.queryByRole('button', { name: 'Escalate' })).toBeNull();
 });
 
-test('escalates with a fine after the cure date', async () => {
+test('escalates after the cure date', async () => {
   const { server } = await openViolation({
     status: 'noticed',
     cureBy: '2027-03-09',
     notices: [buildNotice()],
   });
   await pressButton('Escalate');
-  await fillField('Fine', '50');
+  await fillField('Note', 'Still out.');
 
   await pressButtonAndFlush('Escalate');
 
   expect(server.getRequests(endpoints.setViolationStatus)).toMatchObject([
-    { status: 'escalated', fineCents: 5000 },
+    { status: 'escalated', note: 'Still out.' },
   ]);
-});
-
-test('adds a fine to an escalated violation', async () => {
-  const { server } = await openViolation({ status: 'escalated', notices: [buildNotice()] });
-  await pressButton('Add a fine');
-  await fillField('Fine', '75.50');
-
-  await pressButtonAndFlush('Post fine');
-
-  expect(server.getRequests(endpoints.addViolationFine)).toMatchObject([{ amountCents: 7550 }]);
 });
 
 test('the notice preview names a character that the PDF cannot print', async () => {

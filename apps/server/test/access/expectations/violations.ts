@@ -19,6 +19,26 @@ function buildViolationFields({ unitId, today }) {
   };
 }
 
+function buildSchedule({ escalatedViolationId }) {
+  return {
+    violationId: escalatedViolationId,
+    date: '2027-12-01',
+    time: '18:30',
+    location: 'Clubhouse',
+    evidence: 'Two photos.',
+  };
+}
+
+function buildDecision() {
+  return {
+    outcome: 'more_time',
+    heardBy: ['Ivy Lund'],
+    reason: 'Storm damage.',
+    cureBy: '2027-12-01',
+    fineCents: 5000,
+  };
+}
+
 export const violationExpectations = {
   listViolations: allowCallers(BOARD, () => ({ search: '' })),
   createViolation: allowCallers(BOARD, buildViolationFields),
@@ -34,9 +54,26 @@ export const violationExpectations = {
     violationId: escalatedViolationId,
     amountCents: 5000,
   })),
+  previewFine: allowCallers(BOARD, ({ escalatedViolationId }) => ({
+    violationId: escalatedViolationId,
+    amountCents: 5000,
+  })),
   uploadViolationPhoto: allowCallers(BOARD, () => ({ file: PHOTO_FILE })),
   downloadViolationPhoto: allowCallers(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
   deleteViolationPhoto: allowCallers(BOARD, ({ violationPhotoId }) => ({ photoId: violationPhotoId })),
+
+  requestHearing: allowCallers(OWNER_AND_BOARD, ({ today }) => ({ text: 'By phone.', requestedOn: today })),
+  previewHearingNotice: allowCallers(BOARD, buildSchedule),
+  scheduleHearing: allowCallers(BOARD, buildSchedule),
+  cancelHearing: allowCallers(BOARD, () => ({ reason: 'The owner withdrew.' })),
+  listPanelCandidates: allowCallers(BOARD),
+  previewDecision: allowCallers(BOARD, buildDecision),
+  decideHearing: allowCallers(BOARD, buildDecision),
+
+  getViolationProgress: allowCallers(OWNER_AND_BOARD),
+  reportFix: allowCallers(OWNER, () => ({ text: 'Moved it.' })),
+  downloadFixPhoto: allowCallers(OWNER_AND_BOARD, ({ fixPhotoId }) => ({ photoId: fixPhotoId })),
+  rejectFixReport: allowCallers(BOARD, () => ({ reason: 'It is still there.' })),
 
   listSavedRules: allowCallers(BOARD),
   createSavedRule: allowCallers(BOARD, () => RULE),

@@ -1,10 +1,10 @@
-import { addSecondsToInstant, endpoints } from '@hoa/contract';
+import { addCalendarDays, addSecondsToInstant, endpoints } from '@hoa/contract';
 import { secondsInDay } from 'date-fns/constants';
 import { createCharge, recordCheck } from '../../../dev/factories';
 import { createApplication } from '../../../dev/application-factories';
 import { createLetter } from '../../../dev/letter-factories';
 import { submitAutopaySetup, submitPayment } from '../../../dev/payment-factories';
-import { createNotice, createViolation } from '../../../dev/violation-factories';
+import { createMailedHearing, createNotice, createViolation } from '../../../dev/violation-factories';
 import { createPdfFile, createPhotoFile } from '../../support/files';
 
 export const PHOTO_FILE = await createPhotoFile({ width: 40, height: 30 });
@@ -49,7 +49,21 @@ async function createApplicationRecords(unit, owner) {
   return { applicationId: application.id, applicationAttachmentId: attachment.id };
 }
 
-/** Advances the clock past the cure date, so that the violation can be escalated. */
+async function createHearingRecords(unit, owner) {
+  const { board, server } = unit.community;
+  const { id: letterId, violationId } = await createNotice(unit, {
+    category: `Hearing of ${owner.user.name}`,
+  });
+  const hearing = await createMailedHearing(board, {
+    violationId,
+    date: addCalendarDays(getToday(server), 20),
+  });
+  const photo = await owner.call(endpoints.createAttachment, { file: PHOTO_FILE });
+  const fixReport = await owner.call(endpoints.reportFix, { letterId, attachmentIds: [photo.id] });
+  return { hearingId: hearing.id, fixReportId: fixReport.id, fixPhotoId: photo.id };
+}
+
+/** Advances the clock past the cure date and the hearing, so that one violation can be fined and another decided. */
 async function createViolationRecords(unit, owner) {
   const { board, server } = unit.community;
   const category = `Violation of ${owner.user.name}`;
@@ -61,9 +75,11 @@ async function createViolationRecords(unit, owner) {
     mailedOn: getToday(server),
     method: 'first_class',
   });
+  const hearingRecords = await createHearingRecords(unit, owner);
   advanceClock(server, 31);
   await board.call(endpoints.setViolationStatus, { violationId, status: 'escalated' });
   return {
+    ...hearingRecords,
     noticeId,
     letterId: noticeId,
     mailingId: mailing.id,

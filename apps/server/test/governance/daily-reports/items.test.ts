@@ -1,6 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createNotice } from '../../../dev/violation-factories';
+import { createMailedNotice, createNotice } from '../../../dev/violation-factories';
 import { createRequest } from '../../property/requests/support';
 import {
   createCharge,
@@ -38,14 +38,23 @@ test.each([
 });
 
 test.each([
-  ['2027-03-08', [{ kind: 'cure_passed', detail: 'Unit 4B · fix was due 2 days ago', ageDays: 2 }]],
+  [
+    '2027-03-08',
+    [
+      {
+        kind: 'cure_passed',
+        detail: "Unit 4B · fix was due 2 days ago · check whether it's fixed",
+        ageDays: 2,
+      },
+    ],
+  ],
   ['2027-03-10', [{ kind: 'cure_due', detail: 'Unit 4B · fix due today', ageDays: 0 }]],
   ['2027-03-13', [{ kind: 'cure_due', detail: 'Unit 4B · fix due in 3 days', ageDays: 0 }]],
   ['2027-03-14', []],
 ])('on March 10, a cure date of %s is listed as %j', async (cureBy, expectedItems) => {
   const { community, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
   await createResident(unit);
-  await createNotice(unit, { cureBy });
+  await createMailedNotice(unit, { cureBy });
 
   expect((await rebuildReport(community)).items).toMatchObject(expectedItems);
 });

@@ -79,7 +79,13 @@ describe('building', () => {
     ['2027-03-10', []],
     [
       '2027-03-09',
-      [{ summary: 'Unit 4B · Fence', detail: '1 day past the fix-by date', isConfidential: true }],
+      [
+        {
+          summary: 'Unit 4B · Fence',
+          detail: '1 day past the fix-by date · Mail the notice',
+          isConfidential: true,
+        },
+      ],
     ],
   ])('on March 10, a violation with cure date %s gives %j', async (cureBy, expectedItems) => {
     const { board, unit } = await createCommunityWithResident();

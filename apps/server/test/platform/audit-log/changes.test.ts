@@ -122,7 +122,7 @@ describe('a change by the board', () => {
   test('a fine on escalation leaves a money event', async () => {
     const { server, community, unit } = await createOwingUnit();
     const { violationId } = await createMailedNotice(unit, { cureBy: '2027-03-20' });
-    setClock(server, '2027-03-21T17:00:00Z');
+    setClock(server, '2027-04-10T17:00:00Z');
 
     await expectBoardEvent(community, 'money', 'setViolationStatus', {
       violationId,

@@ -161,6 +161,25 @@ test('asking for a hearing tells the board', async () => {
   expect((await getNotice()).responses).toMatchObject([{ text: 'I request a hearing.' }]);
 });
 
+test.each([
+  ['hearing-request', 'hearing_requested', 'The board will set a hearing date.'],
+  ['fix-report', 'fix_reported', 'The board is checking your fix.'],
+])(
+  'a repeated %s is recorded once, as by link, and shows on the page',
+  async (action, eventKind, expectedText) => {
+    const { board, notice, submitForm, openPage } = await createEmailedNotice();
+
+    await submitForm(action);
+    await submitForm(action);
+
+    const { history } = await board.call(endpoints.getViolation, { violationId: notice.violationId });
+    expect(history.filter(({ kind }) => kind === eventKind)).toMatchObject([
+      { authorName: 'Owner (by link)' },
+    ]);
+    expect((await openPage()).body).toContain(expectedText);
+  },
+);
+
 test('the page of a replaced letter says so', async () => {
   const { server, board, notice, openPage } = await createEmailedNotice();
   setDate(server, '2027-03-11');
@@ -225,7 +244,7 @@ describe.each([
   test('changes nothing', async () => {
     const { server, path, getNotice } = await createInvalidLink();
 
-    for (const action of ['acknowledgment', 'response', 'hearing-request']) {
+    for (const action of ['acknowledgment', 'response', 'hearing-request', 'fix-report']) {
       await postForm(server, `${path}/${action}`, { text: 'Hello.' });
     }
 

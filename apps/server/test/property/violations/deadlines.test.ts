@@ -99,7 +99,7 @@ describe('a fine after an e-mailed notice that nobody opened', () => {
     const { server, board, unit } = await createCommunityWithResident();
     const notice = await createNotice(unit, { cureBy: '2027-03-20' });
     const { violationId } = notice;
-    setDate(server, '2027-03-21');
+    setDate(server, '2027-04-10');
     await board.call(endpoints.setViolationStatus, { violationId, status: 'escalated' });
     return {
       board,

@@ -10,9 +10,11 @@ import {
   setClock,
 } from '../../support';
 
-/** A violation whose cure date, March 31, ended a minute ago in New York. */
+/** A violation whose cure date and response period ended with March 31, a minute ago in New York. */
 async function createOverdueViolation() {
-  const { server, board, resident, unit } = await createCommunityWithResident();
+  const { server, board, resident, unit } = await createCommunityWithResident({
+    now: '2027-03-01T17:00:00Z',
+  });
   const { id: noticeId, violationId } = await createNotice(unit, { cureBy: '2027-03-31' });
   await resident.call(endpoints.markNoticeRead, { noticeId });
   setClock(server, '2027-04-01T04:01:00Z');
@@ -148,4 +150,46 @@ test('e-mails the owner about a fine', async () => {
   await setStatus('escalated', { fineCents: 5000 });
 
   expect((await getSentEmails(server)).map(({ subject }) => subject)).toContain('Fine for Unit 4B');
+});
+
+test.each([
+  ['cured', 'The board has marked this as fixed.'],
+  ['escalated', 'The date for fixing this has passed.'],
+  ['closed', 'The board will take no further action on this.'],
+])('tells the owner once that a violation is %s', async (status, expectedText) => {
+  const { server, setStatus } = await createOverdueViolation();
+
+  await setStatus(status);
+  await setStatus(status);
+
+  expect((await getSentEmails(server)).filter(({ text }) => text.includes(expectedText))).toMatchObject([
+    { to: 'dana@example.com' },
+  ]);
+});
+
+test("keeps the board's note out of what the owner is told", async () => {
+  const { server, setStatus } = await createOverdueViolation();
+
+  await setStatus('closed', { note: 'Watch this one.' });
+
+  expect((await getSentEmails(server)).at(-1).text).not.toContain('Watch this one.');
+});
+
+test('tells the owner of a waiver', async () => {
+  const { server } = await createViolationWithWaivedFine();
+
+  expect((await getSentEmails(server)).map(({ text }) => text).join()).toContain('waived the fine of $50.00');
+});
+
+test('issues a new letter for a fine that is waived and added again on the same day', async () => {
+  const { unit, setStatus, addFine } = await createOverdueViolation();
+  const { body } = await setStatus('escalated', { fineCents: 5000 });
+  await unit.community.board.call(endpoints.voidLedgerEntry, {
+    entryId: body.fine.entryId,
+    reason: 'Mistake',
+  });
+
+  const { letters, fine } = (await addFine(5000)).body;
+
+  expect(letters).toMatchObject([{ id: fine.entryId, matterStatus: 'open' }, { isReplaced: true }]);
 });

@@ -12,6 +12,7 @@ import { heldEmailSummarySchema } from '../platform/notifications';
 import { applicationSummarySchema } from '../property/applications';
 import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
+import { ownViolationSchema } from '../property/violations/owner-view';
 import { violationSummarySchema } from '../property/violations/violations';
 import { announcementSchema } from './announcements';
 import { dailyReportSchema } from './daily-reports';
@@ -42,6 +43,7 @@ const ownUnitEntries = {
   unreadLetters: v.array(letterSummarySchema),
   /** The violation notices among `unreadLetters`. */
   unreadNotices: v.array(receivedNoticeSchema),
+  ownViolations: v.optional(v.array(ownViolationSchema), []),
 };
 
 const residentDashboardSchema = v.object({

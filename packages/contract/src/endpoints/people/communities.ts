@@ -21,11 +21,21 @@ import {
   APPLICATION_REVIEW_DAY_RANGE,
   DEFAULT_APPLICATION_REVIEW_DAYS,
 } from '../../rules/property/applications';
+import { DEFAULT_HEARING_REQUEST_DAYS, HEARING_REQUEST_DAY_RANGE } from '../../rules/property/hearings';
 import { userSchema } from './auth';
 import { residentTypeField } from './units';
 
 const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
 const GRACE_PERIOD_MESSAGE = `Enter 0 to ${MAX_GRACE_PERIOD_DAYS} days.`;
+
+const HEARING_REQUEST_MESSAGE = `Enter ${HEARING_REQUEST_DAY_RANGE.min} to ${HEARING_REQUEST_DAY_RANGE.max} days.`;
+
+const hearingRequestDaysField = v.pipe(
+  v.number(HEARING_REQUEST_MESSAGE),
+  v.integer(HEARING_REQUEST_MESSAGE),
+  v.minValue(HEARING_REQUEST_DAY_RANGE.min, HEARING_REQUEST_MESSAGE),
+  v.maxValue(HEARING_REQUEST_DAY_RANGE.max, HEARING_REQUEST_MESSAGE),
+);
 
 export const dueDayField = v.pipe(
   v.number(DUE_DAY_MESSAGE),
@@ -114,6 +124,8 @@ const communitySchema = v.object({
   gracePeriodDays: v.number(),
   ...stateLimitEntries,
   fiscalYearStartMonth: v.optional(v.number(), JANUARY),
+  /** The days that a new violation notice gives to ask for a hearing. */
+  hearingRequestDays: v.optional(v.number(), DEFAULT_HEARING_REQUEST_DAYS),
   inviteCode: v.string(),
   revision: v.number(),
 });
@@ -172,6 +184,7 @@ export const communityEndpoints = defineEndpoints({
         checkInstructions: createTextField(LIMITS.descriptionLength),
         ...jurisdictionEntries,
         fiscalYearStartMonth: monthNumberField,
+        hearingRequestDays: hearingRequestDaysField,
         baseRevision: baseRevisionField,
       }),
     ),

@@ -57,7 +57,7 @@ export const STATE_NAMES = {
 } as const;
 export type StateCode = keyof typeof STATE_NAMES;
 
-export function isStateCode(text: string): text is StateCode {
+function isStateCode(text: string): text is StateCode {
   return Object.hasOwn(STATE_NAMES, text);
 }
 

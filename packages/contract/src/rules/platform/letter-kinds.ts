@@ -3,6 +3,10 @@ import type { NotificationKind } from './notification-kinds';
 /** The comment on each kind names the record that a letter's `matterId` identifies. */
 export const LETTER_KINDS = [
   'violation_notice', // violation
+  'hearing_notice', // violation
+  'hearing_decision', // violation
+  'fine_notice', // violation
+  'violation_update', // violation
   'bill', // ownership
   'dues_change', // community
   'special_assessment', // special assessment
@@ -45,7 +49,6 @@ interface LetterPolicy {
   suggestedResponses?: string[];
   /** Its PDF has the pay link as a QR code. It is rendered when it is opened or printed, so that the link works. */
   hasPayLink?: true;
-  canRequestHearing?: true;
   canCopyToTenant?: true;
 }
 
@@ -86,9 +89,35 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
       NOTE_PASSAGE,
     ],
     isAboutViolation: true,
-    suggestedResponses: ["It's fixed.", 'I need more time.'],
-    canRequestHearing: true,
+    suggestedResponses: ['I need more time.', 'I have a question.'],
     canCopyToTenant: true,
+  },
+  hearing_notice: {
+    ...FORMAL_DEFAULTS,
+    label: 'Hearing notice',
+    paperRule: 'certified',
+    passages: [
+      {
+        key: 'rights',
+        heading: 'At the hearing',
+        text:
+          'You may speak, bring witnesses and documents, ask questions, and have someone with you or speak for you. ' +
+          "If you can't come, ask the board for another date or send it your side in writing. " +
+          'Otherwise the hearing may go ahead without you.',
+      },
+      NOTE_PASSAGE,
+    ],
+    isAboutViolation: true,
+    suggestedResponses: ["I'll be there.", 'I need another date.'],
+  },
+  hearing_decision: { ...FORMAL_DEFAULTS, label: 'Hearing decision', isAboutViolation: true },
+  fine_notice: { ...FORMAL_DEFAULTS, label: 'Fine notice', isAboutViolation: true },
+  violation_update: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Violation update',
+    notificationKind: 'notice',
+    passages: [],
+    isAboutViolation: true,
   },
   bill: { ...ROUTINE_DEFAULTS, label: 'Bill', notificationKind: 'dues', hasPayLink: true },
   dues_change: {

@@ -7,8 +7,6 @@ export const UNOPENED_LETTER_DAYS = 7;
 /** The most letters in one print run or mailing. */
 export const MAX_MAILING_LETTER_COUNT = 500;
 
-export const HEARING_REQUEST_TEXT = 'I request a hearing.';
-
 export const ACKNOWLEDGMENT_EXPLANATION = 'Acknowledging means you got it, not that you agree.';
 
 export const TENANT_COPY_EXPLANATION =

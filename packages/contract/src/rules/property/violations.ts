@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '../calendar-dates';
-import { hasProofOfDelivery, LETTER_EVENT_KINDS } from '../platform/letters';
+import { LETTER_EVENT_KINDS } from '../platform/letters';
 
 export const VIOLATION_STATUSES = ['draft', 'noticed', 'cured', 'escalated', 'closed'] as const;
 export type ViolationStatus = (typeof VIOLATION_STATUSES)[number];
@@ -16,6 +16,12 @@ export const VIOLATION_EVENT_KINDS = [
   'edited',
   'noticed',
   ...LETTER_EVENT_KINDS,
+  'fix_reported',
+  'fix_rejected',
+  'hearing_requested',
+  'hearing_scheduled',
+  'hearing_canceled',
+  'decided',
   'fined',
   'fine_waived',
   ...VIOLATION_OUTCOMES,
@@ -25,19 +31,6 @@ export type ViolationEventKind = (typeof VIOLATION_EVENT_KINDS)[number];
 export const MIN_CURE_DAYS = 7;
 export const PROPOSED_CURE_DAYS = 30;
 export const FINE_DUE_DAYS = 30;
-
-const OUTCOMES_BY_STATUS: Record<ViolationStatus, ViolationOutcome[]> = {
-  draft: ['closed'],
-  noticed: ['cured', 'escalated', 'closed'],
-  escalated: ['cured', 'closed'],
-  cured: ['closed'],
-  closed: [],
-};
-
-/** Escalation also requires `isPastCureDate`. */
-export function isViolationTransition(status: ViolationStatus, outcome: ViolationOutcome): boolean {
-  return OUTCOMES_BY_STATUS[status].includes(outcome);
-}
 
 export function isViolationOpen(status: ViolationStatus): boolean {
   return status !== 'cured' && status !== 'closed';
@@ -75,38 +68,4 @@ export function getNoticeErrors(
     errors.cureBy = `Choose a fix-by date at least ${MIN_CURE_DAYS} days from today.`;
   }
   return errors;
-}
-
-interface EnforcementState {
-  cureBy: CalendarDate | null;
-  /** Newest first. */
-  notices: Record<'deliveredOn' | 'openedOn' | 'mailedOn', CalendarDate | null>[];
-}
-
-interface Refusal {
-  code: string;
-  message: string;
-}
-
-/** Returns why a violation with a notice cannot be escalated `today`, or null when it can. */
-export function getEscalationRefusal(
-  { cureBy, notices }: EnforcementState,
-  today: CalendarDate,
-): Refusal | null {
-  if (notices[0]?.deliveredOn === null) {
-    return {
-      code: 'notice_not_delivered',
-      message: "Mail the notice first. The owner's time starts on that day.",
-    };
-  }
-  return isPastCureDate(cureBy, today)
-    ? null
-    : { code: 'cure_date_not_passed', message: 'You can escalate once the fix-by date has passed.' };
-}
-
-/** Returns why an escalated violation cannot be fined, or null when it can. */
-export function getFineRefusal({ notices: [latestNotice] }: EnforcementState): Refusal | null {
-  return latestNotice !== undefined && latestNotice.deliveredOn !== null && hasProofOfDelivery(latestNotice)
-    ? null
-    : { code: 'notice_not_delivered', message: 'Mail the notice or hand it over before you fine.' };
 }

@@ -112,7 +112,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       {setup && <SetupChecklist setup={setup} />}
       <DailyReportCard dashboard={dashboard} />
       {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
-      <OwnUnitAlerts balances={dashboard.balances} unreadLetters={dashboard.unreadLetters} />
+      <OwnUnitAlerts {...dashboard} />
       <OwnApplications applications={listApplicationsToAnswer(dashboard)} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}

@@ -1,14 +1,21 @@
 import {
+  canViewBoardRecords,
   formatCents,
   formatUnitName,
   getLetterNoun,
+  getStepLabel,
+  joinDetails,
   type OwnBalance,
+  type OwnViolation,
   type ResidentDashboard,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
+import { NEXT_STEP_TONES } from '../../../components/details/ProcessStatus';
 import { LetterRow } from '../../../components/letters/LetterRow';
+import { useMembership } from '../../../session/contexts';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
 import { findDuesToPay } from './empty-dashboard';
 
@@ -31,15 +38,35 @@ function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
-/** One row for each of `balances` that autopay does not cover, and one for each unread letter. */
+function OwnViolationRow({
+  violation: { category, unitLabel, letterId, nextStep },
+}: {
+  violation: OwnViolation;
+}): ReactNode {
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const isUnitShown = canViewBoardRecords(membership) || membership.units.length > 1;
+  return (
+    <Row
+      title={category}
+      subtitle={joinDetails([isUnitShown && formatUnitName(unitLabel), getStepLabel(nextStep)])}
+      leading={<IconTile icon={Flag} tone={NEXT_STEP_TONES[nextStep.status]} />}
+      onPress={() => navigation.navigate('Letter', { letterId })}
+    />
+  );
+}
+
+/** One row for each of `balances` that autopay does not cover, each unread letter, and each other open violation. */
 export function OwnUnitAlerts({
   balances,
   unreadLetters,
-}: Pick<ResidentDashboard, 'balances' | 'unreadLetters'>): ReactNode {
+  ownViolations,
+}: Pick<ResidentDashboard, 'balances' | 'unreadLetters' | 'ownViolations'>): ReactNode {
+  const violations = ownViolations.filter(({ id }) => !unreadLetters.some(({ matterId }) => matterId === id));
   const owedBalances = balances.filter(
     (balance) => balance.balanceCents > balance.scheduledDebitCents || findDuesToPay(balance) !== null,
   );
-  if (owedBalances.length === 0 && unreadLetters.length === 0) {
+  if (owedBalances.length === 0 && unreadLetters.length === 0 && violations.length === 0) {
     return null;
   }
   return (
@@ -49,6 +76,9 @@ export function OwnUnitAlerts({
       ))}
       {unreadLetters.map((letter) => (
         <LetterRow key={letter.id} letter={letter} title={`${getLetterNoun(letter.kind)} from the board`} />
+      ))}
+      {violations.map((violation) => (
+        <OwnViolationRow key={violation.id} violation={violation} />
       ))}
     </RowGroup>
   );

@@ -36,7 +36,7 @@ function RentedHomeCard(): ReactNode {
 
 /** The balance of the selected unit, followed by what is owed on the others and the unread notices. */
 export function OwnUnitSummary({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
-  const { balances, unreadLetters, today } = dashboard;
+  const { balances, today } = dashboard;
   const { unit, units } = useMembership();
   const selectedBalance = useSelectedBalance(balances);
   if (unit === undefined) {
@@ -48,7 +48,7 @@ export function OwnUnitSummary({ dashboard }: { dashboard: ResidentDashboard }):
       <UnitSwitcher units={units} selectedUnitId={unit.id} />
       {unit.residentType === 'tenant' && <RentedHomeCard />}
       {selectedBalance && <BalanceCard balance={selectedBalance} today={today} />}
-      <OwnUnitAlerts balances={otherBalances} unreadLetters={unreadLetters} />
+      <OwnUnitAlerts {...dashboard} balances={otherBalances} />
     </>
   );
 }

@@ -28,7 +28,8 @@ export function needsAttention(dashboard: BoardDashboard): boolean {
     hasOpenItems(dashboard) ||
     !isPaidUp(dashboard.balances) ||
     dashboard.unreadLetters.length > 0 ||
-    listApplicationsToAnswer(dashboard).length > 0
+    listApplicationsToAnswer(dashboard).length > 0 ||
+    dashboard.ownViolations.length > 0
   );
 }
 

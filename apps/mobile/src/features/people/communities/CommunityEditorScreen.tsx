@@ -29,6 +29,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       checkInstructions,
       stateCode,
       associationType,
+      hearingRequestDays,
     }) => ({
       name,
       mailingAddress,
@@ -38,6 +39,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       checkInstructions,
       stateCode,
       associationType,
+      hearingRequestDays,
     }),
     fields: {
       name: { label: 'Community name' },
@@ -48,6 +50,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       checkInstructions: { label: 'How to pay by check' },
       stateCode: { label: 'State', formatValue: (stateCode) => STATE_NAMES[stateCode] },
       associationType: { label: 'Type of association', formatValue: (type) => ASSOCIATION_TYPE_LABELS[type] },
+      hearingRequestDays: { label: 'Days to ask for a hearing' },
     },
     async onSubmit(values, baseRevision) {
       await updateCommunity({ ...values, baseRevision });
@@ -96,6 +99,12 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         hint="Say who to make it out to and where to send it."
         multiline
         isOptional
+      />
+      <NumberField
+        control={form.control}
+        name="hearingRequestDays"
+        label="Days to ask for a hearing"
+        hint="New violation notices quote it. Check your bylaws and state law before you shorten it."
       />
     </FormScreen>
   );

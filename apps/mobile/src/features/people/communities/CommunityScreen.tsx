@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Gavel from 'lucide-react-native/icons/gavel';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
@@ -74,6 +75,12 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
                 title="Letter wording"
                 subtitle="Put letters in your own words"
                 onPress={() => navigation.navigate('LetterKinds')}
+              />
+              <Row
+                leading={<IconTile icon={Gavel} tone="primary" />}
+                title="Time to ask for a hearing"
+                subtitle={`${community.hearingRequestDays} days from a notice's delivery`}
+                onPress={openEditor}
               />
             </RowGroup>
           </Section>

@@ -1,6 +1,5 @@
 import {
   endpoints,
-  HEARING_REQUEST_TEXT,
   LETTER_POLICIES,
   letterResponseRequestSchema,
   type LetterDetail,
@@ -42,8 +41,7 @@ function SuggestedSentences({
   kind: LetterKind;
   onSelect: (sentence: string) => void;
 }): ReactNode {
-  const { suggestedResponses = [], canRequestHearing } = LETTER_POLICIES[kind];
-  const sentences = canRequestHearing ? [...suggestedResponses, HEARING_REQUEST_TEXT] : suggestedResponses;
+  const { suggestedResponses: sentences = [] } = LETTER_POLICIES[kind];
   if (sentences.length === 0) {
     return null;
   }

@@ -1,4 +1,10 @@
-import { canManageCommunity, describeLetterOutcome, endpoints, type LetterDetail } from '@hoa/contract';
+import {
+  canManageCommunity,
+  describeLetterOutcome,
+  endpoints,
+  LETTER_POLICIES,
+  type LetterDetail,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import { useEffect, type ReactNode } from 'react';
@@ -12,10 +18,11 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import { Footnote, IconTile, Row, RowGroup, useIsLargeText } from '../../../ui';
+import { Banner, Footnote, IconTile, Row, RowGroup, useIsLargeText } from '../../../ui';
 import { LetterActions, LetterDeliverySection, LetterHistory } from './LetterBoardSections';
 import { LetterFooter } from './LetterFooter';
 import { LetterBanners, LetterPdfButtons, LetterTitle } from './LetterHeader';
+import { OwnerProgress } from './OwnerProgress';
 import { TenantCopies } from './TenantCopies';
 
 /** An owner's first visit is recorded even without an unread mark, since it proves delivery. */
@@ -57,11 +64,26 @@ function LetterSections({
   onPoll: () => Promise<void>;
 }): ReactNode {
   const isBoardView = canManageCommunity(useMembership());
-  const deadline = describeLetterOutcome(letter) === null ? letter.deadline : null;
+  const hasProgress = letter.isRecipient && LETTER_POLICIES[letter.kind].isAboutViolation === true;
+  const progressQuery = useEndpointQuery(
+    endpoints.getViolationProgress,
+    hasProgress ? { letterId: letter.id } : null,
+  );
+  const progress = progressQuery.data;
+  // The progress has the current deadline, which a hearing or the board may have moved since the letter.
+  const deadline = describeLetterOutcome(letter) === null && progress === undefined ? letter.deadline : null;
   return (
     <>
       <LetterTitle letter={letter} />
       <LetterBanners letter={letter} />
+      {progress && <OwnerProgress letter={letter} facts={progress.facts} />}
+      {progressQuery.status === 'error' && (
+        <Banner
+          tone="warning"
+          title="Couldn't load where this stands."
+          action={{ label: 'Retry', onPress: () => void progressQuery.refresh() }}
+        />
+      )}
       <LetterKeyFacts
         deadline={deadline}
         details={letter.details}
@@ -70,7 +92,7 @@ function LetterSections({
       <LetterPdfButtons letter={letter} />
       {isBoardView && <LetterDeliverySection letter={letter} />}
       <TenantCopies letter={letter} />
-      <LetterResponses responses={letter.responses} />
+      <LetterResponses responses={letter.responses} fixReports={progress?.fixReports} />
       <LetterText letter={letter} />
       <AttachmentList attachments={letter.attachments} />
       {letter.kind === 'application_decision' && <ApplicationLink applicationId={letter.matterId} />}

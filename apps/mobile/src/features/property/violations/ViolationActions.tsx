@@ -1,6 +1,6 @@
-import { getNoticeErrors, isViolationOpen, isViolationTransition, type Violation } from '@hoa/contract';
+import { getActionRefusal, getNoticeErrors, VIOLATION_PROCESS, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Archive from 'lucide-react-native/icons/archive';
+import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useAction } from '../../../components/actions/use-action';
@@ -8,12 +8,14 @@ import { useUnsentItems } from '../../../outbox/use-outbox';
 import { useServices } from '../../../services';
 import { IconTile, Row, RowGroup } from '../../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
+import { useViolationActions } from './use-violation-actions';
 
-/** The less common actions, at the end of the screen. */
+/** The actions besides the next step, at the end of the screen. One that is not allowed yet says why. */
 export function ViolationActions({ violation }: { violation: Violation }): ReactNode {
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const { id: violationId, status } = violation;
+  const { otherActions } = useViolationActions(violation);
   const hasUnsentPhotos = useUnsentItems(violationId).length > 0;
   const issueAction = useAction(async () => {
     const message = Object.values(getNoticeErrors(violation, violation.today)).join(' ');
@@ -26,25 +28,30 @@ export function ViolationActions({ violation }: { violation: Violation }): React
     }
   });
 
-  if (!isViolationTransition(status, 'closed')) {
+  if (otherActions.length === 0) {
     return null;
   }
   return (
     <RowGroup>
-      {status !== 'draft' && isViolationOpen(status) && !violation.isFormerOwner && (
+      {status !== 'draft' &&
+        getActionRefusal(VIOLATION_PROCESS, violation.facts, 'issue_notice') === null && (
+          <Row
+            title="Issue another notice"
+            subtitle={hasUnsentPhotos ? UNSENT_PHOTO_MESSAGE : 'Earlier notices stay as they are'}
+            leading={<IconTile icon={Send} />}
+            onPress={hasUnsentPhotos ? undefined : issueAction.run}
+          />
+        )}
+      {otherActions.map(({ name, label, subtitle, icon, disabledReason, onPress }) => (
         <Row
-          title="Issue another notice"
-          subtitle={hasUnsentPhotos ? UNSENT_PHOTO_MESSAGE : 'Earlier notices stay as they are'}
-          leading={<IconTile icon={Send} />}
-          onPress={hasUnsentPhotos ? undefined : issueAction.run}
+          key={name}
+          title={label}
+          titleColor={disabledReason === undefined ? 'text' : 'textMuted'}
+          subtitle={disabledReason ?? subtitle}
+          leading={<IconTile icon={disabledReason === undefined ? icon : Lock} />}
+          onPress={disabledReason === undefined ? onPress : undefined}
         />
-      )}
-      <Row
-        title="Close violation"
-        subtitle="Take no further action"
-        leading={<IconTile icon={Archive} />}
-        onPress={() => navigation.navigate('ViolationOutcome', { violationId, outcome: 'closed' })}
-      />
+      ))}
     </RowGroup>
   );
 }

@@ -1,11 +1,12 @@
-import { getEscalationRefusal, getFineRefusal, type Violation } from '@hoa/contract';
+import { getViolationNextStep, OWN_MATTER_MESSAGE, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { getPhotoUpload } from '../../../components/photos/photo';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
-import { Button, ButtonRow } from '../../../ui';
+import { Button, ButtonRow, Footnote } from '../../../ui';
+import { useViolationActions } from './use-violation-actions';
 
 interface ViolationFooterProps {
   violation: Violation;
@@ -22,47 +23,47 @@ function DraftFooter({ violation, onIssueNotice }: ViolationFooterProps): ReactN
       offlineReason="Connect to the internet to issue a notice."
       label={isUploading ? 'Sending photos…' : 'Issue notice'}
       isLoading={isUploading}
-      isDisabled={violation.isFormerOwner}
       onPress={onIssueNotice}
     />
   );
 }
 
-/** The next steps of an open violation. */
-export function ViolationFooter({ violation, onIssueNotice }: ViolationFooterProps): ReactNode {
+function StepFooter({ violation }: { violation: Violation }): ReactNode {
   const navigation = useNavigation();
-  const { id: violationId, status } = violation;
-  if (status === 'draft') {
-    return <DraftFooter violation={violation} onIssueNotice={onIssueNotice} />;
-  }
-  const unmailedNotice = violation.notices.find(({ needsMailing }) => needsMailing);
+  const { nextAction, fixedAction } = useViolationActions(violation);
+  const { letterId, status } = getViolationNextStep(violation.facts, 'board') ?? {};
+  const mailAction = letterId !== undefined && {
+    label: letterId === violation.facts.unmailedLetter?.id ? 'Mail letter' : 'Mail notice',
+    disabledReason: undefined,
+    onPress: () => navigation.navigate('Letter', { letterId }),
+  };
+  const stepAction = mailAction || nextAction;
+  const isStepPrimary = status !== 'waiting' && nextAction?.name !== 'reject_fix';
+  const actions = (isStepPrimary ? [fixedAction, stepAction] : [stepAction, fixedAction])
+    .filter((action) => action !== undefined)
+    .filter(({ disabledReason }) => disabledReason === undefined);
   return (
-    <ButtonRow>
-      {status === 'noticed' && getEscalationRefusal(violation, violation.today) === null && (
-        <Button
-          label="Escalate"
-          variant="danger"
-          onPress={() => navigation.navigate('ViolationOutcome', { violationId, outcome: 'escalated' })}
-        />
-      )}
-      {status === 'escalated' && violation.fine === null && getFineRefusal(violation) === null && (
-        <Button
-          label="Add a fine"
-          variant="secondary"
-          onPress={() => navigation.navigate('AddFine', { violationId })}
-        />
-      )}
-      <Button
-        label="Mark as fixed"
-        variant={unmailedNotice ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('ViolationOutcome', { violationId, outcome: 'cured' })}
-      />
-      {unmailedNotice && (
-        <Button
-          label="Mail notice"
-          onPress={() => navigation.navigate('Letter', { letterId: unmailedNotice.id })}
-        />
-      )}
-    </ButtonRow>
+    <>
+      {!violation.canDecide && <Footnote align="center">{OWN_MATTER_MESSAGE}</Footnote>}
+      <ButtonRow>
+        {actions.map(({ label, onPress }, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={index === actions.length - 1 ? 'primary' : 'secondary'}
+            onPress={onPress}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+}
+
+/** The next step of an open violation. */
+export function ViolationFooter(props: ViolationFooterProps): ReactNode {
+  return props.violation.stage === 'draft' ? (
+    <DraftFooter {...props} />
+  ) : (
+    <StepFooter violation={props.violation} />
   );
 }

@@ -1,4 +1,4 @@
-import { endpoints, getFineRefusal, type Violation, type ViolationOutcome } from '@hoa/contract';
+import { endpoints, getPendingHearing, type Violation, type ViolationOutcome } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -10,7 +10,6 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, TextField } from '../../../ui';
-import { FineField } from './AddFineScreen';
 import { ViolationTitle } from './ViolationTitle';
 
 export const OUTCOME_TEXTS: Record<
@@ -20,21 +19,21 @@ export const OUTCOME_TEXTS: Record<
   cured: {
     action: 'Mark as fixed',
     title: 'This ends the violation.',
-    message: 'The owner will see their notice marked as fixed.',
+    message: 'The owner is told, and no new fine can follow.',
     unmailedWarning: 'It will need mailing until you record a mailing or close the violation.',
     result: 'Marked as fixed.',
   },
   escalated: {
     action: 'Escalate',
-    title: 'Check your bylaws before you fine.',
-    message: 'They may call for a hearing first. You can add the fine later.',
+    title: 'This is the step before a fine.',
+    message: 'The owner is told that it still needs fixing. No fine is added yet.',
     unmailedWarning: 'Mail it or hand it over before you fine.',
     result: 'Violation escalated.',
   },
   closed: {
     action: 'Close violation',
     title: "A closed violation can't be reopened.",
-    message: 'Its history, notices and any fine stay on record.',
+    message: 'An owner who got a notice is told. Its history, letters and any fine stay on record.',
     unmailedWarning: "Once this is closed, you won't be reminded to mail it.",
     result: 'Violation closed.',
   },
@@ -45,11 +44,10 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
   const { showSuccess } = useFeedback();
   const setStatus = useEndpointMutation(endpoints.setViolationStatus);
   const { action, title, message, unmailedWarning, result } = OUTCOME_TEXTS[outcome];
-  const canFine = outcome === 'escalated' && getFineRefusal(violation) === null;
-  const isUndelivered = outcome === 'escalated' ? !canFine : violation.needsMailing;
+  const isUndelivered = violation.facts.notice?.needsMailing === true;
   const form = useSubmitForm({
     schema: endpoints.setViolationStatus.request,
-    defaultValues: { status: outcome, note: '', fineCents: null },
+    defaultValues: { status: outcome, note: '' },
     async onSubmit(values) {
       await setStatus({ ...values, violationId: violation.id });
       showSuccess(result);
@@ -68,7 +66,9 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
         />
       )}
       <Banner tone="neutral" icon={Info} title={title} message={message} />
-      {canFine && <FineField control={form.control} name="fineCents" isOptional />}
+      {outcome !== 'escalated' && getPendingHearing(violation.facts) && (
+        <Banner tone="warning" title="This cancels the hearing." />
+      )}
       <TextField
         control={form.control}
         name="note"

@@ -1,8 +1,10 @@
 import {
   formatCents,
   formatCount,
+  formatLetterName,
   formatRecentDate,
-  type NoticeSummary,
+  LETTER_POLICIES,
+  type LetterSummary,
   type Violation,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -11,14 +13,29 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import type { ReactNode } from 'react';
 import { IconTile, Row, RowGroup } from '../../../ui';
 
-function describeNoticeState({ isReplaced, needsMailing, acknowledgedAt }: NoticeSummary): string {
+type ListedLetter = Pick<
+  LetterSummary,
+  'id' | 'kind' | 'number' | 'issuedOn' | 'isReplaced' | 'needsMailing' | 'acknowledgedAt' | 'mailedOn'
+>;
+
+function describeLetterState({ isReplaced, needsMailing, acknowledgedAt, mailedOn }: ListedLetter): string {
   if (isReplaced) {
     return 'Replaced';
   }
   if (needsMailing) {
     return 'Not mailed yet';
   }
-  return acknowledgedAt === null ? 'Not acknowledged' : 'Acknowledged';
+  if (acknowledgedAt !== null) {
+    return 'Acknowledged';
+  }
+  return mailedOn === null ? 'Not acknowledged' : 'Mailed';
+}
+
+/** Returns the newest first. */
+function listLetters({ notices, letters }: Violation): ListedLetter[] {
+  return [...notices.map((notice) => ({ ...notice, kind: 'violation_notice' as const })), ...letters].sort(
+    (first, second) => second.number - first.number,
+  );
 }
 
 interface ViolationRecordsProps {
@@ -26,7 +43,7 @@ interface ViolationRecordsProps {
   onPreview: () => void;
 }
 
-/** Links to the notices and the fine of `violation`, or to the preview of a draft's notice. */
+/** Links to the letters and the fine of `violation`, or to the preview of a draft's notice. */
 export function ViolationRecords({ violation, onPreview }: ViolationRecordsProps): ReactNode {
   const navigation = useNavigation();
   const { fine, notices, ownerNames, today } = violation;
@@ -44,13 +61,15 @@ export function ViolationRecords({ violation, onPreview }: ViolationRecordsProps
           onPress={onPreview}
         />
       )}
-      {notices.map((notice) => (
+      {listLetters(violation).map((letter) => (
         <Row
-          key={notice.id}
-          title={`Notice ${notice.number}`}
-          subtitle={`${formatRecentDate(notice.issuedOn, today)} · ${describeNoticeState(notice)}`}
-          leading={<IconTile icon={FileText} tone={notice.needsMailing ? 'warning' : 'info'} />}
-          onPress={() => navigation.navigate('Letter', { letterId: notice.id })}
+          key={letter.id}
+          title={
+            letter.kind === 'violation_notice' ? formatLetterName(letter) : LETTER_POLICIES[letter.kind].label
+          }
+          subtitle={`${formatRecentDate(letter.issuedOn, today)} · ${describeLetterState(letter)}`}
+          leading={<IconTile icon={FileText} tone={letter.needsMailing ? 'warning' : 'info'} />}
+          onPress={() => navigation.navigate('Letter', { letterId: letter.id })}
         />
       ))}
       {fine && (

@@ -1,19 +1,22 @@
-import { endpoints, isViolationOpen } from '@hoa/contract';
+import { endpoints, isViolationAwaitingCure, isViolationOpen } from '@hoa/contract';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
+import { NextStepBanner } from '../../../components/details/ProcessStatus';
+import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { LetterResponses } from '../../../components/letters/LetterResponses';
+import { ViolationTimeline } from '../../../components/notices/ViolationTimeline';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { ScrollAnchor } from '../../../components/screens/ScrollAnchor';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useUnsentItems } from '../../../outbox/use-outbox';
-import { HeaderButton, HeaderRight } from '../../../ui';
+import { HeaderButton, HeaderRight, SectionHeader } from '../../../ui';
 import { EarlierViolations } from './EarlierViolations';
 import { useNoticeCheck } from './use-notice-check';
 import { ViolationActions } from './ViolationActions';
-import { ViolationBanner } from './ViolationBanner';
-import { ViolationFacts } from './ViolationFacts';
+import { ViolationDetails } from './ViolationDetails';
 import { ViolationFooter } from './ViolationFooter';
 import { ViolationHistory } from './ViolationHistory';
 import { ViolationPhotos } from './ViolationPhotos';
@@ -49,14 +52,19 @@ export function ViolationScreen({ navigation, route }: ScreenProps<'Violation'>)
             <ViolationTitle violation={violation} />
           </ScrollAnchor>
           <RejectedItems items={unsentItems} />
-          <ViolationBanner violation={violation} />
+          {violation.stage !== 'draft' && <NextStepBanner step={violation.nextStep} icon={Scale} />}
+          <ViolationTimeline facts={violation.facts} />
+          <LetterResponses responses={violation.responses} fixReports={violation.fixReports} />
+          {violation.notices.length > 0 && <SectionHeader title="What was observed" />}
           <ViolationPhotos violation={violation} areErrorsShown={failureCount > 0} onEdit={openEditor} />
-          <ViolationFacts violation={violation} />
+          <ViolationDetails violation={violation} />
           <ViolationRecords violation={violation} onPreview={() => openPreview(violation)} />
-          <LetterResponses responses={violation.responses} />
+          <ViolationActions violation={violation} />
+          {isViolationAwaitingCure(violation.status) && (
+            <StateLimitNote settings={violation.limitSettings} kinds={['fine', 'hearing']} />
+          )}
           <EarlierViolations violations={violation.earlierViolations} />
           <ViolationHistory events={violation.history} />
-          <ViolationActions violation={violation} />
         </>
       )}
     </QueryScreen>

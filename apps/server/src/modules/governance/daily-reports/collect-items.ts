@@ -17,12 +17,11 @@ import { listJoinRequests } from '../../people/join-requests';
 import { countLettersToMail } from '../../platform/letters';
 import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
-import { listCureDeadlines, listNoticesToMail } from '../../property/violations';
+import { listActiveViolations, listNoticesToMail, type ActiveViolation } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
 import { listClosingItems } from './closing-items';
 import {
   buildApplicationItems,
-  buildCureItem,
   buildDepositItem,
   buildEventItem,
   buildJoinItem,
@@ -33,11 +32,11 @@ import {
   getItemId,
   type ReportItem,
 } from './item-builders';
+import { buildViolationItems } from './violation-items';
 
 const NEW_REQUEST_AGE_SECONDS = 24 * 60 * 60;
 /** A request is listed once it has been open for more calendar days than this. */
 const OLD_REQUEST_AGE_DAYS = 7;
-export const CURE_LEAD_DAYS = 3;
 /** Applies to an account's oldest charge. The item's amount is everything overdue, as on the dashboard. */
 export const MIN_DAYS_OVERDUE = 31;
 const EVENT_LEAD_DAYS = 7;
@@ -64,6 +63,7 @@ export async function collectItems(
   database: Database,
   actor: Actor,
   period: ReportPeriod,
+  activeViolations: Promise<ActiveViolation[]> = listActiveViolations(database, actor),
 ): Promise<ReportItem[]> {
   const { communityId, now, today } = actor;
   const { timeZone } = period;
@@ -82,7 +82,7 @@ export async function collectItems(
     closingItems,
     events,
   ] = await Promise.all([
-    listCureDeadlines(database, actor, addCalendarDays(today, CURE_LEAD_DAYS)),
+    activeViolations,
     listOverdueOwnerships(database, actor),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
@@ -97,7 +97,7 @@ export async function collectItems(
 
   const zonedDate = { today, timeZone };
   const items = [
-    ...violations.map((violation) => buildCureItem(violation, zonedDate)),
+    ...violations.flatMap(buildViolationItems),
     ...ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),

@@ -8,13 +8,11 @@ import {
   formatUnitName,
   getCalendarDate,
   getStepLabel,
-  isPastCureDate,
   joinDetails,
   LETTER_POLICIES,
   type ApplicationSummary,
   type CalendarDate,
   type CommunityEvent,
-  type CureDeadline,
   type DailyReport,
   type DailyReportItem,
   type Instant,
@@ -48,24 +46,8 @@ function countDaysSince(instant: Instant, { today, timeZone }: ZonedDate): numbe
 const relativeDayFormat = new Intl.RelativeTimeFormat('en-US', { numeric: 'auto' });
 
 /** Formats 2 as `2 days ago`, 0 as `today` and -1 as `tomorrow`. */
-function formatAge(ageDays: number): string {
+export function formatAge(ageDays: number): string {
   return relativeDayFormat.format(-ageDays, 'day');
-}
-
-export function buildCureItem(violation: CureDeadline, { today }: ZonedDate): ReportItem {
-  const isPassed = isPastCureDate(violation.cureBy, today);
-  const ageDays = countDaysBetween(violation.cureBy, today);
-  return {
-    kind: isPassed ? 'cure_passed' : 'cure_due',
-    refId: violation.id,
-    recordStatus: violation.status,
-    title: violation.category,
-    detail: joinDetails([
-      formatUnitName(violation.unitLabel),
-      `${isPassed ? 'fix was due' : 'fix due'} ${formatAge(ageDays)}`,
-    ]),
-    ageDays: Math.max(ageDays, 0),
-  };
 }
 
 export function buildOverdueItem(ownership: OverdueOwnership): ReportItem {
@@ -186,9 +168,13 @@ export function buildEventItem(event: CommunityEvent, { timeZone }: ZonedDate): 
   };
 }
 
-/** The same for one record in every build. A unit's seller and buyer are separate items. */
-export function getItemId(item: ReportItem): string {
-  return item.ownershipId ?? item.refId;
+/**
+ * The same for one record in every build. A unit's seller and buyer are separate items. So are the steps of a
+ * violation, so that one that is done does not hide the next.
+ */
+export function getItemId({ kind, refId, ownershipId, recordStatus }: ReportItem): string {
+  const isViolationStep = kind === 'hearing' || kind === 'fix_reported';
+  return isViolationStep ? `${refId}:${recordStatus ?? kind}` : (ownershipId ?? refId);
 }
 
 export function countItems(items: ReportItem[]): Pick<DailyReport, 'itemCount' | 'pendingCount'> {

@@ -13,7 +13,8 @@ import { isOpenApplication } from '../../property/applications';
 import { isOpenRequest } from '../../property/requests';
 import { selectIsCureDue } from '../../property/violations';
 import { buildClosingConditions } from './closing-items';
-import { CURE_LEAD_DAYS, MIN_DAYS_OVERDUE } from './collect-items';
+import { MIN_DAYS_OVERDUE } from './collect-items';
+import { CURE_LEAD_DAYS } from './violation-items';
 
 /** Whether the record of a `daily_report_items` row has been dealt with since the report of `reportDate` was built. */
 export function selectIsDone(
@@ -31,6 +32,13 @@ export function selectIsDone(
   )`;
 
   const pendingConditions: Record<DailyReportItemKind, RawBuilder<unknown>> = {
+    hearing: sql`(ref_id, record_status) in (
+      select violation_id, status::text from hearings where ${isInCommunity} and status in ('requested', 'scheduled')
+    )`,
+    fix_reported: sql`exists (
+      select from fix_reports join violations on violations.id = violation_id
+      where violation_id = ref_id and rejected_on is null and status in ('noticed', 'escalated')
+    )`,
     cure_passed: isCurePending,
     cure_due: isCurePending,
     overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,

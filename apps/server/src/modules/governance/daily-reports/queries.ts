@@ -13,6 +13,7 @@ import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
+import type { ActiveViolation } from '../../property/violations';
 import { collectItems, sortItems } from './collect-items';
 import { countItems, getItemId, toResponseItem, type ReportItem } from './item-builders';
 import { selectIsDone } from './item-status';
@@ -37,7 +38,7 @@ async function listStoredItems(
   report: DailyReportSummary,
 ): Promise<ReportItem[]> {
   const { rows } = await sql<ReportItem>`
-    select kind, ref_id, ownership_id, title, detail, age_days,
+    select kind, ref_id, ownership_id, record_status, title, detail, age_days,
       ${selectIsDone(database, actor, report.date)} as is_done,
       (select id from ownerships where id = items.ownership_id and closed_on is not null) as former_ownership_id
     from daily_report_items as items
@@ -52,10 +53,11 @@ async function listCurrentItems(
   database: Database,
   member: Member,
   report: DailyReportSummary,
+  activeViolations?: Promise<ActiveViolation[]>,
 ): Promise<ReportItem[]> {
   const [storedItems, collectedItems] = await Promise.all([
     listStoredItems(database, member, report),
-    collectItems(database, member, { date: report.date, timeZone: member.timeZone }),
+    collectItems(database, member, { date: report.date, timeZone: member.timeZone }, activeViolations),
   ]);
   const doneItems = storedItems.filter((item) => item.isDone);
   const doneIds = new Set(doneItems.map(getItemId));
@@ -122,12 +124,13 @@ export async function findLatestReport(
   database: Database,
   member: Member,
   itemLimit: number,
+  activeViolations?: Promise<ActiveViolation[]>,
 ): Promise<DailyReport | null> {
   const report = await findLatestSummary(database, member.communityId);
   if (report === undefined) {
     return null;
   }
-  const items = await listCurrentItems(database, member, report);
+  const items = await listCurrentItems(database, member, report, activeViolations);
   return {
     ...report,
     ...countItems(items),

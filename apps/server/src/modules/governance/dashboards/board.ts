@@ -8,10 +8,12 @@ import { findHeldEmailSummary } from '../../platform/notifications';
 import { listOwnOpenApplications } from '../../property/applications';
 import { countOpenRequests } from '../../property/requests';
 import {
-  countViolations,
   filterNotices,
+  listActiveViolations,
   listNoticesToMail,
+  listOwnViolations,
   listViolationsAwaitingAction,
+  type ActiveViolation,
 } from '../../property/violations';
 import { findLatestReport } from '../daily-reports';
 import { listOwnBalances } from './own-balances';
@@ -39,17 +41,22 @@ async function getLedgerSections(
 async function getViolationSections(
   database: Database,
   member: Member,
+  activeViolations: Promise<ActiveViolation[]>,
 ): Promise<
-  Pick<BoardDashboard, 'violationsAwaitingAction' | 'noticesToMail' | 'unreadLetters' | 'unreadNotices'>
+  Pick<
+    BoardDashboard,
+    'violationsAwaitingAction' | 'noticesToMail' | 'unreadLetters' | 'unreadNotices' | 'ownViolations'
+  >
 > {
-  const [counts, violations, notices, unreadLetters] = await Promise.all([
-    countViolations(database, member),
-    listViolationsAwaitingAction(database, member, VIOLATION_LIMIT),
+  const [ownViolations, violationsAwaitingAction, notices, unreadLetters] = await Promise.all([
+    listOwnViolations(database, member),
+    listViolationsAwaitingAction(database, member, VIOLATION_LIMIT, activeViolations),
     listNoticesToMail(database, member),
     listUnreadLetters(database, member),
   ]);
   return {
-    violationsAwaitingAction: { count: counts.awaitingAction, items: violations },
+    ownViolations,
+    violationsAwaitingAction,
     noticesToMail: { count: notices.length, items: notices.slice(0, NOTICE_LIMIT) },
     unreadLetters,
     unreadNotices: filterNotices(unreadLetters),
@@ -59,6 +66,8 @@ async function getViolationSections(
 export async function getBoardDashboard(context: Context, member: Member): Promise<BoardDashboard> {
   const { database } = context;
   const { communityId, today } = member;
+  // The report and the list share this query.
+  const activeViolations = listActiveViolations(database, member);
   const [
     dailyReport,
     ledgerSections,
@@ -69,10 +78,10 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     joinRequestCount,
     heldEmails,
   ] = await Promise.all([
-    findLatestReport(database, member, REPORT_ITEM_LIMIT),
+    findLatestReport(database, member, REPORT_ITEM_LIMIT, activeViolations),
     getLedgerSections(database, member),
     getSetupState(context, member),
-    getViolationSections(database, member),
+    getViolationSections(database, member, activeViolations),
     listOwnOpenApplications(database, member),
     countOpenRequests(database, { communityId }),
     countJoinRequests(database, communityId),

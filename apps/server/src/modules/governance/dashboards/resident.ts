@@ -4,7 +4,7 @@ import type { Database } from '../../../db/connection';
 import { listUnreadLetters } from '../../platform/letters';
 import { listOwnOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
-import { filterNotices } from '../../property/violations';
+import { filterNotices, listOwnViolations } from '../../property/violations';
 import { listDashboardAnnouncements } from '../announcements';
 import { listRecentDocuments } from '../documents';
 import { listUpcomingEvents } from '../events';
@@ -18,20 +18,29 @@ const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
 /** Covers all of the caller's own units, so that switching among them needs no request. */
 export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
   const { communityId, now, today } = member;
-  const [balances, unreadLetters, announcements, openRequests, openApplications, events, latestDocuments] =
-    await Promise.all([
-      listOwnBalances(database, member),
-      listUnreadLetters(database, member),
-      listDashboardAnnouncements(database, member),
-      listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
-      listOwnOpenApplications(database, member),
-      listUpcomingEvents(database, member, {
-        status: 'scheduled',
-        shouldIncludeCanceled: true,
-        limit: EVENT_LIMIT,
-      }),
-      listRecentDocuments(database, member, DOCUMENT_LIMIT),
-    ]);
+  const [
+    balances,
+    unreadLetters,
+    ownViolations,
+    announcements,
+    openRequests,
+    openApplications,
+    events,
+    latestDocuments,
+  ] = await Promise.all([
+    listOwnBalances(database, member),
+    listUnreadLetters(database, member),
+    listOwnViolations(database, member),
+    listDashboardAnnouncements(database, member),
+    listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
+    listOwnOpenApplications(database, member),
+    listUpcomingEvents(database, member, {
+      status: 'scheduled',
+      shouldIncludeCanceled: true,
+      limit: EVENT_LIMIT,
+    }),
+    listRecentDocuments(database, member, DOCUMENT_LIMIT),
+  ]);
   const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);
   const documents = latestDocuments.filter((document) => document.createdAt >= recentSince);
   const unreadNotices = filterNotices(unreadLetters);
@@ -40,6 +49,7 @@ export async function getResidentDashboard(database: Database, member: Member): 
     balances,
     unreadLetters,
     unreadNotices,
+    ownViolations,
     announcements,
     openRequests,
     openApplications,

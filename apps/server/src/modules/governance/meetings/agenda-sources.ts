@@ -1,21 +1,24 @@
 import {
-  addCalendarDays,
   countDaysBetween,
   formatCents,
   formatCount,
+  formatHearingSchedule,
   formatUnitName,
   getCalendarDate,
+  getPendingHearing,
   getStepLabel,
+  isPastCureDate,
   joinDetails,
   type AgendaItem,
   type RequestCategory,
 } from '@hoa/contract';
+import { sortBy } from 'es-toolkit';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
-import { listCureDeadlines } from '../../property/violations';
+import { listActiveViolations, type ActiveViolation } from '../../property/violations';
 import { listUpcomingEvents } from '../events';
 
 const MIN_DAYS_OVERDUE = 61;
@@ -73,14 +76,26 @@ async function listEventItems(database: Database, member: Member): Promise<OpenI
   }));
 }
 
-async function listViolationItems(database: Database, { communityId, today }: Member): Promise<OpenItem[]> {
-  const violations = await listCureDeadlines(database, { communityId, today }, addCalendarDays(today, -1));
-  return violations.map(({ id, unitLabel, category, cureBy }) => ({
+function describeViolationItem({ cureBy, facts, nextStep }: ActiveViolation): string {
+  const hearing = getPendingHearing(facts);
+  if (hearing?.schedule && nextStep.status === 'waiting') {
+    return `Hearing on ${formatHearingSchedule(hearing.schedule)}`;
+  }
+  const lateness = `${formatCount(countDaysBetween(cureBy, facts.today), 'day')} past the fix-by date`;
+  return joinDetails([hearing === null && lateness, getStepLabel(nextStep)]);
+}
+
+/** Lists the violations that are past their cure date or have a pending hearing. */
+async function listViolationItems(database: Database, member: Member): Promise<OpenItem[]> {
+  const violations = (await listActiveViolations(database, member)).filter(
+    ({ cureBy, facts }) => isPastCureDate(cureBy, member.today) || getPendingHearing(facts) !== null,
+  );
+  return sortBy(violations, ['cureBy']).map((violation) => ({
     kind: 'violation',
-    refId: id,
+    refId: violation.id,
     ownershipId: null,
-    summary: joinDetails([formatUnitName(unitLabel), category]),
-    detail: `${formatCount(countDaysBetween(cureBy, today), 'day')} past the fix-by date`,
+    summary: joinDetails([formatUnitName(violation.unitLabel), violation.category]),
+    detail: describeViolationItem(violation),
     isConfidential: true,
     isAlwaysConfidential: true,
   }));

@@ -30,6 +30,8 @@ import {
 } from '../ledger';
 import { getRegularBill, listRegularDueDates, postDuesForPeriod } from './posting';
 
+import { recordFineWaiver } from '../../property/violations';
+
 type VoidChoices = EndpointRequest<typeof endpoints.previewVoid>;
 
 interface VoidScope {
@@ -83,6 +85,9 @@ async function applyVoid(scope: VoidScope, choices: VoidChoices, reason: string)
   const relatedEntries = shouldVoidLateFee ? await listRelatedEntries(transaction, entry.id) : [];
   for (const voidedEntry of [entry, ...relatedEntries.filter(isWaivableFee)]) {
     await voidAndAuditEntry(transaction, member, { ...voidedEntry, unitLabel: ownership.unitLabel }, reason);
+  }
+  if (entry.violationId !== null) {
+    await recordFineWaiver(transaction, jobQueue, member, { ...entry, violationId: entry.violationId });
   }
   if (period !== null && !shouldForgivePeriod) {
     await billPeriodNormally(scope, period);

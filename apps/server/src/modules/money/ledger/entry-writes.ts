@@ -1,7 +1,7 @@
 // Every change of a balance goes through this file, and from here into the journal. The caller holds the ownership's lock.
 
 import { randomUUID } from 'node:crypto';
-import type { ReversalType } from '@hoa/contract';
+import type { CalendarDate, ReversalType } from '@hoa/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Actor, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
@@ -122,6 +122,17 @@ export async function restoreCharges(
     .execute();
   await journalLedgerEntries(transaction, member, chargeIds);
   await scheduleLateFeeReviews(transaction, member, chargeIds);
+}
+
+/** Only for a fine, whose due date follows the delivery of its letter. */
+export async function setChargeDueDate(
+  transaction: Transaction,
+  actor: Actor,
+  { chargeId, ownershipId, dueDate }: { chargeId: string; ownershipId: string; dueDate: CalendarDate },
+): Promise<void> {
+  await transaction.updateTable('ledgerEntries').set({ dueDate }).where('id', '=', chargeId).execute();
+  await journalLedgerEntries(transaction, actor, [chargeId]);
+  await allocateOpenCredits(transaction, actor, [ownershipId]);
 }
 
 /** The entry must have no allocations left. */

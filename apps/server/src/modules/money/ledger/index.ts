@@ -34,7 +34,13 @@ export {
   type LaterCharge,
   type StoredLedgerEntry,
 } from './entries';
-export { markPeriodsBillable, setBulkChargeId, restoreCharges, type EntryMove } from './entry-writes';
+export {
+  markPeriodsBillable,
+  setBulkChargeId,
+  setChargeDueDate,
+  restoreCharges,
+  type EntryMove,
+} from './entry-writes';
 export { listLedgerItems, selectVoidedByName } from './history';
 export { forecastLateFees } from './late-fee-forecast';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';

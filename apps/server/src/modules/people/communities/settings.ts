@@ -16,6 +16,7 @@ const SETTING_LABELS = [
   ['stateCode', 'state'],
   ['associationType', 'type of association'],
   ['fiscalYearStartMonth', 'fiscal year'],
+  ['hearingRequestDays', 'time to ask for a hearing'],
 ] as const;
 
 export async function updateCommunity(

@@ -15,6 +15,7 @@ import { isEqual } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
+import { toJsonb } from '../../../db/expressions';
 import { ConflictError, ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getCommunity, lockCommunity } from './communities';
@@ -59,7 +60,7 @@ async function saveLiftedLimits(
 ): Promise<Community> {
   await transaction
     .updateTable('communities')
-    .set({ liftedLimits: sql`${JSON.stringify(liftedLimits)}` })
+    .set({ liftedLimits: toJsonb(liftedLimits) })
     .where('id', '=', member.communityId)
     .execute();
   await recordAuditEvent(transaction, member, 'settings', summary);

@@ -28,7 +28,7 @@ import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
 import { listRecipients } from '../../platform/notifications';
 import { closeSellerApplications } from '../../property/applications';
 import { copyRequestToBuyer } from '../../property/requests';
-import { copyViolationToBuyer, lockViolationsOfUnit } from '../../property/violations';
+import { closeHearingsOfSeller, copyViolationToBuyer, lockViolationsOfUnit } from '../../property/violations';
 import {
   findLastClosingDate,
   insertResidents,
@@ -231,6 +231,7 @@ export function transferUnit(
     assertPreviewCurrent(preview, input.previewHash);
 
     const residents = await transferRoster(scope, sale.items, sellerMailingAddress);
+    await closeHearingsOfSeller(transaction, jobQueue, member, sale.seller.ownershipId);
     const copies = await copyUnfinishedRecords(scope, sale.items);
     await addBuyer(context, scope, input.buyer, movedEntries.paymentIds);
     await insertUnitTransfer(scope, transferId, {

@@ -23,7 +23,11 @@ import { deleteRoutineLetters } from '../../platform/letters';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
 import { returnApplicationsToSeller } from '../../property/applications';
 import { returnRequestsToSeller } from '../../property/requests';
-import { lockViolationsOfUnit, returnViolationsToSeller } from '../../property/violations';
+import {
+  lockViolationsOfUnit,
+  reopenHearingsOfSeller,
+  returnViolationsToSeller,
+} from '../../property/violations';
 import { getOwnership, listResidents, lockCommunity, lockOwnership, lockOwnerships } from '../communities';
 import { recalculateSellerLedger, restoreSellerCharges, returnEntriesToSeller } from './entries';
 import { deleteUnitTransfer, getStoredSale, type SaleChanges, type SaleScope } from './queries';
@@ -102,6 +106,7 @@ async function returnRecordsToSeller(scope: UndoScope): Promise<string[]> {
     ...ownerships,
     copies: changes.violations,
   });
+  await reopenHearingsOfSeller(transaction, member, seller.ownershipId);
   const applicationTitles = await returnApplicationsToSeller(transaction, member, ownerships);
   return [...requestTitles, ...applicationTitles, ...violationTitles].sort();
 }

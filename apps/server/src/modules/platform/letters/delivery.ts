@@ -144,10 +144,10 @@ export async function notifyOfLetter(
   });
 }
 
-/** Shows `matterStatus` on every letter about `matterId`, or only on those of `kind`. */
+/** Shows `matterStatus` on every letter about `matterId`, or only on those with that `kind` or `id`. */
 export async function setMatterStatus(
   database: Database,
-  matter: { communityId: string; matterId: string; kind?: LetterKind },
+  matter: { communityId: string; matterId: string; kind?: LetterKind; id?: string },
   matterStatus: MatterStatus,
 ): Promise<void> {
   // Locking in id order prevents a deadlock with a mailing.

@@ -1,22 +1,30 @@
 export { acknowledgeLetter, markLetterRead } from './acknowledgments';
 export { listPaperAddressees, selectMailingAddress } from './addressees';
 export { deleteRoutineLetters } from './deletion';
-export { setMatterStatus } from './delivery';
+export { buildLetterLink, setMatterStatus } from './delivery';
 export { getLetter, openLetterPdf, openLetterPhoto } from './detail';
 export { addressLetter, type AddressedLetter, type LetterDraft } from './drafts';
-export { selectLetterAuthorName } from './history';
+export { selectLetterAuthorName, type LetterActor } from './history';
 export { enqueueLetters, issueLetter, letterWorkers } from './issuing';
-export { openLetterPreview } from './letter-pdf';
+export { listKeyFacts, openLetterPreview } from './letter-pdf';
 export { getAccessibleLetter, listLetters, listUnreadLetters, type AccessibleLetter } from './lists';
 export { createMailing } from './mailings';
+export type { ViolationLinkHandlers } from './pages';
 export { buildBatchPreview, buildLetterPreview } from './previews';
 export {
   extendedDeadline,
+  getReceivedLetter,
   isCurrentLetter,
   listLettersOfMatter,
   selectNeedsMailing,
   type CommunityDate,
   type LetterRecord,
 } from './queries';
-export { createLetterResponse, listLetterResponses } from './responses';
+export {
+  createLetterResponse,
+  listLetterResponses,
+  recordReply,
+  recordResponse,
+  type ResponseAuthor,
+} from './responses';
 export { countLettersToMail, listUnmailedLetters, type ToMailCount } from './to-mail';

@@ -6,9 +6,9 @@ import {
   formatInstant,
   formatLetterName,
   joinDetails,
-  LETTER_POLICIES,
   type LetterDeadline,
   type LetterSection,
+  type NextStep,
 } from '@hoa/contract';
 import type { Database } from '../../../db/connection';
 import { compileTemplate, type PageView } from '../../../pages/templates';
@@ -23,13 +23,21 @@ const SUCCESS_MESSAGES: Record<LetterAction, string> = {
   acknowledgment: 'The board can see that you received this.',
   response: 'Your response was sent to the board.',
   'hearing-request': 'The board has your request for a hearing.',
+  'fix-report': "The board has been told that it's fixed.",
 };
 
 /** Each is the last segment of the URL to which its form posts. */
-export const LETTER_ACTIONS = ['acknowledgment', 'response', 'hearing-request'] as const;
+export const LETTER_ACTIONS = ['acknowledgment', 'response', 'hearing-request', 'fix-report'] as const;
 export type LetterAction = (typeof LETTER_ACTIONS)[number];
 
-interface FormState {
+/** Where the violation that a letter is about stands, and what its owners can do. */
+export interface ViolationView {
+  nextStep: NextStep | null;
+  canReportFix: boolean;
+  canRequestHearing: boolean;
+}
+
+export interface FormState {
   completedAction?: LetterAction;
   /** A response that was refused, with the reason. */
   refusedResponse?: { text: string; errorMessage: string };
@@ -52,7 +60,7 @@ interface LetterPage extends Pick<FormState, 'refusedResponse'> {
   canAcknowledge: boolean;
   acknowledgmentNote: string;
   isAcknowledged: boolean;
-  canRequestHearing: boolean;
+  violation: ViolationView | undefined;
 }
 
 const renderTemplate = compileTemplate<LetterPage>(new URL('letter.eta', import.meta.url));
@@ -73,7 +81,7 @@ export async function renderLetterPage(
   database: Database,
   link: Link,
   letter: LetterRecord,
-  { completedAction, refusedResponse }: FormState,
+  { completedAction, refusedResponse, violation }: FormState & Pick<LetterPage, 'violation'>,
 ): Promise<PageView> {
   const { id, acknowledgedAt } = letter;
   const [content, attachments, responses] = await Promise.all([
@@ -111,6 +119,6 @@ export async function renderLetterPage(
       acknowledgedAt === null
         ? ACKNOWLEDGMENT_EXPLANATION
         : `Acknowledged on ${formatInstant(acknowledgedAt, link.timeZone, 'long')}.`,
-    canRequestHearing: LETTER_POLICIES[letter.kind].canRequestHearing === true && outcomeText === null,
+    violation,
   });
 }

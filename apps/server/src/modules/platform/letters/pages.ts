@@ -1,39 +1,55 @@
 import { randomUUID } from 'node:crypto';
 import {
   addSecondsToInstant,
-  HEARING_REQUEST_TEXT,
   idField,
+  LETTER_POLICIES,
   letterResponseRequestSchema,
   photoDownloadSchema,
   type PhotoSize,
 } from '@hoa/contract';
 import * as v from 'valibot';
-import type { Context } from '../../../context';
-import type { Transaction } from '../../../db/connection';
+import type { Actor, Context } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
 import { HttpError, NotFoundError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
 import type { Route } from '../../../http/route';
 import { parseRequest } from '../../../http/validation';
 import { definePage, type PageResponse } from '../../../pages/page';
+import type { PageView } from '../../../pages/templates';
 import { openAttachment } from '../attachments';
 import { getLinkUrlPattern, respondToLink, type Link } from '../links';
 import { recordAcknowledgment } from './acknowledgments';
 import { openLetterPdf, openLetterPhoto } from './detail';
-import type { LetterActor } from './history';
-import { LETTER_ACTIONS, renderLetterPage, type LetterAction } from './letter-page';
+import {
+  LETTER_ACTIONS,
+  renderLetterPage,
+  type FormState,
+  type LetterAction,
+  type ViolationView,
+} from './letter-page';
 import { getLetterRecord, lockLetters, type LetterRecord } from './queries';
-import { listLetterResponses, recordResponse } from './responses';
+import { listLetterResponses, recordResponse, type ResponseAuthor } from './responses';
 
 type LetterActionHandler = (
   transaction: Transaction,
   context: Context,
-  actor: LinkActor,
+  actor: ResponseAuthor,
   letter: LetterRecord,
 ) => Promise<unknown>;
 
-interface LinkActor extends LetterActor {
-  communityName: string;
+/** The `violations` module, which is in a higher layer, supplies these. */
+export interface ViolationLinkHandlers {
+  getOwnerView: (database: Database, actor: Actor, letter: LetterRecord) => Promise<ViolationView>;
+  requestHearing: LetterActionHandler;
+  reportFix: LetterActionHandler;
 }
+
+type PageRenderer = (
+  database: Database,
+  link: Link,
+  letter: LetterRecord,
+  formState: FormState,
+) => Promise<PageView>;
 
 const URL_PATTERN = getLinkUrlPattern('letter');
 /** Whoever holds a link must not be able to flood the board's mailboxes. */
@@ -106,7 +122,7 @@ async function submitResponse(
   context: Context,
   link: Link,
   letter: LetterRecord,
-  typedText: string,
+  { typedText, renderPage }: { typedText: string; renderPage: PageRenderer },
 ): Promise<PageResponse> {
   try {
     // A browser sends each line break as CR LF.
@@ -117,7 +133,7 @@ async function submitResponse(
       throw error;
     }
     const refusedResponse = { text: typedText, errorMessage: error.message };
-    const page = await renderLetterPage(context.database, link, letter, { refusedResponse });
+    const page = await renderPage(context.database, link, letter, { refusedResponse });
     return { ...page, statusCode: error.statusCode };
   }
 }
@@ -140,44 +156,53 @@ function defineFilePage(
   );
 }
 
-export const letterPages: Route[] = [
-  definePage(
-    {
-      method: 'GET',
-      url: URL_PATTERN,
-      request: v.object({ token, done: v.optional(v.picklist(LETTER_ACTIONS)) }),
-    },
-    (context, { input }) =>
-      respondToLetterLink(context, input, (link, letter) =>
-        renderLetterPage(context.database, link, letter, { completedAction: input.done }),
-      ),
-  ),
-  definePage(
-    { method: 'GET', url: `${URL_PATTERN}/pdf`, request: v.object({ token }) },
-    (context, { input }) =>
-      respondToLetterLink(context, input, async (link, letter) => ({
-        file: await openLetterPdf(context, link.actor, letter),
-      })),
-  ),
-  defineFilePage('photos', (context, letter, { fileId, size }) =>
-    openLetterPhoto(context, letter, fileId, size),
-  ),
-  defineFilePage('attachments', (context, { id }, { fileId }) =>
-    openAttachment(context, { column: 'letterId', id }, fileId),
-  ),
-  definePage(
-    {
-      method: 'POST',
-      url: `${URL_PATTERN}/response`,
-      request: v.object({ token, text: v.optional(v.string(), '') }),
-    },
-    (context, { input }) =>
-      respondToLetterLink(context, input, (link, letter) =>
-        submitResponse(context, link, letter, input.text),
-      ),
-  ),
-  defineLetterAction('acknowledgment', (transaction, _context, actor, letter) =>
-    recordAcknowledgment(transaction, actor, letter),
-  ),
-  defineLetterAction('hearing-request', createResponseHandler(HEARING_REQUEST_TEXT)),
-];
+export function createLetterPages(violationHandlers: ViolationLinkHandlers): Route[] {
+  const renderPage: PageRenderer = async (database, link, letter, formState) => {
+    const violation =
+      LETTER_POLICIES[letter.kind].isAboutViolation &&
+      (await violationHandlers.getOwnerView(database, link.actor, letter));
+    return renderLetterPage(database, link, letter, { ...formState, violation });
+  };
+  return [
+    definePage(
+      {
+        method: 'GET',
+        url: URL_PATTERN,
+        request: v.object({ token, done: v.optional(v.picklist(LETTER_ACTIONS)) }),
+      },
+      (context, { input }) =>
+        respondToLetterLink(context, input, (link, letter) =>
+          renderPage(context.database, link, letter, { completedAction: input.done }),
+        ),
+    ),
+    definePage(
+      { method: 'GET', url: `${URL_PATTERN}/pdf`, request: v.object({ token }) },
+      (context, { input }) =>
+        respondToLetterLink(context, input, async (link, letter) => ({
+          file: await openLetterPdf(context, link.actor, letter),
+        })),
+    ),
+    defineFilePage('photos', (context, letter, { fileId, size }) =>
+      openLetterPhoto(context, letter, fileId, size),
+    ),
+    defineFilePage('attachments', (context, { id }, { fileId }) =>
+      openAttachment(context, { column: 'letterId', id }, fileId),
+    ),
+    definePage(
+      {
+        method: 'POST',
+        url: `${URL_PATTERN}/response`,
+        request: v.object({ token, text: v.optional(v.string(), '') }),
+      },
+      (context, { input }) =>
+        respondToLetterLink(context, input, (link, letter) =>
+          submitResponse(context, link, letter, { typedText: input.text, renderPage }),
+        ),
+    ),
+    defineLetterAction('acknowledgment', (transaction, _context, actor, letter) =>
+      recordAcknowledgment(transaction, actor, letter),
+    ),
+    defineLetterAction('hearing-request', violationHandlers.requestHearing),
+    defineLetterAction('fix-report', violationHandlers.reportFix),
+  ];
+}

@@ -120,11 +120,11 @@ export async function getReceivedLetter(
   return letter;
 }
 
-/** Returns the letters of `kind` about `matterId`, newest first. Each says how and when it reached its owners. */
+/** Returns the letters about `matterId`, or only those of `kind`, newest first. Each says how and when it reached its owners. */
 export function listLettersOfMatter(
   database: Database,
   scope: CommunityDate,
-  matter: { kind: LetterKind; matterId: string },
+  matter: { kind?: LetterKind; matterId: string },
 ): Promise<LetterRecord[]> {
   return selectLetters(database, scope)
     .where((builder) => builder.and(matter))

@@ -32,6 +32,10 @@ import { getLetterRecord, getReceivedLetter, type LetterRecord } from './queries
 
 type ResponseInput = EndpointRequest<typeof endpoints.createLetterResponse>;
 
+export interface ResponseAuthor extends LetterActor {
+  communityName: string;
+}
+
 function selectResponses(database: Database): SelectQueryBuilder<DB, 'letterResponses', LetterResponse> {
   return database
     .selectFrom('letterResponses')
@@ -76,13 +80,16 @@ function listEmailDetails({ unitLabel, subject }: LetterRecord): EmailDetail[] {
   ];
 }
 
-/** Records an owner's response and tells the board. The caller has checked that `actor` is a recipient. */
+/**
+ * Records an owner's response and tells the board. The caller has checked that `actor` is a recipient.
+ * `actionText`, such as "asked for a hearing", replaces "responded" in the board's notification.
+ */
 export async function recordResponse(
   transaction: Transaction,
   jobQueue: JobQueue,
-  actor: LetterActor & { communityName: string },
+  actor: ResponseAuthor,
   letter: LetterRecord,
-  { id, text }: Required<ResponseInput>,
+  { id, text, actionText }: Required<ResponseInput> & { actionText?: string },
 ): Promise<LetterResponse> {
   await markLetterOpened(transaction, actor, letter.id);
   const response = await insertResponse(transaction, actor, {
@@ -102,11 +109,11 @@ export async function recordResponse(
     excludedUserId: actor.userId,
     push: {
       title: actor.communityName,
-      body: `An owner responded to a ${getLetterNoun(letter.kind).toLowerCase()}.`,
+      body: `An owner ${actionText ?? `responded to a ${getLetterNoun(letter.kind).toLowerCase()}`}.`,
     },
     email: {
-      subject: `${formatUnitName(letter.unitLabel)} responded to ${formatLetterName(letter).toLowerCase()}`,
-      heading: `${response.authorName} responded`,
+      subject: `${formatUnitName(letter.unitLabel)} ${actionText ?? `responded to ${formatLetterName(letter).toLowerCase()}`}`,
+      heading: `${response.authorName} ${actionText ?? 'responded'}`,
       paragraphs: [text, "Reply in the app. A reply to this e-mail doesn't reach the owner."],
       details: listEmailDetails(letter),
     },
@@ -168,6 +175,37 @@ function buildPaperReply(letter: LetterRecord, response: LetterResponse, reply: 
 }
 
 /** The owners get the reply in the app and by e-mail, and as a letter of its own if they need paper. */
+export async function recordReply(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  member: Member,
+  letterId: string,
+  { id, text }: Required<ResponseInput>,
+): Promise<LetterResponse> {
+  const letter = await getLetterRecord(transaction, member, letterId);
+  const responses = await listLetterResponses(transaction, member.communityId, { letterId });
+  const response = responses.findLast(({ isFromBoard }) => !isFromBoard);
+  if (response === undefined) {
+    throw new ConflictError(
+      'no_response',
+      "The owner hasn't responded to this, so there is nothing to reply to.",
+    );
+  }
+  const reply = await insertResponse(transaction, member, { id, letterId, text, isFromBoard: true });
+  await transaction.deleteFrom('letterReads').where('letterId', '=', letterId).execute();
+  await recordLetterEvents(transaction, member, [letter], { kind: 'replied' });
+  await recordLetterAuditEvent(transaction, member, [letter], { verb: 'Replied about' });
+
+  await enqueueNotification(transaction, jobQueue, buildReplyNotification(member, letter, reply));
+  const paperAddressees = await listPaperAddressees(transaction, member.communityId, 'reply', [
+    letter.ownershipId,
+  ]);
+  if (paperAddressees.length > 0) {
+    await enqueueLetters(transaction, jobQueue, member, [buildPaperReply(letter, response, reply)]);
+  }
+  return reply;
+}
+
 export function createLetterReply(
   { database, jobQueue }: Context,
   member: Member,
@@ -179,27 +217,6 @@ export function createLetterReply(
     if (await isRepeatedCreate(transaction, member, 'letterResponses', input.id)) {
       return getResponse(transaction, id);
     }
-    const letter = await getLetterRecord(transaction, member, letterId);
-    const responses = await listLetterResponses(transaction, member.communityId, { letterId });
-    const response = responses.findLast(({ isFromBoard }) => !isFromBoard);
-    if (response === undefined) {
-      throw new ConflictError(
-        'no_response',
-        "The owner hasn't responded to this, so there is nothing to reply to.",
-      );
-    }
-    const reply = await insertResponse(transaction, member, { id, letterId, text, isFromBoard: true });
-    await transaction.deleteFrom('letterReads').where('letterId', '=', letterId).execute();
-    await recordLetterEvents(transaction, member, [letter], { kind: 'replied' });
-    await recordLetterAuditEvent(transaction, member, [letter], { verb: 'Replied about' });
-
-    await enqueueNotification(transaction, jobQueue, buildReplyNotification(member, letter, reply));
-    const paperAddressees = await listPaperAddressees(transaction, member.communityId, 'reply', [
-      letter.ownershipId,
-    ]);
-    if (paperAddressees.length > 0) {
-      await enqueueLetters(transaction, jobQueue, member, [buildPaperReply(letter, response, reply)]);
-    }
-    return reply;
+    return recordReply(transaction, jobQueue, member, letterId, { id, text });
   });
 }

@@ -1,5 +1,8 @@
 import { endpoints } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
 import { defineRoute, type Route } from '../../../http/route';
+import { updateFineDueDates, violationLinkHandlers } from '../../property/violations';
 import { openAttachment } from '../attachments';
 import { acknowledgeLetter, markLetterRead } from './acknowledgments';
 import { addMailingAddress, getDeliveryPreferences, setDeliveryPreference } from './addressees';
@@ -7,11 +10,22 @@ import { sendLetterCopy } from './copies';
 import { getLetter, openLetterPdf, openLetterPhoto } from './detail';
 import { getAccessibleLetter, listLetters } from './lists';
 import { createMailing, deleteMailing, getMailing, listMailings, updateMailing } from './mailings';
-import { letterPages } from './pages';
+import { createLetterPages } from './pages';
 import { downloadLettersToMail } from './printing';
 import { createLetterReply, createLetterResponse } from './responses';
 import { listLettersToMail, markLettersPrinted, setMailingCanceled } from './to-mail';
 import { getLetterWording, updateLetterWording } from './wording';
+
+/** Awaits a `change` that can move the day on which a letter was delivered. A fine's due date follows that day. */
+async function changeDelivery<Result>(
+  database: Database,
+  member: Member,
+  change: Promise<Result>,
+): Promise<Result> {
+  const result = await change;
+  await updateFineDueDates(database, member);
+  return result;
+}
 
 const mailingRoutes: Route[] = [
   defineRoute(endpoints.listLettersToMail, ({ database }, { member }) => listLettersToMail(database, member)),
@@ -28,7 +42,7 @@ const mailingRoutes: Route[] = [
     addMailingAddress(database, member, params.unitId, input),
   ),
   defineRoute(endpoints.createMailing, ({ database }, { member, input }) =>
-    createMailing(database, member, input),
+    changeDelivery(database, member, createMailing(database, member, input)),
   ),
   defineRoute(endpoints.listMailings, ({ database }, { member, input }) =>
     listMailings(database, member.communityId, input),
@@ -37,13 +51,13 @@ const mailingRoutes: Route[] = [
     getMailing(database, member.communityId, params.mailingId),
   ),
   defineRoute(endpoints.updateMailing, ({ database }, { member, params, input }) =>
-    updateMailing(database, member, params.mailingId, input),
+    changeDelivery(database, member, updateMailing(database, member, params.mailingId, input)),
   ),
   defineRoute(endpoints.deleteMailing, ({ database }, { member, params }) =>
-    deleteMailing(database, member, params.mailingId),
+    changeDelivery(database, member, deleteMailing(database, member, params.mailingId)),
   ),
   defineRoute(endpoints.deleteMailingLetter, ({ database }, { member, params }) =>
-    deleteMailing(database, member, params.mailingId, params.letterId),
+    changeDelivery(database, member, deleteMailing(database, member, params.mailingId, params.letterId)),
   ),
 ];
 
@@ -81,7 +95,7 @@ export const letterRoutes: Route[] = [
     return openAttachment(context, { column: 'letterId', id }, params.attachmentId);
   }),
   defineRoute(endpoints.markLetterRead, ({ database }, { member, params }) =>
-    markLetterRead(database, member, params.letterId),
+    changeDelivery(database, member, markLetterRead(database, member, params.letterId)),
   ),
   defineRoute(endpoints.acknowledgeLetter, ({ database }, { member, params }) =>
     acknowledgeLetter(database, member, params.letterId),
@@ -97,5 +111,5 @@ export const letterRoutes: Route[] = [
   ),
   ...mailingRoutes,
   ...settingsRoutes,
-  ...letterPages,
+  ...createLetterPages(violationLinkHandlers),
 ];

@@ -13,10 +13,9 @@ import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, ValidationError } from '../../../errors';
-import { lockOwnership } from '../../people/communities';
+import { assertCanDecideMatter, lockOwnership } from '../../people/communities';
 import { getViolation } from './detail';
 import { recordViolationEvent } from './history';
-import { listNoticesOfViolation } from './notices/queries';
 import { assertViolationOpen, lockViolation, type ViolationRecord } from './record';
 import { upsertSavedRule } from './saved-rules';
 
@@ -39,15 +38,15 @@ function assertObservedByToday(observedOn: CalendarDate, today: CalendarDate): v
   }
 }
 
-/** An edit must not move an issued notice to another owner, or shorten the time that it gave. */
+/** An edit must not move an issued notice to another owner, or shorten the time that a letter gave. */
 async function assertConsistentWithNotice(
   database: Database,
   member: Member,
   violation: ViolationRecord,
   { unitId, cureBy }: Pick<ViolationInput, 'unitId' | 'cureBy'>,
 ): Promise<void> {
-  const [latestNotice] = await listNoticesOfViolation(database, member, violation.id);
-  if (latestNotice === undefined) {
+  const { promisedCureBy } = violation;
+  if (promisedCureBy === null) {
     return;
   }
   if (unitId !== violation.unitId) {
@@ -56,8 +55,11 @@ async function assertConsistentWithNotice(
       `A notice went to ${formatUnitName(violation.unitLabel)}, so the unit can't be changed.`,
     );
   }
-  if (cureBy === null || cureBy < latestNotice.cureBy) {
-    const date = formatDate(latestNotice.cureBy, 'long');
+  if (cureBy !== violation.cureBy) {
+    await assertCanDecideMatter(database, member, violation.ownershipId);
+  }
+  if (cureBy === null || cureBy < promisedCureBy) {
+    const date = formatDate(promisedCureBy, 'long');
     throw new ValidationError({ cureBy: `The notice gave until ${date}. Choose that date or a later one.` });
   }
 }

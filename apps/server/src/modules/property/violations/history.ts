@@ -1,9 +1,8 @@
 import type { LetterEventKind, ViolationEvent, ViolationEventKind } from '@hoa/contract';
 import { sql, type Selectable } from 'kysely';
-import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
-import { selectLetterAuthorName } from '../../platform/letters';
+import { selectLetterAuthorName, type LetterActor } from '../../platform/letters';
 
 interface NewViolationEvent {
   violationId: string;
@@ -14,12 +13,11 @@ interface NewViolationEvent {
 
 type HistoryRow = Omit<Selectable<DB['violationEvents']>, 'kind'> & {
   kind: ViolationEventKind;
-  isByLink: boolean;
 };
 
 /** The stored events of all violations and their letters, and the waivers of their fines, which the ledger records as voids. */
 export const violationHistory = sql<HistoryRow>`(
-  select id, community_id, violation_id, kind::text, detail, created_by, created_at, false as is_by_link
+  select id, community_id, violation_id, kind::text, detail, created_by, created_at, is_by_link
   from violation_events
   union all
   select events.id, events.community_id, matter_id, events.kind::text, detail, events.created_by, events.created_at,
@@ -34,12 +32,12 @@ export const violationHistory = sql<HistoryRow>`(
 
 export async function recordViolationEvent(
   transaction: Transaction,
-  member: Member,
+  { communityId, userId: createdBy, now: createdAt, isByLink }: LetterActor,
   event: NewViolationEvent,
 ): Promise<void> {
   await transaction
     .insertInto('violationEvents')
-    .values({ ...event, communityId: member.communityId, createdBy: member.userId, createdAt: member.now })
+    .values({ ...event, communityId, createdBy, createdAt, isByLink })
     .execute();
 }
 

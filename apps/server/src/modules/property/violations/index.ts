@@ -1,10 +1,14 @@
+export { cureDate } from './facts';
+export { recordFineWaiver, updateFineDueDates } from './fines';
+export { closeHearingsOfSeller, reopenHearingsOfSeller } from './hearings/cancellation';
 export { violationHistory } from './history';
+export { violationLinkHandlers } from './link-handlers';
 export {
-  countViolations,
-  cureDate,
-  listCureDeadlines,
+  listActiveViolations,
+  listOwnViolations,
   listViolationsAwaitingAction,
   selectIsCureDue,
+  type ActiveViolation,
 } from './lists';
 export { filterNotices, listNoticesToMail } from './notices/queries';
 export {

@@ -1,46 +1,53 @@
 import {
-  addCalendarDays,
+  endpoints,
+  getViolationNextStep,
+  getViolationStage,
   type CalendarDate,
-  type CureDeadline,
   type EndpointRequest,
   type EndpointResponse,
-  type endpoints,
+  type NextStep,
+  type OwnViolation,
   type ViolationCounts,
+  type ViolationFacts,
   type ViolationFilter,
   type ViolationSummary,
 } from '@hoa/contract';
-import { sql, type NotNull, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
+import { selectNeedsMailing } from '../../platform/letters';
 import {
-  extendedDeadline,
-  isCurrentLetter,
-  selectNeedsMailing,
-  type CommunityDate,
-} from '../../platform/letters';
+  cureDate,
+  selectStoredFacts,
+  toViolationFacts,
+  type StoredFacts,
+  type ViolationScope,
+} from './facts';
 
-type SummaryQuery = SelectQueryBuilder<
-  DB,
-  'violations' | 'units',
-  ViolationSummary & { sequenceNumber: number }
->;
+type ViolationRow = Omit<ViolationSummary, 'stage' | 'nextStep'> & { sequenceNumber: number };
+type SummaryRow = ViolationRow & { storedFacts: StoredFacts | null };
+type ViolationQuery<Row> = SelectQueryBuilder<DB, 'violations' | 'units', Row>;
+
+/** A violation that has a notice and has not ended. */
+export interface ActiveViolation extends ViolationRow {
+  cureBy: CalendarDate;
+  facts: ViolationFacts;
+  nextStep: NextStep;
+}
 
 const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
 const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+const isFormalViolationLetter = sql<boolean>`letters.kind in ('violation_notice', 'hearing_notice', 'hearing_decision', 'fine_notice')`;
 
-/** The cure date of a `violations` row, or that of its latest notice if a late delivery has made that later. */
-export const cureDate = sql<CalendarDate | null>`greatest(violations.cure_by, (
-  select ${extendedDeadline} from letters
-  where matter_id = violations.id and letters.kind = 'violation_notice' and ${isCurrentLetter}
-))`;
-
-function selectIdsToMail({ communityId, today }: CommunityDate): RawBuilder<string> {
+function selectIdsToMail({ communityId, today }: ViolationScope): RawBuilder<string> {
   return sql`(
     select matter_id from letters
-    where letters.community_id = ${communityId} and ${selectNeedsMailing(today)} and kind = 'violation_notice'
+    where letters.community_id = ${communityId} and ${selectNeedsMailing(today)} and ${isFormalViolationLetter}
   )`;
 }
 
@@ -49,27 +56,92 @@ export function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean>
   return sql`(${isAwaitingCure} and violations.cure_by <= ${lastCureDate} and ${cureDate} <= ${lastCureDate})`;
 }
 
-function selectIdsAwaitingAction({ communityId, today }: CommunityDate): RawBuilder<string> {
-  const isPastCureDate = selectIsCureDue(addCalendarDays(today, -1));
-  return sql`(
-    select id from violations where community_id = ${communityId} and ${isOpen} and (${isDraft} or ${isPastCureDate})
-    union ${selectIdsToMail({ communityId, today })}
-  )`;
+export function selectViolationRows(database: Database, scope: ViolationScope): ViolationQuery<ViolationRow> {
+  return database
+    .selectFrom('violations')
+    .innerJoin('units', 'units.id', 'violations.unitId')
+    .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn'])
+    .select(['unitId', 'label as unitLabel', cureDate.as('cureBy')])
+    .select(sql<boolean>`violations.id in ${selectIdsToMail(scope)}`.as('needsMailing'))
+    .where('violations.communityId', '=', scope.communityId);
 }
 
-function matchesFilter(filter: ViolationFilter | undefined, scope: CommunityDate): RawBuilder<boolean> {
-  switch (filter) {
-    case undefined:
-      return sql`true`;
-    case 'awaiting_action':
-      return sql`violations.id in ${selectIdsAwaitingAction(scope)}`;
-    case 'noticed':
-      return isAwaitingCure;
-    case 'draft':
-      return isDraft;
-    case 'done':
-      return sql`not ${isOpen}`;
+export function selectSummaryRows(database: Database, scope: ViolationScope): ViolationQuery<SummaryRow> {
+  const storedFacts = sql<StoredFacts | null>`case when ${isAwaitingCure} then ${selectStoredFacts(scope)} end`;
+  return selectViolationRows(database, scope).select(storedFacts.as('storedFacts'));
+}
+
+export function toViolationSummary(
+  { storedFacts, ...row }: SummaryRow,
+  today: CalendarDate,
+): ViolationSummary {
+  if (storedFacts === null) {
+    return { ...row, stage: row.status, nextStep: null };
   }
+  const facts = toViolationFacts(row, storedFacts, today);
+  return { ...row, stage: getViolationStage(facts), nextStep: getViolationNextStep(facts, 'board') };
+}
+
+function selectActiveRows(
+  database: Database,
+  scope: ViolationScope,
+): ViolationQuery<ViolationRow & { storedFacts: StoredFacts }> {
+  return selectViolationRows(database, scope)
+    .select(selectStoredFacts(scope).as('storedFacts'))
+    .where(isAwaitingCure)
+    .orderBy('sequenceNumber');
+}
+
+/** Returns the oldest first, each with the board's next step. */
+export async function listActiveViolations(
+  database: Database,
+  scope: ViolationScope,
+): Promise<ActiveViolation[]> {
+  const rows = await selectActiveRows(database, scope).execute();
+  return rows.flatMap(({ storedFacts, ...row }) => {
+    const { cureBy } = row;
+    const facts = toViolationFacts(row, storedFacts, scope.today);
+    const nextStep = getViolationNextStep(facts, 'board');
+    return nextStep === null || cureBy === null ? [] : { ...row, cureBy, facts, nextStep };
+  });
+}
+
+/** Returns the active violations of the units that `member` owns, each with the owner's next step. */
+export async function listOwnViolations(database: Database, member: Member): Promise<OwnViolation[]> {
+  const isOwn = isAnyOf('violations.ownershipId', member.ownershipIds);
+  // Few owners have one, and the facts take longer to compile than Home's budget allows.
+  const anyViolation = await database
+    .selectFrom('violations')
+    .select('id')
+    .where(isOwn)
+    .where(isAwaitingCure)
+    .executeTakeFirst();
+  if (anyViolation === undefined) {
+    return [];
+  }
+  const letterId = sql<string>`(
+    select id from letters where matter_id = violations.id and ${isFormalViolationLetter} order by number desc limit 1
+  )`;
+  const rows = await selectActiveRows(database, member)
+    .select(letterId.as('letterId'))
+    .where(isOwn)
+    .execute();
+  return rows.flatMap((row) => {
+    const nextStep = getViolationNextStep(toViolationFacts(row, row.storedFacts, member.today), 'owner');
+    return nextStep === null ? [] : { ...row, nextStep };
+  });
+}
+
+/** The drafts, the violations whose next step is due, and those with a letter to mail. */
+function selectIdsAwaitingAction(
+  scope: ViolationScope,
+  activeViolations: ActiveViolation[],
+): RawBuilder<string> {
+  const dueIds = activeViolations.filter(({ nextStep }) => nextStep.status !== 'waiting').map(({ id }) => id);
+  return sql`(
+    select id from violations where community_id = ${scope.communityId} and ${isDraft}
+    union ${selectIdsToMail(scope)} union select unnest(${dueIds}::uuid[])
+  )`;
 }
 
 function matchesViolation(communityId: string, search: string): RawBuilder<boolean> {
@@ -79,77 +151,58 @@ function matchesViolation(communityId: string, search: string): RawBuilder<boole
   )`;
 }
 
-export function selectViolationSummaries(database: Database, scope: CommunityDate): SummaryQuery {
-  return database
-    .selectFrom('violations')
-    .innerJoin('units', 'units.id', 'violations.unitId')
-    .select([
-      'violations.id',
-      'sequenceNumber',
-      'status',
-      'category',
-      'observedOn',
-      'unitId',
-      'label as unitLabel',
-    ])
-    .select([
-      cureDate.as('cureBy'),
-      sql<boolean>`violations.id in ${selectIdsToMail(scope)}`.as('needsMailing'),
-    ])
-    .where('violations.communityId', '=', scope.communityId);
-}
-
-export function countViolations(database: Database, scope: CommunityDate): Promise<ViolationCounts> {
+function countViolations(
+  database: Database,
+  communityId: string,
+  idsAwaitingAction: RawBuilder<string>,
+): Promise<ViolationCounts> {
   return database
     .selectFrom('violations')
     .select([
-      sql<number>`(select count(*) from ${selectIdsAwaitingAction(scope)} as ids)`.as('awaitingAction'),
+      sql<number>`(select count(*) from ${idsAwaitingAction} as ids)`.as('awaitingAction'),
       sql<number>`count(*) filter (where ${isAwaitingCure})`.as('noticed'),
       sql<number>`count(*) filter (where ${isDraft})`.as('draft'),
     ])
-    .where('communityId', '=', scope.communityId)
+    .where('communityId', '=', communityId)
     .where(isOpen)
     .executeTakeFirstOrThrow();
 }
 
 export async function listViolations(
   database: Database,
-  scope: CommunityDate,
+  scope: ViolationScope,
   { filter, search, ...pageRequest }: EndpointRequest<typeof endpoints.listViolations>,
 ): Promise<EndpointResponse<typeof endpoints.listViolations>> {
-  const query = selectViolationSummaries(database, scope)
-    .where(matchesFilter(filter, scope))
-    .where(matchesViolation(scope.communityId, search));
+  const idsAwaitingAction = selectIdsAwaitingAction(scope, await listActiveViolations(database, scope));
+  const conditions: Record<ViolationFilter, RawBuilder<boolean>> = {
+    awaiting_action: sql`violations.id in ${idsAwaitingAction}`,
+    noticed: isAwaitingCure,
+    draft: isDraft,
+    done: sql`not ${isOpen}`,
+  };
+  const query = selectSummaryRows(database, scope)
+    .where(filter === undefined ? sql<boolean>`true` : conditions[filter])
+    .where(search === '' ? sql<boolean>`true` : matchesViolation(scope.communityId, search));
   const [page, counts] = await Promise.all([
     listPage(database, query, pageRequest, DESCENDING_SEQUENCE),
-    countViolations(database, scope),
+    countViolations(database, scope.communityId, idsAwaitingAction),
   ]);
-  return { ...page, counts };
+  return { ...page, items: page.items.map((row) => toViolationSummary(row, scope.today)), counts };
 }
 
-/** Returns drafts, violations past their cure date and those with a notice to mail, oldest first. */
-export function listViolationsAwaitingAction(
+/** Counts the violations that need the board, and returns the oldest `limit` of them. */
+export async function listViolationsAwaitingAction(
   database: Database,
-  scope: CommunityDate,
+  scope: ViolationScope,
   limit: number,
-): Promise<ViolationSummary[]> {
-  return selectViolationSummaries(database, scope)
-    .where(matchesFilter('awaiting_action', scope))
+  activeViolations: Promise<ActiveViolation[]> = listActiveViolations(database, scope),
+): Promise<{ count: number; items: ViolationSummary[] }> {
+  const ids = selectIdsAwaitingAction(scope, await activeViolations);
+  const rows = await selectSummaryRows(database, scope)
+    .select(sql<number>`(select count(*) from ${ids} as ids)`.as('totalCount'))
+    .where(sql<boolean>`violations.id in ${ids}`)
     .orderBy('sequenceNumber')
     .limit(limit)
     .execute();
-}
-
-/** Returns the unmet cure deadlines on or before `lastCureDate`, earliest first. Yesterday gives the passed ones. */
-export function listCureDeadlines(
-  database: Database,
-  scope: CommunityDate,
-  lastCureDate: CalendarDate,
-): Promise<CureDeadline[]> {
-  return selectViolationSummaries(database, scope)
-    .where(selectIsCureDue(lastCureDate))
-    .$narrowType<{ cureBy: NotNull }>()
-    .orderBy('cureBy')
-    .orderBy('sequenceNumber')
-    .execute();
+  return { count: rows[0]?.totalCount ?? 0, items: rows.map((row) => toViolationSummary(row, scope.today)) };
 }

@@ -1,28 +1,38 @@
-import { randomUUID } from 'node:crypto';
 import {
-  addCalendarDays,
-  FINE_DUE_DAYS,
+  endpoints,
   formatCents,
-  formatUnitName,
-  getEscalationRefusal,
-  getFineRefusal,
-  isViolationTransition,
+  getPendingHearing,
+  getViolationNextStep,
+  isViolationOpen,
   type EndpointRequest,
-  type endpoints,
   type Violation,
+  type ViolationAction,
   type ViolationOutcome,
 } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
-import type { Database, Transaction } from '../../../db/connection';
-import { ConflictError } from '../../../errors';
-import type { JobQueue } from '../../../jobs/job-queue';
-import { notifyOfCharges, postCharges } from '../../money/ledger';
+import type { Transaction } from '../../../db/connection';
 import { lockOwnerships } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getViolation } from './detail';
+import { issueFine } from './fines';
+import { endPendingHearing } from './hearings/cancellation';
 import { recordViolationEvent } from './history';
-import { listNoticesOfViolation } from './notices/queries';
-import { assertViolationOpen, lockViolation, saveViolationStatus, type ViolationRecord } from './record';
+import {
+  assertDecisionAllowed,
+  describeViolation,
+  getViolationRecord,
+  lockViolation,
+  saveViolationStatus,
+  type ViolationRecord,
+} from './record';
+import { sendViolationUpdate, type ViolationUpdate } from './updates';
+
+const ACTIONS_BY_OUTCOME: Record<ViolationOutcome, ViolationAction> = {
+  cured: 'mark_fixed',
+  escalated: 'escalate',
+  closed: 'close',
+};
 
 const AUDIT_VERBS: Record<ViolationOutcome, string> = {
   cured: 'Marked as fixed',
@@ -30,95 +40,76 @@ const AUDIT_VERBS: Record<ViolationOutcome, string> = {
   closed: 'Closed',
 };
 
-async function assertTransition(
-  database: Database,
-  member: Member,
-  violation: ViolationRecord,
-  outcome: ViolationOutcome,
-): Promise<void> {
-  if (!isViolationTransition(violation.status, outcome)) {
-    assertViolationOpen(violation);
-    throw new ConflictError('notice_required', 'Issue a notice first.');
-  }
+function buildOutcomeUpdate({ facts, fine }: ViolationRecord, outcome: ViolationOutcome): ViolationUpdate {
   if (outcome === 'escalated') {
-    const notices = await listNoticesOfViolation(database, member, violation.id);
-    const refusal = getEscalationRefusal({ ...violation, notices }, member.today);
-    if (refusal !== null) {
-      throw new ConflictError(refusal.code, refusal.message);
-    }
+    return {
+      heading: 'This still needs fixing',
+      paragraphs: compact([
+        'The date for fixing this has passed. Please fix it now, and tell the board once you have.',
+        getViolationNextStep(facts, 'owner')?.message,
+      ]),
+    };
   }
+  const outstandingCents = fine?.outstandingCents ?? 0;
+  return {
+    heading: outcome === 'cured' ? 'Thank you for fixing this' : 'This matter is closed',
+    paragraphs: compact([
+      outcome === 'cured'
+        ? 'The board has marked this as fixed.'
+        : 'The board will take no further action on this.',
+      getPendingHearing(facts) && 'There will be no hearing.',
+      outstandingCents > 0
+        ? `The fine stands, and ${formatCents(outstandingCents)} of it is left to pay.`
+        : 'There is nothing more for you to do.',
+    ]),
+  };
 }
 
-/** Repeating the amount of the existing fine changes nothing, so a retry is safe. */
-async function postFine(
+async function recordOutcome(
   transaction: Transaction,
-  jobQueue: JobQueue,
   member: Member,
   violation: ViolationRecord,
-  amountCents: number,
+  { status, note }: { status: ViolationOutcome; note: string },
 ): Promise<void> {
-  const { id: violationId, unitId, unitLabel, ownershipId, category, fine } = violation;
-  if (violation.status !== 'escalated') {
-    throw new ConflictError('violation_not_escalated', 'Only an escalated violation can be fined.');
+  await assertDecisionAllowed(transaction, member, violation, ACTIONS_BY_OUTCOME[status]);
+  await saveViolationStatus(transaction, violation.id, status);
+  await recordViolationEvent(transaction, member, { violationId: violation.id, kind: status, detail: note });
+  if (status !== 'escalated') {
+    await endPendingHearing(transaction, member, violation, {
+      status: 'canceled',
+      reason: 'The violation ended',
+    });
   }
-  if (fine?.amountCents === amountCents) {
-    return;
-  }
-  if (fine !== null) {
-    const message = `This violation already has a ${formatCents(fine.amountCents)} fine.`;
-    throw new ConflictError('violation_already_fined', message);
-  }
-  const notices = await listNoticesOfViolation(transaction, member, violationId);
-  const refusal = getFineRefusal({ ...violation, notices });
-  if (refusal !== null) {
-    throw new ConflictError(refusal.code, refusal.message);
-  }
-
-  const id = randomUUID();
-  const dueDate = addCalendarDays(member.today, FINE_DUE_DAYS);
-  await lockOwnerships(transaction, [ownershipId]);
-  await postCharges(transaction, member, [
-    { id, type: 'fine', violationId, unitId, ownershipId, amountCents, dueDate, memo: category },
-  ]);
-  await notifyOfCharges(transaction, jobQueue, member, [id]);
-  const amount = formatCents(amountCents);
-  await recordViolationEvent(transaction, member, { violationId, kind: 'fined', detail: amount });
-  const summary = `Fined ${formatUnitName(unitLabel)} ${amount}: ${category}`;
-  await recordAuditEvent(transaction, member, 'money', summary);
+  const summary = `${AUDIT_VERBS[status]} a violation at ${describeViolation(violation)}`;
+  await recordAuditEvent(transaction, member, 'notices', summary);
 }
 
 export async function setViolationStatus(
-  { database, jobQueue }: Context,
+  context: Context,
   member: Member,
   violationId: string,
-  { status, note, fineCents }: EndpointRequest<typeof endpoints.setViolationStatus>,
+  { fineCents, ...outcome }: EndpointRequest<typeof endpoints.setViolationStatus>,
 ): Promise<Violation> {
+  const { database, jobQueue } = context;
   await database.transaction().execute(async (transaction) => {
     const violation = await lockViolation(transaction, member, violationId);
-    if (violation.status !== status) {
-      await assertTransition(transaction, member, violation, status);
-      await saveViolationStatus(transaction, violationId, status);
-      await recordViolationEvent(transaction, member, { violationId, kind: status, detail: note });
-      const subject = `a violation at ${formatUnitName(violation.unitLabel)}: ${violation.category}`;
-      await recordAuditEvent(transaction, member, 'notices', `${AUDIT_VERBS[status]} ${subject}`);
+    const isChange = violation.status !== outcome.status;
+    await lockOwnerships(transaction, [violation.ownershipId]);
+    if (isChange) {
+      await recordOutcome(transaction, member, violation, outcome);
     }
-
     if (fineCents !== null) {
-      await postFine(transaction, jobQueue, member, { ...violation, status }, fineCents);
+      const escalatedViolation = await getViolationRecord(transaction, member, violationId);
+      await issueFine(transaction, context, member, escalatedViolation, { amountCents: fineCents });
+    } else if (isChange && isViolationOpen(violation.status)) {
+      await sendViolationUpdate(
+        transaction,
+        jobQueue,
+        member,
+        violation,
+        buildOutcomeUpdate(violation, outcome.status),
+      );
     }
-  });
-  return getViolation(database, member, violationId);
-}
-
-export async function addViolationFine(
-  { database, jobQueue }: Context,
-  member: Member,
-  violationId: string,
-  amountCents: number,
-): Promise<Violation> {
-  await database.transaction().execute(async (transaction) => {
-    const violation = await lockViolation(transaction, member, violationId);
-    await postFine(transaction, jobQueue, member, violation, amountCents);
   });
   return getViolation(database, member, violationId);
 }

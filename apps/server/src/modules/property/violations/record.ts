@@ -1,20 +1,34 @@
-import { isViolationOpen, type MatterStatus, type Violation, type ViolationStatus } from '@hoa/contract';
-import { sql } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import {
+  formatUnitName,
+  getActionRefusal,
+  getViolationNextStep,
+  getViolationStage,
+  isViolationOpen,
+  VIOLATION_PROCESS,
+  type CalendarDate,
+  type MatterStatus,
+  type Violation,
+  type ViolationAction,
+  type ViolationStatus,
+} from '@hoa/contract';
+import { pick } from 'es-toolkit';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
-import { ConflictError, NotFoundError } from '../../../errors';
-import { selectOwnerNames } from '../../people/communities';
-import { setMatterStatus, type CommunityDate } from '../../platform/letters';
-import { selectViolationSummaries } from './lists';
+import { assertNoRefusal, ConflictError, NotFoundError } from '../../../errors';
+import { assertCanDecideMatter, selectOwnerNames } from '../../people/communities';
+import { setMatterStatus } from '../../platform/letters';
+import { promisedCureDate, selectStoredFacts, toViolationFacts, type ViolationScope } from './facts';
+import { selectViolationRows } from './lists';
 
-export interface ViolationRecord extends Omit<
-  Violation,
-  'photos' | 'notices' | 'responses' | 'history' | 'earlierViolations' | 'today'
-> {
+type RelatedRecordKey = 'notices' | 'letters' | 'responses' | 'fixReports' | 'history' | 'earlierViolations';
+
+export interface ViolationRecord extends Omit<Violation, RelatedRecordKey | 'photos' | 'canDecide'> {
   communityId: string;
   ownershipId: string;
   sequenceNumber: number;
   streetAddress: string | null;
+  promisedCureBy: CalendarDate | null;
   photos: { id: string; fileId: string; path: string }[];
 }
 
@@ -26,9 +40,9 @@ const MATTER_STATUSES_BY_STATUS: Record<ViolationStatus, MatterStatus> = {
   closed: 'closed',
 };
 
-export function getViolationRecord(
+export async function getViolationRecord(
   database: Database,
-  scope: CommunityDate,
+  scope: ViolationScope,
   violationId: string,
 ): Promise<ViolationRecord> {
   const photos = database
@@ -37,25 +51,26 @@ export function getViolationRecord(
     .select(['attachments.id', 'fileId', 'path'])
     .where('violationId', '=', violationId)
     .orderBy('attachments.sequenceNumber');
-  const fine = database
-    .selectFrom('ledgerEntries')
-    .select(['ledgerEntries.id as entryId', 'amountCents', 'outstandingCents'])
-    .where('violationId', '=', violationId)
-    .where('voidedAt', 'is', null);
-  const isFormerOwner = sql<boolean>`(
-    select closed_on is not null from ownerships where ownerships.id = violations.ownership_id
-  )`;
-  return selectViolationSummaries(database, scope)
+  const { storedFacts, ...row } = await selectViolationRows(database, scope)
     .select(['violations.communityId', 'ownershipId', 'streetAddress'])
     .select(['bylawRef', 'ruleText', 'correctiveAction', 'description', 'violations.revision'])
     .select([
       selectOwnerNames('violations.ownershipId').as('ownerNames'),
-      isFormerOwner.as('isFormerOwner'),
+      promisedCureDate.as('promisedCureBy'),
       jsonArrayFrom(photos).as('photos'),
-      jsonObjectFrom(fine).as('fine'),
+      selectStoredFacts(scope).as('storedFacts'),
     ])
     .where('violations.id', '=', violationId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
+  const facts = toViolationFacts(row, storedFacts, scope.today);
+  return {
+    ...row,
+    ...pick(storedFacts, ['isFormerOwner', 'fine', 'limitSettings']),
+    facts,
+    stage: getViolationStage(facts),
+    nextStep: getViolationNextStep(facts, 'board'),
+    today: scope.today,
+  };
 }
 
 /**
@@ -64,7 +79,7 @@ export function getViolationRecord(
  */
 export async function lockViolation(
   transaction: Transaction,
-  scope: CommunityDate,
+  scope: ViolationScope,
   violationId: string,
 ): Promise<ViolationRecord> {
   await transaction
@@ -76,7 +91,7 @@ export async function lockViolation(
   return getViolationRecord(transaction, scope, violationId);
 }
 
-/** The violation's letters show the status too. */
+/** The violation's notices show the status too. A decision or a fine stands, and is mailed, whatever follows. */
 export async function saveViolationStatus(
   transaction: Transaction,
   violationId: string,
@@ -88,12 +103,35 @@ export async function saveViolationStatus(
     .where('id', '=', violationId)
     .returning(['communityId', 'id as matterId'])
     .executeTakeFirstOrThrow();
-  await setMatterStatus(transaction, matter, MATTER_STATUSES_BY_STATUS[status]);
+  await setMatterStatus(
+    transaction,
+    { ...matter, kind: 'violation_notice' },
+    MATTER_STATUSES_BY_STATUS[status],
+  );
 }
 
 export function assertViolationOpen({ status }: ViolationRecord): void {
   if (!isViolationOpen(status)) {
-    const state = status === 'cured' ? 'marked as fixed' : 'closed';
-    throw new ConflictError('violation_finished', `This violation is already ${state}.`);
+    throw new ConflictError('violation_finished', VIOLATION_PROCESS.stageMessages[status]);
   }
+}
+
+export function assertActionAllowed({ facts }: ViolationRecord, action: ViolationAction): void {
+  assertNoRefusal(getActionRefusal(VIOLATION_PROCESS, facts, action));
+}
+
+/** Like `assertActionAllowed`, for an action that a board member cannot take for their own unit. */
+export async function assertDecisionAllowed(
+  database: Database,
+  member: Member,
+  violation: ViolationRecord,
+  action: ViolationAction,
+): Promise<void> {
+  assertActionAllowed(violation, action);
+  await assertCanDecideMatter(database, member, violation.ownershipId);
+}
+
+/** Formats `Unit 4B: Trash bins`, which ends a line of Activity. */
+export function describeViolation({ unitLabel, category }: ViolationRecord): string {
+  return `${formatUnitName(unitLabel)}: ${category}`;
 }

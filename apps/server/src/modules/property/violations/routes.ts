@@ -1,10 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
-import { getViolation } from './detail';
+import { getViolation, getViolationProgress } from './detail';
 import { createViolation, updateViolation } from './editing';
+import { addViolationFine, previewFine } from './fines';
+import { downloadFixPhoto, rejectFixReport, reportFix } from './fix-reports';
+import { hearingRoutes } from './hearings/routes';
 import { listViolations } from './lists';
 import { noticeRoutes } from './notices/routes';
-import { addViolationFine, setViolationStatus } from './outcomes';
+import { setViolationStatus } from './outcomes';
 import { deleteViolationPhoto, downloadViolationPhoto, uploadViolationPhoto } from './photos';
 import {
   createSavedRule,
@@ -31,7 +34,22 @@ export const violationRoutes: Route[] = [
     setViolationStatus(context, member, params.violationId, input),
   ),
   defineRoute(endpoints.addViolationFine, (context, { member, params, input }) =>
-    addViolationFine(context, member, params.violationId, input.amountCents),
+    addViolationFine(context, member, params.violationId, input),
+  ),
+  defineRoute(endpoints.previewFine, (context, { member, params, input }) =>
+    previewFine(context, member, params.violationId, input.amountCents),
+  ),
+  defineRoute(endpoints.getViolationProgress, ({ database }, { member, params }) =>
+    getViolationProgress(database, member, params.letterId),
+  ),
+  defineRoute(endpoints.reportFix, (context, { member, params, input }) =>
+    reportFix(context, member, params.letterId, input),
+  ),
+  defineRoute(endpoints.downloadFixPhoto, (context, { member, params, input }) =>
+    downloadFixPhoto(context, member, params, input.size),
+  ),
+  defineRoute(endpoints.rejectFixReport, (context, { member, params, input }) =>
+    rejectFixReport(context, member, params.fixReportId, input.reason),
   ),
   defineRoute(endpoints.uploadViolationPhoto, (context, { member, params, input, file }) =>
     uploadViolationPhoto(context, member, params.violationId, { ...input, file }),
@@ -58,4 +76,5 @@ export const violationRoutes: Route[] = [
     deleteSavedRule(database, member, params.ruleId),
   ),
   ...noticeRoutes,
+  ...hearingRoutes,
 ];

@@ -8,18 +8,27 @@ import {
   createTextField,
   idField,
   positiveCentsField,
+  previewHashField,
 } from '../../../fields';
 import { createPageEntries, pageFields } from '../../../pagination';
 import { LIMITS } from '../../../rules/limits';
+import { nextStepSchema } from '../../../rules/processes';
+import { VIOLATION_STAGES, violationFactsSchema } from '../../../rules/property/violation-process';
 import {
   VIOLATION_EVENT_KINDS,
   VIOLATION_FILTERS,
   VIOLATION_OUTCOMES,
   VIOLATION_STATUSES,
 } from '../../../rules/property/violations';
+import { stateLimitEntries } from '../../people/communities';
 import { photoDownloadSchema, photoSchema } from '../../platform/attachments';
-import { letterResponseSchema } from '../../platform/letters/letters';
+import {
+  letterPreviewSchema,
+  letterResponseSchema,
+  letterSummarySchema,
+} from '../../platform/letters/letters';
 import { noticeSummarySchema } from './notices';
+import { fixReportSchema } from './owner-view';
 
 const longTextField = v.optional(createTextField(LIMITS.descriptionLength), '');
 
@@ -66,11 +75,13 @@ export const violationSummarySchema = v.object({
   observedOn: v.string(),
   /** Includes the days by which a late delivery has extended the latest notice. */
   cureBy: v.nullable(v.string()),
+  /** True while its notice, or a letter about its hearing or fine, is in To mail. */
   needsMailing: v.boolean(),
+  stage: v.picklist(VIOLATION_STAGES),
+  /** The board's. In a list, it is null for a draft and once the violation has ended. */
+  nextStep: v.nullable(nextStepSchema),
 });
 export type ViolationSummary = v.InferOutput<typeof violationSummarySchema>;
-
-export type CureDeadline = ViolationSummary & { cureBy: string };
 
 const violationEventSchema = v.object({
   /** Unique among the events of one `kind`. */
@@ -82,17 +93,24 @@ const violationEventSchema = v.object({
 });
 export type ViolationEvent = v.InferOutput<typeof violationEventSchema>;
 
-const violationSchema = v.object({
+export const violationSchema = v.object({
   ...violationSummarySchema.entries,
   ...savedRuleSchema.entries,
   description: v.string(),
   ownerNames: v.array(v.string()),
   isFormerOwner: v.boolean(),
   photos: v.array(photoSchema),
-  fine: v.nullable(v.object({ entryId: v.string(), amountCents: v.number(), outstandingCents: v.number() })),
+  fine: violationFactsSchema.entries.fine,
   /** Newest first. */
   notices: v.array(noticeSummarySchema),
+  /** Its other letters, newest first. */
+  letters: v.array(v.omit(letterSummarySchema, ['pdfUrl', 'isUnread', 'isTenantCopy'])),
   responses: v.array(letterResponseSchema),
+  fixReports: v.array(fixReportSchema),
+  facts: violationFactsSchema,
+  limitSettings: v.object(stateLimitEntries),
+  /** False when this is the caller's own unit and another board member must decide. */
+  canDecide: v.boolean(),
   history: v.array(violationEventSchema),
   /** The latest violations that were logged for the same ownership before this one. */
   earlierViolations: v.array(violationSummarySchema),
@@ -146,16 +164,24 @@ export const violationEndpoints = defineEndpoints({
     request: v.object({
       status: v.picklist(VIOLATION_OUTCOMES),
       note: longTextField,
-      /** Allowed only with `escalated`. */
+      /** Allowed only with `escalated`, and when `addViolationFine` would be. */
       fineCents: v.nullish(positiveCentsField, null),
     }),
     response: violationSchema,
   },
+  previewFine: {
+    method: 'POST',
+    url: '/communities/:communityId/violations/:violationId/fine/preview',
+    access: 'board',
+    request: v.object({ amountCents: positiveCentsField }),
+    response: letterPreviewSchema,
+  },
+  /** Posts a fine that needs no further hearing, and issues its letter. */
   addViolationFine: {
     method: 'POST',
     url: '/communities/:communityId/violations/:violationId/fine',
     access: 'board',
-    request: v.object({ amountCents: positiveCentsField }),
+    request: v.object({ amountCents: positiveCentsField, previewHash: previewHashField }),
     response: violationSchema,
   },
   uploadViolationPhoto: {

@@ -33,6 +33,7 @@ const settingsExport = defineCsvExport({
     'Next due date': (row) => row.nextDueDate,
     'Late fee': (row) => toDollars(row.lateFeeCents),
     'Grace days': (row) => row.gracePeriodDays,
+    'Days to ask for a hearing': (row) => row.hearingRequestDays,
     'Paying by check': (row) => row.checkInstructions,
     'Days to decide an application': (row) => row.applicationReviewDays,
     Created: (row) => row.createdTime,

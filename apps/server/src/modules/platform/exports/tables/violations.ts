@@ -1,4 +1,5 @@
-import { formatNames, formatUnitName } from '@hoa/contract';
+import { formatNames, formatUnitName, HEARING_OUTCOME_LABELS } from '@hoa/contract';
+import { toDollars } from '../../../../csv';
 import { selectOwnerNames } from '../../../people/communities';
 import { cureDate, violationHistory } from '../../../property/violations';
 import { selectLetterAuthorName } from '../../letters';
@@ -89,6 +90,82 @@ const photoExport = defineCsvExport({
   },
 });
 
+const hearingExport = defineCsvExport({
+  entryPath: 'Violations/Hearings.csv',
+  table: 'hearings',
+  selectRows: (database) =>
+    database
+      .selectFrom('hearings')
+      .innerJoin('violations', 'violations.id', 'hearings.violationId')
+      .selectAll('hearings')
+      .select(['category', selectUnitLabel('ownershipId')])
+      .orderBy('hearings.sequenceNumber'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    Violation: (row) => row.category,
+    Status: (row) => formatEnumValue(row.status),
+    Requested: (row) => row.requestedOn,
+    'Requested through': (row) => row.requestSource && formatEnumValue(row.requestSource),
+    Date: (row) => row.hearingDate,
+    Time: (row) => row.hearingTime,
+    Place: (row) => row.location,
+    Evidence: (row) => row.evidence,
+    Decided: (row) => row.decidedOn,
+    Decision: (row) => row.outcome && HEARING_OUTCOME_LABELS[row.outcome],
+    'Heard by': (row) => formatNames(row.heardBy ?? []),
+    Reason: (row) => row.reason,
+    'Fix by': (row) => row.cureBy,
+    Fine: (row) => (row.fineCents === null ? null : toDollars(row.fineCents)),
+    'Violation ID': (row) => row.violationId,
+  },
+});
+
+const fixReportExport = defineCsvExport({
+  entryPath: 'Violations/Fixes reported.csv',
+  table: 'fixReports',
+  selectRows: (database) =>
+    database
+      .selectFrom('fixReports')
+      .innerJoin('violations', 'violations.id', 'fixReports.violationId')
+      .innerJoin('letterResponses', 'letterResponses.id', 'fixReports.id')
+      .select(['violationId', 'category', 'reportedOn', 'rejectedOn', 'text', selectUnitLabel('ownershipId')])
+      .orderBy('fixReports.sequenceNumber'),
+  columns: {
+    Unit: (row) => row.unitLabel,
+    Violation: (row) => row.category,
+    Reported: (row) => row.reportedOn,
+    Message: (row) => row.text,
+    'Found not fixed': (row) => row.rejectedOn,
+    'Violation ID': (row) => row.violationId,
+  },
+});
+
+const fixPhotoExport = defineCsvExport({
+  entryPath: 'Violations/Photos of fixes.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('fixReports', 'fixReports.id', 'attachments.fixReportId')
+      .innerJoin('violations', 'violations.id', 'fixReports.violationId')
+      .innerJoin('units', 'units.id', 'violations.unitId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['fixReports.violationId', 'label', 'category', 'reportedOn', ...FILE_COLUMNS])
+      .orderBy('attachments.sequenceNumber'),
+  columns: {
+    Unit: (row) => row.label,
+    Violation: (row) => row.category,
+    Reported: (row) => row.reportedOn,
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Violations/Photos of fixes',
+        title: `${row.reportedOn} ${formatUnitName(row.label)} ${row.category}`,
+        file: row,
+      }),
+    'Violation ID': (row) => row.violationId,
+  },
+});
+
 const savedRuleExport = defineCsvExport({
   entryPath: 'Violations/Saved rules.csv',
   table: 'savedRules',
@@ -101,4 +178,12 @@ const savedRuleExport = defineCsvExport({
   },
 });
 
-export const VIOLATION_EXPORTS = [violationExport, violationEventExport, photoExport, savedRuleExport];
+export const VIOLATION_EXPORTS = [
+  violationExport,
+  violationEventExport,
+  photoExport,
+  hearingExport,
+  fixReportExport,
+  fixPhotoExport,
+  savedRuleExport,
+];

@@ -13,7 +13,7 @@ import {
 import type { Context, Member } from '../../../../context';
 import type { Database, Transaction } from '../../../../db/connection';
 import { isRepeatedCreate } from '../../../../db/idempotency';
-import { ConflictError, ValidationError } from '../../../../errors';
+import { ValidationError } from '../../../../errors';
 import type { FileResponse } from '../../../../http/file-transfer';
 import { assertPreviewCurrent } from '../../../../previews';
 import { getCommunity } from '../../../people/communities';
@@ -29,7 +29,7 @@ import {
 import { recordViolationEvent } from '../history';
 import { buildViolationPhoto } from '../photos';
 import {
-  assertViolationOpen,
+  assertActionAllowed,
   getViolationRecord,
   lockViolation,
   saveViolationStatus,
@@ -42,6 +42,7 @@ import { buildNoticeSections } from './text';
 interface NoticeDraft {
   violation: ViolationRecord;
   cureBy: CalendarDate;
+  hearingRequestDays: number;
   letter: AddressedLetter;
 }
 
@@ -53,16 +54,16 @@ async function buildNoticeDraft(
 ): Promise<NoticeDraft> {
   const { category, observedOn, cureBy } = violation;
   const issuedOn = member.today;
-  assertViolationOpen(violation);
-  if (violation.isFormerOwner) {
-    throw new ConflictError('unit_sold', 'This home has been sold. Log a new violation for the new owner.');
-  }
+  assertActionAllowed(violation, 'issue_notice');
   const errors = getNoticeErrors(violation, issuedOn);
   if (cureBy === null || Object.keys(errors).length > 0) {
     throw new ValidationError(errors);
   }
 
-  const { mailingAddress: boardAddress } = await getCommunity(database, member.communityId);
+  const { mailingAddress: boardAddress, hearingRequestDays } = await getCommunity(
+    database,
+    member.communityId,
+  );
   const deadline = { label: 'Fix by', date: cureBy };
   const draft: LetterDraft = {
     kind: 'violation_notice',
@@ -72,7 +73,8 @@ async function buildNoticeDraft(
     subject: category,
     details: [{ label: 'Observed', value: formatDate(observedOn, 'long') }],
     deadline,
-    sections: buildNoticeSections(violation, { issuedOn, cureBy, boardAddress }),
+    sections: buildNoticeSections(violation, { issuedOn, cureBy, boardAddress, hearingRequestDays }),
+    paperRule: violation.facts.rules.isNoticeCertified ? 'certified' : undefined,
     photos: violation.photos.map(({ fileId, path }) => ({ fileId, path })),
     email: {
       subject: `A notice from ${member.communityName}`,
@@ -87,7 +89,7 @@ async function buildNoticeDraft(
       ],
     },
   };
-  return { violation, cureBy, letter: await addressLetter(database, member, draft) };
+  return { violation, cureBy, hearingRequestDays, letter: await addressLetter(database, member, draft) };
 }
 
 async function buildNoticePreview(
@@ -124,11 +126,14 @@ export async function downloadNoticePreview(
 async function recordNotice(
   transaction: Transaction,
   member: Member,
-  { violation, cureBy }: NoticeDraft,
+  { violation, cureBy, hearingRequestDays }: NoticeDraft,
   { id, number }: { id: string; number: number },
 ): Promise<void> {
   const { communityId, id: violationId, unitLabel, category, observedOn } = violation;
-  await transaction.insertInto('notices').values({ id, communityId, violationId, observedOn }).execute();
+  await transaction
+    .insertInto('notices')
+    .values({ id, communityId, violationId, observedOn, hearingRequestDays })
+    .execute();
   await saveViolationStatus(
     transaction,
     violationId,

@@ -17,7 +17,6 @@ import {
   getAccessibleLetter,
   getLetter,
   listLetters,
-  listLettersOfMatter,
   listUnmailedLetters,
   type AccessibleLetter,
   type CommunityDate,
@@ -87,13 +86,4 @@ export async function listReceivedNotices(
 /** Returns the oldest notice first. */
 export async function listNoticesToMail(database: Database, scope: CommunityDate): Promise<NoticeSummary[]> {
   return (await listUnmailedLetters(database, scope, KIND)).map(toNotice);
-}
-
-/** Returns the newest notice first. */
-export async function listNoticesOfViolation(
-  database: Database,
-  scope: CommunityDate,
-  violationId: string,
-): Promise<NoticeSummary[]> {
-  return (await listLettersOfMatter(database, scope, { kind: KIND, matterId: violationId })).map(toNotice);
 }

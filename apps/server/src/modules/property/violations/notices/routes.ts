@@ -2,12 +2,12 @@ import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../../http/route';
 import {
   acknowledgeLetter,
-  createLetterResponse,
   createMailing,
   markLetterRead,
   openLetterPdf,
   openLetterPhoto,
 } from '../../../platform/letters';
+import { createNoticeResponse } from '../hearings/requests';
 import { downloadNoticePreview, getNoticePreview, issueNotice } from './issuing';
 import { getAccessibleNotice, getNotice, listReceivedNotices } from './queries';
 
@@ -43,10 +43,9 @@ export const noticeRoutes: Route[] = [
     await acknowledgeLetter(database, member, id);
     return getAccessibleNotice(database, member, id);
   }),
-  defineRoute(endpoints.createNoticeResponse, async (context, { member, params, input }) => {
-    const { id } = await getAccessibleNotice(context.database, member, params.noticeId);
-    return createLetterResponse(context, member, id, input);
-  }),
+  defineRoute(endpoints.createNoticeResponse, (context, { member, params, input }) =>
+    createNoticeResponse(context, member, params.noticeId, input),
+  ),
   defineRoute(endpoints.recordNoticeMailing, async ({ database }, { member, params, input }) => {
     const { id } = await getAccessibleNotice(database, member, params.noticeId);
     return createMailing(database, member, { ...input, letterIds: [id] });

@@ -9,29 +9,37 @@ import {
 import { compact } from 'es-toolkit';
 import type { ViolationRecord } from '../record';
 
-const HEARING_REQUEST_DAYS = 30;
-
 interface NoticeTerms {
   issuedOn: CalendarDate;
   cureBy: CalendarDate;
   /** Empty when the community has none. */
   boardAddress: string;
+  hearingRequestDays: number;
+}
+
+export function describeObservation({
+  observedOn,
+  unitLabel,
+  description,
+  category,
+}: ViolationRecord): string {
+  return (
+    `On ${formatDate(observedOn, 'long')}, the board noted the following at ${formatUnitName(unitLabel)}:\n` +
+    (description || `${category}, as pictured.`)
+  );
 }
 
 export function buildNoticeSections(
   violation: ViolationRecord,
-  { issuedOn, cureBy, boardAddress }: NoticeTerms,
+  { issuedOn, cureBy, boardAddress, hearingRequestDays }: NoticeTerms,
 ): LetterSection[] {
-  const observedDate = formatDate(violation.observedOn, 'long');
-  const hearingDate = formatDate(addCalendarDays(issuedOn, HEARING_REQUEST_DAYS), 'long');
+  const hearingDate = formatDate(addCalendarDays(issuedOn, hearingRequestDays), 'long');
+  const assurance = violation.facts.rules.isHearingRequired
+    ? 'Whether or not you do, there will be no fine without a hearing.'
+    : 'There will be no fine before that date, or before a hearing that you have asked for.';
   const board = describeBoardAddress(boardAddress);
   return [
-    {
-      heading: 'What was observed',
-      text:
-        `On ${observedDate}, the board noted the following at ${formatUnitName(violation.unitLabel)}:\n` +
-        (violation.description || `${violation.category}, as pictured.`),
-    },
+    { heading: 'What was observed', text: describeObservation(violation) },
     { heading: 'The rule that applies', text: violation.bylawRef, quote: violation.ruleText },
     {
       heading: 'What to do',
@@ -46,7 +54,7 @@ export function buildNoticeSections(
       heading: 'How to respond',
       text:
         `If you disagree or need more time, respond in the HOA Board app or write to ${board}. ` +
-        `You may request a hearing in the same way within ${HEARING_REQUEST_DAYS} days, by ${hearingDate}.`,
+        `You may request a hearing in the same way within ${hearingRequestDays} days, by ${hearingDate}. ${assurance}`,
     },
   ];
 }

@@ -12,7 +12,7 @@ function describeCureDate({ cureBy, status, notices, today }: Violation): string
   return joinDetails([formatDate(cureBy, 'medium'), isViolationAwaitingCure(status) && timeText]);
 }
 
-export function ViolationFacts({ violation }: { violation: Violation }): ReactNode {
+export function ViolationDetails({ violation }: { violation: Violation }): ReactNode {
   const { bylawRef, description, ruleText } = violation;
   const isLargeText = useIsLargeText();
   const referenceColor = bylawRef === '' ? 'textMuted' : 'primary';
