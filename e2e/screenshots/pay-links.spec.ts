@@ -9,6 +9,7 @@ import {
   fillFields,
   getText,
   openFromTab,
+  tapBackButton,
   tapButton,
 } from '../support';
 import { LONG_MAILING_ADDRESS } from '../support/ledger';
@@ -137,4 +138,27 @@ test('Home, Dues and Pay once a bill is out', async ({ openApp, server }) => {
   await captureExtremeContent(page, 'MyDuesTab', 'billed');
   await tapButton(page, 'Pay');
   await captureWithText(page, 'Open charges', 'Pay', 'billed');
+});
+
+test("the board's screens once paper bills are out", async ({ openApp, request, server }) => {
+  const community = await createCommunity(server, { dueDay: 20 });
+  const emailedUnit = await createUnit(community);
+  await createResident(emailedUnit);
+  await createCharge(emailedUnit, { type: 'fine' });
+  for (const label of ['1C', '2C', '9D']) {
+    const paperUnit = await createUnit(community, { label, streetAddress: `40 Maple Court, Unit ${label}` });
+    await createCharge(paperUnit, { type: 'fine' });
+  }
+  await request.post(`${server.context.settings.publicUrl}/dev/jobs/bills`, { failOnStatusCode: true });
+  const page = await openApp(community.board);
+  await openFromTab(page, 'More', 'To mail');
+  await captureWithText(page, '3 homes · Dues for March', 'ToMail', 'bills');
+  await tapBackButton(page);
+  await openFromTab(page, ['Money', 'Reports'], /^Who owes/);
+  await captureWithText(page, 'Print for paper owners only', 'Reports', 'paper-owners');
+  await tapBackButton(page);
+  await openFromTab(page, 'Dues', 'Manage dues', 'Due dates and late fees');
+  await fillFields(page, { 'Late fee': '30' });
+  await tapButton(page, 'Review changes');
+  await captureWithText(page, 'The March bills are already out', 'BillingSettings', 'billed');
 });

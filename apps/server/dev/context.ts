@@ -2,6 +2,7 @@ import { APP_URL_SCHEME } from '@hoa/contract';
 import { createDiskFileStore } from '../src/adapters/disk-file-store';
 import { createTaskPool } from '../src/concurrency/task-pool';
 import type { Context, Settings } from '../src/context';
+import type { Worker } from '../src/jobs/job-queue';
 import { workers } from '../src/jobs/workers';
 import { ACCESS_TOKEN_LIFETIME_SECONDS } from '../src/modules/people/auth';
 import type { Storage } from '../src/storage';
@@ -67,11 +68,11 @@ export function createDevContext({
 }
 
 /** Runs queued jobs, and the jobs that they enqueue, until every queue is empty. */
-export async function drainQueues(context: Context): Promise<void> {
+export async function drainQueues(context: Context, queueWorkers: Worker[] = workers): Promise<void> {
   let processedCount: number;
   do {
     processedCount = 0;
-    for (const worker of workers) {
+    for (const worker of queueWorkers) {
       processedCount += await worker.processBatch(context);
     }
   } while (processedCount > 0);

@@ -1,17 +1,30 @@
 import { readFile } from 'node:fs/promises';
 import { instantField } from '@hoa/contract';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
 import * as v from 'valibot';
 import { HttpError, NotFoundError } from '../../src/errors';
 import { parseRequest } from '../../src/http/validation';
 import { scheduledJobs } from '../../src/jobs/schedule';
-import type { DevContext } from '../context';
+import { letterWorkers } from '../../src/modules/platform/letters';
+import { drainQueues, type DevContext } from '../context';
 import { sendFile } from '../../src/http/file-transfer';
 import { describeDemo } from '../seed';
 import { DEMO_BANK_FILE_NAMES, getDemoBankFilePath } from '../seed/bank-files';
 import { registerCheckoutPage } from './checkout-page';
 import { registerPaymentControlRoutes } from './payment-routes';
+
+const POLL_INTERVAL_MS = 50;
+
+/** A job only queues its letters. This issues those that wait, and waits for those that a worker has taken. */
+async function issueQueuedLetters(context: DevContext): Promise<void> {
+  await drainQueues(context, letterWorkers);
+  const activeJobs = sql`select from pgboss.job where name = 'letters' and state = 'active' limit 1`;
+  while ((await activeJobs.execute(context.database)).rows.length > 0) {
+    await delay(POLL_INTERVAL_MS);
+  }
+}
 
 export function registerControlRoutes(app: FastifyInstance, context: DevContext): void {
   app.get('/dev', async (_request, reply) =>
@@ -38,6 +51,7 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
       throw new NotFoundError();
     }
     await runJob(context);
+    await issueQueuedLetters(context);
     return { jobName: request.params.jobName };
   });
 

@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createPaperUnit, listNumbersToMail, setDate } from '../platform/letters/support';
 import { registerControlRoutes } from '../../dev/control/routes';
 import { startLinkPayment } from '../money/pay-links/support';
 import {
@@ -112,4 +113,15 @@ test('the confirm route accepts the reference of a hosted page', async () => {
   });
 
   expect(response.json()).toEqual({ status: 'completed' });
+});
+
+test("the response to a job comes after the job's letters are issued", async () => {
+  const server = await createControlledServer();
+  const community = await createCommunity(server);
+  await createPaperUnit(community, '4B');
+  setDate(server, '2027-03-22');
+
+  await server.app.inject({ method: 'POST', url: '/dev/jobs/bills' });
+
+  expect(await listNumbersToMail(community.board)).toEqual([1]);
 });

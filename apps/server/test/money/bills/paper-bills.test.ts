@@ -14,7 +14,7 @@ import {
 import { extractPdfPages } from '../../support/pdf';
 import { decodeQrCode } from '../../support/qr-code';
 import { runBillingJobs } from '../ledger/support';
-import { getPageText } from '../pay-links/support';
+import { getPageText, readPayPage } from '../pay-links/support';
 import {
   BILL_DATE,
   createBilledUnit,
@@ -51,6 +51,13 @@ test("a printed bill's QR code opens the pay page", async () => {
   const pageText = await readScannedPage(server, await printLetters(board));
 
   expect(pageText).toContain('Unit 4B Amount due $200.00 Due Apr 1');
+});
+
+test("a bill's pay page names the part that is overdue", async () => {
+  const { unit } = await createPaperBill();
+  await createCharge(unit, { type: 'fine', amountCents: 5000, dueDate: '2027-02-01' });
+
+  expect(await readPayPage(unit)).toContain('$250.00 Includes $50.00 due since Feb 1');
 });
 
 test('a bill that is opened after a reset has a QR code that works', async () => {

@@ -46,7 +46,7 @@ function PayLinkCard({ payLink: { payUrl, unitLabel, lastValidDate } }: { payLin
           {formatUnitName(unitLabel)}
         </Text>
         <Text variant="caption" color="onHeroMuted" align="center">
-          {`No account needed · Works through ${formatDate(lastValidDate, 'medium')}`}
+          {`Works without an account through ${formatDate(lastValidDate, 'short')}`}
         </Text>
       </VStack>
     </HeroCard>

@@ -87,7 +87,9 @@ function describeDueDate(amountDue: AmountDue, today: CalendarDate): string {
   const { amountCents, overdueCents, dueDate, lastOnTimeDate } = amountDue;
   const dateText = dueDate === today ? 'today' : formatRecentDate(dueDate, today);
   if (overdueCents > 0) {
-    return overdueCents < amountCents ? `Partly due since ${dateText}` : `Due since ${dateText}`;
+    return overdueCents < amountCents
+      ? `Includes ${formatCents(overdueCents)} due since ${dateText}`
+      : `Due since ${dateText}`;
   }
   return joinDetails([
     `Due ${dateText}`,
