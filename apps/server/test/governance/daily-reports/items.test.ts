@@ -114,6 +114,13 @@ test('a partly paid bill stays on the report and the dashboard', async () => {
   expect(overdue.accounts).toMatchObject([{ unitId: unit.id, overdueCents: 5000, daysOverdue: 63 }]);
 });
 
+test('an undelivered notice past its printed date is listed only as one to mail', async () => {
+  const { community, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
+  await createNotice(unit, { cureBy: '2027-03-08' });
+
+  expect(await listKinds(community)).toEqual(['notice_to_mail']);
+});
+
 test("a seller's debt points to the seller's ledger", async () => {
   const { server, community, unit } = await createCommunityWithUnit({ now: '2027-01-05T17:00:00Z' });
   await createCharge(unit, { dueDate: '2027-01-01' });
@@ -127,7 +134,7 @@ test('lists the most urgent kinds first', async () => {
   const { server, community, board, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
   await createEventId(board);
   await createRequest(board);
-  await createNotice(unit, { cureBy: '2027-03-11' });
+  await createMailedNotice(unit, { cureBy: '2027-03-11' });
   await createJoinRequest(unit);
   await createNotice(unit, { cureBy: '2027-03-01' });
   await createCharge(unit, { dueDate: '2027-01-01' });

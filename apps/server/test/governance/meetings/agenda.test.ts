@@ -94,6 +94,13 @@ describe('building', () => {
     expect((await createMeeting(board)).agendaItems).toMatchObject(expectedItems);
   });
 
+  test('a violation with an undelivered notice is not called late', async () => {
+    const { board, community } = await createCommunityWithResident();
+    await createNoticedViolation(await createUnit(community, { label: '7A' }), { cureBy: '2027-03-01' });
+
+    expect((await createMeeting(board)).agendaItems).toMatchObject([{ detail: 'Mail the notice' }]);
+  });
+
   test.each([
     ['2027-01-09', []],
     ['2027-01-08', [{ kind: 'overdue_account', detail: '61 days overdue', isConfidential: true }]],

@@ -24,7 +24,8 @@ function buildCureItems({
 }: ActiveViolation): ReportItem[] {
   const ageDays = countDaysBetween(cureBy, facts.today);
   const isPassed = isPastCureDate(cureBy, facts.today);
-  if (ageDays < -CURE_LEAD_DAYS) {
+  // The owner's time does not run until the notice is delivered.
+  if (facts.notice?.deliveredOn === null || ageDays < -CURE_LEAD_DAYS) {
     return [];
   }
   const detail = joinDetails([

@@ -82,7 +82,8 @@ function describeViolationItem({ cureBy, facts, nextStep }: ActiveViolation): st
     return `Hearing on ${formatHearingSchedule(hearing.schedule)}`;
   }
   const lateness = `${formatCount(countDaysBetween(cureBy, facts.today), 'day')} past the fix-by date`;
-  return joinDetails([hearing === null && lateness, getStepLabel(nextStep)]);
+  const isDelivered = facts.notice?.deliveredOn !== null;
+  return joinDetails([hearing === null && isDelivered && lateness, getStepLabel(nextStep)]);
 }
 
 /** Lists the violations that are past their cure date or have a pending hearing. */

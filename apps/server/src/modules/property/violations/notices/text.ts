@@ -53,7 +53,7 @@ export function buildNoticeSections(
     {
       heading: 'How to respond',
       text:
-        `If you disagree or need more time, respond in the HOA Board app or write to ${board}. ` +
+        `If you disagree or need more time, respond in the HOA Board app or with the link in our e-mail, or write to ${board}. ` +
         `You may request a hearing in the same way within ${hearingRequestDays} days, by ${hearingDate}. ${assurance}`,
     },
   ];
