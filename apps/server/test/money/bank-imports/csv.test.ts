@@ -249,6 +249,7 @@ test.each([
   ['in a description', `${HEADER}\n3/8/2027,Lawn,-150.00\n3/19/2027,Che`],
   ['before an amount', `${HEADER}\n3/8/2027,Lawn,-150.00\n3/19/2027,Check,`],
   ['in an amount', `${HEADER}\n3/8/2027,Lawn,-150.00\n3/19/2027,Check,-18`],
+  ['in its first row', `${HEADER},Balance\n3/19/2027,Check,-18`],
   ['in a year', 'Amount,Date\n-150.00,3/8/2027\n-180.00,3/19/20'],
   ['inside quotes', `${HEADER}\n3/8/2027,Lawn,"-150.00"\n3/19/2027,Check,"-18`],
   [

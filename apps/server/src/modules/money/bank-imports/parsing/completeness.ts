@@ -40,12 +40,13 @@ function getNumericEnding(text: string): string {
   return /[./]\d{1,4}(?=\)?$)/.exec(text)?.[0].replace(/\d/g, '0') ?? '';
 }
 
-/** Compares a last row that no line break follows with the other rows: its number of cells, and its last value. */
+/** Compares a last row that no line break follows with the other rows, or else the header: its length and last value. */
 export function assertLastRowComplete(table: MappedTable): void {
   const lastRow = table.rows.at(-1);
   const isDated = (row: SheetRow): boolean => table.readDate(getFieldCell(table, row, 'date')) !== null;
   const otherRows = table.rows.slice(0, -1).filter(isDated);
-  if (table.sheet.isLastRowTerminated || lastRow === undefined || otherRows.length === 0) {
+  const referenceRows = otherRows.length > 0 ? otherRows : compact([table.headerRow]);
+  if (table.sheet.isLastRowTerminated || lastRow === undefined || referenceRows.length === 0) {
     return;
   }
   const column = { index: lastRow.cells.length - 1 };
@@ -63,7 +64,7 @@ export function assertLastRowComplete(table: MappedTable): void {
     !FREE_TEXT_FIELDS.includes(table.fields[column.index] ?? 'ignored');
   const lacksDigits =
     hasUniformEnding && lastText !== '' && getNumericEnding(lastText).length < ending.length;
-  if (lacksDigits || otherRows.every(({ cells }) => cells.length > lastRow.cells.length)) {
+  if (lacksDigits || referenceRows.every(({ cells }) => cells.length > lastRow.cells.length)) {
     throw createFileError(
       `${CUT_SHORT}: it ends in the middle of row ${lastRow.rowNumber}. Download it again.`,
     );
