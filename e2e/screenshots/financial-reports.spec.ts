@@ -96,7 +96,7 @@ test('ProcessorTransactionEditor from empty to saved', async ({ openApp, server 
   await chooseCategory(page, 'Other income');
   await captureSubmitStates(page, routeName, endpoints.updateProcessorTransaction, 'Save');
   await page.unrouteAll();
-  await captureWithText(page, 'Change the category', routeName, 'success');
+  await captureWithText(page, 'Change what it was', routeName, 'success');
 });
 
 test('reports with no rows and with many', async ({ openApp, server }) => {

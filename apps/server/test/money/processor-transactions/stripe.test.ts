@@ -1,9 +1,9 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
-import { runJob, setClock } from '../../support';
+import { recordCheck, runJob, setClock } from '../../support';
 import { getBalanceSheet } from '../financial-reports/support';
-import { getTotals, markRecordCleared, setUpAccounting } from '../journal/support';
+import { createDeposit, getTotals, markRecordCleared, setUpAccounting } from '../journal/support';
 import { createPaidStripeUnit, createStripeUnit } from '../payments/support';
 import { listPayouts, syncProcessor } from './support';
 
@@ -30,6 +30,10 @@ function sendUpdate(board, { id }, changes) {
   return board.send(endpoints.updateProcessorTransaction, { processorTransactionId: id, ...changes });
 }
 
+function disputeAfterRefund({ stripe, paymentRef }) {
+  return { refund: stripe.createRefund(paymentRef, 5000), dispute: stripe.createDispute(paymentRef) };
+}
+
 test.each([
   ['a refund', ({ stripe, paymentRef }) => stripe.createRefund(paymentRef, 5000)],
   [
@@ -38,6 +42,8 @@ test.each([
   ],
   ['a dispute', ({ stripe, paymentRef }) => stripe.createDispute(paymentRef)],
   ['a won dispute', ({ stripe, paymentRef }) => stripe.winDispute(stripe.createDispute(paymentRef).id)],
+  ['a full dispute of a partly refunded payment', disputeAfterRefund],
+  ['winning such a dispute', (fixture) => fixture.stripe.winDispute(disputeAfterRefund(fixture).dispute.id)],
   [
     'a fee by itself',
     ({ stripe, accountRef }) => stripe.addBalanceTransaction({ account: accountRef }, 'fee', -150),
@@ -52,6 +58,16 @@ test.each([
   const { processorBalanceCents } = await getBalanceSheet(fixture.community);
   expect(processorBalanceCents).toBe(fixture.stripe.getBalanceCents(fixture.accountRef));
   expect(await listTransactions(fixture.board, 'needs_review')).toEqual([]);
+});
+
+test('what a later dispute takes beyond the payment is a fee', async () => {
+  const fixture = await createFixture();
+  await syncProcessor(fixture.server, '2027-03-11');
+  disputeAfterRefund(fixture);
+
+  await syncProcessor(fixture.server, '2027-03-12');
+
+  expect(await getTotals(fixture.community)).toMatchObject({ 'Processing fees': 610 + 1500 + 5000 });
 });
 
 test('a failed bank debit leaves only its fees', async () => {
@@ -267,6 +283,59 @@ describe('review', () => {
 
     expect(body.needsReview).toBe(false);
     expect(await getTotals(community)).not.toHaveProperty('Other income');
+  });
+
+  describe('of a payment that the board recorded by hand', () => {
+    async function createRecordedPayment(amountCents = 7500) {
+      const fixture = await createUnexplainedPayment();
+      const entry = await recordCheck(fixture.unit, { amountCents, receivedOn: '2027-03-10' });
+      const linkPayment = () => sendUpdate(fixture.board, fixture.payment, { paymentId: entry.id });
+      return { ...fixture, entry, linkPayment };
+    }
+
+    test('moves it from the payments to deposit to Stripe', async () => {
+      const { community, board, linkPayment } = await createRecordedPayment();
+
+      await linkPayment();
+
+      expect(await getBalanceSheet(community)).toMatchObject({
+        undepositedCents: 0,
+        processorBalanceCents: 7252,
+      });
+      expect((await board.call(endpoints.listUndepositedPayments)).items).toEqual([]);
+    });
+
+    test('moves it back for another answer', async () => {
+      const { community, board, payment, entry, linkPayment } = await createRecordedPayment();
+      await linkPayment();
+
+      await sendUpdate(board, payment, { glAccountId: null });
+
+      expect(await getBalanceSheet(community)).toMatchObject({ undepositedCents: 7500 });
+      expect((await board.call(endpoints.listUndepositedPayments)).items).toMatchObject([{ id: entry.id }]);
+    });
+
+    test('is needed again once that payment is void', async () => {
+      const { board, payment, entry, linkPayment } = await createRecordedPayment();
+      await linkPayment();
+
+      await board.call(endpoints.voidLedgerEntry, { entryId: entry.id, reason: 'Wrong home' });
+
+      expect(await listTransactions(board, 'needs_review')).toMatchObject([{ id: payment.id }]);
+    });
+
+    test('refuses another amount', async () => {
+      const { linkPayment } = await createRecordedPayment(7000);
+
+      expect((await linkPayment()).body.code).toBe('totals_differ');
+    });
+
+    test('refuses a deposited payment', async () => {
+      const { accounting, entry, linkPayment } = await createRecordedPayment();
+      await createDeposit(accounting, [entry]);
+
+      expect((await linkPayment()).body.code).toBe('payment_not_linkable');
+    });
   });
 
   test("is undone when the payment turns out to be an owner's", async () => {

@@ -21,6 +21,8 @@ const processorTransactionSchema = v.object({
   /** The change of the processor's balance before `feeCents`, so negative for a payout. */
   amountCents: v.number(),
   feeCents: v.number(),
+  /** The part of a dispute that had already been refunded. It counts as a fee, and is negative once it is won. */
+  excessCents: v.number(),
   /** The processor's own words. */
   description: v.string(),
   /** The ledger entry of the owner's payment. A bank debit that is processing or has failed has none. */
@@ -32,6 +34,8 @@ const processorTransactionSchema = v.object({
   isCanceled: v.boolean(),
   glAccountId: v.nullable(v.string()),
   glAccountName: v.nullable(v.string()),
+  /** The recorded payment that the board has linked to a row of type `other`. */
+  paymentId: v.nullable(v.string()),
   needsReview: v.boolean(),
   revision: v.number(),
 });
@@ -62,6 +66,8 @@ export const processorTransactionEndpoints = defineEndpoints({
     request: v.object({
       /** Reviews a row of type `other`. Null says that it is neither income nor spending. */
       glAccountId: v.optional(v.nullable(idField)),
+      /** Instead links it to an undeposited payment of its amount, which then needs no deposit. */
+      paymentId: v.optional(idField),
       /** Moves a payout, with the later ones that have not cleared. New payouts follow the latest. */
       bankAccountId: v.optional(idField),
       baseRevision: baseRevisionField,

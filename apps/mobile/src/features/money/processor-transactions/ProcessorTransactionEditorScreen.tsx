@@ -3,30 +3,35 @@ import {
   formatCents,
   formatDate,
   joinDetails,
+  MAX_PAGE_SIZE,
   type AccountingSetup,
   type ProcessorTransaction,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
+import { useEndpointCall, useEndpointMutation, useEndpointPages } from '../../../api/hooks';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { BankAccountField, getBankAccountName } from '../../../components/accounting/bank-fields';
 import { CategoryField, findCategoryName } from '../../../components/accounting/CategoryField';
+import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
+import { useAllItems } from '../../../components/screens/use-all-items';
 import type { ScreenProps } from '../../../navigation/stack';
-import { SwitchField, TitleBlock } from '../../../ui';
+import { Footnote, Section, SwitchField, TitleBlock } from '../../../ui';
 
 const formSchema = v.pipe(
-  v.object({ bankAccountId: v.string(), glAccountId: v.string(), isLeftOut: v.boolean() }),
+  v.object({
+    bankAccountId: v.string(),
+    glAccountId: v.string(),
+    paymentId: v.string(),
+    isExcluded: v.boolean(),
+  }),
   v.forward(
-    v.check(
-      ({ bankAccountId, glAccountId, isLeftOut }) => bankAccountId !== '' || glAccountId !== '' || isLeftOut,
-      'Choose a category.',
-    ),
+    v.check((values) => Object.values(values).some(Boolean), 'Choose a category.'),
     ['glAccountId'],
   ),
 );
@@ -36,7 +41,33 @@ interface TransactionEditorProps {
   transaction: ProcessorTransaction;
 }
 
-/** Edits the bank account of a payout, or else the category. */
+interface RecordedPaymentsProps {
+  amountCents: number;
+  /** Empty when no payment is chosen. */
+  paymentId: string;
+  onChange: (paymentId: string) => void;
+}
+
+/** Offers the undeposited payments of `amountCents`. It renders nothing without any. */
+function RecordedPayments({ amountCents, paymentId, onChange }: RecordedPaymentsProps): ReactNode {
+  const query = useEndpointPages(endpoints.listUndepositedPayments, { limit: MAX_PAGE_SIZE });
+  const payments = useAllItems(query).filter((payment) => payment.amountCents === amountCents);
+  if (payments.length === 0) {
+    return null;
+  }
+  return (
+    <Section title="A payment that you recorded?">
+      <PaymentChecklist
+        payments={payments}
+        selectedIds={[paymentId]}
+        onChange={(selectedIds) => onChange(selectedIds.find((id) => id !== paymentId) ?? '')}
+      />
+      <Footnote>Stripe sends it to the bank, so it will need no deposit.</Footnote>
+    </Section>
+  );
+}
+
+/** Edits the bank account of a payout, or else its category or recorded payment. */
 function TransactionEditor({ setup, transaction }: TransactionEditorProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -48,10 +79,11 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
     schema: formSchema,
     record: transaction,
     fetchRecord: () => getTransaction({ processorTransactionId }),
-    getFormValues: ({ type, bankAccountId, glAccountId, needsReview }) => ({
+    getFormValues: ({ type, bankAccountId, glAccountId, paymentId, needsReview }) => ({
       bankAccountId: bankAccountId ?? '',
       glAccountId: glAccountId ?? '',
-      isLeftOut: type === 'other' && !needsReview && glAccountId === null,
+      paymentId: '',
+      isExcluded: type === 'other' && !needsReview && glAccountId === null && paymentId === null,
     }),
     fields: {
       bankAccountId: { label: 'Bank account', formatValue: (id) => getBankAccountName(setup, id) },
@@ -60,12 +92,13 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
         formatValue: (id) => findCategoryName(setup, id) ?? 'A new category',
       },
     },
-    async onSubmit({ bankAccountId, glAccountId, isLeftOut }, baseRevision) {
-      const category = { glAccountId: isLeftOut ? null : glAccountId };
+    async onSubmit({ bankAccountId, glAccountId, paymentId, isExcluded }, baseRevision) {
+      const category = { glAccountId: isExcluded ? null : glAccountId };
+      const review = paymentId === '' ? category : { paymentId };
       await updateTransaction({
         processorTransactionId,
         baseRevision,
-        ...(isPayout ? { bankAccountId } : category),
+        ...(isPayout ? { bankAccountId } : review),
       });
       showSuccess(
         isPayout ? `Payouts now go to ${getBankAccountName(setup, bankAccountId)} in your books.` : 'Saved.',
@@ -74,7 +107,9 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
     },
   });
   const { control } = form;
-  const isLeftOut = useWatch({ control, name: 'isLeftOut' });
+  const isExcluded = useWatch({ control, name: 'isExcluded' });
+  const { field: paymentField } = useController({ control, name: 'paymentId' });
+  const needsCategory = !isPayout && paymentField.value === '';
   return (
     <FormScreen form={form} submitLabel="Save">
       <TitleBlock
@@ -90,7 +125,14 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
           setup={setup}
         />
       )}
-      {!isPayout && !isLeftOut && (
+      {!isPayout && (
+        <RecordedPayments
+          amountCents={amountCents}
+          paymentId={paymentField.value}
+          onChange={paymentField.onChange}
+        />
+      )}
+      {needsCategory && !isExcluded && (
         <CategoryField
           control={control}
           name="glAccountId"
@@ -99,10 +141,10 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
           setup={setup}
         />
       )}
-      {!isPayout && (
+      {needsCategory && (
         <SwitchField
           control={control}
-          name="isLeftOut"
+          name="isExcluded"
           title="Leave it out"
           subtitle="It's already in the books, or Stripe will take it back"
         />

@@ -33,7 +33,7 @@ function TransactionContent({ transaction }: { transaction: ProcessorTransaction
     },
     bankAccountName !== null &&
       !transaction.isCanceled && { label: 'It went to another account', icon: Landmark, onPress: openEditor },
-    isReviewed && { label: 'Change the category', icon: Pencil, onPress: openEditor },
+    isReviewed && { label: 'Change what it was', icon: Pencil, onPress: openEditor },
   ];
   return (
     <>
@@ -47,12 +47,17 @@ function TransactionContent({ transaction }: { transaction: ProcessorTransaction
       <RowGroup>
         {unitLabel !== null && <DetailRow label="Home" value={formatUnitName(unitLabel)} />}
         {bankAccountName !== null && <DetailRow label="Bank account" value={bankAccountName} />}
-        {isReviewed && <DetailRow label="Category" value={transaction.glAccountName ?? 'None'} />}
+        {isReviewed && entryId === null && (
+          <DetailRow label="Category" value={transaction.glAccountName ?? 'None'} />
+        )}
         {description !== '' && <DetailRow label="Stripe says" value={description} />}
         {feeCents !== 0 && <DetailRow label="Stripe's fee" value={formatCents(feeCents)} />}
         <DetailRow label="Change at Stripe" value={formatCents(amountCents - feeCents)} isTotal />
       </RowGroup>
       <ActionList actions={actions.filter((action) => action !== false)} />
+      {type === 'payment' && transaction.excessCents > 0 && (
+        <Footnote>{`You had already refunded ${formatCents(transaction.excessCents)} of this, so the owner got it twice. It counts as a fee. You can charge them for it.`}</Footnote>
+      )}
       {needsReview && (
         <Footnote>
           {"This isn't in your books until you say what it was. Your Stripe dashboard has the details."}

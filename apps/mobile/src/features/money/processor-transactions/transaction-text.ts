@@ -8,7 +8,10 @@ const TYPE_TITLES: Record<ProcessorTransactionType, string> = {
   other: 'Not from this app',
 };
 
-export function getTransactionTitle({ type, amountCents }: ProcessorTransaction): string {
+export function getTransactionTitle({ type, amountCents, paymentId }: ProcessorTransaction): string {
+  if (paymentId !== null) {
+    return TYPE_TITLES.payment;
+  }
   if (type === 'payment' && amountCents < 0) {
     return 'Refund or return';
   }

@@ -165,6 +165,7 @@ async function reportUnmatchedPayments(
       paragraphs: [
         'Stripe received these payments for a home or a buyer that is missing from your records, which were restored from a backup.',
         'Add the home or record the sale again. Then record each payment with the method Other and the date below.',
+        'If you keep the books in the app, also open its Stripe item on Today and choose that payment.',
       ],
       items: payments.map(({ amountCents, createdAt }) => ({
         title: formatCents(amountCents),

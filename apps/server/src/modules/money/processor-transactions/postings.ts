@@ -20,7 +20,7 @@ export const PAYOUT_TYPES: ProcessorTransactionType[] = ['payout', 'payout_failu
 
 type StoredTransaction = Selectable<ProcessorTransactions>;
 
-/** Returns the other side of `row.amountCents`, or nothing where the ledger has it or it does not count. */
+/** Returns the other side of `row.amountCents`, as far as it counts and the ledger does not have it. */
 function listAmountLines(
   journal: JournalScope,
   row: StoredTransaction,
@@ -29,7 +29,7 @@ function listAmountLines(
   const amountCents = -row.amountCents;
   switch (row.type) {
     case 'payment':
-      return [];
+      return [buildRoleLine(journal, 'processing_fees', row.excessCents)];
     case 'fee':
       return [buildRoleLine(journal, 'processing_fees', amountCents)];
     case 'other':
@@ -61,7 +61,9 @@ function buildPosting(
 /** The ledger opens the processor balance with every earlier payment. This takes off what had left by the start. */
 async function postOpeningBalance(journal: JournalScope): Promise<void> {
   const { transaction, actor, startDate } = journal;
-  const changeCents = sql`case when type = 'payment' or is_canceled then 0 else amount_cents end - fee_cents`;
+  const changeCents = sql`
+    case when type = 'payment' then -excess_cents when is_canceled then 0 else amount_cents end - fee_cents
+  `;
   const { totalCents } = await transaction
     .selectFrom('processorTransactions')
     .select(sql<number>`coalesce(sum(${changeCents}), 0)::bigint`.as('totalCents'))

@@ -15,10 +15,14 @@ import { NotFoundError } from '../../../errors';
 import { selectBankAccountName } from '../bank-accounts';
 import { PAYOUT_TYPES } from './postings';
 
-/** The opening balance has whatever came before the start of accounting. */
-const needsReview = sql<boolean>`(processor_transactions.type = 'other' and not is_reviewed and exists (
-  select from accounting_setups where community_id = processor_transactions.community_id and start_date <= occurred_on
-))`;
+/** Voiding a row's recorded payment undoes its review. The opening balance has whatever came before the start. */
+const needsReview = sql<boolean>`(
+  processor_transactions.type = 'other'
+  and (not is_reviewed or (select voided_at from ledger_entries where id = payment_id) is not null)
+  and exists (
+    select from accounting_setups where community_id = processor_transactions.community_id and start_date <= occurred_on
+  )
+)`;
 
 const FILTER_CONDITIONS = {
   all: sql<SqlBool>`true`,
@@ -31,17 +35,22 @@ function selectTransactions(
   communityId: string,
 ): SelectQueryBuilder<DB, 'processorTransactions', ProcessorTransaction & { sequenceNumber: number }> {
   const unitLabel = sql<string | null>`(
-    select label from payment_attempts
-    join ownerships on ownerships.id = ownership_id join units on units.id = unit_id
-    where payment_ref = source_ref
+    select label from ownerships join units on units.id = unit_id
+    where ownerships.id = coalesce(
+      (select ownership_id from payment_attempts where payment_ref = source_ref),
+      (select ownership_id from ledger_entries where id = payment_id)
+    )
+  )`;
+  const entryId = sql<string | null>`coalesce(
+    (select id from ledger_entries where payment_ref = source_ref), payment_id
   )`;
   return database
     .selectFrom('processorTransactions')
     .where('communityId', '=', communityId)
     .select(['id', 'sequenceNumber', 'type', 'occurredOn', 'amountCents', 'feeCents', 'description'])
-    .select(['bankAccountId', 'glAccountId', 'isCanceled', 'revision'])
+    .select(['bankAccountId', 'glAccountId', 'paymentId', 'excessCents', 'isCanceled', 'revision'])
     .select([
-      sql<string | null>`(select id from ledger_entries where payment_ref = source_ref)`.as('entryId'),
+      entryId.as('entryId'),
       sql<string | null>`(select name from gl_accounts where id = gl_account_id)`.as('glAccountName'),
       selectBankAccountName('bankAccountId').as('bankAccountName'),
       unitLabel.as('unitLabel'),

@@ -1,16 +1,56 @@
 import { randomUUID } from 'node:crypto';
 import type { CalendarDate, ProcessorTransactionType } from '@hoa/contract';
-import { differenceBy, pick, uniq } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
+import { differenceBy, groupBy, pick, sumBy, uniq } from 'es-toolkit';
+import { sql, type Selectable, type SqlBool } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
+import type { ProcessorTransactions } from '../../../db/schema';
 import type { BalanceTransaction } from '../../../interfaces/payment-processor';
 import { findAccountingPeriod, getClearingState, lockJournal, takeExclusiveJournalLock } from '../journal';
 import { PAYOUT_TYPES, postProcessorTransactions } from './postings';
 
 export type DatedTransaction = BalanceTransaction & { occurredOn: CalendarDate };
+
+type AmountRow = Pick<Selectable<ProcessorTransactions>, 'sourceRef' | 'amountCents' | 'excessCents'>;
+
+/**
+ * A bank can dispute all of a payment that was partly refunded, but the ledger reverses only what is left of it.
+ * Returns the difference, negated when `amountCents` reinstates that dispute. `earlierRows` are of the same payment.
+ */
+function getExcessCents(amountCents: number, earlierRows: AmountRow[]): number {
+  if (amountCents > 0 || earlierRows.length === 0) {
+    return sumBy(earlierRows, (row) => (Math.abs(row.amountCents) === amountCents ? -row.excessCents : 0));
+  }
+  const unreversedCents = sumBy(earlierRows, (row) => row.amountCents + row.excessCents);
+  return Math.max(-amountCents - unreversedCents, 0);
+}
+
+/** `newTransactions` must be oldest first. */
+async function addExcessCents(
+  transaction: Transaction,
+  communityId: string,
+  newTransactions: DatedTransaction[],
+): Promise<(DatedTransaction & AmountRow)[]> {
+  const sourceRefs = newTransactions.flatMap((item) => item.sourceRef ?? []);
+  const storedRows = await transaction
+    .selectFrom('processorTransactions')
+    .select(['sourceRef', 'amountCents', 'excessCents'])
+    .where('communityId', '=', communityId)
+    .where(isAnyOf('sourceRef', sourceRefs))
+    .execute();
+  const rowsBySource = groupBy(storedRows, (row) => String(row.sourceRef));
+  return newTransactions.map((item) => {
+    if (item.type !== 'payment' || item.sourceRef === null) {
+      return { ...item, excessCents: 0 };
+    }
+    const earlierRows = rowsBySource[item.sourceRef] ?? [];
+    const row = { ...item, excessCents: getExcessCents(item.amountCents, earlierRows) };
+    rowsBySource[item.sourceRef] = [...earlierRows, row];
+    return row;
+  });
+}
 
 /** Inserts those of `transactions` that are not stored yet. A payment that this app did not start becomes `other`. */
 async function insertNewTransactions(
@@ -33,9 +73,10 @@ async function insertNewTransactions(
     .where(isAnyOf('paymentRef', sourceRefs))
     .execute();
   const paymentRefs = new Set(attempts.map((attempt) => attempt.paymentRef));
-  const rows = newTransactions.map((item) => ({
+  const rows = (await addExcessCents(transaction, communityId, newTransactions)).map((item) => ({
     ...pick(item, ['transactionRef', 'sourceRef', 'occurredOn', 'amountCents', 'feeCents', 'description']),
     id: randomUUID(),
+    excessCents: item.excessCents,
     communityId,
     type: item.type === 'payment' && !paymentRefs.has(item.sourceRef) ? 'other' : item.type,
   }));

@@ -3,30 +3,69 @@ import {
   formatCents,
   formatCount,
   formatDate,
+  formatUnitName,
   type EndpointRequest,
   type ProcessorTransaction,
 } from '@hoa/contract';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isAnyOf } from '../../../db/expressions';
-import { ConflictError } from '../../../errors';
+import { ConflictError, NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey } from '../bank-accounts';
+import { listDepositPayments } from '../deposits';
 import { assertCategoriesExist } from '../gl-accounts';
 import { lockJournal, selectJournalLines, type JournalScope } from '../journal';
+import { postLedgerEntries } from '../ledger-journal';
 import { postProcessorTransactions } from './postings';
 import { getProcessorTransaction } from './queries';
+
+type TransactionChanges = EndpointRequest<typeof endpoints.updateProcessorTransaction>;
+
+/** At most one of the two is set. */
+type Review = Pick<ProcessorTransaction, 'glAccountId' | 'paymentId'>;
+
+function findReview({ glAccountId, paymentId }: TransactionChanges): Review | undefined {
+  if (paymentId !== undefined) {
+    return { glAccountId: null, paymentId };
+  }
+  return glAccountId === undefined ? undefined : { glAccountId, paymentId: null };
+}
 
 function describeTransaction({ amountCents, occurredOn }: ProcessorTransaction): string {
   return `${formatCents(Math.abs(amountCents))} on ${formatDate(occurredOn, 'medium')}`;
 }
 
+async function assertPaymentLinkable(
+  { transaction, actor, startDate }: JournalScope,
+  paymentId: string,
+  amountCents: number,
+): Promise<void> {
+  const [payment] = await listDepositPayments(transaction, actor.communityId, [paymentId]);
+  if (payment === undefined) {
+    throw new NotFoundError();
+  }
+  if (!payment.hasDepositItem || payment.depositId !== null || payment.receivedOn < startDate) {
+    throw new ConflictError('payment_not_linkable', 'That payment is void, or already accounted for.');
+  }
+  if (payment.amountCents !== amountCents) {
+    const message = `Stripe has ${formatCents(amountCents)}, but that payment is ${formatCents(payment.amountCents)}.`;
+    throw new ConflictError('totals_differ', message);
+  }
+}
+
+function describeReview({ paymentId, unitLabel, glAccountName }: ProcessorTransaction): string {
+  return paymentId !== null && unitLabel !== null
+    ? `the payment from ${formatUnitName(unitLabel)}`
+    : (glAccountName ?? 'neither income nor spending');
+}
+
 async function reviewTransaction(
   journal: JournalScope,
   previous: ProcessorTransaction,
-  glAccountId: string | null,
+  { glAccountId, paymentId }: Review,
 ): Promise<void> {
   const { transaction, actor } = journal;
   if (previous.type !== 'other') {
@@ -35,18 +74,21 @@ async function reviewTransaction(
       'This is already accounted for, so it takes no category.',
     );
   }
-  if (!previous.needsReview && glAccountId === previous.glAccountId) {
+  if (!previous.needsReview && glAccountId === previous.glAccountId && paymentId === previous.paymentId) {
     return;
+  }
+  if (paymentId !== null) {
+    await assertPaymentLinkable(journal, paymentId, previous.amountCents);
   }
   await assertCategoriesExist(transaction, actor.communityId, [{ glAccountId }]);
   await transaction
     .updateTable('processorTransactions')
-    .set({ glAccountId, isReviewed: true })
+    .set({ glAccountId, paymentId, isReviewed: true })
     .where('id', '=', previous.id)
     .execute();
   await postProcessorTransactions(journal, [previous.id]);
-  const { glAccountName } = await getProcessorTransaction(transaction, actor.communityId, previous.id);
-  const outcome = glAccountName ?? 'neither income nor spending';
+  await postLedgerEntries(journal, compact([previous.paymentId, paymentId]));
+  const outcome = describeReview(await getProcessorTransaction(transaction, actor.communityId, previous.id));
   await recordAuditEvent(
     transaction,
     actor,
@@ -96,17 +138,20 @@ export function updateProcessorTransaction(
   database: Database,
   member: Member,
   id: string,
-  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateProcessorTransaction>,
+  input: TransactionChanges,
 ): Promise<ProcessorTransaction> {
+  const { baseRevision, bankAccountId } = input;
+  const review = findReview(input);
+  const changes = { ...review, bankAccountId };
   return database.transaction().execute(async (transaction) => {
     const journal = await lockJournal(transaction, member);
     const previous = await getProcessorTransaction(transaction, member.communityId, id);
     await assertNoEditConflict(transaction, 'processorTransactions', { id, baseRevision, changes });
-    if (changes.glAccountId !== undefined) {
-      await reviewTransaction(journal, previous, changes.glAccountId);
+    if (review !== undefined) {
+      await reviewTransaction(journal, previous, review);
     }
-    if (changes.bankAccountId !== undefined) {
-      await movePayouts(journal, previous, changes.bankAccountId);
+    if (bankAccountId !== undefined) {
+      await movePayouts(journal, previous, bankAccountId);
     }
     return getProcessorTransaction(transaction, member.communityId, id);
   });
