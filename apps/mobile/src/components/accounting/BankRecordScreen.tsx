@@ -3,6 +3,7 @@ import {
   formatInstant,
   joinDetails,
   type BankRecord,
+  type BankRecordType,
   type CalendarDate,
   type ClearingStatus,
 } from '@hoa/contract';
@@ -18,7 +19,7 @@ import { DetailRow, Footnote, HeaderButton, HeaderRight, RowGroup, type BadgePro
 import { ActionList } from '../actions/ActionList';
 import { AmountHeading, AmountScreenSkeleton, VoidBanner } from '../details/AmountHeading';
 import { QueryScreen } from '../screens/QueryScreen';
-import { BANK_RECORD_NOUNS, type BankRecordType } from './journal-records';
+import { BANK_RECORD_NOUNS } from './journal-records';
 
 export const CLEARING_LABELS: Record<ClearingStatus, string | undefined> = {
   uncleared: undefined,

@@ -1,4 +1,4 @@
-import type { JournalRecordType } from '@hoa/contract';
+import type { BankRecordType, JournalRecordType } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -9,13 +9,12 @@ import House from 'lucide-react-native/icons/house';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { IconGlyph } from '../../ui';
 
-export const BANK_RECORD_NOUNS = {
+export const BANK_RECORD_NOUNS: Record<BankRecordType, string> = {
   expense: 'expense',
   other_income: 'income',
   deposit: 'deposit',
   bank_transfer: 'transfer',
-} satisfies Partial<Record<JournalRecordType, string>>;
-export type BankRecordType = keyof typeof BANK_RECORD_NOUNS;
+};
 
 export const JOURNAL_RECORD_ICONS: Record<JournalRecordType, IconGlyph> = {
   accounting_setup: BookOpen,

@@ -1,5 +1,11 @@
-import type { BankTransfer, CalendarDate, Deposit, Expense, OtherIncome } from '@hoa/contract';
-import type { BankRecordType } from '../../components/accounting/journal-records';
+import type {
+  BankRecordType,
+  BankTransfer,
+  CalendarDate,
+  Deposit,
+  Expense,
+  OtherIncome,
+} from '@hoa/contract';
 import { VoidBankRecordScreen } from '../../features/money/bank-records/VoidBankRecordScreen';
 import { BankTransferEditorScreen } from '../../features/money/bank-transfers/BankTransferEditorScreen';
 import { BankTransferScreen } from '../../features/money/bank-transfers/BankTransferScreen';

@@ -58,6 +58,7 @@ describe('closing a month', () => {
     ['import', "Import the bank's file", 'BankImport'],
     ['import', 'No file? Use the statement', 'Reconcile'],
     ['review', 'Review the lines', 'BankReview'],
+    ['reconcile', 'Import another file', 'BankImport'],
   ])('at the %s step of the second account, "%s" opens %s', async (step, label, expectedName) => {
     await openCloseMonth('done', step);
 

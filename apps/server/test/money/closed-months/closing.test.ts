@@ -41,6 +41,24 @@ test.each([
   expect((await board.call(endpoints.getOpenMonth)).steps[0].step).toBe(expectedStep);
 });
 
+test('a file that was imported during the month does not complete the import step', async () => {
+  const { server, board, accounting } = await createOpenMarch();
+  setClock(server, getNoonInstant('2027-03-12'));
+  await importBankLines(accounting, [{ postedOn: '2027-03-10' }]);
+
+  setClock(server, getNoonInstant('2027-04-02'));
+
+  expect((await board.call(endpoints.getOpenMonth)).steps[0].step).toBe('import');
+});
+
+test("the next month's lines need no review step", async () => {
+  const { board, accounting } = await createOpenMarch();
+
+  await importBankLines(accounting, [{ postedOn: '2027-04-01' }]);
+
+  expect((await board.call(endpoints.getOpenMonth)).steps[0].step).toBe('reconcile');
+});
+
 describe('closing', () => {
   test.each([
     ['2027-02', 'Your books start on March 1, 2027.'],

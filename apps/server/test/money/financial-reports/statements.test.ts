@@ -145,7 +145,7 @@ describe('the records behind a figure', () => {
       await getIncomeStatement(community, {}),
     ];
 
-    for (const row of statements.flatMap(listRows).filter(({ lineFilter }) => lineFilter)) {
+    for (const row of statements.flatMap(listRows).filter(({ ownerBalanceFilter }) => !ownerBalanceFilter)) {
       for (const fund of FUNDS) {
         const expectedCents = row[`${fund}Cents`];
         const sums = await sumPages(board, endpoints.listReportLines, { ...row.lineFilter, fund });

@@ -3,13 +3,14 @@ import { endpoints } from '@hoa/contract';
 import { unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { createPhotoFile } from '../../support/files';
-import { createCharge, recordCheck } from '../../support';
+import { createCharge, recordCheck, setClock } from '../../support';
 import { extractPdfText } from '../../support/pdf';
 import {
   closeOpenMonth,
   createClosedMarch,
   createOpenMarch,
   downloadPages,
+  reconcileAllRecords,
   sendReopening,
 } from '../closed-months/support';
 import { createExpense } from '../journal/support';
@@ -39,6 +40,26 @@ test('keeps its text when names change later', async () => {
   await board.call(endpoints.updateCommunity, { name: 'Oak Ridge' });
 
   expect(await downloadPages(board, pdfUrl)).toEqual(originalPages);
+});
+
+test('is the same file after its signers change their names', async () => {
+  const { server, board, sam, march } = await createClosedMarch();
+  await sam.call(endpoints.reviewClosedMonth, { closedMonthId: march.id });
+  const { bytes: originalBytes } = await board.download(march.pdfUrl);
+
+  setClock(server, '2027-04-05T17:00:00Z');
+  await board.call(endpoints.updateMe, { name: 'Grace Lee' });
+  await sam.call(endpoints.updateMe, { name: 'Sam Adeyemi' });
+
+  expect((await board.download(march.pdfUrl)).bytes.equals(originalBytes)).toBe(true);
+});
+
+test('has the year to date from the second month on', async () => {
+  const fixture = await createClosedMarch();
+
+  setClock(fixture.server, '2027-05-01T17:00:00Z');
+
+  expect(await closeAndFindPage(fixture, 'Income statement, year to date')).toContain('Apr 30, 2027');
 });
 
 test('cannot be changed in the database', async () => {
@@ -92,16 +113,35 @@ test("works a later statement back to the month's last day", async () => {
 });
 
 describe('an attached statement', () => {
-  async function attachAndDownload(file) {
-    const { board, march, operatingId } = await createClosedMarch();
-    const { items } = await board.call(endpoints.listReconciliations, { bankAccountId: operatingId });
+  async function closeWithStatement(file) {
+    const { board, accounting } = await createOpenMarch();
+    const { id: reconciliationId } = await reconcileAllRecords(accounting, '2027-03-31');
     const attachment = await board.call(endpoints.createAttachment, { file });
-    await board.call(endpoints.updateReconciliation, {
-      reconciliationId: items[0].id,
-      attachmentIds: [attachment.id],
-    });
-    return downloadPages(board, march.pdfUrl);
+    await board.call(endpoints.updateReconciliation, { reconciliationId, attachmentIds: [attachment.id] });
+    return { board, reconciliationId, pdfUrl: (await closeOpenMonth(accounting)).pdfUrl };
   }
+
+  async function attachAndDownload(file) {
+    const { board, pdfUrl } = await closeWithStatement(file);
+    return downloadPages(board, pdfUrl);
+  }
+
+  test('stays in the report when its reconciliation loses it', async () => {
+    const { board, reconciliationId, pdfUrl } = await closeWithStatement(await createStatementFile());
+
+    await board.call(endpoints.updateReconciliation, { reconciliationId, attachmentIds: [] });
+
+    expect((await downloadPages(board, pdfUrl)).at(-1)).toContain('First Federal statement');
+  });
+
+  test('stays in the export when its reconciliation loses it', async () => {
+    const { board, reconciliationId } = await closeWithStatement(await createStatementFile());
+
+    await board.call(endpoints.updateReconciliation, { reconciliationId, attachmentIds: [] });
+
+    const files = unzipSync((await board.send(endpoints.exportCommunity)).bytes);
+    expect(Object.keys(files)).toContain('Accounting/Bank statements/2027-03 replaced.pdf');
+  });
 
   test.each([
     ['follows the report', undefined, 'First Federal statement'],

@@ -31,6 +31,7 @@ const closingStepSchema = v.object({
   ...v.pick(bankAccountSchema, ['id', 'name', 'fund', 'type']).entries,
   /** What is left to do for the account. Reconciling needs neither of the steps before it. */
   step: v.picklist(['import', 'review', 'reconcile', 'done']),
+  /** Through the month's last day. */
   unmatchedCount: v.number(),
   reconciledThrough: v.nullable(v.string()),
 });

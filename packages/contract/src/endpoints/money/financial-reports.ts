@@ -7,6 +7,7 @@ import { fundField } from './bank-accounts';
 
 /** `surplus` is income less expenses, and `left_over` adds transfers. `fund_balance` is everything that changes a fund's balance. */
 const LINE_GROUPS = [
+  'assets',
   'income',
   'expenses',
   'transfers',

@@ -63,15 +63,16 @@ export type BusinessType = (typeof BUSINESS_TYPES)[number];
 export const EXPENSE_PURPOSES = ['services', 'goods', 'reimbursement'] as const;
 export type ExpensePurpose = (typeof EXPENSE_PURPOSES)[number];
 
+/** The records that the board enters on a bank account, and can edit or void. */
+export const BANK_RECORD_TYPES = ['expense', 'other_income', 'deposit', 'bank_transfer'] as const;
+export type BankRecordType = (typeof BANK_RECORD_TYPES)[number];
+
 /** What a journal entry can point to. The `recordId` of an `opening_receivable` is that of an ownership. */
 export const JOURNAL_RECORD_TYPES = [
   'accounting_setup',
   'opening_receivable',
   'ledger_entry',
-  'expense',
-  'other_income',
-  'deposit',
-  'bank_transfer',
+  ...BANK_RECORD_TYPES,
   'processor_transaction',
   'opening_processor_balance',
 ] as const;

@@ -19,9 +19,9 @@ export interface LikelyCause {
 
 /** Returns the balance that the matched and the ticked items give. */
 export function getClearedBalanceCents(proposal: ReconciliationProposal, clearedLineIds: string[]): number {
-  const tickedIds = new Set(clearedLineIds);
-  const tickedItems = proposal.items.filter(({ id, isMatched }) => !isMatched && tickedIds.has(id));
-  return proposal.clearedBalanceCents + sumCents(tickedItems.map((item) => item.amountCents));
+  const selectedIds = new Set(clearedLineIds);
+  const selectedItems = proposal.items.filter(({ id, isMatched }) => !isMatched && selectedIds.has(id));
+  return proposal.clearedBalanceCents + sumCents(selectedItems.map((item) => item.amountCents));
 }
 
 /** Positive when the statement has more money than the cleared records. */
@@ -75,9 +75,9 @@ export function listLikelyCauses(proposal: ReconciliationProposal, entry: Statem
   if (differenceCents === 0) {
     return [];
   }
-  const tickedIds = new Set(entry.clearedLineIds);
+  const selectedIds = new Set(entry.clearedLineIds);
   const recordMessages = proposal.items.flatMap(
-    (item) => describeRecordCause(item, item.isMatched || tickedIds.has(item.id), differenceCents) ?? [],
+    (item) => describeRecordCause(item, item.isMatched || selectedIds.has(item.id), differenceCents) ?? [],
   );
   const causes = [
     ...listFileCauses(proposal, entry),

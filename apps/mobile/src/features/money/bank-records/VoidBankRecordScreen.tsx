@@ -1,11 +1,14 @@
-import { endpoints, formatCents, formatDate, voidRequestSchema, type BankRecord } from '@hoa/contract';
+import {
+  endpoints,
+  formatCents,
+  formatDate,
+  voidRequestSchema,
+  type BankRecord,
+  type BankRecordType,
+} from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import {
-  BANK_RECORD_NOUNS,
-  JOURNAL_RECORD_ICONS,
-  type BankRecordType,
-} from '../../../components/accounting/journal-records';
+import { BANK_RECORD_NOUNS, JOURNAL_RECORD_ICONS } from '../../../components/accounting/journal-records';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';

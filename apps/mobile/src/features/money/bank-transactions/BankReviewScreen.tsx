@@ -14,6 +14,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { toSinglePageQuery, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { ProgressCard } from '../../../components/accounting/ProgressCard';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useConfirmedAction, type AsyncAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -23,11 +24,9 @@ import { useMembership } from '../../../session/contexts';
 import {
   ActionMenu,
   Button,
-  Card,
   EmptyState,
   HeaderRight,
   HStack,
-  ProgressBar,
   sizes,
   SkeletonBlock,
   spacing,
@@ -99,23 +98,20 @@ function ReviewProgress({ bankAccountId, review: { totalCount, unmatchedCount } 
   const doneCount = totalCount - unmatchedCount;
   const progressText = `${formatNumber(doneCount)} of ${formatNumber(totalCount)} done`;
   return (
-    <Card>
-      <HStack canWrap justify="space-between" style={styles.line}>
-        <Text role="heading" variant="heading">{`${formatNumber(unmatchedCount)} left to review`}</Text>
-        <Text variant="caption" color="textMuted">
-          {progressText}
-        </Text>
-      </HStack>
-      <ProgressBar fraction={doneCount / totalCount} label={progressText} />
+    <ProgressCard
+      title={`${formatNumber(unmatchedCount)} left to review`}
+      fraction={doneCount / totalCount}
+      progressText={progressText}
+    >
       {doneCount > 0 && (
-        <HStack canWrap justify="space-between" style={[styles.line, styles.linkLine]}>
+        <HStack canWrap justify="space-between" style={styles.linkLine}>
           <Text variant="caption" color="textMuted">
             The rest are taken care of.
           </Text>
           <TextButton label="See them" onPress={() => navigate('BankLines', { bankAccountId })} />
         </HStack>
       )}
-    </Card>
+    </ProgressCard>
   );
 }
 
@@ -198,7 +194,6 @@ export function BankReviewScreen({ navigation, route }: ScreenProps<'BankReview'
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: spacing.md },
   // The link's touch target extends into the card's gap and padding.
-  linkLine: { marginTop: -spacing.xs, marginBottom: -spacing.md },
+  linkLine: { columnGap: spacing.md, marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

@@ -1,17 +1,17 @@
-import type { AccountingSetup, CalendarDate, DepositPayment, MatchCandidates, Vendor } from '@hoa/contract';
+import type { AccountingSetup, CalendarDate, DepositPayment, MatchCandidates } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useController, useWatch } from 'react-hook-form';
 import { OwnerPaymentWarning } from '../../../components/accounting/bank-fields';
 import { getBankLineRowProps, getBookItemRowProps } from '../../../components/accounting/bank-rows';
 import { CategoryField } from '../../../components/accounting/CategoryField';
 import { ExpenseLinesField } from '../../../components/accounting/ExpenseLinesField';
+import { PayeeField } from '../../../components/accounting/PayeeField';
 import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
-import { VendorSuggestions } from '../../../components/accounting/VendorSuggestions';
 import { AttachmentField } from '../../../components/files/attachments';
 import { toggleId } from '../../../components/forms/toggled-ids';
 import { SteppedRows } from '../../../components/rows/SteppedRows';
 import { useMembership } from '../../../session/contexts';
-import { Section, SelectionRow, TextButton, TextField, VStack } from '../../../ui';
+import { Section, SelectionRow, TextButton, TextField } from '../../../ui';
 import type { BankLineForm } from './use-bank-line-form';
 
 const CANDIDATES_PER_STEP = 10;
@@ -23,47 +23,14 @@ interface FieldsProps {
 
 export function ExpenseFields({ form, setup }: FieldsProps): ReactNode {
   const { control } = form;
-  const payeeName = useWatch({ control, name: 'payeeName' });
-  const [chosenName, setChosenName] = useState(payeeName || undefined);
-
-  function selectVendor({ name, lastExpense }: Vendor): void {
-    setChosenName(name);
-    form.setValue('payeeName', name, { shouldDirty: true, shouldValidate: true });
-    if (
-      lastExpense !== null &&
-      setup.glAccounts.some(({ id, isArchived }) => id === lastExpense.glAccountId && !isArchived)
-    ) {
-      form.setValue('lines.0.glAccountId', lastExpense.glAccountId, { shouldValidate: true });
-      form.setValue('purpose', lastExpense.purpose);
-    }
-  }
-
   return (
     <>
-      <VStack gap="sm">
-        <TextField
-          control={control}
-          name="payeeName"
-          label="Paid to"
-          placeholder="A business or a person"
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        {payeeName !== chosenName && (
-          <VendorSuggestions setup={setup} search={payeeName} onSelect={selectVendor} />
-        )}
-      </VStack>
       <FormProvider {...form}>
+        <PayeeField setup={setup} isSuggested />
         <ExpenseLinesField setup={setup} />
       </FormProvider>
       <AttachmentField control={control} name="attachments" label="Receipt" />
-      <TextField
-        control={control}
-        name="memo"
-        label="Memo"
-        placeholder="Such as an invoice number"
-        isOptional
-      />
+      <TextField control={control} name="memo" label="Memo" placeholder="Invoice number" isOptional />
     </>
   );
 }

@@ -11,6 +11,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import type { Query } from '../../../api/query-state';
+import { ProgressCard } from '../../../components/accounting/ProgressCard';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useAction } from '../../../components/actions/use-action';
 import { useAnnounceResult } from '../../../components/actions/use-feedback';
@@ -18,7 +19,7 @@ import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import { useCreateId } from '../../../components/forms/use-upsert';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { Banner, Card, EmptyState, HStack, ProgressBar, Text } from '../../../ui';
+import { Banner, EmptyState, Text } from '../../../ui';
 import { ClosingSteps, NextStepButtons } from './ClosingSteps';
 import { MonthFigureRows, ReserveFigureSection } from './MonthFigureRows';
 
@@ -52,22 +53,17 @@ function Progress({ openMonth: { month, steps } }: { openMonth: OpenMonth }): Re
   const doneCount = steps.filter(({ step }) => step === 'done').length;
   const progressText = `${doneCount} of ${formatCount(steps.length, 'account')} done`;
   return (
-    <Card>
-      <HStack canWrap justify="space-between">
-        <Text role="heading" variant="heading">
-          {formatMonth(month, 'monthYear')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {progressText}
-        </Text>
-      </HStack>
-      <ProgressBar fraction={doneCount / steps.length} label={progressText} />
+    <ProgressCard
+      title={formatMonth(month, 'monthYear')}
+      fraction={doneCount / steps.length}
+      progressText={progressText}
+    >
       <Text variant="caption" color="textMuted">
         {doneCount < steps.length
           ? "Download each account's activity from your bank. We match it with your records."
           : "Closing fixes these figures and makes the treasurer's report."}
       </Text>
-    </Card>
+    </ProgressCard>
   );
 }
 

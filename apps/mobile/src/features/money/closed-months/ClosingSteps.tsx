@@ -59,11 +59,13 @@ export function NextStepButtons({ step }: { step: ClosingStep }): ReactNode {
         {`Next: ${step.name}`}
       </Text>
       <Button label={STEP_ACTIONS[step.step].label} onPress={() => openStep(step)} />
-      {needsFile && (
+      {needsFile ? (
         <TextButton
           label={step.type === 'checking' ? 'No file? Use the statement' : 'No file, or nothing changed?'}
           onPress={() => openStep({ ...step, step: 'reconcile' })}
         />
+      ) : (
+        <TextButton label="Import another file" onPress={() => openStep({ ...step, step: 'import' })} />
       )}
     </>
   );

@@ -1,16 +1,23 @@
-import { formatCents, formatDate, getOpeningDate, sumCents, type AccountingSetup } from '@hoa/contract';
+import {
+  formatCents,
+  formatDate,
+  getOpeningDate,
+  sumCents,
+  type AccountingSetup,
+  type Vendor,
+} from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { BankAccountField, BankDateField, LockBanner } from '../../../components/accounting/bank-fields';
 import { ExpenseLinesField } from '../../../components/accounting/ExpenseLinesField';
+import { PayeeField } from '../../../components/accounting/PayeeField';
 import { AttachmentField } from '../../../components/files/attachments';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { InlinePickerField } from '../../../components/forms/InlinePickerField';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { Button, ChoiceField, SwitchField, TextField } from '../../../ui';
-import { PayeeField } from './PayeeField';
 import { RequestPicker } from './RequestPicker';
 import {
   EXPENSE_METHOD_OPTIONS,
@@ -55,6 +62,15 @@ function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
   const [lines, paidOn, paymentMethod] = useWatch({ control, name: ['lines', 'paidOn', 'paymentMethod'] });
   const totalCents = sumCents(lines.map((line) => line.amountCents || 0));
 
+  function copyPaymentFields(lastExpense: NonNullable<Vendor['lastExpense']>): void {
+    form.setValue('paymentMethod', lastExpense.paymentMethod);
+    if (
+      setup.bankAccounts.some(({ id, closedOn }) => id === lastExpense.bankAccountId && closedOn === null)
+    ) {
+      form.setValue('bankAccountId', lastExpense.bankAccountId);
+    }
+  }
+
   return (
     <FormScreen
       form={form}
@@ -62,8 +78,12 @@ function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
       submitNote={lines.length > 1 ? `${formatCents(totalCents)} in all` : undefined}
     >
       <LockBanner lockMessage={params?.record?.lockMessage} />
-      <PayeeField form={form} setup={setup} />
       <FormProvider {...form}>
+        <PayeeField
+          setup={setup}
+          onPrefill={copyPaymentFields}
+          onNext={() => form.setFocus('lines.0.amountCents')}
+        />
         <ExpenseLinesField setup={setup} />
       </FormProvider>
       <BankDateField control={control} name="paidOn" label="Date paid" setup={setup} />

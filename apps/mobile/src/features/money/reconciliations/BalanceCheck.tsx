@@ -89,8 +89,8 @@ export function BalanceCheck({
   const { today } = useMembership();
   const { previous, items } = proposal;
   const balanceCents = getClearedBalanceCents(proposal, clearedLineIds);
-  const tickedIds = new Set(clearedLineIds);
-  const clearedItems = items.filter(({ id, isMatched }) => isMatched || tickedIds.has(id));
+  const selectedIds = new Set(clearedLineIds);
+  const clearedItems = items.filter(({ id, isMatched }) => isMatched || selectedIds.has(id));
   const moneyInCents = sumCents(clearedItems.map(({ amountCents }) => Math.max(amountCents, 0)));
   return (
     <VStack gap="sm">

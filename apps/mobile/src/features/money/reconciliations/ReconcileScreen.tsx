@@ -88,12 +88,12 @@ function UnchangedCard({ bankAccountId, proposal: { statementDate, previous } }:
 
 interface RecordChecklistProps {
   proposal: ReconciliationProposal;
-  tickedIds: string[];
-  onChange: (tickedIds: string[]) => void;
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
 }
 
 /** Beside a file, the records that it lacks are outstanding, so nothing invites ticking them all. */
-function RecordChecklist({ proposal, tickedIds, onChange }: RecordChecklistProps): ReactNode {
+function RecordChecklist({ proposal, selectedIds, onChange }: RecordChecklistProps): ReactNode {
   const { today } = useMembership();
   const items = proposal.items.filter((item) => !item.isMatched);
   if (items.length === 0) {
@@ -101,7 +101,7 @@ function RecordChecklist({ proposal, tickedIds, onChange }: RecordChecklistProps
   }
   const hasFile = items.length < proposal.items.length || proposal.fileBalanceCents !== null;
   const selectionAction =
-    tickedIds.length === items.length
+    selectedIds.length === items.length
       ? { label: 'Clear all', onPress: () => onChange([]) }
       : { label: 'Tick all', onPress: () => onChange(items.map(({ id }) => id)) };
   return (
@@ -115,8 +115,8 @@ function RecordChecklist({ proposal, tickedIds, onChange }: RecordChecklistProps
           <SelectionRow
             key={item.id}
             role="checkbox"
-            isSelected={tickedIds.includes(item.id)}
-            onPress={() => onChange(toggleId(tickedIds, item.id))}
+            isSelected={selectedIds.includes(item.id)}
+            onPress={() => onChange(toggleId(selectedIds, item.id))}
             {...getBookItemRowProps(item, today)}
           />
         )}
@@ -131,7 +131,7 @@ function ReconcileForm({ bankAccountId, proposal: defaultProposal }: ProposalPro
   const reconcile = useReconcile(bankAccountId);
   const uploadAttachments = useAttachmentUpload();
   const [pickedDate, setPickedDate] = useState<CalendarDate>();
-  const [tickedIds, setTickedIds] = useState<string[]>([]);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const query = useEndpointQuery(endpoints.getReconciliationProposal, {
     bankAccountId,
     statementDate: pickedDate,
@@ -140,7 +140,7 @@ function ReconcileForm({ bankAccountId, proposal: defaultProposal }: ProposalPro
   const fileBalanceCents = proposal?.fileBalanceCents ?? null;
   // Another date, or a refresh, can take a ticked record off the list.
   const listedIds = new Set(proposal?.items.filter((item) => !item.isMatched).map(({ id }) => id));
-  const clearedLineIds = tickedIds.filter((id) => listedIds.has(id));
+  const clearedLineIds = selectedIds.filter((id) => listedIds.has(id));
   const form = useSubmitForm({
     schema: formSchema,
     values: {
@@ -168,7 +168,7 @@ function ReconcileForm({ bankAccountId, proposal: defaultProposal }: ProposalPro
         proposal && statementBalanceCents !== null ? 'Your records match the bank, to the cent.' : undefined
       }
       disabledReason={differenceCents === 0 ? undefined : `${formatDifference(differenceCents)}.`}
-      hasOtherChanges={tickedIds.length > 0}
+      hasOtherChanges={selectedIds.length > 0}
     >
       <TitleBlock title={defaultProposal.bankAccountName} />
       {proposal?.canConfirmUnchanged && fileBalanceCents === null && (
@@ -190,7 +190,7 @@ function ReconcileForm({ bankAccountId, proposal: defaultProposal }: ProposalPro
       {hasData(query) ? (
         <>
           {/* The causes change with each tick, so they come after the rows, which then stay in place. */}
-          <RecordChecklist proposal={query.data} tickedIds={clearedLineIds} onChange={setTickedIds} />
+          <RecordChecklist proposal={query.data} selectedIds={clearedLineIds} onChange={setSelectedIds} />
           <BalanceCheck
             bankAccountId={bankAccountId}
             proposal={query.data}

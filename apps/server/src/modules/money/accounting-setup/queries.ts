@@ -7,7 +7,7 @@ import {
   type DepositPayment,
   type VendorTotals,
 } from '@hoa/contract';
-import { keyBy, sumBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { sql, type Selectable, type SqlBool } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -15,7 +15,7 @@ import type { AccountingSetups } from '../../../db/schema';
 import { listBankAccounts } from '../bank-accounts';
 import { listDepositPayments } from '../deposits';
 import { listCategories } from '../gl-accounts';
-import { createNotSetUpError, findAccountingPeriod } from '../journal';
+import { createNotSetUpError, getAccountingPeriod, sumOwnerBalances } from '../journal';
 import { listOpeningBalances } from '../ledger-journal';
 
 /** Set-up asks about the payments that were received within this many days before the start. */
@@ -85,7 +85,7 @@ export async function getAccountingSetup(database: Database, communityId: string
   const depositItems = await listOpeningDepositItems(database, communityId, startDate);
   return {
     ...setup,
-    closedThrough: (await findAccountingPeriod(database, communityId))?.closedThrough ?? null,
+    closedThrough: (await getAccountingPeriod(database, communityId)).closedThrough,
     rosterBalanceDate: await findRosterBalanceDate(database, communityId, startDate),
     bankAccounts: await listBankAccounts(database, communityId),
     glAccounts: await listCategories(database, communityId),
@@ -125,10 +125,5 @@ export async function getAccountingProposal(
     listRecentPayments(database, communityId, startDate),
     findRosterBalanceDate(database, communityId, startDate),
   ]);
-  return {
-    receivableCents: sumBy(balances, ({ balanceCents }) => Math.max(balanceCents, 0)),
-    prepaidCents: sumBy(balances, ({ balanceCents }) => Math.max(-balanceCents, 0)),
-    recentPayments,
-    rosterBalanceDate,
-  };
+  return { ...sumOwnerBalances(balances), recentPayments, rosterBalanceDate };
 }

@@ -10,7 +10,7 @@ import {
 import { range, sumBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { findAccountingPeriod } from '../journal';
+import { findAccountingPeriod, hasCategoryTotals, listMonthlyBankChanges } from '../journal';
 import { listBankAccounts } from './queries';
 
 const HISTORY_MONTH_COUNT = 12;
@@ -21,12 +21,7 @@ async function listBalanceHistory(
   { communityId, today }: Actor,
   startDate: CalendarDate,
 ): Promise<BankOverview['history']> {
-  const totals = await database
-    .selectFrom('bankAccounts')
-    .innerJoin('monthlyTotals', 'monthlyTotals.bankAccountId', 'bankAccounts.id')
-    .select(['monthStart', 'amountCents'])
-    .where('bankAccounts.communityId', '=', communityId)
-    .execute();
+  const totals = await listMonthlyBankChanges(database, communityId);
   const monthEnds = range(2 - HISTORY_MONTH_COUNT, 1)
     .map((monthOffset) => addCalendarDays(addCalendarMonths(getMonthStart(today), monthOffset), -1))
     .filter((date) => date >= getOpeningDate(startDate));
@@ -34,15 +29,6 @@ async function listBalanceHistory(
     date,
     balanceCents: sumBy(totals, ({ monthStart, amountCents }) => (monthStart <= date ? amountCents : 0)),
   }));
-}
-
-async function hasCategoryTotals(database: Database, communityId: string): Promise<boolean> {
-  const { categoryTotals } = await database
-    .selectFrom('accountingSetups')
-    .select('categoryTotals')
-    .where('communityId', '=', communityId)
-    .executeTakeFirstOrThrow();
-  return categoryTotals.length > 0;
 }
 
 export async function getBankOverview(

@@ -14,7 +14,7 @@ import { isAnyOf } from '../../../db/expressions';
 import { readUploadBytes, type UploadedFile } from '../../../http/file-transfer';
 import { getBankAccount, getBankAccountKey } from '../bank-accounts';
 import { listAccountNumbers } from '../bank-transactions';
-import { createNotSetUpError, findAccountingPeriod } from '../journal';
+import { getAccountingPeriod } from '../journal';
 import type { BankAccountScope } from '../reconciliations';
 import {
   describeColumns,
@@ -112,10 +112,7 @@ export async function previewBankImport(
   bankAccount: BankAccountScope,
   { transactions, pendingCount, hasColumns, lastFourDigits }: ParsedBankFile,
 ): Promise<BankImportPreview> {
-  const period = await findAccountingPeriod(database, bankAccount.communityId);
-  if (period === undefined) {
-    throw createNotSetUpError();
-  }
+  const period = await getAccountingPeriod(database, bankAccount.communityId);
   const storedLines = await database
     .selectFrom('bankTransactions')
     .select(['postedOn', 'amountCents', 'description', 'checkNumber'])

@@ -2,6 +2,7 @@ export {
   assertBankDate,
   assertRecordEditable,
   auditRecordChange,
+  BANK_RECORD_TABLES,
   getBankRecord,
   hasBankRecordsBefore,
   voidBankRecord,

@@ -1,4 +1,4 @@
-import { formatDate, type BankRecord, type CalendarDate, type JournalRecordType } from '@hoa/contract';
+import { formatDate, type BankRecord, type BankRecordType, type CalendarDate } from '@hoa/contract';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { DB } from '../../../db/schema';
@@ -9,15 +9,15 @@ import { getClearingState, postRecords, selectJournalLines, type JournalScope } 
 
 // What expenses, other income, deposits and transfers have in common.
 
-const TABLES = {
+export const BANK_RECORD_TABLES = {
   expense: 'expenses',
   other_income: 'otherIncome',
   deposit: 'deposits',
   bank_transfer: 'bankTransfers',
-} as const satisfies Partial<Record<JournalRecordType, keyof DB>>;
+} as const satisfies Record<BankRecordType, keyof DB>;
 
 interface BankRecordKey {
-  recordType: keyof typeof TABLES;
+  recordType: BankRecordType;
   recordId: string;
 }
 
@@ -27,7 +27,7 @@ export async function getBankRecord(
   key: BankRecordKey,
 ): Promise<BankRecord> {
   const { voidedAt, voidedByName, voidReason, ...record } = await database
-    .selectFrom(TABLES[key.recordType])
+    .selectFrom(BANK_RECORD_TABLES[key.recordType])
     .select(['id', 'amountCents', 'memo', 'createdAt', 'voidedAt', 'voidReason', 'revision'])
     .select([selectAuthorName('createdBy').as('authorName'), selectAuthorName('voidedBy').as('voidedByName')])
     .where('communityId', '=', communityId)
@@ -81,7 +81,7 @@ export async function auditRecordChange<Saved extends BankRecord>(
 /** Marks the record as void, and reverses it in the journal. */
 export async function voidBankRecord(
   journal: JournalScope,
-  recordType: BankRecordKey['recordType'],
+  recordType: BankRecordType,
   record: BankRecord,
   reason: string,
 ): Promise<void> {
@@ -89,7 +89,7 @@ export async function voidBankRecord(
   assertRecordEditable(record);
   await postRecords(journal, recordType, [{ recordId: record.id, date: actor.today, lines: [] }]);
   await transaction
-    .updateTable(TABLES[recordType])
+    .updateTable(BANK_RECORD_TABLES[recordType])
     .set({ voidedAt: actor.now, voidedBy: actor.userId, voidReason: reason })
     .where('id', '=', record.id)
     .execute();
@@ -102,7 +102,7 @@ export async function hasBankRecordsBefore(
 ): Promise<boolean> {
   const line = await selectJournalLines(transaction, actor.communityId)
     .select('id')
-    .where(isAnyOf('recordType', Object.keys(TABLES)))
+    .where(isAnyOf('recordType', Object.keys(BANK_RECORD_TABLES)))
     .where('isActive', '=', true)
     .where('postedOn', '<', date)
     .limit(1)

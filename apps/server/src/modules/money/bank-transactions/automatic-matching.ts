@@ -5,7 +5,7 @@ import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { JournalScope } from '../journal';
 import { getDescriptionKey } from './analysis/descriptions';
-import { analyzeLines, weighEvidence } from './analysis/evidence';
+import { analyzeLines, getMatchSignal } from './analysis/line-analysis';
 import { listUnclearedPayments } from './analysis/payments';
 import { insertMatches } from './matches';
 import {
@@ -80,7 +80,7 @@ async function matchLines(
   const pairs = pairLines(lines, await listUnmatchedRecords(transaction, lines));
   const payments = await listUnclearedPayments(transaction, lines);
   const matches = (await analyzeLines(transaction, actor.communityId, pairs))
-    .filter((line) => weighEvidence(line, line.record, payments) !== 'contradicts')
+    .filter((line) => getMatchSignal(line, line.record, payments) !== 'contradicts')
     .map((line) => ({ id: randomUUID(), lines: [line], journalLineIds: [line.record.id], createdBy: null }));
   await insertMatches(journal, bankAccountId, matches);
   return matches.length;

@@ -1,4 +1,4 @@
-import { endpoints, formatDate, type BankLine, type EndpointRequest } from '@hoa/contract';
+import { BANK_RECORD_TYPES, endpoints, formatDate, type BankLine, type EndpointRequest } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context, Member } from '../../../context';
@@ -17,7 +17,6 @@ import { unmarkMatchedLines } from '../reconciliations';
 import { describeBankLine } from './matches';
 
 const VOID_REASON = "Added from the bank's file by mistake";
-const CREATED_RECORD_TYPES = ['expense', 'other_income', 'deposit', 'bank_transfer'] as const;
 
 type StoredMatch = Selectable<BankMatches>;
 type MatchQuery = SelectQueryBuilder<DB, 'bankMatches', StoredMatch>;
@@ -94,7 +93,7 @@ async function voidCreatedRecord(
 ): Promise<void> {
   const { transaction } = journal;
   const { createdRecordId: recordId, createdPaymentId } = match;
-  const recordType = CREATED_RECORD_TYPES.find((type) => type === match.createdRecordType);
+  const recordType = BANK_RECORD_TYPES.find((type) => type === match.createdRecordType);
   if (recordType === undefined || recordId === null) {
     return;
   }

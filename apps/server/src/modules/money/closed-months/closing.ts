@@ -17,7 +17,8 @@ import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
 import { assertPreviewCurrent } from '../../../previews';
 import { lockNextMeeting, refreshReportItems } from '../../governance/meetings';
-import { selectAuthorName } from '../../people/auth';
+import { getUser } from '../../people/auth';
+import { copyAttachments } from '../../platform/attachments';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { enqueueNotification } from '../../platform/notifications';
 import { getReportScope } from '../financial-reports';
@@ -58,23 +59,25 @@ function assertClosable({ startDate }: JournalScope, openMonth: OpenMonth, month
 
 async function insertClosedMonth(
   journal: JournalScope,
+  member: Member,
   id: string,
   { month, previewHash }: CloseRequest,
 ): Promise<void> {
   const { transaction, actor } = journal;
   const { communityId, userId: createdBy, now: createdAt } = actor;
   const scope = await getReportScope(transaction, communityId);
-  const openMonth = await getOpenMonth(scope, actor.today);
+  const openMonth = await getOpenMonth(scope, member);
   assertClosable(journal, openMonth, month);
   assertPreviewCurrent(openMonth, previewHash);
 
-  const { content, figures, ...counts } = await buildTreasurerReport(scope, month);
+  const { content, figures, bankStatements, ...counts } = await buildTreasurerReport(scope, member, month);
   const row = { id, communityId, monthStart: getMonthRange(month).startDate, createdBy, createdAt };
   await transaction.insertInto('closedMonths').values(row).execute();
   await transaction
     .insertInto('treasurerReports')
     .values({ ...row, ...counts, figures: toJsonb(figures), content: JSON.stringify(content) })
     .execute();
+  await copyAttachments(transaction, actor, { column: 'treasurerReportId', id }, bankStatements);
   await recordAuditEvent(transaction, actor, 'money', `Closed ${formatMonth(month, 'monthYear')}`);
 }
 
@@ -90,7 +93,7 @@ export function closeMonth(
       return getClosedMonth(transaction, member, id);
     }
     const meetingId = await lockNextMeeting(transaction, member);
-    await insertClosedMonth(await lockJournal(transaction, member), id, input);
+    await insertClosedMonth(await lockJournal(transaction, member), member, id, input);
     if (meetingId !== undefined) {
       await refreshReportItems(transaction, member, meetingId);
     }
@@ -118,12 +121,12 @@ export function reopenMonth(
       throw new ConflictError('later_month_closed', 'A later month is closed. Reopen that one first.');
     }
     await transaction.deleteFrom('closedMonths').where('id', '=', id).execute();
-    const { authorName } = await transaction
+    const { name: authorName } = await getUser(transaction, member.userId);
+    await transaction
       .updateTable('treasurerReports')
       .set({ reopenedAt: member.now, reopenedBy: member.userId, reopenReason: reason })
       .where('id', '=', id)
-      .returning(selectAuthorName('reopenedBy').as('authorName'))
-      .executeTakeFirstOrThrow();
+      .execute();
     if (meetingId !== undefined) {
       await refreshReportItems(transaction, member, meetingId);
     }

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
+import { getUser } from '../../people/auth';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { lockJournal } from '../journal';
 import { getClosedMonth } from './queries';
@@ -33,9 +34,10 @@ export function reviewClosedMonth(
     if (!closedMonth.canReview) {
       throw new ConflictError('own_report', 'You closed this month, so another board member must review it.');
     }
+    const { name: reviewerName } = await getUser(transaction, member.userId);
     await transaction
       .updateTable('treasurerReports')
-      .set({ reviewedBy: member.userId, reviewedAt: member.now, reviewNote: note })
+      .set({ reviewedBy: member.userId, reviewerName, reviewedAt: member.now, reviewNote: note })
       .where('id', '=', id)
       .execute();
     const summary = compact([`Reviewed the report for ${formatMonth(month, 'monthYear')}`, note]).join(': ');
@@ -59,7 +61,7 @@ export function undoMonthReview(database: Database, member: Member, id: string):
     }
     await transaction
       .updateTable('treasurerReports')
-      .set({ reviewedBy: null, reviewedAt: null, reviewNote: '' })
+      .set({ reviewedBy: null, reviewerName: '', reviewedAt: null, reviewNote: '' })
       .where('id', '=', id)
       .execute();
     await recordAuditEvent(

@@ -9,7 +9,7 @@ import { reviewClosedMonth, undoMonthReview } from './review';
 
 export const closedMonthRoutes: Route[] = [
   defineRoute(endpoints.getOpenMonth, ({ database }, { member }) =>
-    readSnapshot(database, member, (scope) => getOpenMonth(scope, member.today)),
+    readSnapshot(database, member, (scope) => getOpenMonth(scope, member)),
   ),
   defineRoute(endpoints.closeMonth, (context, { member, input }) => closeMonth(context, member, input)),
   defineRoute(endpoints.listClosedMonths, ({ database }, { member, input }) =>

@@ -9,7 +9,7 @@ import {
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import { listBankAccountKeys, type BankAccountKey } from '../bank-accounts';
-import { listAccountTotals, listReceivableBalances, type AccountTotal } from '../journal';
+import { listAccountTotals, listReceivableBalances, sumOwnerBalances, type AccountTotal } from '../journal';
 import { buildGroupRow, hasAmount, sumByFund, sumFundAmounts } from './figures';
 import type { ReportScope } from './scope';
 
@@ -61,13 +61,17 @@ export async function getBalanceSheet(
   const totals = await listAccountTotals(database, communityId, { endDate: date });
   const ownerBalances = await listReceivableBalances(database, communityId, date);
   const bankAccounts = await listBankAccountKeys(database, communityId);
-  const receivableCents = sumBy(ownerBalances, ({ balanceCents }) => Math.max(balanceCents, 0));
-  const prepaidCents = sumBy(ownerBalances, ({ balanceCents }) => Math.max(-balanceCents, 0));
+  const { receivableCents, prepaidCents } = sumOwnerBalances(ownerBalances);
 
   const assets = [
     ...listCashRows(totals, bankAccounts, date),
     buildOwnerRow(ASSET_LABELS.receivables, receivableCents, { date, balanceType: 'receivable' }),
   ].filter(hasAmount);
+  const totalAssets: ReportRow = {
+    label: 'Total assets',
+    ...sumFundAmounts(assets),
+    lineFilter: { group: 'assets', endDate: date },
+  };
   const prepaid = buildOwnerRow('Prepaid by owners', prepaidCents, { date, balanceType: 'prepaid' });
   const fundBalance = buildGroupRow('Assets less liabilities', totals, {
     group: 'fund_balance',
@@ -83,7 +87,7 @@ export async function getBalanceSheet(
     operatingFundCents: fundBalance.operatingCents,
     reserveFundCents: fundBalance.reserveCents,
     sections: [
-      { title: 'Assets', rows: assets, total: { label: 'Total assets', ...sumFundAmounts(assets) } },
+      { title: 'Assets', rows: assets, total: totalAssets },
       {
         title: 'Liabilities',
         rows: [prepaid].filter(hasAmount),

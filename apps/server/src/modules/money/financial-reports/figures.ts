@@ -4,6 +4,7 @@ import type { GlAccountType } from '../../../db/schema';
 import type { AccountTotal } from '../journal';
 
 export const GROUP_TYPES: Record<LineGroup, GlAccountType[]> = {
+  assets: ['asset'],
   income: ['income'],
   expenses: ['expense'],
   transfers: ['transfer'],

@@ -20,13 +20,15 @@ import { getGeneralLedger } from './general-ledger';
 import { selectFilteredLines } from './report-lines';
 import type { ReportScope } from './scope';
 
-const COLUMNS: TableColumn[] = [
-  { label: 'Date', width: 46 },
-  { label: 'Description' },
-  { label: 'Debit', width: 72, align: 'right' },
-  { label: 'Credit', width: 72, align: 'right' },
-  { label: 'Balance', width: 78, align: 'right' },
-];
+function buildColumns(debitLabel: string, creditLabel: string): TableColumn[] {
+  return [
+    { label: 'Date', width: 46 },
+    { label: 'Description' },
+    { label: debitLabel, width: 72, align: 'right' },
+    { label: creditLabel, width: 72, align: 'right' },
+    { label: 'Balance', width: 78, align: 'right' },
+  ];
+}
 
 /** The journal lines that one row of the PDF adds up. */
 interface LineSummary extends Pick<
@@ -38,7 +40,7 @@ interface LineSummary extends Pick<
   amountCents: number;
 }
 
-/** Owners' entries and their fees are added up by day, as postings from a subledger are. */
+/** Outside bank accounts, owners' entries and their fees are added up by day, as postings from a subledger are. */
 function listLineSummaries(scope: ReportScope, filter: LineFilter): Promise<LineSummary[]> {
   return selectFilteredLines(scope, filter)
     .select(['postedOn', 'title', 'checkNumber'])
@@ -50,7 +52,7 @@ function listLineSummaries(scope: ReportScope, filter: LineFilter): Promise<Line
       sql<boolean>`reversed_line_id is not null`.as('isReversal'),
     ])
     .groupBy(['postedOn', 'title', 'checkNumber', 'isReversal'])
-    .groupBy(sql`amount_cents > 0, case when unit_id is null then id end`)
+    .groupBy(sql`amount_cents > 0, case when unit_id is null or bank_account_id is not null then id end`)
     .orderBy(sql`posted_on, min(sequence_number)`)
     .execute();
 }
@@ -123,11 +125,24 @@ export async function buildGeneralLedgerBlocks(
   }
   return [
     { type: 'title', text: 'General ledger', subtitle: formatDateRange(range) },
-    { type: 'table', columns: COLUMNS, rows, isCompact: true },
+    { type: 'table', columns: buildColumns('Debit', 'Credit'), rows, isCompact: true },
     {
       type: 'paragraph',
       style: 'caption',
       text: "Owners' charges, payments and processing fees are added up by day. The spreadsheet has each one.",
     },
+  ];
+}
+
+/** The general ledger's bank accounts, for a `range` within one year. */
+export async function buildRegisterBlocks(scope: ReportScope, range: DateRange): Promise<Block[]> {
+  const { glAccounts } = await getGeneralLedger(scope, range);
+  const rows: TableRow[] = [];
+  for (const glAccount of glAccounts.filter(({ lineFilter }) => lineFilter.bankAccountId !== undefined)) {
+    rows.push(...buildAccountRows(glAccount, await listLineSummaries(scope, glAccount.lineFilter), false));
+  }
+  return [
+    { type: 'title', text: 'Bank register', subtitle: formatDateRange(range) },
+    { type: 'table', columns: buildColumns('Money in', 'Money out'), rows, isCompact: true },
   ];
 }

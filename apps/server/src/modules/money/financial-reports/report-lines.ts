@@ -6,7 +6,7 @@ import {
   type ReportLine,
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../../../db/expressions';
 import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB, GlAccountType } from '../../../db/schema';
@@ -20,6 +20,7 @@ import {
   type JournalLine,
 } from '../journal';
 import { getFigureSign, GROUP_TYPES } from './figures';
+import { listOwnershipAmounts } from './owner-balances';
 import { assertDatesInOrder, type ReportScope } from './scope';
 
 /**
@@ -101,6 +102,17 @@ export async function sumFilteredLines(scope: ReportScope, filter: LineFilter): 
   return sumBy(amounts, ({ amountCents }) => amountCents);
 }
 
+/** An owner's prepayment is a liability, so total assets leave out that owner's lines of receivables. */
+async function listExcludedPrepayments(
+  scope: ReportScope,
+  { group, fund, startDate, endDate, glAccountId, bankAccountId }: LineFilter,
+): Promise<{ id: string; amountCents: number }[]> {
+  const isTotalAssets = group === 'assets' && (startDate ?? glAccountId ?? bankAccountId) === undefined;
+  return isTotalAssets && fund !== 'reserve'
+    ? listOwnershipAmounts(scope, { date: endDate, balanceType: 'prepaid' })
+    : [];
+}
+
 export async function listReportLines(
   scope: ReportScope,
   { cursor, limit, ...filter }: LineFilter & PageRequest,
@@ -111,10 +123,13 @@ export async function listReportLines(
     await getBankAccountKey(database, communityId, filter.bankAccountId);
   }
   const sign = getFigureSign(await listFilteredTypes(scope, filter));
+  const prepayments = await listExcludedPrepayments(scope, filter);
+  const prepaidIds = prepayments.map(({ id }) => id);
+  const isIncluded = sql<SqlBool>`(${isAnyOf('ownershipId', prepaidIds)}) is not true`;
 
   const { items: lines, nextCursor } = await listPage(
     database,
-    selectFilteredLines(scope, filter).selectAll(),
+    selectFilteredLines(scope, filter).selectAll().where(isIncluded),
     { cursor, limit },
     {
       direction: 'desc',
@@ -127,5 +142,6 @@ export async function listReportLines(
     amountCents: sign * line.amountCents,
     isReversal: line.reversedLineId !== null,
   }));
-  return { items, nextCursor, totalCents: sign * (await sumFilteredLines(scope, filter)) };
+  const prepaidCents = sumBy(prepayments, ({ amountCents }) => amountCents);
+  return { items, nextCursor, totalCents: sign * (await sumFilteredLines(scope, filter)) + prepaidCents };
 }

@@ -8,7 +8,7 @@ import {
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ValidationError } from '../../../errors';
-import { createNotSetUpError, findAccountingPeriod, type AccountingPeriod } from '../journal';
+import { getAccountingPeriod, hasCategoryTotals, type AccountingPeriod } from '../journal';
 
 /** One community's journal, which no posting changes while `database` is read. */
 export interface ReportScope extends AccountingPeriod {
@@ -17,11 +17,7 @@ export interface ReportScope extends AccountingPeriod {
 }
 
 export async function getReportScope(database: Database, communityId: string): Promise<ReportScope> {
-  const period = await findAccountingPeriod(database, communityId);
-  if (period === undefined) {
-    throw createNotSetUpError();
-  }
-  return { database, communityId, ...period };
+  return { database, communityId, ...(await getAccountingPeriod(database, communityId)) };
 }
 
 /** Runs the queries of `readReport` on one snapshot, so that its figures agree with each other. */
@@ -43,12 +39,7 @@ export function getYearToDate({ fiscalYearStartMonth }: ReportScope, endDate: Ca
 
 /** Returns the first day that the books cover. Totals typed at set-up reach back to the start of their fiscal year. */
 export async function getFirstCoveredDate(scope: ReportScope): Promise<CalendarDate> {
-  const { categoryTotals } = await scope.database
-    .selectFrom('accountingSetups')
-    .select('categoryTotals')
-    .where('communityId', '=', scope.communityId)
-    .executeTakeFirstOrThrow();
-  return categoryTotals.length > 0
+  return (await hasCategoryTotals(scope.database, scope.communityId))
     ? getYearToDate(scope, getOpeningDate(scope.startDate)).startDate
     : scope.startDate;
 }

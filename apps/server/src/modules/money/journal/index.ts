@@ -29,10 +29,18 @@ export {
   createNotSetUpError,
   findAccountingPeriod,
   findSharedJournal,
+  getAccountingPeriod,
+  hasCategoryTotals,
   lockJournal,
   takeExclusiveJournalLock,
   takeSharedJournalLock,
   type AccountingPeriod,
   type JournalScope,
 } from './scope';
-export { listAccountTotals, listReceivableBalances, type AccountTotal } from './totals';
+export {
+  listAccountTotals,
+  listMonthlyBankChanges,
+  listReceivableBalances,
+  sumOwnerBalances,
+  type AccountTotal,
+} from './totals';

@@ -52,6 +52,20 @@ export function findAccountingPeriod(
   return selectAccountingPeriod(database, communityId).executeTakeFirst();
 }
 
+export function getAccountingPeriod(database: Database, communityId: string): Promise<AccountingPeriod> {
+  return selectAccountingPeriod(database, communityId).executeTakeFirstOrThrow(createNotSetUpError);
+}
+
+/** True when set-up has totals for the months before `startDate`. */
+export async function hasCategoryTotals(database: Database, communityId: string): Promise<boolean> {
+  const { categoryTotals } = await database
+    .selectFrom('accountingSetups')
+    .select('categoryTotals')
+    .where('communityId', '=', communityId)
+    .executeTakeFirstOrThrow();
+  return categoryTotals.length > 0;
+}
+
 async function findJournal(transaction: Transaction, actor: Actor): Promise<JournalScope | undefined> {
   // As text, because `CamelCasePlugin` would rename the keys of a JSON object.
   const idsByRole = sql<string>`(

@@ -1,4 +1,5 @@
 import { getMonthStart, getYearStart, type CalendarDate, type Fund, type GlAccountRole } from '@hoa/contract';
+import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
 import type { GlAccountType } from '../../../db/schema';
@@ -71,4 +72,28 @@ export async function listReceivableBalances(
     having sum(amount_cents) <> 0
   `.execute(database);
   return rows;
+}
+
+/** Returns the changes of the bank accounts in each month. A month can have several items for one fund. */
+export function listMonthlyBankChanges(
+  database: Database,
+  communityId: string,
+): Promise<{ monthStart: CalendarDate; fund: Fund; amountCents: number }[]> {
+  return database
+    .selectFrom('bankAccounts')
+    .innerJoin('monthlyTotals', 'monthlyTotals.bankAccountId', 'bankAccounts.id')
+    .select(['monthStart', 'bankAccounts.fund', 'amountCents'])
+    .where('bankAccounts.communityId', '=', communityId)
+    .execute();
+}
+
+/** Sums positive and negative balances separately. Both sums are positive. */
+export function sumOwnerBalances(balances: { balanceCents: number }[]): {
+  receivableCents: number;
+  prepaidCents: number;
+} {
+  return {
+    receivableCents: sumBy(balances, ({ balanceCents }) => Math.max(balanceCents, 0)),
+    prepaidCents: sumBy(balances, ({ balanceCents }) => Math.max(-balanceCents, 0)),
+  };
 }

@@ -1,4 +1,9 @@
 export { isUnmatchedLine, listBookItems, toBookItem } from './book-items';
 export { markLinesMatched, unmarkMatchedLines } from './cleared-lines';
 export { getReconciliation, listCoveringReconciliations } from './details';
-export { listReconciliationStatuses, selectReconciledThrough, type BankAccountScope } from './queries';
+export {
+  listReconciliationStatuses,
+  selectReconciledThrough,
+  type BankAccountScope,
+  type ImportStatus,
+} from './queries';

@@ -2,6 +2,7 @@ import {
   calendarDateField,
   getOpeningDate,
   type CalendarDate,
+  type Instant,
   type Page,
   type PageRequest,
   type ReconciliationProposal,
@@ -21,6 +22,11 @@ export interface BankAccountScope {
   bankAccountId: string;
 }
 
+export interface ImportStatus extends ReconciliationStatus {
+  /** The time of the latest import. */
+  importedAt: Instant | null;
+}
+
 export function selectReconciledThrough(bankAccountIdColumn: string): RawBuilder<CalendarDate | null> {
   return sql`(
     select max(statement_date) from reconciliations
@@ -28,21 +34,30 @@ export function selectReconciledThrough(bankAccountIdColumn: string): RawBuilder
   )`;
 }
 
-/** Has one item for each bank account, closed ones included. */
+/** Has one item for each bank account, closed ones included. It counts the unmatched lines through `endDate`. */
 export function listReconciliationStatuses(
   database: Database,
   communityId: string,
-): Promise<ReconciliationStatus[]> {
+  endDate: CalendarDate = 'infinity',
+): Promise<ImportStatus[]> {
+  const importedAt = sql<Instant | null>`(
+    select created_at from bank_imports where bank_account_id = bank_accounts.id order by sequence_number desc limit 1
+  )`;
   const importedThrough = sql<CalendarDate | null>`(
     select max(posted_on) from bank_transactions where bank_account_id = bank_accounts.id
   )`;
   const unmatchedCount = sql<number>`(
-    select count(*) from bank_transactions where bank_account_id = bank_accounts.id and status = 'unmatched'
+    select count(*) from bank_transactions
+    where bank_account_id = bank_accounts.id and status = 'unmatched' and posted_on <= ${endDate}
   )`;
   return database
     .selectFrom('bankAccounts')
     .select(['id as bankAccountId', selectReconciledThrough('bankAccounts.id').as('reconciledThrough')])
-    .select([importedThrough.as('importedThrough'), unmatchedCount.as('unmatchedCount')])
+    .select([
+      importedThrough.as('importedThrough'),
+      importedAt.as('importedAt'),
+      unmatchedCount.as('unmatchedCount'),
+    ])
     .where('communityId', '=', communityId)
     .orderBy('sequenceNumber')
     .execute();

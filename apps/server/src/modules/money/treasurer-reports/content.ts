@@ -1,17 +1,23 @@
 import {
+  getLatestDate,
   getMonthRange,
   type BalanceSheet,
   type CalendarMonth,
   type DateRange,
   type MonthFigures,
 } from '@hoa/contract';
-import { partition, sumBy, uniqBy } from 'es-toolkit';
+import { flatMapAsync, partition, sumBy, uniqBy } from 'es-toolkit';
+import type { Member } from '../../../context';
 import type { Block, Letter } from '../../../pdf';
+import { getUser } from '../../people/auth';
+import { listAttachments, type AttachedFile } from '../../platform/attachments';
 import { buildBudgetReportBlocks, findAdoptedBudgetReport } from '../budgets';
 import {
   buildBalanceSheetBlocks,
   buildGeneralLedgerBlocks,
   buildIncomeStatementBlocks,
+  buildRegisterBlocks,
+  getFirstCoveredDate,
   getIncomeStatement,
   getReportSender,
   getYearToDate,
@@ -22,7 +28,6 @@ import { listCoveringReconciliations } from '../reconciliations';
 import { buildAgingBlocks } from './aging-blocks';
 import { buildExceptionBlocks, listExceptionGroups } from './exceptions';
 import { buildReconciliationBlocks } from './reconciliation-blocks';
-import { buildRegisterBlocks } from './register-blocks';
 import { buildSummaryBlocks, getMonthSummary } from './summary-blocks';
 
 /** Blocks that start on a new page. */
@@ -31,6 +36,8 @@ type Part = Block[];
 /** Stored as JSON when the month closes, so that no later change to a record or a name reaches the report. */
 export interface ReportContent {
   sender: Letter['sender'];
+  authorName: string;
+  timeZone: string;
   /** These two are in the owners' copy too, so they name no person, unit, payee or bank account. */
   summary: Part;
   statements: Part[];
@@ -38,12 +45,12 @@ export interface ReportContent {
   ownerBalanceSheet: Part;
   balanceSheet: Part;
   details: Part[];
-  /** Their attached statements follow the report. */
-  reconciliationIds: string[];
 }
 
 interface TreasurerReport {
   content: ReportContent;
+  /** The files that are attached to the reconciliations. They follow the board's copy. */
+  bankStatements: AttachedFile[];
   figures: MonthFigures;
   bankAccountCount: number;
   exceptionCount: number;
@@ -53,7 +60,7 @@ interface TreasurerReport {
 async function listStatementParts(scope: ReportScope, range: DateRange): Promise<Part[]> {
   const yearToDate = getYearToDate(scope, range.endDate);
   const parts = [buildIncomeStatementBlocks(await getIncomeStatement(scope, range))];
-  if (yearToDate.startDate !== range.startDate) {
+  if (getLatestDate(yearToDate.startDate, await getFirstCoveredDate(scope)) < range.startDate) {
     parts.push(
       buildIncomeStatementBlocks(
         await getIncomeStatement(scope, yearToDate),
@@ -83,6 +90,7 @@ function combineBankRows(balanceSheet: BalanceSheet): BalanceSheet {
 
 export async function buildTreasurerReport(
   scope: ReportScope,
+  author: Member,
   month: CalendarMonth,
 ): Promise<TreasurerReport> {
   const { database, communityId } = scope;
@@ -92,6 +100,8 @@ export async function buildTreasurerReport(
   const exceptionGroups = await listExceptionGroups(scope, range);
   const content: ReportContent = {
     sender: await getReportSender(database, communityId),
+    authorName: (await getUser(database, author.userId)).name,
+    timeZone: author.timeZone,
     summary: buildSummaryBlocks(summary),
     statements: await listStatementParts(scope, range),
     ownerBalanceSheet: buildBalanceSheetBlocks(combineBankRows(summary.balanceSheet)),
@@ -103,10 +113,14 @@ export async function buildTreasurerReport(
       await buildAgingBlocks(scope, range.endDate),
       await buildGeneralLedgerBlocks(scope, range),
     ],
-    reconciliationIds: reconciliations.map(({ id }) => id),
   };
   return {
     content,
+    bankStatements: await flatMapAsync(
+      reconciliations,
+      ({ id }) => listAttachments(database, { column: 'reconciliationId', id }),
+      { concurrency: 1 },
+    ),
     figures: summary.figures,
     bankAccountCount: uniqBy(reconciliations, ({ bankAccountId }) => bankAccountId).length,
     exceptionCount: sumBy(exceptionGroups, ({ items }) => items.length),

@@ -11,14 +11,13 @@ import {
   type Instant,
   type ReportAudience,
 } from '@hoa/contract';
-import { compact, flatMapAsync } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ForbiddenError, NotFoundError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
 import { concatenatePdfs, PDF_CONTENT_TYPE, readUploadAsPdf, renderPdf, type Block } from '../../../pdf';
-import { selectAuthorName } from '../../people/auth';
 import { listAttachments } from '../../platform/attachments';
 import type { ReportContent } from './content';
 
@@ -28,7 +27,6 @@ interface StoredReport {
   bankAccountCount: number;
   exceptionCount: number;
   createdAt: Instant;
-  authorName: string;
   reviewedAt: Instant | null;
   reviewerName: string;
   reopenedAt: Instant | null;
@@ -38,18 +36,15 @@ async function getStoredReport(database: Database, communityId: string, id: stri
   const { monthStart, ...report } = await database
     .selectFrom('treasurerReports')
     .select(['monthStart', 'bankAccountCount', 'exceptionCount', 'createdAt', 'reviewedAt', 'reopenedAt'])
-    .select([
-      sql<ReportContent>`content`.as('content'),
-      selectAuthorName('createdBy').as('authorName'),
-      selectAuthorName('reviewedBy').as('reviewerName'),
-    ])
+    .select(['reviewerName', sql<ReportContent>`content`.as('content')])
     .where((builder) => builder.and({ communityId, id }))
     .executeTakeFirstOrThrow(() => new NotFoundError());
   return { ...report, month: toCalendarMonth(monthStart) };
 }
 
 /** The end of the first page, and the only text that can change: a review comes after the month is closed. */
-function buildSignOffBlocks(report: StoredReport, timeZone: string, audience: ReportAudience): Block[] {
+function buildSignOffBlocks(report: StoredReport, audience: ReportAudience): Block[] {
+  const { authorName, timeZone } = report.content;
   const { bankAccountCount, exceptionCount, reviewedAt, reopenedAt } = report;
   const isForBoard = audience === 'board';
   const describeAction = (instant: Instant, name: string): string =>
@@ -61,7 +56,7 @@ function buildSignOffBlocks(report: StoredReport, timeZone: string, audience: Re
     isForBoard && { label: 'Exceptions', value: exceptions },
     {
       label: 'Closed',
-      value: describeAction(report.createdAt, isForBoard ? report.authorName : 'the board'),
+      value: describeAction(report.createdAt, isForBoard ? authorName : 'the board'),
     },
     {
       label: 'Reviewed',
@@ -102,7 +97,7 @@ function renderParts(
 
 function renderBoardCopy(context: Context, member: Member, report: StoredReport): Promise<Buffer> {
   const { summary, balanceSheet, statements, details } = report.content;
-  const firstPage = [...summary, ...buildSignOffBlocks(report, member.timeZone, 'board')];
+  const firstPage = [...summary, ...buildSignOffBlocks(report, 'board')];
   const parts = [firstPage, balanceSheet, ...statements, ...details];
   return renderParts(context, member, report, getTreasurerReportTitle(report.month), parts);
 }
@@ -128,9 +123,7 @@ export async function createTreasurerReportFile(
   const report = await getStoredReport(context.database, member.communityId, id);
   const title = getTreasurerReportTitle(report.month);
   const pdf = await renderBoardCopy(context, member, report);
-  const statements = await flatMapAsync(report.content.reconciliationIds, (reconciliationId) =>
-    listAttachments(context.database, { column: 'reconciliationId', id: reconciliationId }),
-  );
+  const statements = await listAttachments(context.database, { column: 'treasurerReportId', id });
 
   const statementPdfs = statements.map((statement) => {
     const renderNotice = (): Promise<Buffer> =>
@@ -158,7 +151,7 @@ export async function createOwnerReportFile(
   }
   const { summary, ownerBalanceSheet, statements } = report.content;
   const title = getTreasurerReportTitle(report.month, 'owners');
-  const firstPage = [...summary, ...buildSignOffBlocks(report, member.timeZone, 'owners')];
+  const firstPage = [...summary, ...buildSignOffBlocks(report, 'owners')];
   const content = await renderParts(context, member, report, title, [
     firstPage,
     ownerBalanceSheet,

@@ -11,6 +11,7 @@ import {
 import { compact } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { selectAuthorName } from '../../people/auth';
+import { BANK_RECORD_TABLES } from '../bank-records';
 import { listDepositPayments } from '../deposits';
 import { describeLine, type ReportScope } from '../financial-reports';
 import { describedLines, type JournalLine } from '../journal';
@@ -41,7 +42,7 @@ end`;
 const voidReason = sql`case when entry_kind = 'void' then coalesce(
   ledger_entries.void_reason,
   ${sql.join(
-    ['expenses', 'otherIncome', 'deposits', 'bankTransfers'].map(
+    Object.values(BANK_RECORD_TABLES).map(
       (table) => sql`(select void_reason from ${sql.table(table)} where id = lines.record_id)`,
     ),
   )}

@@ -24,7 +24,7 @@ import {
   sumGroup,
   type ReportScope,
 } from '../financial-reports';
-import { listAccountTotals } from '../journal';
+import { listAccountTotals, listMonthlyBankChanges } from '../journal';
 
 const CHART_MONTH_COUNT = 12;
 const MAX_BAR_COUNT = 6;
@@ -57,12 +57,7 @@ async function buildBankChart(
   { database, communityId, startDate }: ReportScope,
   range: DateRange,
 ): Promise<Chart> {
-  const totals = await database
-    .selectFrom('monthlyTotals')
-    .select(['monthStart', 'fund', 'amountCents'])
-    .where('communityId', '=', communityId)
-    .where('bankAccountId', 'is not', null)
-    .execute();
+  const totals = await listMonthlyBankChanges(database, communityId);
   const monthStarts = rangeRight(CHART_MONTH_COUNT)
     .map((monthAge) => addCalendarMonths(range.startDate, -monthAge))
     .filter((monthStart) => monthStart >= getMonthStart(getOpeningDate(startDate)));

@@ -29,12 +29,12 @@ export interface Owner extends Payer {
 /** Returns 0 unless `words` have two words of the name, one beside the start of another, or its only one. */
 function scoreName(words: string[], nameWords: string[]): number {
   const [presentWords, missingWords] = partition(nameWords, (word) => words.includes(word));
-  const neighbors = presentWords.flatMap((word) => [
+  const adjacentWords = presentWords.flatMap((word) => [
     words[words.indexOf(word) - 1],
     words[words.indexOf(word) + 1],
   ]);
-  const hasAbbreviation = compact(neighbors).some((neighbor) =>
-    missingWords.some((word) => word.startsWith(neighbor)),
+  const hasAbbreviation = compact(adjacentWords).some((adjacentWord) =>
+    missingWords.some((word) => word.startsWith(adjacentWord)),
   );
   const score = presentWords.length + (hasAbbreviation ? ABBREVIATION_SCORE : 0);
   return score >= Math.min(MIN_NAME_SCORE, nameWords.length) ? score : 0;

@@ -115,10 +115,13 @@ export function findDepositPayments(
     Math.abs(dayNumber - line.dayNumber) <= RECORDING_DELAY_DAYS;
   const received = filterByDate(undeposited, line, 0);
   const isPaperLine = !isElectronic(line);
-  const likeLine = received.filter(({ isPaper }) => isPaper === isPaperLine);
-  const anonymousPools = isPaperLine ? [likeLine, received] : [likeLine];
-  const pools = line.payers.length > 0 ? [undeposited.filter(isRecentFromPayer)] : anonymousPools;
-  return pools.map((pool) => findSubset(pool, line.amountCents)).find((subset) => Array.isArray(subset));
+  const sameMethodPayments = received.filter(({ isPaper }) => isPaper === isPaperLine);
+  const unnamedCandidateSets = isPaperLine ? [sameMethodPayments, received] : [sameMethodPayments];
+  const candidateSets =
+    line.payers.length > 0 ? [undeposited.filter(isRecentFromPayer)] : unnamedCandidateSets;
+  return candidateSets
+    .map((candidates) => findSubset(candidates, line.amountCents))
+    .find((subset) => Array.isArray(subset));
 }
 
 /** True when `line` can be money that the ledger already has, which a new record would count twice. */

@@ -11,7 +11,7 @@ import type { Database } from '../../../../db/connection';
 import { addPreviewHash } from '../../../../previews';
 import { listBankAccountKeys, type BankAccountKey } from '../../bank-accounts';
 import type { BankAccountScope } from '../../reconciliations';
-import { analyzeLines, weighEvidence, type AnalyzedLine, type Evidence } from '../analysis/evidence';
+import { analyzeLines, getMatchSignal, type AnalyzedLine, type MatchSignal } from '../analysis/line-analysis';
 import {
   canBeRecordedPayments,
   findDepositPayments,
@@ -27,10 +27,10 @@ import {
   type UnmatchedRecord,
 } from '../unmatched';
 import {
-  getRecordFacts,
+  getReferenceData,
   suggestExpense,
   suggestIncome,
-  type RecordFacts,
+  type ReferenceData,
   type Suggestion,
 } from './new-records';
 
@@ -44,7 +44,7 @@ interface SuggestionScope {
   /** The open accounts other than that of the lines, and their unmatched lines. */
   otherBankAccounts: BankAccountKey[];
   otherLines: AnalyzedLine[];
-  facts: RecordFacts;
+  referenceData: ReferenceData;
   claimedIds: Set<string>;
 }
 
@@ -74,13 +74,13 @@ function listPossibleRecords(line: AnalyzedLine, scope: SuggestionScope): Unmatc
 }
 
 /** Equal amounts reach the bank in the order of their records, so the oldest recent record wins over a nearer one. */
-function suggestMatch(line: AnalyzedLine, scope: SuggestionScope, evidence: Evidence): RuleResult {
+function suggestMatch(line: AnalyzedLine, scope: SuggestionScope, signal: MatchSignal): RuleResult {
   const getDistance = ({ dayNumber }: UnmatchedRecord): number =>
     Math.max(dayNumber - line.dayNumber, line.dayNumber - dayNumber - DATE_WINDOW_DAYS, 0);
   const record = sortBy(listPossibleRecords(line, scope), [getDistance]).find(
     (candidate) =>
       !line.rejectedLineIds.includes(candidate.id) &&
-      weighEvidence(line, candidate, scope.payments) === evidence,
+      getMatchSignal(line, candidate, scope.payments) === signal,
   );
   return (
     record && {
@@ -91,11 +91,11 @@ function suggestMatch(line: AnalyzedLine, scope: SuggestionScope, evidence: Evid
   );
 }
 
-function getTransferAccountId({ namedBankAccountId, precedent }: AnalyzedLine): string | undefined {
-  return namedBankAccountId ?? precedent?.otherBankAccountId ?? undefined;
+function getTransferAccountId({ namedBankAccountId, previousMatch }: AnalyzedLine): string | undefined {
+  return namedBankAccountId ?? previousMatch?.otherBankAccountId ?? undefined;
 }
 
-/** True unless the description, or its precedent, says that `line` is something other than a transfer to `bankAccountId`. */
+/** True unless the description, or its previous match, says that `line` is something other than a transfer to `bankAccountId`. */
 function canBeTransfer(line: AnalyzedLine, bankAccountId: string): boolean {
   const transferAccountId = getTransferAccountId(line);
   if (transferAccountId !== undefined) {
@@ -104,7 +104,7 @@ function canBeTransfer(line: AnalyzedLine, bankAccountId: string): boolean {
   return (
     ['transfer', 'deposit', 'other'].includes(line.kind) &&
     line.payers.length === 0 &&
-    line.precedent === undefined
+    line.previousMatch === undefined
   );
 }
 
@@ -138,7 +138,7 @@ function suggestTransfer(line: AnalyzedLine, scope: SuggestionScope): RuleResult
 function suggestDeposit(line: AnalyzedLine, scope: SuggestionScope): RuleResult {
   const isOtherMoney =
     line.kind === 'interest' ||
-    (line.kind !== 'deposit' && line.payers.length === 0 && line.precedent?.income);
+    (line.kind !== 'deposit' && line.payers.length === 0 && line.previousMatch?.income);
   const payments =
     line.amountCents < 0 || isOtherMoney
       ? undefined
@@ -164,11 +164,11 @@ function suggestNewRecord(line: AnalyzedLine, scope: SuggestionScope): RuleResul
     return undefined;
   }
   if (line.amountCents < 0) {
-    return suggestExpense(line, scope.facts);
+    return suggestExpense(line, scope.referenceData);
   }
   const canBeRecorded =
     line.kind !== 'interest' && canBeRecordedPayments(line, listUnclaimed(scope.payments, scope));
-  return canBeRecorded ? undefined : suggestIncome(line, scope.facts, scope.claimedIds);
+  return canBeRecorded ? undefined : suggestIncome(line, scope.referenceData, scope.claimedIds);
 }
 
 /** A reconciled balance already has the line, and the processor's own report adds a payout. */
@@ -176,7 +176,7 @@ function canNeedRecord({ isInReconciledPeriod, kind }: AnalyzedLine): boolean {
   return !isInReconciledPeriod && kind !== 'payout';
 }
 
-/** Each rule runs over all lines before the next, so that stronger evidence claims a record first. */
+/** Each rule runs over all lines before the next, so that a stronger signal claims a record first. */
 const RULES: { appliesTo: (line: AnalyzedLine) => boolean; suggest: SuggestionRule }[] = [
   { appliesTo: () => true, suggest: (line, scope) => suggestMatch(line, scope, 'supports') },
   { appliesTo: () => true, suggest: (line, scope) => suggestMatch(line, scope, 'neutral') },
@@ -206,7 +206,7 @@ async function loadScope(
     payments: await listUnclearedPayments(database, lines),
     otherBankAccounts,
     otherLines: (await analyzeLines(database, communityId, otherLines)).filter(canNeedRecord),
-    facts: await getRecordFacts(database, communityId),
+    referenceData: await getReferenceData(database, communityId),
     claimedIds: new Set(),
   };
 }

@@ -12,9 +12,9 @@ import type { Database } from '../../../../db/connection';
 import { findRosterBalanceDate, getStoredSetup } from '../../accounting-setup';
 import { listCategories } from '../../gl-accounts';
 import { hasWord, listDistinctiveWords } from '../analysis/descriptions';
-import type { AnalyzedLine } from '../analysis/evidence';
+import type { AnalyzedLine } from '../analysis/line-analysis';
 import type { Payer } from '../analysis/owner-names';
-import type { Precedent } from '../analysis/precedents';
+import type { PreviousMatch } from '../analysis/previous-matches';
 
 const BANK_PAYEE_NAME = 'The bank';
 const VENDOR_NAME_WORD_COUNT = 2;
@@ -22,10 +22,10 @@ const VENDOR_NAME_WORD_COUNT = 2;
 /** `claimedIds` are what no other line's suggestion can use. */
 export type Suggestion = Omit<BankSuggestion, 'previewHash'> & { claimedIds?: string[] };
 
-type PreviousExpense = NonNullable<Precedent['expense']>;
+type PreviousExpense = NonNullable<PreviousMatch['expense']>;
 
 /** What the suggestion of an expense, other income or an owner's payment depends on. */
-export interface RecordFacts {
+export interface ReferenceData {
   /** Without archived ones. */
   categories: GlAccount[];
   /** Each vendor's latest expense, with the first distinctive words of its name. */
@@ -34,7 +34,7 @@ export interface RecordFacts {
   rosterBalanceDate: CalendarDate | null;
 }
 
-export async function getRecordFacts(database: Database, communityId: string): Promise<RecordFacts> {
+export async function getReferenceData(database: Database, communityId: string): Promise<ReferenceData> {
   const { rows: vendors } = await sql<PreviousExpense>`
     select name as payee_name, lines, purpose from vendors
     cross join lateral (
@@ -54,15 +54,17 @@ export async function getRecordFacts(database: Database, communityId: string): P
   };
 }
 
-/** Returns `, like last month`, or nothing without a precedent. */
-function describeRecurrence({ postedOn, precedent }: AnalyzedLine): string {
-  if (precedent === undefined) {
+/** Returns `, like last month`, or nothing without a previous match. */
+function describeRecurrence({ postedOn, previousMatch }: AnalyzedLine): string {
+  if (previousMatch === undefined) {
     return '';
   }
-  return countMonthsBetween(precedent.postedOn, postedOn) === 1 ? ', like last month' : ', like last time';
+  return countMonthsBetween(previousMatch.postedOn, postedOn) === 1
+    ? ', like last month'
+    : ', like last time';
 }
 
-function findNamedVendor(line: AnalyzedLine, { vendors }: RecordFacts): PreviousExpense | undefined {
+function findNamedVendor(line: AnalyzedLine, { vendors }: ReferenceData): PreviousExpense | undefined {
   const namedVendors = vendors.filter(
     ({ words }) => words.length > 0 && words.every((word) => hasWord(line.words, word)),
   );
@@ -70,9 +72,10 @@ function findNamedVendor(line: AnalyzedLine, { vendors }: RecordFacts): Previous
 }
 
 /** A split expense, such as a credit card's bill, has other parts each time, so it is no guide. */
-export function suggestExpense(line: AnalyzedLine, facts: RecordFacts): Suggestion | undefined {
-  const previous = line.precedent === undefined ? findNamedVendor(line, facts) : line.precedent.expense;
-  const category = facts.categories.find(({ id, role }) =>
+export function suggestExpense(line: AnalyzedLine, referenceData: ReferenceData): Suggestion | undefined {
+  const previous =
+    line.previousMatch === undefined ? findNamedVendor(line, referenceData) : line.previousMatch.expense;
+  const category = referenceData.categories.find(({ id, role }) =>
     previous
       ? previous.lines.every(({ glAccountId }) => glAccountId === id)
       : line.kind === 'fee' && role === 'bank_fees',
@@ -91,14 +94,14 @@ export function suggestExpense(line: AnalyzedLine, facts: RecordFacts): Suggesti
 
 /** Among several payers, the amount decides by their dues. Units that paid the same dues this way before take turns. */
 function selectPayer(
-  { payers, amountCents, precedent }: AnalyzedLine,
+  { payers, amountCents, previousMatch }: AnalyzedLine,
   claimedIds: Set<string>,
 ): Payer | undefined {
   const getRemainder = ({ duesCents }: Payer): number =>
     duesCents === 0 ? amountCents : amountCents % duesCents;
   const minRemainder = Math.min(...payers.map(getRemainder));
   const candidates = payers.filter((payer) => getRemainder(payer) === minRemainder);
-  if (candidates.length > 1 && !precedent?.payer) {
+  if (candidates.length > 1 && !previousMatch?.payer) {
     return undefined;
   }
   return candidates.find(({ ownershipId }) => !claimedIds.has(ownershipId)) ?? candidates[0];
@@ -106,7 +109,7 @@ function selectPayer(
 
 function suggestOwnerPayment(
   line: AnalyzedLine,
-  facts: RecordFacts,
+  referenceData: ReferenceData,
   claimedIds: Set<string>,
 ): Suggestion | undefined {
   const { postedOn, amountCents } = line;
@@ -116,14 +119,14 @@ function suggestOwnerPayment(
   }
   const { unitId, ownershipId } = payer;
   const payerName = formatUnitName(payer.unitLabel);
-  if (facts.rosterBalanceDate === null || postedOn > facts.rosterBalanceDate) {
+  if (referenceData.rosterBalanceDate === null || postedOn > referenceData.rosterBalanceDate) {
     return {
       label: `Payment from ${payerName}`,
       resolution: { kind: 'owner_payment', unitId, ownershipId },
       claimedIds: [ownershipId],
     };
   }
-  const dues = facts.categories.find(({ role }) => role === 'dues');
+  const dues = referenceData.categories.find(({ role }) => role === 'dues');
   return (
     dues && {
       label: `${dues.name} · ${payerName}, already in its imported balance`,
@@ -134,14 +137,14 @@ function suggestOwnerPayment(
 
 export function suggestIncome(
   line: AnalyzedLine,
-  facts: RecordFacts,
+  referenceData: ReferenceData,
   claimedIds: Set<string>,
 ): Suggestion | undefined {
   if (line.payers.length > 0) {
-    return suggestOwnerPayment(line, facts, claimedIds);
+    return suggestOwnerPayment(line, referenceData, claimedIds);
   }
-  const previous = line.precedent?.income;
-  const category = facts.categories.find(({ id, role }) =>
+  const previous = line.previousMatch?.income;
+  const category = referenceData.categories.find(({ id, role }) =>
     previous ? id === previous.glAccountId : line.kind === 'interest' && role === 'interest',
   );
   const payerName = previous?.payerName ?? '';

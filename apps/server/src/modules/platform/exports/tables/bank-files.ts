@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { formatDate, toCalendarMonth } from '@hoa/contract';
+import { sql, type SqlBool } from 'kysely';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { selectBankAccountName } from '../../../money/bank-accounts';
 import { defineCsvExport } from '../csv-export';
@@ -55,6 +56,31 @@ const reconciliationExport = defineCsvExport({
   },
 });
 
+/** A closed month's report keeps a statement that its reconciliation no longer has. */
+const replacedStatementExport = defineCsvExport({
+  entryPath: 'Accounting/Replaced bank statements.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('treasurerReports', 'treasurerReports.id', 'attachments.treasurerReportId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['monthStart', ...FILE_COLUMNS])
+      .where(
+        sql<SqlBool>`not exists (select from attachments where file_id = files.id and reconciliation_id is not null)`,
+      )
+      .orderBy('attachments.sequenceNumber'),
+  columns: {
+    Report: (row) => formatDate(row.monthStart, 'monthYear'),
+    File: (row, { addAttachment }) =>
+      addAttachment({
+        directory: 'Accounting/Bank statements',
+        title: `${toCalendarMonth(row.monthStart)} replaced`,
+        file: row,
+      }),
+  },
+});
+
 const bankStatementExport = defineCsvExport({
   entryPath: 'Accounting/Bank statements.csv',
   table: 'attachments',
@@ -77,4 +103,9 @@ const bankStatementExport = defineCsvExport({
   },
 });
 
-export const BANK_FILE_EXPORTS = [bankTransactionExport, reconciliationExport, bankStatementExport];
+export const BANK_FILE_EXPORTS = [
+  bankTransactionExport,
+  reconciliationExport,
+  bankStatementExport,
+  replacedStatementExport,
+];

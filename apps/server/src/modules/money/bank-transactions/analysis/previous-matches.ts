@@ -7,10 +7,10 @@ import { listDistinctiveWords } from './descriptions';
 import type { Payer } from './owner-names';
 
 /** Several payees can share a key, as "City of Dublin water" and "City of Dublin trash" do. */
-const PRECEDENT_COUNT_PER_KEY = 12;
+const MATCH_COUNT_PER_KEY = 12;
 
 /** The record, as it is now, that an earlier line with a similar description was matched to. */
-export interface Precedent {
+export interface PreviousMatch {
   descriptionKey: string;
   description: string;
   postedOn: CalendarDate;
@@ -24,12 +24,12 @@ export interface Precedent {
 }
 
 /** Returns the latest matched lines of each of `descriptionKeys`, newest first. */
-export async function listPrecedents(
+export async function listPreviousMatches(
   database: Database,
   communityId: string,
   descriptionKeys: string[],
-): Promise<(Precedent & { words: string[] })[]> {
-  const { rows } = await sql<Precedent>`
+): Promise<(PreviousMatch & { words: string[] })[]> {
+  const { rows } = await sql<PreviousMatch>`
     select matched.description_key, matched.description, matched.posted_on, matched.amount_cents, record_type,
       (
         select json_build_object('payeeName', vendors.name, 'lines', lines, 'purpose', purpose)
@@ -57,7 +57,7 @@ export async function listPrecedents(
     cross join lateral (
       select * from bank_transactions
       where community_id = ${communityId} and description_key = keys.description_key and status = 'matched'
-      order by posted_on desc, sequence_number desc limit ${sql.lit(PRECEDENT_COUNT_PER_KEY)}
+      order by posted_on desc, sequence_number desc limit ${sql.lit(MATCH_COUNT_PER_KEY)}
     ) as matched
     cross join lateral (
       select record_type, record_id from cleared_lines
@@ -71,13 +71,13 @@ export async function listPrecedents(
   return rows.map((row) => ({ ...row, words: listDistinctiveWords(row.description) }));
 }
 
-/** Returns the newest of those `precedents`, in the direction of `line`, that share the most leading words with it. */
-export function selectPrecedent(
+/** Returns the newest of those `previousMatches`, in the direction of `line`, that share the most leading words with it. */
+export function selectPreviousMatch(
   line: BankLine & { words: string[] },
-  precedents: (Precedent & { words: string[] })[],
-): Precedent | undefined {
+  previousMatches: (PreviousMatch & { words: string[] })[],
+): PreviousMatch | undefined {
   return maxBy(
-    precedents.filter(({ amountCents }) => Math.sign(amountCents) === Math.sign(line.amountCents)),
+    previousMatches.filter(({ amountCents }) => Math.sign(amountCents) === Math.sign(line.amountCents)),
     ({ words }) => takeWhile(line.words, (word, index) => word === words[index]).length,
   );
 }
