@@ -76,7 +76,6 @@ const applicationFields = {
 };
 
 const decisionFields = {
-  id: v.optional(idField),
   outcome: v.picklist(APPLICATION_OUTCOMES, 'Choose a decision.'),
   /** The conditions of an approval, or the reason that a denial requires. */
   text: v.optional(createTextField(LIMITS.descriptionLength), ''),
@@ -89,28 +88,28 @@ const decisionFields = {
       reason: createRequiredTextField(LIMITS.addressLength, 'Say what was wrong with the decision.'),
     }),
   ),
-  previewHash: previewHashField,
 };
 
-const decisionSchema = v.pipe(
-  v.object(decisionFields),
-  v.forward(
-    v.partialCheck(
-      [['outcome'], ['rule']],
-      ({ outcome, rule }) => outcome !== 'denied' || rule !== '',
-      'Name the rule that applies.',
-    ),
-    ['rule'],
-  ),
-  v.forward(
-    v.partialCheck(
-      [['outcome'], ['text']],
-      ({ outcome, text }) => outcome !== 'denied' || text !== '',
-      'Give the reason.',
-    ),
-    ['text'],
-  ),
-);
+const decisionSchema = v.object({
+  id: v.optional(idField),
+  ...decisionFields,
+  previewHash: previewHashField,
+});
+
+const DENIAL_FIELDS = [
+  { key: 'rule', message: 'Name the rule that applies.' },
+  { key: 'text', message: 'Give the reason.' },
+] as const;
+
+/** One check reports both fields, because a form stops at the first check that fails. */
+const denialCheck = v.rawCheck<v.InferOutput<typeof decisionSchema>>(({ dataset, addIssue }) => {
+  if (dataset.typed && dataset.value.outcome === 'denied') {
+    const input = dataset.value;
+    for (const { key, message } of DENIAL_FIELDS.filter((field) => input[field.key] === '')) {
+      addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: '' }] });
+    }
+  }
+});
 
 export const applicationEndpoints = defineEndpoints({
   /** Newest first, except that `open` starts with the earliest deadline. */
@@ -184,14 +183,14 @@ export const applicationEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/architectural-applications/:applicationId/decision/preview',
     access: 'board',
-    request: decisionSchema,
+    request: v.pipe(v.object(decisionFields), denialCheck),
     response: letterPreviewSchema,
   },
   decideApplication: {
     method: 'POST',
     url: '/communities/:communityId/architectural-applications/:applicationId/decision',
     access: 'board',
-    request: decisionSchema,
+    request: v.pipe(decisionSchema, denialCheck),
     response: applicationDetailSchema,
   },
 });

@@ -62,12 +62,11 @@ function describeReview({ status }: ApplicationRecord): string {
 }
 
 function buildChangeSection(heading: string, { application, fileNames }: DecisionFacts): LetterSection {
-  const files = fileNames.length > 0 ? `, with these files: ${formatNames(fileNames)}` : '';
-  return {
-    heading,
-    text: `The change as your application describes it${files}.`,
-    quote: application.description,
-  };
+  const text =
+    fileNames.length > 0
+      ? `As described here and in the files that you sent (${formatNames(fileNames)}):`
+      : '';
+  return { heading, text, quote: application.description };
 }
 
 function listApprovalSections(facts: DecisionFacts): LetterSection[] {

@@ -143,6 +143,9 @@ export async function updateApplication(
       changes: { ...content, questionAskedOn },
     });
     await setAttachments(transaction, member, { column: 'applicationId', id }, input.attachmentIds);
+    if (questionAskedOn !== previous.questionAskedOn) {
+      await closePaperCopy(transaction, member, id);
+    }
     if (content.receivedOn !== previous.receivedOn) {
       await correctReceiptDate(transaction, member, previous, content.receivedOn);
     }
