@@ -84,6 +84,6 @@ test('a home gets a resale statement with its payoff', async ({ server, openApp 
   await tapButton(page, 'Issue the statement');
 
   expect(await downloadPdfText(page, /^Share or print/)).toMatch(
-    /Account statement for resale.*Payoff amount \$265\.00.*Transfer fee \$150\.00/,
+    /Account statement for resale.*Payoff amount \$265\.00.*To collect at closing: \$415\.00/,
   );
 });

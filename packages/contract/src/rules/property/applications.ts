@@ -201,7 +201,7 @@ export function getMissingNoteMessage(
   return messages[action] ?? 'Say what the owner told you.';
 }
 
-export const APPLICATION_EVENT_KINDS = [
+const APPLICATION_EVENT_KINDS = [
   'submit',
   'edit',
   ...APPLICATION_STEP_ACTIONS,

@@ -26,9 +26,10 @@ import { useBackgroundDraft } from '../../../components/forms/use-background-dra
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
 import { QueryGate } from '../../../components/screens/QueryScreen';
+import { NoUnitState } from '../../../components/units/NoUnitState';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership, type CurrentMembership } from '../../../session/contexts';
-import { ChoiceField, TextField } from '../../../ui';
+import { ChoiceField, ScrollScreen, TextField } from '../../../ui';
 
 const DESCRIPTION_LINE_COUNT = 5;
 
@@ -161,17 +162,32 @@ function ApplicationForm({ application, defaultUnitId = '' }: ApplicationFormPro
   );
 }
 
-export function ApplicationEditorScreen({ route }: ScreenProps<'ApplicationEditor'>): ReactNode {
-  const { applicationId, unitId } = route.params ?? {};
+/** An owner starts with their selected unit, and the board with `unitId`. */
+function NewApplication({ unitId }: { unitId: string | undefined }): ReactNode {
   const membership = useMembership();
   const ownedUnits = useOwnedUnits();
+  if (canManageCommunity(membership)) {
+    return <ApplicationForm defaultUnitId={unitId} />;
+  }
+  const ownUnit = ownedUnits.find(({ id }) => id === membership.unit?.id) ?? ownedUnits[0];
+  if (ownUnit === undefined) {
+    return (
+      <ScrollScreen>
+        <NoUnitState />
+      </ScrollScreen>
+    );
+  }
+  return <ApplicationForm defaultUnitId={ownUnit.id} />;
+}
+
+export function ApplicationEditorScreen({ route }: ScreenProps<'ApplicationEditor'>): ReactNode {
+  const { applicationId, unitId } = route.params ?? {};
   const query = useEndpointQuery(
     endpoints.getApplication,
     applicationId === undefined ? null : { applicationId },
   );
   if (applicationId === undefined) {
-    const ownUnit = ownedUnits.find(({ id }) => id === membership.unit?.id) ?? ownedUnits[0];
-    return <ApplicationForm defaultUnitId={canManageCommunity(membership) ? unitId : ownUnit?.id} />;
+    return <NewApplication unitId={unitId} />;
   }
   return (
     <QueryGate query={query} subject="this application">
