@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useChangeCount } from '../components/screens/use-change-count';
-import { BankSection } from '../features/money/bank-accounts/BankSection';
+import { BankMenu, BankSection } from '../features/money/bank-accounts/BankSection';
+import { BudgetSection } from '../features/money/budgets/BudgetSection';
 import { ReportsSection } from '../features/money/statements/ReportsSection';
 import { UnitsSection } from '../features/people/units/UnitsSection';
 import { SegmentedControl } from '../ui';
@@ -9,6 +10,7 @@ import type { MoneySection, TabRoutes, TabScreenProps } from './stack';
 const SECTION_OPTIONS: { value: MoneySection; label: string }[] = [
   { value: 'dues', label: 'Dues' },
   { value: 'bank', label: 'Bank' },
+  { value: 'budget', label: 'Budget' },
   { value: 'reports', label: 'Reports' },
 ];
 
@@ -23,6 +25,8 @@ function MoneySections({
       return <UnitsSection sectionControl={sectionControl} initialFilter={filter} />;
     case 'bank':
       return <BankSection sectionControl={sectionControl} />;
+    case 'budget':
+      return <BudgetSection sectionControl={sectionControl} createMenu={<BankMenu />} />;
     case 'reports':
       return <ReportsSection sectionControl={sectionControl} />;
   }

@@ -10,7 +10,7 @@ import type { MembershipRoutes } from './routes';
 import type { AccountRoutes } from './routes/account';
 import type { AuthRoutes } from './routes/auth';
 
-export type MoneySection = 'dues' | 'bank' | 'reports';
+export type MoneySection = 'dues' | 'bank' | 'budget' | 'reports';
 
 export type TabRoutes = {
   HomeTab: undefined;

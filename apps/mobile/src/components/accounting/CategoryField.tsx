@@ -19,7 +19,11 @@ export function findCategoryName({ glAccounts }: AccountingSetup, glAccountId: s
   return glAccounts.find(({ id }) => id === glAccountId)?.name;
 }
 
-function CategoryList({ type, value, onSelect }: PickerProps<string> & { type: CategoryType }): ReactNode {
+export function CategoryList({
+  type,
+  value,
+  onSelect,
+}: PickerProps<string> & { type: CategoryType }): ReactNode {
   const glAccounts = useEndpointQuery(endpoints.getAccountingSetup, {}).data?.glAccounts ?? [];
   const createCategory = useEndpointMutation(endpoints.createGlAccount);
   const id = useCreateId();

@@ -1,7 +1,7 @@
 import { EDIT_CONFLICT_CODE } from '@hoa/contract';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef, useState } from 'react';
-import { get, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
+import { get, type FieldValues, type Path, type PathValue, type UseFormReturn } from 'react-hook-form';
 import { hasErrorCode } from '../../api/errors';
 import type { FieldConflict } from './ConflictStep';
 
@@ -11,8 +11,8 @@ interface FieldDescription<Value> {
   formatValue?: (value: NonNullable<Value>) => string | Promise<string>;
 }
 
-/** Describes each field that is stored in the record. The other fields keep what the user entered. */
-export type RecordFields<Input> = { [Name in keyof Input]?: FieldDescription<Input[Name]> };
+/** Describes each field that is stored in the record, by its path. The other fields keep what the user entered. */
+export type RecordFields<Input> = { [Name in Path<Input>]?: FieldDescription<PathValue<Input, Name>> };
 
 export interface RecordMergeOptions<Saved, Input extends FieldValues> {
   /** Undefined in a form for a new record. */
@@ -20,7 +20,8 @@ export interface RecordMergeOptions<Saved, Input extends FieldValues> {
   /** Reads the record from the server after an update was refused. Undefined means that it has been deleted. */
   fetchRecord: () => Promise<NoInfer<Saved> | undefined>;
   getFormValues: (record: NoInfer<Saved>) => NoInfer<Input>;
-  fields: RecordFields<NoInfer<Input>>;
+  /** A function, for a form whose fields depend on the record. */
+  fields: RecordFields<NoInfer<Input>> | ((record: NoInfer<Saved>) => RecordFields<NoInfer<Input>>);
 }
 
 /** The saved state on which the user's edits are based. */
@@ -49,6 +50,14 @@ async function formatFieldValue<Value>(
   return value === null || value === undefined || value === '' ? 'Left empty' : await formatValue(value);
 }
 
+function listFieldNames<Input>(fields: RecordFields<Input>): Path<Input>[] {
+  return Object.keys(fields).filter((name): name is Path<Input> => name in fields);
+}
+
+function isFieldEqual(firstValues: FieldValues, secondValues: FieldValues, name: string): boolean {
+  return isEqual(get(firstValues, name), get(secondValues, name));
+}
+
 /** Keeps `form` from overwriting what others saved to `record`. A one-step editor uses it through `useEditorForm`. */
 export function useRecordMerge<
   Saved extends { revision: number } | undefined,
@@ -70,29 +79,27 @@ export function useRecordMerge<
     }
   }, [form, getFormValues, record]);
 
-  function isRecordField(name: string): name is Path<Input> {
-    return name in fields;
-  }
-
   /** `form.reset` would end the submission in progress, so that closing the saved form would ask to discard it. */
-  function copyValue(savedValues: Input, name: string): void {
-    if (isRecordField(name)) {
-      form.setValue(name, get(savedValues, name), { shouldDirty: true });
-    }
+  function copyValue(savedValues: Input, name: Path<Input>): void {
+    form.setValue(name, get(savedValues, name), { shouldDirty: true });
   }
 
-  async function listConflicts(savedValues: Input, editedValues: Input): Promise<FieldConflict[]> {
+  async function listConflicts(
+    recordFields: RecordFields<Input>,
+    savedValues: Input,
+    editedValues: Input,
+  ): Promise<FieldConflict[]> {
     const fieldConflicts: FieldConflict[] = [];
-    for (const name in savedValues) {
-      const field = fields[name];
-      const baseValue = base.current.values[name];
-      const isChangedByBoth =
-        !isEqual(savedValues[name], baseValue) && !isEqual(editedValues[name], baseValue);
-      if (field !== undefined && isChangedByBoth && !isEqual(editedValues[name], savedValues[name])) {
+    for (const name of listFieldNames(recordFields)) {
+      const field = recordFields[name];
+      const isChangedByBoth = [savedValues, editedValues].every(
+        (values) => !isFieldEqual(values, base.current.values, name),
+      );
+      if (field !== undefined && isChangedByBoth && !isFieldEqual(editedValues, savedValues, name)) {
         fieldConflicts.push({
           label: field.label,
-          savedText: await formatFieldValue(field, savedValues[name]),
-          editedText: await formatFieldValue(field, editedValues[name]),
+          savedText: await formatFieldValue(field, get(savedValues, name)),
+          editedText: await formatFieldValue(field, get(editedValues, name)),
           acceptSavedValue: () => copyValue(savedValues, name),
         });
       }
@@ -107,10 +114,11 @@ export function useRecordMerge<
     }
     const savedValues = getFormValues(latestRecord);
     const editedValues = form.getValues();
+    const recordFields = typeof fields === 'function' ? fields(latestRecord) : fields;
     // This can fail, so it comes before the base moves: the next save would otherwise overwrite without asking.
-    const fieldConflicts = await listConflicts(savedValues, editedValues);
-    Object.keys(savedValues)
-      .filter((name) => isEqual(editedValues[name], base.current.values[name]))
+    const fieldConflicts = await listConflicts(recordFields, savedValues, editedValues);
+    listFieldNames<Input>(recordFields)
+      .filter((name) => isFieldEqual(editedValues, base.current.values, name))
       .forEach((name) => copyValue(savedValues, name));
     base.current = { revision: latestRecord.revision, values: savedValues };
     setConflicts(fieldConflicts);

@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   getMonthStart,
   getYearStart,
+  JANUARY,
   type CalendarDate,
   type DateRange,
   type DateRangeRequest,
@@ -25,33 +26,37 @@ function getPreviousRange(getStart: (date: CalendarDate) => CalendarDate, today:
   return { startDate: getStart(endDate), endDate };
 }
 
-function getPresetRange(name: Exclude<PeriodName, 'custom'>, today: CalendarDate): DateRangeRequest {
+function getPresetRange(
+  name: Exclude<PeriodName, 'custom'>,
+  today: CalendarDate,
+  yearStartMonth: number,
+): DateRangeRequest {
   switch (name) {
     case 'this_month':
       return { startDate: getMonthStart(today) };
     case 'last_month':
       return getPreviousRange(getMonthStart, today);
     case 'this_year':
-      return { startDate: getYearStart(today) };
+      return { startDate: getYearStart(today, yearStartMonth) };
     case 'last_year':
-      return getPreviousRange(getYearStart, today);
+      return getPreviousRange((date) => getYearStart(date, yearStartMonth), today);
     case 'all_time':
       return {};
   }
 }
 
 /** The state of a `PeriodPicker`. */
-export function usePeriod(initialName: PeriodName): Period {
+export function usePeriod(initialName: PeriodName, yearStartMonth = JANUARY): Period {
   const { today } = useMembership();
   const [name, setName] = useState(initialName);
   const { control } = useForm<DateRange>({
-    defaultValues: { startDate: getYearStart(today), endDate: today },
+    defaultValues: { startDate: getYearStart(today, yearStartMonth), endDate: today },
   });
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
   return {
     name,
     setName,
     control,
-    range: name === 'custom' ? { startDate, endDate } : getPresetRange(name, today),
+    range: name === 'custom' ? { startDate, endDate } : getPresetRange(name, today, yearStartMonth),
   };
 }

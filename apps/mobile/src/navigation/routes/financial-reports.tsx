@@ -14,8 +14,14 @@ export type FinancialReportRoutes = {
   BalanceSheet: undefined;
   IncomeStatement: undefined;
   GeneralLedger: undefined;
-  /** `openingCents` is the part of the figure from before the dates of `filter`. */
-  ReportLines: { title: string; filter: LineFilter; openingCents?: number };
+  ReportLines: {
+    title: string;
+    filter: LineFilter;
+    /** The part of the figure from before the dates of `filter`. */
+    openingCents?: number;
+    /** The part of the lines that a budget's figure leaves out. */
+    reserveAssessmentCents?: number;
+  };
   OwnerBalances: OwnerBalanceFilter;
   ProcessorActivity: { filter: ProcessorFilter } | undefined;
   ProcessorTransaction: { processorTransactionId: string };

@@ -4,6 +4,7 @@ import { applicationScreens, type ApplicationRoutes } from './applications';
 import { activityScreens, type ActivityRoutes } from './audit-log';
 import { bankFileScreens, type BankFileRoutes } from './bank-files';
 import { bankRecordScreens, type BankRecordRoutes } from './bank-records';
+import { budgetScreens, type BudgetRoutes } from './budgets';
 import { closedMonthScreens, type ClosedMonthRoutes } from './closed-months';
 import { communityScreens, type CommunityRoutes } from './communities';
 import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
@@ -36,6 +37,7 @@ export type MembershipRoutes = AccountingRoutes &
   BankRecordRoutes &
   BillingRoutes &
   ClosedMonthRoutes &
+  BudgetRoutes &
   CommunityRoutes &
   DailyReportRoutes &
   DashboardRoutes &
@@ -68,6 +70,7 @@ export const membershipScreens = (
     {bankFileScreens}
     {bankRecordScreens}
     {billingScreens}
+    {budgetScreens}
     {closedMonthScreens}
     {communityScreens}
     {dailyReportScreens}

@@ -41,7 +41,7 @@ test('bills the new dues from the effective date', async () => {
 test.each([
   ['the adoption', 'The board adopted the 2027 budget on March 10, 2027.'],
   ['the new dues', '$300.00 a month, starting with the payment due April 1, 2027'],
-  ['the budget', 'Landscaping $2,400.00 Reserves $1,200.00 Total $3,600.00'],
+  ['the budget', 'Reserves $1,200.00 Landscaping $2,400.00 Total $3,600.00'],
 ])("the owner's letter has %s", async (_description, expectedText) => {
   const { server, accounting, owner } = await createDraft();
   await adoptBudget(accounting, FROM_APRIL);

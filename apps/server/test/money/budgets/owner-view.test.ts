@@ -24,8 +24,8 @@ test("has the adopted budget's parts, and only the caller's own dues", async () 
 
   expect(await getBreakdown(neighbor)).toMatchObject({
     parts: [
-      { label: 'Landscaping', annualCents: 240000 },
       { label: 'Reserves', annualCents: 120000 },
+      { label: 'Landscaping', annualCents: 240000 },
     ],
     duesCents: 17500,
   });

@@ -210,7 +210,7 @@ export type BudgetReport = v.InferOutput<typeof budgetReportSchema>;
 
 const duesBreakdownSchema = v.object({
   fiscalYear: v.number(),
-  /** The year's reserve contribution and expenses, largest first. */
+  /** The year's reserve contribution, and then its expenses, largest first. */
   parts: v.array(v.object({ label: v.string(), annualCents: v.number() })),
   /** Of all the units that the caller owns, for one billing period. */
   duesCents: v.number(),

@@ -2,7 +2,7 @@ import {
   endpoints,
   formatDate,
   getMonthStart,
-  getYearStart,
+  isMidYearStart,
   type AccountingProposal,
   type AccountingSetup,
   type CalendarDate,
@@ -73,13 +73,14 @@ function SetupReview({ answers, proposalQuery, onEdit, onSaved }: SetupReviewPro
 
 function SetupResult({ startDate }: { startDate: CalendarDate }): ReactNode {
   const navigation = useNavigation();
+  const { fiscalYearStartMonth } = useMembership();
   return (
     <FormResultScreen
       title="Your books are open"
       message={`Dues and payments since ${formatDate(startDate, 'long')} are already in them.`}
     >
       <RowGroup>
-        {startDate !== getYearStart(startDate) && (
+        {isMidYearStart(startDate, fiscalYearStartMonth) && (
           <Row
             title="Add the year's totals so far"
             subtitle="So that reports cover the whole year"

@@ -2,6 +2,7 @@ import {
   CATEGORY_TYPES,
   formatDate,
   getOpeningDate,
+  getYearStart,
   type AccountingSetup,
   type CategoryType,
 } from '@hoa/contract';
@@ -12,6 +13,7 @@ import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { CATEGORY_TYPE_LABELS, CategoryField } from '../../../components/accounting/CategoryField';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { useMembership } from '../../../session/contexts';
 import { Button, Card, Footnote, Section, TextButton, TextField, TitleBlock, VStack } from '../../../ui';
 import { usePriorTotalsForm, type PriorTotalsForm } from './use-prior-totals-form';
 
@@ -118,11 +120,13 @@ function VendorTotalFields({ form }: Pick<TotalsProps, 'form'>): ReactNode {
 
 function PriorTotalsEditor({ setup }: { setup: AccountingSetup }): ReactNode {
   const form = usePriorTotalsForm(setup);
+  const endDate = getOpeningDate(setup.startDate);
+  const startDate = getYearStart(endDate, useMembership().fiscalYearStartMonth);
   return (
     <FormScreen form={form} submitLabel="Save totals">
       <TitleBlock
-        title={`The year through ${formatDate(getOpeningDate(setup.startDate), 'medium')}`}
-        subtitle="Copy these from your last report, and skip what doesn't apply. They change no balance."
+        title={`The year through ${formatDate(endDate, 'medium')}`}
+        subtitle={`Copy the totals since ${formatDate(startDate, 'short')} from your last report, and skip what doesn't apply. They change no balance.`}
       />
       {CATEGORY_TYPES.map((type) => (
         <OperatingTotals key={type} form={form} setup={setup} type={type} />

@@ -19,7 +19,7 @@ import { BalanceHistoryCard } from './BalanceHistoryCard';
 import { BankAccountRow } from './BankAccountRow';
 import { BankTasks } from './BankTasks';
 
-function BankMenu(): ReactNode {
+export function BankMenu(): ReactNode {
   const { navigate } = useNavigation();
   const icons = JOURNAL_RECORD_ICONS;
   return (

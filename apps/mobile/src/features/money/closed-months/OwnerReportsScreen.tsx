@@ -3,19 +3,24 @@ import {
   formatCents,
   formatDate,
   formatMonth,
+  getBudgetTitle,
   getMonthRange,
   getTreasurerReportTitle,
+  type OwnerBudgets,
   type OwnerReport,
 } from '@hoa/contract';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { useEndpointPages } from '../../../api/hooks';
+import { useEndpointPages, useEndpointQuery, type PagedQuery } from '../../../api/hooks';
 import { FileRow } from '../../../components/files/FileRow';
 import { useOpenFile } from '../../../components/files/use-remote-file';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ReportTotal } from '../../../components/reports/ReportTotal';
 import { ListScreen } from '../../../components/screens/ListScreen';
-import { Card, DetailRow, EmptyState, RowGroup, Section } from '../../../ui';
+import { QueryGate } from '../../../components/screens/QueryScreen';
+import { Card, DetailRow, EmptyState, Footnote, RowGroup, Section } from '../../../ui';
+import { ClosedMonthTiles, DuesBreakdownCard } from './DuesBreakdownCard';
 
 function LatestMonth({ report: { month, figures } }: { report: OwnerReport }): ReactNode {
   const { bank, income, expenses, transfers } = figures;
@@ -59,23 +64,92 @@ function OwnerReportRow({ report: { month, reviewerName, pdfUrl } }: { report: O
   );
 }
 
-export function OwnerReportsScreen(): ReactNode {
-  const query = useEndpointPages(endpoints.listOwnerReports, {});
+function BudgetFileRow({ fiscalYear, adoptedOn, pdfUrl }: OwnerBudgets['adoptedBudgets'][number]): ReactNode {
+  const title = getBudgetTitle(fiscalYear);
+  return (
+    <FileRow
+      icon={ChartPie}
+      title={title}
+      subtitle={`Adopted ${formatDate(adoptedOn, 'medium')}`}
+      file={{ url: pdfUrl, title, extension: 'pdf' }}
+      action={useOpenFile()}
+    />
+  );
+}
+
+function BudgetFiles({ budgets }: { budgets: OwnerBudgets['adoptedBudgets'] }): ReactNode {
+  return (
+    <RowGroup>
+      {budgets.map((budget) => (
+        <BudgetFileRow key={budget.fiscalYear} {...budget} />
+      ))}
+    </RowGroup>
+  );
+}
+
+interface OwnerReportListProps extends OwnerBudgets {
+  query: PagedQuery<{ items: OwnerReport[] }>;
+}
+
+function OwnerReportList({ query, breakdown, adoptedBudgets }: OwnerReportListProps): ReactNode {
+  const earlierBudgets = adoptedBudgets.filter(
+    ({ fiscalYear }) => breakdown !== null && fiscalYear < breakdown.fiscalYear,
+  );
+
+  function renderSummary({ items: [latestReport] }: { items: OwnerReport[] }): ReactNode {
+    if (breakdown === null) {
+      return latestReport && <LatestMonth report={latestReport} />;
+    }
+    return (
+      <>
+        <DuesBreakdownCard breakdown={breakdown} />
+        {latestReport && <ClosedMonthTiles report={latestReport} spending={breakdown.spending} />}
+        <BudgetFiles budgets={adoptedBudgets.filter((budget) => !earlierBudgets.includes(budget))} />
+      </>
+    );
+  }
+
   return (
     <ListScreen
       query={query}
       subject="the reports"
       skeleton={<ReportSkeleton />}
-      renderSummary={({ items: [latestReport] }) => latestReport && <LatestMonth report={latestReport} />}
+      renderSummary={renderSummary}
       getSectionTitle={() => 'Reports'}
       renderItem={(report) => <OwnerReportRow key={report.id} report={report} />}
+      listFooter={
+        earlierBudgets.length > 0 && (
+          <Section title="Earlier budgets">
+            <BudgetFiles budgets={earlierBudgets} />
+          </Section>
+        )
+      }
       emptyState={
-        <EmptyState
-          icon={FileText}
-          title="No reports yet."
-          message="The treasurer's report shows up here each month."
-        />
+        breakdown === null ? (
+          <EmptyState
+            icon={FileText}
+            title="No reports yet."
+            message="The budget and the treasurer's monthly reports show up here."
+          />
+        ) : (
+          <Footnote align="center">{"The treasurer's report shows up here each month."}</Footnote>
+        )
       }
     />
+  );
+}
+
+export function OwnerReportsScreen(): ReactNode {
+  const budgetsQuery = useEndpointQuery(endpoints.getOwnerBudgets, {});
+  const reportsQuery = useEndpointPages(endpoints.listOwnerReports, {});
+
+  async function refreshQueries(): Promise<void> {
+    await Promise.all([budgetsQuery.refresh(), reportsQuery.refresh()]);
+  }
+
+  return (
+    <QueryGate query={budgetsQuery} subject="the reports" skeleton={<ReportSkeleton />}>
+      {(budgets) => <OwnerReportList query={{ ...reportsQuery, refresh: refreshQueries }} {...budgets} />}
+    </QueryGate>
   );
 }

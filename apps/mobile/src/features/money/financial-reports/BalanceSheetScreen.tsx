@@ -12,12 +12,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useEndpointQuery } from '../../../api/hooks';
 import { useEndpointPath } from '../../../components/files/use-remote-file';
 import { DateField } from '../../../components/forms/DateField';
+import { ReportFileButtons } from '../../../components/reports/ReportFileButtons';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ReportTotal } from '../../../components/reports/ReportTotal';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { useMembership } from '../../../session/contexts';
 import { Card, FilterChips, SegmentedControl } from '../../../ui';
-import { ReportFileButtons } from './ReportFileButtons';
 import { FUND_CHOICES, StatementSections, type FundChoice } from './StatementSections';
 
 const DATE_OPTIONS = [
@@ -29,14 +29,14 @@ const DATE_OPTIONS = [
 type DateChoice = (typeof DATE_OPTIONS)[number]['value'];
 
 export function BalanceSheetScreen(): ReactNode {
-  const { today } = useMembership();
+  const { today, fiscalYearStartMonth } = useMembership();
   const [dateChoice, setDateChoice] = useState<DateChoice>('today');
   const [fundChoice, setFundChoice] = useState<FundChoice>('total');
   const { control } = useForm({ defaultValues: { date: today } });
   const dates: Record<DateChoice, CalendarDate> = {
     today,
     last_month: addCalendarDays(getMonthStart(today), -1),
-    last_year: addCalendarDays(getYearStart(today), -1),
+    last_year: addCalendarDays(getYearStart(today, fiscalYearStartMonth), -1),
     custom: useWatch({ control, name: 'date' }),
   };
   const date = dates[dateChoice];

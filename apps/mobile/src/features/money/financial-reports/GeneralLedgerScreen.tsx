@@ -7,17 +7,17 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
 import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { FileRow } from '../../../components/files/FileRow';
 import { useEndpointPath, useShareFile } from '../../../components/files/use-remote-file';
 import { PeriodPicker } from '../../../components/reports/PeriodPicker';
+import { ReportFileButtons } from '../../../components/reports/ReportFileButtons';
 import { usePeriod } from '../../../components/reports/use-period';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, Row, RowGroup, RowValue, Section, SkeletonRows } from '../../../ui';
-import { ReportFileButtons } from './ReportFileButtons';
 
 const SECTION_TITLES: Record<GeneralLedgerAccount['type'], string> = {
   asset: 'Balances',
@@ -63,7 +63,7 @@ function JournalRow(): ReactNode {
 }
 
 export function GeneralLedgerScreen(): ReactNode {
-  const period = usePeriod('this_year');
+  const period = usePeriod('this_year', useMembership().fiscalYearStartMonth);
   const query = useEndpointQuery(endpoints.getGeneralLedger, period.range);
   const pdfUrl = useEndpointPath(endpoints.downloadGeneralLedgerPdf, period.range);
   const csvUrl = useEndpointPath(endpoints.downloadGeneralLedgerCsv, period.range);

@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { useEndpointPath } from '../../../components/files/use-remote-file';
 import { PeriodPicker } from '../../../components/reports/PeriodPicker';
+import { ReportFileButtons } from '../../../components/reports/ReportFileButtons';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { ReportTotal } from '../../../components/reports/ReportTotal';
 import { usePeriod } from '../../../components/reports/use-period';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { useMembership } from '../../../session/contexts';
 import { Card, Footnote, SegmentedControl } from '../../../ui';
-import { ReportFileButtons } from './ReportFileButtons';
 import { FUND_CHOICES, StatementSections, type FundChoice } from './StatementSections';
 
 function SurplusCard({
@@ -34,7 +35,7 @@ function SurplusCard({
 }
 
 export function IncomeStatementScreen(): ReactNode {
-  const period = usePeriod('this_year');
+  const period = usePeriod('this_year', useMembership().fiscalYearStartMonth);
   const [fundChoice, setFundChoice] = useState<FundChoice>('total');
   const query = useEndpointQuery(endpoints.getIncomeStatement, period.range);
   const pdfUrl = useEndpointPath(endpoints.downloadIncomeStatementPdf, period.range);

@@ -46,7 +46,7 @@ function LineRow({ line }: { line: ReportLine }): ReactNode {
 }
 
 export function ReportLinesScreen({ route }: ScreenProps<'ReportLines'>): ReactNode {
-  const { title, filter, openingCents = 0 } = route.params;
+  const { title, filter, openingCents = 0, reserveAssessmentCents = 0 } = route.params;
   const query = useEndpointPages(endpoints.listReportLines, filter);
   return (
     <ListScreen
@@ -58,12 +58,18 @@ export function ReportLinesScreen({ route }: ScreenProps<'ReportLines'>): ReactN
           <Card>
             <ReportTotal
               label={title}
-              amountCents={openingCents + totalCents}
+              amountCents={openingCents + totalCents - reserveAssessmentCents}
               caption={describeFilter(filter)}
             />
           </Card>
           {openingCents !== 0 && <DetailRow label="Before these dates" value={formatCents(openingCents)} />}
           {openingCents !== 0 && <DetailRow label="On these dates" value={formatCents(totalCents)} />}
+          {reserveAssessmentCents !== 0 && (
+            <DetailRow label="All the records below" value={formatCents(totalCents)} />
+          )}
+          {reserveAssessmentCents !== 0 && (
+            <DetailRow label="Assessments for reserves" value={formatCents(-reserveAssessmentCents)} />
+          )}
         </RowGroup>
       )}
       getSectionTitle={(line) => formatDate(line.postedOn, 'monthYear')}

@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { CATEGORY_TYPE_LABELS } from '../../../components/accounting/CategoryField';
+import { TAX_CLASS_TEXTS } from '../../../components/accounting/tax-classes';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Button, Row, RowGroup, Section, SkeletonRows } from '../../../ui';
-import { TAX_CLASS_TEXTS } from './tax-classes';
 
 function CategorySection({ title, categories }: { title: string; categories: GlAccount[] }): ReactNode {
   const navigation = useNavigation();

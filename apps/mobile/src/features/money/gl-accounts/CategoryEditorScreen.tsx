@@ -4,13 +4,13 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import { CATEGORY_TYPE_LABELS } from '../../../components/accounting/CategoryField';
+import { TAX_CLASS_TEXTS } from '../../../components/accounting/tax-classes';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ChoiceField, Footnote, RadioListField, SwitchField, TextField } from '../../../ui';
-import { TAX_CLASS_TEXTS } from './tax-classes';
 
 const formSchema = v.object({ ...endpoints.createGlAccount.request.entries, isArchived: v.boolean() });
 

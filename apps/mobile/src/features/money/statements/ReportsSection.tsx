@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Scale from 'lucide-react-native/icons/scale';
@@ -24,6 +25,7 @@ const ACCOUNTING_REPORTS = [
   },
   { route: 'BalanceSheet', title: 'Balance sheet', subtitle: 'What the association has', icon: Scale },
   { route: 'GeneralLedger', title: 'General ledger', subtitle: 'Every record, by category', icon: BookOpen },
+  { route: 'YearEnd', title: 'Year end', subtitle: 'For the tax return and 1099s', icon: CalendarCheck },
 ] as const;
 
 function AccountingReports(): ReactNode {

@@ -88,7 +88,7 @@ function ResidentDestinations(): ReactNode {
           subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
         />
         {hasAccounting && canViewOwnerRecords(membership) && (
-          <DestinationRow route="OwnerReports" subtitle="The treasurer's monthly reports" />
+          <DestinationRow route="OwnerReports" subtitle="The budget and monthly reports" />
         )}
       </RowGroup>
     </>

@@ -45,12 +45,10 @@ function listIncomeParts(plan: BudgetPlan): BudgetPart[] {
   ];
 }
 
-/** Returns what the budget pays for, largest first. */
+/** Returns what the budget pays for: reserves, and then the largest expense first. */
 export function listSpendingParts(plan: BudgetPlan): BudgetPart[] {
-  return sortParts([
-    { label: 'Reserves', annualCents: plan.reserveContributionCents },
-    ...listCategoryParts(plan, 'expense'),
-  ]);
+  const reserves = { label: 'Reserves', annualCents: plan.reserveContributionCents };
+  return [reserves, ...listCategoryParts(plan, 'expense')].filter((part) => part.annualCents > 0);
 }
 
 function sumParts(label: string, parts: BudgetPart[]): BudgetPart {

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
 import Share from 'lucide-react-native/icons/share';
-import { OfflineNote } from '../../../components/actions/OnlineButton';
-import { useShareFile } from '../../../components/files/use-remote-file';
-import { useIsOnline } from '../../../services';
-import { Button, ButtonRow } from '../../../ui';
+import type { ReactNode } from 'react';
+import { useIsOnline } from '../../services';
+import { Button, ButtonRow } from '../../ui';
+import { OfflineNote } from '../actions/OnlineButton';
+import { useShareFile } from '../files/use-remote-file';
 
 interface ReportFileButtonsProps {
   /** Names both files. */
