@@ -1,5 +1,6 @@
 import { addCalendarMonths, endpoints, getMonthStart } from '@hoa/contract';
 import { createExpense, setUpAccounting, type AccountingHandle } from '../accounting-factories';
+import { seedBudgets, seedVendorTaxDetails } from './budgets';
 import { ACCOUNTING_MONTH_COUNT, seedAccountingMonths } from './closed-months';
 import type { Demo } from './demo';
 
@@ -39,6 +40,8 @@ export async function seedAccounting(demo: Demo): Promise<void> {
       { name: 'Reserves', fund: 'reserve', lastFourDigits: '7730', openingBalanceCents: 12016520 },
     ],
   });
+  await seedBudgets(demo, accounting, startDate);
   await seedAccountingMonths(demo, accounting);
   await seedRepair(demo, accounting);
+  await seedVendorTaxDetails(demo);
 }

@@ -117,6 +117,7 @@ test("an owner opens the owners' copy", async () => {
     pdfUrl: '/owners.pdf',
   };
   device.server.setResponse(endpoints.listOwnerReports, buildPage([report]));
+  device.server.setResponse(endpoints.getOwnerBudgets, { breakdown: null, adoptedBudgets: [] });
   await launchApp(device, 'OwnerReports');
 
   await pressButtonAndFlush(/^February 2027/);

@@ -168,7 +168,7 @@ export function AdoptBudgetScreen({ route }: ScreenProps<'AdoptBudget'>): ReactN
     return <AdoptionReview id={id} budget={budget} values={reviewedValues} onEdit={resumeEditing} />;
   }
   return (
-    <FormScreen form={form} submitLabel="Review" offlineReason={null}>
+    <FormScreen form={form} submitLabel="Review the adoption" offlineReason={null}>
       <TitleBlock title={getBudgetTitle(budget.fiscalYear)} subtitle={formatDateRange(budget)} />
       <DateField control={control} name="adoptedOn" label="The board voted on" maximumDate={today} />
       {firstDate === undefined ? (

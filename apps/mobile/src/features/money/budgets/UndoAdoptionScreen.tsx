@@ -57,7 +57,7 @@ function UndoAdoptionForm({ fiscalYear, shouldEdit = false, adoption }: UndoAdop
   return (
     <FormScreen
       form={form}
-      submitLabel={shouldEdit ? 'Undo and edit' : 'Undo the adoption'}
+      submitLabel={shouldEdit ? 'Edit it as a draft' : 'Make it a draft'}
       submitVariant="destructive"
     >
       <TitleBlock
