@@ -147,7 +147,7 @@ test('a draft from adopted to undone', async ({ openApp, server }) => {
   await tapButton(page, 'Adopt');
   await captureWithText(page, 'The board voted on', 'AdoptBudget');
   await tapButton(page, 'Review the adoption');
-  await captureWithText(page, 'Together', 'AdoptBudget', 'review');
+  await captureWithText(page, 'The letter', 'AdoptBudget', 'review');
   await tapButton(page, 'Read it');
   await captureScrolledToText(page, 'Where dues go', 'AdoptBudget', 'letter');
   await captureSubmitStates(page, 'AdoptBudget', endpoints.adoptBudget, 'Adopt and tell owners');

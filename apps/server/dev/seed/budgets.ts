@@ -21,12 +21,12 @@ const AMOUNTS: BudgetAmounts = {
 const RESERVE_CONTRIBUTION_CENTS = 1200000;
 
 /** The other vendors are left for the year-end report to ask about. */
-const VENDORS_WITH_W9: Record<string, BusinessType> = {
-  'Buckeye Mutual': 'corporation',
-  'City of Columbus': 'corporation',
-  'GreenLine Lawn': 'unincorporated',
-  'Scioto Electric': 'corporation',
-  'Summit Roofing': 'unincorporated',
+const VENDORS_WITH_W9: Record<string, { businessType: BusinessType; mailingAddress?: string }> = {
+  'Buckeye Mutual': { businessType: 'corporation' },
+  'City of Columbus': { businessType: 'corporation' },
+  'GreenLine Lawn': { businessType: 'unincorporated', mailingAddress: '88 Orchard Lane\nDublin, OH 43017' },
+  'Scioto Electric': { businessType: 'corporation' },
+  'Summit Roofing': { businessType: 'unincorporated', mailingAddress: '940 Quarry Road\nColumbus, OH 43204' },
 };
 
 /** Adopts a budget, in the November before it, for each year from that of `startDate`. */
@@ -50,9 +50,9 @@ export async function seedBudgets(
 
 export async function seedVendorTaxDetails({ community: { board } }: Demo): Promise<void> {
   for (const { id: vendorId, name } of (await board.call(endpoints.listVendors)).items) {
-    const businessType = VENDORS_WITH_W9[name];
-    if (businessType !== undefined) {
-      await board.call(endpoints.updateVendor, { vendorId, businessType, hasW9: true });
+    const details = VENDORS_WITH_W9[name];
+    if (details !== undefined) {
+      await board.call(endpoints.updateVendor, { vendorId, ...details, hasW9: true });
     }
   }
 }

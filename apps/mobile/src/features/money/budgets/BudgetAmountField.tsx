@@ -40,14 +40,19 @@ function toggleMonth(months: number[], toggledMonth: number): number[] {
   return newMonths.length === 0 ? ALL_MONTHS : newMonths;
 }
 
-function MonthOption({ label, isSelected, onPress }: Action & { isSelected: boolean }): ReactNode {
+function MonthOption({
+  label,
+  isSelected,
+  width,
+  onPress,
+}: Action & { isSelected: boolean; width: `${number}%` }): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, { width }, isSelected && styles.selectedOption]}
     >
       <Text align="center" weight="medium" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
@@ -58,17 +63,24 @@ function MonthOption({ label, isSelected, onPress }: Action & { isSelected: bool
 
 function MonthGrid({ label, months, onChange }: MonthGridProps): ReactNode {
   const { fiscalYearStartMonth } = useMembership();
+  const monthWidth = useIsLargeText() ? '45%' : '21%';
   const isAllYear = months.length === MONTHS_PER_YEAR;
   return (
     <Card role="group" aria-label={`Months of ${label}`}>
       <Text variant="caption" color="textMuted">
         Spread the amount evenly over
       </Text>
-      <MonthOption label="All year" isSelected={isAllYear} onPress={() => onChange(ALL_MONTHS)} />
+      <MonthOption
+        label="All year"
+        width="100%"
+        isSelected={isAllYear}
+        onPress={() => onChange(ALL_MONTHS)}
+      />
       <HStack gap="sm" canWrap>
         {listFiscalMonths(fiscalYearStartMonth).map((month) => (
           <MonthOption
             key={month}
+            width={monthWidth}
             label={formatMonthNumber(month, 'shortMonth')}
             isSelected={!isAllYear && months.includes(month)}
             onPress={() => onChange(toggleMonth(months, month))}
@@ -135,11 +147,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  // Four to a line, or fewer with large text.
   option: {
     flexGrow: 1,
-    minWidth: '21%',
-    paddingHorizontal: spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.surfaceMuted,
   },

@@ -237,6 +237,7 @@ function ReserveSection({ report }: ReportProps): ReactNode {
 /** Budget against actual. Each amount opens its records. */
 export function BudgetComparison({ report }: ReportProps): ReactNode {
   const { navigate } = useNavigation();
+  const { today } = useMembership();
   const { fiscalYear, status } = report;
   const request = { fiscalYear, endMonth: toCalendarMonth(report.endDate) };
   const pdfUrl = useEndpointPath(endpoints.downloadBudgetReportPdf, request);
@@ -265,7 +266,11 @@ export function BudgetComparison({ report }: ReportProps): ReactNode {
           tone="info"
           title={`Your books start in ${formatDate(report.accountingStartDate, 'month')}.`}
           message="Without the earlier totals, every amount looks too low."
-          action={{ label: 'Add them', onPress: () => navigate('PriorTotals') }}
+          action={
+            hasYearEnded(report, today)
+              ? undefined
+              : { label: 'Add them', onPress: () => navigate('PriorTotals') }
+          }
         />
       )}
       <SpendingCard report={report} />

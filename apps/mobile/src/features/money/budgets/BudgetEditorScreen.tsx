@@ -1,5 +1,4 @@
 import {
-  ALL_MONTHS,
   endpoints,
   formatCount,
   formatDuesSchedule,
@@ -46,7 +45,7 @@ import {
 } from './budget-values';
 import { BudgetAmountField } from './BudgetAmountField';
 import { BudgetTotalRows, ProposedDuesList } from './BudgetFigures';
-import { useBudgetForm, type BudgetForm } from './use-budget-form';
+import { addEmptyCategory, useBudgetForm, type BudgetForm } from './use-budget-form';
 
 interface EditorProps {
   form: BudgetForm;
@@ -88,10 +87,8 @@ function useShownCategories(
     .sort((first, second) => addedIds.indexOf(first.id) - addedIds.indexOf(second.id));
 
   function addCategory(id: string): void {
-    // The form has no values for a category that was created after it opened.
     if (!(id in amounts)) {
-      form.setValue(`months.${id}`, ALL_MONTHS);
-      form.setValue(`amounts.${id}`, null);
+      addEmptyCategory(form, id);
     }
     setAddedIds([...addedIds, id]);
   }

@@ -17,7 +17,7 @@ const BAR_HEIGHT = 6;
 const MARKER_SIZE = { width: 2, height: 12 };
 
 /** A `limit` should not be passed, and a `target` should be reached. */
-export type BudgetGoal = 'limit' | 'target';
+type BudgetGoal = 'limit' | 'target';
 
 interface Variance {
   label: string;

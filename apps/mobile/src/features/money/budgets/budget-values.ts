@@ -37,7 +37,7 @@ export const budgetFormSchema = v.object({
 export type BudgetValues = v.InferOutput<typeof budgetFormSchema>;
 
 /** What the editor changes of a budget. */
-export type BudgetDraft = Pick<
+type BudgetDraft = Pick<
   Budget,
   'lines' | 'reserveContributionCents' | 'reserveContributionMonths' | 'allocationMethod'
 >;

@@ -1,4 +1,11 @@
-import { endpoints, formatCents, formatMonthNumber, formatPercentage, type Budget } from '@hoa/contract';
+import {
+  ALL_MONTHS,
+  endpoints,
+  formatCents,
+  formatMonthNumber,
+  formatPercentage,
+  type Budget,
+} from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
@@ -49,6 +56,18 @@ function describeFields(budget: Budget): RecordFields<BudgetValues> {
     };
   }
   return fields;
+}
+
+/** For a category that was created after `form` opened. The merge's base gets it too, so that it is no conflict. */
+export function addEmptyCategory({ setValue, recordMerge }: BudgetForm, id: string): void {
+  setValue(`months.${id}`, ALL_MONTHS);
+  setValue(`amounts.${id}`, null);
+  if (recordMerge !== undefined) {
+    const { revision, values } = recordMerge.getBase();
+    const amounts = { ...values.amounts, [id]: null };
+    const months = { ...values.months, [id]: ALL_MONTHS };
+    recordMerge.setBase({ revision, values: { ...values, amounts, months } });
+  }
 }
 
 export function useBudgetForm(budget: Budget): BudgetForm {

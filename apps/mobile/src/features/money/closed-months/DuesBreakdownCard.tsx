@@ -75,7 +75,7 @@ function PartRow({ label, amountCents, color, canExpand }: DuesPart & { canExpan
   const colors = useColors();
   const isLargeText = useIsLargeText();
   return (
-    <HStack accessible gap="md" style={styles.row}>
+    <HStack accessible={!canExpand} gap="md" style={styles.row}>
       <View style={[styles.dot, { backgroundColor: colors[color] }]} />
       <HStack flex={1} canWrap={isLargeText} style={styles.texts}>
         <HStack gap="xs" style={isLargeText ? styles.stackedLabel : styles.label}>

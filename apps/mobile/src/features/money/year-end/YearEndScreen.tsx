@@ -101,8 +101,7 @@ function TaxSummary({ report }: { report: YearEndReport }): ReactNode {
 
 function VendorRow({ vendor }: { vendor: Form1099Vendor }): ReactNode {
   const navigation = useNavigation();
-  const neededText =
-    vendor.businessType === 'unknown' ? "Needs a 1099, unless it's a corporation" : 'Needs a 1099';
+  const neededText = vendor.businessType === 'unknown' ? 'May need a 1099' : 'Needs a 1099';
   return (
     <Row
       title={vendor.name}
@@ -212,7 +211,11 @@ function YearEndContent({ report }: { report: YearEndReport }): ReactNode {
         <Banner
           tone="warning"
           title="Your books don't cover the whole year."
-          action={{ label: 'Add totals', onPress: () => navigation.navigate('PriorTotals') }}
+          action={
+            report.status === 'closed'
+              ? undefined
+              : { label: 'Add totals', onPress: () => navigation.navigate('PriorTotals') }
+          }
         />
       )}
       <TaxSummary report={report} />

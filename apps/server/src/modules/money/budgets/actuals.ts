@@ -7,7 +7,7 @@ import { listReserveAssessmentTotals } from '../special-assessments';
 
 export type CategoryActual = Omit<BudgetRow, 'budgetCents' | 'annualBudgetCents'>;
 
-export interface BudgetActuals extends Pick<BudgetReport, 'reserveAssessments' | 'reserveWithdrawalCents'> {
+interface BudgetActuals extends Pick<BudgetReport, 'reserveAssessments' | 'reserveWithdrawalCents'> {
   /** Every category, with its amount in the operating fund. */
   categories: CategoryActual[];
   reserveContributionCents: number;

@@ -136,6 +136,7 @@ export function buildBudgetBlocks(budget: SavedBudget): Block[] {
         { label: 'Full year', ...AMOUNT_COLUMN },
       ],
       rows: listPlanRows(budget),
+      isCompact: true,
     },
     {
       type: 'paragraph',

@@ -37,7 +37,7 @@ export interface SavedBudget extends BudgetPlan {
 
 export type AdoptedBudget = SavedBudget & { adoption: NonNullable<SavedBudget['adoption']> };
 
-export interface DuesUnit extends BudgetUnit, UnitDuesAmounts {
+interface DuesUnit extends BudgetUnit, UnitDuesAmounts {
   unitId: string;
   ownershipId: string;
 }
