@@ -23,7 +23,7 @@ import {
 test('Pay', ({ openApp, demo }) =>
   captureQueryStates({
     openApp,
-    account: demo.owners['7A'],
+    account: demo.owners['12C'],
     routeName: 'Pay',
     endpoint: endpoints.getCheckout,
     navigate: tapPay,
@@ -57,7 +57,7 @@ test('Pay a different amount', async ({ openApp, server }) => {
 });
 
 test('Pay while offline and submitting', async ({ openApp, demo }) => {
-  const page = await openApp(demo.owners['7A']);
+  const page = await openApp(demo.owners['12C']);
   await openPayForm(page);
   await captureSubmitStates(page, 'Pay', endpoints.createPayment, /^Pay \$/);
 });
@@ -87,7 +87,7 @@ test('Pay after a payment that the server has not recorded', async ({ openApp, s
 });
 
 test('Pay by check, and with nothing owed', async ({ openApp, demo }) => {
-  const page = await openApp(demo.owners['7A']);
+  const page = await openApp(demo.owners['12C']);
   const checkInstructions =
     'Make checks payable to Maple Court HOA, and leave them in the clubhouse drop box.';
   await overrideResponse(page, '/checkout', { acceptsOnlinePayments: false, checkInstructions });

@@ -13,6 +13,7 @@ import { bankTransactionRoutes } from './modules/money/bank-transactions/routes'
 import { bankTransferRoutes } from './modules/money/bank-transfers/routes';
 import { budgetRoutes } from './modules/money/budgets/routes';
 import { closedMonthRoutes } from './modules/money/closed-months/routes';
+import { debtCollectionRoutes } from './modules/money/debt-collections/routes';
 import { depositRoutes } from './modules/money/deposits/routes';
 import { duesRoutes } from './modules/money/dues/routes';
 import { expenseRoutes } from './modules/money/expenses/routes';
@@ -77,6 +78,7 @@ export const routes: Route[] = [
   ...communityRoutes,
   ...dailyReportRoutes,
   ...dashboardRoutes,
+  ...debtCollectionRoutes,
   ...depositRoutes,
   ...documentRoutes,
   ...duesRoutes,

@@ -1,3 +1,5 @@
+import { getAmountDue, listDueItems, listPayableCharges, sumOutstandingCents } from '@hoa/contract';
+
 export const COMMUNITY_ID = '00000000-0000-4000-8000-0000000000c1';
 export const UNIT_ID = '00000000-0000-4000-8000-0000000000a1';
 export const OWNERSHIP_ID = '00000000-0000-4000-8000-0000000000b1';
@@ -201,6 +203,7 @@ export function buildLedger(fields = {}) {
     overdueCents: 0,
     processingPaymentCents: 0,
     unsettledPayments: [],
+    collection: null,
     billedDues: null,
     duesSteps: [],
     upcomingInstallments: [],
@@ -209,6 +212,33 @@ export function buildLedger(fields = {}) {
     today: TODAY,
     ...fields,
   });
+}
+
+/** The amount due follows from the other fields, as on the server. */
+export function buildCheckout({ paymentPlan, ...fields } = {}) {
+  const checkout = {
+    today: TODAY,
+    unitLabel: '4B',
+    charges: [buildLedgerEntry()],
+    billedDues: null,
+    bankruptcyDate: null,
+    balanceCents: 20000,
+    processingCents: 0,
+    acceptsOnlinePayments: true,
+    checkInstructions: '',
+    mailingAddress: '',
+    ...fields,
+  };
+  const ledger = {
+    charges: listPayableCharges(checkout),
+    creditCents: checkout.billedDues
+      ? 0
+      : Math.max(0, sumOutstandingCents(checkout.charges) - checkout.balanceCents),
+    bankruptcyDate: checkout.bankruptcyDate,
+    paymentPlan,
+  };
+  const planItems = paymentPlan ? listDueItems(ledger, TODAY) : null;
+  return { ...checkout, amountDue: getAmountDue(ledger, TODAY), planItems };
 }
 
 /** The preview of a $200 check that pays March dues. It has the fields of every preview endpoint. */

@@ -9,6 +9,7 @@ import { seedAssessments } from './assessments';
 import { seedBills } from './bills';
 import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
+import { seedDebtCollections } from './debt-collections';
 import { BOARD_EMAIL, createDemo, EMPTY_UNIT_LABEL, RESIDENT_EMAIL, TENANT_EMAIL, type Demo } from './demo';
 import { seedDocuments } from './documents';
 import { seedEvents } from './events';
@@ -31,6 +32,7 @@ const SEED_STEPS = [
   seedAnnouncements,
   seedMembers,
   seedUnitTransfers,
+  seedDebtCollections,
   seedAccounting,
   seedApplications,
   seedAssessments,

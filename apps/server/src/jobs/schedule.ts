@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import { runDailyReportJob } from '../modules/governance/daily-reports';
 import { runAutopayJob } from '../modules/money/autopay';
 import { runBillJob } from '../modules/money/bills';
+import { runDebtCollectionJob } from '../modules/money/debt-collections';
 import { runDuesJob, runLateFeeJob } from '../modules/money/dues';
 import { runPaymentReconciliationJob } from '../modules/money/payments';
 import { runProcessorSyncJob } from '../modules/money/processor-transactions';
@@ -35,6 +36,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['late-fees', runLateFeeJob],
   ['bills', runBillJob],
   ['reminders', runReminderJob],
+  ['debt-collections', runDebtCollectionJob],
   ['request-closing', runRequestClosingJob],
   ['daily-reports', runDailyReportJob],
   ['held-emails', runHeldEmailJob],

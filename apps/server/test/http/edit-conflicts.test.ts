@@ -30,6 +30,7 @@ const COMPETING_EDITS = {
   updateMotion: ['text', 'First', 'Second'],
   updateOtherIncome: ['amountCents', 1100, 1200],
   updateResident: ['mailingAddress', 'Box 1', 'Box 2'],
+  setCollectionHold: ['startDate', '2027-02-01', '2027-02-02'],
   updateSavedRule: ['ruleText', 'First', 'Second'],
   updateUnit: ['duesCents', 1100, 1200],
   updateUnitNote: ['text', 'First', 'Second'],

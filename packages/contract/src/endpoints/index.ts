@@ -12,6 +12,8 @@ import { bankTransactionEndpoints } from './money/bank-transactions';
 import { bankTransferEndpoints } from './money/bank-transfers';
 import { budgetEndpoints } from './money/budgets';
 import { closedMonthEndpoints } from './money/closed-months';
+import { debtCollectionEndpoints } from './money/debt-collections/debt-collections';
+import { paymentPlanEndpoints } from './money/debt-collections/payment-plans';
 import { depositEndpoints } from './money/deposits';
 import { bulkBillingEndpoints } from './money/dues/bulk-billing';
 import { duesEndpoints } from './money/dues/dues';
@@ -78,6 +80,8 @@ export const endpoints = {
   ...communityEndpoints,
   ...dailyReportEndpoints,
   ...dashboardEndpoints,
+  ...debtCollectionEndpoints,
+  ...paymentPlanEndpoints,
   ...depositEndpoints,
   ...documentEndpoints,
   ...duesChangeEndpoints,

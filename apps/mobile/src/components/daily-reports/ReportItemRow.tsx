@@ -50,7 +50,10 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
       case 'cure_due':
         return navigation.navigate('Violation', { violationId: refId });
       case 'overdue_account':
-        return navigation.navigate('Ledger', { unitId: refId, ownershipId: formerOwnershipId ?? undefined });
+        return navigation.navigate('DebtCollection', {
+          unitId: refId,
+          ownershipId: formerOwnershipId ?? undefined,
+        });
       case 'old_request':
       case 'new_request':
         return navigation.navigate('Request', { requestId: refId });

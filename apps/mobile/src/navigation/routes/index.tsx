@@ -9,6 +9,7 @@ import { closedMonthScreens, type ClosedMonthRoutes } from './closed-months';
 import { communityScreens, type CommunityRoutes } from './communities';
 import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
 import { dashboardScreens, type DashboardRoutes } from './dashboards';
+import { debtCollectionScreens, type DebtCollectionRoutes } from './debt-collections';
 import { documentScreens, type DocumentRoutes } from './documents';
 import { billingScreens, type BillingRoutes } from './dues';
 import { eventScreens, type EventRoutes } from './events';
@@ -41,6 +42,7 @@ export type MembershipRoutes = AccountingRoutes &
   CommunityRoutes &
   DailyReportRoutes &
   DashboardRoutes &
+  DebtCollectionRoutes &
   DocumentRoutes &
   EventRoutes &
   FinancialReportRoutes &
@@ -75,6 +77,7 @@ export const membershipScreens = (
     {communityScreens}
     {dailyReportScreens}
     {dashboardScreens}
+    {debtCollectionScreens}
     {documentScreens}
     {eventScreens}
     {financialReportScreens}

@@ -19,7 +19,7 @@ export type UnitRoutes = {
   RemoveUnit: { unitId: string };
   RestoreUnit: { unitId: string };
   ResidentEditor: { unitId: string; residentId?: string };
-  UnitNoteEditor: { unitId: string; note?: UnitNote };
+  UnitNoteEditor: { unitId: string; ownershipId?: string; note?: UnitNote };
   LinkUnit: { unitId: string; label: string } | undefined;
 };
 

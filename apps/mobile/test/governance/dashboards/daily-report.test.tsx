@@ -33,10 +33,10 @@ test('marks an item that has been dealt with', async () => {
 
 test.each([
   [{ kind: 'cure_passed' }, 'Violation', { violationId: 'record-1' }],
-  [{ kind: 'overdue_account' }, 'Ledger', { unitId: 'record-1' }],
+  [{ kind: 'overdue_account' }, 'DebtCollection', { unitId: 'record-1' }],
   [
     { kind: 'overdue_account', formerOwnershipId: 'sold' },
-    'Ledger',
+    'DebtCollection',
     { unitId: 'record-1', ownershipId: 'sold' },
   ],
   [{ kind: 'new_request' }, 'Request', { requestId: 'record-1' }],

@@ -1,7 +1,17 @@
 import { TODAY, UNIT_ID } from '../../support';
 
+/** The balance and any billed dues are due, unless `fields` has another `amountDue`. */
+function buildAmountDue({ balanceCents = 0, overdueCents = 0, earliestDueDate, billedDues }) {
+  const amountCents = Math.max(balanceCents, 0) + (billedDues?.outstandingCents ?? 0);
+  const dueDate = earliestDueDate ?? billedDues?.dueDate ?? TODAY;
+  return amountCents > 0 ? { amountCents, overdueCents, dueDate } : null;
+}
+
 export function buildBalance(fields = {}) {
   return {
+    amountDue: buildAmountDue(fields),
+    paymentPlan: null,
+    isOnHold: false,
     unitId: UNIT_ID,
     unitLabel: '4B',
     balanceCents: 0,

@@ -7,7 +7,7 @@ test.each([
   ['request', 'Request', { requestId: 'record-1' }],
   ['event', 'Event', { eventId: 'record-1' }],
   ['violation', 'Violation', { violationId: 'record-1' }],
-  ['overdue_account', 'Ledger', { unitId: 'record-1', ownershipId: 'ownership-1' }],
+  ['overdue_account', 'DebtCollection', { unitId: 'record-1', ownershipId: 'ownership-1' }],
 ])('an item of kind %s opens %s', async (kind, name, params) => {
   const item = buildAgendaItem({ kind, refId: 'record-1', ownershipId: 'ownership-1', summary: 'Topic' });
   await launchWithMeeting('Meeting', { agendaItems: [item] });

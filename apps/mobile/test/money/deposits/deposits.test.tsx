@@ -73,6 +73,7 @@ test('a batch of checks ends by offering a deposit of just those checks', async 
     ...buildLedger(),
     amountCents: 20000,
     duesCents: 20000,
+    bankruptcyDate: null,
     openCharges: [],
   });
   server.setResponse(endpoints.recordOfflinePayment, { ...NEW_ENTRY, voidedLateFeeCents: 0 });

@@ -37,6 +37,7 @@ async function openPayment({ role = 'board', duplicateMessage = null } = {}) {
     ...buildLedger({ ownershipId: TARGET.ownershipId, unitLabel: '7A' }),
     duesCents: 20000,
     amountCents: 20000,
+    bankruptcyDate: null,
     openCharges: [],
   });
   server.setResponse(endpoints.previewPaymentMove, {

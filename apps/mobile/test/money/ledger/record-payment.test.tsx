@@ -44,6 +44,7 @@ async function openForm(routeName, params, device = createDevice({ role: 'board'
     ...buildLedger({ balanceCents: 25000 }),
     amountCents: 25000,
     duesCents: 20000,
+    bankruptcyDate: null,
     openCharges: [buildLedgerEntry(), FINE, ASSESSMENT],
   };
   server.setResponse(

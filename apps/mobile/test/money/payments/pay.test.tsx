@@ -2,6 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/stack';
 import {
+  buildCheckout,
   buildLedgerEntry,
   createDeferred,
   createDevice,
@@ -32,22 +33,12 @@ const BILLED_DUES = buildLedgerEntry({
   dueDate: '2027-04-01',
 });
 const SUCCESS = { status: 'succeeded', entryId: PAYMENT_ID };
-const CHECKOUT = {
-  today: TODAY,
-  unitLabel: '4B',
-  charges: [DUES, FINE],
-  billedDues: null,
-  balanceCents: 22500,
-  processingCents: 0,
-  acceptsOnlinePayments: true,
-  checkInstructions: '',
-  mailingAddress: '',
-};
+const CHECKOUT = { charges: [DUES, FINE], balanceCents: 22500 };
 
 async function openPayScreen(checkoutFields, membershipFields) {
   const device = createDevice({ role: 'resident', ...membershipFields });
   const { server } = device;
-  server.setResponse(endpoints.getCheckout, { ...CHECKOUT, ...checkoutFields });
+  server.setResponse(endpoints.getCheckout, buildCheckout({ ...CHECKOUT, ...checkoutFields }));
   server.setResponse(endpoints.createPayment, ({ amountCents }) => ({
     ...CREDENTIALS,
     paymentRef: 'payment_1',
@@ -82,7 +73,7 @@ test('shows the receipt when a refresh finds the charges paid while the sheet is
   const sheet = createDeferred();
   device.services.paymentSheet.presentSheet.mockReturnValue(sheet.promise);
   await pressButtonAndFlush('Pay $225.00');
-  device.server.setResponse(endpoints.getCheckout, { ...CHECKOUT, charges: [] });
+  device.server.setResponse(endpoints.getCheckout, buildCheckout({ ...CHECKOUT, charges: [] }));
   await setOnline(device, false);
   await setOnline(device, true);
   await screen.findByText('There is nothing to pay right now.');
@@ -223,7 +214,7 @@ test('shows "Payment pending" after a timeout, until the server answers', async 
 test('shows "Payment pending" and the new balance when a co-owner has just paid', async () => {
   const { server } = await openPayScreen();
   server.setError(endpoints.createPayment, 409, { code: 'payment_pending', message: 'Payment pending' });
-  server.setResponse(endpoints.getCheckout, { ...CHECKOUT, charges: [] });
+  server.setResponse(endpoints.getCheckout, buildCheckout({ ...CHECKOUT, charges: [] }));
 
   await pressButton('Pay $225.00');
 
@@ -287,10 +278,36 @@ test('disables Pay offline and says why', async () => {
   expect(screen.getByText('Connect to the internet to pay.')).toBeVisible();
 });
 
-test('counts credit that waits for a later charge in the balance after paying', async () => {
+test('counts credit that waits for a later charge in the amount to pay', async () => {
   await openPayScreen({ charges: [{ ...FINE, dueDate: '2027-05-01' }], balanceCents: 1500 });
 
-  expect(await screen.findByText('$10.00 credit')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Pay $15.00' })).toBeVisible();
+  expect(screen.getByText('$0.00')).toBeVisible();
+});
+
+test('proposes the dues and one installment during a payment plan', async () => {
+  const paymentPlan = {
+    id: 'plan-1',
+    startDate: TODAY,
+    chargeIds: [DUES.id, FINE.id],
+    totalCents: 22500,
+    installmentCount: 3,
+    firstDueDate: '2027-04-01',
+  };
+  const { server } = await openPayScreen({ billedDues: BILLED_DUES, paymentPlan });
+
+  await pressButtonAndFlush('Pay $275.00');
+
+  expect(server.getRequests(endpoints.createPayment)).toMatchObject([
+    { amountCents: 27500, chargeIds: ['bill-1'] },
+  ]);
+});
+
+test('selects no charge from before a bankruptcy', async () => {
+  await openPayScreen({ billedDues: BILLED_DUES, bankruptcyDate: '2027-03-05' });
+
+  expect(screen.getByRole('checkbox', { name: /^March dues/ })).not.toBeChecked();
+  expect(screen.getByRole('button', { name: 'Pay $200.00' })).toBeVisible();
 });
 
 test('pays billed dues when nothing else is owed', async () => {
@@ -301,10 +318,11 @@ test('pays billed dues when nothing else is owed', async () => {
   expect(server.getRequests(endpoints.createPayment)).toMatchObject([{ chargeIds: ['bill-1'] }]);
 });
 
-test('offers billed dues beside a balance, without selecting them', async () => {
+test('proposes billed dues together with the balance, as the bill does', async () => {
   await openPayScreen({ billedDues: BILLED_DUES });
 
-  expect(screen.getByRole('checkbox', { name: /^April dues/ })).not.toBeChecked();
+  expect(screen.getByRole('checkbox', { name: /^April dues/ })).toBeChecked();
+  expect(screen.getByRole('button', { name: 'Pay $425.00' })).toBeVisible();
 });
 
 test('counts credit toward billed dues in the balance after paying', async () => {

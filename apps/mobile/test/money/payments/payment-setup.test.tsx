@@ -26,6 +26,7 @@ const AUTOPAY = {
   nextDebit: { date: '2027-04-01', amountCents: 20000 },
   unusablePaymentDetail: null,
   excludedCents: 0,
+  isOnHold: false,
   acceptsOnlinePayments: true,
   canEnroll: true,
   consentText: 'The current terms.',

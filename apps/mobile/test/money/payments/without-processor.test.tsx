@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildBalance, buildDashboard } from '../../governance/dashboards/support';
 import { buildCommunity } from '../../people/auth/support';
 import {
+  buildCheckout,
   buildLedger,
   buildMembership,
   buildSession,
@@ -75,17 +76,8 @@ test('a ledger offers no autopay', async () => {
 });
 
 test('the instructions for a check promise no online payments', async () => {
-  await openWithResponse('resident', ['Pay', { unitId: UNIT_ID }], endpoints.getCheckout, {
-    today: TODAY,
-    unitLabel: '4B',
-    charges: [DUES],
-    billedDues: null,
-    balanceCents: 20000,
-    processingCents: 0,
-    acceptsOnlinePayments: false,
-    checkInstructions: '',
-    mailingAddress: '',
-  });
+  const checkout = buildCheckout({ charges: [DUES], acceptsOnlinePayments: false });
+  await openWithResponse('resident', ['Pay', { unitId: UNIT_ID }], endpoints.getCheckout, checkout);
 
   expect(screen.getByText('Pay by check')).toBeVisible();
   expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();

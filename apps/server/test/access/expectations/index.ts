@@ -7,6 +7,7 @@ import { bankFileExpectations } from './bank-files';
 import { boardExpectations } from './board';
 import { communityExpectations } from './community';
 import { budgetExpectations } from './budgets';
+import { debtCollectionExpectations } from './debt-collections';
 import { financialReportExpectations } from './financial-reports';
 import { letterExpectations } from './letters';
 import { moneyExpectations } from './money';
@@ -21,6 +22,7 @@ const expectations = {
   ...boardExpectations,
   ...budgetExpectations,
   ...communityExpectations,
+  ...debtCollectionExpectations,
   ...letterExpectations,
   ...financialReportExpectations,
   ...moneyExpectations,

@@ -14,6 +14,7 @@ import {
 import { requestEmailChange, requestSignInLink } from '../../../dev/sign-in-links';
 import { createBoardMember, sellUnit } from '../../support/units';
 import { createAccountingRecords } from './accounting-records';
+import { createCollectionRecords } from './collection-records';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
 
 export const SELLER_NAME = 'Sam Seller';
@@ -84,6 +85,7 @@ export async function createPopulatedCommunity(server) {
     { name: 'Theo Tenant', residentType: 'tenant' },
   );
   const boardRecords = await createBoardRecords(unit, BOARD_ONLY_TITLE);
+  const collectionRecords = await createCollectionRecords(community);
   const accountingRecords = await createAccountingRecords(boardUnit, BOARD_ONLY_TITLE);
   const sharedRecords = await createSharedRecords(community);
 
@@ -117,6 +119,7 @@ export async function createPopulatedCommunity(server) {
     records: {
       ...buyerRecords,
       ...boardRecords,
+      ...collectionRecords,
       ...accountingRecords,
       ...sharedRecords,
       communityId: community.id,

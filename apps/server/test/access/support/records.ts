@@ -6,6 +6,7 @@ import { createLetter } from '../../../dev/letter-factories';
 import { submitAutopaySetup, submitPayment } from '../../../dev/payment-factories';
 import { createMailedHearing, createNotice, createViolation } from '../../../dev/violation-factories';
 import { createPdfFile, createPhotoFile } from '../../support/files';
+import { createCanceledPlan } from './collection-records';
 
 export const PHOTO_FILE = await createPhotoFile({ width: 40, height: 30 });
 export const EVENT_TIMES = { start: '2027-06-05T16:00:00Z', end: '2027-06-05T19:00:00Z' };
@@ -103,6 +104,7 @@ export async function createOwnershipRecords(unit, owner) {
     ...(await createRequestRecords(unit, owner)),
     ...(await createApplicationRecords(unit, owner)),
     ...(await createViolationRecords(unit, owner)),
+    ...(await createCanceledPlan(unit)),
     ...(await createLetterRecords({ ...unit, ownershipId })),
   };
 }

@@ -103,7 +103,16 @@ describe('building', () => {
 
   test.each([
     ['2027-01-09', []],
-    ['2027-01-08', [{ kind: 'overdue_account', detail: '61 days overdue', isConfidential: true }]],
+    [
+      '2027-01-08',
+      [
+        {
+          kind: 'overdue_account',
+          detail: '61 days overdue · Send the past-due letter',
+          isConfidential: true,
+        },
+      ],
+    ],
   ])('on March 10, a charge due %s gives %j', async (dueDate, expectedItems) => {
     const { board, unit } = await createCommunityWithResident();
     await createCharge(unit, { dueDate });

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
+import { planProgressSchema } from '../../rules/money/payment-plans';
 import {
+  amountDueSchema,
   balanceStatusSchema,
   billedDuesSchema,
   monthlyCollectionSchema,
@@ -23,6 +25,9 @@ const ownBalanceSchema = v.object({
   unitId: v.string(),
   unitLabel: v.string(),
   ...balanceStatusSchema.entries,
+  amountDue: v.nullable(v.pick(amountDueSchema, ['amountCents', 'overdueCents', 'dueDate'])),
+  paymentPlan: v.nullable(planProgressSchema),
+  isOnHold: v.boolean(),
   /** A bank payment that has not cleared, and so is not in `balanceCents`; 0 if there is none. */
   processingPaymentCents: v.number(),
   isAutopayEnrolled: v.boolean(),

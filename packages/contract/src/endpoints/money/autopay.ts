@@ -24,6 +24,8 @@ const autopaySchema = v.object({
   nextDebit: v.nullable(autopayDebitSchema),
   /** The open charges that autopay does not take, or would not take after enrolling today. */
   excludedCents: v.number(),
+  /** True while the board's hold pauses autopay. */
+  isOnHold: v.boolean(),
   acceptsOnlinePayments: v.boolean(),
   /** False for a board member who is looking at a neighbor's unit. */
   canEnroll: v.boolean(),

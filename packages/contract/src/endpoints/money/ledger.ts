@@ -11,6 +11,7 @@ import {
 } from '../../fields';
 import { createPageEntries } from '../../pagination';
 import { LIMITS } from '../../rules/limits';
+import { debtCollectionSchema } from '../../rules/money/debt-collection-process';
 import {
   CHARGE_TYPES,
   LEDGER_ENTRY_KINDS,
@@ -113,6 +114,8 @@ export const ledgerSchema = v.object({
   unsettledPayments: v.array(unsettledPaymentSchema),
   isAutopayEnrolled: v.boolean(),
   nextDebit: v.nullable(autopayDebitSchema),
+  /** Null while nothing is overdue, and there is no plan or hold. */
+  collection: v.nullable(debtCollectionSchema),
   today: v.string(),
 });
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
@@ -181,6 +184,26 @@ export const payableChargeSchema = v.pick(openChargeSchema, [
   'overdueOn',
 ]);
 export type PayableCharge = v.InferOutput<typeof payableChargeSchema>;
+
+/** A payable charge, or an installment of a payment plan, which is no ledger entry. */
+export const dueItemSchema = v.object({
+  ...payableChargeSchema.entries,
+  installmentNumber: v.optional(v.number()),
+});
+export type DueItem = v.InferOutput<typeof dueItemSchema>;
+
+/** The result of `getAmountDue`. */
+export const amountDueSchema = v.object({
+  /** The total of `items`, less any credit. */
+  amountCents: v.number(),
+  items: v.array(dueItemSchema),
+  overdueCents: v.number(),
+  /** The earliest among `items`. */
+  dueDate: v.string(),
+  /** The last day on which none of `items` is late. */
+  lastOnTimeDate: v.string(),
+});
+export type AmountDue = v.InferOutput<typeof amountDueSchema>;
 
 export const overdueOwnershipSchema = v.object({
   ownershipId: v.string(),

@@ -10,7 +10,14 @@ const reminderCandidateSchema = v.object({
   /** The ownership's id. */
   id: v.string(),
   /** Only a `ready` account can be reminded. */
-  status: v.picklist(['ready', 'reminded_today', 'payment_processing', ...UNREACHABLE_REASONS]),
+  status: v.picklist([
+    'ready',
+    'reminded_today',
+    'payment_processing',
+    'on_plan',
+    'on_hold',
+    ...UNREACHABLE_REASONS,
+  ]),
   lastRemindedOn: v.nullable(v.string()),
   /** True when a reminder also, or only, goes on paper. */
   isOnPaper: v.boolean(),

@@ -6,6 +6,9 @@ import { LIMITS } from '../../rules/limits';
 
 const noteTextField = createRequiredTextField(LIMITS.descriptionLength, 'Write the note.');
 
+/** With `ownershipId`, a note is about that ownership's debt, and stays with it after a sale. */
+const noteScopeFields = { ownershipId: v.optional(idField) };
+
 const unitNoteSchema = v.object({
   id: v.string(),
   text: v.string(),
@@ -20,14 +23,14 @@ export const unitNoteEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/units/:unitId/notes',
     access: 'board',
-    request: v.object(pageFields),
+    request: v.object({ ...pageFields, ...noteScopeFields }),
     response: v.object({ ...createPageEntries(unitNoteSchema) }),
   },
   createUnitNote: {
     method: 'POST',
     url: '/communities/:communityId/units/:unitId/notes',
     access: 'board',
-    request: v.object({ id: v.optional(idField), text: noteTextField }),
+    request: v.object({ id: v.optional(idField), ...noteScopeFields, text: noteTextField }),
     response: unitNoteSchema,
   },
   getUnitNote: {

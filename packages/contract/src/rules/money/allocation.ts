@@ -28,6 +28,8 @@ interface AllocationInput<Charge> {
   selectedChargeIds?: string[];
   /** The result of `getPaymentOrder`. It can be omitted to learn only how much is left for later charges. */
   paymentOrder?: readonly ChargeType[];
+  /** The filing date, for a payment that was received during a bankruptcy. */
+  bankruptcyDate?: CalendarDate | null;
 }
 
 interface PlannedAllocation<Charge> {
@@ -51,9 +53,20 @@ export function getDuesPriorityDate({ dueDate, periodStart, periodEnd }: ChargeD
   return addCalendarDays(dueDate, isMonthly ? -MONTHLY_DUES_PRIORITY_DAYS : -LONGER_DUES_PRIORITY_DAYS);
 }
 
-/** Money waits for a charge to fall due, unless the charge is dues or the payer selects it. */
-export function isPayableWithoutSelection(charge: AllocatableCharge, today: CalendarDate): boolean {
-  return charge.dueDate <= today || charge.type === 'dues';
+export function isBeforeBankruptcy(
+  { dueDate }: { dueDate: CalendarDate },
+  bankruptcyDate: CalendarDate | null = null,
+): boolean {
+  return bankruptcyDate !== null && dueDate < bankruptcyDate;
+}
+
+/** Unless the payer selects it, money pays no charge from before a bankruptcy, and only dues before they are due. */
+export function isPayableWithoutSelection(
+  charge: AllocatableCharge,
+  today: CalendarDate,
+  bankruptcyDate?: CalendarDate | null,
+): boolean {
+  return (charge.dueDate <= today || charge.type === 'dues') && !isBeforeBankruptcy(charge, bankruptcyDate);
 }
 
 /**
@@ -63,7 +76,7 @@ export function isPayableWithoutSelection(charge: AllocatableCharge, today: Cale
 export function planAllocations<Charge extends AllocatableCharge>(
   input: AllocationInput<Charge>,
 ): PlannedAllocation<Charge>[] {
-  const { today, receivedOn = today, paymentOrder = CHARGE_TYPES } = input;
+  const { today, receivedOn = today, paymentOrder = CHARGE_TYPES, bankruptcyDate } = input;
   const selectedChargeIds = new Set(input.selectedChargeIds);
   const getSelectionRank = (charge: Charge): number => (selectedChargeIds.has(charge.id) ? 0 : 1);
   const getDateRank = (charge: Charge): number =>
@@ -71,7 +84,10 @@ export function planAllocations<Charge extends AllocatableCharge>(
   const getTypeRank = (charge: Charge): number =>
     charge.dueDate <= today ? paymentOrder.indexOf(charge.type) : paymentOrder.length;
   const orderedCharges = input.charges
-    .filter((charge) => selectedChargeIds.has(charge.id) || isPayableWithoutSelection(charge, today))
+    .filter(
+      (charge) =>
+        selectedChargeIds.has(charge.id) || isPayableWithoutSelection(charge, today, bankruptcyDate),
+    )
     .sort(
       (first, second) =>
         getSelectionRank(first) - getSelectionRank(second) ||

@@ -1,7 +1,8 @@
-import type { PayableCharge } from '../../endpoints/money/ledger';
-import { addCalendarDays, getLatestDate, type CalendarDate } from '../calendar-dates';
-import { isPayableWithoutSelection, proposeSelectedChargeIds } from './allocation';
+import type { AmountDue, DueItem, PayableCharge } from '../../endpoints/money/ledger';
+import { addCalendarDays, addCalendarMonths, getLatestDate, type CalendarDate } from '../calendar-dates';
+import { isBeforeBankruptcy, isPayableWithoutSelection, proposeSelectedChargeIds } from './allocation';
 import { countDaysOverdue } from './ledger-entries';
+import { applyPaymentPlan, isPlanInstallment, type PlanTerms } from './payment-plans';
 import { sumOutstandingCents } from './payments';
 
 export interface PayableLedger {
@@ -9,44 +10,60 @@ export interface PayableLedger {
   charges: PayableCharge[];
   /** Money that waits for one of `charges` to fall due. */
   creditCents: number;
+  /** The active plan. */
+  paymentPlan?: PlanTerms | null;
+  /** The filing date, during a hold for bankruptcy. */
+  bankruptcyDate?: CalendarDate | null;
 }
 
-export interface AmountDue {
-  amountCents: number;
-  /** The charges that make up `amountCents`. */
-  chargeIds: string[];
-  overdueCents: number;
-  /** The earliest among the charges. */
-  dueDate: CalendarDate;
-  /** The last day on which none of the charges is late. */
-  lastOnTimeDate: CalendarDate;
+/** Returns what the owner is asked to pay, now or later. A bankruptcy also suspends a plan. */
+export function listDueItems(
+  { charges, paymentPlan, bankruptcyDate }: PayableLedger,
+  today: CalendarDate,
+): DueItem[] {
+  return paymentPlan && !bankruptcyDate
+    ? applyPaymentPlan(charges, paymentPlan, today)
+    : charges.filter((charge) => !isBeforeBankruptcy(charge, bankruptcyDate));
+}
+
+/** An installment is asked for together with the dues that precede it by less than a month. */
+function isBilledWithDues(item: DueItem, duesDates: CalendarDate[]): boolean {
+  return (
+    isPlanInstallment(item) && duesDates.some((duesDate) => item.dueDate < addCalendarMonths(duesDate, 1))
+  );
 }
 
 /**
- * Returns what a bill and the pay page ask for, or null when nothing is owed: all that falls due by the latest dues,
- * or by today. With nothing due by then, it is the charges that fall due next.
+ * Returns what bills, reminders, Home and the pay forms ask for, or null when that is nothing: all that falls due by
+ * the latest dues, or by today. With nothing due by then, it is what falls due next.
  */
-export function getAmountDue({ charges, creditCents }: PayableLedger, today: CalendarDate): AmountDue | null {
-  const [firstCharge] = charges;
-  if (firstCharge === undefined) {
+export function getAmountDue(ledger: PayableLedger, today: CalendarDate): AmountDue | null {
+  const allItems = listDueItems(ledger, today);
+  const [firstItem] = allItems;
+  if (firstItem === undefined) {
     return null;
   }
-  const duesDates = charges.filter(({ type }) => type === 'dues').map(({ dueDate }) => dueDate);
-  const cutoffDate = getLatestDate(today, firstCharge.dueDate, ...duesDates);
-  const dueCharges = charges.filter(({ dueDate }) => dueDate <= cutoffDate);
-  const amountCents = sumOutstandingCents(dueCharges) - creditCents;
+  const duesDates = allItems.filter(({ type }) => type === 'dues').map(({ dueDate }) => dueDate);
+  const cutoffDate = getLatestDate(today, firstItem.dueDate, ...duesDates);
+  const items = allItems.filter((item) => item.dueDate <= cutoffDate || isBilledWithDues(item, duesDates));
+  const amountCents = sumOutstandingCents(items) - ledger.creditCents;
   if (amountCents <= 0) {
     return null;
   }
-  const [firstOverdueDate] = dueCharges.flatMap(({ overdueOn }) => overdueOn ?? []).sort();
+  const [firstOverdueDate] = items.flatMap(({ overdueOn }) => overdueOn ?? []).sort();
   return {
     amountCents,
-    chargeIds: dueCharges.map(({ id }) => id),
-    overdueCents: sumOutstandingCents(dueCharges.filter((charge) => countDaysOverdue(charge, today) > 0)),
-    dueDate: firstCharge.dueDate,
+    items,
+    overdueCents: sumOutstandingCents(items.filter((item) => countDaysOverdue(item, today) > 0)),
+    dueDate: firstItem.dueDate,
     lastOnTimeDate:
-      firstOverdueDate === undefined ? firstCharge.dueDate : addCalendarDays(firstOverdueDate, -1),
+      firstOverdueDate === undefined ? firstItem.dueDate : addCalendarDays(firstOverdueDate, -1),
   };
+}
+
+/** Returns the charges that a payment of `items` selects. The money for an installment goes in the usual order. */
+export function listChargeIds(items: DueItem[]): string[] {
+  return items.filter((item) => !isPlanInstallment(item)).map(({ id }) => id);
 }
 
 /** Chooses the charges for a payer who names only `amountCents`. An empty result pays them in the usual order. */
@@ -57,9 +74,9 @@ export function selectChargesForAmount(
 ): string[] {
   const amountDue = getAmountDue(ledger, today);
   if (amountCents === amountDue?.amountCents) {
-    return amountDue.chargeIds;
+    return listChargeIds(amountDue.items);
   }
-  const { charges } = ledger;
+  const charges = ledger.charges.filter((charge) => !isBeforeBankruptcy(charge, ledger.bankruptcyDate));
   const duesCents = charges.find(({ type }) => type === 'dues')?.amountCents ?? 0;
   const matchingIds = proposeSelectedChargeIds({ openCharges: charges, duesCents, today }, amountCents);
   const payableCents = sumOutstandingCents(

@@ -18,6 +18,8 @@ type DuesEntry = LateFeeEntry & { lateFeeDate: CalendarDate };
 export interface FeeFreeRange {
   startDate: CalendarDate;
   endDate: CalendarDate | null;
+  /** True for a plan or a hold, which also covers earlier dues that have never had a fee. */
+  coversEarlierDues?: boolean;
 }
 
 interface LateFeeInput {
@@ -55,11 +57,13 @@ function getEarnedFeeCents(dues: DuesEntry, unpaidCents: number, limitSettings: 
   return isSmallRemainder ? 0 : limitLateFeeCents(limit, fullFeeCents, { amountCents, unpaidCents });
 }
 
-function isFeeFree(dues: DuesEntry, feeFreeRanges: FeeFreeRange[]): boolean {
+function isFeeFree(dues: DuesEntry, feeFreeRanges: FeeFreeRange[], hasHadFee: boolean): boolean {
   const lastGraceDate = addCalendarDays(dues.lateFeeDate, -1);
-  return feeFreeRanges.some(
-    ({ startDate, endDate }) => startDate <= lastGraceDate && (endDate === null || lastGraceDate <= endDate),
-  );
+  return feeFreeRanges
+    .filter(({ endDate }) => endDate === null || lastGraceDate <= endDate)
+    .some(
+      ({ startDate, coversEarlierDues }) => startDate <= lastGraceDate || (coversEarlierDues && !hasHadFee),
+    );
 }
 
 /** A fee takes money from the day after the grace period, on whichever day it reached the ledger. */
@@ -105,7 +109,7 @@ export function* decideLateFees(input: LateFeeInput): Generator<LateFeeDecision>
       return { ...noFee, isFinal: false };
     }
     const isWaived = fees.some((fee) => fee.isVoid && !fee.isVoidedAutomatically);
-    if (isWaived || isFeeFree(dues, feeFreeRanges)) {
+    if (isWaived || isFeeFree(dues, feeFreeRanges, fees.length > 0)) {
       return noFee;
     }
     const unpaidCents = getUnpaidDuesCents(replayedEntries, dues.id, dues.lateFeeDate);

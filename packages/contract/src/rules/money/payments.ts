@@ -1,4 +1,4 @@
-import type { LedgerEntry, PayableCharge } from '../../endpoints/money/ledger';
+import type { DueItem, LedgerEntry, PayableCharge } from '../../endpoints/money/ledger';
 import type { Checkout, ProcessorAccountState } from '../../endpoints/money/payments/online-payments';
 import type { Community } from '../../endpoints/people/communities';
 import { formatCents, sumCents } from '../amounts';
@@ -86,6 +86,11 @@ export function sumOutstandingCents(charges: { outstandingCents: number }[]): nu
 
 export function listPayableCharges({ charges, billedDues }: Checkout): PayableCharge[] {
   return billedDues ? [...charges, billedDues] : charges;
+}
+
+/** Returns what the pay form offers. */
+export function listCheckoutItems(checkout: Checkout): DueItem[] {
+  return checkout.planItems ?? listPayableCharges(checkout);
 }
 
 /** Returns 0 for any entry but an online payment. */

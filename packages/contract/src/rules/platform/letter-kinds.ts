@@ -11,6 +11,10 @@ export const LETTER_KINDS = [
   'dues_change', // community
   'special_assessment', // special assessment
   'reminder', // ownership, or dues charge before its late fee
+  'past_due_letter', // ownership
+  'final_notice', // ownership
+  'payment_plan', // ownership
+  'account_update', // collection step, payment plan or hold
   'announcement', // announcement
   'reply', // the board's reply
   'application_decision', // architectural application
@@ -67,6 +71,19 @@ const ROUTINE_DEFAULTS = {
   paperRule: 'when_needed',
   isShownOnHome: false,
   passages: [NOTE_PASSAGE],
+} satisfies Partial<LetterPolicy>;
+
+const COLLECTION_DEFAULTS = {
+  ...FORMAL_DEFAULTS,
+  passages: [
+    {
+      key: 'rights',
+      heading: 'If this looks wrong',
+      text: 'Tell the board if you are on active military duty or have filed for bankruptcy, since you may have additional rights.',
+    },
+    NOTE_PASSAGE,
+  ],
+  suggestedResponses: ["I'd like a payment plan.", "I've already paid.", 'This amount looks wrong.'],
 } satisfies Partial<LetterPolicy>;
 
 export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
@@ -137,6 +154,16 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     label: 'Payment reminder',
     notificationKind: 'reminder',
     hasPayLink: true,
+  },
+  past_due_letter: { ...COLLECTION_DEFAULTS, label: 'Past-due letter', paperRule: 'always' },
+  final_notice: { ...COLLECTION_DEFAULTS, label: 'Final notice', paperRule: 'certified' },
+  payment_plan: { ...FORMAL_DEFAULTS, label: 'Payment plan agreement' },
+  account_update: {
+    ...ROUTINE_DEFAULTS,
+    label: 'Account update',
+    notificationKind: 'notice',
+    isShownOnHome: true,
+    passages: [],
   },
   announcement: {
     ...ROUTINE_DEFAULTS,

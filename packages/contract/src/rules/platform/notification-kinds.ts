@@ -24,6 +24,7 @@ export const NOTIFICATION_KINDS = [
   'payment_problem', // unit
   'payment_reversal', // ledger entry of the payment
   'autopay', // unit
+  'plan_behind', // payment plan
   'announcement', // announcement
   'event', // event
   'invitation', // community
@@ -107,6 +108,7 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   payment_problem: { push: 'opt_out', email: 'always', isOwnerOnly: true },
   payment_reversal: { push: 'opt_out', email: 'always', isOwnerOnly: true },
   autopay: { push: 'opt_out', email: 'always', isOwnerOnly: true },
+  plan_behind: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   announcement: { push: 'opt_out', email: 'opt_out' },
   event: { push: 'opt_out', email: 'opt_out' },
   invitation: { push: 'never', email: 'always' },
@@ -138,6 +140,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   payment_problem: 'Payment problems',
   payment_reversal: 'Refunds and returns',
   autopay: 'Autopay changes',
+  plan_behind: 'Late payment plans',
   announcement: 'Announcements',
   event: 'Event changes',
   invitation: 'Invitations',

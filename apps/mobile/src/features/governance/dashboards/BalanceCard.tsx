@@ -3,7 +3,6 @@ import {
   formatRecentDate,
   getMaxPaymentCents,
   joinDetails,
-  MIN_ONLINE_PAYMENT_CENTS,
   type BilledDues,
   type CalendarDate,
   type OwnBalance,
@@ -27,7 +26,7 @@ import {
   VStack,
   type IconGlyph,
 } from '../../../ui';
-import { findDuesToPay, isPaidUp } from './empty-dashboard';
+import { findDuesToPay, getAmountDueCents, isPaidUp } from './empty-dashboard';
 
 /** A larger amount would overlap the motif. */
 const MAX_CENTS_BESIDE_MOTIF = 99_999;
@@ -53,10 +52,10 @@ function ProcessingLine({ amountCents }: { amountCents: number }): ReactNode {
   return <StatusLine icon={Landmark} text={text} />;
 }
 
-function AutopayLine({ balance: { nextDebit }, today }: BalanceCardProps): ReactNode {
+function AutopayLine({ balance: { nextDebit, isOnHold }, today }: BalanceCardProps): ReactNode {
   const text =
     nextDebit === null
-      ? 'Autopay is on'
+      ? `Autopay is ${isOnHold ? 'paused' : 'on'}`
       : joinDetails([
           `Next autopay ${formatRecentDate(nextDebit.date, today)}`,
           formatCents(nextDebit.amountCents),
@@ -127,15 +126,14 @@ function PayAction({ balance, label }: { balance: OwnBalance; label: string }): 
 }
 
 function describeDueDate(
-  { balanceCents, overdueCents }: OwnBalance,
-  dueDate: CalendarDate,
+  { amountCents, overdueCents, dueDate }: NonNullable<OwnBalance['amountDue']>,
   today: CalendarDate,
 ): string {
   const dateText = dueDate === today ? 'today' : formatRecentDate(dueDate, today);
   if (overdueCents === 0) {
     return `Due ${dateText}`;
   }
-  return overdueCents < balanceCents ? `${formatCents(overdueCents)} overdue` : `Due since ${dateText}`;
+  return overdueCents < amountCents ? `${formatCents(overdueCents)} overdue` : `Due since ${dateText}`;
 }
 
 /** For a balance that autopay is going to take in full. */
@@ -157,27 +155,38 @@ function ScheduledBalance({ balance, today }: BalanceCardProps): ReactNode {
   );
 }
 
+function describeNextDues(balance: OwnBalance, today: CalendarDate): string | null {
+  const { amountDue, billedDues, nextDues, nextDebit } = balance;
+  if (nextDebit !== null) {
+    return `Next autopay ${formatRecentDate(nextDebit.date, today)}`;
+  }
+  if (billedDues !== null && amountDue !== null) {
+    // An owner who is ahead on a payment plan has already covered them.
+    return amountDue.dueDate <= billedDues.dueDate ? `Includes ${billedDues.title}` : null;
+  }
+  return nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`;
+}
+
 function AmountDue({ balance, today }: BalanceCardProps): ReactNode {
-  const { balanceCents, processingPaymentCents, earliestDueDate, nextDues, nextDebit } = balance;
+  const { amountDue, processingPaymentCents } = balance;
+  const amountCents = getAmountDueCents(balance);
   const dates = [
     // The processing payment may be for the oldest charge.
-    earliestDueDate && processingPaymentCents === 0 && describeDueDate(balance, earliestDueDate, today),
-    nextDebit
-      ? `Next autopay ${formatRecentDate(nextDebit.date, today)}`
-      : nextDues && `Next dues ${formatRecentDate(nextDues.dueDate, today)}`,
+    amountDue && processingPaymentCents === 0 && describeDueDate(amountDue, today),
+    describeNextDues(balance, today),
   ];
   return (
     <>
       <VStack accessible>
         <Text color="onHeroMuted">Amount due</Text>
-        <DisplayText color="onHero">{formatCents(balanceCents - processingPaymentCents)}</DisplayText>
+        <DisplayText color="onHero">{formatCents(amountCents - processingPaymentCents)}</DisplayText>
         <Text variant="caption" color="onHeroMuted">
           {joinDetails(dates)}
         </Text>
       </VStack>
       <PayAction
         balance={balance}
-        label={`Pay ${formatCents(Math.max(balanceCents, MIN_ONLINE_PAYMENT_CENTS))}`}
+        label={amountDue === null ? 'Make a payment' : `Pay ${formatCents(getMaxPaymentCents(amountCents))}`}
       />
     </>
   );
@@ -211,15 +220,20 @@ function BalanceContent(props: BalanceCardProps): ReactNode {
   if (balanceCents <= 0) {
     return <PaidUp {...props} />;
   }
-  if (balanceCents <= processingPaymentCents) {
+  if (processingPaymentCents > 0 && getAmountDueCents(props.balance) <= processingPaymentCents) {
     return <PaymentOnItsWay {...props} />;
   }
-  return isPaidUp([props.balance]) ? <ScheduledBalance {...props} /> : <AmountDue {...props} />;
+  const isScheduled = props.balance.scheduledDebitCents > 0 && isPaidUp([props.balance]);
+  return isScheduled ? <ScheduledBalance {...props} /> : <AmountDue {...props} />;
 }
 
 export function BalanceCard(props: BalanceCardProps): ReactNode {
   const isNarrowScreen = useIsNarrowScreen();
-  const shownCents = findDuesToPay(props.balance)?.outstandingCents ?? Math.abs(props.balance.balanceCents);
+  const shownCents = Math.max(
+    getAmountDueCents(props.balance),
+    props.balance.processingPaymentCents,
+    -props.balance.balanceCents,
+  );
   return (
     <HeroCard hasMotif={!isNarrowScreen && shownCents <= MAX_CENTS_BESIDE_MOTIF}>
       <BalanceContent {...props} />

@@ -17,16 +17,16 @@ import { NEXT_STEP_TONES } from '../../../components/details/ProcessStatus';
 import { LetterRow } from '../../../components/letters/LetterRow';
 import { useMembership } from '../../../session/contexts';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
-import { findDuesToPay } from './empty-dashboard';
+import { findDuesToPay, getAmountDueCents } from './empty-dashboard';
 
 function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
-  const { unitId, unitLabel, balanceCents, processingPaymentCents } = balance;
+  const { unitId, unitLabel, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isProcessing = processingPaymentCents > 0;
   const dues = findDuesToPay(balance);
   const owedText = dues
     ? `Your ${dues.title} are ${formatCents(dues.outstandingCents)}`
-    : `You owe ${formatCents(balanceCents)}`;
+    : `You owe ${formatCents(getAmountDueCents(balance))}`;
   return (
     <Row
       title={isProcessing ? 'Your bank payment is processing' : owedText}
@@ -63,9 +63,7 @@ export function OwnUnitAlerts({
   ownViolations,
 }: Pick<ResidentDashboard, 'balances' | 'unreadLetters' | 'ownViolations'>): ReactNode {
   const violations = ownViolations.filter(({ id }) => !unreadLetters.some(({ matterId }) => matterId === id));
-  const owedBalances = balances.filter(
-    (balance) => balance.balanceCents > balance.scheduledDebitCents || findDuesToPay(balance) !== null,
-  );
+  const owedBalances = balances.filter((balance) => getAmountDueCents(balance) > balance.scheduledDebitCents);
   if (owedBalances.length === 0 && unreadLetters.length === 0 && violations.length === 0) {
     return null;
   }

@@ -4,10 +4,11 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
+import { PaymentPlanRow } from '../../../components/units/CollectionRows';
 import { NoUnitState } from '../../../components/units/NoUnitState';
 import { UnitSwitcher } from '../../../components/units/UnitSwitcher';
 import { useMembership } from '../../../session/contexts';
-import { Button, HeroCard, Text, VStack } from '../../../ui';
+import { Button, HeroCard, RowGroup, Text, VStack } from '../../../ui';
 import { BalanceCard } from './BalanceCard';
 import { OwnUnitAlerts } from './OwnUnitAlerts';
 import { useSelectedBalance } from './use-selected-balance';
@@ -48,6 +49,11 @@ export function OwnUnitSummary({ dashboard }: { dashboard: ResidentDashboard }):
       <UnitSwitcher units={units} selectedUnitId={unit.id} />
       {unit.residentType === 'tenant' && <RentedHomeCard />}
       {selectedBalance && <BalanceCard balance={selectedBalance} today={today} />}
+      {selectedBalance?.paymentPlan && (
+        <RowGroup>
+          <PaymentPlanRow plan={selectedBalance.paymentPlan} />
+        </RowGroup>
+      )}
       <OwnUnitAlerts {...dashboard} balances={otherBalances} />
     </>
   );

@@ -40,7 +40,8 @@ function useRecordOpener({ kind, refId, ownershipId }: AgendaItem): (() => void)
     case 'violation':
       return () => navigation.navigate('Violation', { violationId: refId });
     case 'overdue_account':
-      return () => navigation.navigate('Ledger', { unitId: refId, ownershipId: ownershipId ?? undefined });
+      return () =>
+        navigation.navigate('DebtCollection', { unitId: refId, ownershipId: ownershipId ?? undefined });
   }
 }
 

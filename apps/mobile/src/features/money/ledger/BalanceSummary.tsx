@@ -14,6 +14,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
+import { CollectionStatusRow } from '../../../components/units/CollectionRows';
 import { useIsOnline } from '../../../services';
 import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { listOwnedUnits } from '../../../session/selection';
@@ -121,12 +122,13 @@ function BilledDuesRow({ dues, today }: { dues: BilledDues; today: CalendarDate 
 
 function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): ReactNode {
   const { isAutopayEnrolled: isEnrolled, nextDebit, today } = ledger;
+  const enrolledText = ledger.collection?.hold ? 'Autopay is paused' : 'Autopay is on';
   const isLargeText = useIsLargeText();
   return (
     <HStack gap="md" style={styles.statusRow}>
       {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
       <VStack accessible style={styles.statusText}>
-        <Text>{isEnrolled ? 'Autopay is on' : 'Autopay is off'}</Text>
+        <Text>{isEnrolled ? enrolledText : 'Autopay is off'}</Text>
         {nextDebit !== null && (
           <Text variant="caption" color="textMuted">
             {`Next ${formatCents(nextDebit.amountCents)} on ${formatRecentDate(nextDebit.date, today)}`}
@@ -158,6 +160,7 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
         ) : (
           <Balance ledger={ledger} />
         )}
+        {ledger.collection && <CollectionStatusRow collection={ledger.collection} />}
         {billedDues && <BilledDuesRow dues={billedDues} today={ledger.today} />}
         {supportsOnlinePayments && (isOwnLedger || isAutopayEnrolled) && (
           <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />

@@ -8,21 +8,34 @@ import { useState, type ReactNode } from 'react';
 import { toggleId } from '../../../components/forms/toggled-ids';
 import { Footnote, RowGroup, RowValue, Section, SelectionRow, TextButton } from '../../../ui';
 
+const LATER_CHARGE_TEXTS = {
+  question: 'Is it for a later charge?',
+  note: 'A later charge is paid early only if you check it.',
+};
+
+const BANKRUPTCY_TEXTS = {
+  question: 'Did the payer name a charge?',
+  note: 'Check a charge from before the bankruptcy only if the payer asked for it.',
+};
+
 interface ChargeSelectionProps {
   proposal: OfflinePaymentProposal;
   selectedChargeIds: string[];
   onChange: (chargeIds: string[]) => void;
 }
 
-/** Asks about each charge that is not due yet, and on request lets the user put any other charge first. */
+/** Asks about each charge that is paid only if selected, and on request lets the user put any other charge first. */
 export function ChargeSelection({
-  proposal: { openCharges, today },
+  proposal: { openCharges, bankruptcyDate, today },
   selectedChargeIds,
   onChange,
 }: ChargeSelectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const futureCharges = openCharges.filter((charge) => !isPayableWithoutSelection(charge, today));
-  const listedCharges = isExpanded ? openCharges : futureCharges;
+  const optionalCharges = openCharges.filter(
+    (charge) => !isPayableWithoutSelection(charge, today, bankruptcyDate),
+  );
+  const listedCharges = isExpanded ? openCharges : optionalCharges;
+  const { question, note } = bankruptcyDate === null ? LATER_CHARGE_TEXTS : BANKRUPTCY_TEXTS;
   const canExpand = openCharges.length > 1 && listedCharges.length < openCharges.length;
   const expandList = (): void => setIsExpanded(true);
   if (listedCharges.length === 0) {
@@ -30,7 +43,7 @@ export function ChargeSelection({
   }
   return (
     <Section
-      title={isExpanded ? 'Pay these first' : 'Is it for a later charge?'}
+      title={isExpanded ? 'Pay these first' : question}
       action={canExpand ? { label: 'See all', onPress: expandList } : undefined}
     >
       <RowGroup>
@@ -46,7 +59,7 @@ export function ChargeSelection({
           />
         ))}
       </RowGroup>
-      {futureCharges.length > 0 && <Footnote>A later charge is paid early only if you check it.</Footnote>}
+      {optionalCharges.length > 0 && <Footnote>{note}</Footnote>}
     </Section>
   );
 }

@@ -23,14 +23,18 @@ export function AutopayDetails({
   enrollment: AutopayEnrollment;
 }): ReactNode {
   const { timeZone } = useMembership();
-  const { nextDebit } = autopay;
+  const { nextDebit, isOnHold } = autopay;
+  const idleText = isOnHold ? 'After the hold is lifted' : 'Nothing to take';
   const nextDebitText =
     nextDebit === null
-      ? 'Nothing to take'
+      ? idleText
       : `${formatCents(nextDebit.amountCents)} on ${formatDate(nextDebit.date, 'medium')}`;
   return (
     <>
-      <TitleBlock title="Autopay is on" subtitle={formatUnitName(autopay.unitLabel)} />
+      <TitleBlock
+        title={isOnHold ? 'Autopay is paused' : 'Autopay is on'}
+        subtitle={formatUnitName(autopay.unitLabel)}
+      />
       <RowGroup>
         <Row
           title={enrollment.paymentDetail}

@@ -8,14 +8,17 @@ import { IconRows } from '../../../components/rows/IconRows';
 import { TitleBlock } from '../../../ui';
 
 export function AutopayTerms({ autopay }: { autopay: Autopay }): ReactNode {
-  const { nextDebit } = autopay;
+  const { nextDebit, isOnHold } = autopay;
+  const idleText = isOnHold
+    ? 'It starts once the hold on your account is lifted'
+    : 'There is nothing to take yet';
   const rows = [
     {
       icon: CalendarCheck,
       title: formatDuesSchedule(autopay),
       subtitle:
         nextDebit === null
-          ? 'There is nothing to take yet'
+          ? idleText
           : `Starting ${formatDate(nextDebit.date, 'short')}. Any credit is used first`,
     },
     { icon: ShieldCheck, title: 'Dues only', subtitle: 'Never fines, fees or other charges' },

@@ -1,4 +1,4 @@
-import { formatCents, formatUnitName, sumOutstandingCents, type Checkout } from '@hoa/contract';
+import { formatCents, formatUnitName, type Checkout } from '@hoa/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StatusHeader } from '../../../components/details/StatusHeader';
@@ -8,17 +8,13 @@ import { Card, DetailRow, Footnote, RowGroup, Section, Text } from '../../../ui'
 export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNode {
   const { communityName } = useMembership();
   const { supportsOnlinePayments } = useCurrentUser();
-  const { charges, billedDues, checkInstructions, mailingAddress, unitLabel } = checkout;
+  const { amountDue, checkInstructions, mailingAddress, unitLabel } = checkout;
   return (
     <>
       <StatusHeader
         icon={Mail}
         title="Pay by check"
-        amount={formatCents(
-          billedDues && checkout.balanceCents <= 0
-            ? billedDues.outstandingCents
-            : sumOutstandingCents(charges),
-        )}
+        amount={formatCents(amountDue?.amountCents ?? 0)}
         message={
           supportsOnlinePayments
             ? "Online payments aren't set up yet."

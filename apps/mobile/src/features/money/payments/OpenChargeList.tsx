@@ -1,6 +1,6 @@
-import { formatCents, listPayableCharges, type Checkout } from '@hoa/contract';
+import { formatCents, formatDate, listCheckoutItems, type Checkout } from '@hoa/contract';
 import { memo, type ReactNode } from 'react';
-import { DetailRow, RowGroup, Section } from '../../../ui';
+import { DetailRow, Footnote, RowGroup, Section } from '../../../ui';
 import { OpenChargeRow } from './OpenChargeRow';
 
 interface OpenChargeListProps {
@@ -18,9 +18,9 @@ export const OpenChargeList = memo(function OpenChargeList({
   onToggle,
 }: OpenChargeListProps): ReactNode {
   return (
-    <Section title="Open charges">
+    <Section title={checkout.planItems === null ? 'Open charges' : 'Dues and plan payments'}>
       <RowGroup>
-        {listPayableCharges(checkout).map((charge) => (
+        {listCheckoutItems(checkout).map((charge) => (
           <OpenChargeRow
             key={charge.id}
             charge={charge}
@@ -31,6 +31,11 @@ export const OpenChargeList = memo(function OpenChargeList({
         ))}
         <DetailRow label="Total" value={formatCents(selectedCents)} isTotal />
       </RowGroup>
+      {checkout.bankruptcyDate !== null && (
+        <Footnote>
+          {`A charge from before ${formatDate(checkout.bankruptcyDate, 'medium')} is paid only if you check it.`}
+        </Footnote>
+      )}
     </Section>
   );
 });

@@ -7,12 +7,14 @@ import {
   getPaymentAmountError,
   isBelowOnlineMinimum,
   joinDetails,
+  listChargeIds,
+  listCheckoutItems,
   listPayableCharges,
   MIN_ONLINE_PAYMENT_CENTS,
   planAllocations,
   sumOutstandingCents,
   type Checkout,
-  type PayableCharge,
+  type DueItem,
 } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -58,43 +60,57 @@ function createAmountSchema(openCents: number): v.GenericSchema<{ amountCents: n
 function getBalanceAfterPayment(
   checkout: Checkout,
   amountCents: number,
-  selectedCharges: PayableCharge[],
+  selectedChargeIds: string[],
 ): number {
-  const { balanceCents, billedDues, today } = checkout;
-  const selectedChargeIds = selectedCharges.map(({ id }) => id);
+  const { balanceCents, billedDues, bankruptcyDate, today } = checkout;
   const allocations = planAllocations({
     amountCents,
     selectedChargeIds,
     charges: listPayableCharges(checkout),
+    bankruptcyDate,
     today,
   });
   const postedCents = allocations.find(({ charge }) => charge === billedDues)?.charge.amountCents ?? 0;
   return balanceCents + postedCents - amountCents;
 }
 
-/** The form starts with the amount on the button that opened it: the balance, or else the billed dues. */
-function listInitiallyDeselectedIds({ charges, billedDues, balanceCents }: Checkout): string[] {
-  if (!billedDues) {
-    return [];
-  }
-  return balanceCents > 0 ? [billedDues.id] : charges.map(({ id }) => id);
+function isInAmountDue({ amountDue }: Checkout, item: DueItem): boolean {
+  return amountDue?.items.some(({ id }) => id === item.id) ?? false;
+}
+
+/** The form starts with the amount due, which is also on the button that opened it. */
+function listInitiallyDeselectedIds(checkout: Checkout): string[] {
+  return listCheckoutItems(checkout)
+    .filter((item) => !isInAmountDue(checkout, item))
+    .map(({ id }) => id);
+}
+
+/** The amount due counts the credit that waits for its charges. Any other selection leaves that credit for dues. */
+function getCountedCreditCents(checkout: Checkout, selectedItems: DueItem[]): number {
+  const { amountDue } = checkout;
+  const isAmountDueSelected =
+    selectedItems.length === amountDue?.items.length &&
+    selectedItems.every((item) => isInAmountDue(checkout, item));
+  return isAmountDueSelected ? sumOutstandingCents(amountDue.items) - amountDue.amountCents : 0;
 }
 
 export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
   const { communityName, units } = useMembership();
   const [deselectedIds, toggleDeselectedId] = useToggledIds(listInitiallyDeselectedIds(checkout));
   const [isAmountTyped, setIsAmountTyped] = useState(false);
-  const charges = listPayableCharges(checkout);
-  const selectedCharges = charges.filter((charge) => !deselectedIds.includes(charge.id));
-  const selectedCents = sumOutstandingCents(selectedCharges);
-  const openCents = sumOutstandingCents(charges);
+  const selectedItems = listCheckoutItems(checkout).filter((item) => !deselectedIds.includes(item.id));
+  const chargeIds = listChargeIds(selectedItems);
+  const selectedCents = sumOutstandingCents(selectedItems);
+  const countedCreditCents = getCountedCreditCents(checkout, selectedItems);
+  const openCents = sumOutstandingCents(listPayableCharges(checkout));
   const isBelowMinimum = isBelowOnlineMinimum(openCents);
-  const totalCents = isBelowMinimum && selectedCents > 0 ? MIN_ONLINE_PAYMENT_CENTS : selectedCents;
-  const creditCents = sumOutstandingCents(checkout.charges) - checkout.balanceCents;
+  const totalCents =
+    isBelowMinimum && selectedCents > 0 ? MIN_ONLINE_PAYMENT_CENTS : selectedCents - countedCreditCents;
+  const creditCents = sumOutstandingCents(checkout.charges) - checkout.balanceCents - countedCreditCents;
   const form = useSubmitForm({
     schema: createAmountSchema(openCents),
     defaultValues: { amountCents: totalCents },
-    onSubmit: (values) => flow.startPayment({ ...values, chargeIds: selectedCharges.map(({ id }) => id) }),
+    onSubmit: (values) => flow.startPayment({ ...values, chargeIds }),
   });
   const { errors, isSubmitting } = useFormState({ control: form.control });
   // The field holds null for blank text and NaN for text that does not parse.
@@ -166,15 +182,14 @@ export function PayForm({ checkout, flow, header }: PayFormProps): ReactNode {
         onToggle={toggleCharge}
       />
       <RowGroup>
+        {countedCreditCents > 0 && (
+          <DetailRow label="Your credit covers" value={formatCents(countedCreditCents)} />
+        )}
         {creditCents > 0 && <DetailRow label="Credit kept for dues" value={formatCents(creditCents)} />}
         <DetailRow
           label="Balance after paying"
           value={formatBalance(
-            getBalanceAfterPayment(
-              checkout,
-              Math.min(amountCents, getMaxPaymentCents(openCents)),
-              selectedCharges,
-            ),
+            getBalanceAfterPayment(checkout, Math.min(amountCents, getMaxPaymentCents(openCents)), chargeIds),
           )}
         />
       </RowGroup>

@@ -31,6 +31,9 @@ function describeStatus(
   if (status === 'payment_processing') {
     return 'Bank payment on its way';
   }
+  if (status === 'on_plan' || status === 'on_hold') {
+    return status === 'on_plan' ? 'Nothing is due yet' : 'Gets no reminders';
+  }
   if (needsMailing) {
     return 'Reminder waiting in To mail';
   }
@@ -101,6 +104,10 @@ export function ReminderRow({ candidate }: { candidate: ReminderCandidate }): Re
       return <UnitRow {...rowProps} trailing={<DeliveryBadge status={candidate.deliveryStatus} />} />;
     case 'payment_processing':
       return <UnitRow {...rowProps} trailing={<Badge label="Paying" tone="info" />} />;
+    case 'on_plan':
+      return <UnitRow {...rowProps} trailing={<Badge label="On a plan" tone="info" />} />;
+    case 'on_hold':
+      return <UnitRow {...rowProps} trailing={<Badge label="On hold" />} />;
     case 'no_address':
     case 'unsubscribed':
       return (

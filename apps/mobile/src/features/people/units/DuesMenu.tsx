@@ -9,6 +9,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { ActionMenu } from '../../../ui';
 
@@ -22,6 +23,11 @@ export function DuesMenu(): ReactNode {
       actions={[
         { label: 'Record a payment', icon: Banknote, onPress: () => navigation.navigate('RecordPayment') },
         { label: 'Remind overdue units', icon: BellRing, onPress: () => navigation.navigate('Reminders') },
+        {
+          label: 'Collections and plans',
+          icon: Wallet,
+          onPress: () => navigation.navigate('DebtCollections'),
+        },
         { label: 'Charge many units', icon: Receipt, onPress: () => navigation.navigate('BulkCharge') },
         {
           label: 'Special assessments',

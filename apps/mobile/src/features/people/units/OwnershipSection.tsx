@@ -1,6 +1,7 @@
 import { formatBalance, formatDate, type FormerOwnership, type UnitDetail } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import House from 'lucide-react-native/icons/house';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
@@ -49,6 +50,14 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             title="Record a sale"
             subtitle="The buyer starts a fresh ledger"
             onPress={() => navigation.navigate('SellUnit', { unitId: unit.id })}
+          />
+        )}
+        {isActive && (
+          <Row
+            leading={<IconTile icon={CirclePause} />}
+            title="Account status"
+            subtitle="Past-due letters, plans and holds"
+            onPress={() => navigation.navigate('DebtCollection', { unitId: unit.id })}
           />
         )}
         {unit.formerOwnerships.map((ownership) => (

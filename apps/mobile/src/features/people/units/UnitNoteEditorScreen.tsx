@@ -9,12 +9,22 @@ import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
 import { TextField } from '../../../ui';
 
+const UNIT_NOTE_TEXTS = {
+  placeholder: 'A lease, a spare key, a phone call',
+  hint: "Only the board sees it. It stays with the unit when it's sold.",
+};
+
+const DEBT_NOTE_TEXTS = {
+  placeholder: 'A phone call, a promise to pay',
+  hint: "Only the board sees it. It stays with this owner's account.",
+};
+
 function getFormValues(note: UnitNote | undefined): { text: string } {
   return { text: note?.text ?? '' };
 }
 
 export function UnitNoteEditorScreen({ navigation, route }: ScreenProps<'UnitNoteEditor'>): ReactNode {
-  const { unitId, note } = route.params;
+  const { unitId, ownershipId, note } = route.params;
   const { showSuccess } = useFeedback();
   const createUnitNote = useEndpointMutation(endpoints.createUnitNote);
   const updateUnitNote = useEndpointMutation(endpoints.updateUnitNote);
@@ -29,7 +39,7 @@ export function UnitNoteEditorScreen({ navigation, route }: ScreenProps<'UnitNot
     fields: { text: { label: 'Note' } },
     async onSubmit({ text }, baseRevision) {
       await upsertRecord({
-        create: () => createUnitNote({ id, unitId, text }),
+        create: () => createUnitNote({ id, unitId, ownershipId, text }),
         update: () => updateUnitNote({ noteId: id, text, baseRevision }),
       });
       showSuccess('Note saved.');
@@ -42,8 +52,7 @@ export function UnitNoteEditorScreen({ navigation, route }: ScreenProps<'UnitNot
         control={form.control}
         name="text"
         label="Note"
-        placeholder="A lease, a spare key, a phone call"
-        hint="Only the board sees it. It stays with the unit when it's sold."
+        {...(ownershipId === undefined ? UNIT_NOTE_TEXTS : DEBT_NOTE_TEXTS)}
         autoFocus={note === undefined}
         multiline
       />

@@ -31,7 +31,7 @@ import {
 } from '../../../ui';
 import { OwnershipSection } from './OwnershipSection';
 import { ResidentCard } from './ResidentCard';
-import { UnitNotesSection } from './UnitNotesSection';
+import { UnitNotesSection } from '../../../components/units/UnitNotesSection';
 
 function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();

@@ -10,6 +10,7 @@ import {
   type UnitSummary,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
 import { PlannedBilling } from '../../../components/billing/PlannedBilling';
 import { ListScreen } from '../../../components/screens/ListScreen';
@@ -19,7 +20,7 @@ import { describeLastPayment } from '../../../components/units/unit-text';
 import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { useUnitSearch } from '../../../components/units/use-unit-search';
 import { useMembership } from '../../../session/contexts';
-import { FilterChips, TabHeader } from '../../../ui';
+import { FilterChips, IconTile, Row, RowGroup, TabHeader } from '../../../ui';
 import { DuesMenu } from './DuesMenu';
 import { FormerOwnersRow } from './FormerOwnersRow';
 import { FILTER_LABELS, NoUnits } from './NoUnits';
@@ -43,6 +44,20 @@ function describeActivity(unit: Unit, today: CalendarDate): string {
     return 'Not on the app yet';
   }
   return describeLastPayment(unit, today);
+}
+
+function CollectionsRow(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        title="Collections and plans"
+        subtitle="The next step for each account"
+        leading={<IconTile icon={ListChecks} tone="primary" />}
+        onPress={() => navigation.navigate('DebtCollections')}
+      />
+    </RowGroup>
+  );
 }
 
 interface UnitsSectionProps {
@@ -87,6 +102,7 @@ export function UnitsSection({ sectionControl, initialFilter = 'all' }: UnitsSec
           <>
             {searchField}
             <FilterChips options={filterOptions} value={filter} onChange={setFilter} />
+            {filter === 'overdue' && Boolean(summary?.counts.overdue) && <CollectionsRow />}
           </>
         )
       }

@@ -1,4 +1,4 @@
-import type { NotificationKind, NotificationPreference } from '@hoa/contract';
+import { PLAN_DELINQUENCY_DAYS, type NotificationKind, type NotificationPreference } from '@hoa/contract';
 
 export interface PreferenceToggle {
   preference: NotificationPreference;
@@ -19,6 +19,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   application: { section: 'For the board', description: 'An owner applies, answers or withdraws' },
   notice_response: { section: 'For the board', description: 'An owner writes about a violation' },
   letter_response: { section: 'For the board', description: 'An owner writes about anything else' },
+  plan_behind: { section: 'For the board', description: `A plan falls ${PLAN_DELINQUENCY_DAYS} days behind` },
   join: { section: 'For the board', description: 'Someone joins or asks to' },
   month_closed: { section: 'For the board', description: 'A month is closed, and needs a second look' },
   announcement: { section: 'Community', description: 'News from the board' },

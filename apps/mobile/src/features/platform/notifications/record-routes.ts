@@ -35,6 +35,8 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
       return { name: 'Receipt', params: { entryId: refId } };
     case 'autopay':
       return { name: 'Autopay', params: { unitId: refId } };
+    case 'plan_behind':
+      return { name: 'PaymentPlan', params: { planId: refId } };
     case 'announcement':
       return { name: 'Announcement', params: { announcementId: refId } };
     case 'event':

@@ -6,11 +6,13 @@ import {
   getZonedInstant,
   LIMITS,
   type CalendarDate,
+  type DebtCollection,
   type Instant,
 } from '@hoa/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { listDebtCollections } from '../../money/debt-collections';
 import { findUndepositedSummary } from '../../money/deposits';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
@@ -53,6 +55,12 @@ function getNewRequestPeriodStart({ date, timeZone }: ReportPeriod, now: Instant
   return previousReportTime < oneDayAgo ? previousReportTime : oneDayAgo;
 }
 
+async function listReportedCollections(database: Database, actor: Actor): Promise<DebtCollection[]> {
+  const ownerships = await listOverdueOwnerships(database, actor);
+  const debtors = ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE);
+  return listDebtCollections(database, actor.today, debtors);
+}
+
 /** Sorts by urgency of kind, and then oldest first. */
 export function sortItems(items: ReportItem[]): ReportItem[] {
   return sortBy(items, [(item) => DAILY_REPORT_ITEM_KINDS.indexOf(item.kind), (item) => -item.ageDays]);
@@ -71,7 +79,7 @@ export async function collectItems(
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
   const [
     violations,
-    ownerships,
+    collections,
     oldRequests,
     newRequests,
     applications,
@@ -83,7 +91,7 @@ export async function collectItems(
     events,
   ] = await Promise.all([
     activeViolations,
-    listOverdueOwnerships(database, actor),
+    listReportedCollections(database, actor),
     listOpenRequests(database, { communityId, createdBefore }),
     listOpenRequests(database, { communityId, createdSince }),
     listOpenApplications(database, actor),
@@ -98,7 +106,7 @@ export async function collectItems(
   const zonedDate = { today, timeZone };
   const items = [
     ...violations.flatMap(buildViolationItems),
-    ...ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE).map(buildOverdueItem),
+    ...collections.map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...applications.flatMap((application) => buildApplicationItems(application, zonedDate)),

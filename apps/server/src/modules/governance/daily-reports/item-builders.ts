@@ -7,6 +7,7 @@ import {
   formatUndepositedTitle,
   formatUnitName,
   getCalendarDate,
+  getDebtCollectionNextStep,
   getStepLabel,
   joinDetails,
   LETTER_POLICIES,
@@ -15,10 +16,10 @@ import {
   type CommunityEvent,
   type DailyReport,
   type DailyReportItem,
+  type DebtCollection,
   type Instant,
   type JoinRequest,
   type NoticeSummary,
-  type OverdueOwnership,
   type RequestSummary,
   type UndepositedSummary,
 } from '@hoa/contract';
@@ -50,19 +51,23 @@ export function formatAge(ageDays: number): string {
   return relativeDayFormat.format(-ageDays, 'day');
 }
 
-export function buildOverdueItem(ownership: OverdueOwnership): ReportItem {
+/** The item counts as done while its next step is to wait. */
+export function buildOverdueItem(collection: DebtCollection): ReportItem {
+  const nextStep = getDebtCollectionNextStep(collection, 'board');
   return {
     kind: 'overdue_account',
-    refId: ownership.unitId,
-    ownershipId: ownership.ownershipId,
-    formerOwnershipId: ownership.isFormerOwner ? ownership.ownershipId : null,
-    title: `${formatCents(ownership.overdueCents)} overdue`,
+    refId: collection.unitId,
+    ownershipId: collection.ownershipId,
+    formerOwnershipId: collection.isFormerOwner ? collection.ownershipId : null,
+    title: `${formatCents(collection.overdueCents)} overdue`,
     detail: joinDetails([
-      formatUnitName(ownership.unitLabel),
-      ownership.isFormerOwner && 'former owner',
-      formatCount(ownership.daysOverdue, 'day'),
+      formatUnitName(collection.unitLabel),
+      collection.isFormerOwner && 'former owner',
+      formatCount(collection.daysOverdue, 'day'),
+      nextStep && getStepLabel(nextStep),
     ]),
-    ageDays: ownership.daysOverdue,
+    ageDays: collection.daysOverdue,
+    isDone: nextStep?.status === 'waiting',
   };
 }
 

@@ -1,5 +1,8 @@
 import {
+  getAmountDue,
   getNextScheduledDues,
+  getPlanProgress,
+  type CalendarDate,
   type OwnBalance,
   type ScheduledDues,
   type UnitDuesSchedule,
@@ -9,7 +12,13 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
-import { selectPendingBill, toBilledDues } from '../../money/billed-dues';
+import {
+  selectPayableLedger,
+  selectPendingBill,
+  toBilledDues,
+  toManualLedger,
+  type PayableLedgerRow,
+} from '../../money/billed-dues';
 import { selectBalanceStatus, selectBilledPeriods } from '../../money/ledger';
 import { selectProcessingPaymentCents } from '../../money/payments';
 import { selectScheduledChanges } from '../../money/scheduled-dues';
@@ -17,6 +26,19 @@ import { selectScheduledChanges } from '../../money/scheduled-dues';
 function findNextDues(schedule: UnitDuesSchedule): ScheduledDues | null {
   const dues = getNextScheduledDues(schedule);
   return dues.amountCents > 0 ? dues : null;
+}
+
+function describeAmountDue(
+  row: PayableLedgerRow,
+  today: CalendarDate,
+): Pick<OwnBalance, 'amountDue' | 'paymentPlan' | 'isOnHold'> {
+  const ledger = toManualLedger(row);
+  const progress = row.paymentPlan && getPlanProgress(ledger.charges, row.paymentPlan, today);
+  return {
+    amountDue: getAmountDue(ledger, today),
+    paymentPlan: row.isOnHold || progress?.remainingCents === 0 ? null : progress,
+    isOnHold: row.isOnHold,
+  };
 }
 
 /** Returns the balance of each unit that `member` owns. */
@@ -38,6 +60,7 @@ export async function listOwnBalances(database: Database, member: Member): Promi
     .select(selectIsAutopayEnrolled('ownerships.id').as('isAutopayEnrolled'))
     .select([selectBilledPeriods().as('billedPeriods'), selectPendingBill().as('pendingBill')])
     .select(selectScheduledChanges().as('scheduledChanges'))
+    .select(selectPayableLedger().as('ledger'))
     .where(isAnyOf('ownerships.id', member.ownershipIds))
     .orderBy('label')
     .execute();
@@ -45,6 +68,7 @@ export async function listOwnBalances(database: Database, member: Member): Promi
     rows.map(async (row) => ({
       ...row,
       ...(await getAutopayForecast(database, row, member.today)),
+      ...describeAmountDue(row.ledger, member.today),
       billedDues: toBilledDues(row.pendingBill),
       nextDues: findNextDues(row),
     })),

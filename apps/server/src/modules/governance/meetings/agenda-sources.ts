@@ -5,6 +5,7 @@ import {
   formatHearingSchedule,
   formatUnitName,
   getCalendarDate,
+  getDebtCollectionNextStep,
   getPendingHearing,
   getStepLabel,
   isPastCureDate,
@@ -15,6 +16,7 @@ import {
 import { sortBy } from 'es-toolkit';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import { listDebtCollections } from '../../money/debt-collections';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
@@ -105,17 +107,24 @@ async function listViolationItems(database: Database, member: Member): Promise<O
 /** The oldest charge qualifies an account. Its amount is everything overdue, as on the dashboard. */
 async function listOverdueItems(database: Database, member: Member): Promise<OpenItem[]> {
   const ownerships = await listOverdueOwnerships(database, member);
-  return ownerships
-    .filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE)
-    .map(({ unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner }) => ({
+  const debtors = ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE);
+  return (await listDebtCollections(database, member.today, debtors)).map((collection) => {
+    const { unitId, ownershipId, unitLabel, overdueCents, daysOverdue, isFormerOwner } = collection;
+    const nextStep = getDebtCollectionNextStep(collection, 'board');
+    return {
       kind: 'overdue_account',
       refId: unitId,
       ownershipId,
       summary: joinDetails([formatUnitName(unitLabel), formatCents(overdueCents)]),
-      detail: joinDetails([`${formatCount(daysOverdue, 'day')} overdue`, isFormerOwner && 'Former owner']),
+      detail: joinDetails([
+        `${formatCount(daysOverdue, 'day')} overdue`,
+        isFormerOwner && 'Former owner',
+        nextStep && getStepLabel(nextStep),
+      ]),
       isConfidential: true,
       isAlwaysConfidential: true,
-    }));
+    };
+  });
 }
 
 /** Returns one item for each record that the board should discuss, with one query per kind. */

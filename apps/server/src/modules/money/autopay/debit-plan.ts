@@ -53,6 +53,9 @@ export interface DebitState extends DuesTerms, UnitDuesSchedule {
   /** The date of the last debit that reached the payer's bank. */
   lastDebitDate: CalendarDate | null;
   lastProcessorFailureDate: CalendarDate | null;
+  isOnHold: boolean;
+  /** Autopay takes no dues that fell due by this day, and nothing in the notice period after it. */
+  holdLiftedOn: CalendarDate | null;
 }
 
 interface Dues extends BillingPeriod, Pick<UnpaidCharge, 'dueDate' | 'openedOn'> {
@@ -113,8 +116,9 @@ function planPostedDues(
 ): { debits: UndatedDebit[]; excesses: Excess[] } {
   const debits: UndatedDebit[] = [];
   const excesses: Excess[] = [];
+  const startDate = getLatestDate(state.enrolledOn, state.holdLiftedOn ?? state.enrolledOn);
   for (const charge of listChargesAfterClearing(state, today)) {
-    if (charge.period === null || charge.dueDate <= state.enrolledOn || charge.hasDebit) {
+    if (charge.period === null || charge.dueDate <= startDate || charge.hasDebit) {
       continue;
     }
     const dues = {
@@ -181,10 +185,14 @@ function getNoticeEndDate({ announcedDate, openedOn }: UndatedDebit): CalendarDa
 
 /** Returns what autopay will take from one ownership and when, and what it must leave to the payer. */
 export function planDebits(state: DebitState, today: CalendarDate): DebitPlan {
-  const { lastDebitDate, lastProcessorFailureDate } = state;
+  const { lastDebitDate, lastProcessorFailureDate, holdLiftedOn } = state;
+  if (state.isOnHold) {
+    return { debits: [], excesses: [] };
+  }
   const posted = planPostedDues(state, today);
   let earliestDate = getLatestDate(
     today,
+    holdLiftedOn === null ? today : addCalendarDays(holdLiftedOn, DEBIT_NOTICE_DAYS),
     lastDebitDate === null ? today : addCalendarDays(lastDebitDate, MIN_DAYS_BETWEEN_DEBITS),
     lastProcessorFailureDate === null ? today : addCalendarDays(lastProcessorFailureDate, RETRY_DELAY_DAYS),
   );

@@ -5,7 +5,7 @@ import type { DB } from '../../../db/schema';
 import type { SavedMethodKey } from '../../../interfaces/payment-processor';
 import { stateLimitSettings } from '../../people/communities';
 import { selectPendingBill } from '../billed-dues';
-import { hasOutstandingAmount, selectBilledPeriods, selectCreditCents } from '../ledger';
+import { hasOutstandingAmount, selectBilledPeriods, selectCreditCents, selectIsOnHold } from '../ledger';
 import { isConclusiveAttempt } from '../payments';
 import { selectScheduledChanges } from '../scheduled-dues';
 import type { Announcement } from './announcements';
@@ -73,6 +73,10 @@ const lastProcessorFailureDate = sql<CalendarDate | null>`(
     and failure_cause = 'processor'
 )`;
 
+const holdLiftedOn = sql<CalendarDate | null>`(
+  select max(lifted_on) from collection_holds where ownership_id = ownerships.id
+)`;
+
 const announcements = sql<Announcement[]>`(
   select json_agg(json_build_object(
     'duesCents', dues_cents, 'billingPeriodMonths', billing_period_months, 'dueDay', due_day,
@@ -91,6 +95,7 @@ function selectLedgerStates(
     .select(['duesCents', 'billingPeriodMonths', 'dueDay', 'nextDueDate'])
     .select([stateLimitSettings.as('limitSettings'), selectScheduledChanges().as('scheduledChanges')])
     .select([charges.as('charges'), selectBilledPeriods().as('billedPeriods'), creditCents.as('creditCents')])
+    .select([selectIsOnHold('ownerships.id').as('isOnHold'), holdLiftedOn.as('holdLiftedOn')])
     .select([processingPayment.as('processingPayment'), lastDebitDate.as('lastDebitDate')])
     .select([lastProcessorFailureDate.as('lastProcessorFailureDate'), selectPendingBill().as('pendingBill')]);
 }

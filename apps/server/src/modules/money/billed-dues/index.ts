@@ -1,10 +1,13 @@
+export { findBilledDues, postBilledDuesPaidBy, toBilledDues } from './early-payment';
 export {
-  findBilledDues,
+  getManualLedger,
   getPayableLedger,
+  isAutopayActive,
   listPayableLedgers,
-  postBilledDuesPaidBy,
-  toBilledDues,
-} from './early-payment';
+  selectPayableLedger,
+  toManualLedger,
+  type PayableLedgerRow,
+} from './payable-ledgers';
 export {
   findBilledPeriod,
   findUnpostedBill,

@@ -20,7 +20,7 @@ import { isCurrentOwnership, lockCommunity } from '../../people/communities';
 import { enqueueLetters, setMatterStatus } from '../../platform/letters';
 import { listPlannedDebits } from '../autopay';
 import { insertBills, listPayableLedgers, selectPendingBill } from '../billed-dues';
-import { selectBalanceCents, selectBilledPeriods, selectCreditCents } from '../ledger';
+import { selectBalanceCents, selectBilledPeriods, selectCreditCents, selectIsOnHold } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 import { selectPeriodDuesCents, selectScheduledChanges } from '../scheduled-dues';
 import { buildBillLetter, type Bill } from './bill-letter';
@@ -53,6 +53,7 @@ function selectOwnershipsToBill(
     .where(billDate, '<=', today)
     .where('closedOn', 'is', null)
     .where('archivedOn', 'is', null)
+    .where(({ not }) => not(selectIsOnHold('ownerships.id')))
     .where(selectPeriodDuesCents(periodStart), '>', 0)
     .where((builder) => builder.and([isUnitSettled, hasNoBill, hasNoDues]));
 }
@@ -100,7 +101,10 @@ async function sendBills(context: Context, actor: Actor): Promise<void> {
       const ledger = ledgers.get(bill.ownershipId);
       const amountDue = ledger && getAmountDue(ledger, actor.today);
       const debits = debitsByOwnership.get(bill.ownershipId) ?? [];
-      return amountDue ? buildBillLetter({ community, bill, amountDue, debits }) : [];
+      const isOnPlan = Boolean(ledger?.paymentPlan);
+      // An owner who is ahead on a payment plan may have nothing to pay by the due date.
+      const isOwed = amountDue && amountDue.dueDate <= bill.dueDate;
+      return isOwed ? buildBillLetter({ community, bill, amountDue, debits, isOnPlan }) : [];
     });
     await enqueueLetters(transaction, context.jobQueue, actor, drafts);
   });

@@ -7,6 +7,8 @@ import {
   formatNames,
   formatUnitName,
   getCheckInstructions,
+  isPlanInstallment,
+  sumOutstandingCents,
   type AmountDue,
   type CalendarDate,
   type Community,
@@ -35,26 +37,40 @@ interface BillFacts {
   community: Community;
   /** What autopay is going to take; empty without it. */
   debits: Debit[];
+  isOnPlan: boolean;
 }
 
 function getTotalCents({ amountDue, bill }: BillFacts): number {
   return Math.max(0, amountDue.amountCents - bill.processingCents);
 }
 
-function listLines({ bill, amountDue }: BillFacts): Detail[] {
-  const earlierCents = amountDue.amountCents - bill.amountCents;
+function getEarlierCents({ bill, amountDue }: BillFacts): number {
+  const installmentCents = sumOutstandingCents(amountDue.items.filter(isPlanInstallment));
+  return amountDue.amountCents - bill.amountCents - installmentCents;
+}
+
+function listLines(facts: BillFacts): Detail[] {
+  const { bill, amountDue } = facts;
+  const earlierCents = getEarlierCents(facts);
+  const installmentLines = amountDue.items
+    .filter(isPlanInstallment)
+    .map(({ title, dueDate, outstandingCents }) => ({
+      label: dueDate === bill.dueDate ? title : `${title}, due ${formatDate(dueDate, 'short')}`,
+      value: formatCents(outstandingCents),
+    }));
   return compact([
     { label: formatDuesTitle(bill), value: formatCents(bill.amountCents) },
+    ...installmentLines,
     { label: earlierCents < 0 ? 'Your credit' : 'Earlier balance', value: formatCents(earlierCents) },
     bill.processingCents > 0 && { label: 'Payment on its way', value: formatCents(-bill.processingCents) },
   ]);
 }
 
-function listDates({ bill, community }: BillFacts): Detail[] {
+function listDates({ bill, community, isOnPlan }: BillFacts): Detail[] {
   const lastDateWithoutFee = formatDate(addCalendarDays(bill.lateFeeDate, -1), 'long');
   return compact([
     { label: 'Due', value: formatDate(bill.dueDate, 'long') },
-    community.lateFeeCents > 0 && { label: 'No late fee through', value: lastDateWithoutFee },
+    community.lateFeeCents > 0 && !isOnPlan && { label: 'No late fee through', value: lastDateWithoutFee },
   ]);
 }
 
@@ -80,7 +96,7 @@ function describeAutopay(facts: BillFacts): string | null {
 
 function listNotes(facts: BillFacts): string[] {
   const { bill, amountDue } = facts;
-  const hasEarlierDebt = amountDue.dueDate < bill.dueDate && getTotalCents(facts) > bill.amountCents;
+  const hasEarlierDebt = amountDue.dueDate < bill.dueDate && getEarlierCents(facts) > bill.processingCents;
   return compact([
     describeAutopay(facts),
     hasEarlierDebt && `The earlier balance keeps its own due date, ${formatDate(amountDue.dueDate, 'long')}.`,

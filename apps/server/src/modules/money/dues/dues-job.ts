@@ -28,6 +28,7 @@ import {
 import { recordAuditEvent } from '../../platform/audit-log';
 import { notifyAutopayDuesChanges } from '../autopay';
 import { listBilledChargeIds } from '../billed-dues';
+import { completePaidPlans } from '../debt-collections';
 import { allocateOpenCredits, notifyOfCharges, selectCreditForDueCharges, type NewCharge } from '../ledger';
 import { applyDuesChanges } from '../scheduled-dues';
 import { postDuesRun } from './posting';
@@ -108,6 +109,8 @@ async function payChargesThatFellDue(transaction: Transaction, actor: Actor): Pr
 /** Posts the dues that are due, and then lets the credit that is left pay other charges that are. */
 export async function runDuesJob(context: Context): Promise<void> {
   const { database, jobQueue, clock } = context;
+  // Otherwise the money that paid a plan off early would count toward the new dues.
+  await completePaidPlans(context);
   const today = selectCommunityDate(clock.getNow());
   const waitingCredit = selectCreditForDueCharges(database, today)
     .select('ledgerEntries.id')

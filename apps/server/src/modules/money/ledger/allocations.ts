@@ -8,6 +8,7 @@ import { insertRows } from '../../../db/insert-rows';
 import type { DB } from '../../../db/schema';
 import { getCommunity } from '../../people/communities';
 import { hasOutstandingAmount, listOpenCharges } from './entries';
+import { bankruptcyOfPayment, getBankruptcyDateOn, type Bankruptcy } from './plans-and-holds';
 
 export interface Allocation {
   sourceEntryId: string;
@@ -22,6 +23,7 @@ interface AllocationSource {
   outstandingCents: number;
   postedOn: CalendarDate;
   selectedChargeIds: string[];
+  bankruptcy: Bankruptcy | null;
 }
 
 /** Adds `sign` times the amount of each allocation to the outstanding amount of both of its entries. */
@@ -90,6 +92,7 @@ async function allocateSources(
       receivedOn: source.postedOn,
       today: actor.today,
       paymentOrder,
+      bankruptcyDate: getBankruptcyDateOn(source.bankruptcy, actor.today),
     });
     for (const { charge, amountCents } of plan) {
       charge.outstandingCents -= amountCents;
@@ -99,7 +102,7 @@ async function allocateSources(
   await insertAllocations(transaction, actor, allocations);
 }
 
-/** Restores the invariant that unallocated money is left only beside charges that are not due yet. */
+/** Restores the invariant that unallocated money is left only beside charges that it must be told to pay. */
 export async function allocateOpenCredits(
   transaction: Transaction,
   actor: Actor,
@@ -108,6 +111,7 @@ export async function allocateOpenCredits(
   const sources = await transaction
     .selectFrom('ledgerEntries')
     .select(['id', 'ownershipId', 'outstandingCents', 'postedOn', 'selectedChargeIds'])
+    .select(bankruptcyOfPayment.as('bankruptcy'))
     .where(isAnyOf('ownershipId', ownershipIds))
     .where(hasOutstandingAmount)
     .where('kind', '!=', 'charge')

@@ -10,6 +10,7 @@ import { buildPayLink } from '../../platform/links';
 import { enqueueNotifications, type Notification } from '../../platform/notifications';
 import { selectBalanceCents } from './balances';
 import { LEDGER_ENTRY_COLUMNS, toLedgerEntry } from './entries';
+import { selectIsOnHold } from './plans-and-holds';
 
 interface PostedCharge extends OpenCharge {
   duesChargeId: string | null;
@@ -89,12 +90,13 @@ async function listPostedCharges(transaction: Transaction, chargeIds: string[]):
       )`.as('isAutopayEnrolled'),
     ])
     .where(isAnyOf('id', chargeIds))
+    .where(({ not }) => not(selectIsOnHold('charges.ownershipId')))
     .$narrowType<{ dueDate: NotNull }>()
     .execute();
   return rows.map(toLedgerEntry);
 }
 
-/** Tells the residents who owe each of `chargeIds` that it was posted. */
+/** Tells the residents who owe each of `chargeIds` that it was posted, unless their ownership is on hold. */
 export async function notifyOfCharges(
   transaction: Transaction,
   jobQueue: JobQueue,

@@ -126,6 +126,19 @@ export async function listOpenCharges(database: Database, ownershipIds: string[]
   return rows.map(toLedgerEntry);
 }
 
+export type OpenChargeRow = LedgerEntryRow & { dueDate: CalendarDate };
+
+/** Like `listOpenCharges`, for the joined `ownerships` row. Pass each row to `toLedgerEntry`. */
+export function selectOpenCharges(): RawBuilder<OpenChargeRow[]> {
+  return sql`(
+    select coalesce(json_agg(charges), '[]') from (
+      select ${sql.join(LEDGER_ENTRY_COLUMNS.map((column) => sql.ref(column)))} from ledger_entries
+      where ownership_id = ownerships.id and ${hasOutstandingAmount} and kind = 'charge'
+      order by due_date, sequence_number
+    ) as charges
+  )`;
+}
+
 /** The periods of the joined unit, from the joined community's next due date on, that have dues or were forgiven. */
 export function selectBilledPeriods(): RawBuilder<BillingPeriod[]> {
   return sql`(

@@ -30,8 +30,10 @@ export {
   listRelatedEntries,
   lockOwnershipOfEntry,
   selectBilledPeriods,
+  selectOpenCharges,
   toLedgerEntry,
   type LaterCharge,
+  type OpenChargeRow,
   type StoredLedgerEntry,
 } from './entries';
 export {
@@ -44,9 +46,15 @@ export {
 export { listLedgerItems, selectVoidedByName } from './history';
 export { forecastLateFees } from './late-fee-forecast';
 export { listLateFeeDecisions, recordLateFeeChange } from './late-fee-inputs';
-export { extendGracePeriods, restartGracePeriod, selectDuesToReview } from './late-fee-reviews';
+export {
+  extendGracePeriods,
+  restartGracePeriod,
+  scheduleFeeReviewsSince,
+  selectDuesToReview,
+} from './late-fee-reviews';
 export { applyLateFees, getPendingLateFeeCents, getVoidedLateFeeCents } from './late-fees';
 export { buildReversalNotification } from './notifications';
+export { activePlanTerms, bankruptcyDate, findBankruptcyDate, selectIsOnHold } from './plans-and-holds';
 export {
   postCharges,
   postCredits,

@@ -12,11 +12,11 @@ import {
 } from '@hoa/contract';
 import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { stateLimitSettings } from '../../people/communities';
+import { feeFreeRanges } from './plans-and-holds';
 
 /** Each ownership's whole history is loaded, so this bounds memory. */
 const OWNERSHIP_BATCH_SIZE = 5;
@@ -64,15 +64,11 @@ export function listFeeConditions(database: Database, ownershipIds: string[]): P
   const isPaymentProcessing = sql<boolean>`exists (
     select from payment_attempts where ownership_id = ownerships.id and status = 'processing'
   )`;
-  const feeFreeRanges = database
-    .selectFrom('lateFeePauses')
-    .select(['startDate', 'endDate'])
-    .where('lateFeePauses.communityId', '=', sql.ref<string>('ownerships.communityId'));
   return database
     .selectFrom('ownerships')
     .innerJoin('communities', 'communities.id', 'ownerships.communityId')
     .select(['ownerships.id as ownershipId', isPaymentProcessing.as('isPaymentProcessing')])
-    .select([jsonArrayFrom(feeFreeRanges).as('feeFreeRanges'), stateLimitSettings.as('limitSettings')])
+    .select([feeFreeRanges.as('feeFreeRanges'), stateLimitSettings.as('limitSettings')])
     .where(isAnyOf('ownerships.id', ownershipIds))
     .execute();
 }

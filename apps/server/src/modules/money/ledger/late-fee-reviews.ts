@@ -37,6 +37,19 @@ export async function scheduleLateFeeReviews(
   `.execute(transaction);
 }
 
+/** For a change of a plan or hold from `startDate` on: reopens the decision of each fee, posted or removed, since. */
+export async function scheduleFeeReviewsSince(
+  transaction: Transaction,
+  { today }: Actor,
+  { ownershipId, startDate }: { ownershipId: string; startDate: CalendarDate },
+): Promise<void> {
+  await sql`
+    update ledger_entries as dues set late_fee_review_on = ${today}
+    where ownership_id = ${ownershipId} and voided_at is null and late_fee_date > ${startDate}
+      and exists (select from ledger_entries as fees where fees.dues_charge_id = dues.id)
+  `.execute(transaction);
+}
+
 /** Closes the review of each final decision. The others stay open, from the end of their grace period. */
 export async function completeLateFeeReviews(
   transaction: Transaction,

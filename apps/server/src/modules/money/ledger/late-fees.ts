@@ -35,6 +35,8 @@ interface LateFeeScope {
   includesUndecidedDues?: boolean;
   /** The payment that was just recorded, which is then named as the reason for removing a fee. */
   payment?: { id: string; receivedOn: CalendarDate };
+  /** Why a fee is removed, when a plan or a hold is the cause. */
+  removalReason?: string;
 }
 
 async function reviewLateFees(
@@ -72,13 +74,13 @@ async function removePostedFee(
   transaction: Transaction,
   actor: Actor,
   dues: ReviewedDues,
-  payment: LateFeeScope['payment'],
+  { payment, removalReason }: LateFeeScope,
 ): Promise<void> {
   if (dues.postedFee === undefined) {
     return;
   }
   const timelyPayment = dues.feeCents === 0 ? payment : undefined;
-  const reason = describeRemoval(dues, timelyPayment);
+  const reason = removalReason ?? describeRemoval(dues, timelyPayment);
   await voidLedgerEntry(transaction, actor, {
     entryId: dues.postedFee.id,
     reason,
@@ -140,7 +142,7 @@ export async function applyLateFees(
   const changedDues = reviewedDues.filter(isFeeChanged);
   const lateDues = changedDues.filter((dues) => dues.feeCents > 0);
   for (const dues of changedDues) {
-    await removePostedFee(transaction, systemActor, dues, scope.payment);
+    await removePostedFee(transaction, systemActor, dues, scope);
   }
   await postFees(transaction, jobQueue, systemActor, lateDues);
   await completeLateFeeReviews(transaction, reviewedDues);

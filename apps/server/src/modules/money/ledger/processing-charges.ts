@@ -4,6 +4,7 @@ import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { getCommunity } from '../../people/communities';
 import { listOpenCharges } from './entries';
+import { findBankruptcyDate } from './plans-and-holds';
 
 // A charge is not overdue while a payment that covers it is processing. The caller holds the ownership's lock.
 
@@ -15,7 +16,8 @@ export async function markChargesProcessing(
 ): Promise<void> {
   const charges = await listOpenCharges(transaction, [payment.ownershipId]);
   const paymentOrder = getPaymentOrder(await getCommunity(transaction, communityId));
-  const coveredChargeIds = planAllocations({ ...payment, charges, today, paymentOrder })
+  const bankruptcyDate = await findBankruptcyDate(transaction, payment.ownershipId);
+  const coveredChargeIds = planAllocations({ ...payment, charges, today, paymentOrder, bankruptcyDate })
     .filter(({ charge, amountCents }) => amountCents === charge.outstandingCents)
     .map(({ charge }) => charge.id);
   await transaction

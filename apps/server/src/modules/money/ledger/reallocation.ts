@@ -9,6 +9,7 @@ import { isAnyOf } from '../../../db/expressions';
 import { getCommunity } from '../../people/communities';
 import { insertAllocations, reopenEntries, type Allocation } from './allocations';
 import { hasOutstandingAmount } from './entries';
+import { bankruptcyOfPayment, getBankruptcyDateOn, type Bankruptcy } from './plans-and-holds';
 
 interface OpenEntry {
   id: string;
@@ -21,6 +22,7 @@ interface OpenEntry {
   periodStart: CalendarDate | null;
   periodEnd: CalendarDate | null;
   selectedChargeIds: string[];
+  bankruptcy: Bankruptcy | null;
 }
 
 function isCharge(entry: OpenEntry): entry is OpenEntry & { dueDate: CalendarDate } {
@@ -67,6 +69,7 @@ function listOpenEntries(
     .select([
       sql<CalendarDate>`coalesce(${feeDate}, ${creationDate})`.as('recordedOn'),
       sql<CalendarDate | null>`coalesce(${feeDate}, due_date)`.as('dueDate'),
+      bankruptcyOfPayment.as('bankruptcy'),
     ])
     .where('ownershipId', '=', ownershipId)
     .where(hasOutstandingAmount)
@@ -90,6 +93,7 @@ function allocateOnDate(
       selectedChargeIds: source.selectedChargeIds,
       receivedOn: source.postedOn,
       today: date,
+      bankruptcyDate: getBankruptcyDateOn(source.bankruptcy, date),
       paymentOrder,
     });
     for (const { charge, amountCents } of plan) {
@@ -101,7 +105,7 @@ function allocateOnDate(
   return allocations;
 }
 
-/** Allocates as each of `entries` is recorded, and as each charge falls due. */
+/** Allocates as each of `entries` is recorded, as each charge falls due, and as a bankruptcy ends. */
 function replayAllocations(
   entries: OpenEntry[],
   today: CalendarDate,
@@ -116,9 +120,12 @@ function replayAllocations(
     .filter(isCharge)
     .filter(({ recordedOn, dueDate }) => recordedOn < dueDate && dueDate <= today)
     .map(({ dueDate }) => ({ date: dueDate, newEntries: [] }));
+  const liftDates = entries.flatMap(({ bankruptcy }) =>
+    bankruptcy?.liftedOn ? { date: bankruptcy.liftedOn, newEntries: [] } : [],
+  );
   let recordedEntries: OpenEntry[] = [];
   const allocations: Allocation[] = [];
-  for (const { date, newEntries } of sortBy([...recordings, ...dueDates], ['date'])) {
+  for (const { date, newEntries } of sortBy([...recordings, ...dueDates, ...liftDates], ['date'])) {
     recordedEntries = union(recordedEntries, newEntries);
     allocations.push(...allocateOnDate(recordedEntries, date, paymentOrder));
   }

@@ -7,6 +7,7 @@ import {
   getMaxPaymentCents,
   isBelowOnlineMinimum,
   joinDetails,
+  listDueItems,
   MIN_ONLINE_PAYMENT_CENTS,
   OTHER_PAYER_CODE,
   sumOutstandingCents,
@@ -98,7 +99,8 @@ function describeDueDate(amountDue: AmountDue, today: CalendarDate): string {
 }
 
 function summarizeAmountDue(ledger: PayableLedger, amountDue: AmountDue, today: CalendarDate): Summary {
-  const laterCents = sumOutstandingCents(ledger.charges) - ledger.creditCents - amountDue.amountCents;
+  const laterCents =
+    sumOutstandingCents(listDueItems(ledger, today)) - ledger.creditCents - amountDue.amountCents;
   return {
     heading: 'Amount due',
     amount: formatCents(amountDue.amountCents),
@@ -157,7 +159,8 @@ export async function renderPayPage(context: Context, link: Link, refusal?: Refu
     ...(!isOnline && { appUses: 'For receipts and requests' }),
   };
   if (amountDue === null) {
-    const notes = ["You're all paid up. Thank you."];
+    const isPaidUp = sumOutstandingCents(ledger.charges) <= ledger.creditCents;
+    const notes = [isPaidUp ? "You're all paid up. Thank you." : 'Nothing is due right now.'];
     return renderPage(link, { ...sharedFields, heading: 'Amount due', amount: formatCents(0), notes });
   }
   const summary = summarizeAmountDue(ledger, amountDue, actor.today);

@@ -1,5 +1,7 @@
 import {
+  getAmountDue,
   getPaymentAmountError,
+  listDueItems,
   sumOutstandingCents,
   type Checkout,
   type EndpointRequest,
@@ -10,7 +12,7 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ConflictError, ValidationError } from '../../../errors';
 import { getOwnership } from '../../people/communities';
-import { findBilledDues, getPayableLedger } from '../billed-dues';
+import { findBilledDues, getManualLedger, getPayableLedger } from '../billed-dues';
 import { listOpenCharges, selectBalanceCents } from '../ledger';
 import { selectProcessingPaymentCents } from './attempts';
 import { acceptsOnlinePayments } from './processor-accounts';
@@ -28,8 +30,13 @@ export async function getCheckout(context: Context, member: Member, unitId: stri
     .select(selectBalanceCents(sql.ref('ownerships.id')).as('balanceCents'))
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
+  const ledger = await getManualLedger(database, ownershipId);
+  const { paymentPlan, bankruptcyDate = null } = ledger;
   return {
     ...details,
+    amountDue: getAmountDue(ledger, member.today),
+    planItems: paymentPlan && bankruptcyDate === null ? listDueItems(ledger, member.today) : null,
+    bankruptcyDate,
     today: member.today,
     unitLabel,
     charges: await listOpenCharges(database, [ownershipId]),

@@ -4,6 +4,7 @@ import {
   formatCents,
   formatDate,
   formatUnitName,
+  getAmountDue,
   normalizeText,
   proposePaymentCents,
   toMethodDetails,
@@ -24,6 +25,7 @@ import { ConflictError, ValidationError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { getOwnership, lockOwnership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { getManualLedger } from '../billed-dues';
 import {
   applyLateFees,
   getLedgerEntry,
@@ -184,10 +186,16 @@ export async function getOfflinePaymentProposal(
   ownershipId: string | undefined,
 ): Promise<OfflinePaymentProposal> {
   const ownership = await getOwnership(database, member, { unitId, ownershipId });
-  const [openCharges, overview] = await Promise.all([
+  const [manualLedger, openCharges, overview] = await Promise.all([
+    getManualLedger(database, ownership.ownershipId),
     listOpenCharges(database, [ownership.ownershipId]),
     getBalanceOverview(database, ownership.ownershipId, member.today),
   ]);
   const ledger = { ...ownership, ...overview, openCharges, today: member.today };
-  return { ...ledger, amountCents: proposePaymentCents(ledger) };
+  const { paymentPlan, bankruptcyDate = null } = manualLedger;
+  const amountCents =
+    paymentPlan || bankruptcyDate
+      ? (getAmountDue(manualLedger, member.today)?.amountCents ?? ownership.duesCents)
+      : proposePaymentCents(ledger);
+  return { ...ledger, amountCents, bankruptcyDate };
 }

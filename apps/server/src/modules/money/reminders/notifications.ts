@@ -5,6 +5,7 @@ import {
   formatCount,
   formatDate,
   formatUnitName,
+  type AmountDue,
   type BillingPeriod,
   type CalendarDate,
   type OverdueOwnership,
@@ -29,6 +30,9 @@ export interface OverdueReminder extends Omit<OverdueOwnership, 'ownerNames'> {
   /** Chosen before the job is queued, so that a retry delivers nothing twice. */
   notificationId: string;
   isOnPaper?: boolean;
+  /** The worker adds these two. */
+  amountDue?: AmountDue | null;
+  isOnPlan?: boolean;
 }
 
 export interface UnpaidDues extends BillingPeriod {
@@ -40,6 +44,9 @@ export interface UnpaidDues extends BillingPeriod {
   lateFeeCents: number;
   lateFeeDate: CalendarDate;
 }
+
+/** An automatic reminder goes out this many days before a late fee or an installment. */
+export const REMINDER_LEAD_DAYS = 5;
 
 const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing more to do.";
 
@@ -61,8 +68,50 @@ function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): st
   ]);
 }
 
+/** Asks for the dues and the installment, and not for the rest of the debt. */
+export function buildPlanReminder(
+  payee: Payee,
+  { unitId, unitLabel, ownershipId }: Pick<OverdueOwnership, 'unitId' | 'unitLabel' | 'ownershipId'>,
+  { amountCents, overdueCents, dueDate, items }: AmountDue,
+): Reminder {
+  const unitName = formatUnitName(unitLabel);
+  const heading =
+    overdueCents > 0 ? 'Your payment plan is behind' : `A payment is due ${formatDate(dueDate, 'short')}`;
+  return {
+    communityId: payee.communityId,
+    kind: 'reminder',
+    refId: unitId,
+    audience: { type: 'ownership', ownershipId },
+    push: { title: 'A reminder from your board', body: `Please check your dues for ${unitName}.` },
+    email: {
+      subject: `A payment reminder for ${unitName}`,
+      heading,
+      link: buildPayLink(ownershipId),
+      highlight: formatCents(amountCents),
+      paragraphs: [
+        'This amount keeps your payment plan on track.',
+        ...listPaymentInstructions(payee),
+        ALREADY_PAID_TEXT,
+      ],
+      details: [
+        { label: 'Home', value: unitName },
+        ...items.map((item) => ({
+          label: `${item.title}, due ${formatDate(item.dueDate, 'short')}`,
+          value: formatCents(item.outstandingCents),
+        })),
+      ],
+    },
+  };
+}
+
 export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): Reminder {
+  const { overdueCents, amountDue, isOnPlan } = reminder;
+  if (isOnPlan && amountDue) {
+    return { ...buildPlanReminder(payee, reminder, amountDue), id: reminder.notificationId };
+  }
   const unitName = formatUnitName(reminder.unitLabel);
+  const amountCents = amountDue?.amountCents ?? overdueCents;
+  const overduePart = overdueCents < amountCents ? `${formatCents(overdueCents)} of this` : 'this';
   return {
     id: reminder.notificationId,
     communityId: payee.communityId,
@@ -74,10 +123,10 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
       subject: `A payment reminder for ${unitName}`,
       heading: 'A payment is overdue',
       link: buildPayLink(reminder.ownershipId),
-      highlight: formatCents(reminder.overdueCents),
+      highlight: formatCents(amountCents),
       highlightTone: 'warning',
       paragraphs: [
-        'Our records show this amount as past due. Please pay it soon, or talk to the board if it looks wrong.',
+        `Our records show ${overduePart} amount as past due. Please pay it soon, or talk to the board if it looks wrong.`,
         ...listPaymentInstructions(payee),
         ALREADY_PAID_TEXT,
       ],

@@ -1,26 +1,33 @@
 import {
+  getActivePlan,
   isUnreachableReason,
   sumCents,
+  type DebtCollection,
   type Page,
   type PageRequest,
   type ReminderCandidate,
   type ReminderSummary,
 } from '@hoa/contract';
-import { partition } from 'es-toolkit';
+import { partition, zip } from 'es-toolkit';
 import * as v from 'valibot';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, sequenceNumberKey } from '../../../db/pagination';
+import { listDebtCollections } from '../debt-collections';
 import { listOverdueOwnerships } from '../ledger';
 import { findPaperOwnershipIds, findUnmailedOwnershipIds } from './paper-reminders';
-import {
-  findPayingOwnershipIds,
-  findUnreachableReasons,
-  getLatestReminderDates,
-  getLatestReminderStatuses,
-} from './queries';
+import { findUnreachableReasons, getLatestReminderDates, getLatestReminderStatuses } from './queries';
 
 const offsetKey = v.pipe(sequenceNumberKey, v.minValue(0));
+
+/** An owner on a plan can be reminded once dues or an installment are due. */
+function getPausedStatus(collection: DebtCollection): 'on_hold' | 'on_plan' | null {
+  const { hold, today } = collection;
+  if (hold !== null) {
+    return 'on_hold';
+  }
+  return (getActivePlan(collection)?.nextDueDate ?? today) > today ? 'on_plan' : null;
+}
 
 /** Returns every overdue ownership, or only that of `ownershipId`, longest overdue first. */
 export async function listReminderCandidates(
@@ -30,30 +37,30 @@ export async function listReminderCandidates(
 ): Promise<ReminderCandidate[]> {
   const candidates = await listOverdueOwnerships(database, actor, { ownershipId });
   const ownershipIds = candidates.map((candidate) => candidate.ownershipId);
-  const [reminderDates, deliveryStatuses, payingIds, unreachableReasons, paperIds, unmailedIds] =
+  const [reminderDates, deliveryStatuses, collections, unreachableReasons, paperIds, unmailedIds] =
     await Promise.all([
       getLatestReminderDates(database, ownershipIds),
       getLatestReminderStatuses(database, actor, ownershipIds),
-      findPayingOwnershipIds(database, ownershipIds),
+      listDebtCollections(database, actor.today, candidates),
       findUnreachableReasons(database, actor, ownershipIds),
       findPaperOwnershipIds(database, actor, ownershipIds),
       findUnmailedOwnershipIds(database, actor),
     ]);
 
-  function getReachableStatus(id: string): ReminderCandidate['status'] {
-    if (payingIds.has(id)) {
+  function getReachableStatus(collection: DebtCollection): ReminderCandidate['status'] {
+    if (collection.processingPaymentCents > 0) {
       return 'payment_processing';
     }
-    return reminderDates.get(id) === actor.today ? 'reminded_today' : 'ready';
+    return reminderDates.get(collection.ownershipId) === actor.today ? 'reminded_today' : 'ready';
   }
 
-  return candidates.map((candidate) => {
+  return zip(candidates, collections).map(([candidate, collection]) => {
     const id = candidate.ownershipId;
     const unreachableReason = paperIds.has(id) ? undefined : unreachableReasons.get(id);
     return {
       ...candidate,
       id,
-      status: unreachableReason ?? getReachableStatus(id),
+      status: getPausedStatus(collection) ?? unreachableReason ?? getReachableStatus(collection),
       isOnPaper: paperIds.has(id),
       needsMailing: unmailedIds.has(id),
       lastRemindedOn: reminderDates.get(id) ?? null,

@@ -1,4 +1,5 @@
 import { addCalendarDays, formatCents, formatCount, formatDate, type Instant } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -48,14 +49,16 @@ function buildDraft(
 }
 
 export function buildOverdueLetter(payee: Payee, reminder: OverdueReminder): LetterDraft {
-  const { ownershipId, overdueCents, daysOverdue } = reminder;
+  const { ownershipId, overdueCents, daysOverdue, amountDue, isOnPlan = false } = reminder;
+  const amountCents = amountDue?.amountCents ?? overdueCents;
   return buildDraft(buildOverdueReminder(payee, reminder).email, {
     ownershipId,
     matterId: ownershipId,
-    details: [
-      { label: 'Past due', value: formatCents(overdueCents) },
-      { label: 'Oldest charge', value: `${formatCount(daysOverdue, 'day')} late` },
-    ],
+    details: compact([
+      (isOnPlan || amountCents !== overdueCents) && { label: 'Amount due', value: formatCents(amountCents) },
+      !isOnPlan && { label: 'Past due', value: formatCents(overdueCents) },
+      !isOnPlan && { label: 'Oldest charge', value: `${formatCount(daysOverdue, 'day')} late` },
+    ]),
   });
 }
 

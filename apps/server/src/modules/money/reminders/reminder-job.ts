@@ -10,11 +10,11 @@ import { enqueueLetters } from '../../platform/letters';
 import { enqueueNotifications } from '../../platform/notifications';
 import { hasOutstandingAmount, listLateFeeDecisions, selectDuesToReview } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
-import { buildLateFeeReminder, getPayee, type UnpaidDues } from './notifications';
+import { buildLateFeeReminder, getPayee, REMINDER_LEAD_DAYS, type UnpaidDues } from './notifications';
 import { buildLateFeeLetter, cancelObsoleteReminders, findPaperOwnershipIds } from './paper-reminders';
+import { sendPlanReminders } from './plan-reminders';
 import { findUnreachableReasons, recordLateFeeReminders, recordReminders } from './queries';
 
-const LEAD_DAY_COUNT = 5;
 /** In the community's time zone, so that no phone rings at midnight. */
 const EARLIEST_SEND_TIME = '09:00';
 
@@ -28,7 +28,7 @@ function selectDuesNearLateFee(
   now: Instant,
 ): SelectQueryBuilder<DB, 'ledgerEntries' | 'communities', object> {
   const today = selectCommunityDate(now);
-  return selectDuesToReview(database, sql<CalendarDate>`${today} + ${sql.lit(LEAD_DAY_COUNT)}`)
+  return selectDuesToReview(database, sql<CalendarDate>`${today} + ${sql.lit(REMINDER_LEAD_DAYS)}`)
     .innerJoin('communities', 'communities.id', 'ledgerEntries.communityId')
     .where('communities.archivedAt', 'is', null)
     .where(hasOutstandingAmount)
@@ -49,7 +49,11 @@ async function listDuesNeedingReminder(
     .where('ledgerEntries.communityId', '=', communityId)
     .$narrowType<{ lateFeeDate: NotNull; periodStart: NotNull; periodEnd: NotNull }>()
     .execute();
-  const forecasts = await listLateFeeDecisions(database, candidates, addCalendarDays(today, LEAD_DAY_COUNT));
+  const forecasts = await listLateFeeDecisions(
+    database,
+    candidates,
+    addCalendarDays(today, REMINDER_LEAD_DAYS),
+  );
   return forecasts
     .filter((dues) => dues.feeCents > 0)
     .map((dues) => ({ ...dues, lateFeeCents: dues.feeCents }));
@@ -93,5 +97,6 @@ export async function runReminderJob(context: Context): Promise<void> {
     .distinct()
     .execute();
   await runForCommunities(context, communities, (actor) => sendLateFeeReminders(context, actor));
+  await sendPlanReminders(context);
   await cancelObsoleteReminders(context.database, context.clock.getNow());
 }

@@ -10,6 +10,8 @@ import { overdueReminderQueue } from './queue';
 
 const REFUSAL_MESSAGES = {
   payment_processing: "This unit's payment is on its way, so no reminder was sent.",
+  on_plan: 'This unit is on a payment plan, and nothing is due yet.',
+  on_hold: 'This account is on hold, so it gets no reminders.',
   no_address: 'This unit has no e-mail or mailing address. Add one to send a reminder.',
   unsubscribed: 'These owners have turned reminders off.',
 };

@@ -1,7 +1,9 @@
 import {
   endpoints,
+  listPlanInstallments,
   type CalendarDate,
   type EndpointRequest,
+  type PlanTerms,
   type Resident,
   type ReversalType,
   type Statement,
@@ -19,9 +21,11 @@ import type { DB } from '../../../db/schema';
 import { getOwnership, selectResidents } from '../../people/communities';
 import { listPaperAddressees, selectMailingAddress } from '../../platform/letters';
 import {
+  activePlanTerms,
   hasOutstandingAmount,
   LEDGER_ENTRY_COLUMNS,
   selectBalanceCents,
+  selectIsOnHold,
   selectOwnershipBalances,
   toLedgerEntry,
 } from '../ledger';
@@ -37,7 +41,7 @@ export type OwingFilter = EndpointRequest<typeof endpoints.downloadOwingStatemen
 export interface PrintableStatement extends Statement {
   ownershipId: string;
   mailingAddress: string | null;
-  /** The unpaid part of the charges that are not due yet. */
+  /** The unpaid part of the charges that are not due yet, and the later installments of a payment plan. */
   upcomingCents: number;
 }
 
@@ -52,6 +56,7 @@ interface LedgerActivity {
   startDate: CalendarDate;
   openingBalanceCents: number;
   upcomingCents: number;
+  paymentPlan: PlanTerms | null;
   entriesJson: string | null;
 }
 
@@ -89,6 +94,7 @@ function selectLedgerActivity(
         'openingBalanceCents',
       ),
       sql<number>`${upcomingCents}`.as('upcomingCents'),
+      activePlanTerms.as('paymentPlan'),
       selectJsonLines(entries).as('entriesJson'),
     ]);
 }
@@ -101,8 +107,14 @@ function sumReversedCents(lines: StatementLine[], type: ReversalType): number {
   return sumBy(reversalLines, (line) => line.balanceChangeCents);
 }
 
-async function buildStatement(activity: LedgerActivity, endDate: CalendarDate): Promise<PrintableStatement> {
-  const { residents, entriesJson, ...ownership } = activity;
+async function buildStatement(
+  activity: LedgerActivity,
+  endDate: CalendarDate,
+  today: CalendarDate,
+): Promise<PrintableStatement> {
+  const { residents, entriesJson, paymentPlan, ...ownership } = activity;
+  const installments = paymentPlan === null ? [] : listPlanInstallments(paymentPlan);
+  const laterInstallments = installments.filter(({ dueDate }) => dueDate > today);
   const entries = await parseJsonLines<ActivityEntry>(entriesJson);
   const owners = residents.filter(({ residentType }) => residentType === 'owner');
   let runningBalanceCents = ownership.openingBalanceCents;
@@ -115,6 +127,7 @@ async function buildStatement(activity: LedgerActivity, endDate: CalendarDate): 
     ...ownership,
     ownerNames: owners.map((owner) => owner.name),
     endDate,
+    upcomingCents: ownership.upcomingCents + sumBy(laterInstallments, ({ amountCents }) => amountCents),
     chargedCents: sumBy(chargeLines, (line) => line.amountCents),
     paidCents: sumBy(moneyLines, (line) => -line.balanceChangeCents),
     refundedCents: sumReversedCents(lines, 'refund'),
@@ -144,7 +157,7 @@ export async function getStatementOfOwnership(
   const activity = await selectLedgerActivity(database, sql`${startDate}::date`, endDate, today)
     .where('ownerships.id', '=', ownershipId)
     .executeTakeFirstOrThrow();
-  const statement = await buildStatement(activity, endDate);
+  const statement = await buildStatement(activity, endDate, today);
   return { ...statement, startDate: request.startDate ?? statement.lines[0]?.postedOn ?? endDate };
 }
 
@@ -154,12 +167,15 @@ const firstUnpaidMonth = sql<CalendarDate>`(
   where ownership_id = ownerships.id and ${hasOutstandingAmount}
 )`;
 
+/** Leaves out an ownership that is on hold, since a mailed statement asks for payment. */
 export async function listOwingOwnershipIds(
   database: Database,
   member: Member,
   { isPaperOnly }: OwingFilter,
 ): Promise<string[]> {
-  const balances = await selectOwnershipBalances(database, member).execute();
+  const balances = await selectOwnershipBalances(database, member)
+    .where(({ not }) => not(selectIsOnHold('ledgerEntries.ownershipId')))
+    .execute();
   const owingIds = balances
     .filter(({ balanceCents }) => balanceCents > 0)
     .map(({ ownershipId }) => ownershipId);
@@ -212,5 +228,5 @@ export async function listOwingStatements(
     .orderBy('label')
     .orderBy('closedOn', 'desc')
     .execute();
-  return Promise.all(activities.map((activity) => buildStatement(activity, today)));
+  return Promise.all(activities.map((activity) => buildStatement(activity, today, today)));
 }

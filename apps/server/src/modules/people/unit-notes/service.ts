@@ -5,7 +5,6 @@ import {
   normalizeText,
   type EndpointRequest,
   type Page,
-  type PageRequest,
   type UnitNote,
 } from '@hoa/contract';
 import { differenceBy, uniqBy } from 'es-toolkit';
@@ -56,10 +55,12 @@ export async function listUnitNotes(
   database: Database,
   member: Member,
   unitId: string,
-  pageRequest: PageRequest,
+  { ownershipId, ...pageRequest }: EndpointRequest<typeof endpoints.listUnitNotes>,
 ): Promise<Page<UnitNote>> {
-  await getOwnership(database, member, { unitId });
-  const query = selectUnitNotes(database, member.communityId).where('unitId', '=', unitId);
+  await getOwnership(database, member, { unitId, ownershipId });
+  const query = selectUnitNotes(database, member.communityId).where((builder) =>
+    builder.and({ unitId, ownershipId: ownershipId ?? null }),
+  );
   return listPage(database, query, pageRequest, DESCENDING_SEQUENCE);
 }
 
@@ -70,13 +71,13 @@ export function createUnitNote(
   input: EndpointRequest<typeof endpoints.createUnitNote>,
 ): Promise<UnitNote> {
   const { communityId, userId: createdBy, now: createdAt } = member;
-  const { id = randomUUID(), text } = input;
+  const { id = randomUUID(), ownershipId, text } = input;
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'unitNotes', input.id))) {
-      const { unitLabel } = await getOwnership(transaction, member, { unitId });
+      const { unitLabel } = await getOwnership(transaction, member, { unitId, ownershipId });
       await transaction
         .insertInto('unitNotes')
-        .values({ id, communityId, unitId, text, createdBy, createdAt })
+        .values({ id, communityId, unitId, ownershipId, text, createdBy, createdAt })
         .execute();
       await recordAuditEvent(transaction, member, 'members', `Added a note to ${formatUnitName(unitLabel)}`);
     }

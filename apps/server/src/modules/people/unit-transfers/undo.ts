@@ -44,6 +44,10 @@ export const UNDO_REFUSALS = {
   paymentAttempts: 'An online payment was started for the buyer.',
   autopayEnrollments: 'The buyer has set up autopay.',
   resaleStatements: 'A resale statement was issued for the buyer.',
+  collectionSteps: 'The buyer was sent a past-due letter.',
+  paymentPlans: 'The buyer was given a payment plan.',
+  collectionHolds: "The buyer's account has been on hold.",
+  unitNotes: "The board has notes on the buyer's debt.",
   letters: 'The buyer was sent a notice.',
   agendaItems: "The buyer's account is on a meeting's agenda.",
 } satisfies Partial<Record<keyof DB, string>>;

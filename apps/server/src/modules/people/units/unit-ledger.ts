@@ -1,9 +1,16 @@
-import { canViewBoardRecords, type EndpointRequest, type endpoints, type Ledger } from '@hoa/contract';
+import {
+  canViewBoardRecords,
+  getDebtCollectionStage,
+  type EndpointRequest,
+  type endpoints,
+  type Ledger,
+} from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ForbiddenError } from '../../../errors';
 import { getAutopayForecast, selectIsAutopayEnrolled } from '../../money/autopay';
 import { findBilledDues } from '../../money/billed-dues';
+import { getDebtCollection } from '../../money/debt-collections';
 import { listLedgerItems } from '../../money/ledger';
 import { getBalanceOverview, listUnsettledPayments } from '../../money/payments';
 import { listUnitDuesSteps } from '../../money/scheduled-dues';
@@ -37,7 +44,9 @@ export async function getLedger(
     ]);
   const overview = { ...balance, ...enrollment };
   const { nextDebit } = await getAutopayForecast(database, { ...ownership, ...overview }, member.today);
+  const collection = await getDebtCollection(database, member.today, ownership.ownershipId);
   return {
+    collection: getDebtCollectionStage(collection) === 'paid_up' ? null : collection,
     ...page,
     ...ownership,
     ...overview,

@@ -27,4 +27,4 @@ export {
   recordResponse,
   type ResponseAuthor,
 } from './responses';
-export { countLettersToMail, listUnmailedLetters, type ToMailCount } from './to-mail';
+export { cancelPendingMailings, countLettersToMail, listUnmailedLetters, type ToMailCount } from './to-mail';

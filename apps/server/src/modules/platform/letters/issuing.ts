@@ -42,10 +42,12 @@ function hashContent(letter: AddressedLetter): string {
 function findCurrentLetter(
   database: Database,
   draft: LetterDraft,
-): Promise<Pick<Selectable<DB['letters']>, 'id' | 'number' | 'contentHash' | 'draftedAt'> | undefined> {
+): Promise<
+  Pick<Selectable<DB['letters']>, 'id' | 'number' | 'contentHash' | 'draftedAt' | 'matterStatus'> | undefined
+> {
   return database
     .selectFrom('letters')
-    .select(['id', 'number', 'contentHash', 'draftedAt'])
+    .select(['id', 'number', 'contentHash', 'draftedAt', 'matterStatus'])
     .where((builder) => builder.and(pick(draft, KEY_FIELDS)))
     .where(isCurrentLetter)
     .executeTakeFirst();
@@ -127,7 +129,7 @@ export async function issueLetter(
   id: string = randomUUID(),
 ): Promise<IssuedLetter> {
   const currentLetter = await findCurrentLetter(transaction, letter);
-  if (currentLetter?.contentHash === hashContent(letter)) {
+  if (currentLetter?.contentHash === hashContent(letter) && currentLetter.matterStatus !== 'closed') {
     return { id: currentLetter.id, number: currentLetter.number, isNew: false };
   }
   if (currentLetter !== undefined) {

@@ -9,8 +9,8 @@ import {
 } from '@hoa/contract';
 import { intersectionBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Member } from '../../../context';
-import type { Database } from '../../../db/connection';
+import type { Actor, Member } from '../../../context';
+import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { selectOwnerNames } from '../../people/communities';
 import { selectMailingAddress } from './addressees';
@@ -108,6 +108,29 @@ export function markLettersPrinted(database: Database, member: Member, letterIds
       .where(isAnyOf('id', letterIds))
       .execute();
   });
+}
+
+/** Takes the ownership's letters of `kinds` out of To mail, and keeps them from entering it. The caller holds its lock. */
+export async function cancelPendingMailings(
+  transaction: Transaction,
+  actor: Actor,
+  { ownershipId, kinds }: { ownershipId: string; kinds: readonly LetterKind[] },
+): Promise<void> {
+  const rows = await transaction
+    .selectFrom('letters')
+    .select('id')
+    .where('ownershipId', '=', ownershipId)
+    .where(isAnyOf('kind', kinds))
+    .where('needsMailingFrom', 'is not', null)
+    .execute();
+  const letterIds = rows.map(({ id }) => id);
+  const letters = await lockLetters(transaction, actor, letterIds);
+  await transaction
+    .updateTable('letters')
+    .set({ isMailingCanceled: true })
+    .where(isAnyOf('id', letterIds))
+    .execute();
+  await recordLetterEvents(transaction, actor, letters, { kind: 'mailing_canceled' });
 }
 
 export function setMailingCanceled(

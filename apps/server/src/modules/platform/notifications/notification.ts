@@ -78,6 +78,7 @@ const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
   letter_response: 'normal',
   final_statement: 'normal',
   autopay: 'normal',
+  plan_behind: 'normal',
   request: 'normal',
   new_request: 'normal',
   comment: 'normal',

@@ -33,6 +33,8 @@ const offlinePaymentProposalSchema = v.object({
   /** What is owed now, or else `duesCents`. */
   amountCents: v.number(),
   openCharges: v.array(openChargeSchema),
+  /** A charge from before this date is paid only if it is selected. */
+  bankruptcyDate: v.nullable(v.string()),
   today: v.string(),
 });
 export type OfflinePaymentProposal = v.InferOutput<typeof offlinePaymentProposalSchema>;

@@ -3,7 +3,9 @@ import { defineEndpoints } from '../../../endpoint';
 import { idField, positiveCentsField, previewHashField } from '../../../fields';
 import { ONLINE_PAYMENT_METHODS } from '../../../rules/money/payments';
 import {
+  amountDueSchema,
   chargeIdsField,
+  dueItemSchema,
   isStillOwedField,
   ledgerEntrySchema,
   openChargeSchema,
@@ -25,6 +27,11 @@ const checkoutSchema = v.object({
   charges: v.array(openChargeSchema),
   /** Can be selected like one of `charges`. It is not in `balanceCents`, and any credit is already taken off it. */
   billedDues: v.nullable(payableChargeSchema),
+  /** What the form proposes. */
+  amountDue: v.nullable(amountDueSchema),
+  /** During a payment plan, what the form lists in place of `charges` and `billedDues`. */
+  planItems: v.nullable(v.array(dueItemSchema)),
+  bankruptcyDate: v.nullable(v.string()),
   /** Less than the total of `charges` while credit waits for one of them to fall due. */
   balanceCents: v.number(),
   /** The amount of a payment that the bank has not cleared yet; 0 if there is none. */

@@ -8,6 +8,7 @@ import { BANK_RECORD_EXPORTS } from './bank-records';
 import { BUDGET_EXPORTS } from './budgets';
 import { COMMUNITY_EXPORTS } from './community';
 import { DAILY_REPORT_EXPORTS } from './daily-reports';
+import { DEBT_COLLECTION_EXPORTS } from './debt-collections';
 import { EVENT_EXPORTS } from './events';
 import { LEDGER_EXPORTS } from './ledger';
 import { MEETING_EXPORTS } from './meetings';
@@ -25,6 +26,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...LEDGER_EXPORTS,
   ...ASSESSMENT_EXPORTS,
   ...PAYMENT_EXPORTS,
+  ...DEBT_COLLECTION_EXPORTS,
   ...ACCOUNTING_EXPORTS,
   ...BANK_RECORD_EXPORTS,
   ...BANK_FILE_EXPORTS,

@@ -29,7 +29,7 @@ const unitNoteExport = defineCsvExport({
     database
       .selectFrom('unitNotes')
       .innerJoin('units', 'units.id', 'unitNotes.unitId')
-      .select(['label', 'text', ...selectAuthorship('unitNotes')])
+      .select(['label', 'text', 'ownershipId', ...selectAuthorship('unitNotes')])
       .orderBy('label')
       .orderBy('unitNotes.sequenceNumber'),
   columns: {
@@ -37,6 +37,7 @@ const unitNoteExport = defineCsvExport({
     Written: (row) => row.createdTime,
     'Written by': (row) => row.authorName,
     Note: (row) => row.text,
+    'Account ID': (row) => row.ownershipId,
   },
 });
 

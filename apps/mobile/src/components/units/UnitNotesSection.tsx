@@ -3,21 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useEndpointPages } from '../../../api/hooks';
-import { hasData, type Query } from '../../../api/query-state';
-import { OfflineNote, OnlineButton } from '../../../components/actions/OnlineButton';
-import { useMembership } from '../../../session/contexts';
-import {
-  Banner,
-  IconTile,
-  Row,
-  RowGroup,
-  Section,
-  SkeletonRows,
-  spacing,
-  Text,
-  Touchable,
-} from '../../../ui';
+import { useEndpointPages } from '../../api/hooks';
+import { hasData, type Query } from '../../api/query-state';
+import { OfflineNote, OnlineButton } from '../actions/OnlineButton';
+import { useMembership } from '../../session/contexts';
+import { Banner, IconTile, Row, RowGroup, Section, SkeletonRows, spacing, Text, Touchable } from '../../ui';
 
 function NoteRow({ note, onPress }: { note: UnitNote; onPress: () => void }): ReactNode {
   const { timeZone } = useMembership();
@@ -47,10 +37,11 @@ function NotesFallback({ query }: { query: Query<unknown> }): ReactNode {
   );
 }
 
-export function UnitNotesSection({ unitId }: { unitId: string }): ReactNode {
+/** With `ownershipId`, shows the notes on that ownership's debt instead of those on the unit. */
+export function UnitNotesSection(scope: { unitId: string; ownershipId?: string }): ReactNode {
   const navigation = useNavigation();
-  const query = useEndpointPages(endpoints.listUnitNotes, { unitId });
-  const openEditor = (note?: UnitNote): void => navigation.navigate('UnitNoteEditor', { unitId, note });
+  const query = useEndpointPages(endpoints.listUnitNotes, scope);
+  const openEditor = (note?: UnitNote): void => navigation.navigate('UnitNoteEditor', { ...scope, note });
 
   if (!hasData(query)) {
     return (

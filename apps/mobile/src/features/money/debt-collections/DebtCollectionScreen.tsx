@@ -1,0 +1,236 @@
+import {
+  canViewBoardRecords,
+  DEBT_COLLECTION_PROCESS,
+  endpoints,
+  formatCents,
+  formatCount,
+  formatDate,
+  formatUnitName,
+  getActivePlan,
+  getDebtCollectionNextStep,
+  getDebtCollectionStage,
+  HOLD_REASON_LABELS,
+  joinDetails,
+  LETTER_POLICIES,
+  listDebtCollectionMilestones,
+  listOfferedActions,
+  OWN_MATTER_MESSAGE,
+  type CollectionStep,
+  type DebtCollection,
+  type DebtCollectionDetail,
+  type DebtCollectionNextStep,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Clock from 'lucide-react-native/icons/clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
+import Share from 'lucide-react-native/icons/share';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { useEndpointQuery } from '../../../api/hooks';
+import { NextStepBanner, ProcessTimeline } from '../../../components/details/ProcessStatus';
+import { FileRow } from '../../../components/files/FileRow';
+import { useEndpointPath, useOpenFile, useShareFile } from '../../../components/files/use-remote-file';
+import { QueryScreen } from '../../../components/screens/QueryScreen';
+import { PaymentPlanRow } from '../../../components/units/CollectionRows';
+import { formatOwnerNames } from '../../../components/units/unit-text';
+import { getOverdueTone } from '../../../components/units/UnitBalance';
+import { UnitNotesSection } from '../../../components/units/UnitNotesSection';
+import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
+import { Badge, Button, Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
+import { STAGE_BADGES } from './collection-appearance';
+import { CollectionActionButton, CollectionActionList, isPlanAction } from './CollectionActions';
+import { PayButton } from './PayButton';
+
+function SummaryRows({ collection }: { collection: DebtCollection }): ReactNode {
+  const { unitId, ownershipId, isFormerOwner, overdueCents, daysOverdue, plan, hold } = collection;
+  const { navigate } = useNavigation();
+  return (
+    <RowGroup>
+      <Row
+        title={overdueCents > 0 ? `${formatCents(overdueCents)} overdue` : 'Nothing overdue'}
+        subtitle={joinDetails([
+          daysOverdue > 0 && `${formatCount(daysOverdue, 'day')} late`,
+          'See the ledger',
+        ])}
+        leading={<IconTile icon={Wallet} tone={getOverdueTone(daysOverdue)} />}
+        onPress={() => navigate('Ledger', isFormerOwner ? { unitId, ownershipId } : { unitId })}
+      />
+      {plan && <PaymentPlanRow plan={plan} />}
+      {hold && (
+        <Row
+          title={HOLD_REASON_LABELS[hold.reason]}
+          subtitle={`${hold.reason === 'bankruptcy' ? 'Filed' : 'Since'} ${formatDate(hold.startDate, 'medium')}`}
+          leading={<IconTile icon={CirclePause} />}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function LetterSection({ steps }: { steps: CollectionStep[] }): ReactNode {
+  const { navigate } = useNavigation();
+  const rows = steps.flatMap(({ id, kind, takenOn, amountCents }) =>
+    kind === 'referral' ? (
+      []
+    ) : (
+      <Row
+        key={id}
+        title={LETTER_POLICIES[kind].label}
+        subtitle={joinDetails([formatDate(takenOn, 'medium'), formatCents(amountCents)])}
+        leading={<IconTile icon={Mail} />}
+        onPress={() => navigate('Letter', { letterId: id })}
+      />
+    ),
+  );
+  return (
+    rows.length > 0 && (
+      <Section title="Letters">
+        <RowGroup>{rows}</RowGroup>
+      </Section>
+    )
+  );
+}
+
+function ReferralSection({
+  referral,
+  unitLabel,
+}: {
+  referral: CollectionStep;
+  unitLabel: string;
+}): ReactNode {
+  const url = useEndpointPath(endpoints.downloadReferral, { referralId: referral.id });
+  const file = { url, title: `Referral ${formatUnitName(unitLabel)}`, extension: 'pdf' };
+  const openAction = useOpenFile();
+  const shareAction = useShareFile();
+  return (
+    <Section title="For the attorney">
+      <RowGroup>
+        <FileRow
+          icon={FileText}
+          title="Open the file"
+          subtitle="Ledger, letters and proof of mailing"
+          file={file}
+          action={openAction}
+        />
+        <FileRow
+          icon={Share}
+          title="Share the file"
+          subtitle={referral.attorneyName}
+          file={file}
+          action={shareAction}
+        />
+      </RowGroup>
+    </Section>
+  );
+}
+
+function BoardActions({ collection }: { collection: DebtCollectionDetail }): ReactNode {
+  if (!collection.canDecide) {
+    return <Footnote>{OWN_MATTER_MESSAGE}</Footnote>;
+  }
+  const footerAction = getDebtCollectionNextStep(collection, 'board')?.action;
+  const actions = listOfferedActions(DEBT_COLLECTION_PROCESS, collection).filter(
+    (action) => action !== footerAction && !isPlanAction(action),
+  );
+  return <CollectionActionList collection={collection} actions={actions} />;
+}
+
+function CollectionSections({ collection }: { collection: DebtCollectionDetail }): ReactNode {
+  const { unitId, ownershipId, unitLabel, steps } = collection;
+  const isBoardView = canViewBoardRecords(useMembership());
+  const milestones = listDebtCollectionMilestones(collection);
+  const referral = steps.find(({ kind }) => kind === 'referral');
+  return (
+    <>
+      <TitleBlock
+        title={formatUnitName(unitLabel)}
+        subtitle={joinDetails([
+          formatOwnerNames(collection.ownerNames),
+          collection.isFormerOwner && 'Former owner',
+        ])}
+        badge={<Badge {...STAGE_BADGES[getDebtCollectionStage(collection)]} />}
+      />
+      <NextStepBanner
+        step={getDebtCollectionNextStep(collection, collection.canDecide ? 'board' : 'owner')}
+      />
+      <SummaryRows collection={collection} />
+      {milestones.length > 1 && <ProcessTimeline milestones={milestones} icon={Clock} />}
+      {isBoardView && referral && <ReferralSection referral={referral} unitLabel={unitLabel} />}
+      <LetterSection steps={steps} />
+      {isBoardView && <UnitNotesSection unitId={unitId} ownershipId={ownershipId} />}
+      {isBoardView && <BoardActions collection={collection} />}
+    </>
+  );
+}
+
+function BoardFooter({
+  collection,
+  step,
+}: {
+  collection: DebtCollectionDetail;
+  step: DebtCollectionNextStep;
+}): ReactNode {
+  const { navigate } = useNavigation();
+  const { action, letterId, status } = step;
+  const plan = getActivePlan(collection);
+  if (letterId !== undefined) {
+    return <Button label="Print and mail it" onPress={() => navigate('Letter', { letterId })} />;
+  }
+  if (action !== undefined && !isPlanAction(action)) {
+    return (
+      <CollectionActionButton
+        collection={collection}
+        action={action}
+        variant={status === 'due' ? 'primary' : 'secondary'}
+      />
+    );
+  }
+  return plan === null ? (
+    <PayButton collection={collection} label="Pay" />
+  ) : (
+    <Button label="View the plan" onPress={() => navigate('PaymentPlan', { planId: plan.id })} />
+  );
+}
+
+/** An owner asks for a plan by responding to the latest letter. */
+function OwnerFooter({ collection }: { collection: DebtCollection }): ReactNode {
+  const { navigate } = useNavigation();
+  const letter = collection.steps.filter(({ kind }) => kind !== 'referral').at(-1);
+  const canAskForPlan = listOfferedActions(DEBT_COLLECTION_PROCESS, collection).includes('start_plan');
+  return (
+    <>
+      <PayButton collection={collection} label="Pay" />
+      {letter && canAskForPlan && (
+        <Button
+          label="Ask for a payment plan"
+          variant="secondary"
+          onPress={() => navigate('LetterResponse', { letterId: letter.id })}
+        />
+      )}
+    </>
+  );
+}
+
+function renderFooter(collection: DebtCollectionDetail): ReactNode {
+  const step = getDebtCollectionNextStep(collection, 'board');
+  if (step === null) {
+    return null;
+  }
+  return collection.canDecide ? (
+    <BoardFooter collection={collection} step={step} />
+  ) : (
+    <OwnerFooter collection={collection} />
+  );
+}
+
+export function DebtCollectionScreen({ route }: ScreenProps<'DebtCollection'>): ReactNode {
+  const query = useEndpointQuery(endpoints.getDebtCollection, route.params);
+  return (
+    <QueryScreen query={query} subject="this account" renderFooter={renderFooter}>
+      {(collection) => <CollectionSections collection={collection} />}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { endpoints, formatCents, formatUnitName, getOldestDueDate, joinDetails } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import { useEndpointMutation } from '../../../api/hooks';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { DateField } from '../../../components/forms/DateField';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
+import type { ScreenProps } from '../../../navigation/stack';
+import { Footnote, TextField, TitleBlock } from '../../../ui';
+
+export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferral'>): ReactNode {
+  const { collection } = route.params;
+  const { unitId, ownershipId, unitLabel, overdueCents, today } = collection;
+  const { showSuccess } = useFeedback();
+  const createReferral = useEndpointMutation(endpoints.createReferral);
+  const id = useCreateId();
+  const form = useSubmitForm({
+    schema: endpoints.createReferral.request,
+    defaultValues: { voteDate: '', attorneyName: '' },
+    async onSubmit(values) {
+      await createReferral({ ...values, id, unitId, ownershipId });
+      showSuccess("Referral recorded. The attorney's file is ready.");
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} submitLabel="Save referral">
+      <TitleBlock
+        title="Refer to an attorney"
+        subtitle={joinDetails([formatUnitName(unitLabel), `${formatCents(overdueCents)} overdue`])}
+      />
+      <DateField
+        control={form.control}
+        name="voteDate"
+        label="Date of the board's vote"
+        minimumDate={getOldestDueDate(collection)}
+        maximumDate={today}
+      />
+      <TextField
+        control={form.control}
+        name="attorneyName"
+        label="Attorney or firm"
+        autoCapitalize="words"
+        isOptional
+      />
+      <Footnote>
+        You get one PDF with the ledger, the letters and proof of mailing. The app sends nothing to the
+        attorney and files no lien.
+      </Footnote>
+    </FormScreen>
+  );
+}
