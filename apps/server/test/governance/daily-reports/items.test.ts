@@ -88,7 +88,7 @@ test('groups the overdue charges of a unit into one item', async () => {
   expect((await rebuildReport(community)).items).toMatchObject([
     {
       refId: unit.id,
-      summary: '$400.00 overdue · Unit 4B · 68 days',
+      summary: '$400.00 overdue · Unit 4B · 68 days · Send the past-due letter',
       formerOwnershipId: null,
     },
   ]);

@@ -158,7 +158,7 @@ describe('the referral', () => {
     const text = await readPdf(board, await createReferral(unit));
 
     expect(text).toMatch(
-      /Board's vote March 20, 2027.*Proof of mailing.*tracking number 9407.*Starting balance.*Your account is past due.*Your account is still past due/,
+      /Board's vote.*March 20, 2027.*Proof of mailing.*tracking number 9407.*Starting balance.*Your account is past due.*Your account is still past due/,
     );
   });
 

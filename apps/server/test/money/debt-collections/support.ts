@@ -1,14 +1,16 @@
 import { endpoints, getDebtCollectionStage } from '@hoa/contract';
-import { createCharge, createResident, runJob } from '../../support';
-import { createUnitFixture, listCharges } from '../ledger/support';
+import { createCharge, createResident } from '../../support';
+import { createUnitFixture, listCharges, runBillingJobs, setDate } from '../ledger/support';
 
 /** On March 20, Dana Reyes owes $450.00 for Unit 4B: the dues of February and March, each with its late fee. */
 export async function createDebtor() {
-  const fixture = await createUnitFixture({ today: '2027-03-20', founder: { email: 'grace@example.com' } });
+  const fixture = await createUnitFixture({ today: '2027-02-17', founder: { email: 'grace@example.com' } });
   const resident = await createResident(fixture.unit, { email: 'dana@example.com' });
   const februaryDues = await createCharge(fixture.unit, { dueDate: '2027-02-01' });
-  await createCharge(fixture.unit, { dueDate: '2027-03-01' });
-  await runJob(fixture.server, 'late-fees');
+  for (const date of ['2027-02-17', '2027-03-01', '2027-03-17']) {
+    await runBillingJobs(fixture.server, date);
+  }
+  setDate(fixture.server, '2027-03-20');
   await fixture.server.context.jobQueue.deleteAllJobs();
   return { ...fixture, resident, februaryDues };
 }

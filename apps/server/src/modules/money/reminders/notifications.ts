@@ -93,13 +93,11 @@ export function buildPlanReminder(
         ...listPaymentInstructions(payee),
         ALREADY_PAID_TEXT,
       ],
-      details: [
-        { label: 'Home', value: unitName },
-        ...items.map((item) => ({
-          label: `${item.title}, due ${formatDate(item.dueDate, 'short')}`,
-          value: formatCents(item.outstandingCents),
-        })),
-      ],
+      details: [{ label: 'Home', value: unitName }],
+      items: items.map((item) => ({
+        title: item.title,
+        detail: `${formatCents(item.outstandingCents)}, due ${formatDate(item.dueDate, 'long')}`,
+      })),
     },
   };
 }
