@@ -29,7 +29,7 @@ export const BANK_COLUMN_LABELS: Record<BankColumnField, string> = {
   direction: 'In or out',
   check_number: 'Check number',
   balance: 'Balance',
-  status: 'Posted or pending',
+  status: 'Pending or not',
   account_number: 'Account number',
 };
 

@@ -48,10 +48,12 @@ interface RecordedPaymentsProps {
   onChange: (paymentId: string) => void;
 }
 
-/** Offers the undeposited payments of `amountCents`. It renders nothing without any. */
+/** Offers the undeposited payments of `amountCents`, except checks and cash. It renders nothing without any. */
 function RecordedPayments({ amountCents, paymentId, onChange }: RecordedPaymentsProps): ReactNode {
   const query = useEndpointPages(endpoints.listUndepositedPayments, { limit: MAX_PAGE_SIZE });
-  const payments = useAllItems(query).filter((payment) => payment.amountCents === amountCents);
+  const payments = useAllItems(query).filter(
+    (payment) => payment.amountCents === amountCents && payment.paymentMethod === 'other',
+  );
   if (payments.length === 0) {
     return null;
   }

@@ -36,7 +36,17 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import { Button, Card, Footnote, Section, SelectionRow, SkeletonRows, Text, TitleBlock } from '../../../ui';
+import {
+  Button,
+  Card,
+  Footnote,
+  Section,
+  SelectionRow,
+  SkeletonRows,
+  Text,
+  TitleBlock,
+  VStack,
+} from '../../../ui';
 import { BalanceCheck } from './BalanceCheck';
 
 const formSchema = v.object({
@@ -74,14 +84,16 @@ function UnchangedCard({ bankAccountId, proposal: { statementDate, previous } }:
   return (
     <Card>
       <Text variant="heading">No statement this month?</Text>
-      <Text color="textMuted">{`If no money moved, it still had ${formatCents(previous.balanceCents)} on ${formatDate(statementDate, 'short')}.`}</Text>
-      <Button
-        label="Nothing changed"
-        variant="secondary"
-        isDisabled={!isOnline}
-        isLoading={isRunning}
-        onPress={run}
-      />
+      <VStack gap="md">
+        <Text color="textMuted">{`If no money moved, it still had ${formatCents(previous.balanceCents)} on ${formatDate(statementDate, 'short')}.`}</Text>
+        <Button
+          label="Nothing changed"
+          variant="secondary"
+          isDisabled={!isOnline}
+          isLoading={isRunning}
+          onPress={run}
+        />
+      </VStack>
     </Card>
   );
 }
