@@ -55,6 +55,7 @@ export const emailField = v.pipe(
 
 export const calendarDateField = v.pipe(
   v.string('Choose a date.'),
+  v.nonEmpty('Choose a date.'),
   v.check(isCalendarDate, 'Choose a date between 1970 and 2199.'),
 );
 

@@ -42,11 +42,11 @@ test('an installment on the 31st falls on the last day of a shorter month', () =
 test.each([
   ['the installment, before the dues are billed', [buildDebt(0)], [['Plan payment 1', 15000]]],
   [
-    'the installment and the dues',
+    'the dues and the installment',
     [buildDebt(0), DUES],
     [
-      ['Plan payment 1', 15000],
       ['February dues', 20000],
+      ['Plan payment 1', 15000],
     ],
   ],
   ['the dues, once the installment is paid', [buildDebt(15000), DUES], [['February dues', 20000]]],

@@ -130,7 +130,7 @@ describe('building', () => {
         refId: unit.id,
         ownershipId: unit.ownershipId,
         summary: 'Unit 4B · $50.00',
-        detail: '63 days overdue',
+        detail: '63 days overdue · Send the past-due letter',
       },
     ]);
   });

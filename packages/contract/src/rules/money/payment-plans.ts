@@ -125,7 +125,14 @@ export function applyPaymentPlan(charges: PayableCharge[], plan: PlanTerms, toda
     item.outstandingCents -= paidCents;
     remainingCents -= paidCents;
   }
-  return items.filter((item) => item.outstandingCents > 0);
+  // On one date, an installment is paid before the dues, and listed after them.
+  return items
+    .filter((item) => item.outstandingCents > 0)
+    .sort(
+      (first, second) =>
+        first.dueDate.localeCompare(second.dueDate) ||
+        Number(isPlanInstallment(first)) - Number(isPlanInstallment(second)),
+    );
 }
 
 /** `charges` are the ownership's open charges and billed dues. */

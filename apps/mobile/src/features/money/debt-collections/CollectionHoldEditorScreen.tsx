@@ -29,7 +29,7 @@ const HOLD_EFFECTS = [
   {
     icon: BellOff,
     title: 'No bills, reminders or autopay',
-    subtitle: 'Unmailed letters about the debt leave To mail',
+    subtitle: 'Letters about the debt stop too',
   },
   { icon: ShieldCheck, title: 'No late fees', subtitle: 'Any added since that date come off' },
   { icon: Receipt, title: 'Dues still post', subtitle: 'And the owner can still pay' },

@@ -135,7 +135,11 @@ function BoardActions({ collection }: { collection: DebtCollectionDetail }): Rea
   const actions = listOfferedActions(DEBT_COLLECTION_PROCESS, collection).filter(
     (action) => action !== footerAction && !isPlanAction(action),
   );
-  return <CollectionActionList collection={collection} actions={actions} />;
+  return (
+    <Section title="Other actions">
+      <CollectionActionList collection={collection} actions={actions} />
+    </Section>
+  );
 }
 
 function CollectionSections({ collection }: { collection: DebtCollectionDetail }): ReactNode {

@@ -58,7 +58,7 @@ function ScheduleSummary({ schedule }: { schedule: PlanSchedule }): ReactNode {
   return (
     <RowGroup>
       <DetailRow
-        label="Each month, plus dues"
+        label="Each month, besides dues"
         value={formatCents(Math.ceil(totalCents / installmentCount))}
       />
       <DetailRow label="Last payment" value={formatDate(lastDueDate, 'medium')} />

@@ -29,7 +29,7 @@ interface ActionAppearance {
   icon: IconGlyph;
 }
 
-const REPEAT_DESCRIPTION = "As for a new address. The owner's time starts over";
+const REPEAT_DESCRIPTION = "The owner's time starts over";
 
 const ACTION_APPEARANCES: Record<DebtCollectionAction, ActionAppearance> = {
   send_past_due_letter: {
