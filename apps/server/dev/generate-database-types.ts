@@ -15,9 +15,13 @@ const CONTRACT_TYPES = {
   'bank_imports.column_layout': 'BankColumnLayout',
   'bank_imports.month_end_balances': 'MonthEndBalances',
   'budgets.lines': 'Generated<BudgetLines>',
+  'elections.final_quorum': 'FinalQuorum',
+  'elections.questions': 'Questions',
   'expenses.lines': 'ExpenseLines',
   'files.content_type': 'StoredContentType',
+  'paper_counts.totals': 'PaperTotals',
   'treasurer_reports.figures': 'MonthFigures',
+  'voters.owners': 'VoterOwners',
 };
 
 const databaseUrl = await createTemporaryDatabase();

@@ -3,8 +3,12 @@ import { announcementRoutes } from './modules/governance/announcements/routes';
 import { dailyReportRoutes } from './modules/governance/daily-reports/routes';
 import { dashboardRoutes } from './modules/governance/dashboards/routes';
 import { documentRoutes } from './modules/governance/documents/routes';
+import { electionRoutes } from './modules/governance/elections/routes';
 import { eventRoutes } from './modules/governance/events/routes';
+import { meetingNoticeRoutes } from './modules/governance/meeting-notices/routes';
 import { meetingRoutes } from './modules/governance/meetings/routes';
+import { proxyRoutes } from './modules/governance/proxies/routes';
+import { voterRollRoutes } from './modules/governance/voter-rolls/routes';
 import { accountingSetupRoutes } from './modules/money/accounting-setup/routes';
 import { autopayRoutes } from './modules/money/autopay/routes';
 import { bankAccountRoutes } from './modules/money/bank-accounts/routes';
@@ -82,6 +86,7 @@ export const routes: Route[] = [
   ...depositRoutes,
   ...documentRoutes,
   ...duesRoutes,
+  ...electionRoutes,
   ...emailChangeRoutes,
   ...eventRoutes,
   ...expenseRoutes,
@@ -92,6 +97,7 @@ export const routes: Route[] = [
   ...ledgerRoutes,
   ...letterRoutes,
   ...linkRoutes,
+  ...meetingNoticeRoutes,
   ...meetingRoutes,
   ...memberRoutes,
   ...notificationRoutes,
@@ -101,6 +107,7 @@ export const routes: Route[] = [
   ...paymentMoveRoutes,
   registerWebhookRoute,
   ...processorTransactionRoutes,
+  ...proxyRoutes,
   ...reconciliationRoutes,
   ...reminderRoutes,
   ...requestRoutes,
@@ -116,4 +123,5 @@ export const routes: Route[] = [
   ...vendorRoutes,
   ...yearEndRoutes,
   ...violationRoutes,
+  ...voterRollRoutes,
 ];

@@ -4,6 +4,7 @@ import { drainQueues } from '../context';
 import { FACTORY_PASSWORD, type ServerHandle } from '../factories';
 import { seedAccounting } from './accounting';
 import { seedAnnouncements } from './announcements';
+import { seedAnnualMeeting } from './annual-meeting';
 import { seedApplications } from './applications';
 import { seedAssessments } from './assessments';
 import { seedBills } from './bills';
@@ -31,6 +32,7 @@ const SEED_STEPS = [
   seedEvents,
   seedAnnouncements,
   seedMembers,
+  seedAnnualMeeting,
   seedUnitTransfers,
   seedDebtCollections,
   seedAccounting,

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { runDailyReportJob } from '../modules/governance/daily-reports';
+import { runElectionJob } from '../modules/governance/elections';
 import { runAutopayJob } from '../modules/money/autopay';
 import { runBillJob } from '../modules/money/bills';
 import { runDebtCollectionJob } from '../modules/money/debt-collections';
@@ -38,6 +39,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['reminders', runReminderJob],
   ['debt-collections', runDebtCollectionJob],
   ['request-closing', runRequestClosingJob],
+  ['elections', runElectionJob],
   ['daily-reports', runDailyReportJob],
   ['held-emails', runHeldEmailJob],
   ['expired-tokens', deleteExpiredTokens],

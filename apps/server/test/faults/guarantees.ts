@@ -2,6 +2,7 @@ import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { ACCOUNTING_RECORDS_QUERY, expectConsistentAccounting } from './accounting';
+import { VOTING_RECORDS_QUERY } from './voting';
 
 /** Covers the missed heartbeats of a killed worker and the retry backoff after an outage. */
 const DELIVERY_POLLING = { timeout: 900_000, interval: 500 };
@@ -20,6 +21,7 @@ async function expectRecordsOnce(cluster, expected) {
     union all select 'photo: ' || request_id from attachments where request_id is not null
     union all select 'document: ' || title from documents
     union all select 'announcement: ' || title from announcements
+    union all ${VOTING_RECORDS_QUERY}
     union all ${ACCOUNTING_RECORDS_QUERY}
   `;
   expect(await listTexts(cluster, query)).toEqual(expected.records.toSorted());

@@ -10,6 +10,7 @@ import {
   matchExpenseToBankFile,
   recordIncomeAndTransfer,
 } from './accounting';
+import { holdSecretElection } from './voting';
 
 // An operation gets a unique `label` and `amountCents`, and adds to `expected` what its acknowledgment promises.
 
@@ -132,6 +133,7 @@ export async function deliverPendingWebhooks({ stripe, transport }) {
 export const OPERATIONS = [
   postCharge,
   payByCard,
+  holdSecretElection,
   commentOnRequest,
   payByCheck,
   closeMonthDuringPostings,

@@ -2,8 +2,13 @@ import { announcementEndpoints } from './governance/announcements';
 import { dailyReportEndpoints } from './governance/daily-reports';
 import { dashboardEndpoints } from './governance/dashboards';
 import { documentEndpoints } from './governance/documents';
+import { ballotEndpoints } from './governance/elections/ballots';
+import { electionEndpoints } from './governance/elections/elections';
 import { eventEndpoints } from './governance/events';
+import { meetingNoticeEndpoints } from './governance/meeting-notices';
 import { meetingEndpoints } from './governance/meetings';
+import { proxyEndpoints } from './governance/proxies';
+import { voterRollEndpoints } from './governance/voter-rolls';
 import { accountingSetupEndpoints } from './money/accounting-setup';
 import { autopayEndpoints } from './money/autopay';
 import { bankAccountEndpoints } from './money/bank-accounts';
@@ -70,6 +75,7 @@ export const endpoints = {
   ...auditLogEndpoints,
   ...authEndpoints,
   ...autopayEndpoints,
+  ...ballotEndpoints,
   ...bankAccountEndpoints,
   ...bankImportEndpoints,
   ...bankTransactionEndpoints,
@@ -86,6 +92,7 @@ export const endpoints = {
   ...documentEndpoints,
   ...duesChangeEndpoints,
   ...duesEndpoints,
+  ...electionEndpoints,
   ...emailChangeEndpoints,
   ...eventEndpoints,
   ...expenseEndpoints,
@@ -98,6 +105,7 @@ export const endpoints = {
   ...letterSettingsEndpoints,
   ...mailingEndpoints,
   ...meetingEndpoints,
+  ...meetingNoticeEndpoints,
   ...memberEndpoints,
   ...archivingEndpoints,
   ...noticeEndpoints,
@@ -110,6 +118,7 @@ export const endpoints = {
   ...payLinkEndpoints,
   ...paymentMoveEndpoints,
   ...processorTransactionEndpoints,
+  ...proxyEndpoints,
   ...reconciliationEndpoints,
   ...reminderEndpoints,
   ...requestEndpoints,
@@ -125,4 +134,5 @@ export const endpoints = {
   ...vendorEndpoints,
   ...yearEndEndpoints,
   ...violationEndpoints,
+  ...voterRollEndpoints,
 };

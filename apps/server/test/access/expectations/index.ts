@@ -13,6 +13,7 @@ import { letterExpectations } from './letters';
 import { moneyExpectations } from './money';
 import { unitExpectations } from './units';
 import { violationExpectations } from './violations';
+import { votingExpectations } from './voting';
 
 const expectations = {
   ...accountingExpectations,
@@ -28,6 +29,7 @@ const expectations = {
   ...moneyExpectations,
   ...unitExpectations,
   ...violationExpectations,
+  ...votingExpectations,
 };
 
 function listPathParameterNames(endpoint) {

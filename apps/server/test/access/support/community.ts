@@ -16,6 +16,7 @@ import { createBoardMember, sellUnit } from '../../support/units';
 import { createAccountingRecords } from './accounting-records';
 import { createCollectionRecords } from './collection-records';
 import { createBoardRecords, createOwnershipRecords, createSharedRecords, getToday } from './records';
+import { createNoticedMeetingRecords, createVotingRecords } from './voting-records';
 
 export const SELLER_NAME = 'Sam Seller';
 export const BUYER_NAME = 'Bea Buyer';
@@ -54,6 +55,8 @@ export async function createPopulatedCommunity(server) {
     email: 'ivy@example.com',
   });
 
+  const noticedMeetingRecords = await createNoticedMeetingRecords(community);
+
   // No announcement reaches a vacant unit.
   await createUnit(community, { label: '7A' });
   const vacantUnit = await createUnit(community, { label: '7B' });
@@ -88,6 +91,14 @@ export async function createPopulatedCommunity(server) {
   const collectionRecords = await createCollectionRecords(community);
   const accountingRecords = await createAccountingRecords(boardUnit, BOARD_ONLY_TITLE);
   const sharedRecords = await createSharedRecords(community);
+  const votingRecords = await createVotingRecords(community, {
+    homes: [
+      { unit: boardUnit, owner: board },
+      { unit, owner: buyer },
+    ],
+    changedUnit: neighborUnit,
+    draftTitle: BOARD_ONLY_TITLE,
+  });
 
   const pendingJoiner = await createPendingJoiner(unit);
   const removedMember = await createBoardMember({ ...unit, ownershipId: buyerRecords.ownershipId });
@@ -122,6 +133,8 @@ export async function createPopulatedCommunity(server) {
       ...collectionRecords,
       ...accountingRecords,
       ...sharedRecords,
+      ...noticedMeetingRecords,
+      ...votingRecords,
       communityId: community.id,
       inviteCode: community.inviteCode,
       unitId: unit.id,

@@ -34,6 +34,7 @@ const TABLE_RULES = {
   unitTransfers: { sale: 'One is added', undo: 'delete' },
   unreachedOwnerships: { sale: 'Stay', undo: 'cascade' },
   violations: { sale: 'Stay; the selected ones are closed and logged anew', undo: 'return' },
+  voters: { sale: 'Go to the buyer, unless they have voted or their proxy is in use', undo: 'refuse' },
 };
 
 function listTablesWithUndoRule(undoRule) {

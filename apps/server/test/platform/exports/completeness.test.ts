@@ -40,6 +40,11 @@ const TABLES_WITHOUT_CSV = {
   lateFeeReminders: 'Prevents duplicate reminders',
   latestReminders: 'Prevents duplicate reminders',
   linkRevocations: 'Ends old pay and letter links',
+  holderCheckIns: 'Joined into Voter lists.csv',
+  proxies: 'Joined into Voter lists.csv',
+  voterRolls: 'Joined into Voter lists.csv',
+  meetingNotices: 'Each notice is exported as its letters',
+  tenantConfirmations: 'The activity log has the confirmation',
   setupDismissals: 'Hides the setup checklist',
 };
 

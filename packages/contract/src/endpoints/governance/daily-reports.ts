@@ -10,6 +10,8 @@ export const ALL_CLEAR_MESSAGE = 'All clear.';
 
 /** The groups of a report, most urgent first. The comment on each names the record that `refId` identifies. */
 export const DAILY_REPORT_ITEM_KINDS = [
+  'meeting', // meeting
+  'election', // election
   'hearing', // violation
   'fix_reported', // violation
   'cure_passed', // violation

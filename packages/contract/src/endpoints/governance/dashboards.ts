@@ -19,6 +19,7 @@ import { violationSummarySchema } from '../property/violations/violations';
 import { announcementSchema } from './announcements';
 import { dailyReportSchema } from './daily-reports';
 import { documentSchema } from './documents';
+import { pendingBallotSchema } from './elections/elections';
 import { eventSchema } from './events';
 
 const ownBalanceSchema = v.object({
@@ -45,6 +46,7 @@ export type OwnBalance = v.InferOutput<typeof ownBalanceSchema>;
 const ownUnitEntries = {
   openApplications: v.optional(v.array(applicationSummarySchema), []),
   balances: v.array(ownBalanceSchema),
+  pendingBallots: v.array(pendingBallotSchema),
   unreadLetters: v.array(letterSummarySchema),
   /** The violation notices among `unreadLetters`. */
   unreadNotices: v.array(receivedNoticeSchema),

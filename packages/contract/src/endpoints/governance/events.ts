@@ -66,6 +66,8 @@ export const eventSchema = v.object({
   myAnswer: v.nullable(v.picklist(RSVP_ANSWERS)),
   /** 0 unless `myAnswer` is yes. */
   myHeadCount: v.number(),
+  /** Set for the event that a meeting's notice added. It changes only with its meeting. */
+  meetingId: v.nullable(v.string()),
   revision: v.number(),
 });
 export type CommunityEvent = v.InferOutput<typeof eventSchema>;

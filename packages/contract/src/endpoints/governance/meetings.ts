@@ -13,9 +13,14 @@ import {
 } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { AGENDA_ITEM_KINDS, MEETING_TYPES, MOTION_RESULTS } from '../../rules/governance/meetings';
+import { quorumSchema } from '../../rules/governance/quorum';
+import { VOTE_WEIGHTINGS } from '../../rules/governance/voting';
 import { LIMITS } from '../../rules/limits';
 import { formatNumber } from '../../rules/text';
 import { reasonField } from '../money/ledger';
+import { attachmentIdsField, attachmentSchema } from '../platform/attachments';
+import { electionResultSchema, electionSummarySchema } from './elections/elections';
+import { thresholdField, voteWeightingField } from './voter-rolls';
 
 export const meetingFields = {
   title: v.optional(createTextField(LIMITS.titleLength)),
@@ -24,6 +29,11 @@ export const meetingFields = {
   /** A calendar date means `DEFAULT_MEETING_TIME` in the community's time zone. */
   date: v.union([instantField, calendarDateField], 'Choose a date and time.'),
   location: v.optional(createTextField(LIMITS.titleLength), ''),
+  /** An annual or special meeting needs it before its notice is sent or a vote opens. */
+  quorumPercent: v.nullish(thresholdField),
+  voteWeighting: v.optional(voteWeightingField),
+  /** The files that go with the notice. */
+  attachmentIds: attachmentIdsField,
 };
 
 export const agendaItemFields = {
@@ -112,6 +122,16 @@ const meetingSchema = v.object({
   minutesEditorName: v.nullable(v.string()),
   /** The latest first. */
   withdrawnVersions: v.array(withdrawnMinutesSchema),
+  attachments: v.array(attachmentSchema),
+  /** The latest. It is outdated once the meeting's type, date or location differs from what it said. */
+  notice: v.nullable(v.object({ sentAt: v.string(), isOutdated: v.boolean() })),
+  quorumPercent: v.nullable(v.number()),
+  voteWeighting: v.picklist(VOTE_WEIGHTINGS),
+  /** Null, like `quorum`, until the notice of an owners' meeting is sent or one of its elections opens. */
+  rollId: v.nullable(v.string()),
+  quorum: v.nullable(quorumSchema),
+  allowsProxies: v.boolean(),
+  elections: v.array(electionSummarySchema),
 });
 export type Meeting = v.InferOutput<typeof meetingSchema>;
 
@@ -124,6 +144,12 @@ const publicMinutesSchema = v.object({
   confidentialSummary: v.nullable(v.string()),
   /** One sentence that says which version these minutes correct. Null for the first. */
   correctionNote: v.nullable(v.string()),
+  /** Null for a meeting without a roll. */
+  quorumSummary: v.nullable(v.string()),
+  /** `result` is null while an election is open or being counted. */
+  elections: v.array(
+    v.object({ id: v.string(), title: v.string(), result: v.nullable(electionResultSchema) }),
+  ),
 });
 export type PublicMinutes = v.InferOutput<typeof publicMinutesSchema>;
 
@@ -177,6 +203,19 @@ export const meetingEndpoints = defineEndpoints({
     method: 'DELETE',
     url: '/communities/:communityId/meetings/:meetingId',
     access: 'board',
+  },
+  downloadMeetingAttachment: {
+    method: 'GET',
+    url: '/communities/:communityId/meetings/:meetingId/attachments/:attachmentId',
+    access: 'board',
+    response: 'file',
+  },
+  /** For an owners' meeting that has begun without a quorum. It keeps the roll, the proxies and the ballots. */
+  adjournMeeting: {
+    method: 'POST',
+    url: '/communities/:communityId/meetings/:meetingId/adjourn',
+    access: 'board',
+    request: v.object({ date: instantField, location: v.optional(createTextField(LIMITS.titleLength)) }),
   },
   refreshAgenda: {
     method: 'POST',

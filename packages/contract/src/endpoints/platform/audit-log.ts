@@ -4,7 +4,7 @@ import { createTextField } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { LIMITS } from '../../rules/limits';
 
-export const AUDIT_CATEGORIES = ['money', 'members', 'settings', 'notices', 'documents'] as const;
+export const AUDIT_CATEGORIES = ['money', 'members', 'settings', 'notices', 'documents', 'votes'] as const;
 export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
 export const AUDIT_CATEGORY_LABELS: Record<AuditCategory, string> = {
@@ -13,6 +13,7 @@ export const AUDIT_CATEGORY_LABELS: Record<AuditCategory, string> = {
   settings: 'Settings',
   notices: 'Notices',
   documents: 'Documents',
+  votes: 'Votes',
 };
 
 export const AUTOMATIC_AUTHOR_NAME = 'Automatic';

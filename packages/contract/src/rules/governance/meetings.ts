@@ -1,5 +1,6 @@
 import type { Instant } from '../calendar-dates';
 import { formatInstant } from '../date-formats';
+import { formatCount } from '../text';
 import { isSameText } from '../text-matching';
 import type { TimeOfDay } from '../times-of-day';
 
@@ -43,6 +44,34 @@ export function formatMeetingTitle(
   timeZone: string,
 ): string {
   return title || `${formatInstant(date, timeZone, type === 'annual' ? 'year' : 'month')} ${type} meeting`;
+}
+
+const MIN_BOARD_NOTICE_DAYS = 4;
+const MIN_OWNER_NOTICE_DAYS = 14;
+const MAX_OWNER_NOTICE_DAYS = 50;
+
+/** A meeting of the owners has a voter roll and a quorum, and can have elections. */
+export function isOwnerMeeting({ type }: { type: MeetingType }): boolean {
+  return type !== 'board';
+}
+
+export function getMinNoticeDays(type: MeetingType): number {
+  return isOwnerMeeting({ type }) ? MIN_OWNER_NOTICE_DAYS : MIN_BOARD_NOTICE_DAYS;
+}
+
+/** Returns null when a notice that goes out `leadDays` before a meeting of `type` is in the usual period. */
+export function getNoticeWarning(
+  type: MeetingType,
+  leadDays: number,
+): { title: string; message: string } | null {
+  const title =
+    leadDays === 0 ? 'The meeting is today.' : `The meeting is in ${formatCount(leadDays, 'day')}.`;
+  if (!isOwnerMeeting({ type })) {
+    const message = `A board meeting usually needs ${MIN_BOARD_NOTICE_DAYS} days' notice. Check your bylaws.`;
+    return leadDays < MIN_BOARD_NOTICE_DAYS ? { title, message } : null;
+  }
+  const message = `Notice usually must go out ${MIN_OWNER_NOTICE_DAYS} to ${MAX_OWNER_NOTICE_DAYS} days ahead. Check your bylaws.`;
+  return leadDays < MIN_OWNER_NOTICE_DAYS || leadDays > MAX_OWNER_NOTICE_DAYS ? { title, message } : null;
 }
 
 /** A generated item is published by title at most, so only a custom item's note can reach residents. */

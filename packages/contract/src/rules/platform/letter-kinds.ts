@@ -16,6 +16,8 @@ export const LETTER_KINDS = [
   'payment_plan', // ownership
   'account_update', // collection step, payment plan or hold
   'announcement', // announcement
+  'meeting_notice', // meeting
+  'ballot', // election
   'reply', // the board's reply
   'application_decision', // architectural application
   'application_update', // architectural application, or a comment on it
@@ -172,6 +174,8 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     paperRule: 'on_request',
     passages: [],
   },
+  meeting_notice: { ...FORMAL_DEFAULTS, label: 'Meeting notice' },
+  ballot: { ...ROUTINE_DEFAULTS, label: 'Paper ballot', notificationKind: 'ballot' },
   reply: { ...ROUTINE_DEFAULTS, label: 'Reply', notificationKind: 'notice', passages: [] },
   resale_statement: {
     ...ROUTINE_DEFAULTS,

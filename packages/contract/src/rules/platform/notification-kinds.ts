@@ -27,6 +27,8 @@ export const NOTIFICATION_KINDS = [
   'plan_behind', // payment plan
   'announcement', // announcement
   'event', // event
+  'ballot', // election
+  'meeting', // meeting
   'invitation', // community
   'final_statement', // unit
   'new_link', // unit
@@ -111,6 +113,8 @@ export const NOTIFICATION_POLICIES: Record<NotificationKind, NotificationPolicy>
   plan_behind: { push: 'opt_out', email: 'opt_out', isBoardOnly: true },
   announcement: { push: 'opt_out', email: 'opt_out' },
   event: { push: 'opt_out', email: 'opt_out' },
+  ballot: { push: 'opt_out', email: 'always', isOwnerOnly: true },
+  meeting: { push: 'opt_out', email: 'always', isOwnerOnly: true },
   invitation: { push: 'never', email: 'always' },
   final_statement: { push: 'never', email: 'always', isOwnerOnly: true },
   new_link: { push: 'never', email: 'always', isOwnerOnly: true },
@@ -143,6 +147,8 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   plan_behind: 'Late payment plans',
   announcement: 'Announcements',
   event: 'Event changes',
+  ballot: 'Votes',
+  meeting: 'Proxies and meeting changes',
   invitation: 'Invitations',
   final_statement: 'Final statements',
   new_link: 'New links',

@@ -35,6 +35,7 @@ import {
   type ReportItem,
 } from './item-builders';
 import { buildViolationItems } from './violation-items';
+import { listVotingItems } from './voting-items';
 
 const NEW_REQUEST_AGE_SECONDS = 24 * 60 * 60;
 /** A request is listed once it has been open for more calendar days than this. */
@@ -89,6 +90,7 @@ export async function collectItems(
     undeposited,
     closingItems,
     events,
+    votingItems,
   ] = await Promise.all([
     activeViolations,
     listReportedCollections(database, actor),
@@ -101,6 +103,7 @@ export async function collectItems(
     findUndepositedSummary(database, communityId),
     listClosingItems(database, actor),
     listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
+    listVotingItems(database, actor, timeZone),
   ]);
 
   const zonedDate = { today, timeZone };
@@ -115,7 +118,10 @@ export async function collectItems(
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
     ...closingItems,
-    ...events.map((event) => buildEventItem(event, zonedDate)),
+    ...events
+      .filter(({ meetingId }) => !votingItems.some(({ refId }) => refId === meetingId))
+      .map((event) => buildEventItem(event, zonedDate)),
+    ...votingItems,
   ];
   // After a week without a report, a request can be both old and new.
   return sortItems(uniqBy(items, getItemId));

@@ -12,6 +12,7 @@ import { selectNeedsMailing } from '../../platform/letters';
 import { isOpenApplication } from '../../property/applications';
 import { isOpenRequest } from '../../property/requests';
 import { selectIsCureDue } from '../../property/violations';
+import { selectIsAwaitingResult } from '../elections';
 import { buildClosingConditions } from './closing-items';
 import { MIN_DAYS_OVERDUE } from './collect-items';
 import { CURE_LEAD_DAYS } from './violation-items';
@@ -32,6 +33,14 @@ export function selectIsDone(
   )`;
 
   const pendingConditions: Record<DailyReportItemKind, RawBuilder<unknown>> = {
+    meeting: sql`ref_id in (
+      select id from meetings where ${isInCommunity} and document_id is null and (
+        record_status = 'quorum' or (id, type, date, location) not in (
+          select meeting_id, type, date, location from meeting_notices where meeting_id = meetings.id
+        )
+      )
+    )`,
+    election: sql`ref_id in (select id from elections where ${isInCommunity} and ${selectIsAwaitingResult(now)})`,
     hearing: sql`(ref_id, record_status) in (
       select violation_id, status::text from hearings where ${isInCommunity} and status in ('requested', 'scheduled')
     )`,

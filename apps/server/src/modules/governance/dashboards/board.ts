@@ -16,6 +16,7 @@ import {
   type ActiveViolation,
 } from '../../property/violations';
 import { findLatestReport } from '../daily-reports';
+import { listPendingBallots } from '../elections';
 import { listOwnBalances } from './own-balances';
 import { getSetupState } from './setup';
 
@@ -77,6 +78,7 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     openRequestCounts,
     joinRequestCount,
     heldEmails,
+    pendingBallots,
   ] = await Promise.all([
     findLatestReport(database, member, REPORT_ITEM_LIMIT, activeViolations),
     getLedgerSections(database, member),
@@ -86,6 +88,7 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     countOpenRequests(database, { communityId }),
     countJoinRequests(database, communityId),
     findHeldEmailSummary(context, communityId),
+    listPendingBallots(database, member),
   ]);
   return {
     ...ledgerSections,
@@ -97,5 +100,6 @@ export async function getBoardDashboard(context: Context, member: Member): Promi
     openRequestCounts,
     joinRequestCount,
     heldEmails,
+    pendingBallots,
   };
 }

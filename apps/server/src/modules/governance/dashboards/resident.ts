@@ -1,4 +1,4 @@
-import { addSecondsToInstant, type ResidentDashboard } from '@hoa/contract';
+import { addSecondsToInstant, canViewOwnerRecords, type ResidentDashboard } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { listUnreadLetters } from '../../platform/letters';
@@ -7,6 +7,7 @@ import { listOpenRequests } from '../../property/requests';
 import { filterNotices, listOwnViolations } from '../../property/violations';
 import { listDashboardAnnouncements } from '../announcements';
 import { listRecentDocuments } from '../documents';
+import { listPendingBallots } from '../elections';
 import { listUpcomingEvents } from '../events';
 import { listOwnBalances } from './own-balances';
 
@@ -27,6 +28,7 @@ export async function getResidentDashboard(database: Database, member: Member): 
     openApplications,
     events,
     latestDocuments,
+    pendingBallots,
   ] = await Promise.all([
     listOwnBalances(database, member),
     listUnreadLetters(database, member),
@@ -37,9 +39,11 @@ export async function getResidentDashboard(database: Database, member: Member): 
     listUpcomingEvents(database, member, {
       status: 'scheduled',
       shouldIncludeCanceled: true,
+      shouldExcludeOwnerOnly: !canViewOwnerRecords(member),
       limit: EVENT_LIMIT,
     }),
     listRecentDocuments(database, member, DOCUMENT_LIMIT),
+    listPendingBallots(database, member),
   ]);
   const recentSince = addSecondsToInstant(now, -RECENT_DOCUMENT_AGE_SECONDS);
   const documents = latestDocuments.filter((document) => document.createdAt >= recentSince);
@@ -55,5 +59,6 @@ export async function getResidentDashboard(database: Database, member: Member): 
     openApplications,
     events,
     documents,
+    pendingBallots,
   };
 }

@@ -1,2 +1,3 @@
+export { cancelMeetingEvent, saveMeetingEvent } from './meeting-events';
 export { listUpcomingEvents } from './queries';
 export { deleteRsvpsOfUser } from './rsvps';

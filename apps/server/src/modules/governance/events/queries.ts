@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   canViewBoardRecords,
+  canViewOwnerRecords,
   idField,
   instantField,
   type CommunityEvent,
@@ -60,6 +61,7 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
       'location',
       'capacity',
       'published',
+      'meetingId',
       'revision',
     ])
     .select([status.as('status'), attendeeCount.as('attendeeCount')])
@@ -68,7 +70,8 @@ function selectEvents(database: Database, { communityId, userId, now }: Actor): 
 }
 
 function selectVisibleEvents(database: Database, member: Member): EventQuery {
-  const query = selectEvents(database, member);
+  const events = selectEvents(database, member);
+  const query = canViewOwnerRecords(member) ? events : events.where('isOwnerOnly', '=', false);
   return canViewBoardRecords(member) ? query : query.where('published', '=', true);
 }
 
@@ -90,6 +93,7 @@ interface UpcomingEventFilter {
   /** `draft` and `any` include drafts, which only the board may see. */
   status: 'scheduled' | 'draft' | 'any';
   shouldIncludeCanceled?: boolean;
+  shouldExcludeOwnerOnly?: boolean;
   /** Keeps events that start no later than this many calendar days after `actor.today`. */
   withinDayCount?: number;
   limit?: number;
@@ -99,11 +103,14 @@ interface UpcomingEventFilter {
 export function listUpcomingEvents(
   database: Database,
   actor: Actor,
-  { status, shouldIncludeCanceled, withinDayCount, limit }: UpcomingEventFilter,
+  { status, shouldIncludeCanceled, shouldExcludeOwnerOnly, withinDayCount, limit }: UpcomingEventFilter,
 ): Promise<CommunityEvent[]> {
   let query = selectEvents(database, actor).where('endsAt', '>', actor.now);
   if (!shouldIncludeCanceled) {
     query = query.where('canceledAt', 'is', null);
+  }
+  if (shouldExcludeOwnerOnly) {
+    query = query.where('isOwnerOnly', '=', false);
   }
   if (status !== 'any') {
     query = query.where('published', '=', status === 'scheduled');

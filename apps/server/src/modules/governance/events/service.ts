@@ -61,6 +61,12 @@ function assertNotMovedToPast(event: CommunityEvent, input: EventRequest, member
   }
 }
 
+function assertNotMeeting({ meetingId }: CommunityEvent): void {
+  if (meetingId !== null) {
+    throw new ConflictError('event_is_meeting', 'This is a meeting. Change it under Meetings.');
+  }
+}
+
 function assertPublishable(end: Instant, now: Instant): void {
   if (end <= now) {
     throw new ConflictError(
@@ -89,6 +95,7 @@ export function updateEvent(
   const changes = { title, startsAt, endsAt, location, description, capacity, published };
   return database.transaction().execute(async (transaction) => {
     const previousEvent = await lockEvent(transaction, member, eventId);
+    assertNotMeeting(previousEvent);
     assertEventStatus(previousEvent, ['draft', 'scheduled', 'ended']);
     await assertNoEditConflict(transaction, 'events', { id: eventId, baseRevision, changes });
     assertAttendeesAreKept(previousEvent, input);
@@ -127,6 +134,7 @@ export function cancelEvent(
     if (event.status === 'canceled') {
       return event;
     }
+    assertNotMeeting(event);
     assertEventStatus(event, ['scheduled']);
     await transaction
       .updateTable('events')

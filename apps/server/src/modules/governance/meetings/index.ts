@@ -1,2 +1,4 @@
 export { refreshReportItems } from './agenda';
-export { lockNextMeeting } from './locking';
+export { lockDraftMeeting, lockNextMeeting } from './locking';
+export { getMeeting } from './queries';
+export { listOwnerMeetings, type UpcomingMeeting } from './voting';

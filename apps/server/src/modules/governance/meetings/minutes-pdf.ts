@@ -5,12 +5,14 @@ import {
   formatNames,
   joinDetails,
   MOTION_RESULT_LABELS,
+  PENDING_RESULT_TEXT,
   type PublicMinutes,
 } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { Block, Letter, TableColumn } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
+import { buildResultBlocks } from '../elections';
 
 const MOTION_COLUMNS: TableColumn[] = [{ label: 'Motion' }, { label: 'Result', width: 70, align: 'right' }];
 
@@ -35,9 +37,16 @@ function buildMotionTable({ motions }: PublicMinutes): Block[] {
 function buildBody(minutes: PublicMinutes): Block[] {
   const blocks = [
     ...buildSection('Present', buildParagraph(formatNames(minutes.attendees))),
+    ...buildSection('Quorum', buildParagraph(minutes.quorumSummary)),
     ...buildSection('Agenda', buildAgendaList(minutes)),
     ...buildSection('Minutes', buildParagraph(minutes.minutesText)),
     ...buildSection('Motions', buildMotionTable(minutes)),
+    ...minutes.elections.flatMap(({ title, result }) =>
+      buildSection(
+        `Vote: ${title}`,
+        result === null ? buildParagraph(PENDING_RESULT_TEXT) : buildResultBlocks(result),
+      ),
+    ),
     ...buildSection('Confidential matters', buildParagraph(minutes.confidentialSummary)),
   ];
   return blocks.length === 0 ? buildParagraph('No business was recorded.') : blocks;

@@ -8,6 +8,9 @@ import {
   type Meeting,
   type PublicMinutes,
 } from '@hoa/contract';
+import type { Member } from '../../../context';
+import type { Database } from '../../../db/connection';
+import { getVotingMinutes } from './voting';
 
 const ITEM_NOUNS: Record<AgendaItemKind, string> = {
   treasurer_report: "treasurer's report",
@@ -42,8 +45,13 @@ function describeCorrection({ withdrawnVersions }: Meeting, timeZone: string): s
 }
 
 /** The confidentiality boundary: the preview and the PDF take their text only from this result. */
-export function buildPublicMinutes(meeting: Meeting, timeZone: string): PublicMinutes {
+export async function buildPublicMinutes(
+  database: Database,
+  member: Member,
+  meeting: Meeting,
+): Promise<PublicMinutes> {
   return {
+    ...(await getVotingMinutes(database, member, meeting)),
     title: meeting.title,
     type: meeting.type,
     date: meeting.date,
@@ -59,6 +67,6 @@ export function buildPublicMinutes(meeting: Meeting, timeZone: string): PublicMi
     minutesText: meeting.minutesText.trim(),
     motions: meeting.motions.filter((motion) => !motion.isConfidential),
     confidentialSummary: summarizeConfidentialItems(meeting),
-    correctionNote: describeCorrection(meeting, timeZone),
+    correctionNote: describeCorrection(meeting, member.timeZone),
   };
 }

@@ -16,15 +16,16 @@ import { lockMeeting } from './locking';
 import { buildMinutesLetter } from './minutes-pdf';
 import { buildPublicMinutes } from './public-minutes';
 import { getMeeting } from './queries';
+import { closeNoticeLetters } from './rescheduling';
 
 export async function getMinutesPreview(
   { database, taskPool }: Pick<Context, 'database' | 'taskPool'>,
   member: Member,
   meetingId: string,
 ): Promise<MinutesPreview> {
-  const { communityId, timeZone } = member;
+  const { communityId } = member;
   const meeting = await getMeeting(database, member, meetingId);
-  const minutes = buildPublicMinutes(meeting, timeZone);
+  const minutes = await buildPublicMinutes(database, member, meeting);
   const { letter } = await buildMinutesLetter(database, member, minutes, 'preview');
   return addPreviewHash({
     ...minutes,
@@ -41,7 +42,7 @@ export async function downloadMinutesPreview(
   member: Member,
   meetingId: string,
 ): Promise<FileResponse> {
-  const minutes = buildPublicMinutes(await getMeeting(database, member, meetingId), member.timeZone);
+  const minutes = await buildPublicMinutes(database, member, await getMeeting(database, member, meetingId));
   const { title, letter } = await buildMinutesLetter(database, member, minutes, 'preview');
   const pdf = await renderPdf({ taskPool }, member, { title, createdAt: member.now, letters: [letter] });
   return { content: pdf, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
@@ -69,6 +70,7 @@ export function publishMeeting(
     const pdf = await renderPdf(context, member, { title, createdAt: member.now, letters: [letter] });
     const documentId = await createMinutesDocument(transaction, context, member, { title, pdf });
     await transaction.updateTable('meetings').set({ documentId }).where('id', '=', meetingId).execute();
+    await closeNoticeLetters(transaction, member, meetingId);
     return { documentId };
   });
 }

@@ -1,7 +1,10 @@
 import {
+  buildHttpRequest,
+  endpoints,
   idField,
   instantField,
   type AgendaItem,
+  type Attachment,
   type Meeting,
   type MeetingSummary,
   type Motion,
@@ -17,6 +20,8 @@ import { listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
+import { listAttachments } from '../../platform/attachments';
+import { getMeetingVoting } from './voting';
 
 function selectMeetings(
   database: Database,
@@ -87,15 +92,37 @@ export function listWithdrawnVersions(
     .execute();
 }
 
+async function listMeetingAttachments(
+  database: Database,
+  { communityId }: Member,
+  meetingId: string,
+): Promise<Attachment[]> {
+  const files = await listAttachments(database, { column: 'meetingId', id: meetingId });
+  return files.map((file) => ({
+    ...file,
+    url: buildHttpRequest(endpoints.downloadMeetingAttachment, {
+      communityId,
+      meetingId,
+      attachmentId: file.id,
+    }).path,
+  }));
+}
+
 export async function getMeeting(database: Database, member: Member, meetingId: string): Promise<Meeting> {
   const meeting = await selectMeetings(database, member)
     .leftJoin('users', 'users.id', 'meetings.minutesEditedBy')
     .select(['agendaBuiltAt', 'attendees', 'minutesText', 'minutesRevision', 'name as minutesEditorName'])
+    .select(['quorumPercent', 'voteWeighting'])
     .select([
       jsonArrayFrom(selectAgendaItems(database, member, meetingId)).as('agendaItems'),
       jsonArrayFrom(selectMotions(database, member, meetingId)).as('motions'),
     ])
     .where('meetings.id', '=', meetingId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  return { ...meeting, withdrawnVersions: await listWithdrawnVersions(database, member, meetingId) };
+  return {
+    ...meeting,
+    ...(await getMeetingVoting(database, member, meeting)),
+    withdrawnVersions: await listWithdrawnVersions(database, member, meetingId),
+    attachments: await listMeetingAttachments(database, member, meetingId),
+  };
 }

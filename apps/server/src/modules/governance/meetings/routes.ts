@@ -1,11 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
+import { openAttachment } from '../../platform/attachments';
 import { refreshAgenda } from './agenda';
 import { createAgendaItem, deleteAgendaItem, updateAgendaItem } from './agenda-items';
 import { saveMinutes } from './minutes-text';
 import { createMotion, deleteMotion, updateMotion } from './motions';
 import { downloadMinutesPreview, getMinutesPreview, publishMeeting } from './publishing';
 import { getMeeting, listMeetings } from './queries';
+import { adjournMeeting } from './rescheduling';
 import { createMeeting, deleteMeeting, setAttendance, updateMeeting } from './service';
 import { withdrawMinutes } from './withdrawal';
 
@@ -19,11 +21,18 @@ export const meetingRoutes: Route[] = [
   defineRoute(endpoints.getMeeting, ({ database }, { member, params }) =>
     getMeeting(database, member, params.meetingId),
   ),
-  defineRoute(endpoints.updateMeeting, ({ database }, { member, params, input }) =>
-    updateMeeting(database, member, params.meetingId, input),
+  defineRoute(endpoints.updateMeeting, (context, { member, params, input }) =>
+    updateMeeting(context, member, params.meetingId, input),
   ),
-  defineRoute(endpoints.deleteMeeting, ({ database }, { member, params }) =>
-    deleteMeeting(database, member, params.meetingId),
+  defineRoute(endpoints.deleteMeeting, (context, { member, params }) =>
+    deleteMeeting(context, member, params.meetingId),
+  ),
+  defineRoute(endpoints.downloadMeetingAttachment, async (context, { member, params }) => {
+    const { id } = await getMeeting(context.database, member, params.meetingId);
+    return openAttachment(context, { column: 'meetingId', id }, params.attachmentId);
+  }),
+  defineRoute(endpoints.adjournMeeting, (context, { member, params, input }) =>
+    adjournMeeting(context, member, params.meetingId, input),
   ),
   defineRoute(endpoints.refreshAgenda, ({ database }, { member, params }) =>
     refreshAgenda(database, member, params.meetingId),

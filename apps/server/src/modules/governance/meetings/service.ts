@@ -10,15 +10,17 @@ import {
   type Instant,
   type Meeting,
 } from '@hoa/contract';
-import type { Member } from '../../../context';
+import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
+import { setAttachments } from '../../platform/attachments';
 import { createAgenda } from './agenda';
 import { listOpenItems } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
-import { getMeeting, listWithdrawnVersions } from './queries';
+import { getMeeting } from './queries';
+import { applyMeetingEdit, cancelMeeting } from './rescheduling';
 
 function toInstant(date: string, timeZone: string): Instant {
   return isCalendarDate(date) ? getZonedInstant(date, DEFAULT_MEETING_TIME, timeZone) : date;
@@ -40,13 +42,14 @@ export async function createMeeting(
         .values({ ...fields, id, communityId, date, agendaBuiltAt: now, createdBy, createdAt: now })
         .execute();
       await createAgenda(transaction, member, id, openItems);
+      await setAttachments(transaction, member, { column: 'meetingId', id }, fields.attachmentIds);
     }
     return getMeeting(transaction, member, id);
   });
 }
 
 export function updateMeeting(
-  database: Database,
+  { database, jobQueue }: Context,
   member: Member,
   meetingId: string,
   { baseRevision, ...fields }: EndpointRequest<typeof endpoints.updateMeeting>,
@@ -55,19 +58,34 @@ export function updateMeeting(
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
     await assertNoEditConflict(transaction, 'meetings', { id: meetingId, baseRevision, changes });
-    await transaction.updateTable('meetings').set(changes).where('id', '=', meetingId).execute();
+    const previousMeeting = await getMeeting(transaction, member, meetingId);
+    const meeting = await transaction
+      .updateTable('meetings')
+      .set(changes)
+      .where('id', '=', meetingId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await setAttachments(transaction, member, { column: 'meetingId', id: meetingId }, changes.attachmentIds);
+    await applyMeetingEdit({ transaction, jobQueue, member }, previousMeeting, meeting);
   });
 }
 
-export function deleteMeeting(database: Database, member: Member, meetingId: string): Promise<void> {
+export function deleteMeeting(
+  { database, jobQueue }: Context,
+  member: Member,
+  meetingId: string,
+): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     await lockDraftMeeting(transaction, member, meetingId);
-    if ((await listWithdrawnVersions(transaction, member, meetingId)).length > 0) {
+    const meeting = await getMeeting(transaction, member, meetingId);
+    if (meeting.withdrawnVersions.length > 0) {
       throw new ConflictError(
         'meeting_has_versions',
         "This meeting's minutes were published once, so it can't be deleted.",
       );
     }
+    await cancelMeeting({ transaction, jobQueue, member }, meeting);
+    await setAttachments(transaction, member, { column: 'meetingId', id: meetingId }, []);
     await transaction.deleteFrom('meetings').where('id', '=', meetingId).execute();
   });
 }

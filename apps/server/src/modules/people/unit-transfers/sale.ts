@@ -19,6 +19,7 @@ import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, ValidationError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
+import { transferVotersToBuyer } from '../../governance/voter-rolls';
 import { endAutopayOfOwnership } from '../../money/autopay';
 import { sendScheduledDuesToNewOwner } from '../../money/dues';
 import { getBalanceCents, listOpenCharges, notifyOfCharges } from '../../money/ledger';
@@ -234,6 +235,7 @@ export function transferUnit(
     await closeHearingsOfSeller(transaction, jobQueue, member, sale.seller.ownershipId);
     const copies = await copyUnfinishedRecords(scope, sale.items);
     await addBuyer(context, scope, input.buyer, movedEntries.paymentIds);
+    await transferVotersToBuyer(transaction, jobQueue, member, unitId);
     await insertUnitTransfer(scope, transferId, {
       ...movedEntries,
       ...copies,

@@ -14,6 +14,7 @@ import type { DB } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
+import { returnVotersToSeller } from '../../governance/voter-rolls';
 import { reopenBills } from '../../money/bills';
 import { sendScheduledDuesToNewOwner } from '../../money/dues';
 import { startLedgerMeasurement } from '../../money/ledger';
@@ -50,6 +51,7 @@ export const UNDO_REFUSALS = {
   unitNotes: "The board has notes on the buyer's debt.",
   letters: 'The buyer was sent a notice.',
   agendaItems: "The buyer's account is on a meeting's agenda.",
+  voters: 'The buyer has voted.',
 } satisfies Partial<Record<keyof DB, string>>;
 
 function createRefusalError(reason: string): ConflictError {
@@ -121,6 +123,11 @@ async function applyUndo(scope: UndoScope): Promise<SaleUndoPreview> {
   const measureLedger = await startLedgerMeasurement(transaction, seller.ownershipId);
   const returnedEntries = await returnEntriesToSeller(scope, changes);
   await deleteRoutineLetters(transaction, scope.member, scope.buyerOwnershipId);
+  const reissueVoters = await returnVotersToSeller(transaction, scope.jobQueue, scope.member, {
+    unitId: seller.unitId,
+    sellerOwnershipId: seller.ownershipId,
+    buyerOwnershipId: scope.buyerOwnershipId,
+  });
   await assertNoBuyerRecords(scope);
   await reopenBills(transaction, scope.member, seller.ownershipId);
   await restoreSellerCharges(scope, returnedEntries);
@@ -128,6 +135,7 @@ async function applyUndo(scope: UndoScope): Promise<SaleUndoPreview> {
   const addedRecordTitles = await returnRecordsToSeller(scope);
   await deleteUnitTransfer(scope);
   const restoredMemberNames = await restoreRoster(scope, changes, scope.buyerResidents);
+  await reissueVoters();
   const { wasAutopayEnrolled } = changes;
   return addPreviewHash({
     ledger: await measureLedger(),

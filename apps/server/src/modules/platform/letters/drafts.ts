@@ -15,6 +15,13 @@ import type { Notification, NotificationEmail } from '../notifications';
 import { getPaperNeed, listAddressees, type Addressee, type PaperNeed } from './addressees';
 import { applyWording, listWordings } from './wording';
 
+export interface LetterForm {
+  name: string;
+  blocks: Exclude<Block, { type: 'photos' }>[];
+  /** Leaves the unit out of the footer, as a secret ballot requires. */
+  isAnonymous?: boolean;
+}
+
 /** What a feature supplies: the kind and facts of a letter to one ownership. It must survive `JSON.stringify`. */
 export interface LetterDraft {
   kind: LetterKind;
@@ -35,7 +42,7 @@ export interface LetterDraft {
   /** Results of `listAttachments`. */
   attachments?: AttachedFile[];
   /** Extra pages, such as a proxy form. Each becomes an attachment, and so prints on its own sheet. */
-  forms?: { name: string; blocks: Exclude<Block, { type: 'photos' }>[] }[];
+  forms?: LetterForm[];
   /** Replaces the rule of the kind, as when state law requires certified mail. */
   paperRule?: PaperRule;
   /** Prints the pay link although the kind does not. */

@@ -3,7 +3,7 @@ export { listPaperAddressees, selectMailingAddress } from './addressees';
 export { deleteRoutineLetters } from './deletion';
 export { buildLetterLink, setMatterStatus } from './delivery';
 export { getLetter, openLetterPdf, openLetterPhoto } from './detail';
-export { addressLetter, type AddressedLetter, type LetterDraft } from './drafts';
+export { addressLetter, type AddressedLetter, type LetterDraft, type LetterForm } from './drafts';
 export { selectLetterAuthorName, type LetterActor } from './history';
 export { enqueueLetters, issueLetter, letterWorkers } from './issuing';
 export { listKeyFacts, openLetterPreview } from './letter-pdf';
@@ -16,8 +16,10 @@ export {
   getReceivedLetter,
   isCurrentLetter,
   listLettersOfMatter,
+  selectLetters,
   selectNeedsMailing,
   type CommunityDate,
+  type LetterQuery,
   type LetterRecord,
 } from './queries';
 export {

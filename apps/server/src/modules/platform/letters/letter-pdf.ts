@@ -23,10 +23,8 @@ import {
 } from '../../../pdf';
 import { listAttachments } from '../attachments';
 import { createPayLinkBlock } from '../links';
-import type { AddressedLetter, LetterContent, LetterDraft } from './drafts';
+import type { AddressedLetter, LetterContent, LetterDraft, LetterForm } from './drafts';
 import { getLetterContent, type LetterRecord } from './queries';
-
-type LetterForm = NonNullable<LetterDraft['forms']>[number];
 
 export function buildAddressLines(ownerNames: string[], address: string): string[] {
   return [formatNames(ownerNames) || 'Owner', address];
@@ -138,8 +136,9 @@ function buildPdfLetter(
   };
 }
 
-function buildPdfForm(content: LetterContent, { name, blocks }: LetterForm): Letter {
-  return { ...buildFrame(content, name), blocks };
+function buildPdfForm(content: LetterContent, { name, blocks, isAnonymous }: LetterForm): Letter {
+  const { sender, footer } = buildFrame(content, name);
+  return { sender, footer: isAnonymous ? name : footer, blocks };
 }
 
 function buildPreviewLetters(letter: AddressedLetter, jpegs: Buffer[]): Letter[] {

@@ -76,6 +76,8 @@ const PRIORITY_BY_KIND: Record<NotificationKind, JobPriority> = {
   notice: 'normal',
   notice_response: 'normal',
   letter_response: 'normal',
+  ballot: 'normal',
+  meeting: 'normal',
   final_statement: 'normal',
   autopay: 'normal',
   plan_behind: 'normal',

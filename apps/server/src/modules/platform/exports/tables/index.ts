@@ -18,6 +18,7 @@ import { PEOPLE_EXPORTS } from './people';
 import { REQUEST_EXPORTS } from './requests';
 import { UNIT_EXPORTS } from './units';
 import { VIOLATION_EXPORTS } from './violations';
+import { VOTING_EXPORTS } from './voting';
 
 export const CSV_EXPORTS: CsvExport[] = [
   ...COMMUNITY_EXPORTS,
@@ -36,6 +37,7 @@ export const CSV_EXPORTS: CsvExport[] = [
   ...VIOLATION_EXPORTS,
   ...NOTICE_EXPORTS,
   ...MEETING_EXPORTS,
+  ...VOTING_EXPORTS,
   ...DAILY_REPORT_EXPORTS,
   ...EVENT_EXPORTS,
   ...ANNOUNCEMENT_EXPORTS,

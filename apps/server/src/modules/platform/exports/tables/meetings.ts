@@ -1,7 +1,7 @@
 import { formatNames, MEETING_TYPE_LABELS, MOTION_RESULT_LABELS } from '@hoa/contract';
 import { formatBoolean } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
+import { FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
 
 const meetingTime = selectLocalTime('meetings.date').as('meetingTime');
 
@@ -14,6 +14,7 @@ const meetingExport = defineCsvExport({
     Title: (row) => row.title,
     Type: (row) => MEETING_TYPE_LABELS[row.type],
     Location: (row) => row.location,
+    'Quorum (%)': (row) => row.quorumPercent,
     Present: (row) => formatNames(row.attendees),
     Published: (row) => formatBoolean(row.documentId !== null),
     'Meeting ID': (row) => row.id,
@@ -84,4 +85,45 @@ const withdrawnMinutesExport = defineCsvExport({
   },
 });
 
-export const MEETING_EXPORTS = [meetingExport, agendaItemExport, motionExport, withdrawnMinutesExport];
+const adjournmentExport = defineCsvExport({
+  entryPath: 'Meetings/Adjournments.csv',
+  table: 'meetingAdjournments',
+  selectRows: (database) =>
+    database
+      .selectFrom('meetingAdjournments')
+      .select(['meetingId', 'quorumSummary', selectLocalTime('previousDate').as('previousTime')])
+      .orderBy('previousDate'),
+  columns: {
+    'Adjourned from': (row) => row.previousTime,
+    Quorum: (row) => row.quorumSummary,
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+const attachmentExport = defineCsvExport({
+  entryPath: 'Meetings/Attachments.csv',
+  table: 'attachments',
+  selectRows: (database) =>
+    database
+      .selectFrom('attachments')
+      .innerJoin('meetings', 'meetings.id', 'attachments.meetingId')
+      .innerJoin('files', 'files.id', 'attachments.fileId')
+      .select(['meetingId', 'name', ...FILE_COLUMNS, meetingTime])
+      .select(selectLocalDate('meetings.date').as('meetingDay'))
+      .orderBy('attachments.sequenceNumber'),
+  columns: {
+    Meeting: (row) => row.meetingTime,
+    File: (row, { addAttachment }) =>
+      addAttachment({ directory: 'Meetings/Attachments', title: `${row.meetingDay} ${row.name}`, file: row }),
+    'Meeting ID': (row) => row.meetingId,
+  },
+});
+
+export const MEETING_EXPORTS = [
+  meetingExport,
+  agendaItemExport,
+  motionExport,
+  withdrawnMinutesExport,
+  adjournmentExport,
+  attachmentExport,
+];

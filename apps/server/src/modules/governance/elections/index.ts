@@ -1,0 +1,13 @@
+export { decodeBallot } from './ballot-boxes';
+export { postponeMeetingElections, setDraftWeighting } from './changes';
+export { runElectionJob } from './closing';
+export { requiresPaper, startVoting } from './opening';
+export { buildBallotForm, buildResultBlocks } from './pdfs';
+export {
+  listElectionsAwaitingResult,
+  listMeetingElections,
+  listPendingBallots,
+  selectIsAwaitingResult,
+} from './queries';
+export { selectStoredElections, type StoredElection } from './record';
+export { listMeetingResults } from './results';
