@@ -2,6 +2,8 @@ const BASE = ['default', 'extreme', 'large-text'];
 /** A screen that needs a response first. A form that opens only from its loaded record does not. */
 const LOAD = ['loading', 'error', 'offline-without-data', 'no-access'];
 const QUERY = [...BASE, ...LOAD, 'offline', 'refresh-error'];
+/** A screen whose response the screen before it has loaded. */
+const CACHED_QUERY = [...BASE, 'offline', 'refresh-error'];
 const LIST = [...QUERY, 'empty'];
 const PAGED_LIST = [...LIST, 'long-list'];
 const ACTION = ['submitting', 'success'];
@@ -19,6 +21,7 @@ export const REQUIRED_STATES = {
   AddCredit: [...FORM, ...LOAD],
   AddFine: [...FORM, 'no-access', 'review'],
   AddUnits: FORM,
+  AdjournMeeting: SUBMIT,
   AdoptBudget: [...SUBMIT, 'review', 'refused'],
   AgendaItemEditor: FORM,
   Announcement: [...QUERY, 'success'],
@@ -34,6 +37,7 @@ export const REQUIRED_STATES = {
   Attendance: QUERY,
   Autopay: [...QUERY, ...ACTION],
   BalanceSheet: QUERY,
+  Ballot: FORM,
   BankAccount: PAGED_LIST,
   BankAccountEditor: FORM,
   BankImport: [...FORM, 'preview', 'columns', 'duplicates'],
@@ -48,6 +52,7 @@ export const REQUIRED_STATES = {
   BulkCharge: [...FORM, ...LOAD, 'empty'],
   BulkCharges: PAGED_LIST,
   BulkDues: [...FORM, ...LOAD],
+  CancelElection: FORM,
   Categories: QUERY,
   CategoryEditor: FORM,
   CancelAssessment: [...FORM, 'no-access'],
@@ -78,6 +83,10 @@ export const REQUIRED_STATES = {
   EditAnnouncement: FORM,
   EditDocument: FORM,
   EditName: FORM,
+  Election: QUERY,
+  ElectionEditor: FORM,
+  ElectionRecords: LIST,
+  Elections: LIST,
   EntryAccountingEditor: SUBMIT,
   Event: [...QUERY, 'success'],
   EventEditor: FORM,
@@ -88,6 +97,7 @@ export const REQUIRED_STATES = {
   ExpenseEditor: [...FORM, ...LOAD, 'split'],
   Expenses: [...PAGED_LIST, 'no-match'],
   Export: [...BASE, 'downloading', 'submitting', 'offline', 'submit-error'],
+  ExtendElection: SUBMIT,
   FinishAccount: FORM,
   FiscalYear: [...SUBMIT, ...LOAD],
   FormerOwner: QUERY,
@@ -113,6 +123,8 @@ export const REQUIRED_STATES = {
   LinkUnit: [...LIST, ...SUBMIT, 'no-match'],
   Meeting: [...LIST, 'success'],
   MeetingEditor: FORM,
+  MeetingNotice: CACHED_QUERY,
+  MeetingNoticePreview: QUERY,
   Meetings: PAGED_LIST,
   Members: [...QUERY, 'no-match', 'long-list'],
   MinutesPreview: [...QUERY, 'submitting'],
@@ -125,6 +137,7 @@ export const REQUIRED_STATES = {
   NewAnnouncement: FORM,
   NewAssessment: [...FORM, ...LOAD, 'review'],
   NewPaymentPlan: [...FORM, 'review'],
+  NewProxy: FORM,
   NewReferral: FORM,
   NewResaleStatement: [...FORM, 'review'],
   NewRequest: QUEUED_FORM,
@@ -132,10 +145,14 @@ export const REQUIRED_STATES = {
   Notices: LIST,
   NotificationSettings: QUERY,
   OnlinePayments: [...QUERY, 'submitting'],
+  OpenElection: QUERY,
   OtherIncome: QUERY,
   OtherIncomeEditor: [...FORM, ...LOAD],
   OwnerBalances: QUERY,
   OwnerReports: [...LIST, 'budget-only'],
+  PaperBallot: SUBMIT,
+  PaperCount: FORM,
+  PaperProxy: FORM,
   Pay: [...FORM, ...LOAD, 'empty'],
   PendingJoins: [...BASE, 'empty', 'offline'],
   Person: [...QUERY, ...ACTION],
@@ -145,6 +162,8 @@ export const REQUIRED_STATES = {
   ProcessorActivity: PAGED_LIST,
   ProcessorTransaction: [...QUERY, 'to-review'],
   ProcessorTransactionEditor: [...FORM, ...LOAD],
+  ProofOfNotice: QUERY,
+  Proxy: CACHED_QUERY,
   Receipt: [...QUERY, 'success'],
   RecordMailing: [...FORM, 'batch'],
   Reconcile: [...FORM, ...LOAD, 'difference', 'unchanged'],
@@ -153,6 +172,7 @@ export const REQUIRED_STATES = {
   Reconciliations: LIST,
   RecordPayment: [...FORM, ...LOAD, 'empty', 'no-match'],
   RecordRefund: FORM,
+  Recount: LIST,
   Refund: FORM,
   Reminders: [...PAGED_LIST, ...ACTION],
   RemoveUnit: [...FORM, ...LOAD, 'deleting', 'blocked'],
@@ -207,6 +227,9 @@ export const REQUIRED_STATES = {
   VoidBankRecord: FORM,
   VoidBulkCharge: [...FORM, ...LOAD, 'dues', 'opening-balances'],
   VoidEntry: FORM,
+  Voter: QUERY,
+  VoterCorrection: FORM,
+  Voters: [...QUERY, 'long-list'],
   WithdrawCollectionStep: FORM,
   WithdrawMinutes: FORM,
   YearEnd: QUERY,
@@ -215,6 +238,9 @@ export const REQUIRED_STATES = {
 /** The same for the server's pages. `url` is the one given to `definePage`. */
 export const REQUIRED_PAGE_STATES = {
   AppLinkPage: { url: '/open/*', states: [...BASE, 'sign-in', 'record', 'invalid'] },
+  BallotPage: { url: '/ballots/:token', states: [...BASE, 'invalid', 'review', 'success', 'result'] },
+  BallotPdf: { url: '/ballots/:token/form', states: [] },
+  BallotRenewalPage: { url: '/ballots/:token/renewal', states: BASE },
   DeleteAccountPage: {
     url: '/delete-account',
     states: [...BASE, 'invalid', 'code', 'invalid-code', 'last-board-member', 'empty', 'success'],
@@ -237,6 +263,8 @@ export const REQUIRED_PAGE_STATES = {
   PayRenewalPage: { url: '/pay/:token/renewal', states: [...BASE, 'success', 'invalid'] },
   LetterRenewalPage: { url: '/letters/:token/renewal', states: [...BASE, 'success', 'invalid'] },
   PrivacyPage: { url: '/privacy', states: BASE },
+  ProxyPage: { url: '/proxies/:token', states: [...BASE, 'invalid', 'success'] },
+  ProxyRenewalPage: { url: '/proxies/:token/renewal', states: BASE },
   ResubscribePage: { url: '/resubscribe', states: [...BASE, 'success'] },
   UnsubscribePage: { url: '/unsubscribe', states: [...BASE, 'success', 'invalid'] },
 };

@@ -10,7 +10,7 @@ export { EmptyState } from './EmptyState';
 export { FilterChips } from './FilterChips';
 export { useAreFontsReady } from './fonts';
 export { Footnote } from './Footnote';
-export { ChoiceField, getOptionLabel, type ChoiceOption } from './form/ChoiceField';
+export { ChoiceField, getOptionLabel, OptionButton, type ChoiceOption } from './form/ChoiceField';
 export { Field, useInputBoxStyle, type ControlledFieldProps } from './form/Field';
 export { LabeledInput } from './form/LabeledInput';
 export { NumberField, type NumberFieldProps } from './form/NumberField';

@@ -13,12 +13,16 @@ import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import VoteIcon from 'lucide-react-native/icons/vote';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { Badge, IconTile, Row, type IconGlyph, type Tone } from '../../ui';
 
 const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> = {
+  meeting: { icon: Users, tone: 'primary' },
+  election: { icon: VoteIcon, tone: 'warning' },
   hearing: { icon: Gavel, tone: 'warning' },
   fix_reported: { icon: Camera, tone: 'info' },
   cure_passed: { icon: Flag, tone: 'danger' },
@@ -44,6 +48,10 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
 
   function openRecord(): void {
     switch (kind) {
+      case 'meeting':
+        return navigation.navigate('Meeting', { meetingId: refId });
+      case 'election':
+        return navigation.navigate('Election', { electionId: refId });
       case 'hearing':
       case 'fix_reported':
       case 'cure_passed':

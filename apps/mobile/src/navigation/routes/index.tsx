@@ -12,6 +12,7 @@ import { dashboardScreens, type DashboardRoutes } from './dashboards';
 import { debtCollectionScreens, type DebtCollectionRoutes } from './debt-collections';
 import { documentScreens, type DocumentRoutes } from './documents';
 import { billingScreens, type BillingRoutes } from './dues';
+import { electionScreens, type ElectionRoutes } from './elections';
 import { eventScreens, type EventRoutes } from './events';
 import { financialReportScreens, type FinancialReportRoutes } from './financial-reports';
 import { ledgerScreens, type LedgerRoutes } from './ledger';
@@ -44,6 +45,7 @@ export type MembershipRoutes = AccountingRoutes &
   DashboardRoutes &
   DebtCollectionRoutes &
   DocumentRoutes &
+  ElectionRoutes &
   EventRoutes &
   FinancialReportRoutes &
   LedgerRoutes &
@@ -79,6 +81,7 @@ export const membershipScreens = (
     {dashboardScreens}
     {debtCollectionScreens}
     {documentScreens}
+    {electionScreens}
     {eventScreens}
     {financialReportScreens}
     {ledgerScreens}

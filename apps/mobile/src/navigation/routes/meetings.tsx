@@ -1,4 +1,8 @@
-import type { AgendaItem, MeetingSummary, Motion } from '@hoa/contract';
+import type { AgendaItem, Meeting, MeetingSummary, Motion } from '@hoa/contract';
+import { MeetingNoticePreviewScreen } from '../../features/governance/meeting-notices/MeetingNoticePreviewScreen';
+import { MeetingNoticeScreen } from '../../features/governance/meeting-notices/MeetingNoticeScreen';
+import { ProofOfNoticeScreen } from '../../features/governance/meeting-notices/ProofOfNoticeScreen';
+import { AdjournMeetingScreen } from '../../features/governance/meetings/AdjournMeetingScreen';
 import { AgendaItemEditorScreen } from '../../features/governance/meetings/AgendaItemEditorScreen';
 import { AttendanceScreen } from '../../features/governance/meetings/AttendanceScreen';
 import { MeetingEditorScreen } from '../../features/governance/meetings/MeetingEditorScreen';
@@ -13,7 +17,12 @@ import { Stack } from '../stack';
 export type MeetingRoutes = {
   Meetings: undefined;
   Meeting: { meetingId: string };
-  MeetingEditor: { meeting: MeetingSummary } | undefined;
+  MeetingEditor: { meeting: Meeting } | undefined;
+  MeetingNotice: { meetingId: string };
+  /** `hasRoll` is true for a notice that freezes a voter roll. */
+  MeetingNoticePreview: { meetingId: string; isOnPaper: boolean; hasRoll: boolean };
+  ProofOfNotice: { meetingId: string };
+  AdjournMeeting: { meeting: MeetingSummary };
   AgendaItemEditor: { meetingId: string; item?: AgendaItem };
   MotionEditor: { meetingId: string; motion?: Motion };
   Attendance: { meetingId: string };
@@ -34,6 +43,22 @@ export const meetingScreens = (
       name="AgendaItemEditor"
       component={AgendaItemEditorScreen}
       options={getFormOptions('Agenda item')}
+    />
+    <Stack.Screen name="MeetingNotice" component={MeetingNoticeScreen} options={{ title: 'Notice' }} />
+    <Stack.Screen
+      name="MeetingNoticePreview"
+      component={MeetingNoticePreviewScreen}
+      options={{ title: 'Preview' }}
+    />
+    <Stack.Screen
+      name="ProofOfNotice"
+      component={ProofOfNoticeScreen}
+      options={{ title: 'Proof of notice' }}
+    />
+    <Stack.Screen
+      name="AdjournMeeting"
+      component={AdjournMeetingScreen}
+      options={getFormOptions('Adjourn')}
     />
     <Stack.Screen name="MotionEditor" component={MotionEditorScreen} options={getFormOptions('Motion')} />
     <Stack.Screen name="Attendance" component={AttendanceScreen} options={{ title: 'Attendance' }} />

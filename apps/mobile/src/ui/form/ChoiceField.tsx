@@ -21,11 +21,19 @@ export interface ChoiceOption<Value = string | number | boolean> {
 interface OptionButtonProps {
   option: ChoiceOption;
   columnCount: ColumnCount;
+  /** Defaults to true for an option without an icon. */
+  isCentered?: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function OptionButton({ option, columnCount, isSelected, onPress }: OptionButtonProps): ReactNode {
+export function OptionButton({
+  option,
+  columnCount,
+  isCentered = !option.icon,
+  isSelected,
+  onPress,
+}: OptionButtonProps): ReactNode {
   const styles = useStyles();
   const boxStyle = useInputBoxStyle({ isActive: isSelected, isInvalid: false });
   const color = isSelected ? 'primary' : 'text';
@@ -37,7 +45,7 @@ function OptionButton({ option, columnCount, isSelected, onPress }: OptionButton
       style={[
         boxStyle,
         { flexGrow: 1, flexBasis: MIN_OPTION_WIDTHS[columnCount] },
-        !option.icon && styles.centered,
+        isCentered && styles.centered,
         isSelected && styles.selected,
       ]}
     >

@@ -26,6 +26,7 @@ async function launchWithDashboard({ role = 'resident', balances = [buildBalance
   device.server.setResponse(endpoints.getResidentDashboard, {
     today: TODAY,
     balances,
+    pendingBallots: [],
     unreadLetters: [],
     unreadNotices: [],
     announcements: [],

@@ -64,6 +64,7 @@ export function buildDashboard(fields = {}) {
     setup: null,
     dailyReport: null,
     balances: [],
+    pendingBallots: [],
     unreadLetters: [],
     unreadNotices: [],
     overdue: { accountCount: 0, overdueCents: 0, accounts: [] },

@@ -18,6 +18,7 @@ export function buildEvent(fields = {}) {
     attendeeCount: 17,
     myAnswer: null,
     myHeadCount: fields.myAnswer === 'yes' ? 1 : 0,
+    meetingId: null,
     ...fields,
   };
 }

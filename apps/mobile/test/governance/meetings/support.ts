@@ -42,6 +42,14 @@ export function buildMeeting(fields = {}) {
     minutesText: '',
     minutesRevision: 0,
     minutesEditorName: null,
+    attachments: [],
+    notice: null,
+    quorumPercent: null,
+    voteWeighting: 'equal',
+    rollId: null,
+    quorum: null,
+    allowsProxies: false,
+    elections: [],
     ...fields,
   };
 }
@@ -56,6 +64,7 @@ export async function launchWithMeeting(routeName, fields = {}) {
     confidentialMentions: [],
     unprintableCharacters: [],
     correctionNote: null,
+    quorumSummary: null,
     ...meeting,
     confidentialSummary: 'For privacy, these minutes leave out 1 violation.',
     previewHash: 'hash-1',

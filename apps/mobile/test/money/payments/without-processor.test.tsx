@@ -54,6 +54,7 @@ test.each([20000, 50])('My home says how to pay a balance of %i cents', async (b
   await openWithResponse('board', ['MyHome'], endpoints.getResidentDashboard, {
     today: TODAY,
     balances: [buildBalance({ balanceCents })],
+    pendingBallots: [],
     unreadLetters: [],
     unreadNotices: [],
     announcements: [],

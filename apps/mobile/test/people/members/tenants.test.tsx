@@ -21,6 +21,7 @@ function createTenantDevice() {
   const device = createDevice({ role: 'resident', isTenant: true, units: [RENTED_UNIT] });
   const emptyLists = {
     balances: [],
+    pendingBallots: [],
     unreadLetters: [],
     unreadNotices: [],
     announcements: [],

@@ -29,6 +29,8 @@ import {
 import { RebuildButton } from './RebuildButton';
 
 const SECTION_TITLES: Record<DailyReportItemKind, string> = {
+  meeting: "Owners' meetings",
+  election: 'Votes to finish',
   hearing: 'Hearings',
   fix_reported: 'Reported as fixed',
   cure_passed: 'Fix-by date passed',

@@ -15,6 +15,7 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 import { NEXT_STEP_TONES } from '../../../components/details/ProcessStatus';
 import { LetterRow } from '../../../components/letters/LetterRow';
+import { PendingBallotRow } from '../../../components/voting/ElectionRow';
 import { useMembership } from '../../../session/contexts';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
 import { findDuesToPay, getAmountDueCents } from './empty-dashboard';
@@ -56,21 +57,25 @@ function OwnViolationRow({
   );
 }
 
-/** One row for each of `balances` that autopay does not cover, each unread letter, and each other open violation. */
+/** One row for each of `balances` that autopay does not cover, ballot to cast, unread letter and other open violation. */
 export function OwnUnitAlerts({
   balances,
+  pendingBallots,
   unreadLetters,
   ownViolations,
-}: Pick<ResidentDashboard, 'balances' | 'unreadLetters' | 'ownViolations'>): ReactNode {
+}: Pick<ResidentDashboard, 'balances' | 'pendingBallots' | 'unreadLetters' | 'ownViolations'>): ReactNode {
   const violations = ownViolations.filter(({ id }) => !unreadLetters.some(({ matterId }) => matterId === id));
   const owedBalances = balances.filter((balance) => getAmountDueCents(balance) > balance.scheduledDebitCents);
-  if (owedBalances.length === 0 && unreadLetters.length === 0 && violations.length === 0) {
+  if ([owedBalances, pendingBallots, unreadLetters, violations].every((rows) => rows.length === 0)) {
     return null;
   }
   return (
     <RowGroup>
       {owedBalances.map((balance) => (
         <AmountDueRow key={balance.unitId} balance={balance} />
+      ))}
+      {pendingBallots.map((ballot) => (
+        <PendingBallotRow key={ballot.electionId + ballot.unitId} ballot={ballot} />
       ))}
       {unreadLetters.map((letter) => (
         <LetterRow key={letter.id} letter={letter} title={`${getLetterNoun(letter.kind)} from the board`} />

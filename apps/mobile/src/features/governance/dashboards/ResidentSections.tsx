@@ -20,9 +20,15 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   const requests = [...useQueuedRequests(openRequests), ...openRequests];
   const { unit } = useMembership();
   const hasUnit = unit !== undefined;
-  const hasRows = [unreadLetters, dashboard.ownViolations, requests, announcements, events, documents].some(
-    (rows) => rows.length > 0,
-  );
+  const hasRows = [
+    dashboard.pendingBallots,
+    unreadLetters,
+    dashboard.ownViolations,
+    requests,
+    announcements,
+    events,
+    documents,
+  ].some((rows) => rows.length > 0);
   const openNewRequest = (): void => navigation.navigate('NewRequest');
 
   if (hasUnit && isPaidUp(balances) && !hasRows && dashboard.openApplications.length === 0) {

@@ -13,6 +13,7 @@ import { Banner, Card, Footnote, HeaderRight, Section, TitleBlock, useIsLargeTex
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventDetails } from './EventDetails';
 import { EventMenu } from './EventMenu';
+import { MeetingRows } from './MeetingRows';
 import { PublishEventButton } from './PublishEventButton';
 import { RsvpButtons } from './RsvpButtons';
 import { RSVP_OFFLINE_REASON } from './use-rsvp';
@@ -44,7 +45,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
     >
       {(event) => (
         <>
-          {canManage && (
+          {canManage && event.meetingId === null && (
             <HeaderRight>
               <EventMenu event={event} />
             </HeaderRight>
@@ -62,6 +63,7 @@ export function EventScreen({ route }: ScreenProps<'Event'>): ReactNode {
             <Footnote icon={Lock}>Only the board sees it until you publish.</Footnote>
           )}
           <EventDetails event={event} />
+          {event.meetingId !== null && <MeetingRows meetingId={event.meetingId} />}
           {isLargeText && renderPrimaryAction(event)}
           {event.status === 'scheduled' && <AddToCalendarButton event={event} />}
           {event.description !== '' && (

@@ -5,12 +5,15 @@ import {
   formatDate,
   formatInstant,
   formatMeetingTitle,
+  formatThreshold,
   formatTimeOfDay,
   getCalendarDate,
   getZonedInstant,
+  isOwnerMeeting,
   MEETING_TYPE_LABELS,
   MEETING_TYPES,
   meetingFields,
+  VOTE_WEIGHTING_LABELS,
 } from '@hoa/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
@@ -18,11 +21,20 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import {
+  attachmentDraftsSchema,
+  AttachmentField,
+  formatAttachmentDrafts,
+  toAttachmentDrafts,
+  useAttachmentUpload,
+} from '../../../components/files/attachments';
 import { DateField, TimeField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { useBackgroundDraft } from '../../../components/forms/use-background-draft';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
 import { IconRows } from '../../../components/rows/IconRows';
+import { ThresholdField, VOTE_WEIGHTING_OPTIONS } from '../../../components/voting/ThresholdField';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { ChoiceField, TextField } from '../../../ui';
@@ -36,7 +48,12 @@ const AGENDA_EXPLANATION = {
 
 const TYPE_OPTIONS = MEETING_TYPES.map((type) => ({ value: type, label: MEETING_TYPE_LABELS[type] }));
 
-const formSchema = v.object({ ...meetingFields, date: calendarDateField, time: v.string() });
+const formSchema = v.object({
+  ...meetingFields,
+  date: calendarDateField,
+  time: v.string(),
+  attachments: attachmentDraftsSchema,
+});
 
 export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingEditor'>): ReactNode {
   const meeting = route.params?.meeting;
@@ -46,6 +63,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
   const updateMeeting = useEndpointMutation(endpoints.updateMeeting);
   const { id, upsertRecord } = useUpsert(meeting?.id);
   const getMeeting = useEndpointCall(endpoints.getMeeting);
+  const uploadAttachments = useAttachmentUpload();
   const form = useEditorForm({
     schema: formSchema,
     record: meeting,
@@ -56,6 +74,9 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
       date: record ? getCalendarDate(record.date, timeZone) : today,
       time: record ? formatInstant(record.date, timeZone, 'timeOfDay') : DEFAULT_MEETING_TIME,
       location: record?.location ?? '',
+      quorumPercent: record?.quorumPercent ?? null,
+      voteWeighting: record?.voteWeighting ?? 'equal',
+      attachments: toAttachmentDrafts(record?.attachments ?? []),
     }),
     fields: {
       title: { label: 'Title' },
@@ -63,9 +84,16 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
       date: { label: 'Date', formatValue: (date) => formatDate(date, 'full') },
       time: { label: 'Starts', formatValue: formatTimeOfDay },
       location: { label: 'Where is it?' },
+      quorumPercent: { label: 'Quorum', formatValue: formatThreshold },
+      voteWeighting: {
+        label: 'How votes count',
+        formatValue: (weighting) => VOTE_WEIGHTING_LABELS[weighting],
+      },
+      attachments: { label: 'Files', formatValue: formatAttachmentDrafts },
     },
-    async onSubmit({ date, time, ...otherFields }, baseRevision) {
-      const fields = { ...otherFields, date: getZonedInstant(date, time, timeZone) };
+    async onSubmit({ date, time, attachments, ...otherFields }, baseRevision) {
+      const attachmentIds = await uploadAttachments(attachments);
+      const fields = { ...otherFields, attachmentIds, date: getZonedInstant(date, time, timeZone) };
       await upsertRecord({
         create: () => createMeeting({ ...fields, id }),
         update: () => updateMeeting({ ...fields, meetingId: id, baseRevision }),
@@ -79,6 +107,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
       }
     },
   });
+  useBackgroundDraft(form, `meeting.${meeting?.id ?? 'new'}`);
   const { control } = form;
   const [type = 'board', date, time] = useWatch({ control, name: ['type', 'date', 'time'] });
   const untitledMeeting = { title: '', type, date: getZonedInstant(date, time, timeZone) };
@@ -91,7 +120,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
         label="Kind of meeting"
         options={TYPE_OPTIONS}
         columnCount={3}
-        hint={type === 'board' ? undefined : 'A meeting of all the owners.'}
+        hint={isOwnerMeeting({ type }) ? 'A meeting of all the owners, with a quorum and votes.' : undefined}
       />
       <DateField control={control} name="date" label="Date" />
       <TimeField control={control} name="time" label="Starts" />
@@ -109,6 +138,30 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
         placeholder={formatMeetingTitle(untitledMeeting, timeZone)}
         isOptional
       />
+      {isOwnerMeeting({ type }) && (
+        <>
+          <ThresholdField
+            control={control}
+            name="quorumPercent"
+            label="Quorum, in percent"
+            hint="Your bylaws say how many homes must take part."
+          />
+          <ChoiceField
+            control={control}
+            name="voteWeighting"
+            label="How votes count"
+            options={VOTE_WEIGHTING_OPTIONS}
+          />
+        </>
+      )}
+      {meeting !== undefined && (
+        <AttachmentField
+          control={control}
+          name="attachments"
+          label="Files"
+          hint="They go to every owner with the notice."
+        />
+      )}
       {meeting === undefined && <IconRows rows={[AGENDA_EXPLANATION]} />}
     </FormScreen>
   );

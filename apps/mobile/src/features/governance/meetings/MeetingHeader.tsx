@@ -1,12 +1,15 @@
 import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meeting } from '@hoa/contract';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
+import { AttachmentList } from '../../../components/files/attachments';
 import { OfflineBanner } from '../../../components/screens/OfflineBanner';
+import { QuorumCard } from '../../../components/voting/QuorumCard';
 import { useMinutesSaveStatus, type SaveStatus } from '../../../outbox/minutes-drafts';
 import { useMembership } from '../../../session/contexts';
-import { Banner, SegmentedControl, TitleBlock } from '../../../ui';
+import { Banner, Footnote, SegmentedControl, TitleBlock } from '../../../ui';
+import { MeetingNoticeRows } from './MeetingNoticeRows';
 import { MeetingStatusBadge } from './MeetingRow';
-import type { TabName } from './tabs';
+import { listTabs, type TabName } from './tabs';
 
 export const SAVE_STATUS_LABELS: Record<SaveStatus, string> = {
   saved: 'Saved',
@@ -23,7 +26,7 @@ interface MeetingHeaderProps {
 }
 
 export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: MeetingHeaderProps): ReactNode {
-  const { date, status, motions, attendees } = meeting;
+  const { date, status, quorum } = meeting;
   const { timeZone, today } = useMembership();
   const saveStatus = useMinutesSaveStatus(meeting.id);
   const isThisYear = formatInstant(date, timeZone, 'year') === formatDate(today, 'year');
@@ -34,11 +37,15 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
   ];
   return (
     <>
-      <TitleBlock
-        title={formatMeetingTitle(meeting, timeZone)}
-        subtitle={joinDetails(details)}
-        badge={<MeetingStatusBadge meeting={meeting} />}
-      />
+      {quorum === null ? (
+        <TitleBlock
+          title={formatMeetingTitle(meeting, timeZone)}
+          subtitle={joinDetails(details)}
+          badge={<MeetingStatusBadge meeting={meeting} />}
+        />
+      ) : (
+        <QuorumCard quorum={quorum} />
+      )}
       <OfflineBanner savedAtMs={savedAtMs} />
       {meeting.isWithdrawn && (
         <Banner
@@ -48,16 +55,16 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
           message={meeting.withdrawnVersions[0]?.reason}
         />
       )}
-      <SegmentedControl
-        value={tabName}
-        onChange={onTabChange}
-        options={[
-          { value: 'agenda', label: 'Agenda' },
-          { value: 'minutes', label: 'Minutes' },
-          { value: 'motions', label: 'Motions', count: motions.length || undefined },
-          { value: 'attendees', label: 'Present', count: attendees.length || undefined },
-        ]}
-      />
+      <SegmentedControl value={tabName} onChange={onTabChange} options={listTabs(meeting)} />
+      {quorum !== null && (tabName === 'agenda' || tabName === 'minutes') && (
+        <Footnote>{joinDetails(details)}</Footnote>
+      )}
+      {tabName === 'agenda' && (
+        <>
+          <MeetingNoticeRows meeting={meeting} />
+          <AttachmentList attachments={meeting.attachments} />
+        </>
+      )}
       {saveStatus === 'rejected' && tabName !== 'minutes' && (
         <Banner
           tone="warning"

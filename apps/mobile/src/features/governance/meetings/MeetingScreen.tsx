@@ -1,19 +1,22 @@
-import { endpoints } from '@hoa/contract';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import { endpoints, formatMeetingTitle, getCalendarDate } from '@hoa/contract';
+import { useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { hasData } from '../../../api/query-state';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { useScreenRefresh } from '../../../components/screens/use-screen-refresh';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
 import { HeaderRight, ScrollScreen, sizes, SkeletonBlock, SkeletonRows, spacing } from '../../../ui';
 import { AgendaTab } from './AgendaTab';
 import { AttendeesTab } from './AttendeesTab';
+import { CheckInTab } from './CheckInTab';
 import { MeetingFooter } from './MeetingFooter';
 import { MeetingHeader } from './MeetingHeader';
 import { MeetingMenu } from './MeetingMenu';
 import { MinutesTab } from './MinutesTab';
 import { MotionsTab } from './MotionsTab';
-import type { TabName, TabProps } from './tabs';
+import { getTabName, type TabName, type TabProps } from './tabs';
+import { VotesTab } from './VotesTab';
 
 function MeetingSkeleton(): ReactNode {
   return (
@@ -32,12 +35,18 @@ const TAB_COMPONENTS: Record<TabName, ComponentType<TabProps>> = {
   minutes: MinutesTab,
   motions: MotionsTab,
   attendees: AttendeesTab,
+  checkIn: CheckInTab,
+  votes: VotesTab,
 };
 
-export function MeetingScreen({ route }: ScreenProps<'Meeting'>): ReactNode {
+export function MeetingScreen({ navigation, route }: ScreenProps<'Meeting'>): ReactNode {
   const query = useEndpointQuery(endpoints.getMeeting, { meetingId: route.params.meetingId });
   const refreshControl = useScreenRefresh(query, 'this meeting');
-  const [tabName, setTabName] = useState<TabName>('agenda');
+  const { timeZone, today } = useMembership();
+  const [selectedTabName, setTabName] = useState<TabName>();
+  // The quorum takes the place of the title block.
+  const title = query.data?.quorum ? formatMeetingTitle(query.data, timeZone) : 'Meeting';
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
   if (!hasData(query)) {
     return (
       <ScrollScreen refreshControl={refreshControl}>
@@ -47,6 +56,7 @@ export function MeetingScreen({ route }: ScreenProps<'Meeting'>): ReactNode {
   }
 
   const { data: meeting, savedAtMs } = query;
+  const tabName = getTabName(meeting, selectedTabName, getCalendarDate(meeting.date, timeZone) === today);
   const Tab = TAB_COMPONENTS[tabName];
   const header = (
     <MeetingHeader meeting={meeting} savedAtMs={savedAtMs} tabName={tabName} onTabChange={setTabName} />

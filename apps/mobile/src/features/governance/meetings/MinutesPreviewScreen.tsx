@@ -35,7 +35,8 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
   const warnings = [
     getCalendarDate(date, timeZone) > today && "This meeting hasn't happened yet.",
     preview.minutesText === '' && 'No minutes are written.',
-    preview.attendees.length === 0 && 'Nobody is marked present.',
+    preview.attendees.length === 0 && preview.quorumSummary === null && 'Nobody is marked present.',
+    ...preview.elections.map(({ title, result }) => result === null && `“${title}” has no result yet.`),
   ].filter(Boolean);
   return (
     <>

@@ -1,5 +1,6 @@
-import { formatNames, type PublicMinutes } from '@hoa/contract';
-import type { ReactNode } from 'react';
+import { formatNames, PENDING_RESULT_TEXT, type PublicMinutes } from '@hoa/contract';
+import { Fragment, type ReactNode } from 'react';
+import { QuestionResults } from '../../../components/voting/QuestionResults';
 import { Card, HStack, RowGroup, Section, Text } from '../../../ui';
 import { MotionRow } from './MotionRow';
 
@@ -23,6 +24,7 @@ export function PublicMinutesSections({ minutes }: { minutes: PublicMinutes }): 
     <>
       <TextSection title="Correction" text={minutes.correctionNote} />
       <TextSection title="Present" text={formatNames(minutes.attendees)} />
+      <TextSection title="Quorum" text={minutes.quorumSummary} />
       {agendaItems.length > 0 && (
         <Section title="Agenda">
           <Card>
@@ -47,6 +49,17 @@ export function PublicMinutesSections({ minutes }: { minutes: PublicMinutes }): 
           </RowGroup>
         </Section>
       )}
+      {minutes.elections.map(({ id, title, result }) => (
+        <Fragment key={id}>
+          <TextSection
+            title={`Vote: ${title}`}
+            text={
+              result ? [result.quorumSummary, result.differenceNote].join(' ').trim() : PENDING_RESULT_TEXT
+            }
+          />
+          <QuestionResults questions={result?.questions ?? []} />
+        </Fragment>
+      ))}
       <TextSection title="Confidential matters" text={minutes.confidentialSummary} />
     </>
   );

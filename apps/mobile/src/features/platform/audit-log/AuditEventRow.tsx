@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
+import VoteIcon from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, type IconGlyph, type Tone } from '../../../ui';
@@ -14,6 +15,7 @@ const CATEGORY_TILES: Record<AuditCategory, { icon: IconGlyph; tone: Tone }> = {
   settings: { icon: Settings, tone: 'neutral' },
   notices: { icon: Mail, tone: 'warning' },
   documents: { icon: FileText, tone: 'info' },
+  votes: { icon: VoteIcon, tone: 'primary' },
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }): ReactNode {

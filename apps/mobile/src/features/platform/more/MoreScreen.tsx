@@ -12,6 +12,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import VoteIcon from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, ScrollScreen, TabHeader } from '../../../ui';
@@ -22,6 +23,7 @@ const DESTINATIONS = {
   Notices: { title: 'Notices', icon: Mail },
   Events: { title: 'Events', icon: Calendar },
   Meetings: { title: 'Meetings', icon: NotebookPen },
+  Elections: { title: 'Votes', icon: VoteIcon },
   Announcements: { title: 'Announcements', icon: Megaphone },
   ToMail: { title: 'To mail', icon: Mailbox },
   Documents: { title: 'Documents', icon: Folder },
@@ -59,8 +61,11 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="MyHome" subtitle={unit ? formatUnitName(unit.label) : 'Link your own unit'} />
       </RowGroup>
       <RowGroup>
-        <DestinationRow route="Events" />
         <DestinationRow route="Meetings" />
+        <DestinationRow route="Elections" />
+        <DestinationRow route="Events" />
+      </RowGroup>
+      <RowGroup>
         <DestinationRow route="Announcements" />
         <DestinationRow route="ToMail" />
         <DestinationRow route="Documents" />
@@ -83,6 +88,7 @@ function ResidentDestinations(): ReactNode {
       <RowGroup>
         <DestinationRow route="Notices" subtitle="Letters about your home" />
         <DestinationRow route="Announcements" subtitle="News from the board" />
+        {!isTenant && <DestinationRow route="Elections" subtitle="Ballots, proxies and results" />}
         <DestinationRow
           route="Documents"
           subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}

@@ -25,6 +25,8 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   announcement: { section: 'Community', description: 'News from the board' },
   event: { section: 'Community', description: "For events you're going to" },
   notice: { section: 'Community', description: 'A formal notice about your home' },
+  ballot: { section: 'Community', description: 'A ballot or a result is ready' },
+  meeting: { section: 'Community', description: "For owners' meetings" },
   dues: { section: 'Dues', description: 'Each time dues are posted' },
   reminder: { section: 'Dues', description: 'Before a late fee, or if overdue' },
   receipt: { section: 'Dues', description: 'Your payment is received' },

@@ -41,6 +41,10 @@ export function getRecordRoute({ kind, refId }: PushData): StackRoute | null {
       return { name: 'Announcement', params: { announcementId: refId } };
     case 'event':
       return { name: 'Event', params: { eventId: refId } };
+    case 'ballot':
+      return { name: 'Election', params: { electionId: refId } };
+    case 'meeting':
+      return { name: 'Proxy', params: { meetingId: refId } };
     case 'join_decision':
     case 'access_granted':
     case 'access_revoked':

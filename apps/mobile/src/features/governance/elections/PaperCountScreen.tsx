@@ -1,0 +1,104 @@
+import { endpoints, formatCount, type Question } from '@hoa/contract';
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+import * as v from 'valibot';
+import { useEndpointMutation } from '../../../api/hooks';
+import { useFeedback } from '../../../components/actions/use-feedback';
+import { FormScreen } from '../../../components/forms/FormScreen';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
+import type { ScreenProps } from '../../../navigation/stack';
+import { Card, NumberField, Section, TextField, TitleBlock } from '../../../ui';
+
+type PaperCountRequest = typeof endpoints.createPaperCount.request;
+type PaperCountControl = Control<v.InferInput<PaperCountRequest>, unknown, v.InferOutput<PaperCountRequest>>;
+
+function QuestionTotals({
+  control,
+  question,
+  index,
+}: {
+  control: PaperCountControl;
+  question: Question;
+  index: number;
+}): ReactNode {
+  const needsBlankCount = question.maxChoiceCount > 1 && question.passRule === 'votes_cast';
+  return (
+    <Section title={question.text}>
+      <Card>
+        {question.choices.map(({ id, text }, choiceIndex) => (
+          <NumberField
+            key={id}
+            control={control}
+            name={`totals.${index}.choices.${choiceIndex}.voteCount`}
+            label={text}
+            placeholder="Votes on paper"
+          />
+        ))}
+        {needsBlankCount && (
+          <NumberField
+            control={control}
+            name={`totals.${index}.blankCount`}
+            label="Left blank or marked too many"
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+export function PaperCountScreen({ navigation, route }: ScreenProps<'PaperCount'>): ReactNode {
+  const { id: electionId, title, questions, paperVoteCount } = route.params.election;
+  const id = useCreateId();
+  const { showSuccess } = useFeedback();
+  const createPaperCount = useEndpointMutation(endpoints.createPaperCount);
+  const markedText = `${formatCount(paperVoteCount, 'home is', 'homes are')} marked as having voted on paper.`;
+  const form = useSubmitForm({
+    schema: endpoints.createPaperCount.request,
+    defaultValues: {
+      ballotCount: paperVoteCount,
+      witnessName: '',
+      totals: questions.map((question) => ({
+        questionId: question.id,
+        blankCount: 0,
+        choices: question.choices.map((choice) => ({ choiceId: choice.id })),
+      })),
+    },
+    getConfirmation: ({ ballotCount, witnessName }) =>
+      witnessName === null
+        ? undefined
+        : {
+            title: `Did ${witnessName} check these totals?`,
+            message: `You counted ${formatCount(ballotCount, 'ballot')}. ${markedText} Every owner gets the result now.`,
+            confirmLabel: 'Publish the result',
+          },
+    async onSubmit(values) {
+      await createPaperCount({ ...values, id, electionId });
+      showSuccess(
+        values.witnessName === null ? 'Saved. Another board member must confirm it.' : 'The result is in.',
+      );
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormScreen form={form} submitLabel="Save the count">
+      <TitleBlock
+        title={title}
+        subtitle="Count only the paper ballots. A question with too many marks counts for nobody."
+      />
+      <NumberField control={control} name="ballotCount" label="Paper ballots in all" hint={markedText} />
+      {questions.map((question, index) => (
+        <QuestionTotals key={question.id} control={control} question={question} index={index} />
+      ))}
+      <TextField
+        control={control}
+        name="witnessName"
+        label="Who witnessed the count?"
+        hint="Without a witness, another board member confirms it in their app."
+        autoCapitalize="words"
+        isOptional
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { ElectionRow } from '../../../components/voting/ElectionRow';
+import { Button, Footnote, RowGroup, Section, SectionHeader } from '../../../ui';
+import { MotionsTab } from './MotionsTab';
+import type { TabProps } from './tabs';
+
+/** The votes of all the owners, above the motions that are decided in the room. */
+export function VotesTab({ meeting, layout }: TabProps): ReactNode {
+  const navigation = useNavigation();
+  const header = (
+    <>
+      {layout.header}
+      <Section title="By ballot">
+        {meeting.elections.length === 0 ? (
+          <Footnote>Such as electing the board, or changing the bylaws. Every home gets a ballot.</Footnote>
+        ) : (
+          <RowGroup>
+            {meeting.elections.map((election) => (
+              <ElectionRow key={election.id} election={election} />
+            ))}
+          </RowGroup>
+        )}
+        {meeting.status === 'draft' && (
+          <Button
+            label="Add a vote"
+            icon={Plus}
+            variant="surface"
+            onPress={() => navigation.navigate('ElectionEditor', { meeting })}
+          />
+        )}
+      </Section>
+      <SectionHeader title="Motions" />
+    </>
+  );
+  return <MotionsTab meeting={meeting} layout={{ ...layout, header }} />;
+}
