@@ -10,6 +10,7 @@ import {
   createDevice,
   flushPendingWork,
   launchApp,
+  pressButton,
   TODAY,
   UNIT_ID,
 } from '../../support';
@@ -64,6 +65,23 @@ test.each([20000, 50])('My home says how to pay a balance of %i cents', async (b
   });
 
   expect(screen.getByRole('button', { name: 'How to pay' })).toBeVisible();
+  expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test('the confirmation of leaving does not mention autopay', async () => {
+  const device = createDeviceWithoutProcessor('resident');
+  await launchApp(device, 'Settings');
+
+  await pressButton('Leave Maple Court');
+
+  const [{ message }] = device.services.dialogs.requestConfirmation.mock.lastCall;
+  expect(message).toBe('Your access, RSVPs and e-mails end. An owner still owes any balance.');
+});
+
+test('deleting an account does not mention autopay', async () => {
+  await launchApp(createDeviceWithoutProcessor('resident'), 'DeleteAccount');
+
+  expect(await screen.findByText('RSVPs and e-mails')).toBeVisible();
   expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
 });
 

@@ -8,6 +8,8 @@ export const ACCOUNT_DELETION_PATH = '/delete-account';
 export const ACCOUNT_DELETION_WARNINGS = {
   access: { title: 'Your sign-in and access', subtitle: 'In every community, on every device' },
   autopay: { title: 'Autopay, RSVPs and e-mails', subtitle: "You'll need to pay dues another way" },
+  /** Replaces `autopay` on a server that takes no online payments. */
+  emails: { title: 'RSVPs and e-mails', subtitle: 'Bills no longer reach you by e-mail' },
   balance: { title: "Your home's balance", subtitle: 'And your details on the owner list' },
   records: { title: 'Payments, notices and requests', subtitle: `You appear as “${FORMER_MEMBER_NAME}”` },
   activity: { title: "The board's activity log", subtitle: 'With your name on what you did' },
@@ -15,3 +17,12 @@ export const ACCOUNT_DELETION_WARNINGS = {
 
 export const BOARD_MEMBER_DELETION_WARNING =
   'If you are the last board member, promote someone first. If you are the only member, the community is archived: its billing and invite code stop.';
+
+/** The start of a list of what a member loses, as in "Your access, autopay and e-mails end". */
+export function describeMemberServices({
+  supportsOnlinePayments,
+}: {
+  supportsOnlinePayments: boolean;
+}): string {
+  return supportsOnlinePayments ? 'access, autopay' : 'access';
+}

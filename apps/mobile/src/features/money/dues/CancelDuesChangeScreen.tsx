@@ -8,16 +8,23 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useCurrentUser } from '../../../session/contexts';
 import { Banner, TextField, TitleBlock } from '../../../ui';
 
-function listConsequences({ overriddenUnitCount }: DuesChangeDetail): IconRow[] {
+function listConsequences(
+  { overriddenUnitCount }: DuesChangeDetail,
+  supportsOnlinePayments: boolean,
+): IconRow[] {
+  const billingNote = supportsOnlinePayments
+    ? 'Autopay follows by itself'
+    : 'Later bills follow by themselves';
   const duesText =
     overriddenUnitCount > 0
       ? {
           title: 'An earlier change comes back',
           subtitle: `This one had replaced it for ${formatCount(overriddenUnitCount, 'unit')}`,
         }
-      : { title: 'Dues stay as they were', subtitle: 'Autopay follows by itself' };
+      : { title: 'Dues stay as they were', subtitle: billingNote };
   return [
     { icon: CalendarClock, ...duesText },
     { icon: Mail, title: 'Owners get a letter', subtitle: 'With your reason and their dues' },
@@ -27,6 +34,7 @@ function listConsequences({ overriddenUnitCount }: DuesChangeDetail): IconRow[] 
 export function CancelDuesChangeScreen({ navigation, route }: ScreenProps<'CancelDuesChange'>): ReactNode {
   const { change } = route.params;
   const { showSuccess } = useFeedback();
+  const { supportsOnlinePayments } = useCurrentUser();
   const cancelDuesChange = useEndpointMutation(endpoints.cancelDuesChange);
   const form = useSubmitForm({
     schema: endpoints.cancelDuesChange.request,
@@ -50,7 +58,7 @@ export function CancelDuesChangeScreen({ navigation, route }: ScreenProps<'Cance
           message="They keep the new amount. To undo that too, void those dues once they post and bill them again."
         />
       )}
-      <IconRows rows={listConsequences(change)} />
+      <IconRows rows={listConsequences(change, supportsOnlinePayments)} />
       <TextField
         control={form.control}
         name="reason"

@@ -1,4 +1,11 @@
-import { endpoints, formatUnitName, isBoardMember, type CommunityMember, type Person } from '@hoa/contract';
+import {
+  describeMemberServices,
+  endpoints,
+  formatUnitName,
+  isBoardMember,
+  type CommunityMember,
+  type Person,
+} from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
@@ -8,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { RowGroup, Section } from '../../../ui';
 
 interface MemberActionsProps {
@@ -21,8 +28,9 @@ function UnlinkRow({ member, unit }: MemberActionsProps & { unit: NonNullable<Pe
   const { showSuccess } = useFeedback();
   const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
   const unitName = formatUnitName(unit.label);
+  const services = describeMemberServices(useCurrentUser());
   const consequences = [
-    'Their access, autopay and e-mails for this home end now.',
+    `Their ${services} and e-mails for this home end now.`,
     !isBoardMember(member) && "If it's their only home here, they leave the community.",
   ];
 
@@ -56,6 +64,7 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
   const isCurrentUser = useMembership().id === membershipId;
   const updateMember = useEndpointMutation(endpoints.updateMember);
   const removeMember = useEndpointMutation(endpoints.removeMember);
+  const services = describeMemberServices(useCurrentUser());
   const remainingAccess =
     unit === null
       ? 'A member without a home here still sees the minutes and shared finances, until they leave or are removed.'
@@ -114,8 +123,7 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
             title="Remove from the community"
             confirmation={{
               title: `Remove ${name}?`,
-              message:
-                'Their access, autopay, RSVPs and e-mails end now, and we tell them. An owner still owes any balance.',
+              message: `Their ${services}, RSVPs and e-mails end now, and we tell them. An owner still owes any balance.`,
               confirmLabel: 'Remove',
               isDestructive: true,
             }}

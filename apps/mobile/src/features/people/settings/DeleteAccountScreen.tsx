@@ -15,17 +15,20 @@ import * as v from 'valibot';
 import { useEndpointCall } from '../../../api/hooks';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
-import { IconRows } from '../../../components/rows/IconRows';
+import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { useOutboxActions } from '../../../outbox/use-outbox';
 import { useCurrentUser, useSessionManager } from '../../../session/contexts';
 import { Footnote, Section, TitleBlock } from '../../../ui';
 
 const emptyFormSchema = v.object({});
 
-const DELETED_DATA = [
-  { icon: UserRoundX, ...ACCOUNT_DELETION_WARNINGS.access },
-  { icon: BellOff, ...ACCOUNT_DELETION_WARNINGS.autopay },
-];
+function listDeletedData(supportsOnlinePayments: boolean): IconRow[] {
+  const { access, autopay, emails } = ACCOUNT_DELETION_WARNINGS;
+  return [
+    { icon: UserRoundX, ...access },
+    { icon: BellOff, ...(supportsOnlinePayments ? autopay : emails) },
+  ];
+}
 
 const RETAINED_DATA = [
   { icon: Wallet, ...ACCOUNT_DELETION_WARNINGS.balance },
@@ -34,7 +37,7 @@ const RETAINED_DATA = [
 ];
 
 export function DeleteAccountScreen(): ReactNode {
-  const { user, memberships } = useCurrentUser();
+  const { user, memberships, supportsOnlinePayments } = useCurrentUser();
   const { signOut } = useSessionManager();
   const { discardAllItems } = useOutboxActions();
   const deleteAccount = useEndpointCall(endpoints.deleteAccount);
@@ -61,7 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
     >
       <TitleBlock title="This can't be undone" subtitle={user.email} />
       <Section title="What ends">
-        <IconRows rows={DELETED_DATA} tone="danger" />
+        <IconRows rows={listDeletedData(supportsOnlinePayments)} tone="danger" />
       </Section>
       <Section title="What stays">
         <IconRows rows={RETAINED_DATA} tone="neutral" />

@@ -1,4 +1,5 @@
 import {
+  describeMemberServices,
   endpoints,
   formatCount,
   formatUnitName,
@@ -79,8 +80,9 @@ function UnlinkHomeRow({ unit }: { unit: Membership['units'][number] }): ReactNo
   const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
   const unitName = formatUnitName(unit.label);
   const isLastLink = membership.units.length === 1 && !isBoardMember(membership);
+  const services = describeMemberServices(useCurrentUser());
   const consequences = [
-    'Your access, autopay and e-mails for this home end now.',
+    `Your ${services} and e-mails for this home end now.`,
     isLastLink && `It's your only home in ${membership.communityName}, so you leave the community too.`,
   ];
 

@@ -1,14 +1,15 @@
-import { endpoints } from '@hoa/contract';
+import { describeMemberServices, endpoints } from '@hoa/contract';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useMembership } from '../../../session/contexts';
+import { useCurrentUser, useMembership } from '../../../session/contexts';
 
 export function LeaveCommunityRow(): ReactNode {
   const { showSuccess } = useFeedback();
   const { id: membershipId, communityName } = useMembership();
+  const services = describeMemberServices(useCurrentUser());
   const removeMember = useEndpointMutation(endpoints.removeMember);
 
   async function leaveCommunity(): Promise<void> {
@@ -23,7 +24,7 @@ export function LeaveCommunityRow(): ReactNode {
       title={`Leave ${communityName}`}
       confirmation={{
         title: `Leave ${communityName}?`,
-        message: 'Your access, autopay, RSVPs and e-mails end. An owner still owes any balance.',
+        message: `Your ${services}, RSVPs and e-mails end. An owner still owes any balance.`,
         confirmLabel: 'Leave',
         isDestructive: true,
       }}

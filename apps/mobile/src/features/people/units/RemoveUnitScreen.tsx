@@ -13,12 +13,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useCurrentUser } from '../../../session/contexts';
 import { Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
 import { RemovalObstacles } from './RemovalObstacles';
 
@@ -33,7 +34,10 @@ const WORDINGS: Record<RemovalOutcome, { verb: string; explanation: string }> = 
   },
 };
 
-function listConsequences({ outcome, residentNames, memberNames }: UnitRemovalPreview): IconRow[] {
+function listConsequences(
+  { outcome, residentNames, memberNames }: UnitRemovalPreview,
+  supportsOnlinePayments: boolean,
+): IconRow[] {
   const rows = [
     { icon: CalendarOff, title: 'No more bills', subtitle: 'It leaves your lists, and nobody can join it' },
   ];
@@ -44,7 +48,7 @@ function listConsequences({ outcome, residentNames, memberNames }: UnitRemovalPr
   if (memberNames.length > 0) {
     rows.push({
       icon: Smartphone,
-      title: 'App access and autopay end',
+      title: supportsOnlinePayments ? 'App access and autopay end' : 'App access ends',
       subtitle: `We'll tell ${formatNames(memberNames)}`,
     });
   }
@@ -66,6 +70,7 @@ interface RemoveUnitFormProps {
 function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
   const { showSuccess } = useFeedback();
+  const { supportsOnlinePayments } = useCurrentUser();
   const unitName = formatUnitName(preview.unitLabel);
   const { verb, explanation } = WORDINGS[preview.outcome];
   const form = useSubmitForm({
@@ -81,7 +86,7 @@ function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode
     <FormScreen form={form} submitLabel={`${verb} this unit`} submitVariant="destructive">
       <TitleBlock title={`${verb} ${unitName}?`} subtitle={explanation} />
       <VStack gap="sm">
-        <IconRows rows={listConsequences(preview)} tone="neutral" />
+        <IconRows rows={listConsequences(preview, supportsOnlinePayments)} tone="neutral" />
         <Footnote>If the home was sold, record the sale instead.</Footnote>
       </VStack>
       <TextField control={form.control} name="reason" label="Reason" hint="Only the board sees this." />

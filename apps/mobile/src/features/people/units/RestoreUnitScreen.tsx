@@ -20,9 +20,13 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useCurrentUser } from '../../../session/contexts';
 import { ChoiceField, SkeletonDetail, TitleBlock, type ChoiceOption } from '../../../ui';
 
-function listConsequences({ duesCents, nextDueDate, memberNames }: UnitRestorationPreview): IconRow[] {
+function listConsequences(
+  { duesCents, nextDueDate, memberNames }: UnitRestorationPreview,
+  supportsOnlinePayments: boolean,
+): IconRow[] {
   const nextBill = `Next ${formatCents(duesCents)} on ${formatDate(nextDueDate, 'medium')}`;
   const rows = [
     {
@@ -32,7 +36,8 @@ function listConsequences({ duesCents, nextDueDate, memberNames }: UnitRestorati
     },
   ];
   if (memberNames.length > 0) {
-    const subtitle = `For ${formatNames(memberNames)}. Any autopay stays off.`;
+    const audience = `For ${formatNames(memberNames)}`;
+    const subtitle = supportsOnlinePayments ? `${audience}. Any autopay stays off.` : audience;
     rows.push({ icon: Smartphone, title: 'App access comes back', subtitle });
   }
   return rows;
@@ -55,6 +60,7 @@ function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactN
   const { missedDues } = preview;
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
+  const { supportsOnlinePayments } = useCurrentUser();
   const unitName = formatUnitName(preview.unitLabel);
   const form = useSubmitForm({
     schema: endpoints.restoreUnit.request,
@@ -73,7 +79,7 @@ function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactN
       disabledReason={isUnanswered ? 'Say whether the missed dues are owed.' : undefined}
     >
       <TitleBlock title={`Restore ${unitName}?`} />
-      <IconRows rows={listConsequences(preview)} />
+      <IconRows rows={listConsequences(preview, supportsOnlinePayments)} />
       {missedDues.length > 0 && (
         <ChoiceField
           control={form.control}

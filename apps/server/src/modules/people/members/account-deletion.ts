@@ -29,7 +29,7 @@ const CONFIRMATION_EMAIL = {
   subject: 'Your HOA Board account was deleted',
   heading: 'Your account was deleted',
   paragraphs: [
-    'Your sign-in, autopay and e-mails have ended. Ask your board how to pay your dues from now on.',
+    'Your sign-in, e-mails and any autopay have ended. Ask your board how to pay your dues from now on.',
     "Your association keeps its records, including your home's balance.",
   ],
 };

@@ -37,18 +37,23 @@ const FORM_CONTENT = {
 const submissionSchema = v.object({ email: v.optional(v.string(), ''), code: v.optional(v.string()) });
 type Submission = v.InferOutput<typeof submissionSchema>;
 
-const renderTemplate = compileTemplate<FormState & typeof FORM_CONTENT>(
+const renderTemplate = compileTemplate<FormState & typeof FORM_CONTENT & { supportsOnlinePayments: boolean }>(
   new URL('delete-account.eta', import.meta.url),
 );
 
-function renderForm(state: FormState): PageView {
-  return { ...renderTemplate({ ...FORM_CONTENT, ...state }), statusCode: state.error?.statusCode };
+function renderForm({ paymentProcessor }: Context, state: FormState): PageView {
+  const view = renderTemplate({
+    ...FORM_CONTENT,
+    ...state,
+    supportsOnlinePayments: paymentProcessor !== null,
+  });
+  return { ...view, statusCode: state.error?.statusCode };
 }
 
 async function submitEmail(context: Context, submission: Submission, ipAddress: string): Promise<PageView> {
   const { email } = parseRequest(v.object({ email: emailField }), submission);
   await sendDeletionCode(context, email, ipAddress);
-  return renderForm({ step: 'code', email });
+  return renderForm(context, { step: 'code', email });
 }
 
 async function submitCode(context: Context, submission: Submission, ipAddress: string): Promise<PageView> {
@@ -68,7 +73,9 @@ async function submitCode(context: Context, submission: Submission, ipAddress: s
 }
 
 export const deletionPages: Route[] = [
-  definePage({ method: 'GET', url: ACCOUNT_DELETION_PATH }, () => renderForm({ step: 'email', email: '' })),
+  definePage({ method: 'GET', url: ACCOUNT_DELETION_PATH }, (context) =>
+    renderForm(context, { step: 'email', email: '' }),
+  ),
   definePage(
     { method: 'POST', url: ACCOUNT_DELETION_PATH, request: submissionSchema },
     (context, { input, ipAddress }) => {
@@ -78,7 +85,7 @@ export const deletionPages: Route[] = [
         if (!(error instanceof HttpError)) {
           throw error;
         }
-        return renderForm({ ...input, step, error });
+        return renderForm(context, { ...input, step, error });
       });
     },
   ),
