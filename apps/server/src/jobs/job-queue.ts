@@ -1,5 +1,7 @@
+import { chunk } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
 import { fromKysely, PgBoss } from 'pg-boss';
+import { SLICE_LENGTH } from '../concurrency/slices';
 import type { Context } from '../context';
 import type { Database } from '../db/connection';
 
@@ -71,8 +73,8 @@ export function defineQueue<Payload extends object>(
     queueName,
 
     async enqueue(transaction, jobQueue, payloads, delaySeconds) {
-      if (payloads.length > 0) {
-        const jobs = payloads.map((data) => {
+      for (const slice of chunk(payloads, SLICE_LENGTH)) {
+        const jobs = slice.map((data) => {
           const { groupId, priority = 'normal' } = getScheduling(data);
           return {
             data,
@@ -97,9 +99,11 @@ export function defineQueue<Payload extends object>(
       } as const;
       await context.jobQueue.work<Payload, unknown, typeof options>(queueName, options, (jobs) =>
         Promise.all(
-          jobs.map(async ({ id, data }) => {
+          jobs.map(async ({ id, data, groupId }) => {
+            // A group's jobs in all queues use one share, which is apart from that of the community's requests.
+            const database = context.getDatabaseShare(`jobs:${groupId ?? queueName}`);
             try {
-              await handleJob(context, data);
+              await handleJob({ ...context, database }, data);
               return { id, status: 'completed' as const };
             } catch (error) {
               context.logger.warn({ err: error, queueName, jobId: id }, 'Queued job failed');

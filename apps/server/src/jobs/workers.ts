@@ -18,6 +18,6 @@ export const workers: Worker[] = [
 
 export async function startWorkers(context: Context): Promise<void> {
   for (const worker of workers) {
-    await worker.start({ ...context, database: context.getDatabaseShare(worker.queueName) });
+    await worker.start(context);
   }
 }

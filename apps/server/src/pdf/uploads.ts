@@ -1,5 +1,6 @@
 import type { StoredContentType } from '@hoa/contract';
 import sharp from 'sharp';
+import { runImageDecoding } from '../concurrency/image-decoding';
 import { defineTask, type TaskCaller } from '../concurrency/task-pool';
 import type { Context } from '../context';
 import type { UploadedPdf } from './concatenation';
@@ -26,10 +27,12 @@ export async function readUploadAsPdf(
   if (!contentType.startsWith('image/')) {
     return { pdf: await renderFallback(), renderFallback };
   }
-  const jpeg = await sharp(await context.fileStore.readFile(path))
-    .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  const jpeg = await runImageDecoding(caller, async () =>
+    sharp(await context.fileStore.readFile(path))
+      .resize(MAX_IMAGE_EDGE_PIXELS, MAX_IMAGE_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg()
+      .toBuffer(),
+  );
   return { pdf: await renderImagePdf(context, caller, jpeg), renderFallback };
 }

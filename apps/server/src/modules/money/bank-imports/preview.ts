@@ -6,7 +6,8 @@ import {
   type BankLine,
   type BankPreviewLine,
 } from '@hoa/contract';
-import { groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, uniq } from 'es-toolkit';
+import { mapInSlices } from '../../../concurrency/slices';
 import { defineTask } from '../../../concurrency/task-pool';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -73,13 +74,15 @@ export async function listBankFileColumns(
 }
 
 /** Banks repeat and change their ids, so a line is a duplicate while the account has as many of its date and amount. */
-function listNewLines(fileLines: BankLine[], storedLines: BankLine[]): BankLine[] {
+async function listNewLines(fileLines: BankLine[], storedLines: BankLine[]): Promise<BankLine[]> {
   let newLines = fileLines;
   let unclaimedLines = storedLines;
   for (const keys of DUPLICATE_KEYS) {
     const getKey = (line: BankLine): string => keys.map((key) => line[key]).join();
     const linesByKey = groupBy(unclaimedLines, getKey);
-    newLines = newLines.filter((line) => linesByKey[getKey(line)]?.pop() === undefined);
+    newLines = compact(
+      await mapInSlices(newLines, (line) => linesByKey[getKey(line)]?.pop() === undefined && line),
+    );
     unclaimedLines = Object.values(linesByKey).flat();
   }
   return newLines;
@@ -119,7 +122,7 @@ export async function previewBankImport(
     .where('bankAccountId', '=', bankAccount.bankAccountId)
     .where(isAnyOf('postedOn', uniq(transactions.map((line) => line.postedOn))))
     .execute();
-  const newLines = new Set(listNewLines(transactions, storedLines));
+  const newLines = new Set(await listNewLines(transactions, storedLines));
   const getSkipReason = (line: BankLine): BankPreviewLine['skipReason'] => {
     if (line.postedOn < period.startDate) {
       return 'before_start';
@@ -127,7 +130,7 @@ export async function previewBankImport(
     return newLines.has(line) ? null : 'duplicate';
   };
   return {
-    transactions: transactions.map((line) => ({ ...line, skipReason: getSkipReason(line) })),
+    transactions: await mapInSlices(transactions, (line) => ({ ...line, skipReason: getSkipReason(line) })),
     pendingCount,
     hasColumns,
     accountWarning: await findAccountWarning(database, bankAccount, lastFourDigits),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { endpoints, formatCount, type BankImport, type BankLine, type EndpointRequest } from '@hoa/contract';
 import { partition } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { toJsonb } from '../../../db/expressions';
@@ -83,8 +84,9 @@ async function insertImport(
   }
   const forcedIndexes = new Set(input.forcedIndexes);
   const [lines, skippedLines] = partition(
-    preview.transactions.map((line, index) => ({ ...line, isForced: forcedIndexes.has(index) })),
-    ({ skipReason, isForced }) => skipReason === null || (skipReason === 'duplicate' && isForced),
+    preview.transactions,
+    ({ skipReason }, index) =>
+      skipReason === null || (skipReason === 'duplicate' && forcedIndexes.has(index)),
   );
   const duplicateCount = skippedLines.filter(({ skipReason }) => skipReason === 'duplicate').length;
   await transaction
@@ -108,7 +110,7 @@ async function insertImport(
   const accountDigits = (await listAccountNumbers(transaction, communityId)).map(
     (number) => number.lastFourDigits,
   );
-  const maskedLines = lines.map((line) => maskAccountNumbers(line, accountDigits));
+  const maskedLines = await mapInSlices(lines, (line) => maskAccountNumbers(line, accountDigits));
   await insertBankTransactions(journal, { bankAccountId, bankImportId: id }, maskedLines);
   const matchedCount = await matchAutomatically(journal, bankAccountId);
   await transaction.updateTable('bankImports').set({ matchedCount }).where('id', '=', id).execute();

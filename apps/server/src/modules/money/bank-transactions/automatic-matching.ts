@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BankLine } from '@hoa/contract';
-import { chunk, groupBy, pick } from 'es-toolkit';
+import { chunk, compact, groupBy, pick } from 'es-toolkit';
+import { mapInSlices } from '../../../concurrency/slices';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
 import type { JournalScope } from '../journal';
@@ -17,7 +18,7 @@ import {
   type UnmatchedRecord,
 } from './unmatched';
 
-/** Bounds the time for which a large file blocks the event loop. */
+/** The amounts that are matched at once, and the lines that are inserted at once. */
 const BATCH_SIZE = 1000;
 
 type PairedLine = UnmatchedLine & { record: UnmatchedRecord };
@@ -41,14 +42,14 @@ function isNearInDate(line: UnmatchedLine, record: UnmatchedRecord): boolean {
 }
 
 /** Pairs each line with the only record of its amount that `rule` allows, unless it allows that record another line. */
-function listUniquePairs(
+async function listUniquePairs(
   lines: UnmatchedLine[],
   records: UnmatchedRecord[],
   rule: PairingRule,
-): PairedLine[] {
+): Promise<PairedLine[]> {
   const recordsByAmount = groupBy(records, (record) => record.amountCents);
   const lineCounts = new Map<UnmatchedRecord, number>();
-  const pairs = lines.flatMap((line) => {
+  const pairLists = await mapInSlices(lines, (line) => {
     const candidates = (recordsByAmount[line.amountCents] ?? []).filter(
       (record) => rule(line, record) && !line.rejectedLineIds.includes(record.id),
     );
@@ -57,16 +58,16 @@ function listUniquePairs(
     }
     return candidates.length === 1 ? candidates.map((record) => ({ ...line, record })) : [];
   });
-  return pairs.filter(({ record }) => lineCounts.get(record) === 1);
+  return pairLists.flat().filter(({ record }) => lineCounts.get(record) === 1);
 }
 
-function pairLines(lines: UnmatchedLine[], records: UnmatchedRecord[]): PairedLine[] {
-  const checkPairs = listUniquePairs(lines, records, isSameCheck);
+async function pairLines(lines: UnmatchedLine[], records: UnmatchedRecord[]): Promise<PairedLine[]> {
+  const checkPairs = await listUniquePairs(lines, records, isSameCheck);
   const pairedIds = new Set(checkPairs.flatMap(({ id, record }) => [id, record.id]));
   const isUnpaired = ({ id }: { id: string }): boolean => !pairedIds.has(id);
   return [
     ...checkPairs,
-    ...listUniquePairs(lines.filter(isUnpaired), records.filter(isUnpaired), isNearInDate),
+    ...(await listUniquePairs(lines.filter(isUnpaired), records.filter(isUnpaired), isNearInDate)),
   ];
 }
 
@@ -77,11 +78,18 @@ async function matchLines(
   lines: UnmatchedLine[],
 ): Promise<number> {
   const { transaction, actor } = journal;
-  const pairs = pairLines(lines, await listUnmatchedRecords(transaction, lines));
+  const pairs = await pairLines(lines, await listUnmatchedRecords(transaction, lines));
   const payments = await listUnclearedPayments(transaction, lines);
-  const matches = (await analyzeLines(transaction, actor.communityId, pairs))
-    .filter((line) => getMatchSignal(line, line.record, payments) !== 'contradicts')
-    .map((line) => ({ id: randomUUID(), lines: [line], journalLineIds: [line.record.id], createdBy: null }));
+  const plausiblePairs = await mapInSlices(
+    await analyzeLines(transaction, actor.communityId, pairs),
+    (line) => getMatchSignal(line, line.record, payments) !== 'contradicts' && line,
+  );
+  const matches = compact(plausiblePairs).map((line) => ({
+    id: randomUUID(),
+    lines: [line],
+    journalLineIds: [line.record.id],
+    createdBy: null,
+  }));
   await insertMatches(journal, bankAccountId, matches);
   return matches.length;
 }

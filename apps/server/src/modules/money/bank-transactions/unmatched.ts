@@ -1,6 +1,7 @@
 import { addCalendarDays, type BookItem, type CalendarDate } from '@hoa/contract';
 import { uniq } from 'es-toolkit';
 import { sql, type AliasedRawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { BankTransactions, DB } from '../../../db/schema';
@@ -90,7 +91,7 @@ export async function listUnmatchedRecords(
     .orderBy('occurredOn')
     .orderBy('sequenceNumber')
     .execute();
-  return records.map(toBookItem);
+  return mapInSlices(records, toBookItem);
 }
 
 /** Returns the last four digits that each account is known by: those typed for it, and those of its imported files. */

@@ -9,8 +9,9 @@ import {
   type Community,
   type Instant,
 } from '@hoa/contract';
-import { omit, pick } from 'es-toolkit';
+import { compact, omit, pick } from 'es-toolkit';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { selectCommunityDate } from '../../../db/expressions';
@@ -69,7 +70,7 @@ async function insertDueBills(transaction: Transaction, actor: Actor, community:
     .where('communities.id', '=', actor.communityId)
     .orderBy('label')
     .execute();
-  const bills = rows.map((row) => {
+  const bills = await mapInSlices(rows, (row) => {
     const dues = getNextScheduledDues({ ...community, ...row });
     return {
       ...pick(row, ['ownershipId', 'unitId', 'unitLabel', 'processingCents']),
@@ -97,16 +98,16 @@ async function sendBills(context: Context, actor: Actor): Promise<void> {
     const ownershipIds = bills.map((bill) => bill.ownershipId);
     const ledgers = await listPayableLedgers(transaction, ownershipIds);
     const debitsByOwnership = await listPlannedDebits(transaction, ownershipIds, actor.today);
-    const drafts = bills.flatMap((bill) => {
+    const drafts = await mapInSlices(bills, (bill) => {
       const ledger = ledgers.get(bill.ownershipId);
       const amountDue = ledger && getAmountDue(ledger, actor.today);
       const debits = debitsByOwnership.get(bill.ownershipId) ?? [];
       const isOnPlan = Boolean(ledger?.paymentPlan);
       // An owner who is ahead on a payment plan may have nothing to pay by the due date.
       const isOwed = amountDue && amountDue.dueDate <= bill.dueDate;
-      return isOwed ? buildBillLetter({ community, bill, amountDue, debits, isOnPlan }) : [];
+      return isOwed ? buildBillLetter({ community, bill, amountDue, debits, isOnPlan }) : null;
     });
-    await enqueueLetters(transaction, context.jobQueue, actor, drafts);
+    await enqueueLetters(transaction, context.jobQueue, actor, compact(drafts));
   });
 }
 

@@ -12,6 +12,7 @@ import {
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import { ConflictError } from '../../../errors';
 import type { Block, TableColumn, TableRow } from '../../../pdf';
 import { formatLineTitle, type JournalLine } from '../journal';
@@ -67,15 +68,15 @@ export function describeLine(line: Omit<LineSummary, 'lineCount' | 'postedOn' | 
   ]);
 }
 
-function buildAccountRows(
+async function buildAccountRows(
   glAccount: GeneralLedgerAccount,
   lines: LineSummary[],
   hasYears: boolean,
-): TableRow[] {
+): Promise<TableRow[]> {
   const sign = getFigureSign([glAccount.type]);
   const formatSide = (cents: number): string => (cents > 0 ? formatCents(cents) : '');
   let balanceCents = glAccount.openingCents;
-  const lineRows = lines.map((line) => {
+  const lineRows = await mapInSlices(lines, (line) => {
     balanceCents += sign * line.amountCents;
     return [
       formatDate(line.postedOn, hasYears ? 'medium' : 'short'),
@@ -120,7 +121,7 @@ export async function buildGeneralLedgerBlocks(
       );
     }
     if (lines.length > 0 || glAccount.openingCents !== 0) {
-      rows.push(...buildAccountRows(glAccount, lines, hasYears));
+      rows.push(...(await buildAccountRows(glAccount, lines, hasYears)));
     }
   }
   return [
@@ -139,7 +140,8 @@ export async function buildRegisterBlocks(scope: ReportScope, range: DateRange):
   const { glAccounts } = await getGeneralLedger(scope, range);
   const rows: TableRow[] = [];
   for (const glAccount of glAccounts.filter(({ lineFilter }) => lineFilter.bankAccountId !== undefined)) {
-    rows.push(...buildAccountRows(glAccount, await listLineSummaries(scope, glAccount.lineFilter), false));
+    const lines = await listLineSummaries(scope, glAccount.lineFilter);
+    rows.push(...(await buildAccountRows(glAccount, lines, false)));
   }
   return [
     { type: 'title', text: 'Bank register', subtitle: formatDateRange(range) },

@@ -7,6 +7,7 @@ import {
 } from '@hoa/contract';
 import { sql, type NotNull, type RawBuilder, type Selectable, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -123,7 +124,7 @@ export async function listOpenCharges(database: Database, ownershipIds: string[]
     .orderBy('dueDate')
     .orderBy('sequenceNumber')
     .execute();
-  return rows.map(toLedgerEntry);
+  return mapInSlices(rows, toLedgerEntry);
 }
 
 export type OpenChargeRow = LedgerEntryRow & { dueDate: CalendarDate };

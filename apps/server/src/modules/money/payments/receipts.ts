@@ -8,6 +8,7 @@ import {
   type Receipt,
 } from '@hoa/contract';
 import { sql, type NotNull, type RawBuilder } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { NotFoundError } from '../../../errors';
@@ -38,9 +39,13 @@ async function listReceiptCharges(
     .orderBy('postedOn')
     .orderBy('sequenceNumber')
     .execute();
-  return rows
-    .map(toLedgerEntry)
-    .map(({ title, type, dueDate, paidCents }) => ({ title, type, dueDate, amountCents: paidCents }));
+  const charges = await mapInSlices(rows, toLedgerEntry);
+  return charges.map(({ title, type, dueDate, paidCents }) => ({
+    title,
+    type,
+    dueDate,
+    amountCents: paidCents,
+  }));
 }
 
 /** The balance of the entries up to `lastSequenceNumber`, as they stood when the joined `payment` was recorded. */

@@ -13,6 +13,7 @@ import {
 } from '@hoa/contract';
 import { groupBy, sumBy, unzip, zip } from 'es-toolkit';
 import { sql } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import { isAnyOf } from '../../../db/expressions';
 import type { Block, TableColumn } from '../../../pdf';
 import {
@@ -105,7 +106,7 @@ async function buildReceivableTable(scope: ReportScope, date: CalendarDate): Pro
     await listUnpaidCharges(scope, ownershipIds, date),
     (charge) => charge.ownershipId,
   );
-  const rows = owners.map((owner) => ({
+  const rows = await mapInSlices(owners, (owner) => ({
     label: describeOwner(owner),
     amounts: [...ageBalance(owner.amountCents, chargesByOwnership[owner.id] ?? [], date), owner.amountCents],
   }));
@@ -113,7 +114,7 @@ async function buildReceivableTable(scope: ReportScope, date: CalendarDate): Pro
   return {
     type: 'table',
     columns: buildColumns(totals),
-    rows: rows.map(({ label, amounts }) => [label, ...amounts.map(formatTableAmount)]),
+    rows: await mapInSlices(rows, ({ label, amounts }) => [label, ...amounts.map(formatTableAmount)]),
     totalRow: ['Total', ...totals.map(formatTableAmount)],
     isCompact: true,
   };
@@ -127,7 +128,7 @@ async function buildPrepaidBlocks(scope: ReportScope, date: CalendarDate): Promi
   const table: Block = {
     type: 'table',
     columns: [{ label: 'Owner' }, { label: 'Prepaid', width: 90, align: 'right' }],
-    rows: owners.map((owner) => [describeOwner(owner), formatCents(owner.amountCents)]),
+    rows: await mapInSlices(owners, (owner) => [describeOwner(owner), formatCents(owner.amountCents)]),
     totalRow: ['Total', formatCents(sumBy(owners, ({ amountCents }) => amountCents))],
     isCompact: true,
   };

@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { DOCX_CONTENT_TYPE, XLSX_CONTENT_TYPE } from '@hoa/contract';
-import { createLimiter } from '../../../concurrency/limiter';
+import { runImageDecoding } from '../../../concurrency/image-decoding';
 import type { Actor } from '../../../context';
 import { HttpError } from '../../../errors';
 import { readUploadChunks, type UploadedFile } from '../../../http/file-transfer';
@@ -17,20 +17,14 @@ const PDF_SIGNATURE_PATTERN = /^\s*%PDF-/m;
 /** The container of .doc and .xls files, and of every Office file that has a password. */
 const COMPOUND_FILE_TYPE = 'application/x-cfb';
 
-/** sharp runs on Node's four-thread pool, which every request needs to verify its access token. */
-const decodingLimiter = createLimiter({ maxCount: 2, maxCountPerKey: 1, timeoutMs: 45_000 });
-
 /** Keeps `chunks` on disk until all have arrived and it is the community's turn. */
 function decodeInTurn<Result>(
-  { communityId, signal }: Actor,
+  actor: Actor,
   chunks: AsyncIterable<Buffer>,
   decodeBytes: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
   return spoolChunks(chunks, (readBytes) =>
-    decodingLimiter.runWithPermit(communityId, async () => {
-      signal?.throwIfAborted();
-      return decodeBytes(await readBytes());
-    }),
+    runImageDecoding(actor, async () => decodeBytes(await readBytes())),
   );
 }
 

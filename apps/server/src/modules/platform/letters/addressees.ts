@@ -12,6 +12,7 @@ import {
 import { groupBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
@@ -91,7 +92,7 @@ export async function listAddressees(
   const contactsByOwnership = groupBy(contacts, (contact) => contact.ownershipId ?? '');
   const unreachableReasons = findUnreachableOwnerships(contacts, ownershipIds);
 
-  return ownerships.map(({ owners, ...ownership }) => {
+  return mapInSlices(ownerships, ({ owners, ...ownership }) => {
     const ownContacts = contactsByOwnership[ownership.ownershipId] ?? [];
     return {
       ...ownership,

@@ -8,6 +8,7 @@ import {
 } from '@hoa/contract';
 import { omit, pick } from 'es-toolkit';
 import type { Selectable } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
@@ -222,7 +223,7 @@ export async function enqueueLetters(
     return;
   }
   const wordings = await listWordings(transaction, communityId, drafts);
-  const jobs = drafts.map((draft) => ({
+  const jobs = await mapInSlices(drafts, (draft) => ({
     id: randomUUID(),
     actor: { communityId, userId, now, today },
     draft: applyWording(draft, wordings, today),

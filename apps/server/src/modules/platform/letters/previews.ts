@@ -1,4 +1,5 @@
 import type { LetterPreview } from '@hoa/contract';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor, Context } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
@@ -53,5 +54,6 @@ export async function buildBatchPreview(
     paperCount: paperAddressees.length,
     missingAddressCount: paperAddressees.filter(({ mailingAddress }) => mailingAddress === null).length,
   };
-  return addPreviewHash({ ...(await buildLetterPreview(context, actor, letter, files)), batch, drafts });
+  const draftHashes = await mapInSlices(drafts, (draft) => addPreviewHash(draft).previewHash);
+  return addPreviewHash({ ...(await buildLetterPreview(context, actor, letter, files)), batch, draftHashes });
 }

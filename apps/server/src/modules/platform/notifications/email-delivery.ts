@@ -1,5 +1,5 @@
 import { getAppLinkPath, isNotificationOptional, type PushData } from '@hoa/contract';
-import { chunk, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { fromKysely } from 'pg-boss';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
@@ -18,9 +18,6 @@ import {
 } from './notification';
 import type { EmailRecipient } from './recipients';
 import { createUnsubscribeLink } from './subscriptions';
-
-/** Each job holds the e-mail's text, so this bounds the size of one insert statement. */
-const JOBS_PER_INSERT = 250;
 
 export interface EmailNotification extends IdentifiedNotification {
   email: NotificationEmail;
@@ -121,7 +118,5 @@ export async function enqueueEmailJobs(
     content: email,
   };
   const jobs = recipients.map((recipient) => ({ ...sharedFields, recipient }));
-  for (const batch of chunk(jobs, JOBS_PER_INSERT)) {
-    await emailQueue.enqueue(transaction, jobQueue, batch);
-  }
+  await emailQueue.enqueue(transaction, jobQueue, jobs);
 }

@@ -1,6 +1,7 @@
 import type { NotificationKind, UnreachableReason } from '@hoa/contract';
 import { groupBy, uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { mapInSlices } from '../../../concurrency/slices';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { isCurrentOwnership } from '../../people/communities';
@@ -138,7 +139,7 @@ export async function listRecipients(database: Database, query: RecipientQuery):
   const subscriberEmails = contacts.flatMap((contact) => contact.subscriberEmail ?? []);
   const isEnabled = await loadPreferenceCheck(database, query.communityId, subscriberEmails);
 
-  return contacts.map(({ ownershipId, userId, email, subscriberEmail, deviceTokenIds }) => {
+  return mapInSlices(contacts, ({ ownershipId, userId, email, subscriberEmail, deviceTokenIds }) => {
     if (email === null || subscriberEmail === null) {
       return { ownershipId, userId, hasAddress: false, deviceTokenIds: [], email: null };
     }

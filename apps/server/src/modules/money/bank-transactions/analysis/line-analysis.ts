@@ -1,5 +1,6 @@
 import type { BankLine } from '@hoa/contract';
 import { compact, groupBy, isEqual, uniq, uniqBy } from 'es-toolkit';
+import { mapInSlices } from '../../../../concurrency/slices';
 import type { Database } from '../../../../db/connection';
 import { listAccountNumbers, type UnmatchedLine, type UnmatchedRecord } from '../unmatched';
 import {
@@ -59,7 +60,7 @@ export async function analyzeLines<Line extends UnmatchedLine>(
   if (unmatchedLines.length === 0) {
     return [];
   }
-  const lines = unmatchedLines.map((line) => ({
+  const lines = await mapInSlices(unmatchedLines, (line) => ({
     ...line,
     words: listDistinctiveWords(line.description),
     kind: classifyDescription(line),
@@ -81,7 +82,7 @@ export async function analyzeLines<Line extends UnmatchedLine>(
   );
   const accountNumbers = await listAccountNumbers(database, communityId);
 
-  return lines.map((line) => {
+  return mapInSlices(lines, (line) => {
     const keyPreviousMatches = previousMatchesByKey.get(line.descriptionKey) ?? [];
     const digits = findAccountDigits(line);
     const namedBankAccountId = accountNumbers.find(

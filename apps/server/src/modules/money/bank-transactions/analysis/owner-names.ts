@@ -1,6 +1,7 @@
 import { normalizeText } from '@hoa/contract';
-import { compact, partition, uniq, uniqBy, escapeRegExp } from 'es-toolkit';
+import { compact, escapeRegExp, partition, uniq, uniqBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
+import { mapInSlices } from '../../../../concurrency/slices';
 import type { Database } from '../../../../db/connection';
 import { isCurrentOwnership } from '../../../people/communities';
 import { listWords } from './descriptions';
@@ -78,7 +79,7 @@ export async function listOwnersByWords(
     .where(sql<SqlBool>`string_to_array(translate(normalized_name, '-,.''', ' '), ' ') && ${words}::text[]`)
     .where(isCurrentOwnership)
     .execute();
-  return owners.map(({ name, ...payer }) => ({
+  return mapInSlices(owners, ({ name, ...payer }) => ({
     ...payer,
     nameWords: uniq(listWords(name)).filter((word) => word.length > 1 && !NAME_AFFIXES.has(word)),
   }));
