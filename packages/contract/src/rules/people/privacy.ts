@@ -8,11 +8,15 @@ export const ACCOUNT_DELETION_PATH = '/delete-account';
 export const ACCOUNT_DELETION_WARNINGS = {
   access: { title: 'Your sign-in and access', subtitle: 'In every community, on every device' },
   autopay: { title: 'Autopay, RSVPs and e-mails', subtitle: "You'll need to pay dues another way" },
-  /** Replaces `autopay` on a server that takes no online payments. */
-  emails: { title: 'RSVPs and e-mails', subtitle: 'Bills no longer reach you by e-mail' },
   balance: { title: "Your home's balance", subtitle: 'And your details on the owner list' },
   records: { title: 'Payments, notices and requests', subtitle: `You appear as “${FORMER_MEMBER_NAME}”` },
   activity: { title: "The board's activity log", subtitle: 'With your name on what you did' },
+};
+
+/** Replaces the `autopay` warning on a server that takes no online payments. */
+export const EMAIL_DELETION_WARNING = {
+  title: 'RSVPs and e-mails',
+  subtitle: 'Bills no longer reach you by e-mail',
 };
 
 export const BOARD_MEMBER_DELETION_WARNING =

@@ -1,6 +1,7 @@
 import {
   ACCOUNT_DELETION_WARNINGS,
   BOARD_MEMBER_DELETION_WARNING,
+  EMAIL_DELETION_WARNING,
   endpoints,
   FORMER_MEMBER_NAME,
   isBoardMember,
@@ -23,10 +24,10 @@ import { Footnote, Section, TitleBlock } from '../../../ui';
 const emptyFormSchema = v.object({});
 
 function listDeletedData(supportsOnlinePayments: boolean): IconRow[] {
-  const { access, autopay, emails } = ACCOUNT_DELETION_WARNINGS;
+  const { access, autopay } = ACCOUNT_DELETION_WARNINGS;
   return [
     { icon: UserRoundX, ...access },
-    { icon: BellOff, ...(supportsOnlinePayments ? autopay : emails) },
+    { icon: BellOff, ...(supportsOnlinePayments ? autopay : EMAIL_DELETION_WARNING) },
   ];
 }
 

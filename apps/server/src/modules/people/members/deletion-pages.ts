@@ -4,6 +4,7 @@ import {
   BOARD_MEMBER_DELETION_WARNING,
   EMAIL_CODE_LENGTH,
   EMAIL_CODE_LIFETIME_MINUTES,
+  EMAIL_DELETION_WARNING,
   emailCodeField,
   emailField,
 } from '@hoa/contract';
@@ -27,6 +28,7 @@ interface FormState {
 const FORM_CONTENT = {
   title: 'Delete your account',
   warnings: ACCOUNT_DELETION_WARNINGS,
+  emailWarning: EMAIL_DELETION_WARNING,
   boardMemberWarning: BOARD_MEMBER_DELETION_WARNING,
   codeLength: EMAIL_CODE_LENGTH,
   codeLifetimeMinutes: EMAIL_CODE_LIFETIME_MINUTES,
