@@ -153,7 +153,7 @@ export function buildCollectionLetter(kind: CollectionLetterKind, facts: DebtFac
 function describePlanTerms({ isFormerOwner }: DebtCollection): string {
   const lines = [
     !isFormerOwner &&
-      'Keep paying your regular dues too. Autopay takes only dues, so make each plan payment yourself.',
+      'Keep paying your regular dues too. An automatic payment covers only dues, so make each plan payment yourself.',
     'No late fee is added while the plan lasts, and it costs nothing. You can pay it off early.',
     `If you fall ${PLAN_DELINQUENCY_DAYS} days behind, the board may end the plan, and all that is left is then due.`,
     "If you can't make a payment, please tell the board before it is due.",

@@ -48,7 +48,7 @@ interface LetterText extends Pick<LetterDraft, 'title' | 'details'> {
 
 const AMOUNT_COLUMN_WIDTH = 100;
 
-const PAYMENT_ADVICE = `Each payment is added to your account ${INSTALLMENT_LEAD_DAYS} days before it is due, or now if it is due sooner. Pay it the way you pay your dues. Autopay won't take it.`;
+const PAYMENT_ADVICE = `Each payment is added to your account ${INSTALLMENT_LEAD_DAYS} days before it is due, or now if it is due sooner. Pay it the way you pay your dues. An automatic payment of dues won't cover it.`;
 
 function buildPaymentTable(payments: Payment[]): LetterTable {
   return {

@@ -55,7 +55,7 @@ export function buildFineTerms(
   issuedOn: CalendarDate,
 ): Required<Pick<LetterDraft, 'details' | 'deadline' | 'sections'>> {
   const dueDate = addCalendarDays(issuedOn, FINE_DUE_DAYS);
-  const payment = `Please pay ${formatCents(amountCents)} by ${formatDate(dueDate, 'long')}, the same way that you pay your dues. Autopay does not cover a fine.`;
+  const payment = `Please pay ${formatCents(amountCents)} by ${formatDate(dueDate, 'long')}, the same way that you pay your dues. An automatic payment of dues does not cover a fine.`;
   return {
     details: [{ label: 'Fine', value: formatCents(amountCents) }],
     deadline: { label: 'Pay by', date: dueDate },

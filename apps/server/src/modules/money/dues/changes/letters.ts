@@ -32,7 +32,7 @@ export interface LetterOccasion {
 export const CHANGE_TITLE = 'Change of dues';
 
 const PAYMENT_ADVICE =
-  'If your bank sends your dues, please change the amount there. Autopay in the app follows by itself.';
+  'If your bank sends your dues, please change the amount there. You have nothing to change in the app.';
 
 function describeStep(step: DuesStep): string {
   return `${formatDuesSchedule(step)}, starting with the payment due ${formatDate(step.effectiveDate, 'long')}`;
