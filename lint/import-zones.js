@@ -28,7 +28,7 @@ const SERVER_MODULE_LAYERS = [
   ['expenses', 'other-income', 'deposits', 'bank-transfers', 'reconciliations'],
   ['bank-accounts', 'bank-records', 'gl-accounts', 'vendors'],
   ['journal'],
-  ['notifications'],
+  ['notifications', 'deadlines'],
   ['links'],
   ['communities'],
   ['audit-log', 'attachments', 'comments'],

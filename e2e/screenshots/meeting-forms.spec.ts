@@ -35,7 +35,9 @@ test('AgendaItemEditor', async ({ openApp, demo }) => {
   await tapButton(page, 'Add to the agenda');
   await captureWithText(page, 'Say what the item is about.', 'AgendaItemEditor', 'invalid');
   await fillFields(page, { 'What is it about?': 'Pool opening date' });
-  await captureSubmitStates(page, 'AgendaItemEditor', endpoints.createAgendaItem, 'Add to the agenda');
+  await page.context().setOffline(true);
+  await tapButton(page, 'Add to the agenda');
+  await captureWithText(page, 'Agenda saved on this phone.', 'AgendaItemEditor', 'offline');
 });
 
 test('MotionEditor', async ({ openApp, demo }) => {
@@ -49,7 +51,33 @@ test('MotionEditor', async ({ openApp, demo }) => {
   await captureWithText(page, 'Write down what was moved.', 'MotionEditor', 'invalid');
   await fillFields(page, { 'What was moved?': 'Replace the pool gate latch for $340' });
   await chooseOption(page, 'Passed');
-  await captureSubmitStates(page, 'MotionEditor', endpoints.createMotion, 'Save motion');
+  await tapButton(page, 'Moved by: Sam Okafor');
+  await tapButton(page, 'Seconded by: Grace Kim');
+  await fillFields(page, { 'Votes for': '2', Against: '1' });
+  await page.context().setOffline(true);
+  await tapButton(page, 'Save motion');
+  await captureWithText(page, 'Motion saved on this phone.', 'MotionEditor', 'offline');
+});
+
+test('UnsavedChanges', async ({ openApp, server }) => {
+  const { board } = await createCommunity(server);
+  const { id: meetingId } = await board.call(endpoints.createMeeting, { date: '2027-03-10' });
+  const { id: agendaItemId } = await board.call(endpoints.createAgendaItem, { meetingId, summary: 'Paving' });
+  const page = await openApp(board);
+  await openMeeting(page);
+  await tapButton(page, 'Note on Paving');
+  await fillFields(page, { Note: LONG_TEXT });
+  await board.call(endpoints.updateAgendaItem, { meetingId, agendaItemId, note: 'Wait for the third bid.' });
+  await tapButton(page, 'Save changes');
+  await tapButton(page, 'Review');
+  await captureWithText(page, 'Their change', 'UnsavedChanges');
+  await captureExtremeContent(page, 'UnsavedChanges');
+  await board.call(endpoints.publishMeeting, { meetingId });
+  await chooseOption(page, /Your change/);
+  await tapButton(page, 'Save my choice');
+  await captureWithText(page, 'The minutes were published first.', 'UnsavedChanges', 'refused');
+  await tapButton(page, 'Discard');
+  await captureWithText(page, 'Nothing left to review.', 'UnsavedChanges', 'success');
 });
 
 test('WithdrawMinutes', async ({ openApp, demo }) => {

@@ -114,7 +114,7 @@ test('Meeting while minutes are typed', async ({ openApp, server }) => {
   await captureWithText(page, 'Their version', 'Meeting', 'minutes-conflict');
   await captureExtremeContent(page, 'Meeting', 'minutes-conflict');
   await tapButton(page, 'Preview');
-  await captureWithText(page, "Your latest text isn't saved yet.", 'MinutesPreview', 'unsaved');
+  await captureWithText(page, "Your latest change isn't saved yet.", 'MinutesPreview', 'unsaved');
   await board.call(endpoints.publishMeeting, { meetingId });
   await tapButton(page, 'Go back');
   await captureWithText(page, 'published before your text was saved', 'Meeting', 'minutes-unsavable');

@@ -2,6 +2,7 @@ import type { Route } from './http/route';
 import { announcementRoutes } from './modules/governance/announcements/routes';
 import { dailyReportRoutes } from './modules/governance/daily-reports/routes';
 import { dashboardRoutes } from './modules/governance/dashboards/routes';
+import { deadlineRoutes } from './modules/governance/deadlines/routes';
 import { documentRoutes } from './modules/governance/documents/routes';
 import { electionRoutes } from './modules/governance/elections/routes';
 import { eventRoutes } from './modules/governance/events/routes';
@@ -83,6 +84,7 @@ export const routes: Route[] = [
   ...dailyReportRoutes,
   ...dashboardRoutes,
   ...debtCollectionRoutes,
+  ...deadlineRoutes,
   ...depositRoutes,
   ...documentRoutes,
   ...duesRoutes,

@@ -7,7 +7,8 @@ import {
   type HttpRequest,
 } from '@hoa/contract';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { use, useCallback, useState } from 'react';
+import { use, useCallback, useEffect, useState } from 'react';
+import { useIsOnline } from '../services';
 import { MembershipContext, useUserSession } from '../session/contexts';
 import { cache } from './cache';
 import { markEditedRetries } from './edited-retry';
@@ -100,6 +101,21 @@ export function useEndpointPages<Target extends Endpoint>(
   return { ...query, loadNextPage, isLoadingNextPage: result.isFetchingNextPage } as PagedQuery<
     EndpointResponse<Target>
   >;
+}
+
+/** Caches the first page of a list that a later screen needs offline. With `input` null, nothing is requested. */
+export function usePagePrefetch<Target extends Endpoint>(
+  endpoint: Target,
+  input: HookInput<Target> | null,
+): void {
+  const buildRequest = useRequestBuilder(endpoint);
+  const dispatch = useAppDispatch();
+  const path = useIsOnline() && input !== null ? buildRequest(input).path : null;
+  useEffect(() => {
+    if (path !== null) {
+      void dispatch(cache.endpoints.getPages.initiate(path, { subscribe: false, forceRefetch: true }));
+    }
+  }, [dispatch, path]);
 }
 
 type CallEndpoint<Target extends Endpoint> = (input: HookInput<Target>) => Promise<EndpointResponse<Target>>;

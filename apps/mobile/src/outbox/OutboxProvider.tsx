@@ -6,7 +6,7 @@ import { useFeedback } from '../components/actions/use-feedback';
 import { useServices } from '../services';
 import { useUserSession } from '../session/contexts';
 import { useSetToast } from '../ui';
-import { listMinutesDrafts } from './minutes-drafts';
+import { isMeetingItem, isRejected } from './items';
 import { createOutboxSender } from './outbox-sender';
 import { createOutboxStore } from './outbox-store';
 import { reportRejection, sendItem } from './send-item';
@@ -23,10 +23,10 @@ export function OutboxProvider({ children }: { children: ReactNode }): ReactNode
 
   const [outbox] = useState((): Outbox => {
     const store = createOutboxStore(services, session.userId);
-    // A refused draft has no Retry button, so it is sent again at each launch.
-    listMinutesDrafts(store).forEach((draft) =>
-      store.replaceItem(draft.id, { ...draft, rejection: undefined }),
-    );
+    // A meeting's refused items are sent again at each launch, so that their toast leads to them again.
+    for (const item of store.getItems().filter(isMeetingItem).filter(isRejected)) {
+      store.replaceItem(item.id, { ...item, rejection: undefined });
+    }
     const context = { services, session, dispatch, store, showSuccess, setToast };
     const sender = createOutboxSender(store, {
       async sendItem(item, onProgress) {

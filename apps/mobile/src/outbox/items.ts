@@ -1,4 +1,4 @@
-import { formatCount, formatNames, REQUEST_CATEGORIES } from '@hoa/contract';
+import { formatCount, formatNames, MOTION_RESULTS, REQUEST_CATEGORIES } from '@hoa/contract';
 import * as v from 'valibot';
 
 /** The upload endpoints that the outbox calls, each with the user's word for its file. */
@@ -21,6 +21,31 @@ const commonEntries = {
     v.object({ code: v.string(), message: v.string(), isOutdated: v.optional(v.boolean()) }),
   ),
 };
+
+const recordChangeEntries = {
+  ...commonEntries,
+  /** The motion or agenda item. */
+  targetId: v.string(),
+  action: v.picklist(['create', 'update', 'delete']),
+};
+
+export const motionValuesSchema = v.object({
+  text: v.string(),
+  result: v.picklist(MOTION_RESULTS),
+  moverName: v.string(),
+  seconderName: v.string(),
+  yesCount: v.nullable(v.number()),
+  noCount: v.nullable(v.number()),
+  abstainCount: v.nullable(v.number()),
+  isConfidential: v.boolean(),
+  minutesMeetingId: v.nullable(v.string()),
+});
+
+export const agendaItemValuesSchema = v.object({
+  summary: v.string(),
+  note: v.string(),
+  isConfidential: v.boolean(),
+});
 
 export const outboxItemSchema = v.variant('type', [
   v.object({
@@ -56,6 +81,20 @@ export const outboxItemSchema = v.variant('type', [
     /** The text at `baseRevision`. A draft from format version 1 lacks it. */
     baseText: v.optional(v.string()),
   }),
+  // `baseValues` are what the editor showed when it opened. An update writes only the `values` that differ from them.
+  v.object({
+    ...recordChangeEntries,
+    type: v.literal('motion'),
+    baseValues: motionValuesSchema,
+    values: motionValuesSchema,
+  }),
+  v.object({
+    ...recordChangeEntries,
+    type: v.literal('agendaItem'),
+    baseValues: agendaItemValuesSchema,
+    values: agendaItemValuesSchema,
+  }),
+  v.object({ ...commonEntries, type: v.literal('attendance'), name: v.string(), isPresent: v.boolean() }),
 ]);
 
 export type OutboxItem = v.InferOutput<typeof outboxItemSchema>;
@@ -63,6 +102,21 @@ export type RequestItem = Extract<OutboxItem, { type: 'request' }>;
 export type CommentItem = Extract<OutboxItem, { type: 'comment' }>;
 export type AttachmentItem = Extract<OutboxItem, { type: 'attachment' }>;
 export type MinutesDraft = Extract<OutboxItem, { type: 'minutes' }>;
+export type RecordChange = Extract<OutboxItem, { type: 'motion' | 'agendaItem' }>;
+export type MeetingChange = RecordChange | Extract<OutboxItem, { type: 'attendance' }>;
+
+export function isMeetingChange(item: OutboxItem): item is MeetingChange {
+  return item.type === 'motion' || item.type === 'agendaItem' || item.type === 'attendance';
+}
+
+export function isMeetingItem(item: OutboxItem): boolean {
+  return item.type === 'minutes' || isMeetingChange(item);
+}
+
+/** Returns the id of the motion or agenda item that `change` applies to or, for attendance, of the meeting. */
+export function getTargetId(change: MeetingChange): string {
+  return change.type === 'attendance' ? change.recordId : change.targetId;
+}
 
 export function isAttachmentItem(item: OutboxItem): item is AttachmentItem {
   return item.type === 'attachment';
@@ -80,6 +134,9 @@ export function isRejected(item: OutboxItem): boolean {
 }
 
 export function getItemNoun(item: OutboxItem): string {
+  if (isMeetingChange(item)) {
+    return 'meeting change';
+  }
   return isAttachmentItem(item) ? ATTACHMENT_NOUNS[item.endpointName] : item.type;
 }
 

@@ -2,7 +2,7 @@ import type { Meeting } from '@hoa/contract';
 import { useSyncExternalStore } from 'react';
 import { useIsOnline, useServices } from '../services';
 import { useMembership } from '../session/contexts';
-import type { MinutesDraft } from './items';
+import { isRejected, type MinutesDraft, type OutboxItem } from './items';
 import type { OutboxStore } from './outbox-store';
 import { useOutbox, useSenderStates } from './use-outbox';
 
@@ -11,7 +11,7 @@ export type SaveStatus = 'saved' | 'saving' | 'queued' | 'rejected';
 /** The draft's meeting was deleted, or its author has left the board. */
 export const ORPHANED_DRAFT_CODES = ['not_found', 'forbidden'];
 
-export function listMinutesDrafts(store: OutboxStore): MinutesDraft[] {
+function listMinutesDrafts(store: OutboxStore): MinutesDraft[] {
   return store.getItems().filter((item) => item.type === 'minutes');
 }
 
@@ -90,19 +90,18 @@ export function useIsMinutesDraftRejected(meetingId: string): boolean {
   );
 }
 
+/** Covers the meeting's text, motions, agenda items and attendance. */
 export function useMinutesSaveStatus(meetingId: string): SaveStatus {
   const { store } = useOutbox();
-  const hasDraft = useSyncExternalStore(
-    store.subscribe,
-    () => findMinutesDraft(store, meetingId) !== undefined,
-  );
-  const isDraftRejected = useIsMinutesDraftRejected(meetingId);
-  const isWaitingToRetry = useSenderStates().minutes.status === 'waiting_to_retry';
+  const listItems = (): OutboxItem[] => store.getItems().filter((item) => item.recordId === meetingId);
+  const hasUnsentItems = useSyncExternalStore(store.subscribe, () => listItems().length > 0);
+  const hasRejectedItems = useSyncExternalStore(store.subscribe, () => listItems().some(isRejected));
+  const isWaitingToRetry = useSenderStates().meetings.status === 'waiting_to_retry';
   const isOnline = useIsOnline();
-  if (!hasDraft) {
+  if (!hasUnsentItems) {
     return 'saved';
   }
-  if (isDraftRejected) {
+  if (hasRejectedItems) {
     return 'rejected';
   }
   return isOnline && !isWaitingToRetry ? 'saving' : 'queued';

@@ -1,6 +1,6 @@
 import { ApiError, isRetryableError } from '../api/errors';
 import { createObservable } from '../observable';
-import { isUploadTo, type OutboxItem } from './items';
+import { getTargetId, isMeetingChange, isMeetingItem, isUploadTo, type OutboxItem } from './items';
 import type { OutboxStore } from './outbox-store';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -8,7 +8,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 const TYPING_DEBOUNCE_MS = 700;
 
 /** Each queue is sent in order and beside the others, so that a large document delays nothing else. */
-const QUEUE_NAMES = ['default', 'documents', 'minutes'] as const;
+const QUEUE_NAMES = ['default', 'documents', 'meetings'] as const;
 type QueueName = (typeof QUEUE_NAMES)[number];
 
 export type SenderState =
@@ -38,18 +38,26 @@ export interface OutboxSender {
 const IDLE_STATE: SenderState = { status: 'idle' };
 
 export function getQueueName(item: OutboxItem): QueueName {
-  if (item.type === 'minutes') {
-    return 'minutes';
+  if (isMeetingItem(item)) {
+    return 'meetings';
   }
   return isUploadTo(item, 'uploadDocument') ? 'documents' : 'default';
 }
 
-/** Returns the oldest item of the queue, skipping a current rejection and whatever belongs to a rejected request. */
+/** A rejected request blocks its photos and comments, and a rejected meeting change the other changes to its target. */
+function isBlockedBy(item: OutboxItem, rejectedItem: OutboxItem): boolean {
+  if (isMeetingChange(item) && isMeetingChange(rejectedItem)) {
+    return getTargetId(item) === getTargetId(rejectedItem);
+  }
+  return rejectedItem.id === item.id || rejectedItem.id === item.recordId;
+}
+
+/** Returns the oldest item of the queue that no current rejection blocks. */
 function findNextItem(items: OutboxItem[], queueName: QueueName): OutboxItem | undefined {
   const rejectedItems = items.filter(({ rejection }) => rejection && !rejection.isOutdated);
   return items
     .filter((item) => getQueueName(item) === queueName)
-    .find((item) => !rejectedItems.some(({ id }) => id === item.id || id === item.recordId));
+    .find((item) => !rejectedItems.some((rejectedItem) => isBlockedBy(item, rejectedItem)));
 }
 
 /** Any other failure, such as a captive portal's redirect or HTML page, says nothing about the item. */
@@ -66,7 +74,7 @@ export function createOutboxSender(
   const states = createObservable<Record<QueueName, SenderState>>({
     default: IDLE_STATE,
     documents: IDLE_STATE,
-    minutes: IDLE_STATE,
+    meetings: IDLE_STATE,
   });
   const timers = new Map<QueueName, ReturnType<typeof setTimeout>>();
   let isStarted = false;

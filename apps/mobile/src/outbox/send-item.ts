@@ -8,6 +8,7 @@ import { navigationRef } from '../navigation/stack';
 import type { UserSession } from '../session/user-session';
 import { useSetToast } from '../ui';
 import {
+  isMeetingChange,
   isUploadTo,
   mergeById,
   type AttachmentItem,
@@ -18,6 +19,7 @@ import {
 import { ORPHANED_DRAFT_CODES } from './minutes-drafts';
 import type { OutboxStore } from './outbox-store';
 import { updateCachedRecord, type Dispatch } from './record-cache';
+import { sendMeetingChange } from './send-meeting-change';
 import { sendMinutes } from './send-minutes';
 
 export interface SendContext {
@@ -34,6 +36,8 @@ const REVIEW_MINUTES_ACTION = {
   label: 'Review',
   onPress: () => navigationRef.navigate('Meetings', undefined, { pop: true }),
 };
+
+const REVIEW_CHANGES_ACTION = { label: 'Review', onPress: () => navigationRef.navigate('UnsavedChanges') };
 
 const COMMENT_TARGETS = {
   request: {
@@ -121,16 +125,29 @@ export function sendItem(
       return sendAttachment(context, item, onProgress);
     case 'minutes':
       return sendMinutes(context, item);
+    case 'motion':
+    case 'agendaItem':
+    case 'attendance':
+      return sendMeetingChange(context, item);
   }
 }
 
-/** A rejected request, comment or photo has a card on its tab. Minutes and documents are on no tab, so they get a toast. */
+/** A rejected request, comment or photo has a card on its tab. Meetings and documents are on no tab, so they get a toast. */
 export function reportRejection(context: SendContext, item: OutboxItem, errorCode: string): void {
   if (item.type === 'minutes') {
     context.dispatch(invalidateQueries());
     context.setToast({
       message: "Your meeting minutes weren't saved. What you typed is kept on this phone.",
       action: ORPHANED_DRAFT_CODES.includes(errorCode) ? REVIEW_MINUTES_ACTION : undefined,
+    });
+  } else if (isMeetingChange(item)) {
+    context.dispatch(invalidateQueries());
+    context.setToast({
+      message: "A change to a meeting wasn't saved. It's kept on this phone.",
+      action:
+        navigationRef.current?.getCurrentRoute()?.name === 'UnsavedChanges'
+          ? undefined
+          : REVIEW_CHANGES_ACTION,
     });
   } else if (isUploadTo(item, 'uploadDocument')) {
     context.services.haptics.playFeedback('error');

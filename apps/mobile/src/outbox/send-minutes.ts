@@ -1,7 +1,8 @@
-import { buildHttpRequest, endpoints, MINUTES_CONFLICT_CODE } from '@hoa/contract';
+import { buildHttpRequest, endpoints, MINUTES_CONFLICT_CODE, type Meeting } from '@hoa/contract';
 import * as v from 'valibot';
 import { createNetworkError, hasErrorCode } from '../api/errors';
-import type { MinutesDraft } from './items';
+import type { UserSession } from '../session/user-session';
+import type { MinutesDraft, OutboxItem } from './items';
 import { joinMergedParts, listConflicts, mergeMinutes } from './merge-minutes';
 import { buildMinutesDraft, findMinutesDraft } from './minutes-drafts';
 import { updateCachedRecord } from './record-cache';
@@ -27,14 +28,22 @@ async function saveDraft({ session, dispatch, store }: SendContext, draft: Minut
   }
 }
 
+/** Returns the saved meeting that `item` belongs to, without using the cache. */
+export async function fetchMeeting(
+  session: UserSession,
+  { communityId, recordId: meetingId }: OutboxItem,
+): Promise<Meeting> {
+  const body = await session.sendRequest(buildHttpRequest(endpoints.getMeeting, { communityId, meetingId }));
+  return v.parse(endpoints.getMeeting.response, body);
+}
+
 /** Merges the saved text into the latest draft, which may be newer than `sentDraft`. Returns false if lines conflict. */
 async function mergeSavedText(
   { services, session, store, setToast }: SendContext,
   sentDraft: MinutesDraft,
 ): Promise<boolean> {
   const { communityId, recordId: meetingId } = sentDraft;
-  const body = await session.sendRequest(buildHttpRequest(endpoints.getMeeting, { communityId, meetingId }));
-  const meeting = v.parse(endpoints.getMeeting.response, body);
+  const meeting = await fetchMeeting(session, sentDraft);
   const draft = findMinutesDraft(store, meetingId);
   if (draft?.id !== sentDraft.id) {
     return true;

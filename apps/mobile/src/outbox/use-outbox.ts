@@ -33,7 +33,7 @@ interface NewAttachments extends Pick<AttachmentItem, 'endpointName' | 'fields'>
 
 interface OutboxActions {
   retryItem: (itemId: string) => void;
-  /** Discarding a request also discards its photos and comments. */
+  /** With the id of a request or a meeting, it discards every item of that record. */
   discardItem: (itemId: string) => void;
   discardAllItems: () => void;
 }

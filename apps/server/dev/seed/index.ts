@@ -8,6 +8,7 @@ import { seedAnnualMeeting } from './annual-meeting';
 import { seedApplications } from './applications';
 import { seedAssessments } from './assessments';
 import { seedBills } from './bills';
+import { seedBoardYear } from './board-year';
 import { seedCorrections } from './corrections';
 import { seedDailyReports } from './daily-reports';
 import { seedDebtCollections } from './debt-collections';
@@ -38,6 +39,7 @@ const SEED_STEPS = [
   seedAccounting,
   seedApplications,
   seedAssessments,
+  seedBoardYear,
   seedMeetings,
   seedBills,
   seedDailyReports,

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, endpoints, type MotionResult } from '@hoa/contract';
+import { addCalendarDays, endpoints } from '@hoa/contract';
 import type { Demo } from './demo';
 
+const FIRST_MEETING_DAYS_AGO = 48;
 const PAST_MEETING_DAYS_AGO = 20;
 const NEXT_MEETING_DAYS_AHEAD = 8;
 const ATTENDEE_UNIT_LABELS = ['1A', '2B', '3B', '4B'];
@@ -14,12 +15,25 @@ const PAST_ITEMS = [
   { summary: 'Payment plan for Unit 12C', note: 'The owner asked for six months.', isConfidential: true },
 ];
 
-const PAST_MOTIONS: { text: string; result: MotionResult; isConfidential?: boolean }[] = [
-  { text: 'Approve the minutes of the last meeting', result: 'passed' },
-  { text: 'Renew the landscaping contract for one year', result: 'passed' },
-  { text: 'Limit guest parking to three nights', result: 'tabled' },
-  { text: 'Waive the late fees of Unit 12C', result: 'failed', isConfidential: true },
-];
+const UNANIMOUS_VOTE = {
+  result: 'passed',
+  moverName: 'Sam Okafor',
+  seconderName: 'Grace Kim',
+  yesCount: 3,
+  noCount: 0,
+} as const;
+
+const PAST_MOTIONS = [
+  { text: 'Renew the landscaping contract for one year', ...UNANIMOUS_VOTE },
+  { text: 'Limit guest parking to three nights', result: 'tabled', moverName: 'Grace Kim' },
+  {
+    text: 'Waive the late fees of Unit 12C',
+    result: 'failed',
+    yesCount: 1,
+    noCount: 2,
+    isConfidential: true,
+  },
+] as const;
 
 const PAST_MINUTES_TEXT = [
   'Grace Kim called the meeting to order at 7:02 PM. All three board members were present, which is a quorum.',
@@ -37,14 +51,33 @@ const PUBLIC_ITEM_NOTES: Record<string, string> = {
 async function seedCorrection(demo: Demo, meetingId: string): Promise<void> {
   const { board } = demo.community;
   demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO - 2);
-  await board.call(endpoints.withdrawMinutes, { meetingId, reason: 'The motions were missing' });
+  await board.call(endpoints.withdrawMinutes, { meetingId, reason: 'Three motions were missing' });
   for (const motion of PAST_MOTIONS) {
     await board.call(endpoints.createMotion, { meetingId, ...motion });
   }
   await board.call(endpoints.publishMeeting, { meetingId });
 }
 
-async function seedPublishedMeeting(demo: Demo): Promise<void> {
+/** Returns the meeting's id. */
+async function seedFirstMeeting(demo: Demo): Promise<string> {
+  const { board } = demo.community;
+  demo.setClockDaysAgo(FIRST_MEETING_DAYS_AGO, '20:00');
+  const { id: meetingId } = await board.call(endpoints.createMeeting, {
+    date: addCalendarDays(demo.today, -FIRST_MEETING_DAYS_AGO),
+    location: 'Clubhouse',
+  });
+  // The generated items are about records that are dated after this meeting.
+  await demo.server.context.database.deleteFrom('agendaItems').where('meetingId', '=', meetingId).execute();
+  await board.call(endpoints.createMotion, {
+    meetingId,
+    text: 'Ask for three bids on the roof of Building 2',
+    ...UNANIMOUS_VOTE,
+  });
+  await board.call(endpoints.publishMeeting, { meetingId });
+  return meetingId;
+}
+
+async function seedPublishedMeeting(demo: Demo, firstMeetingId: string): Promise<void> {
   const { board } = demo.community;
   demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO, '18:30');
   const { id: meetingId } = await board.call(endpoints.createMeeting, {
@@ -64,6 +97,12 @@ async function seedPublishedMeeting(demo: Demo): Promise<void> {
     const { name } = demo.getOwner(label).user;
     await board.call(endpoints.setAttendance, { meetingId, name, isPresent: true });
   }
+  await board.call(endpoints.createMotion, {
+    meetingId,
+    text: 'Approve the minutes of the last meeting',
+    minutesMeetingId: firstMeetingId,
+    ...UNANIMOUS_VOTE,
+  });
   const firstEdit = { baseRevision: 0, draftId: randomUUID(), editNumber: 1 };
   await board.call(endpoints.saveMinutes, { meetingId, text: PAST_MINUTES_TEXT, ...firstEdit });
   demo.setClockDaysAgo(PAST_MEETING_DAYS_AGO - 1);
@@ -88,6 +127,6 @@ async function seedUpcomingMeeting(demo: Demo): Promise<void> {
 }
 
 export async function seedMeetings(demo: Demo): Promise<void> {
-  await seedPublishedMeeting(demo);
+  await seedPublishedMeeting(demo, await seedFirstMeeting(demo));
   await seedUpcomingMeeting(demo);
 }

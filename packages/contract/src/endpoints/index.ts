@@ -1,6 +1,7 @@
 import { announcementEndpoints } from './governance/announcements';
 import { dailyReportEndpoints } from './governance/daily-reports';
 import { dashboardEndpoints } from './governance/dashboards';
+import { deadlineEndpoints } from './governance/deadlines';
 import { documentEndpoints } from './governance/documents';
 import { ballotEndpoints } from './governance/elections/ballots';
 import { electionEndpoints } from './governance/elections/elections';
@@ -46,6 +47,7 @@ import { communityEndpoints } from './people/communities';
 import { emailChangeEndpoints } from './people/email-changes';
 import { joinRequestEndpoints } from './people/join-requests';
 import { archivingEndpoints } from './people/members/archiving';
+import { boardEndpoints } from './people/members/board';
 import { memberEndpoints } from './people/members/members';
 import { rosterImportEndpoints } from './people/roster-import';
 import { unitNoteEndpoints } from './people/unit-notes';
@@ -80,6 +82,7 @@ export const endpoints = {
   ...bankImportEndpoints,
   ...bankTransactionEndpoints,
   ...bankTransferEndpoints,
+  ...boardEndpoints,
   ...bulkBillingEndpoints,
   ...budgetEndpoints,
   ...closedMonthEndpoints,
@@ -88,6 +91,7 @@ export const endpoints = {
   ...dashboardEndpoints,
   ...debtCollectionEndpoints,
   ...paymentPlanEndpoints,
+  ...deadlineEndpoints,
   ...depositEndpoints,
   ...documentEndpoints,
   ...duesChangeEndpoints,

@@ -68,6 +68,10 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
   return toCalendarDate(addMonths(parseCalendarDate(date), monthCount));
 }
 
+export function getDayOfMonth(date: CalendarDate): number {
+  return parseCalendarDate(date).getDate();
+}
+
 export function setDayOfMonth(date: CalendarDate, dayOfMonth: number): CalendarDate {
   return toCalendarDate(setDate(parseCalendarDate(date), dayOfMonth));
 }

@@ -17,6 +17,8 @@ export const LIMITS = {
   depositPaymentCount: 1000,
   outstandingCheckCount: 50,
   setupItemCount: 1000,
+  deadlineLeadDays: 365,
+  officeLength: 60,
   titleLength: 200,
   addressLength: 500,
   phoneLength: 50,

@@ -12,7 +12,7 @@ interface DeletionOptions {
   /** Defaults to "Delete". */
   confirmLabel?: string;
   successMessage: string;
-  deleteRecord: () => Promise<void>;
+  deleteRecord: () => Promise<void> | void;
 }
 
 /** Asks for confirmation with `title` and `message`, deletes the screen's record and closes the screen. */
@@ -28,9 +28,17 @@ export function useDeletion({ successMessage, deleteRecord, ...confirmation }: D
   });
 }
 
+interface DeleteButtonProps extends DeletionOptions {
+  label: string;
+  /** True when `deleteRecord` uses the outbox, and so needs no connection. */
+  isQueued?: boolean;
+}
+
 /** Deletes the record of the open form, and closes the form. */
-export function DeleteButton({ label, ...options }: DeletionOptions & { label: string }): ReactNode {
-  const isOnline = useIsOnline();
+export function DeleteButton({ label, isQueued = false, ...options }: DeleteButtonProps): ReactNode {
+  const isDisabled = !useIsOnline() && !isQueued;
   const { run, isRunning } = useDeletion(options);
-  return <Button label={label} variant="danger" isDisabled={!isOnline} isLoading={isRunning} onPress={run} />;
+  return (
+    <Button label={label} variant="danger" isDisabled={isDisabled} isLoading={isRunning} onPress={run} />
+  );
 }

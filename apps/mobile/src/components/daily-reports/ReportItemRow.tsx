@@ -2,6 +2,7 @@ import type { DailyReportItem, DailyReportItemKind } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileDown from 'lucide-react-native/icons/file-down';
@@ -36,6 +37,8 @@ const KIND_TILES: Record<DailyReportItemKind, { icon: IconGlyph; tone: Tone }> =
   month_to_close: { icon: FileDown, tone: 'warning' },
   report_to_review: { icon: FileText, tone: 'info' },
   processor_review: { icon: CreditCard, tone: 'warning' },
+  deadline_passed: { icon: CalendarClock, tone: 'danger' },
+  deadline_due: { icon: CalendarClock, tone: 'warning' },
   cure_due: { icon: Flag, tone: 'warning' },
   new_request: { icon: Wrench, tone: 'info' },
   event: { icon: Calendar, tone: 'primary' },
@@ -73,6 +76,9 @@ export function ReportItemRow({ item }: { item: DailyReportItem }): ReactNode {
         return navigation.navigate('ToMail');
       case 'undeposited_payments':
         return navigation.navigate('DepositEditor');
+      case 'deadline_passed':
+      case 'deadline_due':
+        return navigation.navigate('Deadline', { deadlineId: refId });
       case 'join_request':
         return navigation.navigate('JoinRequests');
       case 'month_to_close':

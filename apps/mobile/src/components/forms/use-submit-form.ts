@@ -25,7 +25,7 @@ interface SubmitFormOptions<Input extends FieldValues, Output> {
   values?: NoInfer<Input>;
   /** Called after validation. When it returns a confirmation, `onSubmit` runs only if the user confirms. */
   getConfirmation?: (values: Output) => Confirmation | undefined;
-  onSubmit: (values: Output) => Promise<void>;
+  onSubmit: (values: Output) => Promise<void> | void;
 }
 
 export type SubmitForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
@@ -80,7 +80,11 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   async function confirmAndSubmit(output: Output): Promise<void> {
     const confirmation = getConfirmation?.(output);
     if (confirmation === undefined || (await dialogs.requestConfirmation(confirmation))) {
-      await onSubmit(output).catch(showSubmitError);
+      try {
+        await onSubmit(output);
+      } catch (error) {
+        showSubmitError(error);
+      }
     } else {
       // An error without a message marks the submission as unsuccessful, so leaving still asks before discarding.
       form.setError('root', { type: 'canceled' });

@@ -10,6 +10,7 @@ import { communityScreens, type CommunityRoutes } from './communities';
 import { dailyReportScreens, type DailyReportRoutes } from './daily-reports';
 import { dashboardScreens, type DashboardRoutes } from './dashboards';
 import { debtCollectionScreens, type DebtCollectionRoutes } from './debt-collections';
+import { deadlineScreens, type DeadlineRoutes } from './deadlines';
 import { documentScreens, type DocumentRoutes } from './documents';
 import { billingScreens, type BillingRoutes } from './dues';
 import { electionScreens, type ElectionRoutes } from './elections';
@@ -44,6 +45,7 @@ export type MembershipRoutes = AccountingRoutes &
   DailyReportRoutes &
   DashboardRoutes &
   DebtCollectionRoutes &
+  DeadlineRoutes &
   DocumentRoutes &
   ElectionRoutes &
   EventRoutes &
@@ -80,6 +82,7 @@ export const membershipScreens = (
     {dailyReportScreens}
     {dashboardScreens}
     {debtCollectionScreens}
+    {deadlineScreens}
     {documentScreens}
     {electionScreens}
     {eventScreens}

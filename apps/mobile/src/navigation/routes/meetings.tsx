@@ -10,6 +10,7 @@ import { MeetingScreen } from '../../features/governance/meetings/MeetingScreen'
 import { MeetingsScreen } from '../../features/governance/meetings/MeetingsScreen';
 import { MinutesPreviewScreen } from '../../features/governance/meetings/MinutesPreviewScreen';
 import { MotionEditorScreen } from '../../features/governance/meetings/MotionEditorScreen';
+import { UnsavedChangesScreen } from '../../features/governance/meetings/UnsavedChangesScreen';
 import { WithdrawMinutesScreen } from '../../features/governance/meetings/WithdrawMinutesScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -24,7 +25,9 @@ export type MeetingRoutes = {
   ProofOfNotice: { meetingId: string };
   AdjournMeeting: { meeting: MeetingSummary };
   AgendaItemEditor: { meetingId: string; item?: AgendaItem };
-  MotionEditor: { meetingId: string; motion?: Motion };
+  /** With `approvalItem`, the new motion is to approve that agenda item's minutes. */
+  MotionEditor: { meetingId: string; motion?: Motion; approvalItem?: AgendaItem };
+  UnsavedChanges: undefined;
   Attendance: { meetingId: string };
   MinutesPreview: { meetingId: string };
   WithdrawMinutes: { meeting: MeetingSummary; documentId: string };
@@ -62,6 +65,7 @@ export const meetingScreens = (
     />
     <Stack.Screen name="MotionEditor" component={MotionEditorScreen} options={getFormOptions('Motion')} />
     <Stack.Screen name="Attendance" component={AttendanceScreen} options={{ title: 'Attendance' }} />
+    <Stack.Screen name="UnsavedChanges" component={UnsavedChangesScreen} options={{ title: 'Not saved' }} />
     <Stack.Screen name="MinutesPreview" component={MinutesPreviewScreen} options={{ title: 'Preview' }} />
     <Stack.Screen
       name="WithdrawMinutes"

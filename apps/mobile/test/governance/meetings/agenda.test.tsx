@@ -5,6 +5,8 @@ import { buildAgendaItem, buildMeeting, launchWithMeeting, MEETING_ID } from './
 
 test.each([
   ['request', 'Request', { requestId: 'record-1' }],
+  ['previous_minutes', 'Meeting', { meetingId: 'record-1' }],
+  ['deadline', 'Deadline', { deadlineId: 'record-1' }],
   ['event', 'Event', { eventId: 'record-1' }],
   ['violation', 'Violation', { violationId: 'record-1' }],
   ['overdue_account', 'DebtCollection', { unitId: 'record-1', ownershipId: 'ownership-1' }],
@@ -59,7 +61,6 @@ test.each([
       meetingId: MEETING_ID,
       agendaItemId: 'item-1',
       note: 'Get a quote',
-      isConfidential: false,
       baseRevision: 0,
     },
   ]);

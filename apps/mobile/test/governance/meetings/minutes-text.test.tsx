@@ -186,7 +186,7 @@ test('offers no publishing while text is unsent', async () => {
 
   await pressButton('Publish');
 
-  expect(await screen.findByText("Your latest text isn't saved yet.")).toBeOnTheScreen();
+  expect(await screen.findByText("Your latest change isn't saved yet.")).toBeOnTheScreen();
 });
 
 test('keeps text that was typed after another member published', async () => {

@@ -19,8 +19,21 @@ export function buildAgendaItem(fields = {}) {
   };
 }
 
-export function buildMotion() {
-  return { id: 'motion-1', revision: 0, text: 'Renew the contract', result: 'passed', isConfidential: false };
+export function buildMotion(fields = {}) {
+  return {
+    id: 'motion-1',
+    revision: 0,
+    text: 'Renew the contract',
+    result: 'passed',
+    moverName: '',
+    seconderName: '',
+    yesCount: null,
+    noCount: null,
+    abstainCount: null,
+    minutesMeetingId: null,
+    isConfidential: false,
+    ...fields,
+  };
 }
 
 export function buildMeeting(fields = {}) {
@@ -34,6 +47,7 @@ export function buildMeeting(fields = {}) {
     status: 'draft',
     documentId: null,
     isWithdrawn: false,
+    approval: null,
     withdrawnVersions: [],
     agendaItems: [],
     agendaBuiltAt: '2027-03-10T15:00:00.000Z',

@@ -144,6 +144,7 @@ export async function createPopulatedCommunity(server) {
       duesChangeId: duesChange.id,
       specialAssessmentId: specialAssessment.id,
       membershipId: buyer.membershipId,
+      boardMembershipId: board.membershipId,
       inviteeId: invitee.id,
       transferId: undoableSale.id,
       neighborUnitId: neighborUnit.id,

@@ -131,10 +131,16 @@ export async function createBoardRecords(unit, title) {
   const note = await board.call(endpoints.createUnitNote, { unitId: unit.id, text: title });
   const closingDate = getToday(unit.community.server);
   const statement = await board.call(endpoints.createResaleStatement, { unitId: unit.id, closingDate });
+  const deadline = await board.call(endpoints.createDeadline, {
+    title,
+    dueOn: '2027-04-01',
+    recurrenceMonths: 12,
+  });
   const report = await board.call(endpoints.rebuildDailyReport);
   return {
     ...(await createMeetingRecords(unit.community, title)),
     noteId: note.id,
+    deadlineId: deadline.id,
     resaleStatementId: statement.id,
     reportId: report.id,
     violationId: violation.id,

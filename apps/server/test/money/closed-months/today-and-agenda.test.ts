@@ -77,7 +77,7 @@ describe('the agenda', () => {
     const mayMeeting = await createMeeting(board, '2027-05-20');
 
     expect(aprilMeeting.agendaItems).toMatchObject([{ kind: 'treasurer_report', isConfidential: false }]);
-    expect(mayMeeting.agendaItems).toEqual([]);
+    expect(mayMeeting.agendaItems).toMatchObject([{ kind: 'previous_minutes' }]);
   });
 
   test('loses a report that is reopened', async () => {

@@ -4,6 +4,7 @@ import { createTestServer } from '../../support';
 /** What `endMembership` does about each table of a community that points at a member, other than as an author. */
 const REMOVAL_RULES = {
   audit_events: 'Kept: the log never changes',
+  deadlines: 'Unassigned',
   join_outcomes: 'Kept, to tell a late caller who decided',
   join_requests: 'Deleted',
   letter_reads: 'Kept as proof of delivery',

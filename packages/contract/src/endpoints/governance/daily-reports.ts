@@ -16,6 +16,7 @@ export const DAILY_REPORT_ITEM_KINDS = [
   'fix_reported', // violation
   'cure_passed', // violation
   'application', // architectural application
+  'deadline_passed', // deadline
   'overdue_account', // unit
   'old_request', // request
   'notice_to_mail', // notice
@@ -25,6 +26,7 @@ export const DAILY_REPORT_ITEM_KINDS = [
   'month_to_close', // accounting set-up
   'report_to_review', // closed month
   'processor_review', // the processor's account in the chart of accounts
+  'deadline_due', // deadline
   'cure_due', // violation
   'new_request', // request
   'event', // event

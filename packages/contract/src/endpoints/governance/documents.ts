@@ -6,6 +6,7 @@ import { LIMITS } from '../../rules/limits';
 import { canViewOwnerRecords } from '../../rules/people/permissions';
 import { STORED_CONTENT_TYPES } from '../../rules/platform/files';
 import type { Membership } from '../people/communities';
+import { minutesApprovalSchema } from './meetings';
 
 export const DOCUMENT_CATEGORIES = ['bylaws', 'minutes', 'financial', 'other'] as const;
 export type DocumentCategory = (typeof DOCUMENT_CATEGORIES)[number];
@@ -107,7 +108,11 @@ export const documentEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/documents/:documentId',
     access: 'member',
-    response: documentDetailSchema,
+    response: v.object({
+      ...documentDetailSchema.entries,
+      /** Only for published minutes that a later meeting has approved. */
+      approval: v.optional(minutesApprovalSchema),
+    }),
   },
   downloadDocument: {
     method: 'GET',

@@ -42,9 +42,26 @@ export const agendaItemFields = {
   isConfidential: v.optional(v.boolean()),
 };
 
-const motionFields = {
+const VOTE_COUNT_MESSAGE = 'Enter a whole number.';
+
+/** Null when the votes were not counted. */
+const voteCountField = v.nullish(
+  v.pipe(
+    v.number(VOTE_COUNT_MESSAGE),
+    v.integer(VOTE_COUNT_MESSAGE),
+    v.minValue(0, VOTE_COUNT_MESSAGE),
+    v.maxValue(LIMITS.unitCount, `Enter at most ${formatNumber(LIMITS.unitCount)}.`),
+  ),
+);
+
+export const motionFields = {
   text: createRequiredTextField(LIMITS.descriptionLength, 'Write down what was moved.'),
   result: v.picklist(MOTION_RESULTS, 'Choose how the vote went.'),
+  moverName: v.optional(createTextField(LIMITS.titleLength)),
+  seconderName: v.optional(createTextField(LIMITS.titleLength)),
+  yesCount: voteCountField,
+  noCount: voteCountField,
+  abstainCount: voteCountField,
   isConfidential: v.optional(v.boolean()),
 };
 
@@ -61,7 +78,7 @@ const minutesTextField = v.pipe(
 const agendaItemSchema = v.object({
   id: v.string(),
   kind: v.picklist(AGENDA_ITEM_KINDS),
-  /** The id of the request, event, violation or overdue unit. Null for a custom item. */
+  /** The id of the record that the item is about; for an overdue account, of its unit. Null for a custom item. */
   refId: v.nullable(v.string()),
   /** Set for an overdue account, which may be that of a former owner. */
   ownershipId: v.nullable(v.string()),
@@ -79,10 +96,25 @@ const motionSchema = v.object({
   id: v.string(),
   text: v.string(),
   result: v.picklist(MOTION_RESULTS),
+  moverName: v.string(),
+  seconderName: v.string(),
+  yesCount: v.nullable(v.number()),
+  noCount: v.nullable(v.number()),
+  abstainCount: v.nullable(v.number()),
+  /** The earlier meeting whose minutes are approved if the motion passes. */
+  minutesMeetingId: v.nullable(v.string()),
   isConfidential: v.boolean(),
   revision: v.number(),
 });
 export type Motion = v.InferOutput<typeof motionSchema>;
+
+export const minutesApprovalSchema = v.object({
+  /** The day of the meeting that approved the minutes. */
+  approvedOn: v.string(),
+  /** True when they were withdrawn after that meeting. */
+  isCorrectedSince: v.boolean(),
+});
+export type MinutesApproval = v.InferOutput<typeof minutesApprovalSchema>;
 
 const meetingSummarySchema = v.object({
   id: v.string(),
@@ -95,6 +127,7 @@ const meetingSummarySchema = v.object({
   documentId: v.nullable(v.string()),
   /** True for a draft whose minutes were published and then withdrawn. */
   isWithdrawn: v.boolean(),
+  approval: v.nullable(minutesApprovalSchema),
   revision: v.number(),
 });
 export type MeetingSummary = v.InferOutput<typeof meetingSummarySchema>;
@@ -138,6 +171,7 @@ export type Meeting = v.InferOutput<typeof meetingSchema>;
 /** Everything about a meeting that residents may read. */
 const publicMinutesSchema = v.object({
   ...v.pick(meetingSchema, ['title', 'type', 'date', 'location', 'attendees', 'minutesText']).entries,
+  approval: v.nullable(minutesApprovalSchema),
   agendaItems: v.array(v.pick(agendaItemSchema, ['id', 'summary', 'note'])),
   motions: v.array(v.omit(motionSchema, ['revision'])),
   /** One sentence that counts the confidential items and motions. Null when there are none. */
@@ -245,7 +279,7 @@ export const meetingEndpoints = defineEndpoints({
     method: 'POST',
     url: '/communities/:communityId/meetings/:meetingId/motions',
     access: 'board',
-    request: v.object({ ...motionFields, id: v.optional(idField) }),
+    request: v.object({ ...motionFields, id: v.optional(idField), minutesMeetingId: v.nullish(idField) }),
     response: motionSchema,
   },
   updateMotion: {

@@ -4,7 +4,15 @@ import { createTextField } from '../../fields';
 import { createPageEntries, pageFields } from '../../pagination';
 import { LIMITS } from '../../rules/limits';
 
-export const AUDIT_CATEGORIES = ['money', 'members', 'settings', 'notices', 'documents', 'votes'] as const;
+export const AUDIT_CATEGORIES = [
+  'money',
+  'members',
+  'settings',
+  'notices',
+  'documents',
+  'votes',
+  'deadlines',
+] as const;
 export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
 export const AUDIT_CATEGORY_LABELS: Record<AuditCategory, string> = {
@@ -14,6 +22,7 @@ export const AUDIT_CATEGORY_LABELS: Record<AuditCategory, string> = {
   notices: 'Notices',
   documents: 'Documents',
   votes: 'Votes',
+  deadlines: 'Deadlines',
 };
 
 export const AUTOMATIC_AUTHOR_NAME = 'Automatic';

@@ -1,6 +1,6 @@
-import type { Instant } from '../calendar-dates';
-import { formatInstant } from '../date-formats';
-import { formatCount } from '../text';
+import type { CalendarDate, Instant } from '../calendar-dates';
+import { formatDate, formatInstant } from '../date-formats';
+import { formatCount, formatNumber } from '../text';
 import { isSameText } from '../text-matching';
 import type { TimeOfDay } from '../times-of-day';
 
@@ -19,12 +19,14 @@ export const MEETING_TYPE_LABELS: Record<MeetingType, string> = {
 
 /** `custom` is an item that the board added. The server generates the others from open records. */
 export const AGENDA_ITEM_KINDS = [
+  'previous_minutes',
   'treasurer_report',
   'request',
   'application',
   'event',
   'violation',
   'overdue_account',
+  'deadline',
   'custom',
 ] as const;
 export type AgendaItemKind = (typeof AGENDA_ITEM_KINDS)[number];
@@ -37,6 +39,39 @@ export const MOTION_RESULT_LABELS: Record<MotionResult, string> = {
   failed: 'Failed',
   tabled: 'Tabled',
 };
+
+/** Formats `Moved by Ana, seconded by Tom`, without a name that is empty. */
+export function formatMotionNames({
+  moverName,
+  seconderName,
+}: {
+  moverName: string;
+  seconderName: string;
+}): string {
+  if (moverName === '') {
+    return seconderName && `Seconded by ${seconderName}`;
+  }
+  return seconderName === '' ? `Moved by ${moverName}` : `Moved by ${moverName}, seconded by ${seconderName}`;
+}
+
+/** Formats `3 for, 1 against, 1 abstained`, without a count that is null. */
+export function formatMotionCounts(
+  counts: Record<'yesCount' | 'noCount' | 'abstainCount', number | null>,
+): string {
+  return Object.entries({ for: counts.yesCount, against: counts.noCount, abstained: counts.abstainCount })
+    .flatMap(([label, count]) => (count === null ? [] : `${formatNumber(count)} ${label}`))
+    .join(', ');
+}
+
+export function describeMinutesApproval({
+  approvedOn,
+  isCorrectedSince,
+}: {
+  approvedOn: CalendarDate;
+  isCorrectedSince: boolean;
+}): string {
+  return `Approved on ${formatDate(approvedOn, 'long')}${isCorrectedSince ? ', and corrected since' : ''}.`;
+}
 
 /** An empty `title` gives `March board meeting`, `March special meeting` or `2027 annual meeting`. */
 export function formatMeetingTitle(

@@ -44,6 +44,8 @@ const SECTION_TITLES: Record<DailyReportItemKind, string> = {
   month_to_close: 'Month to close',
   report_to_review: 'Report to review',
   processor_review: 'From Stripe',
+  deadline_passed: 'Late deadlines',
+  deadline_due: 'Deadlines coming up',
   cure_due: 'Fix-by date coming up',
   new_request: 'New requests',
   event: 'Events in the next week',

@@ -1,11 +1,13 @@
 import {
   canManageCommunity,
+  describeMinutesApproval,
   DOCUMENT_CATEGORY_LABELS,
   endpoints,
   formatInstant,
   isHiddenFromTenants,
   type CommunityDocument,
 } from '@hoa/contract';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
@@ -13,7 +15,7 @@ import { useOpenFile } from '../../../components/files/use-remote-file';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { DetailRow, Footnote, getOptionLabel, HeaderRight, RowGroup } from '../../../ui';
+import { Banner, DetailRow, Footnote, getOptionLabel, HeaderRight, RowGroup } from '../../../ui';
 import { DocumentButtons, toRemoteFile } from './DocumentButtons';
 import { DocumentCover } from './DocumentCover';
 import { DocumentMenu } from './DocumentMenu';
@@ -45,6 +47,9 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
             </HeaderRight>
           )}
           <DocumentCover document={document} onPress={() => openAction.run(toRemoteFile(document))} />
+          {document.approval && (
+            <Banner tone="primary" icon={BadgeCheck} title={describeMinutesApproval(document.approval)} />
+          )}
           <RowGroup>
             <DetailRow label="Folder" value={DOCUMENT_CATEGORY_LABELS[document.category]} />
             <DetailRow label="Who can see it" value={describeAudience(document)} />

@@ -3,13 +3,17 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { LetterPreviewScreen } from '../../../components/letters/LetterPreviewScreen';
+import { UnsavedMeetingScreen } from '../../../components/screens/UnsavedMeetingScreen';
 import { TenantGate } from '../../../components/voting/TenantGate';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useMinutesSaveStatus } from '../../../outbox/minutes-drafts';
 
 function NoticePreview({ navigation, route }: ScreenProps<'MeetingNoticePreview'>): ReactNode {
   const { meetingId, isOnPaper } = route.params;
   const { showSuccess } = useFeedback();
-  const query = useEndpointQuery(endpoints.previewMeetingNotice, { meetingId, isOnPaper });
+  const saveStatus = useMinutesSaveStatus(meetingId);
+  const input = saveStatus === 'saved' ? { meetingId, isOnPaper } : null;
+  const query = useEndpointQuery(endpoints.previewMeetingNotice, input);
   const sendMeetingNotice = useEndpointMutation(endpoints.sendMeetingNotice);
 
   async function sendNotice(previewHash: string | undefined): Promise<void> {
@@ -20,6 +24,9 @@ function NoticePreview({ navigation, route }: ScreenProps<'MeetingNoticePreview'
     }
   }
 
+  if (saveStatus === 'queued' || saveStatus === 'rejected') {
+    return <UnsavedMeetingScreen saveStatus={saveStatus} />;
+  }
   return <LetterPreviewScreen query={query} sendLabel="Send to every home" onSend={sendNotice} />;
 }
 

@@ -1,16 +1,20 @@
-import { agendaItemFields, endpoints, isAgendaNotePublic } from '@hoa/contract';
+import { agendaItemFields, isAgendaNotePublic } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import { DeleteButton } from '../../../components/actions/DeleteButton';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useEditorForm } from '../../../components/forms/use-editor-form';
-import { useUpsert } from '../../../components/forms/use-upsert';
+import { FORCED_GO_BACK } from '../../../components/forms/use-discard-confirmation';
+import { useSubmitForm } from '../../../components/forms/use-submit-form';
+import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
+import { agendaItemValuesSchema } from '../../../outbox/items';
+import { useIsOnline } from '../../../services';
 import { TextField, TitleBlock } from '../../../ui';
-import { CONFIDENTIAL_FIELD, ConfidentialField } from './ConfidentialField';
+import { FIELD_LABELS } from './change-texts';
+import { ConfidentialField } from './ConfidentialField';
+import { useMeetingChangeQueue } from './use-meeting';
 
 const customItemSchema = v.object(agendaItemFields);
 /** A generated summary is not editable, and can be longer than a typed one. */
@@ -18,35 +22,26 @@ const generatedItemSchema = v.object({ ...agendaItemFields, summary: v.string() 
 
 export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'AgendaItemEditor'>): ReactNode {
   const { meetingId, item } = route.params;
-  const { id, upsertRecord } = useUpsert(item?.id);
   const { kind = 'custom', summary = '' } = item ?? {};
+  const newId = useCreateId();
+  const target = { type: 'agendaItem', targetId: item?.id ?? newId } as const;
+  const baseValues = item && v.parse(agendaItemValuesSchema, item);
+  const enqueueChange = useMeetingChangeQueue(meetingId);
   const { showSuccess } = useFeedback();
-  const createItem = useEndpointMutation(endpoints.createAgendaItem);
-  const updateItem = useEndpointMutation(endpoints.updateAgendaItem);
-  const deleteItem = useEndpointMutation(endpoints.deleteAgendaItem);
-  const getMeeting = useEndpointCall(endpoints.getMeeting);
-  const form = useEditorForm({
+  const isOnline = useIsOnline();
+  const form = useSubmitForm({
     schema: kind === 'custom' ? customItemSchema : generatedItemSchema,
-    record: item,
-    fetchRecord: async () => (await getMeeting({ meetingId })).agendaItems.find((record) => record.id === id),
-    getFormValues: (record) => ({
-      summary: record?.summary ?? '',
-      note: record?.note ?? '',
-      isConfidential: record?.isConfidential ?? false,
-    }),
-    fields: {
-      summary: { label: 'What is it about?' },
-      note: { label: 'Note' },
-      isConfidential: CONFIDENTIAL_FIELD,
-    },
-    async onSubmit(values, baseRevision) {
-      const changes = { ...values, summary: kind === 'custom' ? values.summary : undefined };
-      await upsertRecord({
-        create: () => createItem({ ...values, meetingId, id }),
-        update: () => updateItem({ ...changes, meetingId, agendaItemId: id, baseRevision }),
+    defaultValues: baseValues ?? { summary: '', note: '', isConfidential: false },
+    onSubmit(fields) {
+      const values = v.parse(agendaItemValuesSchema, fields);
+      enqueueChange({
+        ...target,
+        action: item ? 'update' : 'create',
+        baseValues: baseValues ?? values,
+        values,
       });
-      showSuccess('Agenda saved.');
-      navigation.goBack();
+      showSuccess(isOnline ? 'Agenda saved.' : 'Agenda saved on this phone.');
+      navigation.dispatch(FORCED_GO_BACK);
     },
   });
   const { control } = form;
@@ -54,12 +49,12 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
   const isNotePublic = isAgendaNotePublic({ kind, isConfidential: isMarkedConfidential });
 
   return (
-    <FormScreen form={form} submitLabel={item ? 'Save changes' : 'Add to the agenda'}>
+    <FormScreen form={form} submitLabel={item ? 'Save changes' : 'Add to the agenda'} offlineReason={null}>
       {kind === 'custom' ? (
         <TextField
           control={control}
           name="summary"
-          label="What is it about?"
+          label={FIELD_LABELS.summary}
           placeholder="Such as next year's budget"
           onNext={() => form.setFocus('note')}
         />
@@ -69,7 +64,7 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
       <TextField
         control={control}
         name="note"
-        label="Note"
+        label={FIELD_LABELS.note}
         placeholder="Background, or what the board decided"
         hint={
           isNotePublic ? 'Residents can read this note in the minutes.' : 'Only the board sees this note.'
@@ -82,13 +77,14 @@ export function AgendaItemEditorScreen({ navigation, route }: ScreenProps<'Agend
         name="isConfidential"
         isAlwaysConfidential={item?.isAlwaysConfidential}
       />
-      {item?.kind === 'custom' && (
+      {baseValues && kind === 'custom' && (
         <DeleteButton
           label="Delete item"
           title={`Delete “${summary}”?`}
           message="The item and its note leave the agenda."
           successMessage="Item deleted."
-          deleteRecord={() => deleteItem({ meetingId, agendaItemId: id })}
+          isQueued
+          deleteRecord={() => enqueueChange({ ...target, action: 'delete', baseValues, values: baseValues })}
         />
       )}
     </FormScreen>

@@ -60,7 +60,7 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
         { header: publicHeader, items: publicItems },
         { header: confidentialHeader, items: confidentialItems },
       ]}
-      renderItem={(item) => <AgendaItemRow meetingId={meeting.id} item={item} isEditable={isDraft} />}
+      renderItem={(item) => <AgendaItemRow meeting={meeting} item={item} />}
       addButton={addAction && <Button variant="surface" {...addAction} />}
       emptyState={
         <>

@@ -1,20 +1,20 @@
 import {
-  endpoints,
   formatNumber,
   formatUnitName,
   hasAttendee,
   isBoardMember,
   joinDetails,
+  personNameField,
   type Person,
   type PersonFilter,
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { useEndpointPages, useEndpointQuery } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OnlineButton';
+import * as v from 'valibot';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Button, FilterChips, RowGroup, SearchField, SelectionRow } from '../../../ui';
-import { useAttendance } from './use-attendance';
+import { useMeeting, useMeetingChangeQueue } from './use-meeting';
+import { useRoster } from './use-roster';
 
 const FILTER_OPTIONS = [
   { value: 'board', label: 'Board' },
@@ -29,9 +29,11 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
   const { meetingId } = route.params;
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<PersonFilter>('board');
-  const savedAttendees = useEndpointQuery(endpoints.getMeeting, { meetingId }).data?.attendees ?? [];
-  const query = useEndpointPages(endpoints.listPeople, { search, filter: search === '' ? filter : 'all' });
-  const { attendees, setAttendance } = useAttendance(meetingId, savedAttendees);
+  const attendees = useMeeting(meetingId).data?.attendees ?? [];
+  const query = useRoster(search === '' ? filter : 'all', search);
+  const enqueueChange = useMeetingChangeQueue(meetingId);
+  const listedNames = query.data?.[0].items.map((person) => person.name) ?? [];
+  const isGuest = v.is(personNameField, search) && !hasAttendee(listedNames, search);
 
   function renderCheckbox(name: string, subtitle: string): ReactNode {
     const isPresent = hasAttendee(attendees, name);
@@ -41,15 +43,9 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         title={name}
         subtitle={subtitle}
         isSelected={isPresent}
-        onPress={() => setAttendance({ name, isPresent: !isPresent })}
+        onPress={() => enqueueChange({ type: 'attendance', name, isPresent: !isPresent })}
       />
     );
-  }
-
-  function renderGuestOption({ items }: { items: Person[] }): ReactNode {
-    const listedNames = items.map((person) => person.name);
-    const isGuest = search !== '' && !hasAttendee(listedNames, search);
-    return isGuest && <RowGroup>{renderCheckbox(search, 'As a guest')}</RowGroup>;
   }
 
   return (
@@ -60,19 +56,16 @@ export function AttendanceScreen({ navigation, route }: ScreenProps<'Attendance'
         <>
           <SearchField label="Search or add a guest" onSearch={setSearch} />
           {search === '' && <FilterChips options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
+          {isGuest && <RowGroup>{renderCheckbox(search, 'As a guest')}</RowGroup>}
         </>
       }
-      renderSummary={renderGuestOption}
       renderItem={(person) => renderCheckbox(person.name, describePerson(person))}
       emptyState={null}
       footer={
-        <>
-          <OfflineNote>Connect to the internet to take attendance.</OfflineNote>
-          <Button
-            label={attendees.length === 0 ? 'Done' : `Done · ${formatNumber(attendees.length)} present`}
-            onPress={() => navigation.goBack()}
-          />
-        </>
+        <Button
+          label={attendees.length === 0 ? 'Done' : `Done · ${formatNumber(attendees.length)} present`}
+          onPress={() => navigation.goBack()}
+        />
       }
     />
   );

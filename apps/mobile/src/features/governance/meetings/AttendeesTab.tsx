@@ -6,17 +6,17 @@ import { RemoveButton } from '../../../components/actions/RemoveButton';
 import { Avatar, Button, EmptyState, Row } from '../../../ui';
 import { TabList } from './TabList';
 import type { TabProps } from './tabs';
-import { useAttendance } from './use-attendance';
+import { useMeetingChangeQueue } from './use-meeting';
 
 export function AttendeesTab({ meeting, layout }: TabProps): ReactNode {
   const navigation = useNavigation();
-  const { attendees, setAttendance } = useAttendance(meeting.id, meeting.attendees);
+  const enqueueChange = useMeetingChangeQueue(meeting.id);
   const isDraft = meeting.status === 'draft';
   const openPicker = (): void => navigation.navigate('Attendance', { meetingId: meeting.id });
   const addAction = isDraft ? { label: 'Add people', icon: Plus, onPress: openPicker } : undefined;
 
   function renderAttendee({ name }: { name: string }): ReactNode {
-    const removeAttendee = (): void => setAttendance({ name, isPresent: false });
+    const removeAttendee = (): void => enqueueChange({ type: 'attendance', name, isPresent: false });
     const removeButton = <RemoveButton label="Remove" itemName={name} onPress={removeAttendee} />;
     return <Row title={name} leading={<Avatar name={name} />} trailing={isDraft && removeButton} />;
   }
@@ -24,7 +24,7 @@ export function AttendeesTab({ meeting, layout }: TabProps): ReactNode {
   return (
     <TabList
       layout={layout}
-      sections={[{ items: attendees.map((name) => ({ id: name, name })) }]}
+      sections={[{ items: meeting.attendees.map((name) => ({ id: name, name })) }]}
       renderItem={renderAttendee}
       addButton={addAction && <Button variant="surface" {...addAction} />}
       emptyState={

@@ -8,11 +8,6 @@ type ConfidentialFieldProps<Values extends FieldValues> = Pick<
   'control' | 'name'
 > & { isAlwaysConfidential?: boolean };
 
-export const CONFIDENTIAL_FIELD = {
-  label: 'Confidential',
-  formatValue: (isConfidential: boolean) => (isConfidential ? 'Hidden from residents' : 'Shown to residents'),
-};
-
 export function ConfidentialField<Values extends FieldValues>({
   control,
   name,

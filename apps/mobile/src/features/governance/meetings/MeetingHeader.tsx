@@ -1,12 +1,25 @@
-import { formatDate, formatInstant, formatMeetingTitle, joinDetails, type Meeting } from '@hoa/contract';
+import {
+  describeMinutesApproval,
+  formatDate,
+  formatInstant,
+  formatMeetingTitle,
+  joinDetails,
+  type Meeting,
+} from '@hoa/contract';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { AttachmentList } from '../../../components/files/attachments';
 import { OfflineBanner } from '../../../components/screens/OfflineBanner';
 import { QuorumCard } from '../../../components/voting/QuorumCard';
-import { useMinutesSaveStatus, type SaveStatus } from '../../../outbox/minutes-drafts';
+import {
+  useIsMinutesDraftRejected,
+  useMinutesSaveStatus,
+  type SaveStatus,
+} from '../../../outbox/minutes-drafts';
 import { useMembership } from '../../../session/contexts';
 import { Banner, Footnote, SegmentedControl, TitleBlock } from '../../../ui';
+import { RejectedChangesBanner } from './ChangeStatus';
 import { MeetingNoticeRows } from './MeetingNoticeRows';
 import { MeetingStatusBadge } from './MeetingRow';
 import { listTabs, type TabName } from './tabs';
@@ -29,6 +42,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
   const { date, status, quorum } = meeting;
   const { timeZone, today } = useMembership();
   const saveStatus = useMinutesSaveStatus(meeting.id);
+  const isDraftRejected = useIsMinutesDraftRejected(meeting.id);
   const isThisYear = formatInstant(date, timeZone, 'year') === formatDate(today, 'year');
   const details = [
     formatInstant(date, timeZone, isThisYear ? 'weekday' : 'medium'),
@@ -47,6 +61,9 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
         <QuorumCard quorum={quorum} />
       )}
       <OfflineBanner savedAtMs={savedAtMs} />
+      {meeting.approval && (
+        <Banner tone="primary" icon={BadgeCheck} title={describeMinutesApproval(meeting.approval)} />
+      )}
       {meeting.isWithdrawn && (
         <Banner
           tone="warning"
@@ -56,6 +73,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
         />
       )}
       <SegmentedControl value={tabName} onChange={onTabChange} options={listTabs(meeting)} />
+      <RejectedChangesBanner meetingId={meeting.id} />
       {quorum !== null && (tabName === 'agenda' || tabName === 'minutes') && (
         <Footnote>{joinDetails(details)}</Footnote>
       )}
@@ -65,7 +83,7 @@ export function MeetingHeader({ meeting, savedAtMs, tabName, onTabChange }: Meet
           <AttachmentList attachments={meeting.attachments} />
         </>
       )}
-      {saveStatus === 'rejected' && tabName !== 'minutes' && (
+      {isDraftRejected && tabName !== 'minutes' && (
         <Banner
           tone="warning"
           title="Your minutes text isn't saved."

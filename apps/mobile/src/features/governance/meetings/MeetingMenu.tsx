@@ -11,6 +11,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useDeletion } from '../../../components/actions/DeleteButton';
+import { useOutboxActions } from '../../../outbox/use-outbox';
 import { useMembership } from '../../../session/contexts';
 import { ActionMenu, type MenuAction } from '../../../ui';
 
@@ -22,11 +23,15 @@ export function MeetingMenu({ meeting }: { meeting: Meeting }): ReactNode {
   const navigation = useNavigation();
   const { timeZone, today } = useMembership();
   const deleteMeeting = useEndpointMutation(endpoints.deleteMeeting);
+  const { discardItem } = useOutboxActions();
   const deleteAction = useDeletion({
     title: `Delete “${formatMeetingTitle(meeting, timeZone)}”?`,
     message: `${meeting.notice === null ? '' : CANCELLATION_NOTE}Its agenda, notes, minutes and motions go with it. This can't be undone.`,
     successMessage: 'Meeting deleted.',
-    deleteRecord: () => deleteMeeting({ meetingId }),
+    async deleteRecord() {
+      await deleteMeeting({ meetingId });
+      discardItem(meetingId);
+    },
   });
 
   function listActions(): MenuAction[] {

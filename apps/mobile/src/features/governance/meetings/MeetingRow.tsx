@@ -13,6 +13,13 @@ export function MeetingStatusBadge({ meeting }: { meeting: MeetingSummary }): Re
   return meeting.status === 'draft' ? <Badge label="Draft" /> : <Badge label="Published" tone="primary" />;
 }
 
+function describeMeeting({ approval, status, location }: MeetingSummary): string {
+  if (approval !== null && !approval.isCorrectedSince) {
+    return 'Minutes approved';
+  }
+  return status === 'published' ? 'Minutes published' : location;
+}
+
 export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode {
   const navigation = useNavigation();
   const { timeZone } = useMembership();
@@ -22,7 +29,7 @@ export function MeetingRow({ meeting }: { meeting: MeetingSummary }): ReactNode 
   return (
     <DatedRow
       title={formatMeetingTitle(meeting, timeZone)}
-      subtitle={joinDetails([time, isPublished ? 'Minutes published' : meeting.location])}
+      subtitle={joinDetails([time, describeMeeting(meeting)])}
       instant={meeting.date}
       tone={isPublished ? 'neutral' : 'primary'}
       trailing={isPublished ? undefined : <MeetingStatusBadge meeting={meeting} />}

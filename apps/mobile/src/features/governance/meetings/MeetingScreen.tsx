@@ -1,6 +1,5 @@
-import { endpoints, formatMeetingTitle, getCalendarDate } from '@hoa/contract';
+import { formatMeetingTitle, getCalendarDate } from '@hoa/contract';
 import { useLayoutEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { useEndpointQuery } from '../../../api/hooks';
 import { hasData } from '../../../api/query-state';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { useScreenRefresh } from '../../../components/screens/use-screen-refresh';
@@ -16,6 +15,8 @@ import { MeetingMenu } from './MeetingMenu';
 import { MinutesTab } from './MinutesTab';
 import { MotionsTab } from './MotionsTab';
 import { getTabName, type TabName, type TabProps } from './tabs';
+import { useMeeting } from './use-meeting';
+import { useRosterPrefetch } from './use-roster';
 import { VotesTab } from './VotesTab';
 
 function MeetingSkeleton(): ReactNode {
@@ -40,7 +41,8 @@ const TAB_COMPONENTS: Record<TabName, ComponentType<TabProps>> = {
 };
 
 export function MeetingScreen({ navigation, route }: ScreenProps<'Meeting'>): ReactNode {
-  const query = useEndpointQuery(endpoints.getMeeting, { meetingId: route.params.meetingId });
+  const query = useMeeting(route.params.meetingId);
+  useRosterPrefetch(query.data);
   const refreshControl = useScreenRefresh(query, 'this meeting');
   const { timeZone, today } = useMembership();
   const [selectedTabName, setTabName] = useState<TabName>();

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { useOrphanedMinutesDraft } from '../../../outbox/minutes-drafts';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, HeaderRight, IconButton } from '../../../ui';
+import { RejectedChangesBanner } from './ChangeStatus';
 import { MeetingRow } from './MeetingRow';
 import { UnsavableDraft } from './UnsavableDraft';
 
@@ -35,6 +36,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactNo
             />
           )
         }
+        toolbar={<RejectedChangesBanner />}
         renderItem={(meeting) => <MeetingRow meeting={meeting} />}
         getSectionTitle={({ date }) => formatInstant(date, timeZone, 'year')}
         emptyState={

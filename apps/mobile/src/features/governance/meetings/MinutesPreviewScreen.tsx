@@ -7,25 +7,24 @@ import {
   joinDetails,
   type MinutesPreview,
 } from '@hoa/contract';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { usePreviewCheck } from '../../../components/actions/use-preview-check';
 import { PdfPreviewButton } from '../../../components/files/PdfPreviewButton';
 import { UnprintableCharactersBanner } from '../../../components/files/UnprintableCharactersBanner';
 import { ArticleSkeleton } from '../../../components/screens/ArticleSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { usePreviewCheck } from '../../../components/actions/use-preview-check';
+import { UnsavedMeetingScreen } from '../../../components/screens/UnsavedMeetingScreen';
 import type { Confirmation } from '../../../interfaces/dialogs';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMinutesSaveStatus } from '../../../outbox/minutes-drafts';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import { Banner, EmptyState, ScrollScreen, TitleBlock } from '../../../ui';
+import { Banner, TitleBlock } from '../../../ui';
 import { ConfidentialMentions } from './ConfidentialMentions';
 import { PublicMinutesSections } from './PublicMinutesSections';
 
@@ -56,14 +55,6 @@ function PreviewContent({ preview }: { preview: MinutesPreview }): ReactNode {
   );
 }
 
-const UNSAVED_STATES = {
-  queued: {
-    icon: CloudOff,
-    message: "It's safe on this phone. You can preview and publish once it has been saved.",
-  },
-  rejected: { icon: CircleAlert, message: "It's safe on this phone. Go back to Minutes to review it." },
-};
-
 function buildConfirmation({ confidentialMentions }: MinutesPreview): Confirmation {
   const consequence = 'Owners can read them in Documents right away. To change them, you must withdraw them.';
   if (confidentialMentions.length === 0) {
@@ -82,7 +73,7 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
   const { meetingId } = route.params;
   const { showSuccess } = useFeedback();
   const saveStatus = useMinutesSaveStatus(meetingId);
-  // The preview waits for the last keystroke to be saved, so that publishing cannot omit it.
+  // The preview waits for the last change to be saved, so that publishing cannot omit it.
   const query = useEndpointQuery(endpoints.getMinutesPreview, saveStatus === 'saved' ? { meetingId } : null);
   const publishMeeting = useEndpointMutation(endpoints.publishMeeting);
   const callWithPreviewHash = usePreviewCheck(query);
@@ -99,16 +90,7 @@ export function MinutesPreviewScreen({ navigation, route }: ScreenProps<'Minutes
   });
 
   if (saveStatus === 'queued' || saveStatus === 'rejected') {
-    return (
-      <ScrollScreen>
-        <EmptyState
-          {...UNSAVED_STATES[saveStatus]}
-          tone="warning"
-          title="Your latest text isn't saved yet."
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-        />
-      </ScrollScreen>
-    );
+    return <UnsavedMeetingScreen saveStatus={saveStatus} />;
   }
   return (
     <QueryScreen

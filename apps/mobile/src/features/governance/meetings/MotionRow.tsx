@@ -1,4 +1,11 @@
-import { MOTION_RESULT_LABELS, type Motion, type MotionResult } from '@hoa/contract';
+import {
+  formatMotionCounts,
+  formatMotionNames,
+  joinDetails,
+  MOTION_RESULT_LABELS,
+  type Motion,
+  type MotionResult,
+} from '@hoa/contract';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import CrossIcon from 'lucide-react-native/icons/x';
@@ -11,20 +18,27 @@ const TILES: Record<MotionResult, { icon: IconGlyph; tone: Tone }> = {
   tabled: { icon: Clock, tone: 'warning' },
 };
 
-export function MotionRow({
-  motion,
-  onPress,
-}: {
+interface MotionRowProps {
   motion: Omit<Motion, 'revision'>;
   onPress?: () => void;
-}): ReactNode {
-  const resultLabel = MOTION_RESULT_LABELS[motion.result];
+  /** Shown under the text. */
+  children?: ReactNode;
+}
+
+export function MotionRow({ motion, onPress, children }: MotionRowProps): ReactNode {
+  const details = [
+    MOTION_RESULT_LABELS[motion.result],
+    formatMotionCounts(motion),
+    motion.isConfidential && 'Confidential',
+  ];
   return (
     <Row
       title={motion.text}
-      subtitle={motion.isConfidential ? `${resultLabel} · Confidential` : resultLabel}
+      subtitle={`${joinDetails(details)}\n${formatMotionNames(motion)}`.trim()}
       leading={<IconTile {...TILES[motion.result]} />}
       onPress={onPress}
-    />
+    >
+      {children}
+    </Row>
   );
 }

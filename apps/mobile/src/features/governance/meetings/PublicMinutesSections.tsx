@@ -1,4 +1,4 @@
-import { formatNames, PENDING_RESULT_TEXT, type PublicMinutes } from '@hoa/contract';
+import { describeMinutesApproval, formatNames, PENDING_RESULT_TEXT, type PublicMinutes } from '@hoa/contract';
 import { Fragment, type ReactNode } from 'react';
 import { QuestionResults } from '../../../components/voting/QuestionResults';
 import { Card, HStack, RowGroup, Section, Text } from '../../../ui';
@@ -61,6 +61,7 @@ export function PublicMinutesSections({ minutes }: { minutes: PublicMinutes }): 
         </Fragment>
       ))}
       <TextSection title="Confidential matters" text={minutes.confidentialSummary} />
+      <TextSection title="Approval" text={minutes.approval && describeMinutesApproval(minutes.approval)} />
     </>
   );
 }

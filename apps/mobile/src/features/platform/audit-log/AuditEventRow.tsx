@@ -1,4 +1,5 @@
 import { AUTOMATIC_AUTHOR_NAME, formatInstant, type AuditCategory, type AuditEvent } from '@hoa/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
@@ -16,6 +17,7 @@ const CATEGORY_TILES: Record<AuditCategory, { icon: IconGlyph; tone: Tone }> = {
   notices: { icon: Mail, tone: 'warning' },
   documents: { icon: FileText, tone: 'info' },
   votes: { icon: VoteIcon, tone: 'primary' },
+  deadlines: { icon: CalendarClock, tone: 'warning' },
 };
 
 export function AuditEventRow({ event }: { event: AuditEvent }): ReactNode {

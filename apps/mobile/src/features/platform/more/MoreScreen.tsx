@@ -2,8 +2,10 @@ import { canManageCommunity, canViewOwnerRecords, formatUnitName } from '@hoa/co
 import { useNavigation } from '@react-navigation/native';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Folder from 'lucide-react-native/icons/folder';
+import Gavel from 'lucide-react-native/icons/gavel';
 import House from 'lucide-react-native/icons/house';
 import Mail from 'lucide-react-native/icons/mail';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -24,11 +26,13 @@ const DESTINATIONS = {
   Events: { title: 'Events', icon: Calendar },
   Meetings: { title: 'Meetings', icon: NotebookPen },
   Elections: { title: 'Votes', icon: VoteIcon },
+  Deadlines: { title: 'Deadlines', icon: CalendarClock },
   Announcements: { title: 'Announcements', icon: Megaphone },
   ToMail: { title: 'To mail', icon: Mailbox },
   Documents: { title: 'Documents', icon: Folder },
   OwnerReports: { title: 'Where dues go', icon: ChartPie },
   Members: { title: 'Members', icon: Users },
+  Board: { title: 'Your board', icon: Gavel },
   Activity: { title: 'Activity', icon: ScrollText },
   Community: { title: 'Community', icon: Building2 },
   Settings: { title: 'Settings', icon: Settings },
@@ -64,6 +68,7 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="Meetings" />
         <DestinationRow route="Elections" />
         <DestinationRow route="Events" />
+        <DestinationRow route="Deadlines" />
       </RowGroup>
       <RowGroup>
         <DestinationRow route="Announcements" />
@@ -72,6 +77,7 @@ function BoardDestinations(): ReactNode {
       </RowGroup>
       <RowGroup>
         <DestinationRow route="Members" subtitle="Owners, tenants and the board" />
+        <DestinationRow route="Board" subtitle="Offices and terms" />
         <DestinationRow route="Activity" subtitle="Who changed what, and when" />
         <DestinationRow route="Community" subtitle="Address, due day and bank account" />
       </RowGroup>
@@ -96,6 +102,7 @@ function ResidentDestinations(): ReactNode {
         {hasAccounting && canViewOwnerRecords(membership) && (
           <DestinationRow route="OwnerReports" subtitle="The budget and monthly reports" />
         )}
+        <DestinationRow route="Board" subtitle="Who is on it, and how to write" />
       </RowGroup>
     </>
   );

@@ -20,10 +20,12 @@ import { countLettersToMail } from '../../platform/letters';
 import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import { listActiveViolations, listNoticesToMail, type ActiveViolation } from '../../property/violations';
+import { listDueDeadlines } from '../deadlines';
 import { listUpcomingEvents } from '../events';
 import { listClosingItems } from './closing-items';
 import {
   buildApplicationItems,
+  buildDeadlineItem,
   buildDepositItem,
   buildEventItem,
   buildJoinItem,
@@ -88,6 +90,7 @@ export async function collectItems(
     letterCounts,
     joinRequests,
     undeposited,
+    deadlines,
     closingItems,
     events,
     votingItems,
@@ -101,6 +104,7 @@ export async function collectItems(
     countLettersToMail(database, actor),
     listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
     findUndepositedSummary(database, communityId),
+    listDueDeadlines(database, communityId, today),
     listClosingItems(database, actor),
     listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
     listVotingItems(database, actor, timeZone),
@@ -117,6 +121,7 @@ export async function collectItems(
     ...buildToMailItems(letterCounts, actor),
     ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
+    ...deadlines.map((deadline) => buildDeadlineItem(deadline, zonedDate)),
     ...closingItems,
     ...events
       .filter(({ meetingId }) => !votingItems.some(({ refId }) => refId === meetingId))

@@ -4,6 +4,7 @@ import {
   formatCount,
   formatInstant,
   formatRecentDate,
+  formatTimeUntilDue,
   formatUndepositedTitle,
   formatUnitName,
   getCalendarDate,
@@ -25,6 +26,7 @@ import {
 } from '@hoa/contract';
 import { lowerFirst, sumBy } from 'es-toolkit';
 import type { CommunityDate, ToMailCount } from '../../platform/letters';
+import type { DueDeadline } from '../deadlines';
 
 // An item names no person, because its text is kept after they delete their account.
 
@@ -156,6 +158,19 @@ export function buildDepositItem(
       `since ${formatRecentDate(undeposited.oldestReceivedOn, today)}`,
     ]),
     ageDays,
+  };
+}
+
+export function buildDeadlineItem(
+  { id, title, dueOn, assigneeOffice }: DueDeadline,
+  { today }: ZonedDate,
+): ReportItem {
+  return {
+    kind: dueOn < today ? 'deadline_passed' : 'deadline_due',
+    refId: id,
+    title,
+    detail: joinDetails([formatTimeUntilDue(dueOn, today), assigneeOffice]),
+    ageDays: Math.max(countDaysBetween(dueOn, today), 0),
   };
 }
 

@@ -13,6 +13,7 @@ import { isOpenApplication } from '../../property/applications';
 import { isOpenRequest } from '../../property/requests';
 import { selectIsCureDue } from '../../property/violations';
 import { selectIsAwaitingResult } from '../elections';
+import { selectDueDeadlines } from '../deadlines';
 import { buildClosingConditions } from './closing-items';
 import { MIN_DAYS_OVERDUE } from './collect-items';
 import { CURE_LEAD_DAYS } from './violation-items';
@@ -31,6 +32,7 @@ export function selectIsDone(
     select id, status::text from violations
     where ${isInCommunity} and ${selectIsCureDue(addCalendarDays(reportDate, CURE_LEAD_DAYS))}
   )`;
+  const isDeadlinePending = sql`ref_id in ${selectDueDeadlines(database, communityId, today).select('id')}`;
 
   const pendingConditions: Record<DailyReportItemKind, RawBuilder<unknown>> = {
     meeting: sql`ref_id in (
@@ -50,6 +52,8 @@ export function selectIsDone(
     )`,
     cure_passed: isCurePending,
     cure_due: isCurePending,
+    deadline_passed: isDeadlinePending,
+    deadline_due: isDeadlinePending,
     overdue_account: sql`ownership_id in ${overdueCharges.select('ownershipId')}`,
     old_request: sql`ref_id in (select id from ${openRequests})`,
     new_request: sql`ref_id in (select id from ${openRequests} and status = 'submitted')`,

@@ -3,6 +3,7 @@ import {
   formatCents,
   formatCount,
   formatHearingSchedule,
+  formatRecentDate,
   formatUnitName,
   getCalendarDate,
   getDebtCollectionNextStep,
@@ -11,6 +12,7 @@ import {
   isPastCureDate,
   joinDetails,
   type AgendaItem,
+  type Instant,
   type RequestCategory,
 } from '@hoa/contract';
 import { sortBy } from 'es-toolkit';
@@ -21,6 +23,7 @@ import { listOverdueOwnerships } from '../../money/ledger';
 import { listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import { listActiveViolations, type ActiveViolation } from '../../property/violations';
+import { listDueDeadlines } from '../deadlines';
 import { listUpcomingEvents } from '../events';
 
 const MIN_DAYS_OVERDUE = 61;
@@ -137,4 +140,22 @@ export async function listOpenItems(database: Database, member: Member): Promise
     listOverdueItems(database, member),
   ]);
   return itemLists.flat();
+}
+
+/** A deadline is listed if its lead time begins by the day of the meeting. */
+export async function listDeadlineItems(
+  database: Database,
+  { communityId, timeZone, today }: Member,
+  meetingDate: Instant,
+): Promise<OpenItem[]> {
+  const deadlines = await listDueDeadlines(database, communityId, getCalendarDate(meetingDate, timeZone));
+  return deadlines.map(({ id, title, dueOn, assigneeOffice }) => ({
+    kind: 'deadline',
+    refId: id,
+    ownershipId: null,
+    summary: title,
+    detail: joinDetails([`Due ${formatRecentDate(dueOn, today)}`, assigneeOffice]),
+    isConfidential: true,
+    isAlwaysConfidential: true,
+  }));
 }

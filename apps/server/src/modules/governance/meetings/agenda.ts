@@ -6,7 +6,8 @@ import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
-import { listOpenItems, type OpenItem } from './agenda-sources';
+import { listDeadlineItems, listOpenItems, type OpenItem } from './agenda-sources';
+import { listApprovalItems } from './approval';
 import { lockDraftMeeting } from './locking';
 import { selectAgendaItems } from './queries';
 import { listReportItems } from './report-items';
@@ -80,13 +81,23 @@ export async function refreshReportItems(
   });
 }
 
-export async function createAgenda(
+/** Replaces the generated items with `communityItems` and those that depend on the meeting's date. */
+export async function buildAgenda(
   transaction: Transaction,
   member: Member,
   meetingId: string,
-  openItems: OpenItem[],
+  communityItems: OpenItem[],
 ): Promise<void> {
-  await saveItems(transaction, member, meetingId, mergeItems([], openItems));
+  const meeting = await lockDraftMeeting(transaction, member, meetingId);
+  const previousItems = await selectAgendaItems(transaction, member, meetingId)
+    .where('kind', 'not in', ['custom', 'treasurer_report'])
+    .execute();
+  const openItems = [
+    ...(await listApprovalItems(transaction, member, meeting)),
+    ...communityItems,
+    ...(await listDeadlineItems(transaction, member, meeting.date)),
+  ];
+  await replaceItems(transaction, member, meetingId, { previousItems, openItems });
   await refreshReportItems(transaction, member, meetingId);
 }
 
@@ -94,12 +105,7 @@ export async function createAgenda(
 export async function refreshAgenda(database: Database, member: Member, meetingId: string): Promise<void> {
   const openItems = await listOpenItems(database, member);
   await database.transaction().execute(async (transaction) => {
-    await lockDraftMeeting(transaction, member, meetingId);
-    const previousItems = await selectAgendaItems(transaction, member, meetingId)
-      .where('kind', 'not in', ['custom', 'treasurer_report'])
-      .execute();
-    await replaceItems(transaction, member, meetingId, { previousItems, openItems });
-    await refreshReportItems(transaction, member, meetingId);
+    await buildAgenda(transaction, member, meetingId, openItems);
     await transaction
       .updateTable('meetings')
       .set({ agendaBuiltAt: member.now })

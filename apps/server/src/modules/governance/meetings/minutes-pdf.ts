@@ -1,7 +1,10 @@
 import {
+  describeMinutesApproval,
   formatDate,
   formatInstant,
   formatMeetingTitle,
+  formatMotionCounts,
+  formatMotionNames,
   formatNames,
   joinDetails,
   MOTION_RESULT_LABELS,
@@ -14,7 +17,7 @@ import type { Block, Letter, TableColumn } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
 import { buildResultBlocks } from '../elections';
 
-const MOTION_COLUMNS: TableColumn[] = [{ label: 'Motion' }, { label: 'Result', width: 70, align: 'right' }];
+const MOTION_COLUMNS: TableColumn[] = [{ label: 'Motion' }, { label: 'Result', width: 160, align: 'right' }];
 
 function buildSection(heading: string, blocks: Block[]): Block[] {
   return blocks.length === 0 ? [] : [{ type: 'heading', text: heading }, ...blocks];
@@ -30,7 +33,10 @@ function buildAgendaList({ agendaItems }: PublicMinutes): Block[] {
 }
 
 function buildMotionTable({ motions }: PublicMinutes): Block[] {
-  const rows = motions.map(({ text, result }) => [text, MOTION_RESULT_LABELS[result]]);
+  const rows = motions.map((motion) => [
+    `${motion.text}\n${formatMotionNames(motion)}`.trim(),
+    `${MOTION_RESULT_LABELS[motion.result]}\n${formatMotionCounts(motion)}`.trim(),
+  ]);
   return rows.length === 0 ? [] : [{ type: 'table', columns: MOTION_COLUMNS, rows }];
 }
 
@@ -76,6 +82,10 @@ export async function buildMinutesLetter(
     { type: 'title', text: `${heading}${suffix}`, subtitle: joinDetails(details) },
     ...buildSection('Correction', buildParagraph(minutes.correctionNote)),
     ...buildBody(minutes),
+    ...buildSection(
+      'Approval',
+      buildParagraph(minutes.approval && describeMinutesApproval(minutes.approval)),
+    ),
     { type: 'paragraph', style: 'caption', text: closingText },
   ];
   return { title, letter: { sender: { name, address: mailingAddress }, footer: title, blocks } };

@@ -5,6 +5,7 @@ import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { NotFoundError } from '../../../errors';
+import { assertEarlierMeeting } from './approval';
 import { lockDraftMeeting } from './locking';
 import { selectMotions } from './queries';
 
@@ -28,7 +29,10 @@ export function createMotion(
   const id = input.id ?? randomUUID();
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'motions', input.id))) {
-      await lockDraftMeeting(transaction, member, meetingId);
+      const meeting = await lockDraftMeeting(transaction, member, meetingId);
+      if (input.minutesMeetingId) {
+        await assertEarlierMeeting(transaction, meeting, input.minutesMeetingId);
+      }
       await transaction
         .insertInto('motions')
         .values({ ...input, id, communityId: member.communityId, meetingId, createdBy: member.userId })

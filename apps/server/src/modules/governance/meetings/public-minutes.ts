@@ -13,12 +13,14 @@ import type { Database } from '../../../db/connection';
 import { getVotingMinutes } from './voting';
 
 const ITEM_NOUNS: Record<AgendaItemKind, string> = {
+  previous_minutes: 'minutes approval',
   treasurer_report: "treasurer's report",
   request: 'maintenance request',
   application: 'architectural application',
   event: 'planned event',
   violation: 'violation',
   overdue_account: 'overdue account',
+  deadline: 'deadline',
   custom: 'board item',
 };
 
@@ -57,6 +59,7 @@ export async function buildPublicMinutes(
     date: meeting.date,
     location: meeting.location,
     attendees: meeting.attendees,
+    approval: meeting.approval,
     agendaItems: meeting.agendaItems
       .filter((item) => !item.isConfidential)
       .map((item) => ({

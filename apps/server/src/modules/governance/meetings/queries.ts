@@ -22,10 +22,11 @@ import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
 import { listAttachments } from '../../platform/attachments';
 import { getMeetingVoting } from './voting';
+import { selectApproval } from './approval';
 
 function selectMeetings(
   database: Database,
-  { communityId }: Member,
+  member: Member,
 ): SelectQueryBuilder<DB, 'meetings', MeetingSummary> {
   const status = sql<Meeting['status']>`case when document_id is null then 'draft' else 'published' end`;
   const isWithdrawn = sql<boolean>`meetings.document_id is null
@@ -33,8 +34,8 @@ function selectMeetings(
   return database
     .selectFrom('meetings')
     .select(['meetings.id', 'title', 'type', 'date', 'location', 'documentId', 'revision'])
-    .select([status.as('status'), isWithdrawn.as('isWithdrawn')])
-    .where('communityId', '=', communityId);
+    .select([status.as('status'), isWithdrawn.as('isWithdrawn'), selectApproval(member).as('approval')])
+    .where('communityId', '=', member.communityId);
 }
 
 export function selectAgendaItems(
@@ -58,7 +59,8 @@ export function selectMotions(
 ): SelectQueryBuilder<DB, 'motions', Motion> {
   return database
     .selectFrom('motions')
-    .select(['id', 'text', 'result', 'isConfidential', 'revision'])
+    .select(['id', 'text', 'result', 'isConfidential', 'minutesMeetingId', 'revision'])
+    .select(['moverName', 'seconderName', 'yesCount', 'noCount', 'abstainCount'])
     .where((builder) => builder.and({ communityId, meetingId }))
     .orderBy('sequenceNumber');
 }

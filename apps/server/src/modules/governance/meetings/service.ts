@@ -16,7 +16,7 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
 import { setAttachments } from '../../platform/attachments';
-import { createAgenda } from './agenda';
+import { buildAgenda } from './agenda';
 import { listOpenItems } from './agenda-sources';
 import { lockDraftMeeting } from './locking';
 import { getMeeting } from './queries';
@@ -41,7 +41,7 @@ export async function createMeeting(
         .insertInto('meetings')
         .values({ ...fields, id, communityId, date, agendaBuiltAt: now, createdBy, createdAt: now })
         .execute();
-      await createAgenda(transaction, member, id, openItems);
+      await buildAgenda(transaction, member, id, openItems);
       await setAttachments(transaction, member, { column: 'meetingId', id }, fields.attachmentIds);
     }
     return getMeeting(transaction, member, id);

@@ -25,14 +25,17 @@ export {
   assertCanDecideMatter,
   canMemberDecideMatter,
   getActiveMember,
+  getBoardMember,
   listMembers,
   selectActiveMembers,
+  selectBoardMembers,
 } from './members';
 export {
   deactivateMembership,
   findMember,
   hasLinkedUnit,
   upsertMembership,
+  setMembershipOffice,
   setMembershipRole,
 } from './memberships';
 export {

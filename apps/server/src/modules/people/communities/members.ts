@@ -3,6 +3,7 @@ import {
   idField,
   isOwnUnit,
   OWN_MATTER_MESSAGE,
+  type BoardMember,
   type CommunityMember,
   type EndpointRequest,
   type endpoints,
@@ -35,6 +36,27 @@ export function getActiveMember(
   return selectActiveMembers(database, communityId)
     .where('memberships.id', '=', membershipId)
     .executeTakeFirstOrThrow(() => new NotFoundError());
+}
+
+export function selectBoardMembers(
+  database: Database,
+  communityId: string,
+): SelectQueryBuilder<DB, 'memberships' | 'users', CommunityMember & BoardMember> {
+  return selectActiveMembers(database, communityId)
+    .select(['office', 'termEndsOn', 'memberships.revision'])
+    .where('role', '=', 'board');
+}
+
+export function getBoardMember(
+  database: Database,
+  communityId: string,
+  membershipId: string,
+): Promise<BoardMember> {
+  return selectBoardMembers(database, communityId)
+    .where('memberships.id', '=', membershipId)
+    .executeTakeFirstOrThrow(
+      () => new ConflictError('not_on_board', 'That person is no longer on the board.'),
+    );
 }
 
 export function listMembers(

@@ -1,4 +1,11 @@
-import { getCalendarDate, type Instant, type Membership, type ResidentType, type Role } from '@hoa/contract';
+import {
+  getCalendarDate,
+  type BoardMember,
+  type Instant,
+  type Membership,
+  type ResidentType,
+  type Role,
+} from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Member } from '../../../context';
@@ -131,19 +138,32 @@ export async function upsertMembership(
   return id;
 }
 
+export async function setMembershipOffice(
+  transaction: Transaction,
+  membershipId: string,
+  fields: Pick<BoardMember, 'office' | 'termEndsOn'>,
+): Promise<void> {
+  await transaction.updateTable('memberships').set(fields).where('id', '=', membershipId).execute();
+}
+
+/** Also clears the office and the term. */
 export async function setMembershipRole(
   transaction: Transaction,
   membershipId: string,
   role: Role,
 ): Promise<void> {
-  await transaction.updateTable('memberships').set({ role }).where('id', '=', membershipId).execute();
+  await transaction
+    .updateTable('memberships')
+    .set({ role, office: '', termEndsOn: null })
+    .where('id', '=', membershipId)
+    .execute();
 }
 
 /** Also resets the role, so that a former board member who joins again is a resident. */
 export async function deactivateMembership(transaction: Transaction, membershipId: string): Promise<void> {
   await transaction
     .updateTable('memberships')
-    .set({ status: 'removed', role: 'resident' })
+    .set({ status: 'removed', role: 'resident', office: '', termEndsOn: null })
     .where('id', '=', membershipId)
     .execute();
 }

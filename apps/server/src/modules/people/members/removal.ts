@@ -11,6 +11,7 @@ import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
+import { unassignDeadlines } from '../../governance/deadlines';
 import { deleteRsvpsOfUser } from '../../governance/events';
 import { endAutopayOfUser } from '../../money/autopay';
 import { recordAuditEvent } from '../../platform/audit-log';
@@ -24,10 +25,10 @@ import {
   listOpenOwnerships,
   lockCommunity,
   lockOwnerships,
-  upsertMembership,
   unlinkResident,
   unlinkResidents,
   unlinkSeller,
+  upsertMembership,
   type Ownership,
 } from '../communities';
 import {
@@ -52,9 +53,12 @@ const MISTAKE_ADVICE = 'If this is a mistake, get in touch with a board member.'
 /** Ends the member's access, autopay, RSVPs and e-mails. Their units' debt stays. */
 export async function endMembership(
   transaction: Transaction,
-  { communityId, now }: Actor,
-  { id: membershipId, userId }: CommunityMember,
+  actor: Actor,
+  target: CommunityMember,
 ): Promise<void> {
+  const { communityId, now } = actor;
+  const { id: membershipId, userId } = target;
+  await unassignDeadlines(transaction, actor, target);
   await endAutopayOfUser(transaction, { userId, communityId });
   await deleteRsvpsOfUser(transaction, communityId, userId);
   await unlinkResidents(transaction, membershipId, now);

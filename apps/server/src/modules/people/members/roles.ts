@@ -11,6 +11,7 @@ import {
 import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { JobQueue } from '../../../jobs/job-queue';
+import { unassignDeadlines } from '../../governance/deadlines';
 import { endAutopayOfUser } from '../../money/autopay';
 import { recordAuditEvent } from '../../platform/audit-log';
 import {
@@ -52,6 +53,7 @@ export function updateMemberRole(
     }
     await assertBoardRemains(transaction, community, target);
     await setMembershipRole(transaction, membershipId, role);
+    await unassignDeadlines(transaction, member, target);
     const summary = isBoardMember({ role })
       ? `Promoted ${target.name} to the board`
       : `Took ${target.name} off the board`;

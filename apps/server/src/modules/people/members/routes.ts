@@ -3,6 +3,7 @@ import { defineRoute, type Route } from '../../../http/route';
 import { listMembers } from '../communities';
 import { deleteAccount } from './account-deletion';
 import { archiveCommunity, getArchivePreview } from './archiving';
+import { getBoard, updateBoardMember } from './board';
 import { deletionPages } from './deletion-pages';
 import { getMemberSummary, getPerson, listPeople } from './people';
 import { removeMember, unlinkUnit } from './removal';
@@ -30,6 +31,10 @@ export const memberRoutes: Route[] = [
   ),
   defineRoute(endpoints.getPerson, ({ database }, { member, params }) =>
     getPerson(database, member.communityId, params.personId),
+  ),
+  defineRoute(endpoints.getBoard, ({ database }, { member }) => getBoard(database, member.communityId)),
+  defineRoute(endpoints.updateBoardMember, ({ database }, { member, params, input }) =>
+    updateBoardMember(database, member, params.membershipId, input),
   ),
   defineRoute(endpoints.getMemberSummary, ({ database }, { member }) =>
     getMemberSummary(database, member.communityId),

@@ -4,9 +4,11 @@ import {
   AUTOMATIC_AUTHOR_NAME,
   DOCUMENT_CATEGORY_LABELS,
   formatFiscalMonths,
+  formatRecurrence,
   STATE_LIMIT_LABELS,
 } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
+import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
 import { FILE_COLUMNS, selectAuthorship, selectLocalDate, selectLocalTime } from './cells';
 
@@ -84,4 +86,36 @@ const documentExport = defineCsvExport({
   },
 });
 
-export const COMMUNITY_EXPORTS = [settingsExport, auditEventExport, documentExport];
+const deadlineExport = defineCsvExport({
+  entryPath: 'Deadlines.csv',
+  table: 'deadlines',
+  selectRows: (database) =>
+    database
+      .selectFrom('deadlines')
+      .leftJoin('memberships', 'memberships.id', 'deadlines.assigneeMembershipId')
+      .leftJoin('users', 'users.id', 'memberships.userId')
+      .leftJoin('vendors', 'vendors.id', 'deadlines.vendorId')
+      .leftJoin('documents', 'documents.id', 'deadlines.documentId')
+      .selectAll('deadlines')
+      .select([
+        'users.name as assigneeName',
+        'vendors.name as vendorName',
+        'documents.title as documentTitle',
+      ])
+      .select(selectAuthorName('deadlines.completedBy').as('completedByName'))
+      .orderBy('dueOn'),
+  columns: {
+    Deadline: (row) => row.title,
+    Due: (row) => row.dueOn,
+    Repeats: (row) => formatRecurrence(row.recurrenceMonths),
+    'Days of notice': (row) => row.leadDays,
+    'Assigned to': (row) => row.assigneeName,
+    Vendor: (row) => row.vendorName,
+    Document: (row) => row.documentTitle,
+    Done: (row) => row.completedOn,
+    'Done by': (row) => row.completedOn && row.completedByName,
+    Note: (row) => row.note,
+  },
+});
+
+export const COMMUNITY_EXPORTS = [settingsExport, auditEventExport, documentExport, deadlineExport];

@@ -50,7 +50,8 @@ const motionExport = defineCsvExport({
     database
       .selectFrom('motions')
       .innerJoin('meetings', 'meetings.id', 'motions.meetingId')
-      .select(['meetingId', 'text', 'result', 'isConfidential', meetingTime])
+      .selectAll('motions')
+      .select(meetingTime)
       .orderBy('date')
       .orderBy('sequenceNumber'),
   columns: {
@@ -59,6 +60,12 @@ const motionExport = defineCsvExport({
     Result: (row) => MOTION_RESULT_LABELS[row.result],
     Confidential: (row) => formatBoolean(row.isConfidential),
     'Meeting ID': (row) => row.meetingId,
+    'Moved by': (row) => row.moverName,
+    'Seconded by': (row) => row.seconderName,
+    For: (row) => row.yesCount,
+    Against: (row) => row.noCount,
+    Abstained: (row) => row.abstainCount,
+    'To approve the minutes of meeting ID': (row) => row.minutesMeetingId,
   },
 });
 

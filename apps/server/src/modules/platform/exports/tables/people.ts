@@ -42,6 +42,7 @@ const membershipExport = defineCsvExport({
       .selectFrom('memberships')
       .innerJoin('users', 'users.id', 'memberships.userId')
       .select(['name', 'email', 'role', selectLocalTime('memberships.createdAt').as('createdTime')])
+      .select(['office', 'termEndsOn'])
       .where('status', '=', 'active')
       .orderBy('name'),
   columns: {
@@ -49,6 +50,8 @@ const membershipExport = defineCsvExport({
     'E-mail': (row) => row.email,
     Role: (row) => formatEnumValue(row.role),
     Joined: (row) => row.createdTime,
+    Office: (row) => row.office,
+    'Term ends': (row) => row.termEndsOn,
   },
 });
 

@@ -1,0 +1,2 @@
+export { listDueDeadlines, selectDueDeadlines, type DueDeadline } from './queries';
+export { unassignDeadlines } from './service';
