@@ -125,7 +125,19 @@ describe('motions', () => {
     await board.call(endpoints.updateMotion, { meetingId, motionId: id, text: 'Waive it', result: 'failed' });
 
     expect((await getMeeting(board, meetingId)).motions).toEqual([
-      { id, text: 'Waive it', result: 'failed', isConfidential: true, revision: 1 },
+      {
+        id,
+        text: 'Waive it',
+        result: 'failed',
+        moverName: '',
+        seconderName: '',
+        yesCount: null,
+        noCount: null,
+        abstainCount: null,
+        minutesMeetingId: null,
+        isConfidential: true,
+        revision: 1,
+      },
     ]);
   });
 
