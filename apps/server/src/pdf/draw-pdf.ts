@@ -16,22 +16,29 @@ interface PdfInput {
   title: string;
   createdAt: Instant;
   letters: Letter[];
+  /** Like the option of `concatenatePdfs`, for letters that share one file and so one copy of the fonts. */
+  isDuplex?: boolean;
 }
 
-function drawLetter(document: Document, letter: Letter): void {
+const PAGE_OPTIONS = { size: [PAGE.width, PAGE.height], margin: 0 };
+
+function drawLetter(document: Document, letter: Letter, isDuplex: boolean): void {
   const { sender, recipient } = letter;
   const pages = paginateBoxes([
     ...(recipient ? layOutAddressPanel(document, sender, recipient) : layOutLetterhead(document, sender)),
     ...letter.blocks.flatMap((block) => layOutBlock(document, block)),
   ]);
   for (const [pageIndex, boxes] of pages.entries()) {
-    document.addPage({ size: [PAGE.width, PAGE.height], margin: 0 });
+    document.addPage(PAGE_OPTIONS);
     drawBoxes(boxes, PAGE.top);
     drawFooter(document, letter.footer, `Page ${pageIndex + 1} of ${pages.length}`);
   }
+  if (isDuplex && pages.length % 2 === 1) {
+    document.addPage(PAGE_OPTIONS);
+  }
 }
 
-export async function drawPdf({ title, createdAt, letters }: PdfInput): Promise<Buffer> {
+export async function drawPdf({ title, createdAt, letters, isDuplex = false }: PdfInput): Promise<Buffer> {
   const document = new PDFDocument({
     autoFirstPage: false,
     // An empty name keeps pdfkit from loading Helvetica, which no letter uses.
@@ -43,7 +50,7 @@ export async function drawPdf({ title, createdAt, letters }: PdfInput): Promise<
   const chunks: Buffer[] = [];
   document.on('data', (chunk: Buffer) => chunks.push(chunk));
   for (const letter of letters) {
-    drawLetter(document, letter);
+    drawLetter(document, letter, isDuplex);
   }
   document.end();
   await finished(document);

@@ -11,6 +11,7 @@ import {
   pressButtonAndFlush,
   selectTab,
   setOnline,
+  setSwitch,
   TODAY,
   UNIT_ID,
 } from '../../support';
@@ -75,9 +76,20 @@ describe('Reports', () => {
     await pressButtonAndFlush(/Print statements/);
 
     expect(services.fileTransfer.previewFile).toHaveBeenCalledWith({
-      uri: expect.stringMatching(/\/statements\/pdf$/),
+      uri: expect.stringMatching(/\/statements\/pdf\?isOneSided=false$/),
       name: 'Statements 2027-03-10.pdf',
     });
+  });
+
+  test('opens the statements without blank pages for one-sided printing', async () => {
+    const { services } = await openReports();
+    await setSwitch('Printing on both sides', false);
+
+    await pressButtonAndFlush(/Print statements/);
+
+    expect(services.fileTransfer.previewFile).toHaveBeenCalledWith(
+      expect.objectContaining({ uri: expect.stringContaining('isOneSided=true') }),
+    );
   });
 
   test('opens the statements of paper owners alone', async () => {

@@ -163,7 +163,7 @@ export const moneyExpectations = {
   getStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
   downloadStatement: allowCallers(OWNER_AND_BOARD, buildStatementFields),
   countPaperStatements: allowCallers(BOARD),
-  downloadOwingStatements: allowCallers(BOARD, () => ({ isPaperOnly: false })),
+  downloadOwingStatements: allowCallers(BOARD, () => ({ isPaperOnly: false, isOneSided: false })),
   getAgingReport: allowCallers(BOARD),
   downloadAgingReport: allowCallers(BOARD),
   getPaymentReport: allowCallers(BOARD, buildDateRange),

@@ -206,7 +206,10 @@ describe('statements for paper owners', () => {
   test('leave out the owners whom e-mail reaches', async () => {
     const { board } = await createOwingOwners();
 
-    const { bytes } = await board.send(endpoints.downloadOwingStatements, { isPaperOnly: true });
+    const { bytes } = await board.send(endpoints.downloadOwingStatements, {
+      isPaperOnly: true,
+      isOneSided: true,
+    });
 
     expect(await extractPdfPages(bytes)).toEqual([
       expect.stringContaining('Unit 4B'),

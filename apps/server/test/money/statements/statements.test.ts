@@ -140,11 +140,33 @@ describe('statements of all who owe', () => {
     await createCharge(soldUnit);
     await sellUnit(soldUnit, '2027-03-05');
 
-    const response = await community.board.send(endpoints.downloadOwingStatements);
+    const response = await community.board.send(endpoints.downloadOwingStatements, { isOneSided: true });
 
     expect(await extractPdfPages(response.bytes)).toEqual([
       expect.stringContaining('Final statement · Unit 9'),
       expect.stringContaining('Statement · Unit 10'),
+    ]);
+  });
+
+  test('starts each letter on a new sheet for two-sided printing', async () => {
+    const firstUnit = await createTestUnit({ label: '1' });
+    const { community } = firstUnit;
+    const twoPageUnit = await createUnit(community, { label: '2' });
+    await createUnit(community, { label: '3' });
+    await createBulkCharge(community);
+    for (const amountCents of range(100, 115)) {
+      await createCharge(twoPageUnit, { type: 'fine', amountCents });
+    }
+
+    const response = await community.board.send(endpoints.downloadOwingStatements);
+
+    expect(await extractPdfPages(response.bytes)).toEqual([
+      expect.stringContaining('Unit 1 Page 1 of 1'),
+      '',
+      expect.stringContaining('Unit 2 Page 1 of 2'),
+      expect.stringContaining('Unit 2 Page 2 of 2'),
+      expect.stringContaining('Unit 3 Page 1 of 1'),
+      '',
     ]);
   });
 
@@ -156,7 +178,7 @@ describe('statements of all who owe', () => {
     });
     await createBulkCharge(community);
 
-    const response = await community.board.send(endpoints.downloadOwingStatements);
+    const response = await community.board.send(endpoints.downloadOwingStatements, { isOneSided: true });
 
     const pages = await extractPdfPages(response.bytes);
     expect(pages.map((page) => page.match(/Statement · Unit (\d+)/)[1])).toEqual(labels);

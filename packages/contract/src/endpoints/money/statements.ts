@@ -116,8 +116,12 @@ export const statementEndpoints = defineEndpoints({
     method: 'GET',
     url: '/communities/:communityId/statements/pdf',
     access: 'board',
-    /** With `isPaperOnly`, only for the owners who get their bills on paper. */
-    request: v.object({ isPaperOnly: v.optional(queryBooleanField) }),
+    request: v.object({
+      /** Includes only the owners who get their bills on paper. */
+      isPaperOnly: v.optional(queryBooleanField),
+      /** Leaves out the blank pages that start each statement on a new sheet when both sides are printed. */
+      isOneSided: v.optional(queryBooleanField, false),
+    }),
     response: 'file',
   },
   getAgingReport: {

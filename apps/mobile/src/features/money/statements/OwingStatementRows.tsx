@@ -1,8 +1,9 @@
 import { endpoints, formatCount } from '@hoa/contract';
 import Printer from 'lucide-react-native/icons/printer';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useEndpointQuery } from '../../../api/hooks';
+import { DuplexSwitchRow } from '../../../components/files/DuplexSwitchRow';
 import { useEndpointPath, useOpenFile } from '../../../components/files/use-remote-file';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
@@ -11,15 +12,16 @@ import { IconTile, Row, RowGroup, useColors } from '../../../ui';
 interface PrintRowProps {
   title: string;
   statementCount: number;
+  isDuplex: boolean;
   isPaperOnly?: boolean;
 }
 
-function PrintRow({ title, statementCount, isPaperOnly }: PrintRowProps): ReactNode {
+function PrintRow({ title, statementCount, isDuplex, isPaperOnly }: PrintRowProps): ReactNode {
   const colors = useColors();
   const isOnline = useIsOnline();
   const { today } = useMembership();
   const { run, isRunning } = useOpenFile();
-  const url = useEndpointPath(endpoints.downloadOwingStatements, { isPaperOnly });
+  const url = useEndpointPath(endpoints.downloadOwingStatements, { isPaperOnly, isOneSided: !isDuplex });
   return (
     <Row
       leading={<IconTile icon={Printer} tone={isOnline ? 'primary' : 'neutral'} />}
@@ -37,12 +39,19 @@ function PrintRow({ title, statementCount, isPaperOnly }: PrintRowProps): ReactN
 
 export function OwingStatementRows({ owingCount }: { owingCount: number }): ReactNode {
   const paperCount = useEndpointQuery(endpoints.countPaperStatements, {}).data?.statementCount ?? 0;
+  const [isDuplex, setIsDuplex] = useState(true);
   return (
     <RowGroup>
-      <PrintRow title="Print statements" statementCount={owingCount} />
+      <PrintRow title="Print statements" statementCount={owingCount} isDuplex={isDuplex} />
       {paperCount > 0 && paperCount < owingCount && (
-        <PrintRow title="Print for paper owners only" statementCount={paperCount} isPaperOnly />
+        <PrintRow
+          title="Print for paper owners only"
+          statementCount={paperCount}
+          isDuplex={isDuplex}
+          isPaperOnly
+        />
       )}
+      <DuplexSwitchRow isDuplex={isDuplex} onChange={setIsDuplex} />
     </RowGroup>
   );
 }

@@ -2,7 +2,6 @@ import { endpoints, formatCount, formatNumber, type LetterToMail } from '@hoa/co
 import { useNavigation } from '@react-navigation/native';
 import { difference, union, uniq } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
-import Files from 'lucide-react-native/icons/files';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Mailbox from 'lucide-react-native/icons/mailbox';
@@ -11,6 +10,7 @@ import { useState, type ReactNode } from 'react';
 import { toSinglePageQuery, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { useAction } from '../../../components/actions/use-action';
+import { DuplexSwitchRow } from '../../../components/files/DuplexSwitchRow';
 import { useEndpointPath, useFileCall } from '../../../components/files/use-remote-file';
 import { useToggledIds } from '../../../components/forms/toggled-ids';
 import { ListScreen } from '../../../components/screens/ListScreen';
@@ -28,7 +28,6 @@ import {
   IconTile,
   Row,
   RowGroup,
-  SwitchRow,
   Text,
   VStack,
 } from '../../../ui';
@@ -118,13 +117,7 @@ export function ToMailScreen({ navigation }: ScreenProps<'ToMail'>): ReactNode {
         {"If a letter needed paper from the start, the owner's time begins on the day you mail it."}
       </Footnote>
       <RowGroup>
-        <SwitchRow
-          leading={<IconTile icon={Files} />}
-          title="Printing on both sides"
-          subtitle="Blank pages keep letters apart"
-          value={isDuplex}
-          onChange={setIsDuplex}
-        />
+        <DuplexSwitchRow isDuplex={isDuplex} onChange={setIsDuplex} />
         {selectedIds.length < letters.length && (
           <Row
             leading={<IconTile icon={ListChecks} />}

@@ -1,4 +1,10 @@
-import { buildFileName, getStatementTitle, type StatementRequest } from '@hoa/contract';
+import {
+  buildFileName,
+  getStatementTitle,
+  type EndpointRequest,
+  type endpoints,
+  type StatementRequest,
+} from '@hoa/contract';
 import type { Context, Member } from '../../../context';
 import { ConflictError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
@@ -6,19 +12,13 @@ import { concatenatePdfs, PDF_CONTENT_TYPE, renderPdf, type Letter } from '../..
 import { getCommunity } from '../../people/communities';
 import { createPayLinkBlock } from '../../platform/links';
 import { buildStatementLetter } from './statement-letter';
-import {
-  getStatement,
-  listOwingBatches,
-  listOwingStatements,
-  type OwingFilter,
-  type PrintableStatement,
-} from './statements';
+import { getStatement, listOwingBatches, listOwingStatements, type PrintableStatement } from './statements';
 
 async function renderStatements(
   context: Context,
   member: Member,
-  title: string,
   statements: PrintableStatement[],
+  options: { title: string; isDuplex?: boolean },
 ): Promise<Buffer> {
   const community = await getCommunity(context.database, member.communityId);
   const letters: Letter[] = [];
@@ -26,7 +26,7 @@ async function renderStatements(
     const payLink = await createPayLinkBlock(context, statement.ownershipId);
     letters.push(await buildStatementLetter(statement, community, member.today, payLink));
   }
-  return renderPdf(context, member, { title, createdAt: member.now, letters });
+  return renderPdf(context, member, { ...options, createdAt: member.now, letters });
 }
 
 export async function createStatementPdf(
@@ -37,7 +37,7 @@ export async function createStatementPdf(
 ): Promise<FileResponse> {
   const statement = await getStatement(context.database, member, unitId, request);
   const title = getStatementTitle(statement);
-  const content = await renderStatements(context, member, title, [statement]);
+  const content = await renderStatements(context, member, [statement], { title });
   return { content, contentType: PDF_CONTENT_TYPE, fileName: buildFileName(title, 'pdf') };
 }
 
@@ -45,7 +45,7 @@ export async function createStatementPdf(
 export async function createOwingStatementsPdf(
   context: Context,
   member: Member,
-  filter: OwingFilter,
+  { isOneSided, ...filter }: EndpointRequest<typeof endpoints.downloadOwingStatements>,
 ): Promise<FileResponse> {
   const batches = await listOwingBatches(context.database, member, filter);
   if (batches.length === 0) {
@@ -57,7 +57,7 @@ export async function createOwingStatementsPdf(
   async function* renderBatches(): AsyncGenerator<Buffer> {
     for (const ownershipIds of batches) {
       const statements = await listOwingStatements(context.database, ownershipIds, member.today);
-      yield await renderStatements(context, member, title, statements);
+      yield await renderStatements(context, member, statements, { title, isDuplex: !isOneSided });
     }
   }
 

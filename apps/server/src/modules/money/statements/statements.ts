@@ -36,7 +36,7 @@ const BATCH_ROW_COUNT = 1000;
 /** The rest of a statement takes as long to print as this many entries. */
 const FIXED_ROW_COUNT = 15;
 
-export type OwingFilter = EndpointRequest<typeof endpoints.downloadOwingStatements>;
+type OwingFilter = Pick<EndpointRequest<typeof endpoints.downloadOwingStatements>, 'isPaperOnly'>;
 
 export interface PrintableStatement extends Statement {
   ownershipId: string;
