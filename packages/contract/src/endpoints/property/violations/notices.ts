@@ -51,6 +51,7 @@ export type NoticePreview = v.InferOutput<typeof noticePreviewSchema>;
 const noticeSchema = v.object({
   ...letterDetailSchema.entries,
   ...receivedNoticeSchema.entries,
+  authorName: v.string(),
   observedOn: v.string(),
 });
 export type Notice = v.InferOutput<typeof noticeSchema>;

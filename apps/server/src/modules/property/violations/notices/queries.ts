@@ -12,6 +12,7 @@ import {
 import type { Member } from '../../../../context';
 import type { Database } from '../../../../db/connection';
 import { NotFoundError } from '../../../../errors';
+import { selectAuthorName } from '../../../people/auth';
 import { buildPhoto } from '../../../platform/attachments';
 import {
   getAccessibleLetter,
@@ -63,15 +64,16 @@ export async function getAccessibleNotice(
 
 export async function getNotice(database: Database, member: Member, noticeId: string): Promise<Notice> {
   const notice = toNotice(await getLetter(database, member, noticeId));
-  const { observedOn } = await database
+  const { observedOn, authorName } = await database
     .selectFrom('notices')
-    .select('observedOn')
-    .where('id', '=', noticeId)
+    .innerJoin('letters', 'letters.id', 'notices.id')
+    .select(['observedOn', selectAuthorName('letters.createdBy').as('authorName')])
+    .where('notices.id', '=', noticeId)
     .executeTakeFirstOrThrow();
   const photos = notice.photos.map(({ id: photoId }) =>
     buildPhoto(endpoints.downloadNoticePhoto, { communityId: member.communityId, noticeId, photoId }),
   );
-  return { ...notice, observedOn, photos };
+  return { ...notice, observedOn, authorName, photos };
 }
 
 export async function listReceivedNotices(
