@@ -95,3 +95,14 @@ test('the totals so far leave out the categories that stay blank', async () => {
     },
   ]);
 });
+
+test("the totals so far of a closed year offer only the vendors' fields", async () => {
+  await launchApp(
+    createAccountingDevice({ startDate: '2026-06-01', closedThrough: '2026-12-31' }),
+    'PriorTotals',
+  );
+
+  await screen.findByRole('button', { name: 'Add a vendor' });
+
+  expect(screen.queryByLabelText('Dues')).toBeNull();
+});

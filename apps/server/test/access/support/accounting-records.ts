@@ -53,6 +53,8 @@ async function createBudgets(accounting) {
 export async function createAccountingRecords(unit, memo) {
   const { board, server } = unit.community;
   const today = getToday(server);
+  // The fiscal year ends with February, which stays open, so the set-up's totals can still change.
+  await board.call(endpoints.updateCommunity, { fiscalYearStartMonth: 3 });
   const accounting = await setUpAccounting(unit.community, ACCOUNTING_SETUP);
   const createCheck = () => recordCheck(unit, { amountCents: 700, receivedOn: today });
   const attachment = await board.call(endpoints.createAttachment, { file: PHOTO_FILE });

@@ -1,5 +1,5 @@
 import { endpoints } from '@hoa/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { payOnline } from '../../../dev/payment-factories';
 import { createCharge, createCommunity, createResident, createUnit, recordCheck } from '../../support';
 import {
@@ -212,6 +212,45 @@ test("a vendor's total so far counts toward what it was paid this year", async (
   });
 
   expect(await board.call(endpoints.getVendor, { vendorId })).toMatchObject({ paidThisYearCents: 54000 });
+});
+
+describe('once the fiscal year of the totals so far is closed', () => {
+  /** The fiscal year ends with March. */
+  async function createClosedYear() {
+    const { board, community, getCategoryId } = await createAccountingFixture();
+    const categoryTotals = ['Dues', 'Insurance'].map((name) => ({
+      glAccountId: getCategoryId(name),
+      fund: 'operating',
+      amountCents: 10000,
+    }));
+    await board.call(endpoints.updateCommunity, { fiscalYearStartMonth: 4 });
+    await board.call(endpoints.updateAccountingSetup, { categoryTotals });
+    await insertClosedMonth(community, '2027-03-01');
+    return { board, categoryTotals };
+  }
+
+  test.each([{ categoryTotals: [] }, { reserveTransferCents: 30000 }])(
+    'the change %o is refused',
+    async (changes) => {
+      const { board } = await createClosedYear();
+
+      const { body } = await board.send(endpoints.updateAccountingSetup, changes);
+
+      expect(body.code).toBe('fiscal_year_closed');
+    },
+  );
+
+  test("a vendor's total is saved beside the same totals in another order", async () => {
+    const { board, categoryTotals } = await createClosedYear();
+    const vendorTotals = [{ payeeName: 'GreenLine Lawn', amountCents: 36000 }];
+
+    const setup = await board.call(endpoints.updateAccountingSetup, {
+      categoryTotals: categoryTotals.toReversed(),
+      vendorTotals,
+    });
+
+    expect(setup.vendorTotals).toEqual(vendorTotals);
+  });
 });
 
 test('a mistyped opening balance can be corrected', async () => {

@@ -8,6 +8,7 @@ import {
   type CalendarDate,
 } from '../calendar-dates';
 import { formatDate } from '../date-formats';
+import { getOpeningDate } from './accounting';
 import type { DateRange } from './reports';
 
 // A fiscal year is named for the calendar year in which it starts. A month is a number from 1, for January, to 12.
@@ -41,6 +42,15 @@ export function listFiscalMonths(startMonth: number): number[] {
 /** True when accounting from `startDate` misses part of a fiscal year, or part of a calendar year for the 1099s. */
 export function isMidYearStart(startDate: CalendarDate, fiscalYearStartMonth: number): boolean {
   return [JANUARY, fiscalYearStartMonth].some((month) => startDate !== getYearStart(startDate, month));
+}
+
+/** True when the fiscal year of the set-up's totals so far has no open month in which to journal a change to them. */
+export function isOpeningYearClosed(
+  { startDate, closedThrough }: { startDate: CalendarDate; closedThrough: CalendarDate | null },
+  startMonth: number,
+): boolean {
+  const openingYear = getFiscalYear(getOpeningDate(startDate), startMonth);
+  return closedThrough !== null && closedThrough >= getFiscalYearRange(openingYear, startMonth).endDate;
 }
 
 /** Formats 3 as `March`, or with `shortMonth` as `Mar`. */

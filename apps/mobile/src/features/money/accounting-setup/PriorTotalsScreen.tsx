@@ -3,6 +3,7 @@ import {
   formatDate,
   getOpeningDate,
   getYearStart,
+  isOpeningYearClosed,
   type AccountingSetup,
   type CategoryType,
 } from '@hoa/contract';
@@ -121,11 +122,21 @@ function VendorTotalFields({ form }: Pick<TotalsProps, 'form'>): ReactNode {
 function PriorTotalsEditor({ setup }: { setup: AccountingSetup }): ReactNode {
   const form = usePriorTotalsForm(setup);
   const endDate = getOpeningDate(setup.startDate);
-  const startDate = getYearStart(endDate, useMembership().fiscalYearStartMonth);
+  const { fiscalYearStartMonth } = useMembership();
+  const startDate = getYearStart(endDate, fiscalYearStartMonth);
+  const title = `The year through ${formatDate(endDate, 'medium')}`;
+  if (isOpeningYearClosed(setup, fiscalYearStartMonth)) {
+    return (
+      <FormScreen form={form} submitLabel="Save totals">
+        <TitleBlock title={title} subtitle="That year is closed, so only the vendors' totals can change." />
+        <VendorTotalFields form={form} />
+      </FormScreen>
+    );
+  }
   return (
     <FormScreen form={form} submitLabel="Save totals">
       <TitleBlock
-        title={`The year through ${formatDate(endDate, 'medium')}`}
+        title={title}
         subtitle={`Copy the totals since ${formatDate(startDate, 'short')} from your last report, and skip what doesn't apply. They change no balance.`}
       />
       {CATEGORY_TYPES.map((type) => (

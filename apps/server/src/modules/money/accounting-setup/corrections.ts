@@ -2,13 +2,14 @@ import {
   endpoints,
   formatDate,
   getLatestDate,
+  isOpeningYearClosed,
   type AccountingSetup,
   type CalendarDate,
   type EndpointRequest,
   type OpeningBalances,
   type VendorTotals,
 } from '@hoa/contract';
-import { isEqual, pick, sumBy } from 'es-toolkit';
+import { isEqual, pick, sortBy, sumBy } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -28,6 +29,7 @@ import { postOpeningEntry, setUndepositedPayments } from './opening-entries';
 import { getAccountingSetup, getStoredSetup, listOpeningDepositItems } from './queries';
 
 type SetupChanges = EndpointRequest<typeof endpoints.updateAccountingSetup>;
+type JournaledTotals = Pick<AccountingSetup, 'categoryTotals' | 'reserveTransferCents'>;
 
 function listReconciledBankAccounts({
   transaction,
@@ -86,6 +88,23 @@ async function assertReconciledBalancesUnchanged(
   }
 }
 
+function hasSameJournaledTotals(first: JournaledTotals, second: JournaledTotals): boolean {
+  const sortTotals = ({ categoryTotals }: JournaledTotals): JournaledTotals['categoryTotals'] =>
+    sortBy(categoryTotals, ['glAccountId', 'fund', 'amountCents']);
+  return (
+    first.reserveTransferCents === second.reserveTransferCents &&
+    isEqual(sortTotals(first), sortTotals(second))
+  );
+}
+
+/** A change to the totals of a closed fiscal year would be journaled in a later year. */
+function assertOpeningYearOpen(journal: JournalScope): void {
+  if (isOpeningYearClosed(journal, journal.fiscalYearStartMonth)) {
+    const message = "The year of these totals is closed, so they can't change.";
+    throw new ConflictError('fiscal_year_closed', message);
+  }
+}
+
 async function resolveVendorTotals(
   journal: JournalScope,
   totals: NonNullable<SetupChanges['vendorTotals']>,
@@ -115,6 +134,9 @@ async function storeChanges(
   }
   if (!isEqual(setup.openingBalances, previous.openingBalances)) {
     await assertReconciledBalancesUnchanged(journal, previous.openingBalances, setup.openingBalances);
+  }
+  if (!hasSameJournaledTotals(setup, previous)) {
+    assertOpeningYearOpen(journal);
   }
   await transaction
     .updateTable('accountingSetups')
