@@ -16,6 +16,7 @@ const REMOVAL_PREVIEW = {
   unitLabel: '4B',
   outcome: 'archived',
   obstacles: [],
+  skippedAssessmentCents: 0,
   residentNames: [],
   memberNames: [],
   previewHash: 'hash-1',
@@ -53,6 +54,14 @@ test.each([
   expect(server.getRequests(endpoints.removeUnit)).toMatchObject([
     { reason: 'Not a home', previewHash: 'hash-1' },
   ]);
+});
+
+test('warns of the installments that an archived unit will not be billed', async () => {
+  await openUnitScreen('RemoveUnit', {
+    previewUnitRemoval: { ...REMOVAL_PREVIEW, skippedAssessmentCents: 100000 },
+  });
+
+  expect(await screen.findByText("$1,000.00 of special assessments won't be billed.")).toBeVisible();
 });
 
 test('leads to the ledger whose balance prevents a removal', async () => {

@@ -56,6 +56,14 @@ describe('the dues job', () => {
   );
 });
 
+test("the preview of a unit's removal totals its installments that are not posted yet", async () => {
+  const { board, unit } = await createAssessedCondominium();
+
+  const preview = await board.call(endpoints.previewUnitRemoval, { unitId: unit.id });
+
+  expect(preview.skippedAssessmentCents).toBe(100000);
+});
+
 describe('a sale', () => {
   test('gives the buyer every installment that is due after closing', async () => {
     const { server, unit } = await createAssessedCondominium();

@@ -24,6 +24,8 @@ const unitRemovalPreviewSchema = v.object({
   outcome: removalOutcomeSchema,
   /** What the board must settle or close first. */
   obstacles: v.array(removalObstacleSchema),
+  /** The total of the special assessment installments that the unit will not be billed. */
+  skippedAssessmentCents: v.number(),
   residentNames: v.array(v.string()),
   /** Those of `residentNames` who are on the app, and lose the unit there. */
   memberNames: v.array(v.string()),

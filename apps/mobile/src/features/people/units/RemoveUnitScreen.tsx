@@ -1,5 +1,6 @@
 import {
   endpoints,
+  formatCents,
   formatNames,
   formatUnitName,
   type RemovalOutcome,
@@ -20,7 +21,7 @@ import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useCurrentUser } from '../../../session/contexts';
-import { Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
+import { Banner, Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
 import { RemovalObstacles } from './RemovalObstacles';
 
 const WORDINGS: Record<RemovalOutcome, { verb: string; explanation: string }> = {
@@ -85,6 +86,13 @@ function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode
   return (
     <FormScreen form={form} submitLabel={`${verb} this unit`} submitVariant="destructive">
       <TitleBlock title={`${verb} ${unitName}?`} subtitle={explanation} />
+      {preview.skippedAssessmentCents > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCents(preview.skippedAssessmentCents)} of special assessments won't be billed.`}
+          message="That is this unit's part of the payments still to come. The other units' parts stay the same."
+        />
+      )}
       <VStack gap="sm">
         <IconRows rows={listConsequences(preview, supportsOnlinePayments)} tone="neutral" />
         <Footnote>If the home was sold, record the sale instead.</Footnote>

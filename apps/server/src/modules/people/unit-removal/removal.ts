@@ -6,13 +6,14 @@ import {
   type RemovalOutcome,
   type UnitRemovalPreview,
 } from '@hoa/contract';
-import { upperFirst } from 'es-toolkit';
+import { sumBy, upperFirst } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isForeignKeyViolation } from '../../../db/failures';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
+import { listUpcomingInstallments } from '../../money/special-assessments';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { deleteUnit, getActiveMember, markUnitArchived, type Ownership } from '../communities';
 import { declineJoinRequestsOfUnit } from '../join-requests';
@@ -49,10 +50,12 @@ async function buildPreview(
 ): Promise<UnitRemovalPreview> {
   const residents = await listResidentLinks(transaction, ownership.ownershipId);
   const outcome: RemovalOutcome = (await hasRecords(transaction, ownership)) ? 'archived' : 'deleted';
+  const installments = await listUpcomingInstallments(transaction, ownership.unitId);
   return addPreviewHash({
     unitLabel: ownership.unitLabel,
     outcome,
     obstacles: await listObstacles(transaction, member, ownership.unitId),
+    skippedAssessmentCents: sumBy(installments, ({ amountCents }) => amountCents),
     residentNames: residents.map(({ name }) => name),
     memberNames: residents.filter(({ membershipId }) => membershipId !== null).map(({ name }) => name),
   });
