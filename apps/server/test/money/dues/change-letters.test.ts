@@ -67,6 +67,14 @@ test('repeats a later change in the letter about an earlier one', async () => {
   expect(await getLastLetterText(server)).toContain('They then change to $220.00 a month');
 });
 
+test('highlights its own change when an earlier one is scheduled', async () => {
+  const { server, community } = await createAnnouncedChange();
+
+  await createDuesChange(community, { duesCents: 25000, effectiveDate: '2027-09-01' });
+
+  expect(await getLastLetterText(server)).toContain('New dues: $250.00 First due: Sep 1, 2027');
+});
+
 test('tells the owner of a cancellation and its reason', async () => {
   const { server, board, duesChangeId } = await createAnnouncedChange();
 

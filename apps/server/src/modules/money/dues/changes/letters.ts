@@ -4,6 +4,7 @@ import {
   formatDuesSchedule,
   formatUnitName,
   listDuesSteps,
+  type CalendarDate,
   type Community,
   type DueSchedule,
   type DuesStep,
@@ -23,6 +24,8 @@ import { listScheduledUnitIds } from './queries';
 export interface LetterOccasion {
   title: string;
   introduction: string;
+  /** The first due date of the change that the letter announces. By default its details have the earliest change. */
+  effectiveDate?: CalendarDate;
   /** Paragraphs that follow the amounts. */
   remarks?: string[];
   /** End the letter, and are not repeated in its e-mail. */
@@ -52,13 +55,13 @@ function describeAmounts(
   ].join(' ');
 }
 
-function listDetails(duesCents: number, firstStep: DuesStep | undefined): LetterDraft['details'] {
-  return firstStep === undefined
+function listDetails(duesCents: number, step: DuesStep | undefined): LetterDraft['details'] {
+  return step === undefined
     ? [{ label: 'Your dues', value: formatCents(duesCents) }]
     : [
         { label: 'Dues now', value: formatCents(duesCents) },
-        { label: 'New dues', value: formatCents(firstStep.duesCents) },
-        { label: 'First due', value: formatDate(firstStep.effectiveDate, 'medium') },
+        { label: 'New dues', value: formatCents(step.duesCents) },
+        { label: 'First due', value: formatDate(step.effectiveDate, 'medium') },
       ];
 }
 
@@ -68,7 +71,8 @@ function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: Let
   const unitName = formatUnitName(unit.unitLabel);
   const steps = listDuesSteps(community, unit);
   const currentDues = formatDuesSchedule({ ...community, duesCents: unit.duesCents });
-  const details = listDetails(unit.duesCents, steps[0]);
+  const announcedStep = steps.find((step) => step.effectiveDate === occasion.effectiveDate) ?? steps[0];
+  const details = listDetails(unit.duesCents, announcedStep);
   const paragraphs = compact([
     `${introduction} ${describeAmounts(unitName, currentDues, steps)}`,
     ...remarks,

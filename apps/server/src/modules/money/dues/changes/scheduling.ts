@@ -42,7 +42,7 @@ export interface DuesChangeInput {
   /** Each amount is for one billing period. A unit whose amount stays the same is told so. */
   units: { unitId: string; duesCents: number }[];
   /** Replaces the letter's usual title and introduction. */
-  occasion?: Omit<LetterOccasion, 'remarks'>;
+  occasion?: Omit<LetterOccasion, 'effectiveDate' | 'remarks'>;
 }
 
 /** Returns the due date on which a change that is requested for `date` starts. */
@@ -85,6 +85,7 @@ export async function planDuesChange(
     title: CHANGE_TITLE,
     introduction: 'The board has set the dues.',
     ...input.occasion,
+    effectiveDate,
     remarks: [input.note],
   };
   return { effectiveDate, drafts: await buildDuesLetters(community, changedUnits, occasion) };
