@@ -50,7 +50,11 @@ export function OptionButton({
       ]}
     >
       {option.icon && <Icon glyph={option.icon} color={color} />}
-      <Text color={color} weight={isSelected ? 'semibold' : 'regular'}>
+      <Text
+        color={color}
+        align={isCentered ? 'center' : undefined}
+        weight={isSelected ? 'semibold' : 'regular'}
+      >
         {option.label}
       </Text>
     </Touchable>

@@ -70,7 +70,7 @@ function ChangedUnitRow({ unit }: { unit: ChangedUnit }): ReactNode {
       trailing={
         <RowValue
           value={formatCents(duesCents)}
-          caption={duesCents === previousDuesCents ? 'no change' : `from ${formatCents(previousDuesCents)}`}
+          caption={duesCents === previousDuesCents ? 'no change' : `was ${formatCents(previousDuesCents)}`}
           color={isReplaced ? 'textMuted' : 'text'}
           isStruckThrough={isReplaced}
         />

@@ -4,9 +4,10 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { describeShareReading, SHARE_INPUT_PROPS } from '../../../components/units/shares';
 import { formatOwnerNames } from '../../../components/units/unit-text';
-import { Row, sizes, Text, TextInput, useInputBoxStyle, useIsLargeText } from '../../../ui';
+import { Row, sizes, spacing, Text, TextInput, useInputBoxStyle, useIsLargeText } from '../../../ui';
 
-const INPUT_WIDTH = 128;
+/** The widest input that stays beside its unit on a 320-point screen. */
+const INPUT_WIDTH = 124;
 
 /** The text of each unit's share, by the unit's id. */
 export type ShareTexts = Record<string, string | undefined>;
@@ -77,7 +78,12 @@ export const ShareRow = memo(function ShareRow(props: ShareRowProps): ReactNode 
 });
 
 const styles = StyleSheet.create({
-  box: { width: INPUT_WIDTH, minHeight: sizes.touchTarget, marginLeft: 'auto' },
+  box: {
+    width: INPUT_WIDTH,
+    minHeight: sizes.touchTarget,
+    marginLeft: 'auto',
+    paddingHorizontal: spacing.sm,
+  },
   fullWidthBox: { alignSelf: 'stretch' },
   input: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });
