@@ -5,10 +5,24 @@ import {
   getBudgetTotals,
   getFiscalYear,
   getFiscalYearRange,
+  isOpeningYearClosed,
   proposeDues,
 } from '../src';
 
 const EXPENSE = { type: 'expense', role: null, amountCents: 10000 };
+const DUES = { type: 'income', role: 'dues' };
+
+function buildBudget(line, amountCents, allocationMethod) {
+  return { lines: [{ ...line, amountCents }], reserveContributionCents: 0, allocationMethod };
+}
+
+function buildShareUnits(shares) {
+  return shares.map((assessmentShare, index) => ({
+    unitLabel: String(index),
+    duesCents: 0,
+    assessmentShare,
+  }));
+}
 
 function buildUnits(duesAmounts) {
   return duesAmounts.map((duesCents, index) => ({
@@ -25,6 +39,19 @@ test.each([
 ])('%s is in the year that starts in month %i of %i', (date, startMonth, fiscalYear) => {
   expect(getFiscalYear(date, startMonth)).toBe(fiscalYear);
 });
+
+test.each([
+  ['2027-03-01', null, 1, false],
+  ['2027-03-01', '2027-11-30', 1, false],
+  ['2027-03-01', '2027-12-31', 1, true],
+  ['2027-03-01', '2027-06-30', 7, true],
+  ['2027-01-01', '2027-01-31', 1, true],
+])(
+  'books from %s, closed through %s, with a year from month %i have a closed opening year: %s',
+  (startDate, closedThrough, startMonth, isClosed) => {
+    expect(isOpeningYearClosed({ startDate, closedThrough }, startMonth)).toBe(isClosed);
+  },
+);
 
 test('a fiscal year can end on a leap day', () => {
   expect(getFiscalYearRange(2027, 3)).toEqual({ startDate: '2027-03-01', endDate: '2028-02-29' });
@@ -52,10 +79,43 @@ test.each([
   expect(getBudgetTotals({ lines, reserveContributionCents: 3000 })).toMatchObject(expectedTotals);
 });
 
-test('an equal split gives every unit the same dues for a billing period', () => {
-  const units = proposeDues({ units: buildUnits([0, 0, 0]), billingPeriodMonths: 3 }, 100000, 'equal');
+test.each([
+  ['a total of dues to the nearest cent', DUES, 8333],
+  ['dues that cover the budget up', EXPENSE, 8334],
+])('an equal split rounds %s, alike for every unit', (_description, line, expectedCents) => {
+  const payers = { units: buildUnits([0, 0, 0]), billingPeriodMonths: 3 };
 
-  expect(units.map((unit) => unit.newDuesCents)).toEqual([8333, 8333, 8333]);
+  const { units } = proposeDues(payers, buildBudget(line, 100000, 'equal'));
+
+  expect(units.map((unit) => unit.newDuesCents)).toEqual([expectedCents, expectedCents, expectedCents]);
+});
+
+test('shares that divide the budget exactly are not rounded up', () => {
+  const payers = { units: buildShareUnits(['0.1', '0.2', '0.7']), billingPeriodMonths: 1 };
+
+  const { billedDuesCents } = proposeDues(payers, buildBudget(EXPENSE, 360, 'share'));
+
+  expect(billedDuesCents).toBe(360);
+});
+
+test('dues by any shares cover the budget, with at most a cent to spare from each bill', () => {
+  const sharesArbitrary = fc.array(fc.integer({ min: 1, max: 10_000 }), { minLength: 1, maxLength: 50 });
+  const property = fc.property(
+    sharesArbitrary,
+    fc.integer({ min: 1, max: 1e9 }),
+    (basisPoints, annualCents) => {
+      const units = buildShareUnits(basisPoints.map((value) => String(value / 100)));
+
+      const { billedDuesCents } = proposeDues(
+        { units, billingPeriodMonths: 1 },
+        buildBudget(EXPENSE, annualCents, 'share'),
+      );
+
+      expect(billedDuesCents).toBeGreaterThanOrEqual(annualCents);
+      expect(billedDuesCents).toBeLessThan(annualCents + 12 * units.length);
+    },
+  );
+  fc.assert(property, { seed: 20270310 });
 });
 
 test('splitting the present total like the present dues changes no unit', () => {
@@ -70,7 +130,10 @@ test('splitting the present total like the present dues changes no unit', () => 
     (duesAmounts, billingPeriodMonths) => {
       const annualCents = (duesAmounts.reduce((total, cents) => total + cents) * 12) / billingPeriodMonths;
 
-      const units = proposeDues({ units: buildUnits(duesAmounts), billingPeriodMonths }, annualCents, 'dues');
+      const { units } = proposeDues(
+        { units: buildUnits(duesAmounts), billingPeriodMonths },
+        buildBudget(DUES, annualCents, 'dues'),
+      );
 
       expect(units.map((unit) => unit.newDuesCents)).toEqual(duesAmounts);
     },

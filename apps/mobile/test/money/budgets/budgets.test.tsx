@@ -1,4 +1,4 @@
-import { ALL_MONTHS, endpoints } from '@hoa/contract';
+import { ALL_MONTHS, endpoints, getBudgetTotals } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import { formatSpread } from '../../../src/features/money/budgets/budget-text';
 import { getBudgetValues } from '../../../src/features/money/budgets/budget-values';
@@ -31,6 +31,7 @@ function buildBudget(fields) {
     reserveContributionCents: 0,
     reserveContributionMonths: ALL_MONTHS,
     allocationMethod: 'equal',
+    billedDuesCents: 480000,
     adoption: null,
     revision: 1,
     categories: CATEGORIES,
@@ -59,6 +60,26 @@ describe('the editor', () => {
     await fillField('Move to reserves', '240');
 
     expect(screen.getByText('2 homes: $210.00 a month, up 5%')).toBeVisible();
+  });
+
+  test('sums up all homes when their dues differ', async () => {
+    const units = [
+      { unitLabel: '4B', duesCents: 20000, assessmentShare: '40' },
+      { unitLabel: '7A', duesCents: 20000, assessmentShare: '60' },
+    ];
+    await openBudgetScreen('BudgetEditor', buildBudget({ units, allocationMethod: 'share' }));
+
+    await fillField('Move to reserves', '240');
+
+    expect(screen.getByText('$168.00 to $252.00 a month, up 5% in all')).toBeVisible();
+  });
+
+  test("shows a year of the homes' rounded dues", async () => {
+    await openBudgetScreen('BudgetEditor');
+
+    await fillField('Move to reserves', '1');
+
+    expect(screen.getByText('$4,801.20')).toBeVisible();
   });
 
   test('saves a percentage as the total of the dues, split like the present ones', async () => {
@@ -136,6 +157,18 @@ test('a budget that is only recorded is adopted without an effective date', asyn
 
   const [{ effectiveDate, previewHash }] = server.getRequests(endpoints.adoptBudget);
   expect([effectiveDate, previewHash]).toEqual([undefined, 'hash-1']);
+});
+
+test('warns when a budget that is only recorded needs more than the present dues', async () => {
+  const budget = buildBudget({ lines: [buildLine(LANDSCAPING_ID, 600000)], billedDuesCents: 600000 });
+  const server = await openBudgetScreen('AdoptBudget', budget, { budget });
+  const totals = getBudgetTotals(budget);
+  server.setResponse(endpoints.previewBudgetAdoption, { totals, dues: null, previewHash: 'hash-1' });
+  await chooseOption(/^Only record it/);
+
+  await pressButtonAndFlush('Review the adoption');
+
+  expect(await screen.findByText("Today's dues bring in $4,800 a year.")).toBeVisible();
 });
 
 test.each([

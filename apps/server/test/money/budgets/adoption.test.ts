@@ -6,7 +6,15 @@ import { extractPdfText } from '../../support/pdf';
 import { listDuesAmounts } from '../bills/support';
 import { runBillingJobs } from '../ledger/support';
 import { listEmails } from '../payments/support';
-import { adoptBudget, createBudgetFixture, getBudget, saveBudget, sendUndo } from './support';
+import {
+  adoptBudget,
+  createBudgetFixture,
+  findByName,
+  getBudget,
+  getReport,
+  saveBudget,
+  sendUndo,
+} from './support';
 
 const FROM_APRIL = { fiscalYear: 2027, effectiveDate: '2027-04-01' };
 
@@ -60,6 +68,43 @@ test('tells an owner whose dues stay the same', async () => {
 
   const [email] = await listEmails(server, '2027 budget and dues');
   expect(email.text.replace(/\s+/g, ' ')).toContain('stay at $200.00 a month');
+});
+
+describe('a budget that needs $1,000.00, which is $83.34 a month', () => {
+  async function createRoundedAdoption(fields = FROM_APRIL) {
+    const fixture = await createDraft({ amounts: { Landscaping: 100000 }, reserveContributionCents: 0 });
+    await adoptBudget(fixture.accounting, fields);
+    return fixture;
+  }
+
+  test.each([
+    ['sets the dues', FROM_APRIL, 100008],
+    ['is only recorded', {}, 100000],
+  ])('and %s with %o plans %i cents of dues', async (_description, fields, expectedCents) => {
+    const { board } = await createRoundedAdoption(fields);
+
+    const { rows } = await getReport(board);
+
+    expect(findByName(rows, 'Dues').annualBudgetCents).toBe(expectedCents);
+  });
+
+  test("has the rounded dues in the owner's letter", async () => {
+    const { server, owner } = await createRoundedAdoption();
+    await getSentEmails(server);
+
+    const { items } = await owner.call(endpoints.listLetters);
+
+    const { bytes } = await owner.send(endpoints.downloadLetter, { letterId: items[0].id });
+    expect(await extractPdfText(bytes)).toContain('It counts on $1,000.08 of dues');
+  });
+
+  test('keeps its adopted dues when a unit is added', async () => {
+    const { board, community } = await createRoundedAdoption();
+
+    await createUnit(community, { label: '7A', duesCents: 50000 });
+
+    expect((await getBudget(board)).billedDuesCents).toBe(100008);
+  });
 });
 
 describe('without an effective date', () => {
@@ -146,6 +191,7 @@ test.each([
   ['a unit without a share', { allocationMethod: 'share' }, {}, 'Unit 4B has no share.'],
   ['a budget without spending', { lines: [], reserveContributionCents: 0 }, {}, 'no spending yet'],
   ['dues from after its year', {}, { effectiveDate: '2027-12-02' }, "outside this budget's year"],
+  ['dues over the limit', { amounts: { Landscaping: 1_300_000_000 } }, {}, 'would be over the limit'],
   ['a vote in the future', {}, { adoptedOn: '2027-03-11' }, "can't be in the future"],
 ])('refuses %s', async (_description, budgetFields, fields, expectedText) => {
   const { board } = await createDraft(budgetFields);

@@ -107,6 +107,11 @@ const budgetSchema = v.object({
   reserveContributionCents: v.number(),
   reserveContributionMonths: v.array(v.number()),
   allocationMethod: duesAllocationMethodField,
+  /**
+   * A full year of the units' rounded dues: those that a draft proposes, or that its adoption set. Null when the
+   * adoption left the dues as they were, and when there is no unit to split them among.
+   */
+  billedDuesCents: v.nullable(v.number()),
   adoption: v.nullable(budgetAdoptionSchema),
   revision: v.number(),
   categories: v.array(glAccountSchema),

@@ -11,6 +11,9 @@ import type { DateRange } from './reports';
 export const DUES_ALLOCATION_METHODS = ['equal', 'share', 'dues'] as const;
 export type DuesAllocationMethod = (typeof DUES_ALLOCATION_METHODS)[number];
 
+/** Drops the floating-point error that would otherwise round a whole number of cents up. */
+const EXACT_CENTS_DECIMAL_COUNT = 5;
+
 /** An amount for a year, spread evenly over `months`. */
 export interface BudgetAmount {
   amountCents: number;
@@ -21,6 +24,11 @@ interface CategoryAmount {
   type: CategoryType;
   role: GlAccountRole | null;
   amountCents: number;
+}
+
+interface BudgetAmounts {
+  lines: CategoryAmount[];
+  reserveContributionCents: number;
 }
 
 export interface BudgetTotals {
@@ -43,6 +51,12 @@ interface DuesPayers<Unit extends BudgetUnit> {
   billingPeriodMonths: number;
 }
 
+interface ProposedDues<Unit extends BudgetUnit> {
+  units: (Unit & { newDuesCents: number })[];
+  /** A full year of every unit's `newDuesCents`. Null when there is no unit to split the dues among. */
+  billedDuesCents: number | null;
+}
+
 /** The units whose dues go from the same amount to the same amount. */
 export interface ProposedDuesGroup {
   unitLabels: string[];
@@ -55,20 +69,19 @@ export function applyCategorySign({ role, amountCents }: Omit<CategoryAmount, 't
   return role === 'waivers' ? -amountCents : amountCents;
 }
 
-/** Without a line for dues, the dues are whatever balances the budget. */
+/** The dues are `billedDuesCents`, or else the line for dues, or else whatever balances the budget. */
 export function getBudgetTotals({
   lines,
   reserveContributionCents,
-}: {
-  lines: CategoryAmount[];
-  reserveContributionCents: number;
-}): BudgetTotals {
+  billedDuesCents,
+}: BudgetAmounts & { billedDuesCents?: number | null }): BudgetTotals {
   const sumType = (type: CategoryType): number =>
     sumCents(lines.filter((line) => line.type === type && line.role !== 'dues').map(applyCategorySign));
   const expenseCents = sumType('expense');
   const otherIncomeCents = sumType('income');
   const neededCents = expenseCents + reserveContributionCents - otherIncomeCents;
-  const duesCents = lines.find(({ role }) => role === 'dues')?.amountCents ?? Math.max(neededCents, 0);
+  const duesCents =
+    billedDuesCents ?? lines.find(({ role }) => role === 'dues')?.amountCents ?? Math.max(neededCents, 0);
   return {
     duesCents,
     otherIncomeCents,
@@ -109,23 +122,33 @@ function getAllocationWeight(unit: BudgetUnit, allocationMethod: DuesAllocationM
 }
 
 /**
- * Gives each unit the dues for one billing period that raise `annualCents`. Dues are the same in every period, and for
- * units of equal weight, so each is rounded to the nearest cent and the year can miss `annualCents` slightly.
+ * Gives each unit its part of the budget's dues for one billing period. Dues must be the same in every period, and for
+ * units of equal weight, so each part is rounded on its own: to the nearest cent of a line for dues, and without that
+ * line upward, so that the budget is covered.
  */
 export function proposeDues<Unit extends BudgetUnit>(
   { units, billingPeriodMonths }: DuesPayers<Unit>,
-  annualCents: number,
-  allocationMethod: DuesAllocationMethod,
-): (Unit & { newDuesCents: number })[] {
-  const periodCents = (annualCents * billingPeriodMonths) / MONTHS_PER_YEAR;
+  {
+    lines,
+    reserveContributionCents,
+    allocationMethod,
+  }: BudgetAmounts & { allocationMethod: DuesAllocationMethod },
+): ProposedDues<Unit> {
   const totalWeight = units.reduce((total, unit) => total + getAllocationWeight(unit, allocationMethod), 0);
-  return units.map((unit) => ({
-    ...unit,
-    newDuesCents:
-      totalWeight === 0
-        ? 0
-        : Math.round((periodCents * getAllocationWeight(unit, allocationMethod)) / totalWeight),
-  }));
+  if (totalWeight === 0) {
+    return { units: units.map((unit) => ({ ...unit, newDuesCents: 0 })), billedDuesCents: null };
+  }
+  const periodCount = MONTHS_PER_YEAR / billingPeriodMonths;
+  const periodCents = getBudgetTotals({ lines, reserveContributionCents }).duesCents / periodCount;
+  const roundCents = lines.some(({ role }) => role === 'dues') ? Math.round : Math.ceil;
+  const proposedUnits = units.map((unit) => {
+    const exactCents = (periodCents * getAllocationWeight(unit, allocationMethod)) / totalWeight;
+    return { ...unit, newDuesCents: roundCents(Number(exactCents.toFixed(EXACT_CENTS_DECIMAL_COUNT))) };
+  });
+  return {
+    units: proposedUnits,
+    billedDuesCents: periodCount * sumCents(proposedUnits.map((unit) => unit.newDuesCents)),
+  };
 }
 
 /** The largest group is first. Groups of one size keep the order of `units`. */

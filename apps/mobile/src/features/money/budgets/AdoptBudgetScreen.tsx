@@ -4,6 +4,7 @@ import {
   formatDate,
   formatDateRange,
   formatWholeDollars,
+  getAnnualDuesCents,
   getBudgetTitle,
   roundToDollars,
   sumCents,
@@ -90,6 +91,21 @@ function DuesReview({ budget, dues }: { budget: Budget; dues: DuesProposal }): R
   );
 }
 
+/** For a budget that is only recorded. It renders nothing when the present dues bring in `plannedCents`. */
+function KeptDuesWarning({ budget, plannedCents }: { budget: Budget; plannedCents: number }): ReactNode {
+  const annualDuesCents = getAnnualDuesCents(budget);
+  if (budget.effectiveDates.length === 0 || roundToDollars(plannedCents - annualDuesCents) <= 0) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={`Today's dues bring in ${formatWholeDollars(annualDuesCents)} a year.`}
+      message={`This budget counts on ${formatWholeDollars(plannedCents)}.`}
+    />
+  );
+}
+
 interface AdoptionReviewProps {
   id: string;
   budget: Budget;
@@ -136,7 +152,11 @@ function AdoptionReview({
       <PreviewGate state={state} skeleton={<SkeletonRows rowCount={4} />}>
         {({ dues, totals }) => (
           <>
-            {dues && <DuesReview budget={budget} dues={dues} />}
+            {dues ? (
+              <DuesReview budget={budget} dues={dues} />
+            ) : (
+              <KeptDuesWarning budget={budget} plannedCents={totals.duesCents} />
+            )}
             <Section title="The year">
               <BudgetTotalRows totals={totals} />
             </Section>

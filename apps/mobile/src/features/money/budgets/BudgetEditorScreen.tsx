@@ -1,7 +1,6 @@
 import {
   endpoints,
   formatCount,
-  formatDuesSchedule,
   formatPercentage,
   formatWholeDollars,
   getAnnualDuesCents,
@@ -16,7 +15,6 @@ import {
   type BudgetHistory,
   type CategoryType,
   type GlAccount,
-  type ProposedDuesGroup,
 } from '@hoa/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -29,12 +27,7 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import { ShareWarning } from '../../../components/units/shares';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Button, ChoiceField, Footnote, NumberField, Section, TextButton, VStack } from '../../../ui';
-import {
-  ALLOCATION_METHOD_LABELS,
-  DUES_RULE_OPTIONS,
-  formatDuesChange,
-  formatGroupName,
-} from './budget-text';
+import { ALLOCATION_METHOD_LABELS, describeProposedDues, DUES_RULE_OPTIONS } from './budget-text';
 import {
   isRelativeRule,
   listEditableCategories,
@@ -188,11 +181,6 @@ function DuesRuleFields({ form: { control }, budget, rule }: EditorProps & { rul
   );
 }
 
-function describeDuesGroup(group: ProposedDuesGroup, billingPeriodMonths: number): string {
-  const dues = formatDuesSchedule({ duesCents: group.newDuesCents, billingPeriodMonths });
-  return `${formatGroupName(group)}: ${dues}, ${formatDuesChange(group)}`;
-}
-
 function BudgetEditor({ budget }: { budget: Budget }): ReactNode {
   const { units, billingPeriodMonths, history } = budget;
   const form = useBudgetForm(budget);
@@ -202,15 +190,15 @@ function BudgetEditor({ budget }: { budget: Budget }): ReactNode {
     name: ['amounts', 'months', 'dues', 'allocationMethod'],
   });
   const draft = toBudgetDraft(budget, { amounts, months, dues, allocationMethod });
-  const totals = getBudgetTotals(draft);
-  const groups = groupProposedDues(proposeDues(budget, totals.duesCents, draft.allocationMethod));
-  const [largestGroup] = groups;
+  const { units: proposedUnits, billedDuesCents } = proposeDues(budget, draft);
+  const totals = getBudgetTotals({ ...draft, billedDuesCents });
+  const groups = groupProposedDues(proposedUnits);
   const shownCategories = useShownCategories({ form, budget }, amounts);
   return (
     <FormScreen
       form={form}
       submitLabel="Save draft"
-      submitNote={largestGroup && describeDuesGroup(largestGroup, billingPeriodMonths)}
+      submitNote={describeProposedDues(groups, billingPeriodMonths)}
     >
       <Footnote>{describeStartingPoint(budget)}</Footnote>
       <Section title="Spending">

@@ -85,7 +85,7 @@ function AdoptionRows({
       {duesChange && (
         <Row
           title={`${DUES_CHANGE_TITLES[duesChange.status]} ${formatDate(duesChange.effectiveDate, 'medium')}`}
-          subtitle={duesChange.status === 'canceled' ? 'They were canceled' : "See each home's"}
+          subtitle={duesChange.status === 'canceled' ? 'They were canceled' : "See each home's dues"}
           leading={
             <IconTile icon={CalendarClock} tone={duesChange.status === 'canceled' ? 'warning' : 'primary'} />
           }
@@ -99,7 +99,7 @@ function AdoptionRows({
 function DraftDuesSection({ budget }: { budget: Budget }): ReactNode {
   const navigation = useNavigation();
   const { units, allocationMethod, billingPeriodMonths } = budget;
-  const groups = groupProposedDues(proposeDues(budget, getBudgetTotals(budget).duesCents, allocationMethod));
+  const groups = groupProposedDues(proposeDues({ units, billingPeriodMonths }, budget).units);
   return (
     <Section title="Dues, if you adopt it">
       {allocationMethod === 'share' && (

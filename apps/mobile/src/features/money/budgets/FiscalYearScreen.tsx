@@ -49,7 +49,7 @@ function FiscalYearForm({ community }: { community: Community }): ReactNode {
     <FormScreen form={form} submitLabel="Save fiscal year">
       <TitleBlock
         title={formatFiscalMonths(startMonth)}
-        subtitle={`Your ${fiscalYear} runs ${formatDateRange(getFiscalYearRange(fiscalYear, startMonth))}.`}
+        subtitle={`Fiscal year ${fiscalYear} runs ${formatDateRange(getFiscalYearRange(fiscalYear, startMonth))}.`}
       />
       <ChoiceField
         control={form.control}

@@ -1,11 +1,13 @@
 import {
   formatCents,
   formatCount,
+  formatDuesSchedule,
   formatMonthNumber,
   formatPercentage,
   formatUnitName,
   listFiscalMonths,
   MONTHS_PER_YEAR,
+  sumCents,
   type BudgetStatus,
   type DuesAllocationMethod,
   type ProposedDuesGroup,
@@ -48,7 +50,9 @@ export function formatSpread(months: number[]): string {
 }
 
 /** Formats `up 6.2%`, `down 1%` or `no change`. */
-export function formatDuesChange({ duesCents, newDuesCents }: ProposedDuesGroup): string {
+function formatDuesChange(groups: ProposedDuesGroup[]): string {
+  const duesCents = sumCents(groups.map((group) => group.duesCents * group.unitLabels.length));
+  const newDuesCents = sumCents(groups.map((group) => group.newDuesCents * group.unitLabels.length));
   if (newDuesCents === duesCents) {
     return 'no change';
   }
@@ -59,7 +63,23 @@ export function formatDuesChange({ duesCents, newDuesCents }: ProposedDuesGroup)
 }
 
 /** Formats `Unit 4B` or `30 homes`. */
-export function formatGroupName({ unitLabels }: ProposedDuesGroup): string {
+export function formatGroupName({ unitLabels }: Pick<ProposedDuesGroup, 'unitLabels'>): string {
   const [onlyLabel = ''] = unitLabels;
   return unitLabels.length === 1 ? formatUnitName(onlyLabel) : formatCount(unitLabels.length, 'home');
+}
+
+/** Formats `30 homes: $210.00 a month, up 5%`, or `$180.00 to $240.00 a month, up 5% in all`. */
+export function describeProposedDues(
+  groups: ProposedDuesGroup[],
+  billingPeriodMonths: number,
+): string | undefined {
+  if (groups.length === 0) {
+    return undefined;
+  }
+  const amounts = groups.map((group) => group.newDuesCents);
+  const [minCents, maxCents] = [Math.min(...amounts), Math.max(...amounts)];
+  const text = `${formatDuesSchedule({ duesCents: maxCents, billingPeriodMonths })}, ${formatDuesChange(groups)}`;
+  return minCents === maxCents
+    ? `${formatGroupName({ unitLabels: groups.flatMap((group) => group.unitLabels) })}: ${text}`
+    : `${formatCents(minCents)} to ${text} in all`;
 }

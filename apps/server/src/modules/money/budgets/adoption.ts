@@ -18,7 +18,7 @@ import type { Actor, Context, Member } from '../../../context';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
-import { getCommunity } from '../../people/communities';
+import { assertDuesWithinLimit, getCommunity } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { buildBatchPreview } from '../../platform/letters';
 import {
@@ -38,6 +38,7 @@ type AdoptionRequest = EndpointRequest<typeof endpoints.previewBudgetAdoption>;
 
 interface DuesPlan extends Omit<DuesProposal, 'letter'> {
   change: DuesChangeInput;
+  billedDuesCents: number | null;
 }
 
 interface AdoptionPlan {
@@ -79,15 +80,16 @@ async function planDues(
   const allocationMethod = resolveAllocationMethod(budget.allocationMethod, units);
   assertDuesSplittable(units, allocationMethod);
 
-  const proposedUnits = proposeDues(
+  const { units: proposedUnits, billedDuesCents } = proposeDues(
     { ...community, units },
-    getBudgetTotals(budget).duesCents,
-    allocationMethod,
+    { ...budget, allocationMethod },
   );
+  assertDuesWithinLimit(proposedUnits);
   const firstMonth = getMonthStart(effectiveDate);
   const scheduledMonths = units.flatMap((unit) => unit.scheduledChanges.map((change) => change.firstMonth));
   return {
     effectiveDate,
+    billedDuesCents,
     groups: groupProposedDues(proposedUnits),
     replacesScheduledDues: scheduledMonths.includes(firstMonth),
     hasLaterScheduledDues: scheduledMonths.some((month) => month > firstMonth),
@@ -98,7 +100,7 @@ async function planDues(
       occasion: {
         title: `${getBudgetTitle(budget.fiscalYear)} and dues`,
         introduction: `The board adopted the ${getBudgetTitle(budget.fiscalYear)} on ${formatDate(request.adoptedOn, 'long')}.`,
-        closingSections: buildBudgetLetterSections(budget),
+        closingSections: buildBudgetLetterSections({ ...budget, billedDuesCents }),
       },
     },
   };
@@ -139,7 +141,7 @@ export async function previewBudgetAdoption(
   const { budget, dues, previewHash } = await readSnapshot(database, member, (scope) =>
     planAdoption(scope, member, fiscalYear, request),
   );
-  const totals = getBudgetTotals(budget);
+  const totals = getBudgetTotals({ ...budget, billedDuesCents: dues?.billedDuesCents });
   if (dues === null) {
     return { totals, dues, previewHash };
   }
@@ -175,11 +177,13 @@ export function adoptBudget(
         adoptedOn,
         startMonth: scope.fiscalYearStartMonth,
         duesChangeId: duesChange?.id,
+        billedDuesCents: dues?.billedDuesCents,
         createdBy,
         createdAt,
       })
       .execute();
-    const summary = `Adopted the ${getBudgetTitle(fiscalYear)}: ${describeBudgetTotals(budget)}`;
+    const totalsText = describeBudgetTotals({ ...budget, billedDuesCents: dues?.billedDuesCents ?? null });
+    const summary = `Adopted the ${getBudgetTitle(fiscalYear)}: ${totalsText}`;
     await recordAuditEvent(transaction, member, 'money', summary);
     return { id };
   });

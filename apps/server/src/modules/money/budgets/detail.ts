@@ -10,11 +10,11 @@ import {
   getLatestDate,
   getMonthStart,
   MONTHS_PER_YEAR,
+  proposeDues,
   roundToDollars,
   type Budget,
   type BudgetAdoption,
   type BudgetHistory,
-  type BudgetSummary,
   type CalendarDate,
   type Community,
   type DateRange,
@@ -67,7 +67,7 @@ function proposeAmounts(
   history: BudgetHistory,
   categories: GlAccount[],
   previousBudget: BudgetPlan | undefined,
-): Omit<BudgetPlan, keyof BudgetSummary> {
+): Pick<BudgetPlan, 'lines' | 'reserveContributionCents' | 'reserveContributionMonths'> {
   const scaleToYear = (amountCents: number): number =>
     roundToDollars((amountCents * MONTHS_PER_YEAR) / Math.max(history.monthCount, 1));
   const previousLines = keyBy(previousBudget?.lines ?? [], (line) => line.glAccountId);
@@ -128,9 +128,13 @@ export async function getBudget(
     getFirstChangeableDueDate({ ...community, billedPeriod }, today),
   );
   const units = await listUnitsBefore(scope, getFirstDueDateFrom(community, firstDate));
+  const allocationMethod = resolveAllocationMethod(savedBudget?.allocationMethod, units);
+  const { billedDuesCents } =
+    plan.status === 'adopted' ? plan : proposeDues({ ...community, units }, { ...plan, allocationMethod });
   return {
     ...plan,
-    allocationMethod: resolveAllocationMethod(savedBudget?.allocationMethod, units),
+    allocationMethod,
+    billedDuesCents,
     adoption: savedBudget && isAdopted(savedBudget) ? await getAdoption(scope, community, savedBudget) : null,
     revision: savedBudget?.revision ?? 0,
     categories,

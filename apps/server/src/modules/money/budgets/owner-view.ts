@@ -18,8 +18,9 @@ import { getCommunity } from '../../people/communities';
 import { getDuesChangeRecord } from '../dues';
 import { createReportPdf, readSnapshot, type ReportScope } from '../financial-reports';
 import { findAccountingPeriod } from '../journal';
+import { getBudget } from './detail';
 import { buildBudgetBlocks, listSpendingParts } from './plan-documents';
-import { findBudget, isAdopted, listBudgets, selectDuesUnits, type AdoptedBudget } from './queries';
+import { isAdopted, listBudgets, selectDuesUnits, type AdoptedBudget } from './queries';
 import { compareWithActuals } from './report';
 
 async function getClosedSpending(
@@ -101,8 +102,10 @@ export async function createBudgetFile(
   fiscalYear: number,
 ): Promise<FileResponse> {
   assertOwnerAccess(member);
-  const budget = await readSnapshot(context.database, member, (scope) => findBudget(scope, fiscalYear));
-  if (budget === undefined || !(isAdopted(budget) || canViewBoardRecords(member))) {
+  const budget = await readSnapshot(context.database, member, (scope) =>
+    getBudget(scope, fiscalYear, member.today),
+  );
+  if (budget.status === 'new' || (budget.status === 'draft' && !canViewBoardRecords(member))) {
     throw new NotFoundError();
   }
   return createReportPdf(context, member, getBudgetTitle(fiscalYear), buildBudgetBlocks(budget));

@@ -7,6 +7,7 @@ import {
   getBudgetTotals,
   joinDetails,
   MONTHS_PER_YEAR,
+  type Budget,
   type CategoryType,
   type DuesBreakdown,
   type LetterSection,
@@ -14,7 +15,7 @@ import {
 import { compact, orderBy, sumBy } from 'es-toolkit';
 import type { Block, TableRow } from '../../../pdf';
 import { formatTableAmount } from '../financial-reports';
-import { isAdopted, type BudgetPlan, type SavedBudget } from './queries';
+import type { BudgetPlan } from './queries';
 
 // The budget itself, without actual figures: in the owners' letter, and as a PDF.
 
@@ -109,9 +110,9 @@ function listPlanRows(plan: BudgetPlan): TableRow[] {
   ];
 }
 
-export function buildBudgetBlocks(budget: SavedBudget): Block[] {
+export function buildBudgetBlocks(budget: Budget): Block[] {
   const { duesCents, expenseCents, reserveContributionCents } = getBudgetTotals(budget);
-  const status = isAdopted(budget)
+  const status = budget.adoption
     ? `Adopted ${formatDate(budget.adoption.adoptedOn, 'long')}`
     : 'Draft, not adopted';
   return [

@@ -26,7 +26,7 @@ import { listCategories } from '../gl-accounts';
 import { selectScheduledChanges } from '../scheduled-dues';
 
 export type BudgetPlan = BudgetSummary &
-  Pick<Budget, 'lines' | 'reserveContributionCents' | 'reserveContributionMonths'>;
+  Pick<Budget, 'lines' | 'reserveContributionCents' | 'reserveContributionMonths' | 'billedDuesCents'>;
 
 export interface SavedBudget extends BudgetPlan {
   id: string;
@@ -59,7 +59,8 @@ export async function listBudgets({
 }: ReportScope): Promise<SavedBudget[]> {
   const adoption = database
     .selectFrom('budgetAdoptions')
-    .select(['id', 'adoptedOn', 'startMonth', 'duesChangeId', selectAuthorName('createdBy').as('authorName')])
+    .select(['id', 'adoptedOn', 'startMonth', 'duesChangeId', 'billedDuesCents'])
+    .select(selectAuthorName('createdBy').as('authorName'))
     .where('budgetId', '=', sql.ref<string>('budgets.id'))
     .where('undoneAt', 'is', null);
   const rows = await database
@@ -75,6 +76,7 @@ export async function listBudgets({
     ...getFiscalYearRange(row.fiscalYear, row.adoption?.startMonth ?? fiscalYearStartMonth),
     status: row.adoption === null ? 'draft' : 'adopted',
     lines: addCategoryDetails(row.lines, categories),
+    billedDuesCents: row.adoption?.billedDuesCents ?? null,
   }));
 }
 
@@ -98,6 +100,7 @@ export function buildEmptyPlan({ fiscalYearStartMonth }: ReportScope, fiscalYear
     lines: [],
     reserveContributionCents: 0,
     reserveContributionMonths: ALL_MONTHS,
+    billedDuesCents: null,
   };
 }
 

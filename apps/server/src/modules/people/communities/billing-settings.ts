@@ -66,24 +66,29 @@ export async function setBillingTerms(
   await transaction.updateTable('communities').set(terms).where('id', '=', communityId).execute();
 }
 
-/** Throws when a result of `getNewDuesCents` exceeds the amount limit. */
-export function planDuesChanges(
-  units: UnitDues[],
-  getNewDuesCents: (duesCents: number) => number,
-): UnitDuesChange[] {
-  const unitOverLimit = units.find((unit) => getNewDuesCents(unit.duesCents) > LIMITS.amountCents);
+export function assertDuesWithinLimit(changes: UnitDuesChange[]): void {
+  const unitOverLimit = changes.find((change) => change.newDuesCents > LIMITS.amountCents);
   if (unitOverLimit !== undefined) {
     throw new ConflictError(
       'dues_exceed_limit',
       `The dues of ${formatUnitName(unitOverLimit.unitLabel)} would be over the limit of ${formatCents(LIMITS.amountCents)}.`,
     );
   }
-  return units.map(({ unitId, unitLabel, duesCents }) => ({
+}
+
+/** Throws when a result of `getNewDuesCents` exceeds the amount limit. */
+export function planDuesChanges(
+  units: UnitDues[],
+  getNewDuesCents: (duesCents: number) => number,
+): UnitDuesChange[] {
+  const changes = units.map(({ unitId, unitLabel, duesCents }) => ({
     unitId,
     unitLabel,
     duesCents,
     newDuesCents: getNewDuesCents(duesCents),
   }));
+  assertDuesWithinLimit(changes);
+  return changes;
 }
 
 export function describeDuesChange({

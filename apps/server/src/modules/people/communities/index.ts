@@ -1,4 +1,5 @@
 export {
+  assertDuesWithinLimit,
   describeDuesChange,
   listDuesGroups,
   listUnitDues,

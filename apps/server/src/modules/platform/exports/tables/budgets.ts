@@ -40,7 +40,7 @@ const adoptionExport = defineCsvExport({
     database
       .selectFrom('budgetAdoptions')
       .innerJoin('budgets', 'budgets.id', 'budgetId')
-      .select(['fiscalYear', 'startMonth', 'adoptedOn', 'duesChangeId', 'undoReason'])
+      .select(['fiscalYear', 'startMonth', 'adoptedOn', 'duesChangeId', 'billedDuesCents', 'undoReason'])
       .select([...selectAuthorship('budgetAdoptions'), selectLocalTime('undoneAt').as('undoneTime')])
       .orderBy('createdAt'),
   columns: {
@@ -48,6 +48,7 @@ const adoptionExport = defineCsvExport({
     'First day': (row) => getFirstOfMonth(row.fiscalYear, row.startMonth),
     Adopted: (row) => row.adoptedOn,
     'Set the dues': (row) => formatBoolean(row.duesChangeId !== null),
+    'Dues for a year': (row) => (row.billedDuesCents === null ? null : toDollars(row.billedDuesCents)),
     Recorded: (row) => row.createdTime,
     'Recorded by': (row) => row.authorName,
     Undone: (row) => row.undoneTime,
