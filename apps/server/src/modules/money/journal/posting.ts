@@ -9,6 +9,7 @@ import {
   type JournalRecordType,
 } from '@hoa/contract';
 import { countBy, groupBy, sumBy, uniq } from 'es-toolkit';
+import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
@@ -127,6 +128,8 @@ function listActiveLines(
   recordType: JournalRecordType,
   recordIds: string[],
 ): Promise<ActiveLine[]> {
+  // Unlike `=`, this cannot use an index. Without statistics, the planner would scan the community's journal for each batch.
+  const isInCommunity = sql<SqlBool>`journal_entries.community_id is not distinct from ${actor.communityId}`;
   return transaction
     .selectFrom('journalEntries')
     .innerJoin('journalLines', 'journalLines.journalEntryId', 'journalEntries.id')
@@ -134,7 +137,7 @@ function listActiveLines(
     .select(['glAccountId', 'fund', 'amountCents', 'bankAccountId', 'ownershipId'])
     .where(isAnyOf('recordId', recordIds))
     .where('recordType', '=', recordType)
-    .where('journalEntries.communityId', '=', actor.communityId)
+    .where(isInCommunity)
     .where(isActiveLine)
     .orderBy('journalLines.sequenceNumber')
     .execute();
