@@ -14,6 +14,11 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
   }
 }
 
+/** Whether `source`, a table with its `where` clause, has a row. */
+export function selectExists(source: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`exists (select from ${source})`;
+}
+
 /** node-postgres would send an array as a PostgreSQL array. */
 export function toJsonb<Value>(value: Value): RawBuilder<Value> {
   return sql`${JSON.stringify(value)}::jsonb`;

@@ -1,7 +1,11 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
 import { createNotice, createViolation } from '../../../dev/violation-factories';
-import { listNoticesToMail, listViolationsAwaitingAction } from '../../../src/modules/property/violations';
+import {
+  listActiveViolations,
+  listNoticesToMail,
+  listViolationsAwaitingAction,
+} from '../../../src/modules/property/violations';
 import { createCommunityWithResident, createUnit, setClock } from '../../support';
 
 /** One violation in each situation on March 20, named by its category. */
@@ -79,8 +83,9 @@ test('names the next step of each violation that has a notice', async () => {
 
 test('lists the oldest violations that await action', async () => {
   const { database, scope } = await createViolations();
+  const activeViolations = await listActiveViolations(database, scope);
 
-  const result = await listViolationsAwaitingAction(database, scope, 2);
+  const result = await listViolationsAwaitingAction(database, scope, 2, activeViolations);
 
   expect(result).toMatchObject({ count: 3, items: [{ category: 'Draft' }, { category: 'Late' }] });
 });

@@ -98,7 +98,6 @@ async function listProcessorItems(database: Database, { communityId, today }: Ac
   }));
 }
 
-/** Takes one query for a community without accounting. */
 export async function listClosingItems(database: Database, actor: Actor): Promise<ReportItem[]> {
   const period = await findAccountingPeriod(database, actor.communityId);
   if (period === undefined) {

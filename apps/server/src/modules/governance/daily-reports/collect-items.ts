@@ -4,9 +4,7 @@ import {
   DAILY_REPORT_ITEM_KINDS,
   DAILY_REPORT_TIME,
   getZonedInstant,
-  LIMITS,
   type CalendarDate,
-  type DebtCollection,
   type Instant,
 } from '@hoa/contract';
 import { sortBy, uniqBy } from 'es-toolkit';
@@ -14,12 +12,8 @@ import type { Actor } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { listDebtCollections } from '../../money/debt-collections';
 import { findUndepositedSummary } from '../../money/deposits';
-import { listOverdueOwnerships } from '../../money/ledger';
-import { listJoinRequests } from '../../people/join-requests';
 import { countLettersToMail } from '../../platform/letters';
 import { listOpenApplications } from '../../property/applications';
-import { listOpenRequests } from '../../property/requests';
-import { listActiveViolations, listNoticesToMail, type ActiveViolation } from '../../property/violations';
 import { listDueDeadlines } from '../deadlines';
 import { listUpcomingEvents } from '../events';
 import { listClosingItems } from './closing-items';
@@ -36,6 +30,7 @@ import {
   getItemId,
   type ReportItem,
 } from './item-builders';
+import { getOpenRecords, type OpenRecords } from './open-records';
 import { buildViolationItems } from './violation-items';
 import { listVotingItems } from './voting-items';
 
@@ -58,12 +53,6 @@ function getNewRequestPeriodStart({ date, timeZone }: ReportPeriod, now: Instant
   return previousReportTime < oneDayAgo ? previousReportTime : oneDayAgo;
 }
 
-async function listReportedCollections(database: Database, actor: Actor): Promise<DebtCollection[]> {
-  const ownerships = await listOverdueOwnerships(database, actor);
-  const debtors = ownerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE);
-  return listDebtCollections(database, actor.today, debtors);
-}
-
 /** Sorts by urgency of kind, and then oldest first. */
 export function sortItems(items: ReportItem[]): ReportItem[] {
   return sortBy(items, [(item) => DAILY_REPORT_ITEM_KINDS.indexOf(item.kind), (item) => -item.ageDays]);
@@ -74,41 +63,27 @@ export async function collectItems(
   database: Database,
   actor: Actor,
   period: ReportPeriod,
-  activeViolations: Promise<ActiveViolation[]> = listActiveViolations(database, actor),
+  openRecords: Promise<OpenRecords> = getOpenRecords(database, actor),
 ): Promise<ReportItem[]> {
   const { communityId, now, today } = actor;
   const { timeZone } = period;
   const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
-  const [
-    violations,
-    collections,
-    oldRequests,
-    newRequests,
-    applications,
-    notices,
-    letterCounts,
-    joinRequests,
-    undeposited,
-    deadlines,
-    closingItems,
-    events,
-    votingItems,
-  ] = await Promise.all([
-    activeViolations,
-    listReportedCollections(database, actor),
-    listOpenRequests(database, { communityId, createdBefore }),
-    listOpenRequests(database, { communityId, createdSince }),
-    listOpenApplications(database, actor),
-    listNoticesToMail(database, actor),
-    countLettersToMail(database, actor),
-    listJoinRequests(database, communityId, { limit: LIMITS.unitCount }),
-    findUndepositedSummary(database, communityId),
-    listDueDeadlines(database, communityId, today),
-    listClosingItems(database, actor),
-    listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
-    listVotingItems(database, actor, timeZone),
-  ]);
+  const { usage, violations, overdueOwnerships, requests, notices, joinRequests } = await openRecords;
+  const oldRequests = requests.filter(({ createdAt }) => createdAt < createdBefore);
+  const newRequests = requests.filter(({ createdAt }) => createdAt >= createdSince);
+  const debtors = overdueOwnerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE);
+  const [collections, events, applications, letterCounts, undeposited, closingItems, deadlines, votingItems] =
+    await Promise.all([
+      listDebtCollections(database, today, debtors),
+      listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
+      usage.hasApplications ? listOpenApplications(database, actor) : [],
+      usage.hasLettersToMail ? countLettersToMail(database, actor) : [],
+      usage.hasAccounting ? findUndepositedSummary(database, communityId) : null,
+      usage.hasAccounting ? listClosingItems(database, actor) : [],
+      usage.hasDeadlines ? listDueDeadlines(database, communityId, today) : [],
+      usage.hasVoting ? listVotingItems(database, actor, timeZone) : [],
+    ]);
 
   const zonedDate = { today, timeZone };
   const items = [
@@ -119,7 +94,7 @@ export async function collectItems(
     ...applications.flatMap((application) => buildApplicationItems(application, zonedDate)),
     ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
     ...buildToMailItems(letterCounts, actor),
-    ...joinRequests.items.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
+    ...joinRequests.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),
     ...deadlines.map((deadline) => buildDeadlineItem(deadline, zonedDate)),
     ...closingItems,

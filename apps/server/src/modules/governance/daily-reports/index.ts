@@ -1,2 +1,3 @@
 export { runDailyReportJob } from './daily-report-job';
+export { getOpenRecords, type OpenRecords } from './open-records';
 export { findLatestReport } from './queries';

@@ -13,10 +13,10 @@ import type { Database } from '../../../db/connection';
 import { createPage, decodeCursor, listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
-import type { ActiveViolation } from '../../property/violations';
 import { collectItems, sortItems } from './collect-items';
 import { countItems, getItemId, toResponseItem, type ReportItem } from './item-builders';
 import { selectIsDone } from './item-status';
+import type { OpenRecords } from './open-records';
 
 function selectReports(
   database: Database,
@@ -53,11 +53,11 @@ async function listCurrentItems(
   database: Database,
   member: Member,
   report: DailyReportSummary,
-  activeViolations?: Promise<ActiveViolation[]>,
+  openRecords?: Promise<OpenRecords>,
 ): Promise<ReportItem[]> {
   const [storedItems, collectedItems] = await Promise.all([
     listStoredItems(database, member, report),
-    collectItems(database, member, { date: report.date, timeZone: member.timeZone }, activeViolations),
+    collectItems(database, member, { date: report.date, timeZone: member.timeZone }, openRecords),
   ]);
   const doneItems = storedItems.filter((item) => item.isDone);
   const doneIds = new Set(doneItems.map(getItemId));
@@ -124,13 +124,13 @@ export async function findLatestReport(
   database: Database,
   member: Member,
   itemLimit: number,
-  activeViolations?: Promise<ActiveViolation[]>,
+  openRecords?: Promise<OpenRecords>,
 ): Promise<DailyReport | null> {
   const report = await findLatestSummary(database, member.communityId);
   if (report === undefined) {
     return null;
   }
-  const items = await listCurrentItems(database, member, report, activeViolations);
+  const items = await listCurrentItems(database, member, report, openRecords);
   return {
     ...report,
     ...countItems(items),

@@ -1,23 +1,12 @@
-import type { BoardDashboard } from '@hoa/contract';
+import type { BoardDashboard, OverdueOwnership } from '@hoa/contract';
+import { sumBy } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { getOverdueTotals, listMonthlyCollections, listOverdueOwnerships } from '../../money/ledger';
-import { countJoinRequests } from '../../people/join-requests';
-import { listUnreadLetters } from '../../platform/letters';
+import { listMonthlyCollections } from '../../money/ledger';
 import { findHeldEmailSummary } from '../../platform/notifications';
-import { listOwnOpenApplications } from '../../property/applications';
-import { countOpenRequests } from '../../property/requests';
-import {
-  filterNotices,
-  listActiveViolations,
-  listNoticesToMail,
-  listOwnViolations,
-  listViolationsAwaitingAction,
-  type ActiveViolation,
-} from '../../property/violations';
-import { findLatestReport } from '../daily-reports';
-import { listPendingBallots } from '../elections';
-import { listOwnBalances } from './own-balances';
+import { listViolationsAwaitingAction } from '../../property/violations';
+import { findLatestReport, getOpenRecords, type OpenRecords } from '../daily-reports';
+import { getOwnSections } from './own-sections';
 import { getSetupState } from './setup';
 
 const CHART_MONTH_COUNT = 6;
@@ -26,80 +15,54 @@ const REPORT_ITEM_LIMIT = 3;
 const VIOLATION_LIMIT = 3;
 const NOTICE_LIMIT = 3;
 
-async function getLedgerSections(
-  database: Database,
-  member: Member,
-): Promise<Pick<BoardDashboard, 'collections' | 'overdue' | 'balances'>> {
-  const [collections, totals, ownerships, balances] = await Promise.all([
-    listMonthlyCollections(database, member, CHART_MONTH_COUNT),
-    getOverdueTotals(database, member),
-    listOverdueOwnerships(database, member, { limit: OVERDUE_OWNERSHIP_LIMIT }),
-    listOwnBalances(database, member),
-  ]);
-  return { collections, overdue: { ...totals, accounts: ownerships }, balances };
+type RecordSections = Pick<
+  BoardDashboard,
+  'overdue' | 'violationsAwaitingAction' | 'noticesToMail' | 'openRequestCounts' | 'joinRequestCount'
+>;
+
+function summarizeOverdueOwnerships(ownerships: OverdueOwnership[]): BoardDashboard['overdue'] {
+  return {
+    accountCount: ownerships.length,
+    overdueCents: sumBy(ownerships, ({ overdueCents }) => overdueCents),
+    accounts: ownerships.slice(0, OVERDUE_OWNERSHIP_LIMIT),
+  };
 }
 
-async function getViolationSections(
+async function getRecordSections(
   database: Database,
   member: Member,
-  activeViolations: Promise<ActiveViolation[]>,
-): Promise<
-  Pick<
-    BoardDashboard,
-    'violationsAwaitingAction' | 'noticesToMail' | 'unreadLetters' | 'unreadNotices' | 'ownViolations'
-  >
-> {
-  const [ownViolations, violationsAwaitingAction, notices, unreadLetters] = await Promise.all([
-    listOwnViolations(database, member),
-    listViolationsAwaitingAction(database, member, VIOLATION_LIMIT, activeViolations),
-    listNoticesToMail(database, member),
-    listUnreadLetters(database, member),
-  ]);
+  openRecords: Promise<OpenRecords>,
+): Promise<RecordSections> {
+  const { violations, overdueOwnerships, requests, notices, joinRequests } = await openRecords;
   return {
-    ownViolations,
-    violationsAwaitingAction,
+    overdue: summarizeOverdueOwnerships(overdueOwnerships),
+    violationsAwaitingAction: await listViolationsAwaitingAction(
+      database,
+      member,
+      VIOLATION_LIMIT,
+      violations,
+    ),
     noticesToMail: { count: notices.length, items: notices.slice(0, NOTICE_LIMIT) },
-    unreadLetters,
-    unreadNotices: filterNotices(unreadLetters),
+    openRequestCounts: {
+      submitted: requests.filter(({ status }) => status === 'submitted').length,
+      inProgress: requests.filter(({ status }) => status === 'in_progress').length,
+    },
+    joinRequestCount: joinRequests.length,
   };
 }
 
 export async function getBoardDashboard(context: Context, member: Member): Promise<BoardDashboard> {
   const { database } = context;
   const { communityId, today } = member;
-  // The report and the list share this query.
-  const activeViolations = listActiveViolations(database, member);
-  const [
-    dailyReport,
-    ledgerSections,
-    setupState,
-    violationSections,
-    openApplications,
-    openRequestCounts,
-    joinRequestCount,
-    heldEmails,
-    pendingBallots,
-  ] = await Promise.all([
-    findLatestReport(database, member, REPORT_ITEM_LIMIT, activeViolations),
-    getLedgerSections(database, member),
+  // The report and the sections below it share these queries.
+  const openRecords = getOpenRecords(database, member);
+  const [dailyReport, recordSections, ownSections, setupState, collections, heldEmails] = await Promise.all([
+    findLatestReport(database, member, REPORT_ITEM_LIMIT, openRecords),
+    getRecordSections(database, member, openRecords),
+    getOwnSections(database, member),
     getSetupState(context, member),
-    getViolationSections(database, member, activeViolations),
-    listOwnOpenApplications(database, member),
-    countOpenRequests(database, { communityId }),
-    countJoinRequests(database, communityId),
+    listMonthlyCollections(database, member, CHART_MONTH_COUNT),
     findHeldEmailSummary(context, communityId),
-    listPendingBallots(database, member),
   ]);
-  return {
-    ...ledgerSections,
-    ...setupState,
-    ...violationSections,
-    today,
-    dailyReport,
-    openApplications,
-    openRequestCounts,
-    joinRequestCount,
-    heldEmails,
-    pendingBallots,
-  };
+  return { ...recordSections, ...ownSections, ...setupState, today, dailyReport, collections, heldEmails };
 }

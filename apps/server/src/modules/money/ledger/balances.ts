@@ -96,17 +96,13 @@ export function selectOverdueCharges(
 export function listOverdueOwnerships(
   database: Database,
   communityDate: CommunityDate,
-  { ownershipId, limit }: { ownershipId?: string; limit?: number } = {},
+  { ownershipId }: { ownershipId?: string } = {},
 ): Promise<OverdueOwnership[]> {
   const accounts = selectOverdueCharges(database, communityDate)
     .where((builder) => builder.and({ ownershipId }))
     .select(['ownershipId', selectDaysOverdue(communityDate.today).as('daysOverdue')])
     .select(({ fn }) => fn.sum<number>('outstandingCents').as('overdueCents'))
-    .groupBy('ownershipId')
-    .orderBy('daysOverdue', 'desc')
-    .orderBy('overdueCents', 'desc')
-    .orderBy('ownershipId')
-    .limit(limit ?? null);
+    .groupBy('ownershipId');
   return database
     .selectFrom(accounts.as('accounts'))
     .innerJoin('ownerships', 'ownerships.id', 'accounts.ownershipId')

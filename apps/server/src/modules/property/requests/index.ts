@@ -1,5 +1,5 @@
 export { runRequestClosingJob } from './closing-job';
-export { countOpenRequests, isOpenRequest, listOpenRequests } from './open-requests';
+export { isOpenRequest, listOpenRequests } from './open-requests';
 export {
   copyRequestToBuyer,
   lockUnfinishedRequests,

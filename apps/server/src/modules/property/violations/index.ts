@@ -4,6 +4,7 @@ export { closeHearingsOfSeller, reopenHearingsOfSeller } from './hearings/cancel
 export { violationHistory } from './history';
 export { violationLinkHandlers } from './link-handlers';
 export {
+  isAwaitingCure,
   listActiveViolations,
   listOwnViolations,
   listViolationsAwaitingAction,

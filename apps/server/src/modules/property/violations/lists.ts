@@ -15,7 +15,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { isAnyOf } from '../../../db/expressions';
+import { isAnyOf, selectExists } from '../../../db/expressions';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
@@ -41,7 +41,7 @@ export interface ActiveViolation extends ViolationRow {
 
 const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated')`;
 const isDraft = sql<boolean>`violations.status = 'draft'`;
-const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
+export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 const isFormalViolationLetter = sql<boolean>`letters.kind in ('violation_notice', 'hearing_notice', 'hearing_decision', 'fine_notice')`;
 
 function selectIdsToMail({ communityId, today }: ViolationScope): RawBuilder<string> {
@@ -57,12 +57,15 @@ export function selectIsCureDue(lastCureDate: CalendarDate): RawBuilder<boolean>
 }
 
 export function selectViolationRows(database: Database, scope: ViolationScope): ViolationQuery<ViolationRow> {
+  const needsMailing = selectExists(
+    sql`letters where matter_id = violations.id and ${selectNeedsMailing(scope.today)} and ${isFormalViolationLetter}`,
+  );
   return database
     .selectFrom('violations')
     .innerJoin('units', 'units.id', 'violations.unitId')
     .select(['violations.id', 'sequenceNumber', 'status', 'category', 'observedOn'])
     .select(['unitId', 'label as unitLabel', cureDate.as('cureBy')])
-    .select(sql<boolean>`violations.id in ${selectIdsToMail(scope)}`.as('needsMailing'))
+    .select(needsMailing.as('needsMailing'))
     .where('violations.communityId', '=', scope.communityId);
 }
 
@@ -108,23 +111,12 @@ export async function listActiveViolations(
 
 /** Returns the active violations of the units that `member` owns, each with the owner's next step. */
 export async function listOwnViolations(database: Database, member: Member): Promise<OwnViolation[]> {
-  const isOwn = isAnyOf('violations.ownershipId', member.ownershipIds);
-  // Few owners have one, and the facts take longer to compile than Home's budget allows.
-  const anyViolation = await database
-    .selectFrom('violations')
-    .select('id')
-    .where(isOwn)
-    .where(isAwaitingCure)
-    .executeTakeFirst();
-  if (anyViolation === undefined) {
-    return [];
-  }
   const letterId = sql<string>`(
     select id from letters where matter_id = violations.id and ${isFormalViolationLetter} order by number desc limit 1
   )`;
   const rows = await selectActiveRows(database, member)
     .select(letterId.as('letterId'))
-    .where(isOwn)
+    .where(isAnyOf('violations.ownershipId', member.ownershipIds))
     .execute();
   return rows.flatMap((row) => {
     const nextStep = getViolationNextStep(toViolationFacts(row, row.storedFacts, member.today), 'owner');
@@ -195,14 +187,20 @@ export async function listViolationsAwaitingAction(
   database: Database,
   scope: ViolationScope,
   limit: number,
-  activeViolations: Promise<ActiveViolation[]> = listActiveViolations(database, scope),
+  activeViolations: ActiveViolation[],
 ): Promise<{ count: number; items: ViolationSummary[] }> {
-  const ids = selectIdsAwaitingAction(scope, await activeViolations);
-  const rows = await selectSummaryRows(database, scope)
+  const ids = selectIdsAwaitingAction(scope, activeViolations);
+  const rows = await selectViolationRows(database, scope)
     .select(sql<number>`(select count(*) from ${ids} as ids)`.as('totalCount'))
     .where(sql<boolean>`violations.id in ${ids}`)
     .orderBy('sequenceNumber')
     .limit(limit)
     .execute();
-  return { count: rows[0]?.totalCount ?? 0, items: rows.map((row) => toViolationSummary(row, scope.today)) };
+  const items = rows.map((row) => {
+    const violation = activeViolations.find(({ id }) => id === row.id);
+    return violation === undefined
+      ? { ...row, stage: row.status, nextStep: null }
+      : { ...row, stage: getViolationStage(violation.facts), nextStep: violation.nextStep };
+  });
+  return { count: rows[0]?.totalCount ?? 0, items };
 }
