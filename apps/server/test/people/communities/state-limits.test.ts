@@ -151,13 +151,52 @@ test.each([
   'in California, a fine of %i cents added by hand has the errors %j',
   async (amountCents, expectedErrors) => {
     const { board, unit } = await createUnitFixture({ stateCode: 'CA' });
-    const charge = { unitId: unit.id, type: 'fine', amountCents, dueDate: '2027-04-01' };
+    const charge = { unitId: unit.id, type: 'fine', amountCents, dueDate: '2027-03-10' };
 
     const { body } = await board.send(endpoints.createCharge, charge);
 
     expect(body.fieldErrors).toEqual(expectedErrors);
   },
 );
+
+test.each([
+  ['CA', '2027-03-10', undefined],
+  ['CA', '2027-03-11', 'hearing_required'],
+  ['CO', '2027-03-11', undefined],
+])(
+  'on March 10 in %s, a fine added by hand and due %s has the error code %s',
+  async (stateCode, dueDate, expectedCode) => {
+    const { board, unit } = await createUnitFixture({ stateCode });
+    const charge = { unitId: unit.id, type: 'fine', amountCents: 5000, dueDate };
+
+    const { body } = await board.send(endpoints.createCharge, charge);
+
+    expect(body.code).toBe(expectedCode);
+  },
+);
+
+describe('in California, a late fee added by hand', () => {
+  test.each([
+    [2000, undefined],
+    [2001, { amountCents: 'This late fee can be at most $20 in your state (Civ. Code 5650).' }],
+  ])('of %i cents on dues of $200 has the errors %j', async (amountCents, expectedErrors) => {
+    const { board, unit } = await createMarchDues({ stateCode: 'CA' });
+    const charge = { unitId: unit.id, type: 'late_fee', amountCents, dueDate: '2027-03-10' };
+
+    const { body } = await board.send(endpoints.createCharge, charge);
+
+    expect(body.fieldErrors).toEqual(expectedErrors);
+  });
+
+  test('can be 10% of an overdue special assessment', async () => {
+    const { unit } = await createUnitFixture({ stateCode: 'CA' });
+    await createCharge(unit, { type: 'special_assessment', amountCents: 100000, dueDate: '2027-02-01' });
+
+    await createCharge(unit, { type: 'late_fee', amountCents: 10000, dueDate: '2027-03-10' });
+
+    expect(await getBalanceCents(unit)).toBe(110000);
+  });
+});
 
 describe('lifting a limit', () => {
   test("gives the board's own fee", async () => {

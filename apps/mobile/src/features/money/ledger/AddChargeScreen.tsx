@@ -161,9 +161,9 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
       {duesPreview && <ReplacedBillBanner {...duesPreview} />}
       {type === 'fine' && (
         <Banner
-          tone="info"
-          title="This sends no notice and offers no hearing."
-          message="To fine for a broken rule, log a violation."
+          tone="warning"
+          title="Only for a fine that the board has already decided."
+          message="This sends no notice and offers no hearing. For a new fine, log a violation."
         />
       )}
       <AmountField control={control} name="amountCents" label="Amount" />

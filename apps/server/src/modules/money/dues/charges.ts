@@ -9,6 +9,7 @@ import {
   isDateInPeriod,
   listUnbilledPeriods,
   type BillingPeriod,
+  type CalendarDate,
   type Community,
   type EndpointRequest,
   type EndpointResponse,
@@ -19,7 +20,7 @@ import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
-import { assertFineWithinLimit, getCommunity, getOwnership, lockOwnership } from '../../people/communities';
+import { getCommunity, getOwnership, lockOwnership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { restartGraceOfDelayedDebits } from '../autopay';
 import {
@@ -31,6 +32,7 @@ import {
   type NewCharge,
 } from '../ledger';
 import { getFutureDues } from './changes/queries';
+import { assertManualFineAllowed, assertManualLateFeeAllowed } from './manual-charge-limits';
 import { buildDuesCharge, getRegularBill, listDuesInPeriod } from './posting';
 
 /** Returns the months around `dueDate`, within its billing period, for which the unit has only void dues or none. */
@@ -50,9 +52,13 @@ async function buildManualCharge(
   transaction: Transaction,
   community: Community,
   charge: NewCharge,
+  today: CalendarDate,
 ): Promise<NewCharge> {
   if (charge.type === 'fine') {
-    assertFineWithinLimit(community, charge.amountCents, 'amountCents');
+    assertManualFineAllowed(community, charge, today);
+  }
+  if (charge.type === 'late_fee') {
+    await assertManualLateFeeAllowed(transaction, community, charge, today);
   }
   if (charge.type !== 'dues') {
     return charge;
@@ -78,7 +84,12 @@ export function createCharge(
     }
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
     const community = await getCommunity(transaction, member.communityId);
-    const charge = await buildManualCharge(transaction, community, { ...input, id, unitId, ownershipId });
+    const charge = await buildManualCharge(
+      transaction,
+      community,
+      { ...input, id, unitId, ownershipId },
+      member.today,
+    );
     await postCharges(transaction, member, [charge]);
     // A charge with a past date is bookkeeping, not a new bill.
     if (input.dueDate >= member.today) {
@@ -102,7 +113,12 @@ export function previewCharge(
     const ownership = await lockOwnership(transaction, member, { unitId });
     const { ownershipId } = ownership;
     const community = await getCommunity(transaction, member.communityId);
-    const charge = await buildManualCharge(transaction, community, { ...input, unitId, ownershipId });
+    const charge = await buildManualCharge(
+      transaction,
+      community,
+      { ...input, unitId, ownershipId },
+      member.today,
+    );
     let pendingLateFeeCents = 0;
     const preview = await previewLedgerChange(transaction, ownershipId, async () => {
       await postCharges(transaction, member, [charge]);
