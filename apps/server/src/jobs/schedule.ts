@@ -14,6 +14,7 @@ import { deleteUnclaimedAttachments } from '../modules/platform/attachments';
 import { deleteOrphanedFiles } from '../modules/platform/files';
 import { runHeldEmailJob } from '../modules/platform/notifications';
 import { runRequestClosingJob } from '../modules/property/requests';
+import { runFineDueDateJob } from '../modules/property/violations';
 
 const SCHEDULER_QUEUE_NAME = 'scheduler';
 const EVERY_FIVE_MINUTES = '*/5 * * * *';
@@ -22,6 +23,12 @@ const EVERY_FIVE_MINUTES = '*/5 * * * *';
 async function postDuesAndInstallments(context: Context): Promise<void> {
   await runDuesJob(context);
   await runInstallmentJob(context);
+}
+
+/** Fines come first, because a fine that is due competes with dues for an owner's money. */
+async function updateFinesAndLateFees(context: Context): Promise<void> {
+  await runFineDueDateJob(context);
+  await runLateFeeJob(context);
 }
 
 /**
@@ -34,7 +41,7 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['payment-reconciliation', runPaymentReconciliationJob],
   ['autopay', runAutopayJob],
   ['processor-sync', runProcessorSyncJob],
-  ['late-fees', runLateFeeJob],
+  ['late-fees', updateFinesAndLateFees],
   ['bills', runBillJob],
   ['reminders', runReminderJob],
   ['debt-collections', runDebtCollectionJob],

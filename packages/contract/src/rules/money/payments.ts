@@ -40,6 +40,11 @@ export function getCheckInstructions(
   };
 }
 
+/** Formats `instructions` on one line, for a paragraph of a letter. */
+export function formatCheckInstructions({ text, mailingAddress }: CheckInstructions): string {
+  return `By check: ${text} ${mailingAddress.replace(/\s*\n\s*/g, ', ')}`.trim();
+}
+
 /** Returns those of the board's `paymentMethods` that the processor has approved. */
 export function listOfferedMethods({
   paymentMethods,

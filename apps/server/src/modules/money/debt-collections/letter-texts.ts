@@ -4,6 +4,7 @@ import {
   addCalendarDays,
   DAYS_TO_PAY,
   formatCents,
+  formatCheckInstructions,
   formatDate,
   formatPlanPaymentTitle,
   formatUnitName,
@@ -59,9 +60,8 @@ export function buildChargeTable(charges: OpenCharge[]): LetterTable {
 }
 
 function buildPaymentSection({ community, collection }: DebtFacts): LetterSection {
-  const { text, mailingAddress } = getCheckInstructions(community, collection.unitLabel);
   const lines = [
-    compact([`By check: ${text}`, formatOneLine(mailingAddress)]).join(' '),
+    formatCheckInstructions(getCheckInstructions(community, collection.unitLabel)),
     !collection.isFormerOwner && 'The app, and the link or QR code on any bill, show the other ways to pay.',
   ];
   return { heading: 'How to pay', text: compact(lines).join('\n') };

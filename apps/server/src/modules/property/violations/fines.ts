@@ -6,8 +6,10 @@ import {
   endpoints,
   FINE_DUE_DAYS,
   formatCents,
+  formatCheckInstructions,
   formatDate,
   formatUnitName,
+  getCheckInstructions,
   getHearingRequestDeadline,
   type CalendarDate,
   type Community,
@@ -16,13 +18,12 @@ import {
   type Violation,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
-import { sql } from 'kysely';
-import type { Actor, Context, Member } from '../../../context';
+import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { ConflictError, ValidationError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { assertPreviewCurrent } from '../../../previews';
-import { postCharges, setChargeDueDate } from '../../money/ledger';
+import { postCharges } from '../../money/ledger';
 import {
   assertCanDecideMatter,
   assertFineWithinLimit,
@@ -33,7 +34,6 @@ import { recordAuditEvent } from '../../platform/audit-log';
 import {
   addressLetter,
   buildLetterPreview,
-  extendedDeadline,
   issueLetter,
   listKeyFacts,
   listLettersOfMatter,
@@ -50,17 +50,18 @@ type FineInput = EndpointRequest<typeof endpoints.addViolationFine>;
 
 /** The parts of a letter that say what is owed, by when and how to pay it. */
 export function buildFineTerms(
-  { checkInstructions }: Community,
+  community: Community,
+  { unitLabel, today }: ViolationRecord,
   amountCents: number,
-  issuedOn: CalendarDate,
 ): Required<Pick<LetterDraft, 'details' | 'deadline' | 'sections'>> {
-  const dueDate = addCalendarDays(issuedOn, FINE_DUE_DAYS);
-  const payment = `Please pay ${formatCents(amountCents)} by ${formatDate(dueDate, 'long')}, the same way that you pay your dues. An automatic payment of dues does not cover a fine.`;
+  const dueDate = addCalendarDays(today, FINE_DUE_DAYS);
+  const checkText = formatCheckInstructions(getCheckInstructions(community, unitLabel));
+  const payment = `Please pay ${formatCents(amountCents)} by ${formatDate(dueDate, 'long')}, as you pay your dues. No automatic payment covers it.`;
   return {
     details: [{ label: 'Fine', value: formatCents(amountCents) }],
     deadline: { label: 'Pay by', date: dueDate },
     sections: [
-      { heading: 'How to pay', text: compact([payment, checkInstructions]).join('\n') },
+      { heading: 'How to pay', text: `${payment}\n${checkText}` },
       {
         heading: 'What is left to do',
         text:
@@ -130,7 +131,7 @@ async function buildFineLetter(
     });
   }
   const [waivedLetter] = await listLettersOfMatter(database, member, { kind: 'fine_notice', matterId });
-  const terms = buildFineTerms(await getCommunity(database, member.communityId), amountCents, member.today);
+  const terms = buildFineTerms(await getCommunity(database, member.communityId), violation, amountCents);
   const grounds = compact([
     describeGrounds(violation),
     `The board has therefore added a fine of ${formatCents(amountCents)} to your account.`,
@@ -221,32 +222,5 @@ export async function recordFineWaiver(
     paragraphs: [
       `The board has waived the fine of ${formatCents(amountCents)}. Anything that you paid toward it stays on your account.`,
     ],
-  });
-}
-
-/** Gives each unpaid fine the deadline of its letter, which a late delivery extends. Call it after a delivery changes. */
-export async function updateFineDueDates(database: Database, actor: Actor): Promise<void> {
-  const listOutdatedFines = (
-    connection: Database,
-  ): Promise<{ chargeId: string; ownershipId: string; dueDate: CalendarDate }[]> =>
-    connection
-      .selectFrom('ledgerEntries')
-      .innerJoin('letters', 'letters.id', 'ledgerEntries.id')
-      .select(['letters.id as chargeId', 'letters.ownershipId', extendedDeadline.$notNull().as('dueDate')])
-      .where('ledgerEntries.communityId', '=', actor.communityId)
-      .where(
-        sql<boolean>`violation_id is not null and outstanding_cents > 0 and due_date <> ${extendedDeadline}`,
-      )
-      .execute();
-  const ownershipIds = (await listOutdatedFines(database)).map((fine) => fine.ownershipId);
-  if (ownershipIds.length === 0) {
-    return;
-  }
-  await database.transaction().execute(async (transaction) => {
-    await lockOwnerships(transaction, ownershipIds);
-    const fines = await listOutdatedFines(transaction);
-    for (const fine of fines.filter(({ ownershipId }) => ownershipIds.includes(ownershipId))) {
-      await setChargeDueDate(transaction, actor, fine);
-    }
   });
 }

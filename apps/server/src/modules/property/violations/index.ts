@@ -1,5 +1,6 @@
 export { cureDate } from './facts';
-export { recordFineWaiver, updateFineDueDates } from './fines';
+export { runFineDueDateJob, updateFineDueDates } from './fine-due-dates';
+export { recordFineWaiver } from './fines';
 export { closeHearingsOfSeller, reopenHearingsOfSeller } from './hearings/cancellation';
 export { violationHistory } from './history';
 export { violationLinkHandlers } from './link-handlers';

@@ -130,7 +130,7 @@ function buildRulingText(violation: ViolationRecord, ruling: Ruling, community: 
     }
     case 'fine':
       return {
-        ...buildFineTerms(community, ruling.fineCents, violation.today),
+        ...buildFineTerms(community, violation, ruling.fineCents),
         sentence:
           `This was found to be a violation of ${violation.bylawRef || "the association's rules"} that was not corrected before the hearing. ` +
           `A fine of ${formatCents(ruling.fineCents)} has been added to your account.`,
