@@ -45,7 +45,7 @@ test("an owner's application is approved with conditions", async ({ server, open
   await expect(getText(boardPage, 'The letter is on its way.')).toBeVisible();
 
   await ownerPage.reload();
-  await tapButton(ownerPage, /^Notice from the board/);
+  await tapButton(ownerPage, /^Application decision/);
   await expect(getText(ownerPage, 'Stain it brown.')).toBeVisible();
 });
 

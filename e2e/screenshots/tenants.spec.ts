@@ -57,7 +57,7 @@ test('a copy of a Notice for a tenant', async ({ openApp, server }) => {
   await captureScrolledToText(boardPage, 'Copied on', 'Letter', 'tenant-with-copy');
 
   const tenantPage = await openApp(tenant);
-  await tapButton(tenantPage, /Notice from the board/);
+  await tapButton(tenantPage, /Violation notice/);
   await captureWithText(tenantPage, 'This is your copy.', 'Letter', 'tenant');
 });
 

@@ -89,12 +89,23 @@ test('the timeline dates the next step, and names the condition of the one after
   );
 
   expect(milestones.slice(1)).toEqual([
-    { title: 'Past-due letter', detail: 'Mailed Mar 1', status: 'current' },
-    { title: 'Final notice', detail: 'From Apr 1', status: 'upcoming' },
+    { title: 'Past-due letter', detail: 'Mailed Mar 1', status: 'done' },
+    { title: 'Final notice', detail: 'From Apr 1', status: 'current' },
     {
       title: 'Referral to an attorney',
       detail: "After the notice's 45 days and a board vote",
       status: 'upcoming',
     },
+  ]);
+});
+
+test('a plan takes the place of an unmailed letter as the current milestone', () => {
+  const plan = { ...buildPlanFields(0).plan, startDate: '2027-03-05' };
+  const collection = buildCollection({ ...buildLetterFields('past_due_letter', null), plan });
+
+  const milestones = listDebtCollectionMilestones(collection);
+
+  expect(milestones.filter(({ status }) => status === 'current')).toMatchObject([
+    { title: 'Paying by plan', detail: 'Since Mar 5' },
   ]);
 });

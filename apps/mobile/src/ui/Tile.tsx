@@ -51,8 +51,12 @@ export function TextTile({ text, tone = 'neutral' }: { text: string; tone?: Tone
   );
 }
 
+/** Leaves out a note in parentheses, as in "Owner (by link)". */
 export function getInitials(name: string): string {
-  const initials = name.split(/\s+/).map(([firstCharacter = '']) => firstCharacter);
+  const initials = name
+    .replace(/ \(.*\)$/, '')
+    .split(/\s+/)
+    .map(([firstCharacter = '']) => firstCharacter);
   return [initials[0], initials.slice(1).pop()].join('').toUpperCase();
 }
 

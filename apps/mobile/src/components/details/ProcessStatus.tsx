@@ -1,6 +1,7 @@
 import type { Milestone, NextStep } from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { Banner, type Action, type IconGlyph, type Tone } from '../../ui';
+import { Banner, IconTile, Row, type Action, type IconGlyph, type Tone } from '../../ui';
 import { Timeline } from './Timeline';
 
 export const NEXT_STEP_TONES: Record<NextStep['status'], Tone> = {
@@ -27,6 +28,11 @@ export function NextStepBanner({ step, ...bannerProps }: NextStepBannerProps): R
       />
     )
   );
+}
+
+/** An action that is not allowed today. `reason` says why, and from when it is. */
+export function RefusedActionRow({ title, reason }: { title: string; reason: string }): ReactNode {
+  return <Row title={title} titleColor="textMuted" subtitle={reason} leading={<IconTile icon={Lock} />} />;
 }
 
 interface ProcessTimelineProps {

@@ -18,21 +18,24 @@ import { Button, ButtonRow, Field, IconTile, Row, RowGroup, type ControlledField
 import { RemoveButton } from '../actions/RemoveButton';
 import { useAction } from '../actions/use-action';
 import { useDenialToast } from '../actions/use-feedback';
+import type { Photo } from '../photos/photo';
 import { PHOTO_SOURCE_OPTIONS } from '../photos/photo-sources';
+import { PhotoGrid } from '../photos/PhotoGrid';
 import { usePhotoPicker } from '../photos/use-photo-picker';
 import { useEndpointUpload } from './upload-file';
 import { useOpenFile } from './use-remote-file';
 
-/** A form's files. One with a `uri` is still only on the phone. */
+/** A form's files. One with a `uri` is still only on the phone, and one with a `url` is saved. */
 export const attachmentDraftsSchema = v.array(
-  v.object({ id: v.string(), name: v.string(), uri: v.optional(v.string()) }),
+  v.object({ id: v.string(), name: v.string(), uri: v.optional(v.string()), url: v.optional(v.string()) }),
 );
 type AttachmentDrafts = v.InferOutput<typeof attachmentDraftsSchema>;
 
 /** Returns the form value of a saved record's `attachments`. */
 export function toAttachmentDrafts(attachments: Attachment[]): AttachmentDrafts {
-  return attachments.map(({ id, name, contentType }) => ({
+  return attachments.map(({ id, name, url, contentType }) => ({
     id,
+    url,
     name: `${name}.${FILE_EXTENSIONS[contentType]}`,
   }));
 }
@@ -55,6 +58,14 @@ export function useAttachmentUpload(): (drafts: AttachmentDrafts) => Promise<str
     }
     return drafts.map(({ id }) => id);
   };
+}
+
+function isPhotoDraft({ name }: AttachmentDrafts[number]): boolean {
+  return /\.(jpe?g|png)$/i.test(name);
+}
+
+function toPhoto({ id, uri, url = '' }: AttachmentDrafts[number]): Photo {
+  return uri === undefined ? { id, url, thumbnailUrl: url } : { id, uri };
 }
 
 /** Edits a list of photos and files, which `useAttachmentUpload` sends when the form is submitted. */
@@ -93,22 +104,24 @@ export function AttachmentField<Values extends FieldValues>({
     variant: 'surface',
     isDisabled: photoAction.isRunning || fileAction.isRunning,
   } as const;
+  const fileDrafts = drafts.filter((draft) => !isPhotoDraft(draft));
+
+  function removeDraft({ id }: { id: string }): void {
+    onChange(drafts.filter((draft) => draft.id !== id));
+  }
 
   return (
     <Field label={label} hint={hint} errorMessage={sizeMessage ?? fieldState.error?.message} focusRef={ref}>
-      {drafts.length > 0 && (
+      <PhotoGrid photos={drafts.filter(isPhotoDraft).map(toPhoto)} onRemove={removeDraft} />
+      {fileDrafts.length > 0 && (
         <RowGroup>
-          {drafts.map((draft) => (
+          {fileDrafts.map((draft) => (
             <Row
               key={draft.id}
               title={draft.name}
               leading={<IconTile icon={Paperclip} />}
               trailing={
-                <RemoveButton
-                  label="Remove"
-                  itemName={draft.name}
-                  onPress={() => onChange(drafts.filter(({ id }) => id !== draft.id))}
-                />
+                <RemoveButton label="Remove" itemName={draft.name} onPress={() => removeDraft(draft)} />
               }
             />
           ))}

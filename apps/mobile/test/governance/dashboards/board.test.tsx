@@ -96,7 +96,7 @@ test.each([
   [/Upload your bylaws/, 'DocumentCategory', { setup: NEW_SETUP }],
   ['See the full report', 'DailyReport', { dailyReport: buildReport([buildReportItem()]) }],
   [/You owe \$200.00/, 'Pay', { balances: [buildBalance({ balanceCents: 20000 })] }],
-  [/Notice from the board/, 'Letter', { unreadLetters: [buildLetter({ isUnread: true })] }],
+  [/Violation notice/, 'Letter', { unreadLetters: [buildLetter({ isUnread: true })] }],
   [/2 requests to join/, 'JoinRequests', { joinRequestCount: 2 }],
   ['5 Requests', 'RequestsTab', { openRequestCounts: { submitted: 2, inProgress: 3 } }],
   ['$2,850 Overdue', 'MoneyTab', { overdue: { accountCount: 11, overdueCents: 285000, accounts: [] } }],

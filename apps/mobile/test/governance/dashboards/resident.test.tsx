@@ -54,7 +54,7 @@ describe('Home', () => {
   });
 
   test.each([
-    ['Letter', /Notice from the board/, { unreadLetters: [buildLetter({ isUnread: true })] }],
+    ['Letter', /Violation notice/, { unreadLetters: [buildLetter({ isUnread: true })] }],
     ['Announcement', /Pool opens/, { announcements: [buildAnnouncement({ title: 'Pool opens' })] }],
     ['Request', /Sprinkler leak/, { openRequests: [buildRequest({ title: 'Sprinkler leak' })] }],
     ['Event', /Picnic/, { events: [buildEvent({ title: 'Picnic' })] }],
@@ -65,6 +65,24 @@ describe('Home', () => {
     await pressButton(rowName);
 
     expect(getCurrentRoute().name).toBe(expectedRouteName);
+  });
+
+  test('gives a violation with two unread letters one row, with its next step', async () => {
+    const letterFields = { matterId: 'violation-1', subject: 'Fence repair', isUnread: true };
+    const nextStep = { title: 'Your hearing is on Mar 27.', message: '', date: '2027-03-27', status: 'due' };
+    await launchWithDashboard({
+      unreadLetters: [
+        buildLetter({ ...letterFields, id: 'letter-2', kind: 'hearing_notice' }),
+        buildLetter({ ...letterFields, id: 'letter-1' }),
+      ],
+      ownViolations: [
+        { id: 'violation-1', category: 'Fence repair', unitLabel: '4B', letterId: 'letter-2', nextStep },
+      ],
+    });
+
+    expect(await screen.findByText(/Fence repair/)).toHaveTextContent(
+      'Fence repair · Your hearing is on Mar 27',
+    );
   });
 
   test('offers no Pay while a bank payment is processing', async () => {

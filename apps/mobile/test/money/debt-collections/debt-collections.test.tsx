@@ -1,10 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
+import { buildLetter } from '../../platform/letters/builders';
 import {
   buildPage,
   chooseOption,
   createDevice,
   fillField,
+  getCurrentRoute,
   launchApp,
   OWNERSHIP_ID,
   pressButton,
@@ -61,6 +63,20 @@ test("an owner sees their deadline, and none of the board's notes or actions", a
 
   expect(screen.getByText('Please pay by Mar 31.')).toBeVisible();
   expect(screen.queryByText(/Board notes|Place a hold/)).toBeNull();
+});
+
+test('a past-due letter leads its owner to their account', async () => {
+  const device = createDevice({ role: 'resident' });
+  device.server.setResponse(
+    endpoints.getLetter,
+    buildLetter({ kind: 'past_due_letter', matterId: OWNERSHIP_ID }),
+  );
+  device.server.setNoResponse(endpoints.getDebtCollection);
+  await launchApp(device, 'Letter', { letterId: 'letter-1' });
+
+  await pressButton(/^Open the account/);
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'DebtCollection', params: { ownershipId: OWNERSHIP_ID } });
 });
 
 test('a note is saved for the ownership', async () => {

@@ -7,6 +7,7 @@ import {
   createDevice,
   fillField,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
   pressButtonAndFlush,
@@ -103,6 +104,34 @@ test('an owner is told when the time to ask for reconsideration ended', async ()
   await openApplication('resident', { status: 'denied', decision: DENIAL });
 
   expect(screen.getByText(/reconsider ended on Mar 3/)).toBeVisible();
+});
+
+test('a decision that needs mailing leads the board to its letter', async () => {
+  const decision = { ...DENIAL, deliveredOn: null, needsMailing: true };
+  const { server } = await openApplication('board', { ...BOARD_VIEW, status: 'denied', decision });
+  server.setNoResponse(endpoints.getLetter);
+
+  await pressButton('Mail letter');
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'Letter', params: { letterId: DENIAL.letterId } });
+});
+
+test('a photo that is removed in the editor leaves the application', async () => {
+  const photo = {
+    id: 'photo-1',
+    name: 'Photo 1',
+    contentType: 'image/jpeg',
+    sizeBytes: 900,
+    url: '/photo-1',
+  };
+  const { server } = await openApplication('resident', { attachments: [photo] });
+  server.setResponse(endpoints.updateApplication, buildApplication());
+  await chooseMenuAction('Application options', 'Edit or add files');
+  await pressButton('Remove photo 1');
+
+  await pressButtonAndFlush('Save changes');
+
+  expect(server.getRequests(endpoints.updateApplication)).toMatchObject([{ attachmentIds: [] }]);
 });
 
 test('a decision is sent with the hash of its preview', async () => {

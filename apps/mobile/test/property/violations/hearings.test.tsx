@@ -6,6 +6,7 @@ import {
   createDevice,
   fillField,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
   pressButtonAndFlush,
@@ -53,10 +54,10 @@ async function openViolation(fields) {
   return device;
 }
 
-async function openOwnNotice() {
+async function openOwnNotice(fields) {
   const device = createDevice({ role: 'resident' });
   device.server.setResponse(endpoints.getLetter, buildLetter());
-  device.server.setResponse(endpoints.getViolationProgress, buildViolation(OVERDUE_FIELDS));
+  device.server.setResponse(endpoints.getViolationProgress, buildViolation({ ...OVERDUE_FIELDS, ...fields }));
   await launchApp(device, 'Letter', { letterId: 'notice-1' });
   await flushPendingWork();
   return device;
@@ -145,6 +146,16 @@ describe('an owner', () => {
     expect(server.getRequests(endpoints.requestHearing)).toMatchObject([
       { noticeId: 'notice-1', text: 'Those are not mine.' },
     ]);
+  });
+
+  test('reaches Pay from the letter of a fined violation', async () => {
+    const fine = { entryId: 'fine-1', amountCents: 5000, outstandingCents: 5000, dueDate: '2027-04-09' };
+    const { server } = await openOwnNotice({ fine });
+    server.setNoResponse(endpoints.getCheckout);
+
+    await pressButton(/^Pay the fine/);
+
+    expect(getCurrentRoute().name).toBe('Pay');
   });
 
   test('reports a fix with a photo', async () => {

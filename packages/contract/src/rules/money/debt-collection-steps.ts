@@ -193,14 +193,33 @@ function describeTakenStep({ takenOn, deliveredOn, voteDate }: CollectionStep, t
     ]);
   }
   return deliveredOn === null
-    ? joinDetails([`Issued ${formatRecentDate(takenOn, today)}`, 'not mailed yet'])
+    ? joinDetails([`Issued ${formatRecentDate(takenOn, today)}`, 'not mailed'])
     : `Mailed ${formatRecentDate(deliveredOn, today)}`;
 }
 
 function listUpcomingMilestones(collection: DebtCollection): Milestone[] {
   const { steps, hold, today } = collection;
   const nextKind = getNextStepKind(collection);
-  if (nextKind === undefined || hold !== null || getActivePlan(collection) !== null) {
+  const plan = getActivePlan(collection);
+  if (hold !== null) {
+    return [
+      {
+        title: 'Paused by a hold',
+        detail: `Since ${formatRecentDate(hold.startDate, today)}`,
+        status: 'current',
+      },
+    ];
+  }
+  if (plan !== null) {
+    return [
+      {
+        title: 'Paying by plan',
+        detail: `Since ${formatRecentDate(plan.startDate, today)}`,
+        status: 'current',
+      },
+    ];
+  }
+  if (nextKind === undefined) {
     return [];
   }
   const isDateKnown = steps.at(-1)?.deliveredOn !== null;
@@ -208,7 +227,7 @@ function listUpcomingMilestones(collection: DebtCollection): Milestone[] {
   return COLLECTION_STEP_KINDS.slice(COLLECTION_STEP_KINDS.indexOf(nextKind)).map((kind) => ({
     title: ESCALATIONS[kind].label,
     detail: kind === nextKind && isDateKnown ? dateText : ESCALATIONS[kind].condition,
-    status: 'upcoming',
+    status: kind === nextKind && isDateKnown ? 'current' : 'upcoming',
   }));
 }
 
@@ -218,15 +237,16 @@ export function listDebtCollectionMilestones(collection: DebtCollection): Milest
   if (overdueCents === 0) {
     return [];
   }
+  const letterIdToMail = getDebtCollectionNextStep(collection, 'board')?.letterId;
   const takenSteps = steps.map((step): Milestone => ({
     title: ESCALATIONS[step.kind].label,
     detail: describeTakenStep(step, today),
-    status: step.kind === getDebtCollectionStage(collection) ? 'current' : 'done',
+    status: step.id === letterIdToMail ? 'current' : 'done',
   }));
   const start: Milestone = {
     title: 'Overdue',
     detail: `Oldest charge due ${formatRecentDate(getOldestDueDate(collection), today)}`,
-    status: steps.length === 0 ? 'current' : 'done',
+    status: 'done',
   };
   return [start, ...takenSteps, ...listUpcomingMilestones(collection)];
 }

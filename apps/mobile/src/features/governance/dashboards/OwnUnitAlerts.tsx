@@ -2,9 +2,10 @@ import {
   canViewBoardRecords,
   formatCents,
   formatUnitName,
-  getLetterNoun,
   getStepLabel,
   joinDetails,
+  LETTER_POLICIES,
+  type LetterSummary,
   type OwnBalance,
   type OwnViolation,
   type ResidentDashboard,
@@ -12,6 +13,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { NEXT_STEP_TONES } from '../../../components/details/ProcessStatus';
 import { LetterRow } from '../../../components/letters/LetterRow';
@@ -39,34 +41,45 @@ function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   );
 }
 
-function OwnViolationRow({
-  violation: { category, unitLabel, letterId, nextStep },
-}: {
+interface OwnViolationRowProps {
   violation: OwnViolation;
-}): ReactNode {
+  /** Its newest letter that the member has not read. */
+  unreadLetter: LetterSummary | undefined;
+}
+
+function OwnViolationRow({ violation, unreadLetter }: OwnViolationRowProps): ReactNode {
+  const { category, unitLabel, nextStep } = violation;
+  const letterId = unreadLetter?.id ?? violation.letterId;
   const navigation = useNavigation();
   const membership = useMembership();
   const isUnitShown = canViewBoardRecords(membership) || membership.units.length > 1;
   return (
     <Row
-      title={category}
-      subtitle={joinDetails([isUnitShown && formatUnitName(unitLabel), getStepLabel(nextStep)])}
-      leading={<IconTile icon={Flag} tone={NEXT_STEP_TONES[nextStep.status]} />}
+      title={unreadLetter ? 'Notice from the board' : category}
+      subtitle={joinDetails([
+        isUnitShown && formatUnitName(unitLabel),
+        unreadLetter && category,
+        getStepLabel(nextStep),
+      ])}
+      leading={<IconTile icon={unreadLetter ? Mail : Flag} tone={NEXT_STEP_TONES[nextStep.status]} />}
+      trailing={unreadLetter && <Badge label="New" tone="warning" />}
       onPress={() => navigation.navigate('Letter', { letterId })}
     />
   );
 }
 
-/** One row for each of `balances` that autopay does not cover, ballot to cast, unread letter and other open violation. */
+/** One row for each of `balances` that autopay does not cover, ballot to cast, open violation and other unread letter. */
 export function OwnUnitAlerts({
   balances,
   pendingBallots,
   unreadLetters,
   ownViolations,
 }: Pick<ResidentDashboard, 'balances' | 'pendingBallots' | 'unreadLetters' | 'ownViolations'>): ReactNode {
-  const violations = ownViolations.filter(({ id }) => !unreadLetters.some(({ matterId }) => matterId === id));
+  const otherLetters = unreadLetters.filter(
+    ({ matterId }) => !ownViolations.some(({ id }) => id === matterId),
+  );
   const owedBalances = balances.filter((balance) => getAmountDueCents(balance) > balance.scheduledDebitCents);
-  if ([owedBalances, pendingBallots, unreadLetters, violations].every((rows) => rows.length === 0)) {
+  if ([owedBalances, pendingBallots, ownViolations, otherLetters].every((rows) => rows.length === 0)) {
     return null;
   }
   return (
@@ -77,11 +90,15 @@ export function OwnUnitAlerts({
       {pendingBallots.map((ballot) => (
         <PendingBallotRow key={ballot.electionId + ballot.unitId} ballot={ballot} />
       ))}
-      {unreadLetters.map((letter) => (
-        <LetterRow key={letter.id} letter={letter} title={`${getLetterNoun(letter.kind)} from the board`} />
+      {ownViolations.map((violation) => (
+        <OwnViolationRow
+          key={violation.id}
+          violation={violation}
+          unreadLetter={unreadLetters.find(({ matterId }) => matterId === violation.id)}
+        />
       ))}
-      {violations.map((violation) => (
-        <OwnViolationRow key={violation.id} violation={violation} />
+      {otherLetters.map((letter) => (
+        <LetterRow key={letter.id} letter={letter} title={LETTER_POLICIES[letter.kind].label} />
       ))}
     </RowGroup>
   );

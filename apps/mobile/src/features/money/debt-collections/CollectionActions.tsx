@@ -15,8 +15,9 @@ import { ActionRow } from '../../../components/actions/ActionRow';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useConfirmedAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { RefusedActionRow } from '../../../components/details/ProcessStatus';
 import type { Confirmation } from '../../../interfaces/dialogs';
-import { Footnote, IconTile, Row, RowGroup, type ButtonProps } from '../../../ui';
+import { Footnote, RowGroup, type ButtonProps } from '../../../ui';
 import { getActionAppearance } from './collection-appearance';
 
 interface ActionProps {
@@ -132,14 +133,7 @@ function CollectionActionRow(props: ActionProps): ReactNode {
   const refusal = getActionRefusal(DEBT_COLLECTION_PROCESS, collection, action);
   const confirmation = getConfirmation(props);
   if (refusal !== null) {
-    return (
-      <Row
-        title={label}
-        titleColor="textMuted"
-        subtitle={refusal.message}
-        leading={<IconTile icon={icon} />}
-      />
-    );
+    return <RefusedActionRow title={label} reason={refusal.message} />;
   }
   return (
     <ActionRow

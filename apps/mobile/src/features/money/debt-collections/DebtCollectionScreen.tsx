@@ -159,6 +159,7 @@ function CollectionSections({ collection }: { collection: DebtCollectionDetail }
       />
       <NextStepBanner
         step={getDebtCollectionNextStep(collection, collection.canDecide ? 'board' : 'owner')}
+        icon={Clock}
       />
       <SummaryRows collection={collection} />
       {milestones.length > 1 && <ProcessTimeline milestones={milestones} icon={Clock} />}
@@ -181,7 +182,7 @@ function BoardFooter({
   const { action, letterId, status } = step;
   const plan = getActivePlan(collection);
   if (letterId !== undefined) {
-    return <Button label="Print and mail it" onPress={() => navigate('Letter', { letterId })} />;
+    return <Button label="Mail letter" onPress={() => navigate('Letter', { letterId })} />;
   }
   if (action !== undefined && !isPlanAction(action)) {
     return (

@@ -11,33 +11,23 @@ import {
   PLAN_LIMITS,
   planScheduleRequestSchema,
   type DebtCollection,
+  type LetterPreview,
   type PlanSchedule,
 } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useEndpointMutation } from '../../../api/hooks';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { FORCED_GO_BACK, useDiscardConfirmation } from '../../../components/forms/use-discard-confirmation';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
-import { LetterPreviewScreen } from '../../../components/letters/LetterPreviewScreen';
-import { useAndroidBack } from '../../../components/screens/use-android-back';
+import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
+import { describeLetterDelivery, LetterReviewStep } from '../../../components/letters/LetterReviewStep';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import type { ScreenProps } from '../../../navigation/stack';
-import {
-  DetailRow,
-  Footnote,
-  HeaderButton,
-  HeaderRight,
-  NumberField,
-  RowGroup,
-  TitleBlock,
-} from '../../../ui';
+import { DetailRow, Footnote, NumberField, RowGroup, TitleBlock } from '../../../ui';
 
 const DEFAULT_INSTALLMENT_COUNT = 6;
 
@@ -79,31 +69,16 @@ function AgreementStep({
   onEdit,
 }: AgreementStepProps): ReactNode {
   const request = { unitId, ownershipId, ...values };
-  const navigation = useNavigation();
-  const { showSuccess } = useFeedback();
-  const query = useEndpointQuery(endpoints.getPaymentPlanPreview, request);
+  const state = useLedgerPreview(endpoints.getPaymentPlanPreview, request);
   const createPlan = useEndpointMutation(endpoints.createPaymentPlan);
   const id = useCreateId();
-  useDiscardConfirmation(true);
-  useAndroidBack(onEdit);
 
-  async function startPlan(previewHash: string | undefined): Promise<void> {
-    await createPlan({ ...request, id, previewHash });
-    const delivery = query.data?.paperReason ? 'ready to mail' : 'on its way';
-    showSuccess(`The plan has started. Its agreement is ${delivery}.`);
-    if (navigation.isFocused()) {
-      navigation.dispatch(FORCED_GO_BACK);
-    }
+  async function startPlan(preview: LetterPreview): Promise<string> {
+    await createPlan({ ...request, id, previewHash: preview.previewHash });
+    return `The plan has started. Its agreement ${describeLetterDelivery(preview)}.`;
   }
 
-  return (
-    <>
-      <HeaderRight>
-        <HeaderButton label="Edit" onPress={onEdit} />
-      </HeaderRight>
-      <LetterPreviewScreen query={query} sendLabel="Start the plan" onSend={startPlan} />
-    </>
-  );
+  return <LetterReviewStep state={state} sendLabel="Start the plan" onSend={startPlan} onEdit={onEdit} />;
 }
 
 export function NewPaymentPlanScreen({ route }: ScreenProps<'NewPaymentPlan'>): ReactNode {

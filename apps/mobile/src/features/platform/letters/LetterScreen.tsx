@@ -7,6 +7,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { DeliveryPoller } from '../../../components/details/DeliveryStatus';
@@ -43,17 +44,36 @@ function isDeliveryPending({ recipients, tenants }: LetterDetail): boolean {
   return [...recipients, ...tenants].some(({ emailStatus }) => emailStatus === 'sending');
 }
 
-function ApplicationLink({ applicationId }: { applicationId: string }): ReactNode {
-  const navigation = useNavigation();
-  return (
-    <RowGroup>
-      <Row
-        title="Open the application"
-        leading={<IconTile icon={PencilRuler} />}
-        onPress={() => navigation.navigate('Application', { applicationId }, { pop: true })}
-      />
-    </RowGroup>
-  );
+/** A letter is frozen, so it links to the screen that says where its matter stands today. */
+function MatterLink({ letter: { kind, matterId, unitId } }: { letter: LetterDetail }): ReactNode {
+  const { navigate } = useNavigation();
+  switch (kind) {
+    case 'application_decision':
+      return (
+        <RowGroup>
+          <Row
+            title="Open the application"
+            leading={<IconTile icon={PencilRuler} tone="primary" />}
+            onPress={() => navigate('Application', { applicationId: matterId }, { pop: true })}
+          />
+        </RowGroup>
+      );
+    case 'past_due_letter':
+    case 'final_notice':
+    case 'payment_plan':
+      return (
+        <RowGroup>
+          <Row
+            title="Open the account"
+            subtitle="What is left to pay today"
+            leading={<IconTile icon={Wallet} tone="primary" />}
+            onPress={() => navigate('DebtCollection', { unitId, ownershipId: matterId }, { pop: true })}
+          />
+        </RowGroup>
+      );
+    default:
+      return null;
+  }
 }
 
 function LetterSections({
@@ -89,13 +109,13 @@ function LetterSections({
         details={letter.details}
         isDelivered={letter.deliveredOn !== null}
       />
+      <MatterLink letter={letter} />
       <LetterPdfButtons letter={letter} />
       {isBoardView && <LetterDeliverySection letter={letter} />}
       <TenantCopies letter={letter} />
       <LetterResponses responses={letter.responses} fixReports={progress?.fixReports} />
       <LetterText letter={letter} />
       <AttachmentList attachments={letter.attachments} />
-      {letter.kind === 'application_decision' && <ApplicationLink applicationId={letter.matterId} />}
       {letter.authorName !== null && <Footnote>Issued by {letter.authorName} for the board.</Footnote>}
       <LetterHistory events={letter.history} />
       {isBoardView && <LetterActions letter={letter} />}

@@ -21,6 +21,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useDeletion } from '../../../components/actions/DeleteButton';
+import { RefusedActionRow } from '../../../components/details/ProcessStatus';
 import {
   ActionMenu,
   Button,
@@ -125,7 +126,7 @@ function listStepRows({ questionAskedOn, needsPaper, isOwner }: ApplicationDetai
     {
       action: 'request_reconsideration',
       icon: RotateCcw,
-      subtitle: isOwner ? 'Say what the board should look at again' : 'If the owner asked outside the app',
+      subtitle: isOwner ? 'Say what to look at again' : 'If the owner asked outside the app',
     },
     { action: 'resubmit', icon: Send, subtitle: 'Puts it back before the board' },
   ];
@@ -142,17 +143,16 @@ export function ApplicationStepRows({ application }: ApplicationProps): ReactNod
     <RowGroup>
       {rows.map(({ action, icon, subtitle, title = getStepWording(application, action).label }) => {
         const refusal = getActionRefusal(APPLICATION_PROCESS, application, action);
-        return (
+        return refusal === null ? (
           <Row
             key={action}
             title={title}
-            titleColor={refusal ? 'textMuted' : 'text'}
-            subtitle={refusal?.message ?? subtitle}
-            leading={<IconTile icon={icon} tone={refusal ? 'neutral' : 'primary'} />}
-            onPress={
-              refusal ? undefined : () => navigation.navigate('ApplicationStep', { application, action })
-            }
+            subtitle={subtitle}
+            leading={<IconTile icon={icon} tone="primary" />}
+            onPress={() => navigation.navigate('ApplicationStep', { application, action })}
           />
+        ) : (
+          <RefusedActionRow key={action} title={title} reason={refusal.message} />
         );
       })}
     </RowGroup>

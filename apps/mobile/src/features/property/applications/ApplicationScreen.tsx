@@ -22,7 +22,7 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useUnsentItems } from '../../../outbox/use-outbox';
 import { useMembership } from '../../../session/contexts';
-import { Badge, Footnote, TitleBlock } from '../../../ui';
+import { Badge, Button, Footnote, Section, TitleBlock } from '../../../ui';
 import {
   ApplicationMenu,
   ApplicationStepRows,
@@ -37,8 +37,8 @@ import {
   EarlierApplicationRow,
 } from './ApplicationDetails';
 
-function ApplicationContent({ application }: ApplicationProps): ReactNode {
-  const { status, decision, earlierApplication } = application;
+function ApplicationHeader({ application }: ApplicationProps): ReactNode {
+  const { status, decision } = application;
   const unsentItems = useUnsentItems(application.id);
   const isBoardView = canManageCommunity(useMembership());
   return (
@@ -59,9 +59,13 @@ function ApplicationContent({ application }: ApplicationProps): ReactNode {
       )}
       {decision && <DecisionCard decision={decision} isApproved={status === 'approved'} />}
       {!isApplicationOpen(status) && <ApplicationStepRows application={application} />}
-      <ApplicationProposal application={application} />
-      {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
-      {isApplicationOpen(status) && <ApplicationStepRows application={application} />}
+    </>
+  );
+}
+
+function ApplicationActivity({ application }: ApplicationProps): ReactNode {
+  return (
+    <>
       <ProcessTimeline
         milestones={listApplicationMilestones(application, application.events)}
         icon={CalendarClock}
@@ -81,10 +85,38 @@ function Composer({ application }: ApplicationProps): ReactNode {
 }
 
 /** The board's footer is for its decision, so it writes a comment under the thread. */
-export function ApplicationScreen({ route }: ScreenProps<'Application'>): ReactNode {
+function BoardSections({ application }: ApplicationProps): ReactNode {
+  const { status, earlierApplication } = application;
+  return (
+    <>
+      <ApplicationHeader application={application} />
+      <ApplicationProposal application={application} />
+      {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
+      {isApplicationOpen(status) && <ApplicationStepRows application={application} />}
+      <ApplicationActivity application={application} />
+      <Composer application={application} />
+    </>
+  );
+}
+
+/** An owner knows their own proposal, so the board's questions come before it. */
+function OwnerSections({ application }: ApplicationProps): ReactNode {
+  return (
+    <>
+      <ApplicationHeader application={application} />
+      <ApplicationActivity application={application} />
+      <Section title="What you applied for">
+        <ApplicationProposal application={application} />
+      </Section>
+    </>
+  );
+}
+
+export function ApplicationScreen({ navigation, route }: ScreenProps<'Application'>): ReactNode {
   const membership = useMembership();
   const query = useEndpointQuery(endpoints.getApplication, route.params);
   const isBoardView = canManageCommunity(membership);
+  const Sections = isBoardView ? BoardSections : OwnerSections;
   const { today } = membership;
 
   function renderFooter(detail: ApplicationDetail): ReactNode {
@@ -92,7 +124,18 @@ export function ApplicationScreen({ route }: ScreenProps<'Application'>): ReactN
     if (!isBoardView) {
       return <Composer application={application} />;
     }
-    return isActionOffered(application, 'decide') && <DecisionButtons application={application} />;
+    if (isActionOffered(application, 'decide')) {
+      return <DecisionButtons application={application} />;
+    }
+    const { decision } = application;
+    return (
+      decision?.needsMailing && (
+        <Button
+          label="Mail letter"
+          onPress={() => navigation.navigate('Letter', { letterId: decision.letterId })}
+        />
+      )
+    );
   }
 
   return (
@@ -102,12 +145,7 @@ export function ApplicationScreen({ route }: ScreenProps<'Application'>): ReactN
       skeleton={<PhotoRecordSkeleton />}
       renderFooter={renderFooter}
     >
-      {(detail) => (
-        <>
-          <ApplicationContent application={{ ...detail, today }} />
-          {isBoardView && <Composer application={{ ...detail, today }} />}
-        </>
-      )}
+      {(detail) => <Sections application={{ ...detail, today }} />}
     </QueryScreen>
   );
 }

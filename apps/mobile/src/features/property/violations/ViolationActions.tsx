@@ -1,12 +1,12 @@
 import { getActionRefusal, getNoticeErrors, VIOLATION_PROCESS, type Violation } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useAction } from '../../../components/actions/use-action';
+import { RefusedActionRow } from '../../../components/details/ProcessStatus';
 import { useUnsentItems } from '../../../outbox/use-outbox';
 import { useServices } from '../../../services';
-import { IconTile, Row, RowGroup } from '../../../ui';
+import { IconTile, Row, RowGroup, Section } from '../../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
 import { useViolationActions } from './use-violation-actions';
 
@@ -32,26 +32,31 @@ export function ViolationActions({ violation }: { violation: Violation }): React
     return null;
   }
   return (
-    <RowGroup>
-      {status !== 'draft' &&
-        getActionRefusal(VIOLATION_PROCESS, violation.facts, 'issue_notice') === null && (
-          <Row
-            title="Issue another notice"
-            subtitle={hasUnsentPhotos ? UNSENT_PHOTO_MESSAGE : 'Earlier notices stay as they are'}
-            leading={<IconTile icon={Send} />}
-            onPress={hasUnsentPhotos ? undefined : issueAction.run}
-          />
+    <Section title="Other actions">
+      <RowGroup>
+        {status !== 'draft' &&
+          getActionRefusal(VIOLATION_PROCESS, violation.facts, 'issue_notice') === null && (
+            <Row
+              title="Issue another notice"
+              subtitle={hasUnsentPhotos ? UNSENT_PHOTO_MESSAGE : 'Earlier notices stay as they are'}
+              leading={<IconTile icon={Send} />}
+              onPress={hasUnsentPhotos ? undefined : issueAction.run}
+            />
+          )}
+        {otherActions.map(({ name, label, subtitle, icon, disabledReason, onPress }) =>
+          disabledReason === undefined ? (
+            <Row
+              key={name}
+              title={label}
+              subtitle={subtitle}
+              leading={<IconTile icon={icon} />}
+              onPress={onPress}
+            />
+          ) : (
+            <RefusedActionRow key={name} title={label} reason={disabledReason} />
+          ),
         )}
-      {otherActions.map(({ name, label, subtitle, icon, disabledReason, onPress }) => (
-        <Row
-          key={name}
-          title={label}
-          titleColor={disabledReason === undefined ? 'text' : 'textMuted'}
-          subtitle={disabledReason ?? subtitle}
-          leading={<IconTile icon={disabledReason === undefined ? icon : Lock} />}
-          onPress={disabledReason === undefined ? onPress : undefined}
-        />
-      ))}
-    </RowGroup>
+      </RowGroup>
+    </Section>
   );
 }

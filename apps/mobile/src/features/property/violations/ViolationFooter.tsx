@@ -50,7 +50,7 @@ function StepFooter({ violation }: { violation: Violation }): ReactNode {
           <Button
             key={label}
             label={label}
-            variant={index === actions.length - 1 ? 'primary' : 'secondary'}
+            variant={status !== 'waiting' && index === actions.length - 1 ? 'primary' : 'secondary'}
             onPress={onPress}
           />
         ))}
