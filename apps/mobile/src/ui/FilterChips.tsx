@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { HStack } from './Stack';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
@@ -15,6 +16,7 @@ export function formatOptionLabel({ label, count }: { label: string; count?: num
   return count === undefined ? label : `${label} ${count.toLocaleString('en-US')}`;
 }
 
+/** The chips wrap, so that none is hidden beyond the edge of the screen. */
 export function FilterChips<Value extends string>({
   options,
   value,
@@ -22,14 +24,7 @@ export function FilterChips<Value extends string>({
 }: SingleChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <HStack role="tablist" canWrap style={styles.list}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -38,6 +33,7 @@ export function FilterChips<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
               <Text variant="caption" weight="semibold" color={isSelected ? 'background' : 'text'}>
@@ -47,17 +43,17 @@ export function FilterChips<Value extends string>({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </HStack>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Chips scroll through the screen's gutter, and their touch targets extend into the gaps above and below.
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // The touch targets extend into the gaps above and below.
+  list: { columnGap: spacing.xs, marginVertical: -spacing.xs },
+  touchTarget: { maxWidth: '100%' },
   chip: {
     borderRadius: radii.full,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     backgroundColor: colors.surface,
   },
