@@ -6,6 +6,7 @@ import {
   COMMUNITY_ID,
   createDevice,
   flushPendingWork,
+  getCurrentRoute,
   launchApp,
   pressButton,
   pressButtonAndFlush,
@@ -20,6 +21,7 @@ describe('Activity', () => {
       summary: 'Recorded a $200.00 payment for Unit 4B',
       authorName: 'Grace Kim',
       createdAt: '2027-03-10T14:05:00Z',
+      record: null,
       ...fields,
     };
   }
@@ -51,6 +53,36 @@ describe('Activity', () => {
     await openActivity([buildAuditEvent({ createdAt })]);
 
     expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['ledger_entry', 'entry-1', { name: 'LedgerEntry', params: { entryId: 'entry-1' } }],
+    ['ledger', 'ownership-1', { name: 'Ledger', params: { unitId: 'unit-1', ownershipId: 'ownership-1' } }],
+    ['budget', '2027', { name: 'Budget', params: { fiscalYear: 2027 } }],
+  ])('opens the %s of an event', async (type, id, expectedRoute) => {
+    await openActivity([buildAuditEvent({ record: { type, id, unit: { id: 'unit-1', label: '4B' } } })]);
+
+    await pressButton(/Recorded a/);
+
+    expect(getCurrentRoute()).toEqual(expectedRoute);
+  });
+
+  test('shows an event whose record is gone as text, not as a button', async () => {
+    await openActivity([buildAuditEvent({ summary: 'Posted the announcement “Pool”', record: null })]);
+
+    expect(await screen.findByText('Posted the announcement “Pool”')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Pool/ })).toBeNull();
+  });
+
+  test.each([
+    ['Acknowledged notice 3', 'Unit 4B · Grace Kim · 9:05 AM'],
+    ['Issued notice 3 to Unit 4B', 'Grace Kim · 9:05 AM'],
+  ])('names the unit of "%s" once', async (summary, expectedText) => {
+    const record = { type: 'letter', id: 'letter-1', unit: { id: 'unit-1', label: '4B' } };
+
+    await openActivity([buildAuditEvent({ summary, record })]);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('says when the chosen category has no events', async () => {

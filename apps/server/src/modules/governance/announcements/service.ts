@@ -46,7 +46,10 @@ export function createAnnouncement(
         })
         .execute();
       await setAttachments(transaction, member, { column: 'announcementId', id }, input.attachmentIds);
-      await recordAuditEvent(transaction, member, 'notices', `Posted the announcement “${input.title}”`);
+      await recordAuditEvent(transaction, member, 'notices', `Posted the announcement “${input.title}”`, {
+        type: 'announcement',
+        id,
+      });
       await announcementQueue.enqueue(transaction, jobQueue, [
         { announcementId: id, communityId: member.communityId },
       ]);
@@ -105,7 +108,10 @@ export function updateAnnouncement(
     } else if (hasNewContent || !previous.isOnPaper) {
       await enqueuePaperCopies(transaction, jobQueue, member, announcementId);
     }
-    await recordAuditEvent(transaction, member, 'notices', `Changed the announcement “${changes.title}”`);
+    await recordAuditEvent(transaction, member, 'notices', `Changed the announcement “${changes.title}”`, {
+      type: 'announcement',
+      id: announcementId,
+    });
     return getAnnouncement(transaction, member, announcementId);
   });
 }

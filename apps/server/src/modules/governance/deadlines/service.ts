@@ -80,10 +80,10 @@ export function recordDeadlineEvent(
   transaction: Transaction,
   actor: Actor,
   verb: 'Added' | 'Changed' | 'Deleted' | 'Completed' | 'Reopened',
-  { title, dueOn }: Pick<Deadline, 'title' | 'dueOn'>,
+  { id, title, dueOn }: Pick<Deadline, 'id' | 'title' | 'dueOn'>,
 ): Promise<void> {
   const summary = `${verb} the deadline “${title}”, due ${formatDate(dueOn, 'medium')}`;
-  return recordAuditEvent(transaction, actor, 'deadlines', summary);
+  return recordAuditEvent(transaction, actor, 'deadlines', summary, { type: 'deadline', id });
 }
 
 export async function insertDeadline(
@@ -93,11 +93,12 @@ export async function insertDeadline(
 ): Promise<void> {
   const { dueOn, leadDays = DEFAULT_LEAD_DAYS } = fields;
   const { communityId, userId: createdBy } = actor;
-  await transaction
+  const { id } = await transaction
     .insertInto('deadlines')
     .values({ ...fields, leadDays, dueDay: getDayOfMonth(dueOn), communityId, createdBy })
-    .execute();
-  await recordDeadlineEvent(transaction, actor, 'Added', fields);
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await recordDeadlineEvent(transaction, actor, 'Added', { ...fields, id });
 }
 
 export function createDeadline(database: Database, member: Member, input: DeadlineFields): Promise<Deadline> {
@@ -163,14 +164,15 @@ export async function unassignDeadlines(
     .updateTable('deadlines')
     .set({ assigneeMembershipId: null })
     .where('assigneeMembershipId', '=', id)
-    .returning(['title', 'completedOn'])
+    .returning(['id', 'title', 'completedOn'])
     .execute();
-  for (const { title } of deadlines.filter(({ completedOn }) => completedOn === null)) {
+  for (const { id: deadlineId, title } of deadlines.filter(({ completedOn }) => completedOn === null)) {
     await recordAuditEvent(
       transaction,
       actor,
       'deadlines',
       `Unassigned the deadline “${title}”, because ${name} left the board`,
+      { type: 'deadline', id: deadlineId },
     );
   }
 }

@@ -41,7 +41,7 @@ async function insertDocument(
     .execute();
   const { title, category, visibility } = document;
   const summary = `Added “${title}” to ${DOCUMENT_CATEGORY_LABELS[category]} for ${AUDIENCE_NAMES[visibility]}`;
-  await recordAuditEvent(transaction, actor, 'documents', summary);
+  await recordAuditEvent(transaction, actor, 'documents', summary, { type: 'document', id: document.id });
 }
 
 export async function uploadDocument(
@@ -100,7 +100,10 @@ export async function withdrawMinutesDocument(
     .set({ visibility: 'board', title: `Withdrawn version ${versionNumber}: ${title}` })
     .where('id', '=', documentId)
     .execute();
-  await recordAuditEvent(transaction, actor, 'documents', `Withdrew “${title}”: ${reason}`);
+  await recordAuditEvent(transaction, actor, 'documents', `Withdrew “${title}”: ${reason}`, {
+    type: 'document',
+    id: documentId,
+  });
 }
 
 async function lockEditableDocument(
@@ -152,7 +155,7 @@ export function updateDocument(
     const fields = { title, category, visibility, isOwnersOnly };
     await transaction.updateTable('documents').set(fields).where('id', '=', documentId).execute();
     for (const summary of describeChanges(previous, fields)) {
-      await recordAuditEvent(transaction, member, 'documents', summary);
+      await recordAuditEvent(transaction, member, 'documents', summary, { type: 'document', id: documentId });
     }
     return getDocument(transaction, member, documentId);
   });

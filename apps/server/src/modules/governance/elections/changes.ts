@@ -53,7 +53,7 @@ export function remindVoters(context: Context, member: Member, electionId: strin
       heading: 'Remember to vote',
     });
     const summary = `Reminded ${formatCount(voters.length, 'home')} to vote in “${election.title}”`;
-    await recordAuditEvent(transaction, member, 'votes', summary);
+    await recordAuditEvent(transaction, member, 'votes', summary, { type: 'election', id: electionId });
   });
 }
 

@@ -54,7 +54,10 @@ async function finishVoting(scope: ElectionScope): Promise<void> {
     .where('id', '=', election.id)
     .execute();
   await withdrawBallotLetters(scope);
-  await recordAuditEvent(transaction, actor, 'votes', `Closed voting in “${election.title}”`);
+  await recordAuditEvent(transaction, actor, 'votes', `Closed voting in “${election.title}”`, {
+    type: 'election',
+    id: election.id,
+  });
   const needsPaperCount = election.ballotType === 'secret' && (election.isPaperOnly || paperVoteCount > 0);
   if (!needsPaperCount) {
     await publishResult(scope, 'The result is in');

@@ -88,7 +88,10 @@ export async function startVoting(scope: RollScope, draft: StoredElection): Prom
   const { transaction, actor, roll } = scope;
   const changes = { rollId: roll.id, isPaperOnly: await requiresPaper(transaction, draft) };
   await transaction.updateTable('elections').set(changes).where('id', '=', draft.id).execute();
-  await recordAuditEvent(transaction, actor, 'votes', `Opened voting in “${draft.title}”`);
+  await recordAuditEvent(transaction, actor, 'votes', `Opened voting in “${draft.title}”`, {
+    type: 'election',
+    id: draft.id,
+  });
   await notifyAllVoters(scope, buildBallotMessage({ ...draft, ...changes }, roll.timeZone));
 }
 

@@ -211,6 +211,7 @@ export function sendMeetingNotice(
       member,
       'notices',
       `Sent the notice of “${title}” to ${formatCount(notice.drafts.length, 'home')}`,
+      { type: 'meeting', id: meetingId },
     );
     return { isNew: true };
   });

@@ -18,7 +18,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
 import { ConflictError, NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { recordAuditEvent } from '../../platform/audit-log';
+import { recordAuditEvent, type AuditRecord } from '../../platform/audit-log';
 import { assertValidRoster, listRosterEntries, type RosterEntry } from './roster';
 
 export interface RollMeeting {
@@ -214,7 +214,11 @@ export async function recordRollEvent(
     .values({ communityId, rollId: roll.id, electionId: election?.id, summary, createdBy, createdAt })
     .execute();
   const subject = election ?? roll.meeting ?? roll.elections[0];
-  await recordAuditEvent(transaction, actor, 'votes', joinDetails([summary, subject?.title]));
+  const record: AuditRecord | undefined = subject && {
+    type: subject === roll.meeting ? 'meeting' : 'election',
+    id: subject.id,
+  };
+  await recordAuditEvent(transaction, actor, 'votes', joinDetails([summary, subject?.title]), record);
 }
 
 export async function setRollWeighting(scope: RollScope, voteWeighting: VoteWeighting): Promise<void> {

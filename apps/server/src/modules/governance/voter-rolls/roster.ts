@@ -101,7 +101,9 @@ export function confirmTenants(database: Database, member: Member): Promise<void
       .returning('communityId')
       .executeTakeFirst();
     if (confirmation !== undefined) {
-      await recordAuditEvent(transaction, member, 'votes', 'Confirmed who is an owner and who is a tenant');
+      await recordAuditEvent(transaction, member, 'votes', 'Confirmed who is an owner and who is a tenant', {
+        type: 'members',
+      });
     }
   });
 }

@@ -182,6 +182,7 @@ export function updateAccountingSetup(
         member,
         'money',
         `Changed the starting figures: now ${describeStart(setup)}`,
+        { type: 'starting_balances' },
       );
     }
     return getAccountingSetup(transaction, member.communityId);

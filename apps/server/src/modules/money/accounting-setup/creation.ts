@@ -107,6 +107,7 @@ async function insertSetup(
     member,
     'money',
     `Set up accounting ${describeStart({ startDate, openingBalances })}`,
+    { type: 'starting_balances' },
   );
 }
 

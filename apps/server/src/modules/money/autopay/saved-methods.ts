@@ -37,7 +37,10 @@ export function endUnusableEnrollment(
       buildUnusableMethodNotification(enrollment, paymentDetail),
     );
     const summary = `Turned off autopay for ${formatUnitName(unitLabel)}: ${paymentDetail} can no longer be charged`;
-    await recordAuditEvent(transaction, createProcessorActor(enrollment, clock.getNow()), 'money', summary);
+    await recordAuditEvent(transaction, createProcessorActor(enrollment, clock.getNow()), 'money', summary, {
+      type: 'ledger',
+      id: enrollment.ownershipId,
+    });
   });
 }
 

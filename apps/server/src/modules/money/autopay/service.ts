@@ -137,7 +137,10 @@ export async function enableAutopay(
     const notification = buildEnabledNotification(payer, { ...state, ...forecast, consentText });
     await enqueueNotification(transaction, jobQueue, notification);
     const action = previous === undefined ? 'Turned on autopay' : 'Changed the autopay method';
-    await recordAuditEvent(transaction, member, 'money', `${action} for ${formatUnitName(unitLabel)}`);
+    await recordAuditEvent(transaction, member, 'money', `${action} for ${formatUnitName(unitLabel)}`, {
+      type: 'ledger',
+      id: ownershipId,
+    });
   });
   await detachEndedMethods(context, ownershipId);
 }
@@ -155,6 +158,7 @@ export async function disableAutopay(context: Context, member: Member, unitId: s
         member,
         'money',
         `Turned off autopay for ${formatUnitName(unitLabel)}`,
+        { type: 'ledger', id: ownershipId },
       );
     }
     return ownershipId;

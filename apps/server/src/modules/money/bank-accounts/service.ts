@@ -50,7 +50,10 @@ export async function insertBankAccount(
     .insertInto('bankAccounts')
     .values({ id, communityId, name, fund, type, lastFourDigits, createdBy })
     .execute();
-  await recordAuditEvent(transaction, actor, 'money', `Added the bank account “${name}”`);
+  await recordAuditEvent(transaction, actor, 'money', `Added the bank account “${name}”`, {
+    type: 'bank_account',
+    id,
+  });
 }
 
 export function createBankAccount(
@@ -110,7 +113,10 @@ export function updateBankAccount(
     await transaction.updateTable('bankAccounts').set(changes).where('id', '=', id).execute();
     const bankAccount = await getBankAccount(transaction, communityId, id);
     if (bankAccount.revision !== previous.revision) {
-      await recordAuditEvent(transaction, member, 'money', describeChange(previous, bankAccount));
+      await recordAuditEvent(transaction, member, 'money', describeChange(previous, bankAccount), {
+        type: 'bank_account',
+        id,
+      });
     }
     return bankAccount;
   });

@@ -115,7 +115,7 @@ async function insertImport(
   const matchedCount = await matchAutomatically(journal, bankAccountId);
   await transaction.updateTable('bankImports').set({ matchedCount }).where('id', '=', id).execute();
   const summary = `Imported ${formatCount(lines.length, 'line')} from the bank's file into ${name}`;
-  await recordAuditEvent(transaction, member, 'money', summary);
+  await recordAuditEvent(transaction, member, 'money', summary, { type: 'bank_account', id: bankAccountId });
 }
 
 export function importBankFile(
@@ -159,6 +159,7 @@ export function undoBankImport(
       member,
       'money',
       `Undid the import of ${formatCount(addedCount, 'line')} into ${name}`,
+      { type: 'bank_account', id: bankAccountId },
     );
   });
 }

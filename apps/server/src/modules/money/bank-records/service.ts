@@ -64,6 +64,7 @@ export function assertRecordEditable({ voiding }: BankRecord): void {
 /** Logs an edit, unless it changed nothing. */
 export async function auditRecordChange<Saved extends BankRecord>(
   { transaction, actor }: JournalScope,
+  recordType: BankRecordType,
   { previous, current }: { previous: Saved; current: Saved },
   describeRecord: (record: Saved) => string,
 ): Promise<void> {
@@ -74,7 +75,7 @@ export async function auditRecordChange<Saved extends BankRecord>(
       ? `Changed the details of ${currentText}`
       : `Changed ${previousText} to ${currentText}`;
   if (current.revision !== previous.revision) {
-    await recordAuditEvent(transaction, actor, 'money', summary);
+    await recordAuditEvent(transaction, actor, 'money', summary, { type: recordType, id: current.id });
   }
 }
 

@@ -18,7 +18,7 @@ import { isRepeatedCreate } from '../../../db/idempotency';
 import { insertRows } from '../../../db/insert-rows';
 import type { BankTransactions } from '../../../db/schema';
 import { ConflictError, NotFoundError } from '../../../errors';
-import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
+import { recordAuditEvent, recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
 import { formatLineTitle, lockJournal, selectJournalLines, type JournalScope } from '../journal';
 import { isUnmatchedLine, markLinesMatched } from '../reconciliations';
 
@@ -156,8 +156,11 @@ export function createBankMatch(
         bankTransactionIds,
       );
       await insertManualMatch(journal, bankAccountId, { id, lines, journalLineIds });
-      const summaries = lines.map((line) => `Matched the bank's line ${describeBankLine(line)} by hand`);
-      await recordAuditEvents(transaction, member, 'money', summaries);
+      const events = lines.map<NewAuditEvent>((line) => ({
+        summary: `Matched the bank's line ${describeBankLine(line)} by hand`,
+        record: { type: 'bank_account', id: bankAccountId },
+      }));
+      await recordAuditEvents(transaction, member, 'money', events);
     }
     return { id };
   });
@@ -182,7 +185,10 @@ export function setBankTransactionStatus(
     if (line.status !== status) {
       await transaction.updateTable('bankTransactions').set({ status }).where('id', '=', id).execute();
       const summary = `${status === 'excluded' ? 'Left out' : 'Put back'} the bank's line ${describeBankLine(line)}`;
-      await recordAuditEvent(transaction, member, 'money', summary);
+      await recordAuditEvent(transaction, member, 'money', summary, {
+        type: 'bank_account',
+        id: line.bankAccountId,
+      });
     }
   });
 }

@@ -8,7 +8,7 @@ import type { BankMatches, DB } from '../../../db/schema';
 import { ConflictError, NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { lockOwnerships } from '../../people/communities';
-import { recordAuditEvents } from '../../platform/audit-log';
+import { recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
 import { getBankRecord, voidBankRecord } from '../bank-records';
 import { assignDepositItems } from '../deposits';
 import { voidPayment } from '../dues';
@@ -133,8 +133,11 @@ export function undoBankMatch(
     }
     const action =
       shouldVoidRecord && match.createdRecordId !== null ? 'Voided the record' : 'Undid the match';
-    const summaries = lines.map((line) => `${action} of the bank's line ${describeBankLine(line)}`);
-    await recordAuditEvents(transaction, member, 'money', summaries);
+    const events = lines.map<NewAuditEvent>((line) => ({
+      summary: `${action} of the bank's line ${describeBankLine(line)}`,
+      record: { type: 'bank_account', id: match.bankAccountId },
+    }));
+    await recordAuditEvents(transaction, member, 'money', events);
   });
 }
 

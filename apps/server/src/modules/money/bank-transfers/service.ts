@@ -78,7 +78,10 @@ export async function insertBankTransfer(
     .values({ ...input, id, communityId, createdBy, createdAt })
     .execute();
   const transfer = await getBankTransfer(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeBankTransfer(transfer)}`);
+  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeBankTransfer(transfer)}`, {
+    type: 'bank_transfer',
+    id,
+  });
   return id;
 }
 
@@ -110,7 +113,7 @@ export function updateBankTransfer(
     await postBankTransfer(journal, id, changes);
     await transaction.updateTable('bankTransfers').set(changes).where('id', '=', id).execute();
     const transfer = await getBankTransfer(transaction, member.communityId, id);
-    await auditRecordChange(journal, { previous, current: transfer }, describeBankTransfer);
+    await auditRecordChange(journal, 'bank_transfer', { previous, current: transfer }, describeBankTransfer);
     return transfer;
   });
 }
@@ -130,6 +133,7 @@ export function voidBankTransfer(
       member,
       'money',
       `Voided ${describeBankTransfer(transfer)}: ${reason}`,
+      { type: 'bank_transfer', id },
     );
     return getBankTransfer(transaction, member.communityId, id);
   });

@@ -184,7 +184,7 @@ export function adoptBudget(
       .execute();
     const totalsText = describeBudgetTotals({ ...budget, billedDuesCents: dues?.billedDuesCents ?? null });
     const summary = `Adopted the ${getBudgetTitle(fiscalYear)}: ${totalsText}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'budget', id: String(fiscalYear) });
     return { id };
   });
 }
@@ -218,6 +218,9 @@ export function undoBudgetAdoption(
       .where('id', '=', id)
       .execute();
     const summary = `Undid the adoption of the ${getBudgetTitle(adoption.fiscalYear)}: ${reason}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, {
+      type: 'budget',
+      id: String(adoption.fiscalYear),
+    });
   });
 }

@@ -68,7 +68,10 @@ export function saveBudget(
     const budget = await getBudget(scope, fiscalYear, member.today);
     if (budget.revision !== revision) {
       const summary = `Saved a draft of the ${getBudgetTitle(fiscalYear)}: ${describeBudgetTotals(budget)}`;
-      await recordAuditEvent(transaction, member, 'money', summary);
+      await recordAuditEvent(transaction, member, 'money', summary, {
+        type: 'budget',
+        id: String(fiscalYear),
+      });
     }
     return budget;
   });

@@ -78,7 +78,10 @@ async function insertClosedMonth(
     .values({ ...row, ...counts, figures: toJsonb(figures), content: JSON.stringify(content) })
     .execute();
   await copyAttachments(transaction, actor, { column: 'treasurerReportId', id }, bankStatements);
-  await recordAuditEvent(transaction, actor, 'money', `Closed ${formatMonth(month, 'monthYear')}`);
+  await recordAuditEvent(transaction, actor, 'money', `Closed ${formatMonth(month, 'monthYear')}`, {
+    type: 'closed_month',
+    id,
+  });
 }
 
 /** The journal lock makes a concurrent posting either part of the report, or part of the next month. */
@@ -135,6 +138,7 @@ export function reopenMonth(
       member,
       'money',
       `Reopened ${formatMonth(closedMonth.month, 'monthYear')}: ${reason}`,
+      { type: 'closed_month', id },
     );
     await enqueueNotification(
       transaction,

@@ -41,7 +41,7 @@ export function reviewClosedMonth(
       .where('id', '=', id)
       .execute();
     const summary = compact([`Reviewed the report for ${formatMonth(month, 'monthYear')}`, note]).join(': ');
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'closed_month', id });
     return getClosedMonth(transaction, member, id);
   });
 }
@@ -69,6 +69,7 @@ export function undoMonthReview(database: Database, member: Member, id: string):
       member,
       'money',
       `Took back the review of ${formatMonth(month, 'monthYear')}`,
+      { type: 'closed_month', id },
     );
   });
 }

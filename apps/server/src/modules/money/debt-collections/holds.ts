@@ -134,6 +134,7 @@ export function setCollectionHold(
       member,
       'money',
       `${action} on ${formatUnitName(unitLabel)}: ${terms}`,
+      { type: 'debt_collection', id: ownershipId },
     );
     const previousBalanceCents = await getBalanceCents(transaction, ownershipId);
     await recalculateLedger(transaction, jobQueue, member, {
@@ -216,6 +217,7 @@ export function liftCollectionHold(
       member,
       'money',
       `${action} on ${formatUnitName(collection.unitLabel)}`,
+      { type: 'debt_collection', id: ownershipId },
     );
     if (isMistake) {
       await recalculateLedger(transaction, context.jobQueue, member, { ownershipId, holds: [hold] });

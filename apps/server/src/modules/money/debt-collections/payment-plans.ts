@@ -192,7 +192,7 @@ export async function createPaymentPlan(
       .values({ ...terms, id, communityId, ownershipId, startDate, letterId, createdBy, createdAt })
       .execute();
     const summary = `Started a payment plan for ${formatUnitName(unitLabel)}: ${formatCents(terms.totalCents)} in ${terms.installmentCount} payments`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'payment_plan', id });
   });
   return getPaymentPlan(context.database, member, id);
 }

@@ -63,7 +63,7 @@ async function savePlanChange(
     { communityId, kind: 'payment_plan', matterId: ownershipId },
     AGREEMENT_STATUSES[status],
   );
-  await recordAuditEvent(transaction, actor, 'money', summary);
+  await recordAuditEvent(transaction, actor, 'money', summary, { type: 'payment_plan', id: planId });
   if (update !== null) {
     const retractedLetterId = status === 'canceled' ? letterId : undefined;
     await sendAccountUpdate(transaction, context, actor, {

@@ -139,7 +139,10 @@ export async function issueCollectionLetter(
       const { ownershipId, unitLabel, overdueCents } = collection;
       await insertStep(transaction, member, { id, kind, ownershipId, letterId: id }, charges);
       const summary = `Issued a ${COLLECTION_STEP_NAMES[kind]} to ${formatUnitName(unitLabel)}: ${formatCents(overdueCents)}`;
-      await recordAuditEvent(transaction, member, 'notices', summary);
+      await recordAuditEvent(transaction, member, 'notices', summary, {
+        type: 'letter',
+        id: issuedLetter.id,
+      });
     }
     return issuedLetter.id;
   });
@@ -177,7 +180,10 @@ export async function createReferral(
       charges,
     );
     const summary = `Referred ${formatUnitName(unitLabel)} to an attorney, as voted on ${formatDate(voteDate, 'medium')}: ${formatCents(overdueCents)}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, {
+      type: 'debt_collection',
+      id: ownershipId,
+    });
   });
   const parameters = { communityId: member.communityId, referralId: id };
   return { id, pdfUrl: buildHttpRequest(endpoints.downloadReferral, parameters).path };
@@ -208,7 +214,10 @@ export function withdrawCollectionStep(
       .execute();
     const name = COLLECTION_STEP_NAMES[step.kind];
     const summary = `Withdrew the ${name} for ${formatUnitName(collection.unitLabel)}: ${reason}`;
-    await recordAuditEvent(transaction, member, 'notices', summary);
+    await recordAuditEvent(transaction, member, 'notices', summary, {
+      type: 'debt_collection',
+      id: collection.ownershipId,
+    });
     if (step.kind === 'referral') {
       return;
     }

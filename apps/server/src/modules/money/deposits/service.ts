@@ -90,7 +90,10 @@ export async function insertDeposit(
     .execute();
   await assignDepositItems(journal, id, columns.paymentIds);
   const deposit = await getDeposit(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeDeposit(deposit)}`);
+  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeDeposit(deposit)}`, {
+    type: 'deposit',
+    id,
+  });
   return id;
 }
 
@@ -119,7 +122,7 @@ export function updateDeposit(
     await transaction.updateTable('deposits').set(changes).where('id', '=', id).execute();
     await assignDepositItems(journal, id, changes.paymentIds);
     const deposit = await getDeposit(transaction, member.communityId, id);
-    await auditRecordChange(journal, { previous, current: deposit }, describeDeposit);
+    await auditRecordChange(journal, 'deposit', { previous, current: deposit }, describeDeposit);
     return deposit;
   });
 }
@@ -135,7 +138,10 @@ export function voidDeposit(
     const deposit = await getDeposit(transaction, member.communityId, id);
     await voidBankRecord(journal, 'deposit', deposit, reason);
     await assignDepositItems(journal, id, []);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeDeposit(deposit)}: ${reason}`);
+    await recordAuditEvent(transaction, member, 'money', `Voided ${describeDeposit(deposit)}: ${reason}`, {
+      type: 'deposit',
+      id,
+    });
     return getDeposit(transaction, member.communityId, id);
   });
 }

@@ -122,11 +122,14 @@ export function updateBillingSettings(
         member,
         'money',
         "Converted every unit's dues to the new billing period",
+        { type: 'billing_settings' },
       );
     }
     await sendRescheduledDues(transaction, jobQueue, member, previous);
     await notifyAutopayDuesChanges(transaction, jobQueue, member);
-    await recordAuditEvent(transaction, member, 'settings', describeTerms(terms));
+    await recordAuditEvent(transaction, member, 'settings', describeTerms(terms), {
+      type: 'billing_settings',
+    });
     return getBillingSettings(transaction, member);
   });
 }

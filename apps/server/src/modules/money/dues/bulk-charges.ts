@@ -75,6 +75,6 @@ export function createBulkCharge(
     });
     await notifyOfCharges(transaction, jobQueue, member, chargeIds);
     const summary = `Charged ${formatCount(charges.length, 'unit')} ${formatCents(amountCents)} each: ${memo}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'bulk_charges' });
   });
 }

@@ -172,7 +172,13 @@ export function voidBulkCharge(
     const result = await applyVoid(scope, input);
     const preview = buildPreview(scope, result);
     assertPreviewCurrent(preview, previewHash);
-    await recordAuditEvents(transaction, member, 'money', listAuditSummaries(bulkCharge, preview, reason));
+    const summaries = listAuditSummaries(bulkCharge, preview, reason);
+    await recordAuditEvents(
+      transaction,
+      member,
+      'money',
+      summaries.map((summary) => ({ summary, record: { type: 'bulk_charges' } })),
+    );
     if (bulkCharge.notifiesOwners) {
       const bulkVoid = { title: bulkCharge.title, reason, entries, newDues: result.newDues };
       await notifyOfBulkVoid(transaction, jobQueue, member, bulkVoid);

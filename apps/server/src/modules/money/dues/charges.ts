@@ -98,7 +98,7 @@ export function createCharge(
 
     const entry = await getLedgerEntry(transaction, member.communityId, id);
     const summary = `Charged ${formatUnitName(unitLabel)} ${formatCents(entry.amountCents)}: ${entry.title}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'ledger_entry', id });
     return entry;
   });
 }

@@ -81,7 +81,7 @@ export async function postScheduledDues(
     });
     if (charges.length > 0) {
       const summary = describeDuesRun(getBillingPeriod(community, dueDate), charges);
-      await recordAuditEvent(transaction, actor, 'money', summary);
+      await recordAuditEvent(transaction, actor, 'money', summary, { type: 'bulk_charges' });
       const chargeIds = charges.map((charge) => charge.id);
       const billedIds = await listBilledChargeIds(transaction, chargeIds);
       await notifyOfCharges(transaction, jobQueue, actor, difference(chargeIds, billedIds));

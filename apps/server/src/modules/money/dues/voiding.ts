@@ -75,7 +75,10 @@ async function billPeriodNormally(scope: VoidScope, period: BillingPeriod): Prom
     await notifyOfCharges(transaction, jobQueue, member, chargeIds);
   }
   const summary = `Had ${formatUnitName(ownership.unitLabel)} billed normally for ${formatBillingPeriod(period)}`;
-  await recordAuditEvent(transaction, member, 'money', summary);
+  await recordAuditEvent(transaction, member, 'money', summary, {
+    type: 'ledger',
+    id: ownership.ownershipId,
+  });
 }
 
 async function applyVoid(scope: VoidScope, choices: VoidChoices, reason: string): Promise<void> {

@@ -103,7 +103,10 @@ export async function insertExpense(
     .values({ ...columns, lines: toJsonb(columns.lines), id, communityId, createdBy, createdAt })
     .execute();
   await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
-  await recordAuditEvent(transaction, member, 'money', `Recorded ${describeExpense(input)}`);
+  await recordAuditEvent(transaction, member, 'money', `Recorded ${describeExpense(input)}`, {
+    type: 'expense',
+    id,
+  });
   return id;
 }
 
@@ -171,7 +174,7 @@ export function updateExpense(
       .execute();
     await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
     const expense = await getExpense(transaction, member.communityId, id);
-    await auditRecordChange(journal, { previous, current: expense }, describeExpense);
+    await auditRecordChange(journal, 'expense', { previous, current: expense }, describeExpense);
     return expense;
   });
 }
@@ -186,7 +189,10 @@ export function voidExpense(
     const journal = await lockJournal(transaction, member);
     const expense = await getExpense(transaction, member.communityId, id);
     await voidBankRecord(journal, 'expense', expense, reason);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeExpense(expense)}: ${reason}`);
+    await recordAuditEvent(transaction, member, 'money', `Voided ${describeExpense(expense)}: ${reason}`, {
+      type: 'expense',
+      id,
+    });
     return getExpense(transaction, member.communityId, id);
   });
 }

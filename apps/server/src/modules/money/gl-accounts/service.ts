@@ -119,7 +119,9 @@ export function createGlAccount(
         .insertInto('glAccounts')
         .values({ ...category, communityId, createdBy })
         .execute();
-      await recordAuditEvent(transaction, member, 'money', `Added the category “${name}”`);
+      await recordAuditEvent(transaction, member, 'money', `Added the category “${name}”`, {
+        type: 'gl_accounts',
+      });
     }
     return getCategory(transaction, communityId, id);
   });
@@ -158,7 +160,15 @@ export function updateGlAccount(
       .set(pick(category, ['name', 'taxClass', 'isArchived']))
       .where('id', '=', id)
       .execute();
-    await recordAuditEvents(transaction, member, 'money', listChangeSummaries(previous, category));
+    await recordAuditEvents(
+      transaction,
+      member,
+      'money',
+      listChangeSummaries(previous, category).map((summary) => ({
+        summary,
+        record: { type: 'gl_accounts' },
+      })),
+    );
     return getCategory(transaction, member.communityId, id);
   });
 }

@@ -13,7 +13,7 @@ import { sql, type NotNull } from 'kysely';
 import type { Actor } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
-import { recordAuditEvent } from '../../platform/audit-log';
+import { recordAuditEvent, type AuditRecord } from '../../platform/audit-log';
 import { allocateOpenCredits, releaseAllAllocations, releaseAllocations } from './allocations';
 import { getLedgerEntry } from './entries';
 import { assertValidWithdrawal, type Withdrawal } from './entry-accounting';
@@ -97,7 +97,10 @@ export async function voidAndAuditEntry(
 ): Promise<void> {
   await voidLedgerEntry(transaction, actor, { entryId: id, reason });
   const description = `${title} (${formatCents(amountCents)}) for ${formatUnitName(unitLabel)}`;
-  await recordAuditEvent(transaction, actor, 'money', `Voided ${description}: ${reason}`);
+  await recordAuditEvent(transaction, actor, 'money', `Voided ${description}: ${reason}`, {
+    type: 'ledger_entry',
+    id,
+  });
 }
 
 /** Moves a payment or a void charge. Follow it with `applyLateFees` and `reallocateMoney` on both ledgers. */
@@ -202,10 +205,20 @@ export async function reinstatePayment(
 export function auditReversal(
   transaction: Transaction,
   actor: Actor,
-  reversal: Pick<NewReversal, 'type' | 'reason' | 'isStillOwed'> & { amountCents: number; unitLabel: string },
+  reversal: Pick<NewReversal, 'type' | 'reason' | 'isStillOwed'> & {
+    amountCents: number;
+    unitLabel: string;
+    record: AuditRecord;
+  },
 ): Promise<void> {
   const verb = reversal.type === 'refund' ? 'Refunded' : 'Reversed';
   const description = `${formatCents(reversal.amountCents)} paid by ${formatUnitName(reversal.unitLabel)}`;
   const note = reversal.isStillOwed ? '' : ', no longer owed';
-  return recordAuditEvent(transaction, actor, 'money', `${verb} ${description}${note}: ${reversal.reason}`);
+  return recordAuditEvent(
+    transaction,
+    actor,
+    'money',
+    `${verb} ${description}${note}: ${reversal.reason}`,
+    reversal.record,
+  );
 }

@@ -41,7 +41,7 @@ export function createCredit(
       const ownership = await lockOwnership(transaction, member, { unitId, ownershipId: input.ownershipId });
       await postCredit(transaction, jobQueue, member, { id, ...ownership, amountCents, memo: reason });
       const summary = `Gave ${formatUnitName(ownership.unitLabel)} a ${formatCents(amountCents)} credit: ${reason}`;
-      await recordAuditEvent(transaction, member, 'money', summary);
+      await recordAuditEvent(transaction, member, 'money', summary, { type: 'ledger_entry', id });
     }
     return getLedgerEntry(transaction, member.communityId, id);
   });

@@ -79,7 +79,10 @@ export function updateEntryAccounting(
       await journalLedgerEntries(transaction, member, [id], [entry.ownershipId]);
       const subject = entry.kind === 'charge' ? 'category' : 'bank account or date';
       const description = `${entry.title} (${formatCents(entry.amountCents)}) for ${formatUnitName(unitLabel)}`;
-      await recordAuditEvent(transaction, member, 'money', `Changed the ${subject} of ${description}`);
+      await recordAuditEvent(transaction, member, 'money', `Changed the ${subject} of ${description}`, {
+        type: 'ledger_entry',
+        id,
+      });
     }
     return getLedgerEntryDetail(transaction, member, id);
   });

@@ -88,7 +88,10 @@ async function removePostedFee(
     timelyPaymentId: timelyPayment?.id,
   });
   const description = `a ${formatCents(dues.postedFee.amountCents)} late fee from ${formatUnitName(dues.unitLabel)}`;
-  await recordAuditEvent(transaction, actor, 'money', `Removed ${description}: ${reason}`);
+  await recordAuditEvent(transaction, actor, 'money', `Removed ${description}: ${reason}`, {
+    type: 'ledger_entry',
+    id: dues.postedFee.id,
+  });
 }
 
 async function postFees(
@@ -116,11 +119,13 @@ async function postFees(
   await postCharges(transaction, actor, fees);
   await notifyOfCharges(transaction, jobQueue, actor, newFeeIds);
   const total = formatCents(sumCents(fees.map((fee) => fee.amountCents)));
+  const onlyFee = fees.length === 1 ? fees[0] : undefined;
   await recordAuditEvent(
     transaction,
     actor,
     'money',
     `Added ${formatCount(fees.length, 'late fee')}: ${total}`,
+    onlyFee && { type: 'ledger_entry', id: onlyFee.id },
   );
 }
 

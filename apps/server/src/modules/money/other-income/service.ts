@@ -66,7 +66,10 @@ export async function insertOtherIncome(
     .values({ ...input, id, communityId, createdBy, createdAt })
     .execute();
   const income = await getOtherIncome(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeOtherIncome(income)}`);
+  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeOtherIncome(income)}`, {
+    type: 'other_income',
+    id,
+  });
   return id;
 }
 
@@ -98,7 +101,7 @@ export function updateOtherIncome(
     await postOtherIncome(journal, id, changes);
     await transaction.updateTable('otherIncome').set(changes).where('id', '=', id).execute();
     const income = await getOtherIncome(transaction, member.communityId, id);
-    await auditRecordChange(journal, { previous, current: income }, describeOtherIncome);
+    await auditRecordChange(journal, 'other_income', { previous, current: income }, describeOtherIncome);
     return income;
   });
 }
@@ -113,7 +116,10 @@ export function voidOtherIncome(
     const journal = await lockJournal(transaction, member);
     const income = await getOtherIncome(transaction, member.communityId, id);
     await voidBankRecord(journal, 'other_income', income, reason);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeOtherIncome(income)}: ${reason}`);
+    await recordAuditEvent(transaction, member, 'money', `Voided ${describeOtherIncome(income)}: ${reason}`, {
+      type: 'other_income',
+      id,
+    });
     return getOtherIncome(transaction, member.communityId, id);
   });
 }

@@ -24,7 +24,13 @@ export async function resetLinks(context: Context, member: Member, key: Ownershi
   await context.database.transaction().execute(async (transaction) => {
     const { ownershipId, unitLabel } = await getOwnership(transaction, member, key);
     await revokeLinks(transaction, member, ownershipId);
-    await recordAuditEvent(transaction, member, 'members', `Reset the links of ${formatUnitName(unitLabel)}`);
+    await recordAuditEvent(
+      transaction,
+      member,
+      'members',
+      `Reset the links of ${formatUnitName(unitLabel)}`,
+      { type: 'ledger', id: ownershipId },
+    );
   });
   return getPayLink(context, member, key);
 }

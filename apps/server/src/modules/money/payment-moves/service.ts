@@ -156,7 +156,7 @@ export function movePayment(
     const { payment, source, target } = move;
     const description = `a ${formatCents(payment.amountCents)} payment (receipt ${payment.receiptNumber})`;
     const summary = `Moved ${description} from ${describeOwnership(source)} to ${describeOwnership(target)}: ${reason}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'ledger_entry', id: paymentId });
     const notification = buildRemovalNotification(member, move, result.source.balanceCents);
     await enqueueNotification(transaction, jobQueue, notification);
     await issueReceipt(transaction, jobQueue, member, paymentId);

@@ -141,7 +141,7 @@ export async function insertOfflinePayment(
     await assertNewCheck(transaction, ownership.ownershipId, input);
   }
   const summary = `Recorded a ${formatCents(input.amountCents)} payment from ${formatUnitName(ownership.unitLabel)}`;
-  await recordAuditEvent(transaction, member, 'money', summary);
+  await recordAuditEvent(transaction, member, 'money', summary, { type: 'ledger_entry', id: input.id });
   const payment = { ...input, ...ownership, ...toMethodDetails(input), selectedChargeIds: input.chargeIds };
   await postOfflinePayment(transaction, jobQueue, member, payment);
   await issueReceipt(transaction, jobQueue, member, input.id);

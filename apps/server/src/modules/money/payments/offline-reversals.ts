@@ -94,6 +94,7 @@ export function reverseOfflinePayment(
       ...ownership,
       type,
       amountCents: reversal.amountCents,
+      record: { type: 'ledger_entry', id: reversal.id },
     });
     const { balanceCents } = result;
     const reversedPayment = { ...member, ...ownership, paymentId, reversal, bankFeeCents, balanceCents };

@@ -51,11 +51,11 @@ export async function createOnboardingUrl(context: Context, member: Member): Pro
     returnUrl: `${settings.publicUrl}${RETURN_PATH}`,
     refreshUrl: `${settings.publicUrl}${REFRESH_PATH}?token=${token}`,
   });
-  await database
-    .transaction()
-    .execute((transaction) =>
-      recordAuditEvent(transaction, member, 'settings', 'Opened the bank setup for online payments'),
-    );
+  await database.transaction().execute((transaction) =>
+    recordAuditEvent(transaction, member, 'settings', 'Opened the bank setup for online payments', {
+      type: 'online_payments',
+    }),
+  );
   return onboardingUrl;
 }
 

@@ -77,7 +77,7 @@ async function postOnlinePayment(
   const unitName = formatUnitName(payment.unitLabel);
   const channel = payment.hostedRef === null ? 'online' : 'by pay link';
   const summary = `Received ${formatCents(amountCents)} ${channel} from ${unitName}`;
-  await recordAuditEvent(transaction, actor, 'money', summary);
+  await recordAuditEvent(transaction, actor, 'money', summary, { type: 'ledger_entry', id: entryId });
   await applyLateFees(transaction, jobQueue, actor, {
     ownershipIds: [ownershipId],
     payment: { id: entryId, receivedOn },

@@ -156,6 +156,7 @@ export function setPaymentMethods(
       member,
       'settings',
       `Set online payments to ${describePaymentMethods(paymentMethods)}`,
+      { type: 'online_payments' },
     );
   });
 }

@@ -89,6 +89,7 @@ async function recordReversal(scope: ReversalScope, reversal: ProcessorReversal)
       type: reversal.type,
       unitLabel: attempt.unitLabel,
       amountCents,
+      record: { type: 'ledger', id: attempt.ownershipId },
     });
     // A dispute that is already won must not post a fee that its reinstatement would remove at once.
     if (!reversal.isReinstated) {
@@ -122,6 +123,7 @@ async function recordReinstatement(scope: ReversalScope, reversal: ProcessorReve
     actor,
     'money',
     `Restored ${description}: ${REINSTATEMENT_REASONS[reversal.type]}`,
+    { type: 'ledger', id: attempt.ownershipId },
   );
   await applyLateFees(transaction, jobQueue, actor, { ownershipIds: [attempt.ownershipId] });
   await enqueueReinstatementNotifications(transaction, jobQueue, attempt, { ...reversal, amountCents });

@@ -94,6 +94,7 @@ async function reviewTransaction(
     actor,
     'money',
     `Recorded Stripe's ${describeTransaction(previous)} as ${outcome}`,
+    { type: 'processor_transaction', id: previous.id },
   );
 }
 
@@ -131,6 +132,7 @@ async function movePayouts(
     actor,
     'money',
     `Moved ${payouts} to ${name}, starting with ${describeTransaction(payout)}`,
+    { type: 'processor_transaction', id: payout.id },
   );
 }
 

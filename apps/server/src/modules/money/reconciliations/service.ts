@@ -89,7 +89,7 @@ async function insertReconciliation(
   await setAttachments(transaction, member, { column: 'reconciliationId', id }, input.attachmentIds);
   const balance = `${input.isConfirmedUnchanged ? 'unchanged ' : ''}at ${formatCents(input.statementBalanceCents)}`;
   const summary = `Reconciled ${describeStatement(proposal.bankAccountName, statementDate)}, ${balance}`;
-  await recordAuditEvent(transaction, member, 'money', summary);
+  await recordAuditEvent(transaction, member, 'money', summary, { type: 'reconciliation', id });
 }
 
 export function createReconciliation(
@@ -122,7 +122,10 @@ export function updateReconciliation(
     const reconciliation = await getReconciliation(transaction, member.communityId, id);
     if (reconciliation.revision !== previous.revision) {
       const statement = describeStatement(reconciliation.bankAccountName, reconciliation.statementDate);
-      await recordAuditEvent(transaction, member, 'money', `Changed the attached statement of ${statement}`);
+      await recordAuditEvent(transaction, member, 'money', `Changed the attached statement of ${statement}`, {
+        type: 'reconciliation',
+        id,
+      });
     }
     return reconciliation;
   });
@@ -149,6 +152,9 @@ export function undoReconciliation(database: Database, member: Member, id: strin
     );
     await transaction.deleteFrom('reconciliations').where('id', '=', id).execute();
     const summary = `Undid the reconciliation of ${describeStatement(bankAccountName, statementDate)}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, {
+      type: 'bank_account',
+      id: reconciliation.bankAccountId,
+    });
   });
 }

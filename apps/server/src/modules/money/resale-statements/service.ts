@@ -154,6 +154,7 @@ export async function createResaleStatement(
       member,
       'money',
       `Issued a resale statement for ${formatUnitName(preview.unitLabel)}: ${payoff}`,
+      { type: 'resale_statements', id: unitId },
     );
   });
   const row = await selectStatements(context.database, communityId)

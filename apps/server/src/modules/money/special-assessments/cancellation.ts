@@ -168,6 +168,7 @@ export function cancelSpecialAssessment(
       member,
       'money',
       `Canceled ${total} of ${assessment.memo}: ${reason}`,
+      { type: 'special_assessment', id },
     );
     return getSpecialAssessment(transaction, member.communityId, id);
   });

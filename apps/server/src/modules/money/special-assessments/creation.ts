@@ -167,7 +167,7 @@ export function createSpecialAssessment(
 
     await insertAssessment(transaction, member, { ...input, id }, plan);
     const summary = `Assessed ${formatCount(ownerships.length, 'unit')} ${formatCents(input.totalCents)} in all: ${input.memo}`;
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'special_assessment', id });
     // The letter tells the owners of these charges.
     for (const installment of await listDueInstallments(transaction, member, id)) {
       await postInstallment(transaction, member, installment, ownerships);

@@ -99,6 +99,7 @@ export async function postInstallment(
     actor,
     'money',
     `Posted ${memo} to ${formatCount(charges.length, 'unit')}: ${total}`,
+    { type: 'special_assessment', id: specialAssessmentId },
   );
   return charges;
 }

@@ -123,7 +123,7 @@ export function updateSpecialAssessment(
         .where('id', '=', id)
         .execute();
       const summary = `Marked ${assessment.memo} as ${isForReserves ? 'for' : 'not for'} reserves`;
-      await recordAuditEvent(transaction, member, 'money', summary);
+      await recordAuditEvent(transaction, member, 'money', summary, { type: 'special_assessment', id });
     }
     return { ...assessment, isForReserves };
   });

@@ -32,13 +32,16 @@ async function assertNameAvailable(journal: JournalScope, id: string, name: stri
 
 async function insertVendor(
   { transaction, actor }: JournalScope,
-  vendor: EndpointRequest<typeof endpoints.createVendor>,
+  vendor: EndpointRequest<typeof endpoints.createVendor> & { id: string },
 ): Promise<void> {
   await transaction
     .insertInto('vendors')
     .values({ ...vendor, communityId: actor.communityId, createdBy: actor.userId })
     .execute();
-  await recordAuditEvent(transaction, actor, 'money', `Added the vendor “${vendor.name}”`);
+  await recordAuditEvent(transaction, actor, 'money', `Added the vendor “${vendor.name}”`, {
+    type: 'vendor',
+    id: vendor.id,
+  });
 }
 
 /** Returns the id of the vendor with `name`, however it is capitalized or accented, and adds one if there is none. */
@@ -96,7 +99,10 @@ export function updateVendor(
       .execute();
     const vendor = await getVendor(transaction, member, id);
     if (vendor.revision !== previous.revision) {
-      await recordAuditEvent(transaction, member, 'money', describeChange(previous, vendor));
+      await recordAuditEvent(transaction, member, 'money', describeChange(previous, vendor), {
+        type: 'vendor',
+        id,
+      });
     }
     return vendor;
   });

@@ -113,7 +113,15 @@ export async function updateUnitDues(
     from unnest(${unitIds}::uuid[], ${amountsCents}::integer[]) as changes (unit_id, dues_cents)
     where units.id = changes.unit_id
   `.execute(transaction);
-  await recordAuditEvents(transaction, actor, 'money', changedUnits.map(describeDuesChange));
+  await recordAuditEvents(
+    transaction,
+    actor,
+    'money',
+    changedUnits.map((unit) => ({
+      summary: describeDuesChange(unit),
+      record: { type: 'unit', id: unit.unitId },
+    })),
+  );
 }
 
 function describeShareChange({ unitLabel, assessmentShare, newShare }: UnitShareChange): string {
@@ -137,5 +145,13 @@ export async function updateUnitShares(
     from unnest(${unitIds}::uuid[], ${shares}::numeric[]) as changes (unit_id, share)
     where units.id = changes.unit_id
   `.execute(transaction);
-  await recordAuditEvents(transaction, actor, 'money', changedUnits.map(describeShareChange));
+  await recordAuditEvents(
+    transaction,
+    actor,
+    'money',
+    changedUnits.map((unit) => ({
+      summary: describeShareChange(unit),
+      record: { type: 'unit', id: unit.unitId },
+    })),
+  );
 }

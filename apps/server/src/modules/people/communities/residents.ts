@@ -18,7 +18,7 @@ import { insertRows } from '../../../db/insert-rows';
 import type { DB } from '../../../db/schema';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { lockOwnership } from './ownerships';
+import { getOwnershipOfResident, lockOwnership } from './ownerships';
 import { linkMemberToOwnership } from './resident-links';
 import { updateResidentDetails } from './roster-updates';
 
@@ -65,6 +65,18 @@ function lockResident(transaction: Transaction, communityId: string, residentId:
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
+/** Appends the resident's unit to `change`. Call it while the resident's row exists. */
+async function auditResidentChange(
+  transaction: Transaction,
+  member: Member,
+  residentId: string,
+  change: string,
+): Promise<void> {
+  const { unitId, unitLabel } = await getOwnershipOfResident(transaction, member.communityId, residentId);
+  const summary = `${change} (${formatUnitName(unitLabel)})`;
+  await recordAuditEvent(transaction, member, 'members', summary, { type: 'unit', id: unitId });
+}
+
 export function insertResidents(
   transaction: Transaction,
   actor: Actor,
@@ -103,7 +115,7 @@ export async function setResidentDeliveryPreference(
     .executeTakeFirst();
   if (changedResident !== undefined) {
     const summary = `Turned ${deliveryPreference === 'paper' ? 'on' : 'off'} paper letters for ${changedResident.name}`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await auditResidentChange(transaction, member, residentId, summary);
   }
 }
 
@@ -123,6 +135,7 @@ export function createResident(
         member,
         'members',
         `Added ${input.name} to ${formatUnitName(unitLabel)}`,
+        { type: 'unit', id: unitId },
       );
       await setResidentDeliveryPreference(transaction, member, id, input.deliveryPreference);
     }
@@ -144,7 +157,12 @@ export async function updateResidentFields(
   const updatedResident = { ...resident, ...details };
   if (!isEqual(updatedResident, resident)) {
     await updateResidentDetails(transaction, [updatedResident]);
-    await recordAuditEvent(transaction, member, 'members', `Changed the contact details of ${resident.name}`);
+    await auditResidentChange(
+      transaction,
+      member,
+      residentId,
+      `Changed the contact details of ${resident.name}`,
+    );
   }
   const hasTypeChanged = residentType !== resident.residentType;
   if (hasTypeChanged) {
@@ -154,7 +172,7 @@ export async function updateResidentFields(
       .where('id', '=', residentId)
       .execute();
     const summary = `Changed ${updatedResident.name} from ${resident.residentType} to ${residentType}`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await auditResidentChange(transaction, member, residentId, summary);
   }
   return { resident: await lockResident(transaction, member.communityId, residentId), hasTypeChanged };
 }
@@ -180,8 +198,8 @@ export function deleteResident(database: Database, member: Member, residentId: s
         `${resident.name} is on the app. Unlink them from this unit under Members first.`,
       );
     }
+    await auditResidentChange(transaction, member, residentId, `Took ${resident.name} off the roster`);
     await transaction.deleteFrom('residents').where('id', '=', residentId).execute();
-    await recordAuditEvent(transaction, member, 'members', `Took ${resident.name} off the roster`);
   });
 }
 
@@ -195,6 +213,6 @@ export function linkMyUnit(
     const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
     await linkMemberToOwnership(transaction, member, ownershipId, choice);
     const summary = `Linked ${formatUnitName(unitLabel)} as their own home`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await recordAuditEvent(transaction, member, 'members', summary, { type: 'unit', id: unitId });
   });
 }

@@ -35,7 +35,7 @@ export async function updateCommunity(
   if (changedLabels.length > 0) {
     await transaction.updateTable('communities').set(changes).where('id', '=', previous.id).execute();
     const summary = `Changed the community's ${formatNames(changedLabels)}`;
-    await recordAuditEvent(transaction, member, 'settings', summary);
+    await recordAuditEvent(transaction, member, 'settings', summary, { type: 'community' });
   }
   return restoreReplacedLimits(transaction, member, previous);
 }
@@ -48,7 +48,7 @@ export function rotateInviteCode(database: Database, member: Member): Promise<Co
       .where('id', '=', member.communityId)
       .returningAll()
       .executeTakeFirstOrThrow();
-    await recordAuditEvent(transaction, member, 'members', 'Replaced the invite code');
+    await recordAuditEvent(transaction, member, 'members', 'Replaced the invite code', { type: 'members' });
     return community;
   });
 }

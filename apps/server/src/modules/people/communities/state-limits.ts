@@ -63,7 +63,7 @@ async function saveLiftedLimits(
     .set({ liftedLimits: toJsonb(liftedLimits) })
     .where('id', '=', member.communityId)
     .execute();
-  await recordAuditEvent(transaction, member, 'settings', summary);
+  await recordAuditEvent(transaction, member, 'settings', summary, { type: 'state_limits' });
   return getCommunity(transaction, member.communityId);
 }
 

@@ -115,10 +115,16 @@ export function createUnits(database: Database, member: Member, units: NewUnit[]
       return;
     }
     await assertIdsAvailable(transaction, units);
-    await insertUnits(transaction, member, units);
-    const description =
-      units.length === 1 ? formatUnitName(firstUnit.label) : formatCount(units.length, 'unit');
-    await recordAuditEvent(transaction, member, 'settings', `Added ${description}`);
+    const newUnits = await insertUnits(transaction, member, units);
+    const onlyUnit = newUnits.length === 1 ? newUnits[0] : undefined;
+    const description = onlyUnit ? formatUnitName(onlyUnit.label) : formatCount(units.length, 'unit');
+    await recordAuditEvent(
+      transaction,
+      member,
+      'settings',
+      `Added ${description}`,
+      onlyUnit && { type: 'unit', id: onlyUnit.unitId },
+    );
   });
 }
 
@@ -153,6 +159,7 @@ export async function updateUnitFields(
       member,
       'settings',
       `Renamed ${formatUnitName(previous.label)} to ${label}`,
+      { type: 'unit', id: unitId },
     );
   }
   if (streetAddress !== undefined && streetAddress !== previous.streetAddress) {
@@ -161,11 +168,12 @@ export async function updateUnitFields(
       member,
       'settings',
       `Changed the address of ${formatUnitName(label)}`,
+      { type: 'unit', id: unitId },
     );
   }
   if (duesCents !== previous.duesCents) {
     const summary = describeDuesChange({ ...previous, unitLabel: label, newDuesCents: duesCents });
-    await recordAuditEvent(transaction, member, 'money', summary);
+    await recordAuditEvent(transaction, member, 'money', summary, { type: 'unit', id: unitId });
   }
   if (changes.assessmentShare !== undefined) {
     const shareChange = { ...previous, unitId, unitLabel: label, newShare: changes.assessmentShare };

@@ -83,7 +83,7 @@ async function migrateEmailReferences(
     const actor = { communityId, userId: user.id, now, today: getCalendarDate(now, timeZone) };
     if (await updateLinkedResidentEmails(transaction, communityId, user, newEmail)) {
       const summary = `Changed their e-mail address from ${user.email} to ${newEmail}`;
-      await recordAuditEvent(transaction, actor, 'members', summary);
+      await recordAuditEvent(transaction, actor, 'members', summary, { type: 'members' });
     }
   }
   await copyRemovals(transaction, user.email, newEmail);

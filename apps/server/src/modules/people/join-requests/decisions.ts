@@ -58,7 +58,7 @@ export function approveJoinRequest(
       await requireJoinApproval(transaction, { membershipId });
     }
     const summary = `Approved ${describeAttempt(attempt)}${residentType === 'tenant' ? ' as a tenant' : ''}`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await recordAuditEvent(transaction, member, 'members', summary, { type: 'unit', id: attempt.unitId });
     await enqueueNotification(
       transaction,
       context.jobQueue,
@@ -75,7 +75,10 @@ export async function declineJoinRequest(
 ): Promise<void> {
   const attempt = await consumeJoinRequest(transaction, member, joinRequestId, 'declined');
   await markJoinDeclined(transaction, attempt);
-  await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`);
+  await recordAuditEvent(transaction, member, 'members', `Declined ${describeAttempt(attempt)}`, {
+    type: 'unit',
+    id: attempt.unitId,
+  });
   await enqueueNotification(transaction, jobQueue, buildDeclinedNotification(attempt));
 }
 

@@ -40,7 +40,10 @@ async function joinIfEligible(
     await linkMemberToOwnership(transaction, { ...attempt, membershipId }, ownershipId);
   }
   await deleteFulfilledJoinRequests(transaction, membershipId);
-  await recordAuditEvent(transaction, attempt, 'members', `Joined ${formatUnitName(attempt.unitLabel)}`);
+  await recordAuditEvent(transaction, attempt, 'members', `Joined ${formatUnitName(attempt.unitLabel)}`, {
+    type: 'unit',
+    id: attempt.unitId,
+  });
   await enqueueNotification(transaction, jobQueue, buildJoinedNotification(attempt));
   return true;
 }

@@ -58,6 +58,7 @@ export function updateBoardMember(
         member,
         'members',
         `Set the office of ${name} to ${office || 'none'}`,
+        { type: 'board' },
       );
     }
     if (termEndsOn !== previous.termEndsOn) {
@@ -67,6 +68,7 @@ export function updateBoardMember(
         member,
         'members',
         `Set the end of the term of ${name} to ${dateText}`,
+        { type: 'board' },
       );
     }
   });

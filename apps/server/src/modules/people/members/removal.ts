@@ -173,7 +173,7 @@ export async function removeMember(
       await recordRemoval(transaction, { communityId: community.id, userId: target.userId });
     }
     const summary = isLeaving ? 'Left the community' : `Removed ${target.name} from the community`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await recordAuditEvent(transaction, member, 'members', summary, { type: 'members' });
   });
 }
 
@@ -197,6 +197,9 @@ export async function unlinkUnit(
     }
     const target = await getActiveMember(transaction, member.communityId, membershipId);
     await revokeAccess(transaction, jobQueue, member, { target, reason: 'unlinked', ownership });
-    await recordAuditEvent(transaction, member, 'members', `Unlinked ${target.name} from ${unitName}`);
+    await recordAuditEvent(transaction, member, 'members', `Unlinked ${target.name} from ${unitName}`, {
+      type: 'unit',
+      id: unitId,
+    });
   });
 }

@@ -57,7 +57,7 @@ export function updateMemberRole(
     const summary = isBoardMember({ role })
       ? `Promoted ${target.name} to the board`
       : `Took ${target.name} off the board`;
-    await recordAuditEvent(transaction, member, 'members', summary);
+    await recordAuditEvent(transaction, member, 'members', summary, { type: 'members' });
     await notifyAccessChange(transaction, jobQueue, member, { ...ROLE_CHANGES[role], userId: target.userId });
     return { ...target, role };
   });

@@ -19,7 +19,7 @@ import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
 import { createFileError } from '../../../spreadsheets/sheet';
 import { notifyAutopayDuesChanges } from '../../money/autopay';
 import { applyOverdueDuesChanges } from '../../money/dues';
-import { recordAuditEvents } from '../../platform/audit-log';
+import { recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
 import {
   describeDuesChange,
   getCommunity,
@@ -54,10 +54,13 @@ function describeResult(result: RosterImportResult): string {
   return `Imported ${units} with ${balances}${dues}`;
 }
 
-function describeDuesChanges(units: PlannedUnit[]): string[] {
+function buildDuesChangeEvents(units: PlannedUnit[]): NewAuditEvent[] {
   return units.flatMap(({ label, existing, duesCents }) =>
     existing && existing.duesCents !== duesCents
-      ? `${describeDuesChange({ ...existing, unitLabel: label, newDuesCents: duesCents })} by import`
+      ? {
+          summary: `${describeDuesChange({ ...existing, unitLabel: label, newDuesCents: duesCents })} by import`,
+          record: { type: 'unit', id: existing.unitId },
+        }
       : [],
   );
 }
@@ -107,12 +110,15 @@ export function importRoster(
     const units = await applyPlan(transaction, member, plan);
     const postedDuesCents =
       unbilledDuesAction === 'post' ? await postUnbilledDues(transaction, member, units, plan.asOfDate) : 0;
-    const duesChanges = describeDuesChanges(units);
+    const duesChanges = buildDuesChangeEvents(units);
     if (duesChanges.length > 0) {
       await notifyAutopayDuesChanges(transaction, jobQueue, member);
     }
     const result = { ...plan.totals, postedDuesCents };
-    await recordAuditEvents(transaction, member, 'money', [...duesChanges, describeResult(result)]);
+    await recordAuditEvents(transaction, member, 'money', [
+      ...duesChanges,
+      { summary: describeResult(result), record: { type: 'members' } },
+    ]);
     return result;
   });
 }

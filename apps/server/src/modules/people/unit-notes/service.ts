@@ -18,7 +18,7 @@ import { insertRows } from '../../../db/insert-rows';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError } from '../../../errors';
-import { recordAuditEvent } from '../../platform/audit-log';
+import { recordAuditEvent, type AuditRecord } from '../../platform/audit-log';
 import { selectAuthorName } from '../auth';
 import { getOwnership } from '../communities';
 
@@ -29,7 +29,20 @@ interface NewUnitNote {
 
 interface UnitNoteRow extends UnitNote {
   sequenceNumber: number;
+  unitId: string;
   unitLabel: string;
+  ownershipId: string | null;
+}
+
+/** A note with an `ownershipId` is about that owner's debt. */
+function getAuditRecord({
+  unitId,
+  ownershipId,
+}: {
+  unitId: string;
+  ownershipId?: string | null;
+}): AuditRecord {
+  return ownershipId ? { type: 'debt_collection', id: ownershipId } : { type: 'unit', id: unitId };
 }
 
 function selectUnitNotes(
@@ -40,6 +53,7 @@ function selectUnitNotes(
     .selectFrom('unitNotes')
     .innerJoin('units', 'units.id', 'unitNotes.unitId')
     .select(['unitNotes.id', 'text', 'unitNotes.createdAt', 'unitNotes.revision', 'unitNotes.sequenceNumber'])
+    .select(['unitId', 'ownershipId'])
     .select(['label as unitLabel', selectAuthorName('unitNotes.createdBy').as('authorName')])
     .where('unitNotes.communityId', '=', communityId);
 }
@@ -79,7 +93,13 @@ export function createUnitNote(
         .insertInto('unitNotes')
         .values({ id, communityId, unitId, ownershipId, text, createdBy, createdAt })
         .execute();
-      await recordAuditEvent(transaction, member, 'members', `Added a note to ${formatUnitName(unitLabel)}`);
+      await recordAuditEvent(
+        transaction,
+        member,
+        'members',
+        `Added a note to ${formatUnitName(unitLabel)}`,
+        getAuditRecord({ unitId, ownershipId }),
+      );
     }
     return getUnitNote(transaction, communityId, id);
   });
@@ -101,6 +121,7 @@ export function updateUnitNote(
         member,
         'members',
         `Edited a note on ${formatUnitName(note.unitLabel)}`,
+        getAuditRecord(note),
       );
     }
     return getUnitNote(transaction, member.communityId, noteId);
@@ -109,9 +130,15 @@ export function updateUnitNote(
 
 export function deleteUnitNote(database: Database, member: Member, noteId: string): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    const { unitLabel } = await getUnitNote(transaction, member.communityId, noteId);
+    const note = await getUnitNote(transaction, member.communityId, noteId);
     await transaction.deleteFrom('unitNotes').where('id', '=', noteId).execute();
-    await recordAuditEvent(transaction, member, 'members', `Deleted a note on ${formatUnitName(unitLabel)}`);
+    await recordAuditEvent(
+      transaction,
+      member,
+      'members',
+      `Deleted a note on ${formatUnitName(note.unitLabel)}`,
+      getAuditRecord(note),
+    );
   });
 }
 

@@ -117,7 +117,7 @@ export function removeUnit(
       await revokeUnitAccess(transaction, jobQueue, member, ownership);
     }
     const summary = `${upperFirst(outcome)} ${formatUnitName(ownership.unitLabel)}: ${reason}`;
-    await recordAuditEvent(transaction, member, 'settings', summary);
+    await recordAuditEvent(transaction, member, 'settings', summary, { type: 'unit', id: unitId });
     return { outcome };
   });
 }

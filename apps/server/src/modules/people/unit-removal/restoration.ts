@@ -110,6 +110,9 @@ export function restoreUnit(
       : [];
     const chargeIds = charges.map((charge) => charge.id);
     await notifyOfCharges(transaction, jobQueue, member, chargeIds);
-    await recordAuditEvent(transaction, member, 'settings', describeRestoration(unitName, charges));
+    await recordAuditEvent(transaction, member, 'settings', describeRestoration(unitName, charges), {
+      type: 'unit',
+      id: unitId,
+    });
   });
 }

@@ -25,7 +25,7 @@ import { sendScheduledDuesToNewOwner } from '../../money/dues';
 import { getBalanceCents, listOpenCharges, notifyOfCharges } from '../../money/ledger';
 import { issueReceipt } from '../../money/payments';
 import { listUpcomingInstallments, sendInstallmentsToNewOwner } from '../../money/special-assessments';
-import { recordAuditEvent, recordAuditEvents } from '../../platform/audit-log';
+import { recordAuditEvent, recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
 import { listRecipients } from '../../platform/notifications';
 import { closeSellerApplications } from '../../property/applications';
 import { copyRequestToBuyer } from '../../property/requests';
@@ -185,17 +185,21 @@ async function addBuyer(
 }
 
 async function auditSale(
-  { transaction, member, seller }: SaleScope,
+  { transaction, member, seller, buyerOwnershipId }: SaleScope,
   { buyer, closingDate }: SaleInput,
   { charges, payments }: SaleItems,
 ): Promise<void> {
   const unitName = formatUnitName(seller.unitLabel);
-  const moves = listSelected([...charges, ...payments]).map(
-    ({ title, amountCents }) => `Moved ${title} (${formatCents(amountCents)}) to the buyer of ${unitName}`,
-  );
+  const moves = listSelected([...charges, ...payments]).map<NewAuditEvent>(({ title, amountCents }) => ({
+    summary: `Moved ${title} (${formatCents(amountCents)}) to the buyer of ${unitName}`,
+    record: { type: 'ledger', id: buyerOwnershipId },
+  }));
   await recordAuditEvents(transaction, member, 'money', moves);
   const description = `${unitName} to ${buyer.name} on ${formatDate(closingDate, 'medium')}`;
-  await recordAuditEvent(transaction, member, 'members', `Recorded the sale of ${description}`);
+  await recordAuditEvent(transaction, member, 'members', `Recorded the sale of ${description}`, {
+    type: 'unit',
+    id: seller.unitId,
+  });
 }
 
 export function previewSale(

@@ -211,7 +211,10 @@ export function undoSale(
 
     const buyerNames = formatNames(listOwners(scope.buyerResidents).map(({ name }) => name));
     const description = `${formatUnitName(scope.seller.unitLabel)} to ${buyerNames || 'its buyer'}`;
-    await recordAuditEvent(transaction, member, 'members', `Undid the sale of ${description}: ${reason}`);
+    await recordAuditEvent(transaction, member, 'members', `Undid the sale of ${description}: ${reason}`, {
+      type: 'unit',
+      id: scope.seller.unitId,
+    });
     await enqueueNotifications(transaction, jobQueue, [
       buildSellerNotification(scope, result.ledger.balanceCents),
       buildBuyerNotification(scope),

@@ -1,1 +1,2 @@
-export { recordAuditEvent, recordAuditEvents } from './queries';
+export { recordAuditEvent, recordAuditEvents, type NewAuditEvent } from './queries';
+export type { AuditRecord } from './records';

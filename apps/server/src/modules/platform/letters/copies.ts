@@ -128,7 +128,13 @@ export function sendLetterCopy(
       .returning('id')
       .executeTakeFirstOrThrow();
     await recordLetterEvents(transaction, member, [letter], { kind: 'copied', details: [tenantName] });
-    await recordAuditEvent(transaction, member, 'notices', `Copied notice ${letter.number} to ${tenantName}`);
+    await recordAuditEvent(
+      transaction,
+      member,
+      'notices',
+      `Copied notice ${letter.number} to ${tenantName}`,
+      { type: 'letter', id: letterId },
+    );
     const notification = buildCopyNotification(member, letter, { copyId, residentId, pdfPath: file.path });
     await enqueueNotification(transaction, jobQueue, notification);
   });

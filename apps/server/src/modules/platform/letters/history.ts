@@ -12,7 +12,7 @@ import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { insertRows } from '../../../db/insert-rows';
 import { selectAuthorName } from '../../people/auth';
-import { recordAuditEvent } from '../audit-log';
+import { recordAuditEvent, type AuditRecord } from '../audit-log';
 import type { LetterRecord } from './queries';
 
 export interface LetterActor extends Actor {
@@ -56,6 +56,13 @@ function describeLetters(letters: LetterRecord[]): string {
     : formatCount(letters.length, 'letter');
 }
 
+function getAuditRecord(letters: LetterRecord[]): AuditRecord {
+  const [letter] = letters;
+  return letter !== undefined && letters.length === 1
+    ? { type: 'letter', id: letter.id }
+    : { type: 'mailings' };
+}
+
 /** Writes an Activity line such as "Mailed 12 letters: First-class mail". */
 export function recordLetterAuditEvent(
   transaction: Transaction,
@@ -66,5 +73,11 @@ export function recordLetterAuditEvent(
   const action = compact([verb, describeLetters(letters), actor.isByLink && '(the owner, by link)']).join(
     ' ',
   );
-  return recordAuditEvent(transaction, actor, 'notices', compact([action, detail]).join(': '));
+  return recordAuditEvent(
+    transaction,
+    actor,
+    'notices',
+    compact([action, detail]).join(': '),
+    getAuditRecord(letters),
+  );
 }

@@ -136,7 +136,7 @@ export function updateLetterWording(
     const wording = await getLetterWording(transaction, member, scope);
     if (scope.matterId === undefined && wording.revision !== previous.revision) {
       const summary = `Changed the wording of every ${LETTER_POLICIES[scope.kind].label.toLowerCase()}`;
-      await recordAuditEvent(transaction, member, 'settings', summary);
+      await recordAuditEvent(transaction, member, 'settings', summary, { type: 'letter_wordings' });
     }
     return wording;
   });

@@ -134,7 +134,10 @@ export async function decideApplication(
       `${AUDIT_VERBS[kind]} ${describeApplication(application)}`,
       input.correction?.reason,
     ]);
-    await recordAuditEvent(transaction, member, 'notices', summary.join(': '));
+    await recordAuditEvent(transaction, member, 'notices', summary.join(': '), {
+      type: 'application',
+      id: applicationId,
+    });
   });
   return getApplication(context.database, member, applicationId);
 }

@@ -76,7 +76,10 @@ export async function createApplication(
 
     const application = await getApplicationRecord(transaction, member, id);
     if (isEnteredByBoard) {
-      await recordAuditEvent(transaction, member, 'notices', `Entered ${describeApplication(application)}`);
+      await recordAuditEvent(transaction, member, 'notices', `Entered ${describeApplication(application)}`, {
+        type: 'application',
+        id,
+      });
     }
     await notifyOfUpdate(transaction, context, member, {
       application,
@@ -117,6 +120,7 @@ async function correctReceiptDate(
     member,
     'notices',
     `Changed the date of ${describeApplication(application)} ${dates}`,
+    { type: 'application', id: applicationId },
   );
 }
 
@@ -176,7 +180,10 @@ export function deleteApplication(context: Context, member: Member, id: string):
     }
     await deleteAttachments(transaction, member, application.attachmentIds);
     await transaction.deleteFrom('applications').where('id', '=', id).execute();
-    await recordAuditEvent(transaction, member, 'notices', `Deleted ${describeApplication(application)}`);
+    await recordAuditEvent(transaction, member, 'notices', `Deleted ${describeApplication(application)}`, {
+      type: 'unit',
+      id: application.unitId,
+    });
     await notifyOfUpdate(transaction, context, member, { application, action: 'delete' });
   });
 }

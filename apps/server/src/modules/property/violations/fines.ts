@@ -92,6 +92,7 @@ export async function postFine(
     member,
     'money',
     `Fined ${formatUnitName(unitLabel)} ${amount}: ${category}`,
+    { type: 'violation', id: violationId },
   );
   return issueLetter(transaction, context, member, letter, id);
 }

@@ -81,7 +81,7 @@ async function recordOutcome(
     });
   }
   const summary = `${AUDIT_VERBS[status]} a violation at ${describeViolation(violation)}`;
-  await recordAuditEvent(transaction, member, 'notices', summary);
+  await recordAuditEvent(transaction, member, 'notices', summary, { type: 'violation', id: violation.id });
 }
 
 export async function setViolationStatus(

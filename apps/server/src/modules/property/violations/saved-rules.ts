@@ -88,7 +88,9 @@ export function createSavedRule(
         .values({ ...input, id, communityId: member.communityId, createdBy: member.userId })
         .execute()
         .catch(throwRuleWriteError);
-      await recordAuditEvent(transaction, member, 'settings', `Added the rule “${input.category}”`);
+      await recordAuditEvent(transaction, member, 'settings', `Added the rule “${input.category}”`, {
+        type: 'saved_rules',
+      });
     }
     return getSavedRule(transaction, member.communityId, id);
   });
@@ -116,7 +118,9 @@ export async function upsertSavedRule(
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
     .execute()
     .catch(throwRuleWriteError);
-  await recordAuditEvent(transaction, member, 'settings', `Saved the rule “${fields.category}”`);
+  await recordAuditEvent(transaction, member, 'settings', `Saved the rule “${fields.category}”`, {
+    type: 'saved_rules',
+  });
 }
 
 export function updateSavedRule(
@@ -138,7 +142,9 @@ export function updateSavedRule(
       .returningAll()
       .executeTakeFirstOrThrow(() => new NotFoundError())
       .catch(throwRuleWriteError);
-    await recordAuditEvent(transaction, member, 'settings', `Changed the rule “${rule.category}”`);
+    await recordAuditEvent(transaction, member, 'settings', `Changed the rule “${rule.category}”`, {
+      type: 'saved_rules',
+    });
     return rule;
   });
 }
@@ -150,6 +156,8 @@ export function deleteSavedRule(database: Database, member: Member, ruleId: stri
       .where((builder) => builder.and({ communityId: member.communityId, id: ruleId }))
       .returning('category')
       .executeTakeFirstOrThrow(() => new NotFoundError());
-    await recordAuditEvent(transaction, member, 'settings', `Deleted the rule “${category}”`);
+    await recordAuditEvent(transaction, member, 'settings', `Deleted the rule “${category}”`, {
+      type: 'saved_rules',
+    });
   });
 }

@@ -108,7 +108,7 @@ export async function scheduleDuesChange(
   await enqueueLetters(transaction, jobQueue, actor, drafts);
   await notifyAutopayDuesChanges(transaction, jobQueue, actor);
   const summary = `Scheduled new dues for ${formatCount(units.length, 'unit')} from ${formatDate(effectiveDate, 'medium')}`;
-  await recordAuditEvent(transaction, actor, 'money', summary);
+  await recordAuditEvent(transaction, actor, 'money', summary, { type: 'dues_change', id });
   return { id, effectiveDate };
 }
 
@@ -159,7 +159,7 @@ export async function cancelDuesChange(
   await enqueueLetters(transaction, jobQueue, actor, drafts);
   await notifyAutopayDuesChanges(transaction, jobQueue, actor);
   const summary = `Canceled the new dues from ${formatDate(change.effectiveDate, 'medium')}: ${reason}`;
-  await recordAuditEvent(transaction, actor, 'money', summary);
+  await recordAuditEvent(transaction, actor, 'money', summary, { type: 'dues_change', id });
 }
 
 /**

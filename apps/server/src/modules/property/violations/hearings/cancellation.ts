@@ -64,6 +64,7 @@ export async function cancelHearing(
       member,
       'notices',
       `Canceled the hearing for ${describeViolation(violation)} (${reason})`,
+      { type: 'violation', id: violationId },
     );
     await sendViolationUpdate(transaction, jobQueue, member, violation, {
       heading: 'Your hearing is canceled',

@@ -257,6 +257,7 @@ export async function decideHearing(
       member,
       'notices',
       `Recorded the decision “${label}” for ${describeViolation(violation)}`,
+      { type: 'violation', id: violationId },
     );
     const { id: decisionLetterId } = await applyRuling(transaction, context, member, violation, decision);
     await transaction

@@ -119,6 +119,7 @@ async function recordBoardRequest(
       member,
       'notices',
       `Recorded a hearing request from ${describeViolation(violation)}`,
+      { type: 'violation', id: violation.id },
     );
   }
 }

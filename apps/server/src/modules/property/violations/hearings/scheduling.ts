@@ -181,7 +181,10 @@ async function saveSchedule(
   const detail = formatHearingSchedule(schedule);
   await recordViolationEvent(transaction, member, { violationId, kind: 'hearing_scheduled', detail });
   const action = `${hearing?.schedule ? 'Moved a hearing to' : 'Set a hearing on'} ${formatDate(hearingDate, 'medium')}`;
-  await recordAuditEvent(transaction, member, 'notices', `${action} for ${describeViolation(violation)}`);
+  await recordAuditEvent(transaction, member, 'notices', `${action} for ${describeViolation(violation)}`, {
+    type: 'violation',
+    id: violationId,
+  });
 }
 
 /** Repeating the current schedule changes nothing, so a retry is safe. */

@@ -142,7 +142,7 @@ async function recordNotice(
   const detail = `Notice ${number}, fix by ${formatDate(cureBy, 'medium')}`;
   await recordViolationEvent(transaction, member, { violationId, kind: 'noticed', detail });
   const summary = `Issued notice ${number} to ${formatUnitName(unitLabel)}: ${category}`;
-  await recordAuditEvent(transaction, member, 'notices', summary);
+  await recordAuditEvent(transaction, member, 'notices', summary, { type: 'letter', id });
 }
 
 export async function issueNotice(
