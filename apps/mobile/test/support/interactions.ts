@@ -49,3 +49,12 @@ export async function pickDate(label, date) {
   await pressButton(new RegExp(`^${label},`));
   await fireEvent(screen.getByLabelText(`${label} picker`), 'change', date);
 }
+
+/** Returns the address of each image in the button with `name`. */
+export async function listImageUris(name) {
+  const button = await screen.findByRole('button', { name });
+  return button
+    .queryAll(({ props }) => props.source !== undefined)
+    .flatMap(({ props }) => props.source)
+    .map(({ uri }) => uri);
+}

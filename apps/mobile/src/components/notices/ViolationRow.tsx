@@ -23,6 +23,7 @@ export function ViolationRow({ violation }: { violation: ViolationSummary }): Re
   return (
     <BadgeRow
       icon={Flag}
+      photo={violation.photos[0]}
       title={violation.category}
       subtitle={joinDetails([formatUnitName(violation.unitLabel), describeProgress(violation, today)])}
       badge={getViolationBadge(violation, today)}

@@ -6,6 +6,7 @@ import {
   getCalendarDate,
   joinDetails,
   OPEN_REQUEST_STATUSES,
+  type RequestListItem,
   type RequestSummary,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -14,6 +15,8 @@ import { describeItems, isRejected, type RequestItem } from '../../outbox/items'
 import { useUnsentItems } from '../../outbox/use-outbox';
 import { useMembership } from '../../session/contexts';
 import type { BadgeProps } from '../../ui';
+import type { Photo } from '../photos/photo';
+import { useRecordPhotos } from '../photos/use-record-photos';
 import { BadgeRow } from '../rows/BadgeRow';
 import { useRelativeTime } from '../rows/relative-time';
 import { getQueuedBadge, useQueuedDetail } from './queued-requests';
@@ -37,6 +40,7 @@ function useRequestSubtitle({ status, unitLabel, createdAt, updatedAt }: Request
 
 interface RequestRowProps {
   request: RequestSummary;
+  photo: Photo | undefined;
   subtitle: string;
   badge: BadgeProps;
 }
@@ -54,12 +58,20 @@ function RequestRow({ request, ...rowProps }: RequestRowProps): ReactNode {
 }
 
 /** A component of its own, so that upload progress renders only the rows of queued requests. */
-function QueuedRequestRow({ request, item }: { request: RequestSummary; item: RequestItem }): ReactNode {
-  return <RequestRow request={request} subtitle={useQueuedDetail(item)} badge={getQueuedBadge(item)} />;
+function QueuedRequestRow({ request, item }: { request: RequestListItem; item: RequestItem }): ReactNode {
+  const [photo] = useRecordPhotos(request);
+  return (
+    <RequestRow
+      request={request}
+      photo={photo}
+      subtitle={useQueuedDetail(item)}
+      badge={getQueuedBadge(item)}
+    />
+  );
 }
 
 /** A request with its status, and what of it is still in the outbox. */
-export function RequestListRow({ request }: { request: RequestSummary }): ReactNode {
+export function RequestListRow({ request }: { request: RequestListItem }): ReactNode {
   const subtitle = useRequestSubtitle(request);
   const unsentItems = useUnsentItems(request.id);
   const requestItem = unsentItems.find((item) => item.type === 'request');
@@ -70,6 +82,7 @@ export function RequestListRow({ request }: { request: RequestSummary }): ReactN
   return (
     <RequestRow
       request={request}
+      photo={request.photos[0]}
       subtitle={queuedItems.length > 0 ? `${describeItems(queuedItems)} queued` : subtitle}
       badge={getRequestStatusBadge(request)}
     />

@@ -1,12 +1,13 @@
 import { endpoints } from '@hoa/contract';
 import { screen } from '@testing-library/react-native';
 import { buildLetter } from '../../platform/letters/builders';
-import { buildNotice, buildViolation } from '../../property/violations/builders';
+import { buildNotice, buildViolation, PHOTO } from '../../property/violations/builders';
 import {
   createDevice,
   flushPendingWork,
   getCurrentRoute,
   launchApp,
+  listImageUris,
   openScreen,
   pressButton,
 } from '../../support';
@@ -126,6 +127,14 @@ test.each([
   await pressButton(tileName);
 
   expect(await screen.findByRole('tab', { name })).toBeSelected();
+});
+
+test("shows the thumbnail of a violation's first photo", async () => {
+  const violation = buildViolation({ category: 'Fence', photos: [PHOTO] });
+
+  await launchWithDashboard({ violationsAwaitingAction: { count: 1, items: [violation] } });
+
+  expect(await listImageUris(/Fence/)).toEqual([expect.stringContaining(PHOTO.thumbnailUrl)]);
 });
 
 test("the chart shows a month's figures when it is chosen", async () => {

@@ -9,6 +9,7 @@ import {
   fillField,
   flushPendingWork,
   launchApp,
+  listImageUris,
   openScreen,
   pressButton,
   pressButtonAndFlush,
@@ -16,6 +17,7 @@ import {
   UNIT_ID,
 } from '../../support';
 import {
+  buildPhoto,
   buildRequest,
   buildRequestPage,
   createRequestDevice,
@@ -41,6 +43,18 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /Sprinkler leak/ })).toHaveTextContent(
       /Unit 4B · 2 hours ago.*In progress/,
     );
+  });
+
+  test("shows the thumbnail of a request's first photo", async () => {
+    await launchWithRequests({
+      requests: [buildRequest({ photos: [buildPhoto('first'), buildPhoto('second')] })],
+    });
+
+    await openRequestsTab();
+
+    expect(await listImageUris(/Sprinkler leak/)).toEqual([
+      expect.stringContaining('/photos/first?size=thumbnail'),
+    ]);
   });
 
   test('requests the chosen filter', async () => {

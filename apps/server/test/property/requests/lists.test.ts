@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 import { listOpenRequests } from '../../../src/modules/property/requests';
 import { createCommunityWithResident, setClock } from '../../support';
+import { createPhotoFile } from '../../support/files';
 import { createRequest, listTitles, sendStatus } from './support';
 
 /** Creates a closed and an in-progress request on March 1, and a submitted one without a unit on March 9. */
@@ -88,15 +89,33 @@ describe('the request list', () => {
 });
 
 describe('the open requests query', () => {
-  test.each([
-    [{}, ['Gate', 'Fence']],
-    [{ limit: 1 }, ['Gate']],
-  ])('with %j returns %j', async (filter, expectedTitles) => {
+  test('returns the newest first', async () => {
     const { database, communityId } = await createThreeRequests();
 
-    const requests = await listOpenRequests(database, { communityId, ...filter });
+    const requests = await listOpenRequests(database, communityId);
 
-    expect(requests.map(({ title }) => title)).toEqual(expectedTitles);
+    expect(requests.map(({ title }) => title)).toEqual(['Gate', 'Fence']);
+  });
+
+  test('gives the dashboard at most 10', async () => {
+    const { resident } = await createCommunityWithResident();
+    await Promise.all(Array.from({ length: 11 }, () => createRequest(resident, { title: 'Leak' })));
+
+    const { openRequests } = await resident.call(endpoints.getResidentDashboard);
+
+    expect(openRequests).toHaveLength(10);
+  });
+
+  test("gives the dashboard each request's photos", async () => {
+    const { resident, fence } = await createThreeRequests();
+    const photo = await resident.call(endpoints.uploadRequestPhoto, {
+      requestId: fence.id,
+      file: await createPhotoFile(),
+    });
+
+    const { openRequests } = await resident.call(endpoints.getResidentDashboard);
+
+    expect(openRequests).toMatchObject([{ title: 'Fence', photos: [photo] }]);
   });
 
   test.each([

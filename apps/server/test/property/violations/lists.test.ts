@@ -95,3 +95,24 @@ test('lists the notices that reached nobody', async () => {
 
   expect(getCategories(await listNoticesToMail(database, scope))).toEqual(['Unmailed']);
 });
+
+test("lists a violation's photos", async () => {
+  const { board, unit } = await createCommunityWithResident();
+  const { violationId } = await createNotice(unit);
+  const {
+    photos: [photo],
+  } = await board.call(endpoints.getViolation, { violationId });
+
+  const { items } = await board.call(endpoints.listViolations);
+
+  expect(items).toMatchObject([{ photos: [photo] }]);
+});
+
+test("gives the owner's dashboard none of a violation's photos", async () => {
+  const { resident, unit } = await createCommunityWithResident();
+  await createNotice(unit);
+
+  const { ownViolations } = await resident.call(endpoints.getResidentDashboard);
+
+  expect(ownViolations).toEqual([expect.not.objectContaining({ photos: expect.anything() })]);
+});

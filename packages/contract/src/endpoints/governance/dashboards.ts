@@ -12,7 +12,7 @@ import { autopayDebitSchema } from '../money/payments/activity';
 import { letterSummarySchema } from '../platform/letters/letters';
 import { heldEmailSummarySchema } from '../platform/notifications';
 import { applicationSummarySchema } from '../property/applications';
-import { openRequestCountsSchema, requestSummarySchema } from '../property/requests';
+import { openRequestCountsSchema, requestListItemSchema } from '../property/requests';
 import { noticeSummarySchema, receivedNoticeSchema } from '../property/violations/notices';
 import { ownViolationSchema } from '../property/violations/owner-view';
 import { violationSummarySchema } from '../property/violations/violations';
@@ -57,7 +57,7 @@ const residentDashboardSchema = v.object({
   ...ownUnitEntries,
   today: v.string(),
   announcements: v.array(announcementSchema),
-  openRequests: v.array(requestSummarySchema),
+  openRequests: v.array(requestListItemSchema),
   events: v.array(eventSchema),
   documents: v.array(documentSchema),
 });

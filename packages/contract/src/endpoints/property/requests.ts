@@ -19,7 +19,7 @@ import {
 import { photoDownloadSchema, photoSchema } from '../platform/attachments';
 import { authorshipEntries, commentRequestSchema, commentSchema } from '../platform/comments';
 
-export const requestSummarySchema = v.object({
+const requestSummarySchema = v.object({
   id: v.string(),
   title: v.string(),
   category: v.picklist(REQUEST_CATEGORIES),
@@ -37,10 +37,11 @@ export type RequestSummary = v.InferOutput<typeof requestSummarySchema>;
 export const openRequestCountsSchema = v.object({ submitted: v.number(), inProgress: v.number() });
 export type OpenRequestCounts = v.InferOutput<typeof openRequestCountsSchema>;
 
-const requestListItemSchema = v.object({
+export const requestListItemSchema = v.object({
   ...requestSummarySchema.entries,
   photos: v.array(photoSchema),
 });
+export type RequestListItem = v.InferOutput<typeof requestListItemSchema>;
 
 const requestPageSchema = v.object({
   ...createPageEntries(requestListItemSchema),

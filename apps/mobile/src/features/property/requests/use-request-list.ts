@@ -1,4 +1,4 @@
-import { endpoints, type RequestFilter, type RequestPage, type RequestSummary } from '@hoa/contract';
+import { endpoints, type RequestFilter, type RequestListItem, type RequestPage } from '@hoa/contract';
 import { prependItems, useEndpointPages, type PagedQuery } from '../../../api/hooks';
 import { useQueuedRequests } from '../../../components/requests/queued-requests';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
@@ -6,7 +6,7 @@ import { useLastDefined } from '../../../components/screens/use-last-defined';
 interface RequestList {
   /** Its first page starts with `queuedRequests`. */
   query: PagedQuery<RequestPage>;
-  queuedRequests: RequestSummary[];
+  queuedRequests: RequestListItem[];
   counts: RequestPage['counts'] | undefined;
 }
 

@@ -72,7 +72,7 @@ export async function getOpenRecords(database: Database, actor: Actor): Promise<
   const [violations, overdueOwnerships, requests, notices, joinRequestPage] = await Promise.all([
     usage.hasViolations ? listActiveViolations(database, actor) : [],
     listOverdueOwnerships(database, actor),
-    listOpenRequests(database, { communityId }),
+    listOpenRequests(database, communityId),
     usage.hasLettersToMail ? listNoticesToMail(database, actor) : [],
     usage.hasJoinRequests ? listJoinRequests(database, communityId, { limit: LIMITS.unitCount }) : null,
   ]);

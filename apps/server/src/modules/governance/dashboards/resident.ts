@@ -1,7 +1,7 @@
 import { addSecondsToInstant, canViewOwnerRecords, type ResidentDashboard } from '@hoa/contract';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { listOpenRequests } from '../../property/requests';
+import { listOwnOpenRequests } from '../../property/requests';
 import { listDashboardAnnouncements } from '../announcements';
 import { listRecentDocuments } from '../documents';
 import { listUpcomingEvents } from '../events';
@@ -14,11 +14,11 @@ const RECENT_DOCUMENT_AGE_SECONDS = 90 * 24 * 60 * 60;
 
 /** Covers all of the caller's own units, so that switching among them needs no request. */
 export async function getResidentDashboard(database: Database, member: Member): Promise<ResidentDashboard> {
-  const { communityId, now, today } = member;
+  const { now, today } = member;
   const [ownSections, announcements, openRequests, events, latestDocuments] = await Promise.all([
     getOwnSections(database, member),
     listDashboardAnnouncements(database, member),
-    listOpenRequests(database, { communityId, resident: member, limit: REQUEST_LIMIT }),
+    listOwnOpenRequests(database, member, REQUEST_LIMIT),
     listUpcomingEvents(database, member, {
       status: 'scheduled',
       shouldIncludeCanceled: true,

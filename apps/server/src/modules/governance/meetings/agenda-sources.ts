@@ -34,7 +34,7 @@ export type OpenItem = Omit<AgendaItem, 'id' | 'revision' | 'note'>;
 
 /** Only the board can file a request without a unit, so every request that a resident wrote starts confidential. */
 async function listRequestItems(database: Database, member: Member): Promise<OpenItem[]> {
-  const requests = await listOpenRequests(database, { communityId: member.communityId });
+  const requests = await listOpenRequests(database, member.communityId);
   return requests.toReversed().map(({ id, title, category, unitLabel, assignee, createdAt }) => {
     const ageDays = countDaysBetween(getCalendarDate(createdAt, member.timeZone), member.today);
     const isAlwaysConfidential = !PUBLIC_REQUEST_CATEGORIES.includes(category);

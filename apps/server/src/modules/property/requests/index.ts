@@ -1,5 +1,5 @@
 export { runRequestClosingJob } from './closing-job';
-export { isOpenRequest, listOpenRequests } from './open-requests';
+export { isOpenRequest, listOpenRequests, listOwnOpenRequests } from './open-requests';
 export {
   copyRequestToBuyer,
   lockUnfinishedRequests,

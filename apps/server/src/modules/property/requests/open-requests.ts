@@ -1,29 +1,38 @@
-import type { RequestSummary } from '@hoa/contract';
-import { sql, type SqlBool } from 'kysely';
+import type { RequestListItem, RequestSummary } from '@hoa/contract';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
+import type { DB } from '../../../db/schema';
 import { isVisibleToResident, selectSummaries } from './access';
-
-interface OpenRequestFilter {
-  communityId: string;
-  /** Keeps what this member sees as a resident. Without it, every request matches, common areas included. */
-  resident?: Member;
-  limit?: number;
-}
+import { addPhotoUrls, photoIds } from './photos';
 
 export const isOpenRequest = sql<SqlBool>`requests.status in ('submitted', 'in_progress')`;
 
-/** Returns the matching open requests, newest first. Without `resident`, it checks no access. */
-export function listOpenRequests(
+function selectOpenRequests(
   database: Database,
-  { communityId, resident, limit }: OpenRequestFilter,
-): Promise<RequestSummary[]> {
-  let query = selectSummaries(database).where('communityId', '=', communityId).where(isOpenRequest);
-  if (resident !== undefined) {
-    query = query.where(isVisibleToResident(resident));
-  }
-  return query
-    .orderBy('sequenceNumber', 'desc')
-    .limit(limit ?? null)
+  communityId: string,
+): SelectQueryBuilder<DB, 'requests', RequestSummary> {
+  return selectSummaries(database)
+    .where('communityId', '=', communityId)
+    .where(isOpenRequest)
+    .orderBy('sequenceNumber', 'desc');
+}
+
+/** Returns every open request, newest first. It checks no access. */
+export function listOpenRequests(database: Database, communityId: string): Promise<RequestSummary[]> {
+  return selectOpenRequests(database, communityId).execute();
+}
+
+/** Returns the newest `limit` open requests that `member` sees as a resident. */
+export async function listOwnOpenRequests(
+  database: Database,
+  member: Member,
+  limit: number,
+): Promise<RequestListItem[]> {
+  const rows = await selectOpenRequests(database, member.communityId)
+    .select(photoIds.as('photoIds'))
+    .where(isVisibleToResident(member))
+    .limit(limit)
     .execute();
+  return rows.map((row) => addPhotoUrls(member.communityId, row));
 }

@@ -29,7 +29,7 @@ async function listEarlierViolations(
     .orderBy('sequenceNumber', 'desc')
     .limit(EARLIER_VIOLATION_COUNT)
     .execute();
-  return rows.map((row) => toViolationSummary(row, member.today));
+  return rows.map((row) => toViolationSummary(row, member));
 }
 
 async function listFixReports(

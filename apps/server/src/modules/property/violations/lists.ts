@@ -7,6 +7,7 @@ import {
   type EndpointResponse,
   type NextStep,
   type OwnViolation,
+  type StoredPhoto,
   type ViolationCounts,
   type ViolationFacts,
   type ViolationFilter,
@@ -19,6 +20,7 @@ import { isAnyOf, selectExists } from '../../../db/expressions';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
+import { buildPhoto, selectAttachmentIds } from '../../platform/attachments';
 import { selectNeedsMailing } from '../../platform/letters';
 import {
   cureDate,
@@ -28,8 +30,8 @@ import {
   type ViolationScope,
 } from './facts';
 
-type ViolationRow = Omit<ViolationSummary, 'stage' | 'nextStep'> & { sequenceNumber: number };
-type SummaryRow = ViolationRow & { storedFacts: StoredFacts | null };
+type ViolationRow = Omit<ViolationSummary, 'stage' | 'nextStep' | 'photos'> & { sequenceNumber: number };
+type SummaryRow = ViolationRow & { storedFacts: StoredFacts | null; photoIds: string[] };
 type ViolationQuery<Row> = SelectQueryBuilder<DB, 'violations' | 'units', Row>;
 
 /** A violation that has a notice and has not ended. */
@@ -43,6 +45,13 @@ const isOpen = sql<boolean>`violations.status in ('draft', 'noticed', 'escalated
 const isDraft = sql<boolean>`violations.status = 'draft'`;
 export const isAwaitingCure = sql<boolean>`violations.status in ('noticed', 'escalated')`;
 const isFormalViolationLetter = sql<boolean>`letters.kind in ('violation_notice', 'hearing_notice', 'hearing_decision', 'fine_notice')`;
+const photoIds = selectAttachmentIds('violationId', 'violations.id').as('photoIds');
+
+function buildPhotos(communityId: string, row: Pick<SummaryRow, 'id' | 'photoIds'>): StoredPhoto[] {
+  return row.photoIds.map((photoId) =>
+    buildPhoto(endpoints.downloadViolationPhoto, { communityId, violationId: row.id, photoId }),
+  );
+}
 
 function selectIdsToMail({ communityId, today }: ViolationScope): RawBuilder<string> {
   return sql`(
@@ -71,18 +80,19 @@ export function selectViolationRows(database: Database, scope: ViolationScope): 
 
 export function selectSummaryRows(database: Database, scope: ViolationScope): ViolationQuery<SummaryRow> {
   const storedFacts = sql<StoredFacts | null>`case when ${isAwaitingCure} then ${selectStoredFacts(scope)} end`;
-  return selectViolationRows(database, scope).select(storedFacts.as('storedFacts'));
+  return selectViolationRows(database, scope).select([storedFacts.as('storedFacts'), photoIds]);
 }
 
 export function toViolationSummary(
   { storedFacts, ...row }: SummaryRow,
-  today: CalendarDate,
+  { communityId, today }: ViolationScope,
 ): ViolationSummary {
+  const photos = buildPhotos(communityId, row);
   if (storedFacts === null) {
-    return { ...row, stage: row.status, nextStep: null };
+    return { ...row, photos, stage: row.status, nextStep: null };
   }
   const facts = toViolationFacts(row, storedFacts, today);
-  return { ...row, stage: getViolationStage(facts), nextStep: getViolationNextStep(facts, 'board') };
+  return { ...row, photos, stage: getViolationStage(facts), nextStep: getViolationNextStep(facts, 'board') };
 }
 
 function selectActiveRows(
@@ -179,7 +189,7 @@ export async function listViolations(
     listPage(database, query, pageRequest, DESCENDING_SEQUENCE),
     countViolations(database, scope.communityId, idsAwaitingAction),
   ]);
-  return { ...page, items: page.items.map((row) => toViolationSummary(row, scope.today)), counts };
+  return { ...page, items: page.items.map((row) => toViolationSummary(row, scope)), counts };
 }
 
 /** Counts the violations that need the board, and returns the oldest `limit` of them. */
@@ -192,15 +202,17 @@ export async function listViolationsAwaitingAction(
   const ids = selectIdsAwaitingAction(scope, activeViolations);
   const rows = await selectViolationRows(database, scope)
     .select(sql<number>`(select count(*) from ${ids} as ids)`.as('totalCount'))
+    .select(photoIds)
     .where(sql<boolean>`violations.id in ${ids}`)
     .orderBy('sequenceNumber')
     .limit(limit)
     .execute();
   const items = rows.map((row) => {
     const violation = activeViolations.find(({ id }) => id === row.id);
+    const photos = buildPhotos(scope.communityId, row);
     return violation === undefined
-      ? { ...row, stage: row.status, nextStep: null }
-      : { ...row, stage: getViolationStage(violation.facts), nextStep: violation.nextStep };
+      ? { ...row, photos, stage: row.status, nextStep: null }
+      : { ...row, photos, stage: getViolationStage(violation.facts), nextStep: violation.nextStep };
   });
   return { count: rows[0]?.totalCount ?? 0, items };
 }

@@ -80,6 +80,7 @@ export const violationSummarySchema = v.object({
   stage: v.picklist(VIOLATION_STAGES),
   /** The board's. In a list, it is null for a draft and once the violation has ended. */
   nextStep: v.nullable(nextStepSchema),
+  photos: v.array(photoSchema),
 });
 export type ViolationSummary = v.InferOutput<typeof violationSummarySchema>;
 
@@ -99,7 +100,6 @@ export const violationSchema = v.object({
   description: v.string(),
   ownerNames: v.array(v.string()),
   isFormerOwner: v.boolean(),
-  photos: v.array(photoSchema),
   fine: violationFactsSchema.entries.fine,
   /** Newest first. */
   notices: v.array(noticeSummarySchema),
