@@ -19,6 +19,7 @@ export default defineConfig({
     launchOptions: { executablePath, args: ['--font-render-hinting=none'] },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    contextOptions: { reducedMotion: 'reduce' },
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

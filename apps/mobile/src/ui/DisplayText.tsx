@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Text, type TextProps } from './Text';
+import { TotalText } from './Motion';
+import type { TextProps } from './Text';
 
 /** The screen width that one character of the `display` variant needs, margins included. */
 const WIDTH_PER_CHARACTER = 34;
@@ -13,8 +14,13 @@ export function DisplayText({
   const { width } = useWindowDimensions();
   const isFitting = children.length * WIDTH_PER_CHARACTER <= width;
   return (
-    <Text variant={isFitting ? 'display' : 'largeTitle'} numberOfLines={1} adjustsFontSizeToFit {...props}>
+    <TotalText
+      variant={isFitting ? 'display' : 'largeTitle'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      {...props}
+    >
       {children}
-    </Text>
+    </TotalText>
   );
 }

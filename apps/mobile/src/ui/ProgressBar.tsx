@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MotionView } from './Motion';
 import { useColors } from './theme';
 import { radii } from './tokens';
 
@@ -31,7 +32,10 @@ export function ProgressBar({ fraction, label, variant = 'onSurface' }: Progress
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: colors[track] }]}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[fill] }]} />
+      <MotionView
+        effect="meter"
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[fill] }]}
+      />
     </View>
   );
 }

@@ -22,6 +22,7 @@ export { HeroCard } from './HeroCard';
 export { HousesMotif } from './HousesMotif';
 export { Icon, type IconGlyph } from './Icon';
 export { IconButton } from './IconButton';
+export { MotionView, TotalText } from './Motion';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { RowValue } from './RowValue';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   DisplayText,
   Icon,
+  MotionView,
   radii,
   sizes,
   spacing,
@@ -33,11 +34,14 @@ export function StatusHeader({
   const { foreground, background } = tones[tone];
   return (
     <VStack gap="xs" style={styles.header}>
-      <View style={[styles.circle, styles.outerCircle, { backgroundColor: colors[background] }]}>
+      <MotionView
+        effect="completion"
+        style={[styles.circle, styles.outerCircle, { backgroundColor: colors[background] }]}
+      >
         <View style={[styles.circle, { backgroundColor: colors[foreground] }]}>
           <Icon glyph={icon} color="onPrimary" size={sizes.tile} />
         </View>
-      </View>
+      </MotionView>
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

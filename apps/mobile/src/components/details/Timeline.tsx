@@ -6,6 +6,7 @@ import {
   createThemedStyles,
   HStack,
   Icon,
+  MotionView,
   radii,
   sizes,
   spacing,
@@ -39,9 +40,12 @@ function StepMarker({ step }: { step: TimelineStep }): ReactNode {
     return <View style={[styles.marker, styles.upcomingMarker]} />;
   }
   return (
-    <View style={[styles.marker, { backgroundColor: colors[tones[tone].foreground] }]}>
+    <MotionView
+      effect="completion"
+      style={[styles.marker, { backgroundColor: colors[tones[tone].foreground] }]}
+    >
       <Icon glyph={icon} color="surface" size={MARKER_ICON_SIZE} />
-    </View>
+    </MotionView>
   );
 }
 

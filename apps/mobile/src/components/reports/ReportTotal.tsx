@@ -1,6 +1,6 @@
 import { formatCents } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { Text, VStack } from '../../ui';
+import { Text, TotalText, VStack } from '../../ui';
 
 interface ReportTotalProps {
   label: string;
@@ -14,9 +14,9 @@ export function ReportTotal({ label, amountCents, caption }: ReportTotalProps): 
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+      <TotalText variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
         {formatCents(amountCents)}
-      </Text>
+      </TotalText>
       <Text variant="caption" color="textMuted">
         {caption}
       </Text>

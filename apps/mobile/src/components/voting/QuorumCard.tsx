@@ -2,7 +2,7 @@ import { formatNumber, formatPresence, formatQuorumHeadline, type Quorum } from 
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
-import { HeroCard, HStack, Text, useColors, useIsLargeText, VStack } from '../../ui';
+import { HeroCard, HStack, Text, TotalText, useColors, useIsLargeText, VStack } from '../../ui';
 
 const RING_SIZE = 92;
 const RING_WIDTH = 9;
@@ -50,13 +50,13 @@ function QuorumRing({ quorum }: { quorum: Quorum }): ReactNode {
           />
         )}
       </Svg>
-      <Text
+      <TotalText
         variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'title'}
         color="onHero"
         maxFontSizeMultiplier={1}
       >
         {figure}
-      </Text>
+      </TotalText>
       <Text variant="tab" color="onHeroMuted" maxFontSizeMultiplier={1}>
         of {target}
       </Text>

@@ -2,7 +2,17 @@ import { formatCentsCompact, formatDate, type MonthlyCollection } from '@hoa/con
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { Badge, Card, HStack, spacing, Text, textVariants, Touchable, useColors } from '../../../ui';
+import {
+  Badge,
+  Card,
+  HStack,
+  spacing,
+  Text,
+  textVariants,
+  TotalText,
+  Touchable,
+  useColors,
+} from '../../../ui';
 
 const CHART_HEIGHT = 76;
 const BAR_WIDTH = 32;
@@ -63,7 +73,7 @@ function MonthSummary({
         )}
       </HStack>
       <HStack align="baseline" canWrap style={styles.amounts}>
-        <Text variant="title">{formatCentsCompact(collectedCents)}</Text>
+        <TotalText variant="title">{formatCentsCompact(collectedCents)}</TotalText>
         <Text variant="caption" color="textMuted">
           of {formatCentsCompact(billedCents)} billed
         </Text>

@@ -10,6 +10,7 @@ import {
   Card,
   CheckMark,
   HStack,
+  MotionView,
   ProgressBar,
   Row,
   RowGroup,
@@ -67,7 +68,9 @@ function useSetupSteps(setup: SetupProgress): SetupStep[] {
 function DoneStep({ title }: { title: string }): ReactNode {
   return (
     <HStack accessible role="group" aria-label={`${title}, done`} gap="md" style={styles.doneStep}>
-      <CheckMark isChecked />
+      <MotionView effect="completion">
+        <CheckMark isChecked />
+      </MotionView>
       <Text color="textMuted">{title}</Text>
     </HStack>
   );

@@ -7,6 +7,7 @@ import {
   radii,
   spacing,
   Text,
+  TotalText,
   Touchable,
   useIsLargeText,
   type Action,
@@ -33,9 +34,9 @@ function StatTile({ value, label, color, isFullWidth = false, onPress }: StatTil
       onPress={onPress}
       style={[styles.tile, (isFullWidth || isLargeText) && styles.fullWidth]}
     >
-      <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <TotalText variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
-      </Text>
+      </TotalText>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>

@@ -34,6 +34,7 @@ import {
   RowValue,
   Section,
   Text,
+  TotalText,
   VStack,
 } from '../../../ui';
 import { LeftOverRow } from './BudgetFigures';
@@ -91,9 +92,9 @@ function SpendingCard({ report }: ReportProps): ReactNode {
             <Text variant="caption" color="textMuted">
               {hasYearEnded(report, today) ? `Spent in ${report.fiscalYear}` : 'Spent this year'}
             </Text>
-            <Text variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
+            <TotalText variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
               {formatWholeDollars(expenses.actualCents)}
-            </Text>
+            </TotalText>
           </VStack>
           <Badge {...variance} />
         </HStack>

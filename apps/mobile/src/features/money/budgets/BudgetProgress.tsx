@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   HStack,
+  MotionView,
   radii,
   spacing,
   Text,
@@ -51,7 +52,8 @@ export function BudgetBar({ figures, color }: { figures: BudgetFigures; color: C
   return (
     <View aria-hidden style={styles.bar}>
       <View style={styles.track}>
-        <View
+        <MotionView
+          effect="meter"
           style={[styles.track, { width: `${getPercent(actualCents)}%`, backgroundColor: colors[color] }]}
         />
       </View>

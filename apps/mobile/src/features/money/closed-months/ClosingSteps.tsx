@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactNode } from 'react';
-import { Button, IconTile, Row, RowGroup, Text, TextButton } from '../../../ui';
+import { Button, IconTile, MotionView, Row, RowGroup, Text, TextButton } from '../../../ui';
 
 const STEP_ACTIONS = {
   import: { route: 'BankImport', label: "Import the bank's file" },
@@ -38,7 +38,9 @@ export function ClosingSteps({ steps }: { steps: ClosingStep[] }): ReactNode {
           subtitle={describeStep(step)}
           leading={
             step.step === 'done' ? (
-              <IconTile icon={Check} tone="primary" />
+              <MotionView effect="completion">
+                <IconTile icon={Check} tone="primary" />
+              </MotionView>
             ) : (
               <IconTile icon={Landmark} tone="warning" />
             )

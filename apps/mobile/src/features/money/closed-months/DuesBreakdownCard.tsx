@@ -23,6 +23,7 @@ import {
   sizes,
   spacing,
   Text,
+  TotalText,
   Touchable,
   useColors,
   useIsLargeText,
@@ -110,7 +111,7 @@ export function DuesBreakdownCard({ breakdown }: { breakdown: DuesBreakdown }): 
           <Text variant="caption" color="textMuted">
             {caption}
           </Text>
-          <Text variant="largeTitle">{amount}</Text>
+          <TotalText variant="largeTitle">{amount}</TotalText>
         </VStack>
         <HStack aria-hidden style={styles.bar}>
           {mainParts.map(({ amountCents, color }, index) => (

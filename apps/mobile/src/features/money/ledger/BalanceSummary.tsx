@@ -29,6 +29,7 @@ import {
   spacing,
   Text,
   TextButton,
+  TotalText,
   useIsLargeText,
   VStack,
   type Action,
@@ -46,13 +47,13 @@ function BalanceLine({ balanceCents, children }: { balanceCents: number; childre
         <Text variant="caption" color="textMuted">
           {hasCredit ? 'Credit' : 'Balance'}
         </Text>
-        <Text
+        <TotalText
           variant="largeTitle"
           color={hasCredit ? 'primary' : 'text'}
           maxFontSizeMultiplier={MAX_BALANCE_FONT_SCALE}
         >
           {formatCents(Math.abs(balanceCents))}
-        </Text>
+        </TotalText>
       </VStack>
       {children}
     </HStack>

@@ -35,6 +35,7 @@ import {
   SkeletonDetail,
   Text,
   TitleBlock,
+  TotalText,
   VStack,
   type BadgeProps,
   type MenuAction,
@@ -95,9 +96,9 @@ function ProgressCard({ assessment }: { assessment: SpecialAssessment }): ReactN
         <Text variant="caption" color="textMuted">
           Paid so far
         </Text>
-        <Text variant="largeTitle" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
+        <TotalText variant="largeTitle" maxFontSizeMultiplier={MAX_AMOUNT_FONT_SCALE}>
           {formatCents(paidCents)}
-        </Text>
+        </TotalText>
       </VStack>
       <ProgressBar fraction={paidCents / assessedCents} label="Part paid" />
       <Text variant="caption" color="textMuted">
