@@ -65,7 +65,7 @@ test('an owner who has only paper gets their approval by mail', async ({ server,
   await approveWithConditions(page);
   await expect(getText(page, 'Mail the decision letter.')).toBeVisible();
   await tapBackButton(page);
-  await openFromTab(page, 'More', 'To mail');
+  await openFromTab(page, 'More', /^To mail/);
 
   expect(await downloadPdfText(page, 'Print 1')).toMatch(
     /Doris Vance.*Your application is approved.*Stain it brown\./,

@@ -70,7 +70,7 @@ test('takes the violation of an owner who has only paper through a hearing to a 
   await test.step('on April 16 it records the decision from Today, and mails it', async () => {
     server.context.clock.runFrom('2027-04-16T15:00:00.000Z');
     const page = await openApp(board);
-    await tapButton(page, /Trash bins.*Record the decision/);
+    await tapButton(page, /Trash bins.*record the decision/i);
     await tapButton(page, 'Record decision');
     await page.getByRole('radio', { name: /^Fine/ }).click();
     await fillFields(page, { Amount: '50', 'The reason': 'The bins were still out on April 15.' });

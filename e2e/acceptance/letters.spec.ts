@@ -9,7 +9,7 @@ test('prints and records every addressed letter in 5 taps', async ({ server, ope
   const page = await openApp(board);
 
   await openTab(page, 'More');
-  await tapButton(page, 'To mail');
+  await tapButton(page, /^To mail/);
   const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Print 4')]);
   await tapButton(page, 'Mark mailed');
   await tapButton(page, 'Save mailing');

@@ -151,7 +151,7 @@ test("the board's screens once paper bills are out", async ({ openApp, request, 
   }
   await request.post(`${server.context.settings.publicUrl}/dev/jobs/bills`, { failOnStatusCode: true });
   const page = await openApp(community.board);
-  await openFromTab(page, 'More', 'To mail');
+  await openFromTab(page, 'More', /^To mail/);
   await captureWithText(page, '3 homes · Dues for March', 'ToMail', 'bills');
   await tapBackButton(page);
   await openFromTab(page, ['Money', 'Reports'], /^Who owes/);

@@ -41,13 +41,13 @@ for (const { buttonNames, ...screen } of QUERY_SCREENS) {
       ...screen,
       openApp,
       account: demo.board,
-      navigate: (page) => openFromTab(page, 'More', 'To mail', ...buttonNames),
+      navigate: (page) => openFromTab(page, 'More', /^To mail/, ...buttonNames),
     }));
 }
 
 test('a community that has sent nothing', async ({ openApp, server }) => {
   const page = await openApp((await createCommunity(server)).board);
-  await openFromTab(page, 'More', 'To mail');
+  await openFromTab(page, 'More', /^To mail/);
   await captureWithText(page, 'Nothing to mail.', 'ToMail', 'empty');
   await tapButton(page, 'Mailed');
   await captureWithText(page, 'Nothing has been mailed yet.', 'Mailings', 'empty');
@@ -57,7 +57,7 @@ test('a community that has sent nothing', async ({ openApp, server }) => {
 
 test('a batch, from printing to MailingEditor', async ({ openApp, server }) => {
   const page = await openApp((await createCommunityWithMail(server)).board);
-  await openFromTab(page, 'More', 'To mail');
+  await openFromTab(page, 'More', /^To mail/);
   await captureWithText(page, 'Certified mail', 'ToMail', 'certified');
   await tapButton(page, 'Print 4');
   await tapButton(page, /3 homes/);
@@ -80,7 +80,7 @@ test('a batch, from printing to MailingEditor', async ({ openApp, server }) => {
 
 test('MailingAddress', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, 'More', 'To mail', /^Add an address/);
+  await openFromTab(page, 'More', /^To mail/, /^Add an address/);
   await captureWithText(page, "Where does the owner's mail go?", 'MailingAddress');
   await tapButton(page, 'Save address');
   await captureWithText(page, 'Enter an address.', 'MailingAddress', 'invalid');
@@ -92,7 +92,7 @@ test('mail with extreme content', async ({ openApp, server }) => {
   const { community, unit } = await createExtremeCommunity(server);
   await createLetter(unit, { ...ITEMIZED_LETTER, paperRule: 'certified', mailBy: '2027-03-12' });
   const page = await openApp(community.board);
-  await openFromTab(page, 'More', 'To mail');
+  await openFromTab(page, 'More', /^To mail/);
   await getText(page, 'has no address').waitFor();
   await captureExtremeContent(page, 'ToMail');
   await tapButton(page, /^Add an address/);

@@ -129,6 +129,28 @@ test.each([
   expect(await screen.findByRole('tab', { name })).toBeSelected();
 });
 
+test.each([
+  [
+    'cure_passed',
+    /Fence/,
+    {
+      violationsAwaitingAction: { count: 1, items: [buildViolation({ id: 'record-1', category: 'Fence' })] },
+    },
+  ],
+  [
+    'notice_to_mail',
+    /Needs mailing/,
+    { noticesToMail: { count: 1, items: [buildNotice({ id: 'record-1' })] } },
+  ],
+  ['join_request', /1 request to join/, { joinRequestCount: 1 }],
+])("gives the record of the report's %s item no second row", async (kind, secondRowName, fields) => {
+  const dailyReport = buildReport([buildReportItem({ kind, refId: 'record-1' })]);
+
+  await launchWithDashboard({ dailyReport, ...fields });
+
+  expect(screen.queryByRole('button', { name: secondRowName })).toBeNull();
+});
+
 test("shows the thumbnail of a violation's first photo", async () => {
   const violation = buildViolation({ category: 'Fence', photos: [PHOTO] });
 

@@ -26,7 +26,12 @@ import {
   SkeletonRows,
   TabHeader,
 } from '../../../ui';
-import { hasCollections, hasOpenItems, listApplicationsToAnswer } from './board-totals';
+import {
+  hasCollections,
+  hasJoinRequestsOffReportCard,
+  hasOpenItems,
+  listApplicationsToAnswer,
+} from './board-totals';
 import { CollectionChart } from './CollectionChart';
 import { CreateMenu } from './CreateMenu';
 import { DailyReportCard } from './DailyReportCard';
@@ -111,7 +116,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       {setup && !setup.hasOtherMembers && <InviteCard inviteCode={dashboard.inviteCode} />}
       {setup && <SetupChecklist setup={setup} />}
       <DailyReportCard dashboard={dashboard} />
-      {joinRequestCount > 0 && <JoinRequestsCard requestCount={joinRequestCount} />}
+      {hasJoinRequestsOffReportCard(dashboard) && <JoinRequestsCard requestCount={joinRequestCount} />}
       <OwnUnitAlerts {...dashboard} />
       <OwnApplications applications={listApplicationsToAnswer(dashboard)} />
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}

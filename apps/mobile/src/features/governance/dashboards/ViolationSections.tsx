@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { NEEDS_MAILING_BADGE } from '../../../components/letters/letter-appearance';
 import { ViolationRow } from '../../../components/notices/ViolationRow';
 import { BadgeRow } from '../../../components/rows/BadgeRow';
+import { isOnReportCard } from './board-totals';
 import { buildSeeAllAction, RowSection } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
@@ -12,9 +13,11 @@ export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }):
   const { violationsAwaitingAction, noticesToMail } = dashboard;
   const navigation = useNavigation();
   const { openViolations } = useBoardTabs();
-  // A violation whose notice is listed for mailing gets no second row.
+  // A record that is on the report's card, or whose notice is listed for mailing, gets no second row.
+  const notices = noticesToMail.items.filter(({ id }) => !isOnReportCard(dashboard, id));
   const violations = violationsAwaitingAction.items.filter(
-    ({ id }) => !noticesToMail.items.some((notice) => notice.violationId === id),
+    ({ id }) =>
+      !isOnReportCard(dashboard, id) && !noticesToMail.items.some((notice) => notice.violationId === id),
   );
   return (
     <>
@@ -31,7 +34,7 @@ export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }):
         title="Notices to mail"
         action={{ label: 'Print', onPress: () => navigation.navigate('ToMail') }}
       >
-        {noticesToMail.items.map((notice) => (
+        {notices.map((notice) => (
           <BadgeRow
             key={notice.id}
             icon={Mail}

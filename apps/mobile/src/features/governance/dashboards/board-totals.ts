@@ -1,4 +1,4 @@
-import type { ApplicationSummary, BoardDashboard } from '@hoa/contract';
+import type { ApplicationSummary, BoardDashboard, DailyReportItem } from '@hoa/contract';
 import { isPaidUp } from './empty-dashboard';
 
 export function countOpenRequests({ openRequestCounts }: BoardDashboard): number {
@@ -15,6 +15,20 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
     dashboard.heldEmails?.heldCount ?? 0,
   ];
   return counts.some((count) => count > 0);
+}
+
+function listPendingReportItems({ dailyReport }: BoardDashboard): DailyReportItem[] {
+  return dailyReport?.items.filter(({ isDone }) => !isDone) ?? [];
+}
+
+/** True when the daily report's card already has a row for the record with `recordId`. */
+export function isOnReportCard(dashboard: BoardDashboard, recordId: string): boolean {
+  return listPendingReportItems(dashboard).some(({ refId }) => refId === recordId);
+}
+
+export function hasJoinRequestsOffReportCard(dashboard: BoardDashboard): boolean {
+  const reportedItems = listPendingReportItems(dashboard).filter(({ kind }) => kind === 'join_request');
+  return dashboard.joinRequestCount > reportedItems.length;
 }
 
 /** Returns the board member's own applications that wait for their answer. */

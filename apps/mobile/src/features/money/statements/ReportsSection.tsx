@@ -31,7 +31,7 @@ const ACCOUNTING_REPORTS = [
 function AccountingReports(): ReactNode {
   const navigation = useNavigation();
   return (
-    <Section title="Your books">
+    <Section title="Association">
       <RowGroup>
         {ACCOUNTING_REPORTS.map(({ route, icon, ...texts }) => (
           <Row

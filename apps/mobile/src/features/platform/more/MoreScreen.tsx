@@ -18,7 +18,6 @@ import VoteIcon from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, ScrollScreen, TabHeader } from '../../../ui';
-import { HomeCard } from './HomeCard';
 
 const DESTINATIONS = {
   MyHome: { title: 'My home', icon: House },
@@ -65,15 +64,15 @@ function BoardDestinations(): ReactNode {
         <DestinationRow route="MyHome" subtitle={unit ? formatUnitName(unit.label) : 'Link your own unit'} />
       </RowGroup>
       <RowGroup>
-        <DestinationRow route="Meetings" />
-        <DestinationRow route="Elections" />
-        <DestinationRow route="Events" />
-        <DestinationRow route="Deadlines" />
+        <DestinationRow route="Meetings" subtitle="Agendas, motions and minutes" />
+        <DestinationRow route="Elections" subtitle="Ballots, proxies and results" />
+        <DestinationRow route="Events" subtitle="What is planned, and who is coming" />
+        <DestinationRow route="Deadlines" subtitle="Filings and renewals" />
       </RowGroup>
       <RowGroup>
-        <DestinationRow route="Announcements" />
-        <DestinationRow route="ToMail" />
-        <DestinationRow route="Documents" />
+        <DestinationRow route="Announcements" subtitle="News for every home" />
+        <DestinationRow route="ToMail" subtitle="Letters that go on paper" />
+        <DestinationRow route="Documents" subtitle="Bylaws, minutes and budgets" />
       </RowGroup>
       <RowGroup>
         <DestinationRow route="Members" subtitle="Owners, tenants and the board" />
@@ -87,24 +86,21 @@ function BoardDestinations(): ReactNode {
 
 function ResidentDestinations(): ReactNode {
   const membership = useMembership();
-  const { unit, isTenant, hasAccounting } = membership;
+  const { isTenant, hasAccounting } = membership;
   return (
-    <>
-      {unit && <HomeCard unitLabel={unit.label} />}
-      <RowGroup>
-        <DestinationRow route="Notices" subtitle="Letters about your home" />
-        <DestinationRow route="Announcements" subtitle="News from the board" />
-        {!isTenant && <DestinationRow route="Elections" subtitle="Ballots, proxies and results" />}
-        <DestinationRow
-          route="Documents"
-          subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
-        />
-        {hasAccounting && canViewOwnerRecords(membership) && (
-          <DestinationRow route="OwnerReports" subtitle="The budget and monthly reports" />
-        )}
-        <DestinationRow route="Board" subtitle="Who is on it, and how to write" />
-      </RowGroup>
-    </>
+    <RowGroup>
+      <DestinationRow route="Notices" subtitle="Letters about your home" />
+      <DestinationRow route="Announcements" subtitle="News from the board" />
+      {!isTenant && <DestinationRow route="Elections" subtitle="Ballots, proxies and results" />}
+      <DestinationRow
+        route="Documents"
+        subtitle={isTenant ? 'Rules, forms and maps' : 'Bylaws, minutes and budgets'}
+      />
+      {hasAccounting && canViewOwnerRecords(membership) && (
+        <DestinationRow route="OwnerReports" subtitle="The budget and monthly reports" />
+      )}
+      <DestinationRow route="Board" subtitle="Who is on it, and how to write" />
+    </RowGroup>
   );
 }
 
