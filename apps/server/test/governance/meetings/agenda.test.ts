@@ -39,6 +39,30 @@ async function refreshAgenda(board, meetingId) {
   return (await getMeeting(board, meetingId)).agendaItems;
 }
 
+describe("the board's open records and deadlines", () => {
+  async function createBoardWithOpenItems() {
+    const { community, board } = await createCommunityWithResident();
+    await createUnitWithOpenItems(community, '9A');
+    await board.call(endpoints.createDeadline, { title: 'Renew the permit', dueOn: '2027-03-31' });
+    return board;
+  }
+
+  test.each(['annual', 'special'])('stay off the agenda of a meeting of the type %s', async (type) => {
+    const board = await createBoardWithOpenItems();
+
+    expect((await createMeeting(board, { type })).agendaItems).toEqual([]);
+  });
+
+  test('leave the agenda when a board meeting becomes an annual one', async () => {
+    const board = await createBoardWithOpenItems();
+    const { id: meetingId, date } = await createMeeting(board);
+
+    await board.call(endpoints.updateMeeting, { meetingId, date, type: 'annual' });
+
+    expect((await getMeeting(board, meetingId)).agendaItems).toEqual([]);
+  });
+});
+
 describe('building', () => {
   test('lists open requests, oldest first', async () => {
     const { board, resident } = await createCommunityWithResident();

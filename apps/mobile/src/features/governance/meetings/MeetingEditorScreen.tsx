@@ -162,7 +162,7 @@ export function MeetingEditorScreen({ navigation, route }: ScreenProps<'MeetingE
           hint="They go to every owner with the notice."
         />
       )}
-      {meeting === undefined && <IconRows rows={[AGENDA_EXPLANATION]} />}
+      {meeting === undefined && !isOwnerMeeting({ type }) && <IconRows rows={[AGENDA_EXPLANATION]} />}
     </FormScreen>
   );
 }

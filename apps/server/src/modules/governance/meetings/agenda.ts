@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AgendaItem } from '@hoa/contract';
+import { isOwnerMeeting, type AgendaItem } from '@hoa/contract';
 import { differenceBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Member } from '../../../context';
@@ -81,7 +81,10 @@ export async function refreshReportItems(
   });
 }
 
-/** Replaces the generated items with `communityItems` and those that depend on the meeting's date. */
+/**
+ * Replaces the generated items with `communityItems` and those that depend on the meeting's date.
+ * Open records and deadlines are the board's business, so a meeting of the owners gets neither.
+ */
 export async function buildAgenda(
   transaction: Transaction,
   member: Member,
@@ -92,11 +95,10 @@ export async function buildAgenda(
   const previousItems = await selectAgendaItems(transaction, member, meetingId)
     .where('kind', 'not in', ['custom', 'treasurer_report'])
     .execute();
-  const openItems = [
-    ...(await listApprovalItems(transaction, member, meeting)),
-    ...communityItems,
-    ...(await listDeadlineItems(transaction, member, meeting.date)),
-  ];
+  const boardItems = isOwnerMeeting(meeting)
+    ? []
+    : [...communityItems, ...(await listDeadlineItems(transaction, member, meeting.date))];
+  const openItems = [...(await listApprovalItems(transaction, member, meeting)), ...boardItems];
   await replaceItems(transaction, member, meetingId, { previousItems, openItems });
   await refreshReportItems(transaction, member, meetingId);
 }

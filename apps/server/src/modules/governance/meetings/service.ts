@@ -4,6 +4,7 @@ import {
   DEFAULT_MEETING_TIME,
   getZonedInstant,
   isCalendarDate,
+  isOwnerMeeting,
   type Attendance,
   type EndpointRequest,
   type endpoints,
@@ -67,6 +68,9 @@ export function updateMeeting(
       .executeTakeFirstOrThrow();
     await setAttachments(transaction, member, { column: 'meetingId', id: meetingId }, changes.attachmentIds);
     await applyMeetingEdit({ transaction, jobQueue, member }, previousMeeting, meeting);
+    if (isOwnerMeeting(meeting) !== isOwnerMeeting(previousMeeting)) {
+      await buildAgenda(transaction, member, meetingId, await listOpenItems(transaction, member));
+    }
   });
 }
 
