@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { runJob, setClock } from '../../support';
 import { extractPdfText } from '../../support/pdf';
 import {
+  addElection,
   CLOSING_TIME,
   createMeetingFixture,
   getElection,
@@ -108,6 +109,20 @@ describe('an edit while voting is open', () => {
     expect((await getElection(fixture)).closesAt).toBe('2027-04-14T17:00:00.000Z');
   });
 });
+
+test.each([
+  [null, true],
+  [50, false],
+])(
+  'after a ballot in another election of its meeting, an election with quorumPercent %s has hasQuorum %s',
+  async (quorumPercent, expectedHasQuorum) => {
+    const fixture = await createMeetingFixture({ electionFields: { quorumPercent } });
+
+    await sendBallot(await addElection(fixture), fixture.homes[0], ['Ruth']);
+
+    expect((await getElection(fixture)).hasQuorum).toBe(expectedHasQuorum);
+  },
+);
 
 test('a meeting can be deleted only once its election is canceled', async () => {
   const fixture = await createMeetingFixture();

@@ -117,11 +117,14 @@ export function assertElectionOpen({ election, roll }: ElectionScope): void {
   }
 }
 
-/** The quorum of a meeting's election counts everyone at the meeting. It is fixed at closing. */
+/**
+ * The quorum of a meeting's election counts everyone at the meeting. It is fixed at closing.
+ * An election with its own `quorumPercent` does not count the ballots of the meeting's other elections.
+ */
 export async function getElectionQuorum(
   database: Database,
   roll: Roll,
-  { finalQuorum, finalRollWeight, quorumPercent }: StoredElection,
+  { id, finalQuorum, finalRollWeight, quorumPercent }: StoredElection,
 ): Promise<{ quorum: Quorum; rollWeight: bigint }> {
   if (finalQuorum !== null && finalRollWeight !== null) {
     return { quorum: finalQuorum, rollWeight: BigInt(finalRollWeight) };
@@ -129,6 +132,7 @@ export async function getElectionQuorum(
   return getQuorum(database, roll, {
     quorumPercent: quorumPercent ?? roll.meeting?.quorumPercent ?? 0,
     allowsProxies: roll.allowsProxyBallots,
+    electionId: quorumPercent === null ? undefined : id,
   });
 }
 

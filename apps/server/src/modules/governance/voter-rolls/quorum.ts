@@ -13,6 +13,13 @@ interface PresenceGroup {
   weight: string;
 }
 
+interface QuorumRule {
+  quorumPercent: number;
+  allowsProxies: boolean;
+  /** The only election whose ballots count. By default, those of every election on the roll do. */
+  electionId?: string;
+}
+
 function sumWeights(groups: PresenceGroup[]): bigint {
   return groups.reduce((total, { weight }) => total + BigInt(weight), 0n);
 }
@@ -27,10 +34,10 @@ function getRequiredCount(eligibleCount: number, quorumPercent: number): number 
 export async function getQuorum(
   database: Database,
   roll: Roll,
-  { quorumPercent, allowsProxies }: { quorumPercent: number; allowsProxies: boolean },
+  { quorumPercent, allowsProxies, electionId }: QuorumRule,
 ): Promise<{ quorum: Quorum; rollWeight: bigint }> {
   const { rows: groups } = await sql<PresenceGroup>`
-    select ${selectPresence(allowsProxies)} as presence, count(*) as unit_count,
+    select ${selectPresence(allowsProxies, electionId)} as presence, count(*) as unit_count,
       count(*) filter (where exists (select from proxies where voter_id = voters.id)) as proxy_count,
       ${selectWeight(sql`sum(weight)`)} as weight
     from voters where roll_id = ${roll.id} group by 1

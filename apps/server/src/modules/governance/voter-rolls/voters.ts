@@ -42,13 +42,14 @@ export const isHolderCheckedIn = sql<boolean>`exists (
     and holder_check_ins.normalized_holder_name = proxies.normalized_holder_name
 )`;
 
-/** The one way in which a `voters` row counts toward a quorum, or null. */
-export function selectPresence(allowsProxies: boolean): RawBuilder<PresenceKind | null> {
+/** The one way in which a `voters` row counts toward a quorum, or null. With `electionId`, no other election's ballot counts. */
+export function selectPresence(allowsProxies: boolean, electionId?: string): RawBuilder<PresenceKind | null> {
+  const isInElection = electionId === undefined ? sql`true` : sql`election_id = ${electionId}`;
   return sql`case
     when voters.is_checked_in then 'in_person'
     when ${sql.lit(allowsProxies)}
       and exists (select from proxies where voter_id = voters.id and ${isHolderCheckedIn}) then 'proxy'
-    when exists (select from votes where voter_id = voters.id) then 'ballot'
+    when exists (select from votes where voter_id = voters.id and ${isInElection}) then 'ballot'
   end`;
 }
 
