@@ -8,6 +8,7 @@ const CACHE_FORMAT_VERSION = 3;
 const USER_DATA_FORMAT_VERSION = 1;
 const MAX_PERSISTED_CHARACTER_COUNT = 2_000_000;
 const MAX_PERSISTED_PAGE_COUNT = 4;
+const RECOUNT_PATH_PATTERN = /\/elections\/[^/]+\/ballots/;
 
 export const PERSISTED_SLICE_NAMES = ['cache', 'selection'];
 
@@ -79,13 +80,14 @@ function truncatePages(data: unknown): unknown {
   };
 }
 
-/** Keeps the most recent successful responses within the retention and size limits, except those since denied. */
+/** Keeps the most recent successful responses within the retention and size limits, except ballots and those since denied. */
 export function serializeCache(state: CacheState, nowMs: number): string {
   const oldestTimeMs = nowMs - CACHE_RETENTION_SECONDS * 1000;
   const entries = Object.entries(state.queries)
     .map(([key, entry]) => ({ key, entry, savedAtMs: entry?.fulfilledTimeStamp ?? 0 }))
     .filter(({ savedAtMs }) => savedAtMs > oldestTimeMs)
     .filter(({ entry }) => getErrorStatus(entry?.error) !== 403 && getErrorStatus(entry?.error) !== 404)
+    .filter(({ entry }) => !RECOUNT_PATH_PATTERN.test(String(entry?.originalArgs)))
     .sort((first, second) => second.savedAtMs - first.savedAtMs);
 
   const queries: Record<string, unknown> = {};

@@ -15,6 +15,7 @@ test.each([
   ['has never succeeded', { status: 'pending' }],
   ['is older than 21 days', buildEntry({ fulfilledTimeStamp: NOW_MS - 22 * DAY_MS })],
   ['has since been refused', buildEntry({ status: 'rejected', error: { status: 403 } })],
+  ['lists ballots', buildEntry({ originalArgs: '/communities/1/elections/2/ballots' })],
 ])('drops a query that %s', (_description, entry) => {
   expect(getPersistedQueries({ entry })).toEqual({});
 });
