@@ -1,4 +1,4 @@
-import { formatNumber, formatPresence, formatQuorumHeadline, type Quorum } from '@hoa/contract';
+import { formatCount, formatNumber, formatPresence, formatQuorumHeadline, type Quorum } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
@@ -77,7 +77,8 @@ export function QuorumCard({ quorum }: { quorum: Quorum }): ReactNode {
           </Text>
           <Text variant="caption" color="onHeroMuted">
             {formatPresence(quorum, 'here') || 'No home counts yet'}
-            {pendingProxyCount > 0 && `. ${formatNumber(pendingProxyCount)} more once their proxies check in`}
+            {pendingProxyCount > 0 &&
+              `\n${formatCount(pendingProxyCount, 'proxy', 'proxies')} still to check in`}
           </Text>
         </VStack>
       </Stack>

@@ -1,4 +1,4 @@
-import { endpoints, formatUnitName, joinDetails, type EndpointResponse, type Voter } from '@hoa/contract';
+import { endpoints, formatUnitName, type EndpointResponse, type Voter } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
@@ -44,7 +44,7 @@ export function VoterRow({ rollId, voter, detail, tone, mark }: VoterRowProps): 
         <UnitRow
           label={voter.unitLabel}
           ownerNames={voter.ownerNames}
-          detail={joinDetails([detail, needsCorrection && 'Changed on the roster'])}
+          detail={needsCorrection ? `${detail}\nChanged on the roster` : detail}
           tone={tone}
           trailing={mark && null}
           onPress={() => navigation.navigate('Voter', { rollId, unitId: voter.unitId })}

@@ -21,13 +21,14 @@ export function CancelElectionScreen({ navigation, route }: ScreenProps<'CancelE
       navigation.goBack();
     },
   });
+  const quorumNote = election.meeting === null ? '' : "They stop counting toward the meeting's quorum. ";
   return (
     <FormScreen form={form} submitLabel="Cancel this vote" submitVariant="destructive">
       <TitleBlock title={election.title} subtitle={formatTurnout(election)} />
       <Banner
         tone="warning"
         title="Its ballots are destroyed without being counted."
-        message="This can't be undone."
+        message={`${quorumNote}This can't be undone.`}
       />
       <TextField
         control={form.control}

@@ -33,8 +33,8 @@ const EFFECTS = [
   { icon: UserRoundCheck, title: 'Check-ins start over', subtitle: "Today's count goes in the minutes." },
   {
     icon: Mail,
-    title: 'Owners hear in the app and by e-mail',
-    subtitle: 'Then send a new notice, to reach those who get paper.',
+    title: 'We tell the owners',
+    subtitle: 'In the app and by e-mail. Send a new notice to reach those who get paper.',
   },
 ];
 

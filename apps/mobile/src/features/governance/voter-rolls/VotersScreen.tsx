@@ -53,7 +53,7 @@ function ElectionVoters({ election, rollId }: { election: Election; rollId: stri
       {isOpen && (
         <Footnote>
           {isOnline
-            ? 'When a home hands in a paper ballot, tap its circle.'
+            ? 'When a home hands in a paper ballot, tap its circle. None can be entered after closing.'
             : 'Connect to the internet to enter paper ballots.'}
         </Footnote>
       )}
