@@ -1,8 +1,8 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
 
-/** Bounds the memory that PostgreSQL spends on plans per connection. */
-const MAX_STATEMENT_COUNT = 1000;
+/** Bounds PostgreSQL's memory for plans per connection. Keep it above the server's number of SQL texts. */
+const MAX_STATEMENT_COUNT = 2500;
 const MAX_PARAMETER_COUNT = 50;
 
 /** Names each SQL text, so that a connection plans it once. Most of our queries take longer to plan than to run. */
