@@ -21,7 +21,7 @@ const FILE_BYTES = 500_000;
 
 /** Returns the shell blocks of the manual's section on backups. */
 async function readBackupScripts() {
-  const manual = await readFile(path.join(REPOSITORY_DIRECTORY, 'docs/operations.md'), 'utf8');
+  const manual = await readFile(path.join(REPOSITORY_DIRECTORY, 'docs/operator/backups.md'), 'utf8');
   const section = manual.split(/^## /m).find((text) => text.startsWith('Backup and restore'));
   return [...section.matchAll(/```sh\n(.*?)```/gs)].map(([, script]) => script);
 }
