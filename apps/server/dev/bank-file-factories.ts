@@ -26,7 +26,7 @@ const DEFAULT_STATEMENT: StatementFields = {
 };
 
 /** By default, $180 out on March 10, 2027, which is the default expense. */
-export function buildBankLine(fields: Partial<BankLine> = {}): BankLine {
+function buildBankLine(fields: Partial<BankLine> = {}): BankLine {
   return {
     postedOn: '2027-03-10',
     amountCents: -18000,

@@ -15,7 +15,7 @@ export async function createDebtor() {
   return { ...fixture, resident, februaryDues };
 }
 
-export function getCollection(unit, fields) {
+function getCollection(unit, fields) {
   return unit.community.board.call(endpoints.getDebtCollection, { unitId: unit.id, ...fields });
 }
 

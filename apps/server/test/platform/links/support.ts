@@ -3,7 +3,7 @@ import { addRosterOwner, createCommunityWithUnit } from '../../support';
 
 export const OWNER_EMAIL = 'marco@example.com';
 
-export function getLinkToken(url) {
+function getLinkToken(url) {
   return url.split('/').at(-1);
 }
 

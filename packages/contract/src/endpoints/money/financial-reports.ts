@@ -68,7 +68,6 @@ const reportSectionSchema = v.object({
   /** The sum of `rows`. */
   total: reportRowSchema,
 });
-export type ReportSection = v.InferOutput<typeof reportSectionSchema>;
 
 const financialStatementSchema = v.object({
   sections: v.array(reportSectionSchema),

@@ -40,7 +40,6 @@ export type BankColumnLayout = { layoutKey: string; columnFields: BankColumnFiel
 export type MonthEndBalances = { date: CalendarDate; balanceCents: number }[];
 
 export const BANK_TRANSACTION_STATUSES = ['unmatched', 'matched', 'excluded'] as const;
-export type BankTransactionStatus = (typeof BANK_TRANSACTION_STATUSES)[number];
 
 /** Returns the bank's own words. Some banks leave the check number out of them, or give none. */
 export function formatBankDescription({

@@ -23,7 +23,7 @@ export const COLLECTION_STEP_NAMES: Record<CollectionStepKind, string> = {
 };
 
 export const HOLD_REASONS = ['attorney', 'bankruptcy'] as const;
-export type HoldReason = (typeof HOLD_REASONS)[number];
+type HoldReason = (typeof HOLD_REASONS)[number];
 
 export const HOLD_REASON_LABELS: Record<HoldReason, string> = {
   attorney: 'With an attorney',

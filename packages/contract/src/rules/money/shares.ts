@@ -105,7 +105,7 @@ export function resolveShares(typedShares: (TypedShare | null)[], others: ShareS
 }
 
 /** Returns `share` as an integer weight for `splitCents`. */
-export function toShareWeight(share: string): bigint {
+function toShareWeight(share: string): bigint {
   const [whole = '', decimals = ''] = share.split('.');
   return BigInt(whole + decimals.padEnd(SHARE_DECIMAL_COUNT, '0').slice(0, SHARE_DECIMAL_COUNT));
 }

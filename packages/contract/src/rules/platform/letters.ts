@@ -28,7 +28,7 @@ export const PAPER_REASONS = ['required', 'preferred', 'unreachable', 'held', 'u
 export type PaperReason = (typeof PAPER_REASONS)[number];
 
 export const MAILING_METHODS = ['first_class', 'certified', 'hand_delivery'] as const;
-export type MailingMethod = (typeof MAILING_METHODS)[number];
+type MailingMethod = (typeof MAILING_METHODS)[number];
 
 export const MAILING_METHOD_LABELS: Record<MailingMethod, string> = {
   first_class: 'First-class mail',

@@ -11,7 +11,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 
-export type RollElection = Pick<ElectionSummary, 'id' | 'ballotType'>;
+type RollElection = Pick<ElectionSummary, 'id' | 'ballotType'>;
 
 export function describeVote({ isByProxy, channel, votedOn }: Vote): string {
   return `Voted ${isByProxy ? 'by proxy' : VOTING_CHANNEL_PHRASES[channel]}, ${formatDate(votedOn, 'short')}`;

@@ -25,7 +25,7 @@ import {
 import { compact, lowerFirst } from 'es-toolkit';
 import type { LetterDraft } from '../../platform/letters';
 
-export interface DebtFacts {
+interface DebtFacts {
   community: Community;
   collection: DebtCollection;
   /** The overdue charges. */

@@ -13,12 +13,5 @@ export {
 } from './changes/scheduling';
 export { postScheduledDues, runDuesJob } from './dues-job';
 export { runLateFeeJob } from './late-fee-job';
-export {
-  buildDuesCharge,
-  forecastDues,
-  listDuesInPeriod,
-  postDuesRun,
-  postMissedDues,
-  type DuesCharge,
-} from './posting';
+export { buildDuesCharge, forecastDues, listDuesInPeriod, postDuesRun, postMissedDues } from './posting';
 export { voidPayment } from './voiding';

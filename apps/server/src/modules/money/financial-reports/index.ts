@@ -1,6 +1,5 @@
 export { getBalanceSheet } from './balance-sheet';
 export { getFigureSign, hasAmount, sumByFund, sumFundAmounts, sumGroup } from './figures';
-export { getGeneralLedger } from './general-ledger';
 export { buildGeneralLedgerBlocks, buildRegisterBlocks, describeLine } from './general-ledger-blocks';
 export { getIncomeStatement, listCategoryRows } from './income-statement';
 export { addOwnerDetails, listOwnershipAmounts } from './owner-balances';

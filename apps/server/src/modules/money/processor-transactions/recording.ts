@@ -11,7 +11,7 @@ import type { BalanceTransaction } from '../../../interfaces/payment-processor';
 import { findAccountingPeriod, getClearingState, lockJournal, takeExclusiveJournalLock } from '../journal';
 import { PAYOUT_TYPES, postProcessorTransactions } from './postings';
 
-export type DatedTransaction = BalanceTransaction & { occurredOn: CalendarDate };
+type DatedTransaction = BalanceTransaction & { occurredOn: CalendarDate };
 
 type AmountRow = Pick<Selectable<ProcessorTransactions>, 'sourceRef' | 'amountCents' | 'excessCents'>;
 

@@ -1,6 +1,6 @@
 export { isUnmatchedLine, listBookItems, toBookItem } from './book-items';
 export { markLinesMatched, unmarkMatchedLines } from './cleared-lines';
-export { getReconciliation, listCoveringReconciliations } from './details';
+export { listCoveringReconciliations } from './details';
 export {
   listReconciliationStatuses,
   selectReconciledThrough,
