@@ -218,7 +218,7 @@ describe('opening a record', () => {
     const device = createPushDevice();
     await launchApp(device, 'Announcements');
 
-    await tapPush(device, { ...ANNOUNCEMENT_PUSH, kind: 'ballot' });
+    await tapPush(device, { ...ANNOUNCEMENT_PUSH, kind: 'unknown_kind' });
 
     expect(getCurrentRoute().name).toBe('Announcements');
   });
