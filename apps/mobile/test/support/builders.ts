@@ -68,7 +68,6 @@ export function buildUnit(fields = {}) {
         mailingAddress: null,
         deliveryPreference: 'electronic',
         residentType: 'owner',
-        deliveryPreference: 'electronic',
         membershipId: 'membership-1',
       },
     ],

@@ -109,6 +109,8 @@ test('shows the board how many it went to', async () => {
     sendingDeviceCount: 0,
     heldEmailCount: 0,
     failedEmailCount: 0,
+    toMailCount: 0,
+    mailedCount: 0,
     unreachedUnitCount: 0,
     unreachedUnits: [],
   });

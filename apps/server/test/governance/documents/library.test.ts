@@ -9,9 +9,9 @@ import { createCommunityWithResident, createResident } from '../../support';
 import { listTitles, uploadDocument } from './support';
 
 function publishMinutes({ server, id, board }) {
-  const { database, fileStore, clock } = server.context;
+  const { database, clock } = server.context;
   const actor = { communityId: id, userId: board.user.id, now: clock.getNow() };
-  return createMinutesDocument(database, fileStore, actor, {
+  return createMinutesDocument(database, server.context, actor, {
     title: 'March minutes',
     pdf: Buffer.from('%PDF-1.7'),
   });

@@ -321,7 +321,7 @@ test('says that a repeated move is already done', async () => {
 });
 
 test('refuses a void that waited while the payment moved', async () => {
-  const { server, board, source, target, check } = await createMisplacedCheck();
+  const { server, board, target, check } = await createMisplacedCheck();
   const { database } = server.context;
   const lockingTransaction = await database.startTransaction().execute();
   await lockingTransaction

@@ -17,12 +17,12 @@ function ImportResult({ result }: { result: RosterImportResult }): ReactNode {
   return (
     <FormResultScreen
       title={`${formatCount(result.unitCount, 'unit')} imported`}
-      message="You'll find them under Dues."
+      message="You'll find them under Money."
     >
       <InvitationOffer />
       <ImportTotals totals={result} postedDuesCents={result.postedDuesCents} />
       {result.owedCents + result.creditCents > 0 && (
-        <Footnote>Wrong balances? Under Dues, tap + and then “Undo a bill or import”.</Footnote>
+        <Footnote>Wrong balances? Under Money, tap + and then “Undo a bill or import”.</Footnote>
       )}
     </FormResultScreen>
   );

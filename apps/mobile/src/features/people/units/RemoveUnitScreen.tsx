@@ -57,7 +57,7 @@ function listConsequences(
     rows.push({
       icon: Archive,
       title: 'Its records stay',
-      subtitle: 'Under Dues, in Archived, and in exports',
+      subtitle: 'Under Money, in Archived, and in exports',
     });
   }
   return rows;

@@ -12,7 +12,7 @@ interface RequestQueue {
 }
 
 export function useRequestQueue(): RequestQueue {
-  const { buildCommonFields, enqueueItems, enqueueAttachments } = useOutboxQueue();
+  const { buildCommonFields, enqueueAttachments } = useOutboxQueue();
 
   function enqueuePhotos(
     record: ParentRecord,
