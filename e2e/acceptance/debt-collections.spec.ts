@@ -16,7 +16,7 @@ import { openCollections, runBillingJobs } from '../support/debt-collections';
 
 /** On March 10, Unit 4B owes $400.00: the dues of January and February. */
 async function createOverdueUnit(server) {
-  const unit = await createUnit(await createCommunity(server));
+  const unit = await createUnit(await createCommunity(server), { streetAddress: '40 Maple Court' });
   await createCharge(unit, { dueDate: '2027-01-01' });
   await createCharge(unit, { dueDate: '2027-02-01' });
   return unit;
