@@ -41,6 +41,7 @@ test('only these routes are neither an endpoint nor a page', async () => {
 
   expect(routes.map(({ url }) => url).sort()).toEqual([
     '/assets/houses.svg',
+    '/assets/inter-basic.woff2',
     '/assets/inter.woff2',
     '/health',
     '/openapi.json',

@@ -19,7 +19,8 @@ export const debtCollectionExpectations = {
   downloadCollectionLetterPreview: allowCallers(BOARD, buildLetterFields),
   issueCollectionLetter: allowCallers(BOARD, buildLetterFields),
   createReferral: allowCallers(BOARD, (records) => ({
-    ...buildDebtorFields(records),
+    unitId: records.referableUnitId,
+    ownershipId: records.referableOwnershipId,
     voteDate: records.today,
     attorneyName: 'Alder & Finch LLP',
   })),

@@ -15,7 +15,7 @@ async function createOverdueUnit(community, label) {
   return unit;
 }
 
-/** Creates three units: one that can be referred, one that is referred and on hold, and one whose plan can be ended. */
+/** Creates four units: two that can be referred, one that is referred and on hold, and one whose plan can be ended. */
 export async function createCollectionRecords(community) {
   const debtorUnit = await createOverdueUnit(community, '8A');
   const finalNotice = await createExpiredFinalNotice(debtorUnit);
@@ -25,7 +25,11 @@ export async function createCollectionRecords(community) {
   await placeHold(heldUnit);
   const planUnit = await createOverdueUnit(community, '8C');
   const latePlan = await runDaysAgo(planUnit, 30, () => startPaymentPlan(planUnit));
+  const referableUnit = await createOverdueUnit(community, '8D');
+  await createExpiredFinalNotice(referableUnit);
   return {
+    referableUnitId: referableUnit.id,
+    referableOwnershipId: referableUnit.ownershipId,
     debtorUnitId: debtorUnit.id,
     debtorOwnershipId: debtorUnit.ownershipId,
     stepId: finalNotice.id,

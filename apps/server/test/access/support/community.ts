@@ -58,7 +58,7 @@ export async function createPopulatedCommunity(server) {
   const noticedMeetingRecords = await createNoticedMeetingRecords(community);
 
   // No announcement reaches a vacant unit.
-  await createUnit(community, { label: '7A' });
+  const assessedUnit = await createUnit(community, { label: '7A' });
   const vacantUnit = await createUnit(community, { label: '7B' });
   const archivedUnit = await createUnit(community, { label: '7C' });
   await archiveUnit(archivedUnit);
@@ -66,8 +66,11 @@ export async function createPopulatedCommunity(server) {
     selection: { type: 'units', unitIds: [boardUnit.id] },
   });
 
-  const selection = { type: 'units', unitIds: [boardUnit.id] };
+  // A list needs two items to have a cursor.
+  const selection = { type: 'units', unitIds: [boardUnit.id, assessedUnit.id] };
+  await createDuesChange(community, { selection, duesCents: 21000, effectiveDate: '2027-10-01' });
   const duesChange = await createDuesChange(community, { selection, effectiveDate: '2028-01-01' });
+  await createSpecialAssessment(community, { selection, memo: 'New fence', dueDates: ['2027-10-01'] });
   const specialAssessment = await createSpecialAssessment(community, {
     selection,
     dueDates: ['2027-02-01', '2028-01-01'],

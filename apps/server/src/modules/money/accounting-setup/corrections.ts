@@ -16,8 +16,9 @@ import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { toJsonb } from '../../../db/expressions';
 import type { AccountingSetups } from '../../../db/schema';
-import { ConflictError } from '../../../errors';
+import { ConflictError, NotFoundError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { listBankAccountKeys } from '../bank-accounts';
 import { hasBankRecordsBefore } from '../bank-records';
 import { lockJournal, type JournalScope } from '../journal';
 import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
@@ -71,6 +72,14 @@ function getOpeningCents(openingBalances: OpeningBalances, bankAccountId: string
   return sumBy(openingBalances, (balance) =>
     balance.bankAccountId === bankAccountId ? balance.balanceCents : 0,
   );
+}
+
+async function assertBankAccountsExist(journal: JournalScope, balances: OpeningBalances): Promise<void> {
+  const bankAccounts = await listBankAccountKeys(journal.transaction, journal.actor.communityId);
+  const bankAccountIds = bankAccounts.map(({ id }) => id);
+  if (!balances.every(({ bankAccountId }) => bankAccountIds.includes(bankAccountId))) {
+    throw new NotFoundError();
+  }
 }
 
 /** A reconciliation starts from the opening balance. */
@@ -133,6 +142,7 @@ async function storeChanges(
     await assertStartMovable(journal, setup.startDate);
   }
   if (!isEqual(setup.openingBalances, previous.openingBalances)) {
+    await assertBankAccountsExist(journal, setup.openingBalances);
     await assertReconciledBalancesUnchanged(journal, previous.openingBalances, setup.openingBalances);
   }
   if (!hasSameJournaledTotals(setup, previous)) {
