@@ -50,7 +50,7 @@ describe("a kind's wording", () => {
     const notice = await createNotice(unit);
 
     expect(await findSectionText(board, notice, 'How to respond')).toMatch(
-      /by April 9, 2027\.\nOr call us\.$/,
+      /a hearing that you have asked for\.\nOr call us\.$/,
     );
   });
 });

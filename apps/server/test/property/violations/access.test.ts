@@ -80,6 +80,9 @@ test.each([
     cureBy,
     status: 'closed',
     amountCents: 100,
+    date: '2027-04-20',
+    time: '19:00',
+    location: 'Clubhouse',
   };
 
   expect(await listAllowedOperations(caller, VIOLATION_OPERATIONS, input)).toEqual(expectedNames);
