@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  ['/units', 'board', ['id'], { label: '8A', duesCents: 20000 }],
+  ['/units', 'board', ['id'], { label: '20A', duesCents: 20000 }],
   ['/units/:unitId/charges', 'board', ['id'], { type: 'fine', amountCents: 5000, dueDate: '2027-04-01' }],
   [
     '/units/:unitId/offline-payments',

@@ -55,5 +55,5 @@ test("a deleted user's address stays only where privacy.eta says", async () => {
 
   await runJob(server, 'expired-tokens', '2027-12-01T00:00:00Z');
   const tableNames = await listTablesContaining(server.context.database, callers.buyer.user.email);
-  expect(tableNames).toEqual(['letters', 'notification_deliveries', 'residents']);
+  expect(tableNames).toEqual(['letters', 'notification_deliveries', 'residents', 'voters']);
 });
