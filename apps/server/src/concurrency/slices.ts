@@ -25,3 +25,11 @@ export async function mapInSlices<Item, Result>(
   }
   return results;
 }
+
+let lastTurn = Promise.resolve();
+
+/** Resolves for one caller in each iteration of the event loop, so that many callers cannot lengthen an iteration. */
+export function waitForTurn(): Promise<void> {
+  lastTurn = lastTurn.then(() => setImmediate());
+  return lastTurn;
+}

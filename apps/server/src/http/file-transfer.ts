@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { waitForTurn } from '../concurrency/slices';
 import { HttpError, ValidationError } from '../errors';
 import { spoolChunks } from '../temporary-files';
 
@@ -53,6 +54,7 @@ export async function* readUploadChunks(
         break;
       }
       yield chunk;
+      await waitForTurn();
     }
   } catch {
     throw createIncompleteUploadError();
