@@ -1,4 +1,11 @@
-import { getMonthStart, getYearStart, type CalendarDate, type Fund, type GlAccountRole } from '@hoa/contract';
+import {
+  addCalendarDays,
+  getMonthStart,
+  getYearStart,
+  type CalendarDate,
+  type Fund,
+  type GlAccountRole,
+} from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/connection';
@@ -20,13 +27,14 @@ const START_OF_TIME = '1900-01-01';
 
 /**
  * Returns each total that is not zero, from `startDate` through `endDate`. Without `startDate` these are balances.
- * It reads stored totals for whole months, and lines only within the first and the last month.
+ * It reads stored totals for whole months, and lines only for a part of a month.
  */
 export async function listAccountTotals(
   database: Database,
   communityId: string,
   { startDate = START_OF_TIME, endDate }: { startDate?: CalendarDate; endDate: CalendarDate },
 ): Promise<AccountTotal[]> {
+  const partialMonthStart = getMonthStart(addCalendarDays(endDate, 1));
   const { rows } = await sql<AccountTotal>`
     select gl_account_id, name, type, role, fund, bank_account_id, amount_cents
     from (
@@ -34,10 +42,10 @@ export async function listAccountTotals(
       from (
         select gl_account_id, fund, bank_account_id, amount_cents from monthly_totals
         where community_id = ${communityId}
-          and month_start >= ${getMonthStart(startDate)} and month_start < ${getMonthStart(endDate)}
+          and month_start >= ${getMonthStart(startDate)} and month_start < ${partialMonthStart}
         union all
         select gl_account_id, fund, bank_account_id, amount_cents from journal_lines
-        where community_id = ${communityId} and posted_on >= ${getMonthStart(endDate)} and posted_on <= ${endDate}
+        where community_id = ${communityId} and posted_on >= ${partialMonthStart} and posted_on <= ${endDate}
         union all
         select gl_account_id, fund, bank_account_id, -amount_cents from journal_lines
         where community_id = ${communityId} and posted_on >= ${getMonthStart(startDate)} and posted_on < ${startDate}
@@ -57,7 +65,7 @@ export async function listReceivableBalances(
   communityId: string,
   date: CalendarDate,
 ): Promise<{ ownershipId: string; balanceCents: number }[]> {
-  const yearStart = getYearStart(date);
+  const yearStart = getYearStart(addCalendarDays(date, 1));
   const { rows } = await sql<{ ownershipId: string; balanceCents: number }>`
     select ownership_id, sum(amount_cents)::bigint as balance_cents
     from (
