@@ -1,5 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
-import { once } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 import { Piscina } from 'piscina';
 import type { Actor, Context } from '../context';
 import { HttpError } from '../errors';
@@ -10,11 +10,13 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const THREAD_COUNT = 2;
 const QUEUE_TIMEOUT_MS = 45_000;
 const MAX_QUEUED_BYTES_PER_COMMUNITY = 32 * BYTES_PER_MEGABYTE;
+/** A thread costs about 70 MB, so the second is used only beside a task that has run for this long. */
+const SPARE_THREAD_DELAY_MS = 1000;
 const SPARE_THREAD_IDLE_TIMEOUT_MS = 60_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 
 /** These make V8 collect early. A thread that filled its heap could abort the process, so `watchTask` acts far sooner. */
-const HEAP_SIZES = { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 1024 };
+const HEAP_SIZES = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 1024 };
 
 const DEFAULT_LIMITS = {
   timeoutMs: 30_000,
@@ -83,6 +85,7 @@ function watchTask(
 export function createTaskPool(limits: Partial<typeof DEFAULT_LIMITS> = {}): TaskPool {
   const limiter = createLimiter({ maxCount: THREAD_COUNT, maxCountPerKey: 1, timeoutMs: QUEUE_TIMEOUT_MS });
   const memoryQuota = createQuota(MAX_QUEUED_BYTES_PER_COMMUNITY);
+  const shortTaskMutex = new Mutex();
   const getThreads = once(
     () =>
       new Piscina<TaskRequest, Uint8Array>({
@@ -114,10 +117,31 @@ export function createTaskPool(limits: Partial<typeof DEFAULT_LIMITS> = {}): Tas
     }
   }
 
+  /** Runs `request` once the previous task has ended or has run for `SPARE_THREAD_DELAY_MS`. */
+  async function runAfterShortTasks(
+    request: TaskRequest,
+    signal: AbortSignal | undefined,
+  ): Promise<Uint8Array> {
+    const releaseMutex = once(() => shortTaskMutex.release());
+    function releaseMutexAfterDelay(): void {
+      setTimeout(releaseMutex, SPARE_THREAD_DELAY_MS).unref();
+    }
+
+    const threads = getThreads();
+    await shortTaskMutex.acquire();
+    threads.once('message', releaseMutexAfterDelay);
+    try {
+      return await runOnThread(request, signal);
+    } finally {
+      threads.off('message', releaseMutexAfterDelay);
+      releaseMutex();
+    }
+  }
+
   return {
     runTask: ({ communityId, signal }, request) =>
       memoryQuota.runWithAmount(communityId, request.serializedArguments.length, () =>
-        limiter.runWithPermit(communityId, () => runOnThread(request, signal)),
+        limiter.runWithPermit(communityId, () => runAfterShortTasks(request, signal)),
       ),
   };
 }

@@ -1,4 +1,5 @@
 import { deserialize, serialize } from 'node:v8';
+import { parentPort } from 'node:worker_threads';
 import type { HttpError } from '../errors';
 
 export interface TaskRequest {
@@ -18,6 +19,8 @@ async function callExport({ moduleUrl, exportName, serializedArguments }: TaskRe
   if (taskFunction === undefined) {
     throw new Error(`Task module has no such export: moduleUrl=${moduleUrl}, exportName=${exportName}`);
   }
+  // The pool does not count the time that loading the module took.
+  parentPort?.postMessage('started');
   return taskFunction(...(deserialize(serializedArguments) as unknown[]));
 }
 

@@ -64,6 +64,16 @@ test("runs another community's task while one community has a backlog", async ()
   expect(await getTask('returnValue')(context, OAK_HILL, 'receipt')).toBe('receipt');
 });
 
+test("runs two communities' short tasks on one thread", async () => {
+  const taskPool = createTaskPool();
+
+  const [firstThreadId, secondThreadId] = await Promise.all(
+    [MAPLE_COURT, OAK_HILL].map((caller) => getTask('getThreadId')({ taskPool }, caller)),
+  );
+
+  expect(secondThreadId).toBe(firstThreadId);
+});
+
 test("refuses a task while the community's unfinished tasks hold 32 MB", async () => {
   await startEndlessTasks({ input: Buffer.alloc(32 * 1024 * 1024) });
 

@@ -1,8 +1,13 @@
 // The tasks of task-pool.test.ts. A worker thread loads this file.
+import { threadId } from 'node:worker_threads';
 import { ValidationError } from '../../src/errors';
 
 export function returnValue(value) {
   return value;
+}
+
+export function getThreadId() {
+  return threadId;
 }
 
 export function refuseFile() {
