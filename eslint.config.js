@@ -79,6 +79,11 @@ export default defineConfig(
     },
   },
   { files: ['{apps,packages}/*/src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
+  {
+    files: ['apps/server/test/support/qr-code.ts'],
+    // A polyfill for Node 20.
+    rules: { 'no-extend-native': ['error', { exceptions: ['ArrayBuffer'] }] },
+  },
   { files: ['apps/server/src/**'], rules: { 'no-restricted-syntax': ['error', roleRestriction] } },
   {
     files: ['apps/mobile/src/**', 'packages/contract/src/**'],
