@@ -46,4 +46,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // A worker keeps about 100 MB for each file that it has run, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1500MB',
 };
