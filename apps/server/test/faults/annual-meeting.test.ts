@@ -32,7 +32,10 @@ async function sendCompetingRequests({ board, meetingId, election }, { unitId, o
   const buildBallot = (fields) => ({ id: randomUUID(), electionId: election.id, unitId, ...fields });
   const responses = await Promise.all([
     ...owners.map((owner, index) =>
-      owner.send(endpoints.castBallot, buildBallot({ answers: buildAnswers(election, [CHOICE_TEXTS[index]]) })),
+      owner.send(
+        endpoints.castBallot,
+        buildBallot({ answers: buildAnswers(election, [CHOICE_TEXTS[index]]) }),
+      ),
     ),
     board.send(endpoints.recordPaperBallot, buildBallot()),
     board.send(endpoints.recordPaperProxy, { meetingId, unitId, holderName: 'Ann', isHolderCheckedIn: true }),
