@@ -10,7 +10,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const THREAD_COUNT = 2;
 const QUEUE_TIMEOUT_MS = 45_000;
 const MAX_QUEUED_BYTES_PER_COMMUNITY = 32 * BYTES_PER_MEGABYTE;
-/** A thread costs about 70 MB, so the second is used only beside a task that has run for this long. */
+/** Each thread has its own heap, so the second is used only beside a task that has run for this long. */
 const SPARE_THREAD_DELAY_MS = 1000;
 const SPARE_THREAD_IDLE_TIMEOUT_MS = 60_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
