@@ -40,7 +40,7 @@ async function launchOffline() {
   return { ...device, savedMeeting };
 }
 
-async function reconnect(device) {
+async function restoreConnection(device) {
   await setOnline(device, true);
   await flushPendingWork();
 }
@@ -80,7 +80,7 @@ test('sends a motion and its later edit in order', async () => {
   await addMotion('Hire a roofer');
   await tableMotion(/^Hire a roofer/);
 
-  await reconnect(device);
+  await restoreConnection(device);
 
   expect(device.savedMeeting.motions).toMatchObject([
     { result: 'passed' },
@@ -93,7 +93,7 @@ test("keeps someone else's change to another field", async () => {
   await tableMotion(/^Renew/);
   device.savedMeeting.motions[0].text = 'Renew for two years';
 
-  await reconnect(device);
+  await restoreConnection(device);
 
   expect(device.savedMeeting.motions).toMatchObject([{ text: 'Renew for two years', result: 'tabled' }]);
 });
@@ -102,7 +102,7 @@ test('finds no conflict with its own change after a lost response', async () => 
   const device = await launchOffline();
   await saveNote('Get a quote');
   device.server.setNetworkError(endpoints.updateAgendaItem);
-  await reconnect(device);
+  await restoreConnection(device);
   device.savedMeeting.agendaItems[0].note = 'Get a quote';
 
   await act(() => jest.advanceTimersByTimeAsync(RETRY_DELAY_MS));
@@ -117,7 +117,7 @@ test.each([
   const device = await launchOffline();
   await saveNote('Get a quote');
   device.savedMeeting.agendaItems[0].note = 'Call the city';
-  await reconnect(device);
+  await restoreConnection(device);
   await openScreen('UnsavedChanges');
   await chooseOption(optionName);
 
@@ -134,7 +134,7 @@ test('a conflict holds back only the changes to its own record', async () => {
   await tableMotion(/^Renew/);
   device.savedMeeting.agendaItems[0].note = 'Call the city';
 
-  await reconnect(device);
+  await restoreConnection(device);
 
   expect(device.savedMeeting).toMatchObject({
     agendaItems: [{ note: 'Call the city' }],
@@ -150,7 +150,7 @@ test('asks before deleting a motion that someone changed meanwhile', async () =>
   await pressButtonAndFlush('Delete motion');
   device.savedMeeting.motions[0].yesCount = 3;
 
-  await reconnect(device);
+  await restoreConnection(device);
 
   await openScreen('UnsavedChanges');
   expect(await screen.findByRole('button', { name: 'Keep it' })).toBeOnTheScreen();
@@ -164,7 +164,7 @@ test.each([
   const device = await launchOffline();
   await addMotion('Hire a roofer');
   device.server.setError(endpoints.createMotion, status, { code });
-  await reconnect(device);
+  await restoreConnection(device);
   await openScreen('UnsavedChanges');
 
   await pressButton('Share');
@@ -176,7 +176,7 @@ test('offers no publishing while a motion is unsent', async () => {
   const device = await launchOffline();
   await addMotion('Hire a roofer');
   device.server.setError(endpoints.createMotion, 500);
-  await reconnect(device);
+  await restoreConnection(device);
 
   await pressButton('Publish');
 
