@@ -70,14 +70,14 @@ async function startServer(templateUrl) {
     createApiClient(transport, { accessToken, communityId: manifest.communityId }),
   );
 
-  async function stop() {
+  async function stopServer() {
     await app.close();
     await storage.close();
     await dropDatabase(databaseUrl);
     await rm(mediaDirectory, { recursive: true });
   }
 
-  return { app, context, callers, anonymous: createApiClient(transport), errorLogLines, stop };
+  return { app, context, callers, anonymous: createApiClient(transport), errorLogLines, stop: stopServer };
 }
 
 /** Restores and migrates the fixture's database once for the calling test file. Each server gets its own copy. */
