@@ -84,7 +84,7 @@ test('aborts the download when its database connection is lost', async () => {
 
   await runWithAllocationsLocked(server, async () => {
     const response = await startDownload(community);
-    await expect.poll(() => listExportProcessIds(server), POLL_OPTIONS).toHaveLength(1);
+    await waitForBlockedQueries(server.context.database, 1);
     const [processId] = await listExportProcessIds(server);
     await sql`select pg_terminate_backend(${processId})`.execute(server.context.database);
 
