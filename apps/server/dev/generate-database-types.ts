@@ -1,8 +1,8 @@
 import path from 'node:path';
+import { Kysely } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
-import { connectDatabase } from '../src/db/connection';
 import { migrateDatabase } from '../src/db/migrate';
-import { createLogger } from '../src/logger';
+import type { DB } from '../src/db/schema';
 import { createTemporaryDatabase, dropDatabase } from './databases';
 
 /** The generator reads neither a check constraint nor the shape of JSON. */
@@ -25,12 +25,16 @@ const CONTRACT_TYPES = {
 };
 
 const databaseUrl = await createTemporaryDatabase();
-const database = await connectDatabase(databaseUrl, createLogger('error'));
+// The generator's queries must keep their own names.
+const dialect = new PostgresDialect();
+const database = new Kysely<DB>({
+  dialect: await dialect.createKyselyDialect({ connectionString: databaseUrl }),
+});
 try {
   await migrateDatabase(database);
   await generate({
-    db: database.withoutPlugins(),
-    dialect: new PostgresDialect(),
+    db: database,
+    dialect,
     camelCase: true,
     outFile: path.join(import.meta.dirname, '../src/db/schema.ts'),
     // These match the type parsers in `connection.ts`.
