@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import * as v from 'valibot';
 import { HttpError, NotFoundError } from '../../src/errors';
 import { parseRequest } from '../../src/http/validation';
-import { scheduledJobs } from '../../src/jobs/schedule';
+import { createSchedulerContext, scheduledJobs } from '../../src/jobs/schedule';
 import { letterWorkers } from '../../src/modules/platform/letters';
 import { drainQueues, type DevContext } from '../context';
 import { sendFile } from '../../src/http/file-transfer';
@@ -50,7 +50,7 @@ export function registerControlRoutes(app: FastifyInstance, context: DevContext)
     if (runJob === undefined) {
       throw new NotFoundError();
     }
-    await runJob(context);
+    await runJob(createSchedulerContext(context));
     await issueQueuedLetters(context);
     return { jobName: request.params.jobName };
   });

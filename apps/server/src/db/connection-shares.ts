@@ -3,11 +3,16 @@ import { createLimiter, type Release } from '../concurrency/limiter';
 
 export const POOL_SIZE = 10;
 export const CONNECTION_TIMEOUT_MS = 20_000;
+export const TRANSACTIONS_PER_SHARE = 3;
 
 /** A dashboard runs six queries at once. */
 const CONNECTION_LIMITS = { maxCount: POOL_SIZE, maxCountPerKey: 6, timeoutMs: CONNECTION_TIMEOUT_MS };
 /** A transaction can wait long for a lock. These lower limits leave connections for reads, also the key's own. */
-const TRANSACTION_LIMITS = { maxCount: POOL_SIZE - 2, maxCountPerKey: 3, timeoutMs: CONNECTION_TIMEOUT_MS };
+const TRANSACTION_LIMITS = {
+  maxCount: POOL_SIZE - 2,
+  maxCountPerKey: TRANSACTIONS_PER_SHARE,
+  timeoutMs: CONNECTION_TIMEOUT_MS,
+};
 
 const TRANSACTION_START_PATTERN = /^(begin|start transaction)/;
 

@@ -1,9 +1,7 @@
 import { getCalendarDate } from '@hoa/contract';
 import { forEachAsync, groupBy } from 'es-toolkit';
 import type { Actor, Context } from '../context';
-
-/** Less than half of the connection pool, so that requests are still served while a job runs. */
-const CONCURRENT_COMMUNITY_COUNT = 4;
+import { TRANSACTIONS_PER_SHARE } from '../db/connection-shares';
 
 interface DueCommunity {
   id: string;
@@ -35,5 +33,5 @@ export function runForCommunities<Community extends DueCommunity>(
   }
 
   const groups = Object.values(groupBy(communities, (community) => community.id));
-  return forEachAsync(groups, processInOrder, { concurrency: CONCURRENT_COMMUNITY_COUNT });
+  return forEachAsync(groups, processInOrder, { concurrency: TRANSACTIONS_PER_SHARE });
 }

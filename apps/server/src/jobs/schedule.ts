@@ -54,6 +54,11 @@ export const scheduledJobs = new Map<string, (context: Context) => Promise<void>
   ['orphaned-files', deleteOrphanedFiles],
 ]);
 
+/** Limits `context` to one database share, so that a job for thousands of communities takes turns with requests. */
+export function createSchedulerContext(context: Context): Context {
+  return { ...context, database: context.getDatabaseShare(SCHEDULER_QUEUE_NAME) };
+}
+
 export async function runScheduledJobs(context: Context): Promise<void> {
   for (const [jobName, runJob] of scheduledJobs) {
     try {
@@ -74,5 +79,5 @@ export async function startScheduler(context: Context): Promise<void> {
   });
   await jobQueue.schedule(SCHEDULER_QUEUE_NAME, EVERY_FIVE_MINUTES);
   await jobQueue.send(SCHEDULER_QUEUE_NAME);
-  await jobQueue.work(SCHEDULER_QUEUE_NAME, () => runScheduledJobs(context));
+  await jobQueue.work(SCHEDULER_QUEUE_NAME, () => runScheduledJobs(createSchedulerContext(context)));
 }
