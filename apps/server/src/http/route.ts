@@ -1,6 +1,5 @@
 import type { Access, Endpoint, EndpointRequest, EndpointResponse, PathParameters } from '@hoa/contract';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { createQuota } from '../concurrency/limiter';
 import type { Context } from '../context';
 import { HttpError } from '../errors';
 import { authorizeRequest, type CallerByAccess } from './access';
@@ -11,6 +10,7 @@ import {
   type FileResponse,
   type UploadedFile,
 } from './file-transfer';
+import { runWithinShare } from './request-shares';
 import { parsePathParameters, parseRequest, parseResponse } from './validation';
 
 declare module 'fastify' {
@@ -22,12 +22,7 @@ declare module 'fastify' {
 /** A larger body can hold so many invalid list items that an error for each would exhaust the heap. */
 const MAX_FULLY_REPORTED_BODY_BYTES = 32 * 1024;
 
-/** Each holds up to `LIMITS.fileBytes` of disk. */
-const MAX_UNFINISHED_UPLOAD_COUNT = 40;
-
 const RESPONSE_CLOSED_ERROR = new HttpError(499, 'client_disconnected', 'The connection was closed.');
-
-const uploadQuota = createQuota(MAX_UNFINISHED_UPLOAD_COUNT);
 
 /** Registers one or more URLs. A page or webhook outside the contract implements this type directly. */
 export type Route = (app: FastifyInstance, context: Context) => void;
@@ -107,10 +102,10 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
         const handlerArguments = await readHandlerArguments(endpoint, request);
         const shareKey = getShareKey(request);
         const database = context.getDatabaseShare(shareKey);
-        const runHandler = (): Promise<unknown> =>
-          handler({ ...context, database }, handlerArguments as HandlerArguments<Target>);
-        const result = endpoint.isUpload ? uploadQuota.runWithAmount(shareKey, 1, runHandler) : runHandler();
-        return sendResult(endpoint, reply, await result);
+        const result = await runWithinShare(endpoint, shareKey, () =>
+          handler({ ...context, database }, handlerArguments as HandlerArguments<Target>),
+        );
+        return sendResult(endpoint, reply, result);
       },
     });
   };

@@ -1,0 +1,34 @@
+import { setTimeout } from 'node:timers/promises';
+import type { Endpoint } from '@hoa/contract';
+import { createLimiter, createQuota } from '../concurrency/limiter';
+
+type RunHandler = () => Promise<unknown>;
+
+/** Each holds up to `LIMITS.fileBytes` of disk. */
+const MAX_UNFINISHED_UPLOAD_COUNT = 40;
+/** A read that takes longer is waiting for a lock, a task or a service, so it goes on without its permit. */
+const READ_PERMIT_DURATION_MS = 500;
+
+const uploadQuota = createQuota(MAX_UNFINISHED_UPLOAD_COUNT);
+const readLimiter = createLimiter({ maxCount: 16, maxCountPerKey: 12, timeoutMs: 20_000 });
+
+/** A read that waits here has built no query yet, so it takes little memory. */
+async function runRead(shareKey: string, runHandler: RunHandler): Promise<unknown> {
+  const releasePermit = await readLimiter.acquirePermit(shareKey);
+  const result = Promise.resolve().then(runHandler);
+  await Promise.race([result, setTimeout(READ_PERMIT_DURATION_MS)]).finally(releasePermit);
+  return result;
+}
+
+/** Bounds the reads and uploads of `shareKey` that are in progress. Other work is bounded where it takes a resource. */
+export function runWithinShare(
+  endpoint: Endpoint,
+  shareKey: string,
+  runHandler: RunHandler,
+): Promise<unknown> {
+  if (endpoint.isUpload) {
+    return uploadQuota.runWithAmount(shareKey, 1, runHandler);
+  }
+  const isRead = endpoint.method === 'GET' && endpoint.response !== 'file';
+  return isRead ? runRead(shareKey, runHandler) : runHandler();
+}
