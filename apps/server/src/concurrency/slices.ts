@@ -1,9 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 /** Formatting or serializing this many rows takes a few milliseconds. */
 export const SLICE_LENGTH = 250;
 
 const SLICE_DURATION_MS = 2;
+const TURN_INTERVAL_MS = 1;
 
 /** Like `items.map`, but other requests run every `SLICE_DURATION_MS`, and before and after the work on a long list. */
 export async function mapInSlices<Item, Result>(
@@ -28,8 +29,8 @@ export async function mapInSlices<Item, Result>(
 
 let lastTurn = Promise.resolve();
 
-/** Resolves for one caller in each iteration of the event loop, so that many callers cannot lengthen an iteration. */
+/** Resolves for one caller every `TURN_INTERVAL_MS`, so that all callers together take a small part of the event loop. */
 export function waitForTurn(): Promise<void> {
-  lastTurn = lastTurn.then(() => setImmediate());
+  lastTurn = lastTurn.then(() => setTimeout(TURN_INTERVAL_MS));
   return lastTurn;
 }

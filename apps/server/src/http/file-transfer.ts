@@ -25,6 +25,7 @@ function createIncompleteUploadError(): HttpError {
 }
 
 export async function readUpload(request: FastifyRequest): Promise<{ fields: unknown; file: UploadedFile }> {
+  await waitForTurn();
   const fields: Record<string, unknown> = {};
   try {
     for await (const part of request.parts()) {
