@@ -25,7 +25,7 @@ export async function authorizeRequest(
   if (access === 'public') {
     return { accessToken };
   }
-  const sessionId = await verifyAccessToken(context, accessToken ?? '');
+  const sessionId = verifyAccessToken(context, accessToken ?? '');
   const isEditedRetry = request.headers[EDITED_RETRY_HEADER] === 'true';
   if (access === 'user') {
     return { user: { ...(await getSessionUser(context.database, sessionId)), isEditedRetry } };

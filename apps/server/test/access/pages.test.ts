@@ -51,7 +51,7 @@ describe.each(pages)('$method $url', (page) => {
   });
 
   test('reveals and changes nothing for a token that was signed for another purpose', async () => {
-    const token = await signToken(server.context, {
+    const token = signToken(server.context, {
       purpose: 'other',
       subject: records.ownershipId,
       lifetimeSeconds: 60,

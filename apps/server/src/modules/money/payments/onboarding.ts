@@ -41,7 +41,7 @@ export async function createOnboardingUrl(context: Context, member: Member): Pro
   const { database, settings } = context;
   const paymentProcessor = getPaymentProcessor(context);
   const account = await findProcessorAccount(database, { communityId: member.communityId });
-  const token = await signToken(context, {
+  const token = signToken(context, {
     purpose: TOKEN_PURPOSE,
     subject: `${member.communityId}:${member.sessionId}`,
     lifetimeSeconds: TOKEN_LIFETIME_SECONDS,
@@ -60,7 +60,7 @@ export async function createOnboardingUrl(context: Context, member: Member): Pro
 }
 
 async function findTokenMember(context: Context, token: string): Promise<Member | undefined> {
-  const subject = await verifySignedToken(context, TOKEN_PURPOSE, token);
+  const subject = verifySignedToken(context, TOKEN_PURPOSE, token);
   const [communityId, sessionId] = subject?.split(':') ?? [];
   if (communityId === undefined || sessionId === undefined) {
     return undefined;

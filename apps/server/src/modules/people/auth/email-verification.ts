@@ -53,7 +53,7 @@ export async function verifySignInLink(
   const signedInUser =
     accessToken === undefined
       ? undefined
-      : await getSessionUser(context.database, await verifyAccessToken(context, accessToken));
+      : await getSessionUser(context.database, verifyAccessToken(context, accessToken));
   const email = await consumeSignInLink(context, input);
 
   const now = context.clock.getNow();

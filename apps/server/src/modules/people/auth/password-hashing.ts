@@ -3,7 +3,7 @@ import { Mutex } from 'es-toolkit';
 
 /**
  * One hash takes 64 MB and four threads. Concurrent ones would finish no sooner, and would fill Node's thread
- * pool, on which every request verifies its access token.
+ * pool, which file access needs.
  */
 const hashingMutex = new Mutex();
 

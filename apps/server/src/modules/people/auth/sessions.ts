@@ -27,7 +27,7 @@ export async function issueTokens(
       expiresAt: addSecondsToInstant(context.clock.getNow(), REFRESH_TOKEN_LIFETIME_SECONDS),
     })
     .execute();
-  const accessToken = await signToken(context, {
+  const accessToken = signToken(context, {
     purpose: ACCESS_TOKEN_PURPOSE,
     subject: user.sessionId,
     lifetimeSeconds: context.settings.accessTokenLifetimeSeconds,
@@ -109,8 +109,8 @@ export async function revokeSession(database: Database, refreshToken: string): P
 }
 
 /** Returns the session id in `accessToken`. The caller must check that the session still exists. */
-export async function verifyAccessToken(context: Context, accessToken: string): Promise<string> {
-  const sessionId = await verifySignedToken(context, ACCESS_TOKEN_PURPOSE, accessToken);
+export function verifyAccessToken(context: Context, accessToken: string): string {
+  const sessionId = verifySignedToken(context, ACCESS_TOKEN_PURPOSE, accessToken);
   if (sessionId === undefined) {
     throw new UnauthorizedError();
   }

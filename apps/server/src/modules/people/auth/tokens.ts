@@ -1,15 +1,26 @@
-import { createHash, randomBytes, subtle } from 'node:crypto';
-import { addSecondsToInstant } from '@hoa/contract';
+import { createHash, randomBytes } from 'node:crypto';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { memoize } from 'es-toolkit';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Context } from '../../../context';
 
 const TOKEN_BYTE_COUNT = 32;
 const ALGORITHM = 'HS256';
 
-const getSigningKey = memoize((secret: string) =>
-  subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']),
+interface TokenPayload {
+  aud: string;
+  sub: string;
+  exp: number;
+}
+
+/** The optional `typ` and `iat` would lengthen every link and its QR code. */
+const getSigner = memoize((key: string) =>
+  createSigner<TokenPayload>({ key, header: { alg: ALGORITHM, typ: undefined }, noTimestamp: true }),
+);
+
+/** Synchronous, because Web Crypto would make every request wait for the thread pool behind uploads and images. */
+const getVerifier = memoize((key: string): ((token: string) => TokenPayload) =>
+  createVerifier({ key, algorithms: [ALGORITHM], requiredClaims: ['sub', 'exp'], ignoreExpiration: true }),
 );
 
 export function generateToken(): string {
@@ -27,13 +38,12 @@ interface TokenClaims {
   lifetimeSeconds: number;
 }
 
-export async function signToken(context: Context, claims: TokenClaims): Promise<string> {
-  return new SignJWT()
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setAudience(claims.purpose)
-    .setSubject(claims.subject)
-    .setExpirationTime(new Date(addSecondsToInstant(context.clock.getNow(), claims.lifetimeSeconds)))
-    .sign(await getSigningKey(context.settings.tokenSecret));
+export function signToken({ settings, clock }: Context, claims: TokenClaims): string {
+  return getSigner(settings.tokenSecret)({
+    aud: claims.purpose,
+    sub: claims.subject,
+    exp: getUnixTime(clock.getNow()) + claims.lifetimeSeconds,
+  });
 }
 
 /** A base64 decoder ignores whitespace and the spare bits of the last character, so it accepts altered text. */
@@ -42,25 +52,20 @@ function isCanonicalBase64Url(text: string): boolean {
 }
 
 /** Accepts an expired `token`. Returns undefined when it is malformed or signed for another `purpose`. */
-export async function readSignedToken(
+export function readSignedToken(
   context: Context,
   purpose: string,
   token: string,
-): Promise<{ subject: string; isExpired: boolean } | undefined> {
+): { subject: string; isExpired: boolean } | undefined {
   if (!token.split('.').every(isCanonicalBase64Url)) {
     return undefined;
   }
   try {
-    const key = await getSigningKey(context.settings.tokenSecret);
-    const { payload } = await jwtVerify<{ sub: string; exp: number }>(token, key, {
-      algorithms: [ALGORITHM],
-      audience: purpose,
-      requiredClaims: ['sub', 'exp'],
-      currentDate: new Date(0),
-    });
-    return { subject: payload.sub, isExpired: payload.exp <= getUnixTime(context.clock.getNow()) };
+    const { aud, sub, exp } = getVerifier(context.settings.tokenSecret)(token);
+    const isExpired = exp <= getUnixTime(context.clock.getNow());
+    return aud === purpose ? { subject: sub, isExpired } : undefined;
   } catch (error) {
-    if (error instanceof errors.JOSEError) {
+    if (error instanceof TokenError) {
       return undefined;
     }
     throw error;
@@ -68,11 +73,7 @@ export async function readSignedToken(
 }
 
 /** Returns the subject of `token`, or undefined when it is malformed, expired or signed for another `purpose`. */
-export async function verifySignedToken(
-  context: Context,
-  purpose: string,
-  token: string,
-): Promise<string | undefined> {
-  const claims = await readSignedToken(context, purpose, token);
+export function verifySignedToken(context: Context, purpose: string, token: string): string | undefined {
+  const claims = readSignedToken(context, purpose, token);
   return claims?.isExpired ? undefined : claims?.subject;
 }

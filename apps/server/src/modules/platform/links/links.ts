@@ -54,8 +54,8 @@ const linkVersion = sql<string>`(
   from link_revocations where ownership_id = ownerships.id
 )`;
 
-async function signLinkUrl(context: Context, target: LinkTarget, version: string): Promise<string> {
-  const token = await signToken(context, {
+function signLinkUrl(context: Context, target: LinkTarget, version: string): string {
+  const token = signToken(context, {
     purpose: target.purpose,
     subject: compact([target.ownershipId, version, target.recordId]).join(':'),
     lifetimeSeconds: LINK_LIFETIME_SECONDS,
@@ -119,7 +119,7 @@ export async function verifyLink(
   purpose: LinkPurpose,
   token: string,
 ): Promise<Link | undefined> {
-  const claims = await readSignedToken(context, purpose, token);
+  const claims = readSignedToken(context, purpose, token);
   const [ownershipId, signedVersion, recordId] = claims?.subject.split(':') ?? [];
   if (claims === undefined || ownershipId === undefined) {
     return undefined;

@@ -38,7 +38,7 @@ export async function createUnsubscribeLink(
     .where('email', '=', subscription.subscriberEmail)
     .where('emailVerifiedAt', 'is not', null)
     .executeTakeFirst();
-  const token = await signToken(context, {
+  const token = signToken(context, {
     purpose: TOKEN_PURPOSE,
     subject: JSON.stringify({ ...subscription, userId: user?.id }),
     lifetimeSeconds: TOKEN_LIFETIME_SECONDS,
@@ -54,7 +54,7 @@ export async function verifySubscriptionToken(
   context: Context,
   token: string,
 ): Promise<Subscription | undefined> {
-  const subject = await verifySignedToken(context, TOKEN_PURPOSE, token);
+  const subject = verifySignedToken(context, TOKEN_PURPOSE, token);
   if (subject === undefined) {
     return undefined;
   }
