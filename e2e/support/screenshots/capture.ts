@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import axe from 'axe-core';
 import { REPOSITORY_DIRECTORY } from '../../../apps/server/dev/environment';
 import { getText } from '../actions';
 import { darkColors, lightColors } from '../app-constants';
@@ -10,14 +10,23 @@ export const SCREENSHOT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots
 /** A toast in these states is left from an earlier step. */
 const STATES_WITHOUT_TOAST = /^(default|empty|existing|extreme|large-text)/;
 
-async function expectNoSeriousViolations(page) {
+const colorSchemesByPage = new WeakMap();
+
+const AXE_OPTIONS = {
+  resultTypes: ['violations'],
   // A phone scrolls by touch, so a scroll view needs no keyboard focus.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  const descriptions = violations
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+};
+
+export async function listAccessibilityViolations(page) {
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await page.evaluate(axe.source);
+  }
+  return page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
+}
+
+async function expectNoSeriousViolations(page) {
+  const descriptions = (await listAccessibilityViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
   expect.soft(descriptions).toEqual([]);
@@ -31,9 +40,17 @@ function isBackgroundAbsent(hexColor) {
   );
 }
 
+function getColorScheme(page) {
+  return colorSchemesByPage.get(page) ?? 'light';
+}
+
 /** Chromium drops the change event when a render reads the media query first, so a missed change is repeated. */
 async function setColorScheme(page, colorScheme) {
-  const otherScheme = colorScheme === 'dark' ? 'light' : 'dark';
+  const otherScheme = getColorScheme(page);
+  if (otherScheme === colorScheme) {
+    return;
+  }
+  colorSchemesByPage.set(page, colorScheme);
   const otherColors = colorScheme === 'dark' ? lightColors : darkColors;
   await expect(async () => {
     await page.emulateMedia({ colorScheme: otherScheme });
@@ -44,6 +61,7 @@ async function setColorScheme(page, colorScheme) {
 }
 
 export async function saveScreenshot(page, routeName, state, colorScheme) {
+  await setColorScheme(page, colorScheme);
   if (STATES_WITHOUT_TOAST.test(state)) {
     await page.getByRole('status').waitFor({ state: 'hidden' });
   }
@@ -53,11 +71,12 @@ export async function saveScreenshot(page, routeName, state, colorScheme) {
 
 /** Saves a dark and a light screenshot, and checks the page with axe. */
 export async function captureScreen(page, routeName, state = 'default') {
-  for (const colorScheme of ['dark', 'light']) {
-    await setColorScheme(page, colorScheme);
+  // A change of scheme renders every screen again, so the current one goes first.
+  const colorSchemes = getColorScheme(page) === 'light' ? ['light', 'dark'] : ['dark', 'light'];
+  for (const colorScheme of colorSchemes) {
     await saveScreenshot(page, routeName, state, colorScheme);
-    // Only colors differ between the schemes, so one dark state of each route is enough.
-    if (colorScheme === 'light' || state === 'default') {
+    // Only colors differ between the schemes, so only one state of each route is checked in both.
+    if (colorScheme === colorSchemes.at(-1) || state === 'default') {
       await expectNoSeriousViolations(page);
     }
   }

@@ -1,8 +1,7 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { getText } from '../actions';
-import { SCREENSHOT_DIRECTORY } from './capture';
+import { listAccessibilityViolations, SCREENSHOT_DIRECTORY } from './capture';
 import { NARROW_PHONE } from './fixtures';
 
 /** At 200% zoom, a page has half as many CSS pixels. */
@@ -20,10 +19,7 @@ async function saveFullPage(page, pageName, state, colorScheme) {
 }
 
 async function expectNoViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  const violations = await listAccessibilityViolations(page);
   expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
