@@ -8,12 +8,14 @@ import { sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
 
 const MIN_TEXT_WIDTH = 124;
-const AVERAGE_CHARACTER_WIDTH = 9;
+/** The gutters, the padding, a tile and an amount such as $123,456.78. */
+const RESERVED_WIDTH = 232;
+const AVERAGE_CHARACTER_WIDTH = 8.8;
 
 /** `trailing` moves to its own line when it would leave the text less than this width. */
-function getMinTextWidth(title: string): number {
+function getMinTextWidth(title: string, windowWidth: number): number {
   const wordWidths = title.split(/[\s-]/).map((word) => word.length * AVERAGE_CHARACTER_WIDTH);
-  return Math.max(MIN_TEXT_WIDTH, ...wordWidths);
+  return Math.max(Math.min(MIN_TEXT_WIDTH, windowWidth - RESERVED_WIDTH), ...wordWidths);
 }
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
@@ -39,7 +41,7 @@ export function Row({
   children,
   ...accessibilityProps
 }: RowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const content = (
     <>
@@ -49,7 +51,7 @@ export function Row({
           style={
             isLargeText
               ? styles.stackedText
-              : [styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]
+              : [styles.text, { flexBasis: getMinTextWidth(title, width) * fontScale }]
           }
         >
           <Text weight="medium" color={titleColor}>
