@@ -7,6 +7,7 @@ import {
   createDevice,
   ErrorResponse,
   fillField,
+  launchApp,
   pressButton,
 } from '../../support';
 
@@ -55,6 +56,13 @@ export function buildCommunity(fields) {
     inviteCode: 'K7MP4XQD',
     ...fields,
   };
+}
+
+export async function launchWithAccount(routeName, account) {
+  const device = createSignedInDevice(account);
+  device.server.setResponse(endpoints.getCommunity, buildCommunity());
+  await launchApp(device, routeName);
+  return device;
 }
 
 export function openLink({ services }, link) {

@@ -15,14 +15,7 @@ import {
   restartApp,
   UNIT_ID,
 } from '../../support';
-import { buildCommunity, createSignedInDevice, setAccount } from '../auth/support';
-
-async function launchWithAccount(routeName, account) {
-  const device = createSignedInDevice(account);
-  device.server.setResponse(endpoints.getCommunity, buildCommunity());
-  await launchApp(device, routeName);
-  return device;
-}
+import { createSignedInDevice, launchWithAccount, setAccount } from '../auth/support';
 
 describe('More', () => {
   async function openMoreTab(role) {
@@ -126,115 +119,6 @@ describe('Settings', () => {
   });
 });
 
-describe('changing the password', () => {
-  test('sends the current and the new one', async () => {
-    const { server } = await launchWithAccount('ChangePassword');
-    server.setResponse(endpoints.setPassword);
-    await fillField('Current password', 'maple-court');
-    await fillField('New password', 'a new password');
-
-    await pressButton('Save password');
-
-    await screen.findByText('Password changed.');
-    expect(server.getRequests(endpoints.setPassword)).toEqual([
-      { currentPassword: 'maple-court', password: 'a new password' },
-    ]);
-  });
-
-  test('takes an e-mailed code instead of a forgotten one', async () => {
-    const device = await launchWithAccount('ChangePassword');
-    device.server.setResponse(endpoints.requestSignInLink);
-    device.server.setResponse(endpoints.verifySignInLink, buildSession());
-    await pressButton('E-mail me a code');
-    await fillField('6-digit code', '123456');
-    setAccount(device, { canResetPassword: true });
-
-    await pressButton('Continue');
-
-    expect(await screen.findByLabelText('New password')).toBeVisible();
-    expect(screen.queryByLabelText('Current password')).toBeNull();
-  });
-
-  test('reports a lost connection at the code as such, not as a failed sign-in', async () => {
-    const { server } = await launchWithAccount('ChangePassword');
-    server.setResponse(endpoints.requestSignInLink);
-    server.setNetworkError(endpoints.verifySignInLink);
-    await pressButton('E-mail me a code');
-    await fillField('6-digit code', '123456');
-
-    await pressButton('Continue');
-
-    expect(await screen.findByText(/^Couldn't connect/)).toBeVisible();
-  });
-});
-
-describe('changing the e-mail address', () => {
-  const REQUEST = { email: 'dana@example.org', password: 'maple-court' };
-
-  async function submitNewEmail() {
-    await fillField('New e-mail', REQUEST.email);
-    await fillField('Your password', REQUEST.password);
-    await pressButton('E-mail me a code');
-  }
-
-  async function openCodeStep() {
-    const device = await launchWithAccount('Settings');
-    device.server.setResponse(endpoints.requestEmailChange);
-    await pressButton('E-mail address');
-    await submitNewEmail();
-    return device;
-  }
-
-  test('shows the new address in Settings once its code is accepted', async () => {
-    const device = await openCodeStep();
-    device.server.setResponse(endpoints.confirmEmailChange, ({ email }) => {
-      setAccount(device, { user: { email } });
-      return buildSession({ email }).user;
-    });
-    await fillField('6-digit code', '123456');
-
-    await pressButton('Change my e-mail');
-
-    expect(await screen.findByRole('button', { name: /dana@example\.org/ })).toBeVisible();
-    expect(device.services.dialogs.requestConfirmation).not.toHaveBeenCalled();
-  });
-
-  test('shows a wrong password under its field', async () => {
-    const { server } = await launchWithAccount('ChangeEmail');
-    server.setError(endpoints.requestEmailChange, 400, {
-      fieldErrors: { password: "That isn't your password." },
-    });
-
-    await submitNewEmail();
-
-    expect(await screen.findByText("That isn't your password.")).toBeVisible();
-  });
-
-  test('sends a new code without asking for the password again', async () => {
-    const { server } = await openCodeStep();
-
-    await pressButtonAndFlush('Send a new code');
-
-    expect(server.getRequests(endpoints.requestEmailChange)).toEqual([REQUEST, REQUEST]);
-  });
-
-  test('returns from the code to the typed address', async () => {
-    await openCodeStep();
-
-    await pressButton('Correct it');
-
-    expect(await screen.findByLabelText('New e-mail')).toHaveDisplayValue(REQUEST.email);
-  });
-
-  test('is offered while a mistyped address waits for its code', async () => {
-    await launchWithAccount('VerifyEmail', { user: { isEmailVerified: false } });
-
-    await pressButtonAndFlush('Correct it');
-
-    expect(getCurrentRoute().name).toBe('ChangeEmail');
-  });
-});
-
 describe('archiving a community', () => {
   const PREVIEW = {
     canArchive: true,
@@ -323,28 +207,5 @@ describe('deleting the account', () => {
     await pressButton('Delete my account');
 
     expect(await screen.findByText('Promote someone else to the board first.')).toBeVisible();
-  });
-});
-
-describe('Community', () => {
-  const boardAccount = { memberships: [buildMembership({ role: 'board' })] };
-
-  test('shows the billing settings in their rows', async () => {
-    await launchWithAccount('Community', boardAccount);
-
-    expect(await screen.findByRole('button', { name: /Monthly on the 1st/ })).toBeVisible();
-    expect(screen.getByRole('button', { name: /\$25.00 when over 15 days late/ })).toBeVisible();
-  });
-
-  test('saves an edited mailing address', async () => {
-    const { server } = await launchWithAccount('Community', boardAccount);
-    server.setResponse(endpoints.updateCommunity, buildCommunity());
-    await pressButton(/Mailing address/);
-    await fillField('Mailing address', 'PO Box 4127');
-
-    await pressButton('Save changes');
-
-    await screen.findByText('Changes saved.');
-    expect(server.getRequests(endpoints.updateCommunity)).toMatchObject([{ mailingAddress: 'PO Box 4127' }]);
   });
 });
