@@ -1,5 +1,6 @@
 import { ASSOCIATION_TYPE_LABELS, endpoints, STATE_NAMES, type Community } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useEndpointCall, useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -11,6 +12,18 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { EmailField, NumberField, TextField } from '../../../ui';
 
+const FIELD_NAMES = [
+  'name',
+  'mailingAddress',
+  'contactEmail',
+  'timeZone',
+  'checkInstructions',
+  'stateCode',
+  'associationType',
+  'hearingRequestDays',
+  'applicationReviewDays',
+] as const;
+
 function CommunityForm({ community }: { community: Community }): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
@@ -20,27 +33,7 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
     schema: endpoints.updateCommunity.request,
     record: community,
     fetchRecord: () => getCommunity({}),
-    getFormValues: ({
-      name,
-      mailingAddress,
-      contactEmail,
-      timeZone,
-      applicationReviewDays,
-      checkInstructions,
-      stateCode,
-      associationType,
-      hearingRequestDays,
-    }) => ({
-      name,
-      mailingAddress,
-      contactEmail,
-      timeZone,
-      applicationReviewDays,
-      checkInstructions,
-      stateCode,
-      associationType,
-      hearingRequestDays,
-    }),
+    getFormValues: (record) => pick(record, FIELD_NAMES),
     fields: {
       name: { label: 'Community name' },
       mailingAddress: { label: 'Mailing address' },
@@ -61,8 +54,6 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
   return (
     <FormScreen form={form} submitLabel="Save changes">
       <TextField control={form.control} name="name" label="Community name" autoCapitalize="words" />
-      <StateField control={form.control} name="stateCode" label="State" />
-      <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
       <TextField
         control={form.control}
         name="mailingAddress"
@@ -86,12 +77,6 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         label="Time zone"
         hint="Due dates and the daily report follow it."
       />
-      <NumberField
-        control={form.control}
-        name="applicationReviewDays"
-        label="Days to decide an application"
-        hint="Use the number in your declaration. It applies to new applications."
-      />
       <TextField
         control={form.control}
         name="checkInstructions"
@@ -100,11 +85,19 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         multiline
         isOptional
       />
+      <StateField control={form.control} name="stateCode" label="State" />
+      <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
       <NumberField
         control={form.control}
         name="hearingRequestDays"
         label="Days to ask for a hearing"
         hint="New violation notices quote it. Check your bylaws and state law before you shorten it."
+      />
+      <NumberField
+        control={form.control}
+        name="applicationReviewDays"
+        label="Days to decide an application"
+        hint="Use the number in your declaration. It applies to new applications."
       />
     </FormScreen>
   );

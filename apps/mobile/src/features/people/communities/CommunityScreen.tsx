@@ -1,11 +1,10 @@
 import { endpoints, formatCount, STATE_NAMES } from '@hoa/contract';
-import Banknote from 'lucide-react-native/icons/banknote';
 import Clock from 'lucide-react-native/icons/clock';
 import Download from 'lucide-react-native/icons/download';
 import FilePen from 'lucide-react-native/icons/file-pen';
+import Gavel from 'lucide-react-native/icons/gavel';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Gavel from 'lucide-react-native/icons/gavel';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
@@ -15,8 +14,6 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { HeaderButton, HeaderRight, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
 import { DuesSection } from './DuesSection';
-
-const UNSET_TEXT = 'Not added yet';
 
 export function CommunityScreen({ navigation }: ScreenProps<'Community'>): ReactNode {
   const query = useEndpointQuery(endpoints.getCommunity, {});
@@ -33,7 +30,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
             <Row
               leading={<IconTile icon={MapPin} tone="primary" />}
               title="Mailing address"
-              subtitle={community.mailingAddress || UNSET_TEXT}
+              subtitle={community.mailingAddress || 'Not added yet'}
               onPress={openEditor}
             />
             <Row
@@ -48,39 +45,33 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
               subtitle={formatTimeZone(community.timeZone)}
               onPress={openEditor}
             />
-            <Row
-              leading={<IconTile icon={Scale} tone="primary" />}
-              title="State limits"
-              subtitle={community.stateCode ? STATE_NAMES[community.stateCode] : 'No state named yet'}
-              onPress={() => navigation.navigate('StateLimits')}
-            />
-            <Row
-              leading={<IconTile icon={PencilRuler} tone="primary" />}
-              title="Time to decide an application"
-              subtitle={formatCount(community.applicationReviewDays, 'day')}
-              onPress={openEditor}
-            />
-            <Row
-              leading={<IconTile icon={Banknote} tone="primary" />}
-              title="Paying by check"
-              subtitle={community.checkInstructions || UNSET_TEXT}
-              onPress={openEditor}
-            />
           </RowGroup>
           <DuesSection community={community} />
-          <Section title="Letters">
+          <Section title="Rules and letters">
             <RowGroup>
               <Row
-                leading={<IconTile icon={FilePen} tone="primary" />}
-                title="Letter wording"
-                subtitle="Put letters in your own words"
-                onPress={() => navigation.navigate('LetterKinds')}
+                leading={<IconTile icon={Scale} tone="primary" />}
+                title="State limits"
+                subtitle={community.stateCode ? STATE_NAMES[community.stateCode] : 'No state named yet'}
+                onPress={() => navigation.navigate('StateLimits')}
               />
               <Row
                 leading={<IconTile icon={Gavel} tone="primary" />}
                 title="Time to ask for a hearing"
                 subtitle={`${community.hearingRequestDays} days from a notice's delivery`}
                 onPress={openEditor}
+              />
+              <Row
+                leading={<IconTile icon={PencilRuler} tone="primary" />}
+                title="Time to decide an application"
+                subtitle={formatCount(community.applicationReviewDays, 'day')}
+                onPress={openEditor}
+              />
+              <Row
+                leading={<IconTile icon={FilePen} tone="primary" />}
+                title="Letter wording"
+                subtitle="Put letters in your own words"
+                onPress={() => navigation.navigate('LetterKinds')}
               />
             </RowGroup>
           </Section>

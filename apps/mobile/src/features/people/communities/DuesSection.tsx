@@ -15,6 +15,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Banknote from 'lucide-react-native/icons/banknote';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -96,6 +97,12 @@ export function DuesSection({ community }: { community: Community }): ReactNode 
           title="Shares"
           subtitle="If homes pay by percentage"
           onPress={() => navigation.navigate('Shares')}
+        />
+        <Row
+          leading={<IconTile icon={Banknote} tone="primary" />}
+          title="Paying by check"
+          subtitle={community.checkInstructions || 'Say where checks go'}
+          onPress={() => navigation.navigate('CommunityEditor')}
         />
         {supportsOnlinePayments && <OnlinePaymentsRow />}
       </RowGroup>

@@ -96,7 +96,7 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
             title={isCurrentUser ? 'Step down from the board' : 'Take off the board'}
             confirmation={{
               title: isCurrentUser ? 'Step down from the board?' : `Take ${name} off the board?`,
-              message: `${remainingAccess} The board's records leave their phone. Another board member can undo this.`,
+              message: `${remainingAccess} The board's records leave ${isCurrentUser ? 'your' : 'their'} phone. Another board member can undo this.`,
               confirmLabel: isCurrentUser ? 'Step down' : 'Take off the board',
               isDestructive: true,
             }}
