@@ -59,15 +59,15 @@ export const calendarDateField = v.pipe(
   v.check(isCalendarDate, 'Choose a date between 1970 and 2199.'),
 );
 
-const MONTH_NUMBER_MESSAGE = 'Choose a month.';
+/** A whole number from `min` to `max`. Any other input gets `message`. */
+export function createIntegerField(
+  { min, max }: { min: number; max: number },
+  message: string,
+): v.GenericSchema<number> {
+  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+}
 
-/** From 1, for January, to 12. */
-export const monthNumberField = v.pipe(
-  v.number(MONTH_NUMBER_MESSAGE),
-  v.integer(MONTH_NUMBER_MESSAGE),
-  v.minValue(JANUARY, MONTH_NUMBER_MESSAGE),
-  v.maxValue(MONTHS_PER_YEAR, MONTH_NUMBER_MESSAGE),
-);
+export const monthNumberField = createIntegerField({ min: JANUARY, max: MONTHS_PER_YEAR }, 'Choose a month.');
 
 /** An ISO 8601 instant with any offset, normalized to UTC. */
 export const instantField = v.pipe(

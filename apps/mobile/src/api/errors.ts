@@ -1,6 +1,8 @@
 import { errorBodySchema, type ErrorBody } from '@hoa/contract';
 import * as v from 'valibot';
 
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+
 /** A failed request. `message` is fit to show to the user. */
 export class ApiError extends Error {
   /** Null when no response arrived. */
@@ -26,10 +28,7 @@ export function createNetworkError(): ApiError {
 /** A proxy or captive portal can answer with a `responseText` that is not the server's error body. */
 export function createResponseError(status: number, responseText: string): ApiError {
   const result = v.safeParse(v.pipe(v.string(), v.parseJson(), errorBodySchema), responseText);
-  const fallbackBody = {
-    code: 'unexpected_response',
-    message: 'Something went wrong. Try again.',
-  };
+  const fallbackBody = { code: 'unexpected_response', message: UNEXPECTED_ERROR_MESSAGE };
   return new ApiError(status, result.success ? result.output : fallbackBody);
 }
 
@@ -46,5 +45,5 @@ export function isRetryableError(error: unknown): boolean {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : 'Something went wrong. Try again.';
+  return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }

@@ -17,24 +17,6 @@ import { invalidateQueries, recordPreviewRefusal } from './invalidation';
 import { hasData, useQueryState, type Query } from './query-state';
 import { useAppDispatch } from './store';
 
-/** Returns `query` with `localItems`, which the server does not have yet, at the start of its first page. */
-export function prependItems<Page extends { items: unknown[] }>(
-  query: PagedQuery<Page>,
-  localItems: Page['items'],
-): PagedQuery<Page> {
-  if (!hasData(query)) {
-    return query;
-  }
-  const [firstPage, ...laterPages] = query.data;
-  return { ...query, data: [{ ...firstPage, items: [...localItems, ...firstPage.items] }, ...laterPages] };
-}
-
-/** Lets `ListScreen` show `items` that were derived from `query`, which has no pages. */
-export function toSinglePageQuery<Item>(query: Query<object>, items: Item[]): PagedQuery<{ items: Item[] }> {
-  const paging = { refresh: query.refresh, loadNextPage: () => undefined, isLoadingNextPage: false };
-  return hasData(query) ? { ...query, ...paging, data: [{ items }] } : { ...query, ...paging };
-}
-
 // The cache stores every response as unknown. These hooks assert the type that `endpoint` declares.
 
 /** A refetch drops later pages, which load again as the user scrolls. */
@@ -101,6 +83,24 @@ export function useEndpointPages<Target extends Endpoint>(
   return { ...query, loadNextPage, isLoadingNextPage: result.isFetchingNextPage } as PagedQuery<
     EndpointResponse<Target>
   >;
+}
+
+/** Returns `query` with `localItems`, which the server does not have yet, at the start of its first page. */
+export function prependItems<Page extends { items: unknown[] }>(
+  query: PagedQuery<Page>,
+  localItems: Page['items'],
+): PagedQuery<Page> {
+  if (!hasData(query)) {
+    return query;
+  }
+  const [firstPage, ...laterPages] = query.data;
+  return { ...query, data: [{ ...firstPage, items: [...localItems, ...firstPage.items] }, ...laterPages] };
+}
+
+/** Lets `ListScreen` show `items` that were derived from `query`, which has no pages. */
+export function toSinglePageQuery<Item>(query: Query<object>, items: Item[]): PagedQuery<{ items: Item[] }> {
+  const paging = { refresh: query.refresh, loadNextPage: () => undefined, isLoadingNextPage: false };
+  return hasData(query) ? { ...query, ...paging, data: [{ items }] } : { ...query, ...paging };
 }
 
 /** Caches the first page of a list that a later screen needs offline. With `input` null, nothing is requested. */

@@ -11,7 +11,7 @@ const TYPING_DEBOUNCE_MS = 700;
 const QUEUE_NAMES = ['default', 'documents', 'meetings'] as const;
 type QueueName = (typeof QUEUE_NAMES)[number];
 
-export type SenderState =
+type SenderState =
   | { status: 'idle' }
   | { status: 'sending'; itemId: string; fraction: number }
   | { status: 'waiting_to_retry'; itemId: string };

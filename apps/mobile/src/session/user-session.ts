@@ -1,5 +1,5 @@
 import { endpoints, type HttpRequest, type Session } from '@hoa/contract';
-import { ApiError } from '../api/errors';
+import { ApiError, hasErrorCode } from '../api/errors';
 import { callPublicEndpoint, sendRequest } from '../api/http';
 import type { Services } from '../interfaces/services';
 
@@ -36,7 +36,7 @@ export function createUserSession(
       await listeners.onRefresh();
     } catch (error) {
       // Only the server's rejection of the token ends the session; a network error does not.
-      if (error instanceof ApiError && error.code === 'session_expired') {
+      if (hasErrorCode(error, 'session_expired')) {
         await listeners.onExpire();
       }
       throw error;

@@ -15,7 +15,7 @@ import {
 const REMOVAL_PREVIEW = {
   unitLabel: '4B',
   outcome: 'archived',
-  obstacles: [],
+  blockers: [],
   skippedAssessmentCents: 0,
   residentNames: [],
   memberNames: [],
@@ -65,8 +65,8 @@ test('warns of the installments that an archived unit will not be billed', async
 });
 
 test('leads to the ledger whose balance prevents a removal', async () => {
-  const obstacle = { type: 'balance', ownershipId: OWNERSHIP_ID, ownerNames: [], amountCents: 20000 };
-  await openUnitScreen('RemoveUnit', { previewUnitRemoval: { ...REMOVAL_PREVIEW, obstacles: [obstacle] } });
+  const blocker = { type: 'balance', ownershipId: OWNERSHIP_ID, ownerNames: [], amountCents: 20000 };
+  await openUnitScreen('RemoveUnit', { previewUnitRemoval: { ...REMOVAL_PREVIEW, blockers: [blocker] } });
 
   await pressButtonAndFlush(/A balance of \$200\.00/);
 

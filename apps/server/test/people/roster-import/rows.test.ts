@@ -223,6 +223,13 @@ describe('balances', () => {
   });
 });
 
+test.each([
+  ['two columns', ['Unit,Notes,Comments', "1,Owner's away,OWNER’S AWAY"]],
+  ['two rows', ['Unit,Notes', "1,Owner's away", '1,OWNER’S AWAY']],
+])('reads a note that %s repeat once', async (_description, lines) => {
+  expect((await parseFirstUnit(lines)).notes).toEqual(["Owner's away"]);
+});
+
 describe('skipped rows', () => {
   test.each([
     ['Grand Total:,,200,', 'A total'],

@@ -102,13 +102,13 @@ test.each([
   ['a processing payment', 'unsettled_payment', createProcessingPayment],
   ['an open request', 'request', createOpenRequest],
   ['an open violation', 'violation', (unit) => createViolation(unit, { photos: [] })],
-])('refuses to remove a unit with %s', async (_description, expectedType, createObstacle) => {
+])('refuses to remove a unit with %s', async (_description, expectedType, createBlocker) => {
   const { unit } = await createUnitFixture();
-  await createObstacle(unit);
+  await createBlocker(unit);
 
   await expect(removeUnit(unit)).rejects.toThrow('unit_not_removable');
 
-  expect((await previewRemoval(unit)).obstacles).toMatchObject([{ type: expectedType }]);
+  expect((await previewRemoval(unit)).blockers).toMatchObject([{ type: expectedType }]);
 });
 
 test('ends the membership of a resident who has no other unit, and tells them', async () => {

@@ -100,9 +100,9 @@ describe("an owner's application", () => {
   test('keeps its unit from being removed', async () => {
     const { board, unit } = await createFixtureWithApplication();
 
-    const { obstacles } = await board.call(endpoints.previewUnitRemoval, { unitId: unit.id });
+    const { blockers } = await board.call(endpoints.previewUnitRemoval, { unitId: unit.id });
 
-    expect(obstacles).toMatchObject([{ type: 'application', title: 'Cedar fence' }]);
+    expect(blockers).toMatchObject([{ type: 'application', title: 'Cedar fence' }]);
   });
 });
 

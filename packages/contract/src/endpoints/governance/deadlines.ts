@@ -3,6 +3,7 @@ import { defineEndpoints } from '../../endpoint';
 import {
   baseRevisionField,
   calendarDateField,
+  createIntegerField,
   createRequiredTextField,
   createTextField,
   idField,
@@ -25,14 +26,7 @@ export const deadlineFields = {
     v.pipe(v.number(RECURRENCE_MESSAGE), v.values(RECURRENCE_MONTH_COUNTS, RECURRENCE_MESSAGE)),
   ),
   /** A new deadline defaults to `DEFAULT_LEAD_DAYS`. */
-  leadDays: v.optional(
-    v.pipe(
-      v.number(LEAD_DAYS_MESSAGE),
-      v.integer(LEAD_DAYS_MESSAGE),
-      v.minValue(0, LEAD_DAYS_MESSAGE),
-      v.maxValue(LIMITS.deadlineLeadDays, LEAD_DAYS_MESSAGE),
-    ),
-  ),
+  leadDays: v.optional(createIntegerField({ min: 0, max: LIMITS.deadlineLeadDays }, LEAD_DAYS_MESSAGE)),
   note: v.optional(createTextField(LIMITS.descriptionLength)),
 };
 

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import {
   baseRevisionField,
+  createIntegerField,
   createRequiredTextField,
   createTextField,
   idField,
@@ -21,7 +22,7 @@ const MAX_CAPACITY = 100_000;
 
 function createCountField(maxValue: number): v.GenericSchema<number> {
   const message = `Enter a whole number from 1 to ${formatNumber(maxValue)}.`;
-  return v.pipe(v.number(message), v.integer(message), v.minValue(1, message), v.maxValue(maxValue, message));
+  return createIntegerField({ min: 1, max: maxValue }, message);
 }
 
 const periodField = v.picklist(['upcoming', 'past']);

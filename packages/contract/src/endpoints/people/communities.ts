@@ -3,6 +3,7 @@ import { defineEndpoints } from '../../endpoint';
 import {
   baseRevisionField,
   centsField,
+  createIntegerField,
   createNullableField,
   createRequiredTextField,
   createTextField,
@@ -25,40 +26,15 @@ import { DEFAULT_HEARING_REQUEST_DAYS, HEARING_REQUEST_DAY_RANGE } from '../../r
 import { userSchema } from './auth';
 import { residentTypeField } from './units';
 
-const DUE_DAY_MESSAGE = `Choose a day from 1 to ${MAX_DUE_DAY}.`;
-const GRACE_PERIOD_MESSAGE = `Enter 0 to ${MAX_GRACE_PERIOD_DAYS} days.`;
+function createDayCountField(range: { min: number; max: number }): v.GenericSchema<number> {
+  return createIntegerField(range, `Enter ${range.min} to ${range.max} days.`);
+}
 
-const HEARING_REQUEST_MESSAGE = `Enter ${HEARING_REQUEST_DAY_RANGE.min} to ${HEARING_REQUEST_DAY_RANGE.max} days.`;
-
-const hearingRequestDaysField = v.pipe(
-  v.number(HEARING_REQUEST_MESSAGE),
-  v.integer(HEARING_REQUEST_MESSAGE),
-  v.minValue(HEARING_REQUEST_DAY_RANGE.min, HEARING_REQUEST_MESSAGE),
-  v.maxValue(HEARING_REQUEST_DAY_RANGE.max, HEARING_REQUEST_MESSAGE),
+export const dueDayField = createIntegerField(
+  { min: 1, max: MAX_DUE_DAY },
+  `Choose a day from 1 to ${MAX_DUE_DAY}.`,
 );
-
-export const dueDayField = v.pipe(
-  v.number(DUE_DAY_MESSAGE),
-  v.integer(DUE_DAY_MESSAGE),
-  v.minValue(1, DUE_DAY_MESSAGE),
-  v.maxValue(MAX_DUE_DAY, DUE_DAY_MESSAGE),
-);
-
-export const gracePeriodDaysField = v.pipe(
-  v.number(GRACE_PERIOD_MESSAGE),
-  v.integer(GRACE_PERIOD_MESSAGE),
-  v.minValue(0, GRACE_PERIOD_MESSAGE),
-  v.maxValue(MAX_GRACE_PERIOD_DAYS, GRACE_PERIOD_MESSAGE),
-);
-
-const REVIEW_DAYS_MESSAGE = `Enter ${APPLICATION_REVIEW_DAY_RANGE.min} to ${APPLICATION_REVIEW_DAY_RANGE.max} days.`;
-
-const applicationReviewDaysField = v.pipe(
-  v.number(REVIEW_DAYS_MESSAGE),
-  v.integer(REVIEW_DAYS_MESSAGE),
-  v.minValue(APPLICATION_REVIEW_DAY_RANGE.min, REVIEW_DAYS_MESSAGE),
-  v.maxValue(APPLICATION_REVIEW_DAY_RANGE.max, REVIEW_DAYS_MESSAGE),
-);
+export const gracePeriodDaysField = createDayCountField({ min: 0, max: MAX_GRACE_PERIOD_DAYS });
 
 const communityNameField = createRequiredTextField(LIMITS.titleLength, "Enter your community's name.");
 
@@ -180,11 +156,11 @@ export const communityEndpoints = defineEndpoints({
         mailingAddress: createTextField(LIMITS.addressLength),
         contactEmail: createNullableField(emailField),
         timeZone: timeZoneField,
-        applicationReviewDays: applicationReviewDaysField,
+        applicationReviewDays: createDayCountField(APPLICATION_REVIEW_DAY_RANGE),
         checkInstructions: createTextField(LIMITS.descriptionLength),
         ...jurisdictionEntries,
         fiscalYearStartMonth: monthNumberField,
-        hearingRequestDays: hearingRequestDaysField,
+        hearingRequestDays: createDayCountField(HEARING_REQUEST_DAY_RANGE),
         baseRevision: baseRevisionField,
       }),
     ),

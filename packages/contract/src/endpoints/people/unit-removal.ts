@@ -3,7 +3,7 @@ import { defineEndpoints } from '../../endpoint';
 import { previewHashField } from '../../fields';
 import { reasonField } from '../money/ledger';
 
-const removalObstacleSchema = v.variant('type', [
+const removalBlockerSchema = v.variant('type', [
   v.object({
     type: v.picklist(['balance', 'unsettled_payment']),
     ownershipId: v.string(),
@@ -13,7 +13,7 @@ const removalObstacleSchema = v.variant('type', [
   }),
   v.object({ type: v.picklist(['request', 'application', 'violation']), id: v.string(), title: v.string() }),
 ]);
-export type RemovalObstacle = v.InferOutput<typeof removalObstacleSchema>;
+export type RemovalBlocker = v.InferOutput<typeof removalBlockerSchema>;
 
 /** A unit without records is deleted. Any other is archived. */
 const removalOutcomeSchema = v.picklist(['deleted', 'archived']);
@@ -23,7 +23,7 @@ const unitRemovalPreviewSchema = v.object({
   unitLabel: v.string(),
   outcome: removalOutcomeSchema,
   /** What the board must settle or close first. */
-  obstacles: v.array(removalObstacleSchema),
+  blockers: v.array(removalBlockerSchema),
   /** The total of the special assessment installments that the unit will not be billed. */
   skippedAssessmentCents: v.number(),
   residentNames: v.array(v.string()),

@@ -13,6 +13,9 @@ import { useCurrentUser } from '../../../session/contexts';
 import { listPendingJoins, type PendingJoin } from '../../../session/pending-joins';
 import { Banner, Button, Card, HeroCard, IconTile, Row, RowGroup, spacing, Text, VStack } from '../../../ui';
 
+/** The board's answer also arrives as a push, but the user may have declined those. */
+const POLL_INTERVAL_MS = 15_000;
+
 export function DeclinedJoins(): ReactNode {
   return useCurrentUser().declinedJoins.map(({ communityId, communityName }) => (
     <Banner
@@ -23,9 +26,6 @@ export function DeclinedJoins(): ReactNode {
     />
   ));
 }
-
-/** The board's answer also arrives as a push, but the user may have declined those. */
-const POLL_INTERVAL_MS = 15_000;
 
 function PendingJoinRows({ id, communityName, unitLabel }: PendingJoin): ReactNode {
   const { showSuccess } = useFeedback();

@@ -13,7 +13,7 @@ import { useCurrentUser, useMembership } from '../../../session/contexts';
 import { SelectionRow, TitleBlock } from '../../../ui';
 
 /** Returns undefined when the roster does not say which of its people the user with `email` is. */
-function findEvidentChoice({ residents }: Unit, email: string): RosterChoice | undefined {
+function findUnambiguousChoice({ residents }: Unit, email: string): RosterChoice | undefined {
   const [addressee, otherAddressee] = residents.filter(
     (resident) => resident.email === email && resident.membershipId === null,
   );
@@ -41,7 +41,7 @@ export function LinkUnitScreen({ navigation, route }: ScreenProps<'LinkUnit'>): 
 
   const linkAction = useAction(async (unitId: string) => {
     const unit = await getUnit({ unitId });
-    const choice = linkedUnits.some(({ id }) => id === unitId) ? {} : findEvidentChoice(unit, user.email);
+    const choice = linkedUnits.some(({ id }) => id === unitId) ? {} : findUnambiguousChoice(unit, user.email);
     if (choice === undefined) {
       setAmbiguousUnit(unit);
     } else {

@@ -22,7 +22,7 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useCurrentUser } from '../../../session/contexts';
 import { Banner, Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
-import { RemovalObstacles } from './RemovalObstacles';
+import { RemovalBlockers } from './RemovalBlockers';
 
 const WORDINGS: Record<RemovalOutcome, { verb: string; explanation: string }> = {
   deleted: {
@@ -110,8 +110,8 @@ export function RemoveUnitScreen({ route }: ScreenProps<'RemoveUnit'>): ReactNod
   return (
     <QueryGate query={query} subject="this unit" skeleton={<SkeletonDetail />}>
       {(preview) =>
-        preview.obstacles.length > 0 ? (
-          <RemovalObstacles unitId={unitId} preview={preview} />
+        preview.blockers.length > 0 ? (
+          <RemovalBlockers unitId={unitId} preview={preview} />
         ) : (
           <RemoveUnitForm
             preview={preview}

@@ -65,8 +65,8 @@ export {
   linkMemberToOwnership,
   requireJoinApproval,
   unlinkResident,
-  unlinkResidents,
-  unlinkSeller,
+  unlinkResidentsOfMembership,
+  unlinkAndKeepResident,
 } from './resident-links';
 export {
   createResident,

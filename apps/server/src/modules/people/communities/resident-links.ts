@@ -146,7 +146,7 @@ function selectRemovedAt(now: Instant): RawBuilder<Instant | null> {
 }
 
 /** For a member who leaves the community. A row that only their join created goes, unless records rely on it. */
-export async function unlinkResidents(
+export async function unlinkResidentsOfMembership(
   transaction: Transaction,
   membershipId: string,
   now: Instant,
@@ -218,7 +218,7 @@ export async function unlinkResident(transaction: Transaction, link: UnitLink, n
 }
 
 /** For a unit that was sold or archived. The row stays, and keeps getting mail about its own ledger. */
-export async function unlinkSeller(transaction: Transaction, link: UnitLink): Promise<void> {
+export async function unlinkAndKeepResident(transaction: Transaction, link: UnitLink): Promise<void> {
   await transaction
     .updateTable('residents')
     .set({ membershipId: null, email: sql`coalesce(residents.email, ${memberEmail})` })

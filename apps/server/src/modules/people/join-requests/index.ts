@@ -4,7 +4,7 @@ export { completeEligibleJoinRequests } from './joining';
 export {
   countJoinRequests,
   deleteFulfilledJoinRequests,
-  deleteJoinRequestsOf,
+  deleteJoinRequests,
   hasJoinRequest,
   listJoinRequests,
 } from './queries';

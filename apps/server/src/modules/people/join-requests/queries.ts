@@ -77,14 +77,14 @@ export async function hasJoinRequest(database: Database, membershipId: string): 
 export async function deleteJoinRequest(
   transaction: Transaction,
   joinRequestId: string,
-  ending: { outcome: JoinOutcome; createdBy: string },
+  decision: { outcome: JoinOutcome; createdBy: string },
 ): Promise<void> {
   const { communityId, membershipId } = await transaction
     .deleteFrom('joinRequests')
     .where('id', '=', joinRequestId)
     .returning(['communityId', 'membershipId'])
     .executeTakeFirstOrThrow(() => new NotFoundError());
-  await recordJoinOutcomes(transaction, [{ ...ending, joinRequestId, communityId, membershipId }]);
+  await recordJoinOutcomes(transaction, [{ ...decision, joinRequestId, communityId, membershipId }]);
   const unusedMembership = await transaction
     .selectFrom('memberships')
     .leftJoin('joinRequests', 'joinRequests.membershipId', 'memberships.id')
@@ -119,12 +119,12 @@ export async function deleteFulfilledJoinRequests(
   );
 }
 
-export async function deleteJoinRequestsOf(
+export async function deleteJoinRequests(
   transaction: Transaction,
-  owner: { membershipId: string } | { communityId: string },
+  scope: { membershipId: string } | { communityId: string },
 ): Promise<void> {
   await transaction
     .deleteFrom('joinRequests')
-    .where((builder) => builder.and(owner))
+    .where((builder) => builder.and(scope))
     .execute();
 }

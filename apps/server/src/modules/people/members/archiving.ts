@@ -7,7 +7,7 @@ import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
 import { selectOwnershipBalances } from '../../money/ledger';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { getActiveMember, lockCommunity, markCommunityArchived, selectActiveMembers } from '../communities';
-import { countJoinRequests, deleteJoinRequestsOf } from '../join-requests';
+import { countJoinRequests, deleteJoinRequests } from '../join-requests';
 import { notifyAccessChange } from './notifications';
 import { endMembership } from './removal';
 
@@ -29,7 +29,7 @@ export async function endOnlyMembership(
   actor: Actor,
   onlyMember: CommunityMember,
 ): Promise<void> {
-  await deleteJoinRequestsOf(transaction, { communityId: actor.communityId });
+  await deleteJoinRequests(transaction, { communityId: actor.communityId });
   await markCommunityArchived(transaction, actor);
   await endMembership(transaction, actor, onlyMember);
   await recordAuditEvent(transaction, actor, 'settings', 'Archived the community');

@@ -26,14 +26,14 @@ import {
   lockCommunity,
   lockOwnerships,
   unlinkResident,
-  unlinkResidents,
-  unlinkSeller,
+  unlinkResidentsOfMembership,
+  unlinkAndKeepResident,
   upsertMembership,
   type Ownership,
 } from '../communities';
 import {
   deleteFulfilledJoinRequests,
-  deleteJoinRequestsOf,
+  deleteJoinRequests,
   hasJoinRequest,
   recordRemoval,
   selectWasRemoved,
@@ -61,8 +61,8 @@ export async function endMembership(
   await unassignDeadlines(transaction, actor, target);
   await endAutopayOfUser(transaction, { userId, communityId });
   await deleteRsvpsOfUser(transaction, communityId, userId);
-  await unlinkResidents(transaction, membershipId, now);
-  await deleteJoinRequestsOf(transaction, { membershipId });
+  await unlinkResidentsOfMembership(transaction, membershipId, now);
+  await deleteJoinRequests(transaction, { membershipId });
   await deactivateMembership(transaction, membershipId);
 }
 
@@ -76,7 +76,7 @@ async function endUnitLink(
   const { id: membershipId, userId } = target;
   await endAutopayOfUser(transaction, { userId, ownershipId });
   if (reason === 'sold' || reason === 'archived') {
-    await unlinkSeller(transaction, { membershipId, ownershipId });
+    await unlinkAndKeepResident(transaction, { membershipId, ownershipId });
   } else {
     await unlinkResident(transaction, { membershipId, ownershipId }, now);
   }

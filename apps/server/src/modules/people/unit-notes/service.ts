@@ -1,18 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import {
-  endpoints,
-  formatUnitName,
-  normalizeText,
-  type EndpointRequest,
-  type Page,
-  type UnitNote,
-} from '@hoa/contract';
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { endpoints, formatUnitName, type EndpointRequest, type Page, type UnitNote } from '@hoa/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Actor, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
-import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { insertRows } from '../../../db/insert-rows';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
@@ -21,11 +12,6 @@ import { NotFoundError } from '../../../errors';
 import { recordAuditEvent, type AuditRecord } from '../../platform/audit-log';
 import { selectAuthorName } from '../auth';
 import { getOwnership } from '../communities';
-
-interface NewUnitNote {
-  unitId: string;
-  text: string;
-}
 
 interface UnitNoteRow extends UnitNote {
   sequenceNumber: number;
@@ -142,30 +128,11 @@ export function deleteUnitNote(database: Database, member: Member, noteId: strin
   });
 }
 
-function getNoteKey({ unitId, text }: NewUnitNote): string {
-  return `${unitId} ${normalizeText(text)}`;
-}
-
-/** Skips each of `notes` whose text its unit already has, and returns the number inserted. */
-export async function insertUnitNotes(
+export function insertUnitNotes(
   transaction: Transaction,
-  { communityId, userId, now }: Actor,
-  notes: NewUnitNote[],
-): Promise<number> {
-  const unitIds = notes.map((note) => note.unitId);
-  const existingNotes = await transaction
-    .selectFrom('unitNotes')
-    .select(['unitId', 'text'])
-    .where('communityId', '=', communityId)
-    .where(isAnyOf('unitId', unitIds))
-    .execute();
-  const rows = differenceBy(uniqBy(notes, getNoteKey), existingNotes, getNoteKey).map(({ unitId, text }) => ({
-    communityId,
-    unitId,
-    text,
-    createdBy: userId,
-    createdAt: now,
-  }));
-  await insertRows(transaction, 'unitNotes', rows);
-  return rows.length;
+  { communityId, userId: createdBy, now: createdAt }: Actor,
+  notes: { unitId: string; text: string }[],
+): Promise<void> {
+  const rows = notes.map((note) => ({ ...note, communityId, createdBy, createdAt }));
+  return insertRows(transaction, 'unitNotes', rows);
 }

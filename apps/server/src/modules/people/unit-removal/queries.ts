@@ -1,4 +1,4 @@
-import { isViolationOpen, type RemovalObstacle } from '@hoa/contract';
+import { isViolationOpen, type RemovalBlocker } from '@hoa/contract';
 import { sql } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
@@ -40,11 +40,11 @@ export function listResidentLinks(database: Database, ownershipId: string): Prom
     .execute();
 }
 
-async function listLedgerObstacles(
+async function listLedgerBlockers(
   database: Database,
   member: Member,
   unitId: string,
-): Promise<RemovalObstacle[]> {
+): Promise<RemovalBlocker[]> {
   const ledgers = await database
     .selectFrom('ownerships')
     .select(['id as ownershipId', selectOwnerNames('ownerships.id').as('ownerNames')])
@@ -52,24 +52,24 @@ async function listLedgerObstacles(
     .where('unitId', '=', unitId)
     .orderBy('closedOn', 'desc')
     .execute();
-  const obstacles: RemovalObstacle[] = [];
+  const blockers: RemovalBlocker[] = [];
   for (const { balanceCents, ...ledger } of ledgers) {
     const payments = await listUnsettledPayments(database, member, ledger.ownershipId);
     const unsettledPayment = payments.find((payment) => payment.status !== 'failed');
     if (unsettledPayment !== undefined) {
-      obstacles.push({ ...ledger, type: 'unsettled_payment', amountCents: unsettledPayment.amountCents });
+      blockers.push({ ...ledger, type: 'unsettled_payment', amountCents: unsettledPayment.amountCents });
     } else if (balanceCents !== 0) {
-      obstacles.push({ ...ledger, type: 'balance', amountCents: balanceCents });
+      blockers.push({ ...ledger, type: 'balance', amountCents: balanceCents });
     }
   }
-  return obstacles;
+  return blockers;
 }
 
-export async function listObstacles(
+export async function listBlockers(
   database: Database,
   member: Member,
   unitId: string,
-): Promise<RemovalObstacle[]> {
+): Promise<RemovalBlocker[]> {
   const ownershipIds = database.selectFrom('ownerships').select('id').where('unitId', '=', unitId);
   const applications = await database
     .selectFrom('applications')
@@ -93,7 +93,7 @@ export async function listObstacles(
     .execute();
   const openViolations = violations.filter((violation) => isViolationOpen(violation.status));
   return [
-    ...(await listLedgerObstacles(database, member, unitId)),
+    ...(await listLedgerBlockers(database, member, unitId)),
     ...requests.map((request) => ({ ...request, type: 'request' as const })),
     ...applications.map((application) => ({ ...application, type: 'application' as const })),
     ...openViolations.map((violation) => ({ ...violation, type: 'violation' as const })),

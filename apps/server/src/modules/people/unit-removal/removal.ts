@@ -2,7 +2,7 @@ import {
   endpoints,
   formatUnitName,
   type EndpointRequest,
-  type RemovalObstacle,
+  type RemovalBlocker,
   type RemovalOutcome,
   type UnitRemovalPreview,
 } from '@hoa/contract';
@@ -18,9 +18,9 @@ import { recordAuditEvent } from '../../platform/audit-log';
 import { deleteUnit, getActiveMember, markUnitArchived, type Ownership } from '../communities';
 import { declineJoinRequestsOfUnit } from '../join-requests';
 import { revokeAccess } from '../members';
-import { listObstacles, listResidentLinks, lockUnit } from './queries';
+import { listBlockers, listResidentLinks, lockUnit } from './queries';
 
-const OBSTACLE_DESCRIPTIONS: Record<RemovalObstacle['type'], string> = {
+const BLOCKER_DESCRIPTIONS: Record<RemovalBlocker['type'], string> = {
   balance: 'a balance. Bring it to $0.00 first',
   unsettled_payment: 'a payment or refund on its way. Wait for that first',
   request: 'an open request. Close it first',
@@ -54,7 +54,7 @@ async function buildPreview(
   return addPreviewHash({
     unitLabel: ownership.unitLabel,
     outcome,
-    obstacles: await listObstacles(transaction, member, ownership.unitId),
+    blockers: await listBlockers(transaction, member, ownership.unitId),
     skippedAssessmentCents: sumBy(installments, ({ amountCents }) => amountCents),
     residentNames: residents.map(({ name }) => name),
     memberNames: residents.filter(({ membershipId }) => membershipId !== null).map(({ name }) => name),
@@ -72,13 +72,13 @@ export function previewUnitRemoval(
   });
 }
 
-function assertRemovable({ unitLabel, archivedOn }: Ownership, [obstacle]: RemovalObstacle[]): void {
+function assertRemovable({ unitLabel, archivedOn }: Ownership, [blocker]: RemovalBlocker[]): void {
   const unitName = formatUnitName(unitLabel);
   if (archivedOn !== null) {
     throw new ConflictError('unit_archived', `${unitName} is already archived.`);
   }
-  if (obstacle !== undefined) {
-    throw new ConflictError('unit_not_removable', `${unitName} has ${OBSTACLE_DESCRIPTIONS[obstacle.type]}.`);
+  if (blocker !== undefined) {
+    throw new ConflictError('unit_not_removable', `${unitName} has ${BLOCKER_DESCRIPTIONS[blocker.type]}.`);
   }
 }
 
@@ -106,7 +106,7 @@ export function removeUnit(
     const ownership = await lockUnit(transaction, member, unitId);
     const preview = await buildPreview(transaction, member, ownership);
     const { outcome } = preview;
-    assertRemovable(ownership, preview.obstacles);
+    assertRemovable(ownership, preview.blockers);
     assertPreviewCurrent(preview, previewHash);
 
     if (outcome === 'deleted') {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../../endpoint';
-import { calendarDateField, idField, previewHashField } from '../../../fields';
+import { calendarDateField, createIntegerField, idField, previewHashField } from '../../../fields';
 import { planSummarySchema } from '../../../rules/money/debt-collection-process';
 import { PLAN_LIMITS } from '../../../rules/money/payment-plans';
 import { letterPreviewSchema } from '../../platform/letters/letters';
@@ -9,11 +9,9 @@ import { debtCollectionDetailSchema, debtorFields } from './debt-collections';
 
 const COUNT_MESSAGE = `Enter a number from ${PLAN_LIMITS.minInstallmentCount} to ${PLAN_LIMITS.maxInstallmentCount}.`;
 
-const installmentCountField = v.pipe(
-  v.number(COUNT_MESSAGE),
-  v.integer(COUNT_MESSAGE),
-  v.minValue(PLAN_LIMITS.minInstallmentCount, COUNT_MESSAGE),
-  v.maxValue(PLAN_LIMITS.maxInstallmentCount, COUNT_MESSAGE),
+const installmentCountField = createIntegerField(
+  { min: PLAN_LIMITS.minInstallmentCount, max: PLAN_LIMITS.maxInstallmentCount },
+  COUNT_MESSAGE,
 );
 
 export const planScheduleRequestSchema = v.object({

@@ -3,6 +3,7 @@ import { defineEndpoints } from '../../../endpoint';
 import {
   calendarDateField,
   centsField,
+  createIntegerField,
   createRequiredTextField,
   createTextField,
   idField,
@@ -38,12 +39,7 @@ export const duesChangeSchema = v.variant('type', [
   v.object({ type: v.literal('amount'), duesCents: centsField }),
   v.object({
     type: v.literal('increase'),
-    basisPoints: v.pipe(
-      v.number(INCREASE_MESSAGE),
-      v.integer(INCREASE_MESSAGE),
-      v.minValue(1, INCREASE_MESSAGE),
-      v.maxValue(BASIS_POINTS_PER_WHOLE, INCREASE_MESSAGE),
-    ),
+    basisPoints: createIntegerField({ min: 1, max: BASIS_POINTS_PER_WHOLE }, INCREASE_MESSAGE),
   }),
 ]);
 

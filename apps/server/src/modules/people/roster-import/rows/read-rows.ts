@@ -19,7 +19,7 @@ import { getFieldText, type RowContext } from './row-context';
 const PAST_STATUS_PATTERN =
   /^(past|former|previous|prior|ex|inactive|sold|moved( out)?)([ -]?(home ?owner|owner|resident|member|tenant|renter|lessee))?[\d ()./-]*$/i;
 const SALE_NOTE_PATTERN = /^(sold|(former|previous|past) owner$)\b/i;
-/** A name that ends with "(tenant)" is not in doubt, unless the cell lists others too. */
+/** A name that ends with "(tenant)" needs no confirmation, unless the cell lists others too. */
 const NAME_REMARK_PATTERN =
   /(\(| [-–] )(sold|former|previous|past)\b|\b(tenant|renter)s?\b\)?[^)]|^[^;\n]*[;\n].*\b(tenant|renter)/is;
 
@@ -79,7 +79,7 @@ function confirmRow(row: RowContext, message: string, proposedAnswer: boolean): 
 }
 
 /** Returns why `row` may be out of date or no home at all. */
-function findDoubt(row: RowContext, isNote: boolean): string | null {
+function getConfirmationReason(row: RowContext, isNote: boolean): string | null {
   if (row.isHidden || row.isStruck) {
     return row.isHidden ? 'This row is hidden.' : 'This row has crossed-out text.';
   }
@@ -102,8 +102,8 @@ function readRow(row: RowContext, isNote: boolean, unitAbove: FileUnit | undefin
     getFieldText(row, 'label', 'street_address', 'dues', 'share', 'balance', 'credit', 'aging_bucket') ===
       '' &&
     getFieldText(row, 'owner_name', 'first_name', 'tenant_name') !== '';
-  const doubt = findDoubt(row, isNote && !isContinuation);
-  if (doubt !== null && !confirmRow(row, doubt, false)) {
+  const confirmationReason = getConfirmationReason(row, isNote && !isContinuation);
+  if (confirmationReason !== null && !confirmRow(row, confirmationReason, false)) {
     return null;
   }
   if (!isContinuation) {

@@ -3,11 +3,12 @@ import {
   formatUnitName,
   isSameText,
   LIMITS,
+  normalizeText,
   unitFields,
   type RosterUnit,
   type TypedShare,
 } from '@hoa/contract';
-import { isEqual, union } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
 import { DATE_OR_TIME_PATTERN } from '../../../../spreadsheets/cell-values';
 import { getCellText, isBlankText, truncateText } from '../../../../spreadsheets/sheet';
 import { filterByField } from '../columns/table';
@@ -71,7 +72,9 @@ export function readUnit(row: RowContext): FileUnit | null {
   const duesCents = readDuesCents(row);
   const share = readShare(row);
   const { balanceCents, charges } = readBalance(row);
-  const notes = filterByField(columns, 'notes').map((column) => getCellText(row, column));
+  const notes = filterByField(columns, 'notes')
+    .map((column) => getCellText(row, column))
+    .filter((note) => !isBlankText(note));
   return {
     rowNumber: row.rowNumber,
     label: parseField(row, unitFields.label, row.label),
@@ -82,7 +85,7 @@ export function readUnit(row: RowContext): FileUnit | null {
     balanceCents: rowType === 'tenant' && balanceCents === 0 ? null : balanceCents,
     openingCharges: charges,
     residents: mergeRepeatedResidents(row, residents),
-    notes: notes.flatMap((note) => (isBlankText(note) ? [] : parseField(row, noteField, note))),
+    notes: uniqBy(notes, normalizeText).map((note) => parseField(row, noteField, note)),
   };
 }
 
@@ -108,6 +111,6 @@ export function mergeUnits(row: RowContext, unit: FileUnit, addition: FileUnit):
     balanceCents: unit.balanceCents ?? addition.balanceCents,
     openingCharges: unit.balanceCents === null ? addition.openingCharges : unit.openingCharges,
     residents: mergeRepeatedResidents(row, [...unit.residents, ...addition.residents]),
-    notes: union(unit.notes, addition.notes),
+    notes: uniqBy([...unit.notes, ...addition.notes], normalizeText),
   };
 }

@@ -1,12 +1,11 @@
 import { BANK_ACCOUNT_TYPE_LABELS, formatDate, FUND_LABELS, toCalendarMonth } from '@hoa/contract';
 import { formatBoolean, toDollars } from '../../../../csv';
-import { selectBankAccountName } from '../../../money/bank-accounts';
 import { describedLines, formatLineTitle } from '../../../money/journal';
 import { renderTreasurerReport } from '../../../money/treasurer-reports';
 import { priorVendorCents } from '../../../money/vendors';
 import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
+import { bankAccountName, formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
 
 const setupExport = defineCsvExport({
   entryPath: 'Accounting/Set-up.csv',
@@ -54,10 +53,7 @@ const journalExport = defineCsvExport({
       .selectFrom(describedLines.as('journalLines'))
       .innerJoin('glAccounts', 'glAccounts.id', 'journalLines.glAccountId')
       .selectAll('journalLines')
-      .select([
-        'glAccounts.name as glAccountName',
-        selectBankAccountName('bankAccountId').as('bankAccountName'),
-      ])
+      .select(['glAccounts.name as glAccountName', bankAccountName])
       .orderBy('postedOn')
       .orderBy('sequenceNumber'),
   columns: {
@@ -88,10 +84,7 @@ const processorExport = defineCsvExport({
       .selectFrom('processorTransactions')
       .leftJoin('glAccounts', 'glAccounts.id', 'processorTransactions.glAccountId')
       .selectAll('processorTransactions')
-      .select([
-        'glAccounts.name as glAccountName',
-        selectBankAccountName('bankAccountId').as('bankAccountName'),
-      ])
+      .select(['glAccounts.name as glAccountName', bankAccountName])
       .orderBy('occurredOn')
       .orderBy('sequenceNumber'),
   columns: {

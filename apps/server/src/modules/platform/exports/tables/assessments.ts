@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { toDollars } from '../../../../csv';
+import { formatBoolean, toDollars } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectAuthorship } from './cells';
+import { formatEnumValue, selectAuthorship, toOptionalDollars } from './cells';
 
 const duesChangeExport = defineCsvExport({
   entryPath: 'Money/Dues changes.csv',
@@ -18,7 +18,7 @@ const duesChangeExport = defineCsvExport({
   columns: {
     'First month': (row) => row.firstMonth,
     Unit: (row) => row.label,
-    'Previous dues': (row) => (row.previousDuesCents === null ? null : toDollars(row.previousDuesCents)),
+    'Previous dues': (row) => toOptionalDollars(row.previousDuesCents),
     'New dues': (row) => toDollars(row.newDuesCents),
     Status: (row) => formatEnumValue(row.status),
     Note: (row) => row.note,
@@ -42,7 +42,7 @@ const specialAssessmentExport = defineCsvExport({
     Total: (row) => toDollars(row.totalCents),
     Split: (row) => formatEnumValue(row.allocationMethod),
     Installments: (row) => row.installmentCount,
-    'For reserves': (row) => (row.isForReserves ? 'Yes' : 'No'),
+    'For reserves': (row) => formatBoolean(row.isForReserves),
     Note: (row) => row.note,
     'Cancel reason': (row) => row.cancelReason,
     Created: (row) => row.createdTime,

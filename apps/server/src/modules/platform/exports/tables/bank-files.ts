@@ -1,11 +1,8 @@
 import { formatDate, toCalendarMonth } from '@hoa/contract';
 import { sql, type SqlBool } from 'kysely';
 import { formatBoolean, toDollars } from '../../../../csv';
-import { selectBankAccountName } from '../../../money/bank-accounts';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, formatEnumValue, selectAuthorship } from './cells';
-
-const bankAccountName = selectBankAccountName('bankAccountId').as('bankAccountName');
+import { bankAccountName, FILE_COLUMNS, formatEnumValue, selectAuthorship } from './cells';
 
 const matchedRecordIds = sql<string[]>`array(
   select record_id from cleared_lines

@@ -4,7 +4,7 @@ import { selectBankAccountName } from '../../../money/bank-accounts';
 import { namedExpenseLines } from '../../../money/expenses';
 import { selectAuthorName } from '../../../people/auth';
 import { defineCsvExport } from '../csv-export';
-import { FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
+import { bankAccountName, FILE_COLUMNS, formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
 
 interface BankRecordRow {
   id: string;
@@ -32,8 +32,6 @@ const RECORD_COLUMNS: CsvColumns<BankRecordRow> = {
   'Void reason': (row) => row.voidReason,
   'Record ID': (row) => row.id,
 };
-
-const bankAccountName = selectBankAccountName('bankAccountId').as('bankAccountName');
 
 function formatCategories(lines: ExpenseSummary['lines']): string {
   return lines

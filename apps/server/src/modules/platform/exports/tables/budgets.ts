@@ -2,7 +2,7 @@ import { formatMonthNumber, getFirstOfMonth } from '@hoa/contract';
 import { sql } from 'kysely';
 import { formatBoolean, toDollars } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
-import { formatEnumValue, selectAuthorship, selectLocalTime } from './cells';
+import { formatEnumValue, selectAuthorship, selectLocalTime, toOptionalDollars } from './cells';
 
 /** The lines of the joined `budgets` row, and then its reserve contribution. */
 const budgetLines = sql<{ name: string; type: string; amountCents: number; months: number[] }>`lateral (
@@ -48,7 +48,7 @@ const adoptionExport = defineCsvExport({
     'First day': (row) => getFirstOfMonth(row.fiscalYear, row.startMonth),
     Adopted: (row) => row.adoptedOn,
     'Set the dues': (row) => formatBoolean(row.duesChangeId !== null),
-    'Dues for a year': (row) => (row.billedDuesCents === null ? null : toDollars(row.billedDuesCents)),
+    'Dues for a year': (row) => toOptionalDollars(row.billedDuesCents),
     Recorded: (row) => row.createdTime,
     'Recorded by': (row) => row.authorName,
     Undone: (row) => row.undoneTime,

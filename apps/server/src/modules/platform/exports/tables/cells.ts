@@ -1,9 +1,13 @@
 import { upperFirst } from 'es-toolkit';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
+import { toDollars } from '../../../../csv';
 import type { DB } from '../../../../db/schema';
+import { selectBankAccountName } from '../../../money/bank-accounts';
 import { selectAuthorName } from '../../../people/auth';
 
 export const FILE_COLUMNS = ['files.path', 'files.contentType', 'files.sizeBytes'] as const;
+
+export const bankAccountName = selectBankAccountName('bankAccountId').as('bankAccountName');
 
 /** `2027-03-10 14:05`, which a spreadsheet reads as a time. The export's transaction has the community's zone. */
 export function selectLocalTime(column: string): RawBuilder<string | null> {
@@ -28,6 +32,10 @@ export function selectUnitLabel(ownershipIdColumn: string): AliasedRawBuilder<st
     select units.label from ownerships join units on units.id = ownerships.unit_id
     where ownerships.id = ${sql.ref(ownershipIdColumn)}
   )`.as('unitLabel');
+}
+
+export function toOptionalDollars(cents: number | null): number | null {
+  return cents === null ? null : toDollars(cents);
 }
 
 /** Formats `late_fee` as `Late fee`. */

@@ -1,6 +1,6 @@
 import { COLLECTION_STEP_NAMES, HOLD_REASON_LABELS } from '@hoa/contract';
 import { upperFirst } from 'es-toolkit';
-import { toDollars } from '../../../../csv';
+import { formatBoolean, toDollars } from '../../../../csv';
 import { defineCsvExport } from '../csv-export';
 import { formatEnumValue, selectAuthorship, selectUnitLabel } from './cells';
 
@@ -65,7 +65,7 @@ const collectionHoldExport = defineCsvExport({
     Placed: (row) => row.placedOn,
     'Placed by': (row) => row.authorName,
     Lifted: (row) => row.liftedOn,
-    'Placed by mistake': (row) => (row.isMistake ? 'Yes' : 'No'),
+    'Placed by mistake': (row) => formatBoolean(row.isMistake),
     'Account ID': (row) => row.ownershipId,
   },
 });

@@ -1,5 +1,4 @@
 import { formatNames, formatUnitName, HEARING_OUTCOME_LABELS } from '@hoa/contract';
-import { toDollars } from '../../../../csv';
 import { selectOwnerNames } from '../../../people/communities';
 import { cureDate, violationHistory } from '../../../property/violations';
 import { selectLetterAuthorName } from '../../letters';
@@ -11,6 +10,7 @@ import {
   selectLocalDate,
   selectLocalTime,
   selectUnitLabel,
+  toOptionalDollars,
 } from './cells';
 
 const violationExport = defineCsvExport({
@@ -115,7 +115,7 @@ const hearingExport = defineCsvExport({
     'Heard by': (row) => formatNames(row.heardBy ?? []),
     Reason: (row) => row.reason,
     'Fix by': (row) => row.cureBy,
-    Fine: (row) => (row.fineCents === null ? null : toDollars(row.fineCents)),
+    Fine: (row) => toOptionalDollars(row.fineCents),
     'Violation ID': (row) => row.violationId,
   },
 });

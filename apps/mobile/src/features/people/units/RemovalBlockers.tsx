@@ -2,7 +2,7 @@ import {
   formatBalance,
   formatCents,
   formatUnitName,
-  type RemovalObstacle,
+  type RemovalBlocker,
   type UnitRemovalPreview,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -20,59 +20,59 @@ function describeRemedy(balanceCents: number): string {
   return balanceCents > 0 ? 'Collect it, or void the charges' : 'Refund or void the credit';
 }
 
-function ObstacleRow({ unitId, obstacle }: { unitId: string; obstacle: RemovalObstacle }): ReactNode {
+function BlockerRow({ unitId, blocker }: { unitId: string; blocker: RemovalBlocker }): ReactNode {
   const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
   const openLedger = (ownershipId: string): void => navigation.replace('Ledger', { unitId, ownershipId });
-  switch (obstacle.type) {
+  switch (blocker.type) {
     case 'balance':
       return (
         <Row
           leading={<IconTile icon={Wallet} tone="warning" />}
-          title={`A balance of ${formatBalance(obstacle.amountCents)}`}
-          subtitle={`${formatOwnerNames(obstacle.ownerNames)}\n${describeRemedy(obstacle.amountCents)}`}
-          onPress={() => openLedger(obstacle.ownershipId)}
+          title={`A balance of ${formatBalance(blocker.amountCents)}`}
+          subtitle={`${formatOwnerNames(blocker.ownerNames)}\n${describeRemedy(blocker.amountCents)}`}
+          onPress={() => openLedger(blocker.ownershipId)}
         />
       );
     case 'unsettled_payment':
       return (
         <Row
           leading={<IconTile icon={Clock} tone="warning" />}
-          title={`${formatCents(obstacle.amountCents)} is on its way`}
+          title={`${formatCents(blocker.amountCents)} is on its way`}
           subtitle="Wait until the bank has finished"
-          onPress={() => openLedger(obstacle.ownershipId)}
+          onPress={() => openLedger(blocker.ownershipId)}
         />
       );
     case 'request':
       return (
         <Row
           leading={<IconTile icon={Wrench} tone="warning" />}
-          title={obstacle.title}
+          title={blocker.title}
           subtitle="Resolve or decline this request"
-          onPress={() => navigation.replace('Request', { requestId: obstacle.id })}
+          onPress={() => navigation.replace('Request', { requestId: blocker.id })}
         />
       );
     case 'application':
       return (
         <Row
           leading={<IconTile icon={PencilRuler} tone="warning" />}
-          title={obstacle.title}
+          title={blocker.title}
           subtitle="Decide or withdraw this application"
-          onPress={() => navigation.replace('Application', { applicationId: obstacle.id })}
+          onPress={() => navigation.replace('Application', { applicationId: blocker.id })}
         />
       );
     case 'violation':
       return (
         <Row
           leading={<IconTile icon={Flag} tone="warning" />}
-          title={obstacle.title}
+          title={blocker.title}
           subtitle="Close this violation"
-          onPress={() => navigation.replace('Violation', { violationId: obstacle.id })}
+          onPress={() => navigation.replace('Violation', { violationId: blocker.id })}
         />
       );
   }
 }
 
-export function RemovalObstacles({
+export function RemovalBlockers({
   unitId,
   preview,
 }: {
@@ -86,8 +86,8 @@ export function RemovalObstacles({
         subtitle="It needs a balance of $0.00 and nothing left open. Then you can archive it."
       />
       <RowGroup>
-        {preview.obstacles.map((obstacle, index) => (
-          <ObstacleRow key={index} unitId={unitId} obstacle={obstacle} />
+        {preview.blockers.map((blocker, index) => (
+          <BlockerRow key={index} unitId={unitId} blocker={blocker} />
         ))}
       </RowGroup>
     </ScrollScreen>
