@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { readEmailCode } from '../../apps/server/dev/sign-in-links';
@@ -8,7 +7,6 @@ import {
   createCommunity,
   createResident,
   createUnit,
-  expect,
   fillFields,
   getText,
   openFromTab,
@@ -22,7 +20,6 @@ import {
   captureWithText,
   generateLongEmail,
   LONG_COMMUNITY_NAME,
-  SCREENSHOT_DIRECTORY,
   test,
 } from '../support/screenshots';
 
@@ -102,14 +99,6 @@ test('Announcement and Person with held e-mails', async ({ openApp, server }) =>
   await openFromTab(membersPage, 'More', /^Members/, /Owner 1\b/);
   await tapButton(membersPage, 'E-mail an invitation');
   await captureWithText(membersPage, 'The invitation goes out later', 'Person', 'held');
-});
-
-test('e-mail about held e-mails', async ({ page, server }) => {
-  const board = await createHeldInvitations(server);
-  const findEmail = () => server.context.mailer.sentEmails.find(({ to }) => to === board.user.email);
-  await expect.poll(findEmail).toBeDefined();
-  await page.setContent(findEmail().html);
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, 'Email--held--light.png'), fullPage: true });
 });
 
 test('Documents past the upload limit', async ({ openApp, server }) => {

@@ -53,8 +53,11 @@ export const test = baseTest.extend({
   /** When it is set, `workerServer` starts from a copy of its database and media directory. */
   demo: [undefined, { scope: 'worker' }],
 
+  /** When it is false, queued jobs wait for `drainQueues`. */
+  hasQueueWorkers: [true, { scope: 'worker' }],
+
   workerServer: [
-    async ({ demo }, provide) => {
+    async ({ demo, hasQueueWorkers }, provide) => {
       const databaseUrl = await createTemporaryDatabase(demo?.databaseUrl);
       const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
       if (demo !== undefined) {
@@ -62,7 +65,9 @@ export const test = baseTest.extend({
       }
       const server = await createDevServer({ databaseUrl, mediaDirectory });
       await server.listen({ host: '127.0.0.1', port: 0 });
-      await startWorkers(server.context);
+      if (hasQueueWorkers) {
+        await startWorkers(server.context);
+      }
       await provide(server);
       await server.stop();
       await dropDatabase(databaseUrl);

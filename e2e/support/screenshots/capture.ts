@@ -25,7 +25,7 @@ export async function listAccessibilityViolations(page) {
   return page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
 }
 
-async function expectNoSeriousViolations(page) {
+export async function expectNoSeriousViolations(page) {
   const descriptions = (await listAccessibilityViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);

@@ -12,7 +12,7 @@ export function openServerPage(page, server, url) {
   return page.goto(new URL(url, server.context.settings.publicUrl).href);
 }
 
-async function saveFullPage(page, pageName, state, colorScheme) {
+export async function saveFullPage(page, pageName, state, colorScheme) {
   await page.emulateMedia({ colorScheme });
   const filePath = path.join(SCREENSHOT_DIRECTORY, `${pageName}--${state}--${colorScheme}.png`);
   await page.screenshot({ path: filePath, fullPage: true });

@@ -1,0 +1,58 @@
+import { endpoints } from '@hoa/contract';
+import { TEST_NUMBERS } from '../../../apps/server/dev/fakes/test-payment-methods';
+import { enrollInAutopay, payOnline } from '../../../apps/server/dev/payment-factories';
+import { createCharge, createDuesChange, createUnit, recordCheck } from '../../support';
+import { captureDownload } from '../../support/screenshots';
+import { runJobs, test } from '../../support/screenshots/messages';
+
+const CHECK = { amountCents: 15000, receivedOn: '2027-03-10', checkNumber: '1042' };
+
+test('an online payment and its refund', async ({ household: { board, unit, owner }, captureMessages }) => {
+  await createCharge(unit);
+  const { entryId } = await captureMessages('card', () => payOnline(unit, owner));
+  await captureDownload(owner, 'getReceiptPdf', { entryId });
+  await captureMessages('refund', () =>
+    board.call(endpoints.refundPayment, {
+      entryId,
+      amountCents: 20000,
+      reason: 'Wrong card',
+      isStillOwed: true,
+    }),
+  );
+  await captureDownload(owner, 'getReceiptPdf', { entryId }, 'refunded');
+});
+
+test('a check that is returned', async ({ household: { board, unit }, captureMessages }) => {
+  await createCharge(unit);
+  const { id: entryId } = await captureMessages('check', () => recordCheck(unit, CHECK));
+  await captureMessages('returned-check', () =>
+    board.call(endpoints.reversePayment, { entryId, reason: 'Insufficient funds', bankFeeCents: 1500 }),
+  );
+});
+
+test('a check that is moved to another home', async ({ household, captureMessages }) => {
+  const { community, board, unit } = household;
+  const { id: unitId } = await createUnit(community, { label: '4D' });
+  await createCharge(unit);
+  const { id: entryId } = await recordCheck(unit, CHECK);
+  await captureMessages('moved-check', () =>
+    board.call(endpoints.movePayment, { entryId, unitId, reason: 'Wrong unit' }),
+  );
+});
+
+test('autopay, from on to off', async ({ server, household, captureMessages }) => {
+  const { community, unit, unitId, owner } = household;
+  await captureMessages('on', () => enrollInAutopay(unit, owner));
+  await captureMessages('autopay-bill', () => runJobs(server, '2027-03-22', 'bills'));
+  await captureMessages('autopay-change', async () => {
+    await createDuesChange(community);
+    await runJobs(server, '2027-03-22', 'autopay');
+  });
+  await captureMessages('off', () => owner.call(endpoints.disableAutopay, { unitId }));
+});
+
+test('autopay with an expired card', async ({ server, household: { unit, owner }, captureMessages }) => {
+  await enrollInAutopay(unit, owner, TEST_NUMBERS.expiredCard);
+  await runJobs(server, '2027-04-01', 'dues');
+  await captureMessages('expired-card', () => runJobs(server, '2027-04-01', 'autopay'));
+});
