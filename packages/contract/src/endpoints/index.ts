@@ -16,7 +16,10 @@ import { bankAccountEndpoints } from './money/bank-accounts';
 import { bankImportEndpoints } from './money/bank-imports';
 import { bankTransactionEndpoints } from './money/bank-transactions';
 import { bankTransferEndpoints } from './money/bank-transfers';
-import { budgetEndpoints } from './money/budgets';
+import { budgetAdoptionEndpoints } from './money/budgets/adoption';
+import { budgetEndpoints } from './money/budgets/budgets';
+import { ownerBudgetEndpoints } from './money/budgets/owner-view';
+import { budgetReportEndpoints } from './money/budgets/report';
 import { closedMonthEndpoints } from './money/closed-months';
 import { debtCollectionEndpoints } from './money/debt-collections/debt-collections';
 import { paymentPlanEndpoints } from './money/debt-collections/payment-plans';
@@ -84,7 +87,9 @@ export const endpoints = {
   ...bankTransferEndpoints,
   ...boardEndpoints,
   ...bulkBillingEndpoints,
+  ...budgetAdoptionEndpoints,
   ...budgetEndpoints,
+  ...budgetReportEndpoints,
   ...closedMonthEndpoints,
   ...communityEndpoints,
   ...dailyReportEndpoints,
@@ -119,6 +124,7 @@ export const endpoints = {
   ...offlinePaymentEndpoints,
   ...onlinePaymentEndpoints,
   ...otherIncomeEndpoints,
+  ...ownerBudgetEndpoints,
   ...payLinkEndpoints,
   ...paymentMoveEndpoints,
   ...processorTransactionEndpoints,

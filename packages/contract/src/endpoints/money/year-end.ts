@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineEndpoints } from '../../endpoint';
 import { BUSINESS_TYPES } from '../../rules/money/accounting';
-import { fiscalYearField } from './budgets';
+import { fiscalYearField } from './budgets/budgets';
 import { glAccountSchema } from './gl-accounts';
 
 /** Defaults to the latest year that has ended, or to this year if the books have no earlier one. */
