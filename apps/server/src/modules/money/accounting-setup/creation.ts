@@ -15,7 +15,8 @@ import { toJsonb } from '../../../db/expressions';
 import { ConflictError, ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { insertBankAccount } from '../bank-accounts';
-import { insertExpense } from '../expenses';
+import { insertBankRecord } from '../bank-records';
+import { EXPENSE_KIND } from '../expenses';
 import { insertBuiltInChart } from '../gl-accounts';
 import { lockJournal, takeExclusiveJournalLock, type JournalScope } from '../journal';
 import { postLedgerPeriod, postOpeningReceivables } from '../ledger-journal';
@@ -45,7 +46,7 @@ async function insertOutstandingChecks(
   bankAccount: NewSetup['bankAccounts'][number] & { id: string },
 ): Promise<void> {
   for (const { payeeName, checkNumber, amountCents } of bankAccount.outstandingChecks) {
-    await insertExpense(journal.transaction, member, {
+    await insertBankRecord(journal, member, EXPENSE_KIND, {
       bankAccountId: bankAccount.id,
       paidOn: getOpeningDate(journal.startDate),
       payeeName,

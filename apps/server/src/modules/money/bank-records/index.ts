@@ -1,9 +1,13 @@
+export { BANK_RECORD_TABLES, getBankRecord, hasBankRecordsBefore } from './queries';
 export {
   assertBankDate,
-  assertRecordEditable,
-  auditRecordChange,
-  BANK_RECORD_TABLES,
-  getBankRecord,
-  hasBankRecordsBefore,
+  createBankRecord,
+  getCreationColumns,
+  insertBankRecord,
+  markBankRecordVoid,
+  updateBankRecord,
   voidBankRecord,
+  type BankRecordChanges,
+  type BankRecordKind,
+  type BankRecordWrite,
 } from './service';

@@ -1,43 +1,49 @@
-import { formatDate, type BankRecord, type BankRecordType, type CalendarDate } from '@hoa/contract';
+import { randomUUID } from 'node:crypto';
+import {
+  formatDate,
+  type BankRecord,
+  type BankRecordType,
+  type CalendarDate,
+  type Instant,
+} from '@hoa/contract';
+import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { isAnyOf } from '../../../db/expressions';
-import type { DB } from '../../../db/schema';
-import { ConflictError, NotFoundError, ValidationError } from '../../../errors';
-import { selectAuthorName } from '../../people/auth';
+import { isRepeatedCreate } from '../../../db/idempotency';
+import { ConflictError, ValidationError } from '../../../errors';
 import { recordAuditEvent } from '../../platform/audit-log';
-import { getClearingState, postRecords, selectJournalLines, type JournalScope } from '../journal';
+import { lockJournal, postRecords, type JournalScope } from '../journal';
+import { BANK_RECORD_TABLES, getBankRecord } from './queries';
 
 // What expenses, other income, deposits and transfers have in common.
 
-export const BANK_RECORD_TABLES = {
-  expense: 'expenses',
-  other_income: 'otherIncome',
-  deposit: 'deposits',
-  bank_transfer: 'bankTransfers',
-} as const satisfies Record<BankRecordType, keyof DB>;
-
-interface BankRecordKey {
-  recordType: BankRecordType;
-  recordId: string;
+/** An insert or update of the record `id` by `member`, under the journal lock. */
+export interface BankRecordWrite {
+  journal: JournalScope;
+  member: Member;
+  id: string;
 }
 
-export async function getBankRecord(
-  database: Database,
-  communityId: string,
-  key: BankRecordKey,
-): Promise<BankRecord> {
-  const { voidedAt, voidedByName, voidReason, ...record } = await database
-    .selectFrom(BANK_RECORD_TABLES[key.recordType])
-    .select(['id', 'amountCents', 'memo', 'createdAt', 'voidedAt', 'voidReason', 'revision'])
-    .select([selectAuthorName('createdBy').as('authorName'), selectAuthorName('voidedBy').as('voidedByName')])
-    .where('communityId', '=', communityId)
-    .where('id', '=', key.recordId)
-    .executeTakeFirstOrThrow(() => new NotFoundError());
-  return {
-    ...record,
-    ...(await getClearingState(database, communityId, key)),
-    voiding: voidedAt === null ? null : { voidedAt, authorName: voidedByName, reason: voidReason },
-  };
+export type BankRecordChanges<Input> = Input & { baseRevision?: number };
+
+/** What differs between the kinds. `insertRecord` and `updateRecord` validate, journal and store their input. */
+export interface BankRecordKind<Input, Saved extends BankRecord> {
+  recordType: BankRecordType;
+  getRecord: (database: Database, communityId: string, id: string) => Promise<Saved>;
+  /** Formats the record for the audit log. */
+  describeRecord: (record: Saved) => string;
+  insertRecord: (write: BankRecordWrite, input: Input) => Promise<void>;
+  updateRecord: (write: BankRecordWrite, changes: BankRecordChanges<Input>) => Promise<void>;
+  /** Detaches the rows of other tables from the record `id`, which is now void. */
+  releaseItems?: (journal: JournalScope, id: string) => Promise<void>;
+}
+
+export function getCreationColumns({ member, id }: BankRecordWrite): {
+  id: string;
+  communityId: string;
+  createdBy: string;
+  createdAt: Instant;
+} {
+  return { id, communityId: member.communityId, createdBy: member.userId, createdAt: member.now };
 }
 
 /** `fieldName` is the request field that holds `date`. */
@@ -55,58 +61,99 @@ export function assertBankDate(
   }
 }
 
-export function assertRecordEditable({ voiding }: BankRecord): void {
+function assertNotVoid({ voiding }: BankRecord): void {
   if (voiding !== null) {
     throw new ConflictError('already_void', `${voiding.authorName} has already voided this.`);
   }
 }
 
-/** Logs an edit, unless it changed nothing. */
-export async function auditRecordChange<Saved extends BankRecord>(
-  { transaction, actor }: JournalScope,
-  recordType: BankRecordType,
-  { previous, current }: { previous: Saved; current: Saved },
-  describeRecord: (record: Saved) => string,
-): Promise<void> {
-  const previousText = describeRecord(previous);
-  const currentText = describeRecord(current);
-  const summary =
-    currentText === previousText
-      ? `Changed the details of ${currentText}`
-      : `Changed ${previousText} to ${currentText}`;
-  if (current.revision !== previous.revision) {
-    await recordAuditEvent(transaction, actor, 'money', summary, { type: recordType, id: current.id });
-  }
+/** Like `createBankRecord`, in the caller's transaction. */
+export async function insertBankRecord<Input, Saved extends BankRecord>(
+  journal: JournalScope,
+  member: Member,
+  kind: BankRecordKind<Input, Saved>,
+  input: NoInfer<Input> & { id?: string },
+): Promise<Saved> {
+  const { id = randomUUID() } = input;
+  await kind.insertRecord({ journal, member, id }, input);
+  const record = await kind.getRecord(journal.transaction, member.communityId, id);
+  const summary = `Recorded ${kind.describeRecord(record)}`;
+  await recordAuditEvent(journal.transaction, member, 'money', summary, { type: kind.recordType, id });
+  return record;
 }
 
-/** Marks the record as void, and reverses it in the journal. */
-export async function voidBankRecord(
+export function createBankRecord<Input, Saved extends BankRecord>(
+  database: Database,
+  member: Member,
+  kind: BankRecordKind<Input, Saved>,
+  input: NoInfer<Input> & { id?: string },
+): Promise<Saved> {
+  const { id = randomUUID() } = input;
+  return database.transaction().execute(async (transaction) => {
+    if (await isRepeatedCreate(transaction, member, BANK_RECORD_TABLES[kind.recordType], input.id)) {
+      return kind.getRecord(transaction, member.communityId, id);
+    }
+    return insertBankRecord(await lockJournal(transaction, member), member, kind, { ...input, id });
+  });
+}
+
+function describeChange(previousText: string, currentText: string): string {
+  return currentText === previousText
+    ? `Changed the details of ${currentText}`
+    : `Changed ${previousText} to ${currentText}`;
+}
+
+export function updateBankRecord<Input, Saved extends BankRecord>(
+  database: Database,
+  member: Member,
+  kind: BankRecordKind<Input, Saved>,
+  id: string,
+  changes: BankRecordChanges<NoInfer<Input>>,
+): Promise<Saved> {
+  return database.transaction().execute(async (transaction) => {
+    const journal = await lockJournal(transaction, member);
+    const previous = await kind.getRecord(transaction, member.communityId, id);
+    assertNotVoid(previous);
+    await kind.updateRecord({ journal, member, id }, changes);
+    const record = await kind.getRecord(transaction, member.communityId, id);
+    if (record.revision !== previous.revision) {
+      const summary = describeChange(kind.describeRecord(previous), kind.describeRecord(record));
+      await recordAuditEvent(transaction, member, 'money', summary, { type: kind.recordType, id });
+    }
+    return record;
+  });
+}
+
+/** Like `voidBankRecord`, in the caller's transaction and without an audit event. */
+export async function markBankRecordVoid(
   journal: JournalScope,
-  recordType: BankRecordType,
-  record: BankRecord,
+  { recordType, releaseItems }: Pick<BankRecordKind<unknown, BankRecord>, 'recordType' | 'releaseItems'>,
+  recordId: string,
   reason: string,
 ): Promise<void> {
   const { transaction, actor } = journal;
-  assertRecordEditable(record);
-  await postRecords(journal, recordType, [{ recordId: record.id, date: actor.today, lines: [] }]);
+  assertNotVoid(await getBankRecord(transaction, actor.communityId, { recordType, recordId }));
+  await postRecords(journal, recordType, [{ recordId, date: actor.today, lines: [] }]);
   await transaction
     .updateTable(BANK_RECORD_TABLES[recordType])
     .set({ voidedAt: actor.now, voidedBy: actor.userId, voidReason: reason })
-    .where('id', '=', record.id)
+    .where('id', '=', recordId)
     .execute();
+  await releaseItems?.(journal, recordId);
 }
 
-/** True when a record of one of these types is on a bank account before `date`. */
-export async function hasBankRecordsBefore(
-  { transaction, actor }: JournalScope,
-  date: CalendarDate,
-): Promise<boolean> {
-  const line = await selectJournalLines(transaction, actor.communityId)
-    .select('id')
-    .where(isAnyOf('recordType', Object.keys(BANK_RECORD_TABLES)))
-    .where('isActive', '=', true)
-    .where('postedOn', '<', date)
-    .limit(1)
-    .executeTakeFirst();
-  return line !== undefined;
+export function voidBankRecord<Input, Saved extends BankRecord>(
+  database: Database,
+  member: Member,
+  kind: BankRecordKind<Input, Saved>,
+  id: string,
+  reason: string,
+): Promise<Saved> {
+  return database.transaction().execute(async (transaction) => {
+    await markBankRecordVoid(await lockJournal(transaction, member), kind, id, reason);
+    const record = await kind.getRecord(transaction, member.communityId, id);
+    const summary = `Voided ${kind.describeRecord(record)}: ${reason}`;
+    await recordAuditEvent(transaction, member, 'money', summary, { type: kind.recordType, id });
+    return record;
+  });
 }

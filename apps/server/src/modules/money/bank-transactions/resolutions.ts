@@ -6,6 +6,7 @@ import {
   getLatestDate,
   LIMITS,
   type BankLine,
+  type BankRecord,
   type BankResolution,
   type BankTransaction,
   type EndpointRequest,
@@ -20,11 +21,12 @@ import { assertPreviewCurrent, createPreviewOutdatedError } from '../../../previ
 import { getOwnership, lockOwnerships } from '../../people/communities';
 import { findRosterBalanceDate } from '../accounting-setup';
 import { getBankAccountKey } from '../bank-accounts';
-import { insertBankTransfer } from '../bank-transfers';
-import { insertDeposit, listDepositPayments } from '../deposits';
-import { insertExpense } from '../expenses';
+import { insertBankRecord, type BankRecordKind } from '../bank-records';
+import { BANK_TRANSFER_KIND } from '../bank-transfers';
+import { DEPOSIT_KIND, listDepositPayments } from '../deposits';
+import { EXPENSE_KIND } from '../expenses';
 import { lockJournal, selectJournalLines, type JournalScope } from '../journal';
-import { insertOtherIncome } from '../other-income';
+import { OTHER_INCOME_KIND } from '../other-income';
 import { insertOfflinePayment } from '../payments';
 import { classifyDescription, getExpenseMethod } from './analysis/descriptions';
 import { matchAutomatically } from './automatic-matching';
@@ -74,7 +76,7 @@ async function insertOwnerPayment(
   if (rosterBalanceDate !== null && receivedOn <= rosterBalanceDate) {
     throw new ConflictError(
       'payment_in_imported_balance',
-      `Your owners' imported balances already count what they paid through ${formatDate(rosterBalanceDate, 'medium')}. Record this as other money in, under Dues.`,
+      `Your owners' imported balances already count what they paid through ${formatDate(rosterBalanceDate, 'medium')}. Record this as other income, under Dues.`,
     );
   }
   if (amountCents > LIMITS.amountCents) {
@@ -99,67 +101,55 @@ async function insertRecord(
   line: StoredBankTransaction,
   resolution: NewRecordResolution,
 ): Promise<CreatedRecord> {
-  const {
-    member,
-    journal: { transaction },
-  } = scope;
+  const { journal, member } = scope;
   const { bankAccountId, postedOn: date, checkNumber } = line;
   const amountCents = Math.abs(line.amountCents);
+
+  async function insertRecordOfKind<Input extends object, Saved extends BankRecord>(
+    kind: BankRecordKind<Input, Saved>,
+    input: NoInfer<Input>,
+  ): Promise<CreatedRecord> {
+    const { id } = await insertBankRecord(journal, member, kind, input);
+    return { createdRecordType: kind.recordType, createdRecordId: id };
+  }
+
   switch (resolution.kind) {
-    case 'expense': {
-      const details = {
+    case 'expense':
+      return insertRecordOfKind(EXPENSE_KIND, {
+        ...omit(resolution, ['kind']),
         bankAccountId,
         paidOn: date,
+        paymentMethod: getExpenseMethod(line),
         checkNumber,
         requestId: null,
         isOutstandingCheck: false,
-      };
-      const expense = { ...omit(resolution, ['kind']), ...details, paymentMethod: getExpenseMethod(line) };
-      return {
-        createdRecordType: 'expense',
-        createdRecordId: await insertExpense(transaction, member, expense),
-      };
-    }
-    case 'other_income': {
-      const income = {
+      });
+    case 'other_income':
+      return insertRecordOfKind(OTHER_INCOME_KIND, {
         ...omit(resolution, ['kind']),
         bankAccountId,
         receivedOn: date,
         amountCents,
         memo: '',
-      };
-      return {
-        createdRecordType: 'other_income',
-        createdRecordId: await insertOtherIncome(transaction, member, income),
-      };
-    }
+      });
     case 'deposit': {
       const { paymentIds } = resolution;
-      const payments = await listDepositPayments(transaction, member.communityId, paymentIds);
+      const payments = await listDepositPayments(journal.transaction, member.communityId, paymentIds);
       // A deposit cannot precede its payments, and those are often recorded for the day on which they were typed.
       const depositedOn = getLatestDate(date, ...payments.map((payment) => payment.receivedOn));
-      const deposit = { bankAccountId, depositedOn, paymentIds, memo: '' };
-      return {
-        createdRecordType: 'deposit',
-        createdRecordId: await insertDeposit(transaction, member, deposit),
-      };
+      return insertRecordOfKind(DEPOSIT_KIND, { bankAccountId, depositedOn, paymentIds, memo: '' });
     }
     case 'owner_payment': {
       const createdPaymentId = await insertOwnerPayment(scope, line, resolution);
-      return {
-        ...(await insertRecord(scope, line, { kind: 'deposit', paymentIds: [createdPaymentId] })),
-        createdPaymentId,
-      };
+      const deposit = await insertRecord(scope, line, { kind: 'deposit', paymentIds: [createdPaymentId] });
+      return { ...deposit, createdPaymentId };
     }
     case 'bank_transfer': {
       const { otherBankAccountId, transferredOn = date } = resolution;
       const [fromBankAccountId, toBankAccountId] =
         line.amountCents < 0 ? [bankAccountId, otherBankAccountId] : [otherBankAccountId, bankAccountId];
       const transfer = { fromBankAccountId, toBankAccountId, transferredOn, amountCents, memo: '' };
-      return {
-        createdRecordType: 'bank_transfer',
-        createdRecordId: await insertBankTransfer(transaction, member, transfer),
-      };
+      return insertRecordOfKind(BANK_TRANSFER_KIND, transfer);
     }
   }
 }

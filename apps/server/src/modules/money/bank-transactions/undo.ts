@@ -1,4 +1,4 @@
-import { BANK_RECORD_TYPES, endpoints, formatDate, type BankLine, type EndpointRequest } from '@hoa/contract';
+import { endpoints, formatDate, type BankLine, type EndpointRequest } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Context, Member } from '../../../context';
@@ -9,13 +9,17 @@ import { ConflictError, NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { lockOwnerships } from '../../people/communities';
 import { recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
-import { getBankRecord, voidBankRecord } from '../bank-records';
-import { assignDepositItems } from '../deposits';
+import { markBankRecordVoid } from '../bank-records';
+import { BANK_TRANSFER_KIND } from '../bank-transfers';
+import { DEPOSIT_KIND } from '../deposits';
 import { voidPayment } from '../dues';
+import { EXPENSE_KIND } from '../expenses';
 import { lockJournal, selectJournalLines, type JournalScope } from '../journal';
+import { OTHER_INCOME_KIND } from '../other-income';
 import { unmarkMatchedLines } from '../reconciliations';
 import { describeBankLine } from './matches';
 
+const RECORD_KINDS = [EXPENSE_KIND, OTHER_INCOME_KIND, DEPOSIT_KIND, BANK_TRANSFER_KIND];
 const VOID_REASON = "Added from the bank's file by mistake";
 
 type StoredMatch = Selectable<BankMatches>;
@@ -93,8 +97,8 @@ async function voidCreatedRecord(
 ): Promise<void> {
   const { transaction } = journal;
   const { createdRecordId: recordId, createdPaymentId } = match;
-  const recordType = BANK_RECORD_TYPES.find((type) => type === match.createdRecordType);
-  if (recordType === undefined || recordId === null) {
+  const kind = RECORD_KINDS.find(({ recordType }) => recordType === match.createdRecordType);
+  if (kind === undefined || recordId === null) {
     return;
   }
   const lineIds = selectJournalLines(transaction, member.communityId)
@@ -107,11 +111,7 @@ async function voidCreatedRecord(
     .execute();
   await deleteMatches(journal, compact(otherLines.map((line) => line.bankMatchId)));
 
-  const record = await getBankRecord(transaction, member.communityId, { recordType, recordId });
-  await voidBankRecord(journal, recordType, record, VOID_REASON);
-  if (recordType === 'deposit') {
-    await assignDepositItems(journal, recordId, []);
-  }
+  await markBankRecordVoid(journal, kind, recordId, VOID_REASON);
   if (createdPaymentId !== null) {
     await voidPayment(transaction, jobQueue, member, { entryId: createdPaymentId, reason: VOID_REASON });
   }

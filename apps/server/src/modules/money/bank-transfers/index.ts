@@ -1,1 +1,1 @@
-export { insertBankTransfer } from './service';
+export { BANK_TRANSFER_KIND } from './service';

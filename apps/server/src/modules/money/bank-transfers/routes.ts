@@ -1,18 +1,19 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
-import { createBankTransfer, getBankTransfer, updateBankTransfer, voidBankTransfer } from './service';
+import { createBankRecord, updateBankRecord, voidBankRecord } from '../bank-records';
+import { BANK_TRANSFER_KIND, getBankTransfer } from './service';
 
 export const bankTransferRoutes: Route[] = [
   defineRoute(endpoints.getBankTransfer, ({ database }, { member, params }) =>
     getBankTransfer(database, member.communityId, params.bankTransferId),
   ),
   defineRoute(endpoints.createBankTransfer, ({ database }, { member, input }) =>
-    createBankTransfer(database, member, input),
+    createBankRecord(database, member, BANK_TRANSFER_KIND, input),
   ),
   defineRoute(endpoints.updateBankTransfer, ({ database }, { member, params, input }) =>
-    updateBankTransfer(database, member, params.bankTransferId, input),
+    updateBankRecord(database, member, BANK_TRANSFER_KIND, params.bankTransferId, input),
   ),
   defineRoute(endpoints.voidBankTransfer, ({ database }, { member, params, input }) =>
-    voidBankTransfer(database, member, params.bankTransferId, input.reason),
+    voidBankRecord(database, member, BANK_TRANSFER_KIND, params.bankTransferId, input.reason),
   ),
 ];

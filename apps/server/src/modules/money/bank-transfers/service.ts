@@ -1,20 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints, formatCents, formatDate, type BankTransfer, type EndpointRequest } from '@hoa/contract';
-import type { Actor, Member } from '../../../context';
-import type { Database, Transaction } from '../../../db/connection';
+import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
-import { isRepeatedCreate } from '../../../db/idempotency';
 import { NotFoundError, ValidationError } from '../../../errors';
-import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey, selectBankAccountName } from '../bank-accounts';
 import {
   assertBankDate,
-  assertRecordEditable,
-  auditRecordChange,
   getBankRecord,
-  voidBankRecord,
+  getCreationColumns,
+  type BankRecordChanges,
+  type BankRecordKind,
+  type BankRecordWrite,
 } from '../bank-records';
-import { buildBankLine, lockJournal, postRecords, type JournalScope } from '../journal';
+import { buildBankLine, postRecords, type JournalScope } from '../journal';
 
 type BankTransferInput = EndpointRequest<typeof endpoints.createBankTransfer>;
 
@@ -64,77 +61,28 @@ async function postBankTransfer(journal: JournalScope, id: string, input: BankTr
   await postRecords(journal, 'bank_transfer', [{ recordId: id, date: transferredOn, lines }]);
 }
 
-/** Returns the new id. */
-export async function insertBankTransfer(
-  transaction: Transaction,
-  actor: Actor,
-  input: BankTransferInput,
-): Promise<string> {
-  const { communityId, userId: createdBy, now: createdAt } = actor;
-  const { id = randomUUID() } = input;
-  await postBankTransfer(await lockJournal(transaction, actor), id, input);
-  await transaction
+async function insertBankTransfer(write: BankRecordWrite, input: BankTransferInput): Promise<void> {
+  const { journal, id } = write;
+  await postBankTransfer(journal, id, input);
+  await journal.transaction
     .insertInto('bankTransfers')
-    .values({ ...input, id, communityId, createdBy, createdAt })
+    .values({ ...input, ...getCreationColumns(write) })
     .execute();
-  const transfer = await getBankTransfer(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeBankTransfer(transfer)}`, {
-    type: 'bank_transfer',
-    id,
-  });
-  return id;
 }
 
-export function createBankTransfer(
-  database: Database,
-  member: Member,
-  input: BankTransferInput,
-): Promise<BankTransfer> {
-  const { id = randomUUID() } = input;
-  return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'bankTransfers', input.id))) {
-      await insertBankTransfer(transaction, member, { ...input, id });
-    }
-    return getBankTransfer(transaction, member.communityId, id);
-  });
+async function updateBankTransfer(
+  { journal, id }: BankRecordWrite,
+  { baseRevision, ...changes }: BankRecordChanges<BankTransferInput>,
+): Promise<void> {
+  await assertNoEditConflict(journal.transaction, 'bankTransfers', { id, baseRevision, changes });
+  await postBankTransfer(journal, id, changes);
+  await journal.transaction.updateTable('bankTransfers').set(changes).where('id', '=', id).execute();
 }
 
-export function updateBankTransfer(
-  database: Database,
-  member: Member,
-  id: string,
-  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateBankTransfer>,
-): Promise<BankTransfer> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const previous = await getBankTransfer(transaction, member.communityId, id);
-    assertRecordEditable(previous);
-    await assertNoEditConflict(transaction, 'bankTransfers', { id, baseRevision, changes });
-    await postBankTransfer(journal, id, changes);
-    await transaction.updateTable('bankTransfers').set(changes).where('id', '=', id).execute();
-    const transfer = await getBankTransfer(transaction, member.communityId, id);
-    await auditRecordChange(journal, 'bank_transfer', { previous, current: transfer }, describeBankTransfer);
-    return transfer;
-  });
-}
-
-export function voidBankTransfer(
-  database: Database,
-  member: Member,
-  id: string,
-  reason: string,
-): Promise<BankTransfer> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const transfer = await getBankTransfer(transaction, member.communityId, id);
-    await voidBankRecord(journal, 'bank_transfer', transfer, reason);
-    await recordAuditEvent(
-      transaction,
-      member,
-      'money',
-      `Voided ${describeBankTransfer(transfer)}: ${reason}`,
-      { type: 'bank_transfer', id },
-    );
-    return getBankTransfer(transaction, member.communityId, id);
-  });
-}
+export const BANK_TRANSFER_KIND: BankRecordKind<BankTransferInput, BankTransfer> = {
+  recordType: 'bank_transfer',
+  getRecord: getBankTransfer,
+  describeRecord: describeBankTransfer,
+  insertRecord: insertBankTransfer,
+  updateRecord: updateBankTransfer,
+};

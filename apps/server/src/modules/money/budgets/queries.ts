@@ -88,7 +88,7 @@ export function isAdopted(budget: SavedBudget): budget is AdoptedBudget {
   return budget.adoption !== null;
 }
 
-export function findBudgetInForce(budgets: SavedBudget[], date: CalendarDate): AdoptedBudget | undefined {
+export function findEffectiveBudget(budgets: SavedBudget[], date: CalendarDate): AdoptedBudget | undefined {
   return budgets.filter(isAdopted).find(({ startDate, endDate }) => startDate <= date && date <= endDate);
 }
 

@@ -30,7 +30,7 @@ import { getCommunity } from '../../people/communities';
 import { getFirstCoveredDate, sumGroup, type ReportScope } from '../financial-reports';
 import { listAccountTotals, type AccountTotal } from '../journal';
 import { getBudgetActuals, type CategoryActual } from './actuals';
-import { buildEmptyPlan, findBudgetInForce, listBudgets, type BudgetPlan } from './queries';
+import { buildEmptyPlan, findEffectiveBudget, listBudgets, type BudgetPlan } from './queries';
 
 /** Returns the lines of `plan` with one for dues, which are income in the months in which they fall due. */
 function listPlannedAmounts(
@@ -146,7 +146,7 @@ export async function getBudgetReport(
   const date = requestedDate ?? today;
   const fiscalYear =
     request.fiscalYear ??
-    findBudgetInForce(budgets, date)?.fiscalYear ??
+    findEffectiveBudget(budgets, date)?.fiscalYear ??
     getFiscalYear(date, scope.fiscalYearStartMonth);
   const plan =
     budgets.find((budget) => budget.fiscalYear === fiscalYear) ?? buildEmptyPlan(scope, fiscalYear);
@@ -163,6 +163,6 @@ export async function findAdoptedBudgetReport(
   scope: ReportScope,
   endDate: CalendarDate,
 ): Promise<BudgetReport | undefined> {
-  const budget = findBudgetInForce(await listBudgets(scope), endDate);
+  const budget = findEffectiveBudget(await listBudgets(scope), endDate);
   return budget && compareWithActuals(scope, budget, endDate);
 }

@@ -1,3 +1,3 @@
 export { addDepositItems, assignDepositItems, removeDepositItems } from './items';
 export { findUndepositedSummary, listDepositPayments } from './queries';
-export { insertDeposit } from './service';
+export { DEPOSIT_KIND } from './service';

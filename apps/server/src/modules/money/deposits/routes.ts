@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
+import { createBankRecord, updateBankRecord, voidBankRecord } from '../bank-records';
 import { getDeposit, listUndepositedPayments } from './queries';
-import { createDeposit, updateDeposit, voidDeposit } from './service';
+import { DEPOSIT_KIND } from './service';
 
 export const depositRoutes: Route[] = [
   defineRoute(endpoints.listUndepositedPayments, ({ database }, { member, input }) =>
@@ -11,12 +12,12 @@ export const depositRoutes: Route[] = [
     getDeposit(database, member.communityId, params.depositId),
   ),
   defineRoute(endpoints.createDeposit, ({ database }, { member, input }) =>
-    createDeposit(database, member, input),
+    createBankRecord(database, member, DEPOSIT_KIND, input),
   ),
   defineRoute(endpoints.updateDeposit, ({ database }, { member, params, input }) =>
-    updateDeposit(database, member, params.depositId, input),
+    updateBankRecord(database, member, DEPOSIT_KIND, params.depositId, input),
   ),
   defineRoute(endpoints.voidDeposit, ({ database }, { member, params, input }) =>
-    voidDeposit(database, member, params.depositId, input.reason),
+    voidBankRecord(database, member, DEPOSIT_KIND, params.depositId, input.reason),
   ),
 ];

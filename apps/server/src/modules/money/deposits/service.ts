@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   endpoints,
   formatCents,
@@ -9,15 +8,17 @@ import {
   type EndpointRequest,
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
-import type { Actor, Member } from '../../../context';
-import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
-import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors';
-import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey } from '../bank-accounts';
-import { assertBankDate, assertRecordEditable, auditRecordChange, voidBankRecord } from '../bank-records';
-import { buildBankLine, buildRoleLine, lockJournal, postRecords, type JournalScope } from '../journal';
+import {
+  assertBankDate,
+  getCreationColumns,
+  type BankRecordChanges,
+  type BankRecordKind,
+  type BankRecordWrite,
+} from '../bank-records';
+import { buildBankLine, buildRoleLine, postRecords, type JournalScope } from '../journal';
 import { assignDepositItems } from './items';
 import { getDeposit, listDepositPayments } from './queries';
 
@@ -74,74 +75,31 @@ async function postDeposit(
   return { bankAccountId, depositedOn, memo, amountCents, paymentIds: payments.map((payment) => payment.id) };
 }
 
-/** Returns the new id. */
-export async function insertDeposit(
-  transaction: Transaction,
-  actor: Actor,
-  input: DepositInput,
-): Promise<string> {
-  const { communityId, userId: createdBy, now: createdAt } = actor;
-  const { id = randomUUID() } = input;
-  const journal = await lockJournal(transaction, actor);
+async function insertDeposit(write: BankRecordWrite, input: DepositInput): Promise<void> {
+  const { journal, id } = write;
   const columns = await postDeposit(journal, id, input);
-  await transaction
+  await journal.transaction
     .insertInto('deposits')
-    .values({ ...columns, id, communityId, createdBy, createdAt })
+    .values({ ...columns, ...getCreationColumns(write) })
     .execute();
   await assignDepositItems(journal, id, columns.paymentIds);
-  const deposit = await getDeposit(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeDeposit(deposit)}`, {
-    type: 'deposit',
-    id,
-  });
-  return id;
 }
 
-export function createDeposit(database: Database, member: Member, input: DepositInput): Promise<Deposit> {
-  const { id = randomUUID() } = input;
-  return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'deposits', input.id))) {
-      await insertDeposit(transaction, member, { ...input, id });
-    }
-    return getDeposit(transaction, member.communityId, id);
-  });
+async function updateDeposit(
+  { journal, id }: BankRecordWrite,
+  { baseRevision, ...input }: BankRecordChanges<DepositInput>,
+): Promise<void> {
+  const changes = await postDeposit(journal, id, input);
+  await assertNoEditConflict(journal.transaction, 'deposits', { id, baseRevision, changes });
+  await journal.transaction.updateTable('deposits').set(changes).where('id', '=', id).execute();
+  await assignDepositItems(journal, id, changes.paymentIds);
 }
 
-export function updateDeposit(
-  database: Database,
-  member: Member,
-  id: string,
-  { baseRevision, ...input }: EndpointRequest<typeof endpoints.updateDeposit>,
-): Promise<Deposit> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const previous = await getDeposit(transaction, member.communityId, id);
-    assertRecordEditable(previous);
-    const changes = await postDeposit(journal, id, input);
-    await assertNoEditConflict(transaction, 'deposits', { id, baseRevision, changes });
-    await transaction.updateTable('deposits').set(changes).where('id', '=', id).execute();
-    await assignDepositItems(journal, id, changes.paymentIds);
-    const deposit = await getDeposit(transaction, member.communityId, id);
-    await auditRecordChange(journal, 'deposit', { previous, current: deposit }, describeDeposit);
-    return deposit;
-  });
-}
-
-export function voidDeposit(
-  database: Database,
-  member: Member,
-  id: string,
-  reason: string,
-): Promise<Deposit> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const deposit = await getDeposit(transaction, member.communityId, id);
-    await voidBankRecord(journal, 'deposit', deposit, reason);
-    await assignDepositItems(journal, id, []);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeDeposit(deposit)}: ${reason}`, {
-      type: 'deposit',
-      id,
-    });
-    return getDeposit(transaction, member.communityId, id);
-  });
-}
+export const DEPOSIT_KIND: BankRecordKind<DepositInput, Deposit> = {
+  recordType: 'deposit',
+  getRecord: getDeposit,
+  describeRecord: describeDeposit,
+  insertRecord: insertDeposit,
+  updateRecord: updateDeposit,
+  releaseItems: (journal, id) => assignDepositItems(journal, id, []),
+};

@@ -1,2 +1,2 @@
 export { namedExpenseLines } from './queries';
-export { insertExpense } from './service';
+export { EXPENSE_KIND } from './service';

@@ -1,7 +1,8 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
+import { createBankRecord, updateBankRecord, voidBankRecord } from '../bank-records';
 import { downloadExpenseAttachment, getExpense, listExpenses } from './queries';
-import { createExpense, updateExpense, voidExpense } from './service';
+import { EXPENSE_KIND } from './service';
 
 export const expenseRoutes: Route[] = [
   defineRoute(endpoints.listExpenses, ({ database }, { member, input }) =>
@@ -11,13 +12,13 @@ export const expenseRoutes: Route[] = [
     getExpense(database, member.communityId, params.expenseId),
   ),
   defineRoute(endpoints.createExpense, ({ database }, { member, input }) =>
-    createExpense(database, member, input),
+    createBankRecord(database, member, EXPENSE_KIND, input),
   ),
   defineRoute(endpoints.updateExpense, ({ database }, { member, params, input }) =>
-    updateExpense(database, member, params.expenseId, input),
+    updateBankRecord(database, member, EXPENSE_KIND, params.expenseId, input),
   ),
   defineRoute(endpoints.voidExpense, ({ database }, { member, params, input }) =>
-    voidExpense(database, member, params.expenseId, input.reason),
+    voidBankRecord(database, member, EXPENSE_KIND, params.expenseId, input.reason),
   ),
   defineRoute(endpoints.downloadExpenseAttachment, (context, { member, params }) =>
     downloadExpenseAttachment(context, member.communityId, params),

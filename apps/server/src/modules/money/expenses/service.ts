@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   DUPLICATE_EXPENSE_CODE,
   endpoints,
@@ -10,24 +9,29 @@ import {
 } from '@hoa/contract';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import type { Member } from '../../../context';
-import type { Database, Transaction } from '../../../db/connection';
+import type { Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { toJsonb } from '../../../db/expressions';
-import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { setAttachments } from '../../platform/attachments';
-import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey } from '../bank-accounts';
-import { assertBankDate, assertRecordEditable, auditRecordChange, voidBankRecord } from '../bank-records';
+import {
+  assertBankDate,
+  getCreationColumns,
+  type BankRecordChanges,
+  type BankRecordKind,
+  type BankRecordWrite,
+} from '../bank-records';
 import { assertCategoriesExist } from '../gl-accounts';
-import { buildBankLine, buildRoleLine, lockJournal, postRecords, type JournalScope } from '../journal';
+import { buildBankLine, buildRoleLine, postRecords, type JournalScope } from '../journal';
 import { upsertVendor } from '../vendors';
 import { getExpense } from './queries';
 
-type ExpenseInput = Omit<EndpointRequest<typeof endpoints.createExpense>, 'shouldRefuseDuplicate'>;
+type ExpenseInput = Omit<EndpointRequest<typeof endpoints.createExpense>, 'shouldRefuseDuplicate'> & {
+  shouldRefuseDuplicate?: boolean;
+};
 
-type ExpenseColumns = Omit<ExpenseInput, 'id' | 'payeeName'> & {
+type ExpenseColumns = Omit<ExpenseInput, 'id' | 'payeeName' | 'shouldRefuseDuplicate'> & {
   vendorId: string;
   paymentMethod: PaymentMethod;
   amountCents: number;
@@ -89,27 +93,6 @@ async function postExpense(journal: JournalScope, id: string, input: ExpenseInpu
   };
 }
 
-/** Returns the new id. */
-export async function insertExpense(
-  transaction: Transaction,
-  member: Member,
-  input: ExpenseInput,
-): Promise<string> {
-  const { communityId, userId: createdBy, now: createdAt } = member;
-  const { id = randomUUID() } = input;
-  const columns = await postExpense(await lockJournal(transaction, member), id, input);
-  await transaction
-    .insertInto('expenses')
-    .values({ ...columns, lines: toJsonb(columns.lines), id, communityId, createdBy, createdAt })
-    .execute();
-  await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
-  await recordAuditEvent(transaction, member, 'money', `Recorded ${describeExpense(input)}`, {
-    type: 'expense',
-    id,
-  });
-  return id;
-}
-
 /** Refuses the stored expense `id` if another has its check number, or its payee, date and amount. */
 async function assertNotDuplicate(transaction: Transaction, id: string): Promise<void> {
   const { rows } = await sql<Pick<ExpenseInput, 'payeeName' | 'paidOn' | 'lines' | 'checkNumber'>>`
@@ -138,61 +121,39 @@ async function assertNotDuplicate(transaction: Transaction, id: string): Promise
   }
 }
 
-export function createExpense(
-  database: Database,
-  member: Member,
-  input: EndpointRequest<typeof endpoints.createExpense>,
-): Promise<Expense> {
-  const { id = randomUUID() } = input;
-  return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'expenses', input.id))) {
-      await insertExpense(transaction, member, { ...input, id });
-      if (input.shouldRefuseDuplicate) {
-        await assertNotDuplicate(transaction, id);
-      }
-    }
-    return getExpense(transaction, member.communityId, id);
-  });
+async function insertExpense(write: BankRecordWrite, input: ExpenseInput): Promise<void> {
+  const { journal, member, id } = write;
+  const { transaction } = journal;
+  const columns = await postExpense(journal, id, input);
+  await transaction
+    .insertInto('expenses')
+    .values({ ...columns, lines: toJsonb(columns.lines), ...getCreationColumns(write) })
+    .execute();
+  await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
+  if (input.shouldRefuseDuplicate) {
+    await assertNotDuplicate(transaction, id);
+  }
 }
 
-export function updateExpense(
-  database: Database,
-  member: Member,
-  id: string,
-  { baseRevision, ...input }: EndpointRequest<typeof endpoints.updateExpense>,
-): Promise<Expense> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const previous = await getExpense(transaction, member.communityId, id);
-    assertRecordEditable(previous);
-    const changes = await postExpense(journal, id, input);
-    await assertNoEditConflict(transaction, 'expenses', { id, baseRevision, changes });
-    await transaction
-      .updateTable('expenses')
-      .set({ ...changes, lines: toJsonb(changes.lines) })
-      .where('id', '=', id)
-      .execute();
-    await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
-    const expense = await getExpense(transaction, member.communityId, id);
-    await auditRecordChange(journal, 'expense', { previous, current: expense }, describeExpense);
-    return expense;
-  });
+async function updateExpense(
+  { journal, member, id }: BankRecordWrite,
+  { baseRevision, ...input }: BankRecordChanges<ExpenseInput>,
+): Promise<void> {
+  const { transaction } = journal;
+  const changes = await postExpense(journal, id, input);
+  await assertNoEditConflict(transaction, 'expenses', { id, baseRevision, changes });
+  await transaction
+    .updateTable('expenses')
+    .set({ ...changes, lines: toJsonb(changes.lines) })
+    .where('id', '=', id)
+    .execute();
+  await setAttachments(transaction, member, { column: 'expenseId', id }, input.attachmentIds);
 }
 
-export function voidExpense(
-  database: Database,
-  member: Member,
-  id: string,
-  reason: string,
-): Promise<Expense> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const expense = await getExpense(transaction, member.communityId, id);
-    await voidBankRecord(journal, 'expense', expense, reason);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeExpense(expense)}: ${reason}`, {
-      type: 'expense',
-      id,
-    });
-    return getExpense(transaction, member.communityId, id);
-  });
-}
+export const EXPENSE_KIND: BankRecordKind<ExpenseInput, Expense> = {
+  recordType: 'expense',
+  getRecord: getExpense,
+  describeRecord: describeExpense,
+  insertRecord: insertExpense,
+  updateRecord: updateExpense,
+};

@@ -1,2 +1,2 @@
 export { insertBuiltInChart } from './built-in-chart';
-export { assertCategoriesExist, listCategories } from './service';
+export { assertCategoriesExist, listCategories } from './queries';

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
-import { createGlAccount, listGlAccounts, updateGlAccount } from './service';
+import { listGlAccounts } from './queries';
+import { createGlAccount, updateGlAccount } from './service';
 
 export const glAccountRoutes: Route[] = [
   defineRoute(endpoints.listGlAccounts, ({ database }, { member, input }) =>

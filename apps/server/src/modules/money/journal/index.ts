@@ -8,7 +8,7 @@
 //    It posts only the difference, so a repeat posts nothing and an unchanged line keeps its id. It adds the lines
 //    for money that crosses funds, and moves a date in a closed month to the first open day.
 // A new kind of record needs a `JournalRecordType` and a description in `lines.ts`. To create one of the existing
-// kinds in your transaction, call `insertExpense`, `insertOtherIncome`, `insertDeposit` or `insertBankTransfer`.
+// kinds in your transaction, call `insertBankRecord`.
 //
 // To read:
 // - `listAccountTotals` and `listReceivableBalances` give balances and totals for any dates, from stored totals.

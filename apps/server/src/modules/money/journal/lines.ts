@@ -82,7 +82,7 @@ const RECORD_DESCRIPTIONS: Record<JournalRecordType, RawBuilder<unknown>> = {
   processor_transaction: sql`
     select
       case type
-        when 'payout' then 'Stripe payout'
+        when 'payout' then case when processor_transactions.amount_cents < 0 then 'Stripe payout' else 'Taken by Stripe' end
         when 'payout_failure' then 'Returned Stripe payout'
         when 'other' then 'Stripe item'
         else 'Stripe fee'

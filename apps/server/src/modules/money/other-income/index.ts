@@ -1,1 +1,1 @@
-export { insertOtherIncome } from './service';
+export { OTHER_INCOME_KIND } from './service';

@@ -1,20 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { endpoints, formatCents, formatDate, type EndpointRequest, type OtherIncome } from '@hoa/contract';
-import type { Actor, Member } from '../../../context';
-import type { Database, Transaction } from '../../../db/connection';
+import type { Database } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
-import { isRepeatedCreate } from '../../../db/idempotency';
-import { recordAuditEvent } from '../../platform/audit-log';
 import { getBankAccountKey, selectBankAccountName } from '../bank-accounts';
 import {
   assertBankDate,
-  assertRecordEditable,
-  auditRecordChange,
   getBankRecord,
-  voidBankRecord,
+  getCreationColumns,
+  type BankRecordChanges,
+  type BankRecordKind,
+  type BankRecordWrite,
 } from '../bank-records';
 import { assertCategoriesExist } from '../gl-accounts';
-import { buildBankLine, lockJournal, postRecords, type JournalScope } from '../journal';
+import { buildBankLine, postRecords, type JournalScope } from '../journal';
 
 type OtherIncomeInput = EndpointRequest<typeof endpoints.createOtherIncome>;
 
@@ -52,74 +49,28 @@ async function postOtherIncome(journal: JournalScope, id: string, input: OtherIn
   await postRecords(journal, 'other_income', [{ recordId: id, date: receivedOn, lines }]);
 }
 
-/** Returns the new id. */
-export async function insertOtherIncome(
-  transaction: Transaction,
-  actor: Actor,
-  input: OtherIncomeInput,
-): Promise<string> {
-  const { communityId, userId: createdBy, now: createdAt } = actor;
-  const { id = randomUUID() } = input;
-  await postOtherIncome(await lockJournal(transaction, actor), id, input);
-  await transaction
+async function insertOtherIncome(write: BankRecordWrite, input: OtherIncomeInput): Promise<void> {
+  const { journal, id } = write;
+  await postOtherIncome(journal, id, input);
+  await journal.transaction
     .insertInto('otherIncome')
-    .values({ ...input, id, communityId, createdBy, createdAt })
+    .values({ ...input, ...getCreationColumns(write) })
     .execute();
-  const income = await getOtherIncome(transaction, communityId, id);
-  await recordAuditEvent(transaction, actor, 'money', `Recorded ${describeOtherIncome(income)}`, {
-    type: 'other_income',
-    id,
-  });
-  return id;
 }
 
-export function createOtherIncome(
-  database: Database,
-  member: Member,
-  input: OtherIncomeInput,
-): Promise<OtherIncome> {
-  const { id = randomUUID() } = input;
-  return database.transaction().execute(async (transaction) => {
-    if (!(await isRepeatedCreate(transaction, member, 'otherIncome', input.id))) {
-      await insertOtherIncome(transaction, member, { ...input, id });
-    }
-    return getOtherIncome(transaction, member.communityId, id);
-  });
+async function updateOtherIncome(
+  { journal, id }: BankRecordWrite,
+  { baseRevision, ...changes }: BankRecordChanges<OtherIncomeInput>,
+): Promise<void> {
+  await assertNoEditConflict(journal.transaction, 'otherIncome', { id, baseRevision, changes });
+  await postOtherIncome(journal, id, changes);
+  await journal.transaction.updateTable('otherIncome').set(changes).where('id', '=', id).execute();
 }
 
-export function updateOtherIncome(
-  database: Database,
-  member: Member,
-  id: string,
-  { baseRevision, ...changes }: EndpointRequest<typeof endpoints.updateOtherIncome>,
-): Promise<OtherIncome> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const previous = await getOtherIncome(transaction, member.communityId, id);
-    assertRecordEditable(previous);
-    await assertNoEditConflict(transaction, 'otherIncome', { id, baseRevision, changes });
-    await postOtherIncome(journal, id, changes);
-    await transaction.updateTable('otherIncome').set(changes).where('id', '=', id).execute();
-    const income = await getOtherIncome(transaction, member.communityId, id);
-    await auditRecordChange(journal, 'other_income', { previous, current: income }, describeOtherIncome);
-    return income;
-  });
-}
-
-export function voidOtherIncome(
-  database: Database,
-  member: Member,
-  id: string,
-  reason: string,
-): Promise<OtherIncome> {
-  return database.transaction().execute(async (transaction) => {
-    const journal = await lockJournal(transaction, member);
-    const income = await getOtherIncome(transaction, member.communityId, id);
-    await voidBankRecord(journal, 'other_income', income, reason);
-    await recordAuditEvent(transaction, member, 'money', `Voided ${describeOtherIncome(income)}: ${reason}`, {
-      type: 'other_income',
-      id,
-    });
-    return getOtherIncome(transaction, member.communityId, id);
-  });
-}
+export const OTHER_INCOME_KIND: BankRecordKind<OtherIncomeInput, OtherIncome> = {
+  recordType: 'other_income',
+  getRecord: getOtherIncome,
+  describeRecord: describeOtherIncome,
+  insertRecord: insertOtherIncome,
+  updateRecord: updateOtherIncome,
+};
