@@ -1,23 +1,22 @@
-import { endpoints, isSameText, isSearchMatch, type AccountingSetup, type CategoryType } from '@hoa/contract';
+import {
+  endpoints,
+  isSameText,
+  isSearchMatch,
+  type AccountingSetup,
+  type CalendarDate,
+  type CategoryType,
+} from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useEndpointMutation, useEndpointQuery } from '../../api/hooks';
-import { RowGroup, SearchField, SelectionRow, TextButton, type ControlledFieldProps } from '../../ui';
+import { Banner, RowGroup, SearchField, SelectionRow, TextButton, type ControlledFieldProps } from '../../ui';
 import { ActionRow } from '../actions/ActionRow';
 import { InlinePickerField, type PickerProps } from '../forms/InlinePickerField';
 import { useCreateId } from '../forms/use-upsert';
 import { AccountingFields } from './AccountingGate';
-
-export const CATEGORY_TYPE_LABELS: Record<CategoryType, string> = {
-  income: 'Money in',
-  expense: 'Money out',
-};
-
-export function findCategoryName({ glAccounts }: AccountingSetup, glAccountId: string): string | undefined {
-  return glAccounts.find(({ id }) => id === glAccountId)?.name;
-}
+import { CATEGORY_TYPE_LABELS, findCategoryName } from './category-text';
 
 export function CategoryList({
   type,
@@ -109,5 +108,39 @@ export function ChargeCategoryField<Values extends FieldValues>(
         />
       )}
     </AccountingFields>
+  );
+}
+
+interface IncomeCategoryFieldProps<Values extends FieldValues> extends Pick<
+  CategoryFieldProps<Values>,
+  'control' | 'name' | 'setup'
+> {
+  receivedOn: CalendarDate;
+}
+
+/** Dues are income when they are billed, so only money that imported balances already include is other income. */
+export function IncomeCategoryField<Values extends FieldValues>({
+  receivedOn,
+  ...props
+}: IncomeCategoryFieldProps<Values>): ReactNode {
+  const { glAccounts, rosterBalanceDate } = props.setup;
+  const glAccountId: unknown = useWatch({ control: props.control, name: props.name });
+  const isDues = glAccounts.some(({ id, role }) => id === glAccountId && role === 'dues');
+  return (
+    <>
+      <CategoryField
+        type="income"
+        label="Category"
+        hint="A refund takes the category of its expense."
+        {...props}
+      />
+      {isDues && (rosterBalanceDate === null || receivedOn > rosterBalanceDate) && (
+        <Banner
+          tone="warning"
+          title="Is this an owner's payment?"
+          message="Record it as their payment instead. Here it would count twice, and they would still owe it."
+        />
+      )}
+    </>
   );
 }

@@ -30,16 +30,12 @@ export function ExpenseRow({
   return (
     <Row
       title={isPayeeKnown ? categories : payeeName}
-      subtitle={joinDetails([
-        isVoid && 'Void',
-        formatDate(paidOn, 'short'),
-        checkNumber !== null && formatPaymentMethod('check', checkNumber),
-        !isPayeeKnown && categories,
-      ])}
+      subtitle={joinDetails([isVoid && 'Void', formatDate(paidOn, 'short'), !isPayeeKnown && categories])}
       trailing={
         <RowValue
           value={formatCents(expense.amountCents)}
           color={isVoid ? 'textMuted' : 'text'}
+          caption={checkNumber === null ? undefined : formatPaymentMethod('check', checkNumber)}
           isStruckThrough={isVoid}
         />
       }

@@ -13,7 +13,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useEndpointPages } from '../../api/hooks';
 import { Avatar, Row, RowGroup, TextField, VStack } from '../../ui';
 import { useAllItems } from '../screens/use-all-items';
-import { findCategoryName } from './CategoryField';
+import { findCategoryName } from './category-text';
 
 const SUGGESTION_COUNT = 4;
 

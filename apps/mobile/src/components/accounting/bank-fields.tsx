@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   bankAmountField,
+  bankBalanceField,
   formatDate,
   parseCents,
   type AccountingSetup,
@@ -31,6 +32,12 @@ const MINUS_SIGN_PATTERN = /^\s*[-−–]/;
 export const amountDraftField = v.pipe(
   v.nullable(v.number('Enter an amount, like 200.00.')),
   bankAmountField,
+);
+
+/** A bank balance that a form can start without. */
+export const balanceDraftField = v.pipe(
+  v.nullable(v.number('Enter an amount, like 200.00.')),
+  bankBalanceField,
 );
 
 export function getBankAccountName({ bankAccounts }: AccountingSetup, bankAccountId: string): string {
@@ -93,27 +100,5 @@ export function BankDateField<Values extends FieldValues>({
 export function LockBanner({ lockMessage }: { lockMessage: string | null | undefined }): ReactNode {
   return lockMessage ? (
     <Banner tone="info" icon={Lock} title="The bank has confirmed this." message={lockMessage} />
-  ) : null;
-}
-
-interface OwnerPaymentWarningProps {
-  setup: AccountingSetup;
-  glAccountId: string;
-  date: CalendarDate;
-}
-
-/** Dues are income when they are billed, so only money that imported balances already include is other income. */
-export function OwnerPaymentWarning({
-  setup: { glAccounts, rosterBalanceDate },
-  glAccountId,
-  date,
-}: OwnerPaymentWarningProps): ReactNode {
-  const isDues = glAccounts.some(({ id, role }) => id === glAccountId && role === 'dues');
-  return isDues && (rosterBalanceDate === null || date > rosterBalanceDate) ? (
-    <Banner
-      tone="warning"
-      title="Is this an owner's payment?"
-      message="Record it as their payment instead. Here it would count twice, and they would still owe it."
-    />
   ) : null;
 }

@@ -13,15 +13,18 @@ interface FigureRowProps {
   color?: ColorName;
   /** Opens the records behind the amount. */
   onPress?: () => void;
+  /** Aligns the amount with those of pressable rows in the same group. */
+  hasChevronSpace?: boolean;
 }
 
-/** One line of a report. Amounts line up whether or not their rows can be pressed. */
+/** One line of a report. */
 export function FigureRow({
   label,
   amountCents,
   isTotal = false,
   color,
   onPress,
+  hasChevronSpace = onPress !== undefined,
 }: FigureRowProps): ReactNode {
   const isLargeText = useIsLargeText();
   const content = (
@@ -37,7 +40,9 @@ export function FigureRow({
           {formatCents(amountCents)}
         </Text>
       </HStack>
-      <View style={styles.chevron}>{onPress && <Icon glyph={ChevronRight} size={CHEVRON_SIZE} />}</View>
+      {hasChevronSpace && (
+        <View style={styles.chevron}>{onPress && <Icon glyph={ChevronRight} size={CHEVRON_SIZE} />}</View>
+      )}
     </>
   );
   if (onPress === undefined) {
@@ -54,18 +59,34 @@ export function FigureRow({
   );
 }
 
+/** The total of a month or a budget: a surplus, or a deficit when `amountCents` is negative. */
+export function SurplusRow({
+  amountCents,
+  ...props
+}: Pick<FigureRowProps, 'amountCents' | 'onPress' | 'hasChevronSpace'>): ReactNode {
+  const isDeficit = amountCents < 0;
+  return (
+    <FigureRow
+      label={isDeficit ? 'Short by' : 'Left over'}
+      amountCents={Math.abs(amountCents)}
+      color={isDeficit ? 'danger' : 'primary'}
+      isTotal
+      {...props}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: sizes.touchTarget + spacing.xs,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   texts: { columnGap: spacing.md },
   label: { flex: 1 },
   stackedLabel: { width: '100%' },
-  chevron: { width: CHEVRON_SIZE },
+  chevron: { width: CHEVRON_SIZE, marginRight: -spacing.sm },
 });

@@ -26,7 +26,7 @@ import {
   type BankAccountAnswers,
 } from './BankAccountsStep';
 import { ChecksStep, checksStepSchema, type CheckAnswers } from './ChecksStep';
-import { listTickedPayments, SetupSummary } from './SetupSummary';
+import { listSelectedPayments, SetupSummary } from './SetupSummary';
 
 interface SetupReviewProps {
   answers: BankAccountAnswers & CheckAnswers;
@@ -45,7 +45,7 @@ function SetupReview({ answers, proposalQuery, onEdit, onSaved }: SetupReviewPro
       ...bankAccount,
       outstandingChecks: outstandingChecks.filter((check) => check.bankAccountName === bankAccount.name),
     }));
-    const undepositedPaymentIds = proposal && listTickedPayments({ answers, proposal }).map(({ id }) => id);
+    const undepositedPaymentIds = proposal && listSelectedPayments({ answers, proposal }).map(({ id }) => id);
     onSaved(await createSetup({ startDate, bankAccounts, undepositedPaymentIds }));
     return null;
   }

@@ -17,11 +17,11 @@ import {
   FUND_OPTIONS,
   LAST_FOUR_DIGITS_INPUT,
 } from '../../../components/accounting/bank-account-options';
-import { BalanceField } from '../../../components/accounting/bank-fields';
+import { balanceDraftField, BalanceField } from '../../../components/accounting/bank-fields';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
 import { Button, ChoiceField, Section, TextField, TitleBlock, VStack } from '../../../ui';
-import { balanceDraftField, FirstMonthField } from './setup-fields';
+import { FirstMonthField } from './setup-fields';
 
 export const bankAccountsStepSchema = v.object({
   startDate: calendarDateField,

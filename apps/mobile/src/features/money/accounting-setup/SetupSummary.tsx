@@ -19,7 +19,7 @@ interface SetupSummaryProps {
 }
 
 /** The ticked payments that `proposal` lists. Another first month may have listed others. */
-export function listTickedPayments({ answers, proposal }: SetupSummaryProps): DepositPayment[] {
+export function listSelectedPayments({ answers, proposal }: SetupSummaryProps): DepositPayment[] {
   return proposal.recentPayments.filter(({ id }) => answers.undepositedPaymentIds.includes(id));
 }
 
@@ -32,7 +32,7 @@ export function SetupSummary({ answers, proposal }: SetupSummaryProps): ReactNod
     },
     {
       label: 'Waiting for a deposit',
-      cents: sumCents(listTickedPayments({ answers, proposal }).map((payment) => payment.amountCents)),
+      cents: sumCents(listSelectedPayments({ answers, proposal }).map((payment) => payment.amountCents)),
     },
     { label: 'Owners owed', cents: receivableCents },
     { label: 'Owners had paid ahead', cents: -prepaidCents },

@@ -20,7 +20,7 @@ import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { Banner, Footnote, IconTile, Row, RowGroup, Section, VStack } from '../../../ui';
-import { FirstMonthField, formatMonth, OpeningPayments } from './setup-fields';
+import { FirstMonthField, formatMonthStart, OpeningPayments } from './setup-fields';
 
 const formSchema = v.required(
   v.pick(endpoints.updateAccountingSetup.request, ['startDate', 'openingBalances', 'undepositedPaymentIds']),
@@ -53,7 +53,7 @@ function StartingBalancesForm({ setup }: { setup: AccountingSetup }): ReactNode 
     fetchRecord: () => getSetup({}),
     getFormValues,
     fields: {
-      startDate: { label: 'First month', formatValue: formatMonth },
+      startDate: { label: 'First month', formatValue: formatMonthStart },
       openingBalances: {
         label: 'Balances',
         formatValue: (balances) => balances.map(formatBalanceLine).join('\n'),
@@ -85,8 +85,8 @@ function StartingBalancesForm({ setup }: { setup: AccountingSetup }): ReactNode 
         <Banner
           tone="info"
           icon={Lock}
-          title={`${formatMonth(setup.startDate)} is closed.`}
-          message="A change here counts in the first month that is still open."
+          title={`${formatMonthStart(setup.startDate)} is closed.`}
+          message="Changes count in the first open month."
         />
       )}
       <Section title={`In the bank on ${formatDate(getOpeningDate(startDate), 'medium')}`}>
@@ -107,7 +107,7 @@ function StartingBalancesForm({ setup }: { setup: AccountingSetup }): ReactNode 
       <RowGroup>
         <Row
           title="Totals so far"
-          subtitle="For the part of the year before your books began"
+          subtitle="From before your books began"
           leading={<IconTile icon={CalendarRange} />}
           onPress={() => navigation.navigate('PriorTotals')}
         />

@@ -1,6 +1,5 @@
 import {
   addCalendarMonths,
-  bankBalanceField,
   formatDate,
   getMonthStart,
   getOpeningDate,
@@ -10,9 +9,9 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import * as v from 'valibot';
 import { hasData, type Query } from '../../../api/query-state';
-import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
+import { getPaymentRowProps } from '../../../components/accounting/bank-rows';
+import { BankChecklist } from '../../../components/accounting/BankChecklist';
 import { InlinePickerField, type PickerProps } from '../../../components/forms/InlinePickerField';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { useMembership } from '../../../session/contexts';
@@ -27,13 +26,7 @@ import {
 
 const OFFERED_MONTH_COUNT = 36;
 
-/** A bank balance that a form can start without. */
-export const balanceDraftField = v.pipe(
-  v.nullable(v.number('Enter an amount, like 200.00.')),
-  bankBalanceField,
-);
-
-export function formatMonth(monthStart: CalendarDate): string {
+export function formatMonthStart(monthStart: CalendarDate): string {
   return formatDate(monthStart, 'monthYear');
 }
 
@@ -48,7 +41,7 @@ function MonthList({ value, onSelect }: PickerProps<CalendarDate>): ReactNode {
         <SelectionRow
           key={month}
           role="radio"
-          title={formatMonth(month)}
+          title={formatMonthStart(month)}
           isSelected={month === value}
           onPress={() => onSelect(month)}
         />
@@ -64,7 +57,7 @@ export function FirstMonthField<Values extends FieldValues>(
     <InlinePickerField<Values, CalendarDate>
       label="First month"
       icon={ChevronDown}
-      formatValue={formatMonth}
+      formatValue={formatMonthStart}
       Picker={MonthList}
       {...props}
     />
@@ -90,7 +83,7 @@ export function OpeningPayments({ query, startDate, ...selection }: OpeningPayme
   return (
     <Section title="Payments you received">
       <Footnote>{`Tick any that hadn't reached the bank by ${formatDate(getOpeningDate(startDate), 'short')}. They'll wait for a deposit.`}</Footnote>
-      <PaymentChecklist payments={payments} {...selection} />
+      <BankChecklist items={payments} getRowProps={getPaymentRowProps} {...selection} />
     </Section>
   );
 }

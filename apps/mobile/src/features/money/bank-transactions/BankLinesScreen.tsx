@@ -113,7 +113,7 @@ function RestoreButton({ line }: { line: BankTransaction }): ReactNode {
   );
 }
 
-function FinishedLine({ line }: { line: BankTransaction }): ReactNode {
+function ReviewedLine({ line }: { line: BankTransaction }): ReactNode {
   const { match } = line;
   const recordTexts = match?.records.map(({ title, detail }) => joinDetails([title, detail]));
   return (
@@ -139,7 +139,7 @@ export function BankLinesScreen({ route }: ScreenProps<'BankLines'>): ReactNode 
       subject="the bank's lines"
       toolbar={<SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />}
       getSectionTitle={(line) => formatDate(line.postedOn, 'monthYear')}
-      renderItem={(line) => <FinishedLine key={line.id} line={line} />}
+      renderItem={(line) => <ReviewedLine key={line.id} line={line} />}
       emptyState={<EmptyState {...EMPTY_STATES[status]} />}
     />
   );

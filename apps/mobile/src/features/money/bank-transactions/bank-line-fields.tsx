@@ -1,17 +1,17 @@
 import type { AccountingSetup, CalendarDate, DepositPayment, MatchCandidates } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { FormProvider, useController, useWatch } from 'react-hook-form';
-import { OwnerPaymentWarning } from '../../../components/accounting/bank-fields';
-import { getBankLineRowProps, getBookItemRowProps } from '../../../components/accounting/bank-rows';
-import { CategoryField } from '../../../components/accounting/CategoryField';
+import { FormProvider, useController } from 'react-hook-form';
+import {
+  getBankLineRowProps,
+  getBookItemRowProps,
+  getPaymentRowProps,
+} from '../../../components/accounting/bank-rows';
+import { BankChecklist } from '../../../components/accounting/BankChecklist';
+import { IncomeCategoryField } from '../../../components/accounting/CategoryField';
 import { ExpenseLinesField } from '../../../components/accounting/ExpenseLinesField';
 import { PayeeField } from '../../../components/accounting/PayeeField';
-import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
 import { AttachmentField } from '../../../components/files/attachments';
-import { toggleId } from '../../../components/forms/toggled-ids';
-import { SteppedRows } from '../../../components/rows/SteppedRows';
-import { useMembership } from '../../../session/contexts';
-import { Section, SelectionRow, TextButton, TextField } from '../../../ui';
+import { Section, TextButton, TextField } from '../../../ui';
 import type { BankLineForm } from './use-bank-line-form';
 
 const CANDIDATES_PER_STEP = 10;
@@ -40,18 +40,9 @@ export function IncomeFields({
   setup,
   date,
 }: FieldsProps & { date: CalendarDate }): ReactNode {
-  const glAccountId = useWatch({ control, name: 'glAccountId' });
   return (
     <>
-      <CategoryField
-        control={control}
-        name="glAccountId"
-        label="Category"
-        hint="For a vendor's refund, choose the category of the expense."
-        setup={setup}
-        type="income"
-      />
-      <OwnerPaymentWarning setup={setup} glAccountId={glAccountId} date={date} />
+      <IncomeCategoryField control={control} name="glAccountId" setup={setup} receivedOn={date} />
       <TextField control={control} name="payerName" label="From" autoCapitalize="words" isOptional />
     </>
   );
@@ -67,7 +58,12 @@ export function DepositFields({
   const { field } = useController({ control: form.control, name: 'paymentIds' });
   return (
     <Section title="Which payments?">
-      <PaymentChecklist payments={payments} selectedIds={field.value} onChange={field.onChange} />
+      <BankChecklist
+        items={payments}
+        getRowProps={getPaymentRowProps}
+        selectedIds={field.value}
+        onChange={field.onChange}
+      />
     </Section>
   );
 }
@@ -79,25 +75,18 @@ export function MatchFields({
   form: BankLineForm;
   candidates: MatchCandidates;
 }): ReactNode {
-  const { today } = useMembership();
   const { field: recordField } = useController({ control, name: 'journalLineIds' });
   const { field: lineField } = useController({ control, name: 'otherTransactionIds' });
   const [isShowingLines, setIsShowingLines] = useState(false);
   return (
     <>
       <Section title="Which records?">
-        <SteppedRows
+        <BankChecklist
           items={candidates.records}
+          getRowProps={getBookItemRowProps}
+          selectedIds={recordField.value}
+          onChange={recordField.onChange}
           rowsPerStep={CANDIDATES_PER_STEP}
-          renderRow={(record) => (
-            <SelectionRow
-              key={record.id}
-              role="checkbox"
-              isSelected={recordField.value.includes(record.id)}
-              onPress={() => recordField.onChange(toggleId(recordField.value, record.id))}
-              {...getBookItemRowProps(record, today)}
-            />
-          )}
         />
       </Section>
       {!isShowingLines && candidates.otherTransactions.length > 0 && (
@@ -105,18 +94,12 @@ export function MatchFields({
       )}
       {isShowingLines && (
         <Section title="Which other lines?">
-          <SteppedRows
+          <BankChecklist
             items={candidates.otherTransactions}
+            getRowProps={getBankLineRowProps}
+            selectedIds={lineField.value}
+            onChange={lineField.onChange}
             rowsPerStep={CANDIDATES_PER_STEP}
-            renderRow={(line) => (
-              <SelectionRow
-                key={line.id}
-                role="checkbox"
-                isSelected={lineField.value.includes(line.id)}
-                onPress={() => lineField.onChange(toggleId(lineField.value, line.id))}
-                {...getBankLineRowProps(line, today)}
-              />
-            )}
           />
         </Section>
       )}

@@ -19,14 +19,11 @@ import {
   BankAccountField,
   BankDateField,
   getBankAccountName,
-  getMainBankAccountId,
   LockBanner,
 } from '../../../components/accounting/bank-fields';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useBankRecordForm } from '../../../components/accounting/use-bank-record-form';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useEditorForm } from '../../../components/forms/use-editor-form';
-import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState, RadioListField, ScrollScreen, TextField } from '../../../ui';
@@ -47,47 +44,40 @@ function listOpenBankAccountIds({ bankAccounts }: AccountingSetup): string[] {
   return bankAccounts.filter(({ closedOn }) => closedOn === null).map(({ id }) => id);
 }
 
+/** Offers the special assessments for reserves, and a canceled one only if it is `savedAssessmentId`. */
+function useSourceOptions(
+  savedAssessmentId: string | null | undefined,
+): { value: string; title: string; subtitle?: string }[] {
+  const assessments =
+    useEndpointQuery(endpoints.listSpecialAssessments, { filter: 'reserves' }).data?.items ?? [];
+  const assessmentOptions = assessments
+    .filter(
+      (assessment) => getAssessmentStatus(assessment) !== 'canceled' || assessment.id === savedAssessmentId,
+    )
+    .map(({ id, memo }) => ({ value: id, title: memo, subtitle: 'Special assessment for reserves' }));
+  return [{ value: '', title: 'A regular transfer' }, ...assessmentOptions];
+}
+
 function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNode {
-  const navigation = useNavigation();
   const { today } = useMembership();
-  const { showSuccess } = useFeedback();
   const createTransfer = useEndpointMutation(endpoints.createBankTransfer);
   const updateTransfer = useEndpointMutation(endpoints.updateBankTransfer);
   const getTransfer = useEndpointCall(endpoints.getBankTransfer);
-  const { id, upsertRecord } = useUpsert(params?.record?.id);
   const openIds = listOpenBankAccountIds(setup);
+  const getOtherOpenId = (bankAccountId?: string): string => openIds.find((id) => id !== bankAccountId) ?? '';
   const formatBankAccount = (bankAccountId: string): string => getBankAccountName(setup, bankAccountId);
-  const assessments =
-    useEndpointQuery(endpoints.listSpecialAssessments, { filter: 'reserves' }).data?.items ?? [];
-  const sourceOptions = [
-    { value: '', title: 'A regular transfer' },
-    ...assessments
-      .filter(
-        (assessment) =>
-          getAssessmentStatus(assessment) !== 'canceled' ||
-          assessment.id === params?.record?.specialAssessmentId,
-      )
-      .map((assessment) => ({
-        value: assessment.id,
-        title: assessment.memo,
-        subtitle: 'Special assessment for reserves',
-      })),
-  ];
-  const form = useEditorForm({
+  const sourceOptions = useSourceOptions(params?.record?.specialAssessmentId);
+  const form = useBankRecordForm({
+    params,
     schema: formSchema,
-    record: params?.record,
-    fetchRecord: () => getTransfer({ bankTransferId: id }),
-    getFormValues(record) {
-      const transfer = record ?? params?.template;
-      return {
-        amountCents: transfer?.amountCents ?? null,
-        fromBankAccountId: transfer?.fromBankAccountId ?? getMainBankAccountId(setup),
-        toBankAccountId: transfer?.toBankAccountId ?? openIds[1] ?? '',
-        transferredOn: transfer?.transferredOn ?? today,
-        memo: transfer?.memo ?? '',
-        specialAssessmentId: transfer?.specialAssessmentId ?? '',
-      };
-    },
+    getFormValues: (transfer) => ({
+      amountCents: transfer?.amountCents ?? null,
+      fromBankAccountId: transfer?.fromBankAccountId ?? getOtherOpenId(transfer?.toBankAccountId),
+      toBankAccountId: transfer?.toBankAccountId ?? openIds[1] ?? '',
+      transferredOn: transfer?.transferredOn ?? today,
+      memo: transfer?.memo ?? '',
+      specialAssessmentId: transfer?.specialAssessmentId ?? '',
+    }),
     fields: {
       amountCents: { label: 'Amount', formatValue: formatCents },
       fromBankAccountId: { label: 'From', formatValue: formatBankAccount },
@@ -100,14 +90,11 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
           sourceOptions.find(({ value }) => value === assessmentId)?.title ?? 'Another one',
       },
     },
-    async onSubmit(values, baseRevision) {
-      const transfer = await upsertRecord({
-        create: () => createTransfer({ ...values, id }),
-        update: () => updateTransfer({ ...values, bankTransferId: id, baseRevision }),
-      });
-      showSuccess(`Saved ${formatCents(transfer.amountCents)} moved to ${transfer.toBankAccountName}.`);
-      navigation.goBack();
-    },
+    fetchRecord: (bankTransferId) => getTransfer({ bankTransferId }),
+    createRecord: (id, values) => createTransfer({ ...values, id }),
+    updateRecord: (bankTransferId, changes) => updateTransfer({ ...changes, bankTransferId }),
+    describeRecord: ({ amountCents, toBankAccountName }) =>
+      `${formatCents(amountCents)} moved to ${toBankAccountName}`,
   });
   const { control } = form;
 
@@ -115,7 +102,7 @@ function BankTransferEditor({ setup, params }: BankTransferEditorProps): ReactNo
   function replaceEqualChoice(fieldName: 'fromBankAccountId' | 'toBankAccountId'): void {
     const { fromBankAccountId, toBankAccountId } = form.getValues();
     if (fromBankAccountId === toBankAccountId) {
-      form.setValue(fieldName, openIds.find((openId) => openId !== toBankAccountId) ?? '');
+      form.setValue(fieldName, getOtherOpenId(toBankAccountId));
     }
   }
 

@@ -44,7 +44,7 @@ const formSchema = v.object({
 
 const DUES_OPTIONS = [
   { value: 'set', title: 'Set the dues by it', subtitle: 'Every owner gets a letter with the budget' },
-  { value: 'keep', title: 'Only record it', subtitle: 'Dues stay as they are, and no letter goes out' },
+  { value: 'keep', title: 'Only record it', subtitle: 'Dues stay the same. No letter goes out' },
 ];
 
 function DuesReview({ budget, dues }: { budget: Budget; dues: DuesProposal }): ReactNode {

@@ -1,8 +1,15 @@
-import { ALL_MONTHS, formatMonthNumber, listFiscalMonths, MONTHS_PER_YEAR } from '@hoa/contract';
+import {
+  ALL_MONTHS,
+  formatMonthNumber,
+  formatWholeDollars,
+  listFiscalMonths,
+  MONTHS_PER_YEAR,
+  roundToDollars,
+} from '@hoa/contract';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { AmountField } from '../../../components/forms/AmountField';
 import { useMembership } from '../../../session/contexts';
@@ -98,13 +105,33 @@ interface BudgetAmountFieldProps extends Pick<
   control: BudgetForm['control'];
   /** The key in `amounts` and `months`. */
   lineKey: string;
+  /** The line's actual amount in the latest months. */
+  history: { monthCount: number; amountCents: number };
+}
+
+/** Returns undefined when there is no amount, or when it would only repeat `budgetCents`. */
+function describeHistory(
+  { monthCount, amountCents }: BudgetAmountFieldProps['history'],
+  budgetCents: number | null,
+): string | undefined {
+  if (amountCents === 0 || roundToDollars(amountCents) === budgetCents) {
+    return undefined;
+  }
+  return `${formatWholeDollars(amountCents)} ${monthCount === 1 ? 'last month' : `in the last ${monthCount} months`}`;
 }
 
 /** An amount for the year, with the months over which it is spread. */
-export function BudgetAmountField({ control, lineKey, ...inputProps }: BudgetAmountFieldProps): ReactNode {
+export function BudgetAmountField({
+  control,
+  lineKey,
+  history,
+  hint,
+  ...inputProps
+}: BudgetAmountFieldProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { value: months, onChange } = useController({ control, name: `months.${lineKey}` }).field;
+  const budgetCents = useWatch({ control, name: `amounts.${lineKey}` });
   const [isOpen, setIsOpen] = useState(false);
 
   function toggleGrid(): void {
@@ -130,6 +157,7 @@ export function BudgetAmountField({ control, lineKey, ...inputProps }: BudgetAmo
       <AmountField
         control={control}
         name={`amounts.${lineKey}`}
+        hint={describeHistory(history, budgetCents) ?? hint}
         trailing={isLargeText ? undefined : spreadButton}
         {...inputProps}
       />

@@ -19,7 +19,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEndpointPath } from '../../../components/files/use-remote-file';
-import { FigureRow } from '../../../components/reports/FigureRow';
+import { FigureRow, SurplusRow } from '../../../components/reports/FigureRow';
 import { ReportFileButtons } from '../../../components/reports/ReportFileButtons';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
@@ -37,7 +37,6 @@ import {
   TotalText,
   VStack,
 } from '../../../ui';
-import { LeftOverRow } from './BudgetFigures';
 import { BudgetBar, BudgetProgressRow, getVariance } from './BudgetProgress';
 
 type LinesRoute = ScreenProps<'ReportLines'>['route']['params'];
@@ -167,7 +166,7 @@ function ResultSection({ report }: ReportProps): ReactNode {
           amountCents={report.reserveContribution.actualCents}
           onPress={openContributions}
         />
-        <LeftOverRow amountCents={report.leftOver.actualCents} />
+        <SurplusRow amountCents={report.leftOver.actualCents} hasChevronSpace />
       </RowGroup>
       <Footnote>{"Money moved to reserves isn't spending: the association still has it."}</Footnote>
     </Section>

@@ -2,7 +2,6 @@ import {
   endpoints,
   formatCount,
   formatPercentage,
-  formatWholeDollars,
   getAnnualDuesCents,
   getBudgetTotals,
   groupProposedDues,
@@ -12,7 +11,6 @@ import {
   proposeDues,
   summarizeShares,
   type Budget,
-  type BudgetHistory,
   type CategoryType,
   type GlAccount,
 } from '@hoa/contract';
@@ -43,11 +41,6 @@ import { addEmptyCategory, useBudgetForm, type BudgetForm } from './use-budget-f
 interface EditorProps {
   form: BudgetForm;
   budget: Budget;
-}
-
-function describeHistory({ monthCount }: BudgetHistory, amountCents = 0): string | undefined {
-  const period = monthCount === 1 ? 'last month' : `in the last ${monthCount} months`;
-  return amountCents > 0 ? `${formatWholeDollars(amountCents)} ${period}` : undefined;
 }
 
 function describeStartingPoint({ status, history: { monthCount } }: Budget): string {
@@ -121,7 +114,10 @@ function CategoryAmountFields({
           control={form.control}
           lineKey={id}
           label={name}
-          hint={describeHistory(history, history.lines.find((line) => line.glAccountId === id)?.amountCents)}
+          history={{
+            monthCount: history.monthCount,
+            amountCents: history.lines.find((line) => line.glAccountId === id)?.amountCents ?? 0,
+          }}
           autoFocus={id === shownCategories.addedIds.at(-1)}
           onNext={getNextAction(index)}
         />
@@ -209,9 +205,8 @@ function BudgetEditor({ budget }: { budget: Budget }): ReactNode {
           control={control}
           lineKey={RESERVES_KEY}
           label="Move to reserves"
-          hint={
-            describeHistory(history, history.reserveContributionCents) ?? 'What you save for big repairs.'
-          }
+          hint="What you save for big repairs."
+          history={{ monthCount: history.monthCount, amountCents: history.reserveContributionCents }}
         />
       </Section>
       <Section title="Income besides dues">

@@ -8,7 +8,7 @@ import {
   type ProposedDuesGroup,
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
-import { FigureRow } from '../../../components/reports/FigureRow';
+import { FigureRow, SurplusRow } from '../../../components/reports/FigureRow';
 import { DetailRow, Footnote, Row, RowGroup, RowValue, TextButton } from '../../../ui';
 import { formatGroupName } from './budget-text';
 
@@ -24,20 +24,8 @@ export function BudgetTotalRows({ totals }: { totals: BudgetTotals }): ReactNode
       {otherIncomeCents !== 0 && <FigureRow label="Other income" amountCents={otherIncomeCents} />}
       <FigureRow label="Spending" amountCents={expenseCents} />
       <FigureRow label="To reserves" amountCents={reserveContributionCents} />
-      <LeftOverRow amountCents={leftOverCents} />
+      <SurplusRow amountCents={leftOverCents} />
     </RowGroup>
-  );
-}
-
-export function LeftOverRow({ amountCents }: { amountCents: number }): ReactNode {
-  const isShort = amountCents < 0;
-  return (
-    <FigureRow
-      label={isShort ? 'Short by' : 'Left over'}
-      amountCents={Math.abs(amountCents)}
-      color={isShort ? 'danger' : 'primary'}
-      isTotal
-    />
   );
 }
 

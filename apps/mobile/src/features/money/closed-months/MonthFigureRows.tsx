@@ -8,7 +8,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FigureRow } from '../../../components/reports/FigureRow';
+import { FigureRow, SurplusRow } from '../../../components/reports/FigureRow';
 import { RowGroup, Section } from '../../../ui';
 
 interface MonthFigureRowsProps {
@@ -49,13 +49,7 @@ export function MonthFigureRows({ month, figures }: MonthFigureRowsProps): React
           onPress={() => openLines('Moved between funds', 'transfers')}
         />
       )}
-      <FigureRow
-        label={leftOver < 0 ? 'Short by' : 'Left over'}
-        amountCents={Math.abs(leftOver)}
-        color={leftOver < 0 ? 'danger' : 'primary'}
-        isTotal
-        onPress={() => openLines('Left over', 'left_over')}
-      />
+      <SurplusRow amountCents={leftOver} onPress={() => openLines('Left over', 'left_over')} />
     </RowGroup>
   );
 }

@@ -20,7 +20,8 @@ import { ReportTotal } from '../../../components/reports/ReportTotal';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { Card, DetailRow, EmptyState, Footnote, RowGroup, Section } from '../../../ui';
-import { ClosedMonthTiles, DuesBreakdownCard } from './DuesBreakdownCard';
+import { ClosedMonthTiles } from './ClosedMonthTiles';
+import { DuesBreakdownCard } from './DuesBreakdownCard';
 
 function LatestMonth({ report: { month, figures } }: { report: OwnerReport }): ReactNode {
   const { bank, income, expenses, transfers } = figures;

@@ -25,11 +25,10 @@ import {
   getMainBankAccountId,
   LockBanner,
 } from '../../../components/accounting/bank-fields';
-import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { getPaymentRowProps } from '../../../components/accounting/bank-rows';
+import { BankChecklist } from '../../../components/accounting/BankChecklist';
+import { useBankRecordForm } from '../../../components/accounting/use-bank-record-form';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useEditorForm } from '../../../components/forms/use-editor-form';
-import { useUpsert } from '../../../components/forms/use-upsert';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { useAllItems } from '../../../components/screens/use-all-items';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
@@ -50,26 +49,22 @@ interface DepositEditorProps {
 }
 
 function DepositEditor({ setup, params, payments }: DepositEditorProps): ReactNode {
-  const navigation = useNavigation();
   const { today } = useMembership();
-  const { showSuccess } = useFeedback();
   const createDeposit = useEndpointMutation(endpoints.createDeposit);
   const updateDeposit = useEndpointMutation(endpoints.updateDeposit);
   const getDeposit = useEndpointCall(endpoints.getDeposit);
-  const { id, upsertRecord } = useUpsert(params?.record?.id);
-  const form = useEditorForm({
+  const listedIds = payments.map(({ id }) => id);
+  const listSelectedIds = (paymentIds: string[] | null): string[] =>
+    listedIds.filter((id) => paymentIds?.includes(id) ?? true);
+  const form = useBankRecordForm({
+    params,
     schema: formSchema,
-    record: params?.record,
-    fetchRecord: () => getDeposit({ depositId: id }),
-    getFormValues(record) {
-      const deposit = record ?? params?.template;
-      return {
-        paymentIds: deposit?.payments.map((payment) => payment.id) ?? null,
-        depositedOn: deposit?.depositedOn ?? today,
-        bankAccountId: deposit?.bankAccountId ?? getMainBankAccountId(setup),
-        memo: deposit?.memo ?? '',
-      };
-    },
+    getFormValues: (deposit) => ({
+      paymentIds: deposit?.payments.map((payment) => payment.id) ?? null,
+      depositedOn: deposit?.depositedOn ?? today,
+      bankAccountId: deposit?.bankAccountId ?? getMainBankAccountId(setup),
+      memo: deposit?.memo ?? '',
+    }),
     fields: {
       paymentIds: { label: 'Payments', formatValue: (ids) => formatCount(ids.length, 'payment') },
       depositedOn: { label: 'Date deposited', formatValue: (date) => formatDate(date, 'long') },
@@ -79,26 +74,17 @@ function DepositEditor({ setup, params, payments }: DepositEditorProps): ReactNo
       },
       memo: { label: 'Memo' },
     },
-    async onSubmit(values, baseRevision) {
-      const deposit = await upsertRecord({
-        create: () => createDeposit({ ...values, paymentIds: selectedIds, id }),
-        // A merge can add a payment that this form does not list.
-        update: () =>
-          updateDeposit({
-            ...values,
-            paymentIds: values.paymentIds ?? selectedIds,
-            depositId: id,
-            baseRevision,
-          }),
-      });
-      showSuccess(`Saved a ${formatCents(deposit.amountCents)} deposit.`);
-      navigation.goBack();
-    },
+    fetchRecord: (depositId) => getDeposit({ depositId }),
+    createRecord: (id, values) =>
+      createDeposit({ ...values, paymentIds: listSelectedIds(values.paymentIds), id }),
+    // A merge can add a payment that this form does not list.
+    updateRecord: (depositId, changes) =>
+      updateDeposit({ ...changes, paymentIds: changes.paymentIds ?? listedIds, depositId }),
+    describeRecord: ({ amountCents }) => `a ${formatCents(amountCents)} deposit`,
   });
   const { control } = form;
-  const paymentIds = useWatch({ control, name: 'paymentIds' });
-  const selectedPayments = payments.filter((payment) => paymentIds?.includes(payment.id) ?? true);
-  const selectedIds = selectedPayments.map((payment) => payment.id);
+  const selectedIds = listSelectedIds(useWatch({ control, name: 'paymentIds' }));
+  const selectedPayments = payments.filter(({ id }) => selectedIds.includes(id));
   const total = formatCents(sumCents(selectedPayments.map((payment) => payment.amountCents)));
   const setPaymentIds = (ids: string[] | null): void =>
     form.setValue('paymentIds', ids, { shouldDirty: true });
@@ -118,7 +104,12 @@ function DepositEditor({ setup, params, payments }: DepositEditorProps): ReactNo
       <BankDateField control={control} name="depositedOn" label="Date deposited" setup={setup} />
       <BankAccountField control={control} name="bankAccountId" label="Deposited to" setup={setup} />
       <Section title="On the deposit slip" action={selectionAction}>
-        <PaymentChecklist payments={payments} selectedIds={selectedIds} onChange={setPaymentIds} />
+        <BankChecklist
+          items={payments}
+          getRowProps={getPaymentRowProps}
+          selectedIds={selectedIds}
+          onChange={setPaymentIds}
+        />
       </Section>
       <TextField control={control} name="memo" label="Memo" isOptional />
     </FormScreen>

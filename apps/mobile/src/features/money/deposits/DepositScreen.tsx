@@ -2,22 +2,25 @@ import { endpoints, formatCount, type DepositPayment } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
+import { getPaymentRowProps } from '../../../components/accounting/bank-rows';
 import { BankRecordScreen } from '../../../components/accounting/BankRecordScreen';
-import { PaymentRows } from '../../../components/accounting/PaymentChecklist';
+import { SteppedRows } from '../../../components/rows/SteppedRows';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
 import { Row, Section } from '../../../ui';
 
 function DepositPayments({ payments }: { payments: DepositPayment[] }): ReactNode {
   const navigation = useNavigation();
+  const { today } = useMembership();
   return (
     <Section title={formatCount(payments.length, 'payment')}>
-      <PaymentRows
-        payments={payments}
-        renderRow={(payment, rowProps) => (
+      <SteppedRows
+        items={payments}
+        renderRow={(payment) => (
           <Row
             key={payment.id}
             onPress={() => navigation.dispatch(StackActions.push('LedgerEntry', { entryId: payment.id }))}
-            {...rowProps}
+            {...getPaymentRowProps(payment, today)}
           />
         )}
       />

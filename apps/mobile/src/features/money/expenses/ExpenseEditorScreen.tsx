@@ -17,7 +17,7 @@ import { AttachmentField } from '../../../components/files/attachments';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { InlinePickerField } from '../../../components/forms/InlinePickerField';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
-import { Button, ChoiceField, SwitchField, TextField } from '../../../ui';
+import { ChoiceField, SwitchField, TextButton, TextField } from '../../../ui';
 import { RequestPicker } from './RequestPicker';
 import {
   EXPENSE_METHOD_OPTIONS,
@@ -37,10 +37,8 @@ function CheckNumberField({ form, setup }: { form: ExpenseForm; setup: Accountin
   const nextNumber = setup.bankAccounts.find(({ id }) => id === bankAccountId)?.nextCheckNumber;
   const suggestion =
     nextNumber && checkNumber === '' ? (
-      <Button
+      <TextButton
         label={`Use ${nextNumber}`}
-        variant="surface"
-        shape="pill"
         onPress={() => form.setValue('checkNumber', nextNumber, { shouldDirty: true })}
       />
     ) : undefined;

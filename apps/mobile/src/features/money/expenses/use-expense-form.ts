@@ -11,19 +11,16 @@ import {
   type ExpensePurpose,
   type PaymentMethod,
 } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
 import { useEndpointCall, useEndpointMutation, type HookInput } from '../../../api/hooks';
 import { getBankAccountName, getMainBankAccountId } from '../../../components/accounting/bank-fields';
-import { findCategoryName } from '../../../components/accounting/CategoryField';
+import { findCategoryName } from '../../../components/accounting/category-text';
 import { EMPTY_EXPENSE_LINE, expenseLineDraftsField } from '../../../components/accounting/ExpenseLinesField';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { useBankRecordForm } from '../../../components/accounting/use-bank-record-form';
 import { attachmentDraftsSchema, useAttachmentUpload } from '../../../components/files/attachments';
-import { useEditorForm } from '../../../components/forms/use-editor-form';
 import type { RecordFields } from '../../../components/forms/use-record-merge';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
-import { useUpsert } from '../../../components/forms/use-upsert';
 import type { StackRoutes } from '../../../navigation/stack';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session/contexts';
@@ -50,6 +47,7 @@ const formSchema = v.object({
   attachments: attachmentDraftsSchema,
 });
 
+type ExpenseInput = HookInput<typeof endpoints.createExpense>;
 type ExpenseValues = v.InferInput<typeof formSchema>;
 export type ExpenseForm = SubmitForm<ExpenseValues, v.InferOutput<typeof formSchema>>;
 
@@ -100,7 +98,7 @@ function describeFields(setup: AccountingSetup): RecordFields<ExpenseValues> {
 }
 
 /** Returns a function that creates an expense, and asks first if the books seem to have it already. */
-function useCreateExpense(): (input: HookInput<typeof endpoints.createExpense>) => Promise<Expense> {
+function useCreateExpense(): (input: ExpenseInput) => Promise<Expense> {
   const { dialogs } = useServices();
   const createExpense = useEndpointMutation(endpoints.createExpense);
   return (input) =>
@@ -118,32 +116,29 @@ function useCreateExpense(): (input: HookInput<typeof endpoints.createExpense>) 
 }
 
 export function useExpenseForm(setup: AccountingSetup, params: StackRoutes['ExpenseEditor']): ExpenseForm {
-  const navigation = useNavigation();
   const { today } = useMembership();
-  const { showSuccess } = useFeedback();
   const uploadAttachments = useAttachmentUpload();
   const createExpense = useCreateExpense();
   const updateExpense = useEndpointMutation(endpoints.updateExpense);
   const getExpense = useEndpointCall(endpoints.getExpense);
-  const { id, upsertRecord } = useUpsert(params?.record?.id);
-  return useEditorForm({
+
+  async function buildInput({
+    request,
+    attachments,
+    ...values
+  }: v.InferOutput<typeof formSchema>): Promise<ExpenseInput> {
+    return { ...values, requestId: request?.id, attachmentIds: await uploadAttachments(attachments) };
+  }
+
+  return useBankRecordForm({
+    params,
     schema: formSchema,
-    record: params?.record,
-    fetchRecord: () => getExpense({ expenseId: id }),
-    getFormValues: (record) => getFormValues(setup, today, record ?? params?.template),
+    getFormValues: (expense) => getFormValues(setup, today, expense),
     fields: describeFields(setup),
-    async onSubmit({ request, attachments, ...values }, baseRevision) {
-      const input = {
-        ...values,
-        requestId: request?.id,
-        attachmentIds: await uploadAttachments(attachments),
-      };
-      const expense = await upsertRecord({
-        create: () => createExpense({ ...input, id }),
-        update: () => updateExpense({ ...input, expenseId: id, baseRevision }),
-      });
-      showSuccess(`Saved ${formatCents(expense.amountCents)} paid to ${expense.payeeName}.`);
-      navigation.goBack();
-    },
+    fetchRecord: (expenseId) => getExpense({ expenseId }),
+    createRecord: async (id, values) => createExpense({ ...(await buildInput(values)), id }),
+    updateRecord: async (expenseId, { baseRevision, ...values }) =>
+      updateExpense({ ...(await buildInput(values)), expenseId, baseRevision }),
+    describeRecord: ({ amountCents, payeeName }) => `${formatCents(amountCents)} paid to ${payeeName}`,
   });
 }

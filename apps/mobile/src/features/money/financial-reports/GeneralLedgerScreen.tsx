@@ -27,13 +27,22 @@ const SECTION_TITLES: Record<GeneralLedgerAccount['type'], string> = {
   equity: 'Fund balances before these',
 };
 
-function AccountRow({ glAccount }: { glAccount: GeneralLedgerAccount }): ReactNode {
+/** Nearly every category is in the operating fund, so only the other fund is named for one. */
+function describeGlAccount({ type, fund, openingCents }: GeneralLedgerAccount): string | undefined {
+  if (type === 'asset') {
+    return `Started at ${formatCents(openingCents)}`;
+  }
+  const isCategory = type === 'income' || type === 'expense';
+  return isCategory && fund === 'operating' ? undefined : `${FUND_LABELS[fund]} fund`;
+}
+
+function GlAccountRow({ glAccount }: { glAccount: GeneralLedgerAccount }): ReactNode {
   const { navigate } = useNavigation();
-  const { name, type, fund, openingCents, closingCents, lineFilter } = glAccount;
+  const { name, openingCents, closingCents, lineFilter } = glAccount;
   return (
     <Row
       title={name}
-      subtitle={type === 'asset' ? `From ${formatCents(openingCents)}` : FUND_LABELS[fund]}
+      subtitle={describeGlAccount(glAccount)}
       trailing={<RowValue value={formatCents(closingCents)} />}
       onPress={() => navigate('ReportLines', { title: name, filter: lineFilter, openingCents })}
     />
@@ -74,7 +83,7 @@ export function GeneralLedgerScreen(): ReactNode {
       header={
         <PeriodPicker
           period={period}
-          names={['this_year', 'last_month', 'this_month', 'last_year', 'custom']}
+          names={['this_year', 'last_year', 'this_month', 'last_month', 'custom']}
         />
       }
       skeleton={<SkeletonRows />}
@@ -101,7 +110,7 @@ export function GeneralLedgerScreen(): ReactNode {
             {Object.entries(SECTION_TITLES).map(([type, title]) => {
               const rows = glAccounts
                 .filter((glAccount) => glAccount.type === type)
-                .map((glAccount, index) => <AccountRow key={index} glAccount={glAccount} />);
+                .map((glAccount, index) => <GlAccountRow key={index} glAccount={glAccount} />);
               return (
                 rows.length > 0 && (
                   <Section key={type} title={title}>

@@ -44,7 +44,7 @@ export function IncomeStatementScreen(): ReactNode {
     <>
       <PeriodPicker
         period={period}
-        names={['this_year', 'last_month', 'this_month', 'last_year', 'custom']}
+        names={['this_year', 'last_year', 'this_month', 'last_month', 'custom']}
       />
       <SegmentedControl options={FUND_CHOICES} value={fundChoice} onChange={setFundChoice} />
     </>

@@ -27,7 +27,9 @@ function StatementRow({ row, fundChoice, isTotal }: StatementRowProps): ReactNod
     lineFilter && ((): void => navigate('ReportLines', { title, filter: { ...lineFilter, fund } }));
   const openOwners = ownerBalanceFilter && ((): void => navigate('OwnerBalances', ownerBalanceFilter));
   const onPress = amountCents === 0 ? undefined : (openLines ?? openOwners);
-  return <FigureRow label={title} amountCents={amountCents} isTotal={isTotal} onPress={onPress} />;
+  return (
+    <FigureRow label={title} amountCents={amountCents} isTotal={isTotal} onPress={onPress} hasChevronSpace />
+  );
 }
 
 interface StatementSectionsProps {

@@ -16,7 +16,8 @@ import {
   getBankAccountName,
   LockBanner,
 } from '../../../components/accounting/bank-fields';
-import { CategoryField, findCategoryName } from '../../../components/accounting/CategoryField';
+import { findCategoryName } from '../../../components/accounting/category-text';
+import { CategoryField } from '../../../components/accounting/CategoryField';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';

@@ -1,5 +1,4 @@
 import { endpoints, formatCents, formatDate, type AccountingSetup } from '@hoa/contract';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -12,14 +11,12 @@ import {
   getBankAccountName,
   getMainBankAccountId,
   LockBanner,
-  OwnerPaymentWarning,
 } from '../../../components/accounting/bank-fields';
-import { CategoryField, findCategoryName } from '../../../components/accounting/CategoryField';
-import { useFeedback } from '../../../components/actions/use-feedback';
+import { findCategoryName } from '../../../components/accounting/category-text';
+import { IncomeCategoryField } from '../../../components/accounting/CategoryField';
+import { useBankRecordForm } from '../../../components/accounting/use-bank-record-form';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { useEditorForm } from '../../../components/forms/use-editor-form';
-import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { TextField } from '../../../ui';
@@ -35,28 +32,21 @@ interface OtherIncomeEditorProps {
 }
 
 function OtherIncomeEditor({ setup, params }: OtherIncomeEditorProps): ReactNode {
-  const navigation = useNavigation();
   const { today } = useMembership();
-  const { showSuccess } = useFeedback();
   const createIncome = useEndpointMutation(endpoints.createOtherIncome);
   const updateIncome = useEndpointMutation(endpoints.updateOtherIncome);
   const getIncome = useEndpointCall(endpoints.getOtherIncome);
-  const { id, upsertRecord } = useUpsert(params?.record?.id);
-  const form = useEditorForm({
+  const form = useBankRecordForm({
+    params,
     schema: formSchema,
-    record: params?.record,
-    fetchRecord: () => getIncome({ otherIncomeId: id }),
-    getFormValues(record) {
-      const income = record ?? params?.template;
-      return {
-        amountCents: income?.amountCents ?? null,
-        glAccountId: income?.glAccountId ?? '',
-        receivedOn: income?.receivedOn ?? today,
-        bankAccountId: income?.bankAccountId ?? getMainBankAccountId(setup),
-        payerName: income?.payerName ?? '',
-        memo: income?.memo ?? '',
-      };
-    },
+    getFormValues: (income) => ({
+      amountCents: income?.amountCents ?? null,
+      glAccountId: income?.glAccountId ?? '',
+      receivedOn: income?.receivedOn ?? today,
+      bankAccountId: income?.bankAccountId ?? getMainBankAccountId(setup),
+      payerName: income?.payerName ?? '',
+      memo: income?.memo ?? '',
+    }),
     fields: {
       amountCents: { label: 'Amount', formatValue: formatCents },
       glAccountId: {
@@ -71,31 +61,19 @@ function OtherIncomeEditor({ setup, params }: OtherIncomeEditorProps): ReactNode
       payerName: { label: 'From' },
       memo: { label: 'Memo' },
     },
-    async onSubmit(values, baseRevision) {
-      await upsertRecord({
-        create: () => createIncome({ ...values, id }),
-        update: () => updateIncome({ ...values, otherIncomeId: id, baseRevision }),
-      });
-      showSuccess(`Saved ${formatCents(values.amountCents)} of income.`);
-      navigation.goBack();
-    },
+    fetchRecord: (otherIncomeId) => getIncome({ otherIncomeId }),
+    createRecord: (id, values) => createIncome({ ...values, id }),
+    updateRecord: (otherIncomeId, changes) => updateIncome({ ...changes, otherIncomeId }),
+    describeRecord: ({ amountCents }) => `${formatCents(amountCents)} of income`,
   });
   const { control } = form;
-  const [glAccountId, receivedOn] = useWatch({ control, name: ['glAccountId', 'receivedOn'] });
+  const receivedOn = useWatch({ control, name: 'receivedOn' });
 
   return (
     <FormScreen form={form} submitLabel="Save income">
       <LockBanner lockMessage={params?.record?.lockMessage} />
       <AmountField control={control} name="amountCents" label="Amount" />
-      <CategoryField
-        control={control}
-        name="glAccountId"
-        label="Category"
-        hint="For a vendor's refund, choose the category of the expense."
-        setup={setup}
-        type="income"
-      />
-      <OwnerPaymentWarning setup={setup} glAccountId={glAccountId} date={receivedOn} />
+      <IncomeCategoryField control={control} name="glAccountId" setup={setup} receivedOn={receivedOn} />
       <BankDateField control={control} name="receivedOn" label="Date it reached the bank" setup={setup} />
       <BankAccountField control={control} name="bankAccountId" label="It went into" setup={setup} />
       <TextField

@@ -2,17 +2,20 @@ import {
   endpoints,
   formatCents,
   formatDate,
+  formatSignedCents,
   joinDetails,
   type ProcessorFilter,
   type ProcessorTransaction,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState, FilterChips, Row, RowValue } from '../../../ui';
+import { EmptyState, FilterChips, IconTile, Row, RowValue, type IconGlyph, type Tone } from '../../../ui';
 import { describeTransaction, getTransactionTitle } from './transaction-text';
 
 const FILTER_OPTIONS: { value: ProcessorFilter; label: string }[] = [
@@ -30,21 +33,35 @@ const EMPTY_TEXTS: Record<ProcessorFilter, { title: string; message: string }> =
   needs_review: { title: 'Nothing to review.', message: 'Everything at Stripe is in your books.' },
 };
 
+function getTileProps({ needsReview, bankAccountId, amountCents }: ProcessorTransaction): {
+  icon: IconGlyph;
+  tone: Tone;
+} {
+  if (needsReview) {
+    return { icon: CircleAlert, tone: 'warning' };
+  }
+  if (bankAccountId !== null) {
+    return { icon: Landmark, tone: 'neutral' };
+  }
+  return { icon: CreditCard, tone: amountCents > 0 ? 'primary' : 'neutral' };
+}
+
 function TransactionRow({ transaction }: { transaction: ProcessorTransaction }): ReactNode {
   const { navigate } = useNavigation();
   const { id, amountCents, feeCents, isCanceled, needsReview } = transaction;
   return (
     <Row
       title={getTransactionTitle(transaction)}
-      titleColor={needsReview ? 'warning' : 'text'}
       subtitle={joinDetails([
         needsReview && 'To review',
         isCanceled && 'Failed',
         describeTransaction(transaction),
       ])}
+      leading={<IconTile {...getTileProps(transaction)} />}
       trailing={
         <RowValue
-          value={formatCents(amountCents)}
+          value={formatSignedCents(amountCents)}
+          color={amountCents > 0 && !isCanceled ? 'primary' : 'text'}
           caption={feeCents === 0 ? undefined : `${formatCents(feeCents)} fee`}
           isStruckThrough={isCanceled}
         />

@@ -14,8 +14,10 @@ import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation, useEndpointPages } from '../../../api/hooks';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { BankAccountField, getBankAccountName } from '../../../components/accounting/bank-fields';
-import { CategoryField, findCategoryName } from '../../../components/accounting/CategoryField';
-import { PaymentChecklist } from '../../../components/accounting/PaymentChecklist';
+import { getPaymentRowProps } from '../../../components/accounting/bank-rows';
+import { BankChecklist } from '../../../components/accounting/BankChecklist';
+import { findCategoryName } from '../../../components/accounting/category-text';
+import { CategoryField } from '../../../components/accounting/CategoryField';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
@@ -59,8 +61,9 @@ function RecordedPayments({ amountCents, paymentId, onChange }: RecordedPayments
   }
   return (
     <Section title="A payment that you recorded?">
-      <PaymentChecklist
-        payments={payments}
+      <BankChecklist
+        items={payments}
+        getRowProps={getPaymentRowProps}
         selectedIds={[paymentId]}
         onChange={(selectedIds) => onChange(selectedIds.find((id) => id !== paymentId) ?? '')}
       />

@@ -52,7 +52,9 @@ function TransactionContent({ transaction }: { transaction: ProcessorTransaction
         )}
         {description !== '' && <DetailRow label="Stripe says" value={description} />}
         {feeCents !== 0 && <DetailRow label="Stripe's fee" value={formatCents(feeCents)} />}
-        <DetailRow label="Change at Stripe" value={formatCents(amountCents - feeCents)} isTotal />
+        {feeCents !== 0 && (
+          <DetailRow label="After the fee" value={formatCents(amountCents - feeCents)} isTotal />
+        )}
       </RowGroup>
       <ActionList actions={actions.filter((action) => action !== false)} />
       {type === 'payment' && transaction.excessCents > 0 && (

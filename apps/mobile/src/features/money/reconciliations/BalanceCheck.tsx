@@ -71,7 +71,7 @@ function LikelyCauses({
     missing_record: { label: 'Add it', onPress: addMissingRecord },
   };
   return (
-    <Section title="Likely causes">
+    <Section title={`Off by ${formatCents(Math.abs(differenceCents))}`}>
       {listLikelyCauses(proposal, entry).map(({ kind, message }) => (
         <Banner key={message} tone="warning" icon={Search} title={message} action={actions[kind]} />
       ))}

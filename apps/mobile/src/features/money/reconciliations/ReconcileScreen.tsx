@@ -1,5 +1,4 @@
 import {
-  bankBalanceField,
   calendarDateField,
   endpoints,
   formatCents,
@@ -15,8 +14,9 @@ import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { useEndpointMutation, useEndpointQuery, type HookInput } from '../../../api/hooks';
 import { hasData } from '../../../api/query-state';
-import { BalanceField } from '../../../components/accounting/bank-fields';
+import { balanceDraftField, BalanceField } from '../../../components/accounting/bank-fields';
 import { getBookItemRowProps } from '../../../components/accounting/bank-rows';
+import { BankChecklist } from '../../../components/accounting/BankChecklist';
 import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import {
@@ -26,32 +26,20 @@ import {
 } from '../../../components/files/attachments';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
-import { toggleId } from '../../../components/forms/toggled-ids';
 import { FORCED_GO_BACK } from '../../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
-import { SteppedRows } from '../../../components/rows/SteppedRows';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsOnline } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import {
-  Button,
-  Card,
-  Footnote,
-  Section,
-  SelectionRow,
-  SkeletonRows,
-  Text,
-  TitleBlock,
-  VStack,
-} from '../../../ui';
+import { Button, Card, Footnote, Section, SkeletonRows, Text, TitleBlock, VStack } from '../../../ui';
 import { BalanceCheck } from './BalanceCheck';
 
 const formSchema = v.object({
   statementDate: calendarDateField,
-  statementBalanceCents: v.pipe(v.nullable(v.number('Enter an amount, like 200.00.')), bankBalanceField),
+  statementBalanceCents: balanceDraftField,
   attachments: attachmentDraftsSchema,
 });
 
@@ -106,7 +94,6 @@ interface RecordChecklistProps {
 
 /** Beside a file, the records that it lacks are outstanding, so nothing invites ticking them all. */
 function RecordChecklist({ proposal, selectedIds, onChange }: RecordChecklistProps): ReactNode {
-  const { today } = useMembership();
   const items = proposal.items.filter((item) => !item.isMatched);
   if (items.length === 0) {
     return null;
@@ -121,17 +108,11 @@ function RecordChecklist({ proposal, selectedIds, onChange }: RecordChecklistPro
       title={hasFile ? "Not in the bank's file" : 'On the statement'}
       action={hasFile ? undefined : selectionAction}
     >
-      <SteppedRows
+      <BankChecklist
         items={items}
-        renderRow={(item) => (
-          <SelectionRow
-            key={item.id}
-            role="checkbox"
-            isSelected={selectedIds.includes(item.id)}
-            onPress={() => onChange(toggleId(selectedIds, item.id))}
-            {...getBookItemRowProps(item, today)}
-          />
-        )}
+        getRowProps={getBookItemRowProps}
+        selectedIds={selectedIds}
+        onChange={onChange}
       />
       <Footnote>Tick only what the statement has. The rest waits for a later one.</Footnote>
     </Section>

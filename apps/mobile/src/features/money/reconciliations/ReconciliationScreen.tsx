@@ -94,11 +94,13 @@ function ReconciliationContent({ reconciliation }: { reconciliation: Reconciliat
       <RowGroup>
         {outstandingItems.length > 0 && (
           <DetailRow
-            label="Outstanding"
+            label="Not at the bank yet"
             value={formatSignedCents(bookBalanceCents - statementBalanceCents)}
           />
         )}
-        <DetailRow label="In your books" value={formatCents(bookBalanceCents)} />
+        {outstandingItems.length > 0 && (
+          <DetailRow label="In your books" value={formatCents(bookBalanceCents)} />
+        )}
         <DetailRow
           label="Checked by"
           value={joinDetails([
@@ -109,7 +111,7 @@ function ReconciliationContent({ reconciliation }: { reconciliation: Reconciliat
       </RowGroup>
       <AttachmentList attachments={reconciliation.attachments} />
       <ReconciliationActions reconciliation={reconciliation} />
-      <ItemSection title="Outstanding" items={outstandingItems} />
+      <ItemSection title="Not at the bank yet" items={outstandingItems} />
       <ItemSection title="On the statement" items={reconciliation.clearedItems} />
     </>
   );

@@ -19,7 +19,9 @@ export function ReconciliationsScreen({ navigation, route }: ScreenProps<'Reconc
       renderItem={({ id, statementDate, statementBalanceCents, isConfirmedUnchanged, authorName }) => (
         <Row
           title={formatDate(statementDate, 'short')}
-          subtitle={joinDetails([isConfirmedUnchanged && 'Unchanged', authorName])}
+          subtitle={
+            isConfirmedUnchanged ? joinDetails(['Unchanged', authorName]) : `Checked by ${authorName}`
+          }
           leading={<IconTile icon={Check} tone="primary" />}
           trailing={<RowValue value={formatCents(statementBalanceCents)} />}
           onPress={() => navigation.navigate('Reconciliation', { reconciliationId: id })}

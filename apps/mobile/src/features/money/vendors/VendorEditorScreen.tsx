@@ -1,4 +1,4 @@
-import { BUSINESS_TYPES, endpoints, type Vendor } from '@hoa/contract';
+import { BUSINESS_TYPES, endpoints, type BusinessType, type Vendor } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
@@ -8,9 +8,15 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { useUpsert } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
 import { EmailField, RadioListField, SwitchField, TextField } from '../../../ui';
-import { BUSINESS_TYPE_TEXTS } from './business-types';
 
 const formSchema = v.object({ ...endpoints.createVendor.request.entries, isArchived: v.boolean() });
+
+export const BUSINESS_TYPE_TEXTS: Record<BusinessType, { title: string; subtitle: string }> = {
+  unknown: { title: 'Not sure yet', subtitle: 'Their W-9 will say' },
+  unincorporated: { title: 'Person, partnership or LLC', subtitle: 'Can need a 1099' },
+  corporation: { title: 'Corporation or government', subtitle: 'Or an LLC taxed as one. Needs no 1099' },
+  law_firm: { title: 'Law firm', subtitle: 'Can need a 1099, even if incorporated' },
+};
 
 const BUSINESS_TYPE_OPTIONS = BUSINESS_TYPES.map((value) => ({ value, ...BUSINESS_TYPE_TEXTS[value] }));
 
@@ -108,7 +114,7 @@ export function VendorEditorScreen({ navigation, route }: ScreenProps<'VendorEdi
         control={control}
         name="isBoardRelated"
         title="Tied to the board"
-        subtitle="A board member, or their family or business"
+        subtitle="A member, their family or business"
       />
       {vendor && (
         <SwitchField

@@ -10,7 +10,7 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { Button, DetailRow, Footnote, HeaderButton, HeaderRight, RowGroup } from '../../../ui';
-import { BUSINESS_TYPE_TEXTS } from './business-types';
+import { BUSINESS_TYPE_TEXTS } from './VendorEditorScreen';
 
 function VendorSummary({ vendor }: { vendor: Vendor }): ReactNode {
   const navigation = useNavigation();

@@ -15,10 +15,10 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
 import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
-import { TAX_CLASS_TEXTS } from '../../../components/accounting/tax-classes';
+import { TAX_CLASS_TEXTS } from '../../../components/accounting/category-text';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useEndpointPath, useShareFile } from '../../../components/files/use-remote-file';
 import { FigureRow } from '../../../components/reports/FigureRow';
