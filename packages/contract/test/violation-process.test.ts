@@ -176,6 +176,7 @@ describe('the next step', () => {
       { status: 'closed', unmailedLetter: { mailBy: '2027-04-01' } },
     ],
     ["Check the owner's fix.", null, 'due', { hearing: REQUEST, fixReport: FIX_REPORT }],
+    ["Mail the fine's letter.", null, 'due', { fine: { ...FINE, isAwaitingDelivery: true } }],
     ['Waiting for the fix.', '2027-05-01', 'waiting', { fine: FINE }],
     ['Close this: the home was sold.', null, 'due', { isFormerOwner: true }],
   ])('for the board is "%s" (%s, %s)', (title, date, status, fields) => {

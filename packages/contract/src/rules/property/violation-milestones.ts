@@ -14,7 +14,7 @@ import {
   type HearingRequest,
 } from './hearings';
 import { getHearingRequestDeadline, type NoticeFacts, type ViolationFacts } from './violation-process';
-import { isViolationOpen } from './violations';
+import { FINE_DUE_DAYS, isViolationOpen } from './violations';
 
 function buildNoticeMilestone(notice: NoticeFacts, today: CalendarDate): Milestone {
   const { deliveredOn, isEmailed, mailingMethod } = notice;
@@ -99,9 +99,12 @@ function listFineMilestones({ fine, today }: ViolationFacts): Milestone[] {
     return [];
   }
   const title = `${formatCents(fine.amountCents)} fine`;
+  const dueText = fine.isAwaitingDelivery
+    ? `${FINE_DUE_DAYS} days after its letter is mailed`
+    : formatRecentDate(fine.dueDate, today);
   return fine.outstandingCents === 0
     ? [{ title, detail: 'Paid', status: 'done' }]
-    : [{ title, detail: `Due ${formatRecentDate(fine.dueDate, today)}`, status: 'upcoming' }];
+    : [{ title, detail: `Due ${dueText}`, status: 'upcoming' }];
 }
 
 /** Returns the timeline of a violation, which is empty for one without a notice. */

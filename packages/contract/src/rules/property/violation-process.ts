@@ -43,6 +43,8 @@ export const violationFactsSchema = v.object({
       amountCents: v.number(),
       outstandingCents: v.number(),
       dueDate: v.string(),
+      /** True while it is unpaid and its letter is undelivered. `dueDate` is then postponed before it is reached. */
+      isAwaitingDelivery: v.boolean(),
     }),
   ),
   /** The letter with a decision or a fine, while it is in To mail. */

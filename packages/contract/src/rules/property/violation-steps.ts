@@ -19,7 +19,7 @@ import {
   type ViolationAction,
   type ViolationFacts,
 } from './violation-process';
-import { isPastCureDate, isViolationOpen } from './violations';
+import { FINE_DUE_DAYS, isPastCureDate, isViolationOpen } from './violations';
 
 interface ViolationStep extends NextStep {
   /** What the board does to take the step. */
@@ -31,20 +31,24 @@ interface ViolationStep extends NextStep {
 /** The facts of a violation that has a notice, and so a cure date. */
 type NoticedFacts = ViolationFacts & { notice: NoticeFacts; cureBy: CalendarDate };
 
-function getMailingStep({ notice, unmailedLetter, status, today }: NoticedFacts): ViolationStep | null {
+function getMailingStep({ notice, unmailedLetter, fine, status, today }: NoticedFacts): ViolationStep | null {
   if (notice.needsMailing || (notice.deliveredOn === null && isViolationOpen(status))) {
     return buildNoticeMailingStep(notice);
   }
-  if (unmailedLetter === null) {
+  // The board can take a fine's letter out of To mail without delivering it.
+  const letter = unmailedLetter ?? (fine?.isAwaitingDelivery ? { id: fine.entryId, mailBy: null } : null);
+  if (letter === null) {
     return null;
   }
-  const { id: letterId, mailBy } = unmailedLetter;
+  const { id: letterId, mailBy } = letter;
   return {
     title:
       mailBy === null
         ? "Mail the fine's letter."
         : `Mail the decision by ${formatRecentDate(mailBy, today)}.`,
-    message: 'It is waiting in To mail.',
+    message: fine?.isAwaitingDelivery
+      ? `The owner's ${FINE_DUE_DAYS} days to pay start when you mail it.`
+      : 'It is waiting in To mail.',
     date: mailBy,
     status: getDeadlineStatus(mailBy ?? today, today),
     letterId,

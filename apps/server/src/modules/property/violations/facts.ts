@@ -81,7 +81,9 @@ export function selectStoredFacts({ now, today }: ViolationScope): RawBuilder<St
       ),
       'fine', (
         select json_build_object(
-          'entryId', id, 'amountCents', amount_cents, 'outstandingCents', outstanding_cents, 'dueDate', due_date
+          'entryId', id, 'amountCents', amount_cents, 'outstandingCents', outstanding_cents, 'dueDate', due_date,
+          'isAwaitingDelivery', outstanding_cents > 0
+            and exists (select from letters where letters.id = ledger_entries.id and delivered_on is null)
         )
         from ledger_entries where violation_id = violations.id and voided_at is null
       ),
