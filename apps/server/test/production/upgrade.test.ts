@@ -6,7 +6,7 @@ import { createMigrator, migrateDatabase } from '../../src/db/migrate';
 import { runScript } from '../../src/db/run-script';
 import { createLogger } from '../../src/logger';
 import { listAuditEvents } from '../../src/modules/platform/audit-log/queries';
-import { listRequests } from '../../src/modules/property/requests/list';
+import { listRequests } from '../../src/modules/property/requests/lists';
 import { listViolations } from '../../src/modules/property/violations/lists';
 
 const OLD_SCHEMA_VERSION = '021-meetings';

@@ -97,7 +97,7 @@ async function planDues(
       effectiveDate,
       note: request.note,
       units: proposedUnits.map(({ unitId, newDuesCents }) => ({ unitId, duesCents: newDuesCents })),
-      occasion: {
+      wording: {
         title: `${getBudgetTitle(budget.fiscalYear)} and dues`,
         introduction: `The board adopted the ${getBudgetTitle(budget.fiscalYear)} on ${formatDate(request.adoptedOn, 'long')}.`,
         closingSections: buildBudgetLetterSections({ ...budget, billedDuesCents }),

@@ -73,7 +73,7 @@ function assertValidSchedule(
 }
 
 /** Throws when `collection` cannot get this plan today. */
-async function draftPlan(
+async function buildPlanDraft(
   database: Database,
   member: Member,
   collection: DebtCollection,
@@ -92,7 +92,7 @@ async function draftPlan(
   return { ...schedule, chargeIds: charges.map(({ id }) => id), agreement };
 }
 
-function buildPreview(
+function buildAgreementPreview(
   context: Context,
   member: Member,
   { agreement, installmentCount, firstDueDate }: PlanDraft,
@@ -103,12 +103,12 @@ function buildPreview(
   return buildLetterPreview(context, member, agreement, { pdfUrl });
 }
 
-async function draftPreviewPlan(
+async function buildPlanDraftForPreview(
   database: Database,
   member: Member,
   request: PlanRequest,
 ): Promise<PlanDraft> {
-  return draftPlan(database, member, await getDebtCollectionDetail(database, member, request), request);
+  return buildPlanDraft(database, member, await getDebtCollectionDetail(database, member, request), request);
 }
 
 export async function getPaymentPlanPreview(
@@ -116,7 +116,11 @@ export async function getPaymentPlanPreview(
   member: Member,
   request: PlanRequest,
 ): Promise<LetterPreview> {
-  return buildPreview(context, member, await draftPreviewPlan(context.database, member, request));
+  return buildAgreementPreview(
+    context,
+    member,
+    await buildPlanDraftForPreview(context.database, member, request),
+  );
 }
 
 export async function downloadPaymentPlanPreview(
@@ -124,7 +128,7 @@ export async function downloadPaymentPlanPreview(
   member: Member,
   request: PlanRequest,
 ): Promise<FileResponse> {
-  const { agreement } = await draftPreviewPlan(context.database, member, request);
+  const { agreement } = await buildPlanDraftForPreview(context.database, member, request);
   return openLetterPreview(context, member, agreement);
 }
 
@@ -176,8 +180,8 @@ export async function createPaymentPlan(
     }
     const collection = await lockDebtCollection(transaction, member, input);
     const { ownershipId, unitLabel } = collection;
-    const draft = await draftPlan(transaction, member, collection, input);
-    assertPreviewCurrent(await buildPreview(context, member, draft), input.previewHash);
+    const draft = await buildPlanDraft(transaction, member, collection, input);
+    assertPreviewCurrent(await buildAgreementPreview(context, member, draft), input.previewHash);
     // These letters ask for the whole debt.
     await cancelPendingMailings(transaction, member, {
       ownershipId,

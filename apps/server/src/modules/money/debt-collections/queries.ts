@@ -1,9 +1,7 @@
 import {
   countDaysOverdue,
-  counterField,
   DEBT_COLLECTION_PROCESS,
   getActionRefusal,
-  getDebtCollectionNextStep,
   getPlanProgress,
   type BalanceStatus,
   type CalendarDate,
@@ -12,20 +10,16 @@ import {
   type DebtCollection,
   type DebtCollectionAction,
   type DebtCollectionDetail,
-  type EndpointResponse,
-  type endpoints,
   type OpenCharge,
   type OverdueOwnership,
-  type PageRequest,
   type PayableCharge,
   type PlanSummary,
 } from '@hoa/contract';
-import { keyBy, partition, sumBy, unionBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
-import { createPage, decodeCursor } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { assertNoRefusal, NotFoundError } from '../../../errors';
 import {
@@ -37,7 +31,7 @@ import {
   selectOwnerNames,
 } from '../../people/communities';
 import { selectPayableLedger, toManualLedger, type PayableLedgerRow } from '../billed-dues';
-import { listOpenCharges, listOverdueOwnerships, selectBalanceStatus } from '../ledger';
+import { listOpenCharges, selectBalanceStatus } from '../ledger';
 import { selectProcessingPaymentCents } from '../payments';
 
 export type StoredPlan = Selectable<DB['paymentPlans']>;
@@ -139,7 +133,7 @@ export async function listDebtCollections(
 }
 
 /** Unlike `listOverdueOwnerships`, has a row for an ownership with nothing overdue. */
-function selectDebtors(
+export function selectDebtors(
   database: Database,
   today: CalendarDate,
 ): SelectQueryBuilder<DB & { balance: BalanceStatus }, 'ownerships' | 'units' | 'balance', OverdueOwnership> {
@@ -220,39 +214,4 @@ export async function listOverdueCharges(
 ): Promise<OpenCharge[]> {
   const charges = await listOpenCharges(database, [ownershipId]);
   return charges.filter((charge) => countDaysOverdue(charge, today) > 0);
-}
-
-/** The order and the summary need the next step of every debt, so the page is cut in memory. */
-export async function getDebtCollectionPage(
-  database: Database,
-  member: Member,
-  { cursor, limit }: PageRequest,
-): Promise<EndpointResponse<typeof endpoints.listDebtCollections>> {
-  const { communityId, today } = member;
-  const offset = decodeCursor(counterField, cursor) ?? 0;
-  const hasPlanOrHold = sql<SqlBool>`ownerships.id in (
-    select ownership_id from payment_plans where community_id = ${communityId} and ended_on is null
-    union select ownership_id from collection_holds where community_id = ${communityId} and lifted_on is null
-  )`;
-  const [overdueDebtors, otherDebtors] = await Promise.all([
-    listOverdueOwnerships(database, member),
-    selectDebtors(database, today).where(hasPlanOrHold).orderBy('label').execute(),
-  ]);
-  const debtors = unionBy(overdueDebtors, otherDebtors, (debtor) => debtor.ownershipId);
-  const [dueCollections, waitingCollections] = partition(
-    await listDebtCollections(database, today, debtors),
-    (collection) => getDebtCollectionNextStep(collection, 'board')?.status === 'due',
-  );
-  const items = [...dueCollections, ...waitingCollections].map((collection) => ({
-    ...collection,
-    id: collection.ownershipId,
-  }));
-  return {
-    ...createPage(items.slice(offset), limit, () => offset + limit),
-    summary: {
-      ownershipCount: items.length,
-      dueStepCount: dueCollections.length,
-      overdueCents: sumBy(items, (collection) => collection.overdueCents),
-    },
-  };
 }

@@ -1,6 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { defineRoute, type Route } from '../../../http/route';
 import { liftCollectionHold, setCollectionHold } from './holds';
+import { getDebtCollectionPage } from './lists';
 import {
   createPaymentPlan,
   downloadPaymentPlanPreview,
@@ -8,7 +9,7 @@ import {
   getPaymentPlanPreview,
 } from './payment-plans';
 import { cancelPaymentPlan, endPaymentPlan, resumePaymentPlan } from './plan-endings';
-import { getDebtCollectionDetail, getDebtCollectionPage } from './queries';
+import { getDebtCollectionDetail } from './queries';
 import { downloadReferral } from './referral-pdf';
 import {
   createReferral,

@@ -76,7 +76,7 @@ async function insertStep(
 }
 
 /** Throws when `collection` cannot get a letter of `kind` today. */
-async function draftLetter(
+async function buildStepDraft(
   database: Database,
   member: Member,
   collection: DebtCollection,
@@ -89,20 +89,20 @@ async function draftLetter(
   return { letter: await addressLetter(database, member, draft), charges };
 }
 
-function buildPreview(context: Context, member: Member, letter: AddressedLetter): Promise<LetterPreview> {
+function buildStepPreview(context: Context, member: Member, letter: AddressedLetter): Promise<LetterPreview> {
   const { unitId, ownershipId, kind } = letter;
   const input = { communityId: member.communityId, unitId, ownershipId, kind };
   const pdfUrl = buildHttpRequest(endpoints.downloadCollectionLetterPreview, input).path;
   return buildLetterPreview(context, member, letter, { pdfUrl });
 }
 
-async function draftPreviewLetter(
+async function buildLetterForPreview(
   database: Database,
   member: Member,
   key: LetterKey,
 ): Promise<AddressedLetter> {
   const collection = await getDebtCollectionDetail(database, member, key);
-  return (await draftLetter(database, member, collection, key.kind)).letter;
+  return (await buildStepDraft(database, member, collection, key.kind)).letter;
 }
 
 export async function getCollectionLetterPreview(
@@ -110,7 +110,7 @@ export async function getCollectionLetterPreview(
   member: Member,
   key: LetterKey,
 ): Promise<LetterPreview> {
-  return buildPreview(context, member, await draftPreviewLetter(context.database, member, key));
+  return buildStepPreview(context, member, await buildLetterForPreview(context.database, member, key));
 }
 
 export async function downloadCollectionLetterPreview(
@@ -118,7 +118,7 @@ export async function downloadCollectionLetterPreview(
   member: Member,
   key: LetterKey,
 ): Promise<FileResponse> {
-  return openLetterPreview(context, member, await draftPreviewLetter(context.database, member, key));
+  return openLetterPreview(context, member, await buildLetterForPreview(context.database, member, key));
 }
 
 export async function issueCollectionLetter(
@@ -132,8 +132,8 @@ export async function issueCollectionLetter(
       return id;
     }
     const collection = await lockDebtCollection(transaction, member, input);
-    const { letter, charges } = await draftLetter(transaction, member, collection, kind);
-    assertPreviewCurrent(await buildPreview(context, member, letter), input.previewHash);
+    const { letter, charges } = await buildStepDraft(transaction, member, collection, kind);
+    assertPreviewCurrent(await buildStepPreview(context, member, letter), input.previewHash);
     const issuedLetter = await issueLetter(transaction, context, member, letter, id);
     if (issuedLetter.isNew) {
       const { ownershipId, unitLabel, overdueCents } = collection;

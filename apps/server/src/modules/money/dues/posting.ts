@@ -22,7 +22,7 @@ import type { LedgerEntryStatus } from '../../../db/schema';
 import { getCommunity, type Ownership } from '../../people/communities';
 import { findUnpostedBill, listEarlyPostedDues, listPendingBills, type PendingBill } from '../billed-dues';
 import { postCharges, type NewCharge } from '../ledger';
-import { listUnitDuesAmounts, rewindDues } from '../scheduled-dues';
+import { listUnitDuesAmounts, listHistoricalDues } from '../scheduled-dues';
 import { listDuesRunsSince, postBulkCharge } from './bulk-charge-records';
 
 export type DuesCharge = NewCharge & Required<Pick<NewCharge, 'id' | 'period' | 'lateFee'>>;
@@ -94,7 +94,12 @@ async function planDues(transaction: Transaction, actor: Actor, run: DuesRun): P
     await listUnitDuesAmounts(transaction, actor.communityId, unitIds),
     (unit) => unit.unitId,
   );
-  const ownerships = await rewindDues(transaction, actor.communityId, run.ownerships, period.periodStart);
+  const ownerships = await listHistoricalDues(
+    transaction,
+    actor.communityId,
+    run.ownerships,
+    period.periodStart,
+  );
   return ownerships
     .flatMap(({ unitId, ownershipId, duesCents }) => {
       const pendingBill = bills.get(ownershipId) ?? null;
@@ -208,7 +213,7 @@ export async function getRegularBill(
   period: BillingPeriod,
 ): Promise<RegularBill | null> {
   const units = await listUnitDuesAmounts(database, community.id, [ownership.unitId]);
-  const [unit] = await rewindDues(database, community.id, units, period.periodStart);
+  const [unit] = await listHistoricalDues(database, community.id, units, period.periodStart);
   const [dueDate] = listRegularDueDates(community, ownership, period);
   if (unit === undefined || dueDate === undefined) {
     return null;

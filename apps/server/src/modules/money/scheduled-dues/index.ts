@@ -4,7 +4,7 @@ export {
   isScheduledChange,
   listUnitDuesAmounts,
   listUnitDuesSteps,
-  rewindDues,
+  listHistoricalDues,
   selectPeriodDuesCents,
   selectScheduledChanges,
   type UnitWithDues,

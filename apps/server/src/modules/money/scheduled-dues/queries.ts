@@ -75,7 +75,7 @@ export async function listUnitDuesSteps(database: Database, unitId: string): Pro
  * Returns `units` with the dues for a period that began on `periodStart`, before changes that were applied since.
  * Dues that the board corrected after such a change stay as corrected.
  */
-export async function rewindDues<Unit extends { unitId: string; duesCents: number }>(
+export async function listHistoricalDues<Unit extends { unitId: string; duesCents: number }>(
   database: Database,
   communityId: string,
   units: Unit[],

@@ -10,7 +10,7 @@ import { sumBy } from 'es-toolkit';
 import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { listDuesInPeriod, postDuesRun } from '../../money/dues';
-import { rewindDues } from '../../money/scheduled-dues';
+import { listHistoricalDues } from '../../money/scheduled-dues';
 import { getCommunity } from '../communities';
 import type { SavedUnit } from './apply-plan';
 import type { ImportPlan } from './plan';
@@ -44,7 +44,7 @@ export async function previewUnbilledDues(
     const postedDues = await listDuesInPeriod(database, unitIds, period);
     const billedUnitIds = new Set(postedDues.map((dues) => dues.unitId));
     const unbilledUnits = matchedUnits.filter(({ unitId }) => !billedUnitIds.has(unitId));
-    const pastDues = await rewindDues(database, actor.communityId, unbilledUnits, period.periodStart);
+    const pastDues = await listHistoricalDues(database, actor.communityId, unbilledUnits, period.periodStart);
     const periodCents = sumBy([...newUnits, ...pastDues], (unit) => unit.duesCents);
     if (periodCents > 0) {
       dueDates.push(dueDate);

@@ -31,7 +31,7 @@ const TITLES: Record<ApplicationOutcome, string> = {
   undecided: 'Your application is back in review',
 };
 
-function describeOutcome({ outcome, text }: DecisionInput): string {
+function formatOutcome({ outcome, text }: DecisionInput): string {
   if (outcome === 'approved') {
     return text === '' ? 'Approved' : 'Approved with conditions';
   }
@@ -126,7 +126,7 @@ const SECTION_BUILDERS: Record<ApplicationOutcome, (facts: DecisionFacts) => Let
 export function buildDecisionDraft(facts: DecisionFacts): LetterDraft {
   const { application, input, community } = facts;
   const { outcome, correction } = input;
-  const decisionDetail = { label: 'Decision', value: describeOutcome(input) };
+  const decisionDetail = { label: 'Decision', value: formatOutcome(input) };
   const deadline =
     outcome === 'denied'
       ? { label: 'Ask to reconsider by', date: getReconsiderationDeadline(application.today) }

@@ -13,7 +13,7 @@ import type { Database, Transaction } from '../../../db/connection';
 import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { lockRequest, type RequestRecord } from './access';
+import { lockRequest, type RequestRecord } from './record';
 import { getRequestDetail } from './detail';
 import { notifyViewers, shouldNotifyBoard } from './notifications';
 

@@ -2,7 +2,7 @@ import { isBoardMember, type EndpointRequest, type endpoints, type ThreadComment
 import type { Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { createComment } from '../../platform/comments';
-import { lockRequest } from './access';
+import { lockRequest } from './record';
 import { notifyViewers, shouldNotifyBoard } from './notifications';
 
 /** A closed request still takes comments, because one may have been queued before it closed. */

@@ -7,7 +7,7 @@ import { isAnyOf, selectIsCreatedBy, selectJsonInstant } from '../../../db/expre
 import { NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
 import { selectComments } from '../../platform/comments';
-import { creatorResidentType, isVisibleTo, selectSummaries } from './access';
+import { creatorResidentType, isVisibleTo, selectSummaries } from './record';
 import { addPhotoUrls, photoIds } from './photos';
 
 const unitId = sql<string | null>`(select unit_id from ownerships where id = requests.ownership_id)`.as(

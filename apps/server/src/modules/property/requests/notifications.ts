@@ -4,7 +4,7 @@ import type { Actor, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { enqueueNotification } from '../../platform/notifications';
-import type { RequestRecord } from './access';
+import type { RequestRecord } from './record';
 
 type RequestHeader = Pick<RequestRecord, 'id' | 'title' | 'ownershipId' | 'createdBy'>;
 

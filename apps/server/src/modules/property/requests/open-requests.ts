@@ -3,7 +3,7 @@ import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
-import { isVisibleToResident, selectSummaries } from './access';
+import { isVisibleToResident, selectSummaries } from './record';
 import { addPhotoUrls, photoIds } from './photos';
 
 export const isOpenRequest = sql<SqlBool>`requests.status in ('submitted', 'in_progress')`;

@@ -8,7 +8,7 @@ import {
   selectAttachmentIds,
   uploadAttachment,
 } from '../../platform/attachments';
-import { isVisibleTo, lockRequest } from './access';
+import { isVisibleTo, lockRequest } from './record';
 
 /** The photos of the enclosing query's `requests` row. */
 export const photoIds = selectAttachmentIds('requestId', 'requests.id');

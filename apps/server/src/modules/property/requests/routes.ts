@@ -3,7 +3,7 @@ import { defineRoute, type Route } from '../../../http/route';
 import { assignRequest, listAssigneeNames } from './assignees';
 import { createRequestComment } from './comments';
 import { getRequestDetail } from './detail';
-import { listRequests } from './list';
+import { listRequests } from './lists';
 import { downloadRequestPhoto, uploadRequestPhoto } from './photos';
 import { changeRequestStatus } from './status';
 import { createRequest } from './submission';

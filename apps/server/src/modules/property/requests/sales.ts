@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { lockRequest, type RequestRecord } from './access';
+import { lockRequest, type RequestRecord } from './record';
 import { applyAssignment } from './assignees';
 import { isOpenRequest } from './open-requests';
 import { applyStatusChange } from './status';

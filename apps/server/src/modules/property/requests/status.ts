@@ -22,7 +22,7 @@ import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError, ForbiddenError, ValidationError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { lockRequest, type RequestRecord } from './access';
+import { lockRequest, type RequestRecord } from './record';
 import { getRequestDetail } from './detail';
 import { notifyViewers, shouldNotifyBoard } from './notifications';
 

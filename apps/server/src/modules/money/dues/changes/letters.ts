@@ -21,7 +21,7 @@ import { listUnitDuesAmounts, type UnitWithDues } from '../../scheduled-dues';
 import { listScheduledUnitIds } from './queries';
 
 /** Why a letter is sent. The rest of it comes from the unit's dues as they are scheduled now. */
-export interface LetterOccasion {
+export interface DuesLetterWording {
   title: string;
   introduction: string;
   /** The first due date of the change that the letter announces. By default its details have the earliest change. */
@@ -66,12 +66,12 @@ function listDetails(duesCents: number, step: DuesStep | undefined): LetterDraft
 }
 
 /** Each letter has every scheduled amount of its unit. Its matter is the community, so it replaces the one before. */
-function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: LetterOccasion): LetterDraft {
-  const { title, introduction, remarks = [], closingSections = [] } = occasion;
+function buildDuesLetter(community: Community, unit: UnitWithDues, wording: DuesLetterWording): LetterDraft {
+  const { title, introduction, remarks = [], closingSections = [] } = wording;
   const unitName = formatUnitName(unit.unitLabel);
   const steps = listDuesSteps(community, unit);
   const currentDues = formatDuesSchedule({ ...community, duesCents: unit.duesCents });
-  const announcedStep = steps.find((step) => step.effectiveDate === occasion.effectiveDate) ?? steps[0];
+  const announcedStep = steps.find((step) => step.effectiveDate === wording.effectiveDate) ?? steps[0];
   const details = listDetails(unit.duesCents, announcedStep);
   const paragraphs = compact([
     `${introduction} ${describeAmounts(unitName, currentDues, steps)}`,
@@ -95,10 +95,10 @@ function buildDuesLetter(community: Community, unit: UnitWithDues, occasion: Let
 export function buildDuesLetters(
   community: Community,
   units: UnitWithDues[],
-  occasion: LetterOccasion,
+  wording: DuesLetterWording,
 ): Promise<LetterDraft[]> {
   const activeUnits = units.filter((unit) => unit.archivedOn === null);
-  return mapInSlices(activeUnits, (unit) => buildDuesLetter(community, unit, occasion));
+  return mapInSlices(activeUnits, (unit) => buildDuesLetter(community, unit, wording));
 }
 
 /** Tells the new owner of `unitId` of its scheduled dues, if it has any. */

@@ -51,7 +51,7 @@ function countUnits(condition: RawBuilder<SqlBool>): RawBuilder<number> {
   return sql`(select count(*) from dues_change_units where dues_change_id = dues_changes.id and ${condition})`;
 }
 
-const isInForce = sql<SqlBool>`not ${hasChangeForSameMonth('newer')}`;
+const isEffective = sql<SqlBool>`not ${hasChangeForSameMonth('newer')}`;
 
 function selectDuesChanges(
   database: Database,
@@ -60,7 +60,7 @@ function selectDuesChanges(
   return database
     .selectFrom('duesChanges')
     .selectAll()
-    .select(countUnits(isInForce).as('unitCount'))
+    .select(countUnits(isEffective).as('unitCount'))
     .where('communityId', '=', communityId);
 }
 
@@ -80,7 +80,7 @@ export async function listDuesChanges(
 ): Promise<Page<DuesChangeRecord>> {
   const query = selectDuesChanges(database, communityId)
     .where(isScheduledChange)
-    .where(countUnits(isInForce), '>', 0);
+    .where(countUnits(isEffective), '>', 0);
   const [community, page] = await Promise.all([
     getCommunity(database, communityId),
     listPage(database, query, pageRequest, {
@@ -97,7 +97,7 @@ export async function getDuesChangeRecord(
   id: string,
 ): Promise<Omit<DuesChangeDetail, keyof Page<ChangedUnit>>> {
   const row = await selectDuesChanges(database, community.id)
-    .select(countUnits(sql`${isInForce} and ${hasChangeForSameMonth('older')}`).as('overriddenUnitCount'))
+    .select(countUnits(sql`${isEffective} and ${hasChangeForSameMonth('older')}`).as('overriddenUnitCount'))
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => new NotFoundError());
   const billedPeriod = await findBilledPeriod(database, community.id);

@@ -30,7 +30,7 @@ import {
   markDuesChangeCanceled,
 } from '../../scheduled-dues';
 import { postScheduledDues } from '../dues-job';
-import { buildDuesLetters, CHANGE_TITLE, type LetterOccasion } from './letters';
+import { buildDuesLetters, CHANGE_TITLE, type DuesLetterWording } from './letters';
 import { getDuesChangeRecord, listScheduledUnitIds } from './queries';
 
 export interface DuesChangeInput {
@@ -42,7 +42,7 @@ export interface DuesChangeInput {
   /** Each amount is for one billing period. A unit whose amount stays the same is told so. */
   units: { unitId: string; duesCents: number }[];
   /** Replaces the letter's usual title and introduction. */
-  occasion?: Omit<LetterOccasion, 'effectiveDate' | 'remarks'>;
+  wording?: Omit<DuesLetterWording, 'effectiveDate' | 'remarks'>;
 }
 
 /** Returns the due date on which a change that is requested for `date` starts. */
@@ -81,14 +81,14 @@ export async function planDuesChange(
     const change = { firstMonth, duesCents: amountsByUnit.get(unit.unitId) ?? unit.duesCents };
     return { ...unit, scheduledChanges: sortBy([...unit.scheduledChanges, change], ['firstMonth']) };
   });
-  const occasion = {
+  const wording = {
     title: CHANGE_TITLE,
     introduction: 'The board has set the dues.',
-    ...input.occasion,
+    ...input.wording,
     effectiveDate,
     remarks: [input.note],
   };
-  return { effectiveDate, drafts: await buildDuesLetters(community, changedUnits, occasion) };
+  return { effectiveDate, drafts: await buildDuesLetters(community, changedUnits, wording) };
 }
 
 /**

@@ -10,7 +10,7 @@ import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
 import { matchesOwnership, matchesSearch } from '../../../db/search';
-import { isVisibleTo, selectSummaries } from './access';
+import { isVisibleTo, selectSummaries } from './record';
 import { isOpenRequest } from './open-requests';
 import { addPhotoUrls, photoIds } from './photos';
 
