@@ -56,7 +56,7 @@ test('takes the violation of an owner who has only paper through a hearing to a 
   await test.step("on April 1 it records the owner's request, and mails the hearing notice", async () => {
     server.context.clock.runFrom('2027-04-01T15:00:00.000Z');
     const page = await openApp(board);
-    await openFromTab(page, ['Violations', 'Notice issued 1'], /Trash bins/, /^Record a hearing request/);
+    await openFromTab(page, ['Violations', 'Issued 1'], /Trash bins/, /^Record a hearing request/);
     await tapButton(page, 'Record the request');
     await tapButton(page, 'Set a hearing');
     await pickDateTime(page, 'Date', '2027-04-15');

@@ -1,13 +1,8 @@
 import { endpoints } from '@hoa/contract';
-import {
-  createExpiredFinalNotice,
-  createOverdueRepair,
-  mailCollectionLetter,
-} from '../../apps/server/dev/collection-factories';
+import { createExpiredFinalNotice, mailCollectionLetter } from '../../apps/server/dev/collection-factories';
 import {
   chooseOption,
   createCommunity,
-  createResident,
   createUnit,
   expect,
   fillFields,
@@ -16,7 +11,7 @@ import {
   pickDateTime,
   tapButton,
 } from '../support';
-import { openCollections } from '../support/debt-collections';
+import { createDebtor, openCollections } from '../support/debt-collections';
 import { createLargeCommunity } from '../support/ledger';
 import {
   captureExtremeContent,
@@ -31,13 +26,6 @@ import {
 } from '../support/screenshots';
 
 const DEMO_ROW_NAME = /^12C/;
-
-async function createDebtor(server) {
-  const unit = await createUnit(await createCommunity(server), { streetAddress: '40 Maple Court, Unit 4B' });
-  const resident = await createResident(unit);
-  await createOverdueRepair(unit, 120);
-  return { unit, resident, board: unit.community.board };
-}
 
 async function openReferableDebt({ openApp, server }, ...buttonNames) {
   const { unit, board } = await createDebtor(server);

@@ -39,7 +39,7 @@ async function fillDecision(page, amountText) {
 
 test('Violation with a hearing', async ({ openApp, demo }) => {
   const page = await openApp(demo.board);
-  await openFromTab(page, ['Violations', /^Notice issued/]);
+  await openFromTab(page, ['Violations', /^Issued/]);
   await captureWithText(page, /Hearing on/, 'ViolationsTab', 'next-steps');
   await tapButton(page, /Hearing on/);
   await captureWithText(page, 'Decision letter', 'Violation', 'hearing');

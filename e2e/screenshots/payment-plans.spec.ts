@@ -1,21 +1,7 @@
 import { endpoints } from '@hoa/contract';
-import {
-  createOverdueRepair,
-  runDaysAgo,
-  startPaymentPlan,
-} from '../../apps/server/dev/collection-factories';
-import {
-  createCharge,
-  createCommunity,
-  createResident,
-  createUnit,
-  expect,
-  fillFields,
-  getText,
-  recordCheck,
-  tapButton,
-} from '../support';
-import { openCollections } from '../support/debt-collections';
+import { runDaysAgo, startPaymentPlan } from '../../apps/server/dev/collection-factories';
+import { createCharge, expect, fillFields, getText, recordCheck, tapButton } from '../support';
+import { createDebtor, openCollections } from '../support/debt-collections';
 import {
   captureExtremeContent,
   captureQueryStates,
@@ -24,13 +10,6 @@ import {
   createExtremeCommunity,
   test,
 } from '../support/screenshots';
-
-async function createDebtor(server) {
-  const unit = await createUnit(await createCommunity(server));
-  const resident = await createResident(unit);
-  await createOverdueRepair(unit, 120);
-  return { unit, resident, board: unit.community.board };
-}
 
 /** The plan started on January 21, and two of its six installments of $150.00 have fallen due. */
 async function createPlanDebtor(server, paidCents) {

@@ -78,7 +78,7 @@ test('AddFine', async ({ openApp, server }) => {
   await createEscalatedViolation(unit);
   const page = await openApp(board);
   await openTab(page, 'Violations');
-  await openTab(page, 'Notice issued 1');
+  await openTab(page, 'Issued 1');
   await tapButton(page, /Fence repair/);
   await tapButton(page, 'Add a fine');
   await captureWithText(page, 'Preview the letter', 'AddFine');
@@ -96,7 +96,7 @@ test('an escalation with extreme content', async ({ openApp, server }) => {
   await createOverdueNotice(unit, LONG_RULE);
   const page = await openApp(community.board);
   await openTab(page, 'Violations');
-  await getText(page, 'Needs action 1').waitFor();
+  await getText(page, 'Needs you 1').waitFor();
   await captureExtremeContent(page, 'ViolationsTab');
   await tapButton(page, /Unapproved/);
   await getText(page, 'Mark as fixed').waitFor();

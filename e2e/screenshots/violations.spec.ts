@@ -31,7 +31,7 @@ async function createCompleteDraft(server) {
 }
 
 for (const [routeName, endpoint, buttonNames, expectedText] of [
-  ['ViolationsTab', endpoints.listViolations, [], /Needs action \d/],
+  ['ViolationsTab', endpoints.listViolations, [], /Needs you \d/],
   ['Violation', endpoints.getViolation, [/Fence repair/], 'CC&Rs § 5.2'],
   ['SavedRules', endpoints.listSavedRules, ['Saved rules'], 'CC&Rs § 5.2'],
 ]) {
@@ -155,7 +155,7 @@ test('Violation with a waived fine, and the delivery of its notice', async ({ op
   await board.call(endpoints.voidLedgerEntry, { entryId: fine.entryId, reason: 'Lowered by the board' });
   await board.call(endpoints.addViolationFine, { violationId, amountCents: 2500 });
   const page = await openApp(board);
-  await openFromTab(page, ['Violations', 'Notice issued 1'], /^Fence/);
+  await openFromTab(page, ['Violations', 'Issued 1'], /^Fence/);
   await captureScrolledToText(page, 'Fine waived', 'Violation', 'fine-waived');
   await tapButton(page, /^Notice 1/);
   await captureWithText(page, /^Sent$/, 'Letter', 'sent');

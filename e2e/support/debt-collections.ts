@@ -1,5 +1,6 @@
+import { createOverdueRepair } from '../../apps/server/dev/collection-factories';
 import { scheduledJobs } from '../../apps/server/src/jobs/schedule';
-import { openFromTab } from './actions';
+import { createCommunity, createResident, createUnit, openFromTab } from '.';
 
 /** Moves the clock to noon on `date`, and runs the jobs that bill and post. */
 export async function runBillingJobs({ context }, date) {
@@ -11,4 +12,12 @@ export async function runBillingJobs({ context }, date) {
 
 export function openCollections(page, ...buttonNames) {
   return openFromTab(page, 'Money', 'Manage dues', 'Collections and plans', ...buttonNames);
+}
+
+/** Unit 4B owes $900.00 for a repair, which is 120 days overdue. */
+export async function createDebtor(server) {
+  const unit = await createUnit(await createCommunity(server), { streetAddress: '40 Maple Court, Unit 4B' });
+  const resident = await createResident(unit);
+  await createOverdueRepair(unit, 120);
+  return { unit, resident, board: unit.community.board };
 }

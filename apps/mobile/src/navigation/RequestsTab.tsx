@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useChangeCount } from '../components/screens/use-change-count';
-import { ApplicationsSection } from '../features/property/applications/ApplicationLists';
+import { ApplicationsSection } from '../features/property/applications/ApplicationsSection';
 import { RepairsSection } from '../features/property/requests/RepairsSection';
 import { useMembership, type CurrentMembership } from '../session/contexts';
 import { IconButton, SegmentedControl, TabHeader } from '../ui';

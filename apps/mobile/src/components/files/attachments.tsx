@@ -162,8 +162,14 @@ function AttachmentRow({ attachment }: { attachment: Attachment }): ReactNode {
 }
 
 /** A record's files, each of which opens in the system's viewer. It renders nothing without any. */
-export function AttachmentList({ attachments }: { attachments: Attachment[] }): ReactNode {
-  if (attachments.length === 0) {
+interface AttachmentListProps {
+  attachments: Attachment[];
+  /** Rows that follow the files in the same card. */
+  children?: ReactNode;
+}
+
+export function AttachmentList({ attachments, children }: AttachmentListProps): ReactNode {
+  if (attachments.length === 0 && !children) {
     return null;
   }
   return (
@@ -171,6 +177,7 @@ export function AttachmentList({ attachments }: { attachments: Attachment[] }): 
       {attachments.map((attachment) => (
         <AttachmentRow key={attachment.id} attachment={attachment} />
       ))}
+      {children}
     </RowGroup>
   );
 }

@@ -42,20 +42,26 @@ function describeDecision(
   return joinDetails([formatRecentDate(decidedOn, today), conditions !== '' && 'with conditions']);
 }
 
-export function ApplicationRow({ application }: { application: ApplicationSummary }): ReactNode {
+interface ApplicationRowProps {
+  application: ApplicationSummary;
+  /** For a list whose heading names the unit. */
+  isUnitHidden?: boolean;
+}
+
+export function ApplicationRow({ application, isUnitHidden = false }: ApplicationRowProps): ReactNode {
   const { id: applicationId, title, status, conditions, nextStep } = application;
   const navigation = useNavigation();
   const membership = useMembership();
   const { units, today } = membership;
-  const unitName =
-    (canViewBoardRecords(membership) || units.length > 1) && formatUnitName(application.unitLabel);
+  const hasSeveralUnits = canViewBoardRecords(membership) || units.length > 1;
+  const unitName = hasSeveralUnits && !isUnitHidden && formatUnitName(application.unitLabel);
 
   if (application.isEarlierApproval) {
-    const approval = `Approved ${formatDate(application.decidedOn ?? today, 'medium')}, before you bought`;
+    const approval = `Approved ${formatDate(application.decidedOn ?? today, 'medium')}`;
     return (
       <Row
         title={title}
-        subtitle={joinDetails([unitName, approval])}
+        subtitle={`${joinDetails([unitName, 'From before you bought'])}\n${approval}`}
         leading={<IconTile icon={PencilRuler} tone="primary" />}
       >
         {conditions !== '' && <Text selectable variant="caption">{`Conditions: ${conditions}`}</Text>}

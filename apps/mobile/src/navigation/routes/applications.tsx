@@ -1,12 +1,10 @@
 import type { ApplicationDetail, ApplicationOutcome, ApplicationStepAction } from '@hoa/contract';
 import { ApplicationDecisionScreen } from '../../features/property/applications/ApplicationDecisionScreen';
 import { ApplicationEditorScreen } from '../../features/property/applications/ApplicationEditorScreen';
-import { UnitApplicationsScreen } from '../../features/property/applications/ApplicationLists';
 import { ApplicationScreen } from '../../features/property/applications/ApplicationScreen';
-import {
-  ApplicationStepScreen,
-  STEP_WORDINGS,
-} from '../../features/property/applications/ApplicationStepScreen';
+import { ApplicationStepScreen } from '../../features/property/applications/ApplicationStepScreen';
+import { STEP_WORDINGS } from '../../features/property/applications/step-wordings';
+import { UnitApplicationsScreen } from '../../features/property/applications/UnitApplicationsScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 
@@ -31,7 +29,9 @@ export const applicationScreens = (
     <Stack.Screen
       name="ApplicationEditor"
       component={ApplicationEditorScreen}
-      options={getFormOptions('Application')}
+      options={({ route }) =>
+        getFormOptions(route.params?.applicationId ? 'Edit application' : 'New application')
+      }
     />
     <Stack.Screen
       name="ApplicationStep"

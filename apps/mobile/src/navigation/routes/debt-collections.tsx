@@ -4,6 +4,7 @@ import type {
   DebtCollection,
   DebtCollectionDetail,
 } from '@hoa/contract';
+import { CancelPaymentPlanScreen } from '../../features/money/debt-collections/CancelPaymentPlanScreen';
 import { CollectionHoldEditorScreen } from '../../features/money/debt-collections/CollectionHoldEditorScreen';
 import { CollectionLetterPreviewScreen } from '../../features/money/debt-collections/CollectionLetterPreviewScreen';
 import { DebtCollectionScreen } from '../../features/money/debt-collections/DebtCollectionScreen';
@@ -11,10 +12,7 @@ import { DebtCollectionsScreen } from '../../features/money/debt-collections/Deb
 import { NewPaymentPlanScreen } from '../../features/money/debt-collections/NewPaymentPlanScreen';
 import { NewReferralScreen } from '../../features/money/debt-collections/NewReferralScreen';
 import { PaymentPlanScreen } from '../../features/money/debt-collections/PaymentPlanScreen';
-import {
-  CancelPaymentPlanScreen,
-  WithdrawCollectionStepScreen,
-} from '../../features/money/debt-collections/UndoScreens';
+import { WithdrawCollectionStepScreen } from '../../features/money/debt-collections/WithdrawCollectionStepScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
 

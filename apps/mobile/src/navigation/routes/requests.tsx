@@ -1,10 +1,7 @@
 import type { RequestActionWithReason, RequestDetail, RequestStatus, RequestSummary } from '@hoa/contract';
 import { AssignRequestScreen } from '../../features/property/requests/AssignRequestScreen';
 import { NewRequestScreen } from '../../features/property/requests/NewRequestScreen';
-import {
-  REASON_FORM_WORDINGS,
-  RequestReasonScreen,
-} from '../../features/property/requests/RequestReasonScreen';
+import { REASON_WORDINGS, RequestReasonScreen } from '../../features/property/requests/RequestReasonScreen';
 import { RequestScreen } from '../../features/property/requests/RequestScreen';
 import { getFormOptions } from '../form-options';
 import { Stack } from '../stack';
@@ -29,7 +26,7 @@ export const requestScreens = (
     <Stack.Screen
       name="RequestReason"
       component={RequestReasonScreen}
-      options={({ route }) => getFormOptions(REASON_FORM_WORDINGS[route.params.action].screenTitle)}
+      options={({ route }) => getFormOptions(REASON_WORDINGS[route.params.action].screenTitle)}
     />
   </>
 );

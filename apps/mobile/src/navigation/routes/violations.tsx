@@ -9,11 +9,11 @@ import { SavedRulesScreen } from '../../features/property/violations/SavedRulesS
 import { ScheduleHearingScreen } from '../../features/property/violations/ScheduleHearingScreen';
 import { ViolationEditorScreen } from '../../features/property/violations/ViolationEditorScreen';
 import {
-  OUTCOME_TEXTS,
+  OUTCOME_WORDINGS,
   ViolationOutcomeScreen,
 } from '../../features/property/violations/ViolationOutcomeScreen';
 import {
-  REASON_TEXTS,
+  REASON_WORDINGS,
   ViolationReasonScreen,
 } from '../../features/property/violations/ViolationReasonScreen';
 import { ViolationScreen } from '../../features/property/violations/ViolationScreen';
@@ -35,7 +35,7 @@ export type ViolationRoutes = {
   HearingDecision: { violationId: string; hearingId: string };
   ReportFix: ViolationHeading & { letterId: string };
   /** `recordId` identifies the hearing or the report of a fix. */
-  ViolationReason: ViolationHeading & { action: keyof typeof REASON_TEXTS; recordId: string };
+  ViolationReason: ViolationHeading & { action: keyof typeof REASON_WORDINGS; recordId: string };
   NoticePreview: { violationId: string };
   SavedRules: undefined;
   SavedRuleEditor: { rule: SavedRule } | undefined;
@@ -52,7 +52,7 @@ export const violationScreens = (
     <Stack.Screen
       name="ViolationOutcome"
       component={ViolationOutcomeScreen}
-      options={({ route }) => getFormOptions(OUTCOME_TEXTS[route.params.outcome].action)}
+      options={({ route }) => getFormOptions(OUTCOME_WORDINGS[route.params.outcome].action)}
     />
     <Stack.Screen name="AddFine" component={AddFineScreen} options={getFormOptions('Add a fine')} />
     <Stack.Screen
@@ -74,7 +74,7 @@ export const violationScreens = (
     <Stack.Screen
       name="ViolationReason"
       component={ViolationReasonScreen}
-      options={({ route }) => getFormOptions(REASON_TEXTS[route.params.action].title)}
+      options={({ route }) => getFormOptions(REASON_WORDINGS[route.params.action].screenTitle)}
     />
     <Stack.Screen name="NoticePreview" component={NoticePreviewScreen} options={{ title: 'Preview' }} />
     <Stack.Screen name="SavedRules" component={SavedRulesScreen} options={{ title: 'Saved rules' }} />

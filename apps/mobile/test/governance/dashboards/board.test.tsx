@@ -117,7 +117,7 @@ test.each([
 
 test.each([
   ['1 Request', 'RequestsTab', 'closed', 'Open'],
-  ['0 Violations', 'ViolationsTab', 'done', 'Needs action'],
+  ['0 Violations', 'ViolationsTab', 'done', 'Needs you'],
   ['$0 Overdue', 'MoneyTab', 'credit', 'Overdue'],
 ])('the tile "%s" changes the filter of %s from %s to "%s"', async (tileName, tabName, filter, name) => {
   await launchWithDashboard({ openRequestCounts: { submitted: 1, inProgress: 0 } });

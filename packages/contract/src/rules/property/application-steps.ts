@@ -31,7 +31,7 @@ function getDecisionStep({
   const isDue = dayCount <= APPLICATION_LEAD_DAYS;
   const sentences = [
     dayCount === 0 ? 'Today is the last day.' : `${formatCount(dayCount, 'day')} left.`,
-    questionAskedOn !== null && "Waiting for the owner's answer doesn't add any.",
+    questionAskedOn !== null && "The owner hasn't answered yet, and the date stands.",
     isDue && 'Many declarations treat silence as approval.',
   ];
   return {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { NEEDS_MAILING_BADGE } from '../../../components/letters/letter-appearance';
-import { ViolationRow } from '../../../components/notices/ViolationRow';
+import { ViolationRow } from '../../../components/violations/ViolationRow';
 import { BadgeRow } from '../../../components/rows/BadgeRow';
 import { isOnReportCard } from './board-totals';
 import { buildSeeAllAction, RowSection } from './RowSection';

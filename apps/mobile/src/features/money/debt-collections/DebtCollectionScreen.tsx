@@ -6,7 +6,6 @@ import {
   formatCount,
   formatDate,
   formatUnitName,
-  getActivePlan,
   getDebtCollectionNextStep,
   getDebtCollectionStage,
   HOLD_REASON_LABELS,
@@ -18,7 +17,6 @@ import {
   type CollectionStep,
   type DebtCollection,
   type DebtCollectionDetail,
-  type DebtCollectionNextStep,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -39,10 +37,10 @@ import { getOverdueTone } from '../../../components/units/UnitBalance';
 import { UnitNotesSection } from '../../../components/units/UnitNotesSection';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { Badge, Button, Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
+import { Badge, Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
 import { STAGE_BADGES } from './collection-appearance';
-import { CollectionActionButton, CollectionActionList, isPlanAction } from './CollectionActions';
-import { PayButton } from './PayButton';
+import { CollectionActionList, isPlanAction } from './CollectionActions';
+import { renderCollectionFooter } from './CollectionFooter';
 
 function SummaryRows({ collection }: { collection: DebtCollection }): ReactNode {
   const { unitId, ownershipId, isFormerOwner, overdueCents, daysOverdue, plan, hold } = collection;
@@ -171,70 +169,10 @@ function CollectionSections({ collection }: { collection: DebtCollectionDetail }
   );
 }
 
-function BoardFooter({
-  collection,
-  step,
-}: {
-  collection: DebtCollectionDetail;
-  step: DebtCollectionNextStep;
-}): ReactNode {
-  const { navigate } = useNavigation();
-  const { action, letterId, status } = step;
-  const plan = getActivePlan(collection);
-  if (letterId !== undefined) {
-    return <Button label="Mail letter" onPress={() => navigate('Letter', { letterId })} />;
-  }
-  if (action !== undefined && !isPlanAction(action)) {
-    return (
-      <CollectionActionButton
-        collection={collection}
-        action={action}
-        variant={status === 'due' ? 'primary' : 'secondary'}
-      />
-    );
-  }
-  return plan === null ? (
-    <PayButton collection={collection} label="Pay" />
-  ) : (
-    <Button label="View the plan" onPress={() => navigate('PaymentPlan', { planId: plan.id })} />
-  );
-}
-
-/** An owner asks for a plan by responding to the latest letter. */
-function OwnerFooter({ collection }: { collection: DebtCollection }): ReactNode {
-  const { navigate } = useNavigation();
-  const letter = collection.steps.filter(({ kind }) => kind !== 'referral').at(-1);
-  const canAskForPlan = listOfferedActions(DEBT_COLLECTION_PROCESS, collection).includes('start_plan');
-  return (
-    <>
-      <PayButton collection={collection} label="Pay" />
-      {letter && canAskForPlan && (
-        <Button
-          label="Ask for a payment plan"
-          variant="secondary"
-          onPress={() => navigate('LetterResponse', { letterId: letter.id })}
-        />
-      )}
-    </>
-  );
-}
-
-function renderFooter(collection: DebtCollectionDetail): ReactNode {
-  const step = getDebtCollectionNextStep(collection, 'board');
-  if (step === null) {
-    return null;
-  }
-  return collection.canDecide ? (
-    <BoardFooter collection={collection} step={step} />
-  ) : (
-    <OwnerFooter collection={collection} />
-  );
-}
-
 export function DebtCollectionScreen({ route }: ScreenProps<'DebtCollection'>): ReactNode {
   const query = useEndpointQuery(endpoints.getDebtCollection, route.params);
   return (
-    <QueryScreen query={query} subject="this account" renderFooter={renderFooter}>
+    <QueryScreen query={query} subject="this account" renderFooter={renderCollectionFooter}>
       {(collection) => <CollectionSections collection={collection} />}
     </QueryScreen>
   );

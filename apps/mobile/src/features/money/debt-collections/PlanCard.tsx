@@ -8,6 +8,7 @@ import {
   DisplayText,
   HeroCard,
   HStack,
+  MotionView,
   radii,
   spacing,
   Text,
@@ -54,9 +55,13 @@ export function PlanCard({ plan }: { plan: PaymentPlan }): ReactNode {
           <DisplayText color="onHero">{formatCents(plan.remainingCents)}</DisplayText>
         </VStack>
         <HStack aria-hidden gap="xs">
-          {plan.installments.map(({ number, outstandingCents }) => (
-            <View key={number} style={[styles.segment, outstandingCents > 0 && styles.unpaidSegment]} />
-          ))}
+          {plan.installments.map(({ number, outstandingCents }) =>
+            outstandingCents === 0 ? (
+              <MotionView key={number} effect="meter" style={styles.segment} />
+            ) : (
+              <View key={number} style={[styles.segment, styles.unpaidSegment]} />
+            ),
+          )}
         </HStack>
         <Text variant="caption" color="onHeroMuted">
           {joinDetails([progressText, describeEnd(plan)])}

@@ -12,7 +12,7 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, Footnote, RowGroup, TextField, TitleBlock } from '../../../ui';
 
-const FORM_SCHEMA = v.pick(endpoints.liftStateLimit.request, ['authority']);
+const formSchema = v.pick(endpoints.liftStateLimit.request, ['authority']);
 
 function RestoreRow({ kind }: { kind: StateLimitKind }): ReactNode {
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function LiftLimitScreen({ navigation, route }: ScreenProps<'LiftLimit'>)
   const { showSuccess } = useFeedback();
   const liftStateLimit = useEndpointMutation(endpoints.liftStateLimit);
   const form = useSubmitForm({
-    schema: FORM_SCHEMA,
+    schema: formSchema,
     defaultValues: { authority: liftedLimit?.authority ?? '' },
     async onSubmit({ authority }) {
       await liftStateLimit({ kind, stateCode, authority });

@@ -12,7 +12,7 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { NextStepBanner } from '../../../components/details/ProcessStatus';
-import { ViolationTimeline } from '../../../components/notices/ViolationTimeline';
+import { ViolationTimeline } from '../../../components/violations/ViolationTimeline';
 import { IconTile, Row, RowGroup } from '../../../ui';
 
 interface OwnerProgressProps {

@@ -63,33 +63,33 @@ function isPhoto({ contentType }: Attachment): boolean {
   return contentType.startsWith('image/');
 }
 
-/** What the owner sent. */
+/** What the owner sent and, for the board, the unit's previous application. */
 export function ApplicationProposal({ application }: { application: ApplicationDetail }): ReactNode {
-  const { description, attachments } = application;
+  const { description, attachments, earlierApplication } = application;
   return (
     <>
       <LinkedText text={description} style={styles.description} />
       <PhotoGrid
         photos={attachments.filter(isPhoto).map(({ id, url }) => ({ id, url, thumbnailUrl: url }))}
       />
-      <AttachmentList attachments={attachments.filter((attachment) => !isPhoto(attachment))} />
+      <AttachmentList attachments={attachments.filter((attachment) => !isPhoto(attachment))}>
+        {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
+      </AttachmentList>
     </>
   );
 }
 
-export function EarlierApplicationRow({ application }: { application: ApplicationSummary }): ReactNode {
+function EarlierApplicationRow({ application }: { application: ApplicationSummary }): ReactNode {
   const navigation = useNavigation();
   const { title, status, decidedOn, unitId, unitLabel } = application;
   const dateText = decidedOn === null ? '' : ` ${formatDate(decidedOn, 'monthYear')}`;
   return (
-    <RowGroup>
-      <Row
-        title="Earlier at this home"
-        subtitle={`${title}, ${APPLICATION_STATUS_LABELS[status].toLowerCase()}${dateText}`}
-        leading={<IconTile icon={History} />}
-        onPress={() => navigation.navigate('UnitApplications', { unitId, unitLabel })}
-      />
-    </RowGroup>
+    <Row
+      title="Earlier at this home"
+      subtitle={`${title}, ${APPLICATION_STATUS_LABELS[status].toLowerCase()}${dateText}`}
+      leading={<IconTile icon={History} />}
+      onPress={() => navigation.navigate('UnitApplications', { unitId, unitLabel })}
+    />
   );
 }
 

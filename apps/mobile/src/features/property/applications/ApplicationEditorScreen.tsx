@@ -7,6 +7,7 @@ import {
   type ApplicationDetail,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import * as v from 'valibot';
@@ -28,8 +29,9 @@ import { useUpsert } from '../../../components/forms/use-upsert';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import { NoUnitState } from '../../../components/units/NoUnitState';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useMembership, type CurrentMembership } from '../../../session/contexts';
-import { ChoiceField, ScrollScreen, TextField } from '../../../ui';
+import { useMembership } from '../../../session/contexts';
+import { listOwnedUnits } from '../../../session/selection';
+import { ChoiceField, Footnote, ScrollScreen, TextField } from '../../../ui';
 
 const DESCRIPTION_LINE_COUNT = 5;
 
@@ -40,14 +42,11 @@ const formSchema = v.object({
 
 type FormControl = Control<v.InferInput<typeof formSchema>, unknown, v.InferOutput<typeof formSchema>>;
 
-function useOwnedUnits(): CurrentMembership['units'] {
-  return useMembership().units.filter(({ residentType }) => residentType === 'owner');
-}
-
 /** An owner of one unit has no choice to make. */
 function ApplicantField({ control }: { control: FormControl }): ReactNode {
-  const ownedUnits = useOwnedUnits();
-  if (canManageCommunity(useMembership())) {
+  const membership = useMembership();
+  const ownedUnits = listOwnedUnits(membership);
+  if (canManageCommunity(membership)) {
     return (
       <UnitField
         control={control}
@@ -79,8 +78,9 @@ interface ApplicationFormProps {
 
 function ApplicationForm({ application, defaultUnitId = '' }: ApplicationFormProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'ApplicationEditor'>['navigation']>();
-  const { today } = useMembership();
-  const ownedUnits = useOwnedUnits();
+  const membership = useMembership();
+  const { today } = membership;
+  const ownedUnits = listOwnedUnits(membership);
   const { showSuccess } = useFeedback();
   const getApplication = useEndpointCall(endpoints.getApplication);
   const createApplication = useEndpointMutation(endpoints.createApplication);
@@ -158,6 +158,7 @@ function ApplicationForm({ application, defaultUnitId = '' }: ApplicationFormPro
         />
       )}
       <AttachmentField control={control} name="attachments" label="Photos and plans" />
+      {isOwner && <Footnote icon={Clock}>Please wait for the board’s letter before you start.</Footnote>}
     </FormScreen>
   );
 }
@@ -165,7 +166,7 @@ function ApplicationForm({ application, defaultUnitId = '' }: ApplicationFormPro
 /** An owner starts with their selected unit, and the board with `unitId`. */
 function NewApplication({ unitId }: { unitId: string | undefined }): ReactNode {
   const membership = useMembership();
-  const ownedUnits = useOwnedUnits();
+  const ownedUnits = listOwnedUnits(membership);
   if (canManageCommunity(membership)) {
     return <ApplicationForm defaultUnitId={unitId} />;
   }

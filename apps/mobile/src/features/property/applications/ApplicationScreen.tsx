@@ -9,6 +9,7 @@ import {
   type ApplicationDetail,
 } from '@hoa/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { CommentComposer } from '../../../components/comments/CommentComposer';
@@ -24,18 +25,13 @@ import { useUnsentItems } from '../../../outbox/use-outbox';
 import { useMembership } from '../../../session/contexts';
 import { Badge, Button, Footnote, Section, TitleBlock } from '../../../ui';
 import {
-  ApplicationMenu,
   ApplicationStepRows,
   DecisionButtons,
   isActionOffered,
   type ApplicationProps,
 } from './ApplicationActions';
-import {
-  ApplicationProposal,
-  DecisionCard,
-  describeApplicant,
-  EarlierApplicationRow,
-} from './ApplicationDetails';
+import { ApplicationProposal, DecisionCard, describeApplicant } from './ApplicationDetails';
+import { ApplicationMenu } from './ApplicationMenu';
 
 function ApplicationHeader({ application }: ApplicationProps): ReactNode {
   const { status, decision } = application;
@@ -71,7 +67,9 @@ function ApplicationActivity({ application }: ApplicationProps): ReactNode {
         icon={CalendarClock}
       />
       <LetterResponses responses={application.responses} />
-      <CommentThread record={application} />
+      <CommentThread record={application}>
+        {!application.isOwner && <Footnote icon={Eye}>The owner sees these.</Footnote>}
+      </CommentThread>
     </>
   );
 }
@@ -86,13 +84,19 @@ function Composer({ application }: ApplicationProps): ReactNode {
 
 /** The board's footer is for its decision, so it writes a comment under the thread. */
 function BoardSections({ application }: ApplicationProps): ReactNode {
-  const { status, earlierApplication } = application;
   return (
     <>
       <ApplicationHeader application={application} />
-      <ApplicationProposal application={application} />
-      {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
-      {isApplicationOpen(status) && <ApplicationStepRows application={application} />}
+      {isApplicationOpen(application.status) ? (
+        <>
+          <ApplicationProposal application={application} />
+          <ApplicationStepRows application={application} />
+        </>
+      ) : (
+        <Section title="What they applied for">
+          <ApplicationProposal application={application} />
+        </Section>
+      )}
       <ApplicationActivity application={application} />
       <Composer application={application} />
     </>

@@ -24,7 +24,7 @@ interface FormWording {
   successMessage: string;
 }
 
-export const REASON_FORM_WORDINGS: Record<RequestActionWithReason, FormWording> = {
+export const REASON_WORDINGS: Record<RequestActionWithReason, FormWording> = {
   close_duplicate: {
     screenTitle: 'Duplicate',
     explanation: 'Close this when another request covers the same problem.',
@@ -58,7 +58,7 @@ export const REASON_FORM_WORDINGS: Record<RequestActionWithReason, FormWording> 
 /** The form of each status change that requires a reason. */
 export function RequestReasonScreen({ navigation, route }: ScreenProps<'RequestReason'>): ReactNode {
   const { request, action, status } = route.params;
-  const wording = REASON_FORM_WORDINGS[action];
+  const wording = REASON_WORDINGS[action];
   const { showSuccess } = useFeedback();
   const changeStatus = useEndpointMutation(endpoints.changeRequestStatus);
   const form = useSubmitForm({

@@ -1,52 +1,17 @@
-import {
-  createErrorCheck,
-  endpoints,
-  FINE_DUE_DAYS,
-  formatCents,
-  getFineAmountError,
-  positiveCentsField,
-  type LetterPreview,
-  type StateLimitSettings,
-  type Violation,
-} from '@hoa/contract';
+import { endpoints, formatCents, type LetterPreview, type Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
-import { StateLimitNote } from '../../../components/details/StateLimitNote';
-import { AmountField } from '../../../components/forms/AmountField';
+import { useEndpointMutation } from '../../../api/hooks';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { describeLetterDelivery, LetterReviewStep } from '../../../components/letters/LetterReviewStep';
-import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Banner, type NumberFieldProps } from '../../../ui';
+import { Banner } from '../../../ui';
+import { createFineSchema, FineField } from './FineField';
 import { ViolationDetails } from './ViolationDetails';
+import { ViolationGate } from './ViolationGate';
 import { ViolationTitle } from './ViolationTitle';
-
-export function createFineSchema(limitSettings: StateLimitSettings): v.GenericSchema<number> {
-  return v.pipe(
-    positiveCentsField,
-    createErrorCheck((amountCents) => getFineAmountError(limitSettings, amountCents)),
-  );
-}
-
-export function FineField<Values extends FieldValues>({
-  limitSettings,
-  ...fieldProps
-}: Pick<NumberFieldProps<Values>, 'control' | 'name'> & { limitSettings: StateLimitSettings }): ReactNode {
-  return (
-    <>
-      <AmountField
-        label="Amount"
-        hint={`It goes on the owner's ledger, due ${FINE_DUE_DAYS} days after its letter.`}
-        {...fieldProps}
-      />
-      <StateLimitNote settings={limitSettings} kinds={['fine']} />
-    </>
-  );
-}
 
 interface FineReviewProps {
   violationId: string;
@@ -69,7 +34,7 @@ function FineReview({ onEdit, ...fine }: FineReviewProps): ReactNode {
 }
 
 /** An owner can ask for a hearing in their own words, which only the board can recognize. */
-function mayHaveAskedForHearing({ facts, responses }: Violation): boolean {
+function hasUnrecordedHearingMention({ facts, responses }: Violation): boolean {
   return (
     facts.hearing === null &&
     responses.some(({ isFromBoard, text }) => !isFromBoard && /\bhearing/i.test(text))
@@ -97,7 +62,7 @@ function AddFineForm({ violation }: { violation: Violation }): ReactNode {
       offlineReason="Connect to the internet to post a fine."
     >
       <ViolationTitle violation={violation} />
-      {mayHaveAskedForHearing(violation) && (
+      {hasUnrecordedHearingMention(violation) && (
         <Banner
           tone="warning"
           title="A response from the owner mentions a hearing."
@@ -111,10 +76,9 @@ function AddFineForm({ violation }: { violation: Violation }): ReactNode {
 }
 
 export function AddFineScreen({ route }: ScreenProps<'AddFine'>): ReactNode {
-  const query = useEndpointQuery(endpoints.getViolation, route.params);
   return (
-    <QueryGate query={query} subject="this violation">
+    <ViolationGate violationId={route.params.violationId}>
       {(violation) => <AddFineForm violation={violation} />}
-    </QueryGate>
+    </ViolationGate>
   );
 }

@@ -1,7 +1,7 @@
 import type { ViolationSummary } from '@hoa/contract';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactNode } from 'react';
-import { ViolationRow } from '../../../components/notices/ViolationRow';
+import { ViolationRow } from '../../../components/violations/ViolationRow';
 import { IconTile, Row, RowGroup, Section } from '../../../ui';
 
 export function EarlierViolations({ violations }: { violations: ViolationSummary[] }): ReactNode {

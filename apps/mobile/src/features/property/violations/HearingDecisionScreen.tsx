@@ -16,17 +16,17 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useEndpointMutation } from '../../../api/hooks';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { describeLetterDelivery, LetterReviewStep } from '../../../components/letters/LetterReviewStep';
-import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { RadioListField, TextField } from '../../../ui';
-import { createFineSchema, FineField } from './AddFineScreen';
+import { createFineSchema, FineField } from './FineField';
 import { PanelField } from './PanelField';
+import { ViolationGate } from './ViolationGate';
 import { ViolationTitle } from './ViolationTitle';
 
 const fieldsSchema = endpoints.previewDecision.request;
@@ -137,6 +137,7 @@ function DecisionForm({ violation, hearingId }: { violation: Violation; hearingI
         control={control}
         name="reason"
         label="The reason"
+        placeholder="What the hearing found"
         hint="The letter gives it in your words."
         multiline
       />
@@ -153,10 +154,9 @@ function DecisionForm({ violation, hearingId }: { violation: Violation; hearingI
 
 export function HearingDecisionScreen({ route }: ScreenProps<'HearingDecision'>): ReactNode {
   const { violationId, hearingId } = route.params;
-  const query = useEndpointQuery(endpoints.getViolation, { violationId });
   return (
-    <QueryGate query={query} subject="this violation">
+    <ViolationGate violationId={violationId}>
       {(violation) => <DecisionForm violation={violation} hearingId={hearingId} />}
-    </QueryGate>
+    </ViolationGate>
   );
 }

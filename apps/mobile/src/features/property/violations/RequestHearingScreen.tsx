@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { Banner, TextField, TitleBlock } from '../../../ui';
 
-const OWNER_TEXTS = {
+const OWNER_WORDING = {
   explanation: `The board sets a date and gives you at least ${HEARING_NOTICE_DAYS} days' notice. If you fix the problem before then, there is no fine at all.`,
   label: 'Message to the board',
   placeholder: 'Your side, or dates that suit you',
@@ -20,7 +20,7 @@ const OWNER_TEXTS = {
   successMessage: 'The board has your request for a hearing.',
 };
 
-const BOARD_TEXTS = {
+const BOARD_WORDING = {
   explanation: 'Record this when an owner asks by letter, by phone or in person.',
   label: 'How they asked',
   placeholder: 'Such as a letter or a phone call',
@@ -31,9 +31,9 @@ const BOARD_TEXTS = {
 
 export function RequestHearingScreen({ navigation, route }: ScreenProps<'RequestHearing'>): ReactNode {
   const { noticeId, category, unitLabel, isRecordedByBoard = false } = route.params;
-  const { explanation, submitLabel, successMessage, ...fieldTexts } = isRecordedByBoard
-    ? BOARD_TEXTS
-    : OWNER_TEXTS;
+  const { explanation, submitLabel, successMessage, ...fieldProps } = isRecordedByBoard
+    ? BOARD_WORDING
+    : OWNER_WORDING;
   const { today } = useMembership();
   const { showSuccess } = useFeedback();
   const requestHearing = useEndpointMutation(endpoints.requestHearing);
@@ -54,7 +54,7 @@ export function RequestHearingScreen({ navigation, route }: ScreenProps<'Request
       {isRecordedByBoard && (
         <DateField control={form.control} name="requestedOn" label="When they asked" maximumDate={today} />
       )}
-      <TextField control={form.control} name="text" multiline isOptional {...fieldTexts} />
+      <TextField control={form.control} name="text" multiline isOptional {...fieldProps} />
     </FormScreen>
   );
 }

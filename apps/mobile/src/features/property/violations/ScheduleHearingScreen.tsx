@@ -14,16 +14,16 @@ import {
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useEndpointMutation } from '../../../api/hooks';
 import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { DateField, TimeField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useReviewedForm } from '../../../components/forms/use-reviewed-form';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { LetterReviewStep } from '../../../components/letters/LetterReviewStep';
-import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, TextField } from '../../../ui';
+import { ViolationGate } from './ViolationGate';
 import { ViolationTitle } from './ViolationTitle';
 
 const PROPOSED_TIME = '18:30';
@@ -106,7 +106,7 @@ function ScheduleForm({ violation }: { violation: Violation }): ReactNode {
         name="evidence"
         label="Other evidence"
         placeholder="Such as later inspections or complaints"
-        hint="The notice already has the description and the photos."
+        hint="The description and photos are already included."
         multiline
         isOptional
       />
@@ -118,10 +118,9 @@ function ScheduleForm({ violation }: { violation: Violation }): ReactNode {
 }
 
 export function ScheduleHearingScreen({ route }: ScreenProps<'ScheduleHearing'>): ReactNode {
-  const query = useEndpointQuery(endpoints.getViolation, { violationId: route.params.violationId });
   return (
-    <QueryGate query={query} subject="this violation">
+    <ViolationGate violationId={route.params.violationId}>
       {(violation) => <ScheduleForm violation={violation} />}
-    </QueryGate>
+    </ViolationGate>
   );
 }

@@ -1,13 +1,11 @@
-import { endpoints, getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
+import { getEarliestCureDate, MIN_CURE_DAYS, type Violation } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useEndpointQuery } from '../../../api/hooks';
 import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { UnitField } from '../../../components/forms/UnitField';
 import { PICKING_PHOTOS_REASON } from '../../../components/photos/PhotoField';
-import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { Banner, Section, SwitchField, TextField } from '../../../ui';
@@ -15,6 +13,7 @@ import { EditorPhotoField } from './EditorPhotoField';
 import { RULE_INPUTS } from './rule-inputs';
 import { SavedRulePicker } from './SavedRulePicker';
 import { useViolationForm } from './use-violation-form';
+import { ViolationGate } from './ViolationGate';
 
 function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
   const { today } = useMembership();
@@ -75,13 +74,12 @@ function ViolationEditor({ violation }: { violation?: Violation }): ReactNode {
 }
 
 export function ViolationEditorScreen({ route }: ScreenProps<'ViolationEditor'>): ReactNode {
-  const query = useEndpointQuery(endpoints.getViolation, route.params ?? null);
   if (route.params === undefined) {
     return <ViolationEditor />;
   }
   return (
-    <QueryGate query={query} subject="this violation">
+    <ViolationGate violationId={route.params.violationId}>
       {(violation) => <ViolationEditor violation={violation} />}
-    </QueryGate>
+    </ViolationGate>
   );
 }

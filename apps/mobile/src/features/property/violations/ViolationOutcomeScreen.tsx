@@ -3,16 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Mailbox from 'lucide-react-native/icons/mailbox';
 import type { ReactNode } from 'react';
-import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
+import { useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
-import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, TextField } from '../../../ui';
+import { ViolationGate } from './ViolationGate';
 import { ViolationTitle } from './ViolationTitle';
 
-export const OUTCOME_TEXTS: Record<
+export const OUTCOME_WORDINGS: Record<
   ViolationOutcome,
   Record<'action' | 'title' | 'message' | 'unmailedWarning' | 'result', string>
 > = {
@@ -43,7 +43,7 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const setStatus = useEndpointMutation(endpoints.setViolationStatus);
-  const { action, title, message, unmailedWarning, result } = OUTCOME_TEXTS[outcome];
+  const { action, title, message, unmailedWarning, result } = OUTCOME_WORDINGS[outcome];
   const isUndelivered = violation.facts.notice?.needsMailing === true;
   const form = useSubmitForm({
     schema: endpoints.setViolationStatus.request,
@@ -84,10 +84,9 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
 
 export function ViolationOutcomeScreen({ route }: ScreenProps<'ViolationOutcome'>): ReactNode {
   const { violationId, outcome } = route.params;
-  const query = useEndpointQuery(endpoints.getViolation, { violationId });
   return (
-    <QueryGate query={query} subject="this violation">
+    <ViolationGate violationId={violationId}>
       {(violation) => <OutcomeForm violation={violation} outcome={outcome} />}
-    </QueryGate>
+    </ViolationGate>
   );
 }

@@ -7,7 +7,7 @@ import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { useRecordPhotos } from '../../../components/photos/use-record-photos';
 import type { Confirmation } from '../../../interfaces/dialogs';
 import { useIsOnline } from '../../../services';
-import { Banner } from '../../../ui';
+import { Banner, Section } from '../../../ui';
 import { UNSENT_PHOTO_MESSAGE } from './use-notice-check';
 import { usePhotoChanges } from './use-photo-changes';
 
@@ -43,7 +43,11 @@ export function ViolationPhotos({ violation, areErrorsShown, onEdit }: Violation
     removePhoto(violation, id),
   );
   if (violation.status !== 'draft') {
-    return <PhotoGrid photos={photos} />;
+    return (
+      <Section title="What was observed">
+        <PhotoGrid photos={photos} />
+      </Section>
+    );
   }
   const errors = areErrorsShown ? getNoticeErrors({ ...violation, photos }, violation.today) : {};
   const { photos: photoError, ...fieldErrors } = errors;

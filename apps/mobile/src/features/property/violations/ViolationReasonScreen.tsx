@@ -8,20 +8,22 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../../navigation/stack';
 import { Banner, TextField, TitleBlock } from '../../../ui';
 
-export const REASON_TEXTS = {
+export const REASON_WORDINGS = {
   cancel_hearing: {
-    title: 'No hearing',
-    warning: 'An owner who asked in time has a right to be heard.',
+    screenTitle: 'Hearing',
+    warning: 'The owner has a right to be heard.',
     explanation: 'Cancel only if they withdrew, or it was set by mistake. They can ask again.',
     label: 'Why it is canceled',
+    placeholder: 'Such as that they withdrew by phone',
     submitLabel: 'Cancel the hearing',
     successMessage: 'Hearing canceled.',
   },
   reject_fix: {
-    title: 'Not fixed yet',
+    screenTitle: 'Not fixed yet',
     warning: 'The violation stays open.',
     explanation: 'Its dates stay as they are, and the owner can report a fix again.',
     label: 'What is left to do',
+    placeholder: 'What you saw when you checked',
     submitLabel: 'Tell the owner',
     successMessage: 'Your answer is on its way.',
   },
@@ -30,7 +32,7 @@ export const REASON_TEXTS = {
 /** An action of the board that needs only a reason, which the owners are sent. */
 export function ViolationReasonScreen({ navigation, route }: ScreenProps<'ViolationReason'>): ReactNode {
   const { action, recordId, category, unitLabel } = route.params;
-  const { warning, explanation, label, submitLabel, successMessage } = REASON_TEXTS[action];
+  const { warning, explanation, label, placeholder, submitLabel, successMessage } = REASON_WORDINGS[action];
   const isCancellation = action === 'cancel_hearing';
   const { showSuccess } = useFeedback();
   const cancelHearing = useEndpointMutation(endpoints.cancelHearing);
@@ -58,7 +60,8 @@ export function ViolationReasonScreen({ navigation, route }: ScreenProps<'Violat
         control={form.control}
         name="reason"
         label={label}
-        hint="The owner is sent this."
+        placeholder={placeholder}
+        hint="The owner sees this."
         multiline
       />
     </FormScreen>

@@ -5,14 +5,14 @@ import { useEndpointQuery } from '../../../api/hooks';
 import { NextStepBanner } from '../../../components/details/ProcessStatus';
 import { StateLimitNote } from '../../../components/details/StateLimitNote';
 import { LetterResponses } from '../../../components/letters/LetterResponses';
-import { ViolationTimeline } from '../../../components/notices/ViolationTimeline';
 import { PhotoRecordSkeleton } from '../../../components/photos/PhotoRecordSkeleton';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { ScrollAnchor } from '../../../components/screens/ScrollAnchor';
+import { ViolationTimeline } from '../../../components/violations/ViolationTimeline';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useUnsentItems } from '../../../outbox/use-outbox';
-import { HeaderButton, HeaderRight, SectionHeader } from '../../../ui';
+import { HeaderButton, HeaderRight } from '../../../ui';
 import { EarlierViolations } from './EarlierViolations';
 import { useNoticeCheck } from './use-notice-check';
 import { ViolationActions } from './ViolationActions';
@@ -55,7 +55,6 @@ export function ViolationScreen({ navigation, route }: ScreenProps<'Violation'>)
           {violation.stage !== 'draft' && <NextStepBanner step={violation.nextStep} icon={Scale} />}
           <ViolationTimeline facts={violation.facts} />
           <LetterResponses responses={violation.responses} fixReports={violation.fixReports} />
-          {violation.notices.length > 0 && <SectionHeader title="What was observed" />}
           <ViolationPhotos violation={violation} areErrorsShown={failureCount > 0} onEdit={openEditor} />
           <ViolationDetails violation={violation} />
           <ViolationRecords violation={violation} onPreview={() => openPreview(violation)} />

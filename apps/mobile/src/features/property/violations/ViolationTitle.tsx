@@ -1,6 +1,6 @@
 import { formatUnitName, type Violation } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { getViolationBadge } from '../../../components/notices/violation-appearance';
+import { getViolationBadge } from '../../../components/violations/violation-appearance';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import { Badge, TitleBlock } from '../../../ui';
 

@@ -4,7 +4,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
-import { ViolationRow } from '../../../components/notices/ViolationRow';
+import { ViolationRow } from '../../../components/violations/ViolationRow';
 import { RejectedItems } from '../../../components/requests/RejectedItems';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import { NoMatches } from '../../../components/screens/NoMatches';
@@ -69,8 +69,8 @@ function ViolationList({
       {!isSearching && (
         <FilterChips
           options={[
-            { value: 'awaiting_action', label: 'Needs action', count: counts?.awaitingAction },
-            { value: 'noticed', label: 'Notice issued', count: counts?.noticed },
+            { value: 'awaiting_action', label: 'Needs you', count: counts?.awaitingAction },
+            { value: 'noticed', label: 'Issued', count: counts?.noticed },
             { value: 'draft', label: 'Drafts', count: counts?.draft },
             { value: 'done', label: 'Done' },
           ]}

@@ -21,6 +21,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import Hand from 'lucide-react-native/icons/hand';
 import Receipt from 'lucide-react-native/icons/receipt';
 import { useMembership } from '../../../session/contexts';
+import { listOwnedUnits } from '../../../session/selection';
 import type { Action, IconGlyph } from '../../../ui';
 
 /** The board's actions that open a form. Issuing a notice has checks of its own. */
@@ -39,12 +40,11 @@ interface OfferedAction extends ActionDescription {
 
 function useActionDescriptions(violation: Violation): Record<FormAction, ActionDescription | null> {
   const navigation = useNavigation();
-  const { units } = useMembership();
+  const isOwner = listOwnedUnits(useMembership()).some(({ id }) => id === violation.unitId);
   const { id: violationId, category, unitLabel, facts } = violation;
   const { notice, fixReport } = facts;
   const hearing = getPendingHearing(facts);
   const isMove = Boolean(hearing?.schedule);
-  const isOwner = units.some(({ id, residentType }) => id === violation.unitId && residentType === 'owner');
   const openOutcome = (outcome: ViolationOutcome): void =>
     navigation.navigate('ViolationOutcome', { violationId, outcome });
   return {
@@ -52,7 +52,7 @@ function useActionDescriptions(violation: Violation): Record<FormAction, ActionD
       notice && !hearing?.request
         ? {
             label: isOwner ? 'Ask for a hearing' : 'Record a hearing request',
-            subtitle: isOwner ? 'Give your side before any fine' : 'If the owner asked by mail or in person',
+            subtitle: isOwner ? 'Give your side before any fine' : 'If they asked by mail or in person',
             icon: Hand,
             onPress: () =>
               navigation.navigate('RequestHearing', {
@@ -77,7 +77,7 @@ function useActionDescriptions(violation: Violation): Record<FormAction, ActionD
     },
     cancel_hearing: hearing && {
       label: 'Cancel the hearing',
-      subtitle: 'If the owner withdrew, or it was a mistake',
+      subtitle: 'If the owner no longer wants it',
       icon: CalendarX,
       onPress: () =>
         navigation.navigate('ViolationReason', {

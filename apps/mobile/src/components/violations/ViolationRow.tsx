@@ -2,7 +2,6 @@ import {
   formatRecentDate,
   formatUnitName,
   getStepLabel,
-  joinDetails,
   type CalendarDate,
   type ViolationSummary,
 } from '@hoa/contract';
@@ -25,7 +24,7 @@ export function ViolationRow({ violation }: { violation: ViolationSummary }): Re
       icon={Flag}
       photo={violation.photos[0]}
       title={violation.category}
-      subtitle={joinDetails([formatUnitName(violation.unitLabel), describeProgress(violation, today)])}
+      subtitle={`${formatUnitName(violation.unitLabel)}\n${describeProgress(violation, today)}`}
       badge={getViolationBadge(violation, today)}
       // From another violation, `navigate` would replace that screen's record instead of adding a screen.
       onPress={() => navigation.dispatch(StackActions.push('Violation', { violationId: violation.id }))}
