@@ -51,7 +51,7 @@ test('TodayTab states', ({ openApp, demo }) =>
     account: demo.board,
     routeName: 'TodayTab',
     endpoint: endpoints.getBoardDashboard,
-    expectedText: 'Collected in March',
+    expectedText: 'Collected for March',
   }));
 
 test('TodayTab variants', async ({ openApp, demo, server }) => {

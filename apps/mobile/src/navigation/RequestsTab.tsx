@@ -22,10 +22,16 @@ function getCaption({ role, unit, units, communityName }: CurrentMembership): st
     : communityName;
 }
 
-function RequestsSections({ filter }: { filter?: RequestFilter }): ReactNode {
+function RequestsSections({
+  section: initialSection = 'repairs',
+  filter,
+}: {
+  section?: RequestsSection;
+  filter?: RequestFilter;
+}): ReactNode {
   const navigation = useNavigation();
   const membership = useMembership();
-  const [section, setSection] = useState<RequestsSection>('repairs');
+  const [section, setSection] = useState(initialSection);
   const hasApplications = canViewOwnerRecords(membership);
   const isOnApplications = hasApplications && section === 'applications';
   const addAction = isOnApplications

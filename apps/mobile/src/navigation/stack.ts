@@ -17,7 +17,7 @@ export type TabRoutes = {
   TodayTab: undefined;
   MyDuesTab: undefined;
   MoneyTab: { section?: MoneySection; filter?: UnitFilter } | undefined;
-  RequestsTab: { filter: RequestFilter } | undefined;
+  RequestsTab: { section?: 'applications'; filter?: RequestFilter } | undefined;
   EventsTab: undefined;
   ViolationsTab: { filter: ViolationFilter } | undefined;
   MoreTab: undefined;

@@ -54,7 +54,14 @@ test('does not say "All clear." before the first report while a request is open'
 
 test('hides the checklist when every step is done', async () => {
   await launchWithDashboard({
-    setup: { ...NEW_SETUP, hasUnits: true, acceptsOnlinePayments: true, hasBylaws: true, hasState: true },
+    setup: {
+      ...NEW_SETUP,
+      hasUnits: true,
+      acceptsOnlinePayments: true,
+      hasBylaws: true,
+      hasState: true,
+      hasMailingAddress: true,
+    },
   });
 
   expect(screen.queryByText('Finish setting up')).toBeNull();
@@ -162,12 +169,20 @@ test("shows the thumbnail of a violation's first photo", async () => {
 test("the chart shows a month's figures when it is chosen", async () => {
   await launchWithDashboard({
     collections: [
-      { monthStart: '2027-02-01', billedCents: 40000, collectedCents: 30000 },
-      { monthStart: '2027-03-01', billedCents: 40000, collectedCents: 0 },
+      { monthStart: '2027-02-01', billedCents: 40000, paidCents: 30000, collectedCents: 10000 },
+      { monthStart: '2027-03-01', billedCents: 40000, paidCents: 0, collectedCents: 0 },
     ],
   });
 
   await pressButton('Feb: $300 collected of $400 billed');
 
   expect(screen.getByText('75%')).toBeVisible();
+});
+
+test('the row for undecided applications opens their list', async () => {
+  await launchWithDashboard({ openApplicationCount: 2 });
+
+  await pressButton(/2 applications to decide/);
+
+  expect(await screen.findByRole('tab', { name: 'Applications' })).toBeSelected();
 });

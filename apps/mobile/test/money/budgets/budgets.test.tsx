@@ -62,6 +62,12 @@ describe('the editor', () => {
     expect(screen.getByText('2 homes: $210.00 a month, up 5%')).toBeVisible();
   });
 
+  test('starts a budget without history at the present dues', async () => {
+    await openBudgetScreen('BudgetEditor', buildBudget({ status: 'new', lines: [] }));
+
+    expect(screen.getByRole('radio', { name: 'Stay the same' })).toBeChecked();
+  });
+
   test('sums up all homes when their dues differ', async () => {
     const units = [
       { unitLabel: '4B', duesCents: 20000, assessmentShare: '40' },

@@ -67,6 +67,17 @@ describe('creating a community', () => {
     ]);
   });
 
+  test('asks for the type of association once a state is picked', async () => {
+    await launchWithMemberships([], 'CreateCommunity');
+    await fillField('Community name', 'Maple Court');
+    await pressButton(/^State,/);
+    await chooseOption('FL, Florida');
+
+    await pressButtonAndFlush('Create community');
+
+    expect(screen.getByText('Choose one.')).toBeVisible();
+  });
+
   test('sends the picked state and type of association', async () => {
     const { server } = await launchWithMemberships([], 'CreateCommunity');
     await fillField('Community name', 'Maple Court');

@@ -15,6 +15,7 @@ import {
   setSwitch,
   testOnAndroid,
 } from '../../support';
+import { buildCommunity } from '../auth/support';
 
 const TOTALS = {
   unitCount: 1,
@@ -119,6 +120,16 @@ test("shows why the server couldn't read a file", async () => {
   await pressButton('Choose a file');
 
   expect(await screen.findByText('Save it as CSV UTF-8.')).toBeVisible();
+});
+
+test('the review says how often the imported dues are billed', async () => {
+  const { server } = await openImport();
+  server.setResponse(endpoints.getCommunity, buildCommunity({ billingPeriodMonths: 3 }));
+  await pressButton('Choose a file');
+
+  await pressButtonAndFlush('Continue');
+
+  expect(await screen.findByText('$200.00 every 3 months')).toBeVisible();
 });
 
 test('imports with a changed mapping', async () => {

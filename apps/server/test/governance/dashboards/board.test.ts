@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createApplication, decideApplication } from '../../../dev/application-factories';
 import { createNotice, createViolation } from '../../../dev/violation-factories';
 import { createRequest, sendStatus } from '../../property/requests/support';
 import {
@@ -24,7 +25,13 @@ test('a new community has its setup ahead and no report', async () => {
 
   expect(await getDashboard(board)).toMatchObject({
     inviteCode,
-    setup: { hasUnits: false, hasBylaws: false, hasOtherMembers: false, hasState: false },
+    setup: {
+      hasUnits: false,
+      hasBylaws: false,
+      hasOtherMembers: false,
+      hasState: false,
+      hasMailingAddress: false,
+    },
     dailyReport: null,
   });
 });
@@ -33,13 +40,17 @@ test('the setup progress follows what the board has done', async () => {
   const { community, board, unit } = await createCommunityWithUnit();
   await createResident(unit);
   await uploadDocument(community, { category: 'bylaws' });
-  await board.call(endpoints.updateCommunity, { stateCode: 'OH' });
+  await board.call(endpoints.updateCommunity, {
+    stateCode: 'OH',
+    mailingAddress: 'PO Box 12, Columbus, OH 43215',
+  });
 
   expect((await getDashboard(board)).setup).toMatchObject({
     hasUnits: true,
     hasBylaws: true,
     hasOtherMembers: true,
     hasState: true,
+    hasMailingAddress: true,
   });
 });
 
@@ -131,4 +142,12 @@ test("an item that is done moves to the end of the report's top", async () => {
     pendingCount: 1,
     items: [{ kind: 'event' }, { kind: 'new_request', isDone: true }],
   });
+});
+
+test('counts the undecided applications, long before their deadline', async () => {
+  const { board, unit } = await createCommunityWithUnit();
+  await createApplication(board, unit);
+  await decideApplication(board, await createApplication(board, unit));
+
+  expect((await getDashboard(board)).openApplicationCount).toBe(1);
 });

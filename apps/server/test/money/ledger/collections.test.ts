@@ -26,6 +26,17 @@ test("charts payments by the month in the community's time zone", async () => {
   ]);
 });
 
+test('counts an early payment toward the month of the charge that it pays', async () => {
+  const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
+  await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  await recordCheck(unit, { amountCents: 15000, receivedOn: '2027-02-25' });
+
+  expect(await listLastTwoMonths(board)).toMatchObject([
+    { billedCents: 0, paidCents: 0 },
+    { billedCents: 20000, paidCents: 15000 },
+  ]);
+});
+
 test('subtracts a reversal in the month of the reversal', async () => {
   const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
   const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-02-25' });

@@ -72,6 +72,12 @@ test('the board is notified once of a repeated request', async () => {
   ]);
 });
 
+test('the board is not notified of a request that verifying the address would complete', async () => {
+  const { server } = await createPendingJoin({ email: EMAIL });
+
+  expect(await getSentPushes(server)).toEqual([]);
+});
+
 test('the board is notified of an immediate join', async () => {
   const { server, community, board, unit } = await createCommunityWithUnit();
   await board.call(endpoints.registerDeviceToken, { token: 'ExponentPushToken[board]' });

@@ -69,6 +69,7 @@ const setupProgressSchema = v.object({
   acceptsOnlinePayments: v.boolean(),
   hasBylaws: v.boolean(),
   hasState: v.optional(v.boolean(), false),
+  hasMailingAddress: v.optional(v.boolean(), false),
 });
 export type SetupProgress = v.InferOutput<typeof setupProgressSchema>;
 
@@ -87,6 +88,8 @@ const boardDashboardSchema = v.object({
   }),
   collections: v.array(monthlyCollectionSchema),
   openRequestCounts: openRequestCountsSchema,
+  /** Counts the whole community's. `openApplications` lists only the caller's own. */
+  openApplicationCount: v.optional(v.number(), 0),
   violationsAwaitingAction: v.object({ count: v.number(), items: v.array(violationSummarySchema) }),
   noticesToMail: v.object({ count: v.number(), items: v.array(noticeSummarySchema) }),
   joinRequestCount: v.number(),

@@ -219,6 +219,9 @@ export type OverdueOwnership = v.InferOutput<typeof overdueOwnershipSchema>;
 export const monthlyCollectionSchema = v.object({
   monthStart: v.string(),
   billedCents: v.number(),
+  /** The part of `billedCents` that is no longer owed, whatever the dates of the payments. */
+  paidCents: v.number(),
+  /** Payments less reversals that are dated in the month, whatever they paid. */
   collectedCents: v.number(),
 });
 export type MonthlyCollection = v.InferOutput<typeof monthlyCollectionSchema>;

@@ -122,7 +122,7 @@ function BoardSections({ dashboard }: { dashboard: BoardDashboard }): ReactNode 
       {(hasChart || hasOpenItems(dashboard)) && <StatTiles dashboard={dashboard} />}
       {hasChart && <CollectionChart collections={dashboard.collections} />}
       <OverdueOwnerships overdue={dashboard.overdue} />
-      <OpenRequests counts={dashboard.openRequestCounts} />
+      <OpenRequests dashboard={dashboard} />
       <ViolationSections dashboard={dashboard} />
       {!hasChart && <NoCollections />}
     </>

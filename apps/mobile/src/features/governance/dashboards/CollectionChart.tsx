@@ -58,7 +58,7 @@ function BarLayer({ bars, maxValue, width }: BarLayerProps): ReactNode {
 }
 
 function MonthSummary({
-  month: { monthStart, collectedCents, billedCents },
+  month: { monthStart, paidCents, billedCents },
 }: {
   month: MonthlyCollection;
 }): ReactNode {
@@ -66,14 +66,14 @@ function MonthSummary({
     <View accessible>
       <HStack gap="sm" justify="space-between" style={styles.summaryHeader}>
         <Text variant="caption" color="textMuted">
-          Collected in {formatDate(monthStart, 'month')}
+          Collected for {formatDate(monthStart, 'month')}
         </Text>
-        {billedCents > 0 && collectedCents > 0 && (
-          <Badge tone="primary" label={`${Math.floor((100 * collectedCents) / billedCents)}%`} />
+        {billedCents > 0 && paidCents > 0 && (
+          <Badge tone="primary" label={`${Math.floor((100 * paidCents) / billedCents)}%`} />
         )}
       </HStack>
       <HStack align="baseline" canWrap style={styles.amounts}>
-        <TotalText variant="title">{formatCentsCompact(collectedCents)}</TotalText>
+        <TotalText variant="title">{formatCentsCompact(paidCents)}</TotalText>
         <Text variant="caption" color="textMuted">
           of {formatCentsCompact(billedCents)} billed
         </Text>
@@ -82,23 +82,23 @@ function MonthSummary({
   );
 }
 
-function describeMonth({ monthStart, collectedCents, billedCents }: MonthlyCollection): string {
-  return `${formatDate(monthStart, 'shortMonth')}: ${formatCentsCompact(collectedCents)} collected of ${formatCentsCompact(billedCents)} billed`;
+function describeMonth({ monthStart, paidCents, billedCents }: MonthlyCollection): string {
+  return `${formatDate(monthStart, 'shortMonth')}: ${formatCentsCompact(paidCents)} collected of ${formatCentsCompact(billedCents)} billed`;
 }
 
-/** Draws what was collected over what was billed. Each month is a button whose label gives its figures. */
+/** Draws the paid part of each month's charges. Each month is a button whose label gives its figures. */
 export function CollectionChart({ collections }: { collections: MonthlyCollection[] }): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const [selectedIndex, setSelectedIndex] = useState(collections.length - 1);
   const selectedMonth = collections[selectedIndex];
-  const maxValue = Math.max(1, ...collections.flatMap((month) => [month.billedCents, month.collectedCents]));
+  const maxValue = Math.max(1, ...collections.map((month) => month.billedCents));
   const billedBars = collections.map((month) => ({
     value: Math.max(month.billedCents, MIN_TRACK_FRACTION * maxValue),
     frontColor: colors.surfaceMuted,
   }));
-  const collectedBars = collections.map((month, index) => ({
-    value: Math.max(0, month.collectedCents),
+  const paidBars = collections.map((month, index) => ({
+    value: month.paidCents,
     frontColor: index === selectedIndex ? colors.primary : colors.primaryMuted,
   }));
 
@@ -107,7 +107,7 @@ export function CollectionChart({ collections }: { collections: MonthlyCollectio
       {selectedMonth && <MonthSummary month={selectedMonth} />}
       <HStack onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && <BarLayer bars={billedBars} maxValue={maxValue} width={width} />}
-        {width > 0 && <BarLayer bars={collectedBars} maxValue={maxValue} width={width} />}
+        {width > 0 && <BarLayer bars={paidBars} maxValue={maxValue} width={width} />}
         {collections.map((month, index) => (
           <Touchable
             key={month.monthStart}

@@ -45,9 +45,9 @@ function useSetupSteps(setup: SetupProgress): SetupStep[] {
       onPress: () => navigation.navigate('LinkUnit'),
     },
     {
-      title: 'Name your state',
-      subtitle: 'To stay within its limits on fees and fines',
-      isDone: setup.hasState,
+      title: 'Add your state and address',
+      subtitle: 'For limits on fees, and where checks go',
+      isDone: setup.hasState && setup.hasMailingAddress,
       onPress: () => navigation.navigate('CommunityEditor'),
     },
     supportsOnlinePayments && {

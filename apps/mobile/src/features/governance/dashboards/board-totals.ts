@@ -10,6 +10,7 @@ export function hasOpenItems(dashboard: BoardDashboard): boolean {
   const counts = [
     overdue.accountCount,
     countOpenRequests(dashboard),
+    dashboard.openApplicationCount,
     violationsAwaitingAction.count,
     joinRequestCount,
     dashboard.heldEmails?.heldCount ?? 0,
@@ -48,5 +49,5 @@ export function needsAttention(dashboard: BoardDashboard): boolean {
 }
 
 export function hasCollections({ collections }: BoardDashboard): boolean {
-  return collections.some((month) => month.billedCents !== 0 || month.collectedCents !== 0);
+  return collections.some((month) => month.billedCents !== 0);
 }

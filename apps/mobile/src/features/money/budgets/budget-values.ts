@@ -49,6 +49,10 @@ export function isRelativeRule({ type }: Pick<DuesRule, 'type'>): boolean {
 
 /** A budget stores only the total of its dues, so this finds the rule that gives that total. */
 function getDuesRule(budget: Budget): DuesRule {
+  // Balancing a budget that has no lines yet would propose dues of $0.
+  if (budget.status === 'new' && budget.lines.length === 0 && getAnnualDuesCents(budget) > 0) {
+    return { type: 'unchanged' };
+  }
   const totalCents = budget.lines.find(({ role }) => role === 'dues')?.amountCents;
   if (totalCents === undefined) {
     return { type: 'balanced' };

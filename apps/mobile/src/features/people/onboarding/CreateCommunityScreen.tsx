@@ -1,6 +1,7 @@
 import { DEFAULT_GRACE_PERIOD_DAYS, endpoints, getGracePeriodDays } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useAppDispatch } from '../../../api/store';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -19,13 +20,22 @@ import { DetailRow, Footnote, RowGroup, TextField, TitleBlock } from '../../../u
 
 const PROPOSED_LATE_FEE_CENTS = 2500;
 
+/** A state's limits differ by `associationType`, so the form does not accept one without the other. */
+const communityFormSchema = v.pipe(
+  endpoints.createCommunity.request,
+  v.forward(
+    v.check(({ stateCode, associationType }) => !stateCode || Boolean(associationType), 'Choose one.'),
+    ['associationType'],
+  ),
+);
+
 export function CreateCommunityScreen({ navigation }: ScreenProps<'CreateCommunity'>): ReactNode {
   const dispatch = useAppDispatch();
   const { showSuccess } = useFeedback();
   const createCommunity = useEndpointMutation(endpoints.createCommunity);
   const id = useCreateId();
   const form = useSubmitForm({
-    schema: endpoints.createCommunity.request,
+    schema: communityFormSchema,
     defaultValues: {
       name: '',
       timeZone: getDeviceTimeZone(),

@@ -1,6 +1,15 @@
-import { formatCents, formatNumber, type RosterTotals } from '@hoa/contract';
+import {
+  endpoints,
+  formatCents,
+  formatDate,
+  formatDuesSchedule,
+  formatNumber,
+  type RosterTotals,
+} from '@hoa/contract';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { DetailRow, RowGroup } from '../../../ui';
+import { useEndpointQuery } from '../../../api/hooks';
+import { DetailRow, Row, RowGroup } from '../../../ui';
 
 export function ImportTotals({
   totals,
@@ -9,6 +18,9 @@ export function ImportTotals({
   totals: RosterTotals;
   postedDuesCents?: number;
 }): ReactNode {
+  const navigation = useNavigation();
+  const community = useEndpointQuery(endpoints.getCommunity, {}).data;
+  const { duesCents } = totals;
   const matchedUnitCount = totals.unitCount - totals.newUnitCount;
   return (
     <RowGroup>
@@ -21,12 +33,22 @@ export function ImportTotals({
       {totals.noteCount > 0 && (
         <DetailRow label="Notes for the board" value={formatNumber(totals.noteCount)} />
       )}
-      <DetailRow label="Dues each period" value={formatCents(totals.duesCents)} />
+      <DetailRow
+        label="Dues"
+        value={community ? formatDuesSchedule({ ...community, duesCents }) : formatCents(duesCents)}
+      />
       <DetailRow label="Opening balances" value={formatCents(totals.owedCents)} />
       {totals.creditCents > 0 && (
         <DetailRow label="Opening credits" value={formatCents(-totals.creditCents)} />
       )}
       {postedDuesCents > 0 && <DetailRow label="Past dues posted" value={formatCents(postedDuesCents)} />}
+      {community && (
+        <Row
+          title={`Next dues are due ${formatDate(community.nextDueDate, 'short')}`}
+          subtitle="Change when, or how often"
+          onPress={() => navigation.navigate('BillingSettings')}
+        />
+      )}
     </RowGroup>
   );
 }

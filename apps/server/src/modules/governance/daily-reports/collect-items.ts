@@ -13,7 +13,6 @@ import type { Database } from '../../../db/connection';
 import { listDebtCollections } from '../../money/debt-collections';
 import { findUndepositedSummary } from '../../money/deposits';
 import { countLettersToMail } from '../../platform/letters';
-import { listOpenApplications } from '../../property/applications';
 import { listDueDeadlines } from '../deadlines';
 import { listUpcomingEvents } from '../events';
 import { listClosingItems } from './closing-items';
@@ -69,15 +68,15 @@ export async function collectItems(
   const { timeZone } = period;
   const createdSince = getNewRequestPeriodStart(period, now);
   const createdBefore = getZonedInstant(addCalendarDays(today, -OLD_REQUEST_AGE_DAYS), '00:00', timeZone);
-  const { usage, violations, overdueOwnerships, requests, notices, joinRequests } = await openRecords;
+  const { usage, violations, overdueOwnerships, requests, applications, notices, joinRequests } =
+    await openRecords;
   const oldRequests = requests.filter(({ createdAt }) => createdAt < createdBefore);
   const newRequests = requests.filter(({ createdAt }) => createdAt >= createdSince);
   const debtors = overdueOwnerships.filter(({ daysOverdue }) => daysOverdue >= MIN_DAYS_OVERDUE);
-  const [collections, events, applications, letterCounts, undeposited, closingItems, deadlines, votingItems] =
+  const [collections, events, letterCounts, undeposited, closingItems, deadlines, votingItems] =
     await Promise.all([
       listDebtCollections(database, today, debtors),
       listUpcomingEvents(database, actor, { status: 'any', withinDayCount: EVENT_LEAD_DAYS }),
-      usage.hasApplications ? listOpenApplications(database, actor) : [],
       usage.hasLettersToMail ? countLettersToMail(database, actor) : [],
       usage.hasAccounting ? findUndepositedSummary(database, communityId) : null,
       usage.hasAccounting ? listClosingItems(database, actor) : [],

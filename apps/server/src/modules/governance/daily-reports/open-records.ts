@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   LIMITS,
+  type ApplicationSummary,
   type JoinRequest,
   type NoticeSummary,
   type OverdueOwnership,
@@ -13,7 +14,7 @@ import { selectExists } from '../../../db/expressions';
 import { listOverdueOwnerships } from '../../money/ledger';
 import { listJoinRequests } from '../../people/join-requests';
 import { selectNeedsMailing } from '../../platform/letters';
-import { isOpenApplication } from '../../property/applications';
+import { isOpenApplication, listOpenApplications } from '../../property/applications';
 import { listOpenRequests } from '../../property/requests';
 import {
   isAwaitingCure,
@@ -40,6 +41,7 @@ export interface OpenRecords {
   violations: ActiveViolation[];
   overdueOwnerships: OverdueOwnership[];
   requests: RequestSummary[];
+  applications: ApplicationSummary[];
   notices: NoticeSummary[];
   joinRequests: JoinRequest[];
 }
@@ -69,18 +71,22 @@ function getFeatureUsage(database: Database, { communityId, now, today }: Actor)
 export async function getOpenRecords(database: Database, actor: Actor): Promise<OpenRecords> {
   const { communityId } = actor;
   const usage = await getFeatureUsage(database, actor);
-  const [violations, overdueOwnerships, requests, notices, joinRequestPage] = await Promise.all([
-    usage.hasViolations ? listActiveViolations(database, actor) : [],
-    listOverdueOwnerships(database, actor),
-    listOpenRequests(database, communityId),
-    usage.hasLettersToMail ? listNoticesToMail(database, actor) : [],
-    usage.hasJoinRequests ? listJoinRequests(database, communityId, { limit: LIMITS.unitCount }) : null,
-  ]);
+  const [violations, overdueOwnerships, requests, applications, notices, joinRequestPage] = await Promise.all(
+    [
+      usage.hasViolations ? listActiveViolations(database, actor) : [],
+      listOverdueOwnerships(database, actor),
+      listOpenRequests(database, communityId),
+      usage.hasApplications ? listOpenApplications(database, actor) : [],
+      usage.hasLettersToMail ? listNoticesToMail(database, actor) : [],
+      usage.hasJoinRequests ? listJoinRequests(database, communityId, { limit: LIMITS.unitCount }) : null,
+    ],
+  );
   return {
     usage,
     violations,
     overdueOwnerships,
     requests,
+    applications,
     notices,
     joinRequests: joinRequestPage?.items ?? [],
   };

@@ -17,7 +17,12 @@ const NOTICE_LIMIT = 3;
 
 type RecordSections = Pick<
   BoardDashboard,
-  'overdue' | 'violationsAwaitingAction' | 'noticesToMail' | 'openRequestCounts' | 'joinRequestCount'
+  | 'overdue'
+  | 'violationsAwaitingAction'
+  | 'noticesToMail'
+  | 'openRequestCounts'
+  | 'openApplicationCount'
+  | 'joinRequestCount'
 >;
 
 function summarizeOverdueOwnerships(ownerships: OverdueOwnership[]): BoardDashboard['overdue'] {
@@ -33,7 +38,7 @@ async function getRecordSections(
   member: Member,
   openRecords: Promise<OpenRecords>,
 ): Promise<RecordSections> {
-  const { violations, overdueOwnerships, requests, notices, joinRequests } = await openRecords;
+  const { violations, overdueOwnerships, requests, applications, notices, joinRequests } = await openRecords;
   return {
     overdue: summarizeOverdueOwnerships(overdueOwnerships),
     violationsAwaitingAction: await listViolationsAwaitingAction(
@@ -47,6 +52,7 @@ async function getRecordSections(
       submitted: requests.filter(({ status }) => status === 'submitted').length,
       inProgress: requests.filter(({ status }) => status === 'in_progress').length,
     },
+    openApplicationCount: applications.length,
     joinRequestCount: joinRequests.length,
   };
 }

@@ -18,6 +18,7 @@ export async function getSetupState(
       'inviteCode',
       'createdAt',
       sql<boolean>`state_code is not null`.as('hasState'),
+      sql<boolean>`mailing_address <> ''`.as('hasMailingAddress'),
       sql<boolean>`exists (select from setup_dismissals where community_id = communities.id)`.as(
         'isDismissed',
       ),

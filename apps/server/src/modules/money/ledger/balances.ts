@@ -144,11 +144,11 @@ export async function listMonthlyCollections(
   { communityId, today }: CommunityDate,
   monthCount: number,
 ): Promise<MonthlyCollection[]> {
+  const isChargeOfMonth = sql`
+    community_id = ${communityId} and kind = 'charge' and due_date >= month_start and due_date < month_end
+  `;
   const { rows } = await sql<MonthlyCollection>`
-    select month_start,
-      (select coalesce(sum(balance_change_cents), 0) from ledger_entries
-        where community_id = ${communityId} and kind = 'charge'
-          and due_date >= month_start and due_date < month_end) as billed_cents,
+    select month_start, billed_cents, billed_cents - unpaid_cents as paid_cents,
       (select coalesce(-sum(balance_change_cents), 0) from ledger_entries
         where community_id = ${communityId} and kind in ('payment', 'reversal')
           and posted_on >= month_start and posted_on < month_end) as collected_cents
@@ -157,6 +157,13 @@ export async function listMonthlyCollections(
         (${getMonthStart(today)}::date - make_interval(months => age - 1))::date as month_end
       from generate_series(0, ${sql.lit(monthCount - 1)}) as age
     ) as months
+    cross join lateral (
+      select coalesce(sum(balance_change_cents), 0) as billed_cents from ledger_entries where ${isChargeOfMonth}
+    ) as billed
+    cross join lateral (
+      select coalesce(sum(outstanding_cents), 0) as unpaid_cents from ledger_entries
+      where ${isChargeOfMonth} and ${hasOutstandingAmount}
+    ) as unpaid
     order by month_start
   `.execute(database);
   return rows;

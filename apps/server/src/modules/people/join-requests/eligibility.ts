@@ -62,3 +62,9 @@ export async function listEligibleOwnershipIds(
   }
   return hasHistory || isListedAsTenant ? [] : [ownershipId];
 }
+
+/** True when the roster lists the user's unverified address for the unit, so that verifying it ends the wait. */
+export async function canJoinByVerifying(transaction: Transaction, attempt: JoinAttempt): Promise<boolean> {
+  const matchingIds = attempt.user.isEmailVerified ? [] : await listOwnershipIdsByEmail(transaction, attempt);
+  return matchingIds.includes(attempt.ownershipId);
+}

@@ -5,7 +5,7 @@ import type { JobQueue } from '../../../jobs/job-queue';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { enqueueNotification } from '../../platform/notifications';
 import { linkMemberToOwnership, upsertMembership } from '../communities';
-import { listEligibleOwnershipIds } from './eligibility';
+import { canJoinByVerifying, listEligibleOwnershipIds } from './eligibility';
 import { getInvitingCommunity, type InviteAttempt } from './invite-codes';
 import { lockJoinAttempt, type JoinAttempt } from './join-attempt';
 import { buildJoinedNotification, buildRequestedNotification } from './notifications';
@@ -61,7 +61,8 @@ async function requestApproval(
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (newRequest !== undefined) {
+  // Most invited owners verify within a minute. The daily report lists the request of one who does not.
+  if (newRequest !== undefined && !(await canJoinByVerifying(transaction, attempt))) {
     await enqueueNotification(transaction, jobQueue, buildRequestedNotification(attempt));
   }
 }
