@@ -186,3 +186,14 @@ test('the row for undecided applications opens their list', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Applications' })).toBeSelected();
 });
+
+test('the chart opens on the latest month that has charges', async () => {
+  await launchWithDashboard({
+    collections: [
+      { monthStart: '2027-02-01', billedCents: 40000, paidCents: 30000, collectedCents: 30000 },
+      { monthStart: '2027-03-01', billedCents: 0, paidCents: 0, collectedCents: 0 },
+    ],
+  });
+
+  expect(screen.getByText('Collected for February')).toBeVisible();
+});

@@ -90,7 +90,9 @@ function describeMonth({ monthStart, paidCents, billedCents }: MonthlyCollection
 export function CollectionChart({ collections }: { collections: MonthlyCollection[] }): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-  const [selectedIndex, setSelectedIndex] = useState(collections.length - 1);
+  // With quarterly or yearly dues, most months have no charges.
+  const latestBilledIndex = collections.findLastIndex((month) => month.billedCents !== 0);
+  const [selectedIndex = latestBilledIndex, setSelectedIndex] = useState<number>();
   const selectedMonth = collections[selectedIndex];
   const maxValue = Math.max(1, ...collections.map((month) => month.billedCents));
   const billedBars = collections.map((month) => ({
