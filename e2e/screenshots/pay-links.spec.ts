@@ -123,7 +123,7 @@ test('PayLink with extreme content, before online payments are set up', async ({
   await community.board.call(endpoints.createOnboardingLink);
   const page = await openApp(community.board);
   await openPayLink(page, /^1428/);
-  await captureWithText(page, 'Online payments are off', 'PayLink', 'check');
+  await captureWithText(page, 'how to pay by check', 'PayLink', 'check');
   await captureExtremeContent(page, 'PayLink');
 });
 
@@ -136,7 +136,7 @@ test('Home, Dues and Pay once a bill is out', async ({ openApp, server }) => {
   await openFromTab(page, 'Dues');
   await captureWithText(page, 'March dues are billed', 'MyDuesTab', 'billed');
   await captureExtremeContent(page, 'MyDuesTab', 'billed');
-  await tapButton(page, 'Pay');
+  await tapButton(page, 'Pay early');
   await captureWithText(page, 'Open charges', 'Pay', 'billed');
 });
 

@@ -31,7 +31,7 @@ test('NewResaleStatement', async ({ openApp, demo }) => {
   await tapButton(page, 'Prepare a statement');
   await captureWithText(page, 'Up to 90 days ahead.', 'NewResaleStatement');
   await tapButton(page, 'Review the statement');
-  await captureWithText(page, 'Choose the closing date.', 'NewResaleStatement', 'invalid');
+  await captureWithText(page, 'Choose a date.', 'NewResaleStatement', 'invalid');
   await pickDateTime(page, 'Closing date', '2027-04-20');
   await tapButton(page, 'Review the statement');
   await captureWithText(page, 'Payoff amount', 'NewResaleStatement', 'review');

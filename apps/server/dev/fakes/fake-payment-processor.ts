@@ -136,6 +136,8 @@ export function createFakePaymentProcessor(clock: Clock, database: Database): Fa
     async detachSavedMethod({ setupRef }) {
       await store.updateIntent(setupRef, () => ({ isCanceled: true }));
     },
+    // The fake stores no address.
+    updatePayerEmail: () => Promise.resolve(),
 
     async createRefund({ paymentRef }, refund) {
       await store.updateIntent(paymentRef, (intent) => ({

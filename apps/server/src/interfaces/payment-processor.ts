@@ -37,6 +37,14 @@ export interface SavedMethodKey {
   methodRef: string;
 }
 
+export interface ProcessorPayer {
+  accountRef: string;
+  customerRef: string;
+  /** Null when no saved method is in use. */
+  methodRef: string | null;
+  email: string;
+}
+
 /**
  * `payer`: the payer's bank refused this payment. `unusable_method`: it will refuse every later one too.
  * `processor`: the fault is the processor's or the association's, so the same payment can succeed later.
@@ -154,6 +162,7 @@ export interface SetupOperations {
   isSavedMethodUsable(method: SavedMethodKey): Promise<boolean>;
   /** Permanent: it also cancels a bank mandate. */
   detachSavedMethod(method: SavedMethodKey): Promise<void>;
+  updatePayerEmail(payer: ProcessorPayer): Promise<void>;
 }
 
 export interface ReversalOperations {

@@ -20,6 +20,9 @@ export type Instant = string;
 export const JANUARY = 1;
 export const MONTHS_PER_YEAR = 12;
 
+/** The earliest date that `isCalendarDate` accepts, so no record precedes it. */
+export const MIN_CALENDAR_DATE = '1970-01-01';
+
 const CALENDAR_DATE_PATTERN = /^(19[7-9]\d|2[01]\d\d)-\d\d-\d\d$/;
 
 export function isCalendarDate(text: string): boolean {

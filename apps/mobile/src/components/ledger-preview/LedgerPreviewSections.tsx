@@ -7,21 +7,15 @@ import type { LedgerPreviewState } from './use-ledger-preview';
 
 type PreviewedCharge = LedgerPreview['charges'][number];
 
-const LOADING_HEIGHT = 162;
+const LOADING_HEIGHT = 146;
 
 export function BalanceChangeRow({
   title,
   isVoided,
   balanceChangeCents,
 }: LedgerPreview['entries'][number]): ReactNode {
-  const isIncrease = balanceChangeCents > 0;
-  const value = `${isIncrease ? '+' : ''}${formatCents(balanceChangeCents)}`;
-  return (
-    <Row
-      title={isVoided ? `${title} removed` : title}
-      trailing={<RowValue value={value} color={isIncrease ? 'text' : 'primary'} />}
-    />
-  );
+  const value = `${balanceChangeCents > 0 ? '+' : ''}${formatCents(balanceChangeCents)}`;
+  return <DetailRow label={isVoided ? `${title} removed` : title} value={value} />;
 }
 
 function describeRemainder({ paidCents, outstandingCents }: PreviewedCharge): string | undefined {

@@ -18,7 +18,7 @@ export const resaleStatementScreens = (
     <Stack.Screen
       name="NewResaleStatement"
       component={NewResaleStatementScreen}
-      options={getFormOptions('Resale')}
+      options={getFormOptions('Resale statement')}
     />
   </>
 );

@@ -67,7 +67,7 @@ test("opens the void form from one unit's charge", async () => {
 test('says in dollars what a void does', async () => {
   await openVoidForm();
 
-  expect(screen.getByText('$20,000.00 less')).toBeVisible();
+  expect(screen.getByText('−$20,000.00')).toBeVisible();
   expect(screen.getByText('3 units already paid $1,500.00')).toBeVisible();
 });
 

@@ -57,5 +57,5 @@ test('resets nothing when the question is declined', async () => {
 test('says when the link cannot take a payment', async () => {
   await openPayLink({ acceptsOnlinePayments: false });
 
-  expect(screen.getByText('Online payments are off')).toBeVisible();
+  expect(screen.getByText('What is due, and how to pay by check')).toBeVisible();
 });

@@ -214,7 +214,7 @@ test('shows "Payment pending" after a timeout, until the server answers', async 
 test('shows "Payment pending" and the new balance when a co-owner has just paid', async () => {
   const { server } = await openPayScreen();
   server.setError(endpoints.createPayment, 409, { code: 'payment_pending', message: 'Payment pending' });
-  server.setResponse(endpoints.getCheckout, buildCheckout({ ...CHECKOUT, charges: [] }));
+  server.setResponse(endpoints.getCheckout, buildCheckout({ charges: [], balanceCents: 0 }));
 
   await pressButton('Pay $225.00');
 
@@ -261,6 +261,12 @@ test('offers no payment while a bank payment is processing', async () => {
 
   expect(screen.getByRole('heading', { name: 'Payment pending' })).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+});
+
+test('counts credit in the balance beside a processing payment', async () => {
+  await openPayScreen({ processingCents: 5000, balanceCents: 20000 });
+
+  expect(screen.getByText('$150.00')).toBeVisible();
 });
 
 test("shows the board's check instructions until its bank is connected", async () => {

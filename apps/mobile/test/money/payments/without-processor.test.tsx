@@ -22,7 +22,7 @@ function createDeviceWithoutProcessor(role) {
   const device = createDevice({ role });
   device.server.setResponse(endpoints.getMe, {
     user: buildSession().user,
-    memberships: [buildMembership({ role })],
+    memberships: [buildMembership({ role, acceptsOnlinePayments: false })],
     supportsOnlinePayments: false,
   });
   return device;
@@ -92,6 +92,27 @@ test('a ledger offers no autopay', async () => {
 
   expect(screen.getByRole('button', { name: 'How to pay' })).toBeVisible();
   expect(screen.queryByText(ONLINE_PAYMENT_WORDS)).toBeNull();
+});
+
+test('an owner can still manage autopay while the community takes no online payments', async () => {
+  const ledger = buildLedger({ isAutopayEnrolled: true });
+
+  await openWithResponse('resident', ['Ledger', { unitId: UNIT_ID }], endpoints.getLedger, ledger);
+
+  expect(screen.getByRole('button', { name: 'Manage' })).toBeVisible();
+});
+
+test("the instructions for a check add the address that the board's own text lacks", async () => {
+  const checkout = buildCheckout({
+    charges: [DUES],
+    acceptsOnlinePayments: false,
+    checkInstructions: 'Make it out to Maple Court HOA.',
+    mailingAddress: 'PO Box 7',
+  });
+
+  await openWithResponse('resident', ['Pay', { unitId: UNIT_ID }], endpoints.getCheckout, checkout);
+
+  expect(screen.getByText('PO Box 7')).toBeVisible();
 });
 
 test('the instructions for a check promise no online payments', async () => {

@@ -51,5 +51,19 @@ export function createSetupOperations({
         .catch(throwProcessorError);
       assertSuccessfulResponse(method);
     },
+
+    // Stripe sends receipts to the customer's address, and mandate notices to the payment method's.
+    async updatePayerEmail({ accountRef, customerRef, methodRef, email }) {
+      const customer = await customers
+        .update(customerRef, { email }, { stripeAccount: accountRef })
+        .catch(throwProcessorError);
+      assertSuccessfulResponse(customer);
+      if (methodRef !== null) {
+        const method = await savedMethods
+          .update(methodRef, { billing_details: { email } }, { stripeAccount: accountRef })
+          .catch(throwProcessorError);
+        assertSuccessfulResponse(method);
+      }
+    },
   };
 }

@@ -2,6 +2,9 @@ import { endpoints } from '@hoa/contract';
 import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
 import { runJob } from '../../support';
 import { postForm } from '../../support/pages';
+import { createStripeUnit } from '../payments/support';
+
+export const CREATE_SESSION_ROUTE = 'POST /v1/checkout/sessions';
 
 export async function getPayPath(unit, fields) {
   const { payUrl } = await unit.community.board.call(endpoints.getPayLink, { unitId: unit.id, ...fields });
@@ -35,4 +38,11 @@ export async function payByLink(unit, { testNumber = TEST_NUMBERS.approvedCard, 
   const { server } = unit.community;
   await server.context.paymentProcessor.confirmIntent(await startLinkPayment(unit, fields), testNumber);
   await runJob(server, 'payment-reconciliation');
+}
+
+/** Unit 4B owes $200.00, and its owner is on Stripe's page. */
+export async function createOpenCheckout() {
+  const fixture = await createStripeUnit();
+  const sessionRef = await startLinkPayment(fixture.unit);
+  return { ...fixture, sessionRef, session: fixture.stripe.objects.get(sessionRef) };
 }

@@ -44,10 +44,10 @@ test('no e-mail offers an online payment', async () => {
   expect(texts).not.toContainEqual(expect.stringMatching(/online|autopay|by card|pay in the app/i));
 });
 
-test('the privacy policy does not list Stripe', async () => {
+test('the privacy policy mentions neither Stripe nor autopay', async () => {
   const { server } = await createOwingUnit(WITHOUT_PROCESSOR);
 
-  expect((await server.app.inject('/privacy')).body).not.toContain('Stripe');
+  expect((await server.app.inject('/privacy')).body).not.toMatch(/Stripe|autopay|online payment/i);
 });
 
 test('owners pay by check once the keys of a connected community are removed', async () => {

@@ -54,7 +54,7 @@ test('gives the mailing address when the board wrote no instructions for checks'
   await community.board.call(endpoints.remindUnit, { unitId: unit.id });
 
   const [email] = await getReminderEmails(server);
-  expect(email.text).toContain('payable to Maple Court and mail it to:\nPO Box 7');
+  expect(email.text).toContain('Make it out to Maple Court, write 4B on it, and mail it to:\nPO Box 7');
 });
 
 test('reminds every overdue unit that can be reached', async () => {

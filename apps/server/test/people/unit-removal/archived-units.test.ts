@@ -71,11 +71,7 @@ describe('an archived unit', () => {
       await lockOwnerships(transaction, [unit.ownershipId]);
       const pendingResponse = board.send(endpoints.createCharge, charge);
       await waitForBlockedQueries(database, 1);
-      await markUnitArchived(
-        transaction,
-        { ...unit, unitId: unit.id },
-        { archivedOn: '2027-03-10', archiveReason: 'Merged' },
-      );
+      await markUnitArchived(transaction, unit.id, { archivedOn: '2027-03-10', archiveReason: 'Merged' });
       return { response: pendingResponse };
     });
 

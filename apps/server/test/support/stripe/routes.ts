@@ -42,6 +42,7 @@ export function createStripeRoutes(state) {
       return Object.assign(link, { url: `https://connect.stripe.example/${link.id}` });
     },
     'POST /v1/customers': ({ account }) => state.createObject('cus', { object: 'customer', account }),
+    'POST /v1/customers/:id': (request) => Object.assign(getObject(request), { email: request.fields.email }),
     'POST /v1/setup_intents': (request) =>
       createIntent('seti', request, {
         object: 'setup_intent',
@@ -50,6 +51,10 @@ export function createStripeRoutes(state) {
         last_setup_error: null,
       }),
     'GET /v1/setup_intents/:id': getObject,
+    'POST /v1/payment_methods/:id': (request) =>
+      Object.assign(getObject(request), {
+        billing_details: { email: request.fields['billing_details[email]'] },
+      }),
     'POST /v1/payment_methods/:id/detach': (request) => state.detachMethod(getObject(request).id),
     'POST /v1/payment_intents': (request) =>
       createIntent('pi', request, {

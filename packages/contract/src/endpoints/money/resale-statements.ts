@@ -63,7 +63,7 @@ const resaleStatementSchema = v.object({
 export type ResaleStatement = v.InferOutput<typeof resaleStatementSchema>;
 
 const resaleFields = {
-  closingDate: v.message(calendarDateField, 'Choose the closing date.'),
+  closingDate: calendarDateField,
   /** Defaults to that of the community's latest statement. Null means none. */
   transferFeeCents: v.nullish(centsField),
   /** Used only when the community has no reserve account in its books. */

@@ -69,6 +69,8 @@ const membershipSchema = v.object({
   isTenant: v.boolean(),
   /** True once the community has set up accounting. */
   hasAccounting: v.optional(v.boolean(), false),
+  /** False while the community takes only checks. The app then offers its members neither online payments nor autopay. */
+  acceptsOnlinePayments: v.optional(v.boolean(), true),
   fiscalYearStartMonth: v.optional(v.number(), JANUARY),
   status: v.picklist(['pending', 'active']),
   units: v.array(
@@ -121,7 +123,7 @@ export const communityEndpoints = defineEndpoints({
       canResetPassword: v.optional(v.boolean(), false),
       /** True when an e-mailed link or code started this session. */
       isLinkSession: v.optional(v.boolean(), false),
-      /** False on a server without a payment processor, where the app offers neither online payments nor autopay. */
+      /** False on a server without a payment processor, where no board can set up online payments. */
       supportsOnlinePayments: v.optional(v.boolean(), true),
     }),
   },

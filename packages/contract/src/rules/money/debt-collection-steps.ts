@@ -80,7 +80,7 @@ function buildWaitingStep(title: string, message: string, date: CalendarDate | n
 
 function getHoldStep({ reason }: CollectionHold, reader: ProcessReader): DebtCollectionNextStep {
   const title = reason === 'bankruptcy' ? 'On hold for bankruptcy.' : 'On hold with an attorney.';
-  const message = 'Dues still post. Late fees, bills, reminders, letters and autopay are paused';
+  const message = 'Dues still post. Late fees, bills, reminders and letters are paused';
   return reader === 'board'
     ? { ...buildWaitingStep(title, `${message} until you lift the hold.`), action: 'lift_hold' }
     : buildWaitingStep(title, `${message}. You'll be told when that ends.`);

@@ -40,6 +40,12 @@ export function getCheckInstructions(
   };
 }
 
+/** Returns the instructions for a check, with the address on its own lines. */
+export function describeCheckPayment(community: Community, unitLabel: string): string {
+  const { text, mailingAddress } = getCheckInstructions(community, unitLabel);
+  return `${text}\n${mailingAddress}`.trim();
+}
+
 /** Formats `instructions` on one line, for a paragraph of a letter. */
 export function formatCheckInstructions({ text, mailingAddress }: CheckInstructions): string {
   return `By check: ${text} ${mailingAddress.replace(/\s*\n\s*/g, ', ')}`.trim();

@@ -24,9 +24,9 @@ export const BOARD_MEMBER_DELETION_WARNING =
 
 /** The start of a list of what a member loses, as in "Your access, autopay and e-mails end". */
 export function describeMemberServices({
-  supportsOnlinePayments,
+  acceptsOnlinePayments,
 }: {
-  supportsOnlinePayments: boolean;
+  acceptsOnlinePayments: boolean;
 }): string {
-  return supportsOnlinePayments ? 'access, autopay' : 'access';
+  return acceptsOnlinePayments ? 'access, autopay' : 'access';
 }

@@ -14,7 +14,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import { useIsOnline } from '../../../services';
-import { useCurrentUser } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import {
   Button,
   DisplayText,
@@ -104,14 +104,14 @@ function PayAction({ balance, label }: { balance: OwnBalance; label: string }): 
   const { unitId, processingPaymentCents } = balance;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
   if (processingPaymentCents > 0) {
     return <ProcessingLine amountCents={processingPaymentCents} />;
   }
   return (
     <VStack gap="sm">
       <Button
-        label={supportsOnlinePayments ? label : 'How to pay'}
+        label={acceptsOnlinePayments ? label : 'How to pay'}
         variant="accent"
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('Pay', { unitId })}

@@ -9,7 +9,7 @@ import { useEndpointQuery } from '../../../api/hooks';
 import { RequestListRow } from '../../../components/requests/RequestListRow';
 import { DashboardSkeleton } from '../../../components/screens/DashboardSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, Section } from '../../../ui';
 import { OwnApplications } from './OwnApplications';
 import { OwnUnitSummary } from './OwnUnitSummary';
@@ -19,8 +19,7 @@ import { useSelectedBalance } from './use-selected-balance';
 function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
   const navigation = useNavigation();
   const balance = useSelectedBalance(balances);
-  const { unit } = useMembership();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { unit, acceptsOnlinePayments } = useMembership();
   if (unit === undefined) {
     return null;
   }
@@ -36,7 +35,7 @@ function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
             onPress={() => navigation.navigate('Ledger', { unitId })}
           />
         )}
-        {balance && supportsOnlinePayments && (
+        {balance && (acceptsOnlinePayments || balance.isAutopayEnrolled) && (
           <Row
             title="Autopay"
             subtitle={balance.isAutopayEnrolled ? 'On' : 'Off'}

@@ -17,6 +17,7 @@ import { useConfirmedAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { RefusedActionRow } from '../../../components/details/ProcessStatus';
 import type { Confirmation } from '../../../interfaces/dialogs';
+import { useMembership } from '../../../session/contexts';
 import { Footnote, RowGroup, type ButtonProps } from '../../../ui';
 import { getActionAppearance } from './collection-appearance';
 
@@ -25,7 +26,8 @@ interface ActionProps {
   action: DebtCollectionAction;
 }
 
-function getConfirmation({ collection, action }: ActionProps): Confirmation | undefined {
+function useConfirmation({ collection, action }: ActionProps): Confirmation | undefined {
+  const delayedItems = useMembership().acceptsOnlinePayments ? 'late fees and autopay' : 'late fees';
   const unitName = formatUnitName(collection.unitLabel);
   const dischargeAdvice =
     collection.hold?.reason === 'bankruptcy'
@@ -35,7 +37,7 @@ function getConfirmation({ collection, action }: ActionProps): Confirmation | un
     case 'lift_hold':
       return {
         title: `Lift the hold on ${unitName}?`,
-        message: `Bills and reminders start again now, and late fees and autopay after ${DEBIT_NOTICE_DAYS} days.${dischargeAdvice}`,
+        message: `Bills and reminders start again now, and ${delayedItems} after ${DEBIT_NOTICE_DAYS} days.${dischargeAdvice}`,
         confirmLabel: 'Lift hold',
       };
     case 'end_plan':
@@ -109,7 +111,7 @@ export function CollectionActionButton({
   ...props
 }: ActionProps & Pick<ButtonProps, 'variant'>): ReactNode {
   const { collection, action } = props;
-  const { run, isRunning } = useConfirmedAction(getConfirmation(props), useCollectionAction(props));
+  const { run, isRunning } = useConfirmedAction(useConfirmation(props), useCollectionAction(props));
   const refusal = getActionRefusal(DEBT_COLLECTION_PROCESS, collection, action);
   return (
     <>
@@ -131,7 +133,7 @@ function CollectionActionRow(props: ActionProps): ReactNode {
   const performAction = useCollectionAction(props);
   const { label, description, icon } = getActionAppearance(collection, action);
   const refusal = getActionRefusal(DEBT_COLLECTION_PROCESS, collection, action);
-  const confirmation = getConfirmation(props);
+  const confirmation = useConfirmation(props);
   if (refusal !== null) {
     return <RefusedActionRow title={label} reason={refusal.message} />;
   }

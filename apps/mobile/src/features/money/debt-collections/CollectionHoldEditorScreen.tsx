@@ -21,25 +21,29 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { IconRows } from '../../../components/rows/IconRows';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import type { ScreenProps } from '../../../navigation/stack';
+import { useMembership } from '../../../session/contexts';
 import { ChoiceField, TitleBlock } from '../../../ui';
 
 const REASON_OPTIONS = HOLD_REASONS.map((value) => ({ value, label: HOLD_REASON_LABELS[value] }));
 
-const HOLD_EFFECTS = [
-  {
-    icon: BellOff,
-    title: 'No bills, reminders or autopay',
-    subtitle: 'Letters about the debt stop too',
-  },
-  { icon: ShieldCheck, title: 'No late fees', subtitle: 'Any added since that date come off' },
-  { icon: Receipt, title: 'Dues still post', subtitle: 'And the owner can still pay' },
-];
-
-const BANKRUPTCY_EFFECT = {
-  icon: Scale,
-  title: 'Earlier charges are set aside',
-  subtitle: 'A payment goes to them only if the payer says so',
-};
+function HoldEffects({ isBankruptcy }: { isBankruptcy: boolean }): ReactNode {
+  const { acceptsOnlinePayments } = useMembership();
+  const effects = [
+    {
+      icon: BellOff,
+      title: acceptsOnlinePayments ? 'No bills, reminders or autopay' : 'No bills or reminders',
+      subtitle: 'Letters about the debt stop too',
+    },
+    { icon: ShieldCheck, title: 'No late fees', subtitle: 'Any added since that date come off' },
+    { icon: Receipt, title: 'Dues still post', subtitle: 'And the owner can still pay' },
+  ];
+  const bankruptcyEffect = {
+    icon: Scale,
+    title: 'Earlier charges are set aside',
+    subtitle: 'A payment goes to them only if the payer says so',
+  };
+  return <IconRows rows={isBankruptcy ? [...effects, bankruptcyEffect] : effects} />;
+}
 
 export function CollectionHoldEditorScreen({
   navigation,
@@ -80,7 +84,7 @@ export function CollectionHoldEditorScreen({
         hint={isBankruptcy ? "It's on the court's notice." : undefined}
         maximumDate={today}
       />
-      <IconRows rows={isBankruptcy ? [...HOLD_EFFECTS, BANKRUPTCY_EFFECT] : HOLD_EFFECTS} />
+      <HoldEffects isBankruptcy={isBankruptcy} />
       {hold && (
         <DeleteButton
           label="Remove: it was a mistake"

@@ -2,7 +2,7 @@ import type { DebtCollection } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { listOwnedUnits } from '../../../session/selection';
 import { Button } from '../../../ui';
 
@@ -10,14 +10,14 @@ import { Button } from '../../../ui';
 export function PayButton({ collection, label }: { collection: DebtCollection; label: string }): ReactNode {
   const { unitId, ownershipId, isFormerOwner, processingPaymentCents } = collection;
   const { navigate } = useNavigation();
-  const { supportsOnlinePayments } = useCurrentUser();
-  const isOwner = listOwnedUnits(useMembership()).some(({ id }) => id === unitId) && !isFormerOwner;
+  const membership = useMembership();
+  const isOwner = listOwnedUnits(membership).some(({ id }) => id === unitId) && !isFormerOwner;
   if (!isOwner) {
     return (
       <Button label="Record payment" onPress={() => navigate('RecordPayment', { unitId, ownershipId })} />
     );
   }
-  const payLabel = supportsOnlinePayments ? label : 'How to pay';
+  const payLabel = membership.acceptsOnlinePayments ? label : 'How to pay';
   return (
     <OnlineButton
       label={processingPaymentCents > 0 ? 'Your payment is on its way' : payLabel}

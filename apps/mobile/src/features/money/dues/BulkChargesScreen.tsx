@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState, TitleBlock } from '../../../ui';
+import { EmptyState, SkeletonDetail, TitleBlock } from '../../../ui';
 import { BulkChargeRow } from './BulkChargeRow';
 
 export function BulkChargesScreen({ navigation }: ScreenProps<'BulkCharges'>): ReactNode {
@@ -13,11 +13,12 @@ export function BulkChargesScreen({ navigation }: ScreenProps<'BulkCharges'>): R
     <ListScreen
       query={query}
       subject="what was posted"
+      skeleton={<SkeletonDetail />}
       renderSummary={({ items }) =>
         items.length > 0 && (
           <TitleBlock
             title="What was posted by mistake?"
-            subtitle="Choose it to void it for every unit. For just one unit, open its ledger."
+            subtitle="It comes off every unit. To fix just one, open that unit's ledger."
           />
         )
       }

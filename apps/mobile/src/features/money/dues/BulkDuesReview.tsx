@@ -19,6 +19,7 @@ import { ReviewStep } from '../../../components/forms/ReviewStep';
 import { PreviewGate } from '../../../components/ledger-preview/PreviewGate';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { BatchLetterSection } from '../../../components/letters/BatchLetterSection';
+import { useMembership } from '../../../session/contexts';
 import { Banner, Footnote, SkeletonRows, TitleBlock } from '../../../ui';
 import { DuesComparison } from './DuesComparison';
 
@@ -67,6 +68,7 @@ interface BulkDuesReviewProps {
 
 export function BulkDuesReview({ id, change, schedule, choice, onEdit }: BulkDuesReviewProps): ReactNode {
   const createBulkDuesChange = useEndpointMutation(endpoints.createBulkDuesChange);
+  const { acceptsOnlinePayments } = useMembership();
   const input = { ...schedule, change, selection: toUnitSelection(choice) };
   const state = useLedgerPreview(endpoints.previewBulkDuesChange, input);
   const { preview } = state;
@@ -101,8 +103,8 @@ export function BulkDuesReview({ id, change, schedule, choice, onEdit }: BulkDue
             <Footnote>
               {schedule
                 ? 'You can cancel this until it starts.'
-                : 'Dues that are already billed stay as they are.'}{' '}
-              Owners on autopay are told the new amount.
+                : 'Dues that are already billed stay as they are.'}
+              {acceptsOnlinePayments && ' Owners on autopay are told the new amount.'}
             </Footnote>
             {currentPreview.letter && <BatchLetterSection letter={currentPreview.letter} />}
           </>

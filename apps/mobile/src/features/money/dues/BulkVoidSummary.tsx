@@ -23,24 +23,23 @@ function describeBalanceChange(changeCents: number): string {
 
 function Totals({ preview }: { preview: BulkVoidPreview }): ReactNode {
   const { chargeCents, creditCents, newDues, lateFeeChangeCents, balanceChangeCents } = preview;
+  const newDuesChanges = newDues
+    ? [{ title: `New ${newDues.title}`, isVoided: false, balanceChangeCents: newDues.totalCents }]
+    : [];
   const changes = [
     { title: 'Charges', isVoided: true, balanceChangeCents: -chargeCents },
     { title: 'Credits', isVoided: true, balanceChangeCents: creditCents },
     { title: 'Late fees', isVoided: lateFeeChangeCents < 0, balanceChangeCents: lateFeeChangeCents },
-  ];
+    ...newDuesChanges,
+  ].filter((change) => change.balanceChangeCents !== 0);
   return (
     <RowGroup>
-      {changes.map(
-        (change) => change.balanceChangeCents !== 0 && <BalanceChangeRow key={change.title} {...change} />,
+      {changes.map((change) => (
+        <BalanceChangeRow key={change.title} {...change} />
+      ))}
+      {changes.length > 1 && (
+        <DetailRow label="Together, owners owe" value={describeBalanceChange(balanceChangeCents)} isTotal />
       )}
-      {newDues && (
-        <BalanceChangeRow
-          title={`New ${newDues.title}`}
-          isVoided={false}
-          balanceChangeCents={newDues.totalCents}
-        />
-      )}
-      <DetailRow label="Together, owners owe" value={describeBalanceChange(balanceChangeCents)} isTotal />
     </RowGroup>
   );
 }

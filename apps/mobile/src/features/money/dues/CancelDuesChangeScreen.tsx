@@ -8,14 +8,14 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useCurrentUser } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { Banner, TextField, TitleBlock } from '../../../ui';
 
 function listConsequences(
   { overriddenUnitCount }: DuesChangeDetail,
-  supportsOnlinePayments: boolean,
+  acceptsOnlinePayments: boolean,
 ): IconRow[] {
-  const billingNote = supportsOnlinePayments
+  const billingNote = acceptsOnlinePayments
     ? 'Autopay follows by itself'
     : 'Later bills follow by themselves';
   const duesText =
@@ -34,7 +34,7 @@ function listConsequences(
 export function CancelDuesChangeScreen({ navigation, route }: ScreenProps<'CancelDuesChange'>): ReactNode {
   const { change } = route.params;
   const { showSuccess } = useFeedback();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
   const cancelDuesChange = useEndpointMutation(endpoints.cancelDuesChange);
   const form = useSubmitForm({
     schema: endpoints.cancelDuesChange.request,
@@ -58,7 +58,7 @@ export function CancelDuesChangeScreen({ navigation, route }: ScreenProps<'Cance
           message="They keep the new amount. To undo that too, void those dues once they post and bill them again."
         />
       )}
-      <IconRows rows={listConsequences(change, supportsOnlinePayments)} />
+      <IconRows rows={listConsequences(change, acceptsOnlinePayments)} />
       <TextField
         control={form.control}
         name="reason"

@@ -99,7 +99,7 @@ function VoidBulkChargeForm({ bulkCharge }: { bulkCharge: BulkCharge }): ReactNo
       {shouldForgivePeriod === false && (
         <Banner
           tone="info"
-          title="Each unit is billed the dues that it has now."
+          title="Each unit is billed its current dues."
           action={{
             label: 'Change dues',
             onPress: () => navigation.navigate('BulkDues', { isCorrection: true }),

@@ -16,7 +16,7 @@ import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import { CollectionStatusRow } from '../../../components/units/CollectionRows';
 import { useIsOnline } from '../../../services';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { listOwnedUnits } from '../../../session/selection';
 import {
   Badge,
@@ -64,10 +64,12 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
+  // Without a balance, only billed dues can be paid.
+  const payLabel = balanceCents > 0 ? 'Pay' : 'Pay early';
   const payButton = (
     <Button
-      label={supportsOnlinePayments ? 'Pay' : 'How to pay'}
+      label={acceptsOnlinePayments ? payLabel : 'How to pay'}
       isDisabled={!isOnline}
       onPress={() => navigation.navigate('Pay', { unitId })}
     />
@@ -144,10 +146,10 @@ function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): Re
 /** The balance of a ledger, with Pay and autopay when it is the user's own. */
 export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Ledger }): ReactNode {
   const navigation = useNavigation();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const membership = useMembership();
   const { balanceCents, billedDues, processingPaymentCents, isAutopayEnrolled } = ledger;
   const isOwnLedger =
-    listOwnedUnits(useMembership()).some((unit) => unit.id === unitId) && ledger.closedOn === null;
+    listOwnedUnits(membership).some((unit) => unit.id === unitId) && ledger.closedOn === null;
   const isPayable = isOwnLedger && (balanceCents > 0 || billedDues !== null) && processingPaymentCents === 0;
   const autopayAction = {
     label: isAutopayEnrolled ? 'Manage' : 'Set up',
@@ -163,7 +165,7 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
         )}
         {ledger.collection && <CollectionStatusRow collection={ledger.collection} />}
         {billedDues && <BilledDuesRow dues={billedDues} today={ledger.today} />}
-        {supportsOnlinePayments && (isOwnLedger || isAutopayEnrolled) && (
+        {(isAutopayEnrolled || (isOwnLedger && membership.acceptsOnlinePayments)) && (
           <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
         )}
       </RowGroup>

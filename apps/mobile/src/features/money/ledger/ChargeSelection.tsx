@@ -3,6 +3,7 @@ import {
   formatRecentDate,
   isPayableWithoutSelection,
   type OfflinePaymentProposal,
+  type OpenCharge,
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { toggleId } from '../../../components/forms/toggled-ids';
@@ -24,16 +25,20 @@ interface ChargeSelectionProps {
   onChange: (chargeIds: string[]) => void;
 }
 
-/** Asks about each charge that is paid only if selected, and on request lets the user put any other charge first. */
-export function ChargeSelection({
-  proposal: { openCharges, bankruptcyDate, today },
-  selectedChargeIds,
-  onChange,
-}: ChargeSelectionProps): ReactNode {
+/** Returns the charges that a payment pays only if it selects them. */
+export function listOptionalCharges({
+  openCharges,
+  bankruptcyDate,
+  today,
+}: OfflinePaymentProposal): OpenCharge[] {
+  return openCharges.filter((charge) => !isPayableWithoutSelection(charge, today, bankruptcyDate));
+}
+
+/** Asks about each optional charge, and on request lets the user put any other charge first. */
+export function ChargeSelection({ proposal, selectedChargeIds, onChange }: ChargeSelectionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
-  const optionalCharges = openCharges.filter(
-    (charge) => !isPayableWithoutSelection(charge, today, bankruptcyDate),
-  );
+  const { openCharges, bankruptcyDate, today } = proposal;
+  const optionalCharges = listOptionalCharges(proposal);
   const listedCharges = isExpanded ? openCharges : optionalCharges;
   const { question, note } = bankruptcyDate === null ? LATER_CHARGE_TEXTS : BANKRUPTCY_TEXTS;
   const canExpand = openCharges.length > 1 && listedCharges.length < openCharges.length;

@@ -3,7 +3,6 @@ import {
   endpoints,
   formatCents,
   formatUnitName,
-  isPayableWithoutSelection,
   proposeSelectedChargeIds,
   type CalendarDate,
   type EndpointResponse,
@@ -28,7 +27,7 @@ import { formatOwnerNames } from '../../../components/units/unit-text';
 import { useServices } from '../../../services';
 import { ChoiceField, TextField, TitleBlock } from '../../../ui';
 import { ChangeUnitButton } from './ChangeUnitButton';
-import { ChargeSelection } from './ChargeSelection';
+import { ChargeSelection, listOptionalCharges } from './ChargeSelection';
 import { METHOD_OPTIONS, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
 import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
@@ -119,9 +118,7 @@ export function OfflinePaymentForm({
     chargeIds,
   });
   // The selection comes first only when it is a question that the user must see.
-  const hasFutureCharge = proposal.openCharges.some(
-    (charge) => !isPayableWithoutSelection(charge, proposal.today),
-  );
+  const hasOptionalCharge = listOptionalCharges(proposal).length > 0;
   const chargeSelection = (
     <ChargeSelection proposal={proposal} selectedChargeIds={chargeIds} onChange={setChosenChargeIds} />
   );
@@ -145,7 +142,7 @@ export function OfflinePaymentForm({
         label="Amount"
         onNext={isCheck ? () => form.setFocus('checkNumber') : undefined}
       />
-      {hasFutureCharge && chargeSelection}
+      {hasOptionalCharge && chargeSelection}
       <ChoiceField
         control={control}
         name="paymentMethod"
@@ -158,7 +155,7 @@ export function OfflinePaymentForm({
       )}
       <DateField control={control} name="receivedOn" label="Date received" maximumDate={proposal.today} />
       <TextField control={control} name="memo" label="Memo" hint={VISIBLE_TO_OWNER_HINT} isOptional />
-      {!hasFutureCharge && chargeSelection}
+      {!hasOptionalCharge && chargeSelection}
       <LedgerPreviewSections state={previewState} />
     </FormScreen>
   );

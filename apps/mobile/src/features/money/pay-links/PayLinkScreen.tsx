@@ -13,17 +13,7 @@ import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useServices } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import {
-  Banner,
-  Button,
-  Footnote,
-  HeroCard,
-  RowGroup,
-  SkeletonBlock,
-  SkeletonRows,
-  Text,
-  VStack,
-} from '../../../ui';
+import { Button, Footnote, HeroCard, RowGroup, SkeletonBlock, SkeletonRows, Text, VStack } from '../../../ui';
 
 const QR_CODE_SIZE = 200;
 const CARD_SKELETON_HEIGHT = 360;
@@ -58,7 +48,7 @@ function ShareButton({ payLink: { payUrl, unitLabel } }: { payLink: PayLink }): 
   const { communityName } = useMembership();
   const shareAction = useAction(() =>
     dialogs.shareText(
-      `See and pay what is due for ${formatUnitName(unitLabel)} at ${communityName}: ${payUrl}`,
+      `See what is due for ${formatUnitName(unitLabel)} at ${communityName}, and how to pay: ${payUrl}`,
     ),
   );
   return <Button label="Share link" icon={Share} onPress={shareAction.run} />;
@@ -74,7 +64,7 @@ export function PayLinkScreen({ route: { params } }: ScreenProps<'PayLink'>): Re
   async function replaceLink(): Promise<void> {
     const newLink = await resetLinks(params);
     updateCache(params, () => newLink);
-    showSuccess('The old links no longer work. This one is new.');
+    showSuccess('The old links no longer work.');
   }
 
   return (
@@ -86,19 +76,17 @@ export function PayLinkScreen({ route: { params } }: ScreenProps<'PayLink'>): Re
     >
       {(payLink) => (
         <>
-          {!payLink.acceptsOnlinePayments && (
-            <Banner
-              tone="info"
-              title="Online payments are off"
-              message="The link shows the amount due and how to pay by check."
-            />
-          )}
           <PayLinkCard payLink={payLink} />
           <RowGroup>
             <ActionRow
               icon={ExternalLink}
               tone="primary"
               title="See what the owner sees"
+              subtitle={
+                payLink.acceptsOnlinePayments
+                  ? 'They can pay online or by check'
+                  : 'What is due, and how to pay by check'
+              }
               onPress={() => links.openUrl(payLink.payUrl)}
             />
             <ActionRow

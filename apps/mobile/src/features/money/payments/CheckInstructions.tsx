@@ -1,25 +1,21 @@
-import { formatCents, formatUnitName, type Checkout } from '@hoa/contract';
+import { formatCents, formatUnitName, getCheckInstructions, type Checkout } from '@hoa/contract';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StatusHeader } from '../../../components/details/StatusHeader';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { Card, DetailRow, Footnote, RowGroup, Section, Text } from '../../../ui';
 
 export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNode {
   const { communityName } = useMembership();
-  const { supportsOnlinePayments } = useCurrentUser();
-  const { amountDue, checkInstructions, mailingAddress, unitLabel } = checkout;
+  const { amountDue, checkInstructions, unitLabel } = checkout;
+  const { mailingAddress } = getCheckInstructions({ ...checkout, name: communityName }, unitLabel);
   return (
     <>
       <StatusHeader
         icon={Mail}
         title="Pay by check"
         amount={formatCents(amountDue?.amountCents ?? 0)}
-        message={
-          supportsOnlinePayments
-            ? "Online payments aren't set up yet."
-            : 'You get a receipt when the board records it.'
-        }
+        message="You get a receipt when the board records it."
       />
       {checkInstructions !== '' && (
         <Section title="From your board">
@@ -30,9 +26,7 @@ export function CheckInstructions({ checkout }: { checkout: Checkout }): ReactNo
       )}
       <RowGroup>
         {checkInstructions === '' && <DetailRow label="Payable to" value={communityName} />}
-        {checkInstructions === '' && mailingAddress !== '' && (
-          <DetailRow label="Mail to" value={mailingAddress} />
-        )}
+        {mailingAddress !== '' && <DetailRow label="Mail to" value={mailingAddress} />}
         <DetailRow label="Memo line" value={formatUnitName(unitLabel)} />
       </RowGroup>
       {checkInstructions === '' && mailingAddress === '' && (

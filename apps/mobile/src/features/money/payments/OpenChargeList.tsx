@@ -17,10 +17,11 @@ export const OpenChargeList = memo(function OpenChargeList({
   selectedCents,
   onToggle,
 }: OpenChargeListProps): ReactNode {
+  const items = listCheckoutItems(checkout);
   return (
     <Section title={checkout.planItems === null ? 'Open charges' : 'Dues and plan payments'}>
       <RowGroup>
-        {listCheckoutItems(checkout).map((charge) => (
+        {items.map((charge) => (
           <OpenChargeRow
             key={charge.id}
             charge={charge}
@@ -29,7 +30,7 @@ export const OpenChargeList = memo(function OpenChargeList({
             onPress={() => onToggle(charge.id)}
           />
         ))}
-        <DetailRow label="Total" value={formatCents(selectedCents)} isTotal />
+        {items.length > 1 && <DetailRow label="Total" value={formatCents(selectedCents)} isTotal />}
       </RowGroup>
       {checkout.bankruptcyDate !== null && (
         <Footnote>

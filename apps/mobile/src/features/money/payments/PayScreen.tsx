@@ -3,29 +3,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { hasData, type Query } from '../../../api/query-state';
+import { AmountScreenSkeleton } from '../../../components/details/AmountHeading';
+import { MessageLayout } from '../../../components/forms/MessageLayout';
 import { OfflineBanner } from '../../../components/screens/OfflineBanner';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useIsOnline } from '../../../services';
-import { EmptyState, sizes, SkeletonBlock, SkeletonRows, spacing, VStack } from '../../../ui';
+import { EmptyState } from '../../../ui';
 import { CheckInstructions } from './CheckInstructions';
-import { MessageLayout } from './MessageLayout';
 import { PayForm } from './PayForm';
 import { PendingPayment } from './PendingPayment';
 import { usePaymentFlow } from './use-payment-flow';
-
-/** The shape of a centered amount above rows. */
-function PaySkeleton(): ReactNode {
-  return (
-    <>
-      <VStack gap="sm" align="center" style={{ paddingVertical: spacing.xxl }}>
-        <SkeletonBlock width="40%" height={spacing.lg} />
-        <SkeletonBlock width="55%" height={sizes.control} />
-      </VStack>
-      <SkeletonRows rowCount={3} />
-    </>
-  );
-}
 
 /** While online, hides the response cached by an earlier visit, which holds the charges of the previous payment. */
 function useCheckout(unitId: string): Query<Checkout> {
@@ -66,7 +54,7 @@ export function PayScreen({ route }: ScreenProps<'Pay'>): ReactNode {
   }
 
   return (
-    <QueryGate query={query} subject="your charges" skeleton={<PaySkeleton />}>
+    <QueryGate query={query} subject="your charges" skeleton={<AmountScreenSkeleton />}>
       {(checkout) => {
         const message = renderMessage(checkout);
         return message === null ? (

@@ -1,4 +1,4 @@
-import { formatCents, PAYMENT_PENDING_MESSAGE, sumOutstandingCents, type Checkout } from '@hoa/contract';
+import { formatBalance, formatCents, PAYMENT_PENDING_MESSAGE, type Checkout } from '@hoa/contract';
 import Clock from 'lucide-react-native/icons/clock';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -19,8 +19,7 @@ interface PendingPaymentProps {
 }
 
 export function PendingPayment({ reason, checkout }: PendingPaymentProps): ReactNode {
-  const { charges, processingCents } = checkout;
-  const balanceCents = sumOutstandingCents(charges);
+  const { balanceCents, processingCents } = checkout;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(PAYMENT_PENDING_MESSAGE);
   }, []);
@@ -34,12 +33,9 @@ export function PendingPayment({ reason, checkout }: PendingPaymentProps): React
         message={MESSAGES[reason]}
       />
       <RowGroup>
-        <DetailRow label="Balance now" value={formatCents(balanceCents)} />
+        <DetailRow label="Balance now" value={formatBalance(balanceCents)} />
         {processingCents > 0 && (
-          <DetailRow
-            label="Once it clears"
-            value={formatCents(Math.max(0, balanceCents - processingCents))}
-          />
+          <DetailRow label="Once it clears" value={formatBalance(balanceCents - processingCents)} />
         )}
       </RowGroup>
     </>

@@ -17,6 +17,7 @@ import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { AmountField } from '../../../components/forms/AmountField';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { MessageLayout } from '../../../components/forms/MessageLayout';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
 import {
@@ -27,7 +28,6 @@ import { RefundQuestion, useRefundPreview } from '../../../components/ledger-pre
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { EmptyState, TextField, TitleBlock, useSetToast } from '../../../ui';
-import { MessageLayout } from './MessageLayout';
 
 function RefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNode {
   const navigation = useNavigation();

@@ -10,6 +10,7 @@ import {
   type ResaleStatement,
 } from '@hoa/contract';
 import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation, useEndpointPages } from '../../../api/hooks';
@@ -165,7 +166,7 @@ function StatementForm({ unit, defaults }: StatementFormProps): ReactNode {
           isOptional
         />
       )}
-      <Footnote>{"This isn't the resale certificate that some states require."}</Footnote>
+      <Footnote icon={Scale}>{"This isn't the resale certificate that some states require."}</Footnote>
     </FormScreen>
   );
 }

@@ -87,7 +87,7 @@ function BuyerSection({ preview }: { preview: ResalePreview }): ReactNode {
     <Section title="What the buyer learns">
       <RowGroup>
         {rows.map(({ title, lines }) => (
-          <Row key={title} title={title} subtitle={lines.join('\n') || 'None'} />
+          <DetailRow key={title} label={title} value={lines.join('\n') || 'None'} />
         ))}
       </RowGroup>
     </Section>

@@ -9,8 +9,8 @@ import {
 } from '@hoa/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, HStack, radii, spacing, Text, useColors, type ColorName } from '../../../ui';
 import { ReportTotal } from '../../../components/reports/ReportTotal';
+import { Card, HStack, MotionView, radii, spacing, Text, useColors, type ColorName } from '../../../ui';
 
 /** Buckets count from the due date, so they hold dues that are still in their grace period and not late. */
 export function formatBucketLabel(bucketName: AgingBucketName): string {
@@ -43,11 +43,13 @@ export function AgingSummary({ totals }: { totals: AgingTotals }): ReactNode {
           totals.creditCents > 0 && `${formatCents(totals.creditCents)} paid ahead`,
         ])}
       />
-      <HStack aria-hidden gap="xs" style={styles.bar}>
-        {owedBuckets.map(({ label, amountCents, markStyle }) => (
-          <View key={label} style={[styles.mark, markStyle, { flexGrow: amountCents }]} />
-        ))}
-      </HStack>
+      <MotionView effect="meter">
+        <HStack aria-hidden gap="xs" style={styles.bar}>
+          {owedBuckets.map(({ label, amountCents, markStyle }) => (
+            <View key={label} style={[styles.mark, markStyle, { flexGrow: amountCents }]} />
+          ))}
+        </HStack>
+      </MotionView>
       {buckets.map(({ label, amountCents, markStyle }) => (
         <HStack key={label} accessible justify="space-between" canWrap style={styles.legendRow}>
           <HStack gap="sm">

@@ -15,7 +15,7 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { RowGroup, Section } from '../../../ui';
 
 interface MemberActionsProps {
@@ -28,7 +28,7 @@ function UnlinkRow({ member, unit }: MemberActionsProps & { unit: NonNullable<Pe
   const { showSuccess } = useFeedback();
   const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
   const unitName = formatUnitName(unit.label);
-  const services = describeMemberServices(useCurrentUser());
+  const services = describeMemberServices(useMembership());
   const consequences = [
     `Their ${services} and e-mails for this home end now.`,
     !isBoardMember(member) && "If it's their only home here, they leave the community.",
@@ -64,7 +64,7 @@ export function MemberActions({ member, unit }: MemberActionsProps): ReactNode {
   const isCurrentUser = useMembership().id === membershipId;
   const updateMember = useEndpointMutation(endpoints.updateMember);
   const removeMember = useEndpointMutation(endpoints.removeMember);
-  const services = describeMemberServices(useCurrentUser());
+  const services = describeMemberServices(useMembership());
   const remainingAccess =
     unit === null
       ? 'A member without a home here still sees the minutes and shared finances, until they leave or are removed.'

@@ -80,7 +80,7 @@ function UnlinkHomeRow({ unit }: { unit: Membership['units'][number] }): ReactNo
   const unlinkUnit = useEndpointMutation(endpoints.unlinkUnit);
   const unitName = formatUnitName(unit.label);
   const isLastLink = membership.units.length === 1 && !isBoardMember(membership);
-  const services = describeMemberServices(useCurrentUser());
+  const services = describeMemberServices(membership);
   const consequences = [
     `Your ${services} and e-mails for this home end now.`,
     isLastLink && `It's your only home in ${membership.communityName}, so you leave the community too.`,

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { useFeedback } from '../../../components/actions/use-feedback';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 
 export function LeaveCommunityRow(): ReactNode {
   const { showSuccess } = useFeedback();
-  const { id: membershipId, communityName } = useMembership();
-  const services = describeMemberServices(useCurrentUser());
+  const membership = useMembership();
+  const { id: membershipId, communityName } = membership;
+  const services = describeMemberServices(membership);
   const removeMember = useEndpointMutation(endpoints.removeMember);
 
   async function leaveCommunity(): Promise<void> {

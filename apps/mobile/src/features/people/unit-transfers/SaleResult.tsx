@@ -1,7 +1,7 @@
 import { endpoints, formatBalance, formatUnitName, type UnitTransfer } from '@hoa/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { OnlineButton } from '../../../components/actions/OnlineButton';
+import { FileRow } from '../../../components/files/FileRow';
 import { useEndpointPath, useOpenFile } from '../../../components/files/use-remote-file';
 import { FormResultScreen } from '../../../components/forms/FormResultScreen';
 import { Banner, DetailRow, Footnote, RowGroup } from '../../../ui';
@@ -14,7 +14,7 @@ export interface RecordedSale extends UnitTransfer {
 }
 
 export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
-  const { run, isRunning } = useOpenFile();
+  const openAction = useOpenFile();
   const unitName = formatUnitName(sale.unitLabel);
   const url = useEndpointPath(endpoints.downloadStatement, {
     unitId: sale.unitId,
@@ -23,8 +23,8 @@ export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
   return (
     <FormResultScreen title="Sale recorded" message={`${sale.buyerName} now owns ${unitName}.`}>
       <RowGroup>
-        <DetailRow label="Buyer's balance" value={formatBalance(sale.buyerBalanceCents)} />
         <DetailRow label="Seller's balance" value={formatBalance(sale.sellerBalanceCents)} />
+        <DetailRow label="Buyer's balance" value={formatBalance(sale.buyerBalanceCents)} />
       </RowGroup>
       {sale.sellerEmails.length === 0 && (
         <Banner
@@ -32,15 +32,15 @@ export function SaleResult({ sale }: { sale: RecordedSale }): ReactNode {
           title="The seller has no e-mail address. Print their final statement and mail it."
         />
       )}
-      <OnlineButton
-        label="Seller's final statement"
-        icon={FileText}
-        variant="secondary"
-        offlineReason="Connect to the internet to get the PDF."
-        isLoading={isRunning}
-        onPress={() => run({ url, title: `Final statement ${unitName}`, extension: 'pdf' })}
-      />
-      <Footnote align="center">
+      <RowGroup>
+        <FileRow
+          icon={FileText}
+          title="Seller's final statement"
+          file={{ url, title: `Final statement ${unitName}`, extension: 'pdf' }}
+          action={openAction}
+        />
+      </RowGroup>
+      <Footnote>
         {
           "The seller's ledger stays on the unit's page, where you can record their payments or undo this sale."
         }

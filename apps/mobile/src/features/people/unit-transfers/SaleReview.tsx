@@ -41,7 +41,7 @@ function listConsequences(
     ? { title: 'The buyer gets an invitation', subtitle: email }
     : {
         title: 'The buyer has no e-mail address',
-        subtitle: 'They get no invitation or bills until you add one',
+        subtitle: 'They get no invitation, and their bills go on paper',
       };
   return [
     {

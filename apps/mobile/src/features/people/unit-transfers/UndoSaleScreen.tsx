@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { MessageLayout } from '../../../components/forms/MessageLayout';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import {
   getPreviewDisabledReason,
@@ -17,18 +18,18 @@ import { PreviewGate } from '../../../components/ledger-preview/PreviewGate';
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState, ScrollScreen, SkeletonRows, TextField, TitleBlock } from '../../../ui';
+import { EmptyState, SkeletonRows, TextField, TitleBlock } from '../../../ui';
 
 function listConsequences(preview: SaleUndoPreview, sellerNames: string[], buyerNames: string[]): IconRow[] {
   const { restoredMemberNames, wasAutopayEnrolled, addedRecordTitles } = preview;
   const rows = [
     {
       icon: KeyRound,
-      title: `Back to ${formatNames(sellerNames) || 'the seller'}`,
+      title: 'The seller is the owner again',
       subtitle:
         restoredMemberNames.length > 0
           ? `${formatNames(restoredMemberNames)} can open this home in the app again`
-          : 'They get the bills again',
+          : formatNames(sellerNames) || 'Nobody is on file',
     },
     {
       icon: UserRoundX,
@@ -69,15 +70,14 @@ export function UndoSaleScreen({ navigation, route }: ScreenProps<'UndoSale'>): 
 
   if (previewState.status === 'failed' && previewState.retry === undefined) {
     return (
-      <ScrollScreen>
+      <MessageLayout>
         <EmptyState
           icon={Lock}
           tone="neutral"
           title="It's too late to undo this sale."
           message={previewState.message}
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
-      </ScrollScreen>
+      </MessageLayout>
     );
   }
   return (

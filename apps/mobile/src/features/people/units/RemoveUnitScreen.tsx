@@ -20,7 +20,7 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useCurrentUser } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { Banner, Footnote, SkeletonDetail, TextField, TitleBlock, VStack } from '../../../ui';
 import { RemovalBlockers } from './RemovalBlockers';
 
@@ -37,7 +37,7 @@ const WORDINGS: Record<RemovalOutcome, { verb: string; explanation: string }> = 
 
 function listConsequences(
   { outcome, residentNames, memberNames }: UnitRemovalPreview,
-  supportsOnlinePayments: boolean,
+  acceptsOnlinePayments: boolean,
 ): IconRow[] {
   const rows = [
     { icon: CalendarOff, title: 'No more bills', subtitle: 'It leaves your lists, and nobody can join it' },
@@ -49,7 +49,7 @@ function listConsequences(
   if (memberNames.length > 0) {
     rows.push({
       icon: Smartphone,
-      title: supportsOnlinePayments ? 'App access and autopay end' : 'App access ends',
+      title: acceptsOnlinePayments ? 'App access and autopay end' : 'App access ends',
       subtitle: `We'll tell ${formatNames(memberNames)}`,
     });
   }
@@ -71,7 +71,7 @@ interface RemoveUnitFormProps {
 function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode {
   const navigation = useNavigation<ScreenProps<'RemoveUnit'>['navigation']>();
   const { showSuccess } = useFeedback();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
   const unitName = formatUnitName(preview.unitLabel);
   const { verb, explanation } = WORDINGS[preview.outcome];
   const form = useSubmitForm({
@@ -94,7 +94,7 @@ function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode
         />
       )}
       <VStack gap="sm">
-        <IconRows rows={listConsequences(preview, supportsOnlinePayments)} tone="neutral" />
+        <IconRows rows={listConsequences(preview, acceptsOnlinePayments)} tone="neutral" />
         <Footnote>If the home was sold, record the sale instead.</Footnote>
       </VStack>
       <TextField control={form.control} name="reason" label="Reason" hint="Only the board sees this." />

@@ -20,12 +20,12 @@ import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useCurrentUser } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { ChoiceField, SkeletonDetail, TitleBlock, type ChoiceOption } from '../../../ui';
 
 function listConsequences(
   { duesCents, nextDueDate, memberNames }: UnitRestorationPreview,
-  supportsOnlinePayments: boolean,
+  acceptsOnlinePayments: boolean,
 ): IconRow[] {
   const nextBill = `Next ${formatCents(duesCents)} on ${formatDate(nextDueDate, 'medium')}`;
   const rows = [
@@ -37,7 +37,7 @@ function listConsequences(
   ];
   if (memberNames.length > 0) {
     const audience = `For ${formatNames(memberNames)}`;
-    const subtitle = supportsOnlinePayments ? `${audience}. Any autopay stays off.` : audience;
+    const subtitle = acceptsOnlinePayments ? `${audience}. Any autopay stays off.` : audience;
     rows.push({ icon: Smartphone, title: 'App access comes back', subtitle });
   }
   return rows;
@@ -60,7 +60,7 @@ function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactN
   const { missedDues } = preview;
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
   const unitName = formatUnitName(preview.unitLabel);
   const form = useSubmitForm({
     schema: endpoints.restoreUnit.request,
@@ -79,7 +79,7 @@ function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactN
       disabledReason={isUnanswered ? 'Say whether the missed dues are owed.' : undefined}
     >
       <TitleBlock title={`Restore ${unitName}?`} />
-      <IconRows rows={listConsequences(preview, supportsOnlinePayments)} />
+      <IconRows rows={listConsequences(preview, acceptsOnlinePayments)} />
       {missedDues.length > 0 && (
         <ChoiceField
           control={form.control}

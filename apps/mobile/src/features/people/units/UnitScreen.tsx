@@ -16,8 +16,9 @@ import { useEndpointQuery } from '../../../api/hooks';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { listOwnerNames } from '../../../components/units/unit-text';
 import { describeWholeBalance, getOverdueTone, UnitBalance } from '../../../components/units/UnitBalance';
+import { UnitNotesSection } from '../../../components/units/UnitNotesSection';
 import type { ScreenProps } from '../../../navigation/stack';
-import { useCurrentUser } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import {
   Banner,
   DetailRow,
@@ -31,7 +32,6 @@ import {
 } from '../../../ui';
 import { OwnershipSection } from './OwnershipSection';
 import { ResidentCard } from './ResidentCard';
-import { UnitNotesSection } from '../../../components/units/UnitNotesSection';
 
 function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
   const navigation = useNavigation();
@@ -76,7 +76,7 @@ function ResidentSection({ unit }: { unit: UnitDetail }): ReactNode {
 
 export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNode {
   const { unitId } = route.params;
-  const { supportsOnlinePayments } = useCurrentUser();
+  const { acceptsOnlinePayments } = useMembership();
   const query = useEndpointQuery(endpoints.getUnit, { unitId });
   return (
     <QueryScreen query={query} subject="this unit">
@@ -114,7 +114,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
             {unit.assessmentShare !== null && (
               <DetailRow label="Share" value={formatShare(unit.assessmentShare)} />
             )}
-            {supportsOnlinePayments && (
+            {acceptsOnlinePayments && (
               <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
             )}
             {unit.archivedOn === null && (

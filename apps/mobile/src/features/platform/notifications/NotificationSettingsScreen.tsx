@@ -2,7 +2,7 @@ import { endpoints, type NotificationChannel, type NotificationPreference } from
 import { useState, type ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { useCurrentUser, useMembership } from '../../../session/contexts';
+import { useMembership } from '../../../session/contexts';
 import { Footnote, RowGroup, Section, SegmentedControl, SkeletonRows } from '../../../ui';
 import { groupPreferences } from './preference-sections';
 import { PreferenceRow } from './PreferenceRow';
@@ -19,12 +19,11 @@ const CHANNEL_NOTES: Record<NotificationChannel, string> = {
 };
 
 export function NotificationSettingsScreen(): ReactNode {
-  const { communityName } = useMembership();
+  const { communityName, acceptsOnlinePayments } = useMembership();
   const [channel, setChannel] = useState<NotificationChannel>('push');
-  const { supportsOnlinePayments } = useCurrentUser();
   const query = useEndpointQuery(endpoints.getNotificationPreferences, {});
   const isShown = (preference: NotificationPreference): boolean =>
-    preference.channel === channel && (supportsOnlinePayments || preference.kind !== 'autopay');
+    preference.channel === channel && (acceptsOnlinePayments || preference.kind !== 'autopay');
   return (
     <QueryScreen
       query={query}

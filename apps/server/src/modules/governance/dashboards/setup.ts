@@ -2,7 +2,7 @@ import { countDaysBetween, getCalendarDate, type BoardDashboard } from '@hoa/con
 import { sql } from 'kysely';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
-import { acceptsOnlinePayments } from '../../money/payments';
+import { acceptsOnlinePayments } from '../../people/communities';
 import { hasBylaws } from '../documents';
 
 /** A board may never want online payments, so the checklist also ends by itself. */

@@ -1,4 +1,5 @@
 export { checkInHolder, clearCheckIns } from './check-ins';
+export { updateVoterEmails } from './email-changes';
 export { getLinkedVoter, respondToVoterLink, type VoterLink } from './links';
 export {
   buildBallotMessage,

@@ -17,6 +17,7 @@ import { isPostedDebit, planDebits } from './debit-plan';
 import { findEnrollment, selectEnrollments, type Enrollment } from './debit-states';
 import { endOrphanedEnrollments } from './enrollments';
 import { handleExceptions } from './exceptions';
+import { syncPayerEmails } from './payer-emails';
 import { detachEndedMethods, endEnrollmentsWithFailedMethod, endUnusableEnrollment } from './saved-methods';
 
 /** `id` is the community's, as `runForCommunities` requires. */
@@ -83,6 +84,7 @@ export async function runAutopayJob(context: Context): Promise<void> {
     return;
   }
   await endOrphanedEnrollments(context.database);
+  await syncPayerEmails(context);
   const recoverPaymentsOnce = memoize((accountRef: string) => recoverMissingPayments(context, accountRef));
   await runForCommunities(
     context,

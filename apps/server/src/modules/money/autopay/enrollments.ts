@@ -3,6 +3,13 @@ import { sql, type RawBuilder, type SqlBool, type UpdateQueryBuilder, type Updat
 import type { Database, Transaction } from '../../../db/connection';
 import type { DB } from '../../../db/schema';
 
+/** Each field that is given narrows the enrollments. `userId` is the payer's. */
+interface EnrollmentFilter {
+  userId?: string;
+  communityId?: string;
+  ownershipId?: string;
+}
+
 /** A literal, not a parameter, so that a prepared statement can use the partial indexes. */
 export const isActiveEnrollment = sql<SqlBool>`autopay_enrollments.status = 'active'`;
 
@@ -21,6 +28,21 @@ export async function countAutopayEnrollments(database: Database, communityId: s
     .where(isActiveEnrollment)
     .executeTakeFirstOrThrow();
   return enrollmentCount;
+}
+
+/** Also true after the enrollment has ended. A message mentions autopay only to those who have used it. */
+export async function hasUsedAutopay(
+  database: Database,
+  { userId, communityId, ownershipId }: EnrollmentFilter,
+): Promise<boolean> {
+  const enrollment = await database
+    .selectFrom('autopayEnrollments')
+    .select('setupRef')
+    .where((builder) => builder.and({ createdBy: userId, communityId, ownershipId }))
+    .where('consentedAt', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return enrollment !== undefined;
 }
 
 function endEnrollments(
@@ -43,7 +65,7 @@ export function endAutopayOfOwnership(
 /** Ends the enrollments that `userId` pays for, within `communityId` or `ownershipId` if one is given. */
 export async function endAutopayOfUser(
   transaction: Transaction,
-  { userId, communityId, ownershipId }: { userId: string; communityId?: string; ownershipId?: string },
+  { userId, communityId, ownershipId }: EnrollmentFilter & { userId: string },
 ): Promise<void> {
   await endEnrollments(transaction)
     .where((builder) => builder.and({ createdBy: userId, communityId, ownershipId }))

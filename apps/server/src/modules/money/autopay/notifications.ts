@@ -1,9 +1,9 @@
 import {
-  formatBillingPeriod,
   formatCents,
   formatDate,
   formatDueDay,
   formatDuesSchedule,
+  formatDuesTitle,
   formatUnitName,
   type AutopayDebit,
   type CalendarDate,
@@ -109,7 +109,7 @@ export function buildExcessNotification(
     highlight: formatCents(excess.amountCents),
     highlightTone: 'warning',
     paragraphs: [
-      `This much of your ${formatBillingPeriod(excess)} dues is beyond what you agreed to, so autopay won't take it.`,
+      `This much of your ${formatDuesTitle(excess)} is beyond what you agreed to, so autopay won't take it.`,
       'Please pay it online or by check, or ask your board if it looks wrong.',
     ],
     link: buildPayLink(payer.ownershipId),
@@ -125,7 +125,7 @@ export function buildDelayNotification(payer: Payer, debits: Debit[]): Notificat
       'If you have already paid them, tell your board before then.',
     ],
     items: debits.map((debit) => ({
-      title: `${formatBillingPeriod(debit)} dues`,
+      title: formatDuesTitle(debit),
       detail: `${formatCents(debit.amountCents)} on ${formatDate(debit.date, 'long')}, or soon after`,
     })),
   });

@@ -1,12 +1,12 @@
 import {
   addCalendarDays,
+  describeCheckPayment,
   formatBillingPeriod,
   formatCents,
   formatDate,
   formatDuesTitle,
   formatNames,
   formatUnitName,
-  getCheckInstructions,
   isPlanInstallment,
   sumOutstandingCents,
   type AmountDue,
@@ -103,13 +103,8 @@ function listNotes(facts: BillFacts): string[] {
   ]);
 }
 
-function describeCheckPayment({ community, bill }: BillFacts): string {
-  const { text, mailingAddress } = getCheckInstructions(community, bill.unitLabel);
-  return compact([text, mailingAddress]).join('\n');
-}
-
 function buildEmail(facts: BillFacts): LetterDraft['email'] {
-  const { bill } = facts;
+  const { bill, community } = facts;
   const unitName = formatUnitName(bill.unitLabel);
   return {
     subject: `${formatDuesTitle(bill)} for ${unitName}, due ${formatDate(bill.dueDate, 'short')}`,
@@ -118,7 +113,7 @@ function buildEmail(facts: BillFacts): LetterDraft['email'] {
     paragraphs: listNotes(facts),
     details: [{ label: 'Home', value: unitName }, ...listLines(facts), ...listDates(facts)],
     link: buildPayLink(bill.ownershipId),
-    closingParagraphs: [`To pay by check: ${describeCheckPayment(facts)}`],
+    closingParagraphs: [`To pay by check: ${describeCheckPayment(community, bill.unitLabel)}`],
   };
 }
 
@@ -128,10 +123,11 @@ function listSections(facts: BillFacts): LetterSection[] {
     rows: listLines(facts).map(({ label, value }) => [label, value]),
     totalRow: ['Amount due', formatCents(getTotalCents(facts))],
   };
+  const checkText = describeCheckPayment(facts.community, facts.bill.unitLabel);
   return [
     { heading: '', text: '', table },
     ...listNotes(facts).map((text) => ({ heading: '', text })),
-    { heading: 'To pay by check', text: describeCheckPayment(facts), isBesidePayLink: true },
+    { heading: 'To pay by check', text: checkText, isBesidePayLink: true },
   ];
 }
 

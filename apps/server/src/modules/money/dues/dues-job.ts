@@ -1,7 +1,7 @@
 import {
-  formatBillingPeriod,
   formatCents,
   formatCount,
+  formatDuesTitle,
   getBillingPeriod,
   getFollowingDueDate,
   getMonthStart,
@@ -36,7 +36,7 @@ import { postDuesRun } from './posting';
 function describeDuesRun(period: BillingPeriod, charges: NewCharge[]): string {
   const unitCount = new Set(charges.map((charge) => charge.unitId)).size;
   const total = formatCents(sumCents(charges.map((charge) => charge.amountCents)));
-  return `Posted ${formatBillingPeriod(period)} dues to ${formatCount(unitCount, 'unit')}: ${total}`;
+  return `Posted ${formatDuesTitle(period)} to ${formatCount(unitCount, 'unit')}: ${total}`;
 }
 
 /** Dues that fell due by a closing date are the seller's, even if the sale was recorded before they were posted. */

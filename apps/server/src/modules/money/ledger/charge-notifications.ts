@@ -47,7 +47,7 @@ function listParagraphs(charge: PostedCharge): string[] {
   const nextStep =
     type === 'dues' && isAutopayEnrolled
       ? 'If you use autopay, there is nothing to do. Otherwise, use the link below or pay the way you usually do.'
-      : 'This is now on your account. Pay the way you usually do, or use the link below.';
+      : 'This is now on your account. The link below shows the ways to pay.';
   return outstandingCents < amountCents
     ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
     : [nextStep];

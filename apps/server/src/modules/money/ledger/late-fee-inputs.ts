@@ -4,6 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import {
   addCalendarDays,
   decideLateFees,
+  MIN_CALENDAR_DATE,
   type CalendarDate,
   type FeeFreeRange,
   type LateFeeDecision,
@@ -20,8 +21,6 @@ import { feeFreeRanges } from './plans-and-holds';
 
 /** Each ownership's whole history is loaded, so this bounds memory. */
 const OWNERSHIP_BATCH_SIZE = 5;
-/** No grace period ends before the earliest date that a request can contain. */
-const EARLIEST_DATE = '1970-01-01';
 
 interface DuesKey {
   id: string;
@@ -40,7 +39,7 @@ export async function recordLateFeeChange(
   // A community that was created without a fee has no open row yet.
   await transaction
     .insertInto('lateFeePauses')
-    .values({ communityId, startDate: previousCents === 0 ? EARLIEST_DATE : today })
+    .values({ communityId, startDate: previousCents === 0 ? MIN_CALENDAR_DATE : today })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   if (newCents > 0) {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
-  formatBillingPeriod,
   formatCents,
   formatCount,
   formatDate,
+  formatDuesTitle,
   formatUnitName,
   sumCents,
   type BillingPeriod,
@@ -66,8 +66,8 @@ function describeRemoval(dues: ReviewedDues, timelyPayment: LateFeeScope['paymen
     return `The payment arrived on time, on ${formatDate(timelyPayment.receivedOn, 'medium')}.`;
   }
   return dues.feeCents > 0
-    ? `The fee for ${formatBillingPeriod(dues)} dues is now ${formatCents(dues.feeCents)}.`
-    : `${formatBillingPeriod(dues)} dues were not late.`;
+    ? `The fee for ${formatDuesTitle(dues)} is now ${formatCents(dues.feeCents)}.`
+    : `${formatDuesTitle(dues)} were not late.`;
 }
 
 async function removePostedFee(
@@ -112,7 +112,7 @@ async function postFees(
     amountCents: dues.feeCents,
     dueDate: actor.today,
     effectiveOn: dues.lateFeeDate,
-    memo: `For ${formatBillingPeriod(dues)} dues`,
+    memo: `For ${formatDuesTitle(dues)}`,
     isReduction: dues.feeCents < (dues.postedFee?.amountCents ?? 0),
   }));
   const newFeeIds = fees.filter((fee) => !fee.isReduction).map((fee) => fee.id);

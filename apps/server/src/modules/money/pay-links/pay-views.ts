@@ -20,9 +20,10 @@ import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
 import { HttpError } from '../../../errors';
 import { compileTemplate, type PageView } from '../../../pages/templates';
+import { acceptsOnlinePayments } from '../../people/communities';
 import type { Link } from '../../platform/links';
 import { getPayableLedger } from '../billed-dues';
-import { acceptsOnlinePayments, selectProcessingPaymentCents, type HostedPaymentResult } from '../payments';
+import { selectProcessingPaymentCents, type HostedPaymentResult } from '../payments';
 
 // Anyone may hold a pay link, so its pages show no name, history or kind of charge.
 
@@ -49,24 +50,32 @@ interface PayForm {
 interface PayPage extends Summary {
   title: string;
   alert?: string;
+  /** The name of a Lucide icon, for the outcome of a payment. */
+  resultIcon?: string;
   /** Absent when nothing can be paid online. */
   form?: PayForm;
   /** Absent when nothing is owed. */
   check?: CheckInstructions;
   appPath: string;
-  appUses: string;
+  acceptsOnlinePayments: boolean;
 }
 
-const RESULT_TEXTS: Record<HostedPaymentResult['status'], Omit<Summary, 'amount'>> = {
+const RESULT_CONTENTS: Record<
+  HostedPaymentResult['status'],
+  Pick<PayPage, 'resultIcon' | 'heading' | 'notes'>
+> = {
   succeeded: {
+    resultIcon: 'check',
     heading: 'Payment received',
     notes: ['Thank you. The receipt goes to the e-mail address on file.'],
   },
   processing: {
+    resultIcon: 'landmark',
     heading: 'Payment on its way',
     notes: ['A bank payment takes up to 4 business days. No late fee is added while you wait.'],
   },
   unknown: {
+    resultIcon: 'clock',
     heading: 'Checking your payment',
     notes: ["We can't confirm it just yet. Open this page again in a few minutes before you pay again."],
   },
@@ -129,13 +138,13 @@ function renderPage(link: Link, page: Summary & Partial<PayPage>): PageView {
   return renderTemplate({
     title: page.heading,
     appPath: getAppLinkPath({ type: 'record', communityId, kind: 'dues', refId: link.unitId }),
-    appUses: 'For autopay, receipts and requests',
+    acceptsOnlinePayments: true,
     ...page,
   });
 }
 
 export function renderResultPage(link: Link, { status, amountCents }: HostedPaymentResult): PageView {
-  return renderPage(link, { ...RESULT_TEXTS[status], amount: formatCents(amountCents) });
+  return renderPage(link, { ...RESULT_CONTENTS[status], amount: formatCents(amountCents) });
 }
 
 export async function renderPayPage(context: Context, link: Link, refusal?: Refusal): Promise<PageView> {
@@ -151,12 +160,11 @@ export async function renderPayPage(context: Context, link: Link, refusal?: Refu
     return renderResultPage(link, { status: 'processing', amountCents: processingCents });
   }
 
-  const isOnline = await acceptsOnlinePayments(context, actor.communityId);
   const ledger = await getPayableLedger(context.database, ownershipId);
   const amountDue = getAmountDue(ledger, actor.today);
   const sharedFields = {
     alert: refusal && (ALERTS[refusal.error.code] ?? refusal.error.message),
-    ...(!isOnline && { appUses: 'For receipts and requests' }),
+    acceptsOnlinePayments: await acceptsOnlinePayments(context, actor.communityId),
   };
   if (amountDue === null) {
     const isPaidUp = sumOutstandingCents(ledger.charges) <= ledger.creditCents;
@@ -165,7 +173,7 @@ export async function renderPayPage(context: Context, link: Link, refusal?: Refu
   }
   const summary = summarizeAmountDue(ledger, amountDue, actor.today);
   const page = { ...sharedFields, ...summary, check: getCheckInstructions(community, unitLabel) };
-  if (!isOnline) {
+  if (!page.acceptsOnlinePayments) {
     return renderPage(link, page);
   }
   const notes = isBelowOnlineMinimum(amountDue.amountCents)

@@ -1,9 +1,8 @@
 import { addCalendarDays, formatUnitName, type PayLink } from '@hoa/contract';
 import type { Context, Member } from '../../../context';
-import { getOwnership } from '../../people/communities';
+import { acceptsOnlinePayments, getOwnership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { createLinkUrl, LINK_LIFETIME_DAYS, revokeLinks } from '../../platform/links';
-import { acceptsOnlinePayments } from '../payments';
 
 interface OwnershipKey {
   unitId: string;

@@ -8,6 +8,7 @@ import {
   type LedgerEntry,
   type PaymentMovePreview,
 } from '@hoa/contract';
+import { compact } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError } from '../../../errors';
@@ -15,8 +16,9 @@ import type { JobQueue } from '../../../jobs/job-queue';
 import { addPreviewHash, assertPreviewCurrent, runAndRollBack } from '../../../previews';
 import { getOwnership, lockOwnership, lockOwnerships, type Ownership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
+import { buildPayLink } from '../../platform/links';
 import { enqueueNotification, type Notification } from '../../platform/notifications';
-import { restartGraceOfDelayedDebits } from '../autopay';
+import { hasUsedAutopay, restartGraceOfDelayedDebits } from '../autopay';
 import {
   applyLateFees,
   getLedgerEntry,
@@ -95,7 +97,7 @@ async function applyMove(
 function buildRemovalNotification(
   { communityId }: Member,
   { payment, source }: PaymentMove,
-  balanceCents: number,
+  { balanceCents, isAutopayUser }: { balanceCents: number; isAutopayUser: boolean },
 ): Notification {
   const unitName = formatUnitName(source.unitLabel);
   const title = 'Payment corrected';
@@ -110,10 +112,12 @@ function buildRemovalNotification(
       heading: title,
       highlight: formatCents(payment.amountCents),
       highlightTone: 'warning',
-      paragraphs: [
+      paragraphs: compact([
         'This payment was on your account by mistake, so the board has taken it off. Please disregard its receipt.',
-        'Whatever it paid is owed again. If you use autopay, you will be told before it takes the dues. Talk to the board if this looks wrong.',
-      ],
+        'Whatever it paid is owed again. Talk to the board if this looks wrong.',
+        isAutopayUser && 'If autopay is on, you will be told before it takes the dues.',
+      ]),
+      link: balanceCents > 0 ? buildPayLink(source.ownershipId) : undefined,
       details: [
         { label: 'Home', value: unitName },
         { label: 'Received', value: formatDate(payment.postedOn, 'long') },
@@ -157,7 +161,10 @@ export function movePayment(
     const description = `a ${formatCents(payment.amountCents)} payment (receipt ${payment.receiptNumber})`;
     const summary = `Moved ${description} from ${describeOwnership(source)} to ${describeOwnership(target)}: ${reason}`;
     await recordAuditEvent(transaction, member, 'money', summary, { type: 'ledger_entry', id: paymentId });
-    const notification = buildRemovalNotification(member, move, result.source.balanceCents);
+    const notification = buildRemovalNotification(member, move, {
+      balanceCents: result.source.balanceCents,
+      isAutopayUser: await hasUsedAutopay(transaction, { ownershipId: source.ownershipId }),
+    });
     await enqueueNotification(transaction, jobQueue, notification);
     await issueReceipt(transaction, jobQueue, member, paymentId);
     return getLedgerEntry(transaction, member.communityId, paymentId);

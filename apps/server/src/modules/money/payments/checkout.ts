@@ -11,11 +11,10 @@ import { sql } from 'kysely';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { ConflictError, ValidationError } from '../../../errors';
-import { getOwnership } from '../../people/communities';
+import { acceptsOnlinePayments, getOwnership } from '../../people/communities';
 import { findBilledDues, getManualLedger, getPayableLedger } from '../billed-dues';
 import { listOpenCharges, selectBalanceCents } from '../ledger';
 import { selectProcessingPaymentCents } from './attempts';
-import { acceptsOnlinePayments } from './processor-accounts';
 
 export type PaymentRequest = EndpointRequest<typeof endpoints.createPayment>;
 

@@ -8,7 +8,6 @@ export { debitSavedMethod, recordRejectedDebit, type NewDebit } from './debits';
 export { createHostedPayment, findHostedPaymentResult, type HostedPaymentResult } from './hosted-payments';
 export { assertOwnCharges, describeDuplicateCheck, insertOfflinePayment } from './offline-payments';
 export {
-  acceptsOnlinePayments,
   findProcessorAccount,
   getActiveProcessorAccount,
   getPaymentProcessor,

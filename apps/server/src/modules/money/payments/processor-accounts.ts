@@ -1,27 +1,24 @@
 import {
   describePaymentMethods,
-  listOfferedMethods,
   ONLINE_PAYMENT_METHODS,
   type OnlinePaymentMethod,
   type ProcessorAccountState,
 } from '@hoa/contract';
 import { intersection, isEqual } from 'es-toolkit';
-import type { Nullable, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import type { PaymentAccounts } from '../../../db/schema';
 import { ConflictError } from '../../../errors';
 import type { AccountState, PaymentProcessor } from '../../../interfaces/payment-processor';
-import { lockCommunity } from '../../people/communities';
+import {
+  findActiveProcessorAccount,
+  getPaymentSettings,
+  lockCommunity,
+  type ActiveProcessorAccount,
+} from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { liftEmailLimit } from '../../platform/notifications';
-
-type CurrentUserContext = Pick<Context, 'database' | 'paymentProcessor'>;
-
-interface ActiveProcessorAccount {
-  accountRef: string;
-  paymentMethods: readonly OnlinePaymentMethod[];
-}
 
 /** Throws on a server without a processor. A job or a read that must work there checks for null first. */
 export function getPaymentProcessor({
@@ -44,53 +41,8 @@ export function findProcessorAccount(
     .executeTakeFirst();
 }
 
-/** The fields of the account are null for a community that has connected none. */
-interface PaymentSettings extends Nullable<AccountState & { accountRef: string }> {
-  /** The board's choice. */
-  paymentMethods: OnlinePaymentMethod[];
-}
-
-async function getPaymentSettings(database: Database, communityId: string): Promise<PaymentSettings> {
-  const settings = await database
-    .selectFrom('communities')
-    .leftJoin('paymentAccounts', 'paymentAccounts.communityId', 'communities.id')
-    .leftJoin('paymentSettings', 'paymentSettings.communityId', 'communities.id')
-    .select(['accountRef', 'status', 'acceptsBankPayments', 'paymentMethods'])
-    .where('communities.id', '=', communityId)
-    .executeTakeFirstOrThrow();
-  const paymentMethods = ONLINE_PAYMENT_METHODS.filter(
-    (method) => settings.paymentMethods?.includes(method) ?? true,
-  );
-  return { ...settings, paymentMethods };
-}
-
-async function findActiveProcessorAccount(
-  context: CurrentUserContext,
-  communityId: string,
-): Promise<ActiveProcessorAccount | null> {
-  if (context.paymentProcessor === null) {
-    return null;
-  }
-  const settings = await getPaymentSettings(context.database, communityId);
-  const accountRef = settings.accountRef ?? context.paymentProcessor.defaultAccountRef;
-  const isActive = settings.status === null || settings.status === 'active';
-  const paymentMethods = listOfferedMethods({
-    ...settings,
-    acceptsBankPayments: settings.acceptsBankPayments ?? true,
-  });
-  return accountRef !== null && isActive && paymentMethods.length > 0 ? { accountRef, paymentMethods } : null;
-}
-
-/** One query by primary keys, without a call to the processor. */
-export async function acceptsOnlinePayments(
-  context: CurrentUserContext,
-  communityId: string,
-): Promise<boolean> {
-  return (await findActiveProcessorAccount(context, communityId)) !== null;
-}
-
 export async function getActiveProcessorAccount(
-  context: CurrentUserContext,
+  context: Context,
   communityId: string,
 ): Promise<ActiveProcessorAccount> {
   const activeAccount = await findActiveProcessorAccount(context, communityId);

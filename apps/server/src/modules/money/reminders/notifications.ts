@@ -1,29 +1,29 @@
 import {
   addCalendarDays,
-  formatBillingPeriod,
+  describeCheckPayment,
   formatCents,
   formatCount,
   formatDate,
+  formatDuesTitle,
   formatUnitName,
   type AmountDue,
   type BillingPeriod,
   type CalendarDate,
+  type Community,
   type OverdueOwnership,
 } from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import type { Context } from '../../../context';
 import type { EmailContent } from '../../../email/email-content';
-import { getCommunity } from '../../people/communities';
+import { acceptsOnlinePayments, getCommunity } from '../../people/communities';
 import { buildPayLink } from '../../platform/links';
 import type { Notification } from '../../platform/notifications';
-import { acceptsOnlinePayments } from '../payments';
 
 type Reminder = Notification & { email: EmailContent };
 
 export interface Payee {
-  communityId: string;
+  community: Community;
   canPayOnline: boolean;
-  checkInstructions: string;
 }
 
 export interface OverdueReminder extends Omit<OverdueOwnership, 'ownerNames'> {
@@ -48,23 +48,18 @@ export interface UnpaidDues extends BillingPeriod {
 /** An automatic reminder goes out this many days before a late fee or an installment. */
 export const REMINDER_LEAD_DAYS = 5;
 
-const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing more to do.";
-
 export async function getPayee(context: Context, communityId: string): Promise<Payee> {
-  const { name, checkInstructions, mailingAddress } = await getCommunity(context.database, communityId);
-  const mailingInstructions =
-    mailingAddress && `Make it payable to ${name} and mail it to:\n${mailingAddress}`;
   return {
-    communityId,
+    community: await getCommunity(context.database, communityId),
     canPayOnline: await acceptsOnlinePayments(context, communityId),
-    checkInstructions: checkInstructions || mailingInstructions,
   };
 }
 
-function listPaymentInstructions({ canPayOnline, checkInstructions }: Payee): string[] {
+function listPaymentInstructions({ community, canPayOnline }: Payee, unitLabel: string): string[] {
   return compact([
     canPayOnline && 'You can pay online with the link below, and need no account.',
-    checkInstructions !== '' && `To pay by check:\n${checkInstructions}`,
+    `To pay by check: ${describeCheckPayment(community, unitLabel)}`,
+    "If you've already paid, thank you. There is nothing more to do.",
   ]);
 }
 
@@ -78,7 +73,7 @@ export function buildPlanReminder(
   const heading =
     overdueCents > 0 ? 'Your payment plan is behind' : `A payment is due ${formatDate(dueDate, 'short')}`;
   return {
-    communityId: payee.communityId,
+    communityId: payee.community.id,
     kind: 'reminder',
     refId: unitId,
     audience: { type: 'ownership', ownershipId },
@@ -90,8 +85,7 @@ export function buildPlanReminder(
       highlight: formatCents(amountCents),
       paragraphs: [
         'This amount keeps your payment plan on track.',
-        ...listPaymentInstructions(payee),
-        ALREADY_PAID_TEXT,
+        ...listPaymentInstructions(payee, unitLabel),
       ],
       details: [{ label: 'Home', value: unitName }],
       items: items.map((item) => ({
@@ -112,7 +106,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
   const overduePart = overdueCents < amountCents ? `${formatCents(overdueCents)} of this` : 'this';
   return {
     id: reminder.notificationId,
-    communityId: payee.communityId,
+    communityId: payee.community.id,
     kind: 'reminder',
     refId: reminder.unitId,
     audience: { type: 'ownership', ownershipId: reminder.ownershipId },
@@ -125,8 +119,7 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
       highlightTone: 'warning',
       paragraphs: [
         `Our records show ${overduePart} amount as past due. Please pay it soon, or talk to the board if it looks wrong.`,
-        ...listPaymentInstructions(payee),
-        ALREADY_PAID_TEXT,
+        ...listPaymentInstructions(payee, reminder.unitLabel),
       ],
       details: [
         { label: 'Home', value: unitName },
@@ -138,11 +131,11 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
 
 export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Reminder {
   const unitName = formatUnitName(dues.unitLabel);
-  const duesName = `${formatBillingPeriod(dues)} dues`;
+  const duesName = formatDuesTitle(dues);
   const lastOnTimeDate = addCalendarDays(dues.lateFeeDate, -1);
   const deadlineText = `by ${formatDate(lastOnTimeDate, 'short')} to avoid a late fee`;
   return {
-    communityId: payee.communityId,
+    communityId: payee.community.id,
     kind: 'reminder',
     refId: dues.unitId,
     audience: { type: 'ownership', ownershipId: dues.ownershipId },
@@ -155,8 +148,7 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Reminder {
       highlightTone: 'warning',
       paragraphs: [
         `This is what's left to pay on your ${duesName}.`,
-        ...listPaymentInstructions(payee),
-        ALREADY_PAID_TEXT,
+        ...listPaymentInstructions(payee, dues.unitLabel),
       ],
       details: [
         { label: 'Home', value: unitName },

@@ -1,11 +1,11 @@
 import {
+  describeCheckPayment,
   formatBalance,
   formatCents,
   formatDate,
   formatDuesSchedule,
   formatNames,
   formatUnitName,
-  getCheckInstructions,
   joinDetails,
   RESALE_STATEMENT_TITLE,
   type Community,
@@ -81,12 +81,11 @@ function buildPaymentBlocks(
   const parts = formatNames(
     compact([payoffCents > 0 && 'the payoff', transferFeeCents > 0 && 'the transfer fee']),
   );
-  const { text, mailingAddress } = getCheckInstructions(community, unitLabel);
   return [
     { type: 'heading', text: `To collect at closing: ${formatCents(totalCents)}` },
     {
       type: 'paragraph',
-      text: compact([`This is ${parts}, payable by check. ${text}`, mailingAddress]).join('\n'),
+      text: `This is ${parts}, payable by check. ${describeCheckPayment(community, unitLabel)}`,
     },
   ];
 }

@@ -23,7 +23,7 @@ async function renderStatements(
   const community = await getCommunity(context.database, member.communityId);
   const letters: Letter[] = [];
   for (const statement of statements) {
-    const payLink = await createPayLinkBlock(context, statement.ownershipId);
+    const payLink = await createPayLinkBlock(context, community.id, statement.ownershipId);
     letters.push(await buildStatementLetter(statement, community, member.today, payLink));
   }
   return renderPdf(context, member, { ...options, createdAt: member.now, letters });

@@ -1,4 +1,5 @@
 import {
+  describeCheckPayment,
   formatBalance,
   formatCents,
   formatDate,
@@ -7,7 +8,6 @@ import {
   formatPaymentMethod,
   formatRecentDate,
   formatUnitName,
-  getCheckInstructions,
   joinDetails,
   type CalendarDate,
   type Community,
@@ -127,8 +127,10 @@ function buildPaymentInstructions(
   if (statement.closingBalanceCents <= 0) {
     return [summary];
   }
-  const { text, mailingAddress } = getCheckInstructions(community, statement.unitLabel);
-  const checkSection = { heading: 'To pay by check', text: compact([text, mailingAddress]).join('\n') };
+  const checkSection = {
+    heading: 'To pay by check',
+    text: describeCheckPayment(community, statement.unitLabel),
+  };
   return payLink === undefined
     ? [
         summary,

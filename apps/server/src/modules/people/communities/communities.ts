@@ -75,13 +75,12 @@ export function lockCommunity(transaction: Transaction, communityId: string): Pr
     .executeTakeFirstOrThrow();
 }
 
-/** Locks each community in which `userId` is active or waiting. The id order prevents a deadlock. */
+/** Locks each community in which `userId` has a membership, ended ones included. The id order prevents a deadlock. */
 export function lockCommunitiesOfUser(transaction: Transaction, userId: string): Promise<Community[]> {
   const communityIds = transaction
     .selectFrom('memberships')
     .select('communityId')
-    .where('userId', '=', userId)
-    .where('status', '!=', 'removed');
+    .where('userId', '=', userId);
   return transaction
     .selectFrom('communities')
     .selectAll()

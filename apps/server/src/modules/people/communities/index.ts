@@ -40,6 +40,12 @@ export {
   setMembershipRole,
 } from './memberships';
 export {
+  acceptsOnlinePayments,
+  findActiveProcessorAccount,
+  getPaymentSettings,
+  type ActiveProcessorAccount,
+} from './online-payments';
+export {
   findLastClosingDate,
   listOwnershipsClosedSince,
   listResidents,
@@ -78,7 +84,7 @@ export {
   setResidentDeliveryPreference,
   updateResidentFields,
 } from './residents';
-export { updateLinkedResidentEmails, updateResidentDetails, updateUnitDetails } from './roster-updates';
+export { updateResidentEmailsOfUser, updateResidentDetails, updateUnitDetails } from './roster-updates';
 export { assertFineWithinLimit, selectGracePeriodDays, stateLimitSettings } from './state-limits';
 export {
   createUnits,

@@ -8,8 +8,9 @@ import {
 } from '@hoa/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { Member } from '../../../context';
+import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
+import { acceptsOnlinePayments } from './online-payments';
 
 /** The open ownerships that the enclosing query's `memberships` row reaches through its resident rows. */
 function selectOwnershipIds(residentType: ResidentType): RawBuilder<string[]> {
@@ -58,11 +59,8 @@ export async function findMember(
   return row && { ...row, sessionId, communityId, now, today: getCalendarDate(now, row.timeZone) };
 }
 
-export async function listMemberships(
-  database: Database,
-  userId: string,
-  now: Instant,
-): Promise<Membership[]> {
+export async function listMemberships(context: Context, userId: string): Promise<Membership[]> {
+  const { database, clock } = context;
   const units = database
     .selectFrom('ownerships as linked')
     .innerJoin('units', 'units.id', 'linked.unitId')
@@ -100,7 +98,13 @@ export async function listMemberships(
     .$narrowType<{ status: Membership['status'] }>()
     .orderBy('memberships.createdAt')
     .execute();
-  return rows.map((row) => ({ ...row, today: getCalendarDate(now, row.timeZone) }));
+  return Promise.all(
+    rows.map(async (row) => ({
+      ...row,
+      today: getCalendarDate(clock.getNow(), row.timeZone),
+      acceptsOnlinePayments: await acceptsOnlinePayments(context, row.communityId),
+    })),
+  );
 }
 
 export async function hasLinkedUnit(database: Database, membershipId: string): Promise<boolean> {

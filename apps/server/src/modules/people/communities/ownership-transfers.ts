@@ -68,6 +68,11 @@ export async function reopenOwnership(
     .set({ closedOn: null })
     .where('id', '=', sellerOwnershipId)
     .execute();
+  await transaction
+    .updateTable('residents')
+    .set({ formerMembershipId: null })
+    .where('ownershipId', '=', sellerOwnershipId)
+    .execute();
 }
 
 export function listResidents(database: Database, ownershipId: string): Promise<Resident[]> {

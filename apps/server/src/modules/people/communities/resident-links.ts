@@ -221,7 +221,11 @@ export async function unlinkResident(transaction: Transaction, link: UnitLink, n
 export async function unlinkAndKeepResident(transaction: Transaction, link: UnitLink): Promise<void> {
   await transaction
     .updateTable('residents')
-    .set({ membershipId: null, email: sql`coalesce(residents.email, ${memberEmail})` })
+    .set({
+      membershipId: null,
+      formerMembershipId: link.membershipId,
+      email: sql`coalesce(residents.email, ${memberEmail})`,
+    })
     .where((builder) => builder.and(link))
     .execute();
 }

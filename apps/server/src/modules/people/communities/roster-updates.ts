@@ -1,5 +1,5 @@
 import type { Resident, User } from '@hoa/contract';
-import { sql } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../../db/connection';
 
 interface UnitDetails {
@@ -45,10 +45,10 @@ export async function updateResidentDetails(transaction: Transaction, residents:
 }
 
 /**
- * Gives `newEmail` to the resident rows of `user` that have the user's current address. A row with another address
- * keeps it, because the board chose where its bills go. Returns true when a row changed.
+ * Gives `newEmail` to the resident rows of `user`, those of sold and archived units included. A row with an address
+ * other than the user's keeps it, because the board chose where its bills go. Returns true when a row changed.
  */
-export async function updateLinkedResidentEmails(
+export async function updateResidentEmailsOfUser(
   transaction: Transaction,
   communityId: string,
   user: User,
@@ -58,7 +58,7 @@ export async function updateLinkedResidentEmails(
     .updateTable('residents')
     .from('memberships')
     .set({ email: newEmail })
-    .whereRef('memberships.id', '=', 'residents.membershipId')
+    .where(sql<SqlBool>`memberships.id in (residents.membership_id, residents.former_membership_id)`)
     .where('memberships.communityId', '=', communityId)
     .where('memberships.userId', '=', user.id)
     .where('residents.email', '=', user.email)

@@ -29,13 +29,16 @@ function changeStateLimits(
 }
 
 export const communityRoutes: Route[] = [
-  defineRoute(endpoints.getMe, async ({ database, clock, paymentProcessor }, { user }) => ({
-    user: await getUser(database, user.userId),
-    memberships: await listMemberships(database, user.userId, clock.getNow()),
-    declinedJoins: await listDeclinedJoins(database, user.userId, clock.getNow()),
-    ...(await getSessionState(database, user.sessionId, clock.getNow())),
-    supportsOnlinePayments: paymentProcessor !== null,
-  })),
+  defineRoute(endpoints.getMe, async (context, { user }) => {
+    const { database, clock, paymentProcessor } = context;
+    return {
+      user: await getUser(database, user.userId),
+      memberships: await listMemberships(context, user.userId),
+      declinedJoins: await listDeclinedJoins(database, user.userId, clock.getNow()),
+      ...(await getSessionState(database, user.sessionId, clock.getNow())),
+      supportsOnlinePayments: paymentProcessor !== null,
+    };
+  }),
   defineRoute(endpoints.createCommunity, (context, { user, input }) => createCommunity(context, user, input)),
   defineRoute(endpoints.getCommunity, ({ database }, { member }) =>
     getCommunity(database, member.communityId),

@@ -187,15 +187,10 @@ export async function updateUnitFields(
  */
 export async function markUnitArchived(
   transaction: Transaction,
-  { unitId, ownershipId }: UnitKey,
+  unitId: string,
   archiving: { archivedOn: CalendarDate; archiveReason: string },
 ): Promise<void> {
   await transaction.updateTable('units').set(archiving).where('id', '=', unitId).execute();
-  await transaction
-    .updateTable('residents')
-    .set((builder) => ({ archivedMembershipId: builder.ref('membershipId') }))
-    .where('ownershipId', '=', ownershipId)
-    .execute();
 }
 
 export async function markUnitRestored(
@@ -209,7 +204,7 @@ export async function markUnitRestored(
     .execute();
   await transaction
     .updateTable('residents')
-    .set({ archivedMembershipId: null })
+    .set({ formerMembershipId: null })
     .where('ownershipId', '=', ownershipId)
     .execute();
 }

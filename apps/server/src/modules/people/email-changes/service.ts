@@ -10,6 +10,9 @@ import type { AuthenticatedUser, Context, Settings } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import type { EmailContent } from '../../../email/render-email';
 import { ValidationError } from '../../../errors';
+import type { JobQueue } from '../../../jobs/job-queue';
+import { updateVoterEmails } from '../../governance/voter-rolls';
+import { markPayerEmailOutdated } from '../../money/autopay';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { copyPreferences, releaseEmailsOfBoardMember } from '../../platform/notifications';
 import {
@@ -24,7 +27,7 @@ import {
   sendEmailCode,
   setUserEmail,
 } from '../auth';
-import { lockCommunitiesOfUser, updateLinkedResidentEmails } from '../communities';
+import { lockCommunitiesOfUser, updateResidentEmailsOfUser } from '../communities';
 import { completeEligibleJoinRequests, copyRemovals } from '../join-requests';
 
 const CODE_EMAIL = {
@@ -74,6 +77,7 @@ function buildChangeNotice({ operatorEmail }: Settings, user: User, newEmail: st
 /** Carries over everything that is keyed by the address of `user`. */
 async function migrateEmailReferences(
   transaction: Transaction,
+  jobQueue: JobQueue,
   user: User,
   newEmail: string,
   now: Instant,
@@ -81,11 +85,13 @@ async function migrateEmailReferences(
   // The locks also make a concurrent removal commit before it is copied, or else see the new address.
   for (const { id: communityId, timeZone } of await lockCommunitiesOfUser(transaction, user.id)) {
     const actor = { communityId, userId: user.id, now, today: getCalendarDate(now, timeZone) };
-    if (await updateLinkedResidentEmails(transaction, communityId, user, newEmail)) {
+    if (await updateResidentEmailsOfUser(transaction, communityId, user, newEmail)) {
       const summary = `Changed their e-mail address from ${user.email} to ${newEmail}`;
       await recordAuditEvent(transaction, actor, 'members', summary, { type: 'members' });
     }
+    await updateVoterEmails(transaction, jobQueue, actor, { user, newEmail });
   }
+  await markPayerEmailOutdated(transaction, user.id);
   await copyRemovals(transaction, user.email, newEmail);
   await copyPreferences(transaction, user, newEmail);
 }
@@ -102,7 +108,7 @@ function changeEmail(
     await getSessionUser(transaction, sessionId);
     const user = await getUser(transaction, userId);
     await setUserEmail(transaction, user, newEmail, now);
-    await migrateEmailReferences(transaction, user, newEmail, now);
+    await migrateEmailReferences(transaction, jobQueue, user, newEmail, now);
     const content = buildChangeNotice(settings, user, newEmail);
     await enqueueUserEmail(transaction, jobQueue, { to: user.email, content });
   });

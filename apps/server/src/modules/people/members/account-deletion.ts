@@ -1,6 +1,8 @@
-import { getCalendarDate, EMAIL_CODE_LIFETIME_MINUTES, type Community, type Instant } from '@hoa/contract';
+import { EMAIL_CODE_LIFETIME_MINUTES, getCalendarDate, type Community, type Instant } from '@hoa/contract';
 import type { Context } from '../../../context';
 import type { Transaction } from '../../../db/connection';
+import type { EmailContent } from '../../../email/email-content';
+import { hasUsedAutopay } from '../../money/autopay';
 import { recordAuditEvent } from '../../platform/audit-log';
 import {
   deleteUser,
@@ -25,14 +27,17 @@ const CODE_EMAIL = {
   ],
 };
 
-const CONFIRMATION_EMAIL = {
-  subject: 'Your HOA Board account was deleted',
-  heading: 'Your account was deleted',
-  paragraphs: [
-    'Your sign-in, e-mails and any autopay have ended. Ask your board how to pay your dues from now on.',
-    "Your association keeps its records, including your home's balance.",
-  ],
-};
+function buildConfirmationEmail(isAutopayUser: boolean): EmailContent {
+  const services = isAutopayUser ? 'sign-in, e-mails and autopay' : 'sign-in and e-mails';
+  return {
+    subject: 'Your HOA Board account was deleted',
+    heading: 'Your account was deleted',
+    paragraphs: [
+      `Your ${services} have ended. Ask your board how to pay your dues from now on.`,
+      "Your association keeps its records, including your home's balance.",
+    ],
+  };
+}
 
 async function endMembershipOfDeletedUser(
   transaction: Transaction,
@@ -95,9 +100,10 @@ export async function deleteAccountByCode(context: Context, email: string, code:
     if (userId === undefined) {
       return false;
     }
+    const content = buildConfirmationEmail(await hasUsedAutopay(transaction, { userId }));
     await deleteUserAndMemberships(transaction, userId, clock.getNow());
     await markEmailCodeUsed(transaction, codeKey);
-    await enqueueUserEmail(transaction, jobQueue, { to: email, content: CONFIRMATION_EMAIL });
+    await enqueueUserEmail(transaction, jobQueue, { to: email, content });
     return true;
   });
 }

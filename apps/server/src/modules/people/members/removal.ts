@@ -112,7 +112,8 @@ export async function revokeAccess(
     kind: 'access_revoked',
     userId: target.userId,
     headline: `Your access to ${subject} has ended`,
-    message: `The app no longer shows ${subject}, and any autopay of yours for it has ended. ${MISTAKE_ADVICE}`,
+    message: `The app no longer shows ${subject}. ${MISTAKE_ADVICE}`,
+    autopayMessage: `Any autopay of yours for ${subject} has ended.`,
   });
 }
 
@@ -146,7 +147,8 @@ export async function restoreAccess(
     kind: 'access_granted',
     userId,
     headline: `Your access to ${formatUnitName(ownership.unitLabel)} is back`,
-    message: 'The app shows your home again. If you used autopay, please set it up again.',
+    message: 'The app shows your home again.',
+    autopayMessage: 'If you used autopay for it, please set that up again.',
   });
   return true;
 }

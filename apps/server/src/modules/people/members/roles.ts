@@ -81,7 +81,7 @@ async function applyResidentType(
       kind: 'access_granted',
       userId,
       headline: `You're now listed as an owner of ${unitName}`,
-      message: 'In the app you can now see its balance and pay its dues.',
+      message: 'In the app you can now see its dues and letters.',
     });
     return;
   }
@@ -91,7 +91,8 @@ async function applyResidentType(
     userId,
     headline: `You're now listed as a tenant of ${unitName}`,
     message:
-      'Its dues and letters now go only to its owners, and any autopay of yours for it has ended. If you own this home, get in touch with a board member.',
+      'Its dues and letters now go only to its owners. If you own this home, get in touch with a board member.',
+    autopayMessage: `Any autopay of yours for ${unitName} has ended.`,
   });
 }
 

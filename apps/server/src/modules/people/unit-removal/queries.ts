@@ -18,7 +18,7 @@ interface ResidentLink {
   residentId: string;
   name: string;
   membershipId: string | null;
-  archivedMembershipId: string | null;
+  formerMembershipId: string | null;
 }
 
 /** Takes the locks of the community and of the unit's ownerships, former ones included. Returns the open one. */
@@ -34,7 +34,7 @@ export async function lockUnit(transaction: Transaction, member: Member, unitId:
 export function listResidentLinks(database: Database, ownershipId: string): Promise<ResidentLink[]> {
   return database
     .selectFrom('residents')
-    .select(['id as residentId', 'name', 'membershipId', 'archivedMembershipId'])
+    .select(['id as residentId', 'name', 'membershipId', 'formerMembershipId'])
     .where('ownershipId', '=', ownershipId)
     .orderBy('sequenceNumber')
     .execute();

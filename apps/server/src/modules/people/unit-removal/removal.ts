@@ -113,7 +113,7 @@ export function removeUnit(
       await revokeUnitAccess(transaction, jobQueue, member, ownership);
       await deleteUnit(transaction, ownership);
     } else {
-      await markUnitArchived(transaction, ownership, { archivedOn: member.today, archiveReason: reason });
+      await markUnitArchived(transaction, unitId, { archivedOn: member.today, archiveReason: reason });
       await revokeUnitAccess(transaction, jobQueue, member, ownership);
     }
     const summary = `${upperFirst(outcome)} ${formatUnitName(ownership.unitLabel)}: ${reason}`;

@@ -39,7 +39,7 @@ async function buildPreview(
   ];
   const residents = await listResidentLinks(transaction, ownership.ownershipId);
   const memberNames = residents
-    .filter((resident) => resident.archivedMembershipId !== null)
+    .filter((resident) => resident.formerMembershipId !== null)
     .map(({ name }) => name);
   return addPreviewHash({ unitLabel, duesCents, nextDueDate, missedDues, memberNames });
 }
@@ -62,7 +62,7 @@ async function restoreUnitAccess(
   ownership: Ownership,
 ): Promise<void> {
   const residents = await listResidentLinks(transaction, ownership.ownershipId);
-  for (const { residentId, archivedMembershipId: membershipId } of residents) {
+  for (const { residentId, formerMembershipId: membershipId } of residents) {
     if (membershipId !== null) {
       await restoreAccess(transaction, jobQueue, member, { membershipId, residentId, ownership });
     }

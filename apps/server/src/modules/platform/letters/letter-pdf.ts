@@ -199,7 +199,7 @@ export async function renderIssuedLetter(
     actor,
     printedContent,
     number,
-    await createPayLinkBlock(context, ownershipId),
+    await createPayLinkBlock(context, actor.communityId, ownershipId),
   );
 }
 

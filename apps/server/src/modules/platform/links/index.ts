@@ -4,6 +4,7 @@ export {
   LINK_LIFETIME_DAYS,
   createLinkUrl,
   createPayLinkBlock,
+  getLinkLabel,
   revokeLinks,
   type Link,
   type LinkTarget,

@@ -1,10 +1,11 @@
 import { getCalendarDate } from '@hoa/contract';
-import { compact } from 'es-toolkit';
+import { compact, lowerFirst } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import type { Actor, Context } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import type { QrCodeBlock } from '../../../pdf';
 import { readSignedToken, signToken } from '../../people/auth';
+import { acceptsOnlinePayments } from '../../people/communities';
 
 export const LINK_LIFETIME_DAYS = 180;
 const LINK_LIFETIME_SECONDS = LINK_LIFETIME_DAYS * 24 * 60 * 60;
@@ -43,9 +44,18 @@ export interface Link extends LinkTarget {
   unitLabel: string;
 }
 
-/** The `email.link` of a notification about money. The page also says how to pay by check. */
+/** The `email.link` of a notification about money. `getLinkLabel` adapts it to a community that takes only checks. */
 export function buildPayLink(ownershipId: string): { label: string; target: LinkTarget } {
   return { label: 'View and pay', target: { purpose: 'pay', ownershipId } };
+}
+
+export async function getLinkLabel(
+  context: Context,
+  communityId: string,
+  { label, target }: { label: string; target: LinkTarget },
+): Promise<string> {
+  const isCheckOnly = target.purpose === 'pay' && !(await acceptsOnlinePayments(context, communityId));
+  return isCheckOnly ? 'See how to pay' : label;
 }
 
 /** A token holds this hash of its ownership's revocations. Unlike a count, it never repeats after a restore. */
@@ -78,13 +88,18 @@ export async function createLinkUrl(
 }
 
 /** The pay link for a PDF that is rendered when it is opened or printed. A stored PDF must not hold it. */
-export async function createPayLinkBlock(context: Context, ownershipId: string): Promise<QrCodeBlock> {
+export async function createPayLinkBlock(
+  context: Context,
+  communityId: string,
+  ownershipId: string,
+): Promise<QrCodeBlock> {
+  const link = buildPayLink(ownershipId);
   return {
     type: 'qrCode',
-    url: await createLinkUrl(context.database, context, { purpose: 'pay', ownershipId }),
+    url: await createLinkUrl(context.database, context, link.target),
     sections: [
       {
-        heading: 'Scan to view and pay',
+        heading: `Scan to ${lowerFirst(await getLinkLabel(context, communityId, link))}`,
         text: "Point your phone's camera at this code. You need no app or account.",
       },
     ],

@@ -8,7 +8,7 @@ import { renderEmail, type EmailContent } from '../../../email/render-email';
 import { EmailRejectedError, type Email } from '../../../interfaces/mailer';
 import { defineQueue, type JobQueue } from '../../../jobs/job-queue';
 import { findReplyAddress, getCommunity } from '../../people/communities';
-import { createEmailedLinkUrl } from '../links';
+import { createEmailedLinkUrl, getLinkLabel } from '../links';
 import { setDeliveryStatus } from './deliveries';
 import {
   scheduleByKind,
@@ -32,12 +32,16 @@ interface EmailJob {
   content: NotificationEmail;
 }
 
-async function signLink(context: Context, { recipient, content }: EmailJob): Promise<EmailLink | undefined> {
+async function signLink(
+  context: Context,
+  { record, recipient, content }: EmailJob,
+): Promise<EmailLink | undefined> {
   if (content.link === undefined) {
     return undefined;
   }
   const url = await createEmailedLinkUrl(context, content.link.target, recipient.to);
-  return url === undefined ? undefined : { label: content.link.label, url };
+  const label = await getLinkLabel(context, record.communityId, content.link);
+  return url === undefined ? undefined : { label, url };
 }
 
 /** The links that hold a token are signed here and not stored in the job. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { DoneButton } from '../../../components/actions/DoneButton';
-import { SAVED_FORM_OPTIONS } from '../../../navigation/form-options';
-import { ScrollScreen } from '../../../ui';
+import { SAVED_FORM_OPTIONS } from '../../navigation/form-options';
+import { ScrollScreen } from '../../ui';
+import { DoneButton } from '../actions/DoneButton';
 
 /** Replaces a modal's form with a message. */
 export function MessageLayout({ children }: { children: ReactNode }): ReactNode {
