@@ -11,6 +11,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Drawing the shapes of icons would take a quarter of the tests' time.
+jest.mock('react-native-svg', () => {
+  const { createElement } = jest.requireActual('react');
+  const Svg = (props) => createElement('RNSVGSvgView', props, null);
+  return { ...jest.requireActual('react-native-svg'), __esModule: true, default: Svg, Svg };
+});
+
+// React's scheduler keeps this clock. While it advances, the scheduler yields at moments that depend on the machine's
+// speed, and React captures a stack trace for nearly every element.
+performance.now = () => 0;
 
 // This call loads Testing Library, which would reset the options of fake timers that were installed before it.
 configure({ asyncUtilTimeout: 3000 });
