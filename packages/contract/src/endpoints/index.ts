@@ -7,7 +7,10 @@ import { ballotEndpoints } from './governance/elections/ballots';
 import { electionEndpoints } from './governance/elections/elections';
 import { eventEndpoints } from './governance/events';
 import { meetingNoticeEndpoints } from './governance/meeting-notices';
-import { meetingEndpoints } from './governance/meetings';
+import { agendaItemEndpoints } from './governance/meetings/agenda-items';
+import { meetingEndpoints } from './governance/meetings/meetings';
+import { minutesEndpoints } from './governance/meetings/minutes';
+import { motionEndpoints } from './governance/meetings/motions';
 import { proxyEndpoints } from './governance/proxies';
 import { voterRollEndpoints } from './governance/voter-rolls';
 import { accountingSetupEndpoints } from './money/accounting-setup';
@@ -114,6 +117,9 @@ export const endpoints = {
   ...letterSettingsEndpoints,
   ...mailingEndpoints,
   ...meetingEndpoints,
+  ...agendaItemEndpoints,
+  ...motionEndpoints,
+  ...minutesEndpoints,
   ...meetingNoticeEndpoints,
   ...memberEndpoints,
   ...archivingEndpoints,

@@ -6,7 +6,7 @@ import { LIMITS } from '../../rules/limits';
 import { canViewOwnerRecords } from '../../rules/people/permissions';
 import { STORED_CONTENT_TYPES } from '../../rules/platform/files';
 import type { Membership } from '../people/communities';
-import { minutesApprovalSchema } from './meetings';
+import { minutesApprovalSchema } from './meetings/meetings';
 
 export const DOCUMENT_CATEGORIES = ['bylaws', 'minutes', 'financial', 'other'] as const;
 export type DocumentCategory = (typeof DOCUMENT_CATEGORIES)[number];
