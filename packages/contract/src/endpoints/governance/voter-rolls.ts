@@ -30,7 +30,7 @@ const votingRulesSchema = v.object({
   allowsProxyBallots: v.boolean(),
   isSecretPaperOnly: v.boolean(),
   defaultBallotType: v.picklist(BALLOT_TYPES),
-  /** Until it is true, the app has the board review the tenants before it makes a roll. */
+  /** Until it is true, the app has the board review the tenants, and a roster older than `residentType` gets no roll. */
   isTenantListConfirmed: v.boolean(),
 });
 export type VotingRules = v.InferOutput<typeof votingRulesSchema>;

@@ -25,16 +25,14 @@ import { postponeMeetingElections, setDraftWeighting } from '../elections';
 import { cancelMeetingEvent, saveMeetingEvent } from '../events';
 import {
   clearCheckIns,
-  findMeetingRollId,
   formatVotingTime,
   freezeRoll,
   listMeetingDetails,
-  lockRoll,
+  lockMeetingRoll,
   notifyAllVoters,
   recordRollEvent,
   setRollWeighting,
   transferSoldVoters,
-  type RollScope,
 } from '../voter-rolls';
 import { lockDraftMeeting } from './locking';
 import { getMeeting } from './queries';
@@ -48,14 +46,6 @@ interface MeetingScope {
   transaction: Transaction;
   jobQueue: JobQueue;
   member: Member;
-}
-
-async function lockMeetingRoll(
-  { transaction, jobQueue, member }: MeetingScope,
-  meetingId: string,
-): Promise<RollScope | undefined> {
-  const rollId = await findMeetingRollId(transaction, member.communityId, meetingId);
-  return rollId === undefined ? undefined : lockRoll(transaction, jobQueue, member, rollId);
 }
 
 function assertEditKeepsVoting(
@@ -95,11 +85,10 @@ function assertEditKeepsVoting(
 
 /** Call it after updating the row of `meeting`, which was `previous`. It throws if the edit is not allowed. */
 export async function applyMeetingEdit(
-  scope: MeetingScope,
+  { transaction, jobQueue, member }: MeetingScope,
   previous: Meeting,
   meeting: StoredMeeting,
 ): Promise<void> {
-  const { transaction, jobQueue, member } = scope;
   const { id: meetingId, date, quorumPercent, voteWeighting } = meeting;
   assertEditKeepsVoting(previous, meeting, member);
   if (previous.notice !== null) {
@@ -108,7 +97,7 @@ export async function applyMeetingEdit(
   const move = { meetingId, previousDate: previous.date, date };
   await postponeMeetingElections(transaction, jobQueue, member, { ...move, statuses: ['draft', 'open'] });
   await setDraftWeighting(transaction, meetingId, voteWeighting);
-  const rollScope = await lockMeetingRoll(scope, meetingId);
+  const rollScope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
   if (rollScope === undefined) {
     return;
   }

@@ -8,18 +8,15 @@ import {
   type VotingChannel,
 } from '@hoa/contract';
 import type { Context, Member } from '../../../context';
-import type { Transaction } from '../../../db/connection';
 import { ConflictError, NotFoundError } from '../../../errors';
-import type { JobQueue } from '../../../jobs/job-queue';
 import {
   checkInHolder,
-  findMeetingRollId,
   getOwnVoter,
   getUnpublishedMeeting,
   getVoter,
   isMeetingUpcoming,
   listMeetingDetails,
-  lockRoll,
+  lockMeetingRoll,
   notifyVoters,
   recordRollEvent,
   transferSoldVoters,
@@ -35,17 +32,20 @@ interface ProxyKey {
   unitId: string;
 }
 
-async function lockMeetingRoll(
-  transaction: Transaction,
-  jobQueue: JobQueue,
+/** Runs `applyChange` in a transaction that holds the lock of the meeting's roll. */
+function changeProxies(
+  { database, jobQueue }: Context,
   member: Member,
   meetingId: string,
-): Promise<RollScope> {
-  const rollId = await findMeetingRollId(transaction, member.communityId, meetingId);
-  if (rollId === undefined) {
-    throw new NotFoundError();
-  }
-  return lockRoll(transaction, jobQueue, member, rollId);
+  applyChange: (scope: RollScope) => Promise<void>,
+): Promise<void> {
+  return database.transaction().execute(async (transaction) => {
+    const scope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
+    if (scope === undefined) {
+      throw new NotFoundError();
+    }
+    await applyChange(scope);
+  });
 }
 
 /** Returns why an owner can neither give nor revoke the proxy of `voter`, or null when they can. */
@@ -137,16 +137,15 @@ export async function revokeOwnerProxy(scope: RollScope, voter: StoredVoter): Pr
 }
 
 export function createProxy(
-  { database, jobQueue }: Context,
+  context: Context,
   member: Member,
   meetingId: string,
   { unitId, holderName }: EndpointRequest<typeof endpoints.createProxy>,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const scope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
+  return changeProxies(context, member, meetingId, async (scope) => {
     await createOwnerProxy(
       scope,
-      await getOwnVoter(transaction, scope.roll, member, unitId),
+      await getOwnVoter(scope.transaction, scope.roll, member, unitId),
       holderName,
       'app',
     );
@@ -154,25 +153,23 @@ export function createProxy(
 }
 
 export function revokeProxy(
-  { database, jobQueue }: Context,
+  context: Context,
   member: Member,
   { meetingId, unitId }: ProxyKey,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const scope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
-    await revokeOwnerProxy(scope, await getOwnVoter(transaction, scope.roll, member, unitId));
+  return changeProxies(context, member, meetingId, async (scope) => {
+    await revokeOwnerProxy(scope, await getOwnVoter(scope.transaction, scope.roll, member, unitId));
   });
 }
 
 export function recordPaperProxy(
-  { database, jobQueue }: Context,
+  context: Context,
   member: Member,
   meetingId: string,
   { unitId, holderName, isHolderCheckedIn }: EndpointRequest<typeof endpoints.recordPaperProxy>,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const scope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
-    const voter = await getVoter(transaction, scope.roll, unitId);
+  return changeProxies(context, member, meetingId, async (scope) => {
+    const voter = await getVoter(scope.transaction, scope.roll, unitId);
     const unitName = formatUnitName(voter.unitLabel);
     if (!scope.roll.allowsProxies) {
       throw new ConflictError('proxy_unavailable', PROXIES_OFF_MESSAGE);
@@ -191,13 +188,12 @@ export function recordPaperProxy(
 }
 
 export function removeProxy(
-  { database, jobQueue }: Context,
+  context: Context,
   member: Member,
   { meetingId, unitId }: ProxyKey,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
-    const scope = await lockMeetingRoll(transaction, jobQueue, member, meetingId);
-    const voter = await getVoter(transaction, scope.roll, unitId);
+  return changeProxies(context, member, meetingId, async (scope) => {
+    const voter = await getVoter(scope.transaction, scope.roll, unitId);
     if (voter.proxy === null) {
       return;
     }

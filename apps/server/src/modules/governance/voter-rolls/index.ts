@@ -18,6 +18,7 @@ export {
   getRoll,
   getUnpublishedMeeting,
   isMeetingUpcoming,
+  lockMeetingRoll,
   lockRoll,
   recordRollEvent,
   setRollWeighting,

@@ -19,7 +19,7 @@ import { insertRows } from '../../../db/insert-rows';
 import { ConflictError, NotFoundError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
 import { recordAuditEvent, type AuditRecord } from '../../platform/audit-log';
-import { assertValidRoster, listRosterEntries, type RosterEntry } from './roster';
+import { assertTenantsIdentified, assertValidRoster, listRosterEntries, type RosterEntry } from './roster';
 
 export interface RollMeeting {
   id: string;
@@ -134,6 +134,17 @@ export async function lockRoll(
   return { transaction, jobQueue, actor, roll: await getRoll(transaction, communityId, rollId) };
 }
 
+/** Returns undefined for a meeting that has no roll yet. */
+export async function lockMeetingRoll(
+  transaction: Transaction,
+  jobQueue: JobQueue,
+  actor: Actor,
+  meetingId: string,
+): Promise<RollScope | undefined> {
+  const rollId = await findMeetingRollId(transaction, actor.communityId, meetingId);
+  return rollId === undefined ? undefined : lockRoll(transaction, jobQueue, actor, rollId);
+}
+
 /** True while the roll can still decide something. Afterwards it is a record, which no sale or correction changes. */
 export function isRollActive({ meeting, elections }: Roll, today: CalendarDate): boolean {
   return (
@@ -177,6 +188,7 @@ async function createRoll(
   transaction: Transaction,
   fields: { communityId: string; meetingId: string | null; voteWeighting: VoteWeighting },
 ): Promise<string> {
+  await assertTenantsIdentified(transaction, fields.communityId);
   const entries = await listRosterEntries(transaction, fields);
   assertValidRoster(entries);
   const roll = await transaction

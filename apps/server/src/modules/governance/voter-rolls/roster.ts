@@ -92,6 +92,21 @@ export async function getVotingRules(database: Database, communityId: string): P
   return { ...getStateVotingRules(jurisdiction), isTenantListConfirmed: confirmedId !== null };
 }
 
+/** A legacy roster lists its tenants as owners, so a roll made before the board's review would send them ballots. */
+export async function assertTenantsIdentified(database: Database, communityId: string): Promise<void> {
+  const { hasLegacyRoster } = await database
+    .selectFrom('communities')
+    .select('hasLegacyRoster')
+    .where('id', '=', communityId)
+    .executeTakeFirstOrThrow();
+  if (hasLegacyRoster && !(await getVotingRules(database, communityId)).isTenantListConfirmed) {
+    throw new ConflictError(
+      'tenants_unconfirmed',
+      'First confirm who is a tenant, so that only owners get a ballot.',
+    );
+  }
+}
+
 export function confirmTenants(database: Database, member: Member): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const confirmation = await transaction
