@@ -1,10 +1,10 @@
 import { endpoints } from '@hoa/contract';
 import { fillFields, tapButton } from '../support';
 import { captureServerPage, test } from '../support/screenshots';
-import { createVotingScene, markChoice, waitForVotingLink } from '../support/voting';
+import { createVotingFixture, markChoice, waitForVotingLink } from '../support/voting';
 
 test('BallotPage', async ({ page, server }) => {
-  const { email } = (await createVotingScene(server)).owner.user;
+  const { email } = (await createVotingFixture(server)).owner.user;
   await page.goto(await waitForVotingLink(server, email, 'Your ballot: Board election'));
   await captureServerPage(page, 'Review my ballot', 'BallotPage');
   for (const name of ['Ruth Abrams', 'Omar Haddad', 'Mai Nguyễn']) {
@@ -22,7 +22,7 @@ test('BallotPage', async ({ page, server }) => {
 });
 
 test('ProxyPage and the renewal of both links', async ({ page, server }) => {
-  const { board, owner } = await createVotingScene(server, { needsNotice: true });
+  const { board, owner } = await createVotingFixture(server, { needsNotice: true });
   const proxyUrl = await waitForVotingLink(server, owner.user.email, "Can't come?");
   const ballotUrl = await waitForVotingLink(server, owner.user.email, 'Your ballot');
   await page.goto(proxyUrl);

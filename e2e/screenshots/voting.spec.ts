@@ -23,7 +23,7 @@ import {
   captureWithText,
   test,
 } from '../support/screenshots';
-import { createVotingScene, markChoice } from '../support/voting';
+import { createVotingFixture, markChoice } from '../support/voting';
 import { VOTING_CACHED_SCREENS, VOTING_FORMS, VOTING_QUERY_SCREENS } from '../support/voting-screens';
 
 async function openScreen(
@@ -31,8 +31,8 @@ async function openScreen(
   { role = 'board', navigate, expectedText, needsNotice },
   isExtreme,
 ) {
-  const scene = await createVotingScene(server, { isExtreme, needsNotice });
-  const page = await openApp(scene[role]);
+  const fixture = await createVotingFixture(server, { isExtreme, needsNotice });
+  const page = await openApp(fixture[role]);
   await navigate(page);
   await expect(getText(page, expectedText)).toBeVisible();
   return page;
@@ -40,8 +40,8 @@ async function openScreen(
 
 for (const [routeName, { role = 'board', needsNotice, ...screen }] of Object.entries(VOTING_QUERY_SCREENS)) {
   test(`${routeName} in each state`, async ({ openApp, server }) => {
-    const scene = await createVotingScene(server, { needsNotice });
-    await captureQueryStates({ ...screen, openApp, routeName, account: scene[role] });
+    const fixture = await createVotingFixture(server, { needsNotice });
+    await captureQueryStates({ ...screen, openApp, routeName, account: fixture[role] });
   });
 }
 
@@ -102,6 +102,19 @@ test("the demo's ballot", async ({ openApp, demo }) => {
   await captureScreen(page, 'Ballot', 'marked');
   await markChoice(page, /Omar Haddad/);
   await captureWithText(page, 'You can choose only 2.', 'Ballot', 'invalid');
+});
+
+test('a secret vote with one paper ballot', async ({ openApp, server }) => {
+  const page = await openApp((await createVotingFixture(server)).board);
+  await openFromTab(page, 'More', /^Votes/, /^Paint color/);
+  await captureWithText(page, 'are being counted', 'Election', 'counting');
+  await tapButton(page, 'Count the paper ballots');
+  await fillFields(page, { 'Who witnessed the count?': 'Ben Feldman' });
+  await VOTING_FORMS.PaperCount.fillForm(page);
+  await tapButton(page, 'Save the count');
+  await captureWithText(page, 'Ruth Abrams won.', 'Election', 'success');
+  await tapButton(page, /^Recount/);
+  await captureWithText(page, 'These ballots stay sealed.', 'Recount', 'withheld');
 });
 
 test("a community's first vote", async ({ openApp, server }) => {

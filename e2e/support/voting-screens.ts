@@ -1,4 +1,4 @@
-// How to reach each voting screen in the community of `createVotingScene`. `role` defaults to the board.
+// How to reach each voting screen in the community of `createVotingFixture`. `role` defaults to the board.
 
 import { endpoints } from '@hoa/contract';
 import { chooseOption, fillFields, openFromTab, tapButton } from './actions';
@@ -116,7 +116,7 @@ export const VOTING_FORMS = {
       }
     },
     submitLabel: 'Save the count',
-    successText: 'Saved. Another board member',
+    successText: 'You counted the paper ballots.',
   },
   ElectionEditor: {
     endpoint: endpoints.createElection,

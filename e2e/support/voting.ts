@@ -63,6 +63,11 @@ async function createElections({ community, homes, meetingId, suffix }) {
 
   const counting = await createOpenElection(community, buildFields('Paint color'));
   await board.call(endpoints.recordPaperBallot, { electionId: counting.id, unitId: homes[1].unit.id });
+  await homes[0].owner.call(endpoints.castBallot, {
+    electionId: counting.id,
+    unitId: homes[0].unit.id,
+    answers: buildAnswers(counting, ['Ruth Abrams', 'Yes']),
+  });
   await board.call(endpoints.closeElection, { electionId: counting.id });
 
   const tie = await createOpenElection(
@@ -82,7 +87,7 @@ async function createElections({ community, homes, meetingId, suffix }) {
  * Creates four homes, an annual meeting that has begun without a quorum, and a special meeting in ten days.
  * The last home has a proxy, has not voted, and has gained an owner since the roll was made.
  */
-export async function createVotingScene(server, { isExtreme = false, needsNotice = false } = {}) {
+export async function createVotingFixture(server, { isExtreme = false, needsNotice = false } = {}) {
   const suffix = isExtreme ? LONG_SUFFIX : '';
   const community = await createCommunity(server, { founder: { name: isExtreme ? LONG_NAME : 'Grace Kim' } });
   const { board } = community;

@@ -10,7 +10,7 @@ import {
   matchExpenseToBankFile,
   recordIncomeAndTransfer,
 } from './accounting';
-import { holdSecretElection } from './voting';
+import { runSecretElection } from './voting';
 
 // An operation gets a unique `label` and `amountCents`, and adds to `expected` what its acknowledgment promises.
 
@@ -133,7 +133,7 @@ export async function deliverPendingWebhooks({ stripe, transport }) {
 export const OPERATIONS = [
   postCharge,
   payByCard,
-  holdSecretElection,
+  runSecretElection,
   commentOnRequest,
   payByCheck,
   closeMonthDuringPostings,

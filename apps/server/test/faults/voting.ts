@@ -35,7 +35,7 @@ async function castCompetingBallots(election, { unit, resident }, expected) {
   expected.emails.push(`${resident.user.email}: Your home has voted: ${election.title} (Unit ${unit.label})`);
 }
 
-export async function holdSecretElection({ board, unit, households, label, expected }) {
+export async function runSecretElection({ board, unit, households, label, expected }) {
   const election = await createOpenElection(unit.community, { id: randomUUID(), title: label });
   await Promise.all(households.map((household) => castCompetingBallots(election, household, expected)));
   await board.call(endpoints.closeElection, { electionId: election.id });

@@ -9,7 +9,7 @@ import {
   toggleCheckbox,
   UNIT_ID,
 } from '../../support';
-import { buildElection, buildOwnBallot, createVotingDevice, ELECTION_ID } from './support';
+import { buildOwnBallot, buildPendingBallot, createVotingDevice, ELECTION_ID } from './support';
 
 async function launchBallot(electionFields) {
   const device = createVotingDevice('resident', electionFields);
@@ -37,7 +37,7 @@ test('voting from Home takes three taps and the choices', async () => {
     events: [],
     documents: [],
   };
-  const pendingBallots = [{ ...buildElection(), ...buildOwnBallot(), electionId: ELECTION_ID }];
+  const pendingBallots = [buildPendingBallot()];
   device.server.setResponse(endpoints.getResidentDashboard, { ...emptyLists, today: TODAY, pendingBallots });
   await launchApp(device);
 

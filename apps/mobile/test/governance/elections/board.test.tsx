@@ -101,6 +101,15 @@ test('the first vote cannot open until the tenants are confirmed', async () => {
   expect(screen.queryByRole('button', { name: 'Open voting' })).toBeNull();
 });
 
+test('whoever counts a lone paper ballot is asked to keep its totals private', async () => {
+  const device = createVotingDevice('board', { status: 'counting', votedCount: 8, paperVoteCount: 1 });
+  await launchApp(device, 'Election', { electionId: ELECTION_ID });
+
+  await pressButton('Count the paper ballots');
+
+  expect(await screen.findByText('Keep these totals to yourselves.')).toBeOnTheScreen();
+});
+
 test('a tie offers a runoff between the tied choices', async () => {
   const choices = Object.entries({ Ruth: 'won', Omar: 'tied', Mai: 'tied' }).map(([text, standing]) => ({
     id: text,

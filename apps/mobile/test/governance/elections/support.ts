@@ -41,6 +41,7 @@ export function buildElection(fields = {}) {
     eligibleCount: 40,
     votedCount: 8,
     paperVoteCount: 0,
+    pendingPaperCount: null,
     questions: [
       {
         id: 'question-1',
@@ -64,6 +65,10 @@ export function buildElection(fields = {}) {
     result: null,
     ...fields,
   };
+}
+
+export function buildPendingBallot() {
+  return { ...buildElection(), ...buildOwnBallot(), electionId: ELECTION_ID };
 }
 
 export function createVotingDevice(role, electionFields, ruleFields) {

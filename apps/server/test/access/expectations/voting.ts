@@ -77,7 +77,6 @@ export const votingExpectations = {
   recordPaperBallot: allowCallers(BOARD, buildBallot),
   deletePaperBallot: allowCallers(BOARD),
   downloadBallotForm: allowCallers(MEMBERS_EXCEPT_TENANT),
-  getLatestPaperCount: allowCallers(BOARD, pickCountedElection),
   createPaperCount: allowCallers(BOARD, (records) => ({
     ...pickCountedElection(records),
     ballotCount: 1,
@@ -90,7 +89,6 @@ export const votingExpectations = {
     ],
     witnessName: 'Ben Feldman',
   })),
-  confirmPaperCount: allowCallers(BOARD, pickCountedElection),
   listRecountBallots: allowCallers(BOARD, pickCountedElection),
   listElectionRecords: allowCallers(MEMBERS_EXCEPT_TENANT, pickCountedElection),
   downloadElectionResult: allowCallers(MEMBERS_EXCEPT_TENANT, pickCountedElection),

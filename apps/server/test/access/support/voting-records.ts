@@ -19,7 +19,7 @@ export async function createNoticedMeetingRecords(community) {
   return { noticedMeetingId: meeting.id, meetingAttachmentId: attachment.id };
 }
 
-/** Has two ballots, a confirmed count of its paper ballots, and a recount that waits for its confirmation. */
+/** Has two ballots and a confirmed count of its paper ballots. */
 async function createCountedElection(community, electionFields, homes) {
   const { board } = community;
   const election = await createOpenElection(community, {
@@ -41,7 +41,6 @@ async function createCountedElection(community, electionFields, homes) {
     countedElectionId: electionId,
     countedQuestionId: questions[0].id,
     countedChoiceId: questions[0].choices[0].id,
-    paperCountId: (await board.call(endpoints.createPaperCount, paperCount)).id,
   };
 }
 

@@ -1,4 +1,4 @@
-// Each test holds two elections that differ only in their ballots. Whatever differs between them reveals those ballots.
+// Each test runs two elections that differ only in their ballots. Whatever differs between them reveals those ballots.
 
 import { endpoints } from '@hoa/contract';
 import { isEqual, mapValues, omit } from 'es-toolkit';
@@ -17,6 +17,8 @@ import {
   MEETING_DATE,
   postBallotForm,
   sendBallot,
+  sendPaperBallot,
+  sendPaperCount,
 } from './support';
 
 const COMPARISON_TIMEOUT_MS = 120_000;
@@ -25,8 +27,8 @@ const COMPARISON_TIMEOUT_MS = 120_000;
 const RANDOM_VALUE_PATTERN =
   /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|eyJ[\w.-]+|"previewHash":"\w+"|"id":"\d+"/g;
 
-/** Units 1 and 2 vote in the app, and Unit 3 by its link. */
-async function holdElection(ballotType, choiceTexts) {
+/** Opens an election of three units at a meeting that has begun, with pushes and logging on. */
+async function createObservedElection(ballotType) {
   const logLines = [];
   const logger = createLogger('trace', { write: (line) => logLines.push(JSON.parse(line)) });
   const fixture = await addElection(await addMeeting(await createVotingCommunity({ unitCount: 3, logger })), {
@@ -38,11 +40,18 @@ async function holdElection(ballotType, choiceTexts) {
   }
   const linkPath = await findLinkPath(fixture, 'owner3@example.com');
   setClock(server, MEETING_DATE);
+  return { ...fixture, logLines, linkPath };
+}
+
+/** Units 1 and 2 vote in the app, and Unit 3 by its link. */
+async function runOnlineElection(ballotType, choiceTexts) {
+  const fixture = await createObservedElection(ballotType);
+  const { homes, linkPath } = fixture;
   await sendBallot(fixture, homes[0], [choiceTexts[0]]);
   await sendBallot(fixture, homes[1], [choiceTexts[1]]);
   await postBallotForm(fixture, linkPath, [choiceTexts[2]], { action: 'review' });
   await postBallotForm(fixture, linkPath, [choiceTexts[2]]);
-  return { ...fixture, logLines, linkPath };
+  return fixture;
 }
 
 async function readResponse({ statusCode, headers, bytes }) {
@@ -108,7 +117,7 @@ async function collectOutputs(fixture) {
 }
 
 async function collectAfterClosing(ballotType, choiceTexts) {
-  const fixture = await holdElection(ballotType, choiceTexts);
+  const fixture = await runOnlineElection(ballotType, choiceTexts);
   const election = await fixture.board.call(endpoints.closeElection, { electionId: fixture.electionId });
   expect(election).toMatchObject({ status: 'closed', votedCount: 3 });
   return collectOutputs(fixture);
@@ -142,12 +151,35 @@ test(
   COMPARISON_TIMEOUT_MS,
 );
 
+/** Unit 1 votes in the app, and Unit 2 on paper. */
+async function collectAfterPaperCount({ onlineChoice, paperChoice }) {
+  const fixture = await createObservedElection('secret');
+  await sendBallot(fixture, fixture.homes[0], [onlineChoice]);
+  await sendPaperBallot(fixture, fixture.homes[1]);
+  await fixture.board.call(endpoints.closeElection, { electionId: fixture.electionId });
+  const { body } = await sendPaperCount(fixture, { [paperChoice]: 1 }, { witnessName: 'Ben Feldman' });
+  expect(body.isConfirmed).toBe(true);
+  return collectOutputs(fixture);
+}
+
+test(
+  'no output depends on which of two secret ballots was on paper',
+  async () => {
+    const outputs = await collectAfterPaperCount({ onlineChoice: 'Ruth', paperChoice: 'Omar' });
+
+    expect(await collectAfterPaperCount({ onlineChoice: 'Omar', paperChoice: 'Ruth' })).toEqual(outputs);
+  },
+  COMPARISON_TIMEOUT_MS,
+);
+
 test.each(['secret', 'signed'])(
   'before a %s election closes, no output depends on its totals',
   async (ballotType) => {
-    const outputs = await collectOutputs(await holdElection(ballotType, ['Ruth', 'Ruth', 'Ruth']));
+    const outputs = await collectOutputs(await runOnlineElection(ballotType, ['Ruth', 'Ruth', 'Ruth']));
 
-    expect(await collectOutputs(await holdElection(ballotType, ['Omar', 'Omar', 'Mai']))).toEqual(outputs);
+    expect(await collectOutputs(await runOnlineElection(ballotType, ['Omar', 'Omar', 'Mai']))).toEqual(
+      outputs,
+    );
   },
   COMPARISON_TIMEOUT_MS,
 );

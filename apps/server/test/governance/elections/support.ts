@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
-import { buildAnswers, createAnnualMeeting, createOpenElection } from '../../../dev/election-factories';
+import {
+  buildAnswers,
+  buildPaperTotals,
+  createAnnualMeeting,
+  createOpenElection,
+} from '../../../dev/election-factories';
 import {
   createCommunity,
   createResident,
@@ -95,6 +100,15 @@ export function postBallotForm({ server, election }, linkPath, choiceTexts, fiel
     ...choiceFields,
     ...Object.entries({ action: 'cast', voteId: randomUUID(), ...fields }),
   ]);
+}
+
+export function sendPaperCount({ board, election, electionId }, voteCountsByText, fields) {
+  return board.send(endpoints.createPaperCount, {
+    electionId,
+    ballotCount: 1,
+    totals: buildPaperTotals(election, voteCountsByText),
+    ...fields,
+  });
 }
 
 export function getElection({ board, electionId }) {

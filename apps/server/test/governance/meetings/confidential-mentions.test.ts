@@ -1,5 +1,6 @@
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
+import { createApplication } from '../../../dev/application-factories';
 import { createRequest } from '../../property/requests/support';
 import {
   createCharge,
@@ -56,6 +57,7 @@ test.each([
 
 test.each([
   ['their request', ({ resident }) => createRequest(resident)],
+  ['their application', ({ resident, unit }) => createApplication(resident, unit)],
   ['their violation', ({ unit }) => createNoticedViolation(unit, { cureBy: '2027-03-01' })],
   [
     'a draft event that names them',

@@ -8,10 +8,16 @@ export const BALLOT_TYPE_LABELS: Record<BallotType, string> = { secret: 'Secret'
 /** All that the app promises about a ballot. */
 export const BALLOT_PRIVACY_TEXTS: Record<BallotType, string> = {
   secret:
-    "The board can see that your home voted. The app never shows anyone how. You can't change a secret ballot once it is cast.",
+    "The board can see that your home voted. The app never shows anyone how. But if few homes vote online, or they all vote alike, the totals can give it away. You can't change a secret ballot once it is cast.",
   signed:
     'Once voting closes, the board can see how your home voted. Until then, you can change your ballot.',
 };
+
+/**
+ * The roll says which units voted on paper. So when a secret election has ballots both online and on paper, the two
+ * groups are shown separately only if each has this many.
+ */
+export const MIN_ANONYMOUS_BALLOT_COUNT = 5;
 
 export const VOTE_WEIGHTINGS = ['equal', 'share'] as const;
 export type VoteWeighting = (typeof VOTE_WEIGHTINGS)[number];

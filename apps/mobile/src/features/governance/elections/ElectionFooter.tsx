@@ -52,6 +52,18 @@ function OpenButton({ electionId }: { electionId: string }): ReactNode {
   );
 }
 
+function CountButton({ election }: { election: Election }): ReactNode {
+  const navigation = useNavigation();
+  const hasCounted = election.pendingPaperCount?.isOwn === true;
+  return (
+    <Button
+      label={hasCounted ? 'Count again' : 'Count the paper ballots'}
+      variant={hasCounted ? 'secondary' : 'primary'}
+      onPress={() => navigation.navigate('PaperCount', { election })}
+    />
+  );
+}
+
 function RunoffButton({ election, questions }: { election: Election; questions: Question[] }): ReactNode {
   const navigation = useNavigation();
   const meeting = election.meeting?.isPublished ? undefined : getElectionMeeting(election);
@@ -87,6 +99,9 @@ export function renderElectionFooter(election: Election, canManage: boolean): Re
   }
   if (canManage && election.canClose) {
     return <CloseButton election={election} />;
+  }
+  if (canManage && (status === 'counting' || election.pendingPaperCount !== null)) {
+    return <CountButton election={election} />;
   }
   if (canManage && runoffQuestions.length > 0) {
     return <RunoffButton election={election} questions={runoffQuestions} />;

@@ -9,6 +9,7 @@ import {
   VOTING_CHANNEL_PHRASES,
   type Election,
   type OwnBallot,
+  type PendingPaperCount,
   type Quorum,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
@@ -39,7 +40,6 @@ import {
 import { renderElectionFooter } from './ElectionFooter';
 import { ElectionLinks } from './ElectionLinks';
 import { ElectionMenu } from './ElectionMenu';
-import { PaperCountReview } from './PaperCountReview';
 import { QuestionList } from './QuestionList';
 
 function ElectionTitle({ election }: { election: Election }): ReactNode {
@@ -53,7 +53,28 @@ function ElectionTitle({ election }: { election: Election }): ReactNode {
   );
 }
 
+function describePendingCount({ authorName, isOwn, hasMismatch }: PendingPaperCount): {
+  title: string;
+  message: string;
+} {
+  if (hasMismatch) {
+    return { title: "The two counts don't match.", message: 'Count the paper ballots again, together.' };
+  }
+  return isOwn
+    ? {
+        title: 'You counted the paper ballots.',
+        message: 'Now another board member counts them in their app.',
+      }
+    : {
+        title: `${authorName} counted the paper ballots.`,
+        message: 'Count them too. If your totals match, the result is in.',
+      };
+}
+
 function StatusBanner({ election }: { election: Election }): ReactNode {
+  if (election.pendingPaperCount !== null) {
+    return <Banner tone="warning" icon={Clock} {...describePendingCount(election.pendingPaperCount)} />;
+  }
   switch (election.status) {
     case 'draft':
       return (
@@ -106,7 +127,7 @@ function OwnBallotRow({ electionId, ballot }: { electionId: string; ballot: OwnB
           : refusalMessage
       }
       leading={<IconTile icon={vote ? Check : VoteIcon} tone={vote ? 'primary' : 'neutral'} />}
-      trailing={canVote && <Badge label={vote ? 'Change' : 'Vote'} tone="primary" />}
+      trailing={canVote && vote ? <Badge label="Change" tone="primary" /> : undefined}
       onPress={canVote ? () => navigation.navigate('Ballot', { electionId, unitId }) : undefined}
     />
   );
@@ -129,8 +150,6 @@ function ElectionContent({ election }: { election: Election }): ReactNode {
   const { id, status, quorum, result, ownBallots } = election;
   const canManage = canManageCommunity(useMembership());
   const hasVotes = status !== 'draft' && status !== 'canceled';
-  const canHavePaperCount =
-    election.ballotType === 'secret' && (status === 'counting' || status === 'closed');
   return (
     <>
       {canManage && (
@@ -140,7 +159,6 @@ function ElectionContent({ election }: { election: Election }): ReactNode {
       )}
       <ElectionTitle election={election} />
       <StatusBanner election={election} />
-      {canManage && canHavePaperCount && <PaperCountReview election={election} />}
       {hasVotes && quorum && <TurnoutCard election={election} quorum={quorum} />}
       {result?.differenceNote && <Banner tone="warning" title={result.differenceNote} />}
       {hasVotes && result === null && ownBallots.length > 0 && (

@@ -1,4 +1,11 @@
-import { endpoints, formatCount, type Question } from '@hoa/contract';
+import {
+  endpoints,
+  formatCount,
+  MIN_ANONYMOUS_BALLOT_COUNT,
+  type Election,
+  type Question,
+} from '@hoa/contract';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import * as v from 'valibot';
@@ -8,7 +15,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Card, NumberField, Section, TextField, TitleBlock } from '../../../ui';
+import { Banner, Card, NumberField, Section, TextField, TitleBlock } from '../../../ui';
 
 type PaperCountRequest = typeof endpoints.createPaperCount.request;
 type PaperCountControl = Control<v.InferInput<PaperCountRequest>, unknown, v.InferOutput<PaperCountRequest>>;
@@ -47,8 +54,28 @@ function QuestionTotals({
   );
 }
 
+/** It renders nothing unless the paper totals, with the result, could give a home's vote away. */
+function SecrecyWarning({ election: { votedCount, paperVoteCount } }: { election: Election }): ReactNode {
+  const groupSize = Math.min(paperVoteCount, votedCount - paperVoteCount);
+  if (groupSize === 0 || groupSize >= MIN_ANONYMOUS_BALLOT_COUNT) {
+    return null;
+  }
+  const channelPhrase = groupSize === paperVoteCount ? 'on paper' : 'online';
+  return (
+    <Banner
+      tone="warning"
+      icon={Lock}
+      title="Keep these totals to yourselves."
+      message={`Only ${formatCount(groupSize, 'home')} voted ${channelPhrase}, so they could give a vote away.`}
+    />
+  );
+}
+
 export function PaperCountScreen({ navigation, route }: ScreenProps<'PaperCount'>): ReactNode {
-  const { id: electionId, title, questions, paperVoteCount } = route.params.election;
+  const { election } = route.params;
+  const { id: electionId, title, questions, paperVoteCount, pendingPaperCount } = election;
+  const hasOtherCount =
+    pendingPaperCount !== null && (pendingPaperCount.hasMismatch || !pendingPaperCount.isOwn);
   const id = useCreateId();
   const { showSuccess } = useFeedback();
   const createPaperCount = useEndpointMutation(endpoints.createPaperCount);
@@ -73,10 +100,8 @@ export function PaperCountScreen({ navigation, route }: ScreenProps<'PaperCount'
             confirmLabel: 'Publish the result',
           },
     async onSubmit(values) {
-      await createPaperCount({ ...values, id, electionId });
-      showSuccess(
-        values.witnessName === null ? 'Saved. Another board member must confirm it.' : 'The result is in.',
-      );
+      const { isConfirmed } = await createPaperCount({ ...values, id, electionId });
+      showSuccess(isConfirmed ? 'The result is in.' : 'Your count is saved.');
       navigation.goBack();
     },
   });
@@ -87,6 +112,7 @@ export function PaperCountScreen({ navigation, route }: ScreenProps<'PaperCount'
         title={title}
         subtitle="Count only the paper ballots. A question with too many marks counts for nobody."
       />
+      <SecrecyWarning election={election} />
       <NumberField control={control} name="ballotCount" label="Paper ballots in all" hint={markedText} />
       {questions.map((question, index) => (
         <QuestionTotals key={question.id} control={control} question={question} index={index} />
@@ -95,7 +121,11 @@ export function PaperCountScreen({ navigation, route }: ScreenProps<'PaperCount'
         control={control}
         name="witnessName"
         label="Who witnessed the count?"
-        hint="Without a witness, another board member confirms it in their app."
+        hint={
+          hasOtherCount
+            ? 'Not needed if your totals match the other count.'
+            : 'Without a witness, another board member must count too.'
+        }
         autoCapitalize="words"
         isOptional
       />

@@ -5,7 +5,15 @@ import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Card, EmptyState, Footnote, Text, VStack } from '../../../ui';
+import { Card, EmptyState, Footnote, SkeletonBlock, Text, VStack } from '../../../ui';
+
+const SKELETON_CARD_HEIGHT = 150;
+
+const WITHHELD_TEXTS = {
+  title: 'These ballots stay sealed.',
+  message:
+    'So few homes voted online, or on paper, that a list could give a vote away. The result includes them all.',
+};
 
 function BallotCard({ ballot }: { ballot: RecountBallot }): ReactNode {
   return (
@@ -28,13 +36,22 @@ function BallotCard({ ballot }: { ballot: RecountBallot }): ReactNode {
 export function RecountScreen({ route }: ScreenProps<'Recount'>): ReactNode {
   const { electionId, ballotType } = route.params;
   const query = useEndpointPages(endpoints.listRecountBallots, { electionId });
+  const skeletonCard = <SkeletonBlock height={SKELETON_CARD_HEIGHT} />;
   return (
     <ListScreen
       query={query}
       subject="the ballots"
       layout="cards"
-      renderSummary={() =>
-        ballotType === 'secret' && (
+      skeleton={
+        <>
+          {skeletonCard}
+          {skeletonCard}
+          {skeletonCard}
+        </>
+      }
+      renderSummary={({ items }) =>
+        ballotType === 'secret' &&
+        items.length > 0 && (
           <Footnote icon={Lock}>
             Sorted by their choices, not by home or time. Paper ballots are recounted by hand.
           </Footnote>
@@ -42,7 +59,11 @@ export function RecountScreen({ route }: ScreenProps<'Recount'>): ReactNode {
       }
       renderItem={(ballot) => <BallotCard ballot={ballot} />}
       emptyState={
-        <EmptyState icon={VoteIcon} tone="neutral" title="The app holds no ballots for this vote." />
+        query.data?.[0].isWithheld ? (
+          <EmptyState icon={Lock} tone="neutral" {...WITHHELD_TEXTS} />
+        ) : (
+          <EmptyState icon={VoteIcon} tone="neutral" title="The app holds no ballots for this vote." />
+        )
       }
     />
   );

@@ -1,4 +1,9 @@
-import { formatOvervoteMessage, type BallotAnswers, type Question } from '@hoa/contract';
+import {
+  formatOvervoteMessage,
+  MIN_ANONYMOUS_BALLOT_COUNT,
+  type BallotAnswers,
+  type Question,
+} from '@hoa/contract';
 import { difference, uniq, uniqBy } from 'es-toolkit';
 import { sql, type NotNull } from 'kysely';
 import type { Database, Transaction } from '../../../db/connection';
@@ -75,16 +80,39 @@ interface CountedBallot {
   unitLabel: string | null;
 }
 
+/**
+ * A condition on an `elections` row: its online or its paper ballots are too few to be anonymous. Neither group is
+ * shown then, because the result minus one gives the other.
+ */
+export const hasSmallBallotGroup = sql<boolean>`exists (
+  select from paper_counts join ballot_boxes using (election_id)
+  where election_id = elections.id
+    and least(ballot_count, cardinality(ballots)) between 1 and ${sql.lit(MIN_ANONYMOUS_BALLOT_COUNT - 1)}
+)`;
+
+export async function areBallotsWithheld(database: Database, electionId: string): Promise<boolean> {
+  const { isWithheld } = await database
+    .selectFrom('elections')
+    .select(hasSmallBallotGroup.as('isWithheld'))
+    .where('id', '=', electionId)
+    .executeTakeFirstOrThrow();
+  return isWithheld;
+}
+
+export function createNotCountedError(): ConflictError {
+  return new ConflictError(
+    'election_not_counted',
+    'Nobody can see ballots or totals until the result is in.',
+  );
+}
+
 /** The only read of ballots, apart from the export's. It refuses until the result is final. */
 export async function listCountedBallots(
   database: Database,
   election: StoredElection,
 ): Promise<CountedBallot[]> {
   if (election.status !== 'closed') {
-    throw new ConflictError(
-      'election_not_counted',
-      'Nobody can see ballots or totals until the result is in.',
-    );
+    throw createNotCountedError();
   }
   if (election.ballotType === 'secret') {
     const box = await database

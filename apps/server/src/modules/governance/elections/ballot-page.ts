@@ -23,7 +23,7 @@ import { compileTemplate, type PageView } from '../../../pages/templates';
 import { getLinkUrlPattern } from '../../platform/links';
 import { formatVotingTime, getLinkedVoter, respondToVoterLink, type VoterLink } from '../voter-rolls';
 import { decodeBallot, encodeBallot } from './ballot-boxes';
-import { castOwnerBallot, findBallotRefusal, findVote, isRepeatedVote } from './ballots';
+import { castOwnerBallot, findBallotRefusal, findVote, isRepeatedVote, PAPER_ONLY_MESSAGE } from './ballots';
 import { renderBallotForm } from './pdfs';
 import { changeElection, findClosedReason, getStoredElection, type StoredElection } from './record';
 import { findElectionResult } from './results';
@@ -80,7 +80,7 @@ function describeStatus(election: StoredElection): string | null {
     case 'canceled':
       return `Reason: ${election.cancelReason}`;
     case 'open':
-      return election.isPaperOnly ? 'In your state, a secret vote is on paper only.' : null;
+      return election.isPaperOnly ? PAPER_ONLY_MESSAGE : null;
     default:
       return "The result isn't in yet. You'll get an e-mail when it is.";
   }

@@ -31,6 +31,8 @@ import {
   type StoredElection,
 } from './record';
 
+export const PAPER_ONLY_MESSAGE = 'In your state, a secret vote is on paper only.';
+
 interface NewVote {
   id: string;
   channel: VotingChannel;
@@ -63,7 +65,7 @@ export function findBallotRefusal(
     return new ConflictError('election_closed', closedReason);
   }
   if (election.isPaperOnly) {
-    return new ConflictError('paper_only', 'In your state, a secret vote is on paper only.');
+    return new ConflictError('paper_only', PAPER_ONLY_MESSAGE);
   }
   return findSecondBallotRefusal(election, voter);
 }

@@ -1,8 +1,8 @@
-export { decodeBallot } from './ballot-boxes';
+export { decodeBallot, hasSmallBallotGroup } from './ballot-boxes';
 export { postponeMeetingElections, setDraftWeighting } from './changes';
 export { runElectionJob } from './closing';
 export { requiresPaper, startVoting } from './opening';
-export { buildBallotForm, buildResultBlocks } from './pdfs';
+export { buildBallotForm, buildResultBlocks, renderDocument } from './pdfs';
 export {
   listElectionsAwaitingResult,
   listMeetingElections,

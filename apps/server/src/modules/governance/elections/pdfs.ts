@@ -14,12 +14,12 @@ import {
 import { compact } from 'es-toolkit';
 import { mapInSlices } from '../../../concurrency/slices';
 import type { Actor, Context, Member } from '../../../context';
-import { ConflictError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
 import { PDF_CONTENT_TYPE, renderPdf, type Block, type TableColumn } from '../../../pdf';
 import { getCommunity } from '../../people/communities';
 import type { LetterForm } from '../../platform/letters';
 import { formatVotingTime } from '../voter-rolls';
+import { createNotCountedError } from './ballot-boxes';
 import { getTurnout } from './queries';
 import { getVisibleElection, type StoredElection } from './record';
 import { findElectionResult, selectElectionRecords } from './results';
@@ -33,7 +33,8 @@ const RECORD_COLUMNS: TableColumn[] = [
 
 const SECRET_BALLOT_INSTRUCTIONS =
   "Don't write your name on this sheet. Seal it in a blank envelope, and put that in a second one. " +
-  'Write your name and home on the outer envelope, and sign it. If your home has already voted, its first ballot counts.';
+  'Write your name and home on the outer envelope, and sign it. If your home has already voted, its first ballot counts. ' +
+  'If few homes vote on paper, or they all vote alike, those who count can tell how you voted.';
 
 function buildQuestionBlocks(question: Question): LetterForm['blocks'] {
   return [
@@ -80,7 +81,8 @@ export function buildBallotForm(election: StoredElection, timeZone: string, unit
   };
 }
 
-async function renderDocument(
+/** Renders `blocks` on the community's letterhead. */
+export async function renderDocument(
   context: Context,
   actor: Actor,
   title: string,
@@ -130,10 +132,7 @@ export async function downloadElectionResult(
   const election = await getVisibleElection(database, member, electionId);
   const result = await findElectionResult(database, election);
   if (result === null) {
-    throw new ConflictError(
-      'election_not_counted',
-      'Nobody can see ballots or totals until the result is in.',
-    );
+    throw createNotCountedError();
   }
   const { votedCount, eligibleCount, paperVoteCount } = await getTurnout(database, member, electionId);
   const records = await selectElectionRecords(database, election).orderBy('sequenceNumber').execute();

@@ -10,8 +10,11 @@ import {
   type OwnBallot,
   type Page,
   type PageRequest,
+  type PaperCount,
   type PendingBallot,
+  type PendingPaperCount,
 } from '@hoa/contract';
+import { takeWhile } from 'es-toolkit';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Actor, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
@@ -19,7 +22,7 @@ import { isAnyOf } from '../../../db/expressions';
 import { listPage } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { ForbiddenError } from '../../../errors';
-import { getUser } from '../../people/auth';
+import { getUser, selectAuthorName } from '../../people/auth';
 import { findOwnerRefusal, getRoll, listOwnVoters, type Roll } from '../voter-rolls';
 import { findBallotRefusal, findVote } from './ballots';
 import { getElectionQuorum, getVisibleElection, selectElectionStatus, type StoredElection } from './record';
@@ -143,6 +146,45 @@ export function canCloseElection(
   return status === 'ended' || (status === 'open' && (hasMeetingBegun || votedCount === eligibleCount));
 }
 
+interface StoredPaperCount extends PaperCount {
+  createdBy: string | null;
+  authorName: string;
+}
+
+/** Lists the counts since the last confirmed one, latest first. */
+export async function listPendingPaperCounts(
+  database: Database,
+  electionId: string,
+): Promise<StoredPaperCount[]> {
+  const paperCounts = await database
+    .selectFrom('paperCounts')
+    .select(['ballotCount', 'totals', 'isConfirmed', 'createdBy'])
+    .select(selectAuthorName('paperCounts.createdBy').as('authorName'))
+    .where('electionId', '=', electionId)
+    .orderBy('sequenceNumber', 'desc')
+    .execute();
+  return takeWhile(paperCounts, ({ isConfirmed }) => !isConfirmed);
+}
+
+async function findPendingPaperCount(
+  database: Database,
+  member: Member,
+  { id, finalQuorum }: StoredElection,
+): Promise<PendingPaperCount | null> {
+  if (finalQuorum === null || !canViewBoardRecords(member)) {
+    return null;
+  }
+  const [latestCount, ...earlierCounts] = await listPendingPaperCounts(database, id);
+  if (latestCount === undefined) {
+    return null;
+  }
+  return {
+    authorName: latestCount.authorName,
+    isOwn: latestCount.createdBy === member.userId,
+    hasMismatch: earlierCounts.some(({ createdBy }) => createdBy !== latestCount.createdBy),
+  };
+}
+
 async function findMeeting(
   database: Database,
   timeZone: string,
@@ -178,6 +220,7 @@ export async function getElection(database: Database, member: Member, electionId
     quorum,
     hasQuorum: quorum?.hasQuorum ?? false,
     canClose: canCloseElection(turnout, meeting, member.now),
+    pendingPaperCount: await findPendingPaperCount(database, member, election),
     ownBallots: roll === null ? [] : await listOwnBallots(database, member, roll, election),
     results: choiceResults?.map(({ id, voteCount }) => ({ choiceId: id, voteCount })) ?? null,
     result,

@@ -2,14 +2,15 @@ import {
   canViewBoardRecords,
   counterField,
   describeQuorum,
+  endpoints,
   formatAnswer,
   formatCount,
   type ElectionRecord,
   type ElectionResult,
+  type EndpointResponse,
   type Page,
   type PageRequest,
   type PublicMinutes,
-  type RecountBallot,
 } from '@hoa/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { mapInSlices } from '../../../concurrency/slices';
@@ -19,7 +20,7 @@ import { createPage, decodeCursor, listPage, sequenceNumberKey } from '../../../
 import type { DB } from '../../../db/schema';
 import { ForbiddenError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
-import { decodeBallot, listCountedBallots } from './ballot-boxes';
+import { areBallotsWithheld, decodeBallot, listCountedBallots } from './ballot-boxes';
 import {
   getRollId,
   getStoredElection,
@@ -100,11 +101,14 @@ export async function listRecountBallots(
   member: Member,
   electionId: string,
   { cursor, limit }: PageRequest,
-): Promise<Page<RecountBallot>> {
+): Promise<EndpointResponse<typeof endpoints.listRecountBallots>> {
   const election = await getStoredElection(database, member, electionId);
   const { questions } = election;
   const offset = decodeCursor(counterField, cursor) ?? 0;
   const ballots = await listCountedBallots(database, election);
+  if (await areBallotsWithheld(database, electionId)) {
+    return { items: [], nextCursor: null, isWithheld: true };
+  }
   const rows = ballots.slice(offset, offset + limit + 1).map(({ marks, unitLabel }, index) => {
     const answers = decodeBallot(questions, marks);
     return {
@@ -116,7 +120,7 @@ export async function listRecountBallots(
       })),
     };
   });
-  return createPage(rows, limit, () => offset + limit);
+  return { ...createPage(rows, limit, () => offset + limit), isWithheld: false };
 }
 
 export function selectElectionRecords(

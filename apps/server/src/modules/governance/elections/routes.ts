@@ -6,7 +6,7 @@ import { cancelElection, extendElection, remindVoters } from './changes';
 import { closeElection, getCurrentElection } from './closing';
 import { createElection, deleteElection, updateElection } from './drafts';
 import { openElection, previewElectionOpening } from './opening';
-import { confirmPaperCount, createPaperCount, findLatestPaperCount } from './paper-counts';
+import { createPaperCount } from './paper-counts';
 import { downloadElectionResult, renderBallotForm } from './pdfs';
 import { listElections } from './queries';
 import { getVisibleElection } from './record';
@@ -59,14 +59,8 @@ export const electionRoutes: Route[] = [
     const election = await getVisibleElection(context.database, member, params.electionId);
     return renderBallotForm(context, member, election, member.timeZone);
   }),
-  defineRoute(endpoints.getLatestPaperCount, async ({ database }, { member, params }) => ({
-    paperCount: await findLatestPaperCount(database, member, params.electionId),
-  })),
   defineRoute(endpoints.createPaperCount, (context, { member, params, input }) =>
     createPaperCount(context, member, params.electionId, input),
-  ),
-  defineRoute(endpoints.confirmPaperCount, (context, { member, params }) =>
-    confirmPaperCount(context, member, params),
   ),
   defineRoute(endpoints.listRecountBallots, ({ database }, { member, params, input }) =>
     listRecountBallots(database, member, params.electionId, input),

@@ -1,5 +1,4 @@
 import {
-  buildFileName,
   endpoints,
   formatDate,
   formatInstant,
@@ -21,9 +20,9 @@ import type { Database } from '../../../db/connection';
 import { listPage, textKey } from '../../../db/pagination';
 import { NotFoundError } from '../../../errors';
 import type { FileResponse } from '../../../http/file-transfer';
-import { PDF_CONTENT_TYPE, renderPdf, type Block, type TableColumn } from '../../../pdf';
-import { getCommunity } from '../../people/communities';
+import type { Block, TableColumn } from '../../../pdf';
 import { isCurrentLetter, selectLetters, type LetterQuery, type LetterRecord } from '../../platform/letters';
+import { renderDocument } from '../elections';
 import { getMeeting } from '../meetings';
 
 const PROOF_COLUMNS: TableColumn[] = [
@@ -116,7 +115,6 @@ export async function downloadProofOfNotice(
   const { timeZone } = member;
   const { unitCount, reachedCount } = await getProofCounts(database, member, meetingId);
   const meeting = await getMeeting(database, member, meetingId);
-  const { name, mailingAddress } = await getCommunity(database, member.communityId);
   const letters = await selectNoticeLetters(database, member, meetingId)
     .orderBy('label')
     .orderBy('number')
@@ -146,10 +144,5 @@ export async function downloadProofOfNotice(
     { type: 'paragraph', text: 'I confirm that notice of this meeting was given as listed above.' },
     { type: 'blanks', labels: ['Name and office', 'Signature', 'Date'] },
   ];
-  const letter = { sender: { name, address: mailingAddress }, footer: title, blocks };
-  return {
-    content: await renderPdf(context, member, { title, createdAt: member.now, letters: [letter] }),
-    contentType: PDF_CONTENT_TYPE,
-    fileName: buildFileName(title, 'pdf'),
-  };
+  return renderDocument(context, member, title, blocks);
 }

@@ -23,15 +23,21 @@ function listHouseholds(database: Database, communityId: string): Promise<Househ
     .execute();
 }
 
-/** Returns the ownerships whose request, violation or account is a confidential item of the meeting. */
+/** Returns the ownerships whose request, violation, application or account is a confidential item of the meeting. */
 async function listLinkedOwnershipIds(database: Database, meetingId: string): Promise<string[]> {
   const rows = await database
     .selectFrom('agendaItems')
     .leftJoin('requests', 'requests.id', 'agendaItems.refId')
     .leftJoin('violations', 'violations.id', 'agendaItems.refId')
+    .leftJoin('applications', 'applications.id', 'agendaItems.refId')
     .select(({ fn }) =>
       fn
-        .coalesce('agendaItems.ownershipId', 'requests.ownershipId', 'violations.ownershipId')
+        .coalesce(
+          'agendaItems.ownershipId',
+          'requests.ownershipId',
+          'violations.ownershipId',
+          'applications.ownershipId',
+        )
         .as('ownershipId'),
     )
     .where('agendaItems.meetingId', '=', meetingId)

@@ -42,15 +42,10 @@ const paperTotalsField = v.pipe(
 );
 export type PaperTotals = v.InferOutput<typeof paperTotalsField>;
 
-const paperCountSchema = v.object({
-  id: v.string(),
-  ballotCount: v.number(),
-  totals: paperTotalsField,
-  authorName: v.string(),
-  isOwn: v.boolean(),
-  isConfirmed: v.boolean(),
-});
-export type PaperCount = v.InferOutput<typeof paperCountSchema>;
+export interface PaperCount {
+  ballotCount: number;
+  totals: PaperTotals;
+}
 
 const recountBallotSchema = v.object({
   /** The ballot's position in the list, from 1. */
@@ -104,13 +99,10 @@ export const ballotEndpoints = defineEndpoints({
     access: 'member',
     response: 'file',
   },
-  getLatestPaperCount: {
-    method: 'GET',
-    url: '/communities/:communityId/elections/:electionId/paper-counts/latest',
-    access: 'board',
-    response: v.object({ paperCount: v.nullable(paperCountSchema) }),
-  },
-  /** With `witnessName` it is confirmed at once. Once confirmed, it replaces an earlier count. */
+  /**
+   * A count is confirmed by its `witnessName`, or by equaling another board member's. It then replaces an earlier one.
+   * No endpoint returns `totals`, because subtracting them from the result gives the totals of the other ballots.
+   */
   createPaperCount: {
     method: 'POST',
     url: '/communities/:communityId/elections/:electionId/paper-counts',
@@ -121,13 +113,7 @@ export const ballotEndpoints = defineEndpoints({
       totals: paperTotalsField,
       witnessName: v.optional(createNullableField(personNameField), null),
     }),
-    response: v.object({ id: v.string() }),
-  },
-  /** For a board member other than the count's author. */
-  confirmPaperCount: {
-    method: 'POST',
-    url: '/communities/:communityId/elections/:electionId/paper-counts/:paperCountId/confirm',
-    access: 'board',
+    response: v.object({ id: v.string(), isConfirmed: v.boolean() }),
   },
   /** Once closed: signed ballots by unit, or the secret ones that are not on paper, sorted by content. */
   listRecountBallots: {
@@ -135,7 +121,11 @@ export const ballotEndpoints = defineEndpoints({
     url: '/communities/:communityId/elections/:electionId/ballots',
     access: 'board',
     request: v.object(pageFields),
-    response: v.object({ ...createPageEntries(recountBallotSchema) }),
+    response: v.object({
+      ...createPageEntries(recountBallotSchema),
+      /** True, with no `items`, when `MIN_ANONYMOUS_BALLOT_COUNT` keeps the ballots from being listed. */
+      isWithheld: v.boolean(),
+    }),
   },
   /** The corrections, paper entries and other changes that are listed with the result, oldest first. */
   listElectionRecords: {

@@ -50,6 +50,15 @@ export const pendingBallotSchema = v.object({
 });
 export type PendingBallot = v.InferOutput<typeof pendingBallotSchema>;
 
+/** The latest count of the paper ballots, while it is not confirmed. */
+const pendingPaperCountSchema = v.object({
+  authorName: v.string(),
+  isOwn: v.boolean(),
+  /** True when another board member's count differs from it. */
+  hasMismatch: v.boolean(),
+});
+export type PendingPaperCount = v.InferOutput<typeof pendingPaperCountSchema>;
+
 const electionSchema = v.object({
   ...electionSummarySchema.entries,
   questions: v.array(questionSchema),
@@ -65,6 +74,8 @@ const electionSchema = v.object({
   hasQuorum: v.boolean(),
   canClose: v.boolean(),
   paperVoteCount: v.number(),
+  /** Null unless the caller is on the board. */
+  pendingPaperCount: v.nullable(pendingPaperCountSchema),
   remindedOn: v.nullable(v.string()),
   cancelReason: v.nullable(v.string()),
   ownBallots: v.array(ownBallotSchema),

@@ -11,9 +11,10 @@ import {
   type PaperTotals,
   type Question,
 } from '@hoa/contract';
+import { countBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { formatBoolean } from '../../../../csv';
-import { decodeBallot } from '../../../governance/elections';
+import { decodeBallot, hasSmallBallotGroup } from '../../../governance/elections';
 import { isHolderCheckedIn } from '../../../governance/voter-rolls';
 import { defineCsvExport } from '../csv-export';
 import { selectAuthorship, selectLocalTime } from './cells';
@@ -30,14 +31,28 @@ function formatBallot(questions: Question[], marks: string): string {
   return formatQuestions(questions, (question) => formatAnswer(question, answers));
 }
 
-function formatPaperTotals(questions: Question[], totals: PaperTotals): string {
-  const voteCounts = new Map(
-    totals.flatMap(({ choices }) => choices.map(({ choiceId, voteCount }) => [choiceId, voteCount])),
+/** Formats each choice with its votes in `paperTotals` and `onlineBallots` together. */
+function formatTotals(questions: Question[], paperTotals: PaperTotals, onlineBallots: string[] = []): string {
+  const paperChoices = paperTotals.flatMap(({ choices }) => choices);
+  const onlineAnswers = onlineBallots.flatMap((marks) => decodeBallot(questions, marks));
+  const onlineCounts = countBy(
+    onlineAnswers.flatMap(({ choiceIds }) => choiceIds),
+    (id) => id,
   );
+  const countVotes = (id: string): number =>
+    (paperChoices.find(({ choiceId }) => choiceId === id)?.voteCount ?? 0) + (onlineCounts[id] ?? 0);
   return formatQuestions(questions, ({ choices }) =>
-    choices.map(({ id, text }) => `${text} (${voteCounts.get(id)})`).join(', '),
+    choices.map(({ id, text }) => `${text} (${countVotes(id)})`).join(', '),
   );
 }
+
+const onlineBallotsOfElection = sql<string[]>`coalesce(
+  (select ballots from ballot_boxes where election_id = elections.id), '{}'
+)`;
+const paperTotalsOfElection = sql<PaperTotals>`coalesce((
+  select totals from paper_counts where election_id = elections.id and is_confirmed
+  order by sequence_number desc limit 1
+), '[]')`;
 
 const electionExport = defineCsvExport({
   entryPath: 'Votes/Votes.csv',
@@ -47,6 +62,7 @@ const electionExport = defineCsvExport({
       .selectFrom('elections')
       .selectAll()
       .select(selectLocalTime('closesAt').as('closingTime'))
+      .select([onlineBallotsOfElection.as('onlineBallots'), paperTotalsOfElection.as('paperTotals')])
       .orderBy('closesAt'),
   columns: {
     Vote: (row) => row.title,
@@ -63,6 +79,10 @@ const electionExport = defineCsvExport({
       ),
     Quorum: (row) => row.finalQuorum && describeQuorum(row.finalQuorum),
     Counted: (row) => formatBoolean(row.countedAt !== null),
+    'Totals of secret ballots': (row) =>
+      row.countedAt !== null && row.ballotType === 'secret'
+        ? formatTotals(row.questions, row.paperTotals, row.onlineBallots)
+        : null,
     'Canceled because': (row) => row.cancelReason,
     'Vote ID': (row) => row.id,
     'Voter list ID': (row) => row.rollId,
@@ -130,7 +150,7 @@ const secretBallotExport = defineCsvExport({
       .selectFrom('ballotBoxes')
       .innerJoin('elections', 'elections.id', 'ballotBoxes.electionId')
       .select(['electionId', 'title', 'questions', sql<string>`unnest(ballots)`.as('marks')])
-      .where(isCounted)
+      .where(({ and, not }) => and([isCounted, not(hasSmallBallotGroup)]))
       .orderBy('electionId')
       .orderBy('marks', 'desc'),
   columns: {
@@ -148,12 +168,13 @@ const paperCountExport = defineCsvExport({
       .selectFrom('paperCounts')
       .innerJoin('elections', 'elections.id', 'paperCounts.electionId')
       .select(['electionId', 'title', 'questions', 'ballotCount', 'totals', 'isConfirmed'])
+      .select(sql<boolean>`${isCounted} and not ${hasSmallBallotGroup}`.as('areTotalsShown'))
       .select(selectAuthorship('paperCounts'))
       .orderBy('sequenceNumber'),
   columns: {
     Vote: (row) => row.title,
     Ballots: (row) => row.ballotCount,
-    Totals: (row) => formatPaperTotals(row.questions, row.totals),
+    Totals: (row) => (row.areTotalsShown ? formatTotals(row.questions, row.totals) : 'Kept secret'),
     Counted: (row) => row.createdTime,
     'Counted by': (row) => row.authorName,
     Confirmed: (row) => formatBoolean(row.isConfirmed),
