@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 import * as v from 'valibot';
 import type { Confirmation } from '../../interfaces/dialogs';
 import { useRecordMerge, type RecordMergeOptions } from './use-record-merge';
@@ -10,6 +10,7 @@ interface EditorFormOptions<Saved, Input extends FieldValues, Output> extends Re
   Input
 > {
   schema: v.GenericSchema<Input, Output>;
+  errorFields?: Record<string, Path<NoInfer<Input>>>;
   getConfirmation?: (values: Output) => Confirmation | undefined;
   /** Must pass `baseRevision` to the update. It is called again with the merged values after an edit conflict. */
   onSubmit: (values: Output, baseRevision: number) => Promise<void>;
@@ -24,9 +25,15 @@ export function useEditorForm<
   Input extends FieldValues,
   Output,
 >(options: EditorFormOptions<Saved, Input, Output>): SubmitForm<Input, Output> {
-  const { schema, record, getFormValues, getConfirmation, onSubmit } = options;
+  const { schema, record, getFormValues, errorFields, getConfirmation, onSubmit } = options;
   const [initialValues] = useState(() => getFormValues(record));
-  const form = useSubmitForm({ schema, values: initialValues, getConfirmation, onSubmit: saveValues });
+  const form = useSubmitForm({
+    schema,
+    values: initialValues,
+    errorFields,
+    getConfirmation,
+    onSubmit: saveValues,
+  });
   const recordMerge = useRecordMerge(form, options);
 
   async function saveValues(values: Output): Promise<void> {

@@ -23,6 +23,8 @@ interface SubmitFormOptions<Input extends FieldValues, Output> {
   defaultValues?: DefaultValues<NoInfer<Input>>;
   /** Use instead of `defaultValues` for data from a query: unedited fields follow it when the cache refreshes. */
   values?: NoInfer<Input>;
+  /** The field that shows the server's error for each request field that has another name in the form. */
+  errorFields?: Record<string, Path<NoInfer<Input>>>;
   /** Called after validation. When it returns a confirmation, `onSubmit` runs only if the user confirms. */
   getConfirmation?: (values: Output) => Confirmation | undefined;
   onSubmit: (values: Output) => Promise<void> | void;
@@ -40,6 +42,7 @@ export function useSubmitForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   values,
+  errorFields = {},
   getConfirmation,
   onSubmit,
 }: SubmitFormOptions<Input, Output>): SubmitForm<Input, Output> {
@@ -66,7 +69,10 @@ export function useSubmitForm<Input extends FieldValues, Output>({
       showError(error);
       return;
     }
-    const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
+    const requestErrors = Object.entries(error instanceof ApiError ? error.fieldErrors : {});
+    const fieldErrors = Object.fromEntries(
+      requestErrors.map(([name, message]) => [errorFields[name] ?? name, message]),
+    );
     const fieldNames = Object.keys(fieldErrors).filter(isFieldName);
     fieldNames.forEach((name, index) =>
       form.setError(name, { message: fieldErrors[name] }, { shouldFocus: index === 0 }),

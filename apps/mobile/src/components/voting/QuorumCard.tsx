@@ -1,6 +1,7 @@
 import { formatCount, formatNumber, formatPresence, formatQuorumHeadline, type Quorum } from '@hoa/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 import { HeroCard, HStack, Text, TotalText, useColors, useIsLargeText, VStack } from '../../ui';
 
@@ -11,6 +12,17 @@ const RING_RADIUS = RING_CENTER - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 /** The longest figure that fits inside the ring in the title's size. */
 const MAX_LARGE_FIGURE_LENGTH = 4;
+
+const RING_ANIMATION_MS = 600;
+const CIRCLE_PROPS = {
+  cx: RING_CENTER,
+  cy: RING_CENTER,
+  r: RING_RADIUS,
+  strokeWidth: RING_WIDTH,
+  fill: 'none',
+};
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 function getProgress(quorum: Quorum): { figure: string; target: string; fraction: number } {
   const { presentCount, requiredCount, presentPercent, quorumPercent } = quorum;
@@ -27,28 +39,33 @@ function getProgress(quorum: Quorum): { figure: string; target: string; fraction
   return { figure: formatNumber(presentCount), target: formatNumber(targetCount), fraction };
 }
 
+/** Grows to `fraction` of the ring. `withTiming` skips the animation when the system reduces motion. */
+function ProgressArc({ fraction }: { fraction: number }): ReactNode {
+  const colors = useColors();
+  const gapLength = useSharedValue(RING_LENGTH);
+  useEffect(() => {
+    gapLength.set(withTiming((1 - fraction) * RING_LENGTH, { duration: RING_ANIMATION_MS }));
+  }, [gapLength, fraction]);
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: gapLength.get() }));
+  return (
+    <AnimatedCircle
+      {...CIRCLE_PROPS}
+      stroke={colors.accent}
+      strokeLinecap="round"
+      strokeDasharray={[RING_LENGTH, RING_LENGTH]}
+      animatedProps={animatedProps}
+    />
+  );
+}
+
 function QuorumRing({ quorum }: { quorum: Quorum }): ReactNode {
   const colors = useColors();
   const { figure, target, fraction } = getProgress(quorum);
-  const circleProps = {
-    cx: RING_CENTER,
-    cy: RING_CENTER,
-    r: RING_RADIUS,
-    strokeWidth: RING_WIDTH,
-    fill: 'none',
-  };
   return (
     <View accessible role="img" aria-label={`${figure} of ${target}`} style={styles.ring}>
       <Svg width={RING_SIZE} height={RING_SIZE} style={styles.drawing}>
-        <Circle {...circleProps} stroke={colors.onHeroMuted} strokeOpacity={0.25} />
-        {fraction > 0 && (
-          <Circle
-            {...circleProps}
-            stroke={colors.accent}
-            strokeLinecap="round"
-            strokeDasharray={[Math.min(fraction, 1) * RING_LENGTH, RING_LENGTH]}
-          />
-        )}
+        <Circle {...CIRCLE_PROPS} stroke={colors.onHeroMuted} strokeOpacity={0.25} />
+        {fraction > 0 && <ProgressArc fraction={Math.min(fraction, 1)} />}
       </Svg>
       <TotalText
         variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'title'}

@@ -11,6 +11,7 @@ import {
   openScreen,
   pressButton,
 } from '../../support';
+import { buildPendingBallot } from '../elections/support';
 import { buildBalance, buildDashboard, buildReport, buildReportItem } from './support';
 
 const NEW_SETUP = { hasOtherMembers: false, hasUnits: false, acceptsOnlinePayments: false, hasBylaws: false };
@@ -40,6 +41,7 @@ test('says that nothing needs attention when it is empty', async () => {
 test.each([
   ['a request is open', { openRequestCounts: { submitted: 1, inProgress: 0 } }],
   ['the board member owes money', { balances: [buildBalance({ balanceCents: 20000 })] }],
+  ['the board member has not voted', { pendingBallots: [buildPendingBallot()] }],
 ])('is not empty while %s', async (_description, fields) => {
   await launchWithDashboard({ dailyReport: buildReport([]), ...fields });
 

@@ -26,7 +26,7 @@ import {
   VStack,
   type IconGlyph,
 } from '../../../ui';
-import { findDuesToPay, getAmountDueCents, isPaidUp } from './empty-dashboard';
+import { findDuesToPay, getAmountDueCents, isPaidUp } from './balances';
 
 /** A larger amount would overlap the motif. */
 const MAX_CENTS_BESIDE_MOTIF = 99_999;
@@ -83,7 +83,7 @@ function PaidUp({ balance, today }: BalanceCardProps): ReactNode {
 }
 
 /** For a balance that a processing payment covers in full. */
-function PaymentOnItsWay({ balance, today }: BalanceCardProps): ReactNode {
+function ProcessingPayment({ balance, today }: BalanceCardProps): ReactNode {
   return (
     <VStack accessible>
       <Text color="onHeroMuted">Payment on its way</Text>
@@ -221,7 +221,7 @@ function BalanceContent(props: BalanceCardProps): ReactNode {
     return <PaidUp {...props} />;
   }
   if (processingPaymentCents > 0 && getAmountDueCents(props.balance) <= processingPaymentCents) {
-    return <PaymentOnItsWay {...props} />;
+    return <ProcessingPayment {...props} />;
   }
   const isScheduled = props.balance.scheduledDebitCents > 0 && isPaidUp([props.balance]);
   return isScheduled ? <ScheduledBalance {...props} /> : <AmountDue {...props} />;

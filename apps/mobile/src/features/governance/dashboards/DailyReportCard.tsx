@@ -14,7 +14,7 @@ import { ReportItemRow } from '../../../components/daily-reports/ReportItemRow';
 import { useMembership } from '../../../session/contexts';
 import { IconTile, Row, RowGroup, Text, TextButton, Touchable } from '../../../ui';
 import { hasOpenItems, needsAttention } from './board-totals';
-import { EMPTY_DASHBOARD_MESSAGE } from './empty-dashboard';
+import { EMPTY_DASHBOARD_MESSAGE } from './RowSection';
 import { useBoardTabs } from './use-board-tabs';
 
 interface MessageCardProps {

@@ -14,7 +14,7 @@ import { IconTile, Row, RowGroup, Section } from '../../../ui';
 import { OwnApplications } from './OwnApplications';
 import { OwnUnitSummary } from './OwnUnitSummary';
 import { RowSection } from './RowSection';
-import { useSelectedBalance } from './use-selected-balance';
+import { useSelectedBalance } from './balances';
 
 function UnitLinks({ balances }: { balances: OwnBalance[] }): ReactNode {
   const navigation = useNavigation();

@@ -20,7 +20,7 @@ import { LetterRow } from '../../../components/letters/LetterRow';
 import { PendingBallotRow } from '../../../components/voting/ElectionRow';
 import { useMembership } from '../../../session/contexts';
 import { Badge, IconTile, Row, RowGroup } from '../../../ui';
-import { findDuesToPay, getAmountDueCents } from './empty-dashboard';
+import { findDuesToPay, getAmountDueCents } from './balances';
 
 function AmountDueRow({ balance }: { balance: OwnBalance }): ReactNode {
   const { unitId, unitLabel, processingPaymentCents } = balance;

@@ -11,7 +11,7 @@ import { useMembership } from '../../../session/contexts';
 import { Button, HeroCard, RowGroup, Text, VStack } from '../../../ui';
 import { BalanceCard } from './BalanceCard';
 import { OwnUnitAlerts } from './OwnUnitAlerts';
-import { useSelectedBalance } from './use-selected-balance';
+import { useSelectedBalance } from './balances';
 
 /** Takes the place of the balance, which a tenant does not have. */
 function RentedHomeCard(): ReactNode {

@@ -10,9 +10,9 @@ import { DocumentRow } from '../../../components/rows/DocumentRow';
 import { EventRow } from '../../../components/rows/EventRow';
 import { useMembership } from '../../../session/contexts';
 import { EmptyState } from '../../../ui';
-import { EMPTY_DASHBOARD_MESSAGE, isPaidUp } from './empty-dashboard';
+import { isPaidUp } from './balances';
 import { OwnApplications } from './OwnApplications';
-import { RowSection } from './RowSection';
+import { EMPTY_DASHBOARD_MESSAGE, RowSection } from './RowSection';
 
 export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }): ReactNode {
   const { balances, unreadLetters, openRequests, announcements, events, documents } = dashboard;

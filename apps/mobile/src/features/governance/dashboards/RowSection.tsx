@@ -3,6 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
 import { IconTile, Row, RowGroup, Section, type Action } from '../../../ui';
 
+export const EMPTY_DASHBOARD_MESSAGE = 'Nothing needs your attention.';
+
 /** Returns the action of a section that shows `items` out of `count` records, unless it shows them all. */
 export function buildSeeAllAction(
   { count, items }: { count: number; items: unknown[] },

@@ -1,5 +1,5 @@
 import type { ApplicationSummary, BoardDashboard, DailyReportItem } from '@hoa/contract';
-import { isPaidUp } from './empty-dashboard';
+import { isPaidUp } from './balances';
 
 export function countOpenRequests({ openRequestCounts }: BoardDashboard): number {
   return openRequestCounts.submitted + openRequestCounts.inProgress;
@@ -42,6 +42,7 @@ export function needsAttention(dashboard: BoardDashboard): boolean {
   return (
     hasOpenItems(dashboard) ||
     !isPaidUp(dashboard.balances) ||
+    dashboard.pendingBallots.length > 0 ||
     dashboard.unreadLetters.length > 0 ||
     listApplicationsToAnswer(dashboard).length > 0 ||
     dashboard.ownViolations.length > 0

@@ -1,10 +1,11 @@
-import { endpoints, formatCount, formatDate, joinDetails, type UsualDeadlineKind } from '@hoa/contract';
+import { endpoints, formatCount, formatDate, joinDetails } from '@hoa/contract';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useAction } from '../../../components/actions/use-action';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { useToggledIds } from '../../../components/forms/toggled-ids';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { EmptyState, Footnote, RowGroup, SelectionRow, SkeletonRows, TitleBlock } from '../../../ui';
@@ -14,7 +15,7 @@ export function UsualDeadlineOffer({ title, onAdded }: { title: string; onAdded:
   const { showSuccess } = useFeedback();
   const query = useEndpointQuery(endpoints.listUsualDeadlines, {});
   const createDeadlines = useEndpointMutation(endpoints.createUsualDeadlines);
-  const [skippedKinds, setSkippedKinds] = useState<UsualDeadlineKind[]>([]);
+  const [skippedKinds, toggleKind] = useToggledIds();
   const kinds = (query.data?.items ?? [])
     .map(({ kind }) => kind)
     .filter((kind) => !skippedKinds.includes(kind));
@@ -23,12 +24,6 @@ export function UsualDeadlineOffer({ title, onAdded }: { title: string; onAdded:
     showSuccess(`Added ${formatCount(kinds.length, 'deadline')}.`);
     onAdded();
   });
-
-  function toggleKind(kind: UsualDeadlineKind): void {
-    setSkippedKinds(
-      kinds.includes(kind) ? [...skippedKinds, kind] : skippedKinds.filter((other) => other !== kind),
-    );
-  }
 
   return (
     <QueryScreen

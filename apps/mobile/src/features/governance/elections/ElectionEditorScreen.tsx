@@ -134,6 +134,7 @@ function ElectionForm({
     fetchRecord: () => getElection({ electionId: id }),
     getFormValues,
     fields: RECORD_FIELDS,
+    errorFields: { closesAt: 'closingDate' },
     async onSubmit({ closingDate, closingTime, ...values }, baseRevision) {
       const fields = { ...values, closesAt: getZonedInstant(closingDate, closingTime, membership.timeZone) };
       await upsertRecord({

@@ -37,6 +37,7 @@ export function ExtendElectionScreen({ navigation, route }: ScreenProps<'ExtendE
       date: addCalendarDays(closingDate, DEFAULT_EXTENSION_DAYS),
       time: formatInstant(election.closesAt, timeZone, 'timeOfDay'),
     },
+    errorFields: { closesAt: 'time' },
     async onSubmit({ date, time }) {
       await extendElection({ electionId: election.id, closesAt: getZonedInstant(date, time, timeZone) });
       showSuccess(`Voting now closes ${formatDate(date, 'short')}.`);

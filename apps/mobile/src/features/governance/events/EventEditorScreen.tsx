@@ -13,14 +13,7 @@ import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { ChoiceField, Footnote, NumberField, TextField, type ChoiceOption } from '../../../ui';
-import {
-  EVENT_FIELDS,
-  eventFormSchema,
-  NEW_EVENT_VALUES,
-  throwAsFormError,
-  toEventRequest,
-  toFormValues,
-} from './event-form';
+import { EVENT_FIELDS, eventFormSchema, NEW_EVENT_VALUES, toEventRequest, toFormValues } from './event-form';
 import { EventTimeFields } from './EventTimeFields';
 
 const PUBLISHED_OPTIONS: ChoiceOption<boolean>[] = [
@@ -54,11 +47,12 @@ function EventForm({ event }: { event?: EventDetail }): ReactNode {
     fetchRecord: () => getEvent({ eventId: id }),
     getFormValues: (record) => (record ? toFormValues(record, timeZone) : NEW_EVENT_VALUES),
     fields: EVENT_FIELDS,
+    errorFields: { start: 'startDate', end: 'endTime' },
     async onSubmit(values, baseRevision) {
       const request = toEventRequest(values, timeZone);
       await upsertRecord({
         create: () => createEvent({ ...request, id }),
-        update: () => updateEvent({ ...request, eventId: id, baseRevision }).catch(throwAsFormError),
+        update: () => updateEvent({ ...request, eventId: id, baseRevision }),
       });
       showSuccess(describeSave(event?.published, values.published).successMessage);
       navigation.goBack();

@@ -15,7 +15,6 @@ import {
   type TimeOfDay,
 } from '@hoa/contract';
 import * as v from 'valibot';
-import { ApiError } from '../../../api/errors';
 import type { RecordFields } from '../../../components/forms/use-record-merge';
 
 /** Dates and times are wall-clock values in the community's time zone. `endDate` counts only if `isMultiDay`. */
@@ -105,20 +104,4 @@ export function toEventRequest(values: EventFormOutput, timeZone: string): Event
     start: getZonedInstant(startDate, startTime, timeZone),
     end: getZonedInstant(isMultiDay ? endDate : startDate, endTime, timeZone),
   };
-}
-
-const FORM_FIELDS_BY_REQUEST_FIELD: Record<string, string> = { start: 'startDate', end: 'endTime' };
-
-/** Rethrows `error` with its messages for `start` and `end` under the fields that the form shows. */
-export function throwAsFormError(error: unknown): never {
-  if (!(error instanceof ApiError)) {
-    throw error;
-  }
-  const fieldErrors = Object.fromEntries(
-    Object.entries(error.fieldErrors).map(([name, message]) => [
-      FORM_FIELDS_BY_REQUEST_FIELD[name] ?? name,
-      message,
-    ]),
-  );
-  throw new ApiError(error.status, { code: error.code, message: error.message, fieldErrors });
 }

@@ -91,7 +91,7 @@ export function MeetingNoticeScreen({ navigation, route }: ScreenProps<'MeetingN
   const countLeadDays = ({ date }: Meeting): number =>
     countDaysBetween(today, getCalendarDate(date, timeZone));
 
-  function findObstacle(meeting: Meeting): string | undefined {
+  function findDisabledReason(meeting: Meeting): string | undefined {
     if (countLeadDays(meeting) < 0) {
       return "This meeting's date has passed.";
     }
@@ -99,14 +99,14 @@ export function MeetingNoticeScreen({ navigation, route }: ScreenProps<'MeetingN
   }
 
   function renderFooter(meeting: Meeting): ReactNode {
-    const obstacle = findObstacle(meeting);
+    const disabledReason = findDisabledReason(meeting);
     return (
       <>
-        {obstacle !== undefined && <Footnote align="center">{obstacle}</Footnote>}
+        {disabledReason !== undefined && <Footnote align="center">{disabledReason}</Footnote>}
         <OnlineButton
           label="Preview the notice"
           offlineReason="Connect to the internet to send the notice."
-          isDisabled={obstacle !== undefined}
+          isDisabled={disabledReason !== undefined}
           onPress={() =>
             navigation.navigate('MeetingNoticePreview', {
               meetingId,

@@ -36,7 +36,7 @@ function getVoterTone({ presence }: Voter): Tone {
   return presence === 'proxy' ? 'info' : 'primary';
 }
 
-function DoorPolling({
+function CheckInPolling({
   meetingId,
   refreshVoters,
 }: {
@@ -93,7 +93,7 @@ function CheckInList({ meeting, layout, rollId }: TabProps & { rollId: string })
   return (
     <>
       {canCheckIn && isOnline && isFocused && (
-        <DoorPolling meetingId={meeting.id} refreshVoters={voterSearch.query.refresh} />
+        <CheckInPolling meetingId={meeting.id} refreshVoters={voterSearch.query.refresh} />
       )}
       <VoterList
         voterSearch={voterSearch}

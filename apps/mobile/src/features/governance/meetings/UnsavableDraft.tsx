@@ -5,30 +5,48 @@ import { useOutboxActions } from '../../../outbox/use-outbox';
 import { useServices } from '../../../services';
 import { Banner, Button, ButtonRow, Card, Text, VStack } from '../../../ui';
 
-/** Shows text that its meeting can no longer accept, until the author discards it. */
-export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
+interface UnsavedTextCardProps {
+  text: string;
+  /** The title of the confirmation before `onDiscard`. */
+  discardQuestion: string;
+  onDiscard: () => void;
+}
+
+/** Offers to share or discard `text`, which exists only on this phone. */
+export function UnsavedTextCard({ text, discardQuestion, onDiscard }: UnsavedTextCardProps): ReactNode {
   const { dialogs } = useServices();
-  const { discardItem } = useOutboxActions();
-  const shareAction = useAction(() => dialogs.shareText(draft.text));
+  const shareAction = useAction(() => dialogs.shareText(text));
   const confirmation = {
-    title: 'Discard your text?',
+    title: discardQuestion,
     message: 'This phone has the only copy.',
     confirmLabel: 'Discard',
     isDestructive: true,
   };
-  const discardAction = useConfirmedAction(confirmation, () => discardItem(draft.id));
+  const discardAction = useConfirmedAction(confirmation, onDiscard);
+  return (
+    <Card>
+      <VStack gap="lg">
+        <Text selectable>{text}</Text>
+        <ButtonRow>
+          <Button label="Discard" variant="neutral" onPress={discardAction.run} />
+          <Button label="Share" variant="secondary" onPress={shareAction.run} />
+        </ButtonRow>
+      </VStack>
+    </Card>
+  );
+}
+
+/** Shows text that its meeting can no longer accept, until the author discards it. */
+export function UnsavableDraft({ draft, reason }: { draft: MinutesDraft; reason: string }): ReactNode {
+  const { discardItem } = useOutboxActions();
   return (
     <>
       <Banner tone="warning" title={reason} message="Share what you typed to keep a copy." />
-      <Card>
-        <VStack gap="lg">
-          <Text selectable>{draft.text}</Text>
-          <ButtonRow>
-            <Button label="Discard" variant="neutral" onPress={discardAction.run} />
-            <Button label="Share" variant="secondary" onPress={shareAction.run} />
-          </ButtonRow>
-        </VStack>
-      </Card>
+      <UnsavedTextCard
+        text={draft.text}
+        discardQuestion="Discard your text?"
+        onDiscard={() => discardItem(draft.id)}
+      />
     </>
   );
 }

@@ -8,28 +8,17 @@ import {
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
-import { useAction, useConfirmedAction } from '../../../components/actions/use-action';
 import type { ScreenProps } from '../../../navigation/stack';
 import { getTargetId, isMeetingChange, type MeetingChange, type OutboxItem } from '../../../outbox/items';
 import { findSavedRecord, listConflictingNames } from '../../../outbox/meeting-changes';
 import { ORPHANED_DRAFT_CODES } from '../../../outbox/minutes-drafts';
 import { useOutbox, useOutboxActions, useOutboxItems } from '../../../outbox/use-outbox';
-import { useServices } from '../../../services';
 import { useMembership } from '../../../session/contexts';
-import {
-  Banner,
-  Button,
-  ButtonRow,
-  Card,
-  EmptyState,
-  ScrollScreen,
-  Section,
-  Text,
-  VStack,
-} from '../../../ui';
+import { Banner, EmptyState, ScrollScreen, Section } from '../../../ui';
 import { CHANGE_TITLES, describeChanges } from './change-texts';
 import { DeletionConflict, UpdateConflict } from './ChangeConflict';
 import { useRejectedChanges } from './ChangeStatus';
+import { UnsavedTextCard } from './UnsavableDraft';
 
 function describeRejection({ rejection }: MeetingChange): string {
   const { code = '', message = '' } = rejection ?? {};
@@ -43,20 +32,11 @@ function describeRejection({ rejection }: MeetingChange): string {
 
 /** Shows `change` together with the later changes that wait behind it. */
 function RejectedChange({ change }: { change: MeetingChange }): ReactNode {
-  const { dialogs } = useServices();
   const { store } = useOutbox();
   const { retryItem } = useOutboxActions();
   const hasSameTarget = (item: OutboxItem): item is MeetingChange =>
     isMeetingChange(item) && getTargetId(item) === getTargetId(change);
   const text = describeChanges(useOutboxItems().filter(hasSameTarget));
-  const shareAction = useAction(() => dialogs.shareText(text));
-  const confirmation = {
-    title: 'Discard your change?',
-    message: 'This phone has the only copy.',
-    confirmLabel: 'Discard',
-    isDestructive: true,
-  };
-  const discardAction = useConfirmedAction(confirmation, () => store.removeItems(hasSameTarget));
   return (
     <>
       <Banner
@@ -64,15 +44,11 @@ function RejectedChange({ change }: { change: MeetingChange }): ReactNode {
         title={describeRejection(change)}
         action={{ label: 'Try again', onPress: () => retryItem(change.id) }}
       />
-      <Card>
-        <VStack gap="lg">
-          <Text selectable>{text}</Text>
-          <ButtonRow>
-            <Button label="Discard" variant="neutral" onPress={discardAction.run} />
-            <Button label="Share" variant="secondary" onPress={shareAction.run} />
-          </ButtonRow>
-        </VStack>
-      </Card>
+      <UnsavedTextCard
+        text={text}
+        discardQuestion="Discard your change?"
+        onDiscard={() => store.removeItems(hasSameTarget)}
+      />
     </>
   );
 }

@@ -1,6 +1,11 @@
 import type { BilledDues, OwnBalance } from '@hoa/contract';
+import { useMembership } from '../../../session/contexts';
 
-export const EMPTY_DASHBOARD_MESSAGE = 'Nothing needs your attention.';
+/** Returns the balance of the selected unit, or undefined when the member rents it or has no unit. */
+export function useSelectedBalance(balances: OwnBalance[]): OwnBalance | undefined {
+  const { unit } = useMembership();
+  return balances.find((balance) => balance.unitId === unit?.id);
+}
 
 export function getAmountDueCents({ amountDue }: OwnBalance): number {
   return amountDue?.amountCents ?? 0;
