@@ -6,6 +6,7 @@ import {
   createResident,
   createUnit,
   expect,
+  fillFields,
   getText,
   openFromTab,
   openTab,

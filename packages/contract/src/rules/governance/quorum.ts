@@ -47,18 +47,23 @@ export function formatPresence(quorum: Quorum, inPersonPhrase: string): string {
     .join(', ');
 }
 
-/** The sentences that a result and the minutes have about `quorum`. */
-export function describeQuorum(quorum: Quorum): string {
-  const { presentCount, eligibleCount, requiredCount, quorumPercent } = quorum;
-  const presence = presentCount === quorum.ballotCount ? '' : ` (${formatPresence(quorum, 'in person')})`;
-  const shares = requiredCount === null ? `, with ${quorum.presentPercent}% of the shares` : '';
-  const turnout = `${formatNumber(presentCount)} of ${formatCount(eligibleCount, 'home')} took part${presence}${shares}.`;
+/** Formats `The quorum of 30 homes was reached.` */
+export function describeQuorumOutcome({ hasQuorum, requiredCount, quorumPercent }: Quorum): string {
   if (quorumPercent === 0) {
-    return `${turnout} No quorum was needed.`;
+    return 'No quorum was needed.';
   }
-  const requirement =
+  const threshold =
     requiredCount === null
       ? `${formatThreshold(quorumPercent)} of the shares`
       : formatCount(requiredCount, 'home');
-  return `${turnout} The quorum of ${requirement} was ${quorum.hasQuorum ? 'reached' : 'not reached'}.`;
+  return `The quorum of ${threshold} was ${hasQuorum ? 'reached' : 'not reached'}.`;
+}
+
+/** The sentences that a result and the minutes have about `quorum`. */
+export function describeQuorum(quorum: Quorum): string {
+  const { presentCount, eligibleCount, requiredCount } = quorum;
+  const presence = presentCount === quorum.ballotCount ? '' : ` (${formatPresence(quorum, 'in person')})`;
+  const shares = requiredCount === null ? `, with ${quorum.presentPercent}% of the shares` : '';
+  const turnout = `${formatNumber(presentCount)} of ${formatCount(eligibleCount, 'home')} took part${presence}${shares}.`;
+  return `${turnout} ${describeQuorumOutcome(quorum)}`;
 }

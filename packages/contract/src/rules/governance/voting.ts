@@ -8,7 +8,7 @@ export const BALLOT_TYPE_LABELS: Record<BallotType, string> = { secret: 'Secret'
 /** All that the app promises about a ballot. */
 export const BALLOT_PRIVACY_TEXTS: Record<BallotType, string> = {
   secret:
-    "The board can see that your home voted. The app never shows anyone how. But if few homes vote online, or they all vote alike, the totals can give it away. You can't change a secret ballot once it is cast.",
+    "The board can see that your home voted. The app never shows anyone how, but totals can give it away if few vote online or all vote alike. You can't change a secret ballot once it is cast.",
   signed:
     'Once voting closes, the board can see how your home voted. Until then, you can change your ballot.',
 };

@@ -70,12 +70,15 @@ export function BallotForm({
         onEdit={() => setIsReviewing(false)}
       >
         {heading}
-        {blankCount > 0 && (
-          <Banner
-            tone="warning"
-            title={`${formatCount(blankCount, 'question has', 'questions have')} no answer.`}
-          />
-        )}
+        <Banner
+          tone={blankCount === 0 ? 'info' : 'warning'}
+          title="This ballot isn't in yet."
+          message={
+            blankCount === 0
+              ? 'Check the choices first.'
+              : `${formatCount(blankCount, 'question has', 'questions have')} no answer.`
+          }
+        />
         {questions.map((question) => (
           <ReviewedAnswer
             key={question.id}

@@ -27,7 +27,7 @@ export function CancelElectionScreen({ navigation, route }: ScreenProps<'CancelE
       <TitleBlock title={election.title} subtitle={formatTurnout(election)} />
       <Banner
         tone="warning"
-        title="Its ballots are destroyed without being counted."
+        title="Its ballots are destroyed uncounted."
         message={`${quorumNote}This can't be undone.`}
       />
       <TextField

@@ -154,7 +154,7 @@ function ElectionForm({
 
   return (
     <FormScreen form={form} submitLabel="Save draft">
-      <TextField control={control} name="title" label="Title" placeholder="Such as: Board election" />
+      <TextField control={control} name="title" label="Title" placeholder="Such as board election" />
       {fields.map((field, index) => (
         <QuestionFields
           key={field.id}

@@ -1,6 +1,8 @@
 import {
   BALLOT_TYPE_LABELS,
   canManageCommunity,
+  describeQuorum,
+  describeQuorumOutcome,
   endpoints,
   formatDate,
   formatQuorumHeadline,
@@ -133,14 +135,21 @@ function OwnBallotRow({ electionId, ballot }: { electionId: string; ballot: OwnB
   );
 }
 
+function describeQuorumStatus({ status, votedCount }: Election, quorum: Quorum): string {
+  if (status === 'open') {
+    return `${formatQuorumHeadline(quorum)}. Totals stay hidden from everyone until the result is in.`;
+  }
+  // The heading has the turnout, so the attendance is added only when it differs.
+  return quorum.presentCount === votedCount ? describeQuorumOutcome(quorum) : describeQuorum(quorum);
+}
+
 function TurnoutCard({ election, quorum }: { election: Election; quorum: Quorum }): ReactNode {
   return (
     <Card>
       <Text variant="heading">{formatTurnout(election)}</Text>
       <ProgressBar fraction={election.votedCount / Math.max(election.eligibleCount, 1)} label="Turnout" />
       <Text variant="caption" color="textMuted">
-        {election.result?.quorumSummary ??
-          `${formatQuorumHeadline(quorum)}. Totals stay hidden from everyone until the result is in.`}
+        {describeQuorumStatus(election, quorum)}
       </Text>
     </Card>
   );

@@ -49,7 +49,7 @@ export function ExtendElectionScreen({ navigation, route }: ScreenProps<'ExtendE
       <TitleBlock title={election.title} subtitle={closingText} />
       <DateField control={form.control} name="date" label="New closing date" minimumDate={closingDate} />
       <TimeField control={form.control} name="time" label="New closing time" />
-      <Footnote icon={Mail}>{"Every owner is told, so the time can't be moved back."}</Footnote>
+      <Footnote icon={Mail}>{"Every owner is told. This can't be undone."}</Footnote>
     </FormScreen>
   );
 }

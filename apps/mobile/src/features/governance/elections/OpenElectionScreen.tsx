@@ -28,7 +28,7 @@ function OpeningSummary({ preview }: { preview: OpeningPreview }): ReactNode {
   const { noEmailCount, quorumPercent, refusalMessage } = preview;
   return (
     <>
-      <TitleBlock title={preview.title} subtitle="Once voting opens, the questions can't change." />
+      <TitleBlock title={preview.title} subtitle="The questions can't change after this." />
       {refusalMessage !== null && <Banner tone="danger" title={refusalMessage} />}
       {noEmailCount > 0 && (
         <Banner

@@ -15,7 +15,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Banner, Card, NumberField, Section, TextField, TitleBlock } from '../../../ui';
+import { Banner, NumberField, Section, TextField, TitleBlock, VStack } from '../../../ui';
 
 type PaperCountRequest = typeof endpoints.createPaperCount.request;
 type PaperCountControl = Control<v.InferInput<PaperCountRequest>, unknown, v.InferOutput<PaperCountRequest>>;
@@ -32,7 +32,7 @@ function QuestionTotals({
   const needsBlankCount = question.maxChoiceCount > 1 && question.passRule === 'votes_cast';
   return (
     <Section title={question.text}>
-      <Card>
+      <VStack gap="lg">
         {question.choices.map(({ id, text }, choiceIndex) => (
           <NumberField
             key={id}
@@ -49,7 +49,7 @@ function QuestionTotals({
             label="Left blank or marked too many"
           />
         )}
-      </Card>
+      </VStack>
     </Section>
   );
 }
@@ -66,7 +66,7 @@ function SecrecyWarning({ election: { votedCount, paperVoteCount } }: { election
       tone="warning"
       icon={Lock}
       title="Keep these totals to yourselves."
-      message={`Only ${formatCount(groupSize, 'home')} voted ${channelPhrase}, so they could give a vote away.`}
+      message={`With only ${formatCount(groupSize, 'ballot')} cast ${channelPhrase}, they could show how a home voted.`}
     />
   );
 }

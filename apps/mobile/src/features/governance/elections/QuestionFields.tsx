@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { ThresholdField } from '../../../components/voting/ThresholdField';
 import {
   Banner,
@@ -13,6 +14,7 @@ import {
   NumberField,
   RadioListField,
   Section,
+  spacing,
   TextField,
   VStack,
 } from '../../../ui';
@@ -52,7 +54,7 @@ function ChoiceFields({ control, index }: QuestionProps): ReactNode {
           />
         );
         return (
-          <Card key={id}>
+          <Card key={id} style={styles.choice}>
             <TextField
               control={control}
               name={`${name}.${choiceIndex}.text`}
@@ -140,3 +142,5 @@ export function QuestionFields({
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ choice: { gap: spacing.lg } });

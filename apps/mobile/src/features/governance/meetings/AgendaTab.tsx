@@ -1,4 +1,4 @@
-import { endpoints, formatRecentDate, getCalendarDate } from '@hoa/contract';
+import { endpoints, formatRecentDate, getCalendarDate, isOwnerMeeting } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
@@ -40,7 +40,9 @@ export function AgendaTab({ meeting, layout }: TabProps): ReactNode {
   const canMarkPublic =
     isDraft && confidentialItems.some((item) => item.kind !== 'custom' && !item.isAlwaysConfidential);
 
-  const publicHeader = <SectionHeader title="Open items" action={headerAction} />;
+  const publicHeader = (
+    <SectionHeader title={isOwnerMeeting(meeting) ? 'To discuss' : 'Open items'} action={headerAction} />
+  );
   const confidentialHeader = (
     <View style={styles.confidentialHeader}>
       <SectionHeader title="Confidential" action={publicItems.length === 0 ? headerAction : undefined} />

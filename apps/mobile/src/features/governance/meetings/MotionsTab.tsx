@@ -27,7 +27,12 @@ function ApprovalPrompts({ meeting }: { meeting: Meeting }): ReactNode {
     ));
 }
 
-export function MotionsTab({ meeting, layout }: TabProps): ReactNode {
+/** `emptyState` replaces the default, which needs the whole tab. */
+export function MotionsTab({
+  meeting,
+  layout,
+  emptyState,
+}: TabProps & { emptyState?: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const isDraft = meeting.status === 'draft';
   const openEditor = (motion?: Motion): void =>
@@ -50,12 +55,14 @@ export function MotionsTab({ meeting, layout }: TabProps): ReactNode {
       )}
       addButton={addAction && <Button variant="surface" {...addAction} />}
       emptyState={
-        <EmptyState
-          icon={Gavel}
-          title="No motions recorded."
-          message={isDraft ? 'Write down each motion and how the vote went.' : undefined}
-          action={addAction}
-        />
+        emptyState ?? (
+          <EmptyState
+            icon={Gavel}
+            title="No motions recorded."
+            message={isDraft ? 'Write down each motion and how the vote went.' : undefined}
+            action={addAction}
+          />
+        )
       }
     />
   );

@@ -36,7 +36,8 @@ function AttendanceSection({
     setHolderCheckIn({ rollId, holderName, isCheckedIn: isHere }),
   );
   const proxyNote =
-    voter.proxy && `${isCheckedIn ? 'This ended' : 'This would end'} the proxy of ${voter.proxy.holderName}`;
+    voter.proxy &&
+    (isCheckedIn ? `This ended the proxy of ${voter.proxy.holderName}` : 'This would end the proxy');
   const proxyText = proxy && `Proxy, named ${VOTING_CHANNEL_PHRASES[proxy.channel]}`;
   return (
     <Section title="At the meeting">
