@@ -8,6 +8,9 @@ import type { OpenItem } from './agenda-sources';
 
 // An approval is a passed motion of a later meeting. It is stored nowhere else, so published minutes never change.
 
+/** How many earlier meetings are searched for one at which something was recorded. */
+const RECENT_MEETING_COUNT = 24;
+
 /** Owners see an approval, so a confidential motion is none. */
 const isApproval = sql`result = 'passed' and not is_confidential`;
 
@@ -68,11 +71,13 @@ export async function listApprovalItems(
   { id: meetingId, type, date }: Selectable<Meetings>,
 ): Promise<OpenItem[]> {
   const lastMeetingId = sql`(
-    select id from meetings
-    where community_id = ${communityId} and date < ${date} and (type = 'board') = ${type === 'board'} and (
-      date >= ${getZonedInstant(today, '00:00', timeZone)} or document_id is not null or minutes_text <> ''
+    select id from (
+      select * from meetings
+      where community_id = ${communityId} and date < ${date} and (type = 'board') = ${type === 'board'}
+      order by date desc limit ${RECENT_MEETING_COUNT}
+    ) as meetings
+    where date >= ${getZonedInstant(today, '00:00', timeZone)} or document_id is not null or minutes_text <> ''
       or exists (select from motions where meeting_id = meetings.id)
-    )
     order by date desc limit 1
   )`;
   const meetings = await database

@@ -150,13 +150,14 @@ export async function getOwnVoter(
   return voter;
 }
 
+/** `not in` hashes the roll. With `not exists`, a roll newer than the table's statistics is scanned for each unit. */
 function listMissingUnits(database: Database, roll: Roll): Promise<{ id: string; label: string }[]> {
   return database
     .selectFrom('units')
     .select(['id', 'label'])
     .where('communityId', '=', roll.communityId)
     .where('archivedOn', 'is', null)
-    .where(sql<SqlBool>`not exists (select from voters where roll_id = ${roll.id} and unit_id = units.id)`)
+    .where('id', 'not in', database.selectFrom('voters').select('unitId').where('rollId', '=', roll.id))
     .orderBy('label')
     .limit(MISSING_UNIT_LIMIT)
     .execute();

@@ -91,12 +91,15 @@ async function lockUndo(
 }
 
 async function assertNoBuyerRecords({ transaction, buyerOwnershipId }: SaleScope): Promise<void> {
-  for (const [table, reason] of Object.entries(UNDO_REFUSALS)) {
-    const query = sql`select 1 from ${sql.table(table)} where ownership_id = ${buyerOwnershipId} limit 1`;
-    const { rows } = await query.execute(transaction);
-    if (rows.length > 0) {
-      throw createRefusalError(reason);
-    }
+  const cases = Object.entries(UNDO_REFUSALS).map(
+    ([table, reason]) =>
+      sql`when exists (select from ${sql.table(table)} where ownership_id = ${buyerOwnershipId}) then ${reason}`,
+  );
+  const { reason } = await transaction
+    .selectNoFrom(sql<string | null>`case ${sql.join(cases, sql` `)} end`.as('reason'))
+    .executeTakeFirstOrThrow();
+  if (reason !== null) {
+    throw createRefusalError(reason);
   }
 }
 
