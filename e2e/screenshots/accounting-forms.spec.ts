@@ -6,6 +6,7 @@ import {
   createLedgerActivity,
   EXTREME_CONTENT,
   openBank,
+  returnToTabs,
   setUpAccounting,
 } from '../support/accounting';
 import {
@@ -13,7 +14,7 @@ import {
   captureQueryStates,
   captureScreen,
   captureScrolledToText,
-  captureSubmitStates,
+  captureSubmission,
   captureWithText,
 } from '../support/screenshots';
 
@@ -106,13 +107,6 @@ const FORMS = {
   },
 };
 
-/** Captures each way in which a submission fails, and then lets one through. */
-async function captureSubmission(page, routeName, [endpoint, buttonName], successText) {
-  await captureSubmitStates(page, routeName, endpoint, buttonName);
-  await page.unrouteAll();
-  await captureWithText(page, successText, routeName, 'success');
-}
-
 for (const [routeName, form] of Object.entries(FORMS)) {
   const { navigate, query, submit, invalidValues = {}, invalidText, values = {}, categoryName } = form;
   const [, submitLabel] = submit;
@@ -131,14 +125,7 @@ for (const [routeName, form] of Object.entries(FORMS)) {
     if (categoryName !== undefined) {
       await chooseCategory(page, categoryName);
     }
-    await captureSubmission(page, routeName, submit, form.successText);
-  });
-
-  test(`${routeName} with extreme content`, async ({ openApp, server }) => {
-    const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
-    await navigate(page);
-    await getButton(page, submitLabel).click({ trial: true });
-    await captureExtremeContent(page, routeName);
+    await captureSubmission(page, routeName, ...submit, form.successText);
   });
 
   if (query !== undefined) {
@@ -157,6 +144,18 @@ for (const [routeName, form] of Object.entries(FORMS)) {
     });
   }
 }
+
+test('the forms with extreme content', async ({ openApp, server }) => {
+  test.slow();
+  const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
+  for (const [routeName, { navigate, submit }] of Object.entries(FORMS)) {
+    const [, submitLabel] = submit;
+    await navigate(page);
+    await getButton(page, submitLabel).click({ trial: true });
+    await captureExtremeContent(page, routeName);
+    await returnToTabs(page);
+  }
+});
 
 test('ExpenseEditor with a split, a receipt and its pickers', async ({ openApp, server }) => {
   const page = await openApp((await createBankActivity(server)).board);
@@ -205,7 +204,8 @@ test('AccountingSetup from empty to saved', async ({ openApp, server }) => {
   await captureSubmission(
     page,
     'AccountingSetup',
-    [endpoints.createAccountingSetup, 'Start the books'],
+    endpoints.createAccountingSetup,
+    'Start the books',
     'Your books are open',
   );
 });

@@ -6,6 +6,7 @@ import {
   createExpense,
   EXTREME_CONTENT,
   openBank,
+  returnToTabs,
   setUpAccounting,
 } from '../support/accounting';
 import {
@@ -38,20 +39,20 @@ for (const [routeName, endpoint, buttonNames, expectedText] of SCREENS) {
     const navigate = (page) => openBank(page, ...buttonNames);
     await captureQueryStates({ openApp, account, routeName, endpoint, navigate, expectedText });
   });
-
-  test(`${routeName} with extreme content`, async ({ openApp, server }) => {
-    const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
-    await openBank(page, ...buttonNames);
-    await getText(page, expectedText).waitFor();
-    await captureExtremeContent(page, routeName);
-  });
 }
 
-test('Bank with extreme content', async ({ openApp, server }) => {
+test('Bank and its screens with extreme content', async ({ openApp, server }) => {
+  test.slow();
   const page = await openApp((await createBankActivity(server, EXTREME_CONTENT)).board);
   await openBank(page);
   await getText(page, 'In the bank').waitFor();
   await captureExtremeContent(page, 'MoneyTab', 'bank');
+  for (const [routeName, , buttonNames, expectedText] of SCREENS) {
+    await openBank(page, ...buttonNames);
+    await getText(page, expectedText).waitFor();
+    await captureExtremeContent(page, routeName);
+    await returnToTabs(page);
+  }
 });
 
 test('the sections of MoneyTab, and the checks on Today', async ({ openApp, server }) => {

@@ -2,7 +2,7 @@ import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { createPdfFile } from '../../apps/server/dev/sample-files';
 import { chooseOption, fillFields, getText, openTab, tapBackButton, tapButton, test } from '../support';
-import { EXTREME_CONTENT, openBank } from '../support/accounting';
+import { EXTREME_CONTENT, openBank, returnToTabs } from '../support/accounting';
 import {
   chooseBankFile,
   createImportedMonth,
@@ -14,7 +14,7 @@ import {
   captureLongList,
   captureQueryStates,
   captureScrolledToText,
-  captureSubmitStates,
+  captureSubmission,
   captureSubmitting,
   captureWithText,
 } from '../support/screenshots';
@@ -46,7 +46,7 @@ const SCREENS = {
   Reconciliation: {
     path: [OPERATING, RECONCILIATIONS, /^Jan 31/],
     endpoint: endpoints.getReconciliation,
-    expectedText: 'In your books',
+    expectedText: 'Matches your records',
   },
   Reconcile: {
     path: [OPERATING, RECONCILIATIONS, 'Check the balance'],
@@ -55,13 +55,6 @@ const SCREENS = {
     isForm: true,
   },
 };
-
-/** Captures each way in which a submission fails, and then lets one through. */
-async function captureSubmission(page, routeName, endpoint, buttonName, successText) {
-  await captureSubmitStates(page, routeName, endpoint, buttonName);
-  await page.unrouteAll();
-  await captureWithText(page, successText, routeName, 'success');
-}
 
 for (const [routeName, { path, ...screen }] of Object.entries(SCREENS)) {
   test(`${routeName} while it loads`, async ({ openApp, server }) => {
@@ -216,7 +209,7 @@ test('the bank file screens with extreme content', async ({ openApp, server }) =
     await openBank(page, ...path);
     await getText(page, expectedText).waitFor();
     await captureExtremeContent(page, routeName);
-    await page.reload();
+    await returnToTabs(page);
   }
   await openBank(page, OPERATING, IMPORT);
   await chooseBankFile(page, file);

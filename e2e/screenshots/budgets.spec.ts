@@ -23,6 +23,7 @@ import {
   captureExtremeContent,
   captureQueryStates,
   captureScrolledToText,
+  captureSubmission,
   captureSubmitStates,
   captureWithText,
   test,
@@ -104,9 +105,13 @@ test('the Budget section without accounting', async ({ openApp, server }) => {
   await captureWithText(page, 'A budget starts with your books.', 'MoneyTab', 'budget-no-accounting');
   await tapButton(page, /^Fiscal year/);
   await chooseOption(page, 'Jul');
-  await captureSubmitStates(page, 'FiscalYear', endpoints.updateCommunity, 'Save fiscal year');
-  await page.unrouteAll();
-  await captureWithText(page, 'Fiscal year saved.', 'FiscalYear', 'success');
+  await captureSubmission(
+    page,
+    'FiscalYear',
+    endpoints.updateCommunity,
+    'Save fiscal year',
+    'Fiscal year saved.',
+  );
 });
 
 test('a first budget from empty to saved', async ({ openApp, server }) => {
@@ -150,9 +155,13 @@ test('a draft from adopted to undone', async ({ openApp, server }) => {
   await captureWithText(page, 'The letter', 'AdoptBudget', 'review');
   await tapButton(page, 'Read it');
   await captureScrolledToText(page, 'Where dues go', 'AdoptBudget', 'letter');
-  await captureSubmitStates(page, 'AdoptBudget', endpoints.adoptBudget, 'Adopt and tell owners');
-  await page.unrouteAll();
-  await captureWithText(page, 'Its dues start', 'AdoptBudget', 'success');
+  await captureSubmission(
+    page,
+    'AdoptBudget',
+    endpoints.adoptBudget,
+    'Adopt and tell owners',
+    'Its dues start',
+  );
 
   const ownerPage = await openApp(owner);
   await openWhereDuesGo(ownerPage);
@@ -162,9 +171,13 @@ test('a draft from adopted to undone', async ({ openApp, server }) => {
   await tapButton(page, 'Make it a draft');
   await captureWithText(page, 'Give a reason.', 'UndoAdoption', 'invalid');
   await fillFields(page, { Reason: 'The vote was postponed' });
-  await captureSubmitStates(page, 'UndoAdoption', endpoints.undoBudgetAdoption, 'Make it a draft');
-  await page.unrouteAll();
-  await captureWithText(page, 'Dues, if you adopt it', 'UndoAdoption', 'success');
+  await captureSubmission(
+    page,
+    'UndoAdoption',
+    endpoints.undoBudgetAdoption,
+    'Make it a draft',
+    'Dues, if you adopt it',
+  );
 });
 
 test('a draft that cannot be adopted, and is then deleted', async ({ openApp, server }) => {

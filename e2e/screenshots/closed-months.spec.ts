@@ -14,7 +14,7 @@ import { createClosedJanuary, openReport, reconcileOpenMonth } from '../support/
 import {
   captureExtremeContent,
   captureQueryStates,
-  captureSubmitStates,
+  captureSubmission,
   captureSubmitting,
   captureWithText,
   test,
@@ -76,18 +76,20 @@ test('ReviewMonth and ReopenMonth from empty to saved', async ({ openApp, server
   await openReport(page, REPORTS, /^January/, 'Review the report');
   await captureWithText(page, 'Compare with the bank', 'ReviewMonth');
   await fillFields(page, { Note: "It agrees with the bank's own statements." });
-  await captureSubmitStates(page, 'ReviewMonth', endpoints.reviewClosedMonth, 'I reviewed it');
-  await page.unrouteAll();
-  await captureWithText(page, 'Take it back', 'ReviewMonth', 'success');
+  await captureSubmission(page, 'ReviewMonth', endpoints.reviewClosedMonth, 'I reviewed it', 'Take it back');
 
   await tapButton(page, 'Reopen January');
   await captureWithText(page, 'The whole board is told', 'ReopenMonth');
   await tapButton(page, 'Reopen the month');
   await captureWithText(page, 'Give a reason.', 'ReopenMonth', 'invalid');
   await fillFields(page, { 'What needs to change?': 'The insurance bill is missing.' });
-  await captureSubmitStates(page, 'ReopenMonth', endpoints.reopenMonth, 'Reopen the month');
-  await page.unrouteAll();
-  await captureWithText(page, 'January was reopened', 'ReopenMonth', 'success');
+  await captureSubmission(
+    page,
+    'ReopenMonth',
+    endpoints.reopenMonth,
+    'Reopen the month',
+    'January was reopened',
+  );
 });
 
 test('closed months before the first', async ({ openApp, server }) => {

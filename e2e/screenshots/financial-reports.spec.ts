@@ -1,13 +1,19 @@
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { createBulkCharge, createCommunity, getText, openTab, tapBackButton, tapButton } from '../support';
-import { chooseCategory, EXTREME_CONTENT, openBank, setUpAccounting } from '../support/accounting';
+import {
+  chooseCategory,
+  EXTREME_CONTENT,
+  openBank,
+  returnToTabs,
+  setUpAccounting,
+} from '../support/accounting';
 import { addUnexplainedTransactions, createClosedJanuary, openReport } from '../support/closed-months';
 import {
   captureExtremeContent,
   captureLongList,
   captureQueryStates,
-  captureSubmitStates,
+  captureSubmission,
   captureWithText,
   test,
 } from '../support/screenshots';
@@ -56,7 +62,7 @@ const SCREENS = {
     openScreen: openBank,
     path: [STRIPE, /^Payment/],
     endpoint: endpoints.getProcessorTransaction,
-    expectedText: 'Change at Stripe',
+    expectedText: 'After the fee',
   },
   ProcessorTransactionEditor: {
     openScreen: openBank,
@@ -81,7 +87,7 @@ test('reports with extreme content', async ({ openApp, server }) => {
     await openScreen(page, ...path);
     await getText(page, expectedText).waitFor();
     await captureExtremeContent(page, routeName);
-    await page.reload();
+    await returnToTabs(page);
   }
 });
 
@@ -94,9 +100,13 @@ test('ProcessorTransactionEditor from empty to saved', async ({ openApp, server 
   await tapButton(page, 'Save');
   await captureWithText(page, 'Choose a category.', routeName, 'invalid');
   await chooseCategory(page, 'Other income');
-  await captureSubmitStates(page, routeName, endpoints.updateProcessorTransaction, 'Save');
-  await page.unrouteAll();
-  await captureWithText(page, 'Change what it was', routeName, 'success');
+  await captureSubmission(
+    page,
+    routeName,
+    endpoints.updateProcessorTransaction,
+    'Save',
+    'Change what it was',
+  );
 });
 
 test('reports with no rows and with many', async ({ openApp, server }) => {
@@ -116,7 +126,7 @@ test('reports with no rows and with many', async ({ openApp, server }) => {
 
   await openReport(page, /^Balance sheet/, /^Owed by owners/);
   await captureWithText(page, 'On March 10, 2027', 'OwnerBalances', 'many');
-  await page.reload();
+  await returnToTabs(page);
   await openReport(page, /^General ledger/, /^Other owner charges/);
   await captureLongList(page, 'ReportLines', /Unit 10[34]\d/);
   await tapBackButton(page);

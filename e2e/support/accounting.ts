@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import { expect } from '@playwright/test';
 import {
   createBankTransfer,
   createDeposit,
@@ -8,7 +9,7 @@ import {
 } from '../../apps/server/dev/accounting-factories';
 import { createCharge, createCommunity, createUnit, recordCheck } from '../../apps/server/dev/factories';
 import { createPdfFile } from '../../apps/server/dev/sample-files';
-import { chooseOption, openFromTab, tapButton } from './actions';
+import { chooseOption, getButton, openFromTab, tapButton } from './actions';
 import { LONG_ADDRESS, LONG_COMMUNITY_NAME, LONG_NAME } from './screenshots/fixtures';
 
 export * from '../../apps/server/dev/accounting-factories';
@@ -31,6 +32,20 @@ export const EXTREME_CONTENT = {
 
 export function openBank(page, ...buttonNames) {
   return openFromTab(page, ['Money', 'Bank'], ...buttonNames);
+}
+
+/** Closes each form and screen that covers the tab bar. */
+export async function returnToTabs(page) {
+  const moneyTab = page.getByRole('tab', { name: 'Money', exact: true });
+  const closeButton = getButton(page, 'Cancel')
+    .or(page.getByRole('link', { name: /back$/i }))
+    .or(getButton(page, /back$/i));
+  await expect(async () => {
+    if (await moneyTab.isHidden()) {
+      await closeButton.first().click({ timeout: 1000 });
+    }
+    expect(await moneyTab.isVisible()).toBe(true);
+  }).toPass({ intervals: [0], timeout: 15_000 });
 }
 
 export async function chooseCategory(page, name) {

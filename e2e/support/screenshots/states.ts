@@ -77,6 +77,13 @@ export async function captureSubmitStates(page, routeName, endpoint, buttonName)
   await captureSubmitting(page, routeName, endpoint, buttonName);
 }
 
+/** Like `captureSubmitStates`, and then lets the pending request through and captures `success`. */
+export async function captureSubmission(page, routeName, endpoint, buttonName, successText) {
+  await captureSubmitStates(page, routeName, endpoint, buttonName);
+  await page.unrouteAll();
+  await captureWithText(page, successText, routeName, 'success');
+}
+
 /** Captures `no-access` for an open form: a reconnect refreshes `endpoint`, which now answers 403. */
 export async function captureRevokedAccess(page, routeName, endpoint) {
   await page.context().setOffline(true);

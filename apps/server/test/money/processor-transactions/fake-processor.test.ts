@@ -4,7 +4,7 @@ import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
 import { payOnline } from '../../../dev/payment-factories';
 import { createCharge, createCommunity, createResident, createUnit, runJob, setClock } from '../../support';
 import { getBalanceSheet } from '../financial-reports/support';
-import { getTotals, insertClosedMonth, setUpAccounting } from '../journal/support';
+import { getTotals, insertClosedMonth, listRegisterItems, setUpAccounting } from '../journal/support';
 import { getNoonInstant } from '../ledger/support';
 import { createOwingUnit } from '../payments/support';
 import { listPayouts, syncProcessor } from './support';
@@ -70,6 +70,17 @@ test('takes a refund after the payout from the bank account', async () => {
   await syncProcessor(server, '2027-03-17');
 
   expect(await listPayouts(accounting)).toContainEqual({ postedOn: '2027-03-17', amountCents: -5000 });
+});
+
+test('does not call money that left the bank account a payout', async () => {
+  const { server, board, accounting, entryId } = await createPaidUnit();
+  await syncProcessor(server, '2027-03-15');
+  await board.call(endpoints.refundPayment, { entryId, amountCents: 5000, reason: 'Overcharged' });
+  await syncProcessor(server, '2027-03-17');
+
+  const [withdrawal, payout] = await listRegisterItems(accounting);
+
+  expect([withdrawal.title, payout.title]).toEqual(['Taken by Stripe', 'Stripe payout']);
 });
 
 test('leaves nothing at the processor after a returned bank debit', async () => {
