@@ -21,7 +21,6 @@ import { StyleSheet } from 'react-native';
 import { useEndpointPath } from '../../../components/files/use-remote-file';
 import { FigureRow, SurplusRow } from '../../../components/reports/FigureRow';
 import { ReportFileButtons } from '../../../components/reports/ReportFileButtons';
-import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import {
   Badge,
@@ -38,44 +37,21 @@ import {
   VStack,
 } from '../../../ui';
 import { BudgetBar, BudgetProgressRow, getVariance } from './BudgetProgress';
-
-type LinesRoute = ScreenProps<'ReportLines'>['route']['params'];
+import { useContributionOpener, useRecordOpener } from './use-record-opener';
 
 interface ReportProps {
   report: BudgetReport;
 }
 
-/** Returns a function that opens records of the report's dates. `filter` defaults to the operating fund. */
-function useRecordOpener({
-  startDate,
-  endDate,
-}: BudgetReport): (
-  title: string,
-  filter: Partial<LineFilter>,
-  fields?: Pick<LinesRoute, 'reserveAssessmentCents'>,
-) => void {
-  const { navigate } = useNavigation();
-  return (title, filter, fields) =>
-    navigate('ReportLines', {
-      title,
-      filter: { startDate, endDate, fund: 'operating', ...filter },
-      ...fields,
-    });
-}
-
-function useContributionOpener(report: BudgetReport): () => void {
-  const openRecords = useRecordOpener(report);
-  const reserveAssessmentCents = sumCents(report.reserveAssessments.map(({ movedCents }) => movedCents));
-  return () =>
-    openRecords(
-      'Moved to reserves',
-      { group: 'transfers', fund: 'reserve', isReserveWithdrawal: false },
-      { reserveAssessmentCents },
-    );
-}
-
 export function hasYearEnded({ startDate }: BudgetReport, today: CalendarDate): boolean {
   return countMonthsBetween(startDate, today) >= MONTHS_PER_YEAR;
+}
+
+function describePlan({ budgetCents, annualBudgetCents }: BudgetReport['expenses']): string {
+  const annualAmount = formatWholeDollars(annualBudgetCents);
+  return budgetCents === annualBudgetCents
+    ? `${annualAmount} planned for the year`
+    : `${formatWholeDollars(budgetCents)} planned so far, ${annualAmount} for the year`;
 }
 
 function SpendingCard({ report }: ReportProps): ReactNode {
@@ -99,7 +75,7 @@ function SpendingCard({ report }: ReportProps): ReactNode {
         </HStack>
         <BudgetBar figures={expenses} color={variance.tone} />
         <Text variant="caption" color="textMuted">
-          {`${formatWholeDollars(expenses.budgetCents)} planned so far, ${formatWholeDollars(expenses.annualBudgetCents)} for the year`}
+          {describePlan(expenses)}
         </Text>
       </Card>
       {(reserveContribution.annualBudgetCents !== 0 || reserveContribution.actualCents !== 0) && (

@@ -14,7 +14,7 @@ export function NoBudgetState({ fiscalYear }: { fiscalYear: number }): ReactNode
     <EmptyState
       icon={ChartPie}
       title={`No budget for ${fiscalYear} yet.`}
-      message="Start from what you've been spending, and see what it means for each home's dues."
+      message="Start from what you've been spending, and see what dues should be."
       action={{
         label: `Start the ${getBudgetTitle(fiscalYear)}`,
         variant: 'primary',

@@ -64,6 +64,7 @@ export function BudgetBar({ figures, color }: { figures: BudgetFigures; color: C
 
 function VarianceCaption({ figures, variance }: { figures: BudgetFigures; variance: Variance }): ReactNode {
   const { label, tone } = variance;
+  const planText = figures.budgetCents === figures.annualBudgetCents ? ' plan' : ' plan so far';
   const emphasis =
     tone === 'primary' ? ({ color: 'textMuted' } as const) : ({ color: tone, weight: 'semibold' } as const);
   if (figures.annualBudgetCents === 0) {
@@ -78,7 +79,7 @@ function VarianceCaption({ figures, variance }: { figures: BudgetFigures; varian
       <Text variant="caption" {...emphasis}>
         {label}
       </Text>
-      {`${tone === 'primary' ? '' : ' plan so far'} · ${formatWholeDollars(figures.annualBudgetCents)} a year`}
+      {`${tone === 'primary' ? '' : planText} · ${formatWholeDollars(figures.annualBudgetCents)} a year`}
     </Text>
   );
 }

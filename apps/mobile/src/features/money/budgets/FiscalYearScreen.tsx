@@ -49,7 +49,7 @@ function FiscalYearForm({ community }: { community: Community }): ReactNode {
     <FormScreen form={form} submitLabel="Save fiscal year">
       <TitleBlock
         title={formatFiscalMonths(startMonth)}
-        subtitle={`Fiscal year ${fiscalYear} runs ${formatDateRange(getFiscalYearRange(fiscalYear, startMonth))}.`}
+        subtitle={`${fiscalYear} runs ${formatDateRange(getFiscalYearRange(fiscalYear, startMonth))}`}
       />
       <ChoiceField
         control={form.control}
@@ -60,8 +60,7 @@ function FiscalYearForm({ community }: { community: Community }): ReactNode {
         columnCount={3}
       />
       <Footnote>
-        Reports and draft budgets follow it, and adopted budgets keep their dates. If you typed totals so far
-        at set-up, check that they start in this month.
+        Adopted budgets keep their dates. Any totals from before your books began must start in this month.
       </Footnote>
     </FormScreen>
   );

@@ -20,14 +20,14 @@ type UndoAdoptionFormProps = ScreenProps<'UndoAdoption'>['route']['params'] & { 
 
 function listEffects(isCancelingDues: boolean): IconRow[] {
   return [
-    { icon: EyeOff, title: 'It becomes a draft', subtitle: 'Owners stop seeing it until you adopt it again' },
+    { icon: EyeOff, title: 'It becomes a draft', subtitle: 'Owners stop seeing it for now' },
     isCancelingDues
       ? {
           icon: Mail,
           title: 'Its dues are canceled',
-          subtitle: 'Owners whose dues were to change get a letter',
+          subtitle: 'The owners it affects get a letter',
         }
-      : { icon: CalendarClock, title: 'Dues are not touched', subtitle: 'No letter goes out' },
+      : { icon: CalendarClock, title: 'Dues stay as they are', subtitle: 'No letter goes out' },
   ];
 }
 

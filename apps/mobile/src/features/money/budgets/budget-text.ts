@@ -68,12 +68,12 @@ export function formatGroupName({ unitLabels }: Pick<ProposedDuesGroup, 'unitLab
   return unitLabels.length === 1 ? formatUnitName(onlyLabel) : formatCount(unitLabels.length, 'home');
 }
 
-/** Formats `30 homes: $210.00 a month, up 5%`, or `$180.00 to $240.00 a month, up 5% in all`. */
+/** Formats `30 homes: $210.00 a month, up 5%`, or `$180.00 to $240.00 a month, up 5% in all`. Undefined without dues. */
 export function describeProposedDues(
   groups: ProposedDuesGroup[],
   billingPeriodMonths: number,
 ): string | undefined {
-  if (groups.length === 0) {
+  if (groups.every((group) => group.newDuesCents === 0)) {
     return undefined;
   }
   const amounts = groups.map((group) => group.newDuesCents);

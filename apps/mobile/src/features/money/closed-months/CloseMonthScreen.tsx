@@ -61,7 +61,7 @@ function Progress({ openMonth: { month, steps } }: { openMonth: OpenMonth }): Re
       <Text variant="caption" color="textMuted">
         {doneCount < steps.length
           ? "Download each account's activity from your bank. We match it with your records."
-          : "Closing fixes these figures and makes the treasurer's report."}
+          : "Closing locks these figures and makes the treasurer's report."}
       </Text>
     </ProgressCard>
   );
@@ -76,7 +76,7 @@ function EndedMonth({ openMonth }: { openMonth: OpenMonth }): ReactNode {
       {processorReviewCount > 0 && (
         <Banner
           tone="warning"
-          title={`${formatCount(processorReviewCount, "Stripe item isn't", "Stripe items aren't")} in your books yet.`}
+          title={`${formatCount(processorReviewCount, "Stripe item isn't", "Stripe items aren't")} in your books.`}
           action={{
             label: 'Review',
             onPress: () => navigate('ProcessorActivity', { filter: 'needs_review' }),

@@ -10,6 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../../api/hooks';
+import { hasData } from '../../../api/query-state';
 import { BadgeRow } from '../../../components/rows/BadgeRow';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -46,6 +47,7 @@ export function ClosedMonthsScreen({ navigation }: ScreenProps<'ClosedMonths'>):
         />
       }
       footer={
+        hasData(query) &&
         openMonth?.hasEnded && (
           <Button
             label={`Close ${formatMonth(openMonth.month)}`}

@@ -13,6 +13,7 @@ import ChartPie from 'lucide-react-native/icons/chart-pie';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery, type PagedQuery } from '../../../api/hooks';
+import { hasData } from '../../../api/query-state';
 import { FileRow } from '../../../components/files/FileRow';
 import { useOpenFile } from '../../../components/files/use-remote-file';
 import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
@@ -119,6 +120,7 @@ function OwnerReportList({ query, breakdown, adoptedBudgets }: OwnerReportListPr
       getSectionTitle={() => 'Reports'}
       renderItem={(report) => <OwnerReportRow key={report.id} report={report} />}
       listFooter={
+        hasData(query) &&
         earlierBudgets.length > 0 && (
           <Section title="Earlier budgets">
             <BudgetFiles budgets={earlierBudgets} />

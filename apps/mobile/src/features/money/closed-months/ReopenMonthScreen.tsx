@@ -14,12 +14,12 @@ const EFFECTS = [
   {
     icon: Users,
     title: 'The whole board is told',
-    subtitle: 'They see your reason, and keep the old report.',
+    subtitle: 'They see your reason',
   },
   {
     icon: EyeOff,
     title: 'Owners stop seeing the report',
-    subtitle: 'Closing the month again makes a new one.',
+    subtitle: 'Closing again makes a new one',
   },
 ];
 

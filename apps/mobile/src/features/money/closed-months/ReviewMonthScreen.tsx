@@ -25,16 +25,16 @@ function listChecks({ exceptionCount }: ClosedMonth): IconRow[] {
     {
       icon: Landmark,
       title: 'Compare with the bank',
-      subtitle: 'Use a statement that you got from the bank yourself.',
+      subtitle: 'Get its statement yourself',
     },
-    { icon: ReceiptText, title: 'Read the register', subtitle: 'You should know every payee.' },
+    { icon: ReceiptText, title: 'Read the bank register', subtitle: 'You should know everyone who was paid' },
     {
       icon: Search,
       title:
         exceptionCount === 0
           ? 'No exceptions this month'
           : `Look at the ${formatCount(exceptionCount, 'exception')}`,
-      subtitle: 'Voids, credits, new payees and the like.',
+      subtitle: 'Voids, credits, new payees and the like',
     },
   ];
 }
