@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { SkeletonBlock, SkeletonRows } from '../../ui';
 
-const SUMMARY_HEIGHT = 200;
+const SUMMARY_HEIGHTS = { chart: 200, total: 104 };
 
-export function ReportSkeleton(): ReactNode {
+export function ReportSkeleton({ summary = 'chart' }: { summary?: keyof typeof SUMMARY_HEIGHTS }): ReactNode {
   return (
     <>
-      <SkeletonBlock height={SUMMARY_HEIGHT} />
+      <SkeletonBlock height={SUMMARY_HEIGHTS[summary]} />
       <SkeletonRows />
     </>
   );

@@ -20,19 +20,28 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Check from 'lucide-react-native/icons/check';
+import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import Share from 'lucide-react-native/icons/share';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { DeleteButton } from '../../../components/actions/DeleteButton';
 import { FileRow } from '../../../components/files/FileRow';
 import { useEndpointPath, useShareFile } from '../../../components/files/use-remote-file';
 import { FigureRow } from '../../../components/reports/FigureRow';
-import { ReportSkeleton } from '../../../components/reports/ReportSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import { ShareWarning } from '../../../components/units/shares';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Badge, Button, ButtonRow, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
+import {
+  Badge,
+  Button,
+  ButtonRow,
+  IconTile,
+  Row,
+  RowGroup,
+  Section,
+  SkeletonDetail,
+  TitleBlock,
+} from '../../../ui';
 import { BUDGET_STATUS_BADGES, formatSpread } from './budget-text';
 import { BudgetTotalRows, ProposedDuesList } from './BudgetFigures';
 import { NoBudgetState } from './BudgetList';
@@ -185,7 +194,7 @@ export function BudgetScreen({ navigation, route }: ScreenProps<'Budget'>): Reac
     <QueryScreen
       query={query}
       subject="the budget"
-      skeleton={<ReportSkeleton />}
+      skeleton={<SkeletonDetail />}
       renderFooter={(budget) =>
         budget.status === 'draft' && (
           <ButtonRow>

@@ -110,7 +110,12 @@ export function CloseMonthScreen(): ReactNode {
   }
 
   return (
-    <QueryScreen query={query} subject="the month" skeleton={<ReportSkeleton />} renderFooter={renderFooter}>
+    <QueryScreen
+      query={query}
+      subject="the month"
+      skeleton={<ReportSkeleton summary="total" />}
+      renderFooter={renderFooter}
+    >
       {(openMonth) =>
         openMonth.hasEnded ? (
           <EndedMonth openMonth={openMonth} />

@@ -67,7 +67,7 @@ export function BalanceSheetScreen(): ReactNode {
       query={query}
       subject="the balance sheet"
       header={header}
-      skeleton={<ReportSkeleton />}
+      skeleton={<ReportSkeleton summary="total" />}
       renderFooter={() => (
         <ReportFileButtons title={`Balance sheet ${date}`} pdfUrl={pdfUrl} csvUrl={csvUrl} />
       )}

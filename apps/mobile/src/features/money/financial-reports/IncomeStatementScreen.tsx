@@ -54,7 +54,7 @@ export function IncomeStatementScreen(): ReactNode {
       query={query}
       subject="the income statement"
       header={header}
-      skeleton={<ReportSkeleton />}
+      skeleton={<ReportSkeleton summary="total" />}
       renderFooter={(statement) => (
         <ReportFileButtons
           title={getReportFileTitle('Income statement', statement)}

@@ -46,7 +46,7 @@ export function OwnerBalancesScreen({ route: { params } }: ScreenProps<'OwnerBal
     <ListScreen
       query={query}
       subject="the owners"
-      skeleton={<ReportSkeleton />}
+      skeleton={<ReportSkeleton summary="total" />}
       renderSummary={({ totalCents }) => (
         <Card>
           <ReportTotal

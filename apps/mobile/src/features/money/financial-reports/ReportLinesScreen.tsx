@@ -52,7 +52,7 @@ export function ReportLinesScreen({ route }: ScreenProps<'ReportLines'>): ReactN
     <ListScreen
       query={query}
       subject="the records"
-      skeleton={<ReportSkeleton />}
+      skeleton={<ReportSkeleton summary="total" />}
       renderSummary={({ totalCents }) => (
         <RowGroup>
           <Card>
