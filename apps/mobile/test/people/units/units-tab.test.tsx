@@ -65,3 +65,12 @@ test('offers to add units under a filter when the community has none', async () 
 
   expect(await screen.findByRole('button', { name: 'Add units' })).toBeVisible();
 });
+
+test('leads from the end of the list to the archived units', async () => {
+  const counts = { all: 1, overdue: 0, paid_up: 1, credit: 0, archived: 1 };
+  const { server } = await openUnitsTab(buildUnitPage([buildUnit()], { counts }));
+
+  await pressButtonAndFlush('See archived units');
+
+  expect(server.getRequests(endpoints.listUnits).at(-1)).toMatchObject({ filter: 'archived' });
+});

@@ -1,4 +1,4 @@
-import { endpoints, PERSON_FILTERS, type PersonFilter } from '@hoa/contract';
+import { endpoints, type PersonFilter } from '@hoa/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../../api/hooks';
@@ -8,12 +8,11 @@ import { EmptyState, FilterChips, SearchField } from '../../../ui';
 import { InvitationRows } from './InvitationRows';
 import { PersonRow } from './PersonRow';
 
-const FILTER_LABELS: Record<PersonFilter, string> = {
-  all: 'All',
-  board: 'Board',
-  on_app: 'On the app',
-  not_on_app: 'Not on the app',
-};
+const FILTER_OPTIONS: { value: PersonFilter; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'board', label: 'Board' },
+  { value: 'not_on_app', label: 'Not on the app' },
+];
 
 export function MembersScreen(): ReactNode {
   const [search, setSearch] = useState('');
@@ -24,11 +23,7 @@ export function MembersScreen(): ReactNode {
   const refresh = useCallback(async () => {
     await Promise.all([refreshPeople(), refreshSummary()]);
   }, [refreshPeople, refreshSummary]);
-  const filterOptions = PERSON_FILTERS.map((value) => ({
-    value,
-    label: FILTER_LABELS[value],
-    count: summary?.counts[value],
-  }));
+  const filterOptions = FILTER_OPTIONS.map((option) => ({ ...option, count: summary?.counts[option.value] }));
 
   return (
     <ListScreen

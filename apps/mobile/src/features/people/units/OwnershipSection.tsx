@@ -32,6 +32,14 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
   return (
     <Section title="Ownership">
       <RowGroup>
+        {isActive && (
+          <Row
+            leading={<IconTile icon={CirclePause} />}
+            title="Account status"
+            subtitle="Past-due letters, plans and holds"
+            onPress={() => navigation.navigate('DebtCollection', { unitId: unit.id })}
+          />
+        )}
         <Row
           leading={<IconTile icon={PencilRuler} />}
           title="Applications"
@@ -50,14 +58,6 @@ export function OwnershipSection({ unit }: { unit: UnitDetail }): ReactNode {
             title="Record a sale"
             subtitle="The buyer starts a fresh ledger"
             onPress={() => navigation.navigate('SellUnit', { unitId: unit.id })}
-          />
-        )}
-        {isActive && (
-          <Row
-            leading={<IconTile icon={CirclePause} />}
-            title="Account status"
-            subtitle="Past-due letters, plans and holds"
-            onPress={() => navigation.navigate('DebtCollection', { unitId: unit.id })}
           />
         )}
         {unit.formerOwnerships.map((ownership) => (

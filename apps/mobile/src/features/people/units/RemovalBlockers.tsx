@@ -14,7 +14,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactNode } from 'react';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import type { ScreenProps } from '../../../navigation/stack';
-import { IconTile, Row, RowGroup, ScrollScreen, TitleBlock } from '../../../ui';
+import { Footnote, IconTile, Row, RowGroup, ScrollScreen, TitleBlock } from '../../../ui';
 
 function describeRemedy(balanceCents: number): string {
   return balanceCents > 0 ? 'Collect it, or void the charges' : 'Refund or void the credit';
@@ -90,6 +90,7 @@ export function RemovalBlockers({
           <BlockerRow key={index} unitId={unitId} blocker={blocker} />
         ))}
       </RowGroup>
+      <Footnote>If the home was sold, record the sale instead. Any debt then stays with the seller.</Footnote>
     </ScrollScreen>
   );
 }

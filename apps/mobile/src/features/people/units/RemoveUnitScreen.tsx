@@ -31,7 +31,7 @@ const WORDINGS: Record<RemovalOutcome, { verb: string; explanation: string }> = 
   },
   archived: {
     verb: 'Archive',
-    explanation: 'It has records, so it is kept out of sight. You can restore it at any time.',
+    explanation: "A unit with records can't be deleted. You can restore it at any time.",
   },
 };
 
@@ -57,7 +57,7 @@ function listConsequences(
     rows.push({
       icon: Archive,
       title: 'Its records stay',
-      subtitle: 'Under Money, in Archived, and in exports',
+      subtitle: 'Under Money, below your other units',
     });
   }
   return rows;
@@ -97,7 +97,13 @@ function RemoveUnitForm({ preview, removeUnit }: RemoveUnitFormProps): ReactNode
         <IconRows rows={listConsequences(preview, acceptsOnlinePayments)} tone="neutral" />
         <Footnote>If the home was sold, record the sale instead.</Footnote>
       </VStack>
-      <TextField control={form.control} name="reason" label="Reason" hint="Only the board sees this." />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="Such as added by mistake"
+        hint="Only the board sees this."
+      />
     </FormScreen>
   );
 }

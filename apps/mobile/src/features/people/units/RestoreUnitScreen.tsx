@@ -78,14 +78,14 @@ function RestoreUnitForm({ preview, restoreUnit }: RestoreUnitFormProps): ReactN
       submitLabel="Put it back on the list"
       disabledReason={isUnanswered ? 'Say whether the missed dues are owed.' : undefined}
     >
-      <TitleBlock title={`Restore ${unitName}?`} />
+      <TitleBlock title={`Restore ${unitName}?`} subtitle="It returns with all of its records." />
       <IconRows rows={listConsequences(preview, acceptsOnlinePayments)} />
       {missedDues.length > 0 && (
         <ChoiceField
           control={form.control}
           name="shouldBillMissedDues"
-          label="Does the owner owe the dues that it missed?"
-          hint={`It wasn't billed ${formatNames(missedDues.map((dues) => dues.title))}.`}
+          label="Does the owner owe the missed dues?"
+          hint={`Not billed while archived: ${formatNames(missedDues.map((dues) => dues.title))}.`}
           options={listBillingOptions(preview)}
           columnCount={1}
         />

@@ -11,12 +11,12 @@ import { TextField } from '../../../ui';
 
 const UNIT_NOTE_TEXTS = {
   placeholder: 'A lease, a spare key, a phone call',
-  hint: "Only the board sees it. It stays with the unit when it's sold.",
+  hint: 'Only the board sees it. It stays after a sale.',
 };
 
 const DEBT_NOTE_TEXTS = {
   placeholder: 'A phone call, a promise to pay',
-  hint: "Only the board sees it. It stays with this owner's account.",
+  hint: 'Only the board sees it. It stays with this owner.',
 };
 
 function getFormValues(note: UnitNote | undefined): { text: string } {

@@ -3,7 +3,6 @@ import {
   formatCentsCompact,
   formatCount,
   formatRecentDate,
-  UNIT_FILTERS,
   type CalendarDate,
   type Unit,
   type UnitFilter,
@@ -20,10 +19,13 @@ import { describeLastPayment } from '../../../components/units/unit-text';
 import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { useUnitSearch } from '../../../components/units/use-unit-search';
 import { useMembership } from '../../../session/contexts';
-import { FilterChips, IconTile, Row, RowGroup, TabHeader } from '../../../ui';
+import { FilterChips, IconTile, Row, RowGroup, TabHeader, TextButton } from '../../../ui';
 import { DuesMenu } from './DuesMenu';
 import { FormerOwnersRow } from './FormerOwnersRow';
 import { FILTER_LABELS, NoUnits } from './NoUnits';
+
+const ACTIVE_UNIT_FILTERS: UnitFilter[] = ['all', 'overdue', 'paid_up', 'credit'];
+const ARCHIVE_FILTERS: UnitFilter[] = ['all', 'archived'];
 
 function describeSummary({ counts, overdueCents }: UnitSummary): string {
   const overdueText = overdueCents > 0 ? formatCentsCompact(overdueCents) : 'nothing';
@@ -72,16 +74,14 @@ export function UnitsSection({ sectionControl, initialFilter = 'all' }: UnitsSec
   const { search, searchField, query } = useUnitSearch({ filter, sort: 'overdue' });
   const formerOwnerships = filter === 'all' ? (query.data?.[0].formerOwnerships ?? []) : [];
   const summary = useLastDefined(query.data?.[0].summary);
-  const hasNoUnits = summary?.counts.all === 0 && summary.counts.archived === 0;
-  const showsArchivedFilter = filter === 'archived' || Boolean(summary?.counts.archived);
+  const hasNoUnits = summary?.counts.all === 0 && filter !== 'archived';
+  const showsArchiveLink = filter === 'all' && Boolean(query.data?.[0].summary.counts.archived);
   const showsAllOverdueUnits = search === '' && (filter === 'all' || filter === 'overdue');
-  const filterOptions = UNIT_FILTERS.filter((value) => value !== 'archived' || showsArchivedFilter).map(
-    (value) => ({
-      value,
-      label: FILTER_LABELS[value],
-      count: summary?.counts[value],
-    }),
-  );
+  const filterOptions = (filter === 'archived' ? ARCHIVE_FILTERS : ACTIVE_UNIT_FILTERS).map((value) => ({
+    value,
+    label: FILTER_LABELS[value],
+    count: summary?.counts[value],
+  }));
 
   return (
     <ListScreen
@@ -127,6 +127,9 @@ export function UnitsSection({ sectionControl, initialFilter = 'all' }: UnitsSec
           onPress={() => navigation.navigate('Ledger', { unitId: unit.id })}
         />
       )}
+      listFooter={
+        showsArchiveLink && <TextButton label="See archived units" onPress={() => setFilter('archived')} />
+      }
       emptyState={
         formerOwnerships.length === 0 && (
           <NoUnits

@@ -44,7 +44,7 @@ async function assertLabelsAvailable(
   const [duplicate] = rows;
   if (duplicate !== undefined) {
     const state = duplicate.isArchived
-      ? 'archived. Restore or rename it under Money, in Archived'
+      ? 'archived. Restore or rename it under Money, below your other units'
       : 'already on the list';
     throw new ConflictError('label_in_use', `${formatUnitName(duplicate.label)} is ${state}.`, 'label');
   }
