@@ -47,8 +47,8 @@ test('Community and CommunityEditor with extreme content', async ({ openApp, ser
   await openCommunity(page);
   await getText(page, 'On for cards').waitFor();
   await captureExtremeContent(page, 'Community');
-  await tapButton(page, 'Edit');
-  await getText(page, 'Save changes').waitFor();
+  await tapButton(page, /^Time to ask for a hearing/);
+  await captureWithText(page, 'Save changes', 'CommunityEditor', 'focused-field');
   await captureExtremeContent(page, 'CommunityEditor');
   await tapButton(page, 'Save changes');
   await captureWithText(page, 'Changes saved.', 'CommunityEditor', 'success');

@@ -1,9 +1,7 @@
-import { openTab, tapButton } from './actions';
+import { openFromTab, tapButton } from './actions';
 
-export async function openRosterImport(page) {
-  await openTab(page, 'Money');
-  await tapButton(page, 'Manage dues');
-  await page.getByRole('dialog').getByRole('button', { name: 'Import a spreadsheet' }).click();
+export function openRosterImport(page) {
+  return openFromTab(page, 'Money', 'Manage dues', 'Add or import units', /^Import a spreadsheet/);
 }
 
 export async function chooseRosterFile(page, lines, name = 'Owners 2027.csv') {

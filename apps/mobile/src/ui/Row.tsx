@@ -10,12 +10,19 @@ import { Touchable } from './Touchable';
 const MIN_TEXT_WIDTH = 124;
 /** The gutters, the padding, a tile and an amount such as $123,456.78. */
 const RESERVED_WIDTH = 232;
-const AVERAGE_CHARACTER_WIDTH = 8.8;
+const AVERAGE_CHARACTER_WIDTHS = { title: 8.8, subtitle: 7.4 };
+
+function getLongestWordLength(text: ReactNode): number {
+  return typeof text === 'string' ? Math.max(...text.split(/[\s-]/).map((word) => word.length)) : 0;
+}
 
 /** `trailing` moves to its own line when it would leave the text less than this width. */
-function getMinTextWidth(title: string, windowWidth: number): number {
-  const wordWidths = title.split(/[\s-]/).map((word) => word.length * AVERAGE_CHARACTER_WIDTH);
-  return Math.max(Math.min(MIN_TEXT_WIDTH, windowWidth - RESERVED_WIDTH), ...wordWidths);
+function getMinTextWidth(title: string, subtitle: ReactNode, windowWidth: number): number {
+  return Math.max(
+    Math.min(MIN_TEXT_WIDTH, windowWidth - RESERVED_WIDTH),
+    getLongestWordLength(title) * AVERAGE_CHARACTER_WIDTHS.title,
+    getLongestWordLength(subtitle) * AVERAGE_CHARACTER_WIDTHS.subtitle,
+  );
 }
 
 export interface RowProps extends Pick<ViewProps, 'role' | 'aria-checked'> {
@@ -51,7 +58,7 @@ export function Row({
           style={
             isLargeText
               ? styles.stackedText
-              : [styles.text, { flexBasis: getMinTextWidth(title, width) * fontScale }]
+              : [styles.text, { flexBasis: getMinTextWidth(title, subtitle, width) * fontScale }]
           }
         >
           <Text weight="medium" color={titleColor}>

@@ -6,7 +6,7 @@ import { UnitRow } from './UnitRow';
 
 interface UnitBalanceRowProps {
   unit: Unit;
-  detail: string;
+  detail: string | undefined;
   onPress: () => void;
 }
 

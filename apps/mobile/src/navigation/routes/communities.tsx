@@ -10,7 +10,8 @@ import { Stack } from '../stack';
 
 export type CommunityRoutes = {
   Community: undefined;
-  CommunityEditor: undefined;
+  CommunityEditor:
+    { focusedField: 'checkInstructions' | 'hearingRequestDays' | 'applicationReviewDays' } | undefined;
   StateLimits: undefined;
   LiftLimit: LimitDescription & { stateCode: StateCode; liftedLimit?: LiftedLimit };
   ArchiveCommunity: undefined;

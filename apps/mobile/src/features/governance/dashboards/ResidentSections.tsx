@@ -20,6 +20,8 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
   const requests = [...useQueuedRequests(openRequests), ...openRequests];
   const { unit } = useMembership();
   const hasUnit = unit !== undefined;
+  // A tenant's Home starts with a card for a new request.
+  const hasRequestCard = unit?.residentType === 'tenant';
   const hasRows = [
     dashboard.pendingBallots,
     unreadLetters,
@@ -38,8 +40,7 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
         icon={Sun}
         title={EMPTY_DASHBOARD_MESSAGE}
         message="Requests, notices and events will show up here."
-        // A tenant has this button on the card above.
-        action={unit.residentType === 'owner' ? reportAction : undefined}
+        action={hasRequestCard ? undefined : reportAction}
       />
     );
   }
@@ -49,8 +50,8 @@ export function ResidentSections({ dashboard }: { dashboard: ResidentDashboard }
       {hasUnit && (
         <RowSection
           title="Your requests"
-          action={{ label: 'New request', onPress: openNewRequest }}
-          emptyMessage="You have no open requests."
+          action={hasRequestCard ? undefined : { label: 'New request', onPress: openNewRequest }}
+          emptyMessage={hasRequestCard ? undefined : 'You have no open requests.'}
         >
           {requests.map((request) => (
             <RequestListRow key={request.id} request={request} />

@@ -10,6 +10,7 @@ import { formatTimeZone } from '../../../components/forms/time-zones';
 import { TimeZoneField } from '../../../components/forms/TimeZoneField';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
+import type { ScreenProps } from '../../../navigation/stack';
 import { EmailField, NumberField, TextField } from '../../../ui';
 
 const FIELD_NAMES = [
@@ -24,7 +25,12 @@ const FIELD_NAMES = [
   'applicationReviewDays',
 ] as const;
 
-function CommunityForm({ community }: { community: Community }): ReactNode {
+interface CommunityFormProps {
+  community: Community;
+  focusedField: string | undefined;
+}
+
+function CommunityForm({ community, focusedField }: CommunityFormProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const updateCommunity = useEndpointMutation(endpoints.updateCommunity);
@@ -61,8 +67,11 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
         hint="Printed on notices and statements."
         autoCapitalize="words"
         multiline
+        minLineCount={3}
         isOptional
       />
+      <StateField control={form.control} name="stateCode" label="State" />
+      <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
       <EmailField
         control={form.control}
         name="contactEmail"
@@ -80,22 +89,23 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
       <TextField
         control={form.control}
         name="checkInstructions"
+        autoFocus={focusedField === 'checkInstructions'}
         label="How to pay by check"
         hint="Say who to make it out to and where to send it."
         multiline
         isOptional
       />
-      <StateField control={form.control} name="stateCode" label="State" />
-      <AssociationTypeField control={form.control} name="associationType" label="Type of association" />
       <NumberField
         control={form.control}
         name="hearingRequestDays"
+        autoFocus={focusedField === 'hearingRequestDays'}
         label="Days to ask for a hearing"
         hint="New violation notices quote it. Check your bylaws and state law before you shorten it."
       />
       <NumberField
         control={form.control}
         name="applicationReviewDays"
+        autoFocus={focusedField === 'applicationReviewDays'}
         label="Days to decide an application"
         hint="Use the number in your declaration. It applies to new applications."
       />
@@ -103,11 +113,11 @@ function CommunityForm({ community }: { community: Community }): ReactNode {
   );
 }
 
-export function CommunityEditorScreen(): ReactNode {
+export function CommunityEditorScreen({ route }: ScreenProps<'CommunityEditor'>): ReactNode {
   const query = useEndpointQuery(endpoints.getCommunity, {});
   return (
-    <QueryGate query={query} subject="the community's settings">
-      {(community) => <CommunityForm community={community} />}
+    <QueryGate query={query} subject="the settings">
+      {(community) => <CommunityForm community={community} focusedField={route.params?.focusedField} />}
     </QueryGate>
   );
 }

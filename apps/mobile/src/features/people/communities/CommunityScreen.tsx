@@ -19,7 +19,7 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
   const query = useEndpointQuery(endpoints.getCommunity, {});
   const openEditor = (): void => navigation.navigate('CommunityEditor');
   return (
-    <QueryScreen query={query} subject="the community's settings">
+    <QueryScreen query={query} subject="the settings">
       {(community) => (
         <>
           <HeaderRight>
@@ -59,13 +59,15 @@ export function CommunityScreen({ navigation }: ScreenProps<'Community'>): React
                 leading={<IconTile icon={Gavel} tone="primary" />}
                 title="Time to ask for a hearing"
                 subtitle={`${community.hearingRequestDays} days from a notice's delivery`}
-                onPress={openEditor}
+                onPress={() => navigation.navigate('CommunityEditor', { focusedField: 'hearingRequestDays' })}
               />
               <Row
                 leading={<IconTile icon={PencilRuler} tone="primary" />}
                 title="Time to decide an application"
                 subtitle={formatCount(community.applicationReviewDays, 'day')}
-                onPress={openEditor}
+                onPress={() =>
+                  navigation.navigate('CommunityEditor', { focusedField: 'applicationReviewDays' })
+                }
               />
               <Row
                 leading={<IconTile icon={FilePen} tone="primary" />}

@@ -101,8 +101,10 @@ export function DuesSection({ community }: { community: Community }): ReactNode 
         <Row
           leading={<IconTile icon={Banknote} tone="primary" />}
           title="Paying by check"
-          subtitle={community.checkInstructions || 'Say where checks go'}
-          onPress={() => navigation.navigate('CommunityEditor')}
+          subtitle={
+            community.checkInstructions === '' ? 'Say where checks go' : 'Your instructions for owners'
+          }
+          onPress={() => navigation.navigate('CommunityEditor', { focusedField: 'checkInstructions' })}
         />
         {supportsOnlinePayments && <OnlinePaymentsRow />}
       </RowGroup>

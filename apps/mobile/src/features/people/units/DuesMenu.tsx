@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Hammer from 'lucide-react-native/icons/hammer';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -40,12 +39,7 @@ export function DuesMenu(): ReactNode {
           icon: CalendarClock,
           onPress: () => navigation.navigate('BillingSettings'),
         },
-        { label: 'Add units', icon: HousePlus, onPress: () => navigation.navigate('AddUnits') },
-        {
-          label: 'Import a spreadsheet',
-          icon: FileSpreadsheet,
-          onPress: () => navigation.navigate('RosterImport'),
-        },
+        { label: 'Add or import units', icon: HousePlus, onPress: () => navigation.navigate('AddUnits') },
         { label: 'Undo a bill or import', icon: Undo2, onPress: () => navigation.navigate('BulkCharges') },
       ]}
     />

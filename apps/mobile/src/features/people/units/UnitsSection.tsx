@@ -16,6 +16,7 @@ import { ListScreen } from '../../../components/screens/ListScreen';
 import { useLastDefined } from '../../../components/screens/use-last-defined';
 import { FormerOwnerMatches } from '../../../components/units/FormerOwnerMatches';
 import { describeLastPayment } from '../../../components/units/unit-text';
+import { describeWholeBalance } from '../../../components/units/UnitBalance';
 import { UnitBalanceRow } from '../../../components/units/UnitBalanceRow';
 import { useUnitSearch } from '../../../components/units/use-unit-search';
 import { useMembership } from '../../../session/contexts';
@@ -32,12 +33,16 @@ function describeSummary({ counts, overdueCents }: UnitSummary): string {
   return `${formatCount(counts.all, 'unit')} · ${overdueText} overdue`;
 }
 
-function describeActivity(unit: Unit, today: CalendarDate): string {
+/** Returns undefined when the row's second line is better used for the whole balance. */
+function describeActivity(unit: Unit, today: CalendarDate): string | undefined {
   if (unit.archivedOn !== null) {
     return `Archived ${formatRecentDate(unit.archivedOn, today)}`;
   }
   if (unit.processingPaymentCents > 0) {
     return `${formatCents(unit.processingPaymentCents)} on its way`;
+  }
+  if (describeWholeBalance(unit) !== undefined) {
+    return undefined;
   }
   if (unit.isAutopayEnrolled) {
     return 'Autopay';
