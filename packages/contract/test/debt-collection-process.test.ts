@@ -77,6 +77,14 @@ test.each([
   expect(getDebtCollectionNextStep(buildCollection(fields), reader)).toMatchObject({ title, status });
 });
 
+test('a plan that is on track names dues in their grace period, and not a past date as the next', () => {
+  const plan = { ...buildPlanFields(0).plan, nextDueDate: '2027-03-01' };
+
+  expect(getDebtCollectionNextStep(buildCollection({ plan }), 'board').message).toBe(
+    'The Mar 1 dues are still to be paid.',
+  );
+});
+
 test("the first step says to ask an attorney about a lien's deadline", () => {
   expect(getDebtCollectionNextStep(buildCollection(), 'board').message).toContain(
     'deadline for a lien, so ask an attorney',

@@ -16,7 +16,7 @@ export type LedgerRoutes = {
   Ledger: { unitId: string; ownershipId?: string };
   LedgerEntry: { entryId: string };
   EntryAccountingEditor: { entry: LedgerEntryDetail };
-  AddCharge: { unitId: string };
+  AddCharge: { unitId: string; formerOwnershipId?: string };
   AddCredit: { unitId: string; ownershipId?: string };
   RecordPayment: { unitId: string; ownershipId?: string } | undefined;
   MovePayment: { entryId: string };

@@ -148,6 +148,14 @@ describe('Home', () => {
     ],
     ['Autopay is on', { isAutopayEnrolled: true }],
     [
+      "Due Apr 1 · Autopay won't pay this",
+      {
+        balanceCents: 64000,
+        earliestDueDate: '2027-04-01',
+        nextDebit: { date: '2027-04-01', amountCents: 21500 },
+      },
+    ],
+    [
       'Next autopay Apr 7 · $215.00',
       { isAutopayEnrolled: true, nextDebit: { date: '2027-04-07', amountCents: 21500 } },
     ],

@@ -83,14 +83,16 @@ export const moneyExpectations = {
   cancelSpecialAssessment: allowCallers(BOARD, () => ({ reason, shouldVoidPosted: true })),
 
   getDuesProposal: allowCallers(BOARD),
-  createCharge: allowCallers(BOARD, ({ today, glAccountId }) => ({
+  createCharge: allowCallers(BOARD, ({ today, ownershipId, glAccountId }) => ({
+    ownershipId,
     glAccountId,
     type: 'dues',
     amountCents,
     dueDate: today,
     memo: 'March',
   })),
-  previewCharge: allowCallers(BOARD, ({ today }) => ({
+  previewCharge: allowCallers(BOARD, ({ today, ownershipId }) => ({
+    ownershipId,
     type: 'dues',
     amountCents,
     dueDate: today,

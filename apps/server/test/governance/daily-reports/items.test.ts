@@ -121,6 +121,14 @@ test('an undelivered notice past its printed date is listed only as one to mail'
   expect(await listKinds(community)).toEqual(['notice_to_mail']);
 });
 
+test('an unopened notice past its cure date is listed only as its violation', async () => {
+  const { community, unit } = await createCommunityWithUnit({ now: '2027-02-20T17:00:00Z' });
+  await createResident(unit);
+  await createNotice(unit, { cureBy: '2027-03-08' });
+
+  expect(await listKinds(community)).toEqual(['cure_passed']);
+});
+
 test("a seller's debt points to the seller's ledger", async () => {
   const { server, community, unit } = await createCommunityWithUnit({ now: '2027-01-05T17:00:00Z' });
   await createCharge(unit, { dueDate: '2027-01-01' });

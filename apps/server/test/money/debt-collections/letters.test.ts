@@ -39,6 +39,16 @@ describe('the past-due letter', () => {
     expect(text).not.toContain('Pool key');
   });
 
+  test('shows on the account that its owner has responded', async () => {
+    const { board, unit, resident } = await createDebtor();
+    const { id: letterId } = await issueCollectionLetter(unit, 'past_due_letter');
+
+    await resident.call(endpoints.createLetterResponse, { letterId, text: 'Can I have a payment plan?' });
+
+    const { steps } = await board.call(endpoints.getDebtCollection, { unitId: unit.id });
+    expect(steps).toMatchObject([{ id: letterId, hasResponse: true }]);
+  });
+
   test('goes by mail as well as by e-mail', async () => {
     const { server, board, unit } = await createDebtor();
 

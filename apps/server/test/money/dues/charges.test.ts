@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@hoa/contract';
 import { expect, test } from 'vitest';
-import { createCharge, createResident, getBalanceCents, getSentEmails } from '../../support';
+import { enrollInAutopay } from '../../../dev/payment-factories';
+import { createCharge, createResident, getBalanceCents, getSentEmails, sellUnit } from '../../support';
 import { createUnitFixture, voidEntry } from '../ledger/support';
 
 const MARCH_DUES = { type: 'dues', amountCents: 20000, dueDate: '2027-03-01' };
@@ -106,4 +107,34 @@ test('e-mails the owner about a single charge that is not dues', async () => {
   await createCharge(unit, { type: 'other', memo: 'Pool key', amountCents: 1500, dueDate: '2027-04-01' });
 
   expect((await getSentEmails(server)).map(({ subject }) => subject)).toContain('Pool key for Unit 4B');
+});
+
+test("a charge with a former owner's ownershipId goes on that ledger", async () => {
+  const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
+  const { id: unitId, ownershipId } = unit;
+  await sellUnit(unit, '2027-03-10');
+
+  await createCharge(unit, { ownershipId, type: 'other', amountCents: 10000, dueDate: '2027-03-10' });
+
+  expect((await board.call(endpoints.getLedger, { unitId, ownershipId })).balanceCents).toBe(10000);
+});
+
+test('refuses dues for a former owner', async () => {
+  const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
+  const { id: unitId, ownershipId } = unit;
+  await sellUnit(unit, '2027-03-10');
+
+  const { body } = await board.send(endpoints.createCharge, { ...MARCH_DUES, unitId, ownershipId });
+
+  expect(body.fieldErrors).toEqual({ type: "Dues go to the home's current owner. Choose another type." });
+});
+
+test('tells an autopay payer that autopay does not take a charge other than dues', async () => {
+  const { server, unit } = await createUnitFixture({ today: '2027-03-10' });
+  await enrollInAutopay(unit, await createResident(unit));
+
+  await createCharge(unit, { type: 'other', memo: 'Pool key', dueDate: '2027-04-01' });
+
+  const { text } = (await getSentEmails(server)).find(({ subject }) => subject.startsWith('Pool key'));
+  expect(text).toContain('Autopay takes only dues');
 });

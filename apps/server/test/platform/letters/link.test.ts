@@ -39,6 +39,16 @@ test('the e-mailed link shows the letter, with its text as text', async () => {
   expect(body).toContain('Bins &lt;b&gt;everywhere&lt;/b&gt;');
 });
 
+test('the page of a letter that requests payment leads to the pay link', async () => {
+  const { server, unit } = await createCommunityWithOwner({ email: EMAIL });
+  await createLetter(unit, { kind: 'past_due_letter' });
+  const { body } = await server.app.inject(await getLatestLinkPath(server));
+
+  const { headers } = await server.app.inject(/href="([^"]+)">See how to pay/.exec(body)[1]);
+
+  expect(new URL(headers.location).pathname).toMatch(/^\/pay\//);
+});
+
 test('the page shows the table of a letter of another kind', async () => {
   const { server, unit } = await createCommunityWithOwner({ email: EMAIL });
   const table = { columns: [{ label: 'Amount', align: 'right' }], rows: [['$200.00']] };

@@ -155,6 +155,19 @@ test("after a sale, a seller's letter no longer goes to the unit", async () => {
   expect((await board.call(endpoints.listLettersToMail)).letters).toMatchObject([{ mailingAddress: null }]);
 });
 
+test.each([
+  ['10422 Maple Court', '10422 Maple Court\nDublin, OH 43017'],
+  ['40 Maple Court, Powell, OH 43065', '40 Maple Court, Powell, OH 43065'],
+])('with a unitLocality, paper to a unit at %j goes to %j', async (streetAddress, mailingAddress) => {
+  const { board, unit } = await createCommunityWithOwner({ mailingAddress: null });
+  await board.call(endpoints.updateUnit, { unitId: unit.id, streetAddress });
+  await createLetter(unit);
+
+  await board.call(endpoints.updateCommunity, { unitLocality: 'Dublin, OH 43017' });
+
+  expect((await board.call(endpoints.listLettersToMail)).letters).toMatchObject([{ mailingAddress }]);
+});
+
 describe('adding a missing address', () => {
   test('saves it on the owner', async () => {
     const { board, unit } = await createCommunityWithOwner({ mailingAddress: null, phone: '555 0100' });

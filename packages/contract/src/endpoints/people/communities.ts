@@ -90,6 +90,8 @@ const communitySchema = v.object({
   timeZone: v.string(),
   currency: v.string(),
   mailingAddress: v.string(),
+  /** The city, state and ZIP code that paper mail adds to a unit's `streetAddress` that has no ZIP code. */
+  unitLocality: v.optional(v.string(), ''),
   /** The Reply-To of the community's e-mails. While it is null, replies go to a board member. */
   contactEmail: v.nullable(v.string()),
   checkInstructions: v.string(),
@@ -156,6 +158,7 @@ export const communityEndpoints = defineEndpoints({
       v.object({
         name: communityNameField,
         mailingAddress: createTextField(LIMITS.addressLength),
+        unitLocality: createTextField(LIMITS.addressLength),
         contactEmail: createNullableField(emailField),
         timeZone: timeZoneField,
         applicationReviewDays: createDayCountField(APPLICATION_REVIEW_DAY_RANGE),

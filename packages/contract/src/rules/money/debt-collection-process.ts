@@ -39,6 +39,8 @@ const collectionStepSchema = v.object({
   amountCents: v.number(),
   /** For a letter, the day of its mailing. */
   deliveredOn: v.nullable(v.string()),
+  /** True for a letter that an owner has responded to. */
+  hasResponse: v.optional(v.boolean(), false),
   /** These two are for a referral. */
   voteDate: v.nullable(v.string()),
   attorneyName: v.string(),

@@ -89,7 +89,11 @@ function getHoldStep({ reason }: CollectionHold, reader: ProcessReader): DebtCol
 function getPlanStep(plan: PlanSummary, reader: ProcessReader, today: CalendarDate): DebtCollectionNextStep {
   const { behindCents, daysBehind, nextDueDate } = plan;
   if (behindCents === 0) {
-    const message = `The next payment is due ${formatRecentDate(nextDueDate ?? today, today)}.`;
+    const dueDate = nextDueDate ?? today;
+    const dateText = formatRecentDate(dueDate, today);
+    // Dues in their grace period are past their due date, and do not put the plan behind yet.
+    const message =
+      dueDate < today ? `The ${dateText} dues are still to be paid.` : `The next payment is due ${dateText}.`;
     return buildWaitingStep('The plan is on track.', message, nextDueDate);
   }
   const date = getPlanEndingDate(plan, today);

@@ -55,6 +55,8 @@ interface LetterPolicy {
   suggestedResponses?: string[];
   /** Its PDF has the pay link as a QR code. It is rendered when it is opened or printed, so that the link works. */
   hasPayLink?: true;
+  /** Its web page leads to the pay link. */
+  requestsPayment?: true;
   canCopyToTenant?: true;
 }
 
@@ -77,6 +79,7 @@ const ROUTINE_DEFAULTS = {
 
 const COLLECTION_DEFAULTS = {
   ...FORMAL_DEFAULTS,
+  requestsPayment: true,
   passages: [
     {
       key: 'rights',
@@ -130,7 +133,7 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
     suggestedResponses: ["I'll be there.", 'I need another date.'],
   },
   hearing_decision: { ...FORMAL_DEFAULTS, label: 'Hearing decision', isAboutViolation: true },
-  fine_notice: { ...FORMAL_DEFAULTS, label: 'Fine notice', isAboutViolation: true },
+  fine_notice: { ...FORMAL_DEFAULTS, label: 'Fine notice', isAboutViolation: true, requestsPayment: true },
   violation_update: {
     ...ROUTINE_DEFAULTS,
     label: 'Violation update',
@@ -159,7 +162,7 @@ export const LETTER_POLICIES: Record<LetterKind, LetterPolicy> = {
   },
   past_due_letter: { ...COLLECTION_DEFAULTS, label: 'Past-due letter', paperRule: 'always' },
   final_notice: { ...COLLECTION_DEFAULTS, label: 'Final notice', paperRule: 'certified' },
-  payment_plan: { ...FORMAL_DEFAULTS, label: 'Payment plan agreement' },
+  payment_plan: { ...FORMAL_DEFAULTS, label: 'Payment plan agreement', requestsPayment: true },
   account_update: {
     ...ROUTINE_DEFAULTS,
     label: 'Account update',

@@ -156,9 +156,11 @@ function ScheduledBalance({ balance, today }: BalanceCardProps): ReactNode {
 }
 
 function describeNextDues(balance: OwnBalance, today: CalendarDate): string | null {
-  const { amountDue, billedDues, nextDues, nextDebit } = balance;
+  const { amountDue, billedDues, nextDues, nextDebit, scheduledDebitCents } = balance;
   if (nextDebit !== null) {
-    return `Next autopay ${formatRecentDate(nextDebit.date, today)}`;
+    return scheduledDebitCents > 0
+      ? `Autopay pays ${formatCents(scheduledDebitCents)} on ${formatRecentDate(nextDebit.date, today)}`
+      : "Autopay won't pay this";
   }
   if (billedDues !== null && amountDue !== null) {
     // An owner who is ahead on a payment plan has already covered them.

@@ -14,7 +14,9 @@ export function ViolationSections({ dashboard }: { dashboard: BoardDashboard }):
   const navigation = useNavigation();
   const { openViolations } = useBoardTabs();
   // A record that is on the report's card, or whose notice is listed for mailing, gets no second row.
-  const notices = noticesToMail.items.filter(({ id }) => !isOnReportCard(dashboard, id));
+  const notices = noticesToMail.items.filter(
+    ({ id, violationId }) => !isOnReportCard(dashboard, id) && !isOnReportCard(dashboard, violationId),
+  );
   const violations = violationsAwaitingAction.items.filter(
     ({ id }) =>
       !isOnReportCard(dashboard, id) && !noticesToMail.items.some((notice) => notice.violationId === id),

@@ -23,6 +23,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -70,15 +71,19 @@ function SummaryRows({ collection }: { collection: DebtCollection }): ReactNode 
 
 function LetterSection({ steps }: { steps: CollectionStep[] }): ReactNode {
   const { navigate } = useNavigation();
-  const rows = steps.flatMap(({ id, kind, takenOn, amountCents }) =>
+  const rows = steps.flatMap(({ id, kind, takenOn, amountCents, hasResponse }) =>
     kind === 'referral' ? (
       []
     ) : (
       <Row
         key={id}
         title={LETTER_POLICIES[kind].label}
-        subtitle={joinDetails([formatDate(takenOn, 'medium'), formatCents(amountCents)])}
-        leading={<IconTile icon={Mail} />}
+        subtitle={joinDetails([
+          formatDate(takenOn, 'medium'),
+          formatCents(amountCents),
+          hasResponse && 'Owner responded',
+        ])}
+        leading={hasResponse ? <IconTile icon={MessageSquare} tone="info" /> : <IconTile icon={Mail} />}
         onPress={() => navigate('Letter', { letterId: id })}
       />
     ),

@@ -71,6 +71,7 @@ type ChargePreview = EndpointResponse<typeof endpoints.previewCharge>;
 
 interface AddChargeFormProps {
   unitId: string;
+  formerOwnershipId?: string;
   proposal: EndpointResponse<typeof endpoints.getDuesProposal>;
 }
 
@@ -100,12 +101,16 @@ function PendingFeeBanner({ pendingLateFeeCents }: ChargePreview): ReactNode {
   );
 }
 
-function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
+function AddChargeForm({ unitId, formerOwnershipId, proposal }: AddChargeFormProps): ReactNode {
   const navigation = useNavigation();
   const { showSuccess } = useFeedback();
   const createCharge = useEndpointMutation(endpoints.createCharge);
   const id = useCreateId();
-  const latestDueDate = addCalendarDays(proposal.today, MAX_NOTICE_DAYS);
+  const ownership = { unitId, ownershipId: formerOwnershipId };
+  const isFormerOwner = formerOwnershipId !== undefined;
+  const duesText =
+    proposal.duesCents > 0 ? `Regular dues are ${formatCents(proposal.duesCents)}.` : undefined;
+  const latestDueDate = isFormerOwner ? proposal.today : addCalendarDays(proposal.today, MAX_NOTICE_DAYS);
   const duesDefaults = { amountCents: proposal.duesCents, dueDate: proposal.dueDate };
   const otherDefaults = {
     amountCents: 0,
@@ -115,7 +120,7 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
     schema: createFormSchema(proposal.duesCents),
     values: { ...otherDefaults, type: null, memo: '' },
     async onSubmit(values) {
-      const entry = await createCharge({ ...values, type: values.type ?? 'other', id, unitId });
+      const entry = await createCharge({ ...values, type: values.type ?? 'other', id, ...ownership });
       showSuccess(`${entry.title} added: ${formatCents(entry.amountCents)}.`);
       navigation.goBack();
     },
@@ -126,7 +131,7 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
     name: ['type', 'amountCents', 'dueDate', 'memo'],
   });
   const previewState = useLedgerPreview(endpoints.previewCharge, {
-    unitId,
+    ...ownership,
     type: type ?? 'other',
     amountCents,
     dueDate,
@@ -149,13 +154,13 @@ function AddChargeForm({ unitId, proposal }: AddChargeFormProps): ReactNode {
     <FormScreen form={form} submitLabel="Post charge" submitNote={summarizePreview(previewState)}>
       <TitleBlock
         title={formatUnitName(proposal.unitLabel)}
-        subtitle={proposal.duesCents > 0 ? `Regular dues are ${formatCents(proposal.duesCents)}.` : undefined}
+        subtitle={isFormerOwner ? "This goes on the former owner's ledger." : duesText}
       />
       <ChoiceField
         control={control}
         name="type"
         label="What is it for?"
-        options={TYPE_OPTIONS}
+        options={TYPE_OPTIONS.filter(({ value }) => value !== 'dues' || !isFormerOwner)}
         onSelect={applyTypeDefaults}
       />
       {duesPreview && <ReplacedBillBanner {...duesPreview} />}
@@ -182,7 +187,7 @@ export function AddChargeScreen({ route }: ScreenProps<'AddCharge'>): ReactNode 
   const query = useEndpointQuery(endpoints.getDuesProposal, { unitId });
   return (
     <QueryGate query={query} subject="this unit">
-      {(proposal) => <AddChargeForm unitId={unitId} proposal={proposal} />}
+      {(proposal) => <AddChargeForm {...route.params} proposal={proposal} />}
     </QueryGate>
   );
 }

@@ -26,10 +26,15 @@ export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger
   const canManage = canManageCommunity(useMembership());
   const canPost = canManage && ledger.archivedOn === null;
   const ownership = { unitId, ownershipId: ledger.ownershipId };
+  const formerOwnershipId = ledger.closedOn === null ? undefined : ledger.ownershipId;
   return (
     <HStack gap="sm" canWrap>
-      {canPost && ledger.closedOn === null && (
-        <LinkButton label="Add charge" icon={Receipt} onPress={() => navigate('AddCharge', { unitId })} />
+      {canPost && (
+        <LinkButton
+          label="Add charge"
+          icon={Receipt}
+          onPress={() => navigate('AddCharge', { unitId, formerOwnershipId })}
+        />
       )}
       {canPost && (
         <LinkButton label="Add credit" icon={HandCoins} onPress={() => navigate('AddCredit', ownership)} />

@@ -154,7 +154,7 @@ function StatementForm({ unit, defaults }: StatementFormProps): ReactNode {
         control={form.control}
         name="transferFeeCents"
         label="Transfer fee"
-        hint="Only if your governing documents and state law allow one."
+        hint="If your documents and state law allow one. Add it to the seller's ledger when the check comes."
         isOptional
       />
       {!defaults.hasReserveAccount && (

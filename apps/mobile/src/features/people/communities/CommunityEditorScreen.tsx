@@ -16,6 +16,7 @@ import { EmailField, NumberField, TextField } from '../../../ui';
 const FIELD_NAMES = [
   'name',
   'mailingAddress',
+  'unitLocality',
   'contactEmail',
   'timeZone',
   'checkInstructions',
@@ -43,6 +44,7 @@ function CommunityForm({ community, focusedField }: CommunityFormProps): ReactNo
     fields: {
       name: { label: 'Community name' },
       mailingAddress: { label: 'Mailing address' },
+      unitLocality: { label: "The homes' city, state and ZIP" },
       contactEmail: { label: 'Contact e-mail' },
       timeZone: { label: 'Time zone', formatValue: formatTimeZone },
       applicationReviewDays: { label: 'Days to decide an application' },
@@ -64,10 +66,18 @@ function CommunityForm({ community, focusedField }: CommunityFormProps): ReactNo
         control={form.control}
         name="mailingAddress"
         label="Mailing address"
-        hint="Printed on notices and statements."
+        hint="Where owners send checks and letters."
         autoCapitalize="words"
         multiline
         minLineCount={3}
+        isOptional
+      />
+      <TextField
+        control={form.control}
+        name="unitLocality"
+        label="The homes' city, state and ZIP"
+        hint="Goes on paper mail to a home that has only a street address."
+        autoCapitalize="words"
         isOptional
       />
       <StateField control={form.control} name="stateCode" label="State" />

@@ -85,7 +85,12 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
           <HeaderRight>
             <HeaderButton label="Edit" onPress={() => navigation.navigate('UnitEditor', { unitId })} />
           </HeaderRight>
-          <TitleBlock title={formatUnitName(unit.label)} subtitle={unit.streetAddress ?? undefined} />
+          <TitleBlock
+            title={formatUnitName(unit.label)}
+            subtitle={
+              unit.streetAddress && unit.streetAddress !== unit.label ? unit.streetAddress : undefined
+            }
+          />
           {unit.archivedOn !== null && (
             <Banner
               tone="neutral"

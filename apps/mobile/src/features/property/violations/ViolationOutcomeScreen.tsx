@@ -44,7 +44,9 @@ function OutcomeForm({ violation, outcome }: { violation: Violation; outcome: Vi
   const { showSuccess } = useFeedback();
   const setStatus = useEndpointMutation(endpoints.setViolationStatus);
   const { action, title, message, unmailedWarning, result } = OUTCOME_WORDINGS[outcome];
-  const isUndelivered = violation.facts.notice?.needsMailing === true;
+  const { notice } = violation.facts;
+  // A fix takes a notice that was delivered electronically, and never opened, out of To mail.
+  const isUndelivered = notice?.needsMailing === true && (outcome !== 'cured' || notice.deliveredOn === null);
   const form = useSubmitForm({
     schema: endpoints.setViolationStatus.request,
     defaultValues: { status: outcome, note: '' },

@@ -85,13 +85,19 @@ export async function collectItems(
     ]);
 
   const zonedDate = { today, timeZone };
+  const violationItems = violations.flatMap(buildViolationItems);
+  // A `cure_passed` item already names mailing the notice as its next step.
+  const unlistedNotices = notices.filter(
+    ({ violationId }) =>
+      !violationItems.some(({ kind, refId }) => kind === 'cure_passed' && refId === violationId),
+  );
   const items = [
-    ...violations.flatMap(buildViolationItems),
+    ...violationItems,
     ...collections.map(buildOverdueItem),
     ...oldRequests.map((request) => buildRequestItem('old_request', request, zonedDate)),
     ...newRequests.map((request) => buildRequestItem('new_request', request, zonedDate)),
     ...applications.flatMap((application) => buildApplicationItems(application, zonedDate)),
-    ...notices.map((notice) => buildNoticeItem(notice, zonedDate)),
+    ...unlistedNotices.map((notice) => buildNoticeItem(notice, zonedDate)),
     ...buildToMailItems(letterCounts, actor),
     ...joinRequests.map((joinRequest) => buildJoinItem(joinRequest, zonedDate)),
     ...(undeposited ? [buildDepositItem(undeposited, zonedDate)] : []),

@@ -58,7 +58,8 @@ const applicableSteps = sql<CollectionStep[]>`(
   select coalesce(json_agg(json_build_object(
     'id', id, 'kind', kind, 'takenOn', taken_on, 'amountCents', amount_cents,
     'voteDate', vote_date, 'attorneyName', attorney_name,
-    'deliveredOn', (select delivered_on from letters where letters.id = letter_id)
+    'deliveredOn', (select delivered_on from letters where letters.id = letter_id),
+    'hasResponse', exists (select from letter_responses where letter_id = collection_steps.letter_id)
   ) order by kind), '[]')
   from (
     select distinct on (kind) * from collection_steps where ownership_id = ownerships.id

@@ -19,8 +19,8 @@ import {
 import type { Context, Member } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isRepeatedCreate } from '../../../db/idempotency';
-import { ConflictError } from '../../../errors';
-import { getCommunity, getOwnership, lockOwnership } from '../../people/communities';
+import { ConflictError, ValidationError } from '../../../errors';
+import { getCommunity, getOwnership, lockOwnership, type Ownership } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { restartGraceOfDelayedDebits } from '../autopay';
 import {
@@ -45,6 +45,19 @@ async function findUnbilledPeriod(
   const charges = await listDuesInPeriod(database, [unitId], period);
   const billedPeriods = charges.filter((charge) => charge.status !== 'void');
   return listUnbilledPeriods(period, billedPeriods).find((gap) => isDateInPeriod(dueDate, gap));
+}
+
+async function lockChargedOwnership(
+  transaction: Transaction,
+  member: Member,
+  unitId: string,
+  { ownershipId, type }: EndpointRequest<typeof endpoints.previewCharge>,
+): Promise<Ownership> {
+  const ownership = await lockOwnership(transaction, member, { unitId, ownershipId });
+  if (type === 'dues' && ownership.closedOn !== null) {
+    throw new ValidationError({ type: "Dues go to the home's current owner. Choose another type." });
+  }
+  return ownership;
 }
 
 /** Dues get the period that they replace, and their grace period starts on their due date even if that has passed. */
@@ -82,7 +95,7 @@ export function createCharge(
     if (await isRepeatedCreate(transaction, member, 'ledgerEntries', input.id)) {
       return getLedgerEntry(transaction, member.communityId, id);
     }
-    const { ownershipId, unitLabel } = await lockOwnership(transaction, member, { unitId });
+    const { ownershipId, unitLabel } = await lockChargedOwnership(transaction, member, unitId, input);
     const community = await getCommunity(transaction, member.communityId);
     const charge = await buildManualCharge(
       transaction,
@@ -110,7 +123,7 @@ export function previewCharge(
   input: EndpointRequest<typeof endpoints.previewCharge>,
 ): Promise<EndpointResponse<typeof endpoints.previewCharge>> {
   return database.transaction().execute(async (transaction) => {
-    const ownership = await lockOwnership(transaction, member, { unitId });
+    const ownership = await lockChargedOwnership(transaction, member, unitId, input);
     const { ownershipId } = ownership;
     const community = await getCommunity(transaction, member.communityId);
     const charge = await buildManualCharge(

@@ -44,10 +44,13 @@ function listParagraphs(charge: PostedCharge): string[] {
   if (balanceCents <= 0) {
     return ['Your credit will pay this when it is due, unless dues use the credit first.'];
   }
-  const nextStep =
-    type === 'dues' && isAutopayEnrolled
+  const autopayStep =
+    type === 'dues'
       ? 'If you use autopay, there is nothing to do. Otherwise, use the link below or pay the way you usually do.'
-      : 'This is now on your account. The link below shows the ways to pay.';
+      : 'Autopay takes only dues, so please pay this yourself. The link below shows the ways to pay.';
+  const nextStep = isAutopayEnrolled
+    ? autopayStep
+    : 'This is now on your account. The link below shows the ways to pay.';
   return outstandingCents < amountCents
     ? [`Your credit covers part of this, which leaves ${formatCents(outstandingCents)}.`, nextStep]
     : [nextStep];

@@ -9,6 +9,7 @@ import { restoreReplacedLimits } from './state-limits';
 const SETTING_LABELS = [
   ['name', 'name'],
   ['mailingAddress', 'mailing address'],
+  ['unitLocality', 'city and ZIP code'],
   ['contactEmail', 'contact e-mail'],
   ['timeZone', 'time zone'],
   ['applicationReviewDays', 'time to decide an application'],

@@ -50,6 +50,13 @@ export interface Addressee {
   isReachableOnline: boolean;
 }
 
+/** The postal address of the enclosing query's `units` row. Most rosters give only its street line. */
+export const unitPostalAddress = sql<string | null>`units.street_address || coalesce((
+  select chr(10) || unit_locality from communities
+  where communities.id = units.community_id and unit_locality <> ''
+    and units.street_address !~ '[[:space:],][0-9]{5}(-[0-9]{4})?$'
+), '')`;
+
 /**
  * Where paper goes for the enclosing query's `ownerships` and `units` rows: to an owner's address, or else the unit's.
  * After a sale, mail to the unit would reach the buyer.
@@ -59,7 +66,7 @@ export function selectMailingAddress(): RawBuilder<string | null> {
     select residents.mailing_address from residents
     where residents.ownership_id = ownerships.id and resident_type = 'owner' and residents.mailing_address is not null
     order by delivery_preference = 'paper' desc, residents.sequence_number limit 1
-  ), case when ownerships.closed_on is null then units.street_address end)`;
+  ), case when ownerships.closed_on is null then ${unitPostalAddress} end)`;
 }
 
 export async function listAddressees(

@@ -6,6 +6,7 @@ import {
   formatInstant,
   formatLetterName,
   joinDetails,
+  LETTER_POLICIES,
   type LetterDeadline,
   type LetterSection,
   type NextStep,
@@ -57,6 +58,7 @@ interface LetterPage extends Pick<FormState, 'refusedResponse'> {
   photoIds: string[];
   attachments: { id: string; name: string }[];
   responses: { caption: string; text: string }[];
+  canPay: boolean;
   canAcknowledge: boolean;
   acknowledgmentNote: string;
   isAcknowledged: boolean;
@@ -113,6 +115,7 @@ export async function renderLetterPage(
       ]),
       text,
     })),
+    canPay: LETTER_POLICIES[letter.kind].requestsPayment === true && outcomeText === null,
     canAcknowledge: canAcknowledgeLetter(letter),
     isAcknowledged: acknowledgedAt !== null,
     acknowledgmentNote:

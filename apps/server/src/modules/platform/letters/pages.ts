@@ -17,7 +17,7 @@ import { parseRequest } from '../../../http/validation';
 import { definePage, type PageResponse } from '../../../pages/page';
 import type { PageView } from '../../../pages/templates';
 import { openAttachment } from '../attachments';
-import { getLinkUrlPattern, respondToLink, type Link } from '../links';
+import { createLinkUrl, getLinkUrlPattern, respondToLink, type Link } from '../links';
 import { recordAcknowledgment } from './acknowledgments';
 import { openLetterPdf, openLetterPhoto } from './detail';
 import {
@@ -180,6 +180,13 @@ export function createLetterPages(violationHandlers: ViolationLinkHandlers): Rou
       (context, { input }) =>
         respondToLetterLink(context, input, async (link, letter) => ({
           file: await openLetterPdf(context, link.actor, letter),
+        })),
+    ),
+    definePage(
+      { method: 'GET', url: `${URL_PATTERN}/pay`, request: v.object({ token }) },
+      (context, { input }) =>
+        respondToLetterLink(context, input, async ({ ownershipId }) => ({
+          redirectUrl: await createLinkUrl(context.database, context, { purpose: 'pay', ownershipId }),
         })),
     ),
     defineFilePage('photos', (context, letter, { fileId, size }) =>

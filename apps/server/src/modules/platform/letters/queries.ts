@@ -16,6 +16,7 @@ import { isAnyOf } from '../../../db/expressions';
 import type { DB } from '../../../db/schema';
 import { ForbiddenError, NotFoundError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
+import { unitPostalAddress } from './addressees';
 import type { LetterContent } from './drafts';
 
 export type CommunityDate = Pick<Actor, 'communityId' | 'today'>;
@@ -156,7 +157,8 @@ export function getLetterContent(
       'letters.mailingAddress',
       'issuedOn',
     ])
-    .select(['paperRule', 'paperNeed', 'isMailingCanceled', 'label as unitLabel', 'streetAddress'])
+    .select(['paperRule', 'paperNeed', 'isMailingCanceled', 'label as unitLabel'])
+    .select(unitPostalAddress.as('streetAddress'))
     .select(['communities.name as communityName', 'communities.mailingAddress as communityAddress'])
     .select(['printedParties', issuerName.as('issuerName'), jsonArrayFrom(photos).as('photos')])
     .where('letters.id', '=', id)

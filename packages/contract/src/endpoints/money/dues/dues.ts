@@ -40,6 +40,8 @@ const billingSettingsSchema = v.object({
 export type BillingSettings = v.InferOutput<typeof billingSettingsSchema>;
 
 const chargeFields = {
+  /** A former owner's ledger, which takes any type but dues. By default, the current owner's. */
+  ownershipId: v.optional(idField),
   type: v.picklist(CHARGE_TYPES, 'Choose a type.'),
   amountCents: positiveCentsField,
   dueDate: calendarDateField,

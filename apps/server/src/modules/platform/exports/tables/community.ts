@@ -20,6 +20,7 @@ const settingsExport = defineCsvExport({
   columns: {
     Name: (row) => row.name,
     'Mailing address': (row) => row.mailingAddress,
+    "Homes' city, state and ZIP": (row) => row.unitLocality,
     'Contact e-mail': (row) => row.contactEmail,
     'Time zone': (row) => row.timeZone,
     State: (row) => row.stateCode,
