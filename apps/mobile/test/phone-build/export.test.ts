@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { APP_DIRECTORY, createTemporaryDirectory, runExpo } from './expo-cli';
@@ -24,8 +25,10 @@ async function listSources(platform) {
 
 beforeAll(async () => {
   const bytecodeOptions = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
+  // By default, Metro uses one of two cores.
+  const workerOptions = ['--max-workers', String(availableParallelism())];
   await runExpo(
-    ['export', '--source-maps', '--output-dir', outputDirectory, ...bytecodeOptions],
+    ['export', '--source-maps', '--output-dir', outputDirectory, ...workerOptions, ...bytecodeOptions],
     APP_DIRECTORY,
   );
 });

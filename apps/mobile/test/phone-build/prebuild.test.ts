@@ -67,6 +67,8 @@ beforeAll(async () => {
     path.join(workspaceDirectory, 'node_modules'),
   );
   await runPrebuild(PRODUCTION);
+  // Resizing the icons is the slowest step, and Expo caches the results in this directory.
+  await symlink(path.join(PRODUCTION.directory, '.expo'), path.join(DEVELOPMENT.directory, '.expo'));
   await runPrebuild(DEVELOPMENT);
 });
 

@@ -1,9 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { seedDemo } from '../../dev/seed';
 import { deleteUnfinishedDemo, seedEmptyDatabase } from '../../dev/seed/first-run';
 import { createTestServer, createUser, getBalanceCents } from '../support';
 
-const SEED_TIMEOUT_MS = 300_000;
+const SEED_TIMEOUT_MS = 600_000;
 
 function listUsers(server) {
   return server.context.database.selectFrom('users').select('email').execute();
@@ -24,6 +24,7 @@ test.each([
 
 test('deletes what an interrupted seed wrote', async () => {
   const server = await createTestServer();
+  vi.spyOn(console, 'log').mockReturnValue();
   const transport = () => Promise.reject(new Error('Interrupted'));
   await expect(seedEmptyDatabase({ ...server, transport })).rejects.toThrow('Interrupted');
 

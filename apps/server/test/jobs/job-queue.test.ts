@@ -30,7 +30,7 @@ async function startStalledJobs({ context }) {
     await queue.enqueue(database, jobQueue, [payload, payload]);
     await queue.start(context);
   }
-  await expect.poll(() => startedCount, { timeout: 30_000 }).toBe(2 * QUEUE_COUNT);
+  await expect.poll(() => startedCount).toBe(2 * QUEUE_COUNT);
 }
 
 test("records a check while another community's jobs hold transactions in several queues", async () => {

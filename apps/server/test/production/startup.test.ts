@@ -1,9 +1,11 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
 import { enrollInAutopay } from '../../dev/payment-factories';
 import { createCommunityWithResident } from '../support';
 import { createProductionSettings, FIXED_SETTINGS } from '../support/server-process';
 import { startDatabaseProxy } from '../support/tcp-proxy';
-import { runNpmStart } from './support';
+import { createMigratedSettings, runNpmStart } from './support';
 
 const NO_STRIPE_KEYS = { STRIPE_SECRET_KEY: '', STRIPE_PUBLISHABLE_KEY: '', STRIPE_WEBHOOK_SECRET: '' };
 
@@ -34,7 +36,7 @@ test('names each missing setting', async () => {
 });
 
 test('starts without Stripe keys', async () => {
-  const settings = { ...(await createProductionSettings()), ...NO_STRIPE_KEYS };
+  const settings = { ...(await createMigratedSettings()), ...NO_STRIPE_KEYS };
 
   const url = await runNpmStart(settings).waitForUrl();
 
@@ -56,7 +58,7 @@ test('refuses to start without Stripe keys while an owner has autopay on', async
 });
 
 test('reports an unreachable database in one line', async () => {
-  const settings = await createProductionSettings();
+  const settings = await createMigratedSettings();
   const proxy = await startDatabaseProxy(settings.DATABASE_URL);
   proxy.startOutage();
 
@@ -69,7 +71,7 @@ test('reports an unreachable database in one line', async () => {
 });
 
 test('reports an unusable media directory in one line', async () => {
-  const settings = { ...(await createProductionSettings()), MEDIA_DIRECTORY: import.meta.filename };
+  const settings = { ...(await createMigratedSettings()), MEDIA_DIRECTORY: import.meta.filename };
 
   const { errorLines } = await runNpmStart(settings).waitForExit();
 
@@ -77,16 +79,19 @@ test('reports an unusable media directory in one line', async () => {
 });
 
 test('reports a port in use in one line', async () => {
-  const settings = await createProductionSettings();
-  const { port } = new URL(await runNpmStart(settings).waitForUrl());
+  const settings = await createMigratedSettings();
+  const listener = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => listener.close());
+  await once(listener, 'listening');
+  const port = String(listener.address().port);
 
-  const { errorLines } = await runNpmStart({ ...settings, PORT: port }).waitForExit();
+  const { errorLines } = await runNpmStart({ ...settings, HOST: '127.0.0.1', PORT: port }).waitForExit();
 
   expect(errorLines).toEqual([expect.stringContaining('Cannot listen on HOST and PORT')]);
 });
 
 test('serves no /dev route', async () => {
-  const url = await runNpmStart(await createProductionSettings()).waitForUrl();
+  const url = await runNpmStart(await createMigratedSettings()).waitForUrl();
 
   const responses = await Promise.all(DEV_ROUTES.map(([method, path]) => fetch(url + path, { method })));
 

@@ -60,9 +60,7 @@ test('recovers without a restart when the database returns', async () => {
 
   proxy.endOutage();
 
-  await expect
-    .poll(async () => (await server.app.inject('/health')).statusCode, { timeout: 10_000 })
-    .toBe(200);
+  await expect.poll(async () => (await server.app.inject('/health')).statusCode).toBe(200);
 });
 
 test('reports a full database disk', async () => {

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import pg from 'pg';
 import { inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases';
@@ -7,17 +6,24 @@ import { openStorage } from '../../src/storage';
 
 let fileDatabase;
 
+const WRITTEN_TABLES_QUERY = {
+  name: 'written_tables',
+  text: `
+    select relname from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and relname !~ '^(kysely_|audit_events$)'
+      and pg_relation_size(oid) > 0`,
+};
+
 /** Deleting takes a fifth of the time of truncating. In a single statement, the order of tables does not matter. */
-async function buildClearScript(database) {
-  const { rows } = await sql`
-    select tablename from pg_tables
-    where schemaname = 'public' and tablename !~ '^(kysely_|audit_events$)'`.execute(database);
-  const deletions = rows.map(({ tablename }) => `deleted_${tablename} as (delete from ${tablename})`);
+async function buildClearScript(client) {
+  const { rows } = await client.query(WRITTEN_TABLES_QUERY);
+  const tableNames = ['pgboss.job', ...rows.map(({ relname }) => relname)];
+  const deletions = tableNames.map((tableName, index) => `deletion_${index} as (delete from ${tableName})`);
   return `
     truncate audit_events;
     alter table journal_entries disable trigger reject_change;
     alter table journal_lines disable trigger reject_change;
-    with ${deletions.join(', ')} delete from pgboss.job;
+    with ${deletions.join(', ')} select;
     alter table journal_entries enable trigger reject_change;
     alter table journal_lines enable trigger reject_change`;
 }
@@ -28,13 +34,13 @@ async function openFileDatabase() {
   // A connection of its own keeps the plans of the foreign key checks cached.
   const client = new pg.Client(databaseUrl);
   await client.connect();
-  return { databaseUrl, storage, client, clearScript: await buildClearScript(storage.database) };
+  return { databaseUrl, storage, client };
 }
 
 /** Returns the database of the current test file, emptied of all rows. */
 export async function getEmptyDatabase() {
   fileDatabase ??= await openFileDatabase();
-  await fileDatabase.client.query(fileDatabase.clearScript);
+  await fileDatabase.client.query(await buildClearScript(fileDatabase.client));
   return fileDatabase;
 }
 

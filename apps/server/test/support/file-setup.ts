@@ -1,4 +1,6 @@
-import { afterAll } from 'vitest';
+import { afterAll, afterEach } from 'vitest';
 import { dropFileDatabase } from './database';
+import { expectErrorLogs } from './error-logs';
 
+afterEach(() => expectErrorLogs([]));
 afterAll(dropFileDatabase);

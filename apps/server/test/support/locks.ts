@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
-const LOCK_WAIT_TIMEOUT_MS = 20_000;
-
 async function countBlockedQueries(database) {
   const { rows } = await sql`
     select pid from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
@@ -11,7 +9,5 @@ async function countBlockedQueries(database) {
 }
 
 export async function waitForBlockedQueries(database, expectedCount) {
-  await expect
-    .poll(() => countBlockedQueries(database), { timeout: LOCK_WAIT_TIMEOUT_MS })
-    .toBe(expectedCount);
+  await expect.poll(() => countBlockedQueries(database)).toBe(expectedCount);
 }

@@ -20,9 +20,12 @@ export const FIXED_SETTINGS = {
   STRIPE_WEBHOOK_SECRET: 'whsec_loopback',
 };
 
-/** Returns every required production setting, with an empty database and media directory for the current test. */
-export async function createProductionSettings() {
-  const databaseUrl = await createTemporaryDatabase();
+/**
+ * Returns every required production setting, with a new database and media directory for the current test.
+ * The database has no tables, unless it is a copy of `templateUrl`.
+ */
+export async function createProductionSettings(templateUrl) {
+  const databaseUrl = await createTemporaryDatabase(templateUrl);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
   onTestFinished(async () => {
     await dropDatabase(databaseUrl);

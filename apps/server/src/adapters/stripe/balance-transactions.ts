@@ -1,5 +1,6 @@
 import { getCalendarDate, type ProcessorTransactionType } from '@hoa/contract';
-import { fromUnixTime, getUnixTime } from 'date-fns';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import type Stripe from 'stripe';
 import type { BalanceOperations, BalanceTransaction } from '../../interfaces/payment-processor';
 import { getExpanded, listAllObjects, MAX_PAGE_SIZE } from './objects';

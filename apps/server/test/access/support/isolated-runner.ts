@@ -2,14 +2,16 @@ import { sql } from 'kysely';
 import { afterEach } from 'vitest';
 import { runScript } from '../../../src/db/run-script';
 
-/** The app's tables, the job queue and the fake processor's payments. */
+/** The app's tables, the job queue and the fake processor's payments, each with the tables that reference it. */
 const TABLES_QUERY = sql`
-  select table_schema || '.' || table_name as name, string_agg(quote_ident(column_name), ', ') as columns
+  select relation::text as name, string_agg(quote_ident(column_name), ', ') as columns,
+    array(select conrelid::regclass::text from pg_constraint where confrelid = relation) as referencing_names
   from information_schema.columns
   join information_schema.tables using (table_schema, table_name)
+  cross join to_regclass(table_schema || '.' || table_name) as relation
   where table_type = 'BASE TABLE' and is_generated = 'NEVER' and table_name not like 'kysely%'
     and (table_schema in ('public', 'fake_processor') or (table_schema, table_name) = ('pgboss', 'job'))
-  group by name
+  group by relation
 `;
 
 const CHANGE_LOG_SCRIPT = `
@@ -17,7 +19,7 @@ const CHANGE_LOG_SCRIPT = `
   create table baseline.changed_rows (table_name text, content text);
   create function baseline.log_change() returns trigger language plpgsql as $$
     begin
-      insert into baseline.changed_rows values (tg_table_name, concat_ws(' ', tg_op, tg_table_name, old, new));
+      insert into baseline.changed_rows values (tg_argv[0], concat_ws(' ', tg_op, tg_table_name, old, new));
       return null;
     end
   $$;
@@ -31,15 +33,26 @@ function buildTableScript({ name }) {
   return `
     create table baseline."${name}" as table ${name};
     create trigger log_change after insert or update or delete on ${name} for each row
-      when (current_setting('baseline.is_restoring', true) is distinct from 'true')
-      execute function baseline.log_change();
+      when (current_setting('is_restoring.${name}', true) is distinct from 'true')
+      execute function baseline.log_change('${name}');
   `;
 }
 
+/** Returns the members of `tables` that `names` lists, and all that reference those directly or indirectly. */
+function listAffectedTables(tables, names) {
+  const affectedNames = new Set(names);
+  // The iteration also visits the names that it adds.
+  for (const name of affectedNames) {
+    const referencingNames = tables.find((table) => table.name === name)?.referencingNames ?? [];
+    referencingNames.forEach((referencingName) => affectedNames.add(referencingName));
+  }
+  return tables.filter(({ name }) => affectedNames.has(name));
+}
+
 /** PostgreSQL checks foreign keys at the end of a statement, so the order of `statements` does not matter. */
-function combineStatements(statements) {
-  const expressions = statements.map((statement, index) => `step_${index} as (${statement})`);
-  return `with ${expressions.join(', ')} delete from baseline.changed_rows;`;
+function combineStatements([firstStatement, ...otherStatements]) {
+  const expressions = otherStatements.map((statement, index) => `step_${index} as (${statement})`);
+  return expressions.length === 0 ? firstStatement : `with ${expressions.join(', ')} ${firstStatement}`;
 }
 
 function buildRestoreScript(tables) {
@@ -49,13 +62,10 @@ function buildRestoreScript(tables) {
       `insert into ${name} (${columns}) overriding system value select ${columns} from baseline."${name}"`,
   );
   return `
-    create procedure baseline.restore() language plpgsql as $$
-      begin
-        set local baseline.is_restoring = 'true';
-        ${combineStatements(deletions)}
-        ${combineStatements(insertions)}
-      end
-    $$;
+    delete from baseline.changed_rows;
+    ${tables.map(({ name }) => `set local is_restoring.${name} = 'true';`).join('')}
+    ${combineStatements(deletions)};
+    ${combineStatements(insertions)};
   `;
 }
 
@@ -65,13 +75,15 @@ function buildRestoreScript(tables) {
  */
 export async function createIsolatedRunner({ context: { database } }) {
   const { rows: tables } = await TABLES_QUERY.execute(database);
-  const scripts = [CHANGE_LOG_SCRIPT, ...tables.map(buildTableScript), buildRestoreScript(tables)];
-  await runScript(database, scripts.join(''));
+  await runScript(database, [CHANGE_LOG_SCRIPT, ...tables.map(buildTableScript)].join(''));
 
   async function undoChanges() {
     const { rows } = await sql`table baseline.changed_rows`.execute(database);
     if (rows.length > 0) {
-      await sql`call baseline.restore()`.execute(database);
+      const changedNames = rows.map((row) => row.tableName);
+      await runScript(database, buildRestoreScript(listAffectedTables(tables, changedNames)));
+      // A trigger of a restored table can change another table.
+      await undoChanges();
     }
     // A refused attempt still counts toward its rate limit.
     return rows.filter((row) => row.tableName !== 'rate_limits').map((row) => row.content);

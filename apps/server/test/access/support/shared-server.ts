@@ -8,14 +8,15 @@ import { createTemporaryDatabase, dropDatabase } from '../../../dev/databases';
 import { createApp } from '../../../src/app';
 import { createLogger } from '../../../src/logger';
 import { openStorage } from '../../../src/storage';
+import { testLogger } from '../../support/error-logs';
 
 /** Starts one server for a whole file, for tests whose data is too slow to build for each of them. */
 export async function createSharedServer() {
-  const logger = createLogger('error');
   const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
-  const storage = await openStorage(databaseUrl, logger);
+  const storage = await openStorage(databaseUrl, createLogger('error'));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'hoa-media-'));
-  const context = createDevContext({ storage, logger, mediaDirectory });
+  const context = createDevContext({ storage, logger: testLogger, mediaDirectory });
+  context.clock.freezeAt('2027-03-10T17:00:00Z');
   const app = await createApp(context);
   afterAll(async () => {
     await app.close();

@@ -6,10 +6,12 @@ import { openStorage } from '../../../src/storage';
 
 // The child process of `createCappedServer`. It injects each request that its parent sends.
 
-const [databaseUrl, mediaDirectory] = process.argv.slice(2);
+const [databaseUrl, mediaDirectory, now] = process.argv.slice(2);
 const logger = createLogger('error');
 const storage = await openStorage(databaseUrl, logger);
-const app = await createApp(createDevContext({ storage, logger, mediaDirectory }));
+const context = createDevContext({ storage, logger, mediaDirectory });
+context.clock.freezeAt(now);
+const app = await createApp(context);
 const transport = createInjectionTransport(app);
 
 process.on('message', async (request) => {

@@ -22,7 +22,7 @@ export async function createCappedServer() {
   const server = await createSharedServer();
   const child = fork(
     new URL('capped-process.ts', import.meta.url),
-    [server.databaseUrl, server.mediaDirectory],
+    [server.databaseUrl, server.mediaDirectory, server.context.clock.getNow()],
     {
       execArgv: ['--import', 'tsx', `--max-old-space-size=${HEAP_LIMIT_MEGABYTES}`],
       serialization: 'advanced',

@@ -135,11 +135,11 @@ test.each([100, 1000, 100_000])('refuses a body that ends after %i bytes', async
 test('leaves no partial file when the connection drops', async () => {
   const server = await createTestServer();
   const request = await startStalledUpload(await createCommunity(server));
-  await expect.poll(() => listStoredFiles(server), { timeout: 10_000 }).toHaveLength(1);
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(1);
 
   request.destroy();
 
-  await expect.poll(() => listStoredFiles(server), { timeout: 10_000 }).toEqual([]);
+  await expect.poll(() => listStoredFiles(server)).toEqual([]);
 });
 
 test('has an idle timeout of one minute', async () => {
@@ -163,7 +163,7 @@ test('refuses an upload while the community has 40 unfinished ones', async () =>
   const community = await createCommunity(server);
   await server.app.listen({ host: '127.0.0.1', port: 0 });
   await Promise.all(range(40).map(() => startStalledUpload(community)));
-  await expect.poll(() => listStoredFiles(server), { timeout: 20_000 }).toHaveLength(40);
+  await expect.poll(() => listStoredFiles(server)).toHaveLength(40);
 
   const response = await community.board.send(endpoints.uploadDocument, buildUpload());
 

@@ -30,7 +30,6 @@ import {
 
 const SEEDS = range(1, Number(process.env.VOTING_SEED_COUNT ?? 4) + 1);
 const OPERATION_COUNT = 60;
-const PROPERTY_TIMEOUT_MS = 120_000;
 
 const operationArbitrary = fc.record({
   name: fc.constantFrom(...Object.keys(OPERATIONS)),
@@ -67,30 +66,26 @@ function expectResult(election, ballots) {
   expect(getVoteCounts(election)).toEqual(countVotes(ballots));
 }
 
-test.each(SEEDS)(
-  'the quorum and the totals equal an independent count, with seed %i',
-  async (seed) => {
-    const model = await createModel();
+test.each(SEEDS)('the quorum and the totals equal an independent count, with seed %i', async (seed) => {
+  const model = await createModel();
 
-    for (const operation of fc.sample(operationArbitrary, {
-      seed,
-      numRuns: OPERATION_COUNT,
-      unbiased: true,
-    })) {
-      await applyOperation(model, operation);
-      expect(await getQuorum(model), operation.name).toMatchObject({
-        eligibleCount: UNIT_COUNT,
-        presentCount: countPresentUnits(model),
-      });
-    }
+  for (const operation of fc.sample(operationArbitrary, {
+    seed,
+    numRuns: OPERATION_COUNT,
+    unbiased: true,
+  })) {
+    await applyOperation(model, operation);
+    expect(await getQuorum(model), operation.name).toMatchObject({
+      eligibleCount: UNIT_COUNT,
+      presentCount: countPresentUnits(model),
+    });
+  }
 
-    for (const [ballotType, fixture] of Object.entries(model.fixtures)) {
-      const ballots = listCountedBallots(model, ballotType);
-      expectResult(await countElection(fixture, ballots), ballots);
-    }
-  },
-  PROPERTY_TIMEOUT_MS,
-);
+  for (const [ballotType, fixture] of Object.entries(model.fixtures)) {
+    const ballots = listCountedBallots(model, ballotType);
+    expectResult(await countElection(fixture, ballots), ballots);
+  }
+});
 
 /** Returns one request for each way in which a unit can take part. Each resolves to the secret ballots that it cast. */
 async function listCompetingRequests(model, { unit, households: [{ email, accounts }] }) {
@@ -135,5 +130,4 @@ test.each(SEEDS)(
     expect((await getQuorum(model)).presentCount).toBe(UNIT_COUNT);
     expectResult(await countElection(model, ballots), ballots);
   },
-  PROPERTY_TIMEOUT_MS,
 );

@@ -21,8 +21,6 @@ import {
   sendPaperCount,
 } from './support';
 
-const COMPARISON_TIMEOUT_MS = 120_000;
-
 /** The ids and tokens that differ in every run. The ids of choices and of units are replaced by their names first. */
 const RANDOM_VALUE_PATTERN =
   /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|eyJ[\w.-]+|"previewHash":"\w+"|"id":"\d+"/g;
@@ -123,33 +121,25 @@ async function collectAfterClosing(ballotType, choiceTexts) {
   return collectOutputs(fixture);
 }
 
-test(
-  'after a secret election, no output depends on which unit cast which ballot',
-  async () => {
-    const outputs = await collectAfterClosing('secret', ['Ruth', 'Omar', 'Mai']);
+test('after a secret election, no output depends on which unit cast which ballot', async () => {
+  const outputs = await collectAfterClosing('secret', ['Ruth', 'Omar', 'Mai']);
 
-    expect(await collectAfterClosing('secret', ['Mai', 'Ruth', 'Omar'])).toEqual(outputs);
-  },
-  COMPARISON_TIMEOUT_MS,
-);
+  expect(await collectAfterClosing('secret', ['Mai', 'Ruth', 'Omar'])).toEqual(outputs);
+});
 
-test(
-  'after a signed election, only the recount and the export do',
-  async () => {
-    const outputs = await collectAfterClosing('signed', ['Ruth', 'Omar', 'Mai']);
+test('after a signed election, only the recount and the export do', async () => {
+  const outputs = await collectAfterClosing('signed', ['Ruth', 'Omar', 'Mai']);
 
-    const otherOutputs = await collectAfterClosing('signed', ['Mai', 'Ruth', 'Omar']);
+  const otherOutputs = await collectAfterClosing('signed', ['Mai', 'Ruth', 'Omar']);
 
-    const differingSources = Object.keys(outputs).filter(
-      (source) => !isEqual(outputs[source], otherOutputs[source]),
-    );
-    expect(differingSources.sort()).toEqual([
-      'exportCommunity as the board, unit 1',
-      'listRecountBallots as the board, unit 1',
-    ]);
-  },
-  COMPARISON_TIMEOUT_MS,
-);
+  const differingSources = Object.keys(outputs).filter(
+    (source) => !isEqual(outputs[source], otherOutputs[source]),
+  );
+  expect(differingSources.sort()).toEqual([
+    'exportCommunity as the board, unit 1',
+    'listRecountBallots as the board, unit 1',
+  ]);
+});
 
 /** Unit 1 votes in the app, and Unit 2 on paper. */
 async function collectAfterPaperCount({ onlineChoice, paperChoice }) {
@@ -162,15 +152,11 @@ async function collectAfterPaperCount({ onlineChoice, paperChoice }) {
   return collectOutputs(fixture);
 }
 
-test(
-  'no output depends on which of two secret ballots was on paper',
-  async () => {
-    const outputs = await collectAfterPaperCount({ onlineChoice: 'Ruth', paperChoice: 'Omar' });
+test('no output depends on which of two secret ballots was on paper', async () => {
+  const outputs = await collectAfterPaperCount({ onlineChoice: 'Ruth', paperChoice: 'Omar' });
 
-    expect(await collectAfterPaperCount({ onlineChoice: 'Omar', paperChoice: 'Ruth' })).toEqual(outputs);
-  },
-  COMPARISON_TIMEOUT_MS,
-);
+  expect(await collectAfterPaperCount({ onlineChoice: 'Omar', paperChoice: 'Ruth' })).toEqual(outputs);
+});
 
 test.each(['secret', 'signed'])(
   'before a %s election closes, no output depends on its totals',
@@ -181,7 +167,6 @@ test.each(['secret', 'signed'])(
       outputs,
     );
   },
-  COMPARISON_TIMEOUT_MS,
 );
 
 async function castSecretBallots(choiceTexts) {

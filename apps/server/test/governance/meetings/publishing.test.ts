@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { describe, expect, test, vi } from 'vitest';
 import { createRequest } from '../../property/requests/support';
-import { createCharge, createCommunityWithResident } from '../../support';
+import { createCharge, createCommunityWithResident, expectErrorLogs } from '../../support';
 import { extractPdfPages, extractPdfText } from '../../support/pdf';
 import { createEventId } from '../events/support';
 import {
@@ -192,5 +192,6 @@ test('stays a draft when the PDF cannot be stored', async () => {
   const response = await board.send(endpoints.publishMeeting, { meetingId });
 
   expect(response.statusCode).toBe(507);
+  expectErrorLogs(['storage_full']);
   expect((await getMeeting(board, meetingId)).status).toBe('draft');
 });

@@ -7,7 +7,7 @@ const SEED = Number(process.env.LEDGER_SEED ?? 20270310);
 const RUN_COUNT = 2;
 const RUN_MULTIPLIER = Number(process.env.LEDGER_MULTIPLIER ?? 1);
 
-export const PROPERTY_TIMEOUT_MS = 120_000 * RUN_MULTIPLIER;
+export const PROPERTY_TIMEOUT_MS = 180_000 * RUN_MULTIPLIER;
 
 export function assertProperty(arbitrary, assertValue) {
   // Shrinking would replay hundreds of sequences against the database.

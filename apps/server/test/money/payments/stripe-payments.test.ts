@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { TEST_NUMBERS } from '../../../dev/fakes/test-payment-methods';
 import { getBalanceCents, recordCheck, runJob } from '../../support';
 import { buildWebhookRequest } from '../../support/stripe';
@@ -59,7 +59,7 @@ test('serves the ledger while more payments than pooled connections wait on Stri
   const recovery = once(outage, 'end');
   stripe.interceptAll(CREATE_ROUTE, (getResponse) => recovery.then(getResponse));
   const payments = Promise.allSettled(range(25).map(startPayment));
-  await vi.waitUntil(() => stripe.getRequests(CREATE_ROUTE).length === 25, { timeout: 15_000 });
+  await expect.poll(() => stripe.getRequests(CREATE_ROUTE)).toHaveLength(25);
 
   const balanceCents = await getBalanceCents(unit);
 

@@ -2,7 +2,7 @@ import { endpoints, getAppLinkPath } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { requestSignInLink } from '../../../dev/sign-in-links';
-import { createTestServer, createUser, setClock } from '../../support';
+import { createTestServer, createUser, expectErrorLogs, setClock } from '../../support';
 import { getSortedStatusCodes } from '../members/support';
 import { createSessionClient, EMAIL } from './support';
 
@@ -126,6 +126,7 @@ test('an SMTP failure is reported to the user', async () => {
   const response = await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL });
 
   expect(response).toMatchObject({ statusCode: 503, body: { code: 'email_unavailable' } });
+  expectErrorLogs(['email_unavailable']);
 });
 
 describe('resending while mail is down', () => {
@@ -137,6 +138,7 @@ describe('resending while mail is down', () => {
       await server.anonymous.send(endpoints.requestSignInLink, { email: EMAIL });
     }
     sendEmail.mockRestore();
+    expectErrorLogs(Array(attemptCount).fill('email_unavailable'));
   }
 
   test('leaves the delivered code valid', async () => {

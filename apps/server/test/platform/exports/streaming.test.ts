@@ -16,8 +16,6 @@ import { createPdfFile, listStoredFiles } from '../../support/files';
 import { waitForBlockedQueries } from '../../support/locks';
 import { downloadExport, listAttachmentPaths, parseCsv } from './support';
 
-const POLL_OPTIONS = { timeout: 20_000 };
-
 /** Returns the response of a real connection, whose body is paused until it is read. */
 async function startDownload({ server, id: communityId, board }) {
   const origin = await server.app.listen({ host: '127.0.0.1', port: 0 });
@@ -57,6 +55,7 @@ test('omits a change that commits while the export is being read', async () => {
 
   const response = await runWithAllocationsLocked(server, async () => {
     const startedResponse = await startDownload(community);
+    await waitForBlockedQueries(server.context.database, 1);
     await createRequest(resident);
     return startedResponse;
   });
@@ -128,14 +127,14 @@ describe('a stalled download', () => {
     const unsentDocument = await uploadDocument(community, { title: 'Rules' });
     const openFile = vi.spyOn(server.context.fileStore, 'openFile');
     const response = await startDownload(community);
-    await vi.waitUntil(() => openFile.mock.calls.length > 0, POLL_OPTIONS);
+    await expect.poll(() => openFile.mock.calls.length).toBeGreaterThan(0);
     return { server, community, response, unsentDocument, fileStream: await openFile.mock.results[0].value };
   }
 
   test('holds no database connection', async () => {
     const { server, fileStream } = await startStalledDownload();
 
-    await expect.poll(() => listExportProcessIds(server), POLL_OPTIONS).toEqual([]);
+    await expect.poll(() => listExportProcessIds(server)).toEqual([]);
 
     expect(fileStream.readableEnded).toBe(false);
   });
@@ -155,6 +154,6 @@ describe('a stalled download', () => {
 
     response.destroy();
 
-    await expect.poll(() => fileStream.closed, POLL_OPTIONS).toBe(true);
+    await expect.poll(() => fileStream.closed).toBe(true);
   });
 });

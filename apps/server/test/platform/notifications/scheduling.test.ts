@@ -12,7 +12,6 @@ import {
   processQueue,
 } from './support';
 
-const POLL_OPTIONS = { timeout: 30_000 };
 const BUSY_COMMUNITY_NAME = 'Oak Row';
 
 /** Runs the workers until the test ends. The mail and push services never answer for `BUSY_COMMUNITY_NAME`. */
@@ -62,9 +61,7 @@ test.each(['announcement', 'notice', 'receipt'])(
 
     await enqueueTestNotification(community, { kind: 'announcement' });
 
-    await expect
-      .poll(() => listRecipients(server.context.mailer.sentEmails), POLL_OPTIONS)
-      .toContain('dana@example.com');
+    await expect.poll(() => listRecipients(server.context.mailer.sentEmails)).toContain('dana@example.com');
   },
 );
 
@@ -79,9 +76,7 @@ test("a backlog of pushes does not hold up another community's push", async () =
 
   await enqueueTestNotification(community);
 
-  await expect
-    .poll(() => listRecipients(server.context.pushSender.sentMessages), POLL_OPTIONS)
-    .toEqual([DANA_TOKEN]);
+  await expect.poll(() => listRecipients(server.context.pushSender.sentMessages)).toEqual([DANA_TOKEN]);
 });
 
 test('delivers the jobs of version 1, which have no group, priority or delivery record', async () => {
@@ -123,7 +118,7 @@ test('delivers the jobs of version 1, which have no group, priority or delivery 
       .sort(),
     pushBodies: pushSender.sentMessages.map(({ body }) => body).sort(),
   });
-  await expect.poll(listMessages, POLL_OPTIONS).toEqual({
+  await expect.poll(listMessages).toEqual({
     subjects: ['Announcement', 'E-mail', 'Notification'],
     pushBodies: ['Announcement', 'Push'],
   });

@@ -2,10 +2,8 @@ import { expect, test, vi } from 'vitest';
 import { startWorkers } from '../../../src/jobs/workers';
 import { createNotifiedResident, enqueueTestNotification } from './support';
 
-const RETRY_TIMEOUT_MS = 50_000;
-
 // The workers run until the job queue stops, so no other test can share this file's database.
-test('retries a failed e-mail without resending the others', { timeout: RETRY_TIMEOUT_MS }, async () => {
+test('retries a failed e-mail without resending the others', async () => {
   const { server, community } = await createNotifiedResident();
   const { mailer } = server.context;
   vi.spyOn(mailer, 'sendEmail').mockRejectedValueOnce(new Error('Connection refused'));
@@ -14,6 +12,6 @@ test('retries a failed e-mail without resending the others', { timeout: RETRY_TI
   await startWorkers(server.context);
 
   await expect
-    .poll(() => mailer.sentEmails.map((email) => email.to).sort(), { timeout: RETRY_TIMEOUT_MS })
+    .poll(() => mailer.sentEmails.map((email) => email.to).sort())
     .toEqual(['dana@example.com', 'grace@example.com']);
 });

@@ -3,7 +3,14 @@ import { endpoints } from '@hoa/contract';
 import { expect, test, vi } from 'vitest';
 import { createNotice, createViolation } from '../../../dev/violation-factories';
 import { deleteOrphanedFiles } from '../../../src/modules/platform/files';
-import { createCommunityWithResident, getSentEmails, getSentPushes, sellUnit, setClock } from '../../support';
+import {
+  createCommunityWithResident,
+  expectErrorLogs,
+  getSentEmails,
+  getSentPushes,
+  sellUnit,
+  setClock,
+} from '../../support';
 
 test('lists everything that an incomplete draft lacks, the photo first', async () => {
   const { board, unit } = await createCommunityWithResident();
@@ -65,6 +72,7 @@ test('leaves the draft as it was when the PDF cannot be stored', async () => {
   await board.send(endpoints.issueNotice, { violationId: draft.id });
 
   expect(await board.call(endpoints.getViolation, { violationId: draft.id })).toEqual(draft);
+  expectErrorLogs(['storage_full']);
 });
 
 test('refuses a notice on a closed violation', async () => {

@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { sumBy } from 'es-toolkit';
 import { getProcessingFeeCents } from '../../../dev/fakes/fake-balance';
 

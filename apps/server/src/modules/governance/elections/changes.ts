@@ -6,7 +6,7 @@ import {
   type Instant,
   type VoteWeighting,
 } from '@hoa/contract';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Actor, Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
 import { ConflictError, ValidationError } from '../../../errors';
