@@ -32,6 +32,14 @@ describe('a new budget', () => {
     });
   });
 
+  test("keeps the previous budget's amount for a category that a shorter history lacks", async () => {
+    const { server, board, accounting } = await createBudgetFixture();
+    await saveBudget(accounting, { amounts: { Insurance: 1800000 } });
+    setDate(server, '2027-06-10');
+
+    expect((await getBudget(board, 2028)).lines).toMatchObject([{ name: 'Insurance', amountCents: 1800000 }]);
+  });
+
   test('counts the months of the totals typed at set-up', async () => {
     const { board, getCategoryId } = await createBudgetFixture();
     await board.call(endpoints.updateAccountingSetup, {

@@ -21,7 +21,7 @@ import {
   type DueSchedule,
   type GlAccount,
 } from '@hoa/contract';
-import { keyBy } from 'es-toolkit';
+import { differenceBy, keyBy } from 'es-toolkit';
 import { getCommunity } from '../../people/communities';
 import { findBilledPeriod } from '../billed-dues';
 import { getDuesChangeRecord } from '../dues';
@@ -76,8 +76,13 @@ function proposeAmounts(
     amountCents: scaleToYear(amountCents),
     months: previousLines[glAccountId]?.months ?? ALL_MONTHS,
   }));
+  // A history of less than a year can miss a yearly bill, such as insurance.
+  const carriedLines =
+    history.monthCount < MONTHS_PER_YEAR
+      ? differenceBy(previousBudget?.lines ?? [], lines, (line) => line.glAccountId)
+      : [];
   return {
-    lines: addCategoryDetails(lines, categories.filter(isRecurring)),
+    lines: addCategoryDetails([...lines, ...carriedLines], categories.filter(isRecurring)),
     reserveContributionCents: scaleToYear(history.reserveContributionCents),
     reserveContributionMonths: previousBudget?.reserveContributionMonths ?? ALL_MONTHS,
   };
