@@ -144,7 +144,8 @@ test('lists the most urgent kinds first', async () => {
   await createRequest(board);
   await createMailedNotice(unit, { cureBy: '2027-03-11' });
   await createJoinRequest(unit);
-  await createNotice(unit, { cureBy: '2027-03-01' });
+  await createMailedNotice(unit, { cureBy: '2027-03-01' });
+  await createNotice(unit, { cureBy: '2027-03-31' });
   await createCharge(unit, { dueDate: '2027-01-01' });
   setClock(server, NOW);
   await createRequest(board);
