@@ -31,8 +31,11 @@ async function buildClearScript(client) {
 async function openFileDatabase() {
   const databaseUrl = await createTemporaryDatabase(inject('templateUrl'));
   const storage = await openStorage(databaseUrl, createLogger('error'));
-  // A connection of its own keeps the plans of the foreign key checks cached.
-  const client = new pg.Client(databaseUrl);
+  // This connection plans each foreign key check only once.
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    options: '-c plan_cache_mode=force_generic_plan',
+  });
   await client.connect();
   return { databaseUrl, storage, client };
 }
