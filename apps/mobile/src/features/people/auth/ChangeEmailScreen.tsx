@@ -96,7 +96,7 @@ export function ChangeEmailScreen(): ReactNode {
         control={form.control}
         name="password"
         label="Your password"
-        hint="Forgot it? Choose a new one first, under Password in Settings."
+        hint="Forgot it? Choose a new one in Settings first."
         autoComplete="current-password"
         onSubmitEditing={form.submit}
       />

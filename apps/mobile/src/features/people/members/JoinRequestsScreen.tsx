@@ -27,7 +27,7 @@ export function JoinRequestsScreen({ navigation }: ScreenProps<'JoinRequests'>):
         <EmptyState
           icon={UserRoundCheck}
           title="Nobody is waiting to join."
-          message="You'll get a notification when someone asks."
+          message="We'll tell you when someone asks."
           action={{ label: 'Invite neighbors', onPress: () => navigation.navigate('Invite') }}
         />
       }

@@ -24,7 +24,7 @@ function PreviewContent({ preview }: { preview: ArchivePreview }): ReactNode {
       <EmptyState
         icon={Users}
         title="Someone else has joined."
-        message={`You can archive ${communityName} only while you are its one member.`}
+        message={`You can archive ${communityName} only while you are its only member.`}
         action={{ label: 'See members', onPress: () => navigation.navigate('Members') }}
       />
     );
