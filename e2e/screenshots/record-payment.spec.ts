@@ -22,7 +22,7 @@ test('RecordPayment while choosing the unit and its charges', async ({ openApp, 
   await fillFields(page, { Amount: '200' });
   await tapButton(page, 'Choose what it pays first');
   await page.getByRole('checkbox', { name: /^March dues/ }).click();
-  await captureWithText(page, 'Pay these first', 'RecordPayment', 'choosing');
+  await captureWithText(page, /^Balance after this/, 'RecordPayment', 'choosing');
   await captureExtremeContent(page, 'RecordPayment', 'choosing');
 });
 
@@ -45,7 +45,7 @@ test('RecordPayment of a check that predates its late fee', async ({ openApp, de
   await pickDateTime(page, 'Date received', '2027-02-10');
   await tapButton(page, /^Date received,/);
   await getText(page, 'Late fee for February dues removed').waitFor();
-  await captureScrolledToText(page, 'Kept as credit', 'RecordPayment', 'on-time');
+  await captureScrolledToText(page, 'in full', 'RecordPayment', 'on-time');
 });
 
 test('RecordPayment of an assessment that is not due', async ({ openApp, demo }) => {

@@ -2,6 +2,7 @@ import { formatBalance, formatCents, formatRecentDate, type LedgerPreview } from
 import type { ReactNode } from 'react';
 import { useMembership } from '../../session/contexts';
 import { DetailRow, Row, RowGroup, RowValue, Section, SkeletonBlock } from '../../ui';
+import { FigureRow } from '../reports/FigureRow';
 import { PreviewGate } from './PreviewGate';
 import type { LedgerPreviewState } from './use-ledger-preview';
 
@@ -14,8 +15,13 @@ export function BalanceChangeRow({
   isVoided,
   balanceChangeCents,
 }: LedgerPreview['entries'][number]): ReactNode {
-  const value = `${balanceChangeCents > 0 ? '+' : ''}${formatCents(balanceChangeCents)}`;
-  return <DetailRow label={isVoided ? `${title} removed` : title} value={value} />;
+  return (
+    <FigureRow
+      label={isVoided ? `${title} removed` : title}
+      amountCents={balanceChangeCents}
+      color={balanceChangeCents < 0 ? 'primary' : 'text'}
+    />
+  );
 }
 
 function describeRemainder({ paidCents, outstandingCents }: PreviewedCharge): string | undefined {

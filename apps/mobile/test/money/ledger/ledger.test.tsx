@@ -102,7 +102,7 @@ test('offers no Reminders while nothing that is owed is overdue', async () => {
 test('replaces Pay with a note while a bank payment is processing', async () => {
   await openLedger('resident', { balanceCents: 20000, processingPaymentCents: 20000 });
 
-  expect(screen.getByText('A $200.00 bank payment is processing.')).toBeVisible();
+  expect(screen.getByText('Payment on its way')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Pay' })).toBeNull();
 });
 

@@ -12,7 +12,6 @@ import Check from 'lucide-react-native/icons/check';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import { CollectionStatusRow } from '../../../components/units/CollectionRows';
 import { useIsOnline } from '../../../services';
@@ -23,18 +22,16 @@ import {
   Button,
   Card,
   HStack,
-  Icon,
+  IconTile,
+  Row,
   RowGroup,
-  sizes,
-  spacing,
+  RowValue,
   Text,
   TextButton,
   TotalText,
-  useIsLargeText,
   VStack,
   type Action,
 } from '../../../ui';
-import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 /** Keeps a six-digit amount on one line of a 320-point screen. */
 const MAX_BALANCE_FONT_SCALE = 1.4;
@@ -87,13 +84,17 @@ function PayableBalance({ unitId, balanceCents }: { unitId: string; balanceCents
   );
 }
 
-function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger }): ReactNode {
+function Balance({ ledger }: { ledger: Ledger }): ReactNode {
+  const { balanceCents, overdueCents, processingPaymentCents, collection } = ledger;
+  // The row of a collection has the same status.
+  const showsProcessingBadge = processingPaymentCents > 0 && collection === null;
   const navigation = useNavigation();
   const canManage = canManageCommunity(useMembership());
   return (
     <Card>
       <BalanceLine balanceCents={balanceCents}>
         {balanceCents <= 0 && <Badge label="Paid up" tone="primary" icon={Check} />}
+        {showsProcessingBadge && <Badge label="Payment on its way" tone="info" />}
         {canManage && overdueCents > 0 && (
           <Button
             label="Reminders"
@@ -109,37 +110,34 @@ function Balance({ ledger: { balanceCents, overdueCents } }: { ledger: Ledger })
 }
 
 function BilledDuesRow({ dues, today }: { dues: BilledDues; today: CalendarDate }): ReactNode {
-  const isLargeText = useIsLargeText();
   return (
-    <HStack gap="md" style={styles.statusRow}>
-      {!isLargeText && <Icon glyph={ReceiptText} color="textMuted" />}
-      <VStack accessible style={styles.statusText}>
-        <Text>{`${dues.title} are billed`}</Text>
-        <Text variant="caption" color="textMuted">
-          {`${formatCents(dues.outstandingCents)} due ${formatRecentDate(dues.dueDate, today)}, not in the balance yet`}
-        </Text>
-      </VStack>
-    </HStack>
+    <Row
+      leading={<IconTile icon={ReceiptText} tone="info" />}
+      title={`${dues.title} are billed`}
+      subtitle="Not in the balance yet"
+      trailing={
+        <RowValue
+          value={formatCents(dues.outstandingCents)}
+          caption={`Due ${formatRecentDate(dues.dueDate, today)}`}
+        />
+      }
+    />
   );
 }
 
 function AutopayRow({ ledger, action }: { ledger: Ledger; action?: Action }): ReactNode {
   const { isAutopayEnrolled: isEnrolled, nextDebit, today } = ledger;
   const enrolledText = ledger.collection?.hold ? 'Autopay is paused' : 'Autopay is on';
-  const isLargeText = useIsLargeText();
   return (
-    <HStack gap="md" style={styles.statusRow}>
-      {!isLargeText && <Icon glyph={Repeat} color={isEnrolled ? 'primary' : 'textMuted'} />}
-      <VStack accessible style={styles.statusText}>
-        <Text>{isEnrolled ? enrolledText : 'Autopay is off'}</Text>
-        {nextDebit !== null && (
-          <Text variant="caption" color="textMuted">
-            {`Next ${formatCents(nextDebit.amountCents)} on ${formatRecentDate(nextDebit.date, today)}`}
-          </Text>
-        )}
-      </VStack>
-      {action && <TextButton {...action} align="right" />}
-    </HStack>
+    <Row
+      leading={<IconTile icon={Repeat} tone={isEnrolled ? 'primary' : 'neutral'} />}
+      title={isEnrolled ? enrolledText : 'Autopay is off'}
+      subtitle={
+        nextDebit &&
+        `Next ${formatCents(nextDebit.amountCents)} on ${formatRecentDate(nextDebit.date, today)}`
+      }
+      trailing={action && <TextButton {...action} align="right" />}
+    />
   );
 }
 
@@ -156,25 +154,17 @@ export function BalanceSummary({ unitId, ledger }: { unitId: string; ledger: Led
     onPress: () => navigation.navigate('Autopay', { unitId }),
   };
   return (
-    <>
-      <RowGroup>
-        {isPayable ? (
-          <PayableBalance unitId={unitId} balanceCents={balanceCents} />
-        ) : (
-          <Balance ledger={ledger} />
-        )}
-        {ledger.collection && <CollectionStatusRow collection={ledger.collection} />}
-        {billedDues && <BilledDuesRow dues={billedDues} today={ledger.today} />}
-        {(isAutopayEnrolled || (isOwnLedger && membership.acceptsOnlinePayments)) && (
-          <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
-        )}
-      </RowGroup>
-      <ProcessingPaymentBanner amountCents={processingPaymentCents} />
-    </>
+    <RowGroup>
+      {isPayable ? (
+        <PayableBalance unitId={unitId} balanceCents={balanceCents} />
+      ) : (
+        <Balance ledger={ledger} />
+      )}
+      {ledger.collection && <CollectionStatusRow collection={ledger.collection} />}
+      {billedDues && <BilledDuesRow dues={billedDues} today={ledger.today} />}
+      {(isAutopayEnrolled || (isOwnLedger && membership.acceptsOnlinePayments)) && (
+        <AutopayRow ledger={ledger} action={isOwnLedger ? autopayAction : undefined} />
+      )}
+    </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  statusRow: { minHeight: sizes.touchTarget + spacing.xs, paddingHorizontal: spacing.lg },
-  statusText: { flex: 1, paddingVertical: spacing.md },
-});

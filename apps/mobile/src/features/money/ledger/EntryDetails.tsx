@@ -23,16 +23,18 @@ export function EntryDetails({ entry }: { entry: LedgerEntryDetail }): ReactNode
   const { kind, memo, outstandingCents, paymentMethod, authorName } = entry;
   const isPartlyPaid = entry.status === 'open' && outstandingCents < entry.amountCents;
   const hasUnusedCredit = kind !== 'charge' && outstandingCents > 0;
+  const dateText = formatDate(entry.dueDate ?? entry.postedOn, 'medium');
+  const creationDateText = formatInstant(entry.createdAt, timeZone, 'medium');
   return (
     <RowGroup>
       {isPartlyPaid && <DetailRow label="Left to pay" value={formatCents(outstandingCents)} />}
-      <DetailRow label={LABELS[kind].date} value={formatDate(entry.dueDate ?? entry.postedOn, 'medium')} />
+      <DetailRow label={LABELS[kind].date} value={dateText} />
       {paymentMethod !== null && (
         <DetailRow label="Method" value={formatPaymentMethod(paymentMethod, entry.paymentDetail)} />
       )}
       {memo !== '' && memo !== entry.title && <DetailRow label={LABELS[kind].memo} value={memo} />}
       {hasUnusedCredit && <DetailRow label="Kept as credit" value={formatCents(outstandingCents)} />}
-      <DetailRow label="Added on" value={formatInstant(entry.createdAt, timeZone, 'medium')} />
+      {creationDateText !== dateText && <DetailRow label="Added on" value={creationDateText} />}
       {authorName !== null && <DetailRow label="Added by" value={authorName} />}
       {entry.status !== 'void' && (
         <DetailRow label="Balance after this" value={formatBalance(entry.runningBalanceCents)} />

@@ -2,7 +2,6 @@ import { canManageCommunity, type Ledger } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import FileDown from 'lucide-react-native/icons/file-down';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import House from 'lucide-react-native/icons/house';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Receipt from 'lucide-react-native/icons/receipt';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -42,9 +41,6 @@ export function LedgerLinks({ unitId, ledger }: { unitId: string; ledger: Ledger
       <LinkButton label="Statement" icon={FileDown} onPress={() => navigate('Statement', ownership)} />
       {canPost && (
         <LinkButton label="Pay link" icon={QrCode} onPress={() => navigate('PayLink', ownership)} />
-      )}
-      {canManage && (
-        <LinkButton label="Unit details" icon={House} onPress={() => navigate('Unit', { unitId })} />
       )}
       {canManage && ledger.closedOn !== null && (
         <LinkButton

@@ -6,7 +6,7 @@ import { useEndpointPages } from '../../../api/hooks';
 import { OwnershipTitle } from '../../../components/units/OwnershipTitle';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { Banner, Button, SkeletonBlock, spacing } from '../../../ui';
+import { Banner, Button, HeaderButton, HeaderRight, SkeletonBlock, spacing } from '../../../ui';
 import { BalanceSummary } from './BalanceSummary';
 import { LedgerLinks } from './LedgerLinks';
 import { LedgerList } from './LedgerList';
@@ -40,31 +40,38 @@ function PrimaryAction({
   );
 }
 
-export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactNode {
+export function LedgerScreen({ navigation, route }: ScreenProps<'Ledger'>): ReactNode {
   const { unitId } = route.params;
   const canManage = canManageCommunity(useMembership());
   const query = useEndpointPages(endpoints.getLedger, route.params);
   return (
-    <LedgerList
-      query={query}
-      header={query.status === 'loading' && <TitleSkeleton />}
-      renderSummary={(ledger) => (
-        <>
-          <OwnershipTitle ownership={ledger} />
-          {ledger.archivedOn !== null && (
-            <Banner
-              tone="neutral"
-              icon={Archive}
-              title={`Archived ${formatDate(ledger.archivedOn, 'medium')}`}
-              message="Restore it to change its ledger."
-            />
-          )}
-          <BalanceSummary unitId={unitId} ledger={ledger} />
-          <LedgerLinks unitId={unitId} ledger={ledger} />
-          <UpcomingCharges ledger={ledger} />
-        </>
+    <>
+      {canManage && query.data && (
+        <HeaderRight>
+          <HeaderButton label="Unit details" onPress={() => navigation.navigate('Unit', { unitId })} />
+        </HeaderRight>
       )}
-      footer={canManage && query.data && <PrimaryAction unitId={unitId} ledger={query.data[0]} />}
-    />
+      <LedgerList
+        query={query}
+        header={query.status === 'loading' && <TitleSkeleton />}
+        renderSummary={(ledger) => (
+          <>
+            <OwnershipTitle ownership={ledger} />
+            {ledger.archivedOn !== null && (
+              <Banner
+                tone="neutral"
+                icon={Archive}
+                title={`Archived ${formatDate(ledger.archivedOn, 'medium')}`}
+                message="Restore it to change its ledger."
+              />
+            )}
+            <BalanceSummary unitId={unitId} ledger={ledger} />
+            <LedgerLinks unitId={unitId} ledger={ledger} />
+            <UpcomingCharges ledger={ledger} />
+          </>
+        )}
+        footer={canManage && query.data && <PrimaryAction unitId={unitId} ledger={query.data[0]} />}
+      />
+    </>
   );
 }

@@ -8,6 +8,7 @@ import {
   type EndpointResponse,
   type OfflinePaymentProposal,
 } from '@hoa/contract';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { getErrorMessage, hasErrorCode } from '../../../api/errors';
@@ -25,11 +26,10 @@ import {
 import { useLedgerPreview } from '../../../components/ledger-preview/use-ledger-preview';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import { useServices } from '../../../services';
-import { ChoiceField, TextField, TitleBlock } from '../../../ui';
+import { Banner, ChoiceField, TextField, TitleBlock } from '../../../ui';
 import { ChangeUnitButton } from './ChangeUnitButton';
 import { ChargeSelection, listOptionalCharges } from './ChargeSelection';
 import { METHOD_OPTIONS, VISIBLE_TO_OWNER_HINT } from './entry-appearance';
-import { ProcessingPaymentBanner } from './ProcessingPaymentBanner';
 
 export type RecordedPayment = EndpointResponse<typeof endpoints.recordOfflinePayment>;
 
@@ -135,7 +135,14 @@ export function OfflinePaymentForm({
         subtitle={formatOwnerNames(proposal.ownerNames)}
         badge={onChangeUnit && <ChangeUnitButton control={control} onPress={onChangeUnit} />}
       />
-      <ProcessingPaymentBanner amountCents={proposal.processingPaymentCents} />
+      {proposal.processingPaymentCents > 0 && (
+        <Banner
+          tone="info"
+          icon={Landmark}
+          title={`A ${formatCents(proposal.processingPaymentCents)} bank payment is processing.`}
+          message="It is recorded by itself when it clears."
+        />
+      )}
       <AmountField
         control={control}
         name="amountCents"

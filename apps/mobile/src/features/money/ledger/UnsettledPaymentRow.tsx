@@ -22,6 +22,7 @@ function getTitle({ status, isAutopay }: UnsettledPayment): string {
 export function UnsettledPaymentRow({ payment }: { payment: UnsettledPayment }): ReactNode {
   const { status, amountCents, postedOn, failureMessage } = payment;
   const { icon, tone, label } = APPEARANCES[status];
+  const note = status === 'processing' ? 'It takes a few days, and no late fee is added.' : failureMessage;
   return (
     <Row
       leading={<IconTile icon={icon} tone={tone} />}
@@ -42,9 +43,9 @@ export function UnsettledPaymentRow({ payment }: { payment: UnsettledPayment }):
         />
       }
     >
-      {failureMessage !== null && (
+      {note !== null && (
         <Text variant="caption" color="textMuted">
-          {failureMessage}
+          {note}
         </Text>
       )}
     </Row>

@@ -1,13 +1,12 @@
-import { endpoints, type FormerOwnership } from '@hoa/contract';
+import { endpoints, formatDate, formatUnitName, type FormerOwnership } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { QueryFallback } from '../../../components/screens/QueryFallback';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
-import { OwnershipTitle } from '../../../components/units/OwnershipTitle';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState, Footnote } from '../../../ui';
+import { EmptyState, Footnote, TitleBlock } from '../../../ui';
 import { ResidentCard } from './ResidentCard';
 
 const SUBJECT = 'this owner';
@@ -46,7 +45,10 @@ export function FormerOwnerScreen({ route }: ScreenProps<'FormerOwner'>): ReactN
           <QueryFallback query={{ ...query, status: 'not_found' }} subject={SUBJECT} skeleton={null} />
         ) : (
           <>
-            <OwnershipTitle ownership={ownership} />
+            <TitleBlock
+              title={formatUnitName(ownership.unitLabel)}
+              subtitle={`Sold ${formatDate(ownership.closedOn, 'medium')}`}
+            />
             <ContactDetails ownership={ownership} />
           </>
         );
