@@ -78,6 +78,11 @@ function listBilledDebits({ bill, debits }: BillFacts): Debit[] {
   return debits.filter((debit) => debit.dueDate <= bill.dueDate);
 }
 
+/** The part of the total that autopay leaves to the owner. */
+function getRemainingCents(facts: BillFacts): number {
+  return getTotalCents(facts) - sumBy(listBilledDebits(facts), (debit) => debit.amountCents);
+}
+
 function describeAutopay(facts: BillFacts): string | null {
   const debits = listBilledDebits(facts);
   if (debits.length === 0) {
@@ -86,7 +91,7 @@ function describeAutopay(facts: BillFacts): string | null {
   const schedule = debits.map(
     ({ amountCents, date }) => `${formatCents(amountCents)} on ${formatDate(date, 'long')}`,
   );
-  const remainingCents = getTotalCents(facts) - sumBy(debits, (debit) => debit.amountCents);
+  const remainingCents = getRemainingCents(facts);
   const nextStep =
     remainingCents > 0
       ? `It won't take the other ${formatCents(remainingCents)}, so please pay that yourself.`
@@ -105,6 +110,7 @@ function listNotes(facts: BillFacts): string[] {
 
 function buildEmail(facts: BillFacts): LetterDraft['email'] {
   const { bill, community } = facts;
+  const payLink = buildPayLink(bill.ownershipId);
   const unitName = formatUnitName(bill.unitLabel);
   return {
     subject: `${formatDuesTitle(bill)} for ${unitName}, due ${formatDate(bill.dueDate, 'short')}`,
@@ -112,7 +118,7 @@ function buildEmail(facts: BillFacts): LetterDraft['email'] {
     highlight: formatCents(getTotalCents(facts)),
     paragraphs: listNotes(facts),
     details: [{ label: 'Home', value: unitName }, ...listLines(facts), ...listDates(facts)],
-    link: buildPayLink(bill.ownershipId),
+    link: getRemainingCents(facts) > 0 ? payLink : { ...payLink, label: 'View your bill' },
     closingParagraphs: [`To pay by check: ${describeCheckPayment(community, bill.unitLabel)}`],
   };
 }
