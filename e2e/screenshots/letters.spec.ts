@@ -83,7 +83,9 @@ test('LetterKinds, and saving LetterWording', async ({ openApp, demo }) => {
   await captureWithText(page, 'Payment reminder', 'LetterKinds');
   await captureExtremeContent(page, 'LetterKinds');
   await tapButton(page, /^Violation notice/);
-  await fillFields(page, { 'What may follow': 'a'.repeat(LIMITS.descriptionLength + 1) });
+  await fillFields(page, {
+    'What may follow': ''.padEnd(LIMITS.descriptionLength + 2, 'The board may impose a fine. '),
+  });
   await tapButton(page, 'Save wording');
   await captureWithText(page, 'Use at most', 'LetterWording', 'invalid');
   await fillFields(page, { 'What may follow': 'The board may fine you after a hearing.' });

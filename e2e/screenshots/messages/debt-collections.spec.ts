@@ -44,7 +44,7 @@ test('a payment plan that is paid off', async ({ server, household: { unit }, ca
   await startPaymentPlan(unit);
   await captureMessages('plan-paid', async () => {
     await recordCheck(unit, { amountCents: 110000, receivedOn: '2027-03-10' });
-    await runJobs(server, '2027-03-10', 'debt-collections');
+    await runJobs(server, '2027-03-10', 'dues');
   });
 });
 

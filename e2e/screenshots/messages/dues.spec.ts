@@ -1,6 +1,12 @@
 import { endpoints } from '@hoa/contract';
 import { createLinkUrl } from '../../../apps/server/src/modules/platform/links';
-import { createBulkCharge, createCharge, createDuesChange, createSpecialAssessment } from '../../support';
+import {
+  createBulkCharge,
+  createCharge,
+  createDuesChange,
+  createSpecialAssessment,
+  createUnit,
+} from '../../support';
 import {
   captureDownload,
   LONG_ADDRESS,
@@ -36,6 +42,7 @@ test('a change of dues', async ({ household: { community, board }, captureMessag
 });
 
 test('a special assessment', async ({ household: { community, board }, captureMessages }) => {
+  await createUnit(community, { label: '4C' });
   const { id: specialAssessmentId } = await captureMessages('assessment', () =>
     createSpecialAssessment(community),
   );

@@ -5,6 +5,7 @@ import {
   createElection,
   createOpenElection,
 } from '../../../apps/server/dev/election-factories';
+import { addRosterOwner } from '../../../apps/server/test/support/units';
 import { createCharge } from '../../support';
 import { captureDownload } from '../../support/screenshots';
 import { runJobs, setDate, test } from '../../support/screenshots/messages';
@@ -83,4 +84,28 @@ test('a daily report', async ({ server, household: { board, unit }, captureMessa
   await createCharge(unit, { dueDate: '2027-01-01' });
   await createOverdueNotice(unit);
   await captureMessages('default', () => runJobs(server, '2027-03-11', 'daily-reports'));
+});
+
+test('a vote that is corrected and canceled', async ({ household, captureMessages }) => {
+  const { community, board, unit, unitId } = household;
+  const { id: electionId, rollId } = await createOpenElection(community);
+  await addRosterOwner(unit, { email: 'marco@example.com' });
+  await captureMessages('voter-corrected', () =>
+    board.call(endpoints.correctVoter, { rollId, unitId, reason: 'Marco is on the deed too.' }),
+  );
+  await captureMessages('canceled', () =>
+    board.call(endpoints.cancelElection, { electionId, reason: 'A candidate was left off the ballot.' }),
+  );
+});
+
+test('a meeting that is adjourned and canceled', async ({ server, household, captureMessages }) => {
+  const { community, board } = household;
+  const { id: meetingId } = await createAnnualMeeting(community, { date: '2027-04-08T15:00:00Z' });
+  await board.call(endpoints.createAgendaItem, { meetingId, summary: 'The year in review' });
+  await board.call(endpoints.sendMeetingNotice, { meetingId });
+  setDate(server, '2027-04-08');
+  await captureMessages('adjourned', () =>
+    board.call(endpoints.adjournMeeting, { meetingId, date: '2027-04-22T23:00:00Z' }),
+  );
+  await captureMessages('canceled', () => board.call(endpoints.deleteMeeting, { meetingId }));
 });

@@ -1,7 +1,7 @@
 import { endpoints } from '@hoa/contract';
 import { TEST_NUMBERS } from '../../../apps/server/dev/fakes/test-payment-methods';
 import { enrollInAutopay, payOnline } from '../../../apps/server/dev/payment-factories';
-import { createCharge, createDuesChange, createUnit, recordCheck } from '../../support';
+import { createCharge, createUnit, recordCheck } from '../../support';
 import { captureDownload } from '../../support/screenshots';
 import { runJobs, test } from '../../support/screenshots/messages';
 
@@ -41,13 +41,11 @@ test('a check that is moved to another home', async ({ household, captureMessage
 });
 
 test('autopay, from on to off', async ({ server, household, captureMessages }) => {
-  const { community, unit, unitId, owner } = household;
+  const { board, unit, unitId, owner } = household;
   await captureMessages('on', () => enrollInAutopay(unit, owner));
   await captureMessages('autopay-bill', () => runJobs(server, '2027-03-22', 'bills'));
-  await captureMessages('autopay-change', async () => {
-    await createDuesChange(community);
-    await runJobs(server, '2027-03-22', 'autopay');
-  });
+  await board.call(endpoints.updateUnit, { unitId, duesCents: 22000 });
+  await captureMessages('dues-change', () => runJobs(server, '2027-03-23', 'autopay'));
   await captureMessages('off', () => owner.call(endpoints.disableAutopay, { unitId }));
 });
 
@@ -55,4 +53,29 @@ test('autopay with an expired card', async ({ server, household: { unit, owner }
   await enrollInAutopay(unit, owner, TEST_NUMBERS.expiredCard);
   await runJobs(server, '2027-04-01', 'dues');
   await captureMessages('expired-card', () => runJobs(server, '2027-04-01', 'autopay'));
+});
+
+test('autopay with dues above what was agreed', async ({
+  server,
+  household: { unit, owner },
+  captureMessages,
+}) => {
+  await enrollInAutopay(unit, owner);
+  await createCharge(unit, { amountCents: 25000, dueDate: '2027-04-01' });
+  await captureMessages('autopay-excess', () => runJobs(server, '2027-04-01', 'autopay'));
+});
+
+test('autopay that is delayed', async ({ server, household: { unit, owner }, captureMessages }) => {
+  await enrollInAutopay(unit, owner);
+  await runJobs(server, '2027-04-01', 'dues');
+  await captureMessages('delayed', () => runJobs(server, '2027-04-25', 'autopay'));
+});
+
+test('a bank payment that is returned', async ({ server, household: { unit, owner }, captureMessages }) => {
+  await createCharge(unit);
+  await payOnline(unit, owner, { testNumber: TEST_NUMBERS.returnedBank });
+  await captureMessages('bank', async () => {
+    await runJobs(server, '2027-03-16', 'payment-reconciliation');
+    await runJobs(server, '2027-03-30', 'payment-reconciliation');
+  });
 });

@@ -42,7 +42,7 @@ for (const [state, endpoint] of [
     household: { board, unit },
     captureMessages,
   }) => {
-    const user = await createUser(server, { name: 'Marco Reyes' });
+    const user = await createUser(server, { name: 'Marco Reyes', email: `marco.${state}@example.com` });
     await captureMessages('requested', () => requestToJoin(user, unit));
     const [{ id: joinRequestId }] = (await board.call(endpoints.listJoinRequests)).items;
     await captureMessages(state, () => board.call(endpoint, { joinRequestId }));

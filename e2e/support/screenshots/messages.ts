@@ -40,18 +40,22 @@ async function captureEmail(page, { html }, name, state) {
   expect.soft(contentWidth).toBe(page.viewportSize().width);
 }
 
-/** Returns the sent e-mails of `communityId` and of users' accounts, each with its notification's kind. */
+/** Returns one e-mail of each notification of `communityId`, with its kind, and those about users' accounts. */
 async function listSentEmails({ mailer, jobQueue }, communityId) {
   const jobs = (await jobQueue.findJobs(emailQueue.queueName)).map(({ data }) => data);
-  return mailer.sentEmails.flatMap((email) => {
+  const emails = mailer.sentEmails.map((email) => {
     const job = jobs.find(
       ({ recipient, content }) => recipient.to === email.to && content.subject === email.subject,
     );
-    if (job === undefined) {
-      return { ...email, kind: 'account' };
-    }
-    return job.record.communityId === communityId ? { ...email, kind: job.record.kind } : [];
+    return {
+      ...email,
+      kind: 'account',
+      communityId,
+      ...job?.record,
+      id: job?.notificationId ?? email.subject,
+    };
   });
+  return uniqBy(emails, ({ id }) => id).filter((email) => email.communityId === communityId);
 }
 
 async function captureEmails(page, emails, state) {
@@ -62,11 +66,11 @@ async function captureEmails(page, emails, state) {
   }
 }
 
-function listLetters({ database }, communityId) {
+function listLetters({ database }, { ownershipId }) {
   return database
     .selectFrom('letters')
     .select(['id', 'kind'])
-    .where('communityId', '=', communityId)
+    .where('ownershipId', '=', ownershipId)
     .execute();
 }
 
@@ -100,20 +104,20 @@ export const test = baseTest.extend({
     await provide({ community, board, unit, unitId: unit.id, owner });
   },
 
-  /** Runs `action`, captures as `state` each e-mail and each kind of letter that it sends, and returns its result. */
-  async captureMessages({ page, server: { context }, household: { community, board } }, provide) {
+  /** Runs `action`, captures as `state` each e-mail and letter that it sends, and returns its result. */
+  async captureMessages({ page, server: { context }, household: { community, board, unit } }, provide) {
     await provide(async (state, action) => {
       await drainQueues(context);
       context.mailer.sentEmails.length = 0;
-      const earlierLetters = await listLetters(context, community.id);
+      const earlierLetters = await listLetters(context, unit);
       const result = await action();
       await drainQueues(context);
 
       const emails = await listSentEmails(context, community.id);
-      const letters = differenceBy(await listLetters(context, community.id), earlierLetters, ({ id }) => id);
+      const letters = differenceBy(await listLetters(context, unit), earlierLetters, ({ id }) => id);
       expect.soft(emails.length + letters.length, `Messages sent: state=${state}`).toBeGreaterThan(0);
       await captureEmails(page, emails, state);
-      for (const letter of uniqBy(letters, ({ kind }) => kind)) {
+      for (const letter of letters) {
         await captureLetter(board, letter, state);
       }
       return result;

@@ -17,6 +17,8 @@ export interface EmailItem {
 export interface EmailContent {
   subject: string;
   heading: string;
+  /** Someone's own words, set apart above `paragraphs`. */
+  quote?: string;
   paragraphs: string[];
   /** A value set in large type, such as an amount or a code. */
   highlight?: string;

@@ -9,6 +9,7 @@ const COLOR_DECLARATIONS = {
   header: { light: 'background:#103F32;color:#FFFFFF;', dark: 'background:#164838;color:#FFFFFF;' },
   card: { light: 'background:#FFFFFF;color:#15201B;', dark: 'background:#19201D;color:#EDF2EF;' },
   muted: { light: 'color:#56625C;', dark: 'color:#A2B0A9;' },
+  quote: { light: 'border-left:3px solid #14634B;', dark: 'border-left-color:#6FD3AB;' },
   link: { light: 'color:#14634B;', dark: 'color:#6FD3AB;' },
   row: { light: 'border-top:1px solid #E1E3DD;', dark: 'border-top-color:#2B3530;' },
   button: { light: 'background:#14634B;color:#FFFFFF;', dark: 'background:#6FD3AB;color:#07261B;' },

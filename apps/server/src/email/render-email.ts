@@ -9,6 +9,7 @@ function renderTextPart(senderName: string, content: EmailContent): string {
   return [
     heading,
     highlight,
+    content.quote && content.quote.replace(/^/gm, '> '),
     ...paragraphs,
     items?.map(({ title, detail }) => `- ${title} (${detail})`).join('\n'),
     details?.map(({ label, value }) => `${label}: ${value}`).join('\n'),

@@ -6,6 +6,10 @@ const CONTENT_HEIGHT = PAGE.bottom - PAGE.top;
 /** Keeping a taller group together would leave most of a page blank. */
 const MAX_GROUP_HEIGHT = CONTENT_HEIGHT * 0.75;
 
+/** A last page up to this height is not worth its sheet of paper. */
+const MAX_OVERFLOW_HEIGHT = CONTENT_HEIGHT / 4;
+const TIGHT_SPACE_SCALES = [0.75, 0.5];
+
 function groupBoxes(boxes: Box[]): Box[][] {
   const groups: Box[][] = [];
   for (const box of boxes) {
@@ -36,8 +40,7 @@ function avoidFolds(page: Box[], group: Box[]): Box[] {
   return boxes;
 }
 
-/** Returns the boxes of each page. */
-export function paginateBoxes(boxes: Box[]): Box[][] {
+function fillPages(boxes: Box[]): Box[][] {
   let page: Box[] = [];
   const pages = [page];
   for (const group of groupBoxes(boxes)) {
@@ -52,4 +55,18 @@ export function paginateBoxes(boxes: Box[]): Box[][] {
     page.push(...avoidFolds(page, group));
   }
   return pages;
+}
+
+function scaleSpaces(boxes: Box[], scale: number): Box[] {
+  return boxes.map((box) => (box.draw === undefined ? { ...box, height: box.height * scale } : box));
+}
+
+/** Returns the boxes of each page. The spaces between them shrink if that saves a nearly empty last page. */
+export function paginateBoxes(boxes: Box[]): Box[][] {
+  const pages = fillPages(boxes);
+  if (pages.length === 1 || sumHeights(pages.at(-1) ?? []) > MAX_OVERFLOW_HEIGHT) {
+    return pages;
+  }
+  const tightLayouts = TIGHT_SPACE_SCALES.map((scale) => fillPages(scaleSpaces(boxes, scale)));
+  return tightLayouts.find((tightPages) => tightPages.length < pages.length) ?? pages;
 }

@@ -6,6 +6,7 @@ test('puts every part of the content in the plain-text part', () => {
     subject: 'March dues for Unit 4B',
     heading: 'March dues',
     highlight: '$200.00',
+    quote: 'Thank you,\nGrace',
     paragraphs: ['This is now on your account.'],
     items: [{ title: 'Pool gate', detail: 'Open 8 days' }],
     details: [
@@ -19,6 +20,7 @@ test('puts every part of the content in the plain-text part', () => {
   expect(text.split('\n\n')).toEqual([
     'March dues',
     '$200.00',
+    '> Thank you,\n> Grace',
     'This is now on your account.',
     '- Pool gate (Open 8 days)',
     'Home: Unit 4B\nDue: March 1, 2027',
@@ -36,6 +38,7 @@ test('escapes markup in every value of the HTML part', () => {
     subject: markup,
     heading: markup,
     highlight: markup,
+    quote: markup,
     paragraphs: [markup],
     items: [{ title: markup, detail: markup }],
     details: [{ label: markup, value: markup }],

@@ -23,6 +23,11 @@ function buildTable(rowCount) {
   };
 }
 
+async function buildFullPageTable() {
+  const [fullPage] = await extractPdfPages(await renderLetters([buildTable(40)]));
+  return buildTable(fullPage.match(/Entry/g).length);
+}
+
 test('uses US Letter pages', async () => {
   const document = await getDocumentProxy(new Uint8Array(await renderParagraph('Hello')));
 
@@ -65,12 +70,19 @@ test('repeats the header of a table on each page', async () => {
 });
 
 test('keeps the total of a table on the page of its last row', async () => {
-  const [fullPage] = await extractPdfPages(await renderLetters([buildTable(40)]));
-  const table = { ...buildTable(fullPage.match(/Entry/g).length), totalRow: ['Total', '$9.00'] };
+  const table = { ...(await buildFullPageTable()), totalRow: ['Total', '$9.00'] };
 
-  const pages = await extractPdfPages(await renderLetters([table]));
+  const pages = await extractPdfPages(await renderLetters([table, buildTable(10)]));
 
   expect(pages[1]).toMatch(/Entry.*Total/);
+});
+
+test('tightens a page rather than print its last line on another', async () => {
+  const signature = { type: 'paragraph', text: 'Issued by Grace Kim' };
+
+  const pages = await extractPdfPages(await renderLetters([await buildFullPageTable(), signature]));
+
+  expect(pages).toEqual([expect.stringContaining(signature.text)]);
 });
 
 test('numbers the pages of each letter separately', async () => {

@@ -161,13 +161,13 @@ function AttachmentRow({ attachment }: { attachment: Attachment }): ReactNode {
   );
 }
 
-/** A record's files, each of which opens in the system's viewer. It renders nothing without any. */
 interface AttachmentListProps {
   attachments: Attachment[];
   /** Rows that follow the files in the same card. */
   children?: ReactNode;
 }
 
+/** A record's files, each of which opens in the system's viewer. It renders nothing without any. */
 export function AttachmentList({ attachments, children }: AttachmentListProps): ReactNode {
   if (attachments.length === 0 && !children) {
     return null;

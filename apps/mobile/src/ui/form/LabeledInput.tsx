@@ -5,6 +5,9 @@ import { TextInput, type TextInputProps } from '../TextInput';
 import { spacing, textVariants } from '../tokens';
 import { Field, useInputBoxStyle } from './Field';
 
+/** A taller input would push its error message off the screen. */
+const MAX_INVALID_HEIGHT = 200;
+
 export interface LabeledInputProps extends Omit<TextInputProps, 'onBlur'> {
   label: string;
   hint?: string;
@@ -33,6 +36,8 @@ export function LabeledInput({
 }: LabeledInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useInputBoxStyle({ isActive: isFocused, isInvalid: errorMessage !== undefined });
+  const minHeight = minLineCount * textVariants.body.lineHeight + spacing.lg;
+  const maxHeight = errorMessage === undefined ? undefined : Math.max(minHeight, MAX_INVALID_HEIGHT);
   const returnKeyProps: TextInputProps = onNext
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
     : { enterKeyHint: inputProps.multiline ? 'enter' : 'done' };
@@ -60,12 +65,7 @@ export function LabeledInput({
           accessibilityHint={errorMessage ?? hint}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={
-            inputProps.multiline && [
-              styles.multiline,
-              { minHeight: minLineCount * textVariants.body.lineHeight + spacing.lg },
-            ]
-          }
+          style={inputProps.multiline && [styles.multiline, { minHeight, maxHeight }]}
           {...returnKeyProps}
           {...inputProps}
         />

@@ -54,9 +54,9 @@ test('saves a choice for the selected channel', async () => {
 test('moves the switch before the server responds', async () => {
   await openSettings();
 
-  await setSwitch('New dues', false);
+  await setSwitch('Bills and charges', false);
 
-  expect(getSwitchValue('New dues')).toBe(false);
+  expect(getSwitchValue('Bills and charges')).toBe(false);
 });
 
 test('moves both switches back when two overlapping saves fail', async () => {
@@ -64,13 +64,13 @@ test('moves both switches back when two overlapping saves fail', async () => {
   const response = createDeferred();
   server.setNetworkError(endpoints.getNotificationPreferences);
   server.setResponse(endpoints.setNotificationPreference, () => response.promise);
-  await setSwitch('New dues', false);
+  await setSwitch('Bills and charges', false);
   await setSwitch('Receipts', false);
 
   response.resolve(Promise.reject(new ErrorResponse(500)));
 
   await flushPendingWork();
-  expect(['New dues', 'Receipts'].map(getSwitchValue)).toEqual([true, true]);
+  expect(['Bills and charges', 'Receipts'].map(getSwitchValue)).toEqual([true, true]);
 });
 
 test('links to the system settings when notifications are blocked', async () => {

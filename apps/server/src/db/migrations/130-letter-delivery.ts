@@ -12,7 +12,7 @@ const MAILINGS_SCRIPT = `
     created_by uuid references users on delete set null,
     unique (id, community_id)
   );
-  create index on mailings (community_id, sequence_number);
+  create index on mailings (community_id, mailed_on, sequence_number);
   create index on mailings (created_by);
   call track_revisions('mailings', 'mailed_on, method, tracking_number');
   insert into mailings (id, community_id, mailed_on, method, tracking_number, created_by)

@@ -122,7 +122,7 @@ test('sends the owner one letter, with their share and payments', async () => {
   expect(await getSentEmails(server)).toMatchObject([
     {
       subject: 'Special assessment for Unit 4B: New roof',
-      text: expect.stringMatching(/Yours is 60%\..*\$200\.01.*Due April 1, 2027/s),
+      text: expect.stringMatching(/Yours is 60%\..*Due April 1, 2027: \$200\.01/s),
     },
   ]);
 });

@@ -54,6 +54,17 @@ test('two board members who record the same batch make one record', async () => 
   expect((await board.call(endpoints.listMailings)).items).toMatchObject([{ letterCount: 2 }]);
 });
 
+test('mailings are listed by their date, whenever they were recorded', async () => {
+  const { server, board, letters } = await createTwoPaperLetters();
+  setDate(server, '2027-03-20');
+  await mailLetters(board, [letters[0]], { mailedOn: '2027-03-18' });
+
+  await mailLetters(board, [letters[1]], { mailedOn: '2027-03-12' });
+
+  const { items } = await board.call(endpoints.listMailings);
+  expect(items.map(({ mailedOn }) => mailedOn)).toEqual(['2027-03-18', '2027-03-12']);
+});
+
 test('a batch with an unknown letter records nothing', async () => {
   const { board, letters } = await createTwoPaperLetters();
 

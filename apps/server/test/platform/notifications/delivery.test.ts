@@ -179,3 +179,14 @@ test('stores neither a device token nor an unsubscribe token in a job', async ()
   const jobs = await server.context.database.selectFrom('pgboss.job').select('data').execute();
   expect(JSON.stringify(jobs)).not.toMatch(/ExponentPushToken|token=/);
 });
+
+test('an e-mail about revoked access has no link into the app', async () => {
+  const { server, community, resident } = await createNotifiedResident();
+  const audience = { type: 'users', userIds: [resident.user.id] };
+
+  await enqueueTestNotification(community, { kind: 'access_revoked', audience });
+
+  expect(await getSentEmails(server)).toMatchObject([
+    { text: expect.not.stringContaining('Open in HOA Board') },
+  ]);
+});

@@ -138,7 +138,7 @@ export const NOTIFICATION_KIND_LABELS: Record<NotificationKind, string> = {
   join_decision: 'Your requests to join',
   access_granted: 'New roles',
   access_revoked: 'Changes to your access',
-  dues: 'New dues',
+  dues: 'Bills and charges',
   reminder: 'Payment reminders',
   receipt: 'Receipts',
   payment_problem: 'Payment problems',

@@ -120,15 +120,18 @@ function BillingSettingsForm({ settings }: { settings: BillingSettings }): React
     name: ['billingPeriodMonths', 'dueDay', 'firstDueMonth'],
   });
 
-  async function saveSettings(change: BillingChange): Promise<string> {
+  async function saveSettings(change: BillingChange): Promise<string | null> {
     try {
       const baseRevision = recordMerge.getBase().revision;
       const { nextDueDate } = await updateBillingSettings({ ...change, baseRevision });
       return `Saved. The next dues are due ${formatDate(nextDueDate, 'long')}.`;
     } catch (error) {
       // Merged settings give other dates or amounts than the reviewed ones, so they are reviewed again.
-      await recordMerge.mergeLatestRecord(error);
+      const conflicts = await recordMerge.mergeLatestRecord(error);
       resumeEditing();
+      if (conflicts.length > 0) {
+        return null;
+      }
       throw error;
     }
   }

@@ -26,14 +26,14 @@ import {
   RowGroup,
   Section,
   SelectionRow,
-  SkeletonRows,
+  SkeletonDetail,
   TitleBlock,
   useColors,
 } from '../../../ui';
 
 const DESCRIPTIONS: Record<DeliveryPreference, string> = {
   electronic: `Paper only when it's required, or you miss a notice for ${UNOPENED_LETTER_DAYS} days`,
-  paper: 'The board also mails you every bill and notice',
+  paper: 'Every bill and notice by mail as well',
 };
 
 function PreferenceChoice({ unitId, owner }: { unitId: string; owner: OwnerPreference }): ReactNode {
@@ -78,7 +78,7 @@ export function DeliveryPreferenceScreen({ route }: ScreenProps<'DeliveryPrefere
   const { unitId, unitLabel } = route.params;
   const query = useEndpointQuery(endpoints.getDeliveryPreferences, { unitId });
   return (
-    <QueryScreen query={query} subject="your choice" skeleton={<SkeletonRows rowCount={3} />}>
+    <QueryScreen query={query} subject="your choice" skeleton={<SkeletonDetail />}>
       {({ owners, mailingAddress }) => {
         const ownPreference = owners.find(({ isMine }) => isMine);
         const paperOwners = owners.filter(
@@ -95,7 +95,9 @@ export function DeliveryPreferenceScreen({ route }: ScreenProps<'DeliveryPrefere
               <RowGroup>
                 <Row
                   title={mailingAddress ?? 'No address on file'}
-                  subtitle="Ask the board to change it"
+                  subtitle={
+                    mailingAddress === null ? 'Ask the board to add it' : 'Ask the board to change it'
+                  }
                   leading={<IconTile icon={MapPin} tone={mailingAddress === null ? 'warning' : 'primary'} />}
                 />
               </RowGroup>

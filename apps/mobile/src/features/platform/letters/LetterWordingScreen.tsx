@@ -1,14 +1,5 @@
-import {
-  createTextField,
-  endpoints,
-  joinDetails,
-  LETTER_KINDS,
-  LETTER_POLICIES,
-  LIMITS,
-  type LetterWording,
-} from '@hoa/contract';
+import { createTextField, endpoints, LETTER_POLICIES, LIMITS, type LetterWording } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -19,18 +10,7 @@ import { useEditorForm } from '../../../components/forms/use-editor-form';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
 import { QueryGate } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import {
-  Footnote,
-  HStack,
-  IconTile,
-  Row,
-  RowGroup,
-  ScrollScreen,
-  TextButton,
-  TextField,
-  TitleBlock,
-  VStack,
-} from '../../../ui';
+import { Footnote, HStack, TextButton, TextField, TitleBlock, VStack } from '../../../ui';
 
 /** The text of each passage, by key. */
 type PassageTexts = Record<string, string>;
@@ -121,27 +101,5 @@ export function LetterWordingScreen({ route }: ScreenProps<'LetterWording'>): Re
         />
       )}
     </QueryGate>
-  );
-}
-
-export function LetterKindsScreen({ navigation }: ScreenProps<'LetterKinds'>): ReactNode {
-  const kinds = LETTER_KINDS.filter((kind) => LETTER_POLICIES[kind].passages.length > 0);
-  return (
-    <ScrollScreen>
-      <RowGroup>
-        {kinds.map((kind) => (
-          <Row
-            key={kind}
-            title={LETTER_POLICIES[kind].label}
-            subtitle={joinDetails(LETTER_POLICIES[kind].passages.map(({ heading }) => heading))}
-            leading={<IconTile icon={FilePen} tone="primary" />}
-            onPress={() => navigation.navigate('LetterWording', { kind })}
-          />
-        ))}
-      </RowGroup>
-      <Footnote>
-        Put each kind of letter in your own words, once. You can still change a single one in its preview.
-      </Footnote>
-    </ScrollScreen>
   );
 }

@@ -28,6 +28,7 @@ import {
   IconTile,
   Row,
   RowGroup,
+  SkeletonRows,
   Text,
   VStack,
 } from '../../../ui';
@@ -47,7 +48,7 @@ function ToMailSummary({ letters, totalCount }: { letters: LetterToMail[]; total
             {`${formatCount(letters.length, 'letter')}, ${formatCount(homeCount, 'home')}`}
           </Text>
           <Text variant="caption" color="textMuted">
-            They fit #10 window envelopes.
+            Use #10 window envelopes.
             {laterCount > 0 && ` ${formatNumber(laterCount)} more will show once these are mailed.`}
           </Text>
         </VStack>
@@ -71,7 +72,7 @@ function ToMailFooter({ letters, isDuplex }: { letters: LetterToMail[]; isDuplex
   const isPrinted = letters.every((letter) => letter.isPrinted);
   return (
     <>
-      <OfflineNote>Connect to the internet to print letters or mark them as mailed.</OfflineNote>
+      <OfflineNote>Connect to the internet to do this.</OfflineNote>
       {letters.length === 0 && <Footnote align="center">Select at least one letter.</Footnote>}
       <ButtonRow>
         <Button
@@ -114,7 +115,7 @@ export function ToMailScreen({ navigation }: ScreenProps<'ToMail'>): ReactNode {
   const options = (
     <VStack gap="md">
       <Footnote icon={Clock}>
-        {"If a letter needed paper from the start, the owner's time begins on the day you mail it."}
+        {"Mail these soon: an owner's time to answer may not start until you do."}
       </Footnote>
       <RowGroup>
         <DuplexSwitchRow isDuplex={isDuplex} onChange={setIsDuplex} />
@@ -140,6 +141,12 @@ export function ToMailScreen({ navigation }: ScreenProps<'ToMail'>): ReactNode {
       <ListScreen
         query={toSinglePageQuery(query, buildToMailItems(letters, expandedGroupIds))}
         subject="the letters to mail"
+        skeleton={
+          <>
+            <SkeletonRows rowCount={1} />
+            <SkeletonRows rowCount={4} />
+          </>
+        }
         renderSummary={() => hasLetters && <ToMailSummary letters={letters} totalCount={totalCount} />}
         renderItem={(item) => <ToMailRow item={item} {...rowProps} />}
         getSectionTitle={({ letter }) => (letter.isCertified ? 'Certified mail' : 'Regular mail')}

@@ -85,7 +85,7 @@ export function buildVoterEmail(
       subject: `${heading}: ${title} (${unitName})`,
       heading,
       paragraphs,
-      details: [{ label: 'Home', value: unitName }, ...details],
+      details: [{ label: 'Home', value: unitName }, { label: 'About', value: title }, ...details],
       link:
         linkLabel === undefined ? undefined : { label: linkLabel, target: buildLinkTarget(voter, message) },
       hasNoReplyTo: true,

@@ -166,7 +166,7 @@ async function describeResumption(
     subject: 'Your bills start again',
     paragraphs: compact([
       'The board had paused bills and reminders for your account, and that pause has ended.',
-      'No late fee is added for the time that it lasted. Later dues can get one again.',
+      'No late fee is added for the time that it lasted. From now on, late fees apply again.',
       ...duesTexts,
       debits &&
         "Autopay starts again too. It won't take dues that are already due, so any of those are yours to pay.",

@@ -44,7 +44,7 @@ const AGREEMENT_STATUSES: Record<PlanStatus, MatterStatus> = {
 };
 
 const LATER_FEES_TEXT =
-  'No late fee is added for the time that the plan lasted. Later dues can get one again.';
+  'No late fee is added for the time that the plan lasted. From now on, late fees apply again.';
 
 async function savePlanChange(
   transaction: Transaction,

@@ -1,6 +1,5 @@
 import {
   formatCents,
-  formatUnitName,
   getCalendarDate,
   listReceiptDetails,
   sumCents,
@@ -137,7 +136,7 @@ export async function issueReceipt(
       subject: `Receipt for your ${amount} payment`,
       heading: 'Payment received',
       highlight: amount,
-      paragraphs: [`Thank you. This is your receipt for ${formatUnitName(content.unitLabel)}.`],
+      paragraphs: ['Thank you. This is your receipt.'],
       details: listReceiptDetails({ ...content, payment }),
       link:
         content.balanceCents > 0

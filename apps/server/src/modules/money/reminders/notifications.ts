@@ -48,6 +48,8 @@ export interface UnpaidDues extends BillingPeriod {
 /** An automatic reminder goes out this many days before a late fee or an installment. */
 export const REMINDER_LEAD_DAYS = 5;
 
+const ALREADY_PAID_TEXT = "If you've already paid, thank you. There is nothing more to do.";
+
 export async function getPayee(context: Context, communityId: string): Promise<Payee> {
   return {
     community: await getCommunity(context.database, communityId),
@@ -57,9 +59,8 @@ export async function getPayee(context: Context, communityId: string): Promise<P
 
 function listPaymentInstructions({ community, canPayOnline }: Payee, unitLabel: string): string[] {
   return compact([
-    canPayOnline && 'You can pay online with the link below, and need no account.',
+    canPayOnline && 'You need no account to pay online.',
     `To pay by check: ${describeCheckPayment(community, unitLabel)}`,
-    "If you've already paid, thank you. There is nothing more to do.",
   ]);
 }
 
@@ -67,11 +68,10 @@ function listPaymentInstructions({ community, canPayOnline }: Payee, unitLabel: 
 export function buildPlanReminder(
   payee: Payee,
   { unitId, unitLabel, ownershipId }: Pick<OverdueOwnership, 'unitId' | 'unitLabel' | 'ownershipId'>,
-  { amountCents, overdueCents, dueDate, items }: AmountDue,
+  { amountCents, overdueCents, items }: AmountDue,
 ): Reminder {
   const unitName = formatUnitName(unitLabel);
-  const heading =
-    overdueCents > 0 ? 'Your payment plan is behind' : `A payment is due ${formatDate(dueDate, 'short')}`;
+  const heading = overdueCents > 0 ? 'Your payment plan is behind' : 'Your next payment';
   return {
     communityId: payee.community.id,
     kind: 'reminder',
@@ -83,10 +83,8 @@ export function buildPlanReminder(
       heading,
       link: buildPayLink(ownershipId),
       highlight: formatCents(amountCents),
-      paragraphs: [
-        'This amount keeps your payment plan on track.',
-        ...listPaymentInstructions(payee, unitLabel),
-      ],
+      paragraphs: ['This amount keeps your payment plan on track.', ALREADY_PAID_TEXT],
+      closingParagraphs: listPaymentInstructions(payee, unitLabel),
       details: [{ label: 'Home', value: unitName }],
       items: items.map((item) => ({
         title: item.title,
@@ -119,8 +117,9 @@ export function buildOverdueReminder(payee: Payee, reminder: OverdueReminder): R
       highlightTone: 'warning',
       paragraphs: [
         `Our records show ${overduePart} amount as past due. Please pay it soon, or talk to the board if it looks wrong.`,
-        ...listPaymentInstructions(payee, reminder.unitLabel),
+        ALREADY_PAID_TEXT,
       ],
+      closingParagraphs: listPaymentInstructions(payee, reminder.unitLabel),
       details: [
         { label: 'Home', value: unitName },
         { label: 'Oldest charge', value: `${formatCount(reminder.daysOverdue, 'day')} late` },
@@ -146,10 +145,8 @@ export function buildLateFeeReminder(payee: Payee, dues: UnpaidDues): Reminder {
       link: buildPayLink(dues.ownershipId),
       highlight: formatCents(dues.outstandingCents),
       highlightTone: 'warning',
-      paragraphs: [
-        `This is what's left to pay on your ${duesName}.`,
-        ...listPaymentInstructions(payee, dues.unitLabel),
-      ],
+      paragraphs: [`This is what's left to pay on your ${duesName}.`, ALREADY_PAID_TEXT],
+      closingParagraphs: listPaymentInstructions(payee, dues.unitLabel),
       details: [
         { label: 'Home', value: unitName },
         { label: 'Pay by', value: formatDate(lastOnTimeDate, 'long') },

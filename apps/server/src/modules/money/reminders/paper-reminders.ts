@@ -1,4 +1,11 @@
-import { addCalendarDays, formatCents, formatCount, formatDate, type Instant } from '@hoa/contract';
+import {
+  addCalendarDays,
+  describeCheckPayment,
+  formatCents,
+  formatCount,
+  formatDate,
+  type Instant,
+} from '@hoa/contract';
 import { compact } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Actor } from '../../../context';
@@ -42,16 +49,21 @@ export async function findUnmailedOwnershipIds(database: Database, actor: Actor)
 /** The letter says what `email` says. */
 function buildDraft(
   { heading, paragraphs }: EmailContent,
+  checkInstructions: string,
   fields: Pick<LetterDraft, 'ownershipId' | 'matterId' | 'details' | 'mailBy'>,
 ): LetterDraft {
-  const sections = paragraphs.map((text) => ({ heading: '', text }));
+  const sections = [
+    ...paragraphs.map((text) => ({ heading: '', text })),
+    { heading: 'To pay by check', text: checkInstructions, isBesidePayLink: true },
+  ];
   return { ...fields, kind: 'reminder', title: 'Payment reminder', subject: heading, sections };
 }
 
 export function buildOverdueLetter(payee: Payee, reminder: OverdueReminder): LetterDraft {
   const { ownershipId, overdueCents, daysOverdue, amountDue, isOnPlan = false } = reminder;
   const amountCents = amountDue?.amountCents ?? overdueCents;
-  return buildDraft(buildOverdueReminder(payee, reminder).email, {
+  const checkInstructions = describeCheckPayment(payee.community, reminder.unitLabel);
+  return buildDraft(buildOverdueReminder(payee, reminder).email, checkInstructions, {
     ownershipId,
     matterId: ownershipId,
     details: compact([
@@ -64,7 +76,8 @@ export function buildOverdueLetter(payee: Payee, reminder: OverdueReminder): Let
 
 export function buildLateFeeLetter(payee: Payee, dues: UnpaidDues): LetterDraft {
   const lastOnTimeDate = addCalendarDays(dues.lateFeeDate, -1);
-  return buildDraft(buildLateFeeReminder(payee, dues).email, {
+  const checkInstructions = describeCheckPayment(payee.community, dues.unitLabel);
+  return buildDraft(buildLateFeeReminder(payee, dues).email, checkInstructions, {
     ownershipId: dues.ownershipId,
     matterId: dues.id,
     details: [

@@ -186,7 +186,7 @@ export function buildSellerLetter(
   const title = 'Your copy of a resale statement';
   const details = listKeyFigures(figures);
   const paragraphs = [
-    `The board has prepared a statement for the sale of ${unitName}, and your copy comes with this letter. The title company uses it to settle your account at closing.`,
+    `The board has prepared a statement for the sale of ${unitName}, and your copy is enclosed. The title company uses it to settle your account at closing.`,
     'It assumes that you pay nothing more before then. Paying your dues on time as usual avoids late fees and lowers the payoff. If anything in it looks wrong, please tell the board before closing.',
   ];
   return {

@@ -62,11 +62,13 @@ function buildLetter({ id, memo }: AssessmentName, owner: LetterOwner, text: Let
   const { title, details, paragraphs, payments = [], hasPayLink } = text;
   const unitName = formatUnitName(owner.unitLabel);
   const table = payments.length > 1 ? buildPaymentTable(payments) : undefined;
-  const items = table?.rows.map(([dueDate = '', amount = '']) => ({
-    title: amount,
-    detail: `Due ${dueDate}`,
-  }));
-  const email = { subject: `${title} for ${unitName}: ${memo}`, heading: title, paragraphs, details, items };
+  const paymentDetails = table?.rows.map(([dueDate, value = '']) => ({ label: `Due ${dueDate}`, value }));
+  const email = {
+    subject: `${title} for ${unitName}: ${memo}`,
+    heading: title,
+    paragraphs,
+    details: paymentDetails ? [...details.slice(0, 1), ...paymentDetails] : details,
+  };
   return {
     kind: 'special_assessment',
     ownershipId: owner.ownershipId,

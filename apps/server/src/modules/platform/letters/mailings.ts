@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  calendarDateField,
   endpoints,
   formatDate,
   MAILING_METHOD_LABELS,
@@ -19,7 +20,7 @@ import { assertNoEditConflict } from '../../../db/edit-conflicts';
 import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { insertRows } from '../../../db/insert-rows';
-import { DESCENDING_SEQUENCE, listPage } from '../../../db/pagination';
+import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import type { DB } from '../../../db/schema';
 import { NotFoundError, ValidationError } from '../../../errors';
 import { selectAuthorName } from '../../people/auth';
@@ -61,13 +62,16 @@ export function getMailing(database: Database, communityId: string, mailingId: s
     .executeTakeFirstOrThrow(() => new NotFoundError());
 }
 
-/** Returns the latest record first. */
+/** Returns the latest mailing first. */
 export function listMailings(
   database: Database,
   communityId: string,
   pageRequest: PageRequest,
 ): Promise<Page<Mailing>> {
-  return listPage(database, selectMailings(database, communityId), pageRequest, DESCENDING_SEQUENCE);
+  return listPage(database, selectMailings(database, communityId), pageRequest, {
+    direction: 'desc',
+    columns: { mailedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
+  });
 }
 
 export function listLetterMailings(database: Database, letterId: string): Promise<MailingSummary[]> {

@@ -114,7 +114,8 @@ export async function recordResponse(
     email: {
       subject: `${formatUnitName(letter.unitLabel)} ${actionText ?? `responded to ${formatLetterName(letter).toLowerCase()}`}`,
       heading: `${response.authorName} ${actionText ?? 'responded'}`,
-      paragraphs: [text, "Reply in the app. A reply to this e-mail doesn't reach the owner."],
+      quote: text,
+      paragraphs: ["Reply in the app. A reply to this e-mail doesn't reach the owner."],
       details: listEmailDetails(letter),
     },
   });
@@ -148,7 +149,8 @@ function buildReplyNotification(author: Member, letter: LetterRecord, reply: Let
     email: {
       subject: `A reply from ${author.communityName}`,
       heading: `${reply.authorName} replied for the board`,
-      paragraphs: [reply.text],
+      quote: reply.text,
+      paragraphs: [],
       link: buildLetterLink(letter, 'Write back'),
       details: listEmailDetails(letter),
     },

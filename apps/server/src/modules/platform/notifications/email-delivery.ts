@@ -49,7 +49,8 @@ async function addLinks(context: Context, job: EmailJob): Promise<EmailContent> 
   const { record, recipient, content } = job;
   const { communityId, kind } = record;
   const recordUrl = context.settings.publicUrl + getAppLinkPath({ type: 'record', ...record });
-  const recordLink = recipient.isOnApp ? { label: 'Open in HOA Board', url: recordUrl } : undefined;
+  const canOpenRecord = recipient.isOnApp && kind !== 'access_revoked';
+  const recordLink = canOpenRecord ? { label: 'Open in HOA Board', url: recordUrl } : undefined;
   const unsubscribe = isNotificationOptional(kind, 'email')
     ? await createUnsubscribeLink(context, { communityId, kind, subscriberEmail: recipient.subscriberEmail })
     : undefined;

@@ -31,7 +31,7 @@ const OWNER_ACTION_TEXTS: Partial<Record<NotifiedAction, string>> = {
   cancel_reconsideration: 'no longer asks the board to reconsider',
 };
 
-const WAIT_TEXT = 'Please wait for its decision before you start the work.';
+const WAIT_TEXT = 'Please wait for the decision before you start the work.';
 const MISTAKE_TEXT = "If that isn't what you meant, please tell the board.";
 
 const OWNER_MESSAGES: Record<NotifiedAction, { heading: string; explanation: string }> = {
@@ -106,7 +106,8 @@ async function notifyBoard(
     email: {
       subject: heading,
       heading,
-      paragraphs: compact([text, "Answer in the app. A reply to this e-mail doesn't reach the owner."]),
+      quote: text,
+      paragraphs: ["Answer in the app. A reply to this e-mail doesn't reach the owner."],
       details: listEmailDetails(update),
     },
   });
@@ -130,7 +131,8 @@ async function notifyOwners(
     email: {
       subject: heading,
       heading,
-      paragraphs: compact([text && `“${text}”`, explanation]),
+      quote: text,
+      paragraphs: compact([explanation]),
       details: listEmailDetails(update),
     },
   });

@@ -83,7 +83,7 @@ export async function planDuesChange(
   });
   const wording = {
     title: CHANGE_TITLE,
-    introduction: 'The board has set the dues.',
+    introduction: 'The board has decided on a new amount.',
     ...input.wording,
     effectiveDate,
     remarks: [input.note],
