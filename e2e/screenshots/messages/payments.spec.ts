@@ -44,8 +44,7 @@ test('autopay, from on to off', async ({ server, household, captureMessages }) =
   const { board, unit, unitId, owner } = household;
   await captureMessages('on', () => enrollInAutopay(unit, owner));
   await captureMessages('autopay-bill', () => runJobs(server, '2027-03-22', 'bills'));
-  await board.call(endpoints.updateUnit, { unitId, duesCents: 22000 });
-  await captureMessages('dues-change', () => runJobs(server, '2027-03-23', 'autopay'));
+  await captureMessages('dues-change', () => board.call(endpoints.updateUnit, { unitId, duesCents: 22000 }));
   await captureMessages('off', () => owner.call(endpoints.disableAutopay, { unitId }));
 });
 
@@ -67,8 +66,8 @@ test('autopay with dues above what was agreed', async ({
 
 test('autopay that is delayed', async ({ server, household: { unit, owner }, captureMessages }) => {
   await enrollInAutopay(unit, owner);
-  await runJobs(server, '2027-04-01', 'dues');
-  await captureMessages('delayed', () => runJobs(server, '2027-04-25', 'autopay'));
+  await runJobs(server, '2027-05-10', 'dues');
+  await captureMessages('delayed', () => runJobs(server, '2027-05-10', 'autopay'));
 });
 
 test('a bank payment that is returned', async ({ server, household: { unit, owner }, captureMessages }) => {
