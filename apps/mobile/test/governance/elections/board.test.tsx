@@ -66,6 +66,15 @@ test('a check-in that fails loses its mark', async () => {
   expect(screen.getByRole('checkbox', { name: 'Unit 4B is here' })).not.toBeChecked();
 });
 
+test('a notice without a location asks for one', async () => {
+  const device = createVotingDevice('board');
+  device.server.setResponse(endpoints.getMeeting, buildMeeting({ type: 'annual', location: '' }));
+
+  await launchApp(device, 'MeetingNotice', { meetingId: MEETING_ID });
+
+  expect(await screen.findByRole('button', { name: /Say where it is/ })).toBeOnTheScreen();
+});
+
 test('a notice 8 days before an annual meeting has a warning', async () => {
   const device = createVotingDevice('board');
   device.server.setResponse(endpoints.getMeeting, buildMeeting({ type: 'annual' }));

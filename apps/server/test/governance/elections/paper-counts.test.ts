@@ -43,7 +43,7 @@ test('Today asks for the count', async () => {
 
   const { items } = await board.call(endpoints.rebuildDailyReport);
 
-  expect(items).toMatchObject([{ kind: 'election', detail: 'Count the paper ballots' }]);
+  expect(items).toMatchObject([{ kind: 'election', detail: 'Finish the paper count' }]);
 });
 
 test('its author cannot confirm a count by repeating it', async () => {

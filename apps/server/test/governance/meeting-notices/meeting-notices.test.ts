@@ -177,6 +177,15 @@ test('deleting a noticed meeting tells the owners', async () => {
   expect(await listRecipients(fixture, 'Canceled: 2027 annual meeting')).toEqual(['owner1@example.com']);
 });
 
+test('an unread notice leaves Home once its meeting is canceled', async () => {
+  const fixture = await createNoticeFixture();
+  await sendNotice(fixture);
+
+  await fixture.board.call(endpoints.deleteMeeting, { meetingId: fixture.meetingId });
+
+  expect((await fixture.homes[0].owner.call(endpoints.getResidentDashboard)).unreadLetters).toEqual([]);
+});
+
 test('Today asks for the notice until it is sent', async () => {
   const fixture = await createNoticeFixture();
   const { id: reportId, items } = await fixture.board.call(endpoints.rebuildDailyReport);

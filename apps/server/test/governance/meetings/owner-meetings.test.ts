@@ -145,7 +145,7 @@ test('a check-in that is undone after closing leaves the result as it was', asyn
   expect((await getElection(fixture)).hasQuorum).toBe(true);
 });
 
-test('the published minutes have the quorum and the result', async () => {
+test('the published minutes have the quorum, once, and the result', async () => {
   const fixture = await createMeetingFixture();
   await sendBallot(fixture, fixture.homes[0], ['Ruth']);
   await setCheckIn(fixture, fixture.homes[1]);
@@ -156,5 +156,6 @@ test('the published minutes have the quorum and the result', async () => {
   expect(text).toContain(
     '2 of 2 homes took part (1 in person, 1 by ballot). The quorum of 1 home was reached.',
   );
+  expect(text.match(/took part/g)).toHaveLength(1);
   expect(text).toContain('Ruth won.');
 });

@@ -13,7 +13,7 @@ import {
 } from '../../support/envelope';
 import { extractPdfPages } from '../../support/pdf';
 import { decodeQrCode } from '../../support/qr-code';
-import { runBillingJobs } from '../ledger/support';
+import { createUnitFixture, runBillingJobs } from '../ledger/support';
 import { getPageText, readPayPage } from '../pay-links/support';
 import {
   BILL_DATE,
@@ -114,6 +114,14 @@ test('sending bills renders no PDF', async () => {
   await runBillJob(server);
 
   expect(runTask).not.toHaveBeenCalled();
+});
+
+test('a unit with neither an owner nor an address has no bill to mail', async () => {
+  const { server, board } = await createUnitFixture();
+
+  await runBillJob(server);
+
+  expect(await listBillsToMail(board)).toEqual([]);
 });
 
 test('the bill of an owner with e-mail needs no paper', async () => {

@@ -92,9 +92,9 @@ export function formatAnswer(question: Question, answers: BallotAnswers): string
   return formatNames(listChosenTexts(question, answers)) || 'No answer';
 }
 
-/** Formats `12 votes`, or `12 votes · 31.5%` when votes are weighted by share. */
+/** Formats `12 votes`, or `12 votes · 31.5% of shares` when votes are weighted by share. */
 export function formatChoiceTotal({ voteCount, sharePercent }: ChoiceResult): string {
-  return joinDetails([formatCount(voteCount, 'vote'), sharePercent !== null && `${sharePercent}%`]);
+  return joinDetails([formatCount(voteCount, 'vote'), sharePercent !== null && `${sharePercent}% of shares`]);
 }
 
 /** Returns one question for each tie in `results`: among the tied choices, for the seats that are still open. */

@@ -15,6 +15,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Users from 'lucide-react-native/icons/users';
 import VoteIcon from 'lucide-react-native/icons/vote';
@@ -50,6 +51,14 @@ function NoticeContents({ meeting }: { meeting: Meeting }): ReactNode {
         leading={<IconTile icon={Paperclip} tone={attachments.length === 0 ? 'neutral' : 'primary'} />}
         onPress={openEditor}
       />
+      {meeting.location === '' && (
+        <Row
+          title="Say where it is"
+          subtitle="The notice has no place yet"
+          leading={<IconTile icon={MapPin} tone="warning" />}
+          onPress={openEditor}
+        />
+      )}
       {isOwnerMeeting(meeting) && (
         <Row
           title={quorumPercent === null ? 'Enter the quorum' : 'The quorum'}

@@ -134,6 +134,8 @@ function VendorSection({
       <Footnote>
         {`Due January 31, ${calendarYear + 1}, for ${formatCentsCompact(thresholdCents)} or more of work that wasn't paid by card.`}
         {isProvisional && ' That amount is provisional: it follows inflation.'}
+        {vendors.length > 0 &&
+          ' Most insurers and utilities are corporations, which need none. Edit a vendor to say so.'}
       </Footnote>
     </Section>
   );

@@ -5,7 +5,7 @@ import { DeliveryPoller, HeldEmailsRow } from '../../../components/details/Deliv
 import { SendInvitationsButton } from '../../../components/people/SendInvitationsButton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Banner } from '../../../ui';
+import { Banner, Footnote } from '../../../ui';
 import { ContactRows } from './ContactRows';
 import { MemberActions } from './MemberActions';
 import { PersonHeader, PersonSkeleton } from './PersonHeader';
@@ -42,7 +42,11 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactNode {
             <HeldEmailsRow title="The invitation goes out later" />
           )}
           <ContactRows person={person} />
-          {person.member !== null && <MemberActions member={person.member} unit={person.unit} />}
+          {person.member === null ? (
+            <Footnote>Once they join the app, you can put them on the board here.</Footnote>
+          ) : (
+            <MemberActions member={person.member} unit={person.unit} />
+          )}
         </>
       )}
     </QueryScreen>

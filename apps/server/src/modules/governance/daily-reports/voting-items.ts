@@ -52,7 +52,7 @@ function buildElectionItem(election: ElectionSummary, { today }: Actor, timeZone
     kind: 'election',
     refId: election.id,
     title: election.title,
-    detail: election.status === 'counting' ? 'Count the paper ballots' : 'Voting has ended',
+    detail: election.status === 'counting' ? 'Finish the paper count' : 'Voting has ended',
     ageDays: countDaysBetween(getCalendarDate(election.closesAt, timeZone), today),
   };
 }

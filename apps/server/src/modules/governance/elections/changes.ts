@@ -171,7 +171,9 @@ export async function setDraftWeighting(
     .where('rollId', 'is', null)
     .executeTakeFirst();
   if (voteWeighting === 'share' && secretDraft !== undefined) {
-    throw new ValidationError({ voteWeighting: WEIGHTED_SECRET_MESSAGE });
+    throw new ValidationError({
+      voteWeighting: `${WEIGHTED_SECRET_MESSAGE} Make this meeting's votes signed first.`,
+    });
   }
   await transaction
     .updateTable('elections')

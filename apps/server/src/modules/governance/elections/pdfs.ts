@@ -24,7 +24,7 @@ import { getTurnout } from './queries';
 import { getVisibleElection, type StoredElection } from './record';
 import { findElectionResult, selectElectionRecords } from './results';
 
-const TOTAL_COLUMN: TableColumn = { label: 'Total', width: 130, align: 'right' };
+const TOTAL_COLUMN: TableColumn = { label: 'Total', width: 190, align: 'right' };
 const RECORD_COLUMNS: TableColumn[] = [
   { label: 'When', width: 125 },
   { label: 'What' },

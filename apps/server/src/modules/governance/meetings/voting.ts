@@ -87,8 +87,16 @@ export async function getVotingMinutes(
     ({ previousDate, quorumSummary }) =>
       `The meeting was adjourned from ${formatInstant(previousDate, member.timeZone, 'long')}, when ${quorumSummary}`,
   );
+  const meetingSummary = describeQuorum(quorum);
+  const elections = await listMeetingResults(database, member, meetingId);
   return {
-    quorumSummary: [describeQuorum(quorum), ...adjournmentLines].join('\n'),
-    elections: await listMeetingResults(database, member, meetingId),
+    quorumSummary: [meetingSummary, ...adjournmentLines].join('\n'),
+    elections: elections.map(({ result, ...election }) => ({
+      ...election,
+      result:
+        result?.quorumSummary === meetingSummary
+          ? { ...result, quorumSummary: "Its quorum was the meeting's." }
+          : result,
+    })),
   };
 }

@@ -59,12 +59,18 @@ function selectOwnershipsToBill(
     .where((builder) => builder.and([isUnitSettled, hasNoBill, hasNoDues]));
 }
 
-/** Fixes the dues of each ownership that needs a bill. Returns those whose credit does not cover them. */
+/** False for a unit with neither an owner nor an address, whose bill could only wait in To mail. */
+const hasAddressee = sql<boolean>`(
+  units.street_address is not null
+  or exists (select from residents where ownership_id = ownerships.id and resident_type = 'owner')
+)`;
+
+/** Fixes the dues of each ownership that needs a bill. Returns the bills that need a letter. */
 async function insertDueBills(transaction: Transaction, actor: Actor, community: Community): Promise<Bill[]> {
   const rows = await selectOwnershipsToBill(transaction, actor.now)
     .select(['ownerships.id as ownershipId', 'unitId', 'label as unitLabel', 'duesCents'])
     .select([selectBilledPeriods().as('billedPeriods'), selectPendingBill().as('pendingBill')])
-    .select(selectScheduledChanges().as('scheduledChanges'))
+    .select([selectScheduledChanges().as('scheduledChanges'), hasAddressee.as('hasAddressee')])
     .select(selectCreditCents(sql.ref('ownerships.id')).as('creditCents'))
     .select(selectProcessingPaymentCents('ownerships.id').as('processingCents'))
     .where('communities.id', '=', actor.communityId)
@@ -73,7 +79,7 @@ async function insertDueBills(transaction: Transaction, actor: Actor, community:
   const bills = await mapInSlices(rows, (row) => {
     const dues = getNextScheduledDues({ ...community, ...row });
     return {
-      ...pick(row, ['ownershipId', 'unitId', 'unitLabel', 'processingCents']),
+      ...pick(row, ['ownershipId', 'unitId', 'unitLabel', 'processingCents', 'hasAddressee']),
       ...pick(dues, ['periodStart', 'periodEnd', 'dueDate', 'amountCents']),
       id: randomUUID(),
       lateFeeDate: getLateFeeDate(dues.dueDate, getGracePeriodDays(community)),
@@ -85,9 +91,9 @@ async function insertDueBills(transaction: Transaction, actor: Actor, community:
   await insertBills(
     transaction,
     actor,
-    billRows.map((bill) => omit(bill, ['unitLabel', 'processingCents'])),
+    billRows.map((bill) => omit(bill, ['unitLabel', 'processingCents', 'hasAddressee'])),
   );
-  return bills.filter((bill) => bill.isSent);
+  return bills.filter((bill) => bill.isSent && bill.hasAddressee);
 }
 
 async function sendBills(context: Context, actor: Actor): Promise<void> {

@@ -41,6 +41,8 @@ const letterNumberKey = v.pipe(counterField, v.maxValue(2 ** 31 - 1));
 
 const HOME_KINDS = LETTER_KINDS.filter((kind) => LETTER_POLICIES[kind].isShownOnHome);
 
+const isNoticeOfEndedMeeting = sql<boolean>`(letters.kind = 'meeting_notice' and letters.matter_status = 'closed')`;
+
 /** A `from` clause for the copy of the enclosing query's letter that `member` has as a current tenant. */
 function buildOwnCopyFromClause({ membershipId, rentedOwnershipIds }: Member): RawBuilder<unknown> {
   return sql`
@@ -54,7 +56,7 @@ function buildOwnCopyFromClause({ membershipId, rentedOwnershipIds }: Member): R
 function selectIsUnread(member: Member): RawBuilder<boolean> {
   const isUnreadAsOwner = sql`${isAnyOf('letters.ownershipId', member.ownershipIds)}
     and (
-      (${isAnyOf('letters.kind', HOME_KINDS)} and ${isCurrentLetter})
+      (${isAnyOf('letters.kind', HOME_KINDS)} and ${isCurrentLetter} and not ${isNoticeOfEndedMeeting})
       or exists (select from letter_responses where letter_id = letters.id and is_from_board)
     )
     and not exists (select from letter_reads where user_id = ${member.userId} and letter_id = letters.id)`;
