@@ -30,7 +30,7 @@ async function tapButtons(page, ...names) {
 
 async function startTwoMonthPlan(page) {
   await tapButton(page, /^Start a payment plan/);
-  await fillFields(page, { 'Monthly payments': '2' });
+  await fillFields(page, { 'Number of payments': '2' });
   await tapButtons(page, 'Review the agreement', 'Start the plan');
   await expect(getText(page, 'The plan is on track.')).toBeVisible();
 }

@@ -49,7 +49,7 @@ test('PaymentPlan when behind, and after ending it', async ({ openApp, server })
   const { board, resident } = await createPlanDebtor(server, 10000);
   const ownerPage = await openApp(resident);
   await openOwnPlan(ownerPage);
-  await captureWithText(ownerPage, 'to catch up.', 'PaymentPlan', 'behind');
+  await captureWithText(ownerPage, 'to get back on track.', 'PaymentPlan', 'behind');
   const boardPage = await openApp(board);
   await openCollections(boardPage, /^4B/, 'View the plan');
   await captureWithText(boardPage, 'Left to catch up', 'PaymentPlan', 'board');
@@ -61,10 +61,10 @@ test('NewPaymentPlan', async ({ openApp, server }) => {
   const page = await openApp((await createDebtor(server)).board);
   await openCollections(page, /^4B/, /^Start a payment plan/);
   await captureWithText(page, 'Spread $900.00', 'NewPaymentPlan');
-  await fillFields(page, { 'Monthly payments': '24' });
+  await fillFields(page, { 'Number of payments': '24' });
   await tapButton(page, 'Review the agreement');
   await captureWithText(page, 'Enter a number from 2 to 18.', 'NewPaymentPlan', 'invalid');
-  await fillFields(page, { 'Monthly payments': '6' });
+  await fillFields(page, { 'Number of payments': '6' });
   await tapButton(page, 'Review the agreement');
   await captureWithText(page, 'Not issued yet', 'NewPaymentPlan', 'review');
   await tapButton(page, 'Start the plan');
@@ -99,7 +99,7 @@ test('CancelPaymentPlan while submitting', async ({ openApp, server }) => {
 test('a plan with extreme content', async ({ openApp, server }) => {
   const page = await openApp((await createExtremeCommunity(server)).community.board);
   await openCollections(page, /^1428 North/, /^Start a payment plan/);
-  await fillFields(page, { 'Monthly payments': '18' });
+  await fillFields(page, { 'Number of payments': '18' });
   await captureExtremeContent(page, 'NewPaymentPlan');
   for (const name of ['Review the agreement', 'Start the plan', 'View the plan']) {
     await tapButton(page, name);

@@ -54,7 +54,8 @@ async function openDebt(fields = {}, role = 'board') {
 test('a step that is not allowed yet says from when it is', async () => {
   await openDebt();
 
-  expect(screen.getByRole('button', { name: 'Review the final notice' })).toBeDisabled();
+  expect(screen.getByText('Review the final notice')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Review the final notice/ })).toBeNull();
   expect(screen.getByText(/^You can do this from Apr 1/)).toBeVisible();
 });
 
@@ -94,7 +95,7 @@ test('the plan form shows the monthly amount for the typed count', async () => {
   await openDebt();
   await pressButton(/^Start a payment plan/);
 
-  await fillField('Monthly payments', '4');
+  await fillField('Number of payments', '4');
 
   expect(await screen.findByText('$225.00')).toBeVisible();
 });

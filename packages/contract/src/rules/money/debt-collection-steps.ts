@@ -10,7 +10,6 @@ import {
   getActivePlan,
   getDebtCollectionStage,
   getEscalationDate,
-  getOldestDueDate,
   getPlanEndingDate,
   PAST_DUE_LETTER_DAYS,
   type CollectionHold,
@@ -102,7 +101,12 @@ function getPlanStep(plan: PlanSummary, reader: ProcessReader, today: CalendarDa
   const amount = formatCents(behindCents);
   if (reader === 'owner') {
     const message = `Otherwise the board can end your plan ${timing}. Talk to the board if you need other terms.`;
-    return { title: `Please pay ${amount} to catch up.`, message, date, status: canEnd ? 'late' : 'due' };
+    return {
+      title: `Please pay ${amount} to get back on track.`,
+      message,
+      date,
+      status: canEnd ? 'late' : 'due',
+    };
   }
   const delay = `${formatCount(daysBehind, 'day')} behind`;
   if (!canEnd) {
@@ -227,7 +231,8 @@ function listUpcomingMilestones(collection: DebtCollection): Milestone[] {
     return [];
   }
   const isDateKnown = steps.at(-1)?.deliveredOn !== null;
-  const dateText = `From ${formatRecentDate(getEscalationDate(collection), today)}`;
+  const date = getEscalationDate(collection);
+  const dateText = `${date <= today ? 'Allowed since' : 'From'} ${formatRecentDate(date, today)}`;
   return COLLECTION_STEP_KINDS.slice(COLLECTION_STEP_KINDS.indexOf(nextKind)).map((kind) => ({
     title: ESCALATIONS[kind].label,
     detail: kind === nextKind && isDateKnown ? dateText : ESCALATIONS[kind].condition,
@@ -247,10 +252,5 @@ export function listDebtCollectionMilestones(collection: DebtCollection): Milest
     detail: describeTakenStep(step, today),
     status: step.id === letterIdToMail ? 'current' : 'done',
   }));
-  const start: Milestone = {
-    title: 'Overdue',
-    detail: `Oldest charge due ${formatRecentDate(getOldestDueDate(collection), today)}`,
-    status: 'done',
-  };
-  return [start, ...takenSteps, ...listUpcomingMilestones(collection)];
+  return [...takenSteps, ...listUpcomingMilestones(collection)];
 }

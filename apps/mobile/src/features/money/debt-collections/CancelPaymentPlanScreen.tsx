@@ -1,8 +1,16 @@
 import { endpoints } from '@hoa/contract';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
+import type { IconRow } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
 import { ReasonForm } from './ReasonForm';
+
+const CONSEQUENCES: IconRow[] = [
+  { icon: Wallet, title: 'Payments so far still count', subtitle: 'Later dues can get late fees again' },
+  { icon: CirclePlay, title: 'You can resume it', subtitle: 'Or start another with new terms' },
+];
 
 export function CancelPaymentPlanScreen({ route }: ScreenProps<'CancelPaymentPlan'>): ReactNode {
   const { planId, unitLabel } = route.params;
@@ -11,7 +19,7 @@ export function CancelPaymentPlanScreen({ route }: ScreenProps<'CancelPaymentPla
     <ReasonForm
       actionLabel="Cancel the plan"
       unitLabel={unitLabel}
-      explanation="Do this for a mistake, or when the owner agrees. Payments stay on the ledger, and later dues can get late fees again. You can resume this plan or start another."
+      consequences={CONSEQUENCES}
       successMessage="The plan is canceled."
       onSubmit={(reason) => cancelPlan({ planId, reason })}
     />

@@ -5,6 +5,7 @@ import {
   formatCents,
   formatUnitName,
   getActionRefusal,
+  getDebtCollectionNextStep,
   type DebtCollectionAction,
   type DebtCollectionDetail,
 } from '@hoa/contract';
@@ -18,7 +19,7 @@ import { useFeedback } from '../../../components/actions/use-feedback';
 import { RefusedActionRow } from '../../../components/details/ProcessStatus';
 import type { Confirmation } from '../../../interfaces/dialogs';
 import { useMembership } from '../../../session/contexts';
-import { Footnote, RowGroup, type ButtonProps } from '../../../ui';
+import { RowGroup, type ButtonProps } from '../../../ui';
 import { getActionAppearance } from './collection-appearance';
 
 interface ActionProps {
@@ -105,26 +106,30 @@ function useCollectionAction({ collection, action }: ActionProps): () => Promise
   };
 }
 
-/** A button that is disabled, with the reason above it, until `action` is allowed. */
+/** Returns the action of the board's next step, if it is allowed today. */
+export function findNextAction(collection: DebtCollectionDetail): DebtCollectionAction | undefined {
+  const action = getDebtCollectionNextStep(collection, 'board')?.action;
+  const isAllowed =
+    collection.canDecide &&
+    action !== undefined &&
+    getActionRefusal(DEBT_COLLECTION_PROCESS, collection, action) === null;
+  return isAllowed ? action : undefined;
+}
+
 export function CollectionActionButton({
   variant,
   ...props
 }: ActionProps & Pick<ButtonProps, 'variant'>): ReactNode {
   const { collection, action } = props;
   const { run, isRunning } = useConfirmedAction(useConfirmation(props), useCollectionAction(props));
-  const refusal = getActionRefusal(DEBT_COLLECTION_PROCESS, collection, action);
   return (
-    <>
-      {refusal && <Footnote align="center">{refusal.message}</Footnote>}
-      <OnlineButton
-        label={getActionAppearance(collection, action).label}
-        variant={variant}
-        offlineReason="Connect to the internet to take this step."
-        isDisabled={refusal !== null}
-        isLoading={isRunning}
-        onPress={run}
-      />
-    </>
+    <OnlineButton
+      label={getActionAppearance(collection, action).label}
+      variant={variant}
+      offlineReason="Connect to the internet to take this step."
+      isLoading={isRunning}
+      onPress={run}
+    />
   );
 }
 

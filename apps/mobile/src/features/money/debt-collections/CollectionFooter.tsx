@@ -10,7 +10,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../../ui';
-import { CollectionActionButton, isPlanAction } from './CollectionActions';
+import { CollectionActionButton, findNextAction, isPlanAction } from './CollectionActions';
 import { PayButton } from './PayButton';
 
 function BoardFooter({
@@ -21,7 +21,8 @@ function BoardFooter({
   step: DebtCollectionNextStep;
 }): ReactNode {
   const { navigate } = useNavigation();
-  const { action, letterId, status } = step;
+  const { letterId, status } = step;
+  const action = findNextAction(collection);
   const plan = getActivePlan(collection);
   if (letterId !== undefined) {
     return <Button label="Mail letter" onPress={() => navigate('Letter', { letterId })} />;

@@ -6,6 +6,7 @@ import {
   formatCount,
   formatDate,
   formatUnitName,
+  getActivePlan,
   getDebtCollectionNextStep,
   getDebtCollectionStage,
   HOLD_REASON_LABELS,
@@ -40,12 +41,13 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
 import { Badge, Footnote, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
 import { STAGE_BADGES } from './collection-appearance';
-import { CollectionActionList, isPlanAction } from './CollectionActions';
+import { CollectionActionList, findNextAction, isPlanAction } from './CollectionActions';
 import { renderCollectionFooter } from './CollectionFooter';
 
 function SummaryRows({ collection }: { collection: DebtCollection }): ReactNode {
   const { unitId, ownershipId, isFormerOwner, overdueCents, daysOverdue, plan, hold } = collection;
   const { navigate } = useNavigation();
+  const tone = getActivePlan(collection) === null ? getOverdueTone(daysOverdue) : 'neutral';
   return (
     <RowGroup>
       <Row
@@ -54,7 +56,7 @@ function SummaryRows({ collection }: { collection: DebtCollection }): ReactNode 
           daysOverdue > 0 && `${formatCount(daysOverdue, 'day')} late`,
           'See the ledger',
         ])}
-        leading={<IconTile icon={Wallet} tone={getOverdueTone(daysOverdue)} />}
+        leading={<IconTile icon={Wallet} tone={tone} />}
         onPress={() => navigate('Ledger', isFormerOwner ? { unitId, ownershipId } : { unitId })}
       />
       {plan && <PaymentPlanRow plan={plan} />}
@@ -134,7 +136,7 @@ function BoardActions({ collection }: { collection: DebtCollectionDetail }): Rea
   if (!collection.canDecide) {
     return <Footnote>{OWN_MATTER_MESSAGE}</Footnote>;
   }
-  const footerAction = getDebtCollectionNextStep(collection, 'board')?.action;
+  const footerAction = findNextAction(collection);
   const actions = listOfferedActions(DEBT_COLLECTION_PROCESS, collection).filter(
     (action) => action !== footerAction && !isPlanAction(action),
   );
@@ -165,8 +167,8 @@ function CollectionSections({ collection }: { collection: DebtCollectionDetail }
         icon={Clock}
       />
       <SummaryRows collection={collection} />
-      {milestones.length > 1 && <ProcessTimeline milestones={milestones} icon={Clock} />}
       {isBoardView && referral && <ReferralSection referral={referral} unitLabel={unitLabel} />}
+      {milestones.length > 1 && <ProcessTimeline milestones={milestones} icon={Clock} />}
       <LetterSection steps={steps} />
       {isBoardView && <UnitNotesSection unitId={unitId} ownershipId={ownershipId} />}
       {isBoardView && <BoardActions collection={collection} />}

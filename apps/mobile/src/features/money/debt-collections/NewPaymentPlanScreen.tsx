@@ -106,8 +106,9 @@ export function NewPaymentPlanScreen({ route }: ScreenProps<'NewPaymentPlan'>): 
       <NumberField
         control={form.control}
         name="installmentCount"
-        label="Monthly payments"
-        hint={`From ${minInstallmentCount} to ${maxInstallmentCount}.`}
+        label="Number of payments"
+        hint={`One a month, for ${minInstallmentCount} to ${maxInstallmentCount} months.`}
+        selectTextOnFocus
       />
       <DateField
         control={form.control}

@@ -1,4 +1,6 @@
 import { endpoints, formatCents, formatUnitName, getOldestDueDate, joinDetails } from '@hoa/contract';
+import FileText from 'lucide-react-native/icons/file-text';
+import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
 import { useFeedback } from '../../../components/actions/use-feedback';
@@ -6,8 +8,14 @@ import { DateField } from '../../../components/forms/DateField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import { useCreateId } from '../../../components/forms/use-upsert';
+import { IconRows, type IconRow } from '../../../components/rows/IconRows';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Footnote, TextField, TitleBlock } from '../../../ui';
+import { TextField, TitleBlock } from '../../../ui';
+
+const CONSEQUENCES: IconRow[] = [
+  { icon: FileText, title: 'You get one PDF', subtitle: 'Ledger, letters and proof of mailing' },
+  { icon: Scale, title: 'You send it to the attorney', subtitle: 'The app sends nothing and files no lien' },
+];
 
 export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferral'>): ReactNode {
   const { collection } = route.params;
@@ -44,10 +52,7 @@ export function NewReferralScreen({ navigation, route }: ScreenProps<'NewReferra
         autoCapitalize="words"
         isOptional
       />
-      <Footnote>
-        You get one PDF with the ledger, the letters and proof of mailing. The app sends nothing to the
-        attorney and files no lien.
-      </Footnote>
+      <IconRows rows={CONSEQUENCES} />
     </FormScreen>
   );
 }

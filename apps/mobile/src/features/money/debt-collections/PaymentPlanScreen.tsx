@@ -13,9 +13,11 @@ import {
   listOfferedActions,
   type AmountDue,
   type CalendarDate,
+  type DebtCollectionAction,
   type PaymentPlan,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -39,13 +41,13 @@ import {
   Section,
   TitleBlock,
 } from '../../../ui';
-import { CollectionActionList, isPlanAction } from './CollectionActions';
+import { CollectionActionList, findNextAction, isPlanAction } from './CollectionActions';
 import { PayButton } from './PayButton';
 import { PlanCard } from './PlanCard';
 
-function describeDueDate({ dueDate, overdueCents }: AmountDue, today: CalendarDate): string {
+function describeDueDate({ dueDate, overdueCents, amountCents }: AmountDue, today: CalendarDate): string {
   if (overdueCents > 0) {
-    return 'To pay now';
+    return overdueCents < amountCents ? 'Late and coming up' : 'Late';
   }
   return dueDate === today ? 'Due today' : `Due ${formatRecentDate(dueDate, today)}`;
 }
@@ -72,12 +74,15 @@ function AmountDueSection({ plan, amountDue }: { plan: PaymentPlan; amountDue: A
             key={id}
             label={joinDetails([
               title,
-              dueDate > today && dueDate !== amountDue.dueDate && formatRecentDate(dueDate, today),
+              (amountDue.overdueCents > 0 || dueDate !== amountDue.dueDate) &&
+                formatRecentDate(dueDate, today),
             ])}
             value={formatCents(outstandingCents)}
           />
         ))}
-        <DetailRow label="Total" value={formatCents(amountDue.amountCents)} isTotal />
+        {amountDue.items.length > 1 && (
+          <DetailRow label="Total" value={formatCents(amountDue.amountCents)} isTotal />
+        )}
       </RowGroup>
       {duesNote !== null && <Footnote icon={Repeat}>{duesNote}</Footnote>}
       <Footnote icon={ShieldCheck}>
@@ -106,11 +111,18 @@ function InstallmentRow({ installment }: { installment: PaymentPlan['installment
   );
 }
 
+function listPlanActions({ id, collection }: PaymentPlan): DebtCollectionAction[] {
+  return collection.canDecide && collection.plan?.id === id
+    ? listOfferedActions(DEBT_COLLECTION_PROCESS, collection).filter(isPlanAction)
+    : [];
+}
+
 function PlanSections({ plan }: { plan: PaymentPlan }): ReactNode {
   const { collection, amountDue, letterId } = plan;
   const { navigate } = useNavigation();
   const isBoardView = canViewBoardRecords(useMembership());
-  const isCurrentPlan = collection.plan?.id === plan.id;
+  const nextAction = findNextAction(collection);
+  const [nextActions, otherActions] = partition(listPlanActions(plan), (action) => action === nextAction);
   const needsBanner =
     plan.behindCents > 0 || collection.hold !== null || collection.processingPaymentCents > 0;
   return (
@@ -127,6 +139,7 @@ function PlanSections({ plan }: { plan: PaymentPlan }): ReactNode {
           step={getDebtCollectionNextStep(collection, collection.canDecide ? 'board' : 'owner')}
         />
       )}
+      <CollectionActionList collection={collection} actions={nextActions} />
       {amountDue && <AmountDueSection plan={plan} amountDue={amountDue} />}
       <RowGroup>
         <Row
@@ -136,12 +149,7 @@ function PlanSections({ plan }: { plan: PaymentPlan }): ReactNode {
           onPress={() => navigate('Letter', { letterId })}
         />
       </RowGroup>
-      {collection.canDecide && isCurrentPlan && (
-        <CollectionActionList
-          collection={collection}
-          actions={listOfferedActions(DEBT_COLLECTION_PROCESS, collection).filter(isPlanAction)}
-        />
-      )}
+      <CollectionActionList collection={collection} actions={otherActions} />
       <Section title="All payments">
         <RowGroup>
           {plan.installments.map((installment) => (

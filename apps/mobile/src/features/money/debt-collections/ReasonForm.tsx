@@ -5,7 +5,8 @@ import * as v from 'valibot';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
-import { Footnote, TextField, TitleBlock } from '../../../ui';
+import { IconRows, type IconRow } from '../../../components/rows/IconRows';
+import { TextField, TitleBlock } from '../../../ui';
 
 const reasonFormSchema = v.object({ reason: reasonField });
 
@@ -14,7 +15,7 @@ interface ReasonFormProps {
   actionLabel: string;
   unitLabel: string;
   hint?: string;
-  explanation: string;
+  consequences: IconRow[];
   successMessage: string;
   onSubmit: (reason: string) => Promise<void>;
 }
@@ -24,7 +25,7 @@ export function ReasonForm({
   actionLabel,
   unitLabel,
   hint = 'The owner sees this in a short letter.',
-  explanation,
+  consequences,
   successMessage,
   onSubmit,
 }: ReasonFormProps): ReactNode {
@@ -42,8 +43,8 @@ export function ReasonForm({
   return (
     <FormScreen form={form} submitLabel={actionLabel} submitVariant="destructive">
       <TitleBlock title={`${actionLabel}?`} subtitle={formatUnitName(unitLabel)} />
+      <IconRows rows={consequences} />
       <TextField control={form.control} name="reason" label="Reason" hint={hint} />
-      <Footnote>{explanation}</Footnote>
     </FormScreen>
   );
 }

@@ -52,7 +52,7 @@ const ACTION_APPEARANCES: Record<DebtCollectionAction, ActionAppearance> = {
   end_plan: { label: 'End the plan', description: 'All that is left falls due', icon: CalendarX },
   cancel_plan: {
     label: 'Cancel the plan',
-    description: 'For a mistake, or to agree on new terms',
+    description: 'For a mistake, or for new terms',
     icon: Undo2,
   },
   resume_plan: { label: 'Resume the plan', description: 'With the same dates and amounts', icon: CirclePlay },
@@ -80,7 +80,7 @@ export function getActionAppearance(
     return {
       ...appearance,
       label: 'Correct the hold',
-      description: 'Change its date or reason, or remove it',
+      description: 'Change it, or remove a mistake',
     };
   }
   return appearance;
