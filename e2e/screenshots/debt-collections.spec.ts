@@ -18,7 +18,7 @@ import {
   captureLongList,
   captureQueryStates,
   captureScrolledToText,
-  captureSubmitStates,
+  captureSubmission,
   captureSubmitting,
   captureWithText,
   createExtremeCommunity,
@@ -73,7 +73,7 @@ test('DebtCollection while the owner has time, for the board and the owner', asy
   await mailCollectionLetter(unit, 'past_due_letter');
   const boardPage = await openApp(board);
   await openCollections(boardPage, /^4B/);
-  await captureWithText(boardPage, 'You can do this from Apr 10', 'DebtCollection', 'waiting');
+  await captureWithText(boardPage, 'Final notice from Apr 10.', 'DebtCollection', 'waiting');
   await captureScrolledToText(boardPage, 'Place a hold', 'DebtCollection', 'actions');
   const ownerPage = await openApp(resident);
   await openFromTab(ownerPage, 'Dues', /^Account status/);
@@ -148,14 +148,7 @@ for (const { routeName, endpoint, openerName, submitLabel, errorText, successTex
     await tapButton(page, submitLabel);
     await captureWithText(page, errorText, routeName, 'invalid');
     await fillForm(page);
-    await tapButton(page, submitLabel);
-    await captureWithText(page, successText, routeName, 'success');
-  });
-
-  test(`${routeName} while submitting`, async ({ openApp, server }) => {
-    const page = await openReferableDebt({ openApp, server }, openerName);
-    await fillForm(page);
-    await captureSubmitStates(page, routeName, endpoint, submitLabel);
+    await captureSubmission(page, routeName, endpoint, submitLabel, successText);
   });
 }
 

@@ -5,7 +5,7 @@ import { createDebtor, openCollections } from '../support/debt-collections';
 import {
   captureExtremeContent,
   captureQueryStates,
-  captureSubmitStates,
+  captureSubmission,
   captureWithText,
   createExtremeCommunity,
   test,
@@ -67,15 +67,13 @@ test('NewPaymentPlan', async ({ openApp, server }) => {
   await fillFields(page, { 'Number of payments': '6' });
   await tapButton(page, 'Review the agreement');
   await captureWithText(page, 'Not issued yet', 'NewPaymentPlan', 'review');
-  await tapButton(page, 'Start the plan');
-  await captureWithText(page, 'The plan is on track.', 'NewPaymentPlan', 'success');
-});
-
-test('NewPaymentPlan while submitting', async ({ openApp, server }) => {
-  const page = await openApp((await createDebtor(server)).board);
-  await openCollections(page, /^4B/, /^Start a payment plan/, 'Review the agreement');
-  await expect(getText(page, 'Not issued yet')).toBeVisible();
-  await captureSubmitStates(page, 'NewPaymentPlan', endpoints.createPaymentPlan, 'Start the plan');
+  await captureSubmission(
+    page,
+    'NewPaymentPlan',
+    endpoints.createPaymentPlan,
+    'Start the plan',
+    'The plan is on track.',
+  );
 });
 
 test('CancelPaymentPlan', async ({ openApp, server }) => {
@@ -85,15 +83,13 @@ test('CancelPaymentPlan', async ({ openApp, server }) => {
   await tapButton(page, 'Cancel the plan');
   await captureWithText(page, 'Give a reason.', 'CancelPaymentPlan', 'invalid');
   await fillFields(page, { Reason: 'We agreed on smaller payments.' });
-  await tapButton(page, 'Cancel the plan');
-  await captureWithText(page, 'Resume the plan', 'CancelPaymentPlan', 'success');
-});
-
-test('CancelPaymentPlan while submitting', async ({ openApp, server }) => {
-  const page = await openApp((await createPlanDebtor(server, 30000)).board);
-  await openCollections(page, /^4B/, 'View the plan', /^Cancel the plan/);
-  await fillFields(page, { Reason: 'We agreed on smaller payments.' });
-  await captureSubmitStates(page, 'CancelPaymentPlan', endpoints.cancelPaymentPlan, 'Cancel the plan');
+  await captureSubmission(
+    page,
+    'CancelPaymentPlan',
+    endpoints.cancelPaymentPlan,
+    'Cancel the plan',
+    'Resume the plan',
+  );
 });
 
 test('a plan with extreme content', async ({ openApp, server }) => {

@@ -117,7 +117,7 @@ test('CancelAssessment', async ({ openApp, server }) => {
   const page = await openApp((await createPartlyPaidAssessment(server)).board);
   await openFromTab(page, 'Money', /^New roof/, 'Manage assessment', 'Cancel assessment');
   await chooseOption(page, 'All of it');
-  await captureWithText(page, 'Billed and now void', 'CancelAssessment');
+  await captureWithText(page, 'Comes off their accounts', 'CancelAssessment');
   await tapButton(page, CANCEL_LABEL);
   await page.getByRole('alert').first().waitFor();
   await captureWithText(page, 'Reason', 'CancelAssessment', 'invalid');

@@ -167,8 +167,8 @@ function CollectionSections({ collection }: { collection: DebtCollectionDetail }
         icon={Clock}
       />
       <SummaryRows collection={collection} />
-      {isBoardView && referral && <ReferralSection referral={referral} unitLabel={unitLabel} />}
       {milestones.length > 1 && <ProcessTimeline milestones={milestones} icon={Clock} />}
+      {isBoardView && referral && <ReferralSection referral={referral} unitLabel={unitLabel} />}
       <LetterSection steps={steps} />
       {isBoardView && <UnitNotesSection unitId={unitId} ownershipId={ownershipId} />}
       {isBoardView && <BoardActions collection={collection} />}

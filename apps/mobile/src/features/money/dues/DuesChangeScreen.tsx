@@ -9,6 +9,7 @@ import {
   type DuesChangeRecord,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
 import { ListScreen } from '../../../components/screens/ListScreen';
@@ -45,7 +46,7 @@ function DuesChangeSummary({ change }: { change: DuesChangeDetail }): ReactNode 
         badge={<Badge {...STATUS_BADGES[status]} />}
       />
       {status === 'canceled' && (
-        <Banner tone="neutral" title="This change won't happen." message={change.cancelReason} />
+        <Banner tone="neutral" icon={Ban} title="This change won't happen." message={change.cancelReason} />
       )}
       {note !== '' && (
         <Card>
@@ -59,9 +60,10 @@ function DuesChangeSummary({ change }: { change: DuesChangeDetail }): ReactNode 
   );
 }
 
-function ChangedUnitRow({ unit }: { unit: ChangedUnit }): ReactNode {
+function ChangedUnitRow({ unit, isCanceled }: { unit: ChangedUnit; isCanceled: boolean }): ReactNode {
   const navigation = useNavigation();
   const { duesCents, previousDuesCents, isReplaced } = unit;
+  const isVoid = isCanceled || isReplaced;
   return (
     <UnitRow
       label={unit.label}
@@ -71,8 +73,8 @@ function ChangedUnitRow({ unit }: { unit: ChangedUnit }): ReactNode {
         <RowValue
           value={formatCents(duesCents)}
           caption={duesCents === previousDuesCents ? 'no change' : `was ${formatCents(previousDuesCents)}`}
-          color={isReplaced ? 'textMuted' : 'text'}
-          isStruckThrough={isReplaced}
+          color={isVoid ? 'textMuted' : 'text'}
+          isStruckThrough={isVoid}
         />
       }
       onPress={() => navigation.navigate('Unit', { unitId: unit.id })}
@@ -89,7 +91,7 @@ export function DuesChangeScreen({ navigation, route }: ScreenProps<'DuesChange'
       subject="this change"
       skeleton={<SkeletonDetail />}
       renderSummary={(firstPage) => <DuesChangeSummary change={firstPage} />}
-      renderItem={(unit) => <ChangedUnitRow unit={unit} />}
+      renderItem={(unit) => <ChangedUnitRow unit={unit} isCanceled={change?.status === 'canceled'} />}
       emptyState={null}
       footer={
         change?.status === 'scheduled' && (

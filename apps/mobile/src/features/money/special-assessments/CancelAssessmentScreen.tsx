@@ -60,7 +60,7 @@ function listConsequences({
 function CancellationSummary({ preview }: { preview: AssessmentCancellationPreview }): ReactNode {
   const amounts = [
     { label: 'No longer to be billed', amountCents: preview.scheduledCents },
-    { label: 'Billed and now void', amountCents: preview.voidedCents },
+    { label: 'Comes off their accounts', amountCents: preview.voidedCents },
     { label: 'Stays billed', amountCents: preview.remainingCents },
   ];
   return (

@@ -153,7 +153,7 @@ function NewAssessmentForm({ settings }: { settings: BillingSettings }): ReactNo
         control={control}
         name="memo"
         label="What is it for?"
-        placeholder="Such as new roof"
+        placeholder="Such as a new roof"
         onNext={() => form.setFocus('totalCents')}
       />
       <AmountField control={control} name="totalCents" label="Total to collect" />

@@ -87,7 +87,7 @@ function AssessmentMenu({ assessment }: { assessment: SpecialAssessment }): Reac
   return <ActionMenu icon={Ellipsis} label="Manage assessment" actions={actions} />;
 }
 
-function ProgressCard({ assessment }: { assessment: SpecialAssessment }): ReactNode {
+function PaidTotalCard({ assessment }: { assessment: SpecialAssessment }): ReactNode {
   const { paidCents, billedCents } = assessment;
   const assessedCents = getAssessedCents(assessment);
   return (
@@ -102,7 +102,10 @@ function ProgressCard({ assessment }: { assessment: SpecialAssessment }): ReactN
       </VStack>
       <ProgressBar fraction={paidCents / assessedCents} label="Part paid" />
       <Text variant="caption" color="textMuted">
-        {`${formatCentsCompact(billedCents)} billed so far, ${formatCentsCompact(assessedCents)} in all`}
+        {joinDetails([
+          `${formatCentsCompact(assessedCents)} in all`,
+          billedCents === 0 ? 'Not billed yet' : `${formatCentsCompact(billedCents)} billed`,
+        ])}
       </Text>
     </Card>
   );
@@ -130,8 +133,10 @@ function AssessmentSummary({ assessment }: { assessment: SpecialAssessmentDetail
           message={cancelReason}
         />
       )}
-      {status !== 'canceled' && <ProgressCard assessment={assessment} />}
-      {reserves && <ReserveSection assessment={assessment} reserves={reserves} />}
+      {status !== 'canceled' && <PaidTotalCard assessment={assessment} />}
+      {reserves && reserves.collectedCents + reserves.movedCents > 0 && (
+        <ReserveSection assessment={assessment} reserves={reserves} />
+      )}
       <Section title="Payments">
         <InstallmentRows installments={assessment.installments} />
       </Section>

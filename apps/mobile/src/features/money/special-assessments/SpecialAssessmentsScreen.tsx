@@ -39,7 +39,7 @@ export function SpecialAssessmentsScreen({ navigation }: ScreenProps<'SpecialAss
         <EmptyState
           icon={Hammer}
           title="No special assessments."
-          message="Split a big cost among the homes, equally or by share, in one payment or several."
+          message="Split a big cost among the homes, in one payment or several."
         />
       }
       footer={

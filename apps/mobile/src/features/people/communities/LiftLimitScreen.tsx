@@ -10,7 +10,7 @@ import { FormScreen } from '../../../components/forms/FormScreen';
 import { FORCED_GO_BACK } from '../../../components/forms/use-discard-confirmation';
 import { useSubmitForm } from '../../../components/forms/use-submit-form';
 import type { ScreenProps } from '../../../navigation/stack';
-import { Banner, Footnote, RowGroup, TextField, TitleBlock } from '../../../ui';
+import { Banner, RowGroup, TextField, TitleBlock } from '../../../ui';
 
 const formSchema = v.pick(endpoints.liftStateLimit.request, ['authority']);
 
@@ -55,15 +55,14 @@ export function LiftLimitScreen({ navigation, route }: ScreenProps<'LiftLimit'>)
         control={form.control}
         name="authority"
         label="What allows you to lift it?"
-        hint="For example, a section of your declaration, a newer law or your attorney's advice."
+        placeholder="Such as a section of your declaration, a newer law or your attorney's advice"
+        hint="Activity keeps your answer and your name."
         multiline
       />
       {liftedLimit ? (
         <RestoreRow kind={kind} />
       ) : (
-        <Footnote>
-          The app stops applying this limit today. Activity keeps your answer and your name.
-        </Footnote>
+        <Banner tone="warning" title="The app stops applying this limit today." />
       )}
     </FormScreen>
   );

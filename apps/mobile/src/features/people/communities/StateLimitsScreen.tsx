@@ -4,9 +4,15 @@ import {
   getKnownLimits,
   STATE_LIMIT_LABELS,
   type Community,
+  type StateLimitKind,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Clock from 'lucide-react-native/icons/clock';
+import Gavel from 'lucide-react-native/icons/gavel';
+import Receipt from 'lucide-react-native/icons/receipt';
 import Scale from 'lucide-react-native/icons/scale';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { describeStateLimits } from '../../../components/details/StateLimitNote';
@@ -18,11 +24,21 @@ import {
   Footnote,
   HeaderButton,
   HeaderRight,
+  IconTile,
   Row,
   RowGroup,
   Text,
   TitleBlock,
+  type IconGlyph,
 } from '../../../ui';
+
+const LIMIT_ICONS: Record<StateLimitKind, IconGlyph> = {
+  late_fee: Clock,
+  grace_period: CalendarClock,
+  payment_order: Wallet,
+  fine: Receipt,
+  hearing: Gavel,
+};
 
 function LimitRow(limit: ScreenProps<'LiftLimit'>['route']['params']): ReactNode {
   const navigation = useNavigation();
@@ -30,6 +46,7 @@ function LimitRow(limit: ScreenProps<'LiftLimit'>['route']['params']): ReactNode
     <Row
       title={STATE_LIMIT_LABELS[limit.kind]}
       subtitle={`${limit.text}.`}
+      leading={<IconTile icon={LIMIT_ICONS[limit.kind]} tone={limit.liftedLimit ? 'neutral' : 'primary'} />}
       trailing={limit.liftedLimit && <Badge label="Lifted" tone="warning" />}
       onPress={() => navigation.navigate('LiftLimit', limit)}
     >
