@@ -149,7 +149,13 @@ describe('an owner', () => {
   });
 
   test('reaches Pay from the letter of a fined violation', async () => {
-    const fine = { entryId: 'fine-1', amountCents: 5000, outstandingCents: 5000, dueDate: '2027-04-09' };
+    const fine = {
+      entryId: 'fine-1',
+      amountCents: 5000,
+      outstandingCents: 5000,
+      dueDate: '2027-04-09',
+      isAwaitingDelivery: false,
+    };
     const { server } = await openOwnNotice({ fine });
     server.setNoResponse(endpoints.getCheckout);
 
