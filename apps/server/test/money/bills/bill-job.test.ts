@@ -134,7 +134,9 @@ describe('when a bill goes out', () => {
   test("the job's queries do not grow with the units", async () => {
     const { server, community } = await createOwnedUnit();
     const countForOne = await countQueries(() => runJob(server, 'bills', getNoonInstant(BILL_DATE)));
-    await Promise.all(['1A', '1B', '1C'].map((label) => createUnit(community, { label })));
+    await Promise.all(
+      ['1A', '1B', '1C'].map((label) => createUnit(community, { label, streetAddress: '40 Maple Court' })),
+    );
 
     const countForThree = await countQueries(() => runJob(server, 'bills'));
 
