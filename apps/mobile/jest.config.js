@@ -26,9 +26,8 @@ const BABEL_PACKAGE_PATTERN = `/node_modules/(${BABEL_PACKAGES.join('|')}).*${SC
 /** Reanimated's hooks throw in a file that its Babel plugin has not transformed. */
 const WORKLET_FILE_PATTERN = '/ZoomableView\\.tsx$';
 
-/** Matches the source of a test that has an Android case, imports an adapter or operates a native control. */
-const PLATFORM_SPECIFIC_PATTERN =
-  /testOnAndroid|Platform\.|src\/adapters\/|chooseMenuAction|setSwitch|getSwitchValue/;
+/** Matches the source of a test that has an Android case, reads the platform or imports an adapter. */
+const PLATFORM_SPECIFIC_PATTERN = /testOnAndroid|Platform\.|src\/adapters\//;
 
 function listPlatformSpecificTests() {
   const testDirectory = path.join(module.path, 'test');

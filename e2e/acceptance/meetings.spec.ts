@@ -68,6 +68,7 @@ test('two people who edit different lines get one text', async ({ server, openAp
   const page = await openApp(board);
   await openMeeting(page);
   await openTab(page, 'Minutes');
+  await expect(page.getByRole('textbox', { name: 'What was discussed?' })).toHaveValue('Opened.\nClosed.');
   await saveText('Opened at 7.\nClosed.', 1);
 
   await fillFields(page, { 'What was discussed?': 'Opened.\nClosed at 8.' });

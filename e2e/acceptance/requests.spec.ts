@@ -108,6 +108,8 @@ test('a response lost after the commit creates one request and one comment', asy
 
   await page.context().setOffline(false);
 
+  const expectedRequests = [{ comments: [{ text: 'It is the one by the stairs.' }] }];
+  await expect.poll(() => listRequests(board)).toMatchObject(expectedRequests);
   await expect(page.getByText('Queued')).toHaveCount(0);
-  expect(await listRequests(board)).toMatchObject([{ comments: [{ text: 'It is the one by the stairs.' }] }]);
+  expect(await listRequests(board)).toMatchObject(expectedRequests);
 });

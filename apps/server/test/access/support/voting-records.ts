@@ -19,7 +19,7 @@ export async function createNoticedMeetingRecords(community) {
   return { noticedMeetingId: meeting.id, meetingAttachmentId: attachment.id };
 }
 
-/** Has two ballots and a confirmed count of its paper ballots. */
+/** Has two ballots and two confirmed counts of its paper ballots, so that each of its lists has a second page. */
 async function createCountedElection(community, electionFields, homes) {
   const { board } = community;
   const election = await createOpenElection(community, {
@@ -36,7 +36,9 @@ async function createCountedElection(community, electionFields, homes) {
   }
   await board.call(endpoints.closeElection, { electionId });
   const paperCount = { electionId, ballotCount: 0, totals: buildPaperTotals(election, {}) };
-  await board.call(endpoints.createPaperCount, { ...paperCount, witnessName: 'Ben Feldman' });
+  for (const witnessName of ['Ben Feldman', 'Mai Tran']) {
+    await board.call(endpoints.createPaperCount, { ...paperCount, witnessName });
+  }
   return {
     countedElectionId: electionId,
     countedQuestionId: questions[0].id,
