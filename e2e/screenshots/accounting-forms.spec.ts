@@ -101,7 +101,8 @@ const FORMS = {
     successText: 'Totals saved.',
   },
   EntryAccountingEditor: {
-    navigate: (page) => openFromTab(page, 'Money', /^7A/, /^Clubhouse rental/, /^Other owner charges/),
+    navigate: (page) =>
+      openFromTab(page, ['Money', 'Dues'], /^7A/, /^Clubhouse rental/, /^Other owner charges/),
     submit: [endpoints.updateEntryAccounting, 'Save'],
     successText: 'Your books are updated.',
   },

@@ -34,7 +34,7 @@ const SCREENS = [
 ];
 
 for (const [routeName, endpoint, buttonNames, expectedText] of SCREENS) {
-  test(`${routeName} in each state`, async ({ openApp, server }) => {
+  test(`${routeName} while it loads`, async ({ openApp, server }) => {
     const { board: account } = await createBankActivity(server);
     const navigate = (page) => openBank(page, ...buttonNames);
     await captureQueryStates({ openApp, account, routeName, endpoint, navigate, expectedText });

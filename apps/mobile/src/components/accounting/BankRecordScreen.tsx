@@ -21,7 +21,7 @@ import { AmountHeading, AmountScreenSkeleton, VoidBanner } from '../details/Amou
 import { QueryScreen } from '../screens/QueryScreen';
 import { BANK_RECORD_NOUNS } from './journal-records';
 
-export const CLEARING_LABELS: Record<ClearingStatus, string | undefined> = {
+const CLEARING_LABELS: Record<ClearingStatus, string | undefined> = {
   uncleared: undefined,
   matched: 'Cleared',
   reconciled: 'Reconciled',

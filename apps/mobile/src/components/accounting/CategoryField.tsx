@@ -75,6 +75,7 @@ interface CategoryFieldProps<Values extends FieldValues> extends ControlledField
   setup: AccountingSetup;
   /** The type that is offered first, and that a new category gets. */
   type: CategoryType;
+  isOptional?: boolean;
 }
 
 export function CategoryField<Values extends FieldValues>({
@@ -103,7 +104,8 @@ export function ChargeCategoryField<Values extends FieldValues>(
           setup={setup}
           type="income"
           label="Category"
-          hint="Optional. Without one, your books go by the type of charge."
+          hint="Without one, your books go by its type."
+          isOptional
           {...props}
         />
       )}

@@ -23,11 +23,7 @@ export type BankFileRoutes = {
 
 export const bankFileScreens = (
   <>
-    <Stack.Screen
-      name="BankImport"
-      component={BankImportScreen}
-      options={getFormOptions("Import the bank's file")}
-    />
+    <Stack.Screen name="BankImport" component={BankImportScreen} options={getFormOptions('Import a file')} />
     <Stack.Screen name="BankReview" component={BankReviewScreen} options={{ title: 'Review' }} />
     <Stack.Screen
       name="BankLineEditor"

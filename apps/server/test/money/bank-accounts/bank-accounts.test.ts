@@ -22,6 +22,24 @@ test('the register lists records by date, newest first, each with the balance af
   ]);
 });
 
+test('a record is outstanding once a statement of a later day lacks it', async () => {
+  const { accounting, board, operatingId: bankAccountId } = await createAccountingFixture();
+  await createExpense(accounting, { paidOn: '2027-03-02' });
+  await createExpense(accounting, { paidOn: '2027-03-09' });
+
+  await board.call(endpoints.createReconciliation, {
+    bankAccountId,
+    statementDate: '2027-03-05',
+    statementBalanceCents: 1000000,
+  });
+
+  expect(await listRegisterItems(accounting)).toMatchObject([
+    { postedOn: '2027-03-09', isOutstanding: false },
+    { postedOn: '2027-03-02', isOutstanding: true },
+    { title: 'Starting balance', isOutstanding: false },
+  ]);
+});
+
 test('an edited record is in the register once', async () => {
   const { accounting, board } = await createAccountingFixture();
 

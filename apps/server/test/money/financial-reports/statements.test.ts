@@ -165,6 +165,17 @@ describe('the records behind a figure', () => {
     expect(items).toMatchObject([expected]);
   });
 
+  test('list the largest balance first, and equal ones by unit', async () => {
+    const { board } = await createExampleFixture();
+
+    const { items } = await board.call(endpoints.listOwnerBalances, {
+      date: '2027-03-01',
+      balanceType: 'receivable',
+    });
+
+    expect(items.map(({ unitLabel }) => unitLabel)).toEqual(['C', 'A', 'B']);
+  });
+
   test('page through owners with equal balances', async () => {
     const { board } = await createExampleFixture();
 

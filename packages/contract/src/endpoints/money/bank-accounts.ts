@@ -55,6 +55,8 @@ const registerItemSchema = v.object({
   amountCents: v.number(),
   runningBalanceCents: v.number(),
   clearingStatus: v.picklist(CLEARING_STATUSES),
+  /** True when the account is reconciled through `postedOn`, and the bank has not shown the record since. */
+  isOutstanding: v.boolean(),
   /** True for a void record, which does not count toward the balance. */
   isVoid: v.boolean(),
   /** True for an item that takes back an item of a closed month. */

@@ -79,12 +79,18 @@ function BankAccountFields({
         onNext={() => form.setFocus(`${path}.lastFourDigits`)}
       />
       <TextField control={control} name={`${path}.lastFourDigits`} {...LAST_FOUR_DIGITS_INPUT} />
-      <ChoiceField control={control} name={`${path}.type`} label="Type" options={BANK_ACCOUNT_TYPE_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name={`${path}.type`}
+        label="Type"
+        options={BANK_ACCOUNT_TYPE_OPTIONS}
+        columnCount={3}
+      />
       <ChoiceField
         control={control}
         name={`${path}.fund`}
         label="Fund"
-        hint={FUND_HINT}
+        hint={index === 0 ? FUND_HINT : undefined}
         options={FUND_OPTIONS}
       />
     </VStack>

@@ -17,7 +17,7 @@ const BENEFITS: IconRow[] = [
     title: 'Every bill in one place',
     subtitle: 'With its receipt and its vendor.',
   },
-  { icon: ChartColumn, title: 'Reports for the board', subtitle: 'Operating and reserve money stay apart.' },
+  { icon: ChartColumn, title: 'Reports for the board', subtitle: 'Ready when you close a month.' },
 ];
 
 export function AccountingIntroduction(): ReactNode {

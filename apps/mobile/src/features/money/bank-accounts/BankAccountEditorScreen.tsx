@@ -62,7 +62,13 @@ export function BankAccountEditorScreen({ navigation, route }: ScreenProps<'Bank
         onNext={() => form.setFocus('lastFourDigits')}
       />
       <TextField control={control} name="lastFourDigits" {...LAST_FOUR_DIGITS_INPUT} />
-      <ChoiceField control={control} name="type" label="Type" options={BANK_ACCOUNT_TYPE_OPTIONS} />
+      <ChoiceField
+        control={control}
+        name="type"
+        label="Type"
+        options={BANK_ACCOUNT_TYPE_OPTIONS}
+        columnCount={3}
+      />
       {bankAccount ? (
         <SwitchField
           control={control}
@@ -80,8 +86,7 @@ export function BankAccountEditorScreen({ navigation, route }: ScreenProps<'Bank
             options={FUND_OPTIONS}
           />
           <Footnote>
-            It starts at $0.00. Record a transfer to it, or if it had money before your books began, add that
-            under Starting balances.
+            It starts at $0.00. Then record a transfer to it, or add it to Starting balances.
           </Footnote>
         </>
       )}

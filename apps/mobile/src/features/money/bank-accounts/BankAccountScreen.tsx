@@ -14,12 +14,11 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { ReactNode } from 'react';
 import { useEndpointPages } from '../../../api/hooks';
 import { describeBankAccount } from '../../../components/accounting/bank-account-options';
-import { CLEARING_LABELS } from '../../../components/accounting/BankRecordScreen';
 import { JOURNAL_RECORD_ICONS, useOpenJournalRecord } from '../../../components/accounting/journal-records';
 import { AmountHeading, AmountScreenSkeleton } from '../../../components/details/AmountHeading';
 import { ListScreen } from '../../../components/screens/ListScreen';
 import type { ScreenProps } from '../../../navigation/stack';
-import { EmptyState, HeaderButton, HeaderRight, IconTile, Row, RowValue } from '../../../ui';
+import { EmptyState, HeaderButton, HeaderRight, IconTile, Row, RowValue, Text } from '../../../ui';
 import { StatementLinks } from './StatementLinks';
 
 function RegisterAmount({
@@ -51,14 +50,19 @@ function RegisterRow({ item }: { item: RegisterItem }): ReactNode {
         isVoid && 'Void',
         formatDate(item.postedOn, 'short'),
         checkNumber === null ? item.detail : formatPaymentMethod('check', checkNumber),
-        CLEARING_LABELS[item.clearingStatus],
       ])}
       leading={
         <IconTile icon={JOURNAL_RECORD_ICONS[item.recordType]} tone={isMoneyIn ? 'primary' : 'neutral'} />
       }
       trailing={<RegisterAmount item={item} />}
       onPress={() => openRecord(item)}
-    />
+    >
+      {item.isOutstanding && (
+        <Text variant="caption" weight="semibold" color="warning">
+          Not at the bank yet
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -146,5 +146,5 @@ export function BankLinesScreen({ route }: ScreenProps<'BankLines'>): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

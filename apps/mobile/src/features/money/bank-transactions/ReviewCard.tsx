@@ -36,6 +36,7 @@ import {
 } from '../../../ui';
 import { AdaptiveStack } from '../../../ui/AdaptiveStack';
 
+const MAX_INLINE_DESCRIPTION_LENGTH = 30;
 const SUGGESTION_ICONS: Record<BankResolution['kind'], IconGlyph> = {
   ...JOURNAL_RECORD_ICONS,
   match: Link2,
@@ -62,19 +63,25 @@ export function useAcceptAction(bankAccountId: string, lines: BankTransaction[])
   });
 }
 
-/** The bank's description, date and amount. */
+/** The bank's description, date and amount. A long description gets the whole width. */
 export function BankLineHeading({ line }: { line: BankLine }): ReactNode {
   const { today } = useMembership();
+  const description = formatBankDescription(line);
+  const isInline = description.length <= MAX_INLINE_DESCRIPTION_LENGTH;
+  const title = <Text weight="medium">{description}</Text>;
   return (
-    <AdaptiveStack accessible gap="sm" align="flex-start" justify="space-between">
-      <VStack style={styles.description}>
-        <Text weight="medium">{formatBankDescription(line)}</Text>
-        <Text variant="caption" color="textMuted">
-          {formatRecentDate(line.postedOn, today)}
-        </Text>
-      </VStack>
-      <SignedAmount amountCents={line.amountCents} />
-    </AdaptiveStack>
+    <VStack accessible>
+      {!isInline && title}
+      <AdaptiveStack gap="sm" align="flex-start" justify="space-between">
+        <VStack style={styles.description}>
+          {isInline && title}
+          <Text variant="caption" color="textMuted">
+            {formatRecentDate(line.postedOn, today)}
+          </Text>
+        </VStack>
+        <SignedAmount amountCents={line.amountCents} />
+      </AdaptiveStack>
+    </VStack>
   );
 }
 

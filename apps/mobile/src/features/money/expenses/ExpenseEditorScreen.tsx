@@ -9,6 +9,7 @@ import {
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { AccountingGate } from '../../../components/accounting/AccountingGate';
 import { BankAccountField, BankDateField, LockBanner } from '../../../components/accounting/bank-fields';
 import { ExpenseLinesField } from '../../../components/accounting/ExpenseLinesField';
@@ -17,7 +18,7 @@ import { AttachmentField } from '../../../components/files/attachments';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { InlinePickerField } from '../../../components/forms/InlinePickerField';
 import type { ScreenProps, StackRoutes } from '../../../navigation/stack';
-import { ChoiceField, SwitchField, TextButton, TextField } from '../../../ui';
+import { ChoiceField, spacing, SwitchField, TextButton, TextField } from '../../../ui';
 import { RequestPicker } from './RequestPicker';
 import {
   EXPENSE_METHOD_OPTIONS,
@@ -37,10 +38,12 @@ function CheckNumberField({ form, setup }: { form: ExpenseForm; setup: Accountin
   const nextNumber = setup.bankAccounts.find(({ id }) => id === bankAccountId)?.nextCheckNumber;
   const suggestion =
     nextNumber && checkNumber === '' ? (
-      <TextButton
-        label={`Use ${nextNumber}`}
-        onPress={() => form.setValue('checkNumber', nextNumber, { shouldDirty: true })}
-      />
+      <View style={styles.suggestion}>
+        <TextButton
+          label={`Use ${nextNumber}`}
+          onPress={() => form.setValue('checkNumber', nextNumber, { shouldDirty: true })}
+        />
+      </View>
     ) : undefined;
   return (
     <TextField
@@ -126,3 +129,5 @@ function ExpenseEditor({ setup, params }: ExpenseEditorProps): ReactNode {
 export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>): ReactNode {
   return <AccountingGate>{(setup) => <ExpenseEditor setup={setup} params={route.params} />}</AccountingGate>;
 }
+
+const styles = StyleSheet.create({ suggestion: { paddingHorizontal: spacing.sm } });

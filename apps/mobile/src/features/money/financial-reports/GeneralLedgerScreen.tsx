@@ -24,7 +24,7 @@ const SECTION_TITLES: Record<GeneralLedgerAccount['type'], string> = {
   income: 'Income',
   expense: 'Expenses',
   transfer: 'Moved between funds',
-  equity: 'Fund balances before these',
+  equity: 'Carried over',
 };
 
 /** Nearly every category is in the operating fund, so only the other fund is named for one. */
@@ -62,7 +62,7 @@ function JournalRow(): ReactNode {
         <FileRow
           icon={Share}
           title="Share the whole journal"
-          subtitle="Plain text, which hledger reads"
+          subtitle="Every entry, as a text file"
           file={file}
           action={useShareFile()}
         />

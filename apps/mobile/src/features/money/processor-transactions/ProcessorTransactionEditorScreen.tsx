@@ -106,7 +106,9 @@ function TransactionEditor({ setup, transaction }: TransactionEditorProps): Reac
         ...(isPayout ? { bankAccountId } : review),
       });
       showSuccess(
-        isPayout ? `Payouts now go to ${getBankAccountName(setup, bankAccountId)} in your books.` : 'Saved.',
+        isPayout
+          ? `Payouts now go to ${getBankAccountName(setup, bankAccountId)} in your books.`
+          : 'Your books are updated.',
       );
       navigation.goBack();
     },

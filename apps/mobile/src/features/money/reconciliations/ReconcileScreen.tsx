@@ -53,7 +53,7 @@ function useReconcile(bankAccountId: string): (input: ReconciliationInput) => Pr
   const id = useCreateId();
   return async (input) => {
     const { bankAccountName, statementDate } = await createReconciliation({ ...input, id, bankAccountId });
-    showSuccess(`${bankAccountName} matches the bank through ${formatDate(statementDate, 'short')}.`);
+    showSuccess(`${bankAccountName} matches the bank on ${formatDate(statementDate, 'short')}.`);
     navigation.dispatch(FORCED_GO_BACK);
   };
 }

@@ -53,7 +53,7 @@ export function ReconciliationEditorScreen({
         control={form.control}
         name="attachments"
         label="Statement"
-        hint="The bank's PDF, or photos of the pages. Attach it before you close the month, so that it goes in the report."
+        hint="Attach it before you close the month, so that it goes in the treasurer's report."
       />
     </FormScreen>
   );

@@ -31,7 +31,7 @@ export function ReconciliationsScreen({ navigation, route }: ScreenProps<'Reconc
         <EmptyState
           icon={Scale}
           title="Not reconciled yet."
-          message="Each month, check that your records give the balance on the bank's statement."
+          message="Each month, check your records against the bank's statement."
         />
       }
       footer={

@@ -114,7 +114,7 @@ export function VendorEditorScreen({ navigation, route }: ScreenProps<'VendorEdi
         control={control}
         name="isBoardRelated"
         title="Tied to the board"
-        subtitle="A member, their family or business"
+        subtitle="One of you, your family or business"
       />
       {vendor && (
         <SwitchField

@@ -11,6 +11,11 @@ import { listPage, sequenceNumberKey } from '../../../db/pagination';
 import { formatLineTitle, selectJournalLines, type JournalLine } from '../journal';
 import { getBankAccount } from './queries';
 
+const isOutstanding = sql<boolean>`is_active and clearing_status = 'uncleared' and exists (
+  select from reconciliations
+  where reconciliations.bank_account_id = lines.bank_account_id and reconciliations.statement_date >= lines.posted_on
+)`;
+
 /** A canceled line and its reversal share a date, so only the month of `line` can have one without the other. */
 async function getBalanceAfter(database: Database, line: JournalLine): Promise<number> {
   const { communityId, bankAccountId, postedOn, sequenceNumber } = line;
@@ -38,6 +43,7 @@ export async function getRegister(
   const bankAccount = await getBankAccount(database, communityId, bankAccountId);
   const query = selectJournalLines(database, communityId)
     .selectAll()
+    .select(isOutstanding.as('isOutstanding'))
     .where('bankAccountId', '=', bankAccountId)
     .where((builder) => builder.or({ isCanceled: false, reversalKind: 'void' }));
   const { items: lines, nextCursor } = await listPage(database, query, page, {

@@ -5,7 +5,7 @@ import {
   type Page,
   type PageRequest,
 } from '@hoa/contract';
-import { keyBy, orderBy, sumBy } from 'es-toolkit';
+import { differenceBy, orderBy, sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { isAnyOf } from '../../../db/expressions';
@@ -38,6 +38,7 @@ export async function listOwnershipAmounts(
   return orderBy(amounts, ['amountCents', 'id'], ['desc', 'asc']);
 }
 
+/** Returns the largest amount first, and equal amounts by unit. */
 export async function addOwnerDetails(
   { database }: ReportScope,
   amounts: OwnershipAmount[],
@@ -52,9 +53,15 @@ export async function addOwnerDetails(
       sql<boolean>`closed_on is not null`.as('isFormerOwner'),
     ])
     .where(isAnyOf('ownerships.id', ownershipIds))
+    .orderBy('label')
     .execute();
-  const ownershipsById = keyBy(ownerships, ({ id }) => id);
-  return amounts.map((amount) => ({ ...(ownershipsById[amount.id] ?? DELETED_OWNERSHIP), ...amount }));
+  const centsById = new Map(amounts.map(({ id, amountCents }) => [id, amountCents]));
+  const deletedAmounts = differenceBy(amounts, ownerships, ({ id }) => id);
+  const balances = [
+    ...ownerships.map((ownership) => ({ ...ownership, amountCents: centsById.get(ownership.id) ?? 0 })),
+    ...deletedAmounts.map((amount) => ({ ...DELETED_OWNERSHIP, ...amount })),
+  ];
+  return orderBy(balances, ['amountCents'], ['desc']);
 }
 
 export async function listOwnerBalances(
