@@ -253,10 +253,11 @@ export const REQUIRED_PAGE_STATES = {
     states: [...BASE, 'invalid', 'code', 'invalid-code', 'last-board-member', 'empty', 'success'],
   },
   LetterPage: { url: '/letters/:token', states: [...BASE, 'success', 'invalid', 'other-kind'] },
-  // These answer with a file, or with LetterPage again.
+  // These answer with a file, or with another page.
   LetterPdf: { url: '/letters/:token/pdf', states: [] },
   LetterPhoto: { url: '/letters/:token/photos/:fileId', states: [] },
   LetterAttachment: { url: '/letters/:token/attachments/:fileId', states: [] },
+  LetterPayRedirect: { url: '/letters/:token/pay', states: [] },
   LetterAcknowledgmentForm: { url: '/letters/:token/acknowledgment', states: [] },
   LetterResponseForm: { url: '/letters/:token/response', states: [] },
   LetterFixForm: { url: '/letters/:token/fix-report', states: [] },

@@ -50,7 +50,7 @@ export function FilterChips<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   // The touch targets extend into the gaps above and below.
   list: { columnGap: spacing.xs, marginVertical: -spacing.xs },
-  touchTarget: { maxWidth: '100%' },
+  touchTarget: { maxWidth: '100%', paddingVertical: spacing.xs },
   chip: {
     borderRadius: radii.full,
     paddingHorizontal: spacing.md,

@@ -9,6 +9,7 @@ import {
   MAX_ATTACHMENT_COUNT,
   type Attachment,
 } from '@hoa/contract';
+import { partition } from 'es-toolkit';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -179,5 +180,16 @@ export function AttachmentList({ attachments, children }: AttachmentListProps): 
       ))}
       {children}
     </RowGroup>
+  );
+}
+
+/** Like `AttachmentList`, with the images shown as photos above the other files. */
+export function AttachmentGallery({ attachments, children }: AttachmentListProps): ReactNode {
+  const [images, files] = partition(attachments, ({ contentType }) => contentType.startsWith('image/'));
+  return (
+    <>
+      <PhotoGrid photos={images.map(toPhoto)} />
+      <AttachmentList attachments={files}>{children}</AttachmentList>
+    </>
   );
 }

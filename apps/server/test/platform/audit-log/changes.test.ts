@@ -178,6 +178,18 @@ test.each(['dues', 'late-fees'])('the %s job leaves an automatic money event', a
   );
 });
 
+test("a late fee's event names its unit and has its entry as the record", async () => {
+  const { server, community } = await createOwingUnit();
+  const expectedFields = {
+    summary: 'Added a $25.00 late fee to Unit 4B',
+    record: expect.objectContaining({ type: 'ledger_entry' }),
+  };
+
+  await expectAuditEvent(community, expectedFields, () =>
+    runJob(server, 'late-fees', '2027-04-01T12:00:00Z'),
+  );
+});
+
 test('a payment that the processor captures leaves an automatic money event', async () => {
   const { community, unit, resident } = await createOwingUnit();
 

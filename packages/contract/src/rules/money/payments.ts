@@ -46,9 +46,9 @@ export function describeCheckPayment(community: Community, unitLabel: string): s
   return `${text}\n${mailingAddress}`.trim();
 }
 
-/** Formats `instructions` on one line, for a paragraph of a letter. */
+/** Formats `instructions` for a paragraph of a letter, with the address on one line. */
 export function formatCheckInstructions({ text, mailingAddress }: CheckInstructions): string {
-  return `By check: ${text} ${mailingAddress.replace(/\s*\n\s*/g, ', ')}`.trim();
+  return `By check: ${text}\n${mailingAddress.replace(/\s*\n\s*/g, ', ')}`.trim();
 }
 
 /** Returns those of the board's `paymentMethods` that the processor has approved. */

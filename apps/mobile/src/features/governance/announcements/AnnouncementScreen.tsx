@@ -9,7 +9,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import type { ReactNode } from 'react';
 import { useEndpointQuery } from '../../../api/hooks';
 import { LinkedText } from '../../../components/details/LinkedText';
-import { AttachmentList } from '../../../components/files/attachments';
+import { AttachmentGallery } from '../../../components/files/attachments';
 import { ArticleSkeleton } from '../../../components/screens/ArticleSkeleton';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
@@ -55,7 +55,7 @@ export function AnnouncementScreen({ route }: ScreenProps<'Announcement'>): Reac
       {({ delivery, ...announcement }) => (
         <>
           <AnnouncementMessage announcement={announcement} />
-          <AttachmentList attachments={announcement.attachments} />
+          <AttachmentGallery attachments={announcement.attachments} />
           {canManage && (
             <>
               <HeaderRight>

@@ -17,6 +17,7 @@ import { describeBankAccount } from '../../../components/accounting/bank-account
 import { JOURNAL_RECORD_ICONS, useOpenJournalRecord } from '../../../components/accounting/journal-records';
 import { AmountHeading, AmountScreenSkeleton } from '../../../components/details/AmountHeading';
 import { ListScreen } from '../../../components/screens/ListScreen';
+import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { EmptyState, HeaderButton, HeaderRight, IconTile, Row, RowValue, Text } from '../../../ui';
 import { StatementLinks } from './StatementLinks';
@@ -41,6 +42,7 @@ function RegisterAmount({
 
 function RegisterRow({ item }: { item: RegisterItem }): ReactNode {
   const openRecord = useOpenJournalRecord();
+  const isNarrowScreen = useIsNarrowScreen();
   const { title, checkNumber, isVoid } = item;
   const isMoneyIn = item.amountCents > 0 && !isVoid;
   return (
@@ -52,7 +54,9 @@ function RegisterRow({ item }: { item: RegisterItem }): ReactNode {
         checkNumber === null ? item.detail : formatPaymentMethod('check', checkNumber),
       ])}
       leading={
-        <IconTile icon={JOURNAL_RECORD_ICONS[item.recordType]} tone={isMoneyIn ? 'primary' : 'neutral'} />
+        !isNarrowScreen && (
+          <IconTile icon={JOURNAL_RECORD_ICONS[item.recordType]} tone={isMoneyIn ? 'primary' : 'neutral'} />
+        )
       }
       trailing={<RegisterAmount item={item} />}
       onPress={() => openRecord(item)}

@@ -10,6 +10,7 @@ import {
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useIsNarrowScreen } from '../../../components/screens/use-is-narrow-screen';
 import { getOverdueTone } from '../../../components/units/UnitBalance';
 import { useMembership } from '../../../session/contexts';
 import { Row, RowValue, Text } from '../../../ui';
@@ -63,10 +64,11 @@ function EntryAmount({ entry }: { entry: LedgerItem }): ReactNode {
 
 export function LedgerRow({ entry }: { entry: LedgerItem }): ReactNode {
   const navigation = useNavigation();
+  const isNarrowScreen = useIsNarrowScreen();
   const reversalLabel = getReversalLabel(entry);
   return (
     <Row
-      leading={<EntryTile entry={entry} />}
+      leading={!isNarrowScreen && <EntryTile entry={entry} />}
       title={entry.title}
       subtitle={<EntrySubtitle entry={entry} />}
       trailing={<EntryAmount entry={entry} />}

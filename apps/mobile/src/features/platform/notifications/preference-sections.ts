@@ -27,7 +27,7 @@ const TOGGLE_TEXTS: Record<NotificationKind, ToggleText | null> = {
   notice: { section: 'Community', description: 'A formal notice about your home' },
   ballot: { section: 'Community', description: 'A ballot or a result is ready' },
   meeting: { section: 'Community', description: "For owners' meetings" },
-  dues: { section: 'Dues', description: 'Each time dues are posted' },
+  dues: { section: 'Dues', description: 'Dues, fees and assessments' },
   reminder: { section: 'Dues', description: 'Before a late fee, or if overdue' },
   receipt: { section: 'Dues', description: 'Your payment is received' },
   payment_problem: { section: 'Dues', description: "A payment doesn't go through" },

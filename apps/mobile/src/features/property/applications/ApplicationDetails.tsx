@@ -6,7 +6,6 @@ import {
   type ApplicationDecision,
   type ApplicationDetail,
   type ApplicationSummary,
-  type Attachment,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
@@ -14,9 +13,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { LinkedText } from '../../../components/details/LinkedText';
-import { AttachmentList } from '../../../components/files/attachments';
+import { AttachmentGallery } from '../../../components/files/attachments';
 import { TextSection } from '../../../components/letters/LetterContent';
-import { PhotoGrid } from '../../../components/photos/PhotoGrid';
 import { formatOwnerNames } from '../../../components/units/unit-text';
 import { IconTile, Row, RowGroup, spacing, VStack } from '../../../ui';
 
@@ -59,22 +57,15 @@ export function DecisionCard({ decision, isApproved }: DecisionCardProps): React
   );
 }
 
-function isPhoto({ contentType }: Attachment): boolean {
-  return contentType.startsWith('image/');
-}
-
 /** What the owner sent and, for the board, the unit's previous application. */
 export function ApplicationProposal({ application }: { application: ApplicationDetail }): ReactNode {
   const { description, attachments, earlierApplication } = application;
   return (
     <>
       <LinkedText text={description} style={styles.description} />
-      <PhotoGrid
-        photos={attachments.filter(isPhoto).map(({ id, url }) => ({ id, url, thumbnailUrl: url }))}
-      />
-      <AttachmentList attachments={attachments.filter((attachment) => !isPhoto(attachment))}>
+      <AttachmentGallery attachments={attachments}>
         {earlierApplication && <EarlierApplicationRow application={earlierApplication} />}
-      </AttachmentList>
+      </AttachmentGallery>
     </>
   );
 }

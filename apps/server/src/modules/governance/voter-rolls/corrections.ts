@@ -112,7 +112,7 @@ export function correctVoter(
     await replaceVoter(scope, {
       unitId,
       summary: `${describeCorrection(preview)}: ${reason}`,
-      explanation: `The board corrected this home's entry on the voter list, for this reason: “${reason}”.`,
+      explanation: `The board corrected this home's entry on the voter list. Its reason: ${reason}`,
     });
   });
 }

@@ -27,7 +27,8 @@ function notifyPreviousOwners(
   const kind = roll.meeting === null ? 'ballot' : 'meeting';
   const proxyNotes = voter.proxy === null ? [] : [`The proxy for ${voter.proxy.holderName} has ended too.`];
   const paragraphs = [
-    `${explanation} The voting links that you were sent before no longer work.`,
+    explanation,
+    'The voting links that you were sent before no longer work.',
     ...proxyNotes,
     'If you own this home and get no new link, tell your board.',
   ];

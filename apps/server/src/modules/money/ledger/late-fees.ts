@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   formatCents,
-  formatCount,
   formatDate,
   formatDuesTitle,
   formatUnitName,
@@ -15,7 +14,7 @@ import type { Actor } from '../../../context';
 import type { Database, Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import type { JobQueue } from '../../../jobs/job-queue';
-import { recordAuditEvent } from '../../platform/audit-log';
+import { recordAuditEvent, recordAuditEvents, type NewAuditEvent } from '../../platform/audit-log';
 import { notifyOfCharges } from './charge-notifications';
 import { voidLedgerEntry } from './corrections';
 import { listLateFeeDecisions } from './late-fee-inputs';
@@ -107,6 +106,7 @@ async function postFees(
     id: randomUUID(),
     type: 'late_fee' as const,
     unitId: dues.unitId,
+    unitLabel: dues.unitLabel,
     ownershipId: dues.ownershipId,
     duesChargeId: dues.duesId,
     amountCents: dues.feeCents,
@@ -118,15 +118,11 @@ async function postFees(
   const newFeeIds = fees.filter((fee) => !fee.isReduction).map((fee) => fee.id);
   await postCharges(transaction, actor, fees);
   await notifyOfCharges(transaction, jobQueue, actor, newFeeIds);
-  const total = formatCents(sumCents(fees.map((fee) => fee.amountCents)));
-  const onlyFee = fees.length === 1 ? fees[0] : undefined;
-  await recordAuditEvent(
-    transaction,
-    actor,
-    'money',
-    `Added ${formatCount(fees.length, 'late fee')}: ${total}`,
-    onlyFee && { type: 'ledger_entry', id: onlyFee.id },
-  );
+  const events = fees.map(({ id, amountCents, unitLabel }): NewAuditEvent => ({
+    summary: `Added a ${formatCents(amountCents)} late fee to ${formatUnitName(unitLabel)}`,
+    record: { type: 'ledger_entry', id },
+  }));
+  await recordAuditEvents(transaction, actor, 'money', events);
 }
 
 /**
