@@ -92,6 +92,16 @@ test.each([
   },
 );
 
+test('leaves the fee that older dues are about to get out of the preview', async () => {
+  const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
+  await createCharge(unit, { type: 'dues', dueDate: '2027-02-01' });
+  const dues = { unitId: unit.id, type: 'dues', amountCents: 20000, dueDate: '2027-04-01' };
+
+  const preview = await board.call(endpoints.previewCharge, dues);
+
+  expect(preview.pendingLateFeeCents).toBe(0);
+});
+
 test('previews the fee of dues that are backdated past their grace period', async () => {
   const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
   const dues = { unitId: unit.id, type: 'dues', amountCents: 20000, dueDate: '2027-02-22' };

@@ -132,17 +132,18 @@ export function previewCharge(
       { ...input, unitId, ownershipId },
       member.today,
     );
-    let pendingLateFeeCents = 0;
+    const otherFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
+    let totalFeeCents = 0;
     const preview = await previewLedgerChange(transaction, ownershipId, async () => {
       await postCharges(transaction, member, [charge]);
       // The autopay job does this before the late-fee job runs.
       await restartGraceOfDelayedDebits(transaction, member, [ownershipId]);
-      pendingLateFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
+      totalFeeCents = await getPendingLateFeeCents(transaction, member, ownershipId);
     });
     const regularBill = charge.period
       ? await getRegularBill(transaction, community, ownership, charge.period)
       : null;
-    return { ...preview, pendingLateFeeCents, regularBill };
+    return { ...preview, pendingLateFeeCents: Math.max(totalFeeCents - otherFeeCents, 0), regularBill };
   });
 }
 

@@ -76,7 +76,7 @@ export const duesEndpoints = defineEndpoints({
     request: v.object(chargeFields),
     response: v.object({
       ...duesPreviewEntries,
-      /** The late fees that the job then adds on its next run, as for dues whose grace period is over. */
+      /** The late fees that this charge adds on the job's next run, as for dues whose grace period is over. */
       pendingLateFeeCents: v.number(),
     }),
   },
