@@ -73,7 +73,7 @@ export const VOTING_CACHED_SCREENS = {
   Proxy: {
     role: 'owner',
     endpoint: endpoints.listOwnProxies,
-    expectedText: 'A proxy lets',
+    expectedText: 'How a proxy works',
     navigate: (page) => openVotes(page, /^Can't come/),
   },
   MeetingNotice: {

@@ -61,7 +61,7 @@ async function createElections({ community, homes, meetingId, suffix }) {
   await createOpenElection(community, buildFields('Board election'));
   await createOpenElection(community, buildFields('Bylaw change', { ballotType: 'signed' }));
 
-  const counting = await createOpenElection(community, buildFields('Paint color'));
+  const counting = await createOpenElection(community, buildFields('Paint color', { quorumPercent: 50 }));
   await board.call(endpoints.recordPaperBallot, { electionId: counting.id, unitId: homes[1].unit.id });
   await homes[0].owner.call(endpoints.castBallot, {
     electionId: counting.id,

@@ -16,7 +16,7 @@ interface FootnoteProps {
 export function Footnote({ children, icon, align }: FootnoteProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
-    <HStack gap="sm" justify={align} style={styles.footnote}>
+    <HStack gap="sm" align="flex-start" justify={align} style={styles.footnote}>
       {icon && !isLargeText && <Icon glyph={icon} size={sizes.smallIcon} />}
       <Text variant="caption" color="textMuted" align={icon ? undefined : align}>
         {children}

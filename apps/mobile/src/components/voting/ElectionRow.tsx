@@ -59,11 +59,12 @@ export function PendingBallotRow({ ballot }: { ballot: PendingBallot }): ReactNo
   const { electionId, unitId, isPaperOnly } = ballot;
   const navigation = useNavigation();
   const closingText = useClosingText({ ...ballot, status: 'open' });
+  const hasSeveralUnits = useMembership().units.length > 1;
   return (
     <BadgeRow
       icon={VoteIcon}
       title={ballot.title}
-      subtitle={`${formatUnitName(ballot.unitLabel)}\n${closingText}`}
+      subtitle={hasSeveralUnits ? `${formatUnitName(ballot.unitLabel)}\n${closingText}` : closingText}
       badge={{ label: isPaperOnly ? 'On paper' : 'Vote', tone: 'primary' }}
       onPress={() =>
         isPaperOnly

@@ -214,7 +214,7 @@ test('the proof lists how and when each unit was reached', async () => {
     items: [
       { unitLabel: '1', steps: ['E-mailed Mar 10, 2027, 12:00 PM'] },
       { unitLabel: '8A', steps: ['First-class mail, Mar 10, 2027'] },
-      { unitLabel: '9D', steps: ['Waiting in To mail'] },
+      { unitLabel: '9D', steps: ['Needs mailing'] },
     ],
   });
 });

@@ -136,11 +136,13 @@ function OwnBallotRow({ electionId, ballot }: { electionId: string; ballot: OwnB
 }
 
 function describeQuorumStatus({ status, votedCount }: Election, quorum: Quorum): string {
+  // A meeting's quorum also counts homes that have not voted.
+  const includesNonVoters = quorum.presentCount > votedCount;
   if (status === 'open') {
-    return `${formatQuorumHeadline(quorum)}. Totals stay hidden from everyone until the result is in.`;
+    const scope = includesNonVoters ? ' at the meeting' : '';
+    return `${formatQuorumHeadline(quorum)}${scope}. Nobody sees a total until the result is in.`;
   }
-  // The heading has the turnout, so the attendance is added only when it differs.
-  return quorum.presentCount === votedCount ? describeQuorumOutcome(quorum) : describeQuorum(quorum);
+  return includesNonVoters ? describeQuorum(quorum) : describeQuorumOutcome(quorum);
 }
 
 function TurnoutCard({ election, quorum }: { election: Election; quorum: Quorum }): ReactNode {

@@ -111,9 +111,7 @@ export function QuestionFields({
           control={control}
           name={`${name}.text`}
           label="The question"
-          placeholder={
-            kind === 'yes_no' ? 'Such as: Allow solar panels?' : 'Such as: Who should be a director?'
-          }
+          placeholder={kind === 'yes_no' ? 'Such as: Allow solar panels?' : 'Such as: Who joins the board?'}
         />
         <TextField
           control={control}

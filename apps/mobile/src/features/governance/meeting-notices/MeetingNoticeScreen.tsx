@@ -75,7 +75,7 @@ function NoticeContents({ meeting }: { meeting: Meeting }): ReactNode {
         <Row
           key={electionId}
           title={`Ballot for ${title}`}
-          subtitle={status === 'draft' ? 'Sending opens this vote and fixes its questions' : 'Voting is open'}
+          subtitle={status === 'draft' ? 'Sending opens it and ends editing' : 'Voting is open'}
           leading={<IconTile icon={VoteIcon} tone="primary" />}
           onPress={() => navigation.navigate('Election', { electionId })}
         />

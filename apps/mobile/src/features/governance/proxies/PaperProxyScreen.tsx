@@ -38,7 +38,7 @@ export function PaperProxyScreen({ navigation, route }: ScreenProps<'PaperProxy'
           control={control}
           name="isHolderCheckedIn"
           title="They are here"
-          subtitle="The home then counts toward the quorum"
+          subtitle="It then counts toward the quorum"
         />
       )}
       <Footnote>Keep the signed form. The owners are told, and the result lists who entered it.</Footnote>

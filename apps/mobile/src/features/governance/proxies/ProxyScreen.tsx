@@ -3,23 +3,57 @@ import {
   formatInstant,
   formatUnitName,
   joinDetails,
-  PROXY_EXPLANATION,
   type OwnProxy,
   type ProxyMeeting,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Lock from 'lucide-react-native/icons/lock';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import Users from 'lucide-react-native/icons/users';
+import VoteIcon from 'lucide-react-native/icons/vote';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
 import { ActionRow } from '../../../components/actions/ActionRow';
 import { OnlineButton } from '../../../components/actions/OnlineButton';
 import { useFeedback } from '../../../components/actions/use-feedback';
+import { IconRows } from '../../../components/rows/IconRows';
 import { QueryScreen } from '../../../components/screens/QueryScreen';
 import type { ScreenProps } from '../../../navigation/stack';
 import { useMembership } from '../../../session/contexts';
-import { Avatar, Banner, Card, EmptyState, Row, RowGroup, Section, Text, TitleBlock } from '../../../ui';
+import { Avatar, Banner, EmptyState, IconTile, Row, RowGroup, Section, TitleBlock } from '../../../ui';
+
+const EXPLANATION_ROWS = [
+  { icon: VoteIcon, title: 'Someone votes for you', subtitle: 'For your home, at this meeting only' },
+  { icon: Users, title: 'Your home counts as present', subtitle: 'Once they check in' },
+  { icon: DoorOpen, title: 'You can still come', subtitle: 'That ends the proxy' },
+];
+
+/** Offers the first of the member's homes that can name a proxy. Returns null when none can. */
+function renderFooter(meeting: ProxyMeeting | undefined): ReactNode {
+  const unit = meeting?.units.find(
+    ({ holderName, refusalMessage }) => holderName === null && refusalMessage === null,
+  );
+  return meeting && unit ? <NewProxyButton meetingId={meeting.id} unit={unit} /> : null;
+}
+
+function NewProxyButton({
+  meetingId,
+  unit: { unitId, unitLabel },
+}: {
+  meetingId: string;
+  unit: OwnProxy;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <OnlineButton
+      label={`Name a proxy for ${formatUnitName(unitLabel)}`}
+      offlineReason="Connect to the internet to name a proxy."
+      onPress={() => navigation.navigate('NewProxy', { meetingId, unitId, unitLabel })}
+    />
+  );
+}
 
 function UnitProxy({ meetingId, unit }: { meetingId: string; unit: OwnProxy }): ReactNode {
   const { unitId, unitLabel, holderName, refusalMessage } = unit;
@@ -55,13 +89,13 @@ function UnitProxy({ meetingId, unit }: { meetingId: string; unit: OwnProxy }): 
       )}
       {refusalMessage !== null && <Banner tone="neutral" icon={Lock} title={refusalMessage} />}
       {holderName === null && refusalMessage === null && (
-        <OnlineButton
-          label="Name a proxy"
-          accessibilityLabel={`Name a proxy for ${unitName}`}
-          icon={UserRoundCheck}
-          offlineReason="Connect to the internet to name a proxy."
-          onPress={() => navigation.navigate('NewProxy', { meetingId, unitId, unitLabel })}
-        />
+        <RowGroup>
+          <Row
+            title="No proxy yet"
+            leading={<IconTile icon={UserRoundCheck} />}
+            onPress={() => navigation.navigate('NewProxy', { meetingId, unitId, unitLabel })}
+          />
+        </RowGroup>
       )}
     </Section>
   );
@@ -72,7 +106,9 @@ export function ProxyScreen({ navigation, route }: ScreenProps<'Proxy'>): ReactN
   const { timeZone } = useMembership();
   const query = useEndpointQuery(endpoints.listOwnProxies, {});
 
-  function renderMeeting(meeting: ProxyMeeting | undefined): ReactNode {
+  const meeting = query.data?.meetings.find(({ id }) => id === meetingId);
+
+  function renderMeeting(): ReactNode {
     if (meeting === undefined) {
       return (
         <EmptyState
@@ -90,19 +126,19 @@ export function ProxyScreen({ navigation, route }: ScreenProps<'Proxy'>): ReactN
           title={meeting.title}
           subtitle={joinDetails([formatInstant(meeting.date, timeZone, 'dateTime'), meeting.location])}
         />
-        <Card>
-          <Text>{PROXY_EXPLANATION}</Text>
-        </Card>
         {meeting.units.map((unit) => (
           <UnitProxy key={unit.unitId} meetingId={meetingId} unit={unit} />
         ))}
+        <Section title="How a proxy works">
+          <IconRows rows={EXPLANATION_ROWS} />
+        </Section>
       </>
     );
   }
 
   return (
-    <QueryScreen query={query} subject="your proxy">
-      {({ meetings }) => renderMeeting(meetings.find(({ id }) => id === meetingId))}
+    <QueryScreen query={query} subject="your proxy" renderFooter={() => renderFooter(meeting)}>
+      {renderMeeting}
     </QueryScreen>
   );
 }

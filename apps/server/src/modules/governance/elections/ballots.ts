@@ -105,7 +105,7 @@ async function insertVote(
   const manner = vote.isByProxy ? 'by your proxy' : VOTING_CHANNEL_PHRASES[vote.channel];
   const replacementNote = previousVote === undefined ? '' : ' It replaces the earlier one.';
   const paragraphs = [
-    `Your home's ballot was cast ${manner}.${replacementNote}`,
+    `Your home's ballot in “${election.title}” was cast ${manner}.${replacementNote}`,
     "If you didn't expect this, tell your board.",
   ];
   await notifyVoters(

@@ -68,7 +68,7 @@ async function postponeClosing(scope: ElectionScope, closesAt: Instant): Promise
   const message = buildElectionMessage(election, {
     heading: 'More time to vote',
     paragraphs: [
-      `Voting now closes on ${formatVotingTime(closesAt, roll.timeZone)}. A ballot that is already cast still counts.`,
+      `Voting in “${election.title}” now closes on ${formatVotingTime(closesAt, roll.timeZone)}. A ballot that is already cast still counts.`,
     ],
     linkLabel: 'Open your ballot',
   });

@@ -58,7 +58,7 @@ function toDelivery(letter: NoticeLetter, timeZone: string): MeetingNoticeDelive
   const steps = listDeliverySteps(letter, timeZone);
   const isReached = steps.length > 0;
   if (needsMailing) {
-    steps.push('Waiting in To mail');
+    steps.push('Needs mailing');
   } else if (!isReached) {
     steps.push('Not reached');
   }
