@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { HStack } from './Stack';
 import { Text } from './Text';
 import { useIsLargeText } from './theme';
-import { sizes, spacing } from './tokens';
+import { sizes, spacing, textVariants } from './tokens';
 
 interface FootnoteProps {
   children: ReactNode;
@@ -17,7 +17,11 @@ export function Footnote({ children, icon, align }: FootnoteProps): ReactNode {
   const isLargeText = useIsLargeText();
   return (
     <HStack gap="sm" align="flex-start" justify={align} style={styles.footnote}>
-      {icon && !isLargeText && <Icon glyph={icon} size={sizes.smallIcon} />}
+      {icon && !isLargeText && (
+        <View style={styles.icon}>
+          <Icon glyph={icon} size={sizes.smallIcon} />
+        </View>
+      )}
       <Text variant="caption" color="textMuted" align={icon ? undefined : align}>
         {children}
       </Text>
@@ -25,4 +29,7 @@ export function Footnote({ children, icon, align }: FootnoteProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ footnote: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  footnote: { paddingHorizontal: spacing.xs },
+  icon: { height: textVariants.caption.lineHeight, justifyContent: 'center' },
+});

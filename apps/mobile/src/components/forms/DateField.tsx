@@ -27,6 +27,7 @@ const MODES = {
 interface DateFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values, string> {
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  isOptional?: boolean;
   /** Called with each picked value, before the form has it. */
   onPick?: (value: string) => void;
 }
@@ -44,6 +45,7 @@ function PickerField<Values extends FieldValues>({
   name,
   label,
   hint,
+  isOptional,
   minimumDate,
   maximumDate,
   onPick,
@@ -67,6 +69,7 @@ function PickerField<Values extends FieldValues>({
     <Field
       label={label}
       hint={hint}
+      labelDetail={isOptional ? 'Optional' : undefined}
       errorMessage={fieldState.error?.message}
       focusRef={ref}
       isExpanded={isOpen}

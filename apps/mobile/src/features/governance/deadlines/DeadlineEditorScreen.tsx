@@ -124,7 +124,7 @@ export function DeadlineEditorScreen({ navigation, route }: ScreenProps<'Deadlin
         control={control}
         name="leadDays"
         label={FIELDS.leadDays.label}
-        hint="How long before its date it shows on Today and on agendas."
+        hint="How early it shows on Today and on agendas."
       />
       {renderReferenceField('assignee')}
       {hasAccounting && renderReferenceField('vendor')}

@@ -7,11 +7,11 @@ import {
   type Deadline,
 } from '@hoa/contract';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import Store from 'lucide-react-native/icons/store';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Store from 'lucide-react-native/icons/store';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useEndpointMutation, useEndpointQuery } from '../../../api/hooks';
@@ -30,6 +30,7 @@ import {
   DetailRow,
   HeaderRight,
   IconTile,
+  MotionView,
   Row,
   RowGroup,
   TitleBlock,
@@ -166,7 +167,13 @@ export function DeadlineScreen({ route }: ScreenProps<'Deadline'>): ReactNode {
           <TitleBlock
             title={deadline.title}
             subtitle={`Due ${formatDate(deadline.dueOn, 'full')}`}
-            badge={badge && <Badge {...badge} />}
+            badge={
+              badge && (
+                <MotionView key={badge.label} effect="completion">
+                  <Badge {...badge} />
+                </MotionView>
+              )
+            }
           />
           {deadline.note !== '' && (
             <Card>

@@ -51,7 +51,8 @@ export function OfficeEditorScreen({ navigation, route }: ScreenProps<'OfficeEdi
         control={control}
         name="termEndsOn"
         label="Term ends"
-        hint="Optional. They stay on the board until you take them off it."
+        hint="They stay on the board until you remove them."
+        isOptional
       />
       {termEndsOn !== null && (
         <TextButton

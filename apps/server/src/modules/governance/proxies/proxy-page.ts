@@ -1,4 +1,4 @@
-import { holderNameField, joinDetails, PROXY_EXPLANATION } from '@hoa/contract';
+import { holderNameField, PROXY_EXPLANATION } from '@hoa/contract';
 import * as v from 'valibot';
 import type { Context } from '../../../context';
 import { NotFoundError, ValidationError } from '../../../errors';
@@ -50,7 +50,7 @@ function renderProxyPage(
   return renderTemplate({
     ...formState,
     title: meeting.title,
-    details: joinDetails([formatVotingTime(meeting.date, timeZone), meeting.location]),
+    details: `${formatVotingTime(meeting.date, timeZone)}\n${meeting.location}`.trim(),
     explanation: PROXY_EXPLANATION,
     holderName: voter.isCheckedIn ? null : (voter.proxy?.holderName ?? null),
     refusalMessage: findProxyRefusal(roll, voter, actor.today),
