@@ -131,7 +131,7 @@ test('Meeting forms with extreme content, then saved', async ({ openApp, server 
   await fillFields(page, { 'Where is it?': LONG_ADDRESS });
   await captureExtremeContent(page, 'MeetingEditor');
   await tapButton(page, 'Create meeting');
-  await captureWithText(page, 'days overdue', 'MeetingEditor', 'success');
+  await captureWithText(page, '99 days overdue', 'MeetingEditor', 'success');
   await tapButton(page, 'Add an item');
   await fillFields(page, { 'What is it about?': LONG_TEXT, Note: LONG_TEXT });
   await expect(getText(page, 'Meeting created.')).toBeHidden();
