@@ -1,14 +1,14 @@
 import { isBoardMember, type ThreadComment } from '@hoa/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { mergeById, type OutboxItem } from '../../outbox/items';
 import { useUnsentItems } from '../../outbox/use-outbox';
 import { useCurrentUser, useMembership } from '../../session/contexts';
-import { Avatar, Card, Footnote, HStack, Section, spacing, Text } from '../../ui';
+import { Footnote, Section, VStack } from '../../ui';
 import { LinkedText } from '../details/LinkedText';
 import { getQueuedBadge } from '../requests/queued-requests';
 import { useRelativeTime } from '../rows/relative-time';
 import { ScrollAnchor } from '../screens/ScrollAnchor';
+import { MessageBubble } from './MessageBubble';
 
 interface CommentBubbleProps {
   comment: ThreadComment;
@@ -19,18 +19,11 @@ function CommentBubble({ comment, unsentItem }: CommentBubbleProps): ReactNode {
   const formatTime = useRelativeTime();
   const timeText = unsentItem ? getQueuedBadge(unsentItem).label : formatTime(comment.createdAt);
   return (
-    <HStack accessible gap="sm" align="flex-start">
-      <Avatar name={comment.authorName} tone={comment.isFromBoard ? 'info' : 'primary'} />
-      <Card style={styles.bubble}>
-        <Text variant="caption" color="textMuted">
-          <Text variant="caption" weight="semibold">
-            {comment.isMine ? 'You' : comment.authorName}
-          </Text>
-          {comment.isFromBoard && ' · Board'} · {timeText}
-        </Text>
+    <VStack accessible>
+      <MessageBubble author={comment} timeText={timeText}>
         <LinkedText text={comment.text} />
-      </Card>
-    </HStack>
+      </MessageBubble>
+    </VStack>
   );
 }
 
@@ -69,5 +62,3 @@ export function CommentThread({ record, children }: CommentThreadProps): ReactNo
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ bubble: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md } });

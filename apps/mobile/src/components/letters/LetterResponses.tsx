@@ -1,16 +1,16 @@
 import {
   canManageCommunity,
-  formatInstant,
-  joinDetails,
+  formatRecentDate,
+  getCalendarDate,
   type FixReport,
   type LetterResponse,
   type StoredPhoto,
 } from '@hoa/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMembership } from '../../session/contexts';
-import { Avatar, Card, HStack, Section, spacing, Text } from '../../ui';
+import { Section, Text } from '../../ui';
+import { MessageBubble } from '../comments/MessageBubble';
 import { PhotoGrid } from '../photos/PhotoGrid';
 
 function ResponseBubble({
@@ -20,22 +20,13 @@ function ResponseBubble({
   response: LetterResponse;
   photos?: StoredPhoto[];
 }): ReactNode {
-  const { timeZone } = useMembership();
-  const { authorName, isFromBoard, createdAt, text } = response;
+  const { timeZone, today } = useMembership();
+  const dateText = formatRecentDate(getCalendarDate(response.createdAt, timeZone), today);
   return (
-    <HStack gap="sm" align="flex-start">
-      <Avatar name={authorName} tone={isFromBoard ? 'info' : 'primary'} />
-      <Card style={styles.bubble}>
-        <Text variant="caption" color="textMuted">
-          <Text variant="caption" weight="semibold">
-            {authorName}
-          </Text>
-          {` · ${joinDetails([isFromBoard && 'Board', formatInstant(createdAt, timeZone, 'dateTime')])}`}
-        </Text>
-        <Text selectable>{text}</Text>
-        <PhotoGrid photos={photos} />
-      </Card>
-    </HStack>
+    <MessageBubble author={response} timeText={dateText}>
+      <Text selectable>{response.text}</Text>
+      <PhotoGrid photos={photos} />
+    </MessageBubble>
   );
 }
 
@@ -70,5 +61,3 @@ export function LetterResponses({ responses, fixReports = [] }: LetterResponsesP
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ bubble: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md } });

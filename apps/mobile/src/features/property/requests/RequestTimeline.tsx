@@ -62,12 +62,18 @@ function describeAuthorship(
   return authorName === null ? dateTime : `${dateTime} · by ${isMine ? 'you' : authorName}`;
 }
 
-function buildPastSteps({ timeline }: RequestDetail, membership: Membership): TimelineStep[] {
+function buildPastSteps({ timeline, isDeclined }: RequestDetail, membership: Membership): TimelineStep[] {
+  // `DeclineBanner` already shows the reason of this change.
+  const currentDecline = isDeclined ? timeline.at(-1) : undefined;
   return timeline.map((change, index) => ({
     ...MARKERS_BY_EVENT[change.event],
     key: String(index),
     title: REQUEST_EVENT_LABELS[change.event],
-    detail: [describeAuthorship(change, membership), change.reason, change.assignee]
+    detail: [
+      describeAuthorship(change, membership),
+      change !== currentDecline && change.reason,
+      change.assignee,
+    ]
       .filter(Boolean)
       .join('\n'),
   }));
