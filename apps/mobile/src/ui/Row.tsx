@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 const MIN_TEXT_WIDTH = 124;
 /** The gutters, the padding, a tile and an amount such as $123,456.78. */
 const RESERVED_WIDTH = 232;
+/** On a narrow phone, a title yields part of `MIN_TEXT_WIDTH` only while it fits in this many lines. */
+const MAX_TITLE_LINE_COUNT = 3;
 const AVERAGE_CHARACTER_WIDTHS = { title: 8.8, subtitle: 7.4 };
 
 function getLongestWordLength(text: ReactNode): number {
@@ -18,8 +20,9 @@ function getLongestWordLength(text: ReactNode): number {
 
 /** `trailing` moves to its own line when it would leave the text less than this width. */
 function getMinTextWidth(title: string, subtitle: ReactNode, windowWidth: number): number {
+  const titleLineWidth = (title.length * AVERAGE_CHARACTER_WIDTHS.title) / MAX_TITLE_LINE_COUNT;
   return Math.max(
-    Math.min(MIN_TEXT_WIDTH, windowWidth - RESERVED_WIDTH),
+    Math.min(MIN_TEXT_WIDTH, Math.max(windowWidth - RESERVED_WIDTH, titleLineWidth)),
     getLongestWordLength(title) * AVERAGE_CHARACTER_WIDTHS.title,
     getLongestWordLength(subtitle) * AVERAGE_CHARACTER_WIDTHS.subtitle,
   );
