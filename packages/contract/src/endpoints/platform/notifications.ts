@@ -35,6 +35,8 @@ export type HeldEmailSummary = v.InferOutput<typeof heldEmailSummarySchema>;
 
 const heldEmailsSchema = v.object({
   ...heldEmailSummarySchema.entries,
+  /** The e-mails a day to unverified members that `dailyLimit` leaves out; null until that many have been sent. */
+  reachedMemberLimit: v.nullable(v.number()),
   /** In the order in which their release starts. */
   kinds: v.array(v.object({ kind: v.picklist(NOTIFICATION_KINDS), heldCount: v.number() })),
   /** Who can lift the limit, as far as the server's settings name them. */

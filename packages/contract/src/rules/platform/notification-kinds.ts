@@ -71,10 +71,17 @@ export const DELIVERY_STATUSES = ['held', 'sending', 'sent', 'failed'] as const;
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
 /** `dailyLimit` is null once the limit has ended. */
-export function describeEmailLimit(dailyLimit: number | null): string {
-  return dailyLimit === null
-    ? 'Your community has no daily limit on e-mails.'
-    : `To prevent spam, your community can send ${formatCount(dailyLimit, 'e-mail')} a day to people who aren't on the app.`;
+export function describeEmailLimit({
+  dailyLimit,
+  reachedMemberLimit,
+}: Record<'dailyLimit' | 'reachedMemberLimit', number | null>): string {
+  if (dailyLimit === null) {
+    return 'Your community has no daily limit on e-mails.';
+  }
+  const limitText = `To prevent spam, your community can send ${formatCount(dailyLimit, 'e-mail')} a day to people who aren't on the app.`;
+  return reachedMemberLimit === null
+    ? limitText
+    : `${limitText} Members who haven't verified their address count too, after the first ${formatCount(reachedMemberLimit, 'e-mail')} to them.`;
 }
 
 /** `opt_out` is on until the recipient turns it off; `opt_in` is off until they turn it on. */

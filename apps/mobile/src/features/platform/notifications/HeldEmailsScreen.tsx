@@ -105,7 +105,7 @@ function HeldEmailDetails({
         icon={MailWarning}
         tone="warning"
         title={formatHeldCount(heldCount)}
-        message={`${describeEmailLimit(dailyLimit)} ${releaseText}`}
+        message={`${describeEmailLimit(heldEmails)} ${releaseText}`}
       />
       {exhaustedUntil === null && <DeliveryPoller onPoll={onPoll} />}
       {dailyLimit !== null && <ReleaseOptions heldEmails={heldEmails} />}
@@ -132,7 +132,7 @@ export function HeldEmailsScreen(): ReactNode {
           <EmptyState
             icon={MailCheck}
             title="No e-mails are on hold."
-            message={describeEmailLimit(heldEmails.dailyLimit)}
+            message={describeEmailLimit(heldEmails)}
           />
         ) : (
           <HeldEmailDetails heldEmails={heldEmails} onPoll={query.refresh} />

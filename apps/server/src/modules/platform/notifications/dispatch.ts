@@ -96,10 +96,12 @@ async function enqueueEmails(
   );
   await enqueueEmailJobs(transaction, context.jobQueue, notification, allowedRecipients);
   if (heldAddresses.length > 0) {
-    if (!(await hasHeldEmails(transaction, notification.communityId))) {
+    const isFirstHold = !(await hasHeldEmails(transaction, notification.communityId));
+    await holdEmails(transaction, notification, heldAddresses, context.clock.getNow());
+    // The limit can hold the board's notification too. That hold must not count as the first.
+    if (isFirstHold) {
       await notifyBoardOfHold(transaction, context, notification.communityId);
     }
-    await holdEmails(transaction, notification, heldAddresses, context.clock.getNow());
   }
   return emailRecipients.length;
 }

@@ -1,4 +1,4 @@
-import { addSecondsToInstant, type EmailAllowance, type Instant } from '@hoa/contract';
+import { addSecondsToInstant, type EmailAllowance, type HeldEmails, type Instant } from '@hoa/contract';
 import { clamp, partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Context } from '../../../context';
@@ -16,7 +16,7 @@ export async function getEmailAllowance(
   database: Database,
   { settings, clock }: Context,
   communityId: string,
-): Promise<EmailAllowance & { founderId: string }> {
+): Promise<EmailAllowance & Pick<HeldEmails, 'reachedMemberLimit'> & { founderId: string }> {
   const verifiedBoardMembers = selectActiveMembers(database, communityId)
     .where('role', '=', sql.lit('board'))
     .where('emailVerifiedAt', 'is not', null);
@@ -24,14 +24,14 @@ export async function getEmailAllowance(
     .selectFrom('emailLimitExemptions')
     .select('communityId')
     .where('communityId', '=', communityId);
-  const { founderId, usedCount, renewsAt, isVerified, isExempt } = await database
+  const { founderId, usedCount, unverifiedMemberCount, renewsAt, isVerified, isExempt } = await database
     .selectFrom('communities')
     .leftJoin('emailAllowances', (join) =>
       join
         .onRef('emailAllowances.founderId', '=', 'communities.founderId')
         .on('renewsAt', '>', clock.getNow()),
     )
-    .select(['communities.founderId', 'usedCount', 'renewsAt'])
+    .select(['communities.founderId', 'usedCount', 'unverifiedMemberCount', 'renewsAt'])
     .select(({ exists }) => [
       exists(verifiedBoardMembers).as('isVerified'),
       exists(exemptions).as('isExempt'),
@@ -39,51 +39,72 @@ export async function getEmailAllowance(
     .where('communities.id', '=', communityId)
     .executeTakeFirstOrThrow();
   if (isExempt) {
-    return { founderId, dailyLimit: null, verifiedDailyLimit: null, exhaustedUntil: null };
+    return {
+      founderId,
+      dailyLimit: null,
+      verifiedDailyLimit: null,
+      exhaustedUntil: null,
+      reachedMemberLimit: null,
+    };
   }
-  const dailyLimit = isVerified ? settings.verifiedDailyEmailLimit : settings.dailyEmailLimit;
+  const verifiedLimit = settings.verifiedDailyEmailLimit;
+  const dailyLimit = isVerified ? verifiedLimit : settings.dailyEmailLimit;
   return {
     founderId,
     dailyLimit,
-    verifiedDailyLimit:
-      settings.verifiedDailyEmailLimit > dailyLimit ? settings.verifiedDailyEmailLimit : null,
+    verifiedDailyLimit: verifiedLimit > dailyLimit ? verifiedLimit : null,
     exhaustedUntil: (usedCount ?? 0) >= dailyLimit ? renewsAt : null,
+    reachedMemberLimit: (unverifiedMemberCount ?? 0) >= verifiedLimit ? verifiedLimit : null,
   };
 }
 
-/** Returns the number of e-mails counted in the founder's current day, which it starts if necessary. */
-async function lockUsedCount(transaction: Transaction, founderId: string, now: Instant): Promise<number> {
+/** Returns the counts of the founder's current day, which it starts if necessary. */
+function lockEmailCounts(
+  transaction: Transaction,
+  founderId: string,
+  now: Instant,
+): Promise<{ usedCount: number; unverifiedMemberCount: number }> {
   const isCurrent = sql`email_allowances.renews_at > ${now}`;
-  const { usedCount } = await transaction
+  return transaction
     .insertInto('emailAllowances')
     .values({ founderId, usedCount: 0, renewsAt: addSecondsToInstant(now, ALLOWANCE_PERIOD_SECONDS) })
     .onConflict((conflict) =>
       conflict.column('founderId').doUpdateSet({
         usedCount: sql`case when ${isCurrent} then email_allowances.used_count else 0 end`,
+        unverifiedMemberCount: sql`case when ${isCurrent} then email_allowances.unverified_member_count else 0 end`,
         renewsAt: sql`case when ${isCurrent} then email_allowances.renews_at else excluded.renews_at end`,
       }),
     )
-    .returning('usedCount')
+    .returning(['usedCount', 'unverifiedMemberCount'])
     .executeTakeFirstOrThrow();
-  return usedCount;
 }
 
 /** Only the address that a member signs in with counts: the board can put any address on the roster. */
-async function findMemberAddresses(
+async function groupRecipientsByStatus(
   database: Database,
   communityId: string,
   recipients: EmailRecipient[],
-): Promise<Set<string>> {
+): Promise<Record<'verifiedMembers' | 'unverifiedMembers' | 'nonMembers', EmailRecipient[]>> {
   const addresses = recipients.map(({ to }) => to);
   const members = await selectActiveMembers(database, communityId)
     .clearSelect()
-    .select('users.email')
+    .select(['users.email', 'emailVerifiedAt'])
     .where(isAnyOf('users.email', addresses))
     .execute();
-  return new Set(members.map(({ email }) => email));
+  const verifiedAtByAddress = new Map(members.map(({ email, emailVerifiedAt }) => [email, emailVerifiedAt]));
+  const [memberRecipients, nonMembers] = partition(recipients, ({ to }) => verifiedAtByAddress.has(to));
+  const [unverifiedMembers, verifiedMembers] = partition(
+    memberRecipients,
+    ({ to }) => verifiedAtByAddress.get(to) === null,
+  );
+  return { verifiedMembers, unverifiedMembers, nonMembers };
 }
 
-/** Splits `recipients` by whether they may be e-mailed now, and counts the allowed ones who are not members. */
+/**
+ * Splits `recipients` by whether they may be e-mailed now, and counts the allowed ones who are not verified members.
+ * Anyone can sign up with a stranger's address, so only `verifiedDailyEmailLimit` e-mails a day to unverified
+ * members are exempt. Further ones count like those to non-members.
+ */
 export async function applyEmailLimit(
   transaction: Transaction,
   context: Context,
@@ -95,21 +116,35 @@ export async function applyEmailLimit(
   if (isExemptFromLimit || dailyLimit === null) {
     return unlimitedResult;
   }
-  const memberAddresses = await findMemberAddresses(transaction, communityId, recipients);
-  const [members, nonMembers] = partition(recipients, ({ to }) => memberAddresses.has(to));
-  if (nonMembers.length === 0) {
+  const { verifiedMembers, unverifiedMembers, nonMembers } = await groupRecipientsByStatus(
+    transaction,
+    communityId,
+    recipients,
+  );
+  if (verifiedMembers.length === recipients.length) {
     return unlimitedResult;
   }
-  const usedCount = await lockUsedCount(transaction, founderId, context.clock.getNow());
-  const allowedCount = clamp(dailyLimit - usedCount, 0, nonMembers.length);
+  const { settings, clock } = context;
+  const { usedCount, unverifiedMemberCount } = await lockEmailCounts(transaction, founderId, clock.getNow());
+  const exemptCount = clamp(
+    settings.verifiedDailyEmailLimit - unverifiedMemberCount,
+    0,
+    unverifiedMembers.length,
+  );
+  const limitedRecipients = [...unverifiedMembers.slice(exemptCount), ...nonMembers];
+  const allowedCount = clamp(dailyLimit - usedCount, 0, limitedRecipients.length);
   await transaction
     .updateTable('emailAllowances')
-    .set({ usedCount: usedCount + allowedCount })
+    .set({ usedCount: usedCount + allowedCount, unverifiedMemberCount: unverifiedMemberCount + exemptCount })
     .where('founderId', '=', founderId)
     .execute();
   return {
-    allowedRecipients: [...members, ...nonMembers.slice(0, allowedCount)],
-    heldAddresses: nonMembers.slice(allowedCount).map(({ to }) => to),
+    allowedRecipients: [
+      ...verifiedMembers,
+      ...unverifiedMembers.slice(0, exemptCount),
+      ...limitedRecipients.slice(0, allowedCount),
+    ],
+    heldAddresses: limitedRecipients.slice(allowedCount).map(({ to }) => to),
   };
 }
 

@@ -103,7 +103,8 @@ export async function buildHoldNotification(
   context: Context,
   communityId: string,
 ): Promise<IdentifiedNotification> {
-  const { dailyLimit, verifiedDailyLimit } = await getEmailAllowance(database, context, communityId);
+  const allowance = await getEmailAllowance(database, context, communityId);
+  const { verifiedDailyLimit } = allowance;
   const { operatorName = 'whoever runs HOA Board for you' } = context.settings;
   const heading = 'Some e-mails are on hold';
   return {
@@ -112,13 +113,12 @@ export async function buildHoldNotification(
     kind: 'held_emails',
     refId: communityId,
     audience: { type: 'board' },
-    isExemptFromLimit: true,
     push: { title: heading, body: "You've reached today's limit. See how to send them sooner." },
     email: {
       subject: heading,
       heading,
       paragraphs: [
-        describeEmailLimit(dailyLimit),
+        describeEmailLimit(allowance),
         'Nothing is lost: more go out each day. To send them sooner:',
       ],
       items: compact([
