@@ -1,5 +1,6 @@
 export {
   createCsvResponse,
+  createPagedCsvResponse,
   CSV_CONTENT_TYPE,
   formatBoolean,
   formatCsvFile,

@@ -1,7 +1,10 @@
+import { Readable } from 'node:stream';
+import type { Page, PageRequest } from '@hoa/contract';
 import Papa from 'papaparse';
 import type { FileResponse } from '../http/file-transfer';
 
 const CENTS_PER_DOLLAR = 100;
+const PAGE_ROW_COUNT = 500;
 
 export const CSV_CONTENT_TYPE = 'text/csv; charset=utf-8';
 
@@ -32,12 +35,38 @@ export function formatCsvFile(headers: string[], records: CsvValue[][] = []): st
   return Papa.BYTE_ORDER_MARK + formatCsvRecords([headers, ...records]);
 }
 
+function buildRecords<Row>(columns: CsvColumns<Row>, rows: Row[]): CsvValue[][] {
+  return rows.map((row) => Object.values(columns).map((getCell) => getCell(row)));
+}
+
 export function createCsvResponse<Row>(
   fileName: string,
   columns: CsvColumns<Row>,
   rows: Row[],
 ): FileResponse {
-  const records = rows.map((row) => Object.values(columns).map((getCell) => getCell(row)));
-  const content = Buffer.from(formatCsvFile(Object.keys(columns), records));
+  const content = Buffer.from(formatCsvFile(Object.keys(columns), buildRecords(columns, rows)));
+  return { fileName, contentType: CSV_CONTENT_TYPE, content };
+}
+
+/**
+ * Like `createCsvResponse`, for a list of any length. An error in the first page rejects the result.
+ * Each later page is read as the download reaches it.
+ */
+export async function createPagedCsvResponse<Row>(
+  fileName: string,
+  columns: CsvColumns<Row>,
+  listRows: (pageRequest: PageRequest) => Promise<Page<Row>>,
+): Promise<FileResponse> {
+  let page = await listRows({ limit: PAGE_ROW_COUNT });
+
+  async function* generateText(): AsyncGenerator<string> {
+    yield formatCsvFile(Object.keys(columns), buildRecords(columns, page.items));
+    while (page.nextCursor !== null) {
+      page = await listRows({ limit: PAGE_ROW_COUNT, cursor: page.nextCursor });
+      yield formatCsvRecords(buildRecords(columns, page.items));
+    }
+  }
+
+  const content = Readable.from(generateText(), { objectMode: false });
   return { fileName, contentType: CSV_CONTENT_TYPE, content };
 }

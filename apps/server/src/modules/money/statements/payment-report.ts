@@ -32,11 +32,12 @@ function selectEntriesInRange(
     .where('postedOn', '<=', endDate);
 }
 
-/** Returns payments and reversals, newest first. */
+/** Returns payments and reversals, sorted by date in `direction`. */
 export async function listReceivedPayments(
   database: Database,
   member: Member,
   input: PaymentFilter & PageRequest,
+  direction: 'asc' | 'desc',
 ): Promise<Page<ReceivedPayment>> {
   const query = selectEntriesInRange(database, member, input)
     .where((builder) => builder.and({ paymentMethod: input.paymentMethod }))
@@ -48,7 +49,7 @@ export async function listReceivedPayments(
     ])
     .$narrowType<{ paymentMethod: NotNull }>();
   const { items, nextCursor } = await listPage(database, query, input, {
-    direction: 'desc',
+    direction,
     columns: { postedOn: calendarDateField, sequenceNumber: sequenceNumberKey },
   });
   return { items: items.map(toLedgerEntry), nextCursor };
@@ -81,7 +82,7 @@ export async function getPaymentReport(
   input: PaymentFilter & PageRequest,
 ): Promise<Page<ReceivedPayment> & { methodTotals: PaymentMethodTotal[] }> {
   const [page, methodTotals] = await Promise.all([
-    listReceivedPayments(database, member, input),
+    listReceivedPayments(database, member, input, 'desc'),
     listMethodTotals(database, member, input),
   ]);
   return { ...page, methodTotals };

@@ -8,7 +8,13 @@ import {
   type ReceivedPayment,
 } from '@hoa/contract';
 import type { Member } from '../../../context';
-import { createCsvResponse, formatBoolean, toDollars, type CsvColumns } from '../../../csv';
+import {
+  createCsvResponse,
+  createPagedCsvResponse,
+  formatBoolean,
+  toDollars,
+  type CsvColumns,
+} from '../../../csv';
 import type { Database } from '../../../db/connection';
 import type { FileResponse } from '../../../http/file-transfer';
 import { listAgingRows } from './aging-report';
@@ -46,15 +52,13 @@ export async function createAgingCsv(database: Database, member: Member): Promis
   return createCsvResponse(`Aging ${member.today}.csv`, AGING_COLUMNS, rows);
 }
 
-export async function createPaymentCsv(
+export function createPaymentCsv(
   database: Database,
   member: Member,
   filter: PaymentFilter,
 ): Promise<FileResponse> {
-  const { items: payments } = await listReceivedPayments(database, member, { ...filter, ...UNLIMITED_PAGE });
-  return createCsvResponse(
-    `Payments ${filter.endDate ?? member.today}.csv`,
-    PAYMENT_COLUMNS,
-    payments.toReversed(),
+  const fileName = `Payments ${filter.endDate ?? member.today}.csv`;
+  return createPagedCsvResponse(fileName, PAYMENT_COLUMNS, (pageRequest) =>
+    listReceivedPayments(database, member, { ...filter, ...pageRequest }, 'asc'),
   );
 }
