@@ -1,5 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
 import type { Endpoint } from '@hoa/contract';
+import { once } from 'es-toolkit';
 import { createLimiter, createQuota } from '../concurrency/limiter';
 
 type RunHandler = () => Promise<unknown>;
@@ -14,10 +14,14 @@ const readLimiter = createLimiter({ maxCount: 16, maxCountPerKey: 12, timeoutMs:
 
 /** A read that waits here has built no query yet, so it takes little memory. */
 async function runRead(shareKey: string, runHandler: RunHandler): Promise<unknown> {
-  const releasePermit = await readLimiter.acquirePermit(shareKey);
-  const result = Promise.resolve().then(runHandler);
-  await Promise.race([result, setTimeout(READ_PERMIT_DURATION_MS)]).finally(releasePermit);
-  return result;
+  const releasePermit = once(await readLimiter.acquirePermit(shareKey));
+  const permitTimer = setTimeout(releasePermit, READ_PERMIT_DURATION_MS);
+  try {
+    return await runHandler();
+  } finally {
+    clearTimeout(permitTimer);
+    releasePermit();
+  }
 }
 
 /** Bounds the reads and uploads of `shareKey` that are in progress. Other work is bounded where it takes a resource. */

@@ -25,6 +25,10 @@ test('refuses a token of another purpose', () => {
 test.each([
   ['empty', ''],
   ['not JSON', 'YQ.YQ.YQ'],
+  ['made of JSON nulls', 'bnVsbA.bnVsbA.YQ'],
+  ['of four segments', `${VERSION_1_TOKEN}.YQ`],
+  ['of the algorithm "none"', VERSION_1_TOKEN.replace(/^[^.]+/, 'eyJhbGciOiJub25lIn0')],
+  ['with a signature of one byte', VERSION_1_TOKEN.replace(/[^.]+$/, 'YQ')],
   ['without a signature', VERSION_1_TOKEN.replace(/[^.]+$/, '')],
   ['signed with another secret', signToken({ ...context, settings: { tokenSecret: 'other' } }, CLAIMS)],
 ])('refuses a token that is %s', (_description, token) => {
