@@ -7,7 +7,7 @@ import { insertRows } from '../../../db/insert-rows';
 import type { JournalScope } from '../journal';
 import { getDescriptionKey } from './analysis/descriptions';
 import { analyzeLines, getMatchSignal } from './analysis/line-analysis';
-import { listUnclearedPayments } from './analysis/payments';
+import { findDepositPayments, listUnclearedPayments } from './analysis/payments';
 import { insertMatches } from './matches';
 import {
   CHECK_WINDOW_DAYS,
@@ -82,7 +82,8 @@ async function matchLines(
   const payments = await listUnclearedPayments(transaction, lines);
   const plausiblePairs = await mapInSlices(
     await analyzeLines(transaction, actor.communityId, pairs),
-    (line) => getMatchSignal(line, line.record, payments) !== 'contradicts' && line,
+    (line) =>
+      getMatchSignal(line, line.record, () => findDepositPayments(line, payments)) !== 'contradicts' && line,
   );
   const matches = compact(plausiblePairs).map((line) => ({
     id: randomUUID(),

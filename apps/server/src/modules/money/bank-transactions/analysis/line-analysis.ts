@@ -13,7 +13,7 @@ import {
   type DescriptionKind,
 } from './descriptions';
 import { hasUnitLabel, listNamedPayers, listOwnersByWords, type Owner, type Payer } from './owner-names';
-import { findDepositPayments, type UnclearedPayment } from './payments';
+import type { UnclearedPayment } from './payments';
 import { listPreviousMatches, selectPreviousMatch, type PreviousMatch } from './previous-matches';
 
 /** An unmatched line, with what its description says. */
@@ -106,11 +106,14 @@ function toMatchSignal(isConsistent: boolean): MatchSignal {
   return isConsistent ? 'supports' : 'contradicts';
 }
 
-/** Says whether `line` is about `record`, which has the same amount. The first signal decides. */
+/**
+ * Says whether `line` is about `record`, which has the same amount. The first signal decides.
+ * `findPayments` returns `findDepositPayments` of `line`, which is too slow to repeat for each record.
+ */
 export function getMatchSignal(
   line: AnalyzedLine,
   record: UnmatchedRecord,
-  payments: UnclearedPayment[],
+  findPayments: () => UnclearedPayment[] | undefined,
 ): MatchSignal {
   const { kind, words, payers, previousMatch } = line;
   const { recordType } = record;
@@ -123,7 +126,7 @@ export function getMatchSignal(
     return toMatchSignal(record.payments.some(({ ownershipId }) => payerIds.includes(ownershipId)));
   }
   // A bank posts no deposit before it is made, so this line is rather an earlier one that nobody recorded.
-  if (recordType === 'deposit' && line.dayNumber < record.dayNumber && findDepositPayments(line, payments)) {
+  if (recordType === 'deposit' && line.dayNumber < record.dayNumber && findPayments()) {
     return 'contradicts';
   }
   if (line.namedBankAccountId !== undefined) {

@@ -66,6 +66,14 @@ export async function listUnclearedPayments(
   return rows;
 }
 
+/** Maps each sum that the search has reached to the payment that it added last. The sum 0 has none. */
+type LastPaymentByTotal = Map<number, UnclearedPayment | null>;
+
+function buildSubset(lastPaymentByTotal: LastPaymentByTotal, totalCents: number): UnclearedPayment[] {
+  const payment = lastPaymentByTotal.get(totalCents);
+  return payment ? [...buildSubset(lastPaymentByTotal, totalCents - payment.amountCents), payment] : [];
+}
+
 /** Returns the oldest of `payments` that add up to `totalCents`, `none` if no subset does, or `unknown` if there are too many. */
 function findSubset(
   payments: UnclearedPayment[],
@@ -76,18 +84,21 @@ function findSubset(
   if (prefixCents <= totalCents) {
     return prefixEndIndex < 0 ? 'none' : payments.slice(0, prefixEndIndex + 1);
   }
-  const subsetsByTotal = new Map<number, UnclearedPayment[]>([[0, []]]);
+  const lastPaymentByTotal: LastPaymentByTotal = new Map([[0, null]]);
   let stepCount = 0;
   for (const payment of payments) {
-    for (const [subsetCents, subset] of [...subsetsByTotal]) {
+    for (const subsetCents of [...lastPaymentByTotal.keys()]) {
       const cents = subsetCents + payment.amountCents;
-      if (cents <= totalCents && !subsetsByTotal.has(cents)) {
-        subsetsByTotal.set(cents, [...subset, payment]);
+      if (cents <= totalCents && !lastPaymentByTotal.has(cents)) {
+        lastPaymentByTotal.set(cents, payment);
       }
     }
-    stepCount += subsetsByTotal.size;
-    if (subsetsByTotal.has(totalCents) || stepCount > MAX_SEARCH_STEP_COUNT) {
-      return subsetsByTotal.get(totalCents) ?? 'unknown';
+    if (lastPaymentByTotal.has(totalCents)) {
+      return buildSubset(lastPaymentByTotal, totalCents);
+    }
+    stepCount += lastPaymentByTotal.size;
+    if (stepCount > MAX_SEARCH_STEP_COUNT) {
+      return 'unknown';
     }
   }
   return 'none';

@@ -6,7 +6,8 @@ import {
   joinDetails,
   type BankSuggestion,
 } from '@hoa/contract';
-import { compact, groupBy, sortBy, uniq, minBy } from 'es-toolkit';
+import { compact, groupBy, minBy, once, sortBy, uniq } from 'es-toolkit';
+import { mapInSlices } from '../../../../concurrency/slices';
 import type { Database } from '../../../../db/connection';
 import { addPreviewHash } from '../../../../previews';
 import { listBankAccountKeys, type BankAccountKey } from '../../bank-accounts';
@@ -77,10 +78,11 @@ function listPossibleRecords(line: AnalyzedLine, scope: SuggestionScope): Unmatc
 function suggestMatch(line: AnalyzedLine, scope: SuggestionScope, signal: MatchSignal): RuleResult {
   const getDistance = ({ dayNumber }: UnmatchedRecord): number =>
     Math.max(dayNumber - line.dayNumber, line.dayNumber - dayNumber - DATE_WINDOW_DAYS, 0);
+  const findPayments = once(() => findDepositPayments(line, scope.payments));
   const record = sortBy(listPossibleRecords(line, scope), [getDistance]).find(
     (candidate) =>
       !line.rejectedLineIds.includes(candidate.id) &&
-      getMatchSignal(line, candidate, scope.payments) === signal,
+      getMatchSignal(line, candidate, findPayments) === signal,
   );
   return (
     record && {
@@ -226,7 +228,8 @@ export async function listSuggestions(
   const lines = await analyzeLines(database, bankAccount.communityId, unmatchedLines);
   const scope = await loadScope(database, bankAccount, lines);
   for (const { appliesTo, suggest } of RULES) {
-    for (const line of lines.filter((candidate) => !suggestions.has(candidate.id) && appliesTo(candidate))) {
+    const remainingLines = lines.filter((line) => !suggestions.has(line.id) && appliesTo(line));
+    await mapInSlices(remainingLines, (line) => {
       const result = suggest(line, scope);
       if (result !== undefined) {
         result.claimedIds?.forEach((id) => scope.claimedIds.add(id));
@@ -235,7 +238,7 @@ export async function listSuggestions(
           ...addPreviewHash({ resolution: result.resolution }),
         });
       }
-    }
+    });
   }
   return suggestions;
 }
