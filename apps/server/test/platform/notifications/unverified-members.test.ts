@@ -1,4 +1,4 @@
-import { endpoints } from '@hoa/contract';
+import { describeEmailLimit, endpoints } from '@hoa/contract';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { drainQueues } from '../../../dev/context';
@@ -86,6 +86,12 @@ test.each([
     expect(reachedMemberLimit).toBe(expectedLimit);
   },
 );
+
+test('names the limit for unverified members once it is reached', () => {
+  expect(describeEmailLimit({ dailyLimit: 25, reachedMemberLimit: 500 })).toContain(
+    "Members who haven't verified their address count too, after the first 500 e-mails to them.",
+  );
+});
 
 test('limits the notifications of repeated holds to an unverified board member', async () => {
   const { server, board } = await createExhaustedCommunity();
