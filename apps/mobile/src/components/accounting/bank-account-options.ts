@@ -1,11 +1,9 @@
 import {
   BANK_ACCOUNT_TYPE_LABELS,
-  BANK_ACCOUNT_TYPES,
   FUND_LABELS,
   FUNDS,
   joinDetails,
   type BankAccount,
-  type BankAccountType,
   type Fund,
 } from '@hoa/contract';
 import type { ChoiceOption } from '../../ui';
@@ -16,11 +14,6 @@ export const FUND_OPTIONS: ChoiceOption<Fund>[] = FUNDS.map((value) => ({
 }));
 
 export const FUND_HINT = 'Operating pays the everyday bills. Reserve is saved for big repairs.';
-
-export const BANK_ACCOUNT_TYPE_OPTIONS: ChoiceOption<BankAccountType>[] = BANK_ACCOUNT_TYPES.map((value) => ({
-  value,
-  label: BANK_ACCOUNT_TYPE_LABELS[value],
-}));
 
 export const LAST_FOUR_DIGITS_INPUT = {
   label: 'Last four digits',

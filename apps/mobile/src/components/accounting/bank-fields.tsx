@@ -1,10 +1,13 @@
 import {
   addCalendarDays,
+  BANK_ACCOUNT_TYPE_LABELS,
+  BANK_ACCOUNT_TYPES,
   bankAmountField,
   bankBalanceField,
   formatDate,
   parseCents,
   type AccountingSetup,
+  type BankAccountType,
   type CalendarDate,
 } from '@hoa/contract';
 import Lock from 'lucide-react-native/icons/lock';
@@ -22,6 +25,7 @@ import {
 } from '../../ui';
 import { AmountField } from '../forms/AmountField';
 import { DateField } from '../forms/DateField';
+import { useIsNarrowScreen } from '../screens/use-is-narrow-screen';
 
 /** Two names of this length fit side by side. */
 const MAX_SHORT_NAME_LENGTH = 14;
@@ -58,6 +62,20 @@ export function BalanceField<Values extends FieldValues>(props: NumberFieldProps
   const keyboardType = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
   return (
     <AmountField inputMode={undefined} keyboardType={keyboardType} parseText={parseBalanceCents} {...props} />
+  );
+}
+
+const BANK_ACCOUNT_TYPE_OPTIONS: ChoiceOption<BankAccountType>[] = BANK_ACCOUNT_TYPES.map((value) => ({
+  value,
+  label: BANK_ACCOUNT_TYPE_LABELS[value],
+}));
+
+export function BankAccountTypeField<Values extends FieldValues>(
+  props: Pick<ControlledFieldProps<Values, ChoiceOption['value']>, 'control' | 'name'>,
+): ReactNode {
+  const columnCount = useIsNarrowScreen() ? 2 : 3;
+  return (
+    <ChoiceField label="Type" options={BANK_ACCOUNT_TYPE_OPTIONS} columnCount={columnCount} {...props} />
   );
 }
 

@@ -12,12 +12,15 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import {
-  BANK_ACCOUNT_TYPE_OPTIONS,
   FUND_HINT,
   FUND_OPTIONS,
   LAST_FOUR_DIGITS_INPUT,
 } from '../../../components/accounting/bank-account-options';
-import { balanceDraftField, BalanceField } from '../../../components/accounting/bank-fields';
+import {
+  balanceDraftField,
+  BalanceField,
+  BankAccountTypeField,
+} from '../../../components/accounting/bank-fields';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import type { SubmitForm } from '../../../components/forms/use-submit-form';
 import { Button, ChoiceField, Section, TextField, TitleBlock, VStack } from '../../../ui';
@@ -79,13 +82,7 @@ function BankAccountFields({
         onNext={() => form.setFocus(`${path}.lastFourDigits`)}
       />
       <TextField control={control} name={`${path}.lastFourDigits`} {...LAST_FOUR_DIGITS_INPUT} />
-      <ChoiceField
-        control={control}
-        name={`${path}.type`}
-        label="Type"
-        options={BANK_ACCOUNT_TYPE_OPTIONS}
-        columnCount={3}
-      />
+      <BankAccountTypeField control={control} name={`${path}.type`} />
       <ChoiceField
         control={control}
         name={`${path}.fund`}

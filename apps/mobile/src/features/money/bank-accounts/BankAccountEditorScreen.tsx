@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useEndpointCall, useEndpointMutation } from '../../../api/hooks';
 import {
-  BANK_ACCOUNT_TYPE_OPTIONS,
   FUND_HINT,
   FUND_OPTIONS,
   LAST_FOUR_DIGITS_INPUT,
 } from '../../../components/accounting/bank-account-options';
+import { BankAccountTypeField } from '../../../components/accounting/bank-fields';
 import { useFeedback } from '../../../components/actions/use-feedback';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useEditorForm } from '../../../components/forms/use-editor-form';
@@ -62,13 +62,7 @@ export function BankAccountEditorScreen({ navigation, route }: ScreenProps<'Bank
         onNext={() => form.setFocus('lastFourDigits')}
       />
       <TextField control={control} name="lastFourDigits" {...LAST_FOUR_DIGITS_INPUT} />
-      <ChoiceField
-        control={control}
-        name="type"
-        label="Type"
-        options={BANK_ACCOUNT_TYPE_OPTIONS}
-        columnCount={3}
-      />
+      <BankAccountTypeField control={control} name="type" />
       {bankAccount ? (
         <SwitchField
           control={control}

@@ -49,6 +49,7 @@ function getTileProps({ needsReview, bankAccountId, amountCents }: ProcessorTran
 function TransactionRow({ transaction }: { transaction: ProcessorTransaction }): ReactNode {
   const { navigate } = useNavigation();
   const { id, amountCents, feeCents, isCanceled, needsReview } = transaction;
+  const tileProps = getTileProps(transaction);
   return (
     <Row
       title={getTransactionTitle(transaction)}
@@ -57,11 +58,11 @@ function TransactionRow({ transaction }: { transaction: ProcessorTransaction }):
         isCanceled && 'Failed',
         describeTransaction(transaction),
       ])}
-      leading={<IconTile {...getTileProps(transaction)} />}
+      leading={<IconTile {...tileProps} />}
       trailing={
         <RowValue
           value={formatSignedCents(amountCents)}
-          color={amountCents > 0 && !isCanceled ? 'primary' : 'text'}
+          color={tileProps.tone === 'primary' ? 'primary' : 'text'}
           caption={feeCents === 0 ? undefined : `${formatCents(feeCents)} fee`}
           isStruckThrough={isCanceled}
         />

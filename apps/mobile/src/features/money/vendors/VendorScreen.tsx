@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useEndpointPages, useEndpointQuery } from '../../../api/hooks';
+import { hasData } from '../../../api/query-state';
 import { ExpenseRow } from '../../../components/accounting/ExpenseRow';
 import { AmountHeading, AmountScreenSkeleton } from '../../../components/details/AmountHeading';
 import { ListScreen } from '../../../components/screens/ListScreen';
@@ -61,11 +62,13 @@ export function VendorScreen({ navigation, route }: ScreenProps<'Vendor'>): Reac
           renderItem={(expense) => <ExpenseRow expense={expense} isPayeeKnown />}
           emptyState={<Footnote align="center">No expenses yet.</Footnote>}
           footer={
-            <Button
-              label="Add an expense"
-              icon={Plus}
-              onPress={() => navigation.navigate('ExpenseEditor', { template: { payeeName: vendor.name } })}
-            />
+            hasData(expensesQuery) && (
+              <Button
+                label="Add an expense"
+                icon={Plus}
+                onPress={() => navigation.navigate('ExpenseEditor', { template: { payeeName: vendor.name } })}
+              />
+            )
           }
         />
       )}
