@@ -16,6 +16,7 @@ const HELD_EMAILS = {
   dailyLimit: 25,
   verifiedDailyLimit: 500,
   exhaustedUntil: '2027-03-11T14:15:00.000Z',
+  reachedMemberLimit: null,
   kinds: [{ kind: 'invitation', heldCount: 35 }],
   operatorName: 'Example Hosting',
   operatorEmail: 'help@example.com',
