@@ -6,9 +6,9 @@ import type { Context } from './context';
 import { NotFoundError } from './errors';
 import { handleError } from './http/error-handler';
 import { registerOpenApi } from './http/openapi';
+import { BODY_LIMIT_BYTES } from './http/request-shares';
 import { routes } from './routes';
 
-const BODY_LIMIT_BYTES = 4 * 1024 * 1024;
 const MAX_UPLOAD_FIELD_COUNT = 20;
 /** Closes a connection on which no byte has moved, such as a stalled upload or download. */
 const IDLE_TIMEOUT_MS = 60_000;

@@ -20,6 +20,7 @@ interface Limiter {
 /** Bounds how much of a resource the unfinished work of each key holds. */
 interface Quota {
   /** Throws `createBusyError()` when the key's other work already holds the maximum. */
+  acquireAmount(key: string, amount: number): Release;
   runWithAmount<Result>(key: string, amount: number, runWork: () => Promise<Result>): Promise<Result>;
 }
 
@@ -87,16 +88,22 @@ export function createQuota(maxAmountPerKey: number): Quota {
     }
   }
 
+  function acquireAmount(key: string, amount: number): Release {
+    if ((amountsByKey.get(key) ?? 0) >= maxAmountPerKey) {
+      throw createBusyError();
+    }
+    addAmount(key, amount);
+    return () => addAmount(key, -amount);
+  }
+
   return {
+    acquireAmount,
     async runWithAmount(key, amount, runWork) {
-      if ((amountsByKey.get(key) ?? 0) >= maxAmountPerKey) {
-        throw createBusyError();
-      }
-      addAmount(key, amount);
+      const release = acquireAmount(key, amount);
       try {
         return await runWork();
       } finally {
-        addAmount(key, -amount);
+        release();
       }
     },
   };

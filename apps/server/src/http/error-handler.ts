@@ -25,7 +25,8 @@ function toHttpError(error: FastifyError): HttpError {
   if (error.statusCode === 413) {
     return new HttpError(413, 'too_large', 'That is too large to send.');
   }
-  if (String(error.code).startsWith('FST_') && error.statusCode !== undefined && error.statusCode < 500) {
+  // Fastify also gives a status to the error of a body whose client disconnected.
+  if (/^(FST_|ECONNRESET)/.test(error.code) && error.statusCode !== undefined && error.statusCode < 500) {
     return new HttpError(error.statusCode, 'malformed_request', "We couldn't read that request.");
   }
   if (error instanceof ProcessorRejectionError) {

@@ -1,10 +1,14 @@
 import type { Readable } from 'node:stream';
+import type { Multipart } from '@fastify/multipart';
 import { formatFileTooLargeMessage, LIMITS } from '@hoa/contract';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { waitForTurn } from '../concurrency/slices';
 import { HttpError, ValidationError } from '../errors';
 import { spoolChunks } from '../temporary-files';
+
+/** The fields before a file stay in memory while it arrives. */
+const MAX_UPLOAD_TEXT_LENGTH = 1_500_000;
 
 export interface UploadedFile {
   fileName: string;
@@ -24,18 +28,27 @@ function createIncompleteUploadError(): HttpError {
   return new HttpError(400, 'incomplete_upload', "The file didn't arrive in full. Try again.");
 }
 
+async function* readParts(request: FastifyRequest): AsyncGenerator<Multipart> {
+  try {
+    yield* request.parts();
+  } catch {
+    throw createIncompleteUploadError();
+  }
+}
+
 export async function readUpload(request: FastifyRequest): Promise<{ fields: unknown; file: UploadedFile }> {
   await waitForTurn();
   const fields: Record<string, unknown> = {};
-  try {
-    for await (const part of request.parts()) {
-      if (part.type === 'file') {
-        return { fields, file: { fileName: part.filename, stream: part.file } };
-      }
-      fields[part.fieldname] = part.value;
+  let textLength = 0;
+  for await (const part of readParts(request)) {
+    if (part.type === 'file') {
+      return { fields, file: { fileName: part.filename, stream: part.file } };
     }
-  } catch {
-    throw createIncompleteUploadError();
+    textLength += JSON.stringify(part.value).length;
+    if (textLength > MAX_UPLOAD_TEXT_LENGTH) {
+      throw new HttpError(413, 'too_large', 'The text that goes with this file is too long.');
+    }
+    fields[part.fieldname] = part.value;
   }
   throw new ValidationError({ file: 'Choose a file.' });
 }

@@ -10,7 +10,7 @@ import {
   type FileResponse,
   type UploadedFile,
 } from './file-transfer';
-import { runWithinShare } from './request-shares';
+import { reserveBodyMemory, runWithinShare } from './request-shares';
 import { parsePathParameters, parseRequest, parseResponse } from './validation';
 
 declare module 'fastify' {
@@ -91,6 +91,9 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
       async onRequest(request, reply) {
         const signal = createResponseSignal(reply);
         request.setDecorator('caller', await authorizeRequest(context, endpoint.access, request, signal));
+        if (!endpoint.isUpload) {
+          reserveBodyMemory(getShareKey(request), reply);
+        }
       },
       onResponse(request, _reply, done) {
         if (endpoint.isUpload) {
@@ -99,12 +102,12 @@ export function defineRoute<Target extends Endpoint>(endpoint: Target, handler: 
         done();
       },
       async handler(request, reply) {
-        const handlerArguments = await readHandlerArguments(endpoint, request);
         const shareKey = getShareKey(request);
         const database = context.getDatabaseShare(shareKey);
-        const result = await runWithinShare(endpoint, shareKey, () =>
-          handler({ ...context, database }, handlerArguments as HandlerArguments<Target>),
-        );
+        const result = await runWithinShare(endpoint, shareKey, async () => {
+          const handlerArguments = await readHandlerArguments(endpoint, request);
+          return handler({ ...context, database }, handlerArguments as HandlerArguments<Target>);
+        });
         return sendResult(endpoint, reply, result);
       },
     });

@@ -4,6 +4,7 @@ import type * as v from 'valibot';
 import type { Context } from '../context';
 import { reportError } from '../http/error-handler';
 import { sendFile, type FileResponse } from '../http/file-transfer';
+import { reserveBodyMemory } from '../http/request-shares';
 import type { Route } from '../http/route';
 import { parseRequest } from '../http/validation';
 import { renderDocument, renderMessagePage, type PageView } from './templates';
@@ -73,6 +74,10 @@ export function definePage<Page extends PageDefinition>(page: Page, handler: Pag
         url: page.url,
         config: { page },
         errorHandler: handlePageError,
+        onRequest({ ip }, reply, done) {
+          reserveBodyMemory(ip, reply);
+          done();
+        },
         async handler({ body, query, params, url, ip }, reply) {
           const input = page.request && parseRequest(page.request, { ...body, ...query, ...params });
           const database = context.getDatabaseShare(ip);
