@@ -19,6 +19,8 @@ export const USUAL_DEADLINE_KINDS = [
 ] as const;
 export type UsualDeadlineKind = (typeof USUAL_DEADLINE_KINDS)[number];
 
+export const BUDGET_DEADLINE_TITLE = "Adopt next year's budget";
+
 const MID_MONTH_DAY = 15;
 const TAX_RETURN_MONTH_OFFSET = 3;
 const BUDGET_MONTH_OFFSET = -2;
@@ -95,7 +97,7 @@ export function buildUsualDeadlines({
     },
     {
       kind: 'budget',
-      title: "Adopt next year's budget",
+      title: BUDGET_DEADLINE_TITLE,
       note: 'Leave time to tell owners about new dues. Your bylaws may ask for an earlier date.',
       dueOn: getMidMonthDate(BUDGET_MONTH_OFFSET),
       leadDays: 60,

@@ -1,4 +1,12 @@
-import { getNextOccurrenceDate, type Deadline } from '@hoa/contract';
+import {
+  addCalendarMonths,
+  BUDGET_DEADLINE_TITLE,
+  getNextOccurrenceDate,
+  isSameText,
+  MONTHS_PER_YEAR,
+  type CalendarDate,
+  type Deadline,
+} from '@hoa/contract';
 import { pick } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import type { Actor, Member } from '../../../context';
@@ -58,42 +66,94 @@ async function insertNextOccurrence(
     .execute();
 }
 
+async function markCompleted(
+  transaction: Transaction,
+  actor: Actor,
+  deadline: Selectable<Deadlines>,
+): Promise<void> {
+  if (deadline.completedOn !== null) {
+    return;
+  }
+  await insertNextOccurrence(transaction, actor, deadline);
+  await transaction
+    .updateTable('deadlines')
+    .set({ completedOn: actor.today, completedBy: actor.userId })
+    .where('id', '=', deadline.id)
+    .execute();
+  await recordDeadlineEvent(transaction, actor, 'Completed', deadline);
+}
+
+async function markOpen(
+  transaction: Transaction,
+  actor: Actor,
+  deadline: Selectable<Deadlines>,
+): Promise<void> {
+  if (deadline.completedOn === null) {
+    return;
+  }
+  await transaction
+    .deleteFrom('deadlines')
+    .where('seriesId', '=', deadline.seriesId)
+    .where('occurrenceNumber', '=', deadline.occurrenceNumber + 1)
+    .where('completedOn', 'is', null)
+    .where('revision', '=', 0)
+    .execute();
+  await transaction
+    .updateTable('deadlines')
+    .set({ completedOn: null, completedBy: null })
+    .where('id', '=', deadline.id)
+    .execute();
+  await recordDeadlineEvent(transaction, actor, 'Reopened', deadline);
+}
+
 export function completeDeadline(database: Database, member: Member, id: string): Promise<Deadline> {
-  const { communityId, userId, today } = member;
   return database.transaction().execute(async (transaction) => {
-    const deadline = await lockDeadline(transaction, communityId, id);
-    if (deadline.completedOn === null) {
-      await insertNextOccurrence(transaction, member, deadline);
-      await transaction
-        .updateTable('deadlines')
-        .set({ completedOn: today, completedBy: userId })
-        .where('id', '=', id)
-        .execute();
-      await recordDeadlineEvent(transaction, member, 'Completed', deadline);
-    }
-    return getDeadline(transaction, communityId, id);
+    await markCompleted(transaction, member, await lockDeadline(transaction, member.communityId, id));
+    return getDeadline(transaction, member.communityId, id);
   });
 }
 
 export function reopenDeadline(database: Database, member: Member, id: string): Promise<Deadline> {
-  const { communityId } = member;
   return database.transaction().execute(async (transaction) => {
-    const deadline = await lockDeadline(transaction, communityId, id);
-    if (deadline.completedOn !== null) {
-      await transaction
-        .deleteFrom('deadlines')
-        .where('seriesId', '=', deadline.seriesId)
-        .where('occurrenceNumber', '=', deadline.occurrenceNumber + 1)
-        .where('completedOn', 'is', null)
-        .where('revision', '=', 0)
-        .execute();
-      await transaction
-        .updateTable('deadlines')
-        .set({ completedOn: null, completedBy: null })
-        .where('id', '=', id)
-        .execute();
-      await recordDeadlineEvent(transaction, member, 'Reopened', deadline);
-    }
-    return getDeadline(transaction, communityId, id);
+    await markOpen(transaction, member, await lockDeadline(transaction, member.communityId, id));
+    return getDeadline(transaction, member.communityId, id);
   });
+}
+
+/** Lists the deadlines that are titled `BUDGET_DEADLINE_TITLE` and due nearer to `startDate` than to another year's. */
+async function listBudgetDeadlines(
+  transaction: Transaction,
+  communityId: string,
+  startDate: CalendarDate,
+): Promise<Selectable<Deadlines>[]> {
+  const deadlines = await transaction
+    .selectFrom('deadlines')
+    .selectAll()
+    .where('communityId', '=', communityId)
+    .where('dueOn', '>=', addCalendarMonths(startDate, -MONTHS_PER_YEAR / 2))
+    .where('dueOn', '<', addCalendarMonths(startDate, MONTHS_PER_YEAR / 2))
+    .execute();
+  return deadlines.filter(({ title }) => isSameText(title, BUDGET_DEADLINE_TITLE));
+}
+
+/** For the adoption of the budget that starts on `startDate`. The caller holds the community lock. */
+export async function completeBudgetDeadline(
+  transaction: Transaction,
+  actor: Actor,
+  startDate: CalendarDate,
+): Promise<void> {
+  for (const deadline of await listBudgetDeadlines(transaction, actor.communityId, startDate)) {
+    await markCompleted(transaction, actor, deadline);
+  }
+}
+
+/** Reverses `completeBudgetDeadline`. */
+export async function reopenBudgetDeadline(
+  transaction: Transaction,
+  actor: Actor,
+  startDate: CalendarDate,
+): Promise<void> {
+  for (const deadline of await listBudgetDeadlines(transaction, actor.communityId, startDate)) {
+    await markOpen(transaction, actor, deadline);
+  }
 }

@@ -1,2 +1,3 @@
+export { completeBudgetDeadline, reopenBudgetDeadline } from './completion';
 export { listDueDeadlines, selectDueDeadlines, type DueDeadline } from './queries';
 export { unassignDeadlines } from './service';

@@ -4,6 +4,7 @@ import {
   formatDate,
   getBudgetTitle,
   getBudgetTotals,
+  getFiscalYearRange,
   getMonthStart,
   groupProposedDues,
   proposeDues,
@@ -18,6 +19,7 @@ import type { Actor, Context, Member } from '../../../context';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError, NotFoundError, ValidationError } from '../../../errors';
 import { addPreviewHash, assertPreviewCurrent } from '../../../previews';
+import { completeBudgetDeadline, reopenBudgetDeadline } from '../../governance/deadlines';
 import { assertDuesWithinLimit, getCommunity } from '../../people/communities';
 import { recordAuditEvent } from '../../platform/audit-log';
 import { buildBatchPreview } from '../../platform/letters';
@@ -185,6 +187,7 @@ export function adoptBudget(
     const totalsText = describeBudgetTotals({ ...budget, billedDuesCents: dues?.billedDuesCents ?? null });
     const summary = `Adopted the ${getBudgetTitle(fiscalYear)}: ${totalsText}`;
     await recordAuditEvent(transaction, member, 'money', summary, { type: 'budget', id: String(fiscalYear) });
+    await completeBudgetDeadline(transaction, member, budget.startDate);
     return { id };
   });
 }
@@ -202,7 +205,8 @@ export function undoBudgetAdoption(
       .selectFrom('budgetAdoptions')
       .innerJoin('budgets', 'budgets.id', 'budgetId')
       .leftJoin('duesChanges', 'duesChanges.id', 'duesChangeId')
-      .select(['fiscalYear', 'undoneAt', 'duesChangeId', 'duesChanges.status as duesChangeStatus'])
+      .select(['fiscalYear', 'startMonth', 'undoneAt', 'duesChangeId'])
+      .select('duesChanges.status as duesChangeStatus')
       .where('budgetAdoptions.communityId', '=', member.communityId)
       .where('budgetAdoptions.id', '=', id)
       .executeTakeFirstOrThrow(() => new NotFoundError());
@@ -222,5 +226,7 @@ export function undoBudgetAdoption(
       type: 'budget',
       id: String(adoption.fiscalYear),
     });
+    const { startDate } = getFiscalYearRange(adoption.fiscalYear, adoption.startMonth);
+    await reopenBudgetDeadline(transaction, member, startDate);
   });
 }
