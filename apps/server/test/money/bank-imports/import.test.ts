@@ -153,7 +153,7 @@ describe('duplicates', () => {
         const file = isOfx
           ? createOfxFile(lines, { accountNumber: '' })
           : createBankCsvFile(lines.toReversed());
-        await board.call(endpoints.importBankFile, { bankAccountId, file });
+        await board.call(endpoints.importBankFile, { bankAccountId, file, isAccountConfirmed: 'true' });
         lines.forEach((coveredLine) => coveredLines.add(coveredLine));
       }
 
@@ -186,6 +186,32 @@ describe('a file for another account number', () => {
     await board.call(endpoints.importBankFile, { ...input, isAccountConfirmed: 'true' });
 
     expect(await board.call(endpoints.previewBankImport, input)).toMatchObject({ accountWarning: null });
+  });
+});
+
+describe('a file without an account number', () => {
+  const FEE_LINE = { amountCents: -500, description: 'MONTHLY FEE' };
+  const OPERATING_LINES = [FEE_LINE, { amountCents: -15000, description: 'TRANSFER' }];
+
+  async function previewReserveLines(lines) {
+    const { accounting, board, reserveId } = await createBankFixture();
+    await importBankLines(accounting, OPERATING_LINES);
+    return board.call(endpoints.previewBankImport, {
+      bankAccountId: reserveId,
+      file: createBankCsvFile(lines),
+    });
+  }
+
+  test('gets a warning when another account has most of its lines', async () => {
+    const { accountWarning } = await previewReserveLines([...OPERATING_LINES, { amountCents: 20000 }]);
+
+    expect(accountWarning).toBe('This file looks like one that was already imported into Operating.');
+  });
+
+  test('gets no warning for a fee on both accounts and a transfer between them', async () => {
+    const { accountWarning } = await previewReserveLines([FEE_LINE, { amountCents: 15000 }]);
+
+    expect(accountWarning).toBeNull();
   });
 });
 

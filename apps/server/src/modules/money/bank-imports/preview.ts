@@ -13,10 +13,10 @@ import type { Context, Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { readUploadBytes, type UploadedFile } from '../../../http/file-transfer';
-import { getBankAccount, getBankAccountKey } from '../bank-accounts';
-import { listAccountNumbers } from '../bank-transactions';
+import { getBankAccount } from '../bank-accounts';
 import { getAccountingPeriod } from '../journal';
 import type { BankAccountScope } from '../reconciliations';
+import { findAccountWarning } from './account-warning';
 import {
   describeColumns,
   parseBankFile,
@@ -88,28 +88,6 @@ async function listNewLines(fileLines: BankLine[], storedLines: BankLine[]): Pro
   return newLines;
 }
 
-/** Returns null when the file has no number, or one that this account is known by, or when no account is known by any. */
-async function findAccountWarning(
-  database: Database,
-  { communityId, bankAccountId }: BankAccountScope,
-  fileDigits: string | null,
-): Promise<string | null> {
-  const accountNumbers = await listAccountNumbers(database, communityId);
-  const ownDigits = accountNumbers.flatMap((number) =>
-    number.bankAccountId === bankAccountId ? (number.lastFourDigits ?? []) : [],
-  );
-  if (fileDigits === null || ownDigits.includes(fileDigits)) {
-    return null;
-  }
-  const subject = `This file is for the account ending in ${fileDigits}`;
-  const otherId = accountNumbers.find(({ lastFourDigits }) => lastFourDigits === fileDigits)?.bankAccountId;
-  const { name } = await getBankAccountKey(database, communityId, otherId ?? bankAccountId);
-  if (otherId !== undefined) {
-    return `${subject}, which is ${name}.`;
-  }
-  return ownDigits.length > 0 ? `${subject}, but ${name} ends in ${ownDigits.join(' or ')}.` : null;
-}
-
 export async function previewBankImport(
   database: Database,
   bankAccount: BankAccountScope,
@@ -133,6 +111,9 @@ export async function previewBankImport(
     transactions: await mapInSlices(transactions, (line) => ({ ...line, skipReason: getSkipReason(line) })),
     pendingCount,
     hasColumns,
-    accountWarning: await findAccountWarning(database, bankAccount, lastFourDigits),
+    accountWarning: await findAccountWarning(database, bankAccount, {
+      lastFourDigits,
+      newLines: [...newLines],
+    }),
   };
 }
