@@ -15,6 +15,7 @@ import {
   setOnline,
   UNIT_ID,
 } from '../../support';
+import { createAccountingDevice } from '../accounting-setup/builders';
 
 const CHECK = {
   kind: 'payment',
@@ -279,6 +280,20 @@ describe('recording a refund', () => {
     expect(server.getRequests(endpoints.reversePayment)).toMatchObject([
       { amountCents: 5000, refund: { paymentMethod: 'check', checkNumber: '2210' } },
     ]);
+  });
+
+  test('preselects the main bank account when the accounts are already cached', async () => {
+    const device = createAccountingDevice();
+    const entry = buildLedgerEntry(OVERPAYMENT);
+    device.server.setResponse(endpoints.getLedgerEntry, entry);
+    device.server.setResponse(endpoints.previewReversal, buildLedgerPreview());
+    await launchApp(device, 'LedgerEntry', { entryId: entry.id });
+    await pressButtonAndFlush('Record a refund');
+    await pressButtonAndFlush('Cancel');
+
+    await pressButtonAndFlush('Record a refund');
+
+    expect(await screen.findByRole('radio', { name: 'Operating' })).toBeChecked();
   });
 
   test('asks about the part of the amount that exceeds that credit', async () => {

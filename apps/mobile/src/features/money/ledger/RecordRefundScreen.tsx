@@ -29,7 +29,7 @@ function RecordRefundForm({ payment }: { payment: LedgerEntryDetail }): ReactNod
   const creditCents = payment.outstandingCents;
   const form = useSubmitForm({
     schema: endpoints.reversePayment.request,
-    values: {
+    defaultValues: {
       amountCents: creditCents > 0 ? creditCents : payment.amountCents - payment.reversedCents,
       refund: { paymentMethod: 'check', checkNumber: '' },
       reason: '',

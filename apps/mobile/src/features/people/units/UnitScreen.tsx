@@ -119,7 +119,7 @@ export function UnitScreen({ navigation, route }: ScreenProps<'Unit'>): ReactNod
             {unit.assessmentShare !== null && (
               <DetailRow label="Share" value={formatShare(unit.assessmentShare)} />
             )}
-            {acceptsOnlinePayments && (
+            {(acceptsOnlinePayments || unit.isAutopayEnrolled) && (
               <DetailRow label="Autopay" value={unit.isAutopayEnrolled ? 'On' : 'Off'} />
             )}
             {unit.archivedOn === null && (
