@@ -80,7 +80,7 @@ export default defineConfig(
   },
   { files: ['{apps,packages}/*/src/**'], rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] } },
   {
-    files: ['apps/server/test/support/qr-code.ts'],
+    files: ['apps/server/test/support/pdf-images.ts'],
     // A polyfill for Node 20.
     rules: { 'no-extend-native': ['error', { exceptions: ['ArrayBuffer'] }] },
   },
