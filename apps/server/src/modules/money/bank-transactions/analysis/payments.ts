@@ -45,11 +45,11 @@ export async function listUnclearedPayments(
     select id, ownership_id, amount_cents, ${selectDayNumber('postedOn')}, payment_method <> 'other' as is_paper,
       is_depositable, (select label from units where units.id = unit_id) as unit_label
     from (
-      select payment_id, true as is_depositable from deposit_items
-      where community_id = ${communityId} and deposit_id is null
+      select ledger_entries.*, true as is_depositable from deposit_items join ledger_entries on id = payment_id
+      where deposit_items.community_id = ${communityId} and deposit_id is null
         and received_on >= ${addCalendarDays(postedOn, -MAX_PAYMENT_AGE_DAYS)}
       union all
-      select id, false from ledger_entries left join deposit_items on payment_id = id
+      select ledger_entries.*, false from ledger_entries left join deposit_items on payment_id = id
       where ledger_entries.community_id = ${communityId} and kind = 'payment' and payment_ref is null
         and voided_at is null and posted_on >= ${addCalendarDays(postedOn, -SUGGESTION_WINDOW_DAYS)}
         and (payment_id is null or deposit_id is not null)
@@ -60,7 +60,6 @@ export async function listUnclearedPayments(
           where record_id = deposit_id
         )
     ) as payments
-    join ledger_entries on id = payment_id
     order by posted_on, sequence_number
   `.execute(database);
   return rows;
