@@ -37,6 +37,16 @@ test('counts an early payment toward the month of the charge that it pays', asyn
   ]);
 });
 
+test("does not count the board's credit as paid", async () => {
+  const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
+  await createCharge(unit, { amountCents: 20000, dueDate: '2027-03-01' });
+  await recordCheck(unit, { amountCents: 15000, receivedOn: '2027-03-05' });
+
+  await board.call(endpoints.createCredit, { unitId: unit.id, amountCents: 5000, reason: 'Hardship' });
+
+  expect((await listLastTwoMonths(board))[1]).toMatchObject({ billedCents: 20000, paidCents: 15000 });
+});
+
 test('subtracts a reversal in the month of the reversal', async () => {
   const { board, unit } = await createUnitFixture({ today: '2027-03-10' });
   const check = await recordCheck(unit, { amountCents: 20000, receivedOn: '2027-02-25' });

@@ -138,7 +138,7 @@ export function getOverdueTotals(
     .executeTakeFirstOrThrow();
 }
 
-/** For the last `monthCount` months, oldest first: charges by due date, and payments less reversals. */
+/** For the last `monthCount` months, oldest first: charges and their paid part by due date, and payments less reversals. */
 export async function listMonthlyCollections(
   database: Database,
   { communityId, today }: CommunityDate,
@@ -148,7 +148,15 @@ export async function listMonthlyCollections(
     community_id = ${communityId} and kind = 'charge' and due_date >= month_start and due_date < month_end
   `;
   const { rows } = await sql<MonthlyCollection>`
-    select month_start, billed_cents, billed_cents - unpaid_cents as paid_cents,
+    with credited as materialized (
+      select allocations.amount_cents, (select due_date from ledger_entries where id = charge_id)
+      from ledger_entries as credits join allocations on source_entry_id = credits.id
+      where credits.community_id = ${communityId} and kind = 'credit' and not is_opening_balance
+    )
+    select month_start, billed_cents,
+      billed_cents - unpaid_cents - (
+        select coalesce(sum(amount_cents), 0) from credited where due_date >= month_start and due_date < month_end
+      ) as paid_cents,
       (select coalesce(-sum(balance_change_cents), 0) from ledger_entries
         where community_id = ${communityId} and kind in ('payment', 'reversal')
           and posted_on >= month_start and posted_on < month_end) as collected_cents
