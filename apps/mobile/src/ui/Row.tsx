@@ -13,6 +13,12 @@ const RESERVED_WIDTH = 232;
 /** On a narrow phone, a title yields part of `MIN_TEXT_WIDTH` only while it fits in this many lines. */
 const MAX_TITLE_LINE_COUNT = 3;
 const AVERAGE_CHARACTER_WIDTHS = { title: 8.8, subtitle: 7.4 };
+const MONTH_AND_DAY_PATTERN = /\b(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) (\d{1,2})\b/g;
+
+/** Joins each month in `text` to its day with a no-break space, so that `Mar 29` stays on one line. */
+function preventDateBreaks(text: ReactNode): ReactNode {
+  return typeof text === 'string' ? text.replace(MONTH_AND_DAY_PATTERN, '$1\u00A0$2') : text;
+}
 
 function getLongestWordLength(text: ReactNode): number {
   return typeof text === 'string' ? Math.max(...text.split(/[\s-]/).map((word) => word.length)) : 0;
@@ -69,7 +75,7 @@ export function Row({
           </Text>
           {subtitle ? (
             <Text variant="caption" color="textMuted">
-              {subtitle}
+              {preventDateBreaks(subtitle)}
             </Text>
           ) : null}
           {children}

@@ -149,5 +149,5 @@ test('shows an owner what is coming up, earliest first', async () => {
   await launchApp(device, 'Ledger', { unitId: UNIT_ID });
 
   const dates = await screen.findAllByText(/^(Due|From) Ju/);
-  expect(dates.map((date) => date.props.children)).toEqual(['Due Jun 1', 'From Jul 1']);
+  expect(dates.map((date) => date.props.children)).toEqual(['Due Jun\u00A01', 'From Jul\u00A01']);
 });
