@@ -73,7 +73,7 @@ test('LetterWording while loading', ({ openApp, demo }) =>
     routeName: 'LetterWording',
     endpoint: endpoints.getLetterWording,
     navigate: openWording,
-    expectedText: 'For every one from now on',
+    expectedText: 'For all future letters of this kind',
     isForm: true,
   }));
 

@@ -85,7 +85,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     paddingHorizontal: spacing.xl,
   },
-  pill: { borderRadius: radii.full, paddingHorizontal: spacing.lg },
+  // With `radii.full`, the corners would cut into a label of several lines.
+  pill: { borderRadius: radii.hero, paddingHorizontal: spacing.lg },
   dimmed: { opacity: 0.55 },
   compact: { paddingHorizontal: spacing.md },
 });

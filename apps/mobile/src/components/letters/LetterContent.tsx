@@ -23,6 +23,7 @@ import {
   sizes,
   spacing,
   Text,
+  useIsLargeText,
   VStack,
   type Action,
   type ColorName,
@@ -85,9 +86,14 @@ function TableLine({
   color?: ColorName;
 }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <HStack accessible canWrap justify="flex-end" align="flex-start" style={styles.tableLine}>
-      <Text variant="caption" style={styles.tableLabel} {...textProps}>
+      <Text
+        variant="caption"
+        style={isLargeText ? styles.stackedTableLabel : styles.tableLabel}
+        {...textProps}
+      >
         {joinDetails(cells.slice(0, -1))}
       </Text>
       <Text variant="caption" isTabular {...textProps}>
@@ -165,4 +171,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   tableLabel: { flexGrow: 1, flexBasis: '55%' },
+  stackedTableLabel: { flexBasis: '100%' },
 }));

@@ -172,6 +172,19 @@ test.each([
   expect(device.services.dialogs.shareText).toHaveBeenCalledWith('Hire a roofer\nPassed');
 });
 
+test('discarding a rejected motion replaces the rejection toast', async () => {
+  const device = await launchOffline();
+  await addMotion('Hire a roofer');
+  device.server.setError(endpoints.createMotion, 409, { code: 'meeting_published' });
+  await restoreConnection(device);
+  await openScreen('UnsavedChanges');
+
+  await pressButtonAndFlush('Discard');
+
+  expect(screen.getByText('Discarded.')).toBeOnTheScreen();
+  expect(screen.queryByText(/kept on this phone/)).not.toBeOnTheScreen();
+});
+
 test('offers no publishing while a motion is unsent', async () => {
   const device = await launchOffline();
   await addMotion('Hire a roofer');

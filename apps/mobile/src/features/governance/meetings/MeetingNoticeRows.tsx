@@ -21,9 +21,7 @@ export function MeetingNoticeRows({ meeting }: { meeting: Meeting }): ReactNode 
       {needsNotice && (
         <Row
           title={notice === null ? 'Send the notice' : 'Send a new notice'}
-          subtitle={
-            notice === null ? "Owners haven't been told yet" : 'The meeting changed after the last one'
-          }
+          subtitle={notice === null ? "Owners don't have it yet" : 'The meeting changed after the last one'}
           leading={<IconTile icon={Send} tone="warning" />}
           onPress={() => navigation.navigate('MeetingNotice', { meetingId })}
         />

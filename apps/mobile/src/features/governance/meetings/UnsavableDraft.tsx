@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useAction, useConfirmedAction } from '../../../components/actions/use-action';
+import { useFeedback } from '../../../components/actions/use-feedback';
 import type { MinutesDraft } from '../../../outbox/items';
 import { useOutboxActions } from '../../../outbox/use-outbox';
 import { useServices } from '../../../services';
@@ -15,6 +16,7 @@ interface UnsavedTextCardProps {
 /** Offers to share or discard `text`, which exists only on this phone. */
 export function UnsavedTextCard({ text, discardQuestion, onDiscard }: UnsavedTextCardProps): ReactNode {
   const { dialogs } = useServices();
+  const { showSuccess } = useFeedback();
   const shareAction = useAction(() => dialogs.shareText(text));
   const confirmation = {
     title: discardQuestion,
@@ -22,7 +24,10 @@ export function UnsavedTextCard({ text, discardQuestion, onDiscard }: UnsavedTex
     confirmLabel: 'Discard',
     isDestructive: true,
   };
-  const discardAction = useConfirmedAction(confirmation, onDiscard);
+  const discardAction = useConfirmedAction(confirmation, () => {
+    onDiscard();
+    showSuccess('Discarded.');
+  });
   return (
     <Card>
       <VStack gap="lg">

@@ -23,7 +23,7 @@ import { UnsavedTextCard } from './UnsavableDraft';
 function describeRejection({ rejection }: MeetingChange): string {
   const { code = '', message = '' } = rejection ?? {};
   if (code === MEETING_PUBLISHED_CODE) {
-    return 'The minutes were published first. To add this, withdraw them and try again.';
+    return 'The minutes were published first. Withdraw them to add this.';
   }
   return ORPHANED_DRAFT_CODES.includes(code)
     ? 'The meeting was deleted, or you no longer have access to it.'

@@ -74,7 +74,7 @@ function WordingForm({
     <FormScreen form={form} submitLabel="Save wording">
       <TitleBlock
         title={LETTER_POLICIES[scope.kind].label}
-        subtitle={isForKind ? 'For every one from now on' : 'For this one only'}
+        subtitle={isForKind ? 'For all future letters of this kind' : 'For this letter only'}
       />
       {wording.passages.map((passage) => (
         <PassageField key={passage.key} form={form} passage={passage} />

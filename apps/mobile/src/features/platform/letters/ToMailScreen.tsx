@@ -128,7 +128,7 @@ export function ToMailScreen({ navigation }: ScreenProps<'ToMail'>): ReactNode {
           />
         )}
         {selectedIds.length > 0 && (
-          <CancelMailingRow title="Don't mail the selected" letterIds={selectedIds} />
+          <CancelMailingRow title="Don't mail selected letters" letterIds={selectedIds} />
         )}
       </RowGroup>
     </VStack>
