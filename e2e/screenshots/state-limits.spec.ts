@@ -34,7 +34,7 @@ test('StateLimits before and after naming a state without known limits', async (
   await captureScreen(page, 'CommunityEditor', 'states');
   await chooseOption(page, 'OH, Ohio');
   await tapButton(page, 'Save changes');
-  await captureWithText(page, 'No limits are known', 'StateLimits', 'empty');
+  await captureWithText(page, 'No limits are known.', 'StateLimits', 'empty');
 });
 
 test('LiftLimit', async ({ openApp, server }) => {

@@ -20,8 +20,9 @@ function preventDateBreaks(text: ReactNode): ReactNode {
   return typeof text === 'string' ? text.replace(MONTH_AND_DAY_PATTERN, '$1\u00A0$2') : text;
 }
 
+/** Text joined by a no-break space counts as one word. */
 function getLongestWordLength(text: ReactNode): number {
-  return typeof text === 'string' ? Math.max(...text.split(/[\s-]/).map((word) => word.length)) : 0;
+  return typeof text === 'string' ? Math.max(...text.split(/[ \n-]/).map((word) => word.length)) : 0;
 }
 
 /** `trailing` moves to its own line when it would leave the text less than this width. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
-import { createThemedStyles } from './theme';
-import { radii, sizes } from './tokens';
+import { createThemedStyles, useIsLargeText } from './theme';
+import { radii, sizes, spacing } from './tokens';
 
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
   const styles = useStyles();
@@ -22,10 +22,16 @@ interface SelectionRowProps extends Pick<RowProps, 'title' | 'subtitle' | 'trail
 }
 
 export function SelectionRow({ isSelected, trailing = null, ...props }: SelectionRowProps): ReactNode {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row
       aria-checked={isSelected}
-      leading={<CheckMark isChecked={isSelected} />}
+      leading={
+        <View style={isLargeText && styles.compactMark}>
+          <CheckMark isChecked={isSelected} />
+        </View>
+      }
       trailing={trailing}
       {...props}
     />
@@ -42,5 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: sizes.selectedBorder,
     borderColor: colors.inputBorder,
   },
+  // Leaves the width for −$123,456.78 at 320 points and 200% text.
+  compactMark: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   checkedMark: { backgroundColor: colors.primary, borderColor: colors.primary },
 }));

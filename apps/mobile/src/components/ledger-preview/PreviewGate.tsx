@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui';
+import { OfflineNote } from '../actions/OnlineButton';
 import type { LedgerPreviewState } from './use-ledger-preview';
 
 interface PreviewGateProps<Preview> {
@@ -8,10 +9,10 @@ interface PreviewGateProps<Preview> {
   children: (preview: Preview) => ReactNode;
 }
 
-/** Renders `children` once `state` has a preview, and otherwise its skeleton or failure. */
+/** Renders `children` once `state` has a preview, and otherwise its skeleton, its failure or an offline note. */
 export function PreviewGate<Preview>({ state, skeleton, children }: PreviewGateProps<Preview>): ReactNode {
   if (state.status === 'unavailable') {
-    return null;
+    return <OfflineNote>The details show here once you’re back online.</OfflineNote>;
   }
   if (state.status === 'failed') {
     return (

@@ -57,9 +57,7 @@ function PaperBanner({ preview }: { preview: LetterPreview }): ReactNode {
     <Banner
       tone="warning"
       icon={Mailbox}
-      title={
-        isCertified ? "You'll need to send this one by certified mail." : "You'll need to mail this one."
-      }
+      title={isCertified ? 'This one needs certified mail.' : "You'll need to mail this one."}
       message={`${PAPER_REASON_TEXTS[paperReason]} It will wait in To mail.`}
     />
   );

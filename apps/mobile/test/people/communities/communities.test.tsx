@@ -47,7 +47,7 @@ describe('State limits', () => {
   test('says so when no limits are known for the state', async () => {
     await openStateLimits('OH');
 
-    expect(screen.getByText('No limits are known')).toBeVisible();
+    expect(screen.getByText('No limits are known.')).toBeVisible();
   });
 
   test('lifts a cited limit with its authority', async () => {

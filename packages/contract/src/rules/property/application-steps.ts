@@ -50,7 +50,7 @@ function getReviewStep({
 }: ApplicationFacts): NextStep {
   const dateText = formatRecentDate(date, today);
   if (questionAskedOn !== null) {
-    const message = `It asked on ${formatRecentDate(questionAskedOn, today)}. Add a comment, or edit your application to add a file.`;
+    const message = `It was asked on ${formatRecentDate(questionAskedOn, today)}. Add a comment, or edit your application to add a file.`;
     return { title: "Answer the board's question.", message, date: null, status: 'due' };
   }
   if (date < today) {

@@ -209,7 +209,7 @@ function getFinedStep(date: CalendarDate, today: CalendarDate): ViolationStep {
       }
     : {
         title: 'Waiting for the fix.',
-        message: 'The fine is on the ledger. Mark this as fixed once it is.',
+        message: 'The fine is on the ledger. Once the problem is gone, mark it as fixed.',
         date,
         status: 'waiting',
       };

@@ -1,4 +1,5 @@
 import { endpoints } from '@hoa/contract';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
@@ -8,8 +9,9 @@ import type { ScreenProps } from '../../../navigation/stack';
 import { ReasonForm } from './ReasonForm';
 
 const CONSEQUENCES: IconRow[] = [
-  { icon: Wallet, title: 'Payments so far still count', subtitle: 'Later dues can get late fees again' },
-  { icon: CirclePlay, title: 'You can resume it', subtitle: 'Or start another with new terms' },
+  { icon: Wallet, title: 'Payments so far still count', subtitle: 'They stay on the ledger' },
+  { icon: AlarmClock, title: 'Late fees can start again', subtitle: 'On later dues' },
+  { icon: CirclePlay, title: 'You can resume the plan', subtitle: 'Or start another with new terms' },
 ];
 
 export function CancelPaymentPlanScreen({ route }: ScreenProps<'CancelPaymentPlan'>): ReactNode {

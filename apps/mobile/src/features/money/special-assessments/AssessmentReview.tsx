@@ -10,7 +10,6 @@ import {
 } from '@hoa/contract';
 import { useState, type ReactNode } from 'react';
 import { useEndpointMutation } from '../../../api/hooks';
-import { OfflineNote } from '../../../components/actions/OnlineButton';
 import { toUnitSelection, type UnitChoice } from '../../../components/billing/unit-choice';
 import { ReviewStep } from '../../../components/forms/ReviewStep';
 import { PreviewGate } from '../../../components/ledger-preview/PreviewGate';
@@ -129,7 +128,6 @@ export function AssessmentReview({ id, values, choice, onEdit }: AssessmentRevie
         title={memo}
         subtitle={joinDetails([SPLIT_LABELS[allocationMethod], isForReserves && 'For reserves'])}
       />
-      <OfflineNote>Each unit’s part shows here once you’re back online.</OfflineNote>
       <PreviewGate state={state} skeleton={<SkeletonRows />}>
         {(preview) => <AssessmentPlan preview={preview} totalCents={totalCents} />}
       </PreviewGate>

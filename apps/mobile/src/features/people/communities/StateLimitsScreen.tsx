@@ -84,7 +84,7 @@ function LimitList({ community }: { community: Community }): ReactNode {
       {limits.length === 0 ? (
         <EmptyState
           icon={Scale}
-          title="No limits are known"
+          title="No limits are known."
           message="Fees and fines are as you set them, and an owner who asks gets a hearing. Your state's law and your governing documents may be stricter."
         />
       ) : (
