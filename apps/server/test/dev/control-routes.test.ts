@@ -14,7 +14,8 @@ import {
 import { postForm } from '../support/pages';
 
 async function createControlledServer() {
-  const server = await createTestServer({ now: '2027-03-10T17:00:00Z' });
+  // With settings, the test gets a new app, which still accepts routes.
+  const server = await createTestServer({ now: '2027-03-10T17:00:00Z', settings: {} });
   registerControlRoutes(server.app, server.context);
   return server;
 }
