@@ -1,5 +1,5 @@
-/** Omits the look-alike characters 0, O, 1, I and L. */
-export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** Omits the look-alike characters 0, O, 1, I and L, and the vowels, so that a new code spells no word. */
+export const INVITE_CODE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 
 export function normalizeInviteCode(text: string): string {
