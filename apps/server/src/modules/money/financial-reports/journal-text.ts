@@ -101,6 +101,9 @@ function formatEntry(entryNumber: number, lines: TextLine[], accountNames: Accou
   return `\n${[...headings, ...postings].join('\n')}\n`;
 }
 
+/** The condition of the partial index on (community_id, posted_on, sequence_number). */
+const isInOrderIndex = sql<SqlBool>`sequence_number > 0`;
+
 function listEntriesAfter(
   { database, communityId }: ReportScope,
   lastEntry?: EntryPosition,
@@ -110,6 +113,7 @@ function listEntriesAfter(
     .selectFrom('journalEntries')
     .select(['id', 'postedOn', 'sequenceNumber'])
     .where('communityId', '=', communityId)
+    .where(isInOrderIndex)
     .where('postedOn', '>=', postedOn)
     .where(sql<SqlBool>`(posted_on, sequence_number) > (${postedOn}, ${sequenceNumber})`)
     .orderBy('postedOn')

@@ -9,7 +9,6 @@ import {
   type JournalRecordType,
 } from '@hoa/contract';
 import { countBy, groupBy, sumBy, uniq } from 'es-toolkit';
-import { sql, type SqlBool } from 'kysely';
 import type { Transaction } from '../../../db/connection';
 import { isAnyOf } from '../../../db/expressions';
 import { insertRows } from '../../../db/insert-rows';
@@ -128,8 +127,6 @@ function listActiveLines(
   recordType: JournalRecordType,
   recordIds: string[],
 ): Promise<ActiveLine[]> {
-  // Unlike `=`, this cannot use an index. Without statistics, the planner would scan the community's journal for each batch.
-  const isInCommunity = sql<SqlBool>`journal_entries.community_id is not distinct from ${actor.communityId}`;
   return transaction
     .selectFrom('journalEntries')
     .innerJoin('journalLines', 'journalLines.journalEntryId', 'journalEntries.id')
@@ -137,7 +134,7 @@ function listActiveLines(
     .select(['glAccountId', 'fund', 'amountCents', 'bankAccountId', 'ownershipId'])
     .where(isAnyOf('recordId', recordIds))
     .where('recordType', '=', recordType)
-    .where(isInCommunity)
+    .where('journalEntries.communityId', '=', actor.communityId)
     .where(isActiveLine)
     .orderBy('journalLines.sequenceNumber')
     .execute();
