@@ -14,11 +14,12 @@ import { isVisibleTo, selectSummaries } from './record';
 import { isOpenRequest } from './open-requests';
 import { addPhotoUrls, photoIds } from './photos';
 
+/** The status is a literal, because a reused plan cannot choose a partial index by a parameter. */
 function matchesFilter(filter: RequestFilter | undefined): RawBuilder<SqlBool> {
   if (filter === undefined) {
     return sql`true`;
   }
-  return filter === 'open' ? isOpenRequest : sql`requests.status = ${filter}`;
+  return filter === 'open' ? isOpenRequest : sql`requests.status = ${sql.lit(filter)}`;
 }
 
 function matchesCreator(communityId: string, search: string): RawBuilder<SqlBool> {
