@@ -11,9 +11,10 @@ import {
   type BankTransaction,
   type EndpointRequest,
 } from '@hoa/contract';
-import { omit } from 'es-toolkit';
+import { omit, uniq } from 'es-toolkit';
 import type { Context, Member } from '../../../context';
 import type { Transaction } from '../../../db/connection';
+import { isAnyOf } from '../../../db/expressions';
 import { isRepeatedCreate } from '../../../db/idempotency';
 import { ConflictError } from '../../../errors';
 import type { JobQueue } from '../../../jobs/job-queue';
@@ -28,7 +29,9 @@ import { EXPENSE_KIND } from '../expenses';
 import { lockJournal, selectJournalLines, type JournalScope } from '../journal';
 import { OTHER_INCOME_KIND } from '../other-income';
 import { insertOfflinePayment } from '../payments';
+import type { BankAccountScope } from '../reconciliations';
 import { classifyDescription, getExpenseMethod } from './analysis/descriptions';
+import { analyzeLines } from './analysis/line-analysis';
 import { matchAutomatically } from './automatic-matching';
 import {
   assertUnmatched,
@@ -40,6 +43,7 @@ import {
 } from './matches';
 import { getBankTransaction } from './queries';
 import { listSuggestions } from './suggestions/list-suggestions';
+import { selectUnmatchedLines } from './unmatched';
 
 interface ResolutionScope {
   journal: JournalScope;
@@ -54,14 +58,8 @@ async function lockScope(
   transaction: Transaction,
   jobQueue: JobQueue,
   member: Member,
-  resolutions: BankResolution[],
+  ownershipIds: string[],
 ): Promise<ResolutionScope> {
-  const ownershipIds: string[] = [];
-  for (const resolution of resolutions) {
-    if (resolution.kind === 'owner_payment') {
-      ownershipIds.push((await getOwnership(transaction, member, resolution)).ownershipId);
-    }
-  }
   await lockOwnerships(transaction, ownershipIds);
   return { journal: await lockJournal(transaction, member), jobQueue, member };
 }
@@ -206,7 +204,9 @@ export function resolveBankTransaction(
 ): Promise<BankTransaction> {
   return database.transaction().execute(async (transaction) => {
     if (!(await isRepeatedCreate(transaction, member, 'bankMatches', id))) {
-      const scope = await lockScope(transaction, jobQueue, member, [resolution]);
+      const payer =
+        resolution.kind === 'owner_payment' && (await getOwnership(transaction, member, resolution));
+      const scope = await lockScope(transaction, jobQueue, member, payer ? [payer.ownershipId] : []);
       const line = await getStoredTransaction(transaction, member.communityId, bankTransactionId);
       await applyResolution(scope, line, resolution, id);
     }
@@ -214,7 +214,25 @@ export function resolveBankTransaction(
   });
 }
 
-/** The suggestions are computed twice: to learn which ownerships to lock, and again under the locks. */
+/** Returns the ownerships for which a suggestion for one of `bankTransactionIds` could record a payment. */
+async function listPayerOwnershipIds(
+  transaction: Transaction,
+  { communityId, bankAccountId }: BankAccountScope,
+  bankTransactionIds: string[],
+): Promise<string[]> {
+  const lines = await selectUnmatchedLines(transaction, [bankAccountId])
+    .where(isAnyOf('id', bankTransactionIds))
+    .execute();
+  const analyzedLines = await analyzeLines(transaction, communityId, lines);
+  return uniq(analyzedLines.flatMap(({ payers }) => payers.map(({ ownershipId }) => ownershipId)));
+}
+
+function isPayerLocked(resolution: BankResolution, lockedOwnershipIds: string[]): boolean {
+  return (
+    resolution.kind !== 'owner_payment' || lockedOwnershipIds.some((id) => id === resolution.ownershipId)
+  );
+}
+
 export function acceptBankSuggestions(
   { database, jobQueue }: Context,
   member: Member,
@@ -228,19 +246,15 @@ export function acceptBankSuggestions(
   const ids = [...hashesById.keys()];
   return database.transaction().execute(async (transaction) => {
     await getBankAccountKey(transaction, member.communityId, bankAccountId);
-    const unlockedSuggestions = await listSuggestions(transaction, bankAccount);
-    const resolutions = ids.flatMap((id) => unlockedSuggestions.get(id)?.resolution ?? []);
-    const scope = await lockScope(transaction, jobQueue, member, resolutions);
+    const ownershipIds = await listPayerOwnershipIds(transaction, bankAccount, ids);
+    const scope = await lockScope(transaction, jobQueue, member, ownershipIds);
     const suggestions = await listSuggestions(transaction, bankAccount);
     const lines = (await listStoredTransactions(transaction, bankAccount, ids)).filter(
       ({ status }) => status === 'unmatched',
     );
     for (const line of lines) {
       const suggestion = suggestions.get(line.id);
-      if (
-        suggestion === undefined ||
-        suggestion.previewHash !== unlockedSuggestions.get(line.id)?.previewHash
-      ) {
+      if (suggestion === undefined || !isPayerLocked(suggestion.resolution, ownershipIds)) {
         throw createPreviewOutdatedError();
       }
       assertPreviewCurrent(suggestion, hashesById.get(line.id));

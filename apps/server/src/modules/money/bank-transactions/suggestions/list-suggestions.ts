@@ -203,12 +203,18 @@ async function loadScope(
   )
     .limit(MAX_SUGGESTED_LINE_COUNT)
     .execute();
+  const [payments, records, analyzedOtherLines, referenceData] = await Promise.all([
+    listUnclearedPayments(database, lines),
+    listUnmatchedRecords(database, lines),
+    analyzeLines(database, communityId, otherLines),
+    getReferenceData(database, communityId),
+  ]);
   return {
-    recordsByAmount: groupBy(await listUnmatchedRecords(database, lines), (record) => record.amountCents),
-    payments: await listUnclearedPayments(database, lines),
+    recordsByAmount: groupBy(records, (record) => record.amountCents),
+    payments,
     otherBankAccounts,
-    otherLines: (await analyzeLines(database, communityId, otherLines)).filter(canNeedRecord),
-    referenceData: await getReferenceData(database, communityId),
+    otherLines: analyzedOtherLines.filter(canNeedRecord),
+    referenceData,
     claimedIds: new Set(),
   };
 }
