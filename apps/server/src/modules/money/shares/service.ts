@@ -11,12 +11,17 @@ import { sql } from 'kysely';
 import type { Member } from '../../../context';
 import type { Database } from '../../../db/connection';
 import { createEditConflictError } from '../../../db/edit-conflicts';
+import { isAnyOf } from '../../../db/expressions';
 import { NotFoundError, ValidationError } from '../../../errors';
 import { lockCommunity, selectOwnerNames, updateUnitShares } from '../../people/communities';
 
 type UnitShare = Pick<ShareList['units'][number], 'unitLabel' | 'assessmentShare'>;
 
-export async function getShares(database: Database, communityId: string): Promise<ShareList> {
+export async function getShares(
+  database: Database,
+  communityId: string,
+  unitIds?: string[],
+): Promise<ShareList> {
   const units = await database
     .selectFrom('units')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
@@ -25,6 +30,7 @@ export async function getShares(database: Database, communityId: string): Promis
     .where('units.communityId', '=', communityId)
     .where('archivedOn', 'is', null)
     .where('closedOn', 'is', null)
+    .$if(unitIds !== undefined, (query) => query.where(isAnyOf('units.id', unitIds ?? [])))
     .orderBy('label')
     .execute();
   return { units, revision: sumBy(units, (unit) => unit.revision) };

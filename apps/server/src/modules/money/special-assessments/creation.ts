@@ -67,11 +67,13 @@ async function planAssessment(
     await listSelectedOwnerships(database, communityId, input.selection),
     ({ unitId }) => unitId,
   );
-  const { units: allUnits } = await getShares(database, communityId);
+  // A split by share warns when the shares of all units do not total 100.
+  const unitIds = isByShare ? undefined : Object.keys(ownerships);
+  const { units: shareUnits } = await getShares(database, communityId, unitIds);
   if (isByShare) {
-    assertSharesUsable(allUnits.filter(({ unitId }) => unitId in ownerships));
+    assertSharesUsable(shareUnits.filter(({ unitId }) => unitId in ownerships));
   }
-  const units = allUnits.flatMap(({ unitId: id, unitLabel: label, ownerNames, assessmentShare }) => {
+  const units = shareUnits.flatMap(({ unitId: id, unitLabel: label, ownerNames, assessmentShare }) => {
     const ownership = ownerships[id];
     return ownership
       ? { id, label, ownerNames, ownership, assessmentShare: isByShare ? assessmentShare : null }
@@ -85,7 +87,7 @@ async function planAssessment(
       dueDate,
       amountCents: sumBy(parts, (part) => part.installmentsCents[index] ?? 0),
     })),
-    shares: isByShare ? summarizeShares(allUnits.map((unit) => unit.assessmentShare)) : null,
+    shares: isByShare ? summarizeShares(shareUnits.map((unit) => unit.assessmentShare)) : null,
     duplicateMemo: duplicate?.memo ?? null,
   });
 }

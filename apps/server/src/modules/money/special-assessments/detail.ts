@@ -5,7 +5,7 @@ import type {
   PageRequest,
   SpecialAssessmentDetail,
 } from '@hoa/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../../db/connection';
 import { listPage, textKey } from '../../../db/pagination';
 import { selectOwnerNames } from '../../people/communities';
@@ -34,20 +34,24 @@ function listParts(
   specialAssessmentId: string,
   pageRequest: PageRequest,
 ): Promise<Page<AssessmentPart>> {
-  const totals = sql<ChargeTotals>`(select ${chargeTotals} from ${assessmentCharges} where charges.unit_id = units.id)`;
+  // Unlike a lateral join, a selected subquery runs only for the rows of the page.
+  const selectTotal = (name: keyof ChargeTotals): RawBuilder<number> => sql`(
+    select ${sql.ref(name)}
+    from (select ${chargeTotals} from ${assessmentCharges} where charges.unit_id = units.id) as totals
+  )`;
   const query = database
     .selectFrom('specialAssessments')
     .innerJoin('assessmentParts', 'specialAssessmentId', 'specialAssessments.id')
     .innerJoin('units', 'units.id', 'assessmentParts.unitId')
     .innerJoin('ownerships', 'ownerships.unitId', 'units.id')
-    .crossJoinLateral(totals.as('totals'))
+
     .select([
       'units.id',
       'label',
       'assessmentParts.assessmentShare',
       'installmentsCents',
-      'billedCents',
-      'paidCents',
+      selectTotal('billedCents').as('billedCents'),
+      selectTotal('paidCents').as('paidCents'),
     ])
     .select([
       selectOwnerNames('ownerships.id').as('ownerNames'),
