@@ -35,7 +35,6 @@ const requestSummarySchema = v.object({
 export type RequestSummary = v.InferOutput<typeof requestSummarySchema>;
 
 export const openRequestCountsSchema = v.object({ submitted: v.number(), inProgress: v.number() });
-export type OpenRequestCounts = v.InferOutput<typeof openRequestCountsSchema>;
 
 export const requestListItemSchema = v.object({
   ...requestSummarySchema.entries,

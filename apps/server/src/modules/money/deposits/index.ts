@@ -1,3 +1,3 @@
-export { addDepositItems, assignDepositItems, removeDepositItems } from './items';
+export { addDepositItems, removeDepositItems } from './items';
 export { findUndepositedSummary, listDepositPayments } from './queries';
 export { DEPOSIT_KIND } from './service';
