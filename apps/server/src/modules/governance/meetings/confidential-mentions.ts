@@ -64,10 +64,14 @@ export async function listConfidentialMentions(
   if (confidentialTexts.length === 0) {
     return [];
   }
+  const [households, linkedOwnershipIds] = await Promise.all([
+    listHouseholds(database, member.communityId),
+    listLinkedOwnershipIds(database, meeting.id),
+  ]);
   return runMentionSearch({ taskPool }, member, {
     minutes,
     confidentialTexts,
-    households: await listHouseholds(database, member.communityId),
-    linkedOwnershipIds: await listLinkedOwnershipIds(database, meeting.id),
+    households,
+    linkedOwnershipIds,
   });
 }
