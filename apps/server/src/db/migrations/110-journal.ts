@@ -222,8 +222,13 @@ const TOTALS_SCRIPT = `
         from new_lines group by community_id, month_start, gl_account_id, fund, bank_account_id
       ), replaced as (
         delete from monthly_totals where id = any(array(
-          select id from additions join monthly_totals using (community_id, month_start, gl_account_id)
-          for update of monthly_totals skip locked
+          -- A lateral lookup stays an index search, also when it was planned for an empty table.
+          select id from additions cross join lateral (
+            select id from monthly_totals
+            where (community_id, month_start, gl_account_id)
+              = (additions.community_id, additions.month_start, additions.gl_account_id)
+            for update skip locked
+          ) as totals
         ))
         returning community_id, month_start, gl_account_id, fund, bank_account_id, amount_cents
       )
@@ -238,8 +243,12 @@ const TOTALS_SCRIPT = `
         from new_lines where ownership_id is not null group by community_id, year_start, ownership_id
       ), replaced as (
         delete from receivable_totals where id = any(array(
-          select id from additions join receivable_totals using (community_id, year_start, ownership_id)
-          for update of receivable_totals skip locked
+          select id from additions cross join lateral (
+            select id from receivable_totals
+            where (community_id, year_start, ownership_id)
+              = (additions.community_id, additions.year_start, additions.ownership_id)
+            for update skip locked
+          ) as totals
         ))
         returning community_id, year_start, ownership_id, amount_cents
       )
